@@ -1,0 +1,20 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'nanoevents',
+  'react-error-boundary',
+];
+
+module.exports = {
+  preset: 'jest-expo/android',
+  testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/interop/'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  // With a cold cache, the first render of a test includes the Babel transforms.
+  testTimeout: 120_000,
+};

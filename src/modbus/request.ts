@@ -1,0 +1,71 @@
+/** Coils, discrete inputs, holding registers and input registers. */
+export type ReadFunctionCode = 1 | 2 | 3 | 4;
+export type WriteFunctionCode = 5 | 6 | 15 | 16;
+
+export interface ReadRequest {
+  slaveId: number;
+  fc: ReadFunctionCode;
+  /** The zero-based address on the wire, not a Modicon reference such as 40001. */
+  address: number;
+  quantity: number;
+  values: null;
+}
+
+export interface WriteRequest {
+  slaveId: number;
+  fc: WriteFunctionCode;
+  address: number;
+  /** Informative only: the quantity on the wire is values.length. */
+  quantity: number | null;
+  /** 0 or 1 per coil, or one unsigned 16-bit word per register. */
+  values: number[];
+}
+
+/** address and quantity describe the read; writeAddress and values describe the write. */
+export interface ReadWriteRequest {
+  slaveId: number;
+  fc: 23;
+  address: number;
+  quantity: number;
+  writeAddress: number;
+  values: number[];
+}
+
+/** FC43 with MEI type 14. */
+export interface DeviceIdRequest {
+  slaveId: number;
+  fc: 43;
+  /** 1 basic, 2 regular, 3 extended, 4 one object. */
+  readDeviceIdCode: number;
+  objectId: number;
+}
+
+/** Any function code and data bytes. Its effect is unknown, so it is treated as a write. */
+export interface CustomRequest {
+  slaveId: number;
+  fc: 'custom';
+  functionCode: number;
+  data: number[];
+}
+
+export type ModbusRequest =
+  ReadRequest | WriteRequest | ReadWriteRequest | DeviceIdRequest | CustomRequest;
+
+export const DEVICE_ID_MEI_TYPE = 0x0e;
+
+/** Returns the function code that the request has on the wire. */
+export function getFunctionCode(request: ModbusRequest): number {
+  return request.fc === 'custom' ? request.functionCode : request.fc;
+}
+
+/** True if the request cannot change the slave, so that it is safe to repeat. */
+export function isReadOnlyRequest(
+  request: ModbusRequest,
+): request is ReadRequest | DeviceIdRequest {
+  return request.fc !== 'custom' && (request.fc <= 4 || request.fc === 43);
+}
+
+/** True if fc addresses coils or discrete inputs. */
+export function isBitFunctionCode(fc: number): boolean {
+  return fc === 1 || fc === 2 || fc === 5 || fc === 15;
+}

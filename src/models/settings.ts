@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { lineEndingSchema } from './lineEnding';
+import { RESPONSE_TIMEOUT_RANGE_MS } from './profile';
+import { createIntegerSchema, type Range } from './range';
+import { controlLinesSchema, DEFAULT_SERIAL_CONFIG, serialConfigSchema } from './serialConfig';
+
+export const LOG_LIMIT_RANGE: Range = { min: 100, max: 50000 };
+export const INTER_FRAME_RANGE_MS: Range = { min: 0, max: 1000 };
+
+export const settingsSchema = z.object({
+  defaultConfig: serialConfigSchema.default(DEFAULT_SERIAL_CONFIG),
+  /** Keyed by usb:VID:PID:portIndex, because Android's device ID changes on replug. */
+  lastConfigByDevice: z.record(z.string(), serialConfigSchema).default({}),
+  controlLinesByDevice: z.record(z.string(), controlLinesSchema).default({}),
+  logLimit: createIntegerSchema(LOG_LIMIT_RANGE).default(5000),
+  interFrameMs: createIntegerSchema(INTER_FRAME_RANGE_MS).default(5),
+  keepAwake: z.boolean().default(false),
+  /** For the Builder and quick messages; a profile has its own. */
+  responseTimeoutMs: createIntegerSchema(RESPONSE_TIMEOUT_RANGE_MS).default(1000),
+  addressNotation: z.enum(['zeroBased', 'hex', 'modicon']).default('zeroBased'),
+  /** Allows slave ID 0 (broadcast) and 248..255 in forms. */
+  allowReservedSlaveIds: z.boolean().default(false),
+  displayMode: z.enum(['hex', 'ascii', 'both']).default('both'),
+  inputMode: z.enum(['hex', 'text']).default('text'),
+  lineEnding: lineEndingSchema.default('crlf'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,0 +1,13 @@
+import type { EventSource } from './EventSource';
+
+export interface AppLifecycleEvents {
+  /** Timers have stopped; native events, such as received bytes, keep arriving. */
+  background(): void;
+  /** Overdue timers fire together, before or after this event. */
+  foreground(): void;
+}
+
+/** Permission dialogs, the share sheet and the file picker also put the app in the background. */
+export interface AppLifecycle extends EventSource<AppLifecycleEvents> {
+  isInForeground(): boolean;
+}

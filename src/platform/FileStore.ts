@@ -1,0 +1,25 @@
+export interface FileInfo {
+  name: string;
+  sizeBytes: number;
+}
+
+/**
+ * UTF-8 text files in one directory. No operation is atomic: a crash during writeText leaves a
+ * truncated file. Every method rejects on an I/O error, such as a full disk.
+ */
+export interface FileStore {
+  listFiles(): Promise<FileInfo[]>;
+  hasFile(name: string): Promise<boolean>;
+  /** Rejects if the file is missing. Keeps a byte order mark. */
+  readText(name: string): Promise<string>;
+  /** Creates or truncates the file. */
+  writeText(name: string, text: string): Promise<void>;
+  /** Creates the file if it is missing. */
+  appendText(name: string, text: string): Promise<void>;
+  /** Rejects if newName exists. */
+  renameFile(name: string, newName: string): Promise<void>;
+  /** Does nothing if the file is missing. */
+  deleteFile(name: string): Promise<void>;
+  /** Returns the URI that ShareSheet takes. */
+  getFileUri(name: string): string;
+}

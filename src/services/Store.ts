@@ -1,0 +1,29 @@
+import { createNanoEvents } from 'nanoevents';
+
+import type { Unsubscribe } from '../platform/EventSource';
+
+/** The two functions that useSyncExternalStore takes; neither depends on `this`. */
+export interface ReadableStore<State> {
+  getState: () => State;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+/** Holds immutable state and notifies on every change. */
+export class Store<State> implements ReadableStore<State> {
+  private readonly events = createNanoEvents<{ change(): void }>();
+
+  constructor(private state: State) {}
+
+  getState = (): State => this.state;
+
+  subscribe = (listener: () => void): Unsubscribe => this.events.on('change', listener);
+
+  setState(state: State): void {
+    this.state = state;
+    this.events.emit('change');
+  }
+
+  updateState(changes: Partial<State>): void {
+    this.setState({ ...this.state, ...changes });
+  }
+}

@@ -1,0 +1,37 @@
+import type { Clock } from '../platform/Clock';
+
+const NOTIFY_INTERVAL_MS = 100;
+
+/** Resolves after delayMs, or as soon as signal aborts. A delay of 0 or less sets no timer. */
+export function waitForDelay(clock: Clock, delayMs: number, signal?: AbortSignal): Promise<void> {
+  if (delayMs <= 0 || signal?.aborted) {
+    return Promise.resolve();
+  }
+  return new Promise((resolve) => {
+    const finishWait = (): void => {
+      cancelTimer();
+      signal?.removeEventListener('abort', finishWait);
+      resolve();
+    };
+    const cancelTimer = clock.setTimer(finishWait, delayMs);
+    signal?.addEventListener('abort', finishWait);
+  });
+}
+
+/**
+ * Returns a function that schedules one call of notify 100 ms later, however often it is called
+ * until then. Services use it to publish fast-changing data to the screens.
+ */
+export function throttleNotification(clock: Clock, notify: () => void): () => void {
+  let isScheduled = false;
+  return () => {
+    if (isScheduled) {
+      return;
+    }
+    isScheduled = true;
+    clock.setTimer(() => {
+      isScheduled = false;
+      notify();
+    }, NOTIFY_INTERVAL_MS);
+  };
+}
