@@ -1,0 +1,65 @@
+import type { ModbusRequest } from '../../src/modbus/request';
+import type { SerialConfig } from '../../src/models/serialConfig';
+import type { Clock } from '../../src/platform/Clock';
+import { SecondMaster } from './SecondMaster';
+import { SimulatedBus } from './SimulatedBus';
+import type { SimulatedSlave } from './SimulatedSlave';
+import {
+  createEsp32Module,
+  createHm10Module,
+  createNusModule,
+  FITNESS_BAND,
+  type BleModule,
+  type Esp32Module,
+} from './devices/bleModules';
+import { createDrive } from './devices/drive';
+import { createEnergyMeter } from './devices/energyMeter';
+import { createRelayBoard } from './devices/relayBoard';
+import { createSensor } from './devices/sensor';
+import type { AdapterName } from './devices/usbAdapters';
+
+const FTDI_BUS_CONFIG: SerialConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };
+
+/** Two reads, a write, a read that gives exception 02 and a read of an absent slave. */
+const SECOND_MASTER_REQUESTS: ModbusRequest[] = [
+  { slaveId: 37, fc: 4, address: 1, quantity: 2, values: null },
+  { slaveId: 37, fc: 3, address: 257, quantity: 4, values: null },
+  { slaveId: 37, fc: 6, address: 259, quantity: null, values: [0] },
+  { slaveId: 37, fc: 3, address: 500, quantity: 1, values: null },
+  { slaveId: 38, fc: 4, address: 1, quantity: 2, values: null },
+];
+
+export interface Simulator {
+  buses: Record<AdapterName, SimulatedBus>;
+  slaves: Record<'sensor' | 'relayBoard' | 'drive' | 'meter' | 'ftdiSensor', SimulatedSlave>;
+  bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule };
+  /** On the FTDI adapter's bus; initially stopped. */
+  secondMaster: SecondMaster;
+}
+
+/** Returns the devices that docs/simulator.md lists. */
+export function createSimulator(clock: Clock): Simulator {
+  const slaves = {
+    sensor: createSensor(1, null),
+    relayBoard: createRelayBoard(2),
+    drive: createDrive(3),
+    meter: createEnergyMeter(1),
+    ftdiSensor: createSensor(37, FTDI_BUS_CONFIG),
+  };
+  const buses = {
+    ch340: new SimulatedBus(clock, [slaves.sensor, slaves.relayBoard, slaves.drive]),
+    cp2102: new SimulatedBus(clock, [slaves.meter]),
+    ftdi: new SimulatedBus(clock, [slaves.ftdiSensor]),
+  };
+  return {
+    buses,
+    slaves,
+    bleModules: {
+      nus: createNusModule(clock),
+      esp32: createEsp32Module(clock),
+      hm10: createHm10Module(buses.ch340),
+      fitnessBand: FITNESS_BAND,
+    },
+    secondMaster: new SecondMaster(clock, buses.ftdi, FTDI_BUS_CONFIG, SECOND_MASTER_REQUESTS),
+  };
+}

@@ -1,0 +1,22 @@
+import type { SerialConfig } from '../../../src/models/serialConfig';
+import { SimulatedSlave } from '../SimulatedSlave';
+import { computeWave } from './signals';
+
+/** Temperature in 0.1 °C and relative humidity in 0.1 %. */
+function getMeasurements(timeMs: number): number[] {
+  return [computeWave(timeMs, 253, 4, 120_000), computeWave(timeMs, 482, 25, 90_000)];
+}
+
+/** Returns a sensor with its measurements in holding registers 0 and 1, and the map of an XY-MD02. */
+export function createSensor(id: number, serialConfig: SerialConfig | null): SimulatedSlave {
+  const sensor = new SimulatedSlave(id, { serialConfig });
+  sensor.holdingRegisters.addReadOnly(0, getMeasurements);
+  // The input registers mirror the holding registers, so pinning a value there pins both.
+  sensor.inputRegisters.addReadOnly(
+    1,
+    (timeMs) => sensor.holdingRegisters.getValues(0, 2, timeMs) ?? [],
+  );
+  // Slave ID, baud rate and two offsets. They are stored and have no effect.
+  sensor.holdingRegisters.addWritable(0x0101, [id, serialConfig?.baudRate ?? 9600, 0, 0]);
+  return sensor;
+}
