@@ -8,7 +8,9 @@ export type Diagnosis =
   | { cause: 'truncated' }
   | { cause: 'badCrc' }
   | { cause: 'swappedCrc' }
-  | { cause: 'mismatch' };
+  | { cause: 'mismatch' }
+  /** A write received a response that could also belong to an earlier request. */
+  | { cause: 'ambiguousResponse' };
 
 interface ReceivedResponse {
   /** The ID in the response; it differs from the request's only for a reserved slave ID. */

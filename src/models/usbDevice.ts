@@ -1,3 +1,4 @@
+import { formatHexNumber } from './hex';
 import type { ControlLines } from './serialConfig';
 
 /** One serial port of an attached USB device. */
@@ -48,9 +49,7 @@ const CHIP_FAMILY_BY_DRIVER: Record<string, string | undefined> = {
 
 /** Returns text such as "1A86:7523". */
 export function formatUsbId({ vendorId, productId }: UsbDevice): string {
-  return [vendorId, productId]
-    .map((id) => id.toString(16).toUpperCase().padStart(4, '0'))
-    .join(':');
+  return `${formatHexNumber(vendorId, 4)}:${formatHexNumber(productId, 4)}`;
 }
 
 /** Returns the key of the device's saved settings, which is the same after a replug. */

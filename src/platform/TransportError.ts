@@ -1,6 +1,7 @@
 export type TransportErrorCode =
   | 'usbPermissionDenied'
   | 'deviceNotFound'
+  | 'severalDevices'
   | 'unsupportedDevice'
   | 'unsupportedConfig'
   | 'openFailed'
@@ -25,4 +26,12 @@ export class TransportError extends Error {
   ) {
     super(message);
   }
+}
+
+/** Returns the code of a caught TransportError. Any other error is a programming error and is rethrown. */
+export function getTransportErrorCode(error: unknown): TransportErrorCode {
+  if (error instanceof TransportError) {
+    return error.code;
+  }
+  throw error;
 }

@@ -1,0 +1,192 @@
+import { CRC_LENGTH, hasValidCrc } from '../../modbus/crc';
+import { BROADCAST_SLAVE_ID, MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../../modbus/limits';
+import type { EncodedRequest } from '../../modbus/matchResponse';
+import type { ModbusRequest } from '../../modbus/request';
+import type { Clock } from '../../platform/Clock';
+import { EventEmitter } from '../../platform/EventSource';
+import type { Connection } from '../connection/Connection';
+import { waitForDelay } from '../timers';
+import { Exchange, type ExchangeContext, type ExchangeOutcome } from './Exchange';
+import { UnansweredRequests } from './UnansweredRequests';
+
+export interface BusLineEvents {
+  /** Raised immediately before each write. request is null for raw bytes. */
+  transmit(bytes: Uint8Array, request: ModbusRequest | null): void;
+  /** A valid frame that does not answer the outstanding request, such as another slave's. */
+  ignoredFrame(frame: Uint8Array): void;
+  /** request, the same object that was sent, was answered after its timeout. */
+  lateResponse(request: ModbusRequest, lateByMs: number): void;
+}
+
+/** Returns the request that raw bytes are, if a slave would answer them. */
+function parseRawRequest(frame: Uint8Array): EncodedRequest | null {
+  const [slaveId, functionCode] = frame;
+  const isFrame =
+    frame.length >= MIN_FRAME_LENGTH && frame.length <= MAX_FRAME_LENGTH && hasValidCrc(frame);
+  if (!isFrame || slaveId === BROADCAST_SLAVE_ID) {
+    return null;
+  }
+  return {
+    frame,
+    request: {
+      slaveId,
+      fc: 'custom',
+      functionCode,
+      data: Array.from(frame.subarray(2, -CRC_LENGTH)),
+    },
+  };
+}
+
+/** The half-duplex line: when it is free, and what came back for a transmission. Calls must not overlap. */
+export class BusLine extends EventEmitter<BusLineEvents> {
+  readonly unansweredRequests: UnansweredRequests;
+
+  private readonly context: ExchangeContext;
+  private latestExchange: Exchange | null = null;
+  private transmitEndMs = -Infinity;
+  private lastChunkAtMs = -Infinity;
+  /** Until then, the rest of a late response may still arrive. */
+  private lateResponseEndMs = -Infinity;
+  /** Aborting it makes the current wait evaluate its end time again. */
+  private waitController: AbortController | null = null;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly clock: Clock,
+  ) {
+    super();
+    this.unansweredRequests = new UnansweredRequests(clock);
+    this.context = {
+      clock,
+      unansweredRequests: this.unansweredRequests,
+      isEchoing: null,
+      onIgnoredFrame: (frame) => this.events.emit('ignoredFrame', frame),
+    };
+    this.unansweredRequests.on('answered', (request, _response, lateByMs) => {
+      this.waitController?.abort();
+      if (lateByMs > 0) {
+        this.events.emit('lateResponse', request, lateByMs);
+      }
+    });
+    connection.on('data', (chunk) => this.handleChunk(chunk));
+    connection.on('closed', () => {
+      this.latestExchange?.abandon();
+      this.context.isEchoing = null;
+      this.transmitEndMs = -Infinity;
+      this.waitController?.abort();
+    });
+  }
+
+  /** Waits until the last transmission has left the wire and gapMs has passed. Received text does not extend it. */
+  waitForGap(gapMs: number): Promise<void> {
+    const endMs = this.getGapEndMs(gapMs);
+    return this.waitUntil(() => endMs);
+  }
+
+  /** Waits until no response is due and the line has been silent for gapMs, or for maxWaitMs more than that gap. */
+  waitForSilence(gapMs: number, maxWaitMs: number): Promise<void> {
+    const limitMs = Math.max(this.clock.getMonotonicMs(), this.getGapEndMs(gapMs)) + maxWaitMs;
+    return this.waitUntil(() => {
+      const silentAtMs = Math.max(this.getGapEndMs(gapMs), this.lateResponseEndMs);
+      return Math.max(Math.min(silentAtMs, limitMs), this.unansweredRequests.getLatestDeadlineMs());
+    });
+  }
+
+  /** After an ambiguous response, waits up to waitMs for the request's own. Returns it, or null. */
+  async waitForOwnResponse(encoded: EncodedRequest, waitMs: number): Promise<Uint8Array | null> {
+    const endMs = this.clock.getMonotonicMs() + waitMs + this.connection.getTiming().silenceMs;
+    let ownResponse: Uint8Array | null = null;
+    const unsubscribe = this.unansweredRequests.on('answered', (request, response) => {
+      if (request === encoded.request) {
+        ownResponse = response;
+      }
+    });
+    await this.waitUntil(() => (this.unansweredRequests.hasRequest(encoded) ? endMs : -Infinity));
+    unsubscribe();
+    return ownResponse;
+  }
+
+  async runExchange(encoded: EncodedRequest, timeoutMs: number): Promise<ExchangeOutcome> {
+    const exchange = this.createExchange(encoded, timeoutMs);
+    await this.writeBytes(encoded.frame, encoded.request);
+    exchange.startTimeout();
+    return exchange.outcome;
+  }
+
+  /**
+   * Writes without waiting for a response. If bytes are a Modbus request, its response is due for
+   * timeoutMs, and is never taken for a later request's. Resolves to false if the write failed.
+   */
+  writeWithoutResponse(
+    bytes: Uint8Array,
+    request: ModbusRequest | null,
+    timeoutMs: number,
+  ): Promise<boolean> {
+    const encoded = parseRawRequest(bytes);
+    if (encoded !== null) {
+      this.createExchange(
+        { frame: bytes, request: request ?? encoded.request },
+        timeoutMs,
+      ).abandon();
+    }
+    return this.writeBytes(bytes, request);
+  }
+
+  private createExchange(encoded: EncodedRequest, timeoutMs: number): Exchange {
+    const { connection } = this;
+    const timing = {
+      ...connection.getTiming(),
+      timeoutMs,
+      hasExactWireTiming: connection.hasExactWireTiming(),
+    };
+    this.latestExchange = new Exchange(this.context, encoded, timing);
+    return this.latestExchange;
+  }
+
+  private async writeBytes(bytes: Uint8Array, request: ModbusRequest | null): Promise<boolean> {
+    const { clock, connection } = this;
+    const startMs = clock.getMonotonicMs();
+    this.events.emit('transmit', bytes, request);
+    const isWritten = await connection.write(bytes);
+    // A bridge chip accepts bytes long before they have left its UART.
+    const wireTimeMs =
+      isWritten && connection.hasExactWireTiming()
+        ? bytes.length * connection.getTiming().characterTimeMs
+        : 0;
+    this.transmitEndMs = Math.max(startMs + wireTimeMs, clock.getMonotonicMs());
+    return isWritten;
+  }
+
+  private handleChunk(chunk: Uint8Array): void {
+    this.lastChunkAtMs = this.clock.getMonotonicMs();
+    if (this.latestExchange?.isPending()) {
+      this.latestExchange.addChunk(chunk);
+    } else if (!this.unansweredRequests.isEmpty()) {
+      this.latestExchange?.addChunk(chunk);
+      const isMidFrame = this.latestExchange?.hasIncompleteFrame();
+      this.lateResponseEndMs =
+        this.lastChunkAtMs + (isMidFrame ? this.connection.getTiming().silenceMs : 0);
+    }
+  }
+
+  private getGapEndMs(gapMs: number): number {
+    return (
+      Math.max(this.transmitEndMs, this.lastChunkAtMs) +
+      Math.max(gapMs, this.connection.getTiming().frameGapMs)
+    );
+  }
+
+  /** Waits until a time that may move while it waits, or until the connection closes. */
+  private async waitUntil(getEndMs: () => number): Promise<void> {
+    let reachedMs = this.clock.getMonotonicMs();
+    for (
+      let endMs = getEndMs();
+      endMs > reachedMs && this.connection.isConnected();
+      endMs = getEndMs()
+    ) {
+      const { signal } = (this.waitController = new AbortController());
+      await waitForDelay(this.clock, endMs - this.clock.getMonotonicMs(), signal);
+      reachedMs = signal.aborted ? this.clock.getMonotonicMs() : endMs;
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import { MIN_FRAME_LENGTH } from '../../modbus/limits';
+import { isAddressedSlave } from '../../modbus/matchResponse';
+import type { ModbusRequest } from '../../modbus/request';
+import type { ResponseScanner } from '../../modbus/ResponseScanner';
+import type { FailedResult } from '../../modbus/result';
+
+/** Explains an exchange without a response by its most specific evidence. */
+export function diagnoseFailure(
+  request: ModbusRequest,
+  { defect, hasEcho, noiseByteCount }: ResponseScanner,
+  ignoredFrame: Uint8Array | null,
+): FailedResult {
+  if (defect === 'badCrc' || defect === 'swappedCrc') {
+    return { status: 'crc', diagnosis: { cause: defect } };
+  }
+  if (defect === 'truncated') {
+    return { status: 'timeout', diagnosis: { cause: defect } };
+  }
+  if (ignoredFrame !== null) {
+    const slaveId = ignoredFrame[0];
+    return isAddressedSlave(request, slaveId)
+      ? { status: 'mismatch', diagnosis: { cause: 'mismatch' } }
+      : { status: 'timeout', diagnosis: { cause: 'otherSlave', slaveId } };
+  }
+  // The line turnaround after an echo can add a few bytes of noise.
+  if (hasEcho && noiseByteCount < MIN_FRAME_LENGTH) {
+    return { status: 'timeout', diagnosis: { cause: 'echoOnly' } };
+  }
+  return {
+    status: 'timeout',
+    diagnosis: { cause: noiseByteCount > 0 ? 'unreadableBytes' : 'silence' },
+  };
+}

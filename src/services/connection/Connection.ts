@@ -1,0 +1,259 @@
+import type { BleDevice } from '../../models/bleDevice';
+import { BLE_TIMING, getUsbTiming, type LinkTiming } from '../../models/linkTiming';
+import {
+  formatSerialConfig,
+  type ControlLines,
+  type SerialConfig,
+} from '../../models/serialConfig';
+import {
+  getUsbDeviceKey,
+  getUsbDeviceName,
+  isCdcBoard,
+  type UsbDevice,
+} from '../../models/usbDevice';
+import type { BleSerial } from '../../platform/BleSerial';
+import { EventEmitter } from '../../platform/EventSource';
+import type { Platform } from '../../platform/Platform';
+import type { SerialPort } from '../../platform/SerialPort';
+import { getTransportErrorCode, TransportError } from '../../platform/TransportError';
+import { Store } from '../Store';
+import { INITIAL_CONNECTION_STATE, type ConnectionState } from './connectionState';
+import { TRANSPORT_ERROR_TEXT } from './transportErrorText';
+
+interface ConnectionEvents {
+  data(bytes: Uint8Array): void;
+  /** The state is no longer connected, for any reason. */
+  closed(): void;
+  /** A line for the log, in the user's words. */
+  info(text: string): void;
+}
+
+/** The one link to a device, over USB or BLE. A failure to connect is a state, not a rejection. */
+export class Connection extends EventEmitter<ConnectionEvents> {
+  private readonly store = new Store(INITIAL_CONNECTION_STATE);
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly serialPort: SerialPort;
+  private readonly bleSerial: BleSerial;
+  /** Incremented by each connect and disconnect, so that a superseded operation can tell. */
+  private generation = 0;
+  private pendingOpen: Promise<void> = Promise.resolve();
+
+  constructor({ serialPort, bleSerial }: Pick<Platform, 'serialPort' | 'bleSerial'>) {
+    super();
+    this.serialPort = serialPort;
+    this.bleSerial = bleSerial;
+    serialPort.on('data', (bytes) => this.events.emit('data', bytes));
+    serialPort.on('detached', () => this.markDisconnected('was unplugged'));
+    serialPort.on('error', (error) => this.markFailed(error));
+    bleSerial.on('data', (bytes) => this.events.emit('data', bytes));
+    bleSerial.on('disconnected', () => this.markDisconnected('is out of reach'));
+  }
+
+  isConnected(): boolean {
+    return this.getState().state === 'connected';
+  }
+
+  getTiming(): LinkTiming {
+    const { transport, config } = this.getState();
+    return transport === 'ble' ? BLE_TIMING : getUsbTiming(config);
+  }
+
+  /** True behind a UART bridge chip. On other links, bytes can travel faster than getTiming says. */
+  hasExactWireTiming(): boolean {
+    const { usbDevice } = this.getState();
+    return usbDevice !== null && !isCdcBoard(usbDevice);
+  }
+
+  /** Resolves to true if this call connected. */
+  connectUsb(
+    usbDevice: UsbDevice,
+    config: SerialConfig,
+    controlLines: ControlLines,
+  ): Promise<boolean> {
+    const { deviceId } = usbDevice;
+    const name = getUsbDeviceName(usbDevice);
+    return this.connect({ transport: 'usb', deviceId, name, usbDevice, config, controlLines }, () =>
+      this.openUsbDevice(usbDevice),
+    );
+  }
+
+  connectBle({ id, name }: Pick<BleDevice, 'id' | 'name'>): Promise<boolean> {
+    return this.connect({ transport: 'ble', deviceId: id, name: name ?? id }, async () => ({
+      bleProfile: await this.bleSerial.connect(id),
+    }));
+  }
+
+  /** Connects to the last device again, with the same settings. */
+  async reconnect(): Promise<boolean> {
+    const previous = this.getState();
+    const { transport, usbDevice, deviceId, name } = previous;
+    if (usbDevice !== null) {
+      return this.connect(previous, async () =>
+        this.openUsbDevice(await this.findUsbDevice(usbDevice)),
+      );
+    }
+    return transport === 'ble' && this.connectBle({ id: deviceId, name });
+  }
+
+  /** Also cancels a connection attempt. */
+  async disconnect(): Promise<void> {
+    this.markDisconnected('was closed');
+    await this.closeTransports();
+  }
+
+  /** Resolves to false if the adapter refuses config. Without a connection, Reconnect will use it. */
+  setConfig(config: SerialConfig): Promise<boolean> {
+    return this.changePort({ config }, () => this.serialPort.setConfig(config));
+  }
+
+  /** Resolves to false if the adapter refuses controlLines. */
+  setControlLines(controlLines: ControlLines): Promise<boolean> {
+    return this.changePort({ controlLines }, () => this.serialPort.setControlLines(controlLines));
+  }
+
+  /** For RequestQueue only. A failed write closes the connection and resolves to false. */
+  async write(bytes: Uint8Array): Promise<boolean> {
+    const { generation } = this;
+    const transport = this.getState().transport === 'ble' ? this.bleSerial : this.serialPort;
+    try {
+      await transport.write(bytes);
+      return true;
+    } catch (error) {
+      if (generation === this.generation) {
+        this.markFailed(error);
+        await this.closeTransports();
+      }
+      return false;
+    }
+  }
+
+  private async connect(
+    target: Partial<ConnectionState>,
+    openTransport: () => Promise<Partial<ConnectionState>>,
+  ): Promise<boolean> {
+    if (this.getState().state === 'connecting') {
+      return false;
+    }
+    this.markDisconnected('was closed');
+    const generation = ++this.generation;
+    this.store.setState({
+      ...INITIAL_CONNECTION_STATE,
+      ...target,
+      state: 'connecting',
+      lastError: null,
+    });
+    // A cancelled attempt may still be opening its transport; it must close it before this one starts.
+    this.pendingOpen = this.pendingOpen.then(() => this.runAttempt(generation, openTransport));
+    await this.pendingOpen;
+    return generation === this.generation;
+  }
+
+  private async runAttempt(
+    generation: number,
+    openTransport: () => Promise<Partial<ConnectionState>>,
+  ): Promise<void> {
+    await this.closeTransports();
+    if (generation !== this.generation) {
+      return;
+    }
+    try {
+      const details = await openTransport();
+      if (generation === this.generation) {
+        this.markConnected(details);
+        return;
+      }
+    } catch (error) {
+      if (generation === this.generation) {
+        this.markFailed(error);
+      }
+    }
+    await this.closeTransports();
+  }
+
+  private async openUsbDevice(usbDevice: UsbDevice): Promise<Partial<ConnectionState>> {
+    const { config, controlLines } = this.getState();
+    await this.serialPort.open(usbDevice.deviceId, config);
+    // A device that has no control lines is still usable.
+    const appliedLines = await this.serialPort.setControlLines(controlLines).then(
+      () => controlLines,
+      () => INITIAL_CONNECTION_STATE.controlLines,
+    );
+    return { usbDevice, deviceId: usbDevice.deviceId, controlLines: appliedLines };
+  }
+
+  /** Finds previous among the attached devices; after a replug it has another deviceId. */
+  private async findUsbDevice(previous: UsbDevice): Promise<UsbDevice> {
+    const key = getUsbDeviceKey(previous);
+    const devices = (await this.serialPort.listDevices()).filter(
+      (device) => getUsbDeviceKey(device) === key,
+    );
+    const device =
+      devices.length === 1
+        ? devices[0]
+        : devices.find(({ deviceId }) => deviceId === previous.deviceId);
+    if (device === undefined) {
+      const code = devices.length === 0 ? 'deviceNotFound' : 'severalDevices';
+      throw new TransportError(code, `expected 1 device with key ${key}, found ${devices.length}`);
+    }
+    return device;
+  }
+
+  private async changePort(
+    changes: Partial<ConnectionState>,
+    applyChanges: () => Promise<void>,
+  ): Promise<boolean> {
+    const { generation } = this;
+    const { state, transport } = this.getState();
+    if (transport !== 'usb' || state === 'connecting') {
+      return false;
+    }
+    const isApplied =
+      state !== 'connected' ||
+      (await applyChanges().then(
+        () => generation === this.generation,
+        () => false,
+      ));
+    if (isApplied) {
+      this.store.updateState(changes);
+    }
+    return isApplied;
+  }
+
+  private async closeTransports(): Promise<void> {
+    await Promise.all([this.serialPort.close(), this.bleSerial.disconnect()]);
+  }
+
+  private markConnected(details: Partial<ConnectionState>): void {
+    this.store.updateState({ ...details, state: 'connected' });
+    const { name, transport, config } = this.getState();
+    const link = transport === 'usb' ? `at ${formatSerialConfig(config)}` : 'over BLE';
+    this.events.emit('info', `Connected to ${name} ${link}`);
+  }
+
+  private markDisconnected(cause: string): void {
+    this.markClosed({ state: 'disconnected' }, `Disconnected: ${this.getState().name} ${cause}`);
+  }
+
+  private markFailed(error: unknown): void {
+    const lastError = getTransportErrorCode(error);
+    this.markClosed(
+      { state: 'error', lastError },
+      `${this.getState().name}: ${TRANSPORT_ERROR_TEXT[lastError].title}`,
+    );
+  }
+
+  private markClosed(changes: Partial<ConnectionState>, infoText: string): void {
+    const { state } = this.getState();
+    if (state !== 'connected' && state !== 'connecting') {
+      return;
+    }
+    this.generation++;
+    this.store.updateState(changes);
+    this.events.emit('info', infoText);
+    if (state === 'connected') {
+      this.events.emit('closed');
+    }
+  }
+}
