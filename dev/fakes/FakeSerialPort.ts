@@ -4,7 +4,7 @@ import type { Clock } from '../../src/platform/Clock';
 import { EventEmitter } from '../../src/platform/EventSource';
 import type { SerialPort, SerialPortEvents } from '../../src/platform/SerialPort';
 import { TransportError } from '../../src/platform/TransportError';
-import type { BusPort } from '../simulator/SimulatedBus';
+import type { BusPort, SimulatedBus } from '../simulator/SimulatedBus';
 import type { UsbAdapter } from '../simulator/devices/usbAdapters';
 import { WriteRecorder } from './WriteRecorder';
 
@@ -24,7 +24,7 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
   controlLines: ControlLines = { dtr: false, rts: false };
   private readonly deviceIdByName = new Map<string, string>();
   private nextDeviceNumber = FIRST_DEVICE_NUMBER;
-  private connection: { adapterName: string; port: BusPort } | null = null;
+  private connection: { adapter: UsbAdapter; port: BusPort } | null = null;
 
   constructor(
     clock: Clock,
@@ -63,10 +63,10 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     }
     this.recordConfig(config);
     this.controlLines = { dtr: false, rts: false };
-    const { name, bus, latencyTimerMs, packetSize } = adapter;
+    const { bus, latencyTimerMs, packetSize } = adapter;
     const onData = (bytes: Uint8Array): void => this.receiveBytes(bytes);
     const port = bus.openPort({ config, latencyTimerMs, packetSize, onData });
-    this.connection = { adapterName: name, port };
+    this.connection = { adapter, port };
   }
 
   async setConfig(config: SerialConfig): Promise<void> {
@@ -93,6 +93,10 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     return this.connection !== null;
   }
 
+  getConnectedBus(): SimulatedBus | null {
+    return this.connection?.adapter.bus ?? null;
+  }
+
   isAttached(name: string): boolean {
     return this.deviceIdByName.has(name);
   }
@@ -112,7 +116,7 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
 
   unplugAdapter(name = this.adapters[0].name): void {
     this.deviceIdByName.delete(name);
-    if (this.connection?.adapterName === name) {
+    if (this.connection?.adapter.name === name) {
       this.closeConnection();
       this.events.emit('detached');
     }

@@ -1,0 +1,37 @@
+import type { Range } from '../../src/models/range';
+import { BAUD_RATE_RANGE } from '../../src/models/serialConfig';
+
+/** The parseArgs options of every command that opens a port. */
+export const PORT_OPTIONS = { port: { type: 'string' }, baud: { type: 'string' } } as const;
+
+export function parsePortOptions({ port, baud }: { port?: string; baud?: string }): {
+  portPath: string;
+  baudRate: number;
+} {
+  if (!port) {
+    throw new Error('--port is required');
+  }
+  return { portPath: port, baudRate: parseIntegerOption('baud', baud, BAUD_RATE_RANGE) };
+}
+
+export function parseIntegerOption(
+  name: string,
+  text: string | undefined,
+  { min, max }: Range,
+): number {
+  if (text === undefined) {
+    throw new Error(`--${name} is required`);
+  }
+  const value = Number(text);
+  if (!/^\d+$/.test(text) || value < min || value > max) {
+    throw new Error(`--${name} must be an integer in ${min}..${max}, received ${text}`);
+  }
+  return value;
+}
+
+/** Prints value as one line of JSON. A bigint becomes a string, so that no digit is lost. */
+export function printJsonLine(value: object): void {
+  console.log(
+    JSON.stringify(value, (_, item: unknown) => (typeof item === 'bigint' ? String(item) : item)),
+  );
+}

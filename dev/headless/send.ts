@@ -1,0 +1,60 @@
+import { createInterface } from 'node:readline';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import type { ModbusRequest } from '../../src/modbus/request';
+import type { ModbusResult } from '../../src/modbus/result';
+import { modbusRequestSchema } from '../../src/models/modbusRequest';
+import { RESPONSE_TIMEOUT_RANGE_MS } from '../../src/models/profile';
+import { DEFAULT_SETTINGS } from '../../src/models/settings';
+import { parseIntegerOption, parsePortOptions, PORT_OPTIONS, printJsonLine } from './commandLine';
+import { openBus } from './openBus';
+
+/** Sends each line of standard input as a ModbusRequest and prints its result. */
+export async function runSendCommand(args: string[]): Promise<void> {
+  const { values } = parseArgs({
+    args,
+    options: {
+      ...PORT_OPTIONS,
+      timeout: { type: 'string', default: String(DEFAULT_SETTINGS.responseTimeoutMs) },
+    },
+  });
+  const { portPath, baudRate } = parsePortOptions(values);
+  const timeoutMs = parseIntegerOption('timeout', values.timeout, RESPONSE_TIMEOUT_RANGE_MS);
+  const { connection, queue } = await openBus(portPath, baudRate);
+  try {
+    let lineNumber = 0;
+    for await (const line of createInterface({ input: process.stdin })) {
+      lineNumber++;
+      if (line.trim() !== '') {
+        const result = await queue.send(parseRequest(line, lineNumber), { timeoutMs });
+        printJsonLine(formatResult(result));
+      }
+    }
+  } finally {
+    process.stdin.destroy();
+    await connection.disconnect();
+  }
+}
+
+function parseRequest(line: string, lineNumber: number): ModbusRequest {
+  try {
+    return modbusRequestSchema.parse(JSON.parse(line));
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new Error(`line ${lineNumber} is not a valid ModbusRequest: ${reason}`);
+  }
+}
+
+function formatResult(result: ModbusResult): object {
+  const { status } = result;
+  switch (status) {
+    case 'ok':
+      return result.data.length > 0 ? { status, data: result.data } : { status };
+    case 'exception':
+      return { status, exceptionCode: result.exceptionCode };
+    default:
+      return { status };
+  }
+}

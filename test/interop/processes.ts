@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+/** Debian's python3-pymodbus is installed for the system interpreter only. */
+const PYTHON_PATH = process.env.PYTHON ?? '/usr/bin/python3';
+
+type StopProcess = () => Promise<void>;
+
+/** Resolves once the process has printed readyText, and rejects with its output if it exits first. */
+async function startProcess(
+  command: string,
+  commandArguments: string[],
+  readyText: string,
+): Promise<StopProcess> {
+  const child = spawn(command, commandArguments);
+  const childClose = new Promise((resolve) => child.on('close', resolve));
+  await new Promise<void>((resolve, reject) => {
+    let output = '';
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        if (output.includes(readyText)) {
+          resolve();
+        }
+      });
+    }
+    child.on('error', reject);
+    child.on('close', (status) => reject(new Error(`${command} exited with ${status}: ${output}`)));
+  });
+  return async () => {
+    child.kill();
+    await childClose;
+  };
+}
+
+/** Starts two connected pseudo-terminals. */
+export async function startSocatPair() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'twinlead-'));
+  const masterPath = path.join(directory, 'master');
+  const slavePath = path.join(directory, 'slave');
+  const addresses = [masterPath, slavePath].map((link) => `pty,raw,echo=0,link=${link}`);
+  const stopProcess = await startProcess('socat', ['-d', '-d', ...addresses], 'data transfer loop');
+  const stopPair = async () => {
+    await stopProcess();
+    await rm(directory, { recursive: true });
+  };
+  return { masterPath, slavePath, stopPair };
+}
+
+/** Starts slave 1 on portPath; pymodbus_slave.py defines its values. */
+export function startPymodbusSlave(portPath: string): Promise<StopProcess> {
+  return startProcess(
+    PYTHON_PATH,
+    [path.join(__dirname, 'pymodbus_slave.py'), portPath],
+    'ready\n',
+  );
+}
