@@ -1,0 +1,86 @@
+import { Paths } from 'expo-file-system';
+
+import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
+import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
+
+let directoryCount = 0;
+
+// jest-expo backs expo-file-system with the package's own in-memory native module.
+describe.each([
+  ['FakeFileStore', () => new FakeFileStore()],
+  ['NativeFileStore', () => new NativeFileStore(`${Paths.document.uri}${directoryCount++}/`)],
+])('%s', (_name, createStore) => {
+  let store;
+
+  beforeEach(() => {
+    store = createStore();
+  });
+
+  it('is empty before the first write', async () => {
+    expect(await store.listFiles()).toEqual([]);
+    expect(await store.hasFile('a.json')).toBe(false);
+  });
+
+  it('reads the text that was written', async () => {
+    await store.writeText('a.json', '25°C\r\n温度');
+    expect(await store.readText('a.json')).toBe('25°C\r\n温度');
+  });
+
+  it('truncates an existing file on a write', async () => {
+    await store.writeText('a.json', 'long text');
+    await store.writeText('a.json', 'new');
+    expect(await store.readText('a.json')).toBe('new');
+  });
+
+  it('creates a file on the first append and extends it on the next', async () => {
+    await store.appendText('a.csv', '1\n');
+    await store.appendText('a.csv', '2\n');
+    expect(await store.readText('a.csv')).toBe('1\n2\n');
+  });
+
+  it('lists the size in UTF-8 bytes', async () => {
+    await store.writeText('a.csv', '25°C');
+    expect(await store.listFiles()).toEqual([{ name: 'a.csv', sizeBytes: 5 }]);
+  });
+
+  it('rejects a read of a missing file', async () => {
+    await expect(store.readText('a.json')).rejects.toThrow('does not exist');
+  });
+
+  it('renames a file', async () => {
+    await store.writeText('a.tmp', 'new');
+    await store.renameFile('a.tmp', 'a.json');
+    expect(await store.listFiles()).toEqual([{ name: 'a.json', sizeBytes: 3 }]);
+  });
+
+  it('keeps both files when newName exists', async () => {
+    await store.writeText('a.tmp', 'new');
+    await store.writeText('a.json', 'old');
+    await expect(store.renameFile('a.tmp', 'a.json')).rejects.toThrow('already exists');
+    expect([await store.readText('a.tmp'), await store.readText('a.json')]).toEqual(['new', 'old']);
+  });
+
+  it('rejects a rename of a missing file', async () => {
+    await expect(store.renameFile('a.tmp', 'a.json')).rejects.toThrow('does not exist');
+  });
+
+  it('deletes a file', async () => {
+    await store.writeText('a.json', '');
+    expect(await store.hasFile('a.json')).toBe(true);
+    await store.deleteFile('a.json');
+    expect(await store.hasFile('a.json')).toBe(false);
+  });
+
+  it('accepts a delete of a missing file', async () => {
+    await expect(store.deleteFile('a.json')).resolves.toBeUndefined();
+  });
+
+  it('lists a name with reserved URI characters unchanged', async () => {
+    await store.writeText('Zähler #2 [50%].csv', '');
+    expect(await store.listFiles()).toEqual([{ name: 'Zähler #2 [50%].csv', sizeBytes: 0 }]);
+  });
+
+  it('escapes reserved characters in a file URI', () => {
+    expect(store.getFileUri('a [1]|#.csv')).toMatch(/^file:\/\/\/.+\/a%20%5B1%5D%7C%23\.csv$/);
+  });
+});
