@@ -14,6 +14,9 @@ export interface UsbDevice {
   productName: string | null;
 }
 
+/** Opening a CDC board at this rate can start its bootloader. */
+export const BOOTLOADER_BAUD_RATE = 1200;
+
 const WCH_VENDOR_ID = 0x1a86;
 const CDC_DRIVER_NAME = 'CdcAcmSerialDriver';
 

@@ -32,6 +32,8 @@ export interface BusLock {
 
 interface RequestQueueEvents extends BusLineEvents {
   result(request: ModbusRequest, result: ModbusResult): void;
+  /** Everything queued was cancelled. A sender that is waiting between two sends should stop too. */
+  interrupted(reason: CancelReason): void;
 }
 
 interface Job {
@@ -198,6 +200,9 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private cancelJobs(reason: CancelReason): void {
     for (const job of this.jobs) {
       job.cancel(reason);
+    }
+    if (reason !== 'aborted') {
+      this.events.emit('interrupted', reason);
     }
   }
 }

@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { RecoveryScreen } from './src/components/common/RecoveryScreen';
+import { colors } from './src/constants/colors';
+import { navigationTheme, paperTheme } from './src/constants/theme';
+import { NoticeProvider } from './src/context/NoticeContext';
+import { ProfilesProvider } from './src/context/ProfilesContext';
+import { QuickMessagesProvider } from './src/context/QuickMessagesContext';
+import { ServicesContext, useServices } from './src/context/ServicesContext';
+import { SettingsProvider } from './src/context/SettingsContext';
+import { usePolledProfileSync } from './src/hooks/usePolledProfileSync';
+import { useSavedDataEffects } from './src/hooks/useSavedDataEffects';
+import { useStartup } from './src/hooks/useStartup';
+import { Navigation } from './src/navigation/Navigation';
+import type { Platform } from './src/platform/Platform';
+import { createServices } from './src/services/createServices';
+
+/** A component of its own, so that a change of the saved data does not re-render the navigator. */
+function SavedDataEffects(): null {
+  useSavedDataEffects();
+  usePolledProfileSync();
+  return null;
+}
+
+/** Mounts again after a render error, with the data that was last passed to storage. */
+function AppContent(): ReactElement {
+  const { profiles, quickMessages, settings } = useServices().storage.getLatestData();
+  return (
+    <SettingsProvider initialState={settings}>
+      <ProfilesProvider initialState={profiles}>
+        <QuickMessagesProvider initialState={quickMessages}>
+          <NoticeProvider>
+            <SavedDataEffects />
+            <Navigation theme={navigationTheme} />
+          </NoticeProvider>
+        </QuickMessagesProvider>
+      </ProfilesProvider>
+    </SettingsProvider>
+  );
+}
+
+export function App({ platform }: { platform: Platform }): ReactElement {
+  const [services] = useState(() => createServices(platform));
+  const isReady = useStartup(services);
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.root}>
+        <ServicesContext value={services}>
+          <PaperProvider theme={paperTheme}>
+            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              {isReady && <AppContent />}
+            </ErrorBoundary>
+          </PaperProvider>
+        </ServicesContext>
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import type { ButtonAction } from './AppButton';
+import { AppIconButton } from './AppIconButton';
+
+export interface MenuAction extends Pick<ButtonAction, 'label' | 'onPress' | 'icon' | 'disabled'> {
+  isChecked?: boolean;
+}
+
+interface Props {
+  actions: MenuAction[];
+  renderAnchor: (openMenu: () => void) => ReactNode;
+}
+
+export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const anchor = renderAnchor(() => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  });
+  return (
+    <Menu visible={isOpen} onDismiss={() => setIsOpen(false)} anchor={anchor}>
+      {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
+        <Menu.Item
+          key={index}
+          title={label}
+          leadingIcon={icon}
+          trailingIcon={isChecked ? 'check' : undefined}
+          accessibilityState={{ checked: isChecked }}
+          disabled={disabled}
+          onPress={() => {
+            setIsOpen(false);
+            onPress();
+          }}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+/** An ActionMenu behind a three-dot button. */
+export function OverflowMenu({
+  label,
+  actions,
+}: {
+  label: string;
+  actions: MenuAction[];
+}): ReactElement {
+  return (
+    <ActionMenu
+      actions={actions}
+      renderAnchor={(openMenu) => (
+        <AppIconButton icon="dots-vertical" label={label} onPress={openMenu} />
+      )}
+    />
+  );
+}

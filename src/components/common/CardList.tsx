@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../constants/layout';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+  header?: ReactNode;
+  renderCard: (item: Item, index: number) => ReactElement;
+}
+
+/** A virtualised column of cards that scrolls clear of an AddButton. Cards are recycled, so they must not hold state. */
+export function CardList<Item>({ header, renderCard, ...listProps }: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      {...listProps}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderCard(item, index)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: layout.gutter, paddingBottom: 80 },
+  cell: {
+    width: '100%',
+    maxWidth: layout.maxContentWidth,
+    alignSelf: 'center',
+    gap: 12,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: 12,
+  },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { ActionMenu } from '../common/ActionMenu';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { FormRow, type FormRowProps } from './FormRow';
+import type { ChoiceProps } from './options';
+
+/** A dropdown. */
+export function Select<Value>({
+  label,
+  value,
+  options,
+  onChange,
+  disabled,
+}: ChoiceProps<Value>): ReactElement {
+  const text = options.find((option) => option.value === value)?.label ?? 'Choose…';
+  const color = disabled ? 'textSecondary' : 'textPrimary';
+  return (
+    <View style={styles.shrink}>
+      <ActionMenu
+        actions={options.map((option) => ({
+          label: option.label,
+          isChecked: option.value === value,
+          onPress: () => onChange(option.value),
+        }))}
+        renderAnchor={(openMenu) => (
+          <TouchableRipple
+            borderless
+            role="combobox"
+            aria-label={label}
+            aria-valuetext={text}
+            disabled={disabled}
+            onPress={openMenu}
+            style={styles.box}
+          >
+            <View style={styles.content}>
+              <AppText color={color} style={styles.shrink}>
+                {text}
+              </AppText>
+              <AppIcon name="chevron-down" size={20} color={color} />
+            </View>
+          </TouchableRipple>
+        )}
+      />
+    </View>
+  );
+}
+
+export function SelectRow<Value>(props: ChoiceProps<Value> & FormRowProps): ReactElement {
+  return (
+    <FormRow {...props}>
+      <Select {...props} />
+    </FormRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  box: {
+    minWidth: 112,
+    minHeight: layout.touchTarget,
+    justifyContent: 'center',
+    borderRadius: layout.controlRadius,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 6,
+  },
+});

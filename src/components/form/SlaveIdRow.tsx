@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { useSettings } from '../../context/SettingsContext';
+import { getSlaveIdRange } from '../../models/slaveId';
+import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
+import { NumberRow } from './NumberRow';
+
+interface Props {
+  /** NaN while the text is invalid. */
+  slaveId: number;
+  onChange: (slaveId: number) => void;
+  canBroadcast?: boolean;
+  hint?: string;
+  disabled?: boolean;
+}
+
+/** A reserved ID can be typed only when the setting allows it; one that is already stored stays valid. */
+export function SlaveIdRow({ slaveId, canBroadcast, ...rowProps }: Props): ReactElement {
+  const isReserved = slaveId < MIN_SLAVE_ID || slaveId > MAX_SLAVE_ID;
+  const range = getSlaveIdRange(useSettings().allowReservedSlaveIds || isReserved, canBroadcast);
+  return <NumberRow label="Slave ID" value={slaveId} range={range} {...rowProps} />;
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch, TouchableRipple } from 'react-native-paper';
+
+import { layout } from '../../constants/layout';
+import { AppText } from '../common/AppText';
+import { FieldError } from './FieldError';
+import type { FormRowProps } from './FormRow';
+import { rowStyles } from './RowGroup';
+
+interface Props extends Omit<FormRowProps, 'footer'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the touch target. */
+export function SwitchRow({ label, hint, error, value, onChange, disabled }: Props): ReactElement {
+  return (
+    <TouchableRipple
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={rowStyles.divided}
+    >
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="label" color={disabled ? 'textSecondary' : 'textPrimary'}>
+            {label}
+          </AppText>
+          {hint ? (
+            <AppText variant="detail" color="textSecondary">
+              {hint}
+            </AppText>
+          ) : null}
+          <FieldError error={error} />
+        </View>
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={value} disabled={disabled} />
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: layout.rowHeight,
+    paddingHorizontal: layout.rowPadding,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 2 },
+  indicator: { pointerEvents: 'none' },
+});

@@ -1,0 +1,41 @@
+import { DATA_TYPES, WORD_ORDERS, type DataType, type WordOrder } from '../../modbus/dataTypes';
+import type { ReadFunctionCode } from '../../modbus/request';
+import type { LineEnding } from '../../models/lineEnding';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  /** null if nothing is chosen yet. */
+  value: NoInfer<Value> | null;
+  options: readonly Option<Value>[];
+  onChange: (value: NoInfer<Value>) => void;
+  disabled?: boolean;
+}
+
+export const TABLE_OPTIONS: Option<ReadFunctionCode>[] = [
+  { value: 1, label: '01 Coils' },
+  { value: 2, label: '02 Discrete inputs' },
+  { value: 3, label: '03 Holding registers' },
+  { value: 4, label: '04 Input registers' },
+];
+
+export const DATA_TYPE_OPTIONS: Option<DataType>[] = DATA_TYPES.map((value) => ({
+  value,
+  label: value === 'string' ? 'text' : value,
+}));
+
+export const WORD_ORDER_OPTIONS: Option<WordOrder>[] = WORD_ORDERS.map((value) => ({
+  value,
+  label: value.replace('_', ' '),
+}));
+
+export const LINE_ENDING_OPTIONS: Option<LineEnding>[] = [
+  { value: 'none', label: 'None' },
+  { value: 'cr', label: 'CR' },
+  { value: 'lf', label: 'LF' },
+  { value: 'crlf', label: 'CRLF' },
+];

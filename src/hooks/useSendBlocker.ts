@@ -1,0 +1,19 @@
+import { useServices } from '../context/ServicesContext';
+import type { LockPurpose } from '../services/bus/RequestQueue';
+import { useConnection } from './useConnection';
+import { useStore } from './useStore';
+
+const LOCK_HINTS: Record<LockPurpose, string> = {
+  scan: 'A scan is using the bus',
+  listen: 'Listen is on, so nothing can be sent',
+};
+
+/** Returns why nothing can be sent now, in the user's words, or null. */
+export function useSendBlocker(): string | null {
+  const { state } = useConnection();
+  const lockPurpose = useStore(useServices().requestQueue.lockPurpose);
+  if (state !== 'connected') {
+    return 'Not connected';
+  }
+  return lockPurpose && LOCK_HINTS[lockPurpose];
+}

@@ -1,0 +1,45 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AboutScreen } from '../screens/AboutScreen';
+import { FindDevicesScreen } from '../screens/FindDevicesScreen';
+import { ImportScreen } from '../screens/ImportScreen';
+import { ListenScreen } from '../screens/ListenScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
+import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
+import { RecordingsScreen } from '../screens/RecordingsScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { TemplatesScreen } from '../screens/TemplatesScreen';
+import { TrendScreen } from '../screens/TrendScreen';
+import { Tabs } from './Tabs';
+
+/** Each screen declares its own parameters with StaticScreenProps, and draws its own header. */
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs,
+    About: AboutScreen,
+    FindDevices: FindDevicesScreen,
+    Import: ImportScreen,
+    Listen: ListenScreen,
+    ProfileEditor: ProfileEditorScreen,
+    QuickMessageEditor: QuickMessageEditorScreen,
+    Recordings: RecordingsScreen,
+    Report: ReportScreen,
+    ScanRegisters: ScanRegistersScreen,
+    Settings: SettingsScreen,
+    Templates: TemplatesScreen,
+    Trend: TrendScreen,
+  },
+});
+
+export const Navigation = createStaticNavigation(RootStack);
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merging types useNavigation.
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,49 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AppIcon, type IconName } from '../components/common/AppIcon';
+import { colors } from '../constants/colors';
+import { BuilderScreen } from '../screens/BuilderScreen';
+import { ConnectScreen } from '../screens/ConnectScreen';
+import { MonitorScreen } from '../screens/MonitorScreen';
+import { ProfilesScreen } from '../screens/ProfilesScreen';
+import { QuickMessagesScreen } from '../screens/QuickMessagesScreen';
+import { TerminalScreen } from '../screens/TerminalScreen';
+
+function createTabOptions(name: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: `${name} tab`,
+    tabBarIcon: ({ focused }) => (
+      <AppIcon name={icon} color={focused ? 'accent' : 'textSecondary'} />
+    ),
+  };
+}
+
+/** Monitor is inside its tab, so the user can change tabs while it polls. */
+const ProfilesStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { ProfileList: ProfilesScreen, Monitor: MonitorScreen },
+});
+
+export const Tabs = createBottomTabNavigator({
+  // The root view already clears the system bars at these edges.
+  safeAreaInsets: { left: 0, right: 0, bottom: 0 },
+  screenOptions: {
+    headerShown: false,
+    tabBarHideOnKeyboard: true,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarActiveBackgroundColor: colors.surfaceVariant,
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+    tabBarStyle: { height: 56 },
+  },
+  screens: {
+    Connect: { screen: ConnectScreen, options: createTabOptions('Connect', 'usb') },
+    Terminal: { screen: TerminalScreen, options: createTabOptions('Terminal', 'console') },
+    Modbus: { screen: BuilderScreen, options: createTabOptions('Modbus', 'swap-horizontal') },
+    Profiles: { screen: ProfilesStack, options: createTabOptions('Profiles', 'gauge') },
+    Quick: { screen: QuickMessagesScreen, options: createTabOptions('Quick', 'flash') },
+  },
+});

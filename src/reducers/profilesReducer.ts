@@ -1,0 +1,14 @@
+import { profileSchema, type Profile } from '../models/profile';
+import { upsertById } from './upsertById';
+
+export type ProfilesAction = { type: 'save'; profile: Profile } | { type: 'delete'; id: string };
+
+export function reduceProfiles(profiles: Profile[], action: ProfilesAction): Profile[] {
+  switch (action.type) {
+    case 'save':
+      // One invalid profile would make the whole file unreadable at the next start.
+      return upsertById(profiles, profileSchema.parse(action.profile));
+    case 'delete':
+      return profiles.filter(({ id }) => id !== action.id);
+  }
+}

@@ -1,0 +1,24 @@
+import { quickMessageSchema, type QuickMessage } from '../models/quickMessage';
+import { upsertById } from './upsertById';
+
+export type QuickMessagesAction =
+  { type: 'save'; message: Omit<QuickMessage, 'order'> } | { type: 'delete'; id: string };
+
+function assignOrder(messages: QuickMessage[]): QuickMessage[] {
+  return messages.map((message, order) => ({ ...message, order }));
+}
+
+/** Keeps each message's order equal to its index. */
+export function reduceQuickMessages(
+  messages: QuickMessage[],
+  action: QuickMessagesAction,
+): QuickMessage[] {
+  switch (action.type) {
+    case 'save':
+      return assignOrder(
+        upsertById(messages, quickMessageSchema.parse({ ...action.message, order: 0 })),
+      );
+    case 'delete':
+      return assignOrder(messages.filter(({ id }) => id !== action.id));
+  }
+}

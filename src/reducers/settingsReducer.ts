@@ -1,0 +1,29 @@
+import type { ControlLines, SerialConfig } from '../models/serialConfig';
+import { settingsSchema, type Settings } from '../models/settings';
+
+export type SettingsAction =
+  | { type: 'update'; changes: Partial<Settings> }
+  | { type: 'saveDeviceConfig'; deviceKey: string; config: SerialConfig }
+  | { type: 'saveControlLines'; deviceKey: string; controlLines: ControlLines };
+
+function getChanges(settings: Settings, action: SettingsAction): Partial<Settings> {
+  switch (action.type) {
+    case 'update':
+      return action.changes;
+    case 'saveDeviceConfig':
+      return {
+        lastConfigByDevice: { ...settings.lastConfigByDevice, [action.deviceKey]: action.config },
+      };
+    case 'saveControlLines':
+      return {
+        controlLinesByDevice: {
+          ...settings.controlLinesByDevice,
+          [action.deviceKey]: action.controlLines,
+        },
+      };
+  }
+}
+
+export function reduceSettings(settings: Settings, action: SettingsAction): Settings {
+  return settingsSchema.parse({ ...settings, ...getChanges(settings, action) });
+}

@@ -1,0 +1,17 @@
+import type { Platform } from '../platform/Platform';
+import { RequestQueue } from './bus/RequestQueue';
+import { Connection } from './connection/Connection';
+
+/** What every service that uses the bus depends on. */
+export interface BusServices extends Pick<Platform, 'clock' | 'lifecycle'> {
+  connection: Connection;
+  requestQueue: RequestQueue;
+}
+
+export function createBusServices(
+  platform: Pick<Platform, 'clock' | 'lifecycle' | 'serialPort' | 'bleSerial'>,
+): BusServices {
+  const { clock, lifecycle } = platform;
+  const connection = new Connection(platform);
+  return { clock, lifecycle, connection, requestQueue: new RequestQueue(connection, platform) };
+}

@@ -1,0 +1,7 @@
+import type { CoreServices } from '../CoreServices';
+
+export type MonitorServices = object;
+
+export function createMonitorServices(_dependencies: CoreServices): MonitorServices {
+  return {};
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import {
+  DEFAULT_SAVED_DATA,
+  FORMAT_VERSION,
+  savedDataSchema,
+  type SavedData,
+} from '../../models/savedData';
+import type { FileStore } from '../../platform/FileStore';
+import { Store } from '../Store';
+import { DurableFile } from './DurableFile';
+
+export type SavedDataKey = keyof SavedData;
+
+export interface StorageState {
+  /** backupName is null if the file could not be renamed either. */
+  unreadableFiles: { key: SavedDataKey; backupName: string | null }[];
+  /** The data whose latest save failed. */
+  unsavedKeys: SavedDataKey[];
+}
+
+/** Keeps profiles, quick messages and settings in one JSON file each: { "version": 1, KEY: data }. */
+export class SavedDataStorage {
+  private readonly store = new Store<StorageState>({ unreadableFiles: [], unsavedKeys: [] });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly files: { key: SavedDataKey; file: DurableFile<Partial<SavedData>> }[];
+  private storedData = DEFAULT_SAVED_DATA;
+  private latestData = DEFAULT_SAVED_DATA;
+  private pendingSave = Promise.resolve();
+
+  constructor(fileStore: FileStore) {
+    this.files = savedDataSchema.keyof().options.map((key) => {
+      const schema = z.object({
+        version: z.literal(FORMAT_VERSION),
+        [key]: savedDataSchema.shape[key],
+      });
+      const parseText = (text: string): Partial<SavedData> => ({
+        [key]: schema.parse(JSON.parse(text))[key],
+      });
+      return { key, file: new DurableFile(fileStore, `${key}.json`, parseText) };
+    });
+  }
+
+  /** Call once, before the first save. A missing or unreadable file loads as defaults. */
+  async load(): Promise<void> {
+    const unreadableFiles: StorageState['unreadableFiles'] = [];
+    for (const { key, file } of this.files) {
+      const loaded = await file.load().catch(() => null);
+      this.storedData = { ...this.storedData, ...loaded?.content };
+      if (loaded === null || loaded.backupName !== null) {
+        unreadableFiles.push({ key, backupName: loaded?.backupName ?? null });
+      }
+    }
+    this.store.updateState({ unreadableFiles });
+    this.latestData = this.storedData;
+  }
+
+  /** Returns the data that was last loaded or passed to save. */
+  getLatestData(): SavedData {
+    return this.latestData;
+  }
+
+  /** Writes the parts of data that changed, one save at a time. A failure appears in unsavedKeys. */
+  save(data: SavedData): Promise<void> {
+    this.latestData = data;
+    return this.retrySave();
+  }
+
+  retrySave(): Promise<void> {
+    this.pendingSave = this.pendingSave.then(() => this.writeChangedFiles());
+    return this.pendingSave;
+  }
+
+  dismissUnreadableFiles(): void {
+    this.store.updateState({ unreadableFiles: [] });
+  }
+
+  private async writeChangedFiles(): Promise<void> {
+    const data = this.latestData;
+    const unsavedKeys: SavedDataKey[] = [];
+    for (const { key, file } of this.files.filter(
+      (entry) => data[entry.key] !== this.storedData[entry.key],
+    )) {
+      try {
+        await file.save(JSON.stringify({ version: FORMAT_VERSION, [key]: data[key] }));
+        this.storedData = { ...this.storedData, [key]: data[key] };
+      } catch {
+        unsavedKeys.push(key);
+      }
+    }
+    if (unsavedKeys.length > 0 || this.getState().unsavedKeys.length > 0) {
+      this.store.updateState({ unsavedKeys });
+    }
+  }
+}
