@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../../App';
+import { SimulatorPanel } from './SimulatorPanel';
+import { createDevPlatform } from './createDevPlatform';
+import { createPanelSections } from './panelControls';
+
+const platform = createDevPlatform();
+const panelSections = createPanelSections(platform, platform.lifecycle);
+
+export function DevApp(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <View style={styles.app}>
+        <App platform={platform} />
+      </View>
+      <SimulatorPanel sections={panelSections} />
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,55 @@
+import { Paths } from 'expo-file-system';
+import { Platform as ReactNativePlatform } from 'react-native';
+
+import type { Platform } from '../../src/platform/Platform';
+import { NativeAppLifecycle } from '../../src/platform/native/NativeAppLifecycle';
+import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
+import { createPdfPrinter, filePicker, shareSheet } from '../../src/platform/native/fileExchange';
+import { clipboard, display } from '../../src/platform/native/systemControls';
+import { systemClock } from '../../src/platform/systemClock';
+import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { PhoneClock } from '../fakes/PhoneClock';
+import { createFakeTransports, type FakeTransports } from '../fakes/createFakeTransports';
+import { FakeSystemSettings } from '../fakes/systemFakes';
+import { createBrowserAdapters, type HostAdapters } from './browserAdapters';
+
+const BLE_CONNECT_DELAY_MS = 600;
+
+type DevPlatform = Platform & FakeTransports & { lifecycle: FakeAppLifecycle };
+
+/** Returns a Platform in real time for a browser or Expo Go, with simulated USB and BLE devices. */
+export function createDevPlatform(): DevPlatform {
+  const transports = createFakeTransports(systemClock, { recordsTraffic: false });
+  transports.bleSerial.connectDelayMs = BLE_CONNECT_DELAY_MS;
+  const lifecycle = createLifecycle();
+  return {
+    ...transports,
+    ...(ReactNativePlatform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
+    lifecycle,
+    clock: new PhoneClock(systemClock, lifecycle),
+    systemSettings: new FakeSystemSettings(transports.bleSerial),
+  };
+}
+
+/** Follows the panel as well as AppState, which in a browser is the page's visibility. */
+function createLifecycle(): FakeAppLifecycle {
+  const lifecycle = new FakeAppLifecycle();
+  const hostLifecycle = new NativeAppLifecycle();
+  hostLifecycle.on('background', () => lifecycle.enterBackground());
+  hostLifecycle.on('foreground', () => lifecycle.enterForeground());
+  return lifecycle;
+}
+
+function createPhoneAdapters(): HostAdapters {
+  const cacheFiles = new NativeFileStore(Paths.cache.uri);
+  return {
+    documentFiles: new NativeFileStore(Paths.document.uri),
+    recordingFiles: new NativeFileStore(`${Paths.document.uri}recordings/`),
+    cacheFiles,
+    shareSheet,
+    filePicker,
+    pdfPrinter: createPdfPrinter(cacheFiles),
+    clipboard,
+    display,
+  };
+}

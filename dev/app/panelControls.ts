@@ -1,0 +1,115 @@
+import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import type { FakeTransports } from '../fakes/createFakeTransports';
+import type { FaultInjector } from '../simulator/FaultInjector';
+import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
+
+const SLAVE_DEVICE_FAILURE = 0x04;
+/** Longer than the app's default response timeout. */
+const LATE_RESPONSE_DELAY_MS = 1300;
+
+export interface PanelControl {
+  label: string;
+  onPress(): void;
+  /** Present on a switch, which is off in the initial state; absent on a button. */
+  isOn?(): boolean;
+}
+
+export interface PanelSection {
+  title: string;
+  controls: PanelControl[];
+}
+
+export function createPanelSections(
+  transports: FakeTransports,
+  lifecycle: FakeAppLifecycle,
+): PanelSection[] {
+  const backgroundSwitch = createSwitch(
+    'App in background',
+    () => !lifecycle.isInForeground(),
+    (isOn) => (isOn ? lifecycle.enterBackground() : lifecycle.enterForeground()),
+  );
+  return [
+    { title: 'USB', controls: createUsbControls(transports) },
+    { title: 'Next response', controls: createFaultControls(transports) },
+    { title: 'Bus', controls: createBusControls(transports) },
+    { title: 'Bluetooth', controls: createBluetoothControls(transports) },
+    { title: 'Phone', controls: [backgroundSwitch] },
+  ];
+}
+
+function createUsbControls({ serialPort }: FakeTransports): PanelControl[] {
+  return [
+    ...ADAPTER_NAMES.map((name) =>
+      createSwitch(
+        `${name.toUpperCase()} unplugged`,
+        () => !serialPort.isAttached(name),
+        (isOn) => (isOn ? serialPort.unplugAdapter(name) : serialPort.replugAdapter(name)),
+      ),
+    ),
+    createFlagSwitch('Refuse USB access', [serialPort], 'isPermissionRefused'),
+  ];
+}
+
+function createFaultControls({ serialPort, simulator }: FakeTransports): PanelControl[] {
+  // Without a USB connection, the bus in use is the HM-10's.
+  const getFaults = (): FaultInjector =>
+    (serialPort.getConnectedBus() ?? simulator.buses.ch340).faults;
+  return [
+    { label: 'Bad CRC', onPress: () => getFaults().corruptNextCrc() },
+    { label: 'Exception 04', onPress: () => getFaults().refuseNextRequest(SLAVE_DEVICE_FAILURE) },
+    { label: 'Late', onPress: () => getFaults().delayNextResponse(LATE_RESPONSE_DELAY_MS) },
+    { label: 'Truncated', onPress: () => getFaults().truncateNextResponse() },
+    { label: 'Dropped', onPress: () => getFaults().dropNextResponse() },
+  ];
+}
+
+function createBusControls({ simulator }: FakeTransports): PanelControl[] {
+  const { buses, slaves, secondMaster } = simulator;
+  const faultInjectors = Object.values(buses).map((bus) => bus.faults);
+  return [
+    createFlagSwitch('All slaves silent', faultInjectors, 'isSilent'),
+    createFlagSwitch('Sensor silent', [slaves.sensor, slaves.ftdiSensor], 'isSilent'),
+    createFlagSwitch('Relay board silent', [slaves.relayBoard], 'isSilent'),
+    createFlagSwitch('Drive silent', [slaves.drive], 'isSilent'),
+    createFlagSwitch('Meter silent', [slaves.meter], 'isSilent'),
+    createFlagSwitch('Adapter echo', faultInjectors, 'hasEcho'),
+    createSwitch(
+      'Second master on FTDI',
+      () => secondMaster.isPolling(),
+      (isOn) => (isOn ? secondMaster.startPolling() : secondMaster.stopPolling()),
+    ),
+  ];
+}
+
+function createBluetoothControls({ bleSerial, simulator }: FakeTransports): PanelControl[] {
+  return [
+    createSwitch(
+      'Bluetooth off',
+      () => !bleSerial.isBluetoothOn(),
+      (isOn) => bleSerial.setBluetoothOn(!isOn),
+    ),
+    createFlagSwitch('Refuse Bluetooth access', [bleSerial], 'isPermissionRefused'),
+    createFlagSwitch('ESP32 flood', [simulator.bleModules.esp32], 'isFlooding'),
+    { label: 'Drop link', onPress: () => bleSerial.dropLink() },
+  ];
+}
+
+function createSwitch(
+  label: string,
+  isOn: () => boolean,
+  setOn: (isOn: boolean) => void,
+): PanelControl {
+  return { label, isOn, onPress: () => setOn(!isOn()) };
+}
+
+function createFlagSwitch<Flag extends string>(
+  label: string,
+  targets: Record<NoInfer<Flag>, boolean>[],
+  flag: Flag,
+): PanelControl {
+  return createSwitch(
+    label,
+    () => targets[0][flag],
+    (isOn) => targets.forEach((target) => (target[flag] = isOn)),
+  );
+}
