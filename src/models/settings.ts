@@ -7,6 +7,7 @@ import { controlLinesSchema, DEFAULT_SERIAL_CONFIG, serialConfigSchema } from '.
 
 export const LOG_LIMIT_RANGE: Range = { min: 100, max: 50000 };
 export const INTER_FRAME_RANGE_MS: Range = { min: 0, max: 1000 };
+export const ADDRESS_NOTATIONS = ['zeroBased', 'hex', 'modicon'] as const;
 
 export const settingsSchema = z.object({
   defaultConfig: serialConfigSchema.default(DEFAULT_SERIAL_CONFIG),
@@ -18,7 +19,7 @@ export const settingsSchema = z.object({
   keepAwake: z.boolean().default(false),
   /** For the Builder and quick messages; a profile has its own. */
   responseTimeoutMs: createIntegerSchema(RESPONSE_TIMEOUT_RANGE_MS).default(1000),
-  addressNotation: z.enum(['zeroBased', 'hex', 'modicon']).default('zeroBased'),
+  addressNotation: z.enum(ADDRESS_NOTATIONS).default('zeroBased'),
   /** Allows slave ID 0 (broadcast) and 248..255 in forms. */
   allowReservedSlaveIds: z.boolean().default(false),
   displayMode: z.enum(['hex', 'ascii', 'both']).default('both'),

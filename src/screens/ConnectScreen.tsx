@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
+import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { BlePanel } from '../components/connection/BlePanel';
+import { TransportErrorBanner } from '../components/connection/TransportErrorBanner';
+import { UsbPanel } from '../components/connection/UsbPanel';
+import type { Option } from '../components/form/options';
+import { Segments } from '../components/form/Segments';
+import { useServices } from '../context/ServicesContext';
+import { useConnection } from '../hooks/useConnection';
+
+type Transport = 'usb' | 'ble';
+
+const TRANSPORT_OPTIONS: Option<Transport>[] = [
+  { value: 'usb', label: 'USB' },
+  { value: 'ble', label: 'BLE' },
+];
 
 export function ConnectScreen(): ReactElement {
-  return <Screen title="Connect" />;
+  const navigation = useNavigation();
+  const { connection } = useServices();
+  const { state, lastError } = useConnection();
+  const [transport, setTransport] = useState<Transport>('usb');
+
+  function handleAttempt(attempt: Promise<boolean>): void {
+    void attempt.then((isConnected) => {
+      if (isConnected && navigation.isFocused()) {
+        navigation.navigate('Tabs', { screen: 'Terminal' });
+      }
+    });
+  }
+
+  return (
+    <Screen title="Connect">
+      <ScrollContent>
+        {lastError && (
+          <TransportErrorBanner
+            code={lastError}
+            onRetry={() => handleAttempt(connection.reconnect())}
+          />
+        )}
+        <Segments
+          label="Connection type"
+          value={transport}
+          options={TRANSPORT_OPTIONS}
+          onChange={setTransport}
+        />
+        {transport === 'usb' ? (
+          <UsbPanel onAttempt={handleAttempt} />
+        ) : (
+          <BlePanel onAttempt={handleAttempt} />
+        )}
+      </ScrollContent>
+      {(state === 'connected' || state === 'connecting') && (
+        <DockedActions
+          actions={[
+            {
+              label: state === 'connected' ? 'Disconnect' : 'Cancel',
+              icon: 'power-plug-off-outline',
+              variant: 'outlined',
+              color: 'textPrimary',
+              onPress: () => void connection.disconnect(),
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import type { Platform } from '../platform/Platform';
 import { createBusServices } from './BusServices';
+import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
 import {
   createDiscoveryServices,
@@ -13,6 +14,7 @@ import { TrafficLog } from './terminal/TrafficLog';
 
 export interface Services
   extends CoreServices, MonitorServices, EvidenceServices, DiscoveryServices, QuickServices {
+  bleScanner: BleScanner;
   storage: SavedDataStorage;
 }
 
@@ -26,6 +28,7 @@ export function createServices(platform: Platform): Services {
     ...createEvidenceServices({ ...core, ...monitor }),
     ...createDiscoveryServices(core),
     ...createQuickServices(core),
+    bleScanner: new BleScanner(platform),
     storage: new SavedDataStorage(platform.documentFiles),
   };
 }

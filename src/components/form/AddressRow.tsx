@@ -13,11 +13,9 @@ import {
   type AddressNotation,
   type TableAddress,
 } from '../../models/address';
-import { settingsSchema } from '../../models/settings';
+import { ADDRESS_NOTATIONS } from '../../models/settings';
 import { AppButton } from '../common/AppButton';
 import { NumberTextRow } from './NumberRow';
-
-const NOTATIONS = settingsSchema.shape.addressNotation.unwrap().options;
 
 interface Props {
   label: string;
@@ -33,7 +31,7 @@ interface Props {
 }
 
 function describeOtherNotations(fc: number, address: number, notation: AddressNotation): string {
-  return NOTATIONS.filter((other) => other !== notation)
+  return ADDRESS_NOTATIONS.filter((other) => other !== notation)
     .map((other) => `${ADDRESS_NOTATION_NAMES[other]} ${formatAddress({ fc, address }, other)}`)
     .join(' · ');
 }

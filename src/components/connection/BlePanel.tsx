@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
+import { useStore } from '../../hooks/useStore';
+import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/bleDevice';
+import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
+import { AppButton } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { CountedHeading } from '../common/CountedHeading';
+import { LabelledProgress } from '../common/LabelledProgress';
+import { StatusLabel } from '../common/StatusLabel';
+import { LinkRow } from '../form/LinkRow';
+import { RowGroup } from '../form/RowGroup';
+import { Section } from '../form/Section';
+import { SignalStrength } from './SignalStrength';
+import { TransportErrorBanner } from './TransportErrorBanner';
+
+export function BlePanel({
+  onAttempt,
+}: {
+  onAttempt: (attempt: Promise<boolean>) => void;
+}): ReactElement {
+  const { bleScanner, connection } = useServices();
+  const current = useConnection();
+  const { phase, elapsedMs, devices, error } = useStore(bleScanner);
+  const startScan = (): void => void bleScanner.startScan();
+
+  function renderDevice(device: BleDevice): ReactElement {
+    const isOpen = current.state === 'connected' && current.deviceId === device.id;
+    const bleProfile = isOpen ? current.bleProfile : device.bleProfile;
+    return (
+      <LinkRow
+        key={device.id}
+        icon="bluetooth"
+        title={device.name ?? 'Unnamed device'}
+        accessibilityLabel={`Connect to ${device.name ?? device.id}`}
+        details={[bleProfile ? BLE_PROFILE_NAMES[bleProfile] : 'Unknown type', device.id]}
+        trailing={
+          isOpen ? (
+            <StatusLabel icon="check-circle" text="Open" color="success" />
+          ) : (
+            device.rssi !== null && <SignalStrength rssi={device.rssi} />
+          )
+        }
+        disabled={current.state === 'connecting'}
+        onPress={() => onAttempt(isOpen ? Promise.resolve(true) : connection.connectBle(device))}
+      />
+    );
+  }
+
+  return (
+    <Section
+      icon="bluetooth"
+      title="BLE modules"
+      description="Nordic UART, HM-10, JDY-08, ESP32 and similar. The baud rate is set in the module."
+      trailing={
+        phase === 'scanning' ? (
+          <AppButton
+            variant="pill"
+            color="textSecondary"
+            icon="stop"
+            label="Stop"
+            accessibilityLabel="Stop scan"
+            onPress={() => bleScanner.stopScan()}
+          />
+        ) : (
+          <AppButton
+            variant="pill"
+            icon="magnify"
+            label="Scan"
+            disabled={current.state === 'connecting'}
+            onPress={startScan}
+          />
+        )
+      }
+    >
+      {phase === 'scanning' && (
+        <LabelledProgress
+          progress={elapsedMs / BLE_SCAN_DURATION_MS}
+          label={`Scanning, ${Math.ceil((BLE_SCAN_DURATION_MS - elapsedMs) / 1000)} s left`}
+        />
+      )}
+      {error && error !== current.lastError && (
+        <TransportErrorBanner code={error} onRetry={startScan} />
+      )}
+      {phase === 'finished' && !error && devices.length === 0 && (
+        <Banner
+          severity="info"
+          title="No devices found"
+          message="Check that the module is powered and not connected to another phone, then scan again."
+        />
+      )}
+      {devices.length > 0 && (
+        <>
+          <CountedHeading title="Found" count={devices.length} />
+          <RowGroup>{devices.map(renderDevice)}</RowGroup>
+        </>
+      )}
+    </Section>
+  );
+}

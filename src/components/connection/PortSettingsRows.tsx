@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
+import { usePortSettings } from '../../hooks/usePortSettings';
+import { useStore } from '../../hooks/useStore';
+import { isCdcBoard } from '../../models/usbDevice';
+import { SwitchRow } from '../form/SwitchRow';
+import { SerialConfigRows } from './SerialConfigRows';
+
+/** The serial settings and control lines of the open USB port. Each change applies at once. */
+export function PortSettingsRows(): ReactElement {
+  const { state, config, controlLines, usbDevice } = useConnection();
+  const { changeConfig, changeControlLines } = usePortSettings();
+  const lockPurpose = useStore(useServices().requestQueue.lockPurpose);
+  const disabled = state !== 'connected' || lockPurpose === 'scan';
+  return (
+    <>
+      <SerialConfigRows
+        config={config}
+        onChange={(changedConfig) => void changeConfig(changedConfig)}
+        isCdcBoardOpen={usbDevice !== null && isCdcBoard(usbDevice)}
+        disabled={disabled}
+      />
+      <SwitchRow
+        label="DTR"
+        hint="Some boards send nothing without it"
+        value={controlLines.dtr}
+        onChange={(dtr) => void changeControlLines({ ...controlLines, dtr })}
+        disabled={disabled}
+      />
+      <SwitchRow
+        label="RTS"
+        hint="Can hold an ESP32 in reset"
+        value={controlLines.rts}
+        onChange={(rts) => void changeControlLines({ ...controlLines, rts })}
+        disabled={disabled}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import type { SystemSettings } from '../../platform/Platform';
+import type { TransportErrorCode } from '../../platform/TransportError';
+import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorText';
+import type { ButtonAction } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+
+const SYSTEM_ACTIONS: Partial<
+  Record<TransportErrorCode, { label: string; method: keyof SystemSettings }>
+> = {
+  bluetoothOff: { label: 'Turn on Bluetooth', method: 'requestBluetoothEnable' },
+  bluetoothPermissionDenied: { label: 'Open system settings', method: 'openAppSettings' },
+  locationOff: { label: 'Open Location settings', method: 'openLocationSettings' },
+};
+
+const PERMANENT_ERRORS: TransportErrorCode[] = [
+  'bluetoothUnsupported',
+  'noSerialService',
+  'severalDevices',
+  'unsupportedConfig',
+  'unsupportedDevice',
+];
+
+export function TransportErrorBanner({
+  code,
+  onRetry,
+}: {
+  code: TransportErrorCode;
+  onRetry: () => void;
+}): ReactElement {
+  const { systemSettings } = useServices().platform;
+  const { title, advice } = TRANSPORT_ERROR_TEXT[code];
+  const systemAction = SYSTEM_ACTIONS[code];
+  const actions: ButtonAction[] = PERMANENT_ERRORS.includes(code)
+    ? []
+    : [{ label: 'Retry', onPress: onRetry }];
+  if (systemAction) {
+    actions.push({
+      label: systemAction.label,
+      onPress: () => void systemSettings[systemAction.method](),
+    });
+  }
+  return <Banner severity="error" title={title} message={advice} actions={actions} />;
+}

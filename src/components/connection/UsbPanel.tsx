@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
+import { useConnection } from '../../hooks/useConnection';
+import { useUsbDevices } from '../../hooks/useUsbDevices';
+import { formatSerialConfig, type SerialConfig } from '../../models/serialConfig';
+import {
+  BOOTLOADER_BAUD_RATE,
+  formatUsbId,
+  getDefaultControlLines,
+  getUsbDeviceKey,
+  getUsbDeviceName,
+  isCdcBoard,
+  type UsbDevice,
+} from '../../models/usbDevice';
+import { Banner } from '../common/Banner';
+import { StatusLabel } from '../common/StatusLabel';
+import { LinkRow } from '../form/LinkRow';
+import { RowGroup } from '../form/RowGroup';
+import { Section } from '../form/Section';
+import { BootloaderDialog } from './BootloaderDialog';
+import { PortSettingsRows } from './PortSettingsRows';
+import { SerialConfigRows } from './SerialConfigRows';
+
+/** A device opens with its last settings, unless the user has just chosen others on this panel. */
+export function UsbPanel({
+  onAttempt,
+}: {
+  onAttempt: (attempt: Promise<boolean>) => void;
+}): ReactElement {
+  const { connection } = useServices();
+  const current = useConnection();
+  const settings = useSettings();
+  const dispatch = useSettingsDispatch();
+  const devices = useUsbDevices();
+  const [chosenConfig, setChosenConfig] = useState<SerialConfig | null>(null);
+  const [unconfirmedDevice, setUnconfirmedDevice] = useState<UsbDevice | null>(null);
+  const openDeviceId = current.state === 'connected' ? current.usbDevice?.deviceId : undefined;
+  const firstSerialDevice = devices.find(({ driverName }) => driverName !== null);
+
+  function getConfig(device: UsbDevice | undefined): SerialConfig {
+    return (
+      chosenConfig ??
+      (device && settings.lastConfigByDevice[getUsbDeviceKey(device)]) ??
+      settings.defaultConfig
+    );
+  }
+
+  function connectDevice(device: UsbDevice): void {
+    const deviceKey = getUsbDeviceKey(device);
+    const config = getConfig(device);
+    dispatch({ type: 'saveDeviceConfig', deviceKey, config });
+    setChosenConfig(null);
+    onAttempt(
+      connection.connectUsb(
+        device,
+        config,
+        settings.controlLinesByDevice[deviceKey] ?? getDefaultControlLines(device),
+      ),
+    );
+  }
+
+  function handlePress(device: UsbDevice): void {
+    if (device.deviceId === openDeviceId) {
+      onAttempt(Promise.resolve(true));
+    } else if (isCdcBoard(device) && getConfig(device).baudRate === BOOTLOADER_BAUD_RATE) {
+      setUnconfirmedDevice(device);
+    } else {
+      connectDevice(device);
+    }
+  }
+
+  function renderDevice(device: UsbDevice): ReactElement {
+    const isOpen = device.deviceId === openDeviceId;
+    const isSupported = device.driverName !== null;
+    const configText = isOpen
+      ? formatSerialConfig(current.config)
+      : `Opens at ${formatSerialConfig(getConfig(device))}`;
+    return (
+      <LinkRow
+        key={device.deviceId}
+        icon="usb-port"
+        title={getUsbDeviceName(device)}
+        accessibilityLabel={`Connect to ${getUsbDeviceName(device)}`}
+        details={[
+          [formatUsbId(device), device.productName].filter(Boolean).join(' · '),
+          isSupported ? configText : 'Not a serial adapter',
+        ]}
+        trailing={isOpen && <StatusLabel icon="check-circle" text="Open" color="success" />}
+        disabled={!isSupported || current.state === 'connecting'}
+        onPress={() => handlePress(device)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Section icon="usb" title={`USB devices (${devices.length})`}>
+        {devices.length > 0 && <RowGroup>{devices.map(renderDevice)}</RowGroup>}
+        {!firstSerialDevice && (
+          <Banner
+            severity="info"
+            title="Plug in a USB serial adapter"
+            message="Use an OTG cable and an RS-485 or RS-232 adapter with a CH340, CP210x, FTDI or PL2303 chip. Some phones need OTG turned on in their settings."
+          />
+        )}
+      </Section>
+      <Section icon="tune" title="Serial settings">
+        <RowGroup>
+          {openDeviceId === undefined ? (
+            <SerialConfigRows
+              config={getConfig(current.usbDevice ?? firstSerialDevice)}
+              onChange={setChosenConfig}
+            />
+          ) : (
+            <PortSettingsRows />
+          )}
+        </RowGroup>
+      </Section>
+      {unconfirmedDevice && (
+        <BootloaderDialog
+          onConfirm={() => connectDevice(unconfirmedDevice)}
+          onDismiss={() => setUnconfirmedDevice(null)}
+        />
+      )}
+    </>
+  );
+}

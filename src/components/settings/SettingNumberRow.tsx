@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
+import type { Range } from '../../models/range';
+import { NumberRow } from '../form/NumberRow';
+
+interface Props {
+  name: 'interFrameMs' | 'logLimit' | 'responseTimeoutMs';
+  label: string;
+  hint: string;
+  unit: string;
+  range: Range;
+}
+
+/**
+ * Applies a number when the field or the screen is left, not on each key: a log limit of 500,
+ * typed on the way to 5000, would drop log lines.
+ */
+export function SettingNumberRow({ name, ...rowProps }: Props): ReactElement {
+  const savedValue = useSettings()[name];
+  const dispatch = useSettingsDispatch();
+  const [typedValue, setTypedValue] = useState<number | null>(null);
+
+  function applyTypedValue(): void {
+    if (typedValue !== null && !Number.isNaN(typedValue)) {
+      dispatch({ type: 'update', changes: { [name]: typedValue } });
+      setTypedValue(null);
+    }
+  }
+
+  const handleUnmount = useEffectEvent(applyTypedValue);
+  useEffect(() => () => handleUnmount(), []);
+
+  return (
+    <NumberRow
+      {...rowProps}
+      value={typedValue ?? savedValue}
+      onChange={setTypedValue}
+      onBlur={applyTypedValue}
+    />
+  );
+}

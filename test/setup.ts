@@ -1,0 +1,21 @@
+import { format } from 'node:util';
+
+// The test renderer has no layout; with zero-height rows FlashList would render every item.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 40 }),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const warnings: string[] = [];
+console.warn = console.error = (...details) => warnings.push(format(...details));
+
+afterEach(() => {
+  expect(warnings.splice(0)).toEqual([]);
+});
