@@ -21,6 +21,7 @@ const CHROMIUM_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  '--system-font-family=Roboto',
 ];
 
 interface DevAppOptions {
@@ -44,7 +45,6 @@ export async function runInDevApp(
     browser = await chromium.launch({
       executablePath: findChromium(),
       args: CHROMIUM_FLAGS,
-      env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
     });
     const page = await browser.newPage({
       deviceScaleFactor: 2,
