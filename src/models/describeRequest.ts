@@ -1,0 +1,89 @@
+import { BROADCAST_SLAVE_ID } from '../modbus/limits';
+import { isBitFunctionCode, type ModbusRequest } from '../modbus/request';
+import type { ExceptionResult, OkResult } from '../modbus/result';
+import { formatAddress, getTableFunctionCode, TABLE_NAMES, type AddressNotation } from './address';
+import { describeException } from './describeResult';
+import { formatHexNumber } from './hex';
+import { formatCount } from './text';
+
+const MAX_LISTED_VALUE_COUNT = 8;
+
+function formatValues(fc: number, values: number[]): string {
+  const texts = values
+    .slice(0, MAX_LISTED_VALUE_COUNT)
+    .map((value) => (isBitFunctionCode(fc) ? ['OFF', 'ON'][value] : String(value)));
+  const omittedCount = values.length - texts.length;
+  return texts.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+}
+
+function describeRange(
+  start: { fc: number; address: number },
+  count: number,
+  notation: AddressNotation,
+): string {
+  const tableName = TABLE_NAMES[getTableFunctionCode(start.fc)];
+  return `${formatCount(count, tableName)} at ${formatAddress(start, notation)}`;
+}
+
+function describeWrite(
+  start: { fc: number; address: number },
+  values: number[],
+  notation: AddressNotation,
+): string {
+  return `write ${describeRange(start, values.length, notation)}: ${formatValues(start.fc, values)}`;
+}
+
+function describeOperation(request: ModbusRequest, notation: AddressNotation): string {
+  switch (request.fc) {
+    case 1:
+    case 2:
+    case 3:
+    case 4:
+      return `read ${describeRange(request, request.quantity, notation)}`;
+    case 23: {
+      const writeStart = { fc: request.fc, address: request.writeAddress };
+      const readText = describeRange(request, request.quantity, notation);
+      return `${describeWrite(writeStart, request.values, notation)}, then read ${readText}`;
+    }
+    case 43:
+      return 'read device identification';
+    case 'custom':
+      return `function 0x${formatHexNumber(request.functionCode, 2)} with ${formatCount(request.data.length, 'data byte')}`;
+    default:
+      return describeWrite(request, request.values, notation);
+  }
+}
+
+/** Returns text such as "Slave 1, read 2 holding registers at 100". */
+export function describeRequest(request: ModbusRequest, notation: AddressNotation): string {
+  const target = request.slaveId === BROADCAST_SLAVE_ID ? 'Broadcast' : `Slave ${request.slaveId}`;
+  return `${target}, ${describeOperation(request, notation)}`;
+}
+
+function describeData(request: ModbusRequest, data: number[]): string {
+  switch (request.fc) {
+    case 5:
+    case 6:
+    case 15:
+    case 16:
+      return 'write confirmed';
+    case 43:
+      return 'device identification';
+    case 'custom':
+      return formatCount(data.length, 'data byte');
+    default:
+      return `${data.length === 1 ? 'value' : 'values'} ${formatValues(request.fc, data)}`;
+  }
+}
+
+/** Returns text such as "Slave 1, values 253, 601". Register values are unsigned words. */
+export function describeResponse(
+  request: ModbusRequest,
+  response: OkResult | ExceptionResult,
+): string {
+  const content =
+    response.status === 'ok'
+      ? describeData(request, response.data)
+      : describeException(response.exceptionCode);
+  return `Slave ${response.slaveId}, ${content}`;
+}
