@@ -1,7 +1,56 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { AddButton } from '../components/common/AddButton';
+import { CardList } from '../components/common/CardList';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
+import { CountedHeading } from '../components/common/CountedHeading';
+import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
+import { ProfileCard } from '../components/profiles/ProfileCard';
+import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
+import type { Profile } from '../models/profile';
+import { formatCount } from '../models/text';
+
+type OpenDialog = { kind: 'add' } | { kind: 'delete'; profile: Profile };
 
 export function ProfilesScreen(): ReactElement {
-  return <Screen title="Profiles" />;
+  const profiles = useProfiles();
+  const dispatch = useProfilesDispatch();
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const closeDialog = (): void => setDialog(null);
+  return (
+    <Screen title="Profiles">
+      {profiles.length === 0 ? (
+        <EmptyState
+          icon="gauge"
+          title="No profiles yet — create one to monitor registers"
+          hint="Tap + to start from a device template, a register map file or a blank profile."
+        />
+      ) : (
+        <CardList
+          data={profiles}
+          keyExtractor={({ id }) => id}
+          header={<CountedHeading title="Profiles" count={profiles.length} />}
+          renderCard={(profile) => (
+            <ProfileCard
+              profile={profile}
+              onDelete={() => setDialog({ kind: 'delete', profile })}
+            />
+          )}
+        />
+      )}
+      <AddButton label="Add profile" onPress={() => setDialog({ kind: 'add' })} />
+      {dialog?.kind === 'add' && <AddProfileDialog onDismiss={closeDialog} />}
+      {dialog?.kind === 'delete' && (
+        <ConfirmDialog
+          title={`Delete ${dialog.profile.name}?`}
+          message={`The profile and its ${formatCount(dialog.profile.registers.length, 'register')} will be removed from this phone.`}
+          confirmLabel="Delete"
+          onConfirm={() => dispatch({ type: 'delete', id: dialog.profile.id })}
+          onDismiss={closeDialog}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,24 @@
+import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
+import { useServices } from '../context/ServicesContext';
+import { createId } from '../models/id';
+import type { Profile } from '../models/profile';
+import { createUniqueName } from '../models/uniqueName';
+
+/** Returns a function that saves a copy of source under a new ID and an unused name, so it overwrites nothing. */
+export function useAddProfile(): (source: Profile) => Profile {
+  const profiles = useProfiles();
+  const dispatch = useProfilesDispatch();
+  const { clock } = useServices().platform;
+  return (source) => {
+    const epochMs = clock.getEpochMs();
+    const profile = {
+      ...source,
+      id: createId(),
+      name: createUniqueName(source.name, profiles),
+      createdAt: epochMs,
+      updatedAt: epochMs,
+    };
+    dispatch({ type: 'save', profile });
+    return profile;
+  };
+}
