@@ -1,0 +1,30 @@
+import { parseDeviceIdData, type DeviceIdObject } from '../../modbus/deviceIdentification';
+import type { DeviceIdRequest } from '../../modbus/request';
+import type { ModbusResult } from '../../modbus/result';
+
+export interface DeviceIdentification {
+  /** The last request that was sent. */
+  request: DeviceIdRequest;
+  /** The result of request. Unless it is ok, objects is incomplete. */
+  result: ModbusResult;
+  objects: DeviceIdObject[];
+}
+
+/** Sends firstRequest, and then one more request for as long as the slave says that more follows. */
+export async function readDeviceIdentification(
+  send: (request: DeviceIdRequest) => Promise<ModbusResult>,
+  firstRequest: DeviceIdRequest,
+): Promise<DeviceIdentification> {
+  const objectsById = new Map<number, DeviceIdObject>();
+  for (let request = firstRequest; ;) {
+    const result = await send(request);
+    const response = result.status === 'ok' ? parseDeviceIdData(result.data) : null;
+    response?.objects.forEach((object) => objectsById.set(object.id, object));
+    const objectId = response?.nextObjectId ?? null;
+    // Requiring an ascending ID ends the loop with a slave that always says that more follows.
+    if (objectId === null || objectId <= request.objectId) {
+      return { request, result, objects: [...objectsById.values()] };
+    }
+    request = { ...request, objectId };
+  }
+}
