@@ -16,26 +16,31 @@ interface NumberText {
   changeText: (text: string) => void;
 }
 
-/** Keeps what the user typed for as long as it stands for value, and formats value otherwise. */
+/** Keeps what the user typed, until value or its format changes to something that the text does not stand for. */
 export function useNumberText<Value extends number | null>({
   value,
   onChange,
   parseText,
   formatValue,
 }: Options<Value>): NumberText {
-  const [typedText, setTypedText] = useState('');
+  const formattedText = value === null || Number.isNaN(value) ? '' : formatValue(value);
+  const [text, setText] = useState(formattedText);
+  const [previous, setPrevious] = useState({ value, formattedText });
 
-  function parseValue(text: string): Value | number {
-    const parsed = parseText(text);
+  function parseValue(candidateText: string): Value | number {
+    const parsed = parseText(candidateText);
     return parsed.error === undefined ? parsed.value : NaN;
   }
 
-  function changeText(text: string): void {
-    setTypedText(text);
-    onChange(parseValue(text));
+  function changeText(typedText: string): void {
+    setText(typedText);
+    onChange(parseValue(typedText));
   }
 
-  const formattedText = value === null || Number.isNaN(value) ? '' : formatValue(value);
-  const text = Object.is(parseValue(typedText), value) ? typedText : formattedText;
+  if (!Object.is(value, previous.value) || formattedText !== previous.formattedText) {
+    setPrevious({ value, formattedText });
+    setText(Object.is(parseValue(text), value) ? text : formattedText);
+  }
+
   return { text, error: parseText(text).error, changeText };
 }

@@ -5,6 +5,7 @@ import type { ModbusRequest } from '../modbus/request';
 interface TabActions {
   openConnect: () => void;
   openBuilder: (request: ModbusRequest) => void;
+  openProfiles: () => void;
   openMonitor: (profileId: string) => void;
 }
 
@@ -15,6 +16,12 @@ export function useOpenTab(): TabActions {
     openConnect: () => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true }),
     openBuilder: (request) =>
       navigation.navigate('Tabs', { screen: 'Modbus', params: { request } }, { pop: true }),
+    openProfiles: () =>
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Profiles', params: { screen: 'ProfileList', pop: true } },
+        { pop: true },
+      ),
     openMonitor: (profileId) =>
       navigation.navigate(
         'Tabs',

@@ -128,6 +128,9 @@ export class ResponseScanner {
         return length;
       }
     }
-    return MAX_FRAME_LENGTH;
+    // At the timeout, the bytes that have arrived are a corrupt response.
+    return lineState === 'timedOut'
+      ? Math.max(candidate.length, MIN_FRAME_LENGTH)
+      : MAX_FRAME_LENGTH;
   }
 }

@@ -53,6 +53,12 @@ export function formatAddress(
   }
 }
 
+/** Returns text such as "Holding register 100". */
+export function describeAddress(tableAddress: TableAddress, notation: AddressNotation): string {
+  const tableName = TABLE_NAMES[tableAddress.fc];
+  return `${tableName[0].toUpperCase()}${tableName.slice(1)} ${formatAddress(tableAddress, notation)}`;
+}
+
 /** Parses a five-digit or six-digit Modicon reference, such as 40001 or 400001. */
 export function parseModiconReference(text: string): TableAddress | null {
   const [, prefix, number] = /^(\d)(\d{4,5})$/.exec(text.trim()) ?? [];

@@ -75,7 +75,7 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
   }
 }
 
-function describeOutcome(result: ModbusResult): ResultDescription {
+export function describeOutcome(result: ModbusResult): ResultDescription {
   switch (result.status) {
     case 'ok':
       return { title: 'OK', advice: null };

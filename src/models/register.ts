@@ -13,6 +13,8 @@ import { createIntegerSchema, type Range } from './range';
 
 export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
 export const REGISTER_COUNT_RANGE: Range = { min: 1, max: MAX_READ_REGISTER_COUNT };
+export const BIT_OFFSET_RANGE: Range = { min: 0, max: 63 };
+export const BIT_COUNT_RANGE: Range = { min: 1, max: 64 };
 
 /** Stored data may hold a reserved ID whatever the settings allow in forms. */
 export const storedSlaveIdSchema = createIntegerSchema({
@@ -37,8 +39,8 @@ const registerFieldsSchema = z.object({
   /** The length of a string; null for other types. */
   registerCount: createIntegerSchema(REGISTER_COUNT_RANGE).nullable().default(null),
   /** A bit field of an integer; bit 0 is the least significant. Both are null or neither is. */
-  bitOffset: createIntegerSchema({ min: 0, max: 63 }).nullable().default(null),
-  bitCount: createIntegerSchema({ min: 1, max: 64 }).nullable().default(null),
+  bitOffset: createIntegerSchema(BIT_OFFSET_RANGE).nullable().default(null),
+  bitCount: createIntegerSchema(BIT_COUNT_RANGE).nullable().default(null),
   /** Keyed by the decimal raw value: after the bit field, before scale and offset. */
   valueLabels: z.record(z.string(), z.string()).default({}),
   isWritable: z.boolean().default(false),
@@ -52,14 +54,20 @@ const registerFieldsSchema = z.object({
 });
 export type RegisterDef = z.infer<typeof registerFieldsSchema>;
 
+export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
+  return dataType !== 'bool' && dataType !== 'string';
+}
+
+export function supportsBitField({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
+  return dataType.includes('int');
+}
+
 function hasValidBitField(register: RegisterDef): boolean {
   const { bitOffset, bitCount } = register;
   if (bitOffset === null || bitCount === null) {
     return bitOffset === bitCount;
   }
-  return (
-    register.dataType.includes('int') && bitOffset + bitCount <= 16 * getRegisterCount(register)
-  );
+  return supportsBitField(register) && bitOffset + bitCount <= 16 * getRegisterCount(register);
 }
 
 function hasValidWriteFc(register: RegisterDef): boolean {

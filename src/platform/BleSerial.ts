@@ -17,7 +17,7 @@ export interface BleSerialEvents {
  * Every method rejects with TransportError.
  */
 export interface BleSerial extends EventSource<BleSerialEvents> {
-  /** Resolves after durationMs, or earlier on stopScan() or connect(). */
+  /** Resolves after durationMs, or earlier on stopScan() or connect(). It may also end in the background. */
   scan(durationMs: number): Promise<void>;
   stopScan(): void;
   /** Resolves once notifications are subscribed. Rejects with noSerialService, having written nothing, for an unknown layout. */

@@ -14,7 +14,10 @@ interface Props extends PropsWithChildren {
   actions?: ButtonAction[];
 }
 
-/** Visible while it is mounted. Its children are rendered outside the navigator, so they cannot call useNavigation. */
+/**
+ * Visible while it is mounted. A portal renders its children outside the navigator and one render
+ * late, so they cannot call useNavigation, and a text input must keep its text inside the dialog.
+ */
 export function AppDialog({
   title,
   onDismiss,

@@ -18,6 +18,9 @@ export interface BusLineEvents {
   lateResponse(request: ModbusRequest, lateByMs: number): void;
 }
 
+/** A request is transmitted after this long even if bytes keep arriving. */
+const MAX_SILENCE_WAIT_MS = 1000;
+
 /** Returns the request that raw bytes are, if a slave would answer them. */
 function parseRawRequest(frame: Uint8Array): EncodedRequest | null {
   const [slaveId, functionCode] = frame;
@@ -45,7 +48,7 @@ export class BusLine extends EventEmitter<BusLineEvents> {
   private latestExchange: Exchange | null = null;
   private transmitEndMs = -Infinity;
   private lastChunkAtMs = -Infinity;
-  /** Until then, the rest of a late response may still arrive. */
+  /** Until then, more bytes of a burst of late responses may arrive. */
   private lateResponseEndMs = -Infinity;
   /** Aborting it makes the current wait evaluate its end time again. */
   private waitController: AbortController | null = null;
@@ -83,20 +86,26 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     return this.waitUntil(() => endMs);
   }
 
-  /** Waits until no response is due and the line has been silent for gapMs, or for maxWaitMs more than that gap. */
-  waitForSilence(gapMs: number, maxWaitMs: number): Promise<void> {
-    const limitMs = Math.max(this.clock.getMonotonicMs(), this.getGapEndMs(gapMs)) + maxWaitMs;
+  /** Waits until no response is due and the line has been silent for gapMs. */
+  waitForSilence(gapMs: number): Promise<void> {
+    const limitMs =
+      Math.max(this.clock.getMonotonicMs(), this.getGapEndMs(gapMs)) + MAX_SILENCE_WAIT_MS;
     return this.waitUntil(() => {
       const silentAtMs = Math.max(this.getGapEndMs(gapMs), this.lateResponseEndMs);
       return Math.max(Math.min(silentAtMs, limitMs), this.unansweredRequests.getLatestDeadlineMs());
     });
   }
 
-  /** After an ambiguous response, waits up to waitMs for the request's own. Returns it, or null. */
+  /**
+   * After an ambiguous response, waits for the request's own until no late response has arrived
+   * for waitMs, so that a slave can work off its backlog. Returns the response, or null.
+   */
   async waitForOwnResponse(encoded: EncodedRequest, waitMs: number): Promise<Uint8Array | null> {
-    const endMs = this.clock.getMonotonicMs() + waitMs + this.connection.getTiming().silenceMs;
+    const quietMs = waitMs + this.connection.getTiming().silenceMs;
+    let endMs = this.clock.getMonotonicMs() + quietMs;
     let ownResponse: Uint8Array | null = null;
     const unsubscribe = this.unansweredRequests.on('answered', (request, response) => {
+      endMs = this.clock.getMonotonicMs() + quietMs;
       if (request === encoded.request) {
         ownResponse = response;
       }
@@ -159,13 +168,15 @@ export class BusLine extends EventEmitter<BusLineEvents> {
 
   private handleChunk(chunk: Uint8Array): void {
     this.lastChunkAtMs = this.clock.getMonotonicMs();
-    if (this.latestExchange?.isPending()) {
-      this.latestExchange.addChunk(chunk);
-    } else if (!this.unansweredRequests.isEmpty()) {
-      this.latestExchange?.addChunk(chunk);
-      const isMidFrame = this.latestExchange?.hasIncompleteFrame();
-      this.lateResponseEndMs =
-        this.lastChunkAtMs + (isMidFrame ? this.connection.getTiming().silenceMs : 0);
+    const exchange = this.latestExchange;
+    const expectsLateResponse = !this.unansweredRequests.isEmpty();
+    const isSolicited = exchange?.isPending();
+    if (isSolicited || expectsLateResponse) {
+      exchange?.addChunk(chunk);
+    }
+    const startsBurst = expectsLateResponse && (!isSolicited || exchange?.hasIncompleteFrame());
+    if (startsBurst || this.lastChunkAtMs < this.lateResponseEndMs) {
+      this.lateResponseEndMs = this.lastChunkAtMs + this.connection.getTiming().silenceMs;
     }
   }
 

@@ -39,7 +39,7 @@ async function runBroadcast(
   { request, frame }: EncodedRequest,
   options: RunOptions,
 ): Promise<WriteResult> {
-  await line.waitForSilence(options.gapMs, options.timeoutMs);
+  await line.waitForSilence(options.gapMs);
   const result = await runWrite(
     () => line.writeWithoutResponse(frame, request, 0),
     options.getCancelReason(),
@@ -63,7 +63,7 @@ export async function runRequest(
   }
   const discardedFrames: Uint8Array[] = [];
   for (;;) {
-    await line.waitForSilence(options.gapMs, options.timeoutMs);
+    await line.waitForSilence(options.gapMs);
     const reason = options.getCancelReason();
     if (reason !== null) {
       return { status: 'cancelled', reason, wasTransmitted: discardedFrames.length > 0 };

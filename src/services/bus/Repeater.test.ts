@@ -1,0 +1,53 @@
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { Repeater } from './Repeater';
+
+async function startRepeater(intervalMs: number, { byteCount = 1, ...options } = {}) {
+  const services = await connectFakeBus(options);
+  const repeater = new Repeater(services);
+  repeater.start(
+    (signal) => services.requestQueue.sendRaw(new Uint8Array(byteCount), { signal }),
+    intervalMs,
+  );
+  return {
+    ...services,
+    ...services.platform,
+    repeater,
+    writes: services.platform.serialPort.writes.entries,
+  };
+}
+
+it('does not drift although timers fire on display frames', async () => {
+  const { fakeClock, writes } = await startRepeater(110, { hasFrameTimers: true });
+
+  await fakeClock.advance(11_050);
+
+  expect(writes).toHaveLength(101);
+});
+
+it('builds no backlog when a send takes longer than the interval', async () => {
+  // 120 bytes take one second at 1200 baud.
+  const { fakeClock, writes, repeater } = await startRepeater(50, {
+    baudRate: 1200,
+    byteCount: 120,
+  });
+  await fakeClock.advance(2500);
+
+  repeater.stop();
+  await fakeClock.advance(10_000);
+
+  expect(writes).toHaveLength(3);
+});
+
+it.each([
+  ['an unplug', ({ serialPort }) => serialPort.unplugAdapter()],
+  ['the background', ({ lifecycle }) => lifecycle.enterBackground()],
+  ['a lock', ({ requestQueue }) => requestQueue.acquireLock('listen')],
+])('stops at once on %s', async (_name, interrupt) => {
+  const context = await startRepeater(60_000);
+  await context.fakeClock.advance(100);
+
+  interrupt(context);
+
+  expect(context.repeater.getState()).toBe(false);
+  expect(context.clock.getPendingTimerCount()).toBe(0);
+});

@@ -1,0 +1,100 @@
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createUsbAdapter } from '../../../dev/simulator/devices/usbAdapters';
+
+const FAST_CONFIG = { baudRate: 115200, dataBits: 8, parity: 'even', stopBits: 1 };
+
+it('does not reconnect by itself after a replug', async () => {
+  const { connection, platform } = await connectFakeBus();
+
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.replugAdapter();
+  await platform.fakeClock.advance(10_000);
+
+  expect(connection.getState().state).toBe('disconnected');
+});
+
+it('reconnects with the settings that were changed while connected', async () => {
+  const { connection, platform } = await connectFakeBus();
+  await connection.setConfig(FAST_CONFIG);
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.replugAdapter();
+
+  await connection.reconnect();
+
+  expect(platform.serialPort.config).toEqual(FAST_CONFIG);
+});
+
+it('reports deviceNotFound when Reconnect finds no adapter', async () => {
+  const { connection, platform } = await connectFakeBus();
+  platform.serialPort.unplugAdapter();
+
+  await connection.reconnect();
+
+  expect(connection.getState()).toMatchObject({ state: 'error', lastError: 'deviceNotFound' });
+});
+
+it('does not choose between two matching adapters', async () => {
+  const { connection, platform } = await connectFakeBus();
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.replugAdapter();
+  platform.serialPort.addAdapter({ ...createUsbAdapter('ch340', platform.bus), name: 'second' });
+
+  await connection.reconnect();
+
+  expect(connection.getState()).toMatchObject({ state: 'error', lastError: 'severalDevices' });
+});
+
+it('keeps the previous settings when the adapter refuses new ones', async () => {
+  const { connection, platform } = await connectFakeBus();
+  platform.serialPort.unsupportedBaudRates = [115200];
+
+  expect(await connection.setConfig(FAST_CONFIG)).toBe(false);
+  expect(connection.getState()).toMatchObject({ state: 'connected', config: { baudRate: 9600 } });
+});
+
+it('closes the USB port before it connects over BLE', async () => {
+  const { connection, platform } = await connectFakeBus();
+
+  await platform.fakeClock.runUntilSettled(
+    connection.connectBle(platform.simulator.bleModules.nus),
+  );
+
+  expect(platform.serialPort.isOpen()).toBe(false);
+  expect(connection.getState()).toMatchObject({ state: 'connected', bleProfile: 'nus' });
+});
+
+it('stays disconnected when an attempt is cancelled', async () => {
+  const { connection, platform } = await connectFakeBus();
+  platform.bleSerial.connectDelayMs = 500;
+  const attempt = connection.connectBle(platform.simulator.bleModules.nus);
+  await platform.fakeClock.advance(1);
+
+  await connection.disconnect();
+
+  expect(await platform.fakeClock.runUntilSettled(attempt)).toBe(false);
+  expect(connection.getState().state).toBe('disconnected');
+});
+
+it('closes a port that opens after its attempt was cancelled', async () => {
+  const { connection, platform } = await connectFakeBus();
+  const { serialPort } = platform;
+  const openPort = serialPort.open.bind(serialPort);
+  serialPort.open = async (...parameters) => {
+    await connection.disconnect();
+    await openPort(...parameters);
+  };
+
+  await connection.reconnect();
+
+  expect(serialPort.isOpen()).toBe(false);
+});
+
+it('raises one info line for a lost BLE link', async () => {
+  const { connection, platform } = await connectFakeBus({ transport: 'ble' });
+  const onInfo = jest.fn();
+  connection.on('info', onInfo);
+
+  platform.bleSerial.dropLink();
+
+  expect(onInfo.mock.calls).toEqual([['Disconnected: HMSoft is out of reach']]);
+});

@@ -1,0 +1,111 @@
+import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
+import { createProfile } from '../../models/profile';
+import { DEFAULT_SAVED_DATA } from '../../models/savedData';
+import { SavedDataStorage } from './SavedDataStorage';
+
+async function loadStorage(files = new FakeFileStore('documents')) {
+  const storage = new SavedDataStorage(files);
+  await storage.load();
+  const saveProfile = (name: string) =>
+    storage.save({
+      ...storage.getLatestData(),
+      profiles: [createProfile({ id: 'a', createdAt: 0, name })],
+    });
+  return { files, storage, saveProfile };
+}
+
+async function loadProfileName(files: FakeFileStore) {
+  const { storage } = await loadStorage(files);
+  return storage.getLatestData().profiles[0]?.name;
+}
+
+it('loads defaults when no file exists', async () => {
+  const { storage } = await loadStorage();
+
+  expect(storage.getLatestData()).toEqual(DEFAULT_SAVED_DATA);
+});
+
+it('writes only the file whose data changed', async () => {
+  const { files, saveProfile } = await loadStorage();
+
+  await saveProfile('Boiler');
+
+  expect([...files.files.keys()]).toEqual(['profiles.json']);
+});
+
+it('keeps the last of several overlapping saves', async () => {
+  const { files, saveProfile } = await loadStorage();
+
+  await Promise.all(['First', 'Second', 'Third'].map(saveProfile));
+
+  expect(await loadProfileName(files)).toBe('Third');
+});
+
+it.each([1, 2, 3, 4, 5, 6, 7])(
+  'has the old or the new data after a crash at operation %d of a save',
+  async (operationNumber) => {
+    const { files, saveProfile } = await loadStorage();
+    await saveProfile('Old');
+
+    files.crashAtOperation(operationNumber);
+    await saveProfile('New');
+    files.recoverFromCrash();
+
+    expect(await loadProfileName(files)).toMatch(/^(Old|New)$/);
+  },
+);
+
+it.each([
+  ['truncated', '{"version":1,"profiles":[{'],
+  ['invalid', '{"version":1,"profiles":[{"name":5}]}'],
+  ['from a later version', '{"version":2,"profiles":[]}'],
+])('keeps a file that is %s under an unused .bak name', async (_name, text) => {
+  const files = new FakeFileStore('documents');
+  await files.writeText('profiles.json.bak', 'an earlier backup');
+  await files.writeText('profiles.json', text);
+
+  await loadStorage(files);
+
+  expect(Object.fromEntries(files.files)).toEqual({
+    'profiles.json.bak': 'an earlier backup',
+    'profiles.json.2.bak': text,
+  });
+});
+
+it('keeps the old data when the disk is full', async () => {
+  const { files, saveProfile } = await loadStorage();
+  await saveProfile('Old');
+
+  files.isDiskFull = true;
+  await saveProfile('New');
+
+  expect(await loadProfileName(files)).toBe('Old');
+});
+
+it('loads a profile that has only the required fields', async () => {
+  const files = new FakeFileStore('documents');
+  const register = {
+    id: 'r',
+    label: 'T',
+    fc: 3,
+    address: 0,
+    dataType: 'int16',
+    wordOrder: 'AB_CD',
+    scale: 1,
+    offset: 0,
+    unit: '',
+  };
+  const profile = {
+    id: 'a',
+    name: 'Plain',
+    slaveId: 1,
+    pollMs: 1000,
+    timeoutMs: 500,
+    registers: [register],
+    createdAt: 0,
+    updatedAt: 0,
+  };
+  await files.writeText('profiles.json', JSON.stringify({ version: 1, profiles: [profile] }));
+
+  expect(await loadProfileName(files)).toBe('Plain');
+});

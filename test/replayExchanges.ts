@@ -1,0 +1,33 @@
+import { connectFakeBus } from '../dev/fakes/connectFakeBus';
+import { formatHex, parseHex } from '../src/models/hex';
+
+/**
+ * Sends each exchange's request on one new connection, and delivers its chunks atMs after every
+ * write of that request. Returns the results and the written frames.
+ */
+export async function replayExchanges({
+  exchanges,
+  baudRate = 9600,
+  transport = 'usb',
+  timeoutMs = 300,
+  driverName = 'CdcAcmSerialDriver',
+}) {
+  const { platform, requestQueue } = await connectFakeBus({
+    baudRate,
+    transport,
+    slaves: [],
+    adapter: { driverName, vendorId: 0x2e8a },
+  });
+  const { fakeClock } = platform;
+  const port = transport === 'usb' ? platform.serialPort : platform.bleSerial;
+  const results = [];
+  for (const { request, chunks } of exchanges) {
+    port.writes.onWrite = () => {
+      for (const { atMs, hex } of chunks) {
+        fakeClock.setTimer(() => port.receiveBytes(parseHex(hex)), atMs);
+      }
+    };
+    results.push(await fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs })));
+  }
+  return { results, writtenFrames: port.writes.entries.map(({ bytes }) => formatHex(bytes)) };
+}
