@@ -1,0 +1,139 @@
+/** Consecutive addresses of one table. */
+export interface AddressRange {
+  address: number;
+  quantity: number;
+}
+
+/** One request. Its parts ascend, and none contains another. */
+export interface PlannedRead<Value> extends AddressRange {
+  parts: AddressRange[];
+  values: Value[];
+}
+
+export interface ReadLimits {
+  /** A single value that is longer is still read whole. */
+  maxQuantity: number;
+  readAcrossGaps: boolean;
+  /** No merged read contains the whole of one of these. */
+  refusedRanges: readonly AddressRange[];
+}
+
+/** A read takes requestMs + quantity × addressMs. */
+export interface ReadCost {
+  requestMs: number;
+  addressMs: number;
+}
+
+/** Absorbs rounding, so that among plans of equal cost the one with the longest first read wins. */
+const COST_TOLERANCE_MS = 1e-6;
+
+/** Returns the first address after range. */
+export function getEndAddress({ address, quantity }: AddressRange): number {
+  return address + quantity;
+}
+
+export function containsRange(outer: AddressRange, inner: AddressRange): boolean {
+  return outer.address <= inner.address && getEndAddress(inner) <= getEndAddress(outer);
+}
+
+/** ranges must ascend, and must not be empty. */
+export function joinRanges(ranges: readonly AddressRange[]): AddressRange {
+  const { address } = ranges[0];
+  return { address, quantity: getEndAddress(ranges[ranges.length - 1]) - address };
+}
+
+/** Returns the number of addresses between two ascending ranges; 0 if they touch or overlap. */
+export function getGapLength(first: AddressRange, second: AddressRange): number {
+  return Math.max(0, second.address - getEndAddress(first));
+}
+
+/** Sorts values, and groups each one that lies inside another with that one. */
+function groupNestedValues<Value extends AddressRange>(values: readonly Value[]): Value[][] {
+  const sortedValues = [...values].sort(
+    (first, second) => first.address - second.address || second.quantity - first.quantity,
+  );
+  const groups: Value[][] = [];
+  for (const value of sortedValues) {
+    const group = groups.at(-1);
+    if (group && containsRange(group[0], value)) {
+      group.push(value);
+    } else {
+      groups.push([value]);
+    }
+  }
+  return groups;
+}
+
+/** Returns, for each part, the highest end address of a merged read that starts with it. */
+function getEndLimits(parts: AddressRange[], limits: ReadLimits): number[] {
+  const refusedRanges = [...limits.refusedRanges].sort(
+    (first, second) => second.address - first.address,
+  );
+  const endLimits = new Array<number>(parts.length);
+  let refusedIndex = 0;
+  let endLimit = Infinity;
+  for (let index = parts.length - 1; index >= 0; index--) {
+    const part = parts[index];
+    while (refusedRanges[refusedIndex]?.address >= part.address) {
+      endLimit = Math.min(endLimit, getEndAddress(refusedRanges[refusedIndex++]) - 1);
+    }
+    if (!limits.readAcrossGaps && getGapLength(part, parts[index + 1] ?? part) > 0) {
+      endLimit = Math.min(endLimit, getEndAddress(part));
+    }
+    endLimits[index] = Math.min(endLimit, part.address + limits.maxQuantity);
+  }
+  return endLimits;
+}
+
+/**
+ * Returns, for each part, the index of the last part in the first read of the cheapest plan from
+ * there on. Dynamic programming from the end, in linear time through a sliding-window minimum.
+ */
+function findLastIndices(parts: AddressRange[], limits: ReadLimits, cost: ReadCost): number[] {
+  const endLimits = getEndLimits(parts, limits);
+  const lastIndices = new Array<number>(parts.length);
+  // costMs is that of a read from address 0 to the end of parts[index], plus the plan after it.
+  // From bestPosition on, index descends and costMs ascends.
+  const candidates: { index: number; costMs: number }[] = [];
+  let bestPosition = 0;
+  let remainingMs = 0;
+  for (let index = parts.length - 1; index >= 0; index--) {
+    const costMs = getEndAddress(parts[index]) * cost.addressMs + remainingMs;
+    while (
+      candidates.length > bestPosition &&
+      candidates[candidates.length - 1].costMs > costMs + COST_TOLERANCE_MS
+    ) {
+      candidates.pop();
+    }
+    candidates.push({ index, costMs });
+    while (
+      candidates[bestPosition].index > index &&
+      getEndAddress(parts[candidates[bestPosition].index]) > endLimits[index]
+    ) {
+      bestPosition++;
+    }
+    const best = candidates[bestPosition];
+    lastIndices[index] = best.index;
+    remainingMs = cost.requestMs + best.costMs - parts[index].address * cost.addressMs;
+  }
+  return lastIndices;
+}
+
+/** Returns the cheapest reads for the values of one table, in ascending order. No value is split. */
+export function planReads<Value extends AddressRange>(
+  values: readonly Value[],
+  limits: ReadLimits,
+  cost: ReadCost,
+): PlannedRead<Value>[] {
+  const groups = groupNestedValues(values);
+  const allParts = groups.map(([outerValue]) => outerValue);
+  const lastIndices = findLastIndices(allParts, limits, cost);
+  const reads: PlannedRead<Value>[] = [];
+  for (let index = 0; index < groups.length; index = lastIndices[index] + 1) {
+    const endIndex = lastIndices[index] + 1;
+    const parts = allParts.slice(index, endIndex);
+    const { address, quantity } = joinRanges(parts);
+    reads.push({ address, quantity, parts, values: groups.slice(index, endIndex).flat() });
+  }
+  return reads;
+}
