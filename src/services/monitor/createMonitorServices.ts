@@ -1,7 +1,13 @@
 import type { CoreServices } from '../CoreServices';
+import { Poller } from './Poller';
+import { RegisterWriter } from './RegisterWriter';
 
-export type MonitorServices = object;
+export interface MonitorServices {
+  poller: Poller;
+  registerWriter: RegisterWriter;
+}
 
-export function createMonitorServices(_dependencies: CoreServices): MonitorServices {
-  return {};
+export function createMonitorServices(dependencies: CoreServices): MonitorServices {
+  const poller = new Poller(dependencies);
+  return { poller, registerWriter: new RegisterWriter(dependencies, poller) };
 }

@@ -1,0 +1,128 @@
+import { isUnanswered, type ReadResult } from '../../modbus/readResult';
+import type { ModbusRequest, ReadRequest } from '../../modbus/request';
+import type { FailedResult } from '../../modbus/result';
+import { countResult, countTransmission, type LinkStatistics } from '../../models/linkStatistics';
+import { createPolledTables, groupRegistersBySlave } from '../../models/pollPlan';
+import type { Profile } from '../../models/profile';
+import type { BusServices } from '../BusServices';
+import { waitForDelay } from '../timers';
+import { SlavePoller, type CycleContext } from './SlavePoller';
+import type { ThrottledStore } from './ThrottledStore';
+
+interface SessionOutput extends Pick<CycleContext, 'publishResult'> {
+  statistics: ThrottledStore<LinkStatistics>;
+  publishCycle(durationMs: number): void;
+}
+
+/** Unwinds a cycle whose request was cancelled. */
+class CycleInterruptedError extends Error {}
+
+/** Runs the cycles of one version of a profile. What it learns about the slaves outlasts a pause. */
+export class PollSession {
+  private readonly slaves: SlavePoller[];
+  private readonly ownRequests = new WeakSet<ModbusRequest>();
+  /** By slave ID. A late response explains that slave's next timeout. */
+  private readonly lateResults = new Map<number, FailedResult>();
+  private hasTimeoutInCycle = false;
+
+  constructor(
+    private readonly services: BusServices,
+    private readonly profile: Profile,
+    private readonly output: SessionOutput,
+  ) {
+    const timing = services.connection.getTiming();
+    this.slaves = groupRegistersBySlave(profile).map(
+      (slave) =>
+        new SlavePoller(
+          slave,
+          createPolledTables(profile, slave.registers, timing),
+          services.clock,
+        ),
+    );
+  }
+
+  /** Resolves after signal aborts. Nothing is published from then on. */
+  async runCycles(signal: AbortSignal): Promise<void> {
+    const { clock } = this.services;
+    this.watchQueue(signal);
+    try {
+      for (let dueMs = clock.getMonotonicMs(); !signal.aborted;) {
+        await this.runCycle(signal);
+        // Counting from the previous due time prevents drift; a slow cycle skips its missed turns.
+        dueMs = Math.max(dueMs + this.profile.pollMs, clock.getMonotonicMs());
+        await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
+      }
+    } catch (error) {
+      if (!(error instanceof CycleInterruptedError)) {
+        throw error;
+      }
+    }
+  }
+
+  private watchQueue(signal: AbortSignal): void {
+    const { requestQueue } = this.services;
+    const subscriptions = [
+      requestQueue.on('transmit', (_bytes, request) => {
+        if (request !== null && this.ownRequests.has(request)) {
+          this.output.statistics.changeState((state) => countTransmission(state, request.slaveId));
+        }
+      }),
+      requestQueue.on('lateResponse', (request, lateByMs) => {
+        if (this.ownRequests.has(request)) {
+          const diagnosis = { cause: 'lateResponse', lateByMs } as const;
+          this.lateResults.set(request.slaveId, { status: 'timeout', diagnosis });
+        }
+      }),
+    ];
+    subscriptions.forEach((unsubscribe) => signal.addEventListener('abort', unsubscribe));
+  }
+
+  private async runCycle(signal: AbortSignal): Promise<void> {
+    const { clock } = this.services;
+    const startMs = clock.getMonotonicMs();
+    const context: CycleContext = {
+      sendRead: (request, isTrial) => this.sendRead(request, isTrial, signal),
+      publishResult: (...details) => {
+        if (!signal.aborted) {
+          this.output.publishResult(...details);
+        }
+      },
+    };
+    this.hasTimeoutInCycle = false;
+    for (const slave of this.slaves) {
+      if (slave.isDue() || !this.slaves.some((other) => other.isAnswering())) {
+        await slave.pollRegisters(context);
+      }
+    }
+    if (signal.aborted) {
+      return;
+    }
+    const cycleMs = Math.round(clock.getMonotonicMs() - startMs);
+    const isOverrun = cycleMs > this.profile.pollMs && !this.hasTimeoutInCycle;
+    this.output.statistics.changeState((state) => ({
+      ...state,
+      cycleMs,
+      hasOverrun: state.hasOverrun || isOverrun,
+    }));
+    this.output.publishCycle(cycleMs);
+  }
+
+  private async sendRead(
+    request: ReadRequest,
+    isTrial: boolean,
+    signal: AbortSignal,
+  ): Promise<ReadResult> {
+    const { slaveId } = request;
+    const { timeoutMs, requestGapMs: gapMs } = this.profile;
+    this.ownRequests.add(request);
+    const outcome = await this.services.requestQueue.send(request, { timeoutMs, gapMs, signal });
+    if (signal.aborted || outcome.status === 'cancelled' || outcome.status === 'sent') {
+      throw new CycleInterruptedError();
+    }
+    const result = isUnanswered(outcome) ? (this.lateResults.get(slaveId) ?? outcome) : outcome;
+    this.lateResults.delete(slaveId);
+    this.hasTimeoutInCycle ||= 'diagnosis' in result;
+    this.output.statistics.changeState((state) => countResult(state, slaveId, result, isTrial));
+    return result;
+  }
+}

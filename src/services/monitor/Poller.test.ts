@@ -1,0 +1,193 @@
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile, startPolling } from '../../../test/pollingFixture';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/serialConfig';
+
+function createSensor(options = {}) {
+  const slave = createSimpleSlave(1, options);
+  slave.holdingRegisters.setValues(0, [253, 480]);
+  return slave;
+}
+
+it('starts a cycle at each poll interval', async () => {
+  const { fakeClock, bus } = await startPolling([0, 1], undefined, { pollMs: 500 });
+
+  await fakeClock.advance(1600);
+
+  expect(bus.getRequests().map(({ startMs }) => Math.round(startMs))).toEqual([0, 500, 1000, 1500]);
+});
+
+it('leaves requestGapMs before each request', async () => {
+  const slave = createSimpleSlave(1, { minRequestGapMs: 150 });
+  const { runCycles } = await startPolling([0, 50], [slave], { requestGapMs: 150 });
+
+  expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
+});
+
+it('keeps the last good reading, with its own time, through failures', async () => {
+  const { runCycles, bus } = await startPolling([{ scale: 0.1 }], [createSensor()]);
+  const [{ ts }] = (await runCycles()).readings;
+
+  bus.faults.dropNextResponse();
+  bus.faults.corruptNextCrc();
+
+  expect((await runCycles(2)).readings).toMatchObject([
+    { status: 'crc', value: null, raw: [], lastGoodReading: { value: 25.3, ts } },
+  ]);
+});
+
+it('diagnoses a slave that answers after the timeout', async () => {
+  const { runCycles } = await startPolling([0], [createSensor({ turnaroundMs: 300 })], {
+    timeoutMs: 200,
+  });
+
+  const [{ diagnosis }] = (await runCycles(2)).readings;
+
+  expect(diagnosis).toEqual({ cause: 'lateResponse', lateByMs: expect.closeTo(100, -1) });
+});
+
+it('counts requests, and failures by cause, for each slave', async () => {
+  const { runCycles, poller, bus } = await startPolling([0, { slaveId: 9 }]);
+  bus.faults.corruptNextCrc();
+
+  await runCycles(2);
+
+  expect(poller.statistics.getState()).toMatchObject({
+    goodCount: 1,
+    errorCount: 3,
+    slaves: [
+      { slaveId: 1, goodCount: 1, errorCountsByCause: { 'Damaged response': 1 } },
+      { slaveId: 9, sentCount: 2, responseTimes: null, errorCountsByCause: { 'No response': 2 } },
+    ],
+  });
+});
+
+it('lets another sender in after one poll request', async () => {
+  const { fakeClock, requestQueue, runCycles } = await startPolling([0, 50, 100]);
+  await fakeClock.advance(1);
+
+  void requestQueue.send({ slaveId: 1, fc: 3, address: 7, quantity: 2, values: null });
+
+  expect((await runCycles()).requests).toEqual(['1:0+1', '1:7+2', '1:50+1', '1:100+1']);
+});
+
+it('notifies only the listeners of the register that was read', async () => {
+  const { fakeClock, poller } = await startPolling([0, 50], undefined, { requestGapMs: 500 });
+  const notifiedIds = [];
+  ['r0', 'r1'].forEach((id) => poller.readings.subscribe(id, () => notifiedIds.push(id)));
+
+  await fakeClock.advance(300);
+
+  expect(notifiedIds).toEqual(['r0']);
+});
+
+it('ignores a second start of the polled profile', async () => {
+  const { poller, profile, fakeClock, bus } = await startPolling([0]);
+  await fakeClock.advance(1);
+
+  poller.start(profile);
+  await fakeClock.advance(900);
+
+  expect(bus.getRequests()).toHaveLength(1);
+});
+
+it('gives a new profile nothing from the outstanding request of the old one', async () => {
+  const { poller, fakeClock } = await startPolling([0], [createSensor()]);
+  const values = [];
+  poller.on('readings', ([{ value }]) => values.push(value));
+  await fakeClock.advance(1);
+
+  poller.start(buildProfile([1], { id: 'other' }));
+  await fakeClock.advance(1500);
+
+  expect(values).toEqual([480, 480]);
+});
+
+it('plans again when the baud rate changes', async () => {
+  const { runCycles, connection } = await startPolling([0, 60], undefined, {
+    readAcrossGaps: true,
+  });
+  await runCycles();
+
+  await connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: 115200 });
+
+  expect((await runCycles()).requests).toEqual(['1:0+61']);
+});
+
+it.each([
+  ['Stop', 'requested', ({ poller }) => poller.stop()],
+  ['an unplug', 'disconnected', ({ platform }) => platform.serialPort.unplugAdapter()],
+  ['a bus lock', 'locked', ({ requestQueue }) => void requestQueue.acquireLock('scan')],
+  ['deleting the profile', 'requested', ({ poller }) => poller.syncProfiles([])],
+])(
+  '%s in mid-request leaves no transmission, timer, error or live reading',
+  async (_name, reason, interrupt) => {
+    const fixture = await startPolling([0, 50]);
+    const { poller, fakeClock, bus, platform } = fixture;
+    const handleStop = jest.fn();
+    poller.on('stop', handleStop);
+    await fakeClock.advance(1005);
+
+    interrupt(fixture);
+    await fakeClock.advance(10000);
+
+    expect(handleStop.mock.calls).toEqual([[reason]]);
+    expect(bus.getRequests()).toHaveLength(3);
+    expect(platform.clock.getPendingTimerCount()).toBe(0);
+    expect(poller.statistics.getState().errorCount).toBe(0);
+    expect(poller.readings.getEntry('r0').isLive).toBe(false);
+  },
+);
+
+describe('in the background', () => {
+  it('sends nothing, and has no live reading', async () => {
+    const { poller, fakeClock, bus, platform } = await startPolling([0, 50]);
+    await fakeClock.advance(1005);
+
+    platform.lifecycle.enterBackground();
+    await fakeClock.advance(60000);
+
+    expect(poller.getState().status).toBe('paused');
+    expect(bus.getRequests()).toHaveLength(3);
+    expect(poller.readings.getEntry('r0').isLive).toBe(false);
+  });
+
+  it('resumes with no timeout and no burst of missed cycles', async () => {
+    const { poller, fakeClock, bus, platform } = await startPolling([0]);
+    bus.faults.dropNextResponse();
+    await fakeClock.advance(5);
+    platform.lifecycle.enterBackground();
+    await fakeClock.advance(60000);
+
+    platform.lifecycle.enterForeground();
+    await fakeClock.advance(1500);
+
+    expect(poller.statistics.getState()).toMatchObject({ goodCount: 2, errorCount: 0 });
+  });
+});
+
+describe('an edit of the profile', () => {
+  it.each([{ address: 5 }, { scale: 0.1 }, { slaveId: 2 }, { unit: 'V' }])(
+    'removes only the reading of a register that gets %j',
+    async (changes) => {
+      const { poller, runCycles } = await startPolling([0, 1], [createSensor()]);
+      await runCycles();
+
+      poller.syncProfiles([buildProfile([changes, { address: 1, label: 'Renamed' }])]);
+
+      expect(poller.readings.getEntry('r0').reading).toBeNull();
+      expect(poller.readings.getEntry('r1').reading.value).toBe(480);
+    },
+  );
+
+  it('discards the response to a request for the old definition', async () => {
+    const { poller, fakeClock } = await startPolling([0], [createSensor()]);
+    const values = [];
+    poller.on('readings', ([{ value }]) => values.push(value));
+    await fakeClock.advance(1);
+
+    poller.syncProfiles([buildProfile([1])]);
+    await fakeClock.advance(500);
+
+    expect(values).toEqual([480]);
+  });
+});

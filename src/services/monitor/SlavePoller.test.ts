@@ -1,0 +1,194 @@
+import * as fc from 'fast-check';
+
+import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
+import { startPolling } from '../../../test/pollingFixture';
+
+const ACROSS_GAPS = { readAcrossGaps: true };
+
+function createSequence(length, step = 1) {
+  return Array.from({ length }, (_, index) => index * step);
+}
+
+/** rangesText lists the mapped addresses, such as "0-4 6-9". */
+function createSlave(rangesText, options = {}) {
+  const ranges = rangesText.split(' ').map((range) => range.split('-').map(Number));
+  return createSimpleSlave(1, { ranges, ...options });
+}
+
+describe.each([
+  ['an exception', { ignoresUnmappedAddresses: false }, 'exception'],
+  ['silence', { ignoresUnmappedAddresses: true }, 'timeout'],
+])('a slave that refuses by %s', (_name, options, failedStatus) => {
+  it('gets a read that is split at the refused gap only', async () => {
+    const slave = createSlave('0-10 12-30', options);
+    const { runCycles } = await startPolling([0, 5, 10, 12, 20, 30], [slave], ACROSS_GAPS);
+
+    const { requests, statuses } = await runCycles(3);
+
+    expect(requests).toEqual(['1:0+11', '1:12+19']);
+    expect(statuses).toEqual(new Array(6).fill('ok'));
+  });
+
+  it.each([0, 1, 2, 3, 4])('fails only the reading of unmapped address %d', async (address) => {
+    const ranges = createSequence(5).filter((mapped) => mapped !== address);
+    const slave = createSlave(ranges.map((mapped) => `${mapped}-${mapped}`).join(' '), options);
+    const { runCycles } = await startPolling(createSequence(5), [slave]);
+
+    const { readings } = await runCycles(4);
+
+    expect(readings.filter(({ status }) => status !== 'ok')).toMatchObject([
+      { registerId: `r${address}`, status: failedStatus },
+    ]);
+  });
+
+  it('still yields a value that lies inside a refused one', async () => {
+    const slave = createSlave('0-1', options);
+    const { runCycles } = await startPolling([0, 1, { address: 1, dataType: 'uint32' }], [slave]);
+
+    expect((await runCycles(4)).statuses).toEqual(['ok', 'ok', failedStatus]);
+  });
+
+  it('gets the merged read again once the address is mapped', async () => {
+    const slave = createSlave('0-1 3-4', options);
+    const { runCycles } = await startPolling(createSequence(5), [slave]);
+    await runCycles(3);
+
+    slave.holdingRegisters.addRange({ firstAddress: 2, lastAddress: 2, getValue: () => 7 });
+
+    expect((await runCycles(35)).requests).toEqual(['1:0+5']);
+  });
+
+  it('gets one read for each mapped block by the fifth cycle', async () => {
+    const blockArbitrary = fc.uniqueArray(fc.nat(15), { minLength: 1, maxLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(fc.array(blockArbitrary, { minLength: 5, maxLength: 5 }), async (blocks) => {
+        const addresses = blocks.flatMap((block, index) => block.map((item) => 20 * index + item));
+        const slave = createSlave('0-15 20-35 40-55 60-75 80-95', options);
+        const { runCycles } = await startPolling(addresses, [slave], ACROSS_GAPS);
+
+        const { requests, readings } = await runCycles(5);
+
+        // For 5 s after a timeout, the queue repeats a read of the same length.
+        expect(new Set(requests).size).toBe(5);
+        expect(readings.map(({ value }) => value)).toEqual(
+          addresses.map((address) => getInitialValue(1, 3, address)),
+        );
+      }),
+      { seed: 1, numRuns: 15 },
+    );
+  });
+});
+
+it('learns the longest read that a slave accepts', async () => {
+  const slave = createSimpleSlave(1, { maxReadCount: 32 });
+  const { runCycles } = await startPolling(createSequence(90), [slave]);
+
+  expect((await runCycles(2)).requests).toEqual(['1:0+32', '1:32+32', '1:64+26']);
+});
+
+it('stops crossing gaps when a slave ignores every such read', async () => {
+  const addresses = createSequence(30, 2);
+  const slave = createSlave(addresses.map((address) => `${address}-${address}`).join(' '), {
+    ignoresUnmappedAddresses: true,
+  });
+  const { runCycles, fakeClock } = await startPolling(addresses, [slave], ACROSS_GAPS);
+
+  expect((await runCycles(3)).statuses).toEqual(new Array(30).fill('ok'));
+  expect(fakeClock.getMonotonicMs()).toBeLessThan(20000);
+});
+
+it('reads values singly when a slave ignores every merged read from the start', async () => {
+  const slave = createSimpleSlave(1, { ignoresUnmappedAddresses: true });
+  slave.holdingRegisters.getValues = (address, count) => (count === 1 ? [address] : null);
+  const { runCycles, fakeClock } = await startPolling(createSequence(30), [slave]);
+
+  expect((await runCycles(4)).readings.map(({ value }) => value)).toEqual(createSequence(30));
+  expect(fakeClock.getMonotonicMs()).toBeLessThan(25000);
+});
+
+it('retries an ignored address once in 30 s', async () => {
+  const slave = createSlave('0-3', { ignoresUnmappedAddresses: true });
+  const { runCycles, fakeClock, poller } = await startPolling(createSequence(5), [slave]);
+  await runCycles(3);
+  const { errorCount } = poller.statistics.getState();
+
+  await fakeClock.advance(65000);
+
+  expect(poller.statistics.getState().errorCount - errorCount).toBe(2);
+});
+
+describe('a meter that needs an even address and quantity', () => {
+  const options = { requiresEvenAddressAndCount: true, singleRegisterValue: 0x70 };
+
+  it('keeps even reads around a refused gap', async () => {
+    const slave = createSlave('0-3 10-11', options);
+    const { runCycles } = await startPolling([0, 1, 2, 3, 10, 11], [slave], ACROSS_GAPS);
+
+    expect((await runCycles(2)).requests).toEqual(['1:0+4', '1:10+2']);
+  });
+
+  it('keeps even reads under its length limit', async () => {
+    const slave = createSlave('0-99', { ...options, maxReadCount: 8 });
+    const { runCycles } = await startPolling(createSequence(12), [slave]);
+
+    expect((await runCycles(2)).requests).toEqual(['1:0+8', '1:8+4']);
+  });
+});
+
+describe.each([0, 2])('after %d good cycles', (cycleCount) => {
+  it.each([
+    ['one lost response', (faults) => faults.dropNextResponse()],
+    ['one exception 02', (faults) => faults.refuseNextRequest(2)],
+    ['one bad CRC', (faults) => faults.corruptNextCrc()],
+    ['five lost responses', (faults) => createSequence(5).forEach(() => faults.dropNextResponse())],
+    [
+      'five busy exceptions',
+      (faults) => createSequence(5).forEach(() => faults.refuseNextRequest(6)),
+    ],
+  ])('the plan stays merged through %s', async (_name, injectFault) => {
+    const { runCycles, bus } = await startPolling(createSequence(6));
+    await runCycles(cycleCount);
+
+    injectFault(bus.faults);
+
+    expect((await runCycles(8)).requests).toEqual(['1:0+6']);
+  });
+});
+
+describe('a silent slave', () => {
+  const registers = [1, 2].flatMap((slaveId) =>
+    [0, 50, 100].map((address) => ({ slaveId, address })),
+  );
+
+  it('costs one request a cycle, and fails all its readings', async () => {
+    const slave = createSimpleSlave(1);
+    const { runCycles } = await startPolling([0, 50, 100], [slave]);
+    await runCycles();
+
+    slave.isSilent = true;
+
+    for (let cycle = 0; cycle < 4; cycle++) {
+      const { requests, statuses } = await runCycles();
+      expect(requests).toHaveLength(1);
+      expect(statuses).toEqual(['timeout', 'timeout', 'timeout']);
+    }
+  });
+
+  it('is tried about every 5 s while another slave answers', async () => {
+    const { fakeClock, bus } = await startPolling(registers, undefined, { timeoutMs: 200 });
+
+    await fakeClock.advance(15000);
+
+    const attempts = bus.getRequests().filter(({ bytes }) => bytes[0] === 2);
+    expect(attempts.map(({ startMs }) => Math.round(startMs / 1000))).toEqual([0, 1, 7, 13]);
+  });
+
+  it('is read in full as soon as it answers', async () => {
+    const { runCycles, bus } = await startPolling(registers);
+    await runCycles(3);
+
+    bus.slaves.push(createSimpleSlave(2));
+
+    expect((await runCycles(6)).statuses).toEqual(new Array(6).fill('ok'));
+  });
+});

@@ -1,0 +1,220 @@
+import type { AddressRange } from '../../modbus/readPlan';
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/readResult';
+import type { ReadRequest } from '../../modbus/request';
+import type { PolledTable, SlaveRegisters } from '../../models/pollPlan';
+import type { RegisterDef } from '../../models/register';
+import type { Clock } from '../../platform/Clock';
+import { locateRefusal } from './locateRefusal';
+import { getRangeKey, TablePlan, type PolledRead } from './TablePlan';
+
+const SILENT_SLAVE_RETRY_MS = 5000;
+const IGNORED_VALUE_RETRY_MS = 30000;
+/** No search starts later than this into a slave's turn, so that other values keep updating. */
+const SEARCH_BUDGET_MS = 8000;
+/** How long to believe a refusal of a read that used to work. */
+const DOUBTFUL_REFUSAL_LIFETIME_MS = 60000;
+/** Its multiples, modulo 1, spread evenly over a list of any length. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+export interface CycleContext {
+  /** Rejects if polling is interrupted. isTrial marks a read that only tests what the slave accepts. */
+  sendRead(request: ReadRequest, isTrial: boolean): Promise<ReadResult>;
+  /** The data of a good result starts at address. */
+  publishResult(registers: RegisterDef[], address: number, result: ReadResult): void;
+}
+
+/** One slave's part of one cycle. */
+interface Turn extends CycleContext {
+  searchDeadlineMs: number;
+  hasAnswer: boolean;
+}
+
+type ReadOutcome = 'published' | 'replanned' | 'slaveSilent';
+
+/** Reads the registers of one slave, and tells a refused read from a silent slave. */
+export class SlavePoller {
+  private readonly plans: TablePlan[];
+  /** The latest request that was answered; repeating it shows whether the slave is still there. */
+  private controlRequest: ReadRequest | null = null;
+  private silentTurnCount = 0;
+  private retryAtMs = -Infinity;
+  private ignoredRetryCount = 0;
+  private ignoredRetryAtMs = -Infinity;
+
+  constructor(
+    private readonly slave: SlaveRegisters,
+    tables: PolledTable[],
+    private readonly clock: Clock,
+  ) {
+    this.plans = tables.map((table) => new TablePlan(table));
+  }
+
+  isAnswering(): boolean {
+    return this.silentTurnCount === 0;
+  }
+
+  /** False for a while after the slave was silent twice in a row. */
+  isDue(): boolean {
+    return this.silentTurnCount < 2 || this.clock.getMonotonicMs() >= this.retryAtMs;
+  }
+
+  async pollRegisters(context: CycleContext): Promise<void> {
+    const nowMs = this.clock.getMonotonicMs();
+    const turn = { ...context, searchDeadlineMs: nowMs + SEARCH_BUDGET_MS, hasAnswer: false };
+    // After one lost response, a slave that has answered before simply gets its usual reads.
+    const needsProbe = this.silentTurnCount > (this.controlRequest === null ? 0 : 1);
+    if (needsProbe && !(await this.probeSlave(turn))) {
+      return;
+    }
+    for (const plan of this.plans) {
+      plan.removeExpiredRefusals(nowMs);
+      if (!(await this.pollTable(turn, plan))) {
+        return;
+      }
+    }
+    this.silentTurnCount = 0;
+    await this.retryIgnoredValue(turn);
+  }
+
+  /** Reads one value, another each time, as the slave may ignore merged reads or some addresses. */
+  private async probeSlave(turn: Turn): Promise<boolean> {
+    const requests = this.plans.flatMap((plan) =>
+      (plan.reads.length > 0 ? plan.reads : plan.ignoredReads)
+        .flatMap(({ parts }) => parts)
+        .map((part) => this.createRequest(plan, part)),
+    );
+    const index = Math.floor(((this.silentTurnCount * GOLDEN_RATIO) % 1) * requests.length);
+    const result = await this.sendRequest(turn, requests[index]);
+    if (isUnanswered(result)) {
+      this.markSilent(turn, result);
+    }
+    return turn.hasAnswer;
+  }
+
+  /** Resolves to false if the slave is silent. */
+  private async pollTable(turn: Turn, plan: TablePlan): Promise<boolean> {
+    const publishedKeys = new Set<string>();
+    let pendingReads = [...plan.reads];
+    for (let read = pendingReads.shift(); read; read = pendingReads.shift()) {
+      const outcome = await this.pollRead(turn, plan, read);
+      if (outcome === 'slaveSilent') {
+        return false;
+      }
+      publishedKeys.add(getRangeKey(read));
+      if (outcome === 'replanned') {
+        pendingReads = plan.reads.filter((next) => !publishedKeys.has(getRangeKey(next)));
+      }
+    }
+    return true;
+  }
+
+  private async pollRead(turn: Turn, plan: TablePlan, read: PolledRead): Promise<ReadOutcome> {
+    const result = await this.sendRequest(turn, this.createRequest(plan, read));
+    if (isUnanswered(result)) {
+      // A silent slave may cost only one timeout, so the control needs a reason to expect an answer.
+      const isUntried = !plan.wasAccepted(read) && !plan.isKnownRefusal(read);
+      if (!(turn.hasAnswer || isUntried) || !(await this.sendControlRequest(turn))) {
+        plan.countRefusal(read);
+        this.markSilent(turn, result);
+        return 'slaveSilent';
+      }
+    }
+    if (result.status === 'ok') {
+      plan.recordAcceptance(read);
+    } else if (
+      isPossibleRefusal(result) &&
+      plan.countRefusal(read) &&
+      this.clock.getMonotonicMs() < turn.searchDeadlineMs &&
+      (await this.learnRefusal(turn, plan, read))
+    ) {
+      return 'replanned';
+    }
+    publishRead(turn, read, result);
+    return 'published';
+  }
+
+  /**
+   * Resolves to true if the plan changed. That takes a range that is refused twice, with an answer
+   * from the slave in between. Trial values are not published: some meters answer a one-register
+   * read with a constant.
+   */
+  private async learnRefusal(turn: Turn, plan: TablePlan, read: PolledRead): Promise<boolean> {
+    const lifetimeMs = plan.wasAccepted(read) ? DOUBTFUL_REFUSAL_LIFETIME_MS : Infinity;
+    const sendTrial = async (range: AddressRange): Promise<ReadResult> => {
+      const result = await this.sendRequest(turn, this.createRequest(plan, range), true);
+      if (result.status === 'ok') {
+        plan.recordAcceptance(read, range);
+      }
+      return result;
+    };
+    const refusal = await locateRefusal(read.parts, async (range) =>
+      isPossibleRefusal(await sendTrial(range)),
+    );
+    if (!(await this.sendControlRequest(turn, true))) {
+      return false;
+    }
+    const result = await sendTrial(refusal);
+    if (!isPossibleRefusal(result)) {
+      return false;
+    }
+    const nowMs = this.clock.getMonotonicMs();
+    // A refused value needs no expiry, because its own read shows when it is accepted again.
+    const expiresAtMs = refusal.cause === 'value' ? Infinity : nowMs + lifetimeMs;
+    plan.addRefusal(read, { ...refusal, isSilent: isUnanswered(result), expiresAtMs });
+    if (refusal.cause === 'value') {
+      const values = read.values.filter((value) => getRangeKey(value) === getRangeKey(refusal));
+      publishRead(turn, { ...read, values }, result);
+      this.ignoredRetryAtMs = nowMs + IGNORED_VALUE_RETRY_MS;
+    }
+    return true;
+  }
+
+  private async retryIgnoredValue(turn: Turn): Promise<void> {
+    const ignored = this.plans.flatMap((plan) => plan.ignoredReads.map((read) => ({ plan, read })));
+    if (ignored.length === 0 || this.clock.getMonotonicMs() < this.ignoredRetryAtMs) {
+      return;
+    }
+    const { plan, read } = ignored[this.ignoredRetryCount++ % ignored.length];
+    const result = await this.sendRequest(turn, this.createRequest(plan, read));
+    if (result.status === 'ok') {
+      plan.recordAcceptance(read);
+    } else {
+      this.ignoredRetryAtMs = this.clock.getMonotonicMs() + IGNORED_VALUE_RETRY_MS;
+    }
+    publishRead(turn, read, result);
+  }
+
+  /** Resolves to true if the slave answers. */
+  private async sendControlRequest(turn: Turn, isTrial = false): Promise<boolean> {
+    const request = this.controlRequest;
+    return request !== null && !isUnanswered(await this.sendRequest(turn, request, isTrial));
+  }
+
+  private async sendRequest(
+    turn: Turn,
+    request: ReadRequest,
+    isTrial = false,
+  ): Promise<ReadResult> {
+    const result = await turn.sendRead(request, isTrial);
+    if (!isUnanswered(result)) {
+      turn.hasAnswer = true;
+      this.controlRequest = request;
+    }
+    return result;
+  }
+
+  private createRequest({ fc }: TablePlan, { address, quantity }: AddressRange): ReadRequest {
+    return { slaveId: this.slave.slaveId, fc, address, quantity, values: null };
+  }
+
+  private markSilent(turn: Turn, result: ReadResult): void {
+    this.silentTurnCount++;
+    this.retryAtMs = this.clock.getMonotonicMs() + SILENT_SLAVE_RETRY_MS;
+    turn.publishResult(this.slave.registers, 0, result);
+  }
+}
+
+function publishRead(context: CycleContext, read: PolledRead, result: ReadResult): void {
+  const registers = read.values.map(({ register }) => register);
+  context.publishResult(registers, read.address, result);
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '../../platform/Clock';
+import { Store, type ReadableStore } from '../Store';
+import { throttleNotification } from '../timers';
+
+/** Records each change at once, and notifies at most every 100 ms. */
+export class ThrottledStore<State> implements ReadableStore<State> {
+  private readonly notifiedStore: Store<State>;
+  private readonly scheduleNotification: () => void;
+  readonly subscribe: ReadableStore<State>['subscribe'];
+
+  constructor(
+    clock: Clock,
+    private state: State,
+  ) {
+    this.notifiedStore = new Store(state);
+    this.subscribe = this.notifiedStore.subscribe;
+    this.scheduleNotification = throttleNotification(clock, () => this.resetState(this.state));
+  }
+
+  getState = (): State => this.state;
+
+  changeState(getNextState: (state: State) => State): void {
+    this.state = getNextState(this.state);
+    this.scheduleNotification();
+  }
+
+  /** Notifies at once. */
+  resetState(state: State): void {
+    this.state = state;
+    this.notifiedStore.setState(state);
+  }
+}
