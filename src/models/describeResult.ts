@@ -50,6 +50,10 @@ export function describeException(exceptionCode: number): string {
   return name ? `${title}, ${name}` : title;
 }
 
+export function getExceptionAdvice(exceptionCode: number): string {
+  return EXCEPTIONS[exceptionCode]?.advice ?? 'Look up this code in the device’s manual.';
+}
+
 export function describeDiagnosis(diagnosis: Diagnosis): string {
   switch (diagnosis.cause) {
     case 'silence':
@@ -84,8 +88,7 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
     case 'exception':
       return {
         title: describeException(result.exceptionCode),
-        advice:
-          EXCEPTIONS[result.exceptionCode]?.advice ?? 'Look up this code in the device’s manual.',
+        advice: getExceptionAdvice(result.exceptionCode),
       };
     case 'cancelled':
       return {
