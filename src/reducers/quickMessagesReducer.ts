@@ -1,8 +1,11 @@
+import { moveElement } from '../models/moveElement';
 import { quickMessageSchema, type QuickMessage } from '../models/quickMessage';
 import { upsertById } from './upsertById';
 
 export type QuickMessagesAction =
-  { type: 'save'; message: Omit<QuickMessage, 'order'> } | { type: 'delete'; id: string };
+  | { type: 'save'; message: Omit<QuickMessage, 'order'> }
+  | { type: 'delete'; id: string }
+  | { type: 'move'; index: number; offset: -1 | 1 };
 
 function assignOrder(messages: QuickMessage[]): QuickMessage[] {
   return messages.map((message, order) => ({ ...message, order }));
@@ -20,5 +23,7 @@ export function reduceQuickMessages(
       );
     case 'delete':
       return assignOrder(messages.filter(({ id }) => id !== action.id));
+    case 'move':
+      return assignOrder(moveElement(messages, action.index, action.offset));
   }
 }

@@ -1,11 +1,70 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { BuilderPanes } from '../components/builder/BuilderPanes';
+import { RequestRows } from '../components/builder/RequestRows';
+import { AppButton } from '../components/common/AppButton';
 import { Screen } from '../components/common/Screen';
+import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
+import { RowGroup } from '../components/form/RowGroup';
 import type { ModbusRequest } from '../modbus/request';
+import {
+  createRequestDraft,
+  DEFAULT_REQUEST_DRAFT,
+  parseRequestDraft,
+  type RequestDraft,
+} from '../models/requestDraft';
+import type { DisplayFormat } from '../models/responseValues';
 
 type Props = StaticScreenProps<{ request: ModbusRequest } | undefined>;
 
-export function BuilderScreen(_props: Props): ReactElement {
-  return <Screen title="Modbus Builder" />;
+export function BuilderScreen({ route: { params } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [draft, setDraft] = useState(DEFAULT_REQUEST_DRAFT);
+  const [displayFormat, setDisplayFormat] = useState<DisplayFormat>(draft.writeFormat);
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setDraft(createRequestDraft(params.request));
+  }
+  const { request, errors } = useMemo(() => parseRequestDraft(draft), [draft]);
+
+  function changeDraft(changes: Partial<RequestDraft>): void {
+    setDraft((previous) => ({ ...previous, ...changes }));
+    // A read-back then shows what was written. The display format never affects a write.
+    if (changes.writeFormat) {
+      setDisplayFormat(changes.writeFormat);
+    }
+  }
+
+  const form = (
+    <View style={styles.form}>
+      <DiscoveryTools />
+      <View>
+        <RowGroup>
+          <RequestRows draft={draft} errors={errors} onChange={changeDraft} />
+        </RowGroup>
+        <AppButton
+          variant="text"
+          icon="flash"
+          label="Save as quick message"
+          disabled={request === null}
+          onPress={() => navigation.navigate('QuickMessageEditor', { requestDraft: draft })}
+        />
+      </View>
+    </View>
+  );
+  return (
+    <Screen title="Modbus Builder">
+      <BuilderPanes
+        form={form}
+        request={request}
+        format={displayFormat}
+        onChangeFormat={setDisplayFormat}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ form: { gap: 8, paddingTop: 8, paddingHorizontal: 12 } });

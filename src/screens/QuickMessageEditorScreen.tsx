@@ -1,10 +1,105 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 
+import { DiscardGuard } from '../components/common/DiscardGuard';
+import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import type { Option } from '../components/form/options';
+import { RowGroup } from '../components/form/RowGroup';
+import { SegmentsRow } from '../components/form/Segments';
+import { TextRow } from '../components/form/TextRow';
+import { StepList } from '../components/quick/StepList';
+import { useShowNotice } from '../context/NoticeContext';
+import { useQuickMessages, useQuickMessagesDispatch } from '../context/QuickMessagesContext';
+import { useServices } from '../context/ServicesContext';
+import type { QuickMessage } from '../models/quickMessage';
+import {
+  createMessageDraft,
+  createNewMessageDraft,
+  parseMessageDraft,
+} from '../models/quickMessageDraft';
+import type { RequestDraft } from '../models/requestDraft';
+import { createUniqueName } from '../models/uniqueName';
 
-type Props = StaticScreenProps<{ messageId: string } | undefined>;
+const KIND_OPTIONS: Option<QuickMessage['kind']>[] = [
+  { value: 'raw', label: 'Raw' },
+  { value: 'modbus', label: 'Modbus' },
+];
 
-export function QuickMessageEditorScreen(_props: Props): ReactElement {
-  return <Screen title="Quick message" />;
+/** Without messageId it creates a message, whose first step is requestDraft if that is given. */
+type Props = StaticScreenProps<{ messageId?: string; requestDraft?: RequestDraft } | undefined>;
+
+export function QuickMessageEditorScreen({ route: { params } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const messages = useQuickMessages();
+  const dispatch = useQuickMessagesDispatch();
+  const showNotice = useShowNotice();
+  const { quickMessageRunner } = useServices();
+  const [initialDraft] = useState(() => {
+    const stored = messages.find(({ id }) => id === params?.messageId);
+    return stored
+      ? createMessageDraft(stored)
+      : createNewMessageDraft(
+          createUniqueName(`Message ${messages.length + 1}`, messages),
+          params?.requestDraft,
+        );
+  });
+  const [draft, setDraft] = useState(initialDraft);
+  const isSavedRef = useRef(false);
+  const { value: message, error } = parseMessageDraft(draft);
+
+  function saveMessage(): void {
+    if (message && !isSavedRef.current) {
+      isSavedRef.current = true;
+      quickMessageRunner.removeRun(message.id);
+      dispatch({ type: 'save', message });
+      showNotice(`Saved ${message.name}`);
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen title={params?.messageId ? 'Edit quick message' : 'New quick message'}>
+      <ScrollContent>
+        <RowGroup>
+          <TextRow
+            label="Name"
+            value={draft.name}
+            error={draft.name.trim() === '' ? error : null}
+            autoCapitalize="sentences"
+            selectTextOnFocus
+            onChangeText={(name) => setDraft({ ...draft, name })}
+          />
+          <SegmentsRow
+            label="Type"
+            value={draft.kind}
+            options={KIND_OPTIONS}
+            onChange={(kind) => setDraft({ ...draft, kind })}
+          />
+        </RowGroup>
+        <StepList
+          kind={draft.kind}
+          steps={draft.steps}
+          onChange={(steps) => setDraft({ ...draft, steps })}
+        />
+      </ScrollContent>
+      <DockedActions
+        hint={error}
+        actions={[
+          {
+            label: 'Save',
+            icon: 'check',
+            variant: 'pill',
+            disabled: !message,
+            onPress: saveMessage,
+          },
+        ]}
+      />
+      <DiscardGuard
+        hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
+        isSavedRef={isSavedRef}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,15 @@
+import { BuilderSender } from '../bus/BuilderSender';
 import type { CoreServices } from '../CoreServices';
+import { QuickMessageRunner } from './QuickMessageRunner';
 
-export type QuickServices = object;
+export interface QuickServices {
+  builderSender: BuilderSender;
+  quickMessageRunner: QuickMessageRunner;
+}
 
-export function createQuickServices(_dependencies: CoreServices): QuickServices {
-  return {};
+export function createQuickServices(dependencies: CoreServices): QuickServices {
+  return {
+    builderSender: new BuilderSender(dependencies),
+    quickMessageRunner: new QuickMessageRunner(dependencies),
+  };
 }

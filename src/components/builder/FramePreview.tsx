@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { encodeRequest } from '../../modbus/encodeRequest';
+import type { ModbusRequest } from '../../modbus/request';
+import { AppDialog } from '../common/AppDialog';
+import { AppIconButton } from '../common/AppIconButton';
+import { AppText } from '../common/AppText';
+import { FrameText } from './FrameText';
+
+/** Two lines on a small phone. */
+const MAX_PREVIEW_LENGTH = 17;
+
+/** The band that shows the frame of request, which is null while the form is invalid. */
+export function FramePreview({ request }: { request: ModbusRequest | null }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const frame = request && encodeRequest(request);
+  return (
+    <View style={styles.band}>
+      <AppText variant="detail" color="textSecondary">
+        Frame
+      </AppText>
+      <View style={styles.frame}>
+        {frame ? (
+          <FrameText frame={frame} maxLength={MAX_PREVIEW_LENGTH} />
+        ) : (
+          <AppText variant="detail" color="error">
+            Correct the marked field
+          </AppText>
+        )}
+      </View>
+      {frame && frame.length > MAX_PREVIEW_LENGTH && (
+        <AppIconButton
+          icon="arrow-expand"
+          label="Show the whole frame"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {frame && isExpanded && (
+        <AppDialog
+          title={`Frame, ${frame.length} bytes`}
+          dismissLabel="Close"
+          onDismiss={() => setIsExpanded(false)}
+        >
+          <FrameText frame={frame} />
+        </AppDialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: layout.gutter,
+    backgroundColor: colors.surfaceVariant,
+  },
+  frame: { flex: 1, paddingVertical: 8 },
+});

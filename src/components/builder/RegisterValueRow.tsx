@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useSettings } from '../../context/SettingsContext';
+import { getRegisterCount } from '../../modbus/dataTypes';
+import { MAX_ADDRESS } from '../../modbus/limits';
+import { formatAddress } from '../../models/address';
+import { formatWords } from '../../models/responseValues';
+import { parseValueInput } from '../../models/valueInput';
+import type { WriteFormat } from '../../models/writeValues';
+import { AppIconButton } from '../common/AppIconButton';
+import { FieldInput } from '../form/FieldInput';
+import { FormRow } from '../form/FormRow';
+
+const BASE_INPUT_WIDTH = 80;
+const INPUT_WIDTH_PER_REGISTER = 32;
+
+interface Props {
+  index: number;
+  label: string;
+  /** NaN while the start address is invalid. */
+  address: number;
+  text: string;
+  writeFormat: WriteFormat;
+  isRemovable: boolean;
+  /** Replaces the value at index with one text, or with none. */
+  onReplace: (index: number, texts: string[]) => void;
+}
+
+/** One typed value, over the words that it writes. */
+export const RegisterValueRow = memo(function RegisterValueRow({
+  index,
+  label,
+  address,
+  text,
+  writeFormat,
+  isRemovable,
+  onReplace,
+}: Props): ReactElement {
+  const { addressNotation } = useSettings();
+  const { fontScale } = useWindowDimensions();
+  const { value: words, error } = parseValueInput(text, writeFormat);
+  const target =
+    address <= MAX_ADDRESS ? ` at ${formatAddress({ fc: 3, address }, addressNotation)}` : '';
+  const width =
+    (BASE_INPUT_WIDTH + INPUT_WIDTH_PER_REGISTER * getRegisterCount(writeFormat)) * fontScale;
+  return (
+    <FormRow
+      label={label}
+      error={error}
+      hint={words && `Writes hex ${formatWords(words)}${target}`}
+    >
+      <FieldInput
+        label={label}
+        value={text}
+        hasError={error !== undefined}
+        keyboardType={writeFormat.dataType.startsWith('uint') ? 'visible-password' : 'numeric'}
+        selectTextOnFocus
+        onChangeText={(newText) => onReplace(index, [newText])}
+        style={[styles.input, { width }]}
+      />
+      {isRemovable && (
+        <AppIconButton
+          icon="close"
+          color="textSecondary"
+          label={`Remove ${label}`}
+          onPress={() => onReplace(index, [])}
+        />
+      )}
+    </FormRow>
+  );
+});
+
+const styles = StyleSheet.create({ input: { flexShrink: 1, textAlign: 'center' } });

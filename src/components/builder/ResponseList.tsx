@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
+import { isBitFunctionCode } from '../../modbus/request';
+import {
+  getValueBlock,
+  getValueLength,
+  sliceBlock,
+  type DisplayFormat,
+  type ValueBlock,
+} from '../../models/responseValues';
+import type { BuilderOutcome } from '../../services/bus/BuilderSender';
+import { DATA_TYPE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';
+import { Select } from '../form/Select';
+import { isWordOrderShown } from './requestOptions';
+import { ResponseColumns, ResponseRow } from './ResponseRow';
+import { ResponseSummary } from './ResponseSummary';
+
+const DISPLAY_TYPE_OPTIONS = DATA_TYPE_OPTIONS.filter(({ value }) => value !== 'bool');
+
+interface Props {
+  /** Scrolls with the response, above it. */
+  header?: ReactNode;
+  outcome: BuilderOutcome | null;
+  format: DisplayFormat;
+  onChangeFormat: (format: DisplayFormat) => void;
+  /** block runs from the tapped address to the end of the response. */
+  onInspect: (block: ValueBlock) => void;
+}
+
+/** A response with its values as a virtualised table. It scrolls to the response of each new send. */
+export function ResponseList({
+  header,
+  outcome,
+  format,
+  onChangeFormat,
+  onInspect,
+}: Props): ReactElement {
+  const listRef = useRef<FlashListRef<number>>(null);
+  const handleHeaderLayout = useScrollPastHeader(listRef, outcome?.firstRequest);
+  const block = outcome && getValueBlock(outcome);
+  const valueLength = block ? getValueLength(block, format.dataType) : 1;
+  const rowCount = Math.ceil((block?.values.length ?? 0) / valueLength);
+  const rowOffsets = useMemo(
+    () => Array.from({ length: rowCount }, (_, index) => index * valueLength),
+    [rowCount, valueLength],
+  );
+
+  const summary = outcome && (
+    <View style={styles.summary}>
+      <ResponseSummary outcome={outcome}>
+        {block && !isBitFunctionCode(block.fc) && (
+          <View style={styles.formats}>
+            <Select
+              label="Show as"
+              value={format.dataType}
+              options={DISPLAY_TYPE_OPTIONS}
+              onChange={(dataType) => onChangeFormat({ ...format, dataType })}
+            />
+            {isWordOrderShown(format) && (
+              <Select
+                label="Show in order"
+                value={format.wordOrder}
+                options={WORD_ORDER_OPTIONS}
+                onChange={(wordOrder) => onChangeFormat({ ...format, wordOrder })}
+              />
+            )}
+          </View>
+        )}
+      </ResponseSummary>
+      {block && <ResponseColumns fc={block.fc} />}
+    </View>
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      data={rowOffsets}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <View onLayout={handleHeaderLayout}>{header}</View>
+          {summary}
+        </>
+      }
+      renderItem={({ item: offset }) =>
+        block && (
+          <ResponseRow
+            block={sliceBlock(block, offset, offset + valueLength)}
+            format={format}
+            onPress={() => onInspect(sliceBlock(block, offset))}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: 8,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: 8,
+    backgroundColor: colors.surface,
+  },
+  formats: { flexDirection: 'row', gap: 8, maxWidth: '100%' },
+});

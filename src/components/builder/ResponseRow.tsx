@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { useSettings } from '../../context/SettingsContext';
+import { isBitFunctionCode } from '../../modbus/request';
+import { formatAddress } from '../../models/address';
+import {
+  formatFirstValue,
+  formatWords,
+  type DisplayFormat,
+  type ValueBlock,
+} from '../../models/responseValues';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { rowStyles } from '../form/RowGroup';
+
+const CHEVRON_SIZE = 20;
+
+export function ResponseColumns({ fc }: Pick<ValueBlock, 'fc'>): ReactElement {
+  return (
+    <View style={styles.columns}>
+      <AppText variant="caption" color="textSecondary" style={styles.address}>
+        Address
+      </AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.raw}>
+        {isBitFunctionCode(fc) ? 'Bit' : 'Hex'}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.value}>
+        Value
+      </AppText>
+      <View style={styles.chevronSpace} />
+    </View>
+  );
+}
+
+interface Props {
+  /** The registers or the bit of one value. */
+  block: ValueBlock;
+  format: DisplayFormat;
+  onPress: () => void;
+}
+
+export function ResponseRow({ block, format, onPress }: Props): ReactElement {
+  const addressText = formatAddress(block, useSettings().addressNotation);
+  const valueText = formatFirstValue(block, format);
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={`Address ${addressText}: ${valueText ?? 'incomplete'}`}
+      onPress={() => onPress()}
+      style={[rowStyles.divided, styles.row]}
+    >
+      <View style={styles.columns}>
+        <AppText style={styles.address}>{addressText}</AppText>
+        <AppText variant="mono" color="textSecondary" style={styles.raw}>
+          {isBitFunctionCode(block.fc) ? block.values[0] : formatWords(block.values)}
+        </AppText>
+        <AppText
+          variant={valueText === null ? 'detail' : 'strong'}
+          color={valueText === null ? 'textSecondary' : 'accent'}
+          style={styles.value}
+        >
+          {valueText ?? 'incomplete'}
+        </AppText>
+        <AppIcon name="chevron-right" size={CHEVRON_SIZE} color="textSecondary" />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    justifyContent: 'center',
+    minHeight: layout.touchTarget,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: 4,
+    backgroundColor: colors.surface,
+  },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  address: { flex: 3 },
+  raw: { flex: 4 },
+  value: { flex: 7, textAlign: 'right' },
+  chevronSpace: { width: CHEVRON_SIZE },
+});

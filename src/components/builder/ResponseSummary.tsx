@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TextColor } from '../../constants/colors';
+import { useSettings } from '../../context/SettingsContext';
+import { MAX_SLAVE_ID } from '../../modbus/limits';
+import type { ModbusResult } from '../../modbus/result';
+import { describeRequest } from '../../models/describeRequest';
+import { describeResult } from '../../models/describeResult';
+import { getValueBlock } from '../../models/responseValues';
+import { formatTime } from '../../models/text';
+import type { BuilderOutcome } from '../../services/bus/BuilderSender';
+import { AppIcon, type IconName } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { DeviceIdObjects } from './DeviceIdObjects';
+import { FrameText } from './FrameText';
+
+const FAILURE_APPEARANCE = { name: 'alert-circle-outline', color: 'error' } as const;
+
+const APPEARANCES: Record<ModbusResult['status'], { name: IconName; color: TextColor }> = {
+  ok: { name: 'check-circle-outline', color: 'success' },
+  sent: { name: 'broadcast', color: 'success' },
+  timeout: { name: 'timer-alert-outline', color: 'warning' },
+  cancelled: { name: 'stop-circle-outline', color: 'warning' },
+  exception: FAILURE_APPEARANCE,
+  crc: FAILURE_APPEARANCE,
+  mismatch: FAILURE_APPEARANCE,
+};
+
+/** A result, the request that produced it and what to try. children go beside the title. */
+export function ResponseSummary({
+  outcome,
+  children,
+}: PropsWithChildren<{ outcome: BuilderOutcome }>): ReactElement {
+  const { request, result, objects, epochMs } = outcome;
+  const { addressNotation } = useSettings();
+  const { title, advice } = describeResult(request, result);
+  const appearance = APPEARANCES[result.status];
+  const response = 'frame' in result ? result : null;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.heading}>
+        <View style={styles.status}>
+          <AppIcon {...appearance} />
+          <View style={styles.title}>
+            <AppText variant="strong" color={appearance.color} aria-live="polite">
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatTime(epochMs) + (response ? ` · ${Math.round(response.rttMs)} ms` : '')}
+            </AppText>
+          </View>
+        </View>
+        {children}
+      </View>
+      <AppText variant="detail" color="textSecondary">
+        {describeRequest(request, addressNotation)}
+      </AppText>
+      {response && request.slaveId > MAX_SLAVE_ID && (
+        <AppText variant="strong">{`Slave ${response.slaveId} answered`}</AppText>
+      )}
+      {advice ? <AppText variant="hint">{advice}</AppText> : null}
+      {objects.length > 0 ? (
+        <DeviceIdObjects objects={objects} />
+      ) : (
+        response && !getValueBlock(outcome) && <FrameText frame={response.frame} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 6 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  status: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { useRepeater } from '../../hooks/useRepeater';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useStore } from '../../hooks/useStore';
+import type { ModbusRequest } from '../../modbus/request';
+import { DockedActions } from '../common/DockedActions';
+import { RepeatDialog } from './RepeatDialog';
+
+const DEFAULT_INTERVAL_MS = 1000;
+
+interface Props {
+  /** null while the form is invalid. */
+  request: ModbusRequest | null;
+}
+
+/** Send and Repeat. A repeat keeps the request that it started with, so a half-typed value is never sent. */
+export function SendActions({ request }: Props): ReactElement {
+  const { builderSender } = useServices();
+  const { isWaiting } = useStore(builderSender);
+  const { repeater, isRepeating } = useRepeater();
+  const blocker = useSendBlocker();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [repeat, setRepeat] = useState({ request, intervalMs: DEFAULT_INTERVAL_MS });
+
+  function sendOnce(): void {
+    if (request) {
+      Keyboard.dismiss();
+      void builderSender.sendOnce(request);
+    }
+  }
+
+  function startRepeat(repeatedRequest: ModbusRequest, intervalMs: number): void {
+    Keyboard.dismiss();
+    setRepeat({ request: repeatedRequest, intervalMs });
+    repeater.start(builderSender.createRepeatedSend(repeatedRequest), intervalMs);
+  }
+
+  const disabled = request === null || blocker !== null || isWaiting || isRepeating;
+  const repeatHint = `Repeating every ${repeat.intervalMs} ms${repeat.request === request ? '' : ', without your changes'}`;
+  return (
+    <>
+      <DockedActions
+        hint={isRepeating ? repeatHint : blocker}
+        actions={[
+          { label: 'Send', icon: isWaiting ? 'timer-sand' : 'send', disabled, onPress: sendOnce },
+          isRepeating
+            ? {
+                label: 'Stop',
+                icon: 'stop',
+                variant: 'outlined',
+                color: 'textPrimary',
+                onPress: () => repeater.stop(),
+              }
+            : {
+                label: 'Repeat',
+                icon: 'repeat',
+                variant: 'outlined',
+                disabled,
+                onPress: () => setIsDialogOpen(true),
+              },
+        ]}
+      />
+      {isDialogOpen && request && (
+        <RepeatDialog
+          request={request}
+          initialIntervalMs={repeat.intervalMs}
+          onStart={(intervalMs) => startRepeat(request, intervalMs)}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

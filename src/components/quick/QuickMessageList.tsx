@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useShowNotice } from '../../context/NoticeContext';
+import { useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { createId } from '../../models/id';
+import type { QuickMessage } from '../../models/quickMessage';
+import { createUniqueName } from '../../models/uniqueName';
+import type { MenuAction } from '../common/ActionMenu';
+import { CardList } from '../common/CardList';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { CountedHeading } from '../common/CountedHeading';
+import { StatusLabel } from '../common/StatusLabel';
+import { createMoveActions } from './moveActions';
+import { QuickMessageCard } from './QuickMessageCard';
+
+export function QuickMessageList({ messages }: { messages: QuickMessage[] }): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useQuickMessagesDispatch();
+  const showNotice = useShowNotice();
+  const blocker = useSendBlocker();
+  const { quickMessageRunner } = useServices();
+  const [messageToDelete, setMessageToDelete] = useState<QuickMessage | null>(null);
+
+  function duplicateMessage(message: QuickMessage): void {
+    const name = createUniqueName(message.name, messages);
+    dispatch({ type: 'save', message: { ...message, id: createId(), name } });
+  }
+
+  function deleteMessage({ id }: QuickMessage): void {
+    quickMessageRunner.removeRun(id);
+    dispatch({ type: 'delete', id });
+  }
+
+  function createActions(message: QuickMessage, index: number): MenuAction[] {
+    return [
+      {
+        label: 'Edit',
+        icon: 'pencil',
+        onPress: () => navigation.navigate('QuickMessageEditor', { messageId: message.id }),
+      },
+      ...createMoveActions(index, messages.length, (offset) =>
+        dispatch({ type: 'move', index, offset }),
+      ),
+      { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateMessage(message) },
+      { label: 'Delete', icon: 'delete-outline', onPress: () => setMessageToDelete(message) },
+    ];
+  }
+
+  return (
+    <>
+      <CardList
+        data={messages}
+        keyExtractor={({ id }) => id}
+        header={
+          <View style={styles.heading}>
+            <CountedHeading title="Messages" count={messages.length} />
+            {blocker ? (
+              <StatusLabel icon="alert-outline" color="warning" text={blocker} />
+            ) : (
+              <StatusLabel icon="gesture-tap" text="Tap to send, hold to edit" />
+            )}
+          </View>
+        }
+        renderCard={(message, index) => (
+          <QuickMessageCard
+            message={message}
+            actions={createActions(message, index)}
+            onSend={() =>
+              blocker ? showNotice(blocker) : void quickMessageRunner.runMessage(message)
+            }
+          />
+        )}
+      />
+      {messageToDelete && (
+        <ConfirmDialog
+          title={`Delete ${messageToDelete.name}?`}
+          message="The quick message will be removed from this phone."
+          confirmLabel="Delete"
+          onConfirm={() => deleteMessage(messageToDelete)}
+          onDismiss={() => setMessageToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+
+import { createId } from '../../models/id';
+import { moveElement } from '../../models/moveElement';
+import {
+  createNextStepDraft,
+  parseStepDraft,
+  type MessageDraft,
+  type StepDraft,
+} from '../../models/quickMessageDraft';
+import type { MenuAction } from '../common/ActionMenu';
+import { AppButton } from '../common/AppButton';
+import { RowGroup } from '../form/RowGroup';
+import { Section } from '../form/Section';
+import { createMoveActions } from './moveActions';
+import { StepFields } from './StepFields';
+import { StepHeader } from './StepHeader';
+
+interface Props extends Pick<MessageDraft, 'kind' | 'steps'> {
+  onChange: (steps: StepDraft[]) => void;
+}
+
+/** The steps of a message, of which at most one is expanded. */
+export function StepList({ kind, steps, onChange }: Props): ReactElement {
+  const [expandedKey, setExpandedKey] = useState(steps.length === 1 ? steps[0].key : null);
+
+  function insertStep(index: number, step: StepDraft): void {
+    onChange([...steps.slice(0, index), step, ...steps.slice(index)]);
+    setExpandedKey(step.key);
+  }
+
+  function createActions(step: StepDraft, index: number): MenuAction[] {
+    return [
+      ...createMoveActions(index, steps.length, (offset) =>
+        onChange(moveElement(steps, index, offset)),
+      ),
+      {
+        label: 'Duplicate',
+        icon: 'content-copy',
+        onPress: () => insertStep(index + 1, { ...step, key: createId() }),
+      },
+      {
+        label: 'Delete',
+        icon: 'delete-outline',
+        disabled: steps.length === 1,
+        onPress: () => onChange(steps.filter((other) => other !== step)),
+      },
+    ];
+  }
+
+  return (
+    <Section icon="format-list-numbered" title="Steps">
+      {steps.map((step, index) => {
+        const isExpanded = step.key === expandedKey;
+        return (
+          <RowGroup key={step.key}>
+            <StepHeader
+              title={`Step ${index + 1}`}
+              step={parseStepDraft(step, kind)}
+              isExpanded={isExpanded}
+              actions={createActions(step, index)}
+              onPress={() => setExpandedKey(isExpanded ? null : step.key)}
+            />
+            {isExpanded && (
+              <StepFields
+                kind={kind}
+                step={step}
+                onChange={(changes) =>
+                  onChange(steps.map((other) => (other === step ? { ...step, ...changes } : other)))
+                }
+              />
+            )}
+          </RowGroup>
+        );
+      })}
+      <AppButton
+        variant="outlined"
+        icon="plus"
+        label="Add step"
+        onPress={() => insertStep(steps.length, createNextStepDraft(steps[steps.length - 1]))}
+      />
+    </Section>
+  );
+}

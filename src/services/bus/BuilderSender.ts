@@ -1,0 +1,87 @@
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
+import type { RequestOutcome } from '../../models/requestOutcome';
+import type { BusServices } from '../BusServices';
+import { Store } from '../Store';
+import { throttleNotification } from '../timers';
+import type { RepeatedSend } from './Repeater';
+import { sendRequest } from './sendRequest';
+import { TapDebouncer } from './TapDebouncer';
+
+export interface BuilderOutcome extends RequestOutcome {
+  /** Its identity distinguishes one single send, or one repeat, from the next. */
+  firstRequest: ModbusRequest;
+  epochMs: number;
+}
+
+interface BuilderState {
+  /** True while a single send waits for its result. */
+  isWaiting: boolean;
+  outcome: BuilderOutcome | null;
+}
+
+/** Sends the Builder's requests and holds the latest outcome. */
+export class BuilderSender {
+  private readonly store = new Store<BuilderState>({ isWaiting: false, outcome: null });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly debouncer: TapDebouncer;
+  private readonly scheduleNotification: () => void;
+  private outcome: BuilderOutcome | null = null;
+
+  constructor(private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>) {
+    this.debouncer = new TapDebouncer(services.clock);
+    this.scheduleNotification = throttleNotification(services.clock, () =>
+      this.store.updateState({ outcome: this.outcome }),
+    );
+    services.requestQueue.on('lateResponse', (request, lateByMs) =>
+      this.handleLateResponse(request, lateByMs),
+    );
+  }
+
+  /** Does nothing while a result is due, or for the second tap of a double tap on a write. */
+  async sendOnce(request: ModbusRequest): Promise<void> {
+    if (this.getState().isWaiting) {
+      return;
+    }
+    if (!isReadOnlyRequest(request) && !this.debouncer.acceptTap(JSON.stringify(request))) {
+      return;
+    }
+    this.store.updateState({ isWaiting: true });
+    this.outcome = await this.fetchOutcome({ ...request });
+    this.store.setState({ isWaiting: false, outcome: this.outcome });
+  }
+
+  /** Returns the function for a Repeater. A send that is cancelled before transmission keeps the previous outcome. */
+  createRepeatedSend(request: ModbusRequest): RepeatedSend {
+    const firstRequest = { ...request };
+    return async (signal) => {
+      const outcome = await this.fetchOutcome(firstRequest, signal);
+      const { result } = outcome;
+      if (result.status !== 'cancelled' || result.wasTransmitted) {
+        this.outcome = outcome;
+        this.scheduleNotification();
+      }
+      return result;
+    };
+  }
+
+  private async fetchOutcome(
+    firstRequest: ModbusRequest,
+    signal?: AbortSignal,
+  ): Promise<BuilderOutcome> {
+    const { clock, requestQueue } = this.services;
+    const outcome = await sendRequest(requestQueue, firstRequest, signal);
+    return { ...outcome, firstRequest, epochMs: clock.getEpochMs() };
+  }
+
+  private handleLateResponse(request: ModbusRequest, lateByMs: number): void {
+    if (this.outcome?.request === request && this.outcome.result.status === 'timeout') {
+      this.outcome = {
+        ...this.outcome,
+        result: { status: 'timeout', diagnosis: { cause: 'lateResponse', lateByMs } },
+      };
+      this.scheduleNotification();
+    }
+  }
+}

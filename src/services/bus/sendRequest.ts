@@ -1,0 +1,15 @@
+import type { ModbusRequest } from '../../modbus/request';
+import type { RequestOutcome } from '../../models/requestOutcome';
+import { readDeviceIdentification } from './readDeviceIdentification';
+import type { RequestQueue } from './RequestQueue';
+
+/** Sends a request that the user built. A device identification is followed through its continuation. */
+export async function sendRequest(
+  queue: RequestQueue,
+  request: ModbusRequest,
+  signal?: AbortSignal,
+): Promise<RequestOutcome> {
+  return request.fc === 43
+    ? readDeviceIdentification((nextRequest) => queue.send(nextRequest, { signal }), request)
+    : { request, result: await queue.send(request, { signal }), objects: [] };
+}

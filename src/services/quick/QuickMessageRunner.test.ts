@@ -1,0 +1,158 @@
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
+import { describeQuickRun, describeStepResponses } from '../../models/quickRun';
+import { QuickMessageRunner } from './QuickMessageRunner';
+
+const READ_HEX = '01 03 00 00 00 01 84 0A';
+const DELAYED_WRITE = createMessage('Start', [
+  { modbus: READ_REQUEST, delayAfterMs: 2000 },
+  { modbus: WRITE_REQUEST },
+]);
+
+async function createRunner() {
+  const { platform, ...services } = await connectFakeBus();
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
+  const trafficLog = { addInfo: jest.fn() };
+  const runner = new QuickMessageRunner({ ...services, trafficLog });
+  return {
+    ...platform,
+    ...services,
+    runner,
+    trafficLog,
+    writes: platform.serialPort.writes,
+    describeRun: () => describeQuickRun(runner.getState()[0]),
+    runFor: (message, durationMs) => {
+      runner.runMessage(message);
+      return platform.fakeClock.advance(durationMs);
+    },
+  };
+}
+
+it('sends hex and UTF-8 text with their line endings', async () => {
+  const { runFor, writes } = await createRunner();
+
+  await runFor(
+    createMessage('Raw', [{ payloadHex: 'a1b2' }, { text: '°', lineEnding: 'crlf' }]),
+    100,
+  );
+
+  expect(writes.getHexStrings()).toEqual(['A1 B2', 'C2 B0 0D 0A']);
+});
+
+it('counts a delay from the transmission, not from the time in the queue', async () => {
+  const { runFor, writes, requestQueue } = await createRunner();
+  requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
+
+  await runFor(DELAYED_WRITE, 5000);
+
+  expect(writes.entries[2].timeMs - writes.entries[1].timeMs).toBeCloseTo(2000);
+});
+
+it('continues with reads after a failure and stops before the first write', async () => {
+  const { runFor, writes, bus, runner, describeRun } = await createRunner();
+  const requests = [READ_REQUEST, READ_REQUEST, WRITE_REQUEST, READ_REQUEST];
+  bus.faults.refuseNextRequest(6);
+
+  await runFor(
+    createMessage(
+      'Mixed',
+      requests.map((modbus) => ({ modbus })),
+    ),
+    1000,
+  );
+
+  expect(writes.getHexStrings()).toEqual([READ_HEX, READ_HEX]);
+  expect(describeRun()).toEqual({
+    status: 'failed',
+    title: 'Step 1 failed: Exception 06, device busy',
+    advice: 'Try again in a moment. Steps 3 to 4 were not sent.',
+  });
+  expect(describeStepResponses(runner.getState()[0])).toEqual([
+    'Step 1: Exception 06, device busy',
+    'Step 2: Slave 1, value 253',
+  ]);
+});
+
+it('sends nothing more after the background, and logs why', async () => {
+  const { runFor, writes, lifecycle, fakeClock, trafficLog } = await createRunner();
+  await runFor(DELAYED_WRITE, 100);
+
+  lifecycle.enterBackground();
+  lifecycle.enterForeground();
+  await fakeClock.advance(5000);
+
+  expect(writes.getHexStrings()).toEqual([READ_HEX]);
+  expect(trafficLog.addInfo.mock.calls).toEqual([
+    ['Start: Stopped, 1 of 2 sent. The app went to the background. Step 2 was not sent.'],
+  ]);
+});
+
+it('sends nothing more after an unplug and a reconnection', async () => {
+  const { runFor, writes, serialPort, connection, fakeClock, describeRun } = await createRunner();
+  await runFor(DELAYED_WRITE, 100);
+
+  serialPort.unplugAdapter();
+  serialPort.replugAdapter();
+  await connection.reconnect();
+  await fakeClock.advance(5000);
+
+  expect(writes.getHexStrings()).toEqual([READ_HEX]);
+  expect(describeRun().advice).toBe('The connection is closed. Step 2 was not sent.');
+});
+
+it('cancels a step that waits in the queue when it is stopped', async () => {
+  const { runFor, writes, requestQueue, runner, fakeClock, clock } = await createRunner();
+  requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
+  await runFor(DELAYED_WRITE, 100);
+
+  runner.stopRun(DELAYED_WRITE.id);
+  await fakeClock.advance(1500);
+
+  expect(writes.entries).toHaveLength(1);
+  expect(clock.getPendingTimerCount()).toBe(0);
+});
+
+it('does not start a running message again', async () => {
+  const { runFor, writes } = await createRunner();
+
+  await runFor(DELAYED_WRITE, 1000);
+  await runFor(DELAYED_WRITE, 5000);
+
+  expect(writes.entries).toHaveLength(2);
+});
+
+it.each([
+  [300, 1],
+  [500, 2],
+])('two taps %i ms apart give a transmission count of %i', async (gapMs, count) => {
+  const { runFor, writes } = await createRunner();
+  const message = createMessage('Toggle', [{ payloadHex: '01' }]);
+
+  await runFor(message, gapMs);
+  await runFor(message, 100);
+
+  expect(writes.entries).toHaveLength(count);
+});
+
+it('sends another message during a delay', async () => {
+  const { runFor, writes } = await createRunner();
+
+  await runFor(DELAYED_WRITE, 100);
+  await runFor(createMessage('Other', [{ payloadHex: '01' }]), 100);
+
+  expect(writes.getHexStrings()).toEqual([READ_HEX, '01']);
+});
+
+it('continues after a broadcast, and follows an identification through its continuation', async () => {
+  const { runFor, runner } = await createRunner();
+  const message = createMessage('Identify', [
+    { modbus: { ...WRITE_REQUEST, slaveId: 0 } },
+    { modbus: { slaveId: 3, fc: 43, readDeviceIdCode: 1, objectId: 0 } },
+  ]);
+
+  await runFor(message, 1000);
+
+  expect(describeStepResponses(runner.getState()[0])).toEqual([
+    'Step 2: Slave 3, device identification, Twinlead, SIM-VFD-750, V2.14',
+  ]);
+});
