@@ -1,8 +1,10 @@
+import { runPollCommand } from './poll';
 import { runSendCommand } from './send';
 
 /** A command receives the arguments after its name. If it rejects, the exit status is 1. */
 const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   send: runSendCommand,
+  poll: runPollCommand,
 };
 
 async function runCommandLine([name, ...args]: string[]): Promise<void> {

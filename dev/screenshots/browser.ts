@@ -118,7 +118,7 @@ function isServerRunning(port: number): Promise<boolean> {
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (executablePath === undefined) {
     throw new Error(`none of ${CHROMIUM_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);

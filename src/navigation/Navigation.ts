@@ -8,6 +8,7 @@ import { ListenScreen } from '../screens/ListenScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
 import { RecordingsScreen } from '../screens/RecordingsScreen';
+import { RegisterEditorScreen } from '../screens/RegisterEditorScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
     ProfileEditor: ProfileEditorScreen,
     QuickMessageEditor: QuickMessageEditorScreen,
     Recordings: RecordingsScreen,
+    RegisterEditor: RegisterEditorScreen,
     Report: ReportScreen,
     ScanRegisters: ScanRegistersScreen,
     Settings: SettingsScreen,

@@ -6,12 +6,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AppIcon, type IconName } from '../components/common/AppIcon';
 import { colors } from '../constants/colors';
+import { layout } from '../constants/layout';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { BuilderScreen } from '../screens/BuilderScreen';
 import { ConnectScreen } from '../screens/ConnectScreen';
 import { MonitorScreen } from '../screens/MonitorScreen';
 import { ProfilesScreen } from '../screens/ProfilesScreen';
 import { QuickMessagesScreen } from '../screens/QuickMessagesScreen';
 import { TerminalScreen } from '../screens/TerminalScreen';
+
+const PORTRAIT_TAB_BAR_HEIGHT = 56;
 
 function createTabOptions(name: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -34,10 +38,11 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: {
     headerShown: false,
     tabBarHideOnKeyboard: true,
+    // Five labels cannot grow on a phone; each also has an icon and an accessibility label.
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarActiveBackgroundColor: colors.surfaceVariant,
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-    tabBarStyle: { height: 56 },
   },
   screens: {
     Connect: { screen: ConnectScreen, options: createTabOptions('Connect', 'usb') },
@@ -46,4 +51,7 @@ export const Tabs = createBottomTabNavigator({
     Profiles: { screen: ProfilesStack, options: createTabOptions('Profiles', 'gauge') },
     Quick: { screen: QuickMessagesScreen, options: createTabOptions('Quick', 'flash') },
   },
+}).with(function TabNavigator({ Navigator }) {
+  const height = useIsLandscape() ? layout.touchTarget : PORTRAIT_TAB_BAR_HEIGHT;
+  return <Navigator screenOptions={{ tabBarStyle: { height } }} />;
 });

@@ -1,11 +1,140 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 
+import { CardList } from '../components/common/CardList';
+import { DiscardGuard } from '../components/common/DiscardGuard';
+import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
-import type { Profile } from '../models/profile';
+import { Section } from '../components/form/Section';
+import { ProfileFields } from '../components/profileEditor/ProfileFields';
+import { RegisterListRow } from '../components/profileEditor/RegisterListRow';
+import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
+import { useServices } from '../context/ServicesContext';
+import { useOpenTab } from '../hooks/useOpenTab';
+import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/profile';
+import type { RegisterDef } from '../models/register';
+import { createNextRegister } from '../models/registerDraft';
+import { upsertById } from '../reducers/upsertById';
 
-type Props = StaticScreenProps<{ profileId: string } | { draft: Profile }>;
+type Source = { profileId: string } | { draft: Profile };
 
-export function ProfileEditorScreen(_props: Props): ReactElement {
-  return <Screen title="Profile" />;
+/** The register editor returns its result in editedRegister. */
+type Props = StaticScreenProps<Source & { editedRegister?: RegisterDef }>;
+
+function getInitialProfile(source: Source, profiles: Profile[]): Profile {
+  if ('draft' in source) {
+    return source.draft;
+  }
+  const profile = profiles.find(({ id }) => id === source.profileId);
+  if (profile === undefined) {
+    throw new Error(`no profile has profileId ${source.profileId}`);
+  }
+  return profile;
+}
+
+export function ProfileEditorScreen({ route: { params } }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { openMonitor, openProfiles } = useOpenTab();
+  const { clock } = useServices();
+  const profiles = useProfiles();
+  const dispatch = useProfilesDispatch();
+  const [initialProfile] = useState(() => getInitialProfile(params, profiles));
+  const [draft, setDraft] = useState(initialProfile);
+  const [appliedRegister, setAppliedRegister] = useState<RegisterDef>();
+  const isSavedRef = useRef(false);
+
+  const { registers } = draft;
+  const updateDraft = (changes: Partial<Profile>): void => setDraft({ ...draft, ...changes });
+  if (params.editedRegister && params.editedRegister !== appliedRegister) {
+    setAppliedRegister(params.editedRegister);
+    updateDraft({ registers: upsertById(registers, params.editedRegister) });
+  }
+
+  const isNew = 'draft' in params;
+  const isPrefilled = isNew && initialProfile.registers.length > 0;
+  const isFull = registers.length >= MAX_PROFILE_REGISTER_COUNT;
+  // The register editor has already checked each register.
+  const isValid = profileSchema.safeParse({ ...draft, registers: [] }).success;
+  const defaultName = Number.isNaN(draft.slaveId) ? '' : `Slave ${draft.slaveId}`;
+  const limitHint = isFull
+    ? `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers`
+    : null;
+
+  function editRegister(register: RegisterDef): void {
+    navigation.navigate('RegisterEditor', {
+      register,
+      isNew: !registers.includes(register),
+      profileSlaveId: draft.slaveId,
+    });
+  }
+
+  function handleSave(): void {
+    if (isSavedRef.current) {
+      return;
+    }
+    isSavedRef.current = true;
+    dispatch({
+      type: 'save',
+      profile: { ...draft, name: draft.name.trim() || defaultName, updatedAt: clock.getEpochMs() },
+    });
+    if (isPrefilled) {
+      openMonitor(draft.id);
+    } else if (isNew) {
+      openProfiles();
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen title={isNew ? 'New profile' : 'Edit profile'}>
+      <CardList
+        data={registers}
+        keyExtractor={({ id }) => id}
+        header={
+          <>
+            <ProfileFields profile={draft} defaultName={defaultName} onChange={updateDraft} />
+            <Section
+              icon="format-list-bulleted"
+              title={`Registers (${registers.length})`}
+              description={
+                registers.length === 0
+                  ? 'Add a register for each value that you want to watch.'
+                  : undefined
+              }
+            />
+          </>
+        }
+        renderCard={(register) => (
+          <RegisterListRow
+            register={register}
+            onEdit={() => editRegister(register)}
+            onDelete={() =>
+              updateDraft({ registers: registers.filter((other) => other !== register) })
+            }
+          />
+        )}
+      />
+      <DockedActions
+        hint={isValid ? limitHint : 'Correct the marked field first'}
+        actions={[
+          {
+            label: 'Add register',
+            icon: 'plus',
+            variant: 'outlined',
+            disabled: isFull,
+            onPress: () => editRegister(createNextRegister(registers.at(-1))),
+          },
+          {
+            label: 'Save',
+            icon: 'check-all',
+            variant: 'pill',
+            disabled: !isValid,
+            onPress: handleSave,
+          },
+        ]}
+      />
+      <DiscardGuard hasChanges={draft !== initialProfile || isPrefilled} isSavedRef={isSavedRef} />
+    </Screen>
+  );
 }

@@ -1,6 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { ConnectionStatusBar } from '../connection/ConnectionStatusBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageBanner } from './StorageBanner';
@@ -10,11 +13,21 @@ export function Screen({
   children,
   ...headerProps
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  // In landscape the keyboard leaves room only for the focused field and the main button.
+  const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScreenHeader {...headerProps} />
-      <ConnectionStatusBar />
-      <StorageBanner />
+      {isLandscape && isKeyboardVisible ? (
+        <View style={{ height: top }} />
+      ) : (
+        <>
+          <ScreenHeader {...headerProps} />
+          <ConnectionStatusBar />
+          <StorageBanner />
+        </>
+      )}
       <View style={styles.fill}>{children}</View>
     </KeyboardAvoidingView>
   );

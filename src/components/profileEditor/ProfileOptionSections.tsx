@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+
+import { useSettings } from '../../context/SettingsContext';
+import { useConnection } from '../../hooks/useConnection';
+import { getUsbTiming } from '../../models/linkTiming';
+import { estimateCycle } from '../../models/pollPlan';
+import { REQUEST_GAP_RANGE_MS, type Profile } from '../../models/profile';
+import { REGISTER_COUNT_RANGE } from '../../models/register';
+import type { SerialConfig } from '../../models/serialConfig';
+import { formatCount } from '../../models/text';
+import { StatTiles, type Stat } from '../common/StatTiles';
+import { SerialConfigRows } from '../connection/SerialConfigRows';
+import { NumberRow } from '../form/NumberRow';
+import { RowGroup } from '../form/RowGroup';
+import { Section } from '../form/Section';
+import { SwitchRow } from '../form/SwitchRow';
+import { TextRow } from '../form/TextRow';
+import { AppText } from '../common/AppText';
+
+interface Props {
+  profile: Profile;
+  onChange: (changes: Partial<Profile>) => void;
+}
+
+/** Returns the serial settings that the profile is most likely to be polled with. */
+function useLikelyConfig(profile: Profile): SerialConfig {
+  const { transport, config } = useConnection();
+  const { defaultConfig } = useSettings();
+  return transport === 'usb' ? config : (profile.serialConfig ?? defaultConfig);
+}
+
+function describeCycle(profile: Profile, config: SerialConfig, readAcrossGaps: boolean): Stat {
+  const { requestCount, cycleMs } = estimateCycle(
+    { ...profile, readAcrossGaps },
+    getUsbTiming(config),
+  );
+  return {
+    label: `${readAcrossGaps ? 'On' : 'Off'}: ${formatCount(requestCount, 'request')}`,
+    value: `${Math.round(cycleMs)} ms`,
+    color: readAcrossGaps === profile.readAcrossGaps ? 'accent' : 'textSecondary',
+  };
+}
+
+export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
+  const config = useLikelyConfig(profile);
+  const { slaveId, maxReadCount, requestGapMs, registers } = profile;
+  const canEstimate =
+    registers.length > 0 && ![slaveId, maxReadCount, requestGapMs].some(Number.isNaN);
+  return (
+    <Section icon="speedometer" title="Read options">
+      <RowGroup>
+        <NumberRow
+          label="Longest read"
+          hint="The most registers that the device gives in one request."
+          range={REGISTER_COUNT_RANGE}
+          value={maxReadCount}
+          onChange={(value) => onChange({ maxReadCount: value })}
+        />
+        <NumberRow
+          label="Request gap"
+          unit="ms"
+          hint="The pause that the device needs before each request."
+          range={REQUEST_GAP_RANGE_MS}
+          value={requestGapMs}
+          onChange={(value) => onChange({ requestGapMs: value })}
+        />
+        <SwitchRow
+          label="Read across gaps"
+          hint="Faster, but also reads the addresses between yours. A few devices clear a register when it is read."
+          value={profile.readAcrossGaps}
+          onChange={(readAcrossGaps) => onChange({ readAcrossGaps })}
+        />
+      </RowGroup>
+      {canEstimate && (
+        <>
+          <StatTiles
+            stats={[describeCycle(profile, config, false), describeCycle(profile, config, true)]}
+          />
+          <AppText
+            variant="detail"
+            color="textSecondary"
+          >{`Estimated cycle time at ${config.baudRate} baud.`}</AppText>
+        </>
+      )}
+    </Section>
+  );
+}
+
+export function DeviceSection({ profile, onChange }: Props): ReactElement {
+  const config = useLikelyConfig(profile);
+  return (
+    <Section icon="chip" title="Device">
+      <RowGroup>
+        <SwitchRow
+          label="Own serial settings"
+          hint="Monitor offers to switch the adapter to them."
+          value={profile.serialConfig !== null}
+          onChange={(isOn) => onChange({ serialConfig: isOn ? config : null })}
+        />
+        {profile.serialConfig && (
+          <SerialConfigRows
+            config={profile.serialConfig}
+            onChange={(serialConfig) => onChange({ serialConfig })}
+          />
+        )}
+        <TextRow
+          label="Note"
+          multiline
+          autoCapitalize="sentences"
+          value={profile.note}
+          onChangeText={(note) => onChange({ note })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,183 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import {
+  advanceTime,
+  connectBleModule,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+const PICO = { vendorId: 0x2e8a, productId: 0x000a, driverName: 'CdcAcmSerialDriver' };
+
+async function startBleScan() {
+  await pressControl('Connection type: BLE');
+  await pressControl('Scan');
+}
+
+function getDeviceLabels() {
+  return screen
+    .getAllByRole('button', { name: /^Connect to/ })
+    .map((row) => row.props.accessibilityLabel);
+}
+
+describe('USB', () => {
+  it('opens the Terminal after connecting', async () => {
+    await renderApp();
+
+    await connectUsbAdapter();
+
+    expect(screen.getByRole('heading', { name: 'Terminal' })).toBeVisible();
+  });
+
+  it('says what to plug in when the last adapter is unplugged', async () => {
+    const { serialPort } = await renderApp();
+
+    await runAction(() =>
+      ['ch340', 'cp2102', 'ftdi'].forEach((name) => serialPort.unplugAdapter(name)),
+    );
+
+    expect(screen.getByText('Plug in a USB serial adapter')).toBeVisible();
+  });
+
+  it('connects on Retry after the permission was refused', async () => {
+    const { serialPort } = await renderApp();
+    serialPort.isPermissionRefused = true;
+    await connectUsbAdapter();
+    expect(screen.getByText('USB access denied')).toBeVisible();
+
+    serialPort.isPermissionRefused = false;
+    await pressControl('Retry');
+
+    expect(serialPort.isOpen()).toBe(true);
+  });
+
+  it('opens a device with its own settings after a restart', async () => {
+    await renderApp();
+    await pressControl('Parity: Even');
+    await connectUsbAdapter('CP210x');
+
+    const { serialPort } = await restartApp();
+    await connectUsbAdapter('CH340');
+    await connectUsbAdapter('CP210x');
+
+    expect(serialPort.configHistory.map(({ parity }) => parity)).toEqual(['none', 'even']);
+  });
+
+  it('opens at a typed baud rate', async () => {
+    const { serialPort } = await renderApp();
+
+    await selectOption('Baud rate', 'Other…');
+    await enterText('Rate', '74880');
+    await pressControl('Use');
+    await connectUsbAdapter();
+
+    expect(serialPort.config.baudRate).toBe(74880);
+  });
+
+  it('asks before opening a CDC board at 1200 baud', async () => {
+    const { serialPort } = await renderApp({ platform: createFakePlatform({ adapter: PICO }) });
+
+    await selectOption('Baud rate', '1200');
+    await connectUsbAdapter('Raspberry Pi Pico');
+
+    expect(screen.getByText('Use 1200 baud?')).toBeVisible();
+    expect(serialPort.isOpen()).toBe(false);
+  });
+
+  it('closes the port on Disconnect', async () => {
+    const { serialPort } = await renderApp();
+    await connectUsbAdapter();
+
+    await openTab('Connect');
+    await pressControl('Disconnect');
+
+    expect(serialPort.isOpen()).toBe(false);
+  });
+});
+
+describe('BLE', () => {
+  it('hides the serial settings', async () => {
+    await renderApp();
+
+    await pressControl('Connection type: BLE');
+
+    expect(screen.queryByText('Baud rate')).toBeNull();
+  });
+
+  it('scans for 10 seconds', async () => {
+    await renderApp();
+    await startBleScan();
+
+    await advanceTime(9500);
+    expect(screen.getByText('Scanning, 1 s left')).toBeVisible();
+    await advanceTime(500);
+
+    expect(getControl('Scan')).toBeEnabled();
+  });
+
+  it('lists an unknown device after the recognised modules', async () => {
+    await renderApp();
+
+    await startBleScan();
+    await advanceTime(3000);
+
+    expect(getDeviceLabels().at(-1)).toBe('Connect to Fitness band');
+  });
+
+  it('keeps the order of rows while the signal changes', async () => {
+    await renderApp();
+    await startBleScan();
+    await advanceTime(3000);
+    const initialLabels = getDeviceLabels();
+
+    await advanceTime(6000);
+
+    expect(getDeviceLabels()).toEqual(initialLabels);
+  });
+
+  it('explains a device without a serial service', async () => {
+    await renderApp();
+
+    await connectBleModule('Fitness band');
+
+    expect(screen.getByText(/has no serial service that Twinlead knows/)).toBeVisible();
+  });
+
+  it('links to the system settings when the permission is refused', async () => {
+    const { bleSerial, systemSettings } = await renderApp();
+    bleSerial.isPermissionRefused = true;
+
+    await startBleScan();
+    await pressControl('Open system settings');
+
+    expect(systemSettings.calls).toEqual(['openAppSettings']);
+  });
+
+  it('scans once the user has turned Bluetooth on from the prompt', async () => {
+    const { bleSerial } = await renderApp();
+    bleSerial.setBluetoothOn(false);
+
+    await startBleScan();
+    await pressControl('Turn on Bluetooth');
+
+    expect(screen.getByText('Scanning, 10 s left')).toBeVisible();
+  });
+
+  it('reconnects from the status bar after a lost link', async () => {
+    const { bleSerial } = await renderApp();
+    await connectBleModule('HMSoft');
+    await runAction(() => bleSerial.dropLink());
+
+    await pressControl('Reconnect');
+
+    expect(screen.getByText('Connected · BLE HMSoft')).toBeVisible();
+  });
+});

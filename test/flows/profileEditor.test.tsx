@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../pollingFixture';
+import {
+  enterText,
+  getControl,
+  openTab,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '../renderApp';
+
+async function openEditor(settings = {}) {
+  const profile = buildProfile([
+    { address: 0, label: 'Flow' },
+    { address: 3, label: 'Return' },
+  ]);
+  const { documentFiles } = await renderApp({ profiles: [profile], settings });
+  await openTab('Profiles');
+  await pressControl('Edit Boiler');
+  return {
+    readSavedProfile: () => JSON.parse(documentFiles.files.get('profiles.json')).profiles[0],
+  };
+}
+
+it('saves an edited register and returns to the list', async () => {
+  const { readSavedProfile } = await openEditor();
+
+  await pressControl('Edit Flow');
+  await enterText('Address', '0x10');
+  await selectOption('Data type', 'float32');
+  await selectOption('Word order', 'CD AB');
+  await enterText('Scale', '0,1');
+  await enterText('Offset', '-40');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  expect(readSavedProfile().registers[0]).toMatchObject({
+    address: 16,
+    dataType: 'float32',
+    wordOrder: 'CD_AB',
+    scale: 0.1,
+    offset: -40,
+  });
+  expect(screen.getByText('Profiles (1)')).toBeVisible();
+});
+
+it('deletes a register', async () => {
+  const { readSavedProfile } = await openEditor();
+
+  await pressControl('Delete Flow');
+  await pressControl('Save');
+
+  expect(readSavedProfile().registers.map(({ label }) => label)).toEqual(['Return']);
+});
+
+it('disables Save and names the limit of the poll interval', async () => {
+  await openEditor();
+
+  await enterText('Poll interval', '199');
+
+  expect(screen.getByText('The minimum is 200')).toBeVisible();
+  expect(getControl('Save')).toBeDisabled();
+});
+
+it('keeps the changes when the user declines to discard them on Android Back', async () => {
+  await openEditor();
+  await enterText('Name', 'Chiller');
+
+  await pressAndroidBack();
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Chiller');
+});
+
+it('saves nothing when the changes are discarded', async () => {
+  const { readSavedProfile } = await openEditor();
+  await enterText('Name', 'Chiller');
+
+  await pressControl('Back');
+  await pressControl('Discard');
+
+  expect(screen.getByText('Profiles (1)')).toBeVisible();
+  expect(readSavedProfile().name).toBe('Boiler');
+});
+
+it('turns a Modicon reference into its table and address on one tap', async () => {
+  const { readSavedProfile } = await openEditor();
+  await pressControl('Edit Flow');
+
+  await enterText('Address', '30007');
+  await pressControl('Manual says 30007? Use input register 6');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  expect(readSavedProfile().registers[0]).toMatchObject({ fc: 4, address: 6 });
+});
+
+it('shows an address in the chosen notation, with the others under it', async () => {
+  await openEditor({ addressNotation: 'modicon' });
+
+  await pressControl('Edit Return');
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('40004');
+  expect(screen.getByText('0-based 3 · Hex 0x0003')).toBeVisible();
+});
+
+it('shows the request count with and without reading across gaps', async () => {
+  await openEditor();
+
+  await pressControl('More options');
+
+  expect(screen.getByText('Off: 2 requests')).toBeVisible();
+  expect(screen.getByText('On: 1 request')).toBeVisible();
+});
