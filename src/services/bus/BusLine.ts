@@ -174,7 +174,9 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     if (isSolicited || expectsLateResponse) {
       exchange?.addChunk(chunk);
     }
-    const startsBurst = expectsLateResponse && (!isSolicited || exchange?.hasIncompleteFrame());
+    const hasSurplusBytes =
+      !isSolicited || (!exchange?.isPending() && exchange?.hasIncompleteFrame());
+    const startsBurst = expectsLateResponse && hasSurplusBytes;
     if (startsBurst || this.lastChunkAtMs < this.lateResponseEndMs) {
       this.lateResponseEndMs = this.lastChunkAtMs + this.connection.getTiming().silenceMs;
     }

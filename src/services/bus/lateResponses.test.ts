@@ -68,6 +68,17 @@ it('repeats only one read after a lost response', async () => {
   expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 1, 1, 4, 8]);
 });
 
+it('does not delay the reads of one slave after a timeout of another', async () => {
+  const { bus, fakeClock, sendRequest } = await connectSlave();
+  await sendRequest({ ...createRead(0), slaveId: 2 });
+  await sendRequest(createRead(0));
+  const responseAtMs = fakeClock.getMonotonicMs();
+
+  await sendRequest(createRead(1));
+
+  expect(bus.getRequests()[2].startMs - responseAtMs).toBeCloseTo(5);
+});
+
 it('reports how late a response was', async () => {
   const { bus, fakeClock, requestQueue, sendRequest } = await connectSlave();
   const onLateResponse = jest.fn();
