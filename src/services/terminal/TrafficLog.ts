@@ -1,19 +1,175 @@
-import type { Settings } from '../../models/settings';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { createNanoEvents } from 'nanoevents';
+
+import { hasValidCrc } from '../../modbus/crc';
+import { decodeRequest } from '../../modbus/decodeRequest';
+import { decodeResponse } from '../../modbus/decodeResponse';
+import { answersRequest, type EncodedRequest } from '../../modbus/matchResponse';
+import type { ModbusRequest } from '../../modbus/request';
+import { getResponseLength } from '../../modbus/responseLength';
+import type { ModbusResult } from '../../modbus/result';
+import { describeResponse } from '../../models/describeRequest';
+import { describeResult } from '../../models/describeResult';
+import type { LogEntry } from '../../models/logEntry';
+import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
+import type { Clock } from '../../platform/Clock';
+import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
+import type { ReadableStore } from '../Store';
+import { throttleNotification } from '../timers';
+import { limitLineLength, LineAssembler } from './LineAssembler';
 
-export class TrafficLog {
-  private infoLines: string[] = [];
-  private logLimit = Infinity;
+/** Entries over the limit are removed in batches, because each removal copies the array. */
+const TRIM_BATCH_LENGTH = 256;
 
-  constructor({ connection }: BusServices) {
+/** Records all traffic at once, and notifies at most every 100 ms. Its state is the entries, oldest first. */
+export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
+  private readonly events = createNanoEvents<{ change(): void }>();
+  private readonly clock: Clock;
+  private readonly assembler: LineAssembler;
+  private readonly scheduleNotification: () => void;
+  private entries: LogEntry[] = [];
+  /** Built on demand, so that a log that no screen shows is never copied. */
+  private snapshot: readonly LogEntry[] | null = null;
+  private logLimit = DEFAULT_SETTINGS.logLimit;
+  private nextId = 0;
+  /** A request that was sent as raw bytes; the queue reports no result for it. */
+  private rawRequest: EncodedRequest | null = null;
+  private lastAdvice: string | null = null;
+
+  constructor({ clock, connection, requestQueue }: BusServices) {
+    this.clock = clock;
+    this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
+    this.assembler = new LineAssembler(clock, (line) => this.addEntry({ ...line, dir: 'rx' }));
+
     connection.on('info', (text) => this.addInfo(text));
+    connection.on('data', (chunk) => {
+      this.assembler.addChunk(latin1toString(chunk), connection.getTiming().silenceMs);
+      this.detectRawResponse();
+      this.scheduleNotification();
+    });
+    requestQueue.on('transmit', (bytes, request) => this.addTransmission(bytes, request));
+    requestQueue.on('result', (request, result) => this.addResult(request, result));
+    // The queue raises these two inside the data event, before the log has received that chunk.
+    requestQueue.on('ignoredFrame', (frame) => queueMicrotask(() => this.addIgnoredFrame(frame)));
+    requestQueue.on('lateResponse', ({ slaveId }, lateByMs) =>
+      queueMicrotask(() =>
+        this.addNote(`Slave ${slaveId} answered ${lateByMs} ms after the timeout`, true),
+      ),
+    );
+    // The last probe of a scan has no result.
+    requestQueue.lockPurpose.subscribe(() => (this.assembler.isResponseDue = false));
+  }
+
+  getState = (): readonly LogEntry[] => (this.snapshot ??= this.getEntries());
+
+  subscribe = (listener: () => void): Unsubscribe => this.events.on('change', listener);
+
+  /** Unlike getState, includes what was recorded since the last notification. */
+  getEntries(): LogEntry[] {
+    const openLine = this.assembler.getOpenLine();
+    if (openLine === null) {
+      return this.entries.slice(-this.logLimit);
+    }
+    const entries = this.entries.slice(1 - this.logLimit);
+    entries.push({ ...openLine, dir: 'rx', id: this.nextId++ });
+    return entries;
   }
 
   applySettings({ logLimit }: Pick<Settings, 'logLimit'>): void {
-    this.logLimit = logLimit;
+    if (logLimit !== this.logLimit) {
+      this.entries = this.entries.slice(-Math.min(logLimit, this.logLimit));
+      this.logLimit = logLimit;
+      this.notifyListeners();
+    }
   }
 
   addInfo(text: string): void {
-    this.infoLines = [...this.infoLines, text].slice(-this.logLimit);
+    this.addNote(text, false);
+  }
+
+  clear(): void {
+    this.assembler.endLine();
+    this.entries = [];
+    this.lastAdvice = null;
+    this.notifyListeners();
+  }
+
+  private addNote(note: string, isWarning: boolean): void {
+    this.assembler.endLine();
+    this.addEntry({ ts: this.clock.getEpochMs(), dir: 'info', bytes: '', note, isWarning });
+  }
+
+  private addTransmission(frame: Uint8Array, queuedRequest: ModbusRequest | null): void {
+    const request = queuedRequest ?? decodeRequest(frame) ?? undefined;
+    this.rawRequest = request && queuedRequest === null ? { request, frame } : null;
+    this.assembler.endLine();
+    this.assembler.isResponseDue = queuedRequest !== null;
+    this.addEntry({
+      ts: this.clock.getEpochMs(),
+      dir: 'tx',
+      bytes: latin1toString(frame),
+      request,
+    });
+  }
+
+  private addResult(request: ModbusRequest, result: ModbusResult): void {
+    this.assembler.isResponseDue = false;
+    if ('frame' in result) {
+      this.assembler.takeFrame(latin1toString(result.frame), {
+        note: describeResponse(request, result),
+        isWarning: result.status === 'exception',
+      });
+    } else if ('diagnosis' in result || (result.status === 'cancelled' && result.wasTransmitted)) {
+      const { title, advice } = describeResult(request, result);
+      // Polling would repeat the same advice after every request.
+      const suffix = advice === this.lastAdvice ? '' : `. ${advice}`;
+      this.lastAdvice = advice;
+      this.addNote(`Slave ${request.slaveId}: ${title}${suffix}`, true);
+    }
+  }
+
+  private addIgnoredFrame(frame: Uint8Array): void {
+    this.assembler.takeFrame(latin1toString(frame), {
+      note: `Ignored: this frame from slave ${frame[0]} does not answer the request`,
+      isWarning: true,
+    });
+  }
+
+  private detectRawResponse(): void {
+    const { rawRequest } = this;
+    if (rawRequest === null) {
+      return;
+    }
+    // The first copy of the request may be an echo, so it never counts as the response.
+    const bytes = this.assembler.getOpenLine()?.bytes ?? '';
+    const frame = latin1fromString(bytes.replace(latin1toString(rawRequest.frame), ''));
+    if (
+      getResponseLength(frame) === frame.length &&
+      hasValidCrc(frame) &&
+      answersRequest(rawRequest, frame)
+    ) {
+      this.rawRequest = null;
+      this.addResult(rawRequest.request, decodeResponse(rawRequest.request, frame, 0));
+    }
+  }
+
+  /** Adds several entries if entry.bytes does not fit on one line. */
+  private addEntry(entry: Omit<LogEntry, 'id'>): void {
+    let remainingBytes = entry.bytes;
+    do {
+      const bytes = limitLineLength(remainingBytes);
+      this.entries.push({ ...entry, bytes, id: this.nextId++ });
+      remainingBytes = remainingBytes.slice(bytes.length);
+    } while (remainingBytes !== '');
+    if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
+      this.entries = this.entries.slice(-this.logLimit);
+    }
+    this.scheduleNotification();
+  }
+
+  private notifyListeners(): void {
+    this.snapshot = null;
+    this.events.emit('change');
   }
 }

@@ -1,0 +1,29 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+
+/**
+ * One character, U+0000..U+00FF, per byte. The log holds bytes in this form because the engine
+ * searches strings natively, and a short string takes less memory than a Uint8Array.
+ */
+export type ByteString = string;
+
+/** A regular expression for one character of text: BEL, BS, TAB, ESC, printable ASCII or a UTF-8 sequence. */
+export const TEXT_CHARACTER = String.raw`(?:[\x07-\x09\x1b -~]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})`;
+
+const PARTIAL_CHARACTER_PATTERN =
+  /(?:[\xc2-\xdf]|[\xe0-\xef][\x80-\xbf]?|[\xf0-\xf4][\x80-\xbf]{0,2})$/;
+const TEXT_PATTERN = new RegExp(String.raw`^(?:${TEXT_CHARACTER}|[\r\n])+$`);
+
+/** Returns bytes without a final UTF-8 sequence that is incomplete. */
+export function trimPartialCharacter(bytes: ByteString): ByteString {
+  const partialLength = PARTIAL_CHARACTER_PATTERN.exec(bytes.slice(-3))?.[0].length ?? 0;
+  return bytes.slice(0, bytes.length - partialLength);
+}
+
+/** True for UTF-8 text, whose last character may be incomplete. */
+export function isText(bytes: ByteString): boolean {
+  return TEXT_PATTERN.test(trimPartialCharacter(bytes));
+}
+
+export function encodeUtf8ByteString(text: string): ByteString {
+  return latin1toString(new TextEncoder().encode(text));
+}

@@ -1,0 +1,44 @@
+import { createEntryFilter } from './logFilter';
+
+const REQUEST = { slaveId: 1, fc: 3, address: 100, quantity: 2, values: null };
+const ENTRIES = [
+  { id: 0, dir: 'info', bytes: '', note: 'Slave 7: Timeout' },
+  { id: 1, dir: 'tx', bytes: '\x01\x03\x00\x64', request: REQUEST },
+  { id: 2, dir: 'tx', bytes: 'AT+NAME?\r\n' },
+  { id: 3, dir: 'rx', bytes: '\x1b[0;32m25\xc2\xb0C\x1b[0m \xc3\x9cber\n' },
+  { id: 4, dir: 'rx', bytes: '\x10\x10\x30' },
+];
+
+const getIds = (entries) => entries.map(({ id }) => id);
+
+it.each([
+  ['text in either letter case, with punctuation', 'at+name?', 'all', [2]],
+  ['non-ASCII text across a colour change', '°c über', 'all', [3]],
+  ['hex at byte boundaries only', '0103', 'all', [1]],
+  ['pasted hex', '0x01, 0x03', 'all', [1]],
+  ['the summary of a request', 'holding', 'all', [1]],
+  ['an info line', 'timeout', 'all', [0]],
+  ['nothing inside a colour sequence', '32m', 'all', []],
+  ['a direction alone', ' ', 'rx', [3, 4]],
+  ['a query and a direction', '0A', 'tx', [2]],
+])('matches %s', (_title, query, direction, expectedIds) => {
+  expect(getIds(createEntryFilter({ query, direction }, 'zeroBased')(ENTRIES))).toEqual(
+    expectedIds,
+  );
+});
+
+it('follows a log that drops its oldest entries and replaces its newest', () => {
+  const filterEntries = createEntryFilter({ query: '', direction: 'all' }, 'zeroBased');
+  filterEntries(ENTRIES);
+
+  const matches = filterEntries([...ENTRIES.slice(2, 4), { ...ENTRIES[4], id: 5 }]);
+
+  expect(getIds(matches)).toEqual([2, 3, 5]);
+});
+
+it('keeps no match of a cleared log', () => {
+  const filterEntries = createEntryFilter({ query: '', direction: 'tx' }, 'zeroBased');
+  filterEntries(ENTRIES);
+
+  expect(filterEntries([])).toEqual([]);
+});
