@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { LogFilter } from '../../models/logFilter';
+import { AppIconButton } from '../common/AppIconButton';
+import { FieldInput } from '../form/FieldInput';
+import { barStyles } from './barStyles';
+import { ToggleChip } from './ToggleChip';
+
+const DIRECTIONS = ['tx', 'rx'] as const;
+
+interface Props {
+  filter: LogFilter;
+  /** Receives null when the user closes the filter. */
+  onChange: (filter: LogFilter | null) => void;
+}
+
+export function FilterBar({ filter, onChange }: Props): ReactElement {
+  return (
+    <View style={barStyles.row}>
+      <FieldInput
+        label="Filter by text or hex"
+        placeholder="Text or hex"
+        autoFocus
+        returnKeyType="search"
+        value={filter.query}
+        onChangeText={(query) => onChange({ ...filter, query })}
+        style={barStyles.input}
+      />
+      {DIRECTIONS.map((direction) => (
+        <ToggleChip
+          key={direction}
+          label={direction.toUpperCase()}
+          accessibilityLabel={`${direction.toUpperCase()} only`}
+          value={filter.direction === direction}
+          onChange={(isOn) => onChange({ ...filter, direction: isOn ? direction : 'all' })}
+        />
+      ))}
+      <AppIconButton icon="close" label="Close filter" onPress={() => onChange(null)} />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CRC_LENGTH } from '../../modbus/crc';
+import { formatHex, suggestHexConversion } from '../../models/hex';
+import type { TerminalInput } from '../../models/terminalInput';
+import { formatCount } from '../../models/text';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { FieldError } from '../form/FieldError';
+
+/** Eight bytes. */
+const MAX_PREVIEW_LENGTH = 23;
+
+function describeHexBytes(bytes: Uint8Array | null, appendsCrc: boolean): string {
+  if (bytes === null) {
+    return 'Type pairs of hex digits, such as 01 03';
+  }
+  const count = formatCount(bytes.length, 'byte');
+  return appendsCrc ? `${count}, with CRC ${formatHex(bytes.subarray(-CRC_LENGTH))}` : count;
+}
+
+interface Props {
+  input: TerminalInput;
+  bytes: Uint8Array | null;
+  error: string | undefined;
+  blocker: string | null;
+  onConvert: (text: string) => void;
+}
+
+/** The line under the input. In hex mode it is always present, so the field stays still during typing. */
+export function InputStatus({ input, bytes, error, blocker, onConvert }: Props): ReactElement {
+  const isHex = input.inputMode === 'hex';
+  const hint = blocker ?? (isHex && !error && describeHexBytes(bytes, input.appendsCrc));
+  const conversion = isHex && suggestHexConversion(input.text);
+  return (
+    <View style={styles.line}>
+      <FieldError error={error} />
+      {conversion && (
+        <AppButton
+          variant="text"
+          label={`Convert to ${conversion.slice(0, MAX_PREVIEW_LENGTH)}${conversion.length > MAX_PREVIEW_LENGTH ? '…' : ''}`}
+          onPress={() => onConvert(conversion)}
+        />
+      )}
+      {hint && (
+        <AppText variant="detail" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingHorizontal: 12,
+  },
+});

@@ -1,0 +1,103 @@
+import { memo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+
+import { colors, type TextColor } from '../../constants/colors';
+import { useShowNotice } from '../../context/NoticeContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { isText } from '../../models/byteString';
+import {
+  DIRECTION_LABELS,
+  getEntrySummary,
+  type LogDirection,
+  type LogEntry,
+} from '../../models/logEntry';
+import {
+  formatByteStringHex,
+  formatEntryText,
+  getTextSpans,
+  type DisplayMode,
+} from '../../models/logText';
+import { formatTimestamp } from '../../models/text';
+import { AppText } from '../common/AppText';
+import { getAnsiColor } from './ansiColors';
+
+const DIRECTION_COLORS: Record<LogDirection, TextColor> = {
+  tx: 'textPrimary',
+  rx: 'accent',
+  info: 'textSecondary',
+};
+
+/** Returns the one or two forms of the bytes that mode shows, the more readable first. */
+function renderBytes({ bytes }: LogEntry, mode: DisplayMode): ReactNode[] {
+  if (mode === 'hex') {
+    return [formatByteStringHex(bytes)];
+  }
+  const spans = getTextSpans(bytes, mode).map(({ text, ansiColor }, index) => {
+    const color = getAnsiColor(ansiColor);
+    return color ? (
+      <Text key={index} style={{ color }}>
+        {text}
+      </Text>
+    ) : (
+      text
+    );
+  });
+  if (mode === 'ascii') {
+    return [spans];
+  }
+  const hex = formatByteStringHex(bytes);
+  return isText(bytes) ? [spans, hex] : [hex, spans];
+}
+
+export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): ReactElement {
+  const { displayMode, addressNotation } = useSettings();
+  const { clipboard } = useServices().platform;
+  const showNotice = useShowNotice();
+  // New traffic can give this row another entry before a press becomes a long press.
+  const pressedEntry = useRef<LogEntry | null>(null);
+
+  async function copyLine(): Promise<void> {
+    const line = pressedEntry.current ?? entry;
+    await clipboard.copyText(
+      `${formatTimestamp(line.ts)} ${formatEntryText(line, displayMode, addressNotation)}`,
+    );
+    showNotice('Line copied');
+  }
+
+  const summaryText = getEntrySummary(entry, addressNotation);
+  const summary = summaryText && (
+    <AppText variant="detail" color={entry.isWarning ? 'warning' : 'textSecondary'}>
+      {summaryText}
+    </AppText>
+  );
+  const isInfo = entry.dir === 'info';
+  const [primary, secondary] = isInfo ? [summaryText] : renderBytes(entry, displayMode);
+  const color = isInfo && entry.isWarning ? 'warning' : DIRECTION_COLORS[entry.dir];
+  return (
+    <Pressable
+      accessibilityHint="Long press to copy"
+      onPressIn={() => (pressedEntry.current = entry)}
+      onLongPress={() => void copyLine()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <AppText variant="mono" color={color}>
+        <Text style={styles.timestamp}>{formatTimestamp(entry.ts)}</Text>
+        {` ${DIRECTION_LABELS[entry.dir]} `}
+        {primary}
+      </AppText>
+      {secondary && (
+        <AppText variant="mono" color="textSecondary">
+          {secondary}
+        </AppText>
+      )}
+      {!isInfo && summary}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 8, paddingVertical: 2.5 },
+  pressed: { backgroundColor: colors.surfaceVariant },
+  timestamp: { color: colors.textSecondary },
+});

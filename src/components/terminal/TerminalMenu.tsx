@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+
+import { useShowNotice } from '../../context/NoticeContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useConnection } from '../../hooks/useConnection';
+import { useShare } from '../../hooks/useShare';
+import { formatCount } from '../../models/text';
+import { exportLog } from '../../services/terminal/exportLog';
+import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
+import { AppDialog } from '../common/AppDialog';
+import { PortSettingsRows } from '../connection/PortSettingsRows';
+import { RowGroup } from '../form/RowGroup';
+import type { LogToolbarProps } from './LogToolbar';
+
+function getToolbarActions({ display, actions }: LogToolbarProps): MenuAction[] {
+  const displayActions = display.options.map(({ value, label }): MenuAction => ({
+    label: `${display.label}: ${label}`,
+    icon: 'eye-outline',
+    isChecked: value === display.value,
+    onPress: () => display.onChange(value),
+  }));
+  return [...actions, ...displayActions];
+}
+
+interface Props {
+  /** The controls of a toolbar for which the screen has no room. */
+  hiddenToolbar: LogToolbarProps | null;
+  onClear: () => void;
+}
+
+export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
+  const { platform, trafficLog } = useServices();
+  const connection = useConnection();
+  const { addressNotation } = useSettings();
+  const { shareFile } = useShare();
+  const showNotice = useShowNotice();
+  const [isPortDialogOpen, setIsPortDialogOpen] = useState(false);
+
+  function createLogFile(): Promise<string> {
+    const entries = trafficLog.getEntries();
+    showNotice(`Exporting ${formatCount(entries.length, 'line')}…`);
+    return exportLog(platform, entries, connection, addressNotation);
+  }
+
+  const actions: MenuAction[] = [
+    ...(hiddenToolbar ? getToolbarActions(hiddenToolbar) : []),
+    { label: 'Clear log', icon: 'delete-outline', onPress: onClear },
+    {
+      label: 'Export log',
+      icon: 'share-variant',
+      onPress: () => void shareFile(createLogFile, 'text/plain'),
+    },
+  ];
+  if (connection.transport === 'usb' && connection.state === 'connected') {
+    actions.push({
+      label: 'Port settings',
+      icon: 'tune',
+      onPress: () => setIsPortDialogOpen(true),
+    });
+  }
+  return (
+    <>
+      <OverflowMenu label="Terminal menu" actions={actions} />
+      {isPortDialogOpen && (
+        <AppDialog
+          title="Port settings"
+          dismissLabel="Close"
+          onDismiss={() => setIsPortDialogOpen(false)}
+        >
+          <RowGroup>
+            <PortSettingsRows />
+          </RowGroup>
+        </AppDialog>
+      )}
+    </>
+  );
+}

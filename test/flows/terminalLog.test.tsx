@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  openTab,
+  pressControl,
+  renderApp,
+  rotateScreen,
+  runAction,
+} from '../renderApp';
+
+let platform;
+
+async function receiveText(text) {
+  await runAction(() => platform.serialPort.receiveBytes(new TextEncoder().encode(text)));
+  await advanceTime(100);
+}
+
+function scrollLog(offset) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y: offset },
+    contentSize: { width: 400, height: 2000 },
+    layoutMeasurement: { width: 400, height: 600 },
+  };
+  return runAction(() => fireEvent.scroll(screen.getByLabelText('Log'), { nativeEvent }));
+}
+
+beforeEach(async () => {
+  platform = await renderApp({ settings: { logLimit: 100 } });
+  await connectUsbAdapter();
+  await receiveText('first\n');
+});
+
+it('shows only the bytes in the Hex display', async () => {
+  await pressControl('Display: Hex');
+
+  expect(screen.getByText(/← RX 66 69 72 73 74 0A$/)).toBeVisible();
+  expect(screen.queryByText(/first/)).toBeNull();
+});
+
+it('holds the rows still after a scroll, until Newest is tapped', async () => {
+  await scrollLog(200);
+  await receiveText('second\n');
+  expect(screen.queryByText(/second/)).toBeNull();
+
+  await pressControl('Go to newest');
+
+  expect(screen.getByText(/second/)).toBeVisible();
+});
+
+it('follows the log again when scrolled back to the newest row', async () => {
+  await scrollLog(200);
+  await receiveText('second\n');
+
+  await scrollLog(0);
+
+  expect(screen.getByText(/second/)).toBeVisible();
+});
+
+it('filters the paused rows, even after a flood has replaced them in the log', async () => {
+  await pressControl('Pause autoscroll');
+  await receiveText('flood\n'.repeat(500));
+
+  await pressControl('Filter');
+  await enterText('Filter by text or hex', 'FIRST');
+
+  expect(screen.getByText(/first/)).toBeVisible();
+  expect(screen.queryByText(/flood|Connected to/)).toBeNull();
+});
+
+it('says so when no line has the chosen direction', async () => {
+  await pressControl('Filter');
+  await pressControl('TX only');
+
+  expect(screen.getByText('No matching lines')).toBeVisible();
+});
+
+it('copies the line on which a long press began', async () => {
+  await runAction(() => fireEvent(screen.getByText(/first/), 'pressIn'));
+  await receiveText('second\n');
+
+  await runAction(() => fireEvent(screen.getByText(/second/), 'longPress'));
+
+  expect(platform.clipboard.text).toMatch(/^[\d:.]{12} ← RX 66 69 72 73 74 0A \| first<LF>$/);
+});
+
+it('clears a paused log', async () => {
+  await pressControl('Pause autoscroll');
+
+  await pressControl('Terminal menu');
+  await pressControl('Clear log');
+
+  expect(screen.getByText('No traffic yet')).toBeVisible();
+});
+
+it('exports the log through the share sheet', async () => {
+  await pressControl('Terminal menu');
+  await pressControl('Export log');
+
+  expect(platform.shareSheet.sharedFiles).toMatchObject([
+    { mimeType: 'text/plain', text: expect.stringContaining('| first<LF>\n') },
+  ]);
+});
+
+it('records without rendering while another tab is open', async () => {
+  await openTab('Connect');
+  await receiveText('second\n');
+  expect(screen.queryByText(/second/, { includeHiddenElements: true })).toBeNull();
+
+  await openTab('Terminal');
+
+  expect(screen.getByText(/second/)).toBeVisible();
+});
+
+it('keeps the log and the typed text through a rotation', async () => {
+  await enterText('Message', 'AT+NA');
+
+  await rotateScreen();
+
+  expect(screen.getByText(/first/)).toBeVisible();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('AT+NA');
+});
+
+it('moves the toolbar into the menu when there is little height', async () => {
+  const nativeEvent = { layout: { width: 640, height: 200 } };
+  await runAction(() => fireEvent(screen.getByTestId('terminal-panes'), 'layout', { nativeEvent }));
+  expect(screen.queryByLabelText('Display: ASCII')).toBeNull();
+
+  await pressControl('Terminal menu');
+  await pressControl('Display: ASCII');
+
+  expect(screen.queryByText('66 69 72 73 74 0A')).toBeNull();
+});

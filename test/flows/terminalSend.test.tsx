@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+let serialPort;
+
+beforeEach(async () => {
+  ({ serialPort } = await renderApp({ settings: { inputMode: 'hex' } }));
+  await connectUsbAdapter();
+  await enterText('Message', '01');
+});
+
+it('disables Send without a connection', async () => {
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(getControl('Send')).toBeDisabled();
+  expect(screen.getByText('Not connected')).toBeVisible();
+});
+
+it('disables Send for invalid hex', async () => {
+  await enterText('Message', '1 3');
+
+  expect(getControl('Send')).toBeDisabled();
+  expect(screen.getByText('Invalid hex')).toBeVisible();
+});
+
+it('converts pasted bytes with one tap', async () => {
+  await enterText('Message', '0x01, 0x03');
+
+  await pressControl('Convert to 01 03');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('01 03');
+});
+
+it('sends the same bytes from the history, whatever the mode is by then', async () => {
+  await enterText('Message', '01 03 00 00 00 01');
+  await pressControl('Append CRC');
+  await pressControl('Send');
+  await pressControl('Append CRC');
+  await pressControl('Input mode: Text');
+
+  await selectOption('Send history', '01 03 00 00 00 01');
+  await pressControl('Send');
+  await advanceTime(200);
+
+  expect(serialPort.writes.getHexStrings()).toEqual([
+    '01 03 00 00 00 01 84 0A',
+    '01 03 00 00 00 01 84 0A',
+  ]);
+});
+
+it('gives the text back when the write fails', async () => {
+  serialPort.writes.failNextWrite();
+
+  await pressControl('Send');
+  await advanceTime(100);
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('01');
+});
+
+it('refuses a repeat interval below 50 ms', async () => {
+  await pressControl('Repeat');
+
+  await enterText('Repeat interval', '49');
+
+  expect(getControl('Start')).toBeDisabled();
+  expect(screen.getByRole('alert')).toHaveTextContent(/50/);
+});
+
+it.each([
+  ['the user leaves the screen', () => openTab('Connect')],
+  ['Repeat is switched off', () => pressControl('Repeat')],
+  [
+    'the connection drops',
+    async () => {
+      await runAction(() => serialPort.unplugAdapter());
+      await runAction(() => serialPort.replugAdapter());
+      await pressControl('Reconnect');
+    },
+  ],
+])('stops repeating when %s', async (_title, interruptRepeat) => {
+  await pressControl('Repeat');
+  await pressControl('Start');
+
+  await interruptRepeat();
+  await advanceTime(5000);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(['01']);
+});
+
+it('changes the baud rate and DTR while connected', async () => {
+  await selectOption('Terminal menu', 'Port settings');
+
+  await selectOption('Baud rate', '115200');
+  await pressControl('DTR');
+
+  expect(serialPort.config.baudRate).toBe(115200);
+  expect(serialPort.controlLines).toEqual({ dtr: true, rts: false });
+});
+
+it('remembers the display mode, the input mode and the line ending', async () => {
+  await pressControl('Display: ASCII');
+  await pressControl('Input mode: Text');
+  await selectOption('Line ending', 'LF');
+
+  await restartApp();
+  await openTab('Terminal');
+
+  expect(getControl('Display: ASCII')).toBeChecked();
+  expect(getControl('Input mode: Text')).toBeChecked();
+  expect(getControl('Line ending')).toHaveAccessibilityValue({ text: 'LF' });
+});
