@@ -48,9 +48,10 @@ function describeUnsentSteps(run: QuickRun): string | null {
 
 /** Names the first step that failed, the reason for a stop, and the steps that were not sent. */
 export function describeQuickRun(run: QuickRun): QuickRunDescription {
-  const progressText = `${countSentSteps(run)} of ${run.message.steps.length} sent`;
+  const stepCount = run.message.steps.length;
   if (run.isRunning) {
-    return { status: 'running', title: progressText, advice: null };
+    const stepNumber = Math.min(run.outcomes.length + 1, stepCount);
+    return { status: 'running', title: `Step ${stepNumber} of ${stepCount}`, advice: null };
   }
   const failedIndex = run.outcomes.findIndex(({ result }) => isFailedResult(result));
   const cancelledIndex = run.outcomes.findIndex(({ result }) => result.status === 'cancelled');
@@ -64,7 +65,7 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
     return { status: 'failed', title: `Step ${failedIndex + 1} failed: ${failure.title}`, advice };
   }
   return cancellation
-    ? { status: 'stopped', title: `Stopped, ${progressText}`, advice }
+    ? { status: 'stopped', title: `Stopped, ${countSentSteps(run)} of ${stepCount} sent`, advice }
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 

@@ -1,13 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BuilderPanes } from '../components/builder/BuilderPanes';
+import { PANE_GUTTER } from '../components/builder/paneLayout';
 import { RequestRows } from '../components/builder/RequestRows';
 import { AppButton } from '../components/common/AppButton';
 import { Screen } from '../components/common/Screen';
 import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
 import { RowGroup } from '../components/form/RowGroup';
+import { useServices } from '../context/ServicesContext';
 import type { ModbusRequest } from '../modbus/request';
 import {
   createRequestDraft,
@@ -21,6 +23,7 @@ type Props = StaticScreenProps<{ request: ModbusRequest } | undefined>;
 
 export function BuilderScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
+  const { builderSender } = useServices();
   const [draft, setDraft] = useState(DEFAULT_REQUEST_DRAFT);
   const [displayFormat, setDisplayFormat] = useState<DisplayFormat>(draft.writeFormat);
   const [appliedParams, setAppliedParams] = useState<typeof params>();
@@ -28,6 +31,8 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
     setAppliedParams(params);
     setDraft(createRequestDraft(params.request));
   }
+  // A long response would keep the newly filled form off the screen.
+  useEffect(() => builderSender.clearOutcome(), [builderSender, appliedParams]);
   const { request, errors } = useMemo(() => parseRequestDraft(draft), [draft]);
 
   function changeDraft(changes: Partial<RequestDraft>): void {
@@ -67,4 +72,6 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 8, paddingTop: 8, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({
+  form: { gap: 8, paddingTop: 8, paddingHorizontal: PANE_GUTTER },
+});

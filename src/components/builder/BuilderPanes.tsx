@@ -8,11 +8,10 @@ import type { ModbusRequest } from '../../modbus/request';
 import type { DisplayFormat, ValueBlock } from '../../models/responseValues';
 import { EmptyState } from '../common/EmptyState';
 import { FramePreview } from './FramePreview';
+import { MIN_SPLIT_WIDTH } from './paneLayout';
 import { RegisterInspector } from './RegisterInspector';
 import { ResponseList } from './ResponseList';
 import { SendActions } from './SendActions';
-
-const MIN_SPLIT_WIDTH = 600;
 
 interface Props {
   form: ReactNode;

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { encodeRequest } from '../../modbus/encodeRequest';
 import type { ModbusRequest } from '../../modbus/request';
 import { AppDialog } from '../common/AppDialog';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { FrameText } from './FrameText';
+import { PANE_GUTTER } from './paneLayout';
 
 /** Two lines on a small phone. */
 const MAX_PREVIEW_LENGTH = 17;
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: layout.gutter,
+    paddingHorizontal: PANE_GUTTER,
     backgroundColor: colors.surfaceVariant,
   },
   frame: { flex: 1, paddingVertical: 8 },

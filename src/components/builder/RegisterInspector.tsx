@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { getRegisterCount } from '../../modbus/dataTypes';
@@ -13,9 +14,7 @@ import {
   type ValueBlock,
 } from '../../models/responseValues';
 import { AppDialog } from '../common/AppDialog';
-import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { rowStyles } from '../form/RowGroup';
 import { AddToProfileDialog } from './AddToProfileDialog';
 import { RegisterBits } from './RegisterBits';
 
@@ -51,23 +50,23 @@ export function RegisterInspector({ block, onDismiss }: Props): ReactElement {
       <AppText variant="hint" color="textSecondary">
         Tap the plausible value to add it to a profile.
       </AppText>
-      <View>
+      <View style={styles.grid}>
         {interpretations.map((interpretation) => (
           <TouchableRipple
             key={interpretation.formatName}
             role="button"
             aria-label={`${interpretation.formatName}: ${interpretation.text}`}
             onPress={() => setChoice(interpretation)}
-            style={rowStyles.divided}
+            borderless
+            style={styles.cell}
           >
-            <View style={styles.row}>
-              <AppText variant="detail" color="textSecondary">
-                {interpretation.formatName}
-              </AppText>
-              <AppText variant="strong" style={styles.value}>
+            <View>
+              <AppText variant="strong" color="accent">
                 {interpretation.text}
               </AppText>
-              <AppIcon name="plus" size={20} color="action" />
+              <AppText variant="caption" color="textSecondary">
+                {interpretation.formatName}
+              </AppText>
             </View>
           </TouchableRipple>
         ))}
@@ -82,12 +81,15 @@ export function RegisterInspector({ block, onDismiss }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  cell: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     minHeight: layout.touchTarget,
-    paddingVertical: 4,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: layout.controlRadius,
+    backgroundColor: colors.surfaceVariant,
   },
-  value: { flex: 1, textAlign: 'right' },
 });

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useSettings } from '../../context/SettingsContext';
 import type { ModbusRequest } from '../../modbus/request';
 import { describeRequest } from '../../models/describeRequest';
-import { parseInteger } from '../../models/numberText';
 import { REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
+import { NumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';
-import { TextRow } from '../form/TextRow';
 
 interface Props {
   request: ModbusRequest;
@@ -24,14 +23,11 @@ export function RepeatDialog({
   onDismiss,
 }: Props): ReactElement {
   const { addressNotation } = useSettings();
-  const [text, setText] = useState(String(initialIntervalMs));
-  const { value: intervalMs, error } = parseInteger(text, REPEAT_INTERVAL_RANGE_MS);
+  const [intervalMs, setIntervalMs] = useState(initialIntervalMs);
 
   function startRepeat(): void {
-    if (intervalMs !== undefined) {
-      onDismiss();
-      onStart(intervalMs);
-    }
+    onDismiss();
+    onStart(intervalMs);
   }
 
   return (
@@ -39,18 +35,22 @@ export function RepeatDialog({
       title="Repeat"
       onDismiss={onDismiss}
       actions={[
-        { label: 'Start', color: 'success', disabled: error !== undefined, onPress: startRepeat },
+        {
+          label: 'Start',
+          color: 'success',
+          disabled: Number.isNaN(intervalMs),
+          onPress: startRepeat,
+        },
       ]}
     >
       <AppText color="textSecondary">{describeRequest(request, addressNotation)}</AppText>
       <RowGroup>
-        <TextRow
-          label="Interval (ms)"
-          defaultValue={String(initialIntervalMs)}
-          error={error}
-          keyboardType="numeric"
-          selectTextOnFocus
-          onChangeText={setText}
+        <NumberRow
+          label="Interval"
+          unit="ms"
+          value={intervalMs}
+          range={REPEAT_INTERVAL_RANGE_MS}
+          onChange={setIntervalMs}
         />
       </RowGroup>
     </AppDialog>

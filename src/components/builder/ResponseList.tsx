@@ -3,7 +3,6 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
 import { isBitFunctionCode } from '../../modbus/request';
 import {
@@ -14,13 +13,10 @@ import {
   type ValueBlock,
 } from '../../models/responseValues';
 import type { BuilderOutcome } from '../../services/bus/BuilderSender';
-import { DATA_TYPE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';
-import { Select } from '../form/Select';
-import { isWordOrderShown } from './requestOptions';
+import { DisplayFormatPicker } from './DisplayFormatPicker';
+import { PANE_GUTTER } from './paneLayout';
 import { ResponseColumns, ResponseRow } from './ResponseRow';
 import { ResponseSummary } from './ResponseSummary';
-
-const DISPLAY_TYPE_OPTIONS = DATA_TYPE_OPTIONS.filter(({ value }) => value !== 'bool');
 
 interface Props {
   /** Scrolls with the response, above it. */
@@ -54,25 +50,10 @@ export function ResponseList({
     <View style={styles.summary}>
       <ResponseSummary outcome={outcome}>
         {block && !isBitFunctionCode(block.fc) && (
-          <View style={styles.formats}>
-            <Select
-              label="Show as"
-              value={format.dataType}
-              options={DISPLAY_TYPE_OPTIONS}
-              onChange={(dataType) => onChangeFormat({ ...format, dataType })}
-            />
-            {isWordOrderShown(format) && (
-              <Select
-                label="Show in order"
-                value={format.wordOrder}
-                options={WORD_ORDER_OPTIONS}
-                onChange={(wordOrder) => onChangeFormat({ ...format, wordOrder })}
-              />
-            )}
-          </View>
+          <DisplayFormatPicker format={format} onChange={onChangeFormat} />
         )}
       </ResponseSummary>
-      {block && <ResponseColumns fc={block.fc} />}
+      {block && <ResponseColumns fc={block.fc} epochMs={outcome.epochMs} />}
     </View>
   );
   return (
@@ -103,9 +84,8 @@ export function ResponseList({
 const styles = StyleSheet.create({
   summary: {
     gap: 8,
-    paddingHorizontal: layout.gutter,
+    paddingHorizontal: PANE_GUTTER,
     paddingVertical: 8,
     backgroundColor: colors.surface,
   },
-  formats: { flexDirection: 'row', gap: 8, maxWidth: '100%' },
 });

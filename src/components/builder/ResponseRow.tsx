@@ -13,13 +13,15 @@ import {
   type DisplayFormat,
   type ValueBlock,
 } from '../../models/responseValues';
+import { formatTime } from '../../models/text';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';
+import { PANE_GUTTER } from './paneLayout';
 
 const CHEVRON_SIZE = 20;
 
-export function ResponseColumns({ fc }: Pick<ValueBlock, 'fc'>): ReactElement {
+export function ResponseColumns({ fc, epochMs }: { fc: number; epochMs: number }): ReactElement {
   return (
     <View style={styles.columns}>
       <AppText variant="caption" color="textSecondary" style={styles.address}>
@@ -29,7 +31,7 @@ export function ResponseColumns({ fc }: Pick<ValueBlock, 'fc'>): ReactElement {
         {isBitFunctionCode(fc) ? 'Bit' : 'Hex'}
       </AppText>
       <AppText variant="caption" color="textSecondary" style={styles.value}>
-        Value
+        {`Value at ${formatTime(epochMs)}`}
       </AppText>
       <View style={styles.chevronSpace} />
     </View>
@@ -75,13 +77,13 @@ const styles = StyleSheet.create({
   row: {
     justifyContent: 'center',
     minHeight: layout.touchTarget,
-    paddingHorizontal: layout.gutter,
+    paddingHorizontal: PANE_GUTTER,
     paddingVertical: 4,
     backgroundColor: colors.surface,
   },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  address: { flex: 3 },
-  raw: { flex: 4 },
-  value: { flex: 7, textAlign: 'right' },
+  address: { flex: 4 },
+  raw: { flex: 5 },
+  value: { flex: 8, textAlign: 'right' },
   chevronSpace: { width: CHEVRON_SIZE },
 });

@@ -37,6 +37,9 @@ export function ResponseSummary({
   const { title, advice } = describeResult(request, result);
   const appearance = APPEARANCES[result.status];
   const response = 'frame' in result ? result : null;
+  const hasTable = getValueBlock(outcome) !== null;
+  // A table has the time of day in its heading.
+  const times = [response && `${Math.round(response.rttMs)} ms`, !hasTable && formatTime(epochMs)];
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
@@ -47,7 +50,7 @@ export function ResponseSummary({
               {title}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {formatTime(epochMs) + (response ? ` · ${Math.round(response.rttMs)} ms` : '')}
+              {times.filter(Boolean).join(' · ')}
             </AppText>
           </View>
         </View>
@@ -63,7 +66,7 @@ export function ResponseSummary({
       {objects.length > 0 ? (
         <DeviceIdObjects objects={objects} />
       ) : (
-        response && !getValueBlock(outcome) && <FrameText frame={response.frame} />
+        response && !hasTable && <FrameText frame={response.frame} />
       )}
     </View>
   );

@@ -19,6 +19,7 @@ import { rowStyles } from '../form/RowGroup';
 import { RUN_APPEARANCES } from './runAppearances';
 
 function PanelRow({ message }: { message: QuickMessage }): ReactElement {
+  const navigation = useNavigation();
   const { quickMessageRunner } = useServices();
   const isBlocked = useSendBlocker() !== null;
   const run = useStore(quickMessageRunner).find((entry) => entry.message.id === message.id);
@@ -52,11 +53,19 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
           </View>
         </View>
       </TouchableRipple>
-      {run?.isRunning && (
+      {/* Edit fills the slot, so that a double tap on Stop cannot send the message again. */}
+      {run?.isRunning ? (
         <AppIconButton
           icon="stop"
           label={`Stop ${message.name}`}
           onPress={() => quickMessageRunner.stopRun(message.id)}
+        />
+      ) : (
+        <AppIconButton
+          icon="pencil"
+          color="textSecondary"
+          label={`Edit ${message.name}`}
+          onPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
         />
       )}
     </View>

@@ -66,6 +66,11 @@ export class BuilderSender {
     };
   }
 
+  clearOutcome(): void {
+    this.outcome = null;
+    this.store.updateState({ outcome: null });
+  }
+
   private async fetchOutcome(
     firstRequest: ModbusRequest,
     signal?: AbortSignal,

@@ -21,7 +21,7 @@ async function createRunner() {
     trafficLog,
     writes: platform.serialPort.writes,
     describeRun: () => describeQuickRun(runner.getState()[0]),
-    runFor: (message, durationMs) => {
+    runAndAdvance: (message, durationMs) => {
       runner.runMessage(message);
       return platform.fakeClock.advance(durationMs);
     },
@@ -29,9 +29,9 @@ async function createRunner() {
 }
 
 it('sends hex and UTF-8 text with their line endings', async () => {
-  const { runFor, writes } = await createRunner();
+  const { runAndAdvance, writes } = await createRunner();
 
-  await runFor(
+  await runAndAdvance(
     createMessage('Raw', [{ payloadHex: 'a1b2' }, { text: '°', lineEnding: 'crlf' }]),
     100,
   );
@@ -40,20 +40,20 @@ it('sends hex and UTF-8 text with their line endings', async () => {
 });
 
 it('counts a delay from the transmission, not from the time in the queue', async () => {
-  const { runFor, writes, requestQueue } = await createRunner();
+  const { runAndAdvance, writes, requestQueue } = await createRunner();
   requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
 
-  await runFor(DELAYED_WRITE, 5000);
+  await runAndAdvance(DELAYED_WRITE, 5000);
 
   expect(writes.entries[2].timeMs - writes.entries[1].timeMs).toBeCloseTo(2000);
 });
 
 it('continues with reads after a failure and stops before the first write', async () => {
-  const { runFor, writes, bus, runner, describeRun } = await createRunner();
+  const { runAndAdvance, writes, bus, runner, describeRun } = await createRunner();
   const requests = [READ_REQUEST, READ_REQUEST, WRITE_REQUEST, READ_REQUEST];
   bus.faults.refuseNextRequest(6);
 
-  await runFor(
+  await runAndAdvance(
     createMessage(
       'Mixed',
       requests.map((modbus) => ({ modbus })),
@@ -74,8 +74,8 @@ it('continues with reads after a failure and stops before the first write', asyn
 });
 
 it('sends nothing more after the background, and logs why', async () => {
-  const { runFor, writes, lifecycle, fakeClock, trafficLog } = await createRunner();
-  await runFor(DELAYED_WRITE, 100);
+  const { runAndAdvance, writes, lifecycle, fakeClock, trafficLog } = await createRunner();
+  await runAndAdvance(DELAYED_WRITE, 100);
 
   lifecycle.enterBackground();
   lifecycle.enterForeground();
@@ -88,8 +88,9 @@ it('sends nothing more after the background, and logs why', async () => {
 });
 
 it('sends nothing more after an unplug and a reconnection', async () => {
-  const { runFor, writes, serialPort, connection, fakeClock, describeRun } = await createRunner();
-  await runFor(DELAYED_WRITE, 100);
+  const { runAndAdvance, writes, serialPort, connection, fakeClock, describeRun } =
+    await createRunner();
+  await runAndAdvance(DELAYED_WRITE, 100);
 
   serialPort.unplugAdapter();
   serialPort.replugAdapter();
@@ -101,9 +102,9 @@ it('sends nothing more after an unplug and a reconnection', async () => {
 });
 
 it('cancels a step that waits in the queue when it is stopped', async () => {
-  const { runFor, writes, requestQueue, runner, fakeClock, clock } = await createRunner();
+  const { runAndAdvance, writes, requestQueue, runner, fakeClock, clock } = await createRunner();
   requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
-  await runFor(DELAYED_WRITE, 100);
+  await runAndAdvance(DELAYED_WRITE, 100);
 
   runner.stopRun(DELAYED_WRITE.id);
   await fakeClock.advance(1500);
@@ -113,10 +114,10 @@ it('cancels a step that waits in the queue when it is stopped', async () => {
 });
 
 it('does not start a running message again', async () => {
-  const { runFor, writes } = await createRunner();
+  const { runAndAdvance, writes } = await createRunner();
 
-  await runFor(DELAYED_WRITE, 1000);
-  await runFor(DELAYED_WRITE, 5000);
+  await runAndAdvance(DELAYED_WRITE, 1000);
+  await runAndAdvance(DELAYED_WRITE, 5000);
 
   expect(writes.entries).toHaveLength(2);
 });
@@ -125,32 +126,32 @@ it.each([
   [300, 1],
   [500, 2],
 ])('two taps %i ms apart give a transmission count of %i', async (gapMs, count) => {
-  const { runFor, writes } = await createRunner();
+  const { runAndAdvance, writes } = await createRunner();
   const message = createMessage('Toggle', [{ payloadHex: '01' }]);
 
-  await runFor(message, gapMs);
-  await runFor(message, 100);
+  await runAndAdvance(message, gapMs);
+  await runAndAdvance(message, 100);
 
   expect(writes.entries).toHaveLength(count);
 });
 
 it('sends another message during a delay', async () => {
-  const { runFor, writes } = await createRunner();
+  const { runAndAdvance, writes } = await createRunner();
 
-  await runFor(DELAYED_WRITE, 100);
-  await runFor(createMessage('Other', [{ payloadHex: '01' }]), 100);
+  await runAndAdvance(DELAYED_WRITE, 100);
+  await runAndAdvance(createMessage('Other', [{ payloadHex: '01' }]), 100);
 
   expect(writes.getHexStrings()).toEqual([READ_HEX, '01']);
 });
 
 it('continues after a broadcast, and follows an identification through its continuation', async () => {
-  const { runFor, runner } = await createRunner();
+  const { runAndAdvance, runner } = await createRunner();
   const message = createMessage('Identify', [
     { modbus: { ...WRITE_REQUEST, slaveId: 0 } },
     { modbus: { slaveId: 3, fc: 43, readDeviceIdCode: 1, objectId: 0 } },
   ]);
 
-  await runFor(message, 1000);
+  await runAndAdvance(message, 1000);
 
   expect(describeStepResponses(runner.getState()[0])).toEqual([
     'Step 2: Slave 3, device identification, Twinlead, SIM-VFD-750, V2.14',

@@ -1,0 +1,27 @@
+import { splitValueList } from './writeValues';
+
+it.each([
+  [' 1 2\t3\r\n\r\n4; 5, 6,', 'uint16', ['1', '2', '3', '4', '5', '6']],
+  ['1,2,3', 'uint16', ['1', '2', '3']],
+  ['0x10,0x20', 'uint16', ['0x10', '0x20']],
+  ['1.5,2.5', 'float32', ['1.5', '2.5']],
+  ['1,5; 2,5', 'float32', ['1,5', '2,5']],
+])('splits %j as %s', (text, dataType, value) => {
+  expect(splitValueList(text, { dataType })).toEqual({ value });
+});
+
+it.each([
+  ['16384,0', 'uint16'],
+  ['100,200,300', 'uint32'],
+  ['1,500.5', 'float32'],
+])('refuses the ambiguous comma in %s as %s', (text, dataType) => {
+  expect(splitValueList(text, { dataType }).error).toBe(
+    `The comma in ${text} is unclear. Put a space after it if it separates values.`,
+  );
+});
+
+it('refuses an empty list', () => {
+  expect(splitValueList(' \n', { dataType: 'uint16' })).toEqual({
+    error: 'Enter at least one value',
+  });
+});

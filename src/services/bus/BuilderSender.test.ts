@@ -1,0 +1,54 @@
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
+import { BuilderSender } from './BuilderSender';
+
+async function createSender() {
+  const { platform, ...services } = await connectFakeBus();
+  const sender = new BuilderSender(services);
+  return {
+    ...platform,
+    ...services,
+    sender,
+    sendAndAdvance: (request, durationMs) => {
+      sender.sendOnce(request);
+      return platform.fakeClock.advance(durationMs);
+    },
+  };
+}
+
+it.each([
+  ['a write once for two taps 300 ms apart', WRITE_REQUEST, 300, 1],
+  ['a write twice for two taps 500 ms apart', WRITE_REQUEST, 500, 2],
+  ['a write once while its response is due', { ...WRITE_REQUEST, slaveId: 99 }, 800, 1],
+  ['a read twice for two taps 100 ms apart', READ_REQUEST, 100, 2],
+])('sends %s', async (_title, request, gapMs, count) => {
+  const { sendAndAdvance, serialPort } = await createSender();
+
+  await sendAndAdvance(request, gapMs);
+  await sendAndAdvance(request, 3000);
+
+  expect(serialPort.writes.entries).toHaveLength(count);
+});
+
+it('does not attribute an earlier request’s late response to the shown one', async () => {
+  const { sendAndAdvance, bus, sender } = await createSender();
+  bus.faults.delayNextResponse(3000);
+
+  await sendAndAdvance(READ_REQUEST, 1200);
+  await sendAndAdvance({ ...READ_REQUEST, slaveId: 99 }, 3000);
+
+  expect(sender.getState().outcome.result.diagnosis).toEqual({ cause: 'silence' });
+});
+
+it('keeps the last response when a queued repetition is cancelled', async () => {
+  const { sendAndAdvance, sender, requestQueue, fakeClock } = await createSender();
+  await sendAndAdvance(READ_REQUEST, 100);
+  requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
+  const controller = new AbortController();
+
+  sender.createRepeatedSend(READ_REQUEST)(controller.signal);
+  controller.abort();
+  await fakeClock.advance(2000);
+
+  expect(sender.getState().outcome.result.status).toBe('ok');
+});

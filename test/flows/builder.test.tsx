@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+
+import { createProfile } from '../../src/models/profile';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  rotateScreen,
+  selectOption,
+} from '../renderApp';
+
+async function openConnectedBuilder(options) {
+  const platform = await renderApp(options);
+  await connectUsbAdapter();
+  await openTab('Modbus');
+  return platform;
+}
+
+async function sendRequest(durationMs = 200) {
+  await pressControl('Send');
+  await advanceTime(durationMs);
+}
+
+async function readDriveSetpoint() {
+  await enterText('Slave ID', '3');
+  await enterText('Quantity', '3');
+  await sendRequest();
+}
+
+it('disables Send with a hint while not connected', async () => {
+  await renderApp();
+  await openTab('Modbus');
+
+  expect(getControl('Send')).toBeDisabled();
+  expect(screen.getByText('Not connected')).toBeVisible();
+});
+
+it('shows a response with its own request after the form has changed', async () => {
+  await openConnectedBuilder();
+  await readDriveSetpoint();
+
+  await enterText('Start address', '100');
+  await selectOption('Show as', 'float32');
+
+  expect(screen.getByText('Slave 3, read 3 holding registers at 0')).toBeVisible();
+  expect(getControl('Address 0: 42.5')).toHaveTextContent(/422A 0000/);
+  expect(getControl('Address 2: incomplete')).toBeVisible();
+  expect(screen.getByText(/^\d+ ms$/)).toBeVisible();
+});
+
+it('changes the advice for a timeout when the response arrives late', async () => {
+  const { bus } = await openConnectedBuilder();
+  bus.faults.delayNextResponse(1550);
+
+  await sendRequest(1200);
+  expect(screen.getByText(/^Nothing came back/)).toBeVisible();
+  await advanceTime(1000);
+
+  expect(screen.getByText('Timeout')).toBeVisible();
+  expect(screen.getByText(/^The response came 5\d\d ms after the timeout/)).toBeVisible();
+});
+
+it('writes a typed float once for a double tap', async () => {
+  const { serialPort, simulator } = await openConnectedBuilder();
+  await enterText('Slave ID', '3');
+  await selectOption('Function', '16 Write registers');
+  await enterText('Value 1', '2.5');
+  expect(getControl('Send')).toBeDisabled();
+  await selectOption('Data type', 'float32');
+
+  await sendRequest();
+  await sendRequest();
+
+  expect(simulator.slaves.drive.holdingRegisters.getValues(0, 2)).toEqual([0x4020, 0]);
+  expect(serialPort.writes.entries).toHaveLength(1);
+});
+
+it('edits a pasted list of values row by row', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+
+  await pressControl('Edit as text');
+  await enterText('List of values', '10, 11\n12');
+  await pressControl('Use 3 values');
+  await pressControl('Remove Value 2');
+  await pressControl('Add value');
+
+  expect(screen.getByText(/^01 10 00 00 00 03 06 00 0A 00 0C 00 00 .. ..$/)).toBeVisible();
+});
+
+it('repeats the original request through an edit and a rotation, until the tab is left', async () => {
+  const { serialPort } = await openConnectedBuilder();
+  await pressControl('Repeat');
+  await enterText('Interval', '200');
+  await pressControl('Start');
+
+  await enterText('Quantity', '2');
+  await rotateScreen();
+  await advanceTime(500);
+  expect(screen.getByText('Repeating every 200 ms, without your changes')).toBeVisible();
+  await openTab('Quick');
+  await advanceTime(1000);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(Array(3).fill('01 03 00 00 00 01 84 0A'));
+});
+
+it('adds an inspected register to an existing profile with the chosen type', async () => {
+  const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];
+  const { documentFiles } = await openConnectedBuilder({ profiles });
+  await readDriveSetpoint();
+
+  await pressControl('Address 0: 16938');
+  expect(screen.getByLabelText('Bits set: 14, 9, 5, 3, 1')).toBeOnTheScreen();
+  await pressControl('float32 AB CD: 42.5');
+  await enterText('Label', 'Setpoint');
+  await pressControl('Add');
+
+  expect(JSON.parse(documentFiles.files.get('profiles.json')).profiles[0].registers).toMatchObject([
+    {
+      label: 'Setpoint',
+      fc: 3,
+      address: 0,
+      dataType: 'float32',
+      wordOrder: 'AB_CD',
+      slaveId: null,
+    },
+  ]);
+});
+
+it('starts a new profile from an inspected register', async () => {
+  const { documentFiles } = await openConnectedBuilder();
+  await readDriveSetpoint();
+
+  await pressControl('Address 2: 50');
+  await pressControl('int16: 50');
+  await pressControl('Add');
+  await pressControl('Save');
+
+  expect(JSON.parse(documentFiles.files.get('profiles.json')).profiles).toMatchObject([
+    {
+      name: 'Slave 3',
+      slaveId: 3,
+      registers: [{ label: 'Holding register 2', address: 2, dataType: 'int16' }],
+    },
+  ]);
+});
+
+it('mounts only the first rows of a 2000-coil response', async () => {
+  const { simulator } = await openConnectedBuilder();
+  simulator.slaves.sensor.coils.addWritable(0, Array(2000).fill(1));
+  await selectOption('Function', '01 Read coils');
+  await enterText('Quantity', '2000');
+
+  await sendRequest(1000);
+
+  expect(getControl('Address 0: ON')).toBeVisible();
+  expect(screen.getAllByText('ON').length).toBeLessThan(50);
+});
+
+it('reports a broadcast write as sent', async () => {
+  const { simulator } = await openConnectedBuilder({ settings: { allowReservedSlaveIds: true } });
+  await enterText('Slave ID', '0');
+  await selectOption('Function', '05 Write one coil');
+  await pressControl('Value: ON');
+
+  await sendRequest();
+
+  expect(screen.getByText('Sent')).toBeVisible();
+  expect(simulator.slaves.relayBoard.coils.getValue(0)).toBe(1);
+});
+
+it('sends a custom request to a reserved ID and shows which slave answered', async () => {
+  const { serialPort } = await openConnectedBuilder({ settings: { allowReservedSlaveIds: true } });
+  await enterText('Slave ID', '248');
+  await selectOption('Function', 'Custom request');
+  await enterText('Function code', '0x42');
+
+  await sendRequest(50);
+  serialPort.receiveBytes(Uint8Array.of(0x01, 0x42, 0x80, 0x11));
+  await advanceTime(500);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(['F8 42 C2 41']);
+  expect(screen.getByText('Slave 1 answered')).toBeVisible();
+});
