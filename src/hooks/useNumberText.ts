@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { ParseResult } from '../models/numberText';
 
@@ -42,5 +42,14 @@ export function useNumberText<Value extends number | null>({
     setText(Object.is(parseValue(text), value) ? text : formattedText);
   }
 
-  return { text, error: parseText(text).error, changeText };
+  // Invalid text becomes valid without a keystroke when its range or its table changes.
+  const { error } = parseText(text);
+  const reportValidText = useEffectEvent(() => {
+    if (error === undefined && Number.isNaN(value)) {
+      onChange(parseValue(text));
+    }
+  });
+  useEffect(() => reportValidText(), [error]);
+
+  return { text, error, changeText };
 }

@@ -106,6 +106,17 @@ it('shows an address in the chosen notation, with the others under it', async ()
   expect(screen.getByText('0-based 3 · Hex 0x0003')).toBeVisible();
 });
 
+it('accepts a typed reference once its table is chosen', async () => {
+  await openEditor({ addressNotation: 'modicon' });
+  await pressControl('Edit Flow');
+  await enterText('Address', '30007');
+
+  await selectOption('Function', '04 Input registers');
+
+  expect(screen.getByText('0-based 6 · Hex 0x0006')).toBeVisible();
+  expect(getControl('Done')).toBeEnabled();
+});
+
 it('shows the request count with and without reading across gaps', async () => {
   await openEditor();
 
