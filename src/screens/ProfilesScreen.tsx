@@ -8,11 +8,12 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
 import { ProfileCard } from '../components/profiles/ProfileCard';
+import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import type { Profile } from '../models/profile';
 import { formatCount } from '../models/text';
 
-type OpenDialog = { kind: 'add' } | { kind: 'delete'; profile: Profile };
+type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
 
 export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
@@ -35,6 +36,7 @@ export function ProfilesScreen(): ReactElement {
           renderCard={(profile) => (
             <ProfileCard
               profile={profile}
+              onShare={() => setDialog({ kind: 'share', profile })}
               onDelete={() => setDialog({ kind: 'delete', profile })}
             />
           )}
@@ -42,6 +44,9 @@ export function ProfilesScreen(): ReactElement {
       )}
       <AddButton label="Add profile" onPress={() => setDialog({ kind: 'add' })} />
       {dialog?.kind === 'add' && <AddProfileDialog onDismiss={closeDialog} />}
+      {dialog?.kind === 'share' && (
+        <ShareProfileDialog profile={dialog.profile} onDismiss={closeDialog} />
+      )}
       {dialog?.kind === 'delete' && (
         <ConfirmDialog
           title={`Delete ${dialog.profile.name}?`}

@@ -1,5 +1,57 @@
 import type { ReactElement } from 'react';
 
-export function BackupSection(): ReactElement | null {
-  return null;
+import { useServices } from '../../context/ServicesContext';
+import { usePickedFile } from '../../hooks/usePickedFile';
+import { useShare } from '../../hooks/useShare';
+import { formatBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/backup';
+import { createFileName } from '../../models/text';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { LinkRow } from '../form/LinkRow';
+import { RowGroup } from '../form/RowGroup';
+import { Section } from '../form/Section';
+import { RestoreDialog } from './RestoreDialog';
+
+export function BackupSection(): ReactElement {
+  const { storage, platform } = useServices();
+  const { shareText } = useShare();
+  const { state, pickFile, closeFile } = usePickedFile(parseBackup, MAX_BACKUP_SIZE_MB);
+
+  function shareBackup(): void {
+    const fileName = createFileName('Twinlead backup', platform.clock.getEpochMs(), 'json');
+    void shareText(fileName, formatBackup(storage.getLatestData()), 'application/json');
+  }
+
+  return (
+    <Section
+      icon="backup-restore"
+      title="Backup"
+      description="Your data is not in Android’s cloud backup. Keep a copy somewhere other than this phone."
+    >
+      <RowGroup>
+        <LinkRow
+          icon="export-variant"
+          title="Back up"
+          details={['Profiles, quick messages and settings in one file']}
+          onPress={shareBackup}
+        />
+        <LinkRow
+          icon="file-restore-outline"
+          title="Restore"
+          details={[
+            state.status === 'reading'
+              ? 'Reading the file…'
+              : 'Adds what is missing and deletes nothing',
+          ]}
+          onPress={pickFile}
+        />
+      </RowGroup>
+      {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
+      {state.status === 'refused' && (
+        <AppDialog title="Nothing was restored" dismissLabel="Close" onDismiss={closeFile}>
+          <AppText color="textSecondary">{state.error}</AppText>
+        </AppDialog>
+      )}
+    </Section>
+  );
 }

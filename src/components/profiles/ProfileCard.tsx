@@ -1,28 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useShowNotice } from '../../context/NoticeContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useShowNotice } from '../../context/NoticeContext';
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { Profile } from '../../models/profile';
+import { AppIconButton } from '../common/AppIconButton';
 import { ListCard } from '../common/ListCard';
+import type { StatusLabelProps } from '../common/StatusLabel';
 import { getProfileMetadata } from './profileMetadata';
+
+const POLLING_LABEL: StatusLabelProps = { icon: 'play-circle', text: 'Polling', color: 'success' };
 
 interface Props {
   profile: Profile;
+  onShare: () => void;
   onDelete: () => void;
 }
 
-export function ProfileCard({ profile, onDelete }: Props): ReactElement {
+export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement {
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
   const addProfile = useAddProfile();
   const showNotice = useShowNotice();
+  const isPolled = usePolledProfileId() === profile.id;
+  const metadata = getProfileMetadata(profile);
   return (
     <ListCard
       icon="gauge"
       title={profile.name}
-      metadata={getProfileMetadata(profile)}
+      metadata={isPolled ? [POLLING_LABEL, ...metadata] : metadata}
+      trailing={
+        <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
+      }
       accessibilityLabel={`Monitor ${profile.name}`}
       onPress={() => openMonitor(profile.id)}
       actions={[

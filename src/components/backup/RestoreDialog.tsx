@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+
+import { useShowNotice } from '../../context/NoticeContext';
+import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
+import { useQuickMessages, useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
+import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
+import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/backup';
+import type { SavedData } from '../../models/savedData';
+import { DEFAULT_SETTINGS } from '../../models/settings';
+import { formatCount } from '../../models/text';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { RowGroup } from '../form/RowGroup';
+import { SwitchRow } from '../form/SwitchRow';
+
+function describeAdditions(items: { name: string }[], noun: string): string {
+  return items.length === 0
+    ? `No ${noun}s are missing.`
+    : `Adds ${formatCount(items.length, noun)}: ${items.map(({ name }) => name).join(', ')}.`;
+}
+
+interface Props {
+  backup: SavedData;
+  onDismiss: () => void;
+}
+
+export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
+  const profiles = useProfiles();
+  const quickMessages = useQuickMessages();
+  const settings = useSettings();
+  const dispatchProfiles = useProfilesDispatch();
+  const dispatchQuickMessages = useQuickMessagesDispatch();
+  const dispatchSettings = useSettingsDispatch();
+  const showNotice = useShowNotice();
+  const [missingProfiles] = useState(() => findMissingItems(profiles, backup.profiles));
+  const [missingMessages] = useState(() => findMissingItems(quickMessages, backup.quickMessages));
+  // Settings that the user has changed on this phone are replaced only on request.
+  const [usesBackupSettings, setUsesBackupSettings] = useState(
+    hasSameAppSettings(settings, DEFAULT_SETTINGS),
+  );
+
+  function restoreBackup(): void {
+    onDismiss();
+    missingProfiles.forEach((profile) => dispatchProfiles({ type: 'save', profile }));
+    missingMessages.forEach((message) => dispatchQuickMessages({ type: 'save', message }));
+    dispatchSettings({
+      type: 'update',
+      changes: mergeSettings(settings, backup.settings, usesBackupSettings),
+    });
+    showNotice('The backup was restored.');
+  }
+
+  return (
+    <AppDialog
+      title="Restore this backup?"
+      onDismiss={onDismiss}
+      actions={[{ label: 'Restore', onPress: restoreBackup }]}
+    >
+      <AppText>{describeAdditions(missingProfiles, 'profile')}</AppText>
+      <AppText>{describeAdditions(missingMessages, 'quick message')}</AppText>
+      <AppText color="textSecondary">
+        It also adds the serial settings of adapters that are new to this phone. Nothing is deleted.
+      </AppText>
+      {!hasSameAppSettings(settings, backup.settings) && (
+        <RowGroup>
+          <SwitchRow
+            label="Use the backup’s settings"
+            hint="They differ from the settings on this phone."
+            value={usesBackupSettings}
+            onChange={setUsesBackupSettings}
+          />
+        </RowGroup>
+      )}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../constants/layout';
+import { useAddProfile } from '../../hooks/useAddProfile';
+import { useImportPreview } from '../../hooks/useImportPreview';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import type { ImportSource } from '../../models/import/importSource';
+import { formatCount } from '../../models/text';
+import { DiscardGuard } from '../common/DiscardGuard';
+import { DockedActions } from '../common/DockedActions';
+import type { Option } from '../form/options';
+import { Segments } from '../form/Segments';
+import { RegistersPane } from './RegistersPane';
+import { SetupPane } from './SetupPane';
+import { SkippedPane } from './SkippedPane';
+
+type Pane = 'setup' | 'registers' | 'skipped';
+
+/** In landscape, the pane switch and Save move to a side column and leave the height to the pane. */
+export function PreviewPanes({ source }: { source: ImportSource }): ReactElement {
+  const preview = useImportPreview(source);
+  const addProfile = useAddProfile();
+  const { openMonitor } = useOpenTab();
+  const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [pane, setPane] = useState<Pane>('setup');
+  const isSavedRef = useRef(false);
+
+  function saveProfile(): void {
+    if (!isSavedRef.current) {
+      isSavedRef.current = true;
+      openMonitor(addProfile(preview.buildProfile()).id);
+    }
+  }
+
+  const { registerRows, skippedRows, saveBlocker } = preview;
+  const paneOptions: Option<Pane>[] = [
+    { value: 'setup', label: 'Setup' },
+    { value: 'registers', label: `Rows (${registerRows.length})` },
+    { value: 'skipped', label: `Skipped (${skippedRows.length})` },
+  ];
+  const paneSwitch = (
+    <View style={styles.paneSwitch}>
+      <Segments label="Show" value={pane} options={paneOptions} onChange={setPane} />
+    </View>
+  );
+  const skippedHint =
+    skippedRows.length > 0 ? `${formatCount(skippedRows.length, 'row')} will be skipped` : null;
+  return (
+    <View style={[styles.fill, isLandscape && styles.columns]}>
+      {!isLandscape && paneSwitch}
+      <View style={styles.fill}>
+        {pane === 'setup' && <SetupPane source={source} preview={preview} />}
+        {pane === 'registers' && <RegistersPane preview={preview} />}
+        {pane === 'skipped' && <SkippedPane rows={skippedRows} isTable={source.table !== null} />}
+      </View>
+      <View style={isLandscape && styles.side}>
+        {isLandscape && !isKeyboardVisible && paneSwitch}
+        <DockedActions
+          hint={saveBlocker ?? skippedHint}
+          actions={[
+            {
+              variant: 'pill',
+              label: `Save ${formatCount(preview.selectedCount, 'register')}`,
+              disabled: saveBlocker !== null,
+              onPress: saveProfile,
+            },
+          ]}
+        />
+      </View>
+      <DiscardGuard hasChanges={preview.hasChanges} isSavedRef={isSavedRef} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  side: { width: 240, justifyContent: 'space-between' },
+  paneSwitch: {
+    width: '100%',
+    maxWidth: layout.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: layout.gutter,
+    paddingTop: 8,
+    paddingBottom: 4,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { getSlaveId } from '../../models/pollPlan';
+import type { Profile } from '../../models/profile';
+import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
+import { Banner } from '../common/Banner';
+
+/** Says what would keep device from working on the bus of target. */
+export function JoinWarnings({
+  target,
+  device,
+}: {
+  target: Profile;
+  device: Profile;
+}): ReactElement {
+  const isIdUsed = target.registers.some(
+    (register) => getSlaveId(target, register) === device.slaveId,
+  );
+  return (
+    <>
+      {isIdUsed && (
+        <Banner
+          severity="warning"
+          message={`${target.name} already reads slave ${device.slaveId}. Each device on a bus needs its own ID.`}
+        />
+      )}
+      {target.serialConfig &&
+        device.serialConfig &&
+        !isSameSerialConfig(target.serialConfig, device.serialConfig) && (
+          <Banner
+            severity="warning"
+            message={`This device leaves the factory at ${formatSerialConfig(device.serialConfig)}. Set it to ${formatSerialConfig(target.serialConfig)}, like the rest of ${target.name}.`}
+          />
+        )}
+    </>
+  );
+}

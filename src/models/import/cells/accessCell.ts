@@ -1,0 +1,24 @@
+import { normalizeKeyword } from './cellText';
+
+const READ_ONLY_PATTERN = /^(r|ro|read(only)?)$/;
+const WRITABLE_PATTERN = /^(rw|wr|w|wo|(read(and)?)?write(only)?|write?able)$/;
+
+export const YES_PATTERN = /^(yes|y|true|1|x|ja|wahr)$/;
+export const NO_PATTERN = /^(no|n|false|0|nein|falsch)$/;
+
+export function isAccessCell(cell: string): boolean {
+  const keyword = normalizeKeyword(cell);
+  return READ_ONLY_PATTERN.test(keyword) || WRITABLE_PATTERN.test(keyword);
+}
+
+/** True only if cell says so. What "yes" means depends on headerKeyword. */
+export function isWritableCell(cell: string, headerKeyword: string): boolean {
+  const keyword = normalizeKeyword(cell);
+  if (headerKeyword.includes('readonly')) {
+    return NO_PATTERN.test(keyword);
+  }
+  return (
+    WRITABLE_PATTERN.test(keyword) ||
+    (/^(is)?writ/.test(headerKeyword) && YES_PATTERN.test(keyword))
+  );
+}

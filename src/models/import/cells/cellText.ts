@@ -1,0 +1,27 @@
+const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
+
+/** Longer text is prose. Not matching it against patterns bounds their cost. */
+export const MAX_KEYWORD_LENGTH = 80;
+
+/** True for an empty cell and for the usual signs that stand for one. */
+export function isBlankCell(cell: string): boolean {
+  return cell === '' || BLANK_PATTERN.test(cell);
+}
+
+/** Returns only the letters and digits, in lower case and without accents: "Data_Type" is "datatype". */
+export function normalizeKeyword(cell: string): string {
+  return cell
+    .slice(0, MAX_KEYWORD_LENGTH)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z\d]/g, '');
+}
+
+export function shortenCell(cell: string): string {
+  return cell.length > MAX_KEYWORD_LENGTH ? `${cell.slice(0, MAX_KEYWORD_LENGTH)}…` : cell;
+}
+
+/** Returns a cell for use in a message. */
+export function quoteCell(cell: string): string {
+  return `“${shortenCell(cell)}”`;
+}

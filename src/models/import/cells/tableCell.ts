@@ -1,0 +1,38 @@
+import type { ReadFunctionCode } from '../../../modbus/request';
+import { READ_FUNCTION_CODES } from '../../address';
+import { MAX_KEYWORD_LENGTH, normalizeKeyword } from './cellText';
+
+type TablePatterns = Record<ReadFunctionCode, RegExp>;
+
+const NAME_PATTERNS: TablePatterns = {
+  1: /^(coil(s|status)?|(discrete|digital)outputs?|0x{1,5})$/,
+  2: /^(discrete(inputs?)?|digitalinputs?|inputstatus|di|1x{1,5})$/,
+  3: /^(hold(ing)?(reg(ister)?s?)?|hr|hreg|4x{1,5})$/,
+  4: /^(input(reg(ister)?s?)?|ir|ireg|3x{1,5})$/,
+};
+
+const MENTION_PATTERNS: TablePatterns = {
+  1: /\bcoils\b|\b(fc|function( code)?) ?(0x)?0?1\b/,
+  2: /\bdiscrete ?inputs?\b|\b(fc|function( code)?) ?(0x)?0?2\b/,
+  3: /\bholding ?reg|\b(fc|function( code)?) ?(0x)?0?3\b/,
+  4: /\binput ?reg|\b(fc|function( code)?) ?(0x)?0?4\b/,
+};
+
+/** Parses a cell such as "Holding", "input_register" or "4x". */
+export function parseTableName(cell: string): ReadFunctionCode | undefined {
+  const keyword = normalizeKeyword(cell).replace(/^(modbus|read)/, '');
+  return READ_FUNCTION_CODES.find((fc) => NAME_PATTERNS[fc].test(keyword));
+}
+
+/** Returns the table that a title or file name mentions, if it mentions exactly one. */
+export function findMentionedTable(text: string): ReadFunctionCode | undefined {
+  const words = text.toLowerCase().replace(/[^a-z\d]+/g, ' ');
+  const codes = READ_FUNCTION_CODES.filter((fc) => MENTION_PATTERNS[fc].test(words));
+  return codes.length === 1 ? codes[0] : undefined;
+}
+
+/** Parses a cell such as "3", "FC04", "03H" or "0x03/0x06/0x10". */
+export function parseFunctionCodes(cell: string): number[] {
+  const tokens = cell.slice(0, MAX_KEYWORD_LENGTH).match(/0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi) ?? [];
+  return tokens.map((token) => (/h$/i.test(token) ? parseInt(token, 16) : Number(token)));
+}

@@ -1,0 +1,29 @@
+import type { ParseResult } from '../numberText';
+import type { Profile } from '../profile';
+import type { ImportSource, validateRegister } from './importSource';
+import { isJsonObject, type JsonObject } from './json';
+import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from './limits';
+
+/** Returns the source for the "registers" array of a JSON file. */
+export function createJsonSource(
+  profile: Profile,
+  items: unknown,
+  convertItem: (item: JsonObject, line: number) => ReturnType<typeof validateRegister>,
+): ParseResult<ImportSource> {
+  if (!Array.isArray(items)) {
+    return { error: 'This JSON file has no list of registers.' };
+  }
+  if (items.length > MAX_IMPORT_ROW_COUNT) {
+    return { error: ROW_LIMIT_ERROR };
+  }
+  const createConverter: ImportSource['createConverter'] = () => ({
+    choices: {},
+    convertRow: (index) => {
+      const item: JsonObject = isJsonObject(items[index]) ? items[index] : {};
+      const label = item.label ?? item.name;
+      const line = index + 1;
+      return { line, label: typeof label === 'string' ? label : '', ...convertItem(item, line) };
+    },
+  });
+  return { value: { profile, rowCount: items.length, table: null, createConverter } };
+}

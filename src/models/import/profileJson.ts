@@ -1,0 +1,51 @@
+import type { ParseResult } from '../numberText';
+import { profileSchema, type Profile } from '../profile';
+import { FORMAT_VERSION } from '../savedData';
+import { validateRegister, type ImportSource } from './importSource';
+import { describeSchemaError, isJsonObject, type JsonObject } from './json';
+import { createJsonSource } from './jsonSource';
+
+/** Writes one register a line, which keeps a full profile far below the import size limit. */
+export function formatProfileJson({ registers, ...fields }: Profile): string {
+  const fieldLines = Object.entries({ version: FORMAT_VERSION, ...fields }).map(
+    ([key, value]) => `  "${key}": ${JSON.stringify(value)},\n`,
+  );
+  const registerLines = registers.map((register) => `\n    ${JSON.stringify(register)}`);
+  return `{\n${fieldLines.join('')}  "registers": [${registerLines.join(',')}\n  ]\n}\n`;
+}
+
+/** Returns the refusal of a file whose format this version of the app does not know, or null. */
+export function findVersionError({ version = FORMAT_VERSION }: JsonObject): string | null {
+  return version === FORMAT_VERSION
+    ? null
+    : `This file has format version ${JSON.stringify(version)}, and this app reads version ${FORMAT_VERSION}. Update the app.`;
+}
+
+function hasDistinctIds(items: unknown): boolean {
+  return (
+    Array.isArray(items) &&
+    new Set(items.filter(isJsonObject).map(({ id }) => id)).size === items.length
+  );
+}
+
+export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
+  const error = findVersionError(file);
+  if (error) {
+    return { error };
+  }
+  const result = profileSchema.safeParse({
+    id: 'import',
+    createdAt: 0,
+    updatedAt: 0,
+    ...file,
+    registers: [],
+  });
+  if (!result.success) {
+    return { error: `This profile is not valid. ${describeSchemaError(result.error)}` };
+  }
+  // Copying a line in a text editor repeats its id.
+  const keepsIds = hasDistinctIds(file.registers);
+  return createJsonSource(result.data, file.registers, (item, line) =>
+    validateRegister({ ...item, id: (keepsIds && item.id) || `row-${line}` }),
+  );
+}

@@ -1,0 +1,89 @@
+import { isAccessCell } from '../cells/accessCell';
+import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
+import { isTypeName } from '../cells/typeCell';
+import type { HeaderMatch } from './columnNames';
+
+/** One column of the sampled rows. */
+export interface ColumnSample {
+  index: number;
+  headerKeyword: string;
+  headerMatch: HeaderMatch | null;
+  cells: string[];
+  /** The cells that are not blank. */
+  values: string[];
+}
+
+const UNIT_PATTERN =
+  /^([\d.,]+ ?)?([kmµ]?(v|a|w|wh|va|vah|var|varh|ah|hz|pa|bar|s)( [ad]c)?|%|°[cf]|℃|k|h|min|rpm|ppm|m[³3](\/h)?|l\/(h|min))$/i;
+const POWER_OF_TEN_PATTERN = /^[-x×*/]?(1\/)?(10*([.,]0+)?|0[.,]0*10*)$/;
+const FRACTION_PATTERN = /^-?0[.,]\d+$/;
+/** Headers of columns whose numbers resemble scales. */
+const NOT_A_SCALE_PATTERN =
+  /step|default|initial|value|version|rate|interval|poll|scan|min|max|dead/;
+
+export function hasMostly({ values }: ColumnSample, isMatch: (cell: string) => unknown): boolean {
+  return values.filter(isMatch).length > values.length / 2;
+}
+
+export function isMostlyFilled({ cells, values }: ColumnSample): boolean {
+  return values.length >= cells.length / 2;
+}
+
+export function countDistinctValues({ values }: ColumnSample): number {
+  return new Set(values).size;
+}
+
+/** A column of only "W" holds watts. */
+export function holdsAccess(column: ColumnSample): boolean {
+  return (
+    hasMostly(column, isAccessCell) &&
+    column.values.some((cell) => /^r/i.test(cell) && isAccessCell(cell))
+  );
+}
+
+export function holdsTypes({ values }: ColumnSample): boolean {
+  return values.filter(isTypeName).length > values.length / 4;
+}
+
+export function holdsUnits({ values }: ColumnSample): boolean {
+  return values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3;
+}
+
+export function holdsScales(column: ColumnSample): boolean {
+  const isScale = (cell: string): boolean =>
+    POWER_OF_TEN_PATTERN.test(cell) || FRACTION_PATTERN.test(cell);
+  return (
+    !NOT_A_SCALE_PATTERN.test(column.headerKeyword) &&
+    hasMostly(column, isScale) &&
+    column.values.some((cell) => cell !== '1' && isScale(cell))
+  );
+}
+
+export function holdsAddresses(column: ColumnSample): boolean {
+  return (
+    isMostlyFilled(column) &&
+    hasMostly(column, parseAddressCell) &&
+    countDistinctValues(column) > column.values.length / 2
+  );
+}
+
+/** Returns the address in each cell, or NaN. */
+export function getColumnNumbers({
+  cells,
+  headerKeyword,
+}: Pick<ColumnSample, 'cells' | 'headerKeyword'>): number[] {
+  return cells.map((cell) => {
+    const address = parseAddressCell(cell);
+    return address ? getAddressNumbers(address, headerKeyword.includes('hex')).first : NaN;
+  });
+}
+
+/** True if column counts along with addressColumn, in registers or bytes, as the "Offset" 0 of 40001 does. */
+export function followsAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
+  const [numbers, addresses] = [column, addressColumn].map(getColumnNumbers);
+  const matchCount = numbers.filter((number, index) => {
+    const step = (number - numbers[index - 1]) / (addresses[index] - addresses[index - 1]);
+    return step === 1 || step === 2 || number === (addresses[index] - 1) % 10_000;
+  }).length;
+  return matchCount > numbers.length / 2;
+}

@@ -1,0 +1,177 @@
+import { getRegisterCount, type DataType, type WordOrder } from '../../../modbus/dataTypes';
+import { isBitFunctionCode } from '../../../modbus/request';
+import type { RegisterDef } from '../../register';
+import { formatCount } from '../../text';
+import { parseBitCell } from '../cells/addressCell';
+import { quoteCell } from '../cells/cellText';
+import { parseTypeCell, type TypeCell } from '../cells/typeCell';
+import { parseOrderCells } from '../cells/wordOrderCell';
+import type { TypeMeaning } from '../choices';
+import { isProblem, type RowProblem } from '../importSource';
+import type { RowLocation } from './readLocation';
+import { requireChoice, type RowReader } from './RowReader';
+
+interface RowType extends Omit<TypeCell, 'dataType'> {
+  dataType: DataType;
+  /** The scale that a vendor's type name implies. */
+  typeScale?: number;
+}
+
+type BitField = Partial<Pick<RegisterDef, 'bitOffset' | 'bitCount'>>;
+
+export interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
+  wordOrder: WordOrder;
+  registerCount?: number;
+}
+
+const INTEGER_TYPES: Record<'int' | 'uint', Partial<Record<number, DataType>>> = {
+  int: { 1: 'int16', 2: 'int32', 4: 'int64' },
+  uint: { 1: 'uint16', 2: 'uint32', 4: 'uint64' },
+};
+
+/** Returns the register count that the address range or the length column states. */
+function readStatedCount(row: RowReader, { span }: RowLocation): number | undefined {
+  const length = parseInt(row.getCell('length'), 10);
+  return span ?? (length > 0 ? Math.ceil(length / row.conventions.lengthPerRegister) : undefined);
+}
+
+function describeSizeConflict(statedCount: number, dataType: DataType): RowProblem {
+  return {
+    reason: `It covers ${formatCount(statedCount, 'register')}, but ${dataType} takes ${getRegisterCount({ dataType })}`,
+  };
+}
+
+/** One choice covers many rows, so it is checked against what each row says. */
+function applyChosenType(
+  row: RowReader,
+  { dataType, scale }: TypeMeaning,
+  statedCount: number | undefined,
+): RowType | RowProblem {
+  if (dataType === 'skip') {
+    return { reason: 'You chose to leave out rows of its type' };
+  }
+  if (!scale) {
+    return { reason: 'The scale that you gave its type must be a number other than 0' };
+  }
+  const registerCount = getRegisterCount({ dataType });
+  if (dataType !== 'string' && statedCount && statedCount !== registerCount) {
+    return describeSizeConflict(statedCount, dataType);
+  }
+  const addressStep = row.getAddressStep();
+  if (addressStep > 0 && addressStep < registerCount) {
+    return { reason: `As ${dataType}, it would overlap the next row` };
+  }
+  const isSigned =
+    dataType.startsWith('uint') &&
+    /^[-−]0*[.,]?0*[1-9]/.test(row.getCell('minValue') || row.getCell('valueLabels'));
+  return { dataType: (isSigned && INTEGER_TYPES.int[registerCount]) || dataType, typeScale: scale };
+}
+
+function readType(row: RowReader, statedCount: number | undefined): RowType | RowProblem {
+  const cell = row.getCell('dataType');
+  if (cell === '') {
+    const dataType = row.getChoice('dataType', cell);
+    return dataType
+      ? applyChosenType(row, { dataType, scale: 1 }, statedCount)
+      : requireChoice('dataType');
+  }
+  const type = parseTypeCell(cell);
+  const dataType =
+    type?.dataType === 'int' || type?.dataType === 'uint'
+      ? INTEGER_TYPES[type.dataType][statedCount ?? (row.conventions.hasShortInt ? 1 : 0)]
+      : type?.dataType;
+  if (dataType) {
+    return { ...type, dataType };
+  }
+  const meaning = row.getChoice('typeMeanings', cell)?.get(cell.toLowerCase());
+  return meaning
+    ? applyChosenType(row, meaning, statedCount)
+    : {
+        reason: `The type ${quoteCell(cell)} ${type ? 'could have 16 or 32 bits' : 'is not known'}`,
+        missingChoice: 'typeMeanings',
+      };
+}
+
+function readBitField(row: RowReader, bit: number | undefined): BitField | RowProblem {
+  const cell = row.getCell('bit');
+  if (cell === '') {
+    return bit === undefined ? {} : { bitOffset: bit, bitCount: 1 };
+  }
+  const bitField = parseBitCell(cell);
+  return bitField
+    ? { ...bitField, bitCount: Number(row.getCell('bitCount') || bitField.bitCount) }
+    : { reason: `The bit ${quoteCell(cell)} is not understood` };
+}
+
+/** True if the file has no bit column and an adjacent row has the same address. */
+function mayBeUnnamedBit(row: RowReader): boolean {
+  return (
+    typeof row.view.columns.bit !== 'number' &&
+    (row.getAddressStep(-1) === 0 || row.getAddressStep() === 0)
+  );
+}
+
+function readWordOrder(row: RowReader, type: RowType): WordOrder | undefined {
+  const [word, byte] = (['wordOrder', 'byteOrder'] as const).map((field) => ({
+    cell: row.getCell(field),
+    headerKeyword: row.view.getHeaderKeyword(field),
+  }));
+  const statedOrder = word.cell || byte.cell ? parseOrderCells(word, byte) : undefined;
+  const dependsOnOrder = getRegisterCount(type) > 1 || byte.cell !== '';
+  return (
+    type.wordOrder ??
+    statedOrder ??
+    (dependsOnOrder ? row.getChoice('wordOrder', type.dataType) : 'AB_CD')
+  );
+}
+
+function readTextLength(
+  row: RowReader,
+  { textLength }: RowType,
+  statedCount: number | undefined,
+): { registerCount: number } | RowProblem {
+  if (statedCount) {
+    return { registerCount: statedCount };
+  }
+  if (textLength === undefined) {
+    return { reason: 'It is text with no length' };
+  }
+  const unit = row.getChoice('textLengthUnit', row.getCell('dataType'));
+  return unit
+    ? { registerCount: unit === 'registers' ? textLength : Math.ceil(textLength / 2) }
+    : requireChoice('textLengthUnit');
+}
+
+export function readFormat(row: RowReader, location: RowLocation): RowFormat | RowProblem {
+  const { fc, span } = location;
+  if (isBitFunctionCode(fc)) {
+    const isWideType = /32|64|string/.test(parseTypeCell(row.getCell('dataType'))?.dataType ?? '');
+    return (span ?? 1) > 1 || isWideType
+      ? { reason: 'A coil or discrete input is one bit, but this row describes more' }
+      : { dataType: 'bool', wordOrder: 'AB_CD' };
+  }
+  const statedCount = readStatedCount(row, location);
+  const type = readType(row, statedCount);
+  if (isProblem(type)) {
+    return type;
+  }
+  const { dataType, typeScale } = type;
+  if (dataType !== 'string' && span && span !== getRegisterCount(type)) {
+    return describeSizeConflict(span, dataType);
+  }
+  const size =
+    dataType === 'string'
+      ? readTextLength(row, type, statedCount)
+      : readBitField(row, location.bit ?? type.bit);
+  if (isProblem(size)) {
+    return size;
+  }
+  const isRegisterBit = dataType === 'bool' && 'bitOffset' in size;
+  if (dataType === 'bool' && !isRegisterBit && mayBeUnnamedBit(row)) {
+    return { reason: 'It shares its register with another row, but names no bit' };
+  }
+  const wordOrder = readWordOrder(row, type);
+  return wordOrder
+    ? { ...size, dataType: isRegisterBit ? 'uint16' : dataType, wordOrder, typeScale }
+    : requireChoice('wordOrder');
+}

@@ -1,0 +1,50 @@
+import { parse } from 'papaparse';
+
+export interface TextRow {
+  line: number;
+  /** Trimmed, and without trailing empty cells. */
+  cells: string[];
+  /** With trailing empty cells. */
+  cellCount: number;
+  /** Set if a stray quote ran this row together with the lines up to this one. */
+  lastMalformedLine?: number;
+}
+
+function countLineBreaks(cells: string[]): number {
+  return cells.reduce(
+    (count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count),
+    0,
+  );
+}
+
+/** Returns the first maxRowCount rows that are not empty. Lines of text must end in \n. */
+export function splitRows(text: string, delimiter: string, maxRowCount: number): TextRow[] {
+  const rows: TextRow[] = [];
+  let line = 1;
+  parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first row.
+    fastMode: false,
+    step: ({ data, errors }, parser) => {
+      const lastLine = line + countLineBreaks(data);
+      const cells = data.map((cell) => cell.trim());
+      while (cells.at(-1) === '') {
+        cells.pop();
+      }
+      if (cells.length > 0) {
+        rows.push({
+          line,
+          cells,
+          cellCount: data.length,
+          lastMalformedLine: errors.length > 0 ? lastLine : undefined,
+        });
+      }
+      line = lastLine + 1;
+      if (rows.length >= maxRowCount) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+}
