@@ -1,13 +1,12 @@
-import { fromHex, toHex } from '@exodus/bytes/hex.js';
+import { fromHex } from '@exodus/bytes/hex.js';
 
+const HEX_PAIRS = Array.from({ length: 256 }, (_, byte) => formatHexNumber(byte, 2));
 const HEX_PAIRS_PATTERN = /^(?:[0-9a-f]{2})*$/i;
 const PASTED_BYTE_PATTERN = /^(?:0x([0-9a-f]{1,2})|\$?([0-9a-f]{2})h?)$/i;
 
 /** Returns text such as "01 03 0A". */
 export function formatHex(bytes: Uint8Array): string {
-  return toHex(bytes)
-    .toUpperCase()
-    .replace(/..(?!$)/g, '$& ');
+  return Array.from(bytes, (byte) => HEX_PAIRS[byte]).join(' ');
 }
 
 /** Returns value in upper-case hex, padded to digitCount digits, with no prefix. */

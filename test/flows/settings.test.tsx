@@ -22,6 +22,17 @@ it('opens a new adapter with the default serial settings', async () => {
   expect(serialPort.config.baudRate).toBe(38400);
 });
 
+it('closes an open menu, not the screen, on Android Back', async () => {
+  await renderApp();
+  await pressControl('Settings');
+  await pressControl('Baud rate');
+
+  await pressAndroidBack();
+
+  expect(screen.queryByText('38400')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
 it('keeps the screen awake as soon as the switch is on', async () => {
   const { display } = await renderApp();
   await pressControl('Settings');

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { ButtonAction } from './AppButton';
@@ -20,8 +20,24 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
     Keyboard.dismiss();
     setIsOpen(true);
   });
+
+  // Paper's Menu closes on Android Back but lets the event go on to close the screen too.
+  useEffect(() => {
+    if (isOpen) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIsOpen(false);
+        return true;
+      });
+      return () => subscription.remove();
+    }
+  }, [isOpen]);
+
+  // A Menu that is opened during its own closing animation stays hidden, so none is kept mounted.
+  if (!isOpen) {
+    return <View>{anchor}</View>;
+  }
   return (
-    <Menu visible={isOpen} onDismiss={() => setIsOpen(false)} anchor={anchor}>
+    <Menu visible onDismiss={() => setIsOpen(false)} anchor={anchor}>
       {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
         <Menu.Item
           key={index}
