@@ -1,3 +1,4 @@
+import { runImportCommand } from './import';
 import { runPollCommand } from './poll';
 import { runSendCommand } from './send';
 
@@ -5,6 +6,7 @@ import { runSendCommand } from './send';
 const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   send: runSendCommand,
   poll: runPollCommand,
+  import: runImportCommand,
 };
 
 async function runCommandLine([name, ...args]: string[]): Promise<void> {

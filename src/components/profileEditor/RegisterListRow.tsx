@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { describeAddress, type AddressNotation } from '../../models/address';
+import { describeRegister } from '../../models/describeRegister';
 import type { RegisterDef } from '../../models/register';
 import { AppIcon } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';
@@ -15,19 +15,6 @@ interface Props {
   register: RegisterDef;
   onEdit: () => void;
   onDelete: () => void;
-}
-
-function describeRegister(register: RegisterDef, notation: AddressNotation): string {
-  const { slaveId, dataType, scale, unit, isWritable } = register;
-  const parts = [
-    slaveId !== null && `Slave ${slaveId}`,
-    describeAddress(register, notation),
-    dataType === 'string' ? 'text' : dataType,
-    scale !== 1 && `× ${scale}`,
-    unit,
-    isWritable && 'writable',
-  ];
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function RegisterListRow({ register, onEdit, onDelete }: Props): ReactElement {
