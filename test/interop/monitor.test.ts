@@ -1,0 +1,52 @@
+import { pollCycles } from '../../dev/headless/poll';
+import { describeWrite } from '../../src/models/registerWrite';
+import { parseValueInput } from '../../src/models/valueInput';
+import { Poller } from '../../src/services/monitor/Poller';
+import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
+import { buildProfile } from '../pollingFixture';
+import { connectToPymodbus } from './connectToPymodbus';
+
+let bus;
+let services;
+
+beforeAll(async () => {
+  bus = await connectToPymodbus();
+  services = { ...bus.platform, connection: bus.connection, requestQueue: bus.queue };
+});
+afterAll(() => bus?.closeAll());
+
+it('polls int16, and float32 in both word orders', async () => {
+  const profile = buildProfile([
+    { address: 0, dataType: 'int16', scale: 0.1 },
+    { address: 1, dataType: 'int16', scale: 0.1 },
+    { address: 2, dataType: 'float32', wordOrder: 'AB_CD' },
+    { address: 4, dataType: 'float32', wordOrder: 'CD_AB' },
+  ]);
+
+  const readings = await pollCycles(new Poller(services), profile, 1);
+
+  expect(readings.map(({ value }) => value)).toEqual([25.3, -12.5, 230.1, -49.98]);
+});
+
+it('fails only the unmapped address of a merged read', async () => {
+  const readings = await pollCycles(new Poller(services), buildProfile([198, 199, 200]), 1);
+
+  expect(readings.map(({ status }) => status)).toEqual(['ok', 'ok', 'exception']);
+});
+
+it('writes a scaled value and reads it back', async () => {
+  const profile = buildProfile([
+    { address: 50, dataType: 'int16', scale: 0.1, unit: '°C', isWritable: true },
+  ]);
+  const [register] = profile.registers;
+  const writer = new RegisterWriter(services, new Poller(services));
+
+  const write = await writer.writeRegister(
+    profile,
+    register,
+    parseValueInput('-21.5', register).value,
+  );
+
+  expect(write.readBack).toMatchObject({ status: 'ok', data: [0xff29] });
+  expect(describeWrite(write).message).toBe('The device reads back -21.5 °C.');
+});
