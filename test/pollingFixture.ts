@@ -57,3 +57,9 @@ export async function startPolling(
   poller.start(profile);
   return { ...services, bus, fakeClock, poller, profile, runCycles };
 }
+
+/** The temperature and humidity of the simulated sensor. */
+export const SENSOR_REGISTERS: RegisterFields[] = [
+  { label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' },
+  { label: 'Humidity', address: 1, scale: 0.1, unit: '%' },
+];

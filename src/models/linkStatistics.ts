@@ -3,7 +3,7 @@ import { describeFailureCause } from './readingProblems';
 
 const TRIAL_CAUSE = 'Refused while finding the reads that the device accepts';
 
-interface RequestCounts {
+export interface RequestCounts {
   /** Includes a request that is outstanding, or was interrupted or repeated. */
   sentCount: number;
   goodCount: number;

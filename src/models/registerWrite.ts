@@ -1,9 +1,12 @@
+import { COIL_OFF, COIL_ON } from '../modbus/encodeRequest';
 import type { ReadRequest, WriteRequest } from '../modbus/request';
 import type { ModbusResult } from '../modbus/result';
 import { describeResult } from './describeResult';
+import { formatHexNumber } from './hex';
 import { getSlaveId } from './pollPlan';
 import type { Profile } from './profile';
 import type { RegisterDef } from './register';
+import { formatValueWithUnit } from './registerDisplay';
 import { formatRegisterValue, formatScaledValue } from './registerValue';
 import { parseValueInput } from './valueInput';
 
@@ -49,19 +52,19 @@ export function createReadBackRequest(
   return { slaveId, fc, address, quantity: values.length, values: null };
 }
 
-/** Returns the text of a value, and its unit unless the text is a label. */
-export function getValueDisplay(
-  register: RegisterDef,
-  words: number[],
-): { text: string; unit: string } {
-  const text = formatRegisterValue(register, words);
-  return { text, unit: text === formatScaledValue(register, words) ? register.unit : '' };
+/** Returns the values as they go on the wire, such as "4234 0000 (FC16)". */
+export function formatRawWords({ fc, values }: WriteRequest): string {
+  const words = fc === 5 ? [values[0] ? COIL_ON : COIL_OFF] : values;
+  const hexWords = words.map((word) => formatHexNumber(word, fc === 15 ? 2 : 4));
+  return `${hexWords.join(' ')} (FC${String(fc).padStart(2, '0')})`;
 }
 
-/** Returns text such as "42.5 Hz" or "Running". */
-export function formatValueWithUnit(register: RegisterDef, words: number[]): string {
-  const { text, unit } = getValueDisplay(register, words);
-  return unit ? `${text} ${unit}` : text;
+/** Returns text such as "From 0 to 50", or null if register has no write limits. */
+export function describeWriteLimits({ minValue, maxValue }: RegisterDef): string | null {
+  if (minValue === null) {
+    return maxValue === null ? null : `At most ${maxValue}`;
+  }
+  return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
 }
 
 /** Returns the named values of register. Each value is the text that the user could type for it. */

@@ -12,7 +12,7 @@ import { ThrottledStore } from './ThrottledStore';
 
 type StopReason = 'requested' | 'disconnected' | 'locked';
 
-export interface PollerState {
+interface PollerState {
   /** paused: the app is in the background, where Android stops timers. */
   status: 'stopped' | 'polling' | 'paused';
   /** The version of the profile that the readings and statistics belong to. It stays after a stop. */

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import type { RequestCounts } from '../../models/linkStatistics';
+import { StatTiles } from '../common/StatTiles';
+
+export function CounterTiles({ counts }: { counts: RequestCounts }): ReactElement {
+  const { sentCount, goodCount, errorCount } = counts;
+  return (
+    <StatTiles
+      stats={[
+        { label: 'Sent', value: sentCount },
+        { label: 'Good', value: goodCount, color: goodCount > 0 ? 'success' : undefined },
+        { label: 'Errors', value: errorCount, color: errorCount > 0 ? 'error' : undefined },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { useLinkStatistics } from '../../hooks/useLinkStatistics';
+import { useStore } from '../../hooks/useStore';
+import type { Profile } from '../../models/profile';
+import { AppIconButton } from '../common/AppIconButton';
+import { AppText } from '../common/AppText';
+import { StatusLabel } from '../common/StatusLabel';
+import { CounterTiles } from './CounterTiles';
+import { StatisticsDialog } from './StatisticsDialog';
+
+/** The profile's name, whether it is being polled, and the counters. */
+export function PollSummary({ profile }: { profile: Profile }): ReactElement {
+  const pollerState = useStore(useServices().poller);
+  const statistics = useLinkStatistics(profile.id);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const status = pollerState.profile?.id === profile.id ? pollerState.status : 'stopped';
+  const cycleText = statistics.cycleMs === null ? '' : ` · cycle ${statistics.cycleMs} ms`;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {profile.name}
+          </AppText>
+          {status === 'polling' && (
+            <StatusLabel icon="sync" color="success" text={`Polling${cycleText}`} />
+          )}
+          {status === 'paused' && (
+            <StatusLabel icon="pause" color="warning" text="Paused in the background" />
+          )}
+          {status === 'stopped' && <StatusLabel icon="stop" text="Stopped" />}
+        </View>
+        <AppIconButton
+          isRound
+          icon="poll"
+          label="Link statistics"
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </View>
+      <CounterTiles counts={statistics} />
+      {isDialogOpen && (
+        <StatisticsDialog
+          statistics={statistics}
+          pollMs={profile.pollMs}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 8, paddingTop: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1, gap: 2 },
+});

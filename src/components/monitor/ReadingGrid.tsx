@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { layout } from '../../constants/layout';
+import { groupRegistersBySlave, type SlaveRegisters } from '../../models/pollPlan';
+import type { Profile } from '../../models/profile';
+import type { RegisterDef } from '../../models/register';
+import { CountedHeading } from '../common/CountedHeading';
+import { ReadingCard } from './ReadingCard';
+
+const MIN_CARD_WIDTH = 160;
+const CARD_GAP = 8;
+
+/** children are shown above the cards, and scroll with them. */
+interface Props extends PropsWithChildren {
+  profile: Profile;
+  width: number;
+  onWrite: (register: RegisterDef) => void;
+}
+
+interface GridRow extends SlaveRegisters {
+  type: 'heading' | 'cards';
+}
+
+function createRows(profile: Profile, columnCount: number): GridRow[] {
+  const slaves = groupRegistersBySlave(profile);
+  return slaves.flatMap(({ slaveId, registers }) => {
+    const rows: GridRow[] = slaves.length > 1 ? [{ type: 'heading', slaveId, registers }] : [];
+    for (let index = 0; index < registers.length; index += columnCount) {
+      rows.push({ type: 'cards', slaveId, registers: registers.slice(index, index + columnCount) });
+    }
+    return rows;
+  });
+}
+
+/** One card for each register, grouped by slave, in as many columns as fit. */
+export function ReadingGrid({ profile, width, onWrite, children }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const availableWidth = width - 2 * layout.gutter + CARD_GAP;
+  const columnCount = Math.max(
+    1,
+    Math.floor(availableWidth / (MIN_CARD_WIDTH * fontScale + CARD_GAP)),
+  );
+  const rows = useMemo(() => createRows(profile, columnCount), [profile, columnCount]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ type, registers }) => `${type}:${registers[0].id}`}
+      getItemType={({ type }) => type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      renderItem={({ item: { type, slaveId, registers } }) =>
+        type === 'heading' ? (
+          <View style={[styles.row, styles.heading]}>
+            <CountedHeading title={`Slave ${slaveId}`} count={registers.length} />
+          </View>
+        ) : (
+          <View style={styles.row}>
+            {Array.from({ length: columnCount }, (_, index) => (
+              <View key={index} style={styles.cell}>
+                {index < registers.length && (
+                  <ReadingCard profile={profile} register={registers[index]} onWrite={onWrite} />
+                )}
+              </View>
+            ))}
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: CARD_GAP,
+    paddingHorizontal: layout.gutter,
+    paddingTop: 4,
+    paddingBottom: CARD_GAP,
+  },
+  row: {
+    flexDirection: 'row',
+    gap: CARD_GAP,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: CARD_GAP,
+  },
+  heading: { paddingTop: 4 },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+
+import { AppText } from '../common/AppText';
+
+interface Props {
+  text: string;
+  unit: string;
+  isDimmed: boolean;
+}
+
+/** Returns the largest size that fits the narrowest card. At the smaller sizes, unit can take a second line. */
+function selectSizeStyle(text: string, unit: string): TextStyle | null {
+  if (text.length + unit.length / 2 <= 7) {
+    return null;
+  }
+  return text.length <= 11 ? styles.medium : styles.small;
+}
+
+/** A value in full: a long one gets smaller type and then wraps, but is never cut off. */
+export function ReadingValue({ text, unit, isDimmed }: Props): ReactElement {
+  return (
+    <View style={styles.box}>
+      <AppText
+        variant="value"
+        color={isDimmed ? 'textSecondary' : 'accent'}
+        style={[selectSizeStyle(text, unit), isDimmed && styles.dimmed]}
+      >
+        {text}
+      </AppText>
+      {unit ? (
+        <AppText variant="hint" color="textSecondary">
+          {unit}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignContent: 'center',
+    columnGap: 4,
+    minHeight: 46,
+  },
+  medium: { fontSize: 21, lineHeight: 26 },
+  small: { fontSize: 14, maxWidth: '100%' },
+  dimmed: { fontWeight: '400' },
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+
+import { useReading } from '../../hooks/useReading';
+import { useRegisterWrite } from '../../hooks/useRegisterWrite';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import type { Profile } from '../../models/profile';
+import { getLastGoodReading } from '../../models/reading';
+import type { RegisterDef } from '../../models/register';
+import { formatValueWithUnit } from '../../models/registerDisplay';
+import { describeWrite } from '../../models/registerWrite';
+import { formatTime } from '../../models/text';
+import { parseValueInput } from '../../models/valueInput';
+import type { ReadingEntry } from '../../services/monitor/ReadingStore';
+import { AppDialog } from '../common/AppDialog';
+import { Banner } from '../common/Banner';
+import { WriteSummary } from './WriteSummary';
+import { WriteValueField } from './WriteValueField';
+
+interface Props {
+  profile: Profile;
+  register: RegisterDef;
+  onDismiss: () => void;
+}
+
+/** A bool starts at the opposite of its value; anything else starts empty. */
+function getInitialText({ dataType }: RegisterDef, { reading }: ReadingEntry): string {
+  const goodReading = getLastGoodReading(reading);
+  return dataType === 'bool' && goodReading ? String(1 - Number(goodReading.value)) : '';
+}
+
+function describeOldValue(register: RegisterDef, { reading, isLive }: ReadingEntry): string {
+  const goodReading = getLastGoodReading(reading);
+  if (goodReading === undefined) {
+    return 'Not read yet';
+  }
+  const text = formatValueWithUnit(register, goodReading.raw);
+  return isLive && goodReading === reading ? text : `${text} at ${formatTime(goodReading.ts)}`;
+}
+
+export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
+  const entry = useReading(profile, register.id);
+  const blocker = useSendBlocker();
+  const { write, sendWrite } = useRegisterWrite(profile, register);
+  const [text, setText] = useState(() => getInitialText(register, entry));
+  const [entryAtSend, setEntryAtSend] = useState<ReadingEntry | null>(null);
+  const { value: words, error } = parseValueInput(text, register);
+  const isEditing = entryAtSend === null;
+
+  function handleWrite(): void {
+    if (words !== undefined) {
+      setEntryAtSend(entry);
+      void sendWrite(words);
+    }
+  }
+
+  // The button stays after the write, so that a double tap cannot land on Close.
+  const writeAction = {
+    label: 'Write',
+    disabled: !isEditing || words === undefined || blocker !== null,
+    onPress: handleWrite,
+  };
+  return (
+    <AppDialog
+      title={register.label || 'Write a value'}
+      dismissLabel={isEditing ? 'Cancel' : 'Close'}
+      actions={[writeAction]}
+      onDismiss={onDismiss}
+    >
+      {isEditing && (
+        <WriteValueField
+          register={register}
+          initialText={text}
+          error={text === '' ? undefined : error}
+          onChangeText={setText}
+        />
+      )}
+      {isEditing && blocker !== null && <Banner severity="warning" title={blocker} />}
+      {!isEditing && write === null && <Banner severity="info" title="Writing…" />}
+      {write && <Banner {...describeWrite(write)} />}
+      <WriteSummary
+        profile={profile}
+        register={register}
+        oldValueText={describeOldValue(register, entryAtSend ?? entry)}
+        words={words}
+      />
+    </AppDialog>
+  );
+}

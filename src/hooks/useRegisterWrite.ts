@@ -1,0 +1,40 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import type { Profile } from '../models/profile';
+import type { RegisterDef } from '../models/register';
+import { describeWrite, type RegisterWrite } from '../models/registerWrite';
+
+interface RegisterWriteControl {
+  /** null until the write and its read-back have ended. */
+  write: RegisterWrite | null;
+  /** Only the first call sends anything. */
+  sendWrite: (words: number[]) => Promise<void>;
+}
+
+/** One write. Unmounting cancels it if it is still queued, and its result then comes as a notice. */
+export function useRegisterWrite(profile: Profile, register: RegisterDef): RegisterWriteControl {
+  const { registerWriter } = useServices();
+  const showNotice = useShowNotice();
+  const controller = useRef<AbortController | null>(null);
+  const [write, setWrite] = useState<RegisterWrite | null>(null);
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  async function sendWrite(words: number[]): Promise<void> {
+    if (controller.current !== null) {
+      return;
+    }
+    const { signal } = (controller.current = new AbortController());
+    const finishedWrite = await registerWriter.writeRegister(profile, register, words, signal);
+    if (signal.aborted) {
+      const { title, message } = describeWrite(finishedWrite);
+      showNotice(`${title}. ${message}`);
+    } else {
+      setWrite(finishedWrite);
+    }
+  }
+
+  return { write, sendWrite };
+}

@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import * as registerDisplay from '../../src/models/registerDisplay';
+import { formatTime } from '../../src/models/text';
+import { openMonitor, startMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { advanceTime, openTab, pressControl } from '../renderApp';
+
+const PROFILE = buildProfile(SENSOR_REGISTERS);
+
+afterEach(() => jest.restoreAllMocks());
+
+it('marks a value as not live after Stop', async () => {
+  await startMonitor(PROFILE);
+  expect(screen.getByLabelText(/^Temperature, 25.3 °C, ok/)).toBeVisible();
+
+  await pressControl('Stop');
+
+  expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
+});
+
+it('keeps the last good value and its time after a failure, and gives the advice once', async () => {
+  const { bus, clock } = await startMonitor(PROFILE);
+  const goodTime = formatTime(clock.getEpochMs());
+
+  bus.faults.isSilent = true;
+  await advanceTime(4000);
+
+  expect(
+    screen.getByLabelText(`Temperature, 25.3 °C, timeout, No response, ${goodTime}`),
+  ).toBeVisible();
+  expect(screen.getByText('No response (2 registers)')).toBeVisible();
+  expect(screen.getAllByText(/Check the A\/B wiring/)).toHaveLength(1);
+});
+
+it('keeps polling on another tab', async () => {
+  const { bus } = await startMonitor(PROFILE);
+
+  await openTab('Connect');
+  await advanceTime(2000);
+
+  expect(bus.getRequests()).toHaveLength(3);
+});
+
+it('stops polling when the profile is deleted', async () => {
+  const { bus } = await startMonitor(PROFILE);
+
+  await pressControl('Back');
+  await pressControl('Delete Boiler');
+  await pressControl('Delete');
+  await advanceTime(3000);
+
+  expect(bus.getRequests()).toHaveLength(1);
+});
+
+it('shows no reading of the polled profile in another with the same register IDs', async () => {
+  await startMonitor(PROFILE, { ...PROFILE, id: 'copy', name: 'Copy', slaveId: 9 });
+
+  await pressControl('Back');
+  await pressControl('Monitor Copy');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Temperature, not read yet')).toBeVisible();
+  expect(screen.getByLabelText('Sent: 0')).toBeVisible();
+  expect(screen.getByText('Start stops the polling of Boiler')).toBeVisible();
+});
+
+it('switches to the serial settings of the profile in one tap', async () => {
+  const serialConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };
+  const { serialPort } = await openMonitor({ ...PROFILE, serialConfig });
+
+  await pressControl('Switch to 19200 8E1');
+
+  expect(serialPort.config).toEqual(serialConfig);
+  expect(screen.queryByText('Switch to 19200 8E1')).toBeNull();
+});
+
+it('offers to read across gaps when a cycle overruns the interval', async () => {
+  const { serialPort } = await startMonitor(
+    buildProfile([0, 2, 4, 6, 8, 10, 12, 14], { slaveId: 3, pollMs: 200 }),
+  );
+
+  await pressControl('Read across gaps');
+  await advanceTime(500);
+
+  expect(serialPort.writes.getHexStrings().at(-1)).toMatch(/^03 03 00 00 00 0F/);
+  expect(screen.queryByText('Read across gaps')).toBeNull();
+});
+
+it('shows response times and failures by cause on request', async () => {
+  await startMonitor(buildProfile([0, { slaveId: 9 }], { timeoutMs: 100 }));
+
+  await pressControl('Link statistics');
+
+  expect(screen.getByLabelText('Average: 26 ms')).toBeOnTheScreen();
+  expect(screen.getByText('1 × No response')).toBeOnTheScreen();
+});
+
+it('re-renders only the card of a new reading, at 500 registers', async () => {
+  const addresses = Array.from({ length: 500 }, (_, index) => 2 * index);
+  await startMonitor(buildProfile(addresses, { slaveId: 3, requestGapMs: 1000 }));
+  const getRegisterName = jest.spyOn(registerDisplay, 'getRegisterName');
+
+  await advanceTime(1000);
+
+  expect(getRegisterName.mock.calls.map(([{ id }]) => id)).toEqual(['r1']);
+});

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { startMonitor } from '../openMonitor';
+import { buildProfile } from '../pollingFixture';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressControl,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+const PROFILE = buildProfile(
+  [
+    { label: 'Setpoint', dataType: 'float32', unit: 'Hz', isWritable: true, maxValue: 50 },
+    { label: 'Ramp', address: 2, scale: 0.1, valueLabels: { 20: 'Fast' }, isWritable: true },
+    { label: 'Pump', slaveId: 2, fc: 1, dataType: 'bool', isWritable: true },
+  ],
+  { slaveId: 3, pollMs: 60000 },
+);
+
+/** Returns the transmitted write requests, without their CRC. */
+function getWrites({ serialPort }) {
+  return serialPort.writes
+    .getHexStrings()
+    .filter((hex) => !/^.. 0[1-4]/.test(hex))
+    .map((hex) => hex.slice(0, -6));
+}
+
+it('shows what a write will send before it sends anything', async () => {
+  const platform = await startMonitor(PROFILE);
+
+  await pressControl('Write Setpoint');
+  await enterText('Value', '45,5');
+
+  for (const row of [
+    'Slave: 3',
+    'Address: Holding register 0',
+    'Old value: 42.5 Hz',
+    'New value: 45.5 Hz',
+    'Raw words: 4236 0000 (FC16)',
+  ]) {
+    expect(screen.getByLabelText(row)).toBeOnTheScreen();
+  }
+  expect(getWrites(platform)).toEqual([]);
+});
+
+it('writes once on a double tap, and shows the read-back on the card', async () => {
+  const platform = await startMonitor(PROFILE);
+  await pressControl('Write Setpoint');
+  await enterText('Value', '45.5');
+
+  const button = getControl('Write');
+  await runAction(() => [button, button].forEach((control) => fireEvent.press(control)));
+  await advanceTime(500);
+
+  expect(getWrites(platform)).toEqual(['03 10 00 00 00 02 04 42 36 00 00']);
+  expect(screen.getByText('The device reads back 45.5 Hz.')).toBeOnTheScreen();
+  await pressControl('Close');
+  expect(screen.getByLabelText(/^Setpoint, 45.5 Hz, ok/)).toBeVisible();
+});
+
+it('refuses a value above the maximum', async () => {
+  await startMonitor(PROFILE);
+  await pressControl('Write Setpoint');
+
+  await enterText('Value', '50.5');
+
+  expect(screen.getByText('The maximum is 50')).toBeOnTheScreen();
+  expect(getControl('Write')).toBeDisabled();
+});
+
+it('writes the raw value of a chosen label', async () => {
+  const platform = await startMonitor(PROFILE);
+  await pressControl('Write Ramp');
+
+  await selectOption('Value label', 'Fast');
+  await pressControl('Write');
+
+  expect(getWrites(platform)).toEqual(['03 06 00 02 00 14']);
+});
+
+it('switches a relay, and reports the result even if the dialog was closed', async () => {
+  const platform = await startMonitor(PROFILE);
+
+  await pressControl('Switch Pump');
+  await pressControl('Write');
+  await pressControl('Close');
+  await advanceTime(500);
+
+  expect(getWrites(platform)).toEqual(['02 05 00 00 FF 00']);
+  expect(screen.getByText('Written. The device reads back ON.')).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './renderApp';
+
+/** Starts the app with these profiles saved, connects the CH340 and opens the first one's Monitor. */
+export async function openMonitor(...profiles) {
+  const platform = await renderApp({ profiles });
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [253, 480]);
+  await connectUsbAdapter();
+  await openTab('Profiles');
+  await pressControl(`Monitor ${profiles[0].name}`);
+  return platform;
+}
+
+/** Also presses Start, and lets 500 ms pass. */
+export async function startMonitor(...profiles) {
+  const platform = await openMonitor(...profiles);
+  await pressControl('Start');
+  await advanceTime(500);
+  return platform;
+}
