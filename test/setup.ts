@@ -1,4 +1,8 @@
-import { format } from 'node:util';
+import { format, TextDecoder } from 'node:util';
+
+// Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder, not the one that jest-expo
+// installs. The phone has no Buffer, so there the library uses its own decoders.
+Object.assign(globalThis, { TextDecoder });
 
 // The test renderer has no layout; with zero-height rows FlashList would render every item.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
