@@ -37,9 +37,7 @@ export function limitLineLength(bytes: ByteString): ByteString {
 
 /** Joins received chunks into lines: one per frame or line of text. It sets no timer. */
 export class LineAssembler {
-  /** While true, neither silence nor a line ending ends the open line, so takeFrame finds a frame whole. */
-  isResponseDue = false;
-
+  private isResponseDue = false;
   private openBytes: ByteString = '';
   private openTs = 0;
   private lastChunkTs = 0;
@@ -72,9 +70,13 @@ export class LineAssembler {
       this.openTs = this.lastChunkTs;
     }
     this.openBytes += chunk;
-    for (let length = this.findLineLength(); length > 0; length = this.findLineLength()) {
-      this.emitLine(length);
-    }
+    this.emitCompleteLines();
+  }
+
+  /** While true, neither silence nor a line ending ends the open line, so takeFrame finds a frame whole. */
+  setResponseDue(isResponseDue: boolean): void {
+    this.isResponseDue = isResponseDue;
+    this.emitCompleteLines();
   }
 
   /** Gives frame a line of its own, if the open line contains it. The last copy counts: an echo comes first. */
@@ -88,6 +90,12 @@ export class LineAssembler {
 
   endLine(): void {
     this.emitLine(this.openBytes.length);
+  }
+
+  private emitCompleteLines(): void {
+    for (let length = this.findLineLength(); length > 0; length = this.findLineLength()) {
+      this.emitLine(length);
+    }
   }
 
   /** Returns the length of the first complete line, or 0. */

@@ -116,6 +116,29 @@ describe('Modbus traffic', () => {
     expect(getLines()).toEqual([READ_LINE, RESPONSE_LINE]);
   });
 
+  it('joins the response to a raw request across a pause, after a chunked echo', async () => {
+    const { platform, faults, fakeClock, sendHex, getLines } = await createFixture();
+    faults.isSilent = true;
+    await sendHex('01 03 00 00 00 01 84 0A');
+
+    for (const hex of ['01 03 00 00 00 01', '84 0A 01 03 02 00 FD 79', 'C5']) {
+      platform.serialPort.receiveBytes(parseHex(hex));
+      await fakeClock.advance(200);
+    }
+
+    expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A', RESPONSE_LINE]);
+  });
+
+  it('splits text that follows a raw request into lines', async () => {
+    const { faults, sendHex, receiveText, getLines } = await createFixture();
+    faults.isSilent = true;
+    await sendHex('01 03 00 00 00 01 84 0A');
+
+    receiveText('ERROR\nOK\n');
+
+    expect(getLines('ascii').slice(1)).toEqual(['← RX ERROR<LF>', '← RX OK<LF>']);
+  });
+
   it('does not take the echo of a raw write for its confirmation', async () => {
     const { faults, sendHex, getLines } = await createFixture();
     faults.hasEcho = true;

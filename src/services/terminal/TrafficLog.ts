@@ -1,12 +1,9 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { createNanoEvents } from 'nanoevents';
 
-import { hasValidCrc } from '../../modbus/crc';
 import { decodeRequest } from '../../modbus/decodeRequest';
-import { decodeResponse } from '../../modbus/decodeResponse';
-import { answersRequest, type EncodedRequest } from '../../modbus/matchResponse';
+import type { EncodedRequest } from '../../modbus/matchResponse';
 import type { ModbusRequest } from '../../modbus/request';
-import { getResponseLength } from '../../modbus/responseLength';
 import type { ModbusResult } from '../../modbus/result';
 import { describeResponse } from '../../models/describeRequest';
 import { describeResult } from '../../models/describeResult';
@@ -17,6 +14,7 @@ import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';
+import { findRawResponse } from './findRawResponse';
 import { limitLineLength, LineAssembler } from './LineAssembler';
 
 /** Entries over the limit are removed in batches, because each removal copies the array. */
@@ -33,7 +31,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   private snapshot: readonly LogEntry[] | null = null;
   private logLimit = DEFAULT_SETTINGS.logLimit;
   private nextId = 0;
-  /** A request that was sent as raw bytes; the queue reports no result for it. */
+  /** A request for which the queue may report no result, so the log finds the response itself. */
   private rawRequest: EncodedRequest | null = null;
   private lastAdvice: string | null = null;
 
@@ -48,7 +46,11 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
       this.detectRawResponse();
       this.scheduleNotification();
     });
-    requestQueue.on('transmit', (bytes, request) => this.addTransmission(bytes, request));
+    requestQueue.on('transmit', (frame, request) => {
+      // Under a lock the request may be a probe, which has no result.
+      const hasResult = request !== null && requestQueue.lockPurpose.getState() === null;
+      this.addTransmission(frame, request ?? decodeRequest(frame) ?? undefined, hasResult);
+    });
     requestQueue.on('result', (request, result) => this.addResult(request, result));
     // The queue raises these two inside the data event, before the log has received that chunk.
     requestQueue.on('ignoredFrame', (frame) => queueMicrotask(() => this.addIgnoredFrame(frame)));
@@ -57,8 +59,6 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
         this.addNote(`Slave ${slaveId} answered ${lateByMs} ms after the timeout`, true),
       ),
     );
-    // The last probe of a scan has no result.
-    requestQueue.lockPurpose.subscribe(() => (this.assembler.isResponseDue = false));
   }
 
   getState = (): readonly LogEntry[] => (this.snapshot ??= this.getEntries());
@@ -100,11 +100,14 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
     this.addEntry({ ts: this.clock.getEpochMs(), dir: 'info', bytes: '', note, isWarning });
   }
 
-  private addTransmission(frame: Uint8Array, queuedRequest: ModbusRequest | null): void {
-    const request = queuedRequest ?? decodeRequest(frame) ?? undefined;
-    this.rawRequest = request && queuedRequest === null ? { request, frame } : null;
+  private addTransmission(
+    frame: Uint8Array,
+    request: ModbusRequest | undefined,
+    hasResult: boolean,
+  ): void {
+    this.rawRequest = request && !hasResult ? { request, frame } : null;
     this.assembler.endLine();
-    this.assembler.isResponseDue = queuedRequest !== null;
+    this.assembler.setResponseDue(request !== undefined);
     this.addEntry({
       ts: this.clock.getEpochMs(),
       dir: 'tx',
@@ -114,7 +117,6 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   }
 
   private addResult(request: ModbusRequest, result: ModbusResult): void {
-    this.assembler.isResponseDue = false;
     if ('frame' in result) {
       this.assembler.takeFrame(latin1toString(result.frame), {
         note: describeResponse(request, result),
@@ -127,6 +129,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
       this.lastAdvice = advice;
       this.addNote(`Slave ${request.slaveId}: ${title}${suffix}`, true);
     }
+    this.assembler.setResponseDue(false);
   }
 
   private addIgnoredFrame(frame: Uint8Array): void {
@@ -141,16 +144,11 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
     if (rawRequest === null) {
       return;
     }
-    // The first copy of the request may be an echo, so it never counts as the response.
-    const bytes = this.assembler.getOpenLine()?.bytes ?? '';
-    const frame = latin1fromString(bytes.replace(latin1toString(rawRequest.frame), ''));
-    if (
-      getResponseLength(frame) === frame.length &&
-      hasValidCrc(frame) &&
-      answersRequest(rawRequest, frame)
-    ) {
+    const bytes = latin1fromString(this.assembler.getOpenLine()?.bytes ?? '');
+    const response = findRawResponse(rawRequest, bytes);
+    if (response !== 'incomplete') {
       this.rawRequest = null;
-      this.addResult(rawRequest.request, decodeResponse(rawRequest.request, frame, 0));
+      this.addResult(rawRequest.request, response ?? { status: 'sent' });
     }
   }
 
