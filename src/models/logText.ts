@@ -10,7 +10,7 @@ import type { Settings } from './settings';
 
 export type DisplayMode = Settings['displayMode'];
 
-export interface TextSpan {
+interface TextSpan {
   text: string;
   /** An anser class name, such as "ansi-bright-red"; null for the default colour. */
   ansiColor: string | null;
@@ -23,6 +23,7 @@ const CONTROL_NAMES: Record<string, string | undefined> = {
   '\x1b': 'ESC',
 };
 const CONTROL_PATTERN = /[^ -~\xa0-\uffff]/g;
+const NON_ASCII_PATTERN = /[\x80-\xff]/;
 const UNPRINTABLE_PATTERN = /[^ -~]/g;
 
 function escapeCharacter(character: string): string {
@@ -30,6 +31,9 @@ function escapeCharacter(character: string): string {
 }
 
 function decodeText(bytes: ByteString): string {
+  if (!NON_ASCII_PATTERN.test(bytes)) {
+    return bytes.replace(UNPRINTABLE_PATTERN, escapeCharacter);
+  }
   const wholeCharacters = trimPartialCharacter(bytes);
   return (
     utf8toStringLoose(latin1fromString(wholeCharacters)).replace(CONTROL_PATTERN, escapeCharacter) +

@@ -42,13 +42,19 @@ export function TerminalScreen(): ReactElement {
       onChange: (displayMode) => dispatch({ type: 'update', changes: { displayMode } }),
     },
     actions: [
-      { label: 'Filter', icon: 'magnify', onPress: () => setFilter(filter ?? EMPTY_LOG_FILTER) },
+      { label: 'Filter', icon: 'magnify', onPress: () => changeFilter(filter ?? EMPTY_LOG_FILTER) },
       autoscroll === 'live'
         ? { label: 'Pause autoscroll', icon: 'pause', onPress: () => setAutoscroll('paused') }
         : { label: 'Resume autoscroll', icon: 'play', onPress: () => setAutoscroll('live') },
     ],
   };
   const hasToolbar = !isCompact && filter === null;
+
+  function changeFilter(nextFilter: LogFilter | null): void {
+    setFilter(nextFilter);
+    // A new filter scrolls to the newest match, which must not release the frozen rows.
+    setAutoscroll(autoscroll === 'scrolled' && nextFilter !== null ? 'paused' : autoscroll);
+  }
 
   function clearLog(): void {
     trafficLog.clear();
@@ -70,7 +76,7 @@ export function TerminalScreen(): ReactElement {
       >
         <View style={styles.fill}>
           {hasToolbar && <LogToolbar {...toolbar} />}
-          {filter && <FilterBar filter={filter} onChange={setFilter} />}
+          {filter && <FilterBar filter={filter} onChange={changeFilter} />}
           <LogList filter={filter} autoscroll={autoscroll} onAutoscrollChange={setAutoscroll} />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>

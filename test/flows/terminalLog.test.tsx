@@ -50,6 +50,14 @@ it('holds the rows still after a scroll, until Newest is tapped', async () => {
   expect(screen.getByText(/second/)).toBeVisible();
 });
 
+it('holds the rows still after Pause autoscroll', async () => {
+  await pressControl('Pause autoscroll');
+
+  await receiveText('second\n');
+
+  expect(screen.queryByText(/second/)).toBeNull();
+});
+
 it('follows the log again when scrolled back to the newest row', async () => {
   await scrollLog(200);
   await receiveText('second\n');
@@ -60,11 +68,12 @@ it('follows the log again when scrolled back to the newest row', async () => {
 });
 
 it('filters the paused rows, even after a flood has replaced them in the log', async () => {
-  await pressControl('Pause autoscroll');
+  await scrollLog(200);
   await receiveText('flood\n'.repeat(500));
 
   await pressControl('Filter');
   await enterText('Filter by text or hex', 'FIRST');
+  await scrollLog(0);
 
   expect(screen.getByText(/first/)).toBeVisible();
   expect(screen.queryByText(/flood|Connected to/)).toBeNull();

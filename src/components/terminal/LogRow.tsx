@@ -65,14 +65,9 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
     showNotice('Line copied');
   }
 
-  const summaryText = getEntrySummary(entry, addressNotation);
-  const summary = summaryText && (
-    <AppText variant="detail" color={entry.isWarning ? 'warning' : 'textSecondary'}>
-      {summaryText}
-    </AppText>
-  );
+  const summary = getEntrySummary(entry, addressNotation);
   const isInfo = entry.dir === 'info';
-  const [primary, secondary] = isInfo ? [summaryText] : renderBytes(entry, displayMode);
+  const [primary, secondary] = isInfo ? [summary] : renderBytes(entry, displayMode);
   const color = isInfo && entry.isWarning ? 'warning' : DIRECTION_COLORS[entry.dir];
   return (
     <Pressable
@@ -81,17 +76,22 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
       onLongPress={() => void copyLine()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <AppText variant="mono" color={color}>
+      <AppText variant="mono" color={color} style={styles.bytes}>
         <Text style={styles.timestamp}>{formatTimestamp(entry.ts)}</Text>
         {` ${DIRECTION_LABELS[entry.dir]} `}
         {primary}
       </AppText>
-      {secondary && (
-        <AppText variant="mono" color="textSecondary">
-          {secondary}
+      {!isInfo && (summary ?? secondary) && (
+        <AppText variant="detail" color={entry.isWarning ? 'warning' : 'textSecondary'}>
+          {summary && <Text>{summary}</Text>}
+          {summary && '  '}
+          {secondary && (
+            <AppText variant="mono" color="textSecondary" style={styles.bytes}>
+              {secondary}
+            </AppText>
+          )}
         </AppText>
       )}
-      {!isInfo && summary}
     </Pressable>
   );
 });
@@ -99,5 +99,7 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 8, paddingVertical: 2.5 },
   pressed: { backgroundColor: colors.surfaceVariant },
+  // At this spacing a timestamp and an 8-byte request fit on one line of 320 dp.
+  bytes: { letterSpacing: -0.6 },
   timestamp: { color: colors.textSecondary },
 });

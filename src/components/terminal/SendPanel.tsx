@@ -45,18 +45,19 @@ export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
           onSubmitEditing={() => void sendInput()}
           style={[barStyles.input, typography.mono, styles.input]}
         />
-        {input.text === '' && history.length > 0 && (
-          <ActionMenu
-            actions={history.map((sentInput) => ({
-              label: sentInput.text,
-              icon: sentInput.inputMode === 'hex' ? 'hexadecimal' : 'format-text',
-              onPress: () => changeInput(sentInput),
-            }))}
-            renderAnchor={(openMenu) => (
+        <ActionMenu
+          actions={history.map((sentInput) => ({
+            label: sentInput.text,
+            icon: sentInput.inputMode === 'hex' ? 'hexadecimal' : 'format-text',
+            onPress: () => changeInput(sentInput),
+          }))}
+          renderAnchor={(openMenu) =>
+            input.text === '' &&
+            history.length > 0 && (
               <AppIconButton icon="history" label="Send history" onPress={openMenu} />
-            )}
-          />
-        )}
+            )
+          }
+        />
         <AppIconButton
           isRound
           icon="send"

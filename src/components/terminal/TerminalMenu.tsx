@@ -14,10 +14,10 @@ import { RowGroup } from '../form/RowGroup';
 import type { LogToolbarProps } from './LogToolbar';
 
 function getToolbarActions({ display, actions }: LogToolbarProps): MenuAction[] {
-  const displayActions = display.options.map(({ value, label }): MenuAction => ({
+  const otherOptions = display.options.filter(({ value }) => value !== display.value);
+  const displayActions = otherOptions.map(({ value, label }): MenuAction => ({
     label: `${display.label}: ${label}`,
     icon: 'eye-outline',
-    isChecked: value === display.value,
     onPress: () => display.onChange(value),
   }));
   return [...actions, ...displayActions];
