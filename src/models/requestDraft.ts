@@ -45,7 +45,7 @@ export interface RequestDraft extends WriteValues {
 /** In the user's words. A field that finds its own errors, such as an address or one value, is not listed. */
 export type DraftErrors = Partial<Record<'fc' | 'quantity' | 'values', string>>;
 
-export interface ParsedDraft {
+interface ParsedDraft {
   /** null while any field is invalid. */
   request: ModbusRequest | null;
   errors: DraftErrors;
@@ -124,7 +124,7 @@ function parseQuantity(text: string, fc: number, address: number): ParseResult<n
   return error === undefined ? quantity : { error };
 }
 
-/** An invalid value becomes NaN, like the text of any other number field. */
+/** A list names its first invalid value. A lone one becomes NaN, like the text of any other number field. */
 function parseRegisterValues({ fc, writeFormat, valueTexts }: RequestDraft): ParseResult<number[]> {
   if (fc === 6 && getRegisterCount(writeFormat) > 1) {
     return {
@@ -132,7 +132,10 @@ function parseRegisterValues({ fc, writeFormat, valueTexts }: RequestDraft): Par
     };
   }
   const texts = fc === 6 ? valueTexts.slice(0, 1) : valueTexts;
-  return { value: texts.flatMap((text) => parseValueInput(text, writeFormat).value ?? NaN) };
+  const wordLists = texts.map((text) => parseValueInput(text, writeFormat).value);
+  return texts.length > 1 && wordLists.includes(undefined)
+    ? { error: `Correct value ${wordLists.indexOf(undefined) + 1}` }
+    : { value: wordLists.flatMap((words) => words ?? NaN) };
 }
 
 function parseValues(draft: RequestDraft, fc: 6 | 15 | 16 | 23): ParseResult<number[]> {

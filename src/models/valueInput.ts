@@ -12,7 +12,7 @@ import type { RegisterDef } from './register';
 import { formatScaledValue, type ValueFormat } from './registerValue';
 
 /** minValue and maxValue are scaled values. */
-export type ValueInputFormat = ValueFormat & Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
+type ValueInputFormat = ValueFormat & Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 
 /** A constructor of its own, whose quotients keep every digit of the smallest float64. */
 const PreciseBig = Big();

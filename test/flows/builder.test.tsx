@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
   rotateScreen,
+  runAction,
   selectOption,
 } from '../renderApp';
 
@@ -90,6 +91,39 @@ it('edits a pasted list of values row by row', async () => {
   await pressControl('Add value');
 
   expect(screen.getByText(/^01 10 00 00 00 03 06 00 0A 00 0C 00 00 .. ..$/)).toBeVisible();
+});
+
+it('edits the last of 123 values on its own page', async () => {
+  const { serialPort } = await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+  await pressControl('Edit as text');
+  await enterText('List of values', '1 '.repeat(123));
+  await pressControl('Use 123 values');
+
+  await selectOption('Values shown', '121–123 of 123');
+  await enterText('Value 123', '0xABCD');
+  await sendRequest();
+
+  expect(getControl('Add value')).toBeDisabled();
+  expect(serialPort.writes.getHexStrings()[0]).toMatch(
+    /^01 10 00 00 00 7B F6 (00 01 ){122}AB CD .. ..$/,
+  );
+});
+
+it('fills the form from its route parameter once, and keeps later edits across tabs', async () => {
+  await renderApp();
+  const { navigation } = screen.UNSAFE_root.find(
+    ({ props }) => props.route?.name === 'Tabs' && props.navigation,
+  ).props;
+  const request = { slaveId: 1, fc: 3, address: 107, quantity: 3, values: null };
+
+  await runAction(() => navigation.navigate('Tabs', { screen: 'Modbus', params: { request } }));
+  expect(screen.getByText('01 03 00 6B 00 03 74 17')).toBeVisible();
+  await enterText('Quantity', '5');
+  await openTab('Quick');
+  await openTab('Modbus');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
 });
 
 it('repeats the original request through an edit and a rotation, until the tab is left', async () => {

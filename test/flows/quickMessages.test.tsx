@@ -12,6 +12,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  rotateScreen,
   selectOption,
 } from '../renderApp';
 
@@ -57,6 +58,19 @@ it('shows the progress of a sequence, and sends nothing after Stop', async () =>
 
   expect(screen.getByText('Stopped, 1 of 2 sent')).toBeVisible();
   expect(serialPort.writes.entries).toHaveLength(1);
+});
+
+it('sends and stops a message from the panel beside the Terminal', async () => {
+  const { serialPort } = await renderApp({ quickMessages: [SEQUENCE] });
+  await connectUsbAdapter();
+  await rotateScreen();
+
+  await pressControl('Send Start pump');
+  await advanceTime(1000);
+  await pressControl('Stop Start pump');
+  await advanceTime(5000);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(['01 03 00 00 00 01 84 0A']);
 });
 
 it('names a failed step and the write that was not sent', async () => {

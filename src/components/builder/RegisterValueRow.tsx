@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
@@ -16,26 +16,23 @@ const BASE_INPUT_WIDTH = 80;
 const INPUT_WIDTH_PER_REGISTER = 32;
 
 interface Props {
-  index: number;
   label: string;
   /** NaN while the start address is invalid. */
   address: number;
   text: string;
   writeFormat: WriteFormat;
-  isRemovable: boolean;
-  /** Replaces the value at index with one text, or with none. */
-  onReplace: (index: number, texts: string[]) => void;
+  onChangeText: (text: string) => void;
+  onRemove?: () => void;
 }
 
 /** One typed value, over the words that it writes. */
-export const RegisterValueRow = memo(function RegisterValueRow({
-  index,
+export function RegisterValueRow({
   label,
   address,
   text,
   writeFormat,
-  isRemovable,
-  onReplace,
+  onChangeText,
+  onRemove,
 }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const { fontScale } = useWindowDimensions();
@@ -56,19 +53,19 @@ export const RegisterValueRow = memo(function RegisterValueRow({
         hasError={error !== undefined}
         keyboardType={writeFormat.dataType.startsWith('uint') ? 'visible-password' : 'numeric'}
         selectTextOnFocus
-        onChangeText={(newText) => onReplace(index, [newText])}
+        onChangeText={onChangeText}
         style={[styles.input, { width }]}
       />
-      {isRemovable && (
+      {onRemove && (
         <AppIconButton
           icon="close"
           color="textSecondary"
           label={`Remove ${label}`}
-          onPress={() => onReplace(index, [])}
+          onPress={onRemove}
         />
       )}
     </FormRow>
   );
-});
+}
 
 const styles = StyleSheet.create({ input: { flexShrink: 1, textAlign: 'center' } });

@@ -63,10 +63,11 @@ export function ResponseSummary({
         <AppText variant="strong">{`Slave ${response.slaveId} answered`}</AppText>
       )}
       {advice ? <AppText variant="hint">{advice}</AppText> : null}
-      {objects.length > 0 ? (
-        <DeviceIdObjects objects={objects} />
-      ) : (
-        response && !hasTable && <FrameText frame={response.frame} />
+      {objects.length > 0 && <DeviceIdObjects objects={objects} />}
+      {response && !hasTable && objects.length === 0 && (
+        <AppText variant="detail" color="textSecondary">
+          Response <FrameText frame={response.frame} />
+        </AppText>
       )}
     </View>
   );
