@@ -1,11 +1,13 @@
 import { runImportCommand } from './import';
 import { runPollCommand } from './poll';
+import { runScanCommand } from './scan';
 import { runSendCommand } from './send';
 
 /** A command receives the arguments after its name. If it rejects, the exit status is 1. */
 const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   send: runSendCommand,
   poll: runPollCommand,
+  scan: runScanCommand,
   import: runImportCommand,
 };
 

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -35,13 +35,18 @@ async function startProcess(
   };
 }
 
-/** Starts two connected pseudo-terminals. */
-export async function startSocatPair() {
+/** Starts two connected pseudo-terminals. The bytes of both directions are also written to tapPath. */
+export async function startSocatPair(tapPath?: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'twinlead-'));
   const masterPath = path.join(directory, 'master');
   const slavePath = path.join(directory, 'slave');
   const addresses = [masterPath, slavePath].map((link) => `pty,raw,echo=0,link=${link}`);
-  const stopProcess = await startProcess('socat', ['-d', '-d', ...addresses], 'data transfer loop');
+  const tapOptions = tapPath ? ['-r', tapPath, '-R', tapPath] : [];
+  const stopProcess = await startProcess(
+    'socat',
+    ['-d', '-d', ...tapOptions, ...addresses],
+    'data transfer loop',
+  );
   const stopPair = async () => {
     await stopProcess();
     await rm(directory, { recursive: true });
@@ -56,4 +61,14 @@ export function startPymodbusSlave(portPath: string): Promise<StopProcess> {
     [path.join(__dirname, 'pymodbus_slave.py'), portPath],
     'ready\n',
   );
+}
+
+/** Runs one mbpoll request at 9600 8N1 with zero-based addresses. A Modbus failure does not reject. */
+export function runMbpoll(portPath: string, options: string, values: number[] = []) {
+  const commandArguments = `-m rtu -b 9600 -P none -0 -1 ${options}`.split(' ');
+  return new Promise<void>((resolve, reject) => {
+    execFile('mbpoll', [...commandArguments, portPath, ...values.map(String)], (error) =>
+      error?.code === 'ENOENT' ? reject(error) : resolve(),
+    );
+  });
 }

@@ -1,7 +1,15 @@
 import type { CoreServices } from '../CoreServices';
+import { DeviceScanner } from './DeviceScanner';
+import { Sniffer } from './Sniffer';
 
-export type DiscoveryServices = object;
+export interface DiscoveryServices {
+  deviceScanner: DeviceScanner;
+  sniffer: Sniffer;
+}
 
-export function createDiscoveryServices(_dependencies: CoreServices): DiscoveryServices {
-  return {};
+export function createDiscoveryServices(dependencies: CoreServices): DiscoveryServices {
+  return {
+    deviceScanner: new DeviceScanner(dependencies),
+    sniffer: new Sniffer(dependencies),
+  };
 }

@@ -1,0 +1,46 @@
+import { findScanRangeError, findValueMatches, parseSearchValue } from './registerScan';
+
+function searchWords(text: string, words: number[], addressStep = 1) {
+  const registers = words.map((value, index) => ({
+    address: index * addressStep,
+    value,
+    previousValue: null,
+    isStale: false,
+  }));
+  return [...findValueMatches(registers, parseSearchValue(text).value!)].map(
+    ([address, { format }]) => `${address} ${format.dataType} ${format.wordOrder} ${format.scale}`,
+  );
+}
+
+it.each([
+  ['23.5', [235], '0 int16 AB_CD 0.1'],
+  ['23,5', [2350], '0 int16 AB_CD 0.01'],
+  ['23.5', [2347], '0 int16 AB_CD 0.01'],
+  ['-12.5', [0xff83], '0 int16 AB_CD 0.1'],
+  ['500.12', [50012], '0 uint16 AB_CD 0.01'],
+  ['23.5', [0x41bc, 0x0000], '0 float32 AB_CD 1'],
+  ['23.5', [0x0000, 0x41bc], '0 float32 CD_AB 1'],
+  ['23.5', [0xbc41, 0x0000], '0 float32 BA_DC 1'],
+  ['23.5', [0x0000, 0xbc41], '0 float32 DC_BA 1'],
+  ['12345.6', [0xe240, 0x0001], '0 int32 CD_AB 0.1'],
+  ['23.5', [0, 235, 0], '1 int16 AB_CD 0.1'],
+  ['0', [3, 0], '1 int16 AB_CD 1'],
+])('finds %s in %j', (text, words, expected) => {
+  expect(searchWords(text, words)).toEqual([expected]);
+});
+
+it('does not match a value that a display would round differently', () => {
+  expect(searchWords('23.5', [234, 236, 2356, 23, 24])).toEqual([]);
+});
+
+it('does not join registers across a gap', () => {
+  expect(searchWords('23.5', [0x41bc, 0x0000], 2)).toEqual([]);
+});
+
+it.each([
+  [9, 'The last address is before the first'],
+  [10_009, null],
+  [10_010, 'Scan at most 10000 addresses at a time'],
+])('checks the range from 10 to %i', (lastAddress, expected) => {
+  expect(findScanRangeError({ slaveId: 1, fc: 3, firstAddress: 10, lastAddress })).toBe(expected);
+});

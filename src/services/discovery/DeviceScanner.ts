@@ -1,0 +1,183 @@
+import { LISTEN_DURATION_MS, planScan, type ScanStep, type Sweep } from '../../models/scanPlan';
+import { listSearchConfigs } from '../../models/searchConfigs';
+import type { SerialConfig } from '../../models/serialConfig';
+import type { BusServices } from '../BusServices';
+import { Store } from '../Store';
+import { throttleNotification, waitForDelay } from '../timers';
+import {
+  INITIAL_DEVICE_SCAN_STATE,
+  type DeviceScanOptions,
+  type DeviceScanState,
+  type ScanPosition,
+  type SlaveLocation,
+  type TrafficStopReason,
+} from './deviceScanState';
+import { Prober, type ProberListener } from './Prober';
+import { ScanRunner, type ScanContext } from './ScanRunner';
+
+/** Many devices ignore parity errors, so an ID at one baud rate is one device at every parity. */
+function isSameSlave(first: SlaveLocation, second: SlaveLocation): boolean {
+  return first.slaveId === second.slaveId && first.config?.baudRate === second.config?.baudRate;
+}
+
+/** Find devices: sweeps the slave IDs with reads, at one serial setting or at all of them. */
+export class DeviceScanner {
+  private readonly store = new Store<DeviceScanState>(INITIAL_DEVICE_SCAN_STATE);
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly runner: ScanRunner<TrafficStopReason>;
+  private readonly schedulePositionUpdate: () => void;
+  private position = INITIAL_DEVICE_SCAN_STATE.position;
+
+  constructor(services: BusServices) {
+    this.runner = new ScanRunner(services);
+    this.schedulePositionUpdate = throttleNotification(services.clock, () =>
+      this.store.updateState({ position: this.position }),
+    );
+    services.connection.subscribe(() => {
+      const { state, name } = services.connection.getState();
+      // The results describe the bus of one adapter.
+      if (state === 'connected' && name !== this.getState().adapterName) {
+        this.store.setState({ ...INITIAL_DEVICE_SCAN_STATE, adapterName: name });
+      }
+    });
+  }
+
+  /** Resolves when the scan has ended. Does nothing if one is running or the bus is unavailable. */
+  start(options: DeviceScanOptions = {}): Promise<void> {
+    return this.runner.run(
+      (context) => this.runScan(context, options),
+      (status) => this.store.updateState({ status, position: this.position }),
+    );
+  }
+
+  stop(): Promise<void> {
+    return this.runner.stop();
+  }
+
+  private async runScan(context: ScanContext, options: DeviceScanOptions): Promise<void> {
+    const { config, usbDevice, name: adapterName } = context.connection.getState();
+    const usbConfigs =
+      usbDevice && (options.searchesSettings ? listSearchConfigs(config, usbDevice) : [config]);
+    const configs = usbConfigs ?? [null];
+    const initialSteps = planScan(configs, options.isThorough);
+    this.position = INITIAL_DEVICE_SCAN_STATE.position;
+    this.store.setState({
+      ...INITIAL_DEVICE_SCAN_STATE,
+      status: 'running',
+      adapterName,
+      options,
+      steps: initialSteps,
+    });
+
+    await this.listenForTraffic(context);
+    await this.runSweeps(
+      context,
+      initialSteps.filter(({ name }) => name === 'defaultId'),
+    );
+    // The settings of one device are the likeliest for the rest of its bus.
+    const likeliestConfig = this.getState().devices.at(0)?.config ?? configs[0];
+    const steps = planScan([...new Set([likeliestConfig, ...configs])], options.isThorough);
+    this.store.updateState({ steps });
+    await this.runSweeps(
+      context,
+      steps.filter(({ name }) => name !== 'defaultId'),
+    );
+  }
+
+  private async listenForTraffic({ clock, connection, signal }: ScanContext): Promise<void> {
+    const unsubscribe = connection.on('data', () => this.handleTraffic('busyBus'));
+    await waitForDelay(clock, LISTEN_DURATION_MS, signal);
+    unsubscribe();
+    this.movePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
+  }
+
+  private async runSweeps(context: ScanContext, steps: ScanStep[]): Promise<void> {
+    const { connection, signal } = context;
+    const sweeps = steps.flatMap((step) => step.sweeps);
+    while (sweeps.length > 0 && !signal.aborted) {
+      const { config } = sweeps[0];
+      const endIndex = sweeps.findIndex((sweep) => sweep.config !== config);
+      const configSweeps = sweeps.splice(0, endIndex === -1 ? sweeps.length : endIndex);
+      const isCurrent = config === null || config === connection.getState().config;
+      if (isCurrent || (await connection.setConfig(config))) {
+        await this.probeConfig(context, configSweeps);
+      } else {
+        configSweeps
+          .flatMap(({ probes }) => probes)
+          .forEach(({ gapMs }) =>
+            this.movePosition({ completedMs: this.position.completedMs + gapMs }),
+          );
+      }
+    }
+  }
+
+  /** The second look comes last, because a slave that a later pass finds explains its garbled bytes. */
+  private async probeConfig(context: ScanContext, sweeps: Sweep[]): Promise<void> {
+    const [{ config, timing }] = sweeps;
+    const prober = new Prober(context, timing, this.createListener(config));
+    await prober.sendProbes(
+      sweeps.flatMap(({ probes }) => probes),
+      ({ request: { slaveId }, gapMs }) =>
+        this.movePosition({
+          slaveId,
+          config,
+          isRecheck: false,
+          completedMs: this.position.completedMs + gapMs,
+        }),
+    );
+    await prober.recheckSuspects();
+    prober.close();
+  }
+
+  private createListener(config: SerialConfig | null): ProberListener {
+    const { store } = this;
+    const isShared = (slaveId: number): boolean =>
+      this.getState().sharedIds.some(
+        (shared) => shared.slaveId === slaveId && shared.config === config,
+      );
+    return {
+      isKnown: (slaveId) =>
+        isShared(slaveId) ||
+        this.getState().devices.some((device) => isSameSlave(device, { slaveId, config })),
+      onResponse: (response) => {
+        const device = { ...response, slaveId: response.request.slaveId, config };
+        const { devices, sharedIds } = this.getState();
+        store.updateState({
+          devices: devices.some((known) => isSameSlave(known, device))
+            ? devices
+            : [...devices, device],
+          // Its responses were garbled because the parity was wrong.
+          sharedIds: sharedIds.filter((shared) => !isSameSlave(shared, device)),
+        });
+      },
+      onSharedId: (slaveId) => {
+        const { sharedIds, hasForeignTraffic } = this.getState();
+        const location = { slaveId, config };
+        if (!hasForeignTraffic && !sharedIds.some((shared) => isSameSlave(shared, location))) {
+          store.updateState({ sharedIds: [...sharedIds, location] });
+        }
+      },
+      onRecheck: (slaveId) => this.movePosition({ slaveId, isRecheck: true }),
+      isLineNoisy: () => this.getState().hasForeignTraffic,
+      onLineNoise: () => store.updateState({ hasForeignTraffic: true }),
+      onOtherMaster: () => this.handleTraffic('otherMaster'),
+    };
+  }
+
+  private handleTraffic(reason: TrafficStopReason): void {
+    const { options, hasForeignTraffic } = this.getState();
+    if (!options.ignoresTraffic) {
+      void this.runner.stop(reason);
+    }
+    if (!hasForeignTraffic) {
+      this.store.updateState({ hasForeignTraffic: true });
+    }
+  }
+
+  private movePosition(changes: Partial<ScanPosition>): void {
+    this.position = { ...this.position, ...changes };
+    this.schedulePositionUpdate();
+  }
+}

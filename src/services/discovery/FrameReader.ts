@@ -1,0 +1,60 @@
+import { FrameSplitter, type SegmentHandler } from '../../modbus/FrameSplitter';
+import { MAX_FRAME_LENGTH } from '../../modbus/limits';
+import type { CancelTimer } from '../../platform/Clock';
+import type { Unsubscribe } from '../../platform/EventSource';
+import type { BusServices } from '../BusServices';
+
+/** The longest interruption of the JavaScript thread that a frame survives. */
+const MAX_STALL_MS = 500;
+
+/** Passes the bytes of the Connection through a FrameSplitter, from construction until close(). */
+export class FrameReader {
+  receivedByteCount = 0;
+
+  private readonly splitter: FrameSplitter;
+  private readonly unsubscribe: Unsubscribe;
+  private lastChunkAtMs = -Infinity;
+  private cancelTimer: CancelTimer | null = null;
+
+  constructor(
+    private readonly services: Pick<BusServices, 'clock' | 'connection'>,
+    handler: SegmentHandler,
+  ) {
+    this.splitter = new FrameSplitter(handler);
+    this.unsubscribe = services.connection.on('data', (chunk) => this.handleChunk(chunk));
+  }
+
+  /** Emits every buffered byte. */
+  flush(): void {
+    this.splitter.handleSilence(Infinity);
+  }
+
+  close(): void {
+    this.unsubscribe();
+    this.cancelTimer?.();
+    this.flush();
+  }
+
+  private handleChunk(chunk: Uint8Array): void {
+    this.receivedByteCount += chunk.length;
+    this.lastChunkAtMs = this.services.clock.getMonotonicMs();
+    this.splitter.addChunk(chunk, this.lastChunkAtMs);
+    this.scheduleSilenceCheck();
+  }
+
+  private scheduleSilenceCheck(): void {
+    if (this.cancelTimer !== null || !this.splitter.hasBufferedBytes()) {
+      return;
+    }
+    const { clock, connection } = this.services;
+    const { silenceMs, characterTimeMs } = connection.getTiming();
+    this.cancelTimer = clock.setTimer(() => {
+      this.cancelTimer = null;
+      const nowMs = clock.getMonotonicMs();
+      if (nowMs - this.lastChunkAtMs >= silenceMs) {
+        this.splitter.handleSilence(nowMs - MAX_STALL_MS - MAX_FRAME_LENGTH * characterTimeMs);
+      }
+      this.scheduleSilenceCheck();
+    }, silenceMs);
+  }
+}

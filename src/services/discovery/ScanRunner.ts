@@ -1,0 +1,67 @@
+import type { BusLock } from '../bus/RequestQueue';
+import type { BusServices } from '../BusServices';
+import { restoreConfig } from './restoreConfig';
+
+export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background';
+
+export interface ScanContext extends BusServices {
+  lock: BusLock;
+  /** Aborted by stop(), a disconnection and the background. */
+  signal: AbortSignal;
+}
+
+/** Runs one scan at a time under the bus lock, and restores the serial settings however it ends. */
+export class ScanRunner<StopReason extends string = never> {
+  private controller: AbortController | null = null;
+  private end: ScanEnd | StopReason = 'finished';
+  private completion: Promise<void> = Promise.resolve();
+
+  constructor(private readonly services: BusServices) {}
+
+  /** Calls neither function if a scan is running or the bus is unavailable. */
+  run(
+    runScan: (context: ScanContext) => Promise<void>,
+    onEnd?: (end: ScanEnd | StopReason) => void,
+  ): Promise<void> {
+    if (this.controller === null) {
+      this.controller = new AbortController();
+      this.end = 'finished';
+      this.completion = this.runLocked(runScan, this.controller.signal).then((hasRun) =>
+        hasRun ? onEnd?.(this.end) : undefined,
+      );
+    }
+    return this.completion;
+  }
+
+  /** Resolves once the settings are restored and the lock is released. The first reason is kept. */
+  stop(reason: ScanEnd | StopReason = 'stopped'): Promise<void> {
+    if (this.controller?.signal.aborted === false) {
+      this.end = reason;
+      this.controller.abort();
+    }
+    return this.completion;
+  }
+
+  private async runLocked(
+    runScan: (context: ScanContext) => Promise<void>,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const { connection, requestQueue } = this.services;
+    const lock = await requestQueue.acquireLock('scan');
+    const previous = connection.getState();
+    const unsubscribe = requestQueue.on('interrupted', (reason) => {
+      void this.stop(reason === 'background' ? reason : 'disconnected');
+    });
+    try {
+      if (lock !== null) {
+        await runScan({ ...this.services, lock, signal });
+      }
+      return lock !== null;
+    } finally {
+      unsubscribe();
+      await restoreConfig(connection, previous);
+      lock?.release();
+      this.controller = null;
+    }
+  }
+}

@@ -1,0 +1,30 @@
+/**
+ * Some meters, such as Eastron's, answer every one-register read with the same constant, at any
+ * address. This collects the evidence for and against such a constant.
+ */
+export class SingleReadCheck {
+  private readonly addresses = new Set<number>();
+  /** The value of every one-register read so far; null once they are known to be real. */
+  private constant: number | null | undefined;
+
+  /** value is null if the read was refused. */
+  addResult(address: number, value: number | null): void {
+    this.addresses.add(address);
+    // Unused registers read as zero, so equal zeros are no evidence of a constant.
+    const isConstant = value !== 0 && (this.constant === undefined || this.constant === value);
+    this.constant = isConstant ? value : null;
+  }
+
+  /** Returns the value of the only address read so far, if it could be the constant. */
+  getLoneValue(): number | null {
+    return this.addresses.size === 1 ? (this.constant ?? null) : null;
+  }
+
+  /** undecided: only one address has been read. */
+  getVerdict(): 'real' | 'undecided' | 'constant' {
+    if (this.constant === null) {
+      return 'real';
+    }
+    return this.addresses.size > 1 ? 'constant' : 'undecided';
+  }
+}

@@ -1,0 +1,14 @@
+import { isSameSerialConfig } from '../../models/serialConfig';
+import type { Connection } from '../connection/Connection';
+import type { ConnectionState } from '../connection/connectionState';
+
+/** Returns the port to the settings in previous, unless another device has been opened since. */
+export async function restoreConfig(
+  connection: Connection,
+  previous: ConnectionState,
+): Promise<void> {
+  const { deviceId, config } = connection.getState();
+  if (deviceId === previous.deviceId && !isSameSerialConfig(config, previous.config)) {
+    await connection.setConfig(previous.config);
+  }
+}
