@@ -1,7 +1,45 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { DeviceScanBanners } from '../components/discovery/DeviceScanBanners';
+import { DeviceScanForm } from '../components/discovery/DeviceScanForm';
+import { DeviceScanSteps } from '../components/discovery/DeviceScanSteps';
+import { FoundDeviceList } from '../components/discovery/FoundDeviceList';
+import { ToolActions } from '../components/discovery/ToolActions';
+import { useServices } from '../context/ServicesContext';
+import { useScan } from '../hooks/useScan';
+import type { DeviceScanOptions } from '../services/discovery/deviceScanState';
 
 export function FindDevicesScreen(): ReactElement {
-  return <Screen title="Find devices" />;
+  const { deviceScanner } = useServices();
+  const scan = useScan(deviceScanner);
+  const [options, setOptions] = useState(scan.options);
+  const isRunning = scan.status === 'running';
+
+  function startScan(changes: DeviceScanOptions = {}): void {
+    // The user insists on transmitting for one scan at a time.
+    const changedOptions = { ...options, ignoresTraffic: false, ...changes };
+    setOptions(changedOptions);
+    void deviceScanner.start(changedOptions);
+  }
+
+  return (
+    <Screen title="Find devices">
+      <ScrollContent>
+        <DeviceScanBanners scan={scan} onRestart={startScan} />
+        {(isRunning || scan.devices.length > 0) && <FoundDeviceList devices={scan.devices} />}
+        {isRunning ? (
+          <DeviceScanSteps steps={scan.steps} position={scan.position} />
+        ) : (
+          <DeviceScanForm options={options} onChange={setOptions} />
+        )}
+      </ScrollContent>
+      <ToolActions
+        isRunning={isRunning}
+        startAction={{ onPress: startScan }}
+        onStop={() => void deviceScanner.stop()}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,117 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { OverflowMenu, type MenuAction } from '../components/common/ActionMenu';
 import { Screen } from '../components/common/Screen';
+import { DetectionBanner } from '../components/discovery/DetectionBanner';
+import { ToolActions } from '../components/discovery/ToolActions';
+import { TrafficView, type TrafficViewName } from '../components/discovery/TrafficView';
+import type { Option } from '../components/form/options';
+import { Segments } from '../components/form/Segments';
+import { Select } from '../components/form/Select';
+import { useServices } from '../context/ServicesContext';
+import { useConnection } from '../hooks/useConnection';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useListenActions } from '../hooks/useListenActions';
+import { useStore } from '../hooks/useStore';
+import { isAnsweredRange } from '../models/busTraffic';
+
+const VIEW_OPTIONS: Option<TrafficViewName>[] = [
+  { value: 'traffic', label: 'Traffic' },
+  { value: 'summary', label: 'Summary' },
+];
 
 export function ListenScreen(): ReactElement {
-  return <Screen title="Listen" />;
+  const { sniffer } = useServices();
+  const { status, entries, slaves, unreadableRunLength } = useStore(sniffer);
+  const { detectSettings, exportTraffic, makeProfile } = useListenActions();
+  const isUsb = useConnection().transport === 'usb';
+  const isLandscape = useIsLandscape();
+  const [view, setView] = useState<TrafficViewName>('traffic');
+  const [slaveFilter, setSlaveFilter] = useState<number | 'all'>('all');
+  const shownSlaves = slaves.filter(
+    ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
+  );
+  const ranges = shownSlaves.flatMap((slave) => slave.ranges);
+  const slaveOptions: Option<number | 'all'>[] = [
+    { value: 'all', label: 'All slaves' },
+    ...slaves.map(({ slaveId }) => ({ value: slaveId, label: `Slave ${slaveId}` })),
+  ];
+
+  function clearTraffic(): void {
+    sniffer.clearTraffic();
+    setSlaveFilter('all');
+  }
+
+  const isEmpty = entries.length === 0;
+  const menuActions: MenuAction[] = [
+    {
+      label: 'Detect settings',
+      icon: 'auto-fix',
+      disabled: !isUsb || status !== 'listening',
+      onPress: () => void detectSettings(),
+    },
+    {
+      label: 'Export',
+      icon: 'share-variant',
+      disabled: isEmpty,
+      onPress: () => void exportTraffic(),
+    },
+    { label: 'Clear', icon: 'delete-outline', disabled: isEmpty, onPress: clearTraffic },
+  ];
+  const actions = (
+    <ToolActions
+      isRunning={status !== 'stopped'}
+      startAction={{ onPress: () => void sniffer.start() }}
+      onStop={() => void sniffer.stop()}
+      onMakeProfile={ranges.some(isAnsweredRange) ? () => makeProfile(ranges) : undefined}
+    />
+  );
+
+  return (
+    <Screen
+      title="Listen"
+      headerAction={<OverflowMenu label="Listen options" actions={menuActions} />}
+    >
+      <View style={isLandscape ? styles.split : styles.fill}>
+        <View style={isLandscape && styles.sidePanel}>
+          <ScrollView contentContainerStyle={styles.controls}>
+            <View style={styles.toolbar}>
+              <Segments label="View" value={view} options={VIEW_OPTIONS} onChange={setView} />
+              <Select
+                label="Slave filter"
+                value={slaveFilter}
+                options={slaveOptions}
+                onChange={setSlaveFilter}
+              />
+            </View>
+            <DetectionBanner
+              status={status}
+              unreadableRunLength={unreadableRunLength}
+              onDetect={() => void detectSettings()}
+            />
+          </ScrollView>
+          {isLandscape && actions}
+        </View>
+        <View style={styles.fill}>
+          <TrafficView
+            view={view}
+            status={status}
+            entries={entries}
+            slaves={shownSlaves}
+            slaveFilter={slaveFilter}
+          />
+        </View>
+      </View>
+      {!isLandscape && actions}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  split: { flex: 1, flexDirection: 'row-reverse' },
+  sidePanel: { width: 310 },
+  controls: { gap: 8, padding: 8 },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
+import { formatSerialConfig } from '../../models/serialConfig';
+import type { SnifferState } from '../../services/discovery/Sniffer';
+import { Banner } from '../common/Banner';
+
+/** More than one short exchange, so that a single damaged one raises no warning. */
+const MIN_UNREADABLE_RUN_LENGTH = 24;
+
+interface Props extends Pick<SnifferState, 'status' | 'unreadableRunLength'> {
+  onDetect: () => void;
+}
+
+/** Offers detection of the serial settings while the traffic is unreadable, and shows its progress. */
+export function DetectionBanner({
+  status,
+  unreadableRunLength,
+  onDetect,
+}: Props): ReactElement | null {
+  const { sniffer } = useServices();
+  const { transport, config } = useConnection();
+  if (status === 'detecting') {
+    return (
+      <Banner
+        severity="info"
+        title={`Trying ${formatSerialConfig(config)}`}
+        message="Each setting waits for traffic. Nothing is sent."
+        actions={[{ label: 'Cancel', onPress: () => sniffer.cancelDetection() }]}
+      />
+    );
+  }
+  if (status === 'stopped' || unreadableRunLength < MIN_UNREADABLE_RUN_LENGTH) {
+    return null;
+  }
+  const isUsb = transport === 'usb';
+  return (
+    <Banner
+      severity="warning"
+      title="The traffic is unreadable"
+      message={
+        isUsb
+          ? 'The baud rate or parity is probably wrong.'
+          : 'Check the baud rate and parity of the BLE module.'
+      }
+      actions={isUsb ? [{ label: 'Detect settings', onPress: onDetect }] : []}
+    />
+  );
+}

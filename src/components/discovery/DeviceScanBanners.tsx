@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { formatSerialConfig } from '../../models/serialConfig';
+import type { DeviceScanOptions, DeviceScanState } from '../../services/discovery/deviceScanState';
+import type { ButtonAction } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { InterruptionBanner } from './InterruptionBanner';
+
+interface Props {
+  scan: DeviceScanState;
+  onRestart: (changes: DeviceScanOptions) => void;
+}
+
+/** Says how a scan ended, and what to try next. */
+export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { sniffer } = useServices();
+  const isUsb = useConnection().transport === 'usb';
+  const disabled = useSendBlocker() !== null;
+  const { status, options, devices, sharedIds, hasForeignTraffic } = scan;
+  const isBusTaken = status === 'busyBus' || status === 'otherMaster';
+
+  function openListen(): void {
+    void sniffer.start();
+    navigation.navigate('Listen');
+  }
+
+  function listWiderScans(): ButtonAction[] {
+    if (isUsb && !options.searchesSettings) {
+      return [
+        {
+          label: 'Search all settings',
+          disabled,
+          onPress: () => onRestart({ searchesSettings: true }),
+        },
+      ];
+    }
+    return options.isThorough
+      ? []
+      : [{ label: 'Scan thoroughly', disabled, onPress: () => onRestart({ isThorough: true }) }];
+  }
+
+  return (
+    <>
+      <InterruptionBanner status={status} />
+      {status === 'stopped' && (
+        <Banner severity="info" message="Stopped early, so there may be more devices." />
+      )}
+      {isBusTaken && (
+        <Banner
+          severity="warning"
+          title={status === 'busyBus' ? 'Someone else is talking' : 'Another master sent a request'}
+          message="The scan stopped, because sending could disturb a running system. Listen shows its devices and sends nothing."
+          actions={[
+            {
+              label: 'Scan anyway',
+              color: 'warning',
+              disabled,
+              onPress: () => onRestart({ ignoresTraffic: true }),
+            },
+            { label: 'Listen', disabled, onPress: openListen },
+          ]}
+        />
+      )}
+      {hasForeignTraffic && !isBusTaken && (
+        <Banner
+          severity="warning"
+          message="Other traffic or noise on the bus may hide some devices."
+        />
+      )}
+      {status === 'finished' && devices.length + sharedIds.length === 0 && (
+        <Banner
+          severity="warning"
+          title="No device answered"
+          message={`Check the power and try swapping A and B.${isUsb ? '' : ' Check the baud rate of the BLE module.'}`}
+          actions={listWiderScans()}
+        />
+      )}
+      {sharedIds.map(({ slaveId, config }, index) => (
+        <Banner
+          key={index}
+          severity="warning"
+          title={`Two devices may share ID ${slaveId}`}
+          message={`Its responses${config ? ` at ${formatSerialConfig(config)}` : ''} are garbled or come twice. Connect one device at a time and scan again.`}
+        />
+      ))}
+    </>
+  );
+}

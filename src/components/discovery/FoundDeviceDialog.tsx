@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useShowNotice } from '../../context/NoticeContext';
+import { useServices } from '../../context/ServicesContext';
+import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { usePortSettings } from '../../hooks/usePortSettings';
+import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
+import type { FoundDevice } from '../../services/discovery/deviceScanState';
+import { AppDialog } from '../common/AppDialog';
+import type { IconName } from '../common/AppIcon';
+import { LinkRow } from '../form/LinkRow';
+import { RowGroup } from '../form/RowGroup';
+import { SelectRow } from '../form/Select';
+import { IdentifyDialog } from './IdentifyDialog';
+
+interface Props {
+  /** One slave ID, at each baud rate where it answered. */
+  devices: FoundDevice[];
+  onDismiss: () => void;
+}
+
+function formatSettings({ config }: FoundDevice): string {
+  return config ? formatSerialConfig(config) : 'BLE';
+}
+
+/** What to do with a found device. Each choice stops the scan. */
+export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { connection, deviceScanner } = useServices();
+  const { changeConfig } = usePortSettings();
+  const { openBuilder } = useOpenTab();
+  const openProfile = useOpenDiscoveredProfile();
+  const showNotice = useShowNotice();
+  const [device, setDevice] = useState(devices[0]);
+  const [isIdentifying, setIsIdentifying] = useState(false);
+  const { slaveId, config, request, result } = device;
+
+  async function runAtDeviceSettings(runAction: () => void): Promise<void> {
+    onDismiss();
+    await deviceScanner.stop();
+    const isCurrent = config === null || isSameSerialConfig(config, connection.getState().config);
+    if (isCurrent || (await changeConfig(config))) {
+      runAction();
+    }
+  }
+
+  function makeProfile(): void {
+    const registers =
+      result?.status === 'ok' ? [{ slaveId, fc: request.fc, address: request.address }] : [];
+    openProfile({ slaveId, serialConfig: config, registers });
+  }
+
+  function renderChoice(icon: IconName, title: string, runAction: () => void): ReactElement {
+    return (
+      <LinkRow icon={icon} title={title} onPress={() => void runAtDeviceSettings(runAction)} />
+    );
+  }
+
+  if (isIdentifying) {
+    return <IdentifyDialog location={device} onDismiss={() => setIsIdentifying(false)} />;
+  }
+  return (
+    <AppDialog
+      title={`Slave ${slaveId} · ${formatSettings(device)}`}
+      dismissLabel="Close"
+      onDismiss={onDismiss}
+    >
+      <RowGroup>
+        {devices.length > 1 && (
+          <SelectRow
+            label="Answers at"
+            value={device}
+            options={devices.map((value) => ({ value, label: formatSettings(value) }))}
+            onChange={setDevice}
+          />
+        )}
+        {config &&
+          renderChoice('check', 'Use these settings', () =>
+            showNotice(`The adapter now uses ${formatSettings(device)}.`),
+          )}
+        {renderChoice('table-search', 'Scan registers', () =>
+          navigation.navigate('ScanRegisters', { slaveId, fc: request.fc }),
+        )}
+        {renderChoice('gauge', 'Make profile', makeProfile)}
+        {renderChoice('swap-horizontal', 'Open in the Builder', () => openBuilder(request))}
+        <LinkRow
+          icon="card-account-details-outline"
+          title="Identify"
+          onPress={() => setIsIdentifying(true)}
+        />
+      </RowGroup>
+    </AppDialog>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import type { AppButton, ButtonAction } from '../common/AppButton';
+import { DockedActions } from '../common/DockedActions';
+
+interface Props {
+  isRunning: boolean;
+  /** Its label defaults to Start. */
+  startAction: Partial<ButtonAction> & Pick<ButtonAction, 'onPress'>;
+  onStop: () => void;
+  /** Without it, there is no Make profile button. */
+  onMakeProfile?: () => void;
+}
+
+/** The docked buttons of a tool that takes the bus. It warns beforehand that polling will stop. */
+export function ToolActions({
+  isRunning,
+  startAction,
+  onStop,
+  onMakeProfile,
+}: Props): ReactElement {
+  const blocker = useSendBlocker();
+  const pollingHint =
+    usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
+  const actions: ComponentProps<typeof AppButton>[] = [
+    isRunning
+      ? { label: 'Stop', icon: 'stop', variant: 'outlined', color: 'textPrimary', onPress: onStop }
+      : {
+          label: 'Start',
+          icon: 'play',
+          color: 'success',
+          ...startAction,
+          disabled: blocker !== null || startAction.disabled,
+        },
+  ];
+  if (onMakeProfile) {
+    actions.push({ label: 'Make profile', onPress: onMakeProfile });
+  }
+  return <DockedActions actions={actions} hint={isRunning ? null : (blocker ?? pollingHint)} />;
+}

@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '../../context/SettingsContext';
+import {
+  describeEntryOutcome,
+  describeEntryRequest,
+  type TrafficEntry,
+} from '../../models/busTraffic';
+import { formatHex } from '../../models/hex';
+import { formatTimestamp } from '../../models/text';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { TRAFFIC_APPEARANCES } from './trafficAppearances';
+
+/** The export has every byte. */
+const MAX_SHOWN_BYTE_COUNT = 24;
+
+function FrameBytes({ bytes }: { bytes: Uint8Array | null }): ReactElement | null {
+  return (
+    bytes && (
+      <AppText variant="mono" color="textSecondary" style={styles.bytes}>
+        {formatHex(bytes.subarray(0, MAX_SHOWN_BYTE_COUNT))}
+        {bytes.length > MAX_SHOWN_BYTE_COUNT && ' …'}
+      </AppText>
+    )
+  );
+}
+
+/** One exchange: its request in white, and its outcome under it. */
+export const TrafficRow = memo(function TrafficRow({
+  entry,
+}: {
+  entry: TrafficEntry;
+}): ReactElement {
+  const requestText = describeEntryRequest(entry, useSettings().addressNotation);
+  const { icon, color } = TRAFFIC_APPEARANCES[entry.status];
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="textSecondary">
+        {formatTimestamp(entry.ts)}
+      </AppText>
+      {requestText !== null && (
+        <View style={styles.line}>
+          <AppIcon name="arrow-right" size={16} />
+          <AppText variant="detail" style={styles.text}>
+            {requestText}
+          </AppText>
+        </View>
+      )}
+      <FrameBytes bytes={entry.request} />
+      <View style={styles.line}>
+        <AppIcon name={icon} color={color} size={16} />
+        <AppText variant="detail" color={color} style={styles.text}>
+          {describeEntryOutcome(entry)}
+        </AppText>
+      </View>
+      <FrameBytes bytes={entry.response} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 10, paddingVertical: 5 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flex: 1 },
+  bytes: { paddingLeft: 22 },
+});

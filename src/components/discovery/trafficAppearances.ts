@@ -1,0 +1,13 @@
+import type { TrafficStatus } from '../../models/busTraffic';
+import type { StatusLabelProps } from '../common/StatusLabel';
+
+export const TRAFFIC_APPEARANCES: Record<TrafficStatus, Omit<StatusLabelProps, 'text'>> = {
+  ok: { icon: 'arrow-left', color: 'accent' },
+  exception: { icon: 'alert-circle-outline', color: 'error' },
+  broadcast: { icon: 'bullhorn-outline', color: 'textSecondary' },
+  unanswered: { icon: 'clock-alert-outline', color: 'warning' },
+  damaged: { icon: 'alert-circle-outline', color: 'error' },
+  uncertain: { icon: 'help-circle-outline', color: 'warning' },
+  unpaired: { icon: 'help-circle-outline', color: 'warning' },
+  unreadable: { icon: 'alert-outline', color: 'error' },
+};

@@ -1,0 +1,61 @@
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
+import { formatTraffic, type ObservedRange } from '../models/busTraffic';
+import { listObservedRegisters } from '../models/discoveredProfile';
+import { formatSerialConfig } from '../models/serialConfig';
+import { createFileName } from '../models/text';
+import { useOpenDiscoveredProfile } from './useOpenDiscoveredProfile';
+import { usePortSettings } from './usePortSettings';
+import { useShare } from './useShare';
+
+const OTHER_MASTER_NOTE = 'Disconnect the other master before you poll this bus.';
+
+interface ListenActions {
+  /** Saves the detected settings for the adapter. */
+  detectSettings: () => Promise<void>;
+  exportTraffic: () => Promise<void>;
+  /** ranges must include an answered one. Listen stops, so that the profile can be polled. */
+  makeProfile: (ranges: ObservedRange[]) => void;
+}
+
+export function useListenActions(): ListenActions {
+  const { sniffer, clock } = useServices();
+  const { addressNotation } = useSettings();
+  const { changeConfig } = usePortSettings();
+  const { shareText } = useShare();
+  const openProfile = useOpenDiscoveredProfile();
+  const showNotice = useShowNotice();
+
+  async function detectSettings(): Promise<void> {
+    const result = await sniffer.detectConfig();
+    if (result === 'notFound') {
+      showNotice('No setting gave readable Modbus frames. Try swapping A and B.');
+    } else if (result !== 'cancelled' && (await changeConfig(result))) {
+      showNotice(`The bus uses ${formatSerialConfig(result)}.`);
+    }
+  }
+
+  function exportTraffic(): Promise<void> {
+    const text = formatTraffic(sniffer.getState().entries, addressNotation);
+    return shareText(createFileName('Bus traffic', clock.getEpochMs(), 'txt'), text, 'text/plain');
+  }
+
+  function makeProfile(ranges: ObservedRange[]): void {
+    const registers = listObservedRegisters(ranges);
+    const serialConfig = sniffer.getState().trafficConfig;
+    if (
+      openProfile({
+        slaveId: registers[0].slaveId,
+        serialConfig,
+        registers,
+        note: OTHER_MASTER_NOTE,
+      })
+    ) {
+      void sniffer.stop();
+      showNotice(OTHER_MASTER_NOTE);
+    }
+  }
+
+  return { detectSettings, exportTraffic, makeProfile };
+}

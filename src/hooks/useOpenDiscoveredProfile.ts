@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
+import { createDiscoveredProfile, type Discovery } from '../models/discoveredProfile';
+import { MAX_PROFILE_REGISTER_COUNT } from '../models/profile';
+
+/** Returns a function that opens an unsaved profile in the editor, or shows a notice and returns false. */
+export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { addressNotation } = useSettings();
+  const showNotice = useShowNotice();
+  return (discovery) => {
+    const registerCount = discovery.registers.length;
+    if (registerCount > MAX_PROFILE_REGISTER_COUNT) {
+      showNotice(
+        `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers, and these are ${registerCount}. Choose fewer.`,
+      );
+      return false;
+    }
+    const draft = createDiscoveredProfile(discovery, addressNotation, clock.getEpochMs());
+    navigation.navigate('ProfileEditor', { draft });
+    return true;
+  };
+}

@@ -1,0 +1,26 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import type { ReadableStore } from '../services/Store';
+import { useStore } from './useStore';
+
+/**
+ * Returns the state of scanner, and stops it when the screen loses focus. The display stays on
+ * while it runs, because the background would end it.
+ */
+export function useScan<State extends { status: string }>(
+  scanner: ReadableStore<State> & { stop(): Promise<void> },
+): State {
+  const { display } = useServices().platform;
+  const state = useStore(scanner);
+  const isRunning = state.status === 'running';
+  useFocusEffect(useCallback(() => () => void scanner.stop(), [scanner]));
+  useEffect(() => {
+    if (isRunning) {
+      void display.setKeepAwake('scan', true);
+      return () => void display.setKeepAwake('scan', false);
+    }
+  }, [display, isRunning]);
+  return state;
+}

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../renderApp';
+
+async function openFindDevices(adapterName: string) {
+  const platform = await renderApp();
+  await connectUsbAdapter(adapterName);
+  await openTab('Modbus');
+  await pressControl('Find devices');
+  return platform;
+}
+
+it('finds a sensor with an unknown ID and baud rate, and saves a profile for it', async () => {
+  const { documentFiles, serialPort } = await openFindDevices('FTDI FT232R');
+
+  await pressControl('All baud rates and parities');
+  await pressControl('Start');
+  await advanceTime(25_000);
+  expect(screen.getByText(/^19200 8E1 · \d+ ms$/)).toBeVisible();
+  await pressControl('Slave 37');
+  await pressControl('Make profile');
+  await pressControl('Save');
+
+  const serialConfig = { baudRate: 19200, parity: 'even' };
+  expect(serialPort.config).toMatchObject(serialConfig);
+  expect(JSON.parse((await documentFiles.readText('profiles.json'))!).profiles).toMatchObject([
+    { slaveId: 37, serialConfig, registers: [{ fc: 3, address: 0 }] },
+  ]);
+});
+
+it('restores the settings and saves nothing when the user leaves', async () => {
+  const { serialPort, display } = await openFindDevices('FTDI FT232R');
+  await pressControl('All baud rates and parities');
+  await pressControl('Start');
+  await advanceTime(2500);
+
+  await pressControl('Back');
+
+  expect(serialPort.config).toMatchObject({ baudRate: 9600, parity: 'none' });
+  expect(display.isKeptAwake()).toBe(false);
+  await restartApp();
+  await connectUsbAdapter('FTDI FT232R');
+  expect(screen.getByText('Connected · USB FTDI FT232R · 9600 8N1')).toBeVisible();
+});
+
+it('offers Listen instead of transmitting on a bus with another master', async () => {
+  const { simulator, serialPort } = await openFindDevices('FTDI FT232R');
+  simulator.secondMaster.startPolling();
+
+  await pressControl('Start');
+  await advanceTime(2000);
+  expect(screen.getByText('Someone else is talking')).toBeVisible();
+  await pressControl('Listen');
+
+  expect(screen.getByText('Listening only')).toBeVisible();
+  expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('offers a wider search when no device answers', async () => {
+  await openFindDevices('FTDI FT232R');
+
+  await pressControl('Start');
+  await advanceTime(24_000);
+
+  expect(screen.getByText('No device answered')).toBeVisible();
+  expect(getControl('Search all settings')).toBeEnabled();
+});
+
+it('identifies a found device', async () => {
+  await openFindDevices('CH340');
+  await pressControl('Start');
+  await advanceTime(2000);
+
+  await pressControl('Slave 3');
+  await pressControl('Identify');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Product code')).toBeVisible();
+});

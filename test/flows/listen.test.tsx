@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '../renderApp';
+
+async function listenToSecondMaster() {
+  const platform = await renderApp();
+  platform.simulator.slaves.ftdiSensor.holdingRegisters.setValues(0, [253, 482]);
+  await connectUsbAdapter('FTDI FT232R');
+  platform.simulator.secondMaster.startPolling();
+  await openTab('Modbus');
+  await pressControl('Listen');
+  await pressControl('Start');
+  await advanceTime(2000);
+  await pressControl('Detect settings');
+  await advanceTime(4000);
+  return platform;
+}
+
+it('makes a profile from the ranges that another master reads', async () => {
+  const { documentFiles, serialPort } = await listenToSecondMaster();
+
+  await pressControl('View: Summary');
+  expect(screen.getByText('253, 482')).toBeVisible();
+  await pressControl('Make profile');
+  await pressControl('Save');
+  await advanceTime(1000);
+
+  expect(JSON.parse((await documentFiles.readText('profiles.json'))!).profiles).toMatchObject([
+    {
+      slaveId: 37,
+      serialConfig: { baudRate: 19200, parity: 'even' },
+      registers: [257, 258, 259, 260, 1, 2].map((address) => ({ address })),
+    },
+  ]);
+  expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('keeps Send disabled, with the reason, after the user leaves', async () => {
+  await listenToSecondMaster();
+
+  await pressControl('Back');
+
+  expect(getControl('Send')).toBeDisabled();
+  expect(screen.getByText('Listen is on, so nothing can be sent')).toBeVisible();
+  expect(screen.getByText('Listening only')).toBeVisible();
+});
+
+it('filters the traffic by slave', async () => {
+  await listenToSecondMaster();
+
+  await selectOption('Slave filter', 'Slave 38');
+
+  expect(screen.getAllByText('Slave 38, read 2 input registers at 1')[0]).toBeVisible();
+  expect(screen.queryByText(/^Slave 37, /)).toBeNull();
+});
+
+it('exports the decoded traffic with its bytes', async () => {
+  const { shareSheet } = await listenToSecondMaster();
+
+  await selectOption('Listen options', 'Export');
+
+  expect(shareSheet.sharedFiles[0].text).toMatch(
+    /> Slave 37, read 2 input registers at 1 \[25 04 00 01 00 02 .. ..\]\n\S+ < Slave 37, values 253, 482 \[25 04 04 00 FD 01 E2 .. ..\]\n/,
+  );
+});
