@@ -1,4 +1,4 @@
-import { unpackWords } from '../../../src/modbus/packing';
+import { encodeValue } from '../../../src/modbus/values';
 
 /** Returns a value within center ± amplitude: a sine of periodMs with a smaller, faster ripple. */
 export function computeWave(
@@ -11,9 +11,7 @@ export function computeWave(
   return center + amplitude * (0.8 * Math.sin(angle) + 0.2 * Math.sin(7.3 * angle));
 }
 
-/** Returns two words, high word first. */
+/** Returns two words, high word first. The simulated devices resolve 0.01. */
 export function encodeFloat32(value: number): number[] {
-  const bytes = new Uint8Array(4);
-  new DataView(bytes.buffer).setFloat32(0, value);
-  return unpackWords(bytes, 0, 2);
+  return encodeValue(Number(value.toFixed(2)), 'float32', 'AB_CD');
 }
