@@ -22,6 +22,8 @@ type ProfileFields = Pick<Profile, 'name' | 'slaveId'>;
 export interface ImportPreview {
   converter: RowConverter;
   questions: AskedQuestion[];
+  /** The first one without an answer. */
+  openQuestion: AskedQuestion | undefined;
   unknownTypes: UnknownType[];
   registerRows: RegisterRow[];
   skippedRows: SkippedRow[];
@@ -66,8 +68,12 @@ export function useImportPreview(source: ImportSource): ImportPreview {
   const { name, slaveId } = source.profile;
   const fields = { name, slaveId: commonSlaveId ?? slaveId, ...editedFields };
 
+  const openQuestion = summary.questions.find(({ currentAnswer }) => !currentAnswer);
+
   function findSaveBlocker(): string | null {
-    const openQuestion = summary.questions.find(({ currentAnswer }) => !currentAnswer);
+    if (source.table && typeof converter.choices.columns?.address !== 'number') {
+      return 'Choose the address column in Setup';
+    }
     if (openQuestion) {
       return `Choose the ${openQuestion.question.title.toLowerCase()} in Setup`;
     }
@@ -89,6 +95,7 @@ export function useImportPreview(source: ImportSource): ImportPreview {
 
   return {
     ...summary,
+    openQuestion,
     converter,
     deselectedLines,
     selectedCount: registers.length,

@@ -59,7 +59,7 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
       <AppText>{describeAdditions(missingProfiles, 'profile')}</AppText>
       <AppText>{describeAdditions(missingMessages, 'quick message')}</AppText>
       <AppText color="textSecondary">
-        It also adds the serial settings of adapters that are new to this phone. Nothing is deleted.
+        Adapters that are new to this phone get their serial settings back. Nothing is deleted.
       </AppText>
       {!hasSameAppSettings(settings, backup.settings) && (
         <RowGroup>

@@ -20,6 +20,7 @@ const FIELD_NAMES: Record<Field, string> = {
   wordOrder: 'Word order',
   byteOrder: 'Byte order',
   length: 'Length',
+  sign: 'Signed',
   bit: 'Bit',
   bitCount: 'Bit count',
   valueLabels: 'Value labels',

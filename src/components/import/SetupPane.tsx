@@ -7,8 +7,9 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SlaveIdRow } from '../form/SlaveIdRow';
 import { TextRow } from '../form/TextRow';
+import { ChoicesSection } from './ChoicesSection';
 import { ColumnsSection } from './ColumnsSection';
-import { QuestionsSection } from './QuestionsSection';
+import { OpenQuestion } from './OpenQuestion';
 import { UnknownTypesSection } from './UnknownTypesSection';
 
 interface Props {
@@ -17,11 +18,10 @@ interface Props {
 }
 
 export function SetupPane({ source, preview }: Props): ReactElement {
-  const { fields, changeFields } = preview;
+  const { fields, changeFields, openQuestion } = preview;
   return (
     <ScrollContent>
-      {preview.questions.length > 0 && <QuestionsSection preview={preview} />}
-      {preview.unknownTypes.length > 0 && <UnknownTypesSection preview={preview} />}
+      {openQuestion && <OpenQuestion asked={openQuestion} preview={preview} />}
       <Section icon="gauge" title="New profile" description={source.profile.note}>
         <RowGroup>
           <TextRow
@@ -34,6 +34,8 @@ export function SetupPane({ source, preview }: Props): ReactElement {
           <SlaveIdRow slaveId={fields.slaveId} onChange={(slaveId) => changeFields({ slaveId })} />
         </RowGroup>
       </Section>
+      {preview.unknownTypes.length > 0 && <UnknownTypesSection preview={preview} />}
+      {!openQuestion && preview.questions.length > 0 && <ChoicesSection preview={preview} />}
       {source.table && (
         <ColumnsSection
           table={source.table}

@@ -8,7 +8,10 @@ import { parseProfileJson } from './profileJson';
 import { createTableConverter } from './table/createTableConverter';
 import { parseTable } from './table/parseTable';
 
-const JSON_START_PATTERN = /^\s*(\{|\[\s*[{\]])/;
+/** Also matches after one stray line, so that such a file gets a JSON error instead of being read as a table. */
+const JSON_START_PATTERN = /^\s*(\{|\[\s*[{\]])|^.*\r?\n\{\s*"\w+":/;
+/** The extension, and the timestamp that createFileName puts before it. */
+const FILE_NAME_END_PATTERN = /(-\d{4}-\d\d-\d\d-\d{6})?\.\w+$/;
 const BINARY_PATTERN = /^%PDF|\0/;
 
 function parseJsonFile(text: string): ParseResult<ImportSource> {
@@ -45,7 +48,11 @@ export function parseImportFile(bytes: Uint8Array, fileName: string): ParseResul
   }
   return {
     value: {
-      profile: createProfile({ id: 'import', createdAt: 0, name: fileName.replace(/\.\w+$/, '') }),
+      profile: createProfile({
+        id: 'import',
+        createdAt: 0,
+        name: fileName.replace(FILE_NAME_END_PATTERN, ''),
+      }),
       rowCount: table.rows.length,
       table,
       createConverter: (userChoices) => createTableConverter(table, userChoices),

@@ -1,6 +1,6 @@
 import type { AddressNotation } from '../address';
 import type { RegisterDef } from '../register';
-import { quoteCell } from './cells/cellText';
+import { quoteCell, shortenCell } from './cells/cellText';
 import type { ImportChoices } from './choices';
 import type { ImportedRow, RowConverter } from './importSource';
 import { QUESTIONS, type Answer, type Question } from './questions';
@@ -12,7 +12,8 @@ export interface AskedQuestion {
   currentAnswer: Answer | undefined;
   prompt: string;
   exampleIndex: number;
-  exampleRow: ImportedRow;
+  /** Such as "Line 2, Voltage". */
+  exampleName: string;
 }
 
 export interface UnknownType {
@@ -46,7 +47,7 @@ export function listQuestions(rows: ImportedRow[], choices: ImportChoices): Aske
       currentAnswer: answers.find(({ choice }) => choice[name] === choices[name]),
       prompt: formatPrompt(quoteCell(exampleRow.choiceCells?.[name] ?? '')),
       exampleIndex,
-      exampleRow,
+      exampleName: `Line ${exampleRow.line}, ${shortenCell(exampleRow.label)}`,
     };
   });
 }

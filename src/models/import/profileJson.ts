@@ -18,7 +18,7 @@ export function formatProfileJson({ registers, ...fields }: Profile): string {
 export function findVersionError({ version = FORMAT_VERSION }: JsonObject): string | null {
   return version === FORMAT_VERSION
     ? null
-    : `This file has format version ${JSON.stringify(version)}, and this app reads version ${FORMAT_VERSION}. Update the app.`;
+    : `This file has format version ${JSON.stringify(version)}, and this app reads version ${FORMAT_VERSION}.`;
 }
 
 function hasDistinctIds(items: unknown): boolean {

@@ -71,7 +71,7 @@ export const QUESTIONS: Question[] = [
   {
     name: 'dataType',
     title: 'Type',
-    formatPrompt: () => 'Which type have the rows that state none?',
+    formatPrompt: () => 'What is the type of the rows that state none?',
     answers: [
       ...DATA_TYPES.filter((dataType) => dataType !== 'bool' && dataType !== 'string').map(
         (dataType) => ({ label: dataType, choice: { dataType } }),
@@ -92,7 +92,7 @@ export const QUESTIONS: Question[] = [
   {
     name: 'wordOrder',
     title: 'Word order',
-    formatPrompt: (cell) => `In which order does the device send a ${cell}?`,
+    formatPrompt: (cell) => `In which order does the device send ${cell} values?`,
     answers: [
       { label: 'AB CD', choice: { wordOrder: 'AB_CD' }, hint: 'High word first, the most common' },
       { label: 'CD AB', choice: { wordOrder: 'CD_AB' }, hint: 'Low word first' },

@@ -1,5 +1,5 @@
 import type { ReadFunctionCode } from '../../../modbus/request';
-import { MAX_KEYWORD_LENGTH } from './cellText';
+import { MAX_KEYWORD_LENGTH, replaceFullWidthCharacters } from './cellText';
 import { parseTableName } from './tableCell';
 
 /** The parts of an address as written, before radix and addressing are known. */
@@ -19,20 +19,21 @@ const PLAIN_PATTERN = /^\d{1,6}$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2})[,.'’\s](\d{3})$/;
 const TABLE_PREFIX_PATTERN = /^([134]x|hr|ir)[\s:-]?(?=\d)/i;
 const NUMBER = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
-const SEPARATOR = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|…|to)\\s*';
+const SEPARATOR = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
 const ADDRESS_PATTERN = new RegExp(
   `^${NUMBER}(?:[.:](\\d{1,2})|(?:${SEPARATOR}${NUMBER})+)?$`,
   'i',
 );
 
 /** Returns null if cell is not an address. */
-export function parseAddressCell(cell: string): AddressCell | null {
-  if (PLAIN_PATTERN.test(cell)) {
-    return { digits: cell, isMarkedHex: false };
+export function parseAddressCell(text: string): AddressCell | null {
+  if (PLAIN_PATTERN.test(text)) {
+    return { digits: text, isMarkedHex: false };
   }
-  if (cell.length > MAX_KEYWORD_LENGTH) {
+  if (text.length > MAX_KEYWORD_LENGTH) {
     return null;
   }
+  const cell = replaceFullWidthCharacters(text);
   // 40,001 has a thousands separator, but 100,101 is a list.
   const [, thousands, units] = GROUPED_PATTERN.exec(cell) ?? [];
   if (thousands && Number(units) !== Number(thousands) + 1) {

@@ -12,9 +12,14 @@ export function isBlankCell(cell: string): boolean {
 export function normalizeKeyword(cell: string): string {
   return cell
     .slice(0, MAX_KEYWORD_LENGTH)
-    .normalize('NFKD')
+    .replace(/[^ -~]+/g, (text) => text.normalize('NFKD'))
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
+}
+
+/** Normalizing the whole cell instead would turn 10² into 102. */
+export function replaceFullWidthCharacters(cell: string): string {
+  return cell.replace(/[\uFF01-\uFF5E]+/g, (text) => text.normalize('NFKC'));
 }
 
 export function shortenCell(cell: string): string {

@@ -1,5 +1,5 @@
 import { parseDecimal, type ParseResult } from '../../numberText';
-import { MAX_KEYWORD_LENGTH, quoteCell } from './cellText';
+import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
 
 /** null if the file does not show which it uses. */
 export type DecimalSeparator = '.' | ',' | null;
@@ -26,7 +26,8 @@ export function detectDecimalSeparator(
 }
 
 /** The error continues a sentence such as "The scale ...". */
-export function parseNumberCell(cell: string, separator: DecimalSeparator): ParseResult<number> {
+export function parseNumberCell(rawCell: string, separator: DecimalSeparator): ParseResult<number> {
+  const cell = replaceFullWidthCharacters(rawCell);
   const [, ambiguousMark] = AMBIGUOUS_PATTERN.exec(cell) ?? [];
   if (ambiguousMark && separator === null) {
     const [decimal, whole] = ['.', ''].map(

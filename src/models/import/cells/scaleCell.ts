@@ -49,19 +49,29 @@ export function applyScaleMode(number: number, mode: ScaleMode): number {
 
 /** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
 const LEADING_SCALE_PATTERN =
-  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|\d*[.,]?\d+)) ?((?![x×*]|to )[^\d\s\-–~=:/.,…].*)?$/i;
+  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
 /** "V/10", "°C x 10" and "V (0.1)". */
-const TRAILING_SCALE_PATTERN = /^(\D*?[^\d\s(]) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
+const TRAILING_SCALE_PATTERN =
+  /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
+/** A scale in any other form, as in "steps of 0.1 V". */
+const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1\b|[x×*/] ?10+\b|10\^/i;
 
-/** Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one count. */
+/**
+ * Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one
+ * count. If the scale cannot be separated, scaleText is the whole cell, so that the row is skipped.
+ */
 export function splitUnitCell(cell: string): { unit: string; scaleText?: string } {
   if (!/\d/.test(cell) || cell.length > MAX_KEYWORD_LENGTH) {
     return { unit: isBlankCell(cell) ? '' : cell };
   }
-  const leading = LEADING_SCALE_PATTERN.exec(cell);
+  const text = cell.replace(/^\[(.*)\]$/, '$1').replace(/\s+/g, ' ');
+  const leading = LEADING_SCALE_PATTERN.exec(text);
   if (leading) {
     return { unit: leading[2] ?? '', scaleText: leading[1] };
   }
-  const trailing = TRAILING_SCALE_PATTERN.exec(cell);
-  return trailing ? { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] } : { unit: cell };
+  const trailing = TRAILING_SCALE_PATTERN.exec(text);
+  if (trailing) {
+    return { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] };
+  }
+  return EMBEDDED_SCALE_PATTERN.test(text) ? { unit: '', scaleText: cell } : { unit: cell };
 }

@@ -14,13 +14,13 @@ const NAME_PATTERNS: TablePatterns = {
 const MENTION_PATTERNS: TablePatterns = {
   1: /\bcoils\b|\b(fc|function( code)?) ?(0x)?0?1\b/,
   2: /\bdiscrete ?inputs?\b|\b(fc|function( code)?) ?(0x)?0?2\b/,
-  3: /\bholding ?reg|\b(fc|function( code)?) ?(0x)?0?3\b/,
-  4: /\binput ?reg|\b(fc|function( code)?) ?(0x)?0?4\b/,
+  3: /\bholding ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?3\b/,
+  4: /\binput ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?4\b/,
 };
 
 /** Parses a cell such as "Holding", "input_register" or "4x". */
 export function parseTableName(cell: string): ReadFunctionCode | undefined {
-  const keyword = normalizeKeyword(cell).replace(/^(modbus|read)/, '');
+  const keyword = normalizeKeyword(cell.split('(')[0]).replace(/^(modbus|read)/, '');
   return READ_FUNCTION_CODES.find((fc) => NAME_PATTERNS[fc].test(keyword));
 }
 

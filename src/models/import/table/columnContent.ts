@@ -1,5 +1,6 @@
 import { isAccessCell } from '../cells/accessCell';
 import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
+import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
 import type { HeaderMatch } from './columnNames';
 
@@ -41,8 +42,20 @@ export function holdsAccess(column: ColumnSample): boolean {
   );
 }
 
+/** A mere mention counts only under a known header, because labels mention tables too. */
+export function holdsTableNames(column: ColumnSample): boolean {
+  return hasMostly(
+    column,
+    (cell) => parseTableName(cell) ?? (column.headerMatch && findMentionedTable(cell)),
+  );
+}
+
 export function holdsTypes({ values }: ColumnSample): boolean {
   return values.filter(isTypeName).length > values.length / 4;
+}
+
+export function holdsWordOrders(column: ColumnSample): boolean {
+  return hasMostly(column, (cell) => /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i.test(cell));
 }
 
 export function holdsUnits({ values }: ColumnSample): boolean {

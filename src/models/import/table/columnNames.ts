@@ -20,6 +20,7 @@ const HEADER_PATTERNS = {
     /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
   dataType: [/^(data|daten|value|var(iable)?)(type?|format)$/, /^(type?|tipo|format|encoding)$/],
+  sign: [/^(is)?sign(ed)?$/],
   access: [/access|^rw|^wr$|readwrite|writeread|^(is)?write?able$|^write$|readonly|^zugriff/],
   formula: [/^(formula|formel|expression|conversion|equation|transform|(bit)?mask)$/],
   scale: [
@@ -47,6 +48,7 @@ const HEADER_PATTERNS = {
     /name/,
   ],
   address: [
+    /^modbus.*(add?r|reg)/,
     /add?ress|addr|^adr|direccion|indirizzo|endereco/,
     /^(modbus|start|holding|input)?(reg(ister|istre|istro)?s?)(no|nr|num|number|nummer|id|offset|index)?(dec|hex|[01]based)?$|^(modicon|ref(erence)?)$/,
     /^(id)?(dec(imal)?|hex(adecimal)?)$/,

@@ -1,15 +1,17 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell, normalizeKeyword } from '../cells/cellText';
-import { parseFunctionCodes, parseTableName } from '../cells/tableCell';
+import { ColumnAssignment } from './ColumnAssignment';
 import {
-  holdsTypes,
   countDistinctValues,
   followsAddresses,
   hasMostly,
   holdsAccess,
   holdsAddresses,
   holdsScales,
+  holdsTableNames,
+  holdsTypes,
   holdsUnits,
+  holdsWordOrders,
   isMostlyFilled,
   type ColumnSample,
 } from './columnContent';
@@ -17,15 +19,22 @@ import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
 import type { TableRow } from './parseTable';
 import { getSampleIndices } from './sampleIndices';
 
-/** What a column must hold for its header to count. "Function" and "Quantity" also head labels. */
-const CONTENT_CHECKS: Partial<Record<Field, (column: ColumnSample) => boolean>> = {
-  address: (column) => hasMostly(column, parseAddressCell),
+type ColumnTest = (column: ColumnSample) => boolean;
+
+/** What a column must hold for its header to count. "Function" and "Quantity" also head labels, and "Unit" slave IDs. */
+const CONTENT_CHECKS: Partial<Record<Field, ColumnTest>> = {
   label: isMostlyFilled,
-  fc: (column) =>
-    column.headerKeyword !== 'function' ||
-    hasMostly(column, (cell) => /^(fc ?)?\d/i.test(cell) && parseFunctionCodes(cell).length > 0),
-  length: (column) => hasMostly(column, (cell) => /^\d/.test(cell)),
+  fc: (column) => column.headerKeyword !== 'function' || hasMostly(column, startsWithDigit),
+  length: (column) => hasMostly(column, startsWithDigit),
+  unit: (column) => holdsScales(column) || column.values.some((cell) => /\D/.test(cell)),
 };
+
+/** "Type" and "Size" are used for data types, tables and access alike. */
+const VAGUELY_NAMED_FIELDS: (Field | undefined)[] = [undefined, 'dataType', 'fc', 'length', 'sign'];
+
+function startsWithDigit(cell: string): boolean {
+  return /^\d/.test(cell);
+}
 
 function sampleColumns(header: string[], rows: TableRow[], columnCount: number): ColumnSample[] {
   const sampledRows = getSampleIndices(rows.length)
@@ -43,82 +52,63 @@ function sampleColumns(header: string[], rows: TableRow[], columnCount: number):
   });
 }
 
-/** Gives each field at most one column, and each column at most one field. */
-export function detectColumns(header: string[], rows: TableRow[], columnCount: number): Columns {
-  const samples = sampleColumns(header, rows, columnCount);
-  const assigned = new Map<Field, ColumnSample>();
-
-  function getFreeColumns(): ColumnSample[] {
-    return samples.filter((column) => ![...assigned.values()].includes(column));
+/** Finds the fields whose cells are unmistakable words. */
+function assignByKeywords(assignment: ColumnAssignment): void {
+  function assignField(field: Field, holdsField: ColumnTest): void {
+    const others = assignment
+      .getFreeColumns()
+      .filter(({ headerMatch }) => VAGUELY_NAMED_FIELDS.includes(headerMatch?.field));
+    assignment.assignColumn(
+      field,
+      [...assignment.getNamedColumns(field), ...others].find(holdsField),
+    );
   }
 
-  function getNamedColumns(field: Field): ColumnSample[] {
-    return getFreeColumns()
-      .filter(({ headerMatch }) => headerMatch?.field === field)
-      .sort((first, second) => Number(first.headerMatch?.rank) - Number(second.headerMatch?.rank));
+  assignField('dataType', holdsTypes);
+  assignField('fc', holdsTableNames);
+  assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
+  assignField('access', holdsAccess);
+}
+
+function assignByHeader(assignment: ColumnAssignment): void {
+  // An "Address" that repeats one number is the slave's.
+  const candidates = assignment
+    .getNamedColumns('address')
+    .filter((column) => hasMostly(column, parseAddressCell));
+  const address = candidates.find(holdsAddresses) ?? candidates.at(0);
+  const [offset] = assignment.getNamedColumns('offset');
+  const isAddressOffset =
+    offset?.headerKeyword === 'offset' &&
+    (address ? followsAddresses(offset, address) : holdsAddresses(offset));
+  assignment.assignColumn('address', address);
+  assignment.assignColumn(isAddressOffset ? 'address' : 'offset', offset);
+  for (const field of FIELDS.filter((name) => name !== 'address' && name !== 'offset')) {
+    assignment.assignColumn(
+      field,
+      assignment.getNamedColumns(field).find(CONTENT_CHECKS[field] ?? Boolean),
+    );
   }
+}
 
-  function getUnnamedColumns(): ColumnSample[] {
-    return getFreeColumns().filter(({ headerMatch }) => headerMatch === null);
-  }
-
-  function assignColumn(field: Field, column: ColumnSample | undefined): void {
-    if (column && !assigned.has(field)) {
-      assigned.set(field, column);
-    }
-  }
-
-  function assignByContent(field: Field, holdsField: (column: ColumnSample) => boolean): void {
-    const others = getFreeColumns().filter(({ headerMatch }) => headerMatch?.field !== 'label');
-    assignColumn(field, [...getNamedColumns(field), ...others].find(holdsField));
-  }
-
-  // These words are unmistakable, whereas a header such as "Type" is used for all three.
-  assignByContent('dataType', holdsTypes);
-  assignColumn(
-    'fc',
-    getNamedColumns('fc').find(({ headerKeyword }) => /^fc|code/.test(headerKeyword)),
-  );
-  assignByContent('fc', (column) => hasMostly(column, parseTableName));
-  assignColumn('access', getNamedColumns('access')[0]);
-  assignByContent('access', holdsAccess);
-
-  for (const field of FIELDS) {
-    assignColumn(field, getNamedColumns(field).find(CONTENT_CHECKS[field] ?? Boolean));
-  }
-  // With both a multiplier and a divisor, the rows that use the second one are listed as skipped.
-  assignColumn(
-    'formula',
-    getNamedColumns('scale').find(({ headerMatch }) => headerMatch?.rank === 0),
-  );
-
-  const offsetColumn = assigned.get('offset');
-  const addressColumn = assigned.get('address');
-  if (
-    offsetColumn?.headerKeyword === 'offset' &&
-    (addressColumn ? followsAddresses(offsetColumn, addressColumn) : holdsAddresses(offsetColumn))
-  ) {
-    assigned.delete('offset');
-    assignColumn('address', offsetColumn);
-  }
-
+function assignByContent(assignment: ColumnAssignment): void {
+  const candidates = assignment.getUnnamedColumns().filter(holdsAddresses);
+  const addresses = candidates.filter((column) => candidates.length === 1 || !holdsScales(column));
   // If several columns could be the address, the user chooses.
-  const candidates = getUnnamedColumns().filter(holdsAddresses);
-  const addresses =
-    candidates.length > 1 ? candidates.filter((column) => !holdsScales(column)) : candidates;
-  assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
-  assignColumn('scale', getUnnamedColumns().find(holdsScales));
-  assignColumn(
-    'wordOrder',
-    getUnnamedColumns().find((column) =>
-      hasMostly(column, (cell) => /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i.test(cell)),
-    ),
-  );
-  assignColumn('unit', getUnnamedColumns().find(holdsUnits));
-  const textColumns = getFreeColumns()
+  assignment.assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
+  assignment.assignColumn('scale', assignment.getUnnamedColumns().find(holdsScales));
+  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(holdsWordOrders));
+  assignment.assignColumn('unit', assignment.getUnnamedColumns().find(holdsUnits));
+  const [mostVariedText] = assignment
+    .getFreeColumns()
     .filter((column) => isMostlyFilled(column) && !hasMostly(column, parseAddressCell))
     .sort((first, second) => countDistinctValues(second) - countDistinctValues(first));
-  assignColumn('label', textColumns[0]);
+  assignment.assignColumn('label', mostVariedText ?? assignment.getNamedColumns('label')[0]);
+}
 
-  return Object.fromEntries([...assigned].map(([field, { index }]) => [field, index]));
+export function detectColumns(header: string[], rows: TableRow[], columnCount: number): Columns {
+  const assignment = new ColumnAssignment(sampleColumns(header, rows, columnCount));
+  assignByKeywords(assignment);
+  assignByHeader(assignment);
+  assignByContent(assignment);
+  return assignment.getIndices();
 }

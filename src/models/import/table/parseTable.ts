@@ -33,6 +33,7 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const FALLBACK_DELIMITERS = [':', ' '];
 /** How many rows are searched for the header and the delimiter. */
 const LEADING_ROW_COUNT = 60;
+const LEADING_TEXT_LENGTH = 32_768;
 export const MAX_COLUMN_COUNT = 200;
 const COMMENT_PATTERN = /^(#(?!\d)|\/\/)/;
 
@@ -57,7 +58,7 @@ function findBestIndex(scores: number[]): number {
 
 function findDelimiter(text: string, delimiters: string[]): string | undefined {
   const scores = delimiters.map((delimiter) => {
-    const rows = splitRows(text, delimiter, LEADING_ROW_COUNT);
+    const rows = splitRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter, LEADING_ROW_COUNT);
     const dataRowCount = rows.filter((row) => row.cells.length > 1 && hasAddress(row)).length;
     return LEADING_ROW_COUNT * Math.max(0, ...rows.map(countHeaderFields)) + dataRowCount;
   });
@@ -139,9 +140,19 @@ function findBlockRow(rows: TableRow[], { fc, dataType }: Columns): TableRow | u
   );
 }
 
+/** A spreadsheet writes a row of delimiters for every row that was ever formatted, up to a million. */
+function removeTrailingEmptyRows(text: string): string {
+  let length = text.length;
+  while (length > 0 && ',;\t \r\n'.includes(text[length - 1])) {
+    length--;
+  }
+  const lineEndIndex = text.indexOf('\n', length);
+  return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
+}
+
 export function parseTable(fileText: string, fileName: string): ParseResult<Table> {
-  const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
-  if (text === '') {
+  const text = removeTrailingEmptyRows(fileText).replace(/\r\n?/g, '\n');
+  if (text.trim() === '') {
     return { error: 'This file is empty.' };
   }
   const delimiter =

@@ -41,6 +41,11 @@ function describeSizeConflict(statedCount: number, dataType: DataType): RowProbl
   };
 }
 
+function statesSign(row: RowReader): boolean {
+  const minimumOrRange = row.getCell('minValue') || row.getCell('valueLabels');
+  return /^[-−][0.,]*[1-9]/.test(minimumOrRange) || /^[syjtx1]/i.test(row.getCell('sign'));
+}
+
 /** One choice covers many rows, so it is checked against what each row says. */
 function applyChosenType(
   row: RowReader,
@@ -61,9 +66,7 @@ function applyChosenType(
   if (addressStep > 0 && addressStep < registerCount) {
     return { reason: `As ${dataType}, it would overlap the next row` };
   }
-  const isSigned =
-    dataType.startsWith('uint') &&
-    /^[-−]0*[.,]?0*[1-9]/.test(row.getCell('minValue') || row.getCell('valueLabels'));
+  const isSigned = dataType.startsWith('uint') && statesSign(row);
   return { dataType: (isSigned && INTEGER_TYPES.int[registerCount]) || dataType, typeScale: scale };
 }
 
@@ -148,7 +151,7 @@ export function readFormat(row: RowReader, location: RowLocation): RowFormat | R
     const isWideType = /32|64|string/.test(parseTypeCell(row.getCell('dataType'))?.dataType ?? '');
     return (span ?? 1) > 1 || isWideType
       ? { reason: 'A coil or discrete input is one bit, but this row describes more' }
-      : { dataType: 'bool', wordOrder: 'AB_CD' };
+      : { dataType: 'bool', wordOrder: readWordOrder(row, { dataType: 'bool' }) ?? 'AB_CD' };
   }
   const statedCount = readStatedCount(row, location);
   const type = readType(row, statedCount);

@@ -39,8 +39,9 @@ function readTableCell(
     : parseFunctionCodes(cell);
   const writeCodes = codes.filter((code) => WRITE_FUNCTION_CODES.includes(code));
   const fc =
+    findMentionedTable(cell) ??
     READ_FUNCTION_CODES.find((code) => codes.includes(code)) ??
-    (writeCodes.length > 0 ? getTableFunctionCode(writeCodes[0]) : findMentionedTable(cell));
+    writeCodes.map(getTableFunctionCode).at(0);
   return fc ? { fc, writeCodes } : { reason: `The table ${quoteCell(cell)} is not understood` };
 }
 

@@ -49,13 +49,23 @@ function readUnit(row: RowReader): ReturnType<typeof splitUnitCell> & Partial<Ro
   return valueLabels ? { unit: '', valueLabels } : splitUnitCell(cell);
 }
 
+/** A resolution such as "0.1 V" may repeat the row's unit, or supply it. */
+function splitScaleColumn(row: RowReader, unit: string): ReturnType<typeof splitUnitCell> {
+  const cell = row.getCell('scale');
+  const parts = /^\d.*\D$/.test(cell) ? splitUnitCell(cell) : null;
+  return parts?.scaleText && (unit === '' || unit === parts.unit)
+    ? parts
+    : { unit, scaleText: cell };
+}
+
 export function readScaling(row: RowReader, typeScale = 1): RowScaling | RowProblem {
   const formula = row.getCell('formula');
   if (!/^[x1]?$/.test(formula)) {
     return { reason: `It needs a further calculation, ${quoteCell(formula)}` };
   }
   const { unit, scaleText, valueLabels } = readUnit(row);
-  const column = readScale(row, row.getCell('scale'), 'scale');
+  const scaleCell = splitScaleColumn(row, unit);
+  const column = readScale(row, scaleCell.scaleText, 'scale');
   const inUnit = readScale(row, scaleText, 'unit');
   if (isProblem(column)) {
     return column;
@@ -77,7 +87,7 @@ export function readScaling(row: RowReader, typeScale = 1): RowScaling | RowProb
   return {
     scale: typeScale === 1 ? scale : new Big(scale).times(typeScale).toNumber(),
     offset: offset.value,
-    unit,
+    unit: scaleCell.unit,
     valueLabels:
       parseValueLabels(unescapeSpreadsheetText(row.getCell('valueLabels'))) ?? valueLabels ?? {},
   };

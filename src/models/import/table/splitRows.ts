@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 export interface TextRow {
   line: number;
-  /** Trimmed, and without trailing empty cells. */
+  /** Without trailing empty cells. Each is trimmed, unless a leading apostrophe marks it as verbatim. */
   cells: string[];
   /** With trailing empty cells. */
   cellCount: number;
@@ -28,7 +28,7 @@ export function splitRows(text: string, delimiter: string, maxRowCount: number):
     fastMode: false,
     step: ({ data, errors }, parser) => {
       const lastLine = line + countLineBreaks(data);
-      const cells = data.map((cell) => cell.trim());
+      const cells = data.map((cell) => (cell.startsWith("'") ? cell : cell.trim()));
       while (cells.at(-1) === '') {
         cells.pop();
       }

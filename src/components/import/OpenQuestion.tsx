@@ -1,0 +1,63 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import type { ImportPreview } from '../../hooks/useImportPreview';
+import { describeAnswer, type AskedQuestion } from '../../models/import/preview';
+import type { Answer } from '../../models/import/questions';
+import { AppText } from '../common/AppText';
+import { RowGroup } from '../form/RowGroup';
+import { ChoiceRow } from './ChoiceRow';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+interface Props {
+  asked: AskedQuestion;
+  preview: ImportPreview;
+}
+
+export function OpenQuestion({ asked, preview }: Props): ReactElement {
+  const { addressNotation } = useSettings();
+  const { clock } = useServices().platform;
+  const lastAnswerMs = useRef(-Infinity);
+
+  /** The next question appears under the finger, so a double tap must not answer it. */
+  function chooseAnswer({ choice }: Answer): void {
+    if (clock.getMonotonicMs() - lastAnswerMs.current >= DOUBLE_TAP_TIMEOUT_MS) {
+      lastAnswerMs.current = clock.getMonotonicMs();
+      preview.changeChoices(choice);
+    }
+  }
+
+  return (
+    <RowGroup>
+      <View aria-live="polite" style={styles.prompt}>
+        <AppText variant="title" role="heading">
+          {asked.prompt}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {`${asked.exampleName}. The file does not say; the device’s manual should.`}
+        </AppText>
+      </View>
+      <View role="radiogroup" aria-label={asked.question.title} style={styles.answers}>
+        {asked.question.answers.map((answer) => (
+          <ChoiceRow
+            key={answer.label}
+            role="radio"
+            label={answer.label}
+            detail={describeAnswer(preview.converter, asked, answer, addressNotation)}
+            isChecked={false}
+            onPress={() => chooseAnswer(answer)}
+          />
+        ))}
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: 4, padding: layout.rowPadding, paddingBottom: 4 },
+  answers: { paddingBottom: 8 },
+});

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../pollingFixture';
+import { connectUsbAdapter, openTab, pressControl, renderApp } from '../renderApp';
+
+const EMPTY_TEXT = 'No profiles yet — create one to monitor registers';
+const boiler = buildProfile([0, 1]);
+
+it('duplicates a profile under a new name', async () => {
+  await renderApp({ profiles: [boiler] });
+  await openTab('Profiles');
+  await pressControl('Duplicate Boiler');
+  expect(screen.getByText('Boiler (2)')).toBeVisible();
+  expect(screen.getAllByText('2 registers')).toHaveLength(2);
+});
+
+it('deletes a profile only after confirmation', async () => {
+  await renderApp({ profiles: [boiler] });
+  await openTab('Profiles');
+  await pressControl('Delete Boiler');
+  await pressControl('Cancel');
+  expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
+  await pressControl('Delete Boiler');
+  await pressControl('Delete');
+  expect(screen.getByText(EMPTY_TEXT)).toBeVisible();
+});
+
+it('marks the profile that is being polled', async () => {
+  await renderApp({ profiles: [boiler] });
+  await connectUsbAdapter();
+  await openTab('Profiles');
+  expect(screen.queryByText('Polling')).toBeNull();
+  await pressControl('Monitor Boiler');
+  await pressControl(/^Start/);
+  await pressControl('Back');
+  expect(screen.getByText('Polling')).toBeVisible();
+});

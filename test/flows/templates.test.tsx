@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  renderApp,
+  selectOption,
+} from '../renderApp';
+
+async function openTemplates() {
+  await openTab('Profiles');
+  await pressControl('Add profile');
+  await pressControl('From a template');
+}
+
+it('shows live SDM630 values six taps after connecting, with no typing', async () => {
+  await renderApp();
+  await connectUsbAdapter('CP210x');
+  const taps = [
+    'Profiles tab',
+    'Add profile',
+    'From a template',
+    'Eastron SDM630',
+    'Create profile',
+    /^Start/,
+  ];
+  for (const name of taps) {
+    await pressControl(name);
+  }
+  await advanceTime(2000);
+  expect(screen.getByText('Energy exported')).toBeVisible();
+  expect(screen.getByText(/^312\.4/)).toBeVisible();
+  expect(screen.getByLabelText('Errors: 0')).toBeVisible();
+});
+
+it('asks for the slave ID of a device that has no factory one', async () => {
+  const platform = await renderApp();
+  await openTemplates();
+  await enterText('Search templates', 'wanderer');
+  expect(screen.queryByText('Eastron SDM630')).toBeNull();
+  await pressControl('Renogy Rover');
+  expect(getControl('Create profile')).toBeDisabled();
+  await pressControl('Only one on the bus? Use 255');
+  await pressControl('Create profile');
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { name: 'Renogy Rover', slaveId: 255 },
+  ]);
+});
+
+it('joins an existing profile under the chosen slave ID', async () => {
+  const platform = await renderApp({ profiles: [buildProfile([0])] });
+  await openTemplates();
+  await pressControl('Eastron SDM120');
+  await selectOption('Add to', 'Boiler');
+  expect(screen.getByText(/Boiler already reads slave 1/)).toBeVisible();
+  await enterText('Slave ID', '5');
+  await pressControl('Add to profile');
+  const profiles = await readSavedData(platform, 'profiles');
+  expect(profiles).toMatchObject([{ name: 'Boiler', slaveId: 1, maxReadCount: 80 }]);
+  expect(profiles[0].registers[1]).toMatchObject({ label: 'Voltage', slaveId: 5 });
+});

@@ -1,0 +1,33 @@
+import type { ImportChoices } from '../src/models/import/choices';
+import { convertAllRows } from '../src/models/import/importSource';
+import { parseImportFile } from '../src/models/import/parseImportFile';
+
+/** Runs a file through the importer. Throws its refusal. */
+export function importText(
+  content: string | Uint8Array,
+  choices: ImportChoices = {},
+  fileName = 'map.csv',
+) {
+  const { value: source, error } = parseImportFile(Uint8Array.from(Buffer.from(content)), fileName);
+  if (error !== undefined) {
+    throw new Error(error);
+  }
+  const rows = convertAllRows(source, choices);
+  return {
+    profile: source.profile,
+    registers: rows.flatMap((row) => ('register' in row ? row.register : [])),
+    skippedRows: rows.filter((row) => 'reason' in row),
+  };
+}
+
+/** Imports a table of one row, with a 0-based uint16 holding register unless cells say otherwise. Returns the register or the skipped row. */
+export function importRow(cells: Record<string, string>, choices: ImportChoices = {}) {
+  const row = { Name: 'Flow', Address: '100', Type: 'uint16', ...cells };
+  const text = [Object.keys(row), Object.values(row)].map((line) => line.join('\t')).join('\n');
+  const { registers, skippedRows } = importText(text, {
+    addressing: 'zero-based',
+    fc: 3,
+    ...choices,
+  });
+  return registers[0] ?? skippedRows[0];
+}
