@@ -32,7 +32,7 @@ export interface ValueMatch {
   words: number[];
 }
 
-export interface SearchValue {
+interface SearchValue {
   value: number;
   /** Half a unit of the last typed digit, because a display rounds. */
   tolerance: number;

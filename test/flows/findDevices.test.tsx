@@ -85,3 +85,16 @@ it('identifies a found device', async () => {
 
   expect(screen.getByText('Product code')).toBeVisible();
 });
+
+it('opens the probe that a device answered in the Builder, ready to send', async () => {
+  const { serialPort } = await openFindDevices('CH340');
+  await pressControl('Start');
+  await advanceTime(2000);
+
+  await pressControl('Slave 3');
+  await pressControl('Open in the Builder');
+  await pressControl('Send');
+  await advanceTime(500);
+
+  expect(serialPort.writes.getHexStrings().at(-1)).toBe('03 03 00 00 00 01 85 E8');
+});
