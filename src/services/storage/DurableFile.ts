@@ -16,6 +16,8 @@ export class DurableFile<Content> {
   private readonly previousName: string;
   /** False until NAME is known to be missing or to hold the newest readable content. */
   private isRecovered = false;
+  /** False while the file may hold content that the caller has never received. */
+  private canOverwrite = false;
 
   /** parseText throws if the text is not valid content. */
   constructor(
@@ -29,27 +31,22 @@ export class DurableFile<Content> {
 
   /** Completes an interrupted save and sets an unreadable file aside. Rejects if it cannot rename a file. */
   async load(): Promise<LoadedFile<Content>> {
-    const { files, name } = this;
-    let content = await this.readContent(name);
-    let backupName: string | null = null;
-    if (content === null && (await files.hasFile(name))) {
-      backupName = await this.findUnusedBackupName();
-      await files.renameFile(name, backupName);
-    }
-    for (const candidateName of [this.temporaryName, this.previousName]) {
-      if (content === null && (content = await this.readContent(candidateName)) !== null) {
-        await files.renameFile(candidateName, name);
-      }
-    }
-    this.isRecovered = true;
-    return { content, backupName };
+    const loadedFile = await this.recoverFile();
+    this.canOverwrite = true;
+    return loadedFile;
   }
 
+  /** Rejects, and keeps the old content, if text could not be loaded again. */
   async save(text: string): Promise<void> {
     const { files, name, temporaryName, previousName } = this;
+    this.parseText(text);
     if (!this.isRecovered) {
-      await this.load();
+      await this.recoverFile();
     }
+    if (!this.canOverwrite && (await files.hasFile(name))) {
+      await files.renameFile(name, await this.findUnusedBackupName());
+    }
+    this.canOverwrite = true;
     this.isRecovered = false;
     await files.writeText(temporaryName, text);
     if ((await files.readText(temporaryName)) !== text) {
@@ -64,6 +61,23 @@ export class DurableFile<Content> {
     await files.renameFile(temporaryName, name);
     await files.deleteFile(previousName);
     this.isRecovered = true;
+  }
+
+  private async recoverFile(): Promise<LoadedFile<Content>> {
+    const { files, name } = this;
+    let content = await this.readContent(name);
+    let backupName: string | null = null;
+    if (content === null && (await files.hasFile(name))) {
+      backupName = await this.findUnusedBackupName();
+      await files.renameFile(name, backupName);
+    }
+    for (const candidateName of [this.temporaryName, this.previousName]) {
+      if (content === null && (content = await this.readContent(candidateName)) !== null) {
+        await files.renameFile(candidateName, name);
+      }
+    }
+    this.isRecovered = true;
+    return { content, backupName };
   }
 
   /** Resolves to null if the file is missing, unreadable or invalid. */

@@ -82,6 +82,62 @@ it('keeps the old data when the disk is full', async () => {
   expect(await loadProfileName(files)).toBe('Old');
 });
 
+it.each([1, 2, 3, 4, 5])(
+  'keeps a revert that follows a failure at operation %d of a save',
+  async (operationNumber) => {
+    const { files, storage, saveProfile } = await loadStorage();
+    await saveProfile('Old');
+    const oldData = storage.getLatestData();
+    files.crashAtOperation(operationNumber);
+    await saveProfile('New');
+    files.recoverFromCrash();
+
+    await storage.save(oldData);
+
+    expect(await loadProfileName(files)).toBe('Old');
+  },
+);
+
+it.each([1, 2, 3, 4, 5])(
+  'has readable data after a failure at operation %d and a crash in the next save',
+  async (failedOperation) => {
+    for (const crashedOperation of [1, 2, 3, 4, 5, 6]) {
+      const { files, saveProfile } = await loadStorage();
+      await saveProfile('Old');
+      for (const operationNumber of [failedOperation, crashedOperation]) {
+        files.crashAtOperation(operationNumber);
+        await saveProfile('New');
+        files.recoverFromCrash();
+      }
+
+      expect(await loadProfileName(files)).toMatch(/^(Old|New)$/);
+    }
+  },
+);
+
+it('does not overwrite a file that could not be loaded at the start', async () => {
+  const files = new FakeFileStore('documents');
+  await (await loadStorage(files)).saveProfile('Old');
+  files.crashAtOperation(0);
+  const { saveProfile } = await loadStorage(files);
+  files.recoverFromCrash();
+
+  await saveProfile('New');
+
+  expect(files.files.get('profiles.json.bak')).toContain('"Old"');
+});
+
+it('keeps the old data instead of data that it could not load again', async () => {
+  const { files, storage, saveProfile } = await loadStorage();
+  await saveProfile('Old');
+  const data = storage.getLatestData();
+
+  await storage.save({ ...data, profiles: [{ ...data.profiles[0], pollMs: NaN }] });
+
+  expect(storage.getState().unsavedKeys).toEqual(['profiles']);
+  expect(await loadProfileName(files)).toBe('Old');
+});
+
 it('loads a profile that has only the required fields', async () => {
   const files = new FakeFileStore('documents');
   const register = {

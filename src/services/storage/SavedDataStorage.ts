@@ -80,9 +80,11 @@ export class SavedDataStorage {
   private async writeChangedFiles(): Promise<void> {
     const data = this.latestData;
     const unsavedKeys: SavedDataKey[] = [];
-    for (const { key, file } of this.files.filter(
-      (entry) => data[entry.key] !== this.storedData[entry.key],
-    )) {
+    // After a failed save, the file may hold either version, so it is written even if data reverted.
+    const changedFiles = this.files.filter(
+      ({ key }) => data[key] !== this.storedData[key] || this.getState().unsavedKeys.includes(key),
+    );
+    for (const { key, file } of changedFiles) {
       try {
         await file.save(JSON.stringify({ version: FORMAT_VERSION, [key]: data[key] }));
         this.storedData = { ...this.storedData, [key]: data[key] };
