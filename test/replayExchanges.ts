@@ -3,7 +3,7 @@ import { formatHex, parseHex } from '../src/models/hex';
 
 /**
  * Sends each exchange's request on one new connection, and delivers its chunks atMs after every
- * write of that request. Returns the results and the written frames.
+ * write of that request. pauseMs follows its result. Returns the results and the written frames.
  */
 export async function replayExchanges({
   exchanges,
@@ -21,13 +21,14 @@ export async function replayExchanges({
   const { fakeClock } = platform;
   const port = transport === 'usb' ? platform.serialPort : platform.bleSerial;
   const results = [];
-  for (const { request, chunks } of exchanges) {
+  for (const { request, chunks, pauseMs = 0 } of exchanges) {
     port.writes.onWrite = () => {
       for (const { atMs, hex } of chunks) {
         fakeClock.setTimer(() => port.receiveBytes(parseHex(hex)), atMs);
       }
     };
     results.push(await fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs })));
+    await fakeClock.advance(pauseMs);
   }
   return { results, writtenFrames: port.writes.entries.map(({ bytes }) => formatHex(bytes)) };
 }

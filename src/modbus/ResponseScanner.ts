@@ -1,13 +1,18 @@
 import { computeCrc, CRC_LENGTH, hasValidCrc } from './crc';
 import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from './limits';
-import { countMatchingBytes, hasExpectedHeader, type EncodedRequest } from './matchResponse';
+import {
+  countMatchingBytes,
+  hasExceptionHeader,
+  hasExpectedHeader,
+  type EncodedRequest,
+} from './matchResponse';
 import { getResponseLength } from './responseLength';
 
 /**
  * Decides which incomplete frames may still be completed: all of them while receiving, only the
- * expected response once the line is silent, and none after the timeout.
+ * echo and the expected response once the line is silent, and none after the timeout.
  */
-type LineState = 'receiving' | 'silent' | 'timedOut';
+export type LineState = 'receiving' | 'silent' | 'timedOut';
 
 /**
  * Splits the bytes that follow one request into frames, by header, length and CRC. A byte that
@@ -15,23 +20,28 @@ type LineState = 'receiving' | 'silent' | 'timedOut';
  * nor a frame inside a payload changes the outcome.
  */
 export class ResponseScanner {
-  hasEcho = false;
   noiseByteCount = 0;
-  /** The defect of a frame that had the expected header. */
+  /** The defect of a frame that had the expected header, unless an echo or a valid one followed. */
   defect: 'badCrc' | 'swappedCrc' | 'truncated' | null = null;
 
+  private hasEcho = false;
   private buffer: Uint8Array = new Uint8Array(0);
   /** A valid frame that ends at or before this index is payload of a corrupt response. */
   private corruptEnd = 0;
 
-  /** If skipsEcho is true, the first copy of the request is the adapter's echo and not a frame. */
+  /** If detectsEcho is true, the first copy of the request is returned as an echo; see isEcho. */
   constructor(
     private readonly encoded: EncodedRequest,
-    private readonly skipsEcho: boolean,
+    private readonly detectsEcho: boolean,
   ) {}
 
   hasIncompleteFrame(): boolean {
     return this.buffer.length > 0;
+  }
+
+  /** True if frame, which this scanner returned, is the first copy of the request. */
+  isEcho(frame: Uint8Array): boolean {
+    return frame === this.encoded.frame;
   }
 
   /** Returns the frames with a valid CRC that chunk completes. */
@@ -50,15 +60,17 @@ export class ResponseScanner {
     let offset = 0;
     while (offset < buffer.length) {
       const echoLength =
-        this.skipsEcho && !this.hasEcho
+        this.detectsEcho && !this.hasEcho
           ? countMatchingBytes(this.encoded.frame, buffer, offset)
           : 0;
       if (echoLength === this.encoded.frame.length) {
         this.hasEcho = true;
+        this.defect = null;
+        frames.push(this.encoded.frame);
         offset += echoLength;
         continue;
       }
-      if (offset + echoLength === buffer.length && lineState === 'receiving') {
+      if (offset + echoLength === buffer.length && lineState !== 'timedOut') {
         break;
       }
       const frameLength = this.measureFrame(offset, lineState);
@@ -80,9 +92,11 @@ export class ResponseScanner {
 
   private measureFrame(offset: number, lineState: LineState): number | 'incomplete' | 'noise' {
     const { buffer } = this;
-    const isExpected = hasExpectedHeader(this.encoded.request, buffer, offset);
+    const { request } = this.encoded;
+    const isSuccess = hasExpectedHeader(request, buffer, offset);
+    const isExpected = isSuccess || hasExceptionHeader(request, buffer, offset);
     const length =
-      isExpected && this.encoded.request.fc === 'custom'
+      isSuccess && request.fc === 'custom'
         ? this.findCustomResponseLength(offset, lineState)
         : getResponseLength(buffer, offset);
     if (length === null) {
@@ -99,13 +113,17 @@ export class ResponseScanner {
       return 'noise';
     }
     if (hasValidCrc(buffer, offset, end)) {
-      return end > this.corruptEnd ? length : 'noise';
+      if (end <= this.corruptEnd) {
+        return 'noise';
+      }
+      this.defect = isExpected ? null : this.defect;
+      return length;
     }
     if (isExpected) {
       const bigEndianCrc = (buffer[end - 2] << 8) | buffer[end - 1];
       this.defect =
         computeCrc(buffer, offset, end - CRC_LENGTH) === bigEndianCrc ? 'swappedCrc' : 'badCrc';
-      this.corruptEnd = end;
+      this.corruptEnd = Math.max(this.corruptEnd, end);
     }
     return 'noise';
   }

@@ -32,6 +32,10 @@ export function isAddressedSlave(request: ModbusRequest, slaveId: number): boole
   return slaveId === request.slaveId || request.slaveId > MAX_SLAVE_ID;
 }
 
+export function canReachSameSlave(first: ModbusRequest, second: ModbusRequest): boolean {
+  return isAddressedSlave(first, second.slaveId) || isAddressedSlave(second, first.slaveId);
+}
+
 /** True if the header at bytes[offset], as far as it has arrived, is that of a successful response. */
 export function hasExpectedHeader(request: ModbusRequest, bytes: Uint8Array, offset = 0): boolean {
   const availableLength = bytes.length - offset;
@@ -49,13 +53,18 @@ export function hasExpectedHeader(request: ModbusRequest, bytes: Uint8Array, off
   );
 }
 
+/** True if an exception response to the request starts at bytes[offset]. */
+export function hasExceptionHeader(request: ModbusRequest, bytes: Uint8Array, offset = 0): boolean {
+  return (
+    bytes[offset + 1] === (getFunctionCode(request) | EXCEPTION_FLAG) &&
+    isAddressedSlave(request, bytes[offset])
+  );
+}
+
 /** True if response, a whole frame with a valid CRC, is a possible answer to the request. */
 export function answersRequest({ request, frame }: EncodedRequest, response: Uint8Array): boolean {
-  if (response[1] === (getFunctionCode(request) | EXCEPTION_FLAG)) {
-    return isAddressedSlave(request, response[0]);
-  }
   if (!hasExpectedHeader(request, response)) {
-    return false;
+    return hasExceptionHeader(request, response);
   }
   switch (request.fc) {
     case 5:
@@ -73,10 +82,15 @@ export function answersRequest({ request, frame }: EncodedRequest, response: Uin
   }
 }
 
-/** True if a copy of the request is also a valid response to it, as for FC05 and FC06. */
-export function isOwnResponse(encoded: EncodedRequest): boolean {
+/** True for FC05 and FC06, and for a read whose address has its byte count as the high byte. */
+export function canResponseStartWithRequest(encoded: EncodedRequest): boolean {
   const { frame } = encoded;
-  return (
-    (getResponseLength(frame) ?? frame.length) === frame.length && answersRequest(encoded, frame)
-  );
+  return (getResponseLength(frame) ?? Infinity) >= frame.length && answersRequest(encoded, frame);
+}
+
+/** True if a slave may confirm the request with a copy of it. Such a copy never supplies read values. */
+export function isOwnResponse({ request, frame }: EncodedRequest): boolean {
+  return request.fc === 'custom'
+    ? request.functionCode > 4 && (getResponseLength(frame) ?? frame.length) === frame.length
+    : request.fc === 5 || request.fc === 6;
 }

@@ -6,7 +6,8 @@ import type { Clock } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';
 import { waitForDelay } from '../timers';
-import { Exchange, type ExchangeContext, type ExchangeOutcome } from './Exchange';
+import { Exchange } from './Exchange';
+import type { ExchangeContext, ExchangeOutcome } from './ResponseSelector';
 import { UnansweredRequests } from './UnansweredRequests';
 
 export interface BusLineEvents {
@@ -60,12 +61,12 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     super();
     this.unansweredRequests = new UnansweredRequests(clock);
     this.context = {
-      clock,
       unansweredRequests: this.unansweredRequests,
       isEchoing: null,
+      previousResponse: null,
       onIgnoredFrame: (frame) => this.events.emit('ignoredFrame', frame),
     };
-    this.unansweredRequests.on('answered', (request, _response, lateByMs) => {
+    this.unansweredRequests.on('answered', (request, lateByMs) => {
       this.waitController?.abort();
       if (lateByMs > 0) {
         this.events.emit('lateResponse', request, lateByMs);
@@ -73,8 +74,9 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     });
     connection.on('data', (chunk) => this.handleChunk(chunk));
     connection.on('closed', () => {
-      this.latestExchange?.abandon();
+      this.latestExchange?.abandonResponse();
       this.context.isEchoing = null;
+      this.context.previousResponse = null;
       this.transmitEndMs = -Infinity;
       this.waitController?.abort();
     });
@@ -103,16 +105,12 @@ export class BusLine extends EventEmitter<BusLineEvents> {
   async waitForOwnResponse(encoded: EncodedRequest, waitMs: number): Promise<Uint8Array | null> {
     const quietMs = waitMs + this.connection.getTiming().silenceMs;
     let endMs = this.clock.getMonotonicMs() + quietMs;
-    let ownResponse: Uint8Array | null = null;
-    const unsubscribe = this.unansweredRequests.on('answered', (request, response) => {
+    const unsubscribe = this.unansweredRequests.on('answered', () => {
       endMs = this.clock.getMonotonicMs() + quietMs;
-      if (request === encoded.request) {
-        ownResponse = response;
-      }
     });
     await this.waitUntil(() => (this.unansweredRequests.hasRequest(encoded) ? endMs : -Infinity));
     unsubscribe();
-    return ownResponse;
+    return this.latestExchange?.getSecondResponse() ?? null;
   }
 
   async runExchange(encoded: EncodedRequest, timeoutMs: number): Promise<ExchangeOutcome> {
@@ -136,7 +134,7 @@ export class BusLine extends EventEmitter<BusLineEvents> {
       this.createExchange(
         { frame: bytes, request: request ?? encoded.request },
         timeoutMs,
-      ).abandon();
+      ).abandonResponse();
     }
     return this.writeBytes(bytes, request);
   }
@@ -148,7 +146,7 @@ export class BusLine extends EventEmitter<BusLineEvents> {
       timeoutMs,
       hasExactWireTiming: connection.hasExactWireTiming(),
     };
-    this.latestExchange = new Exchange(this.context, encoded, timing);
+    this.latestExchange = new Exchange(this.clock, this.context, encoded, timing);
     return this.latestExchange;
   }
 

@@ -1,10 +1,10 @@
 import {
   answersRequest,
-  isAddressedSlave,
+  canReachSameSlave,
   isSameFrame,
   type EncodedRequest,
 } from '../../modbus/matchResponse';
-import type { ModbusRequest } from '../../modbus/request';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
 import type { Clock } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 
@@ -24,27 +24,49 @@ interface Entry extends Transmission {
 }
 
 interface UnansweredRequestEvents {
-  answered(request: ModbusRequest, response: Uint8Array, lateByMs: number): void;
+  answered(request: ModbusRequest, lateByMs: number): void;
+}
+
+/**
+ * A repeat of entry's request received a response. If that was entry's, the repeat's own is still
+ * to come, so entry stands for it too. A repeat in the original window starts a new one; after that,
+ * one more timeout suffices to follow a slave that stays one response behind.
+ */
+function extendWindow(entry: Entry, repeat: Transmission): void {
+  if (!entry.hadAmbiguousResponse) {
+    const startsWindow = repeat.sentAtMs <= entry.deadlineMs + LATE_RESPONSE_WINDOW_MS;
+    const timeoutMs = repeat.deadlineMs - repeat.sentAtMs;
+    const expiresAtMs = repeat.deadlineMs + (startsWindow ? LATE_RESPONSE_WINDOW_MS : timeoutMs);
+    entry.expiresAtMs = Math.max(entry.expiresAtMs, expiresAtMs);
+  }
 }
 
 /**
  * Counts the responses that slaves may still send. A read response carries no address, so a late
  * one passes every check for the next read of the same length. A slave answers in order, and each
  * request at most once, so each response cancels the oldest entry that it could belong to.
+ * A gateway can answer out of order, so an entry that an ambiguous response cancelled is kept as
+ * overtaken until a surplus response arrives or its window ends.
  */
 export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
   private entries: Entry[] = [];
+  private overtakenEntries: Entry[] = [];
 
   constructor(private readonly clock: Clock) {
     super();
   }
 
   isEmpty(): boolean {
-    return this.getEntries().length === 0;
+    return this.getEntries().length === 0 && this.getOvertakenEntries().length === 0;
   }
 
-  hasSlave(slaveId: number): boolean {
-    return this.getEntries().some(({ request }) => isAddressedSlave(request, slaveId));
+  hasRequestToSameSlave({ request }: EncodedRequest): boolean {
+    return this.getEntries().some((entry) => canReachSameSlave(entry.request, request));
+  }
+
+  /** True if response could be a late one that the responses to later requests have overtaken. */
+  canBeOvertaken(response: Uint8Array): boolean {
+    return this.getOvertakenEntries().some((entry) => answersRequest(entry, response));
   }
 
   hasRequest({ frame }: EncodedRequest): boolean {
@@ -57,20 +79,31 @@ export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
   }
 
   addTransmission(transmission: Transmission): void {
-    const expiresAtMs = transmission.deadlineMs + LATE_RESPONSE_WINDOW_MS;
+    // Timers stop in the background, so a timeout can be noticed long after its deadline.
+    const timedOutAtMs = Math.max(transmission.deadlineMs, this.clock.getMonotonicMs());
+    const expiresAtMs = timedOutAtMs + LATE_RESPONSE_WINDOW_MS;
     this.getEntries().push({ ...transmission, expiresAtMs, hadAmbiguousResponse: false });
   }
 
-  /** Records a frame that no exchange is waiting for. Returns true if it answers an entry. */
-  recordStrayFrame(response: Uint8Array): boolean {
-    const entry = this.getEntries().find((candidate) => answersRequest(candidate, response));
+  /** Records a frame that no exchange is waiting for. Returns the transmission that it answers, or null. */
+  recordStrayFrame(response: Uint8Array): Transmission | null {
+    const isOwner = (candidate: Entry): boolean => answersRequest(candidate, response);
+    const overtakenEntry = this.getOvertakenEntries().find(isOwner);
+    const entry = this.getEntries().find(isOwner) ?? overtakenEntry;
     if (entry === undefined) {
-      return false;
+      return null;
     }
     this.removeEntry(entry);
-    const lateByMs = Math.ceil(this.clock.getMonotonicMs() - entry.deadlineMs);
-    this.events.emit('answered', entry.request, response, lateByMs);
-    return true;
+    if (entry.hadAmbiguousResponse) {
+      // The two entries stood for one missing response.
+      this.removeEntry(overtakenEntry);
+    }
+    this.events.emit(
+      'answered',
+      entry.request,
+      Math.ceil(this.clock.getMonotonicMs() - entry.deadlineMs),
+    );
+    return entry;
   }
 
   /**
@@ -80,7 +113,8 @@ export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
    */
   recordResponse(transmission: Transmission, response: Uint8Array): number | null {
     const owners = this.getEntries().filter((entry) => answersRequest(entry, response));
-    if (owners.every(({ frame }) => isSameFrame(frame, transmission.frame))) {
+    if (owners.every((entry) => this.isInterchangeable(entry, transmission))) {
+      owners.forEach((entry) => extendWindow(entry, transmission));
       return null;
     }
     const nowMs = this.clock.getMonotonicMs();
@@ -99,6 +133,7 @@ export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
     if (owner.hadAmbiguousResponse) {
       return 0;
     }
+    this.overtakenEntries.push(owner);
     // If the response was the owner's, the slave may need as long again for this transmission.
     const ownerResponseTimeMs = Math.min(nowMs - owner.sentAtMs, owner.expiresAtMs - nowMs);
     return Math.max(ownerResponseTimeMs, transmission.deadlineMs - transmission.sentAtMs);
@@ -112,15 +147,35 @@ export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
     this.removeEntry(entry);
   }
 
+  /** True if transmission repeats entry, and no other write between the two is unanswered. */
+  private isInterchangeable(entry: Entry, { request, frame }: Transmission): boolean {
+    const isOtherWrite = (later: Entry): boolean =>
+      !isReadOnlyRequest(later.request) &&
+      canReachSameSlave(later.request, request) &&
+      !isSameFrame(later.frame, frame);
+    return (
+      isSameFrame(entry.frame, frame) &&
+      !this.entries.slice(this.entries.indexOf(entry)).some(isOtherWrite)
+    );
+  }
+
   private removeEntry(entry: Entry | undefined): void {
     this.entries = this.entries.filter((candidate) => candidate !== entry);
+    this.overtakenEntries = this.overtakenEntries.filter((candidate) => candidate !== entry);
   }
 
   private getEntries(): Entry[] {
-    if (this.entries.length > 0) {
-      const nowMs = this.clock.getMonotonicMs();
-      this.entries = this.entries.filter(({ expiresAtMs }) => expiresAtMs >= nowMs);
-    }
+    this.entries = this.omitExpired(this.entries);
     return this.entries;
+  }
+
+  private getOvertakenEntries(): Entry[] {
+    this.overtakenEntries = this.omitExpired(this.overtakenEntries);
+    return this.overtakenEntries;
+  }
+
+  private omitExpired(entries: Entry[]): Entry[] {
+    const nowMs = this.clock.getMonotonicMs();
+    return entries.filter(({ expiresAtMs }) => expiresAtMs >= nowMs);
   }
 }

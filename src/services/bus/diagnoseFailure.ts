@@ -4,11 +4,16 @@ import type { ModbusRequest } from '../../modbus/request';
 import type { ResponseScanner } from '../../modbus/ResponseScanner';
 import type { FailedResult } from '../../modbus/result';
 
+interface Evidence extends Pick<ResponseScanner, 'defect' | 'noiseByteCount'> {
+  hasEcho: boolean;
+  /** A valid frame that does not answer the request. */
+  ignoredFrame: Uint8Array | null;
+}
+
 /** Explains an exchange without a response by its most specific evidence. */
 export function diagnoseFailure(
   request: ModbusRequest,
-  { defect, hasEcho, noiseByteCount }: ResponseScanner,
-  ignoredFrame: Uint8Array | null,
+  { defect, hasEcho, noiseByteCount, ignoredFrame }: Evidence,
 ): FailedResult {
   if (defect === 'badCrc' || defect === 'swappedCrc') {
     return { status: 'crc', diagnosis: { cause: defect } };

@@ -68,6 +68,19 @@ it('repeats only one read after a lost response', async () => {
   expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 1, 1, 4, 8]);
 });
 
+it('returns no wrong value after a repeated read was one response behind for 15 s', async () => {
+  const { bus, fakeClock, sendRequest } = await connectSlave({
+    queuesRequests: true,
+    turnaroundMs: 120,
+  });
+  bus.faults.delayNextResponse(280);
+  while (fakeClock.getMonotonicMs() < 15_000) {
+    await sendRequest(createRead(0));
+  }
+
+  expect(await sendRequest(createRead(1))).toMatchObject({ status: 'ok', data: [200] });
+});
+
 it('does not delay the reads of one slave after a timeout of another', async () => {
   const { bus, fakeClock, sendRequest } = await connectSlave();
   await sendRequest({ ...createRead(0), slaveId: 2 });

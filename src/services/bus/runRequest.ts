@@ -86,9 +86,13 @@ export async function runRequest(
     }
     const ownResponse = await line.waitForOwnResponse(encoded, outcome.ambiguityWaitMs);
     if (!isReadOnlyRequest(request)) {
-      return ownResponse === null
-        ? { status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } }
-        : decodeResponse(request, ownResponse, outcome.rttMs);
+      // The two responses may be in either order, so they must agree or repeat the written value.
+      const isDecided =
+        ownResponse !== null &&
+        (isSameFrame(ownResponse, outcome.frame) || isSameFrame(ownResponse, encoded.frame));
+      return isDecided
+        ? decodeResponse(request, ownResponse, outcome.rttMs)
+        : { status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } };
     }
     discardedFrames.push(outcome.frame);
   }
