@@ -4,7 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { findFileSizeError } from '../models/import/limits';
 import type { ParseResult } from '../models/numberText';
 
-export type PickedFileState<Content> =
+type PickedFileState<Content> =
   | { status: 'none' | 'reading' }
   | { status: 'refused'; error: string }
   | { status: 'parsed'; content: Content };

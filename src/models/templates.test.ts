@@ -12,6 +12,13 @@ it('has ten templates, each with serial settings and a note', () => {
   expect(templates.filter(({ profile }) => profile.serialConfig && profile.note)).toHaveLength(10);
 });
 
+it('reads across gaps only on the Eastron meters', () => {
+  expect(getNames(templates.filter(({ profile }) => profile.readAcrossGaps))).toEqual([
+    'Eastron SDM630',
+    'Eastron SDM120',
+  ]);
+});
+
 it('decodes the PZEM-004T response published in Tasmota’s driver', () => {
   const words = [0x08d1, 0x006c, 0, 0x00f4, 0, 0x0026, 0, 0x01f4, 0x0064, 0];
   const values = searchTemplates(templates, 'PZEM-004T')[0]

@@ -3,7 +3,7 @@ import type { ScaleMode } from '../choices';
 import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
 import { parseNumberCell, type DecimalSeparator } from './numberCell';
 
-export interface ScaleCell {
+interface ScaleCell {
   number: number;
   /** True if number can only be a multiplier, as for 1/10. Vendors write x10 for both directions. */
   isMultiplier: boolean;

@@ -30,9 +30,12 @@ export class TableView {
       : '';
   }
 
-  /** Like getText, but "-" and "N/A" are empty. */
+  /** Like getText, but "-" and "N/A" are empty, and 3.0 is 3. In an address, .0 may be a bit. */
   getCell(rowIndex: number, field: Field): string {
     const text = this.getText(rowIndex, field);
+    if (field !== 'address' && /^\d+\.0$/.test(text)) {
+      return text.slice(0, -2);
+    }
     return isBlankCell(text) ? '' : text;
   }
 

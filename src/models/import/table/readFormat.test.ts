@@ -82,6 +82,7 @@ describe('bits', () => {
     [{ Address: '100.3', Type: 'bool' }, 3, 1],
     [{ Type: 'bool (bit 5)' }, 5, 1],
     [{ Bit: '4-7' }, 4, 4],
+    [{ Bit: '2.0' }, 2, 1],
   ])('reads %j as a bit field', (cells, bitOffset, bitCount) => {
     expect(importRow(cells)).toMatchObject({ dataType: 'uint16', bitOffset, bitCount });
   });

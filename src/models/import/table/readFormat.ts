@@ -19,7 +19,7 @@ interface RowType extends Omit<TypeCell, 'dataType'> {
 
 type BitField = Partial<Pick<RegisterDef, 'bitOffset' | 'bitCount'>>;
 
-export interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
+interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
   wordOrder: WordOrder;
   registerCount?: number;
 }
