@@ -30,12 +30,20 @@ export class FakeFileStore implements FileStore {
     return this.getText(name);
   }
 
+  async readBytes(name: string, offset: number, length: number): Promise<Uint8Array> {
+    return new TextEncoder().encode(await this.readText(name)).slice(offset, offset + length);
+  }
+
   async writeText(name: string, text: string): Promise<void> {
     this.storeText(name, '', text);
   }
 
   async appendText(name: string, text: string): Promise<void> {
     this.storeText(name, this.files.get(name) ?? '', text);
+  }
+
+  appendBytes(name: string, bytes: Uint8Array): Promise<void> {
+    return this.appendText(name, new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes));
   }
 
   async renameFile(name: string, newName: string): Promise<void> {

@@ -12,10 +12,14 @@ export interface FileStore {
   hasFile(name: string): Promise<boolean>;
   /** Rejects if the file is missing. Keeps a byte order mark. */
   readText(name: string): Promise<string>;
+  /** Returns up to length bytes from offset. Rejects if the file is missing. */
+  readBytes(name: string, offset: number, length: number): Promise<Uint8Array>;
   /** Creates or truncates the file. */
   writeText(name: string, text: string): Promise<void>;
   /** Creates the file if it is missing. */
   appendText(name: string, text: string): Promise<void>;
+  /** Like appendText, for whole characters that are already encoded. */
+  appendBytes(name: string, bytes: Uint8Array): Promise<void>;
   /** Rejects if newName exists. */
   renameFile(name: string, newName: string): Promise<void>;
   /** Does nothing if the file is missing. */

@@ -38,6 +38,18 @@ describe.each([
     expect(await store.readText('a.csv')).toBe('1\n2\n');
   });
 
+  it('reads a byte range, up to the end of the file', async () => {
+    await store.writeText('a.csv', '25°C');
+    expect([...(await store.readBytes('a.csv', 1, 2))]).toEqual([0x35, 0xc2]);
+    expect([...(await store.readBytes('a.csv', 3, 100))]).toEqual([0xb0, 0x43]);
+  });
+
+  it('appends encoded text', async () => {
+    await store.appendBytes('a.csv', Uint8Array.of(0x35));
+    await store.appendBytes('a.csv', Uint8Array.of(0xc2, 0xb0));
+    expect(await store.readText('a.csv')).toBe('5°');
+  });
+
   it('lists the size in UTF-8 bytes', async () => {
     await store.writeText('a.csv', '25°C');
     expect(await store.listFiles()).toEqual([{ name: 'a.csv', sizeBytes: 5 }]);

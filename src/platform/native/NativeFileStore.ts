@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 
 import type { FileInfo, FileStore } from '../FileStore';
 
@@ -26,6 +26,16 @@ export class NativeFileStore implements FileStore {
     return this.getFile(name).text();
   }
 
+  async readBytes(name: string, offset: number, length: number): Promise<Uint8Array> {
+    const handle = this.getFile(name).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  }
+
   async writeText(name: string, text: string): Promise<void> {
     this.createDirectory();
     this.getFile(name).write(text);
@@ -34,6 +44,11 @@ export class NativeFileStore implements FileStore {
   async appendText(name: string, text: string): Promise<void> {
     this.createDirectory();
     this.getFile(name).write(text, { append: true });
+  }
+
+  async appendBytes(name: string, bytes: Uint8Array): Promise<void> {
+    this.createDirectory();
+    this.getFile(name).write(bytes, { append: true });
   }
 
   async renameFile(name: string, newName: string): Promise<void> {
