@@ -21,3 +21,6 @@ export const colors = {
 /** The colours that keep a contrast of 4.5 or more on every background. */
 export type TextColor =
   'textPrimary' | 'textSecondary' | 'accent' | 'action' | 'success' | 'warning' | 'error';
+
+/** The lines of a trend, in order. They differ in brightness as well as in hue. */
+export const seriesColors = [colors.accent, colors.warning, '#A583FF', colors.textPrimary] as const;

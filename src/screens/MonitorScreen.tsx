@@ -1,9 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppIconButton } from '../components/common/AppIconButton';
+import { OverflowMenu, type MenuAction } from '../components/common/ActionMenu';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { MonitorView } from '../components/monitor/MonitorView';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 
@@ -14,22 +15,31 @@ export function MonitorScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const profile = useMonitoredProfile(profileId);
   const openEditor = (): void => navigation.navigate('ProfileEditor', { profileId });
+  const menuActions: MenuAction[] = [
+    {
+      label: 'Report',
+      icon: 'file-pdf-box',
+      onPress: () => navigation.navigate('Report', { profileId }),
+    },
+    {
+      label: 'Recordings',
+      icon: 'file-delimited-outline',
+      onPress: () => navigation.navigate('Recordings'),
+    },
+    { label: 'Edit profile', icon: 'pencil', onPress: openEditor },
+  ];
 
   if (profile === null) {
     return (
       <Screen title="Monitor">
-        <EmptyState
-          icon="gauge-empty"
-          title="This profile was deleted"
-          action={{ label: 'Back to profiles', onPress: navigation.goBack }}
-        />
+        <DeletedProfileState />
       </Screen>
     );
   }
   return (
     <Screen
       title="Monitor"
-      headerAction={<AppIconButton icon="pencil" label="Edit profile" onPress={openEditor} />}
+      headerAction={<OverflowMenu label="Monitor menu" actions={menuActions} />}
     >
       {profile.registers.length > 0 ? (
         <MonitorView key={profileId} profile={profile} />

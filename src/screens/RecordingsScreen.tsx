@@ -1,7 +1,69 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { CardList } from '../components/common/CardList';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
+import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { RecordingCard } from '../components/recording/RecordingCard';
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import { useRecordings } from '../hooks/useRecordings';
+import { useShare } from '../hooks/useShare';
+import type { Recording } from '../services/recording/RecordingStorage';
+
+const EMPTY_STATE_TEXT = {
+  loading: { title: 'Loading recordings…' },
+  failed: { title: 'Could not read the recordings', hint: 'Go back and open them again.' },
+  empty: {
+    title: 'No recordings yet',
+    hint: 'Tap Record on Monitor to save readings to a CSV file.',
+  },
+};
 
 export function RecordingsScreen(): ReactElement {
-  return <Screen title="Recordings" />;
+  const { recordingStorage } = useServices();
+  const recordings = useRecordings();
+  const { shareFile } = useShare();
+  const showNotice = useShowNotice();
+  const [deletedRecording, setDeletedRecording] = useState<Recording | null>(null);
+
+  function deleteRecording({ name }: Recording): void {
+    recordingStorage
+      .deleteRecording(name)
+      .catch(() => showNotice('Could not delete the recording.'));
+  }
+
+  return (
+    <Screen title="Recordings">
+      {Array.isArray(recordings) && recordings.length > 0 ? (
+        <CardList
+          data={recordings}
+          keyExtractor={({ name }) => name}
+          renderCard={(recording) => (
+            <RecordingCard
+              recording={recording}
+              onShare={() =>
+                void shareFile(() => recordingStorage.prepareSharedFile(recording), 'text/csv')
+              }
+              onDelete={() => setDeletedRecording(recording)}
+            />
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon="file-delimited-outline"
+          {...EMPTY_STATE_TEXT[Array.isArray(recordings) ? 'empty' : recordings]}
+        />
+      )}
+      {deletedRecording && (
+        <ConfirmDialog
+          title="Delete this recording?"
+          message={`${deletedRecording.name} will be removed from this phone.`}
+          confirmLabel="Delete"
+          onConfirm={() => deleteRecording(deletedRecording)}
+          onDismiss={() => setDeletedRecording(null)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -6,6 +6,7 @@ import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
+import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
 import { PollActions } from './PollActions';
 import { PollSummary } from './PollSummary';
 import { ProblemPanel } from './ProblemPanel';
@@ -36,6 +37,7 @@ export function MonitorView({ profile }: { profile: Profile }): ReactElement {
       </View>
       <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
         <ScrollView>
+          <RecordingSavedBanner />
           <ProblemPanel profileId={profile.id} />
           {isLandscape && (
             <View style={styles.summary}>

@@ -1,44 +1,58 @@
-import type { ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/profile';
+import type { AppButton } from '../common/AppButton';
 import { DockedActions } from '../common/DockedActions';
+import { RecordDialog } from '../recording/RecordDialog';
+
+type Action = ComponentProps<typeof AppButton>;
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
-  const { poller } = useServices();
+  const { poller, recorder } = useServices();
   const { status, profile: lastProfile } = useStore(poller);
+  const { isRecording } = useStore(recorder);
   const blocker = useSendBlocker();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const polledProfile = status === 'stopped' ? null : lastProfile;
+  const isPolled = polledProfile?.id === profile.id;
+  const disabled = blocker !== null;
 
-  if (polledProfile?.id === profile.id) {
-    return (
-      <DockedActions
-        actions={[
-          {
-            label: 'Stop',
-            icon: 'stop',
-            variant: 'outlined',
-            color: 'textPrimary',
-            onPress: () => poller.stop(),
-          },
-        ]}
-      />
-    );
-  }
+  const pollAction: Action = isPolled
+    ? {
+        label: 'Stop',
+        icon: 'stop',
+        variant: 'outlined',
+        color: 'textPrimary',
+        onPress: () => poller.stop(),
+      }
+    : {
+        label: 'Start',
+        icon: 'play',
+        color: 'success',
+        disabled,
+        onPress: () => poller.start(profile),
+      };
+  const recordAction: Action =
+    isPolled && isRecording
+      ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }
+      : {
+          label: 'Record',
+          icon: 'record-circle-outline',
+          disabled,
+          onPress: () => setIsDialogOpen(true),
+        };
+  const startHint =
+    blocker ?? (polledProfile && `Start stops the polling of ${polledProfile.name}`);
   return (
-    <DockedActions
-      hint={blocker ?? (polledProfile && `Start stops the polling of ${polledProfile.name}`)}
-      actions={[
-        {
-          label: 'Start',
-          icon: 'play',
-          color: 'success',
-          disabled: blocker !== null,
-          onPress: () => poller.start(profile),
-        },
-      ]}
-    />
+    <>
+      <DockedActions
+        hint={isPolled ? null : startHint}
+        actions={[pollAction, { ...recordAction, variant: 'outlined' }]}
+      />
+      {isDialogOpen && <RecordDialog profile={profile} onDismiss={() => setIsDialogOpen(false)} />}
+    </>
   );
 }

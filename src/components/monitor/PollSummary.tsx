@@ -5,15 +5,18 @@ import { useServices } from '../../context/ServicesContext';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/profile';
+import { formatCount } from '../../models/text';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 import { CounterTiles } from './CounterTiles';
 import { StatisticsDialog } from './StatisticsDialog';
 
-/** The profile's name, whether it is being polled, and the counters. */
+/** The profile's name, whether it is being polled, the alarm count and the request counters. */
 export function PollSummary({ profile }: { profile: Profile }): ReactElement {
-  const pollerState = useStore(useServices().poller);
+  const { poller, alarmTracker } = useServices();
+  const pollerState = useStore(poller);
+  const alarmCount = useStore(alarmTracker.alarmCount);
   const statistics = useLinkStatistics(profile.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const status = pollerState.profile?.id === profile.id ? pollerState.status : 'stopped';
@@ -25,13 +28,18 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
           <AppText variant="title" role="heading" numberOfLines={2}>
             {profile.name}
           </AppText>
-          {status === 'polling' && (
-            <StatusLabel icon="sync" color="success" text={`Polling${cycleText}`} />
-          )}
-          {status === 'paused' && (
-            <StatusLabel icon="pause" color="warning" text="Paused in the background" />
-          )}
-          {status === 'stopped' && <StatusLabel icon="stop" text="Stopped" />}
+          <View style={styles.labels}>
+            {status === 'polling' && (
+              <StatusLabel icon="sync" color="success" text={`Polling${cycleText}`} />
+            )}
+            {status === 'paused' && (
+              <StatusLabel icon="pause" color="warning" text="Paused in the background" />
+            )}
+            {status === 'stopped' && <StatusLabel icon="stop" text="Stopped" />}
+            {status === 'polling' && alarmCount > 0 && (
+              <StatusLabel icon="bell-ring" color="error" text={formatCount(alarmCount, 'alarm')} />
+            )}
+          </View>
         </View>
         <AppIconButton
           isRound
@@ -56,4 +64,5 @@ const styles = StyleSheet.create({
   summary: { gap: 8, paddingTop: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1, gap: 2 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
 });

@@ -1,20 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useReading } from '../../hooks/useReading';
-import { getLastGoodReading } from '../../models/reading';
-import { describeFailureCause, READING_STATUS_NAMES } from '../../models/readingProblems';
 import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
-import { getRegisterName, getValueDisplay } from '../../models/registerDisplay';
-import { formatTime } from '../../models/text';
-import type { ReadingEntry } from '../../services/monitor/ReadingStore';
+import { isNumericRegister, type RegisterDef } from '../../models/register';
+import { getLastGoodReading } from '../../models/reading';
+import { getRegisterName } from '../../models/registerDisplay';
 import { AppText } from '../common/AppText';
-import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
+import { StatusLabel } from '../common/StatusLabel';
+import { getReadingDisplay } from './readingDisplay';
 import { ReadingValue } from './ReadingValue';
+import { Sparkline } from './Sparkline';
 import { WriteControl } from './WriteControl';
 
 interface Props {
@@ -23,57 +24,60 @@ interface Props {
   onWrite: (register: RegisterDef) => void;
 }
 
-function getStatusAppearance({ reading, isLive }: ReadingEntry): StatusLabelProps {
-  if (reading === null) {
-    return { icon: 'minus-circle-outline', text: 'not read yet' };
-  }
-  const text = READING_STATUS_NAMES[reading.status];
-  if (reading.status === 'ok') {
-    return isLive
-      ? { icon: 'check-circle', color: 'success', text }
-      : { icon: 'pause-circle-outline', text: 'not live' };
-  }
-  return reading.status === 'timeout'
-    ? { icon: 'clock-alert-outline', color: 'warning', text }
-    : { icon: 'alert-circle', color: 'error', text };
-}
-
 export const ReadingCard = memo(function ReadingCard({
   profile,
   register,
   onWrite,
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const entry = useReading(profile, register.id);
   const name = getRegisterName(register, useSettings().addressNotation);
-  const { reading, isLive } = entry;
-  const goodReading = getLastGoodReading(reading);
-  const { text, unit } = goodReading
-    ? getValueDisplay(register, goodReading.raw)
-    : { text: '--', unit: register.unit };
-  const status = getStatusAppearance(entry);
-  const timedReading = goodReading ?? reading;
-  const time = timedReading && formatTime(timedReading.ts);
-  const cause = reading && reading.status !== 'ok' ? describeFailureCause(reading) : null;
-  const spokenParts = [name, goodReading && `${text} ${unit}`.trim(), status.text, cause, time];
+  const { text, unit, time, color, status, cause, description } = getReadingDisplay(
+    register,
+    entry,
+  );
+  const goodReading = getLastGoodReading(entry.reading);
+  const hasTrend = isNumericRegister(register);
+  const label = `${name}, ${description}`;
+  const body = (
+    <View style={styles.body}>
+      <AppText variant="hint" numberOfLines={3}>
+        {name}
+      </AppText>
+      <ReadingValue text={text} unit={unit} color={color} />
+      {hasTrend && <Sparkline profile={profile} register={register} color={color} />}
+      <View style={styles.footer}>
+        <StatusLabel {...status} />
+        <AppText variant="caption" color="textSecondary">
+          {time}
+        </AppText>
+      </View>
+      {cause && (
+        <AppText variant="caption" color="textSecondary">
+          {cause}
+        </AppText>
+      )}
+    </View>
+  );
   return (
     <View style={styles.card}>
-      <View accessible aria-label={spokenParts.filter(Boolean).join(', ')} style={styles.body}>
-        <AppText variant="hint" numberOfLines={3}>
-          {name}
-        </AppText>
-        <ReadingValue text={text} unit={unit} isDimmed={!isLive || cause !== null} />
-        <View style={styles.footer}>
-          <StatusLabel {...status} />
-          <AppText variant="caption" color="textSecondary">
-            {time}
-          </AppText>
+      {hasTrend ? (
+        <TouchableRipple
+          role="button"
+          aria-label={label}
+          accessibilityHint="Opens its trend"
+          onPress={() =>
+            navigation.navigate('Trend', { profileId: profile.id, registerId: register.id })
+          }
+          style={styles.main}
+        >
+          {body}
+        </TouchableRipple>
+      ) : (
+        <View accessible aria-label={label} style={styles.main}>
+          {body}
         </View>
-        {cause && (
-          <AppText variant="caption" color="textSecondary">
-            {cause}
-          </AppText>
-        )}
-      </View>
+      )}
       {register.isWritable && (
         <WriteControl
           name={name}
@@ -92,7 +96,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  body: { flexGrow: 1, gap: 2, paddingHorizontal: 12, paddingVertical: 10 },
+  main: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: 2, paddingHorizontal: 12, paddingVertical: 8 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

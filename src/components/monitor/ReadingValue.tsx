@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
+import type { TextColor } from '../../constants/colors';
 import { AppText } from '../common/AppText';
 
 interface Props {
   text: string;
   unit: string;
-  isDimmed: boolean;
+  /** textSecondary, the colour of a value that is not live, also has a lighter weight. */
+  color: TextColor;
+  /** The card is as wide as the screen. */
+  isWide?: boolean;
 }
 
 /** Returns the largest size that fits the narrowest card. At the smaller sizes, unit can take a second line. */
-function selectSizeStyle(text: string, unit: string): TextStyle | null {
+function selectSizeStyle(text: string, unit: string, isWide: boolean): TextStyle | null {
+  if (isWide) {
+    return text.length <= 10 ? styles.large : styles.medium;
+  }
   if (text.length + unit.length / 2 <= 7) {
     return null;
   }
@@ -18,13 +25,13 @@ function selectSizeStyle(text: string, unit: string): TextStyle | null {
 }
 
 /** A value in full: a long one gets smaller type and then wraps, but is never cut off. */
-export function ReadingValue({ text, unit, isDimmed }: Props): ReactElement {
+export function ReadingValue({ text, unit, color, isWide = false }: Props): ReactElement {
   return (
     <View style={styles.box}>
       <AppText
         variant="value"
-        color={isDimmed ? 'textSecondary' : 'accent'}
-        style={[selectSizeStyle(text, unit), isDimmed && styles.dimmed]}
+        color={color}
+        style={[selectSizeStyle(text, unit, isWide), color === 'textSecondary' && styles.dimmed]}
       >
         {text}
       </AppText>
@@ -46,6 +53,7 @@ const styles = StyleSheet.create({
     columnGap: 4,
     minHeight: 46,
   },
+  large: { fontSize: 46, lineHeight: 56 },
   medium: { fontSize: 21, lineHeight: 26 },
   small: { fontSize: 14, maxWidth: '100%' },
   dimmed: { fontWeight: '400' },

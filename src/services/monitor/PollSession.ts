@@ -11,7 +11,7 @@ import type { ThrottledStore } from './ThrottledStore';
 
 interface SessionOutput extends Pick<CycleContext, 'publishResult'> {
   statistics: ThrottledStore<LinkStatistics>;
-  publishCycle(durationMs: number): void;
+  publishCycle(durationMs: number, polledIds: ReadonlySet<string>): void;
 }
 
 /** Unwinds a cycle whose request was cancelled. */
@@ -80,11 +80,13 @@ export class PollSession {
   private async runCycle(signal: AbortSignal): Promise<void> {
     const { clock } = this.services;
     const startMs = clock.getMonotonicMs();
+    const polledIds = new Set<string>();
     const context: CycleContext = {
       sendRead: (request, isTrial) => this.sendRead(request, isTrial, signal),
-      publishResult: (...details) => {
+      publishResult: (registers, address, result) => {
         if (!signal.aborted) {
-          this.output.publishResult(...details);
+          registers.forEach(({ id }) => polledIds.add(id));
+          this.output.publishResult(registers, address, result);
         }
       },
     };
@@ -104,7 +106,7 @@ export class PollSession {
       cycleMs,
       hasOverrun: state.hasOverrun || isOverrun,
     }));
-    this.output.publishCycle(cycleMs);
+    this.output.publishCycle(cycleMs, polledIds);
   }
 
   private async sendRead(

@@ -5,12 +5,13 @@ import { createReading, getReadingKey, type RegisterReading } from '../../models
 import type { RegisterDef } from '../../models/register';
 import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
+import type { ConnectionState } from '../connection/connectionState';
 import { Store, type ReadableStore } from '../Store';
 import { PollSession } from './PollSession';
 import { ReadingStore } from './ReadingStore';
 import { ThrottledStore } from './ThrottledStore';
 
-type StopReason = 'requested' | 'disconnected' | 'locked';
+export type StopReason = 'requested' | 'disconnected' | 'locked';
 
 interface PollerState {
   /** paused: the app is in the background, where Android stops timers. */
@@ -28,8 +29,11 @@ interface PollerEvents {
   profileChange(profile: Profile, unchangedIds: ReadonlySet<string>): void;
   /** The readings that one result produced. */
   readings(readings: RegisterReading[]): void;
-  /** A cycle has ended; readings has the current reading of every register, in the profile's order. */
-  cycle(readings: RegisterReading[], durationMs: number): void;
+  /**
+   * A cycle has ended; readings has the current reading of every register, in the profile's order.
+   * Only those of polledIds were made in this cycle.
+   */
+  cycle(readings: RegisterReading[], durationMs: number, polledIds: ReadonlySet<string>): void;
 }
 
 /** Polls one profile at a time. A disconnection or a bus lock stops it, and the background pauses it. */
@@ -47,6 +51,7 @@ export class Poller extends EventEmitter<PollerEvents> {
 
   private session: PollSession | null = null;
   private controller: AbortController | null = null;
+  private polledConnection: ConnectionState | null = null;
 
   constructor(private readonly services: BusServices) {
     super();
@@ -66,6 +71,7 @@ export class Poller extends EventEmitter<PollerEvents> {
       // Other serial settings change the cheapest plan, and which slaves answer.
       if (connection.getState().config !== config) {
         ({ config } = connection.getState());
+        this.readingStore.expireReadings();
         this.replaceSession();
       }
     });
@@ -97,6 +103,11 @@ export class Poller extends EventEmitter<PollerEvents> {
     const { status, profile } = this.getState();
     return status === 'stopped' ? null : (profile?.id ?? null);
   };
+
+  /** Returns the connection as it was during the latest polling, or null before the first. */
+  getPolledConnection(): ConnectionState | null {
+    return this.polledConnection;
+  }
 
   /** Applies an edit or the deletion of the poller's profile. Call it with all saved profiles. */
   syncProfiles(profiles: Profile[]): void {
@@ -162,14 +173,15 @@ export class Poller extends EventEmitter<PollerEvents> {
     if (status === 'stopped' || profile === null) {
       return;
     }
+    this.polledConnection = this.services.connection.getState();
     this.session = new PollSession(this.services, profile, {
       statistics: this.statisticsStore,
       publishResult: (...details) => this.publishResult(...details),
-      publishCycle: (durationMs) => {
+      publishCycle: (durationMs, polledIds) => {
         const readings = profile.registers.flatMap(
           ({ id }) => this.readings.getEntry(id).reading ?? [],
         );
-        this.events.emit('cycle', readings, durationMs);
+        this.events.emit('cycle', readings, durationMs, polledIds);
       },
     });
     this.restartCycles();

@@ -1,0 +1,54 @@
+import { useEffect, useReducer, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useStore } from '../../hooks/useStore';
+import { hasAlarmLimits } from '../../models/alarm';
+import type { Profile } from '../../models/profile';
+import { countOutcomes, OUTCOME_NAMES } from '../../models/report/report';
+import { captureReport } from '../../services/report/captureReport';
+import { Banner } from '../common/Banner';
+import { StatTiles } from '../common/StatTiles';
+import { Section } from '../form/Section';
+
+/** The results that a report would have now. It updates after each cycle. */
+export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
+  const services = useServices();
+  const { poller } = services;
+  const blocker = useSendBlocker();
+  const [, countCycle] = useReducer((cycleCount: number) => cycleCount + 1, 0);
+  useEffect(() => poller.on('cycle', () => countCycle()), [poller]);
+  useStore(poller);
+  const { pass, fail, unchecked } = countOutcomes(captureReport(services, profile).checks);
+  return (
+    <Section icon="clipboard-check-outline" title={profile.name}>
+      <StatTiles
+        stats={[
+          { label: OUTCOME_NAMES.pass, value: pass, color: pass > 0 ? 'success' : undefined },
+          { label: OUTCOME_NAMES.fail, value: fail, color: fail > 0 ? 'error' : undefined },
+          { label: OUTCOME_NAMES.unchecked, value: unchecked },
+        ]}
+      />
+      {poller.getPolledId() !== profile.id && (
+        <Banner
+          severity="warning"
+          title="Polling is stopped"
+          message={`Only a live reading can pass. ${blocker ?? 'Starting again resets the writes and link statistics'}.`}
+          actions={[
+            {
+              label: 'Start polling',
+              disabled: blocker !== null,
+              onPress: () => poller.start(profile),
+            },
+          ]}
+        />
+      )}
+      {!profile.registers.some(hasAlarmLimits) && (
+        <Banner
+          severity="info"
+          message="A register needs alarm limits to pass. To set them, tap its card on Monitor."
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+
+import { useProfilesDispatch } from '../../context/ProfilesContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { applyAlarmLimits } from '../../models/alarm';
+import type { Profile } from '../../models/profile';
+import { getQualifiedName } from '../../models/qualifiedName';
+import type { RegisterDef } from '../../models/register';
+import { findRegisterErrors } from '../../models/registerDraft';
+import { formatCount } from '../../models/text';
+import { findSameUnitRegisters } from '../../models/trend';
+import { AppDialog } from '../common/AppDialog';
+import { OptionalNumberRow } from '../form/NumberRow';
+import { RowGroup } from '../form/RowGroup';
+import { SwitchRow } from '../form/SwitchRow';
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+interface Props {
+  profile: Profile;
+  register: RegisterDef;
+  onDismiss: () => void;
+}
+
+export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): ReactElement {
+  const { clock } = useServices();
+  const { addressNotation } = useSettings();
+  const dispatch = useProfilesDispatch();
+  const [alarmLow, setAlarmLow] = useState(register.alarmLow);
+  const [alarmHigh, setAlarmHigh] = useState(register.alarmHigh);
+  const [includesOthers, setIncludesOthers] = useState(false);
+  const errors = findRegisterErrors({ ...register, alarmLow, alarmHigh });
+  const others = findSameUnitRegisters(profile.registers, register);
+  const otherNames = others
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map((other) => getQualifiedName(other, addressNotation));
+
+  function saveLimits(): void {
+    const targets = includesOthers ? [register, ...others] : [register];
+    const limits = { alarmLow, alarmHigh };
+    dispatch({
+      type: 'save',
+      profile: applyAlarmLimits(profile, targets, limits, clock.getEpochMs()),
+    });
+    onDismiss();
+  }
+
+  return (
+    <AppDialog
+      title="Alarm limits"
+      actions={[{ label: 'Save', disabled: Object.keys(errors).length > 0, onPress: saveLimits }]}
+      onDismiss={onDismiss}
+    >
+      <RowGroup>
+        <OptionalNumberRow
+          label="Low limit"
+          unit={register.unit}
+          value={alarmLow}
+          onChange={setAlarmLow}
+        />
+        <OptionalNumberRow
+          label="High limit"
+          unit={register.unit}
+          value={alarmHigh}
+          error={errors.alarmHigh}
+          onChange={setAlarmHigh}
+        />
+        {others.length > 0 && (
+          <SwitchRow
+            label={`Also for ${formatCount(others.length, 'other register')}`}
+            hint={otherNames.join(', ') + (others.length > otherNames.length ? ', …' : '')}
+            value={includesOthers}
+            onChange={setIncludesOthers}
+          />
+        )}
+      </RowGroup>
+    </AppDialog>
+  );
+}

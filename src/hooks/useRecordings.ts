@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import type { Recording } from '../services/recording/RecordingStorage';
+
+type RecordingList = Recording[] | 'loading' | 'failed';
+
+/** Lists the recordings again after each change to them. */
+export function useRecordings(): RecordingList {
+  const { recordingStorage } = useServices();
+  const [recordings, setRecordings] = useState<RecordingList>('loading');
+  useEffect(() => {
+    let latestRequestId = 0;
+    async function loadRecordings(): Promise<void> {
+      const requestId = ++latestRequestId;
+      const result = await recordingStorage.listRecordings().catch(() => 'failed' as const);
+      if (requestId === latestRequestId) {
+        setRecordings(result);
+      }
+    }
+    void loadRecordings();
+    return recordingStorage.on('change', () => void loadRecordings());
+  }, [recordingStorage]);
+  return recordings;
+}

@@ -1,0 +1,108 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import Mustache from 'mustache';
+
+import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../address';
+import { describeAlarmLimits } from '../alarm';
+import type { SlaveStatistics } from '../linkStatistics';
+import { getSlaveId } from '../pollPlan';
+import type { RegisterDef } from '../register';
+import { formatValueWithUnit } from '../registerDisplay';
+import { describeWrite, type RegisterWrite } from '../registerWrite';
+import { formatSerialConfig } from '../serialConfig';
+import { formatDateTime, formatTime } from '../text';
+import {
+  countOutcomes,
+  OUTCOME_NAMES,
+  type RegisterCheck,
+  type Report,
+  type ReportForm,
+} from './report';
+import { REPORT_TEMPLATE } from './reportTemplate';
+
+const NO_VALUE = '–';
+
+/** The values of one section of the template. */
+type View = Record<string, unknown>;
+
+function createDetailViews(
+  { profile, link }: Report,
+  form: ReportForm,
+  notation: AddressNotation,
+): View[] {
+  const serialText = link?.serialConfig
+    ? formatSerialConfig(link.serialConfig)
+    : 'Set in the BLE module';
+  return [
+    { label: 'Site', text: form.site.trim() },
+    { label: 'Technician', text: form.technician.trim() },
+    { label: 'Adapter', text: link?.adapter ?? NO_VALUE },
+    { label: 'Serial settings', text: link ? serialText : NO_VALUE },
+    { label: 'Poll interval', text: `${profile.pollMs} ms` },
+    { label: 'Addresses', text: ADDRESS_NOTATION_NAMES[notation] },
+  ].filter(({ text }) => text !== '');
+}
+
+function createCheckView({ register, reading, outcome, reason }: RegisterCheck): View {
+  return {
+    value: reading?.status === 'ok' ? formatValueWithUnit(register, reading.raw) : NO_VALUE,
+    limits: describeAlarmLimits(register) ?? NO_VALUE,
+    outcome,
+    result: OUTCOME_NAMES[outcome],
+    reason,
+  };
+}
+
+function createWriteView(write: RegisterWrite): View {
+  const { register, oldWords, request, readBack } = write;
+  const { severity, title } = describeWrite(write);
+  return {
+    oldValue: oldWords ? formatValueWithUnit(register, oldWords) : NO_VALUE,
+    newValue: formatValueWithUnit(register, request.values),
+    readBackValue:
+      readBack?.status === 'ok' ? formatValueWithUnit(register, readBack.data) : NO_VALUE,
+    outcome: severity === 'success' ? 'pass' : 'fail',
+    result: title,
+  };
+}
+
+function createSlaveView({ responseTimes, errorCountsByCause, ...counts }: SlaveStatistics): View {
+  return {
+    ...counts,
+    responseTimes: [responseTimes?.minMs, responseTimes?.averageMs, responseTimes?.maxMs].map(
+      (timeMs) => (timeMs === undefined ? NO_VALUE : `${Math.round(timeMs)} ms`),
+    ),
+    causes: Object.entries(errorCountsByCause).map(([cause, count]) => `${count} × ${cause}`),
+  };
+}
+
+/** Returns a self-contained HTML page. Mustache escapes every value. */
+export function renderReport(report: Report, form: ReportForm, notation: AddressNotation): string {
+  const { createdAt, profile, isPolling, checks, writes, statistics } = report;
+  const formatEventTime = (epochMs: number): string =>
+    isSameDay(epochMs, createdAt) ? formatTime(epochMs) : formatDateTime(epochMs);
+  const createRowView = (register: RegisterDef, epochMs: number | undefined): View => ({
+    label: register.label || NO_VALUE,
+    slaveId: getSlaveId(profile, register),
+    address: describeAddress(register, notation),
+    time: epochMs === undefined ? NO_VALUE : formatEventTime(epochMs),
+  });
+  return Mustache.render(REPORT_TEMPLATE, {
+    profileName: profile.name,
+    date: format(createdAt, 'd MMMM yyyy'),
+    time: format(createdAt, "HH:mm:ss 'UTC'xxx"),
+    details: createDetailViews(report, form, notation),
+    notes: form.notes.trim(),
+    counts: countOutcomes(checks),
+    isPolling,
+    checks: checks.map((check) => ({
+      ...createRowView(check.register, check.reading?.ts),
+      ...createCheckView(check),
+    })),
+    writes: writes.map((write) => ({
+      ...createRowView(write.register, write.ts),
+      ...createWriteView(write),
+    })),
+    slaves: statistics.slaves.map(createSlaveView),
+  });
+}

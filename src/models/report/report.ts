@@ -1,0 +1,77 @@
+import { ALARM_NAMES, findAlarm, hasAlarmLimits } from '../alarm';
+import type { LinkStatistics } from '../linkStatistics';
+import type { Profile } from '../profile';
+import type { RegisterReading } from '../reading';
+import { describeFailureCause } from '../readingProblems';
+import type { RegisterDef } from '../register';
+import type { RegisterWrite } from '../registerWrite';
+import type { SerialConfig } from '../serialConfig';
+
+export interface ReportForm {
+  site: string;
+  technician: string;
+  notes: string;
+}
+
+export const EMPTY_REPORT_FORM: ReportForm = { site: '', technician: '', notes: '' };
+
+export type CheckOutcome = 'pass' | 'fail' | 'unchecked';
+
+export const OUTCOME_NAMES: Record<CheckOutcome, string> = {
+  pass: 'Pass',
+  fail: 'Fail',
+  unchecked: 'Not checked',
+};
+
+interface CheckResult {
+  outcome: CheckOutcome;
+  /** In the user's words; null for a pass. */
+  reason: string | null;
+}
+
+export interface RegisterCheck extends CheckResult {
+  register: RegisterDef;
+  reading: RegisterReading | null;
+}
+
+/** The state of Monitor at one instant. */
+export interface Report {
+  createdAt: number;
+  profile: Profile;
+  isPolling: boolean;
+  /** null if the profile has not been polled. serialConfig is null on BLE. */
+  link: { adapter: string; serialConfig: SerialConfig | null } | null;
+  checks: RegisterCheck[];
+  writes: RegisterWrite[];
+  statistics: LinkStatistics;
+}
+
+/** A pass needs a good, current reading inside limits. */
+export function checkReading(
+  register: RegisterDef,
+  reading: RegisterReading | null,
+  isCurrent: boolean,
+): CheckResult {
+  if (reading === null) {
+    return { outcome: 'unchecked', reason: 'Not read' };
+  }
+  if (reading.status !== 'ok') {
+    return { outcome: 'fail', reason: describeFailureCause(reading) };
+  }
+  const alarm = findAlarm(register, reading.value);
+  if (alarm !== null) {
+    return { outcome: 'fail', reason: ALARM_NAMES[alarm] };
+  }
+  if (!isCurrent) {
+    return { outcome: 'unchecked', reason: 'Not live' };
+  }
+  return hasAlarmLimits(register)
+    ? { outcome: 'pass', reason: null }
+    : { outcome: 'unchecked', reason: 'No limits' };
+}
+
+export function countOutcomes(checks: RegisterCheck[]): Record<CheckOutcome, number> {
+  const counts = { pass: 0, fail: 0, unchecked: 0 };
+  checks.forEach(({ outcome }) => counts[outcome]++);
+  return counts;
+}

@@ -1,0 +1,146 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { TREND_WINDOWS } from '../../models/trend';
+import { createChartModel, createSparklinePath } from '../../models/trendChart';
+import { summarizeBuckets } from '../../models/trendStatistics';
+
+const [MINUTE, , HOUR] = TREND_WINDOWS;
+
+async function startHistory(registers = [0], profileFields = {}) {
+  const services = await startMonitorServices(registers, profileFields);
+  const { readingHistory, profile } = services;
+  const getTrend = (window = MINUTE) =>
+    readingHistory.getTrend('boiler', profile.registers, window);
+
+  /** Returns [first, highest, last] of each unbroken line that the chart draws for one series. */
+  function getSegments(window = MINUTE, key = 'y0') {
+    const segments = [[]];
+    for (const row of createChartModel(getTrend(window)).rows) {
+      if (row[key] === null) {
+        segments.push([]);
+      } else {
+        segments.at(-1).push(row[key]);
+      }
+    }
+    return segments
+      .filter((values) => values.length > 1)
+      .map((values) => [values[0], Math.max(...values), values.at(-1)]);
+  }
+
+  return { ...services, getTrend, getSegments };
+}
+
+it('joins good readings that are several buckets apart', async () => {
+  const { pollWords, getSegments } = await startHistory([0], { pollMs: 5000 });
+  await pollWords(10, 30, 20);
+  expect(getSegments()).toEqual([[10, 30, 20]]);
+});
+
+it('breaks the line and the sparkline at a failed reading', async () => {
+  const { pollWords, platform, getSegments, getTrend } = await startHistory();
+  await pollWords(10, 11);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords(12, 13);
+
+  expect(getSegments()).toEqual([
+    [10, 11, 11],
+    [13, 13, 13],
+  ]);
+  expect(createSparklinePath(getTrend().series[0].buckets, 100).match(/M/g)).toHaveLength(2);
+});
+
+it('breaks only the overlaid line whose reading failed', async () => {
+  const { pollWords, platform, getSegments } = await startHistory([0, 2]);
+  await pollWords([10, 0, 20]);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords([11, 0, 21], [12, 0, 22]);
+
+  expect(getSegments(MINUTE, 'y0')).toHaveLength(2);
+  expect(getSegments(MINUTE, 'y1')).toEqual([[20, 22, 22]]);
+});
+
+it('breaks the line at a pause', async () => {
+  const { pollWords, platform, getSegments } = await startHistory();
+  await pollWords(10, 11);
+
+  platform.lifecycle.enterBackground();
+  await platform.fakeClock.advance(5000);
+  platform.lifecycle.enterForeground();
+  await pollWords(12, 13);
+
+  expect(getSegments()).toEqual([
+    [10, 11, 11],
+    [12, 13, 13],
+  ]);
+});
+
+it('keeps the history across Stop and Start, with a gap', async () => {
+  const { pollWords, platform, poller, profile, getSegments } = await startHistory();
+  await pollWords(10);
+
+  poller.stop();
+  await platform.fakeClock.advance(5000);
+  poller.start(profile);
+  await pollWords(12);
+
+  expect(getSegments()).toHaveLength(2);
+});
+
+it('keeps a one-sample spike and a single failure in the one-hour chart', async () => {
+  const { pollWords, platform, getSegments } = await startHistory();
+  await pollWords(...Array(40).fill(10), 900);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords(...Array(60).fill(10));
+
+  expect(getSegments(HOUR)).toEqual([
+    [10, 900, 900],
+    [10, 10, 10],
+  ]);
+});
+
+it('summarizes exactly the readings of the window after the ring has wrapped', async () => {
+  const { pollWords, getTrend } = await startHistory([0], { pollMs: 200 });
+
+  await pollWords(...Array(400).keys());
+
+  expect(summarizeBuckets(getTrend().series[0].buckets)).toEqual({
+    min: 100,
+    average: 249.5,
+    max: 399,
+    readingCount: 300,
+    gapCount: 0,
+  });
+});
+
+it('treats NaN and Infinity as gaps', async () => {
+  const { pollWords, getSegments } = await startHistory([{ dataType: 'float32' }]);
+  await pollWords([0x3f80, 0], [0x7fc0, 0], [0x7f80, 0], [0x4000, 0]);
+  expect(getSegments()).toEqual([
+    [1, 1, 1],
+    [2, 2, 2],
+  ]);
+});
+
+it('drops the history of a register whose scale changed', async () => {
+  const { pollWords, poller, profile, getTrend } = await startHistory([0, 1]);
+  await pollWords([10, 20]);
+
+  const [first, second] = profile.registers;
+  poller.syncProfiles([{ ...profile, registers: [{ ...first, scale: 2 }, second] }]);
+
+  expect(getTrend().series.map(({ buckets }) => buckets.length)).toEqual([0, 1]);
+});
+
+it('gives another profile with the same register IDs no history', async () => {
+  const { pollWords, poller, profile, readingHistory } = await startHistory();
+  const getCopyBuckets = () =>
+    readingHistory.getTrend('copy', profile.registers, MINUTE).series[0].buckets;
+  await pollWords(10);
+  expect(getCopyBuckets()).toEqual([]);
+
+  poller.start({ ...profile, id: 'copy' });
+
+  expect(getCopyBuckets()).toEqual([]);
+});

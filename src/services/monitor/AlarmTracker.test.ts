@@ -1,0 +1,50 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { formatEntryText } from '../../models/logText';
+
+const PRESSURE = { label: 'Pressure', unit: 'bar', alarmLow: 2, alarmHigh: 6 };
+
+function getAlarmLines(trafficLog) {
+  return trafficLog
+    .getEntries()
+    .map((entry) => formatEntryText(entry, 'hex', 'zeroBased'))
+    .filter((line) => line.includes('limits'));
+}
+
+it('logs each crossing once, and takes a value on a limit as inside', async () => {
+  const { pollWords, trafficLog } = await startMonitorServices([PRESSURE]);
+
+  await pollWords(2, 6, 7, 8, 1, 4, 4);
+
+  expect(getAlarmLines(trafficLog)).toEqual([
+    'INFO High: Pressure is 7 bar (limits: 2 to 6 bar)',
+    'INFO Low: Pressure is 1 bar (limits: 2 to 6 bar)',
+    'INFO Back inside limits: Pressure is 4 bar (limits: 2 to 6 bar)',
+  ]);
+});
+
+it('takes a failed reading neither as an alarm nor as a crossing', async () => {
+  const { pollWords, platform, alarmTracker, trafficLog } = await startMonitorServices([PRESSURE]);
+  await pollWords(7);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords(7);
+  expect(alarmTracker.alarmCount.getState()).toBe(0);
+
+  await pollWords(7, 7);
+  expect(getAlarmLines(trafficLog)).toHaveLength(1);
+});
+
+it('counts NaN as an alarm', async () => {
+  const { pollWords, alarmTracker } = await startMonitorServices([
+    { dataType: 'float32', alarmHigh: 6 },
+  ]);
+  await pollWords([0x7fc0, 0]);
+  expect(alarmTracker.alarmCount.getState()).toBe(1);
+});
+
+it('counts no alarm after a stop', async () => {
+  const { pollWords, poller, alarmTracker } = await startMonitorServices([PRESSURE]);
+  await pollWords(7);
+  poller.stop();
+  expect(alarmTracker.alarmCount.getState()).toBe(0);
+});

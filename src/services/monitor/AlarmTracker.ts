@@ -1,0 +1,83 @@
+import {
+  ALARM_NAMES,
+  describeAlarmLimits,
+  findAlarm,
+  hasAlarmLimits,
+  type Alarm,
+} from '../../models/alarm';
+import type { Profile } from '../../models/profile';
+import { getQualifiedName } from '../../models/qualifiedName';
+import type { RegisterReading } from '../../models/reading';
+import type { RegisterDef } from '../../models/register';
+import { formatValueWithUnit } from '../../models/registerDisplay';
+import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
+import type { CoreServices } from '../CoreServices';
+import type { ReadableStore } from '../Store';
+import type { Poller } from './Poller';
+import { ThrottledStore } from './ThrottledStore';
+
+/** Counts the live readings that are outside their alarm limits, and logs each crossing. */
+export class AlarmTracker {
+  private readonly countStore: ThrottledStore<number>;
+  readonly alarmCount: ReadableStore<number>;
+
+  private registersWithLimits = new Map<string, RegisterDef>();
+  /** By register ID, from the last good reading: a failure or a pause is not a crossing. */
+  private readonly lastAlarms = new Map<string, Alarm | null>();
+  private readonly liveAlarmIds = new Set<string>();
+  private notation = DEFAULT_SETTINGS.addressNotation;
+
+  constructor(
+    private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
+    poller: Poller,
+  ) {
+    this.alarmCount = this.countStore = new ThrottledStore(services.clock, 0);
+    poller.on('start', (profile) => {
+      this.lastAlarms.clear();
+      this.loadLimits(profile);
+    });
+    poller.on('profileChange', (profile) => this.loadLimits(profile));
+    poller.on('readings', (readings) => {
+      readings.forEach((reading) => this.checkReading(reading));
+      if (this.liveAlarmIds.size !== this.alarmCount.getState()) {
+        this.countStore.changeState(() => this.liveAlarmIds.size);
+      }
+    });
+    // No reading is live after a change of the poller's status or profile.
+    poller.subscribe(() => {
+      this.liveAlarmIds.clear();
+      this.countStore.resetState(0);
+    });
+  }
+
+  applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
+    this.notation = addressNotation;
+  }
+
+  private loadLimits({ registers }: Profile): void {
+    this.registersWithLimits = new Map(
+      registers.filter(hasAlarmLimits).map((register) => [register.id, register]),
+    );
+  }
+
+  private checkReading({ registerId, status, value, raw }: RegisterReading): void {
+    const register = this.registersWithLimits.get(registerId);
+    if (register === undefined) {
+      return;
+    }
+    const alarm = findAlarm(register, value);
+    if (alarm === null) {
+      this.liveAlarmIds.delete(registerId);
+    } else {
+      this.liveAlarmIds.add(registerId);
+    }
+    if (status === 'ok' && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
+      this.lastAlarms.set(registerId, alarm);
+      const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
+      const name = getQualifiedName(register, this.notation);
+      this.services.trafficLog.addInfo(
+        `${title}: ${name} is ${formatValueWithUnit(register, raw)} (limits: ${describeAlarmLimits(register)})`,
+      );
+    }
+  }
+}

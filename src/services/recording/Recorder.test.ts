@@ -1,0 +1,165 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { applyAlarmLimits } from '../../models/alarm';
+
+async function startRecording(registers = [0], profileFields = {}) {
+  const services = await startMonitorServices(registers, profileFields);
+  const { recorder, platform } = services;
+  recorder.start('zeroBased');
+  const getLines = () =>
+    [...platform.recordingFiles.files].find(([name]) => name.endsWith('.csv'))[1].split('\r\n');
+  /** Returns the rows that are in the file, without their time. */
+  const getRows = () =>
+    getLines()
+      .slice(1, -1)
+      .map((line) => line.replace(/^.*?,/, ''));
+
+  async function stopAndGetRows() {
+    recorder.stop();
+    await platform.fakeClock.advance(0);
+    return getRows();
+  }
+
+  return { ...services, getLines, getRows, stopAndGetRows };
+}
+
+it('starts with a byte order mark and labels that stay text', async () => {
+  const { pollWords, getLines } = await startRecording([
+    { label: '=1+1', unit: '°C' },
+    { label: '<b>, "x"' },
+    { slaveId: 2, address: 7 },
+  ]);
+  await pollWords(0);
+  expect(getLines()[0]).toBe(`\uFEFFTime,'=1+1 (°C),"<b>, ""x""",Slave 2: Holding register 7`);
+});
+
+it('gives each row the ISO 8601 time of its cycle, with an offset', async () => {
+  const { pollWords, clock, getLines, stopAndGetRows } = await startRecording();
+  await pollWords(0);
+  await stopAndGetRows();
+
+  const [time] = getLines()[1].split(',');
+  expect(time).toMatch(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}[+-]\d\d:\d\d$/);
+  expect(Date.parse(time)).toBe(clock.getEpochMs());
+});
+
+it.each([
+  ['a negative number', { dataType: 'int16', scale: 0.1 }, [0xff83], '-12.5'],
+  ['a named value as its number', { valueLabels: { 1: 'Running' } }, [1], '1'],
+  [
+    'a scaled uint64 in full',
+    { dataType: 'uint64', scale: 0.1 },
+    Array(4).fill(0xffff),
+    '1844674407370955161.5',
+  ],
+  ['a formula from the device as text', { dataType: 'string', registerCount: 1 }, [0x3d31], "'=1"],
+  ['-Infinity as text', { dataType: 'float32' }, [0xff80, 0], "'-Infinity"],
+])('records %s', async (_name, register, words, expectedCell) => {
+  const { pollWords, stopAndGetRows } = await startRecording([register]);
+  await pollWords(words);
+  expect(await stopAndGetRows()).toEqual([expectedCell]);
+});
+
+it('leaves the cell of a failed reading empty', async () => {
+  const { pollWords, platform, stopAndGetRows } = await startRecording([0, 2]);
+  await pollWords([10, 0, 20]);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords([11, 0, 21]);
+
+  expect(await stopAndGetRows()).toEqual(['10,20', ',21']);
+});
+
+it('leaves out a read-back of a slave that the cycle skipped', async () => {
+  const services = await startRecording([0, { slaveId: 2, isWritable: true }], { timeoutMs: 100 });
+  const { pollWords, slaves, profile, registerWriter, stopAndGetRows } = services;
+  slaves[1].isSilent = true;
+  await pollWords(1, 2);
+
+  slaves[1].isSilent = false;
+  const write = registerWriter.writeRegister(profile, profile.registers[1], [77]);
+  await pollWords(3);
+
+  expect((await write).readBack.data).toEqual([77]);
+  expect(await stopAndGetRows()).toEqual(['1,', '2,', '3,']);
+});
+
+it('writes a row to the file within a second', async () => {
+  const { pollWords, platform, getRows } = await startRecording([0], { pollMs: 60000 });
+  await pollWords(10);
+  await platform.fakeClock.advance(1000);
+  expect(getRows()).toEqual(['10']);
+});
+
+it('writes an empty row at once when polling pauses, and goes on afterwards', async () => {
+  const { pollWords, platform, getRows, stopAndGetRows } = await startRecording();
+  await pollWords(10);
+
+  platform.lifecycle.enterBackground();
+  await platform.fakeClock.advance(60000);
+  expect(getRows()).toEqual(['10', '']);
+
+  platform.lifecycle.enterForeground();
+  await pollWords(11);
+  expect(await stopAndGetRows()).toEqual(['10', '', '11']);
+});
+
+it.each([
+  ['disconnected', ({ platform }) => platform.serialPort.unplugAdapter()],
+  ['profileEdited', ({ poller, profile }) => poller.syncProfiles([{ ...profile, slaveId: 2 }])],
+  ['requested', ({ poller, profile }) => poller.start({ ...profile, id: 'copy' })],
+])('closes the file with its buffered rows for the reason %s', async (endReason, interrupt) => {
+  const services = await startRecording();
+  const { pollWords, platform, recorder, recordingStorage, getRows } = services;
+  await pollWords(10);
+
+  interrupt(services);
+  await platform.fakeClock.advance(3000);
+
+  expect(getRows()).toEqual(['10']);
+  expect(recorder.getState()).toEqual({ isRecording: false, endReason });
+  expect(await recordingStorage.listRecordings()).toMatchObject([{ isOpen: false }]);
+  expect(platform.display.isKeptAwake()).toBe(false);
+});
+
+it('goes on after an edit of the alarm limits alone', async () => {
+  const { pollWords, poller, profile, stopAndGetRows } = await startRecording();
+  await pollWords(10);
+
+  poller.syncProfiles([
+    applyAlarmLimits(profile, profile.registers, { alarmLow: 1, alarmHigh: 2 }, 9),
+  ]);
+  await pollWords(11);
+
+  expect(await stopAndGetRows()).toEqual(['10', '11']);
+});
+
+it('reports a full disk that rejects the last rows', async () => {
+  const { pollWords, platform, recorder, stopAndGetRows } = await startRecording();
+  await pollWords(10);
+
+  platform.recordingFiles.isDiskFull = true;
+  await stopAndGetRows();
+
+  expect(recorder.getState().endReason).toBe('writeFailed');
+});
+
+it('leaves no file behind if the disk is full at the start', async () => {
+  const { pollWords, platform, recorder } = await startMonitorServices([0]);
+  platform.recordingFiles.isDiskFull = true;
+
+  recorder.start('zeroBased');
+  await pollWords(10);
+
+  expect(recorder.getState()).toEqual({ isRecording: false, endReason: 'createFailed' });
+  expect(platform.recordingFiles.files.size).toBe(0);
+});
+
+it('gives two recordings of the same second their own files', async () => {
+  const { pollWords, recorder, recordingStorage } = await startRecording();
+
+  recorder.stop();
+  recorder.start('zeroBased');
+  await pollWords(10);
+
+  expect(await recordingStorage.listRecordings()).toHaveLength(2);
+});

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import { FORMAT_VERSION } from '../../models/savedData';
+import { createFileName } from '../../models/text';
+import type { FileInfo } from '../../platform/FileStore';
+import type { Platform } from '../../platform/Platform';
+import { EventEmitter } from '../../platform/EventSource';
+import { copyCompleteRows, inspectTail } from './csvFile';
+
+const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
+type RecordingMetadata = z.infer<typeof metadataSchema>;
+
+export interface Recording extends FileInfo {
+  profileName: string;
+  /** Both are null if the metadata file is unreadable. */
+  startedAt: number | null;
+  durationMs: number | null;
+  /** The recorder is still appending to it. */
+  isOpen: boolean;
+  /** A crash or a full disk cut its last row short. */
+  hasPartialRow: boolean;
+}
+
+function getMetadataName(name: string): string {
+  return `${name}.json`;
+}
+
+/** Each recording is a CSV file, and a JSON file with its metadata that is written once. */
+export class RecordingStorage extends EventEmitter<{ change(): void }> {
+  private readonly openNames = new Set<string>();
+  /** By name; an entry is valid while the file keeps its size. */
+  private readonly cachedRecordings = new Map<string, Omit<Recording, 'isOpen'>>();
+
+  constructor(
+    private readonly platform: Pick<Platform, 'clock' | 'recordingFiles' | 'cacheFiles'>,
+  ) {
+    super();
+  }
+
+  /** Returns the name of the new file, which is open until closeRecording. */
+  async createRecording(metadata: RecordingMetadata, header: string): Promise<string> {
+    const { recordingFiles } = this.platform;
+    const name = await this.findUnusedName(metadata);
+    this.openNames.add(name);
+    try {
+      const json = JSON.stringify({ version: FORMAT_VERSION, ...metadata });
+      await recordingFiles.writeText(getMetadataName(name), json);
+      await this.appendRows(name, header);
+    } catch (error) {
+      this.closeRecording(name);
+      await this.deleteRecording(name);
+      throw error;
+    }
+    return name;
+  }
+
+  async appendRows(name: string, text: string): Promise<void> {
+    await this.platform.recordingFiles.appendText(name, text);
+    this.events.emit('change');
+  }
+
+  closeRecording(name: string): void {
+    this.openNames.delete(name);
+    this.events.emit('change');
+  }
+
+  /** Newest first. */
+  async listRecordings(): Promise<Recording[]> {
+    const files = await this.platform.recordingFiles.listFiles();
+    const recordings: Recording[] = [];
+    for (const file of files.filter(({ name }) => name.endsWith('.csv'))) {
+      const cached = this.cachedRecordings.get(file.name);
+      const recording =
+        cached?.sizeBytes === file.sizeBytes ? cached : await this.inspectFile(file);
+      this.cachedRecordings.set(file.name, recording);
+      recordings.push({ ...recording, isOpen: this.openNames.has(file.name) });
+    }
+    return recordings.sort((first, second) => (second.startedAt ?? 0) - (first.startedAt ?? 0));
+  }
+
+  /** Returns the URI of a file that ends with a complete row and will not change. */
+  async prepareSharedFile({ name, isOpen, hasPartialRow }: Recording): Promise<string> {
+    if (!isOpen && !hasPartialRow) {
+      return this.platform.recordingFiles.getFileUri(name);
+    }
+    await copyCompleteRows(this.platform, name);
+    return this.platform.cacheFiles.getFileUri(name);
+  }
+
+  async deleteRecording(name: string): Promise<void> {
+    if (this.openNames.has(name)) {
+      throw new Error(`recording ${name} must be closed before it is deleted`);
+    }
+    const { recordingFiles, cacheFiles } = this.platform;
+    await recordingFiles.deleteFile(name);
+    await recordingFiles.deleteFile(getMetadataName(name));
+    await cacheFiles.deleteFile(name);
+    this.cachedRecordings.delete(name);
+    this.events.emit('change');
+  }
+
+  private async findUnusedName({ profileName, startedAt }: RecordingMetadata): Promise<string> {
+    for (let epochMs = startedAt; ; epochMs += 1000) {
+      const name = createFileName(profileName, epochMs, 'csv');
+      if (!(await this.platform.recordingFiles.hasFile(name)) && !this.openNames.has(name)) {
+        return name;
+      }
+    }
+  }
+
+  private async inspectFile(file: FileInfo): Promise<Omit<Recording, 'isOpen'>> {
+    const { hasPartialRow, lastRowMs } = await inspectTail(this.platform.recordingFiles, file);
+    try {
+      const json = await this.platform.recordingFiles.readText(getMetadataName(file.name));
+      const { profileName, startedAt } = metadataSchema.parse(JSON.parse(json));
+      const durationMs = Math.max(0, (lastRowMs ?? startedAt) - startedAt);
+      return { ...file, hasPartialRow, profileName, startedAt, durationMs };
+    } catch {
+      return { ...file, hasPartialRow, profileName: file.name, startedAt: null, durationMs: null };
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { StorageFailure } from './recordingEnd';
+import type { RecordingStorage } from './RecordingStorage';
+
+const FLUSH_DELAY_MS = 1000;
+
+/** Buffers the rows of one recording and appends them in order. It writes nothing after a failure. */
+export class RowWriter {
+  private bufferedText = '';
+  private cancelFlush: CancelTimer | null = null;
+  /** Resolves after the queued writes, to the name of the file, or to null after a failure. */
+  private pendingName: Promise<string | null>;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly storage: RecordingStorage,
+    createdName: Promise<string>,
+    private readonly onFailure: (failure: StorageFailure) => void,
+  ) {
+    this.pendingName = createdName.catch(() => {
+      onFailure('createFailed');
+      return null;
+    });
+  }
+
+  addRow(row: string): void {
+    this.bufferedText += row;
+    this.cancelFlush ??= this.clock.setTimer(() => this.flushRows(), FLUSH_DELAY_MS);
+  }
+
+  flushRows(): void {
+    const text = this.bufferedText;
+    this.bufferedText = '';
+    this.cancelFlush?.();
+    this.cancelFlush = null;
+    if (text !== '') {
+      this.pendingName = this.pendingName.then((name) => name && this.appendText(name, text));
+    }
+  }
+
+  async closeFile(): Promise<void> {
+    this.flushRows();
+    const name = await this.pendingName;
+    if (name !== null) {
+      this.storage.closeRecording(name);
+    }
+  }
+
+  private async appendText(name: string, text: string): Promise<string | null> {
+    try {
+      await this.storage.appendRows(name, text);
+      return name;
+    } catch {
+      this.storage.closeRecording(name);
+      this.onFailure('writeFailed');
+      return null;
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import type { StopReason } from '../monitor/Poller';
+
+export type StorageFailure = 'createFailed' | 'writeFailed';
+export type EndReason = StopReason | StorageFailure | 'profileEdited';
+
+export const END_REASON_TEXT: Record<EndReason, { title: string; message: string | null }> = {
+  requested: { title: 'Recording saved', message: null },
+  disconnected: { title: 'Recording saved', message: 'It ended when the connection closed.' },
+  locked: { title: 'Recording saved', message: 'It ended when a scan or Listen started.' },
+  profileEdited: { title: 'Recording saved', message: 'It ended when the profile was edited.' },
+  createFailed: {
+    title: 'Could not record',
+    message: 'The phone’s storage is full or cannot be written. Free some space and try again.',
+  },
+  writeFailed: {
+    title: 'Recording stopped',
+    message:
+      'The phone’s storage is full or cannot be written. The rows saved so far are in Recordings.',
+  },
+};
+
+export function isStorageFailure(reason: EndReason | null): reason is StorageFailure {
+  return reason === 'createFailed' || reason === 'writeFailed';
+}

@@ -1,0 +1,87 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { renderReport } from '../../models/report/renderReport';
+import { EMPTY_REPORT_FORM } from '../../models/report/report';
+import { captureReport } from './captureReport';
+
+const PRESSURE = { label: 'Pressure', unit: 'bar', alarmLow: 2, alarmHigh: 6 };
+
+function getResult(services) {
+  const [{ outcome, reason }] = captureReport(services, services.profile).checks;
+  return [outcome, reason];
+}
+
+function renderHtml(services, form = EMPTY_REPORT_FORM) {
+  return renderReport(captureReport(services, services.profile), form, 'zeroBased');
+}
+
+it.each([
+  ['inside its limits', PRESSURE, 4, ['pass', null]],
+  ['above its limits', PRESSURE, 7, ['fail', 'High']],
+  ['below its limits', PRESSURE, 1, ['fail', 'Low']],
+  ['that is NaN', { ...PRESSURE, dataType: 'float32' }, [0x7fc0, 0], ['fail', 'Not a number']],
+  ['without limits', {}, 4, ['unchecked', 'No limits']],
+])('judges a live reading %s', async (_name, register, words, expectedResult) => {
+  const services = await startMonitorServices([register]);
+  await services.pollWords(words);
+  expect(getResult(services)).toEqual(expectedResult);
+});
+
+it('fails a failed reading, and does not show the last good value', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  await services.pollWords(4);
+
+  services.slaves[0].isSilent = true;
+  await services.pollWords(4);
+
+  expect(getResult(services)).toEqual(['fail', 'No response']);
+  expect(renderHtml(services)).not.toContain('4 bar');
+});
+
+it.each([
+  ['a stop', ({ poller }) => poller.stop()],
+  ['a pause', ({ lifecycle }) => lifecycle.enterBackground()],
+  [
+    '10 s without a read',
+    ({ platform, clock }) => platform.fakeClock.setEpochMs(clock.getEpochMs() + 10000),
+  ],
+])('does not pass a reading after %s', async (_name, interrupt) => {
+  const services = await startMonitorServices([PRESSURE]);
+  await services.pollWords(4);
+  interrupt(services);
+  expect(getResult(services)).toEqual(['unchecked', 'Not live']);
+});
+
+it('takes nothing from the polling of another profile', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  await services.pollWords(4);
+  expect(captureReport(services, { ...services.profile, id: 'copy' })).toMatchObject({
+    link: null,
+    checks: [{ reason: 'Not read' }],
+    statistics: { sentCount: 0 },
+  });
+});
+
+it('names the adapter that made the readings, not a later one', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  const { connection, platform, profile } = services;
+  await services.pollWords(4);
+
+  await platform.fakeClock.runUntilSettled(
+    connection.connectBle(platform.simulator.bleModules.hm10),
+  );
+
+  expect(captureReport(services, profile).link.adapter).toBe('CH340 (USB)');
+});
+
+it('escapes all text from the user', async () => {
+  const text = '<img src=x>';
+  const services = await startMonitorServices([{ label: '<b>', unit: text, alarmLow: 1 }], {
+    name: text,
+  });
+  await services.pollWords(4);
+
+  const html = renderHtml(services, { site: text, technician: text, notes: text });
+
+  expect(html).toContain('<td>&lt;b&gt;</td>');
+  expect(html).not.toMatch(/<img|src=|href=|url\(/);
+});

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { openMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { advanceTime, openTab, pressControl, restartApp } from '../renderApp';
+
+const PROFILE = buildProfile(SENSOR_REGISTERS, { pollMs: 2000 });
+const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,25.3,48\r\n){2}$/;
+
+/** Ends with two rows in the file. */
+async function startRecording() {
+  const platform = await openMonitor(PROFILE);
+  await pressControl('Record');
+  expect(screen.getByText(/polling pauses while the app is in the background/)).toBeOnTheScreen();
+  await pressControl('Start recording');
+  await advanceTime(3500);
+  return platform;
+}
+
+async function openRecordings() {
+  await pressControl('Monitor menu');
+  await pressControl('Recordings');
+}
+
+it('records with the screen awake, then lists, shares and deletes the file', async () => {
+  const { display, shareSheet, recordingFiles } = await startRecording();
+  expect(screen.getByText('REC')).toBeVisible();
+  expect(display.isKeptAwake()).toBe(true);
+
+  await pressControl('End recording');
+  await pressControl('Open recordings');
+  expect(screen.getByText('2 s')).toBeVisible();
+  expect(screen.getByText('118 B')).toBeVisible();
+
+  await pressControl('Share Boiler');
+  expect(shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+
+  await pressControl('Delete Boiler');
+  await pressControl('Delete');
+  expect(screen.getByText('No recordings yet')).toBeVisible();
+  expect(recordingFiles.files.size).toBe(0);
+});
+
+it('offers Delete only after the recording has ended', async () => {
+  await startRecording();
+  await openRecordings();
+  expect(screen.queryByText('Delete')).toBeNull();
+
+  await pressControl('End recording Boiler');
+
+  expect(screen.getByText('Delete')).toBeVisible();
+});
+
+it('reports a full disk on another tab, and keeps the file', async () => {
+  const { recordingFiles, shareSheet } = await startRecording();
+  await openTab('Connect');
+
+  recordingFiles.isDiskFull = true;
+  await advanceTime(2000);
+  expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
+
+  await pressControl('Close');
+  await openTab('Profiles');
+  await openRecordings();
+  await pressControl('Share Boiler');
+  expect(shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+});
+
+it('shares a recording that a crash cut short, up to its last complete row', async () => {
+  const { recordingFiles } = await startRecording();
+  recordingFiles.crashAtOperation(1);
+  await advanceTime(2000);
+  recordingFiles.recoverFromCrash();
+
+  const { shareSheet } = await restartApp();
+  await openTab('Profiles');
+  await pressControl('Monitor Boiler');
+  await openRecordings();
+  await pressControl('Share Boiler');
+
+  const [{ name, text }] = shareSheet.sharedFiles;
+  expect(recordingFiles.files.get(name)).toMatch(/\d$/);
+  expect(text).toMatch(TWO_ROW_PATTERN);
+});
