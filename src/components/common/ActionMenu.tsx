@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ButtonAction } from './AppButton';
 import { AppIconButton } from './AppIconButton';
@@ -16,6 +17,7 @@ interface Props {
 
 export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { left } = useSafeAreaInsets();
   const anchor = renderAnchor(() => {
     Keyboard.dismiss();
     setIsOpen(true);
@@ -37,7 +39,13 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
     return <View>{anchor}</View>;
   }
   return (
-    <Menu visible onDismiss={() => setIsOpen(false)} anchor={anchor}>
+    <Menu
+      visible
+      onDismiss={() => setIsOpen(false)}
+      anchor={anchor}
+      // Menu uses window coordinates, but its portal host starts after the left inset.
+      style={{ marginLeft: -left }}
+    >
       {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
         <Menu.Item
           key={index}

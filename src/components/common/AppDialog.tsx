@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { layout } from '../../constants/layout';
@@ -25,6 +25,9 @@ export function AppDialog({
   actions = [],
   children,
 }: Props): ReactElement {
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
