@@ -1,7 +1,5 @@
-import { isPossibleRefusal, type ReadResult } from '../modbus/readResult';
+import type { ReadResult } from '../modbus/readResult';
 import { describeFailureCause } from './readingProblems';
-
-const TRIAL_CAUSE = 'Refused while finding the reads that the device accepts';
 
 export interface RequestCounts {
   /** Includes a request that is outstanding, or was interrupted or repeated. */
@@ -23,6 +21,8 @@ export interface LinkStatistics extends RequestCounts {
   cycleMs: number | null;
   /** A cycle without any timeout has taken longer than the poll interval. */
   hasOverrun: boolean;
+  /** Reads that a slave refused while the poller was learning what it accepts. No other count has them. */
+  refusedTrialCount: number;
   slaves: SlaveStatistics[];
 }
 
@@ -32,14 +32,16 @@ export const EMPTY_LINK_STATISTICS: LinkStatistics = {
   ...ZERO_COUNTS,
   cycleMs: null,
   hasOverrun: false,
+  refusedTrialCount: 0,
   slaves: [],
 };
 
-/** Increments one counter in the total and for slaveId, and applies getChanges to that slave. */
-function incrementCount(
+/** Adds amount to one counter in the total and for slaveId, and applies getChanges to that slave. */
+function addToCount(
   statistics: LinkStatistics,
   slaveId: number,
   counter: keyof RequestCounts,
+  amount: number,
   getChanges?: (slave: SlaveStatistics) => Partial<SlaveStatistics>,
 ): LinkStatistics {
   const slaves = statistics.slaves.some((slave) => slave.slaveId === slaveId)
@@ -50,29 +52,39 @@ function incrementCount(
       ];
   return {
     ...statistics,
-    [counter]: statistics[counter] + 1,
+    [counter]: statistics[counter] + amount,
     slaves: slaves.map((slave) =>
       slave.slaveId === slaveId
-        ? { ...slave, ...getChanges?.(slave), [counter]: slave[counter] + 1 }
+        ? { ...slave, ...getChanges?.(slave), [counter]: slave[counter] + amount }
         : slave,
     ),
   };
 }
 
 export function countTransmission(statistics: LinkStatistics, slaveId: number): LinkStatistics {
-  return incrementCount(statistics, slaveId, 'sentCount');
+  return addToCount(statistics, slaveId, 'sentCount', 1);
 }
 
-/** isTrial marks a read that only tested what the slave accepts. */
+/** Moves amount transmissions from sentCount to refusedTrialCount; a negative amount moves them back. */
+export function countRefusedTrials(
+  statistics: LinkStatistics,
+  slaveId: number,
+  amount: number,
+): LinkStatistics {
+  return {
+    ...addToCount(statistics, slaveId, 'sentCount', -amount),
+    refusedTrialCount: statistics.refusedTrialCount + amount,
+  };
+}
+
 export function countResult(
   statistics: LinkStatistics,
   slaveId: number,
   result: ReadResult,
-  isTrial: boolean,
 ): LinkStatistics {
   if (result.status === 'ok') {
     const { rttMs } = result;
-    return incrementCount(statistics, slaveId, 'goodCount', ({ responseTimes, goodCount }) => {
+    return addToCount(statistics, slaveId, 'goodCount', 1, ({ responseTimes, goodCount }) => {
       const { minMs = rttMs, averageMs = rttMs, maxMs = rttMs } = responseTimes ?? {};
       return {
         responseTimes: {
@@ -83,8 +95,8 @@ export function countResult(
       };
     });
   }
-  const cause = isTrial && isPossibleRefusal(result) ? TRIAL_CAUSE : describeFailureCause(result);
-  return incrementCount(statistics, slaveId, 'errorCount', ({ errorCountsByCause }) => ({
+  const cause = describeFailureCause(result);
+  return addToCount(statistics, slaveId, 'errorCount', 1, ({ errorCountsByCause }) => ({
     errorCountsByCause: { ...errorCountsByCause, [cause]: (errorCountsByCause[cause] ?? 0) + 1 },
   }));
 }

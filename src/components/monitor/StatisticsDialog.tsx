@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import type { LinkStatistics, SlaveStatistics } from '../../models/linkStatistics';
+import { formatCount } from '../../models/text';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { StatTiles } from '../common/StatTiles';
@@ -38,7 +39,7 @@ function SlaveSection({ slave }: { slave: SlaveStatistics }): ReactElement {
 }
 
 export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): ReactElement {
-  const { cycleMs, slaves } = statistics;
+  const { cycleMs, slaves, refusedTrialCount } = statistics;
   return (
     <AppDialog title="Link statistics" dismissLabel="Close" onDismiss={onDismiss}>
       {slaves.length === 0 && (
@@ -54,6 +55,11 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
       {slaves.map((slave) => (
         <SlaveSection key={slave.slaveId} slave={slave} />
       ))}
+      {refusedTrialCount > 0 && (
+        <AppText variant="hint" color="textSecondary">
+          {`Not counted: ${formatCount(refusedTrialCount, 'read')} refused while finding what the device accepts.`}
+        </AppText>
+      )}
     </AppDialog>
   );
 }

@@ -1,7 +1,12 @@
-import { isUnanswered, type ReadResult } from '../../modbus/readResult';
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/readResult';
 import type { ModbusRequest, ReadRequest } from '../../modbus/request';
 import type { FailedResult } from '../../modbus/result';
-import { countResult, countTransmission, type LinkStatistics } from '../../models/linkStatistics';
+import {
+  countRefusedTrials,
+  countResult,
+  countTransmission,
+  type LinkStatistics,
+} from '../../models/linkStatistics';
 import { createPolledTables, groupRegistersBySlave } from '../../models/pollPlan';
 import type { Profile } from '../../models/profile';
 import type { BusServices } from '../BusServices';
@@ -23,6 +28,8 @@ export class PollSession {
   private readonly ownRequests = new WeakSet<ModbusRequest>();
   /** By slave ID. A late response explains that slave's next timeout. */
   private readonly lateResults = new Map<number, FailedResult>();
+  /** Maps the result of each refused trial to its slave ID. */
+  private readonly refusedTrials = new WeakMap<ReadResult, number>();
   private hasTimeoutInCycle = false;
 
   constructor(
@@ -86,6 +93,7 @@ export class PollSession {
       publishResult: (registers, address, result) => {
         if (!signal.aborted) {
           registers.forEach(({ id }) => polledIds.add(id));
+          this.countPublishedTrial(result);
           this.output.publishResult(registers, address, result);
         }
       },
@@ -124,7 +132,22 @@ export class PollSession {
     const result = isUnanswered(outcome) ? (this.lateResults.get(slaveId) ?? outcome) : outcome;
     this.lateResults.delete(slaveId);
     this.hasTimeoutInCycle ||= 'diagnosis' in result;
-    this.output.statistics.changeState((state) => countResult(state, slaveId, result, isTrial));
+    if (isTrial && isPossibleRefusal(result)) {
+      this.refusedTrials.set(result, slaveId);
+      this.output.statistics.changeState((state) => countRefusedTrials(state, slaveId, 1));
+    } else {
+      this.output.statistics.changeState((state) => countResult(state, slaveId, result));
+    }
     return result;
+  }
+
+  /** A refused trial becomes an error if its result fails a register. */
+  private countPublishedTrial(result: ReadResult): void {
+    const slaveId = this.refusedTrials.get(result);
+    if (slaveId !== undefined) {
+      this.output.statistics.changeState((state) =>
+        countResult(countRefusedTrials(state, slaveId, -1), slaveId, result),
+      );
+    }
   }
 }

@@ -17,7 +17,7 @@ const DOUBTFUL_REFUSAL_LIFETIME_MS = 60000;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export interface CycleContext {
-  /** Rejects if polling is interrupted. isTrial marks a read that only tests what the slave accepts. */
+  /** Rejects if polling is interrupted. isTrial marks a read that tests what the slave accepts. */
   sendRead(request: ReadRequest, isTrial: boolean): Promise<ReadResult>;
   /** The data of a good result starts at address. */
   publishResult(registers: RegisterDef[], address: number, result: ReadResult): void;
@@ -109,10 +109,10 @@ export class SlavePoller {
   }
 
   private async pollRead(turn: Turn, plan: TablePlan, read: PolledRead): Promise<ReadOutcome> {
-    const result = await this.sendRequest(turn, this.createRequest(plan, read));
+    const isUntried = !plan.wasAccepted(read) && !plan.isKnownRefusal(read);
+    const result = await this.sendRequest(turn, this.createRequest(plan, read), isUntried);
     if (isUnanswered(result)) {
       // A silent slave may cost only one timeout, so the control needs a reason to expect an answer.
-      const isUntried = !plan.wasAccepted(read) && !plan.isKnownRefusal(read);
       if (!(turn.hasAnswer || isUntried) || !(await this.sendControlRequest(turn))) {
         plan.countRefusal(read);
         this.markSilent(turn, result);

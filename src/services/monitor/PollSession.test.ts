@@ -1,0 +1,38 @@
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { startPolling } from '../../../test/pollingFixture';
+
+it('counts no error for a healthy slave that refuses a merged read', async () => {
+  const { poller, runCycles } = await startPolling(
+    [0, 1, 2, 3],
+    [createSimpleSlave(1, { maxReadCount: 2 })],
+  );
+
+  const { statuses, requests } = await runCycles();
+
+  const { sentCount, goodCount, errorCount, refusedTrialCount } = poller.statistics.getState();
+  expect(statuses).toEqual(['ok', 'ok', 'ok', 'ok']);
+  expect([errorCount, sentCount - goodCount]).toEqual([0, 0]);
+  expect(refusedTrialCount).toBeGreaterThan(0);
+  expect(sentCount + refusedTrialCount).toBe(requests.length);
+});
+
+it('counts as errors only the last trial and the own read of a refused address', async () => {
+  const { poller, runCycles } = await startPolling(
+    [0, 1, 2, 3],
+    [createSimpleSlave(1, { ranges: [[0, 2]] })],
+  );
+  await runCycles();
+  expect(poller.statistics.getState().slaves[0].errorCountsByCause).toEqual({
+    'Exception 02, illegal data address': 2,
+  });
+});
+
+it('counts the first read of a silent slave as an error', async () => {
+  const { poller, runCycles } = await startPolling([0, 1], [], { timeoutMs: 100 });
+  await runCycles();
+  expect(poller.statistics.getState()).toMatchObject({
+    sentCount: 1,
+    errorCount: 1,
+    refusedTrialCount: 0,
+  });
+});
