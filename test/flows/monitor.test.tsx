@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as registerDisplay from '../../src/models/registerDisplay';
 import { formatTime } from '../../src/models/text';
+import * as trendChart from '../../src/models/trendChart';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import { advanceTime, openTab, pressControl } from '../renderApp';
@@ -96,12 +97,14 @@ it('shows response times and failures by cause on request', async () => {
   expect(screen.getByText('1 × No response')).toBeOnTheScreen();
 });
 
-it('re-renders only the card of a new reading, at 500 registers', async () => {
+it('re-renders only the card and the sparkline of a new reading, at 500 registers', async () => {
   const addresses = Array.from({ length: 500 }, (_, index) => 2 * index);
   await startMonitor(buildProfile(addresses, { slaveId: 3, requestGapMs: 1000 }));
   const getRegisterName = jest.spyOn(registerDisplay, 'getRegisterName');
+  const createSparklinePath = jest.spyOn(trendChart, 'createSparklinePath');
 
   await advanceTime(1000);
 
   expect(getRegisterName.mock.calls.map(([{ id }]) => id)).toEqual(['r1']);
+  expect(createSparklinePath).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@
 const STYLE_SHEET = `
 @page {
   size: A4;
-  margin: 16mm 14mm 18mm;
+  margin: 14mm 14mm 16mm;
   @bottom-left { content: "Commissioning report, made with Twinlead"; font: 8pt Roboto, sans-serif; color: #555; }
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt Roboto, sans-serif; color: #555; }
 }
@@ -10,26 +10,30 @@ body { margin: 0; font: 9pt/1.35 Roboto, sans-serif; color: #1a1a1a; overflow-wr
 header { display: flex; justify-content: space-between; align-items: flex-end; padding-bottom: 8pt; border-bottom: 2pt solid #5a1420; }
 header div { min-width: 0; }
 h1 { margin: 0; font-size: 20pt; color: #5a1420; }
-h2 { margin: 16pt 0 5pt; font-size: 12pt; color: #5a1420; break-after: avoid; }
+h2 { margin: 11pt 0 4pt; font-size: 12pt; color: #5a1420; break-after: avoid; }
 p { margin: 0 0 5pt; }
 .subject { font-size: 13pt; }
 .date { flex: none; padding-left: 16pt; text-align: right; }
-.grid { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8pt; margin: 12pt 0; }
+.grid { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8pt; margin: 9pt 0; }
 .muted, .unchecked, dt { color: #555; }
 dd { margin: 0; font-size: 10pt; font-weight: bold; }
-.count { padding: 6pt 10pt; border: 0.5pt solid #bbb; border-radius: 4pt; }
+.count { padding: 4pt 10pt; border: 0.5pt solid #bbb; border-radius: 4pt; }
 .count b { margin-right: 4pt; font-size: 16pt; }
 .warning { padding: 6pt 10pt; border-left: 3pt solid #a86400; background: #fff5e0; }
 .notes { white-space: pre-wrap; }
 .legend { break-after: avoid; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
-th, td { padding: 3.5pt 4pt; border-bottom: 0.5pt solid #ccc; text-align: left; vertical-align: top; }
+table { width: 100%; border-collapse: collapse; font-size: 8.5pt; }
+th, td { max-width: 120pt; padding: 2.5pt 4pt; border-bottom: 0.5pt solid #ccc; text-align: left; vertical-align: top; }
 th { background: #eee; }
 tr, footer { break-inside: avoid; }
-.number { padding-right: 8pt; text-align: right; }
+.name { overflow-wrap: anywhere; }
+.address { white-space: nowrap; }
+.name, .result { min-width: 88pt; }
+.limits { min-width: 52pt; }
+.number { min-width: 42pt; padding-right: 8pt; text-align: right; }
 .pass { color: #13692e; font-weight: bold; }
 .fail { color: #b3261e; font-weight: bold; }
-footer.grid { gap: 20pt; margin: 0; padding-top: 40pt; }
+footer.grid { gap: 20pt; margin: 0; padding-top: 32pt; }
 footer div { padding-top: 3pt; border-top: 0.5pt solid #555; }
 `;
 
@@ -38,14 +42,14 @@ const READINGS_SECTION = `
 <p class="muted legend">Pass is a live reading inside its limits. Fail is a reading outside them, or a register that could not be read.</p>
 <table>
   <thead><tr>
-    <th>Register</th><th width="5%">Slave</th><th width="18%">Address</th>
-    <th width="13%" class="number">Value</th><th width="13%">Limits</th><th width="8%">Time</th><th width="18%">Result</th>
+    <th>Register</th><th>Slave</th><th>Address</th>
+    <th class="number">Value</th><th>Limits</th><th>Time</th><th>Result</th>
   </tr></thead>
   {{#checks}}
   <tr>
-    <td>{{label}}</td><td>{{slaveId}}</td><td>{{address}}</td>
-    <td class="number"><b>{{value}}</b></td><td>{{limits}}</td><td>{{time}}</td>
-    <td class="{{outcome}}">{{result}}{{#reason}}: {{reason}}{{/reason}}</td>
+    <td class="name">{{label}}</td><td>{{slaveId}}</td><td class="address">{{address}}</td>
+    <td class="number"><b>{{value}}</b></td><td class="limits">{{limits}}</td><td>{{time}}</td>
+    <td class="result {{outcome}}">{{result}}{{#reason}}: {{reason}}{{/reason}}</td>
   </tr>
   {{/checks}}
 </table>`;
@@ -56,15 +60,15 @@ const WRITES_SECTION = `
 {{#writes.length}}
 <table>
   <thead><tr>
-    <th>Register</th><th width="5%">Slave</th><th width="18%">Address</th>
-    <th width="9%" class="number">Old</th><th width="9%" class="number">New</th><th width="9%" class="number">Read back</th>
-    <th width="8%">Time</th><th width="18%">Result</th>
+    <th>Register</th><th>Slave</th><th>Address</th>
+    <th class="number">Old</th><th class="number">New</th><th class="number">Read back</th>
+    <th>Time</th><th>Result</th>
   </tr></thead>
   {{#writes}}
   <tr>
-    <td>{{label}}</td><td>{{slaveId}}</td><td>{{address}}</td>
+    <td class="name">{{label}}</td><td>{{slaveId}}</td><td class="address">{{address}}</td>
     <td class="number">{{oldValue}}</td><td class="number"><b>{{newValue}}</b></td><td class="number">{{readBackValue}}</td>
-    <td>{{time}}</td><td class="{{outcome}}">{{result}}</td>
+    <td>{{time}}</td><td class="result {{outcome}}">{{result}}</td>
   </tr>
   {{/writes}}
 </table>
@@ -77,7 +81,7 @@ const STATISTICS_SECTION = `
 <table>
   <thead><tr>
     <th>Slave</th><th class="number">Sent</th><th class="number">Good</th><th class="number">Errors</th>
-    <th class="number">Fastest</th><th class="number">Average</th><th class="number">Slowest</th><th width="28%">Errors by cause</th>
+    <th class="number">Fastest</th><th class="number">Average</th><th class="number">Slowest</th><th>Errors by cause</th>
   </tr></thead>
   {{#slaves}}
   <tr>
