@@ -2,7 +2,7 @@ import type { RegisterValue } from '../modbus/dataTypes';
 import type { Profile } from './profile';
 import { isNumericRegister, type RegisterDef } from './register';
 
-export type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
+type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
 
 /** invalid is NaN, which is inside no limits. */
 export type Alarm = 'high' | 'low' | 'invalid';

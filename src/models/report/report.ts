@@ -15,7 +15,7 @@ export interface ReportForm {
 
 export const EMPTY_REPORT_FORM: ReportForm = { site: '', technician: '', notes: '' };
 
-export type CheckOutcome = 'pass' | 'fail' | 'unchecked';
+type CheckOutcome = 'pass' | 'fail' | 'unchecked';
 
 export const OUTCOME_NAMES: Record<CheckOutcome, string> = {
   pass: 'Pass',

@@ -25,7 +25,7 @@ dd { margin: 0; font-size: 10pt; font-weight: bold; }
 table { width: 100%; border-collapse: collapse; font-size: 8.5pt; }
 th, td { max-width: 120pt; padding: 2.5pt 4pt; border-bottom: 0.5pt solid #ccc; text-align: left; vertical-align: top; }
 th { background: #eee; }
-tr, footer { break-inside: avoid; }
+tr, .closing { break-inside: avoid; }
 .name { overflow-wrap: anywhere; }
 .address { white-space: nowrap; }
 .name, .result { min-width: 88pt; }
@@ -117,7 +117,9 @@ export const REPORT_TEMPLATE = `<!doctype html>
 {{#notes}}<h2>Notes</h2><p class="notes">{{notes}}</p>{{/notes}}
 ${READINGS_SECTION}
 ${WRITES_SECTION}
+<div class="closing">
 ${STATISTICS_SECTION}
 <footer class="grid muted"><div>Technician’s signature</div><div>Client’s signature</div><div>Date</div></footer>
+</div>
 </body>
 </html>`;
