@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -17,8 +17,7 @@ import { usePolledProfileSync } from './src/hooks/usePolledProfileSync';
 import { useSavedDataEffects } from './src/hooks/useSavedDataEffects';
 import { useStartup } from './src/hooks/useStartup';
 import { Navigation } from './src/navigation/Navigation';
-import type { Platform } from './src/platform/Platform';
-import { createServices } from './src/services/createServices';
+import type { Services } from './src/services/createServices';
 
 /** A component of its own, so that a change of the saved data does not re-render the navigator. */
 function SavedDataEffects(): null {
@@ -44,8 +43,8 @@ function AppContent(): ReactElement {
   );
 }
 
-export function App({ platform }: { platform: Platform }): ReactElement {
-  const [services] = useState(() => createServices(platform));
+/** services must outlive App, which mounts again when Android recreates the activity. */
+export function App({ services }: { services: Services }): ReactElement {
   const isReady = useStartup(services);
   return (
     <SafeAreaProvider>

@@ -3,7 +3,8 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { createServices } from './src/services/createServices';
 
-const platform = createNativePlatform();
+const services = createServices(createNativePlatform());
 
-registerRootComponent(() => createElement(App, { platform }));
+registerRootComponent(() => createElement(App, { services }));

@@ -4,11 +4,13 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { App } from '../App';
 import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
 import { FORMAT_VERSION, type SavedData } from '../src/models/savedData';
+import { createServices, type Services } from '../src/services/createServices';
 
 /** Longer than any animation of Paper or React Navigation. */
 const ANIMATION_DURATION_MS = 500;
 
 let currentPlatform: FakePlatform;
+let currentServices: Services;
 
 interface RenderOptions extends Partial<Omit<SavedData, 'settings'>> {
   platform?: FakePlatform;
@@ -56,7 +58,8 @@ export async function renderApp({
       JSON.stringify({ version: FORMAT_VERSION, [key]: data }),
     );
   }
-  render(<App platform={platform} />);
+  currentServices = createServices(platform);
+  render(<App services={currentServices} />);
   await advanceTime(0);
   return platform;
 }
@@ -66,6 +69,13 @@ export function restartApp() {
   const { documentFiles, recordingFiles } = currentPlatform;
   screen.unmount();
   return renderApp({ platform: createFakePlatform({ documentFiles, recordingFiles }) });
+}
+
+/** Mounts the app again in the same process, as Android does after a change of font size. */
+export async function recreateActivity() {
+  screen.unmount();
+  render(<App services={currentServices} />);
+  await advanceTime(0);
 }
 
 /** Returns the topmost visible control with this accessibility label or text. */

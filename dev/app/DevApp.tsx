@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../App';
+import { createServices } from '../../src/services/createServices';
 import { SimulatorPanel } from './SimulatorPanel';
 import { createDevPlatform } from './createDevPlatform';
 import { createPanelSections } from './panelControls';
 
 const platform = createDevPlatform();
+const services = createServices(platform);
 const panelSections = createPanelSections(platform, platform.lifecycle);
 
 export function DevApp(): ReactElement {
   return (
     <SafeAreaProvider>
       <View style={styles.app}>
-        <App platform={platform} />
+        <App services={services} />
       </View>
       <SimulatorPanel sections={panelSections} />
     </SafeAreaProvider>

@@ -5,7 +5,7 @@ import type { Platform } from '../../src/platform/Platform';
 import { NativeAppLifecycle } from '../../src/platform/native/NativeAppLifecycle';
 import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
 import { createPdfPrinter, filePicker, shareSheet } from '../../src/platform/native/fileExchange';
-import { clipboard, display } from '../../src/platform/native/systemControls';
+import { clipboard, createDisplay } from '../../src/platform/native/systemControls';
 import { systemClock } from '../../src/platform/systemClock';
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { PhoneClock } from '../fakes/PhoneClock';
@@ -24,7 +24,9 @@ export function createDevPlatform(): DevPlatform {
   const lifecycle = createLifecycle();
   return {
     ...transports,
-    ...(ReactNativePlatform.OS === 'web' ? createBrowserAdapters() : createPhoneAdapters()),
+    ...(ReactNativePlatform.OS === 'web'
+      ? createBrowserAdapters()
+      : createPhoneAdapters(lifecycle)),
     lifecycle,
     clock: new PhoneClock(systemClock, lifecycle),
     systemSettings: new FakeSystemSettings(transports.bleSerial),
@@ -40,7 +42,7 @@ function createLifecycle(): FakeAppLifecycle {
   return lifecycle;
 }
 
-function createPhoneAdapters(): HostAdapters {
+function createPhoneAdapters(lifecycle: FakeAppLifecycle): HostAdapters {
   const cacheFiles = new NativeFileStore(Paths.cache.uri);
   return {
     documentFiles: new NativeFileStore(Paths.document.uri),
@@ -50,6 +52,6 @@ function createPhoneAdapters(): HostAdapters {
     filePicker,
     pdfPrinter: createPdfPrinter(cacheFiles),
     clipboard,
-    display,
+    display: createDisplay(lifecycle),
   };
 }

@@ -77,11 +77,53 @@ it('copies text to the clipboard', async () => {
   expect(setStringAsync).toHaveBeenCalledWith('01 03');
 });
 
-it('sets and clears keep-awake by tag', async () => {
-  await platform.display.setKeepAwake('recording', true);
-  await platform.display.setKeepAwake('setting', false);
-  expect(activateKeepAwakeAsync.mock.calls).toEqual([['recording']]);
-  expect(deactivateKeepAwake.mock.calls).toEqual([['setting']]);
+describe('keep-awake', () => {
+  let hasNativeTag;
+  let hasWindowFlag;
+
+  async function changeAppState(state) {
+    const [[, listener]] = AppState.addEventListener.mock.calls;
+    await listener(state);
+  }
+
+  beforeEach(() => {
+    hasNativeTag = hasWindowFlag = false;
+    activateKeepAwakeAsync.mockImplementation(() => {
+      hasWindowFlag ||= !hasNativeTag;
+      hasNativeTag = true;
+    });
+    deactivateKeepAwake.mockImplementation(() => {
+      hasNativeTag = hasWindowFlag = false;
+    });
+  });
+
+  it('stays on while another tag is set', async () => {
+    await platform.display.setKeepAwake('recording', true);
+    await platform.display.setKeepAwake('settings', false);
+    expect(hasWindowFlag).toBe(true);
+  });
+
+  it('ends when the last tag is cleared', async () => {
+    await platform.display.setKeepAwake('recording', true);
+    await platform.display.setKeepAwake('recording', false);
+    expect(hasWindowFlag).toBe(false);
+  });
+
+  it('applies to the window of a recreated activity', async () => {
+    await platform.display.setKeepAwake('recording', true);
+    await changeAppState('background');
+    hasWindowFlag = false;
+    await changeAppState('active');
+    expect(hasWindowFlag).toBe(true);
+  });
+
+  it('ends in the foreground if its tag was cleared in the background', async () => {
+    await platform.display.setKeepAwake('recording', true);
+    await changeAppState('background');
+    await platform.display.setKeepAwake('recording', false);
+    await changeAppState('active');
+    expect(hasWindowFlag).toBe(false);
+  });
 });
 
 it('opens the Bluetooth settings when the prompt to turn it on cannot start', async () => {

@@ -8,7 +8,7 @@ import { NativeAppLifecycle } from './NativeAppLifecycle';
 import { NativeBleSerial } from './NativeBleSerial';
 import { NativeFileStore } from './NativeFileStore';
 import { NativeSerialPort } from './NativeSerialPort';
-import { clipboard, display, systemSettings } from './systemControls';
+import { clipboard, createDisplay, systemSettings } from './systemControls';
 
 /** Call it once: the adapters listen to native events for the life of the process. */
 export function createNativePlatform(): Platform {
@@ -28,7 +28,7 @@ export function createNativePlatform(): Platform {
     filePicker,
     pdfPrinter: createPdfPrinter(cacheFiles),
     clipboard,
-    display,
+    display: createDisplay(lifecycle),
     systemSettings,
   };
 }

@@ -28,6 +28,7 @@ export class SavedDataStorage {
   private readonly files: { key: SavedDataKey; file: DurableFile<Partial<SavedData>> }[];
   private storedData = DEFAULT_SAVED_DATA;
   private latestData = DEFAULT_SAVED_DATA;
+  private loadPromise: Promise<void> | null = null;
   private pendingSave = Promise.resolve();
 
   constructor(fileStore: FileStore) {
@@ -43,8 +44,14 @@ export class SavedDataStorage {
     });
   }
 
-  /** Call once, before the first save. A missing or unreadable file loads as defaults. */
-  async load(): Promise<void> {
+  /** Call before the first save. Only the first call reads the files. */
+  load(): Promise<void> {
+    this.loadPromise ??= this.readFiles();
+    return this.loadPromise;
+  }
+
+  /** A missing or unreadable file loads as defaults. */
+  private async readFiles(): Promise<void> {
     const unreadableFiles: StorageState['unreadableFiles'] = [];
     for (const { key, file } of this.files) {
       const loaded = await file.load().catch(() => null);
