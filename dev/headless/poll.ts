@@ -20,13 +20,13 @@ export async function runPollCommand(args: string[]): Promise<void> {
   const { portPath, baudRate } = parsePortOptions(values);
   const cycleCount = parseIntegerOption('cycles', values.cycles, CYCLE_COUNT_RANGE);
   const profile = await readProfile(values.profile);
-  const { platform, connection, queue } = await openBus(portPath, baudRate);
+  const bus = await openBus(portPath, baudRate);
   try {
-    const poller = new Poller({ ...platform, connection, requestQueue: queue });
+    const poller = new Poller(bus);
     poller.on('cycle', (readings) => printJsonLine({ readings }));
     await pollCycles(poller, profile, cycleCount);
   } finally {
-    await connection.disconnect();
+    await bus.connection.disconnect();
   }
 }
 

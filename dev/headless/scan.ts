@@ -9,8 +9,8 @@ export async function runScanCommand(args: string[]): Promise<void> {
   const { portPath, baudRate } = parsePortOptions(
     parseArgs({ args, options: PORT_OPTIONS }).values,
   );
-  const { platform, connection, queue } = await openBus(portPath, baudRate);
-  const scanner = new DeviceScanner({ ...platform, connection, requestQueue: queue });
+  const bus = await openBus(portPath, baudRate);
+  const scanner = new DeviceScanner(bus);
   let printedCount = 0;
   scanner.subscribe(() => {
     const { devices } = scanner.getState();
@@ -20,7 +20,7 @@ export async function runScanCommand(args: string[]): Promise<void> {
   try {
     await scanner.start();
   } finally {
-    await connection.disconnect();
+    await bus.connection.disconnect();
   }
   const { status, sharedIds } = scanner.getState();
   sharedIds.forEach(({ slaveId }) => console.error(`two devices may share slaveId ${slaveId}`));

@@ -22,13 +22,13 @@ export async function runSendCommand(args: string[]): Promise<void> {
   });
   const { portPath, baudRate } = parsePortOptions(values);
   const timeoutMs = parseIntegerOption('timeout', values.timeout, RESPONSE_TIMEOUT_RANGE_MS);
-  const { connection, queue } = await openBus(portPath, baudRate);
+  const { connection, requestQueue } = await openBus(portPath, baudRate);
   try {
     let lineNumber = 0;
     for await (const line of createInterface({ input: process.stdin })) {
       lineNumber++;
       if (line.trim() !== '') {
-        const result = await queue.send(parseRequest(line, lineNumber), { timeoutMs });
+        const result = await requestQueue.send(parseRequest(line, lineNumber), { timeoutMs });
         printJsonLine(formatResult(result));
       }
     }

@@ -7,7 +7,7 @@ import { useSettings } from '../context/SettingsContext';
 
 /** Writes each change of the saved data to storage, and passes the settings to the services. */
 export function useSavedDataEffects(): void {
-  const { storage, requestQueue, trafficLog, platform } = useServices();
+  const { storage, requestQueue, trafficLog, alarmTracker, platform } = useServices();
   const profiles = useProfiles();
   const quickMessages = useQuickMessages();
   const settings = useSettings();
@@ -19,7 +19,8 @@ export function useSavedDataEffects(): void {
   useEffect(() => {
     requestQueue.applySettings(settings);
     trafficLog.applySettings(settings);
-  }, [requestQueue, trafficLog, settings]);
+    alarmTracker.applySettings(settings);
+  }, [requestQueue, trafficLog, alarmTracker, settings]);
 
   useEffect(() => {
     void platform.display.setKeepAwake('settings', settings.keepAwake);

@@ -8,7 +8,7 @@ export const WRITE_RESPONSE_LENGTH = 8;
 /** Slave ID, function code and byte count. */
 export const READ_HEADER_LENGTH = 3;
 /** Slave ID, function code, MEI type, ID code, conformity, more follows, next object, object count. */
-export const DEVICE_ID_HEADER_LENGTH = 8;
+const DEVICE_ID_HEADER_LENGTH = 8;
 
 function getDeviceIdResponseLength(bytes: Uint8Array, offset: number): number {
   const objectCount = bytes[offset + DEVICE_ID_HEADER_LENGTH - 1] ?? 0;

@@ -23,7 +23,7 @@ function removeFloat32Noise(value: number): number {
 }
 
 /** Returns the value after the bit field, and before scale and offset. */
-export function getRawValue(
+function getRawValue(
   { dataType, wordOrder, bitOffset, bitCount }: ValueFormat,
   words: readonly number[],
 ): RegisterValue {

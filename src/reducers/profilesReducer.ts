@@ -1,7 +1,7 @@
 import { profileSchema, type Profile } from '../models/profile';
 import { upsertById } from './upsertById';
 
-export type ProfilesAction = { type: 'save'; profile: Profile } | { type: 'delete'; id: string };
+type ProfilesAction = { type: 'save'; profile: Profile } | { type: 'delete'; id: string };
 
 export function reduceProfiles(profiles: Profile[], action: ProfilesAction): Profile[] {
   switch (action.type) {

@@ -2,7 +2,7 @@ import { moveElement } from '../models/moveElement';
 import { quickMessageSchema, type QuickMessage } from '../models/quickMessage';
 import { upsertById } from './upsertById';
 
-export type QuickMessagesAction =
+type QuickMessagesAction =
   | { type: 'save'; message: Omit<QuickMessage, 'order'> }
   | { type: 'delete'; id: string }
   | { type: 'move'; index: number; offset: -1 | 1 };

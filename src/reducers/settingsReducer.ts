@@ -1,7 +1,7 @@
 import type { ControlLines, SerialConfig } from '../models/serialConfig';
 import { settingsSchema, type Settings } from '../models/settings';
 
-export type SettingsAction =
+type SettingsAction =
   | { type: 'update'; changes: Partial<Settings> }
   | { type: 'saveDeviceConfig'; deviceKey: string; config: SerialConfig }
   | { type: 'saveControlLines'; deviceKey: string; controlLines: ControlLines };

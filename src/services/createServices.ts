@@ -1,34 +1,59 @@
+import { EMPTY_REPORT_FORM, type ReportForm } from '../models/report/report';
 import type { Platform } from '../platform/Platform';
+import { BuilderSender } from './bus/BuilderSender';
 import { createBusServices } from './BusServices';
 import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
-import {
-  createDiscoveryServices,
-  type DiscoveryServices,
-} from './discovery/createDiscoveryServices';
-import { createEvidenceServices, type EvidenceServices } from './evidence/createEvidenceServices';
-import { createMonitorServices, type MonitorServices } from './monitor/createMonitorServices';
-import { createQuickServices, type QuickServices } from './quick/createQuickServices';
+import { DeviceScanner } from './discovery/DeviceScanner';
+import { Sniffer } from './discovery/Sniffer';
+import { ReadingHistory } from './history/ReadingHistory';
+import { AlarmTracker } from './monitor/AlarmTracker';
+import { Poller } from './monitor/Poller';
+import { RegisterWriter } from './monitor/RegisterWriter';
+import { QuickMessageRunner } from './quick/QuickMessageRunner';
+import { Recorder } from './recording/Recorder';
+import { RecordingStorage } from './recording/RecordingStorage';
 import { SavedDataStorage } from './storage/SavedDataStorage';
+import { Store } from './Store';
 import { TrafficLog } from './terminal/TrafficLog';
 
-export interface Services
-  extends CoreServices, MonitorServices, EvidenceServices, DiscoveryServices, QuickServices {
-  bleScanner: BleScanner;
+export interface Services extends CoreServices {
   storage: SavedDataStorage;
+  bleScanner: BleScanner;
+  builderSender: BuilderSender;
+  quickMessageRunner: QuickMessageRunner;
+  deviceScanner: DeviceScanner;
+  sniffer: Sniffer;
+  poller: Poller;
+  registerWriter: RegisterWriter;
+  readingHistory: ReadingHistory;
+  alarmTracker: AlarmTracker;
+  recordingStorage: RecordingStorage;
+  recorder: Recorder;
+  /** Outlasts the Report screen, so that leaving it loses no text. */
+  reportForm: Store<ReportForm>;
 }
 
+/** Call it once per platform: the services subscribe to it and are never disposed. */
 export function createServices(platform: Platform): Services {
   const bus = createBusServices(platform);
   const core = { ...bus, platform, trafficLog: new TrafficLog(bus) };
-  const monitor = createMonitorServices(core);
+  const poller = new Poller(core);
+  const recordingStorage = new RecordingStorage(platform);
   return {
     ...core,
-    ...monitor,
-    ...createEvidenceServices({ ...core, ...monitor }),
-    ...createDiscoveryServices(core),
-    ...createQuickServices(core),
-    bleScanner: new BleScanner(platform),
     storage: new SavedDataStorage(platform.documentFiles),
+    bleScanner: new BleScanner(platform),
+    builderSender: new BuilderSender(core),
+    quickMessageRunner: new QuickMessageRunner(core),
+    deviceScanner: new DeviceScanner(core),
+    sniffer: new Sniffer(core),
+    poller,
+    registerWriter: new RegisterWriter(core, poller),
+    readingHistory: new ReadingHistory(poller),
+    alarmTracker: new AlarmTracker(core, poller),
+    recordingStorage,
+    recorder: new Recorder(core, poller, recordingStorage),
+    reportForm: new Store(EMPTY_REPORT_FORM),
   };
 }

@@ -7,11 +7,9 @@ import { buildProfile } from '../pollingFixture';
 import { connectToPymodbus } from './connectToPymodbus';
 
 let bus;
-let services;
 
 beforeAll(async () => {
   bus = await connectToPymodbus();
-  services = { ...bus.platform, connection: bus.connection, requestQueue: bus.queue };
 });
 afterAll(() => bus?.closeAll());
 
@@ -23,13 +21,13 @@ it('polls int16, and float32 in both word orders', async () => {
     { address: 4, dataType: 'float32', wordOrder: 'CD_AB' },
   ]);
 
-  const readings = await pollCycles(new Poller(services), profile, 1);
+  const readings = await pollCycles(new Poller(bus), profile, 1);
 
   expect(readings.map(({ value }) => value)).toEqual([25.3, -12.5, 230.1, -49.98]);
 });
 
 it('fails only the unmapped address of a merged read', async () => {
-  const readings = await pollCycles(new Poller(services), buildProfile([198, 199, 200]), 1);
+  const readings = await pollCycles(new Poller(bus), buildProfile([198, 199, 200]), 1);
 
   expect(readings.map(({ status }) => status)).toEqual(['ok', 'ok', 'exception']);
 });
@@ -39,7 +37,7 @@ it('writes a scaled value and reads it back', async () => {
     { address: 50, dataType: 'int16', scale: 0.1, unit: '°C', isWritable: true },
   ]);
   const [register] = profile.registers;
-  const writer = new RegisterWriter(services, new Poller(services));
+  const writer = new RegisterWriter(bus, new Poller(services));
 
   const write = await writer.writeRegister(
     profile,

@@ -8,7 +8,7 @@ beforeAll(async () => {
 afterAll(() => bus?.closeAll());
 
 function sendRead(fc, address, quantity) {
-  return bus.queue.send({ slaveId: 1, fc, address, quantity, values: null });
+  return bus.requestQueue.send({ slaveId: 1, fc, address, quantity, values: null });
 }
 
 it.each([
@@ -32,7 +32,7 @@ it.each([
   [15, 1, 110, [1, 1, 0, 1, 0, 0, 1, 0, 1, 1]],
   [16, 3, 110, [1, 0x8000, 0xffff]],
 ])('writes with FC%d and reads the values back with FC%d', async (fc, readFc, address, values) => {
-  const result = await bus.queue.send({ slaveId: 1, fc, address, quantity: null, values });
+  const result = await bus.requestQueue.send({ slaveId: 1, fc, address, quantity: null, values });
 
   expect(result.status).toBe('ok');
   expect(await sendRead(readFc, address - 1, values.length + 2)).toMatchObject({
@@ -51,11 +51,16 @@ it('writes and reads in one exchange with FC23', async () => {
     values: [7, 8],
   };
 
-  expect(await bus.queue.send(request)).toMatchObject({ status: 'ok', data: [0, 7, 8, 0] });
+  expect(await bus.requestQueue.send(request)).toMatchObject({ status: 'ok', data: [0, 7, 8, 0] });
 });
 
 it('reads the basic identification with FC43', async () => {
-  const result = await bus.queue.send({ slaveId: 1, fc: 43, readDeviceIdCode: 1, objectId: 0 });
+  const result = await bus.requestQueue.send({
+    slaveId: 1,
+    fc: 43,
+    readDeviceIdCode: 1,
+    objectId: 0,
+  });
 
   expect(result.status).toBe('ok');
   expect(String.fromCharCode(...result.data)).toBe(
@@ -70,6 +75,8 @@ it('reports exception 02 for an unmapped address', async () => {
 it('times out on an absent slave and then reads the present one', async () => {
   const request = { slaveId: 9, fc: 3, address: 0, quantity: 1, values: null };
 
-  expect(await bus.queue.send(request, { timeoutMs: 300 })).toMatchObject({ status: 'timeout' });
+  expect(await bus.requestQueue.send(request, { timeoutMs: 300 })).toMatchObject({
+    status: 'timeout',
+  });
   expect(await sendRead(3, 0, 1)).toMatchObject({ status: 'ok', data: [253] });
 });

@@ -17,9 +17,9 @@ async function startTappedBus() {
   const bus = await startSocatPair(tap.slavePath);
   cleanupSteps.unshift(bus.stopPair);
   cleanupSteps.unshift(await startPymodbusSlave(bus.slavePath));
-  const { platform, connection, queue } = await openBus(tap.masterPath, 9600);
-  cleanupSteps.unshift(() => connection.disconnect());
-  const sniffer = new Sniffer({ ...platform, connection, requestQueue: queue });
+  const bus = await openBus(tap.masterPath, 9600);
+  cleanupSteps.unshift(() => bus.connection.disconnect());
+  const sniffer = new Sniffer(bus);
   await sniffer.start();
   return { sniffer, masterPath: bus.masterPath };
 }

@@ -3,10 +3,7 @@ import { useState, type ReactElement, type RefObject } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog(props: {
-  onConfirm: () => void;
-  onDismiss: () => void;
-}): ReactElement {
+function DiscardDialog(props: { onConfirm: () => void; onDismiss: () => void }): ReactElement {
   return (
     <ConfirmDialog
       title="Discard changes?"

@@ -7,7 +7,7 @@ import { waitForDelay } from '../timers';
 export const BLE_SCAN_DURATION_MS = 10_000;
 const PUBLISH_INTERVAL_MS = 250;
 
-export interface BleScanState {
+interface BleScanState {
   phase: 'idle' | 'scanning' | 'finished';
   elapsedMs: number;
   /** Recognised modules first, then in the order of discovery, so a changing RSSI moves no row. */

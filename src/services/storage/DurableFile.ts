@@ -1,6 +1,6 @@
 import type { FileStore } from '../../platform/FileStore';
 
-export interface LoadedFile<Content> {
+interface LoadedFile<Content> {
   /** null if no readable version exists. */
   content: Content | null;
   /** The name under which an unreadable file was kept. */
