@@ -1,7 +1,7 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../dev/simulator/simpleSlave';
+import type { RegisterReading } from '../src/models/monitor/reading';
 import { createProfile, type Profile } from '../src/models/profile';
-import type { RegisterReading } from '../src/models/reading';
 import { createRegister, type RegisterDef } from '../src/models/register';
 import { Poller } from '../src/services/monitor/Poller';
 

@@ -1,5 +1,10 @@
 import { format, TextDecoder } from 'node:util';
 
+import { NativeModules } from 'react-native';
+
+// react-native-ble-plx reads its native module once, at import; createBleFixture fills it in.
+NativeModules.BlePlx = {};
+
 // Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder, not the one that jest-expo
 // installs. The phone has no Buffer, so there the library uses its own decoders.
 Object.assign(globalThis, { TextDecoder });

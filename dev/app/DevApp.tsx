@@ -4,9 +4,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../App';
 import { createServices } from '../../src/services/createServices';
-import { SimulatorPanel } from './SimulatorPanel';
 import { createDevPlatform } from './createDevPlatform';
 import { createPanelSections } from './panelControls';
+import { SimulatorPanel } from './SimulatorPanel';
 
 const platform = createDevPlatform();
 const services = createServices(platform);

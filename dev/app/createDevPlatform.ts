@@ -1,15 +1,15 @@
 import { Paths } from 'expo-file-system';
 import { Platform as ReactNativePlatform } from 'react-native';
 
-import type { Platform } from '../../src/platform/Platform';
+import { createPdfPrinter, filePicker, shareSheet } from '../../src/platform/native/fileExchange';
 import { NativeAppLifecycle } from '../../src/platform/native/NativeAppLifecycle';
 import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
-import { createPdfPrinter, filePicker, shareSheet } from '../../src/platform/native/fileExchange';
 import { clipboard, createDisplay } from '../../src/platform/native/systemControls';
+import type { Platform } from '../../src/platform/Platform';
 import { systemClock } from '../../src/platform/systemClock';
+import { createFakeTransports, type FakeTransports } from '../fakes/createFakeTransports';
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { PhoneClock } from '../fakes/PhoneClock';
-import { createFakeTransports, type FakeTransports } from '../fakes/createFakeTransports';
 import { FakeSystemSettings } from '../fakes/systemFakes';
 import { createBrowserAdapters, type HostAdapters } from './browserAdapters';
 

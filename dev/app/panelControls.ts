@@ -1,7 +1,7 @@
-import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import type { FakeTransports } from '../fakes/createFakeTransports';
-import type { FaultInjector } from '../simulator/FaultInjector';
+import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
+import type { FaultInjector } from '../simulator/FaultInjector';
 
 const SLAVE_DEVICE_FAILURE = 0x04;
 /** Longer than the app's default response timeout. */

@@ -1,4 +1,4 @@
-import type { BleProfile } from '../../src/models/bleDevice';
+import type { BleProfile } from '../../src/models/connection/bleDevice';
 import type { BleSerial, BleSerialEvents } from '../../src/platform/BleSerial';
 import type { Clock } from '../../src/platform/Clock';
 import { EventEmitter } from '../../src/platform/EventSource';

@@ -1,11 +1,11 @@
+import type { UsbDevice } from '../../src/models/connection/usbDevice';
 import type { ControlLines, SerialConfig } from '../../src/models/serialConfig';
-import type { UsbDevice } from '../../src/models/usbDevice';
 import type { Clock } from '../../src/platform/Clock';
 import { EventEmitter } from '../../src/platform/EventSource';
 import type { SerialPort, SerialPortEvents } from '../../src/platform/SerialPort';
 import { TransportError } from '../../src/platform/TransportError';
-import type { BusPort, SimulatedBus } from '../simulator/SimulatedBus';
 import type { UsbAdapter } from '../simulator/devices/usbAdapters';
+import type { BusPort, SimulatedBus } from '../simulator/SimulatedBus';
 import { WriteRecorder } from './WriteRecorder';
 
 const FIRST_DEVICE_NUMBER = 1002;

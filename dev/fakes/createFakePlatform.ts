@@ -1,14 +1,14 @@
 import type { Platform } from '../../src/platform/Platform';
 import type { SimulatedBus } from '../simulator/SimulatedBus';
-import { FakeAppLifecycle } from './FakeAppLifecycle';
-import { FakeClock } from './FakeClock';
-import { FakeFileStore } from './FakeFileStore';
-import { PhoneClock } from './PhoneClock';
 import {
   createFakeTransports,
   type FakeTransportOptions,
   type FakeTransports,
 } from './createFakeTransports';
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeClock } from './FakeClock';
+import { FakeFileStore } from './FakeFileStore';
+import { PhoneClock } from './PhoneClock';
 import {
   FakeClipboard,
   FakeDisplay,

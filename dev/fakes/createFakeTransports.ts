@@ -1,11 +1,11 @@
 import type { Clock } from '../../src/platform/Clock';
-import type { SimulatedSlave } from '../simulator/SimulatedSlave';
 import { createSimulator, type Simulator } from '../simulator/createSimulator';
 import {
   ADAPTER_NAMES,
   createUsbAdapter,
   type AdapterOptions,
 } from '../simulator/devices/usbAdapters';
+import type { SimulatedSlave } from '../simulator/SimulatedSlave';
 import { FakeBleSerial } from './FakeBleSerial';
 import { FakeSerialPort } from './FakeSerialPort';
 

@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
+import type { RegisterReading } from '../../src/models/monitor/reading';
 import { profileSchema, type Profile } from '../../src/models/profile';
-import type { RegisterReading } from '../../src/models/reading';
 import { Poller } from '../../src/services/monitor/Poller';
 import { parseIntegerOption, parsePortOptions, PORT_OPTIONS, printJsonLine } from './commandLine';
 import { openBus } from './openBus';

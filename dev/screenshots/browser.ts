@@ -23,6 +23,8 @@ const CHROMIUM_FLAGS = [
   '--disable-sync',
   '--system-font-family=Roboto',
 ];
+/** In a browser only, an animated SVG, such as a progress ring, passes this Android prop to the DOM. */
+const SVG_ATTRIBUTE_WARNING = /non-boolean attribute.*collapsable/s;
 
 interface DevAppOptions {
   /** A dev server that already listens on this port is reused and left running. */
@@ -134,7 +136,7 @@ function collectErrors(page: Page): string[] {
   };
   page.on('pageerror', (error) => recordError(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error') {
+    if (message.type() === 'error' && !SVG_ATTRIBUTE_WARNING.test(message.text())) {
       recordError(message.text());
     }
   });

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { runInDevApp, saveScreenshot } from './browser';
+import { pressSimulatorControl, runInDevApp, saveScreenshot, setAppViewport } from './browser';
 import { enterText, pressControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.argv[2] ?? path.resolve(__dirname, '../../docs/images');
@@ -88,12 +88,23 @@ async function captureDeviceScan(page: Page): Promise<void> {
   await captureScreen(page, 'find-devices');
 }
 
+async function captureListen(page: Page): Promise<void> {
+  await pressControls(page, 'Back', 'Connect tab', 'Connect to FTDI FT232R', 'Modbus tab');
+  await pressSimulatorControl(page, 'Second master on FTDI');
+  await pressControls(page, 'Listen', 'Start', 'Detect settings');
+  await waitForText(page, /Slave 37, read/);
+  await setAppViewport(page, { width: VIEWPORT.height, height: VIEWPORT.width });
+  await page.waitForTimeout(3000);
+  await captureScreen(page, 'listen');
+}
+
 async function captureScreens(): Promise<void> {
   const errors = await runInDevApp({ port: SERVER_PORT, viewport: VIEWPORT }, async (page) => {
     await captureTerminal(page);
     await captureBuilder(page);
     await captureMonitor(page);
     await captureDeviceScan(page);
+    await captureListen(page);
   });
   if (errors.length > 0) {
     throw new Error(`the page reported ${errors.length} errors`);

@@ -1,5 +1,5 @@
-import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import type { SerialConfig } from '../../src/models/serialConfig';
+import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import { splitBytes } from './splitBytes';
 import { canDecode, getByteEndMs, overlapsInterval, type Transmission } from './transmission';
 

@@ -1,7 +1,7 @@
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
 import { FakeClock } from '../fakes/FakeClock';
-import { SimulatedBus } from './SimulatedBus';
 import { createSimpleSlave } from './simpleSlave';
+import { SimulatedBus } from './SimulatedBus';
 
 const READ_REQUEST = '01 03 00 00 00 01 84 0A';
 const READ_RESPONSE = '01 03 02 00 FD 79 C5';

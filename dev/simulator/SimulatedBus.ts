@@ -3,10 +3,10 @@ import { EXCEPTION_FLAG } from '../../src/modbus/exceptions';
 import { BROADCAST_SLAVE_ID, MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../../src/modbus/limits';
 import type { SerialConfig } from '../../src/models/serialConfig';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
+import { executeRequest } from './executeRequest';
 import { FaultInjector } from './FaultInjector';
 import { Receiver, type PortOptions } from './Receiver';
 import type { SimulatedSlave } from './SimulatedSlave';
-import { executeRequest } from './executeRequest';
 import {
   canDecode,
   createTransmission,

@@ -1,9 +1,6 @@
 import type { ModbusRequest } from '../../src/modbus/request';
 import type { SerialConfig } from '../../src/models/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
-import { SecondMaster } from './SecondMaster';
-import { SimulatedBus } from './SimulatedBus';
-import type { SimulatedSlave } from './SimulatedSlave';
 import {
   createEsp32Module,
   createHm10Module,
@@ -17,6 +14,9 @@ import { createEnergyMeter } from './devices/energyMeter';
 import { createRelayBoard } from './devices/relayBoard';
 import { createSensor } from './devices/sensor';
 import type { AdapterName } from './devices/usbAdapters';
+import { SecondMaster } from './SecondMaster';
+import { SimulatedBus } from './SimulatedBus';
+import type { SimulatedSlave } from './SimulatedSlave';
 
 const FTDI_BUS_CONFIG: SerialConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };
 

@@ -2,7 +2,7 @@ import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import { createId } from '../models/id';
 import type { Profile } from '../models/profile';
-import { createUniqueName } from '../models/uniqueName';
+import { createUniqueName } from '../models/profiles/uniqueName';
 
 /** Returns a function that saves a copy of source under a new ID and an unused name, so it overwrites nothing. */
 export function useAddProfile(): (source: Profile) => Profile {

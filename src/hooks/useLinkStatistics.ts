@@ -1,5 +1,5 @@
 import { useServices } from '../context/ServicesContext';
-import { EMPTY_LINK_STATISTICS, type LinkStatistics } from '../models/linkStatistics';
+import { EMPTY_LINK_STATISTICS, type LinkStatistics } from '../models/monitor/linkStatistics';
 import { useStore } from './useStore';
 
 /** The statistics are empty unless this profile was the last one to be polled. */

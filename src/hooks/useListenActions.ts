@@ -1,8 +1,8 @@
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
-import { formatTraffic, type ObservedRange } from '../models/busTraffic';
-import { listObservedRegisters } from '../models/discoveredProfile';
+import { formatTraffic, type ObservedRange } from '../models/discovery/busTraffic';
+import { listObservedRegisters } from '../models/discovery/discoveredProfile';
 import { formatSerialConfig } from '../models/serialConfig';
 import { createFileName } from '../models/text';
 import { useOpenDiscoveredProfile } from './useOpenDiscoveredProfile';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { LogEntry } from '../models/logEntry';
+import type { LogEntry } from '../models/terminal/logEntry';
 import type { Unsubscribe } from '../platform/EventSource';
 
 const skipSubscription = (): Unsubscribe => () => {};

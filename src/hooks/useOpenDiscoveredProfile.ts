@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
-import { createDiscoveredProfile, type Discovery } from '../models/discoveredProfile';
+import { createDiscoveredProfile, type Discovery } from '../models/discovery/discoveredProfile';
 import { MAX_PROFILE_REGISTER_COUNT } from '../models/profile';
 
 /** Returns a function that opens an unsaved profile in the editor, or shows a notice and returns false. */

@@ -1,8 +1,8 @@
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettingsDispatch } from '../context/SettingsContext';
+import { getUsbDeviceKey } from '../models/connection/usbDevice';
 import { formatSerialConfig, type ControlLines, type SerialConfig } from '../models/serialConfig';
-import { getUsbDeviceKey } from '../models/usbDevice';
 
 interface PortSettings {
   changeConfig: (config: SerialConfig) => Promise<boolean>;

@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
+import { describeWrite, type RegisterWrite } from '../models/monitor/registerWrite';
 import type { Profile } from '../models/profile';
 import type { RegisterDef } from '../models/register';
-import { describeWrite, type RegisterWrite } from '../models/registerWrite';
 
 interface RegisterWriteControl {
   /** null until the write and its read-back have ended. */

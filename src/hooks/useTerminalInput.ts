@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
-import { addToHistory, encodeTerminalInput, type TerminalInput } from '../models/terminalInput';
+import {
+  addToHistory,
+  encodeTerminalInput,
+  type TerminalInput,
+} from '../models/terminal/terminalInput';
 
 interface TerminalInputState {
   input: TerminalInput;

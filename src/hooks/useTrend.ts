@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import type { RegisterDef } from '../models/register';
-import type { Trend, TrendWindow } from '../models/trend';
+import type { Trend, TrendWindow } from '../models/trend/trend';
 
 /** Re-renders only for these registers. The array must be memoised. */
 export function useTrend(profileId: string, registers: RegisterDef[], window: TrendWindow): Trend {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { UsbDevice } from '../models/usbDevice';
+import type { UsbDevice } from '../models/connection/usbDevice';
 
 /** Returns the attached USB devices, and follows them as they come and go. */
 export function useUsbDevices(): UsbDevice[] {

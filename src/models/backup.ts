@@ -3,9 +3,9 @@ import { decodeFileText } from './import/decodeFileText';
 import { describeSchemaError, parseJsonObject } from './import/json';
 import { findVersionError } from './import/profileJson';
 import type { ParseResult } from './numberText';
+import { createUniqueName, removeNameSuffix } from './profiles/uniqueName';
 import { FORMAT_VERSION, savedDataSchema, type SavedData } from './savedData';
 import type { Settings } from './settings';
-import { createUniqueName, removeNameSuffix } from './uniqueName';
 
 /** A profile of 2000 registers takes about 0.7 MB. */
 export const MAX_BACKUP_SIZE_MB = 50;

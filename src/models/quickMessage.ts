@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { writeFormatSchema } from './builder/writeValues';
 import { parseHex } from './hex';
 import { LINE_ENDING_TEXT, lineEndingSchema } from './lineEnding';
 import { modbusRequestSchema } from './modbusRequest';
 import { createIntegerSchema, type Range } from './range';
-import { writeFormatSchema } from './writeValues';
 
 export const STEP_DELAY_RANGE_MS: Range = { min: 0, max: 60000 };
 

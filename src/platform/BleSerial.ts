@@ -1,4 +1,4 @@
-import type { BleDevice, BleProfile } from '../models/bleDevice';
+import type { BleDevice, BleProfile } from '../models/connection/bleDevice';
 import type { EventSource } from './EventSource';
 
 export interface BleSerialEvents {

@@ -1,4 +1,4 @@
-import { moveElement } from '../models/moveElement';
+import { moveElement } from '../models/quick/moveElement';
 import { quickMessageSchema, type QuickMessage } from '../models/quickMessage';
 import { upsertById } from './upsertById';
 

@@ -16,8 +16,8 @@ import {
   DEFAULT_REQUEST_DRAFT,
   parseRequestDraft,
   type RequestDraft,
-} from '../models/requestDraft';
-import type { DisplayFormat } from '../models/responseValues';
+} from '../models/builder/requestDraft';
+import type { DisplayFormat } from '../models/builder/responseValues';
 
 type Props = StaticScreenProps<{ request: ModbusRequest } | undefined>;
 

@@ -14,7 +14,7 @@ import { useConnection } from '../hooks/useConnection';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useListenActions } from '../hooks/useListenActions';
 import { useStore } from '../hooks/useStore';
-import { isAnsweredRange } from '../models/busTraffic';
+import { isAnsweredRange } from '../models/discovery/busTraffic';
 
 const VIEW_OPTIONS: Option<TrafficViewName>[] = [
   { value: 'traffic', label: 'Traffic' },

@@ -12,8 +12,8 @@ import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/profile';
+import { createNextRegister } from '../models/profiles/registerDraft';
 import type { RegisterDef } from '../models/register';
-import { createNextRegister } from '../models/registerDraft';
 import { upsertById } from '../reducers/upsertById';
 
 type Source = { profileId: string } | { draft: Profile };

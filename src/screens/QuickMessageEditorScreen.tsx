@@ -13,14 +13,14 @@ import { StepList } from '../components/quick/StepList';
 import { useShowNotice } from '../context/NoticeContext';
 import { useQuickMessages, useQuickMessagesDispatch } from '../context/QuickMessagesContext';
 import { useServices } from '../context/ServicesContext';
-import type { QuickMessage } from '../models/quickMessage';
+import type { RequestDraft } from '../models/builder/requestDraft';
+import { createUniqueName } from '../models/profiles/uniqueName';
 import {
   createMessageDraft,
   createNewMessageDraft,
   parseMessageDraft,
-} from '../models/quickMessageDraft';
-import type { RequestDraft } from '../models/requestDraft';
-import { createUniqueName } from '../models/uniqueName';
+} from '../models/quick/quickMessageDraft';
+import type { QuickMessage } from '../models/quickMessage';
 
 const KIND_OPTIONS: Option<QuickMessage['kind']>[] = [
   { value: 'raw', label: 'Raw' },

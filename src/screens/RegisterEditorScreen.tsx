@@ -14,9 +14,9 @@ import {
 import { RegisterRows, type RegisterFormProps } from '../components/profileEditor/RegisterRows';
 import { useSettings } from '../context/SettingsContext';
 import { describeAddress } from '../models/address';
+import { findRegisterErrors, normalizeRegister } from '../models/profiles/registerDraft';
+import { formatValueLabels, parseValueLabels } from '../models/profiles/valueLabelText';
 import { isNumericRegister, type RegisterDef } from '../models/register';
-import { findRegisterErrors, normalizeRegister } from '../models/registerDraft';
-import { formatValueLabels, parseValueLabels } from '../models/valueLabelText';
 
 type Props = StaticScreenProps<{ register: RegisterDef; isNew: boolean; profileSlaveId: number }>;
 

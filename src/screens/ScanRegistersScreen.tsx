@@ -9,7 +9,7 @@ import { ToolActions } from '../components/discovery/ToolActions';
 import { useServices } from '../context/ServicesContext';
 import { useScan } from '../hooks/useScan';
 import type { ReadFunctionCode } from '../modbus/request';
-import { findScanRangeError, type RegisterScanTarget } from '../models/registerScan';
+import { findScanRangeError, type RegisterScanTarget } from '../models/discovery/registerScan';
 import { RegisterScanner } from '../services/discovery/RegisterScanner';
 
 type Props = StaticScreenProps<{ slaveId: number; fc?: ReadFunctionCode } | undefined>;

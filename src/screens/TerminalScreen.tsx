@@ -13,8 +13,8 @@ import { TerminalMenu } from '../components/terminal/TerminalMenu';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
 import { useIsLandscape } from '../hooks/useIsLandscape';
-import { EMPTY_LOG_FILTER, type LogFilter } from '../models/logFilter';
-import type { DisplayMode } from '../models/logText';
+import { EMPTY_LOG_FILTER, type LogFilter } from '../models/terminal/logFilter';
+import type { DisplayMode } from '../models/terminal/logText';
 
 /** Below this content height, as on a phone in landscape or above a keyboard, controls fold away. */
 const COMPACT_HEIGHT = 360;

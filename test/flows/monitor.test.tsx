@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import * as registerDisplay from '../../src/models/registerDisplay';
+import * as registerDisplay from '../../src/models/monitor/registerDisplay';
 import { formatTime } from '../../src/models/text';
-import * as trendChart from '../../src/models/trendChart';
+import * as trendChart from '../../src/models/trend/trendChart';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import { advanceTime, openTab, pressControl } from '../renderApp';

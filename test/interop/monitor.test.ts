@@ -1,5 +1,5 @@
 import { pollCycles } from '../../dev/headless/poll';
-import { describeWrite } from '../../src/models/registerWrite';
+import { describeWrite } from '../../src/models/monitor/registerWrite';
 import { parseValueInput } from '../../src/models/valueInput';
 import { Poller } from '../../src/services/monitor/Poller';
 import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
@@ -37,7 +37,7 @@ it('writes a scaled value and reads it back', async () => {
     { address: 50, dataType: 'int16', scale: 0.1, unit: '°C', isWritable: true },
   ]);
   const [register] = profile.registers;
-  const writer = new RegisterWriter(bus, new Poller(services));
+  const writer = new RegisterWriter(bus, new Poller(bus));
 
   const write = await writer.writeRegister(
     profile,

@@ -1,5 +1,5 @@
 import { openBus } from '../../dev/headless/openBus';
-import { describeEntryOutcome, describeEntryRequest } from '../../src/models/busTraffic';
+import { describeEntryOutcome, describeEntryRequest } from '../../src/models/discovery/busTraffic';
 import { Sniffer } from '../../src/services/discovery/Sniffer';
 import { runMbpoll, startPymodbusSlave, startSocatPair } from './processes';
 
@@ -17,9 +17,9 @@ async function startTappedBus() {
   const bus = await startSocatPair(tap.slavePath);
   cleanupSteps.unshift(bus.stopPair);
   cleanupSteps.unshift(await startPymodbusSlave(bus.slavePath));
-  const bus = await openBus(tap.masterPath, 9600);
-  cleanupSteps.unshift(() => bus.connection.disconnect());
-  const sniffer = new Sniffer(bus);
+  const services = await openBus(tap.masterPath, 9600);
+  cleanupSteps.unshift(() => services.connection.disconnect());
+  const sniffer = new Sniffer(services);
   await sniffer.start();
   return { sniffer, masterPath: bus.masterPath };
 }

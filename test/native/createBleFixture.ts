@@ -1,6 +1,4 @@
-import { blePlxModule } from './registerBlePlxModule';
-
-import { PermissionsAndroid, Platform } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { FakeAppLifecycle } from '../../dev/fakes/FakeAppLifecycle';
@@ -15,7 +13,7 @@ export async function createBleFixture({ apiLevel = 36, ...peripheral } = {}) {
   const lifecycle = new FakeAppLifecycle();
   const ble = new BlePlxModuleDouble(clock);
   Object.assign(ble.peripheral, peripheral);
-  Object.assign(blePlxModule, ble.nativeModule);
+  Object.assign(NativeModules.BlePlx, ble.nativeModule);
   // Removes the previous test's listeners from the singleton.
   await new BleManager().destroy();
 

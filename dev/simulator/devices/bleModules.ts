@@ -1,4 +1,4 @@
-import type { BleDevice, BleProfile } from '../../../src/models/bleDevice';
+import type { BleDevice, BleProfile } from '../../../src/models/connection/bleDevice';
 import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/serialConfig';
 import type { Clock } from '../../../src/platform/Clock';
 import type { SimulatedBus } from '../SimulatedBus';

@@ -1,4 +1,4 @@
-import type { UsbDevice } from '../../../src/models/usbDevice';
+import type { UsbDevice } from '../../../src/models/connection/usbDevice';
 import type { PortOptions } from '../Receiver';
 import type { SimulatedBus } from '../SimulatedBus';
 

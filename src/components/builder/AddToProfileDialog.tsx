@@ -4,10 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import {
+  appendRegister,
+  type Interpretation,
+  type ValueBlock,
+} from '../../models/builder/responseValues';
 import { createId } from '../../models/id';
 import { createProfile, MAX_PROFILE_REGISTER_COUNT, type Profile } from '../../models/profile';
-import { appendRegister, type Interpretation, type ValueBlock } from '../../models/responseValues';
-import { createUniqueName } from '../../models/uniqueName';
+import { createUniqueName } from '../../models/profiles/uniqueName';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';

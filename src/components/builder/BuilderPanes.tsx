@@ -5,7 +5,7 @@ import { colors } from '../../constants/colors';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/request';
-import type { DisplayFormat, ValueBlock } from '../../models/responseValues';
+import type { DisplayFormat, ValueBlock } from '../../models/builder/responseValues';
 import { EmptyState } from '../common/EmptyState';
 import { FramePreview } from './FramePreview';
 import { MIN_SPLIT_WIDTH } from './paneLayout';

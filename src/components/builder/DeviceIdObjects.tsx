@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeviceIdObject } from '../../modbus/deviceIdentification';
-import { describeDeviceIdObject } from '../../models/describeDeviceIdObject';
+import { describeDeviceIdObject } from '../../models/builder/describeDeviceIdObject';
 import { AppText } from '../common/AppText';
 
 /** The objects of a device identification, one line each. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DisplayFormat } from '../../models/responseValues';
+import type { DisplayFormat } from '../../models/builder/responseValues';
 import { ActionMenu } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
 import { DATA_TYPE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';

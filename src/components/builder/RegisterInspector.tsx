@@ -12,7 +12,7 @@ import {
   listInterpretations,
   type Interpretation,
   type ValueBlock,
-} from '../../models/responseValues';
+} from '../../models/builder/responseValues';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { AddToProfileDialog } from './AddToProfileDialog';

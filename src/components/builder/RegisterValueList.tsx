@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { getRegisterCount } from '../../modbus/dataTypes';
+import type { WriteValues } from '../../models/builder/writeValues';
 import { splitIntoChunks } from '../../models/splitIntoChunks';
-import type { WriteValues } from '../../models/writeValues';
 import { AppButton } from '../common/AppButton';
 import { FieldError } from '../form/FieldError';
 import { rowStyles } from '../form/RowGroup';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MAX_VALUE_COUNT_BY_FC } from '../../modbus/validateRequest';
-import type { RequestDraft } from '../../models/requestDraft';
-import { writeFormatSchema, type WriteValues } from '../../models/writeValues';
+import type { RequestDraft } from '../../models/builder/requestDraft';
+import { writeFormatSchema, type WriteValues } from '../../models/builder/writeValues';
 import { WORD_ORDER_OPTIONS } from '../form/options';
 import { SelectRow } from '../form/Select';
 import { RegisterValueList } from './RegisterValueList';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { EXCEPTION_FLAG } from '../../modbus/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../modbus/limits';
+import type { DraftErrors, RequestDraft } from '../../models/builder/requestDraft';
 import { formatHexNumber } from '../../models/hex';
 import type { Range } from '../../models/range';
-import type { DraftErrors, RequestDraft } from '../../models/requestDraft';
 import { AddressRow } from '../form/AddressRow';
 import { NumberRow, NumberTextRow } from '../form/NumberRow';
 import type { Option } from '../form/options';

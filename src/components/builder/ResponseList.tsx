@@ -11,7 +11,7 @@ import {
   sliceBlock,
   type DisplayFormat,
   type ValueBlock,
-} from '../../models/responseValues';
+} from '../../models/builder/responseValues';
 import type { BuilderOutcome } from '../../services/bus/BuilderSender';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';

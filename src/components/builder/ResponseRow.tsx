@@ -12,7 +12,7 @@ import {
   formatWords,
   type DisplayFormat,
   type ValueBlock,
-} from '../../models/responseValues';
+} from '../../models/builder/responseValues';
 import { formatTime } from '../../models/text';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
 import type { ModbusRequest } from '../../modbus/request';
-import type { DisplayFormat } from '../../models/responseValues';
+import type { DisplayFormat } from '../../models/builder/responseValues';
 import type { Option } from '../form/options';
 
 export const FUNCTION_OPTIONS: Option<ModbusRequest['fc']>[] = [

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
-import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/bleDevice';
+import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDevice';
 import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';

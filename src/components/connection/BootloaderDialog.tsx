@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BOOTLOADER_BAUD_RATE } from '../../models/usbDevice';
+import { BOOTLOADER_BAUD_RATE } from '../../models/connection/usbDevice';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 export function BootloaderDialog(props: {

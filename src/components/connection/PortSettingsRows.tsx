@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
 import { useStore } from '../../hooks/useStore';
-import { isCdcBoard } from '../../models/usbDevice';
+import { isCdcBoard } from '../../models/connection/usbDevice';
 import { SwitchRow } from '../form/SwitchRow';
 import { SerialConfigRows } from './SerialConfigRows';
 

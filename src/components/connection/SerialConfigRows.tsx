@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { BOOTLOADER_BAUD_RATE } from '../../models/connection/usbDevice';
 import { BAUD_RATE_RANGE, STANDARD_BAUD_RATES, type SerialConfig } from '../../models/serialConfig';
-import { BOOTLOADER_BAUD_RATE } from '../../models/usbDevice';
 import { AppDialog } from '../common/AppDialog';
 import { NumberRow } from '../form/NumberRow';
 import type { Option } from '../form/options';

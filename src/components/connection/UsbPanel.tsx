@@ -4,7 +4,6 @@ import { useServices } from '../../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useUsbDevices } from '../../hooks/useUsbDevices';
-import { formatSerialConfig, type SerialConfig } from '../../models/serialConfig';
 import {
   BOOTLOADER_BAUD_RATE,
   formatUsbId,
@@ -13,7 +12,8 @@ import {
   getUsbDeviceName,
   isCdcBoard,
   type UsbDevice,
-} from '../../models/usbDevice';
+} from '../../models/connection/usbDevice';
+import { formatSerialConfig, type SerialConfig } from '../../models/serialConfig';
 import { Banner } from '../common/Banner';
 import { StatusLabel } from '../common/StatusLabel';
 import { LinkRow } from '../form/LinkRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sumDurationsMs, type ScanStepName } from '../../models/scanPlan';
+import { sumDurationsMs, type ScanStepName } from '../../models/discovery/scanPlan';
 import { formatSerialConfig } from '../../models/serialConfig';
 import type { DeviceScanState, ScanPosition } from '../../services/discovery/deviceScanState';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { findScanRangeError, type RegisterScanTarget } from '../../models/registerScan';
+import { findScanRangeError, type RegisterScanTarget } from '../../models/discovery/registerScan';
 import { AddressRow } from '../form/AddressRow';
 import { TABLE_OPTIONS } from '../form/options';
 import { RowGroup } from '../form/RowGroup';

@@ -10,7 +10,7 @@ import {
   parseSearchValue,
   type MatchFormat,
   type RegisterScanTarget,
-} from '../../models/registerScan';
+} from '../../models/discovery/registerScan';
 import type { RegisterScanner, RegisterScanState } from '../../services/discovery/RegisterScanner';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { formatAddress, TABLE_NAMES } from '../../models/address';
-import type { RegisterScanTarget } from '../../models/registerScan';
+import type { RegisterScanTarget } from '../../models/discovery/registerScan';
 import type { RegisterScanState } from '../../services/discovery/RegisterScanner';
 import { Banner } from '../common/Banner';
 import { InterruptionBanner } from './InterruptionBanner';

@@ -8,13 +8,13 @@ import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
 import { decodeValue } from '../../modbus/values';
 import { formatAddress } from '../../models/address';
-import { formatHexNumber } from '../../models/hex';
 import {
   formatTableValue,
   hasChanged,
   type ScannedRegister,
   type ValueMatch,
-} from '../../models/registerScan';
+} from '../../models/discovery/registerScan';
+import { formatHexNumber } from '../../models/hex';
 import { formatScaledValue } from '../../models/registerValue';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -6,7 +6,7 @@ import {
   describeEntryOutcome,
   describeEntryRequest,
   type TrafficEntry,
-} from '../../models/busTraffic';
+} from '../../models/discovery/busTraffic';
 import { formatHex } from '../../models/hex';
 import { formatTimestamp } from '../../models/text';
 import { AppIcon } from '../common/AppIcon';

@@ -9,7 +9,7 @@ import {
   describeObservedRange,
   getLatestValues,
   type ObservedRange,
-} from '../../models/busTraffic';
+} from '../../models/discovery/busTraffic';
 import { formatCount, formatTime } from '../../models/text';
 import type { ObservedSlave } from '../../services/discovery/TrafficRecord';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
-import { getEntrySlaveId, type TrafficEntry } from '../../models/busTraffic';
+import { getEntrySlaveId, type TrafficEntry } from '../../models/discovery/busTraffic';
 import type { SnifferState } from '../../services/discovery/Sniffer';
 import { EmptyState } from '../common/EmptyState';
 import { AutoscrollList, type AutoscrollState } from '../terminal/AutoscrollList';

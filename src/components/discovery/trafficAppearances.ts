@@ -1,4 +1,4 @@
-import type { TrafficStatus } from '../../models/busTraffic';
+import type { TrafficStatus } from '../../models/discovery/busTraffic';
 import type { StatusLabelProps } from '../common/StatusLabel';
 
 export const TRAFFIC_APPEARANCES: Record<TrafficStatus, Omit<StatusLabelProps, 'text'>> = {

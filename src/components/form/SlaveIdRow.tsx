@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { getSlaveIdRange } from '../../models/slaveId';
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
+import { getSlaveIdRange } from '../../models/slaveId';
 import { NumberRow } from './NumberRow';
 
 interface Props {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import { formatAddress } from '../../models/address';
-import { describeRegister } from '../../models/describeRegister';
+import { describeRegister } from '../../models/profiles/describeRegister';
 import { createTextMatcher } from '../../models/textSearch';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';

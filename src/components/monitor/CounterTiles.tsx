@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RequestCounts } from '../../models/linkStatistics';
+import type { RequestCounts } from '../../models/monitor/linkStatistics';
 import { StatTiles } from '../common/StatTiles';
 
 export function CounterTiles({ counts }: { counts: RequestCounts }): ReactElement {

@@ -7,7 +7,7 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
-import { groupFailures } from '../../models/readingProblems';
+import { groupFailures } from '../../models/monitor/readingProblems';
 import { formatCount } from '../../models/text';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

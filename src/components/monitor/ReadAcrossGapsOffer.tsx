@@ -3,7 +3,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useProfilesDispatch } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import { estimateCycle } from '../../models/pollPlan';
+import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import { formatCount } from '../../models/text';
 import { Banner } from '../common/Banner';

@@ -3,7 +3,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
-import { groupRegistersBySlave, type SlaveRegisters } from '../../models/pollPlan';
+import { groupRegistersBySlave, type SlaveRegisters } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
 import { CountedHeading } from '../common/CountedHeading';

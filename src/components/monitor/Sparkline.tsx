@@ -5,8 +5,8 @@ import { colors, type TextColor } from '../../constants/colors';
 import { useTrend } from '../../hooks/useTrend';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
-import { selectDefaultWindow } from '../../models/trend';
-import { createSparklinePath } from '../../models/trendChart';
+import { selectDefaultWindow } from '../../models/trend/trend';
+import { createSparklinePath } from '../../models/trend/trendChart';
 
 const HEIGHT = 20;
 const VIEW_BOX_SIZE = 1000;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import type { LinkStatistics, SlaveStatistics } from '../../models/linkStatistics';
+import type { LinkStatistics, SlaveStatistics } from '../../models/monitor/linkStatistics';
 import { formatCount } from '../../models/text';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { describeWriteLimits, getValueChoices } from '../../models/monitor/registerWrite';
 import type { RegisterDef } from '../../models/register';
-import { describeWriteLimits, getValueChoices } from '../../models/registerWrite';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
 import { Segments } from '../form/Segments';

@@ -1,9 +1,9 @@
 import type { TextColor } from '../../constants/colors';
-import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/alarm';
-import { getLastGoodReading } from '../../models/reading';
-import { describeFailureCause, READING_STATUS_NAMES } from '../../models/readingProblems';
+import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/monitor/alarm';
+import { getLastGoodReading } from '../../models/monitor/reading';
+import { describeFailureCause, READING_STATUS_NAMES } from '../../models/monitor/readingProblems';
+import { getValueDisplay } from '../../models/monitor/registerDisplay';
 import type { RegisterDef } from '../../models/register';
-import { getValueDisplay } from '../../models/registerDisplay';
 import { formatTime } from '../../models/text';
 import type { ReadingEntry } from '../../services/monitor/ReadingStore';
 import type { IconName } from '../common/AppIcon';

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
-import { getUsbTiming } from '../../models/linkTiming';
-import { estimateCycle } from '../../models/pollPlan';
+import { getUsbTiming } from '../../models/connection/linkTiming';
+import { estimateCycle } from '../../models/monitor/pollPlan';
 import { REQUEST_GAP_RANGE_MS, type Profile } from '../../models/profile';
 import { REGISTER_COUNT_RANGE } from '../../models/register';
 import type { SerialConfig } from '../../models/serialConfig';
 import { formatCount } from '../../models/text';
+import { AppText } from '../common/AppText';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { SerialConfigRows } from '../connection/SerialConfigRows';
 import { NumberRow } from '../form/NumberRow';
@@ -15,7 +16,6 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SwitchRow } from '../form/SwitchRow';
 import { TextRow } from '../form/TextRow';
-import { AppText } from '../common/AppText';
 
 interface Props {
   profile: Profile;

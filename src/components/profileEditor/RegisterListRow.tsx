@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { describeRegister } from '../../models/describeRegister';
+import { describeRegister } from '../../models/profiles/describeRegister';
 import type { RegisterDef } from '../../models/register';
 import { AppIcon } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '../../context/SettingsContext';
 import { getRegisterCount } from '../../modbus/dataTypes';
 import { MAX_SLAVE_ID } from '../../modbus/limits';
+import { getMultipleWriteFc } from '../../models/profiles/registerDraft';
 import {
   BIT_COUNT_RANGE,
   BIT_OFFSET_RANGE,
@@ -10,7 +11,6 @@ import {
   supportsBitField,
   supportsWriting,
 } from '../../models/register';
-import { getMultipleWriteFc } from '../../models/registerDraft';
 import { getSlaveIdRange } from '../../models/slaveId';
 import { NumberRow, OptionalNumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { getRegisterCount, type WordOrder } from '../../modbus/dataTypes';
 import { isBitFunctionCode } from '../../modbus/request';
+import type { RegisterErrors } from '../../models/profiles/registerDraft';
 import { isNumericRegister, REGISTER_COUNT_RANGE, type RegisterDef } from '../../models/register';
-import type { RegisterErrors } from '../../models/registerDraft';
 import { AddressRow } from '../form/AddressRow';
 import { NumberRow } from '../form/NumberRow';
 import { DATA_TYPE_OPTIONS, TABLE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';

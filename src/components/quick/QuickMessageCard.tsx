@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { describeQuickStep } from '../../models/describeQuickStep';
+import { describeQuickStep } from '../../models/quick/describeQuickStep';
 import type { QuickMessage } from '../../models/quickMessage';
 import { formatCount } from '../../models/text';
 import { ActionMenu, OverflowMenu, type MenuAction } from '../common/ActionMenu';

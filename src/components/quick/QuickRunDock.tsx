@@ -6,7 +6,11 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useStore } from '../../hooks/useStore';
-import { describeQuickRun, describeStepResponses, type QuickRun } from '../../models/quickRun';
+import {
+  describeQuickRun,
+  describeStepResponses,
+  type QuickRun,
+} from '../../models/quick/quickRun';
 import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { describeQuickStep } from '../../models/describeQuickStep';
+import { describeQuickStep } from '../../models/quick/describeQuickStep';
 import type { QuickStep } from '../../models/quickMessage';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppIcon } from '../common/AppIcon';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../models/id';
-import { moveElement } from '../../models/moveElement';
+import { moveElement } from '../../models/quick/moveElement';
 import {
   createNextStepDraft,
   parseStepDraft,
   type MessageDraft,
   type StepDraft,
-} from '../../models/quickMessageDraft';
+} from '../../models/quick/quickMessageDraft';
 import type { MenuAction } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
 import { RowGroup } from '../form/RowGroup';

@@ -1,4 +1,4 @@
-import type { QuickRunDescription } from '../../models/quickRun';
+import type { QuickRunDescription } from '../../models/quick/quickRun';
 import type { StatusLabelProps } from '../common/StatusLabel';
 
 export const RUN_APPEARANCES = {

@@ -3,7 +3,7 @@ import { useEffect, useReducer, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
-import { hasAlarmLimits } from '../../models/alarm';
+import { hasAlarmLimits } from '../../models/monitor/alarm';
 import type { Profile } from '../../models/profile';
 import { countOutcomes, OUTCOME_NAMES } from '../../models/report/report';
 import { captureReport } from '../../services/report/captureReport';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getSlaveId } from '../../models/pollPlan';
+import { getSlaveId } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
 import { Banner } from '../common/Banner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { Template } from '../../models/profiles/templates';
 import { formatSerialConfig } from '../../models/serialConfig';
-import type { Template } from '../../models/templates';
 import { formatCount } from '../../models/text';
 import type { IconName } from '../common/AppIcon';
 import { ListCard } from '../common/ListCard';

@@ -4,9 +4,9 @@ import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext'
 import { useServices } from '../../context/ServicesContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { joinProfiles } from '../../models/joinProfiles';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../../models/profile';
-import type { Template } from '../../models/templates';
+import { joinProfiles } from '../../models/profiles/joinProfiles';
+import type { Template } from '../../models/profiles/templates';
 import { AppButton } from '../common/AppButton';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

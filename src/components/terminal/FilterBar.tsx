@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { LogFilter } from '../../models/logFilter';
+import type { LogFilter } from '../../models/terminal/logFilter';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
 import { barStyles } from './barStyles';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CRC_LENGTH } from '../../modbus/crc';
 import { formatHex, suggestHexConversion } from '../../models/hex';
-import type { TerminalInput } from '../../models/terminalInput';
+import type { TerminalInput } from '../../models/terminal/terminalInput';
 import { formatCount } from '../../models/text';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useLogEntries } from '../../hooks/useLogEntries';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { createEntryFilter, type LogFilter } from '../../models/logFilter';
+import { createEntryFilter, type LogFilter } from '../../models/terminal/logFilter';
 import { EmptyState } from '../common/EmptyState';
 import { AutoscrollList, type AutoscrollState } from './AutoscrollList';
 import { LogRow } from './LogRow';

@@ -5,19 +5,19 @@ import { colors, type TextColor } from '../../constants/colors';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { isText } from '../../models/byteString';
+import { isText } from '../../models/terminal/byteString';
 import {
   DIRECTION_LABELS,
   getEntrySummary,
   type LogDirection,
   type LogEntry,
-} from '../../models/logEntry';
+} from '../../models/terminal/logEntry';
 import {
   formatByteStringHex,
   formatEntryText,
   getTextSpans,
   type DisplayMode,
-} from '../../models/logText';
+} from '../../models/terminal/logText';
 import { formatTimestamp } from '../../models/text';
 import { AppText } from '../common/AppText';
 import { getAnsiColor } from './ansiColors';

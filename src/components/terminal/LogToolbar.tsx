@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DisplayMode } from '../../models/logText';
+import type { DisplayMode } from '../../models/terminal/logText';
 import type { ButtonAction } from '../common/AppButton';
 import type { IconName } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';

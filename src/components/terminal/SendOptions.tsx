@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TerminalInput } from '../../models/terminalInput';
+import type { TerminalInput } from '../../models/terminal/terminalInput';
 import { LINE_ENDING_OPTIONS, type Option } from '../form/options';
 import { Segments } from '../form/Segments';
 import { Select } from '../form/Select';

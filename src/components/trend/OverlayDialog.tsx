@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { getQualifiedName } from '../../models/qualifiedName';
+import { getQualifiedName } from '../../models/profiles/qualifiedName';
 import type { RegisterDef } from '../../models/register';
 import { createTextMatcher } from '../../models/textSearch';
 import { AppDialog } from '../common/AppDialog';

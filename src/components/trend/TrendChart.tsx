@@ -3,9 +3,9 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { colors, seriesColors } from '../../constants/colors';
-import { ALARM_NAMES } from '../../models/alarm';
-import type { Trend } from '../../models/trend';
-import { createChartModel, formatAxisValue, getSeriesKey } from '../../models/trendChart';
+import { ALARM_NAMES } from '../../models/monitor/alarm';
+import type { Trend } from '../../models/trend/trend';
+import { createChartModel, formatAxisValue, getSeriesKey } from '../../models/trend/trendChart';
 
 const CHART_THEME = {
   background: colors.surface,

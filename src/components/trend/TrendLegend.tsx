@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { getQualifiedName } from '../../models/qualifiedName';
+import { getQualifiedName } from '../../models/profiles/qualifiedName';
 import { formatCount, formatTime } from '../../models/text';
-import type { Trend } from '../../models/trend';
-import { summarizeBuckets } from '../../models/trendStatistics';
+import type { Trend } from '../../models/trend/trend';
+import { summarizeBuckets } from '../../models/trend/trendStatistics';
 import { AppText } from '../common/AppText';
 
 /** Returns text such as "58 readings since 12:00:01, 2 gaps", or null if the first series is empty. */

@@ -6,7 +6,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTrend } from '../../hooks/useTrend';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
-import { findSameUnitRegisters, selectDefaultWindow } from '../../models/trend';
+import { findSameUnitRegisters, selectDefaultWindow } from '../../models/trend/trend';
 import { AppButton, type ButtonAction } from '../common/AppButton';
 import { DockedActions } from '../common/DockedActions';
 import { AlarmLimitsDialog } from './AlarmLimitsDialog';

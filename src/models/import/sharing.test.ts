@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { importText } from '../../../test/importText';
 import { DATA_TYPES, WORD_ORDERS } from '../../modbus/dataTypes';
+import { loadTemplates } from '../profiles/templates';
 import { createRegister, registerSchema } from '../register';
-import { loadTemplates } from '../templates';
 import { formatProfileCsv } from './profileCsv';
 import { formatProfileJson } from './profileJson';
 

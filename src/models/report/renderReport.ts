@@ -3,12 +3,12 @@ import { isSameDay } from 'date-fns/isSameDay';
 import Mustache from 'mustache';
 
 import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../address';
-import { describeAlarmLimits } from '../alarm';
-import type { SlaveStatistics } from '../linkStatistics';
-import { getSlaveId } from '../pollPlan';
+import { describeAlarmLimits } from '../monitor/alarm';
+import type { SlaveStatistics } from '../monitor/linkStatistics';
+import { getSlaveId } from '../monitor/pollPlan';
+import { formatValueWithUnit } from '../monitor/registerDisplay';
+import { describeWrite, type RegisterWrite } from '../monitor/registerWrite';
 import type { RegisterDef } from '../register';
-import { formatValueWithUnit } from '../registerDisplay';
-import { describeWrite, type RegisterWrite } from '../registerWrite';
 import { formatSerialConfig } from '../serialConfig';
 import { formatDateTime, formatTime } from '../text';
 import {

@@ -1,10 +1,10 @@
-import { ALARM_NAMES, findAlarm, hasAlarmLimits } from '../alarm';
-import type { LinkStatistics } from '../linkStatistics';
+import { ALARM_NAMES, findAlarm, hasAlarmLimits } from '../monitor/alarm';
+import type { LinkStatistics } from '../monitor/linkStatistics';
+import type { RegisterReading } from '../monitor/reading';
+import { describeFailureCause } from '../monitor/readingProblems';
+import type { RegisterWrite } from '../monitor/registerWrite';
 import type { Profile } from '../profile';
-import type { RegisterReading } from '../reading';
-import { describeFailureCause } from '../readingProblems';
 import type { RegisterDef } from '../register';
-import type { RegisterWrite } from '../registerWrite';
 import type { SerialConfig } from '../serialConfig';
 
 export interface ReportForm {

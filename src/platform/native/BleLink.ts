@@ -1,12 +1,12 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { ConnectionPriority, type BleManager, type Subscription } from 'react-native-ble-plx';
 
-import type { BleProfile } from '../../models/bleDevice';
+import type { BleProfile } from '../../models/connection/bleDevice';
 import {
   findSerialService,
   type GattCharacteristic,
   type SerialService,
-} from '../../models/bleModules';
+} from '../../models/connection/bleModules';
 import { TransportError } from '../TransportError';
 import { isDisconnectionError } from './bleErrors';
 import { createFragmentPrefixRemover } from './fragmentPrefix';

@@ -1,7 +1,7 @@
 import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 
-import type { BleProfile } from '../../models/bleDevice';
-import { detectAdvertisedProfile } from '../../models/bleModules';
+import type { BleProfile } from '../../models/connection/bleDevice';
+import { detectAdvertisedProfile } from '../../models/connection/bleModules';
 import type { AppLifecycle } from '../AppLifecycle';
 import type { BleSerial, BleSerialEvents } from '../BleSerial';
 import type { Clock } from '../Clock';

@@ -1,11 +1,11 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 
+import type { UsbDevice } from '../../models/connection/usbDevice';
 import {
   getCharacterTimeMs,
   type ControlLines,
   type SerialConfig,
 } from '../../models/serialConfig';
-import type { UsbDevice } from '../../models/usbDevice';
 import type { AppLifecycle } from '../AppLifecycle';
 import type { CancelTimer, Clock } from '../Clock';
 import { EventEmitter } from '../EventSource';

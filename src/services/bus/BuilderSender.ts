@@ -1,5 +1,5 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
-import type { RequestOutcome } from '../../models/requestOutcome';
+import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
 import { throttleNotification } from '../timers';

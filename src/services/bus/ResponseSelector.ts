@@ -8,7 +8,7 @@ import {
 } from '../../modbus/matchResponse';
 import { ResponseScanner, type LineState } from '../../modbus/ResponseScanner';
 import type { FailedResult } from '../../modbus/result';
-import type { LinkTiming } from '../../models/linkTiming';
+import type { LinkTiming } from '../../models/connection/linkTiming';
 import { diagnoseFailure } from './diagnoseFailure';
 import type { Transmission, UnansweredRequests } from './UnansweredRequests';
 

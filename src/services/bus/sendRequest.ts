@@ -1,5 +1,5 @@
 import type { ModbusRequest } from '../../modbus/request';
-import type { RequestOutcome } from '../../models/requestOutcome';
+import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import { readDeviceIdentification } from './readDeviceIdentification';
 import type { RequestQueue } from './RequestQueue';
 

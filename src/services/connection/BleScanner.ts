@@ -1,4 +1,4 @@
-import type { BleDevice } from '../../models/bleDevice';
+import type { BleDevice } from '../../models/connection/bleDevice';
 import type { Platform } from '../../platform/Platform';
 import { getTransportErrorCode, type TransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';

@@ -1,16 +1,16 @@
-import type { BleDevice } from '../../models/bleDevice';
-import { BLE_TIMING, getUsbTiming, type LinkTiming } from '../../models/linkTiming';
-import {
-  formatSerialConfig,
-  type ControlLines,
-  type SerialConfig,
-} from '../../models/serialConfig';
+import type { BleDevice } from '../../models/connection/bleDevice';
+import { BLE_TIMING, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
 import {
   getUsbDeviceKey,
   getUsbDeviceName,
   isCdcBoard,
   type UsbDevice,
-} from '../../models/usbDevice';
+} from '../../models/connection/usbDevice';
+import {
+  formatSerialConfig,
+  type ControlLines,
+  type SerialConfig,
+} from '../../models/serialConfig';
 import type { BleSerial } from '../../platform/BleSerial';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';

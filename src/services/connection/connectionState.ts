@@ -1,10 +1,10 @@
-import type { BleProfile } from '../../models/bleDevice';
+import type { BleProfile } from '../../models/connection/bleDevice';
+import type { UsbDevice } from '../../models/connection/usbDevice';
 import {
   DEFAULT_SERIAL_CONFIG,
   type ControlLines,
   type SerialConfig,
 } from '../../models/serialConfig';
-import type { UsbDevice } from '../../models/usbDevice';
 import type { TransportErrorCode } from '../../platform/TransportError';
 
 /** After a disconnection the fields still describe the last device, for Reconnect. */

@@ -1,5 +1,10 @@
-import { LISTEN_DURATION_MS, planScan, type ScanStep, type Sweep } from '../../models/scanPlan';
-import { listSearchConfigs } from '../../models/searchConfigs';
+import {
+  LISTEN_DURATION_MS,
+  planScan,
+  type ScanStep,
+  type Sweep,
+} from '../../models/discovery/scanPlan';
+import { listSearchConfigs } from '../../models/discovery/searchConfigs';
 import type { SerialConfig } from '../../models/serialConfig';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';

@@ -10,8 +10,8 @@ import {
 } from '../../modbus/matchResponse';
 import { isReadOnlyRequest } from '../../modbus/request';
 import { getExpectedResponseLength } from '../../modbus/responseLength';
-import type { ObservedExchange, TrafficStatus } from '../../models/busTraffic';
-import type { LinkTiming } from '../../models/linkTiming';
+import type { LinkTiming } from '../../models/connection/linkTiming';
+import type { ObservedExchange, TrafficStatus } from '../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../models/profile';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */

@@ -5,7 +5,7 @@ import type { Segment, SegmentHandler } from '../../modbus/FrameSplitter';
 import { answersRequest, hasExpectedHeader, isSameFrame } from '../../modbus/matchResponse';
 import type { ReadRequest } from '../../modbus/request';
 import type { ExceptionResult, OkResult } from '../../modbus/result';
-import type { ScanTiming } from '../../models/scanPlan';
+import type { ScanTiming } from '../../models/discovery/scanPlan';
 
 /** A frame may be an accident of noise if more unreadable bytes than this precede it. */
 const MAX_TRUSTED_NOISE_LENGTH = 16;

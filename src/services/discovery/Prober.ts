@@ -1,6 +1,10 @@
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
 import type { ReadRequest } from '../../modbus/request';
-import { MIN_GAP_SLOT_COUNT, type PlannedProbe, type ScanTiming } from '../../models/scanPlan';
+import {
+  MIN_GAP_SLOT_COUNT,
+  type PlannedProbe,
+  type ScanTiming,
+} from '../../models/discovery/scanPlan';
 import { waitForDelay } from '../timers';
 import { FrameReader } from './FrameReader';
 import { ProbeTracker, type ProbeListener } from './ProbeTracker';

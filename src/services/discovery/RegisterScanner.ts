@@ -1,5 +1,5 @@
+import type { RegisterScanTarget, ScannedRegister } from '../../models/discovery/registerScan';
 import type { Range } from '../../models/range';
-import type { RegisterScanTarget, ScannedRegister } from '../../models/registerScan';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
 import { throttleNotification } from '../timers';

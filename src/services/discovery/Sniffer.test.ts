@@ -1,7 +1,7 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { appendCrc } from '../../modbus/crc';
-import { getLatestValues } from '../../models/busTraffic';
+import { getLatestValues } from '../../models/discovery/busTraffic';
 import { parseHex } from '../../models/hex';
 import { Sniffer } from './Sniffer';
 

@@ -1,5 +1,5 @@
-import type { ObservedExchange } from '../../models/busTraffic';
-import { listSearchConfigs } from '../../models/searchConfigs';
+import type { ObservedExchange } from '../../models/discovery/busTraffic';
+import { listSearchConfigs } from '../../models/discovery/searchConfigs';
 import type { SerialConfig } from '../../models/serialConfig';
 import type { BusLock } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';

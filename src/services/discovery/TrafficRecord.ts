@@ -1,7 +1,11 @@
 import { decodeRequest } from '../../modbus/decodeRequest';
 import { findRequestError } from '../../modbus/validateRequest';
 import { getTableFunctionCode } from '../../models/address';
-import type { ObservedExchange, ObservedRange, TrafficEntry } from '../../models/busTraffic';
+import type {
+  ObservedExchange,
+  ObservedRange,
+  TrafficEntry,
+} from '../../models/discovery/busTraffic';
 
 const MAX_TRAFFIC_ENTRY_COUNT = 5000;
 const MAX_OBSERVED_RANGE_COUNT = 500;

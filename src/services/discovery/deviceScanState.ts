@@ -1,4 +1,4 @@
-import type { ScanStep } from '../../models/scanPlan';
+import type { ScanStep } from '../../models/discovery/scanPlan';
 import type { SerialConfig } from '../../models/serialConfig';
 import type { ProbeResponse } from './ProbeTracker';
 import type { ScanEnd } from './ScanRunner';

@@ -1,4 +1,4 @@
-import { TREND_BUCKET_COUNT, type TrendBucket } from '../../models/trend';
+import { TREND_BUCKET_COUNT, type TrendBucket } from '../../models/trend/trend';
 
 /** The offsets of a bucket's fields. Its sequence number is its epoch time divided by bucketMs. */
 const SEQUENCE_NUMBER = 0;

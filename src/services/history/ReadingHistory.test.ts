@@ -1,7 +1,7 @@
 import { startMonitorServices } from '../../../test/startMonitorServices';
-import { TREND_WINDOWS } from '../../models/trend';
-import { createChartModel, createSparklinePath } from '../../models/trendChart';
-import { summarizeBuckets } from '../../models/trendStatistics';
+import { TREND_WINDOWS } from '../../models/trend/trend';
+import { createChartModel, createSparklinePath } from '../../models/trend/trendChart';
+import { summarizeBuckets } from '../../models/trend/trendStatistics';
 
 const [MINUTE, , HOUR] = TREND_WINDOWS;
 

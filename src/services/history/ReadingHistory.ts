@@ -1,11 +1,11 @@
-import type { RegisterReading } from '../../models/reading';
+import type { RegisterReading } from '../../models/monitor/reading';
 import { isNumericRegister, type RegisterDef } from '../../models/register';
 import {
   TREND_BUCKET_COUNT,
   TREND_WINDOWS,
   type Trend,
   type TrendWindow,
-} from '../../models/trend';
+} from '../../models/trend/trend';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
 import type { Poller } from '../monitor/Poller';
 import { BucketRing } from './BucketRing';

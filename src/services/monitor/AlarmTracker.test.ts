@@ -1,5 +1,5 @@
 import { startMonitorServices } from '../../../test/startMonitorServices';
-import { formatEntryText } from '../../models/logText';
+import { formatEntryText } from '../../models/terminal/logText';
 
 const PRESSURE = { label: 'Pressure', unit: 'bar', alarmLow: 2, alarmHigh: 6 };
 

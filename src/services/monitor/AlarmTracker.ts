@@ -4,12 +4,12 @@ import {
   findAlarm,
   hasAlarmLimits,
   type Alarm,
-} from '../../models/alarm';
+} from '../../models/monitor/alarm';
+import type { RegisterReading } from '../../models/monitor/reading';
+import { formatValueWithUnit } from '../../models/monitor/registerDisplay';
 import type { Profile } from '../../models/profile';
-import { getQualifiedName } from '../../models/qualifiedName';
-import type { RegisterReading } from '../../models/reading';
+import { getQualifiedName } from '../../models/profiles/qualifiedName';
 import type { RegisterDef } from '../../models/register';
-import { formatValueWithUnit } from '../../models/registerDisplay';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
 import type { CoreServices } from '../CoreServices';
 import type { ReadableStore } from '../Store';

@@ -6,8 +6,8 @@ import {
   countResult,
   countTransmission,
   type LinkStatistics,
-} from '../../models/linkStatistics';
-import { createPolledTables, groupRegistersBySlave } from '../../models/pollPlan';
+} from '../../models/monitor/linkStatistics';
+import { createPolledTables, groupRegistersBySlave } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import type { BusServices } from '../BusServices';
 import { waitForDelay } from '../timers';

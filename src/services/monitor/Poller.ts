@@ -1,7 +1,7 @@
 import type { ReadResult } from '../../modbus/readResult';
-import { EMPTY_LINK_STATISTICS, type LinkStatistics } from '../../models/linkStatistics';
+import { EMPTY_LINK_STATISTICS, type LinkStatistics } from '../../models/monitor/linkStatistics';
+import { createReading, getReadingKey, type RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/profile';
-import { createReading, getReadingKey, type RegisterReading } from '../../models/reading';
 import type { RegisterDef } from '../../models/register';
 import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';

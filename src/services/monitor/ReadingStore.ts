@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { getLastGoodReading, type RegisterReading } from '../../models/reading';
+import { getLastGoodReading, type RegisterReading } from '../../models/monitor/reading';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/EventSource';
 import { Store, type ReadableStore } from '../Store';

@@ -1,6 +1,6 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { startPolling } from '../../../test/pollingFixture';
-import { describeWrite } from '../../models/registerWrite';
+import { describeWrite } from '../../models/monitor/registerWrite';
 import { RegisterWriter } from './RegisterWriter';
 
 /** Polls a setpoint of 20.0 °C once. */

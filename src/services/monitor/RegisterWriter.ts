@@ -1,11 +1,11 @@
-import type { Profile } from '../../models/profile';
-import { getLastGoodReading } from '../../models/reading';
-import type { RegisterDef } from '../../models/register';
+import { getLastGoodReading } from '../../models/monitor/reading';
 import {
   createReadBackRequest,
   createWriteRequest,
   type RegisterWrite,
-} from '../../models/registerWrite';
+} from '../../models/monitor/registerWrite';
+import type { Profile } from '../../models/profile';
+import type { RegisterDef } from '../../models/register';
 import type { BusServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
 import type { Poller } from './Poller';

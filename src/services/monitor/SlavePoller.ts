@@ -1,7 +1,7 @@
 import type { AddressRange } from '../../modbus/readPlan';
 import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/readResult';
 import type { ReadRequest } from '../../modbus/request';
-import type { PolledTable, SlaveRegisters } from '../../models/pollPlan';
+import type { PolledTable, SlaveRegisters } from '../../models/monitor/pollPlan';
 import type { RegisterDef } from '../../models/register';
 import type { Clock } from '../../platform/Clock';
 import { locateRefusal } from './locateRefusal';

@@ -7,7 +7,7 @@ import {
   type ReadLimits,
 } from '../../modbus/readPlan';
 import type { ReadFunctionCode } from '../../modbus/request';
-import type { PolledTable, PolledValue } from '../../models/pollPlan';
+import type { PolledTable, PolledValue } from '../../models/monitor/pollPlan';
 import type { Refusal } from './locateRefusal';
 
 /** A read that has worked is only taken apart after this many refusals in a row. */

@@ -1,6 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
-import { describeQuickRun, describeStepResponses } from '../../models/quickRun';
+import { describeQuickRun, describeStepResponses } from '../../models/quick/quickRun';
 import { QuickMessageRunner } from './QuickMessageRunner';
 
 const READ_HEX = '01 03 00 00 00 01 84 0A';

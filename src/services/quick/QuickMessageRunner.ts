@@ -1,12 +1,12 @@
 import { isReadOnlyRequest } from '../../modbus/request';
 import type { CancelReason } from '../../modbus/result';
-import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/quickMessage';
 import {
   describeQuickRun,
   isFailedResult,
   type QuickRun,
   type StepOutcome,
-} from '../../models/quickRun';
+} from '../../models/quick/quickRun';
+import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/quickMessage';
 import { sendRequest } from '../bus/sendRequest';
 import { TapDebouncer } from '../bus/TapDebouncer';
 import type { CoreServices } from '../CoreServices';

@@ -1,5 +1,5 @@
 import { startMonitorServices } from '../../../test/startMonitorServices';
-import { applyAlarmLimits } from '../../models/alarm';
+import { applyAlarmLimits } from '../../models/monitor/alarm';
 
 async function startRecording(registers = [0], profileFields = {}) {
   const services = await startMonitorServices(registers, profileFields);

@@ -1,7 +1,7 @@
 import type { AddressNotation } from '../../models/address';
-import { isSameExceptAlarmLimits } from '../../models/alarm';
+import { isSameExceptAlarmLimits } from '../../models/monitor/alarm';
+import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
 import type { Profile } from '../../models/profile';
-import { formatRecordingHeader, formatRecordingRow } from '../../models/readingCsv';
 import type { CoreServices } from '../CoreServices';
 import type { Poller } from '../monitor/Poller';
 import { Store } from '../Store';

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { FORMAT_VERSION } from '../../models/savedData';
 import { createFileName } from '../../models/text';
+import { EventEmitter } from '../../platform/EventSource';
 import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
-import { EventEmitter } from '../../platform/EventSource';
 import { copyCompleteRows, inspectTail } from './csvFile';
 
 const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });

@@ -1,4 +1,4 @@
-import { EMPTY_LINK_STATISTICS } from '../../models/linkStatistics';
+import { EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
 import type { Profile } from '../../models/profile';
 import { checkReading, type Report } from '../../models/report/report';
 import type { Clock } from '../../platform/Clock';

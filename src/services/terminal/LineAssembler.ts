@@ -4,8 +4,8 @@ import {
   TEXT_CHARACTER,
   trimPartialCharacter,
   type ByteString,
-} from '../../models/byteString';
-import type { LogEntry } from '../../models/logEntry';
+} from '../../models/terminal/byteString';
+import type { LogEntry } from '../../models/terminal/logEntry';
 import type { Clock } from '../../platform/Clock';
 
 /** Bounds the memory of the log. Longer data continues on the next line. */

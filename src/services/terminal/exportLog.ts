@@ -1,7 +1,7 @@
 import type { AddressNotation } from '../../models/address';
-import type { LogEntry } from '../../models/logEntry';
-import { formatEntryText } from '../../models/logText';
 import { formatSerialConfig } from '../../models/serialConfig';
+import type { LogEntry } from '../../models/terminal/logEntry';
+import { formatEntryText } from '../../models/terminal/logText';
 import { createFileName, formatDateTime } from '../../models/text';
 import type { Platform } from '../../platform/Platform';
 import type { ConnectionState } from '../connection/connectionState';

@@ -1,0 +1,12 @@
+import type { DeviceIdObject } from '../../modbus/deviceIdentification';
+import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusResult } from '../../modbus/result';
+
+/** A result with the request that produced it. */
+export interface RequestOutcome {
+  /** For a device identification, the last request of its continuation. */
+  request: ModbusRequest;
+  result: ModbusResult;
+  /** The objects of a device identification, incomplete unless result is ok. Empty for other requests. */
+  objects: DeviceIdObject[];
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/dataTypes';
+import { isIntegerType } from '../../modbus/values';
+import type { ParseResult } from '../numberText';
+import { formatScaledValue } from '../registerValue';
+import { splitIntoChunks } from '../splitIntoChunks';
+import { parseValueInput } from '../valueInput';
+
+export const writeFormatSchema = z.object({
+  dataType: z.enum(DATA_TYPES).exclude(['bool', 'string']),
+  wordOrder: z.enum(WORD_ORDERS),
+});
+export type WriteFormat = z.infer<typeof writeFormatSchema>;
+
+export const DEFAULT_WRITE_FORMAT: WriteFormat = { dataType: 'uint16', wordOrder: 'AB_CD' };
+
+/** Register values as the user typed them. */
+export interface WriteValues {
+  writeFormat: WriteFormat;
+  valueTexts: string[];
+}
+
+const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
+const THOUSANDS_COMMAS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+
+/** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
+export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
+  const wordCount = getRegisterCount(writeFormat);
+  const valueTexts = splitIntoChunks(words, wordCount)
+    .filter((chunk) => chunk.length === wordCount)
+    .map((chunk) => formatScaledValue(writeFormat, chunk));
+  const encodedWords = valueTexts.flatMap((text) => parseValueInput(text, writeFormat).value ?? []);
+  return encodedWords.join() === words.join()
+    ? { writeFormat, valueTexts }
+    : { writeFormat: DEFAULT_WRITE_FORMAT, valueTexts: words.map(String) };
+}
+
+/** Splits at white space, semicolons and commas. In a float, a lone comma between digits is a decimal comma. */
+export function splitValueList(text: string, { dataType }: WriteFormat): ParseResult<string[]> {
+  const tokens = text.split(/[\s;]+/).map((token) => token.replace(/,$/, ''));
+  const ambiguousToken = tokens.find(
+    (token) =>
+      THOUSANDS_COMMAS_PATTERN.test(token) ||
+      (isIntegerType(dataType) ? DECIMAL_COMMA_PATTERN.test(token) : token.startsWith(',')),
+  );
+  if (ambiguousToken !== undefined) {
+    return {
+      error: `The comma in ${ambiguousToken} is unclear. Put a space after it if it separates values.`,
+    };
+  }
+  const valueTexts = tokens
+    .flatMap((token) => (DECIMAL_COMMA_PATTERN.test(token) ? token : token.split(',')))
+    .filter(Boolean);
+  return valueTexts.length > 0 ? { value: valueTexts } : { error: 'Enter at least one value' };
+}
+
+/** Parses one 1 or 0 per coil, with any white space, commas or semicolons between them. */
+export function parseCoilStates(text: string): ParseResult<number[]> {
+  const digits = text.replace(/[\s,;]/g, '');
+  return /^[01]+$/.test(digits)
+    ? { value: Array.from(digits, Number) }
+    : { error: 'Enter 1 (ON) or 0 (OFF) for each coil' };
+}

@@ -1,0 +1,51 @@
+import { isBitFunctionCode } from '../../modbus/request';
+import { formatAddress, TABLE_NAMES, type AddressNotation, type TableAddress } from '../address';
+import { createId } from '../id';
+import { createProfile, type Profile } from '../profile';
+import { createRegister } from '../register';
+import { isAnsweredRange, type ObservedRange } from './busTraffic';
+import type { MatchFormat } from './registerScan';
+
+export interface DiscoveredRegister extends TableAddress, Partial<MatchFormat> {
+  slaveId: number;
+}
+
+/** What a scan or Listen has learned about a bus. */
+export interface Discovery extends Pick<Profile, 'slaveId' | 'serialConfig'> {
+  registers: DiscoveredRegister[];
+  note?: string;
+}
+
+/** Returns an unsaved profile whose registers are labelled by their addresses. */
+export function createDiscoveredProfile(
+  discovery: Discovery,
+  notation: AddressNotation,
+  epochMs: number,
+): Profile {
+  const hasSeveralSlaves = discovery.registers.some(({ slaveId }) => slaveId !== discovery.slaveId);
+  const registers = discovery.registers.map((register) => {
+    const name = `${TABLE_NAMES[register.fc]} ${formatAddress(register, notation)}`;
+    return createRegister({
+      ...register,
+      id: createId(),
+      label: hasSeveralSlaves
+        ? `Slave ${register.slaveId} ${name}`
+        : name[0].toUpperCase() + name.slice(1),
+      slaveId: register.slaveId === discovery.slaveId ? null : register.slaveId,
+      dataType: isBitFunctionCode(register.fc) ? 'bool' : (register.dataType ?? 'uint16'),
+    });
+  });
+  const name = hasSeveralSlaves ? 'Bus' : `Slave ${discovery.slaveId}`;
+  return createProfile({ ...discovery, id: createId(), createdAt: epochMs, name, registers });
+}
+
+/** Returns each address of the answered ranges once. */
+export function listObservedRegisters(ranges: ObservedRange[]): DiscoveredRegister[] {
+  const registers = new Map<string, DiscoveredRegister>();
+  for (const { slaveId, fc, address: firstAddress, quantity } of ranges.filter(isAnsweredRange)) {
+    for (let address = firstAddress; address < firstAddress + quantity; address++) {
+      registers.set(`${slaveId}:${fc}:${address}`, { slaveId, fc, address });
+    }
+  }
+  return [...registers.values()];
+}

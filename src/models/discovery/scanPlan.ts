@@ -1,0 +1,142 @@
+import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
+import type { ReadRequest } from '../../modbus/request';
+import { BLE_TIMING, getUsbTiming } from '../connection/linkTiming';
+import type { SerialConfig } from '../serialConfig';
+import { isCommonConfig } from './searchConfigs';
+
+export const LISTEN_DURATION_MS = 1000;
+
+/** The phone's timers fire on display frames, so a slot is a whole number of them. */
+const DISPLAY_FRAME_MS = 1000 / 60;
+const BLE_SLOT_MS = 50;
+const THOROUGH_SLOT_MS = 115;
+/** A probe and a one-register response. */
+const EXCHANGE_LENGTH = 15;
+/** A slave this fast has answered before the next probe. */
+const FAST_TURNAROUND_MS = 12;
+const MAX_TURNAROUND_MS = 150;
+const THOROUGH_MAX_TURNAROUND_MS = 1000;
+/** The default latency timer of an FTDI chip is 16 ms; the rest is margin. */
+const USB_LATENCY_MS = 19;
+
+/**
+ * The slots from each probe to the next. A later probe masks a slow response, and two constant
+ * periods both mask the delay that is their common multiple. The first pass follows this cycle up
+ * the IDs and the second follows it down; for every ID, no offset of 1 to 9 slots then has a probe
+ * in both passes. The cycle was found by exhaustive search.
+ */
+const GAP_SLOT_COUNTS = [2, 2, 2, 3, 3, 3, 2, 3, 2, 4];
+/** In the second pass, the cycle starts at this ID. */
+const SECOND_PASS_ORIGIN_ID = 255;
+export const MIN_GAP_SLOT_COUNT = Math.min(...GAP_SLOT_COUNTS);
+
+/** Some devices ignore a read that they do not know. The XY-MD02 answers the second one. */
+const PROBE_READS = [
+  { fc: 3, address: 0 },
+  { fc: 4, address: 1 },
+] as const;
+
+type PassIndex = 0 | 1;
+
+export interface ScanTiming {
+  slotMs: number;
+  /** The wire time of a probe and its response, plus the latency of the link. */
+  transferMs: number;
+  /** From the write of a probe until the slowest expected response has arrived. */
+  responseWindowMs: number;
+}
+
+export interface PlannedProbe {
+  request: ReadRequest;
+  /** The time until the next probe. */
+  gapMs: number;
+}
+
+/** Probes at one serial setting; config is null over BLE. */
+export interface Sweep {
+  config: SerialConfig | null;
+  timing: ScanTiming;
+  probes: PlannedProbe[];
+}
+
+export type ScanStepName = 'listen' | 'defaultId' | 'firstPass' | 'secondPass' | 'rareSettings';
+
+export interface ScanStep {
+  name: ScanStepName;
+  sweeps: Sweep[];
+  durationMs: number;
+}
+
+function getScanTiming(config: SerialConfig | null, isThorough: boolean): ScanTiming {
+  const { characterTimeMs, frameGapMs, silenceMs } = config ? getUsbTiming(config) : BLE_TIMING;
+  const wireTimeMs = EXCHANGE_LENGTH * characterTimeMs;
+  const minSlotMs = Math.max(
+    (wireTimeMs + Math.max(FAST_TURNAROUND_MS, frameGapMs) + frameGapMs) / MIN_GAP_SLOT_COUNT,
+    config ? 0 : BLE_SLOT_MS,
+    isThorough ? THOROUGH_SLOT_MS : 0,
+  );
+  const transferMs = wireTimeMs + (config ? USB_LATENCY_MS : silenceMs);
+  return {
+    slotMs: Math.ceil(minSlotMs / DISPLAY_FRAME_MS) * DISPLAY_FRAME_MS,
+    transferMs,
+    responseWindowMs: transferMs + (isThorough ? THOROUGH_MAX_TURNAROUND_MS : MAX_TURNAROUND_MS),
+  };
+}
+
+function createProbeRequest(slaveId: number, passIndex: PassIndex): ReadRequest {
+  return { slaveId, ...PROBE_READS[passIndex], quantity: 1, values: null };
+}
+
+function planPass({ slotMs, responseWindowMs }: ScanTiming, passIndex: PassIndex): PlannedProbe[] {
+  return Array.from({ length: MAX_SLAVE_ID }, (_, index) => {
+    const slaveId = passIndex === 0 ? MIN_SLAVE_ID + index : MAX_SLAVE_ID - index;
+    const cycleIndex = passIndex === 0 ? slaveId : SECOND_PASS_ORIGIN_ID - slaveId;
+    const gapMs = GAP_SLOT_COUNTS[cycleIndex % GAP_SLOT_COUNTS.length] * slotMs;
+    return {
+      request: createProbeRequest(slaveId, passIndex),
+      gapMs: index === MAX_SLAVE_ID - 1 ? responseWindowMs : gapMs,
+    };
+  });
+}
+
+/** The second probe waits half as long, so that both fit into 10 s at every setting. */
+function planDefaultId({ responseWindowMs }: ScanTiming, passIndex: PassIndex): PlannedProbe[] {
+  const gapMs = responseWindowMs - (passIndex * MAX_TURNAROUND_MS) / 2;
+  return [{ request: createProbeRequest(MIN_SLAVE_ID, passIndex), gapMs }];
+}
+
+/** Returns the steps of a scan of configs, which are in order of likelihood. */
+export function planScan(configs: (SerialConfig | null)[], isThorough = false): ScanStep[] {
+  function createStep(
+    name: ScanStepName,
+    stepConfigs: typeof configs,
+    passIndices: PassIndex[],
+    planProbes = planPass,
+  ): ScanStep {
+    const sweeps = passIndices.flatMap((passIndex) =>
+      stepConfigs.map((config) => {
+        const timing = getScanTiming(config, isThorough);
+        return { config, timing, probes: planProbes(timing, passIndex) };
+      }),
+    );
+    const durationMs = sweeps
+      .flatMap(({ probes }) => probes)
+      .reduce((sum, { gapMs }) => sum + gapMs, 0);
+    return { name, sweeps, durationMs };
+  }
+
+  const rareConfigs = configs.slice(1).filter((config) => config && !isCommonConfig(config));
+  const likelyConfigs = configs.filter((config) => !rareConfigs.includes(config));
+  const steps: ScanStep[] = [
+    { name: 'listen', sweeps: [], durationMs: LISTEN_DURATION_MS },
+    createStep('defaultId', configs.length > 1 ? configs : [], [0, 1], planDefaultId),
+    createStep('firstPass', likelyConfigs, [0]),
+    createStep('secondPass', likelyConfigs, [1]),
+    createStep('rareSettings', rareConfigs, [0, 1]),
+  ];
+  return steps.filter(({ durationMs }) => durationMs > 0);
+}
+
+export function sumDurationsMs(steps: ScanStep[]): number {
+  return steps.reduce((sum, { durationMs }) => sum + durationMs, 0);
+}

@@ -1,0 +1,69 @@
+import type { RegisterValue } from '../../modbus/dataTypes';
+import type { Profile } from '../profile';
+import { isNumericRegister, type RegisterDef } from '../register';
+
+type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
+
+/** invalid is NaN, which is inside no limits. */
+export type Alarm = 'high' | 'low' | 'invalid';
+
+export const ALARM_NAMES: Record<Alarm, string> = {
+  high: 'High',
+  low: 'Low',
+  invalid: 'Not a number',
+};
+
+export function hasAlarmLimits(register: RegisterDef): boolean {
+  return (register.alarmLow !== null || register.alarmHigh !== null) && isNumericRegister(register);
+}
+
+/** Returns null if register has no limits or value is inside them. A value on a limit is inside. */
+export function findAlarm(register: RegisterDef, value: RegisterValue | null): Alarm | null {
+  if (value === null || typeof value === 'string' || !hasAlarmLimits(register)) {
+    return null;
+  }
+  if (Number.isNaN(value)) {
+    return 'invalid';
+  }
+  if (value > (register.alarmHigh ?? Infinity)) {
+    return 'high';
+  }
+  return value < (register.alarmLow ?? -Infinity) ? 'low' : null;
+}
+
+/** Returns text such as "207 to 253 V" or "at most 80 °C", or null if register has no limits. */
+export function describeAlarmLimits(register: RegisterDef): string | null {
+  if (!hasAlarmLimits(register)) {
+    return null;
+  }
+  const { alarmLow, alarmHigh, unit } = register;
+  const suffix = unit && ` ${unit}`;
+  if (alarmLow === null) {
+    return `at most ${alarmHigh}${suffix}`;
+  }
+  return alarmHigh === null
+    ? `at least ${alarmLow}${suffix}`
+    : `${alarmLow} to ${alarmHigh}${suffix}`;
+}
+
+export function applyAlarmLimits(
+  profile: Profile,
+  targets: RegisterDef[],
+  limits: AlarmLimits,
+  updatedAt: number,
+): Profile {
+  const targetIds = new Set(targets.map(({ id }) => id));
+  const registers = profile.registers.map((register) =>
+    targetIds.has(register.id) ? { ...register, ...limits } : register,
+  );
+  return { ...profile, registers, updatedAt };
+}
+
+export function isSameExceptAlarmLimits(first: Profile, second: Profile): boolean {
+  const [firstJson, secondJson] = [first, second].map((profile) =>
+    JSON.stringify(
+      applyAlarmLimits(profile, profile.registers, { alarmLow: null, alarmHigh: null }, 0),
+    ),
+  );
+  return firstJson === secondJson;
+}

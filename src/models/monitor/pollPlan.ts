@@ -1,0 +1,105 @@
+import { getRegisterCount } from '../../modbus/dataTypes';
+import { MAX_READ_BIT_COUNT } from '../../modbus/limits';
+import {
+  planReads,
+  type AddressRange,
+  type ReadCost,
+  type ReadLimits,
+} from '../../modbus/readPlan';
+import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
+import { READ_FUNCTION_CODES } from '../address';
+import type { LinkTiming } from '../connection/linkTiming';
+import type { Profile } from '../profile';
+import type { RegisterDef } from '../register';
+import { DEFAULT_SETTINGS } from '../settings';
+
+/** A read request, and the header and CRC of its response. */
+const READ_OVERHEAD_LENGTH = 8 + 5;
+/** The assumed time from the end of a request to the start of its response. */
+const TURNAROUND_MS = 20;
+
+type PlannedProfile = Pick<
+  Profile,
+  'slaveId' | 'registers' | 'readAcrossGaps' | 'maxReadCount' | 'requestGapMs'
+>;
+
+export interface PolledValue extends AddressRange {
+  register: RegisterDef;
+}
+
+/** The registers that one function code reads from one slave. */
+export interface PolledTable {
+  fc: ReadFunctionCode;
+  values: PolledValue[];
+  limits: ReadLimits;
+  cost: ReadCost;
+}
+
+export interface SlaveRegisters {
+  slaveId: number;
+  registers: RegisterDef[];
+}
+
+interface CycleEstimate {
+  requestCount: number;
+  cycleMs: number;
+}
+
+export function getSlaveId(profile: Pick<Profile, 'slaveId'>, register: RegisterDef): number {
+  return register.slaveId ?? profile.slaveId;
+}
+
+/** Slaves ascend by ID; registers keep the profile's order. */
+export function groupRegistersBySlave(profile: PlannedProfile): SlaveRegisters[] {
+  const groups = new Map<number, SlaveRegisters>();
+  for (const register of profile.registers) {
+    const slaveId = getSlaveId(profile, register);
+    const group = groups.get(slaveId) ?? { slaveId, registers: [] };
+    group.registers.push(register);
+    groups.set(slaveId, group);
+  }
+  return [...groups.values()].sort((first, second) => first.slaveId - second.slaveId);
+}
+
+/** registers are those of one slave of profile. */
+export function createPolledTables(
+  profile: PlannedProfile,
+  registers: RegisterDef[],
+  { characterTimeMs, frameGapMs }: LinkTiming,
+): PolledTable[] {
+  const gapMs = Math.max(frameGapMs, DEFAULT_SETTINGS.interFrameMs, profile.requestGapMs);
+  return READ_FUNCTION_CODES.map((fc) => ({
+    fc,
+    values: registers
+      .filter((register) => register.fc === fc)
+      .map((register) => ({
+        address: register.address,
+        quantity: getRegisterCount(register),
+        register,
+      })),
+    limits: {
+      maxQuantity: isBitFunctionCode(fc) ? MAX_READ_BIT_COUNT : profile.maxReadCount,
+      readAcrossGaps: profile.readAcrossGaps,
+      refusedRanges: [],
+    },
+    cost: {
+      requestMs: READ_OVERHEAD_LENGTH * characterTimeMs + TURNAROUND_MS + gapMs,
+      addressMs: (isBitFunctionCode(fc) ? 1 / 8 : 2) * characterTimeMs,
+    },
+  })).filter(({ values }) => values.length > 0);
+}
+
+/** Estimates one cycle of profile, if every slave accepts every read. */
+export function estimateCycle(profile: PlannedProfile, timing: LinkTiming): CycleEstimate {
+  const readTimesMs = groupRegistersBySlave(profile)
+    .flatMap(({ registers }) => createPolledTables(profile, registers, timing))
+    .flatMap(({ values, limits, cost }) =>
+      planReads(values, limits, cost).map(
+        ({ quantity }) => cost.requestMs + quantity * cost.addressMs,
+      ),
+    );
+  return {
+    requestCount: readTimesMs.length,
+    cycleMs: Math.round(readTimesMs.reduce((sumMs, timeMs) => sumMs + timeMs, 0)),
+  };
+}

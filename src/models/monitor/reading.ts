@@ -1,0 +1,57 @@
+import { getRegisterCount, type RegisterValue } from '../../modbus/dataTypes';
+import type { ReadResult } from '../../modbus/readResult';
+import type { Diagnosis } from '../../modbus/result';
+import type { Profile } from '../profile';
+import type { RegisterDef } from '../register';
+import { getScaledValue } from '../registerValue';
+import { getSlaveId } from './pollPlan';
+
+export type ReadingStatus = 'ok' | 'timeout' | 'exception' | 'crc' | 'mismatch';
+
+/** The outcome of the latest attempt to read one register. */
+export interface RegisterReading {
+  registerId: string;
+  /** Empty unless status is ok. */
+  raw: number[];
+  /** Scaled; null unless status is ok. */
+  value: RegisterValue | null;
+  status: ReadingStatus;
+  /** Epoch time of the attempt, in ms. */
+  ts: number;
+  exceptionCode?: number;
+  diagnosis?: Diagnosis;
+  /** On a failed reading, the most recent reading whose status was ok. */
+  lastGoodReading?: RegisterReading;
+}
+
+/** result belongs to a read that starts at readAddress and includes register. */
+export function createReading(
+  register: RegisterDef,
+  readAddress: number,
+  result: ReadResult,
+  ts: number,
+): RegisterReading {
+  const registerId = register.id;
+  if (result.status === 'ok') {
+    const startIndex = register.address - readAddress;
+    const raw = result.data.slice(startIndex, startIndex + getRegisterCount(register));
+    return { registerId, raw, value: getScaledValue(register, raw), status: 'ok', ts };
+  }
+  const reading = { registerId, raw: [], value: null, status: result.status, ts };
+  return result.status === 'exception'
+    ? { ...reading, exceptionCode: result.exceptionCode }
+    : { ...reading, diagnosis: result.diagnosis };
+}
+
+/** Returns reading if its status is ok, and otherwise the last one whose status was. */
+export function getLastGoodReading(reading: RegisterReading | null): RegisterReading | undefined {
+  return reading?.status === 'ok' ? reading : reading?.lastGoodReading;
+}
+
+/** A reading stays valid through an edit that leaves this key as it is. */
+export function getReadingKey(profile: Profile, register: RegisterDef): string {
+  const { id, fc, address, dataType, registerCount, wordOrder } = register;
+  const { bitOffset, bitCount, scale, offset, unit } = register;
+  const source = [id, getSlaveId(profile, register), fc, address, dataType, registerCount];
+  return JSON.stringify([...source, wordOrder, bitOffset, bitCount, scale, offset, unit]);
+}

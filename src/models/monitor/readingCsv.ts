@@ -1,0 +1,83 @@
+import { format } from 'date-fns/format';
+import { unparse } from 'papaparse';
+
+import type { AddressNotation } from '../address';
+import { getQualifiedName } from '../profiles/qualifiedName';
+import type { RegisterDef } from '../register';
+import { formatScaledValue } from '../registerValue';
+import { escapeSpreadsheetText } from '../spreadsheetText';
+import type { Trend } from '../trend/trend';
+import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
+import type { RegisterReading } from './reading';
+
+/** Without it, Excel reads UTF-8 as the system's code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];
+
+function formatLine(cells: string[]): string {
+  return `${unparse([cells])}\r\n`;
+}
+
+/** Also removes line breaks, so that every line feed in a file ends a row. */
+function formatTextCell(text: string): string {
+  return escapeSpreadsheetText(text.replace(/[\r\n]+/g, ' '));
+}
+
+function formatHeader(titles: string[]): string {
+  return BYTE_ORDER_MARK + formatLine(['Time', ...titles.map(formatTextCell)]);
+}
+
+function formatRow(epochMs: number, cells: string[]): string {
+  return formatLine([format(epochMs, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx"), ...cells]);
+}
+
+function getColumnTitle(register: RegisterDef, notation: AddressNotation): string {
+  return getQualifiedName(register, notation) + (register.unit && ` (${register.unit})`);
+}
+
+function formatReadingCell(register: RegisterDef, reading: RegisterReading | null): string {
+  if (reading?.status !== 'ok') {
+    return '';
+  }
+  if (register.dataType === 'int64' || register.dataType === 'uint64') {
+    // A scaled 64-bit integer can have more digits than reading.value holds.
+    return formatScaledValue(register, reading.raw);
+  }
+  const text = String(reading.value);
+  return Number.isFinite(reading.value) ? text : formatTextCell(text);
+}
+
+export function formatRecordingHeader(registers: RegisterDef[], notation: AddressNotation): string {
+  return formatHeader(registers.map((register) => getColumnTitle(register, notation)));
+}
+
+/** A cell is empty if getReading returns null or a failed reading. */
+export function formatRecordingRow(
+  epochMs: number,
+  registers: RegisterDef[],
+  getReading: (registerId: string) => RegisterReading | null,
+): string {
+  const cells = registers.map((register) => formatReadingCell(register, getReading(register.id)));
+  return formatRow(epochMs, cells);
+}
+
+/** Returns one row for each interval in which any series has a reading. */
+export function formatTrendCsv(
+  { window, startMs, series }: Trend,
+  notation: AddressNotation,
+): string {
+  const titles = series.flatMap(({ register }) =>
+    STATISTIC_NAMES.map((name) => `${getColumnTitle(register, notation)} ${name}`),
+  );
+  const indices = new Set(series.flatMap(({ buckets }) => buckets.map(({ index }) => index)));
+  const rows = [...indices]
+    .sort((first, second) => first - second)
+    .map((index) => {
+      const cells = series.flatMap(({ register, buckets }) => {
+        const bucket = buckets.find((candidate) => candidate.index === index);
+        return bucket ? formatStatistics(register, summarizeBuckets([bucket])) : ['', '', ''];
+      });
+      return formatRow(startMs + index * window.bucketMs, cells);
+    });
+  return formatHeader(titles) + rows.join('');
+}

@@ -1,0 +1,59 @@
+import type { Diagnosis } from '../../modbus/result';
+import { describeDiagnosis, describeException, getExceptionAdvice } from '../describeResult';
+import { formatCount } from '../text';
+import type { ReadingStatus, RegisterReading } from './reading';
+
+export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
+  ok: 'ok',
+  timeout: 'timeout',
+  exception: 'exception',
+  crc: 'CRC error',
+  mismatch: 'mismatch',
+};
+
+const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
+  silence: 'No response',
+  echoOnly: 'Only an echo',
+  otherSlave: 'Another slave answered',
+  lateResponse: 'Late response',
+  unreadableBytes: 'Unreadable bytes',
+  truncated: 'Response cut short',
+  badCrc: 'Damaged response',
+  swappedCrc: 'Swapped CRC',
+  mismatch: 'Unexpected response',
+  ambiguousResponse: 'Ambiguous response',
+};
+
+/** A failed reading or result: it has one of the two fields. */
+type Failure = Pick<RegisterReading, 'exceptionCode' | 'diagnosis'>;
+
+/** What the user reads about all the readings that failed for one cause. */
+interface ReadingProblem {
+  title: string;
+  advice: string;
+}
+
+/** Returns text such as "No response" or "Exception 02, illegal data address". */
+export function describeFailureCause({ exceptionCode = 0, diagnosis }: Failure): string {
+  return diagnosis ? CAUSE_NAMES[diagnosis.cause] : describeException(exceptionCode);
+}
+
+function getFailureAdvice({ exceptionCode = 0, diagnosis }: Failure): string {
+  return diagnosis ? describeDiagnosis(diagnosis) : getExceptionAdvice(exceptionCode);
+}
+
+/** Returns one problem for each cause, the most widespread first. */
+export function groupFailures(failures: Failure[]): ReadingProblem[] {
+  const groups = new Map<number | string | undefined, { failure: Failure; count: number }>();
+  for (const failure of failures) {
+    const key = failure.exceptionCode ?? failure.diagnosis?.cause;
+    groups.set(key, { failure, count: (groups.get(key)?.count ?? 0) + 1 });
+  }
+  return [...groups.values()]
+    .map(({ failure, count }) => ({ failure, count, cause: describeFailureCause(failure) }))
+    .sort((first, second) => second.count - first.count || (first.cause < second.cause ? -1 : 1))
+    .map(({ failure, count, cause }) => ({
+      title: `${cause} (${formatCount(count, 'register')})`,
+      advice: getFailureAdvice(failure),
+    }));
+}

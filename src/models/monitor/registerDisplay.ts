@@ -1,0 +1,23 @@
+import { describeAddress, type AddressNotation } from '../address';
+import type { RegisterDef } from '../register';
+import { formatRegisterValue, formatScaledValue } from '../registerValue';
+
+/** Returns the label, or the address of a register that has none. */
+export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
+  return register.label || describeAddress(register, notation);
+}
+
+/** Returns the text of a value, and its unit unless the text is a label. */
+export function getValueDisplay(
+  register: RegisterDef,
+  words: number[],
+): { text: string; unit: string } {
+  const text = formatRegisterValue(register, words);
+  return { text, unit: text === formatScaledValue(register, words) ? register.unit : '' };
+}
+
+/** Returns text such as "42.5 Hz" or "Running". */
+export function formatValueWithUnit(register: RegisterDef, words: number[]): string {
+  const { text, unit } = getValueDisplay(register, words);
+  return unit ? `${text} ${unit}` : text;
+}

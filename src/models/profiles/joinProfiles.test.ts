@@ -1,0 +1,24 @@
+import { createProfile, profileSchema } from '../profile';
+import { createRegister } from '../register';
+import { joinProfiles } from './joinProfiles';
+
+function buildProfile(fields) {
+  const registers = [createRegister({ id: 'voltage', label: 'Voltage' })];
+  return createProfile({ id: 'a', createdAt: 0, registers, ...fields });
+}
+
+it('keeps the stricter of each read option, whichever side has it', () => {
+  const first = buildProfile({ readAcrossGaps: true, maxReadCount: 80, timeoutMs: 2000 });
+  const second = buildProfile({ requestGapMs: 60 });
+  const expected = { readAcrossGaps: false, maxReadCount: 80, requestGapMs: 60, timeoutMs: 2000 };
+  expect(joinProfiles(first, second)).toMatchObject(expected);
+  expect(joinProfiles(second, first)).toMatchObject(expected);
+});
+
+it('keeps two devices of one model apart', () => {
+  const joined = joinProfiles(buildProfile({}), buildProfile({ slaveId: 2 }));
+  expect(profileSchema.parse(joined).registers).toMatchObject([
+    { label: 'Voltage', slaveId: null },
+    { label: 'Voltage (slave 2)', slaveId: 2 },
+  ]);
+});

@@ -1,0 +1,50 @@
+import { createRegister } from '../register';
+import { createNextRegister, findRegisterErrors, normalizeRegister } from './registerDraft';
+
+const BASE = createRegister({ id: 'a' });
+
+it('starts the next register after the previous one, with its table and type', () => {
+  const previous = { ...BASE, fc: 4, address: 6, dataType: 'float32' };
+
+  expect(createNextRegister(previous)).toMatchObject({ fc: 4, address: 8, dataType: 'float32' });
+});
+
+it.each([
+  [
+    'a coil is an unscaled bool',
+    { fc: 1, dataType: 'int16', scale: 0.1 },
+    { dataType: 'bool', scale: 1 },
+  ],
+  [
+    'an input register is not writable',
+    { fc: 4, isWritable: true, minValue: 1 },
+    { isWritable: false, minValue: null },
+  ],
+  [
+    'a bit field is not writable',
+    { bitOffset: 2, isWritable: true },
+    { bitCount: 1, isWritable: false },
+  ],
+  [
+    'a float has no bit field',
+    { dataType: 'float32', bitOffset: 2, bitCount: 1 },
+    { bitOffset: null, bitCount: null },
+  ],
+  [
+    'two registers are not written with FC06',
+    { dataType: 'uint32', isWritable: true, writeFc: 6 },
+    { writeFc: null },
+  ],
+])('normalizes so that %s', (_name, changes, expected) => {
+  expect(normalizeRegister({ ...BASE, ...changes })).toMatchObject(expected);
+});
+
+it.each([
+  ['address', { dataType: 'float32', address: 65535 }],
+  ['scale', { scale: 0 }],
+  ['offset', { offset: NaN }],
+  ['bitCount', { bitOffset: 15, bitCount: 2 }],
+  ['alarmHigh', { alarmLow: 5, alarmHigh: 4 }],
+])('reports an error at %s for %j', (field, changes) => {
+  expect(Object.keys(findRegisterErrors({ ...BASE, ...changes }))).toEqual([field]);
+});

@@ -1,0 +1,16 @@
+import type { AddressNotation } from '../address';
+import { describeRequest } from '../describeRequest';
+import type { QuickStep } from '../quickMessage';
+
+/** Returns what a step sends, such as "01 03", "“AT” + CRLF" or "Slave 1, read 1 coil at 0". */
+export function describeQuickStep(
+  { modbus, payloadHex, text, lineEnding }: QuickStep,
+  notation: AddressNotation,
+): string {
+  if (modbus) {
+    return describeRequest(modbus, notation);
+  }
+  return (
+    (payloadHex ?? `“${text}”`) + (lineEnding === 'none' ? '' : ` + ${lineEnding.toUpperCase()}`)
+  );
+}

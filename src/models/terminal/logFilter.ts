@@ -1,0 +1,65 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+
+import type { AddressNotation } from '../address';
+import { parseHex, suggestHexConversion } from '../hex';
+import { encodeUtf8ByteString } from './byteString';
+import { getEntrySummary, type LogEntry } from './logEntry';
+
+export interface LogFilter {
+  /** Matches text and summaries in either letter case; valid hex also matches those bytes. */
+  query: string;
+  direction: 'all' | 'tx' | 'rx';
+}
+
+export const EMPTY_LOG_FILTER: LogFilter = { query: '', direction: 'all' };
+
+const COLOR_SEQUENCE_PATTERN = /\x1b\[[\d;]*m/g;
+
+/** Returns a pattern for the UTF-8 bytes of text in either letter case. */
+function createTextPattern(text: string): RegExp {
+  const groups = [...text].map((character) => {
+    const variants = [...new Set([character, character.toLowerCase(), character.toUpperCase()])];
+    const sources = variants.map((variant) => encodeUtf8ByteString(variant).replace(/\W/g, '\\$&'));
+    return `(?:${sources.join('|')})`;
+  });
+  return new RegExp(groups.join(''));
+}
+
+function createQueryPredicate(
+  query: string,
+  notation: AddressNotation,
+): (entry: LogEntry) => boolean {
+  if (query === '') {
+    return () => true;
+  }
+  const parsedHex = parseHex(suggestHexConversion(query) ?? query);
+  const hexBytes = parsedHex && latin1toString(parsedHex);
+  const textPattern = createTextPattern(query);
+  const lowerCaseQuery = query.toLowerCase();
+  return (entry) =>
+    (hexBytes !== null && entry.bytes.includes(hexBytes)) ||
+    textPattern.test(entry.bytes.replace(COLOR_SEQUENCE_PATTERN, '')) ||
+    (getEntrySummary(entry, notation)?.toLowerCase().includes(lowerCaseQuery) ?? false);
+}
+
+/** Returns a function that filters successive states of one log, and tests each entry only once. */
+export function createEntryFilter(
+  { query, direction }: LogFilter,
+  notation: AddressNotation,
+): (entries: readonly LogEntry[]) => readonly LogEntry[] {
+  const matchesQuery = createQueryPredicate(query.trim(), notation);
+  let matches: LogEntry[] = [];
+  let lastTestedId = -1;
+  return (entries) => {
+    const testedCount = entries.findLastIndex(({ id }) => id <= lastTestedId) + 1;
+    // The log drops entries at its start and replaces them at its end.
+    const minId = entries[0]?.id ?? Infinity;
+    const maxId = entries[testedCount - 1]?.id ?? -1;
+    const newMatches = entries
+      .slice(testedCount)
+      .filter((entry) => (direction === 'all' || entry.dir === direction) && matchesQuery(entry));
+    matches = matches.filter(({ id }) => id >= minId && id <= maxId).concat(newMatches);
+    lastTestedId = entries.at(-1)?.id ?? -1;
+    return matches;
+  };
+}

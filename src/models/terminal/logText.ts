@@ -1,0 +1,81 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import Anser from 'anser';
+
+import type { AddressNotation } from '../address';
+import { formatHex, formatHexNumber } from '../hex';
+import type { Settings } from '../settings';
+import { isText, trimPartialCharacter, type ByteString } from './byteString';
+import { DIRECTION_LABELS, getEntrySummary, type LogEntry } from './logEntry';
+
+export type DisplayMode = Settings['displayMode'];
+
+interface TextSpan {
+  text: string;
+  /** An anser class name, such as "ansi-bright-red"; null for the default colour. */
+  ansiColor: string | null;
+}
+
+const CONTROL_NAMES: Record<string, string | undefined> = {
+  '\t': 'TAB',
+  '\n': 'LF',
+  '\r': 'CR',
+  '\x1b': 'ESC',
+};
+const CONTROL_PATTERN = /[^ -~\xa0-\uffff]/g;
+const NON_ASCII_PATTERN = /[\x80-\xff]/;
+const UNPRINTABLE_PATTERN = /[^ -~]/g;
+
+function escapeCharacter(character: string): string {
+  return `<${CONTROL_NAMES[character] ?? formatHexNumber(character.charCodeAt(0), 2)}>`;
+}
+
+function decodeText(bytes: ByteString): string {
+  if (!NON_ASCII_PATTERN.test(bytes)) {
+    return bytes.replace(UNPRINTABLE_PATTERN, escapeCharacter);
+  }
+  const wholeCharacters = trimPartialCharacter(bytes);
+  return (
+    utf8toStringLoose(latin1fromString(wholeCharacters)).replace(CONTROL_PATTERN, escapeCharacter) +
+    bytes.slice(wholeCharacters.length).replace(UNPRINTABLE_PATTERN, escapeCharacter)
+  );
+}
+
+export function formatByteStringHex(bytes: ByteString): string {
+  return formatHex(latin1fromString(bytes));
+}
+
+/**
+ * Returns bytes as text such as "25°C<CR><LF>". In binary data an unprintable byte is "<01>", or a
+ * dot if mode also shows the hex.
+ */
+export function getTextSpans(bytes: ByteString, mode: DisplayMode): TextSpan[] {
+  if (!isText(bytes)) {
+    const text =
+      mode === 'both'
+        ? bytes.replace(UNPRINTABLE_PATTERN, '.')
+        : bytes.replace(UNPRINTABLE_PATTERN, escapeCharacter);
+    return [{ text, ansiColor: null }];
+  }
+  return Anser.ansiToJson(bytes, { use_classes: true, remove_empty: true }).map(
+    ({ content, fg }) => ({ text: decodeText(content), ansiColor: fg }),
+  );
+}
+
+/** Returns a line without its timestamp, such as "→ TX 41 54 0D 0A | AT<CR><LF>". */
+export function formatEntryText(
+  entry: LogEntry,
+  mode: DisplayMode,
+  notation: AddressNotation,
+): string {
+  const { bytes, dir } = entry;
+  const columns = [
+    mode !== 'ascii' && formatByteStringHex(bytes),
+    mode !== 'hex' &&
+      getTextSpans(bytes, mode)
+        .map(({ text }) => text)
+        .join(''),
+    getEntrySummary(entry, notation),
+  ];
+  return `${DIRECTION_LABELS[dir]} ${columns.filter(Boolean).join(' | ')}`;
+}

@@ -1,0 +1,51 @@
+import { formatHex } from '../hex';
+import { addToHistory, encodeTerminalInput } from './terminalInput';
+
+const TEXT = { text: 'AT', inputMode: 'text', lineEnding: 'crlf', appendsCrc: false };
+const HEX = { ...TEXT, inputMode: 'hex' };
+
+it.each([
+  ['text with no line ending', { ...TEXT, lineEnding: 'none' }, '41 54'],
+  ['text with CR', { ...TEXT, lineEnding: 'cr' }, '41 54 0D'],
+  ['text as UTF-8', { ...TEXT, text: '°', lineEnding: 'lf' }, 'C2 B0 0A'],
+  ['text without a CRC', { ...TEXT, appendsCrc: true }, '41 54 0D 0A'],
+  ['empty text as its line ending', { ...TEXT, text: '' }, '0D 0A'],
+  ['hex without a line ending', { ...HEX, text: '01aB ff' }, '01 AB FF'],
+  [
+    'hex with its CRC',
+    { ...HEX, text: '010300000001', appendsCrc: true },
+    '01 03 00 00 00 01 84 0A',
+  ],
+  ['empty hex without a CRC', { ...HEX, text: ' ', appendsCrc: true }, ''],
+])('encodes %s', (_title, input, expectedHex) => {
+  expect(formatHex(encodeTerminalInput(input).value)).toBe(expectedHex);
+});
+
+it.each(['1 3', '010', '0G', '0x01'])('refuses the hex "%s"', (text) => {
+  expect(encodeTerminalInput({ ...HEX, text })).toEqual({ error: 'Invalid hex' });
+});
+
+it('refuses more than 4096 bytes', () => {
+  expect(encodeTerminalInput({ ...TEXT, text: 'x'.repeat(4095) })).toEqual({
+    error: 'This is 4097 bytes. Send at most 4096 at a time.',
+  });
+});
+
+describe('addToHistory', () => {
+  const createHistory = (texts) =>
+    texts
+      .reduce((history, text) => addToHistory(history, { ...TEXT, text }), [])
+      .map(({ text }) => text);
+
+  it('moves a repeated input to the front', () => {
+    expect(createHistory(['a', 'b', 'a'])).toEqual(['a', 'b']);
+  });
+
+  it('skips blank input', () => {
+    expect(createHistory(['a', ''])).toEqual(['a']);
+  });
+
+  it('keeps the newest 20 inputs', () => {
+    expect(createHistory([...'abcdefghijklmnopqrstuv']).join('')).toBe('vutsrqponmlkjihgfedc');
+  });
+});

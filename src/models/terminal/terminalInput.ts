@@ -1,0 +1,49 @@
+import { appendCrc } from '../../modbus/crc';
+import { parseHex } from '../hex';
+import { LINE_ENDING_TEXT } from '../lineEnding';
+import type { ParseResult } from '../numberText';
+import type { Settings } from '../settings';
+
+const MAX_SEND_LENGTH = 4096;
+const MAX_HISTORY_LENGTH = 20;
+
+/** lineEnding applies to text only, and appendsCrc to hex only. */
+export interface TerminalInput extends Pick<Settings, 'inputMode' | 'lineEnding'> {
+  text: string;
+  appendsCrc: boolean;
+}
+
+function encodeBytes({
+  text,
+  inputMode,
+  lineEnding,
+  appendsCrc,
+}: TerminalInput): Uint8Array | null {
+  if (inputMode === 'text') {
+    return new TextEncoder().encode(text + LINE_ENDING_TEXT[lineEnding]);
+  }
+  const bytes = parseHex(text);
+  return appendsCrc && bytes?.length ? appendCrc(bytes) : bytes;
+}
+
+/** Returns the bytes to send, which may be none, or the reason for refusal. */
+export function encodeTerminalInput(input: TerminalInput): ParseResult<Uint8Array> {
+  const bytes = encodeBytes(input);
+  if (bytes === null) {
+    return { error: 'Invalid hex' };
+  }
+  return bytes.length > MAX_SEND_LENGTH
+    ? { error: `This is ${bytes.length} bytes. Send at most ${MAX_SEND_LENGTH} at a time.` }
+    : { value: bytes };
+}
+
+/** Returns history with input first, once. Blank input is not recorded. */
+export function addToHistory(history: TerminalInput[], input: TerminalInput): TerminalInput[] {
+  if (input.text.trim() === '') {
+    return history;
+  }
+  const otherInputs = history.filter(
+    ({ text, inputMode }) => text !== input.text || inputMode !== input.inputMode,
+  );
+  return [input, ...otherInputs].slice(0, MAX_HISTORY_LENGTH);
+}
