@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createFakePlatform } from '../dev/fakes/createFakePlatform';
+import { parseBackup } from '../src/models/backup';
+import { RecordingStorage } from '../src/services/recording/RecordingStorage';
+import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
+import { importText } from './importText';
+
+// The fixtures stand for files on users' phones. A later format must load them unedited.
+
+function readFixture(name: string) {
+  return readFileSync(path.join(__dirname, 'fixtures/format-1', name), 'utf8');
+}
+
+function readContent(name: string) {
+  const { version: _version, ...content } = JSON.parse(readFixture(name));
+  return content;
+}
+
+it.each(['profiles.json', 'quickMessages.json', 'settings.json'])(
+  'loads every field of %s',
+  async (name) => {
+    const { documentFiles } = createFakePlatform();
+    await documentFiles.writeText(name, readFixture(name));
+    const storage = new SavedDataStorage(documentFiles);
+
+    await storage.load();
+
+    expect(storage.getLatestData()).toMatchObject(readContent(name));
+  },
+);
+
+it('reads every field of a backup', () => {
+  const { value } = parseBackup(new TextEncoder().encode(readFixture('backup.json')));
+
+  expect(value).toMatchObject(readContent('backup.json'));
+});
+
+it('imports every register of a shared profile', () => {
+  const { registers } = importText(readFixture('sharedProfile.json'));
+
+  expect(registers).toMatchObject(readContent('sharedProfile.json').registers);
+});
+
+it('lists a recording with its profile and duration', async () => {
+  const platform = createFakePlatform();
+  for (const name of ['recording.csv', 'recording.csv.json']) {
+    await platform.recordingFiles.writeText(name, readFixture(name));
+  }
+
+  const recordings = await new RecordingStorage(platform).listRecordings();
+
+  expect(recordings).toMatchObject([
+    { profileName: 'Boiler', durationMs: 3000, hasPartialRow: false },
+  ]);
+});
