@@ -9,6 +9,7 @@ import {
   RADIXES,
   SCALE_MODES,
   TEXT_LENGTH_UNITS,
+  WORD_PAIRINGS,
   type ChoiceName,
   type ImportChoices,
   type TypeMeaning,
@@ -17,7 +18,7 @@ import { convertAllRows, type RowProblem } from '../../src/models/import/importS
 import { findFileSizeError, MAX_IMPORT_SIZE_MB } from '../../src/models/import/limits';
 import { parseImportFile } from '../../src/models/import/parseImportFile';
 import { FIELDS, type Field } from '../../src/models/import/table/columnNames';
-import { MAX_COLUMN_COUNT } from '../../src/models/import/table/parseTable';
+import { MAX_COLUMN_COUNT } from '../../src/models/import/table/splitTable';
 import { parseIntegerOption, printJsonLine } from './commandLine';
 
 /** The choices that take one value from a list. */
@@ -27,6 +28,7 @@ const LIST_FLAGS = {
   fc: { flag: 'fc', values: READ_FUNCTION_CODES },
   dataType: { flag: 'type', values: DATA_TYPES },
   wordOrder: { flag: 'word-order', values: WORD_ORDERS },
+  wordPairing: { flag: 'word-pairs', values: WORD_PAIRINGS },
   scaleMode: { flag: 'scale', values: SCALE_MODES },
   textLengthUnit: { flag: 'text-length', values: TEXT_LENGTH_UNITS },
 } as const;

@@ -6,6 +6,7 @@ export const ADDRESSINGS = ['zero-based', 'one-based', 'modicon'] as const;
 export const RADIXES = ['decimal', 'hex'] as const;
 /** For a scale cell of n, the raw value is multiplied by n, 1/n, 10^n, 10^-n or 1. */
 export const SCALE_MODES = ['multiply', 'divide', 'exponent', 'decimals', 'ignore'] as const;
+export const WORD_PAIRINGS = ['join', 'separate'] as const;
 export const TEXT_LENGTH_UNITS = ['registers', 'characters'] as const;
 
 export type ScaleMode = (typeof SCALE_MODES)[number];
@@ -26,6 +27,8 @@ export interface ImportChoices {
   fc?: ReadFunctionCode;
   dataType?: TypeMeaning['dataType'];
   wordOrder?: WordOrder;
+  /** Whether adjacent rows such as "Power H" and "Power L" are one 32-bit value. */
+  wordPairing?: (typeof WORD_PAIRINGS)[number];
   scaleMode?: ScaleMode;
   /** What the 8 of string[8] counts. */
   textLengthUnit?: (typeof TEXT_LENGTH_UNITS)[number];

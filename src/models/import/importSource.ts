@@ -18,6 +18,7 @@ interface RowOrigin {
   choiceCells?: Partial<Record<ChoiceName, string>>;
 }
 
+export type RowResult = { register: RegisterDef } | RowProblem;
 export type RegisterRow = RowOrigin & { register: RegisterDef };
 export type SkippedRow = RowOrigin & RowProblem;
 export type ImportedRow = RegisterRow | SkippedRow;
@@ -43,7 +44,7 @@ export function isProblem(result: object): result is RowProblem {
   return 'reason' in result;
 }
 
-export function validateRegister(fields: unknown): { register: RegisterDef } | RowProblem {
+export function validateRegister(fields: unknown): RowResult {
   const result = registerSchema.safeParse(fields);
   return result.success ? { register: result.data } : { reason: describeSchemaError(result.error) };
 }

@@ -31,6 +31,7 @@ const TRIAL_CHOICES: ImportChoices = {
   dataType: 'uint16',
   textLengthUnit: 'registers',
   wordOrder: 'AB_CD',
+  wordPairing: 'separate',
   scaleMode: 'ignore',
 };
 

@@ -101,6 +101,15 @@ export const QUESTIONS: Question[] = [
     ],
   },
   {
+    name: 'wordPairing',
+    title: 'High and low rows',
+    formatPrompt: (cell) => `Is ${cell} one half of a 32-bit value?`,
+    answers: [
+      { label: 'One value', choice: { wordPairing: 'join' }, hint: 'Joins each high and low row' },
+      { label: 'Two values', choice: { wordPairing: 'separate' }, hint: 'Keeps both rows' },
+    ],
+  },
+  {
     name: 'scaleMode',
     title: 'Scale',
     formatPrompt: (cell) => `What does the scale ${cell} do?`,

@@ -1,7 +1,10 @@
 import { normalizeKeyword } from './cellText';
 
-const READ_ONLY_PATTERN = /^(r|ro|read(only)?)$/;
-const WRITABLE_PATTERN = /^(rw|wr|w|wo|(read(and)?)?write(only)?|write?able)$/;
+const READ_ONLY_PATTERN = /^(r|ro|read(only)?|lesen|lecture|lectura)$/;
+const WRITABLE_PATTERN =
+  /^(rw|wr|w|wo|(read(and)?)?write(only)?|write?able|(lesen(und)?)?schreiben|(lecture)?ecriture|(lectura)?escritura)$/;
+/** Lecture/Écriture and Lesen/Schreiben. Without the slash, LE is a byte order. */
+const INITIALS_PATTERN = /^L ?\/ ?[EÉS]$/i;
 
 export const YES_PATTERN = /^(yes|y|true|1|x|ja|wahr)$/;
 export const NO_PATTERN = /^(no|n|false|0|nein|falsch)$/;
@@ -19,6 +22,7 @@ export function isWritableCell(cell: string, headerKeyword: string): boolean {
   }
   return (
     WRITABLE_PATTERN.test(keyword) ||
+    INITIALS_PATTERN.test(cell) ||
     (/^(is)?writ/.test(headerKeyword) && YES_PATTERN.test(keyword))
   );
 }

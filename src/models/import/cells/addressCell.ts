@@ -9,7 +9,7 @@ export interface AddressCell {
   isMarkedHex: boolean;
   /** The end of a range or list. */
   lastDigits?: string;
-  /** From a suffix such as .3 or :3. */
+  /** From a suffix such as .3, :3 or "bit 3". */
   bit?: number;
   /** From a prefix such as 4x or HR. */
   fc?: ReadFunctionCode;
@@ -21,7 +21,7 @@ const TABLE_PREFIX_PATTERN = /^([134]x|hr|ir)[\s:-]?(?=\d)/i;
 const NUMBER = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
 const SEPARATOR = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
 const ADDRESS_PATTERN = new RegExp(
-  `^${NUMBER}(?:[.:](\\d{1,2})|(?:${SEPARATOR}${NUMBER})+)?$`,
+  `^${NUMBER}(?:(?:[.:]|[ .,]+bit ?)(\\d{1,2})|(?:${SEPARATOR}${NUMBER})+)?$`,
   'i',
 );
 

@@ -1,3 +1,5 @@
+import { translateKeyword } from './translateKeyword';
+
 const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
 
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
@@ -8,11 +10,11 @@ export function isBlankCell(cell: string): boolean {
   return cell === '' || BLANK_PATTERN.test(cell);
 }
 
-/** Returns only the letters and digits, in lower case and without accents: "Data_Type" is "datatype". */
+/** Returns only the Latin letters and digits, in lower case and without accents: "Data_Type" is "datatype". */
 export function normalizeKeyword(cell: string): string {
   return cell
     .slice(0, MAX_KEYWORD_LENGTH)
-    .replace(/[^ -~]+/g, (text) => text.normalize('NFKD'))
+    .replace(/[^ -~]+/g, (text) => translateKeyword(text.normalize('NFKD').toLowerCase()))
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
 }

@@ -11,10 +11,20 @@ interface ScaleCell {
 
 const FRACTION_PATTERN = /^([\d.,]*) ?[/÷] ?([\d.,]+)$/;
 const POWER_PATTERN = /^10 ?(?:\^|\*\*) ?\(?(-?\d{1,2})\)?$/;
+/** SMA's name for a number of decimals. */
+const FIXED_POINT_PATTERN = /^fix(\d)$/i;
+/** The variable of an expression such as "value / 10". */
+const VARIABLE_PATTERN = /^(x|raw|value) ?(?=[x×*/÷])/i;
+const DIVIDE_PATTERN = /^div(ided?)?( by)? ?/i;
 const TIMES_PATTERN = /^[x×*] ?| ?[x×*]$/i;
 
 export function parseScaleCell(cell: string, separator: DecimalSeparator): ParseResult<ScaleCell> {
-  const text = cell.replace(TIMES_PATTERN, '');
+  const text = cell
+    .replace(FIXED_POINT_PATTERN, '10^-$1')
+    .replace(/⁻?[¹²³⁴]$/, (exponent) => `^${exponent.replace('⁻', '-').normalize('NFKC')}`)
+    .replace(VARIABLE_PATTERN, '')
+    .replace(DIVIDE_PATTERN, '/')
+    .replace(TIMES_PATTERN, '');
   const [, exponent] = POWER_PATTERN.exec(text) ?? [];
   if (exponent) {
     return { value: { number: Number(`1e${exponent}`), isMultiplier: true } };
@@ -25,8 +35,9 @@ export function parseScaleCell(cell: string, separator: DecimalSeparator): Parse
     return dividend;
   }
   const divisor = fraction ? parseNumberCell(fraction[2], separator) : { value: 1 };
+  const isMultiplier = fraction !== null || /^(x|raw) ?\*/i.test(cell);
   return divisor.error === undefined
-    ? { value: { number: dividend.value / divisor.value, isMultiplier: fraction !== null } }
+    ? { value: { number: dividend.value / divisor.value, isMultiplier } }
     : divisor;
 }
 
@@ -49,12 +60,15 @@ export function applyScaleMode(number: number, mode: ScaleMode): number {
 
 /** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
 const LEADING_SCALE_PATTERN =
-  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
+  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
 /** "V/10", "°C x 10" and "V (0.1)". */
 const TRAILING_SCALE_PATTERN =
   /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
 /** A scale in any other form, as in "steps of 0.1 V". */
-const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1\b|[x×*/] ?10+\b|10\^/i;
+const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1(?!\d)|[x×*/] ?10+\b|10\^/i;
+/** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
+const PER_COUNT_PATTERN =
+  /^1 ?(bit|lsb|count|digit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
 
 /**
  * Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one
@@ -64,9 +78,12 @@ export function splitUnitCell(cell: string): { unit: string; scaleText?: string 
   if (!/\d/.test(cell) || cell.length > MAX_KEYWORD_LENGTH) {
     return { unit: isBlankCell(cell) ? '' : cell };
   }
-  const text = cell.replace(/^\[(.*)\]$/, '$1').replace(/\s+/g, ' ');
+  const text = cell
+    .replace(/^\[(.*)\]$/, '$1')
+    .replace(/\s+/g, ' ')
+    .replace(PER_COUNT_PATTERN, '');
   const leading = LEADING_SCALE_PATTERN.exec(text);
-  if (leading) {
+  if (leading && !/\b0[.,]0*1/.test(leading[2] ?? '')) {
     return { unit: leading[2] ?? '', scaleText: leading[1] };
   }
   const trailing = TRAILING_SCALE_PATTERN.exec(text);

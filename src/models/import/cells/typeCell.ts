@@ -38,13 +38,19 @@ const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
   ['bool', ['bool', 'boolean', 'bit']],
   ['uint', ['uint', 'unsigned', 'unsignedint']],
   ['int', ['int', 'signed', 'signedint']],
-  ['uint16', ['word', 'uword', 'ushort', 'unsignedshort', ...createUnsignedNames(16)]],
+  [
+    'uint16',
+    ['word', 'wort', 'mot', 'uword', 'ushort', 'unsignedshort', ...createUnsignedNames(16)],
+  ],
   ['int16', ['short', 'sword', 'signedshort', 'signedword', ...createSignedNames(16)]],
   ['uint32', ['dword', 'udword', 'udint', 'ulong', 'unsignedlong', ...createUnsignedNames(32)]],
   ['int32', ['dint', 'sdword', 'long', 'signedlong', ...createSignedNames(32)]],
   ['uint64', ['qword', 'uqword', 'lword', 'ulint', 'ulonglong', ...createUnsignedNames(64)]],
   ['int64', ['lint', 'sqword', 'llong', 'longlong', ...createSignedNames(64)]],
-  ['float32', ['float', 'float32', '32bitfloat', 'f32', 'fp32', 'real', 'real32', 'single']],
+  [
+    'float32',
+    ['float', 'float32', '32bitfloat', 'f32', 'fp32', 'real', 'real32', 'flottant', 'single'],
+  ],
   ['float64', ['double', 'float64', '64bitfloat', 'f64', 'fp64', 'lreal', 'real64']],
 ];
 
@@ -71,7 +77,10 @@ const ARRAY_PATTERN = /\[\d+\]/;
 /** Returns null for a name that is not known. */
 export function parseTypeCell(cell: string): TypeCell | null {
   const keyword = normalizeKeyword(cell)
-    .replace('integer', 'int')
+    .replace(/integer|entier/, 'int')
+    .replace(/^intnonsigne/, 'uint')
+    .replace(/^intsigne(?!d)/, 'int')
+    .replace(/(\d)bits(?!ign)/, '$1bit')
     .replace(/ieee(754)?|ingpoint/g, '');
   const textMatch = TEXT_PATTERN.exec(keyword);
   if (textMatch) {

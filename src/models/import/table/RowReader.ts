@@ -11,6 +11,7 @@ const MISSING_CHOICE_REASONS: Record<Exclude<ChoiceName, 'typeMeanings'>, string
   fc: 'Choose the table; the row states none',
   dataType: 'Choose the type; the row states none',
   wordOrder: 'Choose the word order; the row states none',
+  wordPairing: 'Choose whether its high and low rows are one value or two',
   scaleMode: 'Choose whether the scale multiplies or divides',
   textLengthUnit: 'Choose whether the text length counts registers or characters',
 };
@@ -21,17 +22,26 @@ export function requireChoice(name: keyof typeof MISSING_CHOICE_REASONS): RowPro
 
 /** Gives the cells of one row, and records which choices its conversion depends on. */
 export class RowReader {
-  readonly choiceCells: Partial<Record<ChoiceName, string>> = {};
-
   constructor(
     readonly view: TableView,
     readonly conventions: Conventions,
     private readonly choices: ImportChoices,
     readonly index: number,
+    readonly choiceCells: Partial<Record<ChoiceName, string>> = {},
   ) {}
 
   getCell(field: Field): string {
     return this.view.getCell(this.index, field);
+  }
+
+  getAdjacentRow(indexOffset: number): RowReader {
+    return new RowReader(
+      this.view,
+      this.conventions,
+      this.choices,
+      this.index + indexOffset,
+      this.choiceCells,
+    );
   }
 
   /** cell is the text that the choice interprets; the preview shows it as the example. */

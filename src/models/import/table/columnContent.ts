@@ -18,6 +18,7 @@ const UNIT_PATTERN =
   /^([\d.,]+ ?)?([kmµ]?(v|a|w|wh|va|vah|var|varh|ah|hz|pa|bar|s)( [ad]c)?|%|°[cf]|℃|k|h|min|rpm|ppm|m[³3](\/h)?|l\/(h|min))$/i;
 const POWER_OF_TEN_PATTERN = /^[-x×*/]?(1\/)?(10*([.,]0+)?|0[.,]0*10*)$/;
 const FRACTION_PATTERN = /^-?0[.,]\d+$/;
+const SCALE_EXPRESSION_PATTERN = /^(fix\d|(x|raw|value) ?[*/] ?[\d.,]+)$/i;
 /** Headers of columns whose numbers resemble scales. */
 const NOT_A_SCALE_PATTERN =
   /step|default|initial|value|version|rate|interval|poll|scan|min|max|dead/;
@@ -72,10 +73,23 @@ export function holdsScales(column: ColumnSample): boolean {
   );
 }
 
+/** Cells such as "x/10" and "FIX2" are scales under any header. */
+export function holdsScaleExpressions({ values }: ColumnSample): boolean {
+  return values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4;
+}
+
+/** True for whole numbers that are not all powers of ten. */
+export function holdsSlaveIds({ values }: ColumnSample): boolean {
+  return (
+    values.every((cell) => /^[1-9]\d{0,2}$/.test(cell)) &&
+    !values.every((cell) => POWER_OF_TEN_PATTERN.test(cell))
+  );
+}
+
 export function holdsAddresses(column: ColumnSample): boolean {
   return (
     isMostlyFilled(column) &&
-    hasMostly(column, parseAddressCell) &&
+    hasMostly(column, (cell) => parseAddressCell(cell) && !/^0[.,]0*1$/.test(cell)) &&
     countDistinctValues(column) > column.values.length / 2
   );
 }

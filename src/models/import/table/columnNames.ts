@@ -19,18 +19,23 @@ const HEADER_PATTERNS = {
     /^(reg(ister)?|word)count$|^(n|no|num|number)(of)?(reg(ister)?s?|words|bytes)$/,
     /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
-  dataType: [/^(data|daten|value|var(iable)?)(type?|format)$/, /^(type?|tipo|format|encoding)$/],
+  dataType: [
+    /^(data|daten|value|var(iable)?)(type?|format)$|^(type|tipo)(de|di)?(donnees?|dat[oi]s?|dados?)$/,
+    /^(type?|tipo|format|encoding)$/,
+  ],
   sign: [/^(is)?sign(ed)?$/],
-  access: [/access|^rw|^wr$|readwrite|writeread|^(is)?write?able$|^write$|readonly|^zugriff/],
+  access: [
+    /access|^acces|^rw|^wr$|readwrite|writeread|^(is)?write?able$|^write$|readonly|^zugriff/,
+  ],
   formula: [/^(formula|formel|expression|conversion|equation|transform|(bit)?mask)$/],
   scale: [
-    /multipl|divis|divide|teiler/,
+    /m[ou]ltipl|divis|divide|teiler/,
     /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|escala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fattore|gain|coef(f|ficient)?|sf|exponent)$/,
     /^(resolution|auflosung|ratio|precision|decimals?(places|points?)?)$/,
   ],
   offset: [/^valueoffset$/, /^offset$/],
   unit: [
-    /^(eng(ineering)?|data|value)?units?(ofmeasure(ment)?)?$|^(uom|einheit|unite|unidad|unita)$/,
+    /^(eng(ineering)?|data|value)?units?(ofmeasure(ment)?)?$|^(uom|einheit|unite|unidad|unita(dimisura)?)$/,
     /units?$/,
   ],
   valueLabels: [
@@ -51,7 +56,7 @@ const HEADER_PATTERNS = {
     /^modbus.*(add?r|reg)/,
     /add?ress|addr|^adr|direccion|indirizzo|endereco/,
     /^(modbus|start|holding|input)?(reg(ister|istre|istro)?s?)(no|nr|num|number|nummer|id|offset|index)?(dec|hex|[01]based)?$|^(modicon|ref(erence)?)$/,
-    /^(id)?(dec(imal)?|hex(adecimal)?)$/,
+    /^(id)?(dec(imal)?|hex(adecimal)?)$|^start$/,
   ],
 } satisfies Record<string, RegExp[]>;
 

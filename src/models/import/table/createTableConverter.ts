@@ -7,10 +7,11 @@ import { quoteCell } from '../cells/cellText';
 import { parseNumberCell } from '../cells/numberCell';
 import { parseFunctionCodes } from '../cells/tableCell';
 import type { ImportChoices } from '../choices';
-import { isProblem, validateRegister, type RowConverter } from '../importSource';
+import { isProblem, validateRegister, type RowConverter, type RowResult } from '../importSource';
 import type { Field } from './columnNames';
 import { inferChoices } from './inferChoices';
 import { inferConventions } from './inferConventions';
+import { joinWordPair } from './joinWordPair';
 import type { Table } from './parseTable';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
@@ -37,11 +38,7 @@ function readWriteLimits(
   return isScaled || (minValue ?? -Infinity) < (maxValue ?? Infinity) ? { minValue, maxValue } : {};
 }
 
-function convertCells(
-  row: RowReader,
-  id: string,
-  label: string,
-): ReturnType<typeof validateRegister> {
+function convertCells(row: RowReader, id: string, label: string): RowResult {
   const location = readLocation(row);
   if (isProblem(location)) {
     return location;
@@ -50,7 +47,7 @@ function convertCells(
   if (isProblem(format)) {
     return format;
   }
-  const scaling = readScaling(row, format.typeScale);
+  const scaling = readScaling(row, format);
   if (isProblem(scaling)) {
     return scaling;
   }
@@ -97,7 +94,9 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
       const row = new RowReader(view, conventions, trialChoices ?? choices, index);
       const fallbackLabel = view.addresses[index] ? `Register ${row.getCell('address')}` : cells[0];
       const label = unescapeSpreadsheetText(view.getText(index, 'label') || fallbackLabel);
-      const result = defect ? { reason: defect } : convertCells(row, `row-${line}`, label);
+      const result = defect
+        ? { reason: defect }
+        : joinWordPair(row, (wordRow) => convertCells(wordRow, `row-${line}`, label));
       return { line, label, choiceCells: row.choiceCells, ...result };
     },
   };

@@ -7,7 +7,9 @@ import {
   hasMostly,
   holdsAccess,
   holdsAddresses,
+  holdsScaleExpressions,
   holdsScales,
+  holdsSlaveIds,
   holdsTableNames,
   holdsTypes,
   holdsUnits,
@@ -21,7 +23,7 @@ import { getSampleIndices } from './sampleIndices';
 
 type ColumnTest = (column: ColumnSample) => boolean;
 
-/** What a column must hold for its header to count. "Function" and "Quantity" also head labels, and "Unit" slave IDs. */
+/** What a column must hold for its header to count. "Function" and "Quantity" also head labels. */
 const CONTENT_CHECKS: Partial<Record<Field, ColumnTest>> = {
   label: isMostlyFilled,
   fc: (column) => column.headerKeyword !== 'function' || hasMostly(column, startsWithDigit),
@@ -31,6 +33,9 @@ const CONTENT_CHECKS: Partial<Record<Field, ColumnTest>> = {
 
 /** "Type" and "Size" are used for data types, tables and access alike. */
 const VAGUELY_NAMED_FIELDS: (Field | undefined)[] = [undefined, 'dataType', 'fc', 'length', 'sign'];
+
+/** The header of a column that holds one byte of the address. */
+const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
 
 function startsWithDigit(cell: string): boolean {
   return /^\d/.test(cell);
@@ -68,12 +73,16 @@ function assignByKeywords(assignment: ColumnAssignment): void {
   assignField('fc', holdsTableNames);
   assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
   assignField('access', holdsAccess);
+  if (assignment.getNamedColumns('scale').length === 0) {
+    assignment.assignColumn('scale', assignment.getFreeColumns().find(holdsScaleExpressions));
+  }
 }
 
 function assignByHeader(assignment: ColumnAssignment): void {
   // An "Address" that repeats one number is the slave's.
   const candidates = assignment
     .getNamedColumns('address')
+    .filter(({ headerKeyword }) => !ADDRESS_BYTE_PATTERN.test(headerKeyword))
     .filter((column) => hasMostly(column, parseAddressCell));
   const address = candidates.find(holdsAddresses) ?? candidates.at(0);
   const [offset] = assignment.getNamedColumns('offset');
@@ -82,6 +91,11 @@ function assignByHeader(assignment: ColumnAssignment): void {
     (address ? followsAddresses(offset, address) : holdsAddresses(offset));
   assignment.assignColumn('address', address);
   assignment.assignColumn(isAddressOffset ? 'address' : 'offset', offset);
+  assignment.assignColumn(
+    'slaveId',
+    assignment.getNamedColumns('slaveId').at(0) ??
+      assignment.getNamedColumns('unit').find(holdsSlaveIds),
+  );
   for (const field of FIELDS.filter((name) => name !== 'address' && name !== 'offset')) {
     assignment.assignColumn(
       field,

@@ -87,7 +87,7 @@ function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
   if (/divis|divide|teiler/.test(headerKeyword)) {
     return 'divide';
   }
-  if (/multipl|resolution|auflosung/.test(headerKeyword)) {
+  if (/m[ou]ltipl|resolution|auflosung/.test(headerKeyword)) {
     return 'multiply';
   }
   const isNamedScale = matchHeader(view.table.header[view.columns.scale ?? -1] ?? '') !== null;

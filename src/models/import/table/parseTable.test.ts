@@ -21,6 +21,12 @@ describe('layout', () => {
       'padded cells and trailing delimiters',
       `${HEADER}\n${BODY.replace(/$/gm, ',').replaceAll(',', ' , ')}`,
     ],
+    [
+      'columns aligned with spaces',
+      `${HEADER}\n${BODY}`.replaceAll(',', '   ').replace('Type', 'Data type'),
+    ],
+    ['a Markdown rule', `${HEADER}\n---,:-:,---,---,---\n${BODY}`.replaceAll(',', ' | ')],
+    ['a section title that names the table', `${HEADER}\nHolding registers\n${BODY}`],
     ['other column names', `Tag,Register No.,FORMAT,Gain,Eng. units\n${BODY}`],
   ])('reads a table with %s', (_, text) => {
     expect(importText(text, CHOICES)).toMatchObject({
@@ -29,6 +35,30 @@ describe('layout', () => {
         { label: 'Current', address: 101, dataType: 'int16', scale: 0.01, unit: 'A' },
       ],
       skippedRows: [],
+    });
+  });
+
+  it('reads a single row without a header', () => {
+    expect(importText('100;Flow;s16;0,1;V', CHOICES).registers).toMatchObject([
+      { address: 100, scale: 0.1 },
+    ]);
+  });
+
+  it('keeps the words of a label together in a typed list', () => {
+    expect(
+      importText('100 - Tank 1 level u16 0.1 %\n101  Speed u16 1 rpm', CHOICES).registers,
+    ).toMatchObject([
+      { label: 'Tank 1 level', scale: 0.1, unit: '%' },
+      { label: 'Speed', scale: 1, unit: 'rpm' },
+    ]);
+  });
+
+  it('reads on under a header that only leaves out the last columns', () => {
+    const text = `${HEADER}\n${BODY}\nCoils\nName,Address\nPump,5`;
+    expect(importText(text, CHOICES).registers[2]).toMatchObject({
+      label: 'Pump',
+      fc: 1,
+      address: 5,
     });
   });
 
@@ -94,6 +124,31 @@ describe('columns', () => {
   it('takes neither a repeated Address nor a numeric Unit for part of the register', () => {
     const text = 'Name,Address,Unit,Register,Type\nFlow,2,2,10,u16\nLevel,2,2,11,u16';
     expect(importText(text, CHOICES).registers[1]).toMatchObject({ address: 11, scale: 1 });
+  });
+
+  it('takes a Unit column of whole numbers for slave IDs', () => {
+    const text = 'Unit,Address,Name,Type\n1,0,A,u16\n2,0,B,u16\n10,0,C,u16';
+    expect(importText(text, CHOICES).registers[2]).toMatchObject({ slaveId: 10, scale: 1 });
+  });
+
+  it('does not take one byte of an address for the address', () => {
+    const text = 'Name,Type,Address Hi Byte,Address Lo Byte\nA,u16,00,06\nB,u16,01,56';
+    expect(importText(text, CHOICES).skippedRows[0].missingChoice).toBe('columns');
+  });
+
+  it.each([
+    ['German', 'Adresse;Bezeichnung;Datentyp;Faktor;Zugriff\n7;Soll;INT16;0,1;Lesen/Schreiben'],
+    [
+      'French',
+      'Adresse;Nom;Type de données;Facteur;Accès\n7;Consigne;Entier signé 16 bits;0,1;L/E',
+    ],
+    ['Chinese', '序号,寄存器地址,名称,数据类型,系数,读写\n1,7,输入电压,16位有符号整数,0.1,读写'],
+    ['Russian', 'Адрес;Наименование;Тип;Делитель;Доступ\n7;Уставка;int16;10;Чтение/запись'],
+  ])('reads a table in %s', (_, text) => {
+    expect(importText(text, CHOICES)).toMatchObject({
+      registers: [{ fc: 3, address: 7, dataType: 'int16', scale: 0.1, isWritable: true }],
+      skippedRows: [],
+    });
   });
 
   it('does not take a step size for a scale', () => {

@@ -1,12 +1,18 @@
 import type { ReadFunctionCode } from '../../../modbus/request';
 import type { ParseResult } from '../../numberText';
-import { parseAddressCell } from '../cells/addressCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
-import { matchHeader, type Columns } from './columnNames';
+import type { Columns } from './columnNames';
 import { detectColumns } from './detectColumns';
-import { splitRows, type TextRow } from './splitRows';
+import type { TextRow } from './splitRows';
+import {
+  countHeaderFields,
+  hasAddress,
+  LEADING_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  splitTable,
+} from './splitTable';
 
 export interface TableRow {
   line: number;
@@ -27,43 +33,9 @@ export interface Table {
   detectedColumns: Columns;
 }
 
-/** The first of equally good delimiters wins, so a decimal comma does not split a row. */
-const DELIMITERS = ['\t', ';', '|', ','];
-/** These also occur inside labels, so they count only if no other delimiter gives a table. */
-const FALLBACK_DELIMITERS = [':', ' '];
-/** How many rows are searched for the header and the delimiter. */
-const LEADING_ROW_COUNT = 60;
-const LEADING_TEXT_LENGTH = 32_768;
-export const MAX_COLUMN_COUNT = 200;
 const COMMENT_PATTERN = /^(#(?!\d)|\/\/)/;
-
-function hasAddress({ cells }: Pick<TextRow, 'cells'>): boolean {
-  return cells.some((cell) => parseAddressCell(cell) !== null);
-}
-
-/** Returns the number of fields that the row names, or 0 if it cannot be a header. */
-function countHeaderFields(row: TextRow): number {
-  if (row.cells.length < 2 || row.cells.length > MAX_COLUMN_COUNT || hasAddress(row)) {
-    return 0;
-  }
-  const { size } = new Set(row.cells.flatMap((cell) => matchHeader(cell)?.field ?? []));
-  return size < 2 ? 0 : size;
-}
-
-/** Returns the index of the first highest score, or -1 if all are 0. */
-function findBestIndex(scores: number[]): number {
-  const bestScore = Math.max(0, ...scores);
-  return bestScore === 0 ? -1 : scores.indexOf(bestScore);
-}
-
-function findDelimiter(text: string, delimiters: string[]): string | undefined {
-  const scores = delimiters.map((delimiter) => {
-    const rows = splitRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter, LEADING_ROW_COUNT);
-    const dataRowCount = rows.filter((row) => row.cells.length > 1 && hasAddress(row)).length;
-    return LEADING_ROW_COUNT * Math.max(0, ...rows.map(countHeaderFields)) + dataRowCount;
-  });
-  return delimiters[findBestIndex(scores)];
-}
+/** A cell of the rule under a Markdown or plain-text header. */
+const RULE_PATTERN = /^[-=:+ ]*$/;
 
 /** Returns the header's cell count, or the median row's if that is higher. */
 function getMaxCellCount(rows: TextRow[], header: string[]): number {
@@ -91,7 +63,7 @@ function findDefect(
     : `Its header, on line ${otherHeaderLine}, differs from the main one. Import this part as a file of its own`;
 }
 
-/** Leaves out headers, comments and the titles above the data. Every other row is kept, to be converted or listed. */
+/** Leaves out headers, comments, the titles above the data and those that name a table. Every other row is kept, to be converted or listed. */
 function collectDataRows(textRows: TextRow[], header: string[]): TableRow[] {
   const rows: TableRow[] = [];
   const maxCellCount = getMaxCellCount(textRows, header);
@@ -104,19 +76,24 @@ function collectDataRows(textRows: TextRow[], header: string[]): TableRow[] {
     const isHeader = cells === header || (isText && countHeaderFields(row) > cells.length / 2);
     if (isHeader) {
       // A second header line, such as "Dec, Hex", comes before any data.
-      const isMainHeader = cells.join() === header.join() || (!isAboveHeader && rows.length === 0);
+      const isMainHeader =
+        cells.every((cell, index) => cell === header[index]) ||
+        (!isAboveHeader && rows.length === 0);
       otherHeaderLine = isMainHeader ? null : line;
       isAboveHeader = false;
       continue;
     }
     const filledCount = isText || isAboveHeader ? cells.filter(Boolean).length : cells.length;
-    const isComment = isText && COMMENT_PATTERN.test(cells[0]);
-    if (isComment || (isText && filledCount <= 2)) {
-      sectionFc = findMentionedTable(cells.join(' ')) ?? sectionFc;
-    }
+    const isComment =
+      isText && (COMMENT_PATTERN.test(cells[0]) || cells.every((cell) => RULE_PATTERN.test(cell)));
+    const mentionedFc =
+      isComment || (isText && filledCount <= 2) ? findMentionedTable(cells.join(' ')) : undefined;
+    sectionFc = mentionedFc ?? sectionFc;
     const isTitle = isAboveHeader
       ? isText || filledCount <= 2
-      : isText && filledCount === 1 && header.length + rows.length === 0;
+      : isText &&
+        filledCount === 1 &&
+        (mentionedFc !== undefined || header.length + rows.length === 0);
     if (!isComment && !isTitle) {
       const defect = isAboveHeader
         ? 'It is above the header'
@@ -155,10 +132,8 @@ export function parseTable(fileText: string, fileName: string): ParseResult<Tabl
   if (text.trim() === '') {
     return { error: 'This file is empty.' };
   }
-  const delimiter =
-    findDelimiter(text, DELIMITERS) ?? findDelimiter(text, FALLBACK_DELIMITERS) ?? ',';
   const maxRowCount = MAX_IMPORT_ROW_COUNT + LEADING_ROW_COUNT;
-  const textRows = splitRows(text, delimiter, maxRowCount + 1);
+  const { delimiter, header, textRows } = splitTable(text, maxRowCount + 1);
   if (textRows.length > maxRowCount) {
     return { error: ROW_LIMIT_ERROR };
   }
@@ -166,8 +141,6 @@ export function parseTable(fileText: string, fileName: string): ParseResult<Tabl
   if (columnCount > MAX_COLUMN_COUNT) {
     return { error: `This file has more than ${MAX_COLUMN_COUNT} columns.` };
   }
-  const headerIndex = findBestIndex(textRows.slice(0, LEADING_ROW_COUNT).map(countHeaderFields));
-  const header = textRows[headerIndex]?.cells ?? [];
   const rows = collectDataRows(textRows, header);
   if (rows.length > MAX_IMPORT_ROW_COUNT) {
     return { error: ROW_LIMIT_ERROR };

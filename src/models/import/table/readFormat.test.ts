@@ -112,3 +112,40 @@ describe('word order', () => {
     },
   );
 });
+
+describe('signs', () => {
+  it.each([
+    [{ Type: '16-bit signed' }, 'int16'],
+    [{ Type: 'Word', Sign: 'signed' }, 'int16'],
+    [{ Type: 'Word', Sign: 'unsigned' }, 'uint16'],
+    [{ Type: 'Word', Min: '-40' }, 'int16'],
+    [{ Type: 'Word', Min: '-40', 'Value offset': '-40' }, 'uint16'],
+  ])('reads %j as %s', (cells, dataType) => {
+    expect(importRow(cells).dataType).toBe(dataType);
+  });
+});
+
+describe('bit rows', () => {
+  const choices = { addressing: 'zero-based', fc: 3 };
+
+  it('gives a bit without an address the register above it', () => {
+    const text = 'Address,Table,Bit,Name,Type\n100,input,,Status,uint32sw\n,,17,Fault,bit';
+    expect(importText(text, choices).registers[1]).toMatchObject({
+      fc: 4,
+      address: 100,
+      dataType: 'uint32',
+      wordOrder: 'CD_AB',
+      bitOffset: 17,
+      bitCount: 1,
+    });
+  });
+
+  it.each([
+    ['Bit 3: Run', 3, 1],
+    ['Hour (high byte)', 8, 8],
+    ['High byte hour and low byte minute', null, null],
+  ])('reads the bits of %s in a shared register', (label, bitOffset, bitCount) => {
+    const text = `Address,Name,Type\n5,Status,u16\n5,${label},u16`;
+    expect(importText(text, choices).registers[1]).toMatchObject({ bitOffset, bitCount });
+  });
+});

@@ -4,6 +4,7 @@ import type { RegisterDef } from '../../register';
 import { formatCount } from '../../text';
 import { parseBitCell } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
+import { findMentionedBits } from '../cells/remarkCell';
 import { parseTypeCell, type TypeCell } from '../cells/typeCell';
 import { parseOrderCells } from '../cells/wordOrderCell';
 import type { TypeMeaning } from '../choices';
@@ -19,7 +20,7 @@ interface RowType extends Omit<TypeCell, 'dataType'> {
 
 type BitField = Partial<Pick<RegisterDef, 'bitOffset' | 'bitCount'>>;
 
-interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
+export interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
   wordOrder: WordOrder;
   registerCount?: number;
 }
@@ -28,6 +29,8 @@ const INTEGER_TYPES: Record<'int' | 'uint', Partial<Record<number, DataType>>> =
   int: { 1: 'int16', 2: 'int32', 4: 'int64' },
   uint: { 1: 'uint16', 2: 'uint32', 4: 'uint64' },
 };
+
+const NEGATIVE_PATTERN = /^[-−][0.,]*[1-9]/;
 
 /** Returns the register count that the address range or the length column states. */
 function readStatedCount(row: RowReader, { span }: RowLocation): number | undefined {
@@ -43,7 +46,15 @@ function describeSizeConflict(statedCount: number, dataType: DataType): RowProbl
 
 function statesSign(row: RowReader): boolean {
   const minimumOrRange = row.getCell('minValue') || row.getCell('valueLabels');
-  return /^[-−][0.,]*[1-9]/.test(minimumOrRange) || /^[syjtx1]/i.test(row.getCell('sign'));
+  // A negative offset gives an unsigned value a negative minimum.
+  const hasNegativeRawValues =
+    NEGATIVE_PATTERN.test(minimumOrRange) && !NEGATIVE_PATTERN.test(row.getCell('offset'));
+  return hasNegativeRawValues || /^[syjtx1]/i.test(row.getCell('sign'));
+}
+
+function applySign(row: RowReader, dataType: DataType): DataType {
+  const isSigned = dataType.startsWith('uint') && statesSign(row);
+  return (isSigned && INTEGER_TYPES.int[getRegisterCount({ dataType })]) || dataType;
 }
 
 /** One choice covers many rows, so it is checked against what each row says. */
@@ -66,8 +77,7 @@ function applyChosenType(
   if (addressStep > 0 && addressStep < registerCount) {
     return { reason: `As ${dataType}, it would overlap the next row` };
   }
-  const isSigned = dataType.startsWith('uint') && statesSign(row);
-  return { dataType: (isSigned && INTEGER_TYPES.int[registerCount]) || dataType, typeScale: scale };
+  return { dataType: applySign(row, dataType), typeScale: scale };
 }
 
 function readType(row: RowReader, statedCount: number | undefined): RowType | RowProblem {
@@ -84,7 +94,8 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
       ? INTEGER_TYPES[type.dataType][statedCount ?? (row.conventions.hasShortInt ? 1 : 0)]
       : type?.dataType;
   if (dataType) {
-    return { ...type, dataType };
+    // WORD and DWORD give only a width.
+    return { ...type, dataType: /^[dq]?word$/i.test(cell) ? applySign(row, dataType) : dataType };
   }
   const meaning = row.getChoice('typeMeanings', cell)?.get(cell.toLowerCase());
   return meaning
@@ -98,7 +109,8 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
 function readBitField(row: RowReader, bit: number | undefined): BitField | RowProblem {
   const cell = row.getCell('bit');
   if (cell === '') {
-    return bit === undefined ? {} : { bitOffset: bit, bitCount: 1 };
+    const mentionedBits = mayBeUnnamedBit(row) ? findMentionedBits(row.getCell('label')) : null;
+    return bit === undefined ? (mentionedBits ?? {}) : { bitOffset: bit, bitCount: 1 };
   }
   const bitField = parseBitCell(cell);
   return bitField

@@ -8,6 +8,14 @@ describe('scales', () => {
     [{ Scale: 'x0.1' }, 0.1],
     [{ Scale: '1E-03' }, 0.001],
     [{ Scale: '10^-2' }, 0.01],
+    [{ Scale: '10⁻²' }, 0.01],
+    [{ Scale: 'value / 100' }, 0.01],
+    [{ Scale: 'div 10' }, 0.1],
+    [{ Conversion: 'raw*10' }, 10],
+    [{ Format: 'FIX2' }, 0.01],
+    [{ Resolution: '0.1 V/bit', Unit: 'V' }, 0.1],
+    [{ Resolution: '1 LSB corresponds to 0.1V' }, 0.1],
+    [{ Scale: '0.1', Unit: 'V x10' }, 0.1],
     [{ Scale: '-' }, 1],
     [{ Multiplier: '10' }, 10],
     [{ 'Division factor': '10' }, 0.1],
@@ -50,10 +58,43 @@ describe('scales', () => {
     [{ Multiplier: '0' }, 'The scale cannot be “0”'],
     [{ Scale: '0.1', Unit: '0.01A' }, 'The scale is 0.1, but the unit says 0.01'],
     [{ Unit: 'steps of 0.1 V' }, 'The scale “steps of 0.1 V” is not a number'],
+    [{ Unit: '1 step is 0.1V' }, 'The scale “1 step is 0.1V” is not a number'],
+    [{ Multiplier: '1', Unit: 'V x10' }, 'The scale “x10” could multiply or divide'],
     [{ Formula: 'x*x' }, 'It needs a further calculation, “x*x”'],
     [{ Offset: 'low' }, 'The offset “low” is not a number'],
   ])('skips %j', (cells, reason) => {
     expect(importRow(cells).reason).toBe(reason);
+  });
+});
+
+describe('remarks', () => {
+  it.each([
+    [{ Name: 'Voltage (0.1V)' }, 0.1],
+    [{ Notes: 'Unit: 0.01Hz' }, 0.01],
+    [{ Notes: '1 = 0.1 V' }, 0.1],
+    [{ Notes: 'Please divide by 100' }, 0.01],
+    [{ Notes: 'In tenths of a degree' }, 0.1],
+  ])('reads the scale of %j as %d', (cells, scale) => {
+    expect(importRow(cells).scale).toBe(scale);
+  });
+
+  it.each([
+    'Terminal X10',
+    'Write 0x10',
+    'Default 0.1',
+    'Range (0.1-10)',
+    '20 mA / 10 V',
+    '0: 1 kWh 1: (0.1 kWh)',
+  ])('finds no scale in %s', (Notes) => {
+    expect(importRow({ Notes }).scale).toBe(1);
+  });
+
+  it('asks what x10 in a label does', () => {
+    expect(importRow({ Name: 'Temperature x10' }).missingChoice).toBe('scaleMode');
+  });
+
+  it('ignores a remark if the user chooses no scale column', () => {
+    expect(importRow({ Name: 'Voltage (0.1V)' }, { columns: { scale: null } }).scale).toBe(1);
   });
 });
 

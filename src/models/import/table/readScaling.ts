@@ -4,14 +4,16 @@ import type { RegisterDef } from '../../register';
 import { unescapeSpreadsheetText } from '../../spreadsheetText';
 import { quoteCell } from '../cells/cellText';
 import { parseNumberCell } from '../cells/numberCell';
+import { findMentionedScale } from '../cells/remarkCell';
 import { applyScaleMode, parseScaleCell, splitUnitCell } from '../cells/scaleCell';
 import { parseValueLabels } from '../cells/valueLabelsCell';
 import { isProblem, type RowProblem } from '../importSource';
+import type { RowFormat } from './readFormat';
 import { requireChoice, type RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'valueLabels'>;
 
-/** source is the field that cell comes from. */
+/** source is the field that cell comes from; a remark counts as a unit. */
 function readScale(
   row: RowReader,
   cell: string | undefined,
@@ -26,10 +28,17 @@ function readScale(
   }
   const { number, isMultiplier } = value;
   const isSettled =
-    source === 'unit'
+    isMultiplier ||
+    (source === 'unit'
       ? Math.abs(number) <= 1 || !/[x×*]/i.test(cell)
-      : number === 1 && !row.conventions.mayHaveExponents;
-  const mode = isMultiplier || isSettled ? 'multiply' : row.getChoice('scaleMode', cell);
+      : number === 1 && !row.conventions.mayHaveExponents);
+  // scaleMode describes the scale column, if there is one, and a unit may mean the opposite.
+  if (!isSettled && source === 'unit' && typeof row.view.columns.scale === 'number') {
+    return /^1?$/.test(row.getCell('scale'))
+      ? { reason: `The scale ${quoteCell(cell)} could multiply or divide` }
+      : { scale: 1 };
+  }
+  const mode = isSettled ? 'multiply' : row.getChoice('scaleMode', cell);
   if (!mode) {
     return requireChoice('scaleMode');
   }
@@ -58,7 +67,19 @@ function splitScaleColumn(row: RowReader, unit: string): ReturnType<typeof split
     : { unit, scaleText: cell };
 }
 
-export function readScaling(row: RowReader, typeScale = 1): RowScaling | RowProblem {
+/** An integer without a scale cell may have its scale in its label or in a remark. Choosing no scale column turns this off. */
+function findScaleInRemarks(
+  row: RowReader,
+  { dataType, typeScale = 1 }: RowFormat,
+): string | undefined {
+  const hasScale = row.getCell('scale') !== '' || typeScale !== 1;
+  if (hasScale || row.view.columns.scale === null || !dataType.includes('int')) {
+    return undefined;
+  }
+  return row.view.getRemarks(row.index).map(findMentionedScale).find(Boolean);
+}
+
+export function readScaling(row: RowReader, format: RowFormat): RowScaling | RowProblem {
   const formula = row.getCell('formula');
   if (!/^[x1]?$/.test(formula)) {
     return { reason: `It needs a further calculation, ${quoteCell(formula)}` };
@@ -66,7 +87,7 @@ export function readScaling(row: RowReader, typeScale = 1): RowScaling | RowProb
   const { unit, scaleText, valueLabels } = readUnit(row);
   const scaleCell = splitScaleColumn(row, unit);
   const column = readScale(row, scaleCell.scaleText, 'scale');
-  const inUnit = readScale(row, scaleText, 'unit');
+  const inUnit = readScale(row, scaleText ?? findScaleInRemarks(row, format), 'unit');
   if (isProblem(column)) {
     return column;
   }
@@ -83,6 +104,7 @@ export function readScaling(row: RowReader, typeScale = 1): RowScaling | RowProb
   if (offset.error !== undefined) {
     return { reason: `The offset ${offset.error}` };
   }
+  const { typeScale = 1 } = format;
   const scale = column.scale === 1 ? inUnit.scale : column.scale;
   return {
     scale: typeScale === 1 ? scale : new Big(scale).times(typeScale).toNumber(),

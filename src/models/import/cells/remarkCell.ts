@@ -1,0 +1,38 @@
+import { parseBitCell } from './addressCell';
+import { parseValueLabels } from './valueLabelsCell';
+
+/** Each captures a scale in a form that parseScaleCell reads. */
+const SCALE_PATTERNS = [
+  // "(0.1V)" and "[1/10 °C]", but not the range "(0.1-5)".
+  /[([（](0[.,]0*1|1\/10+)[^\d()]{0,8}[)\]）]/,
+  // "Unit: 0.1 V" and "1 LSB = 0.1 V", but not "default 0.1".
+  /(?:\b(?:in|units?(?: of)?|scale|factor|1 ?lsb(?: corresponds? to)?)|^1 ?=|单位)[ :：=]{0,3}(0[.,]0*1|1\/10+)(?!\d)/i,
+  // "Value / 10" and "divide by 100", but not "5 V / 10 V".
+  /(?:^|[([]|value ?|\b(?=div))((?:[/÷]|divided? by) ?10+)(?![\w^]|[.,]\d)/i,
+  // "Temperature x10", but neither "0x10", "3 x 10" nor the terminal "X10".
+  /(?:^|[([_]|[^\d\s] |[Vv]alue)([x×*] ?(?:10+|0[.,]0*1))(?![\w^]|[.,]\d)/,
+];
+
+const BIT_PATTERN = /\bbits? ?\d\d?(?: ?[-–~] ?\d\d?)?\b/gi;
+const BYTE_PATTERN = /\b(?:(high|hi|upper)|low|lo|lower) ?(?:byte|8.?bits?)\b/gi;
+
+/** Returns the scale that a label or remark mentions. One in a list of states belongs to that state. */
+export function findMentionedScale(remark: string): string | undefined {
+  const text = remark.replace(/\btenths\b/i, '(0.1)').replace(/\bhundredths\b/i, '(0.01)');
+  const scale = text.includes('1')
+    ? SCALE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean)
+    : undefined;
+  return scale && parseValueLabels(text) === null ? scale : undefined;
+}
+
+/** Returns the part of a register that a label such as "Bit 0: Run" or "Hour (high byte)" names, if it names exactly one. */
+export function findMentionedBits(label: string): ReturnType<typeof parseBitCell> {
+  const bitFields = [
+    ...Array.from(label.matchAll(BIT_PATTERN), ([text]) => parseBitCell(text)),
+    ...Array.from(label.matchAll(BYTE_PATTERN), ([, highMark]) => ({
+      bitOffset: highMark ? 8 : 0,
+      bitCount: 8,
+    })),
+  ];
+  return bitFields.length === 1 ? bitFields[0] : null;
+}
