@@ -10,8 +10,24 @@ it('names the line that has no value', () => {
   expect(parseValueLabels('0 = Stopped\nRunning').error).toMatch(/^Line 2: write one value/);
 });
 
-it('refuses two labels on one line', () => {
-  expect(parseValueLabels('0 = Stopped, 1 = Running').error).toMatch(/^Line 1: write one value/);
+it.each([
+  '0 = Stopped, 1 = Running',
+  '0: Stopped, 1: Running',
+  '0=Stopped;0x1=Running',
+  '0 = Stopped,\n1 = Running',
+])('parses the list %j', (text) => {
+  expect(parseValueLabels(text)).toEqual({ value: { 0: 'Stopped', 1: 'Running' } });
+});
+
+it.each(['0=Stopped 1=Running', '0: Alarm 1: Overheat'])(
+  'refuses the ambiguous line %j',
+  (text) => {
+    expect(parseValueLabels(text).error).toMatch(/^Line 1: write one value/);
+  },
+);
+
+it('reads a comma in the first value as a decimal comma', () => {
+  expect(parseValueLabels('0,5: Ratio 1:2')).toEqual({ value: { 0.5: 'Ratio 1:2' } });
 });
 
 it('keeps an equals sign inside a label', () => {

@@ -2,11 +2,12 @@ import { Big } from 'big.js';
 
 import { normalizeNumberText, type ParseResult } from '../numberText';
 import type { RegisterDef } from '../register';
+import { splitIntoChunks } from '../splitIntoChunks';
 
 type ValueLabels = RegisterDef['valueLabels'];
 
-const LINE_PATTERN = /^([^=:]+)[=:](.*\S)/;
-const SECOND_VALUE_PATTERN = /[,;]\s*\d+\s*=/;
+const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
+const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;
 
 export function formatValueLabels(valueLabels: ValueLabels): string {
   return Object.entries(valueLabels)
@@ -14,23 +15,45 @@ export function formatValueLabels(valueLabels: ValueLabels): string {
     .join('\n');
 }
 
-/** Parses one "0 = Stopped" or "0: Stopped" a line. */
+/**
+ * Returns the [value, label] pairs of line, or null if it has none or is ambiguous. A further pair
+ * follows a comma or semicolon, and has the separator of the first pair.
+ */
+function parseLine(line: string): [string, string][] | null {
+  const [, valueText = '', separator, remainder] = ENTRY_PATTERN.exec(line) ?? [];
+  if (separator === undefined) {
+    return null;
+  }
+  const entryStartPattern = new RegExp(`[,;] *(${INTEGER_SOURCE}) *${separator}`, 'i');
+  // "0: Alarm 1: Overheat" can be one entry or two.
+  const ambiguousPattern = new RegExp(`\\s${INTEGER_SOURCE} *${separator} *[^\\d ]`, 'i');
+  const parts = [valueText, ...remainder.split(entryStartPattern)];
+  const entries: [string, string][] = [];
+  for (const [numberText, labelText] of splitIntoChunks(parts, 2)) {
+    const { value } = normalizeNumberText(numberText);
+    const label = labelText.replace(/[,;]$/, '').trim();
+    if (value === undefined || label === '' || ambiguousPattern.test(label)) {
+      return null;
+    }
+    entries.push([new Big(value).toString(), label]);
+  }
+  return entries;
+}
+
+/** Parses entries such as "0 = Stopped" or "0: Stopped", between line breaks, commas or semicolons. */
 export function parseValueLabels(text: string): ParseResult<ValueLabels> {
   const valueLabels: ValueLabels = {};
   for (const [index, line] of text.split('\n').entries()) {
-    if (line.trim() === '') {
-      continue;
-    }
-    const [, valueText = '', label] = LINE_PATTERN.exec(line) ?? [];
-    const { value } = normalizeNumberText(valueText);
-    if (value === undefined || SECOND_VALUE_PATTERN.test(label)) {
+    const entries = line.trim() === '' ? [] : parseLine(line);
+    if (entries === null) {
       return { error: `Line ${index + 1}: write one value and its label, such as 0 = Stopped` };
     }
-    const key = new Big(value).toString();
-    if (key in valueLabels) {
-      return { error: `Line ${index + 1}: ${key} already has a label` };
+    for (const [value, label] of entries) {
+      if (value in valueLabels) {
+        return { error: `Line ${index + 1}: ${value} already has a label` };
+      }
+      valueLabels[value] = label;
     }
-    valueLabels[key] = label.trim();
   }
   return { value: valueLabels };
 }
