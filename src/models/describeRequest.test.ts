@@ -28,6 +28,17 @@ describe('describeRequest', () => {
     expect(describeRequest(request, 'zeroBased')).toBe(expectedText);
   });
 
+  it.each([
+    ['float32', [16384, 0], '2 holding registers at 5: 2 as float32'],
+    ['int16', [65531], '1 holding register at 5: -5 as int16'],
+    ['uint16', [65531], '1 holding register at 5: 65531'],
+  ] as const)('lists written values as %s', (dataType, values, expectedText) => {
+    const request: ModbusRequest = { ...WRITE, fc: 16, values: [...values] };
+    expect(describeRequest(request, 'zeroBased', { dataType, wordOrder: 'AB_CD' })).toBe(
+      `Slave 1, write ${expectedText}`,
+    );
+  });
+
   it('formats the address in the given notation', () => {
     expect(describeRequest(READ, 'modicon')).toBe('Slave 1, read 2 holding registers at 40101');
   });

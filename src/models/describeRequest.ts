@@ -2,18 +2,30 @@ import { BROADCAST_SLAVE_ID } from '../modbus/limits';
 import { isBitFunctionCode, type ModbusRequest } from '../modbus/request';
 import type { ExceptionResult, OkResult } from '../modbus/result';
 import { formatAddress, getTableFunctionCode, TABLE_NAMES, type AddressNotation } from './address';
+import { DEFAULT_WRITE_FORMAT, formatWriteValues, type WriteFormat } from './builder/writeValues';
 import { describeException } from './describeResult';
 import { formatHexNumber } from './hex';
 import { formatCount } from './text';
 
 const MAX_LISTED_VALUE_COUNT = 8;
 
-function formatValues(fc: number, values: number[]): string {
-  const texts = values
-    .slice(0, MAX_LISTED_VALUE_COUNT)
-    .map((value) => (isBitFunctionCode(fc) ? ['OFF', 'ON'][value] : String(value)));
-  const omittedCount = values.length - texts.length;
-  return texts.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+function formatList(items: (string | number)[]): string {
+  const omittedCount = items.length - MAX_LISTED_VALUE_COUNT;
+  const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
+  return items.slice(0, MAX_LISTED_VALUE_COUNT).join(', ') + suffix;
+}
+
+function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
+  if (isBitFunctionCode(fc)) {
+    return formatList(values.map((value) => ['OFF', 'ON'][value]));
+  }
+  if (writeFormat === undefined) {
+    return formatList(values);
+  }
+  const writeValues = formatWriteValues(values, writeFormat);
+  const { dataType } = writeValues.writeFormat;
+  const suffix = dataType === DEFAULT_WRITE_FORMAT.dataType ? '' : ` as ${dataType}`;
+  return formatList(writeValues.valueTexts) + suffix;
 }
 
 function describeRange(
@@ -29,11 +41,16 @@ function describeWrite(
   start: { fc: number; address: number },
   values: number[],
   notation: AddressNotation,
+  writeFormat?: WriteFormat,
 ): string {
-  return `write ${describeRange(start, values.length, notation)}: ${formatValues(start.fc, values)}`;
+  return `write ${describeRange(start, values.length, notation)}: ${formatValues(start.fc, values, writeFormat)}`;
 }
 
-function describeOperation(request: ModbusRequest, notation: AddressNotation): string {
+function describeOperation(
+  request: ModbusRequest,
+  notation: AddressNotation,
+  writeFormat?: WriteFormat,
+): string {
   switch (request.fc) {
     case 1:
     case 2:
@@ -43,21 +60,28 @@ function describeOperation(request: ModbusRequest, notation: AddressNotation): s
     case 23: {
       const writeStart = { fc: request.fc, address: request.writeAddress };
       const readText = describeRange(request, request.quantity, notation);
-      return `${describeWrite(writeStart, request.values, notation)}, then read ${readText}`;
+      return `${describeWrite(writeStart, request.values, notation, writeFormat)}, then read ${readText}`;
     }
     case 43:
       return 'read device identification';
     case 'custom':
       return `function 0x${formatHexNumber(request.functionCode, 2)} with ${formatCount(request.data.length, 'data byte')}`;
     default:
-      return describeWrite(request, request.values, notation);
+      return describeWrite(request, request.values, notation, writeFormat);
   }
 }
 
-/** Returns text such as "Slave 1, read 2 holding registers at 100". */
-export function describeRequest(request: ModbusRequest, notation: AddressNotation): string {
+/**
+ * Returns text such as "Slave 1, read 2 holding registers at 100". Written registers are listed in
+ * writeFormat, or as unsigned words without it.
+ */
+export function describeRequest(
+  request: ModbusRequest,
+  notation: AddressNotation,
+  writeFormat?: WriteFormat,
+): string {
   const target = request.slaveId === BROADCAST_SLAVE_ID ? 'Broadcast' : `Slave ${request.slaveId}`;
-  return `${target}, ${describeOperation(request, notation)}`;
+  return `${target}, ${describeOperation(request, notation, writeFormat)}`;
 }
 
 function describeData(request: ModbusRequest, data: number[]): string {
