@@ -1,5 +1,7 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { z } from 'zod';
+
 import { createId } from './id';
-import { decodeFileText } from './import/decodeFileText';
 import { describeSchemaError, parseJsonObject } from './import/json';
 import { findVersionError } from './import/profileJson';
 import type { ParseResult } from './numberText';
@@ -20,7 +22,7 @@ export function formatBackup(data: SavedData): string {
 }
 
 export function parseBackup(bytes: Uint8Array): ParseResult<SavedData> {
-  const { value: file } = parseJsonObject(decodeFileText(bytes));
+  const { value: file } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
   if (!file || !('profiles' in file)) {
     return {
       error:
@@ -31,7 +33,7 @@ export function parseBackup(bytes: Uint8Array): ParseResult<SavedData> {
   if (versionError) {
     return { error: versionError };
   }
-  const { data, error } = savedDataSchema.safeParse(file);
+  const { data, error } = z.compile(savedDataSchema).safeParse(file);
   return error
     ? { error: `This backup is damaged. ${describeSchemaError(error)}` }
     : { value: data };
