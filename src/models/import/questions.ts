@@ -26,7 +26,9 @@ const EXAMPLE_RAW_VALUE = 250;
 
 function describeAddress(register: RegisterDef, notation: AddressNotation, answer: Answer): string {
   const noun = answer.choice.addressing === 'modicon' ? TABLE_NAMES[register.fc] : 'address';
-  return `Reads ${noun} ${formatAddress(register, notation)}`;
+  // A Modicon reference would only repeat the question.
+  const wireNotation = notation === 'modicon' ? 'zeroBased' : notation;
+  return `Reads ${noun} ${formatAddress(register, wireNotation)}`;
 }
 
 function describeScale({ scale, offset, unit }: RegisterDef): string {
