@@ -8,7 +8,9 @@ type QuickMessagesAction =
   | { type: 'move'; index: number; offset: -1 | 1 };
 
 function assignOrder(messages: QuickMessage[]): QuickMessage[] {
-  return messages.map((message, order) => ({ ...message, order }));
+  return messages.map((message, order) =>
+    message.order === order ? message : { ...message, order },
+  );
 }
 
 /** Keeps each message's order equal to its index. */

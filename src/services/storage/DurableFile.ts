@@ -36,10 +36,9 @@ export class DurableFile<Content> {
     return loadedFile;
   }
 
-  /** Rejects, and keeps the old content, if text could not be loaded again. */
+  /** text must be valid for parseText. Rejects, and keeps the old content, if the write fails. */
   async save(text: string): Promise<void> {
     const { files, name, temporaryName, previousName } = this;
-    this.parseText(text);
     if (!this.isRecovered) {
       await this.recoverFile();
     }
