@@ -43,8 +43,8 @@ interface Job {
 
 /**
  * The only writer to the Connection: first in, first out, with one request outstanding. Bus
- * outcomes are results, never rejections. A disconnection, a lock and the background each cancel
- * everything that has not been transmitted, so nothing is sent later by surprise.
+ * outcomes are results, never rejections. A disconnection, a lock, the background and a change of
+ * the serial settings each cancel everything that has not been transmitted.
  */
 export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly lockStore = new Store<LockPurpose | null>(null);
@@ -67,10 +67,16 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     this.line.on('transmit', (...details) => this.events.emit('transmit', ...details));
     this.line.on('ignoredFrame', (...details) => this.events.emit('ignoredFrame', ...details));
     this.line.on('lateResponse', (...details) => this.events.emit('lateResponse', ...details));
-    lifecycle.on('background', () => this.cancelJobs('background'));
+    lifecycle.on('background', () => this.interruptSenders('background'));
     connection.on('closed', () => {
-      this.cancelJobs('disconnected');
+      this.interruptSenders('disconnected');
       this.lock?.release();
+    });
+    connection.on('configChange', () => {
+      // At other settings, a slave ID can belong to another device. A lock's holder expects that.
+      if (this.lock === null) {
+        this.interruptSenders('aborted');
+      }
     });
   }
 
@@ -106,7 +112,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       },
     };
     this.lock = lock;
-    this.cancelJobs('locked');
+    this.interruptSenders('locked');
     this.lockStore.setState(purpose);
     const { status } = await this.enqueueJob(lock, {}, () =>
       Promise.resolve({ status: 'acquired' }),
@@ -201,8 +207,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     for (const job of this.jobs) {
       job.cancel(reason);
     }
-    if (reason !== 'aborted') {
-      this.events.emit('interrupted', reason);
-    }
+  }
+
+  private interruptSenders(reason: CancelReason): void {
+    this.cancelJobs(reason);
+    this.events.emit('interrupted', reason);
   }
 }

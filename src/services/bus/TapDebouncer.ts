@@ -1,7 +1,7 @@
 import type { Clock } from '../../platform/Clock';
 
 /** Android's double-tap timeout of 300 ms, plus the duration of the second press. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** An exchange can end between the two taps of a double tap, so a busy flag alone would send twice. */
 export class TapDebouncer {

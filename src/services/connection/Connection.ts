@@ -8,6 +8,7 @@ import {
 } from '../../models/connection/usbDevice';
 import {
   formatSerialConfig,
+  isSameSerialConfig,
   type ControlLines,
   type SerialConfig,
 } from '../../models/serialConfig';
@@ -24,6 +25,10 @@ interface ConnectionEvents {
   data(bytes: Uint8Array): void;
   /** The state is no longer connected, for any reason. */
   closed(): void;
+  /** Another adapter or module than the last one has connected, so earlier results are of another bus. */
+  deviceChange(): void;
+  /** The serial settings differ from before. */
+  configChange(): void;
   /** A line for the log, in the user's words. */
   info(text: string): void;
 }
@@ -39,6 +44,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   /** Incremented by each connect and disconnect, so that a superseded operation can tell. */
   private generation = 0;
   private pendingOpen: Promise<void> = Promise.resolve();
+  private lastDeviceKey: string | null = null;
 
   constructor({ serialPort, bleSerial }: Pick<Platform, 'serialPort' | 'bleSerial'>) {
     super();
@@ -216,7 +222,11 @@ export class Connection extends EventEmitter<ConnectionEvents> {
         () => false,
       ));
     if (isApplied) {
+      const previousConfig = this.getState().config;
       this.store.updateState(changes);
+      if (!isSameSerialConfig(this.getState().config, previousConfig)) {
+        this.events.emit('configChange');
+      }
     }
     return isApplied;
   }
@@ -227,7 +237,12 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   private markConnected(details: Partial<ConnectionState>): void {
     this.store.updateState({ ...details, state: 'connected' });
-    const { name, transport, config } = this.getState();
+    const { name, transport, config, usbDevice, deviceId } = this.getState();
+    const deviceKey = usbDevice === null ? deviceId : getUsbDeviceKey(usbDevice);
+    if (deviceKey !== this.lastDeviceKey) {
+      this.lastDeviceKey = deviceKey;
+      this.events.emit('deviceChange');
+    }
     const link = transport === 'usb' ? `at ${formatSerialConfig(config)}` : 'over BLE';
     this.events.emit('info', `Connected to ${name} ${link}`);
   }

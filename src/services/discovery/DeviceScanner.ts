@@ -40,12 +40,8 @@ export class DeviceScanner {
     this.schedulePositionUpdate = throttleNotification(services.clock, () =>
       this.store.updateState({ position: this.position }),
     );
-    services.connection.subscribe(() => {
-      const { state, name } = services.connection.getState();
-      // The results describe the bus of one adapter.
-      if (state === 'connected' && name !== this.getState().adapterName) {
-        this.store.setState({ ...INITIAL_DEVICE_SCAN_STATE, adapterName: name });
-      }
+    services.connection.on('deviceChange', () => {
+      void this.stop().then(() => this.store.setState(INITIAL_DEVICE_SCAN_STATE));
     });
   }
 
@@ -62,7 +58,7 @@ export class DeviceScanner {
   }
 
   private async runScan(context: ScanContext, options: DeviceScanOptions): Promise<void> {
-    const { config, usbDevice, name: adapterName } = context.connection.getState();
+    const { config, usbDevice } = context.connection.getState();
     const usbConfigs =
       usbDevice && (options.searchesSettings ? listSearchConfigs(config, usbDevice) : [config]);
     const configs = usbConfigs ?? [null];
@@ -71,7 +67,6 @@ export class DeviceScanner {
     this.store.setState({
       ...INITIAL_DEVICE_SCAN_STATE,
       status: 'running',
-      adapterName,
       options,
       steps: initialSteps,
     });

@@ -1,6 +1,6 @@
 import type { BusLock } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';
-import { restoreConfig } from './restoreConfig';
+import { restoreConfig, restoreConfigOnClose } from './restoreConfig';
 
 export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background';
 
@@ -49,7 +49,8 @@ export class ScanRunner<StopReason extends string = never> {
     const { connection, requestQueue } = this.services;
     const lock = await requestQueue.acquireLock('scan');
     const previous = connection.getState();
-    const unsubscribe = requestQueue.on('interrupted', (reason) => {
+    const unsubscribeClosed = restoreConfigOnClose(connection, previous);
+    const unsubscribeInterrupted = requestQueue.on('interrupted', (reason) => {
       void this.stop(reason === 'background' ? reason : 'disconnected');
     });
     try {
@@ -58,8 +59,9 @@ export class ScanRunner<StopReason extends string = never> {
       }
       return lock !== null;
     } finally {
-      unsubscribe();
+      unsubscribeInterrupted();
       await restoreConfig(connection, previous);
+      unsubscribeClosed();
       lock?.release();
       this.controller = null;
     }

@@ -8,7 +8,7 @@ import { throttleNotification } from '../timers';
 import { detectConfig } from './detectConfig';
 import { ExchangePairer } from './ExchangePairer';
 import { FrameReader } from './FrameReader';
-import { restoreConfig } from './restoreConfig';
+import { restoreConfig, restoreConfigOnClose } from './restoreConfig';
 import { TrafficRecord, type TrafficSnapshot } from './TrafficRecord';
 
 export interface SnifferState extends TrafficSnapshot {
@@ -19,7 +19,6 @@ export interface SnifferState extends TrafficSnapshot {
 
 /** Decodes the traffic at one serial setting. */
 interface Capture {
-  config: SerialConfig;
   pairer: ExchangePairer;
   reader: FrameReader;
 }
@@ -38,6 +37,8 @@ export class Sniffer {
   private readonly scheduleUpdate: () => void;
   private hasUnpublishedTraffic = false;
   private trafficConfig: SerialConfig | null = null;
+  /** True from start() to stop(), including the wait for the lock. */
+  private isStarted = false;
   private lock: BusLock | null = null;
   private capture: Capture | null = null;
   private detection: { controller: AbortController; result: Promise<unknown> } | null = null;
@@ -46,8 +47,9 @@ export class Sniffer {
     const { clock, connection } = services;
     this.scheduleUpdate = throttleNotification(clock, () => this.updateTraffic());
     connection.on('closed', () => void this.stop());
-    connection.subscribe(() => {
-      if (this.capture !== null && this.capture.config !== connection.getState().config) {
+    connection.on('deviceChange', () => this.clearTraffic());
+    connection.on('configChange', () => {
+      if (this.capture !== null) {
         this.closeCapture();
         this.openCapture();
       }
@@ -56,14 +58,18 @@ export class Sniffer {
 
   /** Does nothing if the bus is unavailable. It adds to the traffic that is already recorded. */
   async start(): Promise<void> {
+    this.isStarted = true;
     const lock = await this.services.requestQueue.acquireLock('listen');
-    if (lock !== null) {
+    if (!this.isStarted) {
+      lock?.release();
+    } else if (lock !== null) {
       this.lock = lock;
       this.openCapture();
     }
   }
 
   async stop(): Promise<void> {
+    this.isStarted = false;
     const { lock } = this;
     if (lock === null) {
       return;
@@ -105,10 +111,12 @@ export class Sniffer {
   ): Promise<SerialConfig | null> {
     const { connection } = this.services;
     const previous = connection.getState();
+    const unsubscribe = restoreConfigOnClose(connection, previous);
     const config = await detectConfig(this.services, configs, signal);
     if (config === null) {
       await restoreConfig(connection, previous);
     }
+    unsubscribe();
     this.detection = null;
     if (this.lock !== null) {
       this.openCapture();
@@ -129,7 +137,7 @@ export class Sniffer {
         this.scheduleUpdate();
       },
     });
-    this.capture = { config, pairer, reader };
+    this.capture = { pairer, reader };
     this.record.unreadableRunLength = 0;
     this.publishState('listening');
   }

@@ -31,7 +31,6 @@ export type TrafficStopReason = 'busyBus' | 'otherMaster';
 
 export interface DeviceScanState {
   status: 'idle' | 'running' | ScanEnd | TrafficStopReason;
-  adapterName: string;
   options: DeviceScanOptions;
   steps: ScanStep[];
   position: ScanPosition;
@@ -45,7 +44,6 @@ export interface DeviceScanState {
 
 export const INITIAL_DEVICE_SCAN_STATE: DeviceScanState = {
   status: 'idle',
-  adapterName: '',
   options: {},
   steps: [],
   position: { slaveId: 0, config: null, isRecheck: false, completedMs: 0 },

@@ -1,4 +1,5 @@
 import { isSameSerialConfig } from '../../models/serialConfig';
+import type { Unsubscribe } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';
 import type { ConnectionState } from '../connection/connectionState';
 
@@ -11,4 +12,12 @@ export async function restoreConfig(
   if (deviceId === previous.deviceId && !isSameSerialConfig(config, previous.config)) {
     await connection.setConfig(previous.config);
   }
+}
+
+/** Restores at the moment of a disconnection, so that Reconnect never uses a trial setting. */
+export function restoreConfigOnClose(
+  connection: Connection,
+  previous: ConnectionState,
+): Unsubscribe {
+  return connection.on('closed', () => void restoreConfig(connection, previous));
 }

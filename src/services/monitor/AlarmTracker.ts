@@ -28,7 +28,7 @@ export class AlarmTracker {
   private notation = DEFAULT_SETTINGS.addressNotation;
 
   constructor(
-    private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
+    private readonly services: Pick<CoreServices, 'clock' | 'connection' | 'trafficLog'>,
     poller: Poller,
   ) {
     this.alarmCount = this.countStore = new ThrottledStore(services.clock, 0);
@@ -43,15 +43,18 @@ export class AlarmTracker {
         this.countStore.changeState(() => this.liveAlarmIds.size);
       }
     });
-    // No reading is live after a change of the poller's status or profile.
-    poller.subscribe(() => {
-      this.liveAlarmIds.clear();
-      this.countStore.resetState(0);
-    });
+    // No reading is live after a change of the poller's status or profile, or of the serial settings.
+    poller.subscribe(() => this.clearLiveAlarms());
+    services.connection.on('configChange', () => this.clearLiveAlarms());
   }
 
   applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
     this.notation = addressNotation;
+  }
+
+  private clearLiveAlarms(): void {
+    this.liveAlarmIds.clear();
+    this.countStore.resetState(0);
   }
 
   private loadLimits({ registers }: Profile): void {

@@ -66,15 +66,12 @@ export class Poller extends EventEmitter<PollerEvents> {
       }
     });
     lifecycle.on('foreground', () => this.resume());
-    let { config } = connection.getState();
-    connection.subscribe(() => {
+    connection.on('configChange', () => {
       // Other serial settings change the cheapest plan, and which slaves answer.
-      if (connection.getState().config !== config) {
-        ({ config } = connection.getState());
-        this.readingStore.expireReadings();
-        this.replaceSession();
-      }
+      this.readingStore.expireReadings();
+      this.replaceSession();
     });
+    connection.on('deviceChange', () => this.resetState({ status: 'stopped', profile: null }));
   }
 
   /** Stops any other profile. Does nothing if profile is being polled, is empty, or the bus is unavailable. */

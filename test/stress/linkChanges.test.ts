@@ -1,0 +1,148 @@
+import { describeQuickRun } from '../../src/models/quick/quickRun';
+import { TREND_WINDOWS } from '../../src/models/trend/trend';
+import { captureReport } from '../../src/services/report/captureReport';
+import { READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
+import { createStressContext, FAST_CONFIG, PROFILE, SEQUENCE } from './operations';
+
+const READ_FRAME = [0x01, 0x03, 0x00, 0x00, 0x00, 0x01, 0x84, 0x0a];
+
+async function startPolling() {
+  const context = await createStressContext();
+  context.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
+  context.poller.start(PROFILE);
+  await context.fakeClock.advance(1000);
+  return context;
+}
+
+describe('after a change of adapter', () => {
+  it('no card shows a value of the previous bus', async () => {
+    const { connectOtherAdapter, poller } = await startPolling();
+
+    await connectOtherAdapter();
+
+    expect(poller.readings.getEntry('r0').reading).toBeNull();
+  });
+
+  it('a trend does not continue that of the previous bus', async () => {
+    const { connectOtherAdapter, poller, readingHistory } = await startPolling();
+
+    await connectOtherAdapter();
+    poller.start(PROFILE);
+
+    const { series } = readingHistory.getTrend(PROFILE.id, PROFILE.registers, TREND_WINDOWS[0]);
+    expect(series[0].buckets).toEqual([]);
+  });
+
+  it('the report does not list a write under the previous adapter', async () => {
+    const context = await startPolling();
+
+    await context.connectOtherAdapter();
+    await context.fakeClock.runUntilSettled(
+      context.registerWriter.writeRegister(PROFILE, PROFILE.registers[1], [1]),
+    );
+
+    expect(captureReport(context, PROFILE)).toMatchObject({ link: null, writes: [] });
+  });
+
+  it('Listen does not add to the traffic of the previous bus', async () => {
+    const { connectOtherAdapter, fakeClock, serialPort, sniffer } = await createStressContext();
+    await sniffer.start();
+    serialPort.receiveBytes(READ_FRAME);
+    await fakeClock.advance(10_000);
+    expect(sniffer.getState().entries).toHaveLength(1);
+
+    await connectOtherAdapter();
+    await sniffer.start();
+
+    expect(sniffer.getState()).toMatchObject({ status: 'listening', entries: [], slaves: [] });
+  });
+
+  it('the found devices are cleared although both BLE modules have one name', async () => {
+    const { connection, deviceScanner, fakeClock, simulator } = await createStressContext('ble');
+    void deviceScanner.start();
+    await fakeClock.advance(5000);
+    expect(deviceScanner.getState().devices).toHaveLength(3);
+
+    const { hm10, nus } = simulator.bleModules;
+    await connection.connectBle({ id: nus.id, name: hm10.name });
+    await fakeClock.advance(1000);
+
+    expect(deviceScanner.getState()).toMatchObject({ status: 'idle', devices: [] });
+  });
+});
+
+it('keeps the last values after a replug of the same adapter', async () => {
+  const { connection, poller, serialPort } = await startPolling();
+
+  serialPort.unplugAdapter();
+  serialPort.replugAdapter();
+  await connection.reconnect();
+
+  expect(poller.readings.getEntry('r0')).toMatchObject({ reading: { value: 253 }, isLive: false });
+});
+
+describe('after a change of baud rate', () => {
+  it('a sequence sends no further step', async () => {
+    const { connection, countWrites, fakeClock, quickMessageRunner } = await createStressContext();
+    void quickMessageRunner.runMessage(SEQUENCE);
+    await fakeClock.advance(500);
+
+    await connection.setConfig(FAST_CONFIG);
+    await fakeClock.advance(10_000);
+
+    expect(countWrites()).toBe(1);
+    expect(describeQuickRun(quickMessageRunner.getState()[0]).title).toBe('Stopped, 1 of 3 sent');
+  });
+
+  it('a write that was queued is not transmitted', async () => {
+    const { connection, fakeClock, requestQueue } = await createStressContext();
+    void requestQueue.send({ ...READ_REQUEST, slaveId: 9 });
+    const result = requestQueue.send(WRITE_REQUEST);
+    await fakeClock.advance(500);
+
+    await connection.setConfig(FAST_CONFIG);
+
+    expect(await fakeClock.runUntilSettled(result)).toMatchObject({
+      status: 'cancelled',
+      wasTransmitted: false,
+    });
+  });
+
+  it('no alarm is counted for a value that is no longer live', async () => {
+    const { alarmTracker, connection } = await startPolling();
+    expect(alarmTracker.alarmCount.getState()).toBe(1);
+
+    await connection.setConfig(FAST_CONFIG);
+
+    expect(alarmTracker.alarmCount.getState()).toBe(0);
+  });
+
+  it.each([0, 3, 12, 24, 70, 1500])(
+    'polling recovers if it is undone %d ms later',
+    async (delayMs) => {
+      const { connection, fakeClock, poller } = await startPolling();
+      const { config } = connection.getState();
+
+      await connection.setConfig(FAST_CONFIG);
+      await fakeClock.advance(delayMs);
+      await connection.setConfig(config);
+      await fakeClock.advance(3000);
+
+      expect(poller.readings.getEntry('r0')).toMatchObject({
+        reading: { value: 253 },
+        isLive: true,
+      });
+    },
+  );
+});
+
+it('does not show a read-back on a register whose address was edited during the write', async () => {
+  const { fakeClock, poller, registerWriter, requestQueue } = await startPolling();
+  void requestQueue.send({ ...READ_REQUEST, slaveId: 9 });
+  const write = registerWriter.writeRegister(PROFILE, PROFILE.registers[1], [1]);
+
+  poller.syncProfiles([{ ...PROFILE, registers: [{ ...PROFILE.registers[1], address: 1 }] }]);
+  await fakeClock.runUntilSettled(write);
+
+  expect(poller.readings.getEntry('r1').reading).toMatchObject({ raw: [0] });
+});

@@ -1,0 +1,173 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { formatBackup } from '../../src/models/backup';
+import { DEFAULT_SAVED_DATA } from '../../src/models/savedData';
+import { openMonitor, startMonitor } from '../openMonitor';
+import { readSavedData } from '../readSavedData';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  pressAndroidBack,
+  pressControl,
+  recreateActivity,
+  renderApp,
+  rotateScreen,
+  runAction,
+} from '../renderApp';
+import { PROFILE, SEQUENCE } from './operations';
+
+async function pressControls(...names) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
+/** Both taps arrive before the next render. */
+function pressControlTwice(name) {
+  const control = getControl(name);
+  return runAction(() => [control, control].forEach((target) => fireEvent.press(target)));
+}
+
+function countRelayWrites({ serialPort }) {
+  return serialPort.writes.getHexStrings().filter((hex) => hex.startsWith('02 05')).length;
+}
+
+it.each([
+  ['Find devices', 'Back', ['Modbus tab', 'Find devices'], pressAndroidBack],
+  ['Find devices', 'a new activity', ['Modbus tab', 'Find devices'], recreateActivity],
+  ['Scan registers', 'Back', ['Modbus tab', 'Scan registers'], pressAndroidBack],
+  ['Scan registers', 'a new activity', ['Modbus tab', 'Scan registers'], recreateActivity],
+  ['a Builder repeat', 'Back', ['Modbus tab', 'Repeat'], pressAndroidBack],
+  ['a Terminal repeat', 'a new activity', ['Repeat'], recreateActivity],
+])('%s continues through a rotation and stops on %s', async (_name, _cause, names, interrupt) => {
+  const { serialPort, display } = await renderApp();
+  const { entries } = serialPort.writes;
+  await connectUsbAdapter();
+  await enterText('Message', '01');
+  await pressControls(...names, 'Start');
+  await advanceTime(100);
+
+  await rotateScreen();
+  entries.length = 0;
+  await advanceTime(1500);
+  expect(entries).not.toEqual([]);
+
+  await interrupt();
+  entries.length = 0;
+  await advanceTime(5000);
+  expect(entries).toEqual([]);
+  expect(display.isKeptAwake()).toBe(false);
+});
+
+it('can stop a sequence in a new activity', async () => {
+  const platform = await renderApp({ quickMessages: [SEQUENCE] });
+  await connectUsbAdapter();
+  await pressControls('Quick tab', 'Send Sequence');
+
+  await recreateActivity();
+  await pressControls('Quick tab', 'Stop Sequence');
+  await advanceTime(5000);
+
+  expect(countRelayWrites(platform)).toBe(0);
+});
+
+it('can stop Listen in a new activity', async () => {
+  await renderApp();
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Listen', 'Start');
+
+  await recreateActivity();
+  await pressControls('Modbus tab', /^Listen/, 'Stop');
+
+  expect(getControl('Start')).toBeEnabled();
+});
+
+it('keeps one recording through a double tap, a rotation, Back and a new activity', async () => {
+  const { recordingFiles, serialPort } = await openMonitor({ ...PROFILE, pollMs: 1000 });
+  await pressControl('Record');
+  await pressControlTwice('Start recording');
+
+  for (const interrupt of [rotateScreen, pressAndroidBack, recreateActivity]) {
+    await interrupt();
+    await advanceTime(900);
+  }
+  await runAction(() => serialPort.unplugAdapter());
+
+  const rowCounts = [...recordingFiles.files]
+    .filter(([name]) => name.endsWith('.csv'))
+    .map(([, text]) => text.trim().split('\n').length - 1);
+  expect(rowCounts).toEqual([3]);
+});
+
+describe('the write dialog', () => {
+  let platform;
+
+  beforeEach(async () => {
+    // The absent slave holds the bus, so a write stays queued.
+    platform = await startMonitor({ ...PROFILE, timeoutMs: 2000 });
+    await pressControl(/^Switch/);
+  });
+
+  it.each([
+    ['a rotation', 1, rotateScreen],
+    ['Back', 0, pressAndroidBack],
+    ['a new activity', 0, recreateActivity],
+  ])('after %s, transmits a queued write %d times', async (_name, expected, interrupt) => {
+    await pressControl('Write');
+
+    await interrupt();
+    await advanceTime(5000);
+
+    expect(countRelayWrites(platform)).toBe(expected);
+  });
+
+  it('cannot write after its adapter is unplugged and plugged in again', async () => {
+    await runAction(() => platform.serialPort.unplugAdapter());
+    await runAction(() => platform.serialPort.replugAdapter());
+
+    expect(getControl('Write')).toBeDisabled();
+  });
+});
+
+it('shares one report, with the typed text, after a new activity and a double tap', async () => {
+  const { shareSheet } = await startMonitor(PROFILE);
+  await pressControls('Monitor menu', 'Report');
+  await enterText('Site', 'Plant room');
+
+  await recreateActivity();
+  await pressControls('Profiles tab', 'Monitor Boiler', 'Monitor menu', 'Report');
+  await pressControlTwice('Share PDF');
+
+  expect(shareSheet.sharedFiles).toMatchObject([{ text: expect.stringContaining('Plant room') }]);
+});
+
+it.each([
+  {
+    name: 'restores',
+    content: formatBackup({ ...DEFAULT_SAVED_DATA, profiles: [PROFILE] }),
+    names: ['Settings', 'Restore'],
+    confirmName: 'Restore',
+  },
+  {
+    name: 'imports',
+    content: JSON.stringify({ version: 1, ...PROFILE }),
+    names: ['Profiles tab', 'Add profile', 'From a file'],
+    confirmName: 'Save 3 registers',
+  },
+])(
+  '$name one profile after a rotation and a double tap',
+  async ({ content, names, confirmName }) => {
+    const platform = await renderApp();
+    platform.filePicker.queueFile('file.json', content);
+    await pressControls(...names);
+    await advanceTime(1000);
+
+    await rotateScreen();
+    await pressControlTwice(confirmName);
+    screen.unmount();
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([{ name: 'Boiler' }]);
+  },
+);
