@@ -9,6 +9,7 @@ const INTEGER_PATTERN = /^-?\d+$/;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,3})?$/i;
 /** 1,500 is 1500 in English and 1.5 in German. */
 const AMBIGUOUS_COMMA_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
+const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([,.'\s]\d{3})+$/;
 
 /**
  * Returns typed text as an exact decimal literal. It takes 0x hex, a decimal comma, a plus sign and
@@ -40,6 +41,9 @@ export function parseDecimal(text: string): ParseResult<number> {
 }
 
 export function parseInteger(text: string, { min, max }: Range): ParseResult<number> {
+  if (GROUPED_DIGITS_PATTERN.test(text.trim())) {
+    return { error: 'Enter a whole number with no thousands separator' };
+  }
   const normalized = normalizeNumberText(text);
   if (normalized.error !== undefined || !INTEGER_PATTERN.test(normalized.value)) {
     return { error: `Enter a whole number from ${min} to ${max}` };
