@@ -59,6 +59,21 @@ it.each([
   expect(display.isKeptAwake()).toBe(false);
 });
 
+it('stays stopped after a double tap on Stop', async () => {
+  const { serialPort } = await renderApp();
+  await connectUsbAdapter();
+  await enterText('Message', '01');
+  await pressControls('Repeat', 'Start');
+  await advanceTime(600);
+
+  await pressControl('Stop');
+  await advanceTime(200);
+  await pressControl('Start');
+  await advanceTime(5000);
+
+  expect(serialPort.writes.entries).toHaveLength(1);
+});
+
 it('can stop a sequence in a new activity', async () => {
   const platform = await renderApp({ quickMessages: [SEQUENCE] });
   await connectUsbAdapter();
