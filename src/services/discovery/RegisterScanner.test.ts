@@ -103,3 +103,29 @@ it('marks a value as stale if it cannot be read again', async () => {
 
   expect(scanner.getState().registers).toMatchObject([{ isStale: true }, { isStale: true }]);
 });
+
+it('claims only the checked range after a stopped scan is read again', async () => {
+  const { scanner, fakeClock } = await createScanner(createSimpleSlave(1));
+  void scanner.start({ slaveId: 1, fc: 3, firstAddress: 10, lastAddress: 299 });
+  await fakeClock.advance(10);
+  await fakeClock.runUntilSettled(scanner.stop());
+
+  await fakeClock.runUntilSettled(scanner.readAgain());
+
+  expect(scanner.getState().target).toMatchObject({ firstAddress: 10, lastAddress: 11 });
+});
+
+it('still counts the addresses that the scan could not check after a second read', async () => {
+  const { scanner, scanRange, fakeClock, bus, serialPort } = await createScanner(
+    createSimpleSlave(1, { ranges: [[0, 1]] }),
+  );
+  // The slave goes silent after its first exception.
+  serialPort.writes.onWrite = () => (bus.faults.isSilent = serialPort.writes.entries.length > 2);
+  await scanRange(0, 3);
+  serialPort.writes.onWrite = null;
+  bus.faults.isSilent = false;
+
+  await fakeClock.runUntilSettled(scanner.readAgain());
+
+  expect(scanner.getState().failedAddressCount).toBe(2);
+});

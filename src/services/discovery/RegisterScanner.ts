@@ -64,6 +64,8 @@ export class RegisterScanner {
     { register: ScannedRegister; isSingleRead: boolean }
   >();
   private checkedCount = 0;
+  /** During a later read, the failures of the scan, whose addresses are not tried again. */
+  private scanFailedAddressCount = 0;
   private hasUnpublishedValues = false;
 
   constructor(services: BusServices) {
@@ -76,6 +78,7 @@ export class RegisterScanner {
     return this.runScan((context) => {
       this.reader = new TableReader(target);
       this.results.clear();
+      this.scanFailedAddressCount = 0;
       this.store.setState({ ...INITIAL_STATE, target });
       return this.readRanges(context, [{ min: target.firstAddress, max: target.lastAddress }]);
     });
@@ -84,6 +87,7 @@ export class RegisterScanner {
   /** Reads only the addresses that answered, and keeps their previous values for comparison. */
   readAgain(): Promise<void> {
     return this.runScan((context) => {
+      this.retainScanCoverage();
       this.results.forEach((result) => {
         result.register = { ...result.register, previousValue: null, isStale: true };
       });
@@ -102,6 +106,16 @@ export class RegisterScanner {
     this.store.setState(INITIAL_STATE);
   }
 
+  /** A finished second read must not make an interrupted or faulty scan look complete. */
+  private retainScanCoverage(): void {
+    const { target, readCount, checkedCount, failedAddressCount } = this.getState();
+    if (target !== null && readCount === 1 && checkedCount > 0) {
+      this.scanFailedAddressCount = failedAddressCount;
+      const lastAddress = target.firstAddress + checkedCount - 1;
+      this.store.updateState({ target: { ...target, lastAddress } });
+    }
+  }
+
   private runScan(readRegisters: (context: ScanContext) => Promise<void>): Promise<void> {
     return this.runner.run(readRegisters, (status) => {
       this.hasUnpublishedValues = true;
@@ -114,7 +128,7 @@ export class RegisterScanner {
     if (reader === null) {
       return;
     }
-    reader.failedAddressCount = 0;
+    reader.failedAddressCount = this.scanFailedAddressCount;
     this.checkedCount = 0;
     this.store.updateState({
       readCount: this.getState().readCount + 1,
