@@ -52,8 +52,10 @@ export class FakeFileStore implements FileStore {
     if (this.files.has(newName)) {
       throw new Error(`EEXIST: file ${newName} already exists`);
     }
-    this.files.set(newName, this.getText(name));
+    // Deleting first needs no extra space, which matters when files is backed by localStorage.
+    const text = this.getText(name);
     this.files.delete(name);
+    this.files.set(newName, text);
   }
 
   async deleteFile(name: string): Promise<void> {
