@@ -9,10 +9,14 @@ import {
 } from '../../models/monitor/linkStatistics';
 import { createPolledTables, groupRegistersBySlave } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
+import type { RegisterDef } from '../../models/register';
 import type { BusServices } from '../BusServices';
 import { waitForDelay } from '../timers';
 import { SlavePoller, type CycleContext } from './SlavePoller';
 import type { ThrottledStore } from './ThrottledStore';
+
+/** A timeout makes the next cycle overdue, which would replace the failure before a card shows it. */
+const FAILURE_DISPLAY_MS = 500;
 
 interface SessionOutput extends Pick<CycleContext, 'publishResult'> {
   statistics: ThrottledStore<LinkStatistics>;
@@ -31,6 +35,9 @@ export class PollSession {
   /** Maps the result of each refused trial to its slave ID. */
   private readonly refusedTrials = new WeakMap<ReadResult, number>();
   private hasTimeoutInCycle = false;
+  /** The registers whose latest read got no valid response. */
+  private readonly failedIds = new Set<string>();
+  private newFailureAtMs = -Infinity;
 
   constructor(
     private readonly services: BusServices,
@@ -51,12 +58,17 @@ export class PollSession {
   /** Resolves after signal aborts. Nothing is published from then on. */
   async runCycles(signal: AbortSignal): Promise<void> {
     const { clock } = this.services;
+    const { pollMs } = this.profile;
     this.watchQueue(signal);
     try {
       for (let dueMs = clock.getMonotonicMs(); !signal.aborted;) {
         await this.runCycle(signal);
         // Counting from the previous due time prevents drift; a slow cycle skips its missed turns.
-        dueMs = Math.max(dueMs + this.profile.pollMs, clock.getMonotonicMs());
+        dueMs = Math.max(
+          dueMs + pollMs,
+          clock.getMonotonicMs(),
+          this.newFailureAtMs + Math.min(pollMs, FAILURE_DISPLAY_MS),
+        );
         await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
       }
     } catch (error) {
@@ -93,6 +105,7 @@ export class PollSession {
       publishResult: (registers, address, result) => {
         if (!signal.aborted) {
           registers.forEach(({ id }) => polledIds.add(id));
+          this.trackFailures(registers, result);
           this.countPublishedTrial(result);
           this.output.publishResult(registers, address, result);
         }
@@ -139,6 +152,17 @@ export class PollSession {
       this.output.statistics.changeState((state) => countResult(state, slaveId, result));
     }
     return result;
+  }
+
+  private trackFailures(registers: RegisterDef[], result: ReadResult): void {
+    for (const { id } of registers) {
+      if (!('diagnosis' in result)) {
+        this.failedIds.delete(id);
+      } else if (!this.failedIds.has(id)) {
+        this.failedIds.add(id);
+        this.newFailureAtMs = this.services.clock.getMonotonicMs();
+      }
+    }
   }
 
   /** A refused trial becomes an error if its result fails a register. */
