@@ -2,11 +2,10 @@ import { useCallback, useState, type PropsWithChildren, type ReactElement } from
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { createRequiredContext } from './createRequiredContext';
 
 const NOTICE_DURATION_MS = 4000;
-/** Clears the tab bar and a screen's docked buttons. */
-const NOTICE_BOTTOM_OFFSET = 132;
 
 const [NoticeContext, useShowNotice] = createRequiredContext<(text: string) => void>('notice');
 export { useShowNotice };
@@ -14,6 +13,7 @@ export { useShowNotice };
 /** Shows one snackbar at a time, above every screen and dialog. */
 export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
   const [notice, setNotice] = useState({ id: 0, text: '', isVisible: false });
+  const isLandscape = useIsLandscape();
   const showNotice = useCallback(
     (text: string) => setNotice(({ id }) => ({ id: id + 1, text, isVisible: true })),
     [],
@@ -27,7 +27,7 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
           visible
           duration={NOTICE_DURATION_MS}
           onDismiss={() => setNotice({ ...notice, isVisible: false })}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, isLandscape && styles.landscapeWrapper]}
           style={styles.snackbar}
         >
           {notice.text}
@@ -38,6 +38,8 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: NOTICE_BOTTOM_OFFSET, alignItems: 'center' },
+  // bottom clears the tab bar with the Terminal's input or, in landscape, with docked buttons.
+  wrapper: { bottom: 172, alignItems: 'center' },
+  landscapeWrapper: { bottom: 112 },
   snackbar: { maxWidth: 480, width: '92%', pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
@@ -22,8 +23,16 @@ const TRANSPORT_OPTIONS: Option<Transport>[] = [
 export function ConnectScreen(): ReactElement {
   const navigation = useNavigation();
   const { connection } = useServices();
-  const { state, lastError } = useConnection();
-  const [transport, setTransport] = useState<Transport>('usb');
+  const { state, lastError, transport: lastTransport } = useConnection();
+  const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The error banner is at the top, and the device that failed can be far down the list.
+  useEffect(() => {
+    if (lastError !== null) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [lastError]);
 
   function handleAttempt(attempt: Promise<boolean>): void {
     void attempt.then((isConnected) => {
@@ -35,7 +44,7 @@ export function ConnectScreen(): ReactElement {
 
   return (
     <Screen title="Connect">
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {lastError && (
           <TransportErrorBanner
             code={lastError}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OverflowMenu, type MenuAction } from '../components/common/ActionMenu';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { Screen } from '../components/common/Screen';
 import { DetectionBanner } from '../components/discovery/DetectionBanner';
 import { ToolActions } from '../components/discovery/ToolActions';
@@ -29,6 +30,7 @@ export function ListenScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   const [view, setView] = useState<TrafficViewName>('traffic');
   const [slaveFilter, setSlaveFilter] = useState<number | 'all'>('all');
+  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const shownSlaves = slaves.filter(
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
   );
@@ -52,12 +54,17 @@ export function ListenScreen(): ReactElement {
       onPress: () => void detectSettings(),
     },
     {
-      label: 'Export',
+      label: 'Export traffic',
       icon: 'share-variant',
       disabled: isEmpty,
       onPress: () => void exportTraffic(),
     },
-    { label: 'Clear', icon: 'delete-outline', disabled: isEmpty, onPress: clearTraffic },
+    {
+      label: 'Clear traffic',
+      icon: 'delete-outline',
+      disabled: isEmpty,
+      onPress: () => setIsClearDialogOpen(true),
+    },
   ];
   const actions = (
     <ToolActions
@@ -71,7 +78,7 @@ export function ListenScreen(): ReactElement {
   return (
     <Screen
       title="Listen"
-      headerAction={<OverflowMenu label="Listen options" actions={menuActions} />}
+      headerAction={<OverflowMenu label="Listen menu" actions={menuActions} />}
     >
       <View style={isLandscape ? styles.split : styles.fill}>
         <View style={isLandscape && styles.sidePanel}>
@@ -104,6 +111,15 @@ export function ListenScreen(): ReactElement {
         </View>
       </View>
       {!isLandscape && actions}
+      {isClearDialogOpen && (
+        <ConfirmDialog
+          title="Clear the traffic?"
+          message="It is not saved. Export it first if you need it."
+          confirmLabel="Clear"
+          onConfirm={clearTraffic}
+          onDismiss={() => setIsClearDialogOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { SAVE_BUTTON } from '../components/common/buttonPresets';
 import { CardList } from '../components/common/CardList';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
@@ -125,13 +126,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
             disabled: isFull,
             onPress: () => editRegister(createNextRegister(registers.at(-1))),
           },
-          {
-            label: 'Save',
-            icon: 'check-all',
-            variant: 'pill',
-            disabled: !isValid,
-            onPress: handleSave,
-          },
+          { ...SAVE_BUTTON, disabled: !isValid, onPress: handleSave },
         ]}
       />
       <DiscardGuard hasChanges={draft !== initialProfile || isPrefilled} isSavedRef={isSavedRef} />

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { SAVE_BUTTON } from '../components/common/buttonPresets';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
@@ -54,7 +55,10 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
       isSavedRef.current = true;
       quickMessageRunner.removeRun(message.id);
       dispatch({ type: 'save', message });
-      showNotice(`Saved ${message.name}`);
+      // Every caller but the Builder shows the saved message in its list.
+      if (params?.requestDraft) {
+        showNotice(`Saved ${message.name} on the Quick tab.`);
+      }
       navigation.goBack();
     }
   }
@@ -86,15 +90,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
       </ScrollContent>
       <DockedActions
         hint={error}
-        actions={[
-          {
-            label: 'Save',
-            icon: 'check',
-            variant: 'pill',
-            disabled: !message,
-            onPress: saveMessage,
-          },
-        ]}
+        actions={[{ ...SAVE_BUTTON, disabled: !message, onPress: saveMessage }]}
       />
       <DiscardGuard
         hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}

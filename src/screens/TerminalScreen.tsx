@@ -12,6 +12,7 @@ import { SendPanel } from '../components/terminal/SendPanel';
 import { TerminalMenu } from '../components/terminal/TerminalMenu';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { EMPTY_LOG_FILTER, type LogFilter } from '../models/terminal/logFilter';
 import type { DisplayMode } from '../models/terminal/logText';
@@ -30,6 +31,7 @@ export function TerminalScreen(): ReactElement {
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
   const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isCompact, setIsCompact] = useState(false);
   const [filter, setFilter] = useState<LogFilter | null>(null);
   const [autoscroll, setAutoscroll] = useState<AutoscrollState>('live');
@@ -48,7 +50,9 @@ export function TerminalScreen(): ReactElement {
         : { label: 'Resume autoscroll', icon: 'play', onPress: () => setAutoscroll('live') },
     ],
   };
-  const hasToolbar = !isCompact && filter === null;
+  const hasTopToolbar = !isCompact && filter === null;
+  const hasSideToolbar = isCompact && isLandscape && !isKeyboardVisible;
+  const hiddenToolbar = hasTopToolbar || hasSideToolbar ? null : toolbar;
 
   function changeFilter(nextFilter: LogFilter | null): void {
     setFilter(nextFilter);
@@ -64,7 +68,7 @@ export function TerminalScreen(): ReactElement {
   return (
     <Screen
       title="Terminal"
-      headerAction={<TerminalMenu hiddenToolbar={hasToolbar ? null : toolbar} onClear={clearLog} />}
+      headerAction={<TerminalMenu hiddenToolbar={hiddenToolbar} onClear={clearLog} />}
     >
       <View
         testID="terminal-panes"
@@ -75,11 +79,12 @@ export function TerminalScreen(): ReactElement {
         style={[styles.fill, isLandscape && styles.split]}
       >
         <View style={styles.fill}>
-          {hasToolbar && <LogToolbar {...toolbar} />}
+          {hasTopToolbar && <LogToolbar {...toolbar} />}
           {filter && <FilterBar filter={filter} onChange={changeFilter} />}
           <LogList filter={filter} autoscroll={autoscroll} onAutoscrollChange={setAutoscroll} />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>
+          {hasSideToolbar && <LogToolbar {...toolbar} />}
           <SendPanel isCompact={isCompact} />
           {isLandscape && <QuickMessagePanel />}
         </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import {
@@ -27,6 +27,15 @@ function getDeviceLabels() {
     .getAllByRole('button', { name: /^Connect to/ })
     .map((row) => row.props.accessibilityLabel);
 }
+
+it('leads from a tab that is not connected to the devices', async () => {
+  await renderApp();
+  await openTab('Modbus');
+
+  await runAction(() => fireEvent.press(screen.getByLabelText('Connect')));
+
+  expect(getControl('Connect to CH340')).toBeVisible();
+});
 
 describe('USB', () => {
   it('opens the Terminal after connecting', async () => {
@@ -149,6 +158,14 @@ describe('BLE', () => {
     await connectBleModule('Fitness band');
 
     expect(screen.getByText(/has no serial service that Twinlead knows/)).toBeVisible();
+  });
+
+  it('offers no Reconnect to a device without a serial service', async () => {
+    await renderApp();
+
+    await connectBleModule('Fitness band');
+
+    expect(screen.queryByText('Reconnect')).toBeNull();
   });
 
   it('links to the system settings when the permission is refused', async () => {

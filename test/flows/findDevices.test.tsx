@@ -71,7 +71,7 @@ it('offers a wider search when no device answers', async () => {
   await advanceTime(24_000);
 
   expect(screen.getByText('No device answered')).toBeVisible();
-  expect(getControl('Search all settings')).toBeEnabled();
+  expect(getControl('Try all baud rates')).toBeEnabled();
 });
 
 it('identifies a found device', async () => {

@@ -65,9 +65,29 @@ it('filters the traffic by slave', async () => {
 it('exports the decoded traffic with its bytes', async () => {
   const { shareSheet } = await listenToSecondMaster();
 
-  await selectOption('Listen options', 'Export');
+  await selectOption('Listen menu', 'Export traffic');
 
   expect(shareSheet.sharedFiles[0].text).toMatch(
     /> Slave 37, read 2 input registers at 1 \[25 04 00 01 00 02 .. ..\]\n\S+ < Slave 37, values 253, 482 \[25 04 04 00 FD 01 E2 .. ..\]\n/,
   );
+});
+
+it('leads from the status bar back to Stop', async () => {
+  await listenToSecondMaster();
+  await pressControl('Back');
+
+  await pressControl('Listening only');
+  await pressControl('Stop');
+
+  expect(screen.queryByText('Listening only')).toBeNull();
+});
+
+it('asks before it clears the traffic', async () => {
+  await listenToSecondMaster();
+
+  await selectOption('Listen menu', 'Clear traffic');
+  expect(screen.queryAllByText(/^Slave 37, /)).not.toEqual([]);
+  await pressControl('Clear');
+
+  expect(screen.queryAllByText(/^Slave 37, /)).toEqual([]);
 });

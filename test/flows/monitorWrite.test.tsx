@@ -92,3 +92,14 @@ it('switches a relay, and reports the result even if the dialog was closed', asy
   expect(getWrites(platform)).toEqual(['02 05 00 00 FF 00']);
   expect(screen.getByText('Written. The device reads back ON.')).toBeOnTheScreen();
 });
+
+it('keeps the result open when a double tap on Write lands on Close', async () => {
+  await startMonitor(PROFILE);
+  await pressControl('Switch Pump');
+  await pressControl('Write');
+  await advanceTime(250);
+
+  await pressControl('Close');
+
+  expect(screen.getByText('The device reads back ON.')).toBeOnTheScreen();
+});

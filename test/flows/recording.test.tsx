@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, openTab, pressControl, restartApp } from '../renderApp';
+import { advanceTime, getControl, openTab, pressControl, restartApp } from '../renderApp';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS, { pollMs: 2000 });
 const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,25.3,48\r\n){2}$/;
@@ -81,4 +81,13 @@ it('shares a recording that a crash cut short, up to its last complete row', asy
   const [{ name, text }] = shareSheet.sharedFiles;
   expect(recordingFiles.files.get(name)).toMatch(/\d$/);
   expect(text).toMatch(TWO_ROW_PATTERN);
+});
+
+it('leads from REC on another tab to End recording', async () => {
+  await startRecording();
+  await openTab('Terminal');
+
+  await pressControl('Recording, open Monitor');
+
+  expect(getControl('End recording')).toBeVisible();
 });

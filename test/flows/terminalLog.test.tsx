@@ -9,6 +9,7 @@ import {
   renderApp,
   rotateScreen,
   runAction,
+  selectOption,
 } from '../renderApp';
 
 let platform;
@@ -100,6 +101,7 @@ it('clears a paused log', async () => {
 
   await pressControl('Terminal menu');
   await pressControl('Clear log');
+  await pressControl('Clear');
 
   expect(screen.getByText('No traffic yet')).toBeVisible();
 });
@@ -141,4 +143,28 @@ it('moves the toolbar into the menu when there is little height', async () => {
   await pressControl('Display: ASCII');
 
   expect(screen.queryByText('66 69 72 73 74 0A')).toBeNull();
+});
+
+it('keeps the toolbar beside the log on a phone in landscape', async () => {
+  const nativeEvent = { layout: { width: 640, height: 200 } };
+
+  await rotateScreen();
+  await runAction(() => fireEvent(screen.getByTestId('terminal-panes'), 'layout', { nativeEvent }));
+
+  expect(screen.getByLabelText('Pause autoscroll')).toBeVisible();
+});
+
+it('shows the summary of a long Modbus frame without its ASCII', async () => {
+  await connectUsbAdapter('CP210x');
+  await openTab('Modbus');
+  await selectOption('Function', /^04 /);
+  await enterText('Quantity', '12');
+  await pressControl('Send');
+  await advanceTime(1000);
+
+  await openTab('Terminal');
+
+  expect(screen.getAllByText(/^Slave 1, values/)[0]).toBeVisible();
+  // The response's ASCII would start with three dots and the C (0x43) of a mains voltage.
+  expect(screen.queryByText(/\.{3}C/)).toBeNull();
 });

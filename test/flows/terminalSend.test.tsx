@@ -100,7 +100,7 @@ it.each([
 });
 
 it('changes the baud rate and DTR while connected', async () => {
-  await selectOption('Terminal menu', 'Port settings');
+  await selectOption('Terminal menu', 'Serial settings');
 
   await selectOption('Baud rate', '115200');
   await pressControl('DTR');

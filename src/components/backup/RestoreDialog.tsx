@@ -13,10 +13,15 @@ import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
 import { SwitchRow } from '../form/SwitchRow';
 
+const MAX_LISTED_NAME_COUNT = 10;
+
 function describeAdditions(items: { name: string }[], noun: string): string {
-  return items.length === 0
-    ? `No ${noun}s are missing.`
-    : `Adds ${formatCount(items.length, noun)}: ${items.map(({ name }) => name).join(', ')}.`;
+  if (items.length === 0) {
+    return `No ${noun}s are missing.`;
+  }
+  const names = items.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
+  const suffix = items.length > names.length ? ` and ${items.length - names.length} more` : '';
+  return `Adds ${formatCount(items.length, noun)}: ${names.join(', ')}${suffix}.`;
 }
 
 interface Props {

@@ -68,7 +68,7 @@ export function AddToProfileDialog({
     onAdded();
     if (profile) {
       dispatch({ type: 'save', profile: extendProfile(profile) });
-      showNotice(`Added to ${profile.name}`);
+      showNotice(`Added to ${profile.name}.`);
     } else {
       const name = createUniqueName(`Slave ${slaveId}`, profiles);
       const draft = extendProfile(

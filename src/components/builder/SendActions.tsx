@@ -6,6 +6,7 @@ import { useRepeater } from '../../hooks/useRepeater';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/request';
+import { STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 import { RepeatDialog } from './RepeatDialog';
 
@@ -47,13 +48,7 @@ export function SendActions({ request }: Props): ReactElement {
         actions={[
           { label: 'Send', icon: isWaiting ? 'timer-sand' : 'send', disabled, onPress: sendOnce },
           isRepeating
-            ? {
-                label: 'Stop',
-                icon: 'stop',
-                variant: 'outlined',
-                color: 'textPrimary',
-                onPress: () => repeater.stop(),
-              }
+            ? { ...STOP_BUTTON, onPress: () => repeater.stop() }
             : {
                 label: 'Repeat',
                 icon: 'repeat',

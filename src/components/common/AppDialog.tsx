@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { Dialog, Portal } from 'react-native-paper';
 
 import { layout } from '../../constants/layout';
+import { IsInDialogContext } from '../../context/IsInDialogContext';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 
@@ -41,7 +42,7 @@ export function AppDialog({
               <AppText variant="heading" role="heading">
                 {title}
               </AppText>
-              {children}
+              <IsInDialogContext value>{children}</IsInDialogContext>
             </ScrollView>
             <View style={styles.actions}>
               <AppButton

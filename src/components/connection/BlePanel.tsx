@@ -7,6 +7,7 @@ import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDe
 import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { STOP_BUTTON } from '../common/buttonPresets';
 import { CountedHeading } from '../common/CountedHeading';
 import { LabelledProgress } from '../common/LabelledProgress';
 import { StatusLabel } from '../common/StatusLabel';
@@ -57,10 +58,7 @@ export function BlePanel({
       trailing={
         phase === 'scanning' ? (
           <AppButton
-            variant="pill"
-            color="textSecondary"
-            icon="stop"
-            label="Stop"
+            {...STOP_BUTTON}
             accessibilityLabel="Stop scan"
             onPress={() => bleScanner.stopScan()}
           />

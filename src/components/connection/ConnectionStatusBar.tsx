@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,17 +6,17 @@ import { colors, type TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import { useStore } from '../../hooks/useStore';
 import { formatSerialConfig } from '../../models/serialConfig';
 import type { LockPurpose } from '../../services/bus/RequestQueue';
 import type { ConnectionState } from '../../services/connection/connectionState';
 import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorText';
-import { AppButton } from '../common/AppButton';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { RecordingIndicator } from '../recording/RecordingIndicator';
+import { ConnectButton } from './ConnectButton';
+import { StatusBarButton } from './StatusBarButton';
 
 const STATE_APPEARANCES: Record<
   ConnectionState['state'],
@@ -39,7 +40,8 @@ function describeLink({ transport, name, config, lastError }: ConnectionState): 
   const parts = [
     lastError && TRANSPORT_ERROR_TEXT[lastError].title,
     `${transport.toUpperCase()} ${name}`,
-    transport === 'usb' && formatSerialConfig(config),
+    // The no-break space keeps "9600 8N1" on one line.
+    transport === 'usb' && formatSerialConfig(config).replace(' ', '\u00A0'),
   ];
   return parts
     .filter(Boolean)
@@ -48,23 +50,12 @@ function describeLink({ transport, name, config, lastError }: ConnectionState): 
 }
 
 export function ConnectionStatusBar(): ReactElement {
-  const { connection, requestQueue } = useServices();
+  const { requestQueue } = useServices();
   const current = useConnection();
   const lockPurpose = useStore(requestQueue.lockPurpose);
-  const { openConnect } = useOpenTab();
+  const navigation = useNavigation();
+  const isOnListenScreen = useRoute().name === 'Listen';
   const { text, icon, color } = STATE_APPEARANCES[current.state];
-  const canReconnect =
-    current.transport !== null && (current.state === 'disconnected' || current.state === 'error');
-
-  async function handleReconnect(): Promise<void> {
-    await connection.reconnect();
-    // The Connect screen explains each error and has the button that resolves it.
-    const { lastError } = connection.getState();
-    if (lastError !== null && lastError !== 'deviceNotFound') {
-      openConnect();
-    }
-  }
-
   return (
     <View style={styles.bar}>
       <AppIcon name={icon} color={color} size={18} />
@@ -75,15 +66,16 @@ export function ConnectionStatusBar(): ReactElement {
         {describeLink(current)}
       </AppText>
       <RecordingIndicator />
-      {lockPurpose && <StatusLabel {...LOCK_LABELS[lockPurpose]} />}
-      {canReconnect && (
-        <AppButton
-          variant="text"
-          label="Reconnect"
-          onPress={() => void handleReconnect()}
-          style={styles.button}
+      {lockPurpose === 'listen' && !isOnListenScreen ? (
+        <StatusBarButton
+          {...LOCK_LABELS.listen}
+          label={LOCK_LABELS.listen.text}
+          onPress={() => navigation.navigate('Listen', undefined, { pop: true })}
         />
+      ) : (
+        lockPurpose && <StatusLabel {...LOCK_LABELS[lockPurpose]} />
       )}
+      <ConnectButton />
     </View>
   );
 }
@@ -98,5 +90,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceVariant,
   },
   text: { flex: 1, lineHeight: 19, marginVertical: 4 },
-  button: { marginRight: -10 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
@@ -12,8 +12,13 @@ import { SerialConfigRows } from './SerialConfigRows';
 export function PortSettingsRows(): ReactElement {
   const { state, config, controlLines, usbDevice } = useConnection();
   const { changeConfig, changeControlLines } = usePortSettings();
-  const lockPurpose = useStore(useServices().requestQueue.lockPurpose);
-  const disabled = state !== 'connected' || lockPurpose === 'scan';
+  const { requestQueue, sniffer } = useServices();
+  const lockPurpose = useStore(requestQueue.lockPurpose);
+  const isDetecting = useSyncExternalStore(
+    sniffer.subscribe,
+    () => sniffer.getState().status === 'detecting',
+  );
+  const disabled = state !== 'connected' || lockPurpose === 'scan' || isDetecting;
   return (
     <>
       <SerialConfigRows

@@ -23,6 +23,10 @@ const PERMANENT_ERRORS: TransportErrorCode[] = [
   'unsupportedDevice',
 ];
 
+export function isRetryableError(code: TransportErrorCode): boolean {
+  return !PERMANENT_ERRORS.includes(code);
+}
+
 export function TransportErrorBanner({
   code,
   onRetry,
@@ -33,9 +37,9 @@ export function TransportErrorBanner({
   const { systemSettings } = useServices().platform;
   const { title, advice } = TRANSPORT_ERROR_TEXT[code];
   const systemAction = SYSTEM_ACTIONS[code];
-  const actions: ButtonAction[] = PERMANENT_ERRORS.includes(code)
-    ? []
-    : [{ label: 'Retry', onPress: onRetry }];
+  const actions: ButtonAction[] = isRetryableError(code)
+    ? [{ label: 'Retry', onPress: onRetry }]
+    : [];
   if (systemAction) {
     actions.push({
       label: systemAction.label,

@@ -23,6 +23,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
   const disabled = useSendBlocker() !== null;
   const { status, options, devices, sharedIds, hasForeignTraffic } = scan;
   const isBusTaken = status === 'busyBus' || status === 'otherMaster';
+  const canSearchSettings = isUsb && !options.searchesSettings;
 
   function openListen(): void {
     void sniffer.start();
@@ -30,10 +31,10 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
   }
 
   function listWiderScans(): ButtonAction[] {
-    if (isUsb && !options.searchesSettings) {
+    if (canSearchSettings) {
       return [
         {
-          label: 'Search all settings',
+          label: 'Try all baud rates',
           disabled,
           onPress: () => onRestart({ searchesSettings: true }),
         },
@@ -76,7 +77,11 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
         <Banner
           severity="warning"
           title="No device answered"
-          message={`Check the power and try swapping A and B.${isUsb ? '' : ' Check the baud rate of the BLE module.'}`}
+          message={
+            canSearchSettings
+              ? 'It may use another baud rate or parity. Also check the power and try swapping A and B.'
+              : `Check the power and try swapping A and B.${isUsb ? '' : ' Check the baud rate of the BLE module.'}`
+          }
           actions={listWiderScans()}
         />
       )}

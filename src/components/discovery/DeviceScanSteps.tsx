@@ -11,8 +11,8 @@ const STEP_TEXTS: Record<ScanStepName, { title: string; detail: string }> = {
   listen: { title: 'Listen first', detail: 'Checks that nobody else is talking' },
   defaultId: { title: 'Slave 1 at every setting', detail: 'The usual factory ID' },
   firstPass: { title: 'First pass', detail: 'Finds most devices' },
-  secondPass: { title: 'Second pass', detail: 'Another read, at another pace' },
-  rareSettings: { title: 'Rarer settings', detail: 'Both passes at each' },
+  secondPass: { title: 'Second pass', detail: 'For devices that ignored the first' },
+  rareSettings: { title: 'Rarer settings', detail: 'Less common baud rates and parities' },
 };
 
 function describePosition({ slaveId, config, isRecheck }: ScanPosition): string {

@@ -52,9 +52,19 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
     openProfile({ slaveId, serialConfig: config, registers });
   }
 
-  function renderChoice(icon: IconName, title: string, runAction: () => void): ReactElement {
+  function renderChoice(
+    icon: IconName,
+    title: string,
+    detail: string,
+    runAction: () => void,
+  ): ReactElement {
     return (
-      <LinkRow icon={icon} title={title} onPress={() => void runAtDeviceSettings(runAction)} />
+      <LinkRow
+        icon={icon}
+        title={title}
+        details={[detail]}
+        onPress={() => void runAtDeviceSettings(runAction)}
+      />
     );
   }
 
@@ -76,18 +86,24 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
             onChange={setDevice}
           />
         )}
-        {config &&
-          renderChoice('check', 'Use these settings', () =>
-            showNotice(`The adapter now uses ${formatSettings(device)}.`),
-          )}
-        {renderChoice('table-search', 'Scan registers', () =>
+        {renderChoice('table-search', 'Scan registers', 'Find its values, then monitor them', () =>
           navigation.navigate('ScanRegisters', { slaveId, fc: request.fc }),
         )}
-        {renderChoice('gauge', 'Make profile', makeProfile)}
-        {renderChoice('swap-horizontal', 'Open in the Builder', () => openBuilder(request))}
+        {renderChoice('gauge', 'Make profile', 'Enter registers from its manual', makeProfile)}
+        {renderChoice('swap-horizontal', 'Open in the Builder', 'Send it one request', () =>
+          openBuilder(request),
+        )}
+        {config &&
+          renderChoice(
+            'check',
+            'Use these settings',
+            `Set the adapter to ${formatSettings(device)}`,
+            () => showNotice(`The adapter now uses ${formatSettings(device)}.`),
+          )}
         <LinkRow
           icon="card-account-details-outline"
           title="Identify"
+          details={['Ask for its maker and model']}
           onPress={() => setIsIdentifying(true)}
         />
       </RowGroup>

@@ -23,7 +23,7 @@ export function RegisterScanForm({ target, onChange }: Props): ReactElement {
       <RowGroup>
         <SlaveIdRow slaveId={target.slaveId} onChange={(slaveId) => onChange({ slaveId })} />
         <SelectRow
-          label="Table"
+          label="Function"
           value={target.fc}
           options={TABLE_OPTIONS}
           onChange={(fc) => onChange({ fc })}

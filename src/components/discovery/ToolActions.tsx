@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import type { AppButton, ButtonAction } from '../common/AppButton';
+import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 
 interface Props {
@@ -26,14 +27,8 @@ export function ToolActions({
     usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
   const actions: ComponentProps<typeof AppButton>[] = [
     isRunning
-      ? { label: 'Stop', icon: 'stop', variant: 'outlined', color: 'textPrimary', onPress: onStop }
-      : {
-          label: 'Start',
-          icon: 'play',
-          color: 'success',
-          ...startAction,
-          disabled: blocker !== null || startAction.disabled,
-        },
+      ? { ...STOP_BUTTON, onPress: onStop }
+      : { ...START_BUTTON, ...startAction, disabled: blocker !== null || startAction.disabled },
   ];
   if (onMakeProfile) {
     actions.push({ label: 'Make profile', onPress: onMakeProfile });

@@ -1,13 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
+import { IsInDialogContext } from '../../context/IsInDialogContext';
 
 /** A rounded group of rows. Each row draws its own divider with rowStyles.divided; the first is clipped. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
+  const isInDialog = use(IsInDialogContext);
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, isInDialog && styles.flush]}>
       <View style={styles.rows}>{children}</View>
     </View>
   );
@@ -19,5 +21,7 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   group: { borderRadius: layout.groupRadius, backgroundColor: colors.surface, overflow: 'hidden' },
+  // A dialog has the group's colour, so the rows line up with its title instead.
+  flush: { marginHorizontal: -layout.rowPadding },
   rows: { marginTop: -1 },
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useNumberText } from '../../hooks/useNumberText';
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
+import { parseInteger, type ParseResult } from '../../models/numberText';
 import { getSlaveIdRange } from '../../models/slaveId';
-import { NumberRow } from './NumberRow';
+import { NumberTextRow } from './NumberRow';
 
 interface Props {
   /** NaN while the text is invalid. */
@@ -15,8 +17,31 @@ interface Props {
 }
 
 /** A reserved ID can be typed only when the setting allows it; one that is already stored stays valid. */
-export function SlaveIdRow({ slaveId, canBroadcast, ...rowProps }: Props): ReactElement {
+export function SlaveIdRow({ slaveId, onChange, canBroadcast, ...rowProps }: Props): ReactElement {
   const isReserved = slaveId < MIN_SLAVE_ID || slaveId > MAX_SLAVE_ID;
   const range = getSlaveIdRange(useSettings().allowReservedSlaveIds || isReserved, canBroadcast);
-  return <NumberRow label="Slave ID" value={slaveId} range={range} {...rowProps} />;
+
+  function parseSlaveId(text: string): ParseResult<number> {
+    const parsed = parseInteger(text, range);
+    const reservedId = parseInteger(text, getSlaveIdRange(true, canBroadcast)).value;
+    return parsed.error !== undefined && reservedId !== undefined
+      ? { error: `${parsed.error}. To use ${reservedId}, allow it in Settings.` }
+      : parsed;
+  }
+
+  const field = useNumberText({
+    value: slaveId,
+    onChange,
+    formatValue: String,
+    parseText: parseSlaveId,
+  });
+  return (
+    <NumberTextRow
+      label="Slave ID"
+      text={field.text}
+      error={field.error}
+      onChangeText={field.changeText}
+      {...rowProps}
+    />
+  );
 }

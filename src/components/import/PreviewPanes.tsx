@@ -9,6 +9,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { ImportSource } from '../../models/import/importSource';
 import { formatCount } from '../../models/text';
+import { SAVE_BUTTON } from '../common/buttonPresets';
 import { DiscardGuard } from '../common/DiscardGuard';
 import { DockedActions } from '../common/DockedActions';
 import type { Option } from '../form/options';
@@ -36,11 +37,14 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
     }
   }
 
-  const { registerRows, skippedRows, saveBlocker } = preview;
+  const { registerRows, skippedRows, saveBlocker, openQuestion } = preview;
+  // Rows that wait for an answer count as skipped, which would read as a failed import.
+  const formatPaneLabel = (title: string, rowCount: number): string =>
+    openQuestion ? title : `${title} (${rowCount})`;
   const paneOptions: Option<Pane>[] = [
     { value: 'setup', label: 'Setup' },
-    { value: 'registers', label: `Rows (${registerRows.length})` },
-    { value: 'skipped', label: `Skipped (${skippedRows.length})` },
+    { value: 'registers', label: formatPaneLabel('Rows', registerRows.length) },
+    { value: 'skipped', label: formatPaneLabel('Skipped', skippedRows.length) },
   ];
   const paneSwitch = (
     <View style={styles.paneSwitch}>
@@ -63,8 +67,10 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
           hint={saveBlocker ?? skippedHint}
           actions={[
             {
-              variant: 'pill',
-              label: `Save ${formatCount(preview.selectedCount, 'register')}`,
+              ...SAVE_BUTTON,
+              label: openQuestion
+                ? 'Save'
+                : `Save ${formatCount(preview.selectedCount, 'register')}`,
               disabled: saveBlocker !== null,
               onPress: saveProfile,
             },

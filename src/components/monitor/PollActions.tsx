@@ -5,6 +5,7 @@ import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/profile';
 import type { AppButton } from '../common/AppButton';
+import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 import { RecordDialog } from '../recording/RecordDialog';
 
@@ -21,20 +22,8 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const disabled = blocker !== null;
 
   const pollAction: Action = isPolled
-    ? {
-        label: 'Stop',
-        icon: 'stop',
-        variant: 'outlined',
-        color: 'textPrimary',
-        onPress: () => poller.stop(),
-      }
-    : {
-        label: 'Start',
-        icon: 'play',
-        color: 'success',
-        disabled,
-        onPress: () => poller.start(profile),
-      };
+    ? { ...STOP_BUTTON, onPress: () => poller.stop() }
+    : { ...START_BUTTON, disabled, onPress: () => poller.start(profile) };
   const recordAction: Action =
     isPolled && isRecording
       ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }

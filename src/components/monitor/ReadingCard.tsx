@@ -44,7 +44,7 @@ export const ReadingCard = memo(function ReadingCard({
       <AppText variant="hint" numberOfLines={3}>
         {name}
       </AppText>
-      <ReadingValue text={text} unit={unit} color={color} />
+      <ReadingValue key={register.id} text={text} unit={unit} color={color} />
       {hasTrend && <Sparkline profile={profile} register={register} color={color} />}
       <View style={styles.footer}>
         <StatusLabel {...status} />

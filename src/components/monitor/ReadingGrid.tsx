@@ -6,7 +6,7 @@ import { layout } from '../../constants/layout';
 import { groupRegistersBySlave, type SlaveRegisters } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
-import { CountedHeading } from '../common/CountedHeading';
+import { AppText } from '../common/AppText';
 import { ReadingCard } from './ReadingCard';
 
 const MIN_CARD_WIDTH = 160;
@@ -53,7 +53,7 @@ export function ReadingGrid({ profile, width, onWrite, children }: Props): React
       renderItem={({ item: { type, slaveId, registers } }) =>
         type === 'heading' ? (
           <View style={[styles.row, styles.heading]}>
-            <CountedHeading title={`Slave ${slaveId}`} count={registers.length} />
+            <AppText variant="strong" role="heading">{`Slave ${slaveId}`}</AppText>
           </View>
         ) : (
           <View style={styles.row}>

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import type { TextColor } from '../../constants/colors';
 import { AppText } from '../common/AppText';
+
+/** A value loses this many characters with its sign or its trailing zeros, as from -12.25 to 12. */
+const LENGTH_HYSTERESIS = 4;
 
 interface Props {
   text: string;
@@ -14,24 +17,31 @@ interface Props {
 }
 
 /** Returns the largest size that fits the narrowest card. At the smaller sizes, unit can take a second line. */
-function selectSizeStyle(text: string, unit: string, isWide: boolean): TextStyle | null {
+function selectSizeStyle(length: number, unit: string, isWide: boolean): TextStyle | null {
   if (isWide) {
-    return text.length <= 10 ? styles.large : styles.medium;
+    return length <= 10 ? styles.large : styles.medium;
   }
-  if (text.length + unit.length / 2 <= 7) {
+  if (length + unit.length / 2 <= 7) {
     return null;
   }
-  return text.length <= 11 ? styles.medium : styles.small;
+  return length <= 11 ? styles.medium : styles.small;
 }
 
 /** A value in full: a long one gets smaller type and then wraps, but is never cut off. */
 export function ReadingValue({ text, unit, color, isWide = false }: Props): ReactElement {
+  const [reservedLength, setReservedLength] = useState(text.length);
+  if (text.length > reservedLength || text.length < reservedLength - LENGTH_HYSTERESIS) {
+    setReservedLength(text.length);
+  }
   return (
     <View style={styles.box}>
       <AppText
         variant="value"
         color={color}
-        style={[selectSizeStyle(text, unit, isWide), color === 'textSecondary' && styles.dimmed]}
+        style={[
+          selectSizeStyle(reservedLength, unit, isWide),
+          color === 'textSecondary' && styles.dimmed,
+        ]}
       >
         {text}
       </AppText>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useReading } from '../../hooks/useReading';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
@@ -10,6 +11,7 @@ import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
 import { formatTime } from '../../models/text';
 import { parseValueInput } from '../../models/valueInput';
+import { TapDebouncer } from '../../services/bus/TapDebouncer';
 import type { ReadingEntry } from '../../services/monitor/ReadingStore';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
@@ -40,6 +42,8 @@ function describeOldValue(register: RegisterDef, { reading, isLive }: ReadingEnt
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const entry = useReading(profile, register.id);
   const blocker = useSendBlocker();
+  const { clock } = useServices();
+  const [tapDebouncer] = useState(() => new TapDebouncer(clock));
   const { write, sendWrite } = useRegisterWrite(profile, register);
   const [text, setText] = useState(() => getInitialText(register, entry));
   const [entryAtSend, setEntryAtSend] = useState<ReadingEntry | null>(null);
@@ -47,24 +51,30 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
   const isEditing = entryAtSend === null;
 
   function handleWrite(): void {
-    if (words !== undefined) {
+    if (words !== undefined && tapDebouncer.acceptTap(register.id)) {
       setEntryAtSend(entry);
       void sendWrite(words);
     }
   }
 
-  // The button stays after the write, so that a double tap cannot land on Close.
+  /** Close replaces Write under the finger, so a double tap must not dismiss the result. */
+  function handleDismiss(): void {
+    if (write === null || tapDebouncer.acceptTap(register.id)) {
+      onDismiss();
+    }
+  }
+
   const writeAction = {
     label: 'Write',
-    disabled: !isEditing || words === undefined || blocker !== null,
+    disabled: words === undefined || blocker !== null,
     onPress: handleWrite,
   };
   return (
     <AppDialog
       title={register.label || 'Write a value'}
       dismissLabel={isEditing ? 'Cancel' : 'Close'}
-      actions={[writeAction]}
-      onDismiss={onDismiss}
+      actions={isEditing ? [writeAction] : []}
+      onDismiss={handleDismiss}
     >
       {isEditing && (
         <WriteValueField

@@ -139,7 +139,7 @@ export function ReadingSection({
         {register.dataType !== 'string' && (
           <TextRow
             label="Value labels"
-            placeholder={'0 = Stopped\n1 = Running'}
+            placeholder={'e.g. 0 = Stopped\n1 = Running'}
             multiline
             value={valueLabelText}
             error={valueLabelError}

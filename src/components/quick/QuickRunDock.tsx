@@ -14,6 +14,7 @@ import {
 import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { STOP_BUTTON } from '../common/buttonPresets';
 import { LabelledProgress } from '../common/LabelledProgress';
 import { RUN_APPEARANCES } from './runAppearances';
 
@@ -46,9 +47,7 @@ function RunStatus({ run }: { run: QuickRun }): ReactElement {
       </View>
       {isRunning && (
         <AppButton
-          variant="outlined"
-          color="textPrimary"
-          label="Stop"
+          {...STOP_BUTTON}
           accessibilityLabel={`Stop ${message.name}`}
           onPress={() => quickMessageRunner.stopRun(message.id)}
         />

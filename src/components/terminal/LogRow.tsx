@@ -28,8 +28,11 @@ const DIRECTION_COLORS: Record<LogDirection, TextColor> = {
   info: 'textSecondary',
 };
 
+/** The ASCII of a longer frame is lines of dots that bury its summary. */
+const MAX_FRAME_ASCII_LENGTH = 16;
+
 /** Returns the one or two forms of the bytes that mode shows, the more readable first. */
-function renderBytes({ bytes }: LogEntry, mode: DisplayMode): ReactNode[] {
+function renderBytes({ bytes }: LogEntry, mode: DisplayMode, hasSummary: boolean): ReactNode[] {
   if (mode === 'hex') {
     return [formatByteStringHex(bytes)];
   }
@@ -47,7 +50,10 @@ function renderBytes({ bytes }: LogEntry, mode: DisplayMode): ReactNode[] {
     return [spans];
   }
   const hex = formatByteStringHex(bytes);
-  return isText(bytes) ? [spans, hex] : [hex, spans];
+  if (isText(bytes)) {
+    return [spans, hex];
+  }
+  return hasSummary && bytes.length > MAX_FRAME_ASCII_LENGTH ? [hex] : [hex, spans];
 }
 
 export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): ReactElement {
@@ -62,12 +68,14 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
     await clipboard.copyText(
       `${formatTimestamp(line.ts)} ${formatEntryText(line, displayMode, addressNotation)}`,
     );
-    showNotice('Line copied');
+    showNotice('Line copied.');
   }
 
   const summary = getEntrySummary(entry, addressNotation);
   const isInfo = entry.dir === 'info';
-  const [primary, secondary] = isInfo ? [summary] : renderBytes(entry, displayMode);
+  const [primary, secondary] = isInfo
+    ? [summary]
+    : renderBytes(entry, displayMode, summary !== undefined);
   const color = isInfo && entry.isWarning ? 'warning' : DIRECTION_COLORS[entry.dir];
   return (
     <Pressable

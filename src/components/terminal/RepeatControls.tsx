@@ -8,6 +8,7 @@ import { parseInteger } from '../../models/numberText';
 import { REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
+import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { FieldError } from '../form/FieldError';
 import { FieldInput } from '../form/FieldInput';
 import { barStyles } from './barStyles';
@@ -55,19 +56,10 @@ export function RepeatControls({ bytes, onStart }: Props): ReactElement {
         />
         <AppText>ms</AppText>
         {isRepeating ? (
-          <AppButton
-            variant="outlined"
-            color="textPrimary"
-            icon="stop"
-            label="Stop"
-            onPress={() => repeater.stop()}
-            style={styles.button}
-          />
+          <AppButton {...STOP_BUTTON} onPress={() => repeater.stop()} style={styles.button} />
         ) : (
           <AppButton
-            color="success"
-            icon="play"
-            label="Start"
+            {...START_BUTTON}
             disabled={bytes === null || error !== undefined}
             onPress={startRepeat}
             style={styles.button}

@@ -9,6 +9,7 @@ import { formatCount } from '../../models/text';
 import { exportLog } from '../../services/terminal/exportLog';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppDialog } from '../common/AppDialog';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { PortSettingsRows } from '../connection/PortSettingsRows';
 import { RowGroup } from '../form/RowGroup';
 import type { LogToolbarProps } from './LogToolbar';
@@ -36,6 +37,7 @@ export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
   const [isPortDialogOpen, setIsPortDialogOpen] = useState(false);
+  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
 
   function createLogFile(): Promise<string> {
     const entries = trafficLog.getEntries();
@@ -45,16 +47,16 @@ export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
 
   const actions: MenuAction[] = [
     ...(hiddenToolbar ? getToolbarActions(hiddenToolbar) : []),
-    { label: 'Clear log', icon: 'delete-outline', onPress: onClear },
     {
       label: 'Export log',
       icon: 'share-variant',
       onPress: () => void shareFile(createLogFile, 'text/plain'),
     },
+    { label: 'Clear log', icon: 'delete-outline', onPress: () => setIsClearDialogOpen(true) },
   ];
   if (connection.transport === 'usb' && connection.state === 'connected') {
     actions.push({
-      label: 'Port settings',
+      label: 'Serial settings',
       icon: 'tune',
       onPress: () => setIsPortDialogOpen(true),
     });
@@ -62,9 +64,18 @@ export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
   return (
     <>
       <OverflowMenu label="Terminal menu" actions={actions} />
+      {isClearDialogOpen && (
+        <ConfirmDialog
+          title="Clear the log?"
+          message="It is not saved. Export it first if you need it."
+          confirmLabel="Clear"
+          onConfirm={onClear}
+          onDismiss={() => setIsClearDialogOpen(false)}
+        />
+      )}
       {isPortDialogOpen && (
         <AppDialog
-          title="Port settings"
+          title="Serial settings"
           dismissLabel="Close"
           onDismiss={() => setIsPortDialogOpen(false)}
         >
