@@ -65,6 +65,7 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
       <BuilderPanes
         form={form}
         request={request}
+        writeFormat={draft.writeFormat}
         format={displayFormat}
         onChangeFormat={setDisplayFormat}
       />

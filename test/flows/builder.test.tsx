@@ -80,6 +80,25 @@ it('writes a typed float once for a double tap', async () => {
   expect(serialPort.writes.entries).toHaveLength(1);
 });
 
+it('describes a write in the type that it was typed in', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+  await selectOption('Data type', 'float32');
+  await enterText('Value 1', '2.5');
+
+  await sendRequest();
+
+  expect(screen.getByText(/at 0: 2.5 as float32$/)).toBeVisible();
+});
+
+it('names the setting that allows a reserved slave ID', async () => {
+  await openConnectedBuilder();
+
+  await enterText('Slave ID', '248');
+
+  expect(screen.getByText('The maximum is 247. To use 248, allow it in Settings.')).toBeVisible();
+});
+
 it('edits a pasted list of values row by row', async () => {
   await openConnectedBuilder();
   await selectOption('Function', '16 Write registers');

@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/request';
 import type { DisplayFormat, ValueBlock } from '../../models/builder/responseValues';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import { EmptyState } from '../common/EmptyState';
 import { FramePreview } from './FramePreview';
 import { MIN_SPLIT_WIDTH } from './paneLayout';
@@ -17,6 +18,7 @@ interface Props {
   form: ReactNode;
   /** null while the form is invalid. */
   request: ModbusRequest | null;
+  writeFormat: WriteFormat;
   format: DisplayFormat;
   onChangeFormat: (format: DisplayFormat) => void;
 }
@@ -45,7 +47,7 @@ export function BuilderPanes({ form, request, ...formatProps }: Props): ReactEle
             hint="Tap Send to see it here."
           />
         )}
-        <SendActions request={request} />
+        <SendActions request={request} writeFormat={formatProps.writeFormat} />
       </View>
       {inspectedBlock && (
         <RegisterInspector block={inspectedBlock} onDismiss={() => setInspectedBlock(null)} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { ModbusRequest } from '../../modbus/request';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import { describeRequest } from '../../models/describeRequest';
 import { REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppDialog } from '../common/AppDialog';
@@ -11,6 +12,7 @@ import { RowGroup } from '../form/RowGroup';
 
 interface Props {
   request: ModbusRequest;
+  writeFormat: WriteFormat;
   initialIntervalMs: number;
   onStart: (intervalMs: number) => void;
   onDismiss: () => void;
@@ -18,6 +20,7 @@ interface Props {
 
 export function RepeatDialog({
   request,
+  writeFormat,
   initialIntervalMs,
   onStart,
   onDismiss,
@@ -43,7 +46,9 @@ export function RepeatDialog({
         },
       ]}
     >
-      <AppText color="textSecondary">{describeRequest(request, addressNotation)}</AppText>
+      <AppText color="textSecondary">
+        {describeRequest(request, addressNotation, writeFormat)}
+      </AppText>
       <RowGroup>
         <NumberRow
           label="Interval"

@@ -12,6 +12,7 @@ import {
   type DisplayFormat,
   type ValueBlock,
 } from '../../models/builder/responseValues';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import type { BuilderOutcome } from '../../services/bus/BuilderSender';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';
@@ -22,6 +23,7 @@ interface Props {
   /** Scrolls with the response, above it. */
   header?: ReactNode;
   outcome: BuilderOutcome | null;
+  writeFormat: WriteFormat;
   format: DisplayFormat;
   onChangeFormat: (format: DisplayFormat) => void;
   /** block runs from the tapped address to the end of the response. */
@@ -32,6 +34,7 @@ interface Props {
 export function ResponseList({
   header,
   outcome,
+  writeFormat,
   format,
   onChangeFormat,
   onInspect,
@@ -48,7 +51,7 @@ export function ResponseList({
 
   const summary = outcome && (
     <View style={styles.summary}>
-      <ResponseSummary outcome={outcome}>
+      <ResponseSummary outcome={outcome} writeFormat={writeFormat}>
         {block && !isBitFunctionCode(block.fc) && (
           <DisplayFormatPicker format={format} onChange={onChangeFormat} />
         )}

@@ -6,6 +6,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { MAX_SLAVE_ID } from '../../modbus/limits';
 import type { ModbusResult } from '../../modbus/result';
 import { getValueBlock } from '../../models/builder/responseValues';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import { describeRequest } from '../../models/describeRequest';
 import { describeResult } from '../../models/describeResult';
 import { formatTime } from '../../models/text';
@@ -30,8 +31,9 @@ const APPEARANCES: Record<ModbusResult['status'], { name: IconName; color: TextC
 /** A result, the request that produced it and what to try. children go beside the title. */
 export function ResponseSummary({
   outcome,
+  writeFormat,
   children,
-}: PropsWithChildren<{ outcome: BuilderOutcome }>): ReactElement {
+}: PropsWithChildren<{ outcome: BuilderOutcome; writeFormat: WriteFormat }>): ReactElement {
   const { request, result, objects, epochMs } = outcome;
   const { addressNotation } = useSettings();
   const { title, advice } = describeResult(request, result);
@@ -57,7 +59,7 @@ export function ResponseSummary({
         {children}
       </View>
       <AppText variant="detail" color="textSecondary">
-        {describeRequest(request, addressNotation)}
+        {describeRequest(request, addressNotation, writeFormat)}
       </AppText>
       {response && request.slaveId > MAX_SLAVE_ID && (
         <AppText variant="strong">{`Slave ${response.slaveId} answered`}</AppText>

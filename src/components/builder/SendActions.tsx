@@ -6,6 +6,7 @@ import { useRepeater } from '../../hooks/useRepeater';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/request';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import { STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 import { RepeatDialog } from './RepeatDialog';
@@ -15,10 +16,11 @@ const DEFAULT_INTERVAL_MS = 1000;
 interface Props {
   /** null while the form is invalid. */
   request: ModbusRequest | null;
+  writeFormat: WriteFormat;
 }
 
 /** Send and Repeat. A repeat keeps the request that it started with, so a half-typed value is never sent. */
-export function SendActions({ request }: Props): ReactElement {
+export function SendActions({ request, writeFormat }: Props): ReactElement {
   const { builderSender } = useServices();
   const { isWaiting } = useStore(builderSender);
   const { repeater, isRepeating } = useRepeater();
@@ -61,6 +63,7 @@ export function SendActions({ request }: Props): ReactElement {
       {isDialogOpen && request && (
         <RepeatDialog
           request={request}
+          writeFormat={writeFormat}
           initialIntervalMs={repeat.intervalMs}
           onStart={(intervalMs) => startRepeat(request, intervalMs)}
           onDismiss={() => setIsDialogOpen(false)}
