@@ -75,7 +75,7 @@ export function useImportPreview(source: ImportSource): ImportPreview {
       return 'Choose the address column in Setup';
     }
     if (openQuestion) {
-      return `Choose the ${openQuestion.question.title.toLowerCase()} in Setup`;
+      return `Answer “${openQuestion.question.title}” in Setup`;
     }
     if (convertedCount < source.rowCount) {
       return `Reading row ${convertedCount} of ${source.rowCount}…`;

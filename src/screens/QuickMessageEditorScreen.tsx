@@ -57,7 +57,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
       dispatch({ type: 'save', message });
       // Every caller but the Builder shows the saved message in its list.
       if (params?.requestDraft) {
-        showNotice(`Saved ${message.name} on the Quick tab.`);
+        showNotice('Saved on the Quick tab.');
       }
       navigation.goBack();
     }

@@ -36,7 +36,7 @@ export function TemplatesScreen(): ReactElement {
           <>
             <FieldInput
               label="Search templates"
-              placeholder="Search by maker, model or kind"
+              placeholder="Search maker or model"
               returnKeyType="search"
               value={query}
               onChangeText={setQuery}

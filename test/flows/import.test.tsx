@@ -81,7 +81,7 @@ it('does not let a double tap answer the next question', async () => {
   await pressControl('Modicon');
   await advanceTime(100);
   await pressControl('BA DC');
-  expect(screen.getByText('Choose the word order in Setup')).toBeVisible();
+  expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
 });
 
 it('asks before leaving a preview with choices made', async () => {

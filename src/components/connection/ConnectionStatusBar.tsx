@@ -59,7 +59,7 @@ export function ConnectionStatusBar(): ReactElement {
   return (
     <View style={styles.bar}>
       <AppIcon name={icon} color={color} size={18} />
-      <AppText aria-live="polite" numberOfLines={2} style={styles.text}>
+      <AppText aria-live="polite" numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.text}>
         <AppText variant="strong" color={color}>
           {text}
         </AppText>
