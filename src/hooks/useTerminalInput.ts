@@ -28,16 +28,16 @@ export function useTerminalInput(): TerminalInputState {
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
   const [text, setText] = useState('');
-  const [appendsCrc, setAppendsCrc] = useState(false);
+  const [hexSuffix, setHexSuffix] = useState<TerminalInput['hexSuffix']>('none');
   const [history, setHistory] = useState<TerminalInput[]>([]);
-  const input = { text, inputMode, lineEnding, appendsCrc };
+  const input = { text, inputMode, lineEnding, hexSuffix };
   const { value, error } = encodeTerminalInput(input);
   const bytes = value?.length ? value : null;
 
   function changeInput(changes: Partial<TerminalInput>): void {
-    const { text: nextText, appendsCrc: nextAppendsCrc, ...settings } = { ...input, ...changes };
+    const { text: nextText, hexSuffix: nextHexSuffix, ...settings } = { ...input, ...changes };
     setText(nextText);
-    setAppendsCrc(nextAppendsCrc);
+    setHexSuffix(nextHexSuffix);
     if (settings.inputMode !== inputMode || settings.lineEnding !== lineEnding) {
       dispatch({ type: 'update', changes: settings });
     }

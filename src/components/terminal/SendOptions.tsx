@@ -14,11 +14,9 @@ const INPUT_MODE_OPTIONS: Option<TerminalInput['inputMode']>[] = [
 ];
 
 /** Returns the mode and, on a second line, what is appended: "Text\nCRLF". */
-export function summarizeSendOptions({ inputMode, lineEnding, appendsCrc }: TerminalInput): string {
-  if (inputMode === 'hex') {
-    return appendsCrc ? 'Hex\nCRC' : 'Hex';
-  }
-  return lineEnding === 'none' ? 'Text' : `Text\n${lineEnding.toUpperCase()}`;
+export function summarizeSendOptions({ inputMode, lineEnding, hexSuffix }: TerminalInput): string {
+  const [modeName, suffix] = inputMode === 'hex' ? ['Hex', hexSuffix] : ['Text', lineEnding];
+  return suffix === 'none' ? modeName : `${modeName}\n${suffix.toUpperCase()}`;
 }
 
 interface Props {
@@ -45,11 +43,20 @@ export function SendOptions({ input, onChange, isRepeatOn, onRepeatChange }: Pro
           onChange={(lineEnding) => onChange({ lineEnding })}
         />
       ) : (
-        <ToggleChip
-          label="Append CRC"
-          value={input.appendsCrc}
-          onChange={(appendsCrc) => onChange({ appendsCrc })}
-        />
+        <>
+          <Select
+            label="Line ending"
+            value={input.hexSuffix === 'crc' ? 'none' : input.hexSuffix}
+            options={LINE_ENDING_OPTIONS}
+            onChange={(hexSuffix) => onChange({ hexSuffix })}
+          />
+          <ToggleChip
+            label={'Append\nCRC'}
+            accessibilityLabel="Append CRC"
+            value={input.hexSuffix === 'crc'}
+            onChange={(isOn) => onChange({ hexSuffix: isOn ? 'crc' : 'none' })}
+          />
+        </>
       )}
       <View style={styles.repeat}>
         <ToggleChip label="Repeat" value={isRepeatOn} onChange={onRepeatChange} />

@@ -1,22 +1,23 @@
 import { formatHex } from '../hex';
 import { addToHistory, encodeTerminalInput } from './terminalInput';
 
-const TEXT = { text: 'AT', inputMode: 'text', lineEnding: 'crlf', appendsCrc: false };
+const TEXT = { text: 'AT', inputMode: 'text', lineEnding: 'crlf', hexSuffix: 'none' };
 const HEX = { ...TEXT, inputMode: 'hex' };
 
 it.each([
   ['text with no line ending', { ...TEXT, lineEnding: 'none' }, '41 54'],
   ['text with CR', { ...TEXT, lineEnding: 'cr' }, '41 54 0D'],
   ['text as UTF-8', { ...TEXT, text: '°', lineEnding: 'lf' }, 'C2 B0 0A'],
-  ['text without a CRC', { ...TEXT, appendsCrc: true }, '41 54 0D 0A'],
+  ['text without a CRC', { ...TEXT, hexSuffix: 'crc' }, '41 54 0D 0A'],
   ['empty text as its line ending', { ...TEXT, text: '' }, '0D 0A'],
-  ['hex without a line ending', { ...HEX, text: '01aB ff' }, '01 AB FF'],
+  ['hex with its own line ending', { ...HEX, text: '01', hexSuffix: 'lf' }, '01 0A'],
+  ['hex without the line ending of text', { ...HEX, text: '01aB ff' }, '01 AB FF'],
   [
     'hex with its CRC',
-    { ...HEX, text: '010300000001', appendsCrc: true },
+    { ...HEX, text: '010300000001', hexSuffix: 'crc' },
     '01 03 00 00 00 01 84 0A',
   ],
-  ['empty hex without a CRC', { ...HEX, text: ' ', appendsCrc: true }, ''],
+  ['empty hex without a CRC', { ...HEX, text: ' ', hexSuffix: 'crc' }, ''],
 ])('encodes %s', (_title, input, expectedHex) => {
   expect(formatHex(encodeTerminalInput(input).value)).toBe(expectedHex);
 });

@@ -1,29 +1,31 @@
 import { appendCrc } from '../../modbus/crc';
 import { parseHex } from '../hex';
-import { LINE_ENDING_TEXT } from '../lineEnding';
+import { LINE_ENDING_TEXT, type LineEnding } from '../lineEnding';
 import type { ParseResult } from '../numberText';
 import type { Settings } from '../settings';
 
 const MAX_SEND_LENGTH = 4096;
 const MAX_HISTORY_LENGTH = 20;
 
-/** lineEnding applies to text only, and appendsCrc to hex only. */
+/** lineEnding applies to text only, so that a remembered CRLF never corrupts a hex frame. */
 export interface TerminalInput extends Pick<Settings, 'inputMode' | 'lineEnding'> {
   text: string;
-  appendsCrc: boolean;
+  /** What follows hex input. */
+  hexSuffix: LineEnding | 'crc';
 }
 
-function encodeBytes({
-  text,
-  inputMode,
-  lineEnding,
-  appendsCrc,
-}: TerminalInput): Uint8Array | null {
+function encodeBytes({ text, inputMode, lineEnding, hexSuffix }: TerminalInput): Uint8Array | null {
+  const encoder = new TextEncoder();
   if (inputMode === 'text') {
-    return new TextEncoder().encode(text + LINE_ENDING_TEXT[lineEnding]);
+    return encoder.encode(text + LINE_ENDING_TEXT[lineEnding]);
   }
   const bytes = parseHex(text);
-  return appendsCrc && bytes?.length ? appendCrc(bytes) : bytes;
+  if (bytes === null || bytes.length === 0) {
+    return bytes;
+  }
+  return hexSuffix === 'crc'
+    ? appendCrc(bytes)
+    : Uint8Array.from([...bytes, ...encoder.encode(LINE_ENDING_TEXT[hexSuffix])]);
 }
 
 /** Returns the bytes to send, which may be none, or the reason for refusal. */
