@@ -1,6 +1,7 @@
 import { hasValidCrc } from './crc';
 import { decodeRequest, getRequestLength } from './decodeRequest';
 import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from './limits';
+import { concatBytes } from './packing';
 import { isReadOnlyRequest, type ModbusRequest } from './request';
 import { getResponseLength } from './responseLength';
 import { findRequestError } from './validateRequest';
@@ -44,11 +45,8 @@ export class FrameSplitter {
 
   addChunk(chunk: Uint8Array, timeMs: number): void {
     const previousLength = this.buffer.length;
-    const buffer = new Uint8Array(previousLength + chunk.length);
-    buffer.set(this.buffer);
-    buffer.set(chunk, previousLength);
-    this.buffer = buffer;
-    this.arrivalTimesMs.length = buffer.length;
+    this.buffer = concatBytes(this.buffer, chunk);
+    this.arrivalTimesMs.length = this.buffer.length;
     this.arrivalTimesMs.fill(timeMs, previousLength);
     this.scanBuffer(false);
     this.dropEmittedBytes();

@@ -6,6 +6,7 @@ import {
   hasExpectedHeader,
   type EncodedRequest,
 } from './matchResponse';
+import { concatBytes } from './packing';
 import { getResponseLength } from './responseLength';
 
 /**
@@ -46,10 +47,7 @@ export class ResponseScanner {
 
   /** Returns the frames with a valid CRC that chunk completes. */
   addChunk(chunk: Uint8Array): Uint8Array[] {
-    const buffer = new Uint8Array(this.buffer.length + chunk.length);
-    buffer.set(this.buffer);
-    buffer.set(chunk, this.buffer.length);
-    this.buffer = buffer;
+    this.buffer = concatBytes(this.buffer, chunk);
     return this.scanBuffer('receiving');
   }
 

@@ -3,7 +3,7 @@ import { COIL_OFF, COIL_ON } from './encodeRequest';
 import { EXCEPTION_FLAG } from './exceptions';
 import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from './limits';
 import { unpackBits, unpackWords } from './packing';
-import { DEVICE_ID_MEI_TYPE, type ModbusRequest } from './request';
+import { DEVICE_ID_MEI_TYPE, type CustomRequest, type ModbusRequest } from './request';
 
 /** Slave ID, function code, address, quantity and byte count. */
 const WRITE_HEADER_LENGTH = 7;
@@ -109,6 +109,17 @@ function decodeStandardRequest(frame: Uint8Array): ModbusRequest | null {
   }
 }
 
+/** True if frame has a legal length and a valid CRC. */
+export function isValidFrame(frame: Uint8Array): boolean {
+  return frame.length >= MIN_FRAME_LENGTH && frame.length <= MAX_FRAME_LENGTH && hasValidCrc(frame);
+}
+
+/** Decodes a valid frame without interpreting its data. */
+export function decodeCustomRequest(frame: Uint8Array): CustomRequest {
+  const data = Array.from(frame.subarray(2, -CRC_LENGTH));
+  return { slaveId: frame[0], fc: 'custom', functionCode: frame[1], data };
+}
+
 /**
  * The inverse of encodeRequest. Returns null unless frame is a whole request with a valid CRC. The
  * result may exceed a protocol limit, because another master may have sent it.
@@ -116,21 +127,12 @@ function decodeStandardRequest(frame: Uint8Array): ModbusRequest | null {
 export function decodeRequest(frame: Uint8Array): ModbusRequest | null {
   const functionCode = frame[1];
   const isRequest =
-    frame.length >= MIN_FRAME_LENGTH &&
-    frame.length <= MAX_FRAME_LENGTH &&
     functionCode > 0 &&
     functionCode < EXCEPTION_FLAG &&
     (getDeclaredLength(frame, 0) ?? frame.length) === frame.length &&
-    hasValidCrc(frame);
+    isValidFrame(frame);
   if (!isRequest) {
     return null;
   }
-  return (
-    decodeStandardRequest(frame) ?? {
-      slaveId: frame[0],
-      fc: 'custom',
-      functionCode,
-      data: Array.from(frame.subarray(2, -CRC_LENGTH)),
-    }
-  );
+  return decodeStandardRequest(frame) ?? decodeCustomRequest(frame);
 }

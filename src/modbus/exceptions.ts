@@ -4,3 +4,11 @@ export const EXCEPTION_FLAG = 0x80;
 export const ILLEGAL_FUNCTION = 0x01;
 export const ILLEGAL_DATA_ADDRESS = 0x02;
 export const ILLEGAL_DATA_VALUE = 0x03;
+const ACKNOWLEDGE = 0x05;
+const DEVICE_BUSY = 0x06;
+const GATEWAY_PATH_UNAVAILABLE = 0x0a;
+const GATEWAY_TARGET_FAILED = 0x0b;
+
+/** The slave may accept the same request later. */
+export const BUSY_EXCEPTION_CODES = [ACKNOWLEDGE, DEVICE_BUSY];
+export const GATEWAY_EXCEPTION_CODES = [GATEWAY_PATH_UNAVAILABLE, GATEWAY_TARGET_FAILED];

@@ -32,3 +32,10 @@ export function unpackBits(bytes: Uint8Array, offset: number, bitCount: number):
     (_, index) => (bytes[offset + (index >>> 3)] >>> (index & 7)) & 1,
   );
 }
+
+export function concatBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
+  const bytes = new Uint8Array(first.length + second.length);
+  bytes.set(first);
+  bytes.set(second, first.length);
+  return bytes;
+}

@@ -1,10 +1,11 @@
+import { BUSY_EXCEPTION_CODES, GATEWAY_EXCEPTION_CODES } from './exceptions';
 import type { ExceptionResult, FailedResult, OkResult } from './result';
 
 /** The outcome of a read that was not cancelled. */
 export type ReadResult = OkResult | ExceptionResult | FailedResult;
 
-/** Acknowledge, device busy and the two gateway exceptions say nothing about the addresses. */
-const TRANSIENT_EXCEPTION_CODES = [0x05, 0x06, 0x0a, 0x0b];
+/** These do not depend on the address or the quantity. */
+const TRANSIENT_EXCEPTION_CODES = [...BUSY_EXCEPTION_CODES, ...GATEWAY_EXCEPTION_CODES];
 
 /** True if nothing came back that could be the slave's response, even a damaged one. */
 export function isUnanswered(result: ReadResult): boolean {

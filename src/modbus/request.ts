@@ -1,6 +1,8 @@
 /** Coils, discrete inputs, holding registers and input registers. */
 export type ReadFunctionCode = 1 | 2 | 3 | 4;
-export type WriteFunctionCode = 5 | 6 | 15 | 16;
+
+export const WRITE_FUNCTION_CODES = [5, 6, 15, 16] as const;
+export type WriteFunctionCode = (typeof WRITE_FUNCTION_CODES)[number];
 
 export interface ReadRequest {
   slaveId: number;
@@ -63,6 +65,11 @@ export function isReadOnlyRequest(
   request: ModbusRequest,
 ): request is ReadRequest | DeviceIdRequest {
   return request.fc !== 'custom' && (request.fc <= 4 || request.fc === 43);
+}
+
+/** True if the response carries read data, so that the request cannot be broadcast. */
+export function returnsValues(request: ModbusRequest): boolean {
+  return isReadOnlyRequest(request) || request.fc === 23;
 }
 
 /** True if fc addresses coils or discrete inputs. */

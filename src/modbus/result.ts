@@ -55,3 +55,12 @@ export interface CancelledResult {
 }
 
 export type ModbusResult = OkResult | ExceptionResult | FailedResult | SentResult | CancelledResult;
+
+export function wasTransmitted(result: ModbusResult): boolean {
+  return result.status !== 'cancelled' || result.wasTransmitted;
+}
+
+/** True if the request was transmitted, and then failed or was cancelled without a valid response. */
+export function isUnconfirmed(result: ModbusResult): boolean {
+  return result.status === 'cancelled' ? result.wasTransmitted : 'diagnosis' in result;
+}

@@ -12,7 +12,7 @@ import {
   MAX_WRITE_REGISTER_COUNT,
   MIN_SLAVE_ID,
 } from './limits';
-import { isBitFunctionCode, isReadOnlyRequest, type ModbusRequest } from './request';
+import { isBitFunctionCode, returnsValues, type ModbusRequest } from './request';
 
 const MAX_BYTE = 0xff;
 const MAX_FUNCTION_CODE = 0x7f;
@@ -93,8 +93,7 @@ function checkData(request: ModbusRequest): string | null {
 
 /** Returns a description of the first protocol limit that the request exceeds, or null. */
 export function findRequestError(request: ModbusRequest): string | null {
-  const needsResponse = isReadOnlyRequest(request) || request.fc === 23;
-  const minSlaveId = needsResponse ? MIN_SLAVE_ID : BROADCAST_SLAVE_ID;
+  const minSlaveId = returnsValues(request) ? MIN_SLAVE_ID : BROADCAST_SLAVE_ID;
   return (
     checkInteger('slaveId', request.slaveId, minSlaveId, MAX_RESERVED_SLAVE_ID) ??
     checkData(request)

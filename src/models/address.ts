@@ -1,9 +1,10 @@
 import { MAX_ADDRESS } from '../modbus/limits';
-import type { ReadFunctionCode } from '../modbus/request';
+import { isBitFunctionCode, type ReadFunctionCode } from '../modbus/request';
 import { formatHexNumber } from './hex';
 import { parseInteger, type ParseResult } from './numberText';
 import { ADDRESS_RANGE } from './register';
 import type { Settings } from './settings';
+import { formatCount } from './text';
 
 export type AddressNotation = Settings['addressNotation'];
 
@@ -35,7 +36,7 @@ export function getTableFunctionCode(fc: number): ReadFunctionCode {
   if (fc === 2 || fc === 4) {
     return fc;
   }
-  return fc === 1 || fc === 5 || fc === 15 ? 1 : 3;
+  return isBitFunctionCode(fc) ? 1 : 3;
 }
 
 /** Returns "100", "0x0064" or "40101". A Modicon reference has six digits from address 9999. */
@@ -89,4 +90,14 @@ export function parseAddress(
     : {
         error: `References of ${TABLE_NAMES[tableFc]}s start at ${formatAddress({ fc, address: 0 }, notation)}`,
       };
+}
+
+/** Returns text such as "2 input registers at 1". */
+export function describeAddressRange(
+  start: { fc: number; address: number },
+  count: number,
+  notation: AddressNotation,
+): string {
+  const tableName = TABLE_NAMES[getTableFunctionCode(start.fc)];
+  return `${formatCount(count, tableName)} at ${formatAddress(start, notation)}`;
 }

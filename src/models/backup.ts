@@ -2,11 +2,10 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { z } from 'zod';
 
 import { createId } from './id';
-import { describeSchemaError, parseJsonObject } from './import/json';
-import { findVersionError } from './import/profileJson';
+import { describeSchemaError, parseJsonObject } from './json';
 import type { ParseResult } from './numberText';
 import { createUniqueName, removeNameSuffix } from './profiles/uniqueName';
-import { FORMAT_VERSION, savedDataSchema, type SavedData } from './savedData';
+import { findVersionError, FORMAT_VERSION, savedDataSchema, type SavedData } from './savedData';
 import type { Settings } from './settings';
 
 /** A profile of 2000 registers takes about 0.7 MB. */

@@ -1,7 +1,7 @@
 import { BROADCAST_SLAVE_ID } from '../modbus/limits';
 import { isBitFunctionCode, type ModbusRequest } from '../modbus/request';
 import type { ExceptionResult, OkResult } from '../modbus/result';
-import { formatAddress, getTableFunctionCode, TABLE_NAMES, type AddressNotation } from './address';
+import { describeAddressRange, type AddressNotation } from './address';
 import { DEFAULT_WRITE_FORMAT, formatWriteValues, type WriteFormat } from './builder/writeValues';
 import { describeException } from './describeResult';
 import { formatHexNumber } from './hex';
@@ -28,22 +28,13 @@ function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): 
   return formatList(writeValues.valueTexts) + suffix;
 }
 
-function describeRange(
-  start: { fc: number; address: number },
-  count: number,
-  notation: AddressNotation,
-): string {
-  const tableName = TABLE_NAMES[getTableFunctionCode(start.fc)];
-  return `${formatCount(count, tableName)} at ${formatAddress(start, notation)}`;
-}
-
-function describeWrite(
+function describeWriteOperation(
   start: { fc: number; address: number },
   values: number[],
   notation: AddressNotation,
   writeFormat?: WriteFormat,
 ): string {
-  return `write ${describeRange(start, values.length, notation)}: ${formatValues(start.fc, values, writeFormat)}`;
+  return `write ${describeAddressRange(start, values.length, notation)}: ${formatValues(start.fc, values, writeFormat)}`;
 }
 
 function describeOperation(
@@ -56,18 +47,18 @@ function describeOperation(
     case 2:
     case 3:
     case 4:
-      return `read ${describeRange(request, request.quantity, notation)}`;
+      return `read ${describeAddressRange(request, request.quantity, notation)}`;
     case 23: {
       const writeStart = { fc: request.fc, address: request.writeAddress };
-      const readText = describeRange(request, request.quantity, notation);
-      return `${describeWrite(writeStart, request.values, notation, writeFormat)}, then read ${readText}`;
+      const readText = describeAddressRange(request, request.quantity, notation);
+      return `${describeWriteOperation(writeStart, request.values, notation, writeFormat)}, then read ${readText}`;
     }
     case 43:
       return 'read device identification';
     case 'custom':
       return `function 0x${formatHexNumber(request.functionCode, 2)} with ${formatCount(request.data.length, 'data byte')}`;
     default:
-      return describeWrite(request, request.values, notation, writeFormat);
+      return describeWriteOperation(request, request.values, notation, writeFormat);
   }
 }
 

@@ -1,5 +1,10 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../modbus/request';
-import type { CancelReason, Diagnosis, ModbusResult } from '../modbus/result';
+import {
+  isUnconfirmed,
+  type CancelReason,
+  type Diagnosis,
+  type ModbusResult,
+} from '../modbus/result';
 import { formatHexNumber } from './hex';
 
 /** What the user reads about a result. */
@@ -102,9 +107,7 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
 
 export function describeResult(request: ModbusRequest, result: ModbusResult): ResultDescription {
   const { title, advice } = describeOutcome(result);
-  const isUnanswered =
-    result.status === 'cancelled' ? result.wasTransmitted : 'diagnosis' in result;
-  return isUnanswered && !isReadOnlyRequest(request)
+  return isUnconfirmed(result) && !isReadOnlyRequest(request)
     ? { title, advice: `${UNCONFIRMED_WRITE_ADVICE} ${advice}` }
     : { title, advice };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ModbusRequest } from '../modbus/request';
+import { WRITE_FUNCTION_CODES, type ModbusRequest } from '../modbus/request';
 import { findRequestError } from '../modbus/validateRequest';
 
 const slaveId = z.number();
@@ -19,7 +19,7 @@ export const modbusRequestSchema: z.ZodType<ModbusRequest> = z
     }),
     z.object({
       slaveId,
-      fc: z.literal([5, 6, 15, 16]),
+      fc: z.literal(WRITE_FUNCTION_CODES),
       address,
       quantity: quantity.nullable().default(null),
       values,

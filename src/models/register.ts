@@ -8,7 +8,7 @@ import {
   MAX_RESERVED_SLAVE_ID,
   MIN_SLAVE_ID,
 } from '../modbus/limits';
-import { isBitFunctionCode } from '../modbus/request';
+import { isBitFunctionCode, WRITE_FUNCTION_CODES } from '../modbus/request';
 import { createIntegerSchema, type Range } from './range';
 
 export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
@@ -45,7 +45,7 @@ const registerFieldsSchema = z.object({
   valueLabels: z.record(z.string(), z.string()).default({}),
   isWritable: z.boolean().default(false),
   /** null: FC05 for a coil, FC06 for one register, FC16 for several. */
-  writeFc: z.literal([5, 6, 15, 16]).nullable().default(null),
+  writeFc: z.literal(WRITE_FUNCTION_CODES).nullable().default(null),
   /** The write limits and alarm limits are scaled values. */
   minValue: optionalLimitSchema,
   maxValue: optionalLimitSchema,
@@ -53,6 +53,7 @@ const registerFieldsSchema = z.object({
   alarmHigh: optionalLimitSchema,
 });
 export type RegisterDef = z.infer<typeof registerFieldsSchema>;
+export type ValueLabels = RegisterDef['valueLabels'];
 
 export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
   return dataType !== 'bool' && dataType !== 'string';

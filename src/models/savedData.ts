@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { JsonObject } from './json';
 import { profileSchema } from './profile';
 import { quickMessageSchema } from './quickMessage';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings';
@@ -19,3 +20,10 @@ export const DEFAULT_SAVED_DATA: SavedData = {
   quickMessages: [],
   settings: DEFAULT_SETTINGS,
 };
+
+/** Returns the refusal of a file whose format this version of the app does not know, or null. */
+export function findVersionError({ version = FORMAT_VERSION }: JsonObject): string | null {
+  return version === FORMAT_VERSION
+    ? null
+    : `This file has format version ${JSON.stringify(version)}, and this app reads version ${FORMAT_VERSION}.`;
+}

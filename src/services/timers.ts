@@ -18,6 +18,11 @@ export function waitForDelay(clock: Clock, delayMs: number, signal?: AbortSignal
   });
 }
 
+/** Lets pending events and renders run between the batches of a long operation. */
+export function yieldToEventLoop(clock: Clock): Promise<void> {
+  return waitForDelay(clock, 1);
+}
+
 /**
  * Returns a function that schedules one call of notify 100 ms later, however often it is called
  * until then. Services use it to publish fast-changing data to the screens.

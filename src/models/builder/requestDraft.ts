@@ -5,7 +5,7 @@ import {
   MAX_ADDRESS,
   MAX_CUSTOM_DATA_LENGTH,
 } from '../../modbus/limits';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
+import { returnsValues, type ModbusRequest } from '../../modbus/request';
 import {
   findRequestError,
   getMaxReadQuantity,
@@ -205,7 +205,7 @@ function assembleRequest(draft: RequestDraft): { request: ModbusRequest; errors:
 
 export function parseRequestDraft(draft: RequestDraft): ParsedDraft {
   const { request, errors } = assembleRequest(draft);
-  if (request.slaveId === BROADCAST_SLAVE_ID && (isReadOnlyRequest(request) || request.fc === 23)) {
+  if (request.slaveId === BROADCAST_SLAVE_ID && returnsValues(request)) {
     errors.fc = 'Slave ID 0 is a broadcast, which can only write';
   }
   const isValid = !Object.values(errors).some(Boolean) && findRequestError(request) === null;

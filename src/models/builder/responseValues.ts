@@ -1,6 +1,7 @@
 import { DATA_TYPES, getRegisterCount, WORD_ORDERS, type DataType } from '../../modbus/dataTypes';
 import { isBitFunctionCode } from '../../modbus/request';
 import { getTableFunctionCode, type TableAddress } from '../address';
+import { formatDataType, formatWordOrder } from '../dataTypeText';
 import { formatHexNumber } from '../hex';
 import { createId } from '../id';
 import type { Profile } from '../profile';
@@ -65,7 +66,7 @@ export function formatFirstValue(block: ValueBlock, format: DisplayFormat): stri
 
 /** Returns dataType in each order that gives a different result. One register and text have no register order. */
 function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {
-  const typeName = dataType === 'string' ? 'text' : dataType;
+  const typeName = formatDataType(dataType);
   return getRegisterCount({ dataType }) === 1
     ? [
         { dataType, wordOrder: 'AB_CD', formatName: typeName },
@@ -74,7 +75,7 @@ function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {
     : WORD_ORDERS.map((wordOrder) => ({
         dataType,
         wordOrder,
-        formatName: `${typeName} ${wordOrder.replace('_', ' ')}`,
+        formatName: `${typeName} ${formatWordOrder(wordOrder)}`,
       }));
 }
 

@@ -1,6 +1,6 @@
 import { decodeRequest } from '../../modbus/decodeRequest';
 import { decodeResponse } from '../../modbus/decodeResponse';
-import { formatAddress, TABLE_NAMES, type AddressNotation, type TableAddress } from '../address';
+import { describeAddressRange, type AddressNotation, type TableAddress } from '../address';
 import { describeRequest, describeResponse } from '../describeRequest';
 import { formatHex } from '../hex';
 import { formatCount, formatTimestamp } from '../text';
@@ -98,7 +98,7 @@ export function formatTraffic(entries: readonly TrafficEntry[], notation: Addres
 
 /** Returns text such as "2 input registers at 1". */
 export function describeObservedRange(range: ObservedRange, notation: AddressNotation): string {
-  return `${formatCount(range.quantity, TABLE_NAMES[range.fc])} at ${formatAddress(range, notation)}`;
+  return describeAddressRange(range, range.quantity, notation);
 }
 
 /** Returns one value per address of range, or none if it has had no certain response. */

@@ -1,5 +1,11 @@
 import { isBitFunctionCode } from '../../modbus/request';
-import { formatAddress, TABLE_NAMES, type AddressNotation, type TableAddress } from '../address';
+import {
+  describeAddress,
+  formatAddress,
+  TABLE_NAMES,
+  type AddressNotation,
+  type TableAddress,
+} from '../address';
 import { createId } from '../id';
 import { createProfile, type Profile } from '../profile';
 import { createRegister } from '../register';
@@ -30,7 +36,7 @@ export function createDiscoveredProfile(
       id: createId(),
       label: hasSeveralSlaves
         ? `Slave ${register.slaveId} ${name}`
-        : name[0].toUpperCase() + name.slice(1),
+        : describeAddress(register, notation),
       slaveId: register.slaveId === discovery.slaveId ? null : register.slaveId,
       dataType: isBitFunctionCode(register.fc) ? 'bool' : (register.dataType ?? 'uint16'),
     });

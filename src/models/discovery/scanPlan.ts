@@ -105,6 +105,10 @@ function planDefaultId({ responseWindowMs }: ScanTiming, passIndex: PassIndex): 
   return [{ request: createProbeRequest(MIN_SLAVE_ID, passIndex), gapMs }];
 }
 
+export function sumProbeGapsMs(sweeps: Sweep[]): number {
+  return sweeps.flatMap(({ probes }) => probes).reduce((sum, { gapMs }) => sum + gapMs, 0);
+}
+
 /** Returns the steps of a scan of configs, which are in order of likelihood. */
 export function planScan(configs: (SerialConfig | null)[], isThorough = false): ScanStep[] {
   function createStep(
@@ -119,10 +123,7 @@ export function planScan(configs: (SerialConfig | null)[], isThorough = false): 
         return { config, timing, probes: planProbes(timing, passIndex) };
       }),
     );
-    const durationMs = sweeps
-      .flatMap(({ probes }) => probes)
-      .reduce((sum, { gapMs }) => sum + gapMs, 0);
-    return { name, sweeps, durationMs };
+    return { name, sweeps, durationMs: sumProbeGapsMs(sweeps) };
   }
 
   const rareConfigs = configs.slice(1).filter((config) => config && !isCommonConfig(config));

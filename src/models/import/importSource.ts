@@ -1,7 +1,7 @@
+import { describeSchemaError } from '../json';
 import type { Profile } from '../profile';
 import { registerSchema, type RegisterDef } from '../register';
 import type { ChoiceName, ImportChoices } from './choices';
-import { describeSchemaError } from './json';
 import type { Table } from './table/parseTable';
 
 /** Why a row gives no register, in the user's words. */
@@ -42,6 +42,11 @@ export interface ImportSource {
 
 export function isProblem(result: object): result is RowProblem {
   return 'reason' in result;
+}
+
+/** Returns the register ID for the row on line. */
+export function getRowId(line: number): string {
+  return `row-${line}`;
 }
 
 export function validateRegister(fields: unknown): RowResult {

@@ -1,14 +1,14 @@
+import { isJsonObject, type JsonObject } from '../json';
 import type { ParseResult } from '../numberText';
 import type { Profile } from '../profile';
-import type { ImportSource, validateRegister } from './importSource';
-import { isJsonObject, type JsonObject } from './json';
+import type { ImportSource, RowResult } from './importSource';
 import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from './limits';
 
 /** Returns the source for the "registers" array of a JSON file. */
 export function createJsonSource(
   profile: Profile,
   items: unknown,
-  convertItem: (item: JsonObject, line: number) => ReturnType<typeof validateRegister>,
+  convertItem: (item: JsonObject, line: number) => RowResult,
 ): ParseResult<ImportSource> {
   if (!Array.isArray(items)) {
     return { error: 'This JSON file has no list of registers.' };

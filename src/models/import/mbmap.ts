@@ -1,12 +1,12 @@
 import { MIN_SLAVE_ID } from '../../modbus/limits';
 import { isBitFunctionCode } from '../../modbus/request';
+import { describeSchemaError, type JsonObject } from '../json';
 import type { ParseResult } from '../numberText';
 import { createProfile } from '../profile';
 import { supportsWriting } from '../register';
 import { serialConfigSchema, type SerialConfig } from '../serialConfig';
 import { getWordOrder } from './cells/wordOrderCell';
-import { validateRegister, type ImportSource } from './importSource';
-import { describeSchemaError, type JsonObject } from './json';
+import { getRowId, validateRegister, type ImportSource, type RowResult } from './importSource';
 import { createJsonSource } from './jsonSource';
 import {
   MBMAP_VERSION,
@@ -63,11 +63,7 @@ function findSkipReason(map: Mbmap, item: MbmapRegister): string | null {
     : null;
 }
 
-function convertRegister(
-  map: Mbmap,
-  json: JsonObject,
-  line: number,
-): ReturnType<typeof validateRegister> {
+function convertRegister(map: Mbmap, json: JsonObject, line: number): RowResult {
   const { data: item, error } = mbmapRegisterSchema.safeParse(json);
   if (error) {
     return { reason: describeSchemaError(error) };
@@ -83,7 +79,7 @@ function convertRegister(
   const isWritable = item.access === 'RW' && supportsWriting({ fc, dataType, bitOffset });
   const hasWriteLimits = isWritable && dataType !== 'bool';
   return validateRegister({
-    id: `row-${line}`,
+    id: getRowId(line),
     label: formatLabel(item),
     fc,
     address: item.address - map.address_base,

@@ -1,8 +1,8 @@
+import { parseJsonObject } from '../json';
 import type { ParseResult } from '../numberText';
 import { createProfile } from '../profile';
 import { decodeFileText } from './decodeFileText';
 import type { ImportSource } from './importSource';
-import { parseJsonObject } from './json';
 import { parseMbmap } from './mbmap';
 import { parseProfileJson } from './profileJson';
 import { createTableConverter } from './table/createTableConverter';

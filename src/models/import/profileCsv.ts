@@ -2,12 +2,9 @@ import { unparse } from 'papaparse';
 
 import { TABLE_NAMES } from '../address';
 import type { RegisterDef } from '../register';
-import { escapeSpreadsheetText } from '../spreadsheetText';
+import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../spreadsheetText';
 import { splitUnitCell } from './cells/scaleCell';
 import { formatValueLabels, parseValueLabels } from './cells/valueLabelsCell';
-
-/** Excel reads a CSV file as UTF-8 only if it starts with this. */
-const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Import takes a cell with a leading apostrophe verbatim, so text that it would alter gets one too. */
 function formatText(text: string, isAlteredByImport: boolean): string {

@@ -1,8 +1,8 @@
+import { describeSchemaError, isJsonObject, type JsonObject } from '../json';
 import type { ParseResult } from '../numberText';
 import { profileSchema, type Profile } from '../profile';
-import { FORMAT_VERSION } from '../savedData';
-import { validateRegister, type ImportSource } from './importSource';
-import { describeSchemaError, isJsonObject, type JsonObject } from './json';
+import { findVersionError, FORMAT_VERSION } from '../savedData';
+import { getRowId, validateRegister, type ImportSource } from './importSource';
 import { createJsonSource } from './jsonSource';
 
 /** Writes one register a line, which keeps a full profile far below the import size limit. */
@@ -12,13 +12,6 @@ export function formatProfileJson({ registers, ...fields }: Profile): string {
   );
   const registerLines = registers.map((register) => `\n    ${JSON.stringify(register)}`);
   return `{\n${fieldLines.join('')}  "registers": [${registerLines.join(',')}\n  ]\n}\n`;
-}
-
-/** Returns the refusal of a file whose format this version of the app does not know, or null. */
-export function findVersionError({ version = FORMAT_VERSION }: JsonObject): string | null {
-  return version === FORMAT_VERSION
-    ? null
-    : `This file has format version ${JSON.stringify(version)}, and this app reads version ${FORMAT_VERSION}.`;
 }
 
 function hasDistinctIds(items: unknown): boolean {
@@ -46,6 +39,6 @@ export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
   // Copying a line in a text editor repeats its id.
   const keepsIds = hasDistinctIds(file.registers);
   return createJsonSource(result.data, file.registers, (item, line) =>
-    validateRegister({ ...item, id: (keepsIds && item.id) || `row-${line}` }),
+    validateRegister({ ...item, id: (keepsIds && item.id) || getRowId(line) }),
   );
 }

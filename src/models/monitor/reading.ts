@@ -6,7 +6,7 @@ import type { RegisterDef } from '../register';
 import { getScaledValue } from '../registerValue';
 import { getSlaveId } from './pollPlan';
 
-export type ReadingStatus = 'ok' | 'timeout' | 'exception' | 'crc' | 'mismatch';
+export type ReadingStatus = ReadResult['status'];
 
 /** The outcome of the latest attempt to read one register. */
 export interface RegisterReading {

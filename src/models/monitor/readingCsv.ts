@@ -5,13 +5,11 @@ import type { AddressNotation } from '../address';
 import { getQualifiedName } from '../profiles/qualifiedName';
 import type { RegisterDef } from '../register';
 import { formatScaledValue } from '../registerValue';
-import { escapeSpreadsheetText } from '../spreadsheetText';
+import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../spreadsheetText';
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
 import type { RegisterReading } from './reading';
 
-/** Without it, Excel reads UTF-8 as the system's code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
 const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];
 
 function formatLine(cells: string[]): string {

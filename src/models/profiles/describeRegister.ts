@@ -1,4 +1,5 @@
 import { describeAddress, type AddressNotation } from '../address';
+import { formatDataType, formatWordOrder } from '../dataTypeText';
 import type { RegisterDef } from '../register';
 
 function describeBitField(bitOffset: number, bitCount: number): string {
@@ -11,8 +12,8 @@ export function describeRegister(register: RegisterDef, notation: AddressNotatio
   const parts = [
     slaveId !== null && `Slave ${slaveId}`,
     describeAddress(register, notation),
-    dataType === 'string' ? 'text' : dataType,
-    wordOrder !== 'AB_CD' && wordOrder.replace('_', ' '),
+    formatDataType(dataType),
+    wordOrder !== 'AB_CD' && formatWordOrder(wordOrder),
     bitOffset !== null && bitCount !== null && describeBitField(bitOffset, bitCount),
     scale !== 1 && `× ${scale}`,
     offset !== 0 && `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`,

@@ -1,10 +1,8 @@
 import { Big } from 'big.js';
 
 import { normalizeNumberText, type ParseResult } from '../numberText';
-import type { RegisterDef } from '../register';
+import type { ValueLabels } from '../register';
 import { splitIntoChunks } from '../splitIntoChunks';
-
-type ValueLabels = RegisterDef['valueLabels'];
 
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
 const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;

@@ -1,4 +1,4 @@
-import type { ModbusResult } from '../../modbus/result';
+import { wasTransmitted, type ModbusResult } from '../../modbus/result';
 import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
 import type { RequestOutcome } from '../builder/requestOutcome';
 import { describeResponse } from '../describeRequest';
@@ -25,8 +25,7 @@ export function isFailedResult(result: ModbusResult): boolean {
 }
 
 function countSentSteps({ outcomes }: QuickRun): number {
-  return outcomes.filter(({ result }) => result.status !== 'cancelled' || result.wasTransmitted)
-    .length;
+  return outcomes.filter(({ result }) => wasTransmitted(result)).length;
 }
 
 function describeStepResult({ message, outcomes }: QuickRun, index: number): ResultDescription {

@@ -1,4 +1,5 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
+import { wasTransmitted } from '../../modbus/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
@@ -58,7 +59,7 @@ export class BuilderSender {
     return async (signal) => {
       const outcome = await this.fetchOutcome(firstRequest, signal);
       const { result } = outcome;
-      if (result.status !== 'cancelled' || result.wasTransmitted) {
+      if (wasTransmitted(result)) {
         this.outcome = outcome;
         this.scheduleNotification();
       }

@@ -1,5 +1,5 @@
-import { CRC_LENGTH, hasValidCrc } from '../../modbus/crc';
-import { BROADCAST_SLAVE_ID, MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../../modbus/limits';
+import { decodeCustomRequest, isValidFrame } from '../../modbus/decodeRequest';
+import { BROADCAST_SLAVE_ID } from '../../modbus/limits';
 import type { EncodedRequest } from '../../modbus/matchResponse';
 import type { ModbusRequest } from '../../modbus/request';
 import type { Clock } from '../../platform/Clock';
@@ -21,25 +21,6 @@ export interface BusLineEvents {
 
 /** A request is transmitted after this long even if bytes keep arriving. */
 const MAX_SILENCE_WAIT_MS = 1000;
-
-/** Returns the request that raw bytes are, if a slave would answer them. */
-function parseRawRequest(frame: Uint8Array): EncodedRequest | null {
-  const [slaveId, functionCode] = frame;
-  const isFrame =
-    frame.length >= MIN_FRAME_LENGTH && frame.length <= MAX_FRAME_LENGTH && hasValidCrc(frame);
-  if (!isFrame || slaveId === BROADCAST_SLAVE_ID) {
-    return null;
-  }
-  return {
-    frame,
-    request: {
-      slaveId,
-      fc: 'custom',
-      functionCode,
-      data: Array.from(frame.subarray(2, -CRC_LENGTH)),
-    },
-  };
-}
 
 /** The half-duplex line: when it is free, and what came back for a transmission. Calls must not overlap. */
 export class BusLine extends EventEmitter<BusLineEvents> {
@@ -129,12 +110,9 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     request: ModbusRequest | null,
     timeoutMs: number,
   ): Promise<boolean> {
-    const encoded = parseRawRequest(bytes);
-    if (encoded !== null) {
-      this.createExchange(
-        { frame: bytes, request: request ?? encoded.request },
-        timeoutMs,
-      ).abandonResponse();
+    if (isValidFrame(bytes) && bytes[0] !== BROADCAST_SLAVE_ID) {
+      const encoded = { frame: bytes, request: request ?? decodeCustomRequest(bytes) };
+      this.createExchange(encoded, timeoutMs).abandonResponse();
     }
     return this.writeBytes(bytes, request);
   }

@@ -16,10 +16,11 @@ import type { BleSerial } from '../../platform/BleSerial';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import type { SerialPort } from '../../platform/SerialPort';
-import { getTransportErrorCode, TransportError } from '../../platform/TransportError';
+import { getTransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';
 import { INITIAL_CONNECTION_STATE, type ConnectionState } from './connectionState';
 import { TRANSPORT_ERROR_TEXT } from './transportErrorText';
+import { findUsbDevice, openUsbDevice } from './usbPort';
 
 interface ConnectionEvents {
   data(bytes: Uint8Array): void;
@@ -41,7 +42,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   private readonly serialPort: SerialPort;
   private readonly bleSerial: BleSerial;
-  /** Incremented by each connect and disconnect, so that a superseded operation can tell. */
+  /** Incremented by each connect and disconnect, to detect a superseded operation. */
   private generation = 0;
   private pendingOpen: Promise<void> = Promise.resolve();
   private lastDeviceKey: string | null = null;
@@ -81,7 +82,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     const { deviceId } = usbDevice;
     const name = getUsbDeviceName(usbDevice);
     return this.connect({ transport: 'usb', deviceId, name, usbDevice, config, controlLines }, () =>
-      this.openUsbDevice(usbDevice),
+      openUsbDevice(this.serialPort, usbDevice, this.getState()),
     );
   }
 
@@ -96,9 +97,10 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     const previous = this.getState();
     const { transport, usbDevice, deviceId, name } = previous;
     if (usbDevice !== null) {
-      return this.connect(previous, async () =>
-        this.openUsbDevice(await this.findUsbDevice(usbDevice)),
-      );
+      return this.connect(previous, async () => {
+        const attachedDevice = await findUsbDevice(this.serialPort, usbDevice);
+        return openUsbDevice(this.serialPort, attachedDevice, this.getState());
+      });
     }
     return transport === 'ble' && this.connectBle({ id: deviceId, name });
   }
@@ -143,7 +145,8 @@ export class Connection extends EventEmitter<ConnectionEvents> {
       return false;
     }
     this.markDisconnected('was closed');
-    const generation = ++this.generation;
+    this.generation++;
+    const { generation } = this;
     this.store.setState({
       ...INITIAL_CONNECTION_STATE,
       ...target,
@@ -176,34 +179,6 @@ export class Connection extends EventEmitter<ConnectionEvents> {
       }
     }
     await this.closeTransports();
-  }
-
-  private async openUsbDevice(usbDevice: UsbDevice): Promise<Partial<ConnectionState>> {
-    const { config, controlLines } = this.getState();
-    await this.serialPort.open(usbDevice.deviceId, config);
-    // A device that has no control lines is still usable.
-    const appliedLines = await this.serialPort.setControlLines(controlLines).then(
-      () => controlLines,
-      () => INITIAL_CONNECTION_STATE.controlLines,
-    );
-    return { usbDevice, deviceId: usbDevice.deviceId, controlLines: appliedLines };
-  }
-
-  /** Finds previous among the attached devices; after a replug it has another deviceId. */
-  private async findUsbDevice(previous: UsbDevice): Promise<UsbDevice> {
-    const key = getUsbDeviceKey(previous);
-    const devices = (await this.serialPort.listDevices()).filter(
-      (device) => getUsbDeviceKey(device) === key,
-    );
-    const device =
-      devices.length === 1
-        ? devices[0]
-        : devices.find(({ deviceId }) => deviceId === previous.deviceId);
-    if (device === undefined) {
-      const code = devices.length === 0 ? 'deviceNotFound' : 'severalDevices';
-      throw new TransportError(code, `expected 1 device with key ${key}, found ${devices.length}`);
-    }
-    return device;
   }
 
   private async changePort(

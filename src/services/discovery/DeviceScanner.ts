@@ -1,6 +1,7 @@
 import {
   LISTEN_DURATION_MS,
   planScan,
+  sumProbeGapsMs,
   type ScanStep,
   type Sweep,
 } from '../../models/discovery/scanPlan';
@@ -104,11 +105,8 @@ export class DeviceScanner {
       if (isCurrent || (await connection.setConfig(config))) {
         await this.probeConfig(context, configSweeps);
       } else {
-        configSweeps
-          .flatMap(({ probes }) => probes)
-          .forEach(({ gapMs }) =>
-            this.movePosition({ completedMs: this.position.completedMs + gapMs }),
-          );
+        const completedMs = this.position.completedMs + sumProbeGapsMs(configSweeps);
+        this.movePosition({ completedMs });
       }
     }
   }

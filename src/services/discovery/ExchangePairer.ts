@@ -8,7 +8,7 @@ import {
   isSameFrame,
   type EncodedRequest,
 } from '../../modbus/matchResponse';
-import { isReadOnlyRequest } from '../../modbus/request';
+import { returnsValues } from '../../modbus/request';
 import { getExpectedResponseLength } from '../../modbus/responseLength';
 import type { LinkTiming } from '../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../models/discovery/busTraffic';
@@ -33,10 +33,6 @@ interface UnansweredRead {
 /** Reads with the same key have responses that cannot be told apart. */
 function getResponseKey({ request, frame }: EncodedRequest): string {
   return `${frame[0]}:${frame[1]}:${getExpectedResponseLength(request)}`;
-}
-
-function returnsValues({ request }: EncodedRequest): boolean {
-  return isReadOnlyRequest(request) || request.fc === 23;
 }
 
 /** Pairs another master's requests with their responses. */
@@ -67,7 +63,7 @@ export class ExchangePairer implements SegmentHandler {
       return false;
     }
     const { silenceMs } = this.timing;
-    const maxDelayMs = returnsValues(pending)
+    const maxDelayMs = returnsValues(pending.request)
       ? silenceMs
       : Math.max(silenceMs, MAX_CONFIRMATION_DELAY_MS);
     return startMs - pending.endMs <= maxDelayMs && hasExpectedHeader(pending.request, header);
@@ -96,7 +92,8 @@ export class ExchangePairer implements SegmentHandler {
     } else if (bytes[1] & EXCEPTION_FLAG) {
       this.finishRequest(pending, 'exception', bytes);
     } else {
-      const isCertain = !returnsValues(pending) || this.confirmOwner(pending, bytes, startMs);
+      const isCertain =
+        !returnsValues(pending.request) || this.confirmOwner(pending, bytes, startMs);
       this.finishRequest(pending, isCertain ? 'ok' : 'uncertain', bytes);
     }
   }
@@ -132,7 +129,7 @@ export class ExchangePairer implements SegmentHandler {
   private abandonRequest(): void {
     const { pending } = this;
     if (pending !== null) {
-      if (returnsValues(pending)) {
+      if (returnsValues(pending.request)) {
         this.addUnansweredRead(pending);
       }
       this.finishRequest(pending, 'unanswered', null);

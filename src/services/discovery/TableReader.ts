@@ -1,4 +1,4 @@
-import { ILLEGAL_FUNCTION } from '../../modbus/exceptions';
+import { BUSY_EXCEPTION_CODES, ILLEGAL_FUNCTION } from '../../modbus/exceptions';
 import { isBitFunctionCode, type ReadRequest } from '../../modbus/request';
 import type { ModbusResult } from '../../modbus/result';
 import { getMaxReadQuantity } from '../../modbus/validateRequest';
@@ -11,8 +11,6 @@ const PAIR_LENGTH = 2;
 const GROWTH_FACTOR = 4;
 const MAX_ATTEMPT_COUNT = 3;
 const MIN_SILENCE_TIMEOUT_MS = 150;
-/** Acknowledge and device busy. */
-const TEMPORARY_EXCEPTION_CODES = [0x05, 0x06];
 
 export interface BlockValues {
   address: number;
@@ -122,7 +120,7 @@ export class TableReader {
   /** Silence is a refusal only from a slave that sends no exceptions. */
   private isInconclusive(result: ModbusResult): boolean {
     if (result.status === 'exception') {
-      return TEMPORARY_EXCEPTION_CODES.includes(result.exceptionCode);
+      return BUSY_EXCEPTION_CODES.includes(result.exceptionCode);
     }
     return (
       'diagnosis' in result &&

@@ -13,8 +13,8 @@ import type { RegisterDef } from '../../models/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
 import type { CoreServices } from '../CoreServices';
 import type { ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
 import type { Poller } from './Poller';
-import { ThrottledStore } from './ThrottledStore';
 
 /** Counts the live readings that are outside their alarm limits, and logs each crossing. */
 export class AlarmTracker {

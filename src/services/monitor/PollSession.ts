@@ -11,9 +11,9 @@ import { createPolledTables, groupRegistersBySlave } from '../../models/monitor/
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
 import type { BusServices } from '../BusServices';
+import type { ThrottledStore } from '../ThrottledStore';
 import { waitForDelay } from '../timers';
 import { SlavePoller, type CycleContext } from './SlavePoller';
-import type { ThrottledStore } from './ThrottledStore';
 
 /** A timeout makes the next cycle overdue, which would replace the failure before a card shows it. */
 const FAILURE_DISPLAY_MS = 500;

@@ -7,9 +7,9 @@ import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ConnectionState } from '../connection/connectionState';
 import { Store, type ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
 import { PollSession } from './PollSession';
 import { ReadingStore } from './ReadingStore';
-import { ThrottledStore } from './ThrottledStore';
 
 export type StopReason = 'requested' | 'disconnected' | 'locked';
 

@@ -1,3 +1,4 @@
+import { wasTransmitted } from '../../modbus/result';
 import { getLastGoodReading } from '../../models/monitor/reading';
 import {
   createReadBackRequest,
@@ -52,7 +53,7 @@ export class RegisterWriter {
     }
 
     const write = { register, ts, oldWords, request, result, readBack };
-    if (this.isPollerProfile(profile) && (result.status !== 'cancelled' || result.wasTransmitted)) {
+    if (this.isPollerProfile(profile) && wasTransmitted(result)) {
       this.store.setState([...this.store.getState(), write]);
     }
     return write;

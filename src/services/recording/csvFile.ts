@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { FileInfo, FileStore } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
-import { waitForDelay } from '../timers';
+import { yieldToEventLoop } from '../timers';
 
 const LINE_FEED = 0x0a;
 const SEARCH_CHUNK_BYTES = 8192;
@@ -51,6 +51,6 @@ export async function copyCompleteRows(
       return;
     }
     offset += rows.length;
-    await waitForDelay(clock, 1);
+    await yieldToEventLoop(clock);
   }
 }

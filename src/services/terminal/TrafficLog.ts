@@ -4,7 +4,7 @@ import { createNanoEvents } from 'nanoevents';
 import { decodeRequest } from '../../modbus/decodeRequest';
 import type { EncodedRequest } from '../../modbus/matchResponse';
 import type { ModbusRequest } from '../../modbus/request';
-import type { ModbusResult } from '../../modbus/result';
+import { isUnconfirmed, type ModbusResult } from '../../modbus/result';
 import { describeResponse } from '../../models/describeRequest';
 import { describeResult } from '../../models/describeResult';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
@@ -122,7 +122,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
         note: describeResponse(request, result),
         isWarning: result.status === 'exception',
       });
-    } else if ('diagnosis' in result || (result.status === 'cancelled' && result.wasTransmitted)) {
+    } else if (isUnconfirmed(result)) {
       const { title, advice } = describeResult(request, result);
       // Polling would repeat the same advice after every request.
       const suffix = advice === this.lastAdvice ? '' : `. ${advice}`;

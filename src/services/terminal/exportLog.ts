@@ -1,11 +1,12 @@
 import type { AddressNotation } from '../../models/address';
 import { formatSerialConfig } from '../../models/serialConfig';
+import { splitIntoChunks } from '../../models/splitIntoChunks';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
 import { createFileName, formatDateTime } from '../../models/text';
 import type { Platform } from '../../platform/Platform';
 import type { ConnectionState } from '../connection/connectionState';
-import { waitForDelay } from '../timers';
+import { yieldToEventLoop } from '../timers';
 
 const BATCH_LINE_COUNT = 1000;
 
@@ -47,11 +48,10 @@ export async function exportLog(
   const epochMs = clock.getEpochMs();
   const fileName = createFileName('Twinlead log', epochMs, 'txt');
   await cacheFiles.writeText(fileName, formatHeader(connection, epochMs));
-  for (let start = 0; start < entries.length; start += BATCH_LINE_COUNT) {
-    if (start > 0) {
-      await waitForDelay(clock, 1);
+  for (const [index, batch] of splitIntoChunks(entries, BATCH_LINE_COUNT).entries()) {
+    if (index > 0) {
+      await yieldToEventLoop(clock);
     }
-    const batch = entries.slice(start, start + BATCH_LINE_COUNT);
     await cacheFiles.appendText(fileName, formatLines(batch, notation));
   }
   return cacheFiles.getFileUri(fileName);

@@ -74,6 +74,10 @@ const BYTE_PATTERN = /^((u|s|i|u?int)8|s?byte$|u?sint$)/;
 /** An array, such as INT[16], which must not be taken for int16. */
 const ARRAY_PATTERN = /\[\d+\]/;
 
+export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is 'int' | 'uint' {
+  return dataType === 'int' || dataType === 'uint';
+}
+
 /** Returns null for a name that is not known. */
 export function parseTypeCell(cell: string): TypeCell | null {
   const keyword = normalizeKeyword(cell)

@@ -1,7 +1,5 @@
-import type { RegisterDef } from '../../register';
-import { parseJsonObject } from '../json';
-
-type ValueLabels = RegisterDef['valueLabels'];
+import { parseJsonObject } from '../../json';
+import type { ValueLabels } from '../../register';
 
 const KEY_PATTERN = /^(-?\d{1,20}(\.\d+)?|0x[\da-f]{1,16})$/i;
 /** The start of an entry: "0=", "; 1: " or " 2 - ". In "1-98" the dash is a range. */

@@ -56,6 +56,14 @@ export class TableView {
     );
   }
 
+  hasColumn(field: Field): boolean {
+    return typeof this.columns[field] === 'number';
+  }
+
+  getHeaderText(field: Field): string {
+    return this.table.header[this.columns[field] ?? -1] ?? '';
+  }
+
   getHeaderKeyword(field: Field): string {
     return this.headerKeywords[this.columns[field] ?? -1] ?? '';
   }
@@ -81,7 +89,7 @@ export class TableView {
 
   /** Returns the cells of field that are not blank, from the rows that have an address. */
   getValues(field: Field): string[] {
-    return typeof this.columns[field] === 'number'
+    return this.hasColumn(field)
       ? this.addresses
           .map((address, index) => (address ? this.getCell(index, field) : ''))
           .filter(Boolean)

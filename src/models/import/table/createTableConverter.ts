@@ -7,7 +7,13 @@ import { quoteCell } from '../cells/cellText';
 import { parseNumberCell } from '../cells/numberCell';
 import { parseFunctionCodes } from '../cells/tableCell';
 import type { ImportChoices } from '../choices';
-import { isProblem, validateRegister, type RowConverter, type RowResult } from '../importSource';
+import {
+  getRowId,
+  isProblem,
+  validateRegister,
+  type RowConverter,
+  type RowResult,
+} from '../importSource';
 import type { Field } from './columnNames';
 import { inferChoices } from './inferChoices';
 import { inferConventions } from './inferConventions';
@@ -96,7 +102,7 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
       const label = unescapeSpreadsheetText(view.getText(index, 'label') || fallbackLabel);
       const result = defect
         ? { reason: defect }
-        : joinWordPair(row, (wordRow) => convertCells(wordRow, `row-${line}`, label));
+        : joinWordPair(row, (wordRow) => convertCells(wordRow, getRowId(line), label));
       return { line, label, choiceCells: row.choiceCells, ...result };
     },
   };

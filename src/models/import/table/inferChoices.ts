@@ -90,7 +90,7 @@ function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
   if (/m[ou]ltipl|resolution|auflosung/.test(headerKeyword)) {
     return 'multiply';
   }
-  const isNamedScale = matchHeader(view.table.header[view.columns.scale ?? -1] ?? '') !== null;
+  const isNamedScale = matchHeader(view.getHeaderText('scale')) !== null;
   const scales = view
     .getValues('scale')
     .filter((cell) => !NEUTRAL_SCALE_PATTERN.test(cell) && /\d/.test(cell));
@@ -103,12 +103,11 @@ function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
 /** Returns the choices that the file itself settles. */
 export function inferChoices(view: TableView): ImportChoices {
   const addresses = view.addresses.filter((address) => address !== null);
-  const { header, fileName } = view.table;
+  const { fileName } = view.table;
   return {
     radix: inferRadix(view.getHeaderKeyword('address'), addresses),
     addressing: inferAddressing(view, addresses),
-    fc:
-      findMentionedTable(header[view.columns.address ?? -1] ?? '') ?? findMentionedTable(fileName),
+    fc: findMentionedTable(view.getHeaderText('address')) ?? findMentionedTable(fileName),
     scaleMode: inferScaleMode(view),
   };
 }

@@ -1,6 +1,6 @@
 import { getRegisterCount } from '../../../modbus/dataTypes';
 import { detectDecimalSeparator, type DecimalSeparator } from '../cells/numberCell';
-import { parseTypeCell, type TypeCell } from '../cells/typeCell';
+import { isUnsizedInteger, parseTypeCell, type TypeCell } from '../cells/typeCell';
 import type { ImportChoices } from '../choices';
 import { getSampleIndices } from './sampleIndices';
 import type { TableView } from './TableView';
@@ -40,7 +40,7 @@ function inferLengthPerRegister(headerKeyword: string, samples: RowSample[]): nu
   }
   const ratios = samples.map(({ type, length, addressStep }) => {
     const dataType = type?.dataType ?? 'string';
-    const isOpenSize = dataType === 'string' || dataType === 'int' || dataType === 'uint';
+    const isOpenSize = dataType === 'string' || isUnsizedInteger(dataType);
     return length / (isOpenSize ? addressStep : getRegisterCount({ dataType }));
   });
   return findCommonRatio(ratios, [1, 2, 16]) ?? 1;
@@ -57,9 +57,7 @@ function inferTextLengthUnit(samples: RowSample[]): ImportChoices['textLengthUni
 
 function provesShortInt({ typeText, type, addressStep }: RowSample): boolean {
   const isIecName = /^(u?dint|l?real)$/i.test(typeText);
-  return (
-    isIecName || (addressStep === 1 && (type?.dataType === 'int' || type?.dataType === 'uint'))
-  );
+  return isIecName || (addressStep === 1 && type !== null && isUnsizedInteger(type.dataType));
 }
 
 export function inferConventions(view: TableView, isHex: boolean): Conventions {

@@ -5,7 +5,7 @@ import { formatCount } from '../../text';
 import { parseBitCell } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedBits } from '../cells/remarkCell';
-import { parseTypeCell, type TypeCell } from '../cells/typeCell';
+import { isUnsizedInteger, parseTypeCell, type TypeCell } from '../cells/typeCell';
 import { parseOrderCells } from '../cells/wordOrderCell';
 import type { TypeMeaning } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
@@ -25,6 +25,7 @@ export interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeSca
   registerCount?: number;
 }
 
+/** Keyed by register count. */
 const INTEGER_TYPES: Record<'int' | 'uint', Partial<Record<number, DataType>>> = {
   int: { 1: 'int16', 2: 'int32', 4: 'int64' },
   uint: { 1: 'uint16', 2: 'uint32', 4: 'uint64' },
@@ -80,6 +81,20 @@ function applyChosenType(
   return { dataType: applySign(row, dataType), typeScale: scale };
 }
 
+/** Returns undefined for an int or uint whose width the file does not determine. */
+function resolveIntegerWidth(
+  row: RowReader,
+  { dataType }: TypeCell,
+  statedCount: number | undefined,
+): DataType | undefined {
+  if (!isUnsizedInteger(dataType)) {
+    return dataType;
+  }
+  const defaultCount = row.conventions.hasShortInt ? 1 : undefined;
+  const registerCount = statedCount ?? defaultCount;
+  return registerCount === undefined ? undefined : INTEGER_TYPES[dataType][registerCount];
+}
+
 function readType(row: RowReader, statedCount: number | undefined): RowType | RowProblem {
   const cell = row.getCell('dataType');
   if (cell === '') {
@@ -89,10 +104,7 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
       : requireChoice('dataType');
   }
   const type = parseTypeCell(cell);
-  const dataType =
-    type?.dataType === 'int' || type?.dataType === 'uint'
-      ? INTEGER_TYPES[type.dataType][statedCount ?? (row.conventions.hasShortInt ? 1 : 0)]
-      : type?.dataType;
+  const dataType = type && resolveIntegerWidth(row, type, statedCount);
   if (dataType) {
     // WORD and DWORD give only a width.
     return { ...type, dataType: /^[dq]?word$/i.test(cell) ? applySign(row, dataType) : dataType };
@@ -120,10 +132,7 @@ function readBitField(row: RowReader, bit: number | undefined): BitField | RowPr
 
 /** True if the file has no bit column and an adjacent row has the same address. */
 function mayBeUnnamedBit(row: RowReader): boolean {
-  return (
-    typeof row.view.columns.bit !== 'number' &&
-    (row.getAddressStep(-1) === 0 || row.getAddressStep() === 0)
-  );
+  return !row.view.hasColumn('bit') && (row.getAddressStep(-1) === 0 || row.getAddressStep() === 0);
 }
 
 function readWordOrder(row: RowReader, type: RowType): WordOrder | undefined {

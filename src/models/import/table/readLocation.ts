@@ -1,5 +1,5 @@
 import { MAX_ADDRESS } from '../../../modbus/limits';
-import type { ReadFunctionCode } from '../../../modbus/request';
+import { WRITE_FUNCTION_CODES, type ReadFunctionCode } from '../../../modbus/request';
 import {
   getTableFunctionCode,
   parseModiconReference,
@@ -22,7 +22,6 @@ export interface RowLocation extends TableAddress {
   writeCodes: number[];
 }
 
-const WRITE_FUNCTION_CODES = [5, 6, 15, 16];
 /** Under these headers, 4 could be FC04 or the 4x of holding registers. */
 const TABLE_HEADER_PATTERN = /typ|table|area|bank/;
 
@@ -37,7 +36,7 @@ function readTableCell(
   const codes = TABLE_HEADER_PATTERN.test(row.view.getHeaderKeyword('fc'))
     ? []
     : parseFunctionCodes(cell);
-  const writeCodes = codes.filter((code) => WRITE_FUNCTION_CODES.includes(code));
+  const writeCodes = codes.filter((code) => WRITE_FUNCTION_CODES.some((fc) => fc === code));
   const fc =
     findMentionedTable(cell) ??
     READ_FUNCTION_CODES.find((code) => codes.includes(code)) ??
@@ -70,7 +69,7 @@ function readReference(
 
 /** A row's own table comes first, then the title above it, then the choice. */
 export function readLocation(row: RowReader): RowLocation | RowProblem {
-  if (typeof row.view.columns.address !== 'number') {
+  if (!row.view.hasColumn('address')) {
     return requireChoice('columns');
   }
   const text = row.getCell('address');

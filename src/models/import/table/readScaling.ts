@@ -33,7 +33,7 @@ function readScale(
       ? Math.abs(number) <= 1 || !/[x×*]/i.test(cell)
       : number === 1 && !row.conventions.mayHaveExponents);
   // scaleMode describes the scale column, if there is one, and a unit may mean the opposite.
-  if (!isSettled && source === 'unit' && typeof row.view.columns.scale === 'number') {
+  if (!isSettled && source === 'unit' && row.view.hasColumn('scale')) {
     return /^1?$/.test(row.getCell('scale'))
       ? { reason: `The scale ${quoteCell(cell)} could multiply or divide` }
       : { scale: 1 };

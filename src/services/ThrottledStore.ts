@@ -1,6 +1,6 @@
-import type { Clock } from '../../platform/Clock';
-import { Store, type ReadableStore } from '../Store';
-import { throttleNotification } from '../timers';
+import type { Clock } from '../platform/Clock';
+import { Store, type ReadableStore } from './Store';
+import { throttleNotification } from './timers';
 
 /** Records each change at once, and notifies at most every 100 ms. */
 export class ThrottledStore<State> implements ReadableStore<State> {
