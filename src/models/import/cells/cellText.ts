@@ -10,11 +10,16 @@ export function isBlankCell(cell: string): boolean {
   return cell === '' || BLANK_PATTERN.test(cell);
 }
 
+/** Decomposes after translating, because NFKD splits the й of a Russian term. */
+function normalizeNonAsciiText(text: string): string {
+  return translateKeyword(text.normalize('NFKC').toLowerCase()).normalize('NFKD');
+}
+
 /** Returns only the Latin letters and digits, in lower case and without accents: "Data_Type" is "datatype". */
 export function normalizeKeyword(cell: string): string {
   return cell
     .slice(0, MAX_KEYWORD_LENGTH)
-    .replace(/[^ -~]+/g, (text) => translateKeyword(text.normalize('NFKD').toLowerCase()))
+    .replace(/[^ -~]+/g, normalizeNonAsciiText)
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
 }

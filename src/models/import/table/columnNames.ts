@@ -5,7 +5,11 @@ import { normalizeKeyword } from '../cells/cellText';
  * so "Slave address" is not an address and "Register type" is not a data type.
  */
 const HEADER_PATTERNS = {
-  slaveId: [/^(modbus)?(slave(id|addr(ess)?)?|(unit|device|station|server|node)(id|addr(ess)?))$/],
+  slaveId: [
+    /^(modbus)?(slave(id|addr(ess)?)?|(unit|device|station|server|node)(id|addr(ess)?))$/,
+    /^(modbus)?(slave|gerate)(id|adresse)$/,
+    /^(id|add?resse?|direccion|indirizzo|endereco)(de|del|do)?(slave|esclav[eo]|escravo)$/,
+  ],
   writeFc: [/^write(fc|function(code)?)$/],
   fc: [
     /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?)(read|hex|dec)?$/,

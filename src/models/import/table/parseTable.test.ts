@@ -116,8 +116,18 @@ describe('columns', () => {
     ]);
   });
 
-  it('takes Slave address for the slave ID', () => {
-    const text = 'Slave address,Register,Name,Type\n7,10,Flow,u16';
+  it.each([
+    'Slave address',
+    'Slave-Adresse',
+    'Geräteadresse',
+    'Adresse de l’esclave',
+    'Dirección del esclavo',
+    'Indirizzo slave',
+    'Endereço do escravo',
+    'Адрес устройства',
+    '从站地址',
+  ])('reads the column %s as the slave ID', (header) => {
+    const text = `${header},Register,Name,Type\n7,10,Flow,u16`;
     expect(importText(text, CHOICES).registers).toMatchObject([{ slaveId: 7, address: 10 }]);
   });
 
