@@ -114,7 +114,9 @@ export class ResponseScanner {
       if (end <= this.corruptEnd) {
         return 'noise';
       }
-      this.defect = isExpected ? null : this.defect;
+      if (isExpected) {
+        this.defect = null;
+      }
       return length;
     }
     if (isExpected) {

@@ -4,11 +4,18 @@ import { EXCEPTION_FLAG } from './exceptions';
 import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from './limits';
 import { unpackBits, unpackWords } from './packing';
 import { DEVICE_ID_MEI_TYPE, type CustomRequest, type ModbusRequest } from './request';
+import { MASK_WRITE_FRAME_LENGTH } from './responseLength';
 
 /** Slave ID, function code, address, quantity and byte count. */
 const WRITE_HEADER_LENGTH = 7;
 /** A write header with a second address and quantity. */
 const READ_WRITE_HEADER_LENGTH = 11;
+/** Slave ID, function code and byte count. */
+const FILE_RECORD_HEADER_LENGTH = 3;
+/** Slave ID, function code, MEI type, ID code, object ID and CRC. */
+const DEVICE_ID_REQUEST_LENGTH = 7;
+/** A read, a single write or a diagnostic request: slave ID, function code, two words and CRC. */
+export const TWO_WORD_REQUEST_LENGTH = 8;
 
 function getDeclaredLength(bytes: Uint8Array, offset: number): number | null {
   switch (bytes[offset + 1]) {
@@ -25,21 +32,21 @@ function getDeclaredLength(bytes: Uint8Array, offset: number): number | null {
     case 5:
     case 6:
     case 8:
-      return 8;
+      return TWO_WORD_REQUEST_LENGTH;
     case 15:
     case 16:
       return WRITE_HEADER_LENGTH + (bytes[offset + WRITE_HEADER_LENGTH - 1] ?? 0) + CRC_LENGTH;
     case 20:
     case 21:
-      return 3 + (bytes[offset + 2] ?? 0) + CRC_LENGTH;
+      return FILE_RECORD_HEADER_LENGTH + (bytes[offset + 2] ?? 0) + CRC_LENGTH;
     case 22:
-      return 10;
+      return MASK_WRITE_FRAME_LENGTH;
     case 23:
       return (
         READ_WRITE_HEADER_LENGTH + (bytes[offset + READ_WRITE_HEADER_LENGTH - 1] ?? 0) + CRC_LENGTH
       );
     case 43:
-      return 7;
+      return DEVICE_ID_REQUEST_LENGTH;
     default:
       return null;
   }

@@ -11,10 +11,12 @@ interface DeviceIdResponse {
 }
 
 const MORE_FOLLOWS = 0xff;
+/** After the MEI type, the ID code and the conformity level. */
+const MORE_FOLLOWS_INDEX = 3;
 
 /** Parses the data of a successful FC43 result (section 6.21). */
 export function parseDeviceIdData(data: readonly number[]): DeviceIdResponse {
-  const [, , , moreFollows, nextObjectId, objectCount, ...objectBytes] = data;
+  const [moreFollows, nextObjectId, objectCount, ...objectBytes] = data.slice(MORE_FOLLOWS_INDEX);
   const objects = Array.from({ length: objectCount }, () => {
     const [id, length] = objectBytes.splice(0, 2);
     return { id, bytes: Uint8Array.from(objectBytes.splice(0, length)) };

@@ -10,8 +10,9 @@ export function packWords(words: readonly number[]): number[] {
 /** Reads wordCount big-endian 16-bit words from bytes, starting at offset. */
 export function unpackWords(bytes: Uint8Array, offset: number, wordCount: number): number[] {
   const words = new Array<number>(wordCount);
-  for (let index = 0; index < wordCount; index++, offset += 2) {
-    words[index] = (bytes[offset] << 8) | bytes[offset + 1];
+  for (let index = 0; index < wordCount; index++) {
+    const byteIndex = offset + 2 * index;
+    words[index] = (bytes[byteIndex] << 8) | bytes[byteIndex + 1];
   }
   return words;
 }

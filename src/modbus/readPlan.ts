@@ -75,7 +75,8 @@ function getEndLimits(parts: AddressRange[], limits: ReadLimits): number[] {
   for (let index = parts.length - 1; index >= 0; index--) {
     const part = parts[index];
     while (refusedRanges[refusedIndex]?.address >= part.address) {
-      endLimit = Math.min(endLimit, getEndAddress(refusedRanges[refusedIndex++]) - 1);
+      endLimit = Math.min(endLimit, getEndAddress(refusedRanges[refusedIndex]) - 1);
+      refusedIndex++;
     }
     if (!limits.readAcrossGaps && getGapLength(part, parts[index + 1] ?? part) > 0) {
       endLimit = Math.min(endLimit, getEndAddress(part));
@@ -93,26 +94,26 @@ function findLastIndices(parts: AddressRange[], limits: ReadLimits, cost: ReadCo
   const endLimits = getEndLimits(parts, limits);
   const lastIndices = new Array<number>(parts.length);
   // costMs is that of a read from address 0 to the end of parts[index], plus the plan after it.
-  // From bestPosition on, index descends and costMs ascends.
+  // From headIndex on, index descends and costMs ascends.
   const candidates: { index: number; costMs: number }[] = [];
-  let bestPosition = 0;
+  let headIndex = 0;
   let remainingMs = 0;
   for (let index = parts.length - 1; index >= 0; index--) {
     const costMs = getEndAddress(parts[index]) * cost.addressMs + remainingMs;
     while (
-      candidates.length > bestPosition &&
+      candidates.length > headIndex &&
       candidates[candidates.length - 1].costMs > costMs + COST_TOLERANCE_MS
     ) {
       candidates.pop();
     }
     candidates.push({ index, costMs });
     while (
-      candidates[bestPosition].index > index &&
-      getEndAddress(parts[candidates[bestPosition].index]) > endLimits[index]
+      candidates[headIndex].index > index &&
+      getEndAddress(parts[candidates[headIndex].index]) > endLimits[index]
     ) {
-      bestPosition++;
+      headIndex++;
     }
-    const best = candidates[bestPosition];
+    const best = candidates[headIndex];
     lastIndices[index] = best.index;
     remainingMs = cost.requestMs + best.costMs - parts[index].address * cost.addressMs;
   }

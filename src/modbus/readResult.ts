@@ -7,7 +7,7 @@ export type ReadResult = OkResult | ExceptionResult | FailedResult;
 /** These do not depend on the address or the quantity. */
 const TRANSIENT_EXCEPTION_CODES = [...BUSY_EXCEPTION_CODES, ...GATEWAY_EXCEPTION_CODES];
 
-/** True if nothing came back that could be the slave's response, even a damaged one. */
+/** True if no received bytes could be the slave's response, even a corrupt one. */
 export function isUnanswered(result: ReadResult): boolean {
   return result.status === 'timeout' && result.diagnosis.cause !== 'truncated';
 }

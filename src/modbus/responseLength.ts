@@ -5,6 +5,10 @@ import type { ModbusRequest } from './request';
 
 export const EXCEPTION_RESPONSE_LENGTH = 5;
 export const WRITE_RESPONSE_LENGTH = 8;
+/** An FC22 response repeats its request. */
+export const MASK_WRITE_FRAME_LENGTH = 10;
+/** FC07 returns one status byte. */
+const EXCEPTION_STATUS_RESPONSE_LENGTH = 5;
 /** Slave ID, function code and byte count. */
 export const READ_HEADER_LENGTH = 3;
 /** Slave ID, function code, MEI type, ID code, conformity, more follows, next object, object count. */
@@ -42,9 +46,9 @@ function getDeclaredLength(bytes: Uint8Array, offset: number): number | null {
     case 16:
       return WRITE_RESPONSE_LENGTH;
     case 7:
-      return 5;
+      return EXCEPTION_STATUS_RESPONSE_LENGTH;
     case 22:
-      return 10;
+      return MASK_WRITE_FRAME_LENGTH;
     case 43:
       return getDeviceIdResponseLength(bytes, offset);
     default:

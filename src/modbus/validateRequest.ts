@@ -30,63 +30,71 @@ export function getMaxReadQuantity(fc: number): number {
   return isBitFunctionCode(fc) ? MAX_READ_BIT_COUNT : MAX_READ_REGISTER_COUNT;
 }
 
-function checkInteger(name: string, value: number, min: number, max: number): string | null {
+function findIntegerError(name: string, value: number, min: number, max: number): string | null {
   return Number.isInteger(value) && value >= min && value <= max
     ? null
     : `${name} must be in ${min}..${max}, received ${value}`;
 }
 
-function checkElements(name: string, values: number[], max: number): string | null {
-  const errors = values.map((value, index) => checkInteger(`${name}[${index}]`, value, 0, max));
+function findElementError(name: string, values: number[], max: number): string | null {
+  const errors = values.map((value, index) => findIntegerError(`${name}[${index}]`, value, 0, max));
   return errors.find((error) => error !== null) ?? null;
 }
 
-function checkAddressRange(address: number, quantity: number, maxQuantity: number): string | null {
+function findAddressRangeError(
+  address: number,
+  quantity: number,
+  maxQuantity: number,
+): string | null {
   return (
-    checkInteger('address', address, 0, MAX_ADDRESS) ??
-    checkInteger('quantity', quantity, 1, maxQuantity) ??
-    checkInteger('address + quantity', address + quantity, 1, ADDRESS_COUNT)
+    findIntegerError('address', address, 0, MAX_ADDRESS) ??
+    findIntegerError('quantity', quantity, 1, maxQuantity) ??
+    findIntegerError('address + quantity', address + quantity, 1, ADDRESS_COUNT)
   );
 }
 
-function checkWrite(
+function findWriteError(
   fc: keyof typeof MAX_VALUE_COUNT_BY_FC,
   address: number,
   values: number[],
 ): string | null {
   return (
-    checkAddressRange(address, values.length, MAX_VALUE_COUNT_BY_FC[fc]) ??
-    checkElements('values', values, isBitFunctionCode(fc) ? 1 : MAX_REGISTER_VALUE)
+    findAddressRangeError(address, values.length, MAX_VALUE_COUNT_BY_FC[fc]) ??
+    findElementError('values', values, isBitFunctionCode(fc) ? 1 : MAX_REGISTER_VALUE)
   );
 }
 
-function checkData(request: ModbusRequest): string | null {
+function findDataError(request: ModbusRequest): string | null {
   switch (request.fc) {
     case 1:
     case 2:
     case 3:
     case 4:
-      return checkAddressRange(request.address, request.quantity, getMaxReadQuantity(request.fc));
+      return findAddressRangeError(
+        request.address,
+        request.quantity,
+        getMaxReadQuantity(request.fc),
+      );
     case 5:
     case 6:
     case 15:
     case 16:
-      return checkWrite(request.fc, request.address, request.values);
+      return findWriteError(request.fc, request.address, request.values);
     case 23:
       return (
-        checkAddressRange(request.address, request.quantity, MAX_READ_REGISTER_COUNT) ??
-        checkWrite(request.fc, request.writeAddress, request.values)
+        findAddressRangeError(request.address, request.quantity, MAX_READ_REGISTER_COUNT) ??
+        findWriteError(request.fc, request.writeAddress, request.values)
       );
     case 43:
       return (
-        checkInteger('readDeviceIdCode', request.readDeviceIdCode, 1, 4) ??
-        checkInteger('objectId', request.objectId, 0, MAX_BYTE)
+        findIntegerError('readDeviceIdCode', request.readDeviceIdCode, 1, 4) ??
+        findIntegerError('objectId', request.objectId, 0, MAX_BYTE)
       );
     case 'custom':
       return (
-        checkInteger('functionCode', request.functionCode, 1, MAX_FUNCTION_CODE) ??
-        checkInteger('data.length', request.data.length, 0, MAX_CUSTOM_DATA_LENGTH) ??
-        checkElements('data', request.data, MAX_BYTE)
+        findIntegerError('functionCode', request.functionCode, 1, MAX_FUNCTION_CODE) ??
+        findIntegerError('data.length', request.data.length, 0, MAX_CUSTOM_DATA_LENGTH) ??
+        findElementError('data', request.data, MAX_BYTE)
       );
   }
 }
@@ -95,7 +103,7 @@ function checkData(request: ModbusRequest): string | null {
 export function findRequestError(request: ModbusRequest): string | null {
   const minSlaveId = returnsValues(request) ? MIN_SLAVE_ID : BROADCAST_SLAVE_ID;
   return (
-    checkInteger('slaveId', request.slaveId, minSlaveId, MAX_RESERVED_SLAVE_ID) ??
-    checkData(request)
+    findIntegerError('slaveId', request.slaveId, minSlaveId, MAX_RESERVED_SLAVE_ID) ??
+    findDataError(request)
   );
 }

@@ -34,10 +34,8 @@ function reorderWords(words: readonly number[], wordOrder: WordOrder): number[] 
 
 /** Text is Latin-1, keeps its register sequence in every order, and ends before its trailing NULs. */
 function decodeText(words: readonly number[], wordOrder: WordOrder): string {
-  return latin1toString(Uint8Array.from(packWords(swapBytes(words, wordOrder)))).replace(
-    /\0+$/,
-    '',
-  );
+  const bytes = Uint8Array.from(packWords(swapBytes(words, wordOrder)));
+  return latin1toString(bytes).replace(/\0+$/, '');
 }
 
 /** Decodes the registers of one value, without scaling. */

@@ -30,6 +30,9 @@ export const ADDRESS_NOTATION_NAMES: Record<AddressNotation, string> = {
 };
 
 const MODICON_PREFIXES: Record<ReadFunctionCode, string> = { 1: '0', 2: '1', 3: '4', 4: '3' };
+/** Captures the table prefix and the 1-based number. */
+const MODICON_REFERENCE_PATTERN = /^(\d)(\d{4,5})$/;
+const HEX_ADDRESS_PATTERN = /^(?:0x)?0*([0-9a-f]{1,4})h?$/i;
 
 /** Returns the function code that reads the table that fc reads or writes. */
 export function getTableFunctionCode(fc: number): ReadFunctionCode {
@@ -62,7 +65,7 @@ export function describeAddress(tableAddress: TableAddress, notation: AddressNot
 
 /** Parses a five-digit or six-digit Modicon reference, such as 40001 or 400001. */
 export function parseModiconReference(text: string): TableAddress | null {
-  const [, prefix, number] = /^(\d)(\d{4,5})$/.exec(text.trim()) ?? [];
+  const [, prefix, number] = MODICON_REFERENCE_PATTERN.exec(text.trim()) ?? [];
   const fc = READ_FUNCTION_CODES.find((code) => MODICON_PREFIXES[code] === prefix);
   const address = Number(number) - 1;
   return fc !== undefined && address >= 0 && address <= MAX_ADDRESS ? { fc, address } : null;
@@ -78,7 +81,7 @@ export function parseAddress(
     return parseInteger(text, ADDRESS_RANGE);
   }
   if (notation === 'hex') {
-    const [, digits] = /^(?:0x)?0*([0-9a-f]{1,4})h?$/i.exec(text.trim()) ?? [];
+    const [, digits] = HEX_ADDRESS_PATTERN.exec(text.trim()) ?? [];
     return digits
       ? { value: parseInt(digits, 16) }
       : { error: 'Enter a hex address from 0x0000 to 0xFFFF' };

@@ -63,7 +63,7 @@ export function findMissingItems<Item extends NamedItem>(
   return missingItems;
 }
 
-/** An adapter that current knows always keeps its own settings. */
+/** For an adapter that has settings in both, those of current take precedence. */
 export function mergeSettings(current: Settings, backup: Settings, usesBackup: boolean): Settings {
   return {
     ...(usesBackup ? backup : current),

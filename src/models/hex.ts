@@ -3,6 +3,7 @@ import { fromHex } from '@exodus/bytes/hex.js';
 const HEX_PAIRS = Array.from({ length: 256 }, (_, byte) => formatHexNumber(byte, 2));
 const HEX_PAIRS_PATTERN = /^(?:[0-9a-f]{2})*$/i;
 const PASTED_BYTE_PATTERN = /^(?:0x([0-9a-f]{1,2})|\$?([0-9a-f]{2})h?)$/i;
+const PASTED_SEPARATOR_PATTERN = /[\s,;:{}[\]-]+/;
 
 /** Returns text such as "01 03 0A". */
 export function formatHex(bytes: Uint8Array): string {
@@ -25,10 +26,7 @@ export function suggestHexConversion(text: string): string | null {
   if (parseHex(text) !== null) {
     return null;
   }
-  const tokens = text
-    .replace(/\\x/gi, ' 0x')
-    .split(/[\s,;:{}[\]-]+/)
-    .filter(Boolean);
+  const tokens = text.replace(/\\x/gi, ' 0x').split(PASTED_SEPARATOR_PATTERN).filter(Boolean);
   const digits = tokens.map((token) => PASTED_BYTE_PATTERN.exec(token)?.slice(1).join(''));
   return digits.length > 0 && digits.every((pair) => pair !== undefined)
     ? digits.map((pair) => pair.toUpperCase().padStart(2, '0')).join(' ')

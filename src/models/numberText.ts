@@ -4,6 +4,9 @@ import type { Range } from './range';
 export type ParseResult<Value> =
   { value: Value; error?: undefined } | { value?: undefined; error: string };
 
+/** A double keeps any decimal of this many significant digits. */
+export const DOUBLE_DIGIT_COUNT = 15;
+
 const HEX_PATTERN = /^0x[0-9a-f]+$/i;
 const INTEGER_PATTERN = /^-?\d+$/;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,3})?$/i;
@@ -48,6 +51,7 @@ export function parseInteger(text: string, { min, max }: Range): ParseResult<num
   if (normalized.error !== undefined || !INTEGER_PATTERN.test(normalized.value)) {
     return { error: `Enter a whole number from ${min} to ${max}` };
   }
+  // Adding 0 turns -0 into 0.
   const value = Number(normalized.value) + 0;
   if (value < min) {
     return { error: `The minimum is ${min}` };

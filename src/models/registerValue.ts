@@ -12,7 +12,7 @@ export type ValueFormat = Pick<RegisterDef, 'dataType' | 'wordOrder'> &
 const FLOAT32_DIGIT_COUNTS = [6, 7, 8, 9];
 
 /** Returns the shortest decimal that is the same float32: 230.1, not 230.10000610351562. */
-function removeFloat32Noise(value: number): number {
+function roundToShortestDecimal(value: number): number {
   for (const digitCount of FLOAT32_DIGIT_COUNTS) {
     const decimal = Number(value.toPrecision(digitCount));
     if (Math.fround(decimal) === value) {
@@ -29,7 +29,7 @@ function getRawValue(
 ): RegisterValue {
   const value = decodeValue(words, dataType, wordOrder);
   if (dataType === 'float32') {
-    return removeFloat32Noise(Number(value));
+    return roundToShortestDecimal(Number(value));
   }
   if (!bitCount) {
     return value;

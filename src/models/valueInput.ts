@@ -49,6 +49,7 @@ function encodeFloat(
   format: ValueFormat,
 ): ParseResult<number[]> {
   const { wordOrder } = format;
+  // Adding 0 turns -0 into 0.
   const float64 = rawValue.toNumber() + 0;
   const storedValue = dataType === 'float32' ? Math.fround(float64) : float64;
   if (!Number.isFinite(storedValue)) {

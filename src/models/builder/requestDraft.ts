@@ -51,7 +51,7 @@ interface ParsedDraft {
   errors: DraftErrors;
 }
 
-/** A harmless first choice for a custom request. */
+/** The default for a custom request, because it changes nothing in the slave. */
 const REPORT_SERVER_ID_FUNCTION_CODE = 17;
 
 export const DEFAULT_REQUEST_DRAFT: RequestDraft = {
@@ -124,7 +124,7 @@ function parseQuantity(text: string, fc: number, address: number): ParseResult<n
   return error === undefined ? quantity : { error };
 }
 
-/** A list names its first invalid value. A lone one becomes NaN, like the text of any other number field. */
+/** The error of a list names its first invalid value. A single invalid value becomes NaN, like the text of any other number field. */
 function parseRegisterValues({ fc, writeFormat, valueTexts }: RequestDraft): ParseResult<number[]> {
   if (fc === 6 && getRegisterCount(writeFormat) > 1) {
     return {

@@ -36,7 +36,7 @@ export function formatWriteValues(words: number[], writeFormat: WriteFormat): Wr
     : { writeFormat: DEFAULT_WRITE_FORMAT, valueTexts: words.map(String) };
 }
 
-/** Splits at white space, semicolons and commas. In a float, a lone comma between digits is a decimal comma. */
+/** Splits at white space, semicolons and commas. In a float, a single comma between digits is a decimal comma. */
 export function splitValueList(text: string, { dataType }: WriteFormat): ParseResult<string[]> {
   const tokens = text.split(/[\s;]+/).map((token) => token.replace(/,$/, ''));
   const ambiguousToken = tokens.find(

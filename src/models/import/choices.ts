@@ -17,7 +17,7 @@ export interface TypeMeaning {
   scale: number;
 }
 
-/** What a table leaves open. A row that needs an undefined choice is skipped. */
+/** The parameters that a table may not determine. A row that needs an undefined choice is skipped. */
 export interface ImportChoices {
   columns?: Columns;
   addressing?: (typeof ADDRESSINGS)[number];

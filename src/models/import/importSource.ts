@@ -24,7 +24,7 @@ export type SkippedRow = RowOrigin & RowProblem;
 export type ImportedRow = RegisterRow | SkippedRow;
 
 export interface RowConverter {
-  /** The choices that the file settles, overridden by the user's. */
+  /** The choices that the file determines, overridden by the user's. */
   choices: ImportChoices;
   /** trialChoices replaces choices for this one call. */
   convertRow: (index: number, trialChoices?: ImportChoices) => ImportedRow;

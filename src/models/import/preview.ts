@@ -8,7 +8,7 @@ import { QUESTIONS, type Answer, type Question } from './questions';
 /** A question that some row of the file depends on. */
 export interface AskedQuestion {
   question: Question;
-  /** undefined while the choice is open. */
+  /** undefined until the choice is made. */
   currentAnswer: Answer | undefined;
   prompt: string;
   exampleIndex: number;
@@ -23,7 +23,7 @@ export interface UnknownType {
   rowCount: number;
 }
 
-/** Fills the other open choices while one answer is tried on the example row. Never saved. */
+/** Fills the other undefined choices while one answer is tried on the example row. Never saved. */
 const TRIAL_CHOICES: ImportChoices = {
   radix: 'hex',
   addressing: 'zero-based',
@@ -63,8 +63,10 @@ export function describeAnswer(
   if (!question.describeEffect) {
     return answer.hint;
   }
-  const madeChoices = Object.entries(converter.choices).filter(([, value]) => value !== undefined);
-  const choices = { ...TRIAL_CHOICES, ...Object.fromEntries(madeChoices), ...answer.choice };
+  const definedChoices = Object.entries(converter.choices).filter(
+    ([, value]) => value !== undefined,
+  );
+  const choices = { ...TRIAL_CHOICES, ...Object.fromEntries(definedChoices), ...answer.choice };
   const typeName = converter.convertRow(exampleIndex, choices).choiceCells?.typeMeanings ?? '';
   const typeMeanings = new Map([
     [typeName.toLowerCase(), { dataType: 'uint16', scale: 1 } as const],

@@ -4,7 +4,7 @@ import { TABLE_NAMES } from '../address';
 import type { RegisterDef } from '../register';
 import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../spreadsheetText';
 import { splitUnitCell } from './cells/scaleCell';
-import { formatValueLabels, parseValueLabels } from './cells/valueLabelsCell';
+import { formatValueLabelsCell, parseValueLabelsCell } from './cells/valueLabelsCell';
 
 /** Import takes a cell with a leading apostrophe verbatim, so text that it would alter gets one too. */
 function formatText(text: string, isAlteredByImport: boolean): string {
@@ -12,7 +12,7 @@ function formatText(text: string, isAlteredByImport: boolean): string {
 }
 
 function formatUnit(unit: string): string {
-  return formatText(unit, splitUnitCell(unit).unit !== unit || parseValueLabels(unit) !== null);
+  return formatText(unit, splitUnitCell(unit).unit !== unit || parseValueLabelsCell(unit) !== null);
 }
 
 /** The address is first, so that a label such as "#1" cannot make its row a comment. */
@@ -29,7 +29,7 @@ const COLUMNS: Record<string, (register: RegisterDef) => string | number | null>
   'Register count': ({ registerCount }) => registerCount,
   'Bit offset': ({ bitOffset }) => bitOffset,
   'Bit count': ({ bitCount }) => bitCount,
-  'Value labels': ({ valueLabels }) => escapeSpreadsheetText(formatValueLabels(valueLabels)),
+  'Value labels': ({ valueLabels }) => escapeSpreadsheetText(formatValueLabelsCell(valueLabels)),
   Access: ({ isWritable }) => (isWritable ? 'RW' : 'R'),
   'Write function': ({ writeFc }) => writeFc,
   'Minimum (scaled)': ({ minValue }) => minValue,

@@ -24,14 +24,18 @@ export interface Question {
 
 const EXAMPLE_RAW_VALUE = 250;
 
-function describeAddress(register: RegisterDef, notation: AddressNotation, answer: Answer): string {
+function describeAddressEffect(
+  register: RegisterDef,
+  notation: AddressNotation,
+  answer: Answer,
+): string {
   const noun = answer.choice.addressing === 'modicon' ? TABLE_NAMES[register.fc] : 'address';
   // A Modicon reference would only repeat the question.
   const wireNotation = notation === 'modicon' ? 'zeroBased' : notation;
   return `Reads ${noun} ${formatAddress(register, wireNotation)}`;
 }
 
-function describeScale({ scale, offset, unit }: RegisterDef): string {
+function describeScaleEffect({ scale, offset, unit }: RegisterDef): string {
   const format = { dataType: 'uint16', wordOrder: 'AB_CD', scale, offset } as const;
   return `Raw ${EXAMPLE_RAW_VALUE} shows as ${formatScaledValue(format, [EXAMPLE_RAW_VALUE])} ${unit}`.trim();
 }
@@ -46,7 +50,7 @@ export const QUESTIONS: Question[] = [
       { label: 'Decimal', choice: { radix: 'decimal' } },
       { label: 'Hex', choice: { radix: 'hex' } },
     ],
-    describeEffect: describeAddress,
+    describeEffect: describeAddressEffect,
   },
   {
     name: 'addressing',
@@ -57,7 +61,7 @@ export const QUESTIONS: Question[] = [
       { label: '1-based', choice: { addressing: 'one-based' } },
       { label: 'Modicon', choice: { addressing: 'modicon' } },
     ],
-    describeEffect: describeAddress,
+    describeEffect: describeAddressEffect,
   },
   {
     name: 'fc',
@@ -122,6 +126,6 @@ export const QUESTIONS: Question[] = [
       { label: 'Counts decimals', choice: { scaleMode: 'decimals' } },
       { label: 'Nothing', choice: { scaleMode: 'ignore' } },
     ],
-    describeEffect: describeScale,
+    describeEffect: describeScaleEffect,
   },
 ];

@@ -1,4 +1,6 @@
+import { CRC_LENGTH } from '../../modbus/crc';
 import { getRegisterCount } from '../../modbus/dataTypes';
+import { TWO_WORD_REQUEST_LENGTH } from '../../modbus/decodeRequest';
 import { MAX_READ_BIT_COUNT } from '../../modbus/limits';
 import {
   planReads,
@@ -7,6 +9,7 @@ import {
   type ReadLimits,
 } from '../../modbus/readPlan';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
+import { READ_HEADER_LENGTH } from '../../modbus/responseLength';
 import { READ_FUNCTION_CODES } from '../address';
 import type { LinkTiming } from '../connection/linkTiming';
 import type { Profile } from '../profile';
@@ -14,7 +17,7 @@ import type { RegisterDef } from '../register';
 import { DEFAULT_SETTINGS } from '../settings';
 
 /** A read request, and the header and CRC of its response. */
-const READ_OVERHEAD_LENGTH = 8 + 5;
+const READ_OVERHEAD_LENGTH = TWO_WORD_REQUEST_LENGTH + READ_HEADER_LENGTH + CRC_LENGTH;
 /** The assumed time from the end of a request to the start of its response. */
 const TURNAROUND_MS = 20;
 

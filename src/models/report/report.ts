@@ -72,6 +72,8 @@ export function checkReading(
 
 export function countOutcomes(checks: RegisterCheck[]): Record<CheckOutcome, number> {
   const counts = { pass: 0, fail: 0, unchecked: 0 };
-  checks.forEach(({ outcome }) => counts[outcome]++);
+  for (const { outcome } of checks) {
+    counts[outcome]++;
+  }
   return counts;
 }

@@ -7,11 +7,11 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 export type ByteString = string;
 
 /** A regular expression for one character of text: BEL, BS, TAB, ESC, printable ASCII or a UTF-8 sequence. */
-export const TEXT_CHARACTER = String.raw`(?:[\x07-\x09\x1b -~]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})`;
+export const TEXT_CHARACTER_SOURCE = String.raw`(?:[\x07-\x09\x1b -~]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})`;
 
 const PARTIAL_CHARACTER_PATTERN =
   /(?:[\xc2-\xdf]|[\xe0-\xef][\x80-\xbf]?|[\xf0-\xf4][\x80-\xbf]{0,2})$/;
-const TEXT_PATTERN = new RegExp(String.raw`^(?:${TEXT_CHARACTER}|[\r\n])+$`);
+const TEXT_PATTERN = new RegExp(String.raw`^(?:${TEXT_CHARACTER_SOURCE}|[\r\n])+$`);
 
 /** Returns bytes without a final UTF-8 sequence that is incomplete. */
 export function trimPartialCharacter(bytes: ByteString): ByteString {

@@ -44,7 +44,7 @@ export interface Trend {
 
 const MIN_DEFAULT_WINDOW_POLL_COUNT = 20;
 
-/** Returns the shortest window that holds enough readings to show a shape. */
+/** Returns the shortest window that spans MIN_DEFAULT_WINDOW_POLL_COUNT polls, or else the longest. */
 export function selectDefaultWindow(pollMs: number): TrendWindow {
   const minDurationMs = MIN_DEFAULT_WINDOW_POLL_COUNT * pollMs;
   return (

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Range } from '../range';
@@ -10,6 +11,9 @@ const GAP_OFFSET = -0.5;
 /** A time label before this would collide with the value axis. */
 const MIN_TICK_X = 16;
 const RANGE_PADDING_RATIO = 0.08;
+const MIN_RELATIVE_PADDING = 1e-10;
+const MIN_ABSOLUTE_PADDING = 1e-100;
+const ZERO_TOLERANCE_RATIO = 1e-9;
 
 /** A null y breaks the line. */
 interface LinePoint {
@@ -32,7 +36,7 @@ export function getSeriesKey(seriesIndex: number): string {
 
 /** chart-kit adds up its tick step, so the tick at 0 can arrive as 2.8e-17. */
 export function formatAxisValue(value: number, { min, max }: Range): string {
-  return Math.abs(value) < (max - min) * 1e-9 ? '0' : String(value);
+  return Math.abs(value) < (max - min) * ZERO_TOLERANCE_RATIO ? '0' : String(value);
 }
 
 /** Every segment gets at least two points, so that a single reading between gaps is drawn. */
@@ -71,12 +75,16 @@ function getPaddedRange(buckets: TrendBucket[]): Range {
   const magnitude = Math.max(Math.abs(min), Math.abs(max)) || 1;
   const span = max - min || magnitude / 10;
   // chart-kit's tick loop never ends if its step is below the precision of a double.
-  const padding = Math.max(span * RANGE_PADDING_RATIO, magnitude * 1e-10, 1e-100);
+  const padding = Math.max(
+    span * RANGE_PADDING_RATIO,
+    magnitude * MIN_RELATIVE_PADDING,
+    MIN_ABSOLUTE_PADDING,
+  );
   return { min: min - padding, max: max + padding };
 }
 
 function createTicks({ window: { bucketMs, tickMs }, startMs }: Trend): ChartModel['ticks'] {
-  const pattern = tickMs < 60_000 ? 'HH:mm:ss' : 'HH:mm';
+  const pattern = tickMs < millisecondsInMinute ? 'HH:mm:ss' : 'HH:mm';
   const ticks = [];
   for (let x = MIN_TICK_X; x < TREND_BUCKET_COUNT; x++) {
     const epochMs = startMs + x * bucketMs;

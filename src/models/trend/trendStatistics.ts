@@ -1,13 +1,12 @@
 import { Big } from 'big.js';
 
 import { getRegisterCount } from '../../modbus/dataTypes';
+import { DOUBLE_DIGIT_COUNT } from '../numberText';
 import type { Range } from '../range';
 import type { RegisterDef } from '../register';
 import { formatScaledValue } from '../registerValue';
 import type { TrendBucket } from './trend';
 
-/** History holds doubles, which keep any decimal of this many significant digits. */
-const DOUBLE_DIGIT_COUNT = 15;
 const AVERAGE_DIGIT_COUNTS = { float32: 6, float64: 12 };
 
 /** Without readings, min is Infinity, max is -Infinity and average is NaN. */

@@ -22,7 +22,7 @@ export interface BusLineEvents {
 /** A request is transmitted after this long even if bytes keep arriving. */
 const MAX_SILENCE_WAIT_MS = 1000;
 
-/** The half-duplex line: when it is free, and what came back for a transmission. Calls must not overlap. */
+/** The half-duplex line: tracks when it is idle, and receives the response to each transmission. Calls must not overlap. */
 export class BusLine extends EventEmitter<BusLineEvents> {
   readonly unansweredRequests: UnansweredRequests;
 
@@ -84,10 +84,10 @@ export class BusLine extends EventEmitter<BusLineEvents> {
    * for waitMs, so that a slave can work off its backlog. Returns the response, or null.
    */
   async waitForOwnResponse(encoded: EncodedRequest, waitMs: number): Promise<Uint8Array | null> {
-    const quietMs = waitMs + this.connection.getTiming().silenceMs;
-    let endMs = this.clock.getMonotonicMs() + quietMs;
+    const idleTimeoutMs = waitMs + this.connection.getTiming().silenceMs;
+    let endMs = this.clock.getMonotonicMs() + idleTimeoutMs;
     const unsubscribe = this.unansweredRequests.on('answered', () => {
-      endMs = this.clock.getMonotonicMs() + quietMs;
+      endMs = this.clock.getMonotonicMs() + idleTimeoutMs;
     });
     await this.waitUntil(() => (this.unansweredRequests.hasRequest(encoded) ? endMs : -Infinity));
     unsubscribe();
@@ -168,14 +168,13 @@ export class BusLine extends EventEmitter<BusLineEvents> {
   /** Waits until a time that may move while it waits, or until the connection closes. */
   private async waitUntil(getEndMs: () => number): Promise<void> {
     let reachedMs = this.clock.getMonotonicMs();
-    for (
-      let endMs = getEndMs();
-      endMs > reachedMs && this.connection.isConnected();
-      endMs = getEndMs()
-    ) {
-      const { signal } = (this.waitController = new AbortController());
+    let endMs = getEndMs();
+    while (endMs > reachedMs && this.connection.isConnected()) {
+      this.waitController = new AbortController();
+      const { signal } = this.waitController;
       await waitForDelay(this.clock, endMs - this.clock.getMonotonicMs(), signal);
       reachedMs = signal.aborted ? this.clock.getMonotonicMs() : endMs;
+      endMs = getEndMs();
     }
   }
 }

@@ -27,11 +27,10 @@ export class Repeater {
     if (this.controller !== null) {
       return;
     }
-    const { signal } = (this.controller = new AbortController());
-    signal.addEventListener(
-      'abort',
-      this.services.requestQueue.on('interrupted', () => this.stop()),
-    );
+    this.controller = new AbortController();
+    const { signal } = this.controller;
+    const unsubscribe = this.services.requestQueue.on('interrupted', () => this.stop());
+    signal.addEventListener('abort', unsubscribe);
     this.store.setState(true);
     void this.runLoop(send, intervalMs, signal);
   }
@@ -54,7 +53,7 @@ export class Repeater {
       if (status === 'cancelled' && !signal.aborted) {
         this.stop();
       }
-      // Counting from the previous due time prevents drift; a slow send skips its missed turns.
+      // Counting from the previous due time prevents drift; a slow send skips the missed intervals.
       dueMs = Math.max(dueMs + intervalMs, clock.getMonotonicMs());
       await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
     }

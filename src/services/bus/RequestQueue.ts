@@ -96,7 +96,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   /** Resolves once the outstanding request has ended; to null if the bus is locked or unavailable. */
   async acquireLock(purpose: LockPurpose): Promise<BusLock | null> {
-    if (this.findRefusal(null) !== null) {
+    if (this.findCancelReason(null) !== null) {
       return null;
     }
     const lock: BusLock = {
@@ -156,9 +156,13 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     { timeoutMs, gapMs = 0, signal }: SendOptions,
     runJob: (options: RunOptions) => Promise<Result>,
   ): Promise<Result | CancelledResult> {
-    const refusal = signal?.aborted ? 'aborted' : this.findRefusal(lock);
-    if (refusal !== null) {
-      return Promise.resolve({ status: 'cancelled', reason: refusal, wasTransmitted: false });
+    const initialCancelReason = signal?.aborted ? 'aborted' : this.findCancelReason(lock);
+    if (initialCancelReason !== null) {
+      return Promise.resolve({
+        status: 'cancelled',
+        reason: initialCancelReason,
+        wasTransmitted: false,
+      });
     }
     return new Promise((resolve, reject) => {
       let cancelReason: CancelReason | null = null;
@@ -193,7 +197,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     });
   }
 
-  private findRefusal(lock: BusLock | null): CancelReason | null {
+  private findCancelReason(lock: BusLock | null): CancelReason | null {
     if (!this.connection.isConnected()) {
       return 'disconnected';
     }

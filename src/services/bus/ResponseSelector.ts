@@ -113,19 +113,19 @@ export class ResponseSelector {
     if (this.scanner.isEcho(frame) || (isTooEarly && isSameFrame(frame, transmission.frame))) {
       this.hasEcho = true;
       if (this.context.isEchoing === null && !isTooEarly && isOwnResponse(transmission)) {
-        this.holdFrame(
+        this.setProvisionalFrame(
           frame,
           this.rttMs + ECHO_DECISION_MS + frame.length * timing.characterTimeMs,
         );
       }
     } else if (this.outcome === null && !isTooEarly && answersRequest(transmission, frame)) {
-      this.handleFittingFrame(frame);
+      this.handleMatchingFrame(frame);
     } else {
-      this.handleStrayFrame(frame);
+      this.handleUnsolicitedFrame(frame);
     }
   }
 
-  private handleFittingFrame(frame: Uint8Array): void {
+  private handleMatchingFrame(frame: Uint8Array): void {
     const { provisional, rttMs } = this;
     const { previousResponse, unansweredRequests } = this.context;
     if (
@@ -133,7 +133,10 @@ export class ResponseSelector {
       (this.canBeDuplicate(frame) || unansweredRequests.canBeOvertaken(frame))
     ) {
       // The request's own response would take about as long as the previous one did.
-      this.holdFrame(frame, Math.max(rttMs, previousResponse?.rttMs ?? 0) + this.timing.silenceMs);
+      this.setProvisionalFrame(
+        frame,
+        Math.max(rttMs, previousResponse?.rttMs ?? 0) + this.timing.silenceMs,
+      );
     } else if (provisional === null || this.scanner.isEcho(provisional.frame)) {
       this.updateEchoState();
       this.acceptResponse({ frame, rttMs }, false);
@@ -141,18 +144,20 @@ export class ResponseSelector {
       // A duplicate precedes the request's own response; a late response may precede or follow it.
       const isAmbiguous = unansweredRequests.canBeOvertaken(provisional.frame);
       if (isAmbiguous) {
-        unansweredRequests.recordStrayFrame(provisional.frame);
+        unansweredRequests.recordUnsolicitedFrame(provisional.frame);
       }
       this.updateEchoState();
       this.acceptResponse({ frame, rttMs }, isAmbiguous);
     }
   }
 
-  private handleStrayFrame(frame: Uint8Array): void {
+  private handleUnsolicitedFrame(frame: Uint8Array): void {
     const { context, transmission, ignoredFrame } = this;
-    const owner = context.unansweredRequests.recordStrayFrame(frame);
+    const owner = context.unansweredRequests.recordUnsolicitedFrame(frame);
     if (this.outcome !== null) {
-      this.secondResponse = owner?.frame === transmission.frame ? frame : this.secondResponse;
+      if (owner?.frame === transmission.frame) {
+        this.secondResponse = frame;
+      }
     } else if (owner === null) {
       // A frame from the addressed slave is the better evidence for the diagnosis.
       if (ignoredFrame === null || !isAddressedSlave(transmission.request, ignoredFrame[0])) {
@@ -172,7 +177,7 @@ export class ResponseSelector {
   }
 
   /** Makes frame provisional until durationMs after the transmission. */
-  private holdFrame(frame: Uint8Array, durationMs: number): void {
+  private setProvisionalFrame(frame: Uint8Array, durationMs: number): void {
     this.provisional = { frame, rttMs: this.rttMs, endMs: this.transmission.sentAtMs + durationMs };
     this.ignoredFrame = null;
   }

@@ -86,7 +86,7 @@ export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
   }
 
   /** Records a frame that no exchange is waiting for. Returns the transmission that it answers, or null. */
-  recordStrayFrame(response: Uint8Array): Transmission | null {
+  recordUnsolicitedFrame(response: Uint8Array): Transmission | null {
     const isOwner = (candidate: Entry): boolean => answersRequest(candidate, response);
     const overtakenEntry = this.getOvertakenEntries().find(isOwner);
     const entry = this.getEntries().find(isOwner) ?? overtakenEntry;

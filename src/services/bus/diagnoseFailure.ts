@@ -4,16 +4,16 @@ import type { ModbusRequest } from '../../modbus/request';
 import type { ResponseScanner } from '../../modbus/ResponseScanner';
 import type { FailedResult } from '../../modbus/result';
 
-interface Evidence extends Pick<ResponseScanner, 'defect' | 'noiseByteCount'> {
+interface ReceptionSummary extends Pick<ResponseScanner, 'defect' | 'noiseByteCount'> {
   hasEcho: boolean;
   /** A valid frame that does not answer the request. */
   ignoredFrame: Uint8Array | null;
 }
 
-/** Explains an exchange without a response by its most specific evidence. */
+/** Returns the most specific cause for an exchange without a response. */
 export function diagnoseFailure(
   request: ModbusRequest,
-  { defect, hasEcho, noiseByteCount, ignoredFrame }: Evidence,
+  { defect, hasEcho, noiseByteCount, ignoredFrame }: ReceptionSummary,
 ): FailedResult {
   if (defect === 'badCrc' || defect === 'swappedCrc') {
     return { status: 'crc', diagnosis: { cause: defect } };

@@ -10,18 +10,19 @@ export interface DeviceIdentification {
   objects: DeviceIdObject[];
 }
 
-/** Sends firstRequest, and then one more request for as long as the slave says that more follows. */
+/** Sends firstRequest, and then one more request for as long as the response sets More Follows. */
 export async function readDeviceIdentification(
   send: (request: DeviceIdRequest) => Promise<ModbusResult>,
   firstRequest: DeviceIdRequest,
 ): Promise<DeviceIdentification> {
   const objectsById = new Map<number, DeviceIdObject>();
-  for (let request = firstRequest; ;) {
+  let request = firstRequest;
+  while (true) {
     const result = await send(request);
     const response = result.status === 'ok' ? parseDeviceIdData(result.data) : null;
     response?.objects.forEach((object) => objectsById.set(object.id, object));
     const objectId = response?.nextObjectId ?? null;
-    // Requiring an ascending ID ends the loop with a slave that always says that more follows.
+    // Requiring an ascending ID ends the loop with a slave that always sets More Follows.
     if (objectId === null || objectId <= request.objectId) {
       return { request, result, objects: [...objectsById.values()] };
     }

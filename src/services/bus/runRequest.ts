@@ -62,7 +62,7 @@ export async function runRequest(
     return runBroadcast(line, encoded, options);
   }
   const discardedFrames: Uint8Array[] = [];
-  for (;;) {
+  while (true) {
     await line.waitForSilence(options.gapMs);
     const reason = options.getCancelReason();
     if (reason !== null) {

@@ -8,6 +8,7 @@ import {
 import { listSearchConfigs } from '../../models/discovery/searchConfigs';
 import type { SerialConfig } from '../../models/serialConfig';
 import type { BusServices } from '../BusServices';
+import type { ConnectionState } from '../connection/connectionState';
 import { Store } from '../Store';
 import { throttleNotification, waitForDelay } from '../timers';
 import {
@@ -24,6 +25,17 @@ import { ScanRunner, type ScanContext } from './ScanRunner';
 /** Many devices ignore parity errors, so an ID at one baud rate is one device at every parity. */
 function isSameSlave(first: SlaveLocation, second: SlaveLocation): boolean {
   return first.slaveId === second.slaveId && first.config?.baudRate === second.config?.baudRate;
+}
+
+/** Over BLE the serial settings are unknown, so the only config is null. */
+function listScanConfigs(
+  { config, usbDevice }: ConnectionState,
+  { searchesSettings }: DeviceScanOptions,
+): (SerialConfig | null)[] {
+  if (usbDevice === null) {
+    return [null];
+  }
+  return searchesSettings ? listSearchConfigs(config, usbDevice) : [config];
 }
 
 /** Find devices: sweeps the slave IDs with reads, at one serial setting or at all of them. */
@@ -59,10 +71,7 @@ export class DeviceScanner {
   }
 
   private async runScan(context: ScanContext, options: DeviceScanOptions): Promise<void> {
-    const { config, usbDevice } = context.connection.getState();
-    const usbConfigs =
-      usbDevice && (options.searchesSettings ? listSearchConfigs(config, usbDevice) : [config]);
-    const configs = usbConfigs ?? [null];
+    const configs = listScanConfigs(context.connection.getState(), options);
     const initialSteps = planScan(configs, options.isThorough);
     this.position = INITIAL_DEVICE_SCAN_STATE.position;
     this.store.setState({
@@ -91,7 +100,7 @@ export class DeviceScanner {
     const unsubscribe = connection.on('data', () => this.handleTraffic('busyBus'));
     await waitForDelay(clock, LISTEN_DURATION_MS, signal);
     unsubscribe();
-    this.movePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
+    this.updatePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
   }
 
   private async runSweeps(context: ScanContext, steps: ScanStep[]): Promise<void> {
@@ -106,26 +115,26 @@ export class DeviceScanner {
         await this.probeConfig(context, configSweeps);
       } else {
         const completedMs = this.position.completedMs + sumProbeGapsMs(configSweeps);
-        this.movePosition({ completedMs });
+        this.updatePosition({ completedMs });
       }
     }
   }
 
-  /** The second look comes last, because a slave that a later pass finds explains its garbled bytes. */
+  /** The recheck comes last, because a slave that a later pass finds explains its corrupt bytes. */
   private async probeConfig(context: ScanContext, sweeps: Sweep[]): Promise<void> {
     const [{ config, timing }] = sweeps;
     const prober = new Prober(context, timing, this.createListener(config));
     await prober.sendProbes(
       sweeps.flatMap(({ probes }) => probes),
       ({ request: { slaveId }, gapMs }) =>
-        this.movePosition({
+        this.updatePosition({
           slaveId,
           config,
           isRecheck: false,
           completedMs: this.position.completedMs + gapMs,
         }),
     );
-    await prober.recheckSuspects();
+    await prober.recheckProbes();
     prober.close();
   }
 
@@ -146,7 +155,7 @@ export class DeviceScanner {
           devices: devices.some((known) => isSameSlave(known, device))
             ? devices
             : [...devices, device],
-          // Its responses were garbled because the parity was wrong.
+          // Its responses were corrupt because the parity was wrong.
           sharedIds: sharedIds.filter((shared) => !isSameSlave(shared, device)),
         });
       },
@@ -157,7 +166,7 @@ export class DeviceScanner {
           store.updateState({ sharedIds: [...sharedIds, location] });
         }
       },
-      onRecheck: (slaveId) => this.movePosition({ slaveId, isRecheck: true }),
+      onRecheck: (slaveId) => this.updatePosition({ slaveId, isRecheck: true }),
       isLineNoisy: () => this.getState().hasForeignTraffic,
       onLineNoise: () => store.updateState({ hasForeignTraffic: true }),
       onOtherMaster: () => this.handleTraffic('otherMaster'),
@@ -174,7 +183,7 @@ export class DeviceScanner {
     }
   }
 
-  private movePosition(changes: Partial<ScanPosition>): void {
+  private updatePosition(changes: Partial<ScanPosition>): void {
     this.position = { ...this.position, ...changes };
     this.schedulePositionUpdate();
   }

@@ -30,7 +30,7 @@ interface UnansweredRead {
   expiresAtMs: number;
 }
 
-/** Reads with the same key have responses that cannot be told apart. */
+/** Reads with the same key have responses that are indistinguishable. */
 function getResponseKey({ request, frame }: EncodedRequest): string {
   return `${frame[0]}:${frame[1]}:${getExpectedResponseLength(request)}`;
 }

@@ -7,7 +7,7 @@ import type { ReadRequest } from '../../modbus/request';
 import type { ExceptionResult, OkResult } from '../../modbus/result';
 import type { ScanTiming } from '../../models/discovery/scanPlan';
 
-/** A frame may be an accident of noise if more unreadable bytes than this precede it. */
+/** A frame may be noise that passes the CRC if more unreadable bytes than this precede it. */
 const MAX_TRUSTED_NOISE_LENGTH = 16;
 /** A bus without bias resistors yields one of these whenever a driver turns off. */
 const TURNAROUND_BYTES = [0x00, 0xff];
@@ -55,20 +55,20 @@ export class ProbeTracker implements SegmentHandler {
   }
 
   /** True if unreadable bytes, and no response, have followed the latest probe. */
-  isLatestProbeGarbled(): boolean {
+  hasNoiseAfterLatestProbe(): boolean {
     const [{ sentAtMs, responseCount }] = this.probes;
     return responseCount === 0 && this.noiseIntervals.some(({ endMs }) => endMs >= sentAtMs);
   }
 
   /** Returns the probes whose only response arrived in noise. */
-  listUnconfirmed(): ReadRequest[] {
+  listUnconfirmedProbes(): ReadRequest[] {
     return this.probes
       .map(({ request }) => request)
       .filter(({ slaveId }) => this.unconfirmedIds.has(slaveId));
   }
 
   /** Returns the probes that were on the wire with unreadable bytes, and whose response is overdue. */
-  listCollided(nowMs: number): ReadRequest[] {
+  listCollidedProbes(nowMs: number): ReadRequest[] {
     const { transferMs, responseWindowMs } = this.timing;
     return this.noiseIntervals
       .filter(({ endMs }) => endMs + responseWindowMs <= nowMs)
@@ -76,8 +76,8 @@ export class ProbeTracker implements SegmentHandler {
       .map(({ request }) => request);
   }
 
-  /** Returns the probes that may have reached a slave whose response was lost, or that a response hit. */
-  listSuspects(): ReadRequest[] {
+  /** Returns the probes that may have reached a slave whose response was lost, or that collided with a response. */
+  listInconclusiveProbes(): ReadRequest[] {
     const { transferMs, responseWindowMs } = this.timing;
     // A found slave that missed a probe answered it while something else was on the wire.
     const collisionTimesMs = this.probes.flatMap(({ request, sentAtMs, responseCount }) => {
@@ -151,7 +151,8 @@ export class ProbeTracker implements SegmentHandler {
       this.responseTimeMsById.set(slaveId, responseTimeMs);
       this.listener.onResponse({ request, result, responseTimeMs });
     }
-    if (++probe.responseCount === 2) {
+    probe.responseCount++;
+    if (probe.responseCount === 2) {
       this.listener.onSharedId(slaveId);
     }
   }

@@ -14,9 +14,9 @@ import type { ScanContext } from './ScanRunner';
 const TIMER_MARGIN_MS = 2;
 /** Bounds the time that collisions add to a pass. */
 const MAX_REPEAT_COUNT = 6;
-/** The slow probes of one ID that must all be garbled before it is reported. */
+/** The slow probes of one ID that must all be corrupt before it is reported. */
 const RECHECK_COUNT = 3;
-/** A probe of a distant ID shows whether the garbled bytes depend on the ID at all. */
+/** A probe of a distant ID shows whether the corrupt bytes depend on the ID at all. */
 const CONTROL_ID_OFFSET = 123;
 
 export interface ProberListener extends ProbeListener {
@@ -28,7 +28,7 @@ export interface ProberListener extends ProbeListener {
   onLineNoise(): void;
 }
 
-/** Sends probes at one serial setting and reads what comes back, from construction until close(). */
+/** Sends probes at one serial setting and reads the responses, from construction until close(). */
 export class Prober {
   private readonly tracker: ProbeTracker;
   private readonly reader: FrameReader;
@@ -62,16 +62,18 @@ export class Prober {
     }
   }
 
-  /** The second look: repeats, one at a time, each probe that may have been garbled or answered garbled. */
-  async recheckSuspects(): Promise<void> {
+  /** Repeats, one at a time, each probe whose request or response may have been corrupted. */
+  async recheckProbes(): Promise<void> {
     const { listener, tracker } = this;
     this.reader.flush();
     const recheckedRequests = new Set<ReadRequest>();
     while (!this.context.signal.aborted) {
       const request = [
-        ...tracker.listUnconfirmed(),
-        ...(listener.isLineNoisy() ? [] : tracker.listSuspects()),
-      ].find((suspect) => !recheckedRequests.has(suspect) && !listener.isKnown(suspect.slaveId));
+        ...tracker.listUnconfirmedProbes(),
+        ...(listener.isLineNoisy() ? [] : tracker.listInconclusiveProbes()),
+      ].find(
+        (candidate) => !recheckedRequests.has(candidate) && !listener.isKnown(candidate.slaveId),
+      );
       if (request === undefined) {
         return;
       }
@@ -104,7 +106,7 @@ export class Prober {
       return;
     }
     const request = this.tracker
-      .listCollided(this.context.clock.getMonotonicMs())
+      .listCollidedProbes(this.context.clock.getMonotonicMs())
       .find(
         (collided) => !repeatedRequests.has(collided) && !this.listener.isKnown(collided.slaveId),
       );
@@ -127,23 +129,24 @@ export class Prober {
 
   private async recheckProbe(request: ReadRequest): Promise<void> {
     for (let count = 0; count < RECHECK_COUNT; count++) {
-      if (!(await this.isAnsweredGarbled(request))) {
+      if (!(await this.probeForNoise(request))) {
         return;
       }
     }
     const controlId = ((request.slaveId + CONTROL_ID_OFFSET) % MAX_SLAVE_ID) + MIN_SLAVE_ID;
-    if (await this.isAnsweredGarbled({ ...request, slaveId: controlId })) {
+    if (await this.probeForNoise({ ...request, slaveId: controlId })) {
       this.listener.onLineNoise();
     } else if (!this.context.signal.aborted) {
       this.listener.onSharedId(request.slaveId);
     }
   }
 
-  private async isAnsweredGarbled(request: ReadRequest): Promise<boolean> {
+  /** Resolves to true if only unreadable bytes follow request. */
+  private async probeForNoise(request: ReadRequest): Promise<boolean> {
     const { clock, signal } = this.context;
     await this.sendProbe(request);
     await waitForDelay(clock, this.timing.responseWindowMs, signal);
     this.reader.flush();
-    return !signal.aborted && this.tracker.isLatestProbeGarbled();
+    return !signal.aborted && this.tracker.hasNoiseAfterLatestProbe();
   }
 }

@@ -158,9 +158,9 @@ export class RegisterScanner {
     if (reader === null) {
       return;
     }
-    const verdict = reader.singleReadCheck.getVerdict();
+    const classification = reader.singleReadCheck.getClassification();
     const showsSingleReads =
-      verdict === 'real' || (verdict === 'undecided' && status === 'finished');
+      classification === 'real' || (classification === 'undecided' && status === 'finished');
     const registers = this.hasUnpublishedValues
       ? [...this.results.values()]
           .filter(({ isSingleRead }) => showsSingleReads || !isSingleRead)
@@ -174,7 +174,7 @@ export class RegisterScanner {
       failedAddressCount: reader.failedAddressCount,
       hasResponse: reader.hasValues || reader.hasExceptions,
       isTableUnsupported: reader.isTableUnsupported,
-      hasConstantSingleReads: verdict === 'constant',
+      hasConstantSingleReads: classification === 'constant',
     });
   }
 }

@@ -1,6 +1,6 @@
 /**
  * Some meters, such as Eastron's, answer every one-register read with the same constant, at any
- * address. This collects the evidence for and against such a constant.
+ * address. This detects such a constant from the results of one-register reads.
  */
 export class SingleReadCheck {
   private readonly addresses = new Set<number>();
@@ -10,18 +10,18 @@ export class SingleReadCheck {
   /** value is null if the read was refused. */
   addResult(address: number, value: number | null): void {
     this.addresses.add(address);
-    // Unused registers read as zero, so equal zeros are no evidence of a constant.
+    // Unused registers read as zero, so equal zeros do not indicate a constant.
     const isConstant = value !== 0 && (this.constant === undefined || this.constant === value);
     this.constant = isConstant ? value : null;
   }
 
   /** Returns the value of the only address read so far, if it could be the constant. */
-  getLoneValue(): number | null {
+  getUnverifiedValue(): number | null {
     return this.addresses.size === 1 ? (this.constant ?? null) : null;
   }
 
   /** undecided: only one address has been read. */
-  getVerdict(): 'real' | 'undecided' | 'constant' {
+  getClassification(): 'real' | 'undecided' | 'constant' {
     if (this.constant === null) {
       return 'real';
     }

@@ -23,7 +23,7 @@ function roundDownToPair(length: number): number {
   return Math.max(PAIR_LENGTH, length - (length % PAIR_LENGTH));
 }
 
-/** Finds the addresses that answer in one table of one slave. It remembers how the slave behaves. */
+/** Finds the addresses that answer in one table of one slave. Its observations persist across readRange calls. */
 export class TableReader {
   readonly singleReadCheck = new SingleReadCheck();
   hasValues = false;
@@ -53,7 +53,8 @@ export class TableReader {
     const maxLength = roundDownToPair(getMaxReadQuantity(this.table.fc));
     let length = initialLength;
     let wasRefused = false;
-    for (let address = range.min; address <= range.max && !this.isTableUnsupported;) {
+    let address = range.min;
+    while (address <= range.max && !this.isTableUnsupported) {
       const quantity = Math.min(length, range.max - address + 1);
       const result = await this.readBlock(context, address, quantity);
       if (result.status === 'cancelled') {
@@ -79,12 +80,12 @@ export class TableReader {
     }
   }
 
-  /** Checks a lone one-register read against a second one, of an address that holds another value. */
+  /** Checks the only one-register read against a second one, of an address that holds another value. */
   async verifySingleRead(context: ScanContext): Promise<void> {
     const { singleReadCheck, referenceBlock } = this;
-    const loneValue = singleReadCheck.getLoneValue();
-    const index = referenceBlock?.values.findIndex((value) => value !== loneValue) ?? -1;
-    if (loneValue === null || referenceBlock === null || index === -1) {
+    const unverifiedValue = singleReadCheck.getUnverifiedValue();
+    const index = referenceBlock?.values.findIndex((value) => value !== unverifiedValue) ?? -1;
+    if (unverifiedValue === null || referenceBlock === null || index === -1) {
       return;
     }
     const address = referenceBlock.address + index;

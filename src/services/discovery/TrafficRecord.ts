@@ -40,8 +40,10 @@ export class TrafficRecord {
   private readonly ranges = new Map<string, ObservedRange>();
 
   addExchange(exchange: ObservedExchange, ts: number): void {
-    const entry = { id: this.nextEntryId++, ts, ...exchange };
-    if (this.entries.push(entry) === MAX_TRAFFIC_ENTRY_COUNT + TRIM_BATCH_LENGTH) {
+    const entry = { id: this.nextEntryId, ts, ...exchange };
+    this.nextEntryId++;
+    this.entries.push(entry);
+    if (this.entries.length === MAX_TRAFFIC_ENTRY_COUNT + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(TRIM_BATCH_LENGTH);
     }
     if (entry.status === 'unreadable') {

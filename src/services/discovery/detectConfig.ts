@@ -64,12 +64,12 @@ export async function detectConfig(
   for (let round = 0; round < ROUND_COUNT; round++) {
     for (const config of configs) {
       const isApplied = await services.connection.setConfig(config);
-      const verdict = isApplied ? await sampleTraffic(services, signal) : 'unreadable';
-      silentConfigCount = verdict === 'silent' ? silentConfigCount + 1 : 0;
+      const classification = isApplied ? await sampleTraffic(services, signal) : 'unreadable';
+      silentConfigCount = classification === 'silent' ? silentConfigCount + 1 : 0;
       if (signal.aborted || silentConfigCount === MAX_SILENT_CONFIG_COUNT) {
         return null;
       }
-      if (verdict === 'readable') {
+      if (classification === 'readable') {
         return config;
       }
     }

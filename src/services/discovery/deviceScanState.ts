@@ -36,7 +36,7 @@ export interface DeviceScanState {
   position: ScanPosition;
   /** In the order found. */
   devices: FoundDevice[];
-  /** IDs whose responses stayed garbled, or came twice. */
+  /** IDs whose responses stayed corrupt, or came twice. */
   sharedIds: SlaveLocation[];
   /** True after noise or another master's bytes, which can hide a response. */
   hasForeignTraffic: boolean;

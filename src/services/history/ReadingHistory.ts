@@ -35,7 +35,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
     );
   }
 
-  /** The window ends with the latest attempt to read any of registers, so it stands still after a stop. */
+  /** The window ends with the latest attempt to read any of registers, so it does not advance after a stop. */
   getTrend(profileId: string, registers: RegisterDef[], window: TrendWindow): Trend {
     const histories = registers.map(({ id }) =>
       profileId === this.profileId ? this.histories.get(id) : undefined,

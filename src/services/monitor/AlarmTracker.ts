@@ -31,7 +31,8 @@ export class AlarmTracker {
     private readonly services: Pick<CoreServices, 'clock' | 'connection' | 'trafficLog'>,
     poller: Poller,
   ) {
-    this.alarmCount = this.countStore = new ThrottledStore(services.clock, 0);
+    this.countStore = new ThrottledStore(services.clock, 0);
+    this.alarmCount = this.countStore;
     poller.on('start', (profile) => {
       this.lastAlarms.clear();
       this.loadLimits(profile);

@@ -34,7 +34,7 @@ export class PollSession {
   private readonly lateResults = new Map<number, FailedResult>();
   /** Maps the result of each refused trial to its slave ID. */
   private readonly refusedTrials = new WeakMap<ReadResult, number>();
-  private hasTimeoutInCycle = false;
+  private hasFailureInCycle = false;
   /** The registers whose latest read got no valid response. */
   private readonly failedIds = new Set<string>();
   private newFailureAtMs = -Infinity;
@@ -59,11 +59,12 @@ export class PollSession {
   async runCycles(signal: AbortSignal): Promise<void> {
     const { clock } = this.services;
     const { pollMs } = this.profile;
-    this.watchQueue(signal);
+    this.subscribeToQueue(signal);
     try {
-      for (let dueMs = clock.getMonotonicMs(); !signal.aborted;) {
+      let dueMs = clock.getMonotonicMs();
+      while (!signal.aborted) {
         await this.runCycle(signal);
-        // Counting from the previous due time prevents drift; a slow cycle skips its missed turns.
+        // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
         dueMs = Math.max(
           dueMs + pollMs,
           clock.getMonotonicMs(),
@@ -78,7 +79,7 @@ export class PollSession {
     }
   }
 
-  private watchQueue(signal: AbortSignal): void {
+  private subscribeToQueue(signal: AbortSignal): void {
     const { requestQueue } = this.services;
     const subscriptions = [
       requestQueue.on('transmit', (_bytes, request) => {
@@ -111,9 +112,9 @@ export class PollSession {
         }
       },
     };
-    this.hasTimeoutInCycle = false;
+    this.hasFailureInCycle = false;
     for (const slave of this.slaves) {
-      if (slave.isDue() || !this.slaves.some((other) => other.isAnswering())) {
+      if (slave.isDue() || !this.slaves.some((other) => other.isResponding())) {
         await slave.pollRegisters(context);
       }
     }
@@ -121,7 +122,7 @@ export class PollSession {
       return;
     }
     const cycleMs = Math.round(clock.getMonotonicMs() - startMs);
-    const isOverrun = cycleMs > this.profile.pollMs && !this.hasTimeoutInCycle;
+    const isOverrun = cycleMs > this.profile.pollMs && !this.hasFailureInCycle;
     this.output.statistics.changeState((state) => ({
       ...state,
       cycleMs,
@@ -144,7 +145,7 @@ export class PollSession {
     }
     const result = isUnanswered(outcome) ? (this.lateResults.get(slaveId) ?? outcome) : outcome;
     this.lateResults.delete(slaveId);
-    this.hasTimeoutInCycle ||= 'diagnosis' in result;
+    this.hasFailureInCycle ||= 'diagnosis' in result;
     if (isTrial && isPossibleRefusal(result)) {
       this.refusedTrials.set(result, slaveId);
       this.output.statistics.changeState((state) => countRefusedTrials(state, slaveId, 1));

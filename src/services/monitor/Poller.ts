@@ -56,8 +56,10 @@ export class Poller extends EventEmitter<PollerEvents> {
   constructor(private readonly services: BusServices) {
     super();
     const { clock, connection, lifecycle, requestQueue } = services;
-    this.readings = this.readingStore = new ReadingStore(clock);
-    this.statistics = this.statisticsStore = new ThrottledStore(clock, EMPTY_LINK_STATISTICS);
+    this.readingStore = new ReadingStore(clock);
+    this.readings = this.readingStore;
+    this.statisticsStore = new ThrottledStore(clock, EMPTY_LINK_STATISTICS);
+    this.statistics = this.statisticsStore;
     requestQueue.on('interrupted', (reason) => {
       if (reason === 'background') {
         this.pause();

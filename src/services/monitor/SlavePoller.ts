@@ -9,10 +9,10 @@ import { getRangeKey, TablePlan, type PolledRead } from './TablePlan';
 
 const SILENT_SLAVE_RETRY_MS = 5000;
 const IGNORED_VALUE_RETRY_MS = 30000;
-/** No search starts later than this into a slave's turn, so that other values keep updating. */
-const SEARCH_BUDGET_MS = 8000;
-/** How long to believe a refusal of a read that used to work. */
-const DOUBTFUL_REFUSAL_LIFETIME_MS = 60000;
+/** No search starts later than this into a SlaveCycle, so that other values keep updating. */
+const SEARCH_TIME_LIMIT_MS = 8000;
+/** The lifetime of a refusal of a read that was accepted before. */
+const TEMPORARY_REFUSAL_LIFETIME_MS = 60000;
 /** Its multiples, modulo 1, spread evenly over a list of any length. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
@@ -24,19 +24,19 @@ export interface CycleContext {
 }
 
 /** One slave's part of one cycle. */
-interface Turn extends CycleContext {
+interface SlaveCycle extends CycleContext {
   searchDeadlineMs: number;
-  hasAnswer: boolean;
+  hasResponse: boolean;
 }
 
 type ReadOutcome = 'published' | 'replanned' | 'slaveSilent';
 
-/** Reads the registers of one slave, and tells a refused read from a silent slave. */
+/** Reads the registers of one slave, and distinguishes a refused read from a silent slave. */
 export class SlavePoller {
   private readonly plans: TablePlan[];
-  /** The latest request that was answered; repeating it shows whether the slave is still there. */
+  /** The latest request that was answered; repeating it shows whether the slave still responds. */
   private controlRequest: ReadRequest | null = null;
-  private silentTurnCount = 0;
+  private silentCycleCount = 0;
   private retryAtMs = -Infinity;
   private ignoredRetryCount = 0;
   private ignoredRetryAtMs = -Infinity;
@@ -49,54 +49,59 @@ export class SlavePoller {
     this.plans = tables.map((table) => new TablePlan(table));
   }
 
-  isAnswering(): boolean {
-    return this.silentTurnCount === 0;
+  isResponding(): boolean {
+    return this.silentCycleCount === 0;
   }
 
   /** False for a while after the slave was silent twice in a row. */
   isDue(): boolean {
-    return this.silentTurnCount < 2 || this.clock.getMonotonicMs() >= this.retryAtMs;
+    return this.silentCycleCount < 2 || this.clock.getMonotonicMs() >= this.retryAtMs;
   }
 
   async pollRegisters(context: CycleContext): Promise<void> {
     const nowMs = this.clock.getMonotonicMs();
-    const turn = { ...context, searchDeadlineMs: nowMs + SEARCH_BUDGET_MS, hasAnswer: false };
-    // After one lost response, a slave that has answered before simply gets its usual reads.
-    const needsProbe = this.silentTurnCount > (this.controlRequest === null ? 0 : 1);
-    if (needsProbe && !(await this.probeSlave(turn))) {
+    const cycle = {
+      ...context,
+      searchDeadlineMs: nowMs + SEARCH_TIME_LIMIT_MS,
+      hasResponse: false,
+    };
+    // After one lost response, a slave that has answered before gets its planned reads and no probe.
+    const needsProbe = this.silentCycleCount > (this.controlRequest === null ? 0 : 1);
+    if (needsProbe && !(await this.probeSlave(cycle))) {
       return;
     }
     for (const plan of this.plans) {
       plan.removeExpiredRefusals(nowMs);
-      if (!(await this.pollTable(turn, plan))) {
+      if (!(await this.pollTable(cycle, plan))) {
         return;
       }
     }
-    this.silentTurnCount = 0;
-    await this.retryIgnoredValue(turn);
+    this.silentCycleCount = 0;
+    await this.retryIgnoredValue(cycle);
   }
 
   /** Reads one value, another each time, as the slave may ignore merged reads or some addresses. */
-  private async probeSlave(turn: Turn): Promise<boolean> {
+  private async probeSlave(cycle: SlaveCycle): Promise<boolean> {
     const requests = this.plans.flatMap((plan) =>
       (plan.reads.length > 0 ? plan.reads : plan.ignoredReads)
         .flatMap(({ parts }) => parts)
         .map((part) => this.createRequest(plan, part)),
     );
-    const index = Math.floor(((this.silentTurnCount * GOLDEN_RATIO) % 1) * requests.length);
-    const result = await this.sendRequest(turn, requests[index]);
+    const index = Math.floor(((this.silentCycleCount * GOLDEN_RATIO) % 1) * requests.length);
+    const result = await this.sendRequest(cycle, requests[index]);
     if (isUnanswered(result)) {
-      this.markSilent(turn, result);
+      this.markSilent(cycle, result);
     }
-    return turn.hasAnswer;
+    return cycle.hasResponse;
   }
 
   /** Resolves to false if the slave is silent. */
-  private async pollTable(turn: Turn, plan: TablePlan): Promise<boolean> {
+  private async pollTable(cycle: SlaveCycle, plan: TablePlan): Promise<boolean> {
     const publishedKeys = new Set<string>();
     let pendingReads = [...plan.reads];
-    for (let read = pendingReads.shift(); read; read = pendingReads.shift()) {
-      const outcome = await this.pollRead(turn, plan, read);
+    while (pendingReads.length > 0) {
+      const [read] = pendingReads.splice(0, 1);
+      const outcome = await this.pollRead(cycle, plan, read);
       if (outcome === 'slaveSilent') {
         return false;
       }
@@ -108,14 +113,18 @@ export class SlavePoller {
     return true;
   }
 
-  private async pollRead(turn: Turn, plan: TablePlan, read: PolledRead): Promise<ReadOutcome> {
+  private async pollRead(
+    cycle: SlaveCycle,
+    plan: TablePlan,
+    read: PolledRead,
+  ): Promise<ReadOutcome> {
     const isUntried = !plan.wasAccepted(read) && !plan.isKnownRefusal(read);
-    const result = await this.sendRequest(turn, this.createRequest(plan, read), isUntried);
+    const result = await this.sendRequest(cycle, this.createRequest(plan, read), isUntried);
     if (isUnanswered(result)) {
-      // A silent slave may cost only one timeout, so the control needs a reason to expect an answer.
-      if (!(turn.hasAnswer || isUntried) || !(await this.sendControlRequest(turn))) {
+      // A silent slave may cost only one timeout, so the control request is sent only if a response is likely.
+      if (!(cycle.hasResponse || isUntried) || !(await this.sendControlRequest(cycle))) {
         plan.countRefusal(read);
-        this.markSilent(turn, result);
+        this.markSilent(cycle, result);
         return 'slaveSilent';
       }
     }
@@ -124,12 +133,12 @@ export class SlavePoller {
     } else if (
       isPossibleRefusal(result) &&
       plan.countRefusal(read) &&
-      this.clock.getMonotonicMs() < turn.searchDeadlineMs &&
-      (await this.learnRefusal(turn, plan, read))
+      this.clock.getMonotonicMs() < cycle.searchDeadlineMs &&
+      (await this.confirmRefusal(cycle, plan, read))
     ) {
       return 'replanned';
     }
-    publishRead(turn, read, result);
+    publishRead(cycle, read, result);
     return 'published';
   }
 
@@ -138,10 +147,14 @@ export class SlavePoller {
    * from the slave in between. Trial values are not published: some meters answer a one-register
    * read with a constant.
    */
-  private async learnRefusal(turn: Turn, plan: TablePlan, read: PolledRead): Promise<boolean> {
-    const lifetimeMs = plan.wasAccepted(read) ? DOUBTFUL_REFUSAL_LIFETIME_MS : Infinity;
+  private async confirmRefusal(
+    cycle: SlaveCycle,
+    plan: TablePlan,
+    read: PolledRead,
+  ): Promise<boolean> {
+    const lifetimeMs = plan.wasAccepted(read) ? TEMPORARY_REFUSAL_LIFETIME_MS : Infinity;
     const sendTrial = async (range: AddressRange): Promise<ReadResult> => {
-      const result = await this.sendRequest(turn, this.createRequest(plan, range), true);
+      const result = await this.sendRequest(cycle, this.createRequest(plan, range), true);
       if (result.status === 'ok') {
         plan.recordAcceptance(read, range);
       }
@@ -150,7 +163,7 @@ export class SlavePoller {
     const refusal = await locateRefusal(read.parts, async (range) =>
       isPossibleRefusal(await sendTrial(range)),
     );
-    if (!(await this.sendControlRequest(turn, true))) {
+    if (!(await this.sendControlRequest(cycle, true))) {
       return false;
     }
     const result = await sendTrial(refusal);
@@ -163,41 +176,42 @@ export class SlavePoller {
     plan.addRefusal(read, { ...refusal, isSilent: isUnanswered(result), expiresAtMs });
     if (refusal.cause === 'value') {
       const values = read.values.filter((value) => getRangeKey(value) === getRangeKey(refusal));
-      publishRead(turn, { ...read, values }, result);
+      publishRead(cycle, { ...read, values }, result);
       this.ignoredRetryAtMs = nowMs + IGNORED_VALUE_RETRY_MS;
     }
     return true;
   }
 
-  private async retryIgnoredValue(turn: Turn): Promise<void> {
+  private async retryIgnoredValue(cycle: SlaveCycle): Promise<void> {
     const ignored = this.plans.flatMap((plan) => plan.ignoredReads.map((read) => ({ plan, read })));
     if (ignored.length === 0 || this.clock.getMonotonicMs() < this.ignoredRetryAtMs) {
       return;
     }
-    const { plan, read } = ignored[this.ignoredRetryCount++ % ignored.length];
-    const result = await this.sendRequest(turn, this.createRequest(plan, read));
+    const { plan, read } = ignored[this.ignoredRetryCount % ignored.length];
+    this.ignoredRetryCount++;
+    const result = await this.sendRequest(cycle, this.createRequest(plan, read));
     if (result.status === 'ok') {
       plan.recordAcceptance(read);
     } else {
       this.ignoredRetryAtMs = this.clock.getMonotonicMs() + IGNORED_VALUE_RETRY_MS;
     }
-    publishRead(turn, read, result);
+    publishRead(cycle, read, result);
   }
 
   /** Resolves to true if the slave answers. */
-  private async sendControlRequest(turn: Turn, isTrial = false): Promise<boolean> {
+  private async sendControlRequest(cycle: SlaveCycle, isTrial = false): Promise<boolean> {
     const request = this.controlRequest;
-    return request !== null && !isUnanswered(await this.sendRequest(turn, request, isTrial));
+    return request !== null && !isUnanswered(await this.sendRequest(cycle, request, isTrial));
   }
 
   private async sendRequest(
-    turn: Turn,
+    cycle: SlaveCycle,
     request: ReadRequest,
     isTrial = false,
   ): Promise<ReadResult> {
-    const result = await turn.sendRead(request, isTrial);
+    const result = await cycle.sendRead(request, isTrial);
     if (!isUnanswered(result)) {
-      turn.hasAnswer = true;
+      cycle.hasResponse = true;
       this.controlRequest = request;
     }
     return result;
@@ -207,10 +221,10 @@ export class SlavePoller {
     return { slaveId: this.slave.slaveId, fc, address, quantity, values: null };
   }
 
-  private markSilent(turn: Turn, result: ReadResult): void {
-    this.silentTurnCount++;
+  private markSilent(cycle: SlaveCycle, result: ReadResult): void {
+    this.silentCycleCount++;
     this.retryAtMs = this.clock.getMonotonicMs() + SILENT_SLAVE_RETRY_MS;
-    turn.publishResult(this.slave.registers, 0, result);
+    cycle.publishResult(this.slave.registers, 0, result);
   }
 }
 

@@ -10,9 +10,9 @@ import type { ReadFunctionCode } from '../../modbus/request';
 import type { PolledTable, PolledValue } from '../../models/monitor/pollPlan';
 import type { Refusal } from './locateRefusal';
 
-/** A read that has worked is only taken apart after this many refusals in a row. */
+/** A read that was accepted before is split only after this many consecutive refusals. */
 const MAX_REFUSAL_COUNT = 3;
-/** This many refusals of one cause, with no counterexample, are taken as a rule of the slave. */
+/** This many refusals of one cause, with no counterexample, become a limit for the whole table. */
 const RULE_REFUSAL_COUNT = 3;
 
 export type PolledRead = PlannedRead<PolledValue>;
@@ -132,7 +132,12 @@ export class TablePlan {
     }
     const readableValues: PolledValue[] = [];
     for (const value of this.table.values) {
-      (refusedReads.get(getRangeKey(value))?.values ?? readableValues).push(value);
+      const refusedRead = refusedReads.get(getRangeKey(value));
+      if (refusedRead) {
+        refusedRead.values.push(value);
+      } else {
+        readableValues.push(value);
+      }
     }
     const separateReads = [...refusedReads.values()];
     this.reads = [

@@ -7,7 +7,7 @@ import {
 } from '../../modbus/readPlan';
 
 /** How many of a read's widest gaps are tried before the general search. */
-const SUSPECTED_GAP_COUNT = 3;
+const CANDIDATE_GAP_COUNT = 3;
 
 /** A short range that a slave refuses, and what it objects to. */
 export interface Refusal extends AddressRange {
@@ -17,20 +17,20 @@ export interface Refusal extends AddressRange {
   splitAddress?: number;
 }
 
-type RefusalTest = (range: AddressRange) => Promise<boolean>;
+type RefusalPredicate = (range: AddressRange) => Promise<boolean>;
 
 /**
  * Returns the neighbours around the widest gaps, which are the most likely to be unmapped. The
  * narrowest gap comes first, because it shows whether the slave accepts any gap.
  */
-function selectSuspectedPairs(parts: AddressRange[]): AddressRange[][] {
+function selectCandidatePairs(parts: AddressRange[]): AddressRange[][] {
   const pairs = parts
     .slice(1)
     .map((part, index) => ({ pair: [parts[index], part], gap: getGapLength(parts[index], part) }))
     .filter(({ gap }) => gap > 0)
     .sort((first, second) => second.gap - first.gap)
     .map(({ pair }) => pair);
-  return [...pairs.slice(-1), ...pairs.slice(0, -1).slice(0, SUSPECTED_GAP_COUNT)];
+  return [...pairs.slice(-1), ...pairs.slice(0, -1).slice(0, CANDIDATE_GAP_COUNT)];
 }
 
 /** Joins one-register parts at addresses 2n and 2n + 1, because some meters refuse an odd address or quantity. */
@@ -50,7 +50,7 @@ function joinEvenPairs(parts: AddressRange[]): AddressRange[] {
 /** Grows from the short end, because an accepted read is quick and a refused one may cost a timeout. */
 async function findShortestRefusedPrefix(
   parts: AddressRange[],
-  isRefused: RefusalTest,
+  isRefused: RefusalPredicate,
 ): Promise<AddressRange[]> {
   let acceptedCount = 0;
   let refusedCount = parts.length;
@@ -66,7 +66,7 @@ async function findShortestRefusedPrefix(
   return parts.slice(0, refusedCount);
 }
 
-async function searchParts(parts: AddressRange[], isRefused: RefusalTest): Promise<Refusal> {
+async function searchParts(parts: AddressRange[], isRefused: RefusalPredicate): Promise<Refusal> {
   const prefix = await findShortestRefusedPrefix(parts, isRefused);
   const lastRange = joinRanges(prefix.slice(-1));
   if (prefix.length === 1 || (await isRefused(lastRange))) {
@@ -84,16 +84,16 @@ async function searchParts(parts: AddressRange[], isRefused: RefusalTest): Promi
 /** Finds one reason why the read of parts was refused. It only tests whole values inside that read. */
 export async function locateRefusal(
   parts: AddressRange[],
-  isRefused: RefusalTest,
+  isRefused: RefusalPredicate,
 ): Promise<Refusal> {
-  let suspects = joinEvenPairs(parts);
-  for (const pair of suspects.length > 2 ? selectSuspectedPairs(suspects) : []) {
+  let candidates = joinEvenPairs(parts);
+  for (const pair of candidates.length > 2 ? selectCandidatePairs(candidates) : []) {
     if (await isRefused(joinRanges(pair))) {
-      suspects = pair;
+      candidates = pair;
       break;
     }
   }
-  const refusal = await searchParts(suspects, isRefused);
+  const refusal = await searchParts(candidates, isRefused);
   if (refusal.cause !== 'value') {
     return refusal;
   }

@@ -8,6 +8,9 @@ import type { Platform } from '../../platform/Platform';
 import { copyCompleteRows, inspectTail } from './csvFile';
 
 const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
+/** createFileName includes the time to the second. */
+const FILE_NAME_RESOLUTION_MS = 1000;
+
 type RecordingMetadata = z.infer<typeof metadataSchema>;
 
 export interface Recording extends FileInfo {
@@ -100,7 +103,7 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
   }
 
   private async findUnusedName({ profileName, startedAt }: RecordingMetadata): Promise<string> {
-    for (let epochMs = startedAt; ; epochMs += 1000) {
+    for (let epochMs = startedAt; ; epochMs += FILE_NAME_RESOLUTION_MS) {
       const name = createFileName(profileName, epochMs, 'csv');
       if (!(await this.platform.recordingFiles.hasFile(name)) && !this.openNames.has(name)) {
         return name;

@@ -43,7 +43,8 @@ export async function copyCompleteRows(
   name: string,
 ): Promise<void> {
   await cacheFiles.writeText(name, '');
-  for (let offset = 0; ;) {
+  let offset = 0;
+  while (true) {
     const chunk = await recordingFiles.readBytes(name, offset, COPY_CHUNK_BYTES);
     const rows = chunk.slice(0, chunk.lastIndexOf(LINE_FEED) + 1);
     await cacheFiles.appendBytes(name, rows);

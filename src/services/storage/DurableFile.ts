@@ -29,7 +29,7 @@ export class DurableFile<Content> {
     this.previousName = `${name}.prev`;
   }
 
-  /** Completes an interrupted save and sets an unreadable file aside. Rejects if it cannot rename a file. */
+  /** Completes an interrupted save and renames an unreadable file to NAME.bak. Rejects if it cannot rename a file. */
   async load(): Promise<LoadedFile<Content>> {
     const loadedFile = await this.recoverFile();
     this.canOverwrite = true;
@@ -70,13 +70,19 @@ export class DurableFile<Content> {
       backupName = await this.findUnusedBackupName();
       await files.renameFile(name, backupName);
     }
-    for (const candidateName of [this.temporaryName, this.previousName]) {
-      if (content === null && (content = await this.readContent(candidateName)) !== null) {
-        await files.renameFile(candidateName, name);
-      }
-    }
+    content ??= await this.restoreCopy(this.temporaryName);
+    content ??= await this.restoreCopy(this.previousName);
     this.isRecovered = true;
     return { content, backupName };
+  }
+
+  /** If copyName has valid content, renames it to NAME and resolves to that content. */
+  private async restoreCopy(copyName: string): Promise<Content | null> {
+    const content = await this.readContent(copyName);
+    if (content !== null) {
+      await this.files.renameFile(copyName, this.name);
+    }
+    return content;
   }
 
   /** Resolves to null if the file is missing, unreadable or invalid. */

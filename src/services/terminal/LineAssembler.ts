@@ -1,7 +1,7 @@
 import { MAX_FRAME_LENGTH } from '../../modbus/limits';
 import {
   isText,
-  TEXT_CHARACTER,
+  TEXT_CHARACTER_SOURCE,
   trimPartialCharacter,
   type ByteString,
 } from '../../models/terminal/byteString';
@@ -18,10 +18,10 @@ const TEXT_SILENCE_MS = 1000;
 /** 0D and 0A also occur in binary frames, so they end a line only in the context of text. */
 const LINE_END_PATTERN = new RegExp(
   [
-    String.raw`^(?:${TEXT_CHARACTER}+|\r)\r*\n`,
+    String.raw`^(?:${TEXT_CHARACTER_SOURCE}+|\r)\r*\n`,
     // A CR may be half of CRLF, and a leading LF may be slave ID 10: the next byte decides.
-    String.raw`^${TEXT_CHARACTER}*\r+(?=${TEXT_CHARACTER})`,
-    String.raw`^\n(?=[\r\n]|${TEXT_CHARACTER})`,
+    String.raw`^${TEXT_CHARACTER_SOURCE}*\r+(?=${TEXT_CHARACTER_SOURCE})`,
+    String.raw`^\n(?=[\r\n]|${TEXT_CHARACTER_SOURCE})`,
     // Text that follows noise, or is not UTF-8.
     String.raw`[ -~]\r\n|[ -~]{8}\n`,
   ].join('|'),
@@ -73,14 +73,14 @@ export class LineAssembler {
     this.emitCompleteLines();
   }
 
-  /** While true, neither silence nor a line ending ends the open line, so takeFrame finds a frame whole. */
+  /** While true, neither silence nor a line ending ends the open line, so extractFrame finds a frame whole. */
   setResponseDue(isResponseDue: boolean): void {
     this.isResponseDue = isResponseDue;
     this.emitCompleteLines();
   }
 
   /** Gives frame a line of its own, if the open line contains it. The last copy counts: an echo comes first. */
-  takeFrame(frame: ByteString, details: Pick<LogEntry, 'note' | 'isWarning'>): void {
+  extractFrame(frame: ByteString, details: Pick<LogEntry, 'note' | 'isWarning'>): void {
     const index = this.openBytes.lastIndexOf(frame);
     if (index !== -1) {
       this.emitLine(index);

@@ -61,7 +61,10 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
     );
   }
 
-  getState = (): readonly LogEntry[] => (this.snapshot ??= this.getEntries());
+  getState = (): readonly LogEntry[] => {
+    this.snapshot ??= this.getEntries();
+    return this.snapshot;
+  };
 
   subscribe = (listener: () => void): Unsubscribe => this.events.on('change', listener);
 
@@ -72,7 +75,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
       return this.entries.slice(-this.logLimit);
     }
     const entries = this.entries.slice(1 - this.logLimit);
-    entries.push({ ...openLine, dir: 'rx', id: this.nextId++ });
+    entries.push({ ...openLine, dir: 'rx', id: this.allocateId() });
     return entries;
   }
 
@@ -118,7 +121,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
 
   private addResult(request: ModbusRequest, result: ModbusResult): void {
     if ('frame' in result) {
-      this.assembler.takeFrame(latin1toString(result.frame), {
+      this.assembler.extractFrame(latin1toString(result.frame), {
         note: describeResponse(request, result),
         isWarning: result.status === 'exception',
       });
@@ -133,7 +136,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   }
 
   private addIgnoredFrame(frame: Uint8Array): void {
-    this.assembler.takeFrame(latin1toString(frame), {
+    this.assembler.extractFrame(latin1toString(frame), {
       note: `Ignored: this frame from slave ${frame[0]} does not answer the request`,
       isWarning: true,
     });
@@ -157,13 +160,19 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
     let remainingBytes = entry.bytes;
     do {
       const bytes = limitLineLength(remainingBytes);
-      this.entries.push({ ...entry, bytes, id: this.nextId++ });
+      this.entries.push({ ...entry, bytes, id: this.allocateId() });
       remainingBytes = remainingBytes.slice(bytes.length);
     } while (remainingBytes !== '');
     if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(-this.logLimit);
     }
     this.scheduleNotification();
+  }
+
+  private allocateId(): number {
+    const id = this.nextId;
+    this.nextId++;
+    return id;
   }
 
   private notifyListeners(): void {

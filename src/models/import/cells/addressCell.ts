@@ -15,15 +15,25 @@ export interface AddressCell {
   fc?: ReadFunctionCode;
 }
 
+export interface BitRange {
+  bitOffset: number;
+  bitCount: number;
+}
+
 const PLAIN_PATTERN = /^\d{1,6}$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2})[,.'’\s](\d{3})$/;
 const TABLE_PREFIX_PATTERN = /^([134]x|hr|ir)[\s:-]?(?=\d)/i;
-const NUMBER = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
-const SEPARATOR = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
+/** Captures the hex prefix, the digits and the hex suffix. */
+const NUMBER_SOURCE = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
+const SEPARATOR_SOURCE = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
+/** One number, then either a bit suffix or the other numbers of a range or list. */
 const ADDRESS_PATTERN = new RegExp(
-  `^${NUMBER}(?:(?:[.:]|[ .,]+bit ?)(\\d{1,2})|(?:${SEPARATOR}${NUMBER})+)?$`,
+  `^${NUMBER_SOURCE}(?:(?:[.:]|[ .,]+bit ?)(\\d{1,2})|(?:${SEPARATOR_SOURCE}${NUMBER_SOURCE})+)?$`,
   'i',
 );
+/** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
+const NUMERIC_TEXT_PATTERN = /\d|^[A-F]{4}H?$/;
+const BIT_RANGE_PATTERN = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
 
 /** Returns null if cell is not an address. */
 export function parseAddressCell(text: string): AddressCell | null {
@@ -41,8 +51,7 @@ export function parseAddressCell(text: string): AddressCell | null {
   }
   const [prefix = '', tableName = ''] = TABLE_PREFIX_PATTERN.exec(cell) ?? [];
   const match = ADDRESS_PATTERN.exec(cell.slice(prefix.length).replace(/^'/, ''));
-  // Words such as "DC" and "A" consist of hex digits too.
-  if (!match || !/\d|^[A-F]{4}H?$/.test(cell)) {
+  if (!match || !NUMERIC_TEXT_PATTERN.test(cell)) {
     return null;
   }
   const [, hexPrefix, digits, hexSuffix, bit, , lastDigits, lastHexSuffix] = match;
@@ -60,14 +69,18 @@ export function getAddressNumbers(
   { digits, lastDigits = digits, isMarkedHex }: AddressCell,
   isHex: boolean,
 ): { first: number; last: number } {
-  const parseDigits = (text: string): number =>
-    isHex || isMarkedHex ? parseInt(text, 16) : /\D/.test(text) ? NaN : Number(text);
+  const parseDigits = (text: string): number => {
+    if (isHex || isMarkedHex) {
+      return parseInt(text, 16);
+    }
+    return /\D/.test(text) ? NaN : Number(text);
+  };
   return { first: parseDigits(digits), last: parseDigits(lastDigits) };
 }
 
 /** Parses "3", "bit 3" or "4-7". Returns null for anything else. */
-export function parseBitCell(cell: string): { bitOffset: number; bitCount: number } | null {
-  const match = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i.exec(cell);
+export function parseBitCell(cell: string): BitRange | null {
+  const match = BIT_RANGE_PATTERN.exec(cell);
   if (!match) {
     return null;
   }

@@ -4,6 +4,8 @@ const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
 
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
 export const MAX_KEYWORD_LENGTH = 80;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
+const NON_ASCII_PATTERN = /[^ -~]+/g;
 
 /** True for an empty cell and for the usual signs that stand for one. */
 export function isBlankCell(cell: string): boolean {
@@ -19,14 +21,14 @@ function normalizeNonAsciiText(text: string): string {
 export function normalizeKeyword(cell: string): string {
   return cell
     .slice(0, MAX_KEYWORD_LENGTH)
-    .replace(/[^ -~]+/g, normalizeNonAsciiText)
+    .replace(NON_ASCII_PATTERN, normalizeNonAsciiText)
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
 }
 
 /** Normalizing the whole cell instead would turn 10² into 102. */
 export function replaceFullWidthCharacters(cell: string): string {
-  return cell.replace(/[\uFF01-\uFF5E]+/g, (text) => text.normalize('NFKC'));
+  return cell.replace(FULL_WIDTH_PATTERN, (text) => text.normalize('NFKC'));
 }
 
 export function shortenCell(cell: string): string {

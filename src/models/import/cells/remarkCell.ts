@@ -1,5 +1,5 @@
-import { parseBitCell } from './addressCell';
-import { parseValueLabels } from './valueLabelsCell';
+import { parseBitCell, type BitRange } from './addressCell';
+import { parseValueLabelsCell } from './valueLabelsCell';
 
 /** Each captures a scale in a form that parseScaleCell reads. */
 const SCALE_PATTERNS = [
@@ -22,11 +22,11 @@ export function findMentionedScale(remark: string): string | undefined {
   const scale = text.includes('1')
     ? SCALE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean)
     : undefined;
-  return scale && parseValueLabels(text) === null ? scale : undefined;
+  return scale && parseValueLabelsCell(text) === null ? scale : undefined;
 }
 
 /** Returns the part of a register that a label such as "Bit 0: Run" or "Hour (high byte)" names, if it names exactly one. */
-export function findMentionedBits(label: string): ReturnType<typeof parseBitCell> {
+export function findMentionedBits(label: string): BitRange | null {
   const bitFields = [
     ...Array.from(label.matchAll(BIT_PATTERN), ([text]) => parseBitCell(text)),
     ...Array.from(label.matchAll(BYTE_PATTERN), ([, highMark]) => ({

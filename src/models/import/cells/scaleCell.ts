@@ -1,4 +1,4 @@
-import type { ParseResult } from '../../numberText';
+import { DOUBLE_DIGIT_COUNT, type ParseResult } from '../../numberText';
 import type { ScaleMode } from '../choices';
 import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
 import { parseNumberCell, type DecimalSeparator } from './numberCell';
@@ -9,6 +9,11 @@ interface ScaleCell {
   isMultiplier: boolean;
 }
 
+export interface UnitCell {
+  unit: string;
+  scaleText?: string;
+}
+
 const FRACTION_PATTERN = /^([\d.,]*) ?[/÷] ?([\d.,]+)$/;
 const POWER_PATTERN = /^10 ?(?:\^|\*\*) ?\(?(-?\d{1,2})\)?$/;
 /** SMA's name for a number of decimals. */
@@ -17,11 +22,13 @@ const FIXED_POINT_PATTERN = /^fix(\d)$/i;
 const VARIABLE_PATTERN = /^(x|raw|value) ?(?=[x×*/÷])/i;
 const DIVIDE_PATTERN = /^div(ided?)?( by)? ?/i;
 const TIMES_PATTERN = /^[x×*] ?| ?[x×*]$/i;
+const VARIABLE_PRODUCT_PATTERN = /^(x|raw) ?\*/i;
+const SUPERSCRIPT_PATTERN = /⁻?[¹²³⁴]$/;
 
 export function parseScaleCell(cell: string, separator: DecimalSeparator): ParseResult<ScaleCell> {
   const text = cell
     .replace(FIXED_POINT_PATTERN, '10^-$1')
-    .replace(/⁻?[¹²³⁴]$/, (exponent) => `^${exponent.replace('⁻', '-').normalize('NFKC')}`)
+    .replace(SUPERSCRIPT_PATTERN, (exponent) => `^${exponent.replace('⁻', '-').normalize('NFKC')}`)
     .replace(VARIABLE_PATTERN, '')
     .replace(DIVIDE_PATTERN, '/')
     .replace(TIMES_PATTERN, '');
@@ -35,7 +42,7 @@ export function parseScaleCell(cell: string, separator: DecimalSeparator): Parse
     return dividend;
   }
   const divisor = fraction ? parseNumberCell(fraction[2], separator) : { value: 1 };
-  const isMultiplier = fraction !== null || /^(x|raw) ?\*/i.test(cell);
+  const isMultiplier = fraction !== null || VARIABLE_PRODUCT_PATTERN.test(cell);
   return divisor.error === undefined
     ? { value: { number: dividend.value / divisor.value, isMultiplier } }
     : divisor;
@@ -48,7 +55,7 @@ export function applyScaleMode(number: number, mode: ScaleMode): number {
       return number;
     case 'divide':
       // Rounding makes 1 / 0.00001 exactly 100000.
-      return Number((1 / number).toPrecision(15));
+      return Number((1 / number).toPrecision(DOUBLE_DIGIT_COUNT));
     case 'exponent':
       return Number(`1e${number}`);
     case 'decimals':
@@ -74,7 +81,7 @@ const PER_COUNT_PATTERN =
  * Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one
  * count. If the scale cannot be separated, scaleText is the whole cell, so that the row is skipped.
  */
-export function splitUnitCell(cell: string): { unit: string; scaleText?: string } {
+export function splitUnitCell(cell: string): UnitCell {
   if (!/\d/.test(cell) || cell.length > MAX_KEYWORD_LENGTH) {
     return { unit: isBlankCell(cell) ? '' : cell };
   }

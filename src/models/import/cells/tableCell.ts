@@ -18,6 +18,9 @@ const MENTION_PATTERNS: TablePatterns = {
   4: /\binput ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?4\b/,
 };
 
+/** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
+const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
+
 /** Parses a cell such as "Holding", "input_register" or "4x". */
 export function parseTableName(cell: string): ReadFunctionCode | undefined {
   const keyword = normalizeKeyword(cell.split('(')[0]).replace(/^(modbus|read)/, '');
@@ -33,6 +36,6 @@ export function findMentionedTable(text: string): ReadFunctionCode | undefined {
 
 /** Parses a cell such as "3", "FC04", "03H" or "0x03/0x06/0x10". */
 export function parseFunctionCodes(cell: string): number[] {
-  const tokens = cell.slice(0, MAX_KEYWORD_LENGTH).match(/0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi) ?? [];
+  const tokens = cell.slice(0, MAX_KEYWORD_LENGTH).match(CODE_TOKEN_PATTERN) ?? [];
   return tokens.map((token) => (/h$/i.test(token) ? parseInt(token, 16) : Number(token)));
 }

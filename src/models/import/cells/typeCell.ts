@@ -74,18 +74,23 @@ const BYTE_PATTERN = /^((u|s|i|u?int)8|s?byte$|u?sint$)/;
 /** An array, such as INT[16], which must not be taken for int16. */
 const ARRAY_PATTERN = /\[\d+\]/;
 
+/** Maps spellings to those of TYPE_NAMES: "Entier non signé 16 bits" is "uint16bit", and "IEEE 754 floating point" is "float". */
+function normalizeTypeName(cell: string): string {
+  return normalizeKeyword(cell)
+    .replace(/integer|entier/, 'int')
+    .replace(/^intnonsigne/, 'uint')
+    .replace(/^intsigne(?!d)/, 'int')
+    .replace(/(\d)bits(?!ign)/, '$1bit')
+    .replace(/ieee(754)?|ingpoint/g, '');
+}
+
 export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is 'int' | 'uint' {
   return dataType === 'int' || dataType === 'uint';
 }
 
 /** Returns null for a name that is not known. */
 export function parseTypeCell(cell: string): TypeCell | null {
-  const keyword = normalizeKeyword(cell)
-    .replace(/integer|entier/, 'int')
-    .replace(/^intnonsigne/, 'uint')
-    .replace(/^intsigne(?!d)/, 'int')
-    .replace(/(\d)bits(?!ign)/, '$1bit')
-    .replace(/ieee(754)?|ingpoint/g, '');
+  const keyword = normalizeTypeName(cell);
   const textMatch = TEXT_PATTERN.exec(keyword);
   if (textMatch) {
     return { dataType: 'string', textLength: Number(textMatch[1]) || undefined };

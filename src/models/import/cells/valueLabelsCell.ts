@@ -22,7 +22,7 @@ function splitEntries(cell: string): [string, unknown][] {
 }
 
 /** Parses "0=Off; 1=On", "0: Off 1: On" or a JSON object. Returns null for anything else. */
-export function parseValueLabels(cell: string): ValueLabels | null {
+export function parseValueLabelsCell(cell: string): ValueLabels | null {
   const labels: ValueLabels = {};
   const entries = /^[-\d{]/.test(cell) ? splitEntries(cell) : [];
   for (const [key, label] of entries) {
@@ -34,11 +34,11 @@ export function parseValueLabels(cell: string): ValueLabels | null {
   return entries.length > 0 && Object.keys(labels).length === entries.length ? labels : null;
 }
 
-/** Returns "0=Off; 1=On", or JSON where parseValueLabels would not give labels back from that. */
-export function formatValueLabels(labels: ValueLabels): string {
+/** Returns "0=Off; 1=On", or JSON where parseValueLabelsCell would not give labels back from that. */
+export function formatValueLabelsCell(labels: ValueLabels): string {
   const text = Object.entries(labels)
     .map(([value, label]) => `${value}=${label}`)
     .join('; ');
   const json = JSON.stringify(labels);
-  return JSON.stringify(parseValueLabels(text) ?? {}) === json ? text : json;
+  return JSON.stringify(parseValueLabelsCell(text) ?? {}) === json ? text : json;
 }

@@ -9,6 +9,9 @@ const FULL_ORDER_PATTERNS: [RegExp, WordOrder][] = [
   [/^(hgfe)?dcba|^wordbyte$/, 'DC_BA'],
 ];
 
+const LOW_FIRST_PATTERN = /^(little|le$|ls[wb]|low)/;
+const HIGH_FIRST_PATTERN = /^(big|be$|ms[wb]|high)/;
+
 export function getWordOrder(order: {
   isLowWordFirst: boolean;
   isLowByteFirst: boolean;
@@ -26,10 +29,10 @@ export function parseFullOrder(keyword: string): WordOrder | undefined {
 
 function parseIsLowFirst(keyword: string, headerKeyword: string): boolean | undefined {
   const isSwapFlag = headerKeyword.includes('swap');
-  if (/^(little|le$|ls[wb]|low)/.test(keyword) || (isSwapFlag && YES_PATTERN.test(keyword))) {
+  if (LOW_FIRST_PATTERN.test(keyword) || (isSwapFlag && YES_PATTERN.test(keyword))) {
     return true;
   }
-  return /^(big|be$|ms[wb]|high)/.test(keyword) || (isSwapFlag && NO_PATTERN.test(keyword))
+  return HIGH_FIRST_PATTERN.test(keyword) || (isSwapFlag && NO_PATTERN.test(keyword))
     ? false
     : undefined;
 }
@@ -39,7 +42,7 @@ interface OrderCell {
   headerKeyword: string;
 }
 
-/** Returns undefined if the order is open. A lone "little endian" is: vendors use it for CD_AB and for DC_BA. */
+/** Returns undefined if the order is ambiguous, as "little endian" alone is: vendors use it for CD_AB and for DC_BA. */
 export function parseOrderCells(word: OrderCell, byte: OrderCell): WordOrder | undefined {
   const [wordKeyword, byteKeyword] = [normalizeKeyword(word.cell), normalizeKeyword(byte.cell)];
   const fullOrder = parseFullOrder(wordKeyword) ?? parseFullOrder(byteKeyword);

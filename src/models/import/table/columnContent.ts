@@ -22,8 +22,17 @@ const SCALE_EXPRESSION_PATTERN = /^(fix\d|(x|raw|value) ?[*/] ?[\d.,]+)$/i;
 /** Headers of columns whose numbers resemble scales. */
 const NOT_A_SCALE_PATTERN =
   /step|default|initial|value|version|rate|interval|poll|scan|min|max|dead/;
+const WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
+const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
+/** A scale such as 0.1, which also parses as bit 1 of address 0. */
+const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
+/** The place value of the table prefix in a five-digit reference. */
+const MODICON_PREFIX_WEIGHT = 10_000;
 
-export function hasMostly({ values }: ColumnSample, isMatch: (cell: string) => unknown): boolean {
+export function matchesMajority(
+  { values }: ColumnSample,
+  isMatch: (cell: string) => unknown,
+): boolean {
   return values.filter(isMatch).length > values.length / 2;
 }
 
@@ -36,60 +45,63 @@ export function countDistinctValues({ values }: ColumnSample): number {
 }
 
 /** A column of only "W" holds watts. */
-export function holdsAccess(column: ColumnSample): boolean {
+export function isAccessColumn(column: ColumnSample): boolean {
   return (
-    hasMostly(column, isAccessCell) &&
+    matchesMajority(column, isAccessCell) &&
     column.values.some((cell) => /^r/i.test(cell) && isAccessCell(cell))
   );
 }
 
 /** A mere mention counts only under a known header, because labels mention tables too. */
-export function holdsTableNames(column: ColumnSample): boolean {
-  return hasMostly(
+export function isTableNameColumn(column: ColumnSample): boolean {
+  return matchesMajority(
     column,
     (cell) => parseTableName(cell) ?? (column.headerMatch && findMentionedTable(cell)),
   );
 }
 
-export function holdsTypes({ values }: ColumnSample): boolean {
+export function isTypeColumn({ values }: ColumnSample): boolean {
   return values.filter(isTypeName).length > values.length / 4;
 }
 
-export function holdsWordOrders(column: ColumnSample): boolean {
-  return hasMostly(column, (cell) => /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i.test(cell));
+export function isWordOrderColumn(column: ColumnSample): boolean {
+  return matchesMajority(column, (cell) => WORD_ORDER_PATTERN.test(cell));
 }
 
-export function holdsUnits({ values }: ColumnSample): boolean {
+export function isUnitColumn({ values }: ColumnSample): boolean {
   return values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3;
 }
 
-export function holdsScales(column: ColumnSample): boolean {
+export function isScaleColumn(column: ColumnSample): boolean {
   const isScale = (cell: string): boolean =>
     POWER_OF_TEN_PATTERN.test(cell) || FRACTION_PATTERN.test(cell);
   return (
     !NOT_A_SCALE_PATTERN.test(column.headerKeyword) &&
-    hasMostly(column, isScale) &&
+    matchesMajority(column, isScale) &&
     column.values.some((cell) => cell !== '1' && isScale(cell))
   );
 }
 
 /** Cells such as "x/10" and "FIX2" are scales under any header. */
-export function holdsScaleExpressions({ values }: ColumnSample): boolean {
+export function isScaleExpressionColumn({ values }: ColumnSample): boolean {
   return values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4;
 }
 
 /** True for whole numbers that are not all powers of ten. */
-export function holdsSlaveIds({ values }: ColumnSample): boolean {
+export function isSlaveIdColumn({ values }: ColumnSample): boolean {
   return (
-    values.every((cell) => /^[1-9]\d{0,2}$/.test(cell)) &&
+    values.every((cell) => SLAVE_ID_PATTERN.test(cell)) &&
     !values.every((cell) => POWER_OF_TEN_PATTERN.test(cell))
   );
 }
 
-export function holdsAddresses(column: ColumnSample): boolean {
+export function isAddressColumn(column: ColumnSample): boolean {
   return (
     isMostlyFilled(column) &&
-    hasMostly(column, (cell) => parseAddressCell(cell) && !/^0[.,]0*1$/.test(cell)) &&
+    matchesMajority(
+      column,
+      (cell) => parseAddressCell(cell) && !DECIMAL_SCALE_PATTERN.test(cell),
+    ) &&
     countDistinctValues(column) > column.values.length / 2
   );
 }
@@ -106,11 +118,14 @@ export function getColumnNumbers({
 }
 
 /** True if column counts along with addressColumn, in registers or bytes, as the "Offset" 0 of 40001 does. */
-export function followsAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
+export function correlatesWithAddresses(
+  column: ColumnSample,
+  addressColumn: ColumnSample,
+): boolean {
   const [numbers, addresses] = [column, addressColumn].map(getColumnNumbers);
   const matchCount = numbers.filter((number, index) => {
     const step = (number - numbers[index - 1]) / (addresses[index] - addresses[index - 1]);
-    return step === 1 || step === 2 || number === (addresses[index] - 1) % 10_000;
+    return step === 1 || step === 2 || number === (addresses[index] - 1) % MODICON_PREFIX_WEIGHT;
   }).length;
   return matchCount > numbers.length / 2;
 }

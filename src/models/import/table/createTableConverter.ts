@@ -84,7 +84,7 @@ function convertCells(row: RowReader, id: string, label: string): RowResult {
   });
 }
 
-/** userChoices must not hold undefined values, as they would replace what the file settles. */
+/** userChoices must not hold undefined values, as they would replace the inferred choices. */
 export function createTableConverter(table: Table, userChoices: ImportChoices): RowConverter {
   const columns = { ...table.detectedColumns, ...userChoices.columns };
   const view = new TableView(table, columns);

@@ -3,17 +3,17 @@ import { isBlankCell, normalizeKeyword } from '../cells/cellText';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
   countDistinctValues,
-  followsAddresses,
-  hasMostly,
-  holdsAccess,
-  holdsAddresses,
-  holdsScaleExpressions,
-  holdsScales,
-  holdsSlaveIds,
-  holdsTableNames,
-  holdsTypes,
-  holdsUnits,
-  holdsWordOrders,
+  correlatesWithAddresses,
+  matchesMajority,
+  isAccessColumn,
+  isAddressColumn,
+  isScaleExpressionColumn,
+  isScaleColumn,
+  isSlaveIdColumn,
+  isTableNameColumn,
+  isTypeColumn,
+  isUnitColumn,
+  isWordOrderColumn,
   isMostlyFilled,
   type ColumnSample,
 } from './columnContent';
@@ -21,18 +21,24 @@ import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
 import type { TableRow } from './parseTable';
 import { getSampleIndices } from './sampleIndices';
 
-type ColumnTest = (column: ColumnSample) => boolean;
+type ColumnPredicate = (column: ColumnSample) => boolean;
 
 /** What a column must hold for its header to count. "Function" and "Quantity" also head labels. */
-const CONTENT_CHECKS: Partial<Record<Field, ColumnTest>> = {
+const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
   label: isMostlyFilled,
-  fc: (column) => column.headerKeyword !== 'function' || hasMostly(column, startsWithDigit),
-  length: (column) => hasMostly(column, startsWithDigit),
-  unit: (column) => holdsScales(column) || column.values.some((cell) => /\D/.test(cell)),
+  fc: (column) => column.headerKeyword !== 'function' || matchesMajority(column, startsWithDigit),
+  length: (column) => matchesMajority(column, startsWithDigit),
+  unit: (column) => isScaleColumn(column) || column.values.some((cell) => /\D/.test(cell)),
 };
 
 /** "Type" and "Size" are used for data types, tables and access alike. */
-const VAGUELY_NAMED_FIELDS: (Field | undefined)[] = [undefined, 'dataType', 'fc', 'length', 'sign'];
+const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
+  undefined,
+  'dataType',
+  'fc',
+  'length',
+  'sign',
+];
 
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
@@ -59,22 +65,22 @@ function sampleColumns(header: string[], rows: TableRow[], columnCount: number):
 
 /** Finds the fields whose cells are unmistakable words. */
 function assignByKeywords(assignment: ColumnAssignment): void {
-  function assignField(field: Field, holdsField: ColumnTest): void {
+  function assignField(field: Field, isFieldColumn: ColumnPredicate): void {
     const others = assignment
       .getFreeColumns()
-      .filter(({ headerMatch }) => VAGUELY_NAMED_FIELDS.includes(headerMatch?.field));
+      .filter(({ headerMatch }) => AMBIGUOUS_HEADER_FIELDS.includes(headerMatch?.field));
     assignment.assignColumn(
       field,
-      [...assignment.getNamedColumns(field), ...others].find(holdsField),
+      [...assignment.getNamedColumns(field), ...others].find(isFieldColumn),
     );
   }
 
-  assignField('dataType', holdsTypes);
-  assignField('fc', holdsTableNames);
+  assignField('dataType', isTypeColumn);
+  assignField('fc', isTableNameColumn);
   assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
-  assignField('access', holdsAccess);
+  assignField('access', isAccessColumn);
   if (assignment.getNamedColumns('scale').length === 0) {
-    assignment.assignColumn('scale', assignment.getFreeColumns().find(holdsScaleExpressions));
+    assignment.assignColumn('scale', assignment.getFreeColumns().find(isScaleExpressionColumn));
   }
 }
 
@@ -83,18 +89,18 @@ function assignByHeader(assignment: ColumnAssignment): void {
   const candidates = assignment
     .getNamedColumns('address')
     .filter(({ headerKeyword }) => !ADDRESS_BYTE_PATTERN.test(headerKeyword))
-    .filter((column) => hasMostly(column, parseAddressCell));
-  const address = candidates.find(holdsAddresses) ?? candidates.at(0);
+    .filter((column) => matchesMajority(column, parseAddressCell));
+  const address = candidates.find(isAddressColumn) ?? candidates.at(0);
   const [offset] = assignment.getNamedColumns('offset');
   const isAddressOffset =
     offset?.headerKeyword === 'offset' &&
-    (address ? followsAddresses(offset, address) : holdsAddresses(offset));
+    (address ? correlatesWithAddresses(offset, address) : isAddressColumn(offset));
   assignment.assignColumn('address', address);
   assignment.assignColumn(isAddressOffset ? 'address' : 'offset', offset);
   assignment.assignColumn(
     'slaveId',
     assignment.getNamedColumns('slaveId').at(0) ??
-      assignment.getNamedColumns('unit').find(holdsSlaveIds),
+      assignment.getNamedColumns('unit').find(isSlaveIdColumn),
   );
   for (const field of FIELDS.filter((name) => name !== 'address' && name !== 'offset')) {
     assignment.assignColumn(
@@ -105,18 +111,20 @@ function assignByHeader(assignment: ColumnAssignment): void {
 }
 
 function assignByContent(assignment: ColumnAssignment): void {
-  const candidates = assignment.getUnnamedColumns().filter(holdsAddresses);
-  const addresses = candidates.filter((column) => candidates.length === 1 || !holdsScales(column));
+  const candidates = assignment.getUnnamedColumns().filter(isAddressColumn);
+  const addresses = candidates.filter(
+    (column) => candidates.length === 1 || !isScaleColumn(column),
+  );
   // If several columns could be the address, the user chooses.
   assignment.assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
-  assignment.assignColumn('scale', assignment.getUnnamedColumns().find(holdsScales));
-  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(holdsWordOrders));
-  assignment.assignColumn('unit', assignment.getUnnamedColumns().find(holdsUnits));
-  const [mostVariedText] = assignment
+  assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
+  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isWordOrderColumn));
+  assignment.assignColumn('unit', assignment.getUnnamedColumns().find(isUnitColumn));
+  const [mostDistinctColumn] = assignment
     .getFreeColumns()
-    .filter((column) => isMostlyFilled(column) && !hasMostly(column, parseAddressCell))
+    .filter((column) => isMostlyFilled(column) && !matchesMajority(column, parseAddressCell))
     .sort((first, second) => countDistinctValues(second) - countDistinctValues(first));
-  assignment.assignColumn('label', mostVariedText ?? assignment.getNamedColumns('label')[0]);
+  assignment.assignColumn('label', mostDistinctColumn ?? assignment.getNamedColumns('label')[0]);
 }
 
 export function detectColumns(header: string[], rows: TableRow[], columnCount: number): Columns {

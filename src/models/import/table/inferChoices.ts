@@ -12,15 +12,28 @@ import type { TableView } from './TableView';
 const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;
 /** 1, and scales such as 1/10 that state their own direction. */
 const NEUTRAL_SCALE_PATTERN = /^[x×* ]*1([.,]0+)?$|[/÷^]/i;
+const ZERO_BASED_HEADER_PATTERN = /(0|zero)based|base0|pdu/;
+const ONE_BASED_HEADER_PATTERN = /(1|one)based|base1/;
+const DIVISOR_HEADER_PATTERN = /divis|divide|teiler/;
+const MULTIPLIER_HEADER_PATTERN = /m[ou]ltipl|resolution|auflosung/;
+/** The Modicon reference of the first input register. */
+const MIN_REGISTER_REFERENCE = 30_001;
+
+/** True for hex letters, and for four zero-padded digits without a table prefix. */
+function mayBeUnmarkedHex({ digits, isMarkedHex, fc }: AddressCell): boolean {
+  const isZeroPadded = fc === undefined && /^0\d{3}$/.test(digits);
+  return !isMarkedHex && (/\D/.test(digits) || isZeroPadded);
+}
+
+function isReferenceTo(reference: number, address: number): boolean {
+  return parseModiconReference(String(reference))?.address === address;
+}
 
 function inferRadix(headerKeyword: string, addresses: AddressCell[]): ImportChoices['radix'] {
   if (/hex/.test(headerKeyword) !== /dec/.test(headerKeyword)) {
     return /hex/.test(headerKeyword) ? 'hex' : 'decimal';
   }
-  const mayBeHex = addresses.some(
-    ({ digits, isMarkedHex, fc }) => !isMarkedHex && (fc ? /\D/ : /\D|^0\d{3}$/).test(digits),
-  );
-  return mayBeHex ? undefined : 'decimal';
+  return addresses.some(mayBeUnmarkedHex) ? undefined : 'decimal';
 }
 
 /** Of two address columns that differ by 1, or by a Modicon prefix and 1, the lower is 0-based. */
@@ -33,14 +46,13 @@ function compareAddressColumns({ table, columns }: TableView): ImportChoices['ad
     });
   const addresses = getNumbers(columns.address ?? -1);
   for (const [index, name] of table.header.entries()) {
-    if (!/^(address|offset)$/.test(matchHeader(name)?.field ?? '') || index === columns.offset) {
+    const field = matchHeader(name)?.field;
+    if ((field !== 'address' && field !== 'offset') || index === columns.offset) {
       continue;
     }
     const pairs = getNumbers(index)
       .map((other, rowIndex) => [addresses[rowIndex], other])
       .filter(([address, other]) => !Number.isNaN(address + other));
-    const isReferenceTo = (reference: number, address: number): boolean =>
-      parseModiconReference(String(reference))?.address === address;
     if (pairs.length === 0) {
       continue;
     }
@@ -57,18 +69,18 @@ function compareAddressColumns({ table, columns }: TableView): ImportChoices['ad
   return undefined;
 }
 
-/** 40001 alone proves nothing: it is address 0 in some files and 40001 in others. */
+/** 40001 alone is ambiguous: it is address 0 in some files and 40001 in others. */
 function inferAddressing(view: TableView, addresses: AddressCell[]): ImportChoices['addressing'] {
   const headerKeyword = view.getHeaderKeyword('address');
-  if (/(0|zero)based|base0|pdu/.test(headerKeyword)) {
+  if (ZERO_BASED_HEADER_PATTERN.test(headerKeyword)) {
     return 'zero-based';
   }
   if (headerKeyword.includes('modicon')) {
     return 'modicon';
   }
   const numbers = addresses.map(({ digits, isMarkedHex }) => (isMarkedHex ? NaN : Number(digits)));
-  const mayBeModicon = numbers.some((number) => number > 30_000);
-  if (/(1|one)based|base1/.test(headerKeyword) && !mayBeModicon) {
+  const mayBeModicon = numbers.some((number) => number >= MIN_REGISTER_REFERENCE);
+  if (ONE_BASED_HEADER_PATTERN.test(headerKeyword) && !mayBeModicon) {
     return 'one-based';
   }
   const isSixDigitReference = (number: number): boolean =>
@@ -81,13 +93,13 @@ function inferAddressing(view: TableView, addresses: AddressCell[]): ImportChoic
     : compareAddressColumns(view);
 }
 
-/** Nobody divides by 0.1, but a "Scale" of 10 is a divisor as often as a multiplier. */
+/** A fraction such as 0.1 is always a multiplier, but a "Scale" of 10 is a divisor as often as a multiplier. */
 function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
   const headerKeyword = view.getHeaderKeyword('scale');
-  if (/divis|divide|teiler/.test(headerKeyword)) {
+  if (DIVISOR_HEADER_PATTERN.test(headerKeyword)) {
     return 'divide';
   }
-  if (/m[ou]ltipl|resolution|auflosung/.test(headerKeyword)) {
+  if (MULTIPLIER_HEADER_PATTERN.test(headerKeyword)) {
     return 'multiply';
   }
   const isNamedScale = matchHeader(view.getHeaderText('scale')) !== null;
@@ -100,7 +112,7 @@ function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
     : undefined;
 }
 
-/** Returns the choices that the file itself settles. */
+/** Returns the choices that the file determines. */
 export function inferChoices(view: TableView): ImportChoices {
   const addresses = view.addresses.filter((address) => address !== null);
   const { fileName } = view.table;

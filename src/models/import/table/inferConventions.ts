@@ -5,6 +5,10 @@ import type { ImportChoices } from '../choices';
 import { getSampleIndices } from './sampleIndices';
 import type { TableView } from './TableView';
 
+/** Type names of IEC 61131-3, in which INT has 16 bits. */
+const IEC_TYPE_PATTERN = /^(u?dint|l?real)$/i;
+const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
+
 /** How a file writes what one row alone cannot show. */
 export interface Conventions {
   decimalSeparator: DecimalSeparator;
@@ -40,8 +44,8 @@ function inferLengthPerRegister(headerKeyword: string, samples: RowSample[]): nu
   }
   const ratios = samples.map(({ type, length, addressStep }) => {
     const dataType = type?.dataType ?? 'string';
-    const isOpenSize = dataType === 'string' || isUnsizedInteger(dataType);
-    return length / (isOpenSize ? addressStep : getRegisterCount({ dataType }));
+    const isUnsized = dataType === 'string' || isUnsizedInteger(dataType);
+    return length / (isUnsized ? addressStep : getRegisterCount({ dataType }));
   });
   return findCommonRatio(ratios, [1, 2, 16]) ?? 1;
 }
@@ -55,8 +59,8 @@ function inferTextLengthUnit(samples: RowSample[]): ImportChoices['textLengthUni
   return ratios.includes(2) ? 'characters' : 'registers';
 }
 
-function provesShortInt({ typeText, type, addressStep }: RowSample): boolean {
-  const isIecName = /^(u?dint|l?real)$/i.test(typeText);
+function impliesShortInt({ typeText, type, addressStep }: RowSample): boolean {
+  const isIecName = IEC_TYPE_PATTERN.test(typeText);
   return isIecName || (addressStep === 1 && type !== null && isUnsizedInteger(type.dataType));
 }
 
@@ -80,9 +84,9 @@ export function inferConventions(view: TableView, isHex: boolean): Conventions {
     lengthPerRegister: inferLengthPerRegister(view.getHeaderKeyword('length'), samples),
     textLengthUnit: inferTextLengthUnit(samples),
     hasBitAddresses: view.addresses.some((address) => address?.bit),
-    hasShortInt: samples.some(provesShortInt),
+    hasShortInt: samples.some(impliesShortInt),
     mayHaveExponents:
-      /^(decimal|exponent|sf$)/.test(view.getHeaderKeyword('scale')) ||
+      EXPONENT_HEADER_PATTERN.test(view.getHeaderKeyword('scale')) ||
       (numericScales.every((cell) => /^-?\d$/.test(cell)) &&
         numericScales.some((cell) => Number(cell) <= 0)),
   };

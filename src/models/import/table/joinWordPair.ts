@@ -7,26 +7,31 @@ interface HalfLabel {
   /** The label without its mark. */
   name: string;
   isHigh: boolean;
-  /** False for a bare "high" or "L", which also tells two limits apart. */
-  namesWord: boolean;
+  /** False for a bare "high" or "L", which also distinguishes two limits. */
+  hasWordMark: boolean;
 }
 
+/** Captures the name, the mark if it means high, and a suffix such as "word". */
 const HALF_LABEL_PATTERN =
   /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|高)|low|lo|l|lower|ls[wb]|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]）]?$/i;
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
+const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
+const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
+/** The end of MSW, LSW, MSB or LSB. */
+const SIGNIFICANCE_MARK_PATTERN = /s[wb]\W?$/i;
 
 function parseHalfLabel(label: string): HalfLabel | null {
   // "High word of count" and "CountHi" become "count High word" and "Count Hi".
   const text = label
-    .replace(/^((?:high|low) word) of (.+)/i, '$2 $1')
-    .replace(/([a-z\d])((Hi|High|Lo|Low)(Word)?)$/, '$1 $2');
+    .replace(LEADING_MARK_PATTERN, '$2 $1')
+    .replace(CAMEL_CASE_MARK_PATTERN, '$1 $2');
   const [, name, highMark, wordMark] = HALF_LABEL_PATTERN.exec(text) ?? [];
   if (name === undefined) {
     return null;
   }
-  const namesWord = wordMark !== undefined || /s[wb]\W?$/i.test(label);
-  return namesWord || !LIMIT_PATTERN.test(name)
-    ? { name, isHigh: highMark !== undefined, namesWord }
+  const hasWordMark = wordMark !== undefined || SIGNIFICANCE_MARK_PATTERN.test(label);
+  return hasWordMark || !LIMIT_PATTERN.test(name)
+    ? { name, isHigh: highMark !== undefined, hasWordMark }
     : null;
 }
 
@@ -45,13 +50,13 @@ function isWholeWord({ dataType, bitOffset, wordOrder }: RegisterDef): boolean {
   return dataType.endsWith('int16') && bitOffset === null && wordOrder === 'AB_CD';
 }
 
-function statesScaling({ scale, unit }: RegisterDef): boolean {
+function hasScaleOrUnit({ scale, unit }: RegisterDef): boolean {
   return scale !== 1 || unit !== '';
 }
 
 /** Either row may state the unit and scale alone. The result is read-only, as the rows' write limits do not apply to it. */
 function joinRegisters(label: string, high: RegisterDef, low: RegisterDef): RowResult {
-  const { scale, offset, unit } = statesScaling(low) ? low : high;
+  const { scale, offset, unit } = hasScaleOrUnit(low) ? low : high;
   return validateRegister({
     id: low.id,
     label,
@@ -79,7 +84,7 @@ export function joinWordPair(
   if (!otherRow || isProblem(result) || !isWholeWord(result.register)) {
     return result;
   }
-  const pairing = half.namesWord ? 'join' : row.getChoice('wordPairing', label);
+  const pairing = half.hasWordMark ? 'join' : row.getChoice('wordPairing', label);
   if (pairing !== 'join') {
     return pairing ? result : requireChoice('wordPairing');
   }
@@ -91,7 +96,7 @@ export function joinWordPair(
   const [high, low] = half.isHigh
     ? [result.register, other.register]
     : [other.register, result.register];
-  const scales = [high, low].filter(statesScaling).map(({ scale }) => scale);
+  const scales = [high, low].filter(hasScaleOrUnit).map(({ scale }) => scale);
   if (!isWholeWord(other.register) || new Set(scales).size > 1) {
     return { reason: `Its other half, on line ${otherLine}, has another type or scale` };
   }

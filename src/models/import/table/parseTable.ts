@@ -36,6 +36,7 @@ export interface Table {
 const COMMENT_PATTERN = /^(#(?!\d)|\/\/)/;
 /** A cell of the rule under a Markdown or plain-text header. */
 const RULE_PATTERN = /^[-=:+ ]*$/;
+const MAX_TITLE_CELL_COUNT = 2;
 
 /** Returns the header's cell count, or the median row's if that is higher. */
 function getMaxCellCount(rows: TextRow[], header: string[]): number {
@@ -87,13 +88,15 @@ function collectDataRows(textRows: TextRow[], header: string[]): TableRow[] {
     const isComment =
       isText && (COMMENT_PATTERN.test(cells[0]) || cells.every((cell) => RULE_PATTERN.test(cell)));
     const mentionedFc =
-      isComment || (isText && filledCount <= 2) ? findMentionedTable(cells.join(' ')) : undefined;
+      isComment || (isText && filledCount <= MAX_TITLE_CELL_COUNT)
+        ? findMentionedTable(cells.join(' '))
+        : undefined;
     sectionFc = mentionedFc ?? sectionFc;
-    const isTitle = isAboveHeader
-      ? isText || filledCount <= 2
-      : isText &&
-        filledCount === 1 &&
-        (mentionedFc !== undefined || header.length + rows.length === 0);
+    const isSectionTitle =
+      isText &&
+      filledCount === 1 &&
+      (mentionedFc !== undefined || (header.length === 0 && rows.length === 0));
+    const isTitle = isAboveHeader ? isText || filledCount <= MAX_TITLE_CELL_COUNT : isSectionTitle;
     if (!isComment && !isTitle) {
       const defect = isAboveHeader
         ? 'It is above the header'

@@ -32,6 +32,9 @@ const INTEGER_TYPES: Record<'int' | 'uint', Partial<Record<number, DataType>>> =
 };
 
 const NEGATIVE_PATTERN = /^[-−][0.,]*[1-9]/;
+/** The start of "signed", "yes", "ja", "true", "x" or "1". */
+const SIGNED_CELL_PATTERN = /^[syjtx1]/i;
+const WORD_TYPE_PATTERN = /^[dq]?word$/i;
 
 /** Returns the register count that the address range or the length column states. */
 function readStatedCount(row: RowReader, { span }: RowLocation): number | undefined {
@@ -45,16 +48,16 @@ function describeSizeConflict(statedCount: number, dataType: DataType): RowProbl
   };
 }
 
-function statesSign(row: RowReader): boolean {
+function hasSignedValues(row: RowReader): boolean {
   const minimumOrRange = row.getCell('minValue') || row.getCell('valueLabels');
   // A negative offset gives an unsigned value a negative minimum.
   const hasNegativeRawValues =
     NEGATIVE_PATTERN.test(minimumOrRange) && !NEGATIVE_PATTERN.test(row.getCell('offset'));
-  return hasNegativeRawValues || /^[syjtx1]/i.test(row.getCell('sign'));
+  return hasNegativeRawValues || SIGNED_CELL_PATTERN.test(row.getCell('sign'));
 }
 
 function applySign(row: RowReader, dataType: DataType): DataType {
-  const isSigned = dataType.startsWith('uint') && statesSign(row);
+  const isSigned = dataType.startsWith('uint') && hasSignedValues(row);
   return (isSigned && INTEGER_TYPES.int[getRegisterCount({ dataType })]) || dataType;
 }
 
@@ -107,7 +110,10 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
   const dataType = type && resolveIntegerWidth(row, type, statedCount);
   if (dataType) {
     // WORD and DWORD give only a width.
-    return { ...type, dataType: /^[dq]?word$/i.test(cell) ? applySign(row, dataType) : dataType };
+    return {
+      ...type,
+      dataType: WORD_TYPE_PATTERN.test(cell) ? applySign(row, dataType) : dataType,
+    };
   }
   const meaning = row.getChoice('typeMeanings', cell)?.get(cell.toLowerCase());
   return meaning

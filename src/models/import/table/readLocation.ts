@@ -24,6 +24,8 @@ export interface RowLocation extends TableAddress {
 
 /** Under these headers, 4 could be FC04 or the 4x of holding registers. */
 const TABLE_HEADER_PATTERN = /typ|table|area|bank/;
+/** Such an address has the same value in decimal and in hex. */
+const SINGLE_DIGIT_PATTERN = /^0*\d$/;
 
 function readTableCell(
   row: RowReader,
@@ -83,14 +85,14 @@ export function readLocation(row: RowReader): RowLocation | RowProblem {
   if (isProblem(table)) {
     return table;
   }
-  const dependsOnRadix = !cell.isMarkedHex && !/^0*\d$/.test(cell.digits);
+  const dependsOnRadix = !cell.isMarkedHex && !SINGLE_DIGIT_PATTERN.test(cell.digits);
   const radix = dependsOnRadix ? row.getChoice('radix', cell.digits) : 'decimal';
   const addressing = row.getChoice('addressing', text);
   if (!radix || !addressing) {
     return requireChoice(radix ? 'addressing' : 'radix');
   }
   const { first, last } = getAddressNumbers(cell, radix === 'hex');
-  if (!(last >= first)) {
+  if (Number.isNaN(first) || Number.isNaN(last) || last < first) {
     return { reason: `The address ${quoteCell(text)} is not understood` };
   }
   const bit =

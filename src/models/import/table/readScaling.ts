@@ -5,11 +5,13 @@ import { unescapeSpreadsheetText } from '../../spreadsheetText';
 import { quoteCell } from '../cells/cellText';
 import { parseNumberCell } from '../cells/numberCell';
 import { findMentionedScale } from '../cells/remarkCell';
-import { applyScaleMode, parseScaleCell, splitUnitCell } from '../cells/scaleCell';
-import { parseValueLabels } from '../cells/valueLabelsCell';
+import { applyScaleMode, parseScaleCell, splitUnitCell, type UnitCell } from '../cells/scaleCell';
+import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import { isProblem, type RowProblem } from '../importSource';
 import type { RowFormat } from './readFormat';
 import { requireChoice, type RowReader } from './RowReader';
+
+const IDENTITY_FORMULAS = ['', 'x', '1'];
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'valueLabels'>;
 
@@ -27,18 +29,18 @@ function readScale(
     return { reason: `The scale ${error}` };
   }
   const { number, isMultiplier } = value;
-  const isSettled =
+  const isUnambiguous =
     isMultiplier ||
     (source === 'unit'
       ? Math.abs(number) <= 1 || !/[x×*]/i.test(cell)
       : number === 1 && !row.conventions.mayHaveExponents);
   // scaleMode describes the scale column, if there is one, and a unit may mean the opposite.
-  if (!isSettled && source === 'unit' && row.view.hasColumn('scale')) {
-    return /^1?$/.test(row.getCell('scale'))
+  if (!isUnambiguous && source === 'unit' && row.view.hasColumn('scale')) {
+    return ['', '1'].includes(row.getCell('scale'))
       ? { reason: `The scale ${quoteCell(cell)} could multiply or divide` }
       : { scale: 1 };
   }
-  const mode = isSettled ? 'multiply' : row.getChoice('scaleMode', cell);
+  const mode = isUnambiguous ? 'multiply' : row.getChoice('scaleMode', cell);
   if (!mode) {
     return requireChoice('scaleMode');
   }
@@ -49,17 +51,17 @@ function readScale(
 }
 
 /** Some files list a register's states where others have its unit. */
-function readUnit(row: RowReader): ReturnType<typeof splitUnitCell> & Partial<RowScaling> {
+function readUnit(row: RowReader): UnitCell & Partial<RowScaling> {
   const cell = row.getCell('unit');
   if (cell.startsWith("'")) {
     return { unit: unescapeSpreadsheetText(cell) };
   }
-  const valueLabels = parseValueLabels(cell);
+  const valueLabels = parseValueLabelsCell(cell);
   return valueLabels ? { unit: '', valueLabels } : splitUnitCell(cell);
 }
 
 /** A resolution such as "0.1 V" may repeat the row's unit, or supply it. */
-function splitScaleColumn(row: RowReader, unit: string): ReturnType<typeof splitUnitCell> {
+function splitScaleColumn(row: RowReader, unit: string): UnitCell {
   const cell = row.getCell('scale');
   const parts = /^\d.*\D$/.test(cell) ? splitUnitCell(cell) : null;
   return parts?.scaleText && (unit === '' || unit === parts.unit)
@@ -81,21 +83,21 @@ function findScaleInRemarks(
 
 export function readScaling(row: RowReader, format: RowFormat): RowScaling | RowProblem {
   const formula = row.getCell('formula');
-  if (!/^[x1]?$/.test(formula)) {
+  if (!IDENTITY_FORMULAS.includes(formula)) {
     return { reason: `It needs a further calculation, ${quoteCell(formula)}` };
   }
   const { unit, scaleText, valueLabels } = readUnit(row);
   const scaleCell = splitScaleColumn(row, unit);
   const column = readScale(row, scaleCell.scaleText, 'scale');
-  const inUnit = readScale(row, scaleText ?? findScaleInRemarks(row, format), 'unit');
+  const unitScale = readScale(row, scaleText ?? findScaleInRemarks(row, format), 'unit');
   if (isProblem(column)) {
     return column;
   }
-  if (isProblem(inUnit)) {
-    return inUnit;
+  if (isProblem(unitScale)) {
+    return unitScale;
   }
-  if (column.scale !== 1 && inUnit.scale !== 1 && column.scale !== inUnit.scale) {
-    return { reason: `The scale is ${column.scale}, but the unit says ${inUnit.scale}` };
+  if (column.scale !== 1 && unitScale.scale !== 1 && column.scale !== unitScale.scale) {
+    return { reason: `The scale is ${column.scale}, but the unit says ${unitScale.scale}` };
   }
   const offsetCell = row.getCell('offset');
   const offset = offsetCell
@@ -105,12 +107,14 @@ export function readScaling(row: RowReader, format: RowFormat): RowScaling | Row
     return { reason: `The offset ${offset.error}` };
   }
   const { typeScale = 1 } = format;
-  const scale = column.scale === 1 ? inUnit.scale : column.scale;
+  const scale = column.scale === 1 ? unitScale.scale : column.scale;
   return {
     scale: typeScale === 1 ? scale : new Big(scale).times(typeScale).toNumber(),
     offset: offset.value,
     unit: scaleCell.unit,
     valueLabels:
-      parseValueLabels(unescapeSpreadsheetText(row.getCell('valueLabels'))) ?? valueLabels ?? {},
+      parseValueLabelsCell(unescapeSpreadsheetText(row.getCell('valueLabels'))) ??
+      valueLabels ??
+      {},
   };
 }

@@ -19,6 +19,7 @@ const FALLBACK_DELIMITERS = [':', ' '];
 export const LEADING_ROW_COUNT = 60;
 const LEADING_TEXT_LENGTH = 32_768;
 export const MAX_COLUMN_COUNT = 200;
+const SCALE_PATTERN = /^(10+|0[.,]\d+)$/;
 
 export function hasAddress({ cells }: Pick<TextRow, 'cells'>): boolean {
   return cells.some((cell) => parseAddressCell(cell) !== null);
@@ -43,6 +44,7 @@ function findDelimiter(text: string, delimiters: string[]): string | undefined {
   const scores = delimiters.map((delimiter) => {
     const rows = splitRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter, LEADING_ROW_COUNT);
     const dataRowCount = rows.filter((row) => row.cells.length > 1 && hasAddress(row)).length;
+    // One header field counts as much as all the data rows.
     return LEADING_ROW_COUNT * Math.max(0, ...rows.map(countHeaderFields)) + dataRowCount;
   });
   return delimiters[findBestIndex(scores)];
@@ -65,7 +67,7 @@ function joinLabelWords(row: TextRow): TextRow {
     return row;
   }
   const endIndex = words.findIndex(
-    (word) => isTypeName(word) || isAccessCell(word) || /^(10+|0[.,]\d+)$/.test(word),
+    (word) => isTypeName(word) || isAccessCell(word) || SCALE_PATTERN.test(word),
   );
   const label = words.splice(0, endIndex < 0 ? words.length : endIndex).join(' ');
   return { ...row, cells: [address, label.replace(/^[-–=] /, ''), ...words] };
