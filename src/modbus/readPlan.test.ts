@@ -40,6 +40,10 @@ it.each([
   expect(planRanges(values, limits)).toBe(expected);
 });
 
+function getReadCost(quantity) {
+  return COST.requestMs + COST.addressMs * quantity;
+}
+
 function searchCheapestCost(addresses, limits) {
   const [first] = addresses;
   const costs = addresses.map((last, index) => {
@@ -48,7 +52,7 @@ function searchCheapestCost(addresses, limits) {
     );
     return index > 0 && (isRefused || last - first >= limits.maxQuantity)
       ? Infinity
-      : 20 + 2 * (last - first + 1) + searchCheapestCost(addresses.slice(index + 1), limits);
+      : getReadCost(last - first + 1) + searchCheapestCost(addresses.slice(index + 1), limits);
   });
   return addresses.length === 0 ? 0 : Math.min(...costs);
 }
@@ -70,7 +74,7 @@ it('costs the same as the best plan of an exhaustive search', () => {
 
       const reads = planReads(values, limits, COST);
 
-      expect(reads.reduce((sum, { quantity }) => sum + 20 + 2 * quantity, 0)).toBe(
+      expect(reads.reduce((sum, { quantity }) => sum + getReadCost(quantity), 0)).toBe(
         searchCheapestCost(sortedAddresses, limits),
       );
     }),

@@ -31,7 +31,7 @@ it('adds nothing when a backup is restored again', () => {
   );
 });
 
-it('keeps the settings of adapters that the phone knows', () => {
+it('keeps the current settings of an adapter that is also in the backup', () => {
   const current = { ...DEFAULT_SETTINGS, lastConfigByDevice: { a: { baudRate: 2400 } } };
   const backup = {
     ...DEFAULT_SETTINGS,

@@ -36,7 +36,10 @@ it('places the values of FC23 at its read address, on the slave that answered', 
   expect(getValueBlock({ request, result })).toEqual(BLOCK);
 });
 
-it('appends text with its length, and with its own slave ID if the profile has another', () => {
+it.each([
+  ['the address and length of its text', { address: 10, registerCount: 2 }],
+  ['its own slave ID if the profile has another', { slaveId: 3 }],
+])('appends a register with %s', (_title, expected) => {
   const profile = createProfile({ id: 'p', createdAt: 0, slaveId: 1 });
 
   const { registers } = appendRegister(
@@ -46,5 +49,5 @@ it('appends text with its length, and with its own slave ID if the profile has a
     'Name',
   );
 
-  expect(registers).toMatchObject([{ address: 10, registerCount: 2, slaveId: 3 }]);
+  expect(registers).toMatchObject([expected]);
 });

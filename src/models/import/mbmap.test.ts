@@ -7,7 +7,7 @@ function importMap(item, fields = {}) {
   );
 }
 
-it('takes the connection defaults, with even parity unless stated', () => {
+it('reads the connection defaults, with even parity unless stated', () => {
   expect(
     importMap({}, { unit_id: 7, baudrate: 19200, max_read_registers: 20 }).profile,
   ).toMatchObject({

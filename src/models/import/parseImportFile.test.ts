@@ -56,34 +56,37 @@ describe('refusals', () => {
     expect(parseImportFile(Buffer.from(createTable(20_000)), 'a.csv').value.rowCount).toBe(20_000);
   });
 
-  it('refuses a file from one byte over the size limit', () => {
+  it('accepts a file of exactly the size limit', () => {
     expect(findFileSizeError(5_242_880, 5)).toBeNull();
+  });
+
+  it('refuses a file one byte over the size limit', () => {
     expect(findFileSizeError(5_242_881, 5)).toBe('This file is larger than the limit of 5 MB.');
   });
 });
 
 describe('no input makes a parser throw', () => {
-  const constantWords = (text) => fc.constantFrom(...text.split('|'));
+  const createWordArbitrary = (text) => fc.constantFrom(...text.split('|'));
   const choices = fc.record(
     {
       addressing: fc.constantFrom(...ADDRESSINGS),
       radix: fc.constantFrom(...RADIXES),
       fc: fc.constantFrom(1, 3, 4),
-      dataType: constantWords('uint16|float32|string|skip'),
+      dataType: createWordArbitrary('uint16|float32|string|skip'),
       wordOrder: fc.constant('CD_AB'),
       scaleMode: fc.constantFrom(...SCALE_MODES),
       typeMeanings: fc.double().map((scale) => new Map([['2', { dataType: 'int16', scale }]])),
     },
     { requiredKeys: ['addressing', 'fc'] },
   );
-  const headerCell = constantWords(
+  const headerCell = createWordArbitrary(
     'Name|Type|Scale|Unit|Offset|FC|Bit|Bit count|Length|Min|Max|Slave ID|Enum|Access|Word order|Decimals',
   );
   const cell = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 6 }),
     fc.double().map(String),
     fc.integer({ min: -2, max: 20 }).map(String),
-    constantWords(
+    createWordArbitrary(
       '|"|40001|0xFFFF|5.17|9-2|1/0|0/0|10^99|1e999|0,001|x10|0V|0.1V|int|bool|string[999]|0=a;0x1=b|-0=a;1=b|{"a":1}|{|coil',
     ),
   );
@@ -91,7 +94,7 @@ describe('no input makes a parser throw', () => {
     .tuple(
       fc.array(headerCell),
       fc.array(fc.tuple(fc.nat(70_000), fc.array(cell))),
-      constantWords(',|;|\t'),
+      createWordArbitrary(',|;|\t'),
     )
     .map(([header, rows, delimiter]) =>
       [['Address', ...header], ...rows.map((row) => row.flat())]
@@ -99,10 +102,10 @@ describe('no input makes a parser throw', () => {
         .join('\n'),
     );
   const overrides = fc.dictionary(
-    constantWords(
+    createWordArbitrary(
       'id|name|address|type|dataType|bit|bits|length|enum|enums|sentinels|scale|unit_id|baudrate|valueLabels|registers|version|__proto__',
     ),
-    fc.oneof(fc.jsonValue({ maxDepth: 2 }), cell, constantWords('constructor|string|bool')),
+    fc.oneof(fc.jsonValue({ maxDepth: 2 }), cell, createWordArbitrary('constructor|string|bool')),
     { maxKeys: 2 },
   );
   const createJson = (file, register) =>

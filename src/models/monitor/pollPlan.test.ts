@@ -4,7 +4,7 @@ import { createRegister } from '../register';
 import { DEFAULT_SERIAL_CONFIG } from '../serialConfig';
 import { estimateCycle } from './pollPlan';
 
-function estimateRegisters(registers, { baudRate = 9600, ...fields }: Record<string, any> = {}) {
+function estimateRegisters(registers, { baudRate = 9600, ...fields } = {}) {
   const profile = createProfile({
     id: 'profile',
     createdAt: 0,

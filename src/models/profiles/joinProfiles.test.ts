@@ -15,7 +15,7 @@ it('keeps the stricter of each read option, whichever side has it', () => {
   expect(joinProfiles(second, first)).toMatchObject(expected);
 });
 
-it('keeps two devices of one model apart', () => {
+it('gives a second device of one model its own labels and slave ID', () => {
   const joined = joinProfiles(buildProfile({}), buildProfile({ slaveId: 2 }));
   expect(profileSchema.parse(joined).registers).toMatchObject([
     { label: 'Voltage', slaveId: null },

@@ -1,9 +1,13 @@
 import { parseValueLabels } from './valueLabelText';
 
-it('parses either separator, hex values and empty lines', () => {
-  expect(parseValueLabels('0 = Stopped\n\n0x10: Fault: overload \n-1=Off')).toEqual({
-    value: { 0: 'Stopped', 16: 'Fault: overload', '-1': 'Off' },
-  });
+it.each([
+  ['a colon as the separator', '16: Fault: overload ', { 16: 'Fault: overload' }],
+  ['a hex value', '0x10 = Fault', { 16: 'Fault' }],
+  ['a negative value', '-1=Off', { '-1': 'Off' }],
+  ['a different separator on each line', '0 = Stopped\n1: Running', { 0: 'Stopped', 1: 'Running' }],
+  ['an empty line', '0 = Stopped\n\n1 = Running', { 0: 'Stopped', 1: 'Running' }],
+])('parses %s', (_title, text, expected) => {
+  expect(parseValueLabels(text)).toEqual({ value: expected });
 });
 
 it('names the line that has no value', () => {

@@ -137,7 +137,7 @@ describe('write', () => {
     },
   );
 
-  it('raises disconnected once, before it rejects, when it is the first to meet a lost link', async () => {
+  it('raises disconnected once, before it rejects, when it is the first to detect a lost link', async () => {
     const { bleSerial, ble } = await createConnectedFixture();
     const events = recordEvents(bleSerial, ['disconnected']);
     ble.isConnected = false;

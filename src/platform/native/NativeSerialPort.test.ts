@@ -46,13 +46,21 @@ describe('devices', () => {
     });
   });
 
-  it('releases the first device and ignores its data after opening a second', async () => {
-    usb.attachDevice(CH340);
-    await serialPort.open('1002:0', CONFIG);
-    await serialPort.open('1003:0', CONFIG);
-    usb.receiveBytes(1002, [1]);
-    expect([...usb.openPorts.keys()]).toEqual([1003]);
-    expect(events).toEqual([]);
+  describe('after a second device is opened', () => {
+    beforeEach(async () => {
+      usb.attachDevice(CH340);
+      await serialPort.open('1002:0', CONFIG);
+      await serialPort.open('1003:0', CONFIG);
+    });
+
+    it('has released the first', () => {
+      expect([...usb.openPorts.keys()]).toEqual([1003]);
+    });
+
+    it('ignores data from the first', () => {
+      usb.receiveBytes(1002, [1]);
+      expect(events).toEqual([]);
+    });
   });
 
   it('keeps only the later of two overlapping opens', async () => {

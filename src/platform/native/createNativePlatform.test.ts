@@ -87,13 +87,15 @@ describe('keep-awake', () => {
   }
 
   beforeEach(() => {
-    hasNativeTag = hasWindowFlag = false;
+    hasNativeTag = false;
+    hasWindowFlag = false;
     activateKeepAwakeAsync.mockImplementation(() => {
       hasWindowFlag ||= !hasNativeTag;
       hasNativeTag = true;
     });
     deactivateKeepAwake.mockImplementation(() => {
-      hasNativeTag = hasWindowFlag = false;
+      hasNativeTag = false;
+      hasWindowFlag = false;
     });
   });
 

@@ -116,7 +116,7 @@ it('neither confirms nor repeats a write that receives the late response of anot
   expect(bus.getRequests()).toHaveLength(2);
 });
 
-it('does not take the response to a raw frame for the next read', async () => {
+it('does not attribute the response to a raw frame to the next read', async () => {
   const { requestQueue, sendRequest } = await connectSlave({ turnaroundMs: 60 });
 
   requestQueue.sendRaw(parseHex('01 03 00 00 00 01 84 0A'));
@@ -124,7 +124,7 @@ it('does not take the response to a raw frame for the next read', async () => {
   expect(await sendRequest(createRead(1))).toMatchObject({ status: 'ok', data: [200] });
 });
 
-it('does not take the response to a probe for a read after the scan', async () => {
+it('does not attribute the response to a probe to a read after the scan', async () => {
   const { fakeClock, requestQueue, sendRequest } = await connectSlave({ turnaroundMs: 60 });
   const lock = await requestQueue.acquireLock('scan');
   await fakeClock.runUntilSettled(lock.sendProbe(createRead(0)));

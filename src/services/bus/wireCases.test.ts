@@ -64,7 +64,7 @@ describe('recovery', () => {
 });
 
 describe('echo', () => {
-  it('does not take an echo with a trailing 00 for a response, although its CRC is valid', async () => {
+  it('does not accept an echo with a trailing 00 as a response, although its CRC is valid', async () => {
     const request = { ...READ_ONE, address: 0x0400, quantity: 2 };
 
     const result = await replayExchange(request, { 10: '01 03 04 00 00 02 C5 3B 00' });
@@ -72,7 +72,7 @@ describe('echo', () => {
     expect(result).toEqual({ status: 'timeout', diagnosis: { cause: 'echoOnly' } });
   });
 
-  it('does not take coil values from an echo that has the form of a response', async () => {
+  it('does not decode coil values from an echo that has the form of a response', async () => {
     const request = { ...READ_ONE, fc: 1, address: 0x0300, quantity: 24 };
 
     const result = await replayExchange(request, { 30: '01 01 03 00 00 18 3C 44' });

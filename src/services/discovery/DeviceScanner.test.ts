@@ -90,7 +90,7 @@ it.each([
   expect((await finishScan()).sharedIds).toMatchObject([{ slaveId: 20 }]);
 });
 
-it('takes an echo for neither a device nor another master', async () => {
+it('reports an echo as neither a device nor another master', async () => {
   const { finishScan, bus } = await startScan({ slaves: [createSimpleSlave(5)] });
   bus.faults.hasEcho = true;
 
@@ -173,23 +173,26 @@ it.each([
   ['stopped', ({ scanner }: Fixture) => scanner.stop()],
   ['disconnected', ({ serialPort }: Fixture) => serialPort.unplugAdapter()],
   ['background', ({ lifecycle }: Fixture) => lifecycle.enterBackground()],
-])('restores the settings and frees the bus when it ends as %s', async (status, interruptScan) => {
-  const fixture = await startScan({}, { searchesSettings: true });
-  const { scanner, fakeClock, serialPort, connection, requestQueue } = fixture;
-  await fakeClock.advance(2500);
-  const writeCount = serialPort.writes.entries.length;
+])(
+  'restores the settings and releases the lock when it ends as %s',
+  async (status, interruptScan) => {
+    const fixture = await startScan({}, { searchesSettings: true });
+    const { scanner, fakeClock, serialPort, connection, requestQueue } = fixture;
+    await fakeClock.advance(2500);
+    const writeCount = serialPort.writes.entries.length;
 
-  void interruptScan(fixture);
-  await fakeClock.advance(0);
-  fixture.lifecycle.enterForeground();
-  await fakeClock.advance(1000);
+    void interruptScan(fixture);
+    await fakeClock.advance(0);
+    fixture.lifecycle.enterForeground();
+    await fakeClock.advance(1000);
 
-  expect(scanner.getState().status).toBe(status);
-  expect(connection.getState().config).toEqual(DEFAULT_SERIAL_CONFIG);
-  expect(requestQueue.lockPurpose.getState()).toBeNull();
-  expect(serialPort.writes.entries).toHaveLength(writeCount);
-  expect(fixture.clock.getPendingTimerCount()).toBe(0);
-});
+    expect(scanner.getState().status).toBe(status);
+    expect(connection.getState().config).toEqual(DEFAULT_SERIAL_CONFIG);
+    expect(requestQueue.lockPurpose.getState()).toBeNull();
+    expect(serialPort.writes.entries).toHaveLength(writeCount);
+    expect(fixture.clock.getPendingTimerCount()).toBe(0);
+  },
+);
 
 it('runs one scan for a double start', async () => {
   const { scanner, finishScan, serialPort } = await startScan({ slaves: [] });

@@ -1,7 +1,7 @@
 import { appendCrc } from '../../modbus/crc';
 import { ProbeTracker } from './ProbeTracker';
 
-it('credits each response to the probe that preceded its arrival', () => {
+it('attributes each response to the probe that preceded its arrival', () => {
   const listener = { onResponse: jest.fn(), onSharedId: jest.fn(), onOtherMaster: jest.fn() };
   const tracker = new ProbeTracker({ slotMs: 17, transferMs: 35, responseWindowMs: 185 }, listener);
   const request = { slaveId: 7, fc: 3, address: 0, quantity: 1, values: null } as const;

@@ -53,14 +53,11 @@ it.each([
   [0, 30, [18, 19, 20, 21, 28, 29]],
   [18, 20, [18, 19]],
   [19, 21, [20, 21]],
-])(
-  'leaves out a meter’s constant one-register reads from %i to %i',
-  async (first, last, expected) => {
-    const { scanRange } = await createScanner(createEnergyMeter(1));
+])('omits a meter’s constant one-register reads from %i to %i', async (first, last, expected) => {
+  const { scanRange } = await createScanner(createEnergyMeter(1));
 
-    expect(await scanRange(first, last)).toEqual(expected);
-  },
-);
+  expect(await scanRange(first, last)).toEqual(expected);
+});
 
 it('repeats a read after a damaged response or a busy slave', async () => {
   const { scanRange, bus } = await createScanner(createSimpleSlave(1));
@@ -104,7 +101,7 @@ it('marks a value as stale if it cannot be read again', async () => {
   expect(scanner.getState().registers).toMatchObject([{ isStale: true }, { isStale: true }]);
 });
 
-it('claims only the checked range after a stopped scan is read again', async () => {
+it('reports only the checked range after a stopped scan is read again', async () => {
   const { scanner, fakeClock } = await createScanner(createSimpleSlave(1));
   void scanner.start({ slaveId: 1, fc: 3, firstAddress: 10, lastAddress: 299 });
   await fakeClock.advance(10);
@@ -120,7 +117,9 @@ it('still counts the addresses that the scan could not check after a second read
     createSimpleSlave(1, { ranges: [[0, 1]] }),
   );
   // The slave goes silent after its first exception.
-  serialPort.writes.onWrite = () => (bus.faults.isSilent = serialPort.writes.entries.length > 2);
+  serialPort.writes.onWrite = () => {
+    bus.faults.isSilent = serialPort.writes.entries.length > 2;
+  };
   await scanRange(0, 3);
   serialPort.writes.onWrite = null;
   bus.faults.isSilent = false;

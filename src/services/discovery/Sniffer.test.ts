@@ -63,7 +63,7 @@ it.each([
   expect(await receiveTraffic(...steps)).toEqual(expected);
 });
 
-it('does not credit a late response to the next read of the same length', async () => {
+it('does not attribute a late response to the next read of the same length', async () => {
   const { receiveTraffic, getValuesByAddress } = await startSniffer();
 
   await receiveTraffic(READ_0, 500, READ_9, VALUE_253, READ_0, '01 03 02 00 09');
@@ -71,7 +71,7 @@ it('does not credit a late response to the next read of the same length', async 
   expect(getValuesByAddress()).toEqual({ 0: [], 9: [] });
 });
 
-it('does not credit the response to a corrupt request to the request before it', async () => {
+it('does not attribute the response to a corrupt request to the request before it', async () => {
   const { receiveTraffic, getValuesByAddress } = await startSniffer();
 
   await receiveTraffic(READ_0, 500, [1, 3, 0, 9, 0, 1, 0x55, 0x55], VALUE_253);
@@ -87,17 +87,27 @@ it('keeps the latest values of each range', async () => {
   expect(getValuesByAddress()).toEqual({ 0: [254], 9: [253] });
 });
 
-it('bounds its log and its summary', async () => {
-  const { sniffer, receiveTraffic } = await startSniffer();
+describe('after 10,500 different reads', () => {
   const requests = Array.from({ length: 10_500 }, (_, address) => [
     ...appendCrc([1, 4, address >> 8, address & 0xff, 0, 100]),
   ]);
 
-  expect(await receiveTraffic(...requests)).toHaveLength(5000);
-  expect(sniffer.getState().slaves[0].ranges).toHaveLength(500);
+  it('keeps 5000 log entries', async () => {
+    const { receiveTraffic } = await startSniffer();
+
+    expect(await receiveTraffic(...requests)).toHaveLength(5000);
+  });
+
+  it('keeps 500 ranges in the summary', async () => {
+    const { sniffer, receiveTraffic } = await startSniffer();
+
+    await receiveTraffic(...requests);
+
+    expect(sniffer.getState().slaves[0].ranges).toHaveLength(500);
+  });
 });
 
-it('lets nothing be transmitted', async () => {
+it('blocks every transmission', async () => {
   const { requestQueue, platform } = await startSniffer();
 
   expect(await requestQueue.sendRaw(Uint8Array.of(1))).toMatchObject({ reason: 'locked' });

@@ -35,8 +35,8 @@ it('joins good readings that are several buckets apart', async () => {
   expect(getSegments()).toEqual([[10, 30, 20]]);
 });
 
-it('breaks the line and the sparkline at a failed reading', async () => {
-  const { pollWords, platform, getSegments, getTrend } = await startHistory();
+it('breaks the line at a failed reading', async () => {
+  const { pollWords, platform, getSegments } = await startHistory();
   await pollWords(10, 11);
 
   platform.bus.faults.corruptNextCrc();
@@ -46,6 +46,15 @@ it('breaks the line and the sparkline at a failed reading', async () => {
     [10, 11, 11],
     [13, 13, 13],
   ]);
+});
+
+it('breaks the sparkline at a failed reading', async () => {
+  const { pollWords, platform, getTrend } = await startHistory();
+  await pollWords(10, 11);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords(12, 13);
+
   expect(createSparklinePath(getTrend().series[0].buckets, 100).match(/M/g)).toHaveLength(2);
 });
 

@@ -10,10 +10,18 @@ function getAlarmLines(trafficLog) {
     .filter((line) => line.includes('limits'));
 }
 
-it('logs each crossing once, and takes a value on a limit as inside', async () => {
+it('treats a value on a limit as inside', async () => {
   const { pollWords, trafficLog } = await startMonitorServices([PRESSURE]);
 
-  await pollWords(2, 6, 7, 8, 1, 4, 4);
+  await pollWords(2, 6);
+
+  expect(getAlarmLines(trafficLog)).toEqual([]);
+});
+
+it('logs each crossing once', async () => {
+  const { pollWords, trafficLog } = await startMonitorServices([PRESSURE]);
+
+  await pollWords(7, 8, 1, 4, 4);
 
   expect(getAlarmLines(trafficLog)).toEqual([
     'INFO High: Pressure is 7 bar (limits: 2 to 6 bar)',
@@ -22,15 +30,21 @@ it('logs each crossing once, and takes a value on a limit as inside', async () =
   ]);
 });
 
-it('takes a failed reading neither as an alarm nor as a crossing', async () => {
-  const { pollWords, platform, alarmTracker, trafficLog } = await startMonitorServices([PRESSURE]);
+it('does not count a failed reading as an alarm', async () => {
+  const { pollWords, platform, alarmTracker } = await startMonitorServices([PRESSURE]);
   await pollWords(7);
 
   platform.bus.faults.corruptNextCrc();
   await pollWords(7);
   expect(alarmTracker.alarmCount.getState()).toBe(0);
+});
 
-  await pollWords(7, 7);
+it('does not log a crossing again after a failed reading', async () => {
+  const { pollWords, platform, trafficLog } = await startMonitorServices([PRESSURE]);
+  await pollWords(7);
+
+  platform.bus.faults.corruptNextCrc();
+  await pollWords(7, 7, 7);
   expect(getAlarmLines(trafficLog)).toHaveLength(1);
 });
 

@@ -1,7 +1,7 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { startPolling } from '../../../test/pollingFixture';
 
-it('counts no error for a healthy slave that refuses a merged read', async () => {
+it('counts no error for a responding slave that refuses a merged read', async () => {
   const { poller, runCycles } = await startPolling(
     [0, 1, 2, 3],
     [createSimpleSlave(1, { maxReadCount: 2 })],

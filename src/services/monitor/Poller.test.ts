@@ -61,7 +61,7 @@ it('counts requests, and failures by cause, for each slave', async () => {
   });
 });
 
-it('lets another sender in after one poll request', async () => {
+it('sends another sender’s request after one poll request', async () => {
   const { fakeClock, requestQueue, runCycles } = await startPolling([0, 50, 100]);
   await fakeClock.advance(1);
 

@@ -49,14 +49,22 @@ it('reports a read-back that differs', async () => {
   });
 });
 
-it('never repeats an unanswered write, and says that it may have taken effect', async () => {
+it('never repeats an unanswered write', async () => {
   const { writeWords, bus, getSentFunctionCodes } = await createFixture();
+  bus.faults.dropNextResponse();
+
+  await writeWords([215]);
+
+  expect(getSentFunctionCodes()).toEqual([6, 3]);
+});
+
+it('reports that an unanswered write may have taken effect', async () => {
+  const { writeWords, bus } = await createFixture();
   bus.faults.dropNextResponse();
 
   const { message } = describeWrite(await writeWords([215]));
 
   expect(message).toMatch(/^The write may or may not have taken effect.*now reads 21.5 °C.$/);
-  expect(getSentFunctionCodes()).toEqual([6, 3]);
 });
 
 it('reports no success if the read-back fails', async () => {
@@ -78,7 +86,7 @@ it('neither sends nor lists a write that is cancelled while it waits', async () 
   expect(writer.writes.getState()).toEqual([]);
 });
 
-it('lists the old, new and read-back words until polling starts again', async () => {
+it('lists the old, new and read-back words, also after a stop', async () => {
   const { writeWords, writer, poller, profile } = await createFixture();
 
   await writeWords([215]);
@@ -87,6 +95,14 @@ it('lists the old, new and read-back words until polling starts again', async ()
   expect(writer.writes.getState()).toMatchObject([
     { oldWords: [200], request: { values: [215] }, readBack: { data: [215] } },
   ]);
+});
+
+it('clears the list when polling starts again', async () => {
+  const { writeWords, writer, poller, profile } = await createFixture();
+  await writeWords([215]);
+  poller.stop();
+
   poller.start(profile);
+
   expect(writer.writes.getState()).toEqual([]);
 });

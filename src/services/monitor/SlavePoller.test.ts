@@ -79,7 +79,7 @@ describe.each([
   });
 });
 
-it('learns the longest read that a slave accepts', async () => {
+it('detects the longest read that a slave accepts', async () => {
   const slave = createSimpleSlave(1, { maxReadCount: 32 });
   const { runCycles } = await startPolling(createSequence(90), [slave]);
 

@@ -69,7 +69,7 @@ it('leaves the cell of a failed reading empty', async () => {
   expect(await stopAndGetRows()).toEqual(['10,20', ',21']);
 });
 
-it('leaves out a read-back of a slave that the cycle skipped', async () => {
+it('omits a read-back of a slave that the cycle skipped', async () => {
   const services = await startRecording([0, { slaveId: 2, isWritable: true }], { timeoutMs: 100 });
   const { pollWords, slaves, profile, registerWriter, stopAndGetRows } = services;
   slaves[1].isSilent = true;
@@ -90,7 +90,7 @@ it('writes a row to the file within a second', async () => {
   expect(getRows()).toEqual(['10']);
 });
 
-it('writes an empty row at once when polling pauses, and goes on afterwards', async () => {
+it('writes an empty row at once when polling pauses, and continues afterwards', async () => {
   const { pollWords, platform, getRows, stopAndGetRows } = await startRecording();
   await pollWords(10);
 
@@ -121,7 +121,7 @@ it.each([
   expect(platform.display.isKeptAwake()).toBe(false);
 });
 
-it('goes on after an edit of the alarm limits alone', async () => {
+it('continues after an edit of the alarm limits alone', async () => {
   const { pollWords, poller, profile, stopAndGetRows } = await startRecording();
   await pollWords(10);
 

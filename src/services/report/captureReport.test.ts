@@ -20,21 +20,29 @@ it.each([
   ['below its limits', PRESSURE, 1, ['fail', 'Low']],
   ['that is NaN', { ...PRESSURE, dataType: 'float32' }, [0x7fc0, 0], ['fail', 'Not a number']],
   ['without limits', {}, 4, ['unchecked', 'No limits']],
-])('judges a live reading %s', async (_name, register, words, expectedResult) => {
+])('classifies a live reading %s', async (_name, register, words, expectedResult) => {
   const services = await startMonitorServices([register]);
   await services.pollWords(words);
   expect(getResult(services)).toEqual(expectedResult);
 });
 
-it('fails a failed reading, and does not show the last good value', async () => {
-  const services = await startMonitorServices([PRESSURE]);
-  await services.pollWords(4);
+describe('a failed reading after a good one', () => {
+  let services;
 
-  services.slaves[0].isSilent = true;
-  await services.pollWords(4);
+  beforeEach(async () => {
+    services = await startMonitorServices([PRESSURE]);
+    await services.pollWords(4);
+    services.slaves[0].isSilent = true;
+    await services.pollWords(4);
+  });
 
-  expect(getResult(services)).toEqual(['fail', 'No response']);
-  expect(renderHtml(services)).not.toContain('4 bar');
+  it('fails its check', () => {
+    expect(getResult(services)).toEqual(['fail', 'No response']);
+  });
+
+  it('is rendered without the last good value', () => {
+    expect(renderHtml(services)).not.toContain('4 bar');
+  });
 });
 
 it.each([
@@ -51,7 +59,7 @@ it.each([
   expect(getResult(services)).toEqual(['unchecked', 'Not live']);
 });
 
-it('takes nothing from the polling of another profile', async () => {
+it('includes nothing from the polling of another profile', async () => {
   const services = await startMonitorServices([PRESSURE]);
   await services.pollWords(4);
   expect(captureReport(services, { ...services.profile, id: 'copy' })).toMatchObject({

@@ -139,7 +139,7 @@ describe('Modbus traffic', () => {
     expect(getLines('ascii').slice(1)).toEqual(['← RX ERROR<LF>', '← RX OK<LF>']);
   });
 
-  it('does not take the echo of a raw write for its confirmation', async () => {
+  it('does not treat the echo of a raw write as its confirmation', async () => {
     const { faults, sendHex, getLines } = await createFixture();
     faults.hasEcho = true;
     faults.isSilent = true;

@@ -36,11 +36,11 @@ it.each([
 it.each([
   ['two limits', '4,Alarm high,s16,V\n5,Alarm low,s16,V'],
   ['rows at distant addresses', '4,Power H,u16,W\n9,Power L,u16,W'],
-])('keeps %s apart', (_, rows) => {
+])('does not join %s', (_, rows) => {
   expect(importRows(rows).registers).toHaveLength(2);
 });
 
-it('lists halves whose scales differ', () => {
+it('skips halves whose scales differ', () => {
   expect(importRows('4,Power MSW,u16,10W\n5,Power LSW,u16,0.1W').skippedRows[0].reason).toBe(
     'Its other half, on line 3, has another type or scale',
   );

@@ -53,7 +53,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('reads on under a header that only leaves out the last columns', () => {
+  it('continues under a header that only omits the last columns', () => {
     const text = `${HEADER}\n${BODY}\nCoils\nName,Address\nPump,5`;
     expect(importText(text, CHOICES).registers[2]).toMatchObject({
       label: 'Pump',
@@ -74,7 +74,7 @@ describe('layout', () => {
     ['an unquoted decimal comma', 'Power,102,u16,2,5,W', 'more cells than the header'],
     ['a comment mark', '# Power,102,u16,1,W', 'commented out'],
     ['a different header above it', 'Name,Scale,Type,Address\nPower,10,u16,102', 'on line 4'],
-  ])('lists a row with %s', (_, row, reason) => {
+  ])('skips a row with %s', (_, row, reason) => {
     const { registers, skippedRows } = importText(`${HEADER}\n${BODY}\n${row}`, CHOICES);
     expect(registers).toHaveLength(2);
     expect(skippedRows).toMatchObject([{ reason: expect.stringContaining(reason) }]);
@@ -110,7 +110,7 @@ describe('columns', () => {
     ]);
   });
 
-  it('takes Offset for the address if there is no other', () => {
+  it('reads Offset as the address if there is no other', () => {
     expect(importText('Name,Offset,Type\nFlow,10,u16', CHOICES).registers).toMatchObject([
       { address: 10, offset: 0 },
     ]);
@@ -131,17 +131,17 @@ describe('columns', () => {
     expect(importText(text, CHOICES).registers).toMatchObject([{ slaveId: 7, address: 10 }]);
   });
 
-  it('takes neither a repeated Address nor a numeric Unit for part of the register', () => {
+  it('treats neither a repeated Address nor a numeric Unit as part of the register', () => {
     const text = 'Name,Address,Unit,Register,Type\nFlow,2,2,10,u16\nLevel,2,2,11,u16';
     expect(importText(text, CHOICES).registers[1]).toMatchObject({ address: 11, scale: 1 });
   });
 
-  it('takes a Unit column of whole numbers for slave IDs', () => {
+  it('reads a Unit column of whole numbers as slave IDs', () => {
     const text = 'Unit,Address,Name,Type\n1,0,A,u16\n2,0,B,u16\n10,0,C,u16';
     expect(importText(text, CHOICES).registers[2]).toMatchObject({ slaveId: 10, scale: 1 });
   });
 
-  it('does not take one byte of an address for the address', () => {
+  it('does not read one byte of an address as the address', () => {
     const text = 'Name,Type,Address Hi Byte,Address Lo Byte\nA,u16,00,06\nB,u16,01,56';
     expect(importText(text, CHOICES).skippedRows[0].missingChoice).toBe('columns');
   });
@@ -161,21 +161,26 @@ describe('columns', () => {
     });
   });
 
-  it('does not take a step size for a scale', () => {
+  it('does not read a step size as a scale', () => {
     const text = 'Name,Address,Type,Step size\nFlow,1,u16,0.1';
     expect(importText(text, CHOICES).registers).toMatchObject([{ scale: 1 }]);
   });
 
-  it('asks about scales under a header that it does not know', () => {
+  it('asks about scales under an unknown header', () => {
     const text = 'Name,Address,Type,Mnożnik\nFlow,1,u16,0.1';
     expect(importText(text, CHOICES).skippedRows).toMatchObject([{ missingChoice: 'scaleMode' }]);
   });
 
-  it('leaves the address column to the user if two could be it', () => {
+  describe('with two columns that could be the address', () => {
     const text = '1,Flow,200,u16\n2,Level,204,u16';
-    expect(importText(text, CHOICES).skippedRows[0].missingChoice).toBe('columns');
-    expect(importText(text, { ...CHOICES, columns: { address: 2 } }).registers[1].address).toBe(
-      204,
-    );
+
+    it('asks for the column', () => {
+      expect(importText(text, CHOICES).skippedRows[0].missingChoice).toBe('columns');
+    });
+
+    it('reads the chosen column', () => {
+      const { registers } = importText(text, { ...CHOICES, columns: { address: 2 } });
+      expect(registers[1].address).toBe(204);
+    });
   });
 });

@@ -48,7 +48,7 @@ describe('types', () => {
     );
   });
 
-  it('skips a row that the chosen type would run into the next', () => {
+  it('skips a row that would overlap the next with the chosen type', () => {
     const { skippedRows } = importText('10;Flow\n11;Level', { ...CHOICES, dataType: 'float32' });
     expect(skippedRows).toMatchObject([
       { line: 1, reason: 'As float32, it would overlap the next row' },
@@ -60,7 +60,7 @@ describe('types', () => {
     ['the next address', 'Name,Address,Type\nA,10,UINT\nB,11,UINT', 'uint16'],
     ['PLC type names', 'Name,Address,Type\nA,10,INT\nB,20,REAL', 'int16'],
     ['a size in bytes', 'Name,Address,Type,Size\nA,10,INT,2\nB,20,float,4', 'int16'],
-  ])('takes the width of INT from %s', (_, text, dataType) => {
+  ])('infers the width of INT from %s', (_, text, dataType) => {
     expect(importText(text, CHOICES).registers[0].dataType).toBe(dataType);
   });
 
@@ -72,7 +72,7 @@ describe('types', () => {
     expect(importText(text, CHOICES).registers[0].registerCount).toBe(count);
   });
 
-  it('asks what the length of a lone string counts', () => {
+  it('asks what the length of a string without a next row counts', () => {
     expect(importRow({ Type: 'string[8]' }).missingChoice).toBe('textLengthUnit');
   });
 });

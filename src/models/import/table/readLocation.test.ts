@@ -27,7 +27,7 @@ describe('addresses', () => {
     ['its header', 'Name,Address (1-based)\nFlow,8'],
     ['six-digit references', 'Name,Address\nFlow,400008'],
     ['a register number beside the address', 'Name,Register,Address\nFlow,8,7'],
-  ])('takes the addressing from %s', (_, text) => {
+  ])('infers the addressing from %s', (_, text) => {
     expect(importText(text, { fc: 3, dataType: 'uint16' }).registers[0].address).toBe(7);
   });
 
@@ -81,7 +81,7 @@ describe('tables', () => {
   it.each([
     ['input-registers.tsv', 4],
     ['input.csv', undefined],
-  ])('takes from the file name %s the table %s', (fileName, fc) => {
+  ])('infers from the file name %s the table %s', (fileName, fc) => {
     expect(importText('Name,Address,Type\nFlow,0,u16', {}, fileName).registers[0]?.fc).toBe(fc);
   });
 });

@@ -116,7 +116,7 @@ describe('units', () => {
   });
 
   it.each(['0=Off;1=On', '0 - Off; 1 - On', '0: Off 1: On', '{"0": "Off", "0x1": "On"}'])(
-    'takes %s for value labels',
+    'reads %s as value labels',
     (Unit) => {
       expect(importRow({ Unit })).toMatchObject({
         scale: 1,
@@ -126,7 +126,7 @@ describe('units', () => {
     },
   );
 
-  it('does not take the names of bits for value labels', () => {
+  it('does not read the names of bits as value labels', () => {
     expect(importRow({ Values: 'Bit 0: Run, Bit 1: Fault' }).valueLabels).toEqual({});
   });
 });
