@@ -14,7 +14,7 @@ import type { ScanContext } from './ScanRunner';
 const TIMER_MARGIN_MS = 2;
 /** Bounds the time that collisions add to a pass. */
 const MAX_REPEAT_COUNT = 6;
-/** The slow probes of one ID that must all be corrupt before it is reported. */
+/** An ID is reported as shared once this many of its rechecks got a corrupt response. */
 const RECHECK_COUNT = 3;
 /** A probe of a distant ID shows whether the corrupt bytes depend on the ID at all. */
 const CONTROL_ID_OFFSET = 123;

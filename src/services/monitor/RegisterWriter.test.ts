@@ -87,7 +87,7 @@ it('neither sends nor lists a write that is cancelled while it waits', async () 
 });
 
 it('lists the old, new and read-back words, also after a stop', async () => {
-  const { writeWords, writer, poller, profile } = await createFixture();
+  const { writeWords, writer, poller } = await createFixture();
 
   await writeWords([215]);
   poller.stop();

@@ -7,10 +7,10 @@ import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
 import { copyCompleteRows, inspectTail } from './csvFile';
 
-const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
 /** createFileName includes the time to the second. */
 const FILE_NAME_RESOLUTION_MS = 1000;
 
+const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
 type RecordingMetadata = z.infer<typeof metadataSchema>;
 
 export interface Recording extends FileInfo {
