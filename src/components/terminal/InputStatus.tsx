@@ -31,7 +31,7 @@ interface Props {
 /** The line under the input. In hex mode it is always present, so the field stays still during typing. */
 export function InputStatus({ input, bytes, error, blocker, onConvert }: Props): ReactElement {
   const isHex = input.inputMode === 'hex';
-  const hint = blocker ?? (isHex && !error && describeHexBytes(bytes, input.appendsCrc));
+  const hint = blocker ?? (isHex && !error && describeHexBytes(bytes, input.hexSuffix === 'crc'));
   const conversion = isHex && suggestHexConversion(input.text);
   return (
     <View style={styles.line}>
