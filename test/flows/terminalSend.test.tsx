@@ -43,6 +43,14 @@ it('converts pasted bytes with one tap', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('01 03');
 });
 
+it('shows the CRC that it will append', async () => {
+  await enterText('Message', '01 03 00 00 00 01');
+
+  await pressControl('Append CRC');
+
+  expect(screen.getByText('8 bytes, with CRC 84 0A')).toBeVisible();
+});
+
 it('sends the same bytes from the history, whatever the mode is by then', async () => {
   await enterText('Message', '01 03 00 00 00 01');
   await pressControl('Append CRC');
