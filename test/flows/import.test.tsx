@@ -25,7 +25,7 @@ async function openFile(platform, fileName, content) {
   await pressControl('From a file');
 }
 
-it('asks only what the file leaves open, then saves the registers', async () => {
+it('asks only what the file does not specify, then saves the registers', async () => {
   const platform = await renderApp();
   await openFile(platform, 'Heat pump.csv', HEAT_PUMP_BYTES);
   expect(screen.getByText('What does the address “30001” mean?')).toBeVisible();
@@ -76,13 +76,16 @@ it('saves a searched selection from a file over the register limit', async () =>
   ]);
 });
 
-it('does not let a double tap answer the next question', async () => {
-  await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
-  await pressControl('Modicon');
-  await advanceTime(100);
-  await pressControl('BA DC');
-  expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
-});
+it.each([100, 450])(
+  'ignores a second tap after %d ms, which would answer the next question',
+  async (delayMs) => {
+    await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
+    await pressControl('Modicon');
+    await advanceTime(delayMs);
+    await pressControl('BA DC');
+    expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
+  },
+);
 
 it('asks before leaving a preview with choices made', async () => {
   await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);

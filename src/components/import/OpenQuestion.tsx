@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
@@ -7,11 +7,10 @@ import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import { describeAnswer, type AskedQuestion } from '../../models/import/preview';
 import type { Answer } from '../../models/import/questions';
+import { TapDebouncer } from '../../services/bus/TapDebouncer';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
 import { ChoiceRow } from './ChoiceRow';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface Props {
   asked: AskedQuestion;
@@ -20,13 +19,12 @@ interface Props {
 
 export function OpenQuestion({ asked, preview }: Props): ReactElement {
   const { addressNotation } = useSettings();
-  const { clock } = useServices().platform;
-  const lastAnswerMs = useRef(-Infinity);
+  const { clock } = useServices();
+  const [tapDebouncer] = useState(() => new TapDebouncer(clock));
 
-  /** The next question appears under the finger, so a double tap must not answer it. */
+  /** The next question appears at the same position, so a double tap must not answer it. */
   function chooseAnswer({ choice }: Answer): void {
-    if (clock.getMonotonicMs() - lastAnswerMs.current >= DOUBLE_TAP_TIMEOUT_MS) {
-      lastAnswerMs.current = clock.getMonotonicMs();
+    if (tapDebouncer.acceptTap('answer')) {
       preview.changeChoices(choice);
     }
   }
