@@ -7,6 +7,12 @@ export const layout = {
   controlRadius: 8,
   groupRadius: 10,
   cardRadius: 12,
-  /** Forms and lists are centred at this width on a tablet. */
   maxContentWidth: 720,
+} as const;
+
+/** The style of a column that fills a phone's width and is centred on a tablet. */
+export const contentColumn = {
+  width: '100%',
+  maxWidth: layout.maxContentWidth,
+  alignSelf: 'center',
 } as const;

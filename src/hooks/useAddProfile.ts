@@ -8,7 +8,7 @@ import { createUniqueName } from '../models/profiles/uniqueName';
 export function useAddProfile(): (source: Profile) => Profile {
   const profiles = useProfiles();
   const dispatch = useProfilesDispatch();
-  const { clock } = useServices().platform;
+  const { clock } = useServices();
   return (source) => {
     const epochMs = clock.getEpochMs();
     const profile = {

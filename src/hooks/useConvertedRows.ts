@@ -25,7 +25,7 @@ function convertNextBatch(conversion: Conversion, rowCount: number): Conversion 
 
 /** Converts the first batch at once and the rest on timers, so that a large file never blocks a tap. */
 export function useConvertedRows(converter: RowConverter, rowCount: number): Conversion {
-  const { clock } = useServices().platform;
+  const { clock } = useServices();
   const [conversion, setConversion] = useState(() =>
     convertNextBatch({ converter, rows: [], convertedCount: 0 }, rowCount),
   );
@@ -33,13 +33,11 @@ export function useConvertedRows(converter: RowConverter, rowCount: number): Con
     setConversion(convertNextBatch({ ...conversion, converter, convertedCount: 0 }, rowCount));
   }
 
-  useEffect(
-    () =>
-      conversion.convertedCount < rowCount
-        ? clock.setTimer(() => setConversion(convertNextBatch(conversion, rowCount)), 0)
-        : undefined,
-    [clock, conversion, rowCount],
-  );
+  useEffect(() => {
+    if (conversion.convertedCount < rowCount) {
+      return clock.setTimer(() => setConversion(convertNextBatch(conversion, rowCount)), 0);
+    }
+  }, [clock, conversion, rowCount]);
 
   return conversion;
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import type { ImportChoices } from '../models/import/choices';
 import type {
   ImportSource,
@@ -86,7 +87,7 @@ export function useImportPreview(source: ImportSource): ImportPreview {
         : 'No row can be imported yet; Skipped says why';
     }
     if (registers.length > MAX_PROFILE_REGISTER_COUNT) {
-      return `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers; select fewer`;
+      return `${REGISTER_LIMIT_MESSAGE}; select fewer`;
     }
     return fields.name.trim() === '' || Number.isNaN(fields.slaveId)
       ? 'Enter a name and a slave ID in Setup'
@@ -100,7 +101,8 @@ export function useImportPreview(source: ImportSource): ImportPreview {
     deselectedLines,
     selectedCount: registers.length,
     fields,
-    hasChanges: Object.keys({ ...userChoices, ...editedFields }).length + deselectedLines.size > 0,
+    hasChanges:
+      Object.keys({ ...userChoices, ...editedFields }).length > 0 || deselectedLines.size > 0,
     saveBlocker: findSaveBlocker(),
     changeChoices: (changes) => setUserChoices({ ...userChoices, ...changes }),
     changeFields: (changes) => setEditedFields({ ...editedFields, ...changes }),

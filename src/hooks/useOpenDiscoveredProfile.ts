@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
@@ -15,9 +16,7 @@ export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {
   return (discovery) => {
     const registerCount = discovery.registers.length;
     if (registerCount > MAX_PROFILE_REGISTER_COUNT) {
-      showNotice(
-        `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers, and these are ${registerCount}. Choose fewer.`,
-      );
+      showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${registerCount}. Choose fewer.`);
       return false;
     }
     const draft = createDiscoveredProfile(discovery, addressNotation, clock.getEpochMs());

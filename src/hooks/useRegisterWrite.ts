@@ -26,7 +26,8 @@ export function useRegisterWrite(profile: Profile, register: RegisterDef): Regis
     if (controller.current !== null) {
       return;
     }
-    const { signal } = (controller.current = new AbortController());
+    controller.current = new AbortController();
+    const { signal } = controller.current;
     const finishedWrite = await registerWriter.writeRegister(profile, register, words, signal);
     if (signal.aborted) {
       const { title, message } = describeWrite(finishedWrite);

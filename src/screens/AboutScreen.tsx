@@ -33,7 +33,7 @@ export function AboutScreen(): ReactElement {
           aria-label="Twinlead logo"
           style={styles.logo}
         />
-        <AppText variant="label" style={styles.centred}>
+        <AppText variant="label" style={styles.centered}>
           Twinlead makes your phone a Modbus RTU master and serial terminal, over USB or BLE.
         </AppText>
         {TOPICS.map(({ title, paragraphs }) => (
@@ -51,7 +51,7 @@ export function AboutScreen(): ReactElement {
         <AppText
           variant="hint"
           color="textSecondary"
-          style={styles.centred}
+          style={styles.centered}
         >{`Version ${appConfig.expo.version}`}</AppText>
       </ScrollContent>
     </Screen>
@@ -60,6 +60,6 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   logo: { width: 80, height: 80, borderRadius: 18, alignSelf: 'center', marginTop: 8 },
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   topic: { gap: 8 },
 });

@@ -34,7 +34,7 @@ export function ConnectScreen(): ReactElement {
     }
   }, [lastError]);
 
-  function handleAttempt(attempt: Promise<boolean>): void {
+  function handleConnectAttempt(attempt: Promise<boolean>): void {
     void attempt.then((isConnected) => {
       if (isConnected && navigation.isFocused()) {
         navigation.navigate('Tabs', { screen: 'Terminal' });
@@ -48,7 +48,7 @@ export function ConnectScreen(): ReactElement {
         {lastError && (
           <TransportErrorBanner
             code={lastError}
-            onRetry={() => handleAttempt(connection.reconnect())}
+            onRetry={() => handleConnectAttempt(connection.reconnect())}
           />
         )}
         <Segments
@@ -58,9 +58,9 @@ export function ConnectScreen(): ReactElement {
           onChange={setTransport}
         />
         {transport === 'usb' ? (
-          <UsbPanel onAttempt={handleAttempt} />
+          <UsbPanel onConnectAttempt={handleConnectAttempt} />
         ) : (
-          <BlePanel onAttempt={handleAttempt} />
+          <BlePanel onConnectAttempt={handleConnectAttempt} />
         )}
       </ScrollContent>
       {(state === 'connected' || state === 'connecting') && (

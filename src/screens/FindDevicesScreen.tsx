@@ -18,7 +18,7 @@ export function FindDevicesScreen(): ReactElement {
   const isRunning = scan.status === 'running';
 
   function startScan(changes: DeviceScanOptions = {}): void {
-    // The user insists on transmitting for one scan at a time.
+    // ignoresTraffic applies to one scan only, so it is reset unless changes sets it.
     const changedOptions = { ...options, ignoresTraffic: false, ...changes };
     setOptions(changedOptions);
     void deviceScanner.start(changedOptions);

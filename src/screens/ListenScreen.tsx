@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { OverflowMenu, type MenuAction } from '../components/common/ActionMenu';
-import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { Screen } from '../components/common/Screen';
 import { DetectionBanner } from '../components/discovery/DetectionBanner';
+import { ListenMenu } from '../components/discovery/ListenMenu';
 import { ToolActions } from '../components/discovery/ToolActions';
 import { TrafficView, type TrafficViewName } from '../components/discovery/TrafficView';
 import type { Option } from '../components/form/options';
 import { Segments } from '../components/form/Segments';
 import { Select } from '../components/form/Select';
 import { useServices } from '../context/ServicesContext';
-import { useConnection } from '../hooks/useConnection';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useListenActions } from '../hooks/useListenActions';
 import { useStore } from '../hooks/useStore';
@@ -25,12 +23,10 @@ const VIEW_OPTIONS: Option<TrafficViewName>[] = [
 export function ListenScreen(): ReactElement {
   const { sniffer } = useServices();
   const { status, entries, slaves, unreadableRunLength } = useStore(sniffer);
-  const { detectSettings, exportTraffic, makeProfile } = useListenActions();
-  const isUsb = useConnection().transport === 'usb';
+  const { detectSettings, makeProfile } = useListenActions();
   const isLandscape = useIsLandscape();
   const [view, setView] = useState<TrafficViewName>('traffic');
   const [slaveFilter, setSlaveFilter] = useState<number | 'all'>('all');
-  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const shownSlaves = slaves.filter(
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
   );
@@ -45,27 +41,6 @@ export function ListenScreen(): ReactElement {
     setSlaveFilter('all');
   }
 
-  const isEmpty = entries.length === 0;
-  const menuActions: MenuAction[] = [
-    {
-      label: 'Detect settings',
-      icon: 'auto-fix',
-      disabled: !isUsb || status !== 'listening',
-      onPress: () => void detectSettings(),
-    },
-    {
-      label: 'Export traffic',
-      icon: 'share-variant',
-      disabled: isEmpty,
-      onPress: () => void exportTraffic(),
-    },
-    {
-      label: 'Clear traffic',
-      icon: 'delete-outline',
-      disabled: isEmpty,
-      onPress: () => setIsClearDialogOpen(true),
-    },
-  ];
   const actions = (
     <ToolActions
       isRunning={status !== 'stopped'}
@@ -76,10 +51,7 @@ export function ListenScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title="Listen"
-      headerAction={<OverflowMenu label="Listen menu" actions={menuActions} />}
-    >
+    <Screen title="Listen" headerAction={<ListenMenu onClear={clearTraffic} />}>
       <View style={isLandscape ? styles.split : styles.fill}>
         <View style={isLandscape && styles.sidePanel}>
           <ScrollView contentContainerStyle={styles.controls}>
@@ -111,15 +83,6 @@ export function ListenScreen(): ReactElement {
         </View>
       </View>
       {!isLandscape && actions}
-      {isClearDialogOpen && (
-        <ConfirmDialog
-          title="Clear the traffic?"
-          message="It is not saved. Export it first if you need it."
-          confirmLabel="Clear"
-          onConfirm={clearTraffic}
-          onDismiss={() => setIsClearDialogOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

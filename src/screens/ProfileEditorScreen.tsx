@@ -9,20 +9,21 @@ import { Screen } from '../components/common/Screen';
 import { Section } from '../components/form/Section';
 import { ProfileFields } from '../components/profileEditor/ProfileFields';
 import { RegisterListRow } from '../components/profileEditor/RegisterListRow';
-import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
-import { useServices } from '../context/ServicesContext';
+import { INVALID_FIELD_MESSAGE, REGISTER_LIMIT_MESSAGE } from '../constants/messages';
+import { useProfiles } from '../context/ProfilesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
+import { useSaveProfile } from '../hooks/useSaveProfile';
 import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/profile';
 import { createNextRegister } from '../models/profiles/registerDraft';
 import type { RegisterDef } from '../models/register';
 import { upsertById } from '../reducers/upsertById';
 
-type Source = { profileId: string } | { draft: Profile };
+type ProfileSource = { profileId: string } | { draft: Profile };
 
 /** The register editor returns its result in editedRegister. */
-type Props = StaticScreenProps<Source & { editedRegister?: RegisterDef }>;
+type Props = StaticScreenProps<ProfileSource & { editedRegister?: RegisterDef }>;
 
-function getInitialProfile(source: Source, profiles: Profile[]): Profile {
+function getInitialProfile(source: ProfileSource, profiles: Profile[]): Profile {
   if ('draft' in source) {
     return source.draft;
   }
@@ -36,9 +37,8 @@ function getInitialProfile(source: Source, profiles: Profile[]): Profile {
 export function ProfileEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { openMonitor, openProfiles } = useOpenTab();
-  const { clock } = useServices();
   const profiles = useProfiles();
-  const dispatch = useProfilesDispatch();
+  const saveProfile = useSaveProfile();
   const [initialProfile] = useState(() => getInitialProfile(params, profiles));
   const [draft, setDraft] = useState(initialProfile);
   const [appliedRegister, setAppliedRegister] = useState<RegisterDef>();
@@ -57,9 +57,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   // The register editor has already checked each register.
   const isValid = profileSchema.safeParse({ ...draft, registers: [] }).success;
   const defaultName = Number.isNaN(draft.slaveId) ? '' : `Slave ${draft.slaveId}`;
-  const limitHint = isFull
-    ? `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers`
-    : null;
+  const limitHint = isFull ? REGISTER_LIMIT_MESSAGE : null;
 
   function editRegister(register: RegisterDef): void {
     navigation.navigate('RegisterEditor', {
@@ -74,10 +72,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
       return;
     }
     isSavedRef.current = true;
-    dispatch({
-      type: 'save',
-      profile: { ...draft, name: draft.name.trim() || defaultName, updatedAt: clock.getEpochMs() },
-    });
+    saveProfile({ ...draft, name: draft.name.trim() || defaultName });
     if (isPrefilled) {
       openMonitor(draft.id);
     } else if (isNew) {
@@ -117,7 +112,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
         )}
       />
       <DockedActions
-        hint={isValid ? limitHint : 'Correct the marked field first'}
+        hint={isValid ? limitHint : INVALID_FIELD_MESSAGE}
         actions={[
           {
             label: 'Add register',

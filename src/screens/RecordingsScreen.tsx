@@ -25,7 +25,7 @@ export function RecordingsScreen(): ReactElement {
   const recordings = useRecordings();
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
-  const [deletedRecording, setDeletedRecording] = useState<Recording | null>(null);
+  const [recordingToDelete, setRecordingToDelete] = useState<Recording | null>(null);
 
   function deleteRecording({ name }: Recording): void {
     recordingStorage
@@ -45,7 +45,7 @@ export function RecordingsScreen(): ReactElement {
               onShare={() =>
                 void shareFile(() => recordingStorage.prepareSharedFile(recording), 'text/csv')
               }
-              onDelete={() => setDeletedRecording(recording)}
+              onDelete={() => setRecordingToDelete(recording)}
             />
           )}
         />
@@ -55,13 +55,13 @@ export function RecordingsScreen(): ReactElement {
           {...EMPTY_STATE_TEXT[Array.isArray(recordings) ? 'empty' : recordings]}
         />
       )}
-      {deletedRecording && (
+      {recordingToDelete && (
         <ConfirmDialog
           title="Delete this recording?"
-          message={`${deletedRecording.name} will be removed from this phone.`}
+          message={`${recordingToDelete.name} will be removed from this phone.`}
           confirmLabel="Delete"
-          onConfirm={() => deleteRecording(deletedRecording)}
-          onDismiss={() => setDeletedRecording(null)}
+          onConfirm={() => deleteRecording(recordingToDelete)}
+          onDismiss={() => setRecordingToDelete(null)}
         />
       )}
     </Screen>

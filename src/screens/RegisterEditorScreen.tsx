@@ -12,6 +12,7 @@ import {
   WriteSection,
 } from '../components/profileEditor/RegisterOptionSections';
 import { RegisterRows, type RegisterFormProps } from '../components/profileEditor/RegisterRows';
+import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
 import { describeAddress } from '../models/address';
 import { findRegisterErrors, normalizeRegister } from '../models/profiles/registerDraft';
@@ -88,7 +89,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
         </MoreOptions>
       </ScrollContent>
       <DockedActions
-        hint={isValid ? null : 'Correct the marked field first'}
+        hint={isValid ? null : INVALID_FIELD_MESSAGE}
         actions={[
           {
             label: 'Done',

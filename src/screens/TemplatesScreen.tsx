@@ -13,7 +13,7 @@ import { loadTemplates, searchTemplates, type Template } from '../models/profile
 export function TemplatesScreen(): ReactElement {
   const [templates] = useState(loadTemplates);
   const [query, setQuery] = useState('');
-  const [chosenTemplate, setChosenTemplate] = useState<Template | null>(null);
+  const [selectedTemplate, setSelectedTemplate] = useState<Template | null>(null);
   const matches = searchTemplates(templates, query);
 
   function renderCard(template: Template): ReactElement {
@@ -21,7 +21,7 @@ export function TemplatesScreen(): ReactElement {
     return (
       <>
         {group[0] === template && <CountedHeading title={template.category} count={group.length} />}
-        <TemplateCard template={template} onPress={() => setChosenTemplate(template)} />
+        <TemplateCard template={template} onPress={() => setSelectedTemplate(template)} />
       </>
     );
   }
@@ -55,8 +55,8 @@ export function TemplatesScreen(): ReactElement {
           </>
         }
       />
-      {chosenTemplate && (
-        <TemplateDialog template={chosenTemplate} onDismiss={() => setChosenTemplate(null)} />
+      {selectedTemplate && (
+        <TemplateDialog template={selectedTemplate} onDismiss={() => setSelectedTemplate(null)} />
       )}
     </Screen>
   );

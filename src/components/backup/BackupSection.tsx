@@ -5,8 +5,7 @@ import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
 import { formatBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/backup';
 import { createFileName } from '../../models/text';
-import { AppDialog } from '../common/AppDialog';
-import { AppText } from '../common/AppText';
+import { MessageDialog } from '../common/MessageDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
@@ -48,9 +47,7 @@ export function BackupSection(): ReactElement {
       </RowGroup>
       {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
       {state.status === 'refused' && (
-        <AppDialog title="Nothing was restored" dismissLabel="Close" onDismiss={closeFile}>
-          <AppText color="textSecondary">{state.error}</AppText>
-        </AppDialog>
+        <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
       )}
     </Section>
   );

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useShowNotice } from '../../context/NoticeContext';
-import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
+import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useSaveProfile } from '../../hooks/useSaveProfile';
 import {
   appendRegister,
   type Interpretation,
@@ -15,11 +16,8 @@ import { createUniqueName } from '../../models/profiles/uniqueName';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
-import { SelectRow } from '../form/Select';
 import { TextRow } from '../form/TextRow';
-
-/** No profile has an empty ID. */
-const NEW_PROFILE_OPTION = { value: '', label: 'New profile' };
+import { ProfileSelectRow } from '../profiles/ProfileSelectRow';
 
 interface Props {
   block: ValueBlock;
@@ -45,35 +43,30 @@ export function AddToProfileDialog({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const profiles = useProfiles();
-  const dispatch = useProfilesDispatch();
+  const saveProfile = useSaveProfile();
   const showNotice = useShowNotice();
   const { clock } = useServices();
   const { slaveId } = block;
   const [label, setLabel] = useState(initialLabel);
-  const [profileId, setProfileId] = useState(
-    findLatestProfile(profiles, slaveId)?.id ?? NEW_PROFILE_OPTION.value,
-  );
+  const [profileId, setProfileId] = useState(findLatestProfile(profiles, slaveId)?.id ?? null);
   const profile = profiles.find(({ id }) => id === profileId);
   const isFull = profile?.registers.length === MAX_PROFILE_REGISTER_COUNT;
 
   function addRegister(): void {
-    const epochMs = clock.getEpochMs();
-    const extendProfile = (target: Profile): Profile =>
-      appendRegister(
-        { ...target, updatedAt: epochMs },
-        block,
-        interpretation,
-        label.trim() || initialLabel,
-      );
+    const registerLabel = label.trim() || initialLabel;
     onAdded();
     if (profile) {
-      dispatch({ type: 'save', profile: extendProfile(profile) });
+      saveProfile(appendRegister(profile, block, interpretation, registerLabel));
       showNotice(`Added to ${profile.name}.`);
     } else {
       const name = createUniqueName(`Slave ${slaveId}`, profiles);
-      const draft = extendProfile(
-        createProfile({ id: createId(), createdAt: epochMs, name, slaveId }),
-      );
+      const emptyProfile = createProfile({
+        id: createId(),
+        createdAt: clock.getEpochMs(),
+        name,
+        slaveId,
+      });
+      const draft = appendRegister(emptyProfile, block, interpretation, registerLabel);
       navigation.navigate('ProfileEditor', { draft });
     }
   }
@@ -93,13 +86,10 @@ export function AddToProfileDialog({
           selectTextOnFocus
           onChangeText={setLabel}
         />
-        <SelectRow
+        <ProfileSelectRow
           label="Profile"
-          value={profileId}
-          options={[
-            NEW_PROFILE_OPTION,
-            ...profiles.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          newProfileLabel="New profile"
+          profileId={profileId}
           error={isFull ? `This profile already has ${MAX_PROFILE_REGISTER_COUNT} registers` : null}
           onChange={setProfileId}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DisplayFormat } from '../../models/builder/responseValues';
 import { ActionMenu } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
-import { DATA_TYPE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';
+import { DATA_TYPE_OPTIONS, formatWordOrder, WORD_ORDER_OPTIONS } from '../form/options';
 import { Select } from '../form/Select';
 import { isWordOrderShown } from './requestOptions';
 
@@ -17,7 +17,7 @@ interface Props {
 
 /** The order is a text button, as two dropdowns would not fit beside the result's title. */
 export function DisplayFormatPicker({ format, onChange }: Props): ReactElement {
-  const orderName = format.wordOrder.replace('_', ' ');
+  const orderName = formatWordOrder(format.wordOrder);
   return (
     <View style={styles.picker}>
       <Select

@@ -13,7 +13,7 @@ import { RegisterValueRow } from './RegisterValueRow';
 import { ValueListDialog } from './ValueListDialog';
 
 /** Bounds the rows that a keystroke re-renders, and the distance to the controls under the list. */
-const PAGE_LENGTH = 8;
+const PAGE_SIZE = 8;
 
 interface Props {
   values: WriteValues;
@@ -34,9 +34,9 @@ export function RegisterValueList({
 }: Props): ReactElement {
   const { writeFormat, valueTexts } = values;
   const [isEditingText, setIsEditingText] = useState(false);
-  const [chosenPageIndex, setChosenPageIndex] = useState(0);
-  const pages = splitIntoChunks([...valueTexts.keys()], PAGE_LENGTH);
-  const pageIndex = Math.min(chosenPageIndex, pages.length - 1);
+  const [selectedPageIndex, setSelectedPageIndex] = useState(0);
+  const pages = splitIntoChunks([...valueTexts.keys()], PAGE_SIZE);
+  const pageIndex = Math.min(selectedPageIndex, pages.length - 1);
   const wordCount = getRegisterCount(writeFormat);
   const maxValueCount = Math.floor(maxRegisterCount / wordCount);
 
@@ -44,7 +44,7 @@ export function RegisterValueList({
     onChange({
       valueTexts: [...valueTexts.slice(0, index), ...texts, ...valueTexts.slice(index + 1)],
     });
-    setChosenPageIndex(Math.floor(index / PAGE_LENGTH));
+    setSelectedPageIndex(Math.floor(index / PAGE_SIZE));
   }
 
   return (
@@ -57,7 +57,7 @@ export function RegisterValueList({
             value,
             label: `${indices[0] + 1}–${indices[0] + indices.length} of ${valueTexts.length}`,
           }))}
-          onChange={setChosenPageIndex}
+          onChange={setSelectedPageIndex}
         />
       )}
       {pages[pageIndex].map((index) => (

@@ -37,7 +37,7 @@ export function RegisterValueRow({
   const { addressNotation } = useSettings();
   const { fontScale } = useWindowDimensions();
   const { value: words, error } = parseValueInput(text, writeFormat);
-  const target =
+  const addressSuffix =
     address <= MAX_ADDRESS ? ` at ${formatAddress({ fc: 3, address }, addressNotation)}` : '';
   const width =
     (BASE_INPUT_WIDTH + INPUT_WIDTH_PER_REGISTER * getRegisterCount(writeFormat)) * fontScale;
@@ -45,7 +45,7 @@ export function RegisterValueRow({
     <FormRow
       label={label}
       error={error}
-      hint={words && `Writes hex ${formatWords(words)}${target}`}
+      hint={words && `Writes hex ${formatWords(words)}${addressSuffix}`}
     >
       <FieldInput
         label={label}

@@ -6,7 +6,8 @@ import type { DraftErrors, RequestDraft } from '../../models/builder/requestDraf
 import { formatHexNumber } from '../../models/hex';
 import type { Range } from '../../models/range';
 import { AddressRow } from '../form/AddressRow';
-import { NumberRow, NumberTextRow } from '../form/NumberRow';
+import { NumberRow } from '../form/NumberRow';
+import { NumberTextRow } from '../form/NumberTextRow';
 import type { Option } from '../form/options';
 import { SegmentsRow } from '../form/Segments';
 import { SelectRow } from '../form/Select';

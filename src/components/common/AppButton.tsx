@@ -19,7 +19,7 @@ export interface ButtonAction {
   accessibilityLabel?: string;
 }
 
-interface Props extends ButtonAction {
+export interface AppButtonProps extends ButtonAction {
   /** pill is the filled shape of Save and Scan. */
   variant?: 'filled' | 'pill' | 'outlined' | 'text';
   style?: StyleProp<ViewStyle>;
@@ -35,7 +35,7 @@ export function AppButton({
   accessibilityLabel = label,
   variant = 'filled',
   style,
-}: Props): ReactElement {
+}: AppButtonProps): ReactElement {
   const { clock } = useServices();
   const lastPress = useRef({ label, timeMs: -Infinity });
 

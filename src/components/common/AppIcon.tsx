@@ -11,7 +11,7 @@ interface Props {
   color?: TextColor;
 }
 
-/** Decorative: a screen reader skips it, so text must stand beside it. */
+/** Decorative: a screen reader skips it, so it needs adjacent text. */
 export function AppIcon({ name, size = 24, color = 'textPrimary' }: Props): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../constants/layout';
+import { contentColumn, layout } from '../../constants/layout';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor'> {
   header?: ReactNode;
@@ -26,9 +26,7 @@ export function CardList<Item>({ header, renderCard, ...listProps }: Props<Item>
 const styles = StyleSheet.create({
   content: { paddingTop: layout.gutter, paddingBottom: 80 },
   cell: {
-    width: '100%',
-    maxWidth: layout.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     gap: 12,
     paddingHorizontal: layout.gutter,
     paddingBottom: 12,

@@ -3,18 +3,6 @@ import { useState, type ReactElement, type RefObject } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
-function DiscardDialog(props: { onConfirm: () => void; onDismiss: () => void }): ReactElement {
-  return (
-    <ConfirmDialog
-      title="Discard changes?"
-      message="Your changes have not been saved."
-      confirmLabel="Discard"
-      dismissLabel="Keep editing"
-      {...props}
-    />
-  );
-}
-
 interface Props {
   hasChanges: boolean;
   /** The screen sets it to true when it saves, so that it can leave in the same event. */
@@ -30,7 +18,11 @@ export function DiscardGuard({ hasChanges, isSavedRef }: Props): ReactElement | 
   );
   return (
     blockedAction && (
-      <DiscardDialog
+      <ConfirmDialog
+        title="Discard changes?"
+        message="Your changes have not been saved."
+        confirmLabel="Discard"
+        dismissLabel="Keep editing"
         onConfirm={() => navigation.dispatch(blockedAction)}
         onDismiss={() => setBlockedAction(null)}
       />

@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { AppButton } from './AppButton';
+import { AppButton, type AppButtonProps } from './AppButton';
 import { AppText } from './AppText';
 
 interface Props {
-  actions: ComponentProps<typeof AppButton>[];
+  actions: AppButtonProps[];
   /** Says why the main button is disabled. */
   hint?: string | null;
 }

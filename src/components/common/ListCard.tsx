@@ -12,7 +12,8 @@ import { StatusLabel, type StatusLabelProps } from './StatusLabel';
 interface Props extends PropsWithChildren {
   icon: IconName;
   title: string;
-  metadata: StatusLabelProps[];
+  /** false and null elements are skipped. */
+  metadata: (StatusLabelProps | false | null)[];
   accessibilityLabel?: string;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -43,9 +44,7 @@ export function ListCard({
           {title}
         </AppText>
         <View style={styles.metadata}>
-          {metadata.map((item, index) => (
-            <StatusLabel key={index} {...item} />
-          ))}
+          {metadata.map((item, index) => item && <StatusLabel key={index} {...item} />)}
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { layout } from '../../constants/layout';
+import { contentColumn, layout } from '../../constants/layout';
 
 /** The scrolling body of a form: gutters, spacing between children, and a centred column on a tablet. */
 export function ScrollContent({
@@ -23,9 +23,7 @@ export function ScrollContent({
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
   content: {
-    width: '100%',
-    maxWidth: layout.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     padding: layout.gutter,
     gap: 20,
   },

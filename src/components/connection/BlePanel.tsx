@@ -18,18 +18,18 @@ import { SignalStrength } from './SignalStrength';
 import { TransportErrorBanner } from './TransportErrorBanner';
 
 export function BlePanel({
-  onAttempt,
+  onConnectAttempt,
 }: {
-  onAttempt: (attempt: Promise<boolean>) => void;
+  onConnectAttempt: (attempt: Promise<boolean>) => void;
 }): ReactElement {
   const { bleScanner, connection } = useServices();
-  const current = useConnection();
+  const connectionState = useConnection();
   const { phase, elapsedMs, devices, error } = useStore(bleScanner);
   const startScan = (): void => void bleScanner.startScan();
 
   function renderDevice(device: BleDevice): ReactElement {
-    const isOpen = current.state === 'connected' && current.deviceId === device.id;
-    const bleProfile = isOpen ? current.bleProfile : device.bleProfile;
+    const isOpen = connectionState.state === 'connected' && connectionState.deviceId === device.id;
+    const bleProfile = isOpen ? connectionState.bleProfile : device.bleProfile;
     return (
       <LinkRow
         key={device.id}
@@ -44,8 +44,10 @@ export function BlePanel({
             device.rssi !== null && <SignalStrength rssi={device.rssi} />
           )
         }
-        disabled={current.state === 'connecting'}
-        onPress={() => onAttempt(isOpen ? Promise.resolve(true) : connection.connectBle(device))}
+        disabled={connectionState.state === 'connecting'}
+        onPress={() =>
+          onConnectAttempt(isOpen ? Promise.resolve(true) : connection.connectBle(device))
+        }
       />
     );
   }
@@ -67,7 +69,7 @@ export function BlePanel({
             variant="pill"
             icon="magnify"
             label="Scan"
-            disabled={current.state === 'connecting'}
+            disabled={connectionState.state === 'connecting'}
             onPress={startScan}
           />
         )
@@ -79,7 +81,7 @@ export function BlePanel({
           label={`Scanning, ${Math.ceil((BLE_SCAN_DURATION_MS - elapsedMs) / 1000)} s left`}
         />
       )}
-      {error && error !== current.lastError && (
+      {error && error !== connectionState.lastError && (
         <TransportErrorBanner code={error} onRetry={startScan} />
       )}
       {phase === 'finished' && !error && devices.length === 0 && (

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { isRetryableError } from './isRetryableError';
 import { StatusBarButton } from './StatusBarButton';
-import { isRetryableError } from './TransportErrorBanner';
 
-/** The way out of "Not connected": Reconnect if the last device is worth a retry, otherwise Connect. */
+/** While there is no connection: Reconnect if the last device can be retried, otherwise Connect. */
 export function ConnectButton(): ReactElement | null {
   const { connection } = useServices();
   const { state, transport, lastError } = useConnection();

@@ -14,6 +14,7 @@ import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorTe
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
+import { RecordingFailureDialog } from '../recording/RecordingFailureDialog';
 import { RecordingIndicator } from '../recording/RecordingIndicator';
 import { ConnectButton } from './ConnectButton';
 import { StatusBarButton } from './StatusBarButton';
@@ -51,11 +52,11 @@ function describeLink({ transport, name, config, lastError }: ConnectionState): 
 
 export function ConnectionStatusBar(): ReactElement {
   const { requestQueue } = useServices();
-  const current = useConnection();
+  const connectionState = useConnection();
   const lockPurpose = useStore(requestQueue.lockPurpose);
   const navigation = useNavigation();
   const isOnListenScreen = useRoute().name === 'Listen';
-  const { text, icon, color } = STATE_APPEARANCES[current.state];
+  const { text, icon, color } = STATE_APPEARANCES[connectionState.state];
   return (
     <View style={styles.bar}>
       <AppIcon name={icon} color={color} size={18} />
@@ -63,9 +64,10 @@ export function ConnectionStatusBar(): ReactElement {
         <AppText variant="strong" color={color}>
           {text}
         </AppText>
-        {describeLink(current)}
+        {describeLink(connectionState)}
       </AppText>
       <RecordingIndicator />
+      <RecordingFailureDialog />
       {lockPurpose === 'listen' && !isOnListenScreen ? (
         <StatusBarButton
           {...LOCK_LABELS.listen}

@@ -51,12 +51,12 @@ export function SerialConfigRows({
   disabled,
 }: Props): ReactElement {
   const [typedBaudRate, setTypedBaudRate] = useState<number | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isBootloaderDialogOpen, setIsBootloaderDialogOpen] = useState(false);
 
   function selectBaudRate(baudRate: number): void {
     setTypedBaudRate(null);
     if (isCdcBoardOpen && baudRate === BOOTLOADER_BAUD_RATE) {
-      setIsConfirming(true);
+      setIsBootloaderDialogOpen(true);
     } else {
       onChange({ ...config, baudRate });
     }
@@ -117,10 +117,10 @@ export function SerialConfigRows({
           </RowGroup>
         </AppDialog>
       )}
-      {isConfirming && (
+      {isBootloaderDialogOpen && (
         <BootloaderDialog
           onConfirm={() => onChange({ ...config, baudRate: BOOTLOADER_BAUD_RATE })}
-          onDismiss={() => setIsConfirming(false)}
+          onDismiss={() => setIsBootloaderDialogOpen(false)}
         />
       )}
     </>

@@ -6,6 +6,7 @@ import type { TransportErrorCode } from '../../platform/TransportError';
 import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorText';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { isRetryableError } from './isRetryableError';
 
 const SYSTEM_ACTIONS: Partial<
   Record<TransportErrorCode, { label: string; method: keyof SystemSettings }>
@@ -14,18 +15,6 @@ const SYSTEM_ACTIONS: Partial<
   bluetoothPermissionDenied: { label: 'Open system settings', method: 'openAppSettings' },
   locationOff: { label: 'Open Location settings', method: 'openLocationSettings' },
 };
-
-const PERMANENT_ERRORS: TransportErrorCode[] = [
-  'bluetoothUnsupported',
-  'noSerialService',
-  'severalDevices',
-  'unsupportedConfig',
-  'unsupportedDevice',
-];
-
-export function isRetryableError(code: TransportErrorCode): boolean {
-  return !PERMANENT_ERRORS.includes(code);
-}
 
 export function TransportErrorBanner({
   code,

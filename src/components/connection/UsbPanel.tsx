@@ -25,23 +25,24 @@ import { SerialConfigRows } from './SerialConfigRows';
 
 /** A device opens with its last settings, unless the user has just chosen others on this panel. */
 export function UsbPanel({
-  onAttempt,
+  onConnectAttempt,
 }: {
-  onAttempt: (attempt: Promise<boolean>) => void;
+  onConnectAttempt: (attempt: Promise<boolean>) => void;
 }): ReactElement {
   const { connection } = useServices();
-  const current = useConnection();
+  const connectionState = useConnection();
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
   const devices = useUsbDevices();
-  const [chosenConfig, setChosenConfig] = useState<SerialConfig | null>(null);
+  const [selectedConfig, setSelectedConfig] = useState<SerialConfig | null>(null);
   const [unconfirmedDevice, setUnconfirmedDevice] = useState<UsbDevice | null>(null);
-  const openDeviceId = current.state === 'connected' ? current.usbDevice?.deviceId : undefined;
+  const openDeviceId =
+    connectionState.state === 'connected' ? connectionState.usbDevice?.deviceId : undefined;
   const firstSerialDevice = devices.find(({ driverName }) => driverName !== null);
 
   function getConfig(device: UsbDevice | undefined): SerialConfig {
     return (
-      chosenConfig ??
+      selectedConfig ??
       (device && settings.lastConfigByDevice[getUsbDeviceKey(device)]) ??
       settings.defaultConfig
     );
@@ -51,8 +52,8 @@ export function UsbPanel({
     const deviceKey = getUsbDeviceKey(device);
     const config = getConfig(device);
     dispatch({ type: 'saveDeviceConfig', deviceKey, config });
-    setChosenConfig(null);
-    onAttempt(
+    setSelectedConfig(null);
+    onConnectAttempt(
       connection.connectUsb(
         device,
         config,
@@ -63,7 +64,7 @@ export function UsbPanel({
 
   function handlePress(device: UsbDevice): void {
     if (device.deviceId === openDeviceId) {
-      onAttempt(Promise.resolve(true));
+      onConnectAttempt(Promise.resolve(true));
     } else if (isCdcBoard(device) && getConfig(device).baudRate === BOOTLOADER_BAUD_RATE) {
       setUnconfirmedDevice(device);
     } else {
@@ -75,7 +76,7 @@ export function UsbPanel({
     const isOpen = device.deviceId === openDeviceId;
     const isSupported = device.driverName !== null;
     const configText = isOpen
-      ? formatSerialConfig(current.config)
+      ? formatSerialConfig(connectionState.config)
       : `Opens at ${formatSerialConfig(getConfig(device))}`;
     return (
       <LinkRow
@@ -88,7 +89,7 @@ export function UsbPanel({
           isSupported ? configText : 'Not a serial adapter',
         ]}
         trailing={isOpen && <StatusLabel icon="check-circle" text="Open" color="success" />}
-        disabled={!isSupported || current.state === 'connecting'}
+        disabled={!isSupported || connectionState.state === 'connecting'}
         onPress={() => handlePress(device)}
       />
     );
@@ -110,8 +111,8 @@ export function UsbPanel({
         <RowGroup>
           {openDeviceId === undefined ? (
             <SerialConfigRows
-              config={getConfig(current.usbDevice ?? firstSerialDevice)}
-              onChange={setChosenConfig}
+              config={getConfig(connectionState.usbDevice ?? firstSerialDevice)}
+              onChange={setSelectedConfig}
             />
           ) : (
             <PortSettingsRows />

@@ -22,7 +22,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
   const isUsb = useConnection().transport === 'usb';
   const disabled = useSendBlocker() !== null;
   const { status, options, devices, sharedIds, hasForeignTraffic } = scan;
-  const isBusTaken = status === 'busyBus' || status === 'otherMaster';
+  const isBusBusy = status === 'busyBus' || status === 'otherMaster';
   const canSearchSettings = isUsb && !options.searchesSettings;
 
   function openListen(): void {
@@ -30,7 +30,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
     navigation.navigate('Listen');
   }
 
-  function listWiderScans(): ButtonAction[] {
+  function listRescanActions(): ButtonAction[] {
     if (canSearchSettings) {
       return [
         {
@@ -51,7 +51,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
       {status === 'stopped' && (
         <Banner severity="info" message="Stopped early, so there may be more devices." />
       )}
-      {isBusTaken && (
+      {isBusBusy && (
         <Banner
           severity="warning"
           title={status === 'busyBus' ? 'Someone else is talking' : 'Another master sent a request'}
@@ -67,13 +67,13 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
           ]}
         />
       )}
-      {hasForeignTraffic && !isBusTaken && (
+      {hasForeignTraffic && !isBusBusy && (
         <Banner
           severity="warning"
           message="Other traffic or noise on the bus may hide some devices."
         />
       )}
-      {status === 'finished' && devices.length + sharedIds.length === 0 && (
+      {status === 'finished' && devices.length === 0 && sharedIds.length === 0 && (
         <Banner
           severity="warning"
           title="No device answered"
@@ -82,7 +82,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
               ? 'It may use another baud rate or parity. Also check the power and try swapping A and B.'
               : `Check the power and try swapping A and B.${isUsb ? '' : ' Check the baud rate of the BLE module.'}`
           }
-          actions={listWiderScans()}
+          actions={listRescanActions()}
         />
       )}
       {sharedIds.map(({ slaveId, config }, index) => (

@@ -21,7 +21,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-function formatSettings({ config }: FoundDevice): string {
+export function formatDeviceConfig({ config }: FoundDevice): string {
   return config ? formatSerialConfig(config) : 'BLE';
 }
 
@@ -37,11 +37,12 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const [isIdentifying, setIsIdentifying] = useState(false);
   const { slaveId, config, request, result } = device;
 
-  async function runAtDeviceSettings(runAction: () => void): Promise<void> {
+  async function runWithDeviceConfig(runAction: () => void): Promise<void> {
     onDismiss();
     await deviceScanner.stop();
-    const isCurrent = config === null || isSameSerialConfig(config, connection.getState().config);
-    if (isCurrent || (await changeConfig(config))) {
+    const isConfigApplied =
+      config === null || isSameSerialConfig(config, connection.getState().config);
+    if (isConfigApplied || (await changeConfig(config))) {
       runAction();
     }
   }
@@ -63,7 +64,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
         icon={icon}
         title={title}
         details={[detail]}
-        onPress={() => void runAtDeviceSettings(runAction)}
+        onPress={() => void runWithDeviceConfig(runAction)}
       />
     );
   }
@@ -73,7 +74,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   }
   return (
     <AppDialog
-      title={`Slave ${slaveId} · ${formatSettings(device)}`}
+      title={`Slave ${slaveId} · ${formatDeviceConfig(device)}`}
       dismissLabel="Close"
       onDismiss={onDismiss}
     >
@@ -82,7 +83,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
           <SelectRow
             label="Answers at"
             value={device}
-            options={devices.map((value) => ({ value, label: formatSettings(value) }))}
+            options={devices.map((value) => ({ value, label: formatDeviceConfig(value) }))}
             onChange={setDevice}
           />
         )}
@@ -97,8 +98,8 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
           renderChoice(
             'check',
             'Use these settings',
-            `Set the adapter to ${formatSettings(device)}`,
-            () => showNotice(`The adapter now uses ${formatSettings(device)}.`),
+            `Set the adapter to ${formatDeviceConfig(device)}`,
+            () => showNotice(`The adapter now uses ${formatDeviceConfig(device)}.`),
           )}
         <LinkRow
           icon="card-account-details-outline"

@@ -1,24 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSerialConfig } from '../../models/serialConfig';
 import { formatCount } from '../../models/text';
 import type { FoundDevice } from '../../services/discovery/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
-import { FoundDeviceDialog } from './FoundDeviceDialog';
+import { formatDeviceConfig, FoundDeviceDialog } from './FoundDeviceDialog';
 
-function describeSlave([{ config, responseTimeMs }, ...others]: FoundDevice[]): string[] {
-  const summary = `${config ? formatSerialConfig(config) : 'BLE'} · ${responseTimeMs} ms`;
+function describeSlave([device, ...others]: FoundDevice[]): string[] {
+  const summary = `${formatDeviceConfig(device)} · ${device.responseTimeMs} ms`;
   return others.length > 0
     ? [summary, `Also answers at ${formatCount(others.length, 'other baud rate')}`]
     : [summary];
 }
 
-/** One row per slave ID, in the order found, so that no row moves under a finger. */
+/** One row per slave ID, in the order found, so that no row moves during a tap. */
 export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactElement {
-  const [openedDevices, setOpenedDevices] = useState<FoundDevice[] | null>(null);
+  const [selectedDevices, setSelectedDevices] = useState<FoundDevice[] | null>(null);
   const slaveIds = [...new Set(devices.map(({ slaveId }) => slaveId))];
   return (
     <View style={styles.list}>
@@ -33,14 +32,14 @@ export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactE
                 icon="chip"
                 title={`Slave ${slaveId}`}
                 details={describeSlave(slaveDevices)}
-                onPress={() => setOpenedDevices(slaveDevices)}
+                onPress={() => setSelectedDevices(slaveDevices)}
               />
             );
           })}
         </RowGroup>
       )}
-      {openedDevices && (
-        <FoundDeviceDialog devices={openedDevices} onDismiss={() => setOpenedDevices(null)} />
+      {selectedDevices && (
+        <FoundDeviceDialog devices={selectedDevices} onDismiss={() => setSelectedDevices(null)} />
       )}
     </View>
   );

@@ -16,7 +16,7 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { CountedHeading } from '../common/CountedHeading';
-import { NumberTextRow } from '../form/NumberRow';
+import { NumberTextRow } from '../form/NumberTextRow';
 import { RowGroup } from '../form/RowGroup';
 import { SwitchRow } from '../form/SwitchRow';
 import { RegisterScanStatus } from './RegisterScanStatus';
@@ -40,13 +40,13 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
   const { slaveId, fc } = target;
 
   const deferredText = useDeferredValue(searchText.trim());
-  const search = useMemo(
+  const parsedSearch = useMemo(
     () => (deferredText ? parseSearchValue(deferredText) : null),
     [deferredText],
   );
   const matches = useMemo(
-    () => search?.value && findValueMatches(registers, search.value),
-    [registers, search],
+    () => parsedSearch?.value && findValueMatches(registers, parsedSearch.value),
+    [registers, parsedSearch],
   );
   const rows = useMemo(
     () =>
@@ -59,19 +59,21 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
 
   function toggleAddress(address: number): void {
     const changedSelection = new Map(selection);
-    if (!changedSelection.delete(address)) {
+    if (selection.has(address)) {
+      changedSelection.delete(address);
+    } else {
       changedSelection.set(address, matches?.get(address)?.format);
     }
     setSelection(changedSelection);
   }
 
   function makeProfile(): void {
-    const chosenRows =
+    const profileRows =
       selection.size > 0 ? registers.filter(({ address }) => selection.has(address)) : rows;
     openProfile({
       slaveId,
       serialConfig: transport === 'usb' ? config : null,
-      registers: chosenRows.map(({ address }) => ({
+      registers: profileRows.map(({ address }) => ({
         slaveId,
         fc,
         address,
@@ -98,7 +100,7 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
               placeholder="e.g. 23.5"
               text={searchText}
               onChangeText={setSearchText}
-              error={search?.error}
+              error={parsedSearch?.error}
             />
           )}
           {readCount > 1 && (
@@ -146,7 +148,7 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
             : { onPress: () => void scanner.start(target) }
         }
         onStop={() => void scanner.stop()}
-        onMakeProfile={selection.size + rows.length > 0 ? makeProfile : undefined}
+        onMakeProfile={selection.size > 0 || rows.length > 0 ? makeProfile : undefined}
       />
     </>
   );

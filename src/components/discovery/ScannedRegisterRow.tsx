@@ -19,6 +19,8 @@ import { formatScaledValue } from '../../models/registerValue';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
+import { formatWordOrder } from '../form/options';
+import { rowStyles } from '../form/RowGroup';
 
 interface Props {
   fc: ReadFunctionCode;
@@ -29,7 +31,7 @@ interface Props {
 }
 
 function describeMatch({ format, words }: ValueMatch): string {
-  const orderText = words.length > 1 ? ` ${format.wordOrder.replace('_', ' ')}` : '';
+  const orderText = words.length > 1 ? ` ${formatWordOrder(format.wordOrder)}` : '';
   const scaleText = format.scale === 1 ? '' : ` × ${format.scale}`;
   return `${formatScaledValue(format, words)} as ${format.dataType}${orderText}${scaleText}`;
 }
@@ -75,7 +77,7 @@ export function ScannedRegisterRow(props: Props): ReactElement {
       onPress={() => onToggle()}
       style={styles.card}
     >
-      <View style={styles.row}>
+      <View style={rowStyles.content}>
         <AppIcon
           name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
           color={isSelected ? 'accent' : 'textSecondary'}
@@ -103,14 +105,6 @@ export function ScannedRegisterRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { borderRadius: layout.groupRadius, backgroundColor: colors.surface },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: layout.touchTarget,
-    paddingHorizontal: layout.rowPadding,
-    paddingVertical: 6,
-  },
   address: { flex: 1, alignItems: 'flex-start' },
   value: { alignItems: 'flex-end' },
 });

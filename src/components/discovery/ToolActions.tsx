@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
-import type { AppButton, ButtonAction } from '../common/AppButton';
+import { type AppButtonProps, type ButtonAction } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 
@@ -25,7 +25,7 @@ export function ToolActions({
   const blocker = useSendBlocker();
   const pollingHint =
     usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
-  const actions: ComponentProps<typeof AppButton>[] = [
+  const actions: AppButtonProps[] = [
     isRunning
       ? { ...STOP_BUTTON, onPress: onStop }
       : { ...START_BUTTON, ...startAction, disabled: blocker !== null || startAction.disabled },

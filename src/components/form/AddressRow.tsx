@@ -15,7 +15,7 @@ import {
 } from '../../models/address';
 import { ADDRESS_NOTATIONS } from '../../models/settings';
 import { AppButton } from '../common/AppButton';
-import { NumberTextRow } from './NumberRow';
+import { NumberTextRow } from './NumberTextRow';
 
 interface Props {
   label: string;
@@ -36,7 +36,7 @@ function describeOtherNotations(fc: number, address: number, notation: AddressNo
     .join(' · ');
 }
 
-/** An address in the user's notation. Text that looks like a Modicon reference gets an offer, never a guess. */
+/** An address in the user's notation. A Modicon reference is converted only when the user accepts it. */
 export function AddressRow({
   fc,
   address,

@@ -39,7 +39,7 @@ export function LinkRow({
       onPress={() => onPress()}
       style={rowStyles.divided}
     >
-      <View style={styles.row}>
+      <View style={[rowStyles.content, styles.row]}>
         <AppIcon name={icon} color={color} />
         <View style={styles.text}>
           <AppText variant="strong" color={color} numberOfLines={2}>
@@ -59,13 +59,6 @@ export function LinkRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: layout.rowHeight,
-    paddingVertical: 12,
-    paddingHorizontal: layout.rowPadding,
-  },
+  row: { minHeight: layout.rowHeight, paddingVertical: 12 },
   text: { flex: 1, gap: 1 },
 });

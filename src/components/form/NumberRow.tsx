@@ -1,59 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useNumberText } from '../../hooks/useNumberText';
 import { parseDecimal, parseInteger, type ParseResult } from '../../models/numberText';
 import type { Range } from '../../models/range';
-import { AppText } from '../common/AppText';
-import { FieldInput } from './FieldInput';
-import { FormRow, type FormRowProps } from './FormRow';
+import { NumberTextRow, type NumberFieldProps } from './NumberTextRow';
 
-const INPUT_WIDTH = 112;
-
-interface CommonProps extends FormRowProps {
-  unit?: string;
-  /** Shows a keyboard with letters. Text such as 0x1F is accepted either way. */
-  hasHexKeyboard?: boolean;
-  placeholder?: string;
-  disabled?: boolean;
-  onBlur?: () => void;
-}
-
-/** The row of a number whose text the caller parses. */
-export function NumberTextRow({
-  text,
-  onChangeText,
-  unit,
-  hasHexKeyboard,
-  placeholder,
-  disabled,
-  onBlur,
-  ...rowProps
-}: CommonProps & { text: string; onChangeText: (text: string) => void }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <FormRow {...rowProps}>
-      <FieldInput
-        label={rowProps.label}
-        value={text}
-        onChangeText={onChangeText}
-        onBlur={onBlur}
-        placeholder={placeholder}
-        readOnly={disabled}
-        hasError={Boolean(rowProps.error)}
-        keyboardType={hasHexKeyboard ? 'visible-password' : 'numeric'}
-        selectTextOnFocus
-        style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
-      />
-      {unit ? <AppText variant="label">{unit}</AppText> : null}
-    </FormRow>
-  );
-}
-
-interface Props<Value> extends CommonProps {
+interface ValueProps<Value> extends NumberFieldProps {
   /** NaN while the text is invalid. */
-  value: Value;
-  onChange: (value: Value) => void;
+  value: Value | number;
+  onChange: (value: Value | number) => void;
+}
+
+interface Props<Value> extends ValueProps<Value> {
   /** Makes it an integer field; without it, any decimal is valid. */
   range?: Range;
 }
@@ -62,14 +20,14 @@ function parseNumber(text: string, range?: Range): ParseResult<number> {
   return range ? parseInteger(text, range) : parseDecimal(text);
 }
 
-/** Shows its own error for invalid text, and the error prop otherwise. */
-export function NumberRow({ value, onChange, range, ...rowProps }: Props<number>): ReactElement {
-  const field = useNumberText({
-    value,
-    onChange,
-    formatValue: String,
-    parseText: (text) => parseNumber(text, range),
-  });
+/** Shows the error of parseText for invalid text, and the error prop otherwise. */
+export function ParsedNumberRow<Value extends number | null>({
+  value,
+  onChange,
+  parseText,
+  ...rowProps
+}: ValueProps<Value> & { parseText: (text: string) => ParseResult<Value> }): ReactElement {
+  const field = useNumberText({ value, onChange, parseText, formatValue: String });
   return (
     <NumberTextRow
       {...rowProps}
@@ -78,30 +36,19 @@ export function NumberRow({ value, onChange, range, ...rowProps }: Props<number>
       error={field.error ?? rowProps.error}
     />
   );
+}
+
+export function NumberRow({ range, ...rowProps }: Props<number>): ReactElement {
+  return <ParsedNumberRow {...rowProps} parseText={(text) => parseNumber(text, range)} />;
 }
 
 /** A NumberRow whose empty text is null. */
-export function OptionalNumberRow({
-  value,
-  onChange,
-  range,
-  ...rowProps
-}: Props<number | null>): ReactElement {
-  const field = useNumberText({
-    value,
-    onChange,
-    formatValue: String,
-    parseText: (text) => (text.trim() === '' ? { value: null } : parseNumber(text, range)),
-  });
+export function OptionalNumberRow({ range, ...rowProps }: Props<number | null>): ReactElement {
   return (
-    <NumberTextRow
+    <ParsedNumberRow<number | null>
       placeholder="None"
       {...rowProps}
-      text={field.text}
-      onChangeText={field.changeText}
-      error={field.error ?? rowProps.error}
+      parseText={(text) => (text.trim() === '' ? { value: null } : parseNumber(text, range))}
     />
   );
 }
-
-const styles = StyleSheet.create({ input: { flexShrink: 1, textAlign: 'center' } });

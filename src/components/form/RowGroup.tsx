@@ -17,6 +17,15 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
 
 export const rowStyles = StyleSheet.create({
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  /** The inside of a row that is one touch target. */
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: layout.touchTarget,
+    paddingHorizontal: layout.rowPadding,
+    paddingVertical: 6,
+  },
 });
 
 const styles = StyleSheet.create({

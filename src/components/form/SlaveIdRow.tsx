@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { useNumberText } from '../../hooks/useNumberText';
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
 import { parseInteger, type ParseResult } from '../../models/numberText';
 import { getSlaveIdRange } from '../../models/slaveId';
-import { NumberTextRow } from './NumberRow';
+import { ParsedNumberRow } from './NumberRow';
 
 interface Props {
   /** NaN while the text is invalid. */
@@ -17,7 +16,7 @@ interface Props {
 }
 
 /** A reserved ID can be typed only when the setting allows it; one that is already stored stays valid. */
-export function SlaveIdRow({ slaveId, onChange, canBroadcast, ...rowProps }: Props): ReactElement {
+export function SlaveIdRow({ slaveId, canBroadcast, ...rowProps }: Props): ReactElement {
   const isReserved = slaveId < MIN_SLAVE_ID || slaveId > MAX_SLAVE_ID;
   const range = getSlaveIdRange(useSettings().allowReservedSlaveIds || isReserved, canBroadcast);
 
@@ -29,19 +28,7 @@ export function SlaveIdRow({ slaveId, onChange, canBroadcast, ...rowProps }: Pro
       : parsed;
   }
 
-  const field = useNumberText({
-    value: slaveId,
-    onChange,
-    formatValue: String,
-    parseText: parseSlaveId,
-  });
   return (
-    <NumberTextRow
-      label="Slave ID"
-      text={field.text}
-      error={field.error}
-      onChangeText={field.changeText}
-      {...rowProps}
-    />
+    <ParsedNumberRow label="Slave ID" value={slaveId} parseText={parseSlaveId} {...rowProps} />
   );
 }

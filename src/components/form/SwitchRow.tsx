@@ -26,7 +26,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
       onPress={() => onChange(!value)}
       style={rowStyles.divided}
     >
-      <View style={styles.row}>
+      <View style={[rowStyles.content, styles.row]}>
         <View style={styles.text}>
           <AppText variant="label" color={disabled ? 'textSecondary' : 'textPrimary'}>
             {label}
@@ -47,14 +47,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: layout.rowHeight,
-    paddingHorizontal: layout.rowPadding,
-    paddingVertical: 10,
-  },
+  row: { minHeight: layout.rowHeight, paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
   indicator: { pointerEvents: 'none' },
 });

@@ -28,9 +28,13 @@ export const DATA_TYPE_OPTIONS: Option<DataType>[] = DATA_TYPES.map((value) => (
   label: value === 'string' ? 'text' : value,
 }));
 
+export function formatWordOrder(wordOrder: WordOrder): string {
+  return wordOrder.replace('_', ' ');
+}
+
 export const WORD_ORDER_OPTIONS: Option<WordOrder>[] = WORD_ORDERS.map((value) => ({
   value,
-  label: value.replace('_', ' '),
+  label: formatWordOrder(value),
 }));
 
 export const LINE_ENDING_OPTIONS: Option<LineEnding>[] = [

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { layout } from '../../constants/layout';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { rowStyles } from '../form/RowGroup';
 
 const ICONS = {
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
@@ -28,7 +28,7 @@ export function ChoiceRow({ role, label, detail, isChecked, onPress }: Props): R
       accessibilityHint={detail}
       onPress={onPress}
     >
-      <View style={styles.row}>
+      <View style={rowStyles.content}>
         <AppIcon
           name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
           color={isChecked ? 'accent' : 'textSecondary'}
@@ -49,13 +49,5 @@ export function ChoiceRow({ role, label, detail, isChecked, onPress }: Props): R
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: layout.touchTarget,
-    paddingHorizontal: layout.rowPadding,
-    paddingVertical: 6,
-  },
   text: { flex: 1 },
 });

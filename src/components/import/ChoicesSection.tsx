@@ -7,7 +7,7 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SelectRow } from '../form/Select';
 
-/** The choices in force, whether the file or the user made them. */
+/** The effective choices, whether the file or the user made them. */
 export function ChoicesSection({ preview }: { preview: ImportPreview }): ReactElement {
   const { addressNotation } = useSettings();
 

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../constants/layout';
+import { contentColumn, layout } from '../../constants/layout';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useImportPreview } from '../../hooks/useImportPreview';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -54,7 +54,7 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
   const skippedHint =
     skippedRows.length > 0 ? `${formatCount(skippedRows.length, 'row')} will be skipped` : null;
   return (
-    <View style={[styles.fill, isLandscape && styles.columns]}>
+    <View style={[styles.fill, isLandscape && styles.split]}>
       {!isLandscape && paneSwitch}
       <View style={styles.fill}>
         {pane === 'setup' && <SetupPane source={source} preview={preview} />}
@@ -84,12 +84,10 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
+  split: { flexDirection: 'row' },
   side: { width: 240, justifyContent: 'space-between' },
   paneSwitch: {
-    width: '100%',
-    maxWidth: layout.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: layout.gutter,
     paddingTop: 8,
     paddingBottom: 4,

@@ -21,14 +21,14 @@ const SIDE_PANEL_WIDTH = 270;
 export function MonitorView({ profile }: { profile: Profile }): ReactElement {
   const isLandscape = useIsLandscape();
   const { width } = useWindowDimensions();
-  const [writtenRegister, setWrittenRegister] = useState<RegisterDef | null>(null);
+  const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
   return (
     <View style={[styles.fill, isLandscape && styles.split]}>
       <View style={styles.fill}>
         <ReadingGrid
           profile={profile}
           width={isLandscape ? width - SIDE_PANEL_WIDTH : width}
-          onWrite={setWrittenRegister}
+          onWrite={setRegisterToWrite}
         >
           {!isLandscape && <PollSummary profile={profile} />}
           <SerialConfigOffer profile={profile} />
@@ -47,11 +47,11 @@ export function MonitorView({ profile }: { profile: Profile }): ReactElement {
         </ScrollView>
         <PollActions profile={profile} />
       </View>
-      {writtenRegister && (
+      {registerToWrite && (
         <WriteDialog
           profile={profile}
-          register={writtenRegister}
-          onDismiss={() => setWrittenRegister(null)}
+          register={registerToWrite}
+          onDismiss={() => setRegisterToWrite(null)}
         />
       )}
     </View>

@@ -1,15 +1,13 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/profile';
-import type { AppButton } from '../common/AppButton';
+import { type AppButtonProps } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 import { RecordDialog } from '../recording/RecordDialog';
-
-type Action = ComponentProps<typeof AppButton>;
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const { poller, recorder } = useServices();
@@ -21,10 +19,10 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const isPolled = polledProfile?.id === profile.id;
   const disabled = blocker !== null;
 
-  const pollAction: Action = isPolled
+  const pollAction: AppButtonProps = isPolled
     ? { ...STOP_BUTTON, onPress: () => poller.stop() }
     : { ...START_BUTTON, disabled, onPress: () => poller.start(profile) };
-  const recordAction: Action =
+  const recordAction: AppButtonProps =
     isPolled && isRecording
       ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }
       : {

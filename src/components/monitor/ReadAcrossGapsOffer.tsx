@@ -1,8 +1,8 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
-import { useProfilesDispatch } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import { formatCount } from '../../models/text';
@@ -10,9 +10,9 @@ import { Banner } from '../common/Banner';
 
 /** Shown once a cycle has overrun the poll interval, if readAcrossGaps would save requests. */
 export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactElement | null {
-  const { poller, connection, clock } = useServices();
+  const { poller, connection } = useServices();
   const { statistics } = poller;
-  const dispatch = useProfilesDispatch();
+  const saveProfile = useSaveProfile();
   const isPolled = usePolledProfileId() === profile.id;
   const hasOverrun = useSyncExternalStore(
     statistics.subscribe,
@@ -22,27 +22,20 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   if (!isPolled || !hasOverrun || isDeclined || profile.readAcrossGaps) {
     return null;
   }
-  const fasterProfile = { ...profile, readAcrossGaps: true };
-  const current = estimateCycle(profile, connection.getTiming());
-  const faster = estimateCycle(fasterProfile, connection.getTiming());
-  if (faster.requestCount >= current.requestCount) {
+  const acrossGapsProfile = { ...profile, readAcrossGaps: true };
+  const currentCycle = estimateCycle(profile, connection.getTiming());
+  const acrossGapsCycle = estimateCycle(acrossGapsProfile, connection.getTiming());
+  if (acrossGapsCycle.requestCount >= currentCycle.requestCount) {
     return null;
   }
   return (
     <Banner
       severity="info"
       title="Slower than the poll interval"
-      message={`Reading across gaps needs ${formatCount(faster.requestCount, 'request')} instead of ${current.requestCount}, about ${faster.cycleMs} ms. It also reads unlisted addresses, and a few devices clear a register when it is read.`}
+      message={`Reading across gaps needs ${formatCount(acrossGapsCycle.requestCount, 'request')} instead of ${currentCycle.requestCount}, about ${acrossGapsCycle.cycleMs} ms. It also reads unlisted addresses, and a few devices clear a register when it is read.`}
       actions={[
         { label: 'Not now', color: 'textSecondary', onPress: () => setIsDeclined(true) },
-        {
-          label: 'Read across gaps',
-          onPress: () =>
-            dispatch({
-              type: 'save',
-              profile: { ...fasterProfile, updatedAt: clock.getEpochMs() },
-            }),
-        },
+        { label: 'Read across gaps', onPress: () => saveProfile(acrossGapsProfile) },
       ]}
     />
   );

@@ -6,6 +6,7 @@ import { layout } from '../../constants/layout';
 import { groupRegistersBySlave, type SlaveRegisters } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
+import { splitIntoChunks } from '../../models/splitIntoChunks';
 import { AppText } from '../common/AppText';
 import { ReadingCard } from './ReadingCard';
 
@@ -25,12 +26,13 @@ interface GridRow extends SlaveRegisters {
 
 function createRows(profile: Profile, columnCount: number): GridRow[] {
   const slaves = groupRegistersBySlave(profile);
-  return slaves.flatMap(({ slaveId, registers }) => {
-    const rows: GridRow[] = slaves.length > 1 ? [{ type: 'heading', slaveId, registers }] : [];
-    for (let index = 0; index < registers.length; index += columnCount) {
-      rows.push({ type: 'cards', slaveId, registers: registers.slice(index, index + columnCount) });
-    }
-    return rows;
+  return slaves.flatMap(({ slaveId, registers }): GridRow[] => {
+    const cardRows = splitIntoChunks(registers, columnCount).map((chunk): GridRow => ({
+      type: 'cards',
+      slaveId,
+      registers: chunk,
+    }));
+    return slaves.length > 1 ? [{ type: 'heading', slaveId, registers }, ...cardRows] : cardRows;
   });
 }
 

@@ -17,14 +17,14 @@ interface Props {
 }
 
 /** Returns the largest size that fits the narrowest card. At the smaller sizes, unit can take a second line. */
-function selectSizeStyle(length: number, unit: string, isWide: boolean): TextStyle | null {
+function selectSizeStyle(characterCount: number, unit: string, isWide: boolean): TextStyle | null {
   if (isWide) {
-    return length <= 10 ? styles.large : styles.medium;
+    return characterCount <= 10 ? styles.large : styles.medium;
   }
-  if (length + unit.length / 2 <= 7) {
+  if (characterCount + unit.length / 2 <= 7) {
     return null;
   }
-  return length <= 11 ? styles.medium : styles.small;
+  return characterCount <= 11 ? styles.medium : styles.small;
 }
 
 /** A value in full: a long one gets smaller type and then wraps, but is never cut off. */

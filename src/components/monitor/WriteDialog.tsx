@@ -57,7 +57,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
     }
   }
 
-  /** Close replaces Write under the finger, so a double tap must not dismiss the result. */
+  /** Close replaces Write at the same position, so a double tap must not dismiss the result. */
   function handleDismiss(): void {
     if (write === null || tapDebouncer.acceptTap(register.id)) {
       onDismiss();

@@ -23,13 +23,13 @@ interface Props {
 }
 
 /** Returns the serial settings that the profile is most likely to be polled with. */
-function useLikelyConfig(profile: Profile): SerialConfig {
+function useExpectedConfig(profile: Profile): SerialConfig {
   const { transport, config } = useConnection();
   const { defaultConfig } = useSettings();
   return transport === 'usb' ? config : (profile.serialConfig ?? defaultConfig);
 }
 
-function describeCycle(profile: Profile, config: SerialConfig, readAcrossGaps: boolean): Stat {
+function createCycleStat(profile: Profile, config: SerialConfig, readAcrossGaps: boolean): Stat {
   const { requestCount, cycleMs } = estimateCycle(
     { ...profile, readAcrossGaps },
     getUsbTiming(config),
@@ -42,7 +42,7 @@ function describeCycle(profile: Profile, config: SerialConfig, readAcrossGaps: b
 }
 
 export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
-  const config = useLikelyConfig(profile);
+  const config = useExpectedConfig(profile);
   const { slaveId, maxReadCount, requestGapMs, registers } = profile;
   const canEstimate =
     registers.length > 0 && ![slaveId, maxReadCount, requestGapMs].some(Number.isNaN);
@@ -74,7 +74,10 @@ export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
       {canEstimate && (
         <>
           <StatTiles
-            stats={[describeCycle(profile, config, false), describeCycle(profile, config, true)]}
+            stats={[
+              createCycleStat(profile, config, false),
+              createCycleStat(profile, config, true),
+            ]}
           />
           <AppText
             variant="detail"
@@ -87,7 +90,7 @@ export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
 }
 
 export function DeviceSection({ profile, onChange }: Props): ReactElement {
-  const config = useLikelyConfig(profile);
+  const config = useExpectedConfig(profile);
   return (
     <Section icon="chip" title="Device">
       <RowGroup>

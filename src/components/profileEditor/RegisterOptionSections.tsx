@@ -12,6 +12,7 @@ import {
   supportsWriting,
 } from '../../models/register';
 import { getSlaveIdRange } from '../../models/slaveId';
+import { AlarmLimitRows } from '../form/AlarmLimitRows';
 import { NumberRow, OptionalNumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
@@ -70,19 +71,7 @@ export function AlarmSection({ register, errors, onChange }: RegisterFormProps):
   return (
     <Section icon="bell-outline" title="Alarm limits">
       <RowGroup>
-        <OptionalNumberRow
-          label="Low limit"
-          unit={register.unit}
-          value={register.alarmLow}
-          onChange={(alarmLow) => onChange({ alarmLow })}
-        />
-        <OptionalNumberRow
-          label="High limit"
-          unit={register.unit}
-          value={register.alarmHigh}
-          error={errors.alarmHigh}
-          onChange={(alarmHigh) => onChange({ alarmHigh })}
-        />
+        <AlarmLimitRows register={register} highLimitError={errors.alarmHigh} onChange={onChange} />
       </RowGroup>
     </Section>
   );

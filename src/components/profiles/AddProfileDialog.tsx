@@ -10,7 +10,7 @@ import { RowGroup } from '../form/RowGroup';
 
 export function AddProfileDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices().platform;
+  const { clock } = useServices();
 
   function openScreen(name: 'Templates' | 'Import'): void {
     onDismiss();

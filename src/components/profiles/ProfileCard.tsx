@@ -9,7 +9,7 @@ import type { Profile } from '../../models/profile';
 import { AppIconButton } from '../common/AppIconButton';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';
-import { getProfileMetadata } from './profileMetadata';
+import { getRegisterCountLabel, getSerialConfigLabel, getSlaveLabel } from './profileMetadata';
 
 const POLLING_LABEL: StatusLabelProps = { icon: 'play-circle', text: 'Polling', color: 'success' };
 
@@ -25,12 +25,16 @@ export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement
   const addProfile = useAddProfile();
   const showNotice = useShowNotice();
   const isPolled = usePolledProfileId() === profile.id;
-  const metadata = getProfileMetadata(profile);
   return (
     <ListCard
       icon="gauge"
       title={profile.name}
-      metadata={isPolled ? [POLLING_LABEL, ...metadata] : metadata}
+      metadata={[
+        isPolled && POLLING_LABEL,
+        getRegisterCountLabel(profile),
+        getSlaveLabel(profile),
+        getSerialConfigLabel(profile),
+      ]}
       trailing={
         <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
       }

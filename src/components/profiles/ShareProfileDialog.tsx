@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function ShareProfileDialog({ profile, onDismiss }: Props): ReactElement {
-  const { clock } = useServices().platform;
+  const { clock } = useServices();
   const { shareText } = useShare();
 
   function shareProfile(extension: string, text: string, mimeType: string): void {

@@ -3,21 +3,20 @@ import { formatSerialConfig } from '../../models/serialConfig';
 import { formatCount } from '../../models/text';
 import type { StatusLabelProps } from '../common/StatusLabel';
 
-/** Returns the register count, the slave ID or slave count, and the serial settings if known. */
-export function getProfileMetadata({
-  registers,
-  slaveId,
-  serialConfig,
-}: Profile): StatusLabelProps[] {
+export function getRegisterCountLabel({ registers }: Profile): StatusLabelProps {
+  return { icon: 'format-list-numbered', text: formatCount(registers.length, 'register') };
+}
+
+/** Returns the slave ID, or the slave count if profile has several slaves. */
+export function getSlaveLabel({ registers, slaveId }: Profile): StatusLabelProps {
   const slaveIds = [...new Set(registers.map((register) => register.slaveId ?? slaveId))];
-  const metadata: StatusLabelProps[] = [
-    { icon: 'format-list-numbered', text: formatCount(registers.length, 'register') },
-    {
-      icon: 'lan',
-      text: slaveIds.length > 1 ? `${slaveIds.length} slaves` : `Slave ${slaveIds[0] ?? slaveId}`,
-    },
-  ];
-  return serialConfig
-    ? [...metadata, { icon: 'tune', text: formatSerialConfig(serialConfig) }]
-    : metadata;
+  return {
+    icon: 'lan',
+    text: slaveIds.length > 1 ? `${slaveIds.length} slaves` : `Slave ${slaveIds[0] ?? slaveId}`,
+  };
+}
+
+/** Returns null if profile has no serialConfig. */
+export function getSerialConfigLabel({ serialConfig }: Profile): StatusLabelProps | null {
+  return serialConfig && { icon: 'tune', text: formatSerialConfig(serialConfig) };
 }

@@ -53,7 +53,7 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
           </View>
         </View>
       </TouchableRipple>
-      {/* Edit fills the slot, so that a double tap on Stop cannot send the message again. */}
+      {/* Edit replaces Stop, so that a double tap on Stop cannot send the message again. */}
       {run?.isRunning ? (
         <AppIconButton
           icon="stop"

@@ -56,7 +56,7 @@ function RunStatus({ run }: { run: QuickRun }): ReactElement {
   );
 }
 
-/** The progress and results of quick messages. It is outside the list, so that no card moves under a finger. */
+/** The progress and results of quick messages. It is outside the list, so that no card moves during a tap. */
 export function QuickRunDock(): ReactElement | null {
   const runs = useStore(useServices().quickMessageRunner);
   const isLandscape = useIsLandscape();

@@ -37,7 +37,7 @@ export function RecordingCard({ recording, onShare, onDelete }: Props): ReactEle
     <ListCard
       icon="file-delimited-outline"
       title={profileName}
-      metadata={metadata.filter((item) => item !== false)}
+      metadata={metadata}
       actions={[
         { label: 'Share', icon: 'share-variant', onPress: onShare },
         isOpen

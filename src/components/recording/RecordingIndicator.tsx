@@ -1,4 +1,4 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,9 +6,6 @@ import { useServices } from '../../context/ServicesContext';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
-import { END_REASON_TEXT, isStorageFailure } from '../../services/recording/recordingEnd';
-import { AppDialog } from '../common/AppDialog';
-import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { StatusBarButton } from '../connection/StatusBarButton';
 
@@ -18,22 +15,12 @@ export const RECORDING_LABEL: StatusLabelProps = {
   text: 'Recording',
 };
 
-/** Part of every screen's status bar, so it also reports a storage failure wherever the user is. */
+/** REC in the status bar. Except on the recorded profile's Monitor, it is a button that opens it. */
 export function RecordingIndicator(): ReactElement | null {
-  const { recorder } = useServices();
-  const { isRecording, endReason } = useStore(recorder);
-  const isFocused = useIsFocused();
+  const { isRecording } = useStore(useServices().recorder);
   const { name, params } = useRoute();
   const profileId = usePolledProfileId();
   const { openMonitor } = useOpenTab();
-  if (isFocused && isStorageFailure(endReason)) {
-    const { title, message } = END_REASON_TEXT[endReason];
-    return (
-      <AppDialog title={title} dismissLabel="Close" onDismiss={() => recorder.dismissEndReason()}>
-        <AppText color="textSecondary">{message}</AppText>
-      </AppDialog>
-    );
-  }
   if (!isRecording || profileId === null) {
     return null;
   }

@@ -16,8 +16,9 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
   const services = useServices();
   const { poller } = services;
   const blocker = useSendBlocker();
-  const [, countCycle] = useReducer((cycleCount: number) => cycleCount + 1, 0);
-  useEffect(() => poller.on('cycle', () => countCycle()), [poller]);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => poller.on('cycle', () => forceRender()), [poller]);
+  // captureReport reads the poller, so a change of its state must also render.
   useStore(poller);
   const { pass, fail, unchecked } = countOutcomes(captureReport(services, profile).checks);
   return (

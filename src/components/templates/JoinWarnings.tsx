@@ -5,7 +5,7 @@ import type { Profile } from '../../models/profile';
 import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
 import { Banner } from '../common/Banner';
 
-/** Says what would keep device from working on the bus of target. */
+/** Warns if the slaveId or serialConfig of device conflicts with target. */
 export function JoinWarnings({
   target,
   device,

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Template } from '../../models/profiles/templates';
-import { formatSerialConfig } from '../../models/serialConfig';
-import { formatCount } from '../../models/text';
 import type { IconName } from '../common/AppIcon';
 import { ListCard } from '../common/ListCard';
-import type { StatusLabelProps } from '../common/StatusLabel';
+import { getRegisterCountLabel, getSerialConfigLabel } from '../profiles/profileMetadata';
 
 const ICONS: Record<Template['category'], IconName> = {
   'Energy meters': 'meter-electric-outline',
@@ -21,20 +19,17 @@ interface Props {
 }
 
 export function TemplateCard({ template, onPress }: Props): ReactElement {
-  const { name, registers, serialConfig } = template.profile;
-  const metadata: StatusLabelProps[] = [
-    { icon: 'information-outline', text: template.summary },
-    { icon: 'format-list-numbered', text: formatCount(registers.length, 'register') },
-  ];
-  if (serialConfig) {
-    metadata.push({ icon: 'tune', text: formatSerialConfig(serialConfig) });
-  }
+  const { profile, category, summary } = template;
   return (
     <ListCard
-      icon={ICONS[template.category]}
-      title={name}
-      accessibilityLabel={name}
-      metadata={metadata}
+      icon={ICONS[category]}
+      title={profile.name}
+      accessibilityLabel={profile.name}
+      metadata={[
+        { icon: 'information-outline', text: summary },
+        getRegisterCountLabel(profile),
+        getSerialConfigLabel(profile),
+      ]}
       onPress={onPress}
     />
   );

@@ -1,21 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
-import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
-import { useServices } from '../../context/ServicesContext';
+import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
+import { useProfiles } from '../../context/ProfilesContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../../models/profile';
+import { useSaveProfile } from '../../hooks/useSaveProfile';
+import { MAX_PROFILE_REGISTER_COUNT } from '../../models/profile';
 import { joinProfiles } from '../../models/profiles/joinProfiles';
 import type { Template } from '../../models/profiles/templates';
 import { AppButton } from '../common/AppButton';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
-import { SelectRow } from '../form/Select';
 import { SlaveIdRow } from '../form/SlaveIdRow';
+import { ProfileSelectRow } from '../profiles/ProfileSelectRow';
 import { JoinWarnings } from './JoinWarnings';
-
-const NEW_PROFILE_OPTION = { value: '', label: 'A new profile' };
 
 interface Props {
   template: Template;
@@ -25,50 +24,42 @@ interface Props {
 export function TemplateDialog({ template, onDismiss }: Props): ReactElement {
   const { profile, hasFactorySlaveId } = template;
   const profiles = useProfiles();
-  const dispatch = useProfilesDispatch();
+  const saveProfile = useSaveProfile();
   const addProfile = useAddProfile();
   const { openMonitor } = useOpenTab();
-  const { clock } = useServices().platform;
   const [slaveId, setSlaveId] = useState(hasFactorySlaveId ? profile.slaveId : NaN);
-  const [targetId, setTargetId] = useState(NEW_PROFILE_OPTION.value);
+  const [targetId, setTargetId] = useState<string | null>(null);
 
   const device = { ...profile, slaveId };
   const target = profiles.find(({ id }) => id === targetId);
   const isOverLimit =
     (target?.registers.length ?? 0) + device.registers.length > MAX_PROFILE_REGISTER_COUNT;
 
-  function saveProfile(): Profile {
-    if (!target) {
-      return addProfile(device);
+  function saveDevice(): void {
+    onDismiss();
+    if (target) {
+      saveProfile(joinProfiles(target, device));
+      openMonitor(target.id);
+    } else {
+      openMonitor(addProfile(device).id);
     }
-    const joinedProfile = { ...joinProfiles(target, device), updatedAt: clock.getEpochMs() };
-    dispatch({ type: 'save', profile: joinedProfile });
-    return joinedProfile;
   }
 
   const saveAction = {
     label: target ? 'Add to profile' : 'Create profile',
     disabled: Number.isNaN(slaveId) || isOverLimit,
-    onPress: (): void => {
-      onDismiss();
-      openMonitor(saveProfile().id);
-    },
+    onPress: saveDevice,
   };
   return (
     <AppDialog title={profile.name} onDismiss={onDismiss} actions={[saveAction]}>
       <RowGroup>
         {profiles.length > 0 && (
-          <SelectRow
+          <ProfileSelectRow
             label="Add to"
-            value={targetId}
-            options={[
-              NEW_PROFILE_OPTION,
-              ...profiles.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            newProfileLabel="A new profile"
+            profileId={targetId}
+            error={isOverLimit ? REGISTER_LIMIT_MESSAGE : null}
             onChange={setTargetId}
-            error={
-              isOverLimit ? `A profile holds at most ${MAX_PROFILE_REGISTER_COUNT} registers` : null
-            }
           />
         )}
         <SlaveIdRow

@@ -11,7 +11,7 @@ import type { RegisterDef } from '../../models/register';
 import { formatCount } from '../../models/text';
 import { findSameUnitRegisters } from '../../models/trend/trend';
 import { AppDialog } from '../common/AppDialog';
-import { OptionalNumberRow } from '../form/NumberRow';
+import { AlarmLimitRows } from '../form/AlarmLimitRows';
 import { RowGroup } from '../form/RowGroup';
 import { SwitchRow } from '../form/SwitchRow';
 
@@ -27,18 +27,20 @@ export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): Reac
   const { clock } = useServices();
   const { addressNotation } = useSettings();
   const dispatch = useProfilesDispatch();
-  const [alarmLow, setAlarmLow] = useState(register.alarmLow);
-  const [alarmHigh, setAlarmHigh] = useState(register.alarmHigh);
+  const [limits, setLimits] = useState({
+    alarmLow: register.alarmLow,
+    alarmHigh: register.alarmHigh,
+  });
   const [includesOthers, setIncludesOthers] = useState(false);
-  const errors = findRegisterErrors({ ...register, alarmLow, alarmHigh });
-  const others = findSameUnitRegisters(profile.registers, register);
-  const otherNames = others
+  const editedRegister = { ...register, ...limits };
+  const errors = findRegisterErrors(editedRegister);
+  const otherRegisters = findSameUnitRegisters(profile.registers, register);
+  const otherNames = otherRegisters
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map((other) => getQualifiedName(other, addressNotation));
 
   function saveLimits(): void {
-    const targets = includesOthers ? [register, ...others] : [register];
-    const limits = { alarmLow, alarmHigh };
+    const targets = includesOthers ? [register, ...otherRegisters] : [register];
     dispatch({
       type: 'save',
       profile: applyAlarmLimits(profile, targets, limits, clock.getEpochMs()),
@@ -53,23 +55,15 @@ export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): Reac
       onDismiss={onDismiss}
     >
       <RowGroup>
-        <OptionalNumberRow
-          label="Low limit"
-          unit={register.unit}
-          value={alarmLow}
-          onChange={setAlarmLow}
+        <AlarmLimitRows
+          register={editedRegister}
+          highLimitError={errors.alarmHigh}
+          onChange={(changes) => setLimits((previous) => ({ ...previous, ...changes }))}
         />
-        <OptionalNumberRow
-          label="High limit"
-          unit={register.unit}
-          value={alarmHigh}
-          error={errors.alarmHigh}
-          onChange={setAlarmHigh}
-        />
-        {others.length > 0 && (
+        {otherRegisters.length > 0 && (
           <SwitchRow
-            label={`Also for ${formatCount(others.length, 'other register')}`}
-            hint={otherNames.join(', ') + (others.length > otherNames.length ? ', …' : '')}
+            label={`Also for ${formatCount(otherRegisters.length, 'other register')}`}
+            hint={otherNames.join(', ') + (otherRegisters.length > otherNames.length ? ', …' : '')}
             value={includesOthers}
             onChange={setIncludesOthers}
           />

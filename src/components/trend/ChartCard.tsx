@@ -32,7 +32,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
   const { addressNotation } = useSettings();
   const { shareText } = useShare();
   const isPolled = usePolledProfileId() === profileId;
-  const [isClearing, setIsClearing] = useState(false);
+  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const isEmpty = trend.series.every(({ buckets }) => buckets.length === 0);
 
   function exportTrend(): void {
@@ -57,7 +57,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
             icon="delete-outline"
             label="Clear trend"
             disabled={isEmpty}
-            onPress={() => setIsClearing(true)}
+            onPress={() => setIsClearDialogOpen(true)}
           />
           <AppIconButton
             isRound
@@ -80,7 +80,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
           <TrendLegend trend={trend} />
         </>
       )}
-      {isClearing && (
+      {isClearDialogOpen && (
         <ConfirmDialog
           title="Clear this trend?"
           message="The lines on this chart start again. Recordings are kept."
@@ -88,7 +88,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
           onConfirm={() =>
             readingHistory.clearRegisters(trend.series.map(({ register }) => register.id))
           }
-          onDismiss={() => setIsClearing(false)}
+          onDismiss={() => setIsClearDialogOpen(false)}
         />
       )}
     </View>

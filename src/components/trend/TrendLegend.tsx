@@ -15,9 +15,9 @@ function describeCoverage({ series: [{ buckets }], startMs, window }: Trend): st
     return null;
   }
   const { readingCount, gapCount } = summarizeBuckets(buckets);
-  const since = formatTime(startMs + buckets[0].index * window.bucketMs);
+  const startTime = formatTime(startMs + buckets[0].index * window.bucketMs);
   const gapText = gapCount > 0 ? `, ${formatCount(gapCount, 'gap')}` : '';
-  return `${formatCount(readingCount, 'reading')} since ${since}${gapText}`;
+  return `${formatCount(readingCount, 'reading')} since ${startTime}${gapText}`;
 }
 
 /** Names the lines if there are several, and says which readings the statistics cover. */

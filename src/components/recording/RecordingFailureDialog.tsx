@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+import { END_REASON_TEXT, isStorageFailure } from '../../services/recording/recordingEnd';
+import { MessageDialog } from '../common/MessageDialog';
+
+/** Reports that storage ended a recording. Every screen mounts it, and the focused one shows it. */
+export function RecordingFailureDialog(): ReactElement | null {
+  const { recorder } = useServices();
+  const { endReason } = useStore(recorder);
+  const isFocused = useIsFocused();
+  if (!isFocused || !isStorageFailure(endReason)) {
+    return null;
+  }
+  return (
+    <MessageDialog {...END_REASON_TEXT[endReason]} onDismiss={() => recorder.dismissEndReason()} />
+  );
+}
