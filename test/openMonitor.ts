@@ -1,4 +1,11 @@
+import { buildProfile, SENSOR_REGISTERS } from './pollingFixture';
 import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './renderApp';
+
+/** Temperature and Return have the same unit, and Humidity has another. */
+export const TWO_TEMPERATURE_PROFILE = buildProfile([
+  ...SENSOR_REGISTERS,
+  { label: 'Return', address: 1, scale: 0.1, unit: '°C' },
+]);
 
 /** Starts the app with these profiles saved, connects the CH340 and opens the first one's Monitor. */
 export async function openMonitor(...profiles) {
@@ -10,7 +17,7 @@ export async function openMonitor(...profiles) {
   return platform;
 }
 
-/** Also presses Start, and lets 500 ms pass. */
+/** Also presses Start, and advances the clock by 500 ms. */
 export async function startMonitor(...profiles) {
   const platform = await openMonitor(...profiles);
   await pressControl('Start');

@@ -34,26 +34,26 @@ export async function startPolling(
   const { bus, fakeClock } = services.platform;
   const profile = buildProfile(registers, profileFields);
   const poller = new Poller(services);
+  let requestCountAtCycleEnd = 0;
+  poller.on('cycle', () => (requestCountAtCycleEnd = bus.getRequests().length));
 
   /** Returns the last cycle's readings, their statuses, and its requests as "slaveId:address+quantity". */
   async function runCycles(count = 1) {
     let readings: RegisterReading[] = [];
-    let firstIndex = 0;
+    let firstRequestIndex = 0;
     for (let cycle = 0; cycle < count; cycle++) {
-      firstIndex = reportedCount;
+      firstRequestIndex = requestCountAtCycleEnd;
       readings = await fakeClock.runUntilSettled(
         new Promise<RegisterReading[]>((resolve) => poller.on('cycle', resolve)),
       );
     }
     const requests = bus
       .getRequests()
-      .slice(firstIndex, reportedCount)
+      .slice(firstRequestIndex, requestCountAtCycleEnd)
       .map(({ bytes }) => `${bytes[0]}:${bytes[2] * 256 + bytes[3]}+${bytes[4] * 256 + bytes[5]}`);
     return { readings, statuses: readings.map(({ status }) => status), requests };
   }
 
-  let reportedCount = 0;
-  poller.on('cycle', () => (reportedCount = bus.getRequests().length));
   poller.start(profile);
   return { ...services, bus, fakeClock, poller, profile, runCycles };
 }

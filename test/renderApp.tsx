@@ -44,7 +44,7 @@ export function rotateScreen() {
   return runAction(() => setWindowSize(height, width));
 }
 
-/** Starts the app on an upright phone, with the given data already saved. */
+/** Starts the app in portrait orientation, with the given data already saved. */
 export async function renderApp({
   platform = createFakePlatform(),
   ...savedData
@@ -87,6 +87,21 @@ export function getControl(name: string | RegExp) {
 
 export function pressControl(name: string | RegExp) {
   return runAction(() => fireEvent.press(getControl(name)));
+}
+
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await pressControl(name);
+  }
+}
+
+/** Both taps arrive before the next render. */
+export function pressControlTwice(name: string | RegExp) {
+  const control = getControl(name);
+  return runAction(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
 }
 
 export function longPressControl(name: string | RegExp) {

@@ -1,5 +1,5 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { formatHex, parseHex } from '../src/models/hex';
+import { parseHex } from '../src/models/hex';
 
 /**
  * Sends each exchange's request on one new connection, and delivers its chunks atMs after every
@@ -30,5 +30,5 @@ export async function replayExchanges({
     results.push(await fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs })));
     await fakeClock.advance(pauseMs);
   }
-  return { results, writtenFrames: port.writes.entries.map(({ bytes }) => formatHex(bytes)) };
+  return { results, writtenFrames: port.writes.getHexStrings() };
 }

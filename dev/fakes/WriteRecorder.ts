@@ -1,3 +1,4 @@
+import { formatHex } from '../../src/models/hex';
 import type { Clock } from '../../src/platform/Clock';
 import { TransportError } from '../../src/platform/TransportError';
 
@@ -20,9 +21,7 @@ export class WriteRecorder {
 
   /** Returns each write as text such as "01 03 00 00". */
   getHexStrings(): string[] {
-    return this.entries.map(({ bytes }) =>
-      Array.from(bytes, (byte) => byte.toString(16).toUpperCase().padStart(2, '0')).join(' '),
-    );
+    return this.entries.map(({ bytes }) => formatHex(bytes));
   }
 
   /** Calls transmit, unless the write must fail or overlaps the previous one. */

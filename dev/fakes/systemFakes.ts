@@ -44,7 +44,6 @@ export class FakeShareSheet extends ModalDialog implements ShareSheet {
 }
 
 export class FakeFilePicker extends ModalDialog implements FilePicker {
-  pickCount = 0;
   private readonly queuedFiles: PickedFile[] = [];
 
   /** Sets the result of one pickFile(). With no file queued, the user cancels. */
@@ -55,20 +54,16 @@ export class FakeFilePicker extends ModalDialog implements FilePicker {
 
   async pickFile(): Promise<PickedFile | null> {
     await this.showDialog();
-    this.pickCount++;
     return this.queuedFiles.shift() ?? null;
   }
 }
 
 /** Stores the HTML itself as the PDF file. */
 export class FakePdfPrinter implements PdfPrinter {
-  readonly printedFiles: { html: string; fileName: string }[] = [];
-
   constructor(private readonly cacheFiles: FakeFileStore) {}
 
   async printToFile(html: string, fileName: string): Promise<string> {
     await this.cacheFiles.writeText(fileName, html);
-    this.printedFiles.push({ html, fileName });
     return this.cacheFiles.getFileUri(fileName);
   }
 }
@@ -82,8 +77,8 @@ export class FakeClipboard implements Clipboard {
 }
 
 export class FakeDisplay implements Display {
-  readonly keepAwakeTags = new Set<string>();
   isRotationAllowed = false;
+  private readonly keepAwakeTags = new Set<string>();
 
   async setKeepAwake(tag: string, isKeptAwake: boolean): Promise<void> {
     if (isKeptAwake) {
@@ -104,7 +99,6 @@ export class FakeDisplay implements Display {
 
 export class FakeSystemSettings implements SystemSettings {
   readonly calls: (keyof SystemSettings)[] = [];
-  acceptsBluetoothPrompt = true;
 
   constructor(private readonly bleSerial: FakeBleSerial) {}
 
@@ -118,8 +112,6 @@ export class FakeSystemSettings implements SystemSettings {
 
   async requestBluetoothEnable(): Promise<void> {
     this.calls.push('requestBluetoothEnable');
-    if (this.acceptsBluetoothPrompt) {
-      this.bleSerial.setBluetoothOn(true);
-    }
+    this.bleSerial.setBluetoothOn(true);
   }
 }

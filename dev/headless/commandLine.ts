@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Range } from '../../src/models/range';
 import { BAUD_RATE_RANGE } from '../../src/models/serialConfig';
 
@@ -34,4 +36,9 @@ export function printJsonLine(value: object): void {
   console.log(
     JSON.stringify(value, (_, item: unknown) => (typeof item === 'bigint' ? String(item) : item)),
   );
+}
+
+/** Returns the reason that JSON input could not be read, parsed or validated. */
+export function describeInputError(error: unknown): string {
+  return error instanceof z.ZodError ? z.prettifyError(error) : String(error);
 }

@@ -14,7 +14,11 @@ import {
   type ImportChoices,
   type TypeMeaning,
 } from '../../src/models/import/choices';
-import { convertAllRows, type RowProblem } from '../../src/models/import/importSource';
+import {
+  convertAllRows,
+  type RowProblem,
+  type SkippedRow,
+} from '../../src/models/import/importSource';
 import { findFileSizeError, MAX_IMPORT_SIZE_MB } from '../../src/models/import/limits';
 import { parseImportFile } from '../../src/models/import/parseImportFile';
 import { FIELDS, type Field } from '../../src/models/import/table/columnNames';
@@ -117,11 +121,15 @@ export async function runImportCommand(args: string[]): Promise<void> {
   const rows = convertAllRows(source, choices);
   const skippedRows = rows.filter((row) => 'reason' in row);
   if (rows.length > 0 && skippedRows.length === rows.length) {
-    const missingChoices = new Set(skippedRows.map(({ missingChoice }) => missingChoice));
-    const examples = skippedRows.filter(({ missingChoice }) =>
-      missingChoices.delete(missingChoice),
+    const firstRowPerChoice = new Map<ChoiceName | undefined, SkippedRow>();
+    for (const row of skippedRows) {
+      if (!firstRowPerChoice.has(row.missingChoice)) {
+        firstRowPerChoice.set(row.missingChoice, row);
+      }
+    }
+    const lines = [...firstRowPerChoice.values()].map(
+      (row) => `line ${row.line}: ${describeProblem(row)}`,
     );
-    const lines = examples.map((row) => `line ${row.line}: ${describeProblem(row)}`);
     throw new Error(['No row can be imported.', ...lines].join('\n'));
   }
   printJsonLine({

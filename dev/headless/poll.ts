@@ -1,13 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
-
-import type { RegisterReading } from '../../src/models/monitor/reading';
 import { profileSchema, type Profile } from '../../src/models/profile';
 import { Poller } from '../../src/services/monitor/Poller';
-import { parseIntegerOption, parsePortOptions, PORT_OPTIONS, printJsonLine } from './commandLine';
+import {
+  describeInputError,
+  parseIntegerOption,
+  parsePortOptions,
+  PORT_OPTIONS,
+  printJsonLine,
+} from './commandLine';
 import { openBus } from './openBus';
+import { pollCycles } from './pollCycles';
 
 const CYCLE_COUNT_RANGE = { min: 1, max: 1e9 };
 
@@ -30,29 +34,6 @@ export async function runPollCommand(args: string[]): Promise<void> {
   }
 }
 
-/** Resolves to the readings of the last cycle. Rejects if polling stops before it. */
-export function pollCycles(
-  poller: Poller,
-  profile: Profile,
-  cycleCount: number,
-): Promise<RegisterReading[]> {
-  return new Promise((resolve, reject) => {
-    let finishedCount = 0;
-    poller.on('cycle', (readings) => {
-      if (++finishedCount === cycleCount) {
-        resolve(readings);
-        poller.stop();
-      }
-    });
-    poller.on('stop', (reason) =>
-      reject(
-        new Error(`polling stopped after ${finishedCount} of ${cycleCount} cycles: ${reason}`),
-      ),
-    );
-    poller.start(profile);
-  });
-}
-
 async function readProfile(path: string | undefined): Promise<Profile> {
   if (path === undefined) {
     throw new Error('--profile is required');
@@ -62,7 +43,6 @@ async function readProfile(path: string | undefined): Promise<Profile> {
       .refine(({ registers }) => registers.length > 0, 'registers must not be empty')
       .parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`${path} is not a valid Profile: ${reason}`);
+    throw new Error(`${path} is not a valid Profile: ${describeInputError(error)}`);
   }
 }

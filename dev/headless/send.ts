@@ -1,14 +1,18 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
-
 import type { ModbusRequest } from '../../src/modbus/request';
 import type { ModbusResult } from '../../src/modbus/result';
 import { modbusRequestSchema } from '../../src/models/modbusRequest';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../src/models/profile';
 import { DEFAULT_SETTINGS } from '../../src/models/settings';
-import { parseIntegerOption, parsePortOptions, PORT_OPTIONS, printJsonLine } from './commandLine';
+import {
+  describeInputError,
+  parseIntegerOption,
+  parsePortOptions,
+  PORT_OPTIONS,
+  printJsonLine,
+} from './commandLine';
 import { openBus } from './openBus';
 
 /** Sends each line of standard input as a ModbusRequest and prints its result. */
@@ -42,8 +46,9 @@ function parseRequest(line: string, lineNumber: number): ModbusRequest {
   try {
     return modbusRequestSchema.parse(JSON.parse(line));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`line ${lineNumber} is not a valid ModbusRequest: ${reason}`);
+    throw new Error(
+      `line ${lineNumber} is not a valid ModbusRequest: ${describeInputError(error)}`,
+    );
   }
 }
 

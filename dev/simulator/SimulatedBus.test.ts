@@ -1,3 +1,4 @@
+import { formatHex, parseHex } from '../../src/models/hex';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
 import { FakeClock } from '../fakes/FakeClock';
 import { createSimpleSlave } from './simpleSlave';
@@ -20,13 +21,9 @@ function createBus(slaveOptions = {}, portOptions = {}) {
       onData: (bytes) => chunks.push({ bytes, timeMs: clock.getMonotonicMs() }),
       ...options,
     });
-    const writeHex = (hex) =>
-      port.write(Uint8Array.from(Buffer.from(hex.replaceAll(' ', ''), 'hex')));
+    const writeHex = (hex) => port.write(parseHex(hex));
     const takeHex = () =>
-      Buffer.concat(chunks.splice(0).map(({ bytes }) => bytes))
-        .toString('hex')
-        .toUpperCase()
-        .replace(/..(?!$)/g, '$& ');
+      formatHex(Uint8Array.from(chunks.splice(0).flatMap(({ bytes }) => [...bytes])));
     const sendRequest = async (hex) => {
       writeHex(hex);
       await clock.advance(500);
@@ -105,14 +102,22 @@ describe('the shared wire', () => {
     expect(await sendRequest(READ_REQUEST)).toBe('');
   });
 
-  it('shows both directions to a listener, and corrupted bytes at another baud rate', async () => {
+  it('delivers both directions to a listener', async () => {
     const { openPort, sendRequest } = createBus();
     const listener = openPort();
-    const mismatchedListener = openPort({ config: { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 } });
+
     await sendRequest(READ_REQUEST);
 
     expect(listener.takeHex()).toBe(`${READ_REQUEST} ${READ_RESPONSE}`);
-    expect(mismatchedListener.takeHex()).toBe('83 F2 CF 84 B9 8A 13 F0 83 F2 8B 84 1F DA 31');
+  });
+
+  it('delivers corrupted bytes to a listener at another baud rate', async () => {
+    const { openPort, sendRequest } = createBus();
+    const listener = openPort({ config: { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 } });
+
+    await sendRequest(READ_REQUEST);
+
+    expect(listener.takeHex()).toBe('83 F2 CF 84 B9 8A 13 F0 83 F2 8B 84 1F DA 31');
   });
 
   it('executes a broadcast without answering', async () => {

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { createMessage } from '../quickMessageFixtures';
 import {
   advanceTime,
   connectBleModule,
@@ -43,10 +44,7 @@ it('check 11: Stop ends a repeat of "01" every 1000 ms', async () => {
 });
 
 it('check 12: in landscape the log is beside the input and the quick messages', async () => {
-  const step = { payloadHex: '01', text: null, modbus: null, delayAfterMs: 0 };
-  await renderApp({
-    quickMessages: [{ id: 'ping', name: 'Ping', kind: 'raw', steps: [step], order: 0 }],
-  });
+  await renderApp({ quickMessages: [createMessage('Ping', [{ payloadHex: '01' }])] });
   await connectUsbAdapter();
 
   await rotateScreen();

@@ -5,6 +5,7 @@ import { PERIPHERAL_ID } from '../native/BlePlxModuleDouble';
 import { createBleFixture } from '../native/createBleFixture';
 import { HEART_RATE_LAYOUT, NUS_TX } from '../native/gattLayouts';
 import { recordEvents } from '../native/recordEvents';
+import { expectTransportError } from './expectTransportError';
 
 const ABSENT_ID = '00:11:22:33:44:55';
 
@@ -50,13 +51,6 @@ describe.each([
 ])('%s', (_name, createSubject) => {
   let subject, clock, bleSerial, events;
 
-  async function expectRejection(promise, code) {
-    await expect(clock.runUntilSettled(promise)).rejects.toMatchObject({
-      name: 'TransportError',
-      code,
-    });
-  }
-
   beforeEach(async () => {
     subject = await createSubject();
     ({ clock, bleSerial } = subject);
@@ -92,36 +86,36 @@ describe.each([
   ])('%s', (method, argument) => {
     it('rejects when permission is refused', async () => {
       subject.refusePermission();
-      await expectRejection(bleSerial[method](argument), 'bluetoothPermissionDenied');
+      await expectTransportError(clock, bleSerial[method](argument), 'bluetoothPermissionDenied');
     });
 
     it('rejects while Bluetooth is off', async () => {
       subject.setBluetoothOn(false);
-      await expectRejection(bleSerial[method](argument), 'bluetoothOff');
+      await expectTransportError(clock, bleSerial[method](argument), 'bluetoothOff');
     });
   });
 
   it('rejects a scan while location is off', async () => {
     subject.disableLocation();
-    await expectRejection(bleSerial.scan(10_000), 'locationOff');
+    await expectTransportError(clock, bleSerial.scan(10_000), 'locationOff');
   });
 
   it('raises poweredOn when Bluetooth is turned on after a rejected scan', async () => {
     subject.setBluetoothOn(false);
-    await expectRejection(bleSerial.scan(10_000), 'bluetoothOff');
+    await expectTransportError(clock, bleSerial.scan(10_000), 'bluetoothOff');
     subject.setBluetoothOn(true);
     expect(events).toEqual([['poweredOn']]);
   });
 
   it('rejects a connect to an absent device without raising disconnected', async () => {
-    await expectRejection(bleSerial.connect(ABSENT_ID), 'connectFailed');
+    await expectTransportError(clock, bleSerial.connect(ABSENT_ID), 'connectFailed');
     expect(events).toEqual([]);
   });
 
   it('disconnects from a device with no serial service, having written nothing', async () => {
     subject.removeSerialService();
-    await expectRejection(bleSerial.connect(PERIPHERAL_ID), 'noSerialService');
-    await expectRejection(bleSerial.write(Uint8Array.of(1)), 'notOpen');
+    await expectTransportError(clock, bleSerial.connect(PERIPHERAL_ID), 'noSerialService');
+    await expectTransportError(clock, bleSerial.write(Uint8Array.of(1)), 'notOpen');
     expect(subject.getWrittenBytes()).toEqual([]);
     expect(subject.isConnected()).toBe(false);
   });
@@ -129,12 +123,12 @@ describe.each([
   it('rejects a pending connect on disconnect', async () => {
     const connect = bleSerial.connect(PERIPHERAL_ID);
     void bleSerial.disconnect();
-    await expectRejection(connect, 'connectFailed');
+    await expectTransportError(clock, connect, 'connectFailed');
     expect(subject.isConnected()).toBe(false);
   });
 
   it('rejects a write without a link', async () => {
-    await expectRejection(bleSerial.write(Uint8Array.of(1)), 'notOpen');
+    await expectTransportError(clock, bleSerial.write(Uint8Array.of(1)), 'notOpen');
   });
 
   it('accepts disconnect without a link', async () => {
@@ -167,7 +161,7 @@ describe.each([
 
     it('rejects a failed write with writeFailed', async () => {
       subject.failWrite();
-      await expectRejection(bleSerial.write(Uint8Array.of(1)), 'writeFailed');
+      await expectTransportError(clock, bleSerial.write(Uint8Array.of(1)), 'writeFailed');
     });
 
     it('raises disconnected once when the link is lost, and does not reconnect', async () => {
@@ -179,7 +173,7 @@ describe.each([
 
     it('rejects a write after the link is lost', async () => {
       subject.dropLink();
-      await expectRejection(bleSerial.write(Uint8Array.of(1)), 'notOpen');
+      await expectTransportError(clock, bleSerial.write(Uint8Array.of(1)), 'notOpen');
     });
 
     it('ends the link on disconnect without raising disconnected', async () => {

@@ -4,6 +4,7 @@ import { DEFAULT_SERIAL_CONFIG as CONFIG } from '../../src/models/serialConfig';
 import { createUsbFixture } from '../native/createUsbFixture';
 import { recordEvents } from '../native/recordEvents';
 import { CH340 } from '../native/UsbSerialModuleDouble';
+import { expectTransportError } from './expectTransportError';
 
 const PORT_EVENTS = ['data', 'detached', 'error'];
 
@@ -52,13 +53,6 @@ describe.each([
 ])('%s', (_name, createSubject) => {
   let subject, clock, serialPort, deviceId, events;
 
-  async function expectRejection(promise, code) {
-    await expect(clock.runUntilSettled(promise)).rejects.toMatchObject({
-      name: 'TransportError',
-      code,
-    });
-  }
-
   beforeEach(async () => {
     subject = createSubject();
     ({ clock, serialPort } = subject);
@@ -89,16 +83,16 @@ describe.each([
   it('rejects the old device ID after a replug', async () => {
     subject.unplugDevice();
     subject.replugDevice();
-    await expectRejection(serialPort.open(deviceId, CONFIG), 'deviceNotFound');
+    await expectTransportError(clock, serialPort.open(deviceId, CONFIG), 'deviceNotFound');
   });
 
   it('rejects a malformed device ID', async () => {
-    await expectRejection(serialPort.open('ttyUSB0', CONFIG), 'deviceNotFound');
+    await expectTransportError(clock, serialPort.open('ttyUSB0', CONFIG), 'deviceNotFound');
   });
 
   it('opens on a retry after permission was refused', async () => {
     subject.setPermissionRefused(true);
-    await expectRejection(serialPort.open(deviceId, CONFIG), 'usbPermissionDenied');
+    await expectTransportError(clock, serialPort.open(deviceId, CONFIG), 'usbPermissionDenied');
     subject.setPermissionRefused(false);
     await serialPort.open(deviceId, CONFIG);
     expect(subject.getBaudRate()).toBe(9600);
@@ -106,7 +100,7 @@ describe.each([
 
   it('does not open at a baud rate that the chip rejects', async () => {
     subject.rejectBaudRate(9600);
-    await expectRejection(serialPort.open(deviceId, CONFIG), 'unsupportedConfig');
+    await expectTransportError(clock, serialPort.open(deviceId, CONFIG), 'unsupportedConfig');
   });
 
   it.each([
@@ -114,7 +108,7 @@ describe.each([
     ['setConfig', CONFIG],
     ['setControlLines', { dtr: true, rts: true }],
   ])('rejects %s while the port is closed', async (method, argument) => {
-    await expectRejection(serialPort[method](argument), 'notOpen');
+    await expectTransportError(clock, serialPort[method](argument), 'notOpen');
   });
 
   it('accepts close while the port is closed', async () => {
@@ -145,7 +139,8 @@ describe.each([
 
     it('stays open at the old baud rate when the chip rejects the new one', async () => {
       subject.rejectBaudRate(14400);
-      await expectRejection(
+      await expectTransportError(
+        clock,
         serialPort.setConfig({ ...CONFIG, baudRate: 14400 }),
         'unsupportedConfig',
       );
@@ -159,7 +154,7 @@ describe.each([
 
     it('rejects a failed write with writeFailed', async () => {
       subject.failWrite();
-      await expectRejection(serialPort.write(Uint8Array.of(1)), 'writeFailed');
+      await expectTransportError(clock, serialPort.write(Uint8Array.of(1)), 'writeFailed');
     });
 
     it('raises only detached, once, on an unplug', async () => {
@@ -177,7 +172,7 @@ describe.each([
     it.each(['unplugDevice', 'failRead'])('is closed after %s', async (fault) => {
       subject[fault]();
       await clock.advance(5000);
-      await expectRejection(serialPort.write(Uint8Array.of(1)), 'notOpen');
+      await expectTransportError(clock, serialPort.write(Uint8Array.of(1)), 'notOpen');
     });
 
     it('opens under the new device ID after a replug', async () => {

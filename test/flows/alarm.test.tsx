@@ -1,43 +1,52 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, enterText, getControl, pressControl } from '../renderApp';
+import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
+import { advanceTime, enterText, getControl, pressControl, pressControls } from '../renderApp';
 
-const PROFILE = buildProfile([
-  ...SENSOR_REGISTERS,
-  { label: 'Return', address: 1, scale: 0.1, unit: '°C' },
-]);
+async function openAlarmLimits() {
+  await pressControls(/^Temperature, /, 'Alarm limits');
+}
 
-it('sets the limits of all registers of one unit from a trend, and keeps its history', async () => {
-  await startMonitor(PROFILE);
-  await pressControl(/^Temperature, /);
+describe('limits saved from a trend for every register of its unit', () => {
+  beforeEach(async () => {
+    await startMonitor(TWO_TEMPERATURE_PROFILE);
+    await openAlarmLimits();
+    await enterText('Low limit', '30');
+    await enterText('High limit', '40,5');
+    await pressControls('Also for 1 other register', 'Save');
+    await advanceTime(500);
+  });
 
-  await pressControl('Alarm limits');
-  await enterText('Low limit', '30');
-  await enterText('High limit', '40,5');
-  await pressControl('Also for 1 other register');
-  await pressControl('Save');
-  await advanceTime(500);
-  expect(screen.getByText(/^2 readings since [\d:]+$/)).toBeVisible();
+  it('keep the history of the trend', () => {
+    expect(screen.getByText(/^2 readings since [\d:]+$/)).toBeVisible();
+  });
 
-  await pressControl('Back');
-  expect(screen.getByLabelText(/^Temperature, 25.3 °C, Low/)).toBeVisible();
-  expect(screen.getByLabelText(/^Return, 48.0 °C, High/)).toBeVisible();
-  expect(screen.getByLabelText(/^Humidity, 48.0 %, ok/)).toBeVisible();
-  expect(screen.getByText('2 alarms')).toBeVisible();
+  it('raise alarms on the cards of that unit only', async () => {
+    await pressControl('Back');
+
+    expect(screen.getByLabelText(/^Temperature, 25.3 °C, Low/)).toBeVisible();
+    expect(screen.getByLabelText(/^Return, 48.0 °C, High/)).toBeVisible();
+    expect(screen.getByLabelText(/^Humidity, 48.0 %, ok/)).toBeVisible();
+    expect(screen.getByText('2 alarms')).toBeVisible();
+  });
 });
 
-it('refuses limits that are reversed or not numbers', async () => {
-  await openMonitor(PROFILE);
-  await pressControl(/^Temperature, /);
-  await pressControl('Alarm limits');
+it('refuses a limit that is not a number', async () => {
+  await openMonitor(TWO_TEMPERATURE_PROFILE);
+  await openAlarmLimits();
 
   await enterText('Low limit', 'x');
+
   expect(getControl('Save')).toBeDisabled();
+});
+
+it('refuses a high limit below the low limit', async () => {
+  await openMonitor(TWO_TEMPERATURE_PROFILE);
+  await openAlarmLimits();
 
   await enterText('Low limit', '30');
   await enterText('High limit', '20');
+
   expect(screen.getByText('The high limit is below the low limit')).toBeOnTheScreen();
   expect(getControl('Save')).toBeDisabled();
 });

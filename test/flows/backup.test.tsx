@@ -3,16 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { formatBackup } from '../../src/models/backup';
 import { DEFAULT_SAVED_DATA } from '../../src/models/savedData';
 import { buildProfile } from '../pollingFixture';
+import { createMessage } from '../quickMessageFixtures';
 import { readSavedData } from '../readSavedData';
 import { pressControl, renderApp } from '../renderApp';
 
-const PING = {
-  id: 'ping',
-  name: 'Ping',
-  kind: 'raw',
-  order: 0,
-  steps: [{ payloadHex: '01', text: null, modbus: null, delayAfterMs: 0 }],
-};
+const PING = createMessage('Ping', [{ payloadHex: '01' }]);
 
 async function openBackup(platform, text) {
   platform.filePicker.queueFile('backup.json', text);
@@ -43,6 +38,19 @@ it('restores a backup on another phone and keeps what is there', async () => {
   expect(await readSavedData(newPhone, 'settings')).toMatchObject({ logLimit: 700 });
 });
 
+it.each([
+  [10, 'Adds 10 profiles: A, B, C, D, E, F, G, H, I, J.'],
+  [12, 'Adds 12 profiles: A, B, C, D, E, F, G, H, I, J and 2 more.'],
+])('lists at most ten names of %d missing profiles', async (profileCount, expected) => {
+  const profiles = [...'ABCDEFGHIJKL']
+    .slice(0, profileCount)
+    .map((name) => buildProfile([0], { id: name, name }));
+
+  await openBackup(await renderApp(), formatBackup({ ...DEFAULT_SAVED_DATA, profiles }));
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
 it('keeps settings that the user has changed on this phone', async () => {
   const platform = await renderApp({ settings: { logLimit: 900 } });
   await openBackup(platform, formatBackup(DEFAULT_SAVED_DATA));
@@ -53,4 +61,14 @@ it('keeps settings that the user has changed on this phone', async () => {
 it('refuses a file that is not a backup', async () => {
   await openBackup(await renderApp(), 'Name,Address\nFlow,1');
   expect(screen.getByText('Nothing was restored')).toBeVisible();
+});
+
+it('shows a notice if the phone has no share sheet', async () => {
+  const { shareSheet } = await renderApp();
+  shareSheet.isSupported = false;
+
+  await pressControl('Settings');
+  await pressControl('Back up');
+
+  expect(screen.getByText('Sharing is not available on this phone.')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '../../src/models/profile';
+import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -65,12 +66,20 @@ it('changes the advice for a timeout when the response arrives late', async () =
   expect(screen.getByText(/^The response came 5\d\d ms after the timeout/)).toBeVisible();
 });
 
+it('disables Send for a fraction in an integer type', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+
+  await enterText('Value 1', '2.5');
+
+  expect(getControl('Send')).toBeDisabled();
+});
+
 it('writes a typed float once for a double tap', async () => {
   const { serialPort, simulator } = await openConnectedBuilder();
   await enterText('Slave ID', '3');
   await selectOption('Function', '16 Write registers');
   await enterText('Value 1', '2.5');
-  expect(getControl('Send')).toBeDisabled();
   await selectOption('Data type', 'float32');
 
   await sendRequest();
@@ -163,7 +172,7 @@ it('repeats the original request through an edit and a rotation, until the tab i
 
 it('adds an inspected register to an existing profile with the chosen type', async () => {
   const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];
-  const { documentFiles } = await openConnectedBuilder({ profiles });
+  const platform = await openConnectedBuilder({ profiles });
   await readDriveSetpoint();
 
   await pressControl('Address 0: 16938');
@@ -172,7 +181,8 @@ it('adds an inspected register to an existing profile with the chosen type', asy
   await enterText('Label', 'Setpoint');
   await pressControl('Add');
 
-  expect(JSON.parse(documentFiles.files.get('profiles.json')).profiles[0].registers).toMatchObject([
+  const [profile] = await readSavedData(platform, 'profiles');
+  expect(profile.registers).toMatchObject([
     {
       label: 'Setpoint',
       fc: 3,
@@ -185,7 +195,7 @@ it('adds an inspected register to an existing profile with the chosen type', asy
 });
 
 it('starts a new profile from an inspected register', async () => {
-  const { documentFiles } = await openConnectedBuilder();
+  const platform = await openConnectedBuilder();
   await readDriveSetpoint();
 
   await pressControl('Address 2: 50');
@@ -193,7 +203,7 @@ it('starts a new profile from an inspected register', async () => {
   await pressControl('Add');
   await pressControl('Save');
 
-  expect(JSON.parse(documentFiles.files.get('profiles.json')).profiles).toMatchObject([
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
     {
       name: 'Slave 3',
       slaveId: 3,

@@ -28,7 +28,7 @@ function getDeviceLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
-it('leads from a tab that is not connected to the devices', async () => {
+it('opens the device list from the status bar while not connected', async () => {
   await renderApp();
   await openTab('Modbus');
 

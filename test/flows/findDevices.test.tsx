@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -19,7 +20,7 @@ async function openFindDevices(adapterName: string) {
 }
 
 it('finds a sensor with an unknown ID and baud rate, and saves a profile for it', async () => {
-  const { documentFiles, serialPort } = await openFindDevices('FTDI FT232R');
+  const platform = await openFindDevices('FTDI FT232R');
 
   await pressControl('All baud rates and parities');
   await pressControl('Start');
@@ -30,8 +31,8 @@ it('finds a sensor with an unknown ID and baud rate, and saves a profile for it'
   await pressControl('Save');
 
   const serialConfig = { baudRate: 19200, parity: 'even' };
-  expect(serialPort.config).toMatchObject(serialConfig);
-  expect(JSON.parse((await documentFiles.readText('profiles.json'))!).profiles).toMatchObject([
+  expect(platform.serialPort.config).toMatchObject(serialConfig);
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
     { slaveId: 37, serialConfig, registers: [{ fc: 3, address: 0 }] },
   ]);
 });

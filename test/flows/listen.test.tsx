@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
   selectOption,
 } from '../renderApp';
@@ -25,7 +27,7 @@ async function listenToSecondMaster() {
 }
 
 it('makes a profile from the ranges that another master reads', async () => {
-  const { documentFiles, serialPort } = await listenToSecondMaster();
+  const platform = await listenToSecondMaster();
 
   await pressControl('View: Summary');
   expect(screen.getByText('253, 482')).toBeVisible();
@@ -33,14 +35,14 @@ it('makes a profile from the ranges that another master reads', async () => {
   await pressControl('Save');
   await advanceTime(1000);
 
-  expect(JSON.parse((await documentFiles.readText('profiles.json'))!).profiles).toMatchObject([
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
     {
       slaveId: 37,
       serialConfig: { baudRate: 19200, parity: 'even' },
       registers: [257, 258, 259, 260, 1, 2].map((address) => ({ address })),
     },
   ]);
-  expect(serialPort.writes.entries).toEqual([]);
+  expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
 it('keeps Send disabled, with the reason, after the user leaves', async () => {
@@ -72,7 +74,7 @@ it('exports the decoded traffic with its bytes', async () => {
   );
 });
 
-it('leads from the status bar back to Stop', async () => {
+it('opens Listen from the status bar, where it can be stopped', async () => {
   await listenToSecondMaster();
   await pressControl('Back');
 
@@ -90,4 +92,18 @@ it('asks before it clears the traffic', async () => {
   await pressControl('Clear');
 
   expect(screen.queryAllByText(/^Slave 37, /)).toEqual([]);
+});
+
+it('disables the serial settings until detection ends', async () => {
+  const names = ['Baud rate', 'Data bits: 7', 'Parity: Even', 'Stop bits: 2', 'DTR', 'RTS'];
+  await renderApp();
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Listen', 'Start');
+
+  await selectOption('Listen menu', 'Detect settings');
+  await pressControls('Back', 'Connect tab');
+  names.forEach((name) => expect(getControl(name)).toBeDisabled());
+
+  await pressControls('Listening only', 'Cancel', 'Back');
+  names.forEach((name) => expect(getControl(name)).toBeEnabled());
 });

@@ -20,7 +20,7 @@ it('marks a value as not live after Stop', async () => {
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
 });
 
-it('keeps the last good value and its time after a failure, and gives the advice once', async () => {
+it('keeps the last good value and its time after a failure', async () => {
   const { bus, clock } = await startMonitor(PROFILE);
   const goodTime = formatTime(clock.getEpochMs());
 
@@ -30,6 +30,14 @@ it('keeps the last good value and its time after a failure, and gives the advice
   expect(
     screen.getByLabelText(`Temperature, 25.3 °C, timeout, No response, ${goodTime}`),
   ).toBeVisible();
+});
+
+it('gives the advice once for registers that fail with the same cause', async () => {
+  const { bus } = await startMonitor(PROFILE);
+
+  bus.faults.isSilent = true;
+  await advanceTime(4000);
+
   expect(screen.getByText('No response (2 registers)')).toBeVisible();
   expect(screen.getAllByText(/Check the A\/B wiring/)).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startMonitor } from '../openMonitor';
 import { buildProfile } from '../pollingFixture';
@@ -7,7 +7,7 @@ import {
   enterText,
   getControl,
   pressControl,
-  runAction,
+  pressControlTwice,
   selectOption,
 } from '../renderApp';
 
@@ -51,8 +51,7 @@ it('writes once on a double tap, and shows the read-back on the card', async () 
   await pressControl('Write Setpoint');
   await enterText('Value', '45.5');
 
-  const button = getControl('Write');
-  await runAction(() => [button, button].forEach((control) => fireEvent.press(control)));
+  await pressControlTwice('Write');
   await advanceTime(500);
 
   expect(getWrites(platform)).toEqual(['03 10 00 00 00 02 04 42 36 00 00']);
@@ -93,7 +92,7 @@ it('switches a relay, and reports the result even if the dialog was closed', asy
   expect(screen.getByText('Written. The device reads back ON.')).toBeOnTheScreen();
 });
 
-it('keeps the result open when a double tap on Write lands on Close', async () => {
+it('keeps the result open when the second tap on Write presses Close', async () => {
   await startMonitor(PROFILE);
   await pressControl('Switch Pump');
   await pressControl('Write');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
 import {
   enterText,
   getControl,
@@ -16,16 +17,19 @@ async function openEditor(settings = {}) {
     { address: 0, label: 'Flow' },
     { address: 3, label: 'Return' },
   ]);
-  const { documentFiles } = await renderApp({ profiles: [profile], settings });
+  const platform = await renderApp({ profiles: [profile], settings });
   await openTab('Profiles');
   await pressControl('Edit Boiler');
-  return {
-    readSavedProfile: () => JSON.parse(documentFiles.files.get('profiles.json')).profiles[0],
-  };
+  return platform;
+}
+
+async function readSavedProfile(platform) {
+  const [profile] = await readSavedData(platform, 'profiles');
+  return profile;
 }
 
 it('saves an edited register and returns to the list', async () => {
-  const { readSavedProfile } = await openEditor();
+  const platform = await openEditor();
 
   await pressControl('Edit Flow');
   await enterText('Address', '0x10');
@@ -36,7 +40,8 @@ it('saves an edited register and returns to the list', async () => {
   await pressControl('Done');
   await pressControl('Save');
 
-  expect(readSavedProfile().registers[0]).toMatchObject({
+  const { registers } = await readSavedProfile(platform);
+  expect(registers[0]).toMatchObject({
     address: 16,
     dataType: 'float32',
     wordOrder: 'CD_AB',
@@ -47,12 +52,13 @@ it('saves an edited register and returns to the list', async () => {
 });
 
 it('deletes a register', async () => {
-  const { readSavedProfile } = await openEditor();
+  const platform = await openEditor();
 
   await pressControl('Delete Flow');
   await pressControl('Save');
 
-  expect(readSavedProfile().registers.map(({ label }) => label)).toEqual(['Return']);
+  const { registers } = await readSavedProfile(platform);
+  expect(registers.map(({ label }) => label)).toEqual(['Return']);
 });
 
 it('disables Save and names the limit of the poll interval', async () => {
@@ -75,18 +81,19 @@ it('keeps the changes when the user declines to discard them on Android Back', a
 });
 
 it('saves nothing when the changes are discarded', async () => {
-  const { readSavedProfile } = await openEditor();
+  const platform = await openEditor();
   await enterText('Name', 'Chiller');
 
   await pressControl('Back');
   await pressControl('Discard');
 
   expect(screen.getByText('Profiles (1)')).toBeVisible();
-  expect(readSavedProfile().name).toBe('Boiler');
+  const { name } = await readSavedProfile(platform);
+  expect(name).toBe('Boiler');
 });
 
 it('turns a Modicon reference into its table and address on one tap', async () => {
-  const { readSavedProfile } = await openEditor();
+  const platform = await openEditor();
   await pressControl('Edit Flow');
 
   await enterText('Address', '30007');
@@ -94,7 +101,8 @@ it('turns a Modicon reference into its table and address on one tap', async () =
   await pressControl('Done');
   await pressControl('Save');
 
-  expect(readSavedProfile().registers[0]).toMatchObject({ fc: 4, address: 6 });
+  const { registers } = await readSavedProfile(platform);
+  expect(registers[0]).toMatchObject({ fc: 4, address: 6 });
 });
 
 it('shows an address in the chosen notation, with the others under it', async () => {

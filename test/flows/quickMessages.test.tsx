@@ -128,16 +128,27 @@ it('sends steps in their new order', async () => {
   expect(serialPort.writes.getHexStrings()).toEqual(['02', '01']);
 });
 
-it('refuses invalid hex, converts it in one tap, and asks before discarding it', async () => {
-  await renderApp();
-  await openTab('Quick');
-  await pressControl('Add quick message');
+describe('a new message with the payload "0x01, 0x03"', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openTab('Quick');
+    await pressControl('Add quick message');
+    await enterText('Payload', '0x01, 0x03');
+  });
 
-  await enterText('Payload', '0x01, 0x03');
-  expect(getControl('Save')).toBeDisabled();
-  await pressControl('Convert to 01 03');
-  expect(getControl('Save')).toBeEnabled();
-  await pressAndroidBack();
+  it('cannot be saved', () => {
+    expect(getControl('Save')).toBeDisabled();
+  });
 
-  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  it('can be saved after one tap converts it', async () => {
+    await pressControl('Convert to 01 03');
+
+    expect(getControl('Save')).toBeEnabled();
+  });
+
+  it('is discarded only after confirmation', async () => {
+    await pressAndroidBack();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
 });

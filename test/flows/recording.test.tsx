@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { openMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, getControl, openTab, pressControl, restartApp } from '../renderApp';
+import {
+  advanceTime,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  restartApp,
+} from '../renderApp';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS, { pollMs: 2000 });
 const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,25.3,48\r\n){2}$/;
@@ -11,7 +18,6 @@ const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,
 async function startRecording() {
   const platform = await openMonitor(PROFILE);
   await pressControl('Record');
-  expect(screen.getByText(/polling pauses while the app is in the background/)).toBeOnTheScreen();
   await pressControl('Start recording');
   await advanceTime(3500);
   return platform;
@@ -22,23 +28,46 @@ async function openRecordings() {
   await pressControl('Recordings');
 }
 
-it('records with the screen awake, then lists, shares and deletes the file', async () => {
-  const { display, shareSheet, recordingFiles } = await startRecording();
+it('warns before recording that polling pauses in the background', async () => {
+  await openMonitor(PROFILE);
+
+  await pressControl('Record');
+
+  expect(screen.getByText(/polling pauses while the app is in the background/)).toBeOnTheScreen();
+});
+
+it('shows REC and keeps the screen awake while it records', async () => {
+  const { display } = await startRecording();
+
   expect(screen.getByText('REC')).toBeVisible();
   expect(display.isKeptAwake()).toBe(true);
+});
 
-  await pressControl('End recording');
-  await pressControl('Open recordings');
-  expect(screen.getByText('2 s')).toBeVisible();
-  expect(screen.getByText('118 B')).toBeVisible();
+describe('an ended recording', () => {
+  let platform;
 
-  await pressControl('Share Boiler');
-  expect(shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+  beforeEach(async () => {
+    platform = await startRecording();
+    await pressControls('End recording', 'Open recordings');
+  });
 
-  await pressControl('Delete Boiler');
-  await pressControl('Delete');
-  expect(screen.getByText('No recordings yet')).toBeVisible();
-  expect(recordingFiles.files.size).toBe(0);
+  it('is listed with its duration and size', () => {
+    expect(screen.getByText('2 s')).toBeVisible();
+    expect(screen.getByText('118 B')).toBeVisible();
+  });
+
+  it('is shared with every row', async () => {
+    await pressControl('Share Boiler');
+
+    expect(platform.shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+  });
+
+  it('is deleted with all of its files', async () => {
+    await pressControls('Delete Boiler', 'Delete');
+
+    expect(screen.getByText('No recordings yet')).toBeVisible();
+    expect(platform.recordingFiles.files.size).toBe(0);
+  });
 });
 
 it('offers Delete only after the recording has ended', async () => {
@@ -66,7 +95,7 @@ it('reports a full disk on another tab, and keeps the file', async () => {
   expect(shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
 });
 
-it('shares a recording that a crash cut short, up to its last complete row', async () => {
+it('shares a recording that a crash truncated, up to its last complete row', async () => {
   const { recordingFiles } = await startRecording();
   recordingFiles.crashAtOperation(1);
   await advanceTime(2000);
@@ -83,7 +112,7 @@ it('shares a recording that a crash cut short, up to its last complete row', asy
   expect(text).toMatch(TWO_ROW_PATTERN);
 });
 
-it('leads from REC on another tab to End recording', async () => {
+it('opens the recorded Monitor from REC on another tab', async () => {
   await startRecording();
   await openTab('Terminal');
 

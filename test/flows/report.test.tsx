@@ -27,7 +27,7 @@ it('shares a PDF with the form, the link, the readings, the writes and the stati
   await pressControl('Switch Pump');
   await pressControl('Write');
   await advanceTime(300);
-  await pressControl(/^(Close|Done)$/);
+  await pressControl('Close');
 
   await openReport();
   await enterText('Site', 'Plant room');
@@ -40,7 +40,7 @@ it('shares a PDF with the form, the link, the readings, the writes and the stati
   expect(text).toContain('Errors by cause 1 1 1 0 26 ms 26 ms 26 ms None');
 });
 
-it('warns after Stop, and passes nothing', async () => {
+it('reports no register as passed after Stop, with a warning', async () => {
   const platform = await startMonitor(PROFILE);
   await pressControl('Stop');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -23,7 +24,7 @@ async function scanSensor() {
 }
 
 it('turns the row that matches a known value into a scaled register', async () => {
-  const { documentFiles } = await scanSensor();
+  const platform = await scanSensor();
 
   await enterText('Find a value', '23.5');
   expect(screen.getByText('23.5 as int16 × 0.1')).toBeVisible();
@@ -32,7 +33,7 @@ it('turns the row that matches a known value into a scaled register', async () =
   await pressControl('Make profile');
   await pressControl('Save');
 
-  expect(JSON.parse((await documentFiles.readText('profiles.json'))!).profiles).toMatchObject([
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
     { slaveId: 1, registers: [{ fc: 3, address: 0, dataType: 'int16', scale: 0.1 }] },
   ]);
 });

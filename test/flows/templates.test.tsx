@@ -9,6 +9,7 @@ import {
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
   selectOption,
 } from '../renderApp';
@@ -22,28 +23,34 @@ async function openTemplates() {
 it('shows live SDM630 values six taps after connecting, with no typing', async () => {
   await renderApp();
   await connectUsbAdapter('CP210x');
-  const taps = [
+  await pressControls(
     'Profiles tab',
     'Add profile',
     'From a template',
     'Eastron SDM630',
     'Create profile',
     /^Start/,
-  ];
-  for (const name of taps) {
-    await pressControl(name);
-  }
+  );
   await advanceTime(2000);
   expect(screen.getByText('Energy exported')).toBeVisible();
   expect(screen.getByText(/^312\.4/)).toBeVisible();
   expect(screen.getByLabelText('Errors: 0')).toBeVisible();
 });
 
+it('lists only the templates that match the search', async () => {
+  await renderApp();
+  await openTemplates();
+
+  await enterText('Search templates', 'wanderer');
+
+  expect(screen.getByText('Renogy Rover')).toBeVisible();
+  expect(screen.queryByText('Eastron SDM630')).toBeNull();
+});
+
 it('asks for the slave ID of a device that has no factory one', async () => {
   const platform = await renderApp();
   await openTemplates();
   await enterText('Search templates', 'wanderer');
-  expect(screen.queryByText('Eastron SDM630')).toBeNull();
   await pressControl('Renogy Rover');
   expect(getControl('Create profile')).toBeDisabled();
   await pressControl('Only one on the bus? Use 255');

@@ -1,17 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, pressControl, runAction } from '../renderApp';
-
-const PROFILE = buildProfile([
-  ...SENSOR_REGISTERS,
-  { label: 'Return', address: 1, scale: 0.1, unit: '°C' },
-]);
+import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
+import { advanceTime, getControl, pressControl, pressControls, runAction } from '../renderApp';
 
 it('shows the current value and the statistics of the chosen time span', async () => {
-  const { simulator } = await startMonitor({ ...PROFILE, pollMs: 40000 });
+  const { simulator } = await startMonitor({ ...TWO_TEMPERATURE_PROFILE, pollMs: 40000 });
   simulator.slaves.sensor.holdingRegisters.setValues(0, [200]);
   await advanceTime(80000);
 
@@ -25,26 +19,39 @@ it('shows the current value and the statistics of the chosen time span', async (
   expect(screen.getByLabelText('Maximum: 20.0')).toBeVisible();
 });
 
-it('overlays a register of the same unit, and exports both lines', async () => {
-  const { shareSheet } = await startMonitor(PROFILE);
-  await pressControl(/^Temperature, /);
-  const chart = screen.getByLabelText('Chart over 1 min');
-  await runAction(() =>
-    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 380, height: 300 } } }),
-  );
+describe('Compare', () => {
+  let shareSheet, chart;
 
-  await pressControl('Compare');
-  expect(screen.queryByRole('switch', { name: 'Humidity' })).toBeNull();
-  await pressControl('Return');
-  await pressControl('Done');
-  await pressControl('Export trend');
+  beforeEach(async () => {
+    ({ shareSheet } = await startMonitor(TWO_TEMPERATURE_PROFILE));
+    await pressControl(/^Temperature, /);
+    chart = screen.getByLabelText('Chart over 1 min');
+    await runAction(() =>
+      fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 380, height: 300 } } }),
+    );
+    await pressControl('Compare');
+  });
 
-  expect(chart.findAllByType(Path)).toHaveLength(2);
-  expect(shareSheet.sharedFiles[0].text).toContain(',25.3,25.30,25.3,48.0,48.00,48.0\r\n');
+  it('offers no register of another unit', () => {
+    expect(getControl('Return')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: 'Humidity' })).toBeNull();
+  });
+
+  it('draws a second line for the selected register', async () => {
+    await pressControls('Return', 'Done');
+
+    expect(chart.findAllByType(Path)).toHaveLength(2);
+  });
+
+  it('adds the selected register to the export', async () => {
+    await pressControls('Return', 'Done', 'Export trend');
+
+    expect(shareSheet.sharedFiles[0].text).toContain(',25.3,25.30,25.3,48.0,48.00,48.0\r\n');
+  });
 });
 
 it('clears the trend after asking', async () => {
-  await startMonitor(PROFILE);
+  await startMonitor(TWO_TEMPERATURE_PROFILE);
   await pressControl(/^Temperature, /);
 
   await pressControl('Clear trend');
@@ -55,7 +62,7 @@ it('clears the trend after asking', async () => {
 });
 
 it('says what to do before polling has started', async () => {
-  await openMonitor(PROFILE);
+  await openMonitor(TWO_TEMPERATURE_PROFILE);
   await pressControl(/^Temperature, /);
   expect(screen.getByText('Tap Start on Monitor to see this value move.')).toBeVisible();
 });

@@ -1,9 +1,10 @@
-import { pollCycles } from '../../dev/headless/poll';
+import { pollCycles } from '../../dev/headless/pollCycles';
 import { describeWrite } from '../../src/models/monitor/registerWrite';
 import { parseValueInput } from '../../src/models/valueInput';
 import { Poller } from '../../src/services/monitor/Poller';
 import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
 import { buildProfile } from '../pollingFixture';
+import { runCleanupSteps } from './cleanup';
 import { connectToPymodbus } from './connectToPymodbus';
 
 let bus;
@@ -11,7 +12,7 @@ let bus;
 beforeAll(async () => {
   bus = await connectToPymodbus();
 });
-afterAll(() => bus?.closeAll());
+afterAll(runCleanupSteps);
 
 it('polls int16, and float32 in both word orders', async () => {
   const profile = buildProfile([

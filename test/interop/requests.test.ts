@@ -1,3 +1,4 @@
+import { runCleanupSteps } from './cleanup';
 import { connectToPymodbus } from './connectToPymodbus';
 
 let bus;
@@ -5,7 +6,7 @@ let bus;
 beforeAll(async () => {
   bus = await connectToPymodbus();
 });
-afterAll(() => bus?.closeAll());
+afterAll(runCleanupSteps);
 
 function sendRead(fc, address, quantity) {
   return bus.requestQueue.send({ slaveId: 1, fc, address, quantity, values: null });

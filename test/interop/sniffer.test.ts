@@ -1,24 +1,19 @@
 import { openBus } from '../../dev/headless/openBus';
 import { describeEntryOutcome, describeEntryRequest } from '../../src/models/discovery/busTraffic';
 import { Sniffer } from '../../src/services/discovery/Sniffer';
+import { addCleanupStep, runCleanupSteps } from './cleanup';
 import { runMbpoll, startPymodbusSlave, startSocatPair } from './processes';
 
-const cleanupSteps: (() => Promise<void>)[] = [];
-
-afterEach(async () => {
-  for (const runStep of cleanupSteps.splice(0)) {
-    await runStep();
-  }
-});
+afterEach(runCleanupSteps);
 
 async function startTappedBus() {
   const tap = await startSocatPair();
-  cleanupSteps.unshift(tap.stopPair);
+  addCleanupStep(tap.stopPair);
   const bus = await startSocatPair(tap.slavePath);
-  cleanupSteps.unshift(bus.stopPair);
-  cleanupSteps.unshift(await startPymodbusSlave(bus.slavePath));
+  addCleanupStep(bus.stopPair);
+  addCleanupStep(await startPymodbusSlave(bus.slavePath));
   const services = await openBus(tap.masterPath, 9600);
-  cleanupSteps.unshift(() => services.connection.disconnect());
+  addCleanupStep(() => services.connection.disconnect());
   const sniffer = new Sniffer(services);
   await sniffer.start();
   return { sniffer, masterPath: bus.masterPath };

@@ -35,7 +35,7 @@ const INTERRUPTIONS = {
   },
 };
 
-async function visitBackground({ fakeClock, lifecycle }) {
+async function suspendAndResumeApp({ fakeClock, lifecycle }) {
   lifecycle.enterBackground();
   await fakeClock.advance(SETTLE_DURATION_MS);
   lifecycle.enterForeground();
@@ -73,7 +73,7 @@ function countListeners({ connection, requestQueue, lifecycle }) {
 describe.each(OPERATIONS)('$name', ({ start, stop, continuesAfterBackground }) => {
   const interruptions = Object.entries({
     ...INTERRUPTIONS,
-    ...(!continuesAfterBackground && { 'the background': visitBackground }),
+    ...(!continuesAfterBackground && { 'the background': suspendAndResumeApp }),
     ...(stop && { Stop: (context) => void stop(context) }),
   });
 

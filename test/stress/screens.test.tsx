@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { formatBackup } from '../../src/models/backup';
 import { DEFAULT_SAVED_DATA } from '../../src/models/savedData';
@@ -11,24 +11,14 @@ import {
   getControl,
   pressAndroidBack,
   pressControl,
+  pressControls,
+  pressControlTwice,
   recreateActivity,
   renderApp,
   rotateScreen,
   runAction,
 } from '../renderApp';
 import { PROFILE, SEQUENCE } from './operations';
-
-async function pressControls(...names) {
-  for (const name of names) {
-    await pressControl(name);
-  }
-}
-
-/** Both taps arrive before the next render. */
-function pressControlTwice(name) {
-  const control = getControl(name);
-  return runAction(() => [control, control].forEach((target) => fireEvent.press(target)));
-}
 
 function countRelayWrites({ serialPort }) {
   return serialPort.writes.getHexStrings().filter((hex) => hex.startsWith('02 05')).length;

@@ -1,0 +1,7 @@
+import { renderApp } from '../renderApp';
+
+it('allows the screen to rotate', async () => {
+  const { display } = await renderApp();
+
+  expect(display.isRotationAllowed).toBe(true);
+});
