@@ -54,15 +54,17 @@ export function Select<Value>({
 export function SelectRow<Value>(props: ChoiceProps<Value> & FormRowProps): ReactElement {
   return (
     <FormRow {...props}>
-      <Select {...props} />
+      <View style={styles.rowControl}>
+        <Select {...props} />
+      </View>
     </FormRow>
   );
 }
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
+  rowControl: { flexShrink: 1, minWidth: 112 },
   box: {
-    minWidth: 112,
     minHeight: layout.touchTarget,
     justifyContent: 'center',
     borderRadius: layout.controlRadius,
