@@ -3,7 +3,8 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DATA_TYPES, WORD_ORDERS } from '../../src/modbus/dataTypes';
-import { READ_FUNCTION_CODES } from '../../src/models/address';
+import { READ_FUNCTION_CODES } from '../../src/modbus/request';
+import { findFileSizeError } from '../../src/models/fileSize';
 import {
   ADDRESSINGS,
   RADIXES,
@@ -19,7 +20,7 @@ import {
   type RowProblem,
   type SkippedRow,
 } from '../../src/models/import/importSource';
-import { findFileSizeError, MAX_IMPORT_SIZE_MB } from '../../src/models/import/limits';
+import { MAX_IMPORT_SIZE_MB } from '../../src/models/import/limits';
 import { parseImportFile } from '../../src/models/import/parseImportFile';
 import { FIELDS, type Field } from '../../src/models/import/table/columnNames';
 import { MAX_COLUMN_COUNT } from '../../src/models/import/table/splitTable';

@@ -1,4 +1,3 @@
-import { COIL_OFF, COIL_ON } from '../../src/modbus/encodeRequest';
 import {
   EXCEPTION_FLAG,
   ILLEGAL_DATA_ADDRESS,
@@ -7,7 +6,7 @@ import {
 } from '../../src/modbus/exceptions';
 import { MAX_READ_BIT_COUNT } from '../../src/modbus/limits';
 import { packBits, packWords, unpackBits, unpackWords } from '../../src/modbus/packing';
-import { DEVICE_ID_MEI_TYPE } from '../../src/modbus/request';
+import { COIL_OFF, COIL_ON, DEVICE_ID_MEI_TYPE } from '../../src/modbus/request';
 import type { DataTable } from './DataTable';
 import type { SimulatedSlave } from './SimulatedSlave';
 

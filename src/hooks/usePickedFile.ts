@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { findFileSizeError } from '../models/import/limits';
-import type { ParseResult } from '../models/numberText';
+import { findFileSizeError } from '../models/fileSize';
+import type { ParseResult } from '../models/parseResult';
 
 type PickedFileState<Content> =
   | { status: 'none' | 'reading' }

@@ -1,9 +1,14 @@
 import { CRC_LENGTH, hasValidCrc } from './crc';
-import { COIL_OFF, COIL_ON } from './encodeRequest';
 import { EXCEPTION_FLAG } from './exceptions';
 import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from './limits';
 import { unpackBits, unpackWords } from './packing';
-import { DEVICE_ID_MEI_TYPE, type CustomRequest, type ModbusRequest } from './request';
+import {
+  COIL_OFF,
+  COIL_ON,
+  DEVICE_ID_MEI_TYPE,
+  type CustomRequest,
+  type ModbusRequest,
+} from './request';
 import { MASK_WRITE_FRAME_LENGTH } from './responseLength';
 
 /** Slave ID, function code, address, quantity and byte count. */

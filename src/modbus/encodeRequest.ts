@@ -1,10 +1,13 @@
 import { appendCrc } from './crc';
 import { packBits, packWords } from './packing';
-import { DEVICE_ID_MEI_TYPE, getFunctionCode, type ModbusRequest } from './request';
+import {
+  COIL_OFF,
+  COIL_ON,
+  DEVICE_ID_MEI_TYPE,
+  getFunctionCode,
+  type ModbusRequest,
+} from './request';
 import { findRequestError } from './validateRequest';
-
-export const COIL_ON = 0xff00;
-export const COIL_OFF = 0x0000;
 
 function encodeWithByteCount(headerWords: number[], bytes: number[]): number[] {
   return [...packWords(headerWords), bytes.length, ...bytes];

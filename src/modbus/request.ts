@@ -1,5 +1,6 @@
 /** Coils, discrete inputs, holding registers and input registers. */
-export type ReadFunctionCode = 1 | 2 | 3 | 4;
+export const READ_FUNCTION_CODES = [1, 2, 3, 4] as const;
+export type ReadFunctionCode = (typeof READ_FUNCTION_CODES)[number];
 
 export const WRITE_FUNCTION_CODES = [5, 6, 15, 16] as const;
 export type WriteFunctionCode = (typeof WRITE_FUNCTION_CODES)[number];
@@ -54,6 +55,10 @@ export type ModbusRequest =
   ReadRequest | WriteRequest | ReadWriteRequest | DeviceIdRequest | CustomRequest;
 
 export const DEVICE_ID_MEI_TYPE = 0x0e;
+
+/** The value field of FC05. */
+export const COIL_ON = 0xff00;
+export const COIL_OFF = 0x0000;
 
 /** Returns the function code that the request has on the wire. */
 export function getFunctionCode(request: ModbusRequest): number {

@@ -1,10 +1,11 @@
 import { MAX_ADDRESS } from '../modbus/limits';
-import { isBitFunctionCode, type ReadFunctionCode } from '../modbus/request';
+import { isBitFunctionCode, READ_FUNCTION_CODES, type ReadFunctionCode } from '../modbus/request';
+import { formatCount } from './countText';
 import { formatHexNumber } from './hex';
-import { parseInteger, type ParseResult } from './numberText';
+import { parseInteger } from './numberText';
+import type { ParseResult } from './parseResult';
 import { ADDRESS_RANGE } from './register';
 import type { Settings } from './settings';
-import { formatCount } from './text';
 
 export type AddressNotation = Settings['addressNotation'];
 
@@ -13,8 +14,6 @@ export interface TableAddress {
   fc: ReadFunctionCode;
   address: number;
 }
-
-export const READ_FUNCTION_CODES = [1, 2, 3, 4] as const;
 
 export const TABLE_NAMES: Record<ReadFunctionCode, string> = {
   1: 'coil',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createId } from './id';
 import { describeSchemaError, parseJsonObject } from './json';
-import type { ParseResult } from './numberText';
+import type { ParseResult } from './parseResult';
 import { createUniqueName, removeNameSuffix } from './profiles/uniqueName';
 import { findVersionError, FORMAT_VERSION, savedDataSchema, type SavedData } from './savedData';
 import type { Settings } from './settings';

@@ -3,9 +3,9 @@ import { isBitFunctionCode, type ModbusRequest } from '../modbus/request';
 import type { ExceptionResult, OkResult } from '../modbus/result';
 import { describeAddressRange, type AddressNotation } from './address';
 import { DEFAULT_WRITE_FORMAT, formatWriteValues, type WriteFormat } from './builder/writeValues';
+import { formatCount } from './countText';
 import { describeException } from './describeResult';
 import { formatHexNumber } from './hex';
-import { formatCount } from './text';
 
 const MAX_LISTED_VALUE_COUNT = 8;
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { ParseResult } from './numberText';
+import type { ParseResult } from './parseResult';
 
 export type JsonObject = Record<string, unknown>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { WRITE_FUNCTION_CODES, type ModbusRequest } from '../modbus/request';
+import { READ_FUNCTION_CODES, WRITE_FUNCTION_CODES, type ModbusRequest } from '../modbus/request';
 import { findRequestError } from '../modbus/validateRequest';
 
 const slaveId = z.number();
@@ -12,7 +12,7 @@ export const modbusRequestSchema: z.ZodType<ModbusRequest> = z
   .discriminatedUnion('fc', [
     z.object({
       slaveId,
-      fc: z.literal([1, 2, 3, 4]),
+      fc: z.literal(READ_FUNCTION_CODES),
       address,
       quantity,
       values: z.null().default(null),

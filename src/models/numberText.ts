@@ -1,8 +1,5 @@
+import type { ParseResult } from './parseResult';
 import type { Range } from './range';
-
-/** error is in the user's words. */
-export type ParseResult<Value> =
-  { value: Value; error?: undefined } | { value?: undefined; error: string };
 
 /** A double keeps any decimal of this many significant digits. */
 export const DOUBLE_DIGIT_COUNT = 15;

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { createIntegerSchema, type Range } from './range';
-import { REGISTER_COUNT_RANGE, registerSchema, storedSlaveIdSchema } from './register';
+import {
+  REGISTER_COUNT_RANGE,
+  registerSchema,
+  storedSlaveIdSchema,
+  type RegisterDef,
+} from './register';
 import { serialConfigSchema } from './serialConfig';
 
 export const POLL_INTERVAL_RANGE_MS: Range = { min: 200, max: 60000 };
@@ -47,4 +52,8 @@ export function createProfile(
     updatedAt: fields.createdAt,
     ...fields,
   });
+}
+
+export function getSlaveId(profile: Pick<Profile, 'slaveId'>, register: RegisterDef): number {
+  return register.slaveId ?? profile.slaveId;
 }

@@ -8,7 +8,7 @@ import {
   MAX_RESERVED_SLAVE_ID,
   MIN_SLAVE_ID,
 } from '../modbus/limits';
-import { isBitFunctionCode, WRITE_FUNCTION_CODES } from '../modbus/request';
+import { isBitFunctionCode, READ_FUNCTION_CODES, WRITE_FUNCTION_CODES } from '../modbus/request';
 import { createIntegerSchema, type Range } from './range';
 
 export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
@@ -27,7 +27,7 @@ const optionalLimitSchema = z.number().nullable().default(null);
 const registerFieldsSchema = z.object({
   id: z.string().min(1),
   label: z.string(),
-  fc: z.literal([1, 2, 3, 4]),
+  fc: z.literal(READ_FUNCTION_CODES),
   address: createIntegerSchema(ADDRESS_RANGE),
   dataType: z.enum(DATA_TYPES),
   wordOrder: z.enum(WORD_ORDERS),

@@ -7,7 +7,8 @@ import {
   type IntegerDataType,
   type NumericDataType,
 } from '../modbus/values';
-import { normalizeNumberText, type ParseResult } from './numberText';
+import { normalizeNumberText } from './numberText';
+import type { ParseResult } from './parseResult';
 import type { RegisterDef } from './register';
 import { formatScaledValue, type ValueFormat } from './registerValue';
 

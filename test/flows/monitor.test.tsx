@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import * as registerDisplay from '../../src/models/monitor/registerDisplay';
-import { formatTime } from '../../src/models/text';
+import * as registerDisplay from '../../src/models/registerDisplay';
+import { formatTime } from '../../src/models/timeText';
 import * as trendChart from '../../src/models/trend/trendChart';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';

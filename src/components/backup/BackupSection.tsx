@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
 import { formatBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/backup';
-import { createFileName } from '../../models/text';
+import { createFileName } from '../../models/fileName';
 import { MessageDialog } from '../common/MessageDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';

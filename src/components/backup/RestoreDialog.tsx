@@ -5,9 +5,9 @@ import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext'
 import { useQuickMessages, useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/backup';
+import { formatCount } from '../../models/countText';
 import type { SavedData } from '../../models/savedData';
 import { DEFAULT_SETTINGS } from '../../models/settings';
-import { formatCount } from '../../models/text';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';

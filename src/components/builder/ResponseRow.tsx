@@ -13,7 +13,7 @@ import {
   type DisplayFormat,
   type ValueBlock,
 } from '../../models/builder/responseValues';
-import { formatTime } from '../../models/text';
+import { formatTime } from '../../models/timeText';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';

@@ -9,7 +9,7 @@ import { getValueBlock } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import { describeRequest } from '../../models/describeRequest';
 import { describeResult } from '../../models/describeResult';
-import { formatTime } from '../../models/text';
+import { formatTime } from '../../models/timeText';
 import type { BuilderOutcome } from '../../services/bus/BuilderSender';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

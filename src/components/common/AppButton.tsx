@@ -6,7 +6,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors, type TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../services/bus/TapDebouncer';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../services/TapDebouncer';
 import type { IconName } from './AppIcon';
 
 export interface ButtonAction {

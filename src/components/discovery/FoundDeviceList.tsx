@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../models/text';
+import { formatCount } from '../../models/countText';
 import type { FoundDevice } from '../../services/discovery/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
 import { LinkRow } from '../form/LinkRow';

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { isBitFunctionCode } from '../../modbus/request';
+import { hasChanged, type RegisterScanTarget } from '../../models/discovery/registerScan';
 import {
   findValueMatches,
-  hasChanged,
   parseSearchValue,
   type MatchFormat,
-  type RegisterScanTarget,
-} from '../../models/discovery/registerScan';
+} from '../../models/discovery/valueSearch';
 import type { RegisterScanner, RegisterScanState } from '../../services/discovery/RegisterScanner';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';

@@ -8,18 +8,18 @@ import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
 import { decodeValue } from '../../modbus/values';
 import { formatAddress } from '../../models/address';
+import { formatWordOrder } from '../../models/dataTypeText';
 import {
   formatTableValue,
   hasChanged,
   type ScannedRegister,
-  type ValueMatch,
 } from '../../models/discovery/registerScan';
+import type { ValueMatch } from '../../models/discovery/valueSearch';
 import { formatHexNumber } from '../../models/hex';
 import { formatScaledValue } from '../../models/registerValue';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
-import { formatWordOrder } from '../form/options';
 import { rowStyles } from '../form/RowGroup';
 
 interface Props {

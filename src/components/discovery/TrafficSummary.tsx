@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
+import { formatCount } from '../../models/countText';
 import {
   describeEntryOutcome,
   describeObservedRange,
   getLatestValues,
   type ObservedRange,
 } from '../../models/discovery/busTraffic';
-import { formatCount, formatTime } from '../../models/text';
+import { formatTime } from '../../models/timeText';
 import type { ObservedSlave } from '../../services/discovery/TrafficRecord';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';

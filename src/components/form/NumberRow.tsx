@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useNumberText } from '../../hooks/useNumberText';
-import { parseDecimal, parseInteger, type ParseResult } from '../../models/numberText';
+import { parseDecimal, parseInteger } from '../../models/numberText';
+import type { ParseResult } from '../../models/parseResult';
 import type { Range } from '../../models/range';
 import { NumberTextRow, type NumberFieldProps } from './NumberTextRow';
 

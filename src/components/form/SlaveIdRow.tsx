@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
-import { parseInteger, type ParseResult } from '../../models/numberText';
+import { parseInteger } from '../../models/numberText';
+import type { ParseResult } from '../../models/parseResult';
 import { getSlaveIdRange } from '../../models/slaveId';
 import { ParsedNumberRow } from './NumberRow';
 

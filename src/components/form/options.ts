@@ -1,5 +1,6 @@
 import { DATA_TYPES, WORD_ORDERS, type DataType, type WordOrder } from '../../modbus/dataTypes';
 import type { ReadFunctionCode } from '../../modbus/request';
+import { formatDataType, formatWordOrder } from '../../models/dataTypeText';
 import type { LineEnding } from '../../models/lineEnding';
 
 export interface Option<Value> {
@@ -25,12 +26,8 @@ export const TABLE_OPTIONS: Option<ReadFunctionCode>[] = [
 
 export const DATA_TYPE_OPTIONS: Option<DataType>[] = DATA_TYPES.map((value) => ({
   value,
-  label: value === 'string' ? 'text' : value,
+  label: formatDataType(value),
 }));
-
-export function formatWordOrder(wordOrder: WordOrder): string {
-  return wordOrder.replace('_', ' ');
-}
 
 export const WORD_ORDER_OPTIONS: Option<WordOrder>[] = WORD_ORDERS.map((value) => ({
   value,

@@ -7,7 +7,7 @@ import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import { describeAnswer, type AskedQuestion } from '../../models/import/preview';
 import type { Answer } from '../../models/import/questions';
-import { TapDebouncer } from '../../services/bus/TapDebouncer';
+import { TapDebouncer } from '../../services/TapDebouncer';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
 import { ChoiceRow } from './ChoiceRow';

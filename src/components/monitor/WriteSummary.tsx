@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { describeAddress } from '../../models/address';
-import { getSlaveId } from '../../models/monitor/pollPlan';
-import { formatValueWithUnit } from '../../models/monitor/registerDisplay';
 import { createWriteRequest, formatRawWords } from '../../models/monitor/registerWrite';
-import type { Profile } from '../../models/profile';
+import { getSlaveId, type Profile } from '../../models/profile';
 import type { RegisterDef } from '../../models/register';
+import { formatValueWithUnit } from '../../models/registerDisplay';
 import { AppText } from '../common/AppText';
 
 interface Props {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getSlaveId } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/profile';
+import { getSlaveId, type Profile } from '../../models/profile';
 import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
 import { Banner } from '../common/Banner';
 

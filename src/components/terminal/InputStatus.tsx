@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CRC_LENGTH } from '../../modbus/crc';
+import { formatCount } from '../../models/countText';
 import { formatHex, suggestHexConversion } from '../../models/hex';
 import type { TerminalInput } from '../../models/terminal/terminalInput';
-import { formatCount } from '../../models/text';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';

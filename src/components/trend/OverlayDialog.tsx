@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { getQualifiedName } from '../../models/profiles/qualifiedName';
 import type { RegisterDef } from '../../models/register';
+import { getQualifiedName } from '../../models/registerDisplay';
 import { createTextMatcher } from '../../models/textSearch';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

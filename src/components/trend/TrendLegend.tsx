@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { getQualifiedName } from '../../models/profiles/qualifiedName';
-import { formatCount, formatTime } from '../../models/text';
+import { formatCount } from '../../models/countText';
+import { getQualifiedName } from '../../models/registerDisplay';
+import { formatTime } from '../../models/timeText';
 import type { Trend } from '../../models/trend/trend';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';
 import { AppText } from '../common/AppText';

@@ -12,7 +12,8 @@ import {
   MAX_VALUE_COUNT_BY_FC,
 } from '../../modbus/validateRequest';
 import { formatHex, parseHex } from '../hex';
-import { parseInteger, type ParseResult } from '../numberText';
+import { parseInteger } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import { parseValueInput } from '../valueInput';
 import {
   DEFAULT_WRITE_FORMAT,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/dataTypes';
 import { isIntegerType } from '../../modbus/values';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import { formatScaledValue } from '../registerValue';
 import { splitIntoChunks } from '../splitIntoChunks';
 import { parseValueInput } from '../valueInput';

@@ -1,9 +1,10 @@
 import { decodeRequest } from '../../modbus/decodeRequest';
 import { decodeResponse } from '../../modbus/decodeResponse';
 import { describeAddressRange, type AddressNotation, type TableAddress } from '../address';
+import { formatCount } from '../countText';
 import { describeRequest, describeResponse } from '../describeRequest';
 import { formatHex } from '../hex';
-import { formatCount, formatTimestamp } from '../text';
+import { formatTimestamp } from '../timeText';
 
 /**
  * uncertain: the response also fits an earlier request that was not answered. unpaired: a response
@@ -14,7 +15,7 @@ export type TrafficStatus =
   | 'exception'
   | 'broadcast'
   | 'unanswered'
-  | 'damaged'
+  | 'corrupt'
   | 'uncertain'
   | 'unpaired'
   | 'unreadable';
@@ -63,7 +64,7 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
       return 'No response expected';
     case 'unanswered':
       return 'No response';
-    case 'damaged':
+    case 'corrupt':
       return 'Damaged response';
     case 'uncertain':
       return 'Response that may belong to an earlier request';

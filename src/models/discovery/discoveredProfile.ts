@@ -10,7 +10,7 @@ import { createId } from '../id';
 import { createProfile, type Profile } from '../profile';
 import { createRegister } from '../register';
 import { isAnsweredRange, type ObservedRange } from './busTraffic';
-import type { MatchFormat } from './registerScan';
+import type { MatchFormat } from './valueSearch';
 
 export interface DiscoveredRegister extends TableAddress, Partial<MatchFormat> {
   slaveId: number;

@@ -1,4 +1,5 @@
-import { findScanRangeError, findValueMatches, parseSearchValue } from './registerScan';
+import { findScanRangeError } from './registerScan';
+import { findValueMatches, parseSearchValue } from './valueSearch';
 
 function searchWords(text: string, words: number[], addressStep = 1) {
   const registers = words.map((value, index) => ({

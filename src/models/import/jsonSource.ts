@@ -1,5 +1,5 @@
 import { isJsonObject, type JsonObject } from '../json';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import type { Profile } from '../profile';
 import type { ImportSource, RowResult } from './importSource';
 import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from './limits';

@@ -1,7 +1,7 @@
 import { MIN_SLAVE_ID } from '../../modbus/limits';
 import { isBitFunctionCode } from '../../modbus/request';
 import { describeSchemaError, type JsonObject } from '../json';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import { createProfile } from '../profile';
 import { supportsWriting } from '../register';
 import { serialConfigSchema, type SerialConfig } from '../serialConfig';

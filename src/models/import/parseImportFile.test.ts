@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 
 import { importText } from '../../../test/importText';
 import { parseBackup } from '../backup';
+import { findFileSizeError } from '../fileSize';
 import { ADDRESSINGS, RADIXES, SCALE_MODES } from './choices';
 import { convertAllRows } from './importSource';
-import { findFileSizeError } from './limits';
 import { parseImportFile } from './parseImportFile';
 import { describeAnswer, listQuestions } from './preview';
 

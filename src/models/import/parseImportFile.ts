@@ -1,5 +1,5 @@
 import { parseJsonObject } from '../json';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import { createProfile } from '../profile';
 import { decodeFileText } from './decodeFileText';
 import type { ImportSource } from './importSource';

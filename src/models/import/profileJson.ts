@@ -1,5 +1,5 @@
 import { describeSchemaError, isJsonObject, type JsonObject } from '../json';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import { profileSchema, type Profile } from '../profile';
 import { findVersionError, FORMAT_VERSION } from '../savedData';
 import { getRowId, validateRegister, type ImportSource } from './importSource';

@@ -1,8 +1,8 @@
 import { DATA_TYPES, getRegisterCount } from '../../modbus/dataTypes';
 import { formatAddress, TABLE_NAMES, type AddressNotation } from '../address';
+import { formatCount } from '../countText';
 import type { RegisterDef } from '../register';
 import { formatScaledValue } from '../registerValue';
-import { formatCount } from '../text';
 import type { ChoiceName, ImportChoices } from './choices';
 
 export interface Answer {

@@ -4,7 +4,7 @@ import { describeFailureCause } from './readingProblems';
 export interface RequestCounts {
   /** Includes a request that is outstanding, or was interrupted or repeated. */
   sentCount: number;
-  goodCount: number;
+  successCount: number;
   errorCount: number;
 }
 
@@ -26,7 +26,7 @@ export interface LinkStatistics extends RequestCounts {
   slaves: SlaveStatistics[];
 }
 
-const ZERO_COUNTS: RequestCounts = { sentCount: 0, goodCount: 0, errorCount: 0 };
+const ZERO_COUNTS: RequestCounts = { sentCount: 0, successCount: 0, errorCount: 0 };
 
 export const EMPTY_LINK_STATISTICS: LinkStatistics = {
   ...ZERO_COUNTS,
@@ -84,12 +84,12 @@ export function countResult(
 ): LinkStatistics {
   if (result.status === 'ok') {
     const { rttMs } = result;
-    return addToCount(statistics, slaveId, 'goodCount', 1, ({ responseTimes, goodCount }) => {
+    return addToCount(statistics, slaveId, 'successCount', 1, ({ responseTimes, successCount }) => {
       const { minMs = rttMs, averageMs = rttMs, maxMs = rttMs } = responseTimes ?? {};
       return {
         responseTimes: {
           minMs: Math.min(minMs, rttMs),
-          averageMs: averageMs + (rttMs - averageMs) / (goodCount + 1),
+          averageMs: averageMs + (rttMs - averageMs) / (successCount + 1),
           maxMs: Math.max(maxMs, rttMs),
         },
       };

@@ -8,11 +8,14 @@ import {
   type ReadCost,
   type ReadLimits,
 } from '../../modbus/readPlan';
-import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
+import {
+  isBitFunctionCode,
+  READ_FUNCTION_CODES,
+  type ReadFunctionCode,
+} from '../../modbus/request';
 import { READ_HEADER_LENGTH } from '../../modbus/responseLength';
-import { READ_FUNCTION_CODES } from '../address';
 import type { LinkTiming } from '../connection/linkTiming';
-import type { Profile } from '../profile';
+import { getSlaveId, type Profile } from '../profile';
 import type { RegisterDef } from '../register';
 import { DEFAULT_SETTINGS } from '../settings';
 
@@ -46,10 +49,6 @@ export interface SlaveRegisters {
 interface CycleEstimate {
   requestCount: number;
   cycleMs: number;
-}
-
-export function getSlaveId(profile: Pick<Profile, 'slaveId'>, register: RegisterDef): number {
-  return register.slaveId ?? profile.slaveId;
 }
 
 /** Slaves ascend by ID; registers keep the profile's order. */

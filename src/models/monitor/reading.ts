@@ -1,10 +1,9 @@
 import { getRegisterCount, type RegisterValue } from '../../modbus/dataTypes';
 import type { ReadResult } from '../../modbus/readResult';
 import type { Diagnosis } from '../../modbus/result';
-import type { Profile } from '../profile';
+import { getSlaveId, type Profile } from '../profile';
 import type { RegisterDef } from '../register';
 import { getScaledValue } from '../registerValue';
-import { getSlaveId } from './pollPlan';
 
 export type ReadingStatus = ReadResult['status'];
 

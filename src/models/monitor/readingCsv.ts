@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { unparse } from 'papaparse';
 
 import type { AddressNotation } from '../address';
-import { getQualifiedName } from '../profiles/qualifiedName';
 import type { RegisterDef } from '../register';
+import { getQualifiedName } from '../registerDisplay';
 import { formatScaledValue } from '../registerValue';
 import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../spreadsheetText';
 import type { Trend } from '../trend/trend';

@@ -1,6 +1,6 @@
 import type { Diagnosis } from '../../modbus/result';
+import { formatCount } from '../countText';
 import { describeDiagnosis, describeException, getExceptionAdvice } from '../describeResult';
-import { formatCount } from '../text';
 import type { ReadingStatus, RegisterReading } from './reading';
 
 export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {

@@ -1,14 +1,12 @@
-import { COIL_OFF, COIL_ON } from '../../modbus/encodeRequest';
-import type { ReadRequest, WriteRequest } from '../../modbus/request';
+import { COIL_OFF, COIL_ON, type ReadRequest, type WriteRequest } from '../../modbus/request';
 import type { ModbusResult } from '../../modbus/result';
 import { describeResult } from '../describeResult';
 import { formatHexNumber } from '../hex';
-import type { Profile } from '../profile';
+import { getSlaveId, type Profile } from '../profile';
 import type { RegisterDef } from '../register';
+import { formatValueWithUnit } from '../registerDisplay';
 import { formatRegisterValue, formatScaledValue } from '../registerValue';
 import { parseValueInput } from '../valueInput';
-import { getSlaveId } from './pollPlan';
-import { formatValueWithUnit } from './registerDisplay';
 
 /** One write from Monitor. The new words are request.values. */
 export interface RegisterWrite {

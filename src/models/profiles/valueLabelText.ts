@@ -1,6 +1,7 @@
 import { Big } from 'big.js';
 
-import { normalizeNumberText, type ParseResult } from '../numberText';
+import { normalizeNumberText } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import type { ValueLabels } from '../register';
 import { splitIntoChunks } from '../splitIntoChunks';
 

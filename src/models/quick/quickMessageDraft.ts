@@ -7,7 +7,7 @@ import {
 import { formatHex, parseHex } from '../hex';
 import { createId } from '../id';
 import type { LineEnding } from '../lineEnding';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import type { QuickMessage, QuickStep } from '../quickMessage';
 import type { Settings } from '../settings';
 

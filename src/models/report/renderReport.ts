@@ -5,12 +5,12 @@ import Mustache from 'mustache';
 import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../address';
 import { describeAlarmLimits } from '../monitor/alarm';
 import type { SlaveStatistics } from '../monitor/linkStatistics';
-import { getSlaveId } from '../monitor/pollPlan';
-import { formatValueWithUnit } from '../monitor/registerDisplay';
 import { describeWrite, type RegisterWrite } from '../monitor/registerWrite';
+import { getSlaveId } from '../profile';
 import type { RegisterDef } from '../register';
+import { formatValueWithUnit } from '../registerDisplay';
 import { formatSerialConfig } from '../serialConfig';
-import { formatDateTime, formatTime } from '../text';
+import { formatDateTime, formatTime } from '../timeText';
 import {
   countOutcomes,
   OUTCOME_NAMES,

@@ -85,7 +85,7 @@ const STATISTICS_SECTION = `
   </tr></thead>
   {{#slaves}}
   <tr>
-    <td>{{slaveId}}</td><td class="number">{{sentCount}}</td><td class="number">{{goodCount}}</td><td class="number">{{errorCount}}</td>
+    <td>{{slaveId}}</td><td class="number">{{sentCount}}</td><td class="number">{{successCount}}</td><td class="number">{{errorCount}}</td>
     {{#responseTimes}}<td class="number">{{.}}</td>{{/responseTimes}}
     <td>{{#causes}}<div>{{.}}</div>{{/causes}}{{^causes}}None{{/causes}}</td>
   </tr>

@@ -1,7 +1,7 @@
 import { appendCrc } from '../../modbus/crc';
 import { parseHex } from '../hex';
 import { LINE_ENDING_TEXT, type LineEnding } from '../lineEnding';
-import type { ParseResult } from '../numberText';
+import type { ParseResult } from '../parseResult';
 import type { Settings } from '../settings';
 
 const MAX_SEND_LENGTH = 4096;

@@ -3,10 +3,10 @@ import { wasTransmitted } from '../../modbus/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
+import { TapDebouncer } from '../TapDebouncer';
 import { throttleNotification } from '../timers';
 import type { RepeatedSend } from './Repeater';
 import { sendRequest } from './sendRequest';
-import { TapDebouncer } from './TapDebouncer';
 
 export interface BuilderOutcome extends RequestOutcome {
   /** Its identity distinguishes one single send, or one repeat, from the next. */

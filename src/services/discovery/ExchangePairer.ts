@@ -118,7 +118,7 @@ export class ExchangePairer implements SegmentHandler {
         hasExpectedHeader(pending.request, bytes) &&
         bytes.length === getExpectedResponseLength(pending.request);
       if (isResponse) {
-        this.finishRequest(pending, 'damaged', bytes);
+        this.finishRequest(pending, 'corrupt', bytes);
         return;
       }
       this.abandonRequest();

@@ -44,7 +44,7 @@ it.each([
   ['a request without a response', [READ_0], ['unanswered']],
   ['a response without a request', [VALUE_253], ['unpaired']],
   ['another slave’s response', [READ_0, '02 03 02 00 FD'], ['unpaired', 'unanswered']],
-  ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['damaged']],
+  ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['corrupt']],
   ['a write and its confirmation', [WRITE, 20, WRITE], ['ok']],
   ['a write and its retry', [WRITE, 500, WRITE], ['unanswered', 'unanswered']],
   ['a broadcast after a response', [READ_0, VALUE_253, '00 06 00 05 00 07'], ['ok', 'broadcast']],

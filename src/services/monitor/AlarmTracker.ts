@@ -6,10 +6,9 @@ import {
   type Alarm,
 } from '../../models/monitor/alarm';
 import type { RegisterReading } from '../../models/monitor/reading';
-import { formatValueWithUnit } from '../../models/monitor/registerDisplay';
 import type { Profile } from '../../models/profile';
-import { getQualifiedName } from '../../models/profiles/qualifiedName';
 import type { RegisterDef } from '../../models/register';
+import { formatValueWithUnit, getQualifiedName } from '../../models/registerDisplay';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
 import type { CoreServices } from '../CoreServices';
 import type { ReadableStore } from '../Store';

@@ -9,9 +9,9 @@ it('counts no error for a responding slave that refuses a merged read', async ()
 
   const { statuses, requests } = await runCycles();
 
-  const { sentCount, goodCount, errorCount, refusedTrialCount } = poller.statistics.getState();
+  const { sentCount, successCount, errorCount, refusedTrialCount } = poller.statistics.getState();
   expect(statuses).toEqual(['ok', 'ok', 'ok', 'ok']);
-  expect([errorCount, sentCount - goodCount]).toEqual([0, 0]);
+  expect([errorCount, sentCount - successCount]).toEqual([0, 0]);
   expect(refusedTrialCount).toBeGreaterThan(0);
   expect(sentCount + refusedTrialCount).toBe(requests.length);
 });

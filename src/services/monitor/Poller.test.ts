@@ -52,10 +52,10 @@ it('counts requests, and failures by cause, for each slave', async () => {
   await runCycles(2);
 
   expect(poller.statistics.getState()).toMatchObject({
-    goodCount: 1,
+    successCount: 1,
     errorCount: 3,
     slaves: [
-      { slaveId: 1, goodCount: 1, errorCountsByCause: { 'Damaged response': 1 } },
+      { slaveId: 1, successCount: 1, errorCountsByCause: { 'Damaged response': 1 } },
       { slaveId: 9, sentCount: 2, responseTimes: null, errorCountsByCause: { 'No response': 2 } },
     ],
   });
@@ -161,7 +161,7 @@ describe('in the background', () => {
     platform.lifecycle.enterForeground();
     await fakeClock.advance(1500);
 
-    expect(poller.statistics.getState()).toMatchObject({ goodCount: 2, errorCount: 0 });
+    expect(poller.statistics.getState()).toMatchObject({ successCount: 2, errorCount: 0 });
   });
 });
 

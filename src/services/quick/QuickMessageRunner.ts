@@ -8,9 +8,9 @@ import {
 } from '../../models/quick/quickRun';
 import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/quickMessage';
 import { sendRequest } from '../bus/sendRequest';
-import { TapDebouncer } from '../bus/TapDebouncer';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
+import { TapDebouncer } from '../TapDebouncer';
 import { waitForDelay } from '../timers';
 
 /** React Native's AbortSignal carries no reason. */

@@ -1,9 +1,10 @@
 import type { AddressNotation } from '../../models/address';
+import { createFileName } from '../../models/fileName';
 import { formatSerialConfig } from '../../models/serialConfig';
 import { splitIntoChunks } from '../../models/splitIntoChunks';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
-import { createFileName, formatDateTime } from '../../models/text';
+import { formatDateTime } from '../../models/timeText';
 import type { Platform } from '../../platform/Platform';
 import type { ConnectionState } from '../connection/connectionState';
 import { yieldToEventLoop } from '../timers';

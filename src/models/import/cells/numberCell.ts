@@ -1,4 +1,5 @@
-import { parseDecimal, type ParseResult } from '../../numberText';
+import { parseDecimal } from '../../numberText';
+import type { ParseResult } from '../../parseResult';
 import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
 
 /** null if the file does not show which it uses. */

@@ -1,4 +1,5 @@
-import { DOUBLE_DIGIT_COUNT, type ParseResult } from '../../numberText';
+import { DOUBLE_DIGIT_COUNT } from '../../numberText';
+import type { ParseResult } from '../../parseResult';
 import type { ScaleMode } from '../choices';
 import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
 import { parseNumberCell, type DecimalSeparator } from './numberCell';

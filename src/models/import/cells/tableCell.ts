@@ -1,5 +1,4 @@
-import type { ReadFunctionCode } from '../../../modbus/request';
-import { READ_FUNCTION_CODES } from '../../address';
+import { READ_FUNCTION_CODES, type ReadFunctionCode } from '../../../modbus/request';
 import { MAX_KEYWORD_LENGTH, normalizeKeyword } from './cellText';
 
 type TablePatterns = Record<ReadFunctionCode, RegExp>;

@@ -1,5 +1,5 @@
 import type { ReadFunctionCode } from '../../../modbus/request';
-import type { ParseResult } from '../../numberText';
+import type { ParseResult } from '../../parseResult';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';

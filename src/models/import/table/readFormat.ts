@@ -1,7 +1,7 @@
 import { getRegisterCount, type DataType, type WordOrder } from '../../../modbus/dataTypes';
 import { isBitFunctionCode } from '../../../modbus/request';
+import { formatCount } from '../../countText';
 import type { RegisterDef } from '../../register';
-import { formatCount } from '../../text';
 import { parseBitCell } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedBits } from '../cells/remarkCell';

@@ -1,9 +1,12 @@
 import { MAX_ADDRESS } from '../../../modbus/limits';
-import { WRITE_FUNCTION_CODES, type ReadFunctionCode } from '../../../modbus/request';
+import {
+  READ_FUNCTION_CODES,
+  WRITE_FUNCTION_CODES,
+  type ReadFunctionCode,
+} from '../../../modbus/request';
 import {
   getTableFunctionCode,
   parseModiconReference,
-  READ_FUNCTION_CODES,
   TABLE_NAMES,
   type TableAddress,
 } from '../../address';

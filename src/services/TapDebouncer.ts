@@ -1,4 +1,4 @@
-import type { Clock } from '../../platform/Clock';
+import type { Clock } from '../platform/Clock';
 
 /** Android's double-tap timeout of 300 ms, plus the duration of the second press. */
 export const DOUBLE_TAP_INTERVAL_MS = 500;

@@ -1,6 +1,6 @@
-import { describeAddress, type AddressNotation } from '../address';
-import type { RegisterDef } from '../register';
-import { formatRegisterValue, formatScaledValue } from '../registerValue';
+import { describeAddress, type AddressNotation } from './address';
+import type { RegisterDef } from './register';
+import { formatRegisterValue, formatScaledValue } from './registerValue';
 
 /** Returns the label, or the address of a register that has none. */
 export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
@@ -20,4 +20,10 @@ export function getValueDisplay(
 export function formatValueWithUnit(register: RegisterDef, words: number[]): string {
   const { text, unit } = getValueDisplay(register, words);
   return unit ? `${text} ${unit}` : text;
+}
+
+/** Returns the register's name with its own slave ID, if any, as two slaves can use one label. */
+export function getQualifiedName(register: RegisterDef, notation: AddressNotation): string {
+  const name = getRegisterName(register, notation);
+  return register.slaveId === null ? name : `Slave ${register.slaveId}: ${name}`;
 }
