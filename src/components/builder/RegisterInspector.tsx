@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   cell: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '49%',
     maxWidth: '100%',
     minHeight: layout.touchTarget,
     justifyContent: 'center',
