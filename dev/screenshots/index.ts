@@ -94,7 +94,8 @@ async function captureListen(page: Page): Promise<void> {
   await pressControls(page, 'Listen', 'Start', 'Detect settings');
   await waitForText(page, /Slave 37, read/);
   await setAppViewport(page, { width: VIEWPORT.height, height: VIEWPORT.width });
-  await page.waitForTimeout(3000);
+  // The notice of the detected settings disappears meanwhile.
+  await page.waitForTimeout(6000);
   await captureScreen(page, 'listen');
 }
 
