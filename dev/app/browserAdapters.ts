@@ -1,13 +1,9 @@
-import type { PickedFile, Platform } from '../../src/platform/Platform';
+import type { SystemAdapters } from '../../src/platform/native/createSystemAdapters';
+import type { PickedFile } from '../../src/platform/Platform';
 import { FakeFileStore, resolveFileUri } from '../fakes/FakeFileStore';
 import { FakeDisplay, FakePdfPrinter } from '../fakes/systemFakes';
 
 /** The parts of Platform that the dev app takes from the browser or the phone. */
-export type HostAdapters = Omit<
-  Platform,
-  'clock' | 'lifecycle' | 'serialPort' | 'bleSerial' | 'systemSettings'
->;
-
 /** A Map that is loaded from localStorage and writes through to it. */
 class LocalStorageMap extends Map<string, string> {
   constructor(private readonly keyPrefix: string) {
@@ -30,7 +26,7 @@ class LocalStorageMap extends Map<string, string> {
   }
 }
 
-export function createBrowserAdapters(): HostAdapters {
+export function createBrowserAdapters(): SystemAdapters {
   const documentFiles = new FakeFileStore('documents', new LocalStorageMap('documents/'));
   const recordingFiles = new FakeFileStore('recordings', new LocalStorageMap('recordings/'));
   const cacheFiles = new FakeFileStore('cache');

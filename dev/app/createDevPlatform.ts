@@ -1,17 +1,14 @@
-import { Paths } from 'expo-file-system';
 import { Platform as ReactNativePlatform } from 'react-native';
 
-import { createPdfPrinter, filePicker, shareSheet } from '../../src/platform/native/fileExchange';
+import { createSystemAdapters } from '../../src/platform/native/createSystemAdapters';
 import { NativeAppLifecycle } from '../../src/platform/native/NativeAppLifecycle';
-import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
-import { clipboard, createDisplay } from '../../src/platform/native/systemControls';
 import type { Platform } from '../../src/platform/Platform';
 import { systemClock } from '../../src/platform/systemClock';
 import { createFakeTransports, type FakeTransports } from '../fakes/createFakeTransports';
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { PhoneClock } from '../fakes/PhoneClock';
 import { FakeSystemSettings } from '../fakes/systemFakes';
-import { createBrowserAdapters, type HostAdapters } from './browserAdapters';
+import { createBrowserAdapters } from './browserAdapters';
 
 const BLE_CONNECT_DELAY_MS = 600;
 
@@ -26,7 +23,7 @@ export function createDevPlatform(): DevPlatform {
     ...transports,
     ...(ReactNativePlatform.OS === 'web'
       ? createBrowserAdapters()
-      : createPhoneAdapters(lifecycle)),
+      : createSystemAdapters(lifecycle)),
     lifecycle,
     clock: new PhoneClock(systemClock, lifecycle),
     systemSettings: new FakeSystemSettings(transports.bleSerial),
@@ -40,18 +37,4 @@ function createLifecycle(): FakeAppLifecycle {
   hostLifecycle.on('background', () => lifecycle.enterBackground());
   hostLifecycle.on('foreground', () => lifecycle.enterForeground());
   return lifecycle;
-}
-
-function createPhoneAdapters(lifecycle: FakeAppLifecycle): HostAdapters {
-  const cacheFiles = new NativeFileStore(Paths.cache.uri);
-  return {
-    documentFiles: new NativeFileStore(Paths.document.uri),
-    recordingFiles: new NativeFileStore(`${Paths.document.uri}recordings/`),
-    cacheFiles,
-    shareSheet,
-    filePicker,
-    pdfPrinter: createPdfPrinter(cacheFiles),
-    clipboard,
-    display: createDisplay(lifecycle),
-  };
 }

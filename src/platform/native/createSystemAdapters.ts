@@ -1,0 +1,27 @@
+import { Paths } from 'expo-file-system';
+
+import type { AppLifecycle } from '../AppLifecycle';
+import type { Platform } from '../Platform';
+import { createPdfPrinter, filePicker, shareSheet } from './fileExchange';
+import { NativeFileStore } from './NativeFileStore';
+import { clipboard, createDisplay } from './systemControls';
+
+export type SystemAdapters = Omit<
+  Platform,
+  'clock' | 'lifecycle' | 'serialPort' | 'bleSerial' | 'systemSettings'
+>;
+
+/** Returns the adapters that need only Expo's own native modules. */
+export function createSystemAdapters(lifecycle: AppLifecycle): SystemAdapters {
+  const cacheFiles = new NativeFileStore(Paths.cache.uri);
+  return {
+    documentFiles: new NativeFileStore(Paths.document.uri),
+    recordingFiles: new NativeFileStore(`${Paths.document.uri}recordings/`),
+    cacheFiles,
+    shareSheet,
+    filePicker,
+    pdfPrinter: createPdfPrinter(cacheFiles),
+    clipboard,
+    display: createDisplay(lifecycle),
+  };
+}
