@@ -7,11 +7,10 @@ import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/request';
 import type { WriteFormat } from '../../models/builder/writeValues';
+import { DEFAULT_REPEAT_INTERVAL_MS } from '../../services/bus/Repeater';
 import { STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
 import { RepeatDialog } from './RepeatDialog';
-
-const DEFAULT_INTERVAL_MS = 1000;
 
 interface Props {
   /** null while the form is invalid. */
@@ -26,7 +25,7 @@ export function SendActions({ request, writeFormat }: Props): ReactElement {
   const { repeater, isRepeating } = useRepeater();
   const blocker = useSendBlocker();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [repeat, setRepeat] = useState({ request, intervalMs: DEFAULT_INTERVAL_MS });
+  const [repeat, setRepeat] = useState({ request, intervalMs: DEFAULT_REPEAT_INTERVAL_MS });
 
   function sendOnce(): void {
     if (request) {

@@ -5,15 +5,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useNumberText } from '../../hooks/useNumberText';
 import { useRepeater } from '../../hooks/useRepeater';
 import { parseInteger } from '../../models/numberText';
-import { REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
+import { DEFAULT_REPEAT_INTERVAL_MS, REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { FieldError } from '../form/FieldError';
 import { FieldInput } from '../form/FieldInput';
 import { barStyles } from './barStyles';
-
-const DEFAULT_INTERVAL_MS = 1000;
 
 interface Props {
   /** What Start repeats; null if nothing can be sent. A later change does not affect a running repeat. */
@@ -25,7 +23,7 @@ interface Props {
 export function RepeatControls({ bytes, onStart }: Props): ReactElement {
   const { requestQueue } = useServices();
   const { repeater, isRepeating } = useRepeater();
-  const [intervalMs, setIntervalMs] = useState(DEFAULT_INTERVAL_MS);
+  const [intervalMs, setIntervalMs] = useState(DEFAULT_REPEAT_INTERVAL_MS);
   const { text, error, changeText } = useNumberText<number>({
     value: intervalMs,
     onChange: setIntervalMs,

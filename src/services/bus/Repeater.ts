@@ -5,13 +5,14 @@ import { Store } from '../Store';
 import { waitForDelay } from '../timers';
 
 export const REPEAT_INTERVAL_RANGE_MS: Range = { min: 50, max: 60000 };
+export const DEFAULT_REPEAT_INTERVAL_MS = 1000;
 
 /** Passes signal to the RequestQueue, so that Stop also cancels a queued send. */
 export type RepeatedSend = (signal: AbortSignal) => Promise<Pick<ModbusResult, 'status'>>;
 
 /**
- * Sends at a fixed interval until it is stopped, the connection closes, the bus is locked or the
- * app goes to the background. Its state is whether it is running.
+ * Sends at a fixed interval until it is stopped or the RequestQueue raises interrupted. Its state
+ * is whether it is running.
  */
 export class Repeater {
   private readonly store = new Store(false);
