@@ -23,7 +23,8 @@ const REACT_IMPORTS = {
 function forbidDirectories(directories) {
   return {
     regex: `^(\\.\\./)+(${directories})(/|$)`,
-    message: 'Imports point one way: React directories, services, platform, models, modbus.',
+    message:
+      'Imports point one way: React directories, services, platform, devices, import, models, modbus.',
   };
 }
 
@@ -126,7 +127,9 @@ module.exports = defineConfig([
   restrictImports(['src/**', 'App.tsx'], [NATIVE_ADAPTER_IMPORTS]),
   restrictLayer('services', REACT_DIRECTORIES),
   restrictLayer('platform', `${REACT_DIRECTORIES}|services`),
-  restrictLayer('models', `${REACT_DIRECTORIES}|services|platform`),
-  restrictLayer('modbus', `${REACT_DIRECTORIES}|services|platform|models`),
+  restrictLayer('devices', `${REACT_DIRECTORIES}|services|platform`),
+  restrictLayer('import', `${REACT_DIRECTORIES}|services|platform|devices`),
+  restrictLayer('models', `${REACT_DIRECTORIES}|services|platform|devices|import`),
+  restrictLayer('modbus', `${REACT_DIRECTORIES}|services|platform|devices|import|models`),
   restrictImports(['src/platform/native/**'], [forbidDirectories(`${REACT_DIRECTORIES}|services`)]),
 ]);

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createFakePlatform } from '../dev/fakes/createFakePlatform';
-import { parseBackup } from '../src/models/backup';
+import { parseBackup } from '../src/models/schema/backup';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
 import { importText } from './importText';

@@ -1,6 +1,6 @@
-import type { ImportChoices } from '../src/models/import/choices';
-import { convertAllRows } from '../src/models/import/importSource';
-import { parseImportFile } from '../src/models/import/parseImportFile';
+import type { ImportChoices } from '../src/import/choices';
+import { convertAllRows } from '../src/import/importSource';
+import { parseImportFile } from '../src/import/parseImportFile';
 
 /** Runs a file through the importer. Throws its refusal. */
 export function importText(

@@ -1,8 +1,8 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../dev/simulator/simpleSlave';
 import type { RegisterReading } from '../src/models/monitor/reading';
-import { createProfile, type Profile } from '../src/models/profile';
-import { createRegister, type RegisterDef } from '../src/models/register';
+import { createProfile, type Profile } from '../src/models/schema/profile';
+import { createRegister, type RegisterDef } from '../src/models/schema/register';
 import { Poller } from '../src/services/monitor/Poller';
 
 /** A number stands for a uint16 holding register at that address. */

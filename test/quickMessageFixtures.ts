@@ -1,4 +1,4 @@
-import { quickMessageSchema, type QuickStep } from '../src/models/quickMessage';
+import { quickMessageSchema, type QuickStep } from '../src/models/schema/quickMessage';
 
 /** Reads the simulated sensor's temperature. */
 export const READ_REQUEST = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };

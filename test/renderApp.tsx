@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { App } from '../App';
 import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
-import { FORMAT_VERSION, type SavedData } from '../src/models/savedData';
+import { FORMAT_VERSION, type SavedData } from '../src/models/schema/savedData';
 import { createServices, type Services } from '../src/services/createServices';
 
 /** Longer than any animation of Paper or React Navigation. */

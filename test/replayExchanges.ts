@@ -1,5 +1,5 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { parseHex } from '../src/models/hex';
+import { parseHex } from '../src/models/text/hex';
 
 /**
  * Sends each exchange's request on one new connection, and delivers its chunks atMs after every

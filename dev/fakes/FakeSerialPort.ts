@@ -1,5 +1,5 @@
 import type { UsbDevice } from '../../src/models/connection/usbDevice';
-import type { ControlLines, SerialConfig } from '../../src/models/serialConfig';
+import type { ControlLines, SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
 import { EventEmitter } from '../../src/platform/EventSource';
 import type { SerialPort, SerialPortEvents } from '../../src/platform/SerialPort';

@@ -1,4 +1,4 @@
-import { formatHex } from '../../src/models/hex';
+import { formatHex } from '../../src/models/text/hex';
 import type { Clock } from '../../src/platform/Clock';
 import { TransportError } from '../../src/platform/TransportError';
 

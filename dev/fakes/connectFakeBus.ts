@@ -1,5 +1,5 @@
 import { getDefaultControlLines } from '../../src/models/connection/usbDevice';
-import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { createBusServices, type BusServices } from '../../src/services/BusServices';
 import {
   createFakePlatform,

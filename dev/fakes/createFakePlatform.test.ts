@@ -1,4 +1,4 @@
-import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { createFakePlatform } from './createFakePlatform';
 
 function collectChunks(transport) {

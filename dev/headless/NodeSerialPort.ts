@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { SerialPort as SerialPortStream } from 'serialport';
 
 import type { UsbDevice } from '../../src/models/connection/usbDevice';
-import type { ControlLines, SerialConfig } from '../../src/models/serialConfig';
+import type { ControlLines, SerialConfig } from '../../src/models/schema/serialConfig';
 import { EventEmitter } from '../../src/platform/EventSource';
 import type { SerialPort, SerialPortEvents } from '../../src/platform/SerialPort';
 import { TransportError, type TransportErrorCode } from '../../src/platform/TransportError';

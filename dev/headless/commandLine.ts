@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Range } from '../../src/models/range';
-import { BAUD_RATE_RANGE } from '../../src/models/serialConfig';
+import type { Range } from '../../src/models/schema/range';
+import { BAUD_RATE_RANGE } from '../../src/models/schema/serialConfig';
 
 /** The parseArgs options of every command that opens a port. */
 export const PORT_OPTIONS = { port: { type: 'string' }, baud: { type: 'string' } } as const;

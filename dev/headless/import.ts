@@ -2,9 +2,6 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DATA_TYPES, WORD_ORDERS } from '../../src/modbus/dataTypes';
-import { READ_FUNCTION_CODES } from '../../src/modbus/request';
-import { findFileSizeError } from '../../src/models/fileSize';
 import {
   ADDRESSINGS,
   RADIXES,
@@ -14,16 +11,15 @@ import {
   type ChoiceName,
   type ImportChoices,
   type TypeMeaning,
-} from '../../src/models/import/choices';
-import {
-  convertAllRows,
-  type RowProblem,
-  type SkippedRow,
-} from '../../src/models/import/importSource';
-import { MAX_IMPORT_SIZE_MB } from '../../src/models/import/limits';
-import { parseImportFile } from '../../src/models/import/parseImportFile';
-import { FIELDS, type Field } from '../../src/models/import/table/columnNames';
-import { MAX_COLUMN_COUNT } from '../../src/models/import/table/splitTable';
+} from '../../src/import/choices';
+import { convertAllRows, type RowProblem, type SkippedRow } from '../../src/import/importSource';
+import { MAX_IMPORT_SIZE_MB } from '../../src/import/limits';
+import { parseImportFile } from '../../src/import/parseImportFile';
+import { FIELDS, type Field } from '../../src/import/table/columnNames';
+import { MAX_COLUMN_COUNT } from '../../src/import/table/splitTable';
+import { READ_FUNCTION_CODES } from '../../src/modbus/pdu/request';
+import { DATA_TYPES, WORD_ORDERS } from '../../src/modbus/values/dataTypes';
+import { findFileSizeError } from '../../src/models/text/fileSize';
 import { parseIntegerOption, printJsonLine } from './commandLine';
 
 /** The choices that take one value from a list. */

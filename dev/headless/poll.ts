@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { profileSchema, type Profile } from '../../src/models/profile';
+import { profileSchema, type Profile } from '../../src/models/schema/profile';
 import { Poller } from '../../src/services/monitor/Poller';
 import {
   describeInputError,

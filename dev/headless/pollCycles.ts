@@ -1,5 +1,5 @@
 import type { RegisterReading } from '../../src/models/monitor/reading';
-import { type Profile } from '../../src/models/profile';
+import { type Profile } from '../../src/models/schema/profile';
 import { Poller } from '../../src/services/monitor/Poller';
 
 /** Resolves to the readings of the last cycle. Rejects if polling stops before it. */

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { DeviceScanner } from '../../src/services/discovery/DeviceScanner';
+import { DeviceScanner } from '../../src/services/discovery/deviceScan/DeviceScanner';
 import { parsePortOptions, PORT_OPTIONS, printJsonLine } from './commandLine';
 import { openBus } from './openBus';
 

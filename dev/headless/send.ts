@@ -1,11 +1,11 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
-import type { ModbusRequest } from '../../src/modbus/request';
-import type { ModbusResult } from '../../src/modbus/result';
-import { modbusRequestSchema } from '../../src/models/modbusRequest';
-import { RESPONSE_TIMEOUT_RANGE_MS } from '../../src/models/profile';
-import { DEFAULT_SETTINGS } from '../../src/models/settings';
+import type { ModbusRequest } from '../../src/modbus/pdu/request';
+import type { ModbusResult } from '../../src/modbus/pdu/result';
+import { modbusRequestSchema } from '../../src/models/schema/modbusRequest';
+import { RESPONSE_TIMEOUT_RANGE_MS } from '../../src/models/schema/profile';
+import { DEFAULT_SETTINGS } from '../../src/models/schema/settings';
 import {
   describeInputError,
   parseIntegerOption,

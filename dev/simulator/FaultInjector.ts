@@ -1,5 +1,5 @@
-import { appendCrc, CRC_LENGTH } from '../../src/modbus/crc';
-import { MAX_SLAVE_ID } from '../../src/modbus/limits';
+import { appendCrc, CRC_LENGTH } from '../../src/modbus/framing/crc';
+import { MAX_SLAVE_ID } from '../../src/modbus/pdu/limits';
 
 interface ResponseFault {
   /** Replaces the slave's turnaround time. */

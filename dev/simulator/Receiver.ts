@@ -1,4 +1,4 @@
-import type { SerialConfig } from '../../src/models/serialConfig';
+import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import { splitBytes } from './splitBytes';
 import { canDecode, getByteEndMs, overlapsInterval, type Transmission } from './transmission';

@@ -1,6 +1,6 @@
-import { encodeRequest } from '../../src/modbus/encodeRequest';
-import type { ModbusRequest } from '../../src/modbus/request';
-import type { SerialConfig } from '../../src/models/serialConfig';
+import { encodeRequest } from '../../src/modbus/pdu/encodeRequest';
+import type { ModbusRequest } from '../../src/modbus/pdu/request';
+import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
 import type { SimulatedBus } from './SimulatedBus';
 import { startInterval } from './startInterval';

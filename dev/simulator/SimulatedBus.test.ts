@@ -1,5 +1,5 @@
-import { formatHex, parseHex } from '../../src/models/hex';
-import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
+import { formatHex, parseHex } from '../../src/models/text/hex';
 import { FakeClock } from '../fakes/FakeClock';
 import { createSimpleSlave } from './simpleSlave';
 import { SimulatedBus } from './SimulatedBus';

@@ -1,7 +1,11 @@
-import { appendCrc, CRC_LENGTH, hasValidCrc } from '../../src/modbus/crc';
-import { EXCEPTION_FLAG } from '../../src/modbus/exceptions';
-import { BROADCAST_SLAVE_ID, MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../../src/modbus/limits';
-import type { SerialConfig } from '../../src/models/serialConfig';
+import { appendCrc, CRC_LENGTH, hasValidCrc } from '../../src/modbus/framing/crc';
+import { EXCEPTION_FLAG } from '../../src/modbus/pdu/exceptions';
+import {
+  BROADCAST_SLAVE_ID,
+  MAX_FRAME_LENGTH,
+  MIN_FRAME_LENGTH,
+} from '../../src/modbus/pdu/limits';
+import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import { executeRequest } from './executeRequest';
 import { FaultInjector } from './FaultInjector';

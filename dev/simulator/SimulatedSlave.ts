@@ -1,6 +1,6 @@
-import { MAX_READ_REGISTER_COUNT } from '../../src/modbus/limits';
-import type { ReadFunctionCode } from '../../src/modbus/request';
-import type { SerialConfig } from '../../src/models/serialConfig';
+import { MAX_READ_REGISTER_COUNT } from '../../src/modbus/pdu/limits';
+import type { ReadFunctionCode } from '../../src/modbus/pdu/request';
+import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import { DataTable } from './DataTable';
 
 export interface SlaveOptions {

@@ -1,5 +1,5 @@
-import type { ModbusRequest } from '../../src/modbus/request';
-import type { SerialConfig } from '../../src/models/serialConfig';
+import type { ModbusRequest } from '../../src/modbus/pdu/request';
+import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
 import {
   createEsp32Module,

@@ -3,10 +3,10 @@ import {
   ILLEGAL_DATA_ADDRESS,
   ILLEGAL_DATA_VALUE,
   ILLEGAL_FUNCTION,
-} from '../../src/modbus/exceptions';
-import { MAX_READ_BIT_COUNT } from '../../src/modbus/limits';
-import { packBits, packWords, unpackBits, unpackWords } from '../../src/modbus/packing';
-import { COIL_OFF, COIL_ON, DEVICE_ID_MEI_TYPE } from '../../src/modbus/request';
+} from '../../src/modbus/pdu/exceptions';
+import { MAX_READ_BIT_COUNT } from '../../src/modbus/pdu/limits';
+import { packBits, packWords, unpackBits, unpackWords } from '../../src/modbus/pdu/packing';
+import { COIL_OFF, COIL_ON, DEVICE_ID_MEI_TYPE } from '../../src/modbus/pdu/request';
 import type { DataTable } from './DataTable';
 import type { SimulatedSlave } from './SimulatedSlave';
 

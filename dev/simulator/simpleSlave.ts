@@ -1,5 +1,5 @@
-import { MAX_ADDRESS } from '../../src/modbus/limits';
-import { isBitFunctionCode } from '../../src/modbus/request';
+import { MAX_ADDRESS } from '../../src/modbus/pdu/limits';
+import { isBitFunctionCode } from '../../src/modbus/pdu/request';
 import { SimulatedSlave, type SlaveOptions } from './SimulatedSlave';
 
 interface SimpleSlaveOptions extends Partial<SlaveOptions> {

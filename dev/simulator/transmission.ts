@@ -1,4 +1,4 @@
-import { getCharacterTimeMs, type SerialConfig } from '../../src/models/serialConfig';
+import { getCharacterTimeMs, type SerialConfig } from '../../src/models/schema/serialConfig';
 
 /** Consecutive characters on the wire. Times are monotonic. */
 export interface Transmission {

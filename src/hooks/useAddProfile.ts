@@ -1,8 +1,8 @@
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
-import { createId } from '../models/id';
-import type { Profile } from '../models/profile';
 import { createUniqueName } from '../models/profiles/uniqueName';
+import { createId } from '../models/schema/id';
+import type { Profile } from '../models/schema/profile';
 
 /** Returns a function that saves a copy of source under a new ID and an unused name, so it overwrites nothing. */
 export function useAddProfile(): (source: Profile) => Profile {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { ImportedRow, RowConverter } from '../models/import/importSource';
+import type { ImportedRow, RowConverter } from '../import/importSource';
 
 /** About 0.1 s of work without a JIT. */
 const BATCH_ROW_COUNT = 500;

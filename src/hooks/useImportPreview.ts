@@ -1,21 +1,16 @@
 import { useMemo, useState } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
-import type { ImportChoices } from '../models/import/choices';
-import type {
-  ImportSource,
-  RegisterRow,
-  RowConverter,
-  SkippedRow,
-} from '../models/import/importSource';
+import type { ImportChoices } from '../import/choices';
+import type { ImportSource, RegisterRow, RowConverter, SkippedRow } from '../import/importSource';
 import {
   findCommonSlaveId,
   listQuestions,
   listUnknownTypes,
   type AskedQuestion,
   type UnknownType,
-} from '../models/import/preview';
-import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/profile';
+} from '../import/preview';
+import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { useConvertedRows } from './useConvertedRows';
 
 type ProfileFields = Pick<Profile, 'name' | 'slaveId'>;

@@ -1,6 +1,6 @@
 import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
-import type { Profile } from '../models/profile';
+import type { Profile } from '../models/schema/profile';
 import { useStore } from './useStore';
 
 /** Returns the profile in the version that its readings belong to, or null if it was deleted. */

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { ParseResult } from '../models/parseResult';
+import type { ParseResult } from '../models/text/parseResult';
 
 interface Options<Value> {
   /** NaN stands for text that does not parse, so a schema rejects the draft that holds it. */

@@ -5,7 +5,7 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { createDiscoveredProfile, type Discovery } from '../models/discovery/discoveredProfile';
-import { MAX_PROFILE_REGISTER_COUNT } from '../models/profile';
+import { MAX_PROFILE_REGISTER_COUNT } from '../models/schema/profile';
 
 /** Returns a function that opens an unsaved profile in the editor, or shows a notice and returns false. */
 export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {

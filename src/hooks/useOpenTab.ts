@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ModbusRequest } from '../modbus/request';
+import type { ModbusRequest } from '../modbus/pdu/request';
 
 interface TabActions {
   openConnect: () => void;

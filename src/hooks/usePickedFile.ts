@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { findFileSizeError } from '../models/fileSize';
-import type { ParseResult } from '../models/parseResult';
+import { findFileSizeError } from '../models/text/fileSize';
+import type { ParseResult } from '../models/text/parseResult';
 
 type PickedFileState<Content> =
   | { status: 'none' | 'reading' }

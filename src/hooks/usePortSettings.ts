@@ -2,7 +2,11 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettingsDispatch } from '../context/SettingsContext';
 import { getUsbDeviceKey } from '../models/connection/usbDevice';
-import { formatSerialConfig, type ControlLines, type SerialConfig } from '../models/serialConfig';
+import {
+  formatSerialConfig,
+  type ControlLines,
+  type SerialConfig,
+} from '../models/schema/serialConfig';
 
 interface PortSettings {
   changeConfig: (config: SerialConfig) => Promise<boolean>;

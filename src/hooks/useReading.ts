@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { Profile } from '../models/profile';
+import type { Profile } from '../models/schema/profile';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../services/monitor/ReadingStore';
 
 /** Re-renders only for this register. profile must come from useMonitoredProfile. */

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { describeWrite, type RegisterWrite } from '../models/monitor/registerWrite';
-import type { Profile } from '../models/profile';
-import type { RegisterDef } from '../models/register';
+import type { Profile } from '../models/schema/profile';
+import type { RegisterDef } from '../models/schema/register';
 
 interface RegisterWriteControl {
   /** null until the write and its read-back have ended. */

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { RegisterDef } from '../models/register';
+import type { RegisterDef } from '../models/schema/register';
 import type { Trend, TrendWindow } from '../models/trend/trend';
 
 /** Re-renders only for these registers. The array must be memoised. */

@@ -1,5 +1,5 @@
 import type { UsbDevice } from '../models/connection/usbDevice';
-import type { ControlLines, SerialConfig } from '../models/serialConfig';
+import type { ControlLines, SerialConfig } from '../models/schema/serialConfig';
 import type { EventSource } from './EventSource';
 import type { TransportError } from './TransportError';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { profileSchema, type Profile } from '../models/profile';
+import { profileSchema, type Profile } from '../models/schema/profile';
 import { upsertById } from './upsertById';
 
 type ProfilesAction = { type: 'save'; profile: Profile } | { type: 'delete'; id: string };

@@ -1,5 +1,5 @@
-import type { ControlLines, SerialConfig } from '../models/serialConfig';
-import { settingsSchema, type Settings } from '../models/settings';
+import type { ControlLines, SerialConfig } from '../models/schema/serialConfig';
+import { settingsSchema, type Settings } from '../models/schema/settings';
 
 type SettingsAction =
   | { type: 'update'; changes: Partial<Settings> }

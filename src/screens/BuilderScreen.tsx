@@ -10,7 +10,7 @@ import { Screen } from '../components/common/Screen';
 import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
 import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
-import type { ModbusRequest } from '../modbus/request';
+import type { ModbusRequest } from '../modbus/pdu/request';
 import {
   createRequestDraft,
   DEFAULT_REQUEST_DRAFT,

@@ -9,7 +9,7 @@ import { FoundDeviceList } from '../components/discovery/FoundDeviceList';
 import { ToolActions } from '../components/discovery/ToolActions';
 import { useServices } from '../context/ServicesContext';
 import { useScan } from '../hooks/useScan';
-import type { DeviceScanOptions } from '../services/discovery/deviceScanState';
+import type { DeviceScanOptions } from '../services/discovery/deviceScan/deviceScanState';
 
 export function FindDevicesScreen(): ReactElement {
   const { deviceScanner } = useServices();

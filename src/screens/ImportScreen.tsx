@@ -4,8 +4,8 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { PreviewPanes } from '../components/import/PreviewPanes';
 import { usePickedFile } from '../hooks/usePickedFile';
-import { MAX_IMPORT_SIZE_MB } from '../models/import/limits';
-import { parseImportFile } from '../models/import/parseImportFile';
+import { MAX_IMPORT_SIZE_MB } from '../import/limits';
+import { parseImportFile } from '../import/parseImportFile';
 
 export function ImportScreen(): ReactElement {
   const { state, pickFile } = usePickedFile(parseImportFile, MAX_IMPORT_SIZE_MB);

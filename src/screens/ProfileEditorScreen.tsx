@@ -13,9 +13,9 @@ import { INVALID_FIELD_MESSAGE, REGISTER_LIMIT_MESSAGE } from '../constants/mess
 import { useProfiles } from '../context/ProfilesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { useSaveProfile } from '../hooks/useSaveProfile';
-import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/profile';
 import { createNextRegister } from '../models/profiles/registerDraft';
-import type { RegisterDef } from '../models/register';
+import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/schema/profile';
+import type { RegisterDef } from '../models/schema/register';
 import { upsertById } from '../reducers/upsertById';
 
 type ProfileSource = { profileId: string } | { draft: Profile };

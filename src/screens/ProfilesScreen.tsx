@@ -10,8 +10,8 @@ import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
 import { ProfileCard } from '../components/profiles/ProfileCard';
 import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
-import { formatCount } from '../models/countText';
-import type { Profile } from '../models/profile';
+import type { Profile } from '../models/schema/profile';
+import { formatCount } from '../models/text/countText';
 
 type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
 

@@ -21,7 +21,7 @@ import {
   createNewMessageDraft,
   parseMessageDraft,
 } from '../models/quick/quickMessageDraft';
-import type { QuickMessage } from '../models/quickMessage';
+import type { QuickMessage } from '../models/schema/quickMessage';
 
 const KIND_OPTIONS: Option<QuickMessage['kind']>[] = [
   { value: 'raw', label: 'Raw' },

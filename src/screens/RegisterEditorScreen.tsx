@@ -14,10 +14,10 @@ import {
 import { RegisterRows, type RegisterFormProps } from '../components/profileEditor/RegisterRows';
 import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
-import { describeAddress } from '../models/address';
 import { findRegisterErrors, normalizeRegister } from '../models/profiles/registerDraft';
 import { formatValueLabels, parseValueLabels } from '../models/profiles/valueLabelText';
-import { isNumericRegister, type RegisterDef } from '../models/register';
+import { isNumericRegister, type RegisterDef } from '../models/schema/register';
+import { describeAddress } from '../models/text/address';
 
 type Props = StaticScreenProps<{ register: RegisterDef; isNew: boolean; profileSlaveId: number }>;
 

@@ -8,9 +8,9 @@ import { RegisterScanResults } from '../components/discovery/RegisterScanResults
 import { ToolActions } from '../components/discovery/ToolActions';
 import { useServices } from '../context/ServicesContext';
 import { useScan } from '../hooks/useScan';
-import type { ReadFunctionCode } from '../modbus/request';
+import type { ReadFunctionCode } from '../modbus/pdu/request';
 import { findScanRangeError, type RegisterScanTarget } from '../models/discovery/registerScan';
-import { RegisterScanner } from '../services/discovery/RegisterScanner';
+import { RegisterScanner } from '../services/discovery/registerScan/RegisterScanner';
 
 type Props = StaticScreenProps<{ slaveId: number; fc?: ReadFunctionCode } | undefined>;
 

@@ -13,14 +13,18 @@ import { SelectRow } from '../components/form/Select';
 import { SwitchRow } from '../components/form/SwitchRow';
 import { SettingNumberRow } from '../components/settings/SettingNumberRow';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
-import { ADDRESS_NOTATION_NAMES, formatAddress, type AddressNotation } from '../models/address';
-import { RESPONSE_TIMEOUT_RANGE_MS } from '../models/profile';
+import { RESPONSE_TIMEOUT_RANGE_MS } from '../models/schema/profile';
 import {
   ADDRESS_NOTATIONS,
   INTER_FRAME_RANGE_MS,
   LOG_LIMIT_RANGE,
   type Settings,
-} from '../models/settings';
+} from '../models/schema/settings';
+import {
+  ADDRESS_NOTATION_NAMES,
+  formatAddress,
+  type AddressNotation,
+} from '../models/text/address';
 
 const NOTATION_OPTIONS: Option<AddressNotation>[] = ADDRESS_NOTATIONS.map((value) => ({
   value,

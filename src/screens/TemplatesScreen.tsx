@@ -8,7 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { FieldInput } from '../components/form/FieldInput';
 import { TemplateCard } from '../components/templates/TemplateCard';
 import { TemplateDialog } from '../components/templates/TemplateDialog';
-import { loadTemplates, searchTemplates, type Template } from '../models/profiles/templates';
+import { loadTemplates, searchTemplates, type Template } from '../devices/templates';
 
 export function TemplatesScreen(): ReactElement {
   const [templates] = useState(loadTemplates);

@@ -6,7 +6,7 @@ import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { TrendView } from '../components/trend/TrendView';
 import { useSettings } from '../context/SettingsContext';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
-import { getQualifiedName } from '../models/registerDisplay';
+import { getQualifiedName } from '../models/values/registerDisplay';
 
 type Props = StaticScreenProps<{ profileId: string; registerId: string }>;
 

@@ -1,6 +1,6 @@
 import { createFakeTransports } from '../../dev/fakes/createFakeTransports';
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import { DEFAULT_SERIAL_CONFIG as CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG as CONFIG } from '../../src/models/schema/serialConfig';
 import { createUsbFixture } from '../native/createUsbFixture';
 import { recordEvents } from '../native/recordEvents';
 import { CH340 } from '../native/UsbSerialModuleDouble';

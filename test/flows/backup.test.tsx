@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { formatBackup } from '../../src/models/backup';
-import { DEFAULT_SAVED_DATA } from '../../src/models/savedData';
+import { formatBackup } from '../../src/models/schema/backup';
+import { DEFAULT_SAVED_DATA } from '../../src/models/schema/savedData';
 import { buildProfile } from '../pollingFixture';
 import { createMessage } from '../quickMessageFixtures';
 import { readSavedData } from '../readSavedData';

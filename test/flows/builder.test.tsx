@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createProfile } from '../../src/models/profile';
+import { createProfile } from '../../src/models/schema/profile';
 import { readSavedData } from '../readSavedData';
 import {
   advanceTime,

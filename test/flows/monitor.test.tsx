@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import * as registerDisplay from '../../src/models/registerDisplay';
-import { formatTime } from '../../src/models/timeText';
+import { formatTime } from '../../src/models/text/timeText';
 import * as trendChart from '../../src/models/trend/trendChart';
+import * as registerDisplay from '../../src/models/values/registerDisplay';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import { advanceTime, openTab, pressControl } from '../renderApp';

@@ -1,6 +1,6 @@
 import { pollCycles } from '../../dev/headless/pollCycles';
 import { describeWrite } from '../../src/models/monitor/registerWrite';
-import { parseValueInput } from '../../src/models/valueInput';
+import { parseValueInput } from '../../src/models/values/valueInput';
 import { Poller } from '../../src/services/monitor/Poller';
 import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
 import { buildProfile } from '../pollingFixture';

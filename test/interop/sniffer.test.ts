@@ -1,6 +1,6 @@
 import { openBus } from '../../dev/headless/openBus';
 import { describeEntryOutcome, describeEntryRequest } from '../../src/models/discovery/busTraffic';
-import { Sniffer } from '../../src/services/discovery/Sniffer';
+import { Sniffer } from '../../src/services/discovery/sniffer/Sniffer';
 import { addCleanupStep, runCleanupSteps } from './cleanup';
 import { runMbpoll, startPymodbusSlave, startSocatPair } from './processes';
 

@@ -1,5 +1,5 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
-import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { createServices } from '../../src/services/createServices';
 import { waitForDelay } from '../../src/services/timers';
 

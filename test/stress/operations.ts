@@ -1,9 +1,9 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
-import { DEFAULT_SERIAL_CONFIG } from '../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { Repeater } from '../../src/services/bus/Repeater';
 import { createServices } from '../../src/services/createServices';
-import { identifyDevice } from '../../src/services/discovery/identifyDevice';
-import { RegisterScanner } from '../../src/services/discovery/RegisterScanner';
+import { identifyDevice } from '../../src/services/discovery/deviceScan/identifyDevice';
+import { RegisterScanner } from '../../src/services/discovery/registerScan/RegisterScanner';
 import { buildProfile } from '../pollingFixture';
 import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
 

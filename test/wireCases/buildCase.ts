@@ -1,7 +1,7 @@
-import { appendCrc } from '../../src/modbus/crc';
-import { encodeRequest } from '../../src/modbus/encodeRequest';
-import { packWords } from '../../src/modbus/packing';
-import { formatHex } from '../../src/models/hex';
+import { appendCrc } from '../../src/modbus/framing/crc';
+import { encodeRequest } from '../../src/modbus/pdu/encodeRequest';
+import { packWords } from '../../src/modbus/pdu/packing';
+import { formatHex } from '../../src/models/text/hex';
 
 export const READ_A = { slaveId: 1, fc: 3, address: 10, quantity: 2, values: null };
 export const READ_B = { ...READ_A, address: 20 };

@@ -1,5 +1,5 @@
 import type { BleDevice, BleProfile } from '../../../src/models/connection/bleDevice';
-import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
 import type { Clock } from '../../../src/platform/Clock';
 import type { SimulatedBus } from '../SimulatedBus';
 import { startInterval } from '../startInterval';

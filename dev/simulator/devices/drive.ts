@@ -1,5 +1,5 @@
-import { packWords, unpackWords } from '../../../src/modbus/packing';
-import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/serialConfig';
+import { packWords, unpackWords } from '../../../src/modbus/pdu/packing';
+import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
 import { computeWave, encodeFloat32 } from './signals';
 

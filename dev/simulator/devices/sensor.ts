@@ -1,4 +1,4 @@
-import type { SerialConfig } from '../../../src/models/serialConfig';
+import type { SerialConfig } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
 import { computeWave } from './signals';
 

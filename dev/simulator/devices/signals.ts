@@ -1,4 +1,4 @@
-import { encodeValue } from '../../../src/modbus/values';
+import { encodeValue } from '../../../src/modbus/values/values';
 
 /** Returns a value within center ± amplitude: a sine of periodMs with a smaller, faster ripple. */
 export function computeWave(

@@ -10,9 +10,13 @@ import {
   type Interpretation,
   type ValueBlock,
 } from '../../models/builder/responseValues';
-import { createId } from '../../models/id';
-import { createProfile, MAX_PROFILE_REGISTER_COUNT, type Profile } from '../../models/profile';
 import { createUniqueName } from '../../models/profiles/uniqueName';
+import { createId } from '../../models/schema/id';
+import {
+  createProfile,
+  MAX_PROFILE_REGISTER_COUNT,
+  type Profile,
+} from '../../models/schema/profile';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { DisplayFormat, ValueBlock } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import { EmptyState } from '../common/EmptyState';

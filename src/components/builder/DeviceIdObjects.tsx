@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DeviceIdObject } from '../../modbus/deviceIdentification';
+import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
 import { describeDeviceIdObject } from '../../models/builder/describeDeviceIdObject';
 import { AppText } from '../common/AppText';
 

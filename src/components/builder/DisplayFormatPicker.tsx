@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DisplayFormat } from '../../models/builder/responseValues';
-import { formatWordOrder } from '../../models/dataTypeText';
+import { formatWordOrder } from '../../models/text/dataTypeText';
 import { ActionMenu } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
 import { DATA_TYPE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';

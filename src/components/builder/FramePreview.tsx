@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { encodeRequest } from '../../modbus/encodeRequest';
-import type { ModbusRequest } from '../../modbus/request';
+import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import { AppDialog } from '../common/AppDialog';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { CRC_LENGTH } from '../../modbus/crc';
-import { formatHex } from '../../models/hex';
+import { CRC_LENGTH } from '../../modbus/framing/crc';
+import { formatHex } from '../../models/text/hex';
 import { AppText } from '../common/AppText';
 
 interface Props {

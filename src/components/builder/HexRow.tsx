@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { typography } from '../../constants/typography';
-import { suggestHexConversion } from '../../models/hex';
+import { suggestHexConversion } from '../../models/text/hex';
 import { AppButton } from '../common/AppButton';
 import { TextRow } from '../form/TextRow';
 

@@ -5,14 +5,14 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { isBitFunctionCode } from '../../modbus/request';
-import { formatAddress, TABLE_NAMES } from '../../models/address';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import {
   listInterpretations,
   type Interpretation,
   type ValueBlock,
 } from '../../models/builder/responseValues';
+import { formatAddress, TABLE_NAMES } from '../../models/text/address';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { AddToProfileDialog } from './AddToProfileDialog';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
-import { getRegisterCount } from '../../modbus/dataTypes';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { WriteValues } from '../../models/builder/writeValues';
-import { splitIntoChunks } from '../../models/splitIntoChunks';
+import { splitIntoChunks } from '../../models/text/splitIntoChunks';
 import { AppButton } from '../common/AppButton';
 import { FieldError } from '../form/FieldError';
 import { rowStyles } from '../form/RowGroup';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { MAX_ADDRESS } from '../../modbus/limits';
-import { formatAddress } from '../../models/address';
+import { MAX_ADDRESS } from '../../modbus/pdu/limits';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { formatWords } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
-import { parseValueInput } from '../../models/valueInput';
+import { formatAddress } from '../../models/text/address';
+import { parseValueInput } from '../../models/values/valueInput';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
 import { FormRow } from '../form/FormRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MAX_VALUE_COUNT_BY_FC } from '../../modbus/validateRequest';
+import { MAX_VALUE_COUNT_BY_FC } from '../../modbus/pdu/validateRequest';
 import type { RequestDraft } from '../../models/builder/requestDraft';
 import { writeFormatSchema, type WriteValues } from '../../models/builder/writeValues';
 import { WORD_ORDER_OPTIONS } from '../form/options';

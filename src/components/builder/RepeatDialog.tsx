@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { WriteFormat } from '../../models/builder/writeValues';
-import { describeRequest } from '../../models/describeRequest';
+import { describeRequest } from '../../models/text/describeRequest';
 import { REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EXCEPTION_FLAG } from '../../modbus/exceptions';
-import { BROADCAST_SLAVE_ID } from '../../modbus/limits';
+import { EXCEPTION_FLAG } from '../../modbus/pdu/exceptions';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { DraftErrors, RequestDraft } from '../../models/builder/requestDraft';
-import { formatHexNumber } from '../../models/hex';
-import type { Range } from '../../models/range';
+import type { Range } from '../../models/schema/range';
+import { formatHexNumber } from '../../models/text/hex';
 import { AddressRow } from '../form/AddressRow';
 import { NumberRow } from '../form/NumberRow';
 import { NumberTextRow } from '../form/NumberTextRow';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
-import { isBitFunctionCode } from '../../modbus/request';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import {
   getValueBlock,
   getValueLength,

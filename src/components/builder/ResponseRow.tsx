@@ -5,15 +5,15 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { isBitFunctionCode } from '../../modbus/request';
-import { formatAddress } from '../../models/address';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import {
   formatFirstValue,
   formatWords,
   type DisplayFormat,
   type ValueBlock,
 } from '../../models/builder/responseValues';
-import { formatTime } from '../../models/timeText';
+import { formatAddress } from '../../models/text/address';
+import { formatTime } from '../../models/text/timeText';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TextColor } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { MAX_SLAVE_ID } from '../../modbus/limits';
-import type { ModbusResult } from '../../modbus/result';
+import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { ModbusResult } from '../../modbus/pdu/result';
 import { getValueBlock } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
-import { describeRequest } from '../../models/describeRequest';
-import { describeResult } from '../../models/describeResult';
-import { formatTime } from '../../models/timeText';
+import { describeRequest } from '../../models/text/describeRequest';
+import { describeResult } from '../../models/text/describeResult';
+import { formatTime } from '../../models/text/timeText';
 import type { BuilderOutcome } from '../../services/bus/BuilderSender';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

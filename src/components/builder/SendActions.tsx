@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useRepeater } from '../../hooks/useRepeater';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
-import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import { DEFAULT_REPEAT_INTERVAL_MS } from '../../services/bus/Repeater';
 import { STOP_BUTTON } from '../common/buttonPresets';

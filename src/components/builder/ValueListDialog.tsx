@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { splitValueList, type WriteValues } from '../../models/builder/writeValues';
-import { formatCount } from '../../models/countText';
+import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';

@@ -1,4 +1,4 @@
-import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { DisplayFormat } from '../../models/builder/responseValues';
 import type { Option } from '../form/options';
 

@@ -7,7 +7,7 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
-import { formatSerialConfig } from '../../models/serialConfig';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
 import type { LockPurpose } from '../../services/bus/RequestQueue';
 import type { ConnectionState } from '../../services/connection/connectionState';
 import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorText';

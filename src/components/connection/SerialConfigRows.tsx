@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { BOOTLOADER_BAUD_RATE } from '../../models/connection/usbDevice';
-import { BAUD_RATE_RANGE, STANDARD_BAUD_RATES, type SerialConfig } from '../../models/serialConfig';
+import {
+  BAUD_RATE_RANGE,
+  STANDARD_BAUD_RATES,
+  type SerialConfig,
+} from '../../models/schema/serialConfig';
 import { AppDialog } from '../common/AppDialog';
 import { NumberRow } from '../form/NumberRow';
 import type { Option } from '../form/options';

@@ -13,7 +13,7 @@ import {
   isCdcBoard,
   type UsbDevice,
 } from '../../models/connection/usbDevice';
-import { formatSerialConfig, type SerialConfig } from '../../models/serialConfig';
+import { formatSerialConfig, type SerialConfig } from '../../models/schema/serialConfig';
 import { Banner } from '../common/Banner';
 import { StatusLabel } from '../common/StatusLabel';
 import { LinkRow } from '../form/LinkRow';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
-import { formatSerialConfig } from '../../models/serialConfig';
-import type { SnifferState } from '../../services/discovery/Sniffer';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
+import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { Banner } from '../common/Banner';
 
 /** More than one short exchange, so that a single damaged one raises no warning. */

@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
-import { formatSerialConfig } from '../../models/serialConfig';
-import type { DeviceScanOptions, DeviceScanState } from '../../services/discovery/deviceScanState';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
+import type {
+  DeviceScanOptions,
+  DeviceScanState,
+} from '../../services/discovery/deviceScan/deviceScanState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { InterruptionBanner } from './InterruptionBanner';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
-import { formatSerialConfig } from '../../models/serialConfig';
-import type { DeviceScanOptions } from '../../services/discovery/deviceScanState';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
+import type { DeviceScanOptions } from '../../services/discovery/deviceScan/deviceScanState';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SwitchRow } from '../form/SwitchRow';

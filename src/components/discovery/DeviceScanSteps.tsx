@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sumDurationsMs, type ScanStepName } from '../../models/discovery/scanPlan';
-import { formatSerialConfig } from '../../models/serialConfig';
-import type { DeviceScanState, ScanPosition } from '../../services/discovery/deviceScanState';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
+import type {
+  DeviceScanState,
+  ScanPosition,
+} from '../../services/discovery/deviceScan/deviceScanState';
 import { AppText } from '../common/AppText';
 import { ScanStepRow } from './ScanStepRow';
 

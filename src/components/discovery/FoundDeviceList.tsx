@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../models/countText';
-import type { FoundDevice } from '../../services/discovery/deviceScanState';
+import { formatCount } from '../../models/text/countText';
+import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';

@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
-import { describeResult } from '../../models/describeResult';
+import { describeResult } from '../../models/text/describeResult';
 import type { DeviceIdentification } from '../../services/bus/readDeviceIdentification';
-import type { SlaveLocation } from '../../services/discovery/deviceScanState';
-import { identifyDevice } from '../../services/discovery/identifyDevice';
+import type { SlaveLocation } from '../../services/discovery/deviceScan/deviceScanState';
+import { identifyDevice } from '../../services/discovery/deviceScan/identifyDevice';
 import { DeviceIdObjects } from '../builder/DeviceIdObjects';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
-import { isBitFunctionCode } from '../../modbus/request';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { hasChanged, type RegisterScanTarget } from '../../models/discovery/registerScan';
 import {
   findValueMatches,
   parseSearchValue,
   type MatchFormat,
 } from '../../models/discovery/valueSearch';
-import type { RegisterScanner, RegisterScanState } from '../../services/discovery/RegisterScanner';
+import type {
+  RegisterScanner,
+  RegisterScanState,
+} from '../../services/discovery/registerScan/RegisterScanner';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { formatAddress, TABLE_NAMES } from '../../models/address';
 import type { RegisterScanTarget } from '../../models/discovery/registerScan';
-import type { RegisterScanState } from '../../services/discovery/RegisterScanner';
+import { formatAddress, TABLE_NAMES } from '../../models/text/address';
+import type { RegisterScanState } from '../../services/discovery/registerScan/RegisterScanner';
 import { Banner } from '../common/Banner';
 import { InterruptionBanner } from './InterruptionBanner';
 import { ScanStepRow } from './ScanStepRow';

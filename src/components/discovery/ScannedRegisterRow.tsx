@@ -5,18 +5,18 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
-import { decodeValue } from '../../modbus/values';
-import { formatAddress } from '../../models/address';
-import { formatWordOrder } from '../../models/dataTypeText';
+import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import { decodeValue } from '../../modbus/values/values';
 import {
   formatTableValue,
   hasChanged,
   type ScannedRegister,
 } from '../../models/discovery/registerScan';
 import type { ValueMatch } from '../../models/discovery/valueSearch';
-import { formatHexNumber } from '../../models/hex';
-import { formatScaledValue } from '../../models/registerValue';
+import { formatAddress } from '../../models/text/address';
+import { formatWordOrder } from '../../models/text/dataTypeText';
+import { formatHexNumber } from '../../models/text/hex';
+import { formatScaledValue } from '../../models/values/registerValue';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';

@@ -7,8 +7,8 @@ import {
   describeEntryRequest,
   type TrafficEntry,
 } from '../../models/discovery/busTraffic';
-import { formatHex } from '../../models/hex';
-import { formatTimestamp } from '../../models/timeText';
+import { formatHex } from '../../models/text/hex';
+import { formatTimestamp } from '../../models/text/timeText';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';

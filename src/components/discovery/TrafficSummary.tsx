@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { formatCount } from '../../models/countText';
 import {
   describeEntryOutcome,
   describeObservedRange,
   getLatestValues,
   type ObservedRange,
 } from '../../models/discovery/busTraffic';
-import { formatTime } from '../../models/timeText';
-import type { ObservedSlave } from '../../services/discovery/TrafficRecord';
+import { formatCount } from '../../models/text/countText';
+import { formatTime } from '../../models/text/timeText';
+import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { StatusLabel } from '../common/StatusLabel';

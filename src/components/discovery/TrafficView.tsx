@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { getEntrySlaveId, type TrafficEntry } from '../../models/discovery/busTraffic';
-import type { SnifferState } from '../../services/discovery/Sniffer';
+import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { EmptyState } from '../common/EmptyState';
 import { AutoscrollList, type AutoscrollState } from '../terminal/AutoscrollList';
 import { TrafficRow } from './TrafficRow';

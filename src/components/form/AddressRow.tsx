@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useNumberText } from '../../hooks/useNumberText';
+import { ADDRESS_NOTATIONS } from '../../models/schema/settings';
 import {
   ADDRESS_NOTATION_NAMES,
   formatAddress,
@@ -12,8 +13,7 @@ import {
   TABLE_NAMES,
   type AddressNotation,
   type TableAddress,
-} from '../../models/address';
-import { ADDRESS_NOTATIONS } from '../../models/settings';
+} from '../../models/text/address';
 import { AppButton } from '../common/AppButton';
 import { NumberTextRow } from './NumberTextRow';
 

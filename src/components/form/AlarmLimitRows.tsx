@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RegisterDef } from '../../models/register';
+import type { RegisterDef } from '../../models/schema/register';
 import { OptionalNumberRow } from './NumberRow';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useNumberText } from '../../hooks/useNumberText';
-import { parseDecimal, parseInteger } from '../../models/numberText';
-import type { ParseResult } from '../../models/parseResult';
-import type { Range } from '../../models/range';
+import type { Range } from '../../models/schema/range';
+import { parseDecimal, parseInteger } from '../../models/text/numberText';
+import type { ParseResult } from '../../models/text/parseResult';
 import { NumberTextRow, type NumberFieldProps } from './NumberTextRow';
 
 interface ValueProps<Value> extends NumberFieldProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
-import { parseInteger } from '../../models/numberText';
-import type { ParseResult } from '../../models/parseResult';
-import { getSlaveIdRange } from '../../models/slaveId';
+import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
+import { getSlaveIdRange } from '../../models/schema/slaveId';
+import { parseInteger } from '../../models/text/numberText';
+import type { ParseResult } from '../../models/text/parseResult';
 import { ParsedNumberRow } from './NumberRow';
 
 interface Props {

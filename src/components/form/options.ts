@@ -1,7 +1,12 @@
-import { DATA_TYPES, WORD_ORDERS, type DataType, type WordOrder } from '../../modbus/dataTypes';
-import type { ReadFunctionCode } from '../../modbus/request';
-import { formatDataType, formatWordOrder } from '../../models/dataTypeText';
-import type { LineEnding } from '../../models/lineEnding';
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import {
+  DATA_TYPES,
+  WORD_ORDERS,
+  type DataType,
+  type WordOrder,
+} from '../../modbus/values/dataTypes';
+import type { LineEnding } from '../../models/schema/lineEnding';
+import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText';
 
 export interface Option<Value> {
   value: Value;

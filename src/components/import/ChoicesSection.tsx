@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { describeAnswer, type AskedQuestion } from '../../models/import/preview';
+import { describeAnswer, type AskedQuestion } from '../../import/preview';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SelectRow } from '../form/Select';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { quoteCell } from '../../models/import/cells/cellText';
-import type { Columns, Field } from '../../models/import/table/columnNames';
-import type { Table } from '../../models/import/table/parseTable';
+import { quoteCell } from '../../import/cells/cellText';
+import type { Columns, Field } from '../../import/table/columnNames';
+import type { Table } from '../../import/table/parseTable';
 import { MoreOptions } from '../form/MoreOptions';
 import type { Option } from '../form/options';
 import { RowGroup } from '../form/RowGroup';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { formatAddress } from '../../models/address';
 import { describeRegister } from '../../models/profiles/describeRegister';
-import { createTextMatcher } from '../../models/textSearch';
+import { formatAddress } from '../../models/text/address';
+import { createTextMatcher } from '../../models/text/textSearch';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import type { ImportSource } from '../../models/import/importSource';
+import type { ImportSource } from '../../import/importSource';
 import { ScrollContent } from '../common/ScrollContent';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';

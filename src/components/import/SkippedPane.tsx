@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { shortenCell } from '../../models/import/cells/cellText';
-import type { SkippedRow } from '../../models/import/importSource';
+import { shortenCell } from '../../import/cells/cellText';
+import type { SkippedRow } from '../../import/importSource';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';

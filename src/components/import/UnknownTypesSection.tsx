@@ -1,10 +1,10 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { formatCount } from '../../models/countText';
-import { quoteCell } from '../../models/import/cells/cellText';
-import type { TypeMeaning } from '../../models/import/choices';
-import type { UnknownType } from '../../models/import/preview';
+import { quoteCell } from '../../import/cells/cellText';
+import type { TypeMeaning } from '../../import/choices';
+import type { UnknownType } from '../../import/preview';
+import { formatCount } from '../../models/text/countText';
 import { AppButton } from '../common/AppButton';
 import { NumberRow } from '../form/NumberRow';
 import { DATA_TYPE_OPTIONS, type Option } from '../form/options';

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
 import { PollActions } from './PollActions';
 import { PollSummary } from './PollSummary';

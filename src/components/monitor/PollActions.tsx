@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
 import { type AppButtonProps } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';

@@ -7,8 +7,8 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
-import { formatCount } from '../../models/countText';
 import { groupFailures } from '../../models/monitor/readingProblems';
+import { formatCount } from '../../models/text/countText';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 

@@ -3,9 +3,9 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
-import { formatCount } from '../../models/countText';
 import { estimateCycle } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
 import { Banner } from '../common/Banner';
 
 /** Shown once a cycle has overrun the poll interval, if readAcrossGaps would save requests. */

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { groupRegistersBySlave, type SlaveRegisters } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
-import { splitIntoChunks } from '../../models/splitIntoChunks';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { splitIntoChunks } from '../../models/text/splitIntoChunks';
 import { AppText } from '../common/AppText';
 import { ReadingCard } from './ReadingCard';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
-import type { Profile } from '../../models/profile';
-import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
+import type { Profile } from '../../models/schema/profile';
+import { formatSerialConfig, isSameSerialConfig } from '../../models/schema/serialConfig';
 import { Banner } from '../common/Banner';
 
 /** Shown while the USB port's serial settings differ from the profile's. */

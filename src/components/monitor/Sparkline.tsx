@@ -3,8 +3,8 @@ import { Path, Svg } from 'react-native-svg';
 
 import { colors, type TextColor } from '../../constants/colors';
 import { useTrend } from '../../hooks/useTrend';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import { selectDefaultWindow } from '../../models/trend/trend';
 import { createSparklinePath } from '../../models/trend/trendChart';
 

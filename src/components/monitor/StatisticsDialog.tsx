@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { formatCount } from '../../models/countText';
 import type { LinkStatistics, SlaveStatistics } from '../../models/monitor/linkStatistics';
+import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { StatTiles } from '../common/StatTiles';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { describeAddress } from '../../models/address';
 import { createWriteRequest, formatRawWords } from '../../models/monitor/registerWrite';
-import { getSlaveId, type Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
-import { formatValueWithUnit } from '../../models/registerDisplay';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { describeAddress } from '../../models/text/address';
+import { formatValueWithUnit } from '../../models/values/registerDisplay';
 import { AppText } from '../common/AppText';
 
 interface Props {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { describeWriteLimits, getValueChoices } from '../../models/monitor/registerWrite';
-import type { RegisterDef } from '../../models/register';
+import type { RegisterDef } from '../../models/schema/register';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
 import { Segments } from '../form/Segments';

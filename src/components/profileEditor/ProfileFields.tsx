@@ -4,7 +4,7 @@ import {
   POLL_INTERVAL_RANGE_MS,
   RESPONSE_TIMEOUT_RANGE_MS,
   type Profile,
-} from '../../models/profile';
+} from '../../models/schema/profile';
 import { MoreOptions } from '../form/MoreOptions';
 import { NumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';

@@ -6,7 +6,7 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { describeRegister } from '../../models/profiles/describeRegister';
-import type { RegisterDef } from '../../models/register';
+import type { RegisterDef } from '../../models/schema/register';
 import { AppIcon } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { MAX_SLAVE_ID } from '../../modbus/limits';
+import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getMultipleWriteFc } from '../../models/profiles/registerDraft';
 import {
   BIT_COUNT_RANGE,
@@ -10,8 +10,8 @@ import {
   isNumericRegister,
   supportsBitField,
   supportsWriting,
-} from '../../models/register';
-import { getSlaveIdRange } from '../../models/slaveId';
+} from '../../models/schema/register';
+import { getSlaveIdRange } from '../../models/schema/slaveId';
 import { AlarmLimitRows } from '../form/AlarmLimitRows';
 import { NumberRow, OptionalNumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { getRegisterCount, type WordOrder } from '../../modbus/dataTypes';
-import { isBitFunctionCode } from '../../modbus/request';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
 import type { RegisterErrors } from '../../models/profiles/registerDraft';
-import { isNumericRegister, REGISTER_COUNT_RANGE, type RegisterDef } from '../../models/register';
+import {
+  isNumericRegister,
+  REGISTER_COUNT_RANGE,
+  type RegisterDef,
+} from '../../models/schema/register';
 import { AddressRow } from '../form/AddressRow';
 import { NumberRow } from '../form/NumberRow';
 import { DATA_TYPE_OPTIONS, TABLE_OPTIONS, WORD_ORDER_OPTIONS } from '../form/options';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { createId } from '../../models/id';
-import { createProfile } from '../../models/profile';
+import { createId } from '../../models/schema/id';
+import { createProfile } from '../../models/schema/profile';
 import { AppDialog } from '../common/AppDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';

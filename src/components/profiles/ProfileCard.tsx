@@ -5,7 +5,7 @@ import { useShowNotice } from '../../context/NoticeContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
 import { AppIconButton } from '../common/AppIconButton';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useShare } from '../../hooks/useShare';
-import { createFileName } from '../../models/fileName';
-import { formatProfileCsv } from '../../models/import/profileCsv';
-import { formatProfileJson } from '../../models/import/profileJson';
-import type { Profile } from '../../models/profile';
+import { formatProfileCsv } from '../../import/profileCsv';
+import { formatProfileJson } from '../../import/profileJson';
+import type { Profile } from '../../models/schema/profile';
+import { createFileName } from '../../models/text/fileName';
 import { AppDialog } from '../common/AppDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';

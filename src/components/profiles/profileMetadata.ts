@@ -1,6 +1,6 @@
-import { formatCount } from '../../models/countText';
-import type { Profile } from '../../models/profile';
-import { formatSerialConfig } from '../../models/serialConfig';
+import type { Profile } from '../../models/schema/profile';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatCount } from '../../models/text/countText';
 import type { StatusLabelProps } from '../common/StatusLabel';
 
 export function getRegisterCountLabel({ registers }: Profile): StatusLabelProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { formatCount } from '../../models/countText';
 import { describeQuickStep } from '../../models/quick/describeQuickStep';
-import type { QuickMessage } from '../../models/quickMessage';
+import type { QuickMessage } from '../../models/schema/quickMessage';
+import { formatCount } from '../../models/text/countText';
 import { ActionMenu, OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ListCard } from '../common/ListCard';
 

@@ -10,7 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
 import { useStore } from '../../hooks/useStore';
 import { describeQuickRun } from '../../models/quick/quickRun';
-import type { QuickMessage } from '../../models/quickMessage';
+import type { QuickMessage } from '../../models/schema/quickMessage';
 import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';

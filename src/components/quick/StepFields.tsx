@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { parseRequestDraft } from '../../models/builder/requestDraft';
-import { parseHex } from '../../models/hex';
 import type { StepDraft } from '../../models/quick/quickMessageDraft';
-import { STEP_DELAY_RANGE_MS, type QuickMessage } from '../../models/quickMessage';
+import { STEP_DELAY_RANGE_MS, type QuickMessage } from '../../models/schema/quickMessage';
+import { parseHex } from '../../models/text/hex';
 import { FramePreview } from '../builder/FramePreview';
 import { HexRow } from '../builder/HexRow';
 import { RequestRows } from '../builder/RequestRows';

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { describeQuickStep } from '../../models/quick/describeQuickStep';
-import type { QuickStep } from '../../models/quickMessage';
+import type { QuickStep } from '../../models/schema/quickMessage';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { createId } from '../../models/id';
 import { moveElement } from '../../models/quick/moveElement';
 import {
   createNextStepDraft,
@@ -8,6 +7,7 @@ import {
   type MessageDraft,
   type StepDraft,
 } from '../../models/quick/quickMessageDraft';
+import { createId } from '../../models/schema/id';
 import type { MenuAction } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
 import { RowGroup } from '../form/RowGroup';

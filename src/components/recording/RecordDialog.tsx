@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useSendBlocker } from '../../hooks/useSendBlocker';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';

@@ -2,7 +2,7 @@ import { filesize } from 'filesize';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { formatDateTime } from '../../models/timeText';
+import { formatDateTime } from '../../models/text/timeText';
 import type { Recording } from '../../services/recording/RecordingStorage';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';

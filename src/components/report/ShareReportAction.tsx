@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useShare } from '../../hooks/useShare';
-import { createFileName } from '../../models/fileName';
-import type { Profile } from '../../models/profile';
 import { renderReport } from '../../models/report/renderReport';
+import type { Profile } from '../../models/schema/profile';
+import { createFileName } from '../../models/text/fileName';
 import { captureReport } from '../../services/report/captureReport';
 import { DockedActions } from '../common/DockedActions';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
-import type { Range } from '../../models/range';
+import type { Range } from '../../models/schema/range';
 import { NumberRow } from '../form/NumberRow';
 
 interface Props {

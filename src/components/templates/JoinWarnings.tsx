@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { getSlaveId, type Profile } from '../../models/profile';
-import { formatSerialConfig, isSameSerialConfig } from '../../models/serialConfig';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import { formatSerialConfig, isSameSerialConfig } from '../../models/schema/serialConfig';
 import { Banner } from '../common/Banner';
 
 /** Warns if the slaveId or serialConfig of device conflicts with target. */

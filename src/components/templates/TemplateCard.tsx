@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Template } from '../../models/profiles/templates';
+import type { Template } from '../../devices/templates';
 import type { IconName } from '../common/AppIcon';
 import { ListCard } from '../common/ListCard';
 import { getRegisterCountLabel, getSerialConfigLabel } from '../profiles/profileMetadata';

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useProfiles } from '../../context/ProfilesContext';
+import type { Template } from '../../devices/templates';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
-import { MAX_PROFILE_REGISTER_COUNT } from '../../models/profile';
 import { joinProfiles } from '../../models/profiles/joinProfiles';
-import type { Template } from '../../models/profiles/templates';
+import { MAX_PROFILE_REGISTER_COUNT } from '../../models/schema/profile';
 import { AppButton } from '../common/AppButton';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

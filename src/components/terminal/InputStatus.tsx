@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CRC_LENGTH } from '../../modbus/crc';
-import { formatCount } from '../../models/countText';
-import { formatHex, suggestHexConversion } from '../../models/hex';
+import { CRC_LENGTH } from '../../modbus/framing/crc';
 import type { TerminalInput } from '../../models/terminal/terminalInput';
+import { formatCount } from '../../models/text/countText';
+import { formatHex, suggestHexConversion } from '../../models/text/hex';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';

@@ -18,7 +18,7 @@ import {
   getTextSpans,
   type DisplayMode,
 } from '../../models/terminal/logText';
-import { formatTimestamp } from '../../models/timeText';
+import { formatTimestamp } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
 import { getAnsiColor } from './ansiColors';
 

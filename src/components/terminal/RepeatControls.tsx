@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useNumberText } from '../../hooks/useNumberText';
 import { useRepeater } from '../../hooks/useRepeater';
-import { parseInteger } from '../../models/numberText';
+import { parseInteger } from '../../models/text/numberText';
 import { DEFAULT_REPEAT_INTERVAL_MS, REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';

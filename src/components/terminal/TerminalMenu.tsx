@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useShare } from '../../hooks/useShare';
-import { formatCount } from '../../models/countText';
+import { formatCount } from '../../models/text/countText';
 import { exportLog } from '../../services/terminal/exportLog';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppDialog } from '../common/AppDialog';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import type { RegisterDef } from '../../models/register';
-import { getQualifiedName } from '../../models/registerDisplay';
-import { createTextMatcher } from '../../models/textSearch';
+import type { RegisterDef } from '../../models/schema/register';
+import { createTextMatcher } from '../../models/text/textSearch';
+import { getQualifiedName } from '../../models/values/registerDisplay';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { FieldInput } from '../form/FieldInput';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { seriesColors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
-import { formatCount } from '../../models/countText';
-import { getQualifiedName } from '../../models/registerDisplay';
-import { formatTime } from '../../models/timeText';
+import { formatCount } from '../../models/text/countText';
+import { formatTime } from '../../models/text/timeText';
 import type { Trend } from '../../models/trend/trend';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';
+import { getQualifiedName } from '../../models/values/registerDisplay';
 import { AppText } from '../common/AppText';
 
 /** Returns text such as "58 readings since 12:00:01, 2 gaps", or null if the first series is empty. */

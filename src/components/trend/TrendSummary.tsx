@@ -6,7 +6,7 @@ import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useReading } from '../../hooks/useReading';
 import { describeAlarmLimits } from '../../models/monitor/alarm';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
 import type { TrendSeries } from '../../models/trend/trend';
 import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
 import { AppText } from '../common/AppText';

@@ -1,5 +1,5 @@
-import type { DeviceIdObject } from '../../modbus/deviceIdentification';
-import { formatHex, formatHexNumber } from '../hex';
+import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
+import { formatHex, formatHexNumber } from '../text/hex';
 
 /** Indexed by object ID. */
 const OBJECT_NAMES = [

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { WORD_ORDERS } from '../../modbus/dataTypes';
-import { encodeRequest } from '../../modbus/encodeRequest';
-import { formatHex } from '../hex';
+import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { formatHex } from '../text/hex';
 import { createRequestDraft, DEFAULT_REQUEST_DRAFT, parseRequestDraft } from './requestDraft';
 import { writeFormatSchema } from './writeValues';
 

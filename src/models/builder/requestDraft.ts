@@ -1,20 +1,20 @@
-import { getRegisterCount } from '../../modbus/dataTypes';
 import {
   ADDRESS_COUNT,
   BROADCAST_SLAVE_ID,
   MAX_ADDRESS,
   MAX_CUSTOM_DATA_LENGTH,
-} from '../../modbus/limits';
-import { returnsValues, type ModbusRequest } from '../../modbus/request';
+} from '../../modbus/pdu/limits';
+import { returnsValues, type ModbusRequest } from '../../modbus/pdu/request';
 import {
   findRequestError,
   getMaxReadQuantity,
   MAX_VALUE_COUNT_BY_FC,
-} from '../../modbus/validateRequest';
-import { formatHex, parseHex } from '../hex';
-import { parseInteger } from '../numberText';
-import type { ParseResult } from '../parseResult';
-import { parseValueInput } from '../valueInput';
+} from '../../modbus/pdu/validateRequest';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { formatHex, parseHex } from '../text/hex';
+import { parseInteger } from '../text/numberText';
+import type { ParseResult } from '../text/parseResult';
+import { parseValueInput } from '../values/valueInput';
 import {
   DEFAULT_WRITE_FORMAT,
   formatWriteValues,

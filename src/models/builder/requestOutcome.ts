@@ -1,6 +1,6 @@
-import type { DeviceIdObject } from '../../modbus/deviceIdentification';
-import type { ModbusRequest } from '../../modbus/request';
-import type { ModbusResult } from '../../modbus/result';
+import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusResult } from '../../modbus/pdu/result';
 
 /** A result with the request that produced it. */
 export interface RequestOutcome {

@@ -1,4 +1,4 @@
-import { createProfile } from '../profile';
+import { createProfile } from '../schema/profile';
 import { appendRegister, getValueBlock, listInterpretations } from './responseValues';
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10, values: [0x422a, 0] };

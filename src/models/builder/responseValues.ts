@@ -1,12 +1,17 @@
-import { DATA_TYPES, getRegisterCount, WORD_ORDERS, type DataType } from '../../modbus/dataTypes';
-import { isBitFunctionCode } from '../../modbus/request';
-import { getTableFunctionCode, type TableAddress } from '../address';
-import { formatDataType, formatWordOrder } from '../dataTypeText';
-import { formatHexNumber } from '../hex';
-import { createId } from '../id';
-import type { Profile } from '../profile';
-import { createRegister, type RegisterDef } from '../register';
-import { formatRegisterValue } from '../registerValue';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import {
+  DATA_TYPES,
+  getRegisterCount,
+  WORD_ORDERS,
+  type DataType,
+} from '../../modbus/values/dataTypes';
+import { createId } from '../schema/id';
+import type { Profile } from '../schema/profile';
+import { createRegister, type RegisterDef } from '../schema/register';
+import { getTableFunctionCode, type TableAddress } from '../text/address';
+import { formatDataType, formatWordOrder } from '../text/dataTypeText';
+import { formatHexNumber } from '../text/hex';
+import { formatRegisterValue } from '../values/registerValue';
 import type { RequestOutcome } from './requestOutcome';
 
 export type DisplayFormat = Pick<RegisterDef, 'dataType' | 'wordOrder'>;

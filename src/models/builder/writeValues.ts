@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/dataTypes';
-import { isIntegerType } from '../../modbus/values';
-import type { ParseResult } from '../parseResult';
-import { formatScaledValue } from '../registerValue';
-import { splitIntoChunks } from '../splitIntoChunks';
-import { parseValueInput } from '../valueInput';
+import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { isIntegerType } from '../../modbus/values/values';
+import type { ParseResult } from '../text/parseResult';
+import { splitIntoChunks } from '../text/splitIntoChunks';
+import { formatScaledValue } from '../values/registerValue';
+import { parseValueInput } from '../values/valueInput';
 
 export const writeFormatSchema = z.object({
   dataType: z.enum(DATA_TYPES).exclude(['bool', 'string']),

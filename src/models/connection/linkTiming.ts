@@ -1,4 +1,8 @@
-import { DEFAULT_SERIAL_CONFIG, getCharacterTimeMs, type SerialConfig } from '../serialConfig';
+import {
+  DEFAULT_SERIAL_CONFIG,
+  getCharacterTimeMs,
+  type SerialConfig,
+} from '../schema/serialConfig';
 
 export interface LinkTiming {
   characterTimeMs: number;

@@ -1,5 +1,5 @@
-import { formatHexNumber } from '../hex';
-import type { ControlLines } from '../serialConfig';
+import type { ControlLines } from '../schema/serialConfig';
+import { formatHexNumber } from '../text/hex';
 
 /** One serial port of an attached USB device. */
 export interface UsbDevice {

@@ -1,10 +1,10 @@
-import { decodeRequest } from '../../modbus/decodeRequest';
-import { decodeResponse } from '../../modbus/decodeResponse';
-import { describeAddressRange, type AddressNotation, type TableAddress } from '../address';
-import { formatCount } from '../countText';
-import { describeRequest, describeResponse } from '../describeRequest';
-import { formatHex } from '../hex';
-import { formatTimestamp } from '../timeText';
+import { decodeRequest } from '../../modbus/pdu/decodeRequest';
+import { decodeResponse } from '../../modbus/pdu/decodeResponse';
+import { describeAddressRange, type AddressNotation, type TableAddress } from '../text/address';
+import { formatCount } from '../text/countText';
+import { describeRequest, describeResponse } from '../text/describeRequest';
+import { formatHex } from '../text/hex';
+import { formatTimestamp } from '../text/timeText';
 
 /**
  * uncertain: the response also fits an earlier request that was not answered. unpaired: a response

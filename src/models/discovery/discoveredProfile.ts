@@ -1,14 +1,14 @@
-import { isBitFunctionCode } from '../../modbus/request';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { createId } from '../schema/id';
+import { createProfile, type Profile } from '../schema/profile';
+import { createRegister } from '../schema/register';
 import {
   describeAddress,
   formatAddress,
   TABLE_NAMES,
   type AddressNotation,
   type TableAddress,
-} from '../address';
-import { createId } from '../id';
-import { createProfile, type Profile } from '../profile';
-import { createRegister } from '../register';
+} from '../text/address';
 import { isAnsweredRange, type ObservedRange } from './busTraffic';
 import type { MatchFormat } from './valueSearch';
 

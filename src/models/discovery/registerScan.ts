@@ -1,5 +1,5 @@
-import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/request';
-import { formatRegisterValue } from '../registerValue';
+import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import { formatRegisterValue } from '../values/registerValue';
 
 const MAX_SCAN_ADDRESS_COUNT = 10_000;
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SERIAL_CONFIG } from '../serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
 import { planScan, type Sweep } from './scanPlan';
 
 function listProbeOffsets({ probes, timing }: Sweep, slaveId: number) {

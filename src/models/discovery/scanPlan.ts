@@ -1,7 +1,7 @@
-import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/limits';
-import type { ReadRequest } from '../../modbus/request';
+import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { ReadRequest } from '../../modbus/pdu/request';
 import { BLE_TIMING, getUsbTiming } from '../connection/linkTiming';
-import type { SerialConfig } from '../serialConfig';
+import type { SerialConfig } from '../schema/serialConfig';
 import { isCommonConfig } from './searchConfigs';
 
 export const LISTEN_DURATION_MS = 1000;

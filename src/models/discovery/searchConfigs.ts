@@ -1,5 +1,5 @@
 import { BOOTLOADER_BAUD_RATE, isCdcBoard, type UsbDevice } from '../connection/usbDevice';
-import { isSameSerialConfig, type SerialConfig } from '../serialConfig';
+import { isSameSerialConfig, type SerialConfig } from '../schema/serialConfig';
 
 function createConfigs(parity: SerialConfig['parity'], baudRates: number[]): SerialConfig[] {
   // A UART samples only the first stop bit, so one stop bit also reaches devices that use two.

@@ -1,8 +1,8 @@
-import { getRegisterCount, WORD_ORDERS } from '../../modbus/dataTypes';
-import { decodeValue } from '../../modbus/values';
-import { normalizeNumberText } from '../numberText';
-import type { ParseResult } from '../parseResult';
-import type { RegisterDef } from '../register';
+import { getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { decodeValue } from '../../modbus/values/values';
+import type { RegisterDef } from '../schema/register';
+import { normalizeNumberText } from '../text/numberText';
+import type { ParseResult } from '../text/parseResult';
 import type { ScannedRegister } from './registerScan';
 
 const SEARCH_SCALES = [1, 0.1, 0.01, 0.001];

@@ -1,6 +1,6 @@
-import type { RegisterValue } from '../../modbus/dataTypes';
-import type { Profile } from '../profile';
-import { isNumericRegister, type RegisterDef } from '../register';
+import type { RegisterValue } from '../../modbus/values/dataTypes';
+import type { Profile } from '../schema/profile';
+import { isNumericRegister, type RegisterDef } from '../schema/register';
 
 type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
 

@@ -1,4 +1,4 @@
-import type { ReadResult } from '../../modbus/readResult';
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import { describeFailureCause } from './readingProblems';
 
 export interface RequestCounts {

@@ -1,7 +1,7 @@
 import { getUsbTiming } from '../connection/linkTiming';
-import { createProfile } from '../profile';
-import { createRegister } from '../register';
-import { DEFAULT_SERIAL_CONFIG } from '../serialConfig';
+import { createProfile } from '../schema/profile';
+import { createRegister } from '../schema/register';
+import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
 import { estimateCycle } from './pollPlan';
 
 function estimateRegisters(registers, { baudRate = 9600, ...fields } = {}) {

@@ -1,23 +1,23 @@
-import { CRC_LENGTH } from '../../modbus/crc';
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { TWO_WORD_REQUEST_LENGTH } from '../../modbus/decodeRequest';
-import { MAX_READ_BIT_COUNT } from '../../modbus/limits';
+import { CRC_LENGTH } from '../../modbus/framing/crc';
+import { TWO_WORD_REQUEST_LENGTH } from '../../modbus/pdu/decodeRequest';
+import { MAX_READ_BIT_COUNT } from '../../modbus/pdu/limits';
 import {
   planReads,
   type AddressRange,
   type ReadCost,
   type ReadLimits,
-} from '../../modbus/readPlan';
+} from '../../modbus/pdu/readPlan';
 import {
   isBitFunctionCode,
   READ_FUNCTION_CODES,
   type ReadFunctionCode,
-} from '../../modbus/request';
-import { READ_HEADER_LENGTH } from '../../modbus/responseLength';
+} from '../../modbus/pdu/request';
+import { READ_HEADER_LENGTH } from '../../modbus/pdu/responseLength';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { LinkTiming } from '../connection/linkTiming';
-import { getSlaveId, type Profile } from '../profile';
-import type { RegisterDef } from '../register';
-import { DEFAULT_SETTINGS } from '../settings';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { DEFAULT_SETTINGS } from '../schema/settings';
 
 /** A read request, and the header and CRC of its response. */
 const READ_OVERHEAD_LENGTH = TWO_WORD_REQUEST_LENGTH + READ_HEADER_LENGTH + CRC_LENGTH;

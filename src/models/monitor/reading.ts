@@ -1,9 +1,9 @@
-import { getRegisterCount, type RegisterValue } from '../../modbus/dataTypes';
-import type { ReadResult } from '../../modbus/readResult';
-import type { Diagnosis } from '../../modbus/result';
-import { getSlaveId, type Profile } from '../profile';
-import type { RegisterDef } from '../register';
-import { getScaledValue } from '../registerValue';
+import type { ReadResult } from '../../modbus/pdu/readResult';
+import type { Diagnosis } from '../../modbus/pdu/result';
+import { getRegisterCount, type RegisterValue } from '../../modbus/values/dataTypes';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { getScaledValue } from '../values/registerValue';
 
 export type ReadingStatus = ReadResult['status'];
 

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 import { unparse } from 'papaparse';
 
-import type { AddressNotation } from '../address';
-import type { RegisterDef } from '../register';
-import { getQualifiedName } from '../registerDisplay';
-import { formatScaledValue } from '../registerValue';
-import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../spreadsheetText';
+import type { RegisterDef } from '../schema/register';
+import type { AddressNotation } from '../text/address';
+import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../text/spreadsheetText';
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
+import { getQualifiedName } from '../values/registerDisplay';
+import { formatScaledValue } from '../values/registerValue';
 import type { RegisterReading } from './reading';
 
 const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];

@@ -1,6 +1,6 @@
-import type { Diagnosis } from '../../modbus/result';
-import { formatCount } from '../countText';
-import { describeDiagnosis, describeException, getExceptionAdvice } from '../describeResult';
+import type { Diagnosis } from '../../modbus/pdu/result';
+import { formatCount } from '../text/countText';
+import { describeDiagnosis, describeException, getExceptionAdvice } from '../text/describeResult';
 import type { ReadingStatus, RegisterReading } from './reading';
 
 export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {

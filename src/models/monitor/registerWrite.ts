@@ -1,12 +1,12 @@
-import { COIL_OFF, COIL_ON, type ReadRequest, type WriteRequest } from '../../modbus/request';
-import type { ModbusResult } from '../../modbus/result';
-import { describeResult } from '../describeResult';
-import { formatHexNumber } from '../hex';
-import { getSlaveId, type Profile } from '../profile';
-import type { RegisterDef } from '../register';
-import { formatValueWithUnit } from '../registerDisplay';
-import { formatRegisterValue, formatScaledValue } from '../registerValue';
-import { parseValueInput } from '../valueInput';
+import { COIL_OFF, COIL_ON, type ReadRequest, type WriteRequest } from '../../modbus/pdu/request';
+import type { ModbusResult } from '../../modbus/pdu/result';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { describeResult } from '../text/describeResult';
+import { formatHexNumber } from '../text/hex';
+import { formatValueWithUnit } from '../values/registerDisplay';
+import { formatRegisterValue, formatScaledValue } from '../values/registerValue';
+import { parseValueInput } from '../values/valueInput';
 
 /** One write from Monitor. The new words are request.values. */
 export interface RegisterWrite {

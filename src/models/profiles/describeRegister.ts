@@ -1,6 +1,6 @@
-import { describeAddress, type AddressNotation } from '../address';
-import { formatDataType, formatWordOrder } from '../dataTypeText';
-import type { RegisterDef } from '../register';
+import type { RegisterDef } from '../schema/register';
+import { describeAddress, type AddressNotation } from '../text/address';
+import { formatDataType, formatWordOrder } from '../text/dataTypeText';
 
 function describeBitField(bitOffset: number, bitCount: number): string {
   return bitCount === 1 ? `bit ${bitOffset}` : `bits ${bitOffset}–${bitOffset + bitCount - 1}`;

@@ -1,5 +1,5 @@
-import { createProfile, profileSchema } from '../profile';
-import { createRegister } from '../register';
+import { createProfile, profileSchema } from '../schema/profile';
+import { createRegister } from '../schema/register';
 import { joinProfiles } from './joinProfiles';
 
 function buildProfile(fields) {

@@ -1,5 +1,5 @@
-import { createId } from '../id';
-import type { Profile } from '../profile';
+import { createId } from '../schema/id';
+import type { Profile } from '../schema/profile';
 
 /** Returns target with the registers of device, under device's slave ID, and the stricter of each read option. */
 export function joinProfiles(target: Profile, device: Profile): Profile {

@@ -1,4 +1,4 @@
-import { createRegister } from '../register';
+import { createRegister } from '../schema/register';
 import { createNextRegister, findRegisterErrors, normalizeRegister } from './registerDraft';
 
 const BASE = createRegister({ id: 'a' });

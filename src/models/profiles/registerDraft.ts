@@ -1,7 +1,7 @@
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { ADDRESS_COUNT } from '../../modbus/limits';
-import { isBitFunctionCode } from '../../modbus/request';
-import { createId } from '../id';
+import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { createId } from '../schema/id';
 import {
   createRegister,
   isNumericRegister,
@@ -9,7 +9,7 @@ import {
   supportsBitField,
   supportsWriting,
   type RegisterDef,
-} from '../register';
+} from '../schema/register';
 
 export type RegisterErrors = Partial<Record<keyof RegisterDef, string>>;
 

@@ -1,6 +1,6 @@
-import type { AddressNotation } from '../address';
-import { describeRequest } from '../describeRequest';
-import type { QuickStep } from '../quickMessage';
+import type { QuickStep } from '../schema/quickMessage';
+import type { AddressNotation } from '../text/address';
+import { describeRequest } from '../text/describeRequest';
 
 /** Returns what a step sends, such as "01 03", "“AT” + CRLF" or "Slave 1, read 1 coil at 0". */
 export function describeQuickStep(

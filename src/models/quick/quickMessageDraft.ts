@@ -4,12 +4,12 @@ import {
   parseRequestDraft,
   type RequestDraft,
 } from '../builder/requestDraft';
-import { formatHex, parseHex } from '../hex';
-import { createId } from '../id';
-import type { LineEnding } from '../lineEnding';
-import type { ParseResult } from '../parseResult';
-import type { QuickMessage, QuickStep } from '../quickMessage';
-import type { Settings } from '../settings';
+import { createId } from '../schema/id';
+import type { LineEnding } from '../schema/lineEnding';
+import type { QuickMessage, QuickStep } from '../schema/quickMessage';
+import type { Settings } from '../schema/settings';
+import { formatHex, parseHex } from '../text/hex';
+import type { ParseResult } from '../text/parseResult';
 
 /** Holds the fields of both kinds, so that changing a message's kind and back loses nothing. */
 export interface StepDraft {

@@ -1,9 +1,9 @@
-import { wasTransmitted, type ModbusResult } from '../../modbus/result';
+import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
 import type { RequestOutcome } from '../builder/requestOutcome';
-import { describeResponse } from '../describeRequest';
-import { describeOutcome, describeResult, type ResultDescription } from '../describeResult';
-import type { QuickMessage } from '../quickMessage';
+import type { QuickMessage } from '../schema/quickMessage';
+import { describeResponse } from '../text/describeRequest';
+import { describeOutcome, describeResult, type ResultDescription } from '../text/describeResult';
 
 export type StepOutcome = Pick<RequestOutcome, 'result' | 'objects'>;
 

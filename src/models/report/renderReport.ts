@@ -2,15 +2,15 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import Mustache from 'mustache';
 
-import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../address';
 import { describeAlarmLimits } from '../monitor/alarm';
 import type { SlaveStatistics } from '../monitor/linkStatistics';
 import { describeWrite, type RegisterWrite } from '../monitor/registerWrite';
-import { getSlaveId } from '../profile';
-import type { RegisterDef } from '../register';
-import { formatValueWithUnit } from '../registerDisplay';
-import { formatSerialConfig } from '../serialConfig';
-import { formatDateTime, formatTime } from '../timeText';
+import { getSlaveId } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { formatSerialConfig } from '../schema/serialConfig';
+import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../text/address';
+import { formatDateTime, formatTime } from '../text/timeText';
+import { formatValueWithUnit } from '../values/registerDisplay';
 import {
   countOutcomes,
   OUTCOME_NAMES,

@@ -3,9 +3,9 @@ import type { LinkStatistics } from '../monitor/linkStatistics';
 import type { RegisterReading } from '../monitor/reading';
 import { describeFailureCause } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
-import type { Profile } from '../profile';
-import type { RegisterDef } from '../register';
-import type { SerialConfig } from '../serialConfig';
+import type { Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import type { SerialConfig } from '../schema/serialConfig';
 
 export interface ReportForm {
   site: string;

@@ -1,6 +1,6 @@
-import type { ModbusRequest } from '../../modbus/request';
-import type { AddressNotation } from '../address';
-import { describeRequest } from '../describeRequest';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { AddressNotation } from '../text/address';
+import { describeRequest } from '../text/describeRequest';
 import type { ByteString } from './byteString';
 
 export type LogDirection = 'tx' | 'rx' | 'info';

@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
-import type { AddressNotation } from '../address';
-import { parseHex, suggestHexConversion } from '../hex';
+import type { AddressNotation } from '../text/address';
+import { parseHex, suggestHexConversion } from '../text/hex';
 import { encodeUtf8ByteString } from './byteString';
 import { getEntrySummary, type LogEntry } from './logEntry';
 

@@ -2,9 +2,9 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import Anser from 'anser';
 
-import type { AddressNotation } from '../address';
-import { formatHex, formatHexNumber } from '../hex';
-import type { Settings } from '../settings';
+import type { Settings } from '../schema/settings';
+import type { AddressNotation } from '../text/address';
+import { formatHex, formatHexNumber } from '../text/hex';
 import { isText, trimPartialCharacter, type ByteString } from './byteString';
 import { DIRECTION_LABELS, getEntrySummary, type LogEntry } from './logEntry';
 

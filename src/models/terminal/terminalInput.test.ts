@@ -1,4 +1,4 @@
-import { formatHex } from '../hex';
+import { formatHex } from '../text/hex';
 import { addToHistory, encodeTerminalInput } from './terminalInput';
 
 const TEXT = { text: 'AT', inputMode: 'text', lineEnding: 'crlf', hexSuffix: 'none' };

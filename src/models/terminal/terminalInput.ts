@@ -1,8 +1,8 @@
-import { appendCrc } from '../../modbus/crc';
-import { parseHex } from '../hex';
-import { LINE_ENDING_TEXT, type LineEnding } from '../lineEnding';
-import type { ParseResult } from '../parseResult';
-import type { Settings } from '../settings';
+import { appendCrc } from '../../modbus/framing/crc';
+import { LINE_ENDING_TEXT, type LineEnding } from '../schema/lineEnding';
+import type { Settings } from '../schema/settings';
+import { parseHex } from '../text/hex';
+import type { ParseResult } from '../text/parseResult';
 
 const MAX_SEND_LENGTH = 4096;
 const MAX_HISTORY_LENGTH = 20;

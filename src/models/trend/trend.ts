@@ -1,4 +1,4 @@
-import { isNumericRegister, type RegisterDef } from '../register';
+import { isNumericRegister, type RegisterDef } from '../schema/register';
 
 export const TREND_BUCKET_COUNT = 120;
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import type { Range } from '../range';
+import type { Range } from '../schema/range';
 import { TREND_BUCKET_COUNT, type Trend, type TrendBucket } from './trend';
 import { summarizeBuckets } from './trendStatistics';
 

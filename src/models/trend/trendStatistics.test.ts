@@ -1,4 +1,4 @@
-import { createRegister } from '../register';
+import { createRegister } from '../schema/register';
 import { formatStatistics, summarizeBuckets } from './trendStatistics';
 
 it.each([

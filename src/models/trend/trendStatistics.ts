@@ -1,10 +1,10 @@
 import { Big } from 'big.js';
 
-import { getRegisterCount } from '../../modbus/dataTypes';
-import { DOUBLE_DIGIT_COUNT } from '../numberText';
-import type { Range } from '../range';
-import type { RegisterDef } from '../register';
-import { formatScaledValue } from '../registerValue';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import type { Range } from '../schema/range';
+import type { RegisterDef } from '../schema/register';
+import { DOUBLE_DIGIT_COUNT } from '../text/numberText';
+import { formatScaledValue } from '../values/registerValue';
 import type { TrendBucket } from './trend';
 
 const AVERAGE_DIGIT_COUNTS = { float32: 6, float64: 12 };

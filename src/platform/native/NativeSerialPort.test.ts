@@ -1,7 +1,7 @@
 import { createUsbFixture } from '../../../test/native/createUsbFixture';
 import { recordEvents } from '../../../test/native/recordEvents';
 import { CH340 } from '../../../test/native/UsbSerialModuleDouble';
-import { DEFAULT_SERIAL_CONFIG as CONFIG } from '../../models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG as CONFIG } from '../../models/schema/serialConfig';
 
 const FT2232 = {
   vendorId: 0x0403,

@@ -5,7 +5,7 @@ import {
   getCharacterTimeMs,
   type ControlLines,
   type SerialConfig,
-} from '../../models/serialConfig';
+} from '../../models/schema/serialConfig';
 import type { AppLifecycle } from '../AppLifecycle';
 import type { CancelTimer, Clock } from '../Clock';
 import { EventEmitter } from '../EventSource';

@@ -1,5 +1,5 @@
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
-import { wasTransmitted } from '../../modbus/result';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { wasTransmitted } from '../../modbus/pdu/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';

@@ -1,7 +1,7 @@
-import { decodeCustomRequest, isValidFrame } from '../../modbus/decodeRequest';
-import { BROADCAST_SLAVE_ID } from '../../modbus/limits';
-import type { EncodedRequest } from '../../modbus/matchResponse';
-import type { ModbusRequest } from '../../modbus/request';
+import { decodeCustomRequest, isValidFrame } from '../../modbus/pdu/decodeRequest';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { Clock } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';

@@ -1,6 +1,9 @@
-import { MAX_FRAME_LENGTH } from '../../modbus/limits';
-import type { EncodedRequest } from '../../modbus/matchResponse';
-import { EXCEPTION_RESPONSE_LENGTH, getExpectedResponseLength } from '../../modbus/responseLength';
+import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
+import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
+import {
+  EXCEPTION_RESPONSE_LENGTH,
+  getExpectedResponseLength,
+} from '../../modbus/pdu/responseLength';
 import type { CancelTimer, Clock } from '../../platform/Clock';
 import {
   ResponseSelector,

@@ -1,5 +1,5 @@
-import type { ModbusResult } from '../../modbus/result';
-import type { Range } from '../../models/range';
+import type { ModbusResult } from '../../modbus/pdu/result';
+import type { Range } from '../../models/schema/range';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';

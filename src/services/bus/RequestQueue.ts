@@ -1,7 +1,7 @@
-import { encodeRequest } from '../../modbus/encodeRequest';
-import type { DeviceIdRequest, ModbusRequest, ReadRequest } from '../../modbus/request';
-import type { CancelledResult, CancelReason, ModbusResult } from '../../modbus/result';
-import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
+import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import type { DeviceIdRequest, ModbusRequest, ReadRequest } from '../../modbus/pdu/request';
+import type { CancelledResult, CancelReason, ModbusResult } from '../../modbus/pdu/result';
+import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import type { AppLifecycle } from '../../platform/AppLifecycle';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';

@@ -1,13 +1,13 @@
-import { MIN_FRAME_LENGTH } from '../../modbus/limits';
+import { ResponseScanner, type LineState } from '../../modbus/framing/ResponseScanner';
+import { MIN_FRAME_LENGTH } from '../../modbus/pdu/limits';
 import {
   answersRequest,
   canResponseStartWithRequest,
   isAddressedSlave,
   isOwnResponse,
   isSameFrame,
-} from '../../modbus/matchResponse';
-import { ResponseScanner, type LineState } from '../../modbus/ResponseScanner';
-import type { FailedResult } from '../../modbus/result';
+} from '../../modbus/pdu/matchResponse';
+import type { FailedResult } from '../../modbus/pdu/result';
 import type { LinkTiming } from '../../models/connection/linkTiming';
 import { diagnoseFailure } from './diagnoseFailure';
 import type { Transmission, UnansweredRequests } from './UnansweredRequests';

@@ -3,8 +3,8 @@ import {
   canReachSameSlave,
   isSameFrame,
   type EncodedRequest,
-} from '../../modbus/matchResponse';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/request';
+} from '../../modbus/pdu/matchResponse';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import type { Clock } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 

@@ -1,8 +1,8 @@
-import { MIN_FRAME_LENGTH } from '../../modbus/limits';
-import { isAddressedSlave } from '../../modbus/matchResponse';
-import type { ModbusRequest } from '../../modbus/request';
-import type { ResponseScanner } from '../../modbus/ResponseScanner';
-import type { FailedResult } from '../../modbus/result';
+import type { ResponseScanner } from '../../modbus/framing/ResponseScanner';
+import { MIN_FRAME_LENGTH } from '../../modbus/pdu/limits';
+import { isAddressedSlave } from '../../modbus/pdu/matchResponse';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { FailedResult } from '../../modbus/pdu/result';
 
 interface ReceptionSummary extends Pick<ResponseScanner, 'defect' | 'noiseByteCount'> {
   hasEcho: boolean;

@@ -1,7 +1,7 @@
 import { runSoak } from '../../../dev/bench/soak/runSoak';
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { parseHex } from '../../models/hex';
+import { parseHex } from '../../models/text/hex';
 
 const TIMEOUT_MS = 200;
 /** Equal neighbours make a late response look like a confirmation. */

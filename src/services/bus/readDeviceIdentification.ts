@@ -1,6 +1,6 @@
-import { parseDeviceIdData, type DeviceIdObject } from '../../modbus/deviceIdentification';
-import type { DeviceIdRequest } from '../../modbus/request';
-import type { ModbusResult } from '../../modbus/result';
+import { parseDeviceIdData, type DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
+import type { DeviceIdRequest } from '../../modbus/pdu/request';
+import type { ModbusResult } from '../../modbus/pdu/result';
 
 export interface DeviceIdentification {
   /** The last request that was sent. */

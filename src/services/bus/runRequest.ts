@@ -1,8 +1,13 @@
-import { decodeResponse } from '../../modbus/decodeResponse';
-import { BROADCAST_SLAVE_ID } from '../../modbus/limits';
-import { isSameFrame, type EncodedRequest } from '../../modbus/matchResponse';
-import { isReadOnlyRequest } from '../../modbus/request';
-import type { CancelledResult, CancelReason, ModbusResult, SentResult } from '../../modbus/result';
+import { decodeResponse } from '../../modbus/pdu/decodeResponse';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import { isSameFrame, type EncodedRequest } from '../../modbus/pdu/matchResponse';
+import { isReadOnlyRequest } from '../../modbus/pdu/request';
+import type {
+  CancelledResult,
+  CancelReason,
+  ModbusResult,
+  SentResult,
+} from '../../modbus/pdu/result';
 import type { BusLine } from './BusLine';
 
 /** The time that slaves get to carry out a broadcast. */

@@ -1,4 +1,4 @@
-import type { ModbusRequest } from '../../modbus/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import { readDeviceIdentification } from './readDeviceIdentification';
 import type { RequestQueue } from './RequestQueue';

@@ -10,9 +10,9 @@ import {
 } from 'fast-check';
 
 import { replayExchanges } from '../../../test/replayExchanges';
-import { appendCrc } from '../../modbus/crc';
-import { encodeRequest } from '../../modbus/encodeRequest';
-import { formatHex } from '../../models/hex';
+import { appendCrc } from '../../modbus/framing/crc';
+import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { formatHex } from '../../models/text/hex';
 
 const PARAMETERS = { seed: 20270107, numRuns: 400 };
 

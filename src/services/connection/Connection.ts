@@ -11,7 +11,7 @@ import {
   isSameSerialConfig,
   type ControlLines,
   type SerialConfig,
-} from '../../models/serialConfig';
+} from '../../models/schema/serialConfig';
 import type { BleSerial } from '../../platform/BleSerial';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';

@@ -4,7 +4,7 @@ import {
   DEFAULT_SERIAL_CONFIG,
   type ControlLines,
   type SerialConfig,
-} from '../../models/serialConfig';
+} from '../../models/schema/serialConfig';
 import type { TransportErrorCode } from '../../platform/TransportError';
 
 /** After a disconnection the fields still describe the last device, for Reconnect. */

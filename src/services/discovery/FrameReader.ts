@@ -1,5 +1,5 @@
-import { FrameSplitter, type SegmentHandler } from '../../modbus/FrameSplitter';
-import { MAX_FRAME_LENGTH } from '../../modbus/limits';
+import { FrameSplitter, type SegmentHandler } from '../../modbus/framing/FrameSplitter';
+import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
 import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';

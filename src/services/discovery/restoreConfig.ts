@@ -1,4 +1,4 @@
-import { isSameSerialConfig } from '../../models/serialConfig';
+import { isSameSerialConfig } from '../../models/schema/serialConfig';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';
 import type { ConnectionState } from '../connection/connectionState';

@@ -1,5 +1,5 @@
 import type { RegisterReading } from '../../models/monitor/reading';
-import { isNumericRegister, type RegisterDef } from '../../models/register';
+import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import {
   TREND_BUCKET_COUNT,
   TREND_WINDOWS,

@@ -6,10 +6,10 @@ import {
   type Alarm,
 } from '../../models/monitor/alarm';
 import type { RegisterReading } from '../../models/monitor/reading';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
-import { formatValueWithUnit, getQualifiedName } from '../../models/registerDisplay';
-import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
+import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import type { CoreServices } from '../CoreServices';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';

@@ -1,6 +1,6 @@
-import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/readResult';
-import type { ModbusRequest, ReadRequest } from '../../modbus/request';
-import type { FailedResult } from '../../modbus/result';
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import type { ModbusRequest, ReadRequest } from '../../modbus/pdu/request';
+import type { FailedResult } from '../../modbus/pdu/result';
 import {
   countRefusedTrials,
   countResult,
@@ -8,8 +8,8 @@ import {
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
 import { createPolledTables, groupRegistersBySlave } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import type { BusServices } from '../BusServices';
 import type { ThrottledStore } from '../ThrottledStore';
 import { waitForDelay } from '../timers';

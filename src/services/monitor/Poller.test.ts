@@ -1,6 +1,6 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { buildProfile, startPolling } from '../../../test/pollingFixture';
-import { DEFAULT_SERIAL_CONFIG } from '../../models/serialConfig';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 
 function createSensor(options = {}) {
   const slave = createSimpleSlave(1, options);

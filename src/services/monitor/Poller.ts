@@ -1,8 +1,8 @@
-import type { ReadResult } from '../../modbus/readResult';
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import { EMPTY_LINK_STATISTICS, type LinkStatistics } from '../../models/monitor/linkStatistics';
 import { createReading, getReadingKey, type RegisterReading } from '../../models/monitor/reading';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ConnectionState } from '../connection/connectionState';

@@ -1,12 +1,12 @@
-import { wasTransmitted } from '../../modbus/result';
+import { wasTransmitted } from '../../modbus/pdu/result';
 import { getLastGoodReading } from '../../models/monitor/reading';
 import {
   createReadBackRequest,
   createWriteRequest,
   type RegisterWrite,
 } from '../../models/monitor/registerWrite';
-import type { Profile } from '../../models/profile';
-import type { RegisterDef } from '../../models/register';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import type { BusServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
 import type { Poller } from './Poller';

@@ -1,8 +1,8 @@
-import type { AddressRange } from '../../modbus/readPlan';
-import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/readResult';
-import type { ReadRequest } from '../../modbus/request';
+import type { AddressRange } from '../../modbus/pdu/readPlan';
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import type { ReadRequest } from '../../modbus/pdu/request';
 import type { PolledTable, SlaveRegisters } from '../../models/monitor/pollPlan';
-import type { RegisterDef } from '../../models/register';
+import type { RegisterDef } from '../../models/schema/register';
 import type { Clock } from '../../platform/Clock';
 import { locateRefusal } from './locateRefusal';
 import { getRangeKey, TablePlan, type PolledRead } from './TablePlan';

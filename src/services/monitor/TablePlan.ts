@@ -5,8 +5,8 @@ import {
   type AddressRange,
   type PlannedRead,
   type ReadLimits,
-} from '../../modbus/readPlan';
-import type { ReadFunctionCode } from '../../modbus/request';
+} from '../../modbus/pdu/readPlan';
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import type { PolledTable, PolledValue } from '../../models/monitor/pollPlan';
 import type { Refusal } from './locateRefusal';
 

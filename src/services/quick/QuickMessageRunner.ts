@@ -1,12 +1,12 @@
-import { isReadOnlyRequest } from '../../modbus/request';
-import type { CancelReason } from '../../modbus/result';
+import { isReadOnlyRequest } from '../../modbus/pdu/request';
+import type { CancelReason } from '../../modbus/pdu/result';
 import {
   describeQuickRun,
   isFailedResult,
   type QuickRun,
   type StepOutcome,
 } from '../../models/quick/quickRun';
-import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/quickMessage';
+import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/schema/quickMessage';
 import { sendRequest } from '../bus/sendRequest';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';

@@ -1,7 +1,7 @@
-import type { AddressNotation } from '../../models/address';
 import { isSameExceptAlarmLimits } from '../../models/monitor/alarm';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
-import type { Profile } from '../../models/profile';
+import type { Profile } from '../../models/schema/profile';
+import type { AddressNotation } from '../../models/text/address';
 import type { CoreServices } from '../CoreServices';
 import type { Poller } from '../monitor/Poller';
 import { Store } from '../Store';

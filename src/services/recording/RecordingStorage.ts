@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createFileName } from '../../models/fileName';
-import { FORMAT_VERSION } from '../../models/savedData';
+import { FORMAT_VERSION } from '../../models/schema/savedData';
+import { createFileName } from '../../models/text/fileName';
 import { EventEmitter } from '../../platform/EventSource';
 import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';

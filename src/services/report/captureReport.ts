@@ -1,6 +1,6 @@
 import { EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
-import type { Profile } from '../../models/profile';
 import { checkReading, type Report } from '../../models/report/report';
+import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { Poller } from '../monitor/Poller';
 import { EMPTY_READING_ENTRY } from '../monitor/ReadingStore';

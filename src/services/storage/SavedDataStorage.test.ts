@@ -1,6 +1,6 @@
 import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
-import { createProfile } from '../../models/profile';
-import { DEFAULT_SAVED_DATA } from '../../models/savedData';
+import { createProfile } from '../../models/schema/profile';
+import { DEFAULT_SAVED_DATA } from '../../models/schema/savedData';
 import { SavedDataStorage } from './SavedDataStorage';
 
 async function loadStorage(files = new FakeFileStore('documents')) {

@@ -5,7 +5,7 @@ import {
   FORMAT_VERSION,
   savedDataSchema,
   type SavedData,
-} from '../../models/savedData';
+} from '../../models/schema/savedData';
 import type { FileStore } from '../../platform/FileStore';
 import { Store } from '../Store';
 import { DurableFile } from './DurableFile';

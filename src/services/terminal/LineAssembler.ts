@@ -1,4 +1,4 @@
-import { MAX_FRAME_LENGTH } from '../../modbus/limits';
+import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
 import {
   isText,
   TEXT_CHARACTER_SOURCE,

@@ -1,6 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
-import { parseHex } from '../../models/hex';
 import { formatEntryText } from '../../models/terminal/logText';
+import { parseHex } from '../../models/text/hex';
 import { TrafficLog } from './TrafficLog';
 
 const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null } as const;

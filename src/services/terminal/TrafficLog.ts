@@ -1,14 +1,14 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { createNanoEvents } from 'nanoevents';
 
-import { decodeRequest } from '../../modbus/decodeRequest';
-import type { EncodedRequest } from '../../modbus/matchResponse';
-import type { ModbusRequest } from '../../modbus/request';
-import { isUnconfirmed, type ModbusResult } from '../../modbus/result';
-import { describeResponse } from '../../models/describeRequest';
-import { describeResult } from '../../models/describeResult';
-import { DEFAULT_SETTINGS, type Settings } from '../../models/settings';
+import { decodeRequest } from '../../modbus/pdu/decodeRequest';
+import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import { isUnconfirmed, type ModbusResult } from '../../modbus/pdu/result';
+import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import type { LogEntry } from '../../models/terminal/logEntry';
+import { describeResponse } from '../../models/text/describeRequest';
+import { describeResult } from '../../models/text/describeResult';
 import type { Clock } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';

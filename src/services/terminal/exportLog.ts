@@ -1,10 +1,10 @@
-import type { AddressNotation } from '../../models/address';
-import { createFileName } from '../../models/fileName';
-import { formatSerialConfig } from '../../models/serialConfig';
-import { splitIntoChunks } from '../../models/splitIntoChunks';
+import { formatSerialConfig } from '../../models/schema/serialConfig';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
-import { formatDateTime } from '../../models/timeText';
+import type { AddressNotation } from '../../models/text/address';
+import { createFileName } from '../../models/text/fileName';
+import { splitIntoChunks } from '../../models/text/splitIntoChunks';
+import { formatDateTime } from '../../models/text/timeText';
 import type { Platform } from '../../platform/Platform';
 import type { ConnectionState } from '../connection/connectionState';
 import { yieldToEventLoop } from '../timers';

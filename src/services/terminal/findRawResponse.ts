@@ -1,12 +1,12 @@
-import { hasValidCrc } from '../../modbus/crc';
-import { decodeResponse } from '../../modbus/decodeResponse';
+import { hasValidCrc } from '../../modbus/framing/crc';
+import { decodeResponse } from '../../modbus/pdu/decodeResponse';
 import {
   answersRequest,
   countMatchingBytes,
   type EncodedRequest,
-} from '../../modbus/matchResponse';
-import { getResponseLength } from '../../modbus/responseLength';
-import type { ExceptionResult, OkResult } from '../../modbus/result';
+} from '../../modbus/pdu/matchResponse';
+import { getResponseLength } from '../../modbus/pdu/responseLength';
+import type { ExceptionResult, OkResult } from '../../modbus/pdu/result';
 
 /**
  * Looks for the response in the bytes received since a request was sent raw. Returns null if they

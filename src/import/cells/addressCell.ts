@@ -1,0 +1,89 @@
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import { MAX_KEYWORD_LENGTH, replaceFullWidthCharacters } from './cellText';
+import { parseTableName } from './tableCell';
+
+/** The parts of an address as written, before radix and addressing are known. */
+export interface AddressCell {
+  digits: string;
+  /** Written with 0x, x, $, 16# or h. */
+  isMarkedHex: boolean;
+  /** The end of a range or list. */
+  lastDigits?: string;
+  /** From a suffix such as .3, :3 or "bit 3". */
+  bit?: number;
+  /** From a prefix such as 4x or HR. */
+  fc?: ReadFunctionCode;
+}
+
+export interface BitRange {
+  bitOffset: number;
+  bitCount: number;
+}
+
+const PLAIN_PATTERN = /^\d{1,6}$/;
+const GROUPED_PATTERN = /^([1-9]\d{0,2})[,.'’\s](\d{3})$/;
+const TABLE_PREFIX_PATTERN = /^([134]x|hr|ir)[\s:-]?(?=\d)/i;
+/** Captures the hex prefix, the digits and the hex suffix. */
+const NUMBER_SOURCE = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
+const SEPARATOR_SOURCE = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
+/** One number, then either a bit suffix or the other numbers of a range or list. */
+const ADDRESS_PATTERN = new RegExp(
+  `^${NUMBER_SOURCE}(?:(?:[.:]|[ .,]+bit ?)(\\d{1,2})|(?:${SEPARATOR_SOURCE}${NUMBER_SOURCE})+)?$`,
+  'i',
+);
+/** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
+const NUMERIC_TEXT_PATTERN = /\d|^[A-F]{4}H?$/;
+const BIT_RANGE_PATTERN = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
+
+/** Returns null if cell is not an address. */
+export function parseAddressCell(text: string): AddressCell | null {
+  if (PLAIN_PATTERN.test(text)) {
+    return { digits: text, isMarkedHex: false };
+  }
+  if (text.length > MAX_KEYWORD_LENGTH) {
+    return null;
+  }
+  const cell = replaceFullWidthCharacters(text);
+  // 40,001 has a thousands separator, but 100,101 is a list.
+  const [, thousands, units] = GROUPED_PATTERN.exec(cell) ?? [];
+  if (thousands && Number(units) !== Number(thousands) + 1) {
+    return { digits: thousands + units, isMarkedHex: false };
+  }
+  const [prefix = '', tableName = ''] = TABLE_PREFIX_PATTERN.exec(cell) ?? [];
+  const match = ADDRESS_PATTERN.exec(cell.slice(prefix.length).replace(/^'/, ''));
+  if (!match || !NUMERIC_TEXT_PATTERN.test(cell)) {
+    return null;
+  }
+  const [, hexPrefix, digits, hexSuffix, bit, , lastDigits, lastHexSuffix] = match;
+  return {
+    digits,
+    isMarkedHex: Boolean(hexPrefix ?? hexSuffix ?? lastHexSuffix),
+    lastDigits,
+    bit: bit === undefined ? undefined : Number(bit),
+    fc: parseTableName(tableName),
+  };
+}
+
+/** Returns the numbers of the first and last address; NaN for hex digits in a decimal address. */
+export function getAddressNumbers(
+  { digits, lastDigits = digits, isMarkedHex }: AddressCell,
+  isHex: boolean,
+): { first: number; last: number } {
+  const parseDigits = (text: string): number => {
+    if (isHex || isMarkedHex) {
+      return parseInt(text, 16);
+    }
+    return /\D/.test(text) ? NaN : Number(text);
+  };
+  return { first: parseDigits(digits), last: parseDigits(lastDigits) };
+}
+
+/** Parses "3", "bit 3" or "4-7". Returns null for anything else. */
+export function parseBitCell(cell: string): BitRange | null {
+  const match = BIT_RANGE_PATTERN.exec(cell);
+  if (!match) {
+    return null;
+  }
+  const [first, last] = [Number(match[1]), Number(match[2] ?? match[1])];
+  return { bitOffset: Math.min(first, last), bitCount: Math.abs(last - first) + 1 };
+}

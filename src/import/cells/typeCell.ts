@@ -1,0 +1,117 @@
+import type { DataType, WordOrder } from '../../modbus/values/dataTypes';
+import { normalizeKeyword } from './cellText';
+import { parseFullOrder } from './wordOrderCell';
+
+export interface TypeCell {
+  /** int and uint have 16 bits in PLCs and 32 in C, so the rest of the file must decide. */
+  dataType: DataType | 'int' | 'uint';
+  wordOrder?: WordOrder;
+  /** The 8 of string[8]. */
+  textLength?: number;
+  /** The 3 of "bool (bit 3)". */
+  bit?: number;
+}
+
+function createIntegerNames(bitCount: number, prefixes: string[]): string[] {
+  return prefixes.flatMap((prefix) => [
+    `${prefix}${bitCount}`,
+    `${prefix}${bitCount}t`,
+    `${prefix}${bitCount}bit`,
+    `${prefix}${bitCount}bitint`,
+    `${bitCount}${prefix}`,
+    `${bitCount}bit${prefix}`,
+  ]);
+}
+
+function createUnsignedNames(bitCount: number): string[] {
+  const prefixes = ['u', 'ui', 'uint', 'unsigned', 'unsignedint'];
+  const bitPatternPrefixes = ['enum', 'bitfield', 'bitmap', 'bitmask', 'flags', 'acc'];
+  return [`int${bitCount}u`, ...createIntegerNames(bitCount, [...prefixes, ...bitPatternPrefixes])];
+}
+
+function createSignedNames(bitCount: number): string[] {
+  const prefixes = ['s', 'i', 'si', 'int', 'sint', 'signed', 'signedint'];
+  return [`int${bitCount}s`, ...createIntegerNames(bitCount, prefixes)];
+}
+
+const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
+  ['bool', ['bool', 'boolean', 'bit']],
+  ['uint', ['uint', 'unsigned', 'unsignedint']],
+  ['int', ['int', 'signed', 'signedint']],
+  [
+    'uint16',
+    ['word', 'wort', 'mot', 'uword', 'ushort', 'unsignedshort', ...createUnsignedNames(16)],
+  ],
+  ['int16', ['short', 'sword', 'signedshort', 'signedword', ...createSignedNames(16)]],
+  ['uint32', ['dword', 'udword', 'udint', 'ulong', 'unsignedlong', ...createUnsignedNames(32)]],
+  ['int32', ['dint', 'sdword', 'long', 'signedlong', ...createSignedNames(32)]],
+  ['uint64', ['qword', 'uqword', 'lword', 'ulint', 'ulonglong', ...createUnsignedNames(64)]],
+  ['int64', ['lint', 'sqword', 'llong', 'longlong', ...createSignedNames(64)]],
+  [
+    'float32',
+    ['float', 'float32', '32bitfloat', 'f32', 'fp32', 'real', 'real32', 'flottant', 'single'],
+  ],
+  ['float64', ['double', 'float64', '64bitfloat', 'f64', 'fp64', 'lreal', 'real64']],
+];
+
+const TYPES_BY_NAME = new Map(
+  TYPE_NAMES.flatMap(([dataType, names]) => names.map((name) => [name, dataType] as const)),
+);
+
+/** The suffixes of ioBroker (floatsw) and ESPHome (U_DWORD_R). */
+const ORDERS_BY_SUFFIX: Partial<Record<string, WordOrder>> = {
+  be: 'AB_CD',
+  le: 'DC_BA',
+  sw: 'CD_AB',
+  sb: 'BA_DC',
+  r: 'CD_AB',
+};
+
+const SUFFIX_PATTERN = /^(.+?)(be|le|sw|sb|r|abcd|cdab|badc|dcba)$/;
+const TEXT_PATTERN = /^(?:utf8|string|str|ascii|char|text)(\d*)$/;
+const REGISTER_BIT_PATTERN = /^bool(?:ean)?bit(\d\d?)$/;
+const BYTE_PATTERN = /^((u|s|i|u?int)8|s?byte$|u?sint$)/;
+/** An array, such as INT[16], which must not be taken for int16. */
+const ARRAY_PATTERN = /\[\d+\]/;
+
+/** Maps spellings to those of TYPE_NAMES: "Entier non signé 16 bits" is "uint16bit", and "IEEE 754 floating point" is "float". */
+function normalizeTypeName(cell: string): string {
+  return normalizeKeyword(cell)
+    .replace(/integer|entier/, 'int')
+    .replace(/^intnonsigne/, 'uint')
+    .replace(/^intsigne(?!d)/, 'int')
+    .replace(/(\d)bits(?!ign)/, '$1bit')
+    .replace(/ieee(754)?|ingpoint/g, '');
+}
+
+export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is 'int' | 'uint' {
+  return dataType === 'int' || dataType === 'uint';
+}
+
+/** Returns null for a name that is not known. */
+export function parseTypeCell(cell: string): TypeCell | null {
+  const keyword = normalizeTypeName(cell);
+  const textMatch = TEXT_PATTERN.exec(keyword);
+  if (textMatch) {
+    return { dataType: 'string', textLength: Number(textMatch[1]) || undefined };
+  }
+  const [, bit] = REGISTER_BIT_PATTERN.exec(keyword) ?? [];
+  if (bit) {
+    return { dataType: 'bool', bit: Number(bit) };
+  }
+  const [, name = keyword, suffix] = TYPES_BY_NAME.has(keyword)
+    ? []
+    : (SUFFIX_PATTERN.exec(keyword) ?? []);
+  const dataType = TYPES_BY_NAME.get(name);
+  if (dataType === undefined || ARRAY_PATTERN.test(cell)) {
+    return null;
+  }
+  return suffix
+    ? { dataType, wordOrder: ORDERS_BY_SUFFIX[suffix] ?? parseFullOrder(suffix) }
+    : { dataType };
+}
+
+/** Also true for 8-bit types, which parseTypeCell leaves to the user: a file rarely says which byte. */
+export function isTypeName(cell: string): boolean {
+  return parseTypeCell(cell) !== null || BYTE_PATTERN.test(normalizeKeyword(cell));
+}

@@ -1,0 +1,44 @@
+import { describeSchemaError, isJsonObject, type JsonObject } from '../models/schema/json';
+import { profileSchema, type Profile } from '../models/schema/profile';
+import { findVersionError, FORMAT_VERSION } from '../models/schema/savedData';
+import type { ParseResult } from '../models/text/parseResult';
+import { getRowId, validateRegister, type ImportSource } from './importSource';
+import { createJsonSource } from './jsonSource';
+
+/** Writes one register a line, which keeps a full profile far below the import size limit. */
+export function formatProfileJson({ registers, ...fields }: Profile): string {
+  const fieldLines = Object.entries({ version: FORMAT_VERSION, ...fields }).map(
+    ([key, value]) => `  "${key}": ${JSON.stringify(value)},\n`,
+  );
+  const registerLines = registers.map((register) => `\n    ${JSON.stringify(register)}`);
+  return `{\n${fieldLines.join('')}  "registers": [${registerLines.join(',')}\n  ]\n}\n`;
+}
+
+function hasDistinctIds(items: unknown): boolean {
+  return (
+    Array.isArray(items) &&
+    new Set(items.filter(isJsonObject).map(({ id }) => id)).size === items.length
+  );
+}
+
+export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
+  const error = findVersionError(file);
+  if (error) {
+    return { error };
+  }
+  const result = profileSchema.safeParse({
+    id: 'import',
+    createdAt: 0,
+    updatedAt: 0,
+    ...file,
+    registers: [],
+  });
+  if (!result.success) {
+    return { error: `This profile is not valid. ${describeSchemaError(result.error)}` };
+  }
+  // Copying a line in a text editor repeats its id.
+  const keepsIds = hasDistinctIds(file.registers);
+  return createJsonSource(result.data, file.registers, (item, line) =>
+    validateRegister({ ...item, id: (keepsIds && item.id) || getRowId(line) }),
+  );
+}

@@ -1,0 +1,100 @@
+import * as fc from 'fast-check';
+
+import { importText } from '../../test/importText';
+import { loadTemplates } from '../devices/templates';
+import { DATA_TYPES, WORD_ORDERS } from '../modbus/values/dataTypes';
+import { createRegister, registerSchema } from '../models/schema/register';
+import { formatProfileCsv } from './profileCsv';
+import { formatProfileJson } from './profileJson';
+
+const PROFILES = loadTemplates().map(({ profile }) => profile);
+
+function removeIds(registers) {
+  return registers.map((register) => ({ ...register, id: '' }));
+}
+
+describe('JSON', () => {
+  it.each(PROFILES)('imports $name back identically', (profile) => {
+    const imported = importText(formatProfileJson(profile));
+    expect({ ...imported.profile, registers: imported.registers }).toEqual(profile);
+  });
+
+  it('gives new IDs to registers that share one', () => {
+    const register = createRegister({ id: 'a' });
+    const text = formatProfileJson({ ...PROFILES[0], registers: [register, register] });
+    expect(importText(text).registers).toMatchObject([{ id: 'row-1' }, { id: 'row-2' }]);
+  });
+
+  it('refuses a later format version', () => {
+    expect(() => importText('{"version": 2, "registers": []}')).toThrow('format version 2');
+  });
+});
+
+describe('CSV', () => {
+  it.each(PROFILES)('imports $name back to the same registers', ({ registers }) => {
+    expect(removeIds(importText(formatProfileCsv(registers)).registers)).toEqual(
+      removeIds(registers),
+    );
+  });
+
+  it.each(['=SUM(A1)', '+24 V', '-5 V', '@home', "'quoted'"])(
+    'keeps the label %s as text',
+    (label) => {
+      const text = formatProfileCsv([createRegister({ id: 'a', label })]);
+      expect(text).toContain(`,'${label},`);
+      expect(importText(text).registers[0].label).toBe(label);
+    },
+  );
+
+  it('imports any valid registers back unchanged', () => {
+    const text = fc.oneof(
+      fc.string(),
+      fc.string({ unit: 'grapheme', maxLength: 4 }),
+      fc.constantFrom(
+        '-',
+        'n/a',
+        '0.1V',
+        '# 1',
+        'a\nb',
+        '0=a; 1=b',
+        'Address',
+        'Coil',
+        'u16',
+        'a;1;b',
+      ),
+    );
+    const number = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
+    const bitField = fc.record({ bitOffset: fc.nat(15), bitCount: fc.integer({ min: 1, max: 8 }) });
+    const fields = fc.record({
+      label: text,
+      fc: fc.constantFrom(1, 2, 3, 3, 4),
+      address: fc.nat(65535),
+      dataType: fc.constantFrom(...DATA_TYPES),
+      wordOrder: fc.constantFrom(...WORD_ORDERS),
+      scale: fc.oneof(number, fc.constantFrom(1, -1, 10, 1.234)),
+      offset: number,
+      unit: text,
+      slaveId: fc.option(fc.integer({ min: 1, max: 255 })),
+      valueLabels: fc.dictionary(fc.integer().map(String), text, { maxKeys: 3 }),
+      isWritable: fc.boolean(),
+      writeFc: fc.constantFrom(null, null, 5, 6, 16),
+      minValue: fc.option(number),
+      alarmHigh: fc.option(number),
+    });
+    const register = fc
+      .tuple(fields, fc.oneof(fc.constant({}), bitField))
+      .map(([base, bits]) => {
+        const registerCount = base.dataType === 'string' ? 4 : null;
+        return registerSchema.safeParse({ id: 'a', ...base, ...bits, registerCount }).data;
+      })
+      .filter(Boolean);
+    fc.assert(
+      fc.property(fc.array(register, { minLength: 1 }), (registers) => {
+        expect(removeIds(importText(formatProfileCsv(registers)).registers)).toEqual(
+          removeIds(registers),
+        );
+      }),
+      { numRuns: 200 },
+    );
+  });
+});

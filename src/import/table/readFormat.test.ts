@@ -1,0 +1,151 @@
+import { importRow, importText } from '../../../test/importText';
+
+const CHOICES = { addressing: 'zero-based', fc: 3, wordOrder: 'AB_CD' };
+
+describe('types', () => {
+  it.each([
+    ['U16', 'uint16'],
+    ['Word', 'uint16'],
+    ['16-bit unsigned integer', 'uint16'],
+    ['SHORT', 'int16'],
+    ['INT32U', 'uint32'],
+    ['int32_t', 'int32'],
+    ['IEEE 754 float', 'float32'],
+    ['LREAL', 'float64'],
+  ])('reads %s as %s', (Type, dataType) => {
+    expect(importRow({ Type }, CHOICES).dataType).toBe(dataType);
+  });
+
+  it.each(['2', 'byte', 'BCD', 'INT', 'INT[16]', 'constructor'])(
+    'never gives %s the type chosen for rows without one',
+    (Type) => {
+      expect(importRow({ Type }, { dataType: 'uint16' }).missingChoice).toBe('typeMeanings');
+    },
+  );
+
+  it('applies the meaning that the user gives a vendor code', () => {
+    const typeMeanings = new Map([['2', { dataType: 'int16', scale: 0.1 }]]);
+    expect(importRow({ Type: '2' }, { typeMeanings })).toMatchObject({
+      dataType: 'int16',
+      scale: 0.1,
+    });
+  });
+
+  it('asks for the type of a row without one', () => {
+    expect(importRow({ Type: '' }).missingChoice).toBe('dataType');
+  });
+
+  it.each([{ Min: '-999' }, { Range: '-40~85' }, { Signed: 'yes' }])(
+    'makes the chosen type signed for %j',
+    (cells) => {
+      expect(importRow({ Type: '', ...cells }, { dataType: 'uint16' }).dataType).toBe('int16');
+    },
+  );
+
+  it('skips a row whose length contradicts the chosen type', () => {
+    expect(importRow({ Type: '', Words: '2' }, { dataType: 'uint16' }).reason).toBe(
+      'It covers 2 registers, but uint16 takes 1',
+    );
+  });
+
+  it('skips a row that would overlap the next with the chosen type', () => {
+    const { skippedRows } = importText('10;Flow\n11;Level', { ...CHOICES, dataType: 'float32' });
+    expect(skippedRows).toMatchObject([
+      { line: 1, reason: 'As float32, it would overlap the next row' },
+    ]);
+  });
+
+  it.each([
+    ['an address range', 'Name,Address,Type\nA,0x011A~011B,UINT', 'uint32'],
+    ['the next address', 'Name,Address,Type\nA,10,UINT\nB,11,UINT', 'uint16'],
+    ['PLC type names', 'Name,Address,Type\nA,10,INT\nB,20,REAL', 'int16'],
+    ['a size in bytes', 'Name,Address,Type,Size\nA,10,INT,2\nB,20,float,4', 'int16'],
+  ])('infers the width of INT from %s', (_, text, dataType) => {
+    expect(importText(text, CHOICES).registers[0].dataType).toBe(dataType);
+  });
+
+  it.each([
+    [18, 8],
+    [14, 4],
+  ])('reads string[8] at 10, before a row at %d, as %d registers', (nextAddress, count) => {
+    const text = `Name,Address,Type\nModel,10,string[8]\nFlow,${nextAddress},u16`;
+    expect(importText(text, CHOICES).registers[0].registerCount).toBe(count);
+  });
+
+  it('asks what the length of a string without a next row counts', () => {
+    expect(importRow({ Type: 'string[8]' }).missingChoice).toBe('textLengthUnit');
+  });
+});
+
+describe('bits', () => {
+  it.each([
+    [{ Address: '100.3', Type: 'bool' }, 3, 1],
+    [{ Type: 'bool (bit 5)' }, 5, 1],
+    [{ Bit: '4-7' }, 4, 4],
+    [{ Bit: '2.0' }, 2, 1],
+  ])('reads %j as a bit field', (cells, bitOffset, bitCount) => {
+    expect(importRow(cells)).toMatchObject({ dataType: 'uint16', bitOffset, bitCount });
+  });
+
+  it('skips flags that share a register and name no bit', () => {
+    expect(importText('Name,Address,Type\nRun,5,bit\nFault,5,bit', CHOICES).registers).toEqual([]);
+  });
+});
+
+describe('word order', () => {
+  it.each([
+    [{ Type: 'floatbe' }, 'AB_CD'],
+    [{ Type: 'uint32sw' }, 'CD_AB'],
+    [{ Type: 'Float (CD AB)' }, 'CD_AB'],
+    [{ Type: 'u32', 'Byte order': 'DCBA' }, 'DC_BA'],
+    [{ Type: 'u32', 'Word order': 'little', 'Byte order': 'big' }, 'CD_AB'],
+    [{ Type: 'u32', 'Word swap': 'yes' }, 'CD_AB'],
+    [{ Type: 'u16' }, 'AB_CD'],
+  ])('prefers %j to the choice', (cells, wordOrder) => {
+    expect(importRow(cells, { wordOrder: 'BA_DC' }).wordOrder).toBe(wordOrder);
+  });
+
+  it.each([{ Type: 'float' }, { Type: 'float', Endianness: 'little' }])(
+    'is asked for %j',
+    (cells) => {
+      expect(importRow(cells).missingChoice).toBe('wordOrder');
+    },
+  );
+});
+
+describe('signs', () => {
+  it.each([
+    [{ Type: '16-bit signed' }, 'int16'],
+    [{ Type: 'Word', Sign: 'signed' }, 'int16'],
+    [{ Type: 'Word', Sign: 'unsigned' }, 'uint16'],
+    [{ Type: 'Word', Min: '-40' }, 'int16'],
+    [{ Type: 'Word', Min: '-40', 'Value offset': '-40' }, 'uint16'],
+  ])('reads %j as %s', (cells, dataType) => {
+    expect(importRow(cells).dataType).toBe(dataType);
+  });
+});
+
+describe('bit rows', () => {
+  const choices = { addressing: 'zero-based', fc: 3 };
+
+  it('gives a bit without an address the register above it', () => {
+    const text = 'Address,Table,Bit,Name,Type\n100,input,,Status,uint32sw\n,,17,Fault,bit';
+    expect(importText(text, choices).registers[1]).toMatchObject({
+      fc: 4,
+      address: 100,
+      dataType: 'uint32',
+      wordOrder: 'CD_AB',
+      bitOffset: 17,
+      bitCount: 1,
+    });
+  });
+
+  it.each([
+    ['Bit 3: Run', 3, 1],
+    ['Hour (high byte)', 8, 8],
+    ['High byte hour and low byte minute', null, null],
+  ])('reads the bits of %s in a shared register', (label, bitOffset, bitCount) => {
+    const text = `Address,Name,Type\n5,Status,u16\n5,${label},u16`;
+    expect(importText(text, choices).registers[1]).toMatchObject({ bitOffset, bitCount });
+  });
+});

@@ -1,0 +1,111 @@
+import { importRow, importText } from '../../../test/importText';
+
+describe('addresses', () => {
+  it.each([
+    ['40001', 'zero-based', 3, 40001],
+    ['40001', 'one-based', 3, 40000],
+    ['40001', 'modicon', 3, 0],
+    ['30,011', 'modicon', 4, 10],
+    ['465536', 'modicon', 3, 65535],
+    ['10001', 'modicon', 2, 0],
+    ['3x0011', 'modicon', 4, 10],
+    ['0x001F', 'zero-based', 3, 31],
+    ['0100H', 'zero-based', 3, 256],
+    ['１００', 'zero-based', 3, 100],
+    ['100.0', 'zero-based', 3, 100],
+  ])('reads %s as %s', (Address, addressing, fc, address) => {
+    expect(importRow({ Address }, { addressing })).toMatchObject({ fc, address, bitOffset: null });
+  });
+
+  it.each(['40001', '501', '0x0100'])('asks for the addressing of %s', (address) => {
+    const text = `Name,Address,Type\nFlow,${address},u16`;
+    expect(importText(text, { fc: 3 }).skippedRows[0].missingChoice).toBe('addressing');
+  });
+
+  it.each([
+    ['an address of 0', 'Name,Address\nFlow,7\nLevel,0'],
+    ['its header', 'Name,Address (1-based)\nFlow,8'],
+    ['six-digit references', 'Name,Address\nFlow,400008'],
+    ['a register number beside the address', 'Name,Register,Address\nFlow,8,7'],
+  ])('infers the addressing from %s', (_, text) => {
+    expect(importText(text, { fc: 3, dataType: 'uint16' }).registers[0].address).toBe(7);
+  });
+
+  it.each(['0010', '001A'])('asks whether %s is hex', (Address) => {
+    expect(importRow({ Address }).missingChoice).toBe('radix');
+  });
+
+  it('reads bare digits as hex under a header that says so', () => {
+    const text = 'Name,Address (hex),Type\nFlow,0010,u16\nLevel,0000,u16';
+    expect(importText(text, { fc: 3 }).registers[0].address).toBe(16);
+  });
+
+  it.each([
+    [{ Address: '0' }, 'one-based', 'outside 0 to 65535'],
+    [{ Address: '65536' }, 'zero-based', 'outside 0 to 65535'],
+    [{ Address: '501' }, 'modicon', 'not a Modicon reference'],
+    [{ Address: '32600', Table: 'Holding' }, 'modicon', 'the row says holding register'],
+  ])('skips %j as %s', (cells, addressing, reason) => {
+    expect(importRow(cells, { addressing }).reason).toContain(reason);
+  });
+
+  it('reads a coil reference that lost its leading zeros', () => {
+    expect(importRow({ Address: '5', Type: 'Boolean' }, { addressing: 'modicon' })).toMatchObject({
+      fc: 1,
+      address: 4,
+    });
+  });
+});
+
+describe('tables', () => {
+  it.each([
+    [{ 'Function code': '0x04' }, 4],
+    [{ FC: '02' }, 2],
+    [{ Function: 'Read Input Registers (04)' }, 4],
+    [{ 'Register type': 'MODBUS_INPUT_REGISTER' }, 4],
+    [{ Table: '3x' }, 4],
+    [{ Area: 'Coil' }, 1],
+  ])('prefers %j to the choice', (cells, fc) => {
+    expect(importRow(cells).fc).toBe(fc);
+  });
+
+  it('skips a register type of 4, which could be FC04 or 4x', () => {
+    expect(importRow({ 'Register type': '4' }).reason).toBe('The table “4” is not understood');
+  });
+
+  it('follows the section titles', () => {
+    const text = 'Name,Address,Type\nInput registers\nFlow,0,u16\nHolding registers\nMode,0,u16';
+    expect(importText(text).registers).toMatchObject([{ fc: 4 }, { fc: 3 }]);
+  });
+
+  it.each([
+    ['input-registers.tsv', 4],
+    ['input.csv', undefined],
+  ])('infers from the file name %s the table %s', (fileName, fc) => {
+    expect(importText('Name,Address,Type\nFlow,0,u16', {}, fileName).registers[0]?.fc).toBe(fc);
+  });
+});
+
+describe('access', () => {
+  it.each([
+    [{}, false],
+    [{ Access: 'R/W' }, true],
+    [{ Access: 'R/-' }, false],
+    [{ Access: '1' }, false],
+    [{ Writable: 'yes' }, true],
+    [{ 'Read only': 'yes' }, false],
+    [{ FC: '03/06/16' }, true],
+    [{ FC: '03/06', Access: 'RO' }, false],
+    [{ FC: '4', Access: 'RW' }, false],
+    [{ Measure: 'W' }, false],
+  ])('with %j, isWritable is %s', (cells, isWritable) => {
+    expect(importRow(cells).isWritable).toBe(isWritable);
+  });
+
+  it.each([
+    ['1', { minValue: 5, maxValue: 300 }],
+    ['0.1', { minValue: null, maxValue: null }],
+  ])('keeps write limits only where raw and scaled agree: scale %s', (Scale, expected) => {
+    expect(importRow({ Access: 'RW', Min: '5', Max: '300', Scale })).toMatchObject(expected);
+  });
+});

@@ -1,0 +1,132 @@
+import { importRow, importText } from '../../../test/importText';
+
+describe('scales', () => {
+  it.each([
+    [{ Scale: '0,001' }, 0.001],
+    [{ Scale: '1/10' }, 0.1],
+    [{ Scale: '÷100' }, 0.01],
+    [{ Scale: 'x0.1' }, 0.1],
+    [{ Scale: '1E-03' }, 0.001],
+    [{ Scale: '10^-2' }, 0.01],
+    [{ Scale: '10⁻²' }, 0.01],
+    [{ Scale: 'value / 100' }, 0.01],
+    [{ Scale: 'div 10' }, 0.1],
+    [{ Conversion: 'raw*10' }, 10],
+    [{ Format: 'FIX2' }, 0.01],
+    [{ Resolution: '0.1 V/bit', Unit: 'V' }, 0.1],
+    [{ Resolution: '1 LSB corresponds to 0.1V' }, 0.1],
+    [{ Scale: '0.1', Unit: 'V x10' }, 0.1],
+    [{ Scale: '-' }, 1],
+    [{ Multiplier: '10' }, 10],
+    [{ 'Division factor': '10' }, 0.1],
+    [{ Resolution: '0.1 V' }, 0.1],
+    [{ Scale: '0.1', Unit: '0.1V' }, 0.1],
+  ])('reads %j as %d', (cells, scale) => {
+    expect(importRow(cells).scale).toBe(scale);
+  });
+
+  it.each([{ Scale: '10' }, { Gain: '*10' }, { SF: '-1' }, { Decimals: '1' }, { Unit: 'V x 10' }])(
+    'asks what %j does',
+    (cells) => {
+      expect(importRow(cells).missingChoice).toBe('scaleMode');
+    },
+  );
+
+  it.each([
+    ['10', 'multiply', 10],
+    ['-10', 'divide', -0.1],
+    ['1/10', 'divide', 0.1],
+    ['-2', 'exponent', 0.01],
+    ['1', 'decimals', 0.1],
+    ['10', 'ignore', 1],
+  ])('reads %s with %s as %d', (Scale, scaleMode, scale) => {
+    expect(importRow({ Scale }, { scaleMode }).scale).toBe(scale);
+  });
+
+  it.each([
+    ['1.000', '0,1', 1000],
+    ['1,000', '0,100', 1],
+    ['1,000', '0.1', 1000],
+  ])('reads %s beside %s as %d', (cell, otherCell, scale) => {
+    const text = `Name;Address;Type;Multiplier\nA;0;u16;${cell}\nB;1;u16;${otherCell}`;
+    expect(importText(text, { fc: 3 }).registers[0].scale).toBe(scale);
+  });
+
+  it.each([
+    [{ Multiplier: '1,000' }, 'The scale “1,000” could be 1 or 1000'],
+    [{ Scaling: 'Linear' }, 'The scale “Linear” is not a number'],
+    [{ Multiplier: '0' }, 'The scale cannot be “0”'],
+    [{ Scale: '0.1', Unit: '0.01A' }, 'The scale is 0.1, but the unit says 0.01'],
+    [{ Unit: 'steps of 0.1 V' }, 'The scale “steps of 0.1 V” is not a number'],
+    [{ Unit: '1 step is 0.1V' }, 'The scale “1 step is 0.1V” is not a number'],
+    [{ Multiplier: '1', Unit: 'V x10' }, 'The scale “x10” could multiply or divide'],
+    [{ Formula: 'x*x' }, 'It needs a further calculation, “x*x”'],
+    [{ Offset: 'low' }, 'The offset “low” is not a number'],
+  ])('skips %j', (cells, reason) => {
+    expect(importRow(cells).reason).toBe(reason);
+  });
+});
+
+describe('remarks', () => {
+  it.each([
+    [{ Name: 'Voltage (0.1V)' }, 0.1],
+    [{ Notes: 'Unit: 0.01Hz' }, 0.01],
+    [{ Notes: '1 = 0.1 V' }, 0.1],
+    [{ Notes: 'Please divide by 100' }, 0.01],
+    [{ Notes: 'In tenths of a degree' }, 0.1],
+  ])('reads the scale of %j as %d', (cells, scale) => {
+    expect(importRow(cells).scale).toBe(scale);
+  });
+
+  it.each([
+    'Terminal X10',
+    'Write 0x10',
+    'Default 0.1',
+    'Range (0.1-10)',
+    '20 mA / 10 V',
+    '0: 1 kWh 1: (0.1 kWh)',
+  ])('finds no scale in %s', (Notes) => {
+    expect(importRow({ Notes }).scale).toBe(1);
+  });
+
+  it('asks what x10 in a label does', () => {
+    expect(importRow({ Name: 'Temperature x10' }).missingChoice).toBe('scaleMode');
+  });
+
+  it('ignores a remark if the user chooses no scale column', () => {
+    expect(importRow({ Name: 'Voltage (0.1V)' }, { columns: { scale: null } }).scale).toBe(1);
+  });
+});
+
+describe('units', () => {
+  it.each([
+    ['0.1V', 0.1, 'V'],
+    ['0,01 kWh', 0.01, 'kWh'],
+    ['0.1*V', 0.1, 'V'],
+    ['10 min', 10, 'min'],
+    ['1/10 °C', 0.1, '°C'],
+    ['Hz/100', 0.01, 'Hz'],
+    ['m3/10', 0.1, 'm3'],
+    ['A (x0.1)', 0.1, 'A'],
+    ['1/min', 1, '1/min'],
+    ['4-20mA', 1, '4-20mA'],
+    ['m3/h', 1, 'm3/h'],
+  ])('reads %s as %d %s', (Unit, scale, unit) => {
+    expect(importRow({ Unit })).toMatchObject({ scale, unit });
+  });
+
+  it.each(['0=Off;1=On', '0 - Off; 1 - On', '0: Off 1: On', '{"0": "Off", "0x1": "On"}'])(
+    'reads %s as value labels',
+    (Unit) => {
+      expect(importRow({ Unit })).toMatchObject({
+        scale: 1,
+        unit: '',
+        valueLabels: { 0: 'Off', 1: 'On' },
+      });
+    },
+  );
+
+  it('does not read the names of bits as value labels', () => {
+    expect(importRow({ Values: 'Bit 0: Run, Bit 1: Fault' }).valueLabels).toEqual({});
+  });
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { writeFormatSchema } from '../builder/writeValues';
+import { parseHex } from '../text/hex';
+import { LINE_ENDING_TEXT, lineEndingSchema } from './lineEnding';
+import { modbusRequestSchema } from './modbusRequest';
+import { createIntegerSchema, type Range } from './range';
+
+export const STEP_DELAY_RANGE_MS: Range = { min: 0, max: 60000 };
+
+const quickStepSchema = z
+  .object({
+    payloadHex: z
+      .string()
+      .refine((text) => parseHex(text) !== null, { error: 'Invalid hex' })
+      .nullable(),
+    text: z.string().nullable(),
+    modbus: modbusRequestSchema.nullable(),
+    /** Counted from the transmission of this step. */
+    delayAfterMs: createIntegerSchema(STEP_DELAY_RANGE_MS),
+    lineEnding: lineEndingSchema.default('none'),
+    /** How the editor shows the values of modbus. It has no effect on the frame. */
+    writeFormat: writeFormatSchema.optional(),
+  })
+  .refine(
+    ({ payloadHex, text, modbus }) =>
+      [payloadHex, text, modbus].filter((payload) => payload !== null).length === 1,
+    {
+      error: 'A step needs exactly one of payloadHex, text and modbus',
+    },
+  );
+export type QuickStep = z.infer<typeof quickStepSchema>;
+
+export const quickMessageSchema = z
+  .object({
+    id: z.string().min(1),
+    name: z.string(),
+    kind: z.enum(['raw', 'modbus']),
+    steps: z.array(quickStepSchema).min(1),
+    order: z.number().int(),
+  })
+  .refine(
+    ({ kind, steps }) => steps.every(({ modbus }) => (modbus !== null) === (kind === 'modbus')),
+    { error: 'A step does not match the kind of its message' },
+  );
+export type QuickMessage = z.infer<typeof quickMessageSchema>;
+
+/** Returns the bytes of a raw step: its hex or UTF-8 payload, then its line ending. */
+export function encodeRawStep({ payloadHex, text, lineEnding }: QuickStep): Uint8Array {
+  const textBytes = new TextEncoder().encode((text ?? '') + LINE_ENDING_TEXT[lineEnding]);
+  return Uint8Array.from([...(parseHex(payloadHex ?? '') ?? []), ...textBytes]);
+}

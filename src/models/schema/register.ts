@@ -1,0 +1,155 @@
+import { z } from 'zod';
+
+import {
+  ADDRESS_COUNT,
+  MAX_ADDRESS,
+  MAX_READ_REGISTER_COUNT,
+  MAX_RESERVED_SLAVE_ID,
+  MIN_SLAVE_ID,
+} from '../../modbus/pdu/limits';
+import {
+  isBitFunctionCode,
+  READ_FUNCTION_CODES,
+  WRITE_FUNCTION_CODES,
+} from '../../modbus/pdu/request';
+import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { createIntegerSchema, type Range } from './range';
+
+export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
+export const REGISTER_COUNT_RANGE: Range = { min: 1, max: MAX_READ_REGISTER_COUNT };
+export const BIT_OFFSET_RANGE: Range = { min: 0, max: 63 };
+export const BIT_COUNT_RANGE: Range = { min: 1, max: 64 };
+
+/** Stored data may hold a reserved ID whatever the settings allow in forms. */
+export const storedSlaveIdSchema = createIntegerSchema({
+  min: MIN_SLAVE_ID,
+  max: MAX_RESERVED_SLAVE_ID,
+});
+
+const optionalLimitSchema = z.number().nullable().default(null);
+
+const registerFieldsSchema = z.object({
+  id: z.string().min(1),
+  label: z.string(),
+  fc: z.literal(READ_FUNCTION_CODES),
+  address: createIntegerSchema(ADDRESS_RANGE),
+  dataType: z.enum(DATA_TYPES),
+  wordOrder: z.enum(WORD_ORDERS),
+  scale: z.number(),
+  offset: z.number(),
+  unit: z.string(),
+  /** null: the profile's slave ID. */
+  slaveId: storedSlaveIdSchema.nullable().default(null),
+  /** The length of a string; null for other types. */
+  registerCount: createIntegerSchema(REGISTER_COUNT_RANGE).nullable().default(null),
+  /** A bit field of an integer; bit 0 is the least significant. Both are null or neither is. */
+  bitOffset: createIntegerSchema(BIT_OFFSET_RANGE).nullable().default(null),
+  bitCount: createIntegerSchema(BIT_COUNT_RANGE).nullable().default(null),
+  /** Keyed by the decimal raw value: after the bit field, before scale and offset. */
+  valueLabels: z.record(z.string(), z.string()).default({}),
+  isWritable: z.boolean().default(false),
+  /** null: FC05 for a coil, FC06 for one register, FC16 for several. */
+  writeFc: z.literal(WRITE_FUNCTION_CODES).nullable().default(null),
+  /** The write limits and alarm limits are scaled values. */
+  minValue: optionalLimitSchema,
+  maxValue: optionalLimitSchema,
+  alarmLow: optionalLimitSchema,
+  alarmHigh: optionalLimitSchema,
+});
+export type RegisterDef = z.infer<typeof registerFieldsSchema>;
+export type ValueLabels = RegisterDef['valueLabels'];
+
+export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
+  return dataType !== 'bool' && dataType !== 'string';
+}
+
+export function supportsBitField({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
+  return dataType.includes('int');
+}
+
+function hasValidBitField(register: RegisterDef): boolean {
+  const { bitOffset, bitCount } = register;
+  if (bitOffset === null || bitCount === null) {
+    return bitOffset === bitCount;
+  }
+  return supportsBitField(register) && bitOffset + bitCount <= 16 * getRegisterCount(register);
+}
+
+function hasValidWriteFc(register: RegisterDef): boolean {
+  const { fc, writeFc } = register;
+  if (writeFc === null) {
+    return true;
+  }
+  return (
+    isBitFunctionCode(writeFc) === isBitFunctionCode(fc) &&
+    (writeFc !== 6 || getRegisterCount(register) === 1)
+  );
+}
+
+function isAscending(low: number | null, high: number | null): boolean {
+  return low === null || high === null || low <= high;
+}
+
+/** True for coils and whole numeric holding registers. Bit fields and text are read-only. */
+export function supportsWriting(
+  register: Pick<RegisterDef, 'fc' | 'dataType' | 'bitOffset'>,
+): boolean {
+  return (
+    (register.fc === 1 || register.fc === 3) &&
+    register.dataType !== 'string' &&
+    register.bitOffset === null
+  );
+}
+
+/** The messages are shown to the user, at the field that path names. */
+export const registerSchema = registerFieldsSchema
+  .refine((register) => register.address + getRegisterCount(register) <= ADDRESS_COUNT, {
+    path: ['address'],
+    error: `This type would run past the last address, ${MAX_ADDRESS}`,
+  })
+  .refine((register) => !isBitFunctionCode(register.fc) || register.dataType === 'bool', {
+    path: ['dataType'],
+    error: 'Coils and discrete inputs can only be bool',
+  })
+  .refine((register) => register.dataType !== 'string' || register.registerCount !== null, {
+    path: ['registerCount'],
+    error: 'Text needs a length in registers',
+  })
+  .refine((register) => register.scale !== 0, { path: ['scale'], error: 'The scale cannot be 0' })
+  .refine(hasValidBitField, {
+    path: ['bitCount'],
+    error: 'The bits must lie inside an integer value',
+  })
+  .refine((register) => !register.isWritable || supportsWriting(register), {
+    path: ['isWritable'],
+    error: 'Only coils and whole numeric holding registers can be written',
+  })
+  .refine(hasValidWriteFc, {
+    path: ['writeFc'],
+    error: 'This function code cannot write this type',
+  })
+  .refine((register) => isAscending(register.minValue, register.maxValue), {
+    path: ['maxValue'],
+    error: 'The maximum is below the minimum',
+  })
+  .refine((register) => isAscending(register.alarmLow, register.alarmHigh), {
+    path: ['alarmHigh'],
+    error: 'The high limit is below the low limit',
+  });
+
+/** Returns a valid register: a uint16 holding register at address 0, except for fields. */
+export function createRegister(
+  fields: Partial<RegisterDef> & Pick<RegisterDef, 'id'>,
+): RegisterDef {
+  return registerSchema.parse({
+    label: '',
+    fc: 3,
+    address: 0,
+    dataType: 'uint16',
+    wordOrder: 'AB_CD',
+    scale: 1,
+    offset: 0,
+    unit: '',
+    ...fields,
+  });
+}

@@ -1,0 +1,113 @@
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import {
+  isUnconfirmed,
+  type CancelReason,
+  type Diagnosis,
+  type ModbusResult,
+} from '../../modbus/pdu/result';
+import { formatHexNumber } from './hex';
+
+/** What the user reads about a result. */
+export interface ResultDescription {
+  title: string;
+  /** What to try; null for a success. */
+  advice: string | null;
+}
+
+const EXCEPTIONS: Record<number, { name: string; advice: string } | undefined> = {
+  0x01: { name: 'illegal function', advice: 'The device does not support this function code.' },
+  0x02: {
+    name: 'illegal data address',
+    advice:
+      'The device has nothing at this address. Check the address, the quantity and the function code.',
+  },
+  0x03: { name: 'illegal data value', advice: 'The device refused the value or the quantity.' },
+  0x04: { name: 'device failure', advice: 'The device could not carry out the request.' },
+  0x05: {
+    name: 'acknowledge',
+    advice: 'The device accepted the request and is still working on it.',
+  },
+  0x06: { name: 'device busy', advice: 'Try again in a moment.' },
+  0x07: { name: 'negative acknowledge', advice: 'The device cannot do this in its present state.' },
+  0x08: { name: 'memory parity error', advice: 'The device found an error in its memory.' },
+  0x0a: { name: 'gateway path unavailable', advice: 'Check the routing settings of the gateway.' },
+  0x0b: {
+    name: 'gateway target failed to respond',
+    advice: 'Check the device behind the gateway.',
+  },
+};
+
+const FAILURE_TITLES = { timeout: 'Timeout', crc: 'CRC error', mismatch: 'Unexpected response' };
+
+const CANCEL_ADVICE: Record<CancelReason, string> = {
+  aborted: 'Sending was stopped.',
+  disconnected: 'The connection is closed.',
+  locked: 'A scan or Listen is using the bus.',
+  background: 'The app went to the background.',
+};
+
+const UNCONFIRMED_WRITE_ADVICE = 'The write may or may not have taken effect.';
+
+/** Returns text such as "Exception 02, illegal data address". */
+export function describeException(exceptionCode: number): string {
+  const title = `Exception ${formatHexNumber(exceptionCode, 2)}`;
+  const name = EXCEPTIONS[exceptionCode]?.name;
+  return name ? `${title}, ${name}` : title;
+}
+
+export function getExceptionAdvice(exceptionCode: number): string {
+  return EXCEPTIONS[exceptionCode]?.advice ?? 'Look up this code in the device’s manual.';
+}
+
+export function describeDiagnosis(diagnosis: Diagnosis): string {
+  switch (diagnosis.cause) {
+    case 'silence':
+      return 'Nothing came back. Check the A/B wiring, the power and the slave ID.';
+    case 'echoOnly':
+      return 'Only the adapter’s echo came back. Check the A/B wiring, the power and the slave ID.';
+    case 'otherSlave':
+      return `Slave ${diagnosis.slaveId} answered instead. Check the slave ID.`;
+    case 'lateResponse':
+      return `The response came ${diagnosis.lateByMs} ms after the timeout. Raise the response timeout.`;
+    case 'unreadableBytes':
+      return 'Unreadable bytes came back. Check the baud rate and the parity.';
+    case 'truncated':
+      return 'The response was cut short. Check the wiring and the termination.';
+    case 'badCrc':
+      return 'The response was damaged. Check the wiring and the termination, and that no two devices share this ID.';
+    case 'swappedCrc':
+      return 'The device sends its CRC bytes swapped. Look for a CRC order setting on the device.';
+    case 'mismatch':
+      return 'The response does not fit the request. Check the manual, and that no other master is on the bus.';
+    case 'ambiguousResponse':
+      return 'The response could belong to an earlier request that timed out. Read the value to check.';
+  }
+}
+
+export function describeOutcome(result: ModbusResult): ResultDescription {
+  switch (result.status) {
+    case 'ok':
+      return { title: 'OK', advice: null };
+    case 'sent':
+      return { title: 'Sent', advice: null };
+    case 'exception':
+      return {
+        title: describeException(result.exceptionCode),
+        advice: getExceptionAdvice(result.exceptionCode),
+      };
+    case 'cancelled':
+      return {
+        title: result.wasTransmitted ? 'Interrupted' : 'Not sent',
+        advice: CANCEL_ADVICE[result.reason],
+      };
+    default:
+      return { title: FAILURE_TITLES[result.status], advice: describeDiagnosis(result.diagnosis) };
+  }
+}
+
+export function describeResult(request: ModbusRequest, result: ModbusResult): ResultDescription {
+  const { title, advice } = describeOutcome(result);
+  return isUnconfirmed(result) && !isReadOnlyRequest(request)
+    ? { title, advice: `${UNCONFIRMED_WRITE_ADVICE} ${advice}` }
+    : { title, advice };
+}

@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+
+import { getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { formatScaledValue } from './registerValue';
+import { parseValueInput } from './valueInput';
+
+function parseAs(text, dataType, fields = {}) {
+  return parseValueInput(text, { dataType, wordOrder: 'AB_CD', ...fields });
+}
+
+it.each([
+  ['65535', 'uint16', {}, [0xffff]],
+  ['0x1F', 'uint16', {}, [31]],
+  ['-5', 'int16', {}, [0xfffb]],
+  ['1', 'bool', { scale: 0.1 }, [1]],
+  ['2.0', 'float32', {}, [0x4000, 0]],
+  ['2,0', 'float32', { wordOrder: 'CD_AB' }, [0, 0x4000]],
+  ['0.1', 'float32', {}, [0x3dcc, 0xcccd]],
+  ['4294967296', 'float32', {}, [0x4f80, 0]],
+  ['0', 'float32', { scale: -1 }, [0, 0]],
+  ['5e-324', 'float64', {}, [0, 0, 0, 1]],
+  ['0.3', 'float64', { scale: 0.1 }, [0x4008, 0, 0, 0]],
+  ['9007199254740993', 'uint64', {}, [0x20, 0, 0, 1]],
+  ['25.3', 'int16', { scale: 0.1 }, [253]],
+  ['-39.9', 'uint16', { scale: 0.1, offset: -40 }, [1]],
+  ['50', 'uint16', { minValue: 50, maxValue: 50 }, [50]],
+])('encodes %s as %s with %j', (text, dataType, fields, words) => {
+  expect(parseAs(text, dataType, fields)).toEqual({ value: words });
+});
+
+it.each([
+  ['', 'uint16', {}, 'Enter a number'],
+  ['1,500', 'uint16', {}, 'Write 1500 or 1.5'],
+  ['-5', 'uint16', {}, 'The uint16 range is 0 to 65535'],
+  ['32768', 'int16', {}, 'The int16 range is -32768 to 32767'],
+  ['1', 'uint16', { scale: -0.1 }, 'The uint16 range is -6553.5 to 0.0'],
+  ['2.5', 'uint16', {}, 'The nearest possible values are 2 and 3'],
+  ['-25.35', 'int16', { scale: 0.1 }, 'The nearest possible values are -25.4 and -25.3'],
+  ['16777217', 'float32', {}, 'The nearest possible value is 16777216'],
+  ['1e-60', 'float32', {}, 'The nearest possible value is 0'],
+  ['1e39', 'float32', {}, 'This number is too large for float32'],
+  ['4.9', 'float32', { minValue: 5 }, 'The minimum is 5'],
+  ['50.1', 'uint16', { scale: 0.1, maxValue: 50 }, 'The maximum is 50'],
+  ['1', 'uint16', { bitOffset: 0, bitCount: 1 }, 'Bit fields and text are read-only'],
+  ['1', 'string', {}, 'Bit fields and text are read-only'],
+])('refuses "%s" as %s with %j', (text, dataType, fields, error) => {
+  expect(parseAs(text, dataType, fields)).toEqual({ error });
+});
+
+it('accepts every displayed number and encodes words that display the same', () => {
+  const formats = fc.record({
+    dataType: fc.constantFrom('uint16', 'int16', 'int32', 'float32', 'uint64', 'float64'),
+    wordOrder: fc.constantFrom(...WORD_ORDERS),
+    scale: fc.constantFrom(1, 0.1, -0.25, 3),
+    offset: fc.constantFrom(0, -40),
+  });
+  const wordLists = fc.array(fc.nat(0xffff), { minLength: 4, maxLength: 4 });
+  fc.assert(
+    fc.property(formats, wordLists, (format, words) => {
+      const text = formatScaledValue(format, words.slice(0, getRegisterCount(format)));
+      fc.pre(!/NaN|Infinity/.test(text));
+
+      expect(formatScaledValue(format, parseValueInput(text, format).value)).toBe(text);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

@@ -1,0 +1,190 @@
+import {
+  LISTEN_DURATION_MS,
+  planScan,
+  sumProbeGapsMs,
+  type ScanStep,
+  type Sweep,
+} from '../../../models/discovery/scanPlan';
+import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
+import type { SerialConfig } from '../../../models/schema/serialConfig';
+import type { BusServices } from '../../BusServices';
+import type { ConnectionState } from '../../connection/connectionState';
+import { Store } from '../../Store';
+import { throttleNotification, waitForDelay } from '../../timers';
+import { ScanRunner, type ScanContext } from '../ScanRunner';
+import {
+  INITIAL_DEVICE_SCAN_STATE,
+  type DeviceScanOptions,
+  type DeviceScanState,
+  type ScanPosition,
+  type SlaveLocation,
+  type TrafficStopReason,
+} from './deviceScanState';
+import { Prober, type ProberListener } from './Prober';
+
+/** Many devices ignore parity errors, so an ID at one baud rate is one device at every parity. */
+function isSameSlave(first: SlaveLocation, second: SlaveLocation): boolean {
+  return first.slaveId === second.slaveId && first.config?.baudRate === second.config?.baudRate;
+}
+
+/** Over BLE the serial settings are unknown, so the only config is null. */
+function listScanConfigs(
+  { config, usbDevice }: ConnectionState,
+  { searchesSettings }: DeviceScanOptions,
+): (SerialConfig | null)[] {
+  if (usbDevice === null) {
+    return [null];
+  }
+  return searchesSettings ? listSearchConfigs(config, usbDevice) : [config];
+}
+
+/** Find devices: sweeps the slave IDs with reads, at one serial setting or at all of them. */
+export class DeviceScanner {
+  private readonly store = new Store<DeviceScanState>(INITIAL_DEVICE_SCAN_STATE);
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly runner: ScanRunner<TrafficStopReason>;
+  private readonly schedulePositionUpdate: () => void;
+  private position = INITIAL_DEVICE_SCAN_STATE.position;
+
+  constructor(services: BusServices) {
+    this.runner = new ScanRunner(services);
+    this.schedulePositionUpdate = throttleNotification(services.clock, () =>
+      this.store.updateState({ position: this.position }),
+    );
+    services.connection.on('deviceChange', () => {
+      void this.stop().then(() => this.store.setState(INITIAL_DEVICE_SCAN_STATE));
+    });
+  }
+
+  /** Resolves when the scan has ended. Does nothing if one is running or the bus is unavailable. */
+  start(options: DeviceScanOptions = {}): Promise<void> {
+    return this.runner.run(
+      (context) => this.runScan(context, options),
+      (status) => this.store.updateState({ status, position: this.position }),
+    );
+  }
+
+  stop(): Promise<void> {
+    return this.runner.stop();
+  }
+
+  private async runScan(context: ScanContext, options: DeviceScanOptions): Promise<void> {
+    const configs = listScanConfigs(context.connection.getState(), options);
+    const initialSteps = planScan(configs, options.isThorough);
+    this.position = INITIAL_DEVICE_SCAN_STATE.position;
+    this.store.setState({
+      ...INITIAL_DEVICE_SCAN_STATE,
+      status: 'running',
+      options,
+      steps: initialSteps,
+    });
+
+    await this.listenForTraffic(context);
+    await this.runSweeps(
+      context,
+      initialSteps.filter(({ name }) => name === 'defaultId'),
+    );
+    // The settings of one device are the likeliest for the rest of its bus.
+    const likeliestConfig = this.getState().devices.at(0)?.config ?? configs[0];
+    const steps = planScan([...new Set([likeliestConfig, ...configs])], options.isThorough);
+    this.store.updateState({ steps });
+    await this.runSweeps(
+      context,
+      steps.filter(({ name }) => name !== 'defaultId'),
+    );
+  }
+
+  private async listenForTraffic({ clock, connection, signal }: ScanContext): Promise<void> {
+    const unsubscribe = connection.on('data', () => this.handleTraffic('busyBus'));
+    await waitForDelay(clock, LISTEN_DURATION_MS, signal);
+    unsubscribe();
+    this.updatePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
+  }
+
+  private async runSweeps(context: ScanContext, steps: ScanStep[]): Promise<void> {
+    const { connection, signal } = context;
+    const sweeps = steps.flatMap((step) => step.sweeps);
+    while (sweeps.length > 0 && !signal.aborted) {
+      const { config } = sweeps[0];
+      const endIndex = sweeps.findIndex((sweep) => sweep.config !== config);
+      const configSweeps = sweeps.splice(0, endIndex === -1 ? sweeps.length : endIndex);
+      const isCurrent = config === null || config === connection.getState().config;
+      if (isCurrent || (await connection.setConfig(config))) {
+        await this.probeConfig(context, configSweeps);
+      } else {
+        const completedMs = this.position.completedMs + sumProbeGapsMs(configSweeps);
+        this.updatePosition({ completedMs });
+      }
+    }
+  }
+
+  /** The recheck comes last, because a slave that a later pass finds explains its corrupt bytes. */
+  private async probeConfig(context: ScanContext, sweeps: Sweep[]): Promise<void> {
+    const [{ config, timing }] = sweeps;
+    const prober = new Prober(context, timing, this.createListener(config));
+    await prober.sendProbes(
+      sweeps.flatMap(({ probes }) => probes),
+      ({ request: { slaveId }, gapMs }) =>
+        this.updatePosition({
+          slaveId,
+          config,
+          isRecheck: false,
+          completedMs: this.position.completedMs + gapMs,
+        }),
+    );
+    await prober.recheckProbes();
+    prober.close();
+  }
+
+  private createListener(config: SerialConfig | null): ProberListener {
+    const { store } = this;
+    const isShared = (slaveId: number): boolean =>
+      this.getState().sharedIds.some(
+        (shared) => shared.slaveId === slaveId && shared.config === config,
+      );
+    return {
+      isKnown: (slaveId) =>
+        isShared(slaveId) ||
+        this.getState().devices.some((device) => isSameSlave(device, { slaveId, config })),
+      onResponse: (response) => {
+        const device = { ...response, slaveId: response.request.slaveId, config };
+        const { devices, sharedIds } = this.getState();
+        store.updateState({
+          devices: devices.some((known) => isSameSlave(known, device))
+            ? devices
+            : [...devices, device],
+          // Its responses were corrupt because the parity was wrong.
+          sharedIds: sharedIds.filter((shared) => !isSameSlave(shared, device)),
+        });
+      },
+      onSharedId: (slaveId) => {
+        const { sharedIds, hasForeignTraffic } = this.getState();
+        const location = { slaveId, config };
+        if (!hasForeignTraffic && !sharedIds.some((shared) => isSameSlave(shared, location))) {
+          store.updateState({ sharedIds: [...sharedIds, location] });
+        }
+      },
+      onRecheck: (slaveId) => this.updatePosition({ slaveId, isRecheck: true }),
+      isLineNoisy: () => this.getState().hasForeignTraffic,
+      onLineNoise: () => store.updateState({ hasForeignTraffic: true }),
+      onOtherMaster: () => this.handleTraffic('otherMaster'),
+    };
+  }
+
+  private handleTraffic(reason: TrafficStopReason): void {
+    const { options, hasForeignTraffic } = this.getState();
+    if (!options.ignoresTraffic) {
+      void this.runner.stop(reason);
+    }
+    if (!hasForeignTraffic) {
+      this.store.updateState({ hasForeignTraffic: true });
+    }
+  }
+
+  private updatePosition(changes: Partial<ScanPosition>): void {
+    this.position = { ...this.position, ...changes };
+    this.schedulePositionUpdate();
+  }
+}

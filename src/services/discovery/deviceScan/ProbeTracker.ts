@@ -1,0 +1,159 @@
+import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplitter';
+import { decodeResponse } from '../../../modbus/pdu/decodeResponse';
+import { encodeRequest } from '../../../modbus/pdu/encodeRequest';
+import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
+import { answersRequest, hasExpectedHeader, isSameFrame } from '../../../modbus/pdu/matchResponse';
+import type { ReadRequest } from '../../../modbus/pdu/request';
+import type { ExceptionResult, OkResult } from '../../../modbus/pdu/result';
+import type { ScanTiming } from '../../../models/discovery/scanPlan';
+
+/** A frame may be noise that passes the CRC if more unreadable bytes than this precede it. */
+const MAX_TRUSTED_NOISE_LENGTH = 16;
+/** A bus without bias resistors yields one of these whenever a driver turns off. */
+const TURNAROUND_BYTES = [0x00, 0xff];
+
+interface SentProbe {
+  request: ReadRequest;
+  frame: Uint8Array;
+  sentAtMs: number;
+  hasEcho: boolean;
+  responseCount: number;
+}
+
+export interface ProbeResponse {
+  request: ReadRequest;
+  /** null if the frame is valid but does not fit request. */
+  result: OkResult | ExceptionResult | null;
+  responseTimeMs: number;
+}
+
+export interface ProbeListener {
+  onResponse(response: ProbeResponse): void;
+  /** One probe received two responses. */
+  onSharedId(slaveId: number): void;
+  onOtherMaster(): void;
+}
+
+/** Attributes the traffic at one serial setting to probes that were sent without waiting. */
+export class ProbeTracker implements SegmentHandler {
+  /** Newest first. */
+  private readonly probes: SentProbe[] = [];
+  private readonly responseTimeMsById = new Map<number, number>();
+  /** IDs of frames that arrived in noise, and need a second frame. */
+  private readonly unconfirmedIds = new Set<number>();
+  private readonly noiseIntervals: Pick<Segment, 'startMs' | 'endMs'>[] = [];
+  private noiseLength = 0;
+
+  constructor(
+    private readonly timing: ScanTiming,
+    private readonly listener: ProbeListener,
+  ) {}
+
+  addProbe(request: ReadRequest, sentAtMs: number): void {
+    const frame = encodeRequest(request);
+    this.probes.unshift({ request, frame, sentAtMs, hasEcho: false, responseCount: 0 });
+  }
+
+  /** True if unreadable bytes, and no response, have followed the latest probe. */
+  hasNoiseAfterLatestProbe(): boolean {
+    const [{ sentAtMs, responseCount }] = this.probes;
+    return responseCount === 0 && this.noiseIntervals.some(({ endMs }) => endMs >= sentAtMs);
+  }
+
+  /** Returns the probes whose only response arrived in noise. */
+  listUnconfirmedProbes(): ReadRequest[] {
+    return this.probes
+      .map(({ request }) => request)
+      .filter(({ slaveId }) => this.unconfirmedIds.has(slaveId));
+  }
+
+  /** Returns the probes that were on the wire with unreadable bytes, and whose response is overdue. */
+  listCollidedProbes(nowMs: number): ReadRequest[] {
+    const { transferMs, responseWindowMs } = this.timing;
+    return this.noiseIntervals
+      .filter(({ endMs }) => endMs + responseWindowMs <= nowMs)
+      .flatMap(({ startMs, endMs }) => this.listProbes(startMs - transferMs, endMs))
+      .map(({ request }) => request);
+  }
+
+  /** Returns the probes that may have reached a slave whose response was lost, or that collided with a response. */
+  listInconclusiveProbes(): ReadRequest[] {
+    const { transferMs, responseWindowMs } = this.timing;
+    // A found slave that missed a probe answered it while something else was on the wire.
+    const collisionTimesMs = this.probes.flatMap(({ request, sentAtMs, responseCount }) => {
+      const responseTimeMs = this.responseTimeMsById.get(request.slaveId);
+      return responseCount === 0 && responseTimeMs !== undefined ? [sentAtMs + responseTimeMs] : [];
+    });
+    const isExplained = (noiseMs: number): boolean =>
+      collisionTimesMs.some(
+        (timeMs) =>
+          Math.abs(timeMs - noiseMs) <= transferMs &&
+          this.listProbes(timeMs - transferMs, timeMs).length > 0,
+      );
+    return [
+      ...collisionTimesMs.flatMap((timeMs) => this.listProbes(timeMs - transferMs, timeMs)),
+      ...this.noiseIntervals
+        .filter(({ startMs, endMs }) => !isExplained(startMs) || !isExplained(endMs))
+        .flatMap(({ startMs, endMs }) => this.listProbes(startMs - responseWindowMs, endMs)),
+    ].map(({ request }) => request);
+  }
+
+  expectsResponse(header: Uint8Array, startMs: number): boolean {
+    const probe = this.findProbe(header, startMs);
+    return probe !== undefined && hasExpectedHeader(probe.request, header);
+  }
+
+  handleSegment(segment: Segment): void {
+    const { kind, bytes, startMs, endMs } = segment;
+    if (kind === 'noise') {
+      if (!bytes.every((byte) => TURNAROUND_BYTES.includes(byte))) {
+        this.noiseLength += bytes.length;
+        this.noiseIntervals.push({ startMs, endMs });
+      }
+      return;
+    }
+    const probe = this.findProbe(bytes, startMs);
+    if (probe?.hasEcho === false && isSameFrame(probe.frame, bytes)) {
+      probe.hasEcho = true;
+    } else if (kind === 'request') {
+      this.listener.onOtherMaster();
+    } else if (probe !== undefined) {
+      this.handleResponse(probe, segment);
+    }
+    this.noiseLength = 0;
+  }
+
+  private listProbes(startMs: number, endMs: number): SentProbe[] {
+    return this.probes.filter(({ sentAtMs }) => sentAtMs >= startMs && sentAtMs <= endMs);
+  }
+
+  /** A frame can wait in the splitter while its probe is sent again, so its arrival time decides. */
+  private findProbe([slaveId, functionCode]: Uint8Array, startMs: number): SentProbe | undefined {
+    const fc = functionCode & ~EXCEPTION_FLAG;
+    return this.probes.find(
+      ({ request, sentAtMs }) =>
+        request.slaveId === slaveId && request.fc === fc && sentAtMs <= startMs,
+    );
+  }
+
+  private handleResponse(probe: SentProbe, { bytes, endMs }: Segment): void {
+    const { request } = probe;
+    const { slaveId } = request;
+    if (this.noiseLength > MAX_TRUSTED_NOISE_LENGTH && !this.unconfirmedIds.has(slaveId)) {
+      this.unconfirmedIds.add(slaveId);
+      return;
+    }
+    const responseTimeMs = Math.round(endMs - probe.sentAtMs);
+    const result = answersRequest(probe, bytes)
+      ? decodeResponse(request, bytes, responseTimeMs)
+      : null;
+    if (!this.responseTimeMsById.has(slaveId)) {
+      this.responseTimeMsById.set(slaveId, responseTimeMs);
+      this.listener.onResponse({ request, result, responseTimeMs });
+    }
+    probe.responseCount++;
+    if (probe.responseCount === 2) {
+      this.listener.onSharedId(slaveId);
+    }
+  }
+}

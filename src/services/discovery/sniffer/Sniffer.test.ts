@@ -1,0 +1,160 @@
+import { connectFakeBus } from '../../../../dev/fakes/connectFakeBus';
+import { SecondMaster } from '../../../../dev/simulator/SecondMaster';
+import { appendCrc } from '../../../modbus/framing/crc';
+import { getLatestValues } from '../../../models/discovery/busTraffic';
+import { parseHex } from '../../../models/text/hex';
+import { Sniffer } from './Sniffer';
+
+const READ_0 = '01 03 00 00 00 01';
+const READ_9 = '01 03 00 09 00 01';
+const VALUE_253 = '01 03 02 00 FD';
+const WRITE = '01 06 00 05 00 07';
+
+async function startSniffer() {
+  const services = await connectFakeBus();
+  const { fakeClock, serialPort, bus } = services.platform;
+  const sniffer = new Sniffer(services);
+  await sniffer.start();
+  /** Text is a frame without its CRC, an array is raw bytes, and a number is a pause in ms. */
+  const receiveTraffic = async (...steps: (string | number[] | number)[]) => {
+    for (const step of [...steps, 6000]) {
+      if (typeof step === 'number') {
+        await fakeClock.advance(step);
+      } else {
+        serialPort.receiveBytes(typeof step === 'string' ? appendCrc(parseHex(step)!) : step);
+      }
+    }
+    return sniffer.getState().entries.map(({ status }) => status);
+  };
+  const getValuesByAddress = () =>
+    Object.fromEntries(
+      sniffer.getState().slaves[0].ranges.map((range) => [range.address, getLatestValues(range)]),
+    );
+  const startMaster = (baudRate: number, parity: 'even' | 'odd') =>
+    new SecondMaster(fakeClock, bus, { baudRate, dataBits: 8, parity, stopBits: 1 }, [
+      { slaveId: 1, fc: 3, address: 0, quantity: 2, values: null },
+    ]).startPolling();
+  return { ...services, sniffer, receiveTraffic, getValuesByAddress, startMaster };
+}
+
+it.each([
+  ['a read and its response', [READ_0, VALUE_253], ['ok']],
+  ['a slow response', [READ_0, 1300, VALUE_253], ['ok']],
+  ['an exception', [READ_0, '01 83 02'], ['exception']],
+  ['a request without a response', [READ_0], ['unanswered']],
+  ['a response without a request', [VALUE_253], ['unpaired']],
+  ['another slave’s response', [READ_0, '02 03 02 00 FD'], ['unpaired', 'unanswered']],
+  ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['corrupt']],
+  ['a write and its confirmation', [WRITE, 20, WRITE], ['ok']],
+  ['a write and its retry', [WRITE, 500, WRITE], ['unanswered', 'unanswered']],
+  ['a broadcast after a response', [READ_0, VALUE_253, '00 06 00 05 00 07'], ['ok', 'broadcast']],
+  ['a read and its answered retry', [READ_0, 500, READ_0, VALUE_253], ['unanswered', 'ok']],
+  ['a coil response of request length', ['01 01 00 00 00 18', '01 01 03 05 00 01'], ['ok']],
+  [
+    'the retry of a coil read that resembles its response',
+    ['01 01 03 00 00 18', 300, '01 01 03 00 00 18'],
+    ['unanswered', 'unanswered'],
+  ],
+  ['a vendor function code', ['01 42', '01 42'], ['ok']],
+  ['a stray byte before a response', [READ_0, [0xff], VALUE_253], ['unreadable', 'ok']],
+])('classifies %s', async (_, steps, expected) => {
+  const { receiveTraffic } = await startSniffer();
+
+  expect(await receiveTraffic(...steps)).toEqual(expected);
+});
+
+it('does not attribute a late response to the next read of the same length', async () => {
+  const { receiveTraffic, getValuesByAddress } = await startSniffer();
+
+  await receiveTraffic(READ_0, 500, READ_9, VALUE_253, READ_0, '01 03 02 00 09');
+
+  expect(getValuesByAddress()).toEqual({ 0: [], 9: [] });
+});
+
+it('does not attribute the response to a corrupt request to the request before it', async () => {
+  const { receiveTraffic, getValuesByAddress } = await startSniffer();
+
+  await receiveTraffic(READ_0, 500, [1, 3, 0, 9, 0, 1, 0x55, 0x55], VALUE_253);
+
+  expect(getValuesByAddress()).toEqual({ 0: [] });
+});
+
+it('keeps the latest values of each range', async () => {
+  const { receiveTraffic, getValuesByAddress } = await startSniffer();
+
+  await receiveTraffic(READ_0, VALUE_253, READ_9, VALUE_253, READ_0, '01 03 02 00 FE', READ_9);
+
+  expect(getValuesByAddress()).toEqual({ 0: [254], 9: [253] });
+});
+
+describe('after 10,500 different reads', () => {
+  const requests = Array.from({ length: 10_500 }, (_, address) => [
+    ...appendCrc([1, 4, address >> 8, address & 0xff, 0, 100]),
+  ]);
+
+  it('keeps 5000 log entries', async () => {
+    const { receiveTraffic } = await startSniffer();
+
+    expect(await receiveTraffic(...requests)).toHaveLength(5000);
+  });
+
+  it('keeps 500 ranges in the summary', async () => {
+    const { sniffer, receiveTraffic } = await startSniffer();
+
+    await receiveTraffic(...requests);
+
+    expect(sniffer.getState().slaves[0].ranges).toHaveLength(500);
+  });
+});
+
+it('blocks every transmission', async () => {
+  const { requestQueue, platform } = await startSniffer();
+
+  expect(await requestQueue.sendRaw(Uint8Array.of(1))).toMatchObject({ reason: 'locked' });
+  expect(platform.serialPort.writes.entries).toEqual([]);
+});
+
+it('keeps pairing in the background', async () => {
+  const { platform, receiveTraffic } = await startSniffer();
+
+  platform.lifecycle.enterBackground();
+  await receiveTraffic(READ_0, VALUE_253);
+  platform.lifecycle.enterForeground();
+
+  expect(await receiveTraffic()).toEqual(['ok']);
+});
+
+it('detects the serial settings without transmitting', async () => {
+  const { sniffer, platform, startMaster } = await startSniffer();
+  startMaster(57600, 'odd');
+
+  const config = await platform.fakeClock.runUntilSettled(sniffer.detectConfig());
+
+  expect(config).toMatchObject({ baudRate: 57600, parity: 'odd' });
+  expect(platform.serialPort.config).toEqual(config);
+  expect(platform.serialPort.writes.entries).toEqual([]);
+});
+
+it('restores the settings when detection finds none', async () => {
+  const { sniffer, platform, startMaster } = await startSniffer();
+  startMaster(250000, 'even');
+
+  expect(await platform.fakeClock.runUntilSettled(sniffer.detectConfig())).toBe('notFound');
+  expect(platform.serialPort.config).toMatchObject({ baudRate: 9600, parity: 'none' });
+  expect(sniffer.getState().status).toBe('listening');
+});
+
+it('stops, with the settings restored and no timer, at an unplug during detection', async () => {
+  const { sniffer, connection, platform, startMaster } = await startSniffer();
+  startMaster(57600, 'odd');
+  const detection = sniffer.detectConfig();
+  await platform.fakeClock.advance(3000);
+
+  platform.serialPort.unplugAdapter();
+  await platform.fakeClock.advance(100);
+
+  expect(await detection).toBe('cancelled');
+  expect(sniffer.getState().status).toBe('stopped');
+  expect(connection.getState().config).toMatchObject({ baudRate: 9600, parity: 'none' });
+  expect(platform.clock.getPendingTimerCount()).toBe(0);
+});

@@ -1,0 +1,180 @@
+import type { ObservedExchange } from '../../../models/discovery/busTraffic';
+import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
+import type { SerialConfig } from '../../../models/schema/serialConfig';
+import type { BusLock } from '../../bus/RequestQueue';
+import type { BusServices } from '../../BusServices';
+import { Store } from '../../Store';
+import { throttleNotification } from '../../timers';
+import { FrameReader } from '../FrameReader';
+import { restoreConfig, restoreConfigOnClose } from '../restoreConfig';
+import { detectConfig } from './detectConfig';
+import { ExchangePairer } from './ExchangePairer';
+import { TrafficRecord, type TrafficSnapshot } from './TrafficRecord';
+
+export interface SnifferState extends TrafficSnapshot {
+  status: 'stopped' | 'listening' | 'detecting';
+  /** The settings at which the latest request was received; null over BLE. */
+  trafficConfig: SerialConfig | null;
+}
+
+/** Decodes the traffic at one serial setting. */
+interface Capture {
+  pairer: ExchangePairer;
+  reader: FrameReader;
+}
+
+/** Listen: decodes another master's traffic, and holds the bus lock so that nothing is transmitted. */
+export class Sniffer {
+  private record = new TrafficRecord();
+  private readonly store = new Store<SnifferState>({
+    status: 'stopped',
+    trafficConfig: null,
+    ...this.record.createSnapshot(),
+  });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly scheduleUpdate: () => void;
+  private hasUnpublishedTraffic = false;
+  private trafficConfig: SerialConfig | null = null;
+  /** True from start() to stop(), including the wait for the lock. */
+  private isStarted = false;
+  private lock: BusLock | null = null;
+  private capture: Capture | null = null;
+  private detection: { controller: AbortController; result: Promise<unknown> } | null = null;
+
+  constructor(private readonly services: BusServices) {
+    const { clock, connection } = services;
+    this.scheduleUpdate = throttleNotification(clock, () => this.updateTraffic());
+    connection.on('closed', () => void this.stop());
+    connection.on('deviceChange', () => this.clearTraffic());
+    connection.on('configChange', () => {
+      if (this.capture !== null) {
+        this.closeCapture();
+        this.openCapture();
+      }
+    });
+  }
+
+  /** Does nothing if the bus is unavailable. It adds to the traffic that is already recorded. */
+  async start(): Promise<void> {
+    this.isStarted = true;
+    const lock = await this.services.requestQueue.acquireLock('listen');
+    if (!this.isStarted) {
+      lock?.release();
+    } else if (lock !== null) {
+      this.lock = lock;
+      this.openCapture();
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.isStarted = false;
+    const { lock } = this;
+    if (lock === null) {
+      return;
+    }
+    this.lock = null;
+    this.closeCapture();
+    this.cancelDetection();
+    await this.detection?.result;
+    lock.release();
+    this.publishState('stopped');
+  }
+
+  clearTraffic(): void {
+    this.record = new TrafficRecord();
+    this.publishState();
+  }
+
+  /** Leaves the port at the detected settings and resolves to them; otherwise restores the port. */
+  async detectConfig(): Promise<SerialConfig | 'notFound' | 'cancelled'> {
+    const { config, usbDevice } = this.services.connection.getState();
+    if (this.capture === null || usbDevice === null) {
+      return 'cancelled';
+    }
+    this.closeCapture();
+    this.publishState('detecting');
+    const controller = new AbortController();
+    const result = this.runDetection(listSearchConfigs(config, usbDevice), controller.signal);
+    this.detection = { controller, result };
+    return (await result) ?? (controller.signal.aborted ? 'cancelled' : 'notFound');
+  }
+
+  cancelDetection(): void {
+    this.detection?.controller.abort();
+  }
+
+  private async runDetection(
+    configs: SerialConfig[],
+    signal: AbortSignal,
+  ): Promise<SerialConfig | null> {
+    const { connection } = this.services;
+    const previous = connection.getState();
+    const unsubscribe = restoreConfigOnClose(connection, previous);
+    const config = await detectConfig(this.services, configs, signal);
+    if (config === null) {
+      await restoreConfig(connection, previous);
+    }
+    unsubscribe();
+    this.detection = null;
+    if (this.lock !== null) {
+      this.openCapture();
+    }
+    return config;
+  }
+
+  private openCapture(): void {
+    const { connection } = this.services;
+    const { config, transport } = connection.getState();
+    const pairer = new ExchangePairer(connection.getTiming(), (exchange) =>
+      this.addExchange(exchange, transport === 'usb' ? config : null),
+    );
+    const reader = new FrameReader(this.services, {
+      expectsResponse: (header, startMs) => pairer.expectsResponse(header, startMs),
+      handleSegment: (segment) => {
+        pairer.handleSegment(segment);
+        this.scheduleUpdate();
+      },
+    });
+    this.capture = { pairer, reader };
+    this.record.unreadableRunLength = 0;
+    this.publishState('listening');
+  }
+
+  /** A pending request is dropped, because its outcome is unknown. */
+  private closeCapture(): void {
+    this.capture?.reader.close();
+    this.capture = null;
+  }
+
+  private addExchange(exchange: ObservedExchange, config: SerialConfig | null): void {
+    const { clock } = this.services;
+    const ageMs = Math.round(clock.getMonotonicMs() - exchange.startMs);
+    this.record.addExchange(exchange, clock.getEpochMs() - ageMs);
+    this.hasUnpublishedTraffic = true;
+    if (exchange.request !== null) {
+      this.trafficConfig = config;
+    }
+  }
+
+  private updateTraffic(): void {
+    const pairer = this.capture?.pairer;
+    pairer?.expireRequest(this.services.clock.getMonotonicMs());
+    if (pairer?.hasPendingRequest()) {
+      this.scheduleUpdate();
+    }
+    if (this.hasUnpublishedTraffic) {
+      this.publishState();
+    }
+  }
+
+  private publishState(status = this.getState().status): void {
+    this.hasUnpublishedTraffic = false;
+    this.store.setState({
+      status,
+      trafficConfig: this.trafficConfig,
+      ...this.record.createSnapshot(),
+    });
+  }
+}
