@@ -24,14 +24,14 @@ interface RenderOptions extends Partial<Omit<SavedData, 'settings'>> {
 export async function runAction(action: () => unknown) {
   await act(async () => {
     await action();
-    await currentPlatform.fakeClock.advance(0);
+    await currentPlatform.fakeClock.advanceTime(0);
   });
   await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
 }
 
 /** Advances the clock of the app and the simulated devices. */
 export function advanceTime(durationMs: number) {
-  return runAction(() => currentPlatform.fakeClock.advance(durationMs));
+  return runAction(() => currentPlatform.fakeClock.advanceTime(durationMs));
 }
 
 function setWindowSize(width: number, height: number) {

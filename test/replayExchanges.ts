@@ -28,7 +28,7 @@ export async function replayExchanges({
       }
     };
     results.push(await fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs })));
-    await fakeClock.advance(pauseMs);
+    await fakeClock.advanceTime(pauseMs);
   }
   return { results, writtenFrames: port.writes.getHexStrings() };
 }

@@ -12,7 +12,7 @@ it('runs due timers by due time, then by creation', async () => {
   clock.setTimer(() => calls.push('first'), 10);
   clock.setTimer(() => calls.push('not due'), 21);
 
-  await clock.advance(20);
+  await clock.advanceTime(20);
 
   expect(calls).toEqual(['first', 'second', 'third']);
 });
@@ -29,7 +29,7 @@ it('settles a long promise chain before time moves on', async () => {
   };
   const endTime = measureEndTime();
 
-  await clock.advance(100);
+  await clock.advanceTime(100);
 
   expect(await endTime).toBe(15);
 });
@@ -52,10 +52,10 @@ it('rejects runUntilSettled when no timer can settle the promise', async () => {
 
 it('changes the epoch time without changing monotonic time', async () => {
   const clock = new FakeClock();
-  await clock.advance(10);
+  await clock.advanceTime(10);
 
   clock.setEpochMs(5000);
-  await clock.advance(10);
+  await clock.advanceTime(10);
 
   expect([clock.getEpochMs(), clock.getMonotonicMs()]).toEqual([5010, 20]);
 });

@@ -11,7 +11,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** A clock for Node that moves only in advance() and runUntilSettled(). Monotonic time starts at 0. */
+/** A clock for Node that moves only in advanceTime() and runUntilSettled(). Monotonic time starts at 0. */
 export class FakeClock implements Clock {
   private nowMs = 0;
   /** Sorted by dueMs, then by creation. */
@@ -49,7 +49,7 @@ export class FakeClock implements Clock {
   }
 
   /** Runs the timers due within durationMs in order. Promise chains settle before and after each. */
-  async advance(durationMs: number): Promise<void> {
+  async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.nowMs + durationMs;
     await flushMicrotasks();
     while (this.hasTimerDueBy(endMs)) {

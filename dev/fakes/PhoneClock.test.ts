@@ -25,7 +25,7 @@ it('holds timers in the background and fires the uncancelled ones on return', as
   const cancelTimer = clock.setTimer(() => calls.push('cancelled'), 15);
 
   lifecycle.enterBackground();
-  await fakeClock.advance(1000);
+  await fakeClock.advanceTime(1000);
   expect(calls).toEqual([]);
 
   cancelTimer();

@@ -13,7 +13,7 @@ it('reads 25.3 °C from the sensor through the CH340 at 19200 baud', async () =>
   await serialPort.open(serialPort.getDeviceId(), { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 });
 
   await serialPort.write(Uint8Array.of(0x01, 0x03, 0x00, 0x00, 0x00, 0x01, 0x84, 0x0a));
-  await fakeClock.advance(100);
+  await fakeClock.advanceTime(100);
 
   expect(Buffer.concat(chunks).toString('hex')).toBe('01030200fd79c5');
 });
@@ -25,7 +25,7 @@ it('reads the sensor through the HM-10 while the app is in the background', asyn
 
   await bleSerial.write(Uint8Array.of(0x01, 0x03, 0x00, 0x00, 0x00, 0x01, 0x84, 0x0a));
   lifecycle.enterBackground();
-  await fakeClock.advance(100);
+  await fakeClock.advanceTime(100);
 
   expect(Buffer.concat(chunks).toString('hex')).toBe('01030200fd79c5');
 });
@@ -36,7 +36,7 @@ it('answers AT on the NUS module', async () => {
   await bleSerial.connect(simulator.bleModules.nus.id);
 
   await bleSerial.write(Uint8Array.of(0x41, 0x54, 0x0d, 0x0a));
-  await fakeClock.advance(100);
+  await fakeClock.advanceTime(100);
 
   expect(chunks.map(String)).toEqual(['OK\r\n']);
 });
@@ -46,7 +46,7 @@ it('stops the log of the ESP32 when the link is lost', async () => {
   const chunks = collectChunks(bleSerial);
   await bleSerial.connect(simulator.bleModules.esp32.id);
 
-  await fakeClock.advance(100);
+  await fakeClock.advanceTime(100);
   bleSerial.dropLink();
 
   expect(chunks.map(String)).toEqual([
@@ -62,7 +62,7 @@ it('receives the exchanges of the second master on the FTDI adapter', async () =
   await serialPort.open(serialPort.getDeviceId('ftdi'), config);
 
   simulator.secondMaster.startPolling();
-  await fakeClock.advance(400);
+  await fakeClock.advanceTime(400);
 
   expect(Buffer.concat(chunks).toString('hex')).toMatch(/^250400010002.{4}25040400fd.{8}$/);
 });

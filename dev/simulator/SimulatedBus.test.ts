@@ -26,7 +26,7 @@ function createBus(slaveOptions = {}, portOptions = {}) {
       formatHex(Uint8Array.from(chunks.splice(0).flatMap(({ bytes }) => [...bytes])));
     const sendRequest = async (hex) => {
       writeHex(hex);
-      await clock.advance(500);
+      await clock.advanceTime(500);
       return takeHex();
     };
     return { chunks, writeHex, takeHex, sendRequest };
@@ -38,7 +38,7 @@ describe('timing', () => {
   it('ends a response after 15 characters and the turnaround', async () => {
     const { clock, chunks, writeHex } = createBus({ turnaroundMs: 20 });
     writeHex(READ_REQUEST);
-    await clock.advance(100);
+    await clock.advanceTime(100);
 
     expect(chunks.at(-1).timeMs).toBeCloseTo(35.625);
     expect(clock.getPendingTimerCount()).toBe(0);
@@ -47,7 +47,7 @@ describe('timing', () => {
   it('holds bytes until the latency timer expires', async () => {
     const { clock, chunks, writeHex } = createBus({ turnaroundMs: 20 }, { latencyTimerMs: 16 });
     writeHex(READ_REQUEST);
-    await clock.advance(100);
+    await clock.advanceTime(100);
 
     expect(chunks.map(({ timeMs, bytes }) => `${bytes.length} at ${timeMs}`)).toEqual([
       '3 at 32',
@@ -71,7 +71,7 @@ describe('timing', () => {
       const { clock, bus, writeHex, sendRequest } = createBus({ queuesRequests });
       bus.faults.delayNextResponse(300);
       writeHex(READ_REQUEST);
-      await clock.advance(100);
+      await clock.advanceTime(100);
 
       expect(await sendRequest(READ_REQUEST)).toBe(expected);
     },
@@ -82,7 +82,7 @@ describe('the shared wire', () => {
   it('loses a response and a request that overlap', async () => {
     const { clock, writeHex, sendRequest } = createBus();
     writeHex(READ_REQUEST);
-    await clock.advance(18);
+    await clock.advanceTime(18);
 
     expect(await sendRequest(READ_REQUEST)).toBe('');
   });

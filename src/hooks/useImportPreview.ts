@@ -28,7 +28,7 @@ export interface ImportPreview {
   fields: ProfileFields;
   hasChanges: boolean;
   /** Why the profile cannot be saved yet, in the user's words. */
-  saveBlocker: string | null;
+  saveDisabledReason: string | null;
   changeChoices: (changes: ImportChoices) => void;
   changeFields: (changes: Partial<ProfileFields>) => void;
   selectRows: (rows: RegisterRow[], isSelected: boolean) => void;
@@ -66,7 +66,7 @@ export function useImportPreview(source: ImportSource): ImportPreview {
 
   const openQuestion = summary.questions.find(({ currentAnswer }) => !currentAnswer);
 
-  function findSaveBlocker(): string | null {
+  function findSaveDisabledReason(): string | null {
     if (source.table && typeof converter.choices.columns?.address !== 'number') {
       return 'Choose the address column in Setup';
     }
@@ -98,7 +98,7 @@ export function useImportPreview(source: ImportSource): ImportPreview {
     fields,
     hasChanges:
       Object.keys({ ...userChoices, ...editedFields }).length > 0 || deselectedLines.size > 0,
-    saveBlocker: findSaveBlocker(),
+    saveDisabledReason: findSaveDisabledReason(),
     changeChoices: (changes) => setUserChoices({ ...userChoices, ...changes }),
     changeFields: (changes) => setEditedFields({ ...editedFields, ...changes }),
     selectRows: (changedRows, isSelected) => {

@@ -73,7 +73,7 @@ describe.each([
 
   it.each(['stopScan', 'connect'])('ends a scan early on %s, leaving no timer', async (method) => {
     const scan = bleSerial.scan(10_000);
-    await clock.advance(2000);
+    await clock.advanceTime(2000);
     await bleSerial[method](PERIPHERAL_ID);
     await clock.runUntilSettled(scan);
     expect(clock.getMonotonicMs()).toBe(2000);
@@ -166,7 +166,7 @@ describe.each([
 
     it('raises disconnected once when the link is lost, and does not reconnect', async () => {
       subject.dropLink();
-      await clock.advance(60_000);
+      await clock.advanceTime(60_000);
       expect(events).toEqual([['disconnected']]);
       expect(subject.isConnected()).toBe(false);
     });
@@ -178,7 +178,7 @@ describe.each([
 
     it('ends the link on disconnect without raising disconnected', async () => {
       await bleSerial.disconnect();
-      await clock.advance(0);
+      await clock.advanceTime(0);
       expect(subject.isConnected()).toBe(false);
       expect(events).toEqual([]);
     });

@@ -76,7 +76,7 @@ describe.each([
     const changes = recordEvents(serialPort, ['devicesChanged', 'detached']);
     subject.unplugDevice();
     subject.replugDevice();
-    await clock.advance(0);
+    await clock.advanceTime(0);
     expect(changes).toEqual([['devicesChanged'], ['devicesChanged']]);
   });
 
@@ -159,19 +159,19 @@ describe.each([
 
     it('raises only detached, once, on an unplug', async () => {
       subject.unplugDevice();
-      await clock.advance(5000);
+      await clock.advanceTime(5000);
       expect(events).toEqual([['detached']]);
     });
 
     it('raises only error when a read fails on an attached device', async () => {
       subject.failRead();
-      await clock.advance(5000);
+      await clock.advanceTime(5000);
       expect(events).toEqual([['error', expect.objectContaining({ code: 'readFailed' })]]);
     });
 
     it.each(['unplugDevice', 'failRead'])('is closed after %s', async (fault) => {
       subject[fault]();
-      await clock.advance(5000);
+      await clock.advanceTime(5000);
       await expectTransportError(clock, serialPort.write(Uint8Array.of(1)), 'notOpen');
     });
 
@@ -180,7 +180,7 @@ describe.each([
       subject.replugDevice();
       const [device] = await serialPort.listDevices();
       await serialPort.open(device.deviceId, { ...CONFIG, baudRate: 19200 });
-      await clock.advance(5000);
+      await clock.advanceTime(5000);
       expect(subject.getBaudRate()).toBe(19200);
     });
 
@@ -188,7 +188,7 @@ describe.each([
       await serialPort.close();
       subject.receiveBytes([1]);
       subject.unplugDevice();
-      await clock.advance(5000);
+      await clock.advanceTime(5000);
       expect(events).toEqual([]);
     });
   });

@@ -55,10 +55,10 @@ it.each([
     const context = await createSlowContext();
     const { bleSerial, connection, fakeClock, serialPort } = context;
     void context.connectOver(transport);
-    await fakeClock.advance(timeMs);
+    await fakeClock.advanceTime(timeMs);
 
     INTERRUPTIONS[name](context, transport);
-    await fakeClock.advance(5000);
+    await fakeClock.advanceTime(5000);
 
     expect([serialPort.isOpen(), bleSerial.isConnected()]).toEqual([
       expected === 'usb',
@@ -82,12 +82,12 @@ it.each([
   const context = await createSlowContext();
   const { bleScanner, clock, fakeClock, lifecycle } = context;
   void bleScanner.startScan();
-  await fakeClock.advance(1100);
+  await fakeClock.advanceTime(1100);
 
   void interrupt(context);
-  await fakeClock.advance(9000);
+  await fakeClock.advanceTime(9000);
   lifecycle.enterForeground();
-  await fakeClock.advance(0);
+  await fakeClock.advanceTime(0);
 
   expect(bleScanner.getState()).toMatchObject({ phase: 'finished', devices: { length: 4 } });
   expect(clock.getPendingTimerCount()).toBe(0);

@@ -29,7 +29,7 @@ const INTERRUPTIONS = {
   'a change of adapter': (context) => context.connectOtherAdapter(),
   'an unplug in the background': async (context) => {
     context.lifecycle.enterBackground();
-    await context.fakeClock.advance(SETTLE_DURATION_MS);
+    await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
     dropLink(context);
     context.lifecycle.enterForeground();
   },
@@ -37,7 +37,7 @@ const INTERRUPTIONS = {
 
 async function suspendAndResumeApp({ fakeClock, lifecycle }) {
   lifecycle.enterBackground();
-  await fakeClock.advance(SETTLE_DURATION_MS);
+  await fakeClock.advanceTime(SETTLE_DURATION_MS);
   lifecycle.enterForeground();
 }
 
@@ -84,11 +84,11 @@ describe.each(OPERATIONS)('$name', ({ start, stop, continuesAfterBackground }) =
         const listenerCount = countListeners(context);
         // The second call is the second tap of a double tap.
         const completion = Promise.all([start(context), start(context)]);
-        await context.fakeClock.advance(timeMs);
+        await context.fakeClock.advanceTime(timeMs);
         const writeCount = context.countWrites();
 
         await interrupt(context);
-        await context.fakeClock.advance(SETTLE_DURATION_MS);
+        await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
 
         expect({
           transport,

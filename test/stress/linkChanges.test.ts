@@ -10,7 +10,7 @@ async function startPolling() {
   const context = await createStressContext();
   context.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
   context.poller.start(PROFILE);
-  await context.fakeClock.advance(1000);
+  await context.fakeClock.advanceTime(1000);
   return context;
 }
 
@@ -48,7 +48,7 @@ describe('after a change of adapter', () => {
     const { connectOtherAdapter, fakeClock, serialPort, sniffer } = await createStressContext();
     await sniffer.start();
     serialPort.receiveBytes(READ_FRAME);
-    await fakeClock.advance(10_000);
+    await fakeClock.advanceTime(10_000);
     expect(sniffer.getState().entries).toHaveLength(1);
 
     await connectOtherAdapter();
@@ -60,12 +60,12 @@ describe('after a change of adapter', () => {
   it('the found devices are cleared although both BLE modules have one name', async () => {
     const { connection, deviceScanner, fakeClock, simulator } = await createStressContext('ble');
     void deviceScanner.start();
-    await fakeClock.advance(5000);
+    await fakeClock.advanceTime(5000);
     expect(deviceScanner.getState().devices).toHaveLength(3);
 
     const { hm10, nus } = simulator.bleModules;
     await connection.connectBle({ id: nus.id, name: hm10.name });
-    await fakeClock.advance(1000);
+    await fakeClock.advanceTime(1000);
 
     expect(deviceScanner.getState()).toMatchObject({ status: 'idle', devices: [] });
   });
@@ -85,10 +85,10 @@ describe('after a change of baud rate', () => {
   it('a sequence sends no further step', async () => {
     const { connection, countWrites, fakeClock, quickMessageRunner } = await createStressContext();
     void quickMessageRunner.runMessage(SEQUENCE);
-    await fakeClock.advance(500);
+    await fakeClock.advanceTime(500);
 
     await connection.setConfig(FAST_CONFIG);
-    await fakeClock.advance(10_000);
+    await fakeClock.advanceTime(10_000);
 
     expect(countWrites()).toBe(1);
     expect(describeQuickRun(quickMessageRunner.getState()[0]).title).toBe('Stopped, 1 of 3 sent');
@@ -98,7 +98,7 @@ describe('after a change of baud rate', () => {
     const { connection, fakeClock, requestQueue } = await createStressContext();
     void requestQueue.send({ ...READ_REQUEST, slaveId: 9 });
     const result = requestQueue.send(WRITE_REQUEST);
-    await fakeClock.advance(500);
+    await fakeClock.advanceTime(500);
 
     await connection.setConfig(FAST_CONFIG);
 
@@ -124,9 +124,9 @@ describe('after a change of baud rate', () => {
       const { config } = connection.getState();
 
       await connection.setConfig(FAST_CONFIG);
-      await fakeClock.advance(delayMs);
+      await fakeClock.advanceTime(delayMs);
       await connection.setConfig(config);
-      await fakeClock.advance(3000);
+      await fakeClock.advanceTime(3000);
 
       expect(poller.readings.getEntry('r0')).toMatchObject({
         reading: { value: 253 },

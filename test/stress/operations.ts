@@ -82,7 +82,7 @@ export const OPERATIONS = [
     continuesAfterBackground: true,
     start: async ({ builderSender, fakeClock, sniffer }) => {
       void builderSender.sendOnce({ ...READ_REQUEST, slaveId: 9 });
-      await fakeClock.advance(0);
+      await fakeClock.advanceTime(0);
       await sniffer.start();
     },
     stop: ({ sniffer }) => sniffer.stop(),

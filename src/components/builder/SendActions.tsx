@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useRepeater } from '../../hooks/useRepeater';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { WriteFormat } from '../../models/builder/writeValues';
@@ -23,7 +23,7 @@ export function SendActions({ request, writeFormat }: Props): ReactElement {
   const { builderSender } = useServices();
   const { isWaiting } = useStore(builderSender);
   const { repeater, isRepeating } = useRepeater();
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [repeat, setRepeat] = useState({ request, intervalMs: DEFAULT_REPEAT_INTERVAL_MS });
 
@@ -40,12 +40,12 @@ export function SendActions({ request, writeFormat }: Props): ReactElement {
     repeater.start(builderSender.createRepeatedSend(repeatedRequest), intervalMs);
   }
 
-  const disabled = request === null || blocker !== null || isWaiting || isRepeating;
+  const disabled = request === null || disabledReason !== null || isWaiting || isRepeating;
   const repeatHint = `Repeating every ${repeat.intervalMs} ms${repeat.request === request ? '' : ', without your changes'}`;
   return (
     <>
       <DockedActions
-        hint={isRepeating ? repeatHint : blocker}
+        hint={isRepeating ? repeatHint : disabledReason}
         actions={[
           { label: 'Send', icon: isWaiting ? 'timer-sand' : 'send', disabled, onPress: sendOnce },
           isRepeating

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { formatSerialConfig } from '../../models/schema/serialConfig';
 import type {
   DeviceScanOptions,
@@ -23,7 +23,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
   const navigation = useNavigation();
   const { sniffer } = useServices();
   const isUsb = useConnection().transport === 'usb';
-  const disabled = useSendBlocker() !== null;
+  const disabled = useSendDisabledReason() !== null;
   const { status, options, devices, sharedIds, hasForeignTraffic } = scan;
   const isBusBusy = status === 'busyBus' || status === 'otherMaster';
   const canSearchSettings = isUsb && !options.searchesSettings;

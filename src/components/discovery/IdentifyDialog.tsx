@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { describeResult } from '../../models/text/describeResult';
 import type { DeviceIdentification } from '../../services/bus/readDeviceIdentification';
 import type { SlaveLocation } from '../../services/discovery/deviceScan/deviceScanState';
@@ -25,7 +25,7 @@ function describeFailure({ request, result }: DeviceIdentification): string {
 /** Stops the scan and reads the slave's identification (FC43) when it is mounted. */
 export function IdentifyDialog({ location, onDismiss }: Props): ReactElement {
   const services = useServices();
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const [identification, setIdentification] = useState<DeviceIdentification | null>();
 
   useEffect(() => {
@@ -44,7 +44,7 @@ export function IdentifyDialog({ location, onDismiss }: Props): ReactElement {
       {identification === undefined && <AppText color="textSecondary">Asking the device…</AppText>}
       {identification === null && (
         <AppText color="warning">
-          {blocker ?? 'The bus was not free. Go back and try again.'}
+          {disabledReason ?? 'The bus was not free. Go back and try again.'}
         </AppText>
       )}
       {identification && <DeviceIdObjects objects={identification.objects} />}

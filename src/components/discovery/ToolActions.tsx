@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { type AppButtonProps, type ButtonAction } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { DockedActions } from '../common/DockedActions';
@@ -22,16 +22,22 @@ export function ToolActions({
   onStop,
   onMakeProfile,
 }: Props): ReactElement {
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const pollingHint =
     usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
   const actions: AppButtonProps[] = [
     isRunning
       ? { ...STOP_BUTTON, onPress: onStop }
-      : { ...START_BUTTON, ...startAction, disabled: blocker !== null || startAction.disabled },
+      : {
+          ...START_BUTTON,
+          ...startAction,
+          disabled: disabledReason !== null || startAction.disabled,
+        },
   ];
   if (onMakeProfile) {
     actions.push({ label: 'Make profile', onPress: onMakeProfile });
   }
-  return <DockedActions actions={actions} hint={isRunning ? null : (blocker ?? pollingHint)} />;
+  return (
+    <DockedActions actions={actions} hint={isRunning ? null : (disabledReason ?? pollingHint)} />
+  );
 }

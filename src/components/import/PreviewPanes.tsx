@@ -37,7 +37,7 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
     }
   }
 
-  const { registerRows, skippedRows, saveBlocker, openQuestion } = preview;
+  const { registerRows, skippedRows, saveDisabledReason, openQuestion } = preview;
   // Rows that wait for an answer count as skipped, which would read as a failed import.
   const formatPaneLabel = (title: string, rowCount: number): string =>
     openQuestion ? title : `${title} (${rowCount})`;
@@ -64,14 +64,14 @@ export function PreviewPanes({ source }: { source: ImportSource }): ReactElement
       <View style={isLandscape && styles.side}>
         {isLandscape && !isKeyboardVisible && paneSwitch}
         <DockedActions
-          hint={saveBlocker ?? skippedHint}
+          hint={saveDisabledReason ?? skippedHint}
           actions={[
             {
               ...SAVE_BUTTON,
               label: openQuestion
                 ? 'Save'
                 : `Save ${formatCount(preview.selectedCount, 'register')}`,
-              disabled: saveBlocker !== null,
+              disabled: saveDisabledReason !== null,
               onPress: saveProfile,
             },
           ]}

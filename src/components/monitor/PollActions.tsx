@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import { type AppButtonProps } from '../common/AppButton';
@@ -13,11 +13,11 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const { poller, recorder } = useServices();
   const { status, profile: lastProfile } = useStore(poller);
   const { isRecording } = useStore(recorder);
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const polledProfile = status === 'stopped' ? null : lastProfile;
   const isPolled = polledProfile?.id === profile.id;
-  const disabled = blocker !== null;
+  const disabled = disabledReason !== null;
 
   const pollAction: AppButtonProps = isPolled
     ? { ...STOP_BUTTON, onPress: () => poller.stop() }
@@ -32,7 +32,7 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
           onPress: () => setIsDialogOpen(true),
         };
   const startHint =
-    blocker ?? (polledProfile && `Start stops the polling of ${polledProfile.name}`);
+    disabledReason ?? (polledProfile && `Start stops the polling of ${polledProfile.name}`);
   return (
     <>
       <DockedActions

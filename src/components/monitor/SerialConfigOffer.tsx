@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { Profile } from '../../models/schema/profile';
 import { formatSerialConfig, isSameSerialConfig } from '../../models/schema/serialConfig';
 import { Banner } from '../common/Banner';
@@ -11,7 +11,7 @@ import { Banner } from '../common/Banner';
 export function SerialConfigOffer({ profile }: { profile: Profile }): ReactElement | null {
   const { transport, config } = useConnection();
   const { changeConfig } = usePortSettings();
-  const canChangePort = useSendBlocker() === null && transport === 'usb';
+  const canChangePort = useSendDisabledReason() === null && transport === 'usb';
   const { serialConfig } = profile;
   if (!canChangePort || serialConfig === null || isSameSerialConfig(config, serialConfig)) {
     return null;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useReading } from '../../hooks/useReading';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { getLastGoodReading } from '../../models/monitor/reading';
 import { describeWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
@@ -41,7 +41,7 @@ function describeOldValue(register: RegisterDef, { reading, isLive }: ReadingEnt
 
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const entry = useReading(profile, register.id);
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const { clock } = useServices();
   const [tapDebouncer] = useState(() => new TapDebouncer(clock));
   const { write, sendWrite } = useRegisterWrite(profile, register);
@@ -66,7 +66,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
 
   const writeAction = {
     label: 'Write',
-    disabled: words === undefined || blocker !== null,
+    disabled: words === undefined || disabledReason !== null,
     onPress: handleWrite,
   };
   return (
@@ -84,7 +84,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
           onChangeText={setText}
         />
       )}
-      {isEditing && blocker !== null && <Banner severity="warning" title={blocker} />}
+      {isEditing && disabledReason !== null && <Banner severity="warning" title={disabledReason} />}
       {!isEditing && write === null && <Banner severity="info" title="Writing…" />}
       {write && <Banner {...describeWrite(write)} />}
       <WriteSummary

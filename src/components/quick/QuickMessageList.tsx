@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import type { QuickMessage } from '../../models/schema/quickMessage';
@@ -21,7 +21,7 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
   const navigation = useNavigation();
   const dispatch = useQuickMessagesDispatch();
   const showNotice = useShowNotice();
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const { quickMessageRunner } = useServices();
   const [messageToDelete, setMessageToDelete] = useState<QuickMessage | null>(null);
 
@@ -58,8 +58,8 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
         header={
           <View style={styles.heading}>
             <CountedHeading title="Messages" count={messages.length} />
-            {blocker ? (
-              <StatusLabel icon="alert-outline" color="warning" text={blocker} />
+            {disabledReason ? (
+              <StatusLabel icon="alert-outline" color="warning" text={disabledReason} />
             ) : (
               <StatusLabel icon="gesture-tap" text="Tap to send, hold to edit" />
             )}
@@ -70,7 +70,9 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
             message={message}
             actions={createActions(message, index)}
             onSend={() =>
-              blocker ? showNotice(blocker) : void quickMessageRunner.runMessage(message)
+              disabledReason
+                ? showNotice(disabledReason)
+                : void quickMessageRunner.runMessage(message)
             }
           />
         )}

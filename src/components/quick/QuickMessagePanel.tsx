@@ -7,7 +7,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { layout } from '../../constants/layout';
 import { useQuickMessages } from '../../context/QuickMessagesContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import { describeQuickRun } from '../../models/quick/quickRun';
 import type { QuickMessage } from '../../models/schema/quickMessage';
@@ -21,7 +21,7 @@ import { RUN_APPEARANCES } from './runAppearances';
 function PanelRow({ message }: { message: QuickMessage }): ReactElement {
   const navigation = useNavigation();
   const { quickMessageRunner } = useServices();
-  const isBlocked = useSendBlocker() !== null;
+  const isBlocked = useSendDisabledReason() !== null;
   const run = useStore(quickMessageRunner).find((entry) => entry.message.id === message.id);
   const description = run && describeQuickRun(run);
   const appearance = description && RUN_APPEARANCES[description.status];

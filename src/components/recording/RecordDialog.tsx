@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { Profile } from '../../models/schema/profile';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
@@ -17,7 +17,7 @@ interface Props {
 export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
   const { poller, recorder } = useServices();
   const { addressNotation } = useSettings();
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
 
   function startRecording(): void {
     poller.start(profile);
@@ -28,14 +28,16 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
   return (
     <AppDialog
       title="Record to a CSV file"
-      actions={[{ label: 'Start recording', disabled: blocker !== null, onPress: startRecording }]}
+      actions={[
+        { label: 'Start recording', disabled: disabledReason !== null, onPress: startRecording },
+      ]}
       onDismiss={onDismiss}
     >
       <AppText color="textSecondary">
         Keep Twinlead open: polling pauses while the app is in the background or the phone is
         locked. The screen stays on while you record.
       </AppText>
-      <FieldError error={blocker} />
+      <FieldError error={disabledReason} />
     </AppDialog>
   );
 }

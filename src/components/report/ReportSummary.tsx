@@ -1,7 +1,7 @@
 import { useEffect, useReducer, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import { hasAlarmLimits } from '../../models/monitor/alarm';
 import { countOutcomes, OUTCOME_NAMES } from '../../models/report/report';
@@ -15,7 +15,7 @@ import { Section } from '../form/Section';
 export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
   const services = useServices();
   const { poller } = services;
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => poller.on('cycle', () => forceRender()), [poller]);
   // captureReport reads the poller, so a change of its state must also render.
@@ -34,11 +34,11 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
         <Banner
           severity="warning"
           title="Polling is stopped"
-          message={`Only a live reading can pass. ${blocker ?? 'Starting again resets the writes and link statistics'}.`}
+          message={`Only a live reading can pass. ${disabledReason ?? 'Starting again resets the writes and link statistics'}.`}
           actions={[
             {
               label: 'Start polling',
-              disabled: blocker !== null,
+              disabled: disabledReason !== null,
               onPress: () => poller.start(profile),
             },
           ]}

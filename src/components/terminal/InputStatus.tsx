@@ -24,14 +24,21 @@ interface Props {
   input: TerminalInput;
   bytes: Uint8Array | null;
   error: string | undefined;
-  blocker: string | null;
+  disabledReason: string | null;
   onConvert: (text: string) => void;
 }
 
 /** The line under the input. In hex mode it is always present, so the field stays still during typing. */
-export function InputStatus({ input, bytes, error, blocker, onConvert }: Props): ReactElement {
+export function InputStatus({
+  input,
+  bytes,
+  error,
+  disabledReason,
+  onConvert,
+}: Props): ReactElement {
   const isHex = input.inputMode === 'hex';
-  const hint = blocker ?? (isHex && !error && describeHexBytes(bytes, input.hexSuffix === 'crc'));
+  const hint =
+    disabledReason ?? (isHex && !error && describeHexBytes(bytes, input.hexSuffix === 'crc'));
   const conversion = isHex && suggestHexConversion(input.text);
   return (
     <View style={styles.line}>

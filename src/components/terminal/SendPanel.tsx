@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { typography } from '../../constants/typography';
-import { useSendBlocker } from '../../hooks/useSendBlocker';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useTerminalInput } from '../../hooks/useTerminalInput';
 import { ActionMenu } from '../common/ActionMenu';
 import { AppIconButton } from '../common/AppIconButton';
@@ -16,10 +16,10 @@ import { ToggleChip } from './ToggleChip';
 /** The input bar. If isCompact, its options fold into one button. */
 export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
   const { input, bytes, error, history, changeInput, recordInput, sendInput } = useTerminalInput();
-  const blocker = useSendBlocker();
+  const disabledReason = useSendDisabledReason();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [isRepeatOn, setIsRepeatOn] = useState(false);
-  const sendableBytes = blocker === null ? bytes : null;
+  const sendableBytes = disabledReason === null ? bytes : null;
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.panel}>
       <View style={barStyles.row}>
@@ -71,7 +71,7 @@ export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
         input={input}
         bytes={bytes}
         error={error}
-        blocker={blocker}
+        disabledReason={disabledReason}
         onConvert={(text) => changeInput({ text })}
       />
       {(!isCompact || areOptionsOpen) && (

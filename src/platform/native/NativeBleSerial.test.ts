@@ -35,9 +35,9 @@ describe('scan', () => {
   it('keeps one unfiltered low-latency native scan when it is started twice', async () => {
     const { bleSerial, ble, clock } = await createBleFixture();
     void bleSerial.scan(10_000);
-    await clock.advance(6000);
+    await clock.advanceTime(6000);
     void bleSerial.scan(10_000);
-    await clock.advance(6000);
+    await clock.advanceTime(6000);
     expect(ble.scans).toEqual([{ uuids: null, scanMode: 2 }]);
   });
 
@@ -53,7 +53,7 @@ describe('scan', () => {
   it('stops in the background', async () => {
     const { bleSerial, ble, clock, lifecycle } = await createBleFixture();
     const scan = bleSerial.scan(10_000);
-    await clock.advance(1000);
+    await clock.advanceTime(1000);
     lifecycle.enterBackground();
     await scan;
     expect(ble.scans).toEqual([]);
@@ -86,7 +86,7 @@ describe('connect', () => {
   it('rejects on disconnect without waiting for the native timeout', async () => {
     const { bleSerial, clock } = await createBleFixture();
     const connect = bleSerial.connect('00:11:22:33:44:55');
-    await clock.advance(1000);
+    await clock.advanceTime(1000);
     void bleSerial.disconnect();
     await expect(clock.runUntilSettled(connect, 0)).rejects.toMatchObject({
       code: 'connectFailed',

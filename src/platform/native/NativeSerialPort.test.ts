@@ -114,9 +114,9 @@ describe('while the permission dialog is open', () => {
   beforeEach(async () => {
     usb.permissionAnswer = null;
     pendingOpen = serialPort.open('1002:0', CONFIG);
-    await clock.advance(0);
+    await clock.advanceTime(0);
     lifecycle.enterBackground();
-    await clock.advance(60_000);
+    await clock.advanceTime(60_000);
   });
 
   it('opens on the broadcast of a grant, while timers are stopped', async () => {
@@ -132,7 +132,7 @@ describe('while the permission dialog is open', () => {
 
   it('opens when Android records the grant after resuming the app', async () => {
     lifecycle.enterForeground();
-    await clock.advance(400);
+    await clock.advanceTime(400);
     usb.answerDialog(true);
     await pendingOpen;
     expect(usb.openPorts.has(1002)).toBe(true);
@@ -180,16 +180,16 @@ describe('an unplug', () => {
 
   it('is reported as detached when the read fails while Android still lists the device', async () => {
     usb.failRead(1002);
-    await clock.advance(300);
+    await clock.advanceTime(300);
     usb.detachDevice(1002);
-    await clock.advance(5000);
+    await clock.advanceTime(5000);
     expect(events).toEqual([['detached']]);
   });
 
   it('is reported once when the broadcast precedes the read failure', async () => {
     usb.detachDevice(1002);
     usb.failRead(1002);
-    await clock.advance(5000);
+    await clock.advanceTime(5000);
     expect(events).toEqual([['detached']]);
   });
 
@@ -197,7 +197,7 @@ describe('an unplug', () => {
     lifecycle.enterBackground();
     usb.failRead(1002);
     usb.detachDevice(1002);
-    await clock.advance(0);
+    await clock.advanceTime(0);
     expect(events).toEqual([['detached']]);
     expect(clock.getPendingTimerCount()).toBe(0);
   });
@@ -205,7 +205,7 @@ describe('an unplug', () => {
   it('is reported before the write that it interrupts rejects', async () => {
     usb.isSendFailing = true;
     const write = serialPort.write(Uint8Array.of(1)).catch(({ code }) => events.push([code]));
-    await clock.advance(300);
+    await clock.advanceTime(300);
     usb.detachDevice(1002);
     await write;
     expect(events).toEqual([['detached'], ['writeFailed']]);
@@ -213,7 +213,7 @@ describe('an unplug', () => {
 
   it('of another device leaves the port open', async () => {
     usb.detachDevice(usb.attachDevice(KEYBOARD));
-    await clock.advance(5000);
+    await clock.advanceTime(5000);
     expect(events).toEqual([]);
     expect(usb.openPorts.has(1002)).toBe(true);
   });

@@ -11,7 +11,7 @@ async function createSender() {
     sender,
     sendAndAdvance: (request, durationMs) => {
       sender.sendOnce(request);
-      return platform.fakeClock.advance(durationMs);
+      return platform.fakeClock.advanceTime(durationMs);
     },
   };
 }
@@ -48,7 +48,7 @@ it('keeps the last response when a queued repetition is cancelled', async () => 
 
   sender.createRepeatedSend(READ_REQUEST)(controller.signal);
   controller.abort();
-  await fakeClock.advance(2000);
+  await fakeClock.advanceTime(2000);
 
   expect(sender.getState().outcome.result.status).toBe('ok');
 });

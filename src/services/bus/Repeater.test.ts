@@ -19,7 +19,7 @@ async function startRepeater(intervalMs: number, { byteCount = 1, ...options } =
 it('does not drift although timers fire on display frames', async () => {
   const { fakeClock, writes } = await startRepeater(110, { hasFrameTimers: true });
 
-  await fakeClock.advance(11_050);
+  await fakeClock.advanceTime(11_050);
 
   expect(writes).toHaveLength(101);
 });
@@ -30,10 +30,10 @@ it('builds no backlog when a send takes longer than the interval', async () => {
     baudRate: 1200,
     byteCount: 120,
   });
-  await fakeClock.advance(2500);
+  await fakeClock.advanceTime(2500);
 
   repeater.stop();
-  await fakeClock.advance(10_000);
+  await fakeClock.advanceTime(10_000);
 
   expect(writes).toHaveLength(3);
 });
@@ -44,7 +44,7 @@ it.each([
   ['a lock', ({ requestQueue }) => requestQueue.acquireLock('listen')],
 ])('stops at once on %s', async (_name, interrupt) => {
   const context = await startRepeater(60_000);
-  await context.fakeClock.advance(100);
+  await context.fakeClock.advanceTime(100);
 
   interrupt(context);
 

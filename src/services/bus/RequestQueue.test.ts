@@ -93,7 +93,7 @@ describe('cancellation', () => {
     const pendingWrite = queue.send(WRITE, { signal: controller.signal });
 
     controller.abort();
-    await fakeClock.advance(3000);
+    await fakeClock.advanceTime(3000);
 
     expect(await pendingWrite).toEqual({
       status: 'cancelled',
@@ -106,12 +106,12 @@ describe('cancellation', () => {
   it('sends nothing after Reconnect that was queued before the unplug', async () => {
     const { queue, fakeClock, bus, serialPort, connection } = await connectQueue();
     const pendingResults = Promise.all([queue.send(ABSENT_READ), queue.send(WRITE)]);
-    await fakeClock.advance(50);
+    await fakeClock.advanceTime(50);
 
     serialPort.unplugAdapter();
     serialPort.replugAdapter();
     await connection.reconnect();
-    await fakeClock.advance(3000);
+    await fakeClock.advanceTime(3000);
 
     expect(await pendingResults).toEqual([
       { status: 'cancelled', reason: 'disconnected', wasTransmitted: true },
@@ -123,10 +123,10 @@ describe('cancellation', () => {
   it('leaves no timer after an unplug', async () => {
     const { queue, fakeClock, serialPort, platform } = await connectQueue();
     queue.send(ABSENT_READ);
-    await fakeClock.advance(50);
+    await fakeClock.advanceTime(50);
 
     serialPort.unplugAdapter();
-    await fakeClock.advance(0);
+    await fakeClock.advanceTime(0);
 
     expect(platform.clock.getPendingTimerCount()).toBe(0);
   });
@@ -134,10 +134,10 @@ describe('cancellation', () => {
   it('reports no timeout, and sends no queued write, after the background', async () => {
     const { queue, fakeClock, lifecycle } = await connectQueue();
     const pendingResults = Promise.all([queue.send(ABSENT_READ), queue.send(WRITE)]);
-    await fakeClock.advance(50);
+    await fakeClock.advanceTime(50);
 
     lifecycle.enterBackground();
-    await fakeClock.advance(60_000);
+    await fakeClock.advanceTime(60_000);
     lifecycle.enterForeground();
 
     expect(await fakeClock.runUntilSettled(pendingResults)).toEqual([
@@ -172,7 +172,7 @@ describe('lock', () => {
   it('is granted only after the outstanding request', async () => {
     const { queue, fakeClock } = await connectQueue();
     queue.send(ABSENT_READ, { timeoutMs: 500 });
-    await fakeClock.advance(50);
+    await fakeClock.advanceTime(50);
 
     await fakeClock.runUntilSettled(queue.acquireLock('scan'));
 

@@ -29,7 +29,7 @@ async function findWrongValues({ fakeClock, sendRequest }, pauseMs: number) {
     if (result.status === 'ok' && result.data[0] !== VALUES[address]) {
       wrongValues.push({ index, pauseMs, value: result.data[0] });
     }
-    await fakeClock.advance(pauseMs);
+    await fakeClock.advanceTime(pauseMs);
   }
   return wrongValues;
 }
@@ -99,7 +99,7 @@ it('reports how late a response was', async () => {
   bus.faults.delayNextResponse(TIMEOUT_MS + 300);
 
   await sendRequest(createRead(0));
-  await fakeClock.advance(1000);
+  await fakeClock.advanceTime(1000);
 
   expect(onLateResponse.mock.calls).toEqual([[createRead(0), expect.closeTo(300, -1)]]);
 });

@@ -8,7 +8,7 @@ it('does not reconnect by itself after a replug', async () => {
 
   platform.serialPort.unplugAdapter();
   platform.serialPort.replugAdapter();
-  await platform.fakeClock.advance(10_000);
+  await platform.fakeClock.advanceTime(10_000);
 
   expect(connection.getState().state).toBe('disconnected');
 });
@@ -67,7 +67,7 @@ it('stays disconnected when an attempt is cancelled', async () => {
   const { connection, platform } = await connectFakeBus();
   platform.bleSerial.connectDelayMs = 500;
   const attempt = connection.connectBle(platform.simulator.bleModules.nus);
-  await platform.fakeClock.advance(1);
+  await platform.fakeClock.advanceTime(1);
 
   await connection.disconnect();
 

@@ -74,7 +74,7 @@ it('breaks the line at a pause', async () => {
   await pollWords(10, 11);
 
   platform.lifecycle.enterBackground();
-  await platform.fakeClock.advance(5000);
+  await platform.fakeClock.advanceTime(5000);
   platform.lifecycle.enterForeground();
   await pollWords(12, 13);
 
@@ -89,7 +89,7 @@ it('keeps the history across Stop and Start, with a gap', async () => {
   await pollWords(10);
 
   poller.stop();
-  await platform.fakeClock.advance(5000);
+  await platform.fakeClock.advanceTime(5000);
   poller.start(profile);
   await pollWords(12);
 

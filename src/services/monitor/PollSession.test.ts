@@ -42,14 +42,14 @@ it.each([
   ['dropNextResponse', 'timeout'],
 ])('notifies a card of %s although the next cycle is overdue', async (faultName, status) => {
   const { bus, fakeClock, poller } = await startPolling([0]);
-  await fakeClock.advance(500);
+  await fakeClock.advanceTime(500);
   const statuses = [];
   poller.readings.subscribe('r0', () =>
     statuses.push(poller.readings.getEntry('r0').reading.status),
   );
 
   bus.faults[faultName]();
-  await fakeClock.advance(2400);
+  await fakeClock.advanceTime(2400);
 
   expect(statuses).toEqual([status, 'ok']);
 });

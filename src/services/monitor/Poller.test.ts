@@ -11,7 +11,7 @@ function createSensor(options = {}) {
 it('starts a cycle at each poll interval', async () => {
   const { fakeClock, bus } = await startPolling([0, 1], undefined, { pollMs: 500 });
 
-  await fakeClock.advance(1600);
+  await fakeClock.advanceTime(1600);
 
   expect(bus.getRequests().map(({ startMs }) => Math.round(startMs))).toEqual([0, 500, 1000, 1500]);
 });
@@ -63,7 +63,7 @@ it('counts requests, and failures by cause, for each slave', async () => {
 
 it('sends another sender’s request after one poll request', async () => {
   const { fakeClock, requestQueue, runCycles } = await startPolling([0, 50, 100]);
-  await fakeClock.advance(1);
+  await fakeClock.advanceTime(1);
 
   void requestQueue.send({ slaveId: 1, fc: 3, address: 7, quantity: 2, values: null });
 
@@ -75,17 +75,17 @@ it('notifies only the listeners of the register that was read', async () => {
   const notifiedIds = [];
   ['r0', 'r1'].forEach((id) => poller.readings.subscribe(id, () => notifiedIds.push(id)));
 
-  await fakeClock.advance(300);
+  await fakeClock.advanceTime(300);
 
   expect(notifiedIds).toEqual(['r0']);
 });
 
 it('ignores a second start of the polled profile', async () => {
   const { poller, profile, fakeClock, bus } = await startPolling([0]);
-  await fakeClock.advance(1);
+  await fakeClock.advanceTime(1);
 
   poller.start(profile);
-  await fakeClock.advance(900);
+  await fakeClock.advanceTime(900);
 
   expect(bus.getRequests()).toHaveLength(1);
 });
@@ -94,10 +94,10 @@ it('gives a new profile nothing from the outstanding request of the old one', as
   const { poller, fakeClock } = await startPolling([0], [createSensor()]);
   const values = [];
   poller.on('readings', ([{ value }]) => values.push(value));
-  await fakeClock.advance(1);
+  await fakeClock.advanceTime(1);
 
   poller.start(buildProfile([1], { id: 'other' }));
-  await fakeClock.advance(1500);
+  await fakeClock.advanceTime(1500);
 
   expect(values).toEqual([480, 480]);
 });
@@ -125,10 +125,10 @@ it.each([
     const { poller, fakeClock, bus, platform } = fixture;
     const handleStop = jest.fn();
     poller.on('stop', handleStop);
-    await fakeClock.advance(1005);
+    await fakeClock.advanceTime(1005);
 
     interrupt(fixture);
-    await fakeClock.advance(10000);
+    await fakeClock.advanceTime(10000);
 
     expect(handleStop.mock.calls).toEqual([[reason]]);
     expect(bus.getRequests()).toHaveLength(3);
@@ -141,10 +141,10 @@ it.each([
 describe('in the background', () => {
   it('sends nothing, and has no live reading', async () => {
     const { poller, fakeClock, bus, platform } = await startPolling([0, 50]);
-    await fakeClock.advance(1005);
+    await fakeClock.advanceTime(1005);
 
     platform.lifecycle.enterBackground();
-    await fakeClock.advance(60000);
+    await fakeClock.advanceTime(60000);
 
     expect(poller.getState().status).toBe('paused');
     expect(bus.getRequests()).toHaveLength(3);
@@ -154,12 +154,12 @@ describe('in the background', () => {
   it('resumes with no timeout and no burst of missed cycles', async () => {
     const { poller, fakeClock, bus, platform } = await startPolling([0]);
     bus.faults.dropNextResponse();
-    await fakeClock.advance(5);
+    await fakeClock.advanceTime(5);
     platform.lifecycle.enterBackground();
-    await fakeClock.advance(60000);
+    await fakeClock.advanceTime(60000);
 
     platform.lifecycle.enterForeground();
-    await fakeClock.advance(1500);
+    await fakeClock.advanceTime(1500);
 
     expect(poller.statistics.getState()).toMatchObject({ successCount: 2, errorCount: 0 });
   });
@@ -183,10 +183,10 @@ describe('an edit of the profile', () => {
     const { poller, fakeClock } = await startPolling([0], [createSensor()]);
     const values = [];
     poller.on('readings', ([{ value }]) => values.push(value));
-    await fakeClock.advance(1);
+    await fakeClock.advanceTime(1);
 
     poller.syncProfiles([buildProfile([1])]);
-    await fakeClock.advance(500);
+    await fakeClock.advanceTime(500);
 
     expect(values).toEqual([480]);
   });

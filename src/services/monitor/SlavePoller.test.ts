@@ -112,7 +112,7 @@ it('retries an ignored address once in 30 s', async () => {
   await runCycles(3);
   const { errorCount } = poller.statistics.getState();
 
-  await fakeClock.advance(65000);
+  await fakeClock.advanceTime(65000);
 
   expect(poller.statistics.getState().errorCount - errorCount).toBe(2);
 });
@@ -177,7 +177,7 @@ describe('a silent slave', () => {
   it('is tried about every 5 s while another slave answers', async () => {
     const { fakeClock, bus } = await startPolling(registers, undefined, { timeoutMs: 200 });
 
-    await fakeClock.advance(15000);
+    await fakeClock.advanceTime(15000);
 
     const attempts = bus.getRequests().filter(({ bytes }) => bytes[0] === 2);
     expect(attempts.map(({ startMs }) => Math.round(startMs / 1000))).toEqual([0, 1, 7, 13]);

@@ -23,7 +23,7 @@ async function createRunner() {
     describeRun: () => describeQuickRun(runner.getState()[0]),
     runAndAdvance: (message, durationMs) => {
       runner.runMessage(message);
-      return platform.fakeClock.advance(durationMs);
+      return platform.fakeClock.advanceTime(durationMs);
     },
   };
 }
@@ -91,7 +91,7 @@ it('sends nothing more after the background, and logs why', async () => {
 
   lifecycle.enterBackground();
   lifecycle.enterForeground();
-  await fakeClock.advance(5000);
+  await fakeClock.advanceTime(5000);
 
   expect(writes.getHexStrings()).toEqual([READ_HEX]);
   expect(trafficLog.addInfo.mock.calls).toEqual([
@@ -107,7 +107,7 @@ it('sends nothing more after an unplug and a reconnection', async () => {
   serialPort.unplugAdapter();
   serialPort.replugAdapter();
   await connection.reconnect();
-  await fakeClock.advance(5000);
+  await fakeClock.advanceTime(5000);
 
   expect(writes.getHexStrings()).toEqual([READ_HEX]);
   expect(describeRun().advice).toBe('The connection is closed. Step 2 was not sent.');
@@ -119,7 +119,7 @@ it('cancels a step that waits in the queue when it is stopped', async () => {
   await runAndAdvance(DELAYED_WRITE, 100);
 
   runner.stopRun(DELAYED_WRITE.id);
-  await fakeClock.advance(1500);
+  await fakeClock.advanceTime(1500);
 
   expect(writes.entries).toHaveLength(1);
   expect(clock.getPendingTimerCount()).toBe(0);

@@ -15,7 +15,7 @@ async function startRecording(registers = [0], profileFields = {}) {
 
   async function stopAndGetRows() {
     recorder.stop();
-    await platform.fakeClock.advance(0);
+    await platform.fakeClock.advanceTime(0);
     return getRows();
   }
 
@@ -86,7 +86,7 @@ it('omits a read-back of a slave that the cycle skipped', async () => {
 it('writes a row to the file within a second', async () => {
   const { pollWords, platform, getRows } = await startRecording([0], { pollMs: 60000 });
   await pollWords(10);
-  await platform.fakeClock.advance(1000);
+  await platform.fakeClock.advanceTime(1000);
   expect(getRows()).toEqual(['10']);
 });
 
@@ -95,7 +95,7 @@ it('writes an empty row at once when polling pauses, and continues afterwards', 
   await pollWords(10);
 
   platform.lifecycle.enterBackground();
-  await platform.fakeClock.advance(60000);
+  await platform.fakeClock.advanceTime(60000);
   expect(getRows()).toEqual(['10', '']);
 
   platform.lifecycle.enterForeground();
@@ -113,7 +113,7 @@ it.each([
   await pollWords(10);
 
   interrupt(services);
-  await platform.fakeClock.advance(3000);
+  await platform.fakeClock.advanceTime(3000);
 
   expect(getRows()).toEqual(['10']);
   expect(recorder.getState()).toEqual({ isRecording: false, endReason });

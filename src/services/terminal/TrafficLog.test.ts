@@ -21,7 +21,7 @@ async function createFixture() {
     sendRequest: (request) => fakeClock.runUntilSettled(bus.requestQueue.send(request)),
     sendHex: async (hex) => {
       void bus.requestQueue.sendRaw(parseHex(hex));
-      await fakeClock.advance(200);
+      await fakeClock.advanceTime(200);
     },
     getLines: (mode = 'hex') =>
       log.getEntries().map((entry) => formatEntryText(entry, mode, 'zeroBased')),
@@ -100,7 +100,7 @@ describe('Modbus traffic', () => {
     faults.delayNextResponse(1300);
 
     await sendRequest(READ);
-    await fakeClock.advance(1000);
+    await fakeClock.advanceTime(1000);
 
     expect(getLines().slice(2)).toEqual([
       '← RX 01 03 02 00 FD 79 C5',
@@ -123,7 +123,7 @@ describe('Modbus traffic', () => {
 
     for (const hex of ['01 03 00 00 00 01', '84 0A 01 03 02 00 FD 79', 'C5']) {
       platform.serialPort.receiveBytes(parseHex(hex));
-      await fakeClock.advance(200);
+      await fakeClock.advanceTime(200);
     }
 
     expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A', RESPONSE_LINE]);
@@ -215,7 +215,7 @@ describe('entries', () => {
 
     for (let index = 0; index < 100; index++) {
       receiveText('line\n');
-      await fakeClock.advance(10);
+      await fakeClock.advanceTime(10);
     }
 
     expect(listener).toHaveBeenCalledTimes(10);

@@ -111,7 +111,7 @@ it.each([
 
 it('does not report a valid frame that occurs once inside noise', async () => {
   const { finishScan, serialPort, fakeClock } = await startScan({ slaves: [] });
-  await fakeClock.advance(2000);
+  await fakeClock.advanceTime(2000);
 
   serialPort.receiveBytes([...new Array(40).fill(0x5a), ...appendCrc([7, 0x83, 2])]);
 
@@ -120,7 +120,7 @@ it('does not report a valid frame that occurs once inside noise', async () => {
 
 it('transmits nothing if a byte arrives in the first second', async () => {
   const { finishScan, serialPort, fakeClock } = await startScan({});
-  await fakeClock.advance(990);
+  await fakeClock.advanceTime(990);
 
   serialPort.receiveBytes([0x55]);
 
@@ -135,7 +135,7 @@ it.each([
   'with ignoresTraffic %s, ends as %s after another master’s request',
   async (ignoresTraffic, expected) => {
     const { finishScan, serialPort, fakeClock } = await startScan({}, { ignoresTraffic });
-    await fakeClock.advance(3000);
+    await fakeClock.advanceTime(3000);
 
     serialPort.receiveBytes(appendCrc([1, 3, 0, 100, 0, 2]));
 
@@ -150,7 +150,7 @@ it('sweeps first the settings at which slave 1 answered', async () => {
     { searchesSettings: true },
   );
 
-  await fakeClock.advance(12_000);
+  await fakeClock.advanceTime(12_000);
 
   expect(scanner.getState().devices).toMatchObject([
     { slaveId: 1, config },
@@ -164,7 +164,7 @@ it.each([
 ])('decides whether to try 1200 baud on %s', async (_, adapter, expected) => {
   const { serialPort, fakeClock } = await startScan({ adapter }, { searchesSettings: true });
 
-  await fakeClock.advance(12_000);
+  await fakeClock.advanceTime(12_000);
 
   expect(serialPort.configHistory.some(({ baudRate }) => baudRate === 1200)).toBe(expected);
 });
@@ -178,13 +178,13 @@ it.each([
   async (status, interruptScan) => {
     const fixture = await startScan({}, { searchesSettings: true });
     const { scanner, fakeClock, serialPort, connection, requestQueue } = fixture;
-    await fakeClock.advance(2500);
+    await fakeClock.advanceTime(2500);
     const writeCount = serialPort.writes.entries.length;
 
     void interruptScan(fixture);
-    await fakeClock.advance(0);
+    await fakeClock.advanceTime(0);
     fixture.lifecycle.enterForeground();
-    await fakeClock.advance(1000);
+    await fakeClock.advanceTime(1000);
 
     expect(scanner.getState().status).toBe(status);
     expect(connection.getState().config).toEqual(DEFAULT_SERIAL_CONFIG);

@@ -104,7 +104,7 @@ it('marks a value as stale if it cannot be read again', async () => {
 it('reports only the checked range after a stopped scan is read again', async () => {
   const { scanner, fakeClock } = await createScanner(createSimpleSlave(1));
   void scanner.start({ slaveId: 1, fc: 3, firstAddress: 10, lastAddress: 299 });
-  await fakeClock.advance(10);
+  await fakeClock.advanceTime(10);
   await fakeClock.runUntilSettled(scanner.stop());
 
   await fakeClock.runUntilSettled(scanner.readAgain());

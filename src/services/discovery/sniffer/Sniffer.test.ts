@@ -19,7 +19,7 @@ async function startSniffer() {
   const receiveTraffic = async (...steps: (string | number[] | number)[]) => {
     for (const step of [...steps, 6000]) {
       if (typeof step === 'number') {
-        await fakeClock.advance(step);
+        await fakeClock.advanceTime(step);
       } else {
         serialPort.receiveBytes(typeof step === 'string' ? appendCrc(parseHex(step)!) : step);
       }
@@ -148,10 +148,10 @@ it('stops, with the settings restored and no timer, at an unplug during detectio
   const { sniffer, connection, platform, startMaster } = await startSniffer();
   startMaster(57600, 'odd');
   const detection = sniffer.detectConfig();
-  await platform.fakeClock.advance(3000);
+  await platform.fakeClock.advanceTime(3000);
 
   platform.serialPort.unplugAdapter();
-  await platform.fakeClock.advance(100);
+  await platform.fakeClock.advanceTime(100);
 
   expect(await detection).toBe('cancelled');
   expect(sniffer.getState().status).toBe('stopped');

@@ -9,7 +9,7 @@ const LOCK_HINTS: Record<LockPurpose, string> = {
 };
 
 /** Returns why nothing can be sent now, in the user's words, or null. */
-export function useSendBlocker(): string | null {
+export function useSendDisabledReason(): string | null {
   const { state } = useConnection();
   const lockPurpose = useStore(useServices().requestQueue.lockPurpose);
   if (state !== 'connected') {
