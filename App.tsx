@@ -13,28 +13,17 @@ import { ProfilesProvider } from './src/context/ProfilesContext';
 import { QuickMessagesProvider } from './src/context/QuickMessagesContext';
 import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { SettingsProvider } from './src/context/SettingsContext';
-import { usePolledProfileSync } from './src/hooks/usePolledProfileSync';
-import { useSavedDataEffects } from './src/hooks/useSavedDataEffects';
 import { useStartup } from './src/hooks/useStartup';
 import { Navigation } from './src/navigation/Navigation';
 import type { Services } from './src/services/createServices';
 
-/** A component of its own, so that a change of the saved data does not re-render the navigator. */
-function SavedDataEffects(): null {
-  useSavedDataEffects();
-  usePolledProfileSync();
-  return null;
-}
-
-/** Mounts again after a render error, with the data that was last passed to storage. */
 function AppContent(): ReactElement {
-  const { profiles, quickMessages, settings } = useServices().storage.getLatestData();
+  const { profiles, quickMessages, settings } = useServices().savedData;
   return (
-    <SettingsProvider initialState={settings}>
-      <ProfilesProvider initialState={profiles}>
-        <QuickMessagesProvider initialState={quickMessages}>
+    <SettingsProvider store={settings}>
+      <ProfilesProvider store={profiles}>
+        <QuickMessagesProvider store={quickMessages}>
           <NoticeProvider>
-            <SavedDataEffects />
             <Navigation theme={navigationTheme} />
           </NoticeProvider>
         </QuickMessagesProvider>

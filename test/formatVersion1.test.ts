@@ -5,6 +5,7 @@ import { createFakePlatform } from '../dev/fakes/createFakePlatform';
 import { parseBackup } from '../src/models/schema/backup';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
+import { createSavedDataStores, getSavedData } from '../src/services/storage/savedDataStores';
 import { importText } from './importText';
 
 // The fixtures stand for files on users' phones. A later format must load them unedited.
@@ -23,11 +24,12 @@ it.each(['profiles.json', 'quickMessages.json', 'settings.json'])(
   async (name) => {
     const { documentFiles } = createFakePlatform();
     await documentFiles.writeText(name, readFixture(name));
-    const storage = new SavedDataStorage(documentFiles);
+    const stores = createSavedDataStores();
+    const storage = new SavedDataStorage(documentFiles, stores);
 
     await storage.load();
 
-    expect(storage.getLatestData()).toMatchObject(readContent(name));
+    expect(getSavedData(stores)).toMatchObject(readContent(name));
   },
 );
 

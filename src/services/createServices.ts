@@ -14,10 +14,12 @@ import { QuickMessageRunner } from './quick/QuickMessageRunner';
 import { Recorder } from './recording/Recorder';
 import { RecordingStorage } from './recording/RecordingStorage';
 import { SavedDataStorage } from './storage/SavedDataStorage';
+import { createSavedDataStores, type SavedDataStores } from './storage/savedDataStores';
 import { Store } from './Store';
 import { TrafficLog } from './terminal/TrafficLog';
 
 export interface Services extends CoreServices {
+  savedData: SavedDataStores;
   storage: SavedDataStorage;
   bleScanner: BleScanner;
   builderSender: BuilderSender;
@@ -34,15 +36,25 @@ export interface Services extends CoreServices {
   reportForm: Store<ReportForm>;
 }
 
+function applySettings(services: Services): void {
+  const settings = services.savedData.settings.getState();
+  services.requestQueue.applySettings(settings);
+  services.trafficLog.applySettings(settings);
+  services.alarmTracker.applySettings(settings);
+  void services.platform.display.setKeepAwake('settings', settings.keepAwake);
+}
+
 /** Call it once per platform: the services subscribe to it and are never disposed. */
 export function createServices(platform: Platform): Services {
+  const savedData = createSavedDataStores();
   const bus = createBusServices(platform);
   const core = { ...bus, platform, trafficLog: new TrafficLog(bus) };
   const poller = new Poller(core);
   const recordingStorage = new RecordingStorage(platform);
-  return {
+  const services = {
     ...core,
-    storage: new SavedDataStorage(platform.documentFiles),
+    savedData,
+    storage: new SavedDataStorage(platform.documentFiles, savedData),
     bleScanner: new BleScanner(platform),
     builderSender: new BuilderSender(core),
     quickMessageRunner: new QuickMessageRunner(core),
@@ -56,4 +68,7 @@ export function createServices(platform: Platform): Services {
     recorder: new Recorder(core, poller, recordingStorage),
     reportForm: new Store(EMPTY_REPORT_FORM),
   };
+  savedData.settings.subscribe(() => applySettings(services));
+  savedData.profiles.subscribe(() => poller.syncProfiles(savedData.profiles.getState()));
+  return services;
 }

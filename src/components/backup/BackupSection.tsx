@@ -5,6 +5,7 @@ import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
 import { formatBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/schema/backup';
 import { createFileName } from '../../models/text/fileName';
+import { getSavedData } from '../../services/storage/savedDataStores';
 import { MessageDialog } from '../common/MessageDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
@@ -12,13 +13,13 @@ import { Section } from '../form/Section';
 import { RestoreDialog } from './RestoreDialog';
 
 export function BackupSection(): ReactElement {
-  const { storage, platform } = useServices();
+  const { savedData, platform } = useServices();
   const { shareText } = useShare();
   const { state, pickFile, closeFile } = usePickedFile(parseBackup, MAX_BACKUP_SIZE_MB);
 
   function shareBackup(): void {
     const fileName = createFileName('Twinlead backup', platform.clock.getEpochMs(), 'json');
-    void shareText(fileName, formatBackup(storage.getLatestData()), 'application/json');
+    void shareText(fileName, formatBackup(getSavedData(savedData)), 'application/json');
   }
 
   return (

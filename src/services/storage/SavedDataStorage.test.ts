@@ -2,27 +2,30 @@ import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
 import { createProfile } from '../../models/schema/profile';
 import { DEFAULT_SAVED_DATA } from '../../models/schema/savedData';
 import { SavedDataStorage } from './SavedDataStorage';
+import { createSavedDataStores, getSavedData } from './savedDataStores';
 
 async function loadStorage(files = new FakeFileStore('documents')) {
-  const storage = new SavedDataStorage(files);
+  const stores = createSavedDataStores();
+  const storage = new SavedDataStorage(files, stores);
   await storage.load();
+  const saveProfiles = (profiles) => {
+    stores.profiles.setState(profiles);
+    return storage.retrySave();
+  };
   const saveProfile = (name: string) =>
-    storage.save({
-      ...storage.getLatestData(),
-      profiles: [createProfile({ id: 'a', createdAt: 0, name })],
-    });
-  return { files, storage, saveProfile };
+    saveProfiles([createProfile({ id: 'a', createdAt: 0, name })]);
+  return { files, stores, storage, saveProfile, saveProfiles };
 }
 
 async function loadProfileName(files: FakeFileStore) {
-  const { storage } = await loadStorage(files);
-  return storage.getLatestData().profiles[0]?.name;
+  const { stores } = await loadStorage(files);
+  return getSavedData(stores).profiles[0]?.name;
 }
 
 it('loads defaults when no file exists', async () => {
-  const { storage } = await loadStorage();
+  const { stores } = await loadStorage();
 
-  expect(storage.getLatestData()).toEqual(DEFAULT_SAVED_DATA);
+  expect(getSavedData(stores)).toEqual(DEFAULT_SAVED_DATA);
 });
 
 it('writes only the file whose data changed', async () => {
@@ -85,14 +88,14 @@ it('keeps the old data when the disk is full', async () => {
 it.each([1, 2, 3, 4, 5])(
   'keeps a revert that follows a failure at operation %d of a save',
   async (operationNumber) => {
-    const { files, storage, saveProfile } = await loadStorage();
+    const { files, stores, saveProfile, saveProfiles } = await loadStorage();
     await saveProfile('Old');
-    const oldData = storage.getLatestData();
+    const oldData = getSavedData(stores);
     files.crashAtOperation(operationNumber);
     await saveProfile('New');
     files.recoverFromCrash();
 
-    await storage.save(oldData);
+    await saveProfiles(oldData.profiles);
 
     expect(await loadProfileName(files)).toBe('Old');
   },
@@ -128,11 +131,11 @@ it('does not overwrite a file that could not be loaded at the start', async () =
 });
 
 it('keeps the old data instead of data that it could not load again', async () => {
-  const { files, storage, saveProfile } = await loadStorage();
+  const { files, stores, storage, saveProfile, saveProfiles } = await loadStorage();
   await saveProfile('Old');
-  const data = storage.getLatestData();
+  const data = getSavedData(stores);
 
-  await storage.save({ ...data, profiles: [{ ...data.profiles[0], pollMs: NaN }] });
+  await saveProfiles([{ ...data.profiles[0], pollMs: NaN }]);
 
   expect(storage.getState().unsavedKeys).toEqual(['profiles']);
   expect(await loadProfileName(files)).toBe('Old');

@@ -9,6 +9,7 @@ import {
 import type { FileStore } from '../../platform/FileStore';
 import { Store } from '../Store';
 import { DurableFile } from './DurableFile';
+import { getSavedData, type SavedDataStores } from './savedDataStores';
 
 export type SavedDataKey = keyof SavedData;
 
@@ -47,11 +48,13 @@ export class SavedDataStorage {
 
   private readonly files: SavedFile[];
   private storedData = DEFAULT_SAVED_DATA;
-  private latestData = DEFAULT_SAVED_DATA;
   private loadPromise: Promise<void> | null = null;
   private pendingSave = Promise.resolve();
 
-  constructor(fileStore: FileStore) {
+  constructor(
+    fileStore: FileStore,
+    private readonly stores: SavedDataStores,
+  ) {
     this.files = savedDataSchema.keyof().options.map((key) => {
       // A compiled schema checks registers about eight times as fast.
       const schema = z.compile(
@@ -81,18 +84,10 @@ export class SavedDataStorage {
       }
     }
     this.store.updateState({ unreadableFiles });
-    this.latestData = this.storedData;
-  }
-
-  /** Returns the data that was last loaded or passed to save. */
-  getLatestData(): SavedData {
-    return this.latestData;
-  }
-
-  /** Writes the parts of data that changed, one save at a time. A failure appears in unsavedKeys. */
-  save(data: SavedData): Promise<void> {
-    this.latestData = data;
-    return this.retrySave();
+    this.stores.profiles.setState(this.storedData.profiles);
+    this.stores.quickMessages.setState(this.storedData.quickMessages);
+    this.stores.settings.setState(this.storedData.settings);
+    Object.values(this.stores).forEach((store) => store.subscribe(() => void this.retrySave()));
   }
 
   retrySave(): Promise<void> {
@@ -105,7 +100,7 @@ export class SavedDataStorage {
   }
 
   private async writeChangedFiles(): Promise<void> {
-    const data = this.latestData;
+    const data = getSavedData(this.stores);
     const unsavedKeys: SavedDataKey[] = [];
     // After a failed save, the file may hold either version, so it is written even if data reverted.
     const changedFiles = this.files.filter(
