@@ -52,6 +52,13 @@ const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
     ['float', 'float32', '32bitfloat', 'f32', 'fp32', 'real', 'real32', 'flottant', 'single'],
   ],
   ['float64', ['double', 'float64', '64bitfloat', 'f64', 'fp64', 'lreal', 'real64']],
+  ['uint48', createUnsignedNames(48)],
+  ['int48', createSignedNames(48)],
+  ['bcd16', ['bcd16']],
+  ['bcd32', ['bcd32']],
+  ['signMagnitude16', ['signmagnitude16']],
+  ['signMagnitude32', ['signmagnitude32']],
+  ['mod10k32', ['mod10k32']],
 ];
 
 const TYPES_BY_NAME = new Map(

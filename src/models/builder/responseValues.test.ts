@@ -17,6 +17,8 @@ it('interprets one register only as the types that fit it', () => {
     'int16 BA': '511',
     text: 'ÿ·',
     'text BA': '·ÿ',
+    signMagnitude16: '-32513',
+    'signMagnitude16 BA': '511',
   });
 });
 

@@ -2,6 +2,7 @@ import { isBitFunctionCode } from '../../modbus/pdu/request';
 import {
   DATA_TYPES,
   getRegisterCount,
+  isIntegerType,
   WORD_ORDERS,
   type DataType,
 } from '../../modbus/values/dataTypes';
@@ -91,7 +92,8 @@ export function listInterpretations(block: ValueBlock): Interpretation[] {
     : REGISTER_DATA_TYPES.flatMap(listFormats);
   return formats.flatMap((format) => {
     const text = formatFirstValue(block, format);
-    return text === null ? [] : { ...format, text };
+    const isInvalidPattern = text === 'NaN' && isIntegerType(format.dataType);
+    return text === null || isInvalidPattern ? [] : { ...format, text };
   });
 }
 

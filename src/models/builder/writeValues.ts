@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
-import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
-import { isIntegerType } from '../../modbus/values/values';
+import {
+  DATA_TYPES,
+  isIntegerType,
+  getRegisterCount,
+  WORD_ORDERS,
+} from '../../modbus/values/dataTypes';
 import type { ParseResult } from '../text/parseResult';
 import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatScaledValue } from '../values/registerValue';

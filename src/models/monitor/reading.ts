@@ -5,7 +5,8 @@ import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { getScaledValue } from '../values/registerValue';
 
-export type ReadingStatus = ReadResult['status'];
+/** unavailable: the device answered, but its words are no measurement. */
+export type ReadingStatus = ReadResult['status'] | 'unavailable';
 
 /** The outcome of the latest attempt to read one register. */
 export interface RegisterReading {
@@ -23,17 +24,24 @@ export interface RegisterReading {
   lastGoodReading?: RegisterReading;
 }
 
-/** result belongs to a read that starts at readAddress and includes register. */
+/**
+ * result belongs to a read that starts at readAddress and includes register. exponentWord is the
+ * word at the register's scaleFactorAddress, or null if that has not been read.
+ */
 export function createReading(
   register: RegisterDef,
   readAddress: number,
   result: ReadResult,
   ts: number,
+  exponentWord: number | null = null,
 ): RegisterReading {
   const registerId = register.id;
   if (result.status === 'ok') {
     const startIndex = register.address - readAddress;
     const raw = result.data.slice(startIndex, startIndex + getRegisterCount(register));
+    if (register.scaleFactorAddress !== null && exponentWord === null) {
+      return { registerId, raw, value: null, status: 'unavailable', ts };
+    }
     return { registerId, raw, value: getScaledValue(register, raw), status: 'ok', ts };
   }
   const reading = { registerId, raw: [], value: null, status: result.status, ts };

@@ -5,6 +5,7 @@ import type { ReadingStatus, RegisterReading } from './reading';
 
 export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
   ok: 'ok',
+  unavailable: 'unavailable',
   timeout: 'timeout',
   exception: 'exception',
   crc: 'CRC error',

@@ -35,6 +35,7 @@ export const profileSchema = z.object({
   requestGapMs: createIntegerSchema(REQUEST_GAP_RANGE_MS).default(0),
   /** The device's serial settings, if known. */
   serialConfig: serialConfigSchema.nullable().default(null),
+  framing: z.enum(['rtu', 'ascii']).default('rtu'),
   note: z.string().default(''),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -12,6 +12,7 @@ import {
   READ_FUNCTION_CODES,
   WRITE_FUNCTION_CODES,
 } from '../../modbus/pdu/request';
+import { CODECS } from '../../modbus/values/codecs';
 import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
 import { createIntegerSchema, type Range } from './range';
 
@@ -19,6 +20,14 @@ export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
 export const REGISTER_COUNT_RANGE: Range = { min: 1, max: MAX_READ_REGISTER_COUNT };
 export const BIT_OFFSET_RANGE: Range = { min: 0, max: 63 };
 export const BIT_COUNT_RANGE: Range = { min: 1, max: 64 };
+export const DECIMAL_COUNT_RANGE: Range = { min: 0, max: 10 };
+
+export const DISPLAY_FORMATS = ['decimal', 'hex', 'bits'] as const;
+/** once is for identity and settings, and never for write-only registers. */
+export const READ_MODES = ['cycle', 'once', 'never'] as const;
+export const REGISTER_ROLES = ['slaveId', 'baudRate', 'parity', 'serialNumber', 'command'] as const;
+export type ReadMode = (typeof READ_MODES)[number];
+export type RegisterRole = (typeof REGISTER_ROLES)[number];
 
 /** Stored data may hold a reserved ID whatever the settings allow in forms. */
 export const storedSlaveIdSchema = createIntegerSchema({
@@ -27,6 +36,7 @@ export const storedSlaveIdSchema = createIntegerSchema({
 });
 
 const optionalLimitSchema = z.number().nullable().default(null);
+const labelsSchema = z.record(z.string(), z.string()).default({});
 
 const registerFieldsSchema = z.object({
   id: z.string().min(1),
@@ -46,7 +56,24 @@ const registerFieldsSchema = z.object({
   bitOffset: createIntegerSchema(BIT_OFFSET_RANGE).nullable().default(null),
   bitCount: createIntegerSchema(BIT_COUNT_RANGE).nullable().default(null),
   /** Keyed by the decimal raw value: after the bit field, before scale and offset. */
-  valueLabels: z.record(z.string(), z.string()).default({}),
+  valueLabels: labelsSchema,
+  /** The raw values that are no measurement, keyed as valueLabels is: { "-32768": "No sensor" }. */
+  sentinelLabels: labelsSchema,
+  /** An int16 exponent in the same slave and table: value = raw × 10^exponent × scale + offset. */
+  scaleFactorAddress: createIntegerSchema(ADDRESS_RANGE).nullable().default(null),
+  /** null: the decimals of the scale, or about five significant digits for a float. */
+  decimalCount: createIntegerSchema(DECIMAL_COUNT_RANGE).nullable().default(null),
+  /** hex and bits show the bits of an integer type, without scale and offset. */
+  displayFormat: z.enum(DISPLAY_FORMATS).default('decimal'),
+  /** Keyed by the decimal bit index. In a bit field, bit 0 is the field's lowest bit. */
+  bitLabels: labelsSchema,
+  group: z.string().default(''),
+  description: z.string().default(''),
+  /** A starred register is read in every cycle, and listed first. */
+  isStarred: z.boolean().default(false),
+  readMode: z.enum(READ_MODES).default('cycle'),
+  /** What the register means to the device. A write to a command starts an action. */
+  role: z.enum(REGISTER_ROLES).nullable().default(null),
   isWritable: z.boolean().default(false),
   /** null: FC05 for a coil, FC06 for one register, FC16 for several. */
   writeFc: z.literal(WRITE_FUNCTION_CODES).nullable().default(null),
@@ -60,11 +87,13 @@ export type RegisterDef = z.infer<typeof registerFieldsSchema>;
 export type ValueLabels = RegisterDef['valueLabels'];
 
 export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
-  return dataType !== 'bool' && dataType !== 'string';
+  const { kind } = CODECS[dataType];
+  return kind === 'integer' || kind === 'float';
 }
 
 export function supportsBitField({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
-  return dataType.includes('int');
+  const codec = CODECS[dataType];
+  return codec.kind === 'integer' && codec.fieldEncoding !== null;
 }
 
 function hasValidBitField(register: RegisterDef): boolean {
@@ -83,6 +112,15 @@ function hasValidWriteFc(register: RegisterDef): boolean {
   return (
     isBitFunctionCode(writeFc) === isBitFunctionCode(fc) &&
     (writeFc !== 6 || getRegisterCount(register) === 1)
+  );
+}
+
+function hasValidScaleFactorAddress(register: RegisterDef): boolean {
+  const { address, scaleFactorAddress } = register;
+  return (
+    scaleFactorAddress === null ||
+    (isNumericRegister(register) &&
+      (scaleFactorAddress < address || scaleFactorAddress >= address + getRegisterCount(register)))
   );
 }
 
@@ -116,6 +154,10 @@ export const registerSchema = registerFieldsSchema
     error: 'Text needs a length in registers',
   })
   .refine((register) => register.scale !== 0, { path: ['scale'], error: 'The scale cannot be 0' })
+  .refine(hasValidScaleFactorAddress, {
+    path: ['scaleFactorAddress'],
+    error: 'A scale factor belongs to a number, and lies in another register',
+  })
   .refine(hasValidBitField, {
     path: ['bitCount'],
     error: 'The bits must lie inside an integer value',

@@ -1,12 +1,8 @@
 import { Big } from 'big.js';
 
-import {
-  encodeValue,
-  INTEGER_LIMITS,
-  isIntegerType,
-  type IntegerDataType,
-  type NumericDataType,
-} from '../../modbus/values/values';
+import { CODECS } from '../../modbus/values/codecs';
+import type { IntegerLimits } from '../../modbus/values/integerEncodings';
+import { encodeValue, type NumericDataType } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
@@ -21,7 +17,8 @@ PreciseBig.DP = 350;
 
 function encodeInteger(
   rawValue: Big,
-  dataType: IntegerDataType,
+  dataType: NumericDataType,
+  { min, max }: IntegerLimits,
   format: ValueFormat,
 ): ParseResult<number[]> {
   const encodeRaw = (raw: bigint): number[] => encodeValue(raw, dataType, format.wordOrder);
@@ -31,7 +28,6 @@ function encodeInteger(
       .map((raw) => formatScaledValue(format, encodeRaw(raw)))
       .sort((first, second) => new Big(first).cmp(second));
 
-  const { min, max } = INTEGER_LIMITS[dataType];
   if (rawValue.lt(String(min)) || rawValue.gt(String(max))) {
     return { error: `The ${dataType} range is ${formatAscending([min, max]).join(' to ')}` };
   }
@@ -84,7 +80,8 @@ export function parseValueInput(text: string, format: ValueInputFormat): ParseRe
   }
   const { scale = 1, offset = 0 } = format;
   const rawValue = dataType === 'bool' ? value : value.minus(offset).div(scale);
-  return isIntegerType(dataType)
-    ? encodeInteger(rawValue, dataType, format)
-    : encodeFloat(rawValue, dataType, format);
+  const codec = CODECS[dataType];
+  return codec.kind === 'float'
+    ? encodeFloat(rawValue, dataType, format)
+    : encodeInteger(rawValue, dataType, codec.limits, format);
 }
