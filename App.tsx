@@ -5,16 +5,17 @@ import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
 import { colors } from './src/constants/colors';
-import { navigationTheme, paperTheme } from './src/constants/theme';
+import { paperTheme } from './src/constants/theme';
 import { NoticeProvider } from './src/context/NoticeContext';
 import { ProfilesProvider } from './src/context/ProfilesContext';
 import { QuickMessagesProvider } from './src/context/QuickMessagesContext';
 import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { SettingsProvider } from './src/context/SettingsContext';
 import { useStartup } from './src/hooks/useStartup';
-import { Navigation } from './src/navigation/Navigation';
+import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/createServices';
 
 function AppContent(): ReactElement {
@@ -24,7 +25,7 @@ function AppContent(): ReactElement {
       <ProfilesProvider store={profiles}>
         <QuickMessagesProvider store={quickMessages}>
           <NoticeProvider>
-            <Navigation theme={navigationTheme} />
+            <AppNavigator />
           </NoticeProvider>
         </QuickMessagesProvider>
       </ProfilesProvider>
@@ -40,11 +41,17 @@ export function App({ services }: { services: Services }): ReactElement {
       <StatusBar style="light" />
       <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.root}>
         <ServicesContext value={services}>
-          <PaperProvider theme={paperTheme}>
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              {isReady && <AppContent />}
-            </ErrorBoundary>
-          </PaperProvider>
+          <DoubleTapGuard>
+            <PaperProvider theme={paperTheme}>
+              <ErrorBoundary
+                FallbackComponent={RecoveryScreen}
+                // Restoring the screen that threw would throw again.
+                onError={() => services.retainedScreens.setRouteTree(undefined)}
+              >
+                {isReady && <AppContent />}
+              </ErrorBoundary>
+            </PaperProvider>
+          </DoubleTapGuard>
         </ServicesContext>
       </SafeAreaView>
     </SafeAreaProvider>

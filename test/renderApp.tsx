@@ -3,14 +3,19 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { App } from '../App';
 import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
+import { DOUBLE_TAP_GUARD_TEST_ID } from '../src/components/common/DoubleTapGuard';
 import { FORMAT_VERSION, type SavedData } from '../src/models/schema/savedData';
 import { createServices, type Services } from '../src/services/createServices';
 
 /** Longer than any animation of Paper or React Navigation. */
 const ANIMATION_DURATION_MS = 500;
+/** The time between the two taps of a double tap. */
+const DOUBLE_TAP_GAP_MS = 150;
 
 let currentPlatform: FakePlatform;
 let currentServices: Services;
+/** Touches carry their own timestamps, so a pause between taps does not advance the app's clock. */
+let touchTimeMs = 0;
 
 interface RenderOptions extends Partial<Omit<SavedData, 'settings'>> {
   platform?: FakePlatform;
@@ -85,8 +90,33 @@ export function getControl(name: string | RegExp) {
     .at(-1);
 }
 
-export function pressControl(name: string | RegExp) {
-  return runAction(() => fireEvent.press(getControl(name)));
+interface TapOptions {
+  /** The time since the previous tap. */
+  gapMs?: number;
+  /** The position of the finger in dp. The test renderer has no layout, so it defaults to 0. */
+  y?: number;
+}
+
+/** Offers the touch to the DoubleTapGuard before the control, as the responder system does. */
+function dispatchTap(control, { gapMs = 1000, y = 0 }: TapOptions = {}) {
+  touchTimeMs += gapMs;
+  const guard = screen.root.findByProps({ testID: DOUBLE_TAP_GUARD_TEST_ID }).props;
+  const event = { target: control, timeStamp: touchTimeMs, nativeEvent: { pageX: 0, pageY: y } };
+  if (!guard.onStartShouldSetResponderCapture(event)) {
+    fireEvent.press(control);
+  }
+  guard.onTouchEnd(event);
+}
+
+export function pressControl(name: string | RegExp, options?: TapOptions) {
+  return runAction(() => dispatchTap(getControl(name), options));
+}
+
+/** A double tap whose second tap lands on secondName, which the first tap puts under the finger. */
+export async function doubleTapControl(name: string | RegExp, secondName = name) {
+  await pressControl(name);
+  await advanceTime(DOUBLE_TAP_GAP_MS);
+  await pressControl(secondName, { gapMs: DOUBLE_TAP_GAP_MS });
 }
 
 export async function pressControls(...names: (string | RegExp)[]) {
@@ -95,12 +125,12 @@ export async function pressControls(...names: (string | RegExp)[]) {
   }
 }
 
-/** Both taps arrive before the next render. */
+/** A double tap in which both taps arrive before the next render. */
 export function pressControlTwice(name: string | RegExp) {
   const control = getControl(name);
   return runAction(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
+    dispatchTap(control);
+    dispatchTap(control, { gapMs: DOUBLE_TAP_GAP_MS });
   });
 }
 

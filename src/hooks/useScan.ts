@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { keepAwakeWhile } from '../services/keepAwakeWhile';
 import type { ReadableStore } from '../services/Store';
 import { useStore } from './useStore';
 
@@ -13,14 +14,10 @@ export function useScan<State extends { status: string }>(
   scanner: ReadableStore<State> & { stop(): Promise<void> },
 ): State {
   const { display } = useServices().platform;
-  const state = useStore(scanner);
-  const isRunning = state.status === 'running';
   useFocusEffect(useCallback(() => () => void scanner.stop(), [scanner]));
-  useEffect(() => {
-    if (isRunning) {
-      void display.setKeepAwake('scan', true);
-      return () => void display.setKeepAwake('scan', false);
-    }
-  }, [display, isRunning]);
-  return state;
+  useEffect(
+    () => keepAwakeWhile(display, scanner, ({ status }) => status === 'running'),
+    [display, scanner],
+  );
+  return useStore(scanner);
 }

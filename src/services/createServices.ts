@@ -6,13 +6,16 @@ import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
 import { DeviceScanner } from './discovery/deviceScan/DeviceScanner';
 import { Sniffer } from './discovery/sniffer/Sniffer';
+import { DoubleTapFilter } from './DoubleTapFilter';
 import { ReadingHistory } from './history/ReadingHistory';
+import { keepAwakeWhile } from './keepAwakeWhile';
 import { AlarmTracker } from './monitor/AlarmTracker';
 import { Poller } from './monitor/Poller';
 import { RegisterWriter } from './monitor/RegisterWriter';
 import { QuickMessageRunner } from './quick/QuickMessageRunner';
 import { Recorder } from './recording/Recorder';
 import { RecordingStorage } from './recording/RecordingStorage';
+import { RetainedScreens } from './RetainedScreens';
 import { SavedDataStorage } from './storage/SavedDataStorage';
 import { createSavedDataStores, type SavedDataStores } from './storage/savedDataStores';
 import { Store } from './Store';
@@ -34,6 +37,8 @@ export interface Services extends CoreServices {
   recorder: Recorder;
   /** Outlasts the Report screen, so that leaving it loses no text. */
   reportForm: Store<ReportForm>;
+  doubleTapFilter: DoubleTapFilter;
+  retainedScreens: RetainedScreens;
 }
 
 function applySettings(services: Services): void {
@@ -41,7 +46,14 @@ function applySettings(services: Services): void {
   services.requestQueue.applySettings(settings);
   services.trafficLog.applySettings(settings);
   services.alarmTracker.applySettings(settings);
-  void services.platform.display.setKeepAwake('settings', settings.keepAwake);
+}
+
+function registerKeepAwakeConditions(services: Services): void {
+  const { display } = services.platform;
+  keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
+  keepAwakeWhile(display, services.poller, ({ status }) => status !== 'stopped');
+  keepAwakeWhile(display, services.sniffer, ({ status }) => status !== 'stopped');
+  keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
 
 /** Call it once per platform: the services subscribe to it and are never disposed. */
@@ -67,7 +79,10 @@ export function createServices(platform: Platform): Services {
     recordingStorage,
     recorder: new Recorder(core, poller, recordingStorage),
     reportForm: new Store(EMPTY_REPORT_FORM),
+    doubleTapFilter: new DoubleTapFilter(),
+    retainedScreens: new RetainedScreens(),
   };
+  registerKeepAwakeConditions(services);
   savedData.settings.subscribe(() => applySettings(services));
   savedData.profiles.subscribe(() => poller.syncProfiles(savedData.profiles.getState()));
   return services;

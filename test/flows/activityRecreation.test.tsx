@@ -1,13 +1,11 @@
 import { startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, openTab, pressControl, recreateActivity } from '../renderApp';
+import { advanceTime, pressControl, recreateActivity } from '../renderApp';
 
 it('can stop its polling after Android recreates the activity', async () => {
   const { bus } = await startMonitor(buildProfile(SENSOR_REGISTERS));
 
   await recreateActivity();
-  await openTab('Profiles');
-  await pressControl('Monitor Boiler');
   await pressControl('Stop');
   await advanceTime(2000);
 

@@ -5,6 +5,7 @@ import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
+  doubleTapControl,
   enterText,
   getControl,
   openTab,
@@ -82,8 +83,8 @@ it('writes a typed float once for a double tap', async () => {
   await enterText('Value 1', '2.5');
   await selectOption('Data type', 'float32');
 
-  await sendRequest();
-  await sendRequest();
+  await doubleTapControl('Send');
+  await advanceTime(200);
 
   expect(simulator.slaves.drive.holdingRegisters.getValues(0, 2)).toEqual([0x4020, 0]);
   expect(serialPort.writes.entries).toHaveLength(1);

@@ -6,6 +6,7 @@ import { buildProfile } from '../pollingFixture';
 import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
+  doubleTapControl,
   enterText,
   getControl,
   openTab,
@@ -76,16 +77,11 @@ it('saves a searched selection from a file over the register limit', async () =>
   ]);
 });
 
-it.each([100, 450])(
-  'ignores a second tap after %d ms, which would answer the next question',
-  async (delayMs) => {
-    await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
-    await pressControl('Modicon');
-    await advanceTime(delayMs);
-    await pressControl('BA DC');
-    expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
-  },
-);
+it('ignores the second tap of a double tap, which would answer the next question', async () => {
+  await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
+  await doubleTapControl('Modicon', 'BA DC');
+  expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
+});
 
 it('asks before leaving a preview with choices made', async () => {
   await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);

@@ -4,6 +4,7 @@ import { startMonitor } from '../openMonitor';
 import { buildProfile } from '../pollingFixture';
 import {
   advanceTime,
+  doubleTapControl,
   enterText,
   getControl,
   pressControl,
@@ -95,10 +96,9 @@ it('switches a relay, and reports the result even if the dialog was closed', asy
 it('keeps the result open when the second tap on Write presses Close', async () => {
   await startMonitor(PROFILE);
   await pressControl('Switch Pump');
-  await pressControl('Write');
-  await advanceTime(250);
 
-  await pressControl('Close');
+  await doubleTapControl('Write', 'Close');
+  await advanceTime(100);
 
   expect(screen.getByText('The device reads back ON.')).toBeOnTheScreen();
 });

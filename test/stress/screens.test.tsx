@@ -7,6 +7,7 @@ import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
+  doubleTapControl,
   enterText,
   getControl,
   pressAndroidBack,
@@ -56,9 +57,7 @@ it('stays stopped after a double tap on Stop', async () => {
   await pressControls('Repeat', 'Start');
   await advanceTime(600);
 
-  await pressControl('Stop');
-  await advanceTime(200);
-  await pressControl('Start');
+  await doubleTapControl('Stop', 'Start');
   await advanceTime(5000);
 
   expect(serialPort.writes.entries).toHaveLength(1);
@@ -70,7 +69,7 @@ it('can stop a sequence in a new activity', async () => {
   await pressControls('Quick tab', 'Send Sequence');
 
   await recreateActivity();
-  await pressControls('Quick tab', 'Stop Sequence');
+  await pressControl('Stop Sequence');
   await advanceTime(5000);
 
   expect(countRelayWrites(platform)).toBe(0);
@@ -82,7 +81,7 @@ it('can stop Listen in a new activity', async () => {
   await pressControls('Modbus tab', 'Listen', 'Start');
 
   await recreateActivity();
-  await pressControls('Modbus tab', /^Listen/, 'Stop');
+  await pressControl('Stop');
 
   expect(getControl('Start')).toBeEnabled();
 });
@@ -140,7 +139,6 @@ it('shares one report, with the typed text, after a new activity and a double ta
   await enterText('Site', 'Plant room');
 
   await recreateActivity();
-  await pressControls('Profiles tab', 'Monitor Boiler', 'Monitor menu', 'Report');
   await pressControlTwice('Share PDF');
 
   expect(shareSheet.sharedFiles).toMatchObject([{ text: expect.stringContaining('Plant room') }]);

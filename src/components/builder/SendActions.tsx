@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useRepeater } from '../../hooks/useRepeater';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
-import type { ModbusRequest } from '../../modbus/pdu/request';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import { DEFAULT_REPEAT_INTERVAL_MS } from '../../services/bus/Repeater';
 import { STOP_BUTTON } from '../common/buttonPresets';
@@ -20,7 +20,7 @@ interface Props {
 
 /** Send and Repeat. A repeat keeps the request that it started with, so a half-typed value is never sent. */
 export function SendActions({ request, writeFormat }: Props): ReactElement {
-  const { builderSender } = useServices();
+  const { builderSender, doubleTapFilter } = useServices();
   const { isWaiting } = useStore(builderSender);
   const { repeater, isRepeating } = useRepeater();
   const disabledReason = useSendDisabledReason();
@@ -31,6 +31,9 @@ export function SendActions({ request, writeFormat }: Props): ReactElement {
     if (request) {
       Keyboard.dismiss();
       void builderSender.sendOnce(request);
+      if (isReadOnlyRequest(request)) {
+        doubleTapFilter.allowSecondTap();
+      }
     }
   }
 

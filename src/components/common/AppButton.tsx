@@ -1,12 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colors, type TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { useServices } from '../../context/ServicesContext';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../services/TapDebouncer';
 import type { IconName } from './AppIcon';
 
 export interface ButtonAction {
@@ -36,19 +34,6 @@ export function AppButton({
   variant = 'filled',
   style,
 }: AppButtonProps): ReactElement {
-  const { clock } = useServices();
-  const lastPress = useRef({ label, timeMs: -Infinity });
-
-  /** The second tap of a double tap on Stop must not press the Start that replaces it. */
-  function handlePress(): void {
-    const timeMs = clock.getMonotonicMs();
-    const isSecondTap = timeMs - lastPress.current.timeMs < DOUBLE_TAP_INTERVAL_MS;
-    if (!isSecondTap || label === lastPress.current.label) {
-      lastPress.current = { label, timeMs };
-      onPress();
-    }
-  }
-
   const isFilled = variant === 'filled' || variant === 'pill';
   const tint = disabled ? colors.surfaceVariant : colors[color];
   const enabledContentColor = isFilled ? colors.background : tint;
@@ -59,7 +44,7 @@ export function AppButton({
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={() => onPress()}
       style={[
         styles.button,
         styles[variant],

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch, TouchableRipple } from 'react-native-paper';
 
 import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
 import { AppText } from '../common/AppText';
 import { FieldError } from './FieldError';
 import type { FormRowProps } from './FormRow';
@@ -16,6 +17,7 @@ interface Props extends Omit<FormRowProps, 'footer'> {
 
 /** The whole row is the touch target. */
 export function SwitchRow({ label, hint, error, value, onChange, disabled }: Props): ReactElement {
+  const { doubleTapFilter } = useServices();
   return (
     <TouchableRipple
       role="switch"
@@ -23,7 +25,10 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
       aria-checked={value}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={() => {
+        doubleTapFilter.allowSecondTap();
+        onChange(!value);
+      }}
       style={rowStyles.divided}
     >
       <View style={[rowStyles.content, styles.row]}>

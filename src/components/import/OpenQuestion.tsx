@@ -1,13 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
-import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import { describeAnswer, type AskedQuestion } from '../../import/preview';
-import type { Answer } from '../../import/questions';
-import { TapDebouncer } from '../../services/TapDebouncer';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../form/RowGroup';
 import { ChoiceRow } from './ChoiceRow';
@@ -19,16 +16,6 @@ interface Props {
 
 export function OpenQuestion({ asked, preview }: Props): ReactElement {
   const { addressNotation } = useSettings();
-  const { clock } = useServices();
-  const [tapDebouncer] = useState(() => new TapDebouncer(clock));
-
-  /** The next question appears at the same position, so a double tap must not answer it. */
-  function chooseAnswer({ choice }: Answer): void {
-    if (tapDebouncer.acceptTap('answer')) {
-      preview.changeChoices(choice);
-    }
-  }
-
   return (
     <RowGroup>
       <View aria-live="polite" style={styles.prompt}>
@@ -47,7 +34,7 @@ export function OpenQuestion({ asked, preview }: Props): ReactElement {
             label={answer.label}
             detail={describeAnswer(preview.converter, asked, answer, addressNotation)}
             isChecked={false}
-            onPress={() => chooseAnswer(answer)}
+            onPress={() => preview.changeChoices(answer.choice)}
           />
         ))}
       </View>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { useReading } from '../../hooks/useReading';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
@@ -12,7 +11,6 @@ import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit } from '../../models/values/registerDisplay';
 import { parseValueInput } from '../../models/values/valueInput';
 import type { ReadingEntry } from '../../services/monitor/ReadingStore';
-import { TapDebouncer } from '../../services/TapDebouncer';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
 import { WriteSummary } from './WriteSummary';
@@ -42,8 +40,6 @@ function describeOldValue(register: RegisterDef, { reading, isLive }: ReadingEnt
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const entry = useReading(profile, register.id);
   const disabledReason = useSendDisabledReason();
-  const { clock } = useServices();
-  const [tapDebouncer] = useState(() => new TapDebouncer(clock));
   const { write, sendWrite } = useRegisterWrite(profile, register);
   const [text, setText] = useState(() => getInitialText(register, entry));
   const [entryAtSend, setEntryAtSend] = useState<ReadingEntry | null>(null);
@@ -51,16 +47,9 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
   const isEditing = entryAtSend === null;
 
   function handleWrite(): void {
-    if (words !== undefined && tapDebouncer.acceptTap(register.id)) {
+    if (words !== undefined) {
       setEntryAtSend(entry);
       void sendWrite(words);
-    }
-  }
-
-  /** Close replaces Write at the same position, so a double tap must not dismiss the result. */
-  function handleDismiss(): void {
-    if (write === null || tapDebouncer.acceptTap(register.id)) {
-      onDismiss();
     }
   }
 
@@ -74,7 +63,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       title={register.label || 'Write a value'}
       dismissLabel={isEditing ? 'Cancel' : 'Close'}
       actions={isEditing ? [writeAction] : []}
-      onDismiss={handleDismiss}
+      onDismiss={onDismiss}
     >
       {isEditing && (
         <WriteValueField

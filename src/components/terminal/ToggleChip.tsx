@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
 import { AppText } from '../common/AppText';
 
 interface Props {
@@ -20,13 +21,17 @@ export function ToggleChip({
   value,
   onChange,
 }: Props): ReactElement {
+  const { doubleTapFilter } = useServices();
   return (
     <TouchableRipple
       borderless
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
-      onPress={() => onChange(!value)}
+      onPress={() => {
+        doubleTapFilter.allowSecondTap();
+        onChange(!value);
+      }}
       style={[styles.chip, value && styles.checked]}
     >
       <AppText

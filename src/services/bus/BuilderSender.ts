@@ -1,9 +1,8 @@
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import { wasTransmitted } from '../../modbus/pdu/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
-import { TapDebouncer } from '../TapDebouncer';
 import { throttleNotification } from '../timers';
 import type { RepeatedSend } from './Repeater';
 import { sendRequest } from './sendRequest';
@@ -26,12 +25,10 @@ export class BuilderSender {
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  private readonly debouncer: TapDebouncer;
   private readonly scheduleNotification: () => void;
   private outcome: BuilderOutcome | null = null;
 
   constructor(private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>) {
-    this.debouncer = new TapDebouncer(services.clock);
     this.scheduleNotification = throttleNotification(services.clock, () =>
       this.store.updateState({ outcome: this.outcome }),
     );
@@ -40,12 +37,9 @@ export class BuilderSender {
     );
   }
 
-  /** Does nothing while a result is due, or for the second tap of a double tap on a write. */
+  /** Does nothing while a result is due. */
   async sendOnce(request: ModbusRequest): Promise<void> {
     if (this.getState().isWaiting) {
-      return;
-    }
-    if (!isReadOnlyRequest(request) && !this.debouncer.acceptTap(JSON.stringify(request))) {
       return;
     }
     this.store.updateState({ isWaiting: true });

@@ -10,7 +10,6 @@ import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/s
 import { sendRequest } from '../bus/sendRequest';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
-import { TapDebouncer } from '../TapDebouncer';
 import { waitForDelay } from '../timers';
 
 /** React Native's AbortSignal carries no reason. */
@@ -30,20 +29,18 @@ export class QuickMessageRunner {
 
   /** One per active run, keyed by message ID. */
   private readonly cancellations = new Map<string, Cancellation>();
-  private readonly debouncer: TapDebouncer;
 
   constructor(
     private readonly services: Pick<CoreServices, 'clock' | 'requestQueue' | 'trafficLog'>,
   ) {
-    this.debouncer = new TapDebouncer(services.clock);
     services.requestQueue.on('interrupted', (reason) =>
       this.getState().forEach(({ message }) => this.stopRun(message.id, reason)),
     );
   }
 
-  /** Does nothing while the message is running, or for the second tap of a double tap. */
+  /** Does nothing while the message is running. */
   async runMessage(message: QuickMessage): Promise<void> {
-    if (this.cancellations.has(message.id) || !this.debouncer.acceptTap(message.id)) {
+    if (this.cancellations.has(message.id)) {
       return;
     }
     const cancellation: Cancellation = { controller: new AbortController(), reason: null };

@@ -1,0 +1,43 @@
+import { DoubleTapFilter } from './DoubleTapFilter';
+
+const FIRST_TOUCH = { target: 'first', x: 100, y: 100, timeMs: 0 };
+
+/** Returns a filter after one tap that ended at 100 ms. */
+function createTappedFilter() {
+  const filter = new DoubleTapFilter();
+  filter.startTouch(FIRST_TOUCH);
+  filter.endTouch(100);
+  return filter;
+}
+
+it.each([
+  ['ignores a tap 300 ms after the release', { timeMs: 400 }, true],
+  ['accepts a tap 301 ms after the release', { timeMs: 401 }, false],
+  ['ignores a quick tap on another view 30 dp away', { timeMs: 200, x: 130, target: 'new' }, true],
+  ['accepts a quick tap one touch target away', { timeMs: 200, y: 148, target: 'new' }, false],
+])('%s', (_title, changes, expected) => {
+  expect(createTappedFilter().startTouch({ ...FIRST_TOUCH, ...changes })).toBe(expected);
+});
+
+it('ignores the third tap of a triple tap', () => {
+  const filter = createTappedFilter();
+  filter.startTouch({ ...FIRST_TOUCH, timeMs: 300 });
+  filter.endTouch(400);
+
+  expect(filter.startTouch({ ...FIRST_TOUCH, timeMs: 600 })).toBe(true);
+});
+
+it('accepts a touch right after a scroll gesture', () => {
+  const filter = new DoubleTapFilter();
+  filter.startTouch(FIRST_TOUCH);
+  filter.cancelTouch();
+
+  expect(filter.startTouch({ ...FIRST_TOUCH, timeMs: 200 })).toBe(false);
+});
+
+it('ignores an allowed second tap if it lands on another view', () => {
+  const filter = createTappedFilter();
+  filter.allowSecondTap();
+
+  expect(filter.startTouch({ ...FIRST_TOUCH, timeMs: 200, target: 'new' })).toBe(true);
+});

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { createMessage, WRITE_REQUEST } from '../quickMessageFixtures';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  doubleTapControl,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../renderApp';
+
+async function openConnectedTab(name) {
+  const platform = await renderApp({
+    quickMessages: [createMessage('Pump', [{ modbus: WRITE_REQUEST }])],
+    profiles: [buildProfile(SENSOR_REGISTERS)],
+  });
+  await connectUsbAdapter();
+  await pressControl(`${name} tab`);
+  return platform;
+}
+
+async function countRequests({ bus }, fc) {
+  await advanceTime(1000);
+  return bus.getRequests().filter(({ bytes }) => bytes[1] === fc).length;
+}
+
+it.each([
+  ['a menu item', ['Options for Pump'], 'Duplicate'],
+  ['the Cancel button of a dialog', ['Options for Pump', 'Delete'], 'Cancel'],
+])('does not send the message under %s', async (_title, names, name) => {
+  const platform = await openConnectedTab('Quick');
+  await pressControls(...names);
+
+  await doubleTapControl(name, 'Send Pump');
+
+  expect(await countRequests(platform, 5)).toBe(0);
+});
+
+it.each([
+  ['once for a double tap', 150, 1],
+  ['twice for two deliberate taps', 350, 2],
+])('sends a write %s', async (_title, gapMs, expectedCount) => {
+  const platform = await openConnectedTab('Quick');
+
+  await pressControl('Send Pump');
+  await advanceTime(gapMs);
+  await pressControl('Send Pump', { gapMs });
+
+  expect(await countRequests(platform, 5)).toBe(expectedCount);
+});
+
+it('sends a read from the Builder for each tap', async () => {
+  const platform = await openConnectedTab('Modbus');
+
+  await doubleTapControl('Send');
+
+  expect(await countRequests(platform, 3)).toBe(2);
+});
+
+it('accepts a quick tap at another position', async () => {
+  const platform = await openConnectedTab('Quick');
+
+  await pressControl('Send Pump', { gapMs: 50, y: 200 });
+
+  expect(await countRequests(platform, 5)).toBe(1);
+});
+
+it('turns a switch on and off with two quick taps', async () => {
+  await renderApp();
+  await pressControl('Settings');
+
+  await doubleTapControl('Keep screen awake');
+
+  expect(getControl('Keep screen awake')).not.toBeChecked();
+});
+
+it('deletes one register', async () => {
+  await openConnectedTab('Profiles');
+  await pressControl('Edit Boiler');
+
+  await doubleTapControl('Delete Temperature', 'Delete Humidity');
+
+  expect(screen.getByText('Registers (1)')).toBeVisible();
+});
+
+it('does not stop the register scan that the first tap started', async () => {
+  await openConnectedTab('Modbus');
+  await pressControl('Scan registers');
+
+  await doubleTapControl('Start', 'Stop');
+  await advanceTime(200);
+
+  expect(getControl('Stop')).toBeVisible();
+});

@@ -1,0 +1,27 @@
+import {
+  advanceTime,
+  connectUsbAdapter,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../renderApp';
+import { PROFILE, SEQUENCE } from '../stress/operations';
+
+it.each([
+  ['Repeat', ['Modbus tab', 'Repeat', 'Start']],
+  ['a sequence', ['Quick tab', 'Send Sequence']],
+  ['polling', ['Profiles tab', 'Monitor Boiler', 'Start']],
+  ['a register scan', ['Modbus tab', 'Scan registers', 'Start']],
+  ['Listen', ['Modbus tab', 'Listen', 'Start']],
+])('keeps the screen on only while %s runs', async (_title, names) => {
+  const { display } = await renderApp({ profiles: [PROFILE], quickMessages: [SEQUENCE] });
+  await connectUsbAdapter();
+
+  await pressControls(...names);
+  await advanceTime(200);
+  expect(display.isKeptAwake()).toBe(true);
+
+  await pressControl(/^Stop( Sequence)?$/);
+  await advanceTime(2000);
+  expect(display.isKeptAwake()).toBe(false);
+});
