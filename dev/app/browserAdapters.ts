@@ -2,33 +2,11 @@ import type { SystemAdapters } from '../../src/platform/native/createSystemAdapt
 import type { PickedFile } from '../../src/platform/Platform';
 import { FakeFileStore, resolveFileUri } from '../fakes/FakeFileStore';
 import { FakeDisplay, FakePdfPrinter } from '../fakes/systemFakes';
-
-/** The parts of Platform that the dev app takes from the browser or the phone. */
-/** A Map that is loaded from localStorage and writes through to it. */
-class LocalStorageMap extends Map<string, string> {
-  constructor(private readonly keyPrefix: string) {
-    super();
-    for (const [key, text] of Object.entries<string>(localStorage)) {
-      if (key.startsWith(keyPrefix)) {
-        super.set(key.slice(keyPrefix.length), text);
-      }
-    }
-  }
-
-  override set(name: string, text: string): this {
-    localStorage.setItem(this.keyPrefix + name, text);
-    return super.set(name, text);
-  }
-
-  override delete(name: string): boolean {
-    localStorage.removeItem(this.keyPrefix + name);
-    return super.delete(name);
-  }
-}
+import { IndexedDbMirror } from './IndexedDbMirror';
 
 export function createBrowserAdapters(): SystemAdapters {
-  const documentFiles = new FakeFileStore('documents', new LocalStorageMap('documents/'));
-  const recordingFiles = new FakeFileStore('recordings', new LocalStorageMap('recordings/'));
+  const documentFiles = new FakeFileStore('documents', new IndexedDbMirror('documents'));
+  const recordingFiles = new FakeFileStore('recordings', new IndexedDbMirror('recordings'));
   const cacheFiles = new FakeFileStore('cache');
   const htmlPrinter = new FakePdfPrinter(cacheFiles);
   return {
@@ -38,8 +16,8 @@ export function createBrowserAdapters(): SystemAdapters {
     shareSheet: {
       isAvailable: async () => true,
       async shareFile(uri, mimeType) {
-        const { name, text } = resolveFileUri([documentFiles, recordingFiles, cacheFiles], uri);
-        downloadFile(new File([text], name, { type: mimeType }));
+        const { name, bytes } = resolveFileUri([documentFiles, recordingFiles, cacheFiles], uri);
+        downloadFile(new File([bytes], name, { type: mimeType }));
       },
     },
     filePicker: { pickFile },

@@ -1,76 +1,133 @@
 import type { FileInfo, FileStore } from '../../src/platform/FileStore';
 
-/** An in-memory directory. */
-export class FakeFileStore implements FileStore {
-  /** While true, writeText leaves an empty file and appendText adds nothing; both reject. */
-  isDiskFull = false;
-  private operationsUntilCrash = Infinity;
+const NO_BYTES = new Uint8Array();
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
-  /** files maps each name to its text; tests may read and change it directly. */
+/** A copy of the files that outlasts the process. */
+export interface FileMirror {
+  loadFiles(): Promise<Map<string, Uint8Array>>;
+  /** An offset of 0 replaces the file. Any other offset is the size of the file. */
+  storeBytes(name: string, offset: number, bytes: Uint8Array): void;
+  deleteFile(name: string): void;
+}
+
+/** content starts its own buffer, which doubles when it is full, so an append rarely copies it. */
+function appendToContent(content: Uint8Array, bytes: Uint8Array): Uint8Array {
+  const sizeBytes = content.length + bytes.length;
+  let buffer = new Uint8Array(content.buffer);
+  if (sizeBytes > buffer.length) {
+    buffer = new Uint8Array(Math.max(sizeBytes, 2 * buffer.length));
+    buffer.set(content);
+  }
+  buffer.set(bytes, content.length);
+  return buffer.subarray(0, sizeBytes);
+}
+
+/** An in-memory directory. An append or a range read costs only the bytes that it touches. */
+export class FakeFileStore implements FileStore {
+  /** While true, a write leaves an empty file and an append adds nothing; both reject. */
+  isDiskFull = false;
+  /** A write or an append that would exceed this total size stores what fits, and rejects. */
+  capacityBytes = Infinity;
+  /** While true, a write or an append stores only half of its bytes, and resolves. */
+  truncatesSilently = false;
+  /** A read of one of these files rejects with an I/O error. */
+  readonly unreadableNames = new Set<string>();
+
+  private contents = new Map<string, Uint8Array>();
+  private operationsUntilCrash = Infinity;
+  private readonly mirrorLoad: Promise<unknown> | undefined;
+
   constructor(
     private readonly directoryName = 'documents',
-    readonly files = new Map<string, string>(),
-  ) {}
+    private readonly mirror?: FileMirror,
+  ) {
+    this.mirrorLoad = mirror?.loadFiles().then((contents) => (this.contents = contents));
+  }
 
   async listFiles(): Promise<FileInfo[]> {
-    this.throwIfCrashed();
-    return Array.from(this.files, ([name, text]) => ({
-      name,
-      sizeBytes: new TextEncoder().encode(text).length,
-    }));
+    await this.beginAccess();
+    return Array.from(this.contents, ([name, { length }]) => ({ name, sizeBytes: length }));
   }
 
   async hasFile(name: string): Promise<boolean> {
-    this.throwIfCrashed();
-    return this.files.has(name);
+    await this.beginAccess();
+    return this.contents.has(name);
   }
 
   async readText(name: string): Promise<string> {
-    this.throwIfCrashed();
-    return this.getText(name);
+    return textDecoder.decode(await this.readBytes(name, 0, Infinity));
   }
 
   async readBytes(name: string, offset: number, length: number): Promise<Uint8Array> {
-    return new TextEncoder().encode(await this.readText(name)).slice(offset, offset + length);
+    await this.beginAccess();
+    if (this.unreadableNames.has(name)) {
+      throw new Error(`EIO: injected read error for file ${name}`);
+    }
+    return this.getContent(name).slice(offset, offset + length);
   }
 
   async writeText(name: string, text: string): Promise<void> {
-    this.storeText(name, '', text);
+    await this.beginAccess();
+    this.storeBytes(name, NO_BYTES, textEncoder.encode(text));
   }
 
-  async appendText(name: string, text: string): Promise<void> {
-    this.storeText(name, this.files.get(name) ?? '', text);
+  appendText(name: string, text: string): Promise<void> {
+    return this.appendBytes(name, textEncoder.encode(text));
   }
 
-  appendBytes(name: string, bytes: Uint8Array): Promise<void> {
-    return this.appendText(name, new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes));
+  async appendBytes(name: string, bytes: Uint8Array): Promise<void> {
+    await this.beginAccess();
+    this.storeBytes(name, this.contents.get(name) ?? NO_BYTES, bytes);
   }
 
   async renameFile(name: string, newName: string): Promise<void> {
+    await this.beginAccess();
     this.operationsUntilCrash--;
     this.throwIfCrashed();
-    if (this.files.has(newName)) {
+    if (this.contents.has(newName)) {
       throw new Error(`EEXIST: file ${newName} already exists`);
     }
-    // Deleting first needs no extra space, which matters when files is backed by localStorage.
-    const text = this.getText(name);
-    this.files.delete(name);
-    this.files.set(newName, text);
+    const content = this.getContent(name);
+    this.contents.set(newName, content);
+    this.contents.delete(name);
+    this.mirror?.storeBytes(newName, 0, content);
+    this.mirror?.deleteFile(name);
   }
 
   async deleteFile(name: string): Promise<void> {
+    await this.beginAccess();
     this.operationsUntilCrash--;
     this.throwIfCrashed();
-    this.files.delete(name);
+    if (this.contents.delete(name)) {
+      this.mirror?.deleteFile(name);
+    }
   }
 
   getFileUri(name: string): string {
     return `file:///${this.directoryName}/${encodeURIComponent(name)}`;
   }
 
+  /** Returns the text of every file by its name, whatever faults are injected. */
+  getTexts(): Record<string, string> {
+    return Object.fromEntries(
+      Array.from(this.contents, ([name, content]) => [name, textDecoder.decode(content)]),
+    );
+  }
+
+  findFileByUri(uri: string): StoredFile | undefined {
+    const name = [...this.contents.keys()].find((candidate) => this.getFileUri(candidate) === uri);
+    if (name === undefined) {
+      return undefined;
+    }
+    const bytes = this.getContent(name).slice();
+    return { name, bytes, text: textDecoder.decode(bytes) };
+  }
+
   /**
    * Crashes in the operationNumber-th write, append, rename or delete from now, counting from 1.
-   * A write or append stores half of its text, and a rename or delete has no effect. That call and
+   * A write or append stores half of its bytes, and a rename or delete has no effect. That call and
    * every later one reject until recoverFromCrash().
    */
   crashAtOperation(operationNumber: number): void {
@@ -85,23 +142,41 @@ export class FakeFileStore implements FileStore {
     this.operationsUntilCrash = Infinity;
   }
 
-  private getText(name: string): string {
-    const text = this.files.get(name);
-    if (text === undefined) {
-      throw new Error(`ENOENT: file ${name} does not exist`);
-    }
-    return text;
+  private async beginAccess(): Promise<void> {
+    await this.mirrorLoad;
+    this.throwIfCrashed();
   }
 
-  private storeText(name: string, keptText: string, addedText: string): void {
-    this.throwIfCrashed();
-    this.operationsUntilCrash--;
+  private getContent(name: string): Uint8Array {
+    const content = this.contents.get(name);
+    if (content === undefined) {
+      throw new Error(`ENOENT: file ${name} does not exist`);
+    }
+    return content;
+  }
+
+  private getFreeBytes(): number {
     if (this.isDiskFull) {
-      this.files.set(name, keptText);
+      return 0;
+    }
+    if (this.capacityBytes === Infinity) {
+      return Infinity;
+    }
+    const usedBytes = [...this.contents.values()].reduce((sum, { length }) => sum + length, 0);
+    return Math.max(0, this.capacityBytes - usedBytes);
+  }
+
+  private storeBytes(name: string, keptContent: Uint8Array, bytes: Uint8Array): void {
+    this.operationsUntilCrash--;
+    this.contents.set(name, keptContent);
+    const freeBytes = this.getFreeBytes();
+    const length = this.hasCrashed() || this.truncatesSilently ? bytes.length / 2 : bytes.length;
+    const storedBytes = bytes.subarray(0, Math.min(length, freeBytes));
+    this.contents.set(name, appendToContent(keptContent, storedBytes));
+    this.mirror?.storeBytes(name, keptContent.length, storedBytes);
+    if (freeBytes === 0 || bytes.length > freeBytes) {
       throw new Error(`ENOSPC: no space left on device for file ${name}`);
     }
-    const storedText = this.hasCrashed() ? addedText.slice(0, addedText.length / 2) : addedText;
-    this.files.set(name, keptText + storedText);
     this.throwIfCrashed();
   }
 
@@ -112,17 +187,17 @@ export class FakeFileStore implements FileStore {
   }
 }
 
+interface StoredFile {
+  name: string;
+  bytes: Uint8Array<ArrayBuffer>;
+  text: string;
+}
+
 /** Returns the file whose URI is uri in one of stores. */
-export function resolveFileUri(
-  stores: FakeFileStore[],
-  uri: string,
-): { name: string; text: string } {
-  for (const store of stores) {
-    for (const [name, text] of store.files) {
-      if (store.getFileUri(name) === uri) {
-        return { name, text };
-      }
-    }
+export function resolveFileUri(stores: FakeFileStore[], uri: string): StoredFile {
+  const [file] = stores.flatMap((store) => store.findFileByUri(uri) ?? []);
+  if (file === undefined) {
+    throw new Error(`ENOENT: no file has uri ${uri}`);
   }
-  throw new Error(`ENOENT: no file has uri ${uri}`);
+  return file;
 }

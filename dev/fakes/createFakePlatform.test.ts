@@ -75,5 +75,5 @@ it('leaves a truncated file when the store crashes in a write', async () => {
   await expect(documentFiles.writeText('second', 'abcd')).rejects.toThrow('crash');
   await expect(documentFiles.deleteFile('first')).rejects.toThrow('crash');
 
-  expect(Object.fromEntries(documentFiles.files)).toEqual({ first: 'abcd', second: 'ab' });
+  expect(documentFiles.getTexts()).toEqual({ first: 'abcd', second: 'ab' });
 });

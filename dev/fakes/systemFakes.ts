@@ -39,7 +39,8 @@ export class FakeShareSheet extends ModalDialog implements ShareSheet {
 
   async shareFile(uri: string, mimeType: string): Promise<void> {
     await this.showDialog();
-    this.sharedFiles.push({ uri, mimeType, ...resolveFileUri(this.stores, uri) });
+    const { name, text } = resolveFileUri(this.stores, uri);
+    this.sharedFiles.push({ uri, mimeType, name, text });
   }
 }
 

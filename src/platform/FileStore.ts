@@ -4,7 +4,7 @@ export interface FileInfo {
 }
 
 /**
- * UTF-8 text files in one directory. No operation is atomic: a crash during writeText leaves a
+ * The files of one directory; text is UTF-8. No operation is atomic: a crash during a write leaves a
  * truncated file. Every method rejects on an I/O error, such as a full disk.
  */
 export interface FileStore {
@@ -18,7 +18,7 @@ export interface FileStore {
   writeText(name: string, text: string): Promise<void>;
   /** Creates the file if it is missing. */
   appendText(name: string, text: string): Promise<void>;
-  /** Like appendText, for whole characters that are already encoded. */
+  /** Creates the file if it is missing. */
   appendBytes(name: string, bytes: Uint8Array): Promise<void>;
   /** Rejects if newName exists. */
   renameFile(name: string, newName: string): Promise<void>;

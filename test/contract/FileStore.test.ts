@@ -50,6 +50,13 @@ describe.each([
     expect(await store.readText('a.csv')).toBe('5°');
   });
 
+  it('keeps bytes that are not UTF-8', async () => {
+    for (const byte of [0xff, 0x00, 0x80, 0xc0]) {
+      await store.appendBytes('a.zip', Uint8Array.of(byte));
+    }
+    expect([...(await store.readBytes('a.zip', 0, 100))]).toEqual([0xff, 0x00, 0x80, 0xc0]);
+  });
+
   it('lists the size in UTF-8 bytes', async () => {
     await store.writeText('a.csv', '25°C');
     expect(await store.listFiles()).toEqual([{ name: 'a.csv', sizeBytes: 5 }]);

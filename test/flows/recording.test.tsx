@@ -66,7 +66,7 @@ describe('an ended recording', () => {
     await pressControls('Delete Boiler', 'Delete');
 
     expect(screen.getByText('No recordings yet')).toBeVisible();
-    expect(platform.recordingFiles.files.size).toBe(0);
+    expect(platform.recordingFiles.getTexts()).toEqual({});
   });
 });
 
@@ -108,7 +108,7 @@ it('shares a recording that a crash truncated, up to its last complete row', asy
   await pressControl('Share Boiler');
 
   const [{ name, text }] = shareSheet.sharedFiles;
-  expect(recordingFiles.files.get(name)).toMatch(/\d$/);
+  expect(await recordingFiles.readText(name)).toMatch(/\d$/);
   expect(text).toMatch(TWO_ROW_PATTERN);
 });
 

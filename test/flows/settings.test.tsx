@@ -74,7 +74,7 @@ it('shows a failed save until it succeeds', async () => {
   await pressControl('Save again');
 
   expect(screen.queryByText('Could not save your settings')).toBeNull();
-  expect(documentFiles.files.get('settings.json')).toContain('"keepAwake":true');
+  expect(await documentFiles.readText('settings.json')).toContain('"keepAwake":true');
 });
 
 it('tells the user where an unreadable file was kept', async () => {

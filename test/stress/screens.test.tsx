@@ -97,7 +97,7 @@ it('keeps one recording through a double tap, a rotation, Back and a new activit
   }
   await runAction(() => serialPort.unplugAdapter());
 
-  const rowCounts = [...recordingFiles.files]
+  const rowCounts = Object.entries(recordingFiles.getTexts())
     .filter(([name]) => name.endsWith('.csv'))
     .map(([, text]) => text.trim().split('\n').length - 1);
   expect(rowCounts).toEqual([3]);

@@ -6,7 +6,9 @@ async function startRecording(registers = [0], profileFields = {}) {
   const { recorder, platform } = services;
   recorder.start('zeroBased');
   const getLines = () =>
-    [...platform.recordingFiles.files].find(([name]) => name.endsWith('.csv'))[1].split('\r\n');
+    Object.entries(platform.recordingFiles.getTexts())
+      .find(([name]) => name.endsWith('.csv'))[1]
+      .split('\r\n');
   /** Returns the rows that are in the file, without their time. */
   const getRows = () =>
     getLines()
@@ -151,7 +153,7 @@ it('leaves no file behind if the disk is full at the start', async () => {
   await pollWords(10);
 
   expect(recorder.getState()).toEqual({ isRecording: false, endReason: 'createFailed' });
-  expect(platform.recordingFiles.files.size).toBe(0);
+  expect(platform.recordingFiles.getTexts()).toEqual({});
 });
 
 it('gives two recordings of the same second their own files', async () => {

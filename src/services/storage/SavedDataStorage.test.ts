@@ -33,7 +33,7 @@ it('writes only the file whose data changed', async () => {
 
   await saveProfile('Boiler');
 
-  expect([...files.files.keys()]).toEqual(['profiles.json']);
+  expect(Object.keys(files.getTexts())).toEqual(['profiles.json']);
 });
 
 it('keeps the last of several overlapping saves', async () => {
@@ -69,7 +69,7 @@ it.each([
 
   await loadStorage(files);
 
-  expect(Object.fromEntries(files.files)).toEqual({
+  expect(files.getTexts()).toEqual({
     'profiles.json.bak': 'an earlier backup',
     'profiles.json.2.bak': text,
   });
@@ -127,7 +127,7 @@ it('does not overwrite a file that could not be loaded at the start', async () =
 
   await saveProfile('New');
 
-  expect(files.files.get('profiles.json.bak')).toContain('"Old"');
+  expect(await files.readText('profiles.json.bak')).toContain('"Old"');
 });
 
 it('keeps the old data instead of data that it could not load again', async () => {
