@@ -57,15 +57,11 @@ export class FakeFileStore implements FileStore {
   }
 
   async readText(name: string): Promise<string> {
-    return textDecoder.decode(await this.readBytes(name, 0, Infinity));
+    return textDecoder.decode(await this.readContent(name));
   }
 
   async readBytes(name: string, offset: number, length: number): Promise<Uint8Array> {
-    await this.beginAccess();
-    if (this.unreadableNames.has(name)) {
-      throw new Error(`EIO: injected read error for file ${name}`);
-    }
-    return this.getContent(name).slice(offset, offset + length);
+    return (await this.readContent(name)).slice(offset, offset + length);
   }
 
   async writeText(name: string, text: string): Promise<void> {
@@ -145,6 +141,14 @@ export class FakeFileStore implements FileStore {
   private async beginAccess(): Promise<void> {
     await this.mirrorLoad;
     this.throwIfCrashed();
+  }
+
+  private async readContent(name: string): Promise<Uint8Array> {
+    await this.beginAccess();
+    if (this.unreadableNames.has(name)) {
+      throw new Error(`EIO: injected read error for file ${name}`);
+    }
+    return this.getContent(name);
   }
 
   private getContent(name: string): Uint8Array {
