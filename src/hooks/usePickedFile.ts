@@ -1,8 +1,11 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { findFileSizeError } from '../models/text/fileSize';
 import type { ParseResult } from '../models/text/parseResult';
+import { Store } from '../services/Store';
+import { useRetainedState } from './useRetainedState';
+import { useStore } from './useStore';
 
 type PickedFileState<Content> =
   | { status: 'none' | 'reading' }
@@ -11,7 +14,7 @@ type PickedFileState<Content> =
 
 interface PickedFileActions<Content> {
   state: PickedFileState<Content>;
-  /** Opens the picker, once for a double tap. Cancelling it changes nothing. */
+  /** Opens the picker, unless it is open. Cancelling it changes nothing. */
   pickFile: () => void;
   closeFile: () => void;
 }
@@ -20,9 +23,15 @@ interface PickedFileActions<Content> {
 export function usePickedFile<Content>(
   parseFile: (bytes: Uint8Array, fileName: string) => ParseResult<Content>,
   maxSizeMb: number,
+  { opensWithScreen = false }: { opensWithScreen?: boolean } = {},
 ): PickedFileActions<Content> {
   const { filePicker } = useServices().platform;
-  const [state, setState] = useState<PickedFileState<Content>>({ status: 'none' });
+  // Android can recreate the activity behind the picker. A store passes the file to the new screen.
+  // Its state is null only at first, so the new screen does not open the picker again.
+  const [store] = useRetainedState(
+    'pickedFile',
+    () => new Store<PickedFileState<Content> | null>(null),
+  );
   const isPicking = useRef(false);
 
   const pickFile = useCallback(() => {
@@ -31,12 +40,12 @@ export function usePickedFile<Content>(
       if (file === null) {
         return;
       }
-      setState({ status: 'reading' });
+      store.setState({ status: 'reading' });
       const sizeError = findFileSizeError(file.sizeBytes, maxSizeMb);
       const result: ParseResult<Content> = sizeError
         ? { error: sizeError }
         : parseFile(await file.readBytes(), file.name);
-      setState(
+      store.setState(
         result.error === undefined
           ? { status: 'parsed', content: result.value }
           : { status: 'refused', error: result.error },
@@ -47,14 +56,25 @@ export function usePickedFile<Content>(
       isPicking.current = true;
       readFile()
         .catch(() =>
-          setState({
+          store.setState({
             status: 'refused',
             error: 'The file could not be opened. If it is in cloud storage, download it first.',
           }),
         )
         .finally(() => (isPicking.current = false));
     }
-  }, [filePicker, parseFile, maxSizeMb]);
+  }, [filePicker, parseFile, maxSizeMb, store]);
 
-  return { state, pickFile, closeFile: () => setState({ status: 'none' }) };
+  useEffect(() => {
+    if (opensWithScreen && store.getState() === null) {
+      store.setState({ status: 'none' });
+      pickFile();
+    }
+  }, [opensWithScreen, store, pickFile]);
+
+  return {
+    state: useStore(store) ?? { status: 'none' },
+    pickFile,
+    closeFile: () => store.setState({ status: 'none' }),
+  };
 }

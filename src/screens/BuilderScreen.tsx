@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BuilderPanes } from '../components/builder/BuilderPanes';
@@ -10,6 +10,7 @@ import { Screen } from '../components/common/Screen';
 import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
 import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
+import { useRetainedState } from '../hooks/useRetainedState';
 import type { ModbusRequest } from '../modbus/pdu/request';
 import {
   createRequestDraft,
@@ -24,9 +25,15 @@ type Props = StaticScreenProps<{ request: ModbusRequest } | undefined>;
 export function BuilderScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { builderSender } = useServices();
-  const [draft, setDraft] = useState(DEFAULT_REQUEST_DRAFT);
-  const [displayFormat, setDisplayFormat] = useState<DisplayFormat>(draft.writeFormat);
-  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  const [draft, setDraft] = useRetainedState('draft', DEFAULT_REQUEST_DRAFT);
+  const [displayFormat, setDisplayFormat] = useRetainedState<DisplayFormat>(
+    'displayFormat',
+    draft.writeFormat,
+  );
+  const [appliedParams, setAppliedParams] = useRetainedState<typeof params>(
+    'appliedParams',
+    undefined,
+  );
   if (params && params !== appliedParams) {
     setAppliedParams(params);
     setDraft(createRequestDraft(params.request));

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
@@ -8,8 +8,9 @@ import { MAX_IMPORT_SIZE_MB } from '../import/limits';
 import { parseImportFile } from '../import/parseImportFile';
 
 export function ImportScreen(): ReactElement {
-  const { state, pickFile } = usePickedFile(parseImportFile, MAX_IMPORT_SIZE_MB);
-  useEffect(pickFile, [pickFile]);
+  const { state, pickFile } = usePickedFile(parseImportFile, MAX_IMPORT_SIZE_MB, {
+    opensWithScreen: true,
+  });
   return (
     <Screen title="Import">
       {state.status === 'none' && (

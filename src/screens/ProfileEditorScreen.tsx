@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { SAVE_BUTTON } from '../components/common/buttonPresets';
 import { CardList } from '../components/common/CardList';
@@ -12,6 +12,7 @@ import { RegisterListRow } from '../components/profileEditor/RegisterListRow';
 import { INVALID_FIELD_MESSAGE, REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useProfiles } from '../context/ProfilesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
+import { useRetainedState } from '../hooks/useRetainedState';
 import { useSaveProfile } from '../hooks/useSaveProfile';
 import { createNextRegister } from '../models/profiles/registerDraft';
 import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/schema/profile';
@@ -39,9 +40,14 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   const { openMonitor, openProfiles } = useOpenTab();
   const profiles = useProfiles();
   const saveProfile = useSaveProfile();
-  const [initialProfile] = useState(() => getInitialProfile(params, profiles));
-  const [draft, setDraft] = useState(initialProfile);
-  const [appliedRegister, setAppliedRegister] = useState<RegisterDef>();
+  const [initialProfile] = useRetainedState('initialProfile', () =>
+    getInitialProfile(params, profiles),
+  );
+  const [draft, setDraft] = useRetainedState('draft', initialProfile);
+  const [appliedRegister, setAppliedRegister] = useRetainedState<RegisterDef | null>(
+    'appliedRegister',
+    null,
+  );
   const isSavedRef = useRef(false);
 
   const { registers } = draft;

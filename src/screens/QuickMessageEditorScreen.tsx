@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { SAVE_BUTTON } from '../components/common/buttonPresets';
 import { DiscardGuard } from '../components/common/DiscardGuard';
@@ -14,6 +14,7 @@ import { StepList } from '../components/quick/StepList';
 import { useShowNotice } from '../context/NoticeContext';
 import { useQuickMessages, useQuickMessagesDispatch } from '../context/QuickMessagesContext';
 import { useServices } from '../context/ServicesContext';
+import { useRetainedState } from '../hooks/useRetainedState';
 import type { RequestDraft } from '../models/builder/requestDraft';
 import { createUniqueName } from '../models/profiles/uniqueName';
 import {
@@ -37,7 +38,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
   const dispatch = useQuickMessagesDispatch();
   const showNotice = useShowNotice();
   const { quickMessageRunner } = useServices();
-  const [initialDraft] = useState(() => {
+  const [initialDraft] = useRetainedState('initialDraft', () => {
     const stored = messages.find(({ id }) => id === params?.messageId);
     return stored
       ? createMessageDraft(stored)
@@ -46,7 +47,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
           params?.requestDraft,
         );
   });
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useRetainedState('draft', initialDraft);
   const isSavedRef = useRef(false);
   const { value: message, error } = parseMessageDraft(draft);
 

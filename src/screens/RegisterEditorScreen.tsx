@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
@@ -14,6 +14,7 @@ import {
 import { RegisterRows, type RegisterFormProps } from '../components/profileEditor/RegisterRows';
 import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
+import { useRetainedState } from '../hooks/useRetainedState';
 import { findRegisterErrors, normalizeRegister } from '../models/profiles/registerDraft';
 import { formatValueLabels, parseValueLabels } from '../models/profiles/valueLabelText';
 import { isNumericRegister, type RegisterDef } from '../models/schema/register';
@@ -37,8 +38,8 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
   const navigation = useNavigation();
   const { addressNotation } = useSettings();
   const initialLabelText = formatValueLabels(params.register.valueLabels);
-  const [draft, setDraft] = useState(params.register);
-  const [valueLabelText, setValueLabelText] = useState(initialLabelText);
+  const [draft, setDraft] = useRetainedState('draft', params.register);
+  const [valueLabelText, setValueLabelText] = useRetainedState('valueLabelText', initialLabelText);
   const isSavedRef = useRef(false);
 
   const register = normalizeRegister(draft);

@@ -10,10 +10,11 @@ const NOT_CONNECTED = 205;
 const MTU_CHANGE_FAILED = 206;
 const WRITE_FAILED = 401;
 const NOTIFY_CHANGE_FAILED = 403;
+const GATT_ERROR = 133;
 
 /** The native module passes an error to BleManager as JSON in the message. */
-function createNativeError(errorCode) {
-  return new Error(JSON.stringify({ errorCode, reason: null }));
+function createNativeError(errorCode, androidErrorCode = null) {
+  return new Error(JSON.stringify({ errorCode, androidErrorCode, reason: null }));
 }
 
 /** The Android module of react-native-ble-plx, with one peripheral in range. */
@@ -28,11 +29,14 @@ export class BlePlxModuleDouble {
   isWriteFailing = false;
   isSubscriptionFailing = false;
   scanErrorCode = null;
+  /** This many connections fail with status 133. Each also fails the next, unless it is cancelled. */
+  gattErrorCount = 0;
   /** The options of each running scan. A second start without a stop leaks the first scan. */
   readonly scans = [];
   readonly writes = [];
   isConnected = false;
   private state = 'PoweredOn';
+  private hasFailedConnection = false;
   private cancelPendingConnect = null;
   private readonly monitors = new Map();
 
@@ -58,11 +62,14 @@ export class BlePlxModuleDouble {
     isDeviceConnected: async () => this.isConnected,
     connectToDevice: async (id, { timeout }) => {
       if (id !== PERIPHERAL_ID) await this.failConnect(id, timeout);
+      this.hasFailedConnection ||= this.gattErrorCount-- > 0;
+      if (this.hasFailedConnection) throw createNativeError(DISCONNECTED, GATT_ERROR);
       this.isConnected = true;
       return this.getConnectedDevice();
     },
     cancelDeviceConnection: async (id) => {
       if (this.cancelPendingConnect) this.cancelPendingConnect();
+      else if (this.hasFailedConnection) this.hasFailedConnection = false;
       else if (this.isConnected) this.dropLink();
       else throw createNativeError(NOT_CONNECTED);
       return { id };

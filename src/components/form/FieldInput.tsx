@@ -14,6 +14,8 @@ interface Props extends TextInputProps {
 export function FieldInput({ label, hasError, style, ...inputProps }: Props): ReactElement {
   return (
     <TextInput
+      // Android keeps the password flag of visible-password when a mounted input becomes numeric.
+      key={inputProps.keyboardType}
       aria-label={label}
       autoCapitalize="none"
       autoCorrect={false}
@@ -26,6 +28,7 @@ export function FieldInput({ label, hasError, style, ...inputProps }: Props): Re
         hasError && styles.invalid,
         inputProps.readOnly && styles.readOnly,
         style,
+        styles.alignment,
       ]}
     />
   );
@@ -43,6 +46,8 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
     fontSize: 16,
   },
+  // On Android a centred or right-aligned input keeps a drag, so its form would not scroll.
+  alignment: { textAlign: 'left' },
   invalid: { borderColor: colors.error },
   readOnly: { color: colors.textSecondary },
 });

@@ -47,4 +47,4 @@ export function NumberTextRow({
   );
 }
 
-const styles = StyleSheet.create({ input: { flexShrink: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({ input: { flexShrink: 1 } });

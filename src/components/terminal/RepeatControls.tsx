@@ -72,7 +72,7 @@ export function RepeatControls({ bytes, onStart }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  interval: { marginHorizontal: 4, textAlign: 'center' },
+  interval: { marginHorizontal: 4 },
   button: { minWidth: 104, marginLeft: 12 },
   error: { paddingHorizontal: 8 },
 });

@@ -1,5 +1,10 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { ConnectionPriority, type BleManager, type Subscription } from 'react-native-ble-plx';
+import {
+  ConnectionPriority,
+  type BleManager,
+  type Device,
+  type Subscription,
+} from 'react-native-ble-plx';
 
 import type { BleProfile } from '../../models/connection/bleDevice';
 import {
@@ -8,10 +13,11 @@ import {
   type SerialService,
 } from '../../models/connection/bleModules';
 import { TransportError } from '../TransportError';
-import { isDisconnectionError } from './bleErrors';
+import { isDisconnectionError, isGenericGattError } from './bleErrors';
 import { createFragmentPrefixRemover } from './fragmentPrefix';
 
 const CONNECT_TIMEOUT_MS = 15_000;
+const MAX_CONNECT_ATTEMPT_COUNT = 3;
 const DEFAULT_MTU = 23;
 const REQUESTED_MTU = 247;
 const ATT_HEADER_LENGTH = 3;
@@ -43,7 +49,7 @@ export class BleLink {
     const { manager, id } = this;
     this.throwIfClosed();
     this.state = 'opening';
-    const device = await manager.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
+    const device = await this.connectDevice();
     // A close() that precedes the native connect call inside connectToDevice cancels nothing.
     if (this.isClosed()) await this.cancelConnection();
     this.throwIfClosed();
@@ -82,6 +88,19 @@ export class BleLink {
     this.writeCharacteristic = null;
     for (const subscription of this.subscriptions.splice(0)) subscription.remove();
     if (hasConnection) await this.cancelConnection();
+  }
+
+  private async connectDevice(): Promise<Device> {
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await this.manager.connectToDevice(this.id, { timeout: CONNECT_TIMEOUT_MS });
+      } catch (error) {
+        if (!isGenericGattError(error) || attemptCount === MAX_CONNECT_ATTEMPT_COUNT) throw error;
+      }
+      // A retry succeeds only after the failed connection has been cancelled.
+      await this.cancelConnection();
+      this.throwIfClosed();
+    }
   }
 
   private async discoverSerialService(name: string | null): Promise<SerialService> {

@@ -59,6 +59,17 @@ describe('scan', () => {
     expect(ble.scans).toEqual([]);
   });
 
+  it('starts only in the foreground', async () => {
+    const { bleSerial, ble, clock, lifecycle } = await createBleFixture();
+    lifecycle.enterBackground();
+    void bleSerial.scan(10_000);
+    await clock.advanceTime(60_000);
+    expect(ble.scans).toEqual([]);
+    lifecycle.enterForeground();
+    await clock.advanceTime(1000);
+    expect(ble.scans).toHaveLength(1);
+  });
+
   it('reports a device that advertises neither a name nor a service', async () => {
     const { bleSerial, clock } = await createBleFixture({ localName: null, serviceUUIDs: null });
     const events = recordEvents(bleSerial, ['advertisement']);
@@ -74,6 +85,18 @@ describe('connect', () => {
     const { bleSerial, clock } = await createBleFixture({ localName: 'UART Service' });
     await clock.runUntilSettled(bleSerial.scan(10_000));
     expect(await bleSerial.connect(PERIPHERAL_ID)).toBe('esp32');
+  });
+
+  it('succeeds after two failures with status 133', async () => {
+    const { bleSerial, ble } = await createBleFixture();
+    ble.gattErrorCount = 2;
+    expect(await bleSerial.connect(PERIPHERAL_ID)).toBe('nus');
+  });
+
+  it('rejects after three failures with status 133', async () => {
+    const { bleSerial, ble } = await createBleFixture();
+    ble.gattErrorCount = 3;
+    await expect(bleSerial.connect(PERIPHERAL_ID)).rejects.toMatchObject({ code: 'connectFailed' });
   });
 
   it('rejects and disconnects when notifications cannot be enabled', async () => {

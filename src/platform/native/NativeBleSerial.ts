@@ -32,6 +32,7 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
     const { signal } = this.scanAbortController;
     try {
       await this.ensureBluetoothReady();
+      await this.waitForForeground(signal);
       await this.runScan(durationMs, signal);
     } catch (error) {
       throw convertBleError(error, 'scanFailed');
@@ -92,6 +93,14 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
       const code = state === State.Unsupported ? 'bluetoothUnsupported' : 'bluetoothOff';
       throw new TransportError(code, `the Bluetooth state is ${state}`);
     }
+  }
+
+  /** Bluetooth turns on behind a system prompt, where the timer that ends a scan would not run. */
+  private waitForForeground(signal: AbortSignal): Promise<void> {
+    return waitForCompletion(signal, (resolve) => {
+      if (this.lifecycle.isInForeground()) resolve();
+      return this.lifecycle.on('foreground', resolve);
+    });
   }
 
   private runScan(durationMs: number, signal: AbortSignal): Promise<void> {

@@ -1,4 +1,4 @@
-import { BleErrorCode, type BleError } from 'react-native-ble-plx';
+import { BleAndroidErrorCode, BleErrorCode, type BleError } from 'react-native-ble-plx';
 
 import { TransportError, type TransportErrorCode } from '../TransportError';
 
@@ -14,6 +14,11 @@ export function convertBleError(error: unknown, defaultCode: TransportErrorCode)
   if (error instanceof TransportError) return error;
   const { errorCode, reason, message } = error as BleError;
   return new TransportError(ERROR_CODE_BY_BLE_CODE[errorCode] ?? defaultCode, reason ?? message);
+}
+
+/** Android's GATT status 133, with which a connection to a working device fails intermittently. */
+export function isGenericGattError(error: unknown): boolean {
+  return (error as BleError).androidErrorCode === BleAndroidErrorCode.Error;
 }
 
 export function isDisconnectionError(error: unknown): boolean {

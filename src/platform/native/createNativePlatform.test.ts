@@ -57,6 +57,13 @@ it('reads the size and bytes of a picked file whose provider reports no size', a
   expect([...(await file.readBytes())]).toEqual([0x61, 0x3b, 0x62]);
 });
 
+it('reports the size of a picked file without copying or reading it', async () => {
+  const assets = [{ name: 'Video.mp4', uri: 'content://videos/1', size: 2e9 }];
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+  expect(await platform.filePicker.pickFile()).toMatchObject({ sizeBytes: 2e9 });
+  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
+});
+
 it('resolves to null when the file picker is cancelled', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await platform.filePicker.pickFile()).toBeNull();
@@ -67,7 +74,12 @@ it('prints an A4 PDF over an earlier one of the same name', async () => {
   await platform.cacheFiles.writeText('printed.pdf', 'new');
   printToFileAsync.mockResolvedValue({ uri: 'file:///mock/cache/printed.pdf' });
   const uri = await platform.pdfPrinter.printToFile('<p>', 'Report 1.pdf');
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>',
+    width: 595,
+    height: 842,
+    textZoom: 100,
+  });
   expect(uri).toBe('file:///mock/cache/Report%201.pdf');
   expect(await platform.cacheFiles.readText('Report 1.pdf')).toBe('new');
 });

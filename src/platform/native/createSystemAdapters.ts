@@ -2,7 +2,7 @@ import { Paths } from 'expo-file-system';
 
 import type { AppLifecycle } from '../AppLifecycle';
 import type { Platform } from '../Platform';
-import { createPdfPrinter, filePicker, shareSheet } from './fileExchange';
+import { createFilePicker, createPdfPrinter, shareSheet } from './fileExchange';
 import { NativeFileStore } from './NativeFileStore';
 import { clipboard, createDisplay } from './systemControls';
 
@@ -19,7 +19,7 @@ export function createSystemAdapters(lifecycle: AppLifecycle): SystemAdapters {
     recordingFiles: new NativeFileStore(`${Paths.document.uri}recordings/`),
     cacheFiles,
     shareSheet,
-    filePicker,
+    filePicker: createFilePicker(cacheFiles),
     pdfPrinter: createPdfPrinter(cacheFiles),
     clipboard,
     display: createDisplay(lifecycle),

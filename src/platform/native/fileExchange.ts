@@ -6,29 +6,38 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import type { FileStore } from '../FileStore';
 import type { FilePicker, PdfPrinter, ShareSheet } from '../Platform';
 
-const A4_SIZE_POINTS = { width: 595, height: 842 };
+/** A4 in points. Without textZoom, the page would follow the system font size. */
+const PDF_PAGE_OPTIONS = { width: 595, height: 842, textZoom: 100 };
+const PICKED_COPY_NAME = 'picked-file';
 
 export const shareSheet: ShareSheet = {
   isAvailable: isAvailableAsync,
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };
 
-export const filePicker: FilePicker = {
-  async pickFile() {
-    // Providers disagree on the MIME type of CSV, so a narrower filter would disable valid files.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    if (result.canceled) return null;
-    const [{ name, uri }] = result.assets;
-    // The size is that of the copy, because a provider need not report one.
-    const file = new File(uri);
-    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
-  },
-};
+export function createFilePicker(cacheFiles: FileStore): FilePicker {
+  return {
+    async pickFile() {
+      // Providers disagree on the MIME type of CSV, so a narrower filter would disable valid files.
+      // The picker's own copy would run on the UI thread, before the size can be checked.
+      const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+      if (result.canceled) return null;
+      const [{ name, uri, size }] = result.assets;
+      const file = new File(uri);
+      if (size) return { name, sizeBytes: size, readBytes: () => file.bytes() };
+
+      // A provider need not report a size, so a copy is made on a background thread and measured.
+      const copy = new File(cacheFiles.getFileUri(PICKED_COPY_NAME));
+      await file.copy(copy, { overwrite: true });
+      return { name, sizeBytes: copy.size, readBytes: () => copy.bytes() };
+    },
+  };
+}
 
 export function createPdfPrinter(cacheFiles: FileStore): PdfPrinter {
   return {
     async printToFile(html, fileName) {
-      const { uri: temporaryUri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+      const { uri: temporaryUri } = await printToFileAsync({ html, ...PDF_PAGE_OPTIONS });
       const uri = cacheFiles.getFileUri(fileName);
       await new File(temporaryUri).move(new File(uri), { overwrite: true });
       return uri;
