@@ -2,15 +2,16 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
-import { describeWrite, type RegisterWrite } from '../models/monitor/registerWrite';
+import { describeWrite } from '../models/monitor/describeWrite';
+import type { WriteResult } from '../models/monitor/registerWrite';
 import type { Profile } from '../models/schema/profile';
 import type { RegisterDef } from '../models/schema/register';
 
 interface RegisterWriteControl {
   /** null until the write and its read-back have ended. */
-  write: RegisterWrite | null;
+  write: WriteResult | null;
   /** Only the first call sends anything. */
-  sendWrite: (words: number[]) => Promise<void>;
+  sendWrite: (valueText: string) => Promise<void>;
 }
 
 /** One write. Unmounting cancels it if it is still queued, and its result then comes as a notice. */
@@ -18,17 +19,17 @@ export function useRegisterWrite(profile: Profile, register: RegisterDef): Regis
   const { registerWriter } = useServices();
   const showNotice = useShowNotice();
   const controller = useRef<AbortController | null>(null);
-  const [write, setWrite] = useState<RegisterWrite | null>(null);
+  const [write, setWrite] = useState<WriteResult | null>(null);
 
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function sendWrite(words: number[]): Promise<void> {
+  async function sendWrite(valueText: string): Promise<void> {
     if (controller.current !== null) {
       return;
     }
     controller.current = new AbortController();
     const { signal } = controller.current;
-    const finishedWrite = await registerWriter.writeRegister(profile, register, words, signal);
+    const finishedWrite = await registerWriter.writeRegister(profile, register, valueText, signal);
     if (signal.aborted) {
       const { title, message } = describeWrite(finishedWrite);
       showNotice(`${title}. ${message}`);

@@ -1,6 +1,5 @@
 import { pollCycles } from '../../dev/headless/pollCycles';
-import { describeWrite } from '../../src/models/monitor/registerWrite';
-import { parseValueInput } from '../../src/models/values/valueInput';
+import { describeWrite } from '../../src/models/monitor/describeWrite';
 import { Poller } from '../../src/services/monitor/Poller';
 import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
 import { buildProfile } from '../pollingFixture';
@@ -40,12 +39,8 @@ it('writes a scaled value and reads it back', async () => {
   const [register] = profile.registers;
   const writer = new RegisterWriter(bus, new Poller(bus));
 
-  const write = await writer.writeRegister(
-    profile,
-    register,
-    parseValueInput('-21.5', register).value,
-  );
+  const write = await writer.writeRegister(profile, register, '-21.5');
 
-  expect(write.readBack).toMatchObject({ status: 'ok', data: [0xff29] });
+  expect(write.readBack).toMatchObject({ status: 'ok', sample: { raw: [0xff29] } });
   expect(describeWrite(write).message).toBe('The device reads back -21.5 °C.');
 });

@@ -38,7 +38,7 @@ describe('after a change of adapter', () => {
 
     await context.connectOtherAdapter();
     await context.fakeClock.runUntilSettled(
-      context.registerWriter.writeRegister(PROFILE, PROFILE.registers[1], [1]),
+      context.registerWriter.writeRegister(PROFILE, PROFILE.registers[1], '1'),
     );
 
     expect(captureReport(context, PROFILE)).toMatchObject({ link: null, writes: [] });
@@ -139,7 +139,7 @@ describe('after a change of baud rate', () => {
 it('does not show a read-back on a register whose address was edited during the write', async () => {
   const { fakeClock, poller, registerWriter, requestQueue } = await startPolling();
   void requestQueue.send({ ...READ_REQUEST, slaveId: 9 });
-  const write = registerWriter.writeRegister(PROFILE, PROFILE.registers[1], [1]);
+  const write = registerWriter.writeRegister(PROFILE, PROFILE.registers[1], '1');
 
   poller.syncProfiles([{ ...PROFILE, registers: [{ ...PROFILE.registers[1], address: 1 }] }]);
   await fakeClock.runUntilSettled(write);

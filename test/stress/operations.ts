@@ -99,7 +99,7 @@ export const OPERATIONS = [
   {
     name: 'a write from Monitor',
     continuesAfterBackground: true,
-    start: ({ registerWriter }) => registerWriter.writeRegister(PROFILE, PROFILE.registers[1], [1]),
+    start: ({ registerWriter }) => registerWriter.writeRegister(PROFILE, PROFILE.registers[1], '1'),
   },
   {
     name: 'a Terminal repeat',

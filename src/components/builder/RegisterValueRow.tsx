@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { MAX_ADDRESS } from '../../modbus/pdu/limits';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { getRegisterCount, isUnsignedType } from '../../modbus/values/dataTypes';
 import { formatWords } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import { formatAddress } from '../../models/text/address';
@@ -51,7 +51,7 @@ export function RegisterValueRow({
         label={label}
         value={text}
         hasError={error !== undefined}
-        keyboardType={writeFormat.dataType.startsWith('uint') ? 'visible-password' : 'numeric'}
+        keyboardType={isUnsignedType(writeFormat.dataType) ? 'visible-password' : 'numeric'}
         selectTextOnFocus
         onChangeText={onChangeText}
         style={[styles.input, { width }]}

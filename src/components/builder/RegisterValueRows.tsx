@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MAX_VALUE_COUNT_BY_FC } from '../../modbus/pdu/validateRequest';
 import type { RequestDraft } from '../../models/builder/requestDraft';
 import { writeFormatSchema, type WriteValues } from '../../models/builder/writeValues';
+import { formatDataType } from '../../models/text/dataTypeText';
 import { WORD_ORDER_OPTIONS } from '../form/options';
 import { SelectRow } from '../form/Select';
 import { RegisterValueList } from './RegisterValueList';
@@ -11,7 +12,7 @@ import { isWordOrderShown } from './requestOptions';
 
 const WRITE_TYPE_OPTIONS = writeFormatSchema.shape.dataType.options.map((value) => ({
   value,
-  label: value,
+  label: formatDataType(value),
 }));
 
 interface Props {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { splitValueList, type WriteValues } from '../../models/builder/writeValues';
 import { formatCount } from '../../models/text/countText';
+import { formatDataType } from '../../models/text/dataTypeText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
@@ -48,7 +49,7 @@ export function ValueListDialog({
       ]}
     >
       <AppText variant="hint" color="textSecondary">
-        {`Type or paste ${values.writeFormat.dataType} values, with spaces or line breaks between them.`}
+        {`Type or paste ${formatDataType(values.writeFormat.dataType)} values, with spaces or line breaks between them.`}
       </AppText>
       <FieldInput
         label="List of values"

@@ -1,4 +1,5 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
+import { CODECS } from '../../modbus/values/codecs';
 import type { DisplayFormat } from '../../models/builder/responseValues';
 import type { Option } from '../form/options';
 
@@ -18,5 +19,5 @@ export const FUNCTION_OPTIONS: Option<ModbusRequest['fc']>[] = [
 
 /** A 16-bit type rarely needs an order, but one that is not the default is never hidden. */
 export function isWordOrderShown({ dataType, wordOrder }: DisplayFormat): boolean {
-  return !dataType.endsWith('int16') || wordOrder !== 'AB_CD';
+  return CODECS[dataType].registerCount !== 1 || wordOrder !== 'AB_CD';
 }

@@ -11,8 +11,21 @@ export interface Stat {
   color?: TextColor;
 }
 
+/** A tile of three on the narrowest phone fits this many characters at the full size. */
+const FULL_SIZE_CHARACTER_COUNT = 8;
+const FULL_FONT_SIZE = 18;
+const MIN_FONT_SIZE = 12;
+
+/** Returns one size for the row, at which its longest value stays on one line if it can. */
+function selectFontSize(stats: Stat[]): number {
+  const characterCount = Math.max(...stats.map(({ value }) => String(value).length));
+  const fittingSize = Math.floor((FULL_FONT_SIZE * FULL_SIZE_CHARACTER_COUNT) / characterCount);
+  return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingSize));
+}
+
 /** One row of tiles, usually three. */
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
+  const fontSize = selectFontSize(stats);
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, color }) => (
@@ -20,7 +33,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
           <AppText variant="caption" color="textSecondary" style={styles.text}>
             {label}
           </AppText>
-          <AppText color={color} style={[styles.text, styles.value]}>
+          <AppText color={color} style={[styles.text, styles.value, { fontSize }]}>
             {value}
           </AppText>
         </View>
@@ -41,5 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   text: { textAlign: 'center' },
-  value: { fontSize: 18, fontWeight: '600', fontVariant: ['tabular-nums'] },
+  value: { fontWeight: '600', fontVariant: ['tabular-nums'] },
 });

@@ -14,7 +14,7 @@ import {
 } from '../../models/discovery/registerScan';
 import type { ValueMatch } from '../../models/discovery/valueSearch';
 import { formatAddress } from '../../models/text/address';
-import { formatWordOrder } from '../../models/text/dataTypeText';
+import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText';
 import { formatHexNumber } from '../../models/text/hex';
 import { formatScaledValue } from '../../models/values/registerValue';
 import { AppIcon } from '../common/AppIcon';
@@ -33,7 +33,7 @@ interface Props {
 function describeMatch({ format, words }: ValueMatch): string {
   const orderText = words.length > 1 ? ` ${formatWordOrder(format.wordOrder)}` : '';
   const scaleText = format.scale === 1 ? '' : ` × ${format.scale}`;
-  return `${formatScaledValue(format, words)} as ${format.dataType}${orderText}${scaleText}`;
+  return `${formatScaledValue(format, words)} as ${formatDataType(format.dataType)}${orderText}${scaleText}`;
 }
 
 function describeWord(word: number): string {

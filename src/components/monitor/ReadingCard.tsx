@@ -11,6 +11,7 @@ import { getLastGoodReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { getRegisterName } from '../../models/values/registerDisplay';
+import { isSingleBit } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from './readingDisplay';
@@ -37,7 +38,7 @@ export const ReadingCard = memo(function ReadingCard({
     entry,
   );
   const goodReading = getLastGoodReading(entry.reading);
-  const hasTrend = isNumericRegister(register);
+  const hasTrend = isNumericRegister(register) && register.readMode !== 'never';
   const label = `${name}, ${description}`;
   const body = (
     <View style={styles.body}>
@@ -81,7 +82,7 @@ export const ReadingCard = memo(function ReadingCard({
       {register.isWritable && (
         <WriteControl
           name={name}
-          isOn={register.dataType === 'bool' && goodReading ? goodReading.value === 1 : null}
+          isOn={isSingleBit(register) && goodReading ? goodReading.value === 1 : null}
           onPress={() => onWrite(register)}
         />
       )}

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: 46,
   },
   large: { fontSize: 46, lineHeight: 56 },
-  medium: { fontSize: 21, lineHeight: 26 },
+  medium: { fontSize: 21, lineHeight: 26, maxWidth: '100%' },
   small: { fontSize: 14, maxWidth: '100%' },
   dimmed: { fontWeight: '400' },
 });

@@ -7,7 +7,7 @@ import { AppButton, type ButtonAction } from '../common/AppButton';
 interface Props {
   /** The register's name. */
   name: string;
-  /** null unless the register is a bool whose value is known. */
+  /** null unless the register is a single bit whose value is known. */
   isOn: boolean | null;
   onPress: () => void;
 }

@@ -1,19 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { useReading } from '../../hooks/useReading';
+import { useCurrentSample } from '../../hooks/useCurrentSample';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { getLastGoodReading } from '../../models/monitor/reading';
-import { describeWrite } from '../../models/monitor/registerWrite';
+import { describeFailedRead, describeWrite } from '../../models/monitor/describeWrite';
+import { isSentWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
-import { formatTime } from '../../models/text/timeText';
-import { formatValueWithUnit } from '../../models/values/registerDisplay';
-import { parseValueInput } from '../../models/values/valueInput';
-import type { ReadingEntry } from '../../services/monitor/ReadingStore';
+import { showsBitPattern, type RegisterDef } from '../../models/schema/register';
+import type { RegisterSample } from '../../models/values/registerSample';
+import { getRawValue } from '../../models/values/registerValue';
+import {
+  getValueChoices,
+  isSingleBit,
+  listWritableBits,
+  needsReadBeforeWrite,
+  parseWriteInput,
+} from '../../models/values/writeInput';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
-import { WriteSummary } from './WriteSummary';
+import { Select } from '../form/Select';
+import { WriteSummary, type WriteSamples } from './WriteSummary';
 import { WriteValueField } from './WriteValueField';
 
 interface Props {
@@ -22,40 +28,54 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** A bool starts at the opposite of its value; anything else starts empty. */
-function getInitialText({ dataType }: RegisterDef, { reading }: ReadingEntry): string {
-  const goodReading = getLastGoodReading(reading);
-  return dataType === 'bool' && goodReading ? String(1 - Number(goodReading.value)) : '';
-}
+const HEX_PREFIX = '0x';
 
-function describeOldValue(register: RegisterDef, { reading, isLive }: ReadingEntry): string {
-  const goodReading = getLastGoodReading(reading);
-  if (goodReading === undefined) {
-    return 'Not read yet';
+/** A single bit starts at the opposite of its value, a bit pattern with 0x, and anything else empty. */
+function getInitialText(register: RegisterDef, sample: RegisterSample | undefined): string {
+  if (!isSingleBit(register)) {
+    return showsBitPattern(register) ? HEX_PREFIX : '';
   }
-  const text = formatValueWithUnit(register, goodReading.raw);
-  return isLive && goodReading === reading ? text : `${text} at ${formatTime(goodReading.ts)}`;
+  const [off, on] = getValueChoices(register);
+  return sample ? (getRawValue(register, sample.raw) ? off : on).value : '';
 }
 
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
-  const entry = useReading(profile, register.id);
   const disabledReason = useSendDisabledReason();
-  const { write, sendWrite } = useRegisterWrite(profile, register);
-  const [text, setText] = useState(() => getInitialText(register, entry));
-  const [entryAtSend, setEntryAtSend] = useState<ReadingEntry | null>(null);
-  const { value: words, error } = parseValueInput(text, register);
-  const isEditing = entryAtSend === null;
+  const bits = useMemo(() => listWritableBits(register), [register]);
+  // The register itself, or one of its labelled bits.
+  const [target, setTarget] = useState(register);
+  const [samplesAtSend, setSamplesAtSend] = useState<WriteSamples | null>(null);
+  const isEditing = samplesAtSend === null;
+  const needsSample = needsReadBeforeWrite(target);
+  const { sample, staleEpochMs, failure, readAgain } = useCurrentSample(
+    profile,
+    register,
+    needsSample && isEditing && disabledReason === null,
+  );
+  const { write, sendWrite } = useRegisterWrite(profile, target);
+  const [text, setText] = useState(() => getInitialText(register, sample));
+
+  const words = needsSample && !sample ? undefined : parseWriteInput(text, target, sample);
+  const newSample = words?.value ? { raw: words.value, exponent: sample?.exponent } : null;
+  const previewSamples = samplesAtSend ?? { oldSample: sample ?? null, staleEpochMs, newSample };
+
+  function changeTarget(newTarget: RegisterDef): void {
+    if (newTarget !== target) {
+      setTarget(newTarget);
+      setText(getInitialText(newTarget, sample));
+    }
+  }
 
   function handleWrite(): void {
-    if (words !== undefined) {
-      setEntryAtSend(entry);
-      void sendWrite(words);
+    if (newSample !== null) {
+      setSamplesAtSend(previewSamples);
+      void sendWrite(text);
     }
   }
 
   const writeAction = {
     label: 'Write',
-    disabled: words === undefined || disabledReason !== null,
+    disabled: newSample === null || disabledReason !== null,
     onPress: handleWrite,
   };
   return (
@@ -65,22 +85,42 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       actions={isEditing ? [writeAction] : []}
       onDismiss={onDismiss}
     >
+      {isEditing && bits.length > 0 && (
+        <Select
+          label="Part to write"
+          value={target}
+          options={[
+            { value: register, label: 'All bits' },
+            ...bits.map((bit) => ({ value: bit, label: `Bit ${bit.bitOffset}: ${bit.label}` })),
+          ]}
+          onChange={changeTarget}
+        />
+      )}
       {isEditing && (
         <WriteValueField
-          register={register}
+          key={`${target.bitOffset}+${target.bitCount}`}
+          register={target}
+          exponent={sample?.exponent}
           initialText={text}
-          error={text === '' ? undefined : error}
+          error={text === '' || text === HEX_PREFIX ? undefined : words?.error}
           onChangeText={setText}
         />
       )}
       {isEditing && disabledReason !== null && <Banner severity="warning" title={disabledReason} />}
+      {failure && (
+        <Banner
+          severity="warning"
+          title="The register has to be read first"
+          message={describeFailedRead(failure)}
+          actions={[{ label: 'Try again', onPress: readAgain }]}
+        />
+      )}
       {!isEditing && write === null && <Banner severity="info" title="Writing…" />}
       {write && <Banner {...describeWrite(write)} />}
       <WriteSummary
         profile={profile}
-        register={register}
-        oldValueText={describeOldValue(register, entryAtSend ?? entry)}
-        words={words}
+        register={target}
+        samples={write && isSentWrite(write) ? write : previewSamples}
       />
     </AppDialog>
   );

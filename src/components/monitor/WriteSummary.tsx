@@ -2,30 +2,66 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { createWriteRequest, formatRawWords } from '../../models/monitor/registerWrite';
+import { formatWords } from '../../models/builder/responseValues';
+import { formatRawWords } from '../../models/monitor/describeWrite';
+import { createWriteRequest } from '../../models/monitor/registerWrite';
+import { describeBitField } from '../../models/profiles/describeRegister';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { describeAddress } from '../../models/text/address';
+import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit } from '../../models/values/registerDisplay';
+import type { RegisterSample } from '../../models/values/registerSample';
 import { AppText } from '../common/AppText';
+
+const NO_VALUE = '--';
+
+export interface WriteSamples {
+  /** null if the register has not been read. */
+  oldSample: RegisterSample | null;
+  /** The epoch time of oldSample, if it is not live. */
+  staleEpochMs?: number | null;
+  /** null while there is no valid new value. */
+  newSample: RegisterSample | null;
+}
 
 interface Props {
   profile: Profile;
   register: RegisterDef;
-  oldValueText: string;
-  /** undefined while there is no valid new value. */
-  words: number[] | undefined;
+  samples: WriteSamples;
 }
 
-/** What a write will send, and where. */
-export function WriteSummary({ profile, register, oldValueText, words }: Props): ReactElement {
+function describeOldValue(
+  register: RegisterDef,
+  { oldSample, staleEpochMs }: WriteSamples,
+): string {
+  if (register.readMode === 'never') {
+    return 'Write-only';
+  }
+  if (oldSample === null) {
+    return 'Not read yet';
+  }
+  const text = formatValueWithUnit(register, oldSample, 'exact');
+  return staleEpochMs ? `${text} at ${formatTime(staleEpochMs)}` : text;
+}
+
+/** What a write sends, and where. For a bit field, it shows the whole word before and after. */
+export function WriteSummary({ profile, register, samples }: Props): ReactElement {
   const { addressNotation } = useSettings();
+  const { oldSample, newSample } = samples;
+  const bitsText = describeBitField(register);
+  const newWordsText = newSample
+    ? formatRawWords(createWriteRequest(profile, register, newSample.raw))
+    : NO_VALUE;
+  const oldWordsText = oldSample ? formatWords(oldSample.raw) : NO_VALUE;
   const rows = Object.entries({
     Slave: getSlaveId(profile, register),
-    Address: describeAddress(register, addressNotation),
-    'Old value': oldValueText,
-    'New value': words ? formatValueWithUnit(register, words) : '--',
-    'Raw words': words ? formatRawWords(createWriteRequest(profile, register, words)) : '--',
+    Address: describeAddress(register, addressNotation) + (bitsText ? `, ${bitsText}` : ''),
+    'Old value': describeOldValue(register, samples),
+    'New value': newSample ? formatValueWithUnit(register, newSample, 'exact') : NO_VALUE,
+    ...(bitsText
+      ? { 'Whole word': `${oldWordsText} → ${newWordsText}` }
+      : { 'Raw words': newWordsText }),
   });
   return (
     <View>

@@ -2,8 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { describeWriteLimits, getValueChoices } from '../../models/monitor/registerWrite';
-import type { RegisterDef } from '../../models/schema/register';
+import { showsBitPattern, type RegisterDef } from '../../models/schema/register';
+import {
+  acceptsOnlyLabels,
+  describeWriteLimits,
+  getValueChoices,
+  isSingleBit,
+} from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
 import { Segments } from '../form/Segments';
@@ -11,6 +16,8 @@ import { Select } from '../form/Select';
 
 interface Props {
   register: RegisterDef;
+  /** The current value of the register's scale factor, if it has one. */
+  exponent: number | undefined;
   initialText: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
@@ -19,13 +26,15 @@ interface Props {
 /** Takes a value in engineering units, by its label, or as OFF or ON. */
 export function WriteValueField({
   register,
+  exponent,
   initialText,
   error,
   onChangeText,
 }: Props): ReactElement {
   const [text, setText] = useState(initialText);
-  const choices = getValueChoices(register);
-  const limitsText = describeWriteLimits(register);
+  const choices = getValueChoices(register, exponent);
+  const isHex = showsBitPattern(register);
+  const hint = describeWriteLimits(register) ?? (isHex ? 'Start with 0x for hex' : null);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -34,30 +43,32 @@ export function WriteValueField({
 
   return (
     <View style={styles.field}>
-      {register.dataType === 'bool' ? (
+      {isSingleBit(register) ? (
         <Segments label="Value" value={text} options={choices} onChange={changeText} />
       ) : (
         <>
           {choices.length > 0 && (
             <Select label="Value label" value={text} options={choices} onChange={changeText} />
           )}
-          <TextInput
-            mode="outlined"
-            label={register.unit ? `Value (${register.unit})` : 'Value'}
-            aria-label="Value"
-            value={text}
-            onChangeText={changeText}
-            error={error !== undefined}
-            keyboardType="numeric"
-            autoFocus={choices.length === 0}
-            disableFullscreenUI
-          />
+          {!acceptsOnlyLabels(register) && (
+            <TextInput
+              mode="outlined"
+              label={register.unit ? `Value (${register.unit})` : 'Value'}
+              aria-label="Value"
+              value={text}
+              onChangeText={changeText}
+              error={error !== undefined}
+              keyboardType={isHex ? 'visible-password' : 'numeric'}
+              autoFocus={choices.length === 0 && !isHex}
+              disableFullscreenUI
+            />
+          )}
         </>
       )}
       <FieldError error={error} />
-      {error === undefined && limitsText !== null && (
+      {error === undefined && hint !== null && (
         <AppText variant="detail" color="textSecondary">
-          {limitsText}
+          {hint}
         </AppText>
       )}
     </View>

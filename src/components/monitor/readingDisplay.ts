@@ -1,6 +1,6 @@
 import type { TextColor } from '../../constants/colors';
 import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/monitor/alarm';
-import { getLastGoodReading } from '../../models/monitor/reading';
+import { getDisplayedReading, isFailedReading } from '../../models/monitor/reading';
 import { describeFailureCause, READING_STATUS_NAMES } from '../../models/monitor/readingProblems';
 import type { RegisterDef } from '../../models/schema/register';
 import { formatTime } from '../../models/text/timeText';
@@ -12,11 +12,11 @@ import type { StatusLabelProps } from '../common/StatusLabel';
 const ALARM_ICONS: Record<Alarm, IconName> = {
   high: 'arrow-up-bold-circle',
   low: 'arrow-down-bold-circle',
-  invalid: 'help-circle',
+  unavailable: 'help-circle',
 };
 
 interface ReadingDisplay {
-  /** text, unit and time are those of the last good reading, if there is one. */
+  /** After a failure, text, unit and time are those of the last good reading, if there is one. */
   text: string;
   unit: string;
   time: string | null;
@@ -27,15 +27,24 @@ interface ReadingDisplay {
   description: string;
 }
 
-function getStatusAppearance({ reading, isLive }: ReadingEntry): StatusLabelProps {
+function getStatusAppearance(
+  { readMode }: RegisterDef,
+  { reading, isLive }: ReadingEntry,
+): StatusLabelProps {
   if (reading === null) {
-    return { icon: 'minus-circle-outline', text: 'not read yet' };
+    return {
+      icon: 'minus-circle-outline',
+      text: readMode === 'never' ? 'write-only' : 'not read yet',
+    };
   }
   const text = READING_STATUS_NAMES[reading.status];
-  if (reading.status === 'ok') {
-    return isLive
+  if (!isFailedReading(reading)) {
+    if (!isLive) {
+      return { icon: 'pause-circle-outline', text: 'not live' };
+    }
+    return reading.status === 'ok'
       ? { icon: 'check-circle', color: 'success', text }
-      : { icon: 'pause-circle-outline', text: 'not live' };
+      : { icon: 'help-circle-outline', text };
   }
   return reading.status === 'timeout'
     ? { icon: 'clock-alert-outline', color: 'warning', text }
@@ -44,27 +53,27 @@ function getStatusAppearance({ reading, isLive }: ReadingEntry): StatusLabelProp
 
 export function getReadingDisplay(register: RegisterDef, entry: ReadingEntry): ReadingDisplay {
   const { reading, isLive } = entry;
-  const goodReading = getLastGoodReading(reading);
-  const { text, unit } = goodReading
-    ? getValueDisplay(register, goodReading.raw)
+  const displayedReading = getDisplayedReading(reading);
+  const { text, unit } = displayedReading
+    ? getValueDisplay(register, displayedReading)
     : { text: '--', unit: register.unit };
   const hasLiveValue = isLive && reading?.status === 'ok';
-  const alarm = hasLiveValue ? findAlarm(register, reading.value) : null;
+  const alarm = isLive && reading ? findAlarm(register, reading) : null;
   const status: StatusLabelProps = alarm
     ? { icon: ALARM_ICONS[alarm], color: 'error', text: ALARM_NAMES[alarm] }
-    : getStatusAppearance(entry);
-  const liveColor = alarm ? 'error' : 'accent';
-  const timedReading = goodReading ?? reading;
+    : getStatusAppearance(register, entry);
+  const normalColor = hasLiveValue ? 'accent' : 'textSecondary';
+  const timedReading = displayedReading ?? reading;
   const time = timedReading && formatTime(timedReading.ts);
-  const cause = reading && reading.status !== 'ok' ? describeFailureCause(reading) : null;
-  const description = [goodReading && `${text} ${unit}`.trim(), status.text, cause, time]
+  const cause = reading && isFailedReading(reading) ? describeFailureCause(reading) : null;
+  const description = [displayedReading && `${text} ${unit}`.trim(), status.text, cause, time]
     .filter(Boolean)
     .join(', ');
   return {
     text,
     unit,
     time,
-    color: hasLiveValue ? liveColor : 'textSecondary',
+    color: alarm ? 'error' : normalColor,
     status,
     cause,
     description,

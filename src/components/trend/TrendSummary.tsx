@@ -6,9 +6,12 @@ import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useReading } from '../../hooks/useReading';
 import { describeAlarmLimits } from '../../models/monitor/alarm';
+import { getLastGoodReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { TrendSeries } from '../../models/trend/trend';
 import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
+import { applyExponent } from '../../models/values/registerSample';
+import type { ReadingEntry } from '../../services/monitor/ReadingStore';
 import { AppText } from '../common/AppText';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
@@ -20,8 +23,11 @@ interface Props {
   series: TrendSeries;
 }
 
-function createStats({ register, buckets }: TrendSeries): Stat[] {
-  const texts = buckets.length > 0 ? formatStatistics(register, summarizeBuckets(buckets)) : [];
+function createStats({ register, buckets }: TrendSeries, { reading }: ReadingEntry): Stat[] {
+  // The latest exponent gives the statistics the decimals of the current value.
+  const goodReading = getLastGoodReading(reading);
+  const format = goodReading ? applyExponent(register, goodReading) : register;
+  const texts = buckets.length > 0 ? formatStatistics(format, summarizeBuckets(buckets)) : [];
   return ['Minimum', 'Average', 'Maximum'].map((label, index) => ({
     label,
     value: texts[index] ?? '--',
@@ -35,7 +41,7 @@ export function TrendSummary({ profile, series }: Props): ReactElement {
   const entry = useReading(profile, register.id);
   const { text, unit, time, color, status, description } = getReadingDisplay(register, entry);
   const limits = describeAlarmLimits(register);
-  const stats = createStats(series);
+  const stats = createStats(series, entry);
 
   if (isLandscape) {
     return (

@@ -11,6 +11,7 @@ import {
   MAX_VALUE_COUNT_BY_FC,
 } from '../../modbus/pdu/validateRequest';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { formatDataType } from '../text/dataTypeText';
 import { formatHex, parseHex } from '../text/hex';
 import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
@@ -129,7 +130,7 @@ function parseQuantity(text: string, fc: number, address: number): ParseResult<n
 function parseRegisterValues({ fc, writeFormat, valueTexts }: RequestDraft): ParseResult<number[]> {
   if (fc === 6 && getRegisterCount(writeFormat) > 1) {
     return {
-      error: `Function 06 writes one register. Use function 16 for ${writeFormat.dataType}.`,
+      error: `Function 06 writes one register. Use function 16 for ${formatDataType(writeFormat.dataType)}.`,
     };
   }
   const texts = fc === 6 ? valueTexts.slice(0, 1) : valueTexts;

@@ -17,8 +17,8 @@ it('interprets one register only as the types that fit it', () => {
     'int16 BA': '511',
     text: 'ÿ·',
     'text BA': '·ÿ',
-    signMagnitude16: '-32513',
-    'signMagnitude16 BA': '511',
+    'sign-magnitude 16': '-32513',
+    'sign-magnitude 16 BA': '511',
   });
 });
 

@@ -8,11 +8,11 @@ import {
 } from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
 import type { Profile } from '../schema/profile';
-import { createRegister, type RegisterDef } from '../schema/register';
+import { createRegister, isNumericRegister, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode, type TableAddress } from '../text/address';
 import { formatDataType, formatWordOrder } from '../text/dataTypeText';
 import { formatHexNumber } from '../text/hex';
-import { formatRegisterValue } from '../values/registerValue';
+import { formatRegisterValue, getRawValue } from '../values/registerValue';
 import type { RequestOutcome } from './requestOutcome';
 
 export type DisplayFormat = Pick<RegisterDef, 'dataType' | 'wordOrder'>;
@@ -30,7 +30,11 @@ export interface Interpretation extends DisplayFormat {
   text: string;
 }
 
-const REGISTER_DATA_TYPES = DATA_TYPES.filter((dataType) => dataType !== 'bool');
+/** Text comes last, because it can fill a screen. */
+const REGISTER_DATA_TYPES: DataType[] = [
+  ...DATA_TYPES.filter((dataType) => isNumericRegister({ dataType })),
+  'string',
+];
 
 const BIT_FORMAT: DisplayFormat = { dataType: 'bool', wordOrder: 'AB_CD' };
 
@@ -60,11 +64,22 @@ export function getValueLength({ fc, values }: ValueBlock, dataType: DataType): 
   return isBitFunctionCode(fc) ? 1 : getRegisterCount({ dataType, registerCount: values.length });
 }
 
+/** True if the block starts with words that no value of an integer type has, such as a BCD digit above 9. */
+function hasInvalidPattern({ values }: ValueBlock, format: DisplayFormat): boolean {
+  return (
+    isIntegerType(format.dataType) &&
+    Number.isNaN(getRawValue(format, values.slice(0, getRegisterCount(format))))
+  );
+}
+
 /** Returns the block's first value, or null if the block is too short for the type. Bits ignore format. */
 export function formatFirstValue(block: ValueBlock, format: DisplayFormat): string | null {
   const length = getValueLength(block, format.dataType);
   if (length > block.values.length) {
     return null;
+  }
+  if (hasInvalidPattern(block, format)) {
+    return 'invalid';
   }
   const valueFormat = isBitFunctionCode(block.fc) ? BIT_FORMAT : format;
   return formatRegisterValue(valueFormat, block.values.slice(0, length)).replace(/\p{Cc}/gu, '·');
@@ -92,8 +107,7 @@ export function listInterpretations(block: ValueBlock): Interpretation[] {
     : REGISTER_DATA_TYPES.flatMap(listFormats);
   return formats.flatMap((format) => {
     const text = formatFirstValue(block, format);
-    const isInvalidPattern = text === 'NaN' && isIntegerType(format.dataType);
-    return text === null || isInvalidPattern ? [] : { ...format, text };
+    return text === null || hasInvalidPattern(block, format) ? [] : { ...format, text };
   });
 }
 

@@ -25,6 +25,14 @@ it.each([
   ['23.5', [0x0000, 0xbc41], '0 float32 DC_BA 1'],
   ['12345.6', [0xe240, 0x0001], '0 int32 CD_AB 0.1'],
   ['23.5', [0, 235, 0], '1 int16 AB_CD 0.1'],
+  ['-12.5', [0x807d], '0 signMagnitude16 AB_CD 0.1'],
+  ['-1234.56', [0x8001, 0xe240], '0 signMagnitude32 AB_CD 0.01'],
+  ['23.5', [0x0235], '0 bcd16 AB_CD 0.1'],
+  ['123456.78', [0x1234, 0x5678], '0 bcd32 AB_CD 0.01'],
+  ['12345678', [5678, 1234], '0 mod10k32 CD_AB 1'],
+  ['3000000.123', [0xb2d0, 0x5e7b], '0 uint32 AB_CD 0.001'],
+  ['12345678901', [0x0002, 0xdfdc, 0x1c35], '0 int48 AB_CD 1'],
+  ['-12.5', [0xffff, 0xffff, 0xff83], '2 int16 AB_CD 0.1'],
   ['0', [3, 0], '1 int16 AB_CD 1'],
 ])('finds %s in %j', (text, words, expected) => {
   expect(searchWords(text, words)).toEqual([expected]);

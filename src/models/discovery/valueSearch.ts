@@ -1,5 +1,11 @@
-import { getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
-import { decodeValue } from '../../modbus/values/values';
+import {
+  getRegisterCount,
+  isIntegerType,
+  WORD_ORDERS,
+  type DataType,
+  type WordOrder,
+} from '../../modbus/values/dataTypes';
+import { decodeValue, reorderWords } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
@@ -21,14 +27,34 @@ interface SearchValue {
   tolerance: number;
 }
 
-/** The simplest first. A 32-bit integer whose value fits 16 bits is matched as a 16-bit one. */
-const SEARCH_TYPES: Omit<MatchFormat, 'scale'>[] = [
-  { dataType: 'int16', wordOrder: 'AB_CD' },
-  { dataType: 'uint16', wordOrder: 'AB_CD' },
-  ...WORD_ORDERS.map((wordOrder) => ({ dataType: 'float32' as const, wordOrder })),
-  { dataType: 'int32', wordOrder: 'AB_CD' },
-  { dataType: 'int32', wordOrder: 'CD_AB' },
+/** The most common first, because an address gets only its first match. */
+const SEARCH_TYPES: DataType[] = [
+  'int16',
+  'uint16',
+  'float32',
+  'int32',
+  'uint32',
+  'signMagnitude16',
+  'bcd16',
+  'mod10k32',
+  'bcd32',
+  'signMagnitude32',
+  'int48',
+  'uint48',
 ];
+const MAX_WORD_COUNT = Math.max(...SEARCH_TYPES.map((dataType) => getRegisterCount({ dataType })));
+
+/** Devices rarely swap the bytes of an integer, so those orders would only add false matches. */
+function listSearchOrders(dataType: DataType): readonly WordOrder[] {
+  if (!isIntegerType(dataType)) {
+    return WORD_ORDERS;
+  }
+  return getRegisterCount({ dataType }) === 1 ? ['AB_CD'] : ['AB_CD', 'CD_AB'];
+}
+
+const SEARCH_FORMATS = SEARCH_TYPES.flatMap((dataType) =>
+  listSearchOrders(dataType).map((wordOrder) => ({ dataType, wordOrder })),
+);
 
 export function parseSearchValue(text: string): ParseResult<SearchValue> {
   const { value, error } = normalizeNumberText(text);
@@ -42,19 +68,25 @@ export function parseSearchValue(text: string): ParseResult<SearchValue> {
   };
 }
 
+/** True if the highest word only pads or extends the sign, so that a shorter type has the same value. */
+function hasRedundantWord(words: number[], wordOrder: WordOrder): boolean {
+  const [highWord, nextWord] = reorderWords(words, wordOrder);
+  return words.length > 1 && (highWord === 0 || (highWord === 0xffff && nextWord >= 0x8000));
+}
+
 function findMatch(availableWords: number[], { value, tolerance }: SearchValue): ValueMatch | null {
-  for (const { dataType, wordOrder } of SEARCH_TYPES) {
+  for (const { dataType, wordOrder } of SEARCH_FORMATS) {
     const wordCount = getRegisterCount({ dataType });
-    // Half of all float32 bit patterns round to 0.
-    if (wordCount > availableWords.length || (value === 0 && wordCount > 1)) {
-      return null;
+    // Half of all float32 bit patterns round to 0, and 0x8000 is 0 in sign-magnitude.
+    if (wordCount > availableWords.length || (value === 0 && dataType !== 'int16')) {
+      continue;
     }
     const words = availableWords.slice(0, wordCount);
+    const isInteger = isIntegerType(dataType);
     const rawValue = Number(decodeValue(words, dataType, wordOrder));
-    const scales = dataType === 'float32' || value === 0 ? [1] : SEARCH_SCALES;
+    const scales = isInteger && value !== 0 ? SEARCH_SCALES : [1];
     const scale = scales.find((candidate) => Math.abs(rawValue * candidate - value) <= tolerance);
-    const fits16Bits = rawValue >= -0x8000 && rawValue <= 0xffff;
-    if (scale !== undefined && !(dataType === 'int32' && fits16Bits)) {
+    if (scale !== undefined && !(isInteger && hasRedundantWord(words, wordOrder))) {
       return { format: { dataType, wordOrder, scale }, words };
     }
   }
@@ -67,12 +99,12 @@ export function findValueMatches(
   searchValue: SearchValue,
 ): Map<number, ValueMatch> {
   const matches = new Map<number, ValueMatch>();
-  registers.forEach(({ address, value }, index) => {
-    const next = registers.at(index + 1);
-    const match = findMatch(
-      next?.address === address + 1 ? [value, next.value] : [value],
-      searchValue,
-    );
+  registers.forEach(({ address }, index) => {
+    const consecutiveWords = registers
+      .slice(index, index + MAX_WORD_COUNT)
+      .filter((register, offset) => register.address === address + offset)
+      .map(({ value }) => value);
+    const match = findMatch(consecutiveWords, searchValue);
     if (match !== null) {
       matches.set(address, match);
     }

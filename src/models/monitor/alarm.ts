@@ -1,29 +1,29 @@
-import type { RegisterValue } from '../../modbus/values/dataTypes';
 import type { Profile } from '../schema/profile';
 import { isNumericRegister, type RegisterDef } from '../schema/register';
+import type { RegisterReading } from './reading';
 
 type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
 
-/** invalid is NaN, which is inside no limits. */
-export type Alarm = 'high' | 'low' | 'invalid';
+/** A value that is no measurement, such as a sensor's fault code, is inside no limits. */
+export type Alarm = 'high' | 'low' | 'unavailable';
 
 export const ALARM_NAMES: Record<Alarm, string> = {
   high: 'High',
   low: 'Low',
-  invalid: 'Not a number',
+  unavailable: 'Unavailable',
 };
 
 export function hasAlarmLimits(register: RegisterDef): boolean {
   return (register.alarmLow !== null || register.alarmHigh !== null) && isNumericRegister(register);
 }
 
-/** Returns null if register has no limits or value is inside them. A value on a limit is inside. */
-export function findAlarm(register: RegisterDef, value: RegisterValue | null): Alarm | null {
-  if (value === null || typeof value === 'string' || !hasAlarmLimits(register)) {
+/** Returns null if register has no limits, the read failed, or the value is inside or on the limits. */
+export function findAlarm(register: RegisterDef, { status, value }: RegisterReading): Alarm | null {
+  if (!hasAlarmLimits(register) || typeof value === 'string') {
     return null;
   }
-  if (Number.isNaN(value)) {
-    return 'invalid';
+  if (value === null) {
+    return status === 'unavailable' ? 'unavailable' : null;
   }
   if (value > (register.alarmHigh ?? Infinity)) {
     return 'high';

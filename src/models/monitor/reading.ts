@@ -3,25 +3,37 @@ import type { Diagnosis } from '../../modbus/pdu/result';
 import { getRegisterCount, type RegisterValue } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { getScaledValue } from '../values/registerValue';
+import {
+  createSample,
+  decodeSample,
+  type RegisterSample,
+  type UnavailableCause,
+} from '../values/registerSample';
 
 /** unavailable: the device answered, but its words are no measurement. */
 export type ReadingStatus = ReadResult['status'] | 'unavailable';
 
-/** The outcome of the latest attempt to read one register. */
-export interface RegisterReading {
+/** The outcome of the latest attempt to read one register. raw is empty if the attempt failed. */
+export interface RegisterReading extends RegisterSample {
   registerId: string;
-  /** Empty unless status is ok. */
-  raw: number[];
   /** Scaled; null unless status is ok. */
   value: RegisterValue | null;
   status: ReadingStatus;
   /** Epoch time of the attempt, in ms. */
   ts: number;
+  unavailableCause?: UnavailableCause;
   exceptionCode?: number;
   diagnosis?: Diagnosis;
   /** On a failed reading, the most recent reading whose status was ok. */
   lastGoodReading?: RegisterReading;
+}
+
+export function createSampleReading(
+  register: RegisterDef,
+  sample: RegisterSample,
+  ts: number,
+): RegisterReading {
+  return { registerId: register.id, ...sample, ...decodeSample(register, sample), ts };
 }
 
 /**
@@ -35,19 +47,20 @@ export function createReading(
   ts: number,
   exponentWord: number | null = null,
 ): RegisterReading {
-  const registerId = register.id;
   if (result.status === 'ok') {
     const startIndex = register.address - readAddress;
     const raw = result.data.slice(startIndex, startIndex + getRegisterCount(register));
-    if (register.scaleFactorAddress !== null && exponentWord === null) {
-      return { registerId, raw, value: null, status: 'unavailable', ts };
-    }
-    return { registerId, raw, value: getScaledValue(register, raw), status: 'ok', ts };
+    return createSampleReading(register, createSample(raw, exponentWord), ts);
   }
-  const reading = { registerId, raw: [], value: null, status: result.status, ts };
+  const reading = { registerId: register.id, raw: [], value: null, status: result.status, ts };
   return result.status === 'exception'
     ? { ...reading, exceptionCode: result.exceptionCode }
     : { ...reading, diagnosis: result.diagnosis };
+}
+
+/** True if the request failed. An unavailable reading comes from a good response. */
+export function isFailedReading({ status }: Pick<RegisterReading, 'status'>): boolean {
+  return status !== 'ok' && status !== 'unavailable';
 }
 
 /** Returns reading if its status is ok, and otherwise the last one whose status was. */
@@ -55,10 +68,33 @@ export function getLastGoodReading(reading: RegisterReading | null): RegisterRea
   return reading?.status === 'ok' ? reading : reading?.lastGoodReading;
 }
 
+/** Returns the reading whose words a screen shows: reading itself, or after a failure the last good one. */
+export function getDisplayedReading(reading: RegisterReading | null): RegisterReading | undefined {
+  return reading && !isFailedReading(reading) ? reading : reading?.lastGoodReading;
+}
+
+/** The fields that decide what is read, and what value it gives. */
+const READING_KEY_FIELDS = [
+  'id',
+  'fc',
+  'address',
+  'dataType',
+  'registerCount',
+  'wordOrder',
+  'bitOffset',
+  'bitCount',
+  'scale',
+  'scaleFactorAddress',
+  'offset',
+  'unit',
+  'sentinelLabels',
+] as const;
+
 /** A reading stays valid through an edit that leaves this key as it is. */
 export function getReadingKey(profile: Profile, register: RegisterDef): string {
-  const { id, fc, address, dataType, registerCount, wordOrder } = register;
-  const { bitOffset, bitCount, scale, offset, unit } = register;
-  const source = [id, getSlaveId(profile, register), fc, address, dataType, registerCount];
-  return JSON.stringify([...source, wordOrder, bitOffset, bitCount, scale, offset, unit]);
+  return JSON.stringify([
+    getSlaveId(profile, register),
+    register.readMode === 'never',
+    ...READING_KEY_FIELDS.map((field) => register[field]),
+  ]);
 }

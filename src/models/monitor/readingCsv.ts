@@ -7,7 +7,7 @@ import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../text/spreadsheetText'
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
 import { getQualifiedName } from '../values/registerDisplay';
-import { formatScaledValue } from '../values/registerValue';
+import { formatExactValue } from '../values/registerSample';
 import type { RegisterReading } from './reading';
 
 const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];
@@ -39,7 +39,7 @@ function formatReadingCell(register: RegisterDef, reading: RegisterReading | nul
   }
   if (register.dataType === 'int64' || register.dataType === 'uint64') {
     // A scaled 64-bit integer can have more digits than reading.value holds.
-    return formatScaledValue(register, reading.raw);
+    return formatExactValue(register, reading);
   }
   const text = String(reading.value);
   return Number.isFinite(reading.value) ? text : formatTextCell(text);
@@ -49,7 +49,7 @@ export function formatRecordingHeader(registers: RegisterDef[], notation: Addres
   return formatHeader(registers.map((register) => getColumnTitle(register, notation)));
 }
 
-/** A cell is empty if getReading returns null or a failed reading. */
+/** A cell is empty if getReading returns null, or a reading that failed or is unavailable. */
 export function formatRecordingRow(
   epochMs: number,
   registers: RegisterDef[],
@@ -73,7 +73,9 @@ export function formatTrendCsv(
     .map((index) => {
       const cells = series.flatMap(({ register, buckets }) => {
         const bucket = buckets.find((candidate) => candidate.index === index);
-        return bucket ? formatStatistics(register, summarizeBuckets([bucket])) : ['', '', ''];
+        return bucket
+          ? formatStatistics(register, summarizeBuckets([bucket]), 'exact')
+          : ['', '', ''];
       });
       return formatRow(startMs + index * window.bucketMs, cells);
     });

@@ -1,31 +1,57 @@
-import { COIL_OFF, COIL_ON, type ReadRequest, type WriteRequest } from '../../modbus/pdu/request';
-import type { ModbusResult } from '../../modbus/pdu/result';
+import type { WriteRequest } from '../../modbus/pdu/request';
+import type { CancelledResult, ModbusResult, OkResult } from '../../modbus/pdu/result';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { describeResult } from '../text/describeResult';
-import { formatHexNumber } from '../text/hex';
-import { formatValueWithUnit } from '../values/registerDisplay';
-import { formatRegisterValue, formatScaledValue } from '../values/registerValue';
-import { parseValueInput } from '../values/valueInput';
+import { decodeSample, type RegisterSample } from '../values/registerSample';
+import { getRawValue } from '../values/registerValue';
 
-/** One write from Monitor. The new words are request.values. */
+export type FailedRead = Exclude<ModbusResult, OkResult>;
+
+/** The result of reading one register and its exponent. */
+export type SampleResult = { status: 'ok'; sample: RegisterSample } | FailedRead;
+
+export type SentWriteOutcome =
+  /** The device acknowledged the write, and reads back the new value. */
+  | 'written'
+  /** The device acknowledged a write that cannot be checked: a command, or a write-only register. */
+  | 'accepted'
+  /** The device acknowledged the write, and kept reading back another value. */
+  | 'differs'
+  /** The device acknowledged the write, and the read-back failed. */
+  | 'notReadBack'
+  /** The device answered with an exception. */
+  | 'rejected'
+  /** No valid response came, so the write may or may not have taken effect. */
+  | 'unconfirmed';
+
+/** A write that was transmitted. */
 export interface RegisterWrite {
+  outcome: SentWriteOutcome;
   /** The definition at the time of the write. */
   register: RegisterDef;
   /** Epoch time, in ms. */
   ts: number;
-  /** The words of the last good reading; null if there was none. */
-  oldWords: number[] | null;
+  /** From the read before the write, or else from the last reading; null if there was neither. */
+  oldSample: RegisterSample | null;
+  newSample: RegisterSample;
   request: WriteRequest;
   result: ModbusResult;
-  /** null if the write was refused or interrupted. */
-  readBack: ModbusResult | null;
+  /** The last attempt; null if the write was rejected or interrupted, or the register is write-only. */
+  readBack: SampleResult | null;
 }
 
-interface WriteDescription {
-  severity: 'success' | 'warning' | 'error';
-  title: string;
-  message: string;
+/** A write that was not transmitted, so the device is unchanged. */
+export type UnsentWrite =
+  | { outcome: 'cancelled'; result: CancelledResult }
+  /** The read of the other bits or of the exponent failed. */
+  | { outcome: 'readFailed'; result: FailedRead }
+  /** error is in the user's words. */
+  | { outcome: 'invalidValue'; error: string };
+
+export type WriteResult = RegisterWrite | UnsentWrite;
+
+export function isSentWrite(write: WriteResult): write is RegisterWrite {
+  return 'request' in write;
 }
 
 export function createWriteRequest(
@@ -43,67 +69,34 @@ export function createWriteRequest(
   };
 }
 
-export function createReadBackRequest(
-  { fc }: RegisterDef,
-  { slaveId, address, values }: WriteRequest,
-): ReadRequest {
-  return { slaveId, fc, address, quantity: values.length, values: null };
-}
-
-/** Returns the values as they go on the wire, such as "4234 0000 (FC16)". */
-export function formatRawWords({ fc, values }: WriteRequest): string {
-  const words = fc === 5 ? [values[0] ? COIL_ON : COIL_OFF] : values;
-  const hexWords = words.map((word) => formatHexNumber(word, fc === 15 ? 2 : 4));
-  return `${hexWords.join(' ')} (FC${String(fc).padStart(2, '0')})`;
-}
-
-/** Returns text such as "From 0 to 50", or null if register has no write limits. */
-export function describeWriteLimits({ minValue, maxValue }: RegisterDef): string | null {
-  if (minValue === null) {
-    return maxValue === null ? null : `At most ${maxValue}`;
+/** Ignores the bits outside a bit field, and allows the device to hold the value with another exponent. */
+export function haveSameValue(
+  register: RegisterDef,
+  first: RegisterSample,
+  second: RegisterSample,
+): boolean {
+  if (first.exponent === second.exponent) {
+    return getRawValue(register, first.raw) === getRawValue(register, second.raw);
   }
-  return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
+  const { value } = decodeSample(register, first);
+  return value !== null && value === decodeSample(register, second).value;
 }
 
-/** Returns the named values of register. Each value is the text that the user could type for it. */
-export function getValueChoices(register: RegisterDef): { label: string; value: string }[] {
-  const { dataType, wordOrder, valueLabels } = register;
-  const rawTexts = dataType === 'bool' ? ['0', '1'] : Object.keys(valueLabels);
-  return rawTexts.flatMap((rawText) => {
-    const words = parseValueInput(rawText, { dataType, wordOrder }).value;
-    return words
-      ? { label: formatRegisterValue(register, words), value: formatScaledValue(register, words) }
-      : [];
-  });
-}
-
-export function describeWrite({
+export function classifyWrite({
   register,
-  request,
+  newSample,
   result,
   readBack,
-}: RegisterWrite): WriteDescription {
-  const newText = formatValueWithUnit(register, request.values);
-  const readWords = readBack?.status === 'ok' ? readBack.data : null;
-  const readText = readWords && formatValueWithUnit(register, readWords);
-  if (result.status !== 'ok' || readBack === null) {
-    const { title, advice } = describeResult(request, result);
-    const message = readText === null ? `${advice}` : `${advice} The device now reads ${readText}.`;
-    return { severity: 'error', title, message };
+}: Omit<RegisterWrite, 'outcome'>): SentWriteOutcome {
+  if (result.status !== 'ok') {
+    return result.status === 'exception' ? 'rejected' : 'unconfirmed';
   }
-  if (readWords === null) {
-    const { title, advice } = describeResult(createReadBackRequest(register, request), readBack);
-    return {
-      severity: 'warning',
-      title: 'Written, but not read back',
-      message: `The device accepted ${newText}. Read-back: ${title}. ${advice}`,
-    };
+  if (readBack?.status === 'ok' && haveSameValue(register, newSample, readBack.sample)) {
+    return 'written';
   }
-  return readWords.every((word, index) => word === request.values[index])
-    ? { severity: 'success', title: 'Written', message: `The device reads back ${readText}.` }
-    : {
-        severity: 'warning',
-        title: 'The device holds another value',
-        message: `It accepted ${newText}, but reads back ${readText}.`,
-      };
+  // A device usually clears a command register when it has acted.
+  if (readBack === null || register.role === 'command') {
+    return 'accepted';
+  }
+  return readBack.status === 'ok' ? 'differs' : 'notReadBack';
 }

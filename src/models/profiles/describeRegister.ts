@@ -1,24 +1,33 @@
 import type { RegisterDef } from '../schema/register';
-import { describeAddress, type AddressNotation } from '../text/address';
+import { describeAddress, formatAddress, type AddressNotation } from '../text/address';
 import { formatDataType, formatWordOrder } from '../text/dataTypeText';
 
-function describeBitField(bitOffset: number, bitCount: number): string {
+/** Returns text such as "bit 3" or "bits 4–5", or null if the register is not a bit field. */
+export function describeBitField({ bitOffset, bitCount }: RegisterDef): string | null {
+  if (bitOffset === null || bitCount === null) {
+    return null;
+  }
   return bitCount === 1 ? `bit ${bitOffset}` : `bits ${bitOffset}–${bitOffset + bitCount - 1}`;
 }
 
 /** Returns one line with the address, the type and each field that is not at its default. */
 export function describeRegister(register: RegisterDef, notation: AddressNotation): string {
-  const { slaveId, dataType, wordOrder, bitOffset, bitCount, scale, offset } = register;
+  const { slaveId, dataType, fc, wordOrder, scaleFactorAddress, scale, offset, readMode } =
+    register;
   const parts = [
     slaveId !== null && `Slave ${slaveId}`,
     describeAddress(register, notation),
     formatDataType(dataType),
     wordOrder !== 'AB_CD' && formatWordOrder(wordOrder),
-    bitOffset !== null && bitCount !== null && describeBitField(bitOffset, bitCount),
+    describeBitField(register),
+    scaleFactorAddress !== null &&
+      `scale factor at ${formatAddress({ fc, address: scaleFactorAddress }, notation)}`,
     scale !== 1 && `× ${scale}`,
     offset !== 0 && `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`,
     register.unit,
     register.isWritable && 'writable',
+    readMode === 'once' && 'read once',
+    readMode === 'never' && 'never read',
   ];
   return parts.filter(Boolean).join(' · ');
 }

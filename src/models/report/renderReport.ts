@@ -3,8 +3,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import Mustache from 'mustache';
 
 import { describeAlarmLimits } from '../monitor/alarm';
+import { describeWrite, formatWrittenValues } from '../monitor/describeWrite';
 import type { SlaveStatistics } from '../monitor/linkStatistics';
-import { describeWrite, type RegisterWrite } from '../monitor/registerWrite';
+import type { RegisterWrite } from '../monitor/registerWrite';
 import { getSlaveId } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { formatSerialConfig } from '../schema/serialConfig';
@@ -45,7 +46,7 @@ function createDetailViews(
 
 function createCheckView({ register, reading, outcome, reason }: RegisterCheck): View {
   return {
-    value: reading?.status === 'ok' ? formatValueWithUnit(register, reading.raw) : NO_VALUE,
+    value: reading?.status === 'ok' ? formatValueWithUnit(register, reading) : NO_VALUE,
     limits: describeAlarmLimits(register) ?? NO_VALUE,
     outcome,
     result: OUTCOME_NAMES[outcome],
@@ -54,13 +55,12 @@ function createCheckView({ register, reading, outcome, reason }: RegisterCheck):
 }
 
 function createWriteView(write: RegisterWrite): View {
-  const { register, oldWords, request, readBack } = write;
+  const { oldText, newText, readBackText } = formatWrittenValues(write);
   const { severity, title } = describeWrite(write);
   return {
-    oldValue: oldWords ? formatValueWithUnit(register, oldWords) : NO_VALUE,
-    newValue: formatValueWithUnit(register, request.values),
-    readBackValue:
-      readBack?.status === 'ok' ? formatValueWithUnit(register, readBack.data) : NO_VALUE,
+    oldValue: oldText ?? NO_VALUE,
+    newValue: newText,
+    readBackValue: readBackText ?? NO_VALUE,
     outcome: severity === 'success' ? 'pass' : 'fail',
     result: title,
   };

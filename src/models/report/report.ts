@@ -6,6 +6,7 @@ import type { RegisterWrite } from '../monitor/registerWrite';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import type { SerialConfig } from '../schema/serialConfig';
+import { formatValueWithUnit } from '../values/registerDisplay';
 
 export interface ReportForm {
   site: string;
@@ -53,12 +54,20 @@ export function checkReading(
   isCurrent: boolean,
 ): CheckResult {
   if (reading === null) {
-    return { outcome: 'unchecked', reason: 'Not read' };
+    return {
+      outcome: 'unchecked',
+      reason: register.readMode === 'never' ? 'Write-only' : 'Not read',
+    };
+  }
+  if (reading.status === 'unavailable') {
+    // A map that covers several models has registers that this one does not implement.
+    const outcome = hasAlarmLimits(register) ? 'fail' : 'unchecked';
+    return { outcome, reason: formatValueWithUnit(register, reading) };
   }
   if (reading.status !== 'ok') {
     return { outcome: 'fail', reason: describeFailureCause(reading) };
   }
-  const alarm = findAlarm(register, reading.value);
+  const alarm = findAlarm(register, reading);
   if (alarm !== null) {
     return { outcome: 'fail', reason: ALARM_NAMES[alarm] };
   }

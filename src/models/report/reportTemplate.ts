@@ -39,7 +39,7 @@ footer div { padding-top: 3pt; border-top: 0.5pt solid #555; }
 
 const READINGS_SECTION = `
 <h2>Readings</h2>
-<p class="muted legend">Pass is a live reading inside its limits. Fail is a reading outside them, or a register that could not be read.</p>
+<p class="muted legend">Pass is a live reading inside its limits. Fail is a reading outside them, no measurement where limits are set, or a register that could not be read.</p>
 <table>
   <thead><tr>
     <th>Register</th><th>Slave</th><th>Address</th>

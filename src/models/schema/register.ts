@@ -13,7 +13,12 @@ import {
   WRITE_FUNCTION_CODES,
 } from '../../modbus/pdu/request';
 import { CODECS } from '../../modbus/values/codecs';
-import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import {
+  DATA_TYPES,
+  getRegisterCount,
+  isIntegerType,
+  WORD_ORDERS,
+} from '../../modbus/values/dataTypes';
 import { createIntegerSchema, type Range } from './range';
 
 export const ADDRESS_RANGE: Range = { min: 0, max: MAX_ADDRESS };
@@ -94,6 +99,14 @@ export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): 
 export function supportsBitField({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
   const codec = CODECS[dataType];
   return codec.kind === 'integer' && codec.fieldEncoding !== null;
+}
+
+/** Only an integer can be shown as hex or bits. */
+export function showsBitPattern({
+  dataType,
+  displayFormat = 'decimal',
+}: Pick<RegisterDef, 'dataType'> & Partial<Pick<RegisterDef, 'displayFormat'>>): boolean {
+  return displayFormat !== 'decimal' && isIntegerType(dataType);
 }
 
 function hasValidBitField(register: RegisterDef): boolean {

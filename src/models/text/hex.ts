@@ -11,7 +11,7 @@ export function formatHex(bytes: Uint8Array): string {
 }
 
 /** Returns value in upper-case hex, padded to digitCount digits, with no prefix. */
-export function formatHexNumber(value: number, digitCount: number): string {
+export function formatHexNumber(value: number | bigint, digitCount: number): string {
   return value.toString(16).toUpperCase().padStart(digitCount, '0');
 }
 

@@ -3,9 +3,38 @@ import { formatStatistics, summarizeBuckets } from './trendStatistics';
 
 it.each([
   ['a scaled integer', { scale: 0.1 }, [0.1, 0.2, 25], ['0.1', '8.43', '25.0']],
-  ['a sum with float noise', { dataType: 'float64' }, [0.1, 0.2], ['0.1', '0.15', '0.2']],
-  ['readings that cancel out', { dataType: 'float32' }, [0.1, 0.2, -0.3], ['-0.3', '0', '0.2']],
-  ['a constant', { dataType: 'float32' }, [4821.6597, 4821.6597], Array(3).fill('4821.6597')],
+  [
+    'a sum with float noise',
+    { dataType: 'float64' },
+    [0.1, 0.2],
+    ['0.10000', '0.15000', '0.20000'],
+  ],
+  [
+    'readings that cancel out',
+    { dataType: 'float32' },
+    [0.1, 0.2, -0.3],
+    ['-0.30000', '0.00000', '0.20000'],
+  ],
+  ['a constant', { dataType: 'float32' }, [4821.6597, 4821.6597], Array(3).fill('4821.7')],
+  ['a voltage', { dataType: 'float32' }, [229.52846, 231.1], ['229.53', '230.31', '231.10']],
+  [
+    'a slow counter',
+    { dataType: 'float32' },
+    [123456.1, 123456.4],
+    ['123456.1', '123456.25', '123456.4'],
+  ],
+  [
+    'a register with a decimal count',
+    { dataType: 'float32', decimalCount: 1 },
+    [229.52846, 231],
+    ['229.5', '230.3', '231.0'],
+  ],
+  [
+    'readings with different exponents',
+    { scaleFactorAddress: 1 },
+    [3276.5, 3300],
+    ['3276.5', '3288.25', '3300.0'],
+  ],
   [
     'an average just below 0',
     { dataType: 'int16' },
@@ -27,4 +56,15 @@ it.each([
   }));
   const register = createRegister({ id: 'r0', ...fields });
   expect(formatStatistics(register, summarizeBuckets(buckets))).toEqual(expectedTexts);
+});
+
+it('keeps every digit for an export', () => {
+  const register = createRegister({ id: 'r0', dataType: 'float32', decimalCount: 1 });
+  const statistics = { min: 229.52846, max: 229.53846, average: 229.53345999999 };
+
+  expect(formatStatistics(register, statistics, 'exact')).toEqual([
+    '229.52846',
+    '229.53346',
+    '229.53846',
+  ]);
 });

@@ -1,13 +1,22 @@
 import { Big } from 'big.js';
 
-import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { isIntegerType } from '../../modbus/values/dataTypes';
 import type { Range } from '../schema/range';
 import type { RegisterDef } from '../schema/register';
+import {
+  countDecimals,
+  formatFixed,
+  formatFloat,
+  selectFloatDecimalCount,
+} from '../text/decimalText';
 import { DOUBLE_DIGIT_COUNT } from '../text/numberText';
-import { formatScaledValue } from '../values/registerValue';
+import type { Precision } from '../values/registerDisplay';
 import type { TrendBucket } from './trend';
 
-const AVERAGE_DIGIT_COUNTS = { float32: 6, float64: 12 };
+/** The significant digits that identify any float32. */
+const FLOAT32_DIGIT_COUNT = 9;
+/** The significant digits that survive the rounding errors of a long sum of doubles. */
+const SUM_DIGIT_COUNT = 12;
 
 /** Without readings, min is Infinity, max is -Infinity and average is NaN. */
 interface TrendStatistics extends Range {
@@ -33,36 +42,65 @@ export function summarizeBuckets(buckets: TrendBucket[]): TrendStatistics {
 }
 
 /** Rounds relative to the largest reading, so that readings which cancel out give 0 and not 1e-17. */
-function roundAverage({ min, max, average }: TrendStatistics, digitCount: number): number {
-  const { e: exponent } = new Big(Math.max(Math.abs(min), Math.abs(max)));
+function roundAverage(statistics: TrendStatistics, digitCount: number): number {
+  const { min, max, average } = statistics;
+  const { e: exponent } = new Big(getMagnitude(statistics));
   const rounded = new Big(average).round(digitCount - 1 - exponent).toNumber();
   return Math.min(Math.max(rounded, min), max);
 }
 
-function formatFixed(value: number, decimalCount: number): string {
-  return new Big(value).round(decimalCount).toFixed(decimalCount);
+function getMagnitude({ min, max }: Range): number {
+  return Math.max(Math.abs(min), Math.abs(max));
 }
 
-/** Returns the texts of the minimum, average and maximum. statistics must have a reading. */
-export function formatStatistics(register: RegisterDef, statistics: TrendStatistics): string[] {
-  const { dataType } = register;
+function formatWithDecimals(
+  statistics: TrendStatistics,
+  decimalCount: number,
+  averageDecimalCount: number,
+): string[] {
   const { min, max, average } = statistics;
-  if (dataType === 'float32' || dataType === 'float64') {
-    return [min, roundAverage(statistics, AVERAGE_DIGIT_COUNTS[dataType]), max].map(String);
-  }
-  const zeroText = formatScaledValue(
-    register,
-    new Array<number>(getRegisterCount(register)).fill(0),
-  );
-  const decimalCount = zeroText.split('.')[1]?.length ?? 0;
-  if (Math.max(Math.abs(min), Math.abs(max)) >= 10 ** (DOUBLE_DIGIT_COUNT - decimalCount)) {
-    return [min, average, max].map(
-      (value) => `≈${value.toPrecision(AVERAGE_DIGIT_COUNTS.float64)}`,
-    );
+  if (getMagnitude(statistics) >= 10 ** (DOUBLE_DIGIT_COUNT - decimalCount)) {
+    return [min, average, max].map((value) => `≈${value.toPrecision(SUM_DIGIT_COUNT)}`);
   }
   return [
     formatFixed(min, decimalCount),
-    formatFixed(roundAverage(statistics, DOUBLE_DIGIT_COUNT), decimalCount + 1),
+    formatFixed(roundAverage(statistics, DOUBLE_DIGIT_COUNT), averageDecimalCount),
     formatFixed(max, decimalCount),
   ];
+}
+
+/** Uses the decimals of a card, or more if the minimum and the maximum would look the same. */
+function formatFloatStatistics(statistics: TrendStatistics): string[] {
+  const { min, max } = statistics;
+  const decimalCount = selectFloatDecimalCount(getMagnitude(statistics));
+  if (decimalCount === null || min === max) {
+    return [min, roundAverage(statistics, SUM_DIGIT_COUNT), max].map(formatFloat);
+  }
+  const spreadDecimalCount = -new Big(max).minus(min).e;
+  return formatWithDecimals(
+    statistics,
+    Math.max(decimalCount, spreadDecimalCount),
+    Math.max(decimalCount, spreadDecimalCount + 1),
+  );
+}
+
+/** Returns the texts of the minimum, average and maximum. statistics must have a reading. */
+export function formatStatistics(
+  { dataType, decimalCount, scale, offset }: RegisterDef,
+  statistics: TrendStatistics,
+  precision: Precision = 'rounded',
+): string[] {
+  const { min, max } = statistics;
+  if (precision === 'rounded' && decimalCount !== null) {
+    return formatWithDecimals(statistics, decimalCount, decimalCount);
+  }
+  if (isIntegerType(dataType)) {
+    // A reading can have more decimals than the scale if its exponent was another one.
+    const stepDecimalCount = Math.max(...[scale, offset, min, max].map(countDecimals));
+    return formatWithDecimals(statistics, stepDecimalCount, stepDecimalCount + 1);
+  }
+  const digitCount = dataType === 'float32' ? FLOAT32_DIGIT_COUNT : SUM_DIGIT_COUNT;
+  return precision === 'rounded'
+    ? formatFloatStatistics(statistics)
+    : [min, roundAverage(statistics, digitCount), max].map(String);
 }

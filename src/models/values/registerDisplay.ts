@@ -1,29 +1,92 @@
-import type { RegisterDef } from '../schema/register';
+import { CODECS } from '../../modbus/values/codecs';
+import { isNumericRegister, showsBitPattern, type RegisterDef } from '../schema/register';
 import { describeAddress, type AddressNotation } from '../text/address';
-import { formatRegisterValue, formatScaledValue } from './registerValue';
+import { formatFixed, formatFloat } from '../text/decimalText';
+import { formatHexNumber } from '../text/hex';
+import { extractBits, getBitCount } from './bitField';
+import {
+  decodeSample,
+  findSentinelLabel,
+  formatExactValue,
+  type RegisterSample,
+  type UnavailableCause,
+} from './registerSample';
+import { findValueLabel } from './registerValue';
+
+/** rounded follows the register's decimalCount. exact keeps every digit, as a write or an export needs. */
+export type Precision = 'rounded' | 'exact';
+
+const UNAVAILABLE_NAMES: Record<UnavailableCause, string> = {
+  sentinel: 'Not available',
+  notANumber: 'Not a number',
+  infinity: 'Infinite',
+  invalidPattern: 'Invalid digits',
+  missingExponent: 'Scale not read',
+  invalidExponent: 'No valid scale',
+};
 
 /** Returns the label, or the address of a register that has none. */
 export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
   return register.label || describeAddress(register, notation);
 }
 
-/** Returns the text of a value, and its unit unless the text is a label. */
-export function getValueDisplay(
-  register: RegisterDef,
-  words: number[],
-): { text: string; unit: string } {
-  const text = formatRegisterValue(register, words);
-  return { text, unit: text === formatScaledValue(register, words) ? register.unit : '' };
-}
-
-/** Returns text such as "42.5 Hz" or "Running". */
-export function formatValueWithUnit(register: RegisterDef, words: number[]): string {
-  const { text, unit } = getValueDisplay(register, words);
-  return unit ? `${text} ${unit}` : text;
-}
-
 /** Returns the register's name with its own slave ID, if any, as two slaves can use one label. */
 export function getQualifiedName(register: RegisterDef, notation: AddressNotation): string {
   const name = getRegisterName(register, notation);
   return register.slaveId === null ? name : `Slave ${register.slaveId}: ${name}`;
+}
+
+/** Returns text such as "0x6681". */
+export function formatHexValue(register: RegisterDef, words: readonly number[]): string {
+  return `0x${formatHexNumber(extractBits(register, words), Math.ceil(getBitCount(register) / 4))}`;
+}
+
+/** Returns text such as "Ready, Running, Bit 9", from the lowest bit. */
+function formatSetBits(register: RegisterDef, words: readonly number[]): string {
+  const digits = [...extractBits(register, words).toString(2)].reverse();
+  const names = digits.flatMap((digit, index) =>
+    digit === '1' ? (register.bitLabels[index] ?? `Bit ${index}`) : [],
+  );
+  return names.join(', ') || 'None';
+}
+
+function roundValueText({ dataType, decimalCount }: RegisterDef, exactText: string): string {
+  if (decimalCount !== null) {
+    return formatFixed(exactText, decimalCount);
+  }
+  return CODECS[dataType].kind === 'float' ? formatFloat(exactText) : exactText;
+}
+
+/** Returns what the user reads for a sample. Only a decimal number has a unit. */
+export function getValueDisplay(
+  register: RegisterDef,
+  sample: RegisterSample,
+  precision: Precision = 'rounded',
+): { text: string; unit: string } {
+  const { raw } = sample;
+  const decoded = decodeSample(register, sample);
+  const label =
+    decoded.status === 'unavailable'
+      ? findSentinelLabel(register, raw) || UNAVAILABLE_NAMES[decoded.unavailableCause]
+      : findValueLabel(register, raw);
+  if (label !== undefined) {
+    return { text: label, unit: '' };
+  }
+  if (showsBitPattern(register)) {
+    const formatBits = register.displayFormat === 'hex' ? formatHexValue : formatSetBits;
+    return { text: formatBits(register, raw), unit: '' };
+  }
+  const exactText = formatExactValue(register, sample);
+  const isRounded = precision === 'rounded' && isNumericRegister(register);
+  return { text: isRounded ? roundValueText(register, exactText) : exactText, unit: register.unit };
+}
+
+/** Returns text such as "42.5 Hz", "Running" or "No sensor". */
+export function formatValueWithUnit(
+  register: RegisterDef,
+  sample: RegisterSample,
+  precision: Precision = 'rounded',
+): string {
+  const { text, unit } = getValueDisplay(register, sample, precision);
+  return unit ? `${text} ${unit}` : text;
 }

@@ -1,12 +1,14 @@
 import { Big } from 'big.js';
 
-import type { RegisterValue } from '../../modbus/values/dataTypes';
+import { isIntegerType, type RegisterValue } from '../../modbus/values/dataTypes';
 import { decodeValue } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
+import { countDecimals } from '../text/decimalText';
+import { extractBits, getFieldEncoding, type BitLayout } from './bitField';
 
 /** The fields that turn registers into a value. */
-export type ValueFormat = Pick<RegisterDef, 'dataType' | 'wordOrder'> &
-  Partial<Pick<RegisterDef, 'scale' | 'offset' | 'bitOffset' | 'bitCount' | 'valueLabels'>>;
+export type ValueFormat = BitLayout &
+  Partial<Pick<RegisterDef, 'scale' | 'offset' | 'valueLabels'>>;
 
 /** Any decimal of 6 significant digits survives float32, and 9 digits identify any float32. */
 const FLOAT32_DIGIT_COUNTS = [6, 7, 8, 9];
@@ -22,11 +24,9 @@ function roundToShortestDecimal(value: number): number {
   return value;
 }
 
-/** Returns the value after the bit field, and before scale and offset. */
-function getRawValue(
-  { dataType, wordOrder, bitOffset, bitCount }: ValueFormat,
-  words: readonly number[],
-): RegisterValue {
+/** Returns the value after the bit field, and before scale and offset. An invalid pattern is NaN. */
+export function getRawValue(format: BitLayout, words: readonly number[]): RegisterValue {
+  const { dataType, wordOrder, bitCount } = format;
   const value = decodeValue(words, dataType, wordOrder);
   if (dataType === 'float32') {
     return roundToShortestDecimal(Number(value));
@@ -34,8 +34,8 @@ function getRawValue(
   if (!bitCount) {
     return value;
   }
-  const bits = BigInt.asUintN(bitCount, BigInt(value) >> BigInt(bitOffset ?? 0));
-  return typeof value === 'bigint' ? bits : Number(bits);
+  const fieldValue = getFieldEncoding(format).decode(extractBits(format, words), bitCount) ?? NaN;
+  return typeof value === 'bigint' ? fieldValue : Number(fieldValue);
 }
 
 /** Uses decimal arithmetic, in which 253 × 0.1 is 25.3. */
@@ -51,36 +51,39 @@ function applyScale(
     : Number(rawValue) * scale;
 }
 
-/** Returns raw × scale + offset. An unscaled 64-bit integer stays a bigint. */
-export function getScaledValue(format: ValueFormat, words: readonly number[]): RegisterValue {
-  const value = applyScale(format, getRawValue(format, words));
+/** Returns rawValue × scale + offset. An unscaled 64-bit integer stays a bigint. */
+export function scaleRawValue(format: ValueFormat, rawValue: RegisterValue): RegisterValue {
+  const value = applyScale(format, rawValue);
   // Adding 0 turns the -0 of a negative scale into 0.
   return typeof value === 'object' ? value.toNumber() + 0 : value;
 }
 
-function countDecimals(value: number): number {
-  const { c: digits, e: exponent } = new Big(value);
-  return Math.max(0, digits.length - 1 - exponent);
+export function getScaledValue(format: ValueFormat, words: readonly number[]): RegisterValue {
+  return scaleRawValue(format, getRawValue(format, words));
 }
 
 /** Returns the exact scaled value. A scaled integer keeps its scale's decimals: 250 × 0.1 is "25.0". */
 export function formatScaledValue(format: ValueFormat, words: readonly number[]): string {
   const value = applyScale(format, getRawValue(format, words));
   const { dataType, scale = 1, offset = 0 } = format;
-  return typeof value === 'object' && !dataType.startsWith('float')
+  return typeof value === 'object' && isIntegerType(dataType)
     ? value.toFixed(Math.max(countDecimals(scale), countDecimals(offset)))
     : value.toString();
 }
 
-/** Returns what the user reads: the value's label, ON or OFF for a bool, or the scaled value. */
-export function formatRegisterValue(format: ValueFormat, words: readonly number[]): string {
+/** Returns the label of the value, if it has one. A bool without labels is ON or OFF. */
+export function findValueLabel(format: ValueFormat, words: readonly number[]): string | undefined {
   if (format.dataType === 'string') {
-    return formatScaledValue(format, words);
+    return undefined;
   }
   const rawValue = getRawValue(format, words);
   const boolText = rawValue === 0 ? 'OFF' : 'ON';
   return (
-    format.valueLabels?.[String(rawValue)] ??
-    (format.dataType === 'bool' ? boolText : formatScaledValue(format, words))
+    format.valueLabels?.[String(rawValue)] ?? (format.dataType === 'bool' ? boolText : undefined)
   );
+}
+
+/** Returns the label of the value, or else the exact scaled value. */
+export function formatRegisterValue(format: ValueFormat, words: readonly number[]): string {
+  return findValueLabel(format, words) ?? formatScaledValue(format, words);
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { DATA_TYPES, getRegisterCount, WORD_ORDERS } from '../../modbus/values/dataTypes';
+import { isNumericRegister } from '../schema/register';
 import { formatScaledValue } from './registerValue';
 import { parseValueInput } from './valueInput';
 
@@ -23,6 +24,9 @@ it.each([
   ['9007199254740993', 'uint64', {}, [0x20, 0, 0, 1]],
   ['25.3', 'int16', { scale: 0.1 }, [253]],
   ['-39.9', 'uint16', { scale: 0.1, offset: -40 }, [1]],
+  ['12.34', 'bcd16', { scale: 0.01 }, [0x1234]],
+  ['-125', 'signMagnitude16', {}, [0x807d]],
+  ['0x8001', 'int16', { displayFormat: 'hex', scale: 0.1 }, [0x8001]],
   ['50', 'uint16', { minValue: 50, maxValue: 50 }, [50]],
 ])('encodes %s as %s with %j', (text, dataType, fields, words) => {
   expect(parseAs(text, dataType, fields)).toEqual({ value: words });
@@ -41,15 +45,36 @@ it.each([
   ['1e39', 'float32', {}, 'This number is too large for float32'],
   ['4.9', 'float32', { minValue: 5 }, 'The minimum is 5'],
   ['50.1', 'uint16', { scale: 0.1, maxValue: 50 }, 'The maximum is 50'],
-  ['1', 'uint16', { bitOffset: 0, bitCount: 1 }, 'Bit fields and text are read-only'],
-  ['1', 'string', {}, 'Bit fields and text are read-only'],
+  ['8', 'uint16', { bitOffset: 4, bitCount: 3 }, 'The 3-bit range is 0 to 7'],
+  ['10000', 'bcd16', {}, 'The BCD 16 range is 0 to 9999'],
+  ['0x10000', 'int16', { displayFormat: 'hex' }, 'The maximum is 0xFFFF'],
+  ['0x1A', 'bcd16', { displayFormat: 'hex' }, 'This is not a valid BCD 16 value'],
+  ['0x10', 'uint16', { displayFormat: 'hex', maxValue: 15 }, 'The maximum is 15'],
+  ['1', 'string', {}, 'Text is read-only'],
 ])('refuses "%s" as %s with %j', (text, dataType, fields, error) => {
   expect(parseAs(text, dataType, fields)).toEqual({ error });
 });
 
+it.each([
+  ['2', { dataType: 'uint16', bitOffset: 4, bitCount: 3 }, [0xffff], [0xffaf]],
+  ['1', { dataType: 'int16', bitOffset: 15, bitCount: 1 }, [0x0001], [0x8001]],
+  [
+    '3',
+    { dataType: 'uint32', wordOrder: 'CD_AB', bitOffset: 15, bitCount: 2 },
+    [5, 6],
+    [0x8005, 7],
+  ],
+  ['-5', { dataType: 'signMagnitude16', bitOffset: 0, bitCount: 8 }, [0x1a00], [0x1a85]],
+  ['59', { dataType: 'bcd16', bitOffset: 8, bitCount: 8 }, [0x1234], [0x5934]],
+])('writes %s into the bit field %j, and keeps the other bits', (text, format, words, expected) => {
+  expect(parseValueInput(text, { wordOrder: 'AB_CD', ...format }, words)).toEqual({
+    value: expected,
+  });
+});
+
 it('accepts every displayed number and encodes words that display the same', () => {
   const formats = fc.record({
-    dataType: fc.constantFrom('uint16', 'int16', 'int32', 'float32', 'uint64', 'float64'),
+    dataType: fc.constantFrom(...DATA_TYPES.filter((dataType) => isNumericRegister({ dataType }))),
     wordOrder: fc.constantFrom(...WORD_ORDERS),
     scale: fc.constantFrom(1, 0.1, -0.25, 3),
     offset: fc.constantFrom(0, -40),

@@ -1,15 +1,23 @@
 import { Big } from 'big.js';
 
-import { CODECS } from '../../modbus/values/codecs';
-import type { IntegerLimits } from '../../modbus/values/integerEncodings';
+import { CODECS, type IntegerCodec } from '../../modbus/values/codecs';
+import { createBitMask } from '../../modbus/values/integerEncodings';
 import { encodeValue, type NumericDataType } from '../../modbus/values/values';
-import type { RegisterDef } from '../schema/register';
+import { showsBitPattern, type RegisterDef } from '../schema/register';
+import { formatDataType } from '../text/dataTypeText';
+import { formatHexNumber } from '../text/hex';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
-import { formatScaledValue, type ValueFormat } from './registerValue';
+import { getBitCount, getFieldEncoding, replaceBits } from './bitField';
+import { formatScaledValue, getRawValue, type ValueFormat } from './registerValue';
 
 /** minValue and maxValue are scaled values. */
-type ValueInputFormat = ValueFormat & Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
+type ValueInputFormat = ValueFormat &
+  Partial<Pick<RegisterDef, 'minValue' | 'maxValue' | 'displayFormat'>>;
+
+type NumericFormat = ValueFormat & { dataType: NumericDataType };
+
+const HEX_PREFIX_PATTERN = /0x/i;
 
 /** A constructor of its own, whose quotients keep every digit of the smallest float64. */
 const PreciseBig = Big();
@@ -17,11 +25,17 @@ PreciseBig.DP = 350;
 
 function encodeInteger(
   rawValue: Big,
-  dataType: NumericDataType,
-  { min, max }: IntegerLimits,
-  format: ValueFormat,
+  format: NumericFormat,
+  codec: IntegerCodec,
+  currentWords: readonly number[],
 ): ParseResult<number[]> {
-  const encodeRaw = (raw: bigint): number[] => encodeValue(raw, dataType, format.wordOrder);
+  const { dataType, wordOrder, bitCount } = format;
+  const fieldEncoding = getFieldEncoding(format);
+  const { min, max } = bitCount ? fieldEncoding.getLimits(bitCount) : codec.limits;
+  const encodeRaw = (raw: bigint): number[] =>
+    bitCount
+      ? replaceBits(format, currentWords, fieldEncoding.encode(raw, bitCount))
+      : encodeValue(raw, dataType, wordOrder);
   // A negative scale reverses the order of the scaled values.
   const formatAscending = (rawValues: bigint[]): string[] =>
     rawValues
@@ -29,7 +43,8 @@ function encodeInteger(
       .sort((first, second) => new Big(first).cmp(second));
 
   if (rawValue.lt(String(min)) || rawValue.gt(String(max))) {
-    return { error: `The ${dataType} range is ${formatAscending([min, max]).join(' to ')}` };
+    const typeName = bitCount ? `${bitCount}-bit` : formatDataType(dataType);
+    return { error: `The ${typeName} range is ${formatAscending([min, max]).join(' to ')}` };
   }
   const [inner, outer] = [Big.roundDown, Big.roundUp].map((mode) =>
     BigInt(rawValue.toFixed(0, mode)),
@@ -40,12 +55,8 @@ function encodeInteger(
 }
 
 /** Accepts a value that the type holds exactly, or that reads back as it was typed, as 0.1 does. */
-function encodeFloat(
-  rawValue: Big,
-  dataType: NumericDataType,
-  format: ValueFormat,
-): ParseResult<number[]> {
-  const { wordOrder } = format;
+function encodeFloat(rawValue: Big, format: NumericFormat): ParseResult<number[]> {
+  const { dataType, wordOrder } = format;
   // Adding 0 turns -0 into 0.
   const float64 = rawValue.toNumber() + 0;
   const storedValue = dataType === 'float32' ? Math.fround(float64) : float64;
@@ -58,30 +69,60 @@ function encodeFloat(
     : { error: `The nearest possible value is ${formatScaledValue(format, words)}` };
 }
 
+function findLimitError(
+  value: Big,
+  { minValue = null, maxValue = null }: ValueInputFormat,
+): { error: string } | null {
+  if (minValue !== null && value.lt(minValue)) {
+    return { error: `The minimum is ${minValue}` };
+  }
+  return maxValue !== null && value.gt(maxValue) ? { error: `The maximum is ${maxValue}` } : null;
+}
+
+function encodeBitPattern(
+  bits: bigint,
+  format: ValueInputFormat,
+  currentWords: readonly number[],
+): ParseResult<number[]> {
+  const maxBits = createBitMask(getBitCount(format));
+  if (bits > maxBits) {
+    return { error: `The maximum is 0x${formatHexNumber(maxBits, 1)}` };
+  }
+  const words = replaceBits(format, currentWords, bits);
+  if (Number.isNaN(getRawValue(format, words))) {
+    return { error: `This is not a valid ${formatDataType(format.dataType)} value` };
+  }
+  return findLimitError(new Big(formatScaledValue(format, words)), format) ?? { value: words };
+}
+
 /**
  * Returns the words that hold text, a value in engineering units, or the reason why none do. It
- * never clamps, wraps or rounds. A bool takes 0 or 1.
+ * never clamps, wraps or rounds. A bool takes 0 or 1. For a register that is shown as hex or bits,
+ * text that starts with 0x is the bit pattern. A bit field keeps the other bits of currentWords.
  */
-export function parseValueInput(text: string, format: ValueInputFormat): ParseResult<number[]> {
-  const { dataType, bitCount, minValue = null, maxValue = null } = format;
-  if (dataType === 'string' || bitCount) {
-    return { error: 'Bit fields and text are read-only' };
+export function parseValueInput(
+  text: string,
+  format: ValueInputFormat,
+  currentWords: readonly number[] = [],
+): ParseResult<number[]> {
+  const { dataType, scale = 1, offset = 0 } = format;
+  if (dataType === 'string') {
+    return { error: 'Text is read-only' };
   }
   const normalized = normalizeNumberText(text);
   if (normalized.error !== undefined) {
     return { error: normalized.error };
   }
+  if (showsBitPattern(format) && HEX_PREFIX_PATTERN.test(text)) {
+    return encodeBitPattern(BigInt(normalized.value), format, currentWords);
+  }
   const value = new PreciseBig(normalized.value);
-  if (minValue !== null && value.lt(minValue)) {
-    return { error: `The minimum is ${minValue}` };
-  }
-  if (maxValue !== null && value.gt(maxValue)) {
-    return { error: `The maximum is ${maxValue}` };
-  }
-  const { scale = 1, offset = 0 } = format;
   const rawValue = dataType === 'bool' ? value : value.minus(offset).div(scale);
   const codec = CODECS[dataType];
-  return codec.kind === 'float'
-    ? encodeFloat(rawValue, dataType, format)
-    : encodeInteger(rawValue, dataType, codec.limits, format);
+  return (
+    findLimitError(value, format) ??
+    (codec.kind === 'float'
+      ? encodeFloat(rawValue, { ...format, dataType })
+      : encodeInteger(rawValue, { ...format, dataType }, codec, currentWords))
+  );
 }

@@ -5,7 +5,7 @@ import {
   hasAlarmLimits,
   type Alarm,
 } from '../../models/monitor/alarm';
-import type { RegisterReading } from '../../models/monitor/reading';
+import { isFailedReading, type RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
@@ -21,7 +21,7 @@ export class AlarmTracker {
   readonly alarmCount: ReadableStore<number>;
 
   private registersWithLimits = new Map<string, RegisterDef>();
-  /** By register ID, from the last good reading: a failure or a pause is not a crossing. */
+  /** By register ID, from the last good response: a failure or a pause is not a crossing. */
   private readonly lastAlarms = new Map<string, Alarm | null>();
   private readonly liveAlarmIds = new Set<string>();
   private notation = DEFAULT_SETTINGS.addressNotation;
@@ -63,23 +63,24 @@ export class AlarmTracker {
     );
   }
 
-  private checkReading({ registerId, status, value, raw }: RegisterReading): void {
+  private checkReading(reading: RegisterReading): void {
+    const { registerId } = reading;
     const register = this.registersWithLimits.get(registerId);
     if (register === undefined) {
       return;
     }
-    const alarm = findAlarm(register, value);
+    const alarm = findAlarm(register, reading);
     if (alarm === null) {
       this.liveAlarmIds.delete(registerId);
     } else {
       this.liveAlarmIds.add(registerId);
     }
-    if (status === 'ok' && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
+    if (!isFailedReading(reading) && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
       this.lastAlarms.set(registerId, alarm);
       const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
       const name = getQualifiedName(register, this.notation);
       this.services.trafficLog.addInfo(
-        `${title}: ${name} is ${formatValueWithUnit(register, raw)} (limits: ${describeAlarmLimits(register)})`,
+        `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`,
       );
     }
   }

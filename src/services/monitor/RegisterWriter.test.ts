@@ -1,6 +1,6 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { startPolling } from '../../../test/pollingFixture';
-import { describeWrite } from '../../models/monitor/registerWrite';
+import { describeWrite } from '../../models/monitor/describeWrite';
 import { RegisterWriter } from './RegisterWriter';
 
 /** Polls a setpoint of 20.0 °C once. */
@@ -16,8 +16,8 @@ async function createFixture(registerFields = {}) {
     ...fixture,
     slave,
     writer,
-    writeWords: (words, signal?) =>
-      fakeClock.runUntilSettled(writer.writeRegister(profile, profile.registers[0], words, signal)),
+    writeValue: (text, signal?) =>
+      fakeClock.runUntilSettled(writer.writeRegister(profile, profile.registers[0], text, signal)),
     getSentFunctionCodes: () =>
       bus
         .getRequests()
@@ -27,58 +27,58 @@ async function createFixture(registerFields = {}) {
 }
 
 it.each([
-  [{}, [1], [6, 3]],
-  [{ writeFc: 16 }, [1], [16, 3]],
-  [{ dataType: 'uint32' }, [1, 2], [16, 3]],
-  [{ fc: 1, dataType: 'bool' }, [1], [5, 1]],
-  [{ fc: 1, dataType: 'bool', writeFc: 15 }, [1], [15, 1]],
-])('for %j, writes %j and reads back with function codes %j', async (fields, words, expected) => {
-  const { writeWords, getSentFunctionCodes } = await createFixture(fields);
+  [{}, [6, 3]],
+  [{ writeFc: 16 }, [16, 3]],
+  [{ dataType: 'uint32' }, [16, 3]],
+  [{ fc: 1, dataType: 'bool' }, [5, 1]],
+  [{ fc: 1, dataType: 'bool', writeFc: 15 }, [15, 1]],
+])('for %j, writes and reads back with function codes %j', async (fields, expected) => {
+  const { writeValue, getSentFunctionCodes } = await createFixture(fields);
 
-  expect((await writeWords(words)).readBack).toMatchObject({ status: 'ok', data: words });
+  expect((await writeValue('1')).outcome).toBe('written');
   expect(getSentFunctionCodes()).toEqual(expected);
 });
 
 it('reports a read-back that differs', async () => {
-  const { writeWords, slave } = await createFixture();
+  const { writeValue, slave } = await createFixture();
   slave.holdingRegisters.writeValues = () => true;
 
-  expect(describeWrite(await writeWords([215]))).toMatchObject({
+  expect(describeWrite(await writeValue('21.5'))).toMatchObject({
     severity: 'warning',
     message: 'It accepted 21.5 °C, but reads back 20.0 °C.',
   });
 });
 
 it('never repeats an unanswered write', async () => {
-  const { writeWords, bus, getSentFunctionCodes } = await createFixture();
+  const { writeValue, bus, getSentFunctionCodes } = await createFixture();
   bus.faults.dropNextResponse();
 
-  await writeWords([215]);
+  await writeValue('21.5');
 
   expect(getSentFunctionCodes()).toEqual([6, 3]);
 });
 
 it('reports that an unanswered write may have taken effect', async () => {
-  const { writeWords, bus } = await createFixture();
+  const { writeValue, bus } = await createFixture();
   bus.faults.dropNextResponse();
 
-  const { message } = describeWrite(await writeWords([215]));
+  const { message } = describeWrite(await writeValue('21.5'));
 
   expect(message).toMatch(/^The write may or may not have taken effect.*now reads 21.5 °C.$/);
 });
 
 it('reports no success if the read-back fails', async () => {
-  const { writeWords, slave } = await createFixture();
+  const { writeValue, slave } = await createFixture();
   slave.holdingRegisters.getValues = () => null;
 
-  expect(describeWrite(await writeWords([215])).title).toBe('Written, but not read back');
+  expect(describeWrite(await writeValue('21.5')).title).toBe('Written, but not read back');
 });
 
 it('neither sends nor lists a write that is cancelled while it waits', async () => {
-  const { writeWords, writer, getSentFunctionCodes } = await createFixture();
+  const { writeValue, writer, getSentFunctionCodes } = await createFixture();
   const controller = new AbortController();
 
-  const write = writeWords([215], controller.signal);
+  const write = writeValue('21.5', controller.signal);
   controller.abort();
   await write;
 
@@ -87,19 +87,24 @@ it('neither sends nor lists a write that is cancelled while it waits', async () 
 });
 
 it('lists the old, new and read-back words, also after a stop', async () => {
-  const { writeWords, writer, poller } = await createFixture();
+  const { writeValue, writer, poller } = await createFixture();
 
-  await writeWords([215]);
+  await writeValue('21.5');
   poller.stop();
 
   expect(writer.writes.getState()).toMatchObject([
-    { oldWords: [200], request: { values: [215] }, readBack: { data: [215] } },
+    {
+      outcome: 'written',
+      oldSample: { raw: [200] },
+      newSample: { raw: [215] },
+      readBack: { sample: { raw: [215] } },
+    },
   ]);
 });
 
 it('clears the list when polling starts again', async () => {
-  const { writeWords, writer, poller, profile } = await createFixture();
-  await writeWords([215]);
+  const { writeValue, writer, poller, profile } = await createFixture();
+  await writeValue('21.5');
   poller.stop();
 
   poller.start(profile);

@@ -1,17 +1,33 @@
-import { wasTransmitted } from '../../modbus/pdu/result';
-import { getLastGoodReading } from '../../models/monitor/reading';
+import { isPossibleRefusal } from '../../modbus/pdu/readResult';
+import { getDisplayedReading } from '../../models/monitor/reading';
 import {
-  createReadBackRequest,
-  createWriteRequest,
+  classifyWrite,
+  haveSameValue,
   type RegisterWrite,
+  type SampleResult,
+  type WriteResult,
 } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import type { RegisterSample } from '../../models/values/registerSample';
 import type { BusServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
+import { waitForDelay } from '../timers';
 import type { Poller } from './Poller';
+import { readSample, transmitWrite } from './registerRequests';
 
-/** Writes one register of a profile once, and reads it back. */
+/** Some devices take a second to apply a write, and are busy or return the old value until then. */
+const READ_BACK_DURATION_MS = 2000;
+const READ_BACK_INTERVAL_MS = 250;
+
+function getSendOptions({ timeoutMs, requestGapMs }: Profile): {
+  timeoutMs: number;
+  gapMs: number;
+} {
+  return { timeoutMs, gapMs: requestGapMs };
+}
+
+/** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
 export class RegisterWriter {
   private readonly store = new Store<RegisterWrite[]>([]);
   /** The transmitted writes to the poller's profile since polling last started, oldest first. */
@@ -24,39 +40,93 @@ export class RegisterWriter {
     poller.on('start', () => this.store.setState([]));
   }
 
-  /** signal prevents the transmission of the write; one that was transmitted is still read back. */
+  /** Reads register and its exponent once. If Monitor shows profile, it shows the new value too. */
+  async readRegister(
+    profile: Profile,
+    register: RegisterDef,
+    signal?: AbortSignal,
+  ): Promise<SampleResult> {
+    const options = { ...getSendOptions(profile), signal };
+    const result = await readSample(
+      (request) => this.services.requestQueue.send(request, options),
+      profile,
+      register,
+    );
+    if (result.status === 'ok' && profile.registers.includes(register)) {
+      const response = { slaveId: 0, frame: new Uint8Array(), rttMs: 0, data: result.sample.raw };
+      this.poller.publishReadBack(profile, register, { status: 'ok', ...response });
+    }
+    return result;
+  }
+
+  /**
+   * valueText is a number in the register's unit, as parseWriteInput takes it. signal prevents the
+   * transmission of the write; one that was transmitted is still read back.
+   */
   async writeRegister(
     profile: Profile,
     register: RegisterDef,
-    words: number[],
+    valueText: string,
     signal?: AbortSignal,
-  ): Promise<RegisterWrite> {
+  ): Promise<WriteResult> {
     if (!register.isWritable) {
       throw new TypeError(`register ${register.id} must have isWritable=true`);
     }
     const { clock, requestQueue } = this.services;
-    const options = { timeoutMs: profile.timeoutMs, gapMs: profile.requestGapMs };
     const ts = clock.getEpochMs();
-    const reading = this.isPollerProfile(profile)
-      ? this.poller.readings.getEntry(register.id).reading
-      : null;
-    const oldWords = getLastGoodReading(reading)?.raw ?? null;
-
-    const request = createWriteRequest(profile, register, words);
-    const result = await requestQueue.send(request, { ...options, signal });
-    const readBack =
-      result.status === 'exception' || result.status === 'cancelled'
-        ? null
-        : await requestQueue.send(createReadBackRequest(register, request), options);
-    if (readBack?.status === 'ok') {
-      this.poller.publishReadBack(profile, register, readBack);
+    const displayedSample = this.getDisplayedSample(profile, register);
+    const transmission = await transmitWrite(
+      (request) => requestQueue.send(request, { ...getSendOptions(profile), signal }),
+      profile,
+      register,
+      valueText,
+    );
+    if ('outcome' in transmission) {
+      return transmission;
     }
 
-    const write = { register, ts, oldWords, request, result, readBack };
-    if (this.isPollerProfile(profile) && wasTransmitted(result)) {
+    const { result, newSample } = transmission;
+    const isReadBack =
+      register.readMode !== 'never' &&
+      result.status !== 'exception' &&
+      result.status !== 'cancelled';
+    const readBack = isReadBack ? await this.readUntilEqual(profile, register, newSample) : null;
+    const oldSample = transmission.oldSample ?? displayedSample;
+    const details = { ...transmission, register, ts, oldSample, readBack };
+    const write = { ...details, outcome: classifyWrite(details) };
+    if (this.isPollerProfile(profile)) {
       this.store.setState([...this.store.getState(), write]);
     }
     return write;
+  }
+
+  /** Returns the first read that gives expectedSample or cannot succeed later, or else the last one. */
+  private async readUntilEqual(
+    profile: Profile,
+    register: RegisterDef,
+    expectedSample: RegisterSample,
+  ): Promise<SampleResult> {
+    const { clock } = this.services;
+    const deadlineMs = clock.getMonotonicMs() + READ_BACK_DURATION_MS;
+    for (;;) {
+      const result = await this.readRegister(profile, register);
+      const isFinal =
+        result.status === 'ok'
+          ? haveSameValue(register, expectedSample, result.sample)
+          : result.status === 'cancelled' ||
+            (result.status === 'exception' && isPossibleRefusal(result));
+      if (isFinal || register.role === 'command' || clock.getMonotonicMs() >= deadlineMs) {
+        return result;
+      }
+      await waitForDelay(clock, READ_BACK_INTERVAL_MS);
+    }
+  }
+
+  private getDisplayedSample(profile: Profile, { id }: RegisterDef): RegisterSample | null {
+    const reading = this.isPollerProfile(profile)
+      ? getDisplayedReading(this.poller.readings.getEntry(id).reading)
+      : undefined;
+    return reading ? { raw: reading.raw, exponent: reading.exponent } : null;
   }
 
   private isPollerProfile({ id }: Profile): boolean {

@@ -54,7 +54,7 @@ it.each([
     '1844674407370955161.5',
   ],
   ['a formula from the device as text', { dataType: 'string', registerCount: 1 }, [0x3d31], "'=1"],
-  ['-Infinity as text', { dataType: 'float32' }, [0xff80, 0], "'-Infinity"],
+  ['-Infinity as an empty cell', { dataType: 'float32' }, [0xff80, 0], ''],
 ])('records %s', async (_name, register, words, expectedCell) => {
   const { pollWords, stopAndGetRows } = await startRecording([register]);
   await pollWords(words);
@@ -78,10 +78,10 @@ it('omits a read-back of a slave that the cycle skipped', async () => {
   await pollWords(1, 2);
 
   slaves[1].isSilent = false;
-  const write = registerWriter.writeRegister(profile, profile.registers[1], [77]);
+  const write = registerWriter.writeRegister(profile, profile.registers[1], '77');
   await pollWords(3);
 
-  expect((await write).readBack.data).toEqual([77]);
+  expect((await write).readBack.sample.raw).toEqual([77]);
   expect(await stopAndGetRows()).toEqual(['1,', '2,', '3,']);
 });
 

@@ -1,0 +1,35 @@
+import { createRegister } from '../schema/register';
+import { getValueChoices, parseWriteInput } from './writeInput';
+
+const SLAVE_ID = { role: 'slaveId', dataType: 'float32' };
+const PARITY = { role: 'parity', dataType: 'float32', valueLabels: { 0: '8N1', 1: '8E1' } };
+
+function buildRegister(fields) {
+  return createRegister({ id: 'r0', ...fields });
+}
+
+it.each([
+  ['2', SLAVE_ID, [0x4000, 0]],
+  ['255', { role: 'slaveId', maxValue: 255 }, [255]],
+  ['1', PARITY, [0x3f80, 0]],
+  ['19200', { role: 'baudRate' }, [19200]],
+])('accepts %s for %j', (text, fields, words) => {
+  expect(parseWriteInput(text, buildRegister(fields))).toEqual({ value: words });
+});
+
+it.each([
+  ['1.5', SLAVE_ID, 'Enter a whole number'],
+  ['0', { ...SLAVE_ID, minValue: 0 }, 'The minimum is 1'],
+  ['248', SLAVE_ID, 'The maximum is 247'],
+  ['7.5', PARITY, 'Choose one of 8N1, 8E1'],
+  ['9600', { role: 'baudRate', valueLabels: { 2: '9600' } }, 'Choose one of 9600'],
+  ['1', { scaleFactorAddress: 1 }, 'The device gives no valid scale factor for this value'],
+])('refuses %s for %j', (text, fields, error) => {
+  expect(parseWriteInput(text, buildRegister(fields))).toEqual({ error });
+});
+
+it('scales the value of a choice by the exponent', () => {
+  const register = buildRegister({ scaleFactorAddress: 1, valueLabels: { 1000: 'Full' } });
+
+  expect(getValueChoices(register, -1)).toEqual([{ label: 'Full', value: '100.0' }]);
+});

@@ -1,0 +1,121 @@
+import { MAX_RESERVED_SLAVE_ID, MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
+import { showsBitPattern, supportsBitField, type RegisterDef } from '../schema/register';
+import type { ParseResult } from '../text/parseResult';
+import { getBitCount } from './bitField';
+import { formatHexValue } from './registerDisplay';
+import {
+  applyExponent,
+  findExponentError,
+  formatExactValue,
+  type RegisterSample,
+} from './registerSample';
+import { findValueLabel, formatRegisterValue, getScaledValue } from './registerValue';
+import { parseValueInput } from './valueInput';
+
+type WriteLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
+
+/** True if the words to write depend on what the device holds: the other bits, or the exponent. */
+export function needsReadBeforeWrite({ bitCount, scaleFactorAddress }: RegisterDef): boolean {
+  return bitCount !== null || scaleFactorAddress !== null;
+}
+
+/** A serial setting that the device does not know can make it unreachable. */
+export function acceptsOnlyLabels({ role, valueLabels }: RegisterDef): boolean {
+  return (role === 'baudRate' || role === 'parity') && Object.keys(valueLabels).length > 0;
+}
+
+export function isSingleBit({ dataType, bitCount }: RegisterDef): boolean {
+  return dataType === 'bool' || bitCount === 1;
+}
+
+/** A slave ID is at most 247, unless the register's own maximum allows a reserved ID. */
+function getWriteLimits({ role, minValue, maxValue }: RegisterDef): WriteLimits {
+  if (role !== 'slaveId') {
+    return { minValue, maxValue };
+  }
+  return {
+    minValue: Math.max(minValue ?? MIN_SLAVE_ID, MIN_SLAVE_ID),
+    maxValue: Math.min(maxValue ?? MAX_SLAVE_ID, MAX_RESERVED_SLAVE_ID),
+  };
+}
+
+/** Returns text such as "From 0 to 50", or null if register has no write limits. */
+export function describeWriteLimits(register: RegisterDef): string | null {
+  const { minValue, maxValue } = getWriteLimits(register);
+  if (minValue === null) {
+    return maxValue === null ? null : `At most ${maxValue}`;
+  }
+  return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
+}
+
+function findRoleError(register: RegisterDef, words: number[]): { error: string } | null {
+  if (acceptsOnlyLabels(register)) {
+    return findValueLabel(register, words) === undefined
+      ? { error: `Choose one of ${Object.values(register.valueLabels).join(', ')}` }
+      : null;
+  }
+  const { role } = register;
+  const isLinkSetting = role === 'slaveId' || role === 'baudRate' || role === 'parity';
+  return isLinkSetting && !Number.isInteger(Number(getScaledValue(register, words)))
+    ? { error: 'Enter a whole number' }
+    : null;
+}
+
+/**
+ * Returns the words that give register the value of text, or the reason why none do.
+ * currentSample is what the device holds; it matters only if needsReadBeforeWrite(register).
+ */
+export function parseWriteInput(
+  text: string,
+  register: RegisterDef,
+  currentSample: RegisterSample = { raw: [] },
+): ParseResult<number[]> {
+  if (findExponentError(register, currentSample) !== null) {
+    return { error: 'The device gives no valid scale factor for this value' };
+  }
+  const format = { ...applyExponent(register, currentSample), ...getWriteLimits(register) };
+  const words = parseValueInput(text, format, currentSample.raw);
+  return (words.value && findRoleError(format, words.value)) ?? words;
+}
+
+/** Returns the named values of register. Each value is the text that the user could type for it. */
+export function getValueChoices(
+  register: RegisterDef,
+  exponent?: number,
+): { label: string; value: string }[] {
+  const { dataType, wordOrder, bitOffset, bitCount, valueLabels } = register;
+  const rawTexts = isSingleBit(register) ? ['0', '1'] : Object.keys(valueLabels);
+  return rawTexts.flatMap((rawText) => {
+    const raw = parseValueInput(rawText, { dataType, wordOrder, bitOffset, bitCount }).value;
+    if (raw === undefined) {
+      return [];
+    }
+    const value = showsBitPattern(register)
+      ? formatHexValue(register, raw)
+      : formatExactValue(register, { raw, exponent });
+    return { label: formatRegisterValue(register, raw), value };
+  });
+}
+
+/** Returns a one-bit field for each labelled bit of a control word, so that it can be written alone. */
+export function listWritableBits(register: RegisterDef): RegisterDef[] {
+  if (!showsBitPattern(register) || !supportsBitField(register) || register.readMode === 'never') {
+    return [];
+  }
+  return Object.entries(register.bitLabels)
+    .filter(([index]) => Number(index) < getBitCount(register))
+    .map(([index, label]) => ({
+      ...register,
+      label,
+      bitOffset: (register.bitOffset ?? 0) + Number(index),
+      bitCount: 1,
+      displayFormat: 'decimal',
+      valueLabels: { 0: 'OFF', 1: 'ON' },
+      sentinelLabels: {},
+      scale: 1,
+      offset: 0,
+      scaleFactorAddress: null,
+      minValue: null,
+      maxValue: null,
+    }));
+}
