@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
@@ -33,28 +32,29 @@ function AppContent(): ReactElement {
   );
 }
 
-/** services must outlive App, which mounts again when Android recreates the activity. */
+/**
+ * services must outlive App, which mounts again when Android recreates the activity. The entry
+ * point provides the safe area insets.
+ */
 export function App({ services }: { services: Services }): ReactElement {
   const isReady = useStartup(services);
   return (
-    <SafeAreaProvider>
+    <View style={styles.root}>
       <StatusBar style="light" />
-      <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.root}>
-        <ServicesContext value={services}>
-          <DoubleTapGuard>
-            <PaperProvider theme={paperTheme}>
-              <ErrorBoundary
-                FallbackComponent={RecoveryScreen}
-                // Restoring the screen that threw would throw again.
-                onError={() => services.retainedScreens.setRouteTree(undefined)}
-              >
-                {isReady && <AppContent />}
-              </ErrorBoundary>
-            </PaperProvider>
-          </DoubleTapGuard>
-        </ServicesContext>
-      </SafeAreaView>
-    </SafeAreaProvider>
+      <ServicesContext value={services}>
+        <DoubleTapGuard>
+          <PaperProvider theme={paperTheme}>
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              // Restoring the screen that threw would throw again.
+              onError={() => services.retainedScreens.setRouteTree(undefined)}
+            >
+              {isReady && <AppContent />}
+            </ErrorBoundary>
+          </PaperProvider>
+        </DoubleTapGuard>
+      </ServicesContext>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './App';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
@@ -7,4 +8,6 @@ import { createServices } from './src/services/createServices';
 
 const services = createServices(createNativePlatform());
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(SafeAreaProvider, null, createElement(App, { services })),
+);

@@ -1,4 +1,4 @@
-export const STRIP_HEIGHT = 32;
+export const STRIP_HEIGHT = 24;
 export const STRIP_LABEL = 'Simulator';
 
 /** Unlike the app's palette, so that the panel is not taken for a part of the app. */

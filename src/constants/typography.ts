@@ -15,11 +15,7 @@ export const typography = StyleSheet.create({
   hint: { fontSize: 14, lineHeight: 20 },
   detail: { fontSize: 13, lineHeight: 18 },
   caption: { fontSize: 12, lineHeight: 16 },
-  // Space Mono joins "fi" and "fl" into one cell unless ligatures are off.
-  mono: {
-    fontSize: 13,
-    lineHeight: 18,
-    fontFamily: MONO_FONT,
-    fontVariant: ['no-common-ligatures'],
-  },
+  // Space Mono joins "fi" and "fl" into one cell. React Native has no working font variant against
+  // that, but Android turns ligatures off when the letter spacing exceeds 0.03 em either way.
+  mono: { fontSize: 13, lineHeight: 18, fontFamily: MONO_FONT, letterSpacing: -0.5 },
 });

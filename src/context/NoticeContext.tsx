@@ -1,33 +1,64 @@
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '../hooks/useIsLandscape';
+import { colors } from '../constants/colors';
+import { layout } from '../constants/layout';
 import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './ServicesContext';
 
-const NOTICE_DURATION_MS = 4000;
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 60;
+/** A younger notice comes from the action that navigates, so it belongs to the new screen. */
+const NAVIGATION_GRACE_PERIOD_MS = 500;
 
-const [NoticeContext, useShowNotice] = createRequiredContext<(text: string) => void>('notice');
-export { useShowNotice };
+interface Notice {
+  text: string;
+  shownAtMs: number;
+}
 
-/** Shows one snackbar at a time, above every screen and dialog. */
+interface NoticeActions {
+  showNotice: (text: string) => void;
+  /** The navigator calls it, so that a notice stays with the screen that it is about. */
+  dismissAfterNavigation: () => void;
+}
+
+const [NoticeContext, useNoticeActions] = createRequiredContext<NoticeActions>('notice');
+export { useNoticeActions };
+
+export function useShowNotice(): NoticeActions['showNotice'] {
+  return useNoticeActions().showNotice;
+}
+
+/**
+ * Shows one snackbar at a time, above every screen and dialog. It lies over the header's title,
+ * where it covers no field and the keyboard cannot hide it.
+ */
 export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
-  const [notice, setNotice] = useState({ id: 0, text: '', isVisible: false });
-  const isLandscape = useIsLandscape();
-  const showNotice = useCallback(
-    (text: string) => setNotice(({ id }) => ({ id: id + 1, text, isVisible: true })),
-    [],
+  const { clock } = useServices();
+  const { top } = useSafeAreaInsets();
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const actions = useMemo<NoticeActions>(
+    () => ({
+      showNotice: (text) => setNotice({ text, shownAtMs: clock.getMonotonicMs() }),
+      dismissAfterNavigation: () => {
+        const cutoffMs = clock.getMonotonicMs() - NAVIGATION_GRACE_PERIOD_MS;
+        setNotice((current) => (current && current.shownAtMs > cutoffMs ? current : null));
+      },
+    }),
+    [clock],
   );
   return (
-    <NoticeContext value={showNotice}>
+    <NoticeContext value={actions}>
       <Portal.Host>{children}</Portal.Host>
-      {notice.isVisible && (
+      {notice && (
         <Snackbar
-          key={notice.id}
+          key={notice.shownAtMs}
           visible
-          duration={NOTICE_DURATION_MS}
-          onDismiss={() => setNotice({ ...notice, isVisible: false })}
-          wrapperStyle={[styles.wrapper, isLandscape && styles.landscapeWrapper]}
+          duration={Math.max(MIN_DURATION_MS, notice.text.length * DURATION_PER_CHARACTER_MS)}
+          onDismiss={() => setNotice(null)}
+          wrapperStyle={[styles.wrapper, { top }]}
           style={styles.snackbar}
         >
           {notice.text}
@@ -38,8 +69,16 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // bottom clears the tab bar with the Terminal's input or, in landscape, with docked buttons.
-  wrapper: { bottom: 172, alignItems: 'center' },
-  landscapeWrapper: { bottom: 112 },
-  snackbar: { maxWidth: 480, width: '92%', pointerEvents: 'none' },
+  wrapper: { bottom: 'auto', flexDirection: 'row', justifyContent: 'center' },
+  snackbar: {
+    flex: 1,
+    maxWidth: 480,
+    marginVertical: 3,
+    // The header's Back and Settings buttons stay visible.
+    marginHorizontal: layout.touchTarget,
+    borderRadius: layout.groupRadius,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    pointerEvents: 'none',
+  },
 });

@@ -1,18 +1,30 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { navigationTheme } from '../constants/theme';
+import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { Navigation } from './Navigation';
 
 /** Starts on the screens that were open before Android recreated the activity, if it did. */
 export function AppNavigator(): ReactElement {
   const { retainedScreens } = useServices();
+  const { dismissAfterNavigation } = useNoticeActions();
   const [initialState] = useState(() => retainedScreens.getRouteTree());
   return (
-    <Navigation
-      theme={navigationTheme}
-      initialState={initialState}
-      onStateChange={(state) => retainedScreens.setRouteTree(state)}
-    />
+    // The header and the tab bar extend behind the system bars at the other two edges.
+    <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+      <Navigation
+        theme={navigationTheme}
+        initialState={initialState}
+        onStateChange={(state) => {
+          retainedScreens.setRouteTree(state);
+          dismissAfterNavigation();
+        }}
+      />
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppIcon, type IconName } from '../components/common/AppIcon';
 import { colors } from '../constants/colors';
@@ -33,8 +34,8 @@ const ProfilesStack = createNativeStackNavigator({
 });
 
 export const Tabs = createBottomTabNavigator({
-  // The root view already clears the system bars at these edges.
-  safeAreaInsets: { left: 0, right: 0, bottom: 0 },
+  // AppNavigator already clears the system bars at these edges.
+  safeAreaInsets: { left: 0, right: 0 },
   screenOptions: {
     headerShown: false,
     tabBarHideOnKeyboard: true,
@@ -52,6 +53,7 @@ export const Tabs = createBottomTabNavigator({
     Quick: { screen: QuickMessagesScreen, options: createTabOptions('Quick', 'flash') },
   },
 }).with(function TabNavigator({ Navigator }) {
-  const height = useIsLandscape() ? layout.touchTarget : PORTRAIT_TAB_BAR_HEIGHT;
+  const tabHeight = useIsLandscape() ? layout.touchTarget : PORTRAIT_TAB_BAR_HEIGHT;
+  const height = tabHeight + useSafeAreaInsets().bottom;
   return <Navigator screenOptions={{ tabBarStyle: { height } }} />;
 });

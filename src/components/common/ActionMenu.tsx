@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Menu } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ButtonAction } from './AppButton';
 import { AppIconButton } from './AppIconButton';
+import { MenuPopup } from './MenuPopup';
 
 export interface MenuAction extends Pick<ButtonAction, 'label' | 'onPress' | 'icon' | 'disabled'> {
   isChecked?: boolean;
@@ -17,50 +17,34 @@ interface Props {
 
 export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { left } = useSafeAreaInsets();
+  const anchorRef = useRef<View>(null);
   const anchor = renderAnchor(() => {
     Keyboard.dismiss();
     setIsOpen(true);
   });
 
-  // Paper's Menu closes on Android Back but lets the event go on to close the screen too.
-  useEffect(() => {
-    if (isOpen) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsOpen(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }
-  }, [isOpen]);
-
-  // A Menu that is opened during its own closing animation stays hidden, so none is kept mounted.
-  if (!isOpen) {
-    return <View>{anchor}</View>;
-  }
   return (
-    <Menu
-      visible
-      onDismiss={() => setIsOpen(false)}
-      anchor={anchor}
-      // Menu uses window coordinates, but its portal host starts after the left inset.
-      style={{ marginLeft: -left }}
-    >
-      {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
-        <Menu.Item
-          key={index}
-          title={label}
-          leadingIcon={icon}
-          trailingIcon={isChecked ? 'check' : undefined}
-          accessibilityState={{ checked: isChecked }}
-          disabled={disabled}
-          onPress={() => {
-            setIsOpen(false);
-            onPress();
-          }}
-        />
-      ))}
-    </Menu>
+    <View ref={anchorRef} collapsable={false}>
+      {anchor}
+      {isOpen && (
+        <MenuPopup anchorRef={anchorRef} onDismiss={() => setIsOpen(false)}>
+          {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
+            <Menu.Item
+              key={index}
+              title={label}
+              leadingIcon={icon}
+              trailingIcon={isChecked ? 'check' : undefined}
+              accessibilityState={{ checked: isChecked }}
+              disabled={disabled}
+              onPress={() => {
+                setIsOpen(false);
+                onPress();
+              }}
+            />
+          ))}
+        </MenuPopup>
+      )}
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,12 +14,16 @@ export function Screen({
   children,
   ...headerProps
 }: PropsWithChildren<ScreenHeaderProps>): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   // In landscape the keyboard leaves room only for the focused field and the main button.
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, !hasTabBar && { marginBottom: bottom }]}
+    >
       {isLandscape && isKeyboardVisible ? (
         <View style={{ height: top }} />
       ) : (

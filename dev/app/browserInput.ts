@@ -1,3 +1,5 @@
+import { BackHandler } from 'react-native';
+
 import type { DoubleTapFilter } from '../../src/services/DoubleTapFilter';
 
 /**
@@ -18,4 +20,18 @@ export function filterBrowserClicks(filter: DoubleTapFilter): void {
   }
 
   window.addEventListener('click', handleClick, { capture: true });
+}
+
+/** Lets Escape close a menu as Android's Back does. In a browser, BackHandler only logs an error. */
+export function mapEscapeToBack(): void {
+  BackHandler.addEventListener = (_eventName, handleBack) => {
+    function handleKeyUp({ key, type, timeStamp }: KeyboardEvent): void {
+      if (key === 'Escape') {
+        handleBack({ type, timeStamp });
+      }
+    }
+
+    window.addEventListener('keyup', handleKeyUp);
+    return { remove: () => window.removeEventListener('keyup', handleKeyUp) };
+  };
 }
