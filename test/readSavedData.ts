@@ -1,7 +1,12 @@
 import type { FakePlatform } from '../dev/fakes/createFakePlatform';
-import type { SavedData } from '../src/models/schema/savedData';
+import type { SavedDataKey } from '../src/models/schema/savedData';
+import { createFiles, openStorage } from './storageFixture';
 
-/** Returns what the app has written to storage under key. */
-export async function readSavedData({ documentFiles }: FakePlatform, key: keyof SavedData) {
-  return JSON.parse(await documentFiles.readText(`${key}.json`))[key];
+/** Returns what the next start would load under key. It loads a copy, so the app's files stay as they are. */
+export async function readSavedData(
+  { documentFiles }: Pick<FakePlatform, 'documentFiles'>,
+  key: SavedDataKey,
+) {
+  const { stores } = await openStorage(await createFiles(documentFiles.getTexts()));
+  return stores[key].getState();
 }

@@ -4,8 +4,10 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { App } from '../App';
 import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
 import { DOUBLE_TAP_GUARD_TEST_ID } from '../src/components/common/DoubleTapGuard';
-import { FORMAT_VERSION, type SavedData } from '../src/models/schema/savedData';
+import type { SavedData } from '../src/models/schema/savedData';
+import { DEFAULT_SETTINGS } from '../src/models/schema/settings';
 import { createServices, type Services } from '../src/services/createServices';
+import { openStorage } from './storageFixture';
 
 /** Longer than any animation of Paper or React Navigation. */
 const ANIMATION_DURATION_MS = 500;
@@ -57,11 +59,10 @@ export async function renderApp({
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   currentPlatform = platform;
   setWindowSize(412, 915);
-  for (const [key, data] of Object.entries(savedData)) {
-    await platform.documentFiles.writeText(
-      `${key}.json`,
-      JSON.stringify({ version: FORMAT_VERSION, [key]: data }),
-    );
+  if (Object.keys(savedData).length > 0) {
+    const { saveData } = await openStorage(platform.documentFiles);
+    const settings = { ...DEFAULT_SETTINGS, ...savedData.settings };
+    expect(await saveData({ ...savedData, settings })).toBe(true);
   }
   currentServices = createServices(platform);
   render(<App services={currentServices} />);

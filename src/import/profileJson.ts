@@ -1,8 +1,10 @@
-import { describeSchemaError, isJsonObject, type JsonObject } from '../models/schema/json';
+import { findVersionError, FORMAT_VERSION } from '../models/schema/formatVersion';
+import { isJsonObject, type JsonObject } from '../models/schema/json';
+import { parseHandEditedFields } from '../models/schema/parseFields';
 import { profileSchema, type Profile } from '../models/schema/profile';
-import { findVersionError, FORMAT_VERSION } from '../models/schema/savedData';
+import { registerSchema } from '../models/schema/register';
 import type { ParseResult } from '../models/text/parseResult';
-import { getRowId, validateRegister, type ImportSource } from './importSource';
+import { getRowId, type ImportSource } from './importSource';
 import { createJsonSource } from './jsonSource';
 
 /** Writes one register a line, which keeps a full profile far below the import size limit. */
@@ -17,7 +19,7 @@ export function formatProfileJson({ registers, ...fields }: Profile): string {
 function hasDistinctIds(items: unknown): boolean {
   return (
     Array.isArray(items) &&
-    new Set(items.filter(isJsonObject).map(({ id }) => id)).size === items.length
+    new Set(items.filter(isJsonObject).map(({ id }) => String(id))).size === items.length
   );
 }
 
@@ -26,19 +28,21 @@ export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
   if (error) {
     return { error };
   }
-  const result = profileSchema.safeParse({
+  const result = parseHandEditedFields(profileSchema, {
     id: 'import',
     createdAt: 0,
     updatedAt: 0,
     ...file,
     registers: [],
   });
-  if (!result.success) {
-    return { error: `This profile is not valid. ${describeSchemaError(result.error)}` };
+  if (result.error !== undefined) {
+    return { error: `This profile is not valid. ${result.error}` };
   }
   // Copying a line in a text editor repeats its id.
   const keepsIds = hasDistinctIds(file.registers);
-  return createJsonSource(result.data, file.registers, (item, line) =>
-    validateRegister({ ...item, id: (keepsIds && item.id) || getRowId(line) }),
-  );
+  return createJsonSource(result.value, file.registers, (item, line) => {
+    const id = (keepsIds && item.id) || getRowId(line);
+    const register = parseHandEditedFields(registerSchema, { ...item, id });
+    return register.error === undefined ? { register: register.value } : { reason: register.error };
+  });
 }

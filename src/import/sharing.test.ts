@@ -26,7 +26,15 @@ describe('JSON', () => {
   });
 
   it('refuses a later format version', () => {
-    expect(() => importText('{"version": 2, "registers": []}')).toThrow('format version 2');
+    expect(() => importText('{"version": 3, "registers": []}')).toThrow(
+      'newer version of Twinlead',
+    );
+  });
+
+  it('imports a hand-edited profile with a quoted version and null texts', () => {
+    const registers = [{ ...createRegister({ id: 'a' }), unit: null }];
+    const text = JSON.stringify({ ...PROFILES[0], version: '1', note: null, registers });
+    expect(importText(text)).toMatchObject({ profile: { note: '' }, registers: [{ unit: '' }] });
   });
 });
 

@@ -1,19 +1,20 @@
-import { z } from 'zod';
-
-import { profileSchema, type Profile } from '../models/schema/profile';
+import { moveElement } from '../models/quick/moveElement';
+import type { Profile } from '../models/schema/profile';
+import { ITEM_SCHEMAS } from '../models/schema/savedData';
 import { upsertById } from './upsertById';
 
-type ProfilesAction = { type: 'save'; profile: Profile } | { type: 'delete'; id: string };
-
-/** Compiled, because a restore saves every profile of a backup at once. */
-const compiledProfileSchema = z.compile(profileSchema);
+type ProfilesAction =
+  | { type: 'save'; profile: Profile }
+  | { type: 'delete'; id: string }
+  | { type: 'move'; index: number; offset: number };
 
 export function reduceProfiles(profiles: Profile[], action: ProfilesAction): Profile[] {
   switch (action.type) {
     case 'save':
-      // One invalid profile would make the whole file unreadable at the next start.
-      return upsertById(profiles, compiledProfileSchema.parse(action.profile));
+      return upsertById(profiles, ITEM_SCHEMAS.profiles.parse(action.profile));
     case 'delete':
       return profiles.filter(({ id }) => id !== action.id);
+    case 'move':
+      return moveElement(profiles, action.index, action.offset);
   }
 }

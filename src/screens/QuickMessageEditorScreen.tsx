@@ -11,9 +11,9 @@ import { RowGroup } from '../components/form/RowGroup';
 import { SegmentsRow } from '../components/form/Segments';
 import { TextRow } from '../components/form/TextRow';
 import { StepList } from '../components/quick/StepList';
-import { useShowNotice } from '../context/NoticeContext';
 import { useQuickMessages, useQuickMessagesDispatch } from '../context/QuickMessagesContext';
 import { useServices } from '../context/ServicesContext';
+import { useConfirmSave } from '../hooks/useConfirmSave';
 import { useRetainedState } from '../hooks/useRetainedState';
 import type { RequestDraft } from '../models/builder/requestDraft';
 import { createUniqueName } from '../models/profiles/uniqueName';
@@ -36,7 +36,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
   const navigation = useNavigation();
   const messages = useQuickMessages();
   const dispatch = useQuickMessagesDispatch();
-  const showNotice = useShowNotice();
+  const confirmSave = useConfirmSave('quickMessages');
   const { quickMessageRunner } = useServices();
   const [initialDraft] = useRetainedState('initialDraft', () => {
     const stored = messages.find(({ id }) => id === params?.messageId);
@@ -58,7 +58,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
       dispatch({ type: 'save', message });
       // Every caller but the Builder shows the saved message in its list.
       if (params?.requestDraft) {
-        showNotice('Saved on the Quick tab.');
+        confirmSave('Saved on the Quick tab.');
       }
       navigation.goBack();
     }

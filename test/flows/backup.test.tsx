@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { formatBackup } from '../../src/models/schema/backup';
-import { DEFAULT_SAVED_DATA } from '../../src/models/schema/savedData';
 import { buildProfile } from '../pollingFixture';
 import { createMessage } from '../quickMessageFixtures';
 import { readSavedData } from '../readSavedData';
 import { pressControl, renderApp } from '../renderApp';
+import { formatBackup } from '../storageFixture';
 
 const PING = createMessage('Ping', [{ payloadHex: '01' }]);
 
@@ -30,6 +29,7 @@ it('restores a backup on another phone and keeps what is there', async () => {
   expect(screen.getByText('Adds 1 profile: Boiler.')).toBeVisible();
   expect(screen.getByText('Adds 1 quick message: Ping.')).toBeVisible();
   await pressControl('Restore');
+  expect(screen.getByText('The backup was restored.')).toBeOnTheScreen();
   expect(await readSavedData(newPhone, 'profiles')).toMatchObject([
     { name: 'Chiller' },
     { name: 'Boiler' },
@@ -46,16 +46,47 @@ it.each([
     .slice(0, profileCount)
     .map((name) => buildProfile([0], { id: name, name }));
 
-  await openBackup(await renderApp(), formatBackup({ ...DEFAULT_SAVED_DATA, profiles }));
+  await openBackup(await renderApp(), formatBackup({ profiles }));
 
   expect(screen.getByText(expected)).toBeVisible();
 });
 
 it('keeps settings that the user has changed on this phone', async () => {
   const platform = await renderApp({ settings: { logLimit: 900 } });
-  await openBackup(platform, formatBackup(DEFAULT_SAVED_DATA));
+  await openBackup(platform, formatBackup({}));
   await pressControl('Restore');
   expect(await readSavedData(platform, 'settings')).toMatchObject({ logLimit: 900 });
+});
+
+it('names a damaged profile and its register, and restores the rest', async () => {
+  const platform = await renderApp();
+  const profiles = [
+    buildProfile([0, { label: 'Flow', dataType: 'float32' }]),
+    buildProfile([0], { name: 'Chiller' }),
+  ];
+  await openBackup(platform, formatBackup({ profiles }).replace('float32', 'float128'));
+  expect(screen.getByText('Cannot restore the profile “Boiler”')).toBeVisible();
+  expect(
+    screen.getByText('Register 2, “Flow”: The data type “float128” is not known.'),
+  ).toBeVisible();
+
+  await pressControl('Restore');
+
+  expect(
+    screen.getByText('The backup was restored, except for the profile “Boiler”.'),
+  ).toBeOnTheScreen();
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ name: 'Chiller' }]);
+});
+
+it('does not confirm a restore that could not be saved', async () => {
+  const platform = await renderApp();
+  await openBackup(platform, formatBackup({ profiles: [buildProfile([0])] }));
+  platform.documentFiles.isDiskFull = true;
+
+  await pressControl('Restore');
+
+  expect(screen.getByText('Could not save your profiles')).toBeVisible();
+  expect(screen.queryByText(/was restored/)).toBeNull();
 });
 
 it('refuses a file that is not a backup', async () => {

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { formatBackup } from '../../src/models/schema/backup';
-import { DEFAULT_SAVED_DATA } from '../../src/models/schema/savedData';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { readSavedData } from '../readSavedData';
 import {
@@ -19,6 +17,7 @@ import {
   rotateScreen,
   runAction,
 } from '../renderApp';
+import { formatBackup } from '../storageFixture';
 import { PROFILE, SEQUENCE } from './operations';
 
 function countRelayWrites({ serialPort }) {
@@ -147,7 +146,7 @@ it('shares one report, with the typed text, after a new activity and a double ta
 it.each([
   {
     name: 'restores',
-    content: formatBackup({ ...DEFAULT_SAVED_DATA, profiles: [PROFILE] }),
+    content: formatBackup({ profiles: [PROFILE] }),
     names: ['Settings', 'Restore'],
     confirmName: 'Restore',
   },

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
-import { formatBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/schema/backup';
+import { encodeBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/schema/backup';
 import { createFileName } from '../../models/text/fileName';
 import { getSavedData } from '../../services/storage/savedDataStores';
 import { MessageDialog } from '../common/MessageDialog';
@@ -14,12 +14,27 @@ import { RestoreDialog } from './RestoreDialog';
 
 export function BackupSection(): ReactElement {
   const { savedData, platform } = useServices();
-  const { shareText } = useShare();
+  const { shareFile } = useShare();
   const { state, pickFile, closeFile } = usePickedFile(parseBackup, MAX_BACKUP_SIZE_MB);
+  const [backupError, setBackupError] = useState<string | null>(null);
+
+  async function writeBackupFile(chunks: Uint8Array[]): Promise<string> {
+    const { cacheFiles, clock } = platform;
+    const fileName = createFileName('Twinlead backup', clock.getEpochMs(), 'json');
+    await cacheFiles.deleteFile(fileName);
+    for (const chunk of chunks) {
+      await cacheFiles.appendBytes(fileName, chunk);
+    }
+    return cacheFiles.getFileUri(fileName);
+  }
 
   function shareBackup(): void {
-    const fileName = createFileName('Twinlead backup', platform.clock.getEpochMs(), 'json');
-    void shareText(fileName, formatBackup(getSavedData(savedData)), 'application/json');
+    const { value: chunks, error } = encodeBackup(getSavedData(savedData));
+    if (error === undefined) {
+      void shareFile(() => writeBackupFile(chunks), 'application/json');
+    } else {
+      setBackupError(error);
+    }
   }
 
   return (
@@ -49,6 +64,13 @@ export function BackupSection(): ReactElement {
       {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
+      )}
+      {backupError !== null && (
+        <MessageDialog
+          title="No backup was made"
+          message={backupError}
+          onDismiss={() => setBackupError(null)}
+        />
       )}
     </Section>
   );

@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
-import { useShowNotice } from '../../context/NoticeContext';
 import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
 import { useQuickMessages, useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
-import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/schema/backup';
-import type { SavedData } from '../../models/schema/savedData';
+import { useConfirmSave } from '../../hooks/useConfirmSave';
+import type { Backup } from '../../models/schema/backup';
+import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/schema/restore';
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';
 import { formatCount } from '../../models/text/countText';
+import { describeAffectedData } from '../../models/text/describeDataProblems';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { RowGroup } from '../form/RowGroup';
 import { SwitchRow } from '../form/SwitchRow';
 
@@ -25,7 +27,7 @@ function describeAdditions(items: { name: string }[], noun: string): string {
 }
 
 interface Props {
-  backup: SavedData;
+  backup: Backup;
   onDismiss: () => void;
 }
 
@@ -36,7 +38,8 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
   const dispatchProfiles = useProfilesDispatch();
   const dispatchQuickMessages = useQuickMessagesDispatch();
   const dispatchSettings = useSettingsDispatch();
-  const showNotice = useShowNotice();
+  const confirmSave = useConfirmSave();
+  const backupSettings = backup.settings ?? settings;
   const [missingProfiles] = useState(() => findMissingItems(profiles, backup.profiles));
   const [missingMessages] = useState(() => findMissingItems(quickMessages, backup.quickMessages));
   // Settings that the user has changed on this phone are replaced only on request.
@@ -50,9 +53,13 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     missingMessages.forEach((message) => dispatchQuickMessages({ type: 'save', message }));
     dispatchSettings({
       type: 'update',
-      changes: mergeSettings(settings, backup.settings, usesBackupSettings),
+      changes: mergeSettings(settings, backupSettings, usesBackupSettings),
     });
-    showNotice('The backup was restored.');
+    confirmSave(
+      backup.problems.length === 0
+        ? 'The backup was restored.'
+        : `The backup was restored, except for ${describeAffectedData(backup.problems)}.`,
+    );
   }
 
   return (
@@ -63,10 +70,21 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     >
       <AppText>{describeAdditions(missingProfiles, 'profile')}</AppText>
       <AppText>{describeAdditions(missingMessages, 'quick message')}</AppText>
+      {backup.problems.slice(0, MAX_LISTED_NAME_COUNT).map((problem, index) => (
+        <Banner
+          key={index}
+          severity="warning"
+          title={`Cannot restore ${describeAffectedData([problem])}`}
+          message={problem.detail}
+        />
+      ))}
+      {backup.problems.length > MAX_LISTED_NAME_COUNT && (
+        <AppText color="warning">{`In all, ${describeAffectedData(backup.problems)} cannot be restored.`}</AppText>
+      )}
       <AppText color="textSecondary">
         Adapters that are new to this phone get their serial settings back. Nothing is deleted.
       </AppText>
-      {!hasSameAppSettings(settings, backup.settings) && (
+      {!hasSameAppSettings(settings, backupSettings) && (
         <RowGroup>
           <SwitchRow
             label="Use the backup’s settings"

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useShowNotice } from '../../context/NoticeContext';
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import {
   appendRegister,
@@ -48,7 +48,7 @@ export function AddToProfileDialog({
   const navigation = useNavigation();
   const profiles = useProfiles();
   const saveProfile = useSaveProfile();
-  const showNotice = useShowNotice();
+  const confirmSave = useConfirmSave('profiles');
   const { clock } = useServices();
   const { slaveId } = block;
   const [label, setLabel] = useState(initialLabel);
@@ -61,7 +61,7 @@ export function AddToProfileDialog({
     onAdded();
     if (profile) {
       saveProfile(appendRegister(profile, block, interpretation, registerLabel));
-      showNotice(`Added to ${profile.name}.`);
+      confirmSave(`Added to ${profile.name}.`);
     } else {
       const name = createUniqueName(`Slave ${slaveId}`, profiles);
       const emptyProfile = createProfile({

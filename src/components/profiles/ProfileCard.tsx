@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useShowNotice } from '../../context/NoticeContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
+import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { Profile } from '../../models/schema/profile';
@@ -23,7 +23,7 @@ export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
   const addProfile = useAddProfile();
-  const showNotice = useShowNotice();
+  const confirmSave = useConfirmSave('profiles');
   const isPolled = usePolledProfileId() === profile.id;
   return (
     <ListCard
@@ -49,7 +49,7 @@ export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement
         {
           label: 'Duplicate',
           icon: 'content-copy',
-          onPress: () => showNotice(`Added ${addProfile(profile).name}.`),
+          onPress: () => confirmSave(`Added ${addProfile(profile).name}.`),
         },
         { label: 'Delete', icon: 'trash-can-outline', color: 'error', onPress: onDelete },
       ]}

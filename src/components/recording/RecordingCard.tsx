@@ -8,6 +8,12 @@ import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { RECORDING_LABEL } from './RecordingIndicator';
 
+const NEWER_VERSION_LABEL: StatusLabelProps = {
+  icon: 'alert-outline',
+  text: 'From a newer version of Twinlead',
+  color: 'warning',
+};
+
 interface Props {
   recording: Recording;
   onShare: () => void;
@@ -32,6 +38,7 @@ export function RecordingCard({ recording, onShare, onDelete }: Props): ReactEle
     durationMs !== null && { icon: 'timer-outline', text: formatDuration(durationMs) },
     { icon: 'file-outline', text: filesize(sizeBytes, { round: 1 }) },
     isOpen && RECORDING_LABEL,
+    recording.isFromNewerVersion && NEWER_VERSION_LABEL,
   ];
   return (
     <ListCard

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import type { Range } from '../../models/schema/range';
 import { NumberRow } from '../form/NumberRow';
@@ -13,12 +14,13 @@ interface Props {
 }
 
 /**
- * Applies a number when the field or the screen is left, not on each key: a log limit of 500,
- * typed on the way to 5000, would drop log lines.
+ * Applies a number when the field, the screen or the app is left, not on each key: a log limit of
+ * 500, typed on the way to 5000, would drop log lines.
  */
 export function SettingNumberRow({ name, ...rowProps }: Props): ReactElement {
   const savedValue = useSettings()[name];
   const dispatch = useSettingsDispatch();
+  const { lifecycle } = useServices();
   const [typedValue, setTypedValue] = useState<number | null>(null);
 
   function applyTypedValue(): void {
@@ -28,8 +30,9 @@ export function SettingNumberRow({ name, ...rowProps }: Props): ReactElement {
     }
   }
 
-  const handleUnmount = useEffectEvent(applyTypedValue);
-  useEffect(() => () => handleUnmount(), []);
+  const handleExit = useEffectEvent(applyTypedValue);
+  useEffect(() => () => handleExit(), []);
+  useEffect(() => lifecycle.on('background', () => handleExit()), [lifecycle]);
 
   return (
     <NumberRow

@@ -1,28 +1,86 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { z } from 'zod';
 
-import { createUniqueName, removeNameSuffix } from '../profiles/uniqueName';
+import { findFileSizeError } from '../text/fileSize';
 import type { ParseResult } from '../text/parseResult';
-import { createId } from './id';
-import { describeSchemaError, parseJsonObject } from './json';
-import { findVersionError, FORMAT_VERSION, savedDataSchema, type SavedData } from './savedData';
-import type { Settings } from './settings';
+import { findVersionError, FORMAT_VERSION } from './formatVersion';
+import { parseJsonObject, type JsonObject } from './json';
+import { omitDefaults } from './omitDefaults';
+import { parseHandEditedFields } from './parseFields';
+import {
+  ITEM_SCHEMAS,
+  type CollectionKey,
+  type Collections,
+  type DataProblem,
+  type ItemTypes,
+  type LoadResult,
+  type SavedData,
+} from './savedData';
+import { settingsSchema, type Settings } from './settings';
+import { getItemContentType, parseContent, type ContentType } from './storedFile';
 
-/** A profile of 2000 registers takes about 0.7 MB. */
-export const MAX_BACKUP_SIZE_MB = 50;
+/** The limit of both Back up and Restore. A profile of 2,000 registers takes about 0.4 MB. */
+export const MAX_BACKUP_SIZE_MB = 150;
 
-interface NamedItem {
-  id: string;
-  name: string;
+const BACKUP_KEYS = ['profiles', 'quickMessages'] satisfies CollectionKey[];
+
+const SETTINGS_CONTENT_TYPE: ContentType<Settings> = {
+  part: { key: 'settings', scope: 'all' },
+  schema: settingsSchema,
+};
+
+export interface Backup extends Pick<Collections, (typeof BACKUP_KEYS)[number]> {
+  /** null if they are damaged. */
+  settings: Settings | null;
+  /** One for each damaged part, which is left out. */
+  problems: DataProblem[];
 }
 
-export function formatBackup(data: SavedData): string {
-  return JSON.stringify({ version: FORMAT_VERSION, ...data });
+/** Yields one JSON object in pieces, with one item a line. */
+function* formatPieces(data: SavedData): Generator<string> {
+  yield `{"version":${FORMAT_VERSION},"settings":${JSON.stringify(data.settings)}`;
+  for (const key of BACKUP_KEYS) {
+    yield `,\n"${key}":[`;
+    for (const [index, item] of data[key].entries()) {
+      const [fields] = omitDefaults(ITEM_SCHEMAS[key], [item]);
+      yield `${index === 0 ? '' : ','}\n${JSON.stringify(fields)}`;
+    }
+    yield '\n]';
+  }
+  yield '}\n';
 }
 
-export function parseBackup(bytes: Uint8Array): ParseResult<SavedData> {
-  const { value: file } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
-  if (!file || !('profiles' in file)) {
+/** Returns the file in chunks, so that no write to the phone's file system holds all of it. */
+export function encodeBackup(
+  data: SavedData,
+  maxSizeMb = MAX_BACKUP_SIZE_MB,
+): ParseResult<Uint8Array[]> {
+  const encoder = new TextEncoder();
+  const chunks = Array.from(formatPieces(data), (text) => encoder.encode(text));
+  const sizeBytes = chunks.reduce((sum, { length }) => sum + length, 0);
+  return findFileSizeError(sizeBytes, maxSizeMb) === null
+    ? { value: chunks }
+    : {
+        error: `Your data is larger than the ${maxSizeMb} MB that Restore can read. Share and delete some large profiles, then back up again.`,
+      };
+}
+
+/** A backup from before a collection existed has no list for it. */
+function parseItems<Key extends CollectionKey>(
+  file: JsonObject,
+  key: Key,
+): LoadResult<ItemTypes[Key][]> {
+  const results = [file[key] ?? []]
+    .flat()
+    .map((input) => parseContent(getItemContentType(key), input, parseHandEditedFields));
+  return {
+    content: results.flatMap(({ content }) => content ?? []),
+    problems: results.flatMap(({ problems }) => problems),
+  };
+}
+
+export function parseBackup(bytes: Uint8Array): ParseResult<Backup> {
+  const { value: file = {} } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
+  if (!('profiles' in file)) {
     return {
       error:
         'This file is not a complete Twinlead backup. To add a profile or a register map, tap + on the Profiles tab.',
@@ -32,50 +90,15 @@ export function parseBackup(bytes: Uint8Array): ParseResult<SavedData> {
   if (versionError) {
     return { error: versionError };
   }
-  const { data, error } = z.compile(savedDataSchema).safeParse(file);
-  return error
-    ? { error: `This backup is damaged. ${describeSchemaError(error)}` }
-    : { value: data };
-}
-
-/** Ignores what a restore itself changes, so that restoring twice adds nothing. */
-function getContentKey(item: NamedItem): string {
-  const ignoredFields = { id: '', createdAt: 0, updatedAt: 0, order: 0 };
-  return JSON.stringify({ ...item, ...ignoredFields, name: removeNameSuffix(item.name) });
-}
-
-/** Returns the items of backupItems that currentItems lacks, each with a new ID and an unused name. */
-export function findMissingItems<Item extends NamedItem>(
-  currentItems: Item[],
-  backupItems: Item[],
-): Item[] {
-  const unmatchedKeys = currentItems.map(getContentKey);
-  const missingItems: Item[] = [];
-  for (const item of backupItems) {
-    const matchIndex = unmatchedKeys.indexOf(getContentKey(item));
-    if (matchIndex >= 0) {
-      unmatchedKeys.splice(matchIndex, 1);
-    } else {
-      const name = createUniqueName(item.name, [...currentItems, ...missingItems]);
-      missingItems.push({ ...item, id: createId(), name });
-    }
-  }
-  return missingItems;
-}
-
-/** For an adapter that has settings in both, those of current take precedence. */
-export function mergeSettings(current: Settings, backup: Settings, usesBackup: boolean): Settings {
+  const profiles = parseItems(file, 'profiles');
+  const quickMessages = parseItems(file, 'quickMessages');
+  const settings = parseContent(SETTINGS_CONTENT_TYPE, file.settings, parseHandEditedFields);
   return {
-    ...(usesBackup ? backup : current),
-    lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
-    controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
+    value: {
+      profiles: profiles.content,
+      quickMessages: quickMessages.content,
+      settings: settings.content,
+      problems: [profiles, quickMessages, settings].flatMap(({ problems }) => problems),
+    },
   };
-}
-
-/** Compares everything but the settings of single adapters. */
-export function hasSameAppSettings(first: Settings, second: Settings): boolean {
-  const [firstKey, secondKey] = [first, second].map((settings) =>
-    JSON.stringify({ ...settings, lastConfigByDevice: {}, controlLinesByDevice: {} }),
-  );
-  return firstKey === secondKey;
 }

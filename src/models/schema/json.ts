@@ -4,24 +4,40 @@ import type { ParseResult } from '../text/parseResult';
 
 export type JsonObject = Record<string, unknown>;
 
-const STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
+/** A colon, and the escapes that JSON.parse turns into one. */
+const COLON_FORMS = [':', '\\u003a', '\\u003A'];
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function countKeys(json: string): number {
-  return json.replace(STRING_PATTERN, '').split(':').length - 1;
+/** Returns undefined if root has nothing at path. */
+export function getValueAtPath(root: unknown, path: PropertyKey[]): unknown {
+  return path.reduce((value, key) => Object(value)[key], root);
 }
 
-/** Refuses a repeated key, of which JSON.parse would silently keep the last. */
+/** Uses indexOf, because a global regular expression on a long text runs Hermes out of memory. */
+function countColons(json: string): number {
+  let count = 0;
+  for (const form of COLON_FORMS) {
+    for (let index = json.indexOf(form); index !== -1; index = json.indexOf(form, index + 1)) {
+      count++;
+    }
+  }
+  return count;
+}
+
+/**
+ * Refuses a repeated key, of which JSON.parse would silently keep the last. Each key has a colon, so
+ * the parsed value has fewer colons than the text exactly if a key was dropped.
+ */
 export function parseJsonObject(text: string): ParseResult<JsonObject> {
   try {
     const value: unknown = JSON.parse(text);
     if (!isJsonObject(value)) {
       return { error: 'This JSON file must hold one object.' };
     }
-    return countKeys(text) === countKeys(JSON.stringify(value))
+    return countColons(text) === countColons(JSON.stringify(value))
       ? { value }
       : { error: 'An object in this JSON file has the same key twice.' };
   } catch (error) {

@@ -66,3 +66,13 @@ it('refuses to delete an open recording', async () => {
   await expect(openStorage.deleteRecording(name)).rejects.toThrow('must be closed');
   expect(await openStorage.listRecordings()).toHaveLength(1);
 });
+
+it('marks a recording of a newer version, and shares it as it is', async () => {
+  const { platform, name, storage } = await createRecording('an unknown layout');
+  await platform.recordingFiles.writeText(`${name}.json`, '{"version":3}');
+
+  const [recording] = await storage.listRecordings();
+
+  expect(recording.isFromNewerVersion).toBe(true);
+  expect(await storage.prepareSharedFile(recording)).toBe(platform.recordingFiles.getFileUri(name));
+});

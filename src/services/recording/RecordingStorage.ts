@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { FORMAT_VERSION } from '../../models/schema/savedData';
+import { FORMAT_VERSION, hasNewerVersion } from '../../models/schema/formatVersion';
+import { parseJsonObject, type JsonObject } from '../../models/schema/json';
 import { createFileName } from '../../models/text/fileName';
 import { EventEmitter } from '../../platform/EventSource';
 import type { FileInfo } from '../../platform/FileStore';
@@ -15,13 +16,15 @@ type RecordingMetadata = z.infer<typeof metadataSchema>;
 
 export interface Recording extends FileInfo {
   profileName: string;
-  /** Both are null if the metadata file is unreadable. */
+  /** Both are null if the metadata file is unreadable or isFromNewerVersion. */
   startedAt: number | null;
   durationMs: number | null;
   /** The recorder is still appending to it. */
   isOpen: boolean;
   /** A crash or a full disk cut its last row short. */
   hasPartialRow: boolean;
+  /** Its format is unknown, so it is not interpreted, and is shared as it is. */
+  isFromNewerVersion: boolean;
 }
 
 function getMetadataName(name: string): string {
@@ -111,15 +114,31 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
     }
   }
 
+  /** Resolves to an empty object if the metadata file is missing or unreadable. */
+  private async readMetadataFile(name: string): Promise<JsonObject> {
+    const text = await this.platform.recordingFiles.readText(getMetadataName(name)).catch(() => '');
+    return parseJsonObject(text).value ?? {};
+  }
+
   private async inspectFile(file: FileInfo): Promise<Omit<Recording, 'isOpen'>> {
-    const { hasPartialRow, lastRowMs } = await inspectTail(this.platform.recordingFiles, file);
-    try {
-      const json = await this.platform.recordingFiles.readText(getMetadataName(file.name));
-      const { profileName, startedAt } = metadataSchema.parse(JSON.parse(json));
-      const durationMs = Math.max(0, (lastRowMs ?? startedAt) - startedAt);
-      return { ...file, hasPartialRow, profileName, startedAt, durationMs };
-    } catch {
-      return { ...file, hasPartialRow, profileName: file.name, startedAt: null, durationMs: null };
+    const metadataFile = await this.readMetadataFile(file.name);
+    const recording = {
+      ...file,
+      profileName: file.name,
+      startedAt: null,
+      durationMs: null,
+      hasPartialRow: false,
+      isFromNewerVersion: hasNewerVersion(metadataFile),
+    };
+    if (recording.isFromNewerVersion) {
+      return recording;
     }
+    const { hasPartialRow, lastRowMs } = await inspectTail(this.platform.recordingFiles, file);
+    const { data: metadata } = metadataSchema.safeParse(metadataFile);
+    if (metadata === undefined) {
+      return { ...recording, hasPartialRow };
+    }
+    const durationMs = Math.max(0, (lastRowMs ?? metadata.startedAt) - metadata.startedAt);
+    return { ...recording, ...metadata, hasPartialRow, durationMs };
   }
 }

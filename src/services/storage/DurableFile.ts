@@ -1,104 +1,146 @@
+import type { DataProblem, LoadResult } from '../../models/schema/savedData';
+import {
+  formatStoredFile,
+  parseStoredFile,
+  type ContentType,
+} from '../../models/schema/storedFile';
 import type { FileStore } from '../../platform/FileStore';
 
-interface LoadedFile<Content> {
-  /** null if no readable version exists. */
-  content: Content | null;
-  /** The name under which an unreadable file was kept. */
-  backupName: string | null;
+/** Returns NAME for NAME.tmp and NAME.prev, which may be all that an interrupted save has left. */
+export function removeCopySuffix(fileName: string): string {
+  return fileName.replace(/\.(tmp|prev)$/, '');
 }
 
 /**
- * A text file that holds its old or its new content after a crash at any step of a save. The file
- * system has no atomic replace, so a save goes through NAME.tmp and NAME.prev. Calls must not overlap.
+ * A JSON file that holds its old or its new content after a crash at any step of a save. The file
+ * system has no atomic replace, so a save goes through NAME.tmp and NAME.prev. No method rejects:
+ * each resolves to its problems. Calls must not overlap.
  */
-export class DurableFile<Content> {
+export class DurableFile<Content extends object> {
   private readonly temporaryName: string;
   private readonly previousName: string;
-  /** False until NAME is known to be missing or to hold the newest readable content. */
-  private isRecovered = false;
-  /** False while the file may hold content that the caller has never received. */
-  private canOverwrite = false;
+  /** The read error or newer version that the last load met. */
+  private blockingProblem: DataProblem | undefined;
 
-  /** parseText throws if the text is not valid content. */
   constructor(
     private readonly files: FileStore,
     private readonly name: string,
-    private readonly parseText: (text: string) => Content,
+    private readonly contentType: ContentType<Content>,
   ) {
     this.temporaryName = `${name}.tmp`;
     this.previousName = `${name}.prev`;
   }
 
-  /** Completes an interrupted save and renames an unreadable file to NAME.bak. Rejects if it cannot rename a file. */
-  async load(): Promise<LoadedFile<Content>> {
-    const loadedFile = await this.recoverFile();
-    this.canOverwrite = true;
-    return loadedFile;
+  /** True if the file may hold valid data that was not loaded. It is then never written or deleted. */
+  isProtected(): boolean {
+    return this.blockingProblem !== undefined;
   }
 
-  /** text must be valid for parseText. Rejects, and keeps the old content, if the write fails. */
-  async save(text: string): Promise<void> {
+  /** Completes an interrupted save, and renames a damaged file to NAME.bak. A missing file is no problem. */
+  async load(): Promise<LoadResult<Content | null>> {
+    const result = await this.recoverContent().catch((): LoadResult<null> => ({
+      content: null,
+      problems: [{ ...this.contentType.part, cause: 'readError' }],
+    }));
+    this.blockingProblem = result.problems.find(({ cause }) => cause !== 'damaged');
+    return result;
+  }
+
+  /** Keeps the old content if the write fails, or if content could not be loaded again. */
+  save(content: Content): Promise<DataProblem[]> {
+    return this.changeFile(async () => {
+      const text = formatStoredFile(this.contentType, content);
+      if (parseStoredFile(this.contentType, text).content === null) {
+        throw new Error(`content for ${this.name} does not match its schema`);
+      }
+      await this.writeTemporaryCopy(text);
+      await this.replaceWithTemporaryCopy();
+    });
+  }
+
+  delete(): Promise<DataProblem[]> {
+    return this.changeFile(async () => {
+      // NAME is deleted last, so that a crash cannot leave an older copy in its place.
+      for (const name of [this.temporaryName, this.previousName, this.name]) {
+        await this.files.deleteFile(name);
+      }
+    });
+  }
+
+  private async changeFile(applyChange: () => Promise<void>): Promise<DataProblem[]> {
+    if (this.blockingProblem) {
+      return [this.blockingProblem];
+    }
+    try {
+      await applyChange();
+      return [];
+    } catch {
+      return [{ ...this.contentType.part, cause: 'writeError' }];
+    }
+  }
+
+  private async writeTemporaryCopy(text: string): Promise<void> {
+    const { files, temporaryName } = this;
+    try {
+      await files.writeText(temporaryName, text);
+      if ((await files.readText(temporaryName)) !== text) {
+        throw new Error(
+          `${temporaryName} differs from the ${text.length} characters that were written`,
+        );
+      }
+    } catch (error) {
+      // On a full disk, the partial copy would take the space that a smaller save could use.
+      await files.deleteFile(temporaryName);
+      throw error;
+    }
+  }
+
+  private async replaceWithTemporaryCopy(): Promise<void> {
     const { files, name, temporaryName, previousName } = this;
-    if (!this.isRecovered) {
-      await this.recoverFile();
-    }
-    if (!this.canOverwrite && (await files.hasFile(name))) {
-      await files.renameFile(name, await this.findUnusedBackupName());
-    }
-    this.canOverwrite = true;
-    this.isRecovered = false;
-    await files.writeText(temporaryName, text);
-    if ((await files.readText(temporaryName)) !== text) {
-      throw new Error(
-        `${temporaryName} differs from the ${text.length} characters that were written`,
-      );
-    }
     if (await files.hasFile(name)) {
       await files.deleteFile(previousName);
       await files.renameFile(name, previousName);
     }
     await files.renameFile(temporaryName, name);
     await files.deleteFile(previousName);
-    this.isRecovered = true;
   }
 
-  private async recoverFile(): Promise<LoadedFile<Content>> {
-    const { files, name } = this;
-    let content = await this.readContent(name);
-    let backupName: string | null = null;
-    if (content === null && (await files.hasFile(name))) {
-      backupName = await this.findUnusedBackupName();
-      await files.renameFile(name, backupName);
+  /** Loads the first valid one of NAME, NAME.tmp and NAME.prev. Rejects on an I/O error. */
+  private async recoverContent(): Promise<LoadResult<Content | null>> {
+    const { files, name, temporaryName, previousName } = this;
+    const problems: DataProblem[] = [];
+    for (const copyName of [name, temporaryName, previousName]) {
+      if (!(await files.hasFile(copyName))) {
+        continue;
+      }
+      const copy = parseStoredFile(this.contentType, await files.readText(copyName));
+      if (copy.content !== null) {
+        if (copyName !== name) {
+          await files.renameFile(copyName, name);
+        }
+        return { content: copy.content, problems };
+      }
+      const [problem] = copy.problems;
+      if (problem.cause === 'newerVersion') {
+        return { content: null, problems: [...problems, problem] };
+      }
+      if (copyName === temporaryName) {
+        // A save was interrupted while it wrote this copy.
+        await files.deleteFile(copyName);
+      } else {
+        problems.push({ ...problem, backupName: await this.renameToBackup(copyName) });
+      }
     }
-    content ??= await this.restoreCopy(this.temporaryName);
-    content ??= await this.restoreCopy(this.previousName);
-    this.isRecovered = true;
-    return { content, backupName };
+    return { content: null, problems };
   }
 
-  /** If copyName has valid content, renames it to NAME and resolves to that content. */
-  private async restoreCopy(copyName: string): Promise<Content | null> {
-    const content = await this.readContent(copyName);
-    if (content !== null) {
-      await this.files.renameFile(copyName, this.name);
-    }
-    return content;
-  }
-
-  /** Resolves to null if the file is missing, unreadable or invalid. */
-  private async readContent(name: string): Promise<Content | null> {
-    try {
-      return this.parseText(await this.files.readText(name));
-    } catch {
-      return null;
-    }
-  }
-
-  private async findUnusedBackupName(): Promise<string> {
+  /** Resolves to the new name: the first unused one of NAME.bak, NAME.2.bak and so on. */
+  private async renameToBackup(copyName: string): Promise<string> {
     let backupName = `${this.name}.bak`;
     for (let index = 2; await this.files.hasFile(backupName); index++) {
       backupName = `${this.name}.${index}.bak`;
     }
+    await this.files.renameFile(copyName, backupName);
     return backupName;
   }
 }

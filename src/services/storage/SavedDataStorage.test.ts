@@ -1,170 +1,180 @@
-import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
-import { createProfile } from '../../models/schema/profile';
+import { buildProfile } from '../../../test/pollingFixture';
+import { readSavedData } from '../../../test/readSavedData';
+import { openStorage } from '../../../test/storageFixture';
 import { DEFAULT_SAVED_DATA } from '../../models/schema/savedData';
-import { SavedDataStorage } from './SavedDataStorage';
-import { createSavedDataStores, getSavedData } from './savedDataStores';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
+import { DEFAULT_SETTINGS } from '../../models/schema/settings';
+import { reduceProfiles } from '../../reducers/profilesReducer';
+import { getSavedData } from './savedDataStores';
 
-async function loadStorage(files = new FakeFileStore('documents')) {
-  const stores = createSavedDataStores();
-  const storage = new SavedDataStorage(files, stores);
-  await storage.load();
-  const saveProfiles = (profiles) => {
-    stores.profiles.setState(profiles);
-    return storage.retrySave();
-  };
-  const saveProfile = (name: string) =>
-    saveProfiles([createProfile({ id: 'a', createdAt: 0, name })]);
-  return { files, stores, storage, saveProfile, saveProfiles };
+const [PUMP, BOILER, CHILLER, METER] = ['Pump', 'Boiler', 'Chiller', 'Meter'].map((name) =>
+  buildProfile([{ label: 'Flow' }], { id: name.toLowerCase(), name }),
+);
+const PROFILES = [PUMP, BOILER, CHILLER];
+const SETTINGS = { ...DEFAULT_SETTINGS, logLimit: 700 };
+
+async function openFilledStorage() {
+  const fixture = await openStorage();
+  await fixture.saveData({ profiles: PROFILES, settings: SETTINGS });
+  return fixture;
 }
 
-async function loadProfileName(files: FakeFileStore) {
-  const { stores } = await loadStorage(files);
-  return getSavedData(stores).profiles[0]?.name;
+function readProfiles(documentFiles) {
+  return readSavedData({ documentFiles }, 'profiles');
 }
 
-it('loads defaults when no file exists', async () => {
-  const { stores } = await loadStorage();
+it('loads defaults and writes nothing when no file exists', async () => {
+  const { files, stores } = await openStorage();
 
   expect(getSavedData(stores)).toEqual(DEFAULT_SAVED_DATA);
+  expect(files.getTexts()).toEqual({});
 });
 
-it('writes only the file whose data changed', async () => {
-  const { files, saveProfile } = await loadStorage();
+it('writes nothing at a start with saved data', async () => {
+  const { files } = await openFilledStorage();
+  const writeText = jest.spyOn(files, 'writeText');
 
-  await saveProfile('Boiler');
+  const { stores } = await openStorage(files);
 
-  expect(Object.keys(files.getTexts())).toEqual(['profiles.json']);
+  expect(getSavedData(stores)).toMatchObject({ profiles: PROFILES, settings: SETTINGS });
+  expect(writeText).not.toHaveBeenCalled();
 });
 
-it('keeps the last of several overlapping saves', async () => {
-  const { files, saveProfile } = await loadStorage();
+describe('a save', () => {
+  it.each([
+    ['an edit', { type: 'save', profile: { ...BOILER, slaveId: 9 } }, 'profiles-boiler.json.tmp'],
+    ['a move', { type: 'move', index: 2, offset: -1 }, 'profiles.order.json.tmp'],
+    ['a deletion', { type: 'delete', id: 'pump' }, 'profiles.order.json.tmp'],
+  ])('writes one file for %s', async (_description, action, expectedName) => {
+    const { files, saveData } = await openFilledStorage();
+    const writeText = jest.spyOn(files, 'writeText');
+    const profiles = reduceProfiles(PROFILES, action);
 
-  await Promise.all(['First', 'Second', 'Third'].map(saveProfile));
+    await saveData({ profiles });
 
-  expect(await loadProfileName(files)).toBe('Third');
-});
+    expect(writeText.mock.calls.map(([name]) => name)).toEqual([expectedName]);
+    expect(await readProfiles(files)).toEqual(profiles);
+  });
 
-it.each([1, 2, 3, 4, 5, 6, 7])(
-  'has the old or the new data after a crash at operation %d of a save',
-  async (operationNumber) => {
-    const { files, saveProfile } = await loadStorage();
-    await saveProfile('Old');
+  it('keeps an ID that is no valid file name', async () => {
+    const { files, saveData } = await openStorage();
+    const profiles = [{ ...PUMP, id: '../50%.tmp' }];
 
-    files.crashAtOperation(operationNumber);
-    await saveProfile('New');
+    await saveData({ profiles });
+
+    expect(Object.keys(files.getTexts()).join()).not.toContain('/');
+    expect(await readProfiles(files)).toEqual(profiles);
+  });
+
+  it('keeps an edit that is made while the previous one is being written', async () => {
+    const { files, storage, saveData } = await openStorage();
+    jest.spyOn(files, 'hasFile').mockImplementationOnce(async () => {
+      void saveData({ profiles: [{ ...PUMP, name: 'Second' }] });
+      return false;
+    });
+
+    await saveData({ profiles: [PUMP] });
+    await storage.waitUntilSaved();
+
+    expect(await readProfiles(files)).toMatchObject([{ name: 'Second' }]);
+  });
+
+  it.each([1, 2, 3, 4, 5])('keeps a revert after a failure at operation %d', async (number) => {
+    const { files, saveData } = await openFilledStorage();
+    files.crashAtOperation(number);
+    await saveData({ profiles: [{ ...PUMP, name: 'New' }, BOILER, CHILLER] });
     files.recoverFromCrash();
+    expect(await readProfiles(files)).toHaveLength(3);
 
-    expect(await loadProfileName(files)).toMatch(/^(Old|New)$/);
-  },
-);
+    await saveData({ profiles: PROFILES });
 
-it.each([
-  ['truncated', '{"version":1,"profiles":[{'],
-  ['invalid', '{"version":1,"profiles":[{"name":5}]}'],
-  ['from a later version', '{"version":2,"profiles":[]}'],
-])('keeps a file that is %s under an unused .bak name', async (_name, text) => {
-  const files = new FakeFileStore('documents');
-  await files.writeText('profiles.json.bak', 'an earlier backup');
-  await files.writeText('profiles.json', text);
+    expect(await readProfiles(files)).toEqual(PROFILES);
+  });
 
-  await loadStorage(files);
+  it('writes the other profiles if one is invalid', async () => {
+    const { files, saveData } = await openFilledStorage();
 
-  expect(files.getTexts()).toEqual({
-    'profiles.json.bak': 'an earlier backup',
-    'profiles.json.2.bak': text,
+    expect(await saveData({ profiles: [{ ...PUMP, pollMs: NaN }, METER] })).toBe(false);
+    expect(await readProfiles(files)).toEqual([PUMP, METER]);
+  });
+
+  it('fails only for the data that was not written', async () => {
+    const { files, storage, saveData } = await openFilledStorage();
+    files.isDiskFull = true;
+
+    await saveData({ settings: DEFAULT_SETTINGS });
+
+    expect(await storage.waitUntilSaved('settings')).toBe(false);
+    expect(await storage.waitUntilSaved('profiles')).toBe(true);
   });
 });
 
-it('keeps the old data when the disk is full', async () => {
-  const { files, saveProfile } = await loadStorage();
-  await saveProfile('Old');
+describe('a damaged file', () => {
+  it.each([
+    ['an unknown data type', (text) => text.replace('uint16', 'float128')],
+    ['a truncated text', (text) => text.slice(0, -20)],
+  ])('affects only the profile that has %s, and names it', async (_description, damageText) => {
+    const { files } = await openFilledStorage();
+    const text = damageText(await files.readText('profiles-boiler.json'));
+    await files.writeText('profiles-boiler.json', text);
 
-  files.isDiskFull = true;
-  await saveProfile('New');
+    const { stores, storage } = await openStorage(files);
 
-  expect(await loadProfileName(files)).toBe('Old');
+    expect(stores.profiles.getState()).toEqual([PUMP, CHILLER]);
+    expect(storage.problems.getState()).toMatchObject([{ cause: 'damaged', itemName: 'Boiler' }]);
+    expect(await files.readText('profiles-boiler.json.bak')).toBe(text);
+  });
+
+  it('loses no profile if it is the order file', async () => {
+    const { files } = await openFilledStorage();
+    await files.writeText('profiles.order.json', '');
+
+    expect(await readProfiles(files)).toEqual(expect.arrayContaining(PROFILES));
+  });
 });
 
-it.each([1, 2, 3, 4, 5])(
-  'keeps a revert that follows a failure at operation %d of a save',
-  async (operationNumber) => {
-    const { files, stores, saveProfile, saveProfiles } = await loadStorage();
-    await saveProfile('Old');
-    const oldData = getSavedData(stores);
-    files.crashAtOperation(operationNumber);
-    await saveProfile('New');
-    files.recoverFromCrash();
+describe('a read error at the start', () => {
+  it.each(['profiles-boiler.json', 'profiles.order.json', 'settings.json'])(
+    'in %s changes no file, and a second load gets everything',
+    async (name) => {
+      const { files } = await openFilledStorage();
+      const expectedTexts = files.getTexts();
+      files.unreadableNames.add(name);
+      const { stores, storage } = await openStorage(files);
+      expect(storage.problems.getState()).toMatchObject([{ cause: 'readError' }]);
 
-    await saveProfiles(oldData.profiles);
+      files.unreadableNames.clear();
+      await storage.loadUnreadFiles();
+      await storage.waitUntilSaved();
 
-    expect(await loadProfileName(files)).toBe('Old');
-  },
-);
+      expect(getSavedData(stores)).toMatchObject({ profiles: PROFILES, settings: SETTINGS });
+      expect(storage.problems.getState()).toEqual([]);
+      expect(files.getTexts()).toEqual(expectedTexts);
+    },
+  );
 
-it.each([1, 2, 3, 4, 5])(
-  'has readable data after a failure at operation %d and a crash in the next save',
-  async (failedOperation) => {
-    for (const crashedOperation of [1, 2, 3, 4, 5, 6]) {
-      const { files, saveProfile } = await loadStorage();
-      await saveProfile('Old');
-      for (const operationNumber of [failedOperation, crashedOperation]) {
-        files.crashAtOperation(operationNumber);
-        await saveProfile('New');
-        files.recoverFromCrash();
-      }
+  it('in the directory loses neither the stored profiles nor one that is added meanwhile', async () => {
+    const { files } = await openFilledStorage();
+    jest.spyOn(files, 'listFiles').mockRejectedValueOnce(new Error('EIO'));
+    const { stores, storage, saveData } = await openStorage(files);
+    await saveData({ profiles: [METER] });
 
-      expect(await loadProfileName(files)).toMatch(/^(Old|New)$/);
-    }
-  },
-);
+    await storage.loadUnreadFiles();
 
-it('does not overwrite a file that could not be loaded at the start', async () => {
-  const files = new FakeFileStore('documents');
-  await (await loadStorage(files)).saveProfile('Old');
-  files.crashAtOperation(0);
-  const { saveProfile } = await loadStorage(files);
-  files.recoverFromCrash();
+    expect(stores.profiles.getState()).toEqual([...PROFILES, METER]);
+  });
 
-  await saveProfile('New');
+  it('in the settings keeps the serial settings of an adapter that is used meanwhile', async () => {
+    const { files } = await openFilledStorage();
+    files.unreadableNames.add('settings.json');
+    const { stores, storage, saveData } = await openStorage(files);
+    files.unreadableNames.clear();
+    const lastConfigByDevice = { 'usb:1:2:0': DEFAULT_SERIAL_CONFIG };
+    expect(await saveData({ settings: { ...DEFAULT_SETTINGS, lastConfigByDevice } })).toBe(false);
 
-  expect(await files.readText('profiles.json.bak')).toContain('"Old"');
-});
+    await storage.loadUnreadFiles();
 
-it('keeps the old data instead of data that it could not load again', async () => {
-  const { files, stores, storage, saveProfile, saveProfiles } = await loadStorage();
-  await saveProfile('Old');
-  const data = getSavedData(stores);
-
-  await saveProfiles([{ ...data.profiles[0], pollMs: NaN }]);
-
-  expect(storage.getState().unsavedKeys).toEqual(['profiles']);
-  expect(await loadProfileName(files)).toBe('Old');
-});
-
-it('loads a profile that has only the required fields', async () => {
-  const files = new FakeFileStore('documents');
-  const register = {
-    id: 'r',
-    label: 'T',
-    fc: 3,
-    address: 0,
-    dataType: 'int16',
-    wordOrder: 'AB_CD',
-    scale: 1,
-    offset: 0,
-    unit: '',
-  };
-  const profile = {
-    id: 'a',
-    name: 'Plain',
-    slaveId: 1,
-    pollMs: 1000,
-    timeoutMs: 500,
-    registers: [register],
-    createdAt: 0,
-    updatedAt: 0,
-  };
-  await files.writeText('profiles.json', JSON.stringify({ version: 1, profiles: [profile] }));
-
-  expect(await loadProfileName(files)).toBe('Plain');
+    expect(await storage.waitUntilSaved()).toBe(true);
+    expect(stores.settings.getState()).toEqual({ ...SETTINGS, lastConfigByDevice });
+  });
 });

@@ -1,123 +1,104 @@
-import { z } from 'zod';
-
 import {
-  DEFAULT_SAVED_DATA,
-  FORMAT_VERSION,
-  savedDataSchema,
-  type SavedData,
+  COLLECTION_KEYS,
+  type DataProblem,
+  type SavedDataKey,
 } from '../../models/schema/savedData';
 import type { FileStore } from '../../platform/FileStore';
-import { Store } from '../Store';
-import { DurableFile } from './DurableFile';
-import { getSavedData, type SavedDataStores } from './savedDataStores';
+import { Store, type ReadableStore } from '../Store';
+import { CollectionFiles } from './CollectionFiles';
+import type { SavedDataStores } from './savedDataStores';
+import { SettingsFile } from './SettingsFile';
 
-export type SavedDataKey = keyof SavedData;
-
-export interface StorageState {
-  /** backupName is null if the file could not be renamed either. */
-  unreadableFiles: { key: SavedDataKey; backupName: string | null }[];
-  /** The data whose latest save failed. */
-  unsavedKeys: SavedDataKey[];
+/** The files behind one store. */
+interface StoreFiles {
+  load(): Promise<DataProblem[]>;
+  save(): Promise<DataProblem[]>;
 }
 
-interface SavedFile {
-  key: SavedDataKey;
-  file: DurableFile<Partial<SavedData>>;
-  /** Throws if text is not a valid file for key. */
-  parseText: (text: string) => Partial<SavedData>;
-}
-
-function formatFileText(key: SavedDataKey, value: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, [key]: value });
-}
-
-/** Of a list, returns the items that storedValue lacks. Any other value is returned whole. */
-function omitStoredItems(value: unknown, storedValue: unknown): unknown {
-  if (!Array.isArray(value) || !Array.isArray(storedValue)) {
-    return value;
-  }
-  const storedItems = new Set(storedValue);
-  return value.filter((item) => !storedItems.has(item));
-}
-
-/** Keeps profiles, quick messages and settings in one JSON file each: { "version": 1, KEY: data }. */
+/** Fills the stores from their files, and then writes every change. One load or save runs at a time. */
 export class SavedDataStorage {
-  private readonly store = new Store<StorageState>({ unreadableFiles: [], unsavedKeys: [] });
-  readonly getState = this.store.getState;
-  readonly subscribe = this.store.subscribe;
+  private readonly problemStore = new Store<DataProblem[]>([]);
+  /** A problem stays until it is solved or dismissed. */
+  readonly problems: ReadableStore<DataProblem[]> = this.problemStore;
 
-  private readonly files: SavedFile[];
-  private storedData = DEFAULT_SAVED_DATA;
-  private loadPromise: Promise<void> | null = null;
-  private pendingSave = Promise.resolve();
+  private readonly storeFiles: StoreFiles[];
+  private firstLoad: Promise<void> | null = null;
+  private lastTask = Promise.resolve();
+  private isSaveQueued = false;
+  private lastSaveProblems: DataProblem[] = [];
 
   constructor(
-    fileStore: FileStore,
+    files: FileStore,
     private readonly stores: SavedDataStores,
   ) {
-    this.files = savedDataSchema.keyof().options.map((key) => {
-      // A compiled schema checks registers about eight times as fast.
-      const schema = z.compile(
-        z.object({ version: z.literal(FORMAT_VERSION), [key]: savedDataSchema.shape[key] }),
-      );
-      const parseText = (text: string): Partial<SavedData> => ({
-        [key]: schema.parse(JSON.parse(text))[key],
-      });
-      return { key, parseText, file: new DurableFile(fileStore, `${key}.json`, parseText) };
+    this.storeFiles = [
+      ...COLLECTION_KEYS.map((key) => new CollectionFiles(files, stores, key)),
+      new SettingsFile(files, stores.settings),
+    ];
+  }
+
+  /** Only the first call reads the files, and nothing is saved before it. */
+  load(): Promise<void> {
+    if (this.firstLoad === null) {
+      this.firstLoad = this.loadUnreadFiles();
+      Object.values(this.stores).forEach((store) => store.subscribe(() => this.saveChanges()));
+    }
+    return this.firstLoad;
+  }
+
+  /** Does not wait for the save that follows, which moves any data of format 1 to its new files. */
+  loadUnreadFiles(): Promise<void> {
+    const load = this.enqueueTask(async () => {
+      this.replaceProblems(['readError', 'newerVersion'], await this.runOnAllFiles('load'));
+    });
+    this.saveChanges();
+    return load;
+  }
+
+  /** Writes whatever is unsaved. Changes that are made before that save starts share it. */
+  saveChanges(): void {
+    if (this.isSaveQueued) {
+      return;
+    }
+    this.isSaveQueued = true;
+    void this.enqueueTask(async () => {
+      this.isSaveQueued = false;
+      this.lastSaveProblems = await this.runOnAllFiles('save');
+      this.replaceProblems(['writeError'], this.lastSaveProblems);
     });
   }
 
-  /** Call before the first save. Only the first call reads the files. */
-  load(): Promise<void> {
-    this.loadPromise ??= this.readFiles();
-    return this.loadPromise;
+  /** Resolves to true if every change so far is in the files: those of key, or without it, all. */
+  async waitUntilSaved(key?: SavedDataKey): Promise<boolean> {
+    await this.lastTask;
+    return !this.lastSaveProblems.some((problem) => key === undefined || problem.key === key);
   }
 
-  /** A missing or unreadable file loads as defaults. */
-  private async readFiles(): Promise<void> {
-    const unreadableFiles: StorageState['unreadableFiles'] = [];
-    for (const { key, file } of this.files) {
-      const loaded = await file.load().catch(() => null);
-      this.storedData = { ...this.storedData, ...loaded?.content };
-      if (loaded === null || loaded.backupName !== null) {
-        unreadableFiles.push({ key, backupName: loaded?.backupName ?? null });
-      }
-    }
-    this.store.updateState({ unreadableFiles });
-    this.stores.profiles.setState(this.storedData.profiles);
-    this.stores.quickMessages.setState(this.storedData.quickMessages);
-    this.stores.settings.setState(this.storedData.settings);
-    Object.values(this.stores).forEach((store) => store.subscribe(() => void this.retrySave()));
-  }
-
-  retrySave(): Promise<void> {
-    this.pendingSave = this.pendingSave.then(() => this.writeChangedFiles());
-    return this.pendingSave;
-  }
-
-  dismissUnreadableFiles(): void {
-    this.store.updateState({ unreadableFiles: [] });
-  }
-
-  private async writeChangedFiles(): Promise<void> {
-    const data = getSavedData(this.stores);
-    const unsavedKeys: SavedDataKey[] = [];
-    // After a failed save, the file may hold either version, so it is written even if data reverted.
-    const changedFiles = this.files.filter(
-      ({ key }) => data[key] !== this.storedData[key] || this.getState().unsavedKeys.includes(key),
+  /** A dismissed problem returns when it blocks a save. */
+  dismissProblems(problems: DataProblem[]): void {
+    this.problemStore.setState(
+      this.problems.getState().filter((problem) => !problems.includes(problem)),
     );
-    for (const { key, file, parseText } of changedFiles) {
-      try {
-        // One invalid item would make the whole file unreadable. Stored items have been validated.
-        parseText(formatFileText(key, omitStoredItems(data[key], this.storedData[key])));
-        await file.save(formatFileText(key, data[key]));
-        this.storedData = { ...this.storedData, [key]: data[key] };
-      } catch {
-        unsavedKeys.push(key);
-      }
+  }
+
+  private enqueueTask(runTask: () => Promise<void>): Promise<void> {
+    this.lastTask = this.lastTask.then(runTask);
+    return this.lastTask;
+  }
+
+  private async runOnAllFiles(operation: keyof StoreFiles): Promise<DataProblem[]> {
+    const problems: DataProblem[] = [];
+    for (const files of this.storeFiles) {
+      problems.push(...(await files[operation]()));
     }
-    if (unsavedKeys.length > 0 || this.getState().unsavedKeys.length > 0) {
-      this.store.updateState({ unsavedKeys });
+    return problems;
+  }
+
+  private replaceProblems(causes: DataProblem['cause'][], newProblems: DataProblem[]): void {
+    const oldProblems = this.problems.getState();
+    if (oldProblems.length > 0 || newProblems.length > 0) {
+      const keptProblems = oldProblems.filter(({ cause }) => !causes.includes(cause));
+      this.problemStore.setState([...new Set([...keptProblems, ...newProblems])]);
     }
   }
 }

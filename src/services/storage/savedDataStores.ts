@@ -1,11 +1,19 @@
-import { DEFAULT_SAVED_DATA, type SavedData } from '../../models/schema/savedData';
+import {
+  DEFAULT_SAVED_DATA,
+  type CollectionKey,
+  type ItemTypes,
+  type SavedData,
+} from '../../models/schema/savedData';
+import type { Settings } from '../../models/schema/settings';
 import { Store } from '../Store';
+
+export type CollectionStores = { [Key in CollectionKey]: Store<ItemTypes[Key][]> };
 
 /**
  * The only copy of the saved data in memory. Screens reach it through the reducer contexts, services
  * subscribe to it, and SavedDataStorage keeps the files in step with it.
  */
-export type SavedDataStores = { [Key in keyof SavedData]: Store<SavedData[Key]> };
+export type SavedDataStores = CollectionStores & { settings: Store<Settings> };
 
 export function createSavedDataStores(): SavedDataStores {
   return {

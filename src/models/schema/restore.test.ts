@@ -1,0 +1,30 @@
+import { createProfile } from './profile';
+import { findMissingItems, mergeSettings } from './restore';
+import { DEFAULT_SETTINGS } from './settings';
+
+const boiler = createProfile({ id: 'a', createdAt: 0, name: 'Kessel Süd' });
+
+it('restores a profile that was edited since as a copy', () => {
+  const [copy] = findMissingItems([{ ...boiler, slaveId: 9 }], [boiler]);
+  expect(copy).toMatchObject({ name: 'Kessel Süd (2)', slaveId: 1 });
+  expect(copy.id).not.toBe('a');
+});
+
+it('adds nothing when a backup is restored again', () => {
+  const edited = [{ ...boiler, slaveId: 9 }];
+  expect(findMissingItems([...edited, ...findMissingItems(edited, [boiler])], [boiler])).toEqual(
+    [],
+  );
+});
+
+it('keeps the current settings of an adapter that is also in the backup', () => {
+  const current = { ...DEFAULT_SETTINGS, lastConfigByDevice: { a: { baudRate: 2400 } } };
+  const backup = {
+    ...DEFAULT_SETTINGS,
+    lastConfigByDevice: { a: { baudRate: 4800 }, b: { baudRate: 9600 } },
+  };
+  expect(mergeSettings(current, backup, true).lastConfigByDevice).toEqual({
+    a: { baudRate: 2400 },
+    b: { baudRate: 9600 },
+  });
+});

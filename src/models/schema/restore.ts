@@ -1,0 +1,59 @@
+import isEqual from 'fast-deep-equal';
+
+import { createUniqueName, removeNameSuffix } from '../profiles/uniqueName';
+import { createId } from './id';
+import type { Settings } from './settings';
+
+/** The fields that may differ between an item and its restored copy, besides the name's suffix. */
+const IGNORED_FIELDS = { id: '', name: '', createdAt: 0, updatedAt: 0, order: 0 };
+
+interface NamedItem {
+  id: string;
+  name: string;
+}
+
+function hasSameContent(first: NamedItem, second: NamedItem): boolean {
+  return (
+    removeNameSuffix(first.name) === removeNameSuffix(second.name) &&
+    isEqual({ ...first, ...IGNORED_FIELDS }, { ...second, ...IGNORED_FIELDS })
+  );
+}
+
+/**
+ * Returns the items of backupItems that currentItems lacks, each with a new ID and an unused name.
+ * Items are matched by content, so restoring twice adds nothing.
+ */
+export function findMissingItems<Item extends NamedItem>(
+  currentItems: Item[],
+  backupItems: Item[],
+): Item[] {
+  const unmatchedItems = [...currentItems];
+  const missingItems: Item[] = [];
+  for (const item of backupItems) {
+    const matchIndex = unmatchedItems.findIndex((current) => hasSameContent(current, item));
+    if (matchIndex >= 0) {
+      unmatchedItems.splice(matchIndex, 1);
+    } else {
+      const name = createUniqueName(item.name, [...currentItems, ...missingItems]);
+      missingItems.push({ ...item, id: createId(), name });
+    }
+  }
+  return missingItems;
+}
+
+/** For an adapter that has settings in both, those of current take precedence. */
+export function mergeSettings(current: Settings, backup: Settings, usesBackup: boolean): Settings {
+  return {
+    ...(usesBackup ? backup : current),
+    lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
+    controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
+  };
+}
+
+/** Compares everything but the settings of single adapters. */
+export function hasSameAppSettings(first: Settings, second: Settings): boolean {
+  const [firstKey, secondKey] = [first, second].map((settings) =>
+    JSON.stringify({ ...settings, lastConfigByDevice: {}, controlLinesByDevice: {} }),
+  );
+  return firstKey === secondKey;
+}

@@ -1,0 +1,41 @@
+import type { DataProblem, SavedDataKey } from '../schema/savedData';
+import { formatCount } from './countText';
+
+export const DATA_NOUNS: Record<SavedDataKey, string> = {
+  profiles: 'profile',
+  quickMessages: 'quick message',
+  settings: 'setting',
+};
+
+function getDistinctKeys(problems: DataProblem[]): SavedDataKey[] {
+  return [...new Set(problems.map(({ key }) => key))];
+}
+
+/** problems all have the same key. */
+function describeParts(problems: DataProblem[]): string {
+  const noun = DATA_NOUNS[problems[0].key];
+  if (problems.some(({ scope }) => scope === 'all')) {
+    return `your ${noun}s`;
+  }
+  const itemProblems = problems.filter(({ scope }) => scope === 'item');
+  if (itemProblems.length === 0) {
+    return `the order of your ${noun}s`;
+  }
+  const [{ itemName }] = itemProblems;
+  return itemProblems.length === 1 && itemName
+    ? `the ${noun} “${itemName}”`
+    : formatCount(itemProblems.length, noun);
+}
+
+/** Returns text such as "the profile “Boiler”" or "2 profiles and your settings". */
+export function describeAffectedData(problems: DataProblem[]): string {
+  return getDistinctKeys(problems)
+    .map((key) => describeParts(problems.filter((problem) => problem.key === key)))
+    .join(' and ');
+}
+
+/** Returns text such as "your profiles and settings". */
+export function describeAffectedKeys(problems: DataProblem[]): string {
+  const nouns = getDistinctKeys(problems).map((key) => `${DATA_NOUNS[key]}s`);
+  return `your ${nouns.join(' and ')}`;
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { createId } from '../../models/schema/id';
+import type { JsonObject } from '../../models/schema/json';
+import type {
+  CollectionKey,
+  DataProblem,
+  ItemTypes,
+  LoadResult,
+} from '../../models/schema/savedData';
+import { getItemContentType, parseContent } from '../../models/schema/storedFile';
+import type { FileStore } from '../../platform/FileStore';
+import { DurableFile } from './DurableFile';
+
+const uncheckedItemSchema = z.record(z.string(), z.unknown());
+
+/**
+ * Format 1 kept a whole collection in KEY.json, as { "version": 1, KEY: [items] }. That file is never
+ * written again. It is loaded at every start until each of its items has a file of its own.
+ */
+export class Format1ListFile<Key extends CollectionKey> {
+  private readonly file: DurableFile<Record<string, JsonObject[]>>;
+  /** By the name of the file that will keep each one. */
+  private readonly damagedItems = new Map<string, JsonObject>();
+  private needsRemoval = false;
+
+  constructor(
+    private readonly files: FileStore,
+    private readonly key: Key,
+  ) {
+    this.file = new DurableFile(files, `${key}.json`, {
+      part: { key, scope: 'all' },
+      schema: z.object({ [key]: z.array(uncheckedItemSchema) }),
+    });
+  }
+
+  /** Resolves to the valid items and a problem for each damaged one, unless it has done so before. */
+  async load(): Promise<LoadResult<ItemTypes[Key][]>> {
+    const items: ItemTypes[Key][] = [];
+    if (this.needsRemoval) {
+      return { content: items, problems: [] };
+    }
+    const { content, problems } = await this.file.load();
+    this.needsRemoval = content !== null;
+    for (const input of content?.[this.key] ?? []) {
+      const item = parseContent(getItemContentType(this.key), input);
+      if (item.content === null) {
+        const backupName = `${this.key}-${createId()}.json.bak`;
+        this.damagedItems.set(backupName, input);
+        problems.push({ ...item.problems[0], backupName });
+      } else {
+        items.push(item.content);
+      }
+    }
+    return { content: items, problems };
+  }
+
+  /** Copies each damaged item to a file, and deletes the list. Call it once every valid item is saved. */
+  async remove(): Promise<DataProblem[]> {
+    if (!this.needsRemoval) {
+      return [];
+    }
+    const contentType = { ...getItemContentType(this.key), schema: uncheckedItemSchema };
+    for (const [backupName, item] of this.damagedItems) {
+      const copyProblems = await new DurableFile(this.files, backupName, contentType).save(item);
+      if (copyProblems.length > 0) {
+        return copyProblems;
+      }
+    }
+    const problems = await this.file.delete();
+    this.needsRemoval = problems.length > 0;
+    return problems;
+  }
+}

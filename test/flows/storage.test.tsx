@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { importText } from '../importText';
+import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
+import { openTab, pressControl, pressControls, renderApp } from '../renderApp';
+import { createFiles } from '../storageFixture';
+
+const BOILER = buildProfile([{ label: 'Level' }, { label: 'Flow', dataType: 'float32' }]);
+
+function renderAppWithFiles(documentFiles) {
+  return renderApp({ platform: createFakePlatform({ documentFiles }) });
+}
+
+it('shows a failed save until it succeeds', async () => {
+  const platform = await renderApp();
+  platform.documentFiles.isDiskFull = true;
+  await pressControls('Settings', 'Keep screen awake');
+  expect(screen.getByText('Could not save your settings')).toBeVisible();
+
+  platform.documentFiles.isDiskFull = false;
+  await pressControl('Save again');
+
+  expect(screen.queryByText('Could not save your settings')).toBeNull();
+  expect(await readSavedData(platform, 'settings')).toMatchObject({ keepAwake: true });
+});
+
+describe.each([
+  ['Saved on the Quick tab.', ['Modbus tab', 'Save as quick message', 'Save']],
+  ['Added Boiler (2).', ['Profiles tab', 'Duplicate Boiler']],
+])('the notice "%s"', (notice, controlNames) => {
+  it('appears after the save', async () => {
+    await renderApp({ profiles: [BOILER] });
+
+    await pressControls(...controlNames);
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+  });
+
+  it('does not appear if the save fails', async () => {
+    const { documentFiles } = await renderApp({ profiles: [BOILER] });
+    documentFiles.isDiskFull = true;
+
+    await pressControls(...controlNames);
+
+    expect(screen.getByText(/^Could not save your/)).toBeVisible();
+    expect(screen.queryByText(notice)).toBeNull();
+  });
+});
+
+it('names a damaged profile, and shares a file whose other registers import', async () => {
+  const text = JSON.stringify({ version: 1, profiles: [BOILER] }).replace('float32', 'float128');
+  const { shareSheet } = await renderAppWithFiles(await createFiles({ 'profiles.json': text }));
+  expect(screen.getByText('Could not open the profile “Boiler”')).toBeVisible();
+  expect(screen.getByText(/^Register 2, “Flow”: The data type “float128”/)).toBeVisible();
+
+  await pressControl('Share the file');
+
+  const { registers } = await importText(shareSheet.sharedFiles[0].text);
+  expect(registers).toMatchObject([{ label: 'Level' }]);
+});
+
+it('loads an unreadable file on Try again', async () => {
+  const files = await createFiles({ 'profiles.json': { version: 1, profiles: [BOILER] } });
+  files.unreadableNames.add('profiles.json');
+  await renderAppWithFiles(files);
+  await openTab('Profiles');
+  expect(screen.getByText('Could not read your profiles')).toBeVisible();
+
+  files.unreadableNames.clear();
+  await pressControl('Try again');
+
+  expect(screen.getByText('Boiler')).toBeVisible();
+  expect(screen.queryByText('Could not read your profiles')).toBeNull();
+});
+
+it('leaves the settings of a newer version untouched, and says so again after a change', async () => {
+  const texts = { 'settings.json': '{"version":3}' };
+  const { documentFiles } = await renderAppWithFiles(await createFiles(texts));
+
+  await pressControls('OK', 'Settings', 'Keep screen awake');
+
+  expect(screen.getByText('Saved by a newer version of Twinlead')).toBeVisible();
+  expect(documentFiles.getTexts()).toEqual(texts);
+});
