@@ -3,6 +3,8 @@ interface AddressRange {
   lastAddress: number;
   isWritable: boolean;
   getValue(address: number, timeMs: number): number;
+  /** Receives each value that a master writes, which is then not stored. */
+  onWrite?(address: number, value: number): void;
 }
 
 /** One of a slave's four tables. A value is an unsigned 16-bit word, or 0 or 1 in a bit table. */
@@ -15,13 +17,13 @@ export class DataTable {
     this.ranges.unshift(range);
   }
 
-  addWritable(address: number, initialValues: number[]): void {
-    this.addValues(address, () => initialValues, true);
+  addWritable(address: number, initialValues: number[], onWrite?: AddressRange['onWrite']): void {
+    this.addValues(address, () => initialValues, { isWritable: true, onWrite });
   }
 
   /** getValues receives the same timeMs for every word of one read, so a value is never torn. */
   addReadOnly(address: number, getValues: (timeMs: number) => number[]): void {
-    this.addValues(address, getValues, false);
+    this.addValues(address, getValues, { isWritable: false });
   }
 
   /** Stores values as 16-bit two's complement. Also pins a moving value or maps a new address. */
@@ -46,20 +48,29 @@ export class DataTable {
   writeValues(address: number, values: number[]): boolean {
     const isWritable = values.every((_, index) => this.findRange(address + index)?.isWritable);
     if (isWritable) {
-      this.setValues(address, values);
+      values.forEach((value, index) => this.writeValue(address + index, value));
     }
     return isWritable;
+  }
+
+  private writeValue(address: number, value: number): void {
+    const range = this.findRange(address);
+    if (range?.onWrite) {
+      range.onWrite(address, value);
+    } else {
+      this.setValues(address, [value]);
+    }
   }
 
   private addValues(
     firstAddress: number,
     getValues: (timeMs: number) => number[],
-    isWritable: boolean,
+    access: Pick<AddressRange, 'isWritable' | 'onWrite'>,
   ): void {
     this.addRange({
       firstAddress,
       lastAddress: firstAddress + getValues(0).length - 1,
-      isWritable,
+      ...access,
       getValue: (address, timeMs) => Math.round(getValues(timeMs)[address - firstAddress]) & 0xffff,
     });
   }

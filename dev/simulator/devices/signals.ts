@@ -11,7 +11,7 @@ export function computeWave(
   return center + amplitude * (0.8 * Math.sin(angle) + 0.2 * Math.sin(7.3 * angle));
 }
 
-/** Returns two words, high word first. The simulated devices resolve 0.01. */
+/** Returns two words, high word first. As on a real meter, the value is not rounded. */
 export function encodeFloat32(value: number): number[] {
-  return encodeValue(Number(value.toFixed(2)), 'float32', 'AB_CD');
+  return encodeValue(value, 'float32', 'AB_CD');
 }
