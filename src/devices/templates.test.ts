@@ -61,7 +61,9 @@ describe.each(templates)('$profile.name', ({ profile }) => {
   });
 
   it('is unchanged by a pass through the register editor', () => {
-    expect(profile.registers.map((register) => resolveDraft(register).register)).toEqual(profile.registers);
+    expect(profile.registers.map((register) => resolveDraft(register).register)).toEqual(
+      profile.registers,
+    );
   });
 });
 

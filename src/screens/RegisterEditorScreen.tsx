@@ -7,6 +7,10 @@ import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { MoreOptions } from '../components/form/MoreOptions';
 import {
+  DisplaySection,
+  ListingSection,
+} from '../components/profileEditor/RegisterDisplaySections';
+import {
   AlarmSection,
   ReadingSection,
   WriteSection,
@@ -15,42 +19,54 @@ import { RegisterRows, type RegisterFormProps } from '../components/profileEdito
 import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
 import { useRetainedState } from '../hooks/useRetainedState';
-import { findRegisterErrors, normalizeRegister } from '../models/profiles/registerDraft';
-import { formatValueLabels, parseValueLabels } from '../models/profiles/valueLabelText';
-import { isNumericRegister, type RegisterDef } from '../models/schema/register';
+import { resolveDraft, type LabelTexts } from '../models/profiles/registerDraft';
+import { createRegister, isNumericRegister, type RegisterDef } from '../models/schema/register';
 import { describeAddress } from '../models/text/address';
 
 type Props = StaticScreenProps<{ register: RegisterDef; isNew: boolean; profileSlaveId: number }>;
 
-/** The nullable fields that are behind "More options". */
+/** The fields behind "More options" that open it if they are set. Decimals and a group do not, as every template has them. */
 const OPTION_FIELDS = [
   'slaveId',
   'bitOffset',
   'bitCount',
+  'scaleFactorAddress',
+  'valueLabels',
+  'sentinelLabels',
+  'bitLabels',
+  'displayFormat',
+  'isWritable',
   'minValue',
   'maxValue',
   'alarmLow',
   'alarmHigh',
 ] as const;
 
+const DEFAULT_REGISTER = createRegister({ id: 'default' });
+
+function hasOptions(register: RegisterDef): boolean {
+  return OPTION_FIELDS.some(
+    (field) => JSON.stringify(register[field]) !== JSON.stringify(DEFAULT_REGISTER[field]),
+  );
+}
+
 /** Edits one register and returns it to the profile editor, which saves it. */
 export function RegisterEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { addressNotation } = useSettings();
-  const initialLabelText = formatValueLabels(params.register.valueLabels);
   const [draft, setDraft] = useRetainedState('draft', params.register);
-  const [valueLabelText, setValueLabelText] = useRetainedState('valueLabelText', initialLabelText);
+  const [labelTexts, setLabelTexts] = useRetainedState<LabelTexts>('labelTexts', {});
   const isSavedRef = useRef(false);
 
-  const register = normalizeRegister(draft);
-  const errors = findRegisterErrors(register);
-  const valueLabels = parseValueLabels(register.dataType === 'string' ? '' : valueLabelText);
-  const isValid = Object.keys(errors).length === 0 && valueLabels.error === undefined;
+  const { register, errors } = resolveDraft(draft, labelTexts);
+  const isValid = Object.keys(errors).length === 0;
   const defaultLabel = errors.address ? '' : describeAddress(register, addressNotation);
   const formProps: RegisterFormProps = {
     register,
     errors,
     onChange: (changes) => setDraft({ ...draft, ...changes }),
+    labelTexts,
+    onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };
 
   function handleDone(): void {
@@ -58,7 +74,8 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
       ...register,
       label: register.label.trim() || defaultLabel,
       unit: register.unit.trim(),
-      valueLabels: valueLabels.value,
+      group: register.group.trim(),
+      description: register.description.trim(),
     };
     isSavedRef.current = true;
     navigation.dispatch(StackActions.popTo('ProfileEditor', { editedRegister }, { merge: true }));
@@ -69,24 +86,14 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
       <ScrollContent>
         <RegisterRows {...formProps} defaultLabel={defaultLabel} />
         <MoreOptions
-          isInitiallyOpen={
-            register.isWritable ||
-            initialLabelText !== '' ||
-            OPTION_FIELDS.some((field) => register[field] !== null)
-          }
-          hasError={
-            valueLabels.error !== undefined || OPTION_FIELDS.some((field) => field in errors)
-          }
+          isInitiallyOpen={hasOptions(register)}
+          hasError={'decimalCount' in errors || OPTION_FIELDS.some((field) => field in errors)}
         >
+          {register.dataType !== 'string' && <DisplaySection {...formProps} />}
           {isNumericRegister(register) && <AlarmSection {...formProps} />}
           <WriteSection {...formProps} />
-          <ReadingSection
-            {...formProps}
-            profileSlaveId={params.profileSlaveId}
-            valueLabelText={valueLabelText}
-            valueLabelError={valueLabels.error}
-            onChangeValueLabelText={setValueLabelText}
-          />
+          <ReadingSection {...formProps} profileSlaveId={params.profileSlaveId} />
+          <ListingSection {...formProps} />
         </MoreOptions>
       </ScrollContent>
       <DockedActions
@@ -102,7 +109,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
         ]}
       />
       <DiscardGuard
-        hasChanges={draft !== params.register || valueLabelText !== initialLabelText}
+        hasChanges={draft !== params.register || Object.keys(labelTexts).length > 0}
         isSavedRef={isSavedRef}
       />
     </Screen>

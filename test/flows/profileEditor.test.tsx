@@ -51,6 +51,53 @@ it('saves an edited register and returns to the list', async () => {
   expect(screen.getByText('Profiles (1)')).toBeVisible();
 });
 
+it('saves how a register is scaled, read and listed', async () => {
+  const platform = await openEditor();
+  await pressControl('Edit Flow');
+  await pressControl('More options');
+
+  await enterText('Decimals', '1');
+  await selectOption('Role', 'Serial number');
+  await selectOption('Read', /^Once/);
+  await pressControl('Scale factor');
+  await enterText('Scale factor address', '7');
+  await enterText('Codes for “not available”', '0xFFFF = No sensor');
+  await pressControl('Starred');
+  await enterText('Group', 'Water ');
+  await enterText('Description', 'After the pump');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  const { registers } = await readSavedProfile(platform);
+  expect(registers[0]).toMatchObject({
+    decimalCount: 1,
+    role: 'serialNumber',
+    readMode: 'once',
+    scaleFactorAddress: 7,
+    sentinelLabels: { 65535: 'No sensor' },
+    isStarred: true,
+    group: 'Water',
+    description: 'After the pump',
+  });
+});
+
+it('saves a register that is shown as named bits', async () => {
+  const platform = await openEditor();
+  await pressControl('Edit Flow');
+  await pressControl('More options');
+
+  await pressControl('Show as: Bits');
+  await enterText('Bit labels', '0 = Ready\n3 = Fault');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  const { registers } = await readSavedProfile(platform);
+  expect(registers[0]).toMatchObject({
+    displayFormat: 'bits',
+    bitLabels: { 0: 'Ready', 3: 'Fault' },
+  });
+});
+
 it('deletes a register', async () => {
   const platform = await openEditor();
 

@@ -89,7 +89,10 @@ function getControlPoints(): number[] {
  * 1, 101 and 123, each after its ID and length, and the end model.
  */
 export function createInverter(id: number, clock: Clock): SimulatedSlave {
-  const inverter = new SimulatedSlave(id, { serialConfig: DEFAULT_SERIAL_CONFIG, turnaroundMs: 30 });
+  const inverter = new SimulatedSlave(id, {
+    serialConfig: DEFAULT_SERIAL_CONFIG,
+    turnaroundMs: 30,
+  });
   const registers = inverter.holdingRegisters;
   let nextAddress = MARKER_ADDRESS;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
+import { MAX_ADDRESS, MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getMultipleWriteFc } from '../../models/profiles/registerDraft';
 import {
@@ -10,15 +10,39 @@ import {
   isNumericRegister,
   supportsBitField,
   supportsWriting,
+  type ReadMode,
+  type RegisterRole,
 } from '../../models/schema/register';
 import { getSlaveIdRange } from '../../models/schema/slaveId';
+import { AddressRow } from '../form/AddressRow';
 import { AlarmLimitRows } from '../form/AlarmLimitRows';
 import { NumberRow, OptionalNumberRow } from '../form/NumberRow';
+import type { Option } from '../form/options';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
+import { SelectRow } from '../form/Select';
 import { SwitchRow } from '../form/SwitchRow';
-import { TextRow } from '../form/TextRow';
+import { LabelsRow } from './LabelsRow';
 import type { RegisterFormProps } from './RegisterRows';
+
+const READ_MODE_OPTIONS: Option<ReadMode>[] = [
+  { value: 'cycle', label: 'Every cycle' },
+  { value: 'once', label: 'Once, at the start' },
+  { value: 'never', label: 'Never (write-only)' },
+];
+
+const ROLE_OPTIONS: (Option<RegisterRole | null> & { hint?: string })[] = [
+  { value: null, label: 'None' },
+  { value: 'slaveId', label: 'Slave ID', hint: 'Takes only a valid ID.' },
+  { value: 'baudRate', label: 'Baud rate', hint: 'Takes only its value labels, such as 2 = 9600.' },
+  { value: 'parity', label: 'Parity', hint: 'Takes only its value labels, such as 1 = 8E1.' },
+  { value: 'serialNumber', label: 'Serial number' },
+  {
+    value: 'command',
+    label: 'Command',
+    hint: 'Starts an action, and need not read back the same.',
+  },
+];
 
 export function WriteSection({ register, errors, onChange }: RegisterFormProps): ReactElement {
   const multipleWriteFc = getMultipleWriteFc(register);
@@ -62,6 +86,13 @@ export function WriteSection({ register, errors, onChange }: RegisterFormProps):
             onChange={(isOn) => onChange({ writeFc: isOn ? multipleWriteFc : null })}
           />
         )}
+        <SelectRow
+          label="Role"
+          hint={ROLE_OPTIONS.find(({ value }) => value === register.role)?.hint}
+          value={register.role}
+          options={ROLE_OPTIONS}
+          onChange={(role) => onChange({ role })}
+        />
       </RowGroup>
     </Section>
   );
@@ -77,27 +108,47 @@ export function AlarmSection({ register, errors, onChange }: RegisterFormProps):
   );
 }
 
-interface ReadingProps extends RegisterFormProps {
-  profileSlaveId: number;
-  valueLabelText: string;
-  valueLabelError: string | undefined;
-  onChangeValueLabelText: (text: string) => void;
+function ScaleFactorRows({ register, errors, onChange }: RegisterFormProps): ReactElement {
+  const { fc, address, scaleFactorAddress } = register;
+  // SunSpec puts a scale factor after its values.
+  const nextAddress = Math.min(address + getRegisterCount(register), MAX_ADDRESS);
+  return (
+    <>
+      <SwitchRow
+        label="Scale factor"
+        hint="Another register holds a power of ten for this value, as in SunSpec."
+        value={scaleFactorAddress !== null}
+        onChange={(isOn) => onChange({ scaleFactorAddress: isOn ? nextAddress : null })}
+      />
+      {scaleFactorAddress !== null && (
+        <AddressRow
+          label="Scale factor address"
+          fc={fc}
+          address={scaleFactorAddress}
+          error={errors.scaleFactorAddress}
+          onChange={(value) => onChange({ scaleFactorAddress: value })}
+        />
+      )}
+    </>
+  );
 }
 
 export function ReadingSection({
-  register,
-  errors,
-  onChange,
   profileSlaveId,
-  valueLabelText,
-  valueLabelError,
-  onChangeValueLabelText,
-}: ReadingProps): ReactElement {
+  ...formProps
+}: RegisterFormProps & { profileSlaveId: number }): ReactElement {
+  const { register, errors, onChange } = formProps;
   const allowsReservedIds =
     useSettings().allowReservedSlaveIds || (register.slaveId ?? 0) > MAX_SLAVE_ID;
   return (
     <Section icon="book-open-outline" title="Reading">
       <RowGroup>
+        <SelectRow
+          label="Read"
+          value={register.readMode}
+          options={READ_MODE_OPTIONS}
+          onChange={(readMode) => onChange({ readMode })}
+        />
         <OptionalNumberRow
           label="Own slave ID"
           hint="For a register of another device on the same bus."
@@ -125,16 +176,8 @@ export function ReadingSection({
             onChange={(bitCount) => onChange({ bitCount })}
           />
         )}
-        {register.dataType !== 'string' && (
-          <TextRow
-            label="Value labels"
-            placeholder={'e.g. 0 = Stopped\n1 = Running'}
-            multiline
-            value={valueLabelText}
-            error={valueLabelError}
-            onChangeText={onChangeValueLabelText}
-          />
-        )}
+        {isNumericRegister(register) && <ScaleFactorRows {...formProps} />}
+        <LabelsRow {...formProps} field="sentinelLabels" />
       </RowGroup>
     </Section>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
-import type { RegisterErrors } from '../../models/profiles/registerDraft';
+import type { LabelField, LabelTexts, RegisterErrors } from '../../models/profiles/registerDraft';
 import {
   isNumericRegister,
   REGISTER_COUNT_RANGE,
@@ -20,6 +20,8 @@ export interface RegisterFormProps {
   register: RegisterDef;
   errors: RegisterErrors;
   onChange: (changes: Partial<RegisterDef>) => void;
+  labelTexts: LabelTexts;
+  onChangeLabelText: (field: LabelField, text: string) => void;
 }
 
 const WORD_ORDER_HINTS: Record<WordOrder, string> = {
@@ -38,6 +40,7 @@ export function RegisterRows({
 }: RegisterFormProps & { defaultLabel: string }): ReactElement {
   const { fc, dataType } = register;
   const isNumeric = isNumericRegister(register);
+  const exponentTerm = register.scaleFactorAddress === null ? '' : ' × 10^scale factor';
   return (
     <>
       <Section icon="map-marker-outline" title="Register">
@@ -68,7 +71,7 @@ export function RegisterRows({
       <Section
         icon="numeric"
         title="Value"
-        description={isNumeric ? 'Shown as raw × scale + offset.' : undefined}
+        description={isNumeric ? `Shown as raw${exponentTerm} × scale + offset.` : undefined}
       >
         <RowGroup>
           <SelectRow

@@ -1,17 +1,40 @@
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { getRegisterCount, isIntegerType } from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
 import {
   createRegister,
+  hasValidWriteFc,
   isNumericRegister,
   registerSchema,
+  showsBitPattern,
   supportsBitField,
   supportsWriting,
   type RegisterDef,
+  type ValueLabels,
 } from '../schema/register';
+import { parseInteger } from '../text/numberText';
+import type { ParseResult } from '../text/parseResult';
+import { getBitCount } from '../values/bitField';
+import { parseValueLabels } from './valueLabelText';
 
 export type RegisterErrors = Partial<Record<keyof RegisterDef, string>>;
+
+const LABEL_FIELDS = ['valueLabels', 'bitLabels', 'sentinelLabels'] as const;
+export type LabelField = (typeof LABEL_FIELDS)[number];
+
+/** The label tables that the user has edited, as typed. */
+export type LabelTexts = Partial<Record<LabelField, string>>;
+
+const NON_NUMERIC_FIELDS = {
+  scale: 1,
+  scaleFactorAddress: null,
+  offset: 0,
+  unit: '',
+  decimalCount: null,
+  alarmLow: null,
+  alarmHigh: null,
+};
 
 const DEFAULT_TEXT_REGISTER_COUNT = 8;
 
@@ -26,25 +49,41 @@ export function createNextRegister(previous: RegisterDef | undefined): RegisterD
   if (previous === undefined) {
     return createRegister({ id });
   }
-  const { fc, dataType, wordOrder, registerCount, slaveId } = previous;
+  const { fc, dataType, wordOrder, registerCount, slaveId, group } = previous;
   const length = getRegisterCount(previous);
   const address = Math.min(previous.address + length, ADDRESS_COUNT - length);
-  return createRegister({ id, fc, address, dataType, wordOrder, registerCount, slaveId });
+  return createRegister({ id, fc, address, dataType, wordOrder, registerCount, slaveId, group });
+}
+
+export function usesLabels(register: RegisterDef, field: LabelField): boolean {
+  return {
+    valueLabels: register.dataType !== 'string',
+    bitLabels: showsBitPattern(register),
+    sentinelLabels: isNumericRegister(register),
+  }[field];
 }
 
 /** Resets the fields that the draft's table and type do not use, so that a hidden field has no effect. */
-export function normalizeRegister(draft: RegisterDef): RegisterDef {
+function normalizeRegister(draft: RegisterDef): RegisterDef {
   const register = { ...draft, dataType: isBitFunctionCode(draft.fc) ? 'bool' : draft.dataType };
   register.registerCount =
     register.dataType === 'string' ? (draft.registerCount ?? DEFAULT_TEXT_REGISTER_COUNT) : null;
   if (!isNumericRegister(register)) {
-    Object.assign(register, { scale: 1, offset: 0, unit: '', alarmLow: null, alarmHigh: null });
+    Object.assign(register, NON_NUMERIC_FIELDS);
+  }
+  if (!isIntegerType(register.dataType)) {
+    register.displayFormat = 'decimal';
+  }
+  if (showsBitPattern(register)) {
+    register.decimalCount = null;
+  }
+  for (const field of LABEL_FIELDS) {
+    register[field] = usesLabels(register, field) ? draft[field] : {};
   }
   register.bitOffset = supportsBitField(register) ? draft.bitOffset : null;
   register.bitCount = register.bitOffset === null ? null : (draft.bitCount ?? 1);
   register.isWritable &&= supportsWriting(register);
-  register.writeFc =
-    register.isWritable && draft.writeFc === getMultipleWriteFc(draft) ? draft.writeFc : null;
+  register.writeFc = register.isWritable && hasValidWriteFc(register) ? draft.writeFc : null;
   if (!register.isWritable || !isNumericRegister(register)) {
     Object.assign(register, { minValue: null, maxValue: null });
   }
@@ -54,4 +93,37 @@ export function normalizeRegister(draft: RegisterDef): RegisterDef {
 export function findRegisterErrors(register: RegisterDef): RegisterErrors {
   const issues = registerSchema.safeParse(register).error?.issues ?? [];
   return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+}
+
+function parseBitLabels(text: string, register: RegisterDef): ParseResult<ValueLabels> {
+  const labels = parseValueLabels(text);
+  const max = getBitCount(register) - 1;
+  const invalidIndex = Object.keys(labels.value ?? {}).find(
+    (index) => parseInteger(index, { min: 0, max }).error !== undefined,
+  );
+  return invalidIndex === undefined
+    ? labels
+    : { error: `There is no bit ${invalidIndex}. Number the bits from 0 to ${max}` };
+}
+
+/** Returns the register that the editor's fields describe, and the error of each invalid field. */
+export function resolveDraft(
+  draft: RegisterDef,
+  labelTexts: LabelTexts = {},
+): { register: RegisterDef; errors: RegisterErrors } {
+  const register = normalizeRegister(draft);
+  const errors = findRegisterErrors(register);
+  for (const field of LABEL_FIELDS) {
+    const text = labelTexts[field];
+    if (text !== undefined && usesLabels(register, field)) {
+      const labels =
+        field === 'bitLabels' ? parseBitLabels(text, register) : parseValueLabels(text);
+      if (labels.error === undefined) {
+        register[field] = labels.value;
+      } else {
+        errors[field] = labels.error;
+      }
+    }
+  }
+  return { register, errors };
 }

@@ -27,7 +27,7 @@ export const BIT_OFFSET_RANGE: Range = { min: 0, max: 63 };
 export const BIT_COUNT_RANGE: Range = { min: 1, max: 64 };
 export const DECIMAL_COUNT_RANGE: Range = { min: 0, max: 10 };
 
-export const DISPLAY_FORMATS = ['decimal', 'hex', 'bits'] as const;
+const DISPLAY_FORMATS = ['decimal', 'hex', 'bits'] as const;
 /** once is for identity and settings, and never for write-only registers. */
 export const READ_MODES = ['cycle', 'once', 'never'] as const;
 export const REGISTER_ROLES = ['slaveId', 'baudRate', 'parity', 'serialNumber', 'command'] as const;
@@ -117,7 +117,7 @@ function hasValidBitField(register: RegisterDef): boolean {
   return supportsBitField(register) && bitOffset + bitCount <= 16 * getRegisterCount(register);
 }
 
-function hasValidWriteFc(register: RegisterDef): boolean {
+export function hasValidWriteFc(register: RegisterDef): boolean {
   const { fc, writeFc } = register;
   if (writeFc === null) {
     return true;
