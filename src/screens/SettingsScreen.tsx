@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactElement {
             />
             <SwitchRow
               label="Keep screen awake"
-              hint="Polling pauses when the screen turns off."
+              hint="It always stays on while you poll, scan, listen or repeat."
               value={settings.keepAwake}
               onChange={(keepAwake) => updateSettings({ keepAwake })}
             />

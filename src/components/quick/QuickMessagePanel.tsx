@@ -53,7 +53,6 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
           </View>
         </View>
       </TouchableRipple>
-      {/* Edit replaces Stop, so that a double tap on Stop cannot send the message again. */}
       {run?.isRunning ? (
         <AppIconButton
           icon="stop"
