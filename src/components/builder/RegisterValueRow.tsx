@@ -68,4 +68,4 @@ export function RegisterValueRow({
   );
 }
 
-const styles = StyleSheet.create({ input: { flexShrink: 1, textAlign: 'center' } });
+const styles = StyleSheet.create({ input: { flexShrink: 1 } });

@@ -73,6 +73,8 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
     }
   }
 
+  // The words of the write itself replace the preview, as the device may have changed since.
+  const samples = write && isSentWrite(write) ? write : previewSamples;
   const writeAction = {
     label: 'Write',
     disabled: newSample === null || disabledReason !== null,
@@ -84,6 +86,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       dismissLabel={isEditing ? 'Cancel' : 'Close'}
       actions={isEditing ? [writeAction] : []}
       onDismiss={onDismiss}
+      summary={<WriteSummary profile={profile} register={target} samples={samples} />}
     >
       {isEditing && bits.length > 0 && (
         <Select
@@ -117,11 +120,6 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       )}
       {!isEditing && write === null && <Banner severity="info" title="Writing…" />}
       {write && <Banner {...describeWrite(write)} />}
-      <WriteSummary
-        profile={profile}
-        register={target}
-        samples={write && isSentWrite(write) ? write : previewSamples}
-      />
     </AppDialog>
   );
 }
