@@ -1,5 +1,5 @@
 /** The part of React Navigation's state that is needed to open the same screens again. */
-export interface RouteTree {
+interface RouteTree {
   index?: number;
   routes: { key?: string; name: string; params?: object; state?: RouteTree }[];
 }
