@@ -40,7 +40,10 @@ export function RegisterRows({
 }: RegisterFormProps & { defaultLabel: string }): ReactElement {
   const { fc, dataType } = register;
   const isNumeric = isNumericRegister(register);
-  const exponentTerm = register.scaleFactorAddress === null ? '' : ' × 10^scale factor';
+  const formula =
+    register.scaleFactorAddress === null
+      ? 'raw × scale + offset'
+      : 'raw × 10ⁿ × scale + offset, where n is the scale factor';
   return (
     <>
       <Section icon="map-marker-outline" title="Register">
@@ -71,7 +74,7 @@ export function RegisterRows({
       <Section
         icon="numeric"
         title="Value"
-        description={isNumeric ? `Shown as raw${exponentTerm} × scale + offset.` : undefined}
+        description={isNumeric ? `Shown as ${formula}.` : undefined}
       >
         <RowGroup>
           <SelectRow

@@ -1,3 +1,4 @@
+import { CODECS } from '../../modbus/values/codecs';
 import {
   getRegisterCount,
   isIntegerType,
@@ -14,6 +15,8 @@ import type { ScannedRegister } from './registerScan';
 const SEARCH_SCALES = [1, 0.1, 0.01, 0.001];
 
 export type MatchFormat = Pick<RegisterDef, 'dataType' | 'wordOrder' | 'scale'>;
+
+type SearchFormat = Omit<MatchFormat, 'scale'>;
 
 /** A reading of the registers at one address that gives the searched value. */
 export interface ValueMatch {
@@ -74,11 +77,30 @@ function hasRedundantWord(words: number[], wordOrder: WordOrder): boolean {
   return words.length > 1 && (highWord === 0 || (highWord === 0xffff && nextWord >= 0x8000));
 }
 
-function findMatch(availableWords: number[], { value, tolerance }: SearchValue): ValueMatch | null {
-  for (const { dataType, wordOrder } of SEARCH_FORMATS) {
+/** False if format cannot give a match for the searched value, whatever the words are. */
+function canMatch({ dataType }: SearchFormat, { value, tolerance }: SearchValue): boolean {
+  // Half of all float32 bit patterns round to 0, and 0x8000 is 0 in sign-magnitude.
+  if (value === 0) {
+    return dataType === 'int16';
+  }
+  const codec = CODECS[dataType];
+  if (codec.kind !== 'integer') {
+    return true;
+  }
+  const { min, max } = codec.limits;
+  const extremeRawValue = (value + Math.sign(value) * tolerance) / Math.min(...SEARCH_SCALES);
+  const rawValue = Math.min(Math.max(Math.round(extremeRawValue), Number(min)), Number(max));
+  return !hasRedundantWord(codec.encode(rawValue), 'AB_CD');
+}
+
+function findMatch(
+  availableWords: number[],
+  formats: SearchFormat[],
+  { value, tolerance }: SearchValue,
+): ValueMatch | null {
+  for (const { dataType, wordOrder } of formats) {
     const wordCount = getRegisterCount({ dataType });
-    // Half of all float32 bit patterns round to 0, and 0x8000 is 0 in sign-magnitude.
-    if (wordCount > availableWords.length || (value === 0 && dataType !== 'int16')) {
+    if (wordCount > availableWords.length) {
       continue;
     }
     const words = availableWords.slice(0, wordCount);
@@ -98,13 +120,14 @@ export function findValueMatches(
   registers: readonly ScannedRegister[],
   searchValue: SearchValue,
 ): Map<number, ValueMatch> {
+  const formats = SEARCH_FORMATS.filter((format) => canMatch(format, searchValue));
   const matches = new Map<number, ValueMatch>();
   registers.forEach(({ address }, index) => {
     const consecutiveWords = registers
       .slice(index, index + MAX_WORD_COUNT)
       .filter((register, offset) => register.address === address + offset)
       .map(({ value }) => value);
-    const match = findMatch(consecutiveWords, searchValue);
+    const match = findMatch(consecutiveWords, formats, searchValue);
     if (match !== null) {
       matches.set(address, match);
     }
