@@ -20,6 +20,8 @@ export function filterBrowserClicks(filter: DoubleTapFilter): void {
   }
 
   window.addEventListener('click', handleClick, { capture: true });
+  // A double click would select a word, which cancels the second press of a switch.
+  document.body.style.userSelect = 'none';
 }
 
 /** Lets Escape close a menu as Android's Back does. In a browser, BackHandler only logs an error. */

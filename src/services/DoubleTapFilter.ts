@@ -40,7 +40,8 @@ export class DoubleTapFilter {
 
   /**
    * A control that is harmless to press twice, such as a switch, calls this from its onPress. The
-   * second tap is then accepted if it lands on the same view.
+   * second tap is then accepted if it lands on the same view, so the control's children must not
+   * be touch targets of their own.
    */
   allowSecondTap(): void {
     this.repeatableTarget = this.lastTouch?.target;

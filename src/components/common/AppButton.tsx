@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minWidth: layout.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    pointerEvents: 'box-only',
   },
   filled: { borderRadius: layout.cardRadius, paddingHorizontal: 16 },
   pill: { borderRadius: 35, paddingHorizontal: 24 },

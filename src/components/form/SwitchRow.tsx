@@ -43,7 +43,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
           ) : null}
           <FieldError error={error} />
         </View>
-        <View aria-hidden style={styles.indicator}>
+        <View aria-hidden>
           <Switch value={value} disabled={disabled} />
         </View>
       </View>
@@ -52,7 +52,6 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: layout.rowHeight, paddingVertical: 10 },
+  row: { minHeight: layout.rowHeight, paddingVertical: 10, pointerEvents: 'none' },
   text: { flex: 1, gap: 2 },
-  indicator: { pointerEvents: 'none' },
 });

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: layout.controlRadius,
     borderWidth: 1,
     borderColor: colors.outline,
+    pointerEvents: 'box-only',
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
   label: { textAlign: 'center' },
