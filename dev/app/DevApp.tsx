@@ -15,7 +15,11 @@ import { SimulatorPanel } from './SimulatorPanel';
 
 const platform = createDevPlatform();
 const services = createServices(platform);
-const panelSections = createPanelSections(platform, platform.lifecycle);
+const panelSections = createPanelSections(
+  platform,
+  platform.lifecycle,
+  services.savedData.profiles,
+);
 if (Platform.OS === 'web') {
   filterBrowserClicks(services.doubleTapFilter);
   mapEscapeToBack();

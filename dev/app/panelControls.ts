@@ -1,7 +1,17 @@
+import type { Profile } from '../../src/models/schema/profile';
+import { upsertById } from '../../src/reducers/upsertById';
+import type { Store } from '../../src/services/Store';
 import type { FakeTransports } from '../fakes/createFakeTransports';
 import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { createBatteryProfile } from '../samples/batteryProfile';
+import { createDriveProfile } from '../samples/driveProfile';
+import { createSensorBusProfile } from '../samples/sensorBusProfile';
+import { createBattery } from '../simulator/devices/battery';
+import { createSensorBus } from '../simulator/devices/sensor';
 import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
 import type { FaultInjector } from '../simulator/FaultInjector';
+import type { SimulatedBus } from '../simulator/SimulatedBus';
+import type { SimulatedSlave } from '../simulator/SimulatedSlave';
 
 const SLAVE_DEVICE_FAILURE = 0x04;
 /** Longer than the app's default response timeout. */
@@ -22,6 +32,7 @@ export interface PanelSection {
 export function createPanelSections(
   transports: FakeTransports,
   lifecycle: FakeAppLifecycle,
+  profiles: Store<Profile[]>,
 ): PanelSection[] {
   const backgroundSwitch = createSwitch(
     'App in background',
@@ -33,6 +44,7 @@ export function createPanelSections(
     { title: 'Next response', controls: createFaultControls(transports) },
     { title: 'Bus', controls: createBusControls(transports) },
     { title: 'Bluetooth', controls: createBluetoothControls(transports) },
+    { title: 'Add a profile', controls: createProfileControls(profiles) },
     { title: 'Phone', controls: [backgroundSwitch] },
   ];
 }
@@ -65,6 +77,7 @@ function createFaultControls({ serialPort, simulator }: FakeTransports): PanelCo
 
 function createBusControls({ simulator }: FakeTransports): PanelControl[] {
   const { buses, slaves, secondMaster } = simulator;
+  const busSensors = createSensorBus();
   const faultInjectors = Object.values(buses).map((bus) => bus.faults);
   return [
     createFlagSwitch('All slaves silent', faultInjectors, 'isSilent'),
@@ -72,6 +85,13 @@ function createBusControls({ simulator }: FakeTransports): PanelControl[] {
     createFlagSwitch('Relay board silent', [slaves.relayBoard], 'isSilent'),
     createFlagSwitch('Drive silent', [slaves.drive], 'isSilent'),
     createFlagSwitch('Meter silent', [slaves.meter], 'isSilent'),
+    createSlavesSwitch('BMS on FTDI', buses.ftdi, [createBattery()]),
+    createSlavesSwitch('12 sensors on FTDI', buses.ftdi, busSensors),
+    createFlagSwitch(
+      'Sensor 7 of 12 silent',
+      busSensors.filter(({ id }) => id === 7),
+      'isSilent',
+    ),
     createFlagSwitch('Adapter echo', faultInjectors, 'hasEcho'),
     createSwitch(
       'Second master on FTDI',
@@ -94,12 +114,38 @@ function createBluetoothControls({ bleSerial, simulator }: FakeTransports): Pane
   ];
 }
 
+function createProfileControls(profiles: Store<Profile[]>): PanelControl[] {
+  const saveProfile = (profile: Profile): void =>
+    profiles.setState(upsertById(profiles.getState(), profile));
+  return [
+    { label: 'Whole drive map', onPress: () => saveProfile(createDriveProfile()) },
+    { label: 'All 12 sensors', onPress: () => saveProfile(createSensorBusProfile()) },
+    { label: 'BMS cells', onPress: () => saveProfile(createBatteryProfile()) },
+  ];
+}
+
 function createSwitch(
   label: string,
   isOn: () => boolean,
   setOn: (isOn: boolean) => void,
 ): PanelControl {
   return { label, isOn, onPress: () => setOn(!isOn()) };
+}
+
+function createSlavesSwitch(
+  label: string,
+  bus: SimulatedBus,
+  slaves: SimulatedSlave[],
+): PanelControl {
+  return createSwitch(
+    label,
+    () => bus.slaves.includes(slaves[0]),
+    (isOn) => {
+      bus.slaves = isOn
+        ? [...bus.slaves, ...slaves]
+        : bus.slaves.filter((slave) => !slaves.includes(slave));
+    },
+  );
 }
 
 function createFlagSwitch<Flag extends string>(

@@ -9,6 +9,8 @@ interface AddressRange {
 
 /** One of a slave's four tables. A value is an unsigned 16-bit word, or 0 or 1 in a bit table. */
 export class DataTable {
+  /** The distance between the addresses of two consecutive values of a read; 2 if addresses count bytes. */
+  addressStep = 1;
   /** Newest first, so that a later definition overrides an earlier one. */
   private readonly ranges: AddressRange[] = [];
   private readonly storedValues = new Map<number, number>();
@@ -39,7 +41,7 @@ export class DataTable {
   /** Returns null if any address is unmapped. */
   getValues(address: number, count: number, timeMs = 0): number[] | null {
     const values = Array.from({ length: count }, (_, index) =>
-      this.getValue(address + index, timeMs),
+      this.getValue(address + index * this.addressStep, timeMs),
     );
     return values.every((value) => value !== undefined) ? values : null;
   }

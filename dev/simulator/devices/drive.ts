@@ -1,10 +1,11 @@
 import { packWords, unpackWords } from '../../../src/modbus/pdu/packing';
 import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
+import { DRIVE_PARAMETERS } from './driveParameters';
 import { computeWave, encodeFloat32 } from './signals';
 
 const RUN_COIL = 0;
-const ADDRESS = {
+export const DRIVE_ADDRESS = {
   setpoint: 0,
   rampTime: 2,
   statusWord: 3,
@@ -37,25 +38,29 @@ export function createDrive(id: number): SimulatedSlave {
   });
   const registers = drive.holdingRegisters;
   const isRunning = (): boolean => drive.coils.getValue(RUN_COIL) === 1;
-  const getSetpoint = (): number => decodeFloat32(registers.getValues(ADDRESS.setpoint, 2) ?? []);
+  const getSetpoint = (): number =>
+    decodeFloat32(registers.getValues(DRIVE_ADDRESS.setpoint, 2) ?? []);
 
+  DRIVE_PARAMETERS.forEach(({ address, initialWord }) =>
+    registers.addWritable(address, [initialWord]),
+  );
   drive.coils.addWritable(RUN_COIL, [1]);
-  registers.addWritable(ADDRESS.setpoint, encodeFloat32(42.5));
-  registers.addWritable(ADDRESS.rampTime, [50]);
-  registers.addReadOnly(ADDRESS.statusWord, () => [
+  registers.addWritable(DRIVE_ADDRESS.setpoint, encodeFloat32(42.5));
+  registers.addWritable(DRIVE_ADDRESS.rampTime, [50]);
+  registers.addReadOnly(DRIVE_ADDRESS.statusWord, () => [
     STATUS.ready | STATUS.remoteControl | (isRunning() ? STATUS.running : 0),
   ]);
-  registers.addReadOnly(ADDRESS.state, () => [isRunning() ? STATE.running : STATE.stopped]);
-  registers.addReadOnly(ADDRESS.motorCurrent, (timeMs) => [
+  registers.addReadOnly(DRIVE_ADDRESS.state, () => [isRunning() ? STATE.running : STATE.stopped]);
+  registers.addReadOnly(DRIVE_ADDRESS.motorCurrent, (timeMs) => [
     isRunning() ? computeWave(timeMs, 184, 12, 20_000) : 0,
   ]);
-  registers.addReadOnly(ADDRESS.outputFrequency, (timeMs) =>
+  registers.addReadOnly(DRIVE_ADDRESS.outputFrequency, (timeMs) =>
     encodeFloat32(isRunning() ? getSetpoint() * computeWave(timeMs, 1, 0.002, 8000) : 0),
   );
-  registers.addReadOnly(ADDRESS.pulseCount, (timeMs) =>
+  registers.addReadOnly(DRIVE_ADDRESS.pulseCount, (timeMs) =>
     encodeUint64(INITIAL_PULSE_COUNT + BigInt(Math.floor(timeMs / 100))),
   );
-  registers.addReadOnly(ADDRESS.serialNumber, () =>
+  registers.addReadOnly(DRIVE_ADDRESS.serialNumber, () =>
     unpackWords(new TextEncoder().encode('VFD-204817\0\0'), 0, 6),
   );
   return drive;

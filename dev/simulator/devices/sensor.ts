@@ -1,6 +1,8 @@
-import type { SerialConfig } from '../../../src/models/schema/serialConfig';
+import { DEFAULT_SERIAL_CONFIG, type SerialConfig } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
 import { computeWave } from './signals';
+
+export const SENSOR_BUS_SLAVE_IDS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** Temperature in 0.1 °C and relative humidity in 0.1 %. */
 function getMeasurements(timeMs: number): number[] {
@@ -19,4 +21,16 @@ export function createSensor(id: number, serialConfig: SerialConfig | null): Sim
   // Slave ID, baud rate and two offsets. They are stored and have no effect.
   sensor.holdingRegisters.addWritable(0x0101, [id, serialConfig?.baudRate ?? 9600, 0, 0]);
   return sensor;
+}
+
+/** Returns a sensor at 9600 8N1 for each of SENSOR_BUS_SLAVE_IDS, each with measurements of its own. */
+export function createSensorBus(): SimulatedSlave[] {
+  return SENSOR_BUS_SLAVE_IDS.map((id) => {
+    const sensor = createSensor(id, DEFAULT_SERIAL_CONFIG);
+    sensor.holdingRegisters.addReadOnly(0, (timeMs) => {
+      const [temperature, humidity] = getMeasurements(timeMs + 7000 * id);
+      return [temperature - 6 * id, humidity + 11 * id];
+    });
+    return sensor;
+  });
 }
