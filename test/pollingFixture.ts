@@ -1,9 +1,8 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
+import { createPollingServices, getLatestReadings } from '../dev/headless/pollCycles';
 import { createSimpleSlave } from '../dev/simulator/simpleSlave';
-import type { RegisterReading } from '../src/models/monitor/reading';
 import { createProfile, type Profile } from '../src/models/schema/profile';
 import { createRegister, type RegisterDef } from '../src/models/schema/register';
-import { Poller } from '../src/services/monitor/Poller';
 
 /** A number stands for a uint16 holding register at that address. */
 type RegisterFields = number | Partial<RegisterDef>;
@@ -24,38 +23,59 @@ export function buildProfile(registers: RegisterFields[], fields: Partial<Profil
   });
 }
 
+/** Advances the clock to the end of the feed's next cycle. */
+export async function runUntilCycleEnd({ platform, readingFeed }) {
+  let unsubscribe;
+  await platform.fakeClock.runUntilSettled(
+    new Promise((resolve) => (unsubscribe = readingFeed.on('cycle', resolve))),
+  );
+  unsubscribe();
+}
+
+export function createSequence(length: number, step = 1) {
+  return Array.from({ length }, (_, index) => index * step);
+}
+
 /** Starts a Poller on the simulated bus. */
 export async function startPolling(
   registers: RegisterFields[],
   slaves = [createSimpleSlave(1)],
   profileFields: Partial<Profile> = {},
 ) {
-  const services = await connectFakeBus({ slaves });
-  const { bus, fakeClock } = services.platform;
   const profile = buildProfile(registers, profileFields);
-  const poller = new Poller(services);
-  let requestCountAtCycleEnd = 0;
-  poller.on('cycle', () => (requestCountAtCycleEnd = bus.getRequests().length));
+  const services = createPollingServices(await connectFakeBus({ slaves }), profile);
+  const { platform, poller, readingFeed, requestQueue } = services;
+  /** The ended requests as "slaveId:address+quantity", without the queue's own repeats and checks. */
+  const requests: string[] = [];
+  let cycleStartIndex = 0;
+  let lastCycle;
+  requestQueue.on('result', ({ slaveId, address, quantity }) =>
+    requests.push(`${slaveId}:${address}+${quantity}`),
+  );
+  readingFeed.on('cycle', () => {
+    const readings = getLatestReadings(readingFeed);
+    const statuses = readings.map(({ status }) => status);
+    lastCycle = { readings, statuses, requests: requests.slice(cycleStartIndex) };
+    cycleStartIndex = requests.length;
+  });
 
-  /** Returns the last cycle's readings, their statuses, and its requests as "slaveId:address+quantity". */
+  /** Returns the last cycle's requests, and the latest readings and their statuses at its end. */
   async function runCycles(count = 1) {
-    let readings: RegisterReading[] = [];
-    let firstRequestIndex = 0;
     for (let cycle = 0; cycle < count; cycle++) {
-      firstRequestIndex = requestCountAtCycleEnd;
-      readings = await fakeClock.runUntilSettled(
-        new Promise<RegisterReading[]>((resolve) => poller.on('cycle', resolve)),
-      );
+      await runUntilCycleEnd(services);
     }
-    const requests = bus
-      .getRequests()
-      .slice(firstRequestIndex, requestCountAtCycleEnd)
-      .map(({ bytes }) => `${bytes[0]}:${bytes[2] * 256 + bytes[3]}+${bytes[4] * 256 + bytes[5]}`);
-    return { readings, statuses: readings.map(({ status }) => status), requests };
+    return lastCycle;
   }
 
-  poller.start(profile);
-  return { ...services, bus, fakeClock, poller, profile, runCycles };
+  poller.start(profile.id);
+  return {
+    ...services,
+    bus: platform.bus,
+    fakeClock: platform.fakeClock,
+    profile,
+    requests,
+    runCycles,
+  };
 }
 
 /** The temperature and humidity of the simulated sensor. */

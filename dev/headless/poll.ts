@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { profileSchema, type Profile } from '../../src/models/schema/profile';
-import { Poller } from '../../src/services/monitor/Poller';
 import {
   describeInputError,
   parseIntegerOption,
@@ -26,9 +25,7 @@ export async function runPollCommand(args: string[]): Promise<void> {
   const profile = await readProfile(values.profile);
   const bus = await openBus(portPath, baudRate);
   try {
-    const poller = new Poller(bus);
-    poller.on('cycle', (readings) => printJsonLine({ readings }));
-    await pollCycles(poller, profile, cycleCount);
+    await pollCycles(bus, profile, cycleCount, (readings) => printJsonLine({ readings }));
   } finally {
     await bus.connection.disconnect();
   }

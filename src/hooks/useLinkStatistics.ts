@@ -4,8 +4,8 @@ import { useStore } from './useStore';
 
 /** The statistics are empty unless this profile was the last one to be polled. */
 export function useLinkStatistics(profileId: string): LinkStatistics {
-  const { poller } = useServices();
-  const { profile } = useStore(poller);
-  const statistics = useStore(poller.statistics);
-  return profile?.id === profileId ? statistics : EMPTY_LINK_STATISTICS;
+  const { readingFeed } = useServices();
+  const feedProfileId = useStore(readingFeed).profileId;
+  const statistics = useStore(readingFeed.statistics);
+  return feedProfileId === profileId ? statistics : EMPTY_LINK_STATISTICS;
 }

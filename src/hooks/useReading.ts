@@ -1,19 +1,19 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { EMPTY_READING_ENTRY, type ReadingEntry } from '../models/monitor/liveness';
 import type { Profile } from '../models/schema/profile';
-import { EMPTY_READING_ENTRY, type ReadingEntry } from '../services/monitor/ReadingStore';
 
-/** Re-renders only for this register. profile must come from useMonitoredProfile. */
+/** Re-renders only for this register. The entry is empty unless profile is the saved version. */
 export function useReading(profile: Profile, registerId: string): ReadingEntry {
-  const { poller } = useServices();
+  const { readingFeed } = useServices();
   const subscribe = useCallback(
-    (listener: () => void) => poller.readings.subscribe(registerId, listener),
-    [poller, registerId],
+    (listener: () => void) => readingFeed.readings.subscribe(registerId, listener),
+    [readingFeed, registerId],
   );
   return useSyncExternalStore(subscribe, () =>
-    poller.getState().profile === profile
-      ? poller.readings.getEntry(registerId)
+    readingFeed.getProfile() === profile
+      ? readingFeed.readings.getEntry(registerId)
       : EMPTY_READING_ENTRY,
   );
 }

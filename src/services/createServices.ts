@@ -13,6 +13,7 @@ import { AlarmTracker } from './monitor/AlarmTracker';
 import { Poller } from './monitor/Poller';
 import { RegisterWriter } from './monitor/RegisterWriter';
 import { QuickMessageRunner } from './quick/QuickMessageRunner';
+import { ReadingFeed } from './readings/ReadingFeed';
 import { Recorder } from './recording/Recorder';
 import { RecordingStorage } from './recording/RecordingStorage';
 import { RetainedScreens } from './RetainedScreens';
@@ -29,6 +30,7 @@ export interface Services extends CoreServices {
   quickMessageRunner: QuickMessageRunner;
   deviceScanner: DeviceScanner;
   sniffer: Sniffer;
+  readingFeed: ReadingFeed;
   poller: Poller;
   registerWriter: RegisterWriter;
   readingHistory: ReadingHistory;
@@ -51,7 +53,7 @@ function applySettings(services: Services): void {
 function registerKeepAwakeConditions(services: Services): void {
   const { display } = services.platform;
   keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
-  keepAwakeWhile(display, services.poller, ({ status }) => status !== 'stopped');
+  keepAwakeWhile(display, services.readingFeed, ({ status }) => status !== 'stopped');
   keepAwakeWhile(display, services.sniffer, ({ status }) => status !== 'stopped');
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
@@ -61,7 +63,7 @@ export function createServices(platform: Platform): Services {
   const savedData = createSavedDataStores();
   const bus = createBusServices(platform);
   const core = { ...bus, platform, trafficLog: new TrafficLog(bus) };
-  const poller = new Poller(core);
+  const readingFeed = new ReadingFeed({ ...bus, savedData });
   const recordingStorage = new RecordingStorage(platform);
   const services = {
     ...core,
@@ -72,18 +74,18 @@ export function createServices(platform: Platform): Services {
     quickMessageRunner: new QuickMessageRunner(core),
     deviceScanner: new DeviceScanner(core),
     sniffer: new Sniffer(core),
-    poller,
-    registerWriter: new RegisterWriter(core, poller),
-    readingHistory: new ReadingHistory(poller),
-    alarmTracker: new AlarmTracker(core, poller),
+    readingFeed,
+    poller: new Poller({ ...bus, savedData }, readingFeed),
+    registerWriter: new RegisterWriter(core, readingFeed),
+    readingHistory: new ReadingHistory(readingFeed),
+    alarmTracker: new AlarmTracker(core, readingFeed),
     recordingStorage,
-    recorder: new Recorder(core, poller, recordingStorage),
+    recorder: new Recorder(core, readingFeed, recordingStorage),
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(),
     retainedScreens: new RetainedScreens(),
   };
   registerKeepAwakeConditions(services);
   savedData.settings.subscribe(() => applySettings(services));
-  savedData.profiles.subscribe(() => poller.syncProfiles(savedData.profiles.getState()));
   return services;
 }

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBatteryProfile } from '../../dev/samples/batteryProfile';
+import { createBattery } from '../../dev/simulator/devices/battery';
 import { formatTime } from '../../src/models/text/timeText';
 import * as trendChart from '../../src/models/trend/trendChart';
 import * as registerDisplay from '../../src/models/values/registerDisplay';
@@ -96,13 +98,23 @@ it('offers to read across gaps when a cycle overruns the interval', async () => 
   expect(screen.queryByText('Read across gaps')).toBeNull();
 });
 
+it('says that a slave is no longer read across gaps', async () => {
+  const { bus } = await openMonitor(createBatteryProfile());
+  bus.slaves.push(createBattery());
+
+  await pressControl('Start');
+  await advanceTime(2000);
+
+  expect(screen.getByText('Not reading across gaps on slave 20')).toBeVisible();
+});
+
 it('shows response times and failures by cause on request', async () => {
   await startMonitor(buildProfile([0, { slaveId: 9 }], { timeoutMs: 100 }));
 
   await pressControl('Link statistics');
 
   expect(screen.getByLabelText('Average: 26 ms')).toBeOnTheScreen();
-  expect(screen.getByText('1 × No response')).toBeOnTheScreen();
+  expect(screen.getByText('2 × No response')).toBeOnTheScreen();
 });
 
 it('re-renders only the card and the sparkline of a new reading, at 500 registers', async () => {

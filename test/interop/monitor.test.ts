@@ -1,6 +1,5 @@
-import { pollCycles } from '../../dev/headless/pollCycles';
+import { createPollingServices, pollCycles } from '../../dev/headless/pollCycles';
 import { describeWrite } from '../../src/models/monitor/describeWrite';
-import { Poller } from '../../src/services/monitor/Poller';
 import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
 import { buildProfile } from '../pollingFixture';
 import { runCleanupSteps } from './cleanup';
@@ -21,13 +20,13 @@ it('polls int16, and float32 in both word orders', async () => {
     { address: 4, dataType: 'float32', wordOrder: 'CD_AB' },
   ]);
 
-  const readings = await pollCycles(new Poller(bus), profile, 1);
+  const readings = await pollCycles(bus, profile, 1);
 
   expect(readings.map(({ value }) => value)).toEqual([25.3, -12.5, 230.1, -49.98]);
 });
 
 it('fails only the unmapped address of a merged read', async () => {
-  const readings = await pollCycles(new Poller(bus), buildProfile([198, 199, 200]), 1);
+  const readings = await pollCycles(bus, buildProfile([198, 199, 200]), 1);
 
   expect(readings.map(({ status }) => status)).toEqual(['ok', 'ok', 'exception']);
 });
@@ -37,7 +36,7 @@ it('writes a scaled value and reads it back', async () => {
     { address: 50, dataType: 'int16', scale: 0.1, unit: '°C', isWritable: true },
   ]);
   const [register] = profile.registers;
-  const writer = new RegisterWriter(bus, new Poller(bus));
+  const writer = new RegisterWriter(bus, createPollingServices(bus, profile).readingFeed);
 
   const write = await writer.writeRegister(profile, register, '-21.5');
 

@@ -9,25 +9,25 @@ const READ_FRAME = [0x01, 0x03, 0x00, 0x00, 0x00, 0x01, 0x84, 0x0a];
 async function startPolling() {
   const context = await createStressContext();
   context.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
-  context.poller.start(PROFILE);
+  context.poller.start(PROFILE.id);
   await context.fakeClock.advanceTime(1000);
   return context;
 }
 
 describe('after a change of adapter', () => {
   it('no card shows a value of the previous bus', async () => {
-    const { connectOtherAdapter, poller } = await startPolling();
+    const { connectOtherAdapter, readingFeed } = await startPolling();
 
     await connectOtherAdapter();
 
-    expect(poller.readings.getEntry('r0').reading).toBeNull();
+    expect(readingFeed.readings.getEntry('r0').reading).toBeNull();
   });
 
   it('a trend does not continue that of the previous bus', async () => {
     const { connectOtherAdapter, poller, readingHistory } = await startPolling();
 
     await connectOtherAdapter();
-    poller.start(PROFILE);
+    poller.start(PROFILE.id);
 
     const { series } = readingHistory.getTrend(PROFILE.id, PROFILE.registers, TREND_WINDOWS[0]);
     expect(series[0].buckets).toEqual([]);
@@ -72,13 +72,16 @@ describe('after a change of adapter', () => {
 });
 
 it('keeps the last values after a replug of the same adapter', async () => {
-  const { connection, poller, serialPort } = await startPolling();
+  const { connection, readingFeed, serialPort } = await startPolling();
 
   serialPort.unplugAdapter();
   serialPort.replugAdapter();
   await connection.reconnect();
 
-  expect(poller.readings.getEntry('r0')).toMatchObject({ reading: { value: 253 }, isLive: false });
+  expect(readingFeed.readings.getEntry('r0')).toMatchObject({
+    reading: { value: 253 },
+    isLive: false,
+  });
 });
 
 describe('after a change of baud rate', () => {
@@ -120,7 +123,7 @@ describe('after a change of baud rate', () => {
   it.each([0, 3, 12, 24, 70, 1500])(
     'polling recovers if it is undone %d ms later',
     async (delayMs) => {
-      const { connection, fakeClock, poller } = await startPolling();
+      const { connection, fakeClock, readingFeed } = await startPolling();
       const { config } = connection.getState();
 
       await connection.setConfig(FAST_CONFIG);
@@ -128,7 +131,7 @@ describe('after a change of baud rate', () => {
       await connection.setConfig(config);
       await fakeClock.advanceTime(3000);
 
-      expect(poller.readings.getEntry('r0')).toMatchObject({
+      expect(readingFeed.readings.getEntry('r0')).toMatchObject({
         reading: { value: 253 },
         isLive: true,
       });
@@ -137,12 +140,14 @@ describe('after a change of baud rate', () => {
 });
 
 it('does not show a read-back on a register whose address was edited during the write', async () => {
-  const { fakeClock, poller, registerWriter, requestQueue } = await startPolling();
+  const { fakeClock, readingFeed, savedData, registerWriter, requestQueue } = await startPolling();
   void requestQueue.send({ ...READ_REQUEST, slaveId: 9 });
   const write = registerWriter.writeRegister(PROFILE, PROFILE.registers[1], '1');
 
-  poller.syncProfiles([{ ...PROFILE, registers: [{ ...PROFILE.registers[1], address: 1 }] }]);
+  savedData.profiles.setState([
+    { ...PROFILE, registers: [{ ...PROFILE.registers[1], address: 1 }] },
+  ]);
   await fakeClock.runUntilSettled(write);
 
-  expect(poller.readings.getEntry('r1').reading).toMatchObject({ raw: [0] });
+  expect(readingFeed.readings.getEntry('r1').reading).toMatchObject({ raw: [0] });
 });

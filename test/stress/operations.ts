@@ -24,6 +24,7 @@ export const SEQUENCE = createMessage(
 export async function createStressContext(transport = 'usb') {
   const platform = createFakePlatform();
   const services = createServices(platform);
+  services.savedData.profiles.setState([PROFILE]);
 
   /** The product IDs are those of the CH340 and the CP2102. */
   async function connectAdapter(productId: 0x7523 | 0xea60) {
@@ -91,7 +92,7 @@ export const OPERATIONS = [
     name: 'polling with recording',
     continuesAfterBackground: true,
     start: ({ poller, recorder }) => {
-      poller.start(PROFILE);
+      poller.start(PROFILE.id);
       recorder.start('zeroBased');
     },
     stop: ({ poller }) => poller.stop(),

@@ -7,6 +7,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
+import { GapMismatchNotice } from './GapMismatchNotice';
 import { PollActions } from './PollActions';
 import { PollSummary } from './PollSummary';
 import { ProblemPanel } from './ProblemPanel';
@@ -33,6 +34,7 @@ export function MonitorView({ profile }: { profile: Profile }): ReactElement {
           {!isLandscape && <PollSummary profile={profile} />}
           <SerialConfigOffer profile={profile} />
           <ReadAcrossGapsOffer profile={profile} />
+          <GapMismatchNotice profile={profile} />
         </ReadingGrid>
       </View>
       <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
@@ -11,17 +13,17 @@ import { RecordDialog } from '../recording/RecordDialog';
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const { poller, recorder } = useServices();
-  const { status, profile: lastProfile } = useStore(poller);
+  const polledId = usePolledProfileId();
+  const polledProfile = useProfiles().find(({ id }) => id === polledId);
   const { isRecording } = useStore(recorder);
   const disabledReason = useSendDisabledReason();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const polledProfile = status === 'stopped' ? null : lastProfile;
-  const isPolled = polledProfile?.id === profile.id;
+  const isPolled = polledId === profile.id;
   const disabled = disabledReason !== null;
 
   const pollAction: AppButtonProps = isPolled
     ? { ...STOP_BUTTON, onPress: () => poller.stop() }
-    : { ...START_BUTTON, disabled, onPress: () => poller.start(profile) };
+    : { ...START_BUTTON, disabled, onPress: () => poller.start(profile.id) };
   const recordAction: AppButtonProps =
     isPolled && isRecording
       ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }

@@ -14,12 +14,12 @@ import { StatisticsDialog } from './StatisticsDialog';
 
 /** The profile's name, whether it is being polled, the alarm count and the request counters. */
 export function PollSummary({ profile }: { profile: Profile }): ReactElement {
-  const { poller, alarmTracker } = useServices();
-  const pollerState = useStore(poller);
+  const { readingFeed, alarmTracker } = useServices();
+  const feedState = useStore(readingFeed);
   const alarmCount = useStore(alarmTracker.alarmCount);
   const statistics = useLinkStatistics(profile.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const status = pollerState.profile?.id === profile.id ? pollerState.status : 'stopped';
+  const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const cycleText = statistics.cycleMs === null ? '' : ` · cycle ${statistics.cycleMs} ms`;
   return (
     <View style={styles.summary}>
@@ -29,14 +29,14 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
             {profile.name}
           </AppText>
           <View style={styles.labels}>
-            {status === 'polling' && (
+            {status === 'running' && (
               <StatusLabel icon="sync" color="success" text={`Polling${cycleText}`} />
             )}
             {status === 'paused' && (
               <StatusLabel icon="pause" color="warning" text="Paused in the background" />
             )}
             {status === 'stopped' && <StatusLabel icon="stop" text="Stopped" />}
-            {status === 'polling' && alarmCount > 0 && (
+            {status === 'running' && alarmCount > 0 && (
               <StatusLabel icon="bell-ring" color="error" text={formatCount(alarmCount, 'alarm')} />
             )}
           </View>

@@ -14,7 +14,7 @@ import { AppText } from '../common/AppText';
 
 /** What to try about the failed cards, once for each cause. A tap collapses it to one line. */
 export function ProblemPanel({ profileId }: { profileId: string }): ReactElement | null {
-  const failures = useStore(useServices().poller.readings.failures);
+  const failures = useStore(useServices().readingFeed.readings.failures);
   const isPolled = usePolledProfileId() === profileId;
   const [isExpanded, setIsExpanded] = useState(true);
   if (!isPolled || failures.length === 0) {

@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { estimateCycle } from '../../models/monitor/pollPlan';
@@ -8,10 +9,11 @@ import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { Banner } from '../common/Banner';
 
-/** Shown once a cycle has overrun the poll interval, if readAcrossGaps would save requests. */
+/** Shown while the registers do not fit the poll interval, if readAcrossGaps would save requests. */
 export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactElement | null {
-  const { poller, connection } = useServices();
-  const { statistics } = poller;
+  const { readingFeed, connection } = useServices();
+  const { statistics } = readingFeed;
+  const { interFrameMs } = useSettings();
   const saveProfile = useSaveProfile();
   const isPolled = usePolledProfileId() === profile.id;
   const hasOverrun = useSyncExternalStore(
@@ -22,9 +24,10 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   if (!isPolled || !hasOverrun || isDeclined || profile.readAcrossGaps) {
     return null;
   }
+  const timing = { ...connection.getTiming(), interFrameMs };
   const acrossGapsProfile = { ...profile, readAcrossGaps: true };
-  const currentCycle = estimateCycle(profile, connection.getTiming());
-  const acrossGapsCycle = estimateCycle(acrossGapsProfile, connection.getTiming());
+  const currentCycle = estimateCycle(profile, timing);
+  const acrossGapsCycle = estimateCycle(acrossGapsProfile, timing);
   if (acrossGapsCycle.requestCount >= currentCycle.requestCount) {
     return null;
   }

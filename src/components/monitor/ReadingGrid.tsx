@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
+import { useVisibleRegisters } from '../../hooks/useVisibleRegisters';
 import { groupRegistersBySlave, type SlaveRegisters } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
@@ -12,6 +14,8 @@ import { ReadingCard } from './ReadingCard';
 
 const MIN_CARD_WIDTH = 160;
 const CARD_GAP = 8;
+/** Rows that only fly past during a scroll are not worth a request. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 /** children are shown above the cards, and scroll with them. */
 interface Props extends PropsWithChildren {
@@ -38,6 +42,7 @@ function createRows(profile: Profile, columnCount: number): GridRow[] {
 
 /** One card for each register, grouped by slave, in as many columns as fit. */
 export function ReadingGrid({ profile, width, onWrite, children }: Props): ReactElement {
+  const { poller } = useServices();
   const { fontScale } = useWindowDimensions();
   const availableWidth = width - 2 * layout.gutter + CARD_GAP;
   const columnCount = Math.max(
@@ -45,9 +50,19 @@ export function ReadingGrid({ profile, width, onWrite, children }: Props): React
     Math.floor(availableWidth / (MIN_CARD_WIDTH * fontScale + CARD_GAP)),
   );
   const rows = useMemo(() => createRows(profile, columnCount), [profile, columnCount]);
+  const [visibleRegisters, setVisibleRegisters] = useState<RegisterDef[]>([]);
+  useVisibleRegisters(profile.id, visibleRegisters);
   return (
     <FlashList
       data={rows}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setVisibleRegisters(
+          viewableItems.flatMap(({ item }) => (item?.type === 'cards' ? item.registers : [])),
+        )
+      }
+      refreshing={false}
+      onRefresh={() => poller.refreshReadings(profile.id)}
       keyExtractor={({ type, registers }) => `${type}:${registers[0].id}`}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import type { LinkStatistics, SlaveStatistics } from '../../models/monitor/linkStatistics';
+import { describeFailureCount } from '../../models/monitor/readingProblems';
 import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 function SlaveSection({ slave }: { slave: SlaveStatistics }): ReactElement {
-  const { slaveId, responseTimes, errorCountsByCause } = slave;
+  const { slaveId, responseTimes, failureCounts } = slave;
   return (
     <View style={styles.section}>
       <AppText variant="strong" role="heading">{`Slave ${slaveId}`}</AppText>
@@ -31,8 +32,10 @@ function SlaveSection({ slave }: { slave: SlaveStatistics }): ReactElement {
           ]}
         />
       )}
-      {Object.entries(errorCountsByCause).map(([cause, count]) => (
-        <AppText key={cause} variant="hint" color="textSecondary">{`${count} × ${cause}`}</AppText>
+      {failureCounts.map(describeFailureCount).map((text) => (
+        <AppText key={text} variant="hint" color="textSecondary">
+          {text}
+        </AppText>
       ))}
     </View>
   );

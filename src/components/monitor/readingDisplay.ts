@@ -1,11 +1,11 @@
 import type { TextColor } from '../../constants/colors';
 import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/monitor/alarm';
+import type { ReadingEntry } from '../../models/monitor/liveness';
 import { getDisplayedReading, isFailedReading } from '../../models/monitor/reading';
 import { describeFailureCause, READING_STATUS_NAMES } from '../../models/monitor/readingProblems';
 import type { RegisterDef } from '../../models/schema/register';
 import { formatTime } from '../../models/text/timeText';
 import { getValueDisplay } from '../../models/values/registerDisplay';
-import type { ReadingEntry } from '../../services/monitor/ReadingStore';
 import type { IconName } from '../common/AppIcon';
 import type { StatusLabelProps } from '../common/StatusLabel';
 

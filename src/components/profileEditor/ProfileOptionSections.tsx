@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { getUsbTiming } from '../../models/connection/linkTiming';
-import { estimateCycle } from '../../models/monitor/pollPlan';
+import { estimateCycle, type PlanTiming } from '../../models/monitor/pollPlan';
 import { REQUEST_GAP_RANGE_MS, type Profile } from '../../models/schema/profile';
 import { REGISTER_COUNT_RANGE } from '../../models/schema/register';
 import type { SerialConfig } from '../../models/schema/serialConfig';
@@ -29,11 +29,8 @@ function useExpectedConfig(profile: Profile): SerialConfig {
   return transport === 'usb' ? config : (profile.serialConfig ?? defaultConfig);
 }
 
-function createCycleStat(profile: Profile, config: SerialConfig, readAcrossGaps: boolean): Stat {
-  const { requestCount, cycleMs } = estimateCycle(
-    { ...profile, readAcrossGaps },
-    getUsbTiming(config),
-  );
+function createCycleStat(profile: Profile, timing: PlanTiming, readAcrossGaps: boolean): Stat {
+  const { requestCount, cycleMs } = estimateCycle({ ...profile, readAcrossGaps }, timing);
   return {
     label: `${readAcrossGaps ? 'On' : 'Off'}: ${formatCount(requestCount, 'request')}`,
     value: `${Math.round(cycleMs)} ms`,
@@ -43,6 +40,7 @@ function createCycleStat(profile: Profile, config: SerialConfig, readAcrossGaps:
 
 export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
   const config = useExpectedConfig(profile);
+  const timing = { ...getUsbTiming(config), interFrameMs: useSettings().interFrameMs };
   const { slaveId, maxReadCount, requestGapMs, registers } = profile;
   const canEstimate =
     registers.length > 0 && ![slaveId, maxReadCount, requestGapMs].some(Number.isNaN);
@@ -75,8 +73,8 @@ export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
         <>
           <StatTiles
             stats={[
-              createCycleStat(profile, config, false),
-              createCycleStat(profile, config, true),
+              createCycleStat(profile, timing, false),
+              createCycleStat(profile, timing, true),
             ]}
           />
           <AppText

@@ -20,7 +20,7 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
   const disabledReason = useSendDisabledReason();
 
   function startRecording(): void {
-    poller.start(profile);
+    poller.start(profile.id);
     recorder.start(addressNotation);
     onDismiss();
   }

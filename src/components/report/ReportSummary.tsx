@@ -14,12 +14,13 @@ import { Section } from '../form/Section';
 /** The results that a report would have now. It updates after each cycle. */
 export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
   const services = useServices();
-  const { poller } = services;
+  const { poller, readingFeed } = services;
   const disabledReason = useSendDisabledReason();
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => poller.on('cycle', () => forceRender()), [poller]);
-  // captureReport reads the poller, so a change of its state must also render.
-  useStore(poller);
+  useEffect(() => readingFeed.on('cycle', () => forceRender()), [readingFeed]);
+  useEffect(() => readingFeed.on('expiry', forceRender), [readingFeed]);
+  // captureReport reads the feed, so a change of its state must also render.
+  useStore(readingFeed);
   const { pass, fail, unchecked } = countOutcomes(captureReport(services, profile).checks);
   return (
     <Section icon="clipboard-check-outline" title={profile.name}>
@@ -30,7 +31,7 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
           { label: OUTCOME_NAMES.unchecked, value: unchecked },
         ]}
       />
-      {poller.getPolledId() !== profile.id && (
+      {readingFeed.getActiveId() !== profile.id && (
         <Banner
           severity="warning"
           title="Polling is stopped"
@@ -39,7 +40,7 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
             {
               label: 'Start polling',
               disabled: disabledReason !== null,
-              onPress: () => poller.start(profile),
+              onPress: () => poller.start(profile.id),
             },
           ]}
         />

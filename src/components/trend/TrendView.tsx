@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTrend } from '../../hooks/useTrend';
+import { useVisibleRegisters } from '../../hooks/useVisibleRegisters';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { findSameUnitRegisters, selectDefaultWindow } from '../../models/trend/trend';
@@ -33,6 +34,7 @@ export function TrendView({ profile, register }: Props): ReactElement {
     [register, candidates, overlayIds],
   );
   const trend = useTrend(profile.id, registers, window);
+  useVisibleRegisters(profile.id, registers);
 
   const actions: ButtonAction[] = [
     { label: 'Alarm limits', icon: 'bell-outline', onPress: () => setDialog('limits') },

@@ -3,7 +3,12 @@ import * as fc from 'fast-check';
 import { planReads } from './readPlan';
 
 const COST = { requestMs: 20, addressMs: 2 };
-const LIMITS = { maxQuantity: 125, readAcrossGaps: false, refusedRanges: [] };
+const LIMITS = {
+  maxQuantity: 125,
+  readAcrossGaps: false,
+  isListed: () => false,
+  refusedRanges: [],
+};
 
 /** Ranges are written "address+quantity". */
 function planRanges(text, limits = {}) {
@@ -20,6 +25,12 @@ it.each([
   ['merges adjacent values in any order', '2+2 0+1 1+1', {}, '0+4'],
   ['merges overlapping, nested and equal values', '0+6 1+1 1+1 4+1 5+2', {}, '0+7'],
   ['reads no unlisted address by default', '0+1 2+1', {}, '0+1 2+1'],
+  [
+    'crosses only a gap that is listed',
+    '0+1 2+1 5+1',
+    { isListed: (address) => address < 4 },
+    '0+3 5+1',
+  ],
   ['crosses a gap that costs less than a request', '0+1 10+1', { readAcrossGaps: true }, '0+11'],
   ['skips a gap that costs more than a request', '0+1 12+1', { readAcrossGaps: true }, '0+1 12+1'],
   ['splits between values at maxQuantity', '0+2 2+2 4+2', { maxQuantity: 5 }, '0+4 4+2'],

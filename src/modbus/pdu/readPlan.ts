@@ -13,7 +13,9 @@ export interface PlannedRead<Value> extends AddressRange {
 export interface ReadLimits {
   /** A single value that is longer is still read whole. */
   maxQuantity: number;
+  /** If false, a read crosses a gap between two values only if all its addresses are listed. */
   readAcrossGaps: boolean;
+  isListed(address: number): boolean;
   /** No merged read contains the whole of one of these. */
   refusedRanges: readonly AddressRange[];
 }
@@ -36,6 +38,10 @@ export function containsRange(outer: AddressRange, inner: AddressRange): boolean
   return outer.address <= inner.address && getEndAddress(inner) <= getEndAddress(outer);
 }
 
+export function overlapsRange(first: AddressRange, second: AddressRange): boolean {
+  return first.address < getEndAddress(second) && second.address < getEndAddress(first);
+}
+
 /** ranges must ascend, and must not be empty. */
 export function joinRanges(ranges: readonly AddressRange[]): AddressRange {
   const { address } = ranges[0];
@@ -45,6 +51,22 @@ export function joinRanges(ranges: readonly AddressRange[]): AddressRange {
 /** Returns the number of addresses between two ascending ranges; 0 if they touch or overlap. */
 export function getGapLength(first: AddressRange, second: AddressRange): number {
   return Math.max(0, second.address - getEndAddress(first));
+}
+
+export function getRangeKey({ address, quantity }: AddressRange): string {
+  return `${address}+${quantity}`;
+}
+
+/** True if an address between two of the ascending parts is not listed. */
+export function hasUnlistedGap(parts: readonly AddressRange[], limits: ReadLimits): boolean {
+  for (let index = 1; index < parts.length; index++) {
+    for (let address = getEndAddress(parts[index - 1]); address < parts[index].address; address++) {
+      if (!limits.isListed(address)) {
+        return true;
+      }
+    }
+  }
+  return false;
 }
 
 /** Sorts values, and groups each one that lies inside another with that one. */
@@ -78,7 +100,7 @@ function getEndLimits(parts: AddressRange[], limits: ReadLimits): number[] {
       endLimit = Math.min(endLimit, getEndAddress(refusedRanges[refusedIndex]) - 1);
       refusedIndex++;
     }
-    if (!limits.readAcrossGaps && getGapLength(part, parts[index + 1] ?? part) > 0) {
+    if (!limits.readAcrossGaps && hasUnlistedGap(parts.slice(index, index + 2), limits)) {
       endLimit = Math.min(endLimit, getEndAddress(part));
     }
     endLimits[index] = Math.min(endLimit, part.address + limits.maxQuantity);

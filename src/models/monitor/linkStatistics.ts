@@ -1,8 +1,9 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import { describeFailureCause } from './readingProblems';
+import { addFailure, type FailureCount } from './readingProblems';
+import type { SlaveHealth } from './slaveHealth';
 
+/** A request is counted once, when its result is known, so sentCount is always the sum of the others. */
 export interface RequestCounts {
-  /** Includes a request that is outstanding, or was interrupted or repeated. */
   sentCount: number;
   successCount: number;
   errorCount: number;
@@ -10,16 +11,19 @@ export interface RequestCounts {
 
 export interface SlaveStatistics extends RequestCounts {
   slaveId: number;
+  health: SlaveHealth['status'];
+  /** A read across gaps gave other values than separate reads, so the slave gets no more of them. */
+  hasGapMismatch: boolean;
   /** Round-trip times of the good responses; null before the first. */
   responseTimes: { minMs: number; averageMs: number; maxMs: number } | null;
-  /** Keyed by the cause in the user's words. */
-  errorCountsByCause: Record<string, number>;
+  /** One for each cause of errorCount. */
+  failureCounts: FailureCount[];
 }
 
 export interface LinkStatistics extends RequestCounts {
   /** The duration of the latest cycle; null before the first has ended. */
   cycleMs: number | null;
-  /** A cycle without any timeout has taken longer than the poll interval. */
+  /** Reading every register of the responding slaves takes longer than the poll interval. */
   hasOverrun: boolean;
   /** Reads that a slave refused while the poller was learning what it accepts. No other count has them. */
   refusedTrialCount: number;
@@ -27,6 +31,14 @@ export interface LinkStatistics extends RequestCounts {
 }
 
 const ZERO_COUNTS: RequestCounts = { sentCount: 0, successCount: 0, errorCount: 0 };
+
+const EMPTY_SLAVE_STATISTICS: Omit<SlaveStatistics, 'slaveId'> = {
+  ...ZERO_COUNTS,
+  health: 'unknown',
+  hasGapMismatch: false,
+  responseTimes: null,
+  failureCounts: [],
+};
 
 export const EMPTY_LINK_STATISTICS: LinkStatistics = {
   ...ZERO_COUNTS,
@@ -36,44 +48,40 @@ export const EMPTY_LINK_STATISTICS: LinkStatistics = {
   slaves: [],
 };
 
-/** Adds amount to one counter in the total and for slaveId, and applies getChanges to that slave. */
-function addToCount(
+export function getSlaveStatistics({ slaves }: LinkStatistics, slaveId: number): SlaveStatistics {
+  return (
+    slaves.find((slave) => slave.slaveId === slaveId) ?? { ...EMPTY_SLAVE_STATISTICS, slaveId }
+  );
+}
+
+/** The slaves of the result ascend by ID. */
+export function updateSlaveStatistics(
   statistics: LinkStatistics,
   slaveId: number,
-  counter: keyof RequestCounts,
-  amount: number,
-  getChanges?: (slave: SlaveStatistics) => Partial<SlaveStatistics>,
+  changes: Partial<SlaveStatistics>,
 ): LinkStatistics {
-  const slaves = statistics.slaves.some((slave) => slave.slaveId === slaveId)
-    ? statistics.slaves
-    : [
-        ...statistics.slaves,
-        { ...ZERO_COUNTS, slaveId, responseTimes: null, errorCountsByCause: {} },
-      ];
+  const slaves = [
+    ...statistics.slaves.filter((slave) => slave.slaveId < slaveId),
+    { ...getSlaveStatistics(statistics, slaveId), ...changes },
+    ...statistics.slaves.filter((slave) => slave.slaveId > slaveId),
+  ];
+  return { ...statistics, slaves };
+}
+
+function addToCounts(counts: RequestCounts, { status }: ReadResult): RequestCounts {
   return {
-    ...statistics,
-    [counter]: statistics[counter] + amount,
-    slaves: slaves.map((slave) =>
-      slave.slaveId === slaveId
-        ? { ...slave, ...getChanges?.(slave), [counter]: slave[counter] + amount }
-        : slave,
-    ),
+    sentCount: counts.sentCount + 1,
+    successCount: counts.successCount + (status === 'ok' ? 1 : 0),
+    errorCount: counts.errorCount + (status === 'ok' ? 0 : 1),
   };
 }
 
-export function countTransmission(statistics: LinkStatistics, slaveId: number): LinkStatistics {
-  return addToCount(statistics, slaveId, 'sentCount', 1);
-}
-
-/** Moves amount transmissions from sentCount to refusedTrialCount; a negative amount moves them back. */
-export function countRefusedTrials(
-  statistics: LinkStatistics,
-  slaveId: number,
-  amount: number,
-): LinkStatistics {
+function addResponseTime(slave: SlaveStatistics, rttMs: number): SlaveStatistics['responseTimes'] {
+  const { minMs = rttMs, averageMs = rttMs, maxMs = rttMs } = slave.responseTimes ?? {};
   return {
-    ...addToCount(statistics, slaveId, 'sentCount', -amount),
-    refusedTrialCount: statistics.refusedTrialCount + amount,
+    minMs: Math.min(minMs, rttMs),
+    averageMs: averageMs + (rttMs - averageMs) / (slave.successCount + 1),
+    maxMs: Math.max(maxMs, rttMs),
   };
 }
 
@@ -82,21 +90,13 @@ export function countResult(
   slaveId: number,
   result: ReadResult,
 ): LinkStatistics {
-  if (result.status === 'ok') {
-    const { rttMs } = result;
-    return addToCount(statistics, slaveId, 'successCount', 1, ({ responseTimes, successCount }) => {
-      const { minMs = rttMs, averageMs = rttMs, maxMs = rttMs } = responseTimes ?? {};
-      return {
-        responseTimes: {
-          minMs: Math.min(minMs, rttMs),
-          averageMs: averageMs + (rttMs - averageMs) / (successCount + 1),
-          maxMs: Math.max(maxMs, rttMs),
-        },
-      };
-    });
-  }
-  const cause = describeFailureCause(result);
-  return addToCount(statistics, slaveId, 'errorCount', 1, ({ errorCountsByCause }) => ({
-    errorCountsByCause: { ...errorCountsByCause, [cause]: (errorCountsByCause[cause] ?? 0) + 1 },
-  }));
+  const slave = getSlaveStatistics(statistics, slaveId);
+  const details =
+    result.status === 'ok'
+      ? { responseTimes: addResponseTime(slave, result.rttMs) }
+      : { failureCounts: addFailure(slave.failureCounts, result) };
+  return {
+    ...updateSlaveStatistics(statistics, slaveId, { ...addToCounts(slave, result), ...details }),
+    ...addToCounts(statistics, result),
+  };
 }

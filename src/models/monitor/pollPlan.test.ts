@@ -4,14 +4,17 @@ import { createRegister } from '../schema/register';
 import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
 import { estimateCycle } from './pollPlan';
 
-function estimateRegisters(registers, { baudRate = 9600, ...fields } = {}) {
+function estimateRegisters(registers, { baudRate = 9600, interFrameMs = 5, ...fields } = {}) {
   const profile = createProfile({
     id: 'profile',
     createdAt: 0,
     registers: registers.map((register, index) => createRegister({ id: `${index}`, ...register })),
     ...fields,
   });
-  return estimateCycle(profile, getUsbTiming({ ...DEFAULT_SERIAL_CONFIG, baudRate }));
+  return estimateCycle(profile, {
+    ...getUsbTiming({ ...DEFAULT_SERIAL_CONFIG, baudRate }),
+    interFrameMs,
+  });
 }
 
 it('counts the bytes, the turnaround and the gap of a request', () => {
@@ -28,6 +31,7 @@ it.each([
   [{ baudRate: 9600 }, 2],
   [{ baudRate: 115200 }, 1],
   [{ baudRate: 9600, requestGapMs: 200 }, 1],
+  [{ baudRate: 9600, interFrameMs: 200 }, 1],
 ])('with %j, reads across a gap of 59 registers in %d requests', (options, expected) => {
   const estimate = estimateRegisters([{}, { address: 60 }], { readAcrossGaps: true, ...options });
 

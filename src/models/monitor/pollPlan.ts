@@ -1,5 +1,3 @@
-import { CRC_LENGTH } from '../../modbus/framing/crc';
-import { TWO_WORD_REQUEST_LENGTH } from '../../modbus/pdu/decodeRequest';
 import { MAX_READ_BIT_COUNT } from '../../modbus/pdu/limits';
 import {
   planReads,
@@ -12,28 +10,26 @@ import {
   READ_FUNCTION_CODES,
   type ReadFunctionCode,
 } from '../../modbus/pdu/request';
-import { READ_HEADER_LENGTH } from '../../modbus/pdu/responseLength';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { LinkTiming } from '../connection/linkTiming';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { DEFAULT_SETTINGS } from '../schema/settings';
+import type { Settings } from '../schema/settings';
 
-/** A read request, and the header and CRC of its response. */
-const READ_OVERHEAD_LENGTH = TWO_WORD_REQUEST_LENGTH + READ_HEADER_LENGTH + CRC_LENGTH;
+/** The 8 bytes of a read request, and the 5 around the data of its response. */
+const READ_OVERHEAD_LENGTH = 13;
 /** The assumed time from the end of a request to the start of its response. */
 const TURNAROUND_MS = 20;
 
-type PlannedProfile = Pick<
-  Profile,
-  'slaveId' | 'registers' | 'readAcrossGaps' | 'maxReadCount' | 'requestGapMs'
->;
+export type PlanTiming = LinkTiming & Pick<Settings, 'interFrameMs'>;
 
+/** The words of a register's value, or the word of its exponent. */
 export interface PolledValue extends AddressRange {
   register: RegisterDef;
+  kind: 'value' | 'exponent';
 }
 
-/** The registers that one function code reads from one slave. */
+/** The values that one function code reads from one slave. */
 export interface PolledTable {
   fc: ReadFunctionCode;
   values: PolledValue[];
@@ -51,10 +47,13 @@ interface CycleEstimate {
   cycleMs: number;
 }
 
-/** Slaves ascend by ID; registers keep the profile's order. */
-export function groupRegistersBySlave(profile: PlannedProfile): SlaveRegisters[] {
+/** Slaves ascend by ID; registers keep their order. */
+export function groupRegistersBySlave(
+  profile: Profile,
+  registers: RegisterDef[] = profile.registers,
+): SlaveRegisters[] {
   const groups = new Map<number, SlaveRegisters>();
-  for (const register of profile.registers) {
+  for (const register of registers) {
     const slaveId = getSlaveId(profile, register);
     const group = groups.get(slaveId) ?? { slaveId, registers: [] };
     group.registers.push(register);
@@ -63,25 +62,56 @@ export function groupRegistersBySlave(profile: PlannedProfile): SlaveRegisters[]
   return [...groups.values()].sort((first, second) => first.slaveId - second.slaveId);
 }
 
-/** registers are those of one slave of profile. */
+export function isReadableRegister({ readMode }: RegisterDef): boolean {
+  return readMode !== 'never';
+}
+
+function getCyclicRegisters({ registers }: Profile): RegisterDef[] {
+  return registers.filter(({ readMode }) => readMode === 'cycle');
+}
+
+/** Returns everything that one reading of register needs. */
+export function getPolledValues(register: RegisterDef): PolledValue[] {
+  const { address, scaleFactorAddress } = register;
+  const values: PolledValue[] = [
+    { register, kind: 'value', address, quantity: getRegisterCount(register) },
+  ];
+  if (scaleFactorAddress !== null) {
+    values.push({ register, kind: 'exponent', address: scaleFactorAddress, quantity: 1 });
+  }
+  return values;
+}
+
+function getAddressKey(slaveId: number, fc: ReadFunctionCode, address: number): string {
+  return `${slaveId}:${fc}:${address}`;
+}
+
+/** Returns the addresses that polling reads repeatedly, which any other read may therefore include. */
+export function getListedAddressKeys(profile: Profile): Set<string> {
+  const keys = new Set<string>();
+  const values = getCyclicRegisters(profile).flatMap(getPolledValues);
+  for (const { register, address, quantity } of values) {
+    for (let offset = 0; offset < quantity; offset++) {
+      keys.add(getAddressKey(getSlaveId(profile, register), register.fc, address + offset));
+    }
+  }
+  return keys;
+}
+
 export function createPolledTables(
-  profile: PlannedProfile,
-  registers: RegisterDef[],
-  { characterTimeMs, frameGapMs }: LinkTiming,
+  profile: Profile,
+  { slaveId, registers }: SlaveRegisters,
+  { characterTimeMs, frameGapMs, interFrameMs }: PlanTiming,
+  listedAddressKeys: ReadonlySet<string>,
 ): PolledTable[] {
-  const gapMs = Math.max(frameGapMs, DEFAULT_SETTINGS.interFrameMs, profile.requestGapMs);
-  return READ_FUNCTION_CODES.map((fc) => ({
+  const gapMs = Math.max(frameGapMs, interFrameMs, profile.requestGapMs);
+  return READ_FUNCTION_CODES.map((fc): PolledTable => ({
     fc,
-    values: registers
-      .filter((register) => register.fc === fc)
-      .map((register) => ({
-        address: register.address,
-        quantity: getRegisterCount(register),
-        register,
-      })),
+    values: registers.filter((register) => register.fc === fc).flatMap(getPolledValues),
     limits: {
       maxQuantity: isBitFunctionCode(fc) ? MAX_READ_BIT_COUNT : profile.maxReadCount,
       readAcrossGaps: profile.readAcrossGaps,
+      isListed: (address) => listedAddressKeys.has(getAddressKey(slaveId, fc, address)),
       refusedRanges: [],
     },
     cost: {
@@ -91,14 +121,17 @@ export function createPolledTables(
   })).filter(({ values }) => values.length > 0);
 }
 
-/** Estimates one cycle of profile, if every slave accepts every read. */
-export function estimateCycle(profile: PlannedProfile, timing: LinkTiming): CycleEstimate {
-  const readTimesMs = groupRegistersBySlave(profile)
-    .flatMap(({ registers }) => createPolledTables(profile, registers, timing))
+export function estimateReadMs({ quantity }: AddressRange, cost: ReadCost): number {
+  return cost.requestMs + quantity * cost.addressMs;
+}
+
+/** Estimates one read of every register whose readMode is cycle, if every slave accepts every read. */
+export function estimateCycle(profile: Profile, timing: PlanTiming): CycleEstimate {
+  // This plan includes every listed address, so no gap in it is listed.
+  const readTimesMs = groupRegistersBySlave(profile, getCyclicRegisters(profile))
+    .flatMap((slave) => createPolledTables(profile, slave, timing, new Set()))
     .flatMap(({ values, limits, cost }) =>
-      planReads(values, limits, cost).map(
-        ({ quantity }) => cost.requestMs + quantity * cost.addressMs,
-      ),
+      planReads(values, limits, cost).map((read) => estimateReadMs(read, cost)),
     );
   return {
     requestCount: readTimesMs.length,

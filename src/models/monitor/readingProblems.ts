@@ -28,6 +28,12 @@ const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
 /** A failed reading or result: it has one of the two fields. */
 type Failure = Pick<RegisterReading, 'exceptionCode' | 'diagnosis'>;
 
+/** The number of failures of one cause, and the latest of them. */
+export interface FailureCount {
+  failure: Failure;
+  count: number;
+}
+
 /** What the user reads about all the readings that failed for one cause. */
 interface ReadingProblem {
   title: string;
@@ -43,14 +49,27 @@ function getFailureAdvice({ exceptionCode = 0, diagnosis }: Failure): string {
   return diagnosis ? describeDiagnosis(diagnosis) : getExceptionAdvice(exceptionCode);
 }
 
+function getCauseKey({ exceptionCode, diagnosis }: Failure): number | string | undefined {
+  return exceptionCode ?? diagnosis?.cause;
+}
+
+/** Returns counts with one more failure of this cause. */
+export function addFailure(counts: FailureCount[], failure: Failure): FailureCount[] {
+  const previous = counts.find((item) => getCauseKey(item.failure) === getCauseKey(failure));
+  return previous
+    ? counts.map((item) => (item === previous ? { failure, count: item.count + 1 } : item))
+    : [...counts, { failure, count: 1 }];
+}
+
+/** Returns text such as "3 × No response". */
+export function describeFailureCount({ failure, count }: FailureCount): string {
+  return `${count} × ${describeFailureCause(failure)}`;
+}
+
 /** Returns one problem for each cause, the most widespread first. */
 export function groupFailures(failures: Failure[]): ReadingProblem[] {
-  const groups = new Map<number | string | undefined, { failure: Failure; count: number }>();
-  for (const failure of failures) {
-    const key = failure.exceptionCode ?? failure.diagnosis?.cause;
-    groups.set(key, { failure, count: (groups.get(key)?.count ?? 0) + 1 });
-  }
-  return [...groups.values()]
+  return failures
+    .reduce(addFailure, [])
     .map(({ failure, count }) => ({ failure, count, cause: describeFailureCause(failure) }))
     .sort((first, second) => second.count - first.count || (first.cause < second.cause ? -1 : 1))
     .map(({ failure, count, cause }) => ({

@@ -5,6 +5,7 @@ import Mustache from 'mustache';
 import { describeAlarmLimits } from '../monitor/alarm';
 import { describeWrite, formatWrittenValues } from '../monitor/describeWrite';
 import type { SlaveStatistics } from '../monitor/linkStatistics';
+import { describeFailureCount } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
 import { getSlaveId } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
@@ -66,13 +67,13 @@ function createWriteView(write: RegisterWrite): View {
   };
 }
 
-function createSlaveView({ responseTimes, errorCountsByCause, ...counts }: SlaveStatistics): View {
+function createSlaveView({ responseTimes, failureCounts, ...counts }: SlaveStatistics): View {
   return {
     ...counts,
     responseTimes: [responseTimes?.minMs, responseTimes?.averageMs, responseTimes?.maxMs].map(
       (timeMs) => (timeMs === undefined ? NO_VALUE : `${Math.round(timeMs)} ms`),
     ),
-    causes: Object.entries(errorCountsByCause).map(([cause, count]) => `${count} × ${cause}`),
+    causes: failureCounts.map(describeFailureCount),
   };
 }
 

@@ -90,7 +90,7 @@ it('keeps the history across Stop and Start, with a gap', async () => {
 
   poller.stop();
   await platform.fakeClock.advanceTime(5000);
-  poller.start(profile);
+  poller.start(profile.id);
   await pollWords(12);
 
   expect(getSegments()).toHaveLength(2);
@@ -133,23 +133,24 @@ it('treats NaN and Infinity as gaps', async () => {
 });
 
 it('drops the history of a register whose scale changed', async () => {
-  const { pollWords, poller, profile, getTrend } = await startHistory([0, 1]);
+  const { pollWords, savedData, profile, getTrend } = await startHistory([0, 1]);
   await pollWords([10, 20]);
 
   const [first, second] = profile.registers;
-  poller.syncProfiles([{ ...profile, registers: [{ ...first, scale: 2 }, second] }]);
+  savedData.profiles.setState([{ ...profile, registers: [{ ...first, scale: 2 }, second] }]);
 
   expect(getTrend().series.map(({ buckets }) => buckets.length)).toEqual([0, 1]);
 });
 
 it('gives another profile with the same register IDs no history', async () => {
-  const { pollWords, poller, profile, readingHistory } = await startHistory();
+  const { pollWords, poller, savedData, profile, readingHistory } = await startHistory();
   const getCopyBuckets = () =>
     readingHistory.getTrend('copy', profile.registers, MINUTE).series[0].buckets;
   await pollWords(10);
   expect(getCopyBuckets()).toEqual([]);
 
-  poller.start({ ...profile, id: 'copy' });
+  savedData.profiles.setState([profile, { ...profile, id: 'copy' }]);
+  poller.start('copy');
 
   expect(getCopyBuckets()).toEqual([]);
 });

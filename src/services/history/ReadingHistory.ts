@@ -7,7 +7,7 @@ import {
   type TrendWindow,
 } from '../../models/trend/trend';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
-import type { Poller } from '../monitor/Poller';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { BucketRing } from './BucketRing';
 
 /** A larger value could overflow a sum or an axis, so it is a gap, as NaN and Infinity are. */
@@ -20,19 +20,20 @@ interface RegisterHistory {
   attemptCount: number;
 }
 
-/** The last hour of each numeric register of the poller's profile. It outlasts a stop and a restart. */
+/** The last hour of each numeric register of the feed's profile. It outlasts a stop and a restart. */
 export class ReadingHistory extends EventEmitter<{ clear(): void }> {
   private readonly histories = new Map<string, RegisterHistory>();
   private profileId: string | undefined;
   private numericIds = new Set<string>();
 
-  constructor(private readonly poller: Poller) {
+  constructor(private readonly feed: ReadingFeed) {
     super();
-    poller.subscribe(() => this.applyPollerState());
-    poller.on('readings', (readings) => readings.forEach((reading) => this.addReading(reading)));
-    poller.on('profileChange', (_profile, unchangedIds) =>
-      this.clearRegisters([...this.histories.keys()].filter((id) => !unchangedIds.has(id))),
-    );
+    feed.subscribe(() => this.applyFeedState());
+    feed.on('readings', (readings) => readings.forEach((reading) => this.addReading(reading)));
+    feed.on('profileChange', (_profile, unchangedIds) => {
+      this.applyFeedState();
+      this.clearRegisters([...this.histories.keys()].filter((id) => !unchangedIds.has(id)));
+    });
   }
 
   /** The window ends with the latest attempt to read any of registers, so it does not advance after a stop. */
@@ -58,7 +59,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
   subscribe(registers: RegisterDef[], listener: () => void): Unsubscribe {
     const subscriptions = [
       this.on('clear', listener),
-      ...registers.map(({ id }) => this.poller.readings.subscribe(id, listener)),
+      ...registers.map(({ id }) => this.feed.readings.subscribe(id, listener)),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
@@ -68,14 +69,14 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
     this.events.emit('clear');
   }
 
-  private applyPollerState(): void {
-    const { status, profile } = this.poller.getState();
+  private applyFeedState(): void {
+    const profile = this.feed.getProfile();
     this.numericIds = new Set(profile?.registers.filter(isNumericRegister).map(({ id }) => id));
     if (profile?.id !== this.profileId) {
       this.profileId = profile?.id;
       this.clearRegisters([...this.histories.keys()]);
     }
-    if (status !== 'polling') {
+    if (this.feed.getState().status !== 'running') {
       this.histories.forEach(({ rings }) => rings.forEach((ring) => ring.addGap()));
     }
   }

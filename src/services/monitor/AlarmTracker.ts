@@ -11,9 +11,9 @@ import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import type { CoreServices } from '../CoreServices';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
-import type { Poller } from './Poller';
 
 /** Counts the live readings that are outside their alarm limits, and logs each crossing. */
 export class AlarmTracker {
@@ -27,34 +27,41 @@ export class AlarmTracker {
   private notation = DEFAULT_SETTINGS.addressNotation;
 
   constructor(
-    private readonly services: Pick<CoreServices, 'clock' | 'connection' | 'trafficLog'>,
-    poller: Poller,
+    private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
+    private readonly feed: ReadingFeed,
   ) {
     this.countStore = new ThrottledStore(services.clock, 0);
     this.alarmCount = this.countStore;
-    poller.on('start', (profile) => {
+    feed.on('start', (profile) => {
       this.lastAlarms.clear();
       this.loadLimits(profile);
     });
-    poller.on('profileChange', (profile) => this.loadLimits(profile));
-    poller.on('readings', (readings) => {
+    feed.on('profileChange', (profile) => {
+      this.loadLimits(profile);
+      this.recountAlarms();
+    });
+    feed.on('readings', (readings) => {
       readings.forEach((reading) => this.checkReading(reading));
       if (this.liveAlarmIds.size !== this.alarmCount.getState()) {
         this.countStore.changeState(() => this.liveAlarmIds.size);
       }
     });
-    // No reading is live after a change of the poller's status or profile, or of the serial settings.
-    poller.subscribe(() => this.clearLiveAlarms());
-    services.connection.on('configChange', () => this.clearLiveAlarms());
+    feed.on('expiry', () => this.recountAlarms());
   }
 
   applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
     this.notation = addressNotation;
   }
 
-  private clearLiveAlarms(): void {
+  private recountAlarms(): void {
     this.liveAlarmIds.clear();
-    this.countStore.resetState(0);
+    for (const [registerId, register] of this.registersWithLimits) {
+      const { reading, isLive } = this.feed.readings.getEntry(registerId);
+      if (isLive && reading !== null && findAlarm(register, reading) !== null) {
+        this.liveAlarmIds.add(registerId);
+      }
+    }
+    this.countStore.resetState(this.liveAlarmIds.size);
   }
 
   private loadLimits({ registers }: Profile): void {

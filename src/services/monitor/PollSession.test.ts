@@ -1,55 +1,143 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { startPolling } from '../../../test/pollingFixture';
+import { createSequence, startPolling } from '../../../test/pollingFixture';
 
-it('counts no error for a responding slave that refuses a merged read', async () => {
-  const { poller, runCycles } = await startPolling(
-    [0, 1, 2, 3],
-    [createSimpleSlave(1, { maxReadCount: 2 })],
-  );
+/** 100 separate registers take about 3 s. The last, at address 990, gets lastFields. */
+function createLargeMap(lastFields = {}) {
+  return [...createSequence(99, 10), { address: 990, ...lastFields }];
+}
 
-  const { statuses, requests } = await runCycles();
+it('reads every register in merged requests while all fit the interval', async () => {
+  const { runCycles } = await startPolling([0, { address: 1, isStarred: true }, 2, 50]);
 
-  const { sentCount, successCount, errorCount, refusedTrialCount } = poller.statistics.getState();
-  expect(statuses).toEqual(['ok', 'ok', 'ok', 'ok']);
-  expect([errorCount, sentCount - successCount]).toEqual([0, 0]);
-  expect(refusedTrialCount).toBeGreaterThan(0);
-  expect(sentCount + refusedTrialCount).toBe(requests.length);
+  expect((await runCycles(2)).requests).toEqual(['1:0+3', '1:50+1']);
 });
 
-it('counts as errors only the last trial and the own read of a refused address', async () => {
-  const { poller, runCycles } = await startPolling(
-    [0, 1, 2, 3],
-    [createSimpleSlave(1, { ranges: [[0, 2]] })],
+describe('when the registers do not fit the interval', () => {
+  it('a cycle reads them all if none has priority', async () => {
+    const { runCycles } = await startPolling(createLargeMap());
+
+    expect((await runCycles(2)).requests).toHaveLength(100);
+  });
+
+  it.each([{ isStarred: true }, { alarmHigh: 5 }])(
+    'each second starts with a register that has %j',
+    async (fields) => {
+      const { runCycles, fakeClock } = await startPolling(createLargeMap(fields));
+
+      for (let second = 1; second <= 5; second++) {
+        expect((await runCycles()).requests[0]).toBe('1:990+1');
+        expect(fakeClock.getMonotonicMs() / 1000).toBeCloseTo(second, 1);
+      }
+    },
   );
-  await runCycles();
-  expect(poller.statistics.getState().slaves[0].errorCountsByCause).toEqual({
-    'Exception 02, illegal data address': 2,
+
+  it.each(['visible', 'recorded'])(
+    'a register is read in each cycle while it is %s',
+    async (reason) => {
+      const { runCycles, readingFeed, profile, requests } = await startPolling(
+        createLargeMap({ isStarred: true }),
+      );
+      await runCycles();
+      const withdraw = readingFeed.demand.addRegisters(reason, profile.id, [profile.registers[5]]);
+      await runCycles(3);
+
+      withdraw();
+      await runCycles(2);
+
+      expect(requests.filter((request) => request === '1:50+1')).toHaveLength(4);
+    },
+  );
+
+  it('the others are read in turn', async () => {
+    const { runCycles, requests } = await startPolling(createLargeMap({ isStarred: true }));
+
+    await runCycles(4);
+
+    const otherRequests = requests.filter((request) => request !== '1:990+1');
+    expect(otherRequests.slice(0, 100)).toEqual(
+      [...createSequence(99, 10), 0].map((address) => `1:${address}+1`),
+    );
+  });
+
+  it('the others get one request a cycle even if the starred ones fill the interval', async () => {
+    const starred = createSequence(10, 10).map((address) => ({ address, isStarred: true }));
+    const { runCycles } = await startPolling([...starred, 500, 600], undefined, { pollMs: 200 });
+
+    expect((await runCycles()).requests.slice(10)).toEqual(['1:500+1']);
+    expect((await runCycles()).requests.slice(10)).toEqual(['1:600+1']);
+  });
+
+  it('a register that scrolls into view is read after the outstanding request', async () => {
+    const { fakeClock, readingFeed, profile } = await startPolling(createLargeMap());
+    await fakeClock.advanceTime(200);
+
+    readingFeed.demand.addRegisters('visible', profile.id, [profile.registers[90]]);
+    await fakeClock.advanceTime(70);
+
+    expect(readingFeed.readings.getEntry('r90').isLive).toBe(true);
+  });
+
+  it('a slow slave is found not to fit after one cycle', async () => {
+    const slave = createSimpleSlave(1, { turnaroundMs: 300 });
+    const { runCycles } = await startPolling(
+      [0, 10, 20, 30, { address: 40, isStarred: true }],
+      [slave],
+    );
+
+    expect((await runCycles(2)).requests).toEqual(['1:40+1', '1:0+1', '1:10+1']);
   });
 });
 
-it('counts the first read of a silent slave as an error', async () => {
-  const { poller, runCycles } = await startPolling([0, 1], [], { timeoutMs: 100 });
-  await runCycles();
-  expect(poller.statistics.getState()).toMatchObject({
-    sentCount: 1,
-    errorCount: 1,
-    refusedTrialCount: 0,
-  });
+it('never reads a register whose readMode is never', async () => {
+  const { runCycles, requests } = await startPolling([0, { address: 1, readMode: 'never' }]);
+
+  expect((await runCycles(2)).readings).toHaveLength(1);
+  expect(requests).toEqual(['1:0+1', '1:0+1']);
 });
 
-it.each([
-  ['corruptNextCrc', 'crc'],
-  ['dropNextResponse', 'timeout'],
-])('notifies a card of %s although the next cycle is overdue', async (faultName, status) => {
-  const { bus, fakeClock, poller } = await startPolling([0]);
-  await fakeClock.advanceTime(500);
-  const statuses = [];
-  poller.readings.subscribe('r0', () =>
-    statuses.push(poller.readings.getEntry('r0').reading.status),
-  );
+describe('a register whose readMode is once', () => {
+  const REGISTERS = [0, { address: 50, readMode: 'once' }];
+  const WRITE_REQUEST = { slaveId: 1, fc: 6, address: 50, quantity: null, values: [7] };
 
-  bus.faults[faultName]();
-  await fakeClock.advanceTime(2400);
+  function countReads(requests) {
+    return requests.filter((request) => request === '1:50+1').length;
+  }
 
-  expect(statuses).toEqual([status, 'ok']);
+  it('is read at the start, and stays live', async () => {
+    const { runCycles, requests, readingFeed } = await startPolling(REGISTERS);
+
+    await runCycles(20);
+
+    expect(countReads(requests)).toBe(1);
+    expect(readingFeed.readings.getEntry('r1').isLive).toBe(true);
+  });
+
+  it('is read until that succeeds', async () => {
+    const { runCycles, requests, bus } = await startPolling([REGISTERS[1]]);
+    bus.faults.corruptNextCrc();
+
+    expect((await runCycles(4)).statuses).toEqual(['ok']);
+    expect(countReads(requests)).toBe(2);
+  });
+
+  it.each([
+    ['a refresh', ({ poller, profile }) => poller.refreshReadings(profile.id)],
+    ['a write to it by any sender', ({ requestQueue }) => void requestQueue.send(WRITE_REQUEST)],
+    [
+      'its slave returns',
+      async ({ bus, runCycles }) => {
+        bus.faults.isSilent = true;
+        await runCycles();
+        bus.faults.isSilent = false;
+      },
+    ],
+  ])('is read once more after %s', async (_name, trigger) => {
+    const fixture = await startPolling(REGISTERS);
+    await fixture.runCycles(2);
+
+    await trigger(fixture);
+    await fixture.runCycles(4);
+
+    expect(countReads(fixture.requests)).toBe(2);
+  });
 });

@@ -1,178 +1,204 @@
-import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
-import type { ModbusRequest, ReadRequest } from '../../modbus/pdu/request';
-import type { FailedResult } from '../../modbus/pdu/result';
+import { hasAlarmLimits } from '../../models/monitor/alarm';
+import { groupRegistersBySlave, isReadableRegister } from '../../models/monitor/pollPlan';
 import {
-  countRefusedTrials,
-  countResult,
-  countTransmission,
-  type LinkStatistics,
-} from '../../models/monitor/linkStatistics';
-import { createPolledTables, groupRegistersBySlave } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/schema/profile';
+  estimatePeriods,
+  isReadDue,
+  sortOldestFirst,
+  sumDurationsMs,
+  type ReadBatch,
+  type ReadPeriods,
+} from '../../models/monitor/pollSchedule';
+import type { RegisterReading } from '../../models/monitor/reading';
+import { getNextRetryMs, isUnresponsive } from '../../models/monitor/slaveHealth';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import type { BusServices } from '../BusServices';
-import type { ThrottledStore } from '../ThrottledStore';
+import type { Clock } from '../../platform/Clock';
+import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
-import { SlavePoller, type CycleContext } from './SlavePoller';
+import { ProfileReader } from './ProfileReader';
 
-/** A timeout makes the next cycle overdue, which would replace the failure before a card shows it. */
-const FAILURE_DISPLAY_MS = 500;
+/** Limits the search for what one slave refuses, so that other values keep updating meanwhile. */
+const SEARCH_TIME_MS = 8000;
 
-interface SessionOutput extends Pick<CycleContext, 'publishResult'> {
-  statistics: ThrottledStore<LinkStatistics>;
-  publishCycle(durationMs: number, polledIds: ReadonlySet<string>): void;
+interface Cycle {
+  profile: Profile;
+  signal: AbortSignal;
+  index: number;
+  /** The time at which the next cycle is due. */
+  endMs: number;
+  /** The readings made so far, by register ID. */
+  readings: Map<string, RegisterReading>;
 }
 
-/** Unwinds a cycle whose request was cancelled. */
-class CycleInterruptedError extends Error {}
-
-/** Runs the cycles of one version of a profile. What it learns about the slaves outlasts a pause. */
+/** Decides what each cycle reads. What it learns about the slaves outlasts a pause and an edit. */
 export class PollSession {
-  private readonly slaves: SlavePoller[];
-  private readonly ownRequests = new WeakSet<ModbusRequest>();
-  /** By slave ID. A late response explains that slave's next timeout. */
-  private readonly lateResults = new Map<number, FailedResult>();
-  /** Maps the result of each refused trial to its slave ID. */
-  private readonly refusedTrials = new WeakMap<ReadResult, number>();
-  private hasFailureInCycle = false;
-  /** The registers whose latest read got no valid response. */
-  private readonly failedIds = new Set<string>();
-  private newFailureAtMs = -Infinity;
+  private readonly clock: Clock;
+  private readonly profileId: string;
+  private readonly reader: ProfileReader;
+  private cycleCount = 0;
+  /** By register ID, the index of the last cycle that read it. */
+  private readonly lastCycleIndices = new Map<string, number>();
+  private periods: ReadPeriods;
+  private absentRetryAtMs = -Infinity;
 
   constructor(
-    private readonly services: BusServices,
-    private readonly profile: Profile,
-    private readonly output: SessionOutput,
+    services: MonitorServices,
+    private readonly feed: ReadingFeed,
+    profile: Profile,
   ) {
-    const timing = services.connection.getTiming();
-    this.slaves = groupRegistersBySlave(profile).map(
-      (slave) =>
-        new SlavePoller(
-          slave,
-          createPolledTables(profile, slave.registers, timing),
-          services.clock,
-        ),
-    );
+    this.clock = services.clock;
+    this.profileId = profile.id;
+    this.reader = new ProfileReader(services, profile, feed);
+    this.periods = { priorityMs: profile.pollMs, otherMs: profile.pollMs };
+  }
+
+  /** Returns the expected time between two readings of register. */
+  getPeriodMs(register: RegisterDef): number {
+    if (register.readMode === 'once') {
+      return Infinity;
+    }
+    return this.hasPriority(register) ? this.periods.priorityMs : this.periods.otherMs;
   }
 
   /** Resolves after signal aborts. Nothing is published from then on. */
-  async runCycles(signal: AbortSignal): Promise<void> {
-    const { clock } = this.services;
-    const { pollMs } = this.profile;
-    this.subscribeToQueue(signal);
-    try {
-      let dueMs = clock.getMonotonicMs();
-      while (!signal.aborted) {
-        await this.runCycle(signal);
-        // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
-        dueMs = Math.max(
-          dueMs + pollMs,
-          clock.getMonotonicMs(),
-          this.newFailureAtMs + Math.min(pollMs, FAILURE_DISPLAY_MS),
-        );
-        await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
-      }
-    } catch (error) {
-      if (!(error instanceof CycleInterruptedError)) {
-        throw error;
-      }
+  async runCycles(profile: Profile, signal: AbortSignal): Promise<void> {
+    this.reader.setProfile(profile);
+    let dueMs = this.clock.getMonotonicMs();
+    while (!signal.aborted) {
+      // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
+      const endMs = dueMs + profile.pollMs;
+      await this.runCycle({
+        profile,
+        signal,
+        index: this.cycleCount++,
+        endMs,
+        readings: new Map(),
+      });
+      dueMs = Math.max(endMs, this.clock.getMonotonicMs());
+      await waitForDelay(this.clock, dueMs - this.clock.getMonotonicMs(), signal);
     }
   }
 
-  private subscribeToQueue(signal: AbortSignal): void {
-    const { requestQueue } = this.services;
-    const subscriptions = [
-      requestQueue.on('transmit', (_bytes, request) => {
-        if (request !== null && this.ownRequests.has(request)) {
-          this.output.statistics.changeState((state) => countTransmission(state, request.slaveId));
-        }
-      }),
-      requestQueue.on('lateResponse', (request, lateByMs) => {
-        if (this.ownRequests.has(request)) {
-          const diagnosis = { cause: 'lateResponse', lateByMs } as const;
-          this.lateResults.set(request.slaveId, { status: 'timeout', diagnosis });
-        }
-      }),
-    ];
-    subscriptions.forEach((unsubscribe) => signal.addEventListener('abort', unsubscribe));
-  }
-
-  private async runCycle(signal: AbortSignal): Promise<void> {
-    const { clock } = this.services;
-    const startMs = clock.getMonotonicMs();
-    const polledIds = new Set<string>();
-    const context: CycleContext = {
-      sendRead: (request, isTrial) => this.sendRead(request, isTrial, signal),
-      publishResult: (registers, address, result) => {
-        if (!signal.aborted) {
-          registers.forEach(({ id }) => polledIds.add(id));
-          this.trackFailures(registers, result);
-          this.countPublishedTrial(result);
-          this.output.publishResult(registers, address, result);
-        }
-      },
-    };
-    this.hasFailureInCycle = false;
-    for (const slave of this.slaves) {
-      if (slave.isDue() || !this.slaves.some((other) => other.isResponding())) {
-        await slave.pollRegisters(context);
-      }
-    }
-    if (signal.aborted) {
-      return;
-    }
-    const cycleMs = Math.round(clock.getMonotonicMs() - startMs);
-    const isOverrun = cycleMs > this.profile.pollMs && !this.hasFailureInCycle;
-    this.output.statistics.changeState((state) => ({
-      ...state,
-      cycleMs,
-      hasOverrun: state.hasOverrun || isOverrun,
-    }));
-    this.output.publishCycle(cycleMs, polledIds);
-  }
-
-  private async sendRead(
-    request: ReadRequest,
-    isTrial: boolean,
-    signal: AbortSignal,
-  ): Promise<ReadResult> {
-    const { slaveId } = request;
-    const { timeoutMs, requestGapMs: gapMs } = this.profile;
-    this.ownRequests.add(request);
-    const outcome = await this.services.requestQueue.send(request, { timeoutMs, gapMs, signal });
-    if (signal.aborted || outcome.status === 'cancelled' || outcome.status === 'sent') {
-      throw new CycleInterruptedError();
-    }
-    const result = isUnanswered(outcome) ? (this.lateResults.get(slaveId) ?? outcome) : outcome;
-    this.lateResults.delete(slaveId);
-    this.hasFailureInCycle ||= 'diagnosis' in result;
-    if (isTrial && isPossibleRefusal(result)) {
-      this.refusedTrials.set(result, slaveId);
-      this.output.statistics.changeState((state) => countRefusedTrials(state, slaveId, 1));
+  private async runCycle(cycle: Cycle): Promise<void> {
+    const { registers, pollMs } = cycle.profile;
+    const startMs = this.clock.getMonotonicMs();
+    await this.retryUnresponsiveSlaves(cycle);
+    const dueRegisters = registers.filter((register) => this.isDue(cycle, register));
+    const batches = this.reader.planBatches(dueRegisters);
+    const fitsInterval = sumDurationsMs(batches) <= pollMs;
+    if (fitsInterval) {
+      this.periods = { priorityMs: pollMs, otherMs: pollMs };
+      await this.readRegisters(cycle, dueRegisters);
     } else {
-      this.output.statistics.changeState((state) => countResult(state, slaveId, result));
+      await this.readByPriority(cycle, dueRegisters, batches);
     }
-    return result;
+    if (!cycle.signal.aborted) {
+      const cycleMs = Math.round(this.clock.getMonotonicMs() - startMs);
+      const isIncomplete = dueRegisters.some((register) => this.isPending(cycle, register));
+      this.feed.endCycle(cycle.readings, {
+        cycleMs,
+        hasOverrun: !fitsInterval && (cycleMs > pollMs || isIncomplete),
+      });
+    }
   }
 
-  private trackFailures(registers: RegisterDef[], result: ReadResult): void {
-    for (const { id } of registers) {
-      if (!('diagnosis' in result)) {
-        this.failedIds.delete(id);
-      } else if (!this.failedIds.has(id)) {
-        this.failedIds.add(id);
-        this.newFailureAtMs = this.services.clock.getMonotonicMs();
+  /** Probes each silent slave. Absent ones take turns, so that they leave the others most of the time. */
+  private async retryUnresponsiveSlaves({ profile, signal }: Cycle): Promise<void> {
+    const slaves = groupRegistersBySlave(profile, profile.registers.filter(isReadableRegister));
+    const isResponding = ({ slaveId }: { slaveId: number }): boolean =>
+      !isUnresponsive(this.reader.getHealth(slaveId));
+    const retries = slaves
+      .flatMap((slave) => {
+        const health = this.reader.getHealth(slave.slaveId);
+        return isUnresponsive(health) ? { slave, ...health } : [];
+      })
+      .sort((first, second) => first.failedAtMs - second.failedAtMs);
+    for (const { slave, status } of retries) {
+      const isLimited = status === 'absent' && slaves.some(isResponding);
+      const startMs = this.clock.getMonotonicMs();
+      if (isLimited && startMs < this.absentRetryAtMs) {
+        continue;
+      }
+      await this.reader.probeSlave(slave, signal);
+      if (isLimited && !isResponding(slave)) {
+        const retry = {
+          allowedAtMs: this.absentRetryAtMs,
+          startMs,
+          endMs: this.clock.getMonotonicMs(),
+        };
+        this.absentRetryAtMs = getNextRetryMs(retry, profile.pollMs);
       }
     }
   }
 
-  /** A refused trial becomes an error if its result fails a register. */
-  private countPublishedTrial(result: ReadResult): void {
-    const slaveId = this.refusedTrials.get(result);
-    if (slaveId !== undefined) {
-      this.output.statistics.changeState((state) =>
-        countResult(countRefusedTrials(state, slaveId, -1), slaveId, result),
-      );
+  /**
+   * Reads the registers that have priority, and then the others, oldest first: at least one batch, and
+   * as many as the interval allows. If no register has priority, it reads them all.
+   */
+  private async readByPriority(
+    cycle: Cycle,
+    registers: RegisterDef[],
+    batches: ReadBatch[],
+  ): Promise<void> {
+    const { profile, signal, endMs } = cycle;
+    const isPending = (register: RegisterDef): boolean => this.isPending(cycle, register);
+    const readPending = (isSelected: (register: RegisterDef) => boolean): Promise<void> =>
+      this.readRegisters(cycle, registers.filter(isSelected).filter(isPending));
+    this.periods = estimatePeriods(
+      this.reader.planBatches(registers.filter(this.hasPriority)),
+      batches.filter((batch) => !batch.registers.every(this.hasPriority)),
+      profile.pollMs,
+    );
+    await readPending(this.hasFixedPriority);
+    await readPending(this.isVisible);
+    let batchCount = 0;
+    for (const batch of sortOldestFirst(batches, this.getLastCycleIndex)) {
+      // Rows that have scrolled into view do not wait for the next cycle.
+      await readPending(this.isVisible);
+      const isOutOfTime = batchCount > 0 && this.clock.getMonotonicMs() + batch.durationMs > endMs;
+      if (signal.aborted || (isOutOfTime && profile.registers.some(this.hasPriority))) {
+        return;
+      }
+      if (batch.registers.some(isPending)) {
+        await this.readRegisters(
+          cycle,
+          batch.registers.filter((register) => this.isDue(cycle, register)),
+        );
+        batchCount++;
+      }
     }
   }
+
+  private async readRegisters(cycle: Cycle, registers: RegisterDef[]): Promise<void> {
+    const readings = await this.reader.readRegisters(registers, cycle.signal, SEARCH_TIME_MS);
+    for (const [registerId, reading] of readings) {
+      cycle.readings.set(registerId, reading);
+      this.lastCycleIndices.set(registerId, cycle.index);
+    }
+  }
+
+  private isDue({ profile }: Cycle, register: RegisterDef): boolean {
+    return (
+      isReadDue(register, this.feed.readings.getEntry(register.id)) &&
+      !isUnresponsive(this.reader.getHealth(getSlaveId(profile, register)))
+    );
+  }
+
+  private isPending(cycle: Cycle, register: RegisterDef): boolean {
+    return !cycle.readings.has(register.id) && this.isDue(cycle, register);
+  }
+
+  private readonly getLastCycleIndex = ({ id }: RegisterDef): number =>
+    this.lastCycleIndices.get(id) ?? -1;
+
+  private readonly isVisible = (register: RegisterDef): boolean =>
+    this.feed.demand.hasRegister('visible', this.profileId, register);
+
+  private readonly hasFixedPriority = (register: RegisterDef): boolean =>
+    register.isStarred ||
+    hasAlarmLimits(register) ||
+    this.feed.demand.hasRegister('recorded', this.profileId, register);
+
+  private readonly hasPriority = (register: RegisterDef): boolean =>
+    this.hasFixedPriority(register) || this.isVisible(register);
 }

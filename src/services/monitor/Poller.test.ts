@@ -27,7 +27,7 @@ it('keeps the last good reading, with its own time, through failures', async () 
   const { runCycles, bus } = await startPolling([{ scale: 0.1 }], [createSensor()]);
   const [{ ts }] = (await runCycles()).readings;
 
-  bus.faults.dropNextResponse();
+  bus.faults.refuseNextRequest(6);
   bus.faults.corruptNextCrc();
 
   expect((await runCycles(2)).readings).toMatchObject([
@@ -46,17 +46,26 @@ it('diagnoses a slave that answers after the timeout', async () => {
 });
 
 it('counts requests, and failures by cause, for each slave', async () => {
-  const { runCycles, poller, bus } = await startPolling([0, { slaveId: 9 }]);
+  const { runCycles, readingFeed, bus } = await startPolling([0, { slaveId: 9 }]);
   bus.faults.corruptNextCrc();
 
   await runCycles(2);
 
-  expect(poller.statistics.getState()).toMatchObject({
+  expect(readingFeed.statistics.getState()).toMatchObject({
     successCount: 1,
-    errorCount: 3,
+    errorCount: 4,
     slaves: [
-      { slaveId: 1, successCount: 1, errorCountsByCause: { 'Damaged response': 1 } },
-      { slaveId: 9, sentCount: 2, responseTimes: null, errorCountsByCause: { 'No response': 2 } },
+      {
+        slaveId: 1,
+        successCount: 1,
+        failureCounts: [{ failure: { diagnosis: { cause: 'badCrc' } }, count: 1 }],
+      },
+      {
+        slaveId: 9,
+        sentCount: 3,
+        responseTimes: null,
+        failureCounts: [{ failure: { diagnosis: { cause: 'silence' } }, count: 3 }],
+      },
     ],
   });
 });
@@ -71,9 +80,9 @@ it('sends another sender’s request after one poll request', async () => {
 });
 
 it('notifies only the listeners of the register that was read', async () => {
-  const { fakeClock, poller } = await startPolling([0, 50], undefined, { requestGapMs: 500 });
+  const { fakeClock, readingFeed } = await startPolling([0, 50], undefined, { requestGapMs: 500 });
   const notifiedIds = [];
-  ['r0', 'r1'].forEach((id) => poller.readings.subscribe(id, () => notifiedIds.push(id)));
+  ['r0', 'r1'].forEach((id) => readingFeed.readings.subscribe(id, () => notifiedIds.push(id)));
 
   await fakeClock.advanceTime(300);
 
@@ -84,22 +93,35 @@ it('ignores a second start of the polled profile', async () => {
   const { poller, profile, fakeClock, bus } = await startPolling([0]);
   await fakeClock.advanceTime(1);
 
-  poller.start(profile);
+  poller.start(profile.id);
   await fakeClock.advanceTime(900);
 
   expect(bus.getRequests()).toHaveLength(1);
 });
 
 it('gives a new profile nothing from the outstanding request of the old one', async () => {
-  const { poller, fakeClock } = await startPolling([0], [createSensor()]);
+  const { savedData, profile, poller, readingFeed, fakeClock } = await startPolling(
+    [0],
+    [createSensor()],
+  );
   const values = [];
-  poller.on('readings', ([{ value }]) => values.push(value));
+  readingFeed.on('readings', ([{ value }]) => values.push(value));
   await fakeClock.advanceTime(1);
 
-  poller.start(buildProfile([1], { id: 'other' }));
+  savedData.profiles.setState([profile, buildProfile([1], { id: 'other' })]);
+  poller.start('other');
   await fakeClock.advanceTime(1500);
 
   expect(values).toEqual([480, 480]);
+});
+
+it('plans with the inter-frame gap of the settings', async () => {
+  const { runCycles, savedData } = await startPolling([0, 60], undefined, { readAcrossGaps: true });
+  expect((await runCycles()).requests).toEqual(['1:0+1', '1:60+1']);
+
+  savedData.settings.updateState({ interFrameMs: 200 });
+
+  expect((await runCycles(2)).requests).toEqual(['1:0+61']);
 });
 
 it('plans again when the baud rate changes', async () => {
@@ -110,21 +132,21 @@ it('plans again when the baud rate changes', async () => {
 
   await connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: 115200 });
 
-  expect((await runCycles()).requests).toEqual(['1:0+61']);
+  expect((await runCycles(2)).requests).toEqual(['1:0+61']);
 });
 
 it.each([
   ['Stop', 'requested', ({ poller }) => poller.stop()],
   ['an unplug', 'disconnected', ({ platform }) => platform.serialPort.unplugAdapter()],
   ['a bus lock', 'locked', ({ requestQueue }) => void requestQueue.acquireLock('scan')],
-  ['deleting the profile', 'requested', ({ poller }) => poller.syncProfiles([])],
+  ['deleting the profile', 'requested', ({ savedData }) => savedData.profiles.setState([])],
 ])(
   '%s in mid-request leaves no transmission, timer, error or live reading',
   async (_name, reason, interrupt) => {
     const fixture = await startPolling([0, 50]);
-    const { poller, fakeClock, bus, platform } = fixture;
+    const { readingFeed, fakeClock, bus, platform } = fixture;
     const handleStop = jest.fn();
-    poller.on('stop', handleStop);
+    readingFeed.on('stop', handleStop);
     await fakeClock.advanceTime(1005);
 
     interrupt(fixture);
@@ -133,26 +155,26 @@ it.each([
     expect(handleStop.mock.calls).toEqual([[reason]]);
     expect(bus.getRequests()).toHaveLength(3);
     expect(platform.clock.getPendingTimerCount()).toBe(0);
-    expect(poller.statistics.getState().errorCount).toBe(0);
-    expect(poller.readings.getEntry('r0').isLive).toBe(false);
+    expect(readingFeed.statistics.getState().errorCount).toBe(0);
+    expect(readingFeed.readings.getEntry('r0').isLive).toBe(false);
   },
 );
 
 describe('in the background', () => {
   it('sends nothing, and has no live reading', async () => {
-    const { poller, fakeClock, bus, platform } = await startPolling([0, 50]);
+    const { readingFeed, fakeClock, bus, platform } = await startPolling([0, 50]);
     await fakeClock.advanceTime(1005);
 
     platform.lifecycle.enterBackground();
     await fakeClock.advanceTime(60000);
 
-    expect(poller.getState().status).toBe('paused');
+    expect(readingFeed.getState().status).toBe('paused');
     expect(bus.getRequests()).toHaveLength(3);
-    expect(poller.readings.getEntry('r0').isLive).toBe(false);
+    expect(readingFeed.readings.getEntry('r0').isLive).toBe(false);
   });
 
   it('resumes with no timeout and no burst of missed cycles', async () => {
-    const { poller, fakeClock, bus, platform } = await startPolling([0]);
+    const { readingFeed, fakeClock, bus, platform } = await startPolling([0]);
     bus.faults.dropNextResponse();
     await fakeClock.advanceTime(5);
     platform.lifecycle.enterBackground();
@@ -161,7 +183,7 @@ describe('in the background', () => {
     platform.lifecycle.enterForeground();
     await fakeClock.advanceTime(1500);
 
-    expect(poller.statistics.getState()).toMatchObject({ successCount: 2, errorCount: 0 });
+    expect(readingFeed.statistics.getState()).toMatchObject({ successCount: 2, errorCount: 0 });
   });
 });
 
@@ -169,23 +191,34 @@ describe('an edit of the profile', () => {
   it.each([{ address: 5 }, { scale: 0.1 }, { slaveId: 2 }, { unit: 'V' }])(
     'removes only the reading of a register that gets %j',
     async (changes) => {
-      const { poller, runCycles } = await startPolling([0, 1], [createSensor()]);
+      const { readingFeed, savedData, runCycles } = await startPolling([0, 1], [createSensor()]);
       await runCycles();
 
-      poller.syncProfiles([buildProfile([changes, { address: 1, label: 'Renamed' }])]);
+      savedData.profiles.setState([buildProfile([changes, { address: 1, label: 'Renamed' }])]);
 
-      expect(poller.readings.getEntry('r0').reading).toBeNull();
-      expect(poller.readings.getEntry('r1').reading.value).toBe(480);
+      expect(readingFeed.readings.getEntry('r0').reading).toBeNull();
+      expect(readingFeed.readings.getEntry('r1').reading.value).toBe(480);
     },
   );
 
+  it('keeps values live, and what the slave refuses known, when a register is starred', async () => {
+    const slave = createSimpleSlave(1, { maxReadCount: 2 });
+    const { savedData, readingFeed, runCycles } = await startPolling([0, 1, 2, 3], [slave]);
+    await runCycles();
+
+    savedData.profiles.setState([buildProfile([{ isStarred: true }, 1, 2, 3])]);
+
+    expect(readingFeed.readings.getEntry('r3').isLive).toBe(true);
+    expect((await runCycles()).requests).toEqual(['1:0+2', '1:2+2']);
+  });
+
   it('discards the response to a request for the old definition', async () => {
-    const { poller, fakeClock } = await startPolling([0], [createSensor()]);
+    const { readingFeed, savedData, fakeClock } = await startPolling([0], [createSensor()]);
     const values = [];
-    poller.on('readings', ([{ value }]) => values.push(value));
+    readingFeed.on('readings', ([{ value }]) => values.push(value));
     await fakeClock.advanceTime(1);
 
-    poller.syncProfiles([buildProfile([1])]);
+    savedData.profiles.setState([buildProfile([1])]);
     await fakeClock.advanceTime(500);
 
     expect(values).toEqual([480]);

@@ -9,8 +9,8 @@ async function createFixture(registerFields = {}) {
   slave.holdingRegisters.setValues(0, [200]);
   const register = { scale: 0.1, unit: '°C', isWritable: true, ...registerFields };
   const fixture = await startPolling([register], [slave], { pollMs: 60000 });
-  const { poller, profile, fakeClock, bus } = fixture;
-  const writer = new RegisterWriter(fixture, poller);
+  const { readingFeed, profile, fakeClock, bus } = fixture;
+  const writer = new RegisterWriter(fixture, readingFeed);
   await fixture.runCycles();
   return {
     ...fixture,
@@ -107,7 +107,7 @@ it('clears the list when polling starts again', async () => {
   await writeValue('21.5');
   poller.stop();
 
-  poller.start(profile);
+  poller.start(profile.id);
 
   expect(writer.writes.getState()).toEqual([]);
 });

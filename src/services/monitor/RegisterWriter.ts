@@ -1,5 +1,5 @@
 import { isPossibleRefusal } from '../../modbus/pdu/readResult';
-import { getDisplayedReading } from '../../models/monitor/reading';
+import { createSampleReading, getDisplayedReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
   haveSameValue,
@@ -11,9 +11,9 @@ import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
 import type { BusServices } from '../BusServices';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { Store, type ReadableStore } from '../Store';
 import { waitForDelay } from '../timers';
-import type { Poller } from './Poller';
 import { readSample, transmitWrite } from './registerRequests';
 
 /** Some devices take a second to apply a write, and are busy or return the old value until then. */
@@ -30,14 +30,14 @@ function getSendOptions({ timeoutMs, requestGapMs }: Profile): {
 /** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
 export class RegisterWriter {
   private readonly store = new Store<RegisterWrite[]>([]);
-  /** The transmitted writes to the poller's profile since polling last started, oldest first. */
+  /** The transmitted writes to the feed's profile since polling last started, oldest first. */
   readonly writes: ReadableStore<RegisterWrite[]> = this.store;
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
-    private readonly poller: Poller,
+    private readonly feed: ReadingFeed,
   ) {
-    poller.on('start', () => this.store.setState([]));
+    feed.on('start', () => this.store.setState([]));
   }
 
   /** Reads register and its exponent once. If Monitor shows profile, it shows the new value too. */
@@ -52,9 +52,12 @@ export class RegisterWriter {
       profile,
       register,
     );
-    if (result.status === 'ok' && profile.registers.includes(register)) {
-      const response = { slaveId: 0, frame: new Uint8Array(), rttMs: 0, data: result.sample.raw };
-      this.poller.publishReadBack(profile, register, { status: 'ok', ...response });
+    const isFeedRegister =
+      this.feed.getProfile() === profile && profile.registers.includes(register);
+    if (result.status === 'ok' && isFeedRegister) {
+      this.feed.addReadings([
+        createSampleReading(register, result.sample, this.services.clock.getEpochMs()),
+      ]);
     }
     return result;
   }
@@ -94,7 +97,7 @@ export class RegisterWriter {
     const oldSample = transmission.oldSample ?? displayedSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
     const write = { ...details, outcome: classifyWrite(details) };
-    if (this.isPollerProfile(profile)) {
+    if (this.isFeedProfile(profile)) {
       this.store.setState([...this.store.getState(), write]);
     }
     return write;
@@ -123,13 +126,13 @@ export class RegisterWriter {
   }
 
   private getDisplayedSample(profile: Profile, { id }: RegisterDef): RegisterSample | null {
-    const reading = this.isPollerProfile(profile)
-      ? getDisplayedReading(this.poller.readings.getEntry(id).reading)
+    const reading = this.isFeedProfile(profile)
+      ? getDisplayedReading(this.feed.readings.getEntry(id).reading)
       : undefined;
     return reading ? { raw: reading.raw, exponent: reading.exponent } : null;
   }
 
-  private isPollerProfile({ id }: Profile): boolean {
-    return this.poller.getState().profile?.id === id;
+  private isFeedProfile({ id }: Profile): boolean {
+    return this.feed.getState().profileId === id;
   }
 }

@@ -72,7 +72,7 @@ it('leaves the cell of a failed reading empty', async () => {
 });
 
 it('omits a read-back of a slave that the cycle skipped', async () => {
-  const services = await startRecording([0, { slaveId: 2, isWritable: true }], { timeoutMs: 100 });
+  const services = await startRecording([0, { slaveId: 2, isWritable: true }], { timeoutMs: 500 });
   const { pollWords, slaves, profile, registerWriter, stopAndGetRows } = services;
   slaves[1].isSilent = true;
   await pollWords(1, 2);
@@ -107,8 +107,17 @@ it('writes an empty row at once when polling pauses, and continues afterwards', 
 
 it.each([
   ['disconnected', ({ platform }) => platform.serialPort.unplugAdapter()],
-  ['profileEdited', ({ poller, profile }) => poller.syncProfiles([{ ...profile, slaveId: 2 }])],
-  ['requested', ({ poller, profile }) => poller.start({ ...profile, id: 'copy' })],
+  [
+    'profileEdited',
+    ({ savedData, profile }) => savedData.profiles.setState([{ ...profile, slaveId: 2 }]),
+  ],
+  [
+    'requested',
+    ({ poller, savedData, profile }) => {
+      savedData.profiles.setState([profile, { ...profile, id: 'copy' }]);
+      poller.start('copy');
+    },
+  ],
 ])('closes the file with its buffered rows for the reason %s', async (endReason, interrupt) => {
   const services = await startRecording();
   const { pollWords, platform, recorder, recordingStorage, getRows } = services;
@@ -124,10 +133,10 @@ it.each([
 });
 
 it('continues after an edit of the alarm limits alone', async () => {
-  const { pollWords, poller, profile, stopAndGetRows } = await startRecording();
+  const { pollWords, savedData, profile, stopAndGetRows } = await startRecording();
   await pollWords(10);
 
-  poller.syncProfiles([
+  savedData.profiles.setState([
     applyAlarmLimits(profile, profile.registers, { alarmLow: 1, alarmHigh: 2 }, 9),
   ]);
   await pollWords(11);

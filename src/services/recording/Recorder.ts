@@ -1,15 +1,15 @@
 import { isSameExceptAlarmLimits } from '../../models/monitor/alarm';
+import type { RegisterReading } from '../../models/monitor/reading';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
 import type { Profile } from '../../models/schema/profile';
 import type { AddressNotation } from '../../models/text/address';
+import type { Unsubscribe } from '../../platform/EventSource';
 import type { CoreServices } from '../CoreServices';
-import type { Poller } from '../monitor/Poller';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { Store } from '../Store';
 import { END_REASON_TEXT, type EndReason } from './recordingEnd';
 import type { RecordingStorage } from './RecordingStorage';
 import { RowWriter } from './RowWriter';
-
-const KEEP_AWAKE_TAG = 'recording';
 
 interface RecorderState {
   isRecording: boolean;
@@ -17,27 +17,28 @@ interface RecorderState {
   endReason: EndReason | null;
 }
 
-/** Writes one row for each cycle of the poller. */
+/** Writes one row for each cycle of the feed. */
 export class Recorder {
   private readonly store = new Store<RecorderState>({ isRecording: false, endReason: null });
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  private session: { profile: Profile; writer: RowWriter } | null = null;
+  private session: { profile: Profile; writer: RowWriter; withdrawDemand: Unsubscribe } | null =
+    null;
 
   constructor(
-    private readonly services: Pick<CoreServices, 'clock' | 'platform' | 'trafficLog'>,
-    private readonly poller: Poller,
+    private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
+    private readonly feed: ReadingFeed,
     private readonly storage: RecordingStorage,
   ) {
-    poller.on('cycle', (_readings, _durationMs, polledIds) => this.addRow(polledIds));
-    poller.on('pause', () => {
-      this.addRow(new Set());
+    feed.on('cycle', (readings) => this.addRow(readings));
+    feed.on('pause', () => {
+      this.addRow(new Map());
       // Timers stop in the background, where Android may also end the process.
       this.session?.writer.flushRows();
     });
-    poller.on('stop', (reason) => this.stop(reason));
-    poller.on('profileChange', (profile) => {
+    feed.on('stop', (reason) => this.stop(reason));
+    feed.on('profileChange', (profile) => {
       if (this.session && !isSameExceptAlarmLimits(this.session.profile, profile)) {
         this.stop('profileEdited');
       }
@@ -46,11 +47,11 @@ export class Recorder {
 
   /** Records the profile that is being polled. Does nothing if there is none, or it is being recorded. */
   start(notation: AddressNotation): void {
-    const { status, profile } = this.poller.getState();
-    if (this.session !== null || status === 'stopped' || profile === null) {
+    const profile = this.feed.getProfile();
+    if (this.session !== null || this.feed.getActiveId() === null || profile === null) {
       return;
     }
-    const { clock, platform, trafficLog } = this.services;
+    const { clock, trafficLog } = this.services;
     const createdName = this.storage.createRecording(
       { profileName: profile.name, startedAt: clock.getEpochMs() },
       formatRecordingHeader(profile.registers, notation),
@@ -59,8 +60,8 @@ export class Recorder {
       // The last write can fail after its session has ended.
       this.session?.writer === writer ? this.stop(failure) : this.reportEnd(failure),
     );
-    this.session = { profile, writer };
-    void platform.display.setKeepAwake(KEEP_AWAKE_TAG, true);
+    const withdrawDemand = this.feed.demand.addRegisters('recorded', profile.id, profile.registers);
+    this.session = { profile, writer, withdrawDemand };
     trafficLog.addInfo(`Recording ${profile.name}`);
     this.store.setState({ isRecording: true, endReason: null });
   }
@@ -68,8 +69,8 @@ export class Recorder {
   stop(reason: EndReason = 'requested'): void {
     if (this.session !== null) {
       void this.session.writer.closeFile();
+      this.session.withdrawDemand();
       this.session = null;
-      void this.services.platform.display.setKeepAwake(KEEP_AWAKE_TAG, false);
       this.reportEnd(reason);
     }
   }
@@ -84,10 +85,12 @@ export class Recorder {
     this.store.setState({ isRecording: this.session !== null, endReason });
   }
 
-  private addRow(polledIds: ReadonlySet<string>): void {
+  private addRow(readings: ReadonlyMap<string, RegisterReading>): void {
     this.session?.writer.addRow(
-      formatRecordingRow(this.services.clock.getEpochMs(), this.session.profile.registers, (id) =>
-        polledIds.has(id) ? this.poller.readings.getEntry(id).reading : null,
+      formatRecordingRow(
+        this.services.clock.getEpochMs(),
+        this.session.profile.registers,
+        (id) => readings.get(id) ?? null,
       ),
     );
   }

@@ -1,4 +1,4 @@
-import type { StopReason } from '../monitor/Poller';
+import type { StopReason } from '../readings/ReadingFeed';
 
 export type StorageFailure = 'createFailed' | 'writeFailed';
 export type EndReason = StopReason | StorageFailure | 'profileEdited';

@@ -1,3 +1,4 @@
+import { READ_REQUEST } from '../../../test/quickMessageFixtures';
 import { startMonitorServices } from '../../../test/startMonitorServices';
 import { renderReport } from '../../models/report/renderReport';
 import { EMPTY_REPORT_FORM } from '../../models/report/report';
@@ -49,13 +50,16 @@ it.each([
   ['a stop', ({ poller }) => poller.stop()],
   ['a pause', ({ lifecycle }) => lifecycle.enterBackground()],
   [
-    '10 s without a read',
-    ({ platform, clock }) => platform.fakeClock.setEpochMs(clock.getEpochMs() + 10000),
+    '6 s in which another sender has blocked the bus',
+    ({ platform, requestQueue }) => {
+      void requestQueue.send({ ...READ_REQUEST, slaveId: 9 }, { timeoutMs: 7000 });
+      return platform.fakeClock.advanceTime(6000);
+    },
   ],
 ])('does not pass a reading after %s', async (_name, interrupt) => {
   const services = await startMonitorServices([PRESSURE]);
   await services.pollWords(4);
-  interrupt(services);
+  await interrupt(services);
   expect(getResult(services)).toEqual(['unchecked', 'Not live']);
 });
 

@@ -1,46 +1,38 @@
 import { EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
+import { EMPTY_READING_ENTRY } from '../../models/monitor/liveness';
 import { checkReading, type Report } from '../../models/report/report';
 import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
-import type { Poller } from '../monitor/Poller';
-import { EMPTY_READING_ENTRY } from '../monitor/ReadingStore';
 import type { RegisterWriter } from '../monitor/RegisterWriter';
-
-/** A reading is stale when it is older than both of these, as it is during a stalled cycle. */
-const STALE_CYCLE_COUNT = 3;
-const MIN_STALE_AGE_MS = 5000;
+import type { ReadingFeed } from '../readings/ReadingFeed';
 
 interface ReportSources {
   clock: Clock;
-  poller: Poller;
+  readingFeed: ReadingFeed;
   registerWriter: RegisterWriter;
 }
 
-/** The report has no readings unless profile is the poller's version. */
+/** The report has no readings unless profile is the saved version of the feed's profile. */
 export function captureReport(
-  { clock, poller, registerWriter }: ReportSources,
+  { clock, readingFeed, registerWriter }: ReportSources,
   profile: Profile,
 ): Report {
-  const createdAt = clock.getEpochMs();
-  const wasPolled = poller.getState().profile === profile;
-  const connection = wasPolled ? poller.getPolledConnection() : null;
-  const statistics = wasPolled ? poller.statistics.getState() : EMPTY_LINK_STATISTICS;
-  const periodMs = Math.max(profile.pollMs, statistics.cycleMs ?? 0);
-  const maxAgeMs = Math.max(STALE_CYCLE_COUNT * periodMs, MIN_STALE_AGE_MS);
+  const wasPolled = readingFeed.getProfile() === profile;
+  const connection = wasPolled ? readingFeed.getState().connection : null;
+  const statistics = wasPolled ? readingFeed.statistics.getState() : EMPTY_LINK_STATISTICS;
   return {
-    createdAt,
+    createdAt: clock.getEpochMs(),
     profile,
-    isPolling: wasPolled && poller.getState().status === 'polling',
+    isPolling: wasPolled && readingFeed.getState().status === 'running',
     link: connection && {
       adapter: `${connection.name} (${connection.transport?.toUpperCase()})`,
       serialConfig: connection.transport === 'usb' ? connection.config : null,
     },
     checks: profile.registers.map((register) => {
       const { reading, isLive } = wasPolled
-        ? poller.readings.getEntry(register.id)
+        ? readingFeed.readings.getEntry(register.id)
         : EMPTY_READING_ENTRY;
-      const isCurrent = isLive && reading !== null && createdAt - reading.ts <= maxAgeMs;
-      return { register, reading, ...checkReading(register, reading, isCurrent) };
+      return { register, reading, ...checkReading(register, reading, isLive) };
     }),
     writes: wasPolled ? registerWriter.writes.getState() : [],
     statistics,

@@ -34,7 +34,7 @@ function selectCandidatePairs(parts: AddressRange[]): AddressRange[][] {
 }
 
 /** Joins one-register parts at addresses 2n and 2n + 1, because some meters refuse an odd address or quantity. */
-function joinEvenPairs(parts: AddressRange[]): AddressRange[] {
+export function joinEvenPairs(parts: AddressRange[]): AddressRange[] {
   const units: AddressRange[] = [];
   for (const part of parts) {
     const joined = joinRanges([units.at(-1) ?? part, part]);

@@ -1,0 +1,58 @@
+import { getEndAddress, type AddressRange, type PlannedRead } from '../../modbus/pdu/readPlan';
+import { isPossibleRefusal, type ReadResult } from '../../modbus/pdu/readResult';
+import { joinEvenPairs } from './locateRefusal';
+
+/** Two series of 12 samples of the same noise fail to overlap less than once in a million checks. */
+const MAX_SAMPLE_COUNT = 12;
+
+/** interrupted: a read of the check failed, so it showed nothing. */
+type GapCheck = { status: 'passed' | 'mismatch' } | { status: 'interrupted'; failure: ReadResult };
+
+/** Each sample is the words of one value. True if, for every word, the ranges of the two series overlap. */
+function haveOverlappingRanges(firstSamples: number[][], secondSamples: number[][]): boolean {
+  return firstSamples[0].every((_, wordIndex) => {
+    const first = firstSamples.map((words) => words[wordIndex]);
+    const second = secondSamples.map((words) => words[wordIndex]);
+    return Math.min(...first) <= Math.max(...second) && Math.min(...second) <= Math.max(...first);
+  });
+}
+
+/**
+ * Checks that a read across gaps, which returned data, holds the same values as separate reads. On a
+ * device that counts addresses in bytes it does not. One value is read alone and merged in turn,
+ * until the two series overlap, which they soon do even if the value moves.
+ */
+export async function checkGapRead(
+  read: PlannedRead<AddressRange>,
+  data: number[],
+  sendRead: (range: AddressRange) => Promise<ReadResult>,
+): Promise<GapCheck> {
+  const sliceWords = (readData: number[], range: AddressRange): number[] =>
+    readData.slice(range.address - read.address, getEndAddress(range) - read.address);
+  // The first value is right on any device, and a zero is likely to match by chance.
+  const candidates = joinEvenPairs(read.parts).slice(1).reverse();
+  const value =
+    candidates.find((range) => sliceWords(data, range).some((word) => word !== 0)) ?? candidates[0];
+  const mergedSamples = [sliceWords(data, value)];
+  const separateSamples: number[][] = [];
+  while (separateSamples.length < MAX_SAMPLE_COUNT) {
+    const isSeparate = separateSamples.length < mergedSamples.length;
+    const result = await sendRead(isSeparate ? value : read);
+    if (result.status !== 'ok') {
+      // A value that the device refuses to give alone can only be read merged.
+      const isOnlyMerged = isSeparate && result.status === 'exception' && isPossibleRefusal(result);
+      return isOnlyMerged && separateSamples.length === 0
+        ? { status: 'passed' }
+        : { status: 'interrupted', failure: result };
+    }
+    if (isSeparate) {
+      separateSamples.push(result.data);
+    } else {
+      mergedSamples.push(sliceWords(result.data, value));
+    }
+    if (haveOverlappingRanges(mergedSamples, separateSamples)) {
+      return { status: 'passed' };
+    }
+  }
+  return { status: 'mismatch' };
+}

@@ -1,0 +1,44 @@
+import type { ReadResult } from '../../modbus/pdu/readResult';
+
+/** The share of the time that failed retries of absent slaves may take while another slave responds. */
+const RETRY_TIME_SHARE = 1 / 6;
+
+/**
+ * unknown: no request to the slave has ended yet.
+ * responding: it has answered, and has not been found silent since.
+ * silent: it was responding, and has now answered neither a read nor its repeat.
+ * absent: it has never answered, or it was silent and has not answered a retry either.
+ */
+export type SlaveHealth = { status: 'unknown' | 'responding' } | UnresponsiveHealth;
+
+export interface UnresponsiveHealth {
+  status: 'silent' | 'absent';
+  /** The result of the latest attempt, and its monotonic time. */
+  failure: ReadResult;
+  failedAtMs: number;
+}
+
+export function isUnresponsive(health: SlaveHealth): health is UnresponsiveHealth {
+  return health.status === 'silent' || health.status === 'absent';
+}
+
+export function getHealthAfterSilence(
+  { status }: SlaveHealth,
+  failure: ReadResult,
+  failedAtMs: number,
+): SlaveHealth {
+  return { status: status === 'responding' ? 'silent' : 'absent', failure, failedAtMs };
+}
+
+/**
+ * Returns the earliest time for the next retry of any absent slave, after one that was allowed from
+ * allowedAtMs has failed. Unused time carries over for one poll interval, so that a long interval
+ * allows several retries in a cycle.
+ */
+export function getNextRetryMs(
+  retry: { allowedAtMs: number; startMs: number; endMs: number },
+  pollMs: number,
+): number {
+  const { allowedAtMs, startMs, endMs } = retry;
+  return Math.max(allowedAtMs, startMs - pollMs) + (endMs - startMs) / RETRY_TIME_SHARE;
+}

@@ -1,0 +1,159 @@
+import {
+  createPolledTables,
+  getListedAddressKeys,
+  groupRegistersBySlave,
+  isReadableRegister,
+  type PolledTable,
+  type SlaveRegisters,
+} from '../../models/monitor/pollPlan';
+import type { ReadBatch } from '../../models/monitor/pollSchedule';
+import { createReading, type RegisterReading } from '../../models/monitor/reading';
+import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
+import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import type { SendOptions } from '../bus/RequestQueue';
+import type { MonitorServices, ReadObserver } from '../readings/ReadingFeed';
+import { ReadInterruptedError, SlaveLink } from './SlaveLink';
+import { SlaveReader, type ReadContext } from './SlaveReader';
+
+function ignoreInterruption(error: unknown): void {
+  if (!(error instanceof ReadInterruptedError)) {
+    throw error;
+  }
+}
+
+/**
+ * Reads any registers of a profile in the fewest requests, and remembers what each slave accepts.
+ * The profile need not be saved, and several readers can use the bus at the same time.
+ */
+export class ProfileReader {
+  private readonly slaveReaders = new Map<number, SlaveReader>();
+  private listedAddressKeys: ReadonlySet<string>;
+
+  constructor(
+    private readonly services: MonitorServices,
+    private profile: Profile,
+    private readonly observer: ReadObserver = {},
+  ) {
+    this.listedAddressKeys = getListedAddressKeys(profile);
+  }
+
+  /** Takes an edited version of the profile. */
+  setProfile(profile: Profile): void {
+    const { timeoutMs, requestGapMs } = this.profile;
+    if (profile.timeoutMs !== timeoutMs || profile.requestGapMs !== requestGapMs) {
+      // What seemed to be refused by silence may be answered now.
+      this.slaveReaders.clear();
+    }
+    this.profile = profile;
+    this.listedAddressKeys = getListedAddressKeys(profile);
+  }
+
+  getHealth(slaveId: number): SlaveHealth {
+    return this.slaveReaders.get(slaveId)?.link.getHealth() ?? { status: 'unknown' };
+  }
+
+  /** Divides registers by the requests that would read their values. */
+  planBatches(registers: RegisterDef[]): ReadBatch[] {
+    return groupRegistersBySlave(this.profile, registers).flatMap((slave) => {
+      const reader = this.getOrCreateSlaveReader(slave.slaveId);
+      return this.createTables(slave)
+        .flatMap((table) => reader.planReads(table))
+        .map((read) => ({
+          registers: read.values
+            .filter(({ kind }) => kind === 'value')
+            .map(({ register }) => register),
+          durationMs: reader.estimateDurationMs(read),
+        }));
+    });
+  }
+
+  /**
+   * Resolves to a fresh reading, by register ID, for each of registers whose readMode is not
+   * never; to fewer if signal aborts or the bus becomes unavailable. Once the searches for what a slave
+   * refuses have taken searchTimeMs, a refused read fails all its registers.
+   */
+  async readRegisters(
+    registers: RegisterDef[],
+    signal?: AbortSignal,
+    searchTimeMs = Infinity,
+  ): Promise<Map<string, RegisterReading>> {
+    const readings = new Map<string, RegisterReading>();
+    const publishReadings = (newReadings: RegisterReading[]): void => {
+      if (!signal?.aborted) {
+        newReadings.forEach((reading) => readings.set(reading.registerId, reading));
+        this.observer.addReadings?.(newReadings);
+      }
+    };
+    const options = { ...this.getSendOptions(signal), searchTimeMs };
+    try {
+      for (const slave of groupRegistersBySlave(
+        this.profile,
+        registers.filter(isReadableRegister),
+      )) {
+        await this.readSlave(slave, options, publishReadings);
+      }
+    } catch (error) {
+      ignoreInterruption(error);
+    }
+    return readings;
+  }
+
+  /** Updates the health of an unresponsive slave, at the cost of one request. */
+  async probeSlave(slave: SlaveRegisters, signal: AbortSignal): Promise<void> {
+    const ranges = this.createTables(slave).flatMap(({ fc, values }) =>
+      values.map(({ address, quantity }) => ({ fc, address, quantity })),
+    );
+    const { link } = this.getOrCreateSlaveReader(slave.slaveId);
+    await link.sendProbe(ranges, this.getSendOptions(signal)).catch(ignoreInterruption);
+  }
+
+  private async readSlave(
+    slave: SlaveRegisters,
+    options: SendOptions & Pick<ReadContext, 'searchTimeMs'>,
+    publishReadings: (readings: RegisterReading[]) => void,
+  ): Promise<void> {
+    const { clock } = this.services;
+    const reader = this.getOrCreateSlaveReader(slave.slaveId);
+    const assembler = new ReadingAssembler(slave.registers);
+    const context: ReadContext = {
+      ...options,
+      publishResult: ({ values, address }, result) =>
+        publishReadings(assembler.addResult(values, address, result, clock.getEpochMs())),
+      publishFirstFailure: ({ values }, failure) =>
+        publishReadings(
+          values.map(({ register }) => createReading(register, 0, failure, clock.getEpochMs())),
+        ),
+    };
+    for (const table of this.createTables(slave)) {
+      const silence = await reader.readTable(table, context);
+      if (silence !== null) {
+        publishReadings(assembler.failRemaining(silence, clock.getEpochMs()));
+        return;
+      }
+    }
+  }
+
+  private getSendOptions(signal?: AbortSignal): SendOptions {
+    return { timeoutMs: this.profile.timeoutMs, gapMs: this.profile.requestGapMs, signal };
+  }
+
+  private createTables(slave: SlaveRegisters): PolledTable[] {
+    const { connection, savedData } = this.services;
+    const { interFrameMs } = savedData.settings.getState();
+    const timing = { ...connection.getTiming(), interFrameMs };
+    return createPolledTables(this.profile, slave, timing, this.listedAddressKeys);
+  }
+
+  private getOrCreateSlaveReader(slaveId: number): SlaveReader {
+    const { services, observer } = this;
+    const reader =
+      this.slaveReaders.get(slaveId) ??
+      new SlaveReader(new SlaveLink(services, slaveId, observer), services.clock, () =>
+        observer.reportGapMismatch?.(slaveId),
+      );
+    this.slaveReaders.set(slaveId, reader);
+    return reader;
+  }
+}

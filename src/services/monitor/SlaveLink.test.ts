@@ -1,0 +1,138 @@
+import * as fc from 'fast-check';
+
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { createSequence, startPolling } from '../../../test/pollingFixture';
+
+function createRegisters(slaveIds, addresses) {
+  return slaveIds.flatMap((slaveId) => addresses.map((address) => ({ slaveId, address })));
+}
+
+describe('a slave that falls silent', () => {
+  it('costs two requests and then one a cycle, and fails all its readings', async () => {
+    const slave = createSimpleSlave(1);
+    const { runCycles } = await startPolling([0, 50, 100], [slave]);
+    await runCycles();
+
+    slave.isSilent = true;
+
+    for (const requestCount of [2, 1, 1, 1]) {
+      const { requests, statuses } = await runCycles();
+      expect(requests).toHaveLength(requestCount);
+      expect(statuses).toEqual(['timeout', 'timeout', 'timeout']);
+    }
+  });
+
+  it('reports each change of its health once', async () => {
+    const slave = createSimpleSlave(7);
+    const { runCycles, readingFeed } = await startPolling([0], [slave], { slaveId: 7 });
+    const changes = [];
+    readingFeed.on('healthChange', (slaveId, status) => changes.push(`${slaveId} ${status}`));
+
+    for (const isSilent of [false, true, false]) {
+      slave.isSilent = isSilent;
+      await runCycles(3);
+    }
+
+    expect(changes).toEqual(['7 responding', '7 silent', '7 absent', '7 responding']);
+  });
+});
+
+describe('an absent slave', () => {
+  const registers = createRegisters([1, 2], [0, 50, 100]);
+
+  it('is tried about every 6 s while another slave answers', async () => {
+    const { fakeClock, requests } = await startPolling(registers);
+    await fakeClock.advanceTime(5000);
+    const startIndex = requests.length;
+
+    await fakeClock.advanceTime(60000);
+
+    expect(requests.slice(startIndex).filter((request) => request.startsWith('2:'))).toHaveLength(
+      10,
+    );
+  });
+
+  it('is read in full as soon as it answers', async () => {
+    const { runCycles, bus } = await startPolling(registers);
+    await runCycles(3);
+
+    bus.slaves.push(createSimpleSlave(2));
+
+    expect((await runCycles(6)).statuses).toEqual(new Array(6).fill('ok'));
+  });
+});
+
+describe('eight absent slaves among 32', () => {
+  const slaveIds = createSequence(32).map((index) => index + 1);
+  const presentIds = slaveIds.filter((slaveId) => slaveId % 4 !== 0);
+
+  function startBus(polledIds) {
+    const slaves = presentIds.map((slaveId) => createSimpleSlave(slaveId));
+    return startPolling(createRegisters(polledIds, [0]), slaves, { pollMs: 200 });
+  }
+
+  async function measureSteadyTimeMs({ runCycles, fakeClock }) {
+    await runCycles();
+    const startMs = fakeClock.getMonotonicMs();
+    await runCycles(20);
+    return fakeClock.getMonotonicMs() - startMs;
+  }
+
+  it('make a cycle at most 1.5 times as long', async () => {
+    const presentMs = await measureSteadyTimeMs(await startBus(presentIds));
+
+    expect(await measureSteadyTimeMs(await startBus(slaveIds))).toBeLessThan(1.5 * presentMs);
+  });
+
+  it('are retried in turn', async () => {
+    const { runCycles, requests } = await startBus(slaveIds);
+    const firstCycle = await runCycles();
+
+    await runCycles(60);
+
+    const retriedIds = requests
+      .slice(firstCycle.requests.length)
+      .map((request) => parseInt(request))
+      .filter((slaveId) => slaveId % 4 === 0);
+    expect(retriedIds.slice(0, 9)).toEqual([4, 8, 12, 16, 20, 24, 28, 32, 4]);
+  });
+
+  it('do not hide that the others overrun the interval', async () => {
+    const { runCycles, readingFeed } = await startBus(slaveIds);
+
+    await runCycles(2);
+
+    expect(readingFeed.statistics.getState().hasOverrun).toBe(true);
+  });
+});
+
+it.each([
+  [1, 300],
+  [5, 200],
+  [40, 30],
+])(
+  'fails at most 12%% of the readings at 10%% loss, with %d reads a cycle',
+  async (readCount, cycleCount) => {
+    const { runCycles, bus } = await startPolling(createSequence(readCount, 10));
+    for (const draw of fc.sample(fc.nat(9), { seed: readCount, numRuns: 3000, unbiased: true })) {
+      bus.faults.replaceNextResponse((response) => (draw === 0 ? [] : [response]));
+    }
+    const statuses = [];
+
+    for (let cycle = 0; cycle < cycleCount; cycle++) {
+      statuses.push(...(await runCycles()).statuses);
+    }
+
+    const goodCount = statuses.filter((status) => status === 'ok').length;
+    expect(goodCount / (readCount * cycleCount)).toBeGreaterThanOrEqual(0.88);
+  },
+);
+
+it('reads a slave that sleeps through the first request of every cycle', async () => {
+  const { runCycles, bus } = await startPolling([0, 50], undefined, { pollMs: 10000 });
+
+  for (let cycle = 0; cycle < 4; cycle++) {
+    bus.faults.dropNextResponse();
+    expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
+  }
+});

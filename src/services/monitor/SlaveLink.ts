@@ -1,0 +1,111 @@
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import type { ReadRequest } from '../../modbus/pdu/request';
+import { getHealthAfterSilence, type SlaveHealth } from '../../models/monitor/slaveHealth';
+import type { SendOptions } from '../bus/RequestQueue';
+import type { BusServices } from '../BusServices';
+import type { ReadObserver } from '../readings/ReadingFeed';
+
+/** A response this recent belongs to the same series of requests. */
+const RECENT_RESPONSE_MS = 100;
+/** Its multiples, modulo 1, spread evenly over a list of any length. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+export type TableRange = Pick<ReadRequest, 'fc' | 'address' | 'quantity'>;
+
+/** Unwinds a series of reads when one of them is cancelled. */
+export class ReadInterruptedError extends Error {}
+
+/** Sends reads to one slave and tracks its health. Every send rejects with ReadInterruptedError if it is cancelled. */
+export class SlaveLink {
+  private health: SlaveHealth = { status: 'unknown' };
+  /** The latest read that was answered. Repeating it shows whether the slave still responds. */
+  private controlRead: TableRange | null = null;
+  private answeredAtMs = -Infinity;
+  private probeCount = 0;
+
+  constructor(
+    private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
+    private readonly slaveId: number,
+    private readonly observer: ReadObserver,
+  ) {}
+
+  getHealth(): SlaveHealth {
+    return this.health;
+  }
+
+  hasJustAnswered(): boolean {
+    return this.services.clock.getMonotonicMs() - this.answeredAtMs <= RECENT_RESPONSE_MS;
+  }
+
+  /** The caller passes the result to countResult once it knows whether the read was a trial. */
+  async sendUncountedRead(range: TableRange, options: SendOptions): Promise<ReadResult> {
+    const { fc, address, quantity } = range;
+    const request = { slaveId: this.slaveId, fc, address, quantity, values: null };
+    const result = await this.services.requestQueue.send(request, options);
+    if (options.signal?.aborted || result.status === 'cancelled' || result.status === 'sent') {
+      throw new ReadInterruptedError();
+    }
+    if (!isUnanswered(result)) {
+      this.controlRead = request;
+      this.answeredAtMs = this.services.clock.getMonotonicMs();
+      this.probeCount = 0;
+      if (this.health.status !== 'responding') {
+        this.setHealth({ status: 'responding' });
+      }
+    }
+    return result;
+  }
+
+  /** A trial tests what the slave accepts, so its refusal is not an error. */
+  countResult(result: ReadResult, isTrial: boolean): void {
+    if (isTrial && isPossibleRefusal(result)) {
+      this.observer.countRefusedTrial?.();
+    } else {
+      this.observer.countResult?.(this.slaveId, result);
+    }
+  }
+
+  async sendRead(range: TableRange, options: SendOptions, isTrial = false): Promise<ReadResult> {
+    const result = await this.sendUncountedRead(range, options);
+    this.countResult(result, isTrial);
+    return result;
+  }
+
+  /** Sends a read that should get an answer, so that silence is an error and an exception is not. */
+  async sendCheckRead(range: TableRange, options: SendOptions): Promise<ReadResult> {
+    const result = await this.sendUncountedRead(range, options);
+    this.countResult(result, result.status === 'exception');
+    return result;
+  }
+
+  /** Resolves to true if the slave answers a read that it has answered before. */
+  async sendControlRead(options: SendOptions): Promise<boolean> {
+    const range = this.controlRead;
+    return range !== null && !isUnanswered(await this.sendCheckRead(range, options));
+  }
+
+  /**
+   * Sends one read to an unresponsive slave. It may only be ignoring merged reads or some addresses,
+   * so the probes alternate between the control read and single values, another one each time.
+   */
+  async sendProbe(values: TableRange[], options: SendOptions): Promise<void> {
+    const value = values[Math.floor(((this.probeCount * GOLDEN_RATIO) % 1) * values.length)];
+    const range = this.probeCount % 2 === 0 ? (this.controlRead ?? value) : value;
+    this.probeCount++;
+    const result = await this.sendRead(range, options);
+    if (isUnanswered(result)) {
+      this.recordSilence(result);
+    }
+  }
+
+  recordSilence(failure: ReadResult): void {
+    this.setHealth(
+      getHealthAfterSilence(this.health, failure, this.services.clock.getMonotonicMs()),
+    );
+  }
+
+  private setHealth(health: SlaveHealth): void {
+    this.health = health;
+    this.observer.setSlaveHealth?.(this.slaveId, health);
+  }
+}

@@ -1,0 +1,219 @@
+import { getRangeKey, hasUnlistedGap, type AddressRange } from '../../modbus/pdu/readPlan';
+import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import type { OkResult } from '../../modbus/pdu/result';
+import { checkGapRead } from '../../models/monitor/checkGapRead';
+import { locateRefusal } from '../../models/monitor/locateRefusal';
+import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
+import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
+import type { Clock } from '../../platform/Clock';
+import type { SendOptions } from '../bus/RequestQueue';
+import type { SlaveLink, TableRange } from './SlaveLink';
+
+const IGNORED_VALUE_RETRY_MS = 30000;
+/** Two different values can be equal at the time of one check, so it is repeated. */
+const GAP_CHECK_INTERVAL_MS = 60000;
+
+/** What the reads of one call to readTable, or of several calls, share. */
+export interface ReadContext extends SendOptions {
+  /** The time that is left for searching the cause of a refusal. Ordinary reads do not use it up. */
+  searchTimeMs: number;
+  publishResult(read: PolledRead, result: ReadResult): void;
+  /** Reports without delay that a slave's first read got no response. A final result follows. */
+  publishFirstFailure(read: PolledRead, failure: ReadResult): void;
+}
+
+/** replanned: the values have no result yet, and are planned again with what the slave has shown. */
+type ReadOutcome =
+  { status: 'finished' | 'slaveSilent'; result: ReadResult } | { status: 'replanned' };
+
+/** Runs the planned reads of one slave, and splits those that it refuses. */
+export class SlaveReader {
+  private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
+  private readonly gapCheckDueTimesMs = new Map<string, number>();
+  private hasGapMismatch = false;
+  private ignoredRetry = { count: 0, dueMs: -Infinity };
+  /** How much longer the good reads took than estimateReadMs assumes. */
+  private excessTime = { sumMs: 0, count: 0 };
+
+  constructor(
+    readonly link: SlaveLink,
+    private readonly clock: Clock,
+    private readonly onGapMismatch: () => void,
+  ) {}
+
+  planReads(table: PolledTable): PolledRead[] {
+    const limits = this.hasGapMismatch ? { ...table.limits, readAcrossGaps: false } : table.limits;
+    return this.getPlanner(table).planReads({ ...table, limits }, this.clock.getMonotonicMs());
+  }
+
+  estimateDurationMs(read: PolledRead): number {
+    const { sumMs, count } = this.excessTime;
+    return isIgnoredRead(read) ? 0 : estimateReadMs(read, read.table.cost) + sumMs / (count || 1);
+  }
+
+  /** Publishes a result for every value and resolves to null, unless a failure shows that the slave is silent. */
+  async readTable(table: PolledTable, context: ReadContext): Promise<ReadResult | null> {
+    let reads = this.planReads(table);
+    const ignoredReads: PolledRead[] = [];
+    for (let read = reads.shift(); read !== undefined; read = reads.shift()) {
+      if (isIgnoredRead(read)) {
+        ignoredReads.push(read);
+        continue;
+      }
+      const outcome = await this.runRead(read, context);
+      if (outcome.status === 'replanned') {
+        reads = this.planReads({
+          ...table,
+          values: [read, ...reads].flatMap(({ values }) => values),
+        });
+      } else if (outcome.status === 'slaveSilent') {
+        this.link.recordSilence(outcome.result);
+        return outcome.result;
+      } else {
+        context.publishResult(read, outcome.result);
+      }
+    }
+    await this.retryIgnoredReads(ignoredReads, context);
+    return null;
+  }
+
+  private async runRead(read: PolledRead, context: ReadContext): Promise<ReadOutcome> {
+    const planner = this.getPlanner(read.table);
+    // Otherwise two timeouts are enough to call the slave silent, and a control read would cost a third.
+    const isSilenceUnlikely = this.link.hasJustAnswered() || planner.isUntried(read);
+    const results = [await this.sendTimedRead(read, context)];
+    if (isUnanswered(results[0])) {
+      if (this.link.getHealth().status === 'unknown') {
+        return this.checkPresence(read, results[0], context);
+      }
+      // The response may have been lost, or the slave asleep.
+      results.push(await this.link.sendUncountedRead(getTableRange(read), context));
+    }
+    const result = results[results.length - 1];
+    let outcome: ReadOutcome = { status: 'finished', result };
+    if (result.status === 'ok') {
+      planner.recordAcceptance(read);
+      outcome = await this.verifyResult(read, result, context);
+    } else if (
+      isUnanswered(result) &&
+      !(isSilenceUnlikely && (await this.link.sendControlRead(context)))
+    ) {
+      outcome = { status: 'slaveSilent', result };
+    } else if (isPossibleRefusal(result)) {
+      planner.countRefusal(read);
+      const canSearch = planner.needsSearch(read) && context.searchTimeMs > 0;
+      if (canSearch && (await this.searchRefusal(read, context))) {
+        outcome = { status: 'replanned' };
+      }
+    }
+    results.forEach((item) => this.link.countResult(item, outcome.status === 'replanned'));
+    return outcome;
+  }
+
+  private async sendTimedRead(read: PolledRead, context: ReadContext): Promise<ReadResult> {
+    const startMs = this.clock.getMonotonicMs();
+    const result = await this.link.sendUncountedRead(getTableRange(read), context);
+    if (result.status === 'ok') {
+      const durationMs = this.clock.getMonotonicMs() - startMs;
+      this.excessTime.sumMs += durationMs - estimateReadMs(read, read.table.cost);
+      this.excessTime.count++;
+    }
+    return result;
+  }
+
+  /** Follows the failure of a slave's first read. It may only ignore merged reads, so one value is read alone. */
+  private async checkPresence(
+    read: PolledRead,
+    failure: ReadResult,
+    context: ReadContext,
+  ): Promise<ReadOutcome> {
+    this.link.countResult(failure, false);
+    context.publishFirstFailure(read, failure);
+    const result = await this.link.sendCheckRead(getTableRange(read, read.parts[0]), context);
+    return isUnanswered(result) ? { status: 'slaveSilent', result } : { status: 'replanned' };
+  }
+
+  private async verifyResult(
+    read: PolledRead,
+    result: OkResult,
+    context: ReadContext,
+  ): Promise<ReadOutcome> {
+    const { fc, limits } = read.table;
+    const key = `${fc}:${getRangeKey(read)}`;
+    const nowMs = this.clock.getMonotonicMs();
+    const isCheckDue = nowMs >= (this.gapCheckDueTimesMs.get(key) ?? -Infinity);
+    if (!isCheckDue || isBitFunctionCode(fc) || !hasUnlistedGap(read.parts, limits)) {
+      return { status: 'finished', result };
+    }
+    const check = await checkGapRead(read, result.data, (range) =>
+      this.link.sendCheckRead(getTableRange(read, range), context),
+    );
+    switch (check.status) {
+      case 'passed':
+        this.gapCheckDueTimesMs.set(key, nowMs + GAP_CHECK_INTERVAL_MS);
+        return { status: 'finished', result };
+      case 'interrupted':
+        return { status: 'finished', result: check.failure };
+      case 'mismatch':
+        this.hasGapMismatch = true;
+        this.onGapMismatch();
+        return { status: 'replanned' };
+    }
+  }
+
+  /**
+   * Resolves to true if it finds a range of read that the slave refuses twice, with an answer in
+   * between. Trial values are not published: some meters answer a one-register read with a constant.
+   */
+  private async searchRefusal(read: PolledRead, context: ReadContext): Promise<boolean> {
+    const planner = this.getPlanner(read.table);
+    const startMs = this.clock.getMonotonicMs();
+    const refusal = await locateRefusal(read.parts, async (range) => {
+      const trialResult = await this.link.sendRead(getTableRange(read, range), context, true);
+      if (trialResult.status === 'ok') {
+        planner.recordAcceptance(read, range);
+      }
+      return isPossibleRefusal(trialResult);
+    });
+    const result = (await this.link.sendControlRead(context))
+      ? await this.link.sendUncountedRead(getTableRange(read, refusal), context)
+      : null;
+    const nowMs = this.clock.getMonotonicMs();
+    context.searchTimeMs -= nowMs - startMs;
+    if (result === null) {
+      return false;
+    }
+    this.link.countResult(result, refusal.cause !== 'value');
+    if (isPossibleRefusal(result)) {
+      planner.addRefusal(read, refusal, result, nowMs);
+      this.ignoredRetry.dueMs = nowMs + IGNORED_VALUE_RETRY_MS;
+    }
+    return isPossibleRefusal(result);
+  }
+
+  /** Each attempt costs a timeout, so one of reads is sent now and then. The others keep their failure. */
+  private async retryIgnoredReads(reads: PolledRead[], context: ReadContext): Promise<void> {
+    const isRetryDue = reads.length > 0 && this.clock.getMonotonicMs() >= this.ignoredRetry.dueMs;
+    const retriedRead = isRetryDue ? reads[this.ignoredRetry.count++ % reads.length] : null;
+    for (const read of reads) {
+      const knownResult = read === retriedRead ? null : read.knownRefusal;
+      const result = knownResult ?? (await this.link.sendRead(getTableRange(read), context));
+      if (result.status === 'ok') {
+        this.getPlanner(read.table).recordAcceptance(read);
+      } else if (read === retriedRead) {
+        this.ignoredRetry.dueMs = this.clock.getMonotonicMs() + IGNORED_VALUE_RETRY_MS;
+      }
+      context.publishResult(read, result);
+    }
+  }
+
+  private getPlanner({ fc }: PolledTable): TablePlanner {
+    return (this.planners[fc] ??= new TablePlanner());
+  }
+}
+
+/** range is read, or a part of it. */
+function getTableRange(read: PolledRead, { address, quantity }: AddressRange = read): TableRange {
+  return { fc: read.table.fc, address, quantity };
+}

@@ -1,0 +1,265 @@
+import type { ReadResult } from '../../modbus/pdu/readResult';
+import { isReadOnlyRequest } from '../../modbus/pdu/request';
+import { wasTransmitted } from '../../modbus/pdu/result';
+import {
+  countResult,
+  EMPTY_LINK_STATISTICS,
+  getSlaveStatistics,
+  updateSlaveStatistics,
+  type LinkStatistics,
+} from '../../models/monitor/linkStatistics';
+import { findUnchangedIds, isOverdue, isWrittenBy } from '../../models/monitor/liveness';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import { createReading, type RegisterReading } from '../../models/monitor/reading';
+import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import type { CancelTimer } from '../../platform/Clock';
+import { EventEmitter } from '../../platform/EventSource';
+import type { BusServices } from '../BusServices';
+import type { ConnectionState } from '../connection/connectionState';
+import type { SavedDataStores } from '../storage/savedDataStores';
+import { Store, type ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
+import { ReadingStore } from './ReadingStore';
+import { RegisterDemand } from './RegisterDemand';
+
+const OVERDUE_CHECK_INTERVAL_MS = 500;
+
+export interface MonitorServices extends BusServices {
+  savedData: SavedDataStores;
+}
+
+export type StopReason = 'requested' | 'disconnected' | 'locked';
+
+/** The part of the feed that a series of reads reports to. */
+export type ReadObserver = Partial<
+  Pick<
+    ReadingFeed,
+    'addReadings' | 'countResult' | 'countRefusedTrial' | 'setSlaveHealth' | 'reportGapMismatch'
+  >
+>;
+
+interface FeedState {
+  /** paused: the app is in the background, where Android stops timers. */
+  status: 'stopped' | 'running' | 'paused';
+  /** The saved profile that the readings and statistics belong to. It stays after a stop. */
+  profileId: string | null;
+  /** The connection as it was when the readings were made. */
+  connection: ConnectionState | null;
+}
+
+const EMPTY_STATE: FeedState = { status: 'stopped', profileId: null, connection: null };
+
+interface FeedEvents {
+  start(profile: Profile): void;
+  stop(reason: StopReason): void;
+  pause(): void;
+  /** The profile was edited. Earlier readings remain only for unchangedIds. */
+  profileChange(profile: Profile, unchangedIds: ReadonlySet<string>): void;
+  /** Live readings have arrived. */
+  readings(readings: RegisterReading[]): void;
+  /** Some readings have stopped being live. */
+  expiry(): void;
+  /** A cycle has ended. readings has those that were made in it, by register ID. */
+  cycle(readings: ReadonlyMap<string, RegisterReading>): void;
+  healthChange(
+    slaveId: number,
+    status: SlaveHealth['status'],
+    previous: SlaveHealth['status'],
+  ): void;
+}
+
+/**
+ * The readings and link statistics of one profile at a time. One source, such as the Poller, feeds it.
+ * Cards, history, alarms, recording and the report use it without knowing the source.
+ */
+export class ReadingFeed extends EventEmitter<FeedEvents> {
+  private readonly store = new Store(EMPTY_STATE);
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly readingStore: ReadingStore;
+  readonly readings: Pick<ReadingStore, 'getEntry' | 'subscribe' | 'failures'>;
+
+  private readonly statisticsStore: ThrottledStore<LinkStatistics>;
+  /** Counted since the last start. */
+  readonly statistics: ReadableStore<LinkStatistics>;
+
+  readonly demand = new RegisterDemand();
+
+  private cancelOverdueCheck: CancelTimer | null = null;
+
+  constructor(private readonly services: MonitorServices) {
+    super();
+    const { clock, connection, requestQueue, savedData } = services;
+    this.readings = this.readingStore = new ReadingStore(clock, () => this.events.emit('expiry'));
+    this.statistics = this.statisticsStore = new ThrottledStore(clock, EMPTY_LINK_STATISTICS);
+    let previousProfiles = savedData.profiles.getState();
+    savedData.profiles.subscribe(() => {
+      const previous = this.getProfile(previousProfiles);
+      previousProfiles = savedData.profiles.getState();
+      this.applyProfileChange(previous, this.getProfile());
+    });
+    requestQueue.on('result', (request, result) => {
+      if (!isReadOnlyRequest(request) && result.status !== 'exception' && wasTransmitted(result)) {
+        this.expireValues((register, slaveId) => isWrittenBy(request, register, slaveId));
+      }
+    });
+    connection.on('configChange', () => {
+      this.readingStore.expireAll();
+      if (this.getActiveId() !== null) {
+        this.store.updateState({ connection: connection.getState() });
+      }
+    });
+    connection.on('deviceChange', () => this.resetState(EMPTY_STATE));
+  }
+
+  getProfile(profiles = this.services.savedData.profiles.getState()): Profile | null {
+    const { profileId } = this.getState();
+    return profiles.find(({ id }) => id === profileId) ?? null;
+  }
+
+  /** Returns the ID of the profile unless the feed is stopped. */
+  getActiveId = (): string | null => {
+    const { status, profileId } = this.getState();
+    return status === 'stopped' ? null : profileId;
+  };
+
+  /** Stops any other source. getPeriodMs returns the expected time between two readings of a register. */
+  start(profile: Profile, getPeriodMs: (register: RegisterDef) => number): void {
+    const connection = this.services.connection.getState();
+    this.resetState({ status: 'running', profileId: profile.id, connection });
+    this.expireOverdueValues(getPeriodMs);
+    this.events.emit('start', profile);
+  }
+
+  stop(reason: StopReason): void {
+    if (this.getActiveId() !== null) {
+      this.cancelOverdueCheck?.();
+      this.interruptReadings('stopped');
+      this.events.emit('stop', reason);
+    }
+  }
+
+  setPaused(isPaused: boolean): void {
+    const { status } = this.getState();
+    if (isPaused && status === 'running') {
+      this.interruptReadings('paused');
+      this.events.emit('pause');
+    } else if (!isPaused && status === 'paused') {
+      this.store.updateState({ status: 'running' });
+    }
+  }
+
+  /** The readings must be of the current version of the profile. They are live only while the feed runs. */
+  addReadings(newReadings: RegisterReading[]): void {
+    const isLive = this.getState().status === 'running';
+    const readings = newReadings.map((reading) => this.readingStore.addReading(reading, isLive));
+    if (isLive && readings.length > 0) {
+      this.events.emit('readings', readings);
+    }
+  }
+
+  /** The values of the selected registers are not live until they are read again. */
+  expireValues(isSelected: (register: RegisterDef, slaveId: number) => boolean): void {
+    this.readingStore.expireValues(this.selectRegisters(isSelected).map(({ id }) => id));
+  }
+
+  endCycle(
+    readings: ReadonlyMap<string, RegisterReading>,
+    summary: Pick<LinkStatistics, 'cycleMs' | 'hasOverrun'>,
+  ): void {
+    this.statisticsStore.changeState((state) => ({ ...state, ...summary }));
+    this.events.emit('cycle', readings);
+  }
+
+  countResult(slaveId: number, result: ReadResult): void {
+    this.statisticsStore.changeState((state) => countResult(state, slaveId, result));
+  }
+
+  countRefusedTrial(): void {
+    this.statisticsStore.changeState((state) => ({
+      ...state,
+      refusedTrialCount: state.refusedTrialCount + 1,
+    }));
+  }
+
+  reportGapMismatch(slaveId: number): void {
+    this.statisticsStore.changeState((state) =>
+      updateSlaveStatistics(state, slaveId, { hasGapMismatch: true }),
+    );
+  }
+
+  /** No value of a silent slave is live, and every reading of an absent one fails. */
+  setSlaveHealth(slaveId: number, health: SlaveHealth): void {
+    const isOfSlave = (register: RegisterDef, registerSlaveId: number): boolean =>
+      registerSlaveId === slaveId && isReadableRegister(register);
+    if (health.status === 'silent') {
+      this.expireValues(isOfSlave);
+    } else if (health.status === 'absent') {
+      const ts = this.services.clock.getEpochMs();
+      this.addReadings(
+        this.selectRegisters(isOfSlave).map((register) =>
+          createReading(register, 0, health.failure, ts),
+        ),
+      );
+    }
+    const previous = getSlaveStatistics(this.statistics.getState(), slaveId).health;
+    if (health.status !== previous) {
+      this.statisticsStore.changeState((state) =>
+        updateSlaveStatistics(state, slaveId, { health: health.status }),
+      );
+      this.events.emit('healthChange', slaveId, health.status, previous);
+    }
+  }
+
+  private selectRegisters(
+    isSelected: (register: RegisterDef, slaveId: number) => boolean,
+  ): RegisterDef[] {
+    const profile = this.getProfile();
+    return (
+      profile?.registers.filter((register) =>
+        isSelected(register, getSlaveId(profile, register)),
+      ) ?? []
+    );
+  }
+
+  /** Repeats itself until the feed stops. */
+  private expireOverdueValues(getPeriodMs: (register: RegisterDef) => number): void {
+    const { clock } = this.services;
+    const nowMs = clock.getMonotonicMs();
+    this.expireValues((register) =>
+      isOverdue(nowMs - this.readings.getEntry(register.id).readAtMs, getPeriodMs(register)),
+    );
+    this.cancelOverdueCheck = clock.setTimer(
+      () => this.expireOverdueValues(getPeriodMs),
+      OVERDUE_CHECK_INTERVAL_MS,
+    );
+  }
+
+  private applyProfileChange(previous: Profile | null, profile: Profile | null): void {
+    if (previous === null || profile === previous) {
+      return;
+    }
+    if (profile === null || profile.registers.length === 0) {
+      this.resetState(EMPTY_STATE);
+      return;
+    }
+    const unchangedIds = findUnchangedIds(previous, profile);
+    this.readingStore.retainReadings(unchangedIds);
+    this.events.emit('profileChange', profile, unchangedIds);
+  }
+
+  private interruptReadings(status: 'stopped' | 'paused'): void {
+    this.readingStore.expireAll();
+    this.store.updateState({ status });
+  }
+
+  private resetState(state: FeedState): void {
+    this.stop('requested');
+    this.readingStore.retainReadings(new Set());
+    this.statisticsStore.resetState(EMPTY_LINK_STATISTICS);
+    this.store.setState(state);
+  }
+}

@@ -1,0 +1,123 @@
+import { createNanoEvents } from 'nanoevents';
+
+import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
+import {
+  getLastGoodReading,
+  isFailedReading,
+  type RegisterReading,
+} from '../../models/monitor/reading';
+import type { Clock } from '../../platform/Clock';
+import type { Unsubscribe } from '../../platform/EventSource';
+import { Store, type ReadableStore } from '../Store';
+import { throttleNotification } from '../timers';
+
+/** Listeners hear of a new failure at once, and of the recovery no sooner than this, so that a card shows it. */
+const FAILURE_DISPLAY_MS = 500;
+
+/** The latest reading of each register. A new reading notifies only that register's listeners. */
+export class ReadingStore {
+  private readonly failureStore = new Store<RegisterReading[]>([]);
+  /** The live readings that failed. */
+  readonly failures: ReadableStore<RegisterReading[]> = this.failureStore;
+
+  private readonly entries = new Map<string, ReadingEntry>();
+  /** For each changed register, the earliest time at which to notify its listeners. */
+  private readonly notifyTimesMs = new Map<string, number>();
+  /** Event names have a prefix, because an imported register ID could be "constructor". */
+  private readonly events = createNanoEvents<Record<`change:${string}`, () => void>>();
+  private readonly scheduleNotification: () => void;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly onExpiry: () => void,
+  ) {
+    this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
+  }
+
+  getEntry(registerId: string): ReadingEntry {
+    return this.entries.get(registerId) ?? EMPTY_READING_ENTRY;
+  }
+
+  subscribe(registerId: string, listener: () => void): Unsubscribe {
+    return this.events.on(`change:${registerId}`, listener);
+  }
+
+  /** Returns the stored reading, which after a failure has its lastGoodReading. */
+  addReading(newReading: RegisterReading, isLive: boolean): RegisterReading {
+    const { registerId } = newReading;
+    const previous = this.getEntry(registerId);
+    const hadFailed = previous.reading !== null && isFailedReading(previous.reading);
+    const hasFailed = isFailedReading(newReading);
+    const reading = hasFailed
+      ? { ...newReading, lastGoodReading: getLastGoodReading(previous.reading) }
+      : newReading;
+    this.entries.set(registerId, { reading, readAtMs: this.clock.getMonotonicMs(), isLive });
+    if (hasFailed && !hadFailed) {
+      this.events.emit(`change:${registerId}`);
+    }
+    const isRecovery = hadFailed && !hasFailed;
+    const pendingAtMs = this.notifyTimesMs.get(registerId) ?? -Infinity;
+    this.notifyTimesMs.set(
+      registerId,
+      isRecovery ? previous.readAtMs + FAILURE_DISPLAY_MS : pendingAtMs,
+    );
+    this.scheduleNotification();
+    return reading;
+  }
+
+  /** Leaves failures live: they apply until the next attempt, however late that is. */
+  expireValues(registerIds: string[]): void {
+    const valueIds = registerIds.filter((registerId) => {
+      const { reading, isLive } = this.getEntry(registerId);
+      return isLive && reading !== null && !isFailedReading(reading);
+    });
+    this.expireEntries(valueIds);
+  }
+
+  expireAll(): void {
+    this.expireEntries([...this.entries.keys()]);
+  }
+
+  /** Removes the readings of all other registers. */
+  retainReadings(registerIds: ReadonlySet<string>): void {
+    const removedIds = [...this.entries.keys()].filter((id) => !registerIds.has(id));
+    removedIds.forEach((id) => this.entries.delete(id));
+    this.notifyExpiry(removedIds);
+  }
+
+  private expireEntries(registerIds: string[]): void {
+    registerIds.forEach((id) => this.entries.set(id, { ...this.getEntry(id), isLive: false }));
+    this.notifyExpiry(registerIds);
+  }
+
+  private notifyExpiry(registerIds: string[]): void {
+    if (registerIds.length > 0) {
+      registerIds.forEach((id) => this.notifyTimesMs.set(id, -Infinity));
+      this.notifyListeners();
+      this.onExpiry();
+    }
+  }
+
+  private notifyListeners(): void {
+    const nowMs = this.clock.getMonotonicMs();
+    const previousFailures = this.failures.getState();
+    const failures = previousFailures.filter(
+      ({ registerId }) => !this.notifyTimesMs.has(registerId),
+    );
+    for (const [registerId, notifyAtMs] of [...this.notifyTimesMs]) {
+      const { reading, isLive } = this.getEntry(registerId);
+      if (isLive && reading !== null && isFailedReading(reading)) {
+        failures.push(reading);
+      }
+      if (notifyAtMs <= nowMs) {
+        this.notifyTimesMs.delete(registerId);
+        this.events.emit(`change:${registerId}`);
+      } else {
+        this.scheduleNotification();
+      }
+    }
+    if (failures.length > 0 || previousFailures.length > 0) {
+      this.failureStore.setState(failures);
+    }
+  }
+}
