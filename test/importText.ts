@@ -1,6 +1,7 @@
 import type { ImportChoices } from '../src/import/choices';
 import { convertAllRows } from '../src/import/importSource';
 import { parseImportFile } from '../src/import/parseImportFile';
+import { classifyRows } from '../src/import/review';
 
 /** Runs a file through the importer. Throws its refusal. */
 export function importText(
@@ -12,22 +13,25 @@ export function importText(
   if (error !== undefined) {
     throw new Error(error);
   }
-  const rows = convertAllRows(source, choices);
+  const converter = source.createConverter(choices);
+  const { registerRows, warningRows, skippedRows } = classifyRows(convertAllRows(converter));
   return {
     profile: source.profile,
-    registers: rows.flatMap((row) => ('register' in row ? row.register : [])),
-    skippedRows: rows.filter((row) => 'reason' in row),
+    converter,
+    registers: registerRows.map(({ register }) => register),
+    warningRows,
+    skippedRows,
   };
 }
 
-/** Imports a table of one row, with a 0-based uint16 holding register unless cells say otherwise. Returns the register or the skipped row. */
+/** Imports a table of one row, with a 0-based uint16 holding register unless cells say otherwise. Returns the register, the row to check or the skipped row. */
 export function importRow(cells: Record<string, string>, choices: ImportChoices = {}) {
   const row = { Name: 'Flow', Address: '100', Type: 'uint16', ...cells };
   const text = [Object.keys(row), Object.values(row)].map((line) => line.join('\t')).join('\n');
-  const { registers, skippedRows } = importText(text, {
+  const { registers, warningRows, skippedRows } = importText(text, {
     addressing: 'zero-based',
     fc: 3,
     ...choices,
   });
-  return registers[0] ?? skippedRows[0];
+  return registers[0] ?? warningRows[0] ?? skippedRows[0];
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import type { ImportedRow, RowConverter } from '../import/importSource';
@@ -7,37 +7,32 @@ import type { ImportedRow, RowConverter } from '../import/importSource';
 const BATCH_ROW_COUNT = 500;
 
 interface Conversion {
-  converter: RowConverter;
-  /** From convertedCount on, they are still those of the previous converter. */
+  /** Only the first batch, until every row is converted. */
   rows: ImportedRow[];
   convertedCount: number;
 }
 
-function convertNextBatch(conversion: Conversion, rowCount: number): Conversion {
-  const { converter } = conversion;
-  const rows = conversion.rows.slice();
-  const convertedCount = Math.min(conversion.convertedCount + BATCH_ROW_COUNT, rowCount);
-  for (let index = conversion.convertedCount; index < convertedCount; index++) {
-    rows[index] = converter.convertRow(index);
-  }
-  return { converter, rows, convertedCount };
+function convertBatch({ rowCount, convertRow }: RowConverter, startIndex: number): ImportedRow[] {
+  const length = Math.min(BATCH_ROW_COUNT, rowCount - startIndex);
+  return Array.from({ length }, (_, index) => convertRow(startIndex + index));
 }
 
 /** Converts the first batch at once and the rest on timers, so that a large file never blocks a tap. */
-export function useConvertedRows(converter: RowConverter, rowCount: number): Conversion {
+export function useConvertedRows(converter: RowConverter): Conversion {
   const { clock } = useServices();
-  const [conversion, setConversion] = useState(() =>
-    convertNextBatch({ converter, rows: [], convertedCount: 0 }, rowCount),
-  );
-  if (conversion.converter !== converter) {
-    setConversion(convertNextBatch({ ...conversion, converter, convertedCount: 0 }, rowCount));
-  }
+  const firstRows = useMemo(() => convertBatch(converter, 0), [converter]);
+  const [progress, setProgress] = useState({ converter, rows: firstRows });
+  const rows = progress.converter === converter ? progress.rows : firstRows;
+  const isComplete = rows.length === converter.rowCount;
 
   useEffect(() => {
-    if (conversion.convertedCount < rowCount) {
-      return clock.setTimer(() => setConversion(convertNextBatch(conversion, rowCount)), 0);
+    if (!isComplete) {
+      return clock.setTimer(
+        () => setProgress({ converter, rows: rows.concat(convertBatch(converter, rows.length)) }),
+        0,
+      );
     }
-  }, [clock, conversion, rowCount]);
+  }, [clock, converter, rows, isComplete]);
 
-  return conversion;
+  return { rows: isComplete ? rows : firstRows, convertedCount: rows.length };
 }

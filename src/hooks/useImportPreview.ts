@@ -1,118 +1,155 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import type { ImportChoices } from '../import/choices';
-import type { ImportSource, RegisterRow, RowConverter, SkippedRow } from '../import/importSource';
+import type { ImportSource, RegisterRow, RowConverter } from '../import/importSource';
+import type { Question } from '../import/questions/question';
 import {
-  findCommonSlaveId,
-  listQuestions,
-  listUnknownTypes,
-  type AskedQuestion,
-  type UnknownType,
-} from '../import/preview';
+  createRowQuestion,
+  listChoiceUsages,
+  type ChoiceUsage,
+} from '../import/questions/rowQuestions';
+import { classifyRows, EMPTY_REVIEW, type ClassifiedRows, type RowReview } from '../import/review';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { useConvertedRows } from './useConvertedRows';
+import { useRetainedState } from './useRetainedState';
 
 type ProfileFields = Pick<Profile, 'name' | 'slaveId'>;
 
-export interface ImportPreview {
+/** Everything that the user has entered in the preview. */
+interface ImportDraft {
+  choices: ImportChoices;
+  fields: Partial<ProfileFields>;
+  review: RowReview;
+  /** By line, for the rows that the user has ticked or unticked. */
+  selection: ReadonlyMap<number, boolean>;
+}
+
+const EMPTY_DRAFT: ImportDraft = {
+  choices: {},
+  fields: {},
+  review: EMPTY_REVIEW,
+  selection: new Map(),
+};
+
+export interface ImportPreview extends ClassifiedRows {
   converter: RowConverter;
-  questions: AskedQuestion[];
+  convertedCount: number;
+  userChoices: ImportChoices;
+  questions: Question[];
   /** The first one without an answer. */
-  openQuestion: AskedQuestion | undefined;
-  unknownTypes: UnknownType[];
-  registerRows: RegisterRow[];
-  skippedRows: SkippedRow[];
-  deselectedLines: ReadonlySet<number>;
-  selectedCount: number;
-  fields: ProfileFields;
+  openQuestion: Question | undefined;
+  /** The type names that need a definition, the most frequent first. */
+  typeUsages: ChoiceUsage[];
+  /** If there are more registers than a profile holds, none is selected at first. */
+  exceedsRegisterLimit: boolean;
+  selectedRows: RegisterRow[];
+  /** With the user's name and slave ID, and without registers. */
+  profile: Profile;
   hasChanges: boolean;
   /** Why the profile cannot be saved yet, in the user's words. */
   saveDisabledReason: string | null;
-  changeChoices: (changes: ImportChoices) => void;
+  isRowSelected: (row: RegisterRow) => boolean;
+  updateChoices: (update: (choices: ImportChoices) => ImportChoices) => void;
+  updateReview: (update: (review: RowReview) => RowReview) => void;
   changeFields: (changes: Partial<ProfileFields>) => void;
-  selectRows: (rows: RegisterRow[], isSelected: boolean) => void;
-  buildProfile: () => Profile;
+  selectRows: (rows: Pick<RegisterRow, 'line'>[], isSelected: boolean) => void;
 }
 
-export function useImportPreview(source: ImportSource): ImportPreview {
-  const [userChoices, setUserChoices] = useState<ImportChoices>({});
-  const [editedFields, setEditedFields] = useState<Partial<ProfileFields>>({});
-  const [deselectedLines, setDeselectedLines] = useState<ReadonlySet<number>>(new Set());
+export function useImportPreview(source: ImportSource, initialSlaveId?: number): ImportPreview {
+  const [draft, setDraft] = useRetainedState('draft', EMPTY_DRAFT);
+  const { choices, fields, review, selection } = draft;
 
-  const converter = useMemo(() => source.createConverter(userChoices), [source, userChoices]);
-  const { rows, convertedCount } = useConvertedRows(converter, source.rowCount);
-  const summary = useMemo(
+  const converter = useMemo(() => source.createConverter(choices), [source, choices]);
+  const { rows, convertedCount } = useConvertedRows(converter);
+  const classifiedRows = useMemo(() => classifyRows(rows, review), [rows, review]);
+  const { questions, typeUsages } = useMemo(() => {
+    const usages = listChoiceUsages(rows);
+    const questionUsages = usages.filter(({ name }) => name !== 'typeDefinitions');
+    return {
+      questions: [...converter.fileQuestions, ...questionUsages.map(createRowQuestion)],
+      typeUsages: usages
+        .filter(({ name }) => name === 'typeDefinitions')
+        .sort((first, second) => second.rowCount - first.rowCount),
+    };
+  }, [rows, converter]);
+  const openQuestion = questions.find(({ currentAnswer }) => !currentAnswer);
+
+  const { registerRows, warningRows } = classifiedRows;
+  const exceedsRegisterLimit = registerRows.length > MAX_PROFILE_REGISTER_COUNT;
+  const isRowSelected = ({ line }: RegisterRow): boolean =>
+    selection.get(line) ?? !exceedsRegisterLimit;
+  const selectedRows = registerRows.filter(isRowSelected);
+
+  const { commonSlaveId } = converter;
+  const profile = useMemo(
     () => ({
-      questions: listQuestions(rows, converter.choices),
-      unknownTypes: listUnknownTypes(rows),
-      registerRows: rows.filter((row) => 'register' in row),
-      skippedRows: rows.filter((row) => 'reason' in row),
+      ...source.profile,
+      slaveId: initialSlaveId ?? commonSlaveId ?? source.profile.slaveId,
+      ...fields,
     }),
-    [rows, converter],
+    [source, initialSlaveId, commonSlaveId, fields],
   );
-  const registers = useMemo(
-    () =>
-      summary.registerRows
-        .filter(({ line }) => !deselectedLines.has(line))
-        .map(({ register }) => register),
-    [summary, deselectedLines],
-  );
-
-  // A slave ID that a table repeats in every row becomes the profile's, where one field changes it.
-  const commonSlaveId = source.table && findCommonSlaveId(registers);
-  const { name, slaveId } = source.profile;
-  const fields = { name, slaveId: commonSlaveId ?? slaveId, ...editedFields };
-
-  const openQuestion = summary.questions.find(({ currentAnswer }) => !currentAnswer);
 
   function findSaveDisabledReason(): string | null {
-    if (source.table && typeof converter.choices.columns?.address !== 'number') {
+    if (openQuestion) {
+      return `Answer “${openQuestion.title}” in Setup`;
+    }
+    if (converter.table && typeof converter.choices.columns?.address !== 'number') {
       return 'Choose the address column in Setup';
     }
-    if (openQuestion) {
-      return `Answer “${openQuestion.question.title}” in Setup`;
+    if (registerRows.length === 0 && warningRows.length > 0) {
+      return 'Accept or edit the rows under To check';
     }
-    if (convertedCount < source.rowCount) {
-      return `Reading row ${convertedCount} of ${source.rowCount}…`;
+    if (registerRows.length === 0 && converter.rowCount + questions.length > 0) {
+      return 'No row can be imported yet; Skipped says why';
     }
-    if (registers.length === 0 && source.rowCount > 0) {
-      return summary.registerRows.length > 0
-        ? 'Select at least one register'
-        : 'No row can be imported yet; Skipped says why';
+    if (selectedRows.length === 0 && registerRows.length > 0) {
+      return 'Tick the registers that you need under Rows';
     }
-    if (registers.length > MAX_PROFILE_REGISTER_COUNT) {
+    if (selectedRows.length > MAX_PROFILE_REGISTER_COUNT) {
       return `${REGISTER_LIMIT_MESSAGE}; select fewer`;
     }
-    return fields.name.trim() === '' || Number.isNaN(fields.slaveId)
+    return profile.name.trim() === '' || Number.isNaN(profile.slaveId)
       ? 'Enter a name and a slave ID in Setup'
       : null;
   }
 
+  function updateDraft(getChanges: (current: ImportDraft) => Partial<ImportDraft>): void {
+    setDraft((current) => ({ ...current, ...getChanges(current) }));
+  }
+
   return {
-    ...summary,
-    openQuestion,
+    ...classifiedRows,
     converter,
-    deselectedLines,
-    selectedCount: registers.length,
-    fields,
-    hasChanges:
-      Object.keys({ ...userChoices, ...editedFields }).length > 0 || deselectedLines.size > 0,
+    convertedCount,
+    userChoices: choices,
+    questions,
+    openQuestion,
+    typeUsages,
+    exceedsRegisterLimit,
+    selectedRows,
+    profile,
+    hasChanges: draft !== EMPTY_DRAFT,
     saveDisabledReason: findSaveDisabledReason(),
-    changeChoices: (changes) => setUserChoices({ ...userChoices, ...changes }),
-    changeFields: (changes) => setEditedFields({ ...editedFields, ...changes }),
-    selectRows: (changedRows, isSelected) => {
-      const lines = new Set(deselectedLines);
-      changedRows.forEach(({ line }) => (isSelected ? lines.delete(line) : lines.add(line)));
-      setDeselectedLines(lines);
-    },
-    buildProfile: () => ({
-      ...source.profile,
-      name: fields.name.trim(),
-      slaveId: fields.slaveId,
-      registers: commonSlaveId
-        ? registers.map((register) => ({ ...register, slaveId: null }))
-        : registers,
-    }),
+    isRowSelected,
+    updateChoices: (update) =>
+      updateDraft((current) => {
+        const newChoices = update(current.choices);
+        // Edits and ticks are kept by line, so they do not apply to another sheet.
+        return newChoices.sheet === current.choices.sheet
+          ? { choices: newChoices }
+          : { ...EMPTY_DRAFT, fields: current.fields, choices: newChoices };
+      }),
+    updateReview: (update) => updateDraft((current) => ({ review: update(current.review) })),
+    changeFields: (changes) =>
+      updateDraft((current) => ({ fields: { ...current.fields, ...changes } })),
+    selectRows: (changedRows, isSelected) =>
+      updateDraft((current) => ({
+        selection: new Map([
+          ...current.selection,
+          ...changedRows.map(({ line }) => [line, isSelected] as const),
+        ]),
+      })),
   };
 }

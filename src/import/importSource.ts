@@ -1,7 +1,8 @@
 import { describeSchemaError } from '../models/schema/json';
 import type { Profile } from '../models/schema/profile';
 import { registerSchema, type RegisterDef } from '../models/schema/register';
-import type { ChoiceName, ImportChoices } from './choices';
+import type { ChoiceDependency, ChoiceName, ImportChoices } from './choices';
+import type { Question } from './questions/question';
 import type { Table } from './table/parseTable';
 
 /** Why a row gives no register, in the user's words. */
@@ -10,12 +11,31 @@ export interface RowProblem {
   missingChoice?: ChoiceName;
 }
 
+export type WarningCause =
+  | 'length'
+  | 'overlap'
+  | 'coil'
+  | 'section'
+  | 'scale'
+  | 'scaleFactor'
+  | 'offset'
+  | 'arithmetic'
+  | 'sign'
+  | 'limits';
+
+/** Why a row's register may be wrong. The register is imported only if the user accepts it. */
+export interface RowWarning {
+  cause: WarningCause;
+  /** In the user's words, with the cell that it concerns. */
+  reason: string;
+}
+
 interface RowOrigin {
   /** In a JSON file, the position in "registers", from 1. */
   line: number;
   label: string;
-  /** For each choice that the row depends on, the cell that the choice interprets. */
-  choiceCells?: Partial<Record<ChoiceName, string>>;
+  dependencies?: ChoiceDependency[];
+  warnings?: RowWarning[];
 }
 
 export type RowResult = { register: RegisterDef } | RowProblem;
@@ -23,20 +43,25 @@ export type RegisterRow = RowOrigin & { register: RegisterDef };
 export type SkippedRow = RowOrigin & RowProblem;
 export type ImportedRow = RegisterRow | SkippedRow;
 
+/** A file under one set of choices. Its rows are converted one at a time, so that a screen can spread the work. */
 export interface RowConverter {
   /** The choices that the file determines, overridden by the user's. */
   choices: ImportChoices;
-  /** trialChoices replaces choices for this one call. */
+  /** The questions about the sheet, the encoding and the columns. */
+  fileQuestions: Question[];
+  /** null for JSON, and while the sheet or the encoding is open. */
+  table: Table | null;
+  /** The slave ID that a table repeats in every row. It becomes the profile's, where one field changes it. */
+  commonSlaveId?: number;
+  rowCount: number;
+  /** trialChoices replaces choices for this call, and each open choice gets a placeholder value. */
   convertRow: (index: number, trialChoices?: ImportChoices) => ImportedRow;
 }
 
-/** A parsed file. Its rows are converted one at a time, so that a screen can spread the work. */
+/** A parsed file. */
 export interface ImportSource {
   /** Without registers. */
   profile: Profile;
-  rowCount: number;
-  /** null for JSON, which leaves nothing to choose. */
-  table: Table | null;
   createConverter: (userChoices: ImportChoices) => RowConverter;
 }
 
@@ -54,7 +79,6 @@ export function validateRegister(fields: unknown): RowResult {
   return result.success ? { register: result.data } : { reason: describeSchemaError(result.error) };
 }
 
-export function convertAllRows(source: ImportSource, userChoices: ImportChoices): ImportedRow[] {
-  const { convertRow } = source.createConverter(userChoices);
-  return Array.from({ length: source.rowCount }, (_, index) => convertRow(index));
+export function convertAllRows({ rowCount, convertRow }: RowConverter): ImportedRow[] {
+  return Array.from({ length: rowCount }, (_, index) => convertRow(index));
 }

@@ -2,7 +2,7 @@ import { isJsonObject, type JsonObject } from '../models/schema/json';
 import type { Profile } from '../models/schema/profile';
 import type { ParseResult } from '../models/text/parseResult';
 import type { ImportSource, RowResult } from './importSource';
-import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from './limits';
+import { MAX_JSON_REGISTER_COUNT } from './limits';
 
 /** Returns the source for the "registers" array of a JSON file. */
 export function createJsonSource(
@@ -13,11 +13,14 @@ export function createJsonSource(
   if (!Array.isArray(items)) {
     return { error: 'This JSON file has no list of registers.' };
   }
-  if (items.length > MAX_IMPORT_ROW_COUNT) {
-    return { error: ROW_LIMIT_ERROR };
+  if (items.length > MAX_JSON_REGISTER_COUNT) {
+    return { error: `This file has more than ${MAX_JSON_REGISTER_COUNT} registers.` };
   }
   const createConverter: ImportSource['createConverter'] = () => ({
     choices: {},
+    fileQuestions: [],
+    table: null,
+    rowCount: items.length,
     convertRow: (index) => {
       const item: JsonObject = isJsonObject(items[index]) ? items[index] : {};
       const label = item.label ?? item.name;
@@ -25,5 +28,5 @@ export function createJsonSource(
       return { line, label: typeof label === 'string' ? label : '', ...convertItem(item, line) };
     },
   });
-  return { value: { profile, rowCount: items.length, table: null, createConverter } };
+  return { value: { profile, createConverter } };
 }

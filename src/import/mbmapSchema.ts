@@ -48,6 +48,9 @@ export type Mbmap = z.infer<typeof mbmapSchema>;
 
 export const mbmapRegisterSchema = z.object({
   name: z.string().min(1),
+  group: z.string().default(''),
+  description: z.string().default(''),
+  role: z.enum(['model', 'firmware', 'serial']).optional(),
   area: z.enum(['coil', 'discrete', 'input', 'holding']),
   address: unsignedSchema,
   type: z.enum(DATA_TYPES),

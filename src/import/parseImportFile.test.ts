@@ -5,10 +5,10 @@ import * as fc from 'fast-check';
 import { importText } from '../../test/importText';
 import { parseBackup } from '../models/schema/backup';
 import { findFileSizeError } from '../models/text/fileSize';
-import { ADDRESSINGS, RADIXES, SCALE_MODES } from './choices';
 import { convertAllRows } from './importSource';
 import { parseImportFile } from './parseImportFile';
-import { describeAnswer, listQuestions } from './preview';
+import { QUESTION_TEXTS } from './questions/questionTexts';
+import { createRowQuestion, describeAnswer, listChoiceUsages } from './questions/rowQuestions';
 
 const CHOICES = { addressing: 'modicon', wordOrder: 'AB_CD' };
 
@@ -30,7 +30,11 @@ describe('encodings', () => {
   });
 
   it.each(['utf8', 'latin1'])('reads %s whose first non-ASCII byte comes late', (encoding) => {
-    const rows = `Name,Address,Type,Unit\n${'Voltage,40001,u16,V\n'.repeat(500)}Room,40002,u16,°C`;
+    const rows = [
+      'Name,Address,Type,Unit',
+      ...Array.from({ length: 500 }, (_, index) => `Voltage,${40001 + index},u16,V`),
+      'Room,40600,u16,°C',
+    ].join('\n');
     expect(importText(Buffer.from(rows, encoding), CHOICES).registers[500].unit).toBe('°C');
   });
 });
@@ -40,7 +44,9 @@ describe('refusals', () => {
 
   it.each([
     ['an empty file', '\r\n', 'This file is empty'],
-    ['a workbook', 'PK\x03\x04\x14\0\x06\0\0\0[Content_Types].xml', 'save it as CSV'],
+    ['a binary file', '\xD0\xCF\x11\xE0\0\0', 'save it as CSV'],
+    ['HTML', '<!DOCTYPE html>\n<table><tr><td>1</td></tr></table>', 'This is an HTML page'],
+    ['100,001 lines', `${'\n'.repeat(100_000)}Flow,1`, 'more than 100000 lines'],
     ['prose', 'Dear customer,\nthank you.', 'No register addresses'],
     ['broken JSON', '{"registers": [', 'not valid JSON'],
     ['JSON with a repeated key', '{"registers": [], "registers": []}', 'same key twice'],
@@ -53,7 +59,8 @@ describe('refusals', () => {
   });
 
   it('accepts exactly 20,000 rows', () => {
-    expect(parseImportFile(Buffer.from(createTable(20_000)), 'a.csv').value.rowCount).toBe(20_000);
+    const source = parseImportFile(Buffer.from(createTable(20_000)), 'a.csv').value;
+    expect(source.createConverter({}).rowCount).toBe(20_000);
   });
 
   it('accepts a file of exactly the size limit', () => {
@@ -67,15 +74,18 @@ describe('refusals', () => {
 
 describe('no input makes a parser throw', () => {
   const createWordArbitrary = (text) => fc.constantFrom(...text.split('|'));
+  const createAnswerArbitrary = (name) =>
+    fc.constantFrom(...QUESTION_TEXTS[name].answers.map(({ value }) => value));
   const choices = fc.record(
     {
-      addressing: fc.constantFrom(...ADDRESSINGS),
-      radix: fc.constantFrom(...RADIXES),
+      addressing: createAnswerArbitrary('addressing'),
+      radix: createAnswerArbitrary('radix'),
       fc: fc.constantFrom(1, 3, 4),
       dataType: createWordArbitrary('uint16|float32|string|skip'),
       wordOrder: fc.constant('CD_AB'),
-      scaleMode: fc.constantFrom(...SCALE_MODES),
-      typeMeanings: fc.double().map((scale) => new Map([['2', { dataType: 'int16', scale }]])),
+      scaleMode: createAnswerArbitrary('scaleMode'),
+      limitBasis: createAnswerArbitrary('limitBasis'),
+      typeDefinitions: fc.double().map((scale) => new Map([['2', { dataType: 'int16', scale }]])),
     },
     { requiredKeys: ['addressing', 'fc'] },
   );
@@ -144,9 +154,9 @@ describe('no input makes a parser throw', () => {
         return error.length > 0;
       }
       const converter = source.createConverter(userChoices);
-      const rows = convertAllRows(source, userChoices);
-      for (const asked of listQuestions(rows, converter.choices)) {
-        asked.question.answers.forEach((answer) => describeAnswer(converter, asked, answer, 'hex'));
+      const rows = convertAllRows(converter);
+      for (const question of listChoiceUsages(rows).map(createRowQuestion)) {
+        question.answers.forEach((answer) => describeAnswer(converter, question, answer, 'hex'));
       }
       return rows.every((row) => 'register' in row || row.reason.length > 0);
     });

@@ -1,18 +1,24 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
 import { parseJsonObject } from '../models/schema/json';
-import { createProfile } from '../models/schema/profile';
+import { findFileSizeError } from '../models/text/fileSize';
 import type { ParseResult } from '../models/text/parseResult';
-import { decodeFileText } from './decodeFileText';
+import { isUnicode } from './encodings';
 import type { ImportSource } from './importSource';
+import { MAX_IMPORT_SIZE_MB } from './limits';
 import { parseMbmap } from './mbmap';
 import { parseProfileJson } from './profileJson';
-import { createTableConverter } from './table/createTableConverter';
-import { parseTable } from './table/parseTable';
+import { parseTextFile } from './textFile';
+import { findFormatError } from './unsupportedFormats';
+import { isZipArchive, parseWorkbook } from './workbook';
+
+export interface ImportFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
 /** Also matches after one stray line, so that such a file gets a JSON error instead of being read as a table. */
 const JSON_START_PATTERN = /^\s*(\{|\[\s*[{\]])|^.*\r?\n\{\s*"\w+":/;
-/** The extension, and the timestamp that createFileName puts before it. */
-const FILE_NAME_END_PATTERN = /(-\d{4}-\d\d-\d\d-\d{6})?\.\w+$/;
-const BINARY_PATTERN = /^%PDF|\0/;
 
 function parseJsonFile(text: string): ParseResult<ImportSource> {
   const { value: file, error } = parseJsonObject(text);
@@ -33,29 +39,26 @@ function parseJsonFile(text: string): ParseResult<ImportSource> {
   };
 }
 
-/** Recognises the format by content. The caller checks the size first, with findFileSizeError. */
+/** Parses any format but a workbook, and recognises it by its content. */
 export function parseImportFile(bytes: Uint8Array, fileName: string): ParseResult<ImportSource> {
-  const text = decodeFileText(bytes);
-  if (BINARY_PATTERN.test(text)) {
-    return { error: 'This is not a text file. If it is a spreadsheet, save it as CSV first.' };
-  }
+  const text = legacyHookDecode(bytes, 'utf-8');
   if (JSON_START_PATTERN.test(text)) {
-    return parseJsonFile(text);
+    return isUnicode(bytes)
+      ? parseJsonFile(text)
+      : { error: 'This JSON file is not Unicode. Save it as UTF-8.' };
   }
-  const { value: table, error } = parseTable(text, fileName);
-  if (error !== undefined) {
+  const error = findFormatError(text, fileName);
+  return error ? { error } : parseTextFile(bytes, fileName);
+}
+
+/** Parses a file of any format. */
+export async function openImportFile({
+  bytes,
+  name,
+}: ImportFile): Promise<ParseResult<ImportSource>> {
+  const error = findFileSizeError(bytes.length, MAX_IMPORT_SIZE_MB);
+  if (error) {
     return { error };
   }
-  return {
-    value: {
-      profile: createProfile({
-        id: 'import',
-        createdAt: 0,
-        name: fileName.replace(FILE_NAME_END_PATTERN, ''),
-      }),
-      rowCount: table.rows.length,
-      table,
-      createConverter: (userChoices) => createTableConverter(table, userChoices),
-    },
-  };
+  return isZipArchive(bytes) ? parseWorkbook(bytes, name) : parseImportFile(bytes, name);
 }

@@ -40,15 +40,23 @@ describe('JSON', () => {
 
 describe('CSV', () => {
   it.each(PROFILES)('imports $name back to the same registers', ({ registers }) => {
-    expect(removeIds(importText(formatProfileCsv(registers)).registers)).toEqual(
+    expect(removeIds(importText(formatProfileCsv({ slaveId: 1, registers })).registers)).toEqual(
       removeIds(registers),
     );
+  });
+
+  it('states the slave ID of the profile', () => {
+    const text = formatProfileCsv({ ...PROFILES[0], slaveId: 7 });
+    expect(importText(text).converter.commonSlaveId).toBe(7);
   });
 
   it.each(['=SUM(A1)', '+24 V', '-5 V', '@home', "'quoted'"])(
     'keeps the label %s as text',
     (label) => {
-      const text = formatProfileCsv([createRegister({ id: 'a', label })]);
+      const text = formatProfileCsv({
+        slaveId: 1,
+        registers: [createRegister({ id: 'a', label })],
+      });
       expect(text).toContain(`,'${label},`);
       expect(importText(text).registers[0].label).toBe(label);
     },
@@ -73,6 +81,7 @@ describe('CSV', () => {
     );
     const number = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
     const bitField = fc.record({ bitOffset: fc.nat(15), bitCount: fc.integer({ min: 1, max: 8 }) });
+    const labels = fc.dictionary(fc.integer().map(String), text, { maxKeys: 3 });
     const fields = fc.record({
       label: text,
       fc: fc.constantFrom(1, 2, 3, 3, 4),
@@ -82,8 +91,18 @@ describe('CSV', () => {
       scale: fc.oneof(number, fc.constantFrom(1, -1, 10, 1.234)),
       offset: number,
       unit: text,
-      slaveId: fc.option(fc.integer({ min: 1, max: 255 })),
-      valueLabels: fc.dictionary(fc.integer().map(String), text, { maxKeys: 3 }),
+      slaveId: fc.integer({ min: 1, max: 255 }),
+      valueLabels: labels,
+      sentinelLabels: labels,
+      bitLabels: labels,
+      scaleFactorAddress: fc.option(fc.nat(65535), { freq: 2 }),
+      decimalCount: fc.option(fc.nat(10)),
+      displayFormat: fc.constantFrom('decimal', 'hex', 'bits'),
+      group: text,
+      description: text,
+      isStarred: fc.boolean(),
+      readMode: fc.constantFrom('cycle', 'once', 'never'),
+      role: fc.constantFrom(null, 'slaveId', 'command'),
       isWritable: fc.boolean(),
       writeFc: fc.constantFrom(null, null, 5, 6, 16),
       minValue: fc.option(number),
@@ -98,9 +117,12 @@ describe('CSV', () => {
       .filter(Boolean);
     fc.assert(
       fc.property(fc.array(register, { minLength: 1 }), (registers) => {
-        expect(removeIds(importText(formatProfileCsv(registers)).registers)).toEqual(
-          removeIds(registers),
-        );
+        const imported = importText(formatProfileCsv({ slaveId: 1, registers }));
+        const importedRegisters = imported.registers.map((register) => ({
+          ...register,
+          slaveId: register.slaveId ?? imported.converter.commonSlaveId,
+        }));
+        expect(removeIds(importedRegisters)).toEqual(removeIds(registers));
       }),
       { numRuns: 200 },
     );

@@ -1,36 +1,61 @@
-import type { ReactElement } from 'react';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
 
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
-import { PreviewPanes } from '../components/import/PreviewPanes';
+import { FileError, FilePreview, FileProgress } from '../components/import/FilePreview';
 import { usePickedFile } from '../hooks/usePickedFile';
 import { MAX_IMPORT_SIZE_MB } from '../import/limits';
-import { parseImportFile } from '../import/parseImportFile';
+import type { ImportFile } from '../import/parseImportFile';
+import type { RegisterDef } from '../models/schema/register';
+import type { ParseResult } from '../models/text/parseResult';
 
-export function ImportScreen(): ReactElement {
-  const { state, pickFile } = usePickedFile(parseImportFile, MAX_IMPORT_SIZE_MB, {
-    opensWithScreen: true,
+type Params = {
+  /** Replaces the file picker. The bytes are in Base64, because route parameters must be serializable. */
+  file?: { name: string; base64: string };
+  /** Replaces the file's slave ID. */
+  slaveId?: number;
+  /** The register editor returns its result here. */
+  editedRegister?: RegisterDef;
+};
+
+function createImportFile(bytes: Uint8Array, name: string): ParseResult<ImportFile> {
+  return { value: { name, bytes } };
+}
+
+export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): ReactElement {
+  const { file: givenFile, slaveId, editedRegister } = route.params ?? {};
+  const { goBack } = useNavigation();
+  const { state, pickFile } = usePickedFile(createImportFile, MAX_IMPORT_SIZE_MB, {
+    opensWithScreen: !givenFile,
   });
+  const decodedFile = useMemo(
+    () => givenFile && { name: givenFile.name, bytes: fromBase64(givenFile.base64) },
+    [givenFile],
+  );
+  const file = state.status === 'parsed' ? state.content : decodedFile;
   return (
     <Screen title="Import">
-      {state.status === 'none' && (
+      {file && (
+        <FilePreview
+          file={file}
+          initialSlaveId={slaveId}
+          editedRegister={editedRegister}
+          onCancel={goBack}
+          onChooseFile={givenFile ? undefined : pickFile}
+        />
+      )}
+      {!file && state.status === 'none' && (
         <EmptyState
           icon="file-import-outline"
           title="Import a register map"
-          hint="A CSV or TSV table, a shared profile or an .mbmap.json file. You see the result before anything is saved."
+          hint="An Excel workbook, a CSV table, a shared profile or an .mbmap.json file. You see the result before anything is saved."
           action={{ label: 'Choose a file', onPress: pickFile }}
         />
       )}
-      {state.status === 'reading' && <EmptyState icon="timer-sand" title="Reading the file…" />}
-      {state.status === 'refused' && (
-        <EmptyState
-          icon="file-alert-outline"
-          title="This file cannot be imported"
-          hint={state.error}
-          action={{ label: 'Choose another file', onPress: pickFile }}
-        />
-      )}
-      {state.status === 'parsed' && <PreviewPanes source={state.content} />}
+      {state.status === 'reading' && <FileProgress onCancel={goBack} />}
+      {state.status === 'refused' && <FileError error={state.error} onChooseFile={pickFile} />}
     </Screen>
   );
 }

@@ -23,7 +23,13 @@ import { resolveDraft, type LabelTexts } from '../models/profiles/registerDraft'
 import { createRegister, isNumericRegister, type RegisterDef } from '../models/schema/register';
 import { describeAddress } from '../models/text/address';
 
-type Props = StaticScreenProps<{ register: RegisterDef; isNew: boolean; profileSlaveId: number }>;
+type Props = StaticScreenProps<{
+  register: RegisterDef;
+  isNew: boolean;
+  profileSlaveId: number;
+  /** The screen that receives editedRegister. The default is the profile editor. */
+  returnScreen?: 'Import';
+}>;
 
 /** The fields behind "More options" that open it if they are set. Decimals and a group do not, as every template has them. */
 const OPTION_FIELDS = [
@@ -50,7 +56,7 @@ function hasOptions(register: RegisterDef): boolean {
   );
 }
 
-/** Edits one register and returns it to the profile editor, which saves it. */
+/** Edits one register and returns it to the screen that opened the editor, which saves it. */
 export function RegisterEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { addressNotation } = useSettings();
@@ -78,7 +84,13 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
       description: register.description.trim(),
     };
     isSavedRef.current = true;
-    navigation.dispatch(StackActions.popTo('ProfileEditor', { editedRegister }, { merge: true }));
+    navigation.dispatch(
+      StackActions.popTo(
+        params.returnScreen ?? 'ProfileEditor',
+        { editedRegister },
+        { merge: true },
+      ),
+    );
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -7,47 +7,59 @@ import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';
 
 const ICONS = {
-  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
-  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+  radio: { true: 'radiobox-marked', false: 'radiobox-blank', mixed: 'radiobox-blank' },
+  checkbox: { true: 'checkbox-marked', false: 'checkbox-blank-outline', mixed: 'minus-box' },
 } as const;
 
-interface Props {
+interface Props extends PropsWithChildren {
   role: keyof typeof ICONS;
   label: string;
   detail?: string;
-  isChecked: boolean;
+  isChecked: boolean | 'mixed';
+  isHeading?: boolean;
+  /** A control at the right, outside the row's touch target. */
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function ChoiceRow({ role, label, detail, isChecked, onPress }: Props): ReactElement {
+/** children follow the detail. */
+export function ChoiceRow(props: Props): ReactElement {
+  const { role, label, detail, isChecked, isHeading, trailing, onPress, children } = props;
   return (
-    <TouchableRipple
-      role={role}
-      aria-label={label}
-      aria-checked={isChecked}
-      accessibilityHint={detail}
-      onPress={onPress}
-    >
-      <View style={rowStyles.content}>
-        <AppIcon
-          name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
-          color={isChecked ? 'accent' : 'textSecondary'}
-        />
-        <View style={styles.text}>
-          <AppText variant="label" numberOfLines={2}>
-            {label}
-          </AppText>
-          {detail ? (
-            <AppText variant="detail" color="textSecondary" numberOfLines={3}>
-              {detail}
+    <View style={styles.row}>
+      <TouchableRipple
+        role={role}
+        aria-label={label}
+        aria-checked={isChecked}
+        accessibilityHint={detail}
+        onPress={onPress}
+        style={styles.fill}
+      >
+        <View style={[rowStyles.content, trailing ? styles.beforeTrailing : null]}>
+          <AppIcon
+            name={ICONS[role][`${isChecked}`]}
+            color={isChecked ? 'accent' : 'textSecondary'}
+          />
+          <View style={styles.fill}>
+            <AppText variant={isHeading ? 'strong' : 'label'} numberOfLines={2}>
+              {label}
             </AppText>
-          ) : null}
+            {detail ? (
+              <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+                {detail}
+              </AppText>
+            ) : null}
+            {children}
+          </View>
         </View>
-      </View>
-    </TouchableRipple>
+      </TouchableRipple>
+      {trailing}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  beforeTrailing: { paddingRight: 0 },
 });

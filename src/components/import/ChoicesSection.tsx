@@ -1,37 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { describeAnswer, type AskedQuestion } from '../../import/preview';
+import type { Answer, Question } from '../../import/questions/question';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
-import { SelectRow } from '../form/Select';
+import { AnswerList } from './AnswerList';
+import { PagedRowGroup } from './PagedRowGroup';
 
-/** The effective choices, whether the file or the user made them. */
-export function ChoicesSection({ preview }: { preview: ImportPreview }): ReactElement {
-  const { addressNotation } = useSettings();
+/** The effective choices, whether the file or the user made them. A row opens its question again. */
+export function ChoicesSection({ preview }: { preview: ImportPreview }): ReactElement | null {
+  const [questionId, setQuestionId] = useState<string | null>(null);
+  const answeredQuestions = preview.questions.filter(({ currentAnswer }) => currentAnswer);
+  const question = answeredQuestions.find(({ id }) => id === questionId);
 
-  function renderChoice(asked: AskedQuestion): ReactElement {
-    const { question, currentAnswer = null, exampleName } = asked;
-    const hint =
-      currentAnswer && question.describeEffect
-        ? `${exampleName}: ${describeAnswer(preview.converter, asked, currentAnswer, addressNotation)}`
-        : 'For rows that state none';
+  function changeAnswer(answer: Answer): void {
+    setQuestionId(null);
+    if (answer !== question?.currentAnswer) {
+      preview.updateChoices(answer.applyTo);
+    }
+  }
+
+  function renderChoice({ id, title, currentAnswer }: Question): ReactElement {
     return (
-      <SelectRow
-        key={question.name}
-        label={question.title}
-        hint={hint}
-        value={currentAnswer}
-        options={question.answers.map((answer) => ({ value: answer, label: answer.label }))}
-        onChange={({ choice }) => preview.changeChoices(choice)}
+      <LinkRow
+        key={id}
+        icon="check"
+        title={title}
+        details={[currentAnswer?.label ?? '']}
+        onPress={() => setQuestionId(id)}
       />
     );
   }
 
-  return (
+  return answeredQuestions.length === 0 ? null : (
     <Section icon="tune" title="How the file is read">
-      <RowGroup>{preview.questions.map(renderChoice)}</RowGroup>
+      <PagedRowGroup items={answeredQuestions} renderItem={renderChoice} />
+      {question && (
+        <AppDialog title={question.prompt} onDismiss={() => setQuestionId(null)}>
+          <AppText variant="detail" color="textSecondary">
+            {question.detail}
+          </AppText>
+          <RowGroup>
+            <AnswerList question={question} preview={preview} onAnswer={changeAnswer} />
+          </RowGroup>
+        </AppDialog>
+      )}
     </Section>
   );
 }

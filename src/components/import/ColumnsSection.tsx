@@ -1,61 +1,70 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { quoteCell } from '../../import/cells/cellText';
-import type { Columns, Field } from '../../import/table/columnNames';
+import type { ImportPreview } from '../../hooks/useImportPreview';
+import { assignColumn, dismissColumn } from '../../import/questions/fileQuestions';
+import { FIELD_NAMES, type Field } from '../../import/table/columnNames';
 import type { Table } from '../../import/table/parseTable';
+import {
+  formatColumnName,
+  formatSampleCells,
+  listUnusedColumns,
+  type UnusedColumn,
+} from '../../import/table/unusedColumns';
 import { MoreOptions } from '../form/MoreOptions';
 import type { Option } from '../form/options';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SelectRow } from '../form/Select';
+import { PagedRowGroup } from './PagedRowGroup';
 
-const FIELD_NAMES: Record<Field, string> = {
-  address: 'Address',
-  label: 'Label',
-  fc: 'Table',
-  dataType: 'Type',
-  scale: 'Scale',
-  unit: 'Unit',
-  offset: 'Value offset',
-  wordOrder: 'Word order',
-  byteOrder: 'Byte order',
-  length: 'Length',
-  sign: 'Signed',
-  bit: 'Bit',
-  bitCount: 'Bit count',
-  valueLabels: 'Value labels',
-  slaveId: 'Slave ID',
-  access: 'Access',
-  writeFc: 'Write function',
-  minValue: 'Minimum',
-  maxValue: 'Maximum',
-  alarmLow: 'Low alarm',
-  alarmHigh: 'High alarm',
-  formula: 'Formula',
-};
+const ORDERED_FIELDS = Object.keys(FIELD_NAMES) as Field[];
 const MAIN_FIELDS: Field[] = ['address', 'label', 'fc', 'dataType', 'scale', 'unit'];
-const EXAMPLE_ROW_COUNT = 50;
-const EXAMPLE_CELL_COUNT = 2;
-
-/** Returns the first distinct cells of a column, quoted. */
-function listExampleCells({ rows }: Table, columnIndex: number): string[] {
-  const cells = rows.slice(0, EXAMPLE_ROW_COUNT).map((row) => row.cells[columnIndex]);
-  return [...new Set(cells.filter(Boolean))].slice(0, EXAMPLE_CELL_COUNT).map(quoteCell);
-}
+const FIELD_OPTIONS: Option<Field | 'none'>[] = [
+  { value: 'none', label: 'Not needed' },
+  ...ORDERED_FIELDS.map((value) => ({ value, label: FIELD_NAMES[value] })),
+];
 
 interface Props {
   table: Table;
-  columns: Columns;
-  onChange: (columns: Columns) => void;
+  preview: ImportPreview;
 }
 
-export function ColumnsSection({ table, columns, onChange }: Props): ReactElement {
+export function UnusedColumnsSection({ table, preview }: Props): ReactElement | null {
+  const { userChoices, converter, updateChoices } = preview;
+  const unusedColumns = useMemo(
+    () => listUnusedColumns(table, converter.choices.columns ?? {}, userChoices),
+    [table, converter, userChoices],
+  );
+
+  function renderColumn({ index, candidateFields }: UnusedColumn): ReactElement {
+    return (
+      <SelectRow
+        key={index}
+        label={formatColumnName(table, index)}
+        hint={formatSampleCells(table, index)}
+        value={candidateFields.length > 0 ? null : 'none'}
+        options={FIELD_OPTIONS}
+        onChange={(field) =>
+          updateChoices((choices) =>
+            field === 'none' ? dismissColumn(choices, index) : assignColumn(choices, field, index),
+          )
+        }
+      />
+    );
+  }
+
+  return unusedColumns.length === 0 ? null : (
+    <Section icon="table-column-remove" title="Unused columns">
+      <PagedRowGroup items={unusedColumns} renderItem={renderColumn} />
+    </Section>
+  );
+}
+
+export function ColumnsSection({ table, preview }: Props): ReactElement {
+  const { columns = {} } = preview.converter.choices;
   const options: Option<number | null>[] = [
     { value: null, label: 'None' },
-    ...Array.from({ length: table.columnCount }, (_, index) => ({
-      value: index,
-      label: table.header[index] || `${index + 1}: ${listExampleCells(table, index)[0] ?? 'empty'}`,
-    })),
+    ...table.samples.map(({ index }) => ({ value: index, label: formatColumnName(table, index) })),
   ];
 
   function renderField(field: Field): ReactElement {
@@ -66,21 +75,22 @@ export function ColumnsSection({ table, columns, onChange }: Props): ReactElemen
         label={`${FIELD_NAMES[field]} column`}
         value={columnIndex}
         options={options}
-        hint={columnIndex === null ? undefined : listExampleCells(table, columnIndex).join(', ')}
+        hint={columnIndex === null ? undefined : formatSampleCells(table, columnIndex)}
         error={field === 'address' && columnIndex === null ? 'Choose a column' : null}
-        onChange={(index) => onChange({ ...columns, [field]: index })}
+        onChange={(index) =>
+          preview.updateChoices((choices) => assignColumn(choices, field, index))
+        }
       />
     );
   }
 
-  const fields = Object.keys(FIELD_NAMES) as Field[];
   const isShown = (field: Field): boolean =>
-    MAIN_FIELDS.includes(field) || field in table.detectedColumns;
+    MAIN_FIELDS.includes(field) || columns[field] !== undefined;
   return (
     <Section icon="table-column" title="Columns">
-      <RowGroup>{fields.filter(isShown).map(renderField)}</RowGroup>
+      <RowGroup>{ORDERED_FIELDS.filter(isShown).map(renderField)}</RowGroup>
       <MoreOptions>
-        <RowGroup>{fields.filter((field) => !isShown(field)).map(renderField)}</RowGroup>
+        <RowGroup>{ORDERED_FIELDS.filter((field) => !isShown(field)).map(renderField)}</RowGroup>
       </MoreOptions>
     </Section>
   );

@@ -3,78 +3,119 @@ import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
 import { useAddProfile } from '../../hooks/useAddProfile';
-import { useImportPreview } from '../../hooks/useImportPreview';
+import { useImportPreview, type ImportPreview } from '../../hooks/useImportPreview';
+import { useImportRowEditor } from '../../hooks/useImportRowEditor';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { ImportSource } from '../../import/importSource';
-import { formatCount } from '../../models/text/countText';
-import { SAVE_BUTTON } from '../common/buttonPresets';
+import type { RegisterDef } from '../../models/schema/register';
 import { DiscardGuard } from '../common/DiscardGuard';
-import { DockedActions } from '../common/DockedActions';
 import type { Option } from '../form/options';
 import { Segments } from '../form/Segments';
 import { RegistersPane } from './RegistersPane';
+import { SaveActions } from './SaveActions';
 import { SetupPane } from './SetupPane';
 import { SkippedPane } from './SkippedPane';
+import { WarningsPane } from './WarningsPane';
 
-type Pane = 'setup' | 'registers' | 'skipped';
+type Pane = 'setup' | 'registers' | 'warnings' | 'skipped';
+
+interface Props {
+  source: ImportSource;
+  initialSlaveId?: number;
+  editedRegister?: RegisterDef;
+}
+
+/** To check and Skipped are offered only if they have rows, so that the switch fits a phone. */
+function listPaneOptions(preview: ImportPreview, currentPane: Pane): Option<Pane>[] {
+  const rowPanes = [
+    { value: 'registers', title: 'Rows', rowCount: preview.registerRows.length },
+    { value: 'warnings', title: 'To check', rowCount: preview.warningRows.length },
+    { value: 'skipped', title: 'Skipped', rowCount: preview.skippedRows.length },
+  ] as const;
+  const panes = rowPanes.filter(
+    ({ value, rowCount }) => rowCount > 0 || value === 'registers' || value === currentPane,
+  );
+  // Rows that wait for an answer count as skipped, which would read as a failed import.
+  const showsCount = (pane: Pane): boolean =>
+    !preview.openQuestion && (panes.length < rowPanes.length || pane === 'warnings');
+  return [
+    { value: 'setup', label: 'Setup' },
+    ...panes.map(({ value, title, rowCount }) => ({
+      value,
+      label: showsCount(value) ? `${title} (${rowCount})` : title,
+    })),
+  ];
+}
 
 /** In landscape, the pane switch and Save move to a side column and leave the height to the pane. */
-export function PreviewPanes({ source }: { source: ImportSource }): ReactElement {
-  const preview = useImportPreview(source);
+export function PreviewPanes({ source, initialSlaveId, editedRegister }: Props): ReactElement {
+  const preview = useImportPreview(source, initialSlaveId);
+  const editRows = useImportRowEditor(preview, editedRegister);
   const addProfile = useAddProfile();
   const { openMonitor } = useOpenTab();
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [pane, setPane] = useState<Pane>('setup');
+  const [chosenPane, setChosenPane] = useState<Pane | null>(null);
+  const [showsWritableOnly, setShowsWritableOnly] = useState(false);
   const isSavedRef = useRef(false);
+  const needsOnlySelection = preview.exceedsRegisterLimit && preview.converter.table === null;
+  const pane = chosenPane ?? (needsOnlySelection ? 'registers' : 'setup');
+
+  function showPane(newPane: Pane, isWritableOnly = false): void {
+    setChosenPane(newPane);
+    setShowsWritableOnly(isWritableOnly);
+  }
 
   function saveProfile(): void {
     if (!isSavedRef.current) {
       isSavedRef.current = true;
-      openMonitor(addProfile(preview.buildProfile()).id);
+      const { profile, selectedRows } = preview;
+      const registers = selectedRows.map(({ register }) => register);
+      openMonitor(addProfile({ ...profile, name: profile.name.trim(), registers }).id);
     }
   }
 
-  const { registerRows, skippedRows, saveDisabledReason, openQuestion } = preview;
-  // Rows that wait for an answer count as skipped, which would read as a failed import.
-  const formatPaneLabel = (title: string, rowCount: number): string =>
-    openQuestion ? title : `${title} (${rowCount})`;
-  const paneOptions: Option<Pane>[] = [
-    { value: 'setup', label: 'Setup' },
-    { value: 'registers', label: formatPaneLabel('Rows', registerRows.length) },
-    { value: 'skipped', label: formatPaneLabel('Skipped', skippedRows.length) },
-  ];
   const paneSwitch = (
     <View style={styles.paneSwitch}>
-      <Segments label="Show" value={pane} options={paneOptions} onChange={setPane} />
+      <Segments
+        label="Show"
+        value={pane}
+        options={listPaneOptions(preview, pane)}
+        onChange={showPane}
+      />
     </View>
   );
-  const skippedHint =
-    skippedRows.length > 0 ? `${formatCount(skippedRows.length, 'row')} will be skipped` : null;
   return (
     <View style={[styles.fill, isLandscape && styles.split]}>
       {!isLandscape && paneSwitch}
       <View style={styles.fill}>
-        {pane === 'setup' && <SetupPane source={source} preview={preview} />}
-        {pane === 'registers' && <RegistersPane preview={preview} />}
-        {pane === 'skipped' && <SkippedPane rows={skippedRows} isTable={source.table !== null} />}
+        {pane === 'setup' && <SetupPane preview={preview} />}
+        {pane === 'registers' && (
+          <RegistersPane
+            key={String(showsWritableOnly)}
+            preview={preview}
+            showsWritableOnly={showsWritableOnly}
+            onShowAll={() => showPane('registers')}
+            onEditRow={(row) => editRows([row])}
+          />
+        )}
+        {pane === 'warnings' && <WarningsPane preview={preview} onEditRows={editRows} />}
+        {pane === 'skipped' && (
+          <SkippedPane
+            rows={preview.skippedRows}
+            isTable={preview.converter.table !== null}
+            onEditRow={(row) => editRows([row])}
+          />
+        )}
       </View>
       <View style={isLandscape && styles.side}>
         {isLandscape && !isKeyboardVisible && paneSwitch}
-        <DockedActions
-          hint={saveDisabledReason ?? skippedHint}
-          actions={[
-            {
-              ...SAVE_BUTTON,
-              label: openQuestion
-                ? 'Save'
-                : `Save ${formatCount(preview.selectedCount, 'register')}`,
-              disabled: saveDisabledReason !== null,
-              onPress: saveProfile,
-            },
-          ]}
+        <SaveActions
+          preview={preview}
+          onReviewWritable={() => showPane('registers', true)}
+          onSave={saveProfile}
         />
       </View>
       <DiscardGuard hasChanges={preview.hasChanges} isSavedRef={isSavedRef} />

@@ -1,48 +1,150 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { describeRegister } from '../../models/profiles/describeRegister';
+import { usePreviewPoller } from '../../hooks/usePreviewPoller';
+import { groupRows } from '../../import/groupRows';
+import type { RegisterRow } from '../../import/importSource';
+import { editRows } from '../../import/review';
 import { formatAddress } from '../../models/text/address';
+import { formatCount } from '../../models/text/countText';
 import { createTextMatcher } from '../../models/text/textSearch';
 import { AppButton } from '../common/AppButton';
+import { AppIconButton } from '../common/AppIconButton';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { FieldInput } from '../form/FieldInput';
-import { RowGroup } from '../form/RowGroup';
 import { ChoiceRow } from './ChoiceRow';
+import { LiveValue } from './PreviewValue';
+import { RowCard } from './RowCard';
 
-export function RegistersPane({ preview }: { preview: ImportPreview }): ReactElement {
-  const { registerRows, deselectedLines, selectRows } = preview;
+/** With more rows than this, the groups start collapsed, so that they can be ticked without scrolling. */
+const MAX_EXPANDED_ROW_COUNT = 40;
+
+interface GroupHeading {
+  name: string;
+  rows: RegisterRow[];
+  isExpanded: boolean;
+}
+
+interface Props {
+  preview: ImportPreview;
+  showsWritableOnly: boolean;
+  onShowAll: () => void;
+  onEditRow: (row: RegisterRow) => void;
+}
+
+export function RegistersPane(props: Props): ReactElement {
+  const { preview, showsWritableOnly, onShowAll, onEditRow } = props;
+  const { registerRows, isRowSelected, selectRows } = preview;
   const { addressNotation } = useSettings();
+  const poller = usePreviewPoller(preview.profile);
   const [query, setQuery] = useState('');
+  const [expansions, setExpansions] = useState<ReadonlyMap<string, boolean>>(new Map());
   const deferredQuery = useDeferredValue(query);
+
   const shownRows = useMemo(() => {
     const isMatch = createTextMatcher(deferredQuery);
-    return deferredQuery === ''
-      ? registerRows
-      : registerRows.filter(({ register }) =>
-          isMatch(`${register.label} ${formatAddress(register, addressNotation)}`),
-        );
-  }, [registerRows, deferredQuery, addressNotation]);
+    return registerRows.filter(
+      ({ register }) =>
+        (register.isWritable || !showsWritableOnly) &&
+        (deferredQuery === '' ||
+          isMatch(
+            `${register.label} ${register.group} ${formatAddress(register, addressNotation)}`,
+          )),
+    );
+  }, [registerRows, showsWritableOnly, deferredQuery, addressNotation]);
+
+  const items = useMemo((): (RegisterRow | GroupHeading)[] => {
+    const groups = groupRows(shownRows, ({ register }) => register.group || 'Other');
+    return groups.size < 2
+      ? shownRows
+      : [...groups].flatMap(([name, rows]) => {
+          const isExpanded = expansions.get(name) ?? shownRows.length <= MAX_EXPANDED_ROW_COUNT;
+          return [{ name, rows, isExpanded }, ...(isExpanded ? rows : [])];
+        });
+  }, [shownRows, expansions]);
+
+  function makeReadOnly(): void {
+    // A write-only register would be left with no use.
+    const isWriteOnly = ({ register }: RegisterRow): boolean => register.readMode === 'never';
+    const readableRows = shownRows.filter((row) => !isWriteOnly(row));
+    preview.updateReview((review) => editRows(review, readableRows, { isWritable: false }));
+    selectRows(shownRows.filter(isWriteOnly), false);
+    onShowAll();
+  }
+
+  function renderGroup({ name, rows, isExpanded }: GroupHeading): ReactElement {
+    const selectedCount = rows.filter(isRowSelected).length;
+    const isFullySelected = selectedCount === rows.length;
+    return (
+      <ChoiceRow
+        isHeading
+        role="checkbox"
+        label={name}
+        detail={`${selectedCount} of ${formatCount(rows.length, 'register')}`}
+        isChecked={isFullySelected || (selectedCount > 0 && 'mixed')}
+        onPress={() => selectRows(rows, !isFullySelected)}
+        trailing={
+          <AppIconButton
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={`${isExpanded ? 'Collapse' : 'Expand'} ${name}`}
+            onPress={() => setExpansions(new Map(expansions).set(name, !isExpanded))}
+          />
+        }
+      />
+    );
+  }
+
+  function renderRow(row: RegisterRow): ReactElement {
+    return (
+      <RowCard
+        register={row.register}
+        isChecked={isRowSelected(row)}
+        onToggle={() => selectRows([row], !isRowSelected(row))}
+        onEdit={() => onEditRow(row)}
+      >
+        <LiveValue poller={poller} register={row.register} />
+      </RowCard>
+    );
+  }
 
   if (registerRows.length === 0) {
     return (
       <EmptyState
         icon="table-question"
         title="No rows yet"
-        hint="Answer the questions in Setup. Skipped gives the reason for each row."
+        hint={preview.saveDisabledReason ?? 'This file has no registers.'}
       />
     );
   }
   return (
     <CardList
-      data={shownRows}
-      keyExtractor={({ line }) => String(line)}
+      data={items}
+      keyExtractor={(item) => ('line' in item ? String(item.line) : `group ${item.name}`)}
+      renderCard={(item) => ('line' in item ? renderRow(item) : renderGroup(item))}
       header={
         <>
+          {preview.exceedsRegisterLimit && !showsWritableOnly && (
+            <Banner
+              severity="info"
+              title={`This map has ${registerRows.length} registers`}
+              message={`${REGISTER_LIMIT_MESSAGE}. Tick the ones that you need.`}
+            />
+          )}
+          {showsWritableOnly && (
+            <Banner
+              severity="warning"
+              title="These registers can be written"
+              actions={[
+                { label: 'Make them read-only', onPress: makeReadOnly },
+                { label: 'Show all', onPress: onShowAll },
+              ]}
+            />
+          )}
           <View style={styles.toolbar}>
             <FieldInput
               label="Search rows"
@@ -70,17 +172,6 @@ export function RegistersPane({ preview }: { preview: ImportPreview }): ReactEle
           )}
         </>
       }
-      renderCard={(row) => (
-        <RowGroup>
-          <ChoiceRow
-            role="checkbox"
-            label={row.register.label}
-            detail={describeRegister(row.register, addressNotation)}
-            isChecked={!deselectedLines.has(row.line)}
-            onPress={() => selectRows([row], deselectedLines.has(row.line))}
-          />
-        </RowGroup>
-      )}
     />
   );
 }

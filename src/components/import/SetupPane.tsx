@@ -1,47 +1,51 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import type { ImportSource } from '../../import/importSource';
 import { ScrollContent } from '../common/ScrollContent';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SlaveIdRow } from '../form/SlaveIdRow';
 import { TextRow } from '../form/TextRow';
 import { ChoicesSection } from './ChoicesSection';
-import { ColumnsSection } from './ColumnsSection';
-import { OpenQuestion } from './OpenQuestion';
-import { UnknownTypesSection } from './UnknownTypesSection';
+import { ColumnsSection, UnusedColumnsSection } from './ColumnsSection';
+import { QuestionCard } from './QuestionCard';
+import { TypeNamesSection } from './TypeNamesSection';
 
-interface Props {
-  source: ImportSource;
-  preview: ImportPreview;
-}
+export function SetupPane({ preview }: { preview: ImportPreview }): ReactElement {
+  const { profile, changeFields, openQuestion, converter } = preview;
+  const scrollRef = useRef<ScrollView>(null);
+  const openQuestionId = openQuestion?.id;
+  useEffect(() => {
+    if (openQuestionId) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [openQuestionId]);
 
-export function SetupPane({ source, preview }: Props): ReactElement {
-  const { fields, changeFields, openQuestion } = preview;
   return (
-    <ScrollContent>
-      {openQuestion && <OpenQuestion asked={openQuestion} preview={preview} />}
-      <Section icon="gauge" title="New profile" description={source.profile.note}>
+    <ScrollContent ref={scrollRef}>
+      {openQuestion && (
+        <QuestionCard key={openQuestion.id} question={openQuestion} preview={preview} />
+      )}
+      <Section icon="gauge" title="New profile" description={profile.note}>
         <RowGroup>
           <TextRow
             label="Name"
             autoCapitalize="sentences"
-            value={fields.name}
-            error={fields.name.trim() === '' ? 'Enter a name' : null}
+            value={profile.name}
+            error={profile.name.trim() === '' ? 'Enter a name' : null}
             onChangeText={(name) => changeFields({ name })}
           />
-          <SlaveIdRow slaveId={fields.slaveId} onChange={(slaveId) => changeFields({ slaveId })} />
+          <SlaveIdRow slaveId={profile.slaveId} onChange={(slaveId) => changeFields({ slaveId })} />
         </RowGroup>
       </Section>
-      {preview.unknownTypes.length > 0 && <UnknownTypesSection preview={preview} />}
-      {!openQuestion && preview.questions.length > 0 && <ChoicesSection preview={preview} />}
-      {source.table && (
-        <ColumnsSection
-          table={source.table}
-          columns={preview.converter.choices.columns ?? {}}
-          onChange={(columns) => preview.changeChoices({ columns })}
-        />
+      <TypeNamesSection preview={preview} />
+      <ChoicesSection preview={preview} />
+      {converter.table && (
+        <>
+          <UnusedColumnsSection table={converter.table} preview={preview} />
+          <ColumnsSection table={converter.table} preview={preview} />
+        </>
       )}
     </ScrollContent>
   );

@@ -9,9 +9,10 @@ import { EmptyState } from '../common/EmptyState';
 interface Props {
   rows: SkippedRow[];
   isTable: boolean;
+  onEditRow: (row: SkippedRow) => void;
 }
 
-export function SkippedPane({ rows, isTable }: Props): ReactElement {
+export function SkippedPane({ rows, isTable, onEditRow }: Props): ReactElement {
   if (rows.length === 0) {
     return <EmptyState icon="check-circle-outline" title="Every row was understood" />;
   }
@@ -19,11 +20,18 @@ export function SkippedPane({ rows, isTable }: Props): ReactElement {
     <CardList
       data={rows}
       keyExtractor={({ line }) => String(line)}
-      renderCard={({ line, label, reason }) => (
+      renderCard={(row) => (
         <Banner
           severity="warning"
-          title={`${isTable ? 'Line' : 'Entry'} ${line}${label && `: ${shortenCell(label)}`}`}
-          message={reason}
+          title={`${isTable ? 'Line' : 'Entry'} ${row.line}${row.label && `: ${shortenCell(row.label)}`}`}
+          message={row.reason}
+          actions={[
+            {
+              label: 'Edit',
+              accessibilityLabel: `Edit ${row.label}`,
+              onPress: () => onEditRow(row),
+            },
+          ]}
         />
       )}
     />

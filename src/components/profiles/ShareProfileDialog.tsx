@@ -37,7 +37,7 @@ export function ShareProfileDialog({ profile, onDismiss }: Props): ReactElement 
           icon="table"
           title="Spreadsheet (CSV)"
           details={['The registers, to edit and import again']}
-          onPress={() => shareProfile('csv', formatProfileCsv(profile.registers), 'text/csv')}
+          onPress={() => shareProfile('csv', formatProfileCsv(profile), 'text/csv')}
         />
       </RowGroup>
     </AppDialog>

@@ -14,6 +14,11 @@ export function isAccessCell(cell: string): boolean {
   return READ_ONLY_PATTERN.test(keyword) || WRITABLE_PATTERN.test(keyword);
 }
 
+/** W alone does not count, because some vendors write it for read and write. */
+export function isWriteOnlyCell(cell: string): boolean {
+  return /^(w\/?o|write[ _-]?only|只写)$/i.test(cell);
+}
+
 /** True only if cell says so. What "yes" means depends on headerKeyword. */
 export function isWritableCell(cell: string, headerKeyword: string): boolean {
   const keyword = normalizeKeyword(cell);

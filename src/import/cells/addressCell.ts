@@ -22,7 +22,7 @@ export interface BitRange {
 
 const PLAIN_PATTERN = /^\d{1,6}$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2})[,.'’\s](\d{3})$/;
-const TABLE_PREFIX_PATTERN = /^([134]x|hr|ir)[\s:-]?(?=\d)/i;
+const TABLE_PREFIX_PATTERN = /^([134]x|[hi]r(?:eg)?|coil|di)[\s:-]?(?=\d)/i;
 /** Captures the hex prefix, the digits and the hex suffix. */
 const NUMBER_SOURCE = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
 const SEPARATOR_SOURCE = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
@@ -32,7 +32,7 @@ const ADDRESS_PATTERN = new RegExp(
   'i',
 );
 /** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
-const NUMERIC_TEXT_PATTERN = /\d|^[A-F]{4}H?$/;
+const NUMERIC_TEXT_PATTERN = /[\d０-９]|^(0x)?[A-F]{4}H?$/;
 const BIT_RANGE_PATTERN = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
 
 /** Returns null if cell is not an address. */
@@ -40,7 +40,7 @@ export function parseAddressCell(text: string): AddressCell | null {
   if (PLAIN_PATTERN.test(text)) {
     return { digits: text, isMarkedHex: false };
   }
-  if (text.length > MAX_KEYWORD_LENGTH) {
+  if (text.length > MAX_KEYWORD_LENGTH || !NUMERIC_TEXT_PATTERN.test(text)) {
     return null;
   }
   const cell = replaceFullWidthCharacters(text);
@@ -51,7 +51,7 @@ export function parseAddressCell(text: string): AddressCell | null {
   }
   const [prefix = '', tableName = ''] = TABLE_PREFIX_PATTERN.exec(cell) ?? [];
   const match = ADDRESS_PATTERN.exec(cell.slice(prefix.length).replace(/^'/, ''));
-  if (!match || !NUMERIC_TEXT_PATTERN.test(cell)) {
+  if (!match) {
     return null;
   }
   const [, hexPrefix, digits, hexSuffix, bit, , lastDigits, lastHexSuffix] = match;
@@ -60,7 +60,7 @@ export function parseAddressCell(text: string): AddressCell | null {
     isMarkedHex: Boolean(hexPrefix ?? hexSuffix ?? lastHexSuffix),
     lastDigits,
     bit: bit === undefined ? undefined : Number(bit),
-    fc: parseTableName(tableName),
+    fc: tableName ? parseTableName(tableName) : undefined,
   };
 }
 

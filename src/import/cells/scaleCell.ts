@@ -1,7 +1,8 @@
+import { Big } from 'big.js';
+
 import { DOUBLE_DIGIT_COUNT } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
-import type { ScaleMode } from '../choices';
-import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
+import type { ScalarChoices } from '../choices';
 import { parseNumberCell, type DecimalSeparator } from './numberCell';
 
 interface ScaleCell {
@@ -10,15 +11,10 @@ interface ScaleCell {
   isMultiplier: boolean;
 }
 
-export interface UnitCell {
-  unit: string;
-  scaleText?: string;
-}
-
 const FRACTION_PATTERN = /^([\d.,]*) ?[/÷] ?([\d.,]+)$/;
 const POWER_PATTERN = /^10 ?(?:\^|\*\*) ?\(?(-?\d{1,2})\)?$/;
-/** SMA's name for a number of decimals. */
-const FIXED_POINT_PATTERN = /^fix(\d)$/i;
+/** SMA's name for a number of decimals. Its format TEMP has one decimal. */
+export const FIXED_POINT_PATTERN = /^fix(\d)$/i;
 /** The variable of an expression such as "value / 10". */
 const VARIABLE_PATTERN = /^(x|raw|value) ?(?=[x×*/÷])/i;
 const DIVIDE_PATTERN = /^div(ided?)?( by)? ?/i;
@@ -28,6 +24,7 @@ const SUPERSCRIPT_PATTERN = /⁻?[¹²³⁴]$/;
 
 export function parseScaleCell(cell: string, separator: DecimalSeparator): ParseResult<ScaleCell> {
   const text = cell
+    .replace(/^TEMP$/, 'FIX1')
     .replace(FIXED_POINT_PATTERN, '10^-$1')
     .replace(SUPERSCRIPT_PATTERN, (exponent) => `^${exponent.replace('⁻', '-').normalize('NFKC')}`)
     .replace(VARIABLE_PATTERN, '')
@@ -50,7 +47,7 @@ export function parseScaleCell(cell: string, separator: DecimalSeparator): Parse
 }
 
 /** Returns NaN if mode needs an integer and number is not one. */
-export function applyScaleMode(number: number, mode: ScaleMode): number {
+export function applyScaleMode(number: number, mode: ScalarChoices['scaleMode']): number {
   switch (mode) {
     case 'multiply':
       return number;
@@ -66,37 +63,10 @@ export function applyScaleMode(number: number, mode: ScaleMode): number {
   }
 }
 
-/** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
-const LEADING_SCALE_PATTERN =
-  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
-/** "V/10", "°C x 10" and "V (0.1)". */
-const TRAILING_SCALE_PATTERN =
-  /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
-/** A scale in any other form, as in "steps of 0.1 V". */
-const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1(?!\d)|[x×*/] ?10+\b|10\^/i;
-/** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
-const PER_COUNT_PATTERN =
-  /^1 ?(bit|lsb|count|digit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
-
-/**
- * Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one
- * count. If the scale cannot be separated, scaleText is the whole cell, so that the row is skipped.
- */
-export function splitUnitCell(cell: string): UnitCell {
-  if (!/\d/.test(cell) || cell.length > MAX_KEYWORD_LENGTH) {
-    return { unit: isBlankCell(cell) ? '' : cell };
-  }
-  const text = cell
-    .replace(/^\[(.*)\]$/, '$1')
-    .replace(/\s+/g, ' ')
-    .replace(PER_COUNT_PATTERN, '');
-  const leading = LEADING_SCALE_PATTERN.exec(text);
-  if (leading && !/\b0[.,]0*1/.test(leading[2] ?? '')) {
-    return { unit: leading[2] ?? '', scaleText: leading[1] };
-  }
-  const trailing = TRAILING_SCALE_PATTERN.exec(text);
-  if (trailing) {
-    return { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] };
-  }
-  return EMBEDDED_SCALE_PATTERN.test(text) ? { unit: '', scaleText: cell } : { unit: cell };
+/** Decimal arithmetic makes 3 × 0.1 exactly 0.3. */
+export function scaleRawValue(
+  rawValue: number,
+  { scale, offset }: { scale: number; offset: number },
+): number {
+  return new Big(rawValue).times(scale).plus(offset).toNumber();
 }

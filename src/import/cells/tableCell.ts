@@ -1,32 +1,59 @@
 import { READ_FUNCTION_CODES, type ReadFunctionCode } from '../../modbus/pdu/request';
-import { MAX_KEYWORD_LENGTH, normalizeKeyword } from './cellText';
+import { MAX_KEYWORD_LENGTH, normalizeKeyword, replaceFullWidthCharacters } from './cellText';
 
 type TablePatterns = Record<ReadFunctionCode, RegExp>;
 
-const NAME_PATTERNS: TablePatterns = {
-  1: /^(coil(s|status)?|(discrete|digital)outputs?|0x{1,5})$/,
-  2: /^(discrete(inputs?)?|digitalinputs?|inputstatus|di|1x{1,5})$/,
-  3: /^(hold(ing)?(reg(ister)?s?)?|hr|hreg|4x{1,5})$/,
-  4: /^(input(reg(ister)?s?)?|ir|ireg|3x{1,5})$/,
+/** The names that mean nothing but a Modbus table. */
+const STANDARD_NAME_PATTERNS: TablePatterns = {
+  1: /^coil(s|status|registers?)?$/,
+  2: /^discreteinputs?$/,
+  3: /^holding(reg(ister)?s?)?$/,
+  4: /^inputreg(ister)?s?$/,
+};
+
+/** These name a table in a row's cell. As a title, "Digital inputs" may head a group of registers. */
+const SHORT_NAME_PATTERNS: TablePatterns = {
+  1: /^((discrete|digital)outputs?|spulen?|bobin[ae]s?|0x{1,5})$/,
+  2: /^(discrete|digitalinputs?|inputstatus|di|1x{1,5})$/,
+  3: /^(hold(reg(ister)?s?)?|hr|hreg|4x{1,5})$/,
+  4: /^(input|ir|ireg|3x{1,5})$/,
 };
 
 const MENTION_PATTERNS: TablePatterns = {
-  1: /\bcoils\b|\b(fc|function( code)?) ?(0x)?0?1\b/,
-  2: /\bdiscrete ?inputs?\b|\b(fc|function( code)?) ?(0x)?0?2\b/,
-  3: /\bholding ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?3\b/,
+  1: /\bcoils?\b|\b(fc|function( code)?) ?(0x)?0?1\b/,
+  2: /\bdiscrete ?inputs?\b|\binput status\b|\b(fc|function( code)?) ?(0x)?0?2\b/,
+  3: /\bholding\b|\bholdingreg|\b(fc|function( code)?) ?(0x)?0?3\b/,
   4: /\binput ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?4\b/,
 };
 
+/** The numbering, function codes and general words that accompany a table's name in a title. */
+const TITLE_FILLER_PATTERN =
+  /\b(fc ?\d+|\d\w*|modbus|read|write|only|r|w|ro|rw|table|list|map|section|function|codes?)\b|[\s!-/:-@[-`–—]/gi;
 /** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
 const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
+
+function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode | undefined {
+  return READ_FUNCTION_CODES.find((fc) => patterns[fc].test(keyword));
+}
 
 /** Parses a cell such as "Holding", "input_register" or "4x". */
 export function parseTableName(cell: string): ReadFunctionCode | undefined {
   const keyword = normalizeKeyword(cell.split('(')[0]).replace(/^(modbus|read)/, '');
-  return READ_FUNCTION_CODES.find((fc) => NAME_PATTERNS[fc].test(keyword));
+  return matchTable(STANDARD_NAME_PATTERNS, keyword) ?? matchTable(SHORT_NAME_PATTERNS, keyword);
 }
 
-/** Returns the table that a title or file name mentions, if it mentions exactly one. */
+/** Returns the table if title is nothing but its name: "2. Coil status (FC01)", but not "Fan coils". */
+export function parseTableTitle(title: string): ReadFunctionCode | undefined {
+  const words = replaceFullWidthCharacters(title.slice(0, MAX_KEYWORD_LENGTH))
+    .replace(TITLE_FILLER_PATTERN, ' ')
+    .split(' ')
+    .filter(Boolean);
+  // A word in an unknown script normalizes to nothing, but still changes the meaning.
+  const keyword = words.map((word) => normalizeKeyword(word) || word).join('');
+  return matchTable(STANDARD_NAME_PATTERNS, keyword);
+}
+
+/** Returns the table that text mentions, if it mentions exactly one. */
 export function findMentionedTable(text: string): ReadFunctionCode | undefined {
   const words = text.toLowerCase().replace(/[^a-z\d]+/g, ' ');
   const codes = READ_FUNCTION_CODES.filter((fc) => MENTION_PATTERNS[fc].test(words));

@@ -2,9 +2,11 @@ import type { DataType, WordOrder } from '../../modbus/values/dataTypes';
 import { normalizeKeyword } from './cellText';
 import { parseFullOrder } from './wordOrderCell';
 
+/** These have 16 bits in PLCs and 32 in C, so the rest of the file must decide. */
+export type UnsizedType = 'int' | 'uint' | 'bcd';
+
 export interface TypeCell {
-  /** int and uint have 16 bits in PLCs and 32 in C, so the rest of the file must decide. */
-  dataType: DataType | 'int' | 'uint';
+  dataType: DataType | UnsizedType;
   wordOrder?: WordOrder;
   /** The 8 of string[8]. */
   textLength?: number;
@@ -34,6 +36,8 @@ function createSignedNames(bitCount: number): string[] {
   return [`int${bitCount}s`, ...createIntegerNames(bitCount, prefixes)];
 }
 
+const SIGN_MAGNITUDE_PREFIXES = ['sm', 'signmag', 'signmagnitude', 'signedmagnitude'];
+
 const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
   ['bool', ['bool', 'boolean', 'bit']],
   ['uint', ['uint', 'unsigned', 'unsignedint']],
@@ -42,7 +46,7 @@ const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
     'uint16',
     ['word', 'wort', 'mot', 'uword', 'ushort', 'unsignedshort', ...createUnsignedNames(16)],
   ],
-  ['int16', ['short', 'sword', 'signedshort', 'signedword', ...createSignedNames(16)]],
+  ['int16', ['short', 'sword', 'sunssf', 'signedshort', 'signedword', ...createSignedNames(16)]],
   ['uint32', ['dword', 'udword', 'udint', 'ulong', 'unsignedlong', ...createUnsignedNames(32)]],
   ['int32', ['dint', 'sdword', 'long', 'signedlong', ...createSignedNames(32)]],
   ['uint64', ['qword', 'uqword', 'lword', 'ulint', 'ulonglong', ...createUnsignedNames(64)]],
@@ -54,11 +58,12 @@ const TYPE_NAMES: [TypeCell['dataType'], string[]][] = [
   ['float64', ['double', 'float64', '64bitfloat', 'f64', 'fp64', 'lreal', 'real64']],
   ['uint48', createUnsignedNames(48)],
   ['int48', createSignedNames(48)],
-  ['bcd16', ['bcd16']],
-  ['bcd32', ['bcd32']],
-  ['signMagnitude16', ['signmagnitude16']],
-  ['signMagnitude32', ['signmagnitude32']],
-  ['mod10k32', ['mod10k32']],
+  ['bcd', ['bcd']],
+  ['bcd16', createIntegerNames(16, ['bcd'])],
+  ['bcd32', ['lbcd', ...createIntegerNames(32, ['bcd'])]],
+  ['signMagnitude16', ['int16sm', ...createIntegerNames(16, SIGN_MAGNITUDE_PREFIXES)]],
+  ['signMagnitude32', ['int32sm', ...createIntegerNames(32, SIGN_MAGNITUDE_PREFIXES)]],
+  ['mod10k32', ['mod10k32', 'mod10k', 'm10k', 'uint32m10k', 'mod10000', 'modulo10000']],
 ];
 
 const TYPES_BY_NAME = new Map(
@@ -91,8 +96,8 @@ function normalizeTypeName(cell: string): string {
     .replace(/ieee(754)?|ingpoint/g, '');
 }
 
-export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is 'int' | 'uint' {
-  return dataType === 'int' || dataType === 'uint';
+export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is UnsizedType {
+  return dataType === 'int' || dataType === 'uint' || dataType === 'bcd';
 }
 
 /** Returns null for a name that is not known. */

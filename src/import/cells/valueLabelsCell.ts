@@ -2,23 +2,39 @@ import { parseJsonObject } from '../../models/schema/json';
 import type { ValueLabels } from '../../models/schema/register';
 
 const KEY_PATTERN = /^(-?\d{1,20}(\.\d+)?|0x[\da-f]{1,16})$/i;
-/** The start of an entry: "0=", "; 1: " or " 2 - ". In "1-98" the dash is a range. */
-const ENTRY_START_PATTERN = /(?:^|[\s,;|])(-?\d{1,20}|0x[\da-f]{1,16}) ?(?:[=:]|[-–](?!-?\d))/i;
+/** The start of an entry: "0=", "1: " or "2 - ". In "1-98" the dash is a range. */
+const ENTRY_START_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?(?:[=:：]|[-–](?! ?-?\\d))';
+const DELIMITED_ENTRY_PATTERN = new RegExp(`(?:^|[\\n,;|，；]) {0,4}${ENTRY_START_SOURCE}`, 'i');
+const SPACED_ENTRY_PATTERN = new RegExp(`(?:^|[\\s,;|，；])${ENTRY_START_SOURCE}`, 'i');
+/** "1=Reset", but not the scale "1 = 0.1 V". */
+const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;
 
+function splitAtKeys(cell: string, pattern: RegExp): [string, string][] {
+  const [leadingText, ...parts] = cell.split(pattern);
+  // Leading text, as in "0-3 Mode, 4: Run", changes what the numbers mean.
+  const length = leadingText === '' ? parts.length / 2 : 0;
+  return Array.from({ length }, (_, index) => [
+    parts[2 * index],
+    parts[2 * index + 1]
+      .trim()
+      .replace(/[,;|，；]$/, '')
+      .trim(),
+  ]);
+}
+
+/** Spaces separate entries only if nothing else does or the keys count up, because a label may hold "Fault 1: Open". */
 function splitEntries(cell: string): [string, unknown][] {
   if (cell.startsWith('{')) {
     return Object.entries(parseJsonObject(cell).value ?? {});
   }
-  const [leadingText, ...parts] = cell.split(ENTRY_START_PATTERN);
-  const entries = Array.from({ length: parts.length / 2 }, (_, index): [string, string] => [
-    parts[2 * index],
-    parts[2 * index + 1]
-      .trim()
-      .replace(/[,;|]$/, '')
-      .trim(),
-  ]);
-  // Leading text, as in "Bit 0: Run", changes what the numbers mean. A single entry is a remark.
-  return leadingText === '' && entries.length > 1 ? entries : [];
+  const delimitedEntries = splitAtKeys(cell, DELIMITED_ENTRY_PATTERN);
+  const spacedEntries = splitAtKeys(cell, SPACED_ENTRY_PATTERN);
+  const hasConsecutiveKeys = spacedEntries.every(
+    ([key], index) => Number(key) === Number(spacedEntries[0][0]) + index,
+  );
+  const entries =
+    delimitedEntries.length > 1 && !hasConsecutiveKeys ? delimitedEntries : spacedEntries;
+  return entries.length > 1 || SINGLE_ENTRY_PATTERN.test(cell) ? entries : [];
 }
 
 /** Parses "0=Off; 1=On", "0: Off 1: On" or a JSON object. Returns null for anything else. */

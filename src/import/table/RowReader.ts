@@ -1,62 +1,95 @@
-import type { ChoiceName, ImportChoices } from '../choices';
-import type { RowProblem } from '../importSource';
+import type { ParseResult } from '../../models/text/parseResult';
+import { hasAmbiguousNumber, parseNumberCell, type DecimalSeparator } from '../cells/numberCell';
+import type {
+  ChoiceDependency,
+  ImportChoices,
+  KeyedChoiceMaps,
+  KeyedChoices,
+  RowChoices,
+  ScalarChoices,
+} from '../choices';
+import type { RowWarning, WarningCause } from '../importSource';
+import { QUESTION_TEXTS } from '../questions/questionTexts';
 import type { Field } from './columnNames';
-import type { Conventions } from './inferConventions';
 import type { TableView } from './TableView';
 
-const MISSING_CHOICE_REASONS: Record<Exclude<ChoiceName, 'typeMeanings'>, string> = {
-  columns: 'Choose the column that holds the address',
-  radix: 'Choose whether the addresses are decimal or hex',
-  addressing: 'Choose the addressing: 0-based, 1-based or Modicon',
-  fc: 'Choose the table; the row states none',
-  dataType: 'Choose the type; the row states none',
-  wordOrder: 'Choose the word order; the row states none',
-  wordPairing: 'Choose whether its high and low rows are one value or two',
-  scaleMode: 'Choose whether the scale multiplies or divides',
-  textLengthUnit: 'Choose whether the text length counts registers or characters',
-};
-
-export function requireChoice(name: keyof typeof MISSING_CHOICE_REASONS): RowProblem {
-  return { reason: MISSING_CHOICE_REASONS[name], missingChoice: name };
-}
-
-/** Gives the cells of one row, and records which choices its conversion depends on. */
+/** Gives the cells of one row, and records the choices that its conversion uses and its warnings. */
 export class RowReader {
   constructor(
     readonly view: TableView,
-    readonly conventions: Conventions,
-    private readonly choices: ImportChoices,
+    readonly choices: ImportChoices,
     readonly index: number,
-    readonly choiceCells: Partial<Record<ChoiceName, string>> = {},
+    /** Ends at the first open choice, because what follows depends on a placeholder. */
+    readonly dependencies: ChoiceDependency[] = [],
+    readonly warnings: RowWarning[] = [],
   ) {}
 
   getCell(field: Field): string {
     return this.view.getCell(this.index, field);
   }
 
-  getAdjacentRow(indexOffset: number): RowReader {
-    return new RowReader(
-      this.view,
-      this.conventions,
-      this.choices,
-      this.index + indexOffset,
-      this.choiceCells,
+  getText(field: Field): string {
+    return this.view.getText(this.index, field);
+  }
+
+  /** Returns a reader of the row at index, which records into this row. */
+  getOtherRow(index: number): RowReader {
+    return new RowReader(this.view, this.choices, index, this.dependencies, this.warnings);
+  }
+
+  /** Returns the address step from the row at index + indexOffset to the next, or NaN. */
+  getAddressStep(indexOffset = 0): number {
+    return this.view.getAddressStep(this.index + indexOffset, this.choices.radix === 'hex');
+  }
+
+  findOpenDependency(): ChoiceDependency | undefined {
+    const dependency = this.dependencies.at(-1);
+    return dependency?.value === undefined ? dependency : undefined;
+  }
+
+  /** Returns the value of dependency, or a placeholder that lets the conversion continue. */
+  addDependency<Name extends keyof RowChoices>(
+    dependency: ChoiceDependency & { name: Name; value: RowChoices[Name] | undefined },
+  ): RowChoices[Name] {
+    const isRecorded = this.dependencies.some(
+      ({ name, key }) => name === dependency.name && key === dependency.key,
     );
+    if (!isRecorded && !this.findOpenDependency()) {
+      this.dependencies.push(dependency);
+    }
+    const name: Name = dependency.name;
+    return dependency.value ?? QUESTION_TEXTS[name].answers[0].value;
   }
 
   /** cell is the text that the choice interprets; the preview shows it as the example. */
-  getChoice<Name extends ChoiceName>(name: Name, cell: string): ImportChoices[Name] {
-    this.choiceCells[name] = cell;
-    return this.choices[name];
+  requireChoice<Name extends keyof ScalarChoices>(name: Name, cell: string): RowChoices[Name] {
+    const value = this.choices[name] as RowChoices[Name] | undefined;
+    return this.addDependency({ name, cell, value });
   }
 
-  /** Returns the address step from the row at index + indexOffset to the next, or NaN across tables or slaves. */
-  getAddressStep(indexOffset = 0): number {
-    const { view } = this;
-    const index = this.index + indexOffset;
-    const isSameTable = (['fc', 'slaveId'] as const).every(
-      (field) => view.getText(index, field) === view.getText(index + 1, field),
-    );
-    return isSameTable ? view.getAddressStep(index, this.choices.radix === 'hex') : NaN;
+  requireChoiceForCell<Name extends keyof KeyedChoices>(
+    name: Name,
+    cell: string,
+  ): RowChoices[Name] {
+    const key = cell.toLowerCase();
+    const maps: KeyedChoiceMaps = this.choices;
+    const value = maps[name]?.get(key) as RowChoices[Name] | undefined;
+    return this.addDependency({ name, key, cell, value });
+  }
+
+  /** Depends on the choice only if cell has a number such as 1,000. */
+  requireDecimalSeparator(cell: string): DecimalSeparator {
+    return hasAmbiguousNumber(cell) ? this.requireChoice('decimalSeparator', cell) : undefined;
+  }
+
+  parseNumber(cell: string): ParseResult<number> {
+    return parseNumberCell(cell, this.requireDecimalSeparator(cell));
+  }
+
+  /** Keeps the first warning of each cause. */
+  addWarning(cause: WarningCause, reason: string): void {
+    if (!this.warnings.some((warning) => warning.cause === cause)) {
+      this.warnings.push({ cause, reason });
+    }
   }
 }

@@ -1,7 +1,14 @@
-import { getAddressNumbers, parseAddressCell, type AddressCell } from '../cells/addressCell';
-import { isBlankCell, normalizeKeyword } from '../cells/cellText';
+import { getAddressNumbers, type AddressCell } from '../cells/addressCell';
+import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
+import { parseTableName } from '../cells/tableCell';
+import { parseTypeCell } from '../cells/typeCell';
+import { parseUnitCell } from '../cells/unitCell';
+import { memoize } from '../memoize';
+import { hasIrrelevantHeader, isExponentColumn } from './columnContent';
 import type { Columns, Field } from './columnNames';
-import type { Table, TableRow } from './parseTable';
+import { createLabels } from './createLabels';
+import type { Table } from './parseTable';
+import { overlapsSection, splitSections, type Section, type SectionRow } from './sections';
 
 /** The fields that a bit row without an address shares with the register above it, as merged cells do. */
 const INHERITED_FIELDS: Field[] = [
@@ -13,55 +20,90 @@ const INHERITED_FIELDS: Field[] = [
   'wordOrder',
   'byteOrder',
 ];
+/** Such as 40000, which Modicon numbering does not have. */
+const ZERO_REFERENCE_PATTERN = /^[0134]0{4,5}$/;
+/** Bounds the comparison of each section with the others. */
+const MAX_COMPARED_SECTION_COUNT = 100;
 
-function fillBitRows(rows: TableRow[], columns: Columns): TableRow[] {
+function fillBitRows(rows: SectionRow[], columns: Columns): SectionRow[] {
   const { address, bit } = columns;
   if (typeof address !== 'number' || typeof bit !== 'number') {
     return rows;
   }
-  let registerCells: string[] = [];
+  let registerRow: SectionRow | undefined;
   return rows.map((row) => {
-    if (row.cells[address] || !row.cells[bit]) {
-      registerCells = row.defect ? [] : row.cells;
+    if (row.cells[address] || !row.cells[bit] || !registerRow?.address) {
+      registerRow = row;
       return row;
     }
     const cells = [...row.cells];
     for (const index of INHERITED_FIELDS.flatMap((field) => columns[field] ?? [])) {
-      cells[index] = registerCells[index] || (cells[index] ?? '');
+      cells[index] = registerRow.cells[index] || (cells[index] ?? '');
     }
-    return { ...row, cells };
+    return { ...row, cells, address: registerRow.address };
   });
 }
 
-/** A table whose cells are looked up by field. A field without a column has empty cells. */
+function isZeroReference(address: AddressCell | null): boolean {
+  return (
+    address !== null &&
+    (address.fc ? Number(address.digits) === 0 : ZERO_REFERENCE_PATTERN.test(address.digits))
+  );
+}
+
+/** A table's data rows, whose cells are looked up by field. A field without a column has empty cells. */
 export class TableView {
+  readonly rows: SectionRow[];
+  readonly sections: Section[];
   /** By row index. */
-  readonly addresses: (AddressCell | null)[];
+  readonly labels: string[];
+  /** The indices of the columns that belong to no field and may hold remarks. */
+  readonly remarkIndices: number[];
+  /** The app's own CSV states every field, so its text is taken verbatim and its rows need no check. */
+  readonly isSharedCsv: boolean;
+  /** Some address ends in a bit other than .0, so 100.0 is bit 0 and not a formatted number. */
+  readonly hasBitAddresses: boolean;
+  /** The scale column may hold exponents or decimal counts. */
+  readonly mayHaveExponents: boolean;
+  /** The first address cell such as 40000, or an empty string. */
+  readonly zeroReference: string;
+  // These columns have few distinct cells, and each row reads them several times.
+  readonly parseType = memoize(parseTypeCell);
+  readonly parseTableName = memoize(parseTableName);
+  readonly parseUnit = memoize(parseUnitCell);
   private readonly headerKeywords: string[];
-  private readonly rows: TableRow[];
-  private readonly remarkIndices: number[];
+  private readonly overlappingSections = new Map<Section, Section[]>();
+  private rowIndicesByName?: Map<string, number[]>;
 
   constructor(
     readonly table: Table,
     readonly columns: Columns,
+    dismissedColumns: readonly number[],
   ) {
     this.headerKeywords = table.header.map(normalizeKeyword);
-    this.rows = fillBitRows(table.rows, columns);
-    const fieldIndices = Object.values(columns).filter((index) => index !== columns.label);
-    this.remarkIndices = Array.from({ length: table.columnCount }, (_, index) => index).filter(
-      (index) => !fieldIndices.includes(index),
+    this.rows = fillBitRows(splitSections(table, columns), columns);
+    const addressRows = this.rows.filter(({ address }) => address);
+    this.sections = [...new Set(addressRows.map(({ section }) => section))];
+    const excludedIndices = [...Object.values(columns), ...dismissedColumns];
+    this.remarkIndices = table.samples
+      .filter((column) => !excludedIndices.includes(column.index) && !hasIrrelevantHeader(column))
+      .map(({ index }) => index);
+    this.isSharedCsv = this.hasColumn('alarmLow') || this.hasColumn('sentinelLabels');
+    this.hasBitAddresses = addressRows.some(({ address }) => address?.bit);
+    const scaleColumn = table.samples[columns.scale ?? -1];
+    this.mayHaveExponents =
+      !this.isSharedCsv && scaleColumn !== undefined && isExponentColumn(scaleColumn);
+    this.zeroReference = this.getText(
+      this.rows.findIndex(({ address }) => isZeroReference(address)),
+      'address',
     );
-    this.addresses = table.rows.map(({ defect }, index) =>
-      defect ? null : parseAddressCell(this.getText(index, 'address')),
-    );
+    const { labels, groupIndex = columns.group } = createLabels(this);
+    this.labels = labels;
+    this.columns = { ...columns, group: groupIndex };
   }
 
   hasColumn(field: Field): boolean {
     return typeof this.columns[field] === 'number';
-  }
-
-  getHeaderText(field: Field): string {
-    return this.table.header[this.columns[field] ?? -1] ?? '';
   }
 
   getHeaderKeyword(field: Field): string {
@@ -73,34 +115,79 @@ export class TableView {
     return typeof columnIndex === 'number' ? (this.rows[rowIndex]?.cells[columnIndex] ?? '') : '';
   }
 
-  /** Like getText, but "-" and "N/A" are empty, and 3.0 is 3. In an address, .0 may be a bit. */
+  /** Like getText, but shortened; "-" and "N/A" are empty, and 3.0 is 3. In an address, .0 may be a bit. */
   getCell(rowIndex: number, field: Field): string {
     const text = this.getText(rowIndex, field);
-    if (field !== 'address' && /^\d+\.0$/.test(text)) {
-      return text.slice(0, -2);
+    if (isBlankCell(text)) {
+      return '';
     }
-    return isBlankCell(text) ? '' : text;
-  }
-
-  /** Returns the label and the cells that belong to no field. */
-  getRemarks(rowIndex: number): string[] {
-    return this.remarkIndices.map((index) => this.rows[rowIndex].cells[index] ?? '');
+    return field !== 'address' && /^\d+\.0$/.test(text) ? text.slice(0, -2) : shortenCell(text);
   }
 
   /** Returns the cells of field that are not blank, from the rows that have an address. */
   getValues(field: Field): string[] {
     return this.hasColumn(field)
-      ? this.addresses
-          .map((address, index) => (address ? this.getCell(index, field) : ''))
+      ? this.rows
+          .map(({ address }, index) => (address ? this.getCell(index, field) : ''))
           .filter(Boolean)
       : [];
   }
 
-  /** Returns the next row's address minus this row's, or NaN. */
+  /** Returns the next row's address minus this row's, or NaN if they may be in different tables or slaves. */
   getAddressStep(rowIndex: number, isHex: boolean): number {
-    const [address, nextAddress] = [this.addresses[rowIndex], this.addresses[rowIndex + 1]];
-    return address && nextAddress
-      ? getAddressNumbers(nextAddress, isHex).first - getAddressNumbers(address, isHex).first
+    const [row, nextRow] = [this.rows[rowIndex], this.rows[rowIndex + 1]];
+    if (!row?.address || !nextRow?.address) {
+      return NaN;
+    }
+    const isSameTable =
+      row.section === nextRow.section &&
+      row.address.fc === nextRow.address.fc &&
+      this.getText(rowIndex, 'fc') === this.getText(rowIndex + 1, 'fc') &&
+      this.getText(rowIndex, 'slaveId') === this.getText(rowIndex + 1, 'slaveId') &&
+      this.getTypeTable(rowIndex) === this.getTypeTable(rowIndex + 1);
+    return isSameTable
+      ? getAddressNumbers(nextRow.address, isHex).first -
+          getAddressNumbers(row.address, isHex).first
       : NaN;
+  }
+
+  /** Returns the table that the row's type cell names, as "Coil" does. */
+  getTypeTable(rowIndex: number): ReturnType<typeof parseTableName> {
+    return this.parseTableName(this.getText(rowIndex, 'dataType'));
+  }
+
+  /** Returns the other sections that cannot be in section's table, because they have its addresses. */
+  findOverlappingSections(section: Section): Section[] {
+    const sections =
+      this.overlappingSections.get(section) ??
+      this.sections
+        .slice(0, MAX_COMPARED_SECTION_COUNT)
+        .filter((other) => other !== section && overlapsSection(section, other));
+    this.overlappingSections.set(section, sections);
+    return sections;
+  }
+
+  /** Returns the indices of the rows whose label, address or an unused cell, such as a symbol, equals name. */
+  findRowsByName(name: string): number[] {
+    this.rowIndicesByName ??= this.indexRowsByName();
+    return this.rowIndicesByName.get(name.toLowerCase()) ?? [];
+  }
+
+  private indexRowsByName(): Map<string, number[]> {
+    const indicesByName = new Map<string, number[]>();
+    const columnIndices = [
+      this.columns.label ?? -1,
+      this.columns.address ?? -1,
+      ...this.remarkIndices,
+    ];
+    this.rows.forEach(({ cells, address }, rowIndex) => {
+      const names = address ? columnIndices.flatMap((index) => cells[index] || []) : [];
+      for (const name of new Set(names.map((text) => text.toLowerCase()))) {
+        const rowIndices = indicesByName.get(name) ?? [];
+        rowIndices.push(rowIndex);
+        indicesByName.set(name, rowIndices);
+      }
+    });
+    return indicesByName;
   }
 }

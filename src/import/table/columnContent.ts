@@ -1,7 +1,10 @@
 import { isAccessCell } from '../cells/accessCell';
 import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
+import { isBlankCell } from '../cells/cellText';
+import { FIXED_POINT_PATTERN } from '../cells/scaleCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
+import { UNIT_SOURCE } from '../cells/unitCell';
 import type { HeaderMatch } from './columnNames';
 
 /** One column of the sampled rows. */
@@ -14,20 +17,26 @@ export interface ColumnSample {
   values: string[];
 }
 
-const UNIT_PATTERN =
-  /^([\d.,]+ ?)?([kmµ]?(v|a|w|wh|va|vah|var|varh|ah|hz|pa|bar|s)( [ad]c)?|%|°[cf]|℃|k|h|min|rpm|ppm|m[³3](\/h)?|l\/(h|min))$/i;
+const UNIT_PATTERN = new RegExp(`^([\\d.,]+ ?)?${UNIT_SOURCE}$`, 'i');
 const POWER_OF_TEN_PATTERN = /^[-x×*/]?(1\/)?(10*([.,]0+)?|0[.,]0*10*)$/;
 const FRACTION_PATTERN = /^-?0[.,]\d+$/;
-const SCALE_EXPRESSION_PATTERN = /^(fix\d|(x|raw|value) ?[*/] ?[\d.,]+)$/i;
-/** Headers of columns whose numbers resemble scales. */
-const NOT_A_SCALE_PATTERN =
-  /step|default|initial|value|version|rate|interval|poll|scan|min|max|dead/;
-const WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
+const SCALE_EXPRESSION_PATTERN = /^(x|raw|value) ?[*/] ?[\d.,]+$/i;
+/** The headers of columns that do not affect a reading, although their numbers resemble scales or lengths. */
+const IRRELEVANT_HEADER_PATTERN =
+  /step|default|initial|factory|version|firmware|revision|rate$|interval|poll|scan|deadband|^(value|index|no|nr|page)$/;
+const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
+const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
+const WORD_ORDER_PATTERN = /endian|swap|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
+/** A length such as "2" or "2 words", an exponent or a number of decimals. */
+const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
+const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([ ,;/&、，]+|$)){1,5}$/i;
+/** Fewer rising numbers, such as 0, 1 and 2, may as well be decimal counts. */
+const MIN_COUNTER_LENGTH = 5;
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
 /** A scale such as 0.1, which also parses as bit 1 of address 0. */
 const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
 /** The place value of the table prefix in a five-digit reference. */
-const MODICON_PREFIX_WEIGHT = 10_000;
+export const MODICON_PREFIX_WEIGHT = 10_000;
 
 export function matchesMajority(
   { values }: ColumnSample,
@@ -64,8 +73,52 @@ export function isTypeColumn({ values }: ColumnSample): boolean {
   return values.filter(isTypeName).length > values.length / 4;
 }
 
+export function isFullWordOrderColumn(column: ColumnSample): boolean {
+  return matchesMajority(column, (cell) => FULL_WORD_ORDER_PATTERN.test(cell));
+}
+
 export function isWordOrderColumn(column: ColumnSample): boolean {
-  return matchesMajority(column, (cell) => WORD_ORDER_PATTERN.test(cell));
+  return (
+    isFullWordOrderColumn(column) ||
+    matchesMajority(column, (cell) => WORD_ORDER_PATTERN.test(cell))
+  );
+}
+
+export function hasIrrelevantHeader({ headerKeyword }: ColumnSample): boolean {
+  return IRRELEVANT_HEADER_PATTERN.test(headerKeyword);
+}
+
+/** True for a column that numbers its rows, or that holds only 0 or only 1. */
+function isCounterOrConstant(column: ColumnSample): boolean {
+  const numbers = column.values.map(Number);
+  const isCounter =
+    (column.index === 0 || numbers.length >= MIN_COUNTER_LENGTH) &&
+    numbers.every((number, index) => number === numbers[0] + index);
+  return isCounter || (countDistinctValues(column) === 1 && (numbers[0] === 0 || numbers[0] === 1));
+}
+
+export function isSmallNumberColumn(column: ColumnSample): boolean {
+  return (
+    matchesMajority(column, (cell) => SMALL_NUMBER_PATTERN.test(cell)) &&
+    !isCounterOrConstant(column)
+  );
+}
+
+export function isFunctionCodeColumn(column: ColumnSample): boolean {
+  return (
+    matchesMajority(column, (cell) => FUNCTION_CODES_PATTERN.test(cell)) &&
+    !isScaleColumn(column) &&
+    !isCounterOrConstant(column)
+  );
+}
+
+/** A multiplier is never 0, and a column of single digits with a negative one holds powers of ten. */
+export function isExponentColumn({ headerKeyword, values }: ColumnSample): boolean {
+  const numbers = values.filter((cell) => /^-?[\d.,]+$/.test(cell));
+  return (
+    EXPONENT_HEADER_PATTERN.test(headerKeyword) ||
+    (numbers.every((cell) => /^-?\d$/.test(cell)) && numbers.some((cell) => Number(cell) <= 0))
+  );
 }
 
 export function isUnitColumn({ values }: ColumnSample): boolean {
@@ -76,7 +129,7 @@ export function isScaleColumn(column: ColumnSample): boolean {
   const isScale = (cell: string): boolean =>
     POWER_OF_TEN_PATTERN.test(cell) || FRACTION_PATTERN.test(cell);
   return (
-    !NOT_A_SCALE_PATTERN.test(column.headerKeyword) &&
+    !hasIrrelevantHeader(column) &&
     matchesMajority(column, isScale) &&
     column.values.some((cell) => cell !== '1' && isScale(cell))
   );
@@ -84,7 +137,22 @@ export function isScaleColumn(column: ColumnSample): boolean {
 
 /** Cells such as "x/10" and "FIX2" are scales under any header. */
 export function isScaleExpressionColumn({ values }: ColumnSample): boolean {
-  return values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4;
+  return (
+    values.some((cell) => FIXED_POINT_PATTERN.test(cell)) ||
+    values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4
+  );
+}
+
+/** True if column's cells name other rows, which have no such cell themselves, as scale factor references do. */
+export function isReferenceColumn(column: ColumnSample, otherColumns: ColumnSample[]): boolean {
+  return otherColumns.some(({ cells }) => {
+    const names = new Set(cells.filter((_, index) => isBlankCell(column.cells[index])));
+    return matchesMajority(
+      column,
+      (cell) =>
+        names.has(cell) && /\D{2}/.test(cell) && cells.indexOf(cell) === cells.lastIndexOf(cell),
+    );
+  });
 }
 
 /** True for whole numbers that are not all powers of ten. */
@@ -111,9 +179,11 @@ export function getColumnNumbers({
   cells,
   headerKeyword,
 }: Pick<ColumnSample, 'cells' | 'headerKeyword'>): number[] {
+  const isHex =
+    headerKeyword.includes('hex') || cells.some((cell) => /^\d+[A-F][\dA-F]*$/i.test(cell));
   return cells.map((cell) => {
     const address = parseAddressCell(cell);
-    return address ? getAddressNumbers(address, headerKeyword.includes('hex')).first : NaN;
+    return address ? getAddressNumbers(address, isHex).first : NaN;
   });
 }
 

@@ -5,12 +5,22 @@ import { normalizeKeyword } from '../cells/cellText';
  * so "Slave address" is not an address and "Register type" is not a data type.
  */
 const HEADER_PATTERNS = {
+  alarmLow: [/^alarmlowscaled$/],
+  alarmHigh: [/^alarmhighscaled$/],
+  scaleFactorAddress: [/^scalefactoraddress$/],
+  sentinelLabels: [/^unavailablecodes$/],
+  decimalCount: [/^decimalsshown$/],
+  displayFormat: [/^shownas$/],
+  bitLabels: [/^bitlabels$/],
+  readMode: [/^readmode$/],
+  role: [/^registerrole$/],
+  isStarred: [/^starred$/],
   slaveId: [
     /^(modbus)?(slave(id|addr(ess)?)?|(unit|device|station|server|node)(id|addr(ess)?))$/,
     /^(modbus)?(slave|gerate)(id|adresse)$/,
     /^(id|add?resse?|direccion|indirizzo|endereco)(de|del|do)?(slave|esclav[eo]|escravo)$/,
   ],
-  writeFc: [/^write(fc|function(code)?)$/],
+  writeFc: [/^write(fc|function(code)?)$|^(fc|function(code)?)write$/],
   fc: [
     /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?)(read|hex|dec)?$/,
     /^(modbus|data|memory|reg(ister)?)?(table|area|bank)$|^(reg(ister)?|object|modbus)type?$/,
@@ -20,8 +30,8 @@ const HEADER_PATTERNS = {
   bitCount: [/^bit(count|length|width)$/],
   bit: [/^(start)?bit(offset|no|nr|number|pos(ition)?|index)?$/],
   length: [
-    /^(reg(ister)?|word)count$|^(n|no|num|number)(of)?(reg(ister)?s?|words|bytes)$/,
-    /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
+    /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of)?(reg(ister)?s?|words|bytes)$/,
+    /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
   dataType: [
     /^(data|daten|value|var(iable)?)(type?|format)$|^(type|tipo)(de|di)?(donnees?|dat[oi]s?|dados?)$/,
@@ -42,30 +52,65 @@ const HEADER_PATTERNS = {
     /^(eng(ineering)?|data|value)?units?(ofmeasure(ment)?)?$|^(uom|einheit|unite|unidad|unita(dimisura)?)$/,
     /units?$/,
   ],
-  valueLabels: [
-    /^(valuelabels|enum(eration)?s?|coding|states|options)$/,
-    /^(values|(value)?range)$/,
-  ],
-  minValue: [/^min(imum)?(value|scaled)?$/],
-  maxValue: [/^max(imum)?(value|scaled)?$/],
-  alarmLow: [/^alarmlowscaled$/],
-  alarmHigh: [/^alarmhighscaled$/],
+  valueLabels: [/^(valuelabels|enum(eration)?s?|coding|states|options|values)$/],
+  range: [/^(value|data|setting)?range$|^(bounds|limits|minmax|(werte)?bereich|plage|rango)$/],
+  minValue: [/^min(im(um|o))?(value|wert|scaled|raw)?$|^lowerlimit$/],
+  maxValue: [/^max(im(um|o))?(value|wert|scaled|raw)?$|^upperlimit$/],
+  group: [/^(group|category|gruppe|groupe|grupo)$/],
   label: [
-    /^(label|(reg(ister)?|tag|point|parameter|signal|variable)?name|nom|nombre|nome|bezeichnung)$/,
+    /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|nom|nombre|nome|bezeichnung)$/,
     /^(title|tag|point|parameter|signal|variable|measurement|item)$|designation|(documented|measurement)name/,
     /descr|^desc$|beschreibung|^(meaning|content|definition)$/,
     /name/,
   ],
+  description: [/^(notes?|remarks?|comments?|info(rmation)?|bemerkung(en)?|remarques?)$/],
   address: [
     /^modbus.*(add?r|reg)/,
     /add?ress|addr|^adr|direccion|indirizzo|endereco/,
-    /^(modbus|start|holding|input)?(reg(ister|istre|istro)?s?)(no|nr|num|number|nummer|id|offset|index)?(dec|hex|[01]based)?$|^(modicon|ref(erence)?)$/,
+    /^(modbus|start|holding|input)?(reg(ister|istre|istro)?s?)(no|nr|num|number|nummer|id|offset|index)?(dec|hex|[01]based)?$|^(modicon|ref(erence)?|coil|discreteinput)$/,
     /^(id)?(dec(imal)?|hex(adecimal)?)$|^start$/,
   ],
 } satisfies Record<string, RegExp[]>;
 
 export type Field = keyof typeof HEADER_PATTERNS;
 export const FIELDS = Object.keys(HEADER_PATTERNS) as Field[];
+
+/** The names that the user sees, in the order in which Setup lists them. */
+export const FIELD_NAMES: Record<Field, string> = {
+  address: 'Address',
+  label: 'Label',
+  fc: 'Table',
+  dataType: 'Type',
+  scale: 'Scale',
+  unit: 'Unit',
+  offset: 'Value offset',
+  wordOrder: 'Word order',
+  byteOrder: 'Byte order',
+  length: 'Length',
+  sign: 'Signed',
+  bit: 'Bit',
+  bitCount: 'Bit count',
+  valueLabels: 'Value labels',
+  slaveId: 'Slave ID',
+  access: 'Access',
+  writeFc: 'Write function',
+  minValue: 'Minimum',
+  maxValue: 'Maximum',
+  range: 'Range',
+  formula: 'Formula',
+  group: 'Group',
+  description: 'Description',
+  alarmLow: 'Low alarm',
+  alarmHigh: 'High alarm',
+  scaleFactorAddress: 'Scale factor address',
+  sentinelLabels: 'Unavailable codes',
+  decimalCount: 'Decimals shown',
+  displayFormat: 'Shown as',
+  bitLabels: 'Bit labels',
+  readMode: 'Read mode',
+  role: 'Role',
+  isStarred: 'Starred',
+};
 
 /** The column index of each field. null is the user's choice of no column. */
 export type Columns = Partial<Record<Field, number | null>>;
@@ -76,9 +121,16 @@ export interface HeaderMatch {
   rank: number;
 }
 
+const MAX_HEADER_LENGTH = 60;
+/** Splits off a remark in brackets, and each language of a header that has two. */
+const HEADER_PART_PATTERN = /[\u0400-\u9FFF][\u0400-\u9FFF ]*|[^\u0400-\u9FFF\n/([（]+/g;
+
 export function matchHeader(cell: string): HeaderMatch | null {
-  // A remark in brackets, as in "Scale (x)", is tried both as part of the name and left out.
-  for (const keyword of new Set([cell, cell.split(/[([]/)[0]].map(normalizeKeyword))) {
+  const text = cell.slice(0, MAX_HEADER_LENGTH);
+  const name = text.split(/[([]/)[0];
+  const parts = (normalizeKeyword(name) ? name : text).match(HEADER_PART_PATTERN) ?? [];
+  for (const part of new Set([text, name, ...parts])) {
+    const keyword = normalizeKeyword(part).replace(/^(.+)\1$/, '$1');
     for (const field of FIELDS) {
       const rank = HEADER_PATTERNS[field].findIndex((pattern) => pattern.test(keyword));
       if (rank >= 0) {

@@ -1,109 +1,138 @@
-import { supportsWriting, type RegisterDef } from '../../models/schema/register';
 import { getSlaveIdRange } from '../../models/schema/slaveId';
 import { parseInteger } from '../../models/text/numberText';
-import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
-import { isWritableCell } from '../cells/accessCell';
+import { YES_PATTERN } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
-import { parseNumberCell } from '../cells/numberCell';
-import { parseFunctionCodes } from '../cells/tableCell';
-import type { ImportChoices } from '../choices';
+import type { ChoiceDependency, ImportChoices } from '../choices';
 import {
   getRowId,
   isProblem,
   validateRegister,
   type RowConverter,
+  type RowProblem,
   type RowResult,
 } from '../importSource';
-import type { Field } from './columnNames';
+import { createColumnQuestion } from '../questions/fileQuestions';
+import { QUESTION_TEXTS } from '../questions/questionTexts';
 import { inferChoices } from './inferChoices';
-import { inferConventions } from './inferConventions';
 import { joinWordPair } from './joinWordPair';
 import type { Table } from './parseTable';
+import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
-import { readScaling, type RowScaling } from './readScaling';
+import { readScaling } from './readScaling';
+import { readLabels, readText } from './readText';
+import { readLimit, readWriting } from './readWriting';
 import { RowReader } from './RowReader';
 import { TableView } from './TableView';
+import { listUnusedColumns } from './unusedColumns';
 
-function readLimit(row: RowReader, field: Field): number | null {
-  const cell = row.getCell(field);
-  return cell ? (parseNumberCell(cell, row.conventions.decimalSeparator).value ?? null) : null;
+/** Reads the fields that the app's own CSV adds. The register's schema validates them. */
+function readDisplayFields(row: RowReader): Record<string, unknown> {
+  const decimalCount = row.getCell('decimalCount');
+  return {
+    alarmLow: readLimit(row, row.getCell('alarmLow'), ''),
+    alarmHigh: readLimit(row, row.getCell('alarmHigh'), ''),
+    sentinelLabels: readLabels(row, 'sentinelLabels') ?? {},
+    bitLabels: readLabels(row, 'bitLabels') ?? {},
+    decimalCount: decimalCount ? Number(decimalCount) : null,
+    displayFormat: row.getCell('displayFormat').toLowerCase() || undefined,
+    role: row.getCell('role') || null,
+    isStarred: YES_PATTERN.test(row.getCell('isStarred').toLowerCase()),
+  };
 }
 
-/** Vendors give limits either raw or scaled, so they are kept only where the header says which, or both are equal. */
-function readWriteLimits(
-  row: RowReader,
-  { scale, offset }: RowScaling,
-  isWritable: boolean,
-): Partial<RegisterDef> {
-  const isScaled = /scaled/.test(row.view.getHeaderKeyword('minValue'));
-  if (!isScaled && !(isWritable && scale === 1 && offset === 0)) {
-    return {};
+function isReservedRow(row: RowReader): boolean {
+  return (
+    row.view.parseType(row.getCell('dataType')) === null &&
+    row.view.rows[row.index].cells.some((cell) => /^reserved$/i.test(cell))
+  );
+}
+
+function parseSlaveId(cell: string): number | undefined {
+  return parseInteger(cell, getSlaveIdRange(true)).value;
+}
+
+function findCommonSlaveId(view: TableView): number | undefined {
+  const cells = new Set(view.getValues('slaveId'));
+  const hasGap = view.rows.some(({ address }, index) => address && !view.getText(index, 'slaveId'));
+  return cells.size === 1 && !hasGap ? parseSlaveId([...cells][0]) : undefined;
+}
+
+function convertCells(row: RowReader, commonSlaveId: number | undefined): RowResult {
+  if (isReservedRow(row)) {
+    return { reason: 'It is reserved' };
   }
-  const [minValue, maxValue] = [readLimit(row, 'minValue'), readLimit(row, 'maxValue')];
-  return isScaled || (minValue ?? -Infinity) < (maxValue ?? Infinity) ? { minValue, maxValue } : {};
-}
-
-function convertCells(row: RowReader, id: string, label: string): RowResult {
-  const location = readLocation(row);
+  const bitField = readBitField(row);
+  const location = readLocation(row, bitField !== null);
   if (isProblem(location)) {
     return location;
   }
-  const format = readFormat(row, location);
+  if (bitField && isProblem(bitField)) {
+    return bitField;
+  }
+  const format = readFormat(row, location, bitField);
   if (isProblem(format)) {
     return format;
   }
-  const scaling = readScaling(row, format);
-  if (isProblem(scaling)) {
-    return scaling;
-  }
-  const { fc, address } = location;
-  const writeCodes = [...location.writeCodes, ...parseFunctionCodes(row.getCell('writeFc'))];
-  const access = row.getCell('access');
-  const isWritable =
-    supportsWriting({ fc, dataType: format.dataType, bitOffset: format.bitOffset ?? null }) &&
-    (access ? isWritableCell(access, row.view.getHeaderKeyword('access')) : writeCodes.length > 0);
   const slaveIdCell = row.getCell('slaveId');
-  const slaveId = slaveIdCell ? parseInteger(slaveIdCell, getSlaveIdRange(true)).value : null;
+  const slaveId = slaveIdCell ? parseSlaveId(slaveIdCell) : null;
   if (slaveId === undefined) {
     return { reason: `The slave ID ${quoteCell(slaveIdCell)} is not valid` };
   }
+  const value = { ...location, ...format, ...readScaling(row, location, format) };
   return validateRegister({
-    id,
-    label,
-    fc,
-    address,
-    ...format,
-    ...scaling,
-    slaveId,
-    isWritable,
-    writeFc: writeCodes.length === 1 ? writeCodes[0] : null,
-    ...readWriteLimits(row, scaling, isWritable),
-    alarmLow: readLimit(row, 'alarmLow'),
-    alarmHigh: readLimit(row, 'alarmHigh'),
+    id: getRowId(row.view.rows[row.index].line),
+    label: row.view.labels[row.index],
+    slaveId: slaveId === commonSlaveId ? null : slaveId,
+    ...value,
+    ...readText(row),
+    ...readWriting(row, value),
+    ...readDisplayFields(row),
   });
+}
+
+function describeOpenChoice({ name, cell }: ChoiceDependency): RowProblem {
+  return { reason: QUESTION_TEXTS[name].formatPrompt(quoteCell(cell)), missingChoice: name };
 }
 
 /** userChoices must not hold undefined values, as they would replace the inferred choices. */
 export function createTableConverter(table: Table, userChoices: ImportChoices): RowConverter {
   const columns = { ...table.detectedColumns, ...userChoices.columns };
-  const view = new TableView(table, columns);
-  const choices = { ...inferChoices(view), ...userChoices, columns };
-  const conventions = inferConventions(view, choices.radix === 'hex');
-  choices.textLengthUnit ??= conventions.textLengthUnit;
-  conventions.mayHaveExponents ||=
-    choices.scaleMode === 'exponent' || choices.scaleMode === 'decimals';
+  const view = new TableView(table, columns, userChoices.dismissedColumns ?? []);
+  const choices = { ...inferChoices(view, userChoices), columns: view.columns };
+  const commonSlaveId = findCommonSlaveId(view);
+  const openColumns = listUnusedColumns(table, view.columns, userChoices)
+    .filter(({ candidateFields }) => candidateFields.length > 0)
+    .map((column) => ({ ...column, question: createColumnQuestion(table, columns, column) }));
+
+  function findColumnProblem(cells: string[]): RowProblem | undefined {
+    const reason = view.hasColumn('address')
+      ? openColumns.find(({ index }) => cells[index])?.question.prompt
+      : 'Choose the column that holds the address';
+    return reason ? { reason, missingChoice: 'columns' } : undefined;
+  }
+
   return {
     choices,
+    fileQuestions: openColumns.map(({ question }) => question),
+    table,
+    commonSlaveId,
+    rowCount: view.rows.length,
     convertRow(index, trialChoices) {
-      const { line, cells, defect } = table.rows[index];
-      const row = new RowReader(view, conventions, trialChoices ?? choices, index);
-      const fallbackLabel = view.addresses[index] ? `Register ${row.getCell('address')}` : cells[0];
-      const label = unescapeSpreadsheetText(view.getText(index, 'label') || fallbackLabel);
+      const { line, cells, defect } = view.rows[index];
+      const row = new RowReader(view, trialChoices ?? choices, index);
       const result = defect
         ? { reason: defect }
-        : joinWordPair(row, (wordRow) => convertCells(wordRow, getRowId(line), label));
-      return { line, label, choiceCells: row.choiceCells, ...result };
+        : (findColumnProblem(cells) ??
+          joinWordPair(row, (wordRow) => convertCells(wordRow, commonSlaveId)));
+      const openDependency = trialChoices ? undefined : row.findOpenDependency();
+      return {
+        line,
+        label: view.labels[index],
+        dependencies: row.dependencies,
+        warnings: row.warnings,
+        ...(openDependency ? describeOpenChoice(openDependency) : result),
+      };
     },
   };
 }

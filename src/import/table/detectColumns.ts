@@ -1,5 +1,6 @@
 import { parseAddressCell } from '../cells/addressCell';
-import { isBlankCell, normalizeKeyword } from '../cells/cellText';
+import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
+import { parseTableName } from '../cells/tableCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
   countDistinctValues,
@@ -7,17 +8,19 @@ import {
   matchesMajority,
   isAccessColumn,
   isAddressColumn,
+  isReferenceColumn,
   isScaleExpressionColumn,
   isScaleColumn,
   isSlaveIdColumn,
   isTableNameColumn,
   isTypeColumn,
   isUnitColumn,
-  isWordOrderColumn,
+  isFullWordOrderColumn,
   isMostlyFilled,
   type ColumnSample,
 } from './columnContent';
 import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
+import { hasAddress } from './header';
 import type { TableRow } from './parseTable';
 import { getSampleIndices } from './sampleIndices';
 
@@ -26,6 +29,8 @@ type ColumnPredicate = (column: ColumnSample) => boolean;
 /** What a column must hold for its header to count. "Function" and "Quantity" also head labels. */
 const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
   label: isMostlyFilled,
+  address: (column) =>
+    !ADDRESS_BYTE_PATTERN.test(column.headerKeyword) && matchesMajority(column, parseAddressCell),
   fc: (column) => column.headerKeyword !== 'function' || matchesMajority(column, startsWithDigit),
   length: (column) => matchesMajority(column, startsWithDigit),
   unit: (column) => isScaleColumn(column) || column.values.some((cell) => /\D/.test(cell)),
@@ -40,6 +45,9 @@ const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
   'sign',
 ];
 
+/** A label column with this share of its cells filled is preferred to a better named one with gaps. */
+const FULL_COLUMN_RATIO = 0.9;
+
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
 
@@ -47,18 +55,34 @@ function startsWithDigit(cell: string): boolean {
   return /^\d/.test(cell);
 }
 
-function sampleColumns(header: string[], rows: TableRow[], columnCount: number): ColumnSample[] {
+/** False if the column's cells contradict its header. */
+export function fitsHeader(column: ColumnSample): boolean {
+  const isValid = column.headerMatch && CONTENT_CHECKS[column.headerMatch.field];
+  return isValid ? isValid(column) : true;
+}
+
+export function sampleColumns(
+  header: string[],
+  rows: TableRow[],
+  columnCount: number,
+): ColumnSample[] {
+  const isDataRow = (row: TableRow): boolean => !row.defect && hasAddress(row);
   const sampledRows = getSampleIndices(rows.length)
     .map((index) => rows[index])
-    .filter(({ cells, defect }) => !defect && cells.some(parseAddressCell));
+    .filter(isDataRow);
   return Array.from({ length: columnCount }, (_, index) => {
-    const cells = sampledRows.map((row) => row.cells[index] ?? '');
+    const getCell = (row: TableRow): string => shortenCell(row.cells[index] ?? '');
+    const cells = sampledRows.map(getCell);
+    // The sample can miss every cell of a sparse column.
+    const valueCells = cells.some(Boolean)
+      ? cells
+      : rows.filter((row) => row.cells[index] && isDataRow(row)).map(getCell);
     return {
       index,
       headerKeyword: normalizeKeyword(header[index] ?? ''),
       headerMatch: matchHeader(header[index] ?? ''),
       cells,
-      values: cells.filter((cell) => !isBlankCell(cell)),
+      values: valueCells.filter((cell) => !isBlankCell(cell)),
     };
   });
 }
@@ -75,21 +99,30 @@ function assignByKeywords(assignment: ColumnAssignment): void {
     );
   }
 
+  if (assignment.getNamedColumns('scale').length === 0) {
+    const candidates = assignment
+      .getFreeColumns()
+      .filter(({ headerMatch }) => [undefined, 'dataType', 'formula'].includes(headerMatch?.field));
+    assignment.assignColumn(
+      'scale',
+      candidates.find(isScaleExpressionColumn) ??
+        candidates.find((column) => isReferenceColumn(column, assignment.getFreeColumns())),
+    );
+  }
   assignField('dataType', isTypeColumn);
-  assignField('fc', isTableNameColumn);
+  // A Type column that also has other words, such as Analog beside Coil, is read row by row.
+  assignField('fc', (column) =>
+    column.headerMatch?.field === 'dataType'
+      ? column.values.length > 0 && column.values.every(parseTableName)
+      : isTableNameColumn(column),
+  );
   assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
   assignField('access', isAccessColumn);
-  if (assignment.getNamedColumns('scale').length === 0) {
-    assignment.assignColumn('scale', assignment.getFreeColumns().find(isScaleExpressionColumn));
-  }
 }
 
 function assignByHeader(assignment: ColumnAssignment): void {
   // An "Address" that repeats one number is the slave's.
-  const candidates = assignment
-    .getNamedColumns('address')
-    .filter(({ headerKeyword }) => !ADDRESS_BYTE_PATTERN.test(headerKeyword))
-    .filter((column) => matchesMajority(column, parseAddressCell));
+  const candidates = assignment.getNamedColumns('address').filter(fitsHeader);
   const address = candidates.find(isAddressColumn) ?? candidates.at(0);
   const [offset] = assignment.getNamedColumns('offset');
   const isAddressOffset =
@@ -102,11 +135,16 @@ function assignByHeader(assignment: ColumnAssignment): void {
     assignment.getNamedColumns('slaveId').at(0) ??
       assignment.getNamedColumns('unit').find(isSlaveIdColumn),
   );
-  for (const field of FIELDS.filter((name) => name !== 'address' && name !== 'offset')) {
-    assignment.assignColumn(
-      field,
-      assignment.getNamedColumns(field).find(CONTENT_CHECKS[field] ?? Boolean),
-    );
+  assignment.assignColumn(
+    'label',
+    assignment
+      .getNamedColumns('label')
+      .find(({ cells, values }) => values.length >= cells.length * FULL_COLUMN_RATIO),
+  );
+  for (const field of FIELDS.filter(
+    (name) => !['address', 'offset', 'description'].includes(name),
+  )) {
+    assignment.assignColumn(field, assignment.getNamedColumns(field).find(fitsHeader));
   }
 }
 
@@ -118,17 +156,27 @@ function assignByContent(assignment: ColumnAssignment): void {
   // If several columns could be the address, the user chooses.
   assignment.assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
-  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isWordOrderColumn));
+  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
   assignment.assignColumn('unit', assignment.getUnnamedColumns().find(isUnitColumn));
   const [mostDistinctColumn] = assignment
     .getFreeColumns()
     .filter((column) => isMostlyFilled(column) && !matchesMajority(column, parseAddressCell))
     .sort((first, second) => countDistinctValues(second) - countDistinctValues(first));
   assignment.assignColumn('label', mostDistinctColumn ?? assignment.getNamedColumns('label')[0]);
+  const labelColumns = assignment.getNamedColumns('label');
+  assignment.assignColumn(
+    'description',
+    labelColumns.find(({ headerKeyword }) => /desc|beschreibung/.test(headerKeyword)) ??
+      assignment.getNamedColumns('description')[0],
+  );
 }
 
-export function detectColumns(header: string[], rows: TableRow[], columnCount: number): Columns {
-  const assignment = new ColumnAssignment(sampleColumns(header, rows, columnCount));
+export function detectColumns(samples: ColumnSample[]): Columns {
+  const assignment = new ColumnAssignment(samples);
+  // The headers of the app's own CSV count whatever its cells hold.
+  if (samples.some(({ headerMatch }) => headerMatch?.field === 'sentinelLabels')) {
+    FIELDS.forEach((field) => assignment.assignColumn(field, assignment.getNamedColumns(field)[0]));
+  }
   assignByKeywords(assignment);
   assignByHeader(assignment);
   assignByContent(assignment);

@@ -1,12 +1,10 @@
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
 import { parseModiconReference } from '../../models/text/address';
 import type { AddressCell } from '../cells/addressCell';
-import { normalizeKeyword } from '../cells/cellText';
-import { findMentionedTable } from '../cells/tableCell';
+import { detectDecimalSeparator } from '../cells/numberCell';
 import type { ImportChoices } from '../choices';
 import { getColumnNumbers } from './columnContent';
-import { matchHeader } from './columnNames';
-import { getSampleIndices } from './sampleIndices';
+import { inferSizes } from './inferSizes';
 import type { TableView } from './TableView';
 
 const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;
@@ -15,7 +13,8 @@ const NEUTRAL_SCALE_PATTERN = /^[x×* ]*1([.,]0+)?$|[/÷^]/i;
 const ZERO_BASED_HEADER_PATTERN = /(0|zero)based|base0|pdu/;
 const ONE_BASED_HEADER_PATTERN = /(1|one)based|base1/;
 const DIVISOR_HEADER_PATTERN = /divis|divide|teiler/;
-const MULTIPLIER_HEADER_PATTERN = /m[ou]ltipl|resolution|auflosung/;
+const MULTIPLIER_HEADER_PATTERN = /m[ou]ltipl/;
+const RESOLUTION_HEADER_PATTERN = /resolution|auflosung/;
 /** The Modicon reference of the first input register. */
 const MIN_REGISTER_REFERENCE = 30_001;
 
@@ -38,19 +37,14 @@ function inferRadix(headerKeyword: string, addresses: AddressCell[]): ImportChoi
 
 /** Of two address columns that differ by 1, or by a Modicon prefix and 1, the lower is 0-based. */
 function compareAddressColumns({ table, columns }: TableView): ImportChoices['addressing'] {
-  const rows = getSampleIndices(table.rows.length).map((index) => table.rows[index]);
-  const getNumbers = (index: number): number[] =>
-    getColumnNumbers({
-      cells: rows.map(({ cells }) => cells[index] ?? ''),
-      headerKeyword: normalizeKeyword(table.header[index] ?? ''),
-    });
-  const addresses = getNumbers(columns.address ?? -1);
-  for (const [index, name] of table.header.entries()) {
-    const field = matchHeader(name)?.field;
-    if ((field !== 'address' && field !== 'offset') || index === columns.offset) {
+  const addressColumn = table.samples[columns.address ?? -1];
+  const addresses = addressColumn ? getColumnNumbers(addressColumn) : [];
+  for (const column of table.samples) {
+    const field = column.headerMatch?.field;
+    if ((field !== 'address' && field !== 'offset') || column.index === columns.offset) {
       continue;
     }
-    const pairs = getNumbers(index)
+    const pairs = getColumnNumbers(column)
       .map((other, rowIndex) => [addresses[rowIndex], other])
       .filter(([address, other]) => !Number.isNaN(address + other));
     if (pairs.length === 0) {
@@ -93,33 +87,62 @@ function inferAddressing(view: TableView, addresses: AddressCell[]): ImportChoic
     : compareAddressColumns(view);
 }
 
-/** A fraction such as 0.1 is always a multiplier, but a "Scale" of 10 is a divisor as often as a multiplier. */
+/** A fraction such as 0.1 is always a multiplier, but a "Scale" or "Multiplier" of 10 is as often a divisor. */
 function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
   const headerKeyword = view.getHeaderKeyword('scale');
   if (DIVISOR_HEADER_PATTERN.test(headerKeyword)) {
     return 'divide';
   }
-  if (MULTIPLIER_HEADER_PATTERN.test(headerKeyword)) {
+  if (RESOLUTION_HEADER_PATTERN.test(headerKeyword) || view.isSharedCsv) {
     return 'multiply';
   }
-  const isNamedScale = matchHeader(view.getHeaderText('scale')) !== null;
+  const { header, samples } = view.table;
+  const isNamedScale = samples[view.columns.scale ?? -1]?.headerMatch?.field === 'scale';
   const scales = view
     .getValues('scale')
     .filter((cell) => !NEUTRAL_SCALE_PATTERN.test(cell) && /\d/.test(cell));
   const fractionCount = scales.filter((cell) => FRACTION_PATTERN.test(cell)).length;
-  return (isNamedScale || headerKeyword === '') && fractionCount > scales.length / 2
+  const minFractionCount = MULTIPLIER_HEADER_PATTERN.test(headerKeyword) ? 0 : scales.length / 2;
+  return (isNamedScale || header.length === 0) && fractionCount > minFractionCount
     ? 'multiply'
     : undefined;
 }
 
-/** Returns the choices that the file determines. */
-export function inferChoices(view: TableView): ImportChoices {
-  const addresses = view.addresses.filter((address) => address !== null);
-  const { fileName } = view.table;
+function inferDecimalSeparator(view: TableView): ImportChoices['decimalSeparator'] {
+  const numbers = (['scale', 'offset', 'minValue', 'maxValue'] as const).flatMap((field) => [
+    ...new Set(view.getValues(field)),
+  ]);
+  // Where the decimal mark is a comma, spreadsheets do not separate cells with commas.
+  const { delimiter } = view.table;
+  const usesPoint =
+    (delimiter === ',' || delimiter === null) && !numbers.some((cell) => cell.includes(','));
+  return detectDecimalSeparator(numbers, usesPoint ? 'point' : undefined);
+}
+
+function inferLimitBasis(view: TableView): ImportChoices['limitBasis'] {
+  const headerKeyword = view.getHeaderKeyword('maxValue') || view.getHeaderKeyword('range');
+  return (['scaled', 'raw'] as const).find(
+    (basis) => headerKeyword.includes(basis) && !headerKeyword.includes('unscaled'),
+  );
+}
+
+/** Returns userChoices, completed with the choices that the file determines. */
+export function inferChoices(view: TableView, userChoices: ImportChoices): ImportChoices {
+  const addresses = view.rows.map(({ address }) => address).filter((address) => address !== null);
+  const radix = userChoices.radix ?? inferRadix(view.getHeaderKeyword('address'), addresses);
+  const sizes = inferSizes(view, radix === 'hex');
   return {
-    radix: inferRadix(view.getHeaderKeyword('address'), addresses),
+    radix,
     addressing: inferAddressing(view, addresses),
-    fc: findMentionedTable(view.getHeaderText('address')) ?? findMentionedTable(fileName),
     scaleMode: inferScaleMode(view),
+    decimalSeparator: inferDecimalSeparator(view),
+    limitBasis: inferLimitBasis(view),
+    namedWordPairing: 'join',
+    ...sizes,
+    ...userChoices,
+    typeDefinitions: new Map([
+      ...(sizes.typeDefinitions ?? []),
+      ...(userChoices.typeDefinitions ?? []),
+    ]),
   };
 }

@@ -48,5 +48,5 @@ it('skips halves whose scales differ', () => {
 
 it('imports separate halves back from a shared CSV', () => {
   const { registers } = importRows(BARE_PAIR, { wordPairing: 'separate' });
-  expect(importText(formatProfileCsv(registers)).registers).toEqual(registers);
+  expect(importText(formatProfileCsv({ slaveId: 1, registers })).registers).toEqual(registers);
 });

@@ -1,6 +1,6 @@
 import type { RegisterDef } from '../../models/schema/register';
 import { isProblem, validateRegister, type RowResult } from '../importSource';
-import { requireChoice, type RowReader } from './RowReader';
+import type { RowReader } from './RowReader';
 
 /** A label such as "Energy high word" or "Power L". */
 interface HalfLabel {
@@ -39,7 +39,7 @@ function parseHalfLabel(label: string): HalfLabel | null {
 function findOtherHalf(row: RowReader, half: HalfLabel): RowReader | undefined {
   return [-1, 1]
     .filter((indexOffset) => Math.abs(row.getAddressStep(Math.min(indexOffset, 0))) === 1)
-    .map((indexOffset) => row.getAdjacentRow(indexOffset))
+    .map((indexOffset) => row.getOtherRow(row.index + indexOffset))
     .find((otherRow) => {
       const otherHalf = parseHalfLabel(otherRow.getCell('label'));
       return otherHalf?.name === half.name && otherHalf.isHigh !== half.isHigh;
@@ -58,7 +58,7 @@ function hasScaleOrUnit({ scale, unit }: RegisterDef): boolean {
 function joinRegisters(label: string, high: RegisterDef, low: RegisterDef): RowResult {
   const { scale, offset, unit } = hasScaleOrUnit(low) ? low : high;
   return validateRegister({
-    id: low.id,
+    id: (high.address < low.address ? high : low).id,
     label,
     fc: low.fc,
     slaveId: low.slaveId,
@@ -68,6 +68,8 @@ function joinRegisters(label: string, high: RegisterDef, low: RegisterDef): RowR
     scale,
     offset,
     unit,
+    scaleFactorAddress: low.scaleFactorAddress,
+    group: low.group,
   });
 }
 
@@ -84,15 +86,14 @@ export function joinWordPair(
   if (!otherRow || isProblem(result) || !isWholeWord(result.register)) {
     return result;
   }
-  const pairing = half.hasWordMark ? 'join' : row.getChoice('wordPairing', label);
-  if (pairing !== 'join') {
-    return pairing ? result : requireChoice('wordPairing');
+  if (row.requireChoice(half.hasWordMark ? 'namedWordPairing' : 'wordPairing', label) !== 'join') {
+    return result;
   }
   const other = convertCells(otherRow);
   if (isProblem(other)) {
     return other;
   }
-  const otherLine = row.view.table.rows[otherRow.index].line;
+  const otherLine = row.view.rows[otherRow.index].line;
   const [high, low] = half.isHigh
     ? [result.register, other.register]
     : [other.register, result.register];

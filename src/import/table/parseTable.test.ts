@@ -38,6 +38,11 @@ describe('layout', () => {
     });
   });
 
+  it('finds a header in an unknown language', () => {
+    const { converter } = importText(`Nimi,Osoite,Tyyppi,Kerroin,Yksikkö\n${BODY}`, CHOICES);
+    expect(converter.table.header).toContain('Osoite');
+  });
+
   it('reads a single row without a header', () => {
     expect(importText('100;Flow;s16;0,1;V', CHOICES).registers).toMatchObject([
       { address: 100, scale: 0.1 },
@@ -128,7 +133,10 @@ describe('columns', () => {
     '从站地址',
   ])('reads the column %s as the slave ID', (header) => {
     const text = `${header},Register,Name,Type\n7,10,Flow,u16`;
-    expect(importText(text, CHOICES).registers).toMatchObject([{ slaveId: 7, address: 10 }]);
+    expect(importText(text, CHOICES)).toMatchObject({
+      converter: { commonSlaveId: 7 },
+      registers: [{ address: 10 }],
+    });
   });
 
   it('treats neither a repeated Address nor a numeric Unit as part of the register', () => {

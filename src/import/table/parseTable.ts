@@ -1,48 +1,62 @@
-import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import type { ParseResult } from '../../models/text/parseResult';
-import { findMentionedTable, parseTableName } from '../cells/tableCell';
+import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
-import { MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
+import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
+import type { ColumnSample } from './columnContent';
 import type { Columns } from './columnNames';
-import { detectColumns } from './detectColumns';
-import type { TextRow } from './splitRows';
+import { detectColumns, sampleColumns } from './detectColumns';
 import {
+  countFilledCells,
   countHeaderFields,
+  findHeaderRow,
   hasAddress,
-  LEADING_ROW_COUNT,
-  MAX_COLUMN_COUNT,
-  splitTable,
-} from './splitTable';
+  hasSameLayout,
+} from './header';
+import type { TextRow } from './splitRows';
+
+/** The cells of a text file or of one sheet. */
+export interface Grid {
+  fileName: string;
+  sheetName?: string;
+  /** null for a sheet. */
+  delimiter: string | null;
+  textRows: TextRow[];
+}
 
 export interface TableRow {
   line: number;
   cells: string[];
-  /** The table that the nearest title above names. */
-  sectionFc?: ReadFunctionCode;
   /** Why the cells cannot be trusted, in the user's words. */
   defect?: string;
+  isHeader?: boolean;
 }
 
-export interface Table {
-  fileName: string;
-  delimiter: string;
+export interface Table extends Omit<Grid, 'textRows'> {
   /** Empty if the file has none. */
   header: string[];
-  columnCount: number;
+  /** The lines of text above the header. */
+  titles: string[];
+  /** Every other row, section titles and later headers included. */
   rows: TableRow[];
+  /** One for each column. */
+  samples: ColumnSample[];
   detectedColumns: Columns;
 }
 
-const COMMENT_PATTERN = /^(#(?!\d)|\/\/)/;
+export const COMMENT_PATTERN = /^(#+(?!\d)|\/\/)/;
 /** A cell of the rule under a Markdown or plain-text header. */
 const RULE_PATTERN = /^[-=:+ ]*$/;
 const MAX_TITLE_CELL_COUNT = 2;
+/** A file without an address in this many rows is refused before its other rows are examined. */
+export const ADDRESS_SEARCH_ROW_COUNT = 500;
 
-/** Returns the header's cell count, or the median row's if that is higher. */
-function getMaxCellCount(rows: TextRow[], header: string[]): number {
-  const counts = Uint32Array.from(rows, ({ cellCount }) => cellCount).sort();
-  const headerCount = rows.find(({ cells }) => cells === header)?.cellCount ?? Infinity;
-  return Math.max(headerCount, counts[Math.floor((counts.length - 1) / 2)]);
+/** Returns the header's cell count, or the median row's if that is higher. Cells of a sheet cannot shift. */
+function getMaxCellCount({ textRows, delimiter }: Grid, headerRow: TextRow | undefined): number {
+  if (!headerRow || delimiter === null) {
+    return Infinity;
+  }
+  const counts = Uint32Array.from(textRows, ({ cellCount }) => cellCount).sort();
+  return Math.max(headerRow.cellCount, counts[Math.floor((counts.length - 1) / 2)]);
 }
 
 function findDefect(
@@ -52,6 +66,9 @@ function findDefect(
 ): string | undefined {
   if (row.lastMalformedLine !== undefined) {
     return `A quote is out of place, so the text up to line ${row.lastMalformedLine} cannot be read`;
+  }
+  if (!hasAddress(row)) {
+    return undefined;
   }
   if (COMMENT_PATTERN.test(row.cells[0])) {
     return 'It is commented out';
@@ -64,47 +81,24 @@ function findDefect(
     : `Its header, on line ${otherHeaderLine}, differs from the main one. Import this part as a file of its own`;
 }
 
-/** Leaves out headers, comments, the titles above the data and those that name a table. Every other row is kept, to be converted or listed. */
-function collectDataRows(textRows: TextRow[], header: string[]): TableRow[] {
-  const rows: TableRow[] = [];
-  const maxCellCount = getMaxCellCount(textRows, header);
-  let sectionFc: ReadFunctionCode | undefined;
+function collectBodyRows(textRows: TextRow[], header: string[], maxCellCount: number): TableRow[] {
+  const addressFlags = textRows.map(hasAddress);
   let otherHeaderLine: number | null = null;
-  let isAboveHeader = header.length > 0;
-  for (const row of textRows) {
+  return textRows.map((row, index) => {
     const { line, cells } = row;
-    const isText = !hasAddress(row);
-    const isHeader = cells === header || (isText && countHeaderFields(row) > cells.length / 2);
+    const precedesData =
+      !addressFlags[index] && (addressFlags[index + 1] || addressFlags[index + 2]);
+    const isHeader =
+      precedesData &&
+      cells.length > 1 &&
+      (cells.every((cell, columnIndex) => cell === header[columnIndex]) ||
+        countHeaderFields(row) > countFilledCells(row) / 2);
     if (isHeader) {
-      // A second header line, such as "Dec, Hex", comes before any data.
-      const isMainHeader =
-        cells.every((cell, index) => cell === header[index]) ||
-        (!isAboveHeader && rows.length === 0);
-      otherHeaderLine = isMainHeader ? null : line;
-      isAboveHeader = false;
-      continue;
+      // A second line of the main header, such as a translation, comes before any data.
+      otherHeaderLine = index === 0 || hasSameLayout(cells, header) ? null : line;
     }
-    const filledCount = isText || isAboveHeader ? cells.filter(Boolean).length : cells.length;
-    const isComment =
-      isText && (COMMENT_PATTERN.test(cells[0]) || cells.every((cell) => RULE_PATTERN.test(cell)));
-    const mentionedFc =
-      isComment || (isText && filledCount <= MAX_TITLE_CELL_COUNT)
-        ? findMentionedTable(cells.join(' '))
-        : undefined;
-    sectionFc = mentionedFc ?? sectionFc;
-    const isSectionTitle =
-      isText &&
-      filledCount === 1 &&
-      (mentionedFc !== undefined || (header.length === 0 && rows.length === 0));
-    const isTitle = isAboveHeader ? isText || filledCount <= MAX_TITLE_CELL_COUNT : isSectionTitle;
-    if (!isComment && !isTitle) {
-      const defect = isAboveHeader
-        ? 'It is above the header'
-        : findDefect(row, maxCellCount, otherHeaderLine);
-      rows.push({ line, cells, sectionFc, defect });
-    }
-  }
-  return rows;
+    return { line, cells, isHeader, defect: findDefect(row, maxCellCount, otherHeaderLine) };
+  });
 }
 
 /** Finds a row that starts a block of one table, in a file whose rows are of several kinds. */
@@ -116,47 +110,44 @@ function findBlockRow(rows: TableRow[], { fc, dataType }: Columns): TableRow | u
     (row) =>
       !parseTypeCell(row.cells[dataType] ?? '') &&
       hasAddress(row) &&
-      row.cells.some(parseTableName),
+      row.cells.some((cell, index) => index !== dataType && parseTableName(cell)),
   );
 }
 
-/** A spreadsheet writes a row of delimiters for every row that was ever formatted, up to a million. */
-function removeTrailingEmptyRows(text: string): string {
-  let length = text.length;
-  while (length > 0 && ',;\t \r\n'.includes(text[length - 1])) {
-    length--;
-  }
-  const lineEndIndex = text.indexOf('\n', length);
-  return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
-}
-
-export function parseTable(fileText: string, fileName: string): ParseResult<Table> {
-  const text = removeTrailingEmptyRows(fileText).replace(/\r\n?/g, '\n');
-  if (text.trim() === '') {
-    return { error: 'This file is empty.' };
-  }
-  const maxRowCount = MAX_IMPORT_ROW_COUNT + LEADING_ROW_COUNT;
-  const { delimiter, header, textRows } = splitTable(text, maxRowCount + 1);
-  if (textRows.length > maxRowCount) {
-    return { error: ROW_LIMIT_ERROR };
-  }
-  const columnCount = textRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+/** Finds the header and the columns. */
+export function parseTable(grid: Grid): ParseResult<Table> {
+  const { textRows: allRows, ...origin } = grid;
+  const columnCount = allRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
   if (columnCount > MAX_COLUMN_COUNT) {
     return { error: `This file has more than ${MAX_COLUMN_COUNT} columns.` };
   }
-  const rows = collectDataRows(textRows, header);
-  if (rows.length > MAX_IMPORT_ROW_COUNT) {
-    return { error: ROW_LIMIT_ERROR };
-  }
-  if (!rows.some((row) => row.defect ?? hasAddress(row))) {
+  if (!allRows.slice(0, ADDRESS_SEARCH_ROW_COUNT).some(hasAddress)) {
     return { error: 'No register addresses were found. The file needs one register in each row.' };
   }
-  const detectedColumns = detectColumns(header, rows, columnCount);
-  const blockRow = header.length === 0 && findBlockRow(rows, detectedColumns);
+  const textRows = allRows.filter(({ cells }) => !cells.every((cell) => RULE_PATTERN.test(cell)));
+  const headerRow = findHeaderRow(textRows);
+  const header = headerRow?.cells ?? [];
+  const bodyIndex = headerRow ? textRows.indexOf(headerRow) + 1 : 0;
+  if (textRows.length - bodyIndex > MAX_IMPORT_ROW_COUNT) {
+    return { error: ROW_LIMIT_ERROR };
+  }
+  const leadingRows = textRows.slice(0, Math.max(0, bodyIndex - 1));
+  const isTitle = (row: TextRow): boolean =>
+    !hasAddress(row) || countFilledCells(row) <= MAX_TITLE_CELL_COUNT;
+  const rows = [
+    ...leadingRows
+      .filter((row) => !isTitle(row))
+      .map(({ line, cells }) => ({ line, cells, defect: 'It is above the header' })),
+    ...collectBodyRows(textRows.slice(bodyIndex), header, getMaxCellCount(grid, headerRow)),
+  ];
+  const samples = sampleColumns(header, rows, columnCount);
+  const detectedColumns = detectColumns(samples);
+  const blockRow = !headerRow && findBlockRow(rows, detectedColumns);
   if (blockRow) {
     return {
       error: `This file is not one table: line ${blockRow.line} starts a block with columns of its own. The file needs one register in each row.`,
     };
   }
-  return { value: { fileName, delimiter, header, columnCount, rows, detectedColumns } };
+  const titles = leadingRows.filter(isTitle).map(({ cells }) => cells.join(' ').trim());
+  return { value: { ...origin, header, titles, rows, samples, detectedColumns } };
 }

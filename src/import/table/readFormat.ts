@@ -1,16 +1,21 @@
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { getRegisterCount, type DataType, type WordOrder } from '../../modbus/values/dataTypes';
-import type { RegisterDef } from '../../models/schema/register';
+import {
+  getRegisterCount,
+  isUnsignedType,
+  type DataType,
+  type WordOrder,
+} from '../../modbus/values/dataTypes';
+import { TABLE_NAMES } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
-import { parseBitCell } from '../cells/addressCell';
+import type { BitRange } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
-import { findMentionedBits } from '../cells/remarkCell';
-import { isUnsizedInteger, parseTypeCell, type TypeCell } from '../cells/typeCell';
+import { isUnsizedInteger, type TypeCell, type UnsizedType } from '../cells/typeCell';
 import { parseOrderCells } from '../cells/wordOrderCell';
-import type { TypeMeaning } from '../choices';
+import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
+import { findRowsAtSameAddress, readBitField } from './readBitField';
 import type { RowLocation } from './readLocation';
-import { requireChoice, type RowReader } from './RowReader';
+import type { RowReader } from './RowReader';
 
 interface RowType extends Omit<TypeCell, 'dataType'> {
   dataType: DataType;
@@ -18,167 +23,187 @@ interface RowType extends Omit<TypeCell, 'dataType'> {
   typeScale?: number;
 }
 
-type BitField = Partial<Pick<RegisterDef, 'bitOffset' | 'bitCount'>>;
-
-export interface RowFormat extends BitField, Pick<RowType, 'dataType' | 'typeScale'> {
+export interface RowFormat extends Partial<BitRange>, Pick<RowType, 'dataType' | 'typeScale'> {
   wordOrder: WordOrder;
   registerCount?: number;
 }
 
+/** The length column's count for one register. */
+export const LENGTHS_PER_REGISTER = { registers: 1, bytes: 2, bits: 16 };
+
 /** Keyed by register count. */
-const INTEGER_TYPES: Record<'int' | 'uint', Partial<Record<number, DataType>>> = {
+const INTEGER_TYPES: Record<UnsizedType, Partial<Record<number, DataType>>> = {
   int: { 1: 'int16', 2: 'int32', 4: 'int64' },
   uint: { 1: 'uint16', 2: 'uint32', 4: 'uint64' },
+  bcd: { 1: 'bcd16', 2: 'bcd32' },
 };
 
-const NEGATIVE_PATTERN = /^[-−][0.,]*[1-9]/;
+const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
 /** The start of "signed", "yes", "ja", "true", "x" or "1". */
 const SIGNED_CELL_PATTERN = /^[syjtx1]/i;
 const WORD_TYPE_PATTERN = /^[dq]?word$/i;
 
 /** Returns the register count that the address range or the length column states. */
 function readStatedCount(row: RowReader, { span }: RowLocation): number | undefined {
-  const length = parseInt(row.getCell('length'), 10);
-  return span ?? (length > 0 ? Math.ceil(length / row.conventions.lengthPerRegister) : undefined);
+  const cell = row.getCell('length');
+  const length = parseInt(cell, 10);
+  if (span !== undefined || !(length > 0)) {
+    return span;
+  }
+  return Math.ceil(length / LENGTHS_PER_REGISTER[row.requireChoice('lengthUnit', cell)]);
 }
 
-function describeSizeConflict(statedCount: number, dataType: DataType): RowProblem {
-  return {
-    reason: `It covers ${formatCount(statedCount, 'register')}, but ${dataType} takes ${getRegisterCount({ dataType })}`,
-  };
-}
-
-function hasSignedValues(row: RowReader): boolean {
-  const minimumOrRange = row.getCell('minValue') || row.getCell('valueLabels');
-  // A negative offset gives an unsigned value a negative minimum.
+/** Returns the cell that shows that the raw value can be negative. */
+function findSignedCell(row: RowReader): string | undefined {
+  const minimum = row.getCell('minValue') || row.getCell('range') || row.getCell('valueLabels');
+  // A negative offset or scale gives an unsigned value a negative minimum.
   const hasNegativeRawValues =
-    NEGATIVE_PATTERN.test(minimumOrRange) && !NEGATIVE_PATTERN.test(row.getCell('offset'));
-  return hasNegativeRawValues || SIGNED_CELL_PATTERN.test(row.getCell('sign'));
+    NEGATIVE_PATTERN.test(minimum) &&
+    !NEGATIVE_PATTERN.test(row.getCell('offset')) &&
+    !NEGATIVE_PATTERN.test(row.getCell('scale'));
+  if (hasNegativeRawValues) {
+    return minimum;
+  }
+  return SIGNED_CELL_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
 }
 
 function applySign(row: RowReader, dataType: DataType): DataType {
-  const isSigned = dataType.startsWith('uint') && hasSignedValues(row);
-  return (isSigned && INTEGER_TYPES.int[getRegisterCount({ dataType })]) || dataType;
+  const registerCount = getRegisterCount({ dataType });
+  const isSigned = INTEGER_TYPES.uint[registerCount] === dataType && findSignedCell(row);
+  return (isSigned && INTEGER_TYPES.int[registerCount]) || dataType;
 }
 
-/** One choice covers many rows, so it is checked against what each row says. */
-function applyChosenType(
+function applyDefinition(
   row: RowReader,
-  { dataType, scale }: TypeMeaning,
-  statedCount: number | undefined,
+  { dataType, scale }: TypeDefinition,
 ): RowType | RowProblem {
   if (dataType === 'skip') {
     return { reason: 'You chose to leave out rows of its type' };
   }
-  if (!scale) {
-    return { reason: 'The scale that you gave its type must be a number other than 0' };
-  }
-  const registerCount = getRegisterCount({ dataType });
-  if (dataType !== 'string' && statedCount && statedCount !== registerCount) {
-    return describeSizeConflict(statedCount, dataType);
-  }
-  const addressStep = row.getAddressStep();
-  if (addressStep > 0 && addressStep < registerCount) {
-    return { reason: `As ${dataType}, it would overlap the next row` };
-  }
-  return { dataType: applySign(row, dataType), typeScale: scale };
+  return Number.isFinite(scale) && scale !== 0
+    ? { dataType: applySign(row, dataType), typeScale: scale }
+    : { reason: 'The scale that you gave its type must be a number other than 0' };
 }
 
-/** Returns undefined for an int or uint whose width the file does not determine. */
-function resolveIntegerWidth(
-  row: RowReader,
+/** Returns undefined for an int or uint without a length. A length that fits no type gets a warning later. */
+function resolveWidth(
   { dataType }: TypeCell,
   statedCount: number | undefined,
 ): DataType | undefined {
   if (!isUnsizedInteger(dataType)) {
     return dataType;
   }
-  const defaultCount = row.conventions.hasShortInt ? 1 : undefined;
-  const registerCount = statedCount ?? defaultCount;
-  return registerCount === undefined ? undefined : INTEGER_TYPES[dataType][registerCount];
+  const types = INTEGER_TYPES[dataType];
+  return statedCount === undefined ? undefined : (types[statedCount] ?? types[1]);
 }
 
 function readType(row: RowReader, statedCount: number | undefined): RowType | RowProblem {
+  const { view, index } = row;
   const cell = row.getCell('dataType');
-  if (cell === '') {
-    const dataType = row.getChoice('dataType', cell);
-    return dataType
-      ? applyChosenType(row, { dataType, scale: 1 }, statedCount)
-      : requireChoice('dataType');
+  const type = view.parseType(cell);
+  const isTableName =
+    view.getTypeTable(index) && !row.choices.typeDefinitions?.has(cell.toLowerCase());
+  if (cell === '' || isTableName) {
+    const dataType = row.requireChoice('dataType', view.labels[index]);
+    return applyDefinition(row, { dataType, scale: 1 });
   }
-  const type = parseTypeCell(cell);
-  const dataType = type && resolveIntegerWidth(row, type, statedCount);
-  if (dataType) {
-    // WORD and DWORD give only a width.
-    return {
-      ...type,
-      dataType: WORD_TYPE_PATTERN.test(cell) ? applySign(row, dataType) : dataType,
-    };
+  const dataType = type && resolveWidth(type, statedCount);
+  if (!dataType) {
+    return applyDefinition(row, row.requireChoiceForCell('typeDefinitions', cell));
   }
-  const meaning = row.getChoice('typeMeanings', cell)?.get(cell.toLowerCase());
-  return meaning
-    ? applyChosenType(row, meaning, statedCount)
-    : {
-        reason: `The type ${quoteCell(cell)} ${type ? 'could have 16 or 32 bits' : 'is not known'}`,
-        missingChoice: 'typeMeanings',
-      };
+  // WORD and DWORD give only a width.
+  return { ...type, dataType: WORD_TYPE_PATTERN.test(cell) ? applySign(row, dataType) : dataType };
 }
 
-function readBitField(row: RowReader, bit: number | undefined): BitField | RowProblem {
-  const cell = row.getCell('bit');
-  if (cell === '') {
-    const mentionedBits = mayBeUnnamedBit(row) ? findMentionedBits(row.getCell('label')) : null;
-    return bit === undefined ? (mentionedBits ?? {}) : { bitOffset: bit, bitCount: 1 };
-  }
-  const bitField = parseBitCell(cell);
-  return bitField
-    ? { ...bitField, bitCount: Number(row.getCell('bitCount') || bitField.bitCount) }
-    : { reason: `The bit ${quoteCell(cell)} is not understood` };
-}
-
-/** True if the file has no bit column and an adjacent row has the same address. */
-function mayBeUnnamedBit(row: RowReader): boolean {
-  return !row.view.hasColumn('bit') && (row.getAddressStep(-1) === 0 || row.getAddressStep() === 0);
-}
-
-function readWordOrder(row: RowReader, type: RowType): WordOrder | undefined {
+function readWordOrder(row: RowReader, type: RowType): WordOrder {
   const [word, byte] = (['wordOrder', 'byteOrder'] as const).map((field) => ({
     cell: row.getCell(field),
     headerKeyword: row.view.getHeaderKeyword(field),
   }));
   const statedOrder = word.cell || byte.cell ? parseOrderCells(word, byte) : undefined;
-  const dependsOnOrder = getRegisterCount(type) > 1 || byte.cell !== '';
+  const dependsOnOrder = getRegisterCount(type) > 1 || (byte.cell && type.dataType !== 'bool');
   return (
     type.wordOrder ??
     statedOrder ??
-    (dependsOnOrder ? row.getChoice('wordOrder', type.dataType) : 'AB_CD')
+    (dependsOnOrder ? row.requireChoice('wordOrder', type.dataType) : 'AB_CD')
   );
 }
 
-function readTextLength(
-  row: RowReader,
-  { textLength }: RowType,
-  statedCount: number | undefined,
-): { registerCount: number } | RowProblem {
-  if (statedCount) {
-    return { registerCount: statedCount };
-  }
+function readTextRegisterCount(row: RowReader, { textLength }: RowType): number | undefined {
   if (textLength === undefined) {
-    return { reason: 'It is text with no length' };
+    return undefined;
   }
-  const unit = row.getChoice('textLengthUnit', row.getCell('dataType'));
-  return unit
-    ? { registerCount: unit === 'registers' ? textLength : Math.ceil(textLength / 2) }
-    : requireChoice('textLengthUnit');
+  const unit = row.requireChoice('textLengthUnit', row.getCell('dataType'));
+  return unit === 'registers' ? textLength : Math.ceil(textLength / 2);
 }
 
-export function readFormat(row: RowReader, location: RowLocation): RowFormat | RowProblem {
-  const { fc, span } = location;
-  if (isBitFunctionCode(fc)) {
-    const isWideType = /32|64|string/.test(parseTypeCell(row.getCell('dataType'))?.dataType ?? '');
-    return (span ?? 1) > 1 || isWideType
-      ? { reason: 'A coil or discrete input is one bit, but this row describes more' }
-      : { dataType: 'bool', wordOrder: readWordOrder(row, { dataType: 'bool' }) ?? 'AB_CD' };
+function readBitTableFormat(row: RowReader, { fc, span = 1 }: RowLocation): RowFormat {
+  const typeCell = row.getCell('dataType');
+  const conflictingCell = [
+    (row.view.parseType(typeCell)?.dataType ?? 'bool') !== 'bool' && typeCell,
+    span > 1 && row.getCell('address'),
+    parseInt(row.getCell('length'), 10) > 1 && row.getCell('length'),
+  ].find(Boolean);
+  if (conflictingCell) {
+    row.addWarning(
+      'coil',
+      `A ${TABLE_NAMES[fc]} is one bit, but the row says ${quoteCell(conflictingCell)}`,
+    );
+  }
+  return { dataType: 'bool', wordOrder: readWordOrder(row, { dataType: 'bool' }) };
+}
+
+/** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
+function checkOverlap(row: RowReader, format: RowFormat): void {
+  const registerCount = getRegisterCount(format);
+  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'))?.dataType;
+  const previousCount =
+    previousType && !isUnsizedInteger(previousType)
+      ? getRegisterCount({ dataType: previousType })
+      : 1;
+  const [previousStep, nextStep] = [row.getAddressStep(-1), row.getAddressStep()];
+  if (nextStep > 0 && nextStep < registerCount) {
+    const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
+    row.addWarning(
+      'overlap',
+      `As ${format.dataType} it takes ${registerCount} registers, but the next row is at ${nextAddress}`,
+    );
+  } else if (previousStep > 0 && previousStep < previousCount) {
+    row.addWarning('overlap', `It starts inside the ${previousType} of the row above`);
+  } else if (
+    format.bitOffset === undefined &&
+    (previousStep === 0 || nextStep === 0) &&
+    findRowsAtSameAddress(row).some((other) => format.dataType === 'bool' || !readBitField(other))
+  ) {
+    const address = quoteCell(row.getCell('address'));
+    row.addWarning('overlap', `It shares ${address} with another row, but names no bits`);
+  }
+}
+
+function checkFormat(row: RowReader, format: RowFormat, statedCount: number | undefined): void {
+  const { dataType, bitOffset } = format;
+  const registerCount = getRegisterCount(format);
+  if (statedCount !== undefined && statedCount !== registerCount) {
+    const cell = quoteCell(row.getCell('length') || row.getCell('address'));
+    row.addWarning(
+      'length',
+      `${cell} gives it ${formatCount(statedCount, 'register')}, but ${dataType} takes ${registerCount}`,
+    );
+  }
+  const signedCell = isUnsignedType(dataType) && bitOffset === undefined && findSignedCell(row);
+  if (signedCell) {
+    row.addWarning('sign', `${dataType} has no sign, but the row says ${quoteCell(signedCell)}`);
+  }
+  checkOverlap(row, format);
+}
+
+export function readFormat(
+  row: RowReader,
+  location: RowLocation,
+  bitField: BitRange | null,
+): RowFormat | RowProblem {
+  if (isBitFunctionCode(location.fc)) {
+    return readBitTableFormat(row, location);
   }
   const statedCount = readStatedCount(row, location);
   const type = readType(row, statedCount);
@@ -186,22 +211,18 @@ export function readFormat(row: RowReader, location: RowLocation): RowFormat | R
     return type;
   }
   const { dataType, typeScale } = type;
-  if (dataType !== 'string' && span && span !== getRegisterCount(type)) {
-    return describeSizeConflict(span, dataType);
-  }
   const size =
     dataType === 'string'
-      ? readTextLength(row, type, statedCount)
-      : readBitField(row, location.bit ?? type.bit);
-  if (isProblem(size)) {
-    return size;
+      ? { registerCount: statedCount ?? readTextRegisterCount(row, type) }
+      : bitField;
+  const format = {
+    ...size,
+    dataType: dataType === 'bool' && bitField ? 'uint16' : dataType,
+    wordOrder: readWordOrder(row, type),
+    typeScale,
+  };
+  if (!row.view.isSharedCsv) {
+    checkFormat(row, format, statedCount);
   }
-  const isRegisterBit = dataType === 'bool' && 'bitOffset' in size;
-  if (dataType === 'bool' && !isRegisterBit && mayBeUnnamedBit(row)) {
-    return { reason: 'It shares its register with another row, but names no bit' };
-  }
-  const wordOrder = readWordOrder(row, type);
-  return wordOrder
-    ? { ...size, dataType: isRegisterBit ? 'uint16' : dataType, wordOrder, typeScale }
-    : requireChoice('wordOrder');
+  return format;
 }

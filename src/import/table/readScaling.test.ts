@@ -17,7 +17,8 @@ describe('scales', () => {
     [{ Resolution: '1 LSB corresponds to 0.1V' }, 0.1],
     [{ Scale: '0.1', Unit: 'V x10' }, 0.1],
     [{ Scale: '-' }, 1],
-    [{ Multiplier: '10' }, 10],
+    [{ Resolution: '10' }, 10],
+    [{ Scale: 'TEMP' }, 0.1],
     [{ 'Division factor': '10' }, 0.1],
     [{ Resolution: '0.1 V' }, 0.1],
     [{ Scale: '0.1', Unit: '0.1V' }, 0.1],
@@ -25,12 +26,16 @@ describe('scales', () => {
     expect(importRow(cells).scale).toBe(scale);
   });
 
-  it.each([{ Scale: '10' }, { Gain: '*10' }, { SF: '-1' }, { Decimals: '1' }, { Unit: 'V x 10' }])(
-    'asks what %j does',
-    (cells) => {
-      expect(importRow(cells).missingChoice).toBe('scaleMode');
-    },
-  );
+  it.each([
+    { Scale: '10' },
+    { Multiplier: '10' },
+    { Gain: '*10' },
+    { SF: '-1' },
+    { Decimals: '1' },
+    { Unit: 'V x 10' },
+  ])('asks what %j does', (cells) => {
+    expect(importRow(cells).missingChoice).toBe('scaleMode');
+  });
 
   it.each([
     ['10', 'multiply', 10],
@@ -52,18 +57,27 @@ describe('scales', () => {
     expect(importText(text, { fc: 3 }).registers[0].scale).toBe(scale);
   });
 
+  it('asks for the decimal mark of 1,000', () => {
+    expect(importRow({ Multiplier: '1,000' }).missingChoice).toBe('decimalSeparator');
+  });
+
   it.each([
-    [{ Multiplier: '1,000' }, 'The scale “1,000” could be 1 or 1000'],
     [{ Scaling: 'Linear' }, 'The scale “Linear” is not a number'],
-    [{ Multiplier: '0' }, 'The scale cannot be “0”'],
+    [{ Resolution: '0' }, 'The scale cannot be “0”'],
     [{ Scale: '0.1', Unit: '0.01A' }, 'The scale is 0.1, but the unit says 0.01'],
-    [{ Unit: 'steps of 0.1 V' }, 'The scale “steps of 0.1 V” is not a number'],
-    [{ Unit: '1 step is 0.1V' }, 'The scale “1 step is 0.1V” is not a number'],
+    [{ Unit: 'steps of 0.1 V' }, '“steps of 0.1 V” may describe a calculation'],
     [{ Multiplier: '1', Unit: 'V x10' }, 'The scale “x10” could multiply or divide'],
-    [{ Formula: 'x*x' }, 'It needs a further calculation, “x*x”'],
+    [{ Type: 'floatbe', Resolution: '0.1' }, 'A float rarely needs scaling'],
+    [{ Formula: 'x*x' }, '“x*x” may describe a calculation'],
     [{ Offset: 'low' }, 'The offset “low” is not a number'],
-  ])('skips %j', (cells, reason) => {
-    expect(importRow(cells).reason).toBe(reason);
+    [{ Scale: '0.1', Offset: '-400' }, 'some devices add it before'],
+  ])('warns about %j', (cells, reason) => {
+    expect(importRow(cells).warning.reason).toContain(reason);
+  });
+
+  it('warns about the rows of a series below a merged scale cell', () => {
+    const text = 'Name,Address,Type,Scale\nVoltage L1,0,u16,0.1\nVoltage L2,1,u16,\nMode,2,u16,';
+    expect(importText(text, { fc: 3 }).warningRows).toMatchObject([{ label: 'Voltage L2' }]);
   });
 });
 
@@ -86,15 +100,18 @@ describe('remarks', () => {
     '20 mA / 10 V',
     '0: 1 kWh 1: (0.1 kWh)',
   ])('finds no scale in %s', (Notes) => {
-    expect(importRow({ Notes }).scale).toBe(1);
+    const row = importRow({ Notes });
+    expect((row.register ?? row).scale).toBe(1);
   });
 
   it('asks what x10 in a label does', () => {
     expect(importRow({ Name: 'Temperature x10' }).missingChoice).toBe('scaleMode');
   });
 
-  it('ignores a remark if the user chooses no scale column', () => {
-    expect(importRow({ Name: 'Voltage (0.1V)' }, { columns: { scale: null } }).scale).toBe(1);
+  it('applies no remark if the user chooses no scale column', () => {
+    expect(importRow({ Name: 'Voltage (0.1V)' }, { columns: { scale: null } }).register.scale).toBe(
+      1,
+    );
   });
 });
 
@@ -123,6 +140,13 @@ describe('units', () => {
         unit: '',
         valueLabels: { 0: 'Off', 1: 'On' },
       });
+    },
+  );
+
+  it.each(['See the note below', '10 minutes after each start', '详见附录中的说明'])(
+    'makes the prose %s the description',
+    (Unit) => {
+      expect(importRow({ Unit })).toMatchObject({ scale: 1, unit: '', description: Unit });
     },
   );
 

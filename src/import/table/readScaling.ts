@@ -1,72 +1,151 @@
-import { Big } from 'big.js';
-
-import type { RegisterDef } from '../../models/schema/register';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { isIntegerType } from '../../modbus/values/dataTypes';
+import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
+import { hasUnappliedArithmetic, hasUnappliedOperand } from '../cells/arithmetic';
 import { quoteCell } from '../cells/cellText';
-import { parseNumberCell } from '../cells/numberCell';
 import { findMentionedScale } from '../cells/remarkCell';
-import { applyScaleMode, parseScaleCell, splitUnitCell, type UnitCell } from '../cells/scaleCell';
-import { parseValueLabelsCell } from '../cells/valueLabelsCell';
-import { isProblem, type RowProblem } from '../importSource';
+import {
+  applyScaleMode,
+  FIXED_POINT_PATTERN,
+  parseScaleCell,
+  scaleRawValue,
+} from '../cells/scaleCell';
+import type { UnitCell } from '../cells/unitCell';
 import type { RowFormat } from './readFormat';
-import { requireChoice, type RowReader } from './RowReader';
+import type { RowLocation } from './readLocation';
+import { readScaleFactorAddress } from './readScaleFactor';
+import { readRemarks } from './readText';
+import type { RowReader } from './RowReader';
+
+export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'>;
 
 const IDENTITY_FORMULAS = ['', 'x', '1'];
+/** The units of codes and durations, which have no decimals. */
+const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
+/** For a float, such a column may describe only the display. */
+const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
+/** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
+const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
+const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
+const MAX_MERGED_ROW_COUNT = 32;
 
-export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'valueLabels'>;
+/** In a column that has FIX2, a word such as ENUM or Duration names a format without decimals. */
+function isUnscaledFormatName(row: RowReader, cell: string): boolean {
+  const { table, columns } = row.view;
+  return (
+    /^[^\d*/×÷]{2,}\d?$/.test(cell) &&
+    (COUNT_UNIT_PATTERN.test(row.getCell('unit')) || /^raw$/i.test(cell)) &&
+    table.samples[columns.scale ?? -1]?.values.some((value) => FIXED_POINT_PATTERN.test(value))
+  );
+}
 
 /** source is the field that cell comes from; a remark counts as a unit. */
-function readScale(
-  row: RowReader,
-  cell: string | undefined,
-  source: 'scale' | 'unit',
-): { scale: number } | RowProblem {
+function readScale(row: RowReader, cell: string | undefined, source: 'scale' | 'unit'): number {
   if (!cell) {
-    return { scale: 1 };
+    return 1;
   }
-  const { value, error } = parseScaleCell(cell, row.conventions.decimalSeparator);
+  const { value, error } = parseScaleCell(cell, row.requireDecimalSeparator(cell));
   if (error !== undefined) {
-    return { reason: `The scale ${error}` };
+    if (!isUnscaledFormatName(row, cell)) {
+      row.addWarning('scale', `The scale ${quoteCell(cell)} is not a number`);
+    }
+    return 1;
   }
   const { number, isMultiplier } = value;
   const isUnambiguous =
     isMultiplier ||
     (source === 'unit'
       ? Math.abs(number) <= 1 || !/[x×*]/i.test(cell)
-      : number === 1 && !row.conventions.mayHaveExponents);
+      : number === 1 && !mayHaveExponents(row));
   // scaleMode describes the scale column, if there is one, and a unit may mean the opposite.
   if (!isUnambiguous && source === 'unit' && row.view.hasColumn('scale')) {
-    return ['', '1'].includes(row.getCell('scale'))
-      ? { reason: `The scale ${quoteCell(cell)} could multiply or divide` }
-      : { scale: 1 };
+    if (['', '1'].includes(row.getCell('scale'))) {
+      row.addWarning('scale', `The scale ${quoteCell(cell)} could multiply or divide`);
+    }
+    return 1;
   }
-  const mode = isUnambiguous ? 'multiply' : row.getChoice('scaleMode', cell);
-  if (!mode) {
-    return requireChoice('scaleMode');
-  }
+  const mode = isUnambiguous ? 'multiply' : row.requireChoice('scaleMode', cell);
   const scale = applyScaleMode(number, mode);
-  return Number.isFinite(scale) && scale !== 0
-    ? { scale }
-    : { reason: `The scale cannot be ${quoteCell(cell)}` };
+  if (Number.isFinite(scale) && scale !== 0) {
+    return scale;
+  }
+  row.addWarning('scale', `The scale cannot be ${quoteCell(cell)}`);
+  return 1;
 }
 
-/** Some files list a register's states where others have its unit. */
-function readUnit(row: RowReader): UnitCell & Partial<RowScaling> {
-  const cell = row.getCell('unit');
-  if (cell.startsWith("'")) {
-    return { unit: unescapeSpreadsheetText(cell) };
-  }
-  const valueLabels = parseValueLabelsCell(cell);
-  return valueLabels ? { unit: '', valueLabels } : splitUnitCell(cell);
+/** In a column of exponents or decimal counts, even a 1 changes the value. */
+function mayHaveExponents({ view, choices }: RowReader): boolean {
+  return (
+    view.mayHaveExponents || choices.scaleMode === 'exponent' || choices.scaleMode === 'decimals'
+  );
+}
+
+function readUnit(row: RowReader): UnitCell {
+  const text = row.getText('unit');
+  return text.startsWith("'")
+    ? { unit: unescapeSpreadsheetText(text) }
+    : (row.view.parseUnit(text) ?? { unit: '' });
 }
 
 /** A resolution such as "0.1 V" may repeat the row's unit, or supply it. */
 function splitScaleColumn(row: RowReader, unit: string): UnitCell {
   const cell = row.getCell('scale');
-  const parts = /^\d.*\D$/.test(cell) ? splitUnitCell(cell) : null;
+  const parts = /^\d.*\D$/.test(cell) ? row.view.parseUnit(cell) : null;
   return parts?.scaleText && (unit === '' || unit === parts.unit)
     ? parts
     : { unit, scaleText: cell };
+}
+
+function readOffset(row: RowReader, scale: number): number {
+  const cell = row.getCell('offset');
+  const { value = 0, error } = cell ? row.parseNumber(cell) : {};
+  if (error) {
+    row.addWarning('offset', `The offset ${error}`);
+  } else if (value !== 0 && scale !== 1 && !row.view.isSharedCsv) {
+    row.addWarning(
+      'offset',
+      `The offset ${quoteCell(cell)} is added after the scale; some devices add it before`,
+    );
+  }
+  return value;
+}
+
+/** A merged cell leaves the scale only in the first row of a series such as L1, L2 and L3. */
+function checkMergedScale(row: RowReader): void {
+  const { view, index } = row;
+  const getScaleText = (rowIndex: number): string =>
+    view.getText(rowIndex, 'scale') ||
+    (view.hasColumn('scale') ? '' : view.getText(rowIndex, 'unit'));
+  const getSeriesName = (rowIndex: number): string =>
+    view.getCell(rowIndex, 'label').replace(SERIES_MARK_PATTERN, '');
+  if (getScaleText(index) || !(view.hasColumn('scale') || view.hasColumn('unit'))) {
+    return;
+  }
+  const seriesName = getSeriesName(index);
+  let firstIndex = index - 1;
+  while (firstIndex > index - MAX_MERGED_ROW_COUNT && !getScaleText(firstIndex)) {
+    firstIndex--;
+  }
+  const text = getScaleText(firstIndex);
+  if (seriesName && MERGED_SCALE_PATTERN.test(text) && getSeriesName(firstIndex) === seriesName) {
+    row.addWarning(
+      'scale',
+      `It has no scale, but ${quoteCell(view.labels[firstIndex])} above it has ${quoteCell(text)}`,
+    );
+  }
+}
+
+function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
+  const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
+  const [label, formula] = [row.getCell('label'), row.getCell('formula')];
+  const cell =
+    (!IDENTITY_FORMULAS.includes(formula) && formula) ||
+    (hasUnappliedOperand(label, applied) && label) ||
+    readRemarks(row).find((remark) => hasUnappliedArithmetic(remark, label, applied));
+  if (cell) {
+    row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
+  }
 }
 
 /** An integer without a scale cell may have its scale in its label or in a remark. Choosing no scale column turns this off. */
@@ -75,46 +154,50 @@ function findScaleInRemarks(
   { dataType, typeScale = 1 }: RowFormat,
 ): string | undefined {
   const hasScale = row.getCell('scale') !== '' || typeScale !== 1;
-  if (hasScale || row.view.columns.scale === null || !dataType.includes('int')) {
+  if (hasScale || row.view.columns.scale === null || !isIntegerType(dataType)) {
     return undefined;
   }
-  return row.view.getRemarks(row.index).map(findMentionedScale).find(Boolean);
+  return [row.getCell('label'), ...readRemarks(row)].map(findMentionedScale).find(Boolean);
 }
 
-export function readScaling(row: RowReader, format: RowFormat): RowScaling | RowProblem {
-  const formula = row.getCell('formula');
-  if (!IDENTITY_FORMULAS.includes(formula)) {
-    return { reason: `It needs a further calculation, ${quoteCell(formula)}` };
+export function readScaling(row: RowReader, location: RowLocation, format: RowFormat): RowScaling {
+  const { isSharedCsv } = row.view;
+  const isNumeric = isNumericRegister(format);
+  const unitCell = readUnit(row);
+  const scaleFactorAddress = isNumeric ? readScaleFactorAddress(row, location) : null;
+  const isReference = scaleFactorAddress !== null && !row.getCell('scaleFactorAddress');
+  const { unit, scaleText } = splitScaleColumn(row, unitCell.unit);
+  const columnScale = isReference ? 1 : readScale(row, scaleText, 'scale');
+  const unitScale = readScale(row, unitCell.scaleText ?? findScaleInRemarks(row, format), 'unit');
+  if (columnScale !== 1 && unitScale !== 1 && columnScale !== unitScale) {
+    row.addWarning('scale', `The scale is ${columnScale}, but the unit says ${unitScale}`);
   }
-  const { unit, scaleText, valueLabels } = readUnit(row);
-  const scaleCell = splitScaleColumn(row, unit);
-  const column = readScale(row, scaleCell.scaleText, 'scale');
-  const unitScale = readScale(row, scaleText ?? findScaleInRemarks(row, format), 'unit');
-  if (isProblem(column)) {
-    return column;
-  }
-  if (isProblem(unitScale)) {
-    return unitScale;
-  }
-  if (column.scale !== 1 && unitScale.scale !== 1 && column.scale !== unitScale.scale) {
-    return { reason: `The scale is ${column.scale}, but the unit says ${unitScale.scale}` };
-  }
-  const offsetCell = row.getCell('offset');
-  const offset = offsetCell
-    ? parseNumberCell(offsetCell, row.conventions.decimalSeparator)
-    : { value: 0 };
-  if (offset.error !== undefined) {
-    return { reason: `The offset ${offset.error}` };
-  }
+  const statedScale = columnScale === 1 ? unitScale : columnScale;
   const { typeScale = 1 } = format;
-  const scale = column.scale === 1 ? unitScale.scale : column.scale;
-  return {
-    scale: typeScale === 1 ? scale : new Big(scale).times(typeScale).toNumber(),
-    offset: offset.value,
-    unit: scaleCell.unit,
-    valueLabels:
-      parseValueLabelsCell(unescapeSpreadsheetText(row.getCell('valueLabels'))) ??
-      valueLabels ??
-      {},
-  };
+  const scale =
+    typeScale === 1 ? statedScale : scaleRawValue(statedScale, { scale: typeScale, offset: 0 });
+  const scaling = { scale, offset: readOffset(row, scale), unit, scaleFactorAddress };
+  if (isSharedCsv || scaleFactorAddress !== null) {
+    return scaling;
+  }
+  if (!isNumeric) {
+    if (isBitFunctionCode(location.fc) && (scale !== 1 || scaling.offset !== 0)) {
+      const cell = scale === 1 ? row.getCell('offset') : scaleText || row.getCell('unit');
+      row.addWarning('coil', `It is on or off, but the row scales it with ${quoteCell(cell)}`);
+    }
+    return { ...scaling, scale: 1, offset: 0 };
+  }
+  checkArithmetic(row, format, scaling);
+  const isResolution = RESOLUTION_HEADER_PATTERN.test(row.view.getHeaderKeyword('scale'));
+  if (columnScale !== 1 && isResolution && !isIntegerType(format.dataType)) {
+    row.addWarning(
+      'scale',
+      `A float rarely needs scaling, so ${quoteCell(row.getCell('scale'))} is not applied`,
+    );
+    return { ...scaling, scale: 1 };
+  }
+  if (scale === 1) {
+    checkMergedScale(row);
+  }
+  return scaling;
 }

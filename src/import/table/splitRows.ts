@@ -1,5 +1,7 @@
 import { parse } from 'papaparse';
 
+import { MAX_COLUMN_COUNT } from '../limits';
+
 export interface TextRow {
   line: number;
   /** Without trailing empty cells. Each is trimmed, unless a leading apostrophe marks it as verbatim. */
@@ -17,6 +19,18 @@ function countLineBreaks(cells: string[]): number {
   );
 }
 
+/** Returns null for an empty row. */
+export function createTextRow(texts: string[], line: number): TextRow | null {
+  // One cell past the limit is enough for parseTable to refuse the row.
+  const cells = texts
+    .slice(0, MAX_COLUMN_COUNT + 1)
+    .map((cell) => (cell.startsWith("'") ? cell : cell.trim()));
+  while (cells.at(-1) === '') {
+    cells.pop();
+  }
+  return cells.length > 0 ? { line, cells, cellCount: texts.length } : null;
+}
+
 /** Returns the first maxRowCount rows that are not empty. Lines of text must end in \n. */
 export function splitRows(text: string, delimiter: string, maxRowCount: number): TextRow[] {
   const rows: TextRow[] = [];
@@ -28,17 +42,9 @@ export function splitRows(text: string, delimiter: string, maxRowCount: number):
     fastMode: false,
     step: ({ data, errors }, parser) => {
       const lastLine = line + countLineBreaks(data);
-      const cells = data.map((cell) => (cell.startsWith("'") ? cell : cell.trim()));
-      while (cells.at(-1) === '') {
-        cells.pop();
-      }
-      if (cells.length > 0) {
-        rows.push({
-          line,
-          cells,
-          cellCount: data.length,
-          lastMalformedLine: errors.length > 0 ? lastLine : undefined,
-        });
+      const row = createTextRow(data, line);
+      if (row) {
+        rows.push(errors.length > 0 ? { ...row, lastMalformedLine: lastLine } : row);
       }
       line = lastLine + 1;
       if (rows.length >= maxRowCount) {

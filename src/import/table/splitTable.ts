@@ -1,49 +1,34 @@
+import type { ParseResult } from '../../models/text/parseResult';
 import { isAccessCell } from '../cells/accessCell';
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
-import { matchHeader } from './columnNames';
+import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
+import { countHeaderFields, findBestIndex, hasAddress, LEADING_ROW_COUNT } from './header';
+import { ADDRESS_SEARCH_ROW_COUNT, type Grid } from './parseTable';
 import { splitRows, type TextRow } from './splitRows';
-
-interface TextTable {
-  delimiter: string;
-  /** The cells of one of textRows, or empty. */
-  header: string[];
-  textRows: TextRow[];
-}
 
 /** The first of equally good delimiters wins, so a decimal comma does not split a row. */
 const DELIMITERS = ['\t', ';', '|', ','];
 /** These also occur inside labels, so they count only if no other delimiter gives a table. */
 const FALLBACK_DELIMITERS = [':', ' '];
-/** How many rows are searched for the header and the delimiter. */
-export const LEADING_ROW_COUNT = 60;
 const LEADING_TEXT_LENGTH = 32_768;
-export const MAX_COLUMN_COUNT = 200;
 const SCALE_PATTERN = /^(10+|0[.,]\d+)$/;
+const EMPTY_ROWS_PATTERN = /^[,;\s]*$/;
+const TRIM_BLOCK_LENGTH = 4096;
+/** A line with more words is a sentence, unless it starts with its address. */
+const MAX_LIST_WORD_COUNT = 6;
 
-export function hasAddress({ cells }: Pick<TextRow, 'cells'>): boolean {
-  return cells.some((cell) => parseAddressCell(cell) !== null);
-}
-
-/** Returns the number of fields that the row names, or 0 if it cannot be a header. */
-export function countHeaderFields(row: TextRow): number {
-  if (row.cells.length < 2 || row.cells.length > MAX_COLUMN_COUNT || hasAddress(row)) {
-    return 0;
-  }
-  const { size } = new Set(row.cells.flatMap((cell) => matchHeader(cell)?.field ?? []));
-  return size < 2 ? 0 : size;
-}
-
-/** Returns the index of the first highest score, or -1 if all are 0. */
-function findBestIndex(scores: number[]): number {
-  const bestScore = Math.max(0, ...scores);
-  return bestScore === 0 ? -1 : scores.indexOf(bestScore);
+function isDataRow(row: TextRow, delimiter: string): boolean {
+  const { cells } = row;
+  const isSentence =
+    delimiter === ' ' && cells.length > MAX_LIST_WORD_COUNT && !parseAddressCell(cells[0]);
+  return cells.length > 1 && !isSentence && hasAddress(row);
 }
 
 function findDelimiter(text: string, delimiters: string[]): string | undefined {
   const scores = delimiters.map((delimiter) => {
     const rows = splitRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter, LEADING_ROW_COUNT);
-    const dataRowCount = rows.filter((row) => row.cells.length > 1 && hasAddress(row)).length;
+    const dataRowCount = rows.filter((row) => isDataRow(row, delimiter)).length;
     // One header field counts as much as all the data rows.
     return LEADING_ROW_COUNT * Math.max(0, ...rows.map(countHeaderFields)) + dataRowCount;
   });
@@ -63,7 +48,7 @@ function collapseSpaces(text: string): string {
 /** In a typed list such as "40001 - Tank level u16", the words after the address are one cell. */
 function joinLabelWords(row: TextRow): TextRow {
   const [address, ...words] = row.cells;
-  if (!parseAddressCell(address) || words.length > MAX_COLUMN_COUNT) {
+  if (!parseAddressCell(address)) {
     return row;
   }
   const endIndex = words.findIndex(
@@ -73,15 +58,44 @@ function joinLabelWords(row: TextRow): TextRow {
   return { ...row, cells: [address, label.replace(/^[-–=] /, ''), ...words] };
 }
 
-/** Finds the delimiter and the header, and returns the first maxRowCount rows that are not empty. */
-export function splitTable(fileText: string, maxRowCount: number): TextTable {
-  const fileDelimiter = findDelimiter(fileText, DELIMITERS);
-  const text = fileDelimiter ? fileText : collapseSpaces(fileText);
+/** A spreadsheet writes a row of delimiters for every row that was ever formatted, up to a million. */
+function removeTrailingEmptyRows(text: string): string {
+  let length = text.length;
+  while (
+    length > TRIM_BLOCK_LENGTH &&
+    EMPTY_ROWS_PATTERN.test(text.slice(length - TRIM_BLOCK_LENGTH, length))
+  ) {
+    length -= TRIM_BLOCK_LENGTH;
+  }
+  return text.slice(0, length);
+}
+
+/** Finds the delimiter, and returns the rows that are not empty. */
+export function splitTable(fileText: string): ParseResult<Pick<Grid, 'delimiter' | 'textRows'>> {
+  const lines = removeTrailingEmptyRows(fileText).split(/\r\n?|\n/, MAX_IMPORT_LINE_COUNT + 1);
+  if (lines.length > MAX_IMPORT_LINE_COUNT) {
+    return {
+      error: `This file has more than ${MAX_IMPORT_LINE_COUNT} lines, empty ones included.`,
+    };
+  }
+  // Rows of delimiters are emptied here, because parsing their cells would take seconds.
+  const lineText = lines.map((line) => (EMPTY_ROWS_PATTERN.test(line) ? '' : line)).join('\n');
+  if (lineText.trim() === '') {
+    return { error: 'This file is empty.' };
+  }
+  const fileDelimiter = findDelimiter(lineText.trimStart(), DELIMITERS);
+  const text = fileDelimiter ? lineText : collapseSpaces(lineText);
   const delimiter =
     fileDelimiter ?? findDelimiter(text, ['\t']) ?? findDelimiter(text, FALLBACK_DELIMITERS) ?? ',';
-  const textRows = splitRows(text, delimiter, maxRowCount);
-  const headerIndex = findBestIndex(textRows.slice(0, LEADING_ROW_COUNT).map(countHeaderFields));
-  const header = textRows[headerIndex]?.cells ?? [];
-  const isTypedList = delimiter === ' ' && header.length === 0;
-  return { delimiter, header, textRows: isTypedList ? textRows.map(joinLabelWords) : textRows };
+  const leadingRows = splitRows(text, delimiter, ADDRESS_SEARCH_ROW_COUNT);
+  const maxRowCount = MAX_IMPORT_ROW_COUNT + LEADING_ROW_COUNT;
+  const textRows = leadingRows.some(hasAddress)
+    ? splitRows(text, delimiter, maxRowCount + 1)
+    : leadingRows;
+  if (textRows.length > maxRowCount) {
+    return { error: ROW_LIMIT_ERROR };
+  }
+  const isTypedList =
+    delimiter === ' ' && !leadingRows.slice(0, LEADING_ROW_COUNT).some(countHeaderFields);
+  return { value: { delimiter, textRows: isTypedList ? textRows.map(joinLabelWords) : textRows } };
 }

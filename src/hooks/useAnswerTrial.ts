@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import type { Question } from '../import/questions/question';
+import { listTrialRegisters, selectTrialRows } from '../import/questions/trialRegisters';
+import { readTrialValues, type TrialValue } from '../services/import/readTrialValues';
+import type { ImportPreview } from './useImportPreview';
+
+interface AnswerTrial {
+  /** By answer index, as far as they have been read. */
+  values: TrialValue[][];
+  isRunning: boolean;
+  startTrial: () => void;
+}
+
+/** Reads a few rows under each answer to question. Unmounting stops the reads. */
+export function useAnswerTrial(
+  { converter, profile }: ImportPreview,
+  question: Question,
+): AnswerTrial {
+  const services = useServices();
+  const [values, setValues] = useState<TrialValue[][]>([]);
+  const [controller, setController] = useState<AbortController | null>(null);
+  useEffect(() => () => controller?.abort(), [controller]);
+
+  async function runTrial(): Promise<void> {
+    const newController = new AbortController();
+    setController(newController);
+    setValues([]);
+    const rowIndices = selectTrialRows(converter, question);
+    for (const answer of question.answers) {
+      const registerSets = listTrialRegisters(converter, rowIndices, answer);
+      const newValues = await readTrialValues(
+        services,
+        profile,
+        registerSets,
+        newController.signal,
+      );
+      setValues((current) => [...current, newValues]);
+    }
+    setController(null);
+  }
+
+  return { values, isRunning: controller !== null, startTrial: () => void runTrial() };
+}

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+import type { ImportSource } from '../import/importSource';
+import { openImportFile, type ImportFile } from '../import/parseImportFile';
+import type { ParseResult } from '../models/text/parseResult';
+
+/** Returns null while file is being parsed. */
+export function useImportSource(file: ImportFile): ParseResult<ImportSource> | null {
+  const [parsed, setParsed] = useState<{ file: ImportFile; result: ParseResult<ImportSource> }>();
+  useEffect(() => {
+    void openImportFile(file).then((result) => setParsed({ file, result }));
+  }, [file]);
+  return parsed?.file === file ? parsed.result : null;
+}

@@ -1,0 +1,175 @@
+import { replaceFullWidthCharacters } from './cellText';
+import { RANGE_MARK_SOURCE } from './numberCell';
+import { UNIT_SOURCE } from './unitCell';
+import { parseValueLabelsCell } from './valueLabelsCell';
+
+// Arithmetic is recognised by its numbers, which look the same in every language.
+
+/** What import has applied to the row's raw value. */
+export interface AppliedArithmetic {
+  scale: number;
+  offset: number;
+  isInteger: boolean;
+}
+
+interface NumberToken {
+  text: string;
+  value: number;
+  /** The text on each side of the number, cut to CONTEXT_LENGTH. */
+  prefix: string;
+  suffix: string;
+}
+
+const CONTEXT_LENGTH = 24;
+const MAX_TOKEN_COUNT = 40;
+/** A number that is not part of a name, a hex code or a version, as in "BT10", "0x10" and "4.9.2". */
+const NUMBER_PATTERN =
+  /(?<![\da-wyzA-Z]|[\da-z]x|\d[.,’])\d{1,10}(?:[.,’]\d{1,10})?(?![\d_]|[.,]\d|x[\da-fA-F])/g;
+const FRACTION_PATTERN = /[.,’]/;
+const UNIT_SUFFIX_PATTERN = new RegExp(
+  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|char)`,
+  'i',
+);
+const RANGE_START_PATTERN = new RegExp(`^ ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?\\d`, 'i');
+const RANGE_END_PATTERN = new RegExp(`\\d ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?$`, 'i');
+/** Follows the key of a state, as in "10=Stopped". */
+const STATE_KEY_PATTERN = /^ ?[-–—=:] ?[^\d\s]/;
+const SCALE_PATTERN = /^0[.,]0*(1|25?|5)$/;
+/** The usual divisors and offsets: 10, 40, 500, and the 273 between kelvin and °C. */
+const ROUND_NUMBER_PATTERN = /^([1-9]0{1,4}|273([.,]?15?)?)$/;
+const OPERATOR_PREFIX_PATTERN = /([*×÷^]|(\d\)|\b(x|raw|value)) ?[-+/]|(?<!\d )\bx) ?\(?-?$/i;
+const OFFSET_PREFIX_PATTERN = /(\b(offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
+const NON_OPERAND_PREFIX_PATTERN =
+  /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version)\w*( value| is)?[ .:=#]{0,3}$/i;
+/** These words show arithmetic even with an unusual operand, or with none. */
+const OPERATION_WORD_PATTERN =
+  /\b(divid|divis|multipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|tenths|hundredths|zehntel|dixi[eè]me|d[eé]cim(as|os|i)\b)|除以|乘以?|减去|делит|умнож|вычест/gi;
+
+function findNumberTokens(text: string): NumberToken[] {
+  return Array.from(text.matchAll(NUMBER_PATTERN))
+    .slice(0, MAX_TOKEN_COUNT)
+    .map(({ 0: digits, index }) => ({
+      text: digits,
+      value: Number(digits.replace(FRACTION_PATTERN, '.')),
+      prefix: text.slice(Math.max(0, index - CONTEXT_LENGTH), index),
+      suffix: text.slice(index + digits.length, index + digits.length + CONTEXT_LENGTH),
+    }));
+}
+
+function hasSameMagnitude(first: number, second: number): boolean {
+  return Math.abs(Math.abs(first) - Math.abs(second)) <= Math.abs(first) * 1e-9;
+}
+
+/** Removes one mention each of the applied operands, and the examples that they explain, such as "235 = 23.5". */
+function removeAppliedNumbers(
+  tokens: NumberToken[],
+  { scale, offset }: AppliedArithmetic,
+): NumberToken[] {
+  if (scale === 1 && offset === 0) {
+    return tokens;
+  }
+  const operands = [scale, 1 / scale, offset, offset / scale].map((operand) =>
+    tokens.find(({ value }) => hasSameMagnitude(value, operand)),
+  );
+  const isExample = (raw: NumberToken, scaled: NumberToken): boolean =>
+    hasSameMagnitude(raw.value * scale + offset, scaled.value);
+  return tokens.filter(
+    (token) =>
+      !operands.includes(token) &&
+      !tokens.some((other) => isExample(token, other) || isExample(other, token)),
+  );
+}
+
+function isInRange({ prefix, suffix }: NumberToken): boolean {
+  return RANGE_START_PATTERN.test(suffix) || RANGE_END_PATTERN.test(prefix);
+}
+
+function hasUnit({ suffix }: NumberToken): boolean {
+  return UNIT_SUFFIX_PATTERN.test(suffix);
+}
+
+/** "x 10", "/100", "raw - 40", "offset 40" and "0.1". */
+function isExplicitOperand(token: NumberToken): boolean {
+  const { text, value, prefix, suffix } = token;
+  if (value === 0 || value === 1 || isInRange(token) || NON_OPERAND_PREFIX_PATTERN.test(prefix)) {
+    return false;
+  }
+  return (
+    SCALE_PATTERN.test(text) ||
+    OPERATOR_PREFIX_PATTERN.test(prefix) ||
+    /^ ?[*×^倍]/.test(suffix) ||
+    (/^10+$/.test(text) && /[^\d ] ?\/ ?$/.test(prefix) && !/^\//.test(suffix))
+  );
+}
+
+/** A number in a list, a path or a model name, as in "10, 40", "/10/" and "M1M 30". */
+function isListedName({ prefix, suffix }: NumberToken): boolean {
+  return /(\d ?[/,] ?|[a-z]\d\w* )$/i.test(prefix) || /^(\/|, ?\d)/.test(suffix);
+}
+
+/** A round number that is no quantity, range or state, as in "400 abziehen". */
+function isImplicitOperand(token: NumberToken): boolean {
+  return (
+    (token.value !== 0 && OFFSET_PREFIX_PATTERN.test(token.prefix) && !isInRange(token)) ||
+    (ROUND_NUMBER_PATTERN.test(token.text) &&
+      !hasUnit(token) &&
+      !isInRange(token) &&
+      !(STATE_KEY_PATTERN.test(token.suffix) && /^$|[\d\n,;:=(]/.test(token.prefix)) &&
+      !isListedName(token) &&
+      !NON_OPERAND_PREFIX_PATTERN.test(token.prefix))
+  );
+}
+
+/** A raw number beside its scaled value: "235 means 23.5", "4095 = 10 V" and "0~1000 (0~100 %)". */
+function hasConversionExample(tokens: NumberToken[]): boolean {
+  const rangeEnds = tokens.filter(({ prefix }) => RANGE_END_PATTERN.test(prefix));
+  const hasRawTwin = ({ text, value }: NumberToken): boolean =>
+    value !== 0 &&
+    FRACTION_PATTERN.test(text) &&
+    tokens.some((other) => other.value === Number(text.replace(FRACTION_PATTERN, '')));
+  return (
+    tokens.some(hasRawTwin) ||
+    tokens.some(
+      ({ value, suffix }, index) =>
+        value >= 100 && /^ ?(=|→|->) ?-?\d/.test(suffix) && tokens[index + 1]?.value !== value,
+    ) ||
+    (rangeEnds.length === 2 &&
+      rangeEnds[0].value !== rangeEnds[1].value &&
+      (hasUnit(rangeEnds[0]) !== hasUnit(rangeEnds[1]) || /^ ?[(=→]/.test(rangeEnds[0].suffix)))
+  );
+}
+
+/** True if a label has an operand, as in "Voltage /10", that applied does not account for. */
+export function hasUnappliedOperand(label: string, applied: AppliedArithmetic): boolean {
+  const tokens = /\d/.test(label) ? findNumberTokens(replaceFullWidthCharacters(label)) : [];
+  return removeAppliedNumbers(tokens, applied).some(isExplicitOperand);
+}
+
+/** True if remark describes a conversion that applied does not account for. A number that label also has is a name. */
+export function hasUnappliedArithmetic(
+  remark: string,
+  label: string,
+  applied: AppliedArithmetic,
+): boolean {
+  const stateCount = Object.keys(parseValueLabelsCell(remark) ?? {}).length;
+  const allTokens = /[\d０-９]/.test(remark)
+    ? findNumberTokens(replaceFullWidthCharacters(remark))
+    : [];
+  const tokens = removeAppliedNumbers(allTokens, applied);
+  const operationCount = Number(applied.scale !== 1) + Number(applied.offset !== 0);
+  const isWholeNumber = applied.isInteger && applied.scale === 1;
+  // The numbers in a list of states belong to those states, but two entries may be the ends of a scale.
+  if (stateCount > 1) {
+    return stateCount === 2 && hasConversionExample(tokens);
+  }
+  return (
+    (remark.match(OPERATION_WORD_PATTERN)?.length ?? 0) > operationCount ||
+    hasConversionExample(tokens) ||
+    tokens.some(
+      (token) =>
+        isExplicitOperand(token) ||
+        (isImplicitOperand(token) && !label.includes(token.text)) ||
+        (isWholeNumber && FRACTION_PATTERN.test(token.text) && isInRange(token)),
+    )
+  );
+}

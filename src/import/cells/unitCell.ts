@@ -1,0 +1,57 @@
+import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
+
+export interface UnitCell {
+  unit: string;
+  scaleText?: string;
+}
+
+/** The most common units. Others are accepted wherever a cell is known to be a unit. */
+export const UNIT_SOURCE =
+  '(?:[kmµ]?(?:varh|var|vah|va|wh|ah|hz|pa|bar|v|a|w|s)(?: ?[ad]c)?|%|° ?[cf]|℃|k|h|min|rpm|ppm|m[³3](?:/h)?|l/(?:h|min))';
+
+/** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
+const LEADING_SCALE_PATTERN =
+  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
+/** "V/10", "°C x 10" and "V (0.1)". */
+const TRAILING_SCALE_PATTERN =
+  /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
+/** A scale in any other form, as in "V·0.1". */
+const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1(?!\d)|[x×*/] ?10+\b|10\^/i;
+/** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
+const PER_COUNT_PATTERN =
+  /^1 ?(bit|lsb|count|digit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
+/** More than 20 characters, the punctuation of a list, three words, or five Han characters. */
+const PROSE_PATTERN = /.{21}|[=:;：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}/;
+const FORMAT_NAME_PATTERN = /^(ascii|text|string|enum(erated)?|bit ?(field|map|mask))$/i;
+
+export function isProse(text: string): boolean {
+  return PROSE_PATTERN.test(text);
+}
+
+function separateScale(text: string): UnitCell {
+  const leading = LEADING_SCALE_PATTERN.exec(text);
+  if (leading) {
+    return { unit: leading[2] ?? '', scaleText: leading[1] };
+  }
+  const trailing = TRAILING_SCALE_PATTERN.exec(text);
+  return trailing ? { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] } : { unit: text };
+}
+
+/**
+ * Separates a scale that is written inside a unit. A bare number, as in "10 Wh", is the size of one
+ * count. Returns null if cell is no unit but a remark.
+ */
+export function parseUnitCell(cell: string): UnitCell | null {
+  if (isBlankCell(cell) || FORMAT_NAME_PATTERN.test(cell)) {
+    return { unit: '' };
+  }
+  if (cell.length > MAX_KEYWORD_LENGTH) {
+    return null;
+  }
+  const text = cell
+    .replace(/^\[(.*)\]$/, '$1')
+    .replace(/\s+/g, ' ')
+    .replace(PER_COUNT_PATTERN, '');
+  const parts = /\d/.test(text) ? separateScale(text) : { unit: text };
+  return isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
+}

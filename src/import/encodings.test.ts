@@ -1,0 +1,24 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
+
+import { findEncodingCandidates } from './encodings';
+
+it('detects the encoding if the likely ones give the same text', () => {
+  const text = `${'The temperature in the tank,100,int16,C\n'.repeat(30)}Outlet,1,int16,°C\n`;
+  expect(findEncodingCandidates(Buffer.from(text, 'latin1')).detectedEncoding).toBe('windows-1252');
+});
+
+it.each([
+  ['windows-1251', 'Напряжение', createSinglebyteEncoder],
+  ['gb18030', '温度', createMultibyteEncoder],
+  ['euc-kr', '온도', createMultibyteEncoder],
+])('offers a line in %s for a short table with one such word', (encoding, label, createEncoder) => {
+  const bytes = createEncoder(encoding)(`Name,Address,Type\n${label},0,u16\nPressure,1,u16`);
+  const { detectedEncoding, exampleLines } = findEncodingCandidates(bytes);
+  expect([detectedEncoding, exampleLines.get(encoding)]).toEqual([undefined, `${label},0,u16`]);
+});
+
+it('asks about a file that is too large for detection', () => {
+  const bytes = Buffer.from('Volume,100,int16,m³\n'.repeat(6000), 'latin1');
+  expect(findEncodingCandidates(bytes).detectedEncoding).toBeUndefined();
+});

@@ -1,0 +1,109 @@
+import {
+  getBOMEncoding,
+  isomorphicDecode,
+  isomorphicEncode,
+  legacyHookDecode,
+  normalizeEncoding,
+} from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { analyse } from 'chardet';
+
+import { shortenCell } from './cells/cellText';
+
+/** The encodings that are offered for a file that is not Unicode, with their names for the user. */
+export const ENCODING_NAMES: Record<string, string> = {
+  'windows-1252': 'Western European',
+  'windows-1250': 'Central European',
+  'iso-8859-2': 'Central European (ISO)',
+  'windows-1251': 'Cyrillic',
+  'windows-1253': 'Greek',
+  'windows-1254': 'Turkish',
+  'windows-1257': 'Baltic',
+  gb18030: 'Chinese, simplified',
+  big5: 'Chinese, traditional',
+  shift_jis: 'Japanese',
+  'euc-kr': 'Korean',
+};
+
+/** Without a JIT, chardet blocks the app for 10 ms per KB. The user is asked about a larger file. */
+const MAX_DETECTION_BYTE_COUNT = 100_000;
+/** A match is likely if its confidence reaches this share of the best one's. */
+const MIN_CONFIDENCE_RATIO = 1 / 3;
+/** chardet's confidence in an East Asian encoding if a file has too few such characters to judge. */
+const INCONCLUSIVE_CONFIDENCE = 10;
+/** Latin text has single non-ASCII bytes, as in "°C"; a word of another script is a run of them. */
+const NON_LATIN_WORD_PATTERN = /[\x80-\xff]{3}/;
+const NON_ASCII_PATTERN = /[^\0-~]/;
+const MAX_EXAMPLE_LINE_COUNT = 200;
+/** How much of an example line is shown before its first non-ASCII character. */
+const EXAMPLE_PREFIX_LENGTH = 30;
+
+export interface EncodingCandidates {
+  /** undefined if the likely encodings give different text. */
+  detectedEncoding?: string;
+  /** One affected line, for each encoding that gives valid text of its own. The likely encodings are first. */
+  exampleLines: Map<string, string>;
+}
+
+export function isUnicode(bytes: Uint8Array): boolean {
+  try {
+    utf8toString(bytes);
+    return true;
+  } catch {
+    return getBOMEncoding(bytes) !== null;
+  }
+}
+
+function listLikelyEncodings(bytes: Uint8Array, hasNonLatinWord: boolean): string[] {
+  const matches = bytes.length > MAX_DETECTION_BYTE_COUNT ? [] : analyse(bytes);
+  const encodings = matches
+    .filter(({ confidence }) =>
+      confidence <= INCONCLUSIVE_CONFIDENCE
+        ? hasNonLatinWord && confidence > 0
+        : confidence >= matches[0].confidence * MIN_CONFIDENCE_RATIO,
+    )
+    // chardet reports Windows-1250 as ISO-8859-2 unless the file has one of a few letters.
+    .flatMap(({ name }) => (name === 'ISO-8859-2' ? ['windows-1250', name] : name))
+    .flatMap((name) => normalizeEncoding(name) ?? []);
+  return encodings.length > 0 ? encodings : Object.keys(ENCODING_NAMES);
+}
+
+function shortenLine(line: string): string {
+  return shortenCell(
+    line.slice(Math.max(0, line.search(NON_ASCII_PATTERN) - EXAMPLE_PREFIX_LENGTH)),
+  );
+}
+
+/** Chooses the line that tells the most likelyEncodings apart. byteText has one character per byte. */
+function createExampleLines(byteText: string, likelyEncodings: string[]): Map<string, string> {
+  const byteLines = byteText
+    .split(/[\r\n]+/)
+    .filter((line) => NON_ASCII_PATTERN.test(line))
+    .slice(0, MAX_EXAMPLE_LINE_COUNT);
+  const bytes = isomorphicEncode(byteLines.join('\n'));
+  const decodings = [...new Set([...likelyEncodings, ...Object.keys(ENCODING_NAMES)])]
+    .map((encoding) => ({ encoding, text: legacyHookDecode(bytes, encoding) }))
+    .filter(({ text }) => !text.includes('\uFFFD'))
+    .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index)
+    .map(({ encoding, text }) => ({ encoding, lines: text.split('\n').map(shortenLine) }));
+  const likelyDecodings = decodings.filter(({ encoding }) => likelyEncodings.includes(encoding));
+  const variantCounts = byteLines.map(
+    (_, index) => new Set(likelyDecodings.map(({ lines }) => lines[index])).size,
+  );
+  const lineIndex = variantCounts.indexOf(Math.max(...variantCounts));
+  return new Map(decodings.map(({ encoding, lines }) => [encoding, lines[lineIndex]]));
+}
+
+/** bytes must not be Unicode. */
+export function findEncodingCandidates(bytes: Uint8Array): EncodingCandidates {
+  const byteText = isomorphicDecode(bytes);
+  const encodings = listLikelyEncodings(bytes, NON_LATIN_WORD_PATTERN.test(byteText));
+  const text = legacyHookDecode(bytes, encodings[0]);
+  const isAmbiguous =
+    text.includes('\uFFFD') ||
+    encodings.some((encoding) => legacyHookDecode(bytes, encoding) !== text);
+  return {
+    detectedEncoding: isAmbiguous ? undefined : encodings[0],
+    exampleLines: createExampleLines(byteText, encodings),
+  };
+}

@@ -1,0 +1,108 @@
+import { formatCount } from '../../models/text/countText';
+import type { ImportChoices } from '../choices';
+import { ENCODING_NAMES } from '../encodings';
+import { FIELD_NAMES, type Columns, type Field } from '../table/columnNames';
+import type { Table } from '../table/parseTable';
+import { formatColumnName, formatSampleCells, type UnusedColumn } from '../table/unusedColumns';
+import type { Answer, Question } from './question';
+
+export function createEncodingQuestion(
+  exampleLines: Map<string, string>,
+  currentEncoding: string | undefined,
+): Question {
+  const answers = [...exampleLines].map(([encoding, line]): Answer => ({
+    label: ENCODING_NAMES[encoding] ?? encoding.toUpperCase(),
+    hint: line,
+    applyTo: (choices) => ({ ...choices, encoding }),
+  }));
+  return {
+    id: 'encoding',
+    name: 'encoding',
+    title: 'Character set',
+    prompt: 'Which line is spelled correctly?',
+    detail: 'The file does not say which character set it uses.',
+    answers,
+    currentAnswer: answers[[...exampleLines.keys()].indexOf(currentEncoding ?? '')],
+    rowIndices: [],
+  };
+}
+
+/** An answer discards the other choices, which describe the previous sheet. */
+export function createSheetQuestion(tables: Table[], currentSheet: string | undefined): Question {
+  const answers = tables.map(({ sheetName = '', rows, header }) => ({
+    label: sheetName,
+    hint: [formatCount(rows.length, 'row'), ...header.filter(Boolean)].join(' · '),
+    applyTo: () => ({ sheet: sheetName }),
+  }));
+  return {
+    id: 'sheet',
+    name: 'sheet',
+    title: 'Sheet',
+    prompt: 'Which sheet lists the registers?',
+    detail: 'One sheet makes one profile.',
+    answers,
+    currentAnswer: answers.find(({ label }) => label === currentSheet),
+    rowIndices: [],
+  };
+}
+
+/** Returns choices in which field is read from the column at index, or from none. */
+export function assignColumn(
+  choices: ImportChoices,
+  field: Field,
+  index: number | null,
+): ImportChoices {
+  return { ...choices, columns: { ...choices.columns, [field]: index } };
+}
+
+export function dismissColumn(choices: ImportChoices, index: number): ImportChoices {
+  return { ...choices, dismissedColumns: [...(choices.dismissedColumns ?? []), index] };
+}
+
+/** Asks about an unused column that could change how its rows are read. */
+export function createColumnQuestion(
+  table: Table,
+  columns: Columns,
+  { index, candidateFields }: UnusedColumn,
+): Question {
+  const columnName = formatColumnName(table, index);
+  const base = { id: `column ${index}`, name: 'columns' as const, rowIndices: [] };
+  const [firstField] = candidateFields;
+  const assignedIndex = columns[firstField];
+  if (candidateFields.length === 1 && typeof assignedIndex === 'number') {
+    return {
+      ...base,
+      title: `${FIELD_NAMES[firstField]} column`,
+      prompt: `Which column gives the ${FIELD_NAMES[firstField].toLowerCase()}: “${formatColumnName(table, assignedIndex)}” or “${columnName}”?`,
+      detail: 'Both could, and they differ.',
+      answers: [assignedIndex, index].map((columnIndex) => ({
+        label: formatColumnName(table, columnIndex),
+        hint: formatSampleCells(table, columnIndex),
+        applyTo: (choices) => assignColumn(choices, firstField, columnIndex),
+      })),
+    };
+  }
+  const fieldAnswers = candidateFields.map((field): Answer => {
+    const otherIndex = columns[field];
+    return {
+      label: FIELD_NAMES[field],
+      hint:
+        typeof otherIndex === 'number'
+          ? `Instead of “${formatColumnName(table, otherIndex)}”`
+          : undefined,
+      applyTo: (choices) => assignColumn(choices, field, index),
+    };
+  });
+  const dismissAnswer: Answer = {
+    label: 'Not needed',
+    hint: 'It does not change how the values are read',
+    applyTo: (choices) => dismissColumn(choices, index),
+  };
+  return {
+    ...base,
+    title: columnName,
+    prompt: `What does “${columnName}” tell about a register?`,
+    detail: `This column holds ${formatSampleCells(table, index)}.`,
+    answers: [...fieldAnswers, dismissAnswer],
+  };
+}

@@ -1,0 +1,94 @@
+import {
+  isBitFunctionCode,
+  READ_FUNCTION_CODES,
+  WRITE_FUNCTION_CODES,
+  type ReadFunctionCode,
+} from '../../modbus/pdu/request';
+import { getTableFunctionCode } from '../../models/text/address';
+import { quoteCell } from '../cells/cellText';
+import { findMentionedTable, parseFunctionCodes } from '../cells/tableCell';
+import type { RowReader } from './RowReader';
+import type { Section } from './sections';
+
+/** Under these headers, 4 could be FC04 or the 4x of holding registers. */
+const TABLE_HEADER_PATTERN = /typ|table|area|bank/;
+
+function readFunctionCodes(row: RowReader): number[] {
+  const cell = row.getCell('fc');
+  return cell === '' || TABLE_HEADER_PATTERN.test(row.view.getHeaderKeyword('fc'))
+    ? []
+    : parseFunctionCodes(cell);
+}
+
+/** Returns the write function codes that the row lists. */
+export function readWriteCodes(row: RowReader): number[] {
+  return [...readFunctionCodes(row), ...parseFunctionCodes(row.getCell('writeFc'))].filter((code) =>
+    WRITE_FUNCTION_CODES.some((fc) => fc === code),
+  );
+}
+
+/** Returns the table that the row's own cells state. */
+export function readStatedTable(row: RowReader): ReadFunctionCode | undefined {
+  const cell = row.getCell('fc');
+  if (cell === '') {
+    return row.view.rows[row.index].address?.fc ?? row.view.getTypeTable(row.index);
+  }
+  const namedFc = row.view.parseTableName(cell);
+  if (namedFc) {
+    return namedFc;
+  }
+  const codes = readFunctionCodes(row);
+  return (
+    READ_FUNCTION_CODES.find((code) => codes.includes(code)) ??
+    findMentionedTable(cell) ??
+    readWriteCodes(row).map(getTableFunctionCode).at(0) ??
+    row.requireChoiceForCell('namedTables', cell)
+  );
+}
+
+export function hasBoolType(row: RowReader): boolean {
+  const cell = row.getCell('dataType');
+  const type = row.view.parseType(cell) ?? row.choices.typeDefinitions?.get(cell.toLowerCase());
+  return type?.dataType === 'bool';
+}
+
+/** Returns the table that the user or a title gives this very section. */
+function getOwnTable({ choices }: RowReader, section: Section): ReadFunctionCode | undefined {
+  return choices.sectionTables?.get(String(section.line)) ?? section.statedFc;
+}
+
+function requireSectionTable(row: RowReader, section: Section): ReadFunctionCode {
+  const { view, choices } = row;
+  const dependency = { cell: section.name, suggestedValue: section.suggestedFc };
+  const ownFc = getOwnTable(row, section);
+  if (view.sections.length === 1 && !ownFc) {
+    return row.addDependency({ ...dependency, name: 'fc', value: choices.fc });
+  }
+  const fc = row.addDependency({
+    ...dependency,
+    name: 'sectionTables',
+    key: String(section.line),
+    value: ownFc ?? choices.fc,
+  });
+  const overlappingSection =
+    !ownFc &&
+    view.findOverlappingSections(section).find((other) => (getOwnTable(row, other) ?? fc) === fc);
+  if (overlappingSection) {
+    row.addWarning(
+      'section',
+      `Its section, ${quoteCell(section.name)}, has the same addresses as ${quoteCell(overlappingSection.name)}. Give each its table in Setup`,
+    );
+  }
+  return fc;
+}
+
+/** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
+export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
+  const { section } = row.view.rows[row.index];
+  const fc = requireSectionTable(row, section);
+  if (isBitFunctionCode(fc) || section.statedFc || hasBit || !hasBoolType(row)) {
+    return fc;
+  }
+  const boolTable = row.requireChoiceForCell('boolTables', row.getCell('dataType'));
+  return boolTable === 'register' ? fc : boolTable;
+}

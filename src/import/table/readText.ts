@@ -1,0 +1,65 @@
+import type { RegisterDef, ValueLabels } from '../../models/schema/register';
+import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
+import { isBlankCell } from '../cells/cellText';
+import { isProse } from '../cells/unitCell';
+import { parseValueLabelsCell } from '../cells/valueLabelsCell';
+import type { Field } from './columnNames';
+import type { RowReader } from './RowReader';
+
+const MAX_REMARK_LENGTH = 2000;
+const NUMBER_PATTERN = /^[-+]?[\d.,]+$/;
+
+/** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
+function readUnitRemark(row: RowReader): string {
+  const text = row.getText('unit');
+  return row.view.parseUnit(text) ? '' : text;
+}
+
+function readUnusedCells({ view, index }: RowReader): string[] {
+  return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
+}
+
+/** Returns the row's free text, wherever it is. A cell that is only a number is no remark. */
+export function readRemarks(row: RowReader): string[] {
+  const fieldCells = (['description', 'range', 'valueLabels'] as const).map((field) =>
+    row.getText(field),
+  );
+  return [...fieldCells, readUnitRemark(row), ...readUnusedCells(row)]
+    .filter((cell) => cell !== '' && !NUMBER_PATTERN.test(cell))
+    .map((cell) => cell.slice(0, MAX_REMARK_LENGTH));
+}
+
+export function readLabels(row: RowReader, field: Field): ValueLabels | null {
+  const text = row.getText(field);
+  return text ? parseValueLabelsCell(unescapeSpreadsheetText(text)) : null;
+}
+
+export function readText(
+  row: RowReader,
+): Pick<RegisterDef, 'valueLabels' | 'group' | 'description'> {
+  const { view, index } = row;
+  const [group, description] = (['group', 'description'] as const).map((field) =>
+    unescapeSpreadsheetText(row.getText(field)),
+  );
+  const statedLabels = readLabels(row, 'valueLabels');
+  if (view.isSharedCsv) {
+    return { valueLabels: statedLabels ?? {}, group, description };
+  }
+  // Vendors list a register's states in any of these cells.
+  const fieldCells = [readUnitRemark(row), row.getText('range'), description].filter(Boolean);
+  const labelsCell = fieldCells.find(parseValueLabelsCell) ?? '';
+  const otherCells = [row.getText('range'), statedLabels ? '' : row.getText('valueLabels')];
+  const remarks = [
+    description,
+    readUnitRemark(row),
+    ...[...otherCells, ...readUnusedCells(row)].filter(isProse),
+  ].filter(
+    (cell) => !isBlankCell(cell) && cell !== labelsCell && !view.labels[index].includes(cell),
+  );
+  return {
+    valueLabels: statedLabels ?? parseValueLabelsCell(labelsCell) ?? {},
+    // The title of a file's only section is the title of the file.
+    group: group || (view.sections.length > 1 ? view.rows[index].section.group : ''),
+    description: [...new Set(remarks)].join('\n').slice(0, MAX_REMARK_LENGTH),
+  };
+}

@@ -1,0 +1,31 @@
+import { importRow } from '../../../test/importText';
+
+const RAMP = { Access: 'RW', Scale: '0.1', Min: '5', Max: '600' };
+
+it('keeps the limits of an unscaled row without a question', () => {
+  expect(importRow({ ...RAMP, Scale: '1' })).toMatchObject({ minValue: 5, maxValue: 600 });
+});
+
+it('asks whether the limits of a scaled row are raw', () => {
+  expect(importRow(RAMP).missingChoice).toBe('limitBasis');
+});
+
+it.each([
+  ['scaled', '0.1', 5, 600],
+  ['raw', '0.1', 0.5, 60],
+  ['raw', '-0.1', -60, -0.5],
+])('reads %s limits under the scale %s', (limitBasis, Scale, minValue, maxValue) => {
+  expect(importRow({ ...RAMP, Scale }, { limitBasis })).toMatchObject({ minValue, maxValue });
+});
+
+it('takes limits from a range', () => {
+  expect(importRow({ Access: 'RW', Range: '1~247' })).toMatchObject({ minValue: 1, maxValue: 247 });
+});
+
+it('warns about a limit that is not a number', () => {
+  expect(importRow({ Access: 'RW', Max: 'P0.04' }).warning.cause).toBe('limits');
+});
+
+it('never reads a write-only row', () => {
+  expect(importRow({ Access: 'WO' })).toMatchObject({ isWritable: true, readMode: 'never' });
+});

@@ -1,0 +1,76 @@
+import { importText } from '../../../test/importText';
+
+function importRows(rows, choices = {}) {
+  return importText(`Address;Name;Type;Notes\n${rows}`, { addressing: 'zero-based', ...choices });
+}
+
+it.each([
+  ['Coil Status', 1],
+  ['2.3 Read discrete inputs (FC02)', 2],
+  ['# 04 - READ INPUT REGISTER', 4],
+  ['输入寄存器', 4],
+])('takes the table from the title %s', (title, fc) => {
+  expect(importRows(`${title}\n7;Run;bool`).registers).toMatchObject([{ fc }]);
+});
+
+it.each(['Spulen', ';Sorties TOR', '3. Катушки;(0x)', 'Fan coils', '风机 coils', 'Digital inputs'])(
+  'ends a section at the title %s, and asks for the table',
+  (title) => {
+    expect(importRows(`Holding registers\n0;Speed;u16\n${title}\n7;Run;u16`)).toMatchObject({
+      registers: [{ label: 'Speed' }],
+      skippedRows: [{ label: 'Run', missingChoice: 'sectionTables' }],
+    });
+  },
+);
+
+it('does not end a section at a remark that continues on the next line', () => {
+  const rows = 'Holding registers\n0;Mode;u16;Set it\n;;;while stopped\n1;Speed;u16';
+  expect(importRows(rows).registers).toHaveLength(2);
+});
+
+it('ends a section where the addresses start again', () => {
+  const rows = 'Holding registers\n0;Speed;u16\n1;Ramp;u16\n\n0;Run;u16';
+  expect(importRows(rows).skippedRows).toMatchObject([{ missingChoice: 'sectionTables' }]);
+});
+
+describe('with two titles that name no table', () => {
+  const rows = 'Messwerte\n0;Flow;u16\nParameter\n100;Mode;u16';
+
+  it('gives each section its own answer', () => {
+    const sectionTables = new Map([['2', 4]]);
+    expect(importRows(rows, { sectionTables, fc: 3 }).registers).toMatchObject([
+      { fc: 4 },
+      { fc: 3 },
+    ]);
+  });
+
+  it('makes the titles groups', () => {
+    expect(importRows(rows, { fc: 3 }).registers).toMatchObject([
+      { group: 'Messwerte' },
+      { group: 'Parameter' },
+    ]);
+  });
+
+  it('warns if one answer puts the same addresses twice in a table', () => {
+    const { warningRows } = importRows(rows.replace('100', '0'), { fc: 3 });
+    expect(warningRows.map(({ warning }) => warning.cause)).toEqual(['section', 'section']);
+  });
+});
+
+describe('a bool among numbers', () => {
+  const rows = '0;Speed;u16\n9;Run;BOOL';
+
+  it('is not settled by the table of the numbers', () => {
+    expect(importRows(rows, { fc: 3 }).skippedRows).toMatchObject([
+      { missingChoice: 'boolTables' },
+    ]);
+  });
+
+  it.each([
+    [1, 1],
+    ['register', 3],
+  ])('follows the answer %s', (answer, fc) => {
+    const boolTables = new Map([['bool', answer]]);
+    expect(importRows(rows, { fc: 3, boolTables }).registers[1].fc).toBe(fc);
+  });
+});

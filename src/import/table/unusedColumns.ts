@@ -1,0 +1,131 @@
+import { quoteCell, shortenCell } from '../cells/cellText';
+import type { ImportChoices } from '../choices';
+import {
+  correlatesWithAddresses,
+  countDistinctValues,
+  getColumnNumbers,
+  hasIrrelevantHeader,
+  isAccessColumn,
+  isAddressColumn,
+  isFunctionCodeColumn,
+  isScaleColumn,
+  isScaleExpressionColumn,
+  isSmallNumberColumn,
+  isTableNameColumn,
+  isTypeColumn,
+  isWordOrderColumn,
+  MODICON_PREFIX_WEIGHT,
+  type ColumnSample,
+} from './columnContent';
+import type { Columns, Field } from './columnNames';
+import { fitsHeader } from './detectColumns';
+import type { Table } from './parseTable';
+
+/** A column that has cells but no field. */
+export interface UnusedColumn {
+  index: number;
+  /** The fields that it could hold. If there are any, the user must assign or dismiss it. */
+  candidateFields: Field[];
+}
+
+const SAMPLE_CELL_COUNT = 3;
+const TABLE_COUNT = 4;
+/** A second column for one of these fields cannot make a value wrong. */
+const TEXT_FIELDS: Field[] = ['label', 'description', 'group', 'valueLabels', 'range'];
+
+const CONTENT_TESTS: [Field[], (column: ColumnSample) => boolean][] = [
+  [['dataType'], isTypeColumn],
+  [['fc'], isTableNameColumn],
+  [['access'], isAccessColumn],
+  [['wordOrder'], isWordOrderColumn],
+  [['length', 'scale'], isSmallNumberColumn],
+  [['fc'], isFunctionCodeColumn],
+  [['scale'], isScaleColumn],
+  [['scale'], isScaleExpressionColumn],
+];
+
+export function formatColumnName({ header }: Table, index: number): string {
+  const name = shortenCell(header[index] ?? '').replace(/\s+/g, ' ');
+  const isUnique = header.indexOf(header[index]) === header.lastIndexOf(header[index]);
+  return name && isUnique ? name : `Column ${index + 1} ${name}`.trim();
+}
+
+/** Returns the first distinct cells of a column, quoted. */
+export function formatSampleCells({ samples }: Table, index: number): string {
+  return [...new Set(samples[index]?.values)].slice(0, SAMPLE_CELL_COUNT).map(quoteCell).join(', ');
+}
+
+/** True if addresses repeat, and column's few words tell those rows apart, as table names in any language do. */
+function separatesRepeatedAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
+  const keys = addressColumn.cells.flatMap((cell, index) =>
+    cell ? `${cell} ${column.cells[index]}` : [],
+  );
+  return (
+    countDistinctValues(addressColumn) < keys.length &&
+    new Set(keys).size === keys.length &&
+    column.values.length >= keys.length &&
+    countDistinctValues(column) <= Math.min(TABLE_COUNT, keys.length - 1)
+  );
+}
+
+/** True if both columns give the same addresses, apart from the radix, a table prefix or a base of 1. */
+function hasSameAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
+  const addresses = getColumnNumbers(addressColumn);
+  const differences = getColumnNumbers(column)
+    .map((number, index) => Math.abs(number - addresses[index]) % MODICON_PREFIX_WEIGHT)
+    .filter((difference) => !Number.isNaN(difference));
+  return differences.filter((difference) => difference <= 1).length >= differences.length / 2;
+}
+
+/** Returns the fields of a second column that is headed like an address. "Modbus address" has no rival. */
+function findAddressFields(column: ColumnSample, addressColumn: ColumnSample): Field[] {
+  const isOutranked = addressColumn.headerMatch?.rank === 0 && column.headerMatch?.rank !== 0;
+  if (isOutranked || !fitsHeader(column) || hasSameAddresses(column, addressColumn)) {
+    return [];
+  }
+  return countDistinctValues(column) === 1 && column.values.length > 1 ? ['slaveId'] : ['address'];
+}
+
+function findCandidateFields(column: ColumnSample, table: Table, columns: Columns): Field[] {
+  const addressColumn = table.samples[columns.address ?? -1];
+  const namedField = column.headerMatch?.field;
+  if (!addressColumn) {
+    return isAddressColumn(column) ? ['address'] : [];
+  }
+  if (namedField === 'address') {
+    return findAddressFields(column, addressColumn);
+  }
+  if (namedField === 'offset' && correlatesWithAddresses(column, addressColumn)) {
+    return [];
+  }
+  // Vendors put all kinds of things under Type and Format, so their cells decide.
+  if (namedField && namedField !== 'dataType' && fitsHeader(column)) {
+    return TEXT_FIELDS.includes(namedField) ? [] : [namedField];
+  }
+  if (hasIrrelevantHeader(column)) {
+    return [];
+  }
+  const fields = CONTENT_TESTS.flatMap(([names, isMatch]) => (isMatch(column) ? names : []));
+  const mayBeTable =
+    typeof columns.fc !== 'number' && separatesRepeatedAddresses(column, addressColumn);
+  return [...new Set<Field>(mayBeTable ? [...fields, 'fc'] : fields)];
+}
+
+/** A field is no candidate if the user has chosen its column, or if its column has the same cells. */
+export function listUnusedColumns(
+  table: Table,
+  columns: Columns,
+  userChoices: ImportChoices,
+): UnusedColumn[] {
+  const usedIndices = Object.values(columns);
+  return table.samples
+    .filter(({ index, values }) => values.length > 0 && !usedIndices.includes(index))
+    .map((column) => {
+      const isDismissed = userChoices.dismissedColumns?.includes(column.index);
+      const isOpen = (field: Field): boolean =>
+        userChoices.columns?.[field] === undefined &&
+        table.samples[columns[field] ?? -1]?.cells.join() !== column.cells.join();
+      const fields = isDismissed ? [] : findCandidateFields(column, table, columns);
+      return { index: column.index, candidateFields: fields.filter(isOpen) };
+    });
+}

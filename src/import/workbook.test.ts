@@ -1,0 +1,59 @@
+import { zipSync } from 'fflate';
+
+import { createWorkbook } from '../../test/createWorkbook';
+import { convertAllRows } from './importSource';
+import { openImportFile } from './parseImportFile';
+
+const HEADER = ['Name', 'Address', 'Type', 'Scale'];
+const METER_ROWS = [['Meter'], [], HEADER, ['Voltage', 0, 'u16', 0.1 + 0.2]];
+const TWO_LISTS = createWorkbook({ Meter: METER_ROWS, Pump: [HEADER, ['Speed', 0, 'u16']] });
+
+async function createConverter(bytes, choices = {}) {
+  return (await openImportFile({ name: 'map.xlsx', bytes })).value.createConverter(choices);
+}
+
+it('reads the only register list of a workbook, with its row numbers', async () => {
+  const bytes = createWorkbook({
+    History: [
+      ['Revision', 'Change'],
+      [1, 'First'],
+    ],
+    Meter: METER_ROWS,
+  });
+  expect(convertAllRows(await createConverter(bytes, { fc: 3 }))).toMatchObject([
+    { line: 4, register: { label: 'Voltage', scale: 0.3 } },
+  ]);
+});
+
+it('asks for the sheet if several list registers', async () => {
+  expect(await createConverter(TWO_LISTS)).toMatchObject({
+    rowCount: 0,
+    fileQuestions: [{ answers: [{ label: 'Meter' }, { label: 'Pump' }], currentAnswer: undefined }],
+  });
+});
+
+it('reads the chosen sheet', async () => {
+  const converter = await createConverter(TWO_LISTS, { sheet: 'Pump', fc: 3 });
+  expect(convertAllRows(converter)).toMatchObject([{ register: { label: 'Speed' } }]);
+});
+
+it('takes the table from a sheet that is named after it', async () => {
+  const converter = await createConverter(createWorkbook({ 'Input registers': METER_ROWS }));
+  expect(convertAllRows(converter)).toMatchObject([{ register: { fc: 4 } }]);
+});
+
+it('reads a large sheet without a Worker', async () => {
+  jest.useRealTimers();
+  const rows = Array.from({ length: 4000 }, (_, index) => [`Cell ${index}`, index, 'u16']);
+  const converter = await createConverter(createWorkbook({ Cells: [HEADER, ...rows] }));
+  expect(converter.rowCount).toBe(4000);
+});
+
+it.each([
+  ['a truncated workbook', () => TWO_LISTS.slice(0, 300), 'damaged'],
+  ['another ZIP archive', () => zipSync({ 'a.txt': new Uint8Array(1) }), 'not an Excel workbook'],
+  ['a workbook of prose', () => createWorkbook({ Cover: [['Manual']] }), 'No register addresses'],
+  ['21 MB unpacked', () => zipSync({ 'a.xml': new Uint8Array(21 << 20) }), 'limit of 20 MB'],
+])('refuses %s', async (_, createBytes, cause) => {
+  expect((await openImportFile({ name: 'map.xlsx', bytes: createBytes() })).error).toContain(cause);
+});
