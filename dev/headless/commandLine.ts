@@ -1,19 +1,30 @@
 import { z } from 'zod';
 
+import { FRAMINGS, type Framing } from '../../src/modbus/framing/framing';
 import type { Range } from '../../src/models/schema/range';
 import { BAUD_RATE_RANGE } from '../../src/models/schema/serialConfig';
 
 /** The parseArgs options of every command that opens a port. */
-export const PORT_OPTIONS = { port: { type: 'string' }, baud: { type: 'string' } } as const;
+export const PORT_OPTIONS = {
+  port: { type: 'string' },
+  baud: { type: 'string' },
+  framing: { type: 'string' },
+} as const;
 
-export function parsePortOptions({ port, baud }: { port?: string; baud?: string }): {
+export function parsePortOptions(values: { port?: string; baud?: string; framing?: string }): {
   portPath: string;
   baudRate: number;
+  framing: Framing | undefined;
 } {
-  if (!port) {
+  if (!values.port) {
     throw new Error('--port is required');
   }
-  return { portPath: port, baudRate: parseIntegerOption('baud', baud, BAUD_RATE_RANGE) };
+  const framing = FRAMINGS.find((name) => name === values.framing);
+  if (framing !== values.framing) {
+    throw new Error(`--framing must be ${FRAMINGS.join(' or ')}, received ${values.framing}`);
+  }
+  const baudRate = parseIntegerOption('baud', values.baud, BAUD_RATE_RANGE);
+  return { portPath: values.port, baudRate, framing };
 }
 
 export function parseIntegerOption(

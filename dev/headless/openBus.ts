@@ -1,3 +1,4 @@
+import type { Framing } from '../../src/modbus/framing/framing';
 import { getDefaultControlLines } from '../../src/models/connection/usbDevice';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { systemClock } from '../../src/platform/systemClock';
@@ -7,7 +8,11 @@ import { FakeBleSerial } from '../fakes/FakeBleSerial';
 import { NodeSerialPort } from './NodeSerialPort';
 
 /** Connects the app's services to portPath at baudRate 8N1. End with connection.disconnect(). */
-export async function openBus(portPath: string, baudRate: number): Promise<BusServices> {
+export async function openBus(
+  portPath: string,
+  baudRate: number,
+  framing?: Framing,
+): Promise<BusServices> {
   const platform = {
     clock: systemClock,
     lifecycle: new FakeAppLifecycle(),
@@ -17,7 +22,9 @@ export async function openBus(portPath: string, baudRate: number): Promise<BusSe
   const services = createBusServices(platform);
   const [device] = await platform.serialPort.listDevices();
   const config = { ...DEFAULT_SERIAL_CONFIG, baudRate };
-  if (!(await services.connection.connectUsb(device, config, getDefaultControlLines(device)))) {
+  if (
+    !(await services.connection.connectUsb(device, config, getDefaultControlLines(device), framing))
+  ) {
     throw new Error(
       `cannot open port ${portPath} at ${baudRate} baud; check that it exists, is writable and is not in use`,
     );

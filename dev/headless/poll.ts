@@ -20,10 +20,10 @@ export async function runPollCommand(args: string[]): Promise<void> {
     args,
     options: { ...PORT_OPTIONS, profile: { type: 'string' }, cycles: { type: 'string' } },
   });
-  const { portPath, baudRate } = parsePortOptions(values);
+  const { portPath, baudRate, framing } = parsePortOptions(values);
   const cycleCount = parseIntegerOption('cycles', values.cycles, CYCLE_COUNT_RANGE);
   const profile = await readProfile(values.profile);
-  const bus = await openBus(portPath, baudRate);
+  const bus = await openBus(portPath, baudRate, framing ?? profile.framing);
   try {
     await pollCycles(bus, profile, cycleCount, (readings) => printJsonLine({ readings }));
   } finally {

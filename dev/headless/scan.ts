@@ -6,10 +6,10 @@ import { openBus } from './openBus';
 
 /** Sweeps the slave IDs and prints each slave when it is found. An early end goes to standard error. */
 export async function runScanCommand(args: string[]): Promise<void> {
-  const { portPath, baudRate } = parsePortOptions(
+  const { portPath, baudRate, framing } = parsePortOptions(
     parseArgs({ args, options: PORT_OPTIONS }).values,
   );
-  const bus = await openBus(portPath, baudRate);
+  const bus = await openBus(portPath, baudRate, framing);
   const scanner = new DeviceScanner(bus);
   let printedCount = 0;
   scanner.subscribe(() => {

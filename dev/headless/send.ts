@@ -24,9 +24,9 @@ export async function runSendCommand(args: string[]): Promise<void> {
       timeout: { type: 'string', default: String(DEFAULT_SETTINGS.responseTimeoutMs) },
     },
   });
-  const { portPath, baudRate } = parsePortOptions(values);
+  const { portPath, baudRate, framing } = parsePortOptions(values);
   const timeoutMs = parseIntegerOption('timeout', values.timeout, RESPONSE_TIMEOUT_RANGE_MS);
-  const { connection, requestQueue } = await openBus(portPath, baudRate);
+  const { connection, requestQueue } = await openBus(portPath, baudRate, framing);
   try {
     let lineNumber = 0;
     for await (const line of createInterface({ input: process.stdin })) {

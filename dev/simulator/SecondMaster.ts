@@ -1,4 +1,4 @@
-import { encodeRequest } from '../../src/modbus/pdu/encodeRequest';
+import { encodeRequestFrame, type Framing } from '../../src/modbus/framing/framing';
 import type { ModbusRequest } from '../../src/modbus/pdu/request';
 import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
@@ -16,6 +16,7 @@ export class SecondMaster {
     private readonly bus: SimulatedBus,
     private readonly config: SerialConfig,
     private readonly requests: ModbusRequest[],
+    private readonly framing: Framing = 'rtu',
   ) {}
 
   isPolling(): boolean {
@@ -31,7 +32,9 @@ export class SecondMaster {
       onData: () => {},
     });
     const cancelInterval = startInterval(this.clock, REQUEST_INTERVAL_MS, (index) =>
-      port.write(encodeRequest(this.requests[index % this.requests.length])),
+      port.write(
+        encodeRequestFrame(this.requests[index % this.requests.length], this.framing).bytes,
+      ),
     );
     this.releaseBus = () => {
       cancelInterval();

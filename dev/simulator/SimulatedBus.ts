@@ -1,10 +1,10 @@
-import { appendCrc, CRC_LENGTH, hasValidCrc } from '../../src/modbus/framing/crc';
-import { EXCEPTION_FLAG } from '../../src/modbus/pdu/exceptions';
 import {
-  BROADCAST_SLAVE_ID,
-  MAX_FRAME_LENGTH,
-  MIN_FRAME_LENGTH,
-} from '../../src/modbus/pdu/limits';
+  decodeRequestFrame,
+  FRAME_CODECS,
+  type RequestFrame,
+} from '../../src/modbus/framing/framing';
+import { EXCEPTION_FLAG } from '../../src/modbus/pdu/exceptions';
+import { BROADCAST_SLAVE_ID } from '../../src/modbus/pdu/limits';
 import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import { executeRequest } from './executeRequest';
@@ -119,15 +119,12 @@ export class SimulatedBus {
 
   private handleFrame(parts: Transmission[]): void {
     const bytes = Uint8Array.from(parts.flatMap((part) => [...part.bytes]));
-    const isValid =
-      bytes.length >= MIN_FRAME_LENGTH &&
-      bytes.length <= MAX_FRAME_LENGTH &&
-      hasValidCrc(bytes) &&
-      parts.every((part) => this.findCollisions(part).length === 0);
-    if (!isValid || this.faults.isSilent) {
+    const frame = decodeRequestFrame(bytes);
+    const hasCollision = parts.some((part) => this.findCollisions(part).length > 0);
+    if (frame === null || hasCollision || this.faults.isSilent) {
       return;
     }
-    const request = { ...parts[0], bytes, endMs: parts[parts.length - 1].endMs };
+    const request = { ...parts[0], ...frame, endMs: parts[parts.length - 1].endMs };
     for (const slave of this.slaves) {
       if (this.acceptsRequest(slave, request)) {
         this.handleRequest(slave, request);
@@ -135,19 +132,26 @@ export class SimulatedBus {
     }
   }
 
-  private acceptsRequest(slave: SimulatedSlave, { bytes, config, startMs }: Transmission): boolean {
+  private acceptsRequest(
+    slave: SimulatedSlave,
+    { message, framing, config, startMs }: Transmission & RequestFrame,
+  ): boolean {
     const { serialConfig, queuesRequests, minRequestGapMs } = slave.options;
     return (
-      (bytes[0] === slave.id || bytes[0] === BROADCAST_SLAVE_ID) &&
+      (message.slaveId === slave.id || message.slaveId === BROADCAST_SLAVE_ID) &&
+      framing === slave.options.framing &&
       !slave.isSilent &&
       canDecode(serialConfig ?? config, config) &&
       (queuesRequests || startMs >= this.getResponseEndMs(slave) + minRequestGapMs)
     );
   }
 
-  private handleRequest(slave: SimulatedSlave, { bytes, config, endMs }: Transmission): void {
-    const requestPdu = bytes.subarray(1, -CRC_LENGTH);
-    if (bytes[0] === BROADCAST_SLAVE_ID) {
+  private handleRequest(
+    slave: SimulatedSlave,
+    { message, framing, config, endMs }: Transmission & RequestFrame,
+  ): void {
+    const requestPdu = message.pdu;
+    if (message.slaveId === BROADCAST_SLAVE_ID) {
       executeRequest(slave, requestPdu, endMs);
       return;
     }
@@ -159,7 +163,10 @@ export class SimulatedBus {
     if (responsePdu === null) {
       return;
     }
-    const response = appendCrc([slave.id, ...responsePdu]);
+    const response = FRAME_CODECS[framing].encodeFrame({
+      slaveId: slave.id,
+      pdu: Uint8Array.from(responsePdu),
+    });
     const gapMs = getFrameGapMs(config);
     const turnaroundMs = Math.max(fault.delayMs ?? slave.options.turnaroundMs, gapMs);
     let startMs = Math.max(endMs, this.getResponseEndMs(slave)) + turnaroundMs;

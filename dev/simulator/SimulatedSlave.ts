@@ -1,3 +1,4 @@
+import type { Framing } from '../../src/modbus/framing/framing';
 import { MAX_READ_REGISTER_COUNT } from '../../src/modbus/pdu/limits';
 import type { ReadFunctionCode } from '../../src/modbus/pdu/request';
 import type { SerialConfig } from '../../src/models/schema/serialConfig';
@@ -6,6 +7,8 @@ import { DataTable } from './DataTable';
 export interface SlaveOptions {
   /** null: the slave answers at any serial settings. */
   serialConfig: SerialConfig | null;
+  /** The slave ignores frames in the other framing. */
+  framing: Framing;
   /** From the end of a request to the start of its response; at least one frame gap. */
   turnaroundMs: number;
   /** A longer register read gives exception 03. */
@@ -26,6 +29,7 @@ export interface SlaveOptions {
 
 const DEFAULT_OPTIONS: SlaveOptions = {
   serialConfig: null,
+  framing: 'rtu',
   turnaroundMs: 10,
   maxReadCount: MAX_READ_REGISTER_COUNT,
   ignoresUnmappedAddresses: false,

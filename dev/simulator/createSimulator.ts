@@ -1,6 +1,7 @@
 import type { ModbusRequest } from '../../src/modbus/pdu/request';
 import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
+import { createAsciiDrive } from './devices/asciiDrive';
 import {
   createEsp32Module,
   createHm10Module,
@@ -31,7 +32,10 @@ const SECOND_MASTER_REQUESTS: ModbusRequest[] = [
 
 export interface Simulator {
   buses: Record<AdapterName, SimulatedBus>;
-  slaves: Record<'sensor' | 'relayBoard' | 'drive' | 'meter' | 'ftdiSensor', SimulatedSlave>;
+  slaves: Record<
+    'sensor' | 'relayBoard' | 'drive' | 'asciiDrive' | 'meter' | 'ftdiSensor',
+    SimulatedSlave
+  >;
   bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule };
   /** On the FTDI adapter's bus; initially stopped. */
   secondMaster: SecondMaster;
@@ -43,11 +47,17 @@ export function createSimulator(clock: Clock): Simulator {
     sensor: createSensor(1, null),
     relayBoard: createRelayBoard(2),
     drive: createDrive(3),
+    asciiDrive: createAsciiDrive(4),
     meter: createEnergyMeter(1),
     ftdiSensor: createSensor(37, FTDI_BUS_CONFIG),
   };
   const buses = {
-    ch340: new SimulatedBus(clock, [slaves.sensor, slaves.relayBoard, slaves.drive]),
+    ch340: new SimulatedBus(clock, [
+      slaves.sensor,
+      slaves.relayBoard,
+      slaves.drive,
+      slaves.asciiDrive,
+    ]),
     cp2102: new SimulatedBus(clock, [slaves.meter]),
     ftdi: new SimulatedBus(clock, [slaves.ftdiSensor]),
   };

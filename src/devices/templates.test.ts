@@ -10,8 +10,8 @@ function getNames(matches) {
   return matches.map(({ profile }) => profile.name);
 }
 
-it('has ten templates, each with serial settings and a note', () => {
-  expect(templates.filter(({ profile }) => profile.serialConfig && profile.note)).toHaveLength(10);
+it('has eleven templates, each with serial settings and a note', () => {
+  expect(templates.filter(({ profile }) => profile.serialConfig && profile.note)).toHaveLength(11);
 });
 
 it('reads across gaps only on the Eastron meters', () => {

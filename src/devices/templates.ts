@@ -1,6 +1,7 @@
 import { profileSchema, type Profile } from '../models/schema/profile';
 import { createTextMatcher } from '../models/text/textSearch';
 import chintDtsu666 from './templates/chint-dtsu666.json';
+import deltaVfdE from './templates/delta-vfd-e.json';
 import eastronSdm120 from './templates/eastron-sdm120.json';
 import eastronSdm630 from './templates/eastron-sdm630.json';
 import epeverTracer from './templates/epever-tracer.json';
@@ -39,6 +40,7 @@ export function loadTemplates(): Template[] {
       hasFactorySlaveId: false,
     },
     createTemplate('Motor drives', 'Frequency inverter (VFD)', siemensV20),
+    createTemplate('Motor drives', 'Also VFD-EL; Modbus ASCII', deltaVfdE),
   ];
 }
 

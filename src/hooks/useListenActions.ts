@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { formatTraffic, type ObservedRange } from '../models/discovery/busTraffic';
 import { listObservedRegisters } from '../models/discovery/discoveredProfile';
-import { formatSerialConfig } from '../models/schema/serialConfig';
+import { formatBusConfig } from '../models/schema/serialConfig';
 import { createFileName } from '../models/text/fileName';
 import { useOpenDiscoveredProfile } from './useOpenDiscoveredProfile';
 import { usePortSettings } from './usePortSettings';
@@ -32,7 +32,7 @@ export function useListenActions(): ListenActions {
     if (result === 'notFound') {
       showNotice('No setting gave readable Modbus frames. Try swapping A and B.');
     } else if (result !== 'cancelled' && (await changeConfig(result))) {
-      showNotice(`The bus uses ${formatSerialConfig(result)}.`);
+      showNotice(`The bus uses ${formatBusConfig(result)}.`);
     }
   }
 
@@ -48,6 +48,7 @@ export function useListenActions(): ListenActions {
       openProfile({
         slaveId: registers[0].slaveId,
         serialConfig,
+        framing: ranges[0].latestEntry.framing,
         registers,
         note: OTHER_MASTER_NOTE,
       })

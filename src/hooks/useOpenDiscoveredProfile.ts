@@ -10,7 +10,7 @@ import { MAX_PROFILE_REGISTER_COUNT } from '../models/schema/profile';
 /** Returns a function that opens an unsaved profile in the editor, or shows a notice and returns false. */
 export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const { clock, connection } = useServices();
   const { addressNotation } = useSettings();
   const showNotice = useShowNotice();
   return (discovery) => {
@@ -19,7 +19,12 @@ export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {
       showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${registerCount}. Choose fewer.`);
       return false;
     }
-    const draft = createDiscoveredProfile(discovery, addressNotation, clock.getEpochMs());
+    const { framing } = connection.getState();
+    const draft = createDiscoveredProfile(
+      { framing, ...discovery },
+      addressNotation,
+      clock.getEpochMs(),
+    );
     navigation.navigate('ProfileEditor', { draft });
     return true;
   };

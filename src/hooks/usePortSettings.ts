@@ -1,33 +1,41 @@
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettingsDispatch } from '../context/SettingsContext';
+import type { Framing } from '../modbus/framing/framing';
 import { getUsbDeviceKey } from '../models/connection/usbDevice';
-import {
-  formatSerialConfig,
-  type ControlLines,
-  type SerialConfig,
-} from '../models/schema/serialConfig';
+import { formatBusConfig, type BusConfig, type ControlLines } from '../models/schema/serialConfig';
+import { FRAMING_NAMES } from '../models/text/frameText';
+import { getDeviceKey } from '../services/connection/connectionState';
 
 interface PortSettings {
-  changeConfig: (config: SerialConfig) => Promise<boolean>;
+  changeConfig: (config: BusConfig) => Promise<boolean>;
+  changeFraming: (framing: Framing) => void;
   changeControlLines: (controlLines: ControlLines) => Promise<void>;
 }
 
-/** Changes the open USB port and saves the change for its device. A refusal shows a notice. */
+/** Changes the open connection and saves the change for its device. A refusal shows a notice. */
 export function usePortSettings(): PortSettings {
   const { connection, trafficLog } = useServices();
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
 
-  async function changeConfig(config: SerialConfig): Promise<boolean> {
+  async function changeConfig(config: BusConfig): Promise<boolean> {
     const { usbDevice } = connection.getState();
     if (usbDevice === null || !(await connection.setConfig(config))) {
-      showNotice(`The adapter refused ${formatSerialConfig(config)}.`);
+      showNotice(`The adapter refused ${formatBusConfig(config)}.`);
       return false;
     }
-    trafficLog.addInfo(`Serial settings changed to ${formatSerialConfig(config)}`);
-    dispatch({ type: 'saveDeviceConfig', deviceKey: getUsbDeviceKey(usbDevice), config });
+    trafficLog.addInfo(`Serial settings changed to ${formatBusConfig(config)}`);
+    const deviceKey = getUsbDeviceKey(usbDevice);
+    dispatch({ type: 'saveDeviceConfig', deviceKey, config });
+    dispatch({ type: 'saveFraming', deviceKey, framing: config.framing });
     return true;
+  }
+
+  function changeFraming(framing: Framing): void {
+    connection.setFraming(framing);
+    trafficLog.addInfo(`Modbus mode changed to ${FRAMING_NAMES[framing]}`);
+    dispatch({ type: 'saveFraming', deviceKey: getDeviceKey(connection.getState()), framing });
   }
 
   async function changeControlLines(controlLines: ControlLines): Promise<void> {
@@ -39,5 +47,5 @@ export function usePortSettings(): PortSettings {
     dispatch({ type: 'saveControlLines', deviceKey: getUsbDeviceKey(usbDevice), controlLines });
   }
 
-  return { changeConfig, changeControlLines };
+  return { changeConfig, changeFraming, changeControlLines };
 }

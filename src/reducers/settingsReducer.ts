@@ -1,9 +1,11 @@
+import type { Framing } from '../modbus/framing/framing';
 import type { ControlLines, SerialConfig } from '../models/schema/serialConfig';
 import { settingsSchema, type Settings } from '../models/schema/settings';
 
 type SettingsAction =
   | { type: 'update'; changes: Partial<Settings> }
   | { type: 'saveDeviceConfig'; deviceKey: string; config: SerialConfig }
+  | { type: 'saveFraming'; deviceKey: string; framing: Framing }
   | { type: 'saveControlLines'; deviceKey: string; controlLines: ControlLines };
 
 function getChanges(settings: Settings, action: SettingsAction): Partial<Settings> {
@@ -13,6 +15,10 @@ function getChanges(settings: Settings, action: SettingsAction): Partial<Setting
     case 'saveDeviceConfig':
       return {
         lastConfigByDevice: { ...settings.lastConfigByDevice, [action.deviceKey]: action.config },
+      };
+    case 'saveFraming':
+      return {
+        framingByDevice: { ...settings.framingByDevice, [action.deviceKey]: action.framing },
       };
     case 'saveControlLines':
       return {

@@ -55,10 +55,10 @@ export async function startSocatPair(tapPath?: string) {
 }
 
 /** Starts slave 1 on portPath; pymodbus_slave.py defines its values. */
-export function startPymodbusSlave(portPath: string): Promise<StopProcess> {
+export function startPymodbusSlave(portPath: string, framing = 'rtu'): Promise<StopProcess> {
   return startProcess(
     PYTHON_PATH,
-    [path.join(__dirname, 'pymodbus_slave.py'), portPath],
+    [path.join(__dirname, 'pymodbus_slave.py'), portPath, framing],
     'ready\n',
   );
 }

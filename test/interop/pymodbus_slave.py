@@ -1,4 +1,4 @@
-"""Serve Modbus RTU slave 1 with pymodbus on the serial port named by the first argument."""
+"""Serve slave 1 with pymodbus. The arguments are the serial port and the framing, rtu or ascii."""
 
 import asyncio
 import sys
@@ -8,9 +8,10 @@ from pymodbus.datastore import ModbusSequentialDataBlock, ModbusServerContext, M
 from pymodbus.device import ModbusDeviceIdentification
 from pymodbus.payload import BinaryPayloadBuilder
 from pymodbus.server.async_io import ModbusSerialServer
-from pymodbus.transaction import ModbusRtuFramer
+from pymodbus.transaction import ModbusAsciiFramer, ModbusRtuFramer
 
 ADDRESS_COUNT = 200
+FRAMERS = {"rtu": ModbusRtuFramer, "ascii": ModbusAsciiFramer}
 
 
 def create_block(initial_values: list[int]) -> ModbusSequentialDataBlock:
@@ -29,7 +30,7 @@ def build_holding_registers() -> list[int]:
     return high_word_first.to_registers() + low_word_first.to_registers()
 
 
-async def serve_port(port_path: str) -> None:
+async def serve_port(port_path: str, framing: str) -> None:
     slave = ModbusSlaveContext(
         co=create_block([1, 0, 1, 1, 0, 0, 0, 0, 1]),
         di=create_block([0, 1, 1, 0]),
@@ -39,7 +40,7 @@ async def serve_port(port_path: str) -> None:
     )
     server = ModbusSerialServer(
         ModbusServerContext(slaves={1: slave}, single=False),
-        ModbusRtuFramer,
+        FRAMERS[framing],
         identity=ModbusDeviceIdentification(info={0: "Acme", 1: "PM-1", 2: "3.0"}),
         port=port_path,
         baudrate=9600,
@@ -51,4 +52,4 @@ async def serve_port(port_path: str) -> None:
 
 
 if __name__ == "__main__":
-    asyncio.run(serve_port(sys.argv[1]))
+    asyncio.run(serve_port(sys.argv[1], sys.argv[2]))

@@ -1,5 +1,5 @@
 import { appendCrc } from '../../src/modbus/framing/crc';
-import { encodeRequest } from '../../src/modbus/pdu/encodeRequest';
+import { encodeRequestFrame } from '../../src/modbus/framing/framing';
 import { packWords } from '../../src/modbus/pdu/packing';
 import { formatHex } from '../../src/models/text/hex';
 
@@ -11,7 +11,7 @@ export const WRITE_7 = { ...WRITE_5, values: [7] };
 export const WRITE_PAIR = { slaveId: 1, fc: 16, address: 10, quantity: 2, values: [5, 6] };
 
 export const buildFrame = (...bytes: number[]) => formatHex(appendCrc(bytes));
-export const buildEcho = (request) => formatHex(encodeRequest(request));
+export const buildEcho = (request) => formatHex(encodeRequestFrame(request, 'rtu').bytes);
 export const buildResponse = (words: number[]) =>
   buildFrame(1, 3, 2 * words.length, ...packWords(words));
 export const sliceHex = (hex: string, start: number, end?: number) =>

@@ -52,7 +52,7 @@ const EXCHANGE_PER_FUNCTION_CODE = [
   [{ slaveId: 1, fc: 'custom', functionCode: 65, data: [1] }, buildFrame(1, 65, 9), expectData(9)],
 ];
 
-export const ECHO_CASES = [
+const ECHOING_ADAPTER_CASES = [
   ...EXCHANGE_PER_FUNCTION_CODE.map(([request, response, expected]) =>
     buildCase(`echo of function code ${request.fc} with a response, then alone`, [
       [request, { 50: `${buildEcho(request)} ${response}` }, expected],
@@ -86,8 +86,8 @@ export const ECHO_CASES = [
     UNANSWERED_WRITE,
   ]),
   buildCase('late response before the echo of a retry, then the echo of a write', [
-    [READ_A, { 10: ECHO_A }, NOT_OK],
-    [READ_A, { 20: RESPONSE_A, 22: ECHO_A }, expectData(11, 12)],
+    [READ_A, { 10: ECHO_A, 338: RESPONSE_A }, NOT_OK],
+    [READ_A, { 22: ECHO_A, 60: RESPONSE_A }, expectData(11, 12)],
     UNANSWERED_WRITE,
   ]),
   buildCase('corrupt echo with the header of a response, then a late response', [
@@ -104,13 +104,6 @@ export const ECHO_CASES = [
       { 40: buildFrame(1, 16, 0, 10, 0, 4, 8, 1, 16, 0, 10, 0, 4, 0xe1, 0xc8) },
       NOT_OK,
     ],
-  ]),
-  buildCase('response that starts with the request, without echo', [
-    CLEAN_A,
-    [READ_0400, { 32: buildResponse([0, 709]) }, expectData(0, 709)],
-  ]),
-  buildCase('stale frame before the response to a first write', [
-    [WRITE_5, { 20: RESPONSE_A, 45: ECHO_5 }, OK],
   ]),
   buildCase('echo of a first write, then a response with another value', [
     [WRITE_5, { 40: `${ECHO_5} ${buildEcho(WRITE_7)}` }, NOT_OK],
@@ -131,5 +124,17 @@ export const ECHO_CASES = [
   buildCase('echo of a write, then a slow exception', [
     ECHOED_READ,
     [WRITE_5, { 10: ECHO_5, 270: buildFrame(1, 0x86, 4) }, expectException(4)],
+  ]),
+];
+
+export const ECHO_CASES = [
+  ...ECHOING_ADAPTER_CASES.map((wireCase) => ({ ...wireCase, hasEcho: true })),
+  buildCase('response that starts with the request, without echo', [
+    CLEAN_A,
+    [READ_0400, { 32: buildResponse([0, 709]) }, expectData(0, 709)],
+  ]),
+  buildCase('stale frame before the response to a write', [
+    CLEAN_A,
+    [WRITE_5, { 20: RESPONSE_A, 45: ECHO_5 }, OK],
   ]),
 ];

@@ -49,7 +49,7 @@ export function AddToProfileDialog({
   const profiles = useProfiles();
   const saveProfile = useSaveProfile();
   const confirmSave = useConfirmSave('profiles');
-  const { clock } = useServices();
+  const { clock, connection } = useServices();
   const { slaveId } = block;
   const [label, setLabel] = useState(initialLabel);
   const [profileId, setProfileId] = useState(findLatestProfile(profiles, slaveId)?.id ?? null);
@@ -69,6 +69,7 @@ export function AddToProfileDialog({
         createdAt: clock.getEpochMs(),
         name,
         slaveId,
+        framing: connection.getState().framing,
       });
       const draft = appendRegister(emptyProfile, block, interpretation, registerLabel);
       navigation.navigate('ProfileEditor', { draft });

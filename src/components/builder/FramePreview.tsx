@@ -2,21 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { useConnection } from '../../hooks/useConnection';
+import { encodeRequestFrame } from '../../modbus/framing/framing';
 import type { ModbusRequest } from '../../modbus/pdu/request';
+import { getFrameParts } from '../../models/text/frameText';
 import { AppDialog } from '../common/AppDialog';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { FrameText } from './FrameText';
 import { PANE_GUTTER } from './paneLayout';
 
-/** Two lines on a small phone. */
-const MAX_PREVIEW_LENGTH = 17;
+/** In characters. With the checksum, it fills two lines on a small phone. */
+const MAX_PREVIEW_LENGTH = 45;
 
 /** The band that shows the frame of request, which is null while the form is invalid. */
 export function FramePreview({ request }: { request: ModbusRequest | null }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const frame = request && encodeRequest(request);
+  const { framing } = useConnection();
+  const frame = request && encodeRequestFrame(request, framing).bytes;
   return (
     <View style={styles.band}>
       <AppText variant="detail" color="textSecondary">
@@ -24,14 +27,14 @@ export function FramePreview({ request }: { request: ModbusRequest | null }): Re
       </AppText>
       <View style={styles.frame}>
         {frame ? (
-          <FrameText frame={frame} maxLength={MAX_PREVIEW_LENGTH} />
+          <FrameText frame={frame} maxBodyLength={MAX_PREVIEW_LENGTH} />
         ) : (
           <AppText variant="detail" color="error">
             Correct the marked field
           </AppText>
         )}
       </View>
-      {frame && frame.length > MAX_PREVIEW_LENGTH && (
+      {frame && getFrameParts(frame).body.length > MAX_PREVIEW_LENGTH && (
         <AppIconButton
           icon="arrow-expand"
           label="Show the whole frame"

@@ -2,27 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { CRC_LENGTH } from '../../modbus/framing/crc';
-import { formatHex } from '../../models/text/hex';
+import { getFrameParts } from '../../models/text/frameText';
 import { AppText } from '../common/AppText';
 
 interface Props {
   frame: Uint8Array;
-  /** A longer frame has an ellipsis before its CRC. */
-  maxLength?: number;
+  /** Longer text has an ellipsis before its checksum. */
+  maxBodyLength?: number;
 }
 
-/** A frame in hex, with its CRC highlighted. */
-export function FrameText({ frame, maxLength = frame.length }: Props): ReactElement {
-  const shownBytes = frame.subarray(0, Math.min(frame.length, maxLength) - CRC_LENGTH);
+/** A frame with its CRC or LRC highlighted. */
+export function FrameText({ frame, maxBodyLength = Infinity }: Props): ReactElement {
+  const { body, checksum, ending } = getFrameParts(frame);
   return (
     <AppText variant="mono">
-      {formatHex(shownBytes) + (frame.length > maxLength ? ' … ' : ' ')}
-      <AppText variant="mono" color="accent" style={styles.crc}>
-        {formatHex(frame.subarray(-CRC_LENGTH))}
+      {body.length > maxBodyLength ? `${body.slice(0, maxBodyLength)}… ` : body}
+      <AppText variant="mono" color="accent" style={styles.checksum}>
+        {checksum}
       </AppText>
+      {ending}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({ crc: { backgroundColor: colors.accentContainer } });
+const styles = StyleSheet.create({ checksum: { backgroundColor: colors.accentContainer } });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
+import { usePortSettings } from '../../hooks/usePortSettings';
 import { useStore } from '../../hooks/useStore';
 import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDevice';
 import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
@@ -14,6 +16,7 @@ import { StatusLabel } from '../common/StatusLabel';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
+import { FramingRow } from './FramingRow';
 import { SignalStrength } from './SignalStrength';
 import { TransportErrorBanner } from './TransportErrorBanner';
 
@@ -22,8 +25,11 @@ export function BlePanel({
 }: {
   onConnectAttempt: (attempt: Promise<boolean>) => void;
 }): ReactElement {
-  const { bleScanner, connection } = useServices();
+  const { bleScanner, connection, requestQueue } = useServices();
   const connectionState = useConnection();
+  const { framingByDevice } = useSettings();
+  const { changeFraming } = usePortSettings();
+  const lockPurpose = useStore(requestQueue.lockPurpose);
   const { phase, elapsedMs, devices, error } = useStore(bleScanner);
   const startScan = (): void => void bleScanner.startScan();
 
@@ -46,7 +52,11 @@ export function BlePanel({
         }
         disabled={connectionState.state === 'connecting'}
         onPress={() =>
-          onConnectAttempt(isOpen ? Promise.resolve(true) : connection.connectBle(device))
+          onConnectAttempt(
+            isOpen
+              ? Promise.resolve(true)
+              : connection.connectBle(device, framingByDevice[device.id]),
+          )
         }
       />
     );
@@ -75,6 +85,15 @@ export function BlePanel({
         )
       }
     >
+      {connectionState.state === 'connected' && connectionState.transport === 'ble' && (
+        <RowGroup>
+          <FramingRow
+            value={connectionState.framing}
+            onChange={changeFraming}
+            disabled={lockPurpose === 'scan'}
+          />
+        </RowGroup>
+      )}
       {phase === 'scanning' && (
         <LabelledProgress
           progress={elapsedMs / BLE_SCAN_DURATION_MS}

@@ -34,7 +34,7 @@ const LOCK_LABELS: Record<LockPurpose, StatusLabelProps> = {
   listen: { text: 'Listening only', icon: 'ear-hearing', color: 'warning' },
 };
 
-function describeLink({ transport, name, config, lastError }: ConnectionState): string {
+function describeLink({ transport, name, config, framing, lastError }: ConnectionState): string {
   if (transport === null) {
     return '';
   }
@@ -43,6 +43,7 @@ function describeLink({ transport, name, config, lastError }: ConnectionState): 
     `${transport.toUpperCase()} ${name}`,
     // The no-break space keeps "9600 8N1" on one line.
     transport === 'usb' && formatSerialConfig(config).replace(' ', '\u00A0'),
+    framing === 'ascii' && 'ASCII',
   ];
   return parts
     .filter(Boolean)

@@ -6,12 +6,13 @@ import { usePortSettings } from '../../hooks/usePortSettings';
 import { useStore } from '../../hooks/useStore';
 import { isCdcBoard } from '../../models/connection/usbDevice';
 import { SwitchRow } from '../form/SwitchRow';
+import { FramingRow } from './FramingRow';
 import { SerialConfigRows } from './SerialConfigRows';
 
 /** The serial settings and control lines of the open USB port. Each change applies at once. */
 export function PortSettingsRows(): ReactElement {
-  const { state, config, controlLines, usbDevice } = useConnection();
-  const { changeConfig, changeControlLines } = usePortSettings();
+  const { state, config, framing, controlLines, usbDevice } = useConnection();
+  const { changeConfig, changeFraming, changeControlLines } = usePortSettings();
   const { requestQueue, sniffer } = useServices();
   const lockPurpose = useStore(requestQueue.lockPurpose);
   const isDetecting = useSyncExternalStore(
@@ -23,10 +24,11 @@ export function PortSettingsRows(): ReactElement {
     <>
       <SerialConfigRows
         config={config}
-        onChange={(changedConfig) => void changeConfig(changedConfig)}
+        onChange={(changedConfig) => void changeConfig({ ...changedConfig, framing })}
         isCdcBoardOpen={usbDevice !== null && isCdcBoard(usbDevice)}
         disabled={disabled}
       />
+      <FramingRow value={framing} onChange={changeFraming} disabled={disabled} />
       <SwitchRow
         label="DTR"
         hint="Some boards send nothing without it"

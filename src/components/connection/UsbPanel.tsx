@@ -13,13 +13,15 @@ import {
   isCdcBoard,
   type UsbDevice,
 } from '../../models/connection/usbDevice';
-import { formatSerialConfig, type SerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig, type BusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
 import { Banner } from '../common/Banner';
 import { StatusLabel } from '../common/StatusLabel';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { BootloaderDialog } from './BootloaderDialog';
+import { FramingRow } from './FramingRow';
 import { PortSettingsRows } from './PortSettingsRows';
 import { SerialConfigRows } from './SerialConfigRows';
 
@@ -34,30 +36,34 @@ export function UsbPanel({
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
   const devices = useUsbDevices();
-  const [selectedConfig, setSelectedConfig] = useState<SerialConfig | null>(null);
+  const [selectedConfig, setSelectedConfig] = useState<BusConfig | null>(null);
   const [unconfirmedDevice, setUnconfirmedDevice] = useState<UsbDevice | null>(null);
   const openDeviceId =
     connectionState.state === 'connected' ? connectionState.usbDevice?.deviceId : undefined;
   const firstSerialDevice = devices.find(({ driverName }) => driverName !== null);
 
-  function getConfig(device: UsbDevice | undefined): SerialConfig {
+  function getConfig(device: UsbDevice | undefined): BusConfig {
+    const deviceKey = device ? getUsbDeviceKey(device) : '';
     return (
-      selectedConfig ??
-      (device && settings.lastConfigByDevice[getUsbDeviceKey(device)]) ??
-      settings.defaultConfig
+      selectedConfig ?? {
+        ...(settings.lastConfigByDevice[deviceKey] ?? settings.defaultConfig),
+        framing: settings.framingByDevice[deviceKey] ?? 'rtu',
+      }
     );
   }
 
   function connectDevice(device: UsbDevice): void {
     const deviceKey = getUsbDeviceKey(device);
-    const config = getConfig(device);
+    const { framing, ...config } = getConfig(device);
     dispatch({ type: 'saveDeviceConfig', deviceKey, config });
+    dispatch({ type: 'saveFraming', deviceKey, framing });
     setSelectedConfig(null);
     onConnectAttempt(
       connection.connectUsb(
         device,
         config,
         settings.controlLinesByDevice[deviceKey] ?? getDefaultControlLines(device),
+        framing,
       ),
     );
   }
@@ -76,8 +82,8 @@ export function UsbPanel({
     const isOpen = device.deviceId === openDeviceId;
     const isSupported = device.driverName !== null;
     const configText = isOpen
-      ? formatSerialConfig(connectionState.config)
-      : `Opens at ${formatSerialConfig(getConfig(device))}`;
+      ? formatBusConfig(getBusConfig(connectionState))
+      : `Opens at ${formatBusConfig(getConfig(device))}`;
     return (
       <LinkRow
         key={device.deviceId}
@@ -95,6 +101,7 @@ export function UsbPanel({
     );
   }
 
+  const nextConfig = getConfig(connectionState.usbDevice ?? firstSerialDevice);
   return (
     <>
       <Section icon="usb" title={`USB devices (${devices.length})`}>
@@ -110,10 +117,16 @@ export function UsbPanel({
       <Section icon="tune" title="Serial settings">
         <RowGroup>
           {openDeviceId === undefined ? (
-            <SerialConfigRows
-              config={getConfig(connectionState.usbDevice ?? firstSerialDevice)}
-              onChange={setSelectedConfig}
-            />
+            <>
+              <SerialConfigRows
+                config={nextConfig}
+                onChange={(config) => setSelectedConfig({ ...nextConfig, ...config })}
+              />
+              <FramingRow
+                value={nextConfig.framing}
+                onChange={(framing) => setSelectedConfig({ ...nextConfig, framing })}
+              />
+            </>
           ) : (
             <PortSettingsRows />
           )}

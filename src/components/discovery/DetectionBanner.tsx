@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { Banner } from '../common/Banner';
 
@@ -20,12 +20,12 @@ export function DetectionBanner({
   onDetect,
 }: Props): ReactElement | null {
   const { sniffer } = useServices();
-  const { transport, config } = useConnection();
+  const { transport, config, framing } = useConnection();
   if (status === 'detecting') {
     return (
       <Banner
         severity="info"
-        title={`Trying ${formatSerialConfig(config)}`}
+        title={`Trying ${formatBusConfig({ ...config, framing })}`}
         message="Each setting waits for traffic. Nothing is sent."
         actions={[{ label: 'Cancel', onPress: () => sniffer.cancelDetection() }]}
       />
@@ -41,8 +41,8 @@ export function DetectionBanner({
       title="The traffic is unreadable"
       message={
         isUsb
-          ? 'The baud rate or parity is probably wrong.'
-          : 'Check the baud rate and parity of the BLE module.'
+          ? 'The baud rate, parity or Modbus mode is probably wrong.'
+          : 'Check the Modbus mode, and the baud rate and parity of the BLE module.'
       }
       actions={isUsb ? [{ label: 'Detect settings', onPress: onDetect }] : []}
     />

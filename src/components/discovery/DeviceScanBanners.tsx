@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type {
   DeviceScanOptions,
   DeviceScanState,
@@ -93,7 +93,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
           key={index}
           severity="warning"
           title={`Two devices may share ID ${slaveId}`}
-          message={`Its responses${config ? ` at ${formatSerialConfig(config)}` : ''} are garbled or come twice. Connect one device at a time and scan again.`}
+          message={`Its responses${config ? ` at ${formatBusConfig(config)}` : ''} are garbled or come twice. Connect one device at a time and scan again.`}
         />
       ))}
     </>

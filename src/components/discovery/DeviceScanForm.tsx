@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { DeviceScanOptions } from '../../services/discovery/deviceScan/deviceScanState';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
@@ -13,11 +13,11 @@ interface Props {
 }
 
 export function DeviceScanForm({ options, onChange }: Props): ReactElement {
-  const { transport, config } = useConnection();
+  const { transport, config, framing } = useConnection();
   const isBle = transport === 'ble';
   const usbHint = options.searchesSettings
-    ? 'Up to 115200 baud, likeliest first'
-    : `Off: only ${formatSerialConfig(config)}`;
+    ? 'RTU and ASCII up to 115200 baud, likeliest first'
+    : `Off: only ${formatBusConfig({ ...config, framing })}`;
   return (
     <Section
       icon="radar"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sumDurationsMs, type ScanStepName } from '../../models/discovery/scanPlan';
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type {
   DeviceScanState,
   ScanPosition,
@@ -13,13 +13,14 @@ import { ScanStepRow } from './ScanStepRow';
 const STEP_TEXTS: Record<ScanStepName, { title: string; detail: string }> = {
   listen: { title: 'Listen first', detail: 'Checks that nobody else is talking' },
   defaultId: { title: 'Slave 1 at every setting', detail: 'The usual factory ID' },
+  asciiDefaultId: { title: 'Slave 1 in Modbus ASCII', detail: 'Many drives start out in it' },
   firstPass: { title: 'First pass', detail: 'Finds most devices' },
   secondPass: { title: 'Second pass', detail: 'For devices that ignored the first' },
-  rareSettings: { title: 'Rarer settings', detail: 'Less common baud rates and parities' },
+  rareSettings: { title: 'Rarer settings', detail: 'Other baud rates and parities, and ASCII' },
 };
 
 function describePosition({ slaveId, config, isRecheck }: ScanPosition): string {
-  const location = config ? `${slaveId} at ${formatSerialConfig(config)}` : slaveId;
+  const location = config ? `${slaveId} at ${formatBusConfig(config)}` : slaveId;
   return `${isRecheck ? 'Second look: slave' : 'Slave'} ${location}`;
 }
 

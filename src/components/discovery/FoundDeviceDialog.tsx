@@ -6,7 +6,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { formatSerialConfig, isSameSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig, isSameBusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { AppDialog } from '../common/AppDialog';
 import type { IconName } from '../common/AppIcon';
@@ -22,7 +23,7 @@ interface Props {
 }
 
 export function formatDeviceConfig({ config }: FoundDevice): string {
-  return config ? formatSerialConfig(config) : 'BLE';
+  return config ? formatBusConfig(config) : 'BLE';
 }
 
 /** What to do with a found device. Each choice stops the scan. */
@@ -41,7 +42,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
     onDismiss();
     await deviceScanner.stop();
     const isConfigApplied =
-      config === null || isSameSerialConfig(config, connection.getState().config);
+      config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
     if (isConfigApplied || (await changeConfig(config))) {
       runAction();
     }

@@ -7,23 +7,22 @@ import {
   describeEntryRequest,
   type TrafficEntry,
 } from '../../models/discovery/busTraffic';
-import { formatHex } from '../../models/text/hex';
+import { formatFrame } from '../../models/text/frameText';
 import { formatTimestamp } from '../../models/text/timeText';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
-/** The export has every byte. */
-const MAX_SHOWN_BYTE_COUNT = 24;
+/** In characters: 24 bytes in hex. The export has every byte. */
+const MAX_SHOWN_LENGTH = 71;
 
-function FrameBytes({ bytes }: { bytes: Uint8Array | null }): ReactElement | null {
+function FrameBytes({ bytes }: { bytes: Uint8Array }): ReactElement {
+  const text = formatFrame(bytes);
   return (
-    bytes && (
-      <AppText variant="mono" color="textSecondary" style={styles.bytes}>
-        {formatHex(bytes.subarray(0, MAX_SHOWN_BYTE_COUNT))}
-        {bytes.length > MAX_SHOWN_BYTE_COUNT && ' …'}
-      </AppText>
-    )
+    <AppText variant="mono" color="textSecondary" style={styles.bytes}>
+      {text.slice(0, MAX_SHOWN_LENGTH)}
+      {text.length > MAX_SHOWN_LENGTH && ' …'}
+    </AppText>
   );
 }
 
@@ -48,14 +47,14 @@ export const TrafficRow = memo(function TrafficRow({
           </AppText>
         </View>
       )}
-      <FrameBytes bytes={entry.request} />
+      {entry.request && <FrameBytes bytes={entry.request} />}
       <View style={styles.line}>
         <AppIcon name={icon} color={color} size={16} />
         <AppText variant="detail" color={color} style={styles.text}>
           {describeEntryOutcome(entry)}
         </AppText>
       </View>
-      <FrameBytes bytes={entry.response} />
+      {entry.response && <FrameBytes bytes={entry.response} />}
     </View>
   );
 });

@@ -10,6 +10,7 @@ import type { SerialConfig } from '../../models/schema/serialConfig';
 import { formatCount } from '../../models/text/countText';
 import { AppText } from '../common/AppText';
 import { StatTiles, type Stat } from '../common/StatTiles';
+import { FramingRow } from '../connection/FramingRow';
 import { SerialConfigRows } from '../connection/SerialConfigRows';
 import { NumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';
@@ -40,7 +41,10 @@ function createCycleStat(profile: Profile, timing: PlanTiming, readAcrossGaps: b
 
 export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
   const config = useExpectedConfig(profile);
-  const timing = { ...getUsbTiming(config), interFrameMs: useSettings().interFrameMs };
+  const timing = {
+    ...getUsbTiming(config, profile.framing),
+    interFrameMs: useSettings().interFrameMs,
+  };
   const { slaveId, maxReadCount, requestGapMs, registers } = profile;
   const canEstimate =
     registers.length > 0 && ![slaveId, maxReadCount, requestGapMs].some(Number.isNaN);
@@ -92,6 +96,7 @@ export function DeviceSection({ profile, onChange }: Props): ReactElement {
   return (
     <Section icon="chip" title="Device">
       <RowGroup>
+        <FramingRow value={profile.framing} onChange={(framing) => onChange({ framing })} />
         <SwitchRow
           label="Own serial settings"
           hint="Monitor offers to switch the adapter to them."

@@ -10,7 +10,7 @@ import { RowGroup } from '../form/RowGroup';
 
 export function AddProfileDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const { clock, connection } = useServices();
 
   function openScreen(name: 'Templates' | 'Import'): void {
     onDismiss();
@@ -19,7 +19,8 @@ export function AddProfileDialog({ onDismiss }: { onDismiss: () => void }): Reac
 
   function openBlankProfile(): void {
     onDismiss();
-    const draft = createProfile({ id: createId(), createdAt: clock.getEpochMs() });
+    const { framing } = connection.getState();
+    const draft = createProfile({ id: createId(), createdAt: clock.getEpochMs(), framing });
     navigation.navigate('ProfileEditor', { draft });
   }
 

@@ -1,5 +1,5 @@
 import type { Profile } from '../../models/schema/profile';
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import { formatCount } from '../../models/text/countText';
 import type { StatusLabelProps } from '../common/StatusLabel';
 
@@ -17,6 +17,6 @@ export function getSlaveLabel({ registers, slaveId }: Profile): StatusLabelProps
 }
 
 /** Returns null if profile has no serialConfig. */
-export function getSerialConfigLabel({ serialConfig }: Profile): StatusLabelProps | null {
-  return serialConfig && { icon: 'tune', text: formatSerialConfig(serialConfig) };
+export function getSerialConfigLabel({ serialConfig, framing }: Profile): StatusLabelProps | null {
+  return serialConfig && { icon: 'tune', text: formatBusConfig({ ...serialConfig, framing }) };
 }

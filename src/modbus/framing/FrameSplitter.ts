@@ -1,15 +1,12 @@
-import { decodeRequest, getRequestLength } from '../pdu/decodeRequest';
-import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../pdu/limits';
+import type { Message } from '../pdu/message';
 import { concatBytes } from '../pdu/packing';
 import { isReadOnlyRequest, type ModbusRequest } from '../pdu/request';
-import { getResponseLength } from '../pdu/responseLength';
 import { findRequestError } from '../pdu/validateRequest';
-import { hasValidCrc } from './crc';
 
-/** Holds a request and a response of unknown structure. A longer run becomes several segments. */
-const MAX_NOISE_LENGTH = 2 * MAX_FRAME_LENGTH;
-
-type Role = { kind: 'request'; request: ModbusRequest } | { kind: 'response' } | { kind: 'noise' };
+export type Role =
+  | { kind: 'request'; message: Message; request: ModbusRequest }
+  | { kind: 'response'; message: Message }
+  | { kind: 'noise' };
 
 /** startMs and endMs are the arrival times of the first and the last byte. */
 export type Segment = Role & { bytes: Uint8Array; startMs: number; endMs: number };
@@ -19,23 +16,31 @@ export interface SegmentHandler {
    * True if header, which arrived at startMs, begins a response that is due. It decides between two
    * valid readings: an FC06 response is also a request, and a frame followed by 00 passes the CRC.
    */
-  expectsResponse(header: Uint8Array, startMs: number): boolean;
+  expectsResponse(header: Message, startMs: number): boolean;
   handleSegment(segment: Segment): void;
 }
 
-type Match = { role: Role; length: number } | 'incomplete' | null;
+export type Match = { role: Role; length: number } | 'incomplete' | null;
+
+/** Holds an RTU request and response of unknown structure. A longer run becomes several segments. */
+const MAX_NOISE_LENGTH = 512;
+
+/** A read beyond the protocol's limits is more likely a response of about the same length. */
+export function isInvalidRead(request: ModbusRequest): boolean {
+  return isReadOnlyRequest(request) && findRequestError(request) !== null;
+}
 
 /**
- * Splits the traffic of a bus into requests, responses and noise, by structure and CRC. Every byte
- * is in one segment. addChunk never passes an incomplete frame, so chunking cannot change them.
+ * Splits the traffic of a bus into requests, responses and noise. Every byte is in one segment.
+ * addChunk never passes an incomplete frame, so chunking cannot change the segments.
  */
-export class FrameSplitter {
-  private buffer: Uint8Array = new Uint8Array(0);
+export abstract class FrameSplitter {
+  protected buffer: Uint8Array = new Uint8Array(0);
+  /** buffer[noiseStart..offset) starts no frame that matchFrame recognises. */
+  protected noiseStart = 0;
+  protected offset = 0;
   /** One per byte of buffer. */
   private arrivalTimesMs: number[] = [];
-  /** buffer[noiseStart..offset) starts no frame of a known structure. */
-  private noiseStart = 0;
-  private offset = 0;
 
   constructor(private readonly handler: SegmentHandler) {}
 
@@ -58,98 +63,24 @@ export class FrameSplitter {
    */
   handleSilence(staleAtMs: number): void {
     this.scanBuffer(true);
-    this.emitVendorFrames(this.buffer.length);
+    this.emitFramesInNoise?.(this.buffer.length);
     const freshIndex = this.arrivalTimesMs.findIndex((timeMs) => timeMs > staleAtMs);
     this.emitSegment({ kind: 'noise' }, freshIndex === -1 ? this.buffer.length : freshIndex);
     this.offset = this.noiseStart;
     this.dropEmittedBytes();
   }
 
-  private scanBuffer(isSilent: boolean): void {
-    while (this.offset + MIN_FRAME_LENGTH <= this.buffer.length) {
-      const match = this.matchFrame(isSilent);
-      if (match === 'incomplete') {
-        return;
-      }
-      if (match !== null || this.offset - this.noiseStart === MAX_NOISE_LENGTH) {
-        this.emitVendorFrames(this.offset);
-        this.emitSegment({ kind: 'noise' }, this.offset);
-      }
-      this.offset += match?.length ?? 1;
-      if (match !== null) {
-        this.emitSegment(match.role, this.offset);
-      }
-    }
-  }
+  /** Examines buffer[offset]. If isSilent is true, an incomplete frame is no match. */
+  protected abstract matchFrame(isSilent: boolean): Match;
 
-  private matchFrame(isSilent: boolean): Match {
-    const { buffer, offset } = this;
-    const requestLength = getRequestLength(buffer, offset);
-    const responseLength = getResponseLength(buffer, offset);
-    if (requestLength === null) {
-      return this.matchResponse(responseLength, isSilent);
-    }
-    if (this.isResponseDue(offset)) {
-      // An FC08 response has the structure of its request.
-      return (
-        this.matchResponse(responseLength ?? requestLength, isSilent) ??
-        this.matchRequest(requestLength, isSilent)
-      );
-    }
-    const match = this.matchRequest(requestLength, isSilent);
-    return match === null || isInvalidRead(match)
-      ? (this.matchResponse(responseLength, isSilent) ?? match)
-      : match;
-  }
+  /** Emits the frames in buffer[noiseStart..runEnd) that only the end of that run delimits. */
+  protected emitFramesInNoise?(runEnd: number): void;
 
-  private matchResponse(length: number | null, isSilent: boolean): Match {
-    const { buffer, offset } = this;
-    if (length === null) {
-      return null;
-    }
-    if (offset + length > buffer.length) {
-      return isSilent ? null : 'incomplete';
-    }
-    return hasValidCrc(buffer, offset, offset + length)
-      ? { role: { kind: 'response' }, length }
-      : null;
-  }
-
-  private matchRequest(length: number, isSilent: boolean): Match {
-    const { buffer, offset } = this;
-    if (offset + length > buffer.length) {
-      return isSilent ? null : 'incomplete';
-    }
-    const request = decodeRequest(buffer.subarray(offset, offset + length));
-    return request && { role: { kind: 'request', request }, length };
-  }
-
-  private isResponseDue(start: number): boolean {
-    const header = this.buffer.subarray(start, start + MIN_FRAME_LENGTH);
+  protected isResponseDue(header: Message, start: number): boolean {
     return this.handler.expectsResponse(header, this.arrivalTimesMs[start]);
   }
 
-  /**
-   * A vendor's function code declares no length. Its frame starts the unemitted bytes, and ends at
-   * runEnd or where its slave ID and function code appear again.
-   */
-  private emitVendorFrames(runEnd: number): void {
-    const { buffer } = this;
-    for (let end = this.noiseStart + MIN_FRAME_LENGTH; end <= runEnd; end++) {
-      const start = this.noiseStart;
-      const isBoundary =
-        end === runEnd || (buffer[end] === buffer[start] && buffer[end + 1] === buffer[start + 1]);
-      const request = isBoundary ? decodeRequest(buffer.subarray(start, end)) : null;
-      if (request !== null) {
-        this.emitSegment(
-          this.isResponseDue(start) ? { kind: 'response' } : { kind: 'request', request },
-          end,
-        );
-      }
-    }
-  }
-
-  private emitSegment(role: Role, end: number): void {
+  protected emitSegment(role: Role, end: number): void {
     const start = this.noiseStart;
     if (end > start) {
       this.noiseStart = end;
@@ -162,6 +93,23 @@ export class FrameSplitter {
     }
   }
 
+  private scanBuffer(isSilent: boolean): void {
+    while (this.offset < this.buffer.length) {
+      const match = this.matchFrame(isSilent);
+      if (match === 'incomplete') {
+        return;
+      }
+      if (match !== null || this.offset - this.noiseStart === MAX_NOISE_LENGTH) {
+        this.emitFramesInNoise?.(this.offset);
+        this.emitSegment({ kind: 'noise' }, this.offset);
+      }
+      this.offset += match?.length ?? 1;
+      if (match !== null) {
+        this.emitSegment(match.role, this.offset);
+      }
+    }
+  }
+
   private dropEmittedBytes(): void {
     const count = this.noiseStart;
     if (count > 0) {
@@ -171,13 +119,4 @@ export class FrameSplitter {
       this.noiseStart = 0;
     }
   }
-}
-
-/** A read beyond the protocol's limits is more likely a response of about the same length. */
-function isInvalidRead(match: NonNullable<Match>): boolean {
-  if (match === 'incomplete' || match.role.kind !== 'request') {
-    return false;
-  }
-  const { request } = match.role;
-  return isReadOnlyRequest(request) && findRequestError(request) !== null;
 }

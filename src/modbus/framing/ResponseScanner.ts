@@ -1,13 +1,8 @@
-import { MAX_FRAME_LENGTH, MIN_FRAME_LENGTH } from '../pdu/limits';
-import {
-  countMatchingBytes,
-  hasExceptionHeader,
-  hasExpectedHeader,
-  type EncodedRequest,
-} from '../pdu/matchResponse';
-import { concatBytes } from '../pdu/packing';
-import { getResponseLength } from '../pdu/responseLength';
-import { computeCrc, CRC_LENGTH, hasValidCrc } from './crc';
+import { hasExceptionHeader, hasExpectedHeader } from '../pdu/matchResponse';
+import type { Message } from '../pdu/message';
+import { concatBytes, countMatchingBytes } from '../pdu/packing';
+import { getResponsePduLength } from '../pdu/pduLength';
+import type { RequestFrame } from './framing';
 
 /**
  * Decides which incomplete frames may still be completed: all of them while receiving, only the
@@ -15,140 +10,119 @@ import { computeCrc, CRC_LENGTH, hasValidCrc } from './crc';
  */
 export type LineState = 'receiving' | 'silent' | 'timedOut';
 
+/** A frame with a valid checksum. echo is the first copy of the request. */
+export interface ScannedFrame {
+  kind: 'frame' | 'echo';
+  bytes: Uint8Array;
+  message: Message;
+}
+
+export type ScannedBytes = ScannedFrame | { kind: 'noise'; bytes: Uint8Array };
+
+export type FrameMatch = ScannedFrame | 'incomplete' | 'noise';
+
+export type FrameDefect = 'badCrc' | 'swappedCrc' | 'truncated';
+
+const NO_BYTES = new Uint8Array(0);
+
+/** True for FC05 and FC06, and for a read whose address has its byte count as the high byte. */
+function canResponseStartWithRequest({ request, message }: RequestFrame): boolean {
+  const responseLength = getResponsePduLength(message.pdu) ?? Infinity;
+  return responseLength >= message.pdu.length && hasExpectedHeader(request, message);
+}
+
 /**
- * Splits the bytes that follow one request into frames, by header, length and CRC. A byte that
- * starts no frame is noise. Scanning never passes an incomplete frame, so neither the chunking
- * nor a frame inside a payload changes the outcome.
+ * Splits the bytes that follow one request into frames and noise, and returns every byte once.
+ * Scanning never passes an incomplete frame, so the chunking does not change the outcome.
  */
-export class ResponseScanner {
+export abstract class ResponseScanner {
   noiseByteCount = 0;
   /** The defect of a frame that had the expected header, unless an echo or a valid one followed. */
-  defect: 'badCrc' | 'swappedCrc' | 'truncated' | null = null;
+  defect: FrameDefect | null = null;
 
-  private hasEcho = false;
-  private buffer: Uint8Array = new Uint8Array(0);
-  /** A valid frame that ends at or before this index is payload of a corrupt response. */
-  private corruptEnd = 0;
+  protected buffer: Uint8Array = NO_BYTES;
+  /** The number of bytes that were received before buffer[0]. */
+  protected scannedByteCount = 0;
+  private awaitsEcho: boolean;
 
-  /** If detectsEcho is true, the first copy of the request is returned as an echo; see isEcho. */
+  /** If canEcho is false, a copy of the request is an echo only where no response can look like it. */
   constructor(
-    private readonly encoded: EncodedRequest,
-    private readonly detectsEcho: boolean,
-  ) {}
+    protected readonly requestFrame: RequestFrame,
+    canEcho: boolean,
+  ) {
+    this.awaitsEcho = canEcho || !canResponseStartWithRequest(requestFrame);
+  }
 
   hasIncompleteFrame(): boolean {
     return this.buffer.length > 0;
   }
 
-  /** True if frame, which this scanner returned, is the first copy of the request. */
-  isEcho(frame: Uint8Array): boolean {
-    return frame === this.encoded.frame;
-  }
-
-  /** Returns the frames with a valid CRC that chunk completes. */
-  addChunk(chunk: Uint8Array): Uint8Array[] {
-    this.buffer = concatBytes(this.buffer, chunk);
+  addChunk(chunk: Uint8Array): ScannedBytes[] {
+    this.buffer = this.buffer.length === 0 ? chunk : concatBytes(this.buffer, chunk);
     return this.scanBuffer('receiving');
   }
 
-  /** Returns the frames that were waiting behind a frame that lineState shows to be noise. */
-  scanBuffer(lineState: LineState): Uint8Array[] {
+  /** Returns the buffered bytes up to the first frame that may still be completed in lineState. */
+  scanBuffer(lineState: LineState): ScannedBytes[] {
     const { buffer } = this;
-    const frames: Uint8Array[] = [];
+    const items: ScannedBytes[] = [];
+    let noiseStart = 0;
     let offset = 0;
     while (offset < buffer.length) {
-      const echoLength =
-        this.detectsEcho && !this.hasEcho
-          ? countMatchingBytes(this.encoded.frame, buffer, offset)
-          : 0;
-      if (echoLength === this.encoded.frame.length) {
-        this.hasEcho = true;
-        this.defect = null;
-        frames.push(this.encoded.frame);
-        offset += echoLength;
-        continue;
-      }
-      if (offset + echoLength === buffer.length && lineState !== 'timedOut') {
+      const match = this.matchEcho(offset, lineState) ?? this.matchFrame(offset, lineState);
+      if (match === 'incomplete') {
         break;
       }
-      const frameLength = this.measureFrame(offset, lineState);
-      if (frameLength === 'incomplete') {
-        break;
-      }
-      if (frameLength === 'noise') {
-        this.noiseByteCount++;
+      if (match === 'noise') {
         offset++;
       } else {
-        frames.push(buffer.subarray(offset, offset + frameLength));
-        offset += frameLength;
+        this.addNoise(items, noiseStart, offset);
+        items.push(match);
+        offset += match.bytes.length;
+        noiseStart = offset;
       }
     }
-    this.buffer = buffer.subarray(offset);
-    this.corruptEnd -= offset;
-    return frames;
+    this.addNoise(items, noiseStart, offset);
+    this.buffer = offset < buffer.length ? buffer.subarray(offset) : NO_BYTES;
+    this.scannedByteCount += offset;
+    return items;
   }
 
-  private measureFrame(offset: number, lineState: LineState): number | 'incomplete' | 'noise' {
-    const { buffer } = this;
-    const { request } = this.encoded;
-    const isSuccess = hasExpectedHeader(request, buffer, offset);
-    const isExpected = isSuccess || hasExceptionHeader(request, buffer, offset);
-    const length =
-      isSuccess && request.fc === 'custom'
-        ? this.findCustomResponseLength(offset, lineState)
-        : getResponseLength(buffer, offset);
-    if (length === null) {
-      return 'noise';
+  /** Examines buffer[offset], and updates defect if the expected response starts there. */
+  protected abstract matchFrame(offset: number, lineState: LineState): FrameMatch;
+
+  protected isExpectedHeader(header: Message): boolean {
+    const { request } = this.requestFrame;
+    return hasExpectedHeader(request, header) || hasExceptionHeader(request, header);
+  }
+
+  /** Decides about a frame whose end is missing. header is null if the slave ID is missing too. */
+  protected matchPartialFrame(header: Message | null, lineState: LineState): FrameMatch {
+    const isExpected = header === null || this.isExpectedHeader(header);
+    if (lineState === 'receiving' || (lineState === 'silent' && isExpected)) {
+      return 'incomplete';
     }
-    const end = offset + length;
-    if (end > buffer.length) {
-      if (lineState === 'receiving' || (lineState === 'silent' && isExpected)) {
-        return 'incomplete';
-      }
-      if (isExpected && buffer.length - offset > 1) {
-        this.defect ??= 'truncated';
-      }
-      return 'noise';
-    }
-    if (hasValidCrc(buffer, offset, end)) {
-      if (end <= this.corruptEnd) {
-        return 'noise';
-      }
-      if (isExpected) {
-        this.defect = null;
-      }
-      return length;
-    }
-    if (isExpected) {
-      const bigEndianCrc = (buffer[end - 2] << 8) | buffer[end - 1];
-      this.defect =
-        computeCrc(buffer, offset, end - CRC_LENGTH) === bigEndianCrc ? 'swappedCrc' : 'badCrc';
-      this.corruptEnd = Math.max(this.corruptEnd, end);
+    if (isExpected && header !== null && header.pdu.length > 0) {
+      this.defect ??= 'truncated';
     }
     return 'noise';
   }
 
-  /**
-   * A custom response may have any structure, so silence ends it: its length is the standard one
-   * if that passes the CRC, or else the longest that does. Until then it is MAX_FRAME_LENGTH.
-   */
-  private findCustomResponseLength(offset: number, lineState: LineState): number {
-    const candidate = this.buffer.subarray(offset, offset + MAX_FRAME_LENGTH);
-    if (lineState === 'receiving' && candidate.length < MAX_FRAME_LENGTH) {
-      return MAX_FRAME_LENGTH;
+  private addNoise(items: ScannedBytes[], start: number, end: number): void {
+    if (end > start) {
+      this.noiseByteCount += end - start;
+      items.push({ kind: 'noise', bytes: this.buffer.subarray(start, end) });
     }
-    const standardLength = getResponseLength(candidate) ?? Infinity;
-    if (standardLength <= candidate.length && hasValidCrc(candidate, 0, standardLength)) {
-      return standardLength;
+  }
+
+  private matchEcho(offset: number, lineState: LineState): FrameMatch | null {
+    const { bytes, message } = this.requestFrame;
+    const length = this.awaitsEcho ? countMatchingBytes(bytes, this.buffer, offset) : 0;
+    if (length === bytes.length) {
+      this.awaitsEcho = false;
+      this.defect = null;
+      return { kind: 'echo', bytes, message };
     }
-    for (let length = candidate.length; length >= MIN_FRAME_LENGTH; length--) {
-      if (hasValidCrc(candidate, 0, length)) {
-        return length;
-      }
-    }
-    // At the timeout, the bytes that have arrived are a corrupt response.
-    return lineState === 'timedOut'
-      ? Math.max(candidate.length, MIN_FRAME_LENGTH)
-      : MAX_FRAME_LENGTH;
+    return offset + length === this.buffer.length && lineState !== 'timedOut' ? 'incomplete' : null;
   }
 }

@@ -20,14 +20,20 @@ export function computeCrc(bytes: Uint8Array, start = 0, end = bytes.length): nu
   return crc;
 }
 
-/** Returns payload followed by its CRC, low byte first. */
+/** Overwrites the last two bytes of frame with the CRC of the others, low byte first. */
+export function writeCrc(frame: Uint8Array): Uint8Array {
+  const crcOffset = frame.length - CRC_LENGTH;
+  const crc = computeCrc(frame, 0, crcOffset);
+  frame[crcOffset] = crc & 0xff;
+  frame[crcOffset + 1] = crc >>> 8;
+  return frame;
+}
+
+/** Returns payload followed by its CRC. */
 export function appendCrc(payload: ArrayLike<number>): Uint8Array {
   const frame = new Uint8Array(payload.length + CRC_LENGTH);
   frame.set(payload);
-  const crc = computeCrc(frame, 0, payload.length);
-  frame[payload.length] = crc & 0xff;
-  frame[payload.length + 1] = crc >>> 8;
-  return frame;
+  return writeCrc(frame);
 }
 
 /** True if bytes[start..end) ends with the CRC of the bytes before it. */

@@ -2,28 +2,39 @@ import frameVectors from '../../../test/fixtures/frameVectors.json';
 import { formatHex, parseHex } from '../../models/text/hex';
 import { decodeResponse } from '../pdu/decodeResponse';
 import { encodeRequest } from '../pdu/encodeRequest';
+import { encodeResponse } from '../pdu/encodeResponse';
 import { answersRequest } from '../pdu/matchResponse';
-import { ResponseScanner } from './ResponseScanner';
+import { decodeRequestFrame } from './framing';
+import { rtuCodec } from './rtu';
+import { createResponseScanner } from './streamParsers';
+
+const formatMessage = (message) => formatHex(rtuCodec.encodeFrame(message));
 
 // The vectors are the standard's examples and limit cases, cross-checked with pymodbus.
 describe.each(frameVectors)('$id', ({ request, requestHex, responseHex, expected }) => {
   it('encodes the request', () => {
-    expect(formatHex(encodeRequest(request))).toBe(requestHex);
+    expect(formatMessage(encodeRequest(request))).toBe(requestHex);
   });
 
   it('finds and decodes the response', () => {
-    const encoded = { request, frame: parseHex(requestHex) };
+    const scanner = createResponseScanner(decodeRequestFrame(parseHex(requestHex)), false);
 
-    const frames = new ResponseScanner(encoded, false).addChunk(parseHex(responseHex));
-    const response = frames.find((frame) => answersRequest(encoded, frame));
+    const [{ message }] = scanner.addChunk(parseHex(responseHex));
 
-    expect(decodeResponse(request, response, 0)).toMatchObject(expected);
+    expect(answersRequest(request, message)).toBe(true);
+    expect(decodeResponse(request, message)).toMatchObject(expected);
+  });
+
+  it('encodes the response', () => {
+    const response = decodeResponse(request, rtuCodec.decodeFrame(parseHex(responseHex)));
+
+    expect(formatMessage(encodeResponse(request, response))).toBe(responseHex);
   });
 });
 
 it('encodes a custom request without data', () => {
   expect(
-    formatHex(encodeRequest({ slaveId: 0xf8, fc: 'custom', functionCode: 0x42, data: [] })),
+    formatMessage(encodeRequest({ slaveId: 0xf8, fc: 'custom', functionCode: 0x42, data: [] })),
   ).toBe('F8 42 C2 41');
 });
 

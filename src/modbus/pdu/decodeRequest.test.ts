@@ -1,8 +1,10 @@
 import { parseHex } from '../../models/text/hex';
-import { appendCrc } from '../framing/crc';
 import { decodeRequest } from './decodeRequest';
 
-const decodePayload = (hex: string) => decodeRequest(appendCrc(parseHex(hex)!));
+function decodePayload(hex: string) {
+  const bytes = parseHex(hex);
+  return decodeRequest({ slaveId: bytes[0], pdu: bytes.subarray(1) });
+}
 
 // The PDUs are the examples in section 6 of the Modbus Application Protocol Specification V1.1b3.
 it.each([
@@ -43,8 +45,4 @@ it.each([
   ['an exception response', '01 83 02'],
 ])('returns null for %s', (_, hex) => {
   expect(decodePayload(hex)).toBeNull();
-});
-
-it('returns null for a bad CRC', () => {
-  expect(decodeRequest(parseHex('01 03 00 00 00 01 84 0B')!)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { appendCrc } from '../framing/crc';
+import type { Message } from './message';
 import { packBits, packWords } from './packing';
 import {
   COIL_OFF,
@@ -13,7 +13,8 @@ function encodeWithByteCount(headerWords: number[], bytes: number[]): number[] {
   return [...packWords(headerWords), bytes.length, ...bytes];
 }
 
-function encodeData(request: ModbusRequest): number[] {
+/** Returns the bytes after the function code, without checking the protocol limits. */
+export function encodeRequestData(request: ModbusRequest): number[] {
   switch (request.fc) {
     case 1:
     case 2:
@@ -46,11 +47,15 @@ function encodeData(request: ModbusRequest): number[] {
   }
 }
 
-/** Returns the RTU frame, CRC included. Throws RangeError if the request exceeds a protocol limit. */
-export function encodeRequest(request: ModbusRequest): Uint8Array {
+/** Throws RangeError if the request exceeds a protocol limit. */
+export function encodeRequest(request: ModbusRequest): Message {
   const error = findRequestError(request);
   if (error !== null) {
     throw new RangeError(error);
   }
-  return appendCrc([request.slaveId, getFunctionCode(request)].concat(encodeData(request)));
+  const data = encodeRequestData(request);
+  const pdu = new Uint8Array(1 + data.length);
+  pdu[0] = getFunctionCode(request);
+  pdu.set(data, 1);
+  return { slaveId: request.slaveId, pdu };
 }

@@ -1,10 +1,8 @@
 // Section numbers refer to the Modbus Application Protocol Specification V1.1b3.
 
-/** Section 4.1: slave ID, a PDU of at most 253 bytes, and the CRC. */
-export const MAX_FRAME_LENGTH = 256;
-/** Slave ID, function code and CRC. */
-export const MIN_FRAME_LENGTH = 4;
-export const MAX_CUSTOM_DATA_LENGTH = MAX_FRAME_LENGTH - MIN_FRAME_LENGTH;
+/** Section 4.1. */
+export const MAX_PDU_LENGTH = 253;
+export const MAX_CUSTOM_DATA_LENGTH = MAX_PDU_LENGTH - 1;
 
 /** Section 4.4. */
 export const MAX_ADDRESS = 0xffff;

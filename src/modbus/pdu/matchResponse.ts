@@ -1,31 +1,15 @@
-import { CRC_LENGTH } from '../framing/crc';
+import { encodeResponse } from './encodeResponse';
 import { EXCEPTION_FLAG } from './exceptions';
 import { MAX_SLAVE_ID } from './limits';
-import { DEVICE_ID_MEI_TYPE, getFunctionCode, type ModbusRequest } from './request';
+import type { Message } from './message';
+import { areBytesEqual } from './packing';
 import {
-  getExpectedResponseLength,
-  getResponseLength,
+  EXCEPTION_PDU_LENGTH,
+  getExpectedPduLength,
+  getResponsePduLength,
   READ_HEADER_LENGTH,
-  WRITE_RESPONSE_LENGTH,
-} from './responseLength';
-
-export interface EncodedRequest {
-  request: ModbusRequest;
-  frame: Uint8Array;
-}
-
-/** Returns how many leading bytes of frame are repeated at bytes[offset]. */
-export function countMatchingBytes(frame: Uint8Array, bytes: Uint8Array, offset = 0): number {
-  let count = 0;
-  while (count < frame.length && frame[count] === bytes[offset + count]) {
-    count++;
-  }
-  return count;
-}
-
-export function isSameFrame(first: Uint8Array, second: Uint8Array): boolean {
-  return first.length === second.length && countMatchingBytes(first, second) === first.length;
-}
+} from './pduLength';
+import { DEVICE_ID_MEI_TYPE, getFunctionCode, type ModbusRequest } from './request';
 
 /** A request to a reserved slave ID is answered from the slave's own ID. */
 export function isAddressedSlave(request: ModbusRequest, slaveId: number): boolean {
@@ -36,61 +20,55 @@ export function canReachSameSlave(first: ModbusRequest, second: ModbusRequest): 
   return isAddressedSlave(first, second.slaveId) || isAddressedSlave(second, first.slaveId);
 }
 
-/** True if the header at bytes[offset], as far as it has arrived, is that of a successful response. */
-export function hasExpectedHeader(request: ModbusRequest, bytes: Uint8Array, offset = 0): boolean {
-  const availableLength = bytes.length - offset;
-  if (!isAddressedSlave(request, bytes[offset])) {
+/** True if a message, as far as it has arrived, starts like a successful response to request. */
+export function hasExpectedHeader(request: ModbusRequest, { slaveId, pdu }: Message): boolean {
+  if (!isAddressedSlave(request, slaveId)) {
     return false;
   }
-  if (availableLength > 1 && bytes[offset + 1] !== getFunctionCode(request)) {
+  if (pdu.length > 0 && pdu[0] !== getFunctionCode(request)) {
     return false;
   }
-  const expectedLength = getExpectedResponseLength(request);
+  const expectedLength = getExpectedPduLength(request);
   return (
-    availableLength < READ_HEADER_LENGTH ||
+    pdu.length < READ_HEADER_LENGTH ||
     expectedLength === null ||
-    expectedLength === getResponseLength(bytes, offset)
+    expectedLength === getResponsePduLength(pdu)
   );
 }
 
-/** True if an exception response to the request starts at bytes[offset]. */
-export function hasExceptionHeader(request: ModbusRequest, bytes: Uint8Array, offset = 0): boolean {
+/** True if a message starts like an exception response to request. */
+export function hasExceptionHeader(request: ModbusRequest, { slaveId, pdu }: Message): boolean {
   return (
-    bytes[offset + 1] === (getFunctionCode(request) | EXCEPTION_FLAG) &&
-    isAddressedSlave(request, bytes[offset])
+    pdu[0] === (getFunctionCode(request) | EXCEPTION_FLAG) && isAddressedSlave(request, slaveId)
   );
 }
 
-/** True if response, a whole frame with a valid CRC, is a possible answer to the request. */
-export function answersRequest({ request, frame }: EncodedRequest, response: Uint8Array): boolean {
-  if (!hasExpectedHeader(request, response)) {
-    return hasExceptionHeader(request, response);
+/** True if a whole message is a possible response to request. */
+export function answersRequest(request: ModbusRequest, message: Message): boolean {
+  const { slaveId, pdu } = message;
+  if (!hasExpectedHeader(request, message)) {
+    return hasExceptionHeader(request, message) && pdu.length === EXCEPTION_PDU_LENGTH;
   }
   switch (request.fc) {
     case 5:
     case 6:
     case 15:
-    case 16: {
-      // The response repeats the address and the value or quantity.
-      const end = WRITE_RESPONSE_LENGTH - CRC_LENGTH;
-      return isSameFrame(frame.subarray(1, end), response.subarray(1, end));
-    }
+    case 16:
+      return areBytesEqual(pdu, encodeResponse(request, { status: 'ok', slaveId, data: [] }).pdu);
     case 43:
-      return response[2] === DEVICE_ID_MEI_TYPE;
-    default:
+      return pdu[1] === DEVICE_ID_MEI_TYPE && pdu.length === getResponsePduLength(pdu);
+    case 'custom':
       return true;
+    default:
+      return pdu.length === getExpectedPduLength(request);
   }
 }
 
-/** True for FC05 and FC06, and for a read whose address has its byte count as the high byte. */
-export function canResponseStartWithRequest(encoded: EncodedRequest): boolean {
-  const { frame } = encoded;
-  return (getResponseLength(frame) ?? Infinity) >= frame.length && answersRequest(encoded, frame);
-}
-
-/** True if a slave may confirm the request with a copy of it. Such a copy never supplies read values. */
-export function isOwnResponse({ request, frame }: EncodedRequest): boolean {
-  return request.fc === 'custom'
-    ? request.functionCode > 4 && (getResponseLength(frame) ?? frame.length) === frame.length
-    : request.fc === 5 || request.fc === 6;
+/** True if a slave may confirm request with a copy of it. Such a copy never supplies read values. */
+export function isConfirmedByCopy(request: ModbusRequest): boolean {
+  if (request.fc !== 'custom') {
+    return request.fc === 5 || request.fc === 6;
+  }
+  const pdu = Uint8Array.of(request.functionCode, ...request.data);
+  return request.functionCode > 4 && (getResponsePduLength(pdu) ?? pdu.length) === pdu.length;
 }

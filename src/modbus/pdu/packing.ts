@@ -40,3 +40,16 @@ export function concatBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
   bytes.set(second, first.length);
   return bytes;
 }
+
+/** Returns how many leading bytes of prefix are repeated at bytes[offset]. */
+export function countMatchingBytes(prefix: Uint8Array, bytes: Uint8Array, offset = 0): number {
+  let count = 0;
+  while (count < prefix.length && prefix[count] === bytes[offset + count]) {
+    count++;
+  }
+  return count;
+}
+
+export function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  return first.length === second.length && countMatchingBytes(first, second) === first.length;
+}

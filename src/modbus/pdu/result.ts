@@ -3,39 +3,49 @@ export type Diagnosis =
   | { cause: 'silence' }
   | { cause: 'echoOnly' }
   | { cause: 'otherSlave'; slaveId: number }
-  | { cause: 'lateResponse'; lateByMs: number }
+  /** lateByMs is null if the response fits several requests that timed out. */
+  | { cause: 'lateResponse'; lateByMs: number | null }
   | { cause: 'unreadableBytes' }
   | { cause: 'truncated' }
   | { cause: 'badCrc' }
   | { cause: 'swappedCrc' }
   | { cause: 'mismatch' }
-  /** A write received a response that could also belong to an earlier request. */
+  /** A write received a response that could also be an echo, or belong to an earlier request. */
   | { cause: 'ambiguousResponse' };
 
-interface ReceivedResponse {
+interface OkResponse {
+  status: 'ok';
   /** The ID in the response; it differs from the request's only for a reserved slave ID. */
   slaveId: number;
+  /**
+   * 0 or 1 per bit (FC01, FC02), one unsigned word per register (FC03, FC04, FC23), the bytes
+   * after the function code (FC43, custom), or nothing (writes).
+   */
+  data: number[];
+  /** True if the data of a custom response may be longer; see Message. */
+  isLengthAmbiguous?: boolean;
+}
+
+interface ExceptionResponse {
+  status: 'exception';
+  slaveId: number;
+  exceptionCode: number;
+}
+
+export type ModbusResponse = OkResponse | ExceptionResponse;
+
+interface Reception {
+  /** The bytes on the wire, for display. */
   frame: Uint8Array;
   /** From the write of the request to the last byte of the response. */
   rttMs: number;
 }
 
-export interface OkResult extends ReceivedResponse {
-  status: 'ok';
-  /**
-   * 0 or 1 per bit (FC01, FC02), one unsigned word per register (FC03, FC04, FC23), the bytes
-   * between function code and CRC (FC43, custom), or nothing (writes).
-   */
-  data: number[];
-}
-
-export interface ExceptionResult extends ReceivedResponse {
-  status: 'exception';
-  exceptionCode: number;
-}
+export type OkResult = OkResponse & Reception;
+export type ExceptionResult = ExceptionResponse & Reception;
 
 export interface FailedResult {
-  /** mismatch: a frame with a valid CRC that does not answer the request. */
+  /** mismatch: a frame with a valid checksum that does not answer the request. */
   status: 'timeout' | 'crc' | 'mismatch';
   diagnosis: Diagnosis;
 }
@@ -63,4 +73,23 @@ export function wasTransmitted(result: ModbusResult): boolean {
 /** True if the request was transmitted, and then failed or was cancelled without a valid response. */
 export function isUnconfirmed(result: ModbusResult): boolean {
   return result.status === 'cancelled' ? result.wasTransmitted : 'diagnosis' in result;
+}
+
+export function createCancelledResult(
+  reason: CancelReason,
+  wasTransmitted: boolean,
+): CancelledResult {
+  return { status: 'cancelled', reason, wasTransmitted };
+}
+
+/** True if nothing came back, apart from an echo. */
+export function isSilence(result: ModbusResult): boolean {
+  return 'diagnosis' in result && ['silence', 'echoOnly'].includes(result.diagnosis.cause);
+}
+
+/** Returns result with the diagnosis that a late response supplies, if result is a timeout. */
+export function diagnoseAsLate(result: ModbusResult, lateByMs: number | null): ModbusResult {
+  return result.status === 'timeout'
+    ? { status: 'timeout', diagnosis: { cause: 'lateResponse', lateByMs } }
+    : result;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { encodeRequestFrame } from '../../modbus/framing/framing';
 import { WORD_ORDERS } from '../../modbus/values/dataTypes';
 import { formatHex } from '../text/hex';
 import { createRequestDraft, DEFAULT_REQUEST_DRAFT, parseRequestDraft } from './requestDraft';
@@ -14,7 +14,7 @@ function parseFields(fields) {
 }
 
 function formatWithoutCrc(request) {
-  return formatHex(encodeRequest(request).subarray(0, -2));
+  return formatHex(encodeRequestFrame(request, 'rtu').bytes.subarray(0, -2));
 }
 
 describe.each([

@@ -1,3 +1,4 @@
+import { FRAME_CODECS, type Framing } from '../../modbus/framing/framing';
 import {
   DEFAULT_SERIAL_CONFIG,
   getCharacterTimeMs,
@@ -6,6 +7,8 @@ import {
 
 export interface LinkTiming {
   characterTimeMs: number;
+  /** The wire time of one byte of a PDU, which takes two characters in Modbus ASCII. */
+  byteTimeMs: number;
   /** The silence that Modbus requires between frames on the wire. */
   frameGapMs: number;
   /** How long the app must receive nothing to conclude that a frame has ended. */
@@ -20,15 +23,15 @@ const USB_PACKET_LENGTH = 64;
 const MIN_USB_LATENCY_MS = 50;
 const BLE_LATENCY_MS = 250;
 
-export function getUsbTiming(config: SerialConfig): LinkTiming {
+export function getUsbTiming(config: SerialConfig, framing: Framing = 'rtu'): LinkTiming {
   const characterTimeMs = getCharacterTimeMs(config);
   const frameGapMs = Math.max(FRAME_GAP_CHARACTER_COUNT * characterTimeMs, MIN_FRAME_GAP_MS);
   const latencyMs = Math.max(USB_PACKET_LENGTH * characterTimeMs, MIN_USB_LATENCY_MS);
-  return { characterTimeMs, frameGapMs, silenceMs: frameGapMs + latencyMs };
+  const byteTimeMs = FRAME_CODECS[framing].charactersPerByte * characterTimeMs;
+  return { characterTimeMs, byteTimeMs, frameGapMs, silenceMs: frameGapMs + latencyMs };
 }
 
 /** The module's baud rate is unknown to the app, so wire times assume the default. */
-export const BLE_TIMING: LinkTiming = {
-  ...getUsbTiming(DEFAULT_SERIAL_CONFIG),
-  silenceMs: BLE_LATENCY_MS,
-};
+export function getBleTiming(framing: Framing): LinkTiming {
+  return { ...getUsbTiming(DEFAULT_SERIAL_CONFIG, framing), silenceMs: BLE_LATENCY_MS };
+}

@@ -1,9 +1,12 @@
+import { FRAME_CODECS, type Framing } from '../../modbus/framing/framing';
 import { decodeRequest } from '../../modbus/pdu/decodeRequest';
 import { decodeResponse } from '../../modbus/pdu/decodeResponse';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusResponse } from '../../modbus/pdu/result';
 import { describeAddressRange, type AddressNotation, type TableAddress } from '../text/address';
 import { formatCount } from '../text/countText';
 import { describeRequest, describeResponse } from '../text/describeRequest';
-import { formatHex } from '../text/hex';
+import { formatFrame } from '../text/frameText';
 import { formatTimestamp } from '../text/timeText';
 
 /**
@@ -23,6 +26,7 @@ export type TrafficStatus =
 /** One exchange of another master, or bytes that belong to none. It holds bytes only, to stay small. */
 export interface ObservedExchange {
   status: TrafficStatus;
+  framing: Framing;
   request: Uint8Array | null;
   /** Also holds unreadable bytes. */
   response: Uint8Array | null;
@@ -44,16 +48,36 @@ export interface ObservedRange extends TableAddress {
   latestOkEntry: TrafficEntry | null;
 }
 
+export function decodeEntryRequest({ framing, request }: TrafficEntry): ModbusRequest | null {
+  const message = request && FRAME_CODECS[framing].decodeFrame(request);
+  return message && decodeRequest(message);
+}
+
+/** The status of entry must be ok or exception. */
+function decodeEntryResponse(
+  { framing, response }: TrafficEntry,
+  request: ModbusRequest,
+): ModbusResponse | null {
+  const message = response && FRAME_CODECS[framing].decodeFrame(response);
+  return message && decodeResponse(request, message);
+}
+
 /** Returns null for unreadable bytes. */
-export function getEntrySlaveId({ status, request, response }: TrafficEntry): number | null {
-  return status === 'unreadable' ? null : ((request ?? response)?.[0] ?? null);
+export function getEntrySlaveId({
+  status,
+  framing,
+  request,
+  response,
+}: TrafficEntry): number | null {
+  const bytes = status === 'unreadable' ? null : (request ?? response);
+  return bytes && (FRAME_CODECS[framing].decodeHeader(bytes, 0)?.slaveId ?? null);
 }
 
 export function describeEntryRequest(
   entry: TrafficEntry,
   notation: AddressNotation,
 ): string | null {
-  const request = entry.request && decodeRequest(entry.request);
+  const request = decodeEntryRequest(entry);
   return request && describeRequest(request, notation);
 }
 
@@ -73,10 +97,9 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
     case 'unreadable':
       return formatCount(response?.length ?? 0, 'unreadable byte');
     default: {
-      const request = entry.request && decodeRequest(entry.request);
-      return request && response
-        ? describeResponse(request, decodeResponse(request, response, 0))
-        : '';
+      const request = decodeEntryRequest(entry);
+      const decodedResponse = request && decodeEntryResponse(entry, request);
+      return decodedResponse ? describeResponse(request, decodedResponse) : '';
     }
   }
 }
@@ -88,7 +111,7 @@ export function formatTraffic(entries: readonly TrafficEntry[], notation: Addres
       const formatLine = (marker: string, text: string | null, bytes: Uint8Array | null): string =>
         text === null
           ? ''
-          : `${formatTimestamp(entry.ts)} ${marker} ${text}${bytes ? ` [${formatHex(bytes)}]` : ''}\n`;
+          : `${formatTimestamp(entry.ts)} ${marker} ${text}${bytes ? ` [${formatFrame(bytes)}]` : ''}\n`;
       return (
         formatLine('>', describeEntryRequest(entry, notation), entry.request) +
         formatLine('<', describeEntryOutcome(entry), entry.response)
@@ -104,8 +127,7 @@ export function describeObservedRange(range: ObservedRange, notation: AddressNot
 
 /** Returns one value per address of range, or none if it has had no certain response. */
 export function getLatestValues({ latestOkEntry, ...range }: ObservedRange): number[] {
-  const response = latestOkEntry?.response;
-  const result = response && decodeResponse({ ...range, values: null }, response, 0);
+  const result = latestOkEntry && decodeEntryResponse(latestOkEntry, { ...range, values: null });
   return result?.status === 'ok' ? result.data : [];
 }
 

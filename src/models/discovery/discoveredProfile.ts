@@ -17,9 +17,9 @@ export interface DiscoveredRegister extends TableAddress, Partial<MatchFormat> {
 }
 
 /** What a scan or Listen has learned about a bus. */
-export interface Discovery extends Pick<Profile, 'slaveId' | 'serialConfig'> {
+export interface Discovery
+  extends Pick<Profile, 'slaveId' | 'serialConfig'>, Partial<Pick<Profile, 'framing' | 'note'>> {
   registers: DiscoveredRegister[];
-  note?: string;
 }
 
 /** Returns an unsaved profile whose registers are labelled by their addresses. */

@@ -1,8 +1,9 @@
+import type { Framing } from '../../modbus/framing/framing';
 import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ReadRequest } from '../../modbus/pdu/request';
-import { BLE_TIMING, getUsbTiming } from '../connection/linkTiming';
-import type { SerialConfig } from '../schema/serialConfig';
-import { isCommonConfig } from './searchConfigs';
+import { getBleTiming, getUsbTiming } from '../connection/linkTiming';
+import type { BusConfig } from '../schema/serialConfig';
+import { isCommonAsciiConfig, isCommonConfig } from './searchConfigs';
 
 export const LISTEN_DURATION_MS = 1000;
 
@@ -10,7 +11,7 @@ export const LISTEN_DURATION_MS = 1000;
 const DISPLAY_FRAME_MS = 1000 / 60;
 const BLE_SLOT_MS = 50;
 const THOROUGH_SLOT_MS = 115;
-/** A probe and a one-register response. */
+/** The bytes of a probe and a one-register response. */
 const EXCHANGE_LENGTH = 15;
 /** A slave this fast has answered before the next probe. */
 const FAST_TURNAROUND_MS = 12;
@@ -54,12 +55,13 @@ export interface PlannedProbe {
 
 /** Probes at one serial setting; config is null over BLE. */
 export interface Sweep {
-  config: SerialConfig | null;
+  config: BusConfig | null;
   timing: ScanTiming;
   probes: PlannedProbe[];
 }
 
-export type ScanStepName = 'listen' | 'defaultId' | 'firstPass' | 'secondPass' | 'rareSettings';
+export type ScanStepName =
+  'listen' | 'defaultId' | 'asciiDefaultId' | 'firstPass' | 'secondPass' | 'rareSettings';
 
 export interface ScanStep {
   name: ScanStepName;
@@ -67,9 +69,20 @@ export interface ScanStep {
   durationMs: number;
 }
 
-function getScanTiming(config: SerialConfig | null, isThorough: boolean): ScanTiming {
-  const { characterTimeMs, frameGapMs, silenceMs } = config ? getUsbTiming(config) : BLE_TIMING;
-  const wireTimeMs = EXCHANGE_LENGTH * characterTimeMs;
+interface PlanOptions {
+  isThorough?: boolean;
+  /** The framing where config is null. */
+  bleFraming?: Framing;
+}
+
+function getScanTiming(
+  config: BusConfig | null,
+  { isThorough, bleFraming = 'rtu' }: PlanOptions,
+): ScanTiming {
+  const { byteTimeMs, frameGapMs, silenceMs } = config
+    ? getUsbTiming(config, config.framing)
+    : getBleTiming(bleFraming);
+  const wireTimeMs = EXCHANGE_LENGTH * byteTimeMs;
   const minSlotMs = Math.max(
     (wireTimeMs + Math.max(FAST_TURNAROUND_MS, frameGapMs) + frameGapMs) / MIN_GAP_SLOT_COUNT,
     config ? 0 : BLE_SLOT_MS,
@@ -110,7 +123,7 @@ export function sumProbeGapsMs(sweeps: Sweep[]): number {
 }
 
 /** Returns the steps of a scan of configs, which are in order of likelihood. */
-export function planScan(configs: (SerialConfig | null)[], isThorough = false): ScanStep[] {
+export function planScan(configs: (BusConfig | null)[], options: PlanOptions = {}): ScanStep[] {
   function createStep(
     name: ScanStepName,
     stepConfigs: typeof configs,
@@ -119,7 +132,7 @@ export function planScan(configs: (SerialConfig | null)[], isThorough = false): 
   ): ScanStep {
     const sweeps = passIndices.flatMap((passIndex) =>
       stepConfigs.map((config) => {
-        const timing = getScanTiming(config, isThorough);
+        const timing = getScanTiming(config, options);
         return { config, timing, probes: planProbes(timing, passIndex) };
       }),
     );
@@ -128,9 +141,14 @@ export function planScan(configs: (SerialConfig | null)[], isThorough = false): 
 
   const rareConfigs = configs.slice(1).filter((config) => config && !isCommonConfig(config));
   const likelyConfigs = configs.filter((config) => !rareConfigs.includes(config));
+  const asciiConfigs = rareConfigs.filter((config) => config && isCommonAsciiConfig(config));
+  const defaultIdConfigs = configs.filter(
+    (config, index) => index === 0 || config?.framing === 'rtu',
+  );
   const steps: ScanStep[] = [
     { name: 'listen', sweeps: [], durationMs: LISTEN_DURATION_MS },
-    createStep('defaultId', configs.length > 1 ? configs : [], [0, 1], planDefaultId),
+    createStep('defaultId', configs.length > 1 ? defaultIdConfigs : [], [0, 1], planDefaultId),
+    createStep('asciiDefaultId', asciiConfigs, [0], planDefaultId),
     createStep('firstPass', likelyConfigs, [0]),
     createStep('secondPass', likelyConfigs, [1]),
     createStep('rareSettings', rareConfigs, [0, 1]),

@@ -1,9 +1,23 @@
 import { BOOTLOADER_BAUD_RATE, isCdcBoard, type UsbDevice } from '../connection/usbDevice';
-import { isSameSerialConfig, type SerialConfig } from '../schema/serialConfig';
+import { isSameBusConfig, type BusConfig } from '../schema/serialConfig';
 
-function createConfigs(parity: SerialConfig['parity'], baudRates: number[]): SerialConfig[] {
+function createConfigs(parity: BusConfig['parity'], baudRates: number[]): BusConfig[] {
   // A UART samples only the first stop bit, so one stop bit also reaches devices that use two.
-  return baudRates.map((baudRate) => ({ baudRate, dataBits: 8, parity, stopBits: 1 }));
+  return baudRates.map((baudRate) => ({
+    baudRate,
+    dataBits: 8,
+    parity,
+    stopBits: 1,
+    framing: 'rtu',
+  }));
+}
+
+/** The two character formats in which ASCII devices usually leave the factory: 7E1 and 7N2. */
+function createAsciiConfigs(baudRates: number[]): BusConfig[] {
+  return baudRates.flatMap((baudRate): BusConfig[] => [
+    { baudRate, dataBits: 7, parity: 'even', stopBits: 1, framing: 'ascii' },
+    { baudRate, dataBits: 7, parity: 'none', stopBits: 2, framing: 'ascii' },
+  ]);
 }
 
 const BAUD_RATES_BY_LIKELIHOOD = [9600, 19200, 4800, 38400, 115200, 2400, 57600, 14400];
@@ -15,26 +29,31 @@ const COMMON_CONFIGS = [
   ...createConfigs('none', [19200, 4800, 38400, 115200]),
 ];
 
+const COMMON_ASCII_BAUD_RATES = [9600, 19200, 4800, 38400];
+
 const SEARCH_CONFIGS = [
   ...COMMON_CONFIGS,
+  ...createAsciiConfigs([9600]),
   ...[BAUD_RATES_BY_LIKELIHOOD, [BOOTLOADER_BAUD_RATE]].flatMap((baudRates) =>
     (['none', 'even', 'odd'] as const).flatMap((parity) => createConfigs(parity, baudRates)),
   ),
+  ...createAsciiConfigs(BAUD_RATES_BY_LIKELIHOOD),
 ];
 
-export function isCommonConfig(config: SerialConfig): boolean {
-  return COMMON_CONFIGS.some((common) => isSameSerialConfig(common, config));
+export function isCommonConfig(config: BusConfig): boolean {
+  return COMMON_CONFIGS.some((common) => isSameBusConfig(common, config));
+}
+
+export function isCommonAsciiConfig({ framing, baudRate }: BusConfig): boolean {
+  return framing === 'ascii' && COMMON_ASCII_BAUD_RATES.includes(baudRate);
 }
 
 /** Returns the settings to try on usbDevice: currentConfig, then the likeliest first. */
-export function listSearchConfigs(
-  currentConfig: SerialConfig,
-  usbDevice: UsbDevice,
-): SerialConfig[] {
+export function listSearchConfigs(currentConfig: BusConfig, usbDevice: UsbDevice): BusConfig[] {
   const configs = [currentConfig, ...SEARCH_CONFIGS];
   return configs.filter(
     (config, index) =>
-      configs.findIndex((other) => isSameSerialConfig(other, config)) === index &&
+      configs.findIndex((other) => isSameBusConfig(other, config)) === index &&
       !(config.baudRate === BOOTLOADER_BAUD_RATE && isCdcBoard(usbDevice)),
   );
 }

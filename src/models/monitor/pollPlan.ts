@@ -101,7 +101,7 @@ export function getListedAddressKeys(profile: Profile): Set<string> {
 export function createPolledTables(
   profile: Profile,
   { slaveId, registers }: SlaveRegisters,
-  { characterTimeMs, frameGapMs, interFrameMs }: PlanTiming,
+  { byteTimeMs, frameGapMs, interFrameMs }: PlanTiming,
   listedAddressKeys: ReadonlySet<string>,
 ): PolledTable[] {
   const gapMs = Math.max(frameGapMs, interFrameMs, profile.requestGapMs);
@@ -115,8 +115,8 @@ export function createPolledTables(
       refusedRanges: [],
     },
     cost: {
-      requestMs: READ_OVERHEAD_LENGTH * characterTimeMs + TURNAROUND_MS + gapMs,
-      addressMs: (isBitFunctionCode(fc) ? 1 / 8 : 2) * characterTimeMs,
+      requestMs: READ_OVERHEAD_LENGTH * byteTimeMs + TURNAROUND_MS + gapMs,
+      addressMs: (isBitFunctionCode(fc) ? 1 / 8 : 2) * byteTimeMs,
     },
   })).filter(({ values }) => values.length > 0);
 }

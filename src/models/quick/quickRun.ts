@@ -1,11 +1,15 @@
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
 import type { RequestOutcome } from '../builder/requestOutcome';
-import type { QuickMessage } from '../schema/quickMessage';
+import { getStepRequest, type QuickMessage } from '../schema/quickMessage';
 import { describeResponse } from '../text/describeRequest';
 import { describeOutcome, describeResult, type ResultDescription } from '../text/describeResult';
 
-export type StepOutcome = Pick<RequestOutcome, 'result' | 'objects'>;
+export interface StepOutcome extends Pick<RequestOutcome, 'result' | 'objects'> {
+  /** The request object that was transmitted, if the step is a Modbus frame. */
+  request?: ModbusRequest;
+}
 
 /** One sending of a quick message. */
 export interface QuickRun {
@@ -29,9 +33,9 @@ function countSentSteps({ outcomes }: QuickRun): number {
 }
 
 function describeStepResult({ message, outcomes }: QuickRun, index: number): ResultDescription {
-  const { modbus } = message.steps[index];
+  const request = getStepRequest(message.steps[index]);
   const { result } = outcomes[index];
-  return modbus ? describeResult(modbus, result) : describeOutcome(result);
+  return request ? describeResult(request, result) : describeOutcome(result);
 }
 
 function describeUnsentSteps(run: QuickRun): string | null {
@@ -71,11 +75,11 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
 /** Returns a line such as "Step 1: Slave 1, value 253" for each step that was answered or failed. */
 export function describeStepResponses({ message, outcomes }: QuickRun): string[] {
   return outcomes.flatMap(({ result, objects }, index) => {
-    const { modbus } = message.steps[index];
+    const request = getStepRequest(message.steps[index]);
     const prefix = message.steps.length > 1 ? `Step ${index + 1}: ` : '';
-    if (modbus && result.status === 'ok') {
+    if (request && result.status === 'ok') {
       const objectTexts = objects.map((object) => describeDeviceIdObject(object).text);
-      return prefix + [describeResponse(modbus, result), ...objectTexts].join(', ');
+      return prefix + [describeResponse(request, result), ...objectTexts].join(', ');
     }
     return prefix && isFailedResult(result) ? prefix + describeOutcome(result).title : [];
   });

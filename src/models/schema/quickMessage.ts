@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { decodeRequestFrame } from '../../modbus/framing/framing';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import { writeFormatSchema } from '../builder/writeValues';
 import { parseHex } from '../text/hex';
 import { LINE_ENDING_TEXT, lineEndingSchema } from './lineEnding';
@@ -49,4 +51,9 @@ export type QuickMessage = z.infer<typeof quickMessageSchema>;
 export function encodeRawStep({ payloadHex, text, lineEnding }: QuickStep): Uint8Array {
   const textBytes = new TextEncoder().encode((text ?? '') + LINE_ENDING_TEXT[lineEnding]);
   return Uint8Array.from([...(parseHex(payloadHex ?? '') ?? []), ...textBytes]);
+}
+
+/** Returns the request of a Modbus step, or of a raw step whose bytes are a Modbus frame. */
+export function getStepRequest(step: QuickStep): ModbusRequest | null {
+  return step.modbus ?? decodeRequestFrame(encodeRawStep(step))?.request ?? null;
 }

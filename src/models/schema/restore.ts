@@ -47,13 +47,19 @@ export function mergeSettings(current: Settings, backup: Settings, usesBackup: b
     ...(usesBackup ? backup : current),
     lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
     controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
+    framingByDevice: { ...backup.framingByDevice, ...current.framingByDevice },
   };
 }
 
 /** Compares everything but the settings of single adapters. */
 export function hasSameAppSettings(first: Settings, second: Settings): boolean {
   const [firstKey, secondKey] = [first, second].map((settings) =>
-    JSON.stringify({ ...settings, lastConfigByDevice: {}, controlLinesByDevice: {} }),
+    JSON.stringify({
+      ...settings,
+      lastConfigByDevice: {},
+      controlLinesByDevice: {},
+      framingByDevice: {},
+    }),
   );
   return firstKey === secondKey;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Framing } from '../../modbus/framing/framing';
 import { createIntegerSchema, type Range } from './range';
 
 export const BAUD_RATE_RANGE: Range = { min: 1200, max: 921600 };
@@ -15,6 +16,11 @@ export const serialConfigSchema = z.object({
   stopBits: z.literal([1, 2]),
 });
 export type SerialConfig = z.infer<typeof serialConfigSchema>;
+
+/** Everything that must match for a slave to understand a request. */
+export interface BusConfig extends SerialConfig {
+  framing: Framing;
+}
 
 export const DEFAULT_SERIAL_CONFIG: SerialConfig = {
   baudRate: 9600,
@@ -39,4 +45,13 @@ export function formatSerialConfig({ baudRate, dataBits, parity, stopBits }: Ser
 
 export function isSameSerialConfig(first: SerialConfig, second: SerialConfig): boolean {
   return formatSerialConfig(first) === formatSerialConfig(second);
+}
+
+/** Returns text such as "9600 8N1" or "9600 7E1 ASCII". RTU is the default, and is not named. */
+export function formatBusConfig(config: BusConfig): string {
+  return formatSerialConfig(config) + (config.framing === 'ascii' ? ' ASCII' : '');
+}
+
+export function isSameBusConfig(first: BusConfig, second: BusConfig): boolean {
+  return formatBusConfig(first) === formatBusConfig(second);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FRAMINGS } from '../../modbus/framing/framing';
 import { lineEndingSchema } from './lineEnding';
 import { RESPONSE_TIMEOUT_RANGE_MS } from './profile';
 import { createIntegerSchema, type Range } from './range';
@@ -14,6 +15,8 @@ export const settingsSchema = z.object({
   /** Keyed by usb:VID:PID:portIndex, because Android's device ID changes on replug. */
   lastConfigByDevice: z.record(z.string(), serialConfigSchema).default({}),
   controlLinesByDevice: z.record(z.string(), controlLinesSchema).default({}),
+  /** A BLE module is keyed by its address. A device without an entry uses RTU. */
+  framingByDevice: z.record(z.string(), z.enum(FRAMINGS)).default({}),
   logLimit: createIntegerSchema(LOG_LIMIT_RANGE).default(5000),
   interFrameMs: createIntegerSchema(INTER_FRAME_RANGE_MS).default(5),
   keepAwake: z.boolean().default(false),

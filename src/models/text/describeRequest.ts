@@ -1,6 +1,6 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
-import type { ExceptionResult, OkResult } from '../../modbus/pdu/result';
+import type { ModbusResponse } from '../../modbus/pdu/result';
 import { DEFAULT_WRITE_FORMAT, formatWriteValues, type WriteFormat } from '../builder/writeValues';
 import { describeAddressRange, type AddressNotation } from './address';
 import { formatCount } from './countText';
@@ -92,13 +92,14 @@ function describeData(request: ModbusRequest, data: number[]): string {
 }
 
 /** Returns text such as "Slave 1, values 253, 601". Register values are unsigned words. */
-export function describeResponse(
-  request: ModbusRequest,
-  response: OkResult | ExceptionResult,
-): string {
+export function describeResponse(request: ModbusRequest, response: ModbusResponse): string {
   const content =
     response.status === 'ok'
       ? describeData(request, response.data)
       : describeException(response.exceptionCode);
-  return `Slave ${response.slaveId}, ${content}`;
+  const doubt =
+    response.status === 'ok' && response.isLengthAmbiguous
+      ? ', or more if the following 00 is part of the frame'
+      : '';
+  return `Slave ${response.slaveId}, ${content}${doubt}`;
 }

@@ -10,7 +10,7 @@ import { formatHexNumber } from './hex';
 /** What the user reads about a result. */
 export interface ResultDescription {
   title: string;
-  /** What to try; null for a success. */
+  /** What to try; null for a plain success. */
   advice: string | null;
 }
 
@@ -46,6 +46,8 @@ const CANCEL_ADVICE: Record<CancelReason, string> = {
   background: 'The app went to the background.',
 };
 
+const AMBIGUOUS_LENGTH_ADVICE =
+  'A 00 followed this response, and the CRC is valid with and without it. If it is no stray byte, the data continues into the bytes marked as CRC. Check the length in the manual.';
 const UNCONFIRMED_WRITE_ADVICE = 'The write may or may not have taken effect.';
 
 /** Returns text such as "Exception 02, illegal data address". */
@@ -68,7 +70,9 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'otherSlave':
       return `Slave ${diagnosis.slaveId} answered instead. Check the slave ID.`;
     case 'lateResponse':
-      return `The response came ${diagnosis.lateByMs} ms after the timeout. Raise the response timeout.`;
+      return diagnosis.lateByMs === null
+        ? 'A response came after the timeout. Raise the response timeout.'
+        : `The response came ${diagnosis.lateByMs} ms after the timeout. Raise the response timeout.`;
     case 'unreadableBytes':
       return 'Unreadable bytes came back. Check the baud rate and the parity.';
     case 'truncated':
@@ -80,14 +84,14 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'mismatch':
       return 'The response does not fit the request. Check the manual, and that no other master is on the bus.';
     case 'ambiguousResponse':
-      return 'The response could belong to an earlier request that timed out. Read the value to check.';
+      return 'The response could be an echo, or belong to an earlier request that timed out. Read the value to check.';
   }
 }
 
 export function describeOutcome(result: ModbusResult): ResultDescription {
   switch (result.status) {
     case 'ok':
-      return { title: 'OK', advice: null };
+      return { title: 'OK', advice: result.isLengthAmbiguous ? AMBIGUOUS_LENGTH_ADVICE : null };
     case 'sent':
       return { title: 'Sent', advice: null };
     case 'exception':

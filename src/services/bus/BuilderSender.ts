@@ -1,5 +1,5 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
-import { wasTransmitted } from '../../modbus/pdu/result';
+import { diagnoseAsLate, wasTransmitted } from '../../modbus/pdu/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
@@ -32,9 +32,13 @@ export class BuilderSender {
     this.scheduleNotification = throttleNotification(services.clock, () =>
       this.store.updateState({ outcome: this.outcome }),
     );
-    services.requestQueue.on('lateResponse', (request, lateByMs) =>
-      this.handleLateResponse(request, lateByMs),
-    );
+    services.requestQueue.on('receive', (frame) => {
+      const { outcome } = this;
+      if (frame.kind === 'lateResponse' && outcome?.request === frame.request) {
+        this.outcome = { ...outcome, result: diagnoseAsLate(outcome.result, frame.lateByMs) };
+        this.scheduleNotification();
+      }
+    });
   }
 
   /** Does nothing while a result is due. */
@@ -73,15 +77,5 @@ export class BuilderSender {
     const { clock, requestQueue } = this.services;
     const outcome = await sendRequest(requestQueue, firstRequest, signal);
     return { ...outcome, firstRequest, epochMs: clock.getEpochMs() };
-  }
-
-  private handleLateResponse(request: ModbusRequest, lateByMs: number): void {
-    if (this.outcome?.request === request && this.outcome.result.status === 'timeout') {
-      this.outcome = {
-        ...this.outcome,
-        result: { status: 'timeout', diagnosis: { cause: 'lateResponse', lateByMs } },
-      };
-      this.scheduleNotification();
-    }
   }
 }

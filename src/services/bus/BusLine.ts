@@ -1,65 +1,44 @@
-import { decodeCustomRequest, isValidFrame } from '../../modbus/pdu/decodeRequest';
-import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
-import type { ModbusRequest } from '../../modbus/pdu/request';
-import type { Clock } from '../../platform/Clock';
-import { EventEmitter } from '../../platform/EventSource';
+import { FRAME_CODECS, type RequestFrame } from '../../modbus/framing/framing';
+import { MAX_PDU_LENGTH } from '../../modbus/pdu/limits';
+import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../modbus/pdu/pduLength';
+import type { CheckPurpose, TrafficEvents } from '../../models/bus/trafficEvents';
+import type { CancelTimer, Clock } from '../../platform/Clock';
 import type { Connection } from '../connection/Connection';
-import { waitForDelay } from '../timers';
-import { Exchange } from './Exchange';
-import type { ExchangeContext, ExchangeOutcome } from './ResponseSelector';
+import { Exchange, type ExchangeContext, type ExchangeOutcome } from './Exchange';
 import { UnansweredRequests } from './UnansweredRequests';
-
-export interface BusLineEvents {
-  /** Raised immediately before each write. request is null for raw bytes. */
-  transmit(bytes: Uint8Array, request: ModbusRequest | null): void;
-  /** A valid frame that does not answer the outstanding request, such as another slave's. */
-  ignoredFrame(frame: Uint8Array): void;
-  /** request, the same object that was sent, was answered after its timeout. */
-  lateResponse(request: ModbusRequest, lateByMs: number): void;
-}
 
 /** A request is transmitted after this long even if bytes keep arriving. */
 const MAX_SILENCE_WAIT_MS = 1000;
 
-/** The half-duplex line: tracks when it is idle, and receives the response to each transmission. Calls must not overlap. */
-export class BusLine extends EventEmitter<BusLineEvents> {
-  readonly unansweredRequests: UnansweredRequests;
+/** The half-duplex line: it writes, passes received bytes to the latest exchange, and times every wait. Calls must not overlap. */
+export class BusLine {
+  readonly context: ExchangeContext;
 
-  private readonly context: ExchangeContext;
   private latestExchange: Exchange | null = null;
   private transmitEndMs = -Infinity;
   private lastChunkAtMs = -Infinity;
-  /** Until then, more bytes of a burst of late responses may arrive. */
-  private lateResponseEndMs = -Infinity;
-  /** Aborting it makes the current wait evaluate its end time again. */
-  private waitController: AbortController | null = null;
+  private cancelSilenceTimer: CancelTimer | null = null;
+  /** Makes the current wait evaluate its end time again. */
+  private updateWait: (() => void) | null = null;
 
   constructor(
     private readonly connection: Connection,
     private readonly clock: Clock,
+    private readonly listener: TrafficEvents,
   ) {
-    super();
-    this.unansweredRequests = new UnansweredRequests(clock);
     this.context = {
-      unansweredRequests: this.unansweredRequests,
-      isEchoing: null,
+      unansweredRequests: new UnansweredRequests(clock),
+      echoState: 'unknown',
       previousResponse: null,
-      onIgnoredFrame: (frame) => this.events.emit('ignoredFrame', frame),
+      emitFrame: (frame) => listener.receive(frame),
     };
-    this.unansweredRequests.on('answered', (request, lateByMs) => {
-      this.waitController?.abort();
-      if (lateByMs > 0) {
-        this.events.emit('lateResponse', request, lateByMs);
-      }
-    });
     connection.on('data', (chunk) => this.handleChunk(chunk));
     connection.on('closed', () => {
-      this.latestExchange?.abandonResponse();
-      this.context.isEchoing = null;
+      this.flushExchange();
+      this.context.echoState = 'unknown';
       this.context.previousResponse = null;
       this.transmitEndMs = -Infinity;
-      this.waitController?.abort();
+      this.updateWait?.();
     });
   }
 
@@ -69,69 +48,83 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     return this.waitUntil(() => endMs);
   }
 
-  /** Waits until no response is due and the line has been silent for gapMs. */
+  /** Waits until the line has been silent for gapMs. */
   waitForSilence(gapMs: number): Promise<void> {
     const limitMs =
       Math.max(this.clock.getMonotonicMs(), this.getGapEndMs(gapMs)) + MAX_SILENCE_WAIT_MS;
-    return this.waitUntil(() => {
-      const silentAtMs = Math.max(this.getGapEndMs(gapMs), this.lateResponseEndMs);
-      return Math.max(Math.min(silentAtMs, limitMs), this.unansweredRequests.getLatestDeadlineMs());
-    });
+    return this.waitUntil(() => Math.min(this.getGapEndMs(gapMs), limitMs));
   }
 
-  /**
-   * After an ambiguous response, waits for the request's own until no late response has arrived
-   * for waitMs, so that a slave can work off its backlog. Returns the response, or null.
-   */
-  async waitForOwnResponse(encoded: EncodedRequest, waitMs: number): Promise<Uint8Array | null> {
-    const idleTimeoutMs = waitMs + this.connection.getTiming().silenceMs;
-    let endMs = this.clock.getMonotonicMs() + idleTimeoutMs;
-    const unsubscribe = this.unansweredRequests.on('answered', () => {
-      endMs = this.clock.getMonotonicMs() + idleTimeoutMs;
-    });
-    await this.waitUntil(() => (this.unansweredRequests.hasRequest(encoded) ? endMs : -Infinity));
-    unsubscribe();
-    return this.latestExchange?.getSecondResponse() ?? null;
-  }
-
-  async runExchange(encoded: EncodedRequest, timeoutMs: number): Promise<ExchangeOutcome> {
-    const exchange = this.createExchange(encoded, timeoutMs);
-    await this.writeBytes(encoded.frame, encoded.request);
-    exchange.startTimeout();
-    return exchange.outcome;
-  }
-
-  /**
-   * Writes without waiting for a response. If bytes are a Modbus request, its response is due for
-   * timeoutMs, and is never taken for a later request's. Resolves to false if the write failed.
-   */
-  writeWithoutResponse(
-    bytes: Uint8Array,
-    request: ModbusRequest | null,
-    timeoutMs: number,
-  ): Promise<boolean> {
-    if (isValidFrame(bytes) && bytes[0] !== BROADCAST_SLAVE_ID) {
-      const encoded = { frame: bytes, request: request ?? decodeCustomRequest(bytes) };
-      this.createExchange(encoded, timeoutMs).abandonResponse();
+  /** Waits until a time that received bytes may move, or until the connection closes. */
+  async waitUntil(getEndMs: () => number): Promise<void> {
+    const { clock } = this;
+    let reachedMs = clock.getMonotonicMs();
+    while (getEndMs() > reachedMs && this.connection.isConnected()) {
+      const endMs = getEndMs();
+      reachedMs = await new Promise<number>((resolve) => {
+        const cancelTimer = clock.setTimer(() => resolve(endMs), endMs - clock.getMonotonicMs());
+        this.updateWait = () => {
+          cancelTimer();
+          resolve(clock.getMonotonicMs());
+        };
+      });
+      this.updateWait = null;
     }
-    return this.writeBytes(bytes, request);
   }
 
-  private createExchange(encoded: EncodedRequest, timeoutMs: number): Exchange {
-    const { connection } = this;
+  /** Writes a request. From then on, its response is never taken for that of a later request. */
+  async startExchange(
+    frame: RequestFrame,
+    timeoutMs: number,
+    purpose?: CheckPurpose,
+  ): Promise<Exchange> {
+    const { connection, context } = this;
     const timing = {
       ...connection.getTiming(),
-      timeoutMs,
       hasExactWireTiming: connection.hasExactWireTiming(),
     };
-    this.latestExchange = new Exchange(this.clock, this.context, encoded, timing);
-    return this.latestExchange;
+    const wireTimeMs =
+      frame.bytes.length * timing.characterTimeMs +
+      this.getWireTimeMs(frame, getExpectedPduLength(frame.request) ?? EXCEPTION_PDU_LENGTH);
+    this.flushExchange();
+    const transmission = context.unansweredRequests.addRequest(
+      frame.request,
+      wireTimeMs + timeoutMs,
+    );
+    const exchange = new Exchange(context, frame, transmission, timing);
+    this.latestExchange = exchange;
+    await this.writeBytes(frame.bytes, frame.request, purpose);
+    // A slow write, as over BLE, does not shorten the timeout.
+    transmission.deadlineMs = Math.max(
+      transmission.deadlineMs,
+      this.clock.getMonotonicMs() + timeoutMs,
+    );
+    return exchange;
   }
 
-  private async writeBytes(bytes: Uint8Array, request: ModbusRequest | null): Promise<boolean> {
+  /** A frame that is still arriving at the timeout is received to its end. */
+  async waitForOutcome(exchange: Exchange): Promise<ExchangeOutcome> {
+    const { silenceMs } = this.connection.getTiming();
+    const maxExtensionMs =
+      this.getWireTimeMs(exchange.requestFrame, MAX_PDU_LENGTH) + MAX_SILENCE_WAIT_MS;
+    await this.waitUntil(() => {
+      if (exchange.hasEnded()) {
+        return -Infinity;
+      }
+      const endMs = exchange.getEndMs();
+      const silentAtMs = Math.min(this.lastChunkAtMs + silenceMs, endMs + maxExtensionMs);
+      return exchange.hasIncompleteFrame() ? Math.max(endMs, silentAtMs) : endMs;
+    });
+    return exchange.decideOutcome();
+  }
+
+  /** Resolves to false if the write failed, which closes the connection. */
+  async writeBytes(...details: Parameters<TrafficEvents['transmit']>): Promise<boolean> {
     const { clock, connection } = this;
+    const [bytes] = details;
     const startMs = clock.getMonotonicMs();
-    this.events.emit('transmit', bytes, request);
+    this.latestExchange?.handleSilence();
+    this.listener.transmit(...details);
     const isWritten = await connection.write(bytes);
     // A bridge chip accepts bytes long before they have left its UART.
     const wireTimeMs =
@@ -142,20 +135,38 @@ export class BusLine extends EventEmitter<BusLineEvents> {
     return isWritten;
   }
 
-  private handleChunk(chunk: Uint8Array): void {
-    this.lastChunkAtMs = this.clock.getMonotonicMs();
+  private handleChunk(bytes: Uint8Array): void {
+    const nowMs = this.clock.getMonotonicMs();
     const exchange = this.latestExchange;
-    const expectsLateResponse = !this.unansweredRequests.isEmpty();
-    const isSolicited = exchange?.isPending();
-    if (isSolicited || expectsLateResponse) {
-      exchange?.addChunk(chunk);
+    this.lastChunkAtMs = nowMs;
+    if (exchange === null || (exchange.hasEnded() && this.context.unansweredRequests.isEmpty())) {
+      this.flushExchange();
+      this.latestExchange = null;
+      this.listener.receive({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
+      return;
     }
-    const hasSurplusBytes =
-      !isSolicited || (!exchange?.isPending() && exchange?.hasIncompleteFrame());
-    const startsBurst = expectsLateResponse && hasSurplusBytes;
-    if (startsBurst || this.lastChunkAtMs < this.lateResponseEndMs) {
-      this.lateResponseEndMs = this.lastChunkAtMs + this.connection.getTiming().silenceMs;
+    this.cancelSilenceTimer?.();
+    exchange.addChunk(bytes, nowMs);
+    this.updateWait?.();
+    if (exchange.hasIncompleteFrame()) {
+      this.cancelSilenceTimer = this.clock.setTimer(() => {
+        exchange.handleSilence();
+        this.updateWait?.();
+      }, this.connection.getTiming().silenceMs);
     }
+  }
+
+  /** Ends the latest exchange and emits the bytes that it still holds. */
+  private flushExchange(): void {
+    this.cancelSilenceTimer?.();
+    this.latestExchange?.abandonResponse();
+    this.latestExchange?.handleSilence();
+  }
+
+  private getWireTimeMs({ framing }: RequestFrame, pduLength: number): number {
+    return (
+      FRAME_CODECS[framing].getFrameLength(pduLength) * this.connection.getTiming().characterTimeMs
+    );
   }
 
   private getGapEndMs(gapMs: number): number {
@@ -163,18 +174,5 @@ export class BusLine extends EventEmitter<BusLineEvents> {
       Math.max(this.transmitEndMs, this.lastChunkAtMs) +
       Math.max(gapMs, this.connection.getTiming().frameGapMs)
     );
-  }
-
-  /** Waits until a time that may move while it waits, or until the connection closes. */
-  private async waitUntil(getEndMs: () => number): Promise<void> {
-    let reachedMs = this.clock.getMonotonicMs();
-    let endMs = getEndMs();
-    while (endMs > reachedMs && this.connection.isConnected()) {
-      this.waitController = new AbortController();
-      const { signal } = this.waitController;
-      await waitForDelay(this.clock, endMs - this.clock.getMonotonicMs(), signal);
-      reachedMs = signal.aborted ? this.clock.getMonotonicMs() : endMs;
-      endMs = getEndMs();
-    }
   }
 }

@@ -1,121 +1,270 @@
-import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
-import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
+import type { RequestFrame } from '../../modbus/framing/framing';
+import type { ResponseScanner, ScannedBytes } from '../../modbus/framing/ResponseScanner';
+import { createResponseScanner } from '../../modbus/framing/streamParsers';
+import { answersRequest, isConfirmedByCopy } from '../../modbus/pdu/matchResponse';
+import { areBytesEqual } from '../../modbus/pdu/packing';
+import { isReadOnlyRequest } from '../../modbus/pdu/request';
+import type { ExceptionResult, FailedResult, OkResult } from '../../modbus/pdu/result';
+import { diagnoseFailure, MAX_TURNAROUND_NOISE_LENGTH } from '../../models/bus/diagnoseFailure';
+import type { FrameClass, ReceivedBytes, ReceivedFrame } from '../../models/bus/trafficEvents';
+import type { LinkTiming } from '../../models/connection/linkTiming';
 import {
-  EXCEPTION_RESPONSE_LENGTH,
-  getExpectedResponseLength,
-} from '../../modbus/pdu/responseLength';
-import type { CancelTimer, Clock } from '../../platform/Clock';
-import {
-  ResponseSelector,
-  type ExchangeContext,
-  type ExchangeOutcome,
-  type ExchangeTiming,
-} from './ResponseSelector';
-import type { Transmission } from './UnansweredRequests';
+  decodeResult,
+  type Transmission,
+  type UnansweredRequests,
+  type ValidFrame,
+} from './UnansweredRequests';
 
-/** Times the wait for the response to one transmission. Construct it immediately before the write. */
+/** A slave that sends one stop bit where the port has two needs this share of the wire time. */
+const MIN_WIRE_TIME_RATIO = 0.9;
+/** A copy of the previous response may be a duplicate if its rttMs is below this share of that one's. */
+const DUPLICATE_RTT_RATIO = 0.75;
+/** How long to wait for a second frame after a copy of the request that may be an echo. */
+const ECHO_DECISION_MS = 200;
+
+type Response = OkResult | ExceptionResult;
+type Segment = ScannedBytes & ReceivedBytes;
+
+export type ExchangeOutcome =
+  | { name: 'answered'; result: Response }
+  | { name: 'ambiguous'; result: Response; candidates: Transmission[] }
+  /** result applies if the connection does not echo, and failure if it does. */
+  | { name: 'copyOnly'; result: Response; failure: FailedResult }
+  | { name: 'failed'; result: FailedResult }
+  | { name: 'abandoned' };
+
+type ExchangeState =
+  | { name: 'awaitingResponse' }
+  | { name: 'possibleEcho'; frame: ValidFrame; endMs: number }
+  /** The segments that follow frame are held back with it, so that they are emitted in order. */
+  | { name: 'possibleDuplicate'; frame: ValidFrame; endMs: number; heldSegments: Segment[] }
+  | { name: 'ended'; outcome: ExchangeOutcome };
+
+/** What the exchanges of one connection share. */
+export interface ExchangeContext {
+  unansweredRequests: UnansweredRequests;
+  /** Whether the adapter returns the bytes that it transmits. */
+  echoState: 'unknown' | 'present' | 'absent';
+  previousResponse: Response | null;
+  emitFrame(frame: ReceivedFrame): void;
+}
+
+/**
+ * Classifies the bytes that follow one transmission, and decides its outcome. It sets no timer.
+ * docs/architecture.md has the table of its states.
+ */
 export class Exchange {
-  readonly outcome: Promise<ExchangeOutcome>;
-
-  private resolveOutcome: ((outcome: ExchangeOutcome) => void) | null = null;
-  private readonly transmission: Transmission;
-  private readonly selector: ResponseSelector;
-  private lastChunkAtMs = -Infinity;
-  private byteCountAfterDeadline = 0;
-  private isWritten = false;
-  private cancelTimer: CancelTimer | null = null;
+  private state: ExchangeState = { name: 'awaitingResponse' };
+  private readonly scanner: ResponseScanner;
+  /** The frames that arrived before the outcome. */
+  private readonly frames: FrameClass[] = [];
+  /** The arrival times of the first and the last byte in the scanner's buffer. */
+  private bufferStartMs = 0;
+  private bufferEndMs = 0;
 
   constructor(
-    private readonly clock: Clock,
-    context: ExchangeContext,
-    encoded: EncodedRequest,
-    private readonly timing: ExchangeTiming,
+    private readonly context: ExchangeContext,
+    readonly requestFrame: RequestFrame,
+    readonly transmission: Transmission,
+    private readonly timing: LinkTiming & { hasExactWireTiming: boolean },
   ) {
-    const sentAtMs = clock.getMonotonicMs();
-    const responseLength = getExpectedResponseLength(encoded.request) ?? EXCEPTION_RESPONSE_LENGTH;
-    const wireTimeMs = (encoded.frame.length + responseLength) * timing.characterTimeMs;
-    this.transmission = {
-      ...encoded,
-      sentAtMs,
-      deadlineMs: sentAtMs + wireTimeMs + timing.timeoutMs,
-    };
-    this.selector = new ResponseSelector(context, this.transmission, timing);
-    this.outcome = new Promise((resolve) => {
-      this.resolveOutcome = resolve;
-    });
+    this.scanner = createResponseScanner(requestFrame, context.echoState !== 'absent');
   }
 
-  isPending(): boolean {
-    return this.selector.outcome === null;
+  hasEnded(): boolean {
+    return this.state.name === 'ended';
   }
 
   hasIncompleteFrame(): boolean {
-    return this.selector.hasIncompleteFrame();
+    return this.scanner.hasIncompleteFrame();
   }
 
-  getSecondResponse(): Uint8Array | null {
-    return this.selector.secondResponse;
-  }
-
-  /** Call when the write has resolved. A slow write, as over BLE, does not shorten the timeout. */
-  startTimeout(): void {
-    const { transmission } = this;
-    transmission.deadlineMs = Math.max(
-      transmission.deadlineMs,
-      this.clock.getMonotonicMs() + this.timing.timeoutMs,
-    );
-    this.isWritten = true;
-    this.updateWait();
-  }
-
-  abandonResponse(): void {
-    this.selector.abandonResponse();
-    this.updateWait();
+  /** Returns the time at which the current state times out. */
+  getEndMs(): number {
+    return 'endMs' in this.state ? this.state.endMs : this.transmission.deadlineMs;
   }
 
   /** Also takes the chunks after the outcome, in which it looks for late responses. */
-  addChunk(chunk: Uint8Array): void {
-    this.lastChunkAtMs = this.clock.getMonotonicMs();
-    if (this.lastChunkAtMs > this.transmission.deadlineMs) {
-      this.byteCountAfterDeadline += chunk.length;
-    }
-    this.selector.addChunk(chunk, this.lastChunkAtMs);
-    this.updateWait();
+  addChunk(chunk: Uint8Array, nowMs: number): void {
+    this.bufferStartMs = this.hasIncompleteFrame() ? this.bufferStartMs : nowMs;
+    this.bufferEndMs = nowMs;
+    this.handleScan(this.scanner.addChunk(chunk));
   }
 
-  /** Returns the time at which the exchange ends if nothing more arrives. */
-  private getEndMs(): number {
-    const endMs = this.selector.provisional?.endMs ?? this.transmission.deadlineMs;
-    const isStillArriving =
-      this.hasIncompleteFrame() && this.byteCountAfterDeadline < MAX_FRAME_LENGTH;
-    return isStillArriving ? Math.max(endMs, this.lastChunkAtMs + this.timing.silenceMs) : endMs;
+  /** Emits the buffered bytes, except for the start of a response that is still awaited. */
+  handleSilence(): void {
+    this.handleScan(this.scanner.scanBuffer(this.hasEnded() ? 'timedOut' : 'silent'));
   }
 
-  /** Resolves the outcome if there is one; otherwise sets the timer for the next silence or the end. */
-  private updateWait(): void {
-    const { clock, selector } = this;
-    this.cancelTimer?.();
-    if (selector.outcome !== null) {
-      this.resolveOutcome?.(selector.outcome);
-    } else if (this.isWritten) {
-      const nowMs = clock.getMonotonicMs();
-      const silentAtMs = this.lastChunkAtMs + this.timing.silenceMs;
-      const awaitsSilence = this.hasIncompleteFrame() && silentAtMs > nowMs;
-      const dueMs = Math.min(this.getEndMs(), awaitsSilence ? silentAtMs : Infinity);
-      this.cancelTimer = clock.setTimer(() => this.handleTimer(dueMs), Math.max(0, dueMs - nowMs));
+  /** Stops waiting. The request stays unanswered, so its response is still recognised. */
+  abandonResponse(): void {
+    if (!this.hasEnded()) {
+      this.endExchange({ name: 'abandoned' });
     }
   }
 
-  private handleTimer(dueMs: number): void {
-    // Each scan can find a frame that ends the exchange or moves its end.
-    const isTimedOut = (): boolean => this.isPending() && dueMs >= this.getEndMs();
-    this.selector.scanBuffer('silent');
-    if (isTimedOut()) {
-      this.selector.scanBuffer('timedOut');
+  /** Ends the exchange with what has arrived, unless it has ended already. */
+  decideOutcome(): ExchangeOutcome {
+    if (!this.hasEnded()) {
+      this.handleScan(this.scanner.scanBuffer('timedOut'));
     }
-    if (isTimedOut()) {
-      this.selector.handleTimeout();
+    const { state, transmission, scanner } = this;
+    if (state.name === 'ended') {
+      return state.outcome;
     }
-    this.updateWait();
+    if (state.name === 'possibleDuplicate' && scanner.defect === null) {
+      this.state = { name: 'awaitingResponse' };
+      const outcome = this.acceptResponse(state.frame);
+      state.heldSegments.forEach((segment) => this.emitUnsolicited(segment));
+      return outcome;
+    }
+    const failure = diagnoseFailure(transmission.request, this.frames, scanner);
+    if (state.name === 'possibleEcho') {
+      const result = decodeResult(transmission, state.frame);
+      return this.endExchange({ name: 'copyOnly', result, failure });
+    }
+    // A corrupt frame was the response, unless it may have been the echo.
+    if (scanner.defect !== null && (this.hasEcho() || this.context.echoState !== 'present')) {
+      this.context.unansweredRequests.recordCorruptResponse(transmission);
+    }
+    return this.endExchange({ name: 'failed', result: failure });
+  }
+
+  private handleScan(items: ScannedBytes[]): void {
+    for (const item of items) {
+      this.handleSegment({ ...item, startMs: this.bufferStartMs, endMs: this.bufferEndMs });
+      this.bufferStartMs = this.bufferEndMs;
+    }
+  }
+
+  private handleSegment(segment: Segment): void {
+    const { state } = this;
+    if (
+      state.name === 'possibleDuplicate' &&
+      (segment.kind === 'noise' || areBytesEqual(segment.bytes, state.frame.bytes))
+    ) {
+      state.heldSegments.push(segment);
+      return;
+    }
+    this.rejectPossibleDuplicate();
+    if (segment.kind === 'noise') {
+      this.emitUnsolicited(segment);
+      return;
+    }
+    const { request, bytes } = this.requestFrame;
+    const isTooEarly = this.isTooEarly(segment);
+    if (segment.kind === 'echo' || (isTooEarly && areBytesEqual(segment.bytes, bytes))) {
+      this.handleRequestCopy(segment, isTooEarly);
+    } else if (state.name !== 'ended' && !isTooEarly && answersRequest(request, segment.message)) {
+      this.handleFittingFrame(segment, state.name === 'awaitingResponse');
+    } else {
+      this.emitUnsolicited(segment);
+    }
+  }
+
+  private handleRequestCopy(frame: Segment & ValidFrame, isTooEarly: boolean): void {
+    const { context, timing } = this;
+    if (
+      isTooEarly ||
+      context.echoState === 'present' ||
+      !isConfirmedByCopy(this.requestFrame.request)
+    ) {
+      context.echoState = 'present';
+      this.emitFrame(frame, { kind: 'echo' });
+    } else if (this.hasEnded()) {
+      this.emitUnsolicited(frame);
+    } else {
+      const endMs = frame.endMs + ECHO_DECISION_MS + frame.bytes.length * timing.characterTimeMs;
+      this.state = { name: 'possibleEcho', frame, endMs };
+      this.emitFrame(frame, { kind: 'possibleEcho' });
+    }
+  }
+
+  private handleFittingFrame(frame: ValidFrame, isFirstFrame: boolean): void {
+    const { transmission } = this;
+    const { unansweredRequests, previousResponse } = this.context;
+    const candidates = unansweredRequests.findCandidates(frame.message);
+    if (candidates.length > 1) {
+      unansweredRequests.recordResponse(candidates);
+      this.emitFrame(frame, { kind: 'ambiguousResponse' });
+      // A write cannot be repeated, so it keeps waiting for a response that can only be its own.
+      if (isReadOnlyRequest(transmission.request)) {
+        this.endExchange({
+          name: 'ambiguous',
+          result: decodeResult(transmission, frame),
+          candidates,
+        });
+      }
+    } else if (
+      isFirstFrame &&
+      previousResponse !== null &&
+      frame.endMs - transmission.sentAtMs < previousResponse.rttMs * DUPLICATE_RTT_RATIO &&
+      areBytesEqual(frame.bytes, previousResponse.frame)
+    ) {
+      // The request's own response would take about as long as the previous one did.
+      const endMs = transmission.sentAtMs + previousResponse.rttMs + this.timing.silenceMs;
+      this.state = { name: 'possibleDuplicate', frame, endMs, heldSegments: [] };
+    } else {
+      this.acceptResponse(frame);
+    }
+  }
+
+  /** True behind a bridge chip if frame ended before the request and a response could have. */
+  private isTooEarly({ bytes, endMs }: ValidFrame): boolean {
+    const { hasExactWireTiming, characterTimeMs } = this.timing;
+    const length = this.requestFrame.bytes.length + Math.ceil(bytes.length * MIN_WIRE_TIME_RATIO);
+    return hasExactWireTiming && endMs - this.transmission.sentAtMs < length * characterTimeMs;
+  }
+
+  private hasEcho(): boolean {
+    return this.frames.some(({ kind }) => kind === 'echo' || kind === 'possibleEcho');
+  }
+
+  private acceptResponse(frame: ValidFrame): ExchangeOutcome {
+    const { context, transmission } = this;
+    const result = decodeResult(transmission, frame);
+    // Noise before the response may have been a corrupt echo, and then proves nothing.
+    const maxNoiseLength = context.echoState === 'present' ? 0 : MAX_TURNAROUND_NOISE_LENGTH;
+    if (this.hasEcho()) {
+      context.echoState = 'present';
+    } else if (this.scanner.noiseByteCount <= maxNoiseLength) {
+      context.echoState = 'absent';
+    }
+    context.previousResponse = result;
+    context.unansweredRequests.markAnswered(transmission);
+    this.emitFrame(frame, { kind: 'response', request: transmission.request, result });
+    return this.endExchange({ name: 'answered', result });
+  }
+
+  private rejectPossibleDuplicate(): void {
+    const { state } = this;
+    if (state.name === 'possibleDuplicate') {
+      this.state = { name: 'awaitingResponse' };
+      this.emitFrame(state.frame, { kind: 'foreign', message: state.frame.message });
+      state.heldSegments.forEach((segment) => this.emitUnsolicited(segment));
+    }
+  }
+
+  private endExchange(outcome: ExchangeOutcome): ExchangeOutcome {
+    this.rejectPossibleDuplicate();
+    this.state = { name: 'ended', outcome };
+    return outcome;
+  }
+
+  private emitUnsolicited(segment: Segment): void {
+    const current = this.hasEnded() ? null : this.transmission;
+    this.emitFrame(
+      segment,
+      segment.kind === 'noise'
+        ? { kind: 'noise' }
+        : this.context.unansweredRequests.recordUnsolicitedFrame(segment, current),
+    );
+  }
+
+  private emitFrame({ bytes, startMs, endMs }: ReceivedBytes, frameClass: FrameClass): void {
+    if (!this.hasEnded()) {
+      this.frames.push(frameClass);
+    }
+    this.context.emitFrame({ ...frameClass, bytes, startMs, endMs });
   }
 }

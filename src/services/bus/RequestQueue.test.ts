@@ -1,5 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { formatHex, parseHex } from '../../models/text/hex';
 
 const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
 const ABSENT_READ = { ...READ, slaveId: 9 };
@@ -74,15 +75,122 @@ it('reports a broadcast as sent after the turnaround delay', async () => {
   expect(fakeClock.getMonotonicMs()).toBeCloseTo(108.3, 1);
 });
 
-it('raises ignoredFrame for a response from another slave', async () => {
+it('emits every received byte once, in order and classified', async () => {
   const { queue, fakeClock, bus } = await connectQueue();
-  const slaveIds = [];
-  queue.on('ignoredFrame', (frame) => slaveIds.push(frame[0]));
-  bus.faults.sendOtherSlaveFrameFirst();
+  const frames = [];
+  queue.on('receive', ({ kind, bytes }) => frames.push(`${kind} ${formatHex(bytes)}`));
+  bus.faults.hasEcho = true;
+  bus.faults.replaceNextResponse((response) => [parseHex('00 02 83 02 30 F1'), response]);
 
   await fakeClock.runUntilSettled(queue.send(READ));
 
-  expect(slaveIds).toEqual([2]);
+  expect(frames).toEqual([
+    'echo 01 03 00 00 00 01 84 0A',
+    'noise 00',
+    'foreign 02 83 02 30 F1',
+    'response 01 03 02 00 64 B9 AF',
+  ]);
+});
+
+it('lets no request come between those of a transaction', async () => {
+  const { queue, fakeClock } = await connectQueue();
+
+  void queue.runTransaction(async (send) => {
+    const { data } = await send({ ...READ, address: 1 });
+    return send({ ...WRITE, values: [data[0] + 1] });
+  });
+  const result = await fakeClock.runUntilSettled(queue.send({ ...READ, address: 1 }));
+
+  expect(result.data).toEqual([201]);
+});
+
+describe.each(['usb', 'ble'])('the first request over %s', (transport) => {
+  const COIL_WRITE = { ...WRITE, fc: 5, values: [1] };
+  const CUSTOM = { slaveId: 1, fc: 'custom', functionCode: 0x42, data: [] };
+
+  it.each([COIL_WRITE, WRITE, CUSTOM])('is not confirmed by its echo: FC $fc', async (request) => {
+    const { queue, fakeClock, bus } = await connectQueue({
+      transport,
+      adapter: { latencyTimerMs: 20 },
+    });
+    bus.faults.hasEcho = true;
+
+    const result = await fakeClock.runUntilSettled(queue.send({ ...request, slaveId: 9 }));
+
+    expect(result).toEqual({ status: 'timeout', diagnosis: { cause: 'echoOnly' } });
+  });
+
+  it('is confirmed by one read of the written address', async () => {
+    const { queue, fakeClock, bus } = await connectQueue({ transport });
+
+    const result = await fakeClock.runUntilSettled(queue.send(WRITE));
+
+    expect(result.status).toBe('ok');
+    expect(bus.getRequests().map(({ bytes }) => formatHex(bytes))).toEqual([
+      '01 06 00 01 00 05 18 09',
+      '01 03 00 01 00 01 D5 CA',
+    ]);
+  });
+
+  it('is confirmed although the slave ignores that read', async () => {
+    const { queue, fakeClock, bus } = await connectQueue({ transport });
+    bus.faults.delayNextResponse(10);
+    bus.faults.dropNextResponse();
+
+    expect(await fakeClock.runUntilSettled(queue.send(WRITE))).toMatchObject({ status: 'ok' });
+  });
+
+  it('is confirmed by a response that follows its echo by 600 ms', async () => {
+    const { queue, fakeClock, bus } = await connectQueue({
+      transport,
+      adapter: { latencyTimerMs: 20 },
+    });
+    bus.faults.hasEcho = true;
+    bus.faults.delayNextResponse(600);
+
+    expect(await fakeClock.runUntilSettled(queue.send(WRITE))).toMatchObject({ status: 'ok' });
+  });
+
+  it('after a reconnection does not rely on the echo state of the previous connection', async () => {
+    const { queue, fakeClock, bus, connection } = await connectQueue({
+      transport,
+      adapter: { latencyTimerMs: 100 },
+    });
+    await fakeClock.runUntilSettled(queue.send(READ));
+    await fakeClock.runUntilSettled(connection.reconnect());
+    bus.faults.hasEcho = true;
+
+    const result = await fakeClock.runUntilSettled(queue.send({ ...WRITE, slaveId: 9 }));
+
+    expect(result.status).toBe('timeout');
+  });
+});
+
+describe('raw bytes', () => {
+  it('wait for the response to the Modbus frame before them', async () => {
+    const { queue, fakeClock } = await connectQueue();
+    const frames = [
+      '01 04 00 00 00 50 F0 36',
+      '01 06 00 01 00 05 18 09',
+      '01 03 00 01 00 01 D5 CA',
+    ];
+
+    const results = await fakeClock.runUntilSettled(
+      Promise.all(frames.map((hex) => queue.sendRaw(parseHex(hex)))),
+    );
+
+    expect(results).toMatchObject([{ status: 'ok' }, { status: 'ok' }, { data: [5] }]);
+  });
+
+  it('are sent at once if they are no Modbus frame', async () => {
+    const { queue, fakeClock } = await connectQueue();
+
+    const result = await fakeClock.runUntilSettled(
+      queue.sendRaw(parseHex('01 03 00 00 00 01 84 0B')),
+    );
+
+    expect([result, fakeClock.getMonotonicMs()]).toEqual([{ status: 'sent' }, 0]);
+  });
 });
 
 describe('cancellation', () => {

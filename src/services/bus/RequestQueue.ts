@@ -1,14 +1,24 @@
-import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import {
+  decodeRequestFrame,
+  encodeRequestFrame,
+  type RequestFrame,
+} from '../../modbus/framing/framing';
 import type { DeviceIdRequest, ModbusRequest, ReadRequest } from '../../modbus/pdu/request';
-import type { CancelledResult, CancelReason, ModbusResult } from '../../modbus/pdu/result';
+import {
+  createCancelledResult,
+  type CancelledResult,
+  type CancelReason,
+  type ModbusResult,
+} from '../../modbus/pdu/result';
+import type { TrafficEvents } from '../../models/bus/trafficEvents';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import type { AppLifecycle } from '../../platform/AppLifecycle';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import type { Connection } from '../connection/Connection';
 import { Store, type ReadableStore } from '../Store';
-import { BusLine, type BusLineEvents } from './BusLine';
-import { runRequest, runWrite, type RunOptions, type WriteResult } from './runRequest';
+import { BusLine } from './BusLine';
+import { RequestRunner, type RunOptions } from './RequestRunner';
 
 export interface SendOptions {
   /** Excludes the wire time. The default is the responseTimeoutMs setting. */
@@ -25,12 +35,12 @@ export type LockPurpose = 'scan' | 'listen';
 export interface BusLock {
   send(request: ReadRequest | DeviceIdRequest, options?: SendOptions): Promise<ModbusResult>;
   /** Resolves once the request is written; the holder reads responses from the Connection itself. */
-  sendProbe(request: ReadRequest, options?: SendOptions): Promise<WriteResult>;
+  sendProbe(request: ReadRequest, options?: SendOptions): Promise<ModbusResult>;
   /** Does nothing if the lock is already released. A disconnection also releases it. */
   release(): void;
 }
 
-interface RequestQueueEvents extends BusLineEvents {
+interface RequestQueueEvents extends TrafficEvents {
   result(request: ModbusRequest, result: ModbusResult): void;
   /** Everything queued was cancelled. A sender that is waiting between two sends should stop too. */
   interrupted(reason: CancelReason): void;
@@ -53,8 +63,8 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly line: BusLine;
   private readonly lifecycle: AppLifecycle;
   private settings: Pick<Settings, 'interFrameMs' | 'responseTimeoutMs'> = DEFAULT_SETTINGS;
-  /** The first job is running. */
-  private jobs: Job[] = [];
+  private currentJob: Job | undefined;
+  private waitingJobs: Job[] = [];
   private lock: BusLock | null = null;
 
   constructor(
@@ -63,10 +73,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   ) {
     super();
     this.lifecycle = lifecycle;
-    this.line = new BusLine(connection, clock);
-    this.line.on('transmit', (...details) => this.events.emit('transmit', ...details));
-    this.line.on('ignoredFrame', (...details) => this.events.emit('ignoredFrame', ...details));
-    this.line.on('lateResponse', (...details) => this.events.emit('lateResponse', ...details));
+    this.line = new BusLine(connection, clock, {
+      transmit: (...details) => this.events.emit('transmit', ...details),
+      receive: (frame) => this.events.emit('receive', frame),
+    });
     lifecycle.on('background', () => this.interruptSenders('background'));
     connection.on('closed', () => {
       this.interruptSenders('disconnected');
@@ -86,12 +96,28 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   /** Throws RangeError if the request exceeds a protocol limit. */
   send(request: ModbusRequest, options: SendOptions = {}): Promise<ModbusResult> {
-    return this.enqueueRequest(null, request, options);
+    return this.enqueueFrame(null, this.encodeFrame(request), options);
   }
 
-  /** Resolves once the bytes are written. */
-  sendRaw(bytes: Uint8Array, options: SendOptions = {}): Promise<WriteResult> {
-    return this.enqueueWrite(null, bytes, null, options);
+  /** A Modbus frame with a valid checksum is run like any request. Other bytes are only written. */
+  sendRaw(bytes: Uint8Array, options: SendOptions = {}): Promise<ModbusResult> {
+    const frame = decodeRequestFrame(bytes);
+    return frame === null
+      ? this.enqueueWrite(null, options, () => this.line.writeBytes(bytes, null))
+      : this.enqueueFrame(null, frame, options);
+  }
+
+  /**
+   * Runs several requests, writes included, with no other request between them. sendRequests must
+   * await each result before it sends again. options apply to each request.
+   */
+  runTransaction<Result>(
+    sendRequests: (send: (request: ModbusRequest) => Promise<ModbusResult>) => Promise<Result>,
+    options: SendOptions = {},
+  ): Promise<Result | CancelledResult> {
+    return this.enqueueJob(null, options, (runOptions) =>
+      sendRequests((request) => this.runFrame(this.encodeFrame(request), runOptions)),
+    );
   }
 
   /** Resolves once the outstanding request has ended; to null if the bus is locked or unavailable. */
@@ -100,9 +126,12 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       return null;
     }
     const lock: BusLock = {
-      send: (request, options = {}) => this.enqueueRequest(lock, request, options),
-      sendProbe: (request, options) =>
-        this.enqueueWrite(lock, encodeRequest(request), request, { timeoutMs: 0, ...options }),
+      send: (request, options = {}) => this.enqueueFrame(lock, this.encodeFrame(request), options),
+      sendProbe: (request, options = {}) =>
+        this.enqueueWrite(lock, options, async ({ timeoutMs }) => {
+          const exchange = await this.line.startExchange(this.encodeFrame(request), timeoutMs);
+          exchange.abandonResponse();
+        }),
       release: () => {
         if (this.lock === lock) {
           this.lock = null;
@@ -123,31 +152,40 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     return this.lock === lock ? lock : null;
   }
 
-  private enqueueRequest(
-    lock: BusLock | null,
-    request: ModbusRequest,
-    options: SendOptions,
-  ): Promise<ModbusResult> {
-    const frame = encodeRequest(request);
-    return this.enqueueJob(lock, options, async (runOptions) => {
-      const result = await runRequest(this.line, { request, frame }, runOptions);
-      this.events.emit('result', request, result);
-      return result;
-    });
+  private encodeFrame(request: ModbusRequest): RequestFrame {
+    return encodeRequestFrame(request, this.connection.getState().framing);
   }
 
+  private async runFrame(frame: RequestFrame, options: RunOptions): Promise<ModbusResult> {
+    const result = await new RequestRunner(this.line, frame, options).runRequest();
+    this.events.emit('result', frame.request, result);
+    return result;
+  }
+
+  private enqueueFrame(
+    lock: BusLock | null,
+    frame: RequestFrame,
+    options: SendOptions,
+  ): Promise<ModbusResult> {
+    return this.enqueueJob(lock, options, (runOptions) => this.runFrame(frame, runOptions));
+  }
+
+  /** Enqueues a write that waits for no response. */
   private enqueueWrite(
     lock: BusLock | null,
-    bytes: Uint8Array,
-    request: ModbusRequest | null,
     options: SendOptions,
-  ): Promise<WriteResult> {
-    return this.enqueueJob(lock, options, async ({ gapMs, timeoutMs, getCancelReason }) => {
-      await this.line.waitForGap(gapMs);
-      return runWrite(
-        () => this.line.writeWithoutResponse(bytes, request, timeoutMs),
-        getCancelReason(),
-      );
+    write: (options: RunOptions) => Promise<unknown>,
+  ): Promise<ModbusResult> {
+    return this.enqueueJob<ModbusResult>(lock, options, async (runOptions) => {
+      await this.line.waitForGap(runOptions.gapMs);
+      const reason = runOptions.getCancelReason();
+      if (reason !== null) {
+        return createCancelledResult(reason, false);
+      }
+      await write(runOptions);
+      return this.connection.isConnected()
+        ? { status: 'sent' }
+        : createCancelledResult('disconnected', true);
     });
   }
 
@@ -158,19 +196,11 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   ): Promise<Result | CancelledResult> {
     const initialCancelReason = signal?.aborted ? 'aborted' : this.findCancelReason(lock);
     if (initialCancelReason !== null) {
-      return Promise.resolve({
-        status: 'cancelled',
-        reason: initialCancelReason,
-        wasTransmitted: false,
-      });
+      return Promise.resolve(createCancelledResult(initialCancelReason, false));
     }
     return new Promise((resolve, reject) => {
       let cancelReason: CancelReason | null = null;
       const abortJob = (): void => job.cancel('aborted');
-      const removeJob = (): void => {
-        signal?.removeEventListener('abort', abortJob);
-        this.jobs = this.jobs.filter((candidate) => candidate !== job);
-      };
       const job: Job = {
         run: async () => {
           await runJob({
@@ -178,23 +208,29 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
             gapMs: Math.max(gapMs, this.settings.interFrameMs),
             getCancelReason: () => cancelReason,
           }).then(resolve, reject);
-          removeJob();
-          void this.jobs.at(0)?.run();
+          signal?.removeEventListener('abort', abortJob);
         },
         cancel: (reason) => {
           cancelReason ??= reason;
-          if (job !== this.jobs[0]) {
-            removeJob();
-            resolve({ status: 'cancelled', reason, wasTransmitted: false });
+          if (job !== this.currentJob) {
+            signal?.removeEventListener('abort', abortJob);
+            this.waitingJobs = this.waitingJobs.filter((other) => other !== job);
+            resolve(createCancelledResult(reason, false));
           }
         },
       };
       signal?.addEventListener('abort', abortJob);
-      this.jobs.push(job);
-      if (this.jobs.length === 1) {
-        void job.run();
+      this.waitingJobs.push(job);
+      if (this.currentJob === undefined) {
+        void this.runJobs();
       }
     });
+  }
+
+  private async runJobs(): Promise<void> {
+    while ((this.currentJob = this.waitingJobs.shift())) {
+      await this.currentJob.run();
+    }
   }
 
   private findCancelReason(lock: BusLock | null): CancelReason | null {
@@ -208,9 +244,8 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   }
 
   private cancelJobs(reason: CancelReason): void {
-    for (const job of this.jobs) {
-      job.cancel(reason);
-    }
+    this.currentJob?.cancel(reason);
+    this.waitingJobs.forEach((job) => job.cancel(reason));
   }
 
   private interruptSenders(reason: CancelReason): void {

@@ -1,181 +1,179 @@
-import {
-  answersRequest,
-  canReachSameSlave,
-  isSameFrame,
-  type EncodedRequest,
-} from '../../modbus/pdu/matchResponse';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { decodeResponse } from '../../modbus/pdu/decodeResponse';
+import { MAX_RESERVED_SLAVE_ID } from '../../modbus/pdu/limits';
+import { answersRequest, canReachSameSlave } from '../../modbus/pdu/matchResponse';
+import type { Message } from '../../modbus/pdu/message';
+import { getFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
+import type { ExceptionResult, OkResult } from '../../modbus/pdu/result';
+import type { FrameClass, ReceivedBytes } from '../../models/bus/trafficEvents';
 import type { Clock } from '../../platform/Clock';
-import { EventEmitter } from '../../platform/EventSource';
 
 /** How long after its timeout a request may still be answered. */
-const LATE_RESPONSE_WINDOW_MS = 5000;
+const LATE_RESPONSE_WINDOW_MS = 60_000;
+/** One unanswered check may have been lost; this many in a row show that the slave ignores them. */
+const IGNORED_CHECK_COUNT = 2;
+/**
+ * Only time clears the list of a slave that ignores checks, and each entry costs every read another
+ * repetition. Once such a slave responds again, its entries therefore last only this long.
+ */
+const UNCHECKED_WINDOW_MS = 5000;
 
 /** Times are monotonic. */
-export interface Transmission extends EncodedRequest {
+export interface Transmission {
+  request: ModbusRequest;
   sentAtMs: number;
   deadlineMs: number;
-}
-
-interface Entry extends Transmission {
   expiresAtMs: number;
-  /** True if the transmission received a response that may have been another request's. */
-  hadAmbiguousResponse: boolean;
+  /** A response that arrived in time, but after the exchange had ended. */
+  response: OkResult | ExceptionResult | null;
 }
 
-interface UnansweredRequestEvents {
-  answered(request: ModbusRequest, lateByMs: number): void;
+/** sentAtMs and minLateByMs refer to the newest request that the response fits. */
+export interface LateResponse {
+  sentAtMs: number;
+  minLateByMs: number;
+  /** null if the response also fits an older request. */
+  lateByMs: number | null;
+}
+
+interface SlaveRecord {
+  /** The latest one since the slave's last request began. */
+  lateResponse: LateResponse | null;
+  /** Consecutive checks without a response, and the time of the last of them. */
+  unansweredCheckCount: number;
+  lastCheckAtMs: number;
+}
+
+export type ValidFrame = ReceivedBytes & { message: Message };
+
+export function decodeResult(
+  { request, sentAtMs }: Transmission,
+  { message, bytes, endMs }: ValidFrame,
+): OkResult | ExceptionResult {
+  return { ...decodeResponse(request, message), frame: bytes, rttMs: Math.round(endMs - sentAtMs) };
 }
 
 /**
- * A repeat of entry's request received a response. If that was entry's, the repeat's own is still
- * to come, so entry stands for it too. A repeat in the original window starts a new one; after that,
- * one more timeout suffices to follow a slave that stays one response behind.
+ * The requests that may still be answered, oldest first. A read response carries no address, so a
+ * late one passes every check for the next read of the same length. But a slave answers in order,
+ * and each request at most once. Counting a response for the oldest request that it fits therefore
+ * never removes a request whose response is still to come.
  */
-function extendWindow(entry: Entry, repeat: Transmission): void {
-  if (!entry.hadAmbiguousResponse) {
-    const startsWindow = repeat.sentAtMs <= entry.deadlineMs + LATE_RESPONSE_WINDOW_MS;
-    const timeoutMs = repeat.deadlineMs - repeat.sentAtMs;
-    const expiresAtMs = repeat.deadlineMs + (startsWindow ? LATE_RESPONSE_WINDOW_MS : timeoutMs);
-    entry.expiresAtMs = Math.max(entry.expiresAtMs, expiresAtMs);
-  }
-}
+export class UnansweredRequests {
+  /** Indexed by slave ID. */
+  readonly slaves = Array.from({ length: MAX_RESERVED_SLAVE_ID + 1 }, (): SlaveRecord => ({
+    lateResponse: null,
+    unansweredCheckCount: 0,
+    lastCheckAtMs: 0,
+  }));
 
-/**
- * Counts the responses that slaves may still send. A read response carries no address, so a late
- * one passes every check for the next read of the same length. A slave answers in order, and each
- * request at most once, so each response cancels the oldest entry that it could belong to.
- * A gateway can answer out of order, so an entry that an ambiguous response cancelled is kept as
- * overtaken until a surplus response arrives or its window ends.
- */
-export class UnansweredRequests extends EventEmitter<UnansweredRequestEvents> {
-  private entries: Entry[] = [];
-  private overtakenEntries: Entry[] = [];
+  private transmissions: Transmission[] = [];
 
-  constructor(private readonly clock: Clock) {
-    super();
-  }
+  constructor(private readonly clock: Clock) {}
 
   isEmpty(): boolean {
-    return this.getEntries().length === 0 && this.getOvertakenEntries().length === 0;
-  }
-
-  hasRequestToSameSlave({ request }: EncodedRequest): boolean {
-    return this.getEntries().some((entry) => canReachSameSlave(entry.request, request));
-  }
-
-  /** True if response could be a late one that the responses to later requests have overtaken. */
-  canBeOvertaken(response: Uint8Array): boolean {
-    return this.getOvertakenEntries().some((entry) => answersRequest(entry, response));
-  }
-
-  hasRequest({ frame }: EncodedRequest): boolean {
-    return this.getEntries().some((entry) => isSameFrame(entry.frame, frame));
-  }
-
-  /** Returns the time until which a response is still due, rather than late. */
-  getLatestDeadlineMs(): number {
-    return Math.max(...this.getEntries().map(({ deadlineMs }) => deadlineMs));
-  }
-
-  addTransmission(transmission: Transmission): void {
-    // Timers stop in the background, so a timeout can be noticed long after its deadline.
-    const timedOutAtMs = Math.max(transmission.deadlineMs, this.clock.getMonotonicMs());
-    const expiresAtMs = timedOutAtMs + LATE_RESPONSE_WINDOW_MS;
-    this.getEntries().push({ ...transmission, expiresAtMs, hadAmbiguousResponse: false });
-  }
-
-  /** Records a frame that no exchange is waiting for. Returns the transmission that it answers, or null. */
-  recordUnsolicitedFrame(response: Uint8Array): Transmission | null {
-    const isOwner = (candidate: Entry): boolean => answersRequest(candidate, response);
-    const overtakenEntry = this.getOvertakenEntries().find(isOwner);
-    const entry = this.getEntries().find(isOwner) ?? overtakenEntry;
-    if (entry === undefined) {
-      return null;
-    }
-    this.removeEntry(entry);
-    if (entry.hadAmbiguousResponse) {
-      // The two entries stood for one missing response.
-      this.removeEntry(overtakenEntry);
-    }
-    this.events.emit(
-      'answered',
-      entry.request,
-      Math.ceil(this.clock.getMonotonicMs() - entry.deadlineMs),
-    );
-    return entry;
-  }
-
-  /**
-   * Records a response that fits transmission. Returns null if no different request could own it.
-   * Otherwise transmission replaces the oldest possible owner, and the result is how long to wait
-   * for a further response before transmitting again.
-   */
-  recordResponse(transmission: Transmission, response: Uint8Array): number | null {
-    const owners = this.getEntries().filter((entry) => answersRequest(entry, response));
-    if (owners.every((entry) => this.isInterchangeable(entry, transmission))) {
-      owners.forEach((entry) => extendWindow(entry, transmission));
-      return null;
-    }
     const nowMs = this.clock.getMonotonicMs();
-    const [owner] = owners;
-    // Only a real timeout starts a new window; otherwise one timeout would double every later read.
-    const expiresAtMs = owner.hadAmbiguousResponse
-      ? owner.expiresAtMs
-      : transmission.deadlineMs + LATE_RESPONSE_WINDOW_MS;
-    this.removeEntry(owner);
-    this.entries.push({
-      ...transmission,
-      deadlineMs: nowMs,
-      expiresAtMs,
-      hadAmbiguousResponse: true,
-    });
-    if (owner.hadAmbiguousResponse) {
-      return 0;
+    return this.transmissions.every(({ expiresAtMs }) => expiresAtMs < nowMs);
+  }
+
+  includes(transmission: Transmission): boolean {
+    return this.transmissions.includes(transmission);
+  }
+
+  /** Returns the unanswered requests that can have reached the slave of request. */
+  listRequests(request: ModbusRequest): ModbusRequest[] {
+    return this.transmissions
+      .map((entry) => entry.request)
+      .filter((other) => canReachSameSlave(other, request));
+  }
+
+  /** Returns the newest transmission whose exception response, at least, would also fit request. */
+  findLatestSimilar(request: ModbusRequest): Transmission | undefined {
+    return this.transmissions.findLast(
+      (entry) =>
+        canReachSameSlave(entry.request, request) &&
+        getFunctionCode(entry.request) === getFunctionCode(request),
+    );
+  }
+
+  /** True if a check would only cost a timeout. One is tried again after UNCHECKED_WINDOW_MS. */
+  ignoresChecks(slaveId: number): boolean {
+    const { unansweredCheckCount, lastCheckAtMs } = this.slaves[slaveId];
+    const isRecent = this.clock.getMonotonicMs() < lastCheckAtMs + UNCHECKED_WINDOW_MS;
+    return unansweredCheckCount >= IGNORED_CHECK_COUNT && isRecent;
+  }
+
+  recordCheck(slaveId: number, isAnswered: boolean): void {
+    const slave = this.slaves[slaveId];
+    slave.unansweredCheckCount = isAnswered ? 0 : slave.unansweredCheckCount + 1;
+    slave.lastCheckAtMs = this.clock.getMonotonicMs();
+  }
+
+  /** Returns the transmissions that message could answer, oldest first. */
+  findCandidates(message: Message): Transmission[] {
+    return this.transmissions.filter(({ request }) => answersRequest(request, message));
+  }
+
+  /** Adds a request that is about to be written, and drops the expired ones. */
+  addRequest(request: ModbusRequest, timeoutMs: number): Transmission {
+    const sentAtMs = this.clock.getMonotonicMs();
+    const deadlineMs = sentAtMs + timeoutMs;
+    const expiresAtMs = deadlineMs + LATE_RESPONSE_WINDOW_MS;
+    const transmission = { request, sentAtMs, deadlineMs, expiresAtMs, response: null };
+    this.transmissions = this.transmissions.filter((older) => older.expiresAtMs >= sentAtMs);
+    this.transmissions.push(transmission);
+    return transmission;
+  }
+
+  /** Removes answered, and every older request to the same slave. */
+  markAnswered(answered: Transmission): void {
+    const answeredIndex = this.transmissions.indexOf(answered);
+    this.transmissions = this.transmissions.filter(
+      ({ request }, index) => index > answeredIndex || request.slaveId !== answered.request.slaveId,
+    );
+  }
+
+  /** Counts a response that fits all of candidates. */
+  recordResponse(candidates: Transmission[]): void {
+    const [oldest] = candidates;
+    const newest = candidates[candidates.length - 1];
+    this.markAnswered(oldest);
+    if (this.slaves[newest.request.slaveId].unansweredCheckCount >= IGNORED_CHECK_COUNT) {
+      const limitMs = this.clock.getMonotonicMs() + UNCHECKED_WINDOW_MS;
+      candidates.forEach((entry) => (entry.expiresAtMs = Math.min(entry.expiresAtMs, limitMs)));
+      // newest stays in the list in place of oldest, so it must not start a window of its own.
+      newest.expiresAtMs = Math.max(oldest.expiresAtMs, newest.deadlineMs);
     }
-    this.overtakenEntries.push(owner);
-    // If the response was the owner's, the slave may need as long again for this transmission.
-    const ownerResponseTimeMs = Math.min(nowMs - owner.sentAtMs, owner.expiresAtMs - nowMs);
-    return Math.max(ownerResponseTimeMs, transmission.deadlineMs - transmission.sentAtMs);
   }
 
-  /** Removes the entry of one ambiguous response that proved to be the request's own. */
-  confirmResponse({ frame }: EncodedRequest): void {
-    const entry = this.entries.find(
-      (candidate) => candidate.hadAmbiguousResponse && isSameFrame(candidate.frame, frame),
-    );
-    this.removeEntry(entry);
+  /** A corrupt response fits any request, so it counts only if there is just one. */
+  recordCorruptResponse(transmission: Transmission): void {
+    if (this.listRequests(transmission.request).length === 1) {
+      this.markAnswered(transmission);
+    }
   }
 
-  /** True if transmission repeats entry, and no other write between the two is unanswered. */
-  private isInterchangeable(entry: Entry, { request, frame }: Transmission): boolean {
-    const isOtherWrite = (later: Entry): boolean =>
-      !isReadOnlyRequest(later.request) &&
-      canReachSameSlave(later.request, request) &&
-      !isSameFrame(later.frame, frame);
-    return (
-      isSameFrame(entry.frame, frame) &&
-      !this.entries.slice(this.entries.indexOf(entry)).some(isOtherWrite)
-    );
-  }
-
-  private removeEntry(entry: Entry | undefined): void {
-    this.entries = this.entries.filter((candidate) => candidate !== entry);
-    this.overtakenEntries = this.overtakenEntries.filter((candidate) => candidate !== entry);
-  }
-
-  private getEntries(): Entry[] {
-    this.entries = this.omitExpired(this.entries);
-    return this.entries;
-  }
-
-  private getOvertakenEntries(): Entry[] {
-    this.overtakenEntries = this.omitExpired(this.overtakenEntries);
-    return this.overtakenEntries;
-  }
-
-  private omitExpired(entries: Entry[]): Entry[] {
-    const nowMs = this.clock.getMonotonicMs();
-    return entries.filter(({ expiresAtMs }) => expiresAtMs >= nowMs);
+  /** Counts a frame that is not the awaited response. current is the request that it cannot answer. */
+  recordUnsolicitedFrame(frame: ValidFrame, current: Transmission | null): FrameClass {
+    const candidates = this.findCandidates(frame.message).filter((other) => other !== current);
+    const newest = candidates.at(-1);
+    if (newest === undefined) {
+      return { kind: 'foreign', message: frame.message };
+    }
+    this.recordResponse(candidates);
+    const { request, sentAtMs, deadlineMs } = newest;
+    const minLateByMs = Math.ceil(frame.endMs - deadlineMs);
+    if (minLateByMs > 0) {
+      const lateByMs = candidates.length === 1 ? minLateByMs : null;
+      const slave = this.slaves[request.slaveId];
+      slave.lateResponse = { sentAtMs, minLateByMs, lateByMs };
+      // The checks of a slow slave time out although it does not ignore them.
+      slave.unansweredCheckCount = 0;
+      return { kind: 'lateResponse', request, lateByMs };
+    }
+    if (candidates.length > 1) {
+      return { kind: 'ambiguousResponse' };
+    }
+    newest.response = decodeResult(newest, frame);
+    return { kind: 'response', request, result: newest.response };
   }
 }

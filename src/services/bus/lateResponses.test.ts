@@ -1,3 +1,5 @@
+import { nat, sample } from 'fast-check';
+
 import { runSoak } from '../../../dev/bench/soak/runSoak';
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
@@ -16,9 +18,14 @@ async function connectSlave(slaveOptions = {}) {
   slave.holdingRegisters.setValues(0, VALUES);
   const { platform, requestQueue } = await connectFakeBus({ slaves: [slave] });
   const { fakeClock, bus } = platform;
-  const sendRequest = (request) =>
-    fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs: TIMEOUT_MS }));
-  return { fakeClock, bus, slave, requestQueue, sendRequest };
+  const sendRequest = (request, timeoutMs = TIMEOUT_MS) =>
+    fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs }));
+  const lateness = [];
+  requestQueue.on(
+    'receive',
+    (frame) => frame.kind === 'lateResponse' && lateness.push(frame.lateByMs),
+  );
+  return { fakeClock, bus, slave, requestQueue, sendRequest, lateness };
 }
 
 async function findWrongValues({ fakeClock, sendRequest }, pauseMs: number) {
@@ -35,7 +42,7 @@ async function findWrongValues({ fakeClock, sendRequest }, pauseMs: number) {
 }
 
 describe.each([false, true])('with queuesRequests=%s', (queuesRequests) => {
-  it.each([220, 280, 500, 1200, 3000, 5150])(
+  it.each([220, 280, 500, 1200, 3000, 5150, 8500])(
     'returns no wrong value after one response delayed by %d ms',
     async (delayMs) => {
       const context = await connectSlave({ queuesRequests, turnaroundMs: 120 });
@@ -57,15 +64,73 @@ describe.each([false, true])('with queuesRequests=%s', (queuesRequests) => {
   );
 });
 
-it('repeats only one read after a lost response', async () => {
-  const { bus, sendRequest } = await connectSlave();
+it.each([
+  ['a shorter read', 2, '01 03 00 04 00 01 C5 CB'],
+  ['FC43 where no read is shorter', 1, '01 2B 0E 01 00 70 77'],
+])('resynchronises with %s after a lost response', async (_name, quantity, checkHex) => {
+  const { bus, fakeClock, sendRequest } = await connectSlave();
   bus.faults.dropNextResponse();
 
-  for (const address of [0, 1, 4, 8]) {
-    await sendRequest(createRead(address));
+  for (const address of [0, 4, 6, 8]) {
+    await sendRequest({ ...createRead(address), quantity });
   }
 
-  expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 1, 1, 4, 8]);
+  const frames = bus.getRequests().map(({ bytes }) => bytes);
+  expect(frames.splice(2, 1)).toEqual([parseHex(checkHex)]);
+  expect(frames.map((bytes) => bytes[3])).toEqual([0, 4, 4, 6, 8]);
+  expect(fakeClock.getMonotonicMs()).toBeLessThan(TIMEOUT_MS + 250);
+});
+
+it('reads a slave that ignores checks, and stops repeating its reads in the end', async () => {
+  const { bus, fakeClock, requestQueue, sendRequest } = await connectSlave();
+  requestQueue.on(
+    'transmit',
+    (_bytes, request) => request.fc === 43 && bus.faults.dropNextResponse(),
+  );
+  bus.faults.dropNextResponse();
+  await sendRequest(createRead(0));
+
+  for (let index = 0; index < 20; index++) {
+    expect((await sendRequest(createRead(index % 2))).data).toEqual([VALUES[index % 2]]);
+    await fakeClock.advanceTime(500);
+  }
+  const requestCount = bus.getRequests().length;
+  await sendRequest(createRead(4));
+
+  expect(bus.getRequests()).toHaveLength(requestCount + 1);
+});
+
+it.each([
+  ['answers', false, 0.85],
+  ['ignores', true, 0.6],
+])(
+  'keeps reading a slave that %s checks at 10%% loss',
+  async (_name, ignoresChecks, minOkRatio) => {
+    const { bus, requestQueue, sendRequest } = await connectSlave();
+    const draws = sample(nat(9), { seed: 1, numRuns: 10_000, unbiased: true });
+    requestQueue.on('transmit', (_bytes, { fc }) => {
+      const isLost = draws.pop() === 0 || (ignoresChecks && fc === 43);
+      bus.faults.replaceNextResponse((response) => (isLost ? [] : [response]));
+    });
+    let okCount = 0;
+
+    for (let index = 0; index < 600; index++) {
+      const { status, data } = await sendRequest(createRead(index % 2), 1000);
+      expect(data).toEqual(status === 'ok' ? [VALUES[index % 2]] : undefined);
+      okCount += Number(status === 'ok');
+    }
+
+    expect(okCount / 600).toBeGreaterThan(minOkRatio);
+  },
+);
+
+it('reports a prompt exception after a lost response, and does not call it late', async () => {
+  const { bus, lateness, sendRequest } = await connectSlave({ ranges: [[0, 9]] });
+  bus.faults.dropNextResponse();
+  await sendRequest(createRead(0));
+
+  expect(await sendRequest(createRead(50))).toMatchObject({ exceptionCode: 2 });
+  expect(lateness).toEqual([]);
 });
 
 it('returns no wrong value after a repeated read was one response behind for 15 s', async () => {
@@ -92,28 +157,63 @@ it('does not delay the reads of one slave after a timeout of another', async () 
   expect(bus.getRequests()[2].startMs - responseAtMs).toBeCloseTo(5);
 });
 
-it('reports how late a response was', async () => {
-  const { bus, fakeClock, requestQueue, sendRequest } = await connectSlave();
-  const onLateResponse = jest.fn();
-  requestQueue.on('lateResponse', onLateResponse);
-  bus.faults.delayNextResponse(TIMEOUT_MS + 300);
+it.each([
+  ['a prompt', (faults) => faults.addTrailingByte(), expect.closeTo(300, -1)],
+  ['a truncated', (faults) => faults.truncateNextResponse(), expect.closeTo(300, -1)],
+  ['a lost', (faults) => faults.dropNextResponse(), null],
+])(
+  'states a lateness only where it is known, after %s response',
+  async (_name, injectFault, expected) => {
+    const { bus, fakeClock, lateness, sendRequest } = await connectSlave();
+    injectFault(bus.faults);
+    bus.faults.delayNextResponse(TIMEOUT_MS + 300);
+    await sendRequest(createRead(0));
+    await fakeClock.advanceTime(3000);
 
-  await sendRequest(createRead(0));
-  await fakeClock.advanceTime(1000);
+    await sendRequest(createRead(0));
+    await fakeClock.advanceTime(1000);
 
-  expect(onLateResponse.mock.calls).toEqual([[createRead(0), expect.closeTo(300, -1)]]);
-});
+    expect(lateness).toEqual([expected]);
+  },
+);
 
-it('neither confirms nor repeats a write that receives the late response of another', async () => {
-  const { bus, sendRequest } = await connectSlave();
-  const write = { slaveId: 1, fc: 16, address: 0, quantity: 1 };
-  bus.faults.delayNextResponse(300);
-  await sendRequest({ ...write, values: [1] });
+it.each([false, true])(
+  'diagnoses each further timeout of a slow slave as late, with queuesRequests=%s',
+  async (queuesRequests) => {
+    const { sendRequest } = await connectSlave({ turnaroundMs: TIMEOUT_MS + 60, queuesRequests });
+    const causes = [];
 
-  const result = await sendRequest({ ...write, values: [2] });
+    for (let index = 0; index < 8; index++) {
+      causes.push((await sendRequest(createRead(0))).diagnosis?.cause);
+    }
 
-  expect(result).toEqual({ status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } });
-  expect(bus.getRequests()).toHaveLength(2);
+    expect(causes.slice(3)).toEqual(Array(5).fill('lateResponse'));
+  },
+);
+
+describe('a write after an unanswered one', () => {
+  const WRITE = { slaveId: 1, fc: 16, address: 0, quantity: 1, values: [1] };
+
+  it('is confirmed and transmitted once', async () => {
+    const { bus, fakeClock, sendRequest } = await connectSlave();
+    bus.faults.dropNextResponse();
+    await sendRequest(WRITE);
+    await fakeClock.advanceTime(4000);
+
+    expect(await sendRequest({ ...WRITE, values: [2] })).toMatchObject({ status: 'ok' });
+    expect(bus.getRequests().map(({ bytes }) => bytes[1])).toEqual([16, 3, 16]);
+  });
+
+  it('is neither confirmed nor repeated if it receives the late response', async () => {
+    const { bus, sendRequest } = await connectSlave();
+    bus.faults.delayNextResponse(500);
+    await sendRequest(WRITE);
+
+    const result = await sendRequest({ ...WRITE, values: [2] });
+
+    expect(result).toEqual({ status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } });
+    expect(bus.getRequests().map(({ bytes }) => bytes[1])).toEqual([16, 3, 16]);
+  });
 });
 
 it('does not attribute the response to a raw frame to the next read', async () => {

@@ -40,6 +40,19 @@ it.each(
   expect(writtenFrames).toEqual(wireCase.exchanges.map(({ requestHex }) => requestHex));
 });
 
+it.each(STALE_CASES)(
+  'returns no false success for $id if the slave ignores checks',
+  async (wireCase) => {
+    const { results } = await replayExchanges({ ...wireCase, answersChecks: false });
+
+    expect(results).toMatchObject(
+      wireCase.exchanges.map(({ expected }, index) =>
+        results[index].status === 'ok' ? expected : {},
+      ),
+    );
+  },
+);
+
 describe('recovery', () => {
   it.each([
     ['noise that looks like the header of a long frame', { 10: '09 03 F0', 30: VALUE_7_HEX }],
@@ -98,10 +111,14 @@ describe('echo', () => {
   });
 
   it('does not confirm a first write whose echo is followed by a corrupt response', async () => {
-    const result = await replayExchange(WRITE_ONE, {
-      10: WRITE_ONE_HEX,
-      40: '01 06 00 D2 01 DA 68 38',
-    });
+    const result = await replayExchange(
+      WRITE_ONE,
+      {
+        10: WRITE_ONE_HEX,
+        40: '01 06 00 D2 01 DA 68 38',
+      },
+      { hasEcho: true },
+    );
 
     expect(result.status).toBe('crc');
   });
@@ -179,6 +196,19 @@ describe('custom requests', () => {
 
     expect(result).toMatchObject({ status: 'ok', data: [0x6d] });
   });
+
+  it.each([
+    ['a stray 00 follows', '01 41 AA BB CC 5F 79 00', true],
+    ['another stray byte follows', '01 41 AA BB CC 5F 79 FF', undefined],
+  ])(
+    'adds no data byte if %s, and says if the CRC also fits with it',
+    async (_name, hex, isLengthAmbiguous) => {
+      expect(await replayExchange(custom, { 30: hex })).toMatchObject({
+        data: [0xaa, 0xbb, 0xcc],
+        isLengthAmbiguous,
+      });
+    },
+  );
 
   it('reports an exception', async () => {
     const result = await replayExchange(

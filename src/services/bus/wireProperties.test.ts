@@ -11,7 +11,7 @@ import {
 
 import { replayExchanges } from '../../../test/replayExchanges';
 import { appendCrc } from '../../modbus/framing/crc';
-import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { encodeRequestFrame } from '../../modbus/framing/framing';
 import { formatHex } from '../../models/text/hex';
 
 const PARAMETERS = { seed: 20270107, numRuns: 400 };
@@ -26,7 +26,7 @@ const REQUESTS = [
 ];
 
 const FRAMES = [
-  ...REQUESTS.map(encodeRequest),
+  ...REQUESTS.map((request) => encodeRequestFrame(request, 'rtu').bytes),
   appendCrc([1, 3, 4, 0, 1, 0, 2]),
   appendCrc([2, 3, 10, ...appendCrc([1, 3, 4, 9, 9, 9, 9]), 0]),
   appendCrc([1, 1, 3, 1, 2, 3]),

@@ -1,14 +1,11 @@
+import type { Framing } from '../../modbus/framing/framing';
 import type { BleDevice } from '../../models/connection/bleDevice';
-import { BLE_TIMING, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
+import { getBleTiming, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
+import { getUsbDeviceName, isCdcBoard, type UsbDevice } from '../../models/connection/usbDevice';
 import {
-  getUsbDeviceKey,
-  getUsbDeviceName,
-  isCdcBoard,
-  type UsbDevice,
-} from '../../models/connection/usbDevice';
-import {
-  formatSerialConfig,
-  isSameSerialConfig,
+  formatBusConfig,
+  isSameBusConfig,
+  type BusConfig,
   type ControlLines,
   type SerialConfig,
 } from '../../models/schema/serialConfig';
@@ -18,7 +15,12 @@ import type { Platform } from '../../platform/Platform';
 import type { SerialPort } from '../../platform/SerialPort';
 import { getTransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';
-import { INITIAL_CONNECTION_STATE, type ConnectionState } from './connectionState';
+import {
+  getBusConfig,
+  getDeviceKey,
+  INITIAL_CONNECTION_STATE,
+  type ConnectionState,
+} from './connectionState';
 import { TRANSPORT_ERROR_TEXT } from './transportErrorText';
 import { findUsbDevice, openUsbDevice } from './usbPort';
 
@@ -28,7 +30,7 @@ interface ConnectionEvents {
   closed(): void;
   /** Another adapter or module than the last one has connected, so earlier results are of another bus. */
   deviceChange(): void;
-  /** The serial settings differ from before. */
+  /** The serial settings or the framing differ from before. */
   configChange(): void;
   /** A line for the log, in the user's words. */
   info(text: string): void;
@@ -63,8 +65,8 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   }
 
   getTiming(): LinkTiming {
-    const { transport, config } = this.getState();
-    return transport === 'ble' ? BLE_TIMING : getUsbTiming(config);
+    const { transport, config, framing } = this.getState();
+    return transport === 'ble' ? getBleTiming(framing) : getUsbTiming(config, framing);
   }
 
   /** True behind a UART bridge chip. On other links, bytes can travel faster than getTiming says. */
@@ -78,31 +80,39 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     usbDevice: UsbDevice,
     config: SerialConfig,
     controlLines: ControlLines,
+    framing: Framing = 'rtu',
   ): Promise<boolean> {
     const { deviceId } = usbDevice;
     const name = getUsbDeviceName(usbDevice);
-    return this.connect({ transport: 'usb', deviceId, name, usbDevice, config, controlLines }, () =>
-      openUsbDevice(this.serialPort, usbDevice, this.getState()),
+    return this.connect(
+      { transport: 'usb', deviceId, name, usbDevice, config, controlLines, framing },
+      () => openUsbDevice(this.serialPort, usbDevice, this.getState()),
     );
   }
 
-  connectBle({ id, name }: Pick<BleDevice, 'id' | 'name'>): Promise<boolean> {
-    return this.connect({ transport: 'ble', deviceId: id, name: name ?? id }, async () => ({
-      bleProfile: await this.bleSerial.connect(id),
-    }));
+  connectBle(
+    { id, name }: Pick<BleDevice, 'id' | 'name'>,
+    framing: Framing = 'rtu',
+  ): Promise<boolean> {
+    return this.connect(
+      { transport: 'ble', deviceId: id, name: name ?? id, framing },
+      async () => ({
+        bleProfile: await this.bleSerial.connect(id),
+      }),
+    );
   }
 
   /** Connects to the last device again, with the same settings. */
   async reconnect(): Promise<boolean> {
     const previous = this.getState();
-    const { transport, usbDevice, deviceId, name } = previous;
+    const { transport, usbDevice, deviceId, name, framing } = previous;
     if (usbDevice !== null) {
       return this.connect(previous, async () => {
         const attachedDevice = await findUsbDevice(this.serialPort, usbDevice);
         return openUsbDevice(this.serialPort, attachedDevice, this.getState());
       });
     }
-    return transport === 'ble' && this.connectBle({ id: deviceId, name });
+    return transport === 'ble' && this.connectBle({ id: deviceId, name }, framing);
   }
 
   /** Also cancels a connection attempt. */
@@ -112,8 +122,16 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   }
 
   /** Resolves to false if the adapter refuses config. Without a connection, Reconnect will use it. */
-  setConfig(config: SerialConfig): Promise<boolean> {
-    return this.changePort({ config }, () => this.serialPort.setConfig(config));
+  setConfig({
+    framing = this.getState().framing,
+    ...config
+  }: SerialConfig & Partial<BusConfig>): Promise<boolean> {
+    return this.changePort({ config, framing }, () => this.serialPort.setConfig(config));
+  }
+
+  /** Applies to BLE too, since the framing is the app's own work. */
+  setFraming(framing: Framing): void {
+    this.applyChanges({ framing });
   }
 
   /** Resolves to false if the adapter refuses controlLines. */
@@ -183,7 +201,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   private async changePort(
     changes: Partial<ConnectionState>,
-    applyChanges: () => Promise<void>,
+    configurePort: () => Promise<void>,
   ): Promise<boolean> {
     const { generation } = this;
     const { state, transport } = this.getState();
@@ -192,18 +210,22 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     }
     const isApplied =
       state !== 'connected' ||
-      (await applyChanges().then(
+      (await configurePort().then(
         () => generation === this.generation,
         () => false,
       ));
     if (isApplied) {
-      const previousConfig = this.getState().config;
-      this.store.updateState(changes);
-      if (!isSameSerialConfig(this.getState().config, previousConfig)) {
-        this.events.emit('configChange');
-      }
+      this.applyChanges(changes);
     }
     return isApplied;
+  }
+
+  private applyChanges(changes: Partial<ConnectionState>): void {
+    const previousConfig = getBusConfig(this.getState());
+    this.store.updateState(changes);
+    if (!isSameBusConfig(getBusConfig(this.getState()), previousConfig)) {
+      this.events.emit('configChange');
+    }
   }
 
   private async closeTransports(): Promise<void> {
@@ -212,14 +234,15 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   private markConnected(details: Partial<ConnectionState>): void {
     this.store.updateState({ ...details, state: 'connected' });
-    const { name, transport, config, usbDevice, deviceId } = this.getState();
-    const deviceKey = usbDevice === null ? deviceId : getUsbDeviceKey(usbDevice);
+    const state = this.getState();
+    const deviceKey = getDeviceKey(state);
     if (deviceKey !== this.lastDeviceKey) {
       this.lastDeviceKey = deviceKey;
       this.events.emit('deviceChange');
     }
-    const link = transport === 'usb' ? `at ${formatSerialConfig(config)}` : 'over BLE';
-    this.events.emit('info', `Connected to ${name} ${link}`);
+    const link =
+      state.transport === 'usb' ? `at ${formatBusConfig(getBusConfig(state))}` : 'over BLE';
+    this.events.emit('info', `Connected to ${state.name} ${link}`);
   }
 
   private markDisconnected(cause: string): void {

@@ -1,7 +1,9 @@
+import type { Framing } from '../../modbus/framing/framing';
 import type { BleProfile } from '../../models/connection/bleDevice';
-import type { UsbDevice } from '../../models/connection/usbDevice';
+import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
 import {
   DEFAULT_SERIAL_CONFIG,
+  type BusConfig,
   type ControlLines,
   type SerialConfig,
 } from '../../models/schema/serialConfig';
@@ -14,6 +16,7 @@ export interface ConnectionState {
   transport: 'usb' | 'ble' | null;
   deviceId: string;
   name: string;
+  framing: Framing;
   /** config, controlLines and usbDevice apply to USB only. */
   config: SerialConfig;
   controlLines: ControlLines;
@@ -27,9 +30,19 @@ export const INITIAL_CONNECTION_STATE: ConnectionState = {
   transport: null,
   deviceId: '',
   name: '',
+  framing: 'rtu',
   config: DEFAULT_SERIAL_CONFIG,
   controlLines: { dtr: false, rts: false },
   usbDevice: null,
   bleProfile: null,
   lastError: null,
 };
+
+/** Identifies the adapter or module across replugs and restarts. */
+export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
+  return usbDevice === null ? deviceId : getUsbDeviceKey(usbDevice);
+}
+
+export function getBusConfig({ config, framing }: ConnectionState): BusConfig {
+  return { ...config, framing };
+}

@@ -1,5 +1,6 @@
-import { FrameSplitter, type SegmentHandler } from '../../modbus/framing/FrameSplitter';
-import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
+import type { FrameSplitter, SegmentHandler } from '../../modbus/framing/FrameSplitter';
+import { createFrameSplitter } from '../../modbus/framing/streamParsers';
+import { MAX_PDU_LENGTH } from '../../modbus/pdu/limits';
 import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
@@ -20,7 +21,7 @@ export class FrameReader {
     private readonly services: Pick<BusServices, 'clock' | 'connection'>,
     handler: SegmentHandler,
   ) {
-    this.splitter = new FrameSplitter(handler);
+    this.splitter = createFrameSplitter(services.connection.getState().framing, handler);
     this.unsubscribe = services.connection.on('data', (chunk) => this.handleChunk(chunk));
   }
 
@@ -47,12 +48,12 @@ export class FrameReader {
       return;
     }
     const { clock, connection } = this.services;
-    const { silenceMs, characterTimeMs } = connection.getTiming();
+    const { silenceMs, byteTimeMs } = connection.getTiming();
     this.cancelTimer = clock.setTimer(() => {
       this.cancelTimer = null;
       const nowMs = clock.getMonotonicMs();
       if (nowMs - this.lastChunkAtMs >= silenceMs) {
-        this.splitter.handleSilence(nowMs - MAX_STALL_MS - MAX_FRAME_LENGTH * characterTimeMs);
+        this.splitter.handleSilence(nowMs - MAX_STALL_MS - MAX_PDU_LENGTH * byteTimeMs);
       }
       this.scheduleSilenceCheck();
     }, silenceMs);

@@ -1,16 +1,17 @@
-import { isSameSerialConfig } from '../../models/schema/serialConfig';
+import { isSameBusConfig } from '../../models/schema/serialConfig';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';
-import type { ConnectionState } from '../connection/connectionState';
+import { getBusConfig, type ConnectionState } from '../connection/connectionState';
 
 /** Returns the port to the settings in previous, unless another device has been opened since. */
 export async function restoreConfig(
   connection: Connection,
   previous: ConnectionState,
 ): Promise<void> {
-  const { deviceId, config } = connection.getState();
-  if (deviceId === previous.deviceId && !isSameSerialConfig(config, previous.config)) {
-    await connection.setConfig(previous.config);
+  const current = connection.getState();
+  const config = getBusConfig(previous);
+  if (current.deviceId === previous.deviceId && !isSameBusConfig(getBusConfig(current), config)) {
+    await connection.setConfig(config);
   }
 }
 

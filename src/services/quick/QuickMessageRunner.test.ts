@@ -167,3 +167,34 @@ it('follows an identification through its continuation', async () => {
     'Slave 3, device identification, Twinlead, SIM-VFD-750, V2.14',
   ]);
 });
+
+it('lets each raw Modbus frame wait for its response, and shows the responses', async () => {
+  const { runAndAdvance, runner } = await createRunner();
+  const frames = [READ_HEX, '02 05 00 00 FF 00 8C 09', '02 01 00 00 00 01 FD F9'];
+
+  await runAndAdvance(
+    createMessage(
+      'Raw',
+      frames.map((payloadHex) => ({ payloadHex })),
+    ),
+    1000,
+  );
+
+  expect(describeStepResponses(runner.getState()[0])).toEqual([
+    'Step 1: Slave 1, value 253',
+    'Step 2: Slave 2, write confirmed',
+    expect.stringMatching(/^Step 3: Slave 2, value (1|on)$/i),
+  ]);
+});
+
+it.each([{ modbus: READ_REQUEST }, { payloadHex: READ_HEX }])(
+  'changes the advice for the step %j when its response arrives late',
+  async (step) => {
+    const { runAndAdvance, bus, describeRun } = await createRunner();
+    bus.faults.delayNextResponse(1350);
+
+    await runAndAdvance(createMessage('Read', [step]), 2000);
+
+    expect(describeRun().advice).toMatch(/^The response came 3\d\d ms after the timeout/);
+  },
+);

@@ -1,12 +1,17 @@
-import { isReadOnlyRequest } from '../../modbus/pdu/request';
-import type { CancelReason } from '../../modbus/pdu/result';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { createCancelledResult, diagnoseAsLate, type CancelReason } from '../../modbus/pdu/result';
 import {
   describeQuickRun,
   isFailedResult,
   type QuickRun,
   type StepOutcome,
 } from '../../models/quick/quickRun';
-import { encodeRawStep, type QuickMessage, type QuickStep } from '../../models/schema/quickMessage';
+import {
+  encodeRawStep,
+  getStepRequest,
+  type QuickMessage,
+  type QuickStep,
+} from '../../models/schema/quickMessage';
 import { sendRequest } from '../bus/sendRequest';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
@@ -36,6 +41,11 @@ export class QuickMessageRunner {
     services.requestQueue.on('interrupted', (reason) =>
       this.getState().forEach(({ message }) => this.stopRun(message.id, reason)),
     );
+    services.requestQueue.on('receive', (frame) => {
+      if (frame.kind === 'lateResponse') {
+        this.handleLateResponse(frame.request, frame.lateByMs);
+      }
+    });
   }
 
   /** Does nothing while the message is running. */
@@ -48,12 +58,9 @@ export class QuickMessageRunner {
     const activeRuns = this.getState().filter(({ isRunning }) => isRunning);
     this.store.setState([...activeRuns, { message, isRunning: true, outcomes: [] }]);
 
-    const run = {
-      message,
-      isRunning: false,
-      outcomes: await this.sendSteps(message, cancellation),
-    };
+    await this.sendSteps(message, cancellation);
     this.cancellations.delete(message.id);
+    const run = { message, isRunning: false, outcomes: this.getOutcomes(message) };
     this.updateRun(run);
     const { status, title, advice } = describeQuickRun(run);
     if (status !== 'succeeded') {
@@ -76,34 +83,34 @@ export class QuickMessageRunner {
     this.store.setState(this.getState().filter(({ message }) => message.id !== messageId));
   }
 
-  private async sendSteps(
-    message: QuickMessage,
-    cancellation: Cancellation,
-  ): Promise<StepOutcome[]> {
+  private async sendSteps(message: QuickMessage, cancellation: Cancellation): Promise<void> {
     const { clock } = this.services;
     const { signal } = cancellation.controller;
-    let outcomes: StepOutcome[] = [];
+    const addOutcome = (outcome: StepOutcome): void =>
+      this.updateRun({
+        message,
+        isRunning: true,
+        outcomes: [...this.getOutcomes(message), outcome],
+      });
     let dueMs = -Infinity;
     for (const step of message.steps) {
-      const isRead = step.modbus !== null && isReadOnlyRequest(step.modbus);
-      if (!isRead && outcomes.some(({ result }) => isFailedResult(result))) {
-        break;
+      const request = getStepRequest(step);
+      const isRead = request !== null && isReadOnlyRequest(request);
+      if (!isRead && this.getOutcomes(message).some(({ result }) => isFailedResult(result))) {
+        return;
       }
       await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
-      const { reason } = cancellation;
-      if (reason !== null) {
-        const result = { status: 'cancelled', reason, wasTransmitted: false } as const;
-        return [...outcomes, { result, objects: [] }];
+      if (cancellation.reason !== null) {
+        addOutcome({ result: createCancelledResult(cancellation.reason, false), objects: [] });
+        return;
       }
       const { outcome, transmittedAtMs } = await this.sendStep(step, signal);
-      outcomes = [...outcomes, outcome];
+      addOutcome(outcome);
       if (outcome.result.status === 'cancelled') {
-        break;
+        return;
       }
-      this.updateRun({ message, isRunning: true, outcomes });
       dueMs = transmittedAtMs + step.delayAfterMs;
     }
-    return outcomes;
   }
 
   /** transmittedAtMs excludes the time that the step spent in the queue. */
@@ -114,8 +121,10 @@ export class QuickMessageRunner {
     const { clock, requestQueue } = this.services;
     const payload = step.modbus ?? encodeRawStep(step);
     let transmittedAtMs = clock.getMonotonicMs();
+    let transmittedRequest: ModbusRequest | undefined;
     const unsubscribe = requestQueue.on('transmit', (bytes, request) => {
-      if (payload === (request ?? bytes)) {
+      if (payload === request || payload === bytes) {
+        transmittedRequest = request ?? undefined;
         transmittedAtMs = clock.getMonotonicMs();
       }
     });
@@ -124,7 +133,24 @@ export class QuickMessageRunner {
         ? await sendRequest(requestQueue, payload, signal)
         : { result: await requestQueue.sendRaw(payload, { signal }), objects: [] };
     unsubscribe();
-    return { outcome, transmittedAtMs };
+    return { outcome: { request: transmittedRequest, ...outcome }, transmittedAtMs };
+  }
+
+  private handleLateResponse(request: ModbusRequest, lateByMs: number | null): void {
+    const isAffected = (outcome: StepOutcome): boolean => outcome.request === request;
+    const run = this.getState().find(({ outcomes }) => outcomes.some(isAffected));
+    if (run) {
+      const outcomes = run.outcomes.map((outcome) =>
+        isAffected(outcome)
+          ? { ...outcome, result: diagnoseAsLate(outcome.result, lateByMs) }
+          : outcome,
+      );
+      this.updateRun({ ...run, outcomes });
+    }
+  }
+
+  private getOutcomes(message: QuickMessage): StepOutcome[] {
+    return this.getState().find((run) => run.message === message)?.outcomes ?? [];
   }
 
   private updateRun(run: QuickRun): void {

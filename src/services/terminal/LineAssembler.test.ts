@@ -7,14 +7,13 @@ const SILENCE_MS = 50;
 /** Each step is a chunk, or a pause in ms. */
 function assembleLines(steps) {
   let nowMs = 0;
-  const clock = { getEpochMs: () => nowMs, getMonotonicMs: () => nowMs };
   const lines = [];
-  const assembler = new LineAssembler(clock, (line) => lines.push(line));
+  const assembler = new LineAssembler((line) => lines.push(line));
   for (const step of steps) {
     if (typeof step === 'number') {
       nowMs += step;
     } else {
-      assembler.addChunk(step, SILENCE_MS);
+      assembler.addChunk({ bytes: step, ts: nowMs, startMs: nowMs, endMs: nowMs }, SILENCE_MS);
     }
   }
   assembler.endLine();

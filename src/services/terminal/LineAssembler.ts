@@ -1,4 +1,3 @@
-import { MAX_FRAME_LENGTH } from '../../modbus/pdu/limits';
 import {
   isText,
   TEXT_CHARACTER_SOURCE,
@@ -6,12 +5,9 @@ import {
   type ByteString,
 } from '../../models/terminal/byteString';
 import type { LogEntry } from '../../models/terminal/logEntry';
-import type { Clock } from '../../platform/Clock';
 
 /** Bounds the memory of the log. Longer data continues on the next line. */
-const MAX_LINE_LENGTH = MAX_FRAME_LENGTH;
-/** An echo, another slave's frame and the response. */
-const MAX_EXCHANGE_LENGTH = 3 * MAX_FRAME_LENGTH;
+const MAX_LINE_LENGTH = 256;
 /** Firmware often prints one line in several calls, with work between them. */
 const TEXT_SILENCE_MS = 1000;
 
@@ -27,7 +23,10 @@ const LINE_END_PATTERN = new RegExp(
   ].join('|'),
 );
 
-type ReceivedLine = Pick<LogEntry, 'ts' | 'bytes' | 'note' | 'isWarning'>;
+type ReceivedLine = Pick<LogEntry, 'ts' | 'bytes'>;
+
+/** startMs and endMs are the monotonic arrival times of the first and the last byte. */
+type Chunk = ReceivedLine & { startMs: number; endMs: number };
 
 /** Returns the longest prefix of bytes that fits on a line and does not cut a character of text. */
 export function limitLineLength(bytes: ByteString): ByteString {
@@ -35,18 +34,14 @@ export function limitLineLength(bytes: ByteString): ByteString {
   return bytes.length > MAX_LINE_LENGTH && isText(prefix) ? trimPartialCharacter(prefix) : prefix;
 }
 
-/** Joins received chunks into lines: one per frame or line of text. It sets no timer. */
+/** Joins received bytes that are no Modbus frame into lines: one per burst or line of text. It sets no timer. */
 export class LineAssembler {
-  private isResponseDue = false;
   private openBytes: ByteString = '';
   private openTs = 0;
   private lastChunkTs = 0;
   private lastChunkAtMs = 0;
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly onLine: (line: ReceivedLine) => void,
-  ) {}
+  constructor(private readonly onLine: (line: ReceivedLine) => void) {}
 
   /** Returns the line that the next chunk may extend. */
   getOpenLine(): ReceivedLine | null {
@@ -54,37 +49,19 @@ export class LineAssembler {
   }
 
   /** silenceMs is the silence that ends a binary frame on the current link. */
-  addChunk(chunk: ByteString, silenceMs: number): void {
-    const nowMs = this.clock.getMonotonicMs();
-    const gapMs = nowMs - this.lastChunkAtMs;
-    if (
-      !this.isResponseDue &&
-      gapMs >= silenceMs &&
-      (gapMs >= TEXT_SILENCE_MS || !isText(this.openBytes + chunk))
-    ) {
+  addChunk({ bytes, ts, startMs, endMs }: Chunk, silenceMs: number): void {
+    const gapMs = startMs - this.lastChunkAtMs;
+    if (gapMs >= silenceMs && (gapMs >= TEXT_SILENCE_MS || !isText(this.openBytes + bytes))) {
       this.endLine();
     }
-    this.lastChunkAtMs = nowMs;
-    this.lastChunkTs = this.clock.getEpochMs();
+    this.lastChunkAtMs = endMs;
+    this.lastChunkTs = ts;
     if (this.openBytes === '') {
-      this.openTs = this.lastChunkTs;
+      this.openTs = ts;
     }
-    this.openBytes += chunk;
-    this.emitCompleteLines();
-  }
-
-  /** While true, neither silence nor a line ending ends the open line, so extractFrame finds a frame whole. */
-  setResponseDue(isResponseDue: boolean): void {
-    this.isResponseDue = isResponseDue;
-    this.emitCompleteLines();
-  }
-
-  /** Gives frame a line of its own, if the open line contains it. The last copy counts: an echo comes first. */
-  extractFrame(frame: ByteString, details: Pick<LogEntry, 'note' | 'isWarning'>): void {
-    const index = this.openBytes.lastIndexOf(frame);
-    if (index !== -1) {
-      this.emitLine(index);
-      this.emitLine(frame.length, details);
+    this.openBytes += bytes;
+    for (let length = this.findLineLength(); length > 0; length = this.findLineLength()) {
+      this.emitLine(length);
     }
   }
 
@@ -92,26 +69,19 @@ export class LineAssembler {
     this.emitLine(this.openBytes.length);
   }
 
-  private emitCompleteLines(): void {
-    for (let length = this.findLineLength(); length > 0; length = this.findLineLength()) {
-      this.emitLine(length);
-    }
-  }
-
   /** Returns the length of the first complete line, or 0. */
   private findLineLength(): number {
-    const { openBytes, isResponseDue } = this;
-    const match = !isResponseDue && LINE_END_PATTERN.exec(openBytes.slice(0, MAX_LINE_LENGTH));
+    const { openBytes } = this;
+    const match = LINE_END_PATTERN.exec(openBytes.slice(0, MAX_LINE_LENGTH));
     if (match) {
       return match.index + match[0].length;
     }
-    const maxLength = isResponseDue ? MAX_EXCHANGE_LENGTH : MAX_LINE_LENGTH;
-    return openBytes.length > maxLength ? limitLineLength(openBytes).length : 0;
+    return openBytes.length > MAX_LINE_LENGTH ? limitLineLength(openBytes).length : 0;
   }
 
-  private emitLine(length: number, details?: Partial<ReceivedLine>): void {
+  private emitLine(length: number): void {
     if (length > 0) {
-      this.onLine({ ts: this.openTs, bytes: this.openBytes.slice(0, length), ...details });
+      this.onLine({ ts: this.openTs, bytes: this.openBytes.slice(0, length) });
       this.openBytes = this.openBytes.slice(length);
       this.openTs = this.lastChunkTs;
     }

@@ -52,7 +52,7 @@ describe('Modbus traffic', () => {
 
     await sendRequest(READ);
 
-    expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A', RESPONSE_LINE]);
+    expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A | Echo', RESPONSE_LINE]);
   });
 
   it('marks a frame from the wrong slave as ignored', async () => {
@@ -95,7 +95,7 @@ describe('Modbus traffic', () => {
     ]);
   });
 
-  it('reports a late response after its bytes', async () => {
+  it('reports a late response beside its bytes', async () => {
     const { faults, fakeClock, sendRequest, getLines } = await createFixture();
     faults.delayNextResponse(1300);
 
@@ -103,8 +103,9 @@ describe('Modbus traffic', () => {
     await fakeClock.advanceTime(1000);
 
     expect(getLines().slice(2)).toEqual([
-      '← RX 01 03 02 00 FD 79 C5',
-      expect.stringMatching(/^INFO Slave 1 answered 3\d\d ms after the timeout$/),
+      expect.stringMatching(
+        /^← RX 01 03 02 00 FD 79 C5 \| Slave 1 answered 3\d\d ms after the timeout$/,
+      ),
     ]);
   });
 
@@ -126,27 +127,32 @@ describe('Modbus traffic', () => {
       await fakeClock.advanceTime(200);
     }
 
-    expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A', RESPONSE_LINE]);
+    expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A | Echo', RESPONSE_LINE]);
   });
 
   it('splits text that follows a raw request into lines', async () => {
-    const { faults, sendHex, receiveText, getLines } = await createFixture();
+    const { faults, fakeClock, sendHex, receiveText, getLines } = await createFixture();
     faults.isSilent = true;
     await sendHex('01 03 00 00 00 01 84 0A');
 
     receiveText('ERROR\nOK\n');
+    await fakeClock.advanceTime(100);
 
     expect(getLines('ascii').slice(1)).toEqual(['← RX ERROR<LF>', '← RX OK<LF>']);
   });
 
   it('does not treat the echo of a raw write as its confirmation', async () => {
-    const { faults, sendHex, getLines } = await createFixture();
+    const { faults, fakeClock, sendHex, getLines } = await createFixture();
     faults.hasEcho = true;
     faults.isSilent = true;
 
     await sendHex('01 06 00 01 00 03 98 0B');
+    await fakeClock.advanceTime(1000);
 
-    expect(getLines().slice(1)).toEqual(['← RX 01 06 00 01 00 03 98 0B']);
+    expect(getLines().slice(1)).toEqual([
+      '← RX 01 06 00 01 00 03 98 0B | Echo',
+      expect.stringMatching(/^INFO Slave 1: Timeout.*Only the adapter’s echo/),
+    ]);
   });
 
   it('splits text into lines again after a scan', async () => {
@@ -156,6 +162,7 @@ describe('Modbus traffic', () => {
     lock.release();
 
     receiveText('a\nb\n');
+    await fakeClock.advanceTime(100);
 
     expect(getLines('ascii').slice(1)).toEqual(['← RX a<LF>', '← RX b<LF>']);
   });

@@ -1,11 +1,11 @@
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { createNanoEvents } from 'nanoevents';
 
-import { decodeRequest } from '../../modbus/pdu/decodeRequest';
-import type { EncodedRequest } from '../../modbus/pdu/matchResponse';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { isUnconfirmed, type ModbusResult } from '../../modbus/pdu/result';
+import type { CheckPurpose, ReceivedFrame } from '../../models/bus/trafficEvents';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
+import { CHECK_NOTES, describeFrame } from '../../models/terminal/describeTraffic';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { describeResponse } from '../../models/text/describeRequest';
 import { describeResult } from '../../models/text/describeResult';
@@ -14,7 +14,6 @@ import type { Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';
-import { findRawResponse } from './findRawResponse';
 import { limitLineLength, LineAssembler } from './LineAssembler';
 
 /** Entries over the limit are removed in batches, because each removal copies the array. */
@@ -31,34 +30,21 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   private snapshot: readonly LogEntry[] | null = null;
   private logLimit = DEFAULT_SETTINGS.logLimit;
   private nextId = 0;
-  /** A request for which the queue may report no result, so the log finds the response itself. */
-  private rawRequest: EncodedRequest | null = null;
+  /** The request whose response has been logged since the last transmission. */
+  private answeredRequest: ModbusRequest | null = null;
   private lastAdvice: string | null = null;
 
   constructor({ clock, connection, requestQueue }: BusServices) {
     this.clock = clock;
     this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
-    this.assembler = new LineAssembler(clock, (line) => this.addEntry({ ...line, dir: 'rx' }));
+    this.assembler = new LineAssembler((line) => this.addEntry({ ...line, dir: 'rx' }));
 
     connection.on('info', (text) => this.addInfo(text));
-    connection.on('data', (chunk) => {
-      this.assembler.addChunk(latin1toString(chunk), connection.getTiming().silenceMs);
-      this.detectRawResponse();
-      this.scheduleNotification();
-    });
-    requestQueue.on('transmit', (frame, request) => {
-      // Under a lock the request may be a probe, which has no result.
-      const hasResult = request !== null && requestQueue.lockPurpose.getState() === null;
-      this.addTransmission(frame, request ?? decodeRequest(frame) ?? undefined, hasResult);
-    });
-    requestQueue.on('result', (request, result) => this.addResult(request, result));
-    // The queue raises these two inside the data event, before the log has received that chunk.
-    requestQueue.on('ignoredFrame', (frame) => queueMicrotask(() => this.addIgnoredFrame(frame)));
-    requestQueue.on('lateResponse', ({ slaveId }, lateByMs) =>
-      queueMicrotask(() =>
-        this.addNote(`Slave ${slaveId} answered ${lateByMs} ms after the timeout`, true),
-      ),
+    requestQueue.on('transmit', (...details) => this.addTransmission(...details));
+    requestQueue.on('receive', (frame) =>
+      this.addReception(frame, connection.getTiming().silenceMs),
     );
+    requestQueue.on('result', (request, result) => this.addResult(request, result));
   }
 
   getState = (): readonly LogEntry[] => {
@@ -104,27 +90,45 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   }
 
   private addTransmission(
-    frame: Uint8Array,
-    request: ModbusRequest | undefined,
-    hasResult: boolean,
+    bytes: Uint8Array,
+    request: ModbusRequest | null,
+    purpose?: CheckPurpose,
   ): void {
-    this.rawRequest = request && !hasResult ? { request, frame } : null;
+    if (purpose !== undefined) {
+      this.addInfo(CHECK_NOTES[purpose]);
+    }
+    this.answeredRequest = null;
     this.assembler.endLine();
-    this.assembler.setResponseDue(request !== undefined);
-    this.addEntry({
-      ts: this.clock.getEpochMs(),
-      dir: 'tx',
-      bytes: latin1toString(frame),
-      request,
-    });
+    const ts = this.clock.getEpochMs();
+    let remainingBytes = latin1toString(bytes);
+    while (remainingBytes !== '') {
+      // A Modbus frame stays on one line, with its summary.
+      const lineBytes = request ? remainingBytes : limitLineLength(remainingBytes);
+      this.addEntry({ ts, dir: 'tx', bytes: lineBytes, request: request ?? undefined });
+      remainingBytes = remainingBytes.slice(lineBytes.length);
+    }
+  }
+
+  private addReception(frame: ReceivedFrame, silenceMs: number): void {
+    const { startMs, endMs } = frame;
+    const ts = this.clock.getEpochMs() - Math.round(this.clock.getMonotonicMs() - startMs);
+    const bytes = latin1toString(frame.bytes);
+    if (frame.kind === 'noise') {
+      this.assembler.addChunk({ ts, bytes, startMs, endMs }, silenceMs);
+      this.scheduleNotification();
+      return;
+    }
+    if (frame.kind === 'response') {
+      this.answeredRequest = frame.request;
+    }
+    this.assembler.endLine();
+    this.addEntry({ ts, dir: 'rx', bytes, ...describeFrame(frame) });
   }
 
   private addResult(request: ModbusRequest, result: ModbusResult): void {
-    if ('frame' in result) {
-      this.assembler.extractFrame(latin1toString(result.frame), {
-        note: describeResponse(request, result),
-        isWarning: result.status === 'exception',
-      });
+    if ('frame' in result && request !== this.answeredRequest) {
+      // The response was still in doubt when its bytes were logged.
+      this.addNote(describeResponse(request, result), result.status === 'exception');
     } else if (isUnconfirmed(result)) {
       const { title, advice } = describeResult(request, result);
       // Polling would repeat the same advice after every request.
@@ -132,37 +136,10 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
       this.lastAdvice = advice;
       this.addNote(`Slave ${request.slaveId}: ${title}${suffix}`, true);
     }
-    this.assembler.setResponseDue(false);
   }
 
-  private addIgnoredFrame(frame: Uint8Array): void {
-    this.assembler.extractFrame(latin1toString(frame), {
-      note: `Ignored: this frame from slave ${frame[0]} does not answer the request`,
-      isWarning: true,
-    });
-  }
-
-  private detectRawResponse(): void {
-    const { rawRequest } = this;
-    if (rawRequest === null) {
-      return;
-    }
-    const bytes = latin1fromString(this.assembler.getOpenLine()?.bytes ?? '');
-    const response = findRawResponse(rawRequest, bytes);
-    if (response !== 'incomplete') {
-      this.rawRequest = null;
-      this.addResult(rawRequest.request, response ?? { status: 'sent' });
-    }
-  }
-
-  /** Adds several entries if entry.bytes does not fit on one line. */
   private addEntry(entry: Omit<LogEntry, 'id'>): void {
-    let remainingBytes = entry.bytes;
-    do {
-      const bytes = limitLineLength(remainingBytes);
-      this.entries.push({ ...entry, bytes, id: this.allocateId() });
-      remainingBytes = remainingBytes.slice(bytes.length);
-    } while (remainingBytes !== '');
+    this.entries.push({ ...entry, id: this.allocateId() });
     if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(-this.logLimit);
     }

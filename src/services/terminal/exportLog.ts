@@ -1,4 +1,4 @@
-import { formatSerialConfig } from '../../models/schema/serialConfig';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
 import type { AddressNotation } from '../../models/text/address';
@@ -11,12 +11,15 @@ import { yieldToEventLoop } from '../timers';
 
 const BATCH_LINE_COUNT = 1000;
 
-function formatHeader({ transport, name, config }: ConnectionState, epochMs: number): string {
+function formatHeader(
+  { transport, name, config, framing }: ConnectionState,
+  epochMs: number,
+): string {
   const lines = [
     'Twinlead terminal log',
     `Exported: ${formatDateTime(epochMs)}`,
     `Device: ${transport === null ? 'none' : `${name} (${transport.toUpperCase()})`}`,
-    transport === 'usb' && `Serial settings: ${formatSerialConfig(config)}`,
+    transport === 'usb' && `Serial settings: ${formatBusConfig({ ...config, framing })}`,
   ];
   return `${lines.filter(Boolean).join('\n')}\n\n`;
 }

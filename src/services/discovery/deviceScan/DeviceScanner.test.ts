@@ -72,6 +72,40 @@ it('finds a slave that takes 900 ms in thorough mode', async () => {
   expect((await finishScan()).slaveIds).toEqual([1]);
 });
 
+it.each([
+  ['even', 1],
+  ['none', 2],
+])(
+  'finds an ASCII slave with 7 data bits and parity %s in the search of all settings',
+  async (parity, stopBits) => {
+    const serialConfig = { baudRate: 19200, dataBits: 7, parity, stopBits };
+    const slaves = [1, 8].map((id) => createSimpleSlave(id, { serialConfig, framing: 'ascii' }));
+    const { scanner, fakeClock, connection } = await startScan(
+      { slaves },
+      { searchesSettings: true },
+    );
+
+    await fakeClock.advanceTime(20_000);
+    await fakeClock.runUntilSettled(scanner.stop());
+
+    const config = { ...serialConfig, framing: 'ascii' };
+    expect(scanner.getState().devices).toMatchObject([
+      { slaveId: 1, config },
+      { slaveId: 8, config },
+    ]);
+    expect(connection.getState().framing).toBe('rtu');
+  },
+);
+
+it('repeats a probe that collided with a slow response, without waiting for the second pass', async () => {
+  const slaves = [createSimpleSlave(10, { turnaroundMs: 22 }), createSimpleSlave(11)];
+  const { scanner, fakeClock } = await startScan({ slaves });
+
+  await fakeClock.advanceTime(4000);
+
+  expect(scanner.getState().devices.map(({ slaveId }) => slaveId)).toContain(11);
+});
+
 it('finds the slaves behind a BLE module', async () => {
   const { finishScan } = await startScan({ transport: 'ble' }, { searchesSettings: true });
 

@@ -3,12 +3,13 @@ import {
   planScan,
   sumProbeGapsMs,
   type ScanStep,
+  type ScanStepName,
   type Sweep,
 } from '../../../models/discovery/scanPlan';
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
-import type { SerialConfig } from '../../../models/schema/serialConfig';
+import { isSameBusConfig, type BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
-import type { ConnectionState } from '../../connection/connectionState';
+import { getBusConfig, type ConnectionState } from '../../connection/connectionState';
 import { Store } from '../../Store';
 import { throttleNotification, waitForDelay } from '../../timers';
 import { ScanRunner, type ScanContext } from '../ScanRunner';
@@ -24,14 +25,20 @@ import { Prober, type ProberListener } from './Prober';
 
 /** Many devices ignore parity errors, so an ID at one baud rate is one device at every parity. */
 function isSameSlave(first: SlaveLocation, second: SlaveLocation): boolean {
-  return first.slaveId === second.slaveId && first.config?.baudRate === second.config?.baudRate;
+  return (
+    first.slaveId === second.slaveId &&
+    first.config?.baudRate === second.config?.baudRate &&
+    first.config?.framing === second.config?.framing
+  );
 }
 
 /** Over BLE the serial settings are unknown, so the only config is null. */
 function listScanConfigs(
-  { config, usbDevice }: ConnectionState,
+  state: ConnectionState,
   { searchesSettings }: DeviceScanOptions,
-): (SerialConfig | null)[] {
+): (BusConfig | null)[] {
+  const { usbDevice } = state;
+  const config = getBusConfig(state);
   if (usbDevice === null) {
     return [null];
   }
@@ -71,8 +78,10 @@ export class DeviceScanner {
   }
 
   private async runScan(context: ScanContext, options: DeviceScanOptions): Promise<void> {
-    const configs = listScanConfigs(context.connection.getState(), options);
-    const initialSteps = planScan(configs, options.isThorough);
+    const connectionState = context.connection.getState();
+    const configs = listScanConfigs(connectionState, options);
+    const planOptions = { isThorough: options.isThorough, bleFraming: connectionState.framing };
+    const initialSteps = planScan(configs, planOptions);
     this.position = INITIAL_DEVICE_SCAN_STATE.position;
     this.store.setState({
       ...INITIAL_DEVICE_SCAN_STATE,
@@ -82,18 +91,19 @@ export class DeviceScanner {
     });
 
     await this.listenForTraffic(context);
-    await this.runSweeps(
-      context,
-      initialSteps.filter(({ name }) => name === 'defaultId'),
-    );
+    await this.runSweeps(context, initialSteps, ['defaultId']);
+    // All devices of one bus use the same framing, so an answer in RTU makes ASCII unlikely.
+    const triesAscii = this.getState().devices.length === 0;
+    if (triesAscii) {
+      await this.runSweeps(context, initialSteps, ['asciiDefaultId']);
+    }
     // The settings of one device are the likeliest for the rest of its bus.
     const likeliestConfig = this.getState().devices.at(0)?.config ?? configs[0];
-    const steps = planScan([...new Set([likeliestConfig, ...configs])], options.isThorough);
-    this.store.updateState({ steps });
-    await this.runSweeps(
-      context,
-      steps.filter(({ name }) => name !== 'defaultId'),
+    const steps = planScan([...new Set([likeliestConfig, ...configs])], planOptions).filter(
+      ({ name }) => triesAscii || name !== 'asciiDefaultId',
     );
+    this.store.updateState({ steps });
+    await this.runSweeps(context, steps, ['firstPass', 'secondPass', 'rareSettings']);
   }
 
   private async listenForTraffic({ clock, connection, signal }: ScanContext): Promise<void> {
@@ -103,14 +113,19 @@ export class DeviceScanner {
     this.updatePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
   }
 
-  private async runSweeps(context: ScanContext, steps: ScanStep[]): Promise<void> {
+  private async runSweeps(
+    context: ScanContext,
+    steps: ScanStep[],
+    names: ScanStepName[],
+  ): Promise<void> {
     const { connection, signal } = context;
-    const sweeps = steps.flatMap((step) => step.sweeps);
+    const sweeps = steps.flatMap((step) => (names.includes(step.name) ? step.sweeps : []));
     while (sweeps.length > 0 && !signal.aborted) {
       const { config } = sweeps[0];
       const endIndex = sweeps.findIndex((sweep) => sweep.config !== config);
       const configSweeps = sweeps.splice(0, endIndex === -1 ? sweeps.length : endIndex);
-      const isCurrent = config === null || config === connection.getState().config;
+      const isCurrent =
+        config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
       if (isCurrent || (await connection.setConfig(config))) {
         await this.probeConfig(context, configSweeps);
       } else {
@@ -138,7 +153,7 @@ export class DeviceScanner {
     prober.close();
   }
 
-  private createListener(config: SerialConfig | null): ProberListener {
+  private createListener(config: BusConfig | null): ProberListener {
     const { store } = this;
     const isShared = (slaveId: number): boolean =>
       this.getState().sharedIds.some(

@@ -2,19 +2,20 @@ import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplit
 import { decodeResponse } from '../../../modbus/pdu/decodeResponse';
 import { encodeRequest } from '../../../modbus/pdu/encodeRequest';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
-import { answersRequest, hasExpectedHeader, isSameFrame } from '../../../modbus/pdu/matchResponse';
+import { answersRequest, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
+import type { Message } from '../../../modbus/pdu/message';
+import { areBytesEqual } from '../../../modbus/pdu/packing';
 import type { ReadRequest } from '../../../modbus/pdu/request';
 import type { ExceptionResult, OkResult } from '../../../modbus/pdu/result';
 import type { ScanTiming } from '../../../models/discovery/scanPlan';
 
-/** A frame may be noise that passes the CRC if more unreadable bytes than this precede it. */
+/** A frame may be noise that passes the checksum if more unreadable bytes than this precede it. */
 const MAX_TRUSTED_NOISE_LENGTH = 16;
 /** A bus without bias resistors yields one of these whenever a driver turns off. */
 const TURNAROUND_BYTES = [0x00, 0xff];
 
 interface SentProbe {
   request: ReadRequest;
-  frame: Uint8Array;
   sentAtMs: number;
   hasEcho: boolean;
   responseCount: number;
@@ -50,8 +51,7 @@ export class ProbeTracker implements SegmentHandler {
   ) {}
 
   addProbe(request: ReadRequest, sentAtMs: number): void {
-    const frame = encodeRequest(request);
-    this.probes.unshift({ request, frame, sentAtMs, hasEcho: false, responseCount: 0 });
+    this.probes.unshift({ request, sentAtMs, hasEcho: false, responseCount: 0 });
   }
 
   /** True if unreadable bytes, and no response, have followed the latest probe. */
@@ -98,7 +98,7 @@ export class ProbeTracker implements SegmentHandler {
     ].map(({ request }) => request);
   }
 
-  expectsResponse(header: Uint8Array, startMs: number): boolean {
+  expectsResponse(header: Message, startMs: number): boolean {
     const probe = this.findProbe(header, startMs);
     return probe !== undefined && hasExpectedHeader(probe.request, header);
   }
@@ -112,8 +112,11 @@ export class ProbeTracker implements SegmentHandler {
       }
       return;
     }
-    const probe = this.findProbe(bytes, startMs);
-    if (probe?.hasEcho === false && isSameFrame(probe.frame, bytes)) {
+    const probe = this.findProbe(segment.message, startMs);
+    if (
+      probe?.hasEcho === false &&
+      areBytesEqual(encodeRequest(probe.request).pdu, segment.message.pdu)
+    ) {
       probe.hasEcho = true;
     } else if (kind === 'request') {
       this.listener.onOtherMaster();
@@ -128,15 +131,18 @@ export class ProbeTracker implements SegmentHandler {
   }
 
   /** A frame can wait in the splitter while its probe is sent again, so its arrival time decides. */
-  private findProbe([slaveId, functionCode]: Uint8Array, startMs: number): SentProbe | undefined {
-    const fc = functionCode & ~EXCEPTION_FLAG;
+  private findProbe({ slaveId, pdu }: Message, startMs: number): SentProbe | undefined {
+    const fc = pdu[0] & ~EXCEPTION_FLAG;
     return this.probes.find(
       ({ request, sentAtMs }) =>
         request.slaveId === slaveId && request.fc === fc && sentAtMs <= startMs,
     );
   }
 
-  private handleResponse(probe: SentProbe, { bytes, endMs }: Segment): void {
+  private handleResponse(
+    probe: SentProbe,
+    { message, bytes, endMs }: Segment & { message: Message },
+  ): void {
     const { request } = probe;
     const { slaveId } = request;
     if (this.noiseLength > MAX_TRUSTED_NOISE_LENGTH && !this.unconfirmedIds.has(slaveId)) {
@@ -144,8 +150,8 @@ export class ProbeTracker implements SegmentHandler {
       return;
     }
     const responseTimeMs = Math.round(endMs - probe.sentAtMs);
-    const result = answersRequest(probe, bytes)
-      ? decodeResponse(request, bytes, responseTimeMs)
+    const result = answersRequest(request, message)
+      ? { ...decodeResponse(request, message), frame: bytes, rttMs: responseTimeMs }
       : null;
     if (!this.responseTimeMsById.has(slaveId)) {
       this.responseTimeMsById.set(slaveId, responseTimeMs);

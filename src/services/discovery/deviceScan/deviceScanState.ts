@@ -1,10 +1,10 @@
 import type { ScanStep } from '../../../models/discovery/scanPlan';
-import type { SerialConfig } from '../../../models/schema/serialConfig';
+import type { BusConfig } from '../../../models/schema/serialConfig';
 import type { ScanEnd } from '../ScanRunner';
 import type { ProbeResponse } from './ProbeTracker';
 
 export interface DeviceScanOptions {
-  /** Also tries other baud rates and parities. It has no effect over BLE. */
+  /** Also tries other baud rates and parities, and Modbus ASCII. It has no effect over BLE. */
   searchesSettings?: boolean;
   isThorough?: boolean;
   /** Transmits even if someone else does. */
@@ -14,7 +14,7 @@ export interface DeviceScanOptions {
 export interface SlaveLocation {
   slaveId: number;
   /** null over BLE, where the app does not know the serial settings. */
-  config: SerialConfig | null;
+  config: BusConfig | null;
 }
 
 export interface FoundDevice extends SlaveLocation, ProbeResponse {}

@@ -1,3 +1,4 @@
+import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
 import {
   readDeviceIdentification,
   type DeviceIdentification,
@@ -14,12 +15,10 @@ export async function identifyDevice(
   let identification: DeviceIdentification | null = null;
   await new ScanRunner(services).run(async ({ connection, lock, signal }) => {
     if (config === null || (await connection.setConfig(config))) {
-      identification = await readDeviceIdentification((request) => lock.send(request, { signal }), {
-        slaveId,
-        fc: 43,
-        readDeviceIdCode: 1,
-        objectId: 0,
-      });
+      identification = await readDeviceIdentification(
+        (request) => lock.send(request, { signal }),
+        createDeviceIdRequest(slaveId),
+      );
     }
   });
   return identification;

@@ -1,15 +1,12 @@
 import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplitter';
+import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
-import { BROADCAST_SLAVE_ID, MIN_FRAME_LENGTH } from '../../../modbus/pdu/limits';
-import {
-  answersRequest,
-  countMatchingBytes,
-  hasExpectedHeader,
-  isSameFrame,
-  type EncodedRequest,
-} from '../../../modbus/pdu/matchResponse';
-import { returnsValues } from '../../../modbus/pdu/request';
-import { getExpectedResponseLength } from '../../../modbus/pdu/responseLength';
+import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
+import { answersRequest, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
+import type { Message } from '../../../modbus/pdu/message';
+import { areBytesEqual, countMatchingBytes } from '../../../modbus/pdu/packing';
+import { getExpectedPduLength } from '../../../modbus/pdu/pduLength';
+import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
@@ -19,7 +16,9 @@ const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
 /** A copy of a write that follows it later than this is the master's retry, not the confirmation. */
 const MAX_CONFIRMATION_DELAY_MS = 200;
 
-interface PendingRequest extends EncodedRequest {
+interface PendingRequest {
+  request: ModbusRequest;
+  frame: Uint8Array;
   startMs: number;
   endMs: number;
 }
@@ -31,8 +30,8 @@ interface UnansweredRead {
 }
 
 /** Reads with the same key have responses that are indistinguishable. */
-function getResponseKey({ request, frame }: EncodedRequest): string {
-  return `${frame[0]}:${frame[1]}:${getExpectedResponseLength(request)}`;
+function getResponseKey({ request }: PendingRequest): string {
+  return `${request.slaveId}:${request.fc}:${getExpectedPduLength(request)}`;
 }
 
 /** Pairs another master's requests with their responses. */
@@ -42,6 +41,7 @@ export class ExchangePairer implements SegmentHandler {
   private readonly unansweredReads = new Map<string, UnansweredRead>();
 
   constructor(
+    private readonly framing: Framing,
     private readonly timing: LinkTiming,
     private readonly onExchange: (exchange: ObservedExchange) => void,
   ) {}
@@ -57,7 +57,7 @@ export class ExchangePairer implements SegmentHandler {
     }
   }
 
-  expectsResponse(header: Uint8Array, startMs: number): boolean {
+  expectsResponse(header: Message, startMs: number): boolean {
     const { pending } = this;
     if (pending === null) {
       return false;
@@ -75,7 +75,7 @@ export class ExchangePairer implements SegmentHandler {
     if (segment.kind === 'request') {
       this.abandonRequest();
       this.pending = { request: segment.request, frame: bytes, startMs, endMs };
-      if (bytes[0] === BROADCAST_SLAVE_ID) {
+      if (segment.request.slaveId === BROADCAST_SLAVE_ID) {
         this.finishRequest(this.pending, 'broadcast', null);
       }
     } else if (segment.kind === 'response') {
@@ -85,11 +85,11 @@ export class ExchangePairer implements SegmentHandler {
     }
   }
 
-  private handleResponse({ bytes, startMs }: Segment): void {
-    const { pending } = this;
-    if (pending === null || !answersRequest(pending, bytes)) {
-      this.onExchange({ status: 'unpaired', request: null, response: bytes, startMs });
-    } else if (bytes[1] & EXCEPTION_FLAG) {
+  private handleResponse({ message, bytes, startMs }: Segment & { message: Message }): void {
+    const { pending, framing } = this;
+    if (pending === null || !answersRequest(pending.request, message)) {
+      this.onExchange({ status: 'unpaired', framing, request: null, response: bytes, startMs });
+    } else if (message.pdu[0] & EXCEPTION_FLAG) {
       this.finishRequest(pending, 'exception', bytes);
     } else {
       const isCertain =
@@ -111,19 +111,24 @@ export class ExchangePairer implements SegmentHandler {
   }
 
   private handleNoise({ bytes, startMs }: Segment): void {
-    const { pending } = this;
+    const { pending, framing } = this;
+    const codec = FRAME_CODECS[framing];
     // Noise of this length may be a corrupt request, to which the next response would belong.
-    if (pending !== null && bytes.length >= MIN_FRAME_LENGTH) {
+    if (pending !== null && bytes.length >= codec.getFrameLength(1)) {
+      const header = codec.decodeHeader(bytes, 0);
+      const pduLength = getExpectedPduLength(pending.request);
       const isResponse =
-        hasExpectedHeader(pending.request, bytes) &&
-        bytes.length === getExpectedResponseLength(pending.request);
+        header !== null &&
+        hasExpectedHeader(pending.request, header) &&
+        pduLength !== null &&
+        bytes.length === codec.getFrameLength(pduLength);
       if (isResponse) {
         this.finishRequest(pending, 'corrupt', bytes);
         return;
       }
       this.abandonRequest();
     }
-    this.onExchange({ status: 'unreadable', request: null, response: bytes, startMs });
+    this.onExchange({ status: 'unreadable', framing, request: null, response: bytes, startMs });
   }
 
   private abandonRequest(): void {
@@ -158,10 +163,10 @@ export class ExchangePairer implements SegmentHandler {
     response: Uint8Array | null,
   ): void {
     this.pending = null;
-    this.onExchange({ status, request: frame, response, startMs });
+    this.onExchange({ status, framing: this.framing, request: frame, response, startMs });
   }
 }
 
 function isRepeatOf(earlier: UnansweredRead, frame: Uint8Array): boolean {
-  return earlier.frame !== null && isSameFrame(earlier.frame, frame);
+  return earlier.frame !== null && areBytesEqual(earlier.frame, frame);
 }

@@ -1,6 +1,6 @@
 import type { ObservedExchange } from '../../../models/discovery/busTraffic';
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
-import type { SerialConfig } from '../../../models/schema/serialConfig';
+import type { BusConfig, SerialConfig } from '../../../models/schema/serialConfig';
 import type { BusLock } from '../../bus/RequestQueue';
 import type { BusServices } from '../../BusServices';
 import { Store } from '../../Store';
@@ -88,15 +88,18 @@ export class Sniffer {
   }
 
   /** Leaves the port at the detected settings and resolves to them; otherwise restores the port. */
-  async detectConfig(): Promise<SerialConfig | 'notFound' | 'cancelled'> {
-    const { config, usbDevice } = this.services.connection.getState();
+  async detectConfig(): Promise<BusConfig | 'notFound' | 'cancelled'> {
+    const { config, framing, usbDevice } = this.services.connection.getState();
     if (this.capture === null || usbDevice === null) {
       return 'cancelled';
     }
     this.closeCapture();
     this.publishState('detecting');
     const controller = new AbortController();
-    const result = this.runDetection(listSearchConfigs(config, usbDevice), controller.signal);
+    const result = this.runDetection(
+      listSearchConfigs({ ...config, framing }, usbDevice),
+      controller.signal,
+    );
     this.detection = { controller, result };
     return (await result) ?? (controller.signal.aborted ? 'cancelled' : 'notFound');
   }
@@ -105,10 +108,7 @@ export class Sniffer {
     this.detection?.controller.abort();
   }
 
-  private async runDetection(
-    configs: SerialConfig[],
-    signal: AbortSignal,
-  ): Promise<SerialConfig | null> {
+  private async runDetection(configs: BusConfig[], signal: AbortSignal): Promise<BusConfig | null> {
     const { connection } = this.services;
     const previous = connection.getState();
     const unsubscribe = restoreConfigOnClose(connection, previous);
@@ -126,8 +126,8 @@ export class Sniffer {
 
   private openCapture(): void {
     const { connection } = this.services;
-    const { config, transport } = connection.getState();
-    const pairer = new ExchangePairer(connection.getTiming(), (exchange) =>
+    const { config, framing, transport } = connection.getState();
+    const pairer = new ExchangePairer(framing, connection.getTiming(), (exchange) =>
       this.addExchange(exchange, transport === 'usb' ? config : null),
     );
     const reader = new FrameReader(this.services, {

@@ -1,9 +1,9 @@
-import { decodeRequest } from '../../../modbus/pdu/decodeRequest';
 import { findRequestError } from '../../../modbus/pdu/validateRequest';
-import type {
-  ObservedExchange,
-  ObservedRange,
-  TrafficEntry,
+import {
+  decodeEntryRequest,
+  type ObservedExchange,
+  type ObservedRange,
+  type TrafficEntry,
 } from '../../../models/discovery/busTraffic';
 import { getTableFunctionCode } from '../../../models/text/address';
 
@@ -72,7 +72,7 @@ export class TrafficRecord {
   }
 
   private summarizeEntry(entry: TrafficEntry): void {
-    const request = entry.request && decodeRequest(entry.request);
+    const request = decodeEntryRequest(entry);
     if (request === null || entry.status === 'broadcast') {
       return;
     }

@@ -1,5 +1,5 @@
-import { MAX_FRAME_LENGTH } from '../../../modbus/pdu/limits';
-import type { SerialConfig } from '../../../models/schema/serialConfig';
+import { MAX_PDU_LENGTH } from '../../../modbus/pdu/limits';
+import type { BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
 import { waitForDelay } from '../../timers';
 import { FrameReader } from '../FrameReader';
@@ -39,7 +39,7 @@ async function sampleTraffic(
   while (reader.receivedByteCount === 0 && clock.getMonotonicMs() < deadlineMs && !signal.aborted) {
     await waitForDelay(clock, TRAFFIC_CHECK_INTERVAL_MS, signal);
   }
-  const maxFrameTimeMs = MAX_FRAME_LENGTH * connection.getTiming().characterTimeMs;
+  const maxFrameTimeMs = MAX_PDU_LENGTH * connection.getTiming().byteTimeMs;
   await waitForDelay(clock, MIN_SAMPLE_MS + maxFrameTimeMs, signal);
   // Evaluated before close(), which would count the frame that is still arriving as noise.
   const isReadable =
@@ -52,14 +52,14 @@ async function sampleTraffic(
 }
 
 /**
- * Sets the port to each of configs until the received frames pass their CRC, and returns that one,
+ * Sets the port to each of configs until the received frames pass their checksum, and returns that one,
  * or null. It transmits nothing, and leaves the port at the last setting that it tried.
  */
 export async function detectConfig(
   services: DetectionServices,
-  configs: SerialConfig[],
+  configs: BusConfig[],
   signal: AbortSignal,
-): Promise<SerialConfig | null> {
+): Promise<BusConfig | null> {
   let silentConfigCount = 0;
   for (let round = 0; round < ROUND_COUNT; round++) {
     for (const config of configs) {

@@ -3,14 +3,15 @@ import * as fc from 'fast-check';
 import { formatHex, parseHex } from '../../models/text/hex';
 import { hasExpectedHeader } from '../pdu/matchResponse';
 import { appendCrc } from './crc';
-import { FrameSplitter, type Segment } from './FrameSplitter';
+import type { Segment } from './FrameSplitter';
+import { RtuFrameSplitter } from './RtuFrameSplitter';
 
 const REQUEST = '01 03 00 00 00 01 84 0A';
 const RESPONSE = '01 03 02 00 FD 79 C5';
 
 function createSplitter() {
   const segments: Segment[] = [];
-  const splitter = new FrameSplitter({
+  const splitter = new RtuFrameSplitter({
     expectsResponse: (header) => {
       const previous = segments.at(-1);
       return previous?.kind === 'request' && hasExpectedHeader(previous.request, header);

@@ -1,0 +1,53 @@
+import { ADDRESS_COUNT } from './limits';
+import { getExpectedPduLength } from './pduLength';
+import {
+  isReadOnlyRequest,
+  isBitFunctionCode,
+  type DeviceIdRequest,
+  type ModbusRequest,
+  type ReadRequest,
+} from './request';
+
+/** Each gives another response length. Two registers come first, since many meters refuse one. */
+const SHORT_REGISTER_COUNTS = [2, 1, 4];
+const SHORT_BIT_COUNTS = [1, 9, 17];
+
+/** Returns the first request for the basic identification objects of a slave. */
+export function createDeviceIdRequest(slaveId: number): DeviceIdRequest {
+  return { slaveId, fc: 43, readDeviceIdCode: 1, objectId: 0 };
+}
+
+/**
+ * Returns a read-only request whose response can be told from those to read and to unansweredRequests:
+ * a shorter read at the same address, or else FC43. If the slave refuses read, it would refuse a
+ * shorter one with the same exception.
+ */
+export function chooseDistinctRequest(
+  read: ModbusRequest,
+  unansweredRequests: ModbusRequest[],
+  isRefused: boolean,
+): ReadRequest | DeviceIdRequest {
+  const fallback = createDeviceIdRequest(read.slaveId);
+  if (isRefused || !isReadOnlyRequest(read) || read.fc === 43) {
+    return fallback;
+  }
+  const usedLengths = unansweredRequests
+    .filter(({ fc }) => fc === read.fc)
+    .map(getExpectedPduLength);
+  const shorterRead = (isBitFunctionCode(read.fc) ? SHORT_BIT_COUNTS : SHORT_REGISTER_COUNTS)
+    .filter((quantity) => quantity < read.quantity && read.address + quantity <= ADDRESS_COUNT)
+    .map((quantity) => ({ ...read, quantity }))
+    .find((candidate) => !usedLengths.includes(getExpectedPduLength(candidate)));
+  return shorterRead ?? fallback;
+}
+
+/** Returns a read of one item at the address of write, or of holding register 0 if it has none. */
+export function createSingleRead(write: ModbusRequest): ReadRequest {
+  return {
+    slaveId: write.slaveId,
+    fc: write.fc !== 'custom' && isBitFunctionCode(write.fc) ? 1 : 3,
+    address: 'address' in write ? write.address : 0,
+    quantity: 1,
+    values: null,
+  };
+}
