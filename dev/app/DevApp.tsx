@@ -19,6 +19,7 @@ const panelSections = createPanelSections(
   platform,
   platform.lifecycle,
   services.savedData.profiles,
+  [platform.documentFiles, platform.recordingFiles, platform.cacheFiles],
 );
 if (Platform.OS === 'web') {
   filterBrowserClicks(services.doubleTapFilter);

@@ -1,8 +1,10 @@
 import type { Profile } from '../../src/models/schema/profile';
+import type { FileStore } from '../../src/platform/FileStore';
 import { upsertById } from '../../src/reducers/upsertById';
 import type { Store } from '../../src/services/Store';
 import type { FakeTransports } from '../fakes/createFakeTransports';
 import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { FakeFileStore } from '../fakes/FakeFileStore';
 import { createBatteryProfile } from '../samples/batteryProfile';
 import { createDriveProfile } from '../samples/driveProfile';
 import { createSensorBusProfile } from '../samples/sensorBusProfile';
@@ -33,6 +35,7 @@ export function createPanelSections(
   transports: FakeTransports,
   lifecycle: FakeAppLifecycle,
   profiles: Store<Profile[]>,
+  fileStores: FileStore[],
 ): PanelSection[] {
   const backgroundSwitch = createSwitch(
     'App in background',
@@ -45,8 +48,14 @@ export function createPanelSections(
     { title: 'Bus', controls: createBusControls(transports) },
     { title: 'Bluetooth', controls: createBluetoothControls(transports) },
     { title: 'Add a profile', controls: createProfileControls(profiles) },
-    { title: 'Phone', controls: [backgroundSwitch] },
+    { title: 'Phone', controls: [backgroundSwitch, ...createStorageControls(fileStores)] },
   ];
+}
+
+/** In Expo Go the files are real, and take no faults. */
+function createStorageControls(fileStores: FileStore[]): PanelControl[] {
+  const fakeStores = fileStores.filter((store) => store instanceof FakeFileStore);
+  return fakeStores.length > 0 ? [createFlagSwitch('Storage full', fakeStores, 'isDiskFull')] : [];
 }
 
 function createUsbControls({ serialPort }: FakeTransports): PanelControl[] {

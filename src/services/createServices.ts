@@ -87,5 +87,7 @@ export function createServices(platform: Platform): Services {
   };
   registerKeepAwakeConditions(services);
   savedData.settings.subscribe(() => applySettings(services));
+  // A failed save is repeated when the user returns from freeing storage.
+  platform.lifecycle.on('foreground', () => services.storage.saveChanges());
   return services;
 }

@@ -4,7 +4,7 @@ import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { importText } from '../importText';
 import { buildProfile } from '../pollingFixture';
 import { readSavedData } from '../readSavedData';
-import { openTab, pressControl, pressControls, renderApp } from '../renderApp';
+import { openTab, pressControl, pressControls, renderApp, runAction } from '../renderApp';
 import { createFiles } from '../storageFixture';
 
 const BOILER = buildProfile([{ label: 'Level' }, { label: 'Flow', dataType: 'float32' }]);
@@ -23,6 +23,18 @@ it('shows a failed save until it succeeds', async () => {
   await pressControl('Save again');
 
   expect(screen.queryByText('Could not save your settings')).toBeNull();
+  expect(await readSavedData(platform, 'settings')).toMatchObject({ keepAwake: true });
+});
+
+it('repeats a failed save when the app returns to the foreground', async () => {
+  const platform = await renderApp();
+  platform.documentFiles.isDiskFull = true;
+  await pressControls('Settings', 'Keep screen awake');
+
+  await runAction(() => platform.lifecycle.enterBackground());
+  platform.documentFiles.isDiskFull = false;
+  await runAction(() => platform.lifecycle.enterForeground());
+
   expect(await readSavedData(platform, 'settings')).toMatchObject({ keepAwake: true });
 });
 

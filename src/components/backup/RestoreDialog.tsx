@@ -19,7 +19,7 @@ const MAX_LISTED_NAME_COUNT = 10;
 
 function describeAdditions(items: { name: string }[], noun: string): string {
   if (items.length === 0) {
-    return `No ${noun}s are missing.`;
+    return `Adds no ${noun}s.`;
   }
   const names = items.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
   const suffix = items.length > names.length ? ` and ${items.length - names.length} more` : '';

@@ -24,7 +24,7 @@ function useBannerProps(problems: DataProblem[]): ComponentProps<typeof Banner> 
   const { storage, platform } = useServices();
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
-  const [{ cause, detail = 'The file is damaged.', backupName = '' }] = problems;
+  const [{ cause, detail = 'The data is damaged.', backupName = '' }] = problems;
   const affectedData = describeAffectedData(problems);
   const consequence = problems.some(({ key }) => key === 'settings')
     ? 'Nothing was deleted, but changes to the settings are not saved.'
@@ -77,7 +77,7 @@ function useBannerProps(problems: DataProblem[]): ComponentProps<typeof Banner> 
       return {
         severity: 'warning',
         title: `Could not open ${affectedData}`,
-        message: `${detail} Share the file to repair it.`,
+        message: `${detail} Share the file to keep a copy that you can repair.`,
         actions: [
           { label: 'Share the file', onPress: shareDamagedFile },
           { label: 'OK', onPress: dismissProblems },

@@ -4,7 +4,7 @@ import { describeSchemaIssue } from '../text/describeSchemaIssue';
 import type { ParseResult } from '../text/parseResult';
 import { getValueAtPath, isJsonObject } from './json';
 
-export type FieldParser = <Value>(schema: z.ZodType<Value>, input: unknown) => ParseResult<Value>;
+type FieldParser = <Value>(schema: z.ZodType<Value>, input: unknown) => ParseResult<Value>;
 
 /** The schemas require these texts, but allow them to be empty. */
 const OPTIONAL_TEXT_KEYS = ['label', 'unit'];

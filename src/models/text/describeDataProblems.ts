@@ -1,7 +1,7 @@
 import type { DataProblem, SavedDataKey } from '../schema/savedData';
 import { formatCount } from './countText';
 
-export const DATA_NOUNS: Record<SavedDataKey, string> = {
+const DATA_NOUNS: Record<SavedDataKey, string> = {
   profiles: 'profile',
   quickMessages: 'quick message',
   settings: 'setting',

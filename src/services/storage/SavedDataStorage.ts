@@ -37,7 +37,7 @@ export class SavedDataStorage {
     ];
   }
 
-  /** Only the first call reads the files, and nothing is saved before it. */
+  /** Only the first call reads the files. The stores must not be changed before it. */
   load(): Promise<void> {
     if (this.firstLoad === null) {
       this.firstLoad = this.loadUnreadFiles();
