@@ -17,6 +17,8 @@ const MAX_REFUSAL_COUNT = 3;
 const TEMPORARY_REFUSAL_LIFETIME_MS = 60000;
 /** This many refusals of one cause, with no counterexample, become a limit for the whole table. */
 const RULE_REFUSAL_COUNT = 3;
+/** An exception costs no timeout, so more gaps are worth trying on a slave that refuses with one. */
+const GAP_RULE_EXCEPTION_COUNT = 10;
 
 interface ConfirmedRefusal extends Refusal {
   /** An exception, or a timeout if the slave refuses by silence. */
@@ -117,10 +119,11 @@ export class TablePlanner {
 
   private restrictLimits(limits: ReadLimits, nowMs: number): ReadLimits {
     const refusals = [...this.refusals.values()].filter(({ expiresAtMs }) => expiresAtMs > nowMs);
-    const silentGaps = refusals.filter(
-      ({ cause, result }) => cause === 'gap' && isUnanswered(result),
-    );
-    const refusesGaps = !this.hasAcceptedGap && silentGaps.length >= RULE_REFUSAL_COUNT;
+    const gaps = refusals.filter(({ cause }) => cause === 'gap');
+    const silentGaps = gaps.filter(({ result }) => isUnanswered(result));
+    const refusesGaps =
+      !this.hasAcceptedGap &&
+      (silentGaps.length >= RULE_REFUSAL_COUNT || gaps.length >= GAP_RULE_EXCEPTION_COUNT);
     const longPairs = refusals.filter(
       ({ cause, quantity }) => cause === 'boundary' && quantity > this.longestMergedQuantity,
     );

@@ -1,3 +1,4 @@
+import { buildProfile } from '../../../test/pollingFixture';
 import { startMonitorServices } from '../../../test/startMonitorServices';
 import { formatEntryText } from '../../models/terminal/logText';
 
@@ -54,6 +55,13 @@ it('counts NaN as an alarm', async () => {
   ]);
   await pollWords([0x7fc0, 0]);
   expect(alarmTracker.alarmCount.getState()).toBe(1);
+});
+
+it('counts no alarm once an edit puts the value inside its limits', async () => {
+  const { pollWords, savedData, alarmTracker } = await startMonitorServices([PRESSURE]);
+  await pollWords(7);
+  savedData.profiles.setState([buildProfile([{ ...PRESSURE, alarmHigh: 8 }])]);
+  expect(alarmTracker.alarmCount.getState()).toBe(0);
 });
 
 it('counts no alarm after a stop', async () => {

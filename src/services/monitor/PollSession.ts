@@ -19,6 +19,8 @@ import { ProfileReader } from './ProfileReader';
 
 /** Limits the search for what one slave refuses, so that other values keep updating meanwhile. */
 const SEARCH_TIME_MS = 8000;
+/** From this poll interval on, a slave may be asleep at each cycle, and a single probe would only wake it. */
+const MIN_SLEEP_INTERVAL_MS = 5000;
 
 interface Cycle {
   profile: Profile;
@@ -120,6 +122,9 @@ export class PollSession {
         continue;
       }
       await this.reader.probeSlave(slave, signal);
+      if (profile.pollMs >= MIN_SLEEP_INTERVAL_MS && !isResponding(slave)) {
+        await this.reader.probeSlave(slave, signal);
+      }
       if (isLimited && !isResponding(slave)) {
         const retry = {
           allowedAtMs: this.absentRetryAtMs,

@@ -136,3 +136,15 @@ it('reads a slave that sleeps through the first request of every cycle', async (
     expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
   }
 });
+
+it('reads a sleeping slave again after an outage', async () => {
+  const { runCycles, bus } = await startPolling([0], undefined, { pollMs: 10000 });
+  await runCycles();
+  bus.faults.isSilent = true;
+  await runCycles(2);
+
+  bus.faults.isSilent = false;
+  bus.faults.dropNextResponse();
+
+  expect((await runCycles()).statuses).toEqual(['ok']);
+});

@@ -94,6 +94,17 @@ it('stops crossing gaps when a slave ignores every such read', async () => {
   expect(fakeClock.getMonotonicMs()).toBeLessThan(20000);
 });
 
+it('stops crossing gaps without trying them all when each gives an exception', async () => {
+  const addresses = createSequence(100, 2);
+  const slave = createSlave(addresses.map((address) => `${address}-${address}`).join(' '));
+  const { runCycles } = await startPolling(addresses, [slave], ACROSS_GAPS);
+
+  const { statuses, requests } = await runCycles();
+
+  expect(statuses).toEqual(new Array(100).fill('ok'));
+  expect(requests.length).toBeLessThan(200);
+});
+
 it('reads values singly when a slave ignores every merged read from the start', async () => {
   const slave = createSimpleSlave(1, { ignoresUnmappedAddresses: true });
   slave.holdingRegisters.getValues = (address, count) => (count === 1 ? [address] : null);

@@ -14,7 +14,7 @@ const IGNORED_VALUE_RETRY_MS = 30000;
 /** Two different values can be equal at the time of one check, so it is repeated. */
 const GAP_CHECK_INTERVAL_MS = 60000;
 
-/** What the reads of one call to readTable, or of several calls, share. */
+/** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {
   /** The time that is left for searching the cause of a refusal. Ordinary reads do not use it up. */
   searchTimeMs: number;
@@ -80,7 +80,8 @@ export class SlaveReader {
 
   private async runRead(read: PolledRead, context: ReadContext): Promise<ReadOutcome> {
     const planner = this.getPlanner(read.table);
-    // Otherwise two timeouts are enough to call the slave silent, and a control read would cost a third.
+    // Two timeouts normally mean that the slave is silent. A control read is worth the risk of a third
+    // only if the slave has just answered, or may be refusing this read by silence.
     const isSilenceUnlikely = this.link.hasJustAnswered() || planner.isUntried(read);
     const results = [await this.sendTimedRead(read, context)];
     if (isUnanswered(results[0])) {

@@ -185,7 +185,9 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     }));
   }
 
+  /** The slave's earlier values may have come from such a read, so they stop being live. */
   reportGapMismatch(slaveId: number): void {
+    this.expireValues((_register, registerSlaveId) => registerSlaveId === slaveId);
     this.statisticsStore.changeState((state) =>
       updateSlaveStatistics(state, slaveId, { hasGapMismatch: true }),
     );

@@ -63,6 +63,28 @@ it.each([
   expect(getResult(services)).toEqual(['unchecked', 'Not live']);
 });
 
+it('does not pass the old value after a write whose read-back is lost', async () => {
+  const services = await startMonitorServices([{ ...PRESSURE, isWritable: true }], {
+    pollMs: 60000,
+  });
+  const { platform, profile, registerWriter, requestQueue, slaves } = services;
+  await services.pollWords(4);
+  requestQueue.on('result', () => (slaves[0].isSilent = true));
+
+  await platform.fakeClock.runUntilSettled(
+    registerWriter.writeRegister(profile, profile.registers[0], '9'),
+  );
+
+  expect(getResult(services)[0]).not.toBe('pass');
+});
+
+it('passes a reading that is made only once, however old it is', async () => {
+  const services = await startMonitorServices([{ ...PRESSURE, readMode: 'once' }, 5]);
+  await services.pollWords(4);
+  await services.platform.fakeClock.advanceTime(30000);
+  expect(getResult(services)).toEqual(['pass', null]);
+});
+
 it('includes nothing from the polling of another profile', async () => {
   const services = await startMonitorServices([PRESSURE]);
   await services.pollWords(4);
