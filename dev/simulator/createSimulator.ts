@@ -12,6 +12,7 @@ import {
 } from './devices/bleModules';
 import { createDrive } from './devices/drive';
 import { createEnergyMeter } from './devices/energyMeter';
+import { createInverter } from './devices/inverter';
 import { createRelayBoard } from './devices/relayBoard';
 import { createSensor } from './devices/sensor';
 import type { AdapterName } from './devices/usbAdapters';
@@ -33,7 +34,7 @@ const SECOND_MASTER_REQUESTS: ModbusRequest[] = [
 export interface Simulator {
   buses: Record<AdapterName, SimulatedBus>;
   slaves: Record<
-    'sensor' | 'relayBoard' | 'drive' | 'asciiDrive' | 'meter' | 'ftdiSensor',
+    'sensor' | 'relayBoard' | 'drive' | 'asciiDrive' | 'meter' | 'inverter' | 'ftdiSensor',
     SimulatedSlave
   >;
   bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule };
@@ -49,6 +50,7 @@ export function createSimulator(clock: Clock): Simulator {
     drive: createDrive(3),
     asciiDrive: createAsciiDrive(4),
     meter: createEnergyMeter(1),
+    inverter: createInverter(2, clock),
     ftdiSensor: createSensor(37, FTDI_BUS_CONFIG),
   };
   const buses = {
@@ -58,7 +60,7 @@ export function createSimulator(clock: Clock): Simulator {
       slaves.drive,
       slaves.asciiDrive,
     ]),
-    cp2102: new SimulatedBus(clock, [slaves.meter]),
+    cp2102: new SimulatedBus(clock, [slaves.meter, slaves.inverter]),
     ftdi: new SimulatedBus(clock, [slaves.ftdiSensor]),
   };
   return {

@@ -38,7 +38,7 @@ function encodeWithExponent(value: number): [number, number] {
 }
 
 /** Crosses 3276.7 W, where its exponent changes between -1 and 0, at least twice in 40 s. */
-export function getInverterPower(timeMs: number): number {
+function getInverterPower(timeMs: number): number {
   return computeWave(timeMs, MEAN_POWER_W, 600, 40_000);
 }
 
