@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import inverterFile from '../../dev/samples/sunspec-inverter.json';
 import { profileSchema } from '../../src/models/schema/profile';
-import { advanceTime, connectUsbAdapter, enterText, pressControl, pressControls, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../renderApp';
 
 const POWER_ADDRESS = 40083;
 const HEAT_SINK_ADDRESS = 40103;
@@ -60,7 +67,10 @@ describe('a recording of 40 s', () => {
     await pressControls('Record', 'Start recording');
     await advanceTime(40_000);
     await pressControls('End recording', 'Open recordings', 'Share Simulated inverter');
-    const [titles, ...rows] = shareSheet.sharedFiles[0].text.trim().split('\r\n').map((line) => line.split(','));
+    const [titles, ...rows] = shareSheet.sharedFiles[0].text
+      .trim()
+      .split('\r\n')
+      .map((line) => line.split(','));
     return rows.map((cells) => cells[titles.indexOf(title)]);
   }
 

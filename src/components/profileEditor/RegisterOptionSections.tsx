@@ -7,9 +7,9 @@ import { getMultipleWriteFc } from '../../models/profiles/registerDraft';
 import {
   BIT_COUNT_RANGE,
   BIT_OFFSET_RANGE,
+  findReadOnlyReason,
   isNumericRegister,
   supportsBitField,
-  supportsWriting,
   type ReadMode,
   type RegisterRole,
 } from '../../models/schema/register';
@@ -46,19 +46,15 @@ const ROLE_OPTIONS: (Option<RegisterRole | null> & { hint?: string })[] = [
 
 export function WriteSection({ register, errors, onChange }: RegisterFormProps): ReactElement {
   const multipleWriteFc = getMultipleWriteFc(register);
-  const canWrite = supportsWriting(register);
+  const readOnlyReason = findReadOnlyReason(register);
   return (
     <Section icon="pencil-outline" title="Writing">
       <RowGroup>
         <SwitchRow
           label="Writable"
-          hint={
-            canWrite
-              ? 'Lets you change the value from Monitor.'
-              : 'Only coils and whole numeric holding registers can be written.'
-          }
+          hint={`${readOnlyReason ?? 'Lets you change the value from Monitor'}.`}
           value={register.isWritable}
-          disabled={!canWrite}
+          disabled={readOnlyReason !== null}
           onChange={(isWritable) => onChange({ isWritable })}
         />
         {register.isWritable && isNumericRegister(register) && (

@@ -1,5 +1,6 @@
 import type { WriteRequest } from '../../modbus/pdu/request';
 import type { CancelledResult, ModbusResult, OkResult } from '../../modbus/pdu/result';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { decodeSample, type RegisterSample } from '../values/registerSample';
@@ -67,6 +68,22 @@ export function createWriteRequest(
     quantity: values.length,
     values,
   };
+}
+
+/** Returns the registers of profile that a read of register also reads, such as the other fields of its word. */
+export function findRegistersWithSameSample(
+  profile: Profile,
+  register: RegisterDef,
+): RegisterDef[] {
+  return profile.registers.filter(
+    (other) =>
+      other.address === register.address &&
+      other.fc === register.fc &&
+      getSlaveId(profile, other) === getSlaveId(profile, register) &&
+      getRegisterCount(other) === getRegisterCount(register) &&
+      other.scaleFactorAddress === register.scaleFactorAddress &&
+      other.readMode !== 'never',
+  );
 }
 
 /** Ignores the bits outside a bit field, and allows the device to hold the value with another exponent. */

@@ -21,8 +21,8 @@ it.each([
     { isWritable: false, minValue: null },
   ],
   [
-    'a bit field is not writable',
-    { bitOffset: 2, isWritable: true },
+    'a bit field that is never read is not writable',
+    { bitOffset: 2, isWritable: true, readMode: 'never' },
     { bitCount: 1, isWritable: false },
   ],
   [

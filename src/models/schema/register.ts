@@ -141,15 +141,29 @@ function isAscending(low: number | null, high: number | null): boolean {
   return low === null || high === null || low <= high;
 }
 
-/** True for coils and whole numeric holding registers. Bit fields and text are read-only. */
-export function supportsWriting(
-  register: Pick<RegisterDef, 'fc' | 'dataType' | 'bitOffset'>,
-): boolean {
-  return (
-    (register.fc === 1 || register.fc === 3) &&
-    register.dataType !== 'string' &&
-    register.bitOffset === null
-  );
+type WriteSupportFields = Pick<RegisterDef, 'fc' | 'dataType' | 'bitOffset'> &
+  Partial<Pick<RegisterDef, 'readMode'>>;
+
+/** Returns, in the user's words, why register cannot be made writable, or null if it can. */
+export function findReadOnlyReason({
+  fc,
+  dataType,
+  bitOffset,
+  readMode,
+}: WriteSupportFields): string | null {
+  if (fc !== 1 && fc !== 3) {
+    return 'Only coils and holding registers can be written';
+  }
+  if (dataType === 'string') {
+    return 'Text cannot be written';
+  }
+  return bitOffset !== null && readMode === 'never'
+    ? 'Some bits of a register can be written only if it can be read'
+    : null;
+}
+
+export function supportsWriting(register: WriteSupportFields): boolean {
+  return findReadOnlyReason(register) === null;
 }
 
 /** The messages are shown to the user, at the field that path names. */
@@ -177,7 +191,7 @@ export const registerSchema = registerFieldsSchema
   })
   .refine((register) => !register.isWritable || supportsWriting(register), {
     path: ['isWritable'],
-    error: 'Only coils and whole numeric holding registers can be written',
+    error: ({ input }) => findReadOnlyReason(input as RegisterDef),
   })
   .refine(hasValidWriteFc, {
     path: ['writeFc'],

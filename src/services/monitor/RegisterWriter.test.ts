@@ -1,5 +1,5 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { startPolling } from '../../../test/pollingFixture';
+import { buildProfile, startPolling } from '../../../test/pollingFixture';
 import { describeWrite } from '../../models/monitor/describeWrite';
 import { RegisterWriter } from './RegisterWriter';
 
@@ -110,4 +110,123 @@ it('clears the list when polling starts again', async () => {
   poller.start(profile.id);
 
   expect(writer.writes.getState()).toEqual([]);
+});
+
+it('writes a register of a profile that is not saved', async () => {
+  const { writer, fakeClock, slave } = await createFixture();
+  const other = buildProfile([{ address: 7, isWritable: true }], { id: 'other' });
+
+  await fakeClock.runUntilSettled(writer.writeRegister(other, other.registers[0], '42'));
+
+  expect(slave.holdingRegisters.getValue(7)).toBe(42);
+});
+
+it.each([
+  [1500, 'written'],
+  [3000, 'differs'],
+])('reports a write that the device applies after %i ms as %s', async (delayMs, outcome) => {
+  const { writeValue, slave, clock } = await createFixture();
+  const registers = slave.holdingRegisters;
+  registers.addWritable(0, [200], (address, word) =>
+    clock.setTimer(() => registers.setValues(address, [word]), delayMs),
+  );
+
+  expect((await writeValue('21.5')).outcome).toBe(outcome);
+});
+
+it('accepts a command that the device clears', async () => {
+  const { writeValue, slave } = await createFixture({ role: 'command' });
+  slave.holdingRegisters.writeValues = () => true;
+
+  expect((await writeValue('1')).outcome).toBe('accepted');
+});
+
+it('does not read a write-only register back', async () => {
+  const { writer, profile, fakeClock, getSentFunctionCodes } = await createFixture();
+  const register = { ...profile.registers[0], address: 7, readMode: 'never' };
+
+  const write = await fakeClock.runUntilSettled(writer.writeRegister(profile, register, '1'));
+
+  expect(write.outcome).toBe('accepted');
+  expect(getSentFunctionCodes()).toEqual([6]);
+});
+
+describe('a register with a scale factor', () => {
+  const FIELDS = { scale: 1, scaleFactorAddress: 1 };
+
+  it('is written with the exponent that the device holds at that time', async () => {
+    const { writeValue, slave } = await createFixture(FIELDS);
+    slave.holdingRegisters.setValues(1, [-2]);
+
+    await writeValue('245');
+
+    expect(slave.holdingRegisters.getValue(0)).toBe(24500);
+  });
+
+  it('is not written if the exponent is not implemented', async () => {
+    const { writeValue, slave } = await createFixture(FIELDS);
+    slave.holdingRegisters.setValues(1, [0x8000]);
+
+    expect((await writeValue('245')).outcome).toBe('invalidValue');
+    expect(slave.holdingRegisters.getValue(0)).toBe(200);
+  });
+
+  it('is confirmed if the device stores the value with another exponent', async () => {
+    const { writeValue, slave } = await createFixture(FIELDS);
+    const registers = slave.holdingRegisters;
+    registers.setValues(1, [0]);
+    registers.addWritable(0, [200], (_address, word) => registers.setValues(0, [10 * word, -1]));
+
+    expect((await writeValue('245')).outcome).toBe('written');
+  });
+});
+
+describe('a bit field', () => {
+  const FIELDS = { scale: 1, bitOffset: 4, bitCount: 2 };
+
+  it('keeps the other bits as they are at the time of the write', async () => {
+    const { writeValue, slave } = await createFixture(FIELDS);
+    slave.holdingRegisters.setValues(0, [0xff1f]);
+
+    await writeValue('2');
+
+    expect(slave.holdingRegisters.getValue(0)).toBe(0xff2f);
+  });
+
+  it('has no other request between its read and its write', async () => {
+    const { writeValue, requestQueue, getSentFunctionCodes } = await createFixture(FIELDS);
+
+    const write = writeValue('2');
+    void requestQueue.send({ slaveId: 1, fc: 4, address: 0, quantity: 1, values: null });
+    await write;
+
+    expect(getSentFunctionCodes()).toEqual([3, 6, 4, 3]);
+  });
+
+  it('is not written if the read fails', async () => {
+    const { writeValue, bus, getSentFunctionCodes } = await createFixture(FIELDS);
+    bus.faults.corruptNextCrc();
+
+    expect((await writeValue('2')).outcome).toBe('readFailed');
+    expect(getSentFunctionCodes()).toEqual([3]);
+  });
+
+  it('is not written if it is cancelled during the read', async () => {
+    const { writeValue, requestQueue, getSentFunctionCodes } = await createFixture(FIELDS);
+    const controller = new AbortController();
+    requestQueue.on('transmit', () => controller.abort());
+
+    expect((await writeValue('2', controller.signal)).outcome).toBe('cancelled');
+    expect(getSentFunctionCodes()).not.toContain(6);
+  });
+
+  it('is confirmed although the device changes another bit', async () => {
+    const { writeValue, slave } = await createFixture(FIELDS);
+    const registers = slave.holdingRegisters;
+    registers.addWritable(0, [200], (address, word) =>
+      registers.setValues(address, [word | 0x8000]),
+    );
+
+    expect((await writeValue('2')).outcome).toBe('written');
+  });
 });

@@ -2,6 +2,7 @@ import { isPossibleRefusal } from '../../modbus/pdu/readResult';
 import { createSampleReading, getDisplayedReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
+  findRegistersWithSameSample,
   haveSameValue,
   type RegisterWrite,
   type SampleResult,
@@ -52,12 +53,17 @@ export class RegisterWriter {
       profile,
       register,
     );
-    const isFeedRegister =
-      this.feed.getProfile() === profile && profile.registers.includes(register);
-    if (result.status === 'ok' && isFeedRegister) {
-      this.feed.addReadings([
-        createSampleReading(register, result.sample, this.services.clock.getEpochMs()),
-      ]);
+    if (
+      result.status === 'ok' &&
+      register.readMode !== 'never' &&
+      this.feed.getProfile() === profile
+    ) {
+      const ts = this.services.clock.getEpochMs();
+      this.feed.addReadings(
+        findRegistersWithSameSample(profile, register).map((other) =>
+          createSampleReading(other, result.sample, ts),
+        ),
+      );
     }
     return result;
   }
@@ -78,12 +84,13 @@ export class RegisterWriter {
     const { clock, requestQueue } = this.services;
     const ts = clock.getEpochMs();
     const displayedSample = this.getDisplayedSample(profile, register);
-    const transmission = await transmitWrite(
-      (request) => requestQueue.send(request, { ...getSendOptions(profile), signal }),
-      profile,
-      register,
-      valueText,
+    const transmission = await requestQueue.runTransaction(
+      (send) => transmitWrite(send, profile, register, valueText),
+      { ...getSendOptions(profile), signal },
     );
+    if ('status' in transmission) {
+      return { outcome: 'cancelled', result: transmission };
+    }
     if ('outcome' in transmission) {
       return transmission;
     }

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { openMonitor, startMonitor } from '../openMonitor';
+import { buildProfile } from '../pollingFixture';
+import { advanceTime, enterText, getControl, pressControl, selectOption } from '../renderApp';
+
+/** Two views of the simulated drive's holding register 2, which holds 0x0032. */
+const PROFILE = buildProfile(
+  [
+    {
+      label: 'Options',
+      address: 2,
+      displayFormat: 'bits',
+      bitLabels: { 0: 'Jog', 1: 'Fan' },
+      isWritable: true,
+    },
+    { label: 'Mode', address: 2, bitOffset: 4, bitCount: 2, isWritable: true },
+  ],
+  { slaveId: 3, pollMs: 60000 },
+);
+
+it('shows the whole word before and after, also without polling', async () => {
+  await openMonitor(PROFILE);
+
+  await pressControl('Write Mode');
+  await advanceTime(500);
+  await enterText('Value', '1');
+
+  expect(screen.getByLabelText('Whole word: 0032 → 0012 (FC06)')).toBeOnTheScreen();
+});
+
+it('shows the words that were sent if the device changed after the preview', async () => {
+  const { simulator } = await startMonitor(PROFILE);
+  await pressControl('Write Mode');
+  await enterText('Value', '1');
+  simulator.slaves.drive.holdingRegisters.setValues(2, [0x8032]);
+
+  await pressControl('Write');
+  await advanceTime(500);
+
+  expect(screen.getByLabelText('Whole word: 8032 → 8012 (FC06)')).toBeOnTheScreen();
+});
+
+it('switches one labelled bit', async () => {
+  await startMonitor(PROFILE);
+  await pressControl('Write Options');
+
+  await selectOption('Part to write', 'Bit 0: Jog');
+  await pressControl('Write');
+  await advanceTime(500);
+  await pressControl('Close');
+
+  expect(screen.getByLabelText(/^Options, Jog, Fan, Bit 4, Bit 5, ok/)).toBeVisible();
+});
+
+it('allows no write until the register has been read', async () => {
+  const { simulator } = await openMonitor(PROFILE);
+  simulator.slaves.drive.isSilent = true;
+  await pressControl('Write Mode');
+  await enterText('Value', '1');
+  await advanceTime(1500);
+  expect(getControl('Write')).toBeDisabled();
+
+  simulator.slaves.drive.isSilent = false;
+  await pressControl('Try again');
+  await advanceTime(3000);
+
+  expect(getControl('Write')).toBeEnabled();
+});
