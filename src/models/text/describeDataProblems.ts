@@ -7,6 +7,11 @@ const DATA_NOUNS: Record<SavedDataKey, string> = {
   settings: 'setting',
 };
 
+/** Returns "a", "a and b" or "a, b and c". */
+function joinPhrases(phrases: string[]): string {
+  return [...phrases.slice(0, -2), phrases.slice(-2).join(' and ')].join(', ');
+}
+
 function getDistinctKeys(problems: DataProblem[]): SavedDataKey[] {
   return [...new Set(problems.map(({ key }) => key))];
 }
@@ -29,13 +34,15 @@ function describeParts(problems: DataProblem[]): string {
 
 /** Returns text such as "the profile “Boiler”" or "2 profiles and your settings". */
 export function describeAffectedData(problems: DataProblem[]): string {
-  return getDistinctKeys(problems)
-    .map((key) => describeParts(problems.filter((problem) => problem.key === key)))
-    .join(' and ');
+  return joinPhrases(
+    getDistinctKeys(problems).map((key) =>
+      describeParts(problems.filter((problem) => problem.key === key)),
+    ),
+  );
 }
 
 /** Returns text such as "your profiles and settings". */
 export function describeAffectedKeys(problems: DataProblem[]): string {
   const nouns = getDistinctKeys(problems).map((key) => `${DATA_NOUNS[key]}s`);
-  return `your ${nouns.join(' and ')}`;
+  return `your ${joinPhrases(nouns)}`;
 }
