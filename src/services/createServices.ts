@@ -1,6 +1,6 @@
 import { EMPTY_REPORT_FORM, type ReportForm } from '../models/report/report';
 import type { Platform } from '../platform/Platform';
-import { BuilderSender } from './bus/BuilderSender';
+import { BuilderSender } from './builder/BuilderSender';
 import { createBusServices } from './BusServices';
 import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';

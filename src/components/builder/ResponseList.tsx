@@ -13,7 +13,7 @@ import {
   type ValueBlock,
 } from '../../models/builder/responseValues';
 import type { WriteFormat } from '../../models/builder/writeValues';
-import type { BuilderOutcome } from '../../services/bus/BuilderSender';
+import type { BuilderOutcome } from '../../services/builder/BuilderSender';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';
 import { ResponseColumns, ResponseRow } from './ResponseRow';

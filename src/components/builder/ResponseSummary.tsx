@@ -10,7 +10,7 @@ import type { WriteFormat } from '../../models/builder/writeValues';
 import { describeRequest } from '../../models/text/describeRequest';
 import { describeResult } from '../../models/text/describeResult';
 import { formatTime } from '../../models/text/timeText';
-import type { BuilderOutcome } from '../../services/bus/BuilderSender';
+import type { BuilderOutcome } from '../../services/builder/BuilderSender';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { DeviceIdObjects } from './DeviceIdObjects';

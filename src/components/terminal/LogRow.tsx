@@ -28,8 +28,8 @@ const DIRECTION_COLORS: Record<LogDirection, TextColor> = {
   info: 'textSecondary',
 };
 
-/** The ASCII of a longer frame is lines of dots that bury its summary. */
-const MAX_FRAME_ASCII_LENGTH = 16;
+/** The second form of a longer frame would bury its summary. */
+const MAX_TWO_FORM_LENGTH = 16;
 
 /** Returns the one or two forms of the bytes that mode shows, the more readable first. */
 function renderBytes({ bytes }: LogEntry, mode: DisplayMode, hasSummary: boolean): ReactNode[] {
@@ -50,10 +50,8 @@ function renderBytes({ bytes }: LogEntry, mode: DisplayMode, hasSummary: boolean
     return [spans];
   }
   const hex = formatByteStringHex(bytes);
-  if (isText(bytes)) {
-    return [spans, hex];
-  }
-  return hasSummary && bytes.length > MAX_FRAME_ASCII_LENGTH ? [hex] : [hex, spans];
+  const forms = isText(bytes) ? [spans, hex] : [hex, spans];
+  return hasSummary && bytes.length > MAX_TWO_FORM_LENGTH ? [forms[0]] : forms;
 }
 
 export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): ReactElement {

@@ -4,7 +4,7 @@ import { CRC_LENGTH, hasValidCrc, writeCrc } from './crc';
 import type { FrameCodec } from './FrameCodec';
 
 /** The slave ID and the CRC. */
-export const RTU_OVERHEAD_LENGTH = 1 + CRC_LENGTH;
+const RTU_OVERHEAD_LENGTH = 1 + CRC_LENGTH;
 export const MIN_RTU_FRAME_LENGTH = RTU_OVERHEAD_LENGTH + 1;
 export const MAX_RTU_FRAME_LENGTH = RTU_OVERHEAD_LENGTH + MAX_PDU_LENGTH;
 

@@ -80,9 +80,8 @@ export class RequestRunner {
     let attempt = await this.runAttempt(this.frame);
     if (attempt.name === 'ambiguous' && !unansweredRequests.ignoresChecks(request.slaveId)) {
       const isRefused = attempt.result.status === 'exception';
-      await this.resynchronize(
-        () => chooseDistinctRequest(request, unansweredRequests.listRequests(request), isRefused),
-        attempt.transmission,
+      await this.runChecks('resynchronization', attempt.transmission, () =>
+        chooseDistinctRequest(request, unansweredRequests.listRequests(request), isRefused),
       );
     }
     const isOtherRequest = (candidate: Transmission): boolean =>
@@ -99,13 +98,21 @@ export class RequestRunner {
     const { request } = this.frame;
     const check = createSingleRead(request);
     const earlierWrite = context.unansweredRequests.findLatestSimilar(request);
-    const isSynchronized = !earlierWrite || (await this.resynchronize(() => check, earlierWrite));
+    if (earlierWrite) {
+      await this.runChecks('resynchronization', earlierWrite, () => check);
+    }
+    const isSynchronized = !context.unansweredRequests.findLatestSimilar(request);
     const attempt = await this.runAttempt(this.frame);
     if (attempt.name !== 'copyOnly') {
       return attempt.result;
     }
-    const { result: checkResult } = await this.runCheck(check, 'echoCheck');
-    if ('diagnosis' in checkResult && checkResult.diagnosis.cause === 'silence') {
+    const { name, result: checkResult } = await this.runChecks(
+      'echoCheck',
+      attempt.transmission,
+      () => check,
+    );
+    // An exchange sets the state on an echo or its own response. Here the lack of an echo is enough.
+    if (context.echoState === 'unknown' && (name === 'ambiguous' || isSilence(checkResult))) {
       context.echoState = 'absent';
     }
     if (context.echoState === 'present') {
@@ -139,28 +146,25 @@ export class RequestRunner {
   }
 
   /**
-   * Sends checks until one shows that transmission will not be answered any more, or until one
-   * fails. It takes several only if earlier checks are unanswered too.
+   * Sends checks until a response can only be to the given transmission or a later one, or until a
+   * check fails. It takes several only if earlier checks are unanswered too.
    */
-  private async resynchronize(
+  private async runChecks(
+    purpose: CheckPurpose,
+    { sentAtMs }: Transmission,
     createCheck: () => ModbusRequest,
-    transmission: Transmission,
-  ): Promise<boolean> {
+  ): Promise<Attempt> {
+    const { request, framing } = this.frame;
     let attempt: Attempt;
     do {
-      attempt = await this.runCheck(createCheck(), 'resynchronization');
-    } while (
-      attempt.name === 'ambiguous' &&
-      attempt.candidates[0].sentAtMs < transmission.sentAtMs
-    );
-    return !this.line.context.unansweredRequests.includes(transmission);
-  }
-
-  private async runCheck(check: ModbusRequest, purpose: CheckPurpose): Promise<Attempt> {
-    const attempt = await this.runAttempt(encodeRequestFrame(check, this.frame.framing), purpose);
-    if (attempt.name !== 'cancelled') {
-      this.line.context.unansweredRequests.recordCheck(check.slaveId, !isSilence(attempt.result));
-    }
+      attempt = await this.runAttempt(encodeRequestFrame(createCheck(), framing), purpose);
+      if (attempt.name !== 'cancelled') {
+        this.line.context.unansweredRequests.recordCheck(
+          request.slaveId,
+          !isSilence(attempt.result),
+        );
+      }
+    } while (attempt.name === 'ambiguous' && attempt.candidates[0].sentAtMs < sentAtMs);
     return attempt;
   }
 

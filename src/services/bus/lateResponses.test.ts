@@ -191,6 +191,16 @@ it.each([false, true])(
   },
 );
 
+it('confirms a first write whose echo check also fits a lost read', async () => {
+  const { bus, sendRequest } = await connectSlave();
+  bus.faults.dropNextResponse();
+  await sendRequest(createRead(0));
+
+  const result = await sendRequest({ slaveId: 1, fc: 6, address: 1, quantity: null, values: [5] });
+
+  expect(result.status).toBe('ok');
+});
+
 describe('a write after an unanswered one', () => {
   const WRITE = { slaveId: 1, fc: 16, address: 0, quantity: 1, values: [1] };
 

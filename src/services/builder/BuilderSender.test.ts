@@ -53,3 +53,17 @@ it('keeps the last response when a queued repetition is cancelled', async () => 
 
   expect(sender.getState().outcome.result.status).toBe('ok');
 });
+
+it('diagnoses a slow slave as late during Repeat, as it does for Send', async () => {
+  const { sender, simulator, fakeClock } = await createSender();
+  simulator.slaves.sensor.options.turnaroundMs = 1300;
+  const send = sender.createRepeatedSend(READ_REQUEST);
+  await fakeClock.runUntilSettled(send());
+  const causes = [];
+
+  for (let index = 0; index < 4; index++) {
+    causes.push((await fakeClock.runUntilSettled(send())).diagnosis.cause);
+  }
+
+  expect(causes).toEqual(Array(4).fill('lateResponse'));
+});

@@ -1,11 +1,11 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { diagnoseAsLate, wasTransmitted } from '../../modbus/pdu/result';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
+import type { RepeatedSend } from '../bus/Repeater';
+import { sendRequest } from '../bus/sendRequest';
 import type { BusServices } from '../BusServices';
 import { Store } from '../Store';
 import { throttleNotification } from '../timers';
-import type { RepeatedSend } from './Repeater';
-import { sendRequest } from './sendRequest';
 
 export interface BuilderOutcome extends RequestOutcome {
   /** Its identity distinguishes one single send, or one repeat, from the next. */
