@@ -93,7 +93,7 @@ export function useImportPreview(source: ImportSource, initialSlaveId?: number):
 
   function findSaveDisabledReason(): string | null {
     if (openQuestion) {
-      return `Answer “${openQuestion.title}” in Setup`;
+      return 'Answer the question in Setup';
     }
     if (converter.table && typeof converter.choices.columns?.address !== 'number') {
       return 'Choose the address column in Setup';

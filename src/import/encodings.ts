@@ -38,7 +38,7 @@ const MAX_EXAMPLE_LINE_COUNT = 200;
 /** How much of an example line is shown before its first non-ASCII character. */
 const EXAMPLE_PREFIX_LENGTH = 30;
 
-export interface EncodingCandidates {
+interface EncodingCandidates {
   /** undefined if the likely encodings give different text. */
   detectedEncoding?: string;
   /** One affected line, for each encoding that gives valid text of its own. The likely encodings are first. */

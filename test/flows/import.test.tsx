@@ -80,7 +80,7 @@ it('saves a searched selection from a file over the register limit', async () =>
 it('ignores the second tap of a double tap, which would answer the next question', async () => {
   await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
   await doubleTapControl('Modicon', 'BA DC');
-  expect(screen.getByText('Answer “Word order” in Setup')).toBeVisible();
+  expect(screen.getByText(/^In which order/)).toBeVisible();
 });
 
 it('asks before leaving a preview with choices made', async () => {

@@ -66,7 +66,7 @@ export function AnswerList({ question, preview, onAnswer }: Props): ReactElement
             isChecked={answer === question.currentAnswer}
             onPress={() => onAnswer(answer)}
           >
-            {renderTrialValues(trial.values[index])}
+            {!disabledReason && renderTrialValues(trial.values[index])}
           </ChoiceRow>
         ))}
       </View>

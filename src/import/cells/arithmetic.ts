@@ -6,7 +6,7 @@ import { parseValueLabelsCell } from './valueLabelsCell';
 // Arithmetic is recognised by its numbers, which look the same in every language.
 
 /** What import has applied to the row's raw value. */
-export interface AppliedArithmetic {
+interface AppliedArithmetic {
   scale: number;
   offset: number;
   isInteger: boolean;
@@ -35,6 +35,7 @@ const RANGE_END_PATTERN = new RegExp(`\\d ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE}
 /** Follows the key of a state, as in "10=Stopped". */
 const STATE_KEY_PATTERN = /^ ?[-–—=:] ?[^\d\s]/;
 const SCALE_PATTERN = /^0[.,]0*(1|25?|5)$/;
+const DIVISOR_PATTERN = /^(10+|16|32|64|128|256|512|1024|4096|16384)$/;
 /** The usual divisors and offsets: 10, 40, 500, and the 273 between kelvin and °C. */
 const ROUND_NUMBER_PATTERN = /^([1-9]0{1,4}|273([.,]?15?)?)$/;
 const OPERATOR_PREFIX_PATTERN = /([*×÷^]|(\d\)|\b(x|raw|value)) ?[-+/]|(?<!\d )\bx) ?\(?-?$/i;
@@ -43,7 +44,7 @@ const NON_OPERAND_PREFIX_PATTERN =
   /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version)\w*( value| is)?[ .:=#]{0,3}$/i;
 /** These words show arithmetic even with an unusual operand, or with none. */
 const OPERATION_WORD_PATTERN =
-  /\b(divid|divis|multipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|tenths|hundredths|zehntel|dixi[eè]me|d[eé]cim(as|os|i)\b)|除以|乘以?|减去|делит|умнож|вычест/gi;
+  /\b(divid|divis|multipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma|tenths|hundredths|zehntel|dixi[eè]me|d[eé]cim(as|os|i)\b)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
 
 function findNumberTokens(text: string): NumberToken[] {
   return Array.from(text.matchAll(NUMBER_PATTERN))
@@ -91,14 +92,15 @@ function hasUnit({ suffix }: NumberToken): boolean {
 /** "x 10", "/100", "raw - 40", "offset 40" and "0.1". */
 function isExplicitOperand(token: NumberToken): boolean {
   const { text, value, prefix, suffix } = token;
-  if (value === 0 || value === 1 || isInRange(token) || NON_OPERAND_PREFIX_PATTERN.test(prefix)) {
+  if (value === 0 || value === 1 || NON_OPERAND_PREFIX_PATTERN.test(prefix)) {
     return false;
   }
+  const isDivisor =
+    DIVISOR_PATTERN.test(text) && /[^\d ] ?\/ ?$/.test(prefix) && !suffix.startsWith('/');
   return (
-    SCALE_PATTERN.test(text) ||
+    isDivisor ||
     OPERATOR_PREFIX_PATTERN.test(prefix) ||
-    /^ ?[*×^倍]/.test(suffix) ||
-    (/^10+$/.test(text) && /[^\d ] ?\/ ?$/.test(prefix) && !/^\//.test(suffix))
+    (!isInRange(token) && (SCALE_PATTERN.test(text) || /^ ?[*×^倍]/.test(suffix)))
   );
 }
 
@@ -107,16 +109,21 @@ function isListedName({ prefix, suffix }: NumberToken): boolean {
   return /(\d ?[/,] ?|[a-z]\d\w* )$/i.test(prefix) || /^(\/|, ?\d)/.test(suffix);
 }
 
-/** A round number that is no quantity, range or state, as in "400 abziehen". */
+function isStateKey({ prefix, suffix }: NumberToken): boolean {
+  return STATE_KEY_PATTERN.test(suffix) && /^$|[\d\n,;:=(]/.test(prefix);
+}
+
+/** A number that is no quantity, range, state or name, as in "400 abziehen". In a long remark, it must also be round. */
 function isImplicitOperand(token: NumberToken): boolean {
+  const { text, value, prefix, suffix } = token;
+  if (value === 0 || isInRange(token) || NON_OPERAND_PREFIX_PATTERN.test(prefix)) {
+    return false;
+  }
+  const isShortRemark = prefix.length + suffix.length < CONTEXT_LENGTH;
+  const mayBeOperand = ROUND_NUMBER_PATTERN.test(text) || (isShortRemark && /^\d{2,4}$/.test(text));
   return (
-    (token.value !== 0 && OFFSET_PREFIX_PATTERN.test(token.prefix) && !isInRange(token)) ||
-    (ROUND_NUMBER_PATTERN.test(token.text) &&
-      !hasUnit(token) &&
-      !isInRange(token) &&
-      !(STATE_KEY_PATTERN.test(token.suffix) && /^$|[\d\n,;:=(]/.test(token.prefix)) &&
-      !isListedName(token) &&
-      !NON_OPERAND_PREFIX_PATTERN.test(token.prefix))
+    OFFSET_PREFIX_PATTERN.test(prefix) ||
+    (mayBeOperand && !hasUnit(token) && !isStateKey(token) && !isListedName(token))
   );
 }
 

@@ -2,10 +2,13 @@ import { parseJsonObject } from '../../models/schema/json';
 import type { ValueLabels } from '../../models/schema/register';
 
 const KEY_PATTERN = /^(-?\d{1,20}(\.\d+)?|0x[\da-f]{1,16})$/i;
-/** The start of an entry: "0=", "1: " or "2 - ". In "1-98" the dash is a range. */
-const ENTRY_START_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?(?:[=:：]|[-–](?! ?-?\\d))';
-const DELIMITED_ENTRY_PATTERN = new RegExp(`(?:^|[\\n,;|，；]) {0,4}${ENTRY_START_SOURCE}`, 'i');
-const SPACED_ENTRY_PATTERN = new RegExp(`(?:^|[\\s,;|，；])${ENTRY_START_SOURCE}`, 'i');
+const KEY_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?';
+/** A list uses one mark after its keys: "0=", "0: " or "0 - ". In "1-98" the dash is a range. */
+const LIST_STYLES = ['=', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
+  firstEntry: new RegExp(`^${KEY_SOURCE}${mark}`, 'i'),
+  delimitedEntry: new RegExp(`(?:^|[\\n,;|，；]) {0,4}${KEY_SOURCE}${mark}`, 'i'),
+  spacedEntry: new RegExp(`(?:^|[\\s,;|，；])${KEY_SOURCE}${mark}`, 'i'),
+}));
 /** "1=Reset", but not the scale "1 = 0.1 V". */
 const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;
 
@@ -27,13 +30,16 @@ function splitEntries(cell: string): [string, unknown][] {
   if (cell.startsWith('{')) {
     return Object.entries(parseJsonObject(cell).value ?? {});
   }
-  const delimitedEntries = splitAtKeys(cell, DELIMITED_ENTRY_PATTERN);
-  const spacedEntries = splitAtKeys(cell, SPACED_ENTRY_PATTERN);
-  const hasConsecutiveKeys = spacedEntries.every(
-    ([key], index) => Number(key) === Number(spacedEntries[0][0]) + index,
-  );
-  const entries =
-    delimitedEntries.length > 1 && !hasConsecutiveKeys ? delimitedEntries : spacedEntries;
+  const style = LIST_STYLES.find(({ firstEntry }) => firstEntry.test(cell));
+  if (!style) {
+    return [];
+  }
+  const delimitedEntries = splitAtKeys(cell, style.delimitedEntry);
+  const spacedEntries = splitAtKeys(cell, style.spacedEntry);
+  const isWrappedList =
+    !/[;|；]/.test(cell) &&
+    spacedEntries.every(([key], index) => Number(key) === Number(spacedEntries[0][0]) + index);
+  const entries = delimitedEntries.length > 1 && !isWrappedList ? delimitedEntries : spacedEntries;
   return entries.length > 1 || SINGLE_ENTRY_PATTERN.test(cell) ? entries : [];
 }
 

@@ -6,7 +6,7 @@ import { parseUnitCell } from '../cells/unitCell';
 import { memoize } from '../memoize';
 import { hasIrrelevantHeader, isExponentColumn } from './columnContent';
 import type { Columns, Field } from './columnNames';
-import { createLabels } from './createLabels';
+import { createLabels, detectLabelDetail } from './createLabels';
 import type { Table } from './parseTable';
 import { overlapsSection, splitSections, type Section, type SectionRow } from './sections';
 
@@ -97,9 +97,8 @@ export class TableView {
       this.rows.findIndex(({ address }) => isZeroReference(address)),
       'address',
     );
-    const { labels, groupIndex = columns.group } = createLabels(this);
-    this.labels = labels;
-    this.columns = { ...columns, group: groupIndex };
+    this.columns = { ...detectLabelDetail(this), ...columns };
+    this.labels = createLabels(this);
   }
 
   hasColumn(field: Field): boolean {
@@ -162,7 +161,7 @@ export class TableView {
       this.overlappingSections.get(section) ??
       this.sections
         .slice(0, MAX_COMPARED_SECTION_COUNT)
-        .filter((other) => other !== section && overlapsSection(section, other));
+        .filter((other) => other !== section && overlapsSection(section, other, this.columns));
     this.overlappingSections.set(section, sections);
     return sections;
   }

@@ -69,8 +69,10 @@ export function isTableNameColumn(column: ColumnSample): boolean {
   );
 }
 
+/** Some vendors list Coil among the types. */
 export function isTypeColumn({ values }: ColumnSample): boolean {
-  return values.filter(isTypeName).length > values.length / 4;
+  const typeCount = values.filter(isTypeName).length;
+  return typeCount > 0 && typeCount + values.filter(parseTableName).length > values.length / 4;
 }
 
 export function isFullWordOrderColumn(column: ColumnSample): boolean {
@@ -122,7 +124,11 @@ export function isExponentColumn({ headerKeyword, values }: ColumnSample): boole
 }
 
 export function isUnitColumn({ values }: ColumnSample): boolean {
-  return values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3;
+  // In a column with B, A is a phase.
+  return (
+    !values.includes('B') &&
+    values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3
+  );
 }
 
 export function isScaleColumn(column: ColumnSample): boolean {

@@ -54,8 +54,8 @@ const HEADER_PATTERNS = {
   ],
   valueLabels: [/^(valuelabels|enum(eration)?s?|coding|states|options|values)$/],
   range: [/^(value|data|setting)?range$|^(bounds|limits|minmax|(werte)?bereich|plage|rango)$/],
-  minValue: [/^min(im(um|o))?(value|wert|scaled|raw)?$|^lowerlimit$/],
-  maxValue: [/^max(im(um|o))?(value|wert|scaled|raw)?$|^upperlimit$/],
+  minValue: [/^(valeur|valore?)?min(i|im(um|o|al))?(value|wert|scaled|raw)?$|^lowerlimit$/],
+  maxValue: [/^(valeur|valore?)?max(i|im(um|o|al))?(value|wert|scaled|raw)?$|^upperlimit$/],
   group: [/^(group|category|gruppe|groupe|grupo)$/],
   label: [
     /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|nom|nombre|nome|bezeichnung)$/,
@@ -63,6 +63,7 @@ const HEADER_PATTERNS = {
     /descr|^desc$|beschreibung|^(meaning|content|definition)$/,
     /name/,
   ],
+  labelDetail: [/^(phase|channel)$/],
   description: [/^(notes?|remarks?|comments?|info(rmation)?|bemerkung(en)?|remarques?)$/],
   address: [
     /^modbus.*(add?r|reg)/,
@@ -79,6 +80,7 @@ export const FIELDS = Object.keys(HEADER_PATTERNS) as Field[];
 export const FIELD_NAMES: Record<Field, string> = {
   address: 'Address',
   label: 'Label',
+  labelDetail: 'Label detail',
   fc: 'Table',
   dataType: 'Type',
   scale: 'Scale',
@@ -122,14 +124,16 @@ export interface HeaderMatch {
 }
 
 const MAX_HEADER_LENGTH = 60;
-/** Splits off a remark in brackets, and each language of a header that has two. */
+/** Matches each language of a header that has two. */
 const HEADER_PART_PATTERN = /[\u0400-\u9FFF][\u0400-\u9FFF ]*|[^\u0400-\u9FFF\n/([（]+/g;
 
 export function matchHeader(cell: string): HeaderMatch | null {
   const text = cell.slice(0, MAX_HEADER_LENGTH);
-  const name = text.split(/[([]/)[0];
-  const parts = (normalizeKeyword(name) ? name : text).match(HEADER_PART_PATTERN) ?? [];
-  for (const part of new Set([text, name, ...parts])) {
+  const [name, ...remarks] = text.split(/[([]/);
+  const parts = name.replace(/ [-–|] /, '/').match(HEADER_PART_PATTERN) ?? [];
+  // A short remark, as in "Default (min)", is no translation.
+  const translations = remarks.filter((remark) => normalizeKeyword(remark).length > 3);
+  for (const part of new Set([text, name, ...parts, ...translations])) {
     const keyword = normalizeKeyword(part).replace(/^(.+)\1$/, '$1');
     for (const field of FIELDS) {
       const rank = HEADER_PATTERNS[field].findIndex((pattern) => pattern.test(keyword));

@@ -1,75 +1,82 @@
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
 import { isBlankCell } from '../cells/cellText';
-import { countDistinctValues, isAddressColumn, matchesMajority } from './columnContent';
+import {
+  countDistinctValues,
+  hasIrrelevantHeader,
+  isScaleColumn,
+  matchesMajority,
+} from './columnContent';
+import type { Columns } from './columnNames';
 import type { TableView } from './TableView';
 
-/** Up to three words, such as "L1" or "Heat pump 2". */
-const QUALIFIER_PATTERN = /^(?=.{1,32}$)[^\s=]+( [^\s=]+){0,2}$/;
+/** Up to three words, such as "L1" or "Heat pump 2". A long number is an address or a limit. */
+const DETAIL_PATTERN = /^(?=.{1,32}$)(?!-?\d{3}|0x)[^\s=]+( [^\s=]+){0,2}$/;
+/** A column of longer cells gives groups, because a card has no room for it beside the label. */
+const MAX_DETAIL_LENGTH = 20;
 
-const MAX_QUALIFIER_LENGTH = 20;
-
-function getQualifier(cell = ''): string {
-  return QUALIFIER_PATTERN.test(cell) && !isBlankCell(cell) ? cell : '';
+function getDetail(cell = ''): string {
+  return DETAIL_PATTERN.test(cell) && !isBlankCell(cell) ? cell : '';
 }
 
-/** Returns the indices of the rows whose name another row also has. */
-function findRepeatedIndices(names: string[]): number[] {
+/** Returns the labels that occur more than once, by row index. An empty label continues the one above, as in a merged cell. */
+function findRepeatedLabels(view: TableView): Map<number, string> {
   const counts = new Map<string, number>();
-  names.forEach((name) => counts.set(name, (counts.get(name) ?? 0) + 1));
-  return names.flatMap((name, index) => (name && counts.get(name) !== 1 ? index : []));
+  let label = '';
+  const entries = view.rows.map((_, index) => {
+    label = view.getText(index, 'label') || label;
+    counts.set(label, (counts.get(label) ?? 0) + 1);
+    return [index, label] as const;
+  });
+  return new Map(entries.filter(([, text]) => text !== '' && counts.get(text) !== 1));
 }
 
-/** Returns the index of the unused column that tells the most of these rows apart, if any does. */
-function findQualifierColumn(
-  { rows, table, remarkIndices }: TableView,
-  names: string[],
-  rowIndices: number[],
-): number | undefined {
+/** Finds the free column that tells the most repeated labels apart. */
+export function detectLabelDetail(view: TableView): Columns {
+  const { rows, table, columns, isSharedCsv } = view;
+  const repeatedLabels = isSharedCsv ? [] : [...findRepeatedLabels(view)];
   const countLabels = (columnIndex: number): number =>
     new Set(
-      rowIndices.map((index) => `${names[index]} ${getQualifier(rows[index].cells[columnIndex])}`),
+      repeatedLabels.map(
+        ([index, label]) => `${label} ${getDetail(rows[index].cells[columnIndex])}`,
+      ),
     ).size;
-  const [best] = remarkIndices
-    .map((index) => table.samples[index])
+  const usedIndices = Object.values({ ...columns, description: null });
+  const [best] = table.samples
     .filter(
       (column) =>
+        !usedIndices.includes(column.index) &&
+        column.headerMatch?.field !== 'address' &&
+        !hasIrrelevantHeader(column) &&
+        !isScaleColumn(column) &&
         countDistinctValues(column) > 1 &&
-        matchesMajority(column, getQualifier) &&
-        !isAddressColumn(column),
+        matchesMajority(column, getDetail),
     )
-    .map(({ index }) => ({ index, labelCount: countLabels(index) }))
+    .map((column) => ({ column, labelCount: countLabels(column.index) }))
     .sort((first, second) => second.labelCount - first.labelCount);
-  return best && best.labelCount > countLabels(-1) ? best.index : undefined;
+  if (!best || best.labelCount === countLabels(-1)) {
+    return {};
+  }
+  const { column } = best;
+  if (!matchesMajority(column, (cell) => cell.length > MAX_DETAIL_LENGTH)) {
+    return { labelDetail: column.index };
+  }
+  return column.index === columns.description ? {} : { group: column.index };
 }
 
-/**
- * Returns each row's label. Labels that repeat take the column that distinguishes them, as in
- * "Voltage L1". If its cells are too long for a label, it gives the groups instead.
- */
-export function createLabels(view: TableView): { labels: string[]; groupIndex?: number } {
-  const labels = view.rows.map((_, index) => view.getText(index, 'label'));
-  // An empty label continues the one above, as the lower part of a merged cell does.
-  let previousName = '';
-  const names = labels.map((label) => (previousName = label || previousName));
-  const rowIndices = view.isSharedCsv ? [] : findRepeatedIndices(names);
-  const columnIndex = findQualifierColumn(view, names, rowIndices) ?? -1;
-  const isGroupColumn =
-    columnIndex >= 0 &&
-    view.columns.group === undefined &&
-    matchesMajority(view.table.samples[columnIndex], (cell) => cell.length > MAX_QUALIFIER_LENGTH);
-  for (const index of isGroupColumn ? [] : rowIndices) {
-    const qualifier = getQualifier(view.rows[index].cells[columnIndex]);
-    if (qualifier) {
-      const isPrefix = columnIndex < (view.columns.label ?? 0);
-      labels[index] = isPrefix ? `${qualifier} ${names[index]}` : `${names[index]} ${qualifier}`;
+/** Returns each row's label. One that repeats takes its detail, as in "Voltage L1". */
+export function createLabels(view: TableView): string[] {
+  const { label: labelIndex, labelDetail: detailIndex } = view.columns;
+  const repeatedLabels = view.hasColumn('labelDetail') ? findRepeatedLabels(view) : undefined;
+  const isDetailFirst = Number(detailIndex) < Number(labelIndex);
+  return view.rows.map(({ address, cells }, index) => {
+    const repeatedLabel = repeatedLabels?.get(index);
+    const detail = repeatedLabel && getDetail(view.getText(index, 'labelDetail'));
+    if (detail && detail !== repeatedLabel) {
+      return isDetailFirst ? `${detail} ${repeatedLabel}` : `${repeatedLabel} ${detail}`;
     }
-  }
-  const getFallbackLabel = (index: number): string =>
-    view.rows[index].address
-      ? `Register ${view.getCell(index, 'address')}`
-      : view.rows[index].cells[0];
-  return {
-    labels: labels.map((label, index) => unescapeSpreadsheetText(label || getFallbackLabel(index))),
-    groupIndex: isGroupColumn ? columnIndex : undefined,
-  };
+    return unescapeSpreadsheetText(
+      view.getText(index, 'label') ||
+        (address ? `Register ${view.getCell(index, 'address')}` : cells[0]),
+    );
+  });
 }

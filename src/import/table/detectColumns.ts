@@ -3,7 +3,6 @@ import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
 import { parseTableName } from '../cells/tableCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
-  countDistinctValues,
   correlatesWithAddresses,
   matchesMajority,
   isAccessColumn,
@@ -47,6 +46,7 @@ const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
 
 /** A label column with this share of its cells filled is preferred to a better named one with gaps. */
 const FULL_COLUMN_RATIO = 0.9;
+const WORD_LENGTH = 5;
 
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
@@ -148,6 +148,14 @@ function assignByHeader(assignment: ColumnAssignment): void {
   }
 }
 
+/** Counts the distinct cells. A short code such as "L1" counts less than a word. */
+function scoreLabelColumn({ values }: ColumnSample): number {
+  return [...new Set(values)].reduce(
+    (score, cell) => score + Math.min(cell.length, WORD_LENGTH),
+    0,
+  );
+}
+
 function assignByContent(assignment: ColumnAssignment): void {
   const candidates = assignment.getUnnamedColumns().filter(isAddressColumn);
   const addresses = candidates.filter(
@@ -158,11 +166,11 @@ function assignByContent(assignment: ColumnAssignment): void {
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
   assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
   assignment.assignColumn('unit', assignment.getUnnamedColumns().find(isUnitColumn));
-  const [mostDistinctColumn] = assignment
+  const [richestColumn] = assignment
     .getFreeColumns()
     .filter((column) => isMostlyFilled(column) && !matchesMajority(column, parseAddressCell))
-    .sort((first, second) => countDistinctValues(second) - countDistinctValues(first));
-  assignment.assignColumn('label', mostDistinctColumn ?? assignment.getNamedColumns('label')[0]);
+    .sort((first, second) => scoreLabelColumn(second) - scoreLabelColumn(first));
+  assignment.assignColumn('label', richestColumn ?? assignment.getNamedColumns('label')[0]);
   const labelColumns = assignment.getNamedColumns('label');
   assignment.assignColumn(
     'description',

@@ -84,11 +84,17 @@ function requireSectionTable(row: RowReader, section: Section): ReadFunctionCode
 
 /** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
-  const { section } = row.view.rows[row.index];
+  const { section, isDuplicate } = row.view.rows[row.index];
   const fc = requireSectionTable(row, section);
-  if (isBitFunctionCode(fc) || section.statedFc || hasBit || !hasBoolType(row)) {
-    return fc;
+  const isSettled = isBitFunctionCode(fc) || section.statedFc || hasBit || !hasBoolType(row);
+  const boolTable = isSettled
+    ? 'register'
+    : row.requireChoiceForCell('boolTables', row.getCell('dataType'));
+  if (boolTable !== 'register') {
+    return boolTable;
   }
-  const boolTable = row.requireChoiceForCell('boolTables', row.getCell('dataType'));
-  return boolTable === 'register' ? fc : boolTable;
+  if (isDuplicate) {
+    row.addWarning('overlap', `An earlier row also has ${quoteCell(row.getCell('address'))}`);
+  }
+  return fc;
 }

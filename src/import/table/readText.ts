@@ -54,7 +54,10 @@ export function readText(
     readUnitRemark(row),
     ...[...otherCells, ...readUnusedCells(row)].filter(isProse),
   ].filter(
-    (cell) => !isBlankCell(cell) && cell !== labelsCell && !view.labels[index].includes(cell),
+    (cell) =>
+      !isBlankCell(cell) &&
+      ![labelsCell, group].includes(cell) &&
+      !view.labels[index].includes(cell),
   );
   return {
     valueLabels: statedLabels ?? parseValueLabelsCell(labelsCell) ?? {},

@@ -13,15 +13,20 @@ it.each([
   expect(importRows(`${title}\n7;Run;bool`).registers).toMatchObject([{ fc }]);
 });
 
-it.each(['Spulen', ';Sorties TOR', '3. Катушки;(0x)', 'Fan coils', '风机 coils', 'Digital inputs'])(
-  'ends a section at the title %s, and asks for the table',
-  (title) => {
-    expect(importRows(`Holding registers\n0;Speed;u16\n${title}\n7;Run;u16`)).toMatchObject({
-      registers: [{ label: 'Speed' }],
-      skippedRows: [{ label: 'Run', missingChoice: 'sectionTables' }],
-    });
-  },
-);
+it.each([
+  'Spulen',
+  ';Sorties TOR',
+  ';;Relais',
+  '3. Катушки;(0x)',
+  'Fan coils',
+  '风机 coils',
+  'Digital inputs',
+])('ends a section at the title %s, and asks for the table', (title) => {
+  expect(importRows(`Holding registers\n0;Speed;u16\n${title}\n7;Run;u16`)).toMatchObject({
+    registers: [{ label: 'Speed' }],
+    skippedRows: [{ label: 'Run', missingChoice: 'sectionTables' }],
+  });
+});
 
 it('does not end a section at a remark that continues on the next line', () => {
   const rows = 'Holding registers\n0;Mode;u16;Set it\n;;;while stopped\n1;Speed;u16';

@@ -1,9 +1,9 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { parseAddressCell, type AddressCell } from '../cells/addressCell';
 import { shortenCell } from '../cells/cellText';
-import { findMentionedTable, parseTableTitle } from '../cells/tableCell';
-import { isTypeName } from '../cells/typeCell';
-import type { Columns } from './columnNames';
+import { findMentionedTable, parseTableName, parseTableTitle } from '../cells/tableCell';
+import { isTypeName, parseTypeCell } from '../cells/typeCell';
+import { FIELDS, type Columns, type Field } from './columnNames';
 import { COMMENT_PATTERN, type Table, type TableRow } from './parseTable';
 
 /** A run of rows that are in one table, unless a row states its own. */
@@ -16,23 +16,29 @@ export interface Section {
   statedFc?: ReadFunctionCode;
   /** The table that a title, the file name or the section above mentions. */
   suggestedFc?: ReadFunctionCode;
-  addressKeys: Set<string>;
+  /** Keyed by the slave ID and address cells. */
+  rowsByAddress: Map<string, TableRow>;
 }
 
 export interface SectionRow extends TableRow {
   address: AddressCell | null;
   section: Section;
+  /** An earlier row of the section, other than the one above, has the same address. */
+  isDuplicate: boolean;
 }
 
 const MAX_TITLE_CELL_COUNT = 3;
+const REMARK_FIELDS: Field[] = ['description', 'valueLabels', 'range', 'unit'];
 /** A number, a mistyped address, or an entry of a list such as "Bit 3" or "1 = On". */
 const DATA_CELL_PATTERN = /^(\d\S*$|bit ?\d|\w{0,2}\d+ ?[=:])/i;
 
 /** A cell on the right that continues the text of the row above is no title. */
 function isContinuation(cells: string[], previousCells: string[], columns: Columns): boolean {
   const index = cells.findIndex(Boolean);
+  const field = FIELDS.find((name) => columns[name] === index) ?? 'description';
   return (
-    index > Math.max(columns.address ?? 0, columns.label ?? 0, columns.dataType ?? 0) &&
+    index > Math.max(columns.address ?? 0, columns.label ?? 0) &&
+    REMARK_FIELDS.includes(field) &&
     Boolean(previousCells[index])
   );
 }
@@ -65,7 +71,7 @@ function createFirstSection(table: Table, addressHeader: string): Section {
     group: '',
     statedFc: statedFcs.size === 1 ? [...statedFcs][0] : undefined,
     suggestedFc: findMentionedTable([...titles, table.fileName].join(' ')),
-    addressKeys: new Set(),
+    rowsByAddress: new Map(),
   };
 }
 
@@ -77,55 +83,82 @@ function createNextSection(previous: Section, line: number, title: string): Sect
     group: statedFc ? '' : title || previous.group,
     statedFc,
     suggestedFc: findMentionedTable(title) ?? previous.statedFc ?? previous.suggestedFc,
-    addressKeys: new Set(),
+    rowsByAddress: new Map(),
   };
+}
+
+/** Returns null for a row that states its own table or a bit, whose address may rightly repeat. */
+function getAddressKey(row: TableRow | undefined, columns: Columns): string | null {
+  const getCell = (field: Field): string => row?.cells[columns[field] ?? -1] ?? '';
+  const mayRepeat = getCell('fc') || getCell('bit') || parseTableName(getCell('dataType'));
+  return mayRepeat ? null : `${getCell('slaveId')} ${getCell('address')}`;
+}
+
+/** False for a bool and for a vendor's own type, either of which may get a table of its own. */
+function isInSectionTable({ cells }: TableRow, columns: Columns): boolean {
+  const cell = cells[columns.dataType ?? -1];
+  return !cell || (parseTypeCell(cell)?.dataType ?? 'bool') !== 'bool';
 }
 
 /**
  * Returns the rows that are neither titles nor headers. A section ends at a title, at a header that
- * renames the address column, and where an address comes a second time, as at a new table.
+ * renames the address column, and where the addresses start again, as they do in a new table.
  */
 export function splitSections(table: Table, columns: Columns): SectionRow[] {
   const addressIndex = columns.address ?? -1;
   const rows: SectionRow[] = [];
   let addressHeader = table.header[addressIndex] ?? '';
   let section = createFirstSection(table, addressHeader);
-  let previousKey = '';
-  for (const { line, cells, defect, isHeader } of table.rows) {
+  table.rows.forEach((row, index) => {
+    const { line, cells, defect } = row;
     const addressText = cells[addressIndex] ?? '';
-    if (isHeader) {
-      if (addressText !== addressHeader && (section.addressKeys.size > 0 || !section.statedFc)) {
+    if (row.isHeader) {
+      if (addressText !== addressHeader && (section.rowsByAddress.size > 0 || !section.statedFc)) {
         const statedFc = parseTableTitle(addressText);
         section = { ...createNextSection(section, line, ''), statedFc };
       }
       addressHeader = addressText;
-      continue;
+      return;
     }
     const address = defect ? null : parseAddressCell(addressText);
     const mayBeTitle = !address && !defect && addressIndex >= 0;
     const title = mayBeTitle ? readTitle(cells, rows.at(-1)?.cells ?? [], columns) : null;
     if (title !== null) {
       section = createNextSection(section, line, title);
-      continue;
+      return;
     }
-    if (address && address.bit === undefined && !cells[columns.bit ?? -1]) {
-      const key = `${cells[columns.slaveId ?? -1]} ${addressText}`;
-      if (key !== previousKey && section.addressKeys.has(key)) {
-        section = createNextSection(section, line, '');
-      }
-      section.addressKeys.add(key);
-      previousKey = key;
+    const key = address && getAddressKey(row, columns);
+    const { rowsByAddress } = section;
+    const isRepeated =
+      key !== null && rowsByAddress.has(key) && addressText !== rows.at(-1)?.cells[addressIndex];
+    const startsAgain =
+      isRepeated &&
+      (key === rowsByAddress.keys().next().value ||
+        rowsByAddress.has(getAddressKey(table.rows[index + 1], columns) ?? ''));
+    if (startsAgain) {
+      section = createNextSection(section, line, '');
+    }
+    if (key !== null) {
+      section.rowsByAddress.set(key, row);
     }
     section.name ||= section.group || cells[columns.label ?? -1] || addressText;
-    rows.push({ line, cells, defect, address, section });
-  }
+    rows.push({ line, cells, defect, address, section, isDuplicate: isRepeated && !startsAgain });
+  });
   return rows;
 }
 
 /** True if both sections start at one address, or other has at least half of section's addresses. */
-export function overlapsSection(section: Section, other: Section): boolean {
-  const keys = [...section.addressKeys];
-  const [otherFirstKey] = other.addressKeys;
-  const sharedCount = keys.filter((key) => other.addressKeys.has(key)).length;
-  return sharedCount > 0 && (keys[0] === otherFirstKey || sharedCount >= keys.length / 2);
+export function overlapsSection(section: Section, other: Section, columns: Columns): boolean {
+  const sharedKeys = [...section.rowsByAddress].flatMap(([key, row]) => {
+    const otherRow = other.rowsByAddress.get(key);
+    return otherRow && isInSectionTable(row, columns) && isInSectionTable(otherRow, columns)
+      ? key
+      : [];
+  });
+  const startsTogether = [section, other].every(
+    ({ rowsByAddress }) => rowsByAddress.keys().next().value === sharedKeys[0],
+  );
+  return (
+    sharedKeys.length > 0 && (startsTogether || sharedKeys.length >= section.rowsByAddress.size / 2)
+  );
 }

@@ -1,4 +1,5 @@
 import { quoteCell, shortenCell } from '../cells/cellText';
+import { parseTableTitle } from '../cells/tableCell';
 import type { ImportChoices } from '../choices';
 import {
   correlatesWithAddresses,
@@ -31,11 +32,19 @@ export interface UnusedColumn {
 const SAMPLE_CELL_COUNT = 3;
 const TABLE_COUNT = 4;
 /** A second column for one of these fields cannot make a value wrong. */
-const TEXT_FIELDS: Field[] = ['label', 'description', 'group', 'valueLabels', 'range'];
+const TEXT_FIELDS: Field[] = [
+  'label',
+  'labelDetail',
+  'description',
+  'group',
+  'valueLabels',
+  'range',
+];
 
 const CONTENT_TESTS: [Field[], (column: ColumnSample) => boolean][] = [
   [['dataType'], isTypeColumn],
   [['fc'], isTableNameColumn],
+  [['fc'], ({ values }) => values.some(parseTableTitle)],
   [['access'], isAccessColumn],
   [['wordOrder'], isWordOrderColumn],
   [['length', 'scale'], isSmallNumberColumn],
@@ -55,17 +64,53 @@ export function formatSampleCells({ samples }: Table, index: number): string {
   return [...new Set(samples[index]?.values)].slice(0, SAMPLE_CELL_COUNT).map(quoteCell).join(', ');
 }
 
-/** True if addresses repeat, and column's few words tell those rows apart, as table names in any language do. */
-function separatesRepeatedAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
-  const keys = addressColumn.cells.flatMap((cell, index) =>
-    cell ? `${cell} ${column.cells[index]}` : [],
+/** True if cells of other repeat, and column tells all those rows apart. */
+function separatesRepeatedCells(column: ColumnSample, other: ColumnSample): boolean {
+  const keys = other.cells.flatMap((cell, index) => (cell ? `${cell} ${column.cells[index]}` : []));
+  return countDistinctValues(other) < keys.length && new Set(keys).size === keys.length;
+}
+
+/** True if most cells equal the distance to the next address. */
+function matchesAddressSteps(column: ColumnSample, addressColumn: ColumnSample): boolean {
+  const addresses = getColumnNumbers(addressColumn);
+  const lengths = column.cells
+    .map(Number)
+    .filter((length, index) => length === addresses[index + 1] - addresses[index]);
+  return lengths.length >= column.cells.length / 2 && lengths.some((length) => length > 1);
+}
+
+/** True for two columns of numbers in which the first is always the lower. */
+function isLimitPair(first: ColumnSample | undefined, second: ColumnSample | undefined): boolean {
+  const [minima, maxima] = [first, second].map((column) =>
+    column?.headerMatch === null ? column.values.map((cell) => Number(cell.replace(',', '.'))) : [],
   );
   return (
-    countDistinctValues(addressColumn) < keys.length &&
-    new Set(keys).size === keys.length &&
-    column.values.length >= keys.length &&
-    countDistinctValues(column) <= Math.min(TABLE_COUNT, keys.length - 1)
+    minima.length > 0 &&
+    minima.length === maxima.length &&
+    minima.every((minimum, index) => minimum <= maxima[index])
   );
+}
+
+/** Returns the fields that column's relation to the other columns suggests, whatever its language. */
+function findRelatedFields(column: ColumnSample, { samples }: Table, columns: Columns): Field[] {
+  const addressColumn = samples[columns.address ?? -1];
+  const getUnusedColumn = (index: number): ColumnSample | undefined =>
+    Object.values(columns).includes(index) ? undefined : samples[index];
+  const hasAccess = typeof columns.access === 'number';
+  const matches: Partial<Record<Field, boolean>> = {
+    fc:
+      typeof columns.fc !== 'number' &&
+      column.values.length >= addressColumn.values.length &&
+      countDistinctValues(column) <= Math.min(TABLE_COUNT, addressColumn.values.length - 1) &&
+      separatesRepeatedCells(column, addressColumn),
+    length: matchesAddressSteps(column, addressColumn),
+    minValue: hasAccess && isLimitPair(column, getUnusedColumn(column.index + 1)),
+    maxValue:
+      hasAccess &&
+      (columns.minValue === column.index - 1 || getUnusedColumn(column.index - 1) !== undefined) &&
+      isLimitPair(samples[column.index - 1], column),
+  };
+  return (Object.keys(matches) as Field[]).filter((field) => matches[field]);
 }
 
 /** True if both columns give the same addresses, apart from the radix, a table prefix or a base of 1. */
@@ -102,13 +147,17 @@ function findCandidateFields(column: ColumnSample, table: Table, columns: Column
   if (namedField && namedField !== 'dataType' && fitsHeader(column)) {
     return TEXT_FIELDS.includes(namedField) ? [] : [namedField];
   }
-  if (hasIrrelevantHeader(column)) {
+  const labelColumn = table.samples[columns.label ?? -1];
+  const isChannelNumber =
+    column.index === columns.labelDetail &&
+    column.values.every((cell) => /^\d+$/.test(cell)) &&
+    countDistinctValues(labelColumn) <= labelColumn.values.length / 2 &&
+    separatesRepeatedCells(column, labelColumn);
+  if (hasIrrelevantHeader(column) || isChannelNumber) {
     return [];
   }
   const fields = CONTENT_TESTS.flatMap(([names, isMatch]) => (isMatch(column) ? names : []));
-  const mayBeTable =
-    typeof columns.fc !== 'number' && separatesRepeatedAddresses(column, addressColumn);
-  return [...new Set<Field>(mayBeTable ? [...fields, 'fc'] : fields)];
+  return [...new Set([...fields, ...findRelatedFields(column, table, columns)])];
 }
 
 /** A field is no candidate if the user has chosen its column, or if its column has the same cells. */
@@ -117,7 +166,9 @@ export function listUnusedColumns(
   columns: Columns,
   userChoices: ImportChoices,
 ): UnusedColumn[] {
-  const usedIndices = Object.values(columns);
+  // A column that was found to tell labels apart may still be a table or a length.
+  const labelDetail = userChoices.columns?.labelDetail ?? table.detectedColumns.labelDetail;
+  const usedIndices = Object.values({ ...columns, labelDetail });
   return table.samples
     .filter(({ index, values }) => values.length > 0 && !usedIndices.includes(index))
     .map((column) => {
@@ -127,5 +178,8 @@ export function listUnusedColumns(
         table.samples[columns[field] ?? -1]?.cells.join() !== column.cells.join();
       const fields = isDismissed ? [] : findCandidateFields(column, table, columns);
       return { index: column.index, candidateFields: fields.filter(isOpen) };
-    });
+    })
+    .filter(
+      ({ index, candidateFields }) => index !== columns.labelDetail || candidateFields.length > 0,
+    );
 }

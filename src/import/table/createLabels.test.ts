@@ -1,0 +1,24 @@
+import { importText } from '../../../test/importText';
+
+function importRows(header, rows) {
+  const lines = rows.map((row, index) => `${row};${index};u16`);
+  return importText([`${header};Address;Type`, ...lines].join('\n'), { fc: 3 }).registers;
+}
+
+it.each([
+  ['Name;Vaihe', ['Current;A', 'Current;B'], 'Current B'],
+  ['Suure;Vaihe', ['Virta;L1', 'Virta;L2', 'Jännite;L1'], 'Virta L2'],
+  ['Name;Kanava', ['Level;1', 'Level;2'], 'Level 2'],
+  ['Name;Description', ['Current;Phase A', 'Current;Phase B'], 'Current Phase B'],
+  ['Name;Vaihe', ['Current;L1', ';L2'], 'Current L2'],
+])('tells repeated labels apart under %s', (header, rows, label) => {
+  expect(importRows(header, rows)[1].label).toBe(label);
+});
+
+it('makes groups of a distinguishing column that is too long for a label', () => {
+  const rows = ['com.example.energy.battery;Voltage', 'com.example.energy.charger;Voltage'];
+  expect(importRows('Service;Name', rows)[1]).toMatchObject({
+    label: 'Voltage',
+    group: 'com.example.energy.charger',
+  });
+});
