@@ -40,6 +40,11 @@ function restrictImports(files, patterns) {
             { name: '@expo/vector-icons', message: 'The package root bundles every icon font.' },
             { name: 'date-fns', message: 'Import one function by its path, as date-fns/format.' },
             { name: 'react-native', importNames: ['Alert'], message: 'Use a Paper dialog.' },
+            {
+              name: 'react',
+              importNames: ['useSyncExternalStore'],
+              message: 'Use useStore or useSnapshot, which render nothing on a hidden screen.',
+            },
           ],
           patterns: [DEVELOPMENT_IMPORTS, NODE_IMPORTS, ...patterns],
         },

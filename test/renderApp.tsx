@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { App } from '../App';
@@ -18,6 +19,7 @@ let currentPlatform: FakePlatform;
 let currentServices: Services;
 /** Touches carry their own timestamps, so a pause between taps does not advance the app's clock. */
 let touchTimeMs = 0;
+let commitCount = 0;
 
 interface RenderOptions extends Partial<Omit<SavedData, 'settings'>> {
   platform?: FakePlatform;
@@ -51,6 +53,19 @@ export function rotateScreen() {
   return runAction(() => setWindowSize(height, width));
 }
 
+function mountApp() {
+  render(
+    <Profiler id="app" onRender={() => commitCount++}>
+      <App services={currentServices} />
+    </Profiler>,
+  );
+}
+
+/** The count rises whenever React renders any part of the app. */
+export function getCommitCount() {
+  return commitCount;
+}
+
 /** Starts the app in portrait orientation, with the given data already saved. */
 export async function renderApp({
   platform = createFakePlatform(),
@@ -65,7 +80,7 @@ export async function renderApp({
     expect(await saveData({ ...savedData, settings })).toBe(true);
   }
   currentServices = createServices(platform);
-  render(<App services={currentServices} />);
+  mountApp();
   await advanceTime(0);
   return platform;
 }
@@ -80,7 +95,7 @@ export function restartApp() {
 /** Mounts the app again in the same process, as Android does after a change of font size. */
 export async function recreateActivity() {
   screen.unmount();
-  render(<App services={currentServices} />);
+  mountApp();
   await advanceTime(0);
 }
 

@@ -1,12 +1,7 @@
-import {
-  useCallback,
-  useSyncExternalStore,
-  type Dispatch,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { useCallback, type Dispatch, type PropsWithChildren, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+import { useStore } from '../hooks/useStore';
 import type { Store } from '../services/Store';
 import { createRequiredContext } from './createRequiredContext';
 
@@ -30,7 +25,7 @@ export function createReducerContext<State, Action>(
   const [DispatchContext, useDispatchContext] = createRequiredContext<Dispatch<Action>>(name);
 
   function Provider({ store, children }: ProviderProps<State>): ReactElement {
-    const state = useSyncExternalStore(store.subscribe, store.getState);
+    const state = useStore(store);
     const { showBoundary } = useErrorBoundary();
     const dispatch = useCallback(
       (action: Action) => {

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- A hidden screen must have the right layout before it appears.
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 

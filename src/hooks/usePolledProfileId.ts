@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
-
 import { useServices } from '../context/ServicesContext';
+import { useSnapshot } from './useStore';
 
 /** Returns the ID of the profile that is being polled, or null. */
 export function usePolledProfileId(): string | null {
   const { readingFeed } = useServices();
-  return useSyncExternalStore(readingFeed.subscribe, readingFeed.getActiveId);
+  return useSnapshot(readingFeed.subscribe, readingFeed.getActiveId);
 }

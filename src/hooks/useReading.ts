@@ -1,8 +1,9 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../models/monitor/liveness';
 import type { Profile } from '../models/schema/profile';
+import { useSnapshot } from './useStore';
 
 /** Re-renders only for this register. The entry is empty unless profile is the saved version. */
 export function useReading(profile: Profile, registerId: string): ReadingEntry {
@@ -11,7 +12,7 @@ export function useReading(profile: Profile, registerId: string): ReadingEntry {
     (listener: () => void) => readingFeed.readings.subscribe(registerId, listener),
     [readingFeed, registerId],
   );
-  return useSyncExternalStore(subscribe, () =>
+  return useSnapshot(subscribe, () =>
     readingFeed.getProfile() === profile
       ? readingFeed.readings.getEntry(registerId)
       : EMPTY_READING_ENTRY,

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import type { Recording } from '../services/recording/RecordingStorage';
+import { useSubscribeWhileVisible } from './useSubscribeWhileVisible';
 
 type RecordingList = Recording[] | 'loading' | 'failed';
 
@@ -9,6 +10,9 @@ type RecordingList = Recording[] | 'loading' | 'failed';
 export function useRecordings(): RecordingList {
   const { recordingStorage } = useServices();
   const [recordings, setRecordings] = useState<RecordingList>('loading');
+  const subscribe = useSubscribeWhileVisible(
+    useCallback((listener) => recordingStorage.on('change', listener), [recordingStorage]),
+  );
   useEffect(() => {
     let latestRequestId = 0;
     async function loadRecordings(): Promise<void> {
@@ -19,7 +23,7 @@ export function useRecordings(): RecordingList {
       }
     }
     void loadRecordings();
-    return recordingStorage.on('change', () => void loadRecordings());
-  }, [recordingStorage]);
+    return subscribe(() => void loadRecordings());
+  }, [recordingStorage, subscribe]);
   return recordings;
 }

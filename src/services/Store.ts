@@ -2,10 +2,12 @@ import { createNanoEvents } from 'nanoevents';
 
 import type { Unsubscribe } from '../platform/EventSource';
 
+export type Subscribe = (listener: () => void) => Unsubscribe;
+
 /** The two functions that useSyncExternalStore takes; neither depends on `this`. */
 export interface ReadableStore<State> {
   getState: () => State;
-  subscribe: (listener: () => void) => Unsubscribe;
+  subscribe: Subscribe;
 }
 
 /** Holds immutable state and notifies on every change. */

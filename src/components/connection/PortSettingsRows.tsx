@@ -1,9 +1,9 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { useStore } from '../../hooks/useStore';
+import { useSnapshot, useStore } from '../../hooks/useStore';
 import { isCdcBoard } from '../../models/connection/usbDevice';
 import { SwitchRow } from '../form/SwitchRow';
 import { FramingRow } from './FramingRow';
@@ -15,7 +15,7 @@ export function PortSettingsRows(): ReactElement {
   const { changeConfig, changeFraming, changeControlLines } = usePortSettings();
   const { requestQueue, sniffer } = useServices();
   const lockPurpose = useStore(requestQueue.lockPurpose);
-  const isDetecting = useSyncExternalStore(
+  const isDetecting = useSnapshot(
     sniffer.subscribe,
     () => sniffer.getState().status === 'detecting',
   );

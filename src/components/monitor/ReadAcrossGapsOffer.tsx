@@ -1,9 +1,10 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
+import { useSnapshot } from '../../hooks/useStore';
 import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
@@ -16,10 +17,7 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   const { interFrameMs } = useSettings();
   const saveProfile = useSaveProfile();
   const isPolled = usePolledProfileId() === profile.id;
-  const hasOverrun = useSyncExternalStore(
-    statistics.subscribe,
-    () => statistics.getState().hasOverrun,
-  );
+  const hasOverrun = useSnapshot(statistics.subscribe, () => statistics.getState().hasOverrun);
   const [isDeclined, setIsDeclined] = useState(false);
   if (!isPolled || !hasOverrun || isDeclined || profile.readAcrossGaps) {
     return null;

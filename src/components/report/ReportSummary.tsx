@@ -1,8 +1,9 @@
-import { useEffect, useReducer, type ReactElement } from 'react';
+import { useCallback, useEffect, useReducer, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
+import { useSubscribeWhileVisible } from '../../hooks/useSubscribeWhileVisible';
 import { hasAlarmLimits } from '../../models/monitor/alarm';
 import { countOutcomes, OUTCOME_NAMES } from '../../models/report/report';
 import type { Profile } from '../../models/schema/profile';
@@ -17,8 +18,19 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
   const { poller, readingFeed } = services;
   const disabledReason = useSendDisabledReason();
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => readingFeed.on('cycle', () => forceRender()), [readingFeed]);
-  useEffect(() => readingFeed.on('expiry', forceRender), [readingFeed]);
+  const subscribe = useSubscribeWhileVisible(
+    useCallback(
+      (listener) => {
+        const subscriptions = [
+          readingFeed.on('cycle', listener),
+          readingFeed.on('expiry', listener),
+        ];
+        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      },
+      [readingFeed],
+    ),
+  );
+  useEffect(() => subscribe(forceRender), [subscribe]);
   // captureReport reads the feed, so a change of its state must also render.
   useStore(readingFeed);
   const { pass, fail, unchecked } = countOutcomes(captureReport(services, profile).checks);

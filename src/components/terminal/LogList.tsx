@@ -1,9 +1,10 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useLogEntries } from '../../hooks/useLogEntries';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useStore } from '../../hooks/useStore';
 import { createEntryFilter, type LogFilter } from '../../models/terminal/logFilter';
 import { EmptyState } from '../common/EmptyState';
 import { AutoscrollList, type AutoscrollState } from './AutoscrollList';
@@ -40,7 +41,7 @@ interface Props {
 
 /** The only component that renders on traffic. */
 export function LogList({ filter, autoscroll, onAutoscrollChange }: Props): ReactElement {
-  const entries = useLogEntries();
+  const entries = useStore(useServices().trafficLog);
   const { addressNotation } = useSettings();
   const deferredFilter = useDeferredValue(filter);
   const filterEntries = useMemo(
