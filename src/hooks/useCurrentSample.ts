@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { getDisplayedReading } from '../models/monitor/reading';
+import { getDisplayedReading, isCompleteReading } from '../models/monitor/reading';
 import type { FailedRead, SampleResult } from '../models/monitor/registerWrite';
 import type { Profile } from '../models/schema/profile';
 import type { RegisterDef } from '../models/schema/register';
 import type { RegisterSample } from '../models/values/registerSample';
 import { useReading } from './useReading';
 
-export interface CurrentSample {
+interface CurrentSample {
   /** undefined while nothing is known. */
   sample: RegisterSample | undefined;
   /** The epoch time of sample if it is an old reading; otherwise null. */
@@ -31,8 +31,7 @@ export function useCurrentSample(
   const { reading, isLive } = useReading(profile, register.id);
   const [ownRead, setOwnRead] = useState<SampleResult | null>(null);
   const displayedReading = getDisplayedReading(reading);
-  const hasLiveSample =
-    isLive && displayedReading === reading && reading.unavailableCause !== 'missingExponent';
+  const hasLiveSample = isLive && reading !== null && isCompleteReading(reading);
   const shouldRead = isRequired && !hasLiveSample && ownRead === null;
 
   const readRegister = useEffectEvent((signal: AbortSignal) =>

@@ -12,7 +12,7 @@ import { getRawValue } from '../../models/values/registerValue';
 import {
   getValueChoices,
   isSingleBit,
-  listWritableBits,
+  getBitChoices,
   needsReadBeforeWrite,
   parseWriteInput,
 } from '../../models/values/writeInput';
@@ -41,7 +41,7 @@ function getInitialText(register: RegisterDef, sample: RegisterSample | undefine
 
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const disabledReason = useSendDisabledReason();
-  const bits = useMemo(() => listWritableBits(register), [register]);
+  const bitChoices = useMemo(() => getBitChoices(register), [register]);
   // The register itself, or one of its labelled bits.
   const [target, setTarget] = useState(register);
   const [samplesAtSend, setSamplesAtSend] = useState<WriteSamples | null>(null);
@@ -88,14 +88,11 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       onDismiss={onDismiss}
       summary={<WriteSummary profile={profile} register={target} samples={samples} />}
     >
-      {isEditing && bits.length > 0 && (
+      {isEditing && bitChoices.length > 0 && (
         <Select
           label="Part to write"
           value={target}
-          options={[
-            { value: register, label: 'All bits' },
-            ...bits.map((bit) => ({ value: bit, label: `Bit ${bit.bitOffset}: ${bit.label}` })),
-          ]}
+          options={[{ value: register, label: 'All bits' }, ...bitChoices]}
           onChange={changeTarget}
         />
       )}

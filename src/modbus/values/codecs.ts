@@ -39,7 +39,7 @@ interface TextCodec {
 }
 
 /** Converts between a value and its words in the order AB_CD. */
-export type Codec = IntegerCodec | FloatCodec | TextCodec;
+type Codec = IntegerCodec | FloatCodec | TextCodec;
 
 /** Returns the bits of words, of which the first is the most significant. */
 export function joinWords(words: readonly number[]): bigint {

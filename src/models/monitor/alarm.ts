@@ -1,6 +1,6 @@
 import type { Profile } from '../schema/profile';
 import { isNumericRegister, type RegisterDef } from '../schema/register';
-import type { RegisterReading } from './reading';
+import { isCompleteReading, type RegisterReading } from './reading';
 
 type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
 
@@ -18,12 +18,13 @@ export function hasAlarmLimits(register: RegisterDef): boolean {
 }
 
 /** Returns null if register has no limits, the read failed, or the value is inside or on the limits. */
-export function findAlarm(register: RegisterDef, { status, value }: RegisterReading): Alarm | null {
-  if (!hasAlarmLimits(register) || typeof value === 'string') {
+export function findAlarm(register: RegisterDef, reading: RegisterReading): Alarm | null {
+  const { value } = reading;
+  if (!hasAlarmLimits(register) || !isCompleteReading(reading) || typeof value === 'string') {
     return null;
   }
   if (value === null) {
-    return status === 'unavailable' ? 'unavailable' : null;
+    return 'unavailable';
   }
   if (value > (register.alarmHigh ?? Infinity)) {
     return 'high';

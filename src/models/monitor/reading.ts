@@ -63,6 +63,11 @@ export function isFailedReading({ status }: Pick<RegisterReading, 'status'>): bo
   return status !== 'ok' && status !== 'unavailable';
 }
 
+/** True if the device answered the reads of both the value and its exponent, if it has one. */
+export function isCompleteReading(reading: RegisterReading): boolean {
+  return !isFailedReading(reading) && reading.unavailableCause !== 'missingExponent';
+}
+
 /** Returns reading if its status is ok, and otherwise the last one whose status was. */
 export function getLastGoodReading(reading: RegisterReading | null): RegisterReading | undefined {
   return reading?.status === 'ok' ? reading : reading?.lastGoodReading;

@@ -1,6 +1,6 @@
 import { ALARM_NAMES, findAlarm, hasAlarmLimits } from '../monitor/alarm';
 import type { LinkStatistics } from '../monitor/linkStatistics';
-import type { RegisterReading } from '../monitor/reading';
+import { isCompleteReading, type RegisterReading } from '../monitor/reading';
 import { describeFailureCause } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
 import type { Profile } from '../schema/profile';
@@ -61,7 +61,7 @@ export function checkReading(
   }
   if (reading.status === 'unavailable') {
     // A map that covers several models has registers that this one does not implement.
-    const outcome = hasAlarmLimits(register) ? 'fail' : 'unchecked';
+    const outcome = hasAlarmLimits(register) || !isCompleteReading(reading) ? 'fail' : 'unchecked';
     return { outcome, reason: formatValueWithUnit(register, reading) };
   }
   if (reading.status !== 'ok') {

@@ -1,5 +1,6 @@
 import { MAX_RESERVED_SLAVE_ID, MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
 import { showsBitPattern, supportsBitField, type RegisterDef } from '../schema/register';
+import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount } from './bitField';
 import { formatHexValue } from './registerDisplay';
@@ -48,15 +49,17 @@ export function describeWriteLimits(register: RegisterDef): string | null {
   return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
 }
 
+function isLinkSetting({ role }: RegisterDef): boolean {
+  return role === 'slaveId' || role === 'baudRate' || role === 'parity';
+}
+
 function findRoleError(register: RegisterDef, words: number[]): { error: string } | null {
   if (acceptsOnlyLabels(register)) {
     return findValueLabel(register, words) === undefined
       ? { error: `Choose one of ${Object.values(register.valueLabels).join(', ')}` }
       : null;
   }
-  const { role } = register;
-  const isLinkSetting = role === 'slaveId' || role === 'baudRate' || role === 'parity';
-  return isLinkSetting && !Number.isInteger(Number(getScaledValue(register, words)))
+  return isLinkSetting(register) && !Number.isInteger(Number(getScaledValue(register, words)))
     ? { error: 'Enter a whole number' }
     : null;
 }
@@ -97,25 +100,37 @@ export function getValueChoices(
   });
 }
 
+function createSingleBitRegister(register: RegisterDef, bitIndex: number): RegisterDef {
+  return {
+    ...register,
+    label: `${register.label}: ${register.bitLabels[bitIndex]}`,
+    bitOffset: (register.bitOffset ?? 0) + bitIndex,
+    bitCount: 1,
+    displayFormat: 'decimal',
+    valueLabels: { 0: 'OFF', 1: 'ON' },
+    sentinelLabels: {},
+    scale: 1,
+    offset: 0,
+    scaleFactorAddress: null,
+    minValue: null,
+    maxValue: null,
+  };
+}
+
 /** Returns a one-bit field for each labelled bit of a control word, so that it can be written alone. */
-export function listWritableBits(register: RegisterDef): RegisterDef[] {
-  if (!showsBitPattern(register) || !supportsBitField(register) || register.readMode === 'never') {
-    return [];
-  }
-  return Object.entries(register.bitLabels)
-    .filter(([index]) => Number(index) < getBitCount(register))
+export function getBitChoices(register: RegisterDef): { label: string; value: RegisterDef }[] {
+  const canWriteOneBit =
+    showsBitPattern(register) &&
+    supportsBitField(register) &&
+    register.readMode !== 'never' &&
+    !isLinkSetting(register);
+  return Object.entries(canWriteOneBit ? register.bitLabels : {})
+    .filter(
+      ([index]) =>
+        parseInteger(index, { min: 0, max: getBitCount(register) - 1 }).error === undefined,
+    )
     .map(([index, label]) => ({
-      ...register,
-      label,
-      bitOffset: (register.bitOffset ?? 0) + Number(index),
-      bitCount: 1,
-      displayFormat: 'decimal',
-      valueLabels: { 0: 'OFF', 1: 'ON' },
-      sentinelLabels: {},
-      scale: 1,
-      offset: 0,
-      scaleFactorAddress: null,
-      minValue: null,
-      maxValue: null,
+      label: `Bit ${index}: ${label}`,
+      value: createSingleBitRegister(register, Number(index)),
     }));
 }

@@ -5,7 +5,7 @@ import {
   hasAlarmLimits,
   type Alarm,
 } from '../../models/monitor/alarm';
-import { isFailedReading, type RegisterReading } from '../../models/monitor/reading';
+import { isCompleteReading, type RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
@@ -82,7 +82,7 @@ export class AlarmTracker {
     } else {
       this.liveAlarmIds.add(registerId);
     }
-    if (!isFailedReading(reading) && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
+    if (isCompleteReading(reading) && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
       this.lastAlarms.set(registerId, alarm);
       const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
       const name = getQualifiedName(register, this.notation);

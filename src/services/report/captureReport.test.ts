@@ -20,6 +20,13 @@ it.each([
   ['above its limits', PRESSURE, 7, ['fail', 'High']],
   ['below its limits', PRESSURE, 1, ['fail', 'Low']],
   ['that is NaN', { ...PRESSURE, dataType: 'float32' }, [0x7fc0, 0], ['fail', 'Not a number']],
+  ['that is infinite', { dataType: 'float32', alarmLow: 207 }, [0x7f80, 0], ['fail', 'Infinite']],
+  [
+    'that is a sentinel',
+    { dataType: 'int32', alarmHigh: 80, sentinelLabels: { '-2147483648': 'No sensor' } },
+    [0x8000, 0],
+    ['fail', 'No sensor'],
+  ],
   ['without limits', {}, 4, ['unchecked', 'No limits']],
 ])('classifies a live reading %s', async (_name, register, words, expectedResult) => {
   const services = await startMonitorServices([register]);
