@@ -109,21 +109,21 @@ describe('eight absent slaves among 32', () => {
 it.each([
   [1, 300],
   [5, 200],
-  [40, 30],
+  [200, 8],
 ])(
   'fails at most 12%% of the readings at 10%% loss, with %d reads a cycle',
   async (readCount, cycleCount) => {
-    const { runCycles, bus } = await startPolling(createSequence(readCount, 10));
+    const { runCycles, bus, readingFeed } = await startPolling(createSequence(readCount, 10));
     for (const draw of fc.sample(fc.nat(9), { seed: readCount, numRuns: 3000, unbiased: true })) {
       bus.faults.replaceNextResponse((response) => (draw === 0 ? [] : [response]));
     }
-    const statuses = [];
+    let goodCount = 0;
+    readingFeed.on('cycle', (readings) => {
+      goodCount += [...readings.values()].filter(({ status }) => status === 'ok').length;
+    });
 
-    for (let cycle = 0; cycle < cycleCount; cycle++) {
-      statuses.push(...(await runCycles()).statuses);
-    }
+    await runCycles(cycleCount);
 
-    const goodCount = statuses.filter((status) => status === 'ok').length;
     expect(goodCount / (readCount * cycleCount)).toBeGreaterThanOrEqual(0.88);
   },
 );

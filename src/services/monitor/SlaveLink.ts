@@ -7,6 +7,10 @@ import type { ReadObserver } from '../readings/ReadingFeed';
 
 /** A response this recent belongs to the same series of requests. */
 const RECENT_RESPONSE_MS = 100;
+/** For this long after a slave has missed a read and answered the next, its link counts as lossy. */
+const LOSSY_LINK_MS = 60000;
+/** On a lossy link, a long cycle is likely to lose three responses in a row although the slave is there. */
+const LOSSY_CONTROL_READ_COUNT = 4;
 /** Its multiples, modulo 1, spread evenly over a list of any length. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
@@ -21,6 +25,8 @@ export class SlaveLink {
   /** The latest read that was answered. Repeating it shows whether the slave still responds. */
   private controlRead: TableRange | null = null;
   private answeredAtMs = -Infinity;
+  private hasMissedLastRead = false;
+  private lossyUntilMs = -Infinity;
   private probeCount = 0;
 
   constructor(
@@ -46,13 +52,9 @@ export class SlaveLink {
       throw new ReadInterruptedError();
     }
     if (!isUnanswered(result)) {
-      this.controlRead = request;
-      this.answeredAtMs = this.services.clock.getMonotonicMs();
-      this.probeCount = 0;
-      if (this.health.status !== 'responding') {
-        this.setHealth({ status: 'responding' });
-      }
+      this.recordAnswer(request);
     }
+    this.hasMissedLastRead = isUnanswered(result);
     return result;
   }
 
@@ -81,7 +83,14 @@ export class SlaveLink {
   /** Resolves to true if the slave answers a read that it has answered before. */
   async sendControlRead(options: SendOptions): Promise<boolean> {
     const range = this.controlRead;
-    return range !== null && !isUnanswered(await this.sendCheckRead(range, options));
+    const isLossy = this.services.clock.getMonotonicMs() < this.lossyUntilMs;
+    const attemptCount = isLossy ? LOSSY_CONTROL_READ_COUNT : 1;
+    for (let attempt = 0; range !== null && attempt < attemptCount; attempt++) {
+      if (!isUnanswered(await this.sendCheckRead(range, options))) {
+        return true;
+      }
+    }
+    return false;
   }
 
   /**
@@ -102,6 +111,17 @@ export class SlaveLink {
     this.setHealth(
       getHealthAfterSilence(this.health, failure, this.services.clock.getMonotonicMs()),
     );
+  }
+
+  private recordAnswer(range: TableRange): void {
+    this.controlRead = range;
+    this.answeredAtMs = this.services.clock.getMonotonicMs();
+    this.probeCount = 0;
+    if (this.health.status !== 'responding') {
+      this.setHealth({ status: 'responding' });
+    } else if (this.hasMissedLastRead) {
+      this.lossyUntilMs = this.answeredAtMs + LOSSY_LINK_MS;
+    }
   }
 
   private setHealth(health: SlaveHealth): void {
