@@ -105,6 +105,7 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
     if (!isOn) {
       this.stopScan();
       this.dropLink();
+      this.events.emit('poweredOff');
     } else if (!wasOn) {
       this.events.emit('poweredOn');
     }

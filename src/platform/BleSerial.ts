@@ -10,6 +10,8 @@ export interface BleSerialEvents {
   advertisement(device: BleDevice): void;
   /** The phone's Bluetooth was turned on. */
   poweredOn(): void;
+  /** The phone's Bluetooth is no longer on. It may be raised twice, and before or after disconnected. */
+  poweredOff(): void;
 }
 
 /**

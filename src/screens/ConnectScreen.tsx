@@ -6,11 +6,12 @@ import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { BlePanel } from '../components/connection/BlePanel';
-import { TransportErrorBanner } from '../components/connection/TransportErrorBanner';
+import { ConnectionErrorBanner } from '../components/connection/ConnectionErrorBanner';
 import { UsbPanel } from '../components/connection/UsbPanel';
 import type { Option } from '../components/form/options';
 import { Segments } from '../components/form/Segments';
 import { useServices } from '../context/ServicesContext';
+import { useConnectActions } from '../hooks/useConnectActions';
 import { useConnection } from '../hooks/useConnection';
 
 type Transport = 'usb' | 'ble';
@@ -26,6 +27,7 @@ export function ConnectScreen(): ReactElement {
   const { state, lastError, transport: lastTransport } = useConnection();
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
   const scrollRef = useRef<ScrollView>(null);
+  const { reconnectDevice, confirmDialog } = useConnectActions(handleConnectAttempt);
 
   // The error banner is at the top, and the device that failed can be far down the list.
   useEffect(() => {
@@ -45,12 +47,7 @@ export function ConnectScreen(): ReactElement {
   return (
     <Screen title="Connect">
       <ScrollContent ref={scrollRef}>
-        {lastError && (
-          <TransportErrorBanner
-            code={lastError}
-            onRetry={() => handleConnectAttempt(connection.reconnect())}
-          />
-        )}
+        {lastError && <ConnectionErrorBanner code={lastError} onRetry={reconnectDevice} />}
         <Segments
           label="Connection type"
           value={transport}
@@ -76,6 +73,7 @@ export function ConnectScreen(): ReactElement {
           ]}
         />
       )}
+      {confirmDialog}
     </Screen>
   );
 }

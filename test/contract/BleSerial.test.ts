@@ -107,6 +107,13 @@ describe.each([
     expect(events).toEqual([['poweredOn']]);
   });
 
+  it('raises poweredOff when Bluetooth is turned off', async () => {
+    await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID));
+    const powerEvents = recordEvents(bleSerial, ['poweredOff']);
+    subject.setBluetoothOn(false);
+    expect(powerEvents).toContainEqual(['poweredOff']);
+  });
+
   it('rejects a connect to an absent device without raising disconnected', async () => {
     await expectTransportError(clock, bleSerial.connect(ABSENT_ID), 'connectFailed');
     expect(events).toEqual([]);

@@ -9,6 +9,7 @@ import {
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
   restartApp,
   runAction,
@@ -70,6 +71,7 @@ describe('USB', () => {
 
   it('opens a device with its own settings after a restart', async () => {
     await renderApp();
+    await selectOption('For adapter', 'CP210x');
     await pressControl('Parity: Even');
     await connectUsbAdapter('CP210x');
 
@@ -109,6 +111,99 @@ describe('USB', () => {
     await pressControl('Disconnect');
 
     expect(serialPort.isOpen()).toBe(false);
+  });
+});
+
+describe('a baud rate that is chosen while disconnected', () => {
+  async function chooseRateAfterDisconnect() {
+    const platform = await renderApp();
+    await connectUsbAdapter('CP210x');
+    await pressControls('Connect tab', 'Disconnect');
+    await selectOption('Baud rate', '115200');
+    return platform;
+  }
+
+  it.each(['Reconnect', 'Connect to CP210x'])('is used by "%s"', async (name) => {
+    const { serialPort } = await chooseRateAfterDisconnect();
+
+    await pressControl(name);
+
+    expect(serialPort.config.baudRate).toBe(115200);
+  });
+
+  it('is not used for another adapter', async () => {
+    const { serialPort } = await chooseRateAfterDisconnect();
+
+    await pressControl('Connect to CH340');
+
+    expect(serialPort.config.baudRate).toBe(9600);
+  });
+
+  it('is used by Retry', async () => {
+    const { serialPort } = await renderApp();
+    serialPort.isPermissionRefused = true;
+    await connectUsbAdapter();
+    serialPort.isPermissionRefused = false;
+
+    await selectOption('Baud rate', '115200');
+    await pressControl('Retry');
+
+    expect(serialPort.config.baudRate).toBe(115200);
+  });
+
+  it('removes the message about a refused rate', async () => {
+    const { serialPort } = await renderApp();
+    serialPort.unsupportedBaudRates = [9600];
+    await connectUsbAdapter();
+    expect(screen.getByText('Settings not supported')).toBeVisible();
+
+    await selectOption('Baud rate', '115200');
+
+    expect(screen.queryByText('Settings not supported')).toBeNull();
+  });
+});
+
+describe('the status bar', () => {
+  it('opens the serial settings of the open port', async () => {
+    const { serialPort } = await renderApp();
+    await connectUsbAdapter();
+
+    await pressControl(/^Connected · USB/);
+    await selectOption('Baud rate', '19200');
+
+    expect(serialPort.config.baudRate).toBe(19200);
+  });
+
+  it('names an unplug and the next step', async () => {
+    const { serialPort } = await renderApp();
+    await connectUsbAdapter();
+
+    await runAction(() => serialPort.unplugAdapter());
+
+    expect(screen.getByText('Adapter unplugged. Plug it in again, then reconnect.')).toBeVisible();
+  });
+
+  it('removes "Adapter not found" after a replug', async () => {
+    const { serialPort } = await renderApp();
+    await connectUsbAdapter();
+    await runAction(() => serialPort.unplugAdapter());
+    await pressControl('Reconnect');
+    expect(screen.getByText(/^Adapter not found/)).toBeVisible();
+
+    await runAction(() => serialPort.replugAdapter());
+
+    expect(screen.queryByText(/^Adapter not found/)).toBeNull();
+  });
+
+  it('says that Bluetooth is off only while it is off', async () => {
+    const { bleSerial } = await renderApp();
+    await connectBleModule('HMSoft');
+
+    await runAction(() => bleSerial.setBluetoothOn(false));
+    expect(screen.getByText(/^Bluetooth is off\. Turn it on/)).toBeVisible();
+    await runAction(() => bleSerial.setBluetoothOn(true));
+
+    expect(screen.queryByText(/^Bluetooth is off\./)).toBeNull();
   });
 });
 
@@ -176,6 +271,17 @@ describe('BLE', () => {
     await pressControl('Open system settings');
 
     expect(systemSettings.calls).toEqual(['openAppSettings']);
+  });
+
+  it('removes the permission message once the user has been to the system settings', async () => {
+    const { bleSerial, lifecycle } = await renderApp();
+    bleSerial.isPermissionRefused = true;
+    await startBleScan();
+
+    await runAction(() => lifecycle.enterBackground());
+    await runAction(() => lifecycle.enterForeground());
+
+    expect(screen.queryByText('Bluetooth permission needed')).toBeNull();
   });
 
   it('scans once the user has turned Bluetooth on from the prompt', async () => {

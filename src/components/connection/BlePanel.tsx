@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
-import { usePortSettings } from '../../hooks/usePortSettings';
 import { useStore } from '../../hooks/useStore';
 import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDevice';
 import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
@@ -16,20 +15,18 @@ import { StatusLabel } from '../common/StatusLabel';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
-import { FramingRow } from './FramingRow';
+import { ConnectionErrorBanner } from './ConnectionErrorBanner';
+import { PortSettingsRows } from './PortSettingsRows';
 import { SignalStrength } from './SignalStrength';
-import { TransportErrorBanner } from './TransportErrorBanner';
 
 export function BlePanel({
   onConnectAttempt,
 }: {
   onConnectAttempt: (attempt: Promise<boolean>) => void;
 }): ReactElement {
-  const { bleScanner, connection, requestQueue } = useServices();
+  const { bleScanner, connection } = useServices();
   const connectionState = useConnection();
   const { framingByDevice } = useSettings();
-  const { changeFraming } = usePortSettings();
-  const lockPurpose = useStore(requestQueue.lockPurpose);
   const { phase, elapsedMs, devices, error } = useStore(bleScanner);
   const startScan = (): void => void bleScanner.startScan();
 
@@ -87,11 +84,7 @@ export function BlePanel({
     >
       {connectionState.state === 'connected' && connectionState.transport === 'ble' && (
         <RowGroup>
-          <FramingRow
-            value={connectionState.framing}
-            onChange={changeFraming}
-            disabled={lockPurpose === 'scan'}
-          />
+          <PortSettingsRows />
         </RowGroup>
       )}
       {phase === 'scanning' && (
@@ -101,7 +94,7 @@ export function BlePanel({
         />
       )}
       {error && error !== connectionState.lastError && (
-        <TransportErrorBanner code={error} onRetry={startScan} />
+        <ConnectionErrorBanner code={error} onRetry={startScan} />
       )}
       {phase === 'finished' && !error && devices.length === 0 && (
         <Banner

@@ -9,7 +9,7 @@ import { SwitchRow } from '../form/SwitchRow';
 import { FramingRow } from './FramingRow';
 import { SerialConfigRows } from './SerialConfigRows';
 
-/** The serial settings and control lines of the open USB port. Each change applies at once. */
+/** The settings of the open connection, which over BLE are only the framing. Each change applies at once. */
 export function PortSettingsRows(): ReactElement {
   const { state, config, framing, controlLines, usbDevice } = useConnection();
   const { changeConfig, changeFraming, changeControlLines } = usePortSettings();
@@ -20,15 +20,19 @@ export function PortSettingsRows(): ReactElement {
     () => sniffer.getState().status === 'detecting',
   );
   const disabled = state !== 'connected' || lockPurpose === 'scan' || isDetecting;
+  const framingRow = <FramingRow value={framing} onChange={changeFraming} disabled={disabled} />;
+  if (usbDevice === null) {
+    return framingRow;
+  }
   return (
     <>
       <SerialConfigRows
         config={config}
         onChange={(changedConfig) => void changeConfig({ ...changedConfig, framing })}
-        isCdcBoardOpen={usbDevice !== null && isCdcBoard(usbDevice)}
+        isCdcBoardOpen={isCdcBoard(usbDevice)}
         disabled={disabled}
       />
-      <FramingRow value={framing} onChange={changeFraming} disabled={disabled} />
+      {framingRow}
       <SwitchRow
         label="DTR"
         hint="Some boards send nothing without it"

@@ -1,6 +1,6 @@
-import type { TransportErrorCode } from '../../platform/TransportError';
+import type { ConnectionErrorCode } from '../../services/connection/connectionState';
 
-const PERMANENT_ERRORS: TransportErrorCode[] = [
+const PERMANENT_ERRORS: ConnectionErrorCode[] = [
   'bluetoothUnsupported',
   'noSerialService',
   'severalDevices',
@@ -8,6 +8,6 @@ const PERMANENT_ERRORS: TransportErrorCode[] = [
   'unsupportedDevice',
 ];
 
-export function isRetryableError(code: TransportErrorCode): boolean {
+export function isRetryableError(code: ConnectionErrorCode): boolean {
   return !PERMANENT_ERRORS.includes(code);
 }

@@ -8,10 +8,8 @@ import { useShare } from '../../hooks/useShare';
 import { formatCount } from '../../models/text/countText';
 import { exportLog } from '../../services/terminal/exportLog';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
-import { AppDialog } from '../common/AppDialog';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { PortSettingsRows } from '../connection/PortSettingsRows';
-import { RowGroup } from '../form/RowGroup';
+import { SerialSettingsDialog } from '../connection/SerialSettingsDialog';
 import type { LogToolbarProps } from './LogToolbar';
 
 function getToolbarActions({ display, actions }: LogToolbarProps): MenuAction[] {
@@ -73,17 +71,7 @@ export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
           onDismiss={() => setIsClearDialogOpen(false)}
         />
       )}
-      {isPortDialogOpen && (
-        <AppDialog
-          title="Serial settings"
-          dismissLabel="Close"
-          onDismiss={() => setIsPortDialogOpen(false)}
-        >
-          <RowGroup>
-            <PortSettingsRows />
-          </RowGroup>
-        </AppDialog>
-      )}
+      {isPortDialogOpen && <SerialSettingsDialog onDismiss={() => setIsPortDialogOpen(false)} />}
     </>
   );
 }

@@ -78,9 +78,9 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
   private getManager(): BleManager {
     if (!this.manager) {
       this.manager = new BleManager();
-      this.manager.onStateChange((state) => {
-        if (state === State.PoweredOn) this.events.emit('poweredOn');
-      });
+      this.manager.onStateChange((state) =>
+        this.events.emit(state === State.PoweredOn ? 'poweredOn' : 'poweredOff'),
+      );
     }
     return this.manager;
   }

@@ -3,6 +3,7 @@ import type { Platform } from '../../platform/Platform';
 import { getTransportErrorCode, type TransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
+import { SYSTEM_SETTINGS_ERRORS } from './connectionState';
 
 export const BLE_SCAN_DURATION_MS = 10_000;
 const PUBLISH_INTERVAL_MS = 250;
@@ -24,11 +25,17 @@ export class BleScanner {
 
   private readonly deviceById = new Map<string, BleDevice>();
 
-  constructor(private readonly platform: Pick<Platform, 'bleSerial' | 'clock'>) {
+  constructor(private readonly platform: Pick<Platform, 'bleSerial' | 'clock' | 'lifecycle'>) {
     platform.bleSerial.on('advertisement', (device) => this.recordAdvertisement(device));
     platform.bleSerial.on('poweredOn', () => {
       if (this.getState().error === 'bluetoothOff') {
         void this.startScan();
+      }
+    });
+    platform.lifecycle.on('background', () => {
+      const { error } = this.getState();
+      if (error !== null && SYSTEM_SETTINGS_ERRORS.includes(error)) {
+        this.store.setState(INITIAL_STATE);
       }
     });
   }

@@ -96,5 +96,25 @@ it('raises one info line for a lost BLE link', async () => {
 
   platform.bleSerial.dropLink();
 
-  expect(onInfo.mock.calls).toEqual([['Disconnected: HMSoft is out of reach']]);
+  expect(onInfo.mock.calls).toEqual([['Disconnected: HMSoft lost its link']]);
+});
+
+it('keeps the cause of an unplug when another model is plugged in', async () => {
+  const { connection, platform } = await connectFakeBus();
+
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.addAdapter({ ...createUsbAdapter('ftdi', platform.bus), name: 'second' });
+  await platform.fakeClock.advanceTime(0);
+
+  expect(connection.getState()).toMatchObject({ state: 'disconnected', lastError: 'unplugged' });
+});
+
+it('reports bluetoothOff when that event precedes the loss of the link', async () => {
+  const { connection, platform } = await connectFakeBus({ transport: 'ble' });
+  jest.spyOn(platform.bleSerial, 'dropLink').mockImplementationOnce(() => {});
+
+  platform.bleSerial.setBluetoothOn(false);
+  platform.bleSerial.dropLink();
+
+  expect(connection.getState()).toMatchObject({ state: 'disconnected', lastError: 'bluetoothOff' });
 });

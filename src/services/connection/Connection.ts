@@ -1,9 +1,9 @@
 import type { Framing } from '../../modbus/framing/framing';
 import type { BleDevice } from '../../models/connection/bleDevice';
+import type { DeviceSettings } from '../../models/connection/deviceSettings';
 import { getBleTiming, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
 import { getUsbDeviceName, isCdcBoard, type UsbDevice } from '../../models/connection/usbDevice';
 import {
-  formatBusConfig,
   isSameBusConfig,
   type BusConfig,
   type ControlLines,
@@ -15,13 +15,16 @@ import type { Platform } from '../../platform/Platform';
 import type { SerialPort } from '../../platform/SerialPort';
 import { getTransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';
+import { CONNECTION_ERROR_TEXT } from './connectionErrorText';
 import {
+  describeLink,
   getBusConfig,
   getDeviceKey,
   INITIAL_CONNECTION_STATE,
+  SYSTEM_SETTINGS_ERRORS,
+  type ConnectionErrorCode,
   type ConnectionState,
 } from './connectionState';
-import { TRANSPORT_ERROR_TEXT } from './transportErrorText';
 import { findUsbDevice, openUsbDevice } from './usbPort';
 
 interface ConnectionEvents {
@@ -49,15 +52,23 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   private pendingOpen: Promise<void> = Promise.resolve();
   private lastDeviceKey: string | null = null;
 
-  constructor({ serialPort, bleSerial }: Pick<Platform, 'serialPort' | 'bleSerial'>) {
+  constructor({
+    serialPort,
+    bleSerial,
+    lifecycle,
+  }: Pick<Platform, 'serialPort' | 'bleSerial' | 'lifecycle'>) {
     super();
     this.serialPort = serialPort;
     this.bleSerial = bleSerial;
     serialPort.on('data', (bytes) => this.events.emit('data', bytes));
-    serialPort.on('detached', () => this.markDisconnected('was unplugged'));
+    serialPort.on('detached', () => this.markDisconnected('was unplugged', 'unplugged'));
+    serialPort.on('devicesChanged', () => void this.handleDevicesChanged());
     serialPort.on('error', (error) => this.markFailed(error));
     bleSerial.on('data', (bytes) => this.events.emit('data', bytes));
-    bleSerial.on('disconnected', () => this.markDisconnected('is out of reach'));
+    bleSerial.on('disconnected', () => this.markDisconnected('lost its link', 'linkLost'));
+    bleSerial.on('poweredOff', () => this.handleBluetoothOff());
+    bleSerial.on('poweredOn', () => this.clearError(['bluetoothOff']));
+    lifecycle.on('background', () => this.clearError(SYSTEM_SETTINGS_ERRORS));
   }
 
   isConnected(): boolean {
@@ -102,9 +113,9 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     );
   }
 
-  /** Connects to the last device again, with the same settings. */
-  async reconnect(): Promise<boolean> {
-    const previous = this.getState();
+  /** Connects to the last device again. Without deviceSettings, it keeps the last ones. */
+  async reconnect(deviceSettings?: DeviceSettings): Promise<boolean> {
+    const previous = { ...this.getState(), ...deviceSettings };
     const { transport, usbDevice, deviceId, name, framing } = previous;
     if (usbDevice !== null) {
       return this.connect(previous, async () => {
@@ -121,7 +132,15 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     await this.closeTransports();
   }
 
-  /** Resolves to false if the adapter refuses config. Without a connection, Reconnect will use it. */
+  /** Clears lastError if it is one of resolvedCodes. */
+  clearError(resolvedCodes: ConnectionErrorCode[]): void {
+    const { lastError } = this.getState();
+    if (lastError !== null && resolvedCodes.includes(lastError)) {
+      this.store.updateState({ state: 'disconnected', lastError: null });
+    }
+  }
+
+  /** Resolves to false if the adapter refuses config. Without a connection, it only changes the state. */
   setConfig({
     framing = this.getState().framing,
     ...config
@@ -228,6 +247,35 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     }
   }
 
+  private async handleDevicesChanged(): Promise<void> {
+    const { usbDevice, lastError } = this.getState();
+    if (usbDevice === null || lastError === null) {
+      return;
+    }
+    const searchError = await findUsbDevice(this.serialPort, usbDevice).then(
+      () => null,
+      getTransportErrorCode,
+    );
+    if (searchError !== 'deviceNotFound') {
+      this.clearError(['unplugged', 'deviceNotFound']);
+    }
+    if (searchError !== 'severalDevices') {
+      this.clearError(['severalDevices']);
+    }
+  }
+
+  private handleBluetoothOff(): void {
+    const { transport, lastError } = this.getState();
+    if (transport === 'ble' && this.isConnected()) {
+      this.markDisconnected('lost its link, because Bluetooth is off', 'bluetoothOff');
+      void this.bleSerial.disconnect();
+    } else if (lastError === 'linkLost') {
+      // Android can report the lost link before its cause.
+      this.store.updateState({ lastError: 'bluetoothOff' });
+      this.events.emit('info', CONNECTION_ERROR_TEXT.bluetoothOff.title);
+    }
+  }
+
   private async closeTransports(): Promise<void> {
     await Promise.all([this.serialPort.close(), this.bleSerial.disconnect()]);
   }
@@ -240,20 +288,21 @@ export class Connection extends EventEmitter<ConnectionEvents> {
       this.lastDeviceKey = deviceKey;
       this.events.emit('deviceChange');
     }
-    const link =
-      state.transport === 'usb' ? `at ${formatBusConfig(getBusConfig(state))}` : 'over BLE';
-    this.events.emit('info', `Connected to ${state.name} ${link}`);
+    this.events.emit('info', `Connected to ${describeLink(state)}`);
   }
 
-  private markDisconnected(cause: string): void {
-    this.markClosed({ state: 'disconnected' }, `Disconnected: ${this.getState().name} ${cause}`);
+  private markDisconnected(causeText: string, lastError: ConnectionErrorCode | null = null): void {
+    this.markClosed(
+      { state: 'disconnected', lastError },
+      `Disconnected: ${this.getState().name} ${causeText}`,
+    );
   }
 
   private markFailed(error: unknown): void {
     const lastError = getTransportErrorCode(error);
     this.markClosed(
       { state: 'error', lastError },
-      `${this.getState().name}: ${TRANSPORT_ERROR_TEXT[lastError].title}`,
+      `${this.getState().name}: ${CONNECTION_ERROR_TEXT[lastError].title}`,
     );
   }
 

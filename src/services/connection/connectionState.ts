@@ -3,11 +3,21 @@ import type { BleProfile } from '../../models/connection/bleDevice';
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
 import {
   DEFAULT_SERIAL_CONFIG,
+  formatBusConfig,
   type BusConfig,
   type ControlLines,
   type SerialConfig,
 } from '../../models/schema/serialConfig';
 import type { TransportErrorCode } from '../../platform/TransportError';
+
+/** Why a connection failed, or ended without the user asking. */
+export type ConnectionErrorCode = TransportErrorCode | 'unplugged' | 'linkLost';
+
+/** The user resolves these in Android's settings, and no event reports that. */
+export const SYSTEM_SETTINGS_ERRORS: ConnectionErrorCode[] = [
+  'bluetoothPermissionDenied',
+  'locationOff',
+];
 
 /** After a disconnection the fields still describe the last device, for Reconnect. */
 export interface ConnectionState {
@@ -22,7 +32,8 @@ export interface ConnectionState {
   controlLines: ControlLines;
   usbDevice: UsbDevice | null;
   bleProfile: BleProfile | null;
-  lastError: TransportErrorCode | null;
+  /** It returns to null once its cause has gone. */
+  lastError: ConnectionErrorCode | null;
 }
 
 export const INITIAL_CONNECTION_STATE: ConnectionState = {
@@ -38,6 +49,10 @@ export const INITIAL_CONNECTION_STATE: ConnectionState = {
   lastError: null,
 };
 
+export function isConnectionActive({ state }: ConnectionState): boolean {
+  return state === 'connected' || state === 'connecting';
+}
+
 /** Identifies the adapter or module across replugs and restarts. */
 export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
   return usbDevice === null ? deviceId : getUsbDeviceKey(usbDevice);
@@ -45,4 +60,11 @@ export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
 
 export function getBusConfig({ config, framing }: ConnectionState): BusConfig {
   return { ...config, framing };
+}
+
+/** Returns text such as "CH340 at 9600 8N1" or "HMSoft over BLE". */
+export function describeLink(state: ConnectionState): string {
+  return state.transport === 'usb'
+    ? `${state.name} at ${formatBusConfig(getBusConfig(state))}`
+    : `${state.name} over BLE`;
 }

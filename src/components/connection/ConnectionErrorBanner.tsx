@@ -2,29 +2,29 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import type { SystemSettings } from '../../platform/Platform';
-import type { TransportErrorCode } from '../../platform/TransportError';
-import { TRANSPORT_ERROR_TEXT } from '../../services/connection/transportErrorText';
+import { CONNECTION_ERROR_TEXT } from '../../services/connection/connectionErrorText';
+import type { ConnectionErrorCode } from '../../services/connection/connectionState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { isRetryableError } from './isRetryableError';
 
 const SYSTEM_ACTIONS: Partial<
-  Record<TransportErrorCode, { label: string; method: keyof SystemSettings }>
+  Record<ConnectionErrorCode, { label: string; method: keyof SystemSettings }>
 > = {
   bluetoothOff: { label: 'Turn on Bluetooth', method: 'requestBluetoothEnable' },
   bluetoothPermissionDenied: { label: 'Open system settings', method: 'openAppSettings' },
   locationOff: { label: 'Open Location settings', method: 'openLocationSettings' },
 };
 
-export function TransportErrorBanner({
+export function ConnectionErrorBanner({
   code,
   onRetry,
 }: {
-  code: TransportErrorCode;
+  code: ConnectionErrorCode;
   onRetry: () => void;
 }): ReactElement {
   const { systemSettings } = useServices().platform;
-  const { title, advice } = TRANSPORT_ERROR_TEXT[code];
+  const { title, advice } = CONNECTION_ERROR_TEXT[code];
   const systemAction = SYSTEM_ACTIONS[code];
   const actions: ButtonAction[] = isRetryableError(code)
     ? [{ label: 'Retry', onPress: onRetry }]

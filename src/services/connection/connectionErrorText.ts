@@ -1,0 +1,64 @@
+import type { ConnectionErrorCode } from './connectionState';
+
+/** The cause and the next step that the user reads for each error code. */
+export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string; advice: string }> =
+  {
+    unplugged: { title: 'Adapter unplugged', advice: 'Plug it in again, then reconnect.' },
+    linkLost: {
+      title: 'Bluetooth link lost',
+      advice: 'Check that the module is powered and in range, then reconnect.',
+    },
+    usbPermissionDenied: {
+      title: 'USB access denied',
+      advice: 'Twinlead needs your permission to use the adapter. Retry, then choose OK.',
+    },
+    deviceNotFound: { title: 'Adapter not found', advice: 'Plug the adapter in and try again.' },
+    severalDevices: {
+      title: 'Several adapters match',
+      advice: 'Tap the one that you want on the Connect tab.',
+    },
+    unsupportedDevice: {
+      title: 'Not a serial adapter',
+      advice: 'Use an adapter with a CH340, CP210x, FTDI or PL2303 chip, or a USB CDC board.',
+    },
+    unsupportedConfig: {
+      title: 'Settings not supported',
+      advice: 'The adapter refused these serial settings. Choose others.',
+    },
+    openFailed: {
+      title: 'Could not open the adapter',
+      advice: 'Close other apps that use it, or unplug it and plug it in again.',
+    },
+    notOpen: { title: 'Connection closed', advice: 'Connect again.' },
+    writeFailed: { title: 'Sending failed', advice: 'Check the device, then connect again.' },
+    readFailed: { title: 'Receiving failed', advice: 'Check the cable, then connect again.' },
+    bluetoothUnsupported: {
+      title: 'No Bluetooth LE',
+      advice: 'This phone has no Bluetooth LE. Use a USB adapter.',
+    },
+    bluetoothPermissionDenied: {
+      title: 'Bluetooth permission needed',
+      advice:
+        'Twinlead needs the Nearby devices permission (Location before Android 12) to find and connect to modules. It never reads your location.',
+    },
+    bluetoothOff: {
+      title: 'Bluetooth is off',
+      advice: 'Turn it on to find and connect to modules.',
+    },
+    locationOff: {
+      title: 'Location is off',
+      advice: 'Before Android 12, scanning for Bluetooth devices needs Location to be on.',
+    },
+    scanFailed: {
+      title: 'Scan failed',
+      advice: 'Android limits how often apps scan. Wait 30 seconds and scan again.',
+    },
+    connectFailed: {
+      title: 'Could not connect',
+      advice: 'Check that the module is powered, in range and not connected to another phone.',
+    },
+    noSerialService: {
+      title: 'No serial service',
+      advice: 'This device has no serial service that Twinlead knows. Nothing was sent to it.',
+    },
+  };
