@@ -98,8 +98,8 @@ it.each([
 );
 
 it('repeats a probe that collided with a slow response, without waiting for the second pass', async () => {
-  const slaves = [createSimpleSlave(10, { turnaroundMs: 22 }), createSimpleSlave(11)];
-  const { scanner, fakeClock } = await startScan({ slaves });
+  const slaves = [createSimpleSlave(10, { turnaroundMs: 30 }), createSimpleSlave(11)];
+  const { scanner, fakeClock } = await startScan({ slaves, hasFrameTimers: false });
 
   await fakeClock.advanceTime(4000);
 
