@@ -20,7 +20,7 @@ export async function openMonitor(...profiles) {
 /** Also presses Start, and advances the clock by 500 ms. */
 export async function startMonitor(...profiles) {
   const platform = await openMonitor(...profiles);
-  await pressControl('Start');
+  await pressControl('Start polling');
   await advanceTime(500);
   return platform;
 }

@@ -57,7 +57,7 @@ async function captureMonitor(page: Page): Promise<void> {
     'From a template',
     /SDM630/,
     'Create profile',
-    'Start',
+    'Start polling',
   );
   await page.waitForTimeout(TREND_DURATION_MS);
   await captureScreen(page, 'monitor');
@@ -71,7 +71,7 @@ async function captureMonitor(page: Page): Promise<void> {
     'Done',
   );
   await captureScreen(page, 'trend');
-  await pressControls(page, 'Back', 'Stop');
+  await pressControls(page, 'Back', 'Stop polling');
 }
 
 async function captureDeviceScan(page: Page): Promise<void> {

@@ -10,9 +10,9 @@ it('check 5: an unplug stops polling, reads disconnected and adds an info line t
   await runAction(() => serialPort.unplugAdapter());
   await advanceTime(3000);
 
-  expect(screen.getByText('Stopped')).toBeVisible();
+  expect(screen.getByText(/^Not polling/)).toBeVisible();
   expect(screen.getByLabelText('Sent: 1')).toBeVisible();
-  expect(getControl('Start')).toBeDisabled();
+  expect(getControl('Start polling')).toBeDisabled();
   expect(screen.getByText('Disconnected · USB CH340 · 9600 8N1')).toBeVisible();
   await openTab('Terminal');
   expect(screen.getByText(/Disconnected: CH340 was unplugged/)).toBeVisible();
@@ -22,7 +22,7 @@ it('check 9: with no device answering, each card shows timeout and the error cou
   const { bus } = await openMonitor(buildProfile(SENSOR_REGISTERS));
   bus.faults.isSilent = true;
 
-  await pressControl('Start');
+  await pressControl('Start polling');
   await advanceTime(1500);
 
   expect(screen.getAllByText('timeout')).toHaveLength(2);

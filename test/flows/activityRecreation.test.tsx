@@ -17,7 +17,7 @@ it('can stop its polling after Android recreates the activity', async () => {
   const { bus } = await startMonitor(buildProfile(SENSOR_REGISTERS));
 
   await recreateActivity();
-  await pressControl('Stop');
+  await pressControl('Stop polling');
   await advanceTime(2000);
 
   expect(bus.getRequests()).toHaveLength(1);

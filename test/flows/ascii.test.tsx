@@ -59,7 +59,7 @@ it('offers the switch to ASCII for the Delta template, and then polls the drive'
   const [{ profile }] = searchTemplates(loadTemplates(), 'Delta');
   await openMonitor({ ...profile, slaveId: 4 });
 
-  await pressControls('Switch to 9600 7N2 ASCII', 'Start');
+  await pressControls('Switch to 9600 7N2 ASCII', 'Start polling');
   await advanceTime(1000);
 
   expect(getControl(/^Output frequency, 50\.00 Hz/)).toBeVisible();

@@ -27,7 +27,7 @@ async function pollPinnedValues() {
   const registers = platform.simulator.slaves.inverter.holdingRegisters;
   registers.setValues(POWER_ADDRESS, [24500, -2]);
   registers.setValues(HEAT_SINK_ADDRESS, [0x8000]);
-  await pressControl('Start');
+  await pressControl('Start polling');
   await advanceTime(1900);
   return platform;
 }
@@ -53,7 +53,7 @@ it('passes no unavailable value in the report', async () => {
 
 it('draws the sensor’s dropout as a gap, and leaves it out of the statistics', async () => {
   await openInverterMonitor();
-  await pressControls('Start', /^Heat sink, /);
+  await pressControls('Start polling', /^Heat sink, /);
 
   await advanceTime(40_000);
 

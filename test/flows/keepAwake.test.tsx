@@ -10,7 +10,7 @@ import { PROFILE, SEQUENCE } from '../stress/operations';
 it.each([
   ['Repeat', ['Modbus tab', 'Repeat', 'Start']],
   ['a sequence', ['Quick tab', 'Send Sequence']],
-  ['polling', ['Profiles tab', 'Monitor Boiler', 'Start']],
+  ['polling', ['Profiles tab', 'Monitor Boiler', 'Start polling']],
   ['a register scan', ['Modbus tab', 'Scan registers', 'Start']],
   ['Listen', ['Modbus tab', 'Listen', 'Start']],
 ])('keeps the screen on only while %s runs', async (_title, names) => {

@@ -17,7 +17,7 @@ it('marks a value as not live after Stop', async () => {
   await startMonitor(PROFILE);
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, ok/)).toBeVisible();
 
-  await pressControl('Stop');
+  await pressControl('Stop polling');
 
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
 });
@@ -73,7 +73,7 @@ it('shows no reading of the polled profile in another with the same register IDs
 
   expect(screen.getByLabelText('Temperature, not read yet')).toBeVisible();
   expect(screen.getByLabelText('Sent: 0')).toBeVisible();
-  expect(screen.getByText('Start stops the polling of Boiler')).toBeVisible();
+  expect(screen.getByText('Starting here stops the polling of Boiler')).toBeVisible();
 });
 
 it('switches to the serial settings of the profile in one tap', async () => {
@@ -102,7 +102,7 @@ it('says that a slave is no longer read across gaps', async () => {
   const { bus } = await openMonitor(createBatteryProfile());
   bus.slaves.push(createBattery());
 
-  await pressControl('Start');
+  await pressControl('Start polling');
   await advanceTime(2000);
 
   expect(screen.getByText('Not reading across gaps on slave 20')).toBeVisible();

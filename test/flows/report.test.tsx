@@ -42,7 +42,7 @@ it('shares a PDF with the form, the link, the readings, the writes and the stati
 
 it('reports no register as passed after Stop, with a warning', async () => {
   const platform = await startMonitor(PROFILE);
-  await pressControl('Stop');
+  await pressControl('Stop polling');
 
   await openReport();
 

@@ -48,7 +48,7 @@ async function getActivity(context) {
     sniffer: context.sniffer.getState().status !== 'stopped',
     poller: context.readingFeed.getState().status !== 'stopped',
     readings: context.readingFeed.readings.getEntry('r0').isLive,
-    alarmTracker: context.alarmTracker.alarmCount.getState() > 0,
+    alarmTracker: context.alarmTracker.alarmIds.getState().length > 0,
     recorder: context.recorder.getState().isRecording,
     recordingStorage: (await context.recordingStorage.listRecordings()).some((file) => file.isOpen),
     repeater: context.repeater.getState(),

@@ -113,11 +113,11 @@ describe('after a change of baud rate', () => {
 
   it('no alarm is counted for a value that is no longer live', async () => {
     const { alarmTracker, connection } = await startPolling();
-    expect(alarmTracker.alarmCount.getState()).toBe(1);
+    expect(alarmTracker.alarmIds.getState()).toHaveLength(1);
 
     await connection.setConfig(FAST_CONFIG);
 
-    expect(alarmTracker.alarmCount.getState()).toBe(0);
+    expect(alarmTracker.alarmIds.getState()).toHaveLength(0);
   });
 
   it.each([0, 3, 12, 24, 70, 1500])(

@@ -22,8 +22,13 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const disabled = disabledReason !== null;
 
   const pollAction: AppButtonProps = isPolled
-    ? { ...STOP_BUTTON, onPress: () => poller.stop() }
-    : { ...START_BUTTON, disabled, onPress: () => poller.start(profile.id) };
+    ? { ...STOP_BUTTON, label: 'Stop polling', onPress: () => poller.stop() }
+    : {
+        ...START_BUTTON,
+        label: 'Start polling',
+        disabled,
+        onPress: () => poller.start(profile.id),
+      };
   const recordAction: AppButtonProps =
     isPolled && isRecording
       ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }
@@ -34,7 +39,7 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
           onPress: () => setIsDialogOpen(true),
         };
   const startHint =
-    disabledReason ?? (polledProfile && `Start stops the polling of ${polledProfile.name}`);
+    disabledReason ?? (polledProfile && `Starting here stops the polling of ${polledProfile.name}`);
   return (
     <>
       <DockedActions

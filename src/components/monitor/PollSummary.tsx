@@ -16,7 +16,7 @@ import { StatisticsDialog } from './StatisticsDialog';
 export function PollSummary({ profile }: { profile: Profile }): ReactElement {
   const { readingFeed, alarmTracker } = useServices();
   const feedState = useStore(readingFeed);
-  const alarmCount = useStore(alarmTracker.alarmCount);
+  const alarmCount = useStore(alarmTracker.alarmIds).length;
   const statistics = useLinkStatistics(profile.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
@@ -35,7 +35,7 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
             {status === 'paused' && (
               <StatusLabel icon="pause" color="warning" text="Paused in the background" />
             )}
-            {status === 'stopped' && <StatusLabel icon="stop" text="Stopped" />}
+            {status === 'stopped' && <StatusLabel icon="stop" text="Not polling" />}
             {status === 'running' && alarmCount > 0 && (
               <StatusLabel icon="bell-ring" color="error" text={formatCount(alarmCount, 'alarm')} />
             )}

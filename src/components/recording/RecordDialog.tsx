@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
+import type { RecordingScope } from '../../services/recording/Recorder';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
+import { Segments } from '../form/Segments';
 
 interface Props {
   profile: Profile;
@@ -15,13 +18,16 @@ interface Props {
 
 /** Starts a recording, and polling if it is stopped. */
 export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
-  const { poller, recorder } = useServices();
-  const { addressNotation } = useSettings();
+  const { connection, poller, recorder } = useServices();
+  const { addressNotation, interFrameMs } = useSettings();
   const disabledReason = useSendDisabledReason();
+  const [scope, setScope] = useState<RecordingScope>('all');
+  const starredCount = profile.registers.filter(({ isStarred }) => isStarred).length;
+  const { cycleMs } = estimateCycle(profile, { ...connection.getTiming(), interFrameMs });
 
   function startRecording(): void {
     poller.start(profile.id);
-    recorder.start(addressNotation);
+    recorder.start(addressNotation, scope);
     onDismiss();
   }
 
@@ -33,6 +39,22 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
       ]}
       onDismiss={onDismiss}
     >
+      {starredCount > 0 && (
+        <Segments<RecordingScope>
+          label="Registers"
+          value={scope}
+          options={[
+            { value: 'all', label: `All (${profile.registers.length})` },
+            { value: 'starred', label: `Starred (${starredCount})` },
+          ]}
+          onChange={setScope}
+        />
+      )}
+      {scope === 'all' && cycleMs > profile.pollMs && (
+        <AppText color="warning">
+          {`With all registers, a row takes about ${(cycleMs / 1000).toFixed(1)} s. To record faster, star the registers that matter and record only those.`}
+        </AppText>
+      )}
       <AppText color="textSecondary">
         Keep Twinlead open: polling pauses while the app is in the background or the phone is
         locked. The screen stays on while you record.

@@ -59,12 +59,3 @@ export function applyAlarmLimits(
   );
   return { ...profile, registers, updatedAt };
 }
-
-export function isSameExceptAlarmLimits(first: Profile, second: Profile): boolean {
-  const [firstJson, secondJson] = [first, second].map((profile) =>
-    JSON.stringify(
-      applyAlarmLimits(profile, profile.registers, { alarmLow: null, alarmHigh: null }, 0),
-    ),
-  );
-  return firstJson === secondJson;
-}

@@ -14,6 +14,9 @@ export const RESPONSE_TIMEOUT_RANGE_MS: Range = { min: 100, max: 5000 };
 export const REQUEST_GAP_RANGE_MS: Range = { min: 0, max: 5000 };
 export const MAX_PROFILE_REGISTER_COUNT = 2000;
 
+const MONITOR_LAYOUTS = ['cards', 'list', 'table'] as const;
+export type MonitorLayout = (typeof MONITOR_LAYOUTS)[number];
+
 export const profileSchema = z.object({
   id: z.string().min(1),
   name: z.string(),
@@ -37,6 +40,8 @@ export const profileSchema = z.object({
   serialConfig: serialConfigSchema.nullable().default(null),
   framing: z.enum(['rtu', 'ascii']).default('rtu'),
   note: z.string().default(''),
+  /** null: Monitor chooses by the number of registers. */
+  monitorLayout: z.enum(MONITOR_LAYOUTS).nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

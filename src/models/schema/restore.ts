@@ -5,7 +5,14 @@ import { createId } from './id';
 import type { Settings } from './settings';
 
 /** The fields that may differ between an item and its restored copy, besides the name's suffix. */
-const IGNORED_FIELDS = { id: '', name: '', createdAt: 0, updatedAt: 0, order: 0 };
+const IGNORED_FIELDS = {
+  id: '',
+  name: '',
+  createdAt: 0,
+  updatedAt: 0,
+  order: 0,
+  monitorLayout: null,
+};
 
 interface NamedItem {
   id: string;

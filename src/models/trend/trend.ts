@@ -1,4 +1,4 @@
-import { isNumericRegister, type RegisterDef } from '../schema/register';
+import { isNumericRegister, showsBitPattern, type RegisterDef } from '../schema/register';
 
 export const TREND_BUCKET_COUNT = 120;
 
@@ -40,6 +40,23 @@ export interface Trend {
   /** The epoch time at which bucket 0 starts. */
   startMs: number;
   series: TrendSeries[];
+}
+
+/**
+ * True for a measurement. A serial number, a labelled state, a status word and a value that is read
+ * only once have no meaningful average. A number with a unit stays one if it labels a value, as 0 = Off.
+ */
+export function hasTrend(register: RegisterDef): boolean {
+  const { readMode, role, unit, valueLabels, bitLabels, bitCount } = register;
+  const isState = bitCount === 1 || (unit === '' && Object.keys(valueLabels).length > 0);
+  const isStatusWord = showsBitPattern(register) || Object.keys(bitLabels).length > 0;
+  return (
+    isNumericRegister(register) &&
+    readMode === 'cycle' &&
+    role === null &&
+    !isState &&
+    !isStatusWord
+  );
 }
 
 const MIN_DEFAULT_WINDOW_POLL_COUNT = 20;

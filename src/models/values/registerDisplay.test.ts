@@ -1,6 +1,6 @@
 import { encodeValue } from '../../modbus/values/values';
 import { createRegister } from '../schema/register';
-import { formatValueWithUnit } from './registerDisplay';
+import { formatValueWithUnit, getQualifiedName } from './registerDisplay';
 
 const STATUS_WORD = { displayFormat: 'bits', bitLabels: { 0: 'Ready', 2: 'Running' } };
 
@@ -58,4 +58,14 @@ it.each([
   ['None', STATUS_WORD, { raw: [0] }],
 ])('shows %s for %j', (expected, fields, sample) => {
   expect(formatSample(fields, sample)).toBe(expected);
+});
+
+it.each([
+  ['Temperature (slave 2)', 'Slave 2: Temperature'],
+  ['Slave 2 holding register 5', 'Slave 2: Holding register 5'],
+  ['Pump of slave 2', 'Pump of slave 2'],
+  ['Link to slave 20', 'Slave 2: Link to slave 20'],
+])('names the slave once for the label %s', (label, expectedName) => {
+  const register = createRegister({ id: 'r0', slaveId: 2, label });
+  expect(getQualifiedName(register, 'zeroBased')).toBe(expectedName);
 });

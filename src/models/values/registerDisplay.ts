@@ -25,15 +25,24 @@ const UNAVAILABLE_NAMES: Record<UnavailableCause, string> = {
   invalidExponent: 'No valid scale',
 };
 
-/** Returns the label, or the address of a register that has none. */
+/**
+ * Returns the label, or the address of a register that has none. A generated label of format 1 can
+ * start or end with the slave ID, which is dropped because the screens add it where needed.
+ */
 export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
-  return register.label || describeAddress(register, notation);
+  const { slaveId } = register;
+  const label = register.label
+    .replace(` (slave ${slaveId})`, '')
+    .replace(new RegExp(`^Slave ${slaveId} ([a-z])`), (_, letter: string) => letter.toUpperCase());
+  return label || describeAddress(register, notation);
 }
 
 /** Returns the register's name with its own slave ID, if any, as two slaves can use one label. */
 export function getQualifiedName(register: RegisterDef, notation: AddressNotation): string {
   const name = getRegisterName(register, notation);
-  return register.slaveId === null ? name : `Slave ${register.slaveId}: ${name}`;
+  const { slaveId } = register;
+  const needsPrefix = slaveId !== null && !new RegExp(`\\bslave ${slaveId}\\b`, 'i').test(name);
+  return needsPrefix ? `Slave ${slaveId}: ${name}` : name;
 }
 
 /** Returns text such as "0x6681". */

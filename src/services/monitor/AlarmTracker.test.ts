@@ -37,7 +37,7 @@ it('does not count a failed reading as an alarm', async () => {
 
   platform.bus.faults.corruptNextCrc();
   await pollWords(7);
-  expect(alarmTracker.alarmCount.getState()).toBe(0);
+  expect(alarmTracker.alarmIds.getState()).toHaveLength(0);
 });
 
 it('does not log a crossing again after a failed reading', async () => {
@@ -54,19 +54,19 @@ it('counts NaN as an alarm', async () => {
     { dataType: 'float32', alarmHigh: 6 },
   ]);
   await pollWords([0x7fc0, 0]);
-  expect(alarmTracker.alarmCount.getState()).toBe(1);
+  expect(alarmTracker.alarmIds.getState()).toHaveLength(1);
 });
 
 it('counts no alarm once an edit puts the value inside its limits', async () => {
   const { pollWords, savedData, alarmTracker } = await startMonitorServices([PRESSURE]);
   await pollWords(7);
   savedData.profiles.setState([buildProfile([{ ...PRESSURE, alarmHigh: 8 }])]);
-  expect(alarmTracker.alarmCount.getState()).toBe(0);
+  expect(alarmTracker.alarmIds.getState()).toHaveLength(0);
 });
 
 it('counts no alarm after a stop', async () => {
   const { pollWords, poller, alarmTracker } = await startMonitorServices([PRESSURE]);
   await pollWords(7);
   poller.stop();
-  expect(alarmTracker.alarmCount.getState()).toBe(0);
+  expect(alarmTracker.alarmIds.getState()).toHaveLength(0);
 });

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {
   ALARM_NAMES,
   describeAlarmLimits,
@@ -15,10 +17,11 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 
-/** Counts the live readings that are outside their alarm limits, and logs each crossing. */
+/** Lists the live readings that are outside their alarm limits, and logs each crossing. */
 export class AlarmTracker {
-  private readonly countStore: ThrottledStore<number>;
-  readonly alarmCount: ReadableStore<number>;
+  private readonly alarmIdStore: ThrottledStore<string[]>;
+  /** The IDs of the registers that are in alarm. */
+  readonly alarmIds: ReadableStore<string[]>;
 
   private registersWithLimits = new Map<string, RegisterDef>();
   /** By register ID, from the last good response: a failure or a pause is not a crossing. */
@@ -30,30 +33,30 @@ export class AlarmTracker {
     private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
     private readonly feed: ReadingFeed,
   ) {
-    this.countStore = new ThrottledStore(services.clock, 0);
-    this.alarmCount = this.countStore;
+    this.alarmIds = this.alarmIdStore = new ThrottledStore<string[]>(services.clock, []);
     feed.on('start', (profile) => {
       this.lastAlarms.clear();
       this.loadLimits(profile);
     });
     feed.on('profileChange', (profile) => {
       this.loadLimits(profile);
-      this.recountAlarms();
+      this.recheckAlarms();
     });
     feed.on('readings', (readings) => {
       readings.forEach((reading) => this.checkReading(reading));
-      if (this.liveAlarmIds.size !== this.alarmCount.getState()) {
-        this.countStore.changeState(() => this.liveAlarmIds.size);
+      const alarmIds = [...this.liveAlarmIds];
+      if (!isEqual(alarmIds, this.alarmIds.getState())) {
+        this.alarmIdStore.changeState(() => alarmIds);
       }
     });
-    feed.on('expiry', () => this.recountAlarms());
+    feed.on('expiry', () => this.recheckAlarms());
   }
 
   applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
     this.notation = addressNotation;
   }
 
-  private recountAlarms(): void {
+  private recheckAlarms(): void {
     this.liveAlarmIds.clear();
     for (const [registerId, register] of this.registersWithLimits) {
       const { reading, isLive } = this.feed.readings.getEntry(registerId);
@@ -61,7 +64,7 @@ export class AlarmTracker {
         this.liveAlarmIds.add(registerId);
       }
     }
-    this.countStore.resetState(this.liveAlarmIds.size);
+    this.alarmIdStore.resetState([...this.liveAlarmIds]);
   }
 
   private loadLimits({ registers }: Profile): void {
