@@ -1,7 +1,10 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
+import type { SlaveRegisters } from './pollPlan';
 
 /** The share of the time that failed retries of absent slaves may take while another slave responds. */
 const RETRY_TIME_SHARE = 1 / 6;
+/** Its multiples, modulo 1, spread evenly over a list of any length. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /**
  * unknown: no request to the slave has ended yet.
@@ -41,4 +44,30 @@ export function getNextRetryMs(
 ): number {
   const { allowedAtMs, startMs, endMs } = retry;
   return Math.max(allowedAtMs, startMs - pollMs) + (endMs - startMs) / RETRY_TIME_SHARE;
+}
+
+/** Returns the unresponsive ones of slaves, starting with the one that has waited longest for a retry. */
+export function listRetries(
+  slaves: SlaveRegisters[],
+  getHealth: (slaveId: number) => SlaveHealth,
+): (SlaveRegisters & UnresponsiveHealth)[] {
+  return slaves
+    .flatMap((slave) => {
+      const health = getHealth(slave.slaveId);
+      return isUnresponsive(health) ? { ...slave, ...health } : [];
+    })
+    .sort((first, second) => first.failedAtMs - second.failedAtMs);
+}
+
+/**
+ * An unresponsive slave may only be ignoring merged reads or some addresses. Its probes therefore
+ * alternate between a read that it has answered before and single values, another one each time.
+ */
+export function selectProbe<Read>(
+  probeIndex: number,
+  answeredRead: Read | null,
+  values: Read[],
+): Read {
+  const value = values[Math.floor(((probeIndex * GOLDEN_RATIO) % 1) * values.length)];
+  return probeIndex % 2 === 0 ? (answeredRead ?? value) : value;
 }

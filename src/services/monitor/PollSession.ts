@@ -9,7 +9,7 @@ import {
   type ReadPeriods,
 } from '../../models/monitor/pollSchedule';
 import type { RegisterReading } from '../../models/monitor/reading';
-import { getNextRetryMs, isUnresponsive } from '../../models/monitor/slaveHealth';
+import { getNextRetryMs, isUnresponsive, listRetries } from '../../models/monitor/slaveHealth';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { Clock } from '../../platform/Clock';
@@ -109,14 +109,8 @@ export class PollSession {
     const slaves = groupRegistersBySlave(profile, profile.registers.filter(isReadableRegister));
     const isResponding = ({ slaveId }: { slaveId: number }): boolean =>
       !isUnresponsive(this.reader.getHealth(slaveId));
-    const retries = slaves
-      .flatMap((slave) => {
-        const health = this.reader.getHealth(slave.slaveId);
-        return isUnresponsive(health) ? { slave, ...health } : [];
-      })
-      .sort((first, second) => first.failedAtMs - second.failedAtMs);
-    for (const { slave, status } of retries) {
-      const isLimited = status === 'absent' && slaves.some(isResponding);
+    for (const slave of listRetries(slaves, (slaveId) => this.reader.getHealth(slaveId))) {
+      const isLimited = slave.status === 'absent' && slaves.some(isResponding);
       const startMs = this.clock.getMonotonicMs();
       if (isLimited && startMs < this.absentRetryAtMs) {
         continue;

@@ -1,6 +1,10 @@
 import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { ReadRequest } from '../../modbus/pdu/request';
-import { getHealthAfterSilence, type SlaveHealth } from '../../models/monitor/slaveHealth';
+import {
+  getHealthAfterSilence,
+  selectProbe,
+  type SlaveHealth,
+} from '../../models/monitor/slaveHealth';
 import type { SendOptions } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
@@ -11,8 +15,6 @@ const RECENT_RESPONSE_MS = 100;
 const LOSSY_LINK_MS = 60000;
 /** On a lossy link, a long cycle is likely to lose three responses in a row although the slave is there. */
 const LOSSY_CONTROL_READ_COUNT = 4;
-/** Its multiples, modulo 1, spread evenly over a list of any length. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export type TableRange = Pick<ReadRequest, 'fc' | 'address' | 'quantity'>;
 
@@ -93,14 +95,9 @@ export class SlaveLink {
     return false;
   }
 
-  /**
-   * Sends one read to an unresponsive slave. It may only be ignoring merged reads or some addresses,
-   * so the probes alternate between the control read and single values, another one each time.
-   */
+  /** Sends one read to an unresponsive slave: the control read, or one of values. */
   async sendProbe(values: TableRange[], options: SendOptions): Promise<void> {
-    const value = values[Math.floor(((this.probeCount * GOLDEN_RATIO) % 1) * values.length)];
-    const range = this.probeCount % 2 === 0 ? (this.controlRead ?? value) : value;
-    this.probeCount++;
+    const range = selectProbe(this.probeCount++, this.controlRead, values);
     const result = await this.sendRead(range, options);
     if (isUnanswered(result)) {
       this.recordSilence(result);
