@@ -20,6 +20,13 @@ export async function openBus(
     bleSerial: new FakeBleSerial(systemClock, []),
   };
   const services = createBusServices(platform);
+  const { otherMasterGuard } = services.requestQueue;
+  otherMasterGuard.subscribe(() => {
+    // Nobody can be asked here, so the answer is always to stop.
+    if (otherMasterGuard.getState() !== null) {
+      otherMasterGuard.stopSenders();
+    }
+  });
   const [device] = await platform.serialPort.listDevices();
   const config = { ...DEFAULT_SERIAL_CONFIG, baudRate };
   if (

@@ -6,12 +6,27 @@ import type { Profile } from '../models/schema/profile';
 import { PreviewPoller } from '../services/import/PreviewPoller';
 import { useSendDisabledReason } from './useSendDisabledReason';
 
-/** Returns a poller that runs while the screen is focused and the bus is free. */
+/**
+ * Returns a poller that runs while the screen is focused and the bus is free, unless the user
+ * has declined to send beside another master.
+ */
 export function usePreviewPoller(profile: Profile): PreviewPoller {
   const services = useServices();
   const [poller] = useState(() => new PreviewPoller(services));
   const isFocused = useIsFocused();
-  const isEnabled = useSendDisabledReason() === null && isFocused && !Number.isNaN(profile.slaveId);
+  const [isDeclined, setIsDeclined] = useState(false);
+  const isEnabled =
+    useSendDisabledReason() === null && isFocused && !isDeclined && !Number.isNaN(profile.slaveId);
+
+  useEffect(
+    () =>
+      services.requestQueue.on('interrupted', (reason) => {
+        if (reason === 'otherMaster') {
+          setIsDeclined(true);
+        }
+      }),
+    [services],
+  );
 
   useEffect(() => {
     if (isEnabled) {

@@ -1,7 +1,9 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { OtherMasterDialog } from '../components/connection/OtherMasterDialog';
 import { navigationTheme } from '../constants/theme';
 import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
@@ -12,10 +14,12 @@ export function AppNavigator(): ReactElement {
   const { retainedScreens } = useServices();
   const { dismissAfterNavigation } = useNoticeActions();
   const [initialState] = useState(() => retainedScreens.getRouteTree());
+  const navigationRef = useNavigationContainerRef();
   return (
     // The header and the tab bar extend behind the system bars at the other two edges.
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
       <Navigation
+        ref={navigationRef}
         theme={navigationTheme}
         initialState={initialState}
         onStateChange={(state) => {
@@ -23,6 +27,7 @@ export function AppNavigator(): ReactElement {
           dismissAfterNavigation();
         }}
       />
+      <OtherMasterDialog onOpenListen={() => navigationRef.navigate('Listen')} />
     </SafeAreaView>
   );
 }

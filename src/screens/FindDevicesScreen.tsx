@@ -18,8 +18,7 @@ export function FindDevicesScreen(): ReactElement {
   const isRunning = scan.status === 'running';
 
   function startScan(changes: DeviceScanOptions = {}): void {
-    // ignoresTraffic applies to one scan only, so it is reset unless changes sets it.
-    const changedOptions = { ...options, ignoresTraffic: false, ...changes };
+    const changedOptions = { ...options, ...changes };
     setOptions(changedOptions);
     void deviceScanner.start(changedOptions);
   }

@@ -29,3 +29,20 @@ export class Store<State> implements ReadableStore<State> {
     this.setState({ ...this.state, ...changes });
   }
 }
+
+/** Resolves as soon as the state of store satisfies isExpected. */
+export function waitForState<State>(
+  store: ReadableStore<State>,
+  isExpected: (state: State) => boolean,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const checkState = (): void => {
+      if (isExpected(store.getState())) {
+        unsubscribe();
+        resolve();
+      }
+    };
+    const unsubscribe = store.subscribe(checkState);
+    checkState();
+  });
+}

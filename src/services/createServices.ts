@@ -58,6 +58,13 @@ function registerKeepAwakeConditions(services: Services): void {
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
 
+function configureOtherMasterGuard({ requestQueue, readingFeed, recorder }: Services): void {
+  const guard = requestQueue.otherMasterGuard;
+  readingFeed.on('start', () => guard.revokeConsent());
+  readingFeed.on('stop', () => guard.revokeConsent());
+  recorder.subscribe(() => guard.setUnattended(recorder.getState().isRecording));
+}
+
 /** Call it once per platform: the services subscribe to it and are never disposed. */
 export function createServices(platform: Platform): Services {
   const savedData = createSavedDataStores();
@@ -86,6 +93,7 @@ export function createServices(platform: Platform): Services {
     retainedScreens: new RetainedScreens(),
   };
   registerKeepAwakeConditions(services);
+  configureOtherMasterGuard(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.
   platform.lifecycle.on('foreground', () => services.storage.saveChanges());

@@ -52,19 +52,6 @@ it('restores the settings and saves nothing when the user leaves', async () => {
   expect(screen.getByText('Connected · USB FTDI FT232R · 9600 8N1')).toBeVisible();
 });
 
-it('offers Listen instead of transmitting on a bus with another master', async () => {
-  const { simulator, serialPort } = await openFindDevices('FTDI FT232R');
-  simulator.secondMaster.startPolling();
-
-  await pressControl('Start');
-  await advanceTime(2000);
-  expect(screen.getByText('Someone else is talking')).toBeVisible();
-  await pressControl('Listen');
-
-  expect(screen.getByText('Listening only')).toBeVisible();
-  expect(serialPort.writes.entries).toEqual([]);
-});
-
 it('offers a wider search when no device answers', async () => {
   await openFindDevices('FTDI FT232R');
 

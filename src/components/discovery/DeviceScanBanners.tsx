@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { formatBusConfig } from '../../models/schema/serialConfig';
@@ -20,18 +18,10 @@ interface Props {
 
 /** Says how a scan ended, and what to try next. */
 export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
-  const navigation = useNavigation();
-  const { sniffer } = useServices();
   const isUsb = useConnection().transport === 'usb';
   const disabled = useSendDisabledReason() !== null;
   const { status, options, devices, sharedIds, hasForeignTraffic } = scan;
-  const isBusBusy = status === 'busyBus' || status === 'otherMaster';
   const canSearchSettings = isUsb && !options.searchesSettings;
-
-  function openListen(): void {
-    void sniffer.start();
-    navigation.navigate('Listen');
-  }
 
   function listRescanActions(): ButtonAction[] {
     if (canSearchSettings) {
@@ -54,23 +44,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
       {status === 'stopped' && (
         <Banner severity="info" message="Stopped early, so there may be more devices." />
       )}
-      {isBusBusy && (
-        <Banner
-          severity="warning"
-          title={status === 'busyBus' ? 'Someone else is talking' : 'Another master sent a request'}
-          message="The scan stopped, because sending could disturb a running system. Listen shows its devices and sends nothing."
-          actions={[
-            {
-              label: 'Scan anyway',
-              color: 'warning',
-              disabled,
-              onPress: () => onRestart({ ignoresTraffic: true }),
-            },
-            { label: 'Listen', disabled, onPress: openListen },
-          ]}
-        />
-      )}
-      {hasForeignTraffic && !isBusBusy && (
+      {hasForeignTraffic && status !== 'otherMaster' && (
         <Banner
           severity="warning"
           message="Other traffic or noise on the bus may hide some devices."

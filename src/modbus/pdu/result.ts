@@ -55,7 +55,7 @@ export interface SentResult {
   status: 'sent';
 }
 
-export type CancelReason = 'aborted' | 'disconnected' | 'locked' | 'background';
+export type CancelReason = 'aborted' | 'disconnected' | 'locked' | 'background' | 'otherMaster';
 
 export interface CancelledResult {
   status: 'cancelled';

@@ -6,6 +6,8 @@ import type { FrameClass } from './trafficEvents';
 
 /** The line turnaround can add this many bytes of noise. More may be a corrupt frame. */
 export const MAX_TURNAROUND_NOISE_LENGTH = 3;
+/** A bus without bias resistors yields one of these whenever a driver turns off. */
+export const TURNAROUND_BYTES = [0x00, 0xff];
 
 /** Returns the most specific cause for an exchange that received frames, but not its response. */
 export function diagnoseFailure(

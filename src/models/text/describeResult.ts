@@ -44,6 +44,7 @@ const CANCEL_ADVICE: Record<CancelReason, string> = {
   disconnected: 'The connection is closed.',
   locked: 'A scan or Listen is using the bus.',
   background: 'The app went to the background.',
+  otherMaster: 'Another master is using the bus.',
 };
 
 const AMBIGUOUS_LENGTH_ADVICE =

@@ -18,6 +18,7 @@ import type { Platform } from '../../platform/Platform';
 import type { Connection } from '../connection/Connection';
 import { Store, type ReadableStore } from '../Store';
 import { BusLine } from './BusLine';
+import { OtherMasterGuard } from './OtherMasterGuard';
 import { RequestRunner, type RunOptions } from './RequestRunner';
 
 export interface SendOptions {
@@ -54,11 +55,13 @@ interface Job {
 /**
  * The only writer to the Connection: first in, first out, with one request outstanding. Bus
  * outcomes are results, never rejections. A disconnection, a lock, the background and a change of
- * the serial settings each cancel everything that has not been transmitted.
+ * the serial settings each cancel everything that has not been transmitted. On a bus with another
+ * master, every Modbus request waits for the user's answer to otherMasterGuard.
  */
 export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly lockStore = new Store<LockPurpose | null>(null);
   readonly lockPurpose: ReadableStore<LockPurpose | null> = this.lockStore;
+  readonly otherMasterGuard: OtherMasterGuard;
 
   private readonly line: BusLine;
   private readonly lifecycle: AppLifecycle;
@@ -66,6 +69,8 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private currentJob: Job | undefined;
   private waitingJobs: Job[] = [];
   private lock: BusLock | null = null;
+  /** Of the senders that the user stopped because of another master. They do not ask again. */
+  private readonly declinedSignals = new WeakSet<AbortSignal>();
 
   constructor(
     private readonly connection: Connection,
@@ -77,6 +82,12 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       transmit: (...details) => this.events.emit('transmit', ...details),
       receive: (frame) => this.events.emit('receive', frame),
     });
+    this.otherMasterGuard = new OtherMasterGuard(connection, clock, () =>
+      this.interruptSenders('otherMaster'),
+    );
+    this.on('transmit', (bytes, request) => this.otherMasterGuard.addTransmission(bytes, request));
+    this.on('receive', (frame) => this.otherMasterGuard.addFrame(frame));
+    this.lockStore.subscribe(() => this.otherMasterGuard.revokeConsent());
     lifecycle.on('background', () => this.interruptSenders('background'));
     connection.on('closed', () => {
       this.interruptSenders('disconnected');
@@ -103,7 +114,9 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   sendRaw(bytes: Uint8Array, options: SendOptions = {}): Promise<ModbusResult> {
     const frame = decodeRequestFrame(bytes);
     return frame === null
-      ? this.enqueueWrite(null, options, () => this.line.writeBytes(bytes, null))
+      ? this.enqueueJob(null, options, (runOptions) =>
+          this.runWrite(runOptions, () => this.line.writeBytes(bytes, null)),
+        )
       : this.enqueueFrame(null, frame, options);
   }
 
@@ -115,7 +128,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     sendRequests: (send: (request: ModbusRequest) => Promise<ModbusResult>) => Promise<Result>,
     options: SendOptions = {},
   ): Promise<Result | CancelledResult> {
-    return this.enqueueJob(null, options, (runOptions) =>
+    return this.enqueueRequests(null, options, (runOptions) =>
       sendRequests((request) => this.runFrame(this.encodeFrame(request), runOptions)),
     );
   }
@@ -128,10 +141,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     const lock: BusLock = {
       send: (request, options = {}) => this.enqueueFrame(lock, this.encodeFrame(request), options),
       sendProbe: (request, options = {}) =>
-        this.enqueueWrite(lock, options, async ({ timeoutMs }) => {
-          const exchange = await this.line.startExchange(this.encodeFrame(request), timeoutMs);
-          exchange.abandonResponse();
-        }),
+        this.enqueueRequests(lock, options, (runOptions) => this.runProbe(request, runOptions)),
       release: () => {
         if (this.lock === lock) {
           this.lock = null;
@@ -167,25 +177,48 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     frame: RequestFrame,
     options: SendOptions,
   ): Promise<ModbusResult> {
-    return this.enqueueJob(lock, options, (runOptions) => this.runFrame(frame, runOptions));
+    return this.enqueueRequests(lock, options, (runOptions) => this.runFrame(frame, runOptions));
   }
 
-  /** Enqueues a write that waits for no response. */
-  private enqueueWrite(
+  private runProbe(request: ReadRequest, options: RunOptions): Promise<ModbusResult> {
+    return this.runWrite(options, async () => {
+      const exchange = await this.line.startExchange(this.encodeFrame(request), options.timeoutMs);
+      exchange.abandonResponse();
+    });
+  }
+
+  /** Runs a write that waits for no response. */
+  private async runWrite(
+    options: RunOptions,
+    write: () => Promise<unknown>,
+  ): Promise<ModbusResult> {
+    await this.line.waitForGap(options.gapMs);
+    const reason = options.getCancelReason();
+    if (reason !== null) {
+      return createCancelledResult(reason, false);
+    }
+    await write();
+    return this.connection.isConnected()
+      ? { status: 'sent' }
+      : createCancelledResult('disconnected', true);
+  }
+
+  /** The guard is consulted once per job, so that it never delays the write of a read-modify-write. */
+  private enqueueRequests<Result>(
     lock: BusLock | null,
     options: SendOptions,
-    write: (options: RunOptions) => Promise<unknown>,
-  ): Promise<ModbusResult> {
-    return this.enqueueJob<ModbusResult>(lock, options, async (runOptions) => {
-      await this.line.waitForGap(runOptions.gapMs);
-      const reason = runOptions.getCancelReason();
-      if (reason !== null) {
-        return createCancelledResult(reason, false);
+    runJob: (options: RunOptions) => Promise<Result>,
+  ): Promise<Result | CancelledResult> {
+    const { signal } = options;
+    if (signal && this.declinedSignals.has(signal)) {
+      return Promise.resolve(createCancelledResult('otherMaster', false));
+    }
+    return this.enqueueJob(lock, options, async (runOptions) => {
+      await this.otherMasterGuard.waitForClearance(lock !== null);
+      if (signal && runOptions.getCancelReason() === 'otherMaster') {
+        this.declinedSignals.add(signal);
       }
-      await write(runOptions);
-      return this.connection.isConnected()
-        ? { status: 'sent' }
-        : createCancelledResult('disconnected', true);
+      return runJob(runOptions);
     });
   }
 
@@ -212,7 +245,9 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
         },
         cancel: (reason) => {
           cancelReason ??= reason;
-          if (job !== this.currentJob) {
+          if (job === this.currentJob) {
+            this.otherMasterGuard.endWait();
+          } else {
             signal?.removeEventListener('abort', abortJob);
             this.waitingJobs = this.waitingJobs.filter((other) => other !== job);
             resolve(createCancelledResult(reason, false));

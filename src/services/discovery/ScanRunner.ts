@@ -2,7 +2,7 @@ import type { BusLock } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';
 import { restoreConfig, restoreConfigOnClose } from './restoreConfig';
 
-export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background';
+export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background' | 'otherMaster';
 
 export interface ScanContext extends BusServices {
   lock: BusLock;
@@ -51,7 +51,7 @@ export class ScanRunner<StopReason extends string = never> {
     const previous = connection.getState();
     const unsubscribeClosed = restoreConfigOnClose(connection, previous);
     const unsubscribeInterrupted = requestQueue.on('interrupted', (reason) => {
-      void this.stop(reason === 'background' ? reason : 'disconnected');
+      void this.stop(reason === 'background' || reason === 'otherMaster' ? reason : 'disconnected');
     });
     try {
       if (lock !== null) {

@@ -30,7 +30,7 @@ export interface MonitorServices extends BusServices {
   savedData: SavedDataStores;
 }
 
-export type StopReason = 'requested' | 'disconnected' | 'locked';
+export type StopReason = 'requested' | 'disconnected' | 'locked' | 'otherMaster';
 
 /** The part of the feed that a series of reads reports to. */
 export type ReadObserver = Partial<

@@ -7,6 +7,7 @@ export const END_REASON_TEXT: Record<EndReason, { title: string; message: string
   requested: { title: 'Recording saved', message: null },
   disconnected: { title: 'Recording saved', message: 'It ended when the connection closed.' },
   locked: { title: 'Recording saved', message: 'It ended when a scan or Listen started.' },
+  otherMaster: { title: 'Recording saved', message: 'It ended because of another master.' },
   profileEdited: { title: 'Recording saved', message: 'It ended when the profile was edited.' },
   createFailed: {
     title: 'Could not record',

@@ -19,7 +19,6 @@ import {
   type DeviceScanState,
   type ScanPosition,
   type SlaveLocation,
-  type TrafficStopReason,
 } from './deviceScanState';
 import { Prober, type ProberListener } from './Prober';
 
@@ -51,7 +50,7 @@ export class DeviceScanner {
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  private readonly runner: ScanRunner<TrafficStopReason>;
+  private readonly runner: ScanRunner;
   private readonly schedulePositionUpdate: () => void;
   private position = INITIAL_DEVICE_SCAN_STATE.position;
 
@@ -60,6 +59,13 @@ export class DeviceScanner {
     this.schedulePositionUpdate = throttleNotification(services.clock, () =>
       this.store.updateState({ position: this.position }),
     );
+    const { otherMasterGuard } = services.requestQueue;
+    otherMasterGuard.subscribe(() => {
+      if (otherMasterGuard.getState() !== null && this.getState().status === 'running') {
+        // That master's traffic explains the responses that were corrupt or came twice.
+        this.store.updateState({ hasForeignTraffic: true, sharedIds: [] });
+      }
+    });
     services.connection.on('deviceChange', () => {
       void this.stop().then(() => this.store.setState(INITIAL_DEVICE_SCAN_STATE));
     });
@@ -106,10 +112,9 @@ export class DeviceScanner {
     await this.runSweeps(context, steps, ['firstPass', 'secondPass', 'rareSettings']);
   }
 
-  private async listenForTraffic({ clock, connection, signal }: ScanContext): Promise<void> {
-    const unsubscribe = connection.on('data', () => this.handleTraffic('busyBus'));
+  /** Gives the queue time to notice another master before the first probe. */
+  private async listenForTraffic({ clock, signal }: ScanContext): Promise<void> {
     await waitForDelay(clock, LISTEN_DURATION_MS, signal);
-    unsubscribe();
     this.updatePosition({ completedMs: signal.aborted ? 0 : LISTEN_DURATION_MS });
   }
 
@@ -184,18 +189,7 @@ export class DeviceScanner {
       onRecheck: (slaveId) => this.updatePosition({ slaveId, isRecheck: true }),
       isLineNoisy: () => this.getState().hasForeignTraffic,
       onLineNoise: () => store.updateState({ hasForeignTraffic: true }),
-      onOtherMaster: () => this.handleTraffic('otherMaster'),
     };
-  }
-
-  private handleTraffic(reason: TrafficStopReason): void {
-    const { options, hasForeignTraffic } = this.getState();
-    if (!options.ignoresTraffic) {
-      void this.runner.stop(reason);
-    }
-    if (!hasForeignTraffic) {
-      this.store.updateState({ hasForeignTraffic: true });
-    }
   }
 
   private updatePosition(changes: Partial<ScanPosition>): void {

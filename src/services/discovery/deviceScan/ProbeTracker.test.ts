@@ -2,7 +2,7 @@ import { appendCrc } from '../../../modbus/framing/crc';
 import { ProbeTracker } from './ProbeTracker';
 
 it('attributes each response to the probe that preceded its arrival', () => {
-  const listener = { onResponse: jest.fn(), onSharedId: jest.fn(), onOtherMaster: jest.fn() };
+  const listener = { onResponse: jest.fn(), onSharedId: jest.fn() };
   const tracker = new ProbeTracker({ slotMs: 17, transferMs: 35, responseWindowMs: 185 }, listener);
   const request = { slaveId: 7, fc: 3, address: 0, quantity: 1, values: null } as const;
   const bytes = appendCrc([7, 0x83, 2]);

@@ -7,12 +7,11 @@ import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual } from '../../../modbus/pdu/packing';
 import type { ReadRequest } from '../../../modbus/pdu/request';
 import type { ExceptionResult, OkResult } from '../../../modbus/pdu/result';
+import { TURNAROUND_BYTES } from '../../../models/bus/diagnoseFailure';
 import type { ScanTiming } from '../../../models/discovery/scanPlan';
 
 /** A frame may be noise that passes the checksum if more unreadable bytes than this precede it. */
 const MAX_TRUSTED_NOISE_LENGTH = 16;
-/** A bus without bias resistors yields one of these whenever a driver turns off. */
-const TURNAROUND_BYTES = [0x00, 0xff];
 
 interface SentProbe {
   request: ReadRequest;
@@ -32,7 +31,6 @@ export interface ProbeListener {
   onResponse(response: ProbeResponse): void;
   /** One probe received two responses. */
   onSharedId(slaveId: number): void;
-  onOtherMaster(): void;
 }
 
 /** Attributes the traffic at one serial setting to probes that were sent without waiting. */
@@ -118,9 +116,7 @@ export class ProbeTracker implements SegmentHandler {
       areBytesEqual(encodeRequest(probe.request).pdu, segment.message.pdu)
     ) {
       probe.hasEcho = true;
-    } else if (kind === 'request') {
-      this.listener.onOtherMaster();
-    } else if (probe !== undefined) {
+    } else if (kind === 'response' && probe !== undefined) {
       this.handleResponse(probe, segment);
     }
     this.noiseLength = 0;

@@ -7,8 +7,6 @@ export interface DeviceScanOptions {
   /** Also tries other baud rates and parities, and Modbus ASCII. It has no effect over BLE. */
   searchesSettings?: boolean;
   isThorough?: boolean;
-  /** Transmits even if someone else does. */
-  ignoresTraffic?: boolean;
 }
 
 export interface SlaveLocation {
@@ -26,11 +24,8 @@ export interface ScanPosition extends SlaveLocation {
   completedMs: number;
 }
 
-/** busyBus: bytes arrived before the first probe. otherMaster: a request that the scan did not send. */
-export type TrafficStopReason = 'busyBus' | 'otherMaster';
-
 export interface DeviceScanState {
-  status: 'idle' | 'running' | ScanEnd | TrafficStopReason;
+  status: 'idle' | 'running' | ScanEnd;
   options: DeviceScanOptions;
   steps: ScanStep[];
   position: ScanPosition;

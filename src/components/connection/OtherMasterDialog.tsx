@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+import type { OtherMasterEvidence } from '../../services/bus/OtherMasterDetector';
+import { waitForState } from '../../services/Store';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { LinkRow } from '../form/LinkRow';
+import { RowGroup } from '../form/RowGroup';
+
+const TEXTS: Record<OtherMasterEvidence, { title: string; message: string }> = {
+  requests: {
+    title: 'Another master is on this bus',
+    message:
+      'A PLC or logger has sent requests, so the app is waiting. Sending can destroy them, writes included.',
+  },
+  unexplainedBytes: {
+    title: 'Someone else is talking',
+    message:
+      'Bytes arrived that the app did not ask for, so it is waiting. They may be from a master at other serial settings, or heavy noise.',
+  },
+};
+
+/** The one question for every tool. It is visible while the queue holds back a request. */
+export function OtherMasterDialog({
+  onOpenListen,
+}: {
+  onOpenListen: () => void;
+}): ReactElement | null {
+  const { requestQueue, sniffer } = useServices();
+  const guard = requestQueue.otherMasterGuard;
+  const evidence = useStore(guard);
+
+  async function openListen(): Promise<void> {
+    guard.stopSenders();
+    onOpenListen();
+    await waitForState(requestQueue.lockPurpose, (purpose) => purpose !== 'scan');
+    await sniffer.start();
+  }
+
+  return (
+    evidence && (
+      <AppDialog
+        title={TEXTS[evidence].title}
+        dismissLabel="Don’t send"
+        onDismiss={guard.stopSenders}
+      >
+        <AppText color="textSecondary">{TEXTS[evidence].message}</AppText>
+        <RowGroup>
+          <LinkRow
+            icon="ear-hearing"
+            title="Listen instead"
+            details={['Shows its devices and sends nothing']}
+            onPress={() => void openListen()}
+          />
+          <LinkRow
+            icon="alert-outline"
+            title="Send anyway"
+            details={['May disturb a running system']}
+            onPress={() => guard.grantConsent()}
+          />
+        </RowGroup>
+      </AppDialog>
+    )
+  );
+}
