@@ -58,7 +58,11 @@ function findCommonSlaveId(view: TableView): number | undefined {
   return cells.size === 1 && !hasGap ? parseSlaveId([...cells][0]) : undefined;
 }
 
-function convertCells(row: RowReader, commonSlaveId: number | undefined): RowResult {
+function convertCells(
+  row: RowReader,
+  commonSlaveId: number | undefined,
+  isTrial: boolean,
+): RowResult {
   if (isReservedRow(row)) {
     return { reason: 'It is reserved' };
   }
@@ -73,6 +77,11 @@ function convertCells(row: RowReader, commonSlaveId: number | undefined): RowRes
   const format = readFormat(row, location, bitField);
   if (isProblem(format)) {
     return format;
+  }
+  // The remaining steps take most of the time, and their result would be discarded.
+  const openDependency = isTrial ? undefined : row.findOpenDependency();
+  if (openDependency) {
+    return describeOpenChoice(openDependency);
   }
   const slaveIdCell = row.getCell('slaveId');
   const slaveId = slaveIdCell ? parseSlaveId(slaveIdCell) : null;
@@ -120,12 +129,13 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
     rowCount: view.rows.length,
     convertRow(index, trialChoices) {
       const { line, cells, defect } = view.rows[index];
+      const isTrial = trialChoices !== undefined;
       const row = new RowReader(view, trialChoices ?? choices, index);
       const result = defect
         ? { reason: defect }
         : (findColumnProblem(cells) ??
-          joinWordPair(row, (wordRow) => convertCells(wordRow, commonSlaveId)));
-      const openDependency = trialChoices ? undefined : row.findOpenDependency();
+          joinWordPair(row, (wordRow) => convertCells(wordRow, commonSlaveId, isTrial)));
+      const openDependency = isTrial ? undefined : row.findOpenDependency();
       return {
         line,
         label: view.labels[index],

@@ -21,7 +21,7 @@ import {
 import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
 import { hasAddress } from './header';
 import type { TableRow } from './parseTable';
-import { getSampleIndices } from './sampleIndices';
+import { getSampleIndices, SAMPLE_SIZE } from './sampleIndices';
 
 type ColumnPredicate = (column: ColumnSample) => boolean;
 
@@ -76,7 +76,11 @@ export function sampleColumns(
     // The sample can miss every cell of a sparse column.
     const valueCells = cells.some(Boolean)
       ? cells
-      : rows.filter((row) => row.cells[index] && isDataRow(row)).map(getCell);
+      : rows
+          .filter((row) => row.cells[index])
+          .slice(0, SAMPLE_SIZE)
+          .filter(isDataRow)
+          .map(getCell);
     return {
       index,
       headerKeyword: normalizeKeyword(header[index] ?? ''),

@@ -67,9 +67,6 @@ function findDefect(
   if (row.lastMalformedLine !== undefined) {
     return `A quote is out of place, so the text up to line ${row.lastMalformedLine} cannot be read`;
   }
-  if (!hasAddress(row)) {
-    return undefined;
-  }
   if (COMMENT_PATTERN.test(row.cells[0])) {
     return 'It is commented out';
   }
@@ -97,7 +94,9 @@ function collectBodyRows(textRows: TextRow[], header: string[], maxCellCount: nu
       // A second line of the main header, such as a translation, comes before any data.
       otherHeaderLine = index === 0 || hasSameLayout(cells, header) ? null : line;
     }
-    return { line, cells, isHeader, defect: findDefect(row, maxCellCount, otherHeaderLine) };
+    const mayHoldData = addressFlags[index] || row.lastMalformedLine !== undefined;
+    const defect = mayHoldData ? findDefect(row, maxCellCount, otherHeaderLine) : undefined;
+    return { line, cells, isHeader, defect };
   });
 }
 

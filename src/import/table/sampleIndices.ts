@@ -1,4 +1,4 @@
-const SAMPLE_SIZE = 200;
+export const SAMPLE_SIZE = 200;
 
 /** Returns evenly spread row indices, so that detection takes the same time for any rowCount. */
 export function getSampleIndices(rowCount: number): number[] {
