@@ -13,7 +13,7 @@ interface AnswerTrial {
   startTrial: () => void;
 }
 
-/** Reads a few rows under each answer to question. Unmounting stops the reads. */
+/** Reads a few rows under each answer to question. Unmounting, or an interruption of the bus, stops the reads. */
 export function useAnswerTrial(
   { converter, profile }: ImportPreview,
   question: Question,
@@ -22,6 +22,10 @@ export function useAnswerTrial(
   const [values, setValues] = useState<TrialValue[][]>([]);
   const [controller, setController] = useState<AbortController | null>(null);
   useEffect(() => () => controller?.abort(), [controller]);
+  useEffect(
+    () => services.requestQueue.on('interrupted', () => controller?.abort()),
+    [services, controller],
+  );
 
   async function runTrial(): Promise<void> {
     const newController = new AbortController();

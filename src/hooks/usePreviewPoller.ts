@@ -32,9 +32,18 @@ export function usePreviewPoller(profile: Profile): PreviewPoller {
     if (isEnabled) {
       const controller = new AbortController();
       void poller.pollRegisters(profile, controller.signal);
-      return () => controller.abort();
+      // Timers stop in the background, so polling pauses there and resumes by itself.
+      const unsubscribe = services.requestQueue.on('interrupted', (reason) => {
+        if (reason !== 'background') {
+          controller.abort();
+        }
+      });
+      return () => {
+        unsubscribe();
+        controller.abort();
+      };
     }
-  }, [poller, profile, isEnabled]);
+  }, [services, poller, profile, isEnabled]);
 
   return poller;
 }

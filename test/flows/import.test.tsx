@@ -14,6 +14,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  runAction,
   selectOption,
 } from '../renderApp';
 
@@ -245,8 +246,9 @@ it('makes the writable rows read-only from their review', async () => {
 });
 
 describe('with the sample workbook and the meter connected', () => {
+  let platform;
   beforeEach(async () => {
-    const platform = await renderApp();
+    platform = await renderApp();
     await connectUsbAdapter('CP210x');
     const bytes = Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx'));
     await openFile(platform, 'Meter.xlsx', bytes);
@@ -258,6 +260,13 @@ describe('with the sample workbook and the meter connected', () => {
     await advanceTime(3000);
     expect(screen.getAllByText(/^Voltage L1: 2[23]\d\.\d+ V$/)).toHaveLength(1);
     expect(getControl('AB CD')).toHaveTextContent(/Voltage L1: 2[23]\d\.\d+ V/);
+  });
+
+  it('removes the live values when the adapter is unplugged', async () => {
+    await pressControls('AB CD', /^Show: Rows/);
+    await advanceTime(1000);
+    await runAction(() => platform.serialPort.unplugAdapter('cp2102'));
+    expect(getControl('Voltage L2')).not.toHaveTextContent(/\d\.\d+ V/);
   });
 
   it('shows live values in the rows', async () => {
