@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { BackgroundProblemDialog } from './src/components/background/BackgroundProblemDialog';
 import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
 import { colors } from './src/constants/colors';
@@ -25,6 +26,7 @@ function AppContent(): ReactElement {
         <QuickMessagesProvider store={quickMessages}>
           <NoticeProvider>
             <AppNavigator />
+            <BackgroundProblemDialog />
           </NoticeProvider>
         </QuickMessagesProvider>
       </ProfilesProvider>

@@ -29,7 +29,12 @@ async function checkPermissions(mainManifest) {
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
+    'CHANGE_NETWORK_STATE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_CONNECTED_DEVICE',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'WAKE_LOCK',
   ]);
   const releaseManifest = await readXml('release/AndroidManifest.xml');
   assert.deepEqual(listPermissions(releaseManifest, { isRemoved: true }), ['INTERNET']);
@@ -76,9 +81,35 @@ async function checkActivity(mainManifest) {
   );
 }
 
+async function checkForegroundService(mainManifest) {
+  const { service: services } = AndroidConfig.Manifest.getMainApplicationOrThrow(mainManifest);
+  assert.deepEqual(
+    services.map(({ $ }) => ({ ...$ })),
+    [
+      {
+        'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+        'android:exported': 'false',
+        'android:foregroundServiceType': 'connectedDevice',
+        'android:icon': '@drawable/notification_icon',
+      },
+    ],
+  );
+  const icon = await readXml('main/res/drawable/notification_icon.xml');
+  assert.ok(icon?.vector, 'notification_icon.xml is not a vector drawable');
+
+  // The notification's link must reach the activity that is already open.
+  assert.ok(
+    AndroidConfig.Scheme.hasScheme('twinlead', mainManifest),
+    'no intent filter has the scheme twinlead',
+  );
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mainManifest);
+  assert.equal(activity.$['android:launchMode'], 'singleTask');
+}
+
 readXml('main/AndroidManifest.xml').then(async (mainManifest) => {
   await checkPermissions(mainManifest);
   await checkApplication(mainManifest);
   await checkActivity(mainManifest);
+  await checkForegroundService(mainManifest);
   console.log('The generated manifests are as expected.');
 });

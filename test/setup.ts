@@ -2,8 +2,9 @@ import { format, TextDecoder } from 'node:util';
 
 import { NativeModules } from 'react-native';
 
-// react-native-ble-plx reads its native module once, at import; createBleFixture fills it in.
+// These libraries read their native modules once, at import; the fixtures in test/native fill them in.
 NativeModules.BlePlx = {};
+NativeModules.RNBackgroundActions = { addListener() {}, removeListeners() {} };
 
 // Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder, not the one that jest-expo
 // installs. The phone has no Buffer, so there the library uses its own decoders.

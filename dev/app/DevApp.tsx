@@ -15,12 +15,7 @@ import { SimulatorPanel } from './SimulatorPanel';
 
 const platform = createDevPlatform();
 const services = createServices(platform);
-const panelSections = createPanelSections(
-  platform,
-  platform.lifecycle,
-  services.savedData.profiles,
-  [platform.documentFiles, platform.recordingFiles, platform.cacheFiles],
-);
+const panelSections = createPanelSections(platform, services.savedData.profiles);
 if (Platform.OS === 'web') {
   filterBrowserClicks(services.doubleTapFilter);
   mapEscapeToBack();

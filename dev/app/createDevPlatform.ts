@@ -6,26 +6,30 @@ import type { Platform } from '../../src/platform/Platform';
 import { systemClock } from '../../src/platform/systemClock';
 import { createFakeTransports, type FakeTransports } from '../fakes/createFakeTransports';
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { FakeForegroundService } from '../fakes/FakeForegroundService';
 import { PhoneClock } from '../fakes/PhoneClock';
 import { FakeSystemSettings } from '../fakes/systemFakes';
 import { createBrowserAdapters } from './browserAdapters';
 
 const BLE_CONNECT_DELAY_MS = 600;
 
-type DevPlatform = Platform & FakeTransports & { lifecycle: FakeAppLifecycle };
+export type DevPlatform = Platform &
+  FakeTransports & { lifecycle: FakeAppLifecycle; foregroundService: FakeForegroundService };
 
 /** Returns a Platform in real time for a browser or Expo Go, with simulated USB and BLE devices. */
 export function createDevPlatform(): DevPlatform {
   const transports = createFakeTransports(systemClock, { recordsTraffic: false });
   transports.bleSerial.connectDelayMs = BLE_CONNECT_DELAY_MS;
   const lifecycle = createLifecycle();
+  const foregroundService = new FakeForegroundService(lifecycle);
   return {
     ...transports,
     ...(ReactNativePlatform.OS === 'web'
       ? createBrowserAdapters()
       : createSystemAdapters(lifecycle)),
     lifecycle,
-    clock: new PhoneClock(systemClock, lifecycle),
+    foregroundService,
+    clock: new PhoneClock(systemClock, lifecycle, { foregroundService }),
     systemSettings: new FakeSystemSettings(transports.bleSerial),
   };
 }

@@ -3,7 +3,6 @@ import type { FileStore } from '../../src/platform/FileStore';
 import { upsertById } from '../../src/reducers/upsertById';
 import type { Store } from '../../src/services/Store';
 import type { FakeTransports } from '../fakes/createFakeTransports';
-import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { FakeFileStore } from '../fakes/FakeFileStore';
 import { createBatteryProfile } from '../samples/batteryProfile';
 import { createDriveProfile } from '../samples/driveProfile';
@@ -14,6 +13,7 @@ import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
 import type { FaultInjector } from '../simulator/FaultInjector';
 import type { SimulatedBus } from '../simulator/SimulatedBus';
 import type { SimulatedSlave } from '../simulator/SimulatedSlave';
+import type { DevPlatform } from './createDevPlatform';
 
 const SLAVE_DEVICE_FAILURE = 0x04;
 /** Longer than the app's default response timeout. */
@@ -32,23 +32,31 @@ export interface PanelSection {
 }
 
 export function createPanelSections(
-  transports: FakeTransports,
-  lifecycle: FakeAppLifecycle,
+  platform: DevPlatform,
   profiles: Store<Profile[]>,
-  fileStores: FileStore[],
 ): PanelSection[] {
-  const backgroundSwitch = createSwitch(
-    'App in background',
-    () => !lifecycle.isInForeground(),
-    (isOn) => (isOn ? lifecycle.enterBackground() : lifecycle.enterForeground()),
-  );
   return [
-    { title: 'USB', controls: createUsbControls(transports) },
-    { title: 'Next response', controls: createFaultControls(transports) },
-    { title: 'Bus', controls: createBusControls(transports) },
-    { title: 'Bluetooth', controls: createBluetoothControls(transports) },
+    { title: 'USB', controls: createUsbControls(platform) },
+    { title: 'Next response', controls: createFaultControls(platform) },
+    { title: 'Bus', controls: createBusControls(platform) },
+    { title: 'Bluetooth', controls: createBluetoothControls(platform) },
     { title: 'Add a profile', controls: createProfileControls(profiles) },
-    { title: 'Phone', controls: [backgroundSwitch, ...createStorageControls(fileStores)] },
+    { title: 'Phone', controls: createPhoneControls(platform) },
+  ];
+}
+
+function createPhoneControls(platform: DevPlatform): PanelControl[] {
+  const { lifecycle, foregroundService, documentFiles, recordingFiles, cacheFiles } = platform;
+  return [
+    createSwitch(
+      'App in background',
+      () => !lifecycle.isInForeground(),
+      (isOn) => (isOn ? lifecycle.enterBackground() : lifecycle.enterForeground()),
+    ),
+    createFlagSwitch('Refuse the service', [foregroundService], 'isRefused'),
+    { label: 'Kill the service', onPress: () => foregroundService.killService() },
+    { label: 'Tap the notification', onPress: () => foregroundService.pressNotification() },
+    ...createStorageControls([documentFiles, recordingFiles, cacheFiles]),
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from '../../src/platform/AppLifecycle';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
+import type { FakeForegroundService } from './FakeForegroundService';
 
 const DISPLAY_FRAME_MS = 1000 / 60;
 /** Keeps a due time that is on a frame boundary from rounding to either side of it. */
@@ -12,8 +13,9 @@ interface Timer {
 }
 
 /**
- * A view of baseClock with the timers of React Native on Android: they stop in the background and
- * fire together on return. With hasFrameTimers, each also waits for the next 60 Hz display frame.
+ * A view of baseClock with the timers of React Native on Android: unless foregroundService runs,
+ * they stop in the background and fire together on return. With hasFrameTimers, each also waits for
+ * the next 60 Hz display frame.
  */
 export class PhoneClock implements Clock {
   private readonly timers = new Set<Timer>();
@@ -21,7 +23,10 @@ export class PhoneClock implements Clock {
   constructor(
     private readonly baseClock: Clock,
     private readonly lifecycle: AppLifecycle,
-    private readonly options: { hasFrameTimers?: boolean } = {},
+    private readonly options: {
+      hasFrameTimers?: boolean;
+      foregroundService?: FakeForegroundService;
+    } = {},
   ) {
     // Subscribing before the app does gives the harder order: timers first, then the event.
     lifecycle.on('foreground', () => this.runOverdueTimers());
@@ -55,7 +60,7 @@ export class PhoneClock implements Clock {
   }
 
   private runTimer(timer: Timer): void {
-    if (!this.lifecycle.isInForeground()) {
+    if (!this.lifecycle.isInForeground() && !this.options.foregroundService?.isRunning()) {
       timer.isOverdue = true;
     } else if (this.timers.delete(timer)) {
       timer.callback();

@@ -8,6 +8,7 @@ import {
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeForegroundService } from './FakeForegroundService';
 import { PhoneClock } from './PhoneClock';
 import {
   FakeClipboard,
@@ -34,6 +35,7 @@ export interface FakePlatform extends Omit<Platform, keyof FakeTransports>, Fake
   /** The bus of the CH340 and the HM-10. */
   bus: SimulatedBus;
   lifecycle: FakeAppLifecycle;
+  foregroundService: FakeForegroundService;
   documentFiles: FakeFileStore;
   recordingFiles: FakeFileStore;
   cacheFiles: FakeFileStore;
@@ -54,14 +56,16 @@ export function createFakePlatform({
 }: FakePlatformOptions = {}): FakePlatform {
   const fakeClock = new FakeClock();
   const lifecycle = new FakeAppLifecycle();
+  const foregroundService = new FakeForegroundService(lifecycle);
   const transports = createFakeTransports(fakeClock, transportOptions);
   const cacheFiles = new FakeFileStore('cache');
   return {
     ...transports,
     fakeClock,
-    clock: new PhoneClock(fakeClock, lifecycle, { hasFrameTimers }),
+    clock: new PhoneClock(fakeClock, lifecycle, { hasFrameTimers, foregroundService }),
     bus: transports.simulator.buses.ch340,
     lifecycle,
+    foregroundService,
     documentFiles,
     recordingFiles,
     cacheFiles,

@@ -4,6 +4,7 @@ import type { ModbusRequest } from '../modbus/pdu/request';
 
 interface TabActions {
   openConnect: () => void;
+  openTerminal: () => void;
   openBuilder: (request: ModbusRequest) => void;
   openProfiles: () => void;
   openMonitor: (profileId: string) => void;
@@ -14,6 +15,7 @@ export function useOpenTab(): TabActions {
   const navigation = useNavigation();
   return {
     openConnect: () => navigation.navigate('Tabs', { screen: 'Connect' }, { pop: true }),
+    openTerminal: () => navigation.navigate('Tabs', { screen: 'Terminal' }, { pop: true }),
     openBuilder: (request) =>
       navigation.navigate('Tabs', { screen: 'Modbus', params: { request } }, { pop: true }),
     openProfiles: () =>

@@ -9,6 +9,7 @@ import { AppIcon, type IconName } from '../components/common/AppIcon';
 import { colors } from '../constants/colors';
 import { layout } from '../constants/layout';
 import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useNotificationLink } from '../hooks/useNotificationLink';
 import { BuilderScreen } from '../screens/BuilderScreen';
 import { ConnectScreen } from '../screens/ConnectScreen';
 import { MonitorScreen } from '../screens/MonitorScreen';
@@ -53,6 +54,8 @@ export const Tabs = createBottomTabNavigator({
     Quick: { screen: QuickMessagesScreen, options: createTabOptions('Quick', 'flash') },
   },
 }).with(function TabNavigator({ Navigator }) {
+  // The tabs stay mounted below every other screen.
+  useNotificationLink();
   const tabHeight = useIsLandscape() ? layout.touchTarget : PORTRAIT_TAB_BAR_HEIGHT;
   const height = tabHeight + useSafeAreaInsets().bottom;
   return <Navigator screenOptions={{ tabBarStyle: { height } }} />;

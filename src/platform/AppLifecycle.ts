@@ -1,7 +1,7 @@
 import type { EventSource } from './EventSource';
 
 export interface AppLifecycleEvents {
-  /** Timers have stopped; native events, such as received bytes, keep arriving. */
+  /** Timers stop unless the ForegroundService runs. Native events, such as received bytes, go on. */
   background(): void;
   /** Overdue timers fire together, before or after this event. */
   foreground(): void;

@@ -5,6 +5,9 @@ export interface Clock {
   getEpochMs(): number;
   /** For durations. */
   getMonotonicMs(): number;
-  /** On the phone, timers fire on display frames (16.7 ms) and stop while the app is in the background. */
+  /**
+   * On the phone, timers fire on display frames (16.7 ms). They stop in the background unless the
+   * ForegroundService runs.
+   */
   setTimer(callback: () => void, delayMs: number): CancelTimer;
 }

@@ -2,6 +2,7 @@ import type { AppLifecycle } from './AppLifecycle';
 import type { BleSerial } from './BleSerial';
 import type { Clock } from './Clock';
 import type { FileStore } from './FileStore';
+import type { ForegroundService } from './ForegroundService';
 import type { SerialPort } from './SerialPort';
 
 export interface ShareSheet {
@@ -51,6 +52,7 @@ export interface SystemSettings {
 export interface Platform {
   clock: Clock;
   lifecycle: AppLifecycle;
+  foregroundService: ForegroundService;
   serialPort: SerialPort;
   bleSerial: BleSerial;
   /** Profiles, quick messages and settings. */

@@ -1,5 +1,6 @@
 import { EMPTY_REPORT_FORM, type ReportForm } from '../models/report/report';
 import type { Platform } from '../platform/Platform';
+import { BackgroundActivities } from './background/BackgroundActivities';
 import { BuilderSender } from './builder/BuilderSender';
 import { createBusServices } from './BusServices';
 import { BleScanner } from './connection/BleScanner';
@@ -25,6 +26,7 @@ import { TrafficLog } from './terminal/TrafficLog';
 export interface Services extends CoreServices {
   savedData: SavedDataStores;
   storage: SavedDataStorage;
+  backgroundActivities: BackgroundActivities;
   bleScanner: BleScanner;
   builderSender: BuilderSender;
   quickMessageRunner: QuickMessageRunner;
@@ -54,8 +56,13 @@ function registerKeepAwakeConditions(services: Services): void {
   const { display } = services.platform;
   keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
   keepAwakeWhile(display, services.readingFeed, ({ status }) => status !== 'stopped');
-  keepAwakeWhile(display, services.sniffer, ({ status }) => status !== 'stopped');
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
+}
+
+function registerBackgroundActivities({ backgroundActivities, sniffer }: Services): void {
+  backgroundActivities.registerActivity(sniffer, ({ status }) =>
+    status === 'stopped' ? null : { kind: 'listen' },
+  );
 }
 
 function configureOtherMasterGuard({ requestQueue, readingFeed, recorder }: Services): void {
@@ -76,6 +83,7 @@ export function createServices(platform: Platform): Services {
     ...core,
     savedData,
     storage: new SavedDataStorage(platform.documentFiles, savedData),
+    backgroundActivities: new BackgroundActivities(platform, bus.connection),
     bleScanner: new BleScanner(platform),
     builderSender: new BuilderSender(core),
     quickMessageRunner: new QuickMessageRunner(core),
@@ -93,6 +101,7 @@ export function createServices(platform: Platform): Services {
     retainedScreens: new RetainedScreens(),
   };
   registerKeepAwakeConditions(services);
+  registerBackgroundActivities(services);
   configureOtherMasterGuard(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.

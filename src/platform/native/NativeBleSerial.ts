@@ -10,7 +10,7 @@ import { TransportError } from '../TransportError';
 import { convertBleError } from './bleErrors';
 import { BleLink } from './BleLink';
 import { requestBluetoothPermissions } from './requestBluetoothPermissions';
-import { waitForCompletion } from './waitForCompletion';
+import { waitForCompletion, waitForForeground } from './waitForCompletion';
 
 export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements BleSerial {
   private manager: BleManager | null = null;
@@ -32,7 +32,8 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
     const { signal } = this.scanAbortController;
     try {
       await this.ensureBluetoothReady();
-      await this.waitForForeground(signal);
+      // Bluetooth turns on behind a system prompt, where the timer that ends a scan would not run.
+      await waitForForeground(this.lifecycle, signal);
       await this.runScan(durationMs, signal);
     } catch (error) {
       throw convertBleError(error, 'scanFailed');
@@ -93,14 +94,6 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
       const code = state === State.Unsupported ? 'bluetoothUnsupported' : 'bluetoothOff';
       throw new TransportError(code, `the Bluetooth state is ${state}`);
     }
-  }
-
-  /** Bluetooth turns on behind a system prompt, where the timer that ends a scan would not run. */
-  private waitForForeground(signal: AbortSignal): Promise<void> {
-    return waitForCompletion(signal, (resolve) => {
-      if (this.lifecycle.isInForeground()) resolve();
-      return this.lifecycle.on('foreground', resolve);
-    });
   }
 
   private runScan(durationMs: number, signal: AbortSignal): Promise<void> {

@@ -5,6 +5,7 @@ import { systemClock } from '../systemClock';
 import { createSystemAdapters } from './createSystemAdapters';
 import { NativeAppLifecycle } from './NativeAppLifecycle';
 import { NativeBleSerial } from './NativeBleSerial';
+import { NativeForegroundService } from './NativeForegroundService';
 import { NativeSerialPort } from './NativeSerialPort';
 import { systemSettings } from './systemControls';
 
@@ -16,6 +17,7 @@ export function createNativePlatform(): Platform {
   return {
     clock: systemClock,
     lifecycle,
+    foregroundService: new NativeForegroundService(lifecycle, systemClock),
     serialPort: new NativeSerialPort(usbModule, usbEvents, lifecycle, systemClock),
     bleSerial: new NativeBleSerial(lifecycle, systemClock),
     ...createSystemAdapters(lifecycle),

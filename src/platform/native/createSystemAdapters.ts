@@ -8,7 +8,7 @@ import { clipboard, createDisplay } from './systemControls';
 
 export type SystemAdapters = Omit<
   Platform,
-  'clock' | 'lifecycle' | 'serialPort' | 'bleSerial' | 'systemSettings'
+  'clock' | 'lifecycle' | 'foregroundService' | 'serialPort' | 'bleSerial' | 'systemSettings'
 >;
 
 /** Returns the adapters that need only Expo's own native modules. */

@@ -1,3 +1,5 @@
+import type { AppLifecycle } from '../AppLifecycle';
+
 type Cleanup = () => void;
 
 /**
@@ -19,4 +21,14 @@ export async function waitForCompletion(
   } finally {
     for (const cleanup of cleanups) cleanup();
   }
+}
+
+export function waitForForeground(
+  lifecycle: AppLifecycle,
+  signal = new AbortController().signal,
+): Promise<void> {
+  return waitForCompletion(signal, (resolve) => {
+    if (lifecycle.isInForeground()) resolve();
+    return lifecycle.on('foreground', resolve);
+  });
 }

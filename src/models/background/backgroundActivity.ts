@@ -1,0 +1,34 @@
+/** A job that goes on while the phone is locked or another app is in front. */
+export type BackgroundActivity =
+  | { kind: 'recording'; profileId: string; profileName: string }
+  | { kind: 'listen' }
+  | { kind: 'capture' };
+
+export interface ServiceNotification {
+  title: string;
+  text: string;
+}
+
+function describeActivity(activity: BackgroundActivity): string {
+  switch (activity.kind) {
+    case 'recording':
+      return `Recording ${activity.profileName}`;
+    case 'listen':
+      return 'Listening to the bus';
+    case 'capture':
+      return 'Capturing to a file';
+  }
+}
+
+export function createNotification(
+  activities: BackgroundActivity[],
+  device: { name: string; isConnected: boolean },
+): ServiceNotification {
+  const activityText = activities.map(describeActivity).join(' · ');
+  return device.isConnected
+    ? { title: activityText, text: `Connected to ${device.name}. Tap to open.` }
+    : {
+        title: `${device.name} is disconnected`,
+        text: `Paused until you reconnect: ${activityText}`,
+      };
+}

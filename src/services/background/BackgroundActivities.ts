@@ -1,0 +1,140 @@
+import isEqual from 'fast-deep-equal';
+
+import {
+  createNotification,
+  type BackgroundActivity,
+  type ServiceNotification,
+} from '../../models/background/backgroundActivity';
+import type { CancelTimer } from '../../platform/Clock';
+import type { Platform } from '../../platform/Platform';
+import type { Connection } from '../connection/Connection';
+import { keepAwakeWhile } from '../keepAwakeWhile';
+import { Store, type ReadableStore } from '../Store';
+
+const HEARTBEAT_INTERVAL_MS = 5000;
+/** A longer time between two heartbeats means that Android suspended the app. */
+const MAX_HEARTBEAT_GAP_MS = 15_000;
+
+export type BackgroundProblem =
+  { cause: 'refused' } | { cause: 'suspended'; startEpochMs: number; endEpochMs: number };
+
+interface BackgroundState {
+  /** unreliable: the service was started, but Android has since suspended the app in spite of it. */
+  status: 'stopped' | 'starting' | 'running' | 'unreliable' | 'refused';
+  /** Set until the user dismisses it. */
+  problem: BackgroundProblem | null;
+}
+
+/**
+ * Runs the foreground service while any activity needs the background. Whenever the service cannot
+ * be relied on, it keeps the screen on instead and reports the problem.
+ */
+export class BackgroundActivities {
+  private readonly store = new Store<BackgroundState>({ status: 'stopped', problem: null });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private readonly activityGetters: (() => BackgroundActivity | null)[] = [];
+  /** What the service should show; null if it should not run. */
+  private notification: ServiceNotification | null = null;
+  /** Calls of the service must not overlap, so each waits for this. */
+  private pendingCall = Promise.resolve();
+  private cancelHeartbeat: CancelTimer | null = null;
+
+  constructor(
+    private readonly platform: Pick<Platform, 'clock' | 'display' | 'foregroundService'>,
+    private readonly connection: Connection,
+  ) {
+    connection.subscribe(() => this.updateService());
+    keepAwakeWhile(
+      platform.display,
+      this,
+      ({ status }) => status !== 'stopped' && status !== 'running',
+    );
+  }
+
+  /**
+   * Declares a need for the background while getActivity returns an activity for the state of store.
+   * The notification names the activities in the order of registration, and leads to the first.
+   */
+  registerActivity<State>(
+    store: ReadableStore<State>,
+    getActivity: (state: State) => BackgroundActivity | null,
+  ): void {
+    this.activityGetters.push(() => getActivity(store.getState()));
+    store.subscribe(() => this.updateService());
+  }
+
+  getActivities(): BackgroundActivity[] {
+    return this.activityGetters.flatMap((getActivity) => getActivity() ?? []);
+  }
+
+  /** True if timers can be expected to fire in the background. */
+  isServiceRunning(): boolean {
+    const { status } = this.getState();
+    return status === 'running' || status === 'unreliable';
+  }
+
+  dismissProblem(): void {
+    this.store.updateState({ problem: null });
+  }
+
+  private updateService(): void {
+    const activities = this.getActivities();
+    const device = {
+      name: this.connection.getState().name,
+      isConnected: this.connection.isConnected(),
+    };
+    const notification = activities.length > 0 ? createNotification(activities, device) : null;
+    if (!isEqual(notification, this.notification)) {
+      this.notification = notification;
+      this.pendingCall = this.pendingCall.then(() => this.applyNotification());
+    }
+  }
+
+  private applyNotification(): Promise<void> {
+    if (this.notification === null) {
+      return this.stopService();
+    }
+    return this.isServiceRunning()
+      ? this.platform.foregroundService.updateNotification(this.notification)
+      : this.startService(this.notification);
+  }
+
+  private async startService(notification: ServiceNotification): Promise<void> {
+    const wasRefused = this.getState().status === 'refused';
+    this.store.updateState({ status: 'starting' });
+    if (await this.platform.foregroundService.start(notification)) {
+      this.store.setState({ status: 'running', problem: null });
+      this.scheduleHeartbeat();
+      return;
+    }
+    this.store.updateState({ status: 'refused' });
+    // A refusal is reported once, and not at all if every activity has ended in the meantime.
+    if (!wasRefused && this.notification !== null) {
+      this.store.updateState({ problem: { cause: 'refused' } });
+    }
+  }
+
+  private stopService(): Promise<void> {
+    this.cancelHeartbeat?.();
+    this.store.updateState({ status: 'stopped' });
+    return this.platform.foregroundService.stop();
+  }
+
+  /** Uses epoch time, because Android's monotonic clock stops while the phone sleeps. */
+  private scheduleHeartbeat(): void {
+    const { clock } = this.platform;
+    const startEpochMs = clock.getEpochMs();
+    this.cancelHeartbeat = clock.setTimer(() => {
+      const endEpochMs = clock.getEpochMs();
+      if (endEpochMs - startEpochMs > MAX_HEARTBEAT_GAP_MS) {
+        this.store.setState({
+          status: 'unreliable',
+          problem: { cause: 'suspended', startEpochMs, endEpochMs },
+        });
+      }
+      this.scheduleHeartbeat();
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+}
