@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@shopify/flash-list',
   '@exodus/bytes',
+  '@noble/hashes',
   'nanoevents',
   'react-error-boundary',
 ];

@@ -26,6 +26,7 @@ export function createBrowserAdapters(): SystemAdapters {
         htmlPrinter.printToFile(html, fileName.replace(/\.pdf$/, '.html')),
     },
     clipboard: { copyText: async (text) => navigator.clipboard.writeText(text) },
+    webBrowser: { openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
     display: new FakeDisplay(),
   };
 }

@@ -17,6 +17,7 @@ import {
   FakePdfPrinter,
   FakeShareSheet,
   FakeSystemSettings,
+  FakeWebBrowser,
 } from './systemFakes';
 
 export interface FakePlatformOptions extends FakeTransportOptions {
@@ -43,6 +44,7 @@ export interface FakePlatform extends Omit<Platform, keyof FakeTransports>, Fake
   filePicker: FakeFilePicker;
   pdfPrinter: FakePdfPrinter;
   clipboard: FakeClipboard;
+  webBrowser: FakeWebBrowser;
   display: FakeDisplay;
   systemSettings: FakeSystemSettings;
 }
@@ -73,6 +75,7 @@ export function createFakePlatform({
     filePicker: new FakeFilePicker(),
     pdfPrinter: new FakePdfPrinter(cacheFiles),
     clipboard: new FakeClipboard(),
+    webBrowser: new FakeWebBrowser(),
     display: new FakeDisplay(),
     systemSettings: new FakeSystemSettings(transports.bleSerial),
   };

@@ -6,6 +6,7 @@ import type {
   PickedFile,
   ShareSheet,
   SystemSettings,
+  WebBrowser,
 } from '../../src/platform/Platform';
 import type { FakeBleSerial } from './FakeBleSerial';
 import { resolveFileUri, type FakeFileStore } from './FakeFileStore';
@@ -74,6 +75,14 @@ export class FakeClipboard implements Clipboard {
 
   async copyText(text: string): Promise<void> {
     this.text = text;
+  }
+}
+
+export class FakeWebBrowser implements WebBrowser {
+  readonly openedUrls: string[] = [];
+
+  async openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
   }
 }
 

@@ -21,7 +21,7 @@ function createFlexibleIntegerSchema(range: Range): z.ZodType<number> {
 const unsignedSchema = createFlexibleIntegerSchema({ min: 0, max: Number.MAX_SAFE_INTEGER });
 const orderSchema = z.enum(['big', 'little']);
 
-const labelTableSchema = z
+export const labelTableSchema = z
   .record(integerTextSchema, z.string().min(1))
   .transform((table) =>
     Object.fromEntries(Object.entries(table).map(([key, label]) => [String(BigInt(key)), label])),

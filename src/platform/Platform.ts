@@ -34,6 +34,11 @@ export interface Clipboard {
   copyText(text: string): Promise<void>;
 }
 
+export interface WebBrowser {
+  /** Hands url to the phone's browser. Rejects if the phone has none. */
+  openUrl(url: string): Promise<void>;
+}
+
 export interface Display {
   /** The screen stays on while any tag is set. */
   setKeepAwake(tag: string, isKeptAwake: boolean): Promise<void>;
@@ -55,7 +60,7 @@ export interface Platform {
   foregroundService: ForegroundService;
   serialPort: SerialPort;
   bleSerial: BleSerial;
-  /** Profiles, quick messages and settings. */
+  /** Profiles, quick messages, settings and the device library. */
   documentFiles: FileStore;
   /** A subdirectory of the document directory. */
   recordingFiles: FileStore;
@@ -65,6 +70,7 @@ export interface Platform {
   filePicker: FilePicker;
   pdfPrinter: PdfPrinter;
   clipboard: Clipboard;
+  webBrowser: WebBrowser;
   display: Display;
   systemSettings: SystemSettings;
 }

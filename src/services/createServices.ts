@@ -10,6 +10,7 @@ import { Sniffer } from './discovery/sniffer/Sniffer';
 import { DoubleTapFilter } from './DoubleTapFilter';
 import { ReadingHistory } from './history/ReadingHistory';
 import { keepAwakeWhile } from './keepAwakeWhile';
+import { DeviceLibrary } from './library/DeviceLibrary';
 import { AlarmTracker } from './monitor/AlarmTracker';
 import { Poller } from './monitor/Poller';
 import { RegisterWriter } from './monitor/RegisterWriter';
@@ -27,6 +28,7 @@ export interface Services extends CoreServices {
   savedData: SavedDataStores;
   storage: SavedDataStorage;
   backgroundActivities: BackgroundActivities;
+  deviceLibrary: DeviceLibrary;
   bleScanner: BleScanner;
   builderSender: BuilderSender;
   quickMessageRunner: QuickMessageRunner;
@@ -84,6 +86,7 @@ export function createServices(platform: Platform): Services {
     savedData,
     storage: new SavedDataStorage(platform.documentFiles, savedData),
     backgroundActivities: new BackgroundActivities(platform, bus.connection),
+    deviceLibrary: new DeviceLibrary(platform.documentFiles, platform.clock),
     bleScanner: new BleScanner(platform),
     builderSender: new BuilderSender(core),
     quickMessageRunner: new QuickMessageRunner(core),

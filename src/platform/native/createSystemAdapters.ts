@@ -4,7 +4,7 @@ import type { AppLifecycle } from '../AppLifecycle';
 import type { Platform } from '../Platform';
 import { createFilePicker, createPdfPrinter, shareSheet } from './fileExchange';
 import { NativeFileStore } from './NativeFileStore';
-import { clipboard, createDisplay } from './systemControls';
+import { clipboard, createDisplay, webBrowser } from './systemControls';
 
 export type SystemAdapters = Omit<
   Platform,
@@ -22,6 +22,7 @@ export function createSystemAdapters(lifecycle: AppLifecycle): SystemAdapters {
     filePicker: createFilePicker(cacheFiles),
     pdfPrinter: createPdfPrinter(cacheFiles),
     clipboard,
+    webBrowser,
     display: createDisplay(lifecycle),
   };
 }

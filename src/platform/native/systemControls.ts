@@ -4,13 +4,15 @@ import { unlockAsync } from 'expo-screen-orientation';
 import { Linking } from 'react-native';
 
 import type { AppLifecycle } from '../AppLifecycle';
-import type { Clipboard, Display, SystemSettings } from '../Platform';
+import type { Clipboard, Display, SystemSettings, WebBrowser } from '../Platform';
 
 export const clipboard: Clipboard = {
   async copyText(text) {
     await setStringAsync(text);
   },
 };
+
+export const webBrowser: WebBrowser = { openUrl: (url) => Linking.openURL(url) };
 
 /**
  * Keep-awake is a flag of the activity's window, and Android can replace the activity in the

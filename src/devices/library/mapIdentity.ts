@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import { convertAllRows, isProblem } from '../../import/importSource';
+import { parseMbmap } from '../../import/mbmap';
+import { labelTableSchema, mbmapSchema } from '../../import/mbmapSchema';
+import { getValueAtPath, isJsonObject, type JsonObject } from '../../models/schema/json';
+import type { RegisterDef } from '../../models/schema/register';
+import type { LibraryMap } from './libraryIndex';
+
+// Sections 4.6 to 4.8 of SPEC.md of https://github.com/nobrega8/mbmap-library.
+
+const modelFieldSchema = z.discriminatedUnion('function', [
+  z.object({ function: z.literal(43), object: z.coerce.number() }),
+  z.object({
+    function: z.literal(17),
+    /** In bytes, from the first byte after the response's byte count. */
+    offset: z.coerce.number(),
+    type: z.enum(['uint8', 'uint16', 'string']),
+    /** The byte count of a string. */
+    length: z.coerce.number().optional(),
+    /** Model names by decimal value. */
+    enum: labelTableSchema.default({}),
+  }),
+]);
+
+/** How a device can be shown to be one of map.models. */
+export interface MapIdentity {
+  map: LibraryMap;
+  /** Its text, or the label of its value, is the model. Some devices answer only if it is read alone. */
+  modelRegister: RegisterDef | null;
+  /** Where the response to FC17 or FC43 holds the model. */
+  modelField: z.infer<typeof modelFieldSchema> | null;
+  /** rawValue is unscaled. For an integer it can be decimal or 0x text. */
+  references: { register: RegisterDef; rawValue: string | number | boolean }[];
+}
+
+/** The part of each map that states an identity, by the map's path. Each one is a valid map. */
+export type IdentityExcerpts = Record<string, JsonObject | undefined>;
+
+const referenceSchema = z.union([z.string(), z.number(), z.boolean()]);
+
+function listObjects(value: unknown): JsonObject[] {
+  return Array.isArray(value) ? value.filter(isJsonObject) : [];
+}
+
+/** Returns null if file states no identity, or is a map for Modbus TCP only. */
+export function extractIdentityExcerpt(file: JsonObject): JsonObject | null {
+  const inlineEnum = (item: JsonObject): JsonObject => ({
+    ...item,
+    enum: typeof item.enum === 'string' ? getValueAtPath(file, ['enums', item.enum]) : item.enum,
+  });
+  // An identity is a raw value that is read alone, so these keys do not apply to it.
+  const registers = listObjects(file.registers)
+    .filter((item) => item.role === 'model' || item.reference !== undefined)
+    .map(({ read_alone, read_group, scale_factor, ...item }) => inlineEnum(item));
+  const field = listObjects(getValueAtPath(file, ['identify', 'fields'])).find(
+    ({ role }) => role === 'model',
+  );
+  if (file.protocol === 'tcp' || (registers.length === 0 && field === undefined)) {
+    return null;
+  }
+  const headerKeys = ['mbmap', ...Object.keys(mbmapSchema.shape)];
+  return {
+    ...Object.fromEntries(headerKeys.map((key) => [key, file[key]])),
+    enums: {},
+    registers,
+    modelField: field && {
+      ...inlineEnum(field),
+      function: Number(getValueAtPath(file, ['identify', 'function'])),
+    },
+  };
+}
+
+function parseIdentity(map: LibraryMap, excerpt: JsonObject): MapIdentity {
+  const source = parseMbmap(excerpt).value;
+  const rows = source ? convertAllRows(source.createConverter({})) : [];
+  const items = listObjects(excerpt.registers);
+  const entries = rows.flatMap((row, index) =>
+    isProblem(row) ? [] : { register: row.register, item: items[index] },
+  );
+  return {
+    map,
+    modelRegister: entries.find(({ item }) => item.role === 'model')?.register ?? null,
+    modelField: modelFieldSchema.safeParse(excerpt.modelField).data ?? null,
+    references: entries.flatMap(({ register, item }) => {
+      const rawValue = referenceSchema.safeParse(item.reference).data;
+      return rawValue === undefined ? [] : { register, rawValue };
+    }),
+  };
+}
+
+export function parseIdentities(maps: LibraryMap[], excerpts: IdentityExcerpts): MapIdentity[] {
+  return maps.flatMap((map) => {
+    const excerpt = excerpts[map.path];
+    return excerpt ? parseIdentity(map, excerpt) : [];
+  });
+}
