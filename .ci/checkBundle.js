@@ -5,6 +5,7 @@ const path = require('node:path');
 
 const NATIVE_PLATFORM_SOURCE = '/src/platform/native/createNativePlatform.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test)\/|^\/src\/.*\.test\.tsx?$/;
+const UNUSED_LOCALE_PATTERN = /\/zod\/v4\/locales\/(?!en\.)/;
 
 const bundleDirectory = path.join(process.argv[2], '_expo/static/js/android');
 const sources = fs
@@ -18,6 +19,10 @@ const sources = fs
 assert.ok(sources.includes(NATIVE_PLATFORM_SOURCE), `the bundle lacks ${NATIVE_PLATFORM_SOURCE}`);
 assert.deepEqual(
   sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+  [],
+);
+assert.deepEqual(
+  sources.filter((source) => UNUSED_LOCALE_PATTERN.test(source)),
   [],
 );
 console.log(`The bundle has ${sources.length} sources, none from dev/ or test/.`);
