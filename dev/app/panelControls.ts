@@ -8,7 +8,9 @@ import { createBatteryProfile } from '../samples/batteryProfile';
 import { createDriveProfile } from '../samples/driveProfile';
 import { createSensorBusProfile } from '../samples/sensorBusProfile';
 import { createBattery } from '../simulator/devices/battery';
-import { createSensorBus } from '../simulator/devices/sensor';
+import { createFactoryDrive } from '../simulator/devices/drive';
+import { createEnergyMeter } from '../simulator/devices/energyMeter';
+import { createSensor, createSensorBus } from '../simulator/devices/sensor';
 import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
 import type { FaultInjector } from '../simulator/FaultInjector';
 import type { SimulatedBus } from '../simulator/SimulatedBus';
@@ -39,6 +41,7 @@ export function createPanelSections(
     { title: 'USB', controls: createUsbControls(platform) },
     { title: 'Next response', controls: createFaultControls(platform) },
     { title: 'Bus', controls: createBusControls(platform) },
+    { title: 'Devices', controls: createDeviceControls(platform) },
     { title: 'Bluetooth', controls: createBluetoothControls(platform) },
     { title: 'Add a profile', controls: createProfileControls(profiles) },
     { title: 'Phone', controls: createPhoneControls(platform) },
@@ -115,6 +118,29 @@ function createBusControls({ simulator }: FakeTransports): PanelControl[] {
       () => secondMaster.isPolling(),
       (isOn) => (isOn ? secondMaster.startPolling() : secondMaster.stopPolling()),
     ),
+  ];
+}
+
+function createDeviceControls({ simulator: { buses, slaves } }: FakeTransports): PanelControl[] {
+  let unitIndex = 0;
+  // A unit is replaced in place, because its bus and the other controls refer to the object.
+  return [
+    {
+      label: 'Power cycle',
+      onPress: () =>
+        Object.values(buses).forEach((bus) =>
+          bus.slaves.forEach((slave) => slave.applyStoredLink()),
+        ),
+    },
+    {
+      label: 'Fresh meter',
+      onPress: () => Object.assign(slaves.meter, createEnergyMeter(1, ++unitIndex)),
+    },
+    { label: 'Fresh sensor', onPress: () => Object.assign(slaves.sensor, createSensor(1, null)) },
+    {
+      label: 'Fresh drive',
+      onPress: () => Object.assign(slaves.drive, createFactoryDrive(3, ++unitIndex)),
+    },
   ];
 }
 

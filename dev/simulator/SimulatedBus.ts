@@ -5,6 +5,7 @@ import {
 } from '../../src/modbus/framing/framing';
 import { EXCEPTION_FLAG } from '../../src/modbus/pdu/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../src/modbus/pdu/limits';
+import { isReadOnlyRequest } from '../../src/modbus/pdu/request';
 import type { SerialConfig } from '../../src/models/schema/serialConfig';
 import type { CancelTimer, Clock } from '../../src/platform/Clock';
 import { executeRequest } from './executeRequest';
@@ -148,7 +149,7 @@ export class SimulatedBus {
 
   private handleRequest(
     slave: SimulatedSlave,
-    { message, framing, config, endMs }: Transmission & RequestFrame,
+    { message, request, framing, config, endMs }: Transmission & RequestFrame,
   ): void {
     const requestPdu = message.pdu;
     if (message.slaveId === BROADCAST_SLAVE_ID) {
@@ -163,8 +164,12 @@ export class SimulatedBus {
     if (responsePdu === null) {
       return;
     }
+    const { linkChangeTime } = slave.options;
+    if (linkChangeTime !== 'powerCycle' && !isReadOnlyRequest(request)) {
+      slave.applyStoredLink();
+    }
     const response = FRAME_CODECS[framing].encodeFrame({
-      slaveId: slave.id,
+      slaveId: linkChangeTime === 'beforeResponse' ? slave.id : message.slaveId,
       pdu: Uint8Array.from(responsePdu),
     });
     const gapMs = getFrameGapMs(config);

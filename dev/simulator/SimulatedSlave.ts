@@ -25,6 +25,8 @@ export interface SlaveOptions {
   singleRegisterValue: number | null;
   /** FC43/14 objects, indexed by object ID. Without any, FC43 gives exception 01. */
   identification: string[];
+  /** When a written slave ID or serial setting takes effect. beforeResponse answers from the new ID. */
+  linkChangeTime: 'beforeResponse' | 'afterResponse' | 'powerCycle';
 }
 
 const DEFAULT_OPTIONS: SlaveOptions = {
@@ -38,6 +40,7 @@ const DEFAULT_OPTIONS: SlaveOptions = {
   requiresEvenAddressAndCount: false,
   singleRegisterValue: null,
   identification: [],
+  linkChangeTime: 'powerCycle',
 };
 
 /** The data and behaviour of one slave; every field may be changed while the bus runs. */
@@ -49,12 +52,23 @@ export class SimulatedSlave {
   readonly options: SlaveOptions;
   /** While true, the slave neither executes nor answers requests. */
   isSilent = false;
+  /** Decodes the registers that hold the slave ID and serial settings, if the slave has any. */
+  getStoredLink?: () => Pick<SlaveOptions, 'serialConfig'> & { id: number };
 
   constructor(
     public id: number,
     options: Partial<SlaveOptions> = {},
   ) {
     this.options = { ...DEFAULT_OPTIONS, ...options };
+  }
+
+  /** Starts to use the slave ID and serial settings in the registers, as a power cycle does. */
+  applyStoredLink(): void {
+    const link = this.getStoredLink?.();
+    if (link) {
+      this.id = link.id;
+      this.options.serialConfig = link.serialConfig;
+    }
   }
 
   getTable(fc: ReadFunctionCode): DataTable {

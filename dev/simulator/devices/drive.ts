@@ -1,8 +1,8 @@
-import { packWords, unpackWords } from '../../../src/modbus/pdu/packing';
+import { unpackWords } from '../../../src/modbus/pdu/packing';
 import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
 import { DRIVE_PARAMETERS } from './driveParameters';
-import { computeWave, encodeFloat32 } from './signals';
+import { computeWave, decodeFloat32, encodeFloat32 } from './signals';
 
 const RUN_COIL = 0;
 export const DRIVE_ADDRESS = {
@@ -19,6 +19,10 @@ const STATUS = { ready: 0x0001, running: 0x0002, remoteControl: 2 << 4 };
 const STATE = { stopped: 0, running: 1 };
 /** Above 2^53, so that decoding it through a double changes its last digits. */
 const INITIAL_PULSE_COUNT = 9_007_199_254_740_993n;
+
+const FIRST_SERIAL_NUMBER = 204817;
+/** On the installed drive, every fifth parameter of these groups is not at its factory value. */
+const COMMISSIONED_GROUP_NAMES = ['Ramps', 'Limits', 'Motor data'];
 
 const IDENTIFICATION = [
   'Twinlead',
@@ -60,14 +64,28 @@ export function createDrive(id: number): SimulatedSlave {
   registers.addReadOnly(DRIVE_ADDRESS.pulseCount, (timeMs) =>
     encodeUint64(INITIAL_PULSE_COUNT + BigInt(Math.floor(timeMs / 100))),
   );
-  registers.addReadOnly(DRIVE_ADDRESS.serialNumber, () =>
-    unpackWords(new TextEncoder().encode('VFD-204817\0\0'), 0, 6),
+  registers.addReadOnly(DRIVE_ADDRESS.serialNumber, () => encodeSerialNumber(0));
+  return drive;
+}
+
+/** Returns a stopped drive with its factory settings. Each unitIndex has its own serial number. */
+export function createFactoryDrive(id: number, unitIndex: number): SimulatedSlave {
+  const drive = createDrive(id);
+  const registers = drive.holdingRegisters;
+  drive.coils.setValues(RUN_COIL, [0]);
+  registers.setValues(DRIVE_ADDRESS.setpoint, encodeFloat32(0));
+  registers.setValues(DRIVE_ADDRESS.rampTime, [100]);
+  registers.setValues(DRIVE_ADDRESS.serialNumber, encodeSerialNumber(unitIndex));
+  DRIVE_PARAMETERS.filter(
+    ({ groupName }, index) => COMMISSIONED_GROUP_NAMES.includes(groupName) && index % 5 === 0,
+  ).forEach(({ address, initialWord }) =>
+    registers.setValues(address, [Math.floor(initialWord / 2)]),
   );
   return drive;
 }
 
-function decodeFloat32(words: number[]): number {
-  return new DataView(Uint8Array.from(packWords(words)).buffer).getFloat32(0);
+function encodeSerialNumber(unitIndex: number): number[] {
+  return unpackWords(new TextEncoder().encode(`VFD-${FIRST_SERIAL_NUMBER + unitIndex}\0\0`), 0, 6);
 }
 
 function encodeUint64(value: bigint): number[] {

@@ -1,13 +1,21 @@
-import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
+import { DEFAULT_SERIAL_CONFIG, type SerialConfig } from '../../../src/models/schema/serialConfig';
 import { SimulatedSlave } from '../SimulatedSlave';
-import { computeWave, encodeFloat32 } from './signals';
+import { computeWave, decodeFloat32, encodeFloat32 } from './signals';
 
 const PHASE_INDICES = [0, 1, 2];
 const MEAN_CURRENTS_A = [12.4, 9.8, 14.1];
 const MEAN_POWER_KW = 7.9;
 const EXPORTED_ENERGY_KWH = 312.4;
 const MS_PER_HOUR = 3_600_000;
-const SERIAL_NUMBER = 21_034_567;
+const FIRST_SERIAL_NUMBER = 21_034_567;
+const SETTING_ADDRESS = { parity: 18, slaveId: 20, baudRate: 28 };
+const BAUD_RATES_BY_CODE = [2400, 4800, 9600, 19200, 38400];
+const PARITIES_BY_CODE: Partial<SerialConfig>[] = [
+  {},
+  { parity: 'even' },
+  { parity: 'odd' },
+  { stopBits: 2 },
+];
 
 function getVoltage(timeMs: number, phaseIndex: number): number {
   return computeWave(timeMs, 230.2 + 0.6 * phaseIndex, 1.8, 47_000 + 6000 * phaseIndex);
@@ -41,14 +49,15 @@ function getImportedEnergy(timeMs: number): number {
   return 4821.6 + (MEAN_POWER_KW * timeMs) / MS_PER_HOUR;
 }
 
-/** Returns an Eastron SDM630 with its factory settings. */
-export function createEnergyMeter(id: number): SimulatedSlave {
+/** Returns an Eastron SDM630 with its factory settings. Each unitIndex has its own serial number. */
+export function createEnergyMeter(id: number, unitIndex = 0): SimulatedSlave {
   const meter = new SimulatedSlave(id, {
     serialConfig: DEFAULT_SERIAL_CONFIG,
     turnaroundMs: 25,
     maxReadCount: 80,
     requiresEvenAddressAndCount: true,
     singleRegisterValue: 0x0070,
+    linkChangeTime: 'afterResponse',
   });
   const addMeasurement = (address: number, getValue: (timeMs: number) => number): void =>
     meter.inputRegisters.addReadOnly(address, (timeMs) => encodeFloat32(getValue(timeMs)));
@@ -68,10 +77,21 @@ export function createEnergyMeter(id: number): SimulatedSlave {
   addMeasurement(74, () => EXPORTED_ENERGY_KWH);
   addMeasurement(342, (timeMs) => getImportedEnergy(timeMs) + EXPORTED_ENERGY_KWH);
 
-  // Parity code, slave ID and baud rate code. They are stored and have no effect.
-  meter.holdingRegisters.addWritable(18, encodeFloat32(0));
-  meter.holdingRegisters.addWritable(20, encodeFloat32(id));
-  meter.holdingRegisters.addWritable(28, encodeFloat32(2));
-  meter.holdingRegisters.addReadOnly(0xfc00, () => [SERIAL_NUMBER >>> 16, SERIAL_NUMBER & 0xffff]);
+  const settings = meter.holdingRegisters;
+  const getSetting = (address: number): number =>
+    decodeFloat32(settings.getValues(address, 2) ?? []);
+  const serialNumber = FIRST_SERIAL_NUMBER + unitIndex;
+  settings.addWritable(SETTING_ADDRESS.parity, encodeFloat32(0));
+  settings.addWritable(SETTING_ADDRESS.slaveId, encodeFloat32(id));
+  settings.addWritable(SETTING_ADDRESS.baudRate, encodeFloat32(2));
+  settings.addReadOnly(0xfc00, () => [serialNumber >>> 16, serialNumber & 0xffff]);
+  meter.getStoredLink = () => ({
+    id: getSetting(SETTING_ADDRESS.slaveId),
+    serialConfig: {
+      ...DEFAULT_SERIAL_CONFIG,
+      ...PARITIES_BY_CODE[getSetting(SETTING_ADDRESS.parity)],
+      baudRate: BAUD_RATES_BY_CODE[getSetting(SETTING_ADDRESS.baudRate)] ?? 9600,
+    },
+  });
   return meter;
 }

@@ -18,8 +18,17 @@ export function createSensor(id: number, serialConfig: SerialConfig | null): Sim
     1,
     (timeMs) => sensor.holdingRegisters.getValues(0, 2, timeMs) ?? [],
   );
-  // Slave ID, baud rate and two offsets. They are stored and have no effect.
-  sensor.holdingRegisters.addWritable(0x0101, [id, serialConfig?.baudRate ?? 9600, 0, 0]);
+  // Slave ID and baud rate, which apply after a power cycle, and two offsets, which have no effect.
+  const initialConfig = serialConfig ?? DEFAULT_SERIAL_CONFIG;
+  sensor.holdingRegisters.addWritable(0x0101, [id, initialConfig.baudRate, 0, 0]);
+  sensor.getStoredLink = () => {
+    const [storedId, baudRate] = sensor.holdingRegisters.getValues(0x0101, 2) ?? [];
+    return {
+      id: storedId,
+      serialConfig:
+        baudRate === initialConfig.baudRate ? serialConfig : { ...initialConfig, baudRate },
+    };
+  };
   return sensor;
 }
 

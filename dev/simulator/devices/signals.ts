@@ -1,4 +1,4 @@
-import { encodeValue } from '../../../src/modbus/values/values';
+import { decodeValue, encodeValue } from '../../../src/modbus/values/values';
 
 /** Returns a value within center ± amplitude: a sine of periodMs with a smaller, faster ripple. */
 export function computeWave(
@@ -14,4 +14,8 @@ export function computeWave(
 /** Returns two words, high word first. As on a real meter, the value is not rounded. */
 export function encodeFloat32(value: number): number[] {
   return encodeValue(value, 'float32', 'AB_CD');
+}
+
+export function decodeFloat32(words: number[]): number {
+  return Number(decodeValue(words, 'float32', 'AB_CD'));
 }
