@@ -47,7 +47,7 @@ export function BackupSection(): ReactElement {
         <LinkRow
           icon="export-variant"
           title="Back up"
-          details={['Profiles, quick messages and settings in one file']}
+          details={['Profiles, quick messages, snapshots and settings in one file']}
           onPress={shareBackup}
         />
         <LinkRow

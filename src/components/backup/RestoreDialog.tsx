@@ -4,6 +4,7 @@ import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext'
 import { useQuickMessages, useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
+import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import type { Backup } from '../../models/schema/backup';
 import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/schema/restore';
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';
@@ -34,6 +35,7 @@ interface Props {
 export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
   const profiles = useProfiles();
   const quickMessages = useQuickMessages();
+  const { snapshots, addSnapshots } = useSavedSnapshots();
   const settings = useSettings();
   const dispatchProfiles = useProfilesDispatch();
   const dispatchQuickMessages = useQuickMessagesDispatch();
@@ -42,6 +44,7 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
   const backupSettings = backup.settings ?? settings;
   const [missingProfiles] = useState(() => findMissingItems(profiles, backup.profiles));
   const [missingMessages] = useState(() => findMissingItems(quickMessages, backup.quickMessages));
+  const [missingSnapshots] = useState(() => findMissingItems(snapshots, backup.snapshots));
   // Settings that the user has changed on this phone are replaced only on request.
   const [usesBackupSettings, setUsesBackupSettings] = useState(
     hasSameAppSettings(settings, DEFAULT_SETTINGS),
@@ -51,6 +54,7 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     onDismiss();
     missingProfiles.forEach((profile) => dispatchProfiles({ type: 'save', profile }));
     missingMessages.forEach((message) => dispatchQuickMessages({ type: 'save', message }));
+    addSnapshots(missingSnapshots);
     dispatchSettings({
       type: 'update',
       changes: mergeSettings(settings, backupSettings, usesBackupSettings),
@@ -70,6 +74,9 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     >
       <AppText>{describeAdditions(missingProfiles, 'profile')}</AppText>
       <AppText>{describeAdditions(missingMessages, 'quick message')}</AppText>
+      {backup.snapshots.length > 0 && (
+        <AppText>{describeAdditions(missingSnapshots, 'snapshot')}</AppText>
+      )}
       {backup.problems.slice(0, MAX_LISTED_NAME_COUNT).map((problem, index) => (
         <Banner
           key={index}

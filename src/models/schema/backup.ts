@@ -21,7 +21,7 @@ import { getItemContentType, parseContent, type ContentType } from './storedFile
 /** The limit of both Back up and Restore. A profile of 2,000 registers takes about 0.4 MB. */
 export const MAX_BACKUP_SIZE_MB = 150;
 
-const BACKUP_KEYS = ['profiles', 'quickMessages'] satisfies CollectionKey[];
+const BACKUP_KEYS = ['profiles', 'quickMessages', 'snapshots'] satisfies CollectionKey[];
 
 const SETTINGS_CONTENT_TYPE: ContentType<Settings> = {
   part: { key: 'settings', scope: 'all' },
@@ -92,13 +92,15 @@ export function parseBackup(bytes: Uint8Array): ParseResult<Backup> {
   }
   const profiles = parseItems(file, 'profiles');
   const quickMessages = parseItems(file, 'quickMessages');
+  const snapshots = parseItems(file, 'snapshots');
   const settings = parseContent(SETTINGS_CONTENT_TYPE, file.settings, parseHandEditedFields);
   return {
     value: {
       profiles: profiles.content,
       quickMessages: quickMessages.content,
+      snapshots: snapshots.content,
       settings: settings.content,
-      problems: [profiles, quickMessages, settings].flatMap(({ problems }) => problems),
+      problems: [profiles, quickMessages, snapshots, settings].flatMap(({ problems }) => problems),
     },
   };
 }

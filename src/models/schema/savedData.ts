@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
+import { linkChangeSchema, type LinkChange } from './linkChange';
 import { profileSchema, type Profile } from './profile';
 import { quickMessageSchema, type QuickMessage } from './quickMessage';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { snapshotSchema, type Snapshot } from './snapshot';
 
 /** The item type of each collection. A collection is an ordered list with one file per item. */
 export interface ItemTypes {
   profiles: Profile;
   quickMessages: QuickMessage;
+  snapshots: Snapshot;
+  linkChanges: LinkChange;
 }
 export type CollectionKey = keyof ItemTypes;
 export type Collections = { [Key in CollectionKey]: ItemTypes[Key][] };
@@ -16,6 +20,8 @@ export const ITEM_SCHEMAS: { [Key in CollectionKey]: z.ZodType<ItemTypes[Key]> }
   // A compiled schema checks registers about eight times as fast.
   profiles: z.compile(profileSchema),
   quickMessages: quickMessageSchema,
+  snapshots: z.compile(snapshotSchema),
+  linkChanges: linkChangeSchema,
 };
 export const COLLECTION_KEYS = Object.keys(ITEM_SCHEMAS) as CollectionKey[];
 
@@ -27,6 +33,8 @@ export type SavedDataKey = keyof SavedData;
 export const DEFAULT_SAVED_DATA: SavedData = {
   profiles: [],
   quickMessages: [],
+  snapshots: [],
+  linkChanges: [],
   settings: DEFAULT_SETTINGS,
 };
 

@@ -4,6 +4,8 @@ import { formatCount } from './countText';
 const DATA_NOUNS: Record<SavedDataKey, string> = {
   profiles: 'profile',
   quickMessages: 'quick message',
+  snapshots: 'snapshot',
+  linkChanges: 'configured device',
   settings: 'setting',
 };
 

@@ -70,13 +70,16 @@ export class RegisterWriter {
 
   /**
    * valueText is a number in the register's unit, as parseWriteInput takes it. signal prevents the
-   * transmission of the write; one that was transmitted is still read back.
+   * transmission of the write; one that was transmitted is still read back. For a write that can change
+   * the slave ID or the serial settings, locateDevice resolves to the profile that reaches the
+   * device afterwards, or to null if it is not found.
    */
   async writeRegister(
     profile: Profile,
     register: RegisterDef,
     valueText: string,
     signal?: AbortSignal,
+    locateDevice = async (): Promise<Profile | null> => profile,
   ): Promise<WriteResult> {
     if (!register.isWritable) {
       throw new TypeError(`register ${register.id} must have isWritable=true`);
@@ -96,11 +99,12 @@ export class RegisterWriter {
     }
 
     const { result, newSample } = transmission;
-    const isReadBack =
-      register.readMode !== 'never' &&
-      result.status !== 'exception' &&
-      result.status !== 'cancelled';
-    const readBack = isReadBack ? await this.readUntilEqual(profile, register, newSample) : null;
+    const isRejectedOrCancelled = result.status === 'exception' || result.status === 'cancelled';
+    const locatedProfile = isRejectedOrCancelled ? null : await locateDevice();
+    const readBack =
+      locatedProfile !== null && register.readMode !== 'never'
+        ? await this.readUntilEqual(locatedProfile, register, newSample)
+        : null;
     const oldSample = transmission.oldSample ?? displayedSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
     const write = { ...details, outcome: classifyWrite(details) };

@@ -19,6 +19,8 @@ export function createSavedDataStores(): SavedDataStores {
   return {
     profiles: new Store(DEFAULT_SAVED_DATA.profiles),
     quickMessages: new Store(DEFAULT_SAVED_DATA.quickMessages),
+    snapshots: new Store(DEFAULT_SAVED_DATA.snapshots),
+    linkChanges: new Store(DEFAULT_SAVED_DATA.linkChanges),
     settings: new Store(DEFAULT_SAVED_DATA.settings),
   };
 }
@@ -27,6 +29,8 @@ export function getSavedData(stores: SavedDataStores): SavedData {
   return {
     profiles: stores.profiles.getState(),
     quickMessages: stores.quickMessages.getState(),
+    snapshots: stores.snapshots.getState(),
+    linkChanges: stores.linkChanges.getState(),
     settings: stores.settings.getState(),
   };
 }
