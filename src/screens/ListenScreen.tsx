@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import { DetectionBanner } from '../components/discovery/DetectionBanner';
+import { InterruptionBanner } from '../components/discovery/InterruptionBanner';
 import { ListenMenu } from '../components/discovery/ListenMenu';
 import { ToolActions } from '../components/discovery/ToolActions';
 import { TrafficView, type TrafficViewName } from '../components/discovery/TrafficView';
@@ -22,7 +23,7 @@ const VIEW_OPTIONS: Option<TrafficViewName>[] = [
 
 export function ListenScreen(): ReactElement {
   const { sniffer } = useServices();
-  const { status, entries, slaves, unreadableRunLength } = useStore(sniffer);
+  const { status, entries, slaves, unreadableRunLength, wasDisconnected } = useStore(sniffer);
   const { detectSettings, makeProfile } = useListenActions();
   const isLandscape = useIsLandscape();
   const [view, setView] = useState<TrafficViewName>('traffic');
@@ -64,6 +65,9 @@ export function ListenScreen(): ReactElement {
                 onChange={setSlaveFilter}
               />
             </View>
+            {wasDisconnected && (
+              <InterruptionBanner status="disconnected" title="Listening stopped" />
+            )}
             <DetectionBanner
               status={status}
               unreadableRunLength={unreadableRunLength}

@@ -9,6 +9,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  runAction,
   selectOption,
 } from '../renderApp';
 
@@ -43,6 +44,15 @@ it('makes a profile from the ranges that another master reads', async () => {
     },
   ]);
   expect(platform.serialPort.writes.entries).toEqual([]);
+});
+
+it('says that an unplug ended it', async () => {
+  const { serialPort } = await listenToSecondMaster();
+
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(screen.getByText('Listening stopped')).toBeVisible();
+  expect(screen.getByText(/unplugged\. Reconnect, then tap Start\./)).toBeVisible();
 });
 
 it('keeps Send disabled, with the reason, after the user leaves', async () => {

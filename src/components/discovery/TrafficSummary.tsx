@@ -19,12 +19,13 @@ import { StatusLabel } from '../common/StatusLabel';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
 function SlaveHeading({ slave }: { slave: ObservedSlave }): ReactElement {
-  const { slaveId, requestCount, responseCount } = slave;
+  const { slaveId, requestCount, responseCount, corruptCount } = slave;
+  const corruptText = corruptCount > 0 ? `, ${corruptCount} damaged` : '';
   return (
     <View style={styles.heading}>
       <AppText variant="title" role="heading">{`Slave ${slaveId}`}</AppText>
       <AppText variant="detail" color="textSecondary">
-        {`${formatCount(requestCount, 'request')}, ${responseCount} answered`}
+        {`${formatCount(requestCount, 'request')}, ${responseCount} answered${corruptText}`}
       </AppText>
     </View>
   );

@@ -7,6 +7,7 @@ export const TRAFFIC_APPEARANCES: Record<TrafficStatus, Omit<StatusLabelProps, '
   broadcast: { icon: 'bullhorn-outline', color: 'textSecondary' },
   unanswered: { icon: 'clock-alert-outline', color: 'warning' },
   corrupt: { icon: 'alert-circle-outline', color: 'error' },
+  truncated: { icon: 'alert-circle-outline', color: 'error' },
   uncertain: { icon: 'help-circle-outline', color: 'warning' },
   unpaired: { icon: 'help-circle-outline', color: 'warning' },
   unreadable: { icon: 'alert-outline', color: 'error' },

@@ -19,6 +19,7 @@ export type TrafficStatus =
   | 'broadcast'
   | 'unanswered'
   | 'corrupt'
+  | 'truncated'
   | 'uncertain'
   | 'unpaired'
   | 'unreadable';
@@ -90,6 +91,8 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
       return 'No response';
     case 'corrupt':
       return 'Damaged response';
+    case 'truncated':
+      return 'Response cut short';
     case 'uncertain':
       return 'Response that may belong to an earlier request';
     case 'unpaired':

@@ -1,11 +1,16 @@
 import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplitter';
 import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
+import { decodeRequest } from '../../../modbus/pdu/decodeRequest';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
-import { answersRequest, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
+import {
+  answersRequest,
+  hasExceptionHeader,
+  hasExpectedHeader,
+} from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual, countMatchingBytes } from '../../../modbus/pdu/packing';
-import { getExpectedPduLength } from '../../../modbus/pdu/pduLength';
+import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../../modbus/pdu/pduLength';
 import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
@@ -13,8 +18,11 @@ import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
 const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
-/** A copy of a write that follows it later than this is the master's retry, not the confirmation. */
-const MAX_CONFIRMATION_DELAY_MS = 200;
+/**
+ * Some frames are valid both as the response and as the master's next request: the copy of a write,
+ * and 17 to 24 coils. One that comes within this time is the response.
+ */
+const RESPONSE_DUE_MS = 200;
 
 interface PendingRequest {
   request: ModbusRequest;
@@ -34,11 +42,39 @@ function getResponseKey({ request }: PendingRequest): string {
   return `${request.slaveId}:${request.fc}:${getExpectedPduLength(request)}`;
 }
 
+/** True for a read of bits whose address has the high byte 3, which also reads as a byte count. */
+function resemblesResponse(request: ModbusRequest): boolean {
+  return (request.fc === 1 || request.fc === 2) && request.address >> 8 === 3;
+}
+
+/** Returns null unless the unreadable bytes start like a response to request. */
+function findResponseDefect(
+  request: ModbusRequest,
+  bytes: Uint8Array,
+  framing: Framing,
+): 'corrupt' | 'truncated' | null {
+  const codec = FRAME_CODECS[framing];
+  const header = codec.decodeHeader(bytes, 0);
+  if (header === null || header.pdu.length === 0) {
+    return null;
+  }
+  const isException = hasExceptionHeader(request, header);
+  if (!isException && !hasExpectedHeader(request, header)) {
+    return null;
+  }
+  const pduLength = isException ? EXCEPTION_PDU_LENGTH : (getExpectedPduLength(request) ?? 0);
+  return bytes.length < codec.getFrameLength(pduLength) ? 'truncated' : 'corrupt';
+}
+
 /** Pairs another master's requests with their responses. */
 export class ExchangePairer implements SegmentHandler {
   private pending: PendingRequest | null = null;
   /** In order of expiry. */
   private readonly unansweredReads = new Map<string, UnansweredRead>();
+  /** The latest of each slave ID. */
+  private readonly responseTimesMs = new Map<number, number>();
+  /** The frames of answered reads that would also be valid responses. */
+  private readonly responseLikeReads = new Set<string>();
 
   constructor(
     private readonly framing: Framing,
@@ -62,20 +98,19 @@ export class ExchangePairer implements SegmentHandler {
     if (pending === null) {
       return false;
     }
-    const { silenceMs } = this.timing;
-    const maxDelayMs = returnsValues(pending.request)
-      ? silenceMs
-      : Math.max(silenceMs, MAX_CONFIRMATION_DELAY_MS);
+    const responseTimeMs = this.responseTimesMs.get(pending.request.slaveId) ?? 0;
+    const maxDelayMs = Math.max(RESPONSE_DUE_MS, responseTimeMs + this.timing.silenceMs);
     return startMs - pending.endMs <= maxDelayMs && hasExpectedHeader(pending.request, header);
   }
 
   handleSegment(segment: Segment): void {
     const { bytes, startMs, endMs } = segment;
     this.expireRequest(startMs);
-    if (segment.kind === 'request') {
+    const request = this.findRequest(segment);
+    if (request !== null) {
       this.abandonRequest();
-      this.pending = { request: segment.request, frame: bytes, startMs, endMs };
-      if (segment.request.slaveId === BROADCAST_SLAVE_ID) {
+      this.pending = { request, frame: bytes, startMs, endMs };
+      if (request.slaveId === BROADCAST_SLAVE_ID) {
         this.finishRequest(this.pending, 'broadcast', null);
       }
     } else if (segment.kind === 'response') {
@@ -83,6 +118,21 @@ export class ExchangePairer implements SegmentHandler {
     } else {
       this.handleNoise(segment);
     }
+  }
+
+  /** A read that the master is known to send stays a request, even where a response is due. */
+  private findRequest(segment: Segment): ModbusRequest | null {
+    if (segment.kind !== 'response') {
+      return segment.kind === 'request' ? segment.request : null;
+    }
+    const { pending } = this;
+    const request = decodeRequest(segment.message);
+    const isKnownRead =
+      request !== null &&
+      resemblesResponse(request) &&
+      (this.responseLikeReads.has(segment.bytes.join()) ||
+        (pending !== null && areBytesEqual(pending.frame, segment.bytes)));
+    return isKnownRead ? request : null;
   }
 
   private handleResponse({ message, bytes, startMs }: Segment & { message: Message }): void {
@@ -94,6 +144,12 @@ export class ExchangePairer implements SegmentHandler {
     } else {
       const isCertain =
         !returnsValues(pending.request) || this.confirmOwner(pending, bytes, startMs);
+      if (isCertain) {
+        this.responseTimesMs.set(pending.request.slaveId, startMs - pending.endMs);
+      }
+      if (resemblesResponse(pending.request)) {
+        this.responseLikeReads.add(pending.frame.join());
+      }
       this.finishRequest(pending, isCertain ? 'ok' : 'uncertain', bytes);
     }
   }
@@ -112,20 +168,13 @@ export class ExchangePairer implements SegmentHandler {
 
   private handleNoise({ bytes, startMs }: Segment): void {
     const { pending, framing } = this;
-    const codec = FRAME_CODECS[framing];
+    const defect = pending && findResponseDefect(pending.request, bytes, framing);
+    if (pending !== null && defect !== null) {
+      this.finishRequest(pending, defect, bytes);
+      return;
+    }
     // Noise of this length may be a corrupt request, to which the next response would belong.
-    if (pending !== null && bytes.length >= codec.getFrameLength(1)) {
-      const header = codec.decodeHeader(bytes, 0);
-      const pduLength = getExpectedPduLength(pending.request);
-      const isResponse =
-        header !== null &&
-        hasExpectedHeader(pending.request, header) &&
-        pduLength !== null &&
-        bytes.length === codec.getFrameLength(pduLength);
-      if (isResponse) {
-        this.finishRequest(pending, 'corrupt', bytes);
-        return;
-      }
+    if (bytes.length >= FRAME_CODECS[framing].getFrameLength(1)) {
       this.abandonRequest();
     }
     this.onExchange({ status: 'unreadable', framing, request: null, response: bytes, startMs });

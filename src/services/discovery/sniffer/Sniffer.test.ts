@@ -8,6 +8,9 @@ import { Sniffer } from './Sniffer';
 const READ_0 = '01 03 00 00 00 01';
 const READ_9 = '01 03 00 09 00 01';
 const VALUE_253 = '01 03 02 00 FD';
+const READ_24_COILS = '05 01 00 00 00 18';
+/** Also a valid read of 5 coils at 0x0305. */
+const VALUES_24_COILS = '05 01 03 05 00 05';
 const WRITE = '01 06 00 05 00 07';
 
 async function startSniffer() {
@@ -55,6 +58,20 @@ it.each([
     ['01 01 03 00 00 18', 300, '01 01 03 00 00 18'],
     ['unanswered', 'unanswered'],
   ],
+  ['24 coils that read as a request, after 80 ms', [READ_24_COILS, 80, VALUES_24_COILS], ['ok']],
+  [
+    '24 coils from a slave that is known to be slow',
+    ['05 03 00 00 00 01', 400, '05 03 02 00 FD', READ_24_COILS, 420, VALUES_24_COILS],
+    ['ok', 'ok'],
+  ],
+  [
+    'the same bytes as a request that has been answered before',
+    [VALUES_24_COILS, '05 01 01 1F', READ_24_COILS, 100, VALUES_24_COILS, '05 01 01 1F'],
+    ['ok', 'unanswered', 'ok'],
+  ],
+  ['a truncated response', [READ_0, [1, 3, 2, 0, 0xfd]], ['truncated']],
+  ['a response of three bytes', [READ_0, [1, 3, 2], 250, READ_9, VALUE_253], ['truncated', 'ok']],
+  ['a corrupt exception', [READ_0, [1, 0x83, 2, 0, 0]], ['corrupt']],
   ['a vendor function code', ['01 42', '01 42'], ['ok']],
   ['a stray byte before a response', [READ_0, [0xff], VALUE_253], ['unreadable', 'ok']],
 ])('classifies %s', async (_, steps, expected) => {
@@ -77,6 +94,16 @@ it('does not attribute the response to a corrupt request to the request before i
   await receiveTraffic(READ_0, 500, [1, 3, 0, 9, 0, 1, 0x55, 0x55], VALUE_253);
 
   expect(getValuesByAddress()).toEqual({ 0: [] });
+});
+
+it('does not count a corrupt or truncated response as answered', async () => {
+  const { receiveTraffic, sniffer } = await startSniffer();
+
+  await receiveTraffic(READ_0, [1, 3, 2, 0, 0xfd, 0, 0], READ_0, [1, 3, 2, 0], READ_0, VALUE_253);
+
+  expect(sniffer.getState().slaves).toMatchObject([
+    { requestCount: 3, responseCount: 1, corruptCount: 2 },
+  ]);
 });
 
 it('keeps the latest values of each range', async () => {

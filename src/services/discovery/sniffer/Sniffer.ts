@@ -15,6 +15,8 @@ export interface SnifferState extends TrafficSnapshot {
   status: 'stopped' | 'listening' | 'detecting';
   /** The settings at which the latest request was received; null over BLE. */
   trafficConfig: SerialConfig | null;
+  /** True from a disconnection that ended Listen until the next start. */
+  wasDisconnected: boolean;
 }
 
 /** Decodes the traffic at one serial setting. */
@@ -29,6 +31,7 @@ export class Sniffer {
   private readonly store = new Store<SnifferState>({
     status: 'stopped',
     trafficConfig: null,
+    wasDisconnected: false,
     ...this.record.createSnapshot(),
   });
   readonly getState = this.store.getState;
@@ -46,7 +49,12 @@ export class Sniffer {
   constructor(private readonly services: BusServices) {
     const { clock, connection } = services;
     this.scheduleUpdate = throttleNotification(clock, () => this.updateTraffic());
-    connection.on('closed', () => void this.stop());
+    connection.on('closed', () => {
+      if (this.lock !== null) {
+        this.store.updateState({ wasDisconnected: true });
+      }
+      void this.stop();
+    });
     connection.on('deviceChange', () => this.clearTraffic());
     connection.on('configChange', () => {
       if (this.capture !== null) {
@@ -64,6 +72,7 @@ export class Sniffer {
       lock?.release();
     } else if (lock !== null) {
       this.lock = lock;
+      this.store.updateState({ wasDisconnected: false });
       this.openCapture();
     }
   }
@@ -84,6 +93,7 @@ export class Sniffer {
 
   clearTraffic(): void {
     this.record = new TrafficRecord();
+    this.store.updateState({ wasDisconnected: false });
     this.publishState();
   }
 
@@ -171,7 +181,7 @@ export class Sniffer {
 
   private publishState(status = this.getState().status): void {
     this.hasUnpublishedTraffic = false;
-    this.store.setState({
+    this.store.updateState({
       status,
       trafficConfig: this.trafficConfig,
       ...this.record.createSnapshot(),

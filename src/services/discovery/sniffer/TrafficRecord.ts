@@ -15,7 +15,10 @@ const TRIM_BATCH_LENGTH = 250;
 export interface ObservedSlave {
   slaveId: number;
   requestCount: number;
+  /** Responses with a valid checksum, including exceptions. */
   responseCount: number;
+  /** Corrupt or truncated responses. */
+  corruptCount: number;
   /** Sorted by table and address. */
   ranges: ObservedRange[];
 }
@@ -77,9 +80,18 @@ export class TrafficRecord {
       return;
     }
     const { slaveId } = request;
-    const slave = this.slaves.get(slaveId) ?? { slaveId, requestCount: 0, responseCount: 0 };
+    const slave = this.slaves.get(slaveId) ?? {
+      slaveId,
+      requestCount: 0,
+      responseCount: 0,
+      corruptCount: 0,
+    };
     slave.requestCount++;
-    slave.responseCount += entry.response === null ? 0 : 1;
+    if (entry.status === 'corrupt' || entry.status === 'truncated') {
+      slave.corruptCount++;
+    } else if (entry.response !== null) {
+      slave.responseCount++;
+    }
     this.slaves.set(slaveId, slave);
     if (request.fc === 'custom' || request.fc === 43) {
       return;
