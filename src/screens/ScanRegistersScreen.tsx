@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
@@ -7,10 +7,10 @@ import { RegisterScanForm } from '../components/discovery/RegisterScanForm';
 import { RegisterScanResults } from '../components/discovery/RegisterScanResults';
 import { ToolActions } from '../components/discovery/ToolActions';
 import { useServices } from '../context/ServicesContext';
+import { useRetainedState } from '../hooks/useRetainedState';
 import { useScan } from '../hooks/useScan';
 import type { ReadFunctionCode } from '../modbus/pdu/request';
 import { findScanRangeError, type RegisterScanTarget } from '../models/discovery/registerScan';
-import { RegisterScanner } from '../services/discovery/registerScan/RegisterScanner';
 
 type Props = StaticScreenProps<{ slaveId: number; fc?: ReadFunctionCode } | undefined>;
 
@@ -18,15 +18,28 @@ type Props = StaticScreenProps<{ slaveId: number; fc?: ReadFunctionCode } | unde
 const DEFAULT_TARGET: RegisterScanTarget = { slaveId: 1, fc: 3, firstAddress: 0, lastAddress: 299 };
 
 export function ScanRegistersScreen({ route }: Props): ReactElement {
-  const services = useServices();
-  const [scanner] = useState(() => new RegisterScanner(services));
+  const scanner = useServices().registerScanner;
   const scan = useScan(scanner);
-  const [target, setTarget] = useState({ ...DEFAULT_TARGET, ...route.params });
+  const [target, setTarget] = useRetainedState('target', {
+    ...(scan.target ?? DEFAULT_TARGET),
+    ...route.params,
+  });
+  // The form hides the results of this target, until a scan replaces them.
+  const [hiddenTarget, setHiddenTarget] = useRetainedState(
+    'hiddenTarget',
+    route.params && scan.target,
+  );
   const isValid = !Object.values(target).some(Number.isNaN) && findScanRangeError(target) === null;
+
+  function openForm(): void {
+    void scanner.stop();
+    setHiddenTarget(scan.target);
+  }
+
   return (
     <Screen title="Scan registers">
-      {scan.target ? (
-        <RegisterScanResults scanner={scanner} scan={scan} target={scan.target} />
+      {scan.target && scan.target !== hiddenTarget ? (
+        <RegisterScanResults scan={scan} target={scan.target} onNewScan={openForm} />
       ) : (
         <>
           <ScrollContent>
@@ -37,7 +50,7 @@ export function ScanRegistersScreen({ route }: Props): ReactElement {
           </ScrollContent>
           <ToolActions
             isRunning={false}
-            startAction={{ disabled: !isValid, onPress: () => void scanner.start(target) }}
+            startAction={{ disabled: !isValid, onPress: () => void scanner.start({ ...target }) }}
             onStop={() => void scanner.stop()}
           />
         </>

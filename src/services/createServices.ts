@@ -6,6 +6,7 @@ import { createBusServices } from './BusServices';
 import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
 import { DeviceScanner } from './discovery/deviceScan/DeviceScanner';
+import { RegisterScanner } from './discovery/registerScan/RegisterScanner';
 import { Sniffer } from './discovery/sniffer/Sniffer';
 import { DoubleTapFilter } from './DoubleTapFilter';
 import { ReadingHistory } from './history/ReadingHistory';
@@ -33,6 +34,7 @@ export interface Services extends CoreServices {
   builderSender: BuilderSender;
   quickMessageRunner: QuickMessageRunner;
   deviceScanner: DeviceScanner;
+  registerScanner: RegisterScanner;
   sniffer: Sniffer;
   readingFeed: ReadingFeed;
   poller: Poller;
@@ -91,6 +93,7 @@ export function createServices(platform: Platform): Services {
     builderSender: new BuilderSender(core),
     quickMessageRunner: new QuickMessageRunner(core),
     deviceScanner: new DeviceScanner(core),
+    registerScanner: new RegisterScanner(core),
     sniffer: new Sniffer(core),
     readingFeed,
     poller: new Poller({ ...bus, savedData }, readingFeed),

@@ -4,16 +4,19 @@ import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
+  doubleTapControl,
   enterText,
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
+  selectOption,
 } from '../renderApp';
 
-async function scanSensor() {
+async function scanSensor(words = [235, 482]) {
   const platform = await renderApp();
-  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [235, 482]);
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, words);
   await connectUsbAdapter();
   await openTab('Modbus');
   await pressControl('Scan registers');
@@ -27,9 +30,9 @@ it('turns the row that matches a known value into a scaled register', async () =
   const platform = await scanSensor();
 
   await enterText('Find a value', '23.5');
-  expect(screen.getByText('23.5 as int16 × 0.1')).toBeVisible();
-  await pressControl('Address 0: 235');
+  await pressControl('Address 0: 23.5');
   await enterText('Find a value', '');
+  expect(screen.getByText('int16 × 0.1')).toBeVisible();
   await pressControl('Make profile');
   await pressControl('Save');
 
@@ -48,6 +51,52 @@ it('marks what changed since the last read', async () => {
 
   expect(screen.getByText('Changed from 482')).toBeVisible();
   expect(screen.getByText('Addresses (1)')).toBeVisible();
+});
+
+it('keeps the results and the search after Back, and notices a change in a float’s second word', async () => {
+  const { holdingRegisters } = (await scanSensor([0x41bc, 0])).simulator.slaves.sensor;
+  await enterText('Find a value', '23.5');
+
+  await pressControl('Back');
+  holdingRegisters.setValues(1, [0x4000]);
+  await pressControls('Scan registers', 'Read again');
+  await advanceTime(1000);
+  await pressControl('Only changed (1)');
+
+  expect(getControl('Address 0: 23.53125')).toBeVisible();
+  expect(screen.getByText('Changed from 23.5')).toBeVisible();
+});
+
+it('makes a whole float of a meter’s address 0', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter('CP210x');
+  await pressControls('Modbus tab', 'Scan registers');
+  await selectOption('Function', /04/);
+  await enterText('Last address', '9');
+  await pressControl('Start');
+  await advanceTime(2000);
+
+  await pressControls(/^Address 0: 2[23]\d\./, 'Make profile', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { registers: [{ fc: 4, address: 0, dataType: 'float32', wordOrder: 'AB_CD' }] },
+  ]);
+});
+
+it('survives a double tap on Start, and continues after Stop', async () => {
+  await renderApp();
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Last address', '29');
+
+  await doubleTapControl('Start', 'Stop');
+  await advanceTime(200);
+  await pressControl('Stop');
+  await advanceTime(200);
+  await pressControl('Continue');
+  await advanceTime(5000);
+
+  expect(screen.getByRole('progressbar', { name: /0 to 29, 100%/ })).toBeVisible();
 });
 
 it('refuses a range that ends before it starts', async () => {

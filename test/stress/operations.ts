@@ -3,7 +3,6 @@ import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { Repeater } from '../../src/services/bus/Repeater';
 import { createServices } from '../../src/services/createServices';
 import { identifyDevice } from '../../src/services/discovery/deviceScan/identifyDevice';
-import { RegisterScanner } from '../../src/services/discovery/registerScan/RegisterScanner';
 import { buildProfile } from '../pollingFixture';
 import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
 
@@ -43,7 +42,6 @@ export async function createStressContext(transport = 'usb') {
     ...services,
     ...platform,
     repeater: new Repeater(services),
-    registerScanner: new RegisterScanner(services),
     connectOtherAdapter: () => connectAdapter(0xea60),
     countWrites: () =>
       platform.serialPort.writes.entries.length + platform.bleSerial.writes.entries.length,

@@ -1,19 +1,19 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useConnection } from '../../hooks/useConnection';
+import { useServices } from '../../context/ServicesContext';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
+import { useStore } from '../../hooks/useStore';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { hasChanged, type RegisterScanTarget } from '../../models/discovery/registerScan';
+import type { RegisterScanTarget } from '../../models/discovery/registerScan';
 import {
-  findValueMatches,
-  parseSearchValue,
-  type MatchFormat,
-} from '../../models/discovery/valueSearch';
-import type {
-  RegisterScanner,
-  RegisterScanState,
-} from '../../services/discovery/registerScan/RegisterScanner';
+  hasRowChanged,
+  listScanRows,
+  listSelectedRows,
+  toggleRow,
+} from '../../models/discovery/scanRows';
+import { parseSearchValue } from '../../models/discovery/valueSearch';
+import type { RegisterScanState } from '../../services/discovery/registerScan/RegisterScanner';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
@@ -26,61 +26,42 @@ import { ScannedRegisterRow } from './ScannedRegisterRow';
 import { ToolActions } from './ToolActions';
 
 interface Props {
-  scanner: RegisterScanner;
   scan: RegisterScanState;
   target: RegisterScanTarget;
+  onNewScan: () => void;
 }
 
-export function RegisterScanResults({ scanner, scan, target }: Props): ReactElement {
-  const { transport, config } = useConnection();
+export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactElement {
+  const scanner = useServices().registerScanner;
   const openProfile = useOpenDiscoveredProfile();
-  const [searchText, setSearchText] = useState('');
-  const [showsChangesOnly, setShowsChangesOnly] = useState(false);
-  // A row keeps the format that it matched when it was selected.
-  const [selection, setSelection] = useState(new Map<number, MatchFormat | undefined>());
-  const { registers, status, readCount } = scan;
-  const { slaveId, fc } = target;
+  const { view } = scanner;
+  const { searchText, showsChangesOnly, selection } = useStore(view);
+  const { registers, requiresPairs, status, hasReadAgain, connection } = scan;
+  const { slaveId, fc, firstAddress } = target;
 
   const deferredText = useDeferredValue(searchText.trim());
   const parsedSearch = useMemo(
     () => (deferredText ? parseSearchValue(deferredText) : null),
     [deferredText],
   );
-  const matches = useMemo(
-    () => parsedSearch?.value && findValueMatches(registers, parsedSearch.value),
-    [registers, parsedSearch],
+  const searchValue = parsedSearch?.value;
+  const allRows = useMemo(
+    () => listScanRows({ firstAddress, registers, requiresPairs }, selection, searchValue),
+    [firstAddress, registers, requiresPairs, selection, searchValue],
   );
-  const rows = useMemo(
-    () =>
-      registers.filter(
-        (register) =>
-          (matches?.has(register.address) ?? true) && (!showsChangesOnly || hasChanged(register)),
-      ),
-    [registers, matches, showsChangesOnly],
+  const changedRows = useMemo(
+    () => (hasReadAgain ? allRows.filter(hasRowChanged) : []),
+    [allRows, hasReadAgain],
   );
-
-  function toggleAddress(address: number): void {
-    const changedSelection = new Map(selection);
-    if (selection.has(address)) {
-      changedSelection.delete(address);
-    } else {
-      changedSelection.set(address, matches?.get(address)?.format);
-    }
-    setSelection(changedSelection);
-  }
+  const rows = showsChangesOnly ? changedRows : allRows;
 
   function makeProfile(): void {
-    const profileRows =
-      selection.size > 0 ? registers.filter(({ address }) => selection.has(address)) : rows;
+    const profileRows = selection.size > 0 ? listSelectedRows(allRows, selection) : rows;
     openProfile({
       slaveId,
-      serialConfig: transport === 'usb' ? config : null,
-      registers: profileRows.map(({ address }) => ({
-        slaveId,
-        fc,
-        address,
-        ...(selection.get(address) ?? matches?.get(address)?.format),
-      })),
+      serialConfig: connection?.transport === 'usb' ? connection.config : null,
+      framing: connection?.framing,
+      registers: profileRows.map(({ address, format }) => ({ slaveId, fc, address, ...format })),
     });
   }
 
@@ -101,27 +82,27 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
               label="Find a value"
               placeholder="e.g. 23.5"
               text={searchText}
-              onChangeText={setSearchText}
+              onChangeText={(text) => view.updateState({ searchText: text })}
               error={parsedSearch?.error}
             />
           )}
-          {readCount > 1 && (
+          {hasReadAgain && (
             <SwitchRow
-              label={`Only changed (${registers.filter(hasChanged).length})`}
+              label={`Only changed (${changedRows.length})`}
               value={showsChangesOnly}
-              onChange={setShowsChangesOnly}
+              onChange={(isOn) => view.updateState({ showsChangesOnly: isOn })}
             />
           )}
         </RowGroup>
       )}
       <View style={styles.heading}>
         <View style={styles.title}>
-          <CountedHeading title={matches ? 'Matches' : 'Addresses'} count={rows.length} />
+          <CountedHeading title={searchValue ? 'Matches' : 'Addresses'} count={rows.length} />
           <AppText variant="detail" color="textSecondary">
             {describeSelection()}
           </AppText>
         </View>
-        <AppButton variant="text" label="New scan" onPress={() => void scanner.reset()} />
+        <AppButton variant="text" label="New scan" onPress={onNewScan} />
       </View>
     </>
   );
@@ -132,13 +113,12 @@ export function RegisterScanResults({ scanner, scan, target }: Props): ReactElem
         data={rows}
         keyExtractor={({ address }) => String(address)}
         header={header}
-        renderCard={(register) => (
+        renderCard={(row) => (
           <ScannedRegisterRow
             fc={fc}
-            register={register}
-            match={matches?.get(register.address)}
-            isSelected={selection.has(register.address)}
-            onToggle={() => toggleAddress(register.address)}
+            row={row}
+            isSelected={selection.has(row.address)}
+            onToggle={() => view.updateState({ selection: toggleRow(selection, row) })}
           />
         )}
       />

@@ -1,43 +1,70 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { RegisterScanTarget } from '../../models/discovery/registerScan';
 import { formatAddress, TABLE_NAMES } from '../../models/text/address';
 import type { RegisterScanState } from '../../services/discovery/registerScan/RegisterScanner';
+import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { InterruptionBanner } from './InterruptionBanner';
 import { ScanStepRow } from './ScanStepRow';
 
-function findWarning(scan: RegisterScanState): { title: string; message: string } | null {
+/** Says why the scan is incomplete or empty, and offers to continue it. */
+function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | null {
+  const { registerScanner } = useServices();
+  const disabled = useSendDisabledReason() !== null;
+  const { status, uncheckedCount } = scan;
+  const listActions = (label: string): ButtonAction[] =>
+    uncheckedCount > 0
+      ? [{ label, disabled, onPress: () => void registerScanner.continueScan() }]
+      : [];
+  const renderWarning = (title: string, message: string, label?: string): ReactElement => (
+    <Banner
+      severity="warning"
+      title={title}
+      message={message}
+      actions={label ? listActions(label) : []}
+    />
+  );
+
   if (scan.isTableUnsupported) {
-    return {
-      title: 'The device does not have this table',
-      message: 'Start a new scan of another table.',
-    };
+    return renderWarning(
+      'The device does not have this table',
+      'Start a new scan of another table.',
+    );
   }
-  if (!scan.hasResponse && scan.checkedCount > 0) {
-    return {
-      title: 'No response',
-      message:
-        'Check the slave ID and the serial settings. Some devices also ignore addresses that they do not have.',
-    };
+  if (status === 'noResponse') {
+    return scan.hasResponse
+      ? renderWarning('The device stopped answering', 'Check its power and wiring.', 'Continue')
+      : renderWarning(
+          'Nothing has answered',
+          'Check the slave ID, the serial settings and the wiring. If they are right, the device ignores addresses that it does not have.',
+          'Scan anyway',
+        );
   }
-  if (scan.failedAddressCount > 0) {
-    return {
-      title: `Could not check ${scan.failedAddressCount} of the addresses`,
-      message: 'Their responses were damaged or missing. Check the wiring and start a new scan.',
-    };
+  if (status === 'stopped' && uncheckedCount > 0) {
+    const message = `Stopped with ${uncheckedCount} of the addresses still to check.`;
+    return <Banner severity="info" message={message} actions={listActions('Continue')} />;
   }
-  if (scan.hasConstantSingleReads) {
-    return {
-      title: 'Single registers are left out',
-      message:
-        'This device gives the same value for every one-register read, so only its blocks are listed.',
-    };
+  if (status === 'finished' && uncheckedCount > 0) {
+    return renderWarning(
+      `Could not check ${uncheckedCount} of the addresses`,
+      'Their responses were damaged, late or missing, or the device was busy.',
+      'Check them again',
+    );
   }
-  return scan.status === 'finished' && scan.registers.length === 0
-    ? { title: 'Nothing in this range', message: 'Start a new scan of another range or table.' }
-    : null;
+  if (status === 'finished' && scan.registers.length === 0) {
+    return renderWarning('Nothing in this range', 'Start a new scan of another range or table.');
+  }
+  return (
+    <InterruptionBanner
+      status={status}
+      resumeLabel={uncheckedCount > 0 ? 'Continue' : 'Read again'}
+      actions={listActions('Continue')}
+    />
+  );
 }
 
 export function RegisterScanStatus({
@@ -52,16 +79,20 @@ export function RegisterScanStatus({
   const rangeText = [firstAddress, lastAddress]
     .map((address) => formatAddress({ fc, address }, notation))
     .join(' to ');
-  const warning = findWarning(scan);
   return (
     <>
       <ScanStepRow
         title={`Slave ${slaveId}, ${TABLE_NAMES[fc]}s`}
-        detail={scan.status === 'stopped' ? `${rangeText} · stopped` : rangeText}
-        progress={scan.checkedCount / Math.max(1, scan.addressCount)}
+        detail={rangeText}
+        progress={scan.progress}
       />
-      <InterruptionBanner status={scan.status} />
-      {warning && <Banner severity="warning" {...warning} />}
+      <OutcomeBanner scan={scan} />
+      {scan.requiresPairs && (
+        <Banner
+          severity="info"
+          message="This device can only be read in pairs of registers, so each row is a 32-bit value."
+        />
+      )}
     </>
   );
 }

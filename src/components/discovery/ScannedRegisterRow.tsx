@@ -6,17 +6,18 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { decodeValue } from '../../modbus/values/values';
 import {
-  formatTableValue,
-  hasChanged,
-  type ScannedRegister,
-} from '../../models/discovery/registerScan';
-import type { ValueMatch } from '../../models/discovery/valueSearch';
+  formatRowValue,
+  getPreviousWords,
+  getRowWords,
+  type ScanRow,
+} from '../../models/discovery/scanRows';
+import type { MatchFormat } from '../../models/discovery/valueSearch';
 import { formatAddress } from '../../models/text/address';
 import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText';
 import { formatHexNumber } from '../../models/text/hex';
-import { formatScaledValue } from '../../models/values/registerValue';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
@@ -24,49 +25,48 @@ import { rowStyles } from '../form/RowGroup';
 
 interface Props {
   fc: ReadFunctionCode;
-  register: ScannedRegister;
-  match: ValueMatch | undefined;
+  row: ScanRow;
   isSelected: boolean;
   onToggle: () => void;
 }
 
-function describeMatch({ format, words }: ValueMatch): string {
-  const orderText = words.length > 1 ? ` ${formatWordOrder(format.wordOrder)}` : '';
+function describeFormat(format: MatchFormat): string {
+  const orderText = getRegisterCount(format) > 1 ? ` ${formatWordOrder(format.wordOrder)}` : '';
   const scaleText = format.scale === 1 ? '' : ` × ${format.scale}`;
-  return `${formatScaledValue(format, words)} as ${formatDataType(format.dataType)}${orderText}${scaleText}`;
+  return `${formatDataType(format.dataType)}${orderText}${scaleText}`;
 }
 
-function describeWord(word: number): string {
-  const signedValue = Number(decodeValue([word], 'int16', 'AB_CD'));
-  return `${signedValue < 0 ? `${signedValue} · ` : ''}0x${formatHexNumber(word, 4)}`;
+function describeWords(row: ScanRow): string {
+  const words = getRowWords(row);
+  const signedValue = row.format ? 0 : Number(decodeValue(words, 'int16', 'AB_CD'));
+  const hexText = words.map((word) => formatHexNumber(word, 4)).join(' ');
+  return `${signedValue < 0 ? `${signedValue} · ` : ''}0x${hexText}`;
 }
 
-function listNotes({ fc, register, match }: Props): StatusLabelProps[] {
+function isRowStale({ registers }: ScanRow): boolean {
+  return registers.some(({ isStale }) => isStale);
+}
+
+function listNotes(fc: ReadFunctionCode, row: ScanRow): StatusLabelProps[] {
   const notes: StatusLabelProps[] = [];
-  if (match) {
-    notes.push({ icon: 'magnify', color: 'success', text: describeMatch(match) });
+  const previousWords = getPreviousWords(row);
+  if (row.format) {
+    notes.push({ icon: 'numeric', text: describeFormat(row.format) });
   }
-  if (register.previousValue !== null && hasChanged(register)) {
-    notes.push({
-      icon: 'delta',
-      color: 'warning',
-      text: `Changed from ${formatTableValue(fc, register.previousValue)}`,
-    });
+  if (previousWords) {
+    const text = `Changed from ${formatRowValue(fc, row, previousWords)}`;
+    notes.push({ icon: 'delta', color: 'warning', text });
   }
-  if (register.isStale) {
+  if (isRowStale(row)) {
     notes.push({ icon: 'clock-outline', text: 'From an earlier read' });
   }
   return notes;
 }
 
-export function ScannedRegisterRow(props: Props): ReactElement {
-  const { fc, register, isSelected, onToggle } = props;
-  const addressText = formatAddress(
-    { fc, address: register.address },
-    useSettings().addressNotation,
-  );
-  const valueText = formatTableValue(fc, register.value);
-  const notes = listNotes(props);
+export function ScannedRegisterRow({ fc, row, isSelected, onToggle }: Props): ReactElement {
+  const addressText = formatAddress({ fc, address: row.address }, useSettings().addressNotation);
+  const valueText = formatRowValue(fc, row, getRowWords(row));
+  const notes = listNotes(fc, row);
   return (
     <TouchableRipple
       borderless
@@ -89,12 +89,12 @@ export function ScannedRegisterRow(props: Props): ReactElement {
           ))}
         </View>
         <View style={styles.value}>
-          <AppText variant="title" color={register.isStale ? 'textSecondary' : 'accent'}>
+          <AppText variant="title" color={isRowStale(row) ? 'textSecondary' : 'accent'}>
             {valueText}
           </AppText>
           {!isBitFunctionCode(fc) && (
             <AppText variant="caption" color="textSecondary">
-              {describeWord(register.value)}
+              {describeWords(row)}
             </AppText>
           )}
         </View>

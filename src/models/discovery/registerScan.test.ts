@@ -1,15 +1,17 @@
 import { findScanRangeError } from './registerScan';
 import { findValueMatches, parseSearchValue } from './valueSearch';
 
-function searchWords(text: string, words: number[], addressStep = 1) {
+function searchWords(text: string, words: number[], addressStep = 1, startAddress = 0) {
   const registers = words.map((value, index) => ({
-    address: index * addressStep,
+    address: startAddress + index * addressStep,
     value,
     previousValue: null,
     isStale: false,
   }));
-  return [...findValueMatches(registers, parseSearchValue(text).value!)].map(
-    ([address, { format }]) => `${address} ${format.dataType} ${format.wordOrder} ${format.scale}`,
+  const table = { firstAddress: 0, registers, requiresPairs: false };
+  return findValueMatches(table, parseSearchValue(text).value!).map(
+    ({ registers: [{ address }], format }) =>
+      `${address} ${format.dataType} ${format.wordOrder} ${format.scale}`,
   );
 }
 
@@ -37,6 +39,18 @@ it.each([
 ])('finds %s in %j', (text, words, expected) => {
   expect(searchWords(text, words)).toEqual([expected]);
 });
+
+it.each([
+  ['the high word first', [1, 184, 0x422a, 0x0100], 0, '2 float32 AB_CD 1'],
+  ['the low word first', [0x0100, 0x422a, 184, 1], 0, '0 float32 CD_AB 1'],
+  ['a value that has just moved on', [1, 184, 0x422a, 0x51ec], 0, '2 float32 AB_CD 1'],
+  ['a table that starts at 1', [1, 184, 0x422a, 0x0100], 1, '3 float32 AB_CD 1'],
+])(
+  'takes the aligned one of two overlapping floats, with %s',
+  (_, words, startAddress, expected) => {
+    expect(searchWords('42.5', words, 1, startAddress)).toEqual([expected]);
+  },
+);
 
 it('does not match a value that a display would round differently', () => {
   expect(searchWords('23.5', [234, 236, 2356, 23, 24])).toEqual([]);

@@ -96,7 +96,7 @@ function getScanTiming(
   };
 }
 
-function createProbeRequest(slaveId: number, passIndex: PassIndex): ReadRequest {
+export function createProbeRequest(slaveId: number, passIndex: PassIndex): ReadRequest {
   return { slaveId, ...PROBE_READS[passIndex], quantity: 1, values: null };
 }
 

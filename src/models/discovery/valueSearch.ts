@@ -6,32 +6,43 @@ import {
   type DataType,
   type WordOrder,
 } from '../../modbus/values/dataTypes';
-import { decodeValue, reorderWords } from '../../modbus/values/values';
+import { reorderWords, type NumericDataType } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
-import type { ScannedRegister } from './registerScan';
+import {
+  listPairStarts,
+  sliceConsecutive,
+  type ScannedRegister,
+  type ScannedTable,
+} from './registerScan';
 
 const SEARCH_SCALES = [1, 0.1, 0.01, 0.001];
 
 export type MatchFormat = Pick<RegisterDef, 'dataType' | 'wordOrder' | 'scale'>;
 
-type SearchFormat = Omit<MatchFormat, 'scale'>;
-
-/** A reading of the registers at one address that gives the searched value. */
-export interface ValueMatch {
+/** A reading of consecutive registers that gives the searched value. */
+interface ValueMatch {
   format: MatchFormat;
-  words: number[];
+  registers: ScannedRegister[];
 }
 
-interface SearchValue {
+interface Candidate extends ValueMatch {
+  /** Of overlapping candidates, the one with the lowest rank is taken. */
+  rank: number;
+  isWholePair: boolean;
+  /** False for a float that would match only if its low word were zero. */
+  isWithinTolerance: boolean;
+}
+
+export interface SearchValue {
   value: number;
   /** Half a unit of the last typed digit, because a display rounds. */
   tolerance: number;
 }
 
-/** The most common first, because an address gets only its first match. */
-const SEARCH_TYPES: DataType[] = [
+/** The most common first, which is their rank. */
+const SEARCH_TYPES: NumericDataType[] = [
   'int16',
   'uint16',
   'float32',
@@ -45,7 +56,6 @@ const SEARCH_TYPES: DataType[] = [
   'int48',
   'uint48',
 ];
-const MAX_WORD_COUNT = Math.max(...SEARCH_TYPES.map((dataType) => getRegisterCount({ dataType })));
 
 /** Devices rarely swap the bytes of an integer, so those orders would only add false matches. */
 function listSearchOrders(dataType: DataType): readonly WordOrder[] {
@@ -56,7 +66,13 @@ function listSearchOrders(dataType: DataType): readonly WordOrder[] {
 }
 
 const SEARCH_FORMATS = SEARCH_TYPES.flatMap((dataType) =>
-  listSearchOrders(dataType).map((wordOrder) => ({ dataType, wordOrder })),
+  listSearchOrders(dataType).flatMap((wordOrder) =>
+    (isIntegerType(dataType) ? SEARCH_SCALES : [1]).map((scale) => ({
+      dataType,
+      wordOrder,
+      scale,
+    })),
+  ),
 );
 
 export function parseSearchValue(text: string): ParseResult<SearchValue> {
@@ -72,65 +88,104 @@ export function parseSearchValue(text: string): ParseResult<SearchValue> {
 }
 
 /** True if the highest word only pads or extends the sign, so that a shorter type has the same value. */
-function hasRedundantWord(words: number[], wordOrder: WordOrder): boolean {
-  const [highWord, nextWord] = reorderWords(words, wordOrder);
+function hasRedundantWord(words: number[]): boolean {
+  const [highWord, nextWord] = words;
   return words.length > 1 && (highWord === 0 || (highWord === 0xffff && nextWord >= 0x8000));
 }
 
-/** False if format cannot give a match for the searched value, whatever the words are. */
-function canMatch({ dataType }: SearchFormat, { value, tolerance }: SearchValue): boolean {
+/** Returns each most significant word, in the order AB_CD, that a match in format can have. */
+function listHighWords(
+  { dataType, scale }: (typeof SEARCH_FORMATS)[number],
+  { value, tolerance }: SearchValue,
+): number[] {
   // Half of all float32 bit patterns round to 0, and 0x8000 is 0 in sign-magnitude.
   if (value === 0) {
-    return dataType === 'int16';
+    return dataType === 'int16' && scale === 1 ? [0] : [];
   }
   const codec = CODECS[dataType];
-  if (codec.kind !== 'integer') {
-    return true;
+  let min = (value - tolerance) / scale;
+  let max = (value + tolerance) / scale;
+  if (codec.kind !== 'float') {
+    min = Math.max(Math.ceil(min), Number(codec.limits.min));
+    max = Math.min(Math.floor(max), Number(codec.limits.max));
   }
-  const { min, max } = codec.limits;
-  const extremeRawValue = (value + Math.sign(value) * tolerance) / Math.min(...SEARCH_SCALES);
-  const rawValue = Math.min(Math.max(Math.round(extremeRawValue), Number(min)), Number(max));
-  return !hasRedundantWord(codec.encode(rawValue), 'AB_CD');
+  if (!(min <= max)) {
+    return [];
+  }
+  // Both bounds have one sign, and every encoding is monotonic among the values of one sign.
+  const [first, last] = [min, max].map((bound) => codec.encode(bound)[0]).sort((a, b) => a - b);
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index).filter(
+    (word) => word !== 0 || codec.registerCount === 1,
+  );
 }
 
-function findMatch(
-  availableWords: number[],
-  formats: SearchFormat[],
-  { value, tolerance }: SearchValue,
-): ValueMatch | null {
-  for (const { dataType, wordOrder } of formats) {
-    const wordCount = getRegisterCount({ dataType });
-    if (wordCount > availableWords.length) {
-      continue;
-    }
-    const words = availableWords.slice(0, wordCount);
-    const isInteger = isIntegerType(dataType);
-    const rawValue = Number(decodeValue(words, dataType, wordOrder));
-    const scales = isInteger && value !== 0 ? SEARCH_SCALES : [1];
-    const scale = scales.find((candidate) => Math.abs(rawValue * candidate - value) <= tolerance);
-    if (scale !== undefined && !(isInteger && hasRedundantWord(words, wordOrder))) {
-      return { format: { dataType, wordOrder, scale }, words };
-    }
-  }
-  return null;
-}
-
-/** Returns the matches by their first address. registers is sorted by address. */
-export function findValueMatches(
-  registers: readonly ScannedRegister[],
-  searchValue: SearchValue,
-): Map<number, ValueMatch> {
-  const formats = SEARCH_FORMATS.filter((format) => canMatch(format, searchValue));
-  const matches = new Map<number, ValueMatch>();
-  registers.forEach(({ address }, index) => {
-    const consecutiveWords = registers
-      .slice(index, index + MAX_WORD_COUNT)
-      .filter((register, offset) => register.address === address + offset)
-      .map(({ value }) => value);
-    const match = findMatch(consecutiveWords, formats, searchValue);
-    if (match !== null) {
-      matches.set(address, match);
+/** Returns the indices in SEARCH_FORMATS by high word, so that most registers need no decoding. */
+function indexFormats(searchValue: SearchValue): Map<number, number[]> {
+  const formatIndices = new Map<number, number[]>();
+  SEARCH_FORMATS.forEach((format, formatIndex) => {
+    for (const word of reorderWords(listHighWords(format, searchValue), format.wordOrder)) {
+      formatIndices.set(word, [...(formatIndices.get(word) ?? []), formatIndex]);
     }
   });
-  return matches;
+  return formatIndices;
+}
+
+/**
+ * Returns the readings whose high word is registers[highIndex]. The high word of a float such as 42.5
+ * matches with either neighbour, so then both sides compete, even if one is just out of tolerance.
+ */
+function listCandidates(
+  { registers, pairStarts }: { registers: readonly ScannedRegister[]; pairStarts: boolean[] },
+  highIndex: number,
+  formatIndices: number[],
+  { value, tolerance }: SearchValue,
+): Candidate[] {
+  const candidates = formatIndices.flatMap((formatIndex) => {
+    const format = SEARCH_FORMATS[formatIndex];
+    const { dataType, wordOrder, scale } = format;
+    const count = getRegisterCount(format);
+    const index =
+      wordOrder === 'AB_CD' || wordOrder === 'BA_DC' ? highIndex : highIndex - count + 1;
+    const slice = sliceConsecutive(registers, index, count);
+    if (slice === null) {
+      return [];
+    }
+    const words = reorderWords(
+      slice.map((register) => register.value),
+      wordOrder,
+    );
+    const isMatch = (orderedWords: number[]): boolean =>
+      Math.abs(Number(CODECS[dataType].decode(orderedWords)) * scale - value) <= tolerance;
+    const isWithinTolerance = isMatch(words);
+    const isCandidate = isIntegerType(dataType)
+      ? isWithinTolerance && !hasRedundantWord(words)
+      : isWithinTolerance || isMatch([words[0], 0]);
+    const isWholePair = count === 2 && pairStarts[index];
+    const rank = formatIndex + (count === 2 && !isWholePair ? SEARCH_FORMATS.length : 0);
+    return isCandidate ? { format, registers: slice, rank, isWholePair, isWithinTolerance } : [];
+  });
+  return candidates.some(({ isWithinTolerance }) => isWithinTolerance) ? candidates : [];
+}
+
+/** Returns the matches in order of address. No two share a register, and the device can read each by itself. */
+export function findValueMatches(table: ScannedTable, searchValue: SearchValue): ValueMatch[] {
+  const { registers, requiresPairs } = table;
+  const formatIndicesByWord = indexFormats(searchValue);
+  const layout = { registers, pairStarts: listPairStarts(table) };
+  const usedRegisters = new Set<ScannedRegister>();
+  const matches: ValueMatch[] = [];
+  const candidates = registers
+    .flatMap(({ value }, index) => {
+      const formatIndices = formatIndicesByWord.get(value);
+      return formatIndices ? listCandidates(layout, index, formatIndices, searchValue) : [];
+    })
+    .filter(({ isWholePair }) => isWholePair || !requiresPairs)
+    .sort((first, second) => first.rank - second.rank);
+  for (const candidate of candidates) {
+    if (!candidate.registers.some((register) => usedRegisters.has(register))) {
+      candidate.registers.forEach((register) => usedRegisters.add(register));
+      matches.push(candidate);
+    }
+  }
+  return matches.sort((first, second) => first.registers[0].address - second.registers[0].address);
 }

@@ -1,44 +1,69 @@
+import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
+import { EMPTY_SCAN_VIEW } from '../../../models/discovery/scanRows';
 import type { Range } from '../../../models/schema/range';
 import type { BusServices } from '../../BusServices';
+import type { ConnectionState } from '../../connection/connectionState';
 import { Store } from '../../Store';
 import { throttleNotification } from '../../timers';
 import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
-import { TableReader, type BlockValues } from './TableReader';
+import { TableReader } from './TableReader';
+
+/** Each further pass reads only the addresses that the previous one left unchecked. */
+const MAX_PASS_COUNT = 3;
 
 export interface RegisterScanState {
-  status: 'idle' | 'running' | ScanEnd;
+  /** noResponse: the slave has never answered, or has stopped answering. */
+  status: 'idle' | 'running' | ScanEnd | 'noResponse';
   target: RegisterScanTarget | null;
+  /** The connection as it was when the latest values were read. */
+  connection: ConnectionState | null;
   /** Sorted by address. */
   registers: ScannedRegister[];
-  /** The scan counts as the first read. */
-  readCount: number;
-  /** Of the current or latest read. */
-  addressCount: number;
-  checkedCount: number;
-  failedAddressCount: number;
+  /** The addresses of target that are not yet known to answer or to be missing. */
+  uncheckedCount: number;
+  /** From 0 to 1. It describes the scan, except while the registers are being read again. */
+  progress: number;
+  hasReadAgain: boolean;
   hasResponse: boolean;
   isTableUnsupported: boolean;
-  /** True if one-register reads were left out, because they all return the same value. */
-  hasConstantSingleReads: boolean;
+  /** True if one-register reads are refused or all return the same value. registers leaves them out. */
+  requiresPairs: boolean;
 }
 
 const INITIAL_STATE: RegisterScanState = {
   status: 'idle',
   target: null,
+  connection: null,
   registers: [],
-  readCount: 0,
-  addressCount: 0,
-  checkedCount: 0,
-  failedAddressCount: 0,
+  uncheckedCount: 0,
+  progress: 0,
+  hasReadAgain: false,
   hasResponse: false,
   isTableUnsupported: false,
-  hasConstantSingleReads: false,
+  requiresPairs: false,
 };
 
-function groupIntoRanges(registers: ScannedRegister[]): Range[] {
+/** The addresses that a scan, or a later read, has still to settle. */
+interface Coverage {
+  /** In ascending order. */
+  remainingAddresses: Set<number>;
+  addressCount: number;
+  /** True once every pass has run, even if addresses remain. */
+  isFinished: boolean;
+}
+
+function createCoverage(addresses: number[]): Coverage {
+  return {
+    remainingAddresses: new Set(addresses),
+    addressCount: addresses.length,
+    isFinished: false,
+  };
+}
+
+function groupIntoRanges(addresses: Iterable<number>): Range[] {
   const ranges: Range[] = [];
-  for (const { address } of registers) {
+  for (const address of addresses) {
     const lastRange = ranges.at(-1);
     if (lastRange?.max === address - 1) {
       lastRange.max = address;
@@ -49,49 +74,67 @@ function groupIntoRanges(registers: ScannedRegister[]): Range[] {
   return ranges;
 }
 
-/** Scan registers: finds the addresses of one table that answer, and reads them again on request. */
+/** Scan registers: finds the addresses of one table that answer. Its results last until the next scan or device. */
 export class RegisterScanner {
   private readonly store = new Store(INITIAL_STATE);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
+  /** The user's search and selection, which last as long as the results. */
+  readonly view = new Store(EMPTY_SCAN_VIEW);
 
-  private readonly runner: ScanRunner;
+  private readonly runner: ScanRunner<'noResponse'>;
   private readonly scheduleUpdate: () => void;
   private reader: TableReader | null = null;
-  /** In order of address. */
-  private readonly results = new Map<
-    number,
-    { register: ScannedRegister; isSingleRead: boolean }
-  >();
-  private checkedCount = 0;
-  /** During a later read, the failures of the scan, whose addresses are not tried again. */
-  private scanFailedAddressCount = 0;
+  /** A sparse array, indexed by the offset from the target's first address. */
+  private registers: ScannedRegister[] = [];
+  private readonly singleReadAddresses = new Set<number>();
+  private scanCoverage = createCoverage([]);
+  private currentCoverage = this.scanCoverage;
   private hasUnpublishedValues = false;
 
-  constructor(services: BusServices) {
+  constructor(private readonly services: BusServices) {
     this.runner = new ScanRunner(services);
     this.scheduleUpdate = throttleNotification(services.clock, () => this.publishState());
+    services.connection.on('deviceChange', () => {
+      void this.stop().then(() => this.resetResults(null));
+    });
   }
 
-  /** Resolves when the scan has ended. Does nothing if one is running or the bus is unavailable. */
+  /** Like continueScan and readAgain, it resolves at the end, and does nothing if the bus is unavailable. */
   start(target: RegisterScanTarget): Promise<void> {
     return this.runScan((context) => {
-      this.reader = new TableReader(target);
-      this.results.clear();
-      this.scanFailedAddressCount = 0;
-      this.store.setState({ ...INITIAL_STATE, target });
-      return this.readRanges(context, [{ min: target.firstAddress, max: target.lastAddress }]);
+      const { firstAddress, lastAddress } = target;
+      const length = lastAddress - firstAddress + 1;
+      this.resetResults(target);
+      this.scanCoverage = createCoverage(
+        Array.from({ length }, (_, index) => firstAddress + index),
+      );
+      return this.readAddresses(context, this.scanCoverage);
+    });
+  }
+
+  /** Reads the unchecked addresses. If the scan ended because nothing answered, it no longer needs an answer. */
+  continueScan(): Promise<void> {
+    return this.runScan((context) => {
+      const { status, hasResponse } = this.getState();
+      if (status === 'noResponse' && !hasResponse) {
+        this.reader?.acceptAbsence();
+      }
+      return this.readAddresses(context, this.scanCoverage);
     });
   }
 
   /** Reads only the addresses that answered, and keeps their previous values for comparison. */
   readAgain(): Promise<void> {
     return this.runScan((context) => {
-      this.retainScanCoverage();
-      this.results.forEach((result) => {
-        result.register = { ...result.register, previousValue: null, isStale: true };
-      });
-      return this.readRanges(context, groupIntoRanges(this.getState().registers));
+      const addresses = this.getState().registers.map(({ address }) => address);
+      this.registers = this.registers.map((register) => ({
+        ...register,
+        previousValue: null,
+        isStale: true,
+      }));
+      this.store.updateState({ hasReadAgain: true });
+      return this.readAddresses(context, createCoverage(addresses));
     });
   }
 
@@ -99,62 +142,66 @@ export class RegisterScanner {
     return this.runner.stop();
   }
 
-  /** Stops, and discards the results. */
-  async reset(): Promise<void> {
-    await this.stop();
-    this.reader = null;
-    this.store.setState(INITIAL_STATE);
-  }
-
-  /** A finished second read must not make an interrupted or faulty scan look complete. */
-  private retainScanCoverage(): void {
-    const { target, readCount, checkedCount, failedAddressCount } = this.getState();
-    if (target !== null && readCount === 1 && checkedCount > 0) {
-      this.scanFailedAddressCount = failedAddressCount;
-      const lastAddress = target.firstAddress + checkedCount - 1;
-      this.store.updateState({ target: { ...target, lastAddress } });
-    }
+  private resetResults(target: RegisterScanTarget | null): void {
+    this.reader =
+      target &&
+      new TableReader(target, {
+        onValues: (address, values) => this.addValues(target, address, values),
+        onMissing: (address) => this.settleAddress(address),
+        onNoResponse: () => void this.runner.stop('noResponse'),
+      });
+    this.registers = [];
+    this.singleReadAddresses.clear();
+    this.view.setState(EMPTY_SCAN_VIEW);
+    this.store.setState({ ...INITIAL_STATE, target });
   }
 
   private runScan(readRegisters: (context: ScanContext) => Promise<void>): Promise<void> {
-    return this.runner.run(readRegisters, (status) => {
+    return this.runner.run(readRegisters, (end) => {
+      this.currentCoverage.isFinished = end === 'finished';
       this.hasUnpublishedValues = true;
-      this.publishState(status);
+      // A finished second read must not make an interrupted scan look finished.
+      this.publishState(end === 'finished' && !this.scanCoverage.isFinished ? 'stopped' : end);
     });
   }
 
-  private async readRanges(context: ScanContext, ranges: Range[]): Promise<void> {
-    const { reader } = this;
-    if (reader === null) {
-      return;
-    }
-    reader.failedAddressCount = this.scanFailedAddressCount;
-    this.checkedCount = 0;
-    this.store.updateState({
-      readCount: this.getState().readCount + 1,
-      addressCount: ranges.reduce((count, { min, max }) => count + max - min + 1, 0),
-    });
+  private async readAddresses(context: ScanContext, coverage: Coverage): Promise<void> {
+    const { remainingAddresses } = coverage;
+    this.currentCoverage = coverage;
     this.publishState('running');
-    for (const range of ranges) {
-      await reader.readRange(context, range, (block) => this.addBlock(block));
+    for (let count = 0; count < MAX_PASS_COUNT && remainingAddresses.size > 0; count++) {
+      await this.reader?.readRanges(context, groupIntoRanges(remainingAddresses));
     }
-    await reader.verifySingleRead(context);
   }
 
-  private addBlock(block: BlockValues | null): void {
-    this.checkedCount += block?.values.length ?? 1;
-    block?.values.forEach((value, index) => {
-      const address = block.address + index;
-      const previousValue = this.results.get(address)?.register.value ?? null;
-      const register = { address, value, previousValue, isStale: false };
-      this.results.set(address, { register, isSingleRead: block.isSingleRead });
-      this.hasUnpublishedValues = true;
+  private addValues(target: RegisterScanTarget, firstAddress: number, values: number[]): void {
+    const isSingleRead = values.length === 1 && !isBitFunctionCode(target.fc);
+    values.forEach((value, index) => {
+      const address = firstAddress + index;
+      const offset = address - target.firstAddress;
+      const previousValue = this.registers.at(offset)?.value ?? null;
+      this.registers[offset] = { address, value, previousValue, isStale: false };
+      if (isSingleRead) {
+        this.singleReadAddresses.add(address);
+      } else {
+        this.singleReadAddresses.delete(address);
+      }
+      this.settleAddress(address);
     });
+    this.hasUnpublishedValues = true;
+    const connection = this.services.connection.getState();
+    if (connection !== this.getState().connection) {
+      this.store.updateState({ connection });
+    }
+  }
+
+  private settleAddress(address: number): void {
+    this.currentCoverage.remainingAddresses.delete(address);
     this.scheduleUpdate();
   }
 
   private publishState(status = this.getState().status): void {
-    const { reader } = this;
+    const { reader, scanCoverage } = this;
     if (reader === null) {
       return;
     }
@@ -162,19 +209,20 @@ export class RegisterScanner {
     const showsSingleReads =
       classification === 'real' || (classification === 'undecided' && status === 'finished');
     const registers = this.hasUnpublishedValues
-      ? [...this.results.values()]
-          .filter(({ isSingleRead }) => showsSingleReads || !isSingleRead)
-          .map(({ register }) => register)
+      ? this.registers.filter(
+          ({ address }) => showsSingleReads || !this.singleReadAddresses.has(address),
+        )
       : this.getState().registers;
+    const coverage = status === 'running' ? this.currentCoverage : scanCoverage;
     this.hasUnpublishedValues = false;
     this.store.updateState({
       status,
       registers,
-      checkedCount: this.checkedCount,
-      failedAddressCount: reader.failedAddressCount,
-      hasResponse: reader.hasValues || reader.hasExceptions,
+      uncheckedCount: scanCoverage.remainingAddresses.size,
+      progress: 1 - coverage.remainingAddresses.size / Math.max(1, coverage.addressCount),
+      hasResponse: reader.link.hasResponded(),
       isTableUnsupported: reader.isTableUnsupported,
-      hasConstantSingleReads: classification === 'constant',
+      requiresPairs: classification === 'constant' || classification === 'refused',
     });
   }
 }

@@ -1,149 +1,207 @@
-import { BUSY_EXCEPTION_CODES, ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
+import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
 import { isBitFunctionCode, type ReadRequest } from '../../../modbus/pdu/request';
-import type { ModbusResult } from '../../../modbus/pdu/result';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
 import type { Range } from '../../../models/schema/range';
+import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
+import { ScanLink, type ReadOutcome } from './ScanLink';
 import { SingleReadCheck } from './SingleReadCheck';
 
 /** Some devices refuse half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
 const GROWTH_FACTOR = 4;
-const MAX_ATTEMPT_COUNT = 3;
-const MIN_SILENCE_TIMEOUT_MS = 150;
+/** A possible refusal counts once this long has passed without a late response, and the slave is still there. */
+const CONFIRMATION_DELAY_MS = 2000;
 
-export interface BlockValues {
-  address: number;
-  values: number[];
-  /** True for a read of one register; see SingleReadCheck. */
-  isSingleRead: boolean;
+/** An address that is passed to neither onValues nor onMissing has not been checked. */
+export interface TableListener {
+  onValues(address: number, values: number[]): void;
+  onMissing(address: number): void;
+  /** The slave has never answered, or has stopped. The listener ends the scan. */
+  onNoResponse(): void;
 }
 
 function roundDownToPair(length: number): number {
   return Math.max(PAIR_LENGTH, length - (length % PAIR_LENGTH));
 }
 
-/** Finds the addresses that answer in one table of one slave. Its observations persist across readRange calls. */
+/** Finds the addresses that answer in one table of one slave. Its observations persist across calls. */
 export class TableReader {
   readonly singleReadCheck = new SingleReadCheck();
-  hasValues = false;
-  hasExceptions = false;
+  readonly link: ScanLink;
   isTableUnsupported = false;
-  /** The addresses whose reads failed without a refusal, so that nothing is known of them. */
-  failedAddressCount = 0;
 
-  /** A slave that ignores unknown addresses costs a timeout for each, so it follows the first response time. */
-  private silenceTimeoutMs: number | undefined;
-  /** The latest block of several registers. */
-  private referenceBlock: BlockValues | null = null;
+  private readonly isBitTable: boolean;
+  private hasValues = false;
+  private acceptsAbsence = false;
+  /** Oldest first. */
+  private possibleRefusals: { address: number; atMs: number }[] = [];
 
-  constructor(private readonly table: Pick<ReadRequest, 'slaveId' | 'fc'>) {}
+  constructor(
+    private readonly table: Pick<ReadRequest, 'slaveId' | 'fc'>,
+    private readonly listener: TableListener,
+  ) {
+    this.isBitTable = isBitFunctionCode(table.fc);
+    this.link = new ScanLink(table.slaveId, () => (this.possibleRefusals = []));
+  }
 
-  /**
-   * Grows the block while reads succeed and halves it at a refusal. onAdvance receives the values of
-   * each block, and null for each address that does not answer.
-   */
-  async readRange(
-    context: ScanContext,
-    range: Range,
-    onAdvance: (block: BlockValues | null) => void,
-  ): Promise<void> {
-    const isBitTable = isBitFunctionCode(this.table.fc);
-    const initialLength = isBitTable ? 1 : PAIR_LENGTH;
+  /** From now on, a slave that has never answered is taken to ignore the addresses so far. */
+  acceptAbsence(): void {
+    this.acceptsAbsence = true;
+    this.link.assumeResponseTime();
+  }
+
+  async readRanges(context: ScanContext, ranges: Range[]): Promise<void> {
+    const unsubscribe = this.link.watchResponses(context);
+    this.possibleRefusals = [];
+    for (const range of ranges) {
+      await this.readRange(context, range);
+    }
+    if (this.possibleRefusals.length > 0) {
+      await waitForDelay(context.clock, CONFIRMATION_DELAY_MS, context.signal);
+      await this.confirmRefusals(context, Infinity);
+    }
+    await this.verifyOnlySingleRead(context);
+    unsubscribe();
+  }
+
+  /** Grows the block while reads succeed, and halves it at a refusal. */
+  private async readRange(context: ScanContext, range: Range): Promise<void> {
+    const initialLength = this.isBitTable ? 1 : PAIR_LENGTH;
     const maxLength = roundDownToPair(getMaxReadQuantity(this.table.fc));
     let length = initialLength;
     let wasRefused = false;
     let address = range.min;
+    let likelyAddress = address;
     while (address <= range.max && !this.isTableUnsupported) {
       const quantity = Math.min(length, range.max - address + 1);
-      const result = await this.readBlock(context, address, quantity);
-      if (result.status === 'cancelled') {
+      const isLikelyMapped = address === likelyAddress && quantity <= PAIR_LENGTH;
+      const outcome = await this.readBlock(context, address, quantity, isLikelyMapped);
+      if (outcome.name === 'cancelled') {
         return;
       }
-      if (result.status === 'ok') {
-        const block = { address, values: result.data, isSingleRead: quantity === 1 && !isBitTable };
-        this.recordBlock(block);
-        onAdvance(block);
+      if (outcome.name === 'values') {
+        await this.recordValues(context, address, outcome.values);
         address += quantity;
+        likelyAddress = address;
         length = wasRefused
           ? Math.max(quantity, initialLength)
           : Math.min(GROWTH_FACTOR * quantity, maxLength);
+      } else if (outcome.name === 'failed' && quantity <= PAIR_LENGTH) {
+        this.possibleRefusals = [];
+        await this.checkPresence(context);
+        address += quantity;
+        length = initialLength;
       } else if (quantity > 1) {
         length = quantity > PAIR_LENGTH ? roundDownToPair(Math.floor(quantity / 2)) : 1;
       } else {
-        this.recordMissingAddress(address, result);
-        onAdvance(null);
+        await this.recordRefusal(context, address, outcome);
         address++;
         length = initialLength;
       }
-      wasRefused = result.status !== 'ok';
+      wasRefused = outcome.name !== 'values';
     }
   }
 
-  /** Checks the only one-register read against a second one, of an address that holds another value. */
-  async verifySingleRead(context: ScanContext): Promise<void> {
-    const { singleReadCheck, referenceBlock } = this;
-    const unverifiedValue = singleReadCheck.getUnverifiedValue();
-    const index = referenceBlock?.values.findIndex((value) => value !== unverifiedValue) ?? -1;
-    if (unverifiedValue === null || referenceBlock === null || index === -1) {
-      return;
-    }
-    const address = referenceBlock.address + index;
-    const result = await this.readBlock(context, address, 1);
-    if (result.status === 'ok' || result.status === 'exception') {
-      singleReadCheck.addResult(address, result.status === 'ok' ? result.data[0] : null);
-    }
-  }
-
-  private async readBlock(
-    { lock, signal }: ScanContext,
+  private readBlock(
+    context: ScanContext,
     address: number,
     quantity: number,
-  ): Promise<ModbusResult> {
+    isLikelyMapped = true,
+  ): Promise<ReadOutcome> {
     const { slaveId, fc } = this.table;
-    for (let attemptCount = 1; ; attemptCount++) {
-      const timeoutMs = this.hasExceptions ? undefined : this.silenceTimeoutMs;
-      const result = await lock.send(
-        { slaveId, fc, address, quantity, values: null },
-        { signal, timeoutMs },
-      );
-      if (result.status === 'ok') {
-        this.silenceTimeoutMs ??= MIN_SILENCE_TIMEOUT_MS + 2 * result.rttMs;
-      }
-      this.hasValues ||= result.status === 'ok';
-      this.hasExceptions ||= result.status === 'exception';
-      if (!this.isInconclusive(result) || attemptCount === MAX_ATTEMPT_COUNT) {
-        return result;
-      }
+    const request = { slaveId, fc, address, quantity, values: null };
+    return this.link.sendRead(context, request, isLikelyMapped);
+  }
+
+  private async recordValues(
+    context: ScanContext,
+    address: number,
+    values: number[],
+  ): Promise<void> {
+    this.hasValues = true;
+    // The silence just before them may have been a pause of the slave, so it is left for another pass.
+    this.possibleRefusals = [];
+    if (!this.isBitTable && values.length === 1) {
+      this.singleReadCheck.addResult(address, values[0]);
+    } else if (!this.isBitTable) {
+      await this.checkSingleReads(context, address, values);
+    }
+    if (!context.signal.aborted) {
+      this.listener.onValues(address, values);
     }
   }
 
-  /** Silence is a refusal only from a slave that sends no exceptions. */
-  private isInconclusive(result: ModbusResult): boolean {
-    if (result.status === 'exception') {
-      return BUSY_EXCEPTION_CODES.includes(result.exceptionCode);
-    }
-    return (
-      'diagnosis' in result &&
-      (this.hasExceptions || !['silence', 'echoOnly'].includes(result.diagnosis.cause))
-    );
-  }
-
-  private recordMissingAddress(address: number, result: ModbusResult): void {
-    if (this.isInconclusive(result)) {
-      this.failedAddressCount++;
+  private async recordRefusal(
+    context: ScanContext,
+    address: number,
+    outcome: ReadOutcome,
+  ): Promise<void> {
+    if (outcome.name === 'refused') {
+      // This slave refuses by exception, so its silence was a fault.
+      this.possibleRefusals = [];
+      this.isTableUnsupported = !this.hasValues && outcome.exceptionCode === ILLEGAL_FUNCTION;
+      this.reportMissing(address);
       return;
     }
-    this.singleReadCheck.addResult(address, null);
-    this.isTableUnsupported =
-      !this.hasValues && result.status === 'exception' && result.exceptionCode === ILLEGAL_FUNCTION;
+    const nowMs = context.clock.getMonotonicMs();
+    this.possibleRefusals.push({ address, atMs: nowMs });
+    const isPresenceUnknown = !this.link.hasResponded() && !this.acceptsAbsence;
+    if (isPresenceUnknown || nowMs - this.possibleRefusals[0].atMs >= 2 * CONFIRMATION_DELAY_MS) {
+      await this.confirmRefusals(context, nowMs - CONFIRMATION_DELAY_MS);
+    }
   }
 
-  private recordBlock(block: BlockValues): void {
-    if (block.isSingleRead) {
-      this.singleReadCheck.addResult(block.address, block.values[0]);
-    } else {
-      this.referenceBlock = block;
+  private async confirmRefusals(context: ScanContext, untilMs: number): Promise<void> {
+    if (await this.checkPresence(context)) {
+      const count = this.possibleRefusals.findLastIndex(({ atMs }) => atMs <= untilMs) + 1;
+      this.possibleRefusals.splice(0, count).forEach(({ address }) => this.reportMissing(address));
+    }
+  }
+
+  private reportMissing(address: number): void {
+    this.singleReadCheck.addResult(address, null);
+    this.listener.onMissing(address);
+  }
+
+  private async checkPresence(context: ScanContext): Promise<boolean> {
+    const { link } = this;
+    const isPresent =
+      (this.acceptsAbsence && !link.hasResponded()) || (await link.checkPresence(context));
+    if (!isPresent) {
+      this.listener.onNoResponse();
+    }
+    return isPresent;
+  }
+
+  private async checkSingleReads(
+    context: ScanContext,
+    address: number,
+    blockValues: number[],
+  ): Promise<void> {
+    const { singleReadCheck } = this;
+    for (const [index, blockValue] of blockValues.entries()) {
+      if (singleReadCheck.needsCheck(blockValue)) {
+        const outcome = await this.readBlock(context, address + index, 1);
+        if (outcome.name === 'cancelled' || outcome.name === 'failed') {
+          return;
+        }
+        const value = outcome.name === 'values' ? outcome.values[0] : null;
+        singleReadCheck.addResult(address + index, value, blockValue);
+      }
+    }
+  }
+
+  /** If a one-register read is all that has answered, only the pair around it can show that it is real. */
+  private async verifyOnlySingleRead(context: ScanContext): Promise<void> {
+    const address = this.singleReadCheck.findUnverifiedAddress();
+    if (address === undefined) {
+      return;
+    }
+    const pairAddress = address - (address % PAIR_LENGTH);
+    const outcome = await this.readBlock(context, pairAddress, PAIR_LENGTH);
+    if (outcome.name === 'values') {
+      await this.checkSingleReads(context, pairAddress, outcome.values);
     }
   }
 }

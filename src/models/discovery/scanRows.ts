@@ -1,0 +1,132 @@
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
+import { reorderWords } from '../../modbus/values/values';
+import { formatScaledValue } from '../values/registerValue';
+import {
+  formatTableValue,
+  hasChanged,
+  listPairStarts,
+  sliceConsecutive,
+  type ScannedRegister,
+  type ScannedTable,
+} from './registerScan';
+import { findValueMatches, type MatchFormat, type SearchValue } from './valueSearch';
+
+/** The float32 high words, without the sign, of about 0.0001 and 10^9. */
+const MEASUREMENT_HIGH_WORDS = { min: 0x38d1, max: 0x4e6e };
+
+/** One value of a scan. A profile made from it has the same format. */
+export interface ScanRow {
+  address: number;
+  /** null for a bit or a plain word. */
+  format: MatchFormat | null;
+  registers: ScannedRegister[];
+}
+
+/** By address, the format that a row showed when it was selected. */
+type RowSelection = ReadonlyMap<number, MatchFormat | null>;
+
+interface ScanView {
+  searchText: string;
+  showsChangesOnly: boolean;
+  selection: RowSelection;
+}
+
+export const EMPTY_SCAN_VIEW: ScanView = {
+  searchText: '',
+  showsChangesOnly: false,
+  selection: new Map(),
+};
+
+export function getRowWords({ registers }: Pick<ScanRow, 'registers'>): number[] {
+  return registers.map(({ value }) => value);
+}
+
+export function hasRowChanged({ registers }: ScanRow): boolean {
+  return registers.some(hasChanged);
+}
+
+/** Returns null unless row has changed. */
+export function getPreviousWords(row: ScanRow): number[] | null {
+  return hasRowChanged(row)
+    ? row.registers.map(({ value, previousValue }) => previousValue ?? value)
+    : null;
+}
+
+export function formatRowValue(fc: ReadFunctionCode, { format }: ScanRow, words: number[]): string {
+  return format ? formatScaledValue(format, words) : formatTableValue(fc, words[0]);
+}
+
+function isMeasurementFloat(registers: ScannedRegister[], wordOrder: WordOrder): boolean {
+  const [highWord, lowWord] = reorderWords(getRowWords({ registers }), wordOrder);
+  const { min, max } = MEASUREMENT_HIGH_WORDS;
+  const magnitude = highWord & 0x7fff;
+  return (magnitude >= min && magnitude <= max) || (magnitude === 0 && lowWord === 0);
+}
+
+/** Shows a pair as a float where that gives a measurement, in the word order that gives the most. */
+function listPairRows(table: ScannedTable): ScanRow[] {
+  const pairs = listPairStarts(table)
+    .map((isStart, index) => (isStart ? sliceConsecutive(table.registers, index, 2) : null))
+    .filter((pair) => pair !== null);
+  const countFloats = (order: WordOrder): number =>
+    pairs.filter((pair) => isMeasurementFloat(pair, order)).length;
+  const wordOrder = countFloats('CD_AB') > countFloats('AB_CD') ? 'CD_AB' : 'AB_CD';
+  return pairs.map((registers) => {
+    const dataType = isMeasurementFloat(registers, wordOrder) ? 'float32' : 'int32';
+    return { address: registers[0].address, format: { dataType, wordOrder, scale: 1 }, registers };
+  });
+}
+
+function listDefaultRows(table: ScannedTable, searchValue?: SearchValue): ScanRow[] {
+  if (searchValue) {
+    return findValueMatches(table, searchValue).map(({ format, registers }) => ({
+      address: registers[0].address,
+      format,
+      registers,
+    }));
+  }
+  return table.requiresPairs
+    ? listPairRows(table)
+    : table.registers.map((register) => ({
+        address: register.address,
+        format: null,
+        registers: [register],
+      }));
+}
+
+/** Returns every row, or those that match searchValue. A row keeps the format in which it was selected. */
+export function listScanRows(
+  table: ScannedTable,
+  selection: RowSelection,
+  searchValue?: SearchValue,
+): ScanRow[] {
+  return listDefaultRows(table, searchValue).map((row) => {
+    const { address } = row;
+    const format = selection.get(address);
+    if (!format) {
+      return row;
+    }
+    const index = table.registers.indexOf(row.registers[0]);
+    const registers = sliceConsecutive(table.registers, index, getRegisterCount(format));
+    return registers ? { address, format, registers } : row;
+  });
+}
+
+export function toggleRow(selection: RowSelection, { address, format }: ScanRow): RowSelection {
+  const changedSelection = new Map(selection);
+  if (!changedSelection.delete(address)) {
+    changedSelection.set(address, format);
+  }
+  return changedSelection;
+}
+
+/** Returns the selection in order of address, including what a search has removed from rows. */
+export function listSelectedRows(
+  rows: ScanRow[],
+  selection: RowSelection,
+): Pick<ScanRow, 'address' | 'format'>[] {
+  return [...selection]
+    .map(([address, format]) => rows.find((row) => row.address === address) ?? { address, format })
+    .sort((first, second) => first.address - second.address);
+}

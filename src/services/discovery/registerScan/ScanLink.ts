@@ -1,0 +1,162 @@
+import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
+import {
+  ILLEGAL_DATA_ADDRESS,
+  ILLEGAL_DATA_VALUE,
+  ILLEGAL_FUNCTION,
+} from '../../../modbus/pdu/exceptions';
+import { isPossibleRefusal } from '../../../modbus/pdu/readResult';
+import type { DeviceIdRequest, ReadRequest } from '../../../modbus/pdu/request';
+import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
+import { createProbeRequest } from '../../../models/discovery/scanPlan';
+import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
+import type { Unsubscribe } from '../../../platform/EventSource';
+import type { ScanContext } from '../ScanRunner';
+
+const MAX_ATTEMPT_COUNT = 3;
+const REFUSAL_EXCEPTION_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, ILLEGAL_DATA_VALUE];
+/** Covers the jitter of a USB latency timer and of the phone's timers. */
+const TIMEOUT_MARGIN_MS = 20;
+const RESPONSE_TIME_FACTOR = 1.5;
+const RESPONSE_TIME_SAMPLE_COUNT = 8;
+/** Applies when the user scans a slave that has never answered. */
+const ASSUMED_RESPONSE_TIME_MS = 65;
+
+type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
+
+export type ReadOutcome =
+  | { name: 'values'; values: number[] }
+  | { name: 'refused'; exceptionCode: number }
+  /** Silence, or a repeated exception such as 04: how some slaves refuse, and how any slave fails. */
+  | { name: 'possiblyRefused' }
+  | { name: 'failed' }
+  | { name: 'cancelled' };
+
+/** Sends a scan's reads to one slave. It repeats inconclusive ones, and times out as early as that slave allows. */
+export class ScanLink {
+  /** A request that was answered. Repeating it shows whether the slave still responds. */
+  private control: { request: ReadOnlyRequest; status: 'ok' | 'exception' } | null = null;
+  /** A slave that sends exception 02 does not refuse by silence. */
+  private sendsAddressExceptions = false;
+  private isLossy = false;
+  private responseTimesMs: number[] = [];
+  private timeoutFactor = 1;
+  private ambiguousResponseCount = 0;
+
+  /** onFault is called when a late or lost response shows that a silence may have been no refusal. */
+  constructor(
+    private readonly slaveId: number,
+    private readonly onFault: () => void,
+  ) {}
+
+  hasResponded(): boolean {
+    return this.control !== null;
+  }
+
+  assumeResponseTime(): void {
+    this.responseTimesMs = [ASSUMED_RESPONSE_TIME_MS];
+  }
+
+  /** Must be active during every send. */
+  watchResponses({ requestQueue }: ScanContext): Unsubscribe {
+    return requestQueue.on('receive', ({ kind }) => {
+      if (kind === 'lateResponse') {
+        this.handleLateResponse();
+      } else if (kind === 'ambiguousResponse') {
+        this.ambiguousResponseCount++;
+      }
+    });
+  }
+
+  /** If isLikelyMapped is true, one silence is not enough for possiblyRefused. */
+  async sendRead(
+    context: ScanContext,
+    request: ReadRequest,
+    isLikelyMapped: boolean,
+  ): Promise<ReadOutcome> {
+    let possibleRefusalCount = 0;
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+      const result = await this.sendRequest(context, request, this.getTimeoutMs());
+      if (result.status === 'cancelled' || result.status === 'sent') {
+        return { name: 'cancelled' };
+      }
+      if (result.status === 'ok') {
+        return { name: 'values', values: result.data };
+      }
+      const isException = result.status === 'exception';
+      if (isException && REFUSAL_EXCEPTION_CODES.includes(result.exceptionCode)) {
+        this.sendsAddressExceptions ||= result.exceptionCode === ILLEGAL_DATA_ADDRESS;
+        return { name: 'refused', exceptionCode: result.exceptionCode };
+      }
+      this.isLossy ||= result.status === 'crc';
+      if (
+        isException ? isPossibleRefusal(result) : isSilence(result) && !this.sendsAddressExceptions
+      ) {
+        possibleRefusalCount++;
+      }
+      if (possibleRefusalCount >= (isException || isLikelyMapped || this.isLossy ? 2 : 1)) {
+        return { name: 'possiblyRefused' };
+      }
+    }
+    return { name: 'failed' };
+  }
+
+  /** Resolves to true if the slave answers the control request or, while there is none, any common request. */
+  async checkPresence(context: ScanContext): Promise<boolean> {
+    const { control, slaveId } = this;
+    const requests = control
+      ? new Array<ReadOnlyRequest>(MAX_ATTEMPT_COUNT).fill(control.request)
+      : [
+          createProbeRequest(slaveId, 0),
+          createProbeRequest(slaveId, 1),
+          createDeviceIdRequest(slaveId),
+        ];
+    for (const request of requests) {
+      const { status } = await this.sendRequest(context, request);
+      if (status === 'ok' || status === this.control?.status) {
+        return true;
+      }
+      if (control !== null && status !== 'cancelled') {
+        this.isLossy = true;
+        this.onFault();
+      }
+    }
+    return false;
+  }
+
+  /** undefined selects the user's response timeout. */
+  private getTimeoutMs(): number | undefined {
+    if (this.sendsAddressExceptions || this.responseTimesMs.length === 0) {
+      return undefined;
+    }
+    const timeoutMs = TIMEOUT_MARGIN_MS + RESPONSE_TIME_FACTOR * Math.max(...this.responseTimesMs);
+    return Math.min(this.timeoutFactor * timeoutMs, RESPONSE_TIMEOUT_RANGE_MS.max);
+  }
+
+  private async sendRequest(
+    { lock, signal, connection }: ScanContext,
+    request: ReadOnlyRequest,
+    timeoutMs?: number,
+  ): Promise<ModbusResult> {
+    this.ambiguousResponseCount = 0;
+    const result = await lock.send(request, { signal, timeoutMs });
+    if (result.status === 'ok' || (result.status === 'exception' && isPossibleRefusal(result))) {
+      const wireTimeMs = result.frame.length * connection.getTiming().characterTimeMs;
+      this.responseTimesMs = [
+        ...this.responseTimesMs.slice(1 - RESPONSE_TIME_SAMPLE_COUNT),
+        Math.max(0, result.rttMs - wireTimeMs),
+      ];
+      if (this.control?.status !== 'ok') {
+        this.control = { request, status: result.status };
+      }
+    } else if (this.ambiguousResponseCount > 0 && isSilence(result)) {
+      // A response came, but not to this request.
+      this.handleLateResponse();
+    }
+    return result;
+  }
+
+  private handleLateResponse(): void {
+    this.timeoutFactor *= 2;
+    this.onFault();
+  }
+}
