@@ -21,7 +21,7 @@ export async function startMonitorServices(registers, profileFields = {}) {
     ...core,
     recordingStorage,
     registerWriter: new RegisterWriter(core, readingFeed),
-    readingHistory: new ReadingHistory(readingFeed),
+    readingHistory: new ReadingHistory(core.clock, readingFeed),
     alarmTracker: new AlarmTracker(core, readingFeed),
     recorder: new Recorder(core, readingFeed, recordingStorage),
   };

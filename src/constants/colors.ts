@@ -23,4 +23,13 @@ export type TextColor =
   'textPrimary' | 'textSecondary' | 'accent' | 'action' | 'success' | 'warning' | 'error';
 
 /** The lines of a trend, in order. They differ in brightness as well as in hue. */
-export const seriesColors = [colors.accent, colors.warning, '#A583FF', colors.textPrimary] as const;
+export const seriesColors = [
+  colors.accent,
+  colors.warning,
+  '#A583FF',
+  colors.textPrimary,
+  '#3D8BFF',
+  '#FF9ED2',
+  '#B5E655',
+  '#E8742C',
+] as const;

@@ -3,6 +3,8 @@ export const layout = {
   gutter: 16,
   touchTarget: 48,
   rowHeight: 56,
+  /** A one-line row in a long list of values. */
+  compactRowHeight: 44,
   rowPadding: 15,
   controlRadius: 8,
   groupRadius: 10,

@@ -9,11 +9,11 @@ import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
 import { RecordingsScreen } from '../screens/RecordingsScreen';
 import { RegisterEditorScreen } from '../screens/RegisterEditorScreen';
+import { RegisterScreen } from '../screens/RegisterScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
-import { TrendScreen } from '../screens/TrendScreen';
 import { Tabs } from './Tabs';
 
 /** Each screen declares its own parameters with StaticScreenProps, and draws its own header. */
@@ -28,12 +28,12 @@ const RootStack = createNativeStackNavigator({
     ProfileEditor: ProfileEditorScreen,
     QuickMessageEditor: QuickMessageEditorScreen,
     Recordings: RecordingsScreen,
+    Register: RegisterScreen,
     RegisterEditor: RegisterEditorScreen,
     Report: ReportScreen,
     ScanRegisters: ScanRegistersScreen,
     Settings: SettingsScreen,
     Templates: TemplatesScreen,
-    Trend: TrendScreen,
   },
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { OverflowMenu, type MenuAction } from '../components/common/ActionMenu';
 import { EmptyState } from '../components/common/EmptyState';
@@ -7,13 +7,22 @@ import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { MonitorView } from '../components/monitor/MonitorView';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useRetainedState } from '../hooks/useRetainedState';
+import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../models/monitor/registerSections';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 
-export function MonitorScreen({ route }: Props): ReactElement {
-  const { profileId } = route.params;
+function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   const navigation = useNavigation();
   const profile = useMonitoredProfile(profileId);
+  const [filter, setFilter] = useRetainedState<RegisterFilter | null>(`filter:${profileId}`, null);
+  const changeQuery = useCallback(
+    (query: string | null) =>
+      setFilter((previous) =>
+        query === null ? null : { ...EMPTY_REGISTER_FILTER, ...previous, query },
+      ),
+    [setFilter],
+  );
   const openEditor = (): void => navigation.navigate('ProfileEditor', { profileId });
   const menuActions: MenuAction[] = [
     {
@@ -39,10 +48,11 @@ export function MonitorScreen({ route }: Props): ReactElement {
   return (
     <Screen
       title="Monitor"
+      search={{ label: 'Search registers', query: filter?.query ?? null, onChange: changeQuery }}
       headerAction={<OverflowMenu label="Monitor menu" actions={menuActions} />}
     >
       {profile.registers.length > 0 ? (
-        <MonitorView key={profileId} profile={profile} />
+        <MonitorView profile={profile} filter={filter} onFilterChange={setFilter} />
       ) : (
         <EmptyState
           icon="gauge-empty"
@@ -53,4 +63,9 @@ export function MonitorScreen({ route }: Props): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** Opening another profile can reuse the route, so the key keeps one profile's search from the next. */
+export function MonitorScreen({ route: { params } }: Props): ReactElement {
+  return <ProfileMonitor key={params.profileId} profileId={params.profileId} />;
 }

@@ -40,6 +40,8 @@ export interface Services extends CoreServices {
   poller: Poller;
   registerWriter: RegisterWriter;
   readingHistory: ReadingHistory;
+  /** The Compare choice of each trend, which outlasts its screen. */
+  comparedIds: Store<Map<string, string[]>>;
   alarmTracker: AlarmTracker;
   recordingStorage: RecordingStorage;
   recorder: Recorder;
@@ -98,7 +100,8 @@ export function createServices(platform: Platform): Services {
     readingFeed,
     poller: new Poller({ ...bus, savedData }, readingFeed),
     registerWriter: new RegisterWriter(core, readingFeed),
-    readingHistory: new ReadingHistory(readingFeed),
+    readingHistory: new ReadingHistory(core.clock, readingFeed),
+    comparedIds: new Store(new Map<string, string[]>()),
     alarmTracker: new AlarmTracker(core, readingFeed),
     recordingStorage,
     recorder: new Recorder(core, readingFeed, recordingStorage),

@@ -64,5 +64,5 @@ it('clears the trend after asking', async () => {
 it('says what to do before polling has started', async () => {
   await openMonitor(TWO_TEMPERATURE_PROFILE);
   await pressControl(/^Temperature, /);
-  expect(screen.getByText('Tap Start on Monitor to see this value move.')).toBeVisible();
+  expect(screen.getByText('Start polling on Monitor to see this value move.')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { AppButton, type ButtonAction } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 
-const APPEARANCES = {
+export const SEVERITY_APPEARANCES = {
   info: { icon: 'information-outline', color: 'action' },
   success: { icon: 'check-circle-outline', color: 'success' },
   warning: { icon: 'alert-outline', color: 'warning' },
@@ -15,7 +15,7 @@ const APPEARANCES = {
 } satisfies Record<string, { icon: IconName; color: TextColor }>;
 
 interface Props {
-  severity: keyof typeof APPEARANCES;
+  severity: keyof typeof SEVERITY_APPEARANCES;
   title?: string;
   message?: string | null;
   actions?: ButtonAction[];
@@ -23,7 +23,7 @@ interface Props {
 
 /** A message that stays on the screen, with what to do about it. */
 export function Banner({ severity, title, message, actions = [] }: Props): ReactElement {
-  const { icon, color } = APPEARANCES[severity];
+  const { icon, color } = SEVERITY_APPEARANCES[severity];
   return (
     <View aria-live="polite" style={styles.banner}>
       <View style={styles.message}>

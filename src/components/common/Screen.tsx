@@ -18,17 +18,20 @@ export function Screen({
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   // In landscape the keyboard leaves room only for the focused field and the main button.
   const isLandscape = useIsLandscape();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsKeyboardVisible() && isLandscape;
+  const isSearching = typeof headerProps.search?.query === 'string';
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, !hasTabBar && { marginBottom: bottom }]}
     >
-      {isLandscape && isKeyboardVisible ? (
+      {isCompact && !isSearching ? (
         <View style={{ height: top }} />
       ) : (
+        <ScreenHeader {...headerProps} />
+      )}
+      {!isCompact && (
         <>
-          <ScreenHeader {...headerProps} />
           <ConnectionStatusBar />
           <StorageBanner />
         </>

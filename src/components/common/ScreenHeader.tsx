@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,46 +8,79 @@ import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { AppIconButton } from './AppIconButton';
 import { AppText } from './AppText';
+import { HeaderSearch, type SearchProps } from './HeaderSearch';
 
 export interface ScreenHeaderProps {
   title: string;
   /** One icon button or OverflowMenu, shown before the settings button. */
   headerAction?: ReactNode;
   hasSettingsButton?: boolean;
+  /** Adds a button that replaces the header with a search field. */
+  search?: SearchProps;
 }
 
-export function ScreenHeader({
+function TitleBar({
   title,
   headerAction,
   hasSettingsButton = true,
+  search,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
   const isPushed = useNavigationState(
     (state) => state.type === 'stack' && state.routes[0].key !== route.key,
   );
+  // Sides of equal width centre the title, as far as the screen is wide enough.
+  const buttonCount = [search, headerAction, hasSettingsButton].filter(Boolean).length;
+  const sideStyle = { width: Math.max(buttonCount, 1) * layout.touchTarget };
+  return (
+    <>
+      <View style={[sideStyle, styles.start]}>
+        {isPushed && <AppIconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
+      </View>
+      <AppText role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={[sideStyle, styles.actions]}>
+        {search && (
+          <AppIconButton icon="magnify" label={search.label} onPress={() => search.onChange('')} />
+        )}
+        {headerAction}
+        {hasSettingsButton && (
+          <AppIconButton
+            icon="cog"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function ScreenHeader({ search, ...titleProps }: ScreenHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const sideStyle = headerAction && hasSettingsButton ? styles.wideSide : styles.side;
+  // A search that the screen opens itself, to show a filter, must not bring up the keyboard.
+  const [isOpenedByButton, setIsOpenedByButton] = useState(false);
+  const isSearching = typeof search?.query === 'string';
+  if (isOpenedByButton && !isSearching) {
+    setIsOpenedByButton(false);
+  }
+
+  function openSearch(): void {
+    setIsOpenedByButton(true);
+    search?.onChange('');
+  }
+
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={[styles.bar, !isLandscape && styles.tallBar]}>
-        <View style={sideStyle}>
-          {isPushed && <AppIconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
-        </View>
-        <AppText role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-          {title}
-        </AppText>
-        <View style={[sideStyle, styles.actions]}>
-          {headerAction}
-          {hasSettingsButton && (
-            <AppIconButton
-              icon="cog"
-              label="Settings"
-              onPress={() => navigation.navigate('Settings')}
-            />
-          )}
-        </View>
+        {isSearching ? (
+          <HeaderSearch {...search} autoFocus={isOpenedByButton} />
+        ) : (
+          <TitleBar {...titleProps} search={search && { ...search, onChange: openSearch }} />
+        )}
       </View>
     </View>
   );
@@ -62,8 +95,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   tallBar: { minHeight: 56 },
-  side: { width: layout.touchTarget },
-  wideSide: { width: 2 * layout.touchTarget },
+  start: { flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
-  title: { flex: 1, textAlign: 'center', fontSize: 20, lineHeight: 28, fontWeight: '500' },
+  title: {
+    flex: 1,
+    minWidth: 2 * layout.touchTarget,
+    textAlign: 'center',
+    fontSize: 20,
+    lineHeight: 28,
+    fontWeight: '500',
+  },
 });

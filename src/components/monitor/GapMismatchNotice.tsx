@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import type { Profile } from '../../models/schema/profile';
-import { Banner } from '../common/Banner';
+import { describeSlaves } from '../../models/text/slaveText';
+import { NoticeLine } from '../common/NoticeLine';
 
 /** Names the slaves that gave other values in a read across gaps than in separate reads. */
 export function GapMismatchNotice({ profile }: { profile: Profile }): ReactElement | null {
@@ -13,9 +14,9 @@ export function GapMismatchNotice({ profile }: { profile: Profile }): ReactEleme
     return null;
   }
   return (
-    <Banner
+    <NoticeLine
       severity="info"
-      title={`Not reading across gaps on ${slaveIds.length === 1 ? 'slave' : 'slaves'} ${slaveIds.join(', ')}`}
+      title={`Not reading across gaps on ${describeSlaves(slaveIds).toLowerCase()}`}
       message="One long read gave other values than separate reads, so the values here are read separately. Some devices count addresses in bytes."
       actions={[{ label: 'Dismiss', onPress: () => setIsDismissed(true) }]}
     />

@@ -1,51 +1,101 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
+import { useShowNotice } from '../../context/NoticeContext';
+import { useServices } from '../../context/ServicesContext';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { selectLayout } from '../../models/monitor/monitorItems';
+import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor/registerSections';
+import { createSlaveTables } from '../../models/monitor/slaveTables';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
-import { GapMismatchNotice } from './GapMismatchNotice';
+import { ColumnsDialog } from './ColumnsDialog';
+import { FilterChips } from './FilterChips';
+import { LayoutMenu } from './LayoutMenu';
+import { MonitorNotices } from './MonitorNotices';
 import { PollActions } from './PollActions';
 import { PollSummary } from './PollSummary';
-import { ProblemPanel } from './ProblemPanel';
-import { ReadAcrossGapsOffer } from './ReadAcrossGapsOffer';
-import { ReadingGrid } from './ReadingGrid';
-import { SerialConfigOffer } from './SerialConfigOffer';
+import { ReadingList } from './ReadingList';
 import { WriteDialog } from './WriteDialog';
 
-const SIDE_PANEL_WIDTH = 270;
+const SIDE_PANEL_WIDTH = 280;
 
-/** The cards, with the advice and buttons under them, or beside them in landscape. */
-export function MonitorView({ profile }: { profile: Profile }): ReactElement {
+interface Props {
+  profile: Profile;
+  /** null while the search is closed. */
+  filter: RegisterFilter | null;
+  onFilterChange: (filter: RegisterFilter) => void;
+}
+
+/** The values, with the notices and buttons under them, or beside them in landscape. */
+export function MonitorView({ profile, filter, onFilterChange }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { poller, readingFeed } = useServices();
+  const showNotice = useShowNotice();
   const isLandscape = useIsLandscape();
+  const isTypingQuery = useIsKeyboardVisible() && filter !== null;
   const { width } = useWindowDimensions();
+  const deferredFilter = useDeferredValue(filter);
   const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
+  const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
+  const tables = useMemo(() => createSlaveTables(profile), [profile]);
+  const monitorLayout = selectLayout(profile, tables.length > 0);
+
+  const openRegister = useCallback(
+    ({ id }: RegisterDef) => {
+      Keyboard.dismiss();
+      navigation.navigate('Register', { profileId: profile.id, registerId: id });
+    },
+    [navigation, profile.id],
+  );
+
+  function refreshReadings(): void {
+    if (readingFeed.getActiveId() === profile.id) {
+      poller.refreshReadings(profile.id);
+    } else {
+      showNotice('Start polling to read the values');
+    }
+  }
+
+  const summary = (
+    <PollSummary profile={profile}>
+      <LayoutMenu profile={profile} value={monitorLayout} hasTables={tables.length > 0} />
+    </PollSummary>
+  );
   return (
     <View style={[styles.fill, isLandscape && styles.split]}>
       <View style={styles.fill}>
-        <ReadingGrid
+        {filter && !(isLandscape && isTypingQuery) && (
+          <FilterChips profile={profile} filter={filter} onChange={onFilterChange} />
+        )}
+        <ReadingList
           profile={profile}
+          monitorLayout={monitorLayout}
+          tables={tables}
+          filter={deferredFilter}
           width={isLandscape ? width - SIDE_PANEL_WIDTH : width}
+          header={isLandscape || filter ? null : summary}
+          onRefresh={refreshReadings}
+          onOpen={openRegister}
           onWrite={setRegisterToWrite}
-        >
-          {!isLandscape && <PollSummary profile={profile} />}
-          <SerialConfigOffer profile={profile} />
-          <ReadAcrossGapsOffer profile={profile} />
-          <GapMismatchNotice profile={profile} />
-        </ReadingGrid>
+          onChooseColumns={setEditedTableIndex}
+        />
       </View>
-      <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+      <View
+        style={[
+          isLandscape ? styles.sidePanel : styles.bottomPanel,
+          isTypingQuery && styles.hidden,
+        ]}
+      >
         <ScrollView>
-          <RecordingSavedBanner />
-          <ProblemPanel profileId={profile.id} />
-          {isLandscape && (
-            <View style={styles.summary}>
-              <PollSummary profile={profile} />
-            </View>
-          )}
+          <MonitorNotices
+            profile={profile}
+            onShowSubset={(subset) => onFilterChange({ ...EMPTY_REGISTER_FILTER, subset })}
+          />
+          {isLandscape && summary}
         </ScrollView>
         <PollActions profile={profile} />
       </View>
@@ -54,6 +104,13 @@ export function MonitorView({ profile }: { profile: Profile }): ReactElement {
           profile={profile}
           register={registerToWrite}
           onDismiss={() => setRegisterToWrite(null)}
+        />
+      )}
+      {editedTableIndex !== null && (
+        <ColumnsDialog
+          profile={profile}
+          table={tables[editedTableIndex]}
+          onDismiss={() => setEditedTableIndex(null)}
         />
       )}
     </View>
@@ -68,6 +125,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderLeftColor: colors.divider,
   },
-  bottomPanel: { maxHeight: '42%' },
-  summary: { paddingHorizontal: layout.gutter, paddingBottom: 8 },
+  bottomPanel: { maxHeight: '55%' },
+  hidden: { display: 'none' },
 });

@@ -1,26 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
+import { layout } from '../../constants/layout';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
-import { useStore } from '../../hooks/useStore';
-import type { Profile } from '../../models/schema/profile';
-import { formatCount } from '../../models/text/countText';
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import { describeSlaves } from '../../models/text/slaveText';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
+import { StatTiles } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
-import { CounterTiles } from './CounterTiles';
 import { StatisticsDialog } from './StatisticsDialog';
 
-/** The profile's name, whether it is being polled, the alarm count and the request counters. */
-export function PollSummary({ profile }: { profile: Profile }): ReactElement {
-  const { readingFeed, alarmTracker } = useServices();
-  const feedState = useStore(readingFeed);
-  const alarmCount = useStore(alarmTracker.alarmIds).length;
+/** The profile's name, whether its slaves are polled, and the request counters. children are more buttons. */
+export function PollSummary({
+  profile,
+  children,
+}: PropsWithChildren<{ profile: Profile }>): ReactElement {
+  const isPolled = usePolledProfileId() === profile.id;
   const statistics = useLinkStatistics(profile.id);
+  const { cycleMs, sentCount, successCount, errorCount } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
-  const cycleText = statistics.cycleMs === null ? '' : ` · cycle ${statistics.cycleMs} ms`;
+  const slavesText = useMemo(
+    () =>
+      describeSlaves(
+        profile.registers.map((register) => getSlaveId(profile, register)),
+      ).toLowerCase(),
+    [profile],
+  );
+  const cycleText = cycleMs === null ? '' : ` · cycle ${cycleMs} ms`;
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
@@ -28,19 +36,13 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
           <AppText variant="title" role="heading" numberOfLines={2}>
             {profile.name}
           </AppText>
-          <View style={styles.labels}>
-            {status === 'running' && (
-              <StatusLabel icon="sync" color="success" text={`Polling${cycleText}`} />
-            )}
-            {status === 'paused' && (
-              <StatusLabel icon="pause" color="warning" text="Paused in the background" />
-            )}
-            {status === 'stopped' && <StatusLabel icon="stop" text="Not polling" />}
-            {status === 'running' && alarmCount > 0 && (
-              <StatusLabel icon="bell-ring" color="error" text={formatCount(alarmCount, 'alarm')} />
-            )}
-          </View>
+          {isPolled ? (
+            <StatusLabel icon="sync" color="success" text={`Polling ${slavesText}${cycleText}`} />
+          ) : (
+            <StatusLabel icon="sync-off" text={`Not polling · ${slavesText}`} />
+          )}
         </View>
+        {children}
         <AppIconButton
           isRound
           icon="poll"
@@ -48,7 +50,13 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
           onPress={() => setIsDialogOpen(true)}
         />
       </View>
-      <CounterTiles counts={statistics} />
+      <StatTiles
+        stats={[
+          { label: 'Sent', value: sentCount },
+          { label: 'Good', value: successCount, color: successCount > 0 ? 'success' : undefined },
+          { label: 'Errors', value: errorCount, color: errorCount > 0 ? 'error' : undefined },
+        ]}
+      />
       {isDialogOpen && (
         <StatisticsDialog
           statistics={statistics}
@@ -61,8 +69,7 @@ export function PollSummary({ profile }: { profile: Profile }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 8, paddingTop: 8 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { gap: 8, paddingHorizontal: layout.gutter, paddingVertical: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1, gap: 2 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
 });

@@ -8,7 +8,7 @@ import { useSnapshot } from '../../hooks/useStore';
 import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
-import { Banner } from '../common/Banner';
+import { NoticeLine } from '../common/NoticeLine';
 
 /** Shown while the registers do not fit the poll interval, if readAcrossGaps would save requests. */
 export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactElement | null {
@@ -30,7 +30,7 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
     return null;
   }
   return (
-    <Banner
+    <NoticeLine
       severity="info"
       title="Slower than the poll interval"
       message={`Reading across gaps needs ${formatCount(acrossGapsCycle.requestCount, 'request')} instead of ${currentCycle.requestCount}, about ${acrossGapsCycle.cycleMs} ms. It also reads unlisted addresses, and a few devices clear a register when it is read.`}

@@ -1,85 +1,67 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { useSettings } from '../../context/SettingsContext';
 import { useReading } from '../../hooks/useReading';
 import { getLastGoodReading } from '../../models/monitor/reading';
-import type { Profile } from '../../models/schema/profile';
-import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
-import { getRegisterName } from '../../models/values/registerDisplay';
+import type { RegisterDef } from '../../models/schema/register';
+import { hasTrend } from '../../models/trend/trend';
 import { isSingleBit } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from './readingDisplay';
 import { ReadingValue } from './ReadingValue';
 import { Sparkline } from './Sparkline';
+import type { ReadingProps } from './ValueRow';
 import { WriteControl } from './WriteControl';
 
-interface Props {
-  profile: Profile;
-  register: RegisterDef;
-  onWrite: (register: RegisterDef) => void;
+interface Props extends ReadingProps {
+  onWrite?: (register: RegisterDef) => void;
 }
 
 export const ReadingCard = memo(function ReadingCard({
   profile,
   register,
+  name,
+  onOpen,
   onWrite,
 }: Props): ReactElement {
-  const navigation = useNavigation();
   const entry = useReading(profile, register.id);
-  const name = getRegisterName(register, useSettings().addressNotation);
   const { text, unit, time, color, status, cause, description } = getReadingDisplay(
     register,
     entry,
   );
   const goodReading = getLastGoodReading(entry.reading);
-  const hasTrend = isNumericRegister(register) && register.readMode !== 'never';
-  const label = `${name}, ${description}`;
-  const body = (
-    <View style={styles.body}>
-      <AppText variant="hint" numberOfLines={3}>
-        {name}
-      </AppText>
-      <ReadingValue key={register.id} text={text} unit={unit} color={color} />
-      {hasTrend && <Sparkline profile={profile} register={register} color={color} />}
-      <View style={styles.footer}>
-        <StatusLabel {...status} />
-        <AppText variant="caption" color="textSecondary">
-          {time}
-        </AppText>
-      </View>
-      {cause && (
-        <AppText variant="caption" color="textSecondary">
-          {cause}
-        </AppText>
-      )}
-    </View>
-  );
   return (
     <View style={styles.card}>
-      {hasTrend ? (
-        <TouchableRipple
-          role="button"
-          aria-label={label}
-          accessibilityHint="Opens its trend"
-          onPress={() =>
-            navigation.navigate('Trend', { profileId: profile.id, registerId: register.id })
-          }
-          style={styles.main}
-        >
-          {body}
-        </TouchableRipple>
-      ) : (
-        <View accessible aria-label={label} style={styles.main}>
-          {body}
+      <TouchableRipple
+        role="button"
+        aria-label={`${name}, ${description}`}
+        onPress={() => onOpen(register)}
+        style={styles.main}
+      >
+        <View style={styles.body}>
+          <AppText variant="hint" numberOfLines={3}>
+            {name}
+          </AppText>
+          <ReadingValue key={register.id} text={text} unit={unit} color={color} />
+          {hasTrend(register) && <Sparkline profile={profile} register={register} color={color} />}
+          <View style={styles.footer}>
+            <StatusLabel {...status} />
+            <AppText variant="caption" color="textSecondary">
+              {time}
+            </AppText>
+          </View>
+          {cause && (
+            <AppText variant="caption" color="textSecondary">
+              {cause}
+            </AppText>
+          )}
         </View>
-      )}
-      {register.isWritable && (
+      </TouchableRipple>
+      {register.isWritable && onWrite && (
         <WriteControl
           name={name}
           isOn={isSingleBit(register) && goodReading ? goodReading.value === 1 : null}

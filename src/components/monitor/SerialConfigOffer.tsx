@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useSnapshot, useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import {
   formatSerialConfig,
@@ -10,18 +12,37 @@ import {
   type BusConfig,
 } from '../../models/schema/serialConfig';
 import { FRAMING_NAMES } from '../../models/text/frameText';
-import { Banner } from '../common/Banner';
+import { NoticeLine } from '../common/NoticeLine';
 
-/** Shown while the connection's serial settings or framing differ from the profile's. */
+/** Returns whether a slave of the profile gives good responses at the connection's present settings. */
+function useReadsCorrectly(profileId: string): boolean {
+  const { readingFeed } = useServices();
+  const { config, framing } = useConnection();
+  const feedState = useStore(readingFeed);
+  const hasGoodSlave = useSnapshot(readingFeed.statistics.subscribe, () =>
+    readingFeed.statistics
+      .getState()
+      .slaves.some(({ health, successCount }) => health === 'responding' && successCount > 0),
+  );
+  return (
+    hasGoodSlave &&
+    feedState.profileId === profileId &&
+    feedState.connection?.framing === framing &&
+    isSameSerialConfig(feedState.connection.config, config)
+  );
+}
+
+/** Shown while the connection's serial settings or framing differ from the profile's, unless they work. */
 export function SerialConfigOffer({ profile }: { profile: Profile }): ReactElement | null {
   const { transport, config, framing } = useConnection();
   const { changeConfig, changeFraming } = usePortSettings();
   const canSend = useSendDisabledReason() === null;
+  const readsCorrectly = useReadsCorrectly(profile.id);
   // A BLE module has its own serial settings, which the app cannot change.
   const profileConfig = (transport === 'usb' && profile.serialConfig) || config;
   const hasOtherConfig = !isSameSerialConfig(config, profileConfig);
   const hasOtherFraming = framing !== profile.framing;
-  if (!canSend || !(hasOtherConfig || hasOtherFraming)) {
+  if (!canSend || readsCorrectly || !(hasOtherConfig || hasOtherFraming)) {
     return null;
   }
 
@@ -32,16 +53,14 @@ export function SerialConfigOffer({ profile }: { profile: Profile }): ReactEleme
 
   const target = { ...profileConfig, framing: profile.framing };
   return (
-    <Banner
+    <NoticeLine
       severity="info"
+      title="Settings differ"
       message={`This profile is for ${describeDifference(target)}, but the ${hasOtherConfig ? 'adapter is at' : 'connection uses'} ${describeDifference({ ...config, framing })}.`}
-      actions={[
-        {
-          label: `Switch to ${describeDifference(target)}`,
-          onPress: () =>
-            void (hasOtherConfig ? changeConfig(target) : changeFraming(target.framing)),
-        },
-      ]}
+      mainAction={{
+        label: `Switch to ${describeDifference(target)}`,
+        onPress: () => void (hasOtherConfig ? changeConfig(target) : changeFraming(target.framing)),
+      }}
     />
   );
 }

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
-import type { LinkStatistics, SlaveStatistics } from '../../models/monitor/linkStatistics';
+import {
+  isNotAnswering,
+  sortWorstFirst,
+  type LinkStatistics,
+  type SlaveStatistics,
+} from '../../models/monitor/linkStatistics';
 import { describeFailureCount } from '../../models/monitor/readingProblems';
 import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
-import { StatTiles } from '../common/StatTiles';
-import { CounterTiles } from './CounterTiles';
+import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
+import { rowStyles } from '../form/RowGroup';
 
 interface Props {
   statistics: LinkStatistics;
@@ -17,26 +20,39 @@ interface Props {
   onDismiss: () => void;
 }
 
-function SlaveSection({ slave }: { slave: SlaveStatistics }): ReactElement {
-  const { slaveId, responseTimes, failureCounts } = slave;
+function getSlaveStatus(slave: SlaveStatistics): StatusLabelProps {
+  const errorText = formatCount(slave.errorCount, 'error');
+  if (isNotAnswering(slave)) {
+    return { icon: 'alert-circle', color: 'error', text: `Not answering, ${errorText}` };
+  }
+  return slave.errorCount > 0
+    ? { icon: 'alert-outline', color: 'warning', text: errorText }
+    : { icon: 'check-circle', color: 'success', text: 'No errors' };
+}
+
+function describeResponses({ sentCount, successCount, responseTimes }: SlaveStatistics): string {
+  const countText = `${successCount} of ${sentCount} good`;
+  if (responseTimes === null) {
+    return countText;
+  }
+  const { minMs, averageMs, maxMs } = responseTimes;
+  return `${countText} · average ${Math.round(averageMs)} ms (${minMs}–${maxMs})`;
+}
+
+function SlaveRow({ slave }: { slave: SlaveStatistics }): ReactElement {
   return (
-    <View style={styles.section}>
-      <AppText variant="strong" role="heading">{`Slave ${slaveId}`}</AppText>
-      <CounterTiles counts={slave} />
-      {responseTimes && (
-        <StatTiles
-          stats={[
-            { label: 'Fastest', value: `${responseTimes.minMs} ms` },
-            { label: 'Average', value: `${Math.round(responseTimes.averageMs)} ms` },
-            { label: 'Slowest', value: `${responseTimes.maxMs} ms` },
-          ]}
-        />
+    <View style={[rowStyles.divided, styles.row]}>
+      <View style={styles.heading}>
+        <AppText variant="strong" role="heading">{`Slave ${slave.slaveId}`}</AppText>
+        <StatusLabel {...getSlaveStatus(slave)} />
+      </View>
+      {[describeResponses(slave), ...slave.failureCounts.map(describeFailureCount)].map(
+        (text, index) => (
+          <AppText key={index} variant="detail" color="textSecondary">
+            {text}
+          </AppText>
+        ),
       )}
-      {failureCounts.map(describeFailureCount).map((text) => (
-        <AppText key={text} variant="hint" color="textSecondary">
-          {text}
-        </AppText>
-      ))}
     </View>
   );
 }
@@ -55,9 +71,11 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
           {`The last cycle took ${cycleMs} ms. The poll interval is ${pollMs} ms.`}
         </AppText>
       )}
-      {slaves.map((slave) => (
-        <SlaveSection key={slave.slaveId} slave={slave} />
-      ))}
+      <View>
+        {sortWorstFirst(slaves).map((slave) => (
+          <SlaveRow key={slave.slaveId} slave={slave} />
+        ))}
+      </View>
       {refusedTrialCount > 0 && (
         <AppText variant="hint" color="textSecondary">
           {`Not counted: ${formatCount(refusedTrialCount, 'read')} refused while finding what the device accepts.`}
@@ -68,10 +86,12 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  section: {
-    gap: 8,
-    padding: 10,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.background,
+  row: { gap: 2, paddingVertical: 8 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
   },
 });

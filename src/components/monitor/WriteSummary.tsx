@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { formatWords } from '../../models/builder/responseValues';
@@ -12,7 +11,7 @@ import { describeAddress } from '../../models/text/address';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit } from '../../models/values/registerDisplay';
 import type { RegisterSample } from '../../models/values/registerSample';
-import { AppText } from '../common/AppText';
+import { PropertyList } from '../common/PropertyList';
 
 const NO_VALUE = '--';
 
@@ -54,28 +53,18 @@ export function WriteSummary({ profile, register, samples }: Props): ReactElemen
     ? formatRawWords(createWriteRequest(profile, register, newSample.raw))
     : NO_VALUE;
   const oldWordsText = oldSample ? formatWords(oldSample.raw) : NO_VALUE;
-  const rows = Object.entries({
-    Slave: getSlaveId(profile, register),
-    Address: describeAddress(register, addressNotation) + (bitsText ? `, ${bitsText}` : ''),
-    'Old value': describeOldValue(register, samples),
-    'New value': newSample ? formatValueWithUnit(register, newSample, 'exact') : NO_VALUE,
-    ...(bitsText
-      ? { 'Whole word': `${oldWordsText} → ${newWordsText}` }
-      : { 'Raw words': newWordsText }),
-  });
+  // The values come first, because a landscape keyboard leaves room for only a few lines.
   return (
-    <View>
-      {rows.map(([label, value]) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.row}>
-          <AppText color="textSecondary">{label}</AppText>
-          <AppText style={styles.value}>{value}</AppText>
-        </View>
-      ))}
-    </View>
+    <PropertyList
+      properties={{
+        'Old value': describeOldValue(register, samples),
+        'New value': newSample ? formatValueWithUnit(register, newSample, 'exact') : NO_VALUE,
+        Slave: getSlaveId(profile, register),
+        Address: describeAddress(register, addressNotation) + (bitsText ? `, ${bitsText}` : ''),
+        ...(bitsText
+          ? { 'Whole word': `${oldWordsText} → ${newWordsText}` }
+          : { 'Raw words': newWordsText }),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingVertical: 2 },
-  value: { flex: 1, textAlign: 'right' },
-});

@@ -15,16 +15,22 @@ const ALARM_ICONS: Record<Alarm, IconName> = {
   unavailable: 'help-circle',
 };
 
-interface ReadingDisplay {
-  /** After a failure, text, unit and time are those of the last good reading, if there is one. */
+/** What a one-line row shows. */
+export interface ValueDisplay {
   text: string;
   unit: string;
-  time: string | null;
   color: TextColor;
-  status: StatusLabelProps;
-  cause: string | null;
+  /** null where text says enough: for a live value without an alarm, and before the first read. */
+  notableStatus: StatusLabelProps | null;
   /** For a screen reader. */
   description: string;
+}
+
+/** After a failure, text, unit and time are those of the last good reading, if there is one. */
+interface ReadingDisplay extends ValueDisplay {
+  time: string | null;
+  status: StatusLabelProps;
+  cause: string | null;
 }
 
 function getStatusAppearance(
@@ -69,12 +75,16 @@ export function getReadingDisplay(register: RegisterDef, entry: ReadingEntry): R
   const description = [displayedReading && `${text} ${unit}`.trim(), status.text, cause, time]
     .filter(Boolean)
     .join(', ');
+  const isNotable = reading
+    ? !isLive || alarm !== null || cause !== null
+    : register.readMode === 'never';
   return {
     text,
     unit,
     time,
     color: alarm ? 'error' : normalColor,
     status,
+    notableStatus: isNotable ? status : null,
     cause,
     description,
   };

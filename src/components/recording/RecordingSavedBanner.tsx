@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import { END_REASON_TEXT, isStorageFailure } from '../../services/recording/recordingEnd';
-import { Banner } from '../common/Banner';
+import { NoticeLine } from '../common/NoticeLine';
 
-export function RecordingSavedBanner(): ReactElement | null {
+/** Shown only on the Monitor of the profile that was recorded. */
+export function RecordingSavedBanner({ profileId }: { profileId: string }): ReactElement | null {
   const navigation = useNavigation();
   const { recorder } = useServices();
-  const { endReason } = useStore(recorder);
-  if (endReason === null || isStorageFailure(endReason)) {
+  const { endReason, profileId: recordedProfileId } = useStore(recorder);
+  if (endReason === null || isStorageFailure(endReason) || recordedProfileId !== profileId) {
     return null;
   }
 
@@ -22,17 +21,11 @@ export function RecordingSavedBanner(): ReactElement | null {
   }
 
   return (
-    <View style={styles.box}>
-      <Banner
-        severity={endReason === 'requested' ? 'success' : 'warning'}
-        {...END_REASON_TEXT[endReason]}
-        actions={[
-          { label: 'Dismiss', color: 'textSecondary', onPress: () => recorder.dismissEndReason() },
-          { label: 'Open recordings', onPress: openRecordings },
-        ]}
-      />
-    </View>
+    <NoticeLine
+      severity={endReason === 'requested' ? 'success' : 'warning'}
+      {...END_REASON_TEXT[endReason]}
+      mainAction={{ label: 'Open', accessibilityLabel: 'Open recordings', onPress: openRecordings }}
+      actions={[{ label: 'Dismiss', onPress: () => recorder.dismissEndReason() }]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ box: { paddingHorizontal: layout.gutter, paddingVertical: 8 } });

@@ -72,7 +72,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
         <AppText color="textSecondary" style={styles.emptyText}>
           {isPolled
             ? 'Waiting for a good reading.'
-            : 'Tap Start on Monitor to see this value move.'}
+            : 'Start polling on Monitor to see this value move.'}
         </AppText>
       ) : (
         <>

@@ -83,4 +83,4 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ box: { flexGrow: 1, minHeight: 140 } });
+const styles = StyleSheet.create({ box: { flexGrow: 1, minHeight: 170 } });

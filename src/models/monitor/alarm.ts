@@ -1,8 +1,15 @@
-import type { Profile } from '../schema/profile';
-import { isNumericRegister, type RegisterDef } from '../schema/register';
+import { isNumericRegister, registerSchema, type RegisterDef } from '../schema/register';
 import { isCompleteReading, type RegisterReading } from './reading';
 
 type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
+
+export interface LimitsChange {
+  /** They all have the same limits now. */
+  registers: RegisterDef[];
+  /** The first of them with its new limits. */
+  result: RegisterDef;
+  isValid: boolean;
+}
 
 /** A value that is no measurement, such as a sensor's fault code, is inside no limits. */
 export type Alarm = 'high' | 'low' | 'unavailable';
@@ -47,15 +54,33 @@ export function describeAlarmLimits(register: RegisterDef): string | null {
     : `${alarmLow} to ${alarmHigh}${suffix}`;
 }
 
-export function applyAlarmLimits(
-  profile: Profile,
+/** Returns the limits to copy to other registers. One that register lacks before and after is left out. */
+export function selectCopiedLimits(
+  register: RegisterDef,
+  { alarmLow, alarmHigh }: AlarmLimits,
+): Partial<AlarmLimits> {
+  return {
+    ...((alarmLow ?? register.alarmLow) !== null && { alarmLow }),
+    ...((alarmHigh ?? register.alarmHigh) !== null && { alarmHigh }),
+  };
+}
+
+/** Returns what limits would make of targets, once for each pair of limits that they have now. */
+export function previewCopiedLimits(
   targets: RegisterDef[],
-  limits: AlarmLimits,
-  updatedAt: number,
-): Profile {
-  const targetIds = new Set(targets.map(({ id }) => id));
-  const registers = profile.registers.map((register) =>
-    targetIds.has(register.id) ? { ...register, ...limits } : register,
-  );
-  return { ...profile, registers, updatedAt };
+  limits: Partial<AlarmLimits>,
+): LimitsChange[] {
+  const changes = new Map<string | null, LimitsChange>();
+  for (const register of targets) {
+    const key = describeAlarmLimits(register);
+    const result = { ...register, ...limits };
+    const change = changes.get(key) ?? {
+      registers: [],
+      result,
+      isValid: registerSchema.safeParse(result).success,
+    };
+    change.registers.push(register);
+    changes.set(key, change);
+  }
+  return [...changes.values()];
 }

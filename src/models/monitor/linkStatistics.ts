@@ -100,3 +100,18 @@ export function countResult(
     ...addToCounts(statistics, result),
   };
 }
+
+export function isNotAnswering({ health }: SlaveStatistics): boolean {
+  return health === 'silent' || health === 'absent';
+}
+
+/** Sorts those that do not answer first, and then by the share of errors. Ties keep their order. */
+export function sortWorstFirst(slaves: SlaveStatistics[]): SlaveStatistics[] {
+  const getErrorRatio = ({ errorCount, sentCount }: SlaveStatistics): number =>
+    errorCount / Math.max(sentCount, 1);
+  return [...slaves].sort(
+    (first, second) =>
+      Number(isNotAnswering(second)) - Number(isNotAnswering(first)) ||
+      getErrorRatio(second) - getErrorRatio(first),
+  );
+}

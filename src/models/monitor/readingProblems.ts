@@ -1,6 +1,6 @@
 import type { Diagnosis } from '../../modbus/pdu/result';
-import { formatCount } from '../text/countText';
 import { describeDiagnosis, describeException, getExceptionAdvice } from '../text/describeResult';
+import { describeSlaves } from '../text/slaveText';
 import type { ReadingStatus, RegisterReading } from './reading';
 
 export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
@@ -34,18 +34,12 @@ export interface FailureCount {
   count: number;
 }
 
-/** What the user reads about all the readings that failed for one cause. */
-interface ReadingProblem {
-  title: string;
-  advice: string;
-}
-
 /** Returns text such as "No response" or "Exception 02, illegal data address". */
 export function describeFailureCause({ exceptionCode = 0, diagnosis }: Failure): string {
   return diagnosis ? CAUSE_NAMES[diagnosis.cause] : describeException(exceptionCode);
 }
 
-function getFailureAdvice({ exceptionCode = 0, diagnosis }: Failure): string {
+export function getFailureAdvice({ exceptionCode = 0, diagnosis }: Failure): string {
   return diagnosis ? describeDiagnosis(diagnosis) : getExceptionAdvice(exceptionCode);
 }
 
@@ -66,14 +60,29 @@ export function describeFailureCount({ failure, count }: FailureCount): string {
   return `${count} × ${describeFailureCause(failure)}`;
 }
 
-/** Returns one problem for each cause, the most widespread first. */
-export function groupFailures(failures: Failure[]): ReadingProblem[] {
-  return failures
+/** Returns a one-line title that names the slaves, and the advice for each cause, the most widespread first. */
+export function describeFailures(
+  failures: RegisterReading[],
+  slaveIdsByRegisterId: ReadonlyMap<string, number>,
+): { title: string; message: string } {
+  const listSlaves = (readings: RegisterReading[]): string =>
+    describeSlaves(
+      readings.flatMap(({ registerId }) => slaveIdsByRegisterId.get(registerId) ?? []),
+    );
+  const causes = failures
     .reduce(addFailure, [])
-    .map(({ failure, count }) => ({ failure, count, cause: describeFailureCause(failure) }))
-    .sort((first, second) => second.count - first.count || (first.cause < second.cause ? -1 : 1))
-    .map(({ failure, count, cause }) => ({
-      title: `${cause} (${formatCount(count, 'register')})`,
-      advice: getFailureAdvice(failure),
-    }));
+    .map(({ failure, count }) => ({ failure, count, name: describeFailureCause(failure) }))
+    .sort((first, second) => second.count - first.count || (first.name < second.name ? -1 : 1));
+  if (causes.length === 1) {
+    const [{ name, failure }] = causes;
+    return { title: `${listSlaves(failures)}: ${name}`, message: getFailureAdvice(failure) };
+  }
+  const paragraphs = causes.map(({ name, failure }) => {
+    const readings = failures.filter((reading) => getCauseKey(reading) === getCauseKey(failure));
+    return `${listSlaves(readings)}: ${name}. ${getFailureAdvice(failure)}`;
+  });
+  return {
+    title: `${listSlaves(failures)}: ${failures.length} registers failing`,
+    message: paragraphs.join('\n\n'),
+  };
 }

@@ -10,13 +10,10 @@ export function describeBitField({ bitOffset, bitCount }: RegisterDef): string |
   return bitCount === 1 ? `bit ${bitOffset}` : `bits ${bitOffset}–${bitOffset + bitCount - 1}`;
 }
 
-/** Returns one line with the address, the type and each field that is not at its default. */
-export function describeRegister(register: RegisterDef, notation: AddressNotation): string {
-  const { slaveId, dataType, fc, wordOrder, scaleFactorAddress, scale, offset, readMode } =
-    register;
+/** Returns how the words become a value, as "int16 · × 0.1". */
+export function describeEncoding(register: RegisterDef, notation: AddressNotation): string {
+  const { dataType, fc, wordOrder, scaleFactorAddress, scale, offset } = register;
   const parts = [
-    slaveId !== null && `Slave ${slaveId}`,
-    describeAddress(register, notation),
     formatDataType(dataType),
     wordOrder !== 'AB_CD' && formatWordOrder(wordOrder),
     describeBitField(register),
@@ -24,6 +21,17 @@ export function describeRegister(register: RegisterDef, notation: AddressNotatio
       `scale factor at ${formatAddress({ fc, address: scaleFactorAddress }, notation)}`,
     scale !== 1 && `× ${scale}`,
     offset !== 0 && `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns one line with the address, the type and each field that is not at its default. */
+export function describeRegister(register: RegisterDef, notation: AddressNotation): string {
+  const { slaveId, readMode } = register;
+  const parts = [
+    slaveId !== null && `Slave ${slaveId}`,
+    describeAddress(register, notation),
+    describeEncoding(register, notation),
     register.unit,
     register.isWritable && 'writable',
     readMode === 'once' && 'read once',

@@ -14,7 +14,7 @@ export const RESPONSE_TIMEOUT_RANGE_MS: Range = { min: 100, max: 5000 };
 export const REQUEST_GAP_RANGE_MS: Range = { min: 0, max: 5000 };
 export const MAX_PROFILE_REGISTER_COUNT = 2000;
 
-const MONITOR_LAYOUTS = ['cards', 'list', 'table'] as const;
+export const MONITOR_LAYOUTS = ['cards', 'list', 'table'] as const;
 export type MonitorLayout = (typeof MONITOR_LAYOUTS)[number];
 
 export const profileSchema = z.object({

@@ -79,3 +79,16 @@ export function findSameUnitRegisters(
     (other) => unit !== '' && other.unit === unit && other.id !== id && isNumericRegister(other),
   );
 }
+
+/** Returns the measurements that can share the chart of register. Without a unit, it compares across slaves. */
+export function findComparableRegisters(
+  registers: RegisterDef[],
+  register: RegisterDef,
+): RegisterDef[] {
+  const { id, unit, fc, address } = register;
+  const isSameQuantity = (other: RegisterDef): boolean =>
+    other.unit === unit && (unit !== '' || (other.fc === fc && other.address === address));
+  return hasTrend(register)
+    ? registers.filter((other) => other.id !== id && isSameQuantity(other) && hasTrend(other))
+    : [];
+}

@@ -1,4 +1,5 @@
 import { CODECS } from '../../modbus/values/codecs';
+import { getSlaveId, type Profile } from '../schema/profile';
 import { isNumericRegister, showsBitPattern, type RegisterDef } from '../schema/register';
 import { describeAddress, type AddressNotation } from '../text/address';
 import { formatFixed, formatFloat } from '../text/decimalText';
@@ -43,6 +44,15 @@ export function getQualifiedName(register: RegisterDef, notation: AddressNotatio
   const { slaveId } = register;
   const needsPrefix = slaveId !== null && !new RegExp(`\\bslave ${slaveId}\\b`, 'i').test(name);
   return needsPrefix ? `Slave ${slaveId}: ${name}` : name;
+}
+
+/** Unlike getQualifiedName, it also names the slave of a register that uses the profile's slave ID. */
+export function getNameWithSlave(
+  profile: Profile,
+  register: RegisterDef,
+  notation: AddressNotation,
+): string {
+  return getQualifiedName({ ...register, slaveId: getSlaveId(profile, register) }, notation);
 }
 
 /** Returns text such as "0x6681". */

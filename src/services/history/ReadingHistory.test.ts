@@ -123,6 +123,26 @@ it('summarizes exactly the readings of the window after the ring has wrapped', a
   });
 });
 
+describe('after the clock is set back by an hour', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await startHistory();
+    await services.pollWords(10, 30);
+    services.platform.fakeClock.setEpochMs(services.clock.getEpochMs() - 3_600_000);
+    await services.pollWords(20, 15);
+  });
+
+  it('continues the line', () => {
+    expect(services.getSegments()).toEqual([[10, 30, 15]]);
+  });
+
+  it('ends the time axis at the new time', () => {
+    const endMs = services.getTrend().startMs + 60_000;
+    expect(Math.abs(endMs - services.clock.getEpochMs())).toBeLessThanOrEqual(MINUTE.bucketMs);
+  });
+});
+
 it('treats NaN and Infinity as gaps', async () => {
   const { pollWords, getSegments } = await startHistory([{ dataType: 'float32' }]);
   await pollWords([0x3f80, 0], [0x7fc0, 0], [0x7f80, 0], [0x4000, 0]);

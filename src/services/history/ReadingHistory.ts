@@ -1,12 +1,15 @@
 import type { RegisterReading } from '../../models/monitor/reading';
-import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
+import type { RegisterDef } from '../../models/schema/register';
 import {
+  hasTrend,
   TREND_BUCKET_COUNT,
   TREND_WINDOWS,
   type Trend,
   type TrendWindow,
 } from '../../models/trend/trend';
+import type { Clock } from '../../platform/Clock';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
+import { AscendingClock } from '../AscendingClock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { BucketRing } from './BucketRing';
 
@@ -20,16 +23,28 @@ interface RegisterHistory {
   attemptCount: number;
 }
 
-/** The last hour of each numeric register of the feed's profile. It outlasts a stop and a restart. */
+/** The last hour of each measurement of the feed's profile. It outlasts a stop and a restart. */
 export class ReadingHistory extends EventEmitter<{ clear(): void }> {
   private readonly histories = new Map<string, RegisterHistory>();
   private profileId: string | undefined;
-  private numericIds = new Set<string>();
+  private trendIds = new Set<string>();
+  /** The rings use its time, so setting the phone's clock back does not reorder them. */
+  private readonly bucketClock: AscendingClock;
+  /** The phone's time minus that of bucketClock, at the latest reading. */
+  private clockShiftMs = 0;
 
-  constructor(private readonly feed: ReadingFeed) {
+  constructor(
+    clock: Clock,
+    private readonly feed: ReadingFeed,
+  ) {
     super();
+    this.bucketClock = new AscendingClock(clock);
     feed.subscribe(() => this.applyFeedState());
-    feed.on('readings', (readings) => readings.forEach((reading) => this.addReading(reading)));
+    feed.on('readings', (readings) => {
+      const timeMs = this.bucketClock.readEpochMs();
+      this.clockShiftMs = clock.getEpochMs() - timeMs;
+      readings.forEach((reading) => this.addReading(reading, timeMs));
+    });
     feed.on('profileChange', (_profile, unchangedIds) => {
       this.applyFeedState();
       this.clearRegisters([...this.histories.keys()].filter((id) => !unchangedIds.has(id)));
@@ -48,7 +63,8 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       register,
       buckets: histories[index]?.rings[TREND_WINDOWS.indexOf(window)].getBuckets(startMs) ?? [],
     }));
-    return { window, startMs, series };
+    const shiftMs = Math.round(this.clockShiftMs / window.bucketMs) * window.bucketMs;
+    return { window, startMs: startMs + shiftMs, series };
   }
 
   /** The count changes whenever the trend of registers does. */
@@ -71,7 +87,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
 
   private applyFeedState(): void {
     const profile = this.feed.getProfile();
-    this.numericIds = new Set(profile?.registers.filter(isNumericRegister).map(({ id }) => id));
+    this.trendIds = new Set(profile?.registers.filter(hasTrend).map(({ id }) => id));
     if (profile?.id !== this.profileId) {
       this.profileId = profile?.id;
       this.clearRegisters([...this.histories.keys()]);
@@ -81,17 +97,17 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
     }
   }
 
-  private addReading({ registerId, status, value, ts }: RegisterReading): void {
-    if (!this.numericIds.has(registerId)) {
+  private addReading({ registerId, status, value }: RegisterReading, timeMs: number): void {
+    if (!this.trendIds.has(registerId)) {
       return;
     }
     const history = this.histories.get(registerId) ?? this.createHistory(registerId);
-    history.lastAttemptMs = ts;
+    history.lastAttemptMs = timeMs;
     history.attemptCount++;
     const numericValue = status === 'ok' ? Number(value) : NaN;
     for (const ring of history.rings) {
       if (Math.abs(numericValue) <= MAX_MAGNITUDE) {
-        ring.addValue(ts, numericValue);
+        ring.addValue(timeMs, numericValue);
       } else {
         ring.addGap();
       }

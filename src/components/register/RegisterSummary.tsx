@@ -3,29 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useReading } from '../../hooks/useReading';
-import { describeAlarmLimits } from '../../models/monitor/alarm';
+import { useSettings } from '../../context/SettingsContext';
 import type { ReadingEntry } from '../../models/monitor/liveness';
 import { getLastGoodReading } from '../../models/monitor/reading';
-import type { Profile } from '../../models/schema/profile';
-import type { TrendSeries } from '../../models/trend/trend';
+import { getFailureAdvice } from '../../models/monitor/readingProblems';
+import type { RegisterDef } from '../../models/schema/register';
+import type { TrendBucket } from '../../models/trend/trend';
 import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
+import { getQualifiedName } from '../../models/values/registerDisplay';
 import { applyExponent } from '../../models/values/registerSample';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from '../monitor/readingDisplay';
 import { ReadingValue } from '../monitor/ReadingValue';
 
+/** The header of the narrowest phone cuts off a longer title, so the card repeats it in full. */
+const MAX_TITLE_LENGTH = 16;
+
 interface Props {
-  profile: Profile;
-  series: TrendSeries;
+  register: RegisterDef;
+  entry: ReadingEntry;
+  /** null if the register has no trend. */
+  buckets: TrendBucket[] | null;
+  /** Shows everything on one line. */
+  isCompact: boolean;
 }
 
-function createStats({ register, buckets }: TrendSeries, { reading }: ReadingEntry): Stat[] {
+function createStats(register: RegisterDef, entry: ReadingEntry, buckets: TrendBucket[]): Stat[] {
   // The latest exponent gives the statistics the decimals of the current value.
-  const goodReading = getLastGoodReading(reading);
+  const goodReading = getLastGoodReading(entry.reading);
   const format = goodReading ? applyExponent(register, goodReading) : register;
   const texts = buckets.length > 0 ? formatStatistics(format, summarizeBuckets(buckets)) : [];
   return ['Minimum', 'Average', 'Maximum'].map((label, index) => ({
@@ -34,23 +42,21 @@ function createStats({ register, buckets }: TrendSeries, { reading }: ReadingEnt
   }));
 }
 
-/** The current value and the statistics. In landscape they take one line, to leave the height to the chart. */
-export function TrendSummary({ profile, series }: Props): ReactElement {
-  const { register } = series;
-  const isLandscape = useIsLandscape();
-  const entry = useReading(profile, register.id);
-  const { text, unit, time, color, status, description } = getReadingDisplay(register, entry);
-  const limits = describeAlarmLimits(register);
-  const stats = createStats(series, entry);
+/** The current value, what to try if it fails, and the statistics of its trend. */
+export function RegisterSummary({ register, entry, buckets, isCompact }: Props): ReactElement {
+  const name = getQualifiedName(register, useSettings().addressNotation);
+  const display = getReadingDisplay(register, entry);
+  const { text, unit, time, color, status, cause } = display;
+  const stats = buckets && createStats(register, entry, buckets);
 
-  if (isLandscape) {
+  if (isCompact) {
     return (
       <View style={[styles.line, styles.wideLine]}>
         <View style={styles.line}>
           <AppText variant="title" color={color}>{`${text} ${unit}`}</AppText>
           <StatusLabel {...status} />
         </View>
-        {stats.map(({ label, value }) => (
+        {stats?.map(({ label, value }) => (
           <AppText key={label} variant="detail" color="textSecondary">
             {label} <AppText variant="strong">{value}</AppText>
           </AppText>
@@ -60,15 +66,22 @@ export function TrendSummary({ profile, series }: Props): ReactElement {
   }
   return (
     <>
-      <View accessible aria-label={`Current value: ${description}`} style={styles.card}>
+      <View accessible aria-label={`Current value: ${display.description}`} style={styles.card}>
+        {(register.slaveId !== null || name.length > MAX_TITLE_LENGTH) && (
+          <AppText variant="hint" style={styles.name}>
+            {name}
+          </AppText>
+        )}
         <ReadingValue isWide text={text} unit={unit} color={color} />
         <View style={styles.line}>
           <StatusLabel {...status} />
           {time && <StatusLabel icon="clock-outline" text={time} />}
-          {limits && <StatusLabel icon="bell-outline" text={limits} />}
         </View>
       </View>
-      <StatTiles stats={stats} />
+      {cause && entry.isLive && entry.reading && (
+        <Banner severity="warning" title={cause} message={getFailureAdvice(entry.reading)} />
+      )}
+      {stats && <StatTiles stats={stats} />}
     </>
   );
 }
@@ -81,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: layout.groupRadius,
     backgroundColor: colors.surface,
   },
+  name: { textAlign: 'center' },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { FieldInput } from '../form/FieldInput';
+import { AppIconButton } from './AppIconButton';
+
+export interface SearchProps {
+  /** Names the button that opens the search, and is the field's placeholder. */
+  label: string;
+  /** null while the search is closed. */
+  query: string | null;
+  /** It must be memoised, or the search would take Android's Back from a menu or dialog above it. */
+  onChange: (query: string | null) => void;
+}
+
+/** Replaces the content of the header while a search is open. Android's Back closes it. */
+export function HeaderSearch({
+  label,
+  query,
+  onChange,
+  autoFocus,
+}: SearchProps & { autoFocus: boolean }): ReactElement {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChange(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onChange]),
+  );
+  return (
+    <>
+      <AppIconButton icon="arrow-left" label="Close search" onPress={() => onChange(null)} />
+      <FieldInput
+        label={label}
+        placeholder={label}
+        autoFocus={autoFocus}
+        returnKeyType="search"
+        maxFontSizeMultiplier={1.3}
+        value={query ?? ''}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {query ? (
+        <AppIconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    borderWidth: 0,
+    backgroundColor: colors.header,
+    fontSize: 18,
+  },
+});

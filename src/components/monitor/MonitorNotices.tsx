@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useStore } from '../../hooks/useStore';
+import type { RegisterSubset } from '../../models/monitor/registerSections';
+import type { Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
+import { NoticeLine } from '../common/NoticeLine';
+import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
+import { FailureNotice } from './FailureNotice';
+import { GapMismatchNotice } from './GapMismatchNotice';
+import { ReadAcrossGapsOffer } from './ReadAcrossGapsOffer';
+import { SerialConfigOffer } from './SerialConfigOffer';
+
+interface Props {
+  profile: Profile;
+  onShowSubset: (subset: RegisterSubset) => void;
+}
+
+/** The notices about profile, the most urgent first. Each is shown only while it applies. */
+export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
+  const alarmIds = useStore(useServices().alarmTracker.alarmIds);
+  const isPolled = usePolledProfileId() === profile.id;
+  return (
+    <>
+      {isPolled && alarmIds.length > 0 && (
+        <NoticeLine
+          severity="error"
+          icon="bell-ring"
+          title={formatCount(alarmIds.length, 'alarm')}
+          mainAction={{
+            label: 'Show',
+            accessibilityLabel: 'Show alarms',
+            onPress: () => onShowSubset('alarm'),
+          }}
+        />
+      )}
+      {isPolled && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
+      <SerialConfigOffer profile={profile} />
+      <RecordingSavedBanner profileId={profile.id} />
+      <ReadAcrossGapsOffer profile={profile} />
+      <GapMismatchNotice profile={profile} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import type { RegisterFilter } from '../../models/monitor/registerSections';
+import { EmptyState } from '../common/EmptyState';
+
+interface Props {
+  profileId: string;
+  filter: RegisterFilter;
+}
+
+/** Says why no register passes filter. */
+export function NoMatchState({ profileId, filter }: Props): ReactElement {
+  const isPolled = usePolledProfileId() === profileId;
+  const { query, group, subset } = filter;
+  if (!isPolled && (subset === 'alarm' || subset === 'failing')) {
+    return (
+      <EmptyState
+        icon="sync-off"
+        title="Not polling"
+        hint="Start polling to find alarms and failures."
+      />
+    );
+  }
+  if (subset === null || group !== null || query.trim() !== '') {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No register matches"
+        hint={
+          subset === null && group === null
+            ? 'Search by label, address or description.'
+            : 'Try fewer words or fewer filters.'
+        }
+      />
+    );
+  }
+  return subset === 'starred' ? (
+    <EmptyState
+      icon="star-outline"
+      title="No stars yet"
+      hint="Tap a register, then the star. Starred values are listed first and read first."
+    />
+  ) : (
+    <EmptyState
+      icon="check-circle-outline"
+      title={subset === 'alarm' ? 'No alarms' : 'No register is failing'}
+    />
+  );
+}

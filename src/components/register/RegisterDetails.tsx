@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { useSettings } from '../../context/SettingsContext';
+import { formatWords } from '../../models/builder/responseValues';
+import { describeAlarmLimits } from '../../models/monitor/alarm';
+import type { ReadingEntry } from '../../models/monitor/liveness';
+import { getDisplayedReading } from '../../models/monitor/reading';
+import { describeEncoding } from '../../models/profiles/describeRegister';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { describeAddress } from '../../models/text/address';
+import { describeWriteLimits } from '../../models/values/writeInput';
+import { AppText } from '../common/AppText';
+import { PropertyList } from '../common/PropertyList';
+
+interface Props {
+  profile: Profile;
+  register: RegisterDef;
+  entry: ReadingEntry;
+}
+
+/** What the register is, where it is, and the words behind the value that is shown. */
+export function RegisterDetails({ profile, register, entry }: Props): ReactElement {
+  const { addressNotation } = useSettings();
+  const { description, group, isWritable, readMode } = register;
+  const reading = getDisplayedReading(entry.reading);
+  return (
+    <View style={styles.card}>
+      {description ? <AppText>{description}</AppText> : null}
+      <PropertyList
+        properties={{
+          Slave: getSlaveId(profile, register),
+          Address: describeAddress(register, addressNotation),
+          Type: describeEncoding(register, addressNotation),
+          'Raw words': reading ? `${formatWords(reading.raw)} (hex)` : '--',
+          Group: group || null,
+          'Alarm limits': describeAlarmLimits(register),
+          'Write limits': isWritable ? describeWriteLimits(register) : null,
+          Read: readMode === 'once' ? 'Once. Pull Monitor down to read it again.' : null,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 8,
+    paddingHorizontal: layout.rowPadding,
+    paddingVertical: 10,
+    borderRadius: layout.groupRadius,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
+import {
+  createSections,
+  filterSections,
+  type RegisterFilter,
+  type RegisterSection,
+} from '../models/monitor/registerSections';
+import type { Profile } from '../models/schema/profile';
+import { usePolledProfileId } from './usePolledProfileId';
+import { useSnapshot } from './useStore';
+
+/** Returns the registers that pass filter. Alarms and failures cause a render only if it asks for them. */
+export function useRegisterSections(
+  profile: Profile,
+  filter: RegisterFilter | null,
+): RegisterSection[] {
+  const { alarmTracker, readingFeed } = useServices();
+  const { addressNotation } = useSettings();
+  const liveSubset = usePolledProfileId() === profile.id ? filter?.subset : null;
+  const alarmIds = useSnapshot(alarmTracker.alarmIds.subscribe, () =>
+    liveSubset === 'alarm' ? alarmTracker.alarmIds.getState() : null,
+  );
+  const failures = useSnapshot(readingFeed.readings.failures.subscribe, () =>
+    liveSubset === 'failing' ? readingFeed.readings.failures.getState() : null,
+  );
+  const sections = useMemo(() => createSections(profile), [profile]);
+  return useMemo(() => {
+    const liveIds = new Set(alarmIds ?? failures?.map(({ registerId }) => registerId));
+    return filter ? filterSections(sections, filter, liveIds, addressNotation) : sections;
+  }, [sections, filter, alarmIds, failures, addressNotation]);
+}

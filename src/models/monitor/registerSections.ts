@@ -1,0 +1,80 @@
+import { createRegisterMatcher } from '../profiles/registerSearch';
+import type { Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import type { AddressNotation } from '../text/address';
+import { groupRegistersBySlave } from './pollPlan';
+
+/** With fewer registers than this, a slave's group headings would outnumber its values. */
+const MIN_GROUPED_REGISTER_COUNT = 12;
+
+export interface RegisterSection {
+  /** Empty if the section needs no heading. */
+  title: string;
+  /** The registers belong to different slaves, so each name needs its slave ID. */
+  hasMixedSlaves: boolean;
+  registers: RegisterDef[];
+}
+
+export type RegisterSubset = 'starred' | 'alarm' | 'failing';
+
+export interface RegisterFilter {
+  query: string;
+  group: string | null;
+  subset: RegisterSubset | null;
+}
+
+export const EMPTY_REGISTER_FILTER: RegisterFilter = { query: '', group: null, subset: null };
+
+/** Returns the names of the groups in the order of their first registers. */
+export function listGroups({ registers }: Profile): string[] {
+  return [...new Set(registers.map(({ group }) => group))].filter((group) => group !== '');
+}
+
+function splitByGroup(registers: RegisterDef[]): Map<string, RegisterDef[]> {
+  const groups = new Map<string, RegisterDef[]>();
+  for (const register of registers) {
+    const name = registers.length >= MIN_GROUPED_REGISTER_COUNT ? register.group : '';
+    const group = groups.get(name) ?? [];
+    group.push(register);
+    groups.set(name, group);
+  }
+  return groups;
+}
+
+/** Puts each register in one section: the starred ones first, and the others by slave and group. */
+export function createSections(profile: Profile): RegisterSection[] {
+  const slaves = groupRegistersBySlave(profile);
+  const starredRegisters = profile.registers.filter(({ isStarred }) => isStarred);
+  const sections = [
+    { title: 'Starred', hasMixedSlaves: slaves.length > 1, registers: starredRegisters },
+    ...slaves.flatMap((slave) =>
+      [...splitByGroup(slave.registers)].map(([group, registers]) => ({
+        title: [slaves.length > 1 && `Slave ${slave.slaveId}`, group].filter(Boolean).join(' · '),
+        hasMixedSlaves: false,
+        registers: registers.filter(({ isStarred }) => !isStarred),
+      })),
+    ),
+  ].filter(({ registers }) => registers.length > 0);
+  return sections.length > 1
+    ? sections.map((section) => ({ ...section, title: section.title || 'Other registers' }))
+    : sections;
+}
+
+/** liveIds has the registers that are in alarm or failing, whichever of the two filter asks for. */
+export function filterSections(
+  sections: RegisterSection[],
+  { query, group, subset }: RegisterFilter,
+  liveIds: ReadonlySet<string>,
+  notation: AddressNotation,
+): RegisterSection[] {
+  const matchesQuery = createRegisterMatcher(query, notation);
+  const isInSubset = ({ id, isStarred }: RegisterDef): boolean =>
+    subset === 'starred' ? isStarred : liveIds.has(id);
+  const matchesFilter = (register: RegisterDef): boolean =>
+    (group === null || register.group === group) &&
+    (subset === null || isInSubset(register)) &&
+    matchesQuery(register);
+  return sections
+    .map((section) => ({ ...section, registers: section.registers.filter(matchesFilter) }))
+    .filter(({ registers }) => registers.length > 0);
+}

@@ -1,0 +1,15 @@
+/** Returns text such as "Slave 3" or "Slaves 1–8, 12". slaveIds may be unordered and have repeats. */
+export function describeSlaves(slaveIds: number[]): string {
+  const sortedIds = [...new Set(slaveIds)].sort((first, second) => first - second);
+  const ranges: { min: number; max: number }[] = [];
+  for (const slaveId of sortedIds) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.max === slaveId - 1) {
+      lastRange.max = slaveId;
+    } else {
+      ranges.push({ min: slaveId, max: slaveId });
+    }
+  }
+  const rangeTexts = ranges.map(({ min, max }) => (min === max ? min : `${min}–${max}`));
+  return `${sortedIds.length === 1 ? 'Slave' : 'Slaves'} ${rangeTexts.join(', ')}`;
+}
