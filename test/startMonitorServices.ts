@@ -1,6 +1,7 @@
 import { connectFakeBus } from '../dev/fakes/connectFakeBus';
 import { createPollingServices } from '../dev/headless/pollCycles';
 import { createSimpleSlave } from '../dev/simulator/simpleSlave';
+import { EventLog } from '../src/services/events/EventLog';
 import { ReadingHistory } from '../src/services/history/ReadingHistory';
 import { AlarmTracker } from '../src/services/monitor/AlarmTracker';
 import { RegisterWriter } from '../src/services/monitor/RegisterWriter';
@@ -16,13 +17,16 @@ export async function startMonitorServices(registers, profileFields = {}) {
   const profile = buildProfile(registers, profileFields);
   const core = createPollingServices({ ...bus, trafficLog: new TrafficLog(bus) }, profile);
   const { readingFeed } = core;
+  const alarmTracker = new AlarmTracker(core, readingFeed);
+  const eventLog = new EventLog(core, readingFeed, alarmTracker);
   const recordingStorage = new RecordingStorage(core.platform);
   const services = {
     ...core,
     recordingStorage,
     registerWriter: new RegisterWriter(core, readingFeed),
     readingHistory: new ReadingHistory(core.clock, readingFeed),
-    alarmTracker: new AlarmTracker(core, readingFeed),
+    alarmTracker,
+    eventLog,
     recorder: new Recorder(core, readingFeed, recordingStorage),
   };
 

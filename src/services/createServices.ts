@@ -9,6 +9,7 @@ import { DeviceScanner } from './discovery/deviceScan/DeviceScanner';
 import { RegisterScanner } from './discovery/registerScan/RegisterScanner';
 import { Sniffer } from './discovery/sniffer/Sniffer';
 import { DoubleTapFilter } from './DoubleTapFilter';
+import { EventLog } from './events/EventLog';
 import { ReadingHistory } from './history/ReadingHistory';
 import { keepAwakeWhile } from './keepAwakeWhile';
 import { DeviceLibrary } from './library/DeviceLibrary';
@@ -43,6 +44,7 @@ export interface Services extends CoreServices {
   /** The Compare choice of each trend, which outlasts its screen. */
   comparedIds: Store<Map<string, string[]>>;
   alarmTracker: AlarmTracker;
+  eventLog: EventLog;
   recordingStorage: RecordingStorage;
   recorder: Recorder;
   /** Outlasts the Report screen, so that leaving it loses no text. */
@@ -84,6 +86,8 @@ export function createServices(platform: Platform): Services {
   const bus = createBusServices(platform);
   const core = { ...bus, platform, trafficLog: new TrafficLog(bus) };
   const readingFeed = new ReadingFeed({ ...bus, savedData });
+  const alarmTracker = new AlarmTracker(core, readingFeed);
+  const eventLog = new EventLog({ ...bus, savedData }, readingFeed, alarmTracker);
   const recordingStorage = new RecordingStorage(platform);
   const services = {
     ...core,
@@ -102,7 +106,8 @@ export function createServices(platform: Platform): Services {
     registerWriter: new RegisterWriter(core, readingFeed),
     readingHistory: new ReadingHistory(core.clock, readingFeed),
     comparedIds: new Store(new Map<string, string[]>()),
-    alarmTracker: new AlarmTracker(core, readingFeed),
+    alarmTracker,
+    eventLog,
     recordingStorage,
     recorder: new Recorder(core, readingFeed, recordingStorage),
     reportForm: new Store(EMPTY_REPORT_FORM),

@@ -3,7 +3,12 @@ import {
   encodeRequestFrame,
   type RequestFrame,
 } from '../../modbus/framing/framing';
-import type { DeviceIdRequest, ModbusRequest, ReadRequest } from '../../modbus/pdu/request';
+import {
+  isReadOnlyRequest,
+  type DeviceIdRequest,
+  type ModbusRequest,
+  type ReadRequest,
+} from '../../modbus/pdu/request';
 import {
   createCancelledResult,
   type CancelledResult,
@@ -47,7 +52,13 @@ interface RequestQueueEvents extends TrafficEvents {
   interrupted(reason: CancelReason): void;
 }
 
+interface JobOptions extends SendOptions {
+  /** The job is one request that cannot change a slave. */
+  isSingleRead?: boolean;
+}
+
 interface Job {
+  options: JobOptions;
   run(): Promise<void>;
   cancel(reason: CancelReason): void;
 }
@@ -55,8 +66,9 @@ interface Job {
 /**
  * The only writer to the Connection: first in, first out, with one request outstanding. Bus
  * outcomes are results, never rejections. A disconnection, a lock, the background and a change of
- * the serial settings each cancel everything that has not been transmitted. On a bus with another
- * master, every Modbus request waits for the user's answer to otherMasterGuard.
+ * the serial settings each cancel everything that has not been transmitted; the background spares
+ * only the reads of setBackgroundReader. On a bus with another master, every Modbus request waits for
+ * the user's answer to otherMasterGuard.
  */
 export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly lockStore = new Store<LockPurpose | null>(null);
@@ -71,6 +83,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private lock: BusLock | null = null;
   /** Of the senders that the user stopped because of another master. They do not ask again. */
   private readonly declinedSignals = new WeakSet<AbortSignal>();
+  private backgroundSignal: AbortSignal | null = null;
 
   constructor(
     private readonly connection: Connection,
@@ -105,9 +118,15 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     this.settings = settings;
   }
 
+  /** Reads that are passed to send() with this signal go on in the background. Nothing else does. */
+  setBackgroundReader(signal: AbortSignal | null): void {
+    this.backgroundSignal = signal;
+  }
+
   /** Throws RangeError if the request exceeds a protocol limit. */
   send(request: ModbusRequest, options: SendOptions = {}): Promise<ModbusResult> {
-    return this.enqueueFrame(null, this.encodeFrame(request), options);
+    const isSingleRead = isReadOnlyRequest(request);
+    return this.enqueueFrame(null, this.encodeFrame(request), { ...options, isSingleRead });
   }
 
   /** A Modbus frame with a valid checksum is run like any request. Other bytes are only written. */
@@ -135,7 +154,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   /** Resolves once the outstanding request has ended; to null if the bus is locked or unavailable. */
   async acquireLock(purpose: LockPurpose): Promise<BusLock | null> {
-    if (this.findCancelReason(null) !== null) {
+    if (this.findCancelReason(null, {}) !== null) {
       return null;
     }
     const lock: BusLock = {
@@ -175,7 +194,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private enqueueFrame(
     lock: BusLock | null,
     frame: RequestFrame,
-    options: SendOptions,
+    options: JobOptions,
   ): Promise<ModbusResult> {
     return this.enqueueRequests(lock, options, (runOptions) => this.runFrame(frame, runOptions));
   }
@@ -206,7 +225,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   /** The guard is consulted once per job, so that it never delays the write of a read-modify-write. */
   private enqueueRequests<Result>(
     lock: BusLock | null,
-    options: SendOptions,
+    options: JobOptions,
     runJob: (options: RunOptions) => Promise<Result>,
   ): Promise<Result | CancelledResult> {
     const { signal } = options;
@@ -224,10 +243,11 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   private enqueueJob<Result>(
     lock: BusLock | null,
-    { timeoutMs, gapMs = 0, signal }: SendOptions,
+    options: JobOptions,
     runJob: (options: RunOptions) => Promise<Result>,
   ): Promise<Result | CancelledResult> {
-    const initialCancelReason = signal?.aborted ? 'aborted' : this.findCancelReason(lock);
+    const { timeoutMs, gapMs = 0, signal } = options;
+    const initialCancelReason = signal?.aborted ? 'aborted' : this.findCancelReason(lock, options);
     if (initialCancelReason !== null) {
       return Promise.resolve(createCancelledResult(initialCancelReason, false));
     }
@@ -235,6 +255,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       let cancelReason: CancelReason | null = null;
       const abortJob = (): void => job.cancel('aborted');
       const job: Job = {
+        options,
         run: async () => {
           await runJob({
             timeoutMs: timeoutMs ?? this.settings.responseTimeoutMs,
@@ -268,19 +289,26 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     }
   }
 
-  private findCancelReason(lock: BusLock | null): CancelReason | null {
+  private findCancelReason(lock: BusLock | null, options: JobOptions): CancelReason | null {
     if (!this.connection.isConnected()) {
       return 'disconnected';
     }
     if (lock !== this.lock) {
       return 'locked';
     }
-    return this.lifecycle.isInForeground() ? null : 'background';
+    return this.lifecycle.isInForeground() || this.runsInBackground(options) ? null : 'background';
+  }
+
+  private runsInBackground({ isSingleRead = false, signal }: JobOptions): boolean {
+    return isSingleRead && signal === this.backgroundSignal;
   }
 
   private cancelJobs(reason: CancelReason): void {
-    this.currentJob?.cancel(reason);
-    this.waitingJobs.forEach((job) => job.cancel(reason));
+    for (const job of [this.currentJob, ...this.waitingJobs]) {
+      if (job && !(reason === 'background' && this.runsInBackground(job.options))) {
+        job.cancel(reason);
+      }
+    }
   }
 
   private interruptSenders(reason: CancelReason): void {

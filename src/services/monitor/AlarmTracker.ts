@@ -12,13 +12,24 @@ import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
+import { EventEmitter } from '../../platform/EventSource';
 import type { CoreServices } from '../CoreServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 
+interface AlarmEvents {
+  /** An alarm of null means inside the limits. */
+  crossing(
+    register: RegisterDef,
+    reading: RegisterReading,
+    alarm: Alarm | null,
+    previous: Alarm | null,
+  ): void;
+}
+
 /** Lists the live readings that are outside their alarm limits, and logs each crossing. */
-export class AlarmTracker {
+export class AlarmTracker extends EventEmitter<AlarmEvents> {
   private readonly alarmIdStore: ThrottledStore<string[]>;
   /** The IDs of the registers that are in alarm. */
   readonly alarmIds: ReadableStore<string[]>;
@@ -33,6 +44,7 @@ export class AlarmTracker {
     private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
     private readonly feed: ReadingFeed,
   ) {
+    super();
     this.alarmIds = this.alarmIdStore = new ThrottledStore<string[]>(services.clock, []);
     feed.on('start', (profile) => {
       this.lastAlarms.clear();
@@ -71,6 +83,11 @@ export class AlarmTracker {
     this.registersWithLimits = new Map(
       registers.filter(hasAlarmLimits).map((register) => [register.id, register]),
     );
+    for (const registerId of this.lastAlarms.keys()) {
+      if (!this.registersWithLimits.has(registerId)) {
+        this.lastAlarms.delete(registerId);
+      }
+    }
   }
 
   private checkReading(reading: RegisterReading): void {
@@ -85,8 +102,10 @@ export class AlarmTracker {
     } else {
       this.liveAlarmIds.add(registerId);
     }
-    if (isCompleteReading(reading) && alarm !== (this.lastAlarms.get(registerId) ?? null)) {
+    const previous = this.lastAlarms.get(registerId) ?? null;
+    if (isCompleteReading(reading) && alarm !== previous) {
       this.lastAlarms.set(registerId, alarm);
+      this.events.emit('crossing', register, reading, alarm, previous);
       const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
       const name = getQualifiedName(register, this.notation);
       this.services.trafficLog.addInfo(

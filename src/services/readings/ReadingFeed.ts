@@ -1,6 +1,7 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import { isReadOnlyRequest } from '../../modbus/pdu/request';
-import { wasTransmitted } from '../../modbus/pdu/result';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
+import type { PauseReason } from '../../models/events/monitorEvent';
 import {
   countResult,
   EMPTY_LINK_STATISTICS,
@@ -41,20 +42,32 @@ export type ReadObserver = Partial<
 >;
 
 interface FeedState {
-  /** paused: the app is in the background, where Android stops timers. */
   status: 'stopped' | 'running' | 'paused';
+  /** null unless status is paused. */
+  pauseReason: PauseReason | null;
   /** The saved profile that the readings and statistics belong to. It stays after a stop. */
   profileId: string | null;
   /** The connection as it was when the readings were made. */
   connection: ConnectionState | null;
 }
 
-const EMPTY_STATE: FeedState = { status: 'stopped', profileId: null, connection: null };
+const EMPTY_STATE: FeedState = {
+  status: 'stopped',
+  pauseReason: null,
+  profileId: null,
+  connection: null,
+};
 
 interface FeedEvents {
   start(profile: Profile): void;
   stop(reason: StopReason): void;
-  pause(): void;
+  /** The pause began ageMs ago. It is raised again, with no resume between, if its reason changes. */
+  pause(reason: PauseReason, ageMs: number): void;
+  resume(reason: PauseReason): void;
+  /** A read has ended. */
+  result(slaveId: number, result: ReadResult): void;
+  /** A request that may change a slave was transmitted. */
+  write(request: ModbusRequest, result: ModbusResult): void;
   /** The profile was edited. Earlier readings remain only for unchangedIds. */
   profileChange(profile: Profile, unchangedIds: ReadonlySet<string>): void;
   /** Live readings have arrived. */
@@ -102,8 +115,8 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       this.applyProfileChange(previous, this.getProfile());
     });
     requestQueue.on('result', (request, result) => {
-      if (!isReadOnlyRequest(request) && result.status !== 'exception' && wasTransmitted(result)) {
-        this.expireValues((register, slaveId) => isWrittenBy(request, register, slaveId));
+      if (!isReadOnlyRequest(request) && wasTransmitted(result) && this.getActiveId() !== null) {
+        this.addWrite(request, result);
       }
     });
     connection.on('configChange', () => {
@@ -129,7 +142,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   /** Stops any other source. getPeriodMs returns the expected time between two readings of a register. */
   start(profile: Profile, getPeriodMs: (register: RegisterDef) => number): void {
     const connection = this.services.connection.getState();
-    this.resetState({ status: 'running', profileId: profile.id, connection });
+    this.resetState({ status: 'running', pauseReason: null, profileId: profile.id, connection });
     this.expireOverdueValues(getPeriodMs);
     this.events.emit('start', profile);
   }
@@ -137,18 +150,23 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   stop(reason: StopReason): void {
     if (this.getActiveId() !== null) {
       this.cancelOverdueCheck?.();
-      this.interruptReadings('stopped');
+      this.readingStore.expireAll();
+      this.store.updateState({ status: 'stopped', pauseReason: null });
       this.events.emit('stop', reason);
     }
   }
 
-  setPaused(isPaused: boolean): void {
-    const { status } = this.getState();
-    if (isPaused && status === 'running') {
-      this.interruptReadings('paused');
-      this.events.emit('pause');
-    } else if (!isPaused && status === 'paused') {
-      this.store.updateState({ status: 'running' });
+  /** null resumes. ageMs is for a pause that was noticed only after it began. */
+  setPauseReason(pauseReason: PauseReason | null, ageMs = 0): void {
+    const { status, pauseReason: previous } = this.getState();
+    if (pauseReason !== null && pauseReason !== previous && status !== 'stopped') {
+      this.readingStore.expireAll();
+      this.store.updateState({ status: 'paused', pauseReason });
+      this.events.emit('pause', pauseReason, ageMs);
+    } else if (pauseReason === null && previous !== null) {
+      const connection = this.services.connection.getState();
+      this.store.updateState({ status: 'running', pauseReason, connection });
+      this.events.emit('resume', previous);
     }
   }
 
@@ -159,6 +177,14 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     if (isLive && readings.length > 0) {
       this.events.emit('readings', readings);
     }
+  }
+
+  /** The values that request may have changed are not live until they are read again. */
+  addWrite(request: ModbusRequest, result: ModbusResult): void {
+    if (result.status !== 'exception') {
+      this.expireValues((register, slaveId) => isWrittenBy(request, register, slaveId));
+    }
+    this.events.emit('write', request, result);
   }
 
   /** The values of the selected registers are not live until they are read again. */
@@ -176,6 +202,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
 
   countResult(slaveId: number, result: ReadResult): void {
     this.statisticsStore.changeState((state) => countResult(state, slaveId, result));
+    this.events.emit('result', slaveId, result);
   }
 
   countRefusedTrial(): void {
@@ -251,11 +278,6 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     const unchangedIds = findUnchangedIds(previous, profile);
     this.readingStore.retainReadings(unchangedIds);
     this.events.emit('profileChange', profile, unchangedIds);
-  }
-
-  private interruptReadings(status: 'stopped' | 'paused'): void {
-    this.readingStore.expireAll();
-    this.store.updateState({ status });
   }
 
   private resetState(state: FeedState): void {

@@ -1,0 +1,113 @@
+import { formatCount } from '../text/countText';
+import { describeException } from '../text/describeResult';
+import { formatDuration, formatTime } from '../text/timeText';
+import {
+  selectEvents,
+  sumEvents,
+  type EventDetails,
+  type EventKind,
+  type MonitorEvent,
+  type PauseReason,
+} from './monitorEvent';
+
+export const EVENT_KINDS: EventKind[] = ['outage', 'error', 'alarm', 'write', 'pause'];
+
+const OUTAGE_PHRASES = {
+  stoppedAnswering: 'stopped answering',
+  notAnswering: 'did not answer',
+  emptyCells: 'gave no values',
+};
+
+const ERROR_NOUNS = {
+  timeout: 'missed response',
+  crc: 'CRC error',
+  mismatch: 'unexpected response',
+};
+
+const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavailable' };
+
+export const PAUSE_TITLES: Record<PauseReason, string> = {
+  background: 'Paused in the background',
+  disconnected: 'Disconnected',
+  otherMaster: 'Paused for another master',
+  suspended: 'Suspended by Android',
+};
+
+export function describeSlave(slaveId: number | null): string {
+  return slaveId === null ? 'The profile’s slave' : `Slave ${slaveId}`;
+}
+
+function getTitle({ details, occurrenceCount }: MonitorEvent): string {
+  switch (details.kind) {
+    case 'outage':
+      return `${describeSlave(details.slaveId)} ${OUTAGE_PHRASES[details.cause]}`;
+    case 'error':
+      return `${describeSlave(details.slaveId)}: ${
+        typeof details.cause === 'number'
+          ? `${occurrenceCount} × ${describeException(details.cause)}`
+          : formatCount(occurrenceCount, ERROR_NOUNS[details.cause])
+      }`;
+    case 'alarm':
+      return `${details.registerName} ${ALARM_PHRASES[details.alarm]}: ${details.valueText}`;
+    case 'write':
+      return details.requestText;
+    case 'pause':
+      return PAUSE_TITLES[details.reason];
+  }
+}
+
+function getEndPhrase(details: EventDetails): string {
+  if (details.kind === 'pause') {
+    return details.reason === 'disconnected' ? 'Reconnected' : 'Resumed';
+  }
+  return details.kind === 'alarm' ? 'Back inside limits' : 'Back';
+}
+
+/** Describes an event whose occurrences have a duration. */
+function describeCourse(event: MonitorEvent): string {
+  const { details, occurrenceCount, status } = event;
+  const duration = formatDuration(event.durationMs);
+  const endTime = formatTime(event.endMs);
+  if (occurrenceCount > 1) {
+    return status === 'ongoing'
+      ? `${occurrenceCount} times, ongoing since ${endTime}`
+      : `${occurrenceCount} times until ${endTime}, ${duration} in all`;
+  }
+  switch (status) {
+    case 'ongoing':
+      return 'Ongoing';
+    case 'ended':
+      return `${getEndPhrase(details)} after ${duration}`;
+    case 'interrupted':
+      return `For at least ${duration}`;
+  }
+}
+
+function getDetail(event: MonitorEvent): string {
+  const { details, occurrenceCount } = event;
+  const endTime = formatTime(event.endMs);
+  switch (details.kind) {
+    case 'error':
+      return occurrenceCount > 1 ? `Until ${endTime}` : 'Once';
+    case 'write':
+      return occurrenceCount > 1
+        ? `${details.outcomeText}, then ${formatCount(occurrenceCount - 1, 'more write')} until ${endTime}`
+        : details.outcomeText;
+    default:
+      return describeCourse(event);
+  }
+}
+
+/** Returns texts such as "Slave 7 stopped answering" and "Back after 8 s". */
+export function describeEvent(event: MonitorEvent): { title: string; detail: string } {
+  return { title: getTitle(event), detail: getDetail(event) };
+}
+
+/** Counts the occurrences, as in "2 outages, 14 errors, 1 write". */
+export function summarizeEvents(events: MonitorEvent[]): string {
+  const counts = EVENT_KINDS.flatMap((kind) => {
+    const { occurrenceCount } = sumEvents(selectEvents(events, kind));
+    return occurrenceCount > 0 ? formatCount(occurrenceCount, kind) : [];
+  });
+  return counts.join(', ') || 'No events';
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+/**
+ * background: the app left the foreground while no foreground service ran for it.
+ * otherMaster: the request queue waits for the user's answer, or for another master to go.
+ * suspended: Android stopped the app's timers without notice.
+ */
+const pauseReasonSchema = z.enum(['background', 'disconnected', 'otherMaster', 'suspended']);
+export type PauseReason = z.infer<typeof pauseReasonSchema>;
+
+const eventDetailsSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('outage'),
+    /** null is the profile's own slave in a recording of format 1, which does not store its ID. */
+    slaveId: z.number().nullable(),
+    /** emptyCells: it was derived from the rows of a recording, which do not show the cause. */
+    cause: z.enum(['stoppedAnswering', 'notAnswering', 'emptyCells']),
+  }),
+  z.object({
+    kind: z.literal('error'),
+    slaveId: z.number(),
+    /** A number is an exception code. */
+    cause: z.union([z.enum(['timeout', 'crc', 'mismatch']), z.number()]),
+  }),
+  z.object({
+    kind: z.literal('alarm'),
+    registerId: z.string(),
+    alarm: z.enum(['high', 'low', 'unavailable']),
+    /** The texts are stored, because a recording outlasts its profile. */
+    registerName: z.string(),
+    valueText: z.string(),
+  }),
+  z.object({
+    kind: z.literal('write'),
+    slaveId: z.number(),
+    requestText: z.string(),
+    outcomeText: z.string(),
+  }),
+  z.object({ kind: z.literal('pause'), reason: pauseReasonSchema }),
+]);
+export type EventDetails = z.infer<typeof eventDetailsSchema>;
+export type EventKind = EventDetails['kind'];
+
+/** One occurrence, or several of the same subject. Times are epoch times. */
+export const monitorEventSchema = z.object({
+  id: z.number(),
+  /** Of the first occurrence. */
+  details: eventDetailsSchema,
+  startMs: z.number(),
+  /** While the event is ongoing, this is the start of its latest occurrence. */
+  endMs: z.number(),
+  occurrenceCount: z.number(),
+  /** The sum of the occurrences' durations up to endMs. */
+  durationMs: z.number(),
+  /** interrupted: the readings paused or stopped at endMs, so its real end is unknown. */
+  status: z.enum(['ongoing', 'ended', 'interrupted']),
+});
+export type MonitorEvent = z.infer<typeof monitorEventSchema>;
+
+/** Returns a key that the occurrences of one thing share, such as the outages of slave 7. */
+export function getSubjectKey(details: EventDetails): string {
+  switch (details.kind) {
+    case 'outage':
+    case 'write':
+      return `${details.kind}:${details.slaveId}`;
+    case 'error':
+      return `error:${details.slaveId}:${details.cause}`;
+    case 'alarm':
+      return `alarm:${details.alarm}:${details.registerId}`;
+    case 'pause':
+      return `pause:${details.reason}`;
+  }
+}
+
+/** Returns event unchanged unless it is ongoing. */
+export function closeEvent(
+  event: MonitorEvent,
+  status: 'ended' | 'interrupted',
+  timeMs: number,
+): MonitorEvent {
+  if (event.status !== 'ongoing') {
+    return event;
+  }
+  const endMs = Math.max(timeMs, event.endMs);
+  return { ...event, status, endMs, durationMs: event.durationMs + endMs - event.endMs };
+}
+
+export function selectEvents(events: MonitorEvent[], kind: EventKind): MonitorEvent[] {
+  return events.filter(({ details }) => details.kind === kind);
+}
+
+export function sumEvents(
+  events: MonitorEvent[],
+): Pick<MonitorEvent, 'occurrenceCount' | 'durationMs'> {
+  return {
+    occurrenceCount: events.reduce((sum, event) => sum + event.occurrenceCount, 0),
+    durationMs: events.reduce((sum, event) => sum + event.durationMs, 0),
+  };
+}

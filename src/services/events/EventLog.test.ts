@@ -1,0 +1,93 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { describeEvent } from '../../models/events/describeEvent';
+
+/** Ends after the first cycle. */
+async function startEventLog(registers = [0], profileFields = {}) {
+  const services = await startMonitorServices(registers, { timeoutMs: 200, ...profileFields });
+  const { eventLog, platform, pollWords } = services;
+  await pollWords(10);
+
+  async function readEventTexts() {
+    await platform.fakeClock.advanceTime(100);
+    return eventLog.list.getState().map((event) => Object.values(describeEvent(event)).join('. '));
+  }
+
+  const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
+  return { ...services, readEventTexts, advanceTime };
+}
+
+it('lists an outage once, from the first unanswered request', async () => {
+  const { slaves, clock, eventLog, advanceTime, readEventTexts } = await startEventLog();
+  const nextCycleMs = clock.getEpochMs() + 1000;
+
+  slaves[0].isSilent = true;
+  await advanceTime(8500);
+  slaves[0].isSilent = false;
+  await advanceTime(2000);
+
+  expect(await readEventTexts()).toEqual(['Slave 1 stopped answering. Back after 8 s']);
+  expect(Math.abs(eventLog.list.getState()[0].startMs - nextCycleMs)).toBeLessThan(200);
+});
+
+it('does not say that a slave stopped if it never answered', async () => {
+  const { readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
+  expect(await readEventTexts()).toEqual(['Slave 9 did not answer. Ongoing']);
+});
+
+it('lists one lost response as an error, not as an outage', async () => {
+  const { platform, pollWords, readEventTexts } = await startEventLog();
+  platform.bus.faults.dropNextResponse();
+  await pollWords(10);
+  expect(await readEventTexts()).toEqual(['Slave 1: 1 missed response. Once']);
+});
+
+it('lists a burst of CRC errors as one event', async () => {
+  const { platform, pollWords, readEventTexts } = await startEventLog();
+  for (let index = 0; index < 3; index++) {
+    platform.bus.faults.corruptNextCrc();
+    await pollWords(10, 10);
+  }
+  expect(await readEventTexts()).toEqual([expect.stringMatching(/^Slave 1: 3 CRC errors. Until/)]);
+});
+
+it('lists an alarm with its first value and its duration', async () => {
+  const { pollWords, readEventTexts } = await startEventLog([
+    { label: 'Flow', unit: '°C', alarmHigh: 80 },
+  ]);
+  await pollWords(81, 90, 70);
+  expect(await readEventTexts()).toEqual(['Flow too high: 81 °C. Back inside limits after 2 s']);
+});
+
+it('lists a write from any tool', async () => {
+  const { requestQueue, pollWords, readEventTexts } = await startEventLog();
+  void requestQueue.send({ slaveId: 2, fc: 6, address: 5, quantity: 1, values: [42] });
+  await pollWords(10);
+  expect(await readEventTexts()).toEqual(['Slave 2, write 1 holding register at 5: 42. OK']);
+});
+
+it('does not count a pause as part of an outage', async () => {
+  const { slaves, platform, advanceTime, readEventTexts } = await startEventLog();
+  slaves[0].isSilent = true;
+  await advanceTime(4000);
+
+  platform.lifecycle.enterBackground();
+  await advanceTime(120_000);
+  platform.lifecycle.enterForeground();
+  await advanceTime(1000);
+
+  expect(await readEventTexts()).toEqual([
+    'Slave 1 stopped answering. For at least 3 s',
+    'Paused in the background. Resumed after 2 min 0 s',
+    'Slave 1 did not answer. Ongoing',
+  ]);
+});
+
+it('keeps its events after Stop, until the next Start', async () => {
+  const { poller, profile, eventLog, readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
+
+  poller.stop();
+  expect(await readEventTexts()).toEqual([expect.stringMatching(/For at least/)]);
+
+  poller.start(profile.id);
+  expect(eventLog.list.getState()).toEqual([]);
+});

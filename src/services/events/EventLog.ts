@@ -1,0 +1,162 @@
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusResult } from '../../modbus/pdu/result';
+import { EventList, type EventChange } from '../../models/events/EventList';
+import {
+  getSubjectKey,
+  type EventDetails,
+  type MonitorEvent,
+} from '../../models/events/monitorEvent';
+import { hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
+import type { RegisterReading } from '../../models/monitor/reading';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import type { AddressNotation } from '../../models/text/address';
+import { describeRequest } from '../../models/text/describeRequest';
+import { describeOutcome } from '../../models/text/describeResult';
+import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
+import { EventEmitter } from '../../platform/EventSource';
+import { AscendingClock } from '../AscendingClock';
+import type { AlarmTracker } from '../monitor/AlarmTracker';
+import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import { Store, type ReadableStore } from '../Store';
+import { throttleNotification } from '../timers';
+import { SlaveEventDetector } from './SlaveEventDetector';
+
+/** Lists what has changed since the feed started. Its change event lets a recording keep a list of its own. */
+export class EventLog extends EventEmitter<{ change(change: EventChange): void }> {
+  private readonly listStore = new Store<MonitorEvent[]>([]);
+  /** The events of the feed's profile, oldest first, at most 100 ms behind. They stay after a stop. */
+  readonly list: ReadableStore<MonitorEvent[]> = this.listStore;
+
+  private eventList = new EventList(0);
+  private eventClock: AscendingClock;
+  private timeoutMs = 0;
+  private readonly detectors = new Map<number, SlaveEventDetector>();
+  /** By subject key. */
+  private readonly ongoingDetails = new Map<string, EventDetails>();
+  private readonly scheduleNotification: () => void;
+
+  constructor(
+    private readonly services: Pick<MonitorServices, 'clock' | 'savedData'>,
+    feed: ReadingFeed,
+    alarmTracker: AlarmTracker,
+  ) {
+    super();
+    this.eventClock = new AscendingClock(services.clock);
+    this.scheduleNotification = throttleNotification(services.clock, () =>
+      this.listStore.setState(this.eventList.getEvents()),
+    );
+    feed.on('start', (profile) => this.resetList(profile));
+    feed.on('profileChange', (profile) => this.applyProfile(profile));
+    feed.on('result', (slaveId, result) =>
+      this.getOrCreateDetector(slaveId).addResult(result, this.timeoutMs),
+    );
+    feed.on('healthChange', (slaveId, status, previous) =>
+      this.getOrCreateDetector(slaveId).setHealth(status, previous),
+    );
+    feed.on('write', (request, result) => this.addWrite(request, result));
+    feed.on('pause', (reason, ageMs) => {
+      this.detectors.forEach((detector) => detector.flushMissedResponses());
+      // Nothing is known about a slave during a pause, so that time is no part of its outage.
+      this.closeEvents('interrupted', ({ kind }) => kind === 'outage', ageMs);
+      this.closeEvents('interrupted', ({ kind }) => kind === 'pause');
+      this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
+    });
+    feed.on('resume', () => this.closeEvents('ended', ({ kind }) => kind === 'pause'));
+    feed.on('stop', () => {
+      this.detectors.forEach((detector) => detector.flushMissedResponses());
+      this.closeEvents('interrupted', () => true);
+    });
+    alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
+  }
+
+  listOngoingDetails(): EventDetails[] {
+    return [...this.ongoingDetails.values()];
+  }
+
+  private resetList(profile: Profile): void {
+    this.eventClock = new AscendingClock(this.services.clock);
+    this.eventList = new EventList(this.eventClock.readEpochMs());
+    this.detectors.clear();
+    this.applyProfile(profile);
+    this.listStore.setState([]);
+  }
+
+  private applyProfile({ timeoutMs, registers }: Profile): void {
+    this.timeoutMs = timeoutMs;
+    const limitedIds = new Set(registers.filter(hasAlarmLimits).map(({ id }) => id));
+    this.closeEvents(
+      'interrupted',
+      (details) => details.kind === 'alarm' && !limitedIds.has(details.registerId),
+    );
+  }
+
+  private addWrite(request: ModbusRequest, result: ModbusResult): void {
+    this.publishChange({
+      phase: 'instant',
+      details: {
+        kind: 'write',
+        slaveId: request.slaveId,
+        requestText: describeRequest(request, this.getNotation()),
+        outcomeText: describeOutcome(result).title,
+      },
+    });
+  }
+
+  private addCrossing(
+    register: RegisterDef,
+    reading: RegisterReading,
+    alarm: Alarm | null,
+    previous: Alarm | null,
+  ): void {
+    const details = {
+      kind: 'alarm',
+      registerId: register.id,
+      registerName: getQualifiedName(register, this.getNotation()),
+      valueText: formatValueWithUnit(register, reading),
+    } as const;
+    if (previous !== null) {
+      const phase = alarm === null ? 'ended' : 'interrupted';
+      this.publishChange({ phase, details: { ...details, alarm: previous } });
+    }
+    if (alarm !== null) {
+      this.publishChange({ phase: 'started', details: { ...details, alarm } });
+    }
+  }
+
+  private closeEvents(
+    phase: 'ended' | 'interrupted',
+    isSelected: (details: EventDetails) => boolean,
+    ageMs = 0,
+  ): void {
+    this.listOngoingDetails()
+      .filter(isSelected)
+      .forEach((details) => this.publishChange({ phase, details, ageMs }));
+  }
+
+  private publishChange(change: EventChange): void {
+    if (!this.eventList.applyChange(change, this.eventClock.readEpochMs())) {
+      return;
+    }
+    const key = getSubjectKey(change.details);
+    if (change.phase === 'started') {
+      this.ongoingDetails.set(key, change.details);
+    } else {
+      this.ongoingDetails.delete(key);
+    }
+    this.events.emit('change', change);
+    this.scheduleNotification();
+  }
+
+  private getOrCreateDetector(slaveId: number): SlaveEventDetector {
+    const detector =
+      this.detectors.get(slaveId) ??
+      new SlaveEventDetector(this.services.clock, slaveId, (change) => this.publishChange(change));
+    this.detectors.set(slaveId, detector);
+    return detector;
+  }
+
+  private getNotation(): AddressNotation {
+    return this.services.savedData.settings.getState().addressNotation;
+  }
+}

@@ -1,0 +1,75 @@
+import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import type { EventChange } from '../../models/events/EventList';
+import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import type { Clock } from '../../platform/Clock';
+
+/**
+ * Turns the results and the health of one slave into outages and errors. An unanswered request is
+ * held back until it is known to be either the start of an outage or a single missed response.
+ */
+export class SlaveEventDetector {
+  private isUnresponsive = false;
+  private answeredAtMs = -Infinity;
+  private missedCount = 0;
+  /** The monotonic time at which the first of the missedCount requests was sent. */
+  private firstMissMs = Infinity;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly slaveId: number,
+    private readonly publishChange: (change: EventChange) => void,
+  ) {}
+
+  addResult(result: ReadResult, timeoutMs: number): void {
+    const nowMs = this.clock.getMonotonicMs();
+    if (!isUnanswered(result)) {
+      this.answeredAtMs = nowMs;
+      this.flushMissedResponses();
+      if (result.status !== 'ok') {
+        this.publishError(result.status === 'exception' ? result.exceptionCode : result.status);
+      }
+    } else if (this.isUnresponsive) {
+      // This has an effect only after a pause, which interrupts the outage.
+      this.publishOutage('started', 'notAnswering', timeoutMs);
+    } else {
+      // A read and its repeat are reported together, when each has waited for timeoutMs.
+      const sentAtMs = Math.max(nowMs - ++this.missedCount * timeoutMs, this.answeredAtMs);
+      this.firstMissMs = Math.min(this.firstMissMs, sentAtMs);
+    }
+  }
+
+  setHealth(status: SlaveHealth['status'], previous: SlaveHealth['status']): void {
+    this.isUnresponsive = status === 'silent' || status === 'absent';
+    const cause = previous === 'responding' ? 'stoppedAnswering' : 'notAnswering';
+    if (this.isUnresponsive) {
+      const ageMs = Math.max(0, this.clock.getMonotonicMs() - this.firstMissMs);
+      this.publishOutage('started', cause, ageMs);
+      this.missedCount = 0;
+      this.firstMissMs = Infinity;
+    } else {
+      this.publishOutage('ended', cause, 0);
+    }
+  }
+
+  flushMissedResponses(): void {
+    for (; this.missedCount > 0; this.missedCount--) {
+      this.publishError('timeout');
+    }
+    this.firstMissMs = Infinity;
+  }
+
+  private publishError(cause: 'timeout' | 'crc' | 'mismatch' | number): void {
+    this.publishChange({
+      phase: 'instant',
+      details: { kind: 'error', slaveId: this.slaveId, cause },
+    });
+  }
+
+  private publishOutage(
+    phase: 'started' | 'ended',
+    cause: 'stoppedAnswering' | 'notAnswering',
+    ageMs: number,
+  ): void {
+    this.publishChange({ phase, details: { kind: 'outage', slaveId: this.slaveId, cause }, ageMs });
+  }
+}
