@@ -5,7 +5,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 
 /** A scroll is clamped to the content's size, so it waits until the new rows have been laid out. */
-const LAYOUT_DELAY_MS = 100;
+export const LAYOUT_DELAY_MS = 100;
 
 /**
  * Scrolls to the content below a list's header whenever contentKey changes to a defined value.

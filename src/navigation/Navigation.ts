@@ -7,6 +7,7 @@ import { ImportScreen } from '../screens/ImportScreen';
 import { ListenScreen } from '../screens/ListenScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
+import { QuickResultScreen } from '../screens/QuickResultScreen';
 import { RecordingsScreen } from '../screens/RecordingsScreen';
 import { RegisterEditorScreen } from '../screens/RegisterEditorScreen';
 import { RegisterScreen } from '../screens/RegisterScreen';
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
     Listen: ListenScreen,
     ProfileEditor: ProfileEditorScreen,
     QuickMessageEditor: QuickMessageEditorScreen,
+    QuickResult: QuickResultScreen,
     Recordings: RecordingsScreen,
     Register: RegisterScreen,
     RegisterEditor: RegisterEditorScreen,

@@ -4,6 +4,7 @@ import { upsertById } from './upsertById';
 
 type QuickMessagesAction =
   | { type: 'save'; message: Omit<QuickMessage, 'order'> }
+  | { type: 'insert'; index: number; message: QuickMessage }
   | { type: 'delete'; id: string }
   | { type: 'move'; index: number; offset: -1 | 1 };
 
@@ -23,6 +24,12 @@ export function reduceQuickMessages(
       return assignOrder(
         upsertById(messages, quickMessageSchema.parse({ ...action.message, order: 0 })),
       );
+    case 'insert':
+      return assignOrder([
+        ...messages.slice(0, action.index),
+        action.message,
+        ...messages.slice(action.index),
+      ]);
     case 'delete':
       return assignOrder(messages.filter(({ id }) => id !== action.id));
     case 'move':

@@ -10,6 +10,7 @@ import { Screen } from '../components/common/Screen';
 import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
 import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
 import { useRetainedState } from '../hooks/useRetainedState';
 import type { ModbusRequest } from '../modbus/pdu/request';
 import {
@@ -18,18 +19,14 @@ import {
   parseRequestDraft,
   type RequestDraft,
 } from '../models/builder/requestDraft';
-import type { DisplayFormat } from '../models/builder/responseValues';
 
 type Props = StaticScreenProps<{ request: ModbusRequest } | undefined>;
 
 export function BuilderScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { builderSender } = useServices();
+  const { allowReservedSlaveIds } = useSettings();
   const [draft, setDraft] = useRetainedState('draft', DEFAULT_REQUEST_DRAFT);
-  const [displayFormat, setDisplayFormat] = useRetainedState<DisplayFormat>(
-    'displayFormat',
-    draft.writeFormat,
-  );
   const [appliedParams, setAppliedParams] = useRetainedState<typeof params>(
     'appliedParams',
     undefined,
@@ -40,14 +37,18 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
   }
   // A long response would keep the newly filled form off the screen.
   useEffect(() => builderSender.clearOutcome(), [builderSender, appliedParams]);
-  const { request, errors } = useMemo(() => parseRequestDraft(draft), [draft]);
+  const { request, errors } = useMemo(
+    () => parseRequestDraft(draft, allowReservedSlaveIds),
+    [draft, allowReservedSlaveIds],
+  );
 
   function changeDraft(changes: Partial<RequestDraft>): void {
-    setDraft((previous) => ({ ...previous, ...changes }));
-    // A read-back then shows what was written. The display format never affects a write.
-    if (changes.writeFormat) {
-      setDisplayFormat(changes.writeFormat);
-    }
+    setDraft((previous) => ({
+      ...previous,
+      // A read-back then shows what was written. The display format never affects a write.
+      displayFormat: changes.writeFormat ?? previous.displayFormat,
+      ...changes,
+    }));
   }
 
   const form = (
@@ -69,13 +70,7 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
   );
   return (
     <Screen title="Modbus Builder">
-      <BuilderPanes
-        form={form}
-        request={request}
-        writeFormat={draft.writeFormat}
-        format={displayFormat}
-        onChangeFormat={setDisplayFormat}
-      />
+      <BuilderPanes form={form} request={request} draft={draft} onChangeDraft={changeDraft} />
     </Screen>
   );
 }

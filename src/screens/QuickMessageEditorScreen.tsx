@@ -6,31 +6,26 @@ import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
-import type { Option } from '../components/form/options';
 import { RowGroup } from '../components/form/RowGroup';
-import { SegmentsRow } from '../components/form/Segments';
+import { SwitchRow } from '../components/form/SwitchRow';
 import { TextRow } from '../components/form/TextRow';
+import { MessageKindRow } from '../components/quick/MessageKindRow';
 import { StepList } from '../components/quick/StepList';
 import { useQuickMessages, useQuickMessagesDispatch } from '../context/QuickMessagesContext';
 import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
 import { useConfirmSave } from '../hooks/useConfirmSave';
 import { useRetainedState } from '../hooks/useRetainedState';
-import type { RequestDraft } from '../models/builder/requestDraft';
 import { createUniqueName } from '../models/profiles/uniqueName';
 import {
   createMessageDraft,
   createNewMessageDraft,
   parseMessageDraft,
+  type FirstStep,
 } from '../models/quick/quickMessageDraft';
-import type { QuickMessage } from '../models/schema/quickMessage';
 
-const KIND_OPTIONS: Option<QuickMessage['kind']>[] = [
-  { value: 'raw', label: 'Raw' },
-  { value: 'modbus', label: 'Modbus' },
-];
-
-/** Without messageId it creates a message, whose first step is requestDraft if that is given. */
-type Props = StaticScreenProps<{ messageId?: string; requestDraft?: RequestDraft } | undefined>;
+/** Without messageId it creates a message. */
+type Props = StaticScreenProps<Partial<{ messageId: string } & FirstStep> | undefined>;
 
 export function QuickMessageEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
@@ -42,22 +37,19 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
     const stored = messages.find(({ id }) => id === params?.messageId);
     return stored
       ? createMessageDraft(stored)
-      : createNewMessageDraft(
-          createUniqueName(`Message ${messages.length + 1}`, messages),
-          params?.requestDraft,
-        );
+      : createNewMessageDraft(createUniqueName(`Message ${messages.length + 1}`, messages), params);
   });
   const [draft, setDraft] = useRetainedState('draft', initialDraft);
   const isSavedRef = useRef(false);
-  const { value: message, error } = parseMessageDraft(draft);
+  const { value: message, error } = parseMessageDraft(draft, useSettings().allowReservedSlaveIds);
 
   function saveMessage(): void {
     if (message && !isSavedRef.current) {
       isSavedRef.current = true;
       quickMessageRunner.removeRun(message.id);
       dispatch({ type: 'save', message });
-      // Every caller but the Builder shows the saved message in its list.
-      if (params?.requestDraft) {
+      // A caller that supplies the first step has no list in which the message would appear.
+      if (params?.requestDraft || params?.rawPayload) {
         confirmSave('Saved on the Quick tab.');
       }
       navigation.goBack();
@@ -76,11 +68,11 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
             selectTextOnFocus
             onChangeText={(name) => setDraft({ ...draft, name })}
           />
-          <SegmentsRow
-            label="Type"
-            value={draft.kind}
-            options={KIND_OPTIONS}
-            onChange={(kind) => setDraft({ ...draft, kind })}
+          <MessageKindRow draft={draft} onChange={setDraft} />
+          <SwitchRow
+            label="Ask before sending"
+            value={draft.needsConfirmation}
+            onChange={(needsConfirmation) => setDraft({ ...draft, needsConfirmation })}
           />
         </RowGroup>
         <StepList

@@ -14,7 +14,7 @@ import {
 
 async function openConnectedTab(name) {
   const platform = await renderApp({
-    quickMessages: [createMessage('Pump', [{ modbus: WRITE_REQUEST }])],
+    quickMessages: ['Pump', 'Fan'].map((name) => createMessage(name, [{ modbus: WRITE_REQUEST }])),
     profiles: [buildProfile(SENSOR_REGISTERS)],
   });
   await connectUsbAdapter();
@@ -28,7 +28,8 @@ async function countRequests({ bus }, fc) {
 }
 
 it.each([
-  ['a menu item', ['Options for Pump'], 'Duplicate'],
+  ['Duplicate', ['Options for Pump'], 'Duplicate'],
+  ['Move', ['Options for Pump'], 'Move down'],
   ['the Cancel button of a dialog', ['Options for Pump', 'Delete'], 'Cancel'],
 ])('does not send the message under %s', async (_title, names, name) => {
   const platform = await openConnectedTab('Quick');

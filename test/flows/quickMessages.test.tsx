@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
+import { createMessage } from '../quickMessageFixtures';
+import { readSavedData } from '../readSavedData';
 import {
-  advanceTime,
-  connectUsbAdapter,
   enterText,
   getControl,
   longPressControl,
@@ -12,21 +11,8 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  rotateScreen,
   selectOption,
 } from '../renderApp';
-
-const SEQUENCE = createMessage('Start pump', [
-  { modbus: READ_REQUEST, delayAfterMs: 2000 },
-  { modbus: WRITE_REQUEST },
-]);
-
-async function openConnectedList(quickMessages) {
-  const platform = await renderApp({ quickMessages });
-  await connectUsbAdapter();
-  await openTab('Quick');
-  return platform;
-}
 
 it('saves the Builder’s request, and reopens it after a restart with its type and frame', async () => {
   await renderApp();
@@ -47,56 +33,6 @@ it('saves the Builder’s request, and reopens it after a restart with its type 
   expect(screen.getByText('01 06 00 00 FF FB 89 B9')).toBeVisible();
 });
 
-it('shows the progress of a sequence, and sends nothing after Stop', async () => {
-  const { serialPort } = await openConnectedList([SEQUENCE]);
-  await pressControl('Send Start pump');
-  await advanceTime(1000);
-  expect(screen.getByText('Step 2 of 2')).toBeVisible();
-
-  await pressControl('Stop Start pump');
-  await advanceTime(5000);
-
-  expect(screen.getByText('Stopped, 1 of 2 sent')).toBeVisible();
-  expect(serialPort.writes.entries).toHaveLength(1);
-});
-
-it('sends and stops a message from the panel beside the Terminal', async () => {
-  const { serialPort } = await renderApp({ quickMessages: [SEQUENCE] });
-  await connectUsbAdapter();
-  await rotateScreen();
-
-  await pressControl('Send Start pump');
-  await advanceTime(1000);
-  await pressControl('Stop Start pump');
-  await advanceTime(5000);
-
-  expect(serialPort.writes.getHexStrings()).toEqual(['01 03 00 00 00 01 84 0A']);
-});
-
-it('names a failed step and the write that was not sent', async () => {
-  const { bus } = await openConnectedList([SEQUENCE]);
-  bus.faults.dropNextResponse();
-
-  await pressControl('Send Start pump');
-  await advanceTime(5000);
-
-  expect(screen.getByText('Step 1 failed: Timeout')).toBeVisible();
-  expect(screen.getByText(/Step 2 was not sent\.$/)).toBeVisible();
-});
-
-it('stops a running message when it is deleted', async () => {
-  const { serialPort } = await openConnectedList([SEQUENCE]);
-  await pressControl('Send Start pump');
-
-  await longPressControl('Send Start pump');
-  await pressControl('Delete');
-  await pressControl('Delete');
-  await advanceTime(5000);
-
-  expect(screen.getByText('No quick messages yet')).toBeVisible();
-  expect(serialPort.writes.entries).toHaveLength(1);
-});
-
 it('keeps a new order of messages after a restart', async () => {
   await renderApp({
     quickMessages: ['A', 'B', 'C'].map((text) => createMessage(text, [{ text }])),
@@ -114,18 +50,37 @@ it('keeps a new order of messages after a restart', async () => {
   ]);
 });
 
-it('sends steps in their new order', async () => {
-  const { serialPort } = await openConnectedList([
-    createMessage('Pair', [{ payloadHex: '01' }, { payloadHex: '02' }]),
-  ]);
-  await selectOption('Options for Pair', 'Edit');
-  await selectOption('Options for Step 1', 'Move down');
-  await pressControl('Save');
+it('inserts a duplicate right after its original', async () => {
+  const platform = await renderApp({
+    quickMessages: ['A', 'B'].map((text) => createMessage(text, [{ text }])),
+  });
+  await openTab('Quick');
 
-  await pressControl('Send Pair');
-  await advanceTime(100);
+  await selectOption('Options for A', 'Duplicate');
 
-  expect(serialPort.writes.getHexStrings()).toEqual(['02', '01']);
+  const messages = await readSavedData(platform, 'quickMessages');
+  expect(messages.map(({ name }) => name)).toEqual(['A', 'A (2)', 'B']);
+});
+
+it('shows the end of a long name', async () => {
+  const name = 'Start the second circulation pump of the north boiler house (2)';
+  await renderApp({ quickMessages: [createMessage(name, [{ text: 'A' }])] });
+
+  await openTab('Quick');
+
+  expect(screen.getByText('Start the second circulation pump… house (2)')).toBeVisible();
+});
+
+it('asks before a change of type removes a payload', async () => {
+  await renderApp({ quickMessages: [createMessage('Hello', [{ text: 'AT' }])] });
+  await openTab('Quick');
+  await selectOption('Options for Hello', 'Edit');
+
+  await pressControl('Type: Modbus');
+  expect(screen.getByText(/^Step 1 cannot be converted/)).toBeOnTheScreen();
+  await pressControl('Cancel');
+
+  expect(screen.getByLabelText('Payload')).toHaveDisplayValue('AT');
 });
 
 describe('a new message with the payload "0x01, 0x03"', () => {

@@ -5,9 +5,10 @@ import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
+import type { Interpretation } from '../../models/builder/interpretations';
 import {
   appendRegister,
-  type Interpretation,
+  findOverlappingRegister,
   type ValueBlock,
 } from '../../models/builder/responseValues';
 import { createUniqueName } from '../../models/profiles/uniqueName';
@@ -19,6 +20,7 @@ import {
 } from '../../models/schema/profile';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
 import { RowGroup } from '../form/RowGroup';
 import { TextRow } from '../form/TextRow';
 import { ProfileSelectRow } from '../profiles/ProfileSelectRow';
@@ -55,6 +57,7 @@ export function AddToProfileDialog({
   const [profileId, setProfileId] = useState(findLatestProfile(profiles, slaveId)?.id ?? null);
   const profile = profiles.find(({ id }) => id === profileId);
   const isFull = profile?.registers.length === MAX_PROFILE_REGISTER_COUNT;
+  const duplicate = profile && findOverlappingRegister(profile, block, interpretation.dataType);
 
   function addRegister(): void {
     const registerLabel = label.trim() || initialLabel;
@@ -80,7 +83,9 @@ export function AddToProfileDialog({
     <AppDialog
       title="Add to a profile"
       onDismiss={onDismiss}
-      actions={[{ label: 'Add', disabled: isFull, onPress: addRegister }]}
+      actions={[
+        { label: duplicate ? 'Add anyway' : 'Add', disabled: isFull, onPress: addRegister },
+      ]}
     >
       <AppText color="textSecondary">{`Slave ${slaveId}, ${interpretation.formatName}: ${interpretation.text}`}</AppText>
       <RowGroup>
@@ -99,6 +104,12 @@ export function AddToProfileDialog({
           onChange={setProfileId}
         />
       </RowGroup>
+      {duplicate && (
+        <Banner
+          severity="warning"
+          message={`${profile.name} already reads this address, as “${duplicate.label}”.`}
+        />
+      )}
     </AppDialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DisplayFormat } from '../../models/builder/responseValues';
+import type { DisplayFormat } from '../../models/builder/displayFormat';
 import { formatWordOrder } from '../../models/text/dataTypeText';
 import { ActionMenu } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';

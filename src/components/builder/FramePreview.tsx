@@ -15,16 +15,24 @@ import { PANE_GUTTER } from './paneLayout';
 /** In characters. With the checksum, it fills two lines on a small phone. */
 const MAX_PREVIEW_LENGTH = 45;
 
-/** The band that shows the frame of request, which is null while the form is invalid. */
-export function FramePreview({ request }: { request: ModbusRequest | null }): ReactElement {
+interface Props {
+  /** null while the form is invalid. */
+  request: ModbusRequest | null;
+  hasLabel?: boolean;
+}
+
+/** The band that shows the frame of request. */
+export function FramePreview({ request, hasLabel = true }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { framing } = useConnection();
   const frame = request && encodeRequestFrame(request, framing).bytes;
   return (
     <View style={styles.band}>
-      <AppText variant="detail" color="textSecondary">
-        Frame
-      </AppText>
+      {hasLabel && (
+        <AppText variant="detail" color="textSecondary">
+          Frame
+        </AppText>
+      )}
       <View style={styles.frame}>
         {frame ? (
           <FrameText frame={frame} maxBodyLength={MAX_PREVIEW_LENGTH} />

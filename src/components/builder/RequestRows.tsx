@@ -142,6 +142,7 @@ export function RequestRows(props: Props): ReactElement {
       <SlaveIdRow
         slaveId={draft.slaveId}
         canBroadcast
+        error={errors.slaveId}
         hint={
           draft.slaveId === BROADCAST_SLAVE_ID
             ? 'Broadcast: every device acts, and none answers'

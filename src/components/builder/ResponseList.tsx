@@ -1,86 +1,106 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import type { DisplayFormat } from '../../models/builder/displayFormat';
+import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import {
   getValueBlock,
   getValueLength,
   sliceBlock,
-  type DisplayFormat,
   type ValueBlock,
 } from '../../models/builder/responseValues';
-import type { WriteFormat } from '../../models/builder/writeValues';
-import type { BuilderOutcome } from '../../services/builder/BuilderSender';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';
+import { RegisterInspector } from './RegisterInspector';
 import { ResponseColumns, ResponseRow } from './ResponseRow';
 import { ResponseSummary } from './ResponseSummary';
+
+/** A lower window has room for only a few lines, so its values form a grid. */
+const MIN_TABLE_HEIGHT = 480;
+const GRID_REGISTERS_PER_LINE = 4;
 
 interface Props {
   /** Scrolls with the response, above it. */
   header?: ReactNode;
-  outcome: BuilderOutcome | null;
-  writeFormat: WriteFormat;
+  /** The list scrolls past header whenever this changes. */
+  scrollKey?: unknown;
+  outcome: RecordedOutcome | null;
   format: DisplayFormat;
   onChangeFormat: (format: DisplayFormat) => void;
-  /** block runs from the tapped address to the end of the response. */
-  onInspect: (block: ValueBlock) => void;
 }
 
-/** A response with its values as a virtualised table. It scrolls to the response of each new send. */
+/** A response with its values in a virtualised list. A tap on a value opens the inspector. */
 export function ResponseList({
   header,
+  scrollKey,
   outcome,
-  writeFormat,
   format,
   onChangeFormat,
-  onInspect,
 }: Props): ReactElement {
   const listRef = useRef<FlashListRef<number>>(null);
-  const handleHeaderLayout = useScrollPastHeader(listRef, outcome?.firstRequest);
+  const handleHeaderLayout = useScrollPastHeader(listRef, scrollKey);
+  const { height, fontScale } = useWindowDimensions();
+  const [inspectedBlock, setInspectedBlock] = useState<ValueBlock | null>(null);
   const block = outcome && getValueBlock(outcome);
   const valueLength = block ? getValueLength(block, format.dataType) : 1;
-  const rowCount = Math.ceil((block?.values.length ?? 0) / valueLength);
-  const rowOffsets = useMemo(
-    () => Array.from({ length: rowCount }, (_, index) => index * valueLength),
-    [rowCount, valueLength],
+  const valueCount = Math.ceil((block?.values.length ?? 0) / valueLength);
+  const valueOffsets = useMemo(
+    () => Array.from({ length: valueCount }, (_, index) => index * valueLength),
+    [valueCount, valueLength],
+  );
+  const isGrid = height < MIN_TABLE_HEIGHT;
+  const hasTable = block !== null && !isGrid;
+  const gridColumnCount = Math.max(
+    1,
+    Math.floor(GRID_REGISTERS_PER_LINE / valueLength / fontScale),
   );
 
   const summary = outcome && (
     <View style={styles.summary}>
-      <ResponseSummary outcome={outcome} writeFormat={writeFormat}>
+      <ResponseSummary outcome={outcome} showsTime={!hasTable}>
         {block && !isBitFunctionCode(block.fc) && (
           <DisplayFormatPicker format={format} onChange={onChangeFormat} />
         )}
       </ResponseSummary>
-      {block && <ResponseColumns fc={block.fc} epochMs={outcome.epochMs} />}
+      {hasTable && <ResponseColumns fc={block.fc} epochMs={outcome.epochMs} />}
     </View>
   );
   return (
-    <FlashList
-      ref={listRef}
-      data={rowOffsets}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <>
-          <View onLayout={handleHeaderLayout}>{header}</View>
-          {summary}
-        </>
-      }
-      renderItem={({ item: offset }) =>
-        block && (
-          <ResponseRow
-            block={sliceBlock(block, offset, offset + valueLength)}
-            format={format}
-            onPress={() => onInspect(sliceBlock(block, offset))}
-          />
-        )
-      }
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={valueOffsets}
+        numColumns={isGrid ? gridColumnCount : 1}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <>
+            <View onLayout={handleHeaderLayout}>{header}</View>
+            {summary}
+          </>
+        }
+        renderItem={({ item: offset }) =>
+          block && (
+            <ResponseRow
+              block={sliceBlock(block, offset, offset + valueLength)}
+              format={format}
+              isCell={isGrid}
+              onPress={() => setInspectedBlock(sliceBlock(block, offset))}
+            />
+          )
+        }
+      />
+      {inspectedBlock && (
+        <RegisterInspector
+          initialBlock={inspectedBlock}
+          onDismiss={() => setInspectedBlock(null)}
+        />
+      )}
+    </>
   );
 }
 

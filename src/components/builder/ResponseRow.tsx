@@ -6,10 +6,10 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import type { DisplayFormat } from '../../models/builder/displayFormat';
 import {
   formatFirstValue,
   formatWords,
-  type DisplayFormat,
   type ValueBlock,
 } from '../../models/builder/responseValues';
 import { formatAddress } from '../../models/text/address';
@@ -42,33 +42,47 @@ interface Props {
   /** The registers or the bit of one value. */
   block: ValueBlock;
   format: DisplayFormat;
+  /** Makes it a narrow cell with the address over the value, several of which share a line. */
+  isCell: boolean;
   onPress: () => void;
 }
 
-export function ResponseRow({ block, format, onPress }: Props): ReactElement {
+export function ResponseRow({ block, format, isCell, onPress }: Props): ReactElement {
   const addressText = formatAddress(block, useSettings().addressNotation);
   const valueText = formatFirstValue(block, format);
+  const value = (
+    <AppText
+      variant={valueText === null ? 'detail' : 'strong'}
+      color={valueText === null ? 'textSecondary' : 'accent'}
+      style={!isCell && styles.value}
+    >
+      {valueText ?? 'incomplete'}
+    </AppText>
+  );
   return (
     <TouchableRipple
       role="button"
       aria-label={`Address ${addressText}: ${valueText ?? 'incomplete'}`}
       onPress={() => onPress()}
-      style={[rowStyles.divided, styles.row]}
+      style={[rowStyles.divided, styles.row, isCell && styles.cell]}
     >
-      <View style={styles.columns}>
-        <AppText style={styles.address}>{addressText}</AppText>
-        <AppText variant="mono" color="textSecondary" style={styles.raw}>
-          {isBitFunctionCode(block.fc) ? block.values[0] : formatWords(block.values)}
-        </AppText>
-        <AppText
-          variant={valueText === null ? 'detail' : 'strong'}
-          color={valueText === null ? 'textSecondary' : 'accent'}
-          style={styles.value}
-        >
-          {valueText ?? 'incomplete'}
-        </AppText>
-        <AppIcon name="chevron-right" size={CHEVRON_SIZE} color="textSecondary" />
-      </View>
+      {isCell ? (
+        <View>
+          <AppText variant="caption" color="textSecondary">
+            {addressText}
+          </AppText>
+          {value}
+        </View>
+      ) : (
+        <View style={styles.columns}>
+          <AppText style={styles.address}>{addressText}</AppText>
+          <AppText variant="mono" color="textSecondary" style={styles.raw}>
+            {isBitFunctionCode(block.fc) ? block.values[0] : formatWords(block.values)}
+          </AppText>
+          {value}
+          <AppIcon name="chevron-right" size={CHEVRON_SIZE} color="textSecondary" />
+        </View>
+      )}
     </TouchableRipple>
   );
 }
@@ -81,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     backgroundColor: colors.surface,
   },
+  cell: { flexGrow: 1, paddingRight: 0 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   address: { flex: 4 },
   raw: { flex: 5 },

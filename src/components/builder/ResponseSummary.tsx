@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TextColor } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
+import { useConnection } from '../../hooks/useConnection';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusResult } from '../../modbus/pdu/result';
+import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import { getValueBlock } from '../../models/builder/responseValues';
-import type { WriteFormat } from '../../models/builder/writeValues';
 import { describeRequest } from '../../models/text/describeRequest';
 import { describeResult } from '../../models/text/describeResult';
 import { formatTime } from '../../models/text/timeText';
-import type { BuilderOutcome } from '../../services/builder/BuilderSender';
+import { describeLink } from '../../services/connection/connectionState';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { DeviceIdObjects } from './DeviceIdObjects';
 import { FrameText } from './FrameText';
+import { RepeatTallyView } from './RepeatTallyView';
 
 const FAILURE_APPEARANCE = { name: 'alert-circle-outline', color: 'error' } as const;
 
@@ -28,22 +30,25 @@ const APPEARANCES: Record<ModbusResult['status'], { name: IconName; color: TextC
   mismatch: FAILURE_APPEARANCE,
 };
 
+interface Props extends PropsWithChildren {
+  outcome: RecordedOutcome;
+  /** False if a table follows, which has the time of day in its heading. */
+  showsTime: boolean;
+}
+
 /** A result, the request that produced it and what to try. children go beside the title. */
-export function ResponseSummary({
-  outcome,
-  writeFormat,
-  children,
-}: PropsWithChildren<{ outcome: BuilderOutcome; writeFormat: WriteFormat }>): ReactElement {
-  const { request, result, objects, epochMs } = outcome;
+export function ResponseSummary({ outcome, showsTime, children }: Props): ReactElement {
+  const { request, result, objects, epochMs, writeFormat, linkText, tally } = outcome;
+  const currentLinkText = describeLink(useConnection());
   const { addressNotation } = useSettings();
   const { title, advice } = describeResult(request, result);
   const appearance = APPEARANCES[result.status];
   const response = 'frame' in result ? result : null;
   const hasTable = getValueBlock(outcome) !== null;
-  // A table has the time of day in its heading.
-  const times = [response && `${Math.round(response.rttMs)} ms`, !hasTable && formatTime(epochMs)];
+  const times = [response && `${Math.round(response.rttMs)} ms`, showsTime && formatTime(epochMs)];
   return (
     <View style={styles.summary}>
+      {tally && <RepeatTallyView tally={tally} />}
       <View style={styles.heading}>
         <View style={styles.status}>
           <AppIcon {...appearance} />
@@ -61,6 +66,9 @@ export function ResponseSummary({
       <AppText variant="detail" color="textSecondary">
         {describeRequest(request, addressNotation, writeFormat)}
       </AppText>
+      {linkText !== currentLinkText && (
+        <AppText variant="detail" color="warning">{`This result is from ${linkText}.`}</AppText>
+      )}
       {response && request.slaveId > MAX_SLAVE_ID && (
         <AppText variant="strong">{`Slave ${response.slaveId} answered`}</AppText>
       )}

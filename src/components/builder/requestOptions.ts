@@ -1,6 +1,6 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { CODECS } from '../../modbus/values/codecs';
-import type { DisplayFormat } from '../../models/builder/responseValues';
+import type { DisplayFormat } from '../../models/builder/displayFormat';
 import type { Option } from '../form/options';
 
 export const FUNCTION_OPTIONS: Option<ModbusRequest['fc']>[] = [

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+  ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
   renderCard: (item: Item, index: number) => ReactElement;
 }

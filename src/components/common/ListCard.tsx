@@ -4,10 +4,14 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
+import { shortenText } from '../../models/text/shortenText';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { StatusLabel, type StatusLabelProps } from './StatusLabel';
+
+/** Android can cut several lines only at their end, which would hide the "(2)" of a copy. */
+const MAX_TITLE_LENGTH = 44;
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -40,9 +44,7 @@ export function ListCard({
         <AppIcon name={icon} />
       </View>
       <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant="title">{shortenText(title, MAX_TITLE_LENGTH)}</AppText>
         <View style={styles.metadata}>
           {metadata.map((item, index) => item && <StatusLabel key={index} {...item} />)}
         </View>

@@ -57,10 +57,15 @@ export function AddressRow({
     if (isSameTable ? notation === 'modicon' : onChangeTable === undefined) {
       return null;
     }
+    const tableName = TABLE_NAMES[reference.fc];
+    const label =
+      notation === 'modicon'
+        ? `Switch to function 0${reference.fc}, ${tableName}s`
+        : `Manual says ${field.text.trim()}? Use ${tableName} ${formatAddress(reference, notation)}`;
     return (
       <AppButton
         variant="text"
-        label={`Manual says ${field.text.trim()}? Use ${TABLE_NAMES[reference.fc]} ${formatAddress(reference, notation)}`}
+        label={label}
         onPress={() => (isSameTable ? onChange(reference.address) : onChangeTable?.(reference))}
         style={styles.offer}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useNumberText } from '../../hooks/useNumberText';
 import type { Range } from '../../models/schema/range';
-import { parseDecimal, parseInteger } from '../../models/text/numberText';
+import { findAmbiguousPointError, parseDecimal, parseInteger } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import { NumberTextRow, type NumberFieldProps } from './NumberTextRow';
 
@@ -18,7 +18,7 @@ interface Props<Value> extends ValueProps<Value> {
 }
 
 function parseNumber(text: string, range?: Range): ParseResult<number> {
-  return range ? parseInteger(text, range) : parseDecimal(text);
+  return range ? parseInteger(text, range) : (findAmbiguousPointError(text) ?? parseDecimal(text));
 }
 
 /** Shows the error of parseText for invalid text, and the error prop otherwise. */

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
-import { getSlaveIdRange } from '../../models/schema/slaveId';
+import { getSlaveIdRange, isReservedSlaveId } from '../../models/schema/slaveId';
 import { parseInteger } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import { ParsedNumberRow } from './NumberRow';
@@ -13,12 +12,13 @@ interface Props {
   onChange: (slaveId: number) => void;
   canBroadcast?: boolean;
   hint?: string;
+  error?: string;
   disabled?: boolean;
 }
 
 /** A reserved ID can be typed only when the setting allows it; one that is already stored stays valid. */
 export function SlaveIdRow({ slaveId, canBroadcast, ...rowProps }: Props): ReactElement {
-  const isReserved = slaveId < MIN_SLAVE_ID || slaveId > MAX_SLAVE_ID;
+  const isReserved = isReservedSlaveId(slaveId);
   const range = getSlaveIdRange(useSettings().allowReservedSlaveIds || isReserved, canBroadcast);
 
   function parseSlaveId(text: string): ParseResult<number> {

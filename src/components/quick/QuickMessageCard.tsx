@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useQuickRun } from '../../hooks/useQuickRun';
 import { describeQuickStep } from '../../models/quick/describeQuickStep';
+import { describeQuickRun } from '../../models/quick/quickRun';
 import type { QuickMessage } from '../../models/schema/quickMessage';
 import { formatCount } from '../../models/text/countText';
 import { ActionMenu, OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ListCard } from '../common/ListCard';
-
-const MAX_SUMMARY_LENGTH = 80;
+import type { StatusLabelProps } from '../common/StatusLabel';
+import { RUN_APPEARANCES } from './runAppearances';
+import { StopRunButton } from './StopRunButton';
 
 interface Props {
   message: QuickMessage;
@@ -16,27 +19,44 @@ interface Props {
   onSend: () => void;
 }
 
+/** Its height is the same while it runs, so that no other message moves under the user's finger. */
 export function QuickMessageCard({ message, actions, onSend }: Props): ReactElement {
-  const { name, kind, steps } = message;
+  const { name, kind, steps, needsConfirmation } = message;
   const { addressNotation } = useSettings();
-  const summary =
-    steps.length === 1
-      ? describeQuickStep(steps[0], addressNotation)
-      : formatCount(steps.length, `${kind === 'raw' ? 'raw' : 'Modbus'} step`);
-  const text =
-    summary.length > MAX_SUMMARY_LENGTH ? `${summary.slice(0, MAX_SUMMARY_LENGTH)}…` : summary;
+  const run = useQuickRun(message.id);
+  const kindIcon = kind === 'raw' ? 'console' : 'swap-horizontal';
+
+  function getSummary(): StatusLabelProps {
+    if (steps.length === 1) {
+      const text = describeQuickStep(steps[0], addressNotation);
+      return run?.isRunning ? { ...RUN_APPEARANCES.running, text } : { icon: 'send', text };
+    }
+    return run?.isRunning
+      ? { ...RUN_APPEARANCES.running, text: describeQuickRun(run).title }
+      : {
+          icon: 'format-list-numbered',
+          text: formatCount(steps.length, `${kind === 'raw' ? 'raw' : 'Modbus'} step`),
+        };
+  }
+
   return (
     <ActionMenu
       actions={actions}
       renderAnchor={(openMenu) => (
         <ListCard
-          icon={kind === 'raw' ? 'console' : 'swap-horizontal'}
+          icon={needsConfirmation ? 'shield-check-outline' : kindIcon}
           title={name}
-          metadata={[{ icon: steps.length === 1 ? 'send' : 'format-list-numbered', text }]}
+          metadata={[getSummary()]}
           accessibilityLabel={`Send ${name}`}
           onPress={onSend}
           onLongPress={openMenu}
-          trailing={<OverflowMenu label={`Options for ${name}`} actions={actions} />}
+          trailing={
+            run?.isRunning ? (
+              <StopRunButton message={message} />
+            ) : (
+              <OverflowMenu label={`Options for ${name}`} actions={actions} />
+            )
+          }
         />
       )}
     />

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useShowNotice } from '../../context/NoticeContext';
 import { useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useScrollToNewItem } from '../../hooks/useScrollToNewItem';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useSendQuickMessage } from '../../hooks/useSendQuickMessage';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import type { QuickMessage } from '../../models/schema/quickMessage';
@@ -20,14 +21,15 @@ import { QuickMessageCard } from './QuickMessageCard';
 export function QuickMessageList({ messages }: { messages: QuickMessage[] }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useQuickMessagesDispatch();
-  const showNotice = useShowNotice();
+  const { sendMessage, confirmDialog } = useSendQuickMessage();
+  const listRef = useScrollToNewItem(messages);
   const disabledReason = useSendDisabledReason();
   const { quickMessageRunner } = useServices();
   const [messageToDelete, setMessageToDelete] = useState<QuickMessage | null>(null);
 
-  function duplicateMessage(message: QuickMessage): void {
+  function duplicateMessage(message: QuickMessage, index: number): void {
     const name = createUniqueName(message.name, messages);
-    dispatch({ type: 'save', message: { ...message, id: createId(), name } });
+    dispatch({ type: 'insert', index: index + 1, message: { ...message, id: createId(), name } });
   }
 
   function deleteMessage({ id }: QuickMessage): void {
@@ -45,7 +47,7 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
       ...createMoveActions(index, messages.length, (offset) =>
         dispatch({ type: 'move', index, offset }),
       ),
-      { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateMessage(message) },
+      { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateMessage(message, index) },
       { label: 'Delete', icon: 'delete-outline', onPress: () => setMessageToDelete(message) },
     ];
   }
@@ -53,6 +55,7 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
   return (
     <>
       <CardList
+        ref={listRef}
         data={messages}
         keyExtractor={({ id }) => id}
         header={
@@ -69,14 +72,11 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
           <QuickMessageCard
             message={message}
             actions={createActions(message, index)}
-            onSend={() =>
-              disabledReason
-                ? showNotice(disabledReason)
-                : void quickMessageRunner.runMessage(message)
-            }
+            onSend={() => sendMessage(message)}
           />
         )}
       />
+      {confirmDialog}
       {messageToDelete && (
         <ConfirmDialog
           title={`Delete ${messageToDelete.name}?`}

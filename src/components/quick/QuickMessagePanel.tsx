@@ -6,9 +6,9 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { layout } from '../../constants/layout';
 import { useQuickMessages } from '../../context/QuickMessagesContext';
-import { useServices } from '../../context/ServicesContext';
+import { useQuickRun } from '../../hooks/useQuickRun';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { useStore } from '../../hooks/useStore';
+import { useSendQuickMessage } from '../../hooks/useSendQuickMessage';
 import { describeQuickRun } from '../../models/quick/quickRun';
 import type { QuickMessage } from '../../models/schema/quickMessage';
 import { AppButton } from '../common/AppButton';
@@ -17,12 +17,18 @@ import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';
 import { RUN_APPEARANCES } from './runAppearances';
+import { StopRunButton } from './StopRunButton';
 
-function PanelRow({ message }: { message: QuickMessage }): ReactElement {
+function PanelRow({
+  message,
+  onSend,
+}: {
+  message: QuickMessage;
+  onSend: () => void;
+}): ReactElement {
   const navigation = useNavigation();
-  const { quickMessageRunner } = useServices();
   const isBlocked = useSendDisabledReason() !== null;
-  const run = useStore(quickMessageRunner).find((entry) => entry.message.id === message.id);
+  const run = useQuickRun(message.id);
   const description = run && describeQuickRun(run);
   const appearance = description && RUN_APPEARANCES[description.status];
   const color = isBlocked ? 'textSecondary' : 'textPrimary';
@@ -32,7 +38,7 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
         role="button"
         aria-label={`Send ${message.name}`}
         disabled={isBlocked}
-        onPress={() => void quickMessageRunner.runMessage(message)}
+        onPress={() => onSend()}
         style={styles.fill}
       >
         <View style={styles.content}>
@@ -54,11 +60,7 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
         </View>
       </TouchableRipple>
       {run?.isRunning ? (
-        <AppIconButton
-          icon="stop"
-          label={`Stop ${message.name}`}
-          onPress={() => quickMessageRunner.stopRun(message.id)}
-        />
+        <StopRunButton message={message} />
       ) : (
         <AppIconButton
           icon="pencil"
@@ -74,22 +76,26 @@ function PanelRow({ message }: { message: QuickMessage }): ReactElement {
 /** The quick messages as a compact list that fills its parent. */
 export function QuickMessagePanel(): ReactElement {
   const navigation = useNavigation();
+  const { sendMessage, confirmDialog } = useSendQuickMessage();
   return (
-    <FlashList
-      data={useQuickMessages()}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <PanelRow message={item} />}
-      ListFooterComponent={
-        <AppButton
-          variant="text"
-          icon="plus"
-          label="Add quick message"
-          onPress={() => navigation.navigate('QuickMessageEditor')}
-        />
-      }
-    />
+    <>
+      <FlashList
+        data={useQuickMessages()}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <PanelRow message={item} onSend={() => sendMessage(item)} />}
+        ListFooterComponent={
+          <AppButton
+            variant="text"
+            icon="plus"
+            label="Add quick message"
+            onPress={() => navigation.navigate('QuickMessageEditor')}
+          />
+        }
+      />
+      {confirmDialog}
+    </>
   );
 }
 

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
@@ -11,58 +13,83 @@ import {
   describeStepResponses,
   type QuickRun,
 } from '../../models/quick/quickRun';
-import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
+import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
-import { STOP_BUTTON } from '../common/buttonPresets';
-import { LabelledProgress } from '../common/LabelledProgress';
+import { rowStyles } from '../form/RowGroup';
 import { RUN_APPEARANCES } from './runAppearances';
+import { StopRunButton } from './StopRunButton';
+
+const MAX_RESPONSE_COUNT = 3;
 
 function RunStatus({ run }: { run: QuickRun }): ReactElement {
+  const navigation = useNavigation();
   const { quickMessageRunner } = useServices();
-  const { message, isRunning, outcomes } = run;
+  const { message, isRunning } = run;
   const { status, title, advice } = describeQuickRun(run);
   const { icon, color } = RUN_APPEARANCES[status];
-  const responses = describeStepResponses(run).join('\n');
+  const responses = describeStepResponses(run).slice(isRunning ? -1 : -MAX_RESPONSE_COUNT);
+  const hasResponses = responses.length > 0;
   return (
-    <View style={styles.run}>
-      <AppIcon name={icon} color={color} />
-      <View aria-live="polite" style={styles.text}>
-        <AppText variant="strong" numberOfLines={1}>
-          {message.name}
-        </AppText>
+    <View style={[rowStyles.divided, styles.run]}>
+      <TouchableRipple
+        role="button"
+        disabled={!hasResponses}
+        onPress={() => navigation.navigate('QuickResult', { messageId: message.id })}
+        style={styles.fill}
+      >
+        <View style={styles.summary}>
+          <AppIcon name={icon} color={color} />
+          <View aria-live="polite" style={styles.fill}>
+            <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
+              {message.name}
+            </AppText>
+            <AppText variant="hint" color={color}>
+              {title}
+            </AppText>
+            {advice ? <AppText variant="detail">{advice}</AppText> : null}
+            {hasResponses && (
+              <AppText variant="detail" color="textSecondary">
+                {responses.join('\n')}
+              </AppText>
+            )}
+            {hasResponses && !isRunning && (
+              <AppText variant="hint" color="action">
+                Show the whole response
+              </AppText>
+            )}
+          </View>
+        </View>
+      </TouchableRipple>
+      <View style={styles.action}>
         {isRunning ? (
-          <LabelledProgress progress={outcomes.length / message.steps.length} label={title} />
+          <StopRunButton message={message} />
         ) : (
-          <AppText variant="hint" color={color}>
-            {title}
-          </AppText>
+          <AppIconButton
+            icon="close"
+            color="textSecondary"
+            label={`Dismiss the result of ${message.name}`}
+            onPress={() => quickMessageRunner.removeRun(message.id)}
+          />
         )}
-        {advice ? <AppText variant="detail">{advice}</AppText> : null}
-        {responses ? (
-          <AppText variant="detail" color="textSecondary">
-            {responses}
-          </AppText>
-        ) : null}
       </View>
-      {isRunning && (
-        <AppButton
-          {...STOP_BUTTON}
-          accessibilityLabel={`Stop ${message.name}`}
-          onPress={() => quickMessageRunner.stopRun(message.id)}
-        />
-      )}
     </View>
   );
 }
 
-/** The progress and results of quick messages. It is outside the list, so that no card moves during a tap. */
+/** The runs of quick messages, active ones first. It is outside the list, so that no card moves during a tap. */
 export function QuickRunDock(): ReactElement | null {
   const runs = useStore(useServices().quickMessageRunner);
   const isLandscape = useIsLandscape();
+  const sortedRuns = [...runs].sort(
+    (first, second) => Number(second.isRunning) - Number(first.isRunning),
+  );
   return runs.length === 0 ? null : (
-    <ScrollView style={[styles.dock, isLandscape ? styles.side : styles.bottom]}>
-      {runs.map((run) => (
+    <ScrollView
+      persistentScrollbar
+      style={[styles.dock, isLandscape ? styles.side : styles.bottom]}
+    >
+      {sortedRuns.map((run) => (
         <RunStatus key={run.message.id} run={run} />
       ))}
     </ScrollView>
@@ -70,15 +97,11 @@ export function QuickRunDock(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   dock: { flexGrow: 0, backgroundColor: colors.surfaceVariant },
   bottom: { maxHeight: '40%' },
   side: { width: '43%' },
-  run: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: 10,
-    paddingHorizontal: layout.gutter,
-    paddingVertical: 12,
-  },
-  text: { flex: 1, gap: 4 },
+  run: { flexDirection: 'row' },
+  summary: { flexDirection: 'row', gap: 10, paddingLeft: layout.gutter, paddingVertical: 8 },
+  action: { padding: 4 },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { parseRequestDraft } from '../../models/builder/requestDraft';
-import type { StepDraft } from '../../models/quick/quickMessageDraft';
+import { parseRequestDraft, type RequestDraft } from '../../models/builder/requestDraft';
+import { encodeStepPayload, type StepDraft } from '../../models/quick/quickMessageDraft';
 import { STEP_DELAY_RANGE_MS, type QuickMessage } from '../../models/schema/quickMessage';
-import { parseHex } from '../../models/text/hex';
+import { DisplayFormatPicker } from '../builder/DisplayFormatPicker';
 import { FramePreview } from '../builder/FramePreview';
 import { HexRow } from '../builder/HexRow';
 import { RequestRows } from '../builder/RequestRows';
+import { FormRow } from '../form/FormRow';
 import { NumberRow } from '../form/NumberRow';
 import { LINE_ENDING_OPTIONS, type Option } from '../form/options';
 import { SegmentsRow } from '../form/Segments';
@@ -25,14 +26,22 @@ interface Props {
 }
 
 function ModbusRows({ step, onChange }: Props): ReactElement {
-  const { request, errors } = parseRequestDraft(step.request);
+  const draft = step.request;
+  const { request, errors } = parseRequestDraft(draft, useSettings().allowReservedSlaveIds);
+  const changeDraft = (changes: Partial<RequestDraft>): void =>
+    onChange({ request: { ...draft, ...changes } });
+  const readsRegisters = draft.fc === 3 || draft.fc === 4 || draft.fc === 23;
   return (
     <>
-      <RequestRows
-        draft={step.request}
-        errors={errors}
-        onChange={(changes) => onChange({ request: { ...step.request, ...changes } })}
-      />
+      <RequestRows draft={draft} errors={errors} onChange={changeDraft} />
+      {readsRegisters && (
+        <FormRow label="Show as">
+          <DisplayFormatPicker
+            format={draft.displayFormat}
+            onChange={(displayFormat) => changeDraft({ displayFormat })}
+          />
+        </FormRow>
+      )}
       <FramePreview request={request} />
     </>
   );
@@ -40,6 +49,7 @@ function ModbusRows({ step, onChange }: Props): ReactElement {
 
 function RawRows({ step, onChange }: Props): ReactElement {
   const textLineEnding = useSettings().lineEnding;
+  const { error } = encodeStepPayload(step);
   const changePayload = (payloadText: string): void => onChange({ payloadText });
 
   function changeInputMode(inputMode: StepDraft['inputMode']): void {
@@ -60,11 +70,16 @@ function RawRows({ step, onChange }: Props): ReactElement {
         <HexRow
           label="Payload"
           text={step.payloadText}
-          error={parseHex(step.payloadText) ? null : 'Invalid hex'}
+          error={error}
           onChangeText={changePayload}
         />
       ) : (
-        <TextRow label="Payload" value={step.payloadText} onChangeText={changePayload} />
+        <TextRow
+          label="Payload"
+          value={step.payloadText}
+          error={error}
+          onChangeText={changePayload}
+        />
       )}
       <SelectRow
         label="Line ending"

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSettings } from '../../context/SettingsContext';
+import { MAX_STEP_COUNT, STEP_LIMIT_MESSAGE } from '../../models/quick/messageLimits';
 import { moveElement } from '../../models/quick/moveElement';
 import {
   createNextStepDraft,
@@ -23,6 +25,8 @@ interface Props extends Pick<MessageDraft, 'kind' | 'steps'> {
 /** The steps of a message, of which at most one is expanded. */
 export function StepList({ kind, steps, onChange }: Props): ReactElement {
   const [expandedKey, setExpandedKey] = useState(steps.length === 1 ? steps[0].key : null);
+  const { allowReservedSlaveIds } = useSettings();
+  const isFull = steps.length >= MAX_STEP_COUNT;
 
   function insertStep(index: number, step: StepDraft): void {
     onChange([...steps.slice(0, index), step, ...steps.slice(index)]);
@@ -37,6 +41,7 @@ export function StepList({ kind, steps, onChange }: Props): ReactElement {
       {
         label: 'Duplicate',
         icon: 'content-copy',
+        disabled: isFull,
         onPress: () => insertStep(index + 1, { ...step, key: createId() }),
       },
       {
@@ -56,7 +61,7 @@ export function StepList({ kind, steps, onChange }: Props): ReactElement {
           <RowGroup key={step.key}>
             <StepHeader
               title={`Step ${index + 1}`}
-              step={parseStepDraft(step, kind)}
+              step={parseStepDraft(step, kind, allowReservedSlaveIds)}
               isExpanded={isExpanded}
               actions={createActions(step, index)}
               onPress={() => setExpandedKey(isExpanded ? null : step.key)}
@@ -76,7 +81,8 @@ export function StepList({ kind, steps, onChange }: Props): ReactElement {
       <AppButton
         variant="outlined"
         icon="plus"
-        label="Add step"
+        label={isFull ? STEP_LIMIT_MESSAGE : 'Add step'}
+        disabled={isFull}
         onPress={() => insertStep(steps.length, createNextStepDraft(steps[steps.length - 1]))}
       />
     </Section>

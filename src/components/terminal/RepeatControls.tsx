@@ -22,7 +22,7 @@ interface Props {
 /** Unmounting it stops the repeat. */
 export function RepeatControls({ bytes, onStart }: Props): ReactElement {
   const { requestQueue } = useServices();
-  const { repeater, isRepeating } = useRepeater();
+  const { repeater, isRepeating, stopMessage } = useRepeater();
   const [intervalMs, setIntervalMs] = useState(DEFAULT_REPEAT_INTERVAL_MS);
   const { text, error, changeText } = useNumberText<number>({
     value: intervalMs,
@@ -66,6 +66,11 @@ export function RepeatControls({ bytes, onStart }: Props): ReactElement {
       </View>
       <View style={styles.error}>
         <FieldError error={error} />
+        {stopMessage && (
+          <AppText variant="detail" color="warning">
+            {stopMessage}
+          </AppText>
+        )}
       </View>
     </>
   );

@@ -10,7 +10,7 @@ const INT16 = { dataType: 'int16', wordOrder: 'AB_CD' };
 const FLOAT32 = { dataType: 'float32', wordOrder: 'AB_CD' };
 
 function parseFields(fields) {
-  return parseRequestDraft({ ...DEFAULT_REQUEST_DRAFT, ...fields });
+  return parseRequestDraft({ ...DEFAULT_REQUEST_DRAFT, ...fields }, true);
 }
 
 function formatWithoutCrc(request) {
@@ -39,7 +39,7 @@ describe.each([
   it('reopens with the same frame', () => {
     const draft = createRequestDraft(parseFields(fields).request);
 
-    expect(formatWithoutCrc(parseRequestDraft(draft).request)).toBe(expected);
+    expect(formatWithoutCrc(parseRequestDraft(draft, true).request)).toBe(expected);
   });
 });
 
@@ -105,7 +105,7 @@ it('reopens any words unchanged in any format, including NaN, -0 and an incomple
     fc.property(fc.array(word, { minLength: 1, maxLength: 4 }), formats, (values, format) => {
       const draft = createRequestDraft({ slaveId: 1, fc: 16, address: 0, values }, format);
 
-      expect(parseRequestDraft(draft).request.values).toEqual(values);
+      expect(parseRequestDraft(draft, true).request.values).toEqual(values);
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -11,11 +11,13 @@ import {
   MAX_VALUE_COUNT_BY_FC,
 } from '../../modbus/pdu/validateRequest';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { findReservedIdError } from '../schema/slaveId';
 import { formatDataType } from '../text/dataTypeText';
 import { formatHex, parseHex } from '../text/hex';
 import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { parseValueInput } from '../values/valueInput';
+import { DEFAULT_DISPLAY_FORMAT, type DisplayFormat } from './displayFormat';
 import {
   DEFAULT_WRITE_FORMAT,
   formatWriteValues,
@@ -42,10 +44,12 @@ export interface RequestDraft extends WriteValues {
   objectId: number;
   functionCode: number;
   dataHex: string;
+  /** How the response is shown. It has no effect on the request. */
+  displayFormat: DisplayFormat;
 }
 
 /** In the user's words. A field that finds its own errors, such as an address or one value, is not listed. */
-export type DraftErrors = Partial<Record<'fc' | 'quantity' | 'values', string>>;
+export type DraftErrors = Partial<Record<'slaveId' | 'fc' | 'quantity' | 'values', string>>;
 
 interface ParsedDraft {
   /** null while any field is invalid. */
@@ -70,6 +74,7 @@ export const DEFAULT_REQUEST_DRAFT: RequestDraft = {
   objectId: 0,
   functionCode: REPORT_SERVER_ID_FUNCTION_CODE,
   dataHex: '',
+  displayFormat: DEFAULT_DISPLAY_FORMAT,
 };
 
 /** Returns a draft that parses to the same frame as request. */
@@ -205,8 +210,9 @@ function assembleRequest(draft: RequestDraft): { request: ModbusRequest; errors:
   }
 }
 
-export function parseRequestDraft(draft: RequestDraft): ParsedDraft {
+export function parseRequestDraft(draft: RequestDraft, allowsReservedIds: boolean): ParsedDraft {
   const { request, errors } = assembleRequest(draft);
+  errors.slaveId = findReservedIdError(request.slaveId, allowsReservedIds);
   if (request.slaveId === BROADCAST_SLAVE_ID && returnsValues(request)) {
     errors.fc = 'Slave ID 0 is a broadcast, which can only write';
   }

@@ -1,6 +1,8 @@
 import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
+import type { RepeatTally } from './repeatTally';
+import type { WriteFormat } from './writeValues';
 
 /** A result with the request that produced it. */
 export interface RequestOutcome {
@@ -9,4 +11,19 @@ export interface RequestOutcome {
   result: ModbusResult;
   /** The objects of a device identification, incomplete unless result is ok. Empty for other requests. */
   objects: DeviceIdObject[];
+}
+
+/** An outcome with all that describes it, so that no later edit or setting can change its meaning. */
+export interface RecordedOutcome extends RequestOutcome {
+  /** The format in which the written values were typed. */
+  writeFormat?: WriteFormat;
+  /** The adapter and its settings, such as "CH340 at 9600 8N1". */
+  linkText: string;
+  epochMs: number;
+  /** Only for the latest outcome of a repeat. */
+  tally?: RepeatTally;
+}
+
+export function isFailedResult(result: ModbusResult): boolean {
+  return result.status === 'exception' || 'diagnosis' in result;
 }

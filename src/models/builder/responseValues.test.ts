@@ -1,35 +1,7 @@
 import { createProfile } from '../schema/profile';
-import { appendRegister, getValueBlock, listInterpretations } from './responseValues';
+import { appendRegister, findOverlappingRegister, getValueBlock } from './responseValues';
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10, values: [0x422a, 0] };
-
-function getTextsByFormat(block) {
-  return Object.fromEntries(
-    listInterpretations(block).map(({ formatName, text }) => [formatName, text]),
-  );
-}
-
-it('interprets one register only as the types that fit it', () => {
-  expect(getTextsByFormat({ ...BLOCK, values: [0xff01] })).toEqual({
-    uint16: '65281',
-    'uint16 BA': '511',
-    int16: '-255',
-    'int16 BA': '511',
-    text: 'ÿ·',
-    'text BA': '·ÿ',
-    'sign-magnitude 16': '-32513',
-    'sign-magnitude 16 BA': '511',
-  });
-});
-
-it('interprets four registers as an exact 64-bit integer in each order', () => {
-  expect(getTextsByFormat({ ...BLOCK, values: [0x20, 0, 0, 1] })).toMatchObject({
-    'uint64 AB CD': '9007199254740993',
-    'uint64 CD AB': '281474976710688',
-    'uint64 BA DC': '2305843009213694208',
-    'uint64 DC BA': '72057594037936128',
-  });
-});
 
 it('places the values of FC23 at its read address, on the slave that answered', () => {
   const request = { slaveId: 255, fc: 23, address: 10, quantity: 2, writeAddress: 50, values: [1] };
@@ -52,4 +24,20 @@ it.each([
   );
 
   expect(registers).toMatchObject([expected]);
+});
+
+it.each([
+  ['the second word of a float', { address: 11 }, 'Flow'],
+  ['the following address', { address: 12 }, undefined],
+  ['the same address of another slave', { slaveId: 4 }, undefined],
+])('finds an overlapping register for %s only if it shares a word', (_title, fields, label) => {
+  const emptyProfile = createProfile({ id: 'p', createdAt: 0, slaveId: 3 });
+  const profile = appendRegister(
+    emptyProfile,
+    BLOCK,
+    { dataType: 'float32', wordOrder: 'AB_CD' },
+    'Flow',
+  );
+
+  expect(findOverlappingRegister(profile, { ...BLOCK, ...fields }, 'uint16')?.label).toBe(label);
 });

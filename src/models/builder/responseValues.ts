@@ -1,21 +1,14 @@
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import {
-  DATA_TYPES,
-  getRegisterCount,
-  isIntegerType,
-  WORD_ORDERS,
-  type DataType,
-} from '../../modbus/values/dataTypes';
+import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
 import type { Profile } from '../schema/profile';
-import { createRegister, isNumericRegister, type RegisterDef } from '../schema/register';
+import { createRegister, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode, type TableAddress } from '../text/address';
-import { formatDataType, formatWordOrder } from '../text/dataTypeText';
 import { formatHexNumber } from '../text/hex';
+import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatRegisterValue, getRawValue } from '../values/registerValue';
+import type { DisplayFormat } from './displayFormat';
 import type { RequestOutcome } from './requestOutcome';
-
-export type DisplayFormat = Pick<RegisterDef, 'dataType' | 'wordOrder'>;
 
 /** Consecutive registers or bits that a slave returned. */
 export interface ValueBlock extends TableAddress {
@@ -23,20 +16,7 @@ export interface ValueBlock extends TableAddress {
   values: number[];
 }
 
-/** One way to read the start of a block. */
-export interface Interpretation extends DisplayFormat {
-  /** Such as "float32 CD AB". */
-  formatName: string;
-  text: string;
-}
-
-/** Text comes last, because it can fill a screen. */
-const REGISTER_DATA_TYPES: DataType[] = [
-  ...DATA_TYPES.filter((dataType) => isNumericRegister({ dataType })),
-  'string',
-];
-
-const BIT_FORMAT: DisplayFormat = { dataType: 'bool', wordOrder: 'AB_CD' };
+export const BIT_FORMAT: DisplayFormat = { dataType: 'bool', wordOrder: 'AB_CD' };
 
 /** Returns text such as "4000 0000". */
 export function formatWords(words: readonly number[]): string {
@@ -44,7 +24,10 @@ export function formatWords(words: readonly number[]): string {
 }
 
 /** Returns null unless the outcome is a successful read of registers or bits. */
-export function getValueBlock({ request, result }: RequestOutcome): ValueBlock | null {
+export function getValueBlock({
+  request,
+  result,
+}: Pick<RequestOutcome, 'request' | 'result'>): ValueBlock | null {
   return result.status === 'ok' && 'address' in request && result.data.length > 0
     ? {
         slaveId: result.slaveId,
@@ -65,7 +48,7 @@ export function getValueLength({ fc, values }: ValueBlock, dataType: DataType): 
 }
 
 /** True if the block starts with words that no value of an integer type has, such as a BCD digit above 9. */
-function hasInvalidPattern({ values }: ValueBlock, format: DisplayFormat): boolean {
+export function hasInvalidPattern({ values }: ValueBlock, format: DisplayFormat): boolean {
   return (
     isIntegerType(format.dataType) &&
     Number.isNaN(getRawValue(format, values.slice(0, getRegisterCount(format))))
@@ -85,30 +68,26 @@ export function formatFirstValue(block: ValueBlock, format: DisplayFormat): stri
   return formatRegisterValue(valueFormat, block.values.slice(0, length)).replace(/\p{Cc}/gu, '·');
 }
 
-/** Returns dataType in each order that gives a different result. One register and text have no register order. */
-function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {
-  const typeName = formatDataType(dataType);
-  return getRegisterCount({ dataType }) === 1
-    ? [
-        { dataType, wordOrder: 'AB_CD', formatName: typeName },
-        { dataType, wordOrder: 'BA_DC', formatName: `${typeName} BA` },
-      ]
-    : WORD_ORDERS.map((wordOrder) => ({
-        dataType,
-        wordOrder,
-        formatName: `${typeName} ${formatWordOrder(wordOrder)}`,
-      }));
+/** Returns each whole value of the block. */
+export function formatAllValues(block: ValueBlock, format: DisplayFormat): string[] {
+  return splitIntoChunks(block.values, getValueLength(block, format.dataType)).flatMap(
+    (values) => formatFirstValue({ ...block, values }, format) ?? [],
+  );
 }
 
-/** Returns the block's first value in every type that fits, in every distinct order. */
-export function listInterpretations(block: ValueBlock): Interpretation[] {
-  const formats = isBitFunctionCode(block.fc)
-    ? [{ ...BIT_FORMAT, formatName: 'bool' }]
-    : REGISTER_DATA_TYPES.flatMap(listFormats);
-  return formats.flatMap((format) => {
-    const text = formatFirstValue(block, format);
-    return text === null || hasInvalidPattern(block, format) ? [] : { ...format, text };
-  });
+/** Returns a register of profile that already reads part of the block's first value. */
+export function findOverlappingRegister(
+  profile: Profile,
+  block: ValueBlock,
+  dataType: DataType,
+): RegisterDef | undefined {
+  return profile.registers.find(
+    (register) =>
+      (register.slaveId ?? profile.slaveId) === block.slaveId &&
+      register.fc === block.fc &&
+      register.address < block.address + getValueLength(block, dataType) &&
+      block.address < register.address + getRegisterCount(register),
+  );
 }
 
 /** Returns profile with one more register, which reads the block's first value from the block's slave. */

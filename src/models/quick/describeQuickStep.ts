@@ -1,6 +1,9 @@
 import type { QuickStep } from '../schema/quickMessage';
 import type { AddressNotation } from '../text/address';
 import { describeRequest } from '../text/describeRequest';
+import { shortenText } from '../text/shortenText';
+
+const MAX_PAYLOAD_TEXT_LENGTH = 70;
 
 /** Returns what a step sends, such as "01 03", "“AT” + CRLF" or "Slave 1, read 1 coil at 0". */
 export function describeQuickStep(
@@ -11,6 +14,7 @@ export function describeQuickStep(
     return describeRequest(modbus, notation, writeFormat);
   }
   return (
-    (payloadHex ?? `“${text}”`) + (lineEnding === 'none' ? '' : ` + ${lineEnding.toUpperCase()}`)
+    shortenText(payloadHex ?? `“${text}”`, MAX_PAYLOAD_TEXT_LENGTH) +
+    (lineEnding === 'none' ? '' : ` + ${lineEnding.toUpperCase()}`)
   );
 }

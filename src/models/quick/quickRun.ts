@@ -1,18 +1,20 @@
-import type { ModbusRequest } from '../../modbus/pdu/request';
-import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
+import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
+import { wasTransmitted } from '../../modbus/pdu/result';
 import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
-import type { RequestOutcome } from '../builder/requestOutcome';
+import { getFormatSuffix, type DisplayFormat } from '../builder/displayFormat';
+import { isFailedResult, type RecordedOutcome } from '../builder/requestOutcome';
+import { formatAllValues, getValueBlock } from '../builder/responseValues';
 import { getStepRequest, type QuickMessage } from '../schema/quickMessage';
-import { describeResponse } from '../text/describeRequest';
+import { describeResponse, formatList } from '../text/describeRequest';
 import { describeOutcome, describeResult, type ResultDescription } from '../text/describeResult';
 
-export interface StepOutcome extends Pick<RequestOutcome, 'result' | 'objects'> {
+export interface StepOutcome extends Pick<RecordedOutcome, 'result' | 'objects' | 'epochMs'> {
   /** The request object that was transmitted, if the step is a Modbus frame. */
   request?: ModbusRequest;
 }
 
 /** One sending of a quick message. */
-export interface QuickRun {
+export interface QuickRun extends Pick<RecordedOutcome, 'linkText'> {
   /** The message as it was when the run started. */
   message: QuickMessage;
   isRunning: boolean;
@@ -24,8 +26,10 @@ export interface QuickRunDescription extends ResultDescription {
   status: 'running' | 'succeeded' | 'stopped' | 'failed';
 }
 
-export function isFailedResult(result: ModbusResult): boolean {
-  return result.status === 'exception' || 'diagnosis' in result;
+/** The outcome of a step that is a Modbus frame. */
+interface ModbusStepOutcome extends RecordedOutcome {
+  stepIndex: number;
+  displayFormat?: DisplayFormat;
 }
 
 function countSentSteps({ outcomes }: QuickRun): number {
@@ -72,14 +76,38 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 
+export function listModbusOutcomes({ message, outcomes, linkText }: QuickRun): ModbusStepOutcome[] {
+  return outcomes.flatMap((outcome, stepIndex) => {
+    const step = message.steps[stepIndex];
+    const { writeFormat, displayFormat } = step;
+    const request = getStepRequest(step);
+    return request ? { ...outcome, request, linkText, stepIndex, writeFormat, displayFormat } : [];
+  });
+}
+
+/** Returns null unless the outcome holds registers, and its step has a type of its own for them. */
+function describeTypedValues(outcome: ModbusStepOutcome): string | null {
+  const { displayFormat } = outcome;
+  const block = getValueBlock(outcome);
+  if (!displayFormat || !block || isBitFunctionCode(block.fc)) {
+    return null;
+  }
+  const texts = formatAllValues(block, displayFormat);
+  const suffix = getFormatSuffix(displayFormat);
+  return suffix && texts.length > 0
+    ? `Slave ${block.slaveId}: ${formatList(texts)}${suffix}`
+    : null;
+}
+
 /** Returns a line such as "Step 1: Slave 1, value 253" for each step that was answered or failed. */
-export function describeStepResponses({ message, outcomes }: QuickRun): string[] {
-  return outcomes.flatMap(({ result, objects }, index) => {
-    const request = getStepRequest(message.steps[index]);
-    const prefix = message.steps.length > 1 ? `Step ${index + 1}: ` : '';
-    if (request && result.status === 'ok') {
+export function describeStepResponses(run: QuickRun): string[] {
+  return listModbusOutcomes(run).flatMap((outcome) => {
+    const { request, result, objects, stepIndex } = outcome;
+    const prefix = run.message.steps.length > 1 ? `Step ${stepIndex + 1}: ` : '';
+    if (result.status === 'ok') {
+      const responseText = describeTypedValues(outcome) ?? describeResponse(request, result);
       const objectTexts = objects.map((object) => describeDeviceIdObject(object).text);
-      return prefix + [describeResponse(request, result), ...objectTexts].join(', ');
+      return prefix + [responseText, ...objectTexts].join(', ');
     }
     return prefix && isFailedResult(result) ? prefix + describeOutcome(result).title : [];
   });

@@ -2,9 +2,12 @@ import { z } from 'zod';
 
 import { decodeRequestFrame } from '../../modbus/framing/framing';
 import type { ModbusRequest } from '../../modbus/pdu/request';
+import { displayFormatSchema } from '../builder/displayFormat';
 import { writeFormatSchema } from '../builder/writeValues';
 import { parseHex } from '../text/hex';
-import { LINE_ENDING_TEXT, lineEndingSchema } from './lineEnding';
+import type { ParseResult } from '../text/parseResult';
+import { encodeRawPayload } from '../text/rawPayload';
+import { lineEndingSchema } from './lineEnding';
 import { modbusRequestSchema } from './modbusRequest';
 import { createIntegerSchema, type Range } from './range';
 
@@ -23,6 +26,8 @@ const quickStepSchema = z
     lineEnding: lineEndingSchema.default('none'),
     /** How the editor shows the values of modbus. It has no effect on the frame. */
     writeFormat: writeFormatSchema.optional(),
+    /** How the registers of the response are shown. */
+    displayFormat: displayFormatSchema.optional(),
   })
   .refine(
     ({ payloadHex, text, modbus }) =>
@@ -39,6 +44,8 @@ export const quickMessageSchema = z
     name: z.string(),
     kind: z.enum(['raw', 'modbus']),
     steps: z.array(quickStepSchema).min(1),
+    /** If true, a tap asks before it sends the message. */
+    needsConfirmation: z.boolean().default(false),
     order: z.number().int(),
   })
   .refine(
@@ -47,13 +54,24 @@ export const quickMessageSchema = z
   );
 export type QuickMessage = z.infer<typeof quickMessageSchema>;
 
-/** Returns the bytes of a raw step: its hex or UTF-8 payload, then its line ending. */
-export function encodeRawStep({ payloadHex, text, lineEnding }: QuickStep): Uint8Array {
-  const textBytes = new TextEncoder().encode((text ?? '') + LINE_ENDING_TEXT[lineEnding]);
-  return Uint8Array.from([...(parseHex(payloadHex ?? '') ?? []), ...textBytes]);
+/** Returns the bytes of a raw step. A step that release 1.0 stored can be too long to send. */
+export function encodeRawStep({
+  payloadHex,
+  text,
+  lineEnding,
+}: QuickStep): ParseResult<Uint8Array> {
+  return encodeRawPayload({
+    inputMode: text === null ? 'hex' : 'text',
+    text: text ?? payloadHex ?? '',
+    suffix: lineEnding,
+  });
 }
 
 /** Returns the request of a Modbus step, or of a raw step whose bytes are a Modbus frame. */
 export function getStepRequest(step: QuickStep): ModbusRequest | null {
-  return step.modbus ?? decodeRequestFrame(encodeRawStep(step))?.request ?? null;
+  if (step.modbus) {
+    return step.modbus;
+  }
+  const bytes = encodeRawStep(step).value;
+  return (bytes && decodeRequestFrame(bytes)?.request) ?? null;
 }

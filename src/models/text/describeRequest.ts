@@ -1,7 +1,8 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResponse } from '../../modbus/pdu/result';
-import { DEFAULT_WRITE_FORMAT, formatWriteValues, type WriteFormat } from '../builder/writeValues';
+import { getFormatSuffix } from '../builder/displayFormat';
+import { formatWriteValues, type WriteFormat } from '../builder/writeValues';
 import { describeAddressRange, type AddressNotation } from './address';
 import { formatCount } from './countText';
 import { describeException } from './describeResult';
@@ -9,7 +10,8 @@ import { formatHexNumber } from './hex';
 
 const MAX_LISTED_VALUE_COUNT = 8;
 
-function formatList(items: (string | number)[]): string {
+/** Returns text such as "1, 2, 3". A long list ends with the number of items left out. */
+export function formatList(items: (string | number)[]): string {
   const omittedCount = items.length - MAX_LISTED_VALUE_COUNT;
   const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
   return items.slice(0, MAX_LISTED_VALUE_COUNT).join(', ') + suffix;
@@ -23,9 +25,7 @@ function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): 
     return formatList(values);
   }
   const writeValues = formatWriteValues(values, writeFormat);
-  const { dataType } = writeValues.writeFormat;
-  const suffix = dataType === DEFAULT_WRITE_FORMAT.dataType ? '' : ` as ${dataType}`;
-  return formatList(writeValues.valueTexts) + suffix;
+  return formatList(writeValues.valueTexts) + getFormatSuffix(writeValues.writeFormat);
 }
 
 function describeWriteOperation(

@@ -9,23 +9,41 @@ const INTEGER_PATTERN = /^-?\d+$/;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,3})?$/i;
 /** 1,500 is 1500 in English and 1.5 in German. */
 const AMBIGUOUS_COMMA_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
+/** 2.000 is 2000 in German. As a decimal, it would have no reason to end in 0. */
+const AMBIGUOUS_POINT_PATTERN = /^-?[1-9]\d{0,2}\.\d\d0$/;
 const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([,.'\s]\d{3})+$/;
+
+function normalizeSign(text: string): string {
+  return text
+    .trim()
+    .replace(/^[−–]/, '-')
+    .replace(/^\+(?=[\d.,])/, '');
+}
+
+function describeBothReadings(signedText: string): { error: string } {
+  return {
+    error: `Write ${signedText.replace(/[.,]/, '')} or ${Number(signedText.replace(',', '.'))}`,
+  };
+}
+
+/** Returns an error if the point in typed text could be a thousands separator. */
+export function findAmbiguousPointError(text: string): { error: string } | null {
+  const signedText = normalizeSign(text);
+  return AMBIGUOUS_POINT_PATTERN.test(signedText) ? describeBothReadings(signedText) : null;
+}
 
 /**
  * Returns typed text as an exact decimal literal. It takes 0x hex, a decimal comma, a plus sign and
  * the minus sign U+2212.
  */
 export function normalizeNumberText(text: string): ParseResult<string> {
-  const signedText = text
-    .trim()
-    .replace(/^[−–]/, '-')
-    .replace(/^\+(?=[\d.,])/, '');
+  const signedText = normalizeSign(text);
   if (HEX_PATTERN.test(signedText)) {
     return { value: BigInt(signedText).toString() };
   }
   const value = signedText.replace(',', '.');
   if (AMBIGUOUS_COMMA_PATTERN.test(signedText)) {
-    return { error: `Write ${signedText.replace(',', '')} or ${Number(value)}` };
+    return describeBothReadings(signedText);
   }
   return DECIMAL_PATTERN.test(value) ? { value } : { error: 'Enter a number' };
 }

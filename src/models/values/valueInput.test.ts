@@ -23,6 +23,8 @@ it.each([
   ['0.3', 'float64', { scale: 0.1 }, [0x4008, 0, 0, 0]],
   ['9007199254740993', 'uint64', {}, [0x20, 0, 0, 1]],
   ['25.3', 'int16', { scale: 0.1 }, [253]],
+  ['2.000', 'uint16', { scale: 0.001 }, [2000]],
+  ['1.125', 'float32', {}, [0x3f90, 0]],
   ['-39.9', 'uint16', { scale: 0.1, offset: -40 }, [1]],
   ['12.34', 'bcd16', { scale: 0.01 }, [0x1234]],
   ['-125', 'signMagnitude16', {}, [0x807d]],
@@ -89,4 +91,11 @@ it('accepts every displayed number and encodes words that display the same', () 
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+it.each([
+  ['2.000', 'uint16', 'Write 2000 or 2'],
+  ['-1.500', 'float32', 'Write -1500 or -1.5'],
+])('refuses the ambiguous point in "%s" as %s', (text, dataType, error) => {
+  expect(parseAs(text, dataType)).toEqual({ error });
 });

@@ -5,8 +5,9 @@ import { createBitMask } from '../../modbus/values/integerEncodings';
 import { encodeValue, type NumericDataType } from '../../modbus/values/values';
 import { showsBitPattern, type RegisterDef } from '../schema/register';
 import { formatDataType } from '../text/dataTypeText';
+import { countDecimals } from '../text/decimalText';
 import { formatHexNumber } from '../text/hex';
-import { normalizeNumberText } from '../text/numberText';
+import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount, getFieldEncoding, replaceBits } from './bitField';
 import { formatScaledValue, getRawValue, type ValueFormat } from './registerValue';
@@ -109,7 +110,10 @@ export function parseValueInput(
   if (dataType === 'string') {
     return { error: 'Text is read-only' };
   }
-  const normalized = normalizeNumberText(text);
+  // With a scale such as 0.001, the app itself shows 2 as "2.000".
+  const showsThreeDecimals = Math.max(countDecimals(scale), countDecimals(offset)) === 3;
+  const normalized: ParseResult<string> =
+    (showsThreeDecimals ? null : findAmbiguousPointError(text)) ?? normalizeNumberText(text);
   if (normalized.error !== undefined) {
     return { error: normalized.error };
   }

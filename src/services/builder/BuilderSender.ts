@@ -1,13 +1,16 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { diagnoseAsLate, wasTransmitted } from '../../modbus/pdu/result';
-import type { RequestOutcome } from '../../models/builder/requestOutcome';
+import { addToTally, EMPTY_TALLY } from '../../models/builder/repeatTally';
+import type { RecordedOutcome } from '../../models/builder/requestOutcome';
+import type { WriteFormat } from '../../models/builder/writeValues';
 import type { RepeatedSend } from '../bus/Repeater';
 import { sendRequest } from '../bus/sendRequest';
 import type { BusServices } from '../BusServices';
-import { Store } from '../Store';
-import { throttleNotification } from '../timers';
+import { describeLink } from '../connection/connectionState';
+import type { ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
 
-export interface BuilderOutcome extends RequestOutcome {
+export interface BuilderOutcome extends RecordedOutcome {
   /** Its identity distinguishes one single send, or one repeat, from the next. */
   firstRequest: ModbusRequest;
   epochMs: number;
@@ -19,63 +22,70 @@ interface BuilderState {
   outcome: BuilderOutcome | null;
 }
 
-/** Sends the Builder's requests and holds the latest outcome. */
-export class BuilderSender {
-  private readonly store = new Store<BuilderState>({ isWaiting: false, outcome: null });
-  readonly getState = this.store.getState;
-  readonly subscribe = this.store.subscribe;
+/** Sends the Builder's requests, and holds the latest outcome until another device connects. */
+export class BuilderSender implements ReadableStore<BuilderState> {
+  private readonly store: ThrottledStore<BuilderState>;
+  readonly getState: ReadableStore<BuilderState>['getState'];
+  readonly subscribe: ReadableStore<BuilderState>['subscribe'];
 
-  private readonly scheduleNotification: () => void;
-  private outcome: BuilderOutcome | null = null;
-
-  constructor(private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>) {
-    this.scheduleNotification = throttleNotification(services.clock, () =>
-      this.store.updateState({ outcome: this.outcome }),
-    );
+  constructor(
+    private readonly services: Pick<BusServices, 'clock' | 'connection' | 'requestQueue'>,
+  ) {
+    this.store = new ThrottledStore<BuilderState>(services.clock, {
+      isWaiting: false,
+      outcome: null,
+    });
+    this.getState = this.store.getState;
+    this.subscribe = this.store.subscribe;
+    services.connection.on('deviceChange', () => this.clearOutcome());
     services.requestQueue.on('receive', (frame) => {
-      const { outcome } = this;
+      const { outcome } = this.getState();
       if (frame.kind === 'lateResponse' && outcome?.request === frame.request) {
-        this.outcome = { ...outcome, result: diagnoseAsLate(outcome.result, frame.lateByMs) };
-        this.scheduleNotification();
+        this.setOutcome({ ...outcome, result: diagnoseAsLate(outcome.result, frame.lateByMs) });
       }
     });
   }
 
   /** Does nothing while a result is due. */
-  async sendOnce(request: ModbusRequest): Promise<void> {
+  async sendOnce(request: ModbusRequest, writeFormat?: WriteFormat): Promise<void> {
     if (this.getState().isWaiting) {
       return;
     }
-    this.store.updateState({ isWaiting: true });
-    this.outcome = await this.fetchOutcome({ ...request });
-    this.store.setState({ isWaiting: false, outcome: this.outcome });
+    this.store.resetState({ ...this.getState(), isWaiting: true });
+    const outcome = await this.fetchOutcome({ ...request }, writeFormat);
+    this.store.resetState({ isWaiting: false, outcome });
   }
 
   /** Returns the function for a Repeater. A send that is cancelled before transmission keeps the previous outcome. */
-  createRepeatedSend(request: ModbusRequest): RepeatedSend {
+  createRepeatedSend(request: ModbusRequest, writeFormat?: WriteFormat): RepeatedSend {
     const firstRequest = { ...request };
+    let tally = EMPTY_TALLY;
     return async (signal) => {
-      const outcome = await this.fetchOutcome(firstRequest, signal);
-      const { result } = outcome;
-      if (wasTransmitted(result)) {
-        this.outcome = outcome;
-        this.scheduleNotification();
+      const outcome = await this.fetchOutcome(firstRequest, writeFormat, signal);
+      if (wasTransmitted(outcome.result)) {
+        tally = addToTally(tally, outcome);
+        this.setOutcome({ ...outcome, tally });
       }
-      return result;
+      return outcome.result;
     };
   }
 
   clearOutcome(): void {
-    this.outcome = null;
-    this.store.updateState({ outcome: null });
+    this.store.resetState({ ...this.getState(), outcome: null });
+  }
+
+  private setOutcome(outcome: BuilderOutcome): void {
+    this.store.changeState((state) => ({ ...state, outcome }));
   }
 
   private async fetchOutcome(
     firstRequest: ModbusRequest,
+    writeFormat?: WriteFormat,
     signal?: AbortSignal,
   ): Promise<BuilderOutcome> {
-    const { clock, requestQueue } = this.services;
+    const { clock, connection, requestQueue } = this.services;
+    const linkText = describeLink(connection.getState());
     const outcome = await sendRequest(requestQueue, firstRequest, signal);
-    return { ...outcome, firstRequest, epochMs: clock.getEpochMs() };
+    return { ...outcome, firstRequest, writeFormat, linkText, epochMs: clock.getEpochMs() };
   }
 }

@@ -39,15 +39,16 @@ it('builds no backlog when a send takes longer than the interval', async () => {
 });
 
 it.each([
-  ['an unplug', ({ serialPort }) => serialPort.unplugAdapter()],
-  ['the background', ({ lifecycle }) => lifecycle.enterBackground()],
-  ['a lock', ({ requestQueue }) => requestQueue.acquireLock('listen')],
-])('stops at once on %s', async (_name, interrupt) => {
+  ['an unplug', 'disconnected', ({ serialPort }) => serialPort.unplugAdapter()],
+  ['the background', 'background', ({ lifecycle }) => lifecycle.enterBackground()],
+  ['a lock', 'locked', ({ requestQueue }) => requestQueue.acquireLock('listen')],
+])('stops at once on %s, with the cause %s', async (_name, cause, interrupt) => {
   const context = await startRepeater(60_000);
   await context.fakeClock.advanceTime(100);
 
   interrupt(context);
 
   expect(context.repeater.getState()).toBe(false);
+  expect(context.repeater.stopCause.getState()).toBe(cause);
   expect(context.clock.getPendingTimerCount()).toBe(0);
 });

@@ -1,14 +1,15 @@
 import type { ModbusResult } from '../../modbus/pdu/result';
 import type { Range } from '../../models/schema/range';
+import type { RepeatStopCause } from '../../models/text/describeRepeatStop';
 import type { BusServices } from '../BusServices';
-import { Store } from '../Store';
+import { Store, type ReadableStore } from '../Store';
 import { waitForDelay } from '../timers';
 
 export const REPEAT_INTERVAL_RANGE_MS: Range = { min: 50, max: 60000 };
 export const DEFAULT_REPEAT_INTERVAL_MS = 1000;
 
 /** Passes signal to the RequestQueue, so that Stop also cancels a queued send. */
-export type RepeatedSend = (signal: AbortSignal) => Promise<Pick<ModbusResult, 'status'>>;
+export type RepeatedSend = (signal: AbortSignal) => Promise<ModbusResult>;
 
 /**
  * Sends at a fixed interval until it is stopped or the RequestQueue raises interrupted. Its state
@@ -18,6 +19,10 @@ export class Repeater {
   private readonly store = new Store(false);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
+
+  private readonly stopCauseStore = new Store<RepeatStopCause | null>(null);
+  /** null unless the latest repeat stopped by itself. */
+  readonly stopCause: ReadableStore<RepeatStopCause | null> = this.stopCauseStore;
 
   private controller: AbortController | null = null;
 
@@ -30,16 +35,25 @@ export class Repeater {
     }
     this.controller = new AbortController();
     const { signal } = this.controller;
-    const unsubscribe = this.services.requestQueue.on('interrupted', () => this.stop());
+    const unsubscribe = this.services.requestQueue.on('interrupted', (reason) => this.stop(reason));
     signal.addEventListener('abort', unsubscribe);
+    this.clearStopCause();
     this.store.setState(true);
     void this.runLoop(send, intervalMs, signal);
   }
 
-  stop(): void {
-    this.controller?.abort();
-    this.controller = null;
-    this.store.setState(false);
+  /** Does nothing unless it is running. */
+  stop(cause: RepeatStopCause | null = null): void {
+    if (this.controller !== null) {
+      this.controller.abort();
+      this.controller = null;
+      this.stopCauseStore.setState(cause);
+      this.store.setState(false);
+    }
+  }
+
+  clearStopCause(): void {
+    this.stopCauseStore.setState(null);
   }
 
   private async runLoop(
@@ -50,9 +64,9 @@ export class Repeater {
     const { clock } = this.services;
     let dueMs = clock.getMonotonicMs();
     while (!signal.aborted) {
-      const { status } = await send(signal);
-      if (status === 'cancelled' && !signal.aborted) {
-        this.stop();
+      const result = await send(signal);
+      if (result.status === 'cancelled' && !signal.aborted) {
+        this.stop(result.reason);
       }
       // Counting from the previous due time prevents drift; a slow send skips the missed intervals.
       dueMs = Math.max(dueMs + intervalMs, clock.getMonotonicMs());

@@ -1,21 +1,21 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import { createCancelledResult, diagnoseAsLate, type CancelReason } from '../../modbus/pdu/result';
-import {
-  describeQuickRun,
-  isFailedResult,
-  type QuickRun,
-  type StepOutcome,
-} from '../../models/quick/quickRun';
+import { isFailedResult } from '../../models/builder/requestOutcome';
+import { describeQuickRun, type QuickRun, type StepOutcome } from '../../models/quick/quickRun';
 import {
   encodeRawStep,
   getStepRequest,
   type QuickMessage,
   type QuickStep,
 } from '../../models/schema/quickMessage';
+import { MAX_PAYLOAD_LENGTH } from '../../models/text/rawPayload';
 import { sendRequest } from '../bus/sendRequest';
+import { describeLink } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
+
+type UntimedOutcome = Omit<StepOutcome, 'epochMs'>;
 
 /** React Native's AbortSignal carries no reason. */
 interface Cancellation {
@@ -23,9 +23,18 @@ interface Cancellation {
   reason: CancelReason | null;
 }
 
+function getPayload(step: QuickStep): ModbusRequest | Uint8Array {
+  const payload = step.modbus ?? encodeRawStep(step).value;
+  if (payload === undefined) {
+    throw new RangeError(`a raw step must have at most ${MAX_PAYLOAD_LENGTH} bytes`);
+  }
+  return payload;
+}
+
 /**
  * Sends the steps of quick messages. A disconnection, a lock on the bus and the background stop
- * every run. Its state is the active runs, and those that have ended since the last start.
+ * every run. Its state is the active runs, and those that have ended since the last start on
+ * the same device.
  */
 export class QuickMessageRunner {
   private readonly store = new Store<QuickRun[]>([]);
@@ -36,8 +45,12 @@ export class QuickMessageRunner {
   private readonly cancellations = new Map<string, Cancellation>();
 
   constructor(
-    private readonly services: Pick<CoreServices, 'clock' | 'requestQueue' | 'trafficLog'>,
+    private readonly services: Pick<
+      CoreServices,
+      'clock' | 'connection' | 'requestQueue' | 'trafficLog'
+    >,
   ) {
+    services.connection.on('deviceChange', () => this.store.setState([]));
     services.requestQueue.on('interrupted', (reason) =>
       this.getState().forEach(({ message }) => this.stopRun(message.id, reason)),
     );
@@ -48,20 +61,25 @@ export class QuickMessageRunner {
     });
   }
 
-  /** Does nothing while the message is running. */
+  isRunning(messageId: string): boolean {
+    return this.cancellations.has(messageId);
+  }
+
+  /** Does nothing while the message is running. A screen calls it through useSendQuickMessage. */
   async runMessage(message: QuickMessage): Promise<void> {
-    if (this.cancellations.has(message.id)) {
+    if (this.isRunning(message.id)) {
       return;
     }
     const cancellation: Cancellation = { controller: new AbortController(), reason: null };
     this.cancellations.set(message.id, cancellation);
     const activeRuns = this.getState().filter(({ isRunning }) => isRunning);
-    this.store.setState([...activeRuns, { message, isRunning: true, outcomes: [] }]);
+    const linkText = describeLink(this.services.connection.getState());
+    this.store.setState([...activeRuns, { message, linkText, isRunning: true, outcomes: [] }]);
 
     await this.sendSteps(message, cancellation);
     this.cancellations.delete(message.id);
-    const run = { message, isRunning: false, outcomes: this.getOutcomes(message) };
-    this.updateRun(run);
+    const run = { message, linkText, isRunning: false, outcomes: this.getOutcomes(message) };
+    this.updateRun(message, run);
     const { status, title, advice } = describeQuickRun(run);
     if (status !== 'succeeded') {
       this.services.trafficLog.addInfo(`${message.name}: ${title}. ${advice}`);
@@ -86,11 +104,9 @@ export class QuickMessageRunner {
   private async sendSteps(message: QuickMessage, cancellation: Cancellation): Promise<void> {
     const { clock } = this.services;
     const { signal } = cancellation.controller;
-    const addOutcome = (outcome: StepOutcome): void =>
-      this.updateRun({
-        message,
-        isRunning: true,
-        outcomes: [...this.getOutcomes(message), outcome],
+    const addOutcome = (outcome: UntimedOutcome): void =>
+      this.updateRun(message, {
+        outcomes: [...this.getOutcomes(message), { ...outcome, epochMs: clock.getEpochMs() }],
       });
     let dueMs = -Infinity;
     for (const step of message.steps) {
@@ -117,9 +133,9 @@ export class QuickMessageRunner {
   private async sendStep(
     step: QuickStep,
     signal: AbortSignal,
-  ): Promise<{ outcome: StepOutcome; transmittedAtMs: number }> {
+  ): Promise<{ outcome: UntimedOutcome; transmittedAtMs: number }> {
     const { clock, requestQueue } = this.services;
-    const payload = step.modbus ?? encodeRawStep(step);
+    const payload = getPayload(step);
     let transmittedAtMs = clock.getMonotonicMs();
     let transmittedRequest: ModbusRequest | undefined;
     const unsubscribe = requestQueue.on('transmit', (bytes, request) => {
@@ -145,7 +161,7 @@ export class QuickMessageRunner {
           ? { ...outcome, result: diagnoseAsLate(outcome.result, lateByMs) }
           : outcome,
       );
-      this.updateRun({ ...run, outcomes });
+      this.updateRun(run.message, { outcomes });
     }
   }
 
@@ -153,9 +169,9 @@ export class QuickMessageRunner {
     return this.getState().find((run) => run.message === message)?.outcomes ?? [];
   }
 
-  private updateRun(run: QuickRun): void {
+  private updateRun(message: QuickMessage, changes: Partial<QuickRun>): void {
     this.store.setState(
-      this.getState().map((existing) => (existing.message === run.message ? run : existing)),
+      this.getState().map((run) => (run.message === message ? { ...run, ...changes } : run)),
     );
   }
 }

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RepeatTally } from '../../models/builder/repeatTally';
+import { describeOutcome } from '../../models/text/describeResult';
+import { formatTime } from '../../models/text/timeText';
+import { AppText } from '../common/AppText';
+import { StatusLabel } from '../common/StatusLabel';
+
+/** The counts of a repeat and its last failure, which the next good response would hide. */
+export function RepeatTallyView({ tally }: { tally: RepeatTally }): ReactElement {
+  const { sentCount, goodCount, failedCount, lastFailure } = tally;
+  return (
+    <View style={styles.tally}>
+      <View style={styles.counts}>
+        <StatusLabel icon="repeat" text={`${sentCount} sent`} />
+        <StatusLabel icon="check-circle-outline" text={`${goodCount} good`} />
+        <StatusLabel
+          icon="alert-circle-outline"
+          text={`${failedCount} failed`}
+          color={lastFailure ? 'error' : 'textSecondary'}
+        />
+      </View>
+      {lastFailure && (
+        <AppText variant="detail" color="error">
+          {`Last failure at ${formatTime(lastFailure.epochMs)}: ${describeOutcome(lastFailure.result).title}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { gap: 2 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
+});

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+
+import { SendMessageDialog } from '../components/quick/SendMessageDialog';
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/SettingsContext';
+import { findStepsError } from '../models/quick/messageLimits';
+import type { QuickMessage } from '../models/schema/quickMessage';
+import { useSendDisabledReason } from './useSendDisabledReason';
+
+interface QuickMessageSender {
+  /** Sends the message, asks first if it is set to, or shows a notice of why it cannot be sent. */
+  sendMessage: (message: QuickMessage) => void;
+  /** The caller renders it once, outside any recycled row. */
+  confirmDialog: ReactNode;
+}
+
+/** The one way for a screen to send a quick message. */
+export function useSendQuickMessage(): QuickMessageSender {
+  const { quickMessageRunner } = useServices();
+  const { allowReservedSlaveIds } = useSettings();
+  const disabledReason = useSendDisabledReason();
+  const showNotice = useShowNotice();
+  const [unconfirmedMessage, setUnconfirmedMessage] = useState<QuickMessage | null>(null);
+
+  function sendMessage(message: QuickMessage): void {
+    if (quickMessageRunner.isRunning(message.id)) {
+      return;
+    }
+    const error = disabledReason ?? findStepsError(message.steps, allowReservedSlaveIds);
+    if (error !== null) {
+      showNotice(error);
+    } else if (message.needsConfirmation) {
+      setUnconfirmedMessage(message);
+    } else {
+      void quickMessageRunner.runMessage(message);
+    }
+  }
+
+  const confirmDialog = unconfirmedMessage && (
+    <SendMessageDialog
+      message={unconfirmedMessage}
+      onConfirm={() => void quickMessageRunner.runMessage(unconfirmedMessage)}
+      onDismiss={() => setUnconfirmedMessage(null)}
+    />
+  );
+  return { sendMessage, confirmDialog };
+}

@@ -1,0 +1,98 @@
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import {
+  DATA_TYPES,
+  getRegisterCount,
+  isIntegerType,
+  WORD_ORDERS,
+  type DataType,
+} from '../../modbus/values/dataTypes';
+import { isNumericRegister } from '../schema/register';
+import { formatDataType, formatWordOrder } from '../text/dataTypeText';
+import type { DisplayFormat } from './displayFormat';
+import { BIT_FORMAT, formatFirstValue, hasInvalidPattern, type ValueBlock } from './responseValues';
+
+/** One way to read the start of a block. */
+export interface Interpretation extends DisplayFormat {
+  /** Such as "float32 CD AB". */
+  formatName: string;
+  text: string;
+}
+
+/** Text comes last, because it can fill a screen. */
+const REGISTER_DATA_TYPES: DataType[] = [
+  ...DATA_TYPES.filter((dataType) => isNumericRegister({ dataType })),
+  'string',
+];
+
+/** The types that devices commonly use. Arbitrary words are least likely to look right as the first. */
+const COMMON_DATA_TYPES: DataType[] = [
+  'string',
+  'float32',
+  'float64',
+  'uint16',
+  'int16',
+  'uint32',
+  'int32',
+  'uint64',
+  'int64',
+];
+
+/** Measurements, settings and counters nearly always have a magnitude in this range. */
+const MIN_PLAUSIBLE_MAGNITUDE = 0.001;
+const MAX_PLAUSIBLE_MAGNITUDE = 1e7;
+const MAX_SHORT_FLOAT_LENGTH = '-1234.5'.length;
+/** The four bytes of a float are often printable, so text needs five. */
+const PLAUSIBLE_TEXT_PATTERN = /^[ -~]{5,}$/;
+
+/** Returns dataType in each order that gives a different result. One register and text have no register order. */
+function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {
+  const typeName = formatDataType(dataType);
+  return getRegisterCount({ dataType }) === 1
+    ? [
+        { dataType, wordOrder: 'AB_CD', formatName: typeName },
+        { dataType, wordOrder: 'BA_DC', formatName: `${typeName} BA` },
+      ]
+    : WORD_ORDERS.map((wordOrder) => ({
+        dataType,
+        wordOrder,
+        formatName: `${typeName} ${formatWordOrder(wordOrder)}`,
+      }));
+}
+
+/** Returns the block's first value in every type that fits, in every distinct order. */
+export function listInterpretations(block: ValueBlock): Interpretation[] {
+  const formats = isBitFunctionCode(block.fc)
+    ? [{ ...BIT_FORMAT, formatName: 'bool' }]
+    : REGISTER_DATA_TYPES.flatMap(listFormats);
+  return formats.flatMap((format) => {
+    const text = formatFirstValue(block, format);
+    return text === null || hasInvalidPattern(block, format) ? [] : { ...format, text };
+  });
+}
+
+function isPlausible({ dataType, wordOrder, text }: Interpretation): boolean {
+  if (dataType === 'string') {
+    return PLAUSIBLE_TEXT_PATTERN.test(text);
+  }
+  // Devices rarely swap bytes, so that takes the evidence of a float with few digits.
+  const swapsBytes = wordOrder === 'BA_DC' || wordOrder === 'DC_BA';
+  const isShortFloat = !isIntegerType(dataType) && text.length <= MAX_SHORT_FLOAT_LENGTH;
+  if (!COMMON_DATA_TYPES.includes(dataType) || (swapsBytes && !isShortFloat)) {
+    return false;
+  }
+  const magnitude = Math.abs(Number(text));
+  return (
+    getRegisterCount({ dataType }) === 1 ||
+    (magnitude >= MIN_PLAUSIBLE_MAGNITUDE && magnitude < MAX_PLAUSIBLE_MAGNITUDE)
+  );
+}
+
+/** Returns the interpretations that could be a device's value, the most likely first. */
+export function selectPlausible(interpretations: Interpretation[]): Interpretation[] {
+  return interpretations
+    .filter(isPlausible)
+    .sort(
+      (first, second) =>
+        COMMON_DATA_TYPES.indexOf(first.dataType) - COMMON_DATA_TYPES.indexOf(second.dataType),
+    );
+}

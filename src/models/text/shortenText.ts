@@ -1,0 +1,9 @@
+/** The end often tells two texts apart, as the "(2)" of a copy does. */
+const KEPT_END_LENGTH = 10;
+
+/** Returns text with an ellipsis in place of its middle, if it is longer than maxLength. */
+export function shortenText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? `${text.slice(0, maxLength - KEPT_END_LENGTH - 1)}…${text.slice(-KEPT_END_LENGTH)}`
+    : text;
+}

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../builderFixture';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+describe('a finished result', () => {
+  it('keeps its written value when the byte order changes', async () => {
+    await openConnectedBuilder();
+    await selectOption('Function', '16 Write registers');
+    await selectOption('Data type', 'float32');
+    await enterText('Value 1', '37.5');
+    await sendRequest();
+
+    await selectOption('Byte order', 'CD AB');
+
+    expect(screen.getByText(/at 0: 37.5 as float32$/)).toBeVisible();
+  });
+
+  it('keeps its read values when the type of a write changes', async () => {
+    await openConnectedBuilder();
+    await readDriveSetpoint();
+
+    await selectOption('Function', '16 Write registers');
+    await selectOption('Data type', 'float32');
+
+    expect(getControl('Address 0: 16938')).toBeVisible();
+  });
+
+  it('names its serial settings once they have changed', async () => {
+    await openConnectedBuilder();
+    await sendRequest();
+
+    await pressControls(/^Connected · USB/, 'Parity: Even', 'Close');
+
+    expect(screen.getByText('This result is from CH340 at 9600 8N1.')).toBeVisible();
+  });
+
+  it('is removed when another adapter connects', async () => {
+    await openConnectedBuilder();
+    await sendRequest();
+
+    await connectUsbAdapter('CP210x');
+    await openTab('Modbus');
+
+    expect(screen.queryByText('OK')).toBeNull();
+  });
+});
+
+describe('Repeat', () => {
+  it('still shows a failure after later reads have succeeded', async () => {
+    const { bus } = await openConnectedBuilder();
+    bus.faults.refuseNextRequest(6);
+
+    await pressControls('Repeat', 'Start');
+    await advanceTime(2500);
+
+    expect(screen.getByText('2 good')).toBeVisible();
+    expect(screen.getByText('1 failed')).toBeVisible();
+    expect(screen.getByText(/^Last failure at .*: Exception 06, device busy$/)).toBeVisible();
+  });
+
+  it('says why it stopped by itself', async () => {
+    const { lifecycle } = await openConnectedBuilder();
+    await pressControls('Repeat', 'Start');
+
+    await runAction(() => lifecycle.enterBackground());
+    await runAction(() => lifecycle.enterForeground());
+
+    expect(screen.getByText('Repeat stopped: the app went to the background.')).toBeVisible();
+  });
+
+  it('gives no cause after Stop', async () => {
+    await openConnectedBuilder();
+    await pressControls('Repeat', 'Start');
+
+    await pressControl('Stop');
+
+    expect(screen.queryByText(/^Repeat stopped/)).toBeNull();
+  });
+});

@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { createProfile } from '../../src/models/schema/profile';
+import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../builderFixture';
+import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
+import { advanceTime, enterText, getControl, pressControl, pressControls } from '../renderApp';
+
+it('adds an inspected register to an existing profile with the chosen type', async () => {
+  const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];
+  const platform = await openConnectedBuilder({ profiles });
+  await readDriveSetpoint();
+
+  await pressControl('Address 0: 16938');
+  expect(screen.getByLabelText('Bits set: 14, 9, 5, 3, 1')).toBeOnTheScreen();
+  await pressControl('float32 AB CD: 42.5');
+  await enterText('Label', 'Setpoint');
+  await pressControl('Add');
+
+  const [profile] = await readSavedData(platform, 'profiles');
+  expect(profile.registers).toMatchObject([
+    {
+      label: 'Setpoint',
+      fc: 3,
+      address: 0,
+      dataType: 'float32',
+      wordOrder: 'AB_CD',
+      slaveId: null,
+    },
+  ]);
+});
+
+it('starts a new profile from an inspected register', async () => {
+  const platform = await openConnectedBuilder();
+  await readDriveSetpoint();
+
+  await pressControl('Address 2: 50');
+  await pressControl('int16: 50');
+  await pressControl('Add');
+  await pressControl('Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    {
+      name: 'Slave 3',
+      slaveId: 3,
+      registers: [{ label: 'Holding register 2', address: 2, dataType: 'int16' }],
+    },
+  ]);
+});
+
+it('reads a second register on one tap, and then shows the float', async () => {
+  await openConnectedBuilder();
+  await enterText('Slave ID', '3');
+  await sendRequest();
+
+  await pressControls('Address 0: 16938', /^Read 2 registers/);
+  await advanceTime(200);
+
+  expect(getControl('float32 AB CD: 42.5')).toBeOnTheScreen();
+});
+
+it('warns before it adds an address that the profile already reads', async () => {
+  const profiles = [buildProfile([{ label: 'Temperature', fc: 3, address: 0 }])];
+  await openConnectedBuilder({ profiles });
+  await sendRequest();
+
+  await pressControls(/^Address 0: /, /^uint16: /);
+
+  expect(
+    screen.getByText('Boiler already reads this address, as “Temperature”.'),
+  ).toBeOnTheScreen();
+});
