@@ -1,3 +1,4 @@
+import { runIdentifyCommand } from './identify';
 import { runImportCommand } from './import';
 import { runPollCommand } from './poll';
 import { runScanCommand } from './scan';
@@ -8,6 +9,7 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   send: runSendCommand,
   poll: runPollCommand,
   scan: runScanCommand,
+  identify: runIdentifyCommand,
   import: runImportCommand,
 };
 

@@ -15,6 +15,8 @@ export interface SlaveOptions {
   maxReadCount: number;
   /** False: an unmapped address gives exception 02. True: it gives no response. */
   ignoresUnmappedAddresses: boolean;
+  /** False: an unsupported function gives exception 01. True: it gives no response. */
+  ignoresUnknownFunctions: boolean;
   /** False: the slave ignores requests while a response is pending. */
   queuesRequests: boolean;
   /** The slave ignores a request that starts less than this long after its last response. */
@@ -25,6 +27,8 @@ export interface SlaveOptions {
   singleRegisterValue: number | null;
   /** FC43/14 objects, indexed by object ID. Without any, FC43 gives exception 01. */
   identification: string[];
+  /** The data of the FC17 response. Without any, FC17 gives exception 01. */
+  serverId: number[];
   /** When a written slave ID or serial setting takes effect. beforeResponse answers from the new ID. */
   linkChangeTime: 'beforeResponse' | 'afterResponse' | 'powerCycle';
 }
@@ -35,11 +39,13 @@ const DEFAULT_OPTIONS: SlaveOptions = {
   turnaroundMs: 10,
   maxReadCount: MAX_READ_REGISTER_COUNT,
   ignoresUnmappedAddresses: false,
+  ignoresUnknownFunctions: false,
   queuesRequests: false,
   minRequestGapMs: 0,
   requiresEvenAddressAndCount: false,
   singleRegisterValue: null,
   identification: [],
+  serverId: [],
   linkChangeTime: 'powerCycle',
 };
 

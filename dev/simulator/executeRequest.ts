@@ -27,7 +27,10 @@ export function executeRequest(
 ): number[] | null {
   const fc = pdu[0];
   const outcome = executeFunction(slave, fc, pdu.subarray(1), timeMs);
-  if (outcome === ILLEGAL_DATA_ADDRESS && slave.options.ignoresUnmappedAddresses) {
+  if (
+    (outcome === ILLEGAL_DATA_ADDRESS && slave.options.ignoresUnmappedAddresses) ||
+    (outcome === ILLEGAL_FUNCTION && slave.options.ignoresUnknownFunctions)
+  ) {
     return null;
   }
   return typeof outcome === 'number' ? [fc | EXCEPTION_FLAG, outcome] : [fc, ...outcome];
@@ -56,6 +59,10 @@ function executeFunction(
       return writeCoils(slave, data);
     case 16:
       return writeRegisters(slave, data);
+    case 17:
+      return slave.options.serverId.length > 0
+        ? prefixLength(slave.options.serverId)
+        : ILLEGAL_FUNCTION;
     case 23: {
       const writeOutcome = writeRegisters(slave, data.subarray(4));
       return typeof writeOutcome === 'number'

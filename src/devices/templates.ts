@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import { profileSchema, type Profile } from '../models/schema/profile';
 import { createTextMatcher } from '../models/text/textSearch';
+import { valueRulesSchema } from './recognition/valueRules';
 import chintDtsu666 from './templates/chint-dtsu666.json';
 import deltaVfdE from './templates/delta-vfd-e.json';
 import eastronSdm120 from './templates/eastron-sdm120.json';
@@ -12,36 +15,40 @@ import siemensV20 from './templates/siemens-sinamics-v20.json';
 import waveshareRelay from './templates/waveshare-relay-8.json';
 import xyMd02 from './templates/xy-md02.json';
 
-export interface Template {
-  category: 'Energy meters' | 'Sensors' | 'Relays' | 'Solar chargers' | 'Motor drives';
-  summary: string;
-  profile: Profile;
-  /** If false, profile.slaveId is an ID that any unit answers, so it suits a bus with one unit only. */
-  hasFactorySlaveId: boolean;
-}
+/** Grouped by category. */
+const TEMPLATE_FILES = [
+  eastronSdm630,
+  eastronSdm120,
+  chintDtsu666,
+  pzem004t,
+  pzem017,
+  xyMd02,
+  waveshareRelay,
+  epeverTracer,
+  renogyRover,
+  siemensV20,
+  deltaVfdE,
+];
 
-function createTemplate(category: Template['category'], summary: string, file: unknown): Template {
-  return { category, summary, profile: profileSchema.parse(file), hasFactorySlaveId: true };
+/** What a template's file holds besides a profile. */
+const templateFieldsSchema = z.object({
+  category: z.enum(['Energy meters', 'Sensors', 'Relays', 'Solar chargers', 'Motor drives']),
+  summary: z.string(),
+  /** If false, profile.slaveId is an ID that any unit answers, so it suits a bus with one unit only. */
+  hasFactorySlaveId: z.boolean().default(true),
+  recognition: valueRulesSchema,
+});
+
+export interface Template extends z.infer<typeof templateFieldsSchema> {
+  profile: Profile;
 }
 
 /** Returns the templates, grouped by category. */
 export function loadTemplates(): Template[] {
-  return [
-    createTemplate('Energy meters', 'Three-phase', eastronSdm630),
-    createTemplate('Energy meters', 'Single-phase', eastronSdm120),
-    createTemplate('Energy meters', 'Three-phase', chintDtsu666),
-    createTemplate('Energy meters', 'AC; also PZEM-014 and PZEM-016', pzem004t),
-    createTemplate('Energy meters', 'DC; also PZEM-003', pzem017),
-    createTemplate('Sensors', 'Temperature and humidity', xyMd02),
-    createTemplate('Relays', '8 channels', waveshareRelay),
-    createTemplate('Solar chargers', 'Charge controller', epeverTracer),
-    {
-      ...createTemplate('Solar chargers', 'Also Wanderer and Adventurer', renogyRover),
-      hasFactorySlaveId: false,
-    },
-    createTemplate('Motor drives', 'Frequency inverter (VFD)', siemensV20),
-    createTemplate('Motor drives', 'Also VFD-EL; Modbus ASCII', deltaVfdE),
-  ];
+  return TEMPLATE_FILES.map((file) => ({
+    ...templateFieldsSchema.parse(file),
+    profile: profileSchema.parse(file),
+  }));
 }
 
 /** A note is not searched, because it also names the models that the template does not fit. */

@@ -6,6 +6,7 @@ import { createBusServices } from './BusServices';
 import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
 import { DeviceScanner } from './discovery/deviceScan/DeviceScanner';
+import { DeviceRecognizer } from './discovery/recognition/DeviceRecognizer';
 import { RegisterScanner } from './discovery/registerScan/RegisterScanner';
 import { Sniffer } from './discovery/sniffer/Sniffer';
 import { DoubleTapFilter } from './DoubleTapFilter';
@@ -31,6 +32,7 @@ export interface Services extends CoreServices {
   storage: SavedDataStorage;
   backgroundActivities: BackgroundActivities;
   deviceLibrary: DeviceLibrary;
+  deviceRecognizer: DeviceRecognizer;
   bleScanner: BleScanner;
   builderSender: BuilderSender;
   quickMessageRunner: QuickMessageRunner;
@@ -89,12 +91,14 @@ export function createServices(platform: Platform): Services {
   const alarmTracker = new AlarmTracker(core, readingFeed);
   const eventLog = new EventLog({ ...bus, savedData }, readingFeed, alarmTracker);
   const recordingStorage = new RecordingStorage(platform);
+  const deviceLibrary = new DeviceLibrary(platform.documentFiles, platform.clock);
   const services = {
     ...core,
     savedData,
     storage: new SavedDataStorage(platform.documentFiles, savedData),
     backgroundActivities: new BackgroundActivities(platform, bus.connection),
-    deviceLibrary: new DeviceLibrary(platform.documentFiles, platform.clock),
+    deviceLibrary,
+    deviceRecognizer: new DeviceRecognizer(bus, deviceLibrary),
     bleScanner: new BleScanner(platform),
     builderSender: new BuilderSender(core),
     quickMessageRunner: new QuickMessageRunner(core),

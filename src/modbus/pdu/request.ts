@@ -51,6 +51,11 @@ export interface CustomRequest {
   data: number[];
 }
 
+/** FC17, Report Server ID: the one custom request that is known to change nothing. */
+export interface ServerIdRequest extends CustomRequest {
+  functionCode: 17;
+}
+
 export type ModbusRequest =
   ReadRequest | WriteRequest | ReadWriteRequest | DeviceIdRequest | CustomRequest;
 

@@ -32,7 +32,7 @@ const SECOND_PASS_ORIGIN_ID = 255;
 export const MIN_GAP_SLOT_COUNT = Math.min(...GAP_SLOT_COUNTS);
 
 /** Some devices ignore a read that they do not know. The XY-MD02 answers the second one. */
-const PROBE_READS = [
+export const PROBE_READS = [
   { fc: 3, address: 0 },
   { fc: 4, address: 1 },
 ] as const;

@@ -8,6 +8,7 @@ import {
   type DeviceIdRequest,
   type ModbusRequest,
   type ReadRequest,
+  type ServerIdRequest,
 } from '../../modbus/pdu/request';
 import {
   createCancelledResult,
@@ -39,7 +40,10 @@ export type LockPurpose = 'scan' | 'listen';
 
 /** Exclusive use of the bus. It cannot send a write. */
 export interface BusLock {
-  send(request: ReadRequest | DeviceIdRequest, options?: SendOptions): Promise<ModbusResult>;
+  send(
+    request: ReadRequest | DeviceIdRequest | ServerIdRequest,
+    options?: SendOptions,
+  ): Promise<ModbusResult>;
   /** Resolves once the request is written; the holder reads responses from the Connection itself. */
   sendProbe(request: ReadRequest, options?: SendOptions): Promise<ModbusResult>;
   /** Does nothing if the lock is already released. A disconnection also releases it. */

@@ -1,6 +1,7 @@
 import type { Framing } from '../../modbus/framing/framing';
 import type { BleProfile } from '../../models/connection/bleDevice';
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
+import type { Profile } from '../../models/schema/profile';
 import {
   DEFAULT_SERIAL_CONFIG,
   formatBusConfig,
@@ -60,6 +61,15 @@ export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
 
 export function getBusConfig({ config, framing }: ConnectionState): BusConfig {
   return { ...config, framing };
+}
+
+/** Returns the settings for the profile of a device that answers on this connection. */
+export function getProfileSettings({
+  transport,
+  config,
+  framing,
+}: ConnectionState): Pick<Profile, 'serialConfig' | 'framing'> {
+  return { serialConfig: transport === 'usb' ? config : null, framing };
 }
 
 /** Returns text such as "CH340 at 9600 8N1" or "HMSoft over BLE". */

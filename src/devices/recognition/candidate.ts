@@ -1,0 +1,89 @@
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { createSample, type RegisterSample } from '../../models/values/registerSample';
+import type { LibraryMap } from '../library/libraryIndex';
+import { getRegisterRange, type DeviceReader } from './deviceReads';
+
+const PREVIEW_REGISTER_COUNT = 3;
+/** The measurements that a user can best compare with the device's display, best first. */
+const PREVIEW_UNITS = ['V', 'A', 'Hz', 'W', 'kW', '°C', '%'];
+
+/** A profile that fits the device, and why. */
+export type Match = {
+  /** A library map can have more registers than a saved profile may. */
+  profile: Profile;
+  /** False if another device could give the same responses by chance. */
+  isCertain: boolean;
+} & (
+  | { source: 'template' }
+  | { source: 'sunSpec'; uncoveredModelIds: number[] }
+  /** model is null if the device matched only the map's reference values. */
+  | { source: 'library'; map: LibraryMap; model: string | null }
+);
+
+export interface PreviewValue {
+  register: RegisterDef;
+  sample: RegisterSample;
+}
+
+export type Candidate = Match & { previewValues: PreviewValue[] };
+
+/**
+ * Puts the certain matches first. Once the model is known, a map that only shares reference values
+ * with the device, such as the maker's name, is dropped: it is usually for another of its products.
+ */
+export function rankCandidates(candidates: Candidate[]): Candidate[] {
+  const certain = candidates.filter(({ isCertain }) => isCertain);
+  const isSuperseded = (match: Match): boolean =>
+    certain.length > 0 && match.source === 'library' && match.model === null;
+  return [...certain, ...candidates.filter((match) => !match.isCertain && !isSuperseded(match))];
+}
+
+/** Prefers registers of different units. */
+function selectPreviewRegisters({ registers }: Profile): RegisterDef[] {
+  const polledRegisters = registers.filter(({ readMode }) => readMode === 'cycle');
+  const measurements = polledRegisters.filter(({ unit, isWritable }) => unit && !isWritable);
+  const units = new Set([...PREVIEW_UNITS, ...measurements.map(({ unit }) => unit)]);
+  const firstOfEachUnit = [...units].flatMap(
+    (unit) => measurements.find((register) => register.unit === unit) ?? [],
+  );
+  return [...new Set([...firstOfEachUnit, ...polledRegisters])].slice(0, PREVIEW_REGISTER_COUNT);
+}
+
+/** Reads a few values by which the user can judge a match. */
+export async function readPreviewValues(
+  reader: DeviceReader,
+  profile: Profile,
+): Promise<PreviewValue[]> {
+  const previewValues = [];
+  for (const register of selectPreviewRegisters(profile)) {
+    const sample = await readSample(reader, register);
+    if (sample !== null) {
+      previewValues.push({ register, sample });
+    }
+  }
+  return previewValues;
+}
+
+/** An exponent can change with its value, so both come from one request. */
+async function readSample(
+  reader: DeviceReader,
+  register: RegisterDef,
+): Promise<RegisterSample | null> {
+  const { fc, address, quantity } = getRegisterRange(register);
+  const { scaleFactorAddress } = register;
+  const firstAddress = Math.min(address, scaleFactorAddress ?? address);
+  const endAddress = Math.max(address + quantity, (scaleFactorAddress ?? address) + 1);
+  const words = await reader.readRange({
+    fc,
+    address: firstAddress,
+    quantity: endAddress - firstAddress,
+  });
+  return (
+    words &&
+    createSample(
+      words.slice(address - firstAddress).slice(0, quantity),
+      scaleFactorAddress === null ? null : words[scaleFactorAddress - firstAddress],
+    )
+  );
+}

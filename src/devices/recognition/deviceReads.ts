@@ -1,0 +1,54 @@
+import type { AddressRange } from '../../modbus/pdu/readPlan';
+import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import type { RegisterDef } from '../../models/schema/register';
+
+export interface TableRange extends AddressRange {
+  fc: ReadFunctionCode;
+}
+
+/** The device that is being recognised. Reading a range again costs no request. */
+export interface DeviceReader {
+  readonly slaveId: number;
+  /** Resolves to null if the device refuses or ignores the read. */
+  readRange(range: TableRange): Promise<number[] | null>;
+}
+
+/** What devices return for an address that they do not use. */
+const FILLER_WORDS = [0x0000, 0x8000, 0xffff];
+/** Far apart, and in no common register block. They are even, since many meters refuse odd ones. */
+const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
+
+export function getRegisterRange(register: RegisterDef): TableRange {
+  return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
+}
+
+/** Returns the number of ranges for which the device returns more than filler. */
+export async function countRangesWithData(
+  reader: DeviceReader,
+  ranges: TableRange[],
+): Promise<number> {
+  let rangeCount = 0;
+  for (const range of ranges) {
+    const words = await reader.readRange(range);
+    rangeCount += Number(words?.some((word) => !FILLER_WORDS.includes(word)) ?? false);
+  }
+  return rangeCount;
+}
+
+/**
+ * True if reads like range return data wherever they point: a constant, the address or noise. A
+ * match in such data is chance. The quantity matters, because an Eastron meter answers every
+ * one-register read with a constant.
+ */
+export async function answersAnyAddress(
+  reader: DeviceReader,
+  { fc, quantity }: TableRange,
+): Promise<boolean> {
+  const ranges = ARBITRARY_ADDRESSES.map((address) => ({
+    fc,
+    address,
+    quantity: Math.min(quantity, 2),
+  }));
+  return !isBitFunctionCode(fc) && (await countRangesWithData(reader, ranges)) > 1;
+}

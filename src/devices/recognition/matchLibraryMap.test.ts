@@ -1,0 +1,140 @@
+import { createFakeLibrary, recognizeSlave } from '../../../dev/fakes/recognizeSlave';
+import { packLibrary } from '../../../dev/samples/library';
+import { fillUnmappedAddresses, setRawValue } from '../../../dev/simulator/profileSlave';
+import { SimulatedSlave } from '../../../dev/simulator/SimulatedSlave';
+import { createRegister } from '../../models/schema/register';
+
+const IDENTITY_ADDRESS = 210;
+const TEXT_REGISTER = createRegister({
+  id: 'model',
+  address: IDENTITY_ADDRESS,
+  dataType: 'string',
+  registerCount: 10,
+});
+
+/** Returns a map of holding registers 0 to 3 and, if it is given, an identity register. */
+function createMap(identityRegister, fields = {}) {
+  const identity = identityRegister ? [{ address: IDENTITY_ADDRESS, ...identityRegister }] : [];
+  const registers = [...[0, 1, 2, 3].map((address) => ({ address })), ...identity].map(
+    (register) => ({
+      name: `Value ${register.address}`,
+      area: 'holding',
+      type: 'uint16',
+      ...register,
+    }),
+  );
+  return { vendor: 'Acme Controls', model: 'EM540', registers, ...fields };
+}
+
+function createCodeMap(code) {
+  return createMap({ role: 'model', enum: { [code]: 'EM540' } });
+}
+
+function createDevice(code, { registerCount = 4, ...options } = {}) {
+  const slave = new SimulatedSlave(1, options);
+  slave.holdingRegisters.setValues(0, new Array(registerCount).fill(7));
+  slave.holdingRegisters.setValues(IDENTITY_ADDRESS, [code]);
+  return slave;
+}
+
+async function listMatches(slave, ...maps) {
+  const { candidates } = await recognizeSlave(slave, await createFakeLibrary(packLibrary(maps)));
+  return candidates.map(({ model, isCertain }) => `${isCertain ? 'certain' : 'likely'} ${model}`);
+}
+
+it.each([
+  [1760, ['certain EM540']],
+  [103, ['likely EM540']],
+  [1000, ['likely EM540']],
+  [0, []],
+  [1, []],
+  [0xffff, []],
+])('with the model code %i, gives %j', async (code, expected) => {
+  expect(await listMatches(createDevice(code), createCodeMap(code))).toEqual(expected);
+});
+
+it.each([
+  [1760, ['likely EM540']],
+  [103, []],
+])('with the code %i amid data that the map does not list, gives %j', async (code, expected) => {
+  const controller = createDevice(code, { registerCount: 1000 });
+
+  expect(await listMatches(controller, createCodeMap(code))).toEqual(expected);
+});
+
+it('rejects a device that has the code but not the registers', async () => {
+  expect(await listMatches(createDevice(1760, { registerCount: 0 }), createCodeMap(1760))).toEqual(
+    [],
+  );
+});
+
+it.each([
+  ['every read with the code', 1760, fillUnmappedAddresses(new SimulatedSlave(1), () => 1760)],
+  ['every read with its address', 210, fillUnmappedAddresses(new SimulatedSlave(1), Number)],
+  ['one-register reads with the code', 1760, createDevice(0, { singleRegisterValue: 1760 })],
+])('rejects a device that answers %s', async (_name, code, slave) => {
+  expect(await listMatches(slave, createCodeMap(code))).toEqual([]);
+});
+
+it('uses only the map’s own models of a shared code table', async () => {
+  const register = { role: 'model', enum: { 1744: 'EM530', 1760: 'EM540' } };
+  const maps = [createMap(register), createMap(register, { model: 'EM530' })];
+
+  expect(await listMatches(createDevice(1744), ...maps)).toEqual(['certain EM530']);
+});
+
+it.each([
+  ['  em-540 ', ['certain EM540']],
+  ['PowerLine EM540', ['certain EM540']],
+  ['EM540-H', []],
+  ['XEM540', []],
+  ['', []],
+])('with the model text "%s", gives %j', async (text, expected) => {
+  const slave = createDevice(0);
+  setRawValue(slave, TEXT_REGISTER, text);
+
+  expect(
+    await listMatches(slave, createMap({ role: 'model', type: 'string', length: 10 })),
+  ).toEqual(expected);
+});
+
+it('calls a match by reference values likely', async () => {
+  expect(await listMatches(createDevice(0xd201), createMap({ reference: '0xD201' }))).toEqual([
+    'likely null',
+  ]);
+});
+
+it('drops a match by reference values once the model is known', async () => {
+  const sibling = createMap({ reference: 1760 }, { model: 'Gateway' });
+
+  expect(await listMatches(createDevice(1760), sibling, createCodeMap(1760))).toEqual([
+    'certain EM540',
+  ]);
+});
+
+it('compares the FC17 field that the map names', async () => {
+  const field = {
+    name: 'Type',
+    role: 'model',
+    offset: 1,
+    type: 'uint16',
+    enum: { '0x06E0': 'EM540' },
+  };
+  const map = createMap(null, { identify: { function: 17, fields: [field] } });
+
+  expect(await listMatches(createDevice(0, { serverId: [1, 0x06, 0xe0] }), map)).toEqual([
+    'certain EM540',
+  ]);
+});
+
+it.each([
+  ['ACME Inc.', ['certain EM540']],
+  ['Other Controls', []],
+])(
+  'with the FC43 vendor "%s" and a map that states no identity, gives %j',
+  async (vendor, expected) => {
+    const slave = createDevice(0, { identification: [vendor, 'EM540', '1.0'] });
+
+    expect(await listMatches(slave, createMap(null))).toEqual(expected);
+  },
+);

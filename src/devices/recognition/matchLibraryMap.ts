@@ -1,0 +1,172 @@
+import { getEndAddress } from '../../modbus/pdu/readPlan';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import type { RegisterDef } from '../../models/schema/register';
+import { getRawValue } from '../../models/values/registerValue';
+import type { LibraryArchive } from '../library/LibraryArchive';
+import type { LibraryMap } from '../library/libraryIndex';
+import type { MapIdentity } from '../library/mapIdentity';
+import type { Match } from './candidate';
+import {
+  answersAnyAddress,
+  countRangesWithData,
+  getRegisterRange,
+  type DeviceReader,
+  type TableRange,
+} from './deviceReads';
+import {
+  canNameModel,
+  compareDeviceIdObjects,
+  compareModel,
+  compareModelField,
+  compareReference,
+  STRENGTH,
+  type Evidence,
+} from './identityEvidence';
+import type { SelfDescription } from './selfDescription';
+
+/** The number of a map's registers, and of the gaps between them, that are tried on the device. */
+const LAYOUT_SAMPLE_COUNT = 5;
+/** A device can lack an optional block of its map, or have a block that the map leaves out. */
+const MAX_LAYOUT_MISMATCH_SHARE = 0.25;
+
+interface RegisterCheck {
+  register: RegisterDef;
+  compareWords(words: number[]): Evidence | null;
+}
+
+/** A reference on the model register is left out, so that one value does not count twice. */
+function listRegisterChecks({ map, modelRegister, references }: MapIdentity): RegisterCheck[] {
+  const referenceChecks = references.map(({ register, rawValue }): RegisterCheck => ({
+    register,
+    compareWords: (words) => compareReference(getRawValue(register, words), rawValue),
+  }));
+  if (modelRegister === null || !canNameModel(map, modelRegister)) {
+    return referenceChecks;
+  }
+  const modelCheck: RegisterCheck = {
+    register: modelRegister,
+    compareWords: (words) =>
+      compareModel(map, getRawValue(modelRegister, words), modelRegister.valueLabels),
+  };
+  return [modelCheck, ...referenceChecks.filter(({ register }) => register !== modelRegister)];
+}
+
+/** Resolves to null if a register contradicts the map. It stops at the first one that is refused. */
+async function readRegisterEvidence(
+  reader: DeviceReader,
+  identity: MapIdentity,
+): Promise<Evidence[] | null> {
+  const allEvidence = [];
+  for (const { register, compareWords } of listRegisterChecks(identity)) {
+    const range = getRegisterRange(register);
+    const words = await reader.readRange(range);
+    if (words === null) {
+      break;
+    }
+    const evidence = compareWords(words);
+    if (evidence === null) {
+      return null;
+    }
+    if (evidence.strength === STRENGTH.text || !(await answersAnyAddress(reader, range))) {
+      allEvidence.push(evidence);
+    }
+  }
+  return allEvidence;
+}
+
+/** Returns ranges from all parts of the list, including its first and its last. */
+function sampleRanges(ranges: TableRange[]): TableRange[] {
+  const step = (ranges.length - 1) / (LAYOUT_SAMPLE_COUNT - 1);
+  return step <= 1
+    ? ranges
+    : Array.from({ length: LAYOUT_SAMPLE_COUNT }, (_, index) => ranges[Math.round(index * step)]);
+}
+
+async function measureRefusedShare(
+  reader: DeviceReader,
+  registers: RegisterDef[],
+): Promise<number> {
+  const ranges = sampleRanges(registers.filter(isReadableRegister).map(getRegisterRange));
+  let refusedCount = 0;
+  for (const range of ranges) {
+    refusedCount += Number((await reader.readRange(range)) === null);
+  }
+  return refusedCount / ranges.length;
+}
+
+/** True if the device's data ends where the blocks of registers end. */
+async function hasSameGaps(reader: DeviceReader, registers: RegisterDef[]): Promise<boolean> {
+  const ranges = registers
+    .filter(({ fc }) => !isBitFunctionCode(fc))
+    .map(getRegisterRange)
+    .sort((first, second) => first.fc - second.fc || getEndAddress(first) - getEndAddress(second));
+  const blockEnds = ranges.filter((range, index) => {
+    const next = ranges.at(index + 1);
+    return next?.fc !== range.fc || next.address > getEndAddress(range);
+  });
+  const gaps = sampleRanges(
+    blockEnds.map((range) => ({ fc: range.fc, address: getEndAddress(range), quantity: 1 })),
+  );
+  return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_SHARE * gaps.length;
+}
+
+/** Puts the maps that the device has named in its FC43 objects first, with or without an identity. */
+export function listIdentitiesToTry(
+  maps: LibraryMap[],
+  identities: MapIdentity[],
+  description: SelfDescription,
+): MapIdentity[] {
+  const namedIdentities = maps
+    .filter((map) => compareDeviceIdObjects(map, description) !== null)
+    .map(
+      (map) =>
+        identities.find((identity) => identity.map === map) ?? {
+          map,
+          modelRegister: null,
+          modelField: null,
+          references: [],
+        },
+    );
+  return [...new Set([...namedIdentities, ...identities])];
+}
+
+/**
+ * A model's name is proof. A number is not, because any register can hold it by chance, so the
+ * device must also have the map's layout: a short code then gives a likely match, and a long one a
+ * certain match. Reference values alone are never certain, since a product family shares them.
+ */
+export async function matchLibraryMap(
+  reader: DeviceReader,
+  archive: LibraryArchive,
+  identity: MapIdentity,
+  description: SelfDescription,
+): Promise<Match | null> {
+  const { map } = identity;
+  const registerEvidence = await readRegisterEvidence(reader, identity);
+  if (registerEvidence === null) {
+    return null;
+  }
+  const allEvidence = registerEvidence.concat(
+    compareDeviceIdObjects(map, description) ?? compareModelField(identity, description) ?? [],
+  );
+  const strength = allEvidence.reduce((sum, evidence) => sum + evidence.strength, 0);
+  const profile = strength > STRENGTH.none ? archive.readProfile(map).value : undefined;
+  if (profile === undefined) {
+    return null;
+  }
+  const model = allEvidence.find((evidence) => evidence.model !== null)?.model ?? null;
+  const match: Match = { source: 'library', map, model, profile, isCertain: model !== null };
+  const refusedShare = await measureRefusedShare(reader, profile.registers);
+  if (match.isCertain && strength >= STRENGTH.text) {
+    return refusedShare < 1 ? match : null;
+  }
+  if (refusedShare > MAX_LAYOUT_MISMATCH_SHARE) {
+    return null;
+  }
+  const isLongCode = strength >= STRENGTH.longCode;
+  const hasLayout = await hasSameGaps(reader, profile.registers);
+  return isLongCode || hasLayout
+    ? { ...match, isCertain: match.isCertain && isLongCode && hasLayout }
+    : null;
+}
