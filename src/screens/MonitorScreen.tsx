@@ -45,13 +45,15 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
       </Screen>
     );
   }
+  const hasRegisters = profile.registers.length > 0;
+  const search = { label: 'Search registers', query: filter?.query ?? null, onChange: changeQuery };
   return (
     <Screen
       title="Monitor"
-      search={{ label: 'Search registers', query: filter?.query ?? null, onChange: changeQuery }}
+      search={hasRegisters ? search : undefined}
       headerAction={<OverflowMenu label="Monitor menu" actions={menuActions} />}
     >
-      {profile.registers.length > 0 ? (
+      {hasRegisters ? (
         <MonitorView profile={profile} filter={filter} onFilterChange={setFilter} />
       ) : (
         <EmptyState

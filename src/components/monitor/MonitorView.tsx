@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../constants/colors';
 import { useShowNotice } from '../../context/NoticeContext';
@@ -37,7 +38,8 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const showNotice = useShowNotice();
   const isLandscape = useIsLandscape();
   const isTypingQuery = useIsKeyboardVisible() && filter !== null;
-  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
   const deferredFilter = useDeferredValue(filter);
   const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);

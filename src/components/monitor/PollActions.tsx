@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
@@ -17,6 +18,7 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const polledProfile = useProfiles().find(({ id }) => id === polledId);
   const { isRecording } = useStore(recorder);
   const disabledReason = useSendDisabledReason();
+  const isLandscape = useIsLandscape();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isPolled = polledId === profile.id;
   const disabled = disabledReason !== null;
@@ -38,13 +40,15 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
           disabled,
           onPress: () => setIsDialogOpen(true),
         };
+  const actions: AppButtonProps[] = [pollAction, { ...recordAction, variant: 'outlined' }];
   const startHint =
     disabledReason ?? (polledProfile && `Starting here stops the polling of ${polledProfile.name}`);
   return (
     <>
       <DockedActions
         hint={isPolled ? null : startHint}
-        actions={[pollAction, { ...recordAction, variant: 'outlined' }]}
+        // Without icons, both buttons fit one line of the side panel.
+        actions={isLandscape ? actions.map((action) => ({ ...action, icon: undefined })) : actions}
       />
       {isDialogOpen && <RecordDialog profile={profile} onDismiss={() => setIsDialogOpen(false)} />}
     </>
