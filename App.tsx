@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { BackgroundProblemDialog } from './src/components/background/BackgroundProblemDialog';
 import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
+import { CaptureFailureDialog } from './src/components/terminal/CaptureFailureDialog';
 import { colors } from './src/constants/colors';
 import { paperTheme } from './src/constants/theme';
 import { NoticeProvider } from './src/context/NoticeContext';
@@ -27,6 +28,7 @@ function AppContent(): ReactElement {
           <NoticeProvider>
             <AppNavigator />
             <BackgroundProblemDialog />
+            <CaptureFailureDialog />
           </NoticeProvider>
         </QuickMessagesProvider>
       </ProfilesProvider>

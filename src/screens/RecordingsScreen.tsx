@@ -9,14 +9,14 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useRecordings } from '../hooks/useRecordings';
 import { useShare } from '../hooks/useShare';
-import type { Recording } from '../services/recording/RecordingStorage';
+import { RECORDING_FILE_TYPES, type Recording } from '../services/recording/RecordingStorage';
 
 const EMPTY_STATE_TEXT = {
   loading: { title: 'Loading recordings…' },
   failed: { title: 'Could not read the recordings', hint: 'Go back and open them again.' },
   empty: {
     title: 'No recordings yet',
-    hint: 'Tap Record on Monitor to save readings to a CSV file.',
+    hint: 'Tap Record on Monitor to save readings to a CSV file, or choose Capture to a file in the Terminal’s menu.',
   },
 };
 
@@ -43,7 +43,10 @@ export function RecordingsScreen(): ReactElement {
             <RecordingCard
               recording={recording}
               onShare={() =>
-                void shareFile(() => recordingStorage.prepareSharedFile(recording), 'text/csv')
+                void shareFile(
+                  () => recordingStorage.prepareSharedFile(recording),
+                  RECORDING_FILE_TYPES[recording.kind].mimeType,
+                )
               }
               onDelete={() => setRecordingToDelete(recording)}
             />

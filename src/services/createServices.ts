@@ -25,6 +25,7 @@ import { RetainedScreens } from './RetainedScreens';
 import { SavedDataStorage } from './storage/SavedDataStorage';
 import { createSavedDataStores, type SavedDataStores } from './storage/savedDataStores';
 import { Store } from './Store';
+import { LogCapture } from './terminal/LogCapture';
 import { TrafficLog } from './terminal/TrafficLog';
 
 export interface Services extends CoreServices {
@@ -49,6 +50,7 @@ export interface Services extends CoreServices {
   eventLog: EventLog;
   recordingStorage: RecordingStorage;
   recorder: Recorder;
+  logCapture: LogCapture;
   /** Outlasts the Report screen, so that leaving it loses no text. */
   reportForm: Store<ReportForm>;
   doubleTapFilter: DoubleTapFilter;
@@ -69,9 +71,16 @@ function registerKeepAwakeConditions(services: Services): void {
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
 
-function registerBackgroundActivities({ backgroundActivities, sniffer }: Services): void {
+function registerBackgroundActivities({
+  backgroundActivities,
+  sniffer,
+  logCapture,
+}: Services): void {
   backgroundActivities.registerActivity(sniffer, ({ status }) =>
     status === 'stopped' ? null : { kind: 'listen' },
+  );
+  backgroundActivities.registerActivity(logCapture, ({ isCapturing }) =>
+    isCapturing ? { kind: 'capture' } : null,
   );
 }
 
@@ -114,6 +123,7 @@ export function createServices(platform: Platform): Services {
     eventLog,
     recordingStorage,
     recorder: new Recorder(core, readingFeed, recordingStorage),
+    logCapture: new LogCapture(core, recordingStorage, savedData.settings),
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(),
     retainedScreens: new RetainedScreens(),

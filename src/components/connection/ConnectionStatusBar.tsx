@@ -13,6 +13,7 @@ import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { RecordingFailureDialog } from '../recording/RecordingFailureDialog';
 import { RecordingIndicator } from '../recording/RecordingIndicator';
+import { CaptureIndicator } from '../terminal/CaptureIndicator';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionSummary } from './ConnectionSummary';
 import { StatusBarButton } from './StatusBarButton';
@@ -35,6 +36,7 @@ export function ConnectionStatusBar(): ReactElement {
     <View style={styles.bar}>
       <View style={styles.row}>
         <ConnectionSummary />
+        <CaptureIndicator />
         <RecordingIndicator />
         <RecordingFailureDialog />
         {lockPurpose === 'listen' && routeName !== 'Listen' ? (

@@ -31,7 +31,8 @@ function formatDuration(durationMs: number): string {
 }
 
 export function RecordingCard({ recording, onShare, onDelete }: Props): ReactElement {
-  const { recorder } = useServices();
+  const { recorder, logCapture } = useServices();
+  const isCapture = recording.kind === 'capture';
   const { profileName, startedAt, durationMs, sizeBytes, isOpen } = recording;
   const metadata: (StatusLabelProps | false)[] = [
     startedAt !== null && { icon: 'calendar-outline', text: formatDateTime(startedAt) },
@@ -42,17 +43,17 @@ export function RecordingCard({ recording, onShare, onDelete }: Props): ReactEle
   ];
   return (
     <ListCard
-      icon="file-delimited-outline"
+      icon={isCapture ? 'console' : 'file-delimited-outline'}
       title={profileName}
       metadata={metadata}
       actions={[
         { label: 'Share', icon: 'share-variant', onPress: onShare },
         isOpen
           ? {
-              label: 'End recording',
+              label: isCapture ? 'End capture' : 'End recording',
               icon: 'stop',
               color: 'textPrimary',
-              onPress: () => recorder.stop(),
+              onPress: () => (isCapture ? logCapture : recorder).stop(),
             }
           : { label: 'Delete', icon: 'delete-outline', color: 'error', onPress: onDelete },
       ]}

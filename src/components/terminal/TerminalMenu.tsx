@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useShare } from '../../hooks/useShare';
+import { useStore } from '../../hooks/useStore';
 import { formatCount } from '../../models/text/countText';
 import { exportLog } from '../../services/terminal/exportLog';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
@@ -29,7 +30,8 @@ interface Props {
 }
 
 export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
-  const { platform, trafficLog } = useServices();
+  const { platform, trafficLog, logCapture } = useServices();
+  const { isCapturing } = useStore(logCapture);
   const connection = useConnection();
   const { addressNotation } = useSettings();
   const { shareFile } = useShare();
@@ -45,6 +47,14 @@ export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
 
   const actions: MenuAction[] = [
     ...(hiddenToolbar ? getToolbarActions(hiddenToolbar) : []),
+    isCapturing
+      ? { label: 'End capture', icon: 'stop', onPress: () => logCapture.stop() }
+      : {
+          label: 'Capture to a file',
+          icon: 'record-circle-outline',
+          disabled: connection.state !== 'connected',
+          onPress: () => logCapture.start(),
+        },
     {
       label: 'Export log',
       icon: 'share-variant',

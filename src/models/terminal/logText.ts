@@ -1,11 +1,10 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import Anser from 'anser';
 
 import type { Settings } from '../schema/settings';
 import type { AddressNotation } from '../text/address';
 import { formatHex, formatHexNumber } from '../text/hex';
-import { isText, trimPartialCharacter, type ByteString } from './byteString';
+import { decodeUtf8ByteString, isText, trimPartialCharacter, type ByteString } from './byteString';
 import { DIRECTION_LABELS, getEntrySummary, type LogEntry } from './logEntry';
 
 export type DisplayMode = Settings['displayMode'];
@@ -23,7 +22,6 @@ const CONTROL_NAMES: Record<string, string | undefined> = {
   '\x1b': 'ESC',
 };
 const CONTROL_PATTERN = /[^ -~\xa0-\uffff]/g;
-const NON_ASCII_PATTERN = /[\x80-\xff]/;
 const UNPRINTABLE_PATTERN = /[^ -~]/g;
 
 function escapeCharacter(character: string): string {
@@ -31,12 +29,9 @@ function escapeCharacter(character: string): string {
 }
 
 function decodeText(bytes: ByteString): string {
-  if (!NON_ASCII_PATTERN.test(bytes)) {
-    return bytes.replace(UNPRINTABLE_PATTERN, escapeCharacter);
-  }
   const wholeCharacters = trimPartialCharacter(bytes);
   return (
-    utf8toStringLoose(latin1fromString(wholeCharacters)).replace(CONTROL_PATTERN, escapeCharacter) +
+    decodeUtf8ByteString(wholeCharacters).replace(CONTROL_PATTERN, escapeCharacter) +
     bytes.slice(wholeCharacters.length).replace(UNPRINTABLE_PATTERN, escapeCharacter)
   );
 }

@@ -14,7 +14,18 @@ const FILE_NAME_RESOLUTION_MS = 1000;
 const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
 type RecordingMetadata = z.infer<typeof metadataSchema>;
 
+/** A profile's readings, or a capture of the Terminal's log. Each line of either starts with its time. */
+type RecordingKind = 'readings' | 'capture';
+
+export const RECORDING_FILE_TYPES: Record<RecordingKind, { extension: string; mimeType: string }> =
+  {
+    readings: { extension: 'csv', mimeType: 'text/csv' },
+    capture: { extension: 'txt', mimeType: 'text/plain' },
+  };
+
 export interface Recording extends FileInfo {
+  kind: RecordingKind;
+  /** A capture is named after its device. */
   profileName: string;
   /** Both are null if the metadata file is unreadable or isFromNewerVersion. */
   startedAt: number | null;
@@ -27,11 +38,15 @@ export interface Recording extends FileInfo {
   isFromNewerVersion: boolean;
 }
 
+function hasKind({ name }: FileInfo, kind: RecordingKind): boolean {
+  return name.endsWith(`.${RECORDING_FILE_TYPES[kind].extension}`);
+}
+
 function getMetadataName(name: string): string {
   return `${name}.json`;
 }
 
-/** Each recording is a CSV file, and a JSON file with its metadata that is written once. */
+/** Each recording is a file of lines, and a JSON file with its metadata that is written once. */
 export class RecordingStorage extends EventEmitter<{ change(): void }> {
   private readonly openNames = new Set<string>();
   /** By name; an entry is valid while the file keeps its size. */
@@ -44,9 +59,13 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
   }
 
   /** Returns the name of the new file, which is open until closeRecording. */
-  async createRecording(metadata: RecordingMetadata, header: string): Promise<string> {
+  async createRecording(
+    metadata: RecordingMetadata,
+    header: string,
+    kind: RecordingKind = 'readings',
+  ): Promise<string> {
     const { recordingFiles } = this.platform;
-    const name = await this.findUnusedName(metadata);
+    const name = await this.findUnusedName(metadata, kind);
     this.openNames.add(name);
     try {
       const json = JSON.stringify({ version: FORMAT_VERSION, ...metadata });
@@ -74,7 +93,9 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
   async listRecordings(): Promise<Recording[]> {
     const files = await this.platform.recordingFiles.listFiles();
     const recordings: Recording[] = [];
-    for (const file of files.filter(({ name }) => name.endsWith('.csv'))) {
+    for (const file of files.filter(
+      (info) => hasKind(info, 'readings') || hasKind(info, 'capture'),
+    )) {
       const cached = this.cachedRecordings.get(file.name);
       const recording =
         cached?.sizeBytes === file.sizeBytes ? cached : await this.inspectFile(file);
@@ -105,9 +126,12 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
     this.events.emit('change');
   }
 
-  private async findUnusedName({ profileName, startedAt }: RecordingMetadata): Promise<string> {
+  private async findUnusedName(
+    { profileName, startedAt }: RecordingMetadata,
+    kind: RecordingKind,
+  ): Promise<string> {
     for (let epochMs = startedAt; ; epochMs += FILE_NAME_RESOLUTION_MS) {
-      const name = createFileName(profileName, epochMs, 'csv');
+      const name = createFileName(profileName, epochMs, RECORDING_FILE_TYPES[kind].extension);
       if (!(await this.platform.recordingFiles.hasFile(name)) && !this.openNames.has(name)) {
         return name;
       }
@@ -122,8 +146,9 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
 
   private async inspectFile(file: FileInfo): Promise<Omit<Recording, 'isOpen'>> {
     const metadataFile = await this.readMetadataFile(file.name);
-    const recording = {
+    const recording: Omit<Recording, 'isOpen'> = {
       ...file,
+      kind: hasKind(file, 'capture') ? 'capture' : 'readings',
       profileName: file.name,
       startedAt: null,
       durationMs: null,

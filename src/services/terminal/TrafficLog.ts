@@ -1,5 +1,4 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { createNanoEvents } from 'nanoevents';
 
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { isUnconfirmed, type ModbusResult } from '../../modbus/pdu/result';
@@ -10,7 +9,7 @@ import type { LogEntry } from '../../models/terminal/logEntry';
 import { describeResponse } from '../../models/text/describeRequest';
 import { describeResult } from '../../models/text/describeResult';
 import type { Clock } from '../../platform/Clock';
-import type { Unsubscribe } from '../../platform/EventSource';
+import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';
@@ -19,9 +18,17 @@ import { limitLineLength, LineAssembler } from './LineAssembler';
 /** Entries over the limit are removed in batches, because each removal copies the array. */
 const TRIM_BATCH_LENGTH = 256;
 
+interface TrafficLogEvents {
+  change(): void;
+  /** A line is complete. Unlike change, it is raised at once, for every line. */
+  entry(entry: LogEntry): void;
+}
+
 /** Records all traffic at once, and notifies at most every 100 ms. Its state is the entries, oldest first. */
-export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
-  private readonly events = createNanoEvents<{ change(): void }>();
+export class TrafficLog
+  extends EventEmitter<TrafficLogEvents>
+  implements ReadableStore<readonly LogEntry[]>
+{
   private readonly clock: Clock;
   private readonly assembler: LineAssembler;
   private readonly scheduleNotification: () => void;
@@ -35,6 +42,7 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
   private lastAdvice: string | null = null;
 
   constructor({ clock, connection, requestQueue }: BusServices) {
+    super();
     this.clock = clock;
     this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
     this.assembler = new LineAssembler((line) => this.addEntry({ ...line, dir: 'rx' }));
@@ -138,8 +146,10 @@ export class TrafficLog implements ReadableStore<readonly LogEntry[]> {
     }
   }
 
-  private addEntry(entry: Omit<LogEntry, 'id'>): void {
-    this.entries.push({ ...entry, id: this.allocateId() });
+  private addEntry(fields: Omit<LogEntry, 'id'>): void {
+    const entry = { ...fields, id: this.allocateId() };
+    this.entries.push(entry);
+    this.events.emit('entry', entry);
     if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(-this.logLimit);
     }

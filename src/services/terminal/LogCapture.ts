@@ -1,0 +1,84 @@
+import { formatCaptureLine } from '../../models/terminal/captureLine';
+import { describeLink } from '../connection/connectionState';
+import type { CoreServices } from '../CoreServices';
+import type { StorageFailure } from '../recording/recordingEnd';
+import type { RecordingStorage } from '../recording/RecordingStorage';
+import { RowWriter } from '../recording/RowWriter';
+import type { SavedDataStores } from '../storage/savedDataStores';
+import { Store } from '../Store';
+
+interface CaptureState {
+  isCapturing: boolean;
+  /** Set until the user dismisses it. */
+  failure: StorageFailure | null;
+}
+
+/**
+ * Writes each new line of the log to a file among the recordings. A capture outlasts a dropped
+ * link, because a board with native USB drops it at every reset.
+ */
+export class LogCapture {
+  private readonly store = new Store<CaptureState>({ isCapturing: false, failure: null });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  private writer: RowWriter | null = null;
+
+  constructor(
+    private readonly services: Pick<
+      CoreServices,
+      'clock' | 'lifecycle' | 'connection' | 'trafficLog'
+    >,
+    private readonly storage: RecordingStorage,
+    settings: SavedDataStores['settings'],
+  ) {
+    const { lifecycle, connection, trafficLog } = services;
+    trafficLog.on('entry', (entry) =>
+      this.writer?.addRow(formatCaptureLine(entry, settings.getState().addressNotation)),
+    );
+    // Without the foreground service, the writer's timer stops in the background.
+    lifecycle.on('background', () => this.writer?.flushRows());
+    connection.on('deviceChange', () => this.stop());
+    connection.on('closed', () => {
+      const wasClosedByUser = connection.getState().lastError === null;
+      if (wasClosedByUser) {
+        this.stop();
+      }
+    });
+  }
+
+  /** Does nothing without a connection, or during a capture. */
+  start(): void {
+    const { clock, connection, trafficLog } = this.services;
+    if (this.writer !== null || !connection.isConnected()) {
+      return;
+    }
+    const link = connection.getState();
+    const metadata = { profileName: `${link.name} capture`, startedAt: clock.getEpochMs() };
+    const createdName = this.storage.createRecording(metadata, '', 'capture');
+    const writer = new RowWriter(clock, this.storage, createdName, (failure) => {
+      // The last write can fail after its capture has ended.
+      if (this.writer === writer) {
+        this.stop();
+      }
+      this.store.updateState({ failure });
+    });
+    this.writer = writer;
+    trafficLog.addInfo(`Capture started: ${describeLink(link)}`);
+    this.store.setState({ isCapturing: true, failure: null });
+  }
+
+  stop(): void {
+    if (this.writer !== null) {
+      // This also completes, and so captures, a line that was still arriving.
+      this.services.trafficLog.addInfo('Capture ended');
+      void this.writer.closeFile();
+      this.writer = null;
+      this.store.updateState({ isCapturing: false });
+    }
+  }
+
+  dismissFailure(): void {
+    this.store.updateState({ failure: null });
+  }
+}

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectBleModule,
+  getCommitCount,
+  getControl,
+  openTab,
+  pressControls,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+let platform;
+
+beforeEach(async () => {
+  platform = await renderApp({ settings: { logLimit: 100 } });
+  await connectBleModule('ESP32 Logger');
+  await selectOption('Terminal menu', 'Capture to a file');
+});
+
+it('captures with the screen off, renders nothing, and shares the file from Recordings', async () => {
+  await runAction(() => platform.lifecycle.enterBackground());
+  const commitCount = getCommitCount();
+  await advanceTime(300_000);
+  expect(getCommitCount()).toBe(commitCount);
+  await runAction(() => platform.lifecycle.enterForeground());
+
+  await pressControls('Capturing, open Recordings', 'End capture', 'Share');
+
+  const [{ mimeType, text }] = platform.shareSheet.sharedFiles;
+  expect(mimeType).toBe('text/plain');
+  expect(text.match(/← RX/g)).toHaveLength(300);
+  expect(platform.foregroundService.notification).toBeNull();
+});
+
+it('opens the Terminal from the notification', async () => {
+  await openTab('Quick');
+
+  await runAction(() => platform.foregroundService.pressNotification());
+
+  expect(getControl('Terminal menu')).toBeVisible();
+});
+
+it('ends with a message when the storage is full', async () => {
+  await advanceTime(2000);
+
+  platform.recordingFiles.isDiskFull = true;
+  await advanceTime(3000);
+
+  expect(screen.getByText(/storage is full.*lines saved so far are in Recordings/)).toBeVisible();
+  expect(platform.foregroundService.notification).toBeNull();
+});
