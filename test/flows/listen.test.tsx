@@ -49,7 +49,7 @@ it('makes a profile from the ranges that another master reads', async () => {
 it('says that an unplug ended it', async () => {
   const { serialPort } = await listenToSecondMaster();
 
-  await runAction(() => serialPort.unplugAdapter());
+  await runAction(() => serialPort.unplugAdapter('ftdi'));
 
   expect(screen.getByText('Listening stopped')).toBeVisible();
   expect(screen.getByText(/unplugged\. Reconnect, then tap Start\./)).toBeVisible();

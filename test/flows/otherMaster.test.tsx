@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 
+import { startInterval } from '../../dev/simulator/startInterval';
 import { createProfile } from '../../src/models/schema/profile';
 import { createRegister } from '../../src/models/schema/register';
 import {
@@ -20,14 +23,30 @@ const PROFILE = createProfile({
 const TOOLS = [
   ['Find devices', ['Modbus tab', 'Find devices', 'Start']],
   ['Scan registers', ['Modbus tab', 'Scan registers', 'Start']],
-  ['Repeat', ['Modbus tab', 'Repeat', /^Start/]],
-  ['Monitor', ['Profiles tab', /^(Open |Monitor )?Sensor/, /^Start/]],
+  ['Repeat', ['Modbus tab', 'Repeat', 'Start']],
+  [
+    'The import preview',
+    [
+      'Profiles tab',
+      'Add profile',
+      'From a file',
+      'Energy meter',
+      'Modicon',
+      'AB CD',
+      /^Show: Rows/,
+    ],
+  ],
+  ['Monitor', ['Profiles tab', 'Monitor Sensor', 'Start polling']],
 ];
 
 /** The second master uses other serial settings than the adapter. */
 async function startToolBesideMaster(controls) {
   const platform = await renderApp({ profiles: [PROFILE] });
   await connectUsbAdapter('FTDI FT232R');
+  platform.filePicker.queueFile(
+    'Meter.xlsx',
+    Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx')),
+  );
   platform.simulator.secondMaster.startPolling();
   await advanceTime(3000);
   await pressControls(...controls);
@@ -55,6 +74,19 @@ it.each(TOOLS)('%s continues after Send anyway', async (_, controls) => {
 
   expect(screen.queryByText(QUESTION)).toBeNull();
   expect(serialPort.writes.entries.length).toBeGreaterThan(1);
+});
+
+it('keeps a recording going through repeated noise', async () => {
+  const { serialPort, fakeClock } = await renderApp({ profiles: [PROFILE] });
+  await connectUsbAdapter();
+  await pressControls('Profiles tab', 'Monitor Sensor', 'Record', 'Start recording');
+  await advanceTime(1500);
+
+  startInterval(fakeClock, 170, () => serialPort.receiveBytes([0xfe, 0xf8, 0x80, 0xe0]));
+  await advanceTime(10_000);
+
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(serialPort.writes.entries.length).toBeGreaterThan(10);
 });
 
 it('turns a scan into Listen', async () => {

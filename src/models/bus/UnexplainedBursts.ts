@@ -6,22 +6,30 @@ const PREFIX_LENGTH = 4;
 /** Traffic without pauses counts as one burst per this many bytes. */
 const MAX_BURST_LENGTH = 256;
 const MAX_BURST_COUNT = 100;
+/** One disturbance can hold the same bytes many times, and must count once. */
+const MIN_RECURRENCE_INTERVAL_MS = 200;
 /** Tab, LF, CR and escape. */
 const TEXT_CONTROL_BYTES = [0x09, 0x0a, 0x0d, 0x1b];
 
 export interface Burst {
   startMs: number;
   /** Equal for bursts that begin with the same bytes. */
-  prefixKey: string;
+  prefixKey: number;
 }
 
 function isTextByte(byte: number): boolean {
   return (byte >= 0x20 && byte < 0x7f) || TEXT_CONTROL_BYTES.includes(byte);
 }
 
-/** Groups unreadable bytes into bursts, and keeps those that are neither text nor a corrupt response. */
+/**
+ * Groups unreadable bytes into bursts, and keeps those that are neither text nor a corrupt response.
+ * A busy master leaves no pause, so the prefix of a kept burst counts again wherever it recurs.
+ */
 export class UnexplainedBursts {
   private bursts: Burst[] = [];
+  private prefixKeys = new Set<number>();
+  /** The latest PREFIX_LENGTH bytes, packed into 32 bits. */
+  private latestKey = 0;
   private current: { prefix: number[]; length: number; startMs: number; endMs: number } | null =
     null;
 
@@ -45,26 +53,32 @@ export class UnexplainedBursts {
     const { prefix } = current;
     current.length += bytes.length;
     current.endMs = endMs;
-    if (prefix.length === PREFIX_LENGTH) {
-      return;
-    }
-    for (let index = 0; index < bytes.length && prefix.length < PREFIX_LENGTH; index++) {
-      if (!TURNAROUND_BYTES.includes(bytes[index])) {
-        prefix.push(bytes[index]);
+    for (const byte of bytes) {
+      if (TURNAROUND_BYTES.includes(byte)) {
+        continue;
       }
-    }
-    if (
-      prefix.length === PREFIX_LENGTH &&
-      !prefix.every(isTextByte) &&
-      !this.isResponseStart(prefix)
-    ) {
-      const burst = { startMs: current.startMs, prefixKey: prefix.join() };
-      this.bursts = [...this.bursts, burst].slice(-MAX_BURST_COUNT);
+      this.latestKey = (this.latestKey << 8) | byte;
+      if (prefix.length < PREFIX_LENGTH) {
+        prefix.push(byte);
+        if (prefix.length === PREFIX_LENGTH && !this.isExplained(prefix)) {
+          this.addBurst(current.startMs);
+        }
+      } else if (this.prefixKeys.has(this.latestKey) && this.isRecurrenceDue(startMs)) {
+        this.addBurst(startMs);
+      }
     }
   }
 
-  /** The next bytes start a new burst, however soon they come. */
-  endBurst(): void {
-    this.current = null;
+  private isExplained(prefix: number[]): boolean {
+    return prefix.every(isTextByte) || this.isResponseStart(prefix);
+  }
+
+  private isRecurrenceDue(nowMs: number): boolean {
+    return nowMs - this.bursts[this.bursts.length - 1].startMs >= MIN_RECURRENCE_INTERVAL_MS;
+  }
+
+  private addBurst(startMs: number): void {
+    this.bursts = [...this.bursts, { startMs, prefixKey: this.latestKey }].slice(-MAX_BURST_COUNT);
+    this.prefixKeys = new Set(this.bursts.map(({ prefixKey }) => prefixKey));
   }
 }

@@ -24,7 +24,7 @@ const MIN_REQUEST_COUNT = 2;
 /** After a silent check has found nothing, the next one needs this many times as many bursts. */
 const SUSPICION_BACKOFF_FACTOR = 5;
 const MAX_HISTORY_LENGTH = 32;
-/** Only this many bytes of each interval are searched for requests, which bounds the cost on a fast line. */
+/** Only this many bytes of each interval are examined, which bounds the cost on a fast line. */
 const SAMPLE_LENGTH = 256;
 const SAMPLE_INTERVAL_MS = 250;
 
@@ -68,7 +68,6 @@ export class OtherMasterDetector {
 
   addTransmission(bytes: Uint8Array, request: ModbusRequest | null): void {
     const sentAtMs = this.clock.getMonotonicMs();
-    this.bursts.endBurst();
     this.transmissions = [
       ...this.transmissions.slice(1 - MAX_HISTORY_LENGTH),
       { bytes, request, sentAtMs, isAnswered: false },
@@ -79,12 +78,16 @@ export class OtherMasterDetector {
     if (frame.kind === 'response') {
       this.transmissions.forEach((own) => (own.isAnswered ||= own.request === frame.request));
     }
-    if (frame.kind === 'noise') {
-      this.bursts.addBytes(frame, silenceMs);
-    }
     // The queue looks only for responses, so a request reaches this as either kind.
-    if (frame.kind === 'noise' || frame.kind === 'foreign') {
-      this.searchForRequests(frame);
+    if (frame.kind !== 'noise' && frame.kind !== 'foreign') {
+      return;
+    }
+    const bytes = this.takeSample(frame);
+    if (bytes !== null) {
+      this.splitters.forEach((splitter) => splitter.addChunk(bytes, frame.endMs));
+    }
+    if (bytes !== null && frame.kind === 'noise') {
+      this.bursts.addBytes({ ...frame, bytes }, silenceMs);
     }
   }
 
@@ -142,18 +145,17 @@ export class OtherMasterDetector {
     );
   }
 
-  private searchForRequests({ bytes, endMs }: ReceivedFrame): void {
+  /** Returns the part of bytes that fits into the current sample, or null if that is full. */
+  private takeSample({ bytes, endMs }: ReceivedFrame): Uint8Array | null {
     const { startMs } = this.sample;
     if (endMs - startMs >= SAMPLE_INTERVAL_MS) {
       // Noise that resembles the header of a long frame would hold back the requests behind it.
       this.splitters.forEach((splitter) => splitter.handleSilence(startMs));
       this.sample = { startMs: endMs, length: 0 };
     }
-    if (this.sample.length < SAMPLE_LENGTH) {
-      const chunk = bytes.subarray(0, SAMPLE_LENGTH - this.sample.length);
-      this.sample.length += chunk.length;
-      this.splitters.forEach((splitter) => splitter.addChunk(chunk, endMs));
-    }
+    const length = Math.min(bytes.length, SAMPLE_LENGTH - this.sample.length);
+    this.sample.length += length;
+    return length > 0 ? bytes.subarray(0, length) : null;
   }
 
   private handleSegment(segment: Segment): void {

@@ -18,6 +18,8 @@ const MASTERS = [
   ['other settings', 'unexplainedBytes', OTHER_CONFIG, 'rtu'],
 ] as const;
 
+const createRandomBytes = (index) => createHash('md5').update(String(index)).digest();
+
 async function createFixture(slaves = [createSimpleSlave(1)]) {
   const services = await connectFakeBus({ slaves });
   const { requestQueue, platform } = services;
@@ -97,6 +99,31 @@ it('notices a master that sends the same read as the app', async () => {
   expect(guard.getState()).toBe('requests');
 });
 
+it('notices the repeated cycle of unreadable traffic that has no pauses', async () => {
+  const { startPolling, serialPort, fakeClock, guard, getWriteCount } = await createFixture();
+  startInterval(fakeClock, 30, (index) => serialPort.receiveBytes(createRandomBytes(index % 23)));
+  await fakeClock.advanceTime(3000);
+
+  startPolling();
+  await fakeClock.advanceTime(1000);
+
+  expect(guard.getState()).toBe('unexplainedBytes');
+  expect(getWriteCount()).toBe(0);
+});
+
+it('does not pause Find devices for responses that the next probe splits', async () => {
+  const slaves = Array.from({ length: 42 }, (_, index) =>
+    createSimpleSlave(1 + 6 * index, { turnaroundMs: 12 }),
+  );
+  const services = await connectFakeBus({ slaves, adapter: { latencyTimerMs: 16 } });
+  const scanner = new DeviceScanner(services);
+
+  void scanner.start();
+  await services.platform.fakeClock.advanceTime(12_000);
+
+  expect(scanner.getState().devices).toHaveLength(42);
+});
+
 it('reports no shared ID when Find devices continues over a master at other settings', async () => {
   const { services, startMaster, fakeClock, guard } = await createFixture();
   const scanner = new DeviceScanner(services);
@@ -147,6 +174,19 @@ describe('the question', () => {
     expect(fixture.guard.getState()).toBeNull();
   });
 
+  it('is not repeated for a sender that ignores the refusal', async () => {
+    const { guard, fakeClock, requestQueue, startMaster } = await createFixture();
+    const { signal } = new AbortController();
+    startMaster();
+    await fakeClock.advanceTime(1000);
+    void requestQueue.send(READ, { signal });
+    await fakeClock.advanceTime(500);
+    guard.stopSenders();
+    await fakeClock.advanceTime(500);
+
+    expect(await requestQueue.send(READ, { signal })).toMatchObject({ reason: 'otherMaster' });
+  });
+
   it('is asked again for a scan', async () => {
     const { guard, fakeClock, services } = await holdWrite();
     guard.grantConsent();
@@ -173,8 +213,6 @@ describe('the question', () => {
 });
 
 describe('a faulty bus', () => {
-  const createRandomBytes = (index) => createHash('md5').update(String(index)).digest();
-
   describe.each([
     ['read', READ],
     ['write', WRITE],

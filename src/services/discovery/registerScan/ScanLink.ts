@@ -1,3 +1,4 @@
+import { encodeRequestFrame } from '../../../modbus/framing/framing';
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
 import {
   ILLEGAL_DATA_ADDRESS,
@@ -140,7 +141,9 @@ export class ScanLink {
     this.ambiguousResponseCount = 0;
     const result = await lock.send(request, { signal, timeoutMs });
     if (result.status === 'ok' || (result.status === 'exception' && isPossibleRefusal(result))) {
-      const wireTimeMs = result.frame.length * connection.getTiming().characterTimeMs;
+      const { bytes } = encodeRequestFrame(request, connection.getState().framing);
+      const wireTimeMs =
+        (bytes.length + result.frame.length) * connection.getTiming().characterTimeMs;
       this.responseTimesMs = [
         ...this.responseTimesMs.slice(1 - RESPONSE_TIME_SAMPLE_COUNT),
         Math.max(0, result.rttMs - wireTimeMs),

@@ -14,7 +14,7 @@ const GROWTH_FACTOR = 4;
 const CONFIRMATION_DELAY_MS = 2000;
 
 /** An address that is passed to neither onValues nor onMissing has not been checked. */
-export interface TableListener {
+interface TableListener {
   onValues(address: number, values: number[]): void;
   onMissing(address: number): void;
   /** The slave has never answered, or has stopped. The listener ends the scan. */
