@@ -10,11 +10,20 @@ import {
   type ChoiceUsage,
 } from '../import/questions/rowQuestions';
 import { classifyRows, EMPTY_REVIEW, type ClassifiedRows, type RowReview } from '../import/review';
+import {
+  applyLocation,
+  countCopiedRegisters,
+  type BusLocation,
+} from '../models/profiles/busLocation';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { useConvertedRows } from './useConvertedRows';
 import { useRetainedState } from './useRetainedState';
 
-type ProfileFields = Pick<Profile, 'name' | 'slaveId'>;
+interface ProfileFields {
+  name: string;
+  /** Empty while the field is invalid. */
+  slaveIds: number[];
+}
 
 /** Everything that the user has entered in the preview. */
 interface ImportDraft {
@@ -44,8 +53,9 @@ export interface ImportPreview extends ClassifiedRows {
   /** If there are more registers than a profile holds, none is selected at first. */
   exceedsRegisterLimit: boolean;
   selectedRows: RegisterRow[];
-  /** With the user's name and slave ID, and without registers. */
+  /** With the user's name and the first of slaveIds, or NaN, and without registers. */
   profile: Profile;
+  slaveIds: number[];
   hasChanges: boolean;
   /** Why the profile cannot be saved yet, in the user's words. */
   saveDisabledReason: string | null;
@@ -56,7 +66,7 @@ export interface ImportPreview extends ClassifiedRows {
   selectRows: (rows: Pick<RegisterRow, 'line'>[], isSelected: boolean) => void;
 }
 
-export function useImportPreview(source: ImportSource, initialSlaveId?: number): ImportPreview {
+export function useImportPreview(source: ImportSource, location?: BusLocation): ImportPreview {
   const [draft, setDraft] = useRetainedState('draft', EMPTY_DRAFT);
   const { choices, fields, review, selection } = draft;
 
@@ -82,13 +92,14 @@ export function useImportPreview(source: ImportSource, initialSlaveId?: number):
   const selectedRows = registerRows.filter(isRowSelected);
 
   const { commonSlaveId } = converter;
+  const { name = source.profile.name } = fields;
+  const slaveIds = fields.slaveIds ??
+    location?.slaveIds ?? [commonSlaveId ?? source.profile.slaveId];
+  const [firstSlaveId = NaN] = slaveIds;
+  const config = location?.config ?? null;
   const profile = useMemo(
-    () => ({
-      ...source.profile,
-      slaveId: initialSlaveId ?? commonSlaveId ?? source.profile.slaveId,
-      ...fields,
-    }),
-    [source, initialSlaveId, commonSlaveId, fields],
+    () => applyLocation({ ...source.profile, name }, { slaveIds: [firstSlaveId], config }),
+    [source, name, firstSlaveId, config],
   );
 
   function findSaveDisabledReason(): string | null {
@@ -107,8 +118,9 @@ export function useImportPreview(source: ImportSource, initialSlaveId?: number):
     if (selectedRows.length === 0 && registerRows.length > 0) {
       return 'Tick the registers that you need under Rows';
     }
-    if (selectedRows.length > MAX_PROFILE_REGISTER_COUNT) {
-      return `${REGISTER_LIMIT_MESSAGE}; select fewer`;
+    const registers = selectedRows.map(({ register }) => register);
+    if (countCopiedRegisters(registers, slaveIds.length) > MAX_PROFILE_REGISTER_COUNT) {
+      return `${REGISTER_LIMIT_MESSAGE}; select fewer${slaveIds.length > 1 ? ' rows or slaves' : ''}`;
     }
     return profile.name.trim() === '' || Number.isNaN(profile.slaveId)
       ? 'Enter a name and a slave ID in Setup'
@@ -130,6 +142,7 @@ export function useImportPreview(source: ImportSource, initialSlaveId?: number):
     exceedsRegisterLimit,
     selectedRows,
     profile,
+    slaveIds,
     hasChanges: draft !== EMPTY_DRAFT,
     saveDisabledReason: findSaveDisabledReason(),
     isRowSelected,

@@ -8,14 +8,15 @@ import { FileError, FilePreview, FileProgress } from '../components/import/FileP
 import { usePickedFile } from '../hooks/usePickedFile';
 import { MAX_IMPORT_SIZE_MB } from '../import/limits';
 import type { ImportFile } from '../import/parseImportFile';
+import type { BusLocation } from '../models/profiles/busLocation';
 import type { RegisterDef } from '../models/schema/register';
 import type { ParseResult } from '../models/text/parseResult';
 
 type Params = {
   /** Replaces the file picker. The bytes are in Base64, because route parameters must be serializable. */
   file?: { name: string; base64: string };
-  /** Replaces the file's slave ID. */
-  slaveId?: number;
+  /** Replaces the file's slave ID and serial settings. */
+  location?: BusLocation;
   /** The register editor returns its result here. */
   editedRegister?: RegisterDef;
 };
@@ -25,7 +26,7 @@ function createImportFile(bytes: Uint8Array, name: string): ParseResult<ImportFi
 }
 
 export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): ReactElement {
-  const { file: givenFile, slaveId, editedRegister } = route.params ?? {};
+  const { file: givenFile, location, editedRegister } = route.params ?? {};
   const { goBack } = useNavigation();
   const { state, pickFile } = usePickedFile(createImportFile, MAX_IMPORT_SIZE_MB, {
     opensWithScreen: !givenFile,
@@ -40,7 +41,7 @@ export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): 
       {file && (
         <FilePreview
           file={file}
-          initialSlaveId={slaveId}
+          location={location}
           editedRegister={editedRegister}
           onCancel={goBack}
           onChooseFile={givenFile ? undefined : pickFile}

@@ -1,62 +1,50 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '../components/common/AppText';
-import { Banner } from '../components/common/Banner';
-import { CardList } from '../components/common/CardList';
-import { CountedHeading } from '../components/common/CountedHeading';
 import { Screen } from '../components/common/Screen';
-import { FieldInput } from '../components/form/FieldInput';
-import { TemplateCard } from '../components/templates/TemplateCard';
-import { TemplateDialog } from '../components/templates/TemplateDialog';
-import { loadTemplates, searchTemplates, type Template } from '../devices/templates';
+import { AddDeviceDialog, type DeviceSource } from '../components/templates/AddDeviceDialog';
+import { DevicePicker } from '../components/templates/DevicePicker';
+import type { DeviceChoice } from '../devices/deviceSearch';
+import { useOpenLibraryMap } from '../hooks/useOpenLibraryMap';
+import { useOpenTab } from '../hooks/useOpenTab';
+import type { BusLocation } from '../models/profiles/busLocation';
+import { listSlaveIds, type Profile } from '../models/schema/profile';
 
-export function TemplatesScreen(): ReactElement {
-  const [templates] = useState(loadTemplates);
-  const [query, setQuery] = useState('');
-  const [selectedTemplate, setSelectedTemplate] = useState<Template | null>(null);
-  const matches = searchTemplates(templates, query);
+/** With the location of devices that a scan found, the saved profiles are offered too. */
+type Props = StaticScreenProps<{ location?: BusLocation; query?: string } | undefined>;
 
-  function renderCard(template: Template): ReactElement {
-    const group = matches.filter(({ category }) => category === template.category);
-    return (
-      <>
-        {group[0] === template && <CountedHeading title={template.category} count={group.length} />}
-        <TemplateCard template={template} onPress={() => setSelectedTemplate(template)} />
-      </>
-    );
+export function TemplatesScreen({ route }: Props): ReactElement {
+  const { location, query } = route.params ?? {};
+  const openLibraryMap = useOpenLibraryMap();
+  const { openMonitor } = useOpenTab();
+  const [source, setSource] = useState<DeviceSource | null>(null);
+
+  function readsAllFoundSlaves(profile: Profile): boolean {
+    const profileSlaveIds = listSlaveIds(profile);
+    return location?.slaveIds.every((slaveId) => profileSlaveIds.includes(slaveId)) ?? false;
+  }
+
+  function handlePick(choice: DeviceChoice): void {
+    if (choice.kind === 'map') {
+      openLibraryMap(choice.map, location);
+    } else if (choice.kind === 'template') {
+      setSource({ profile: choice.template.profile, template: choice.template });
+    } else if (readsAllFoundSlaves(choice.profile)) {
+      openMonitor(choice.profile.id);
+    } else {
+      setSource({ profile: choice.profile });
+    }
   }
 
   return (
-    <Screen title="Templates">
-      <CardList
-        data={matches}
-        keyExtractor={({ profile }) => profile.id}
-        renderCard={renderCard}
-        header={
-          <>
-            <FieldInput
-              label="Search templates"
-              placeholder="Search maker or model"
-              returnKeyType="search"
-              value={query}
-              onChangeText={setQuery}
-            />
-            <AppText variant="detail" color="textSecondary">
-              Templates come from documentation, not from hardware tests. Check a value against the
-              device before you rely on it.
-            </AppText>
-            {matches.length === 0 && (
-              <Banner
-                severity="info"
-                title="No template matches"
-                message="Try fewer words, or go back and add the device’s register map from a file."
-              />
-            )}
-          </>
-        }
+    <Screen title={location ? 'Monitor as…' : 'Templates'}>
+      <DevicePicker
+        includesProfiles={location !== undefined}
+        initialQuery={query}
+        onPick={handlePick}
       />
-      {selectedTemplate && (
-        <TemplateDialog template={selectedTemplate} onDismiss={() => setSelectedTemplate(null)} />
+      {source && (
+        <AddDeviceDialog {...source} location={location} onDismiss={() => setSource(null)} />
       )}
     </Screen>
   );

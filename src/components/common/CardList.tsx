@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+interface Props<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor' | 'getItemType'> {
   ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
   renderCard: (item: Item, index: number) => ReactElement;

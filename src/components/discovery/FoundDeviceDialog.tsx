@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useShowNotice } from '../../context/NoticeContext';
-import { useServices } from '../../context/ServicesContext';
+import { useApplyFoundConfig } from '../../hooks/useApplyFoundConfig';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { usePortSettings } from '../../hooks/usePortSettings';
-import { formatBusConfig, isSameBusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../../services/connection/connectionState';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { AppDialog } from '../common/AppDialog';
 import type { IconName } from '../common/AppIcon';
@@ -29,8 +27,7 @@ export function formatDeviceConfig({ config }: FoundDevice): string {
 /** What to do with a found device. Each choice stops the scan. */
 export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const { connection, deviceScanner } = useServices();
-  const { changeConfig } = usePortSettings();
+  const applyFoundConfig = useApplyFoundConfig();
   const { openBuilder } = useOpenTab();
   const openProfile = useOpenDiscoveredProfile();
   const showNotice = useShowNotice();
@@ -40,10 +37,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
 
   async function runWithDeviceConfig(runAction: () => void): Promise<void> {
     onDismiss();
-    await deviceScanner.stop();
-    const isConfigApplied =
-      config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
-    if (isConfigApplied || (await changeConfig(config))) {
+    if (await applyFoundConfig(config)) {
       runAction();
     }
   }

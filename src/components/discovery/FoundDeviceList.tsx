@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { layout } from '../../constants/layout';
 import { formatCount } from '../../models/text/countText';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { formatDeviceConfig, FoundDeviceDialog } from './FoundDeviceDialog';
+import { MonitorAllButton } from './MonitorAllButton';
 
 function describeSlave([device, ...others]: FoundDevice[]): string[] {
   const summary = `${formatDeviceConfig(device)} · ${device.responseTimeMs} ms`;
@@ -21,7 +23,10 @@ export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactE
   const slaveIds = [...new Set(devices.map(({ slaveId }) => slaveId))];
   return (
     <View style={styles.list}>
-      <CountedHeading title="Devices found" count={slaveIds.length} />
+      <View style={styles.heading}>
+        <CountedHeading title="Devices found" count={slaveIds.length} />
+        <MonitorAllButton devices={devices} />
+      </View>
       {slaveIds.length > 0 && (
         <RowGroup>
           {slaveIds.map((slaveId) => {
@@ -45,4 +50,15 @@ export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 8 } });
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    minHeight: layout.touchTarget,
+  },
+});

@@ -9,6 +9,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { ImportSource } from '../../import/importSource';
+import { applyLocation, type BusLocation } from '../../models/profiles/busLocation';
 import type { RegisterDef } from '../../models/schema/register';
 import { DiscardGuard } from '../common/DiscardGuard';
 import type { Option } from '../form/options';
@@ -23,7 +24,7 @@ type Pane = 'setup' | 'registers' | 'warnings' | 'skipped';
 
 interface Props {
   source: ImportSource;
-  initialSlaveId?: number;
+  location?: BusLocation;
   editedRegister?: RegisterDef;
 }
 
@@ -50,8 +51,8 @@ function listPaneOptions(preview: ImportPreview, currentPane: Pane): Option<Pane
 }
 
 /** In landscape, the pane switch and Save move to a side column and leave the height to the pane. */
-export function PreviewPanes({ source, initialSlaveId, editedRegister }: Props): ReactElement {
-  const preview = useImportPreview(source, initialSlaveId);
+export function PreviewPanes({ source, location, editedRegister }: Props): ReactElement {
+  const preview = useImportPreview(source, location);
   const editRows = useImportRowEditor(preview, editedRegister);
   const addProfile = useAddProfile();
   const { openMonitor } = useOpenTab();
@@ -71,9 +72,10 @@ export function PreviewPanes({ source, initialSlaveId, editedRegister }: Props):
   function saveProfile(): void {
     if (!isSavedRef.current) {
       isSavedRef.current = true;
-      const { profile, selectedRows } = preview;
+      const { profile, slaveIds, selectedRows } = preview;
       const registers = selectedRows.map(({ register }) => register);
-      openMonitor(addProfile({ ...profile, name: profile.name.trim(), registers }).id);
+      const device = { ...profile, name: profile.name.trim(), registers };
+      openMonitor(addProfile(applyLocation(device, { slaveIds, config: null })).id);
     }
   }
 

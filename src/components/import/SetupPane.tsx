@@ -5,7 +5,7 @@ import type { ImportPreview } from '../../hooks/useImportPreview';
 import { ScrollContent } from '../common/ScrollContent';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
-import { SlaveIdRow } from '../form/SlaveIdRow';
+import { SlaveIdListRow } from '../form/SlaveIdListRow';
 import { TextRow } from '../form/TextRow';
 import { ChoicesSection } from './ChoicesSection';
 import { ColumnsSection, UnusedColumnsSection } from './ColumnsSection';
@@ -36,7 +36,11 @@ export function SetupPane({ preview }: { preview: ImportPreview }): ReactElement
             error={profile.name.trim() === '' ? 'Enter a name' : null}
             onChangeText={(name) => changeFields({ name })}
           />
-          <SlaveIdRow slaveId={profile.slaveId} onChange={(slaveId) => changeFields({ slaveId })} />
+          <SlaveIdListRow
+            key={converter.commonSlaveId}
+            initialSlaveIds={preview.slaveIds}
+            onChange={(slaveIds) => changeFields({ slaveIds })}
+          />
         </RowGroup>
       </Section>
       <TypeNamesSection preview={preview} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import { getSlaveId, type Profile } from '../../models/schema/profile';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { describeSlaves } from '../../models/text/slaveText';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
@@ -21,13 +21,7 @@ export function PollSummary({
   const statistics = useLinkStatistics(profile.id);
   const { cycleMs, sentCount, successCount, errorCount } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const slavesText = useMemo(
-    () =>
-      describeSlaves(
-        profile.registers.map((register) => getSlaveId(profile, register)),
-      ).toLowerCase(),
-    [profile],
-  );
+  const slavesText = useMemo(() => describeSlaves(listSlaveIds(profile)).toLowerCase(), [profile]);
   const cycleText = cycleMs === null ? '' : ` · cycle ${cycleMs} ms`;
   return (
     <View style={styles.summary}>

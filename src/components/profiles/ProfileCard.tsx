@@ -31,7 +31,7 @@ export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement
       title={profile.name}
       metadata={[
         isPolled && POLLING_LABEL,
-        getRegisterCountLabel(profile),
+        getRegisterCountLabel(profile.registers.length),
         getSlaveLabel(profile),
         getSerialConfigLabel(profile),
       ]}

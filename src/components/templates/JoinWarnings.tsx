@@ -1,41 +1,44 @@
 import type { ReactElement } from 'react';
 
-import { getSlaveId, type Profile } from '../../models/schema/profile';
+import type { BusLocation } from '../../models/profiles/busLocation';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { formatSerialConfig, isSameSerialConfig } from '../../models/schema/serialConfig';
 import { FRAMING_NAMES } from '../../models/text/frameText';
+import { describeSlaves } from '../../models/text/slaveText';
 import { Banner } from '../common/Banner';
 
-/** Warns if the slaveId, serialConfig or framing of device conflicts with target. */
-export function JoinWarnings({
-  target,
-  device,
-}: {
+interface Props {
   target: Profile;
   device: Profile;
-}): ReactElement {
-  const isIdUsed = target.registers.some(
-    (register) => getSlaveId(target, register) === device.slaveId,
-  );
+  location: BusLocation;
+}
+
+/** Warns if the slave IDs, serial settings or framing of device at location conflict with target. */
+export function JoinWarnings({ target, device, location }: Props): ReactElement {
+  const usedIds = listSlaveIds(target).filter((slaveId) => location.slaveIds.includes(slaveId));
+  const serialConfig = location.config ?? device.serialConfig;
+  const { framing } = location.config ?? device;
+  const subject = location.config ? 'This device answers' : 'This device leaves the factory';
   return (
     <>
-      {isIdUsed && (
+      {usedIds.length > 0 && (
         <Banner
           severity="warning"
-          message={`${target.name} already reads slave ${device.slaveId}. Each device on a bus needs its own ID.`}
+          message={`${target.name} already reads ${describeSlaves(usedIds).toLowerCase()}. Each device on a bus needs its own ID.`}
         />
       )}
       {target.serialConfig &&
-        device.serialConfig &&
-        !isSameSerialConfig(target.serialConfig, device.serialConfig) && (
+        serialConfig &&
+        !isSameSerialConfig(target.serialConfig, serialConfig) && (
           <Banner
             severity="warning"
-            message={`This device leaves the factory at ${formatSerialConfig(device.serialConfig)}. Set it to ${formatSerialConfig(target.serialConfig)}, like the rest of ${target.name}.`}
+            message={`${subject} at ${formatSerialConfig(serialConfig)}. Set it to ${formatSerialConfig(target.serialConfig)}, like the rest of ${target.name}.`}
           />
         )}
-      {target.framing !== device.framing && (
+      {target.framing !== framing && (
         <Banner
           severity="warning"
-          message={`This device leaves the factory in Modbus ${FRAMING_NAMES[device.framing]}. Set it to ${FRAMING_NAMES[target.framing]}, like the rest of ${target.name}.`}
+          message={`${subject} in Modbus ${FRAMING_NAMES[framing]}. Set it to ${FRAMING_NAMES[target.framing]}, like the rest of ${target.name}.`}
         />
       )}
     </>

@@ -2,13 +2,7 @@ import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { createId } from '../schema/id';
 import { createProfile, type Profile } from '../schema/profile';
 import { createRegister } from '../schema/register';
-import {
-  describeAddress,
-  formatAddress,
-  TABLE_NAMES,
-  type AddressNotation,
-  type TableAddress,
-} from '../text/address';
+import { describeAddress, type AddressNotation, type TableAddress } from '../text/address';
 import { isAnsweredRange, type ObservedRange } from './busTraffic';
 import type { MatchFormat } from './valueSearch';
 
@@ -29,18 +23,15 @@ export function createDiscoveredProfile(
   epochMs: number,
 ): Profile {
   const hasSeveralSlaves = discovery.registers.some(({ slaveId }) => slaveId !== discovery.slaveId);
-  const registers = discovery.registers.map((register) => {
-    const name = `${TABLE_NAMES[register.fc]} ${formatAddress(register, notation)}`;
-    return createRegister({
+  const registers = discovery.registers.map((register) =>
+    createRegister({
       ...register,
       id: createId(),
-      label: hasSeveralSlaves
-        ? `Slave ${register.slaveId} ${name}`
-        : describeAddress(register, notation),
-      slaveId: register.slaveId === discovery.slaveId ? null : register.slaveId,
+      label: describeAddress(register, notation),
+      slaveId: hasSeveralSlaves ? register.slaveId : null,
       dataType: isBitFunctionCode(register.fc) ? 'bool' : (register.dataType ?? 'uint16'),
-    });
-  });
+    }),
+  );
   const name = hasSeveralSlaves ? 'Bus' : `Slave ${discovery.slaveId}`;
   return createProfile({ ...discovery, id: createId(), createdAt: epochMs, name, registers });
 }

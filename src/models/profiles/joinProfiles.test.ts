@@ -15,10 +15,18 @@ it('keeps the stricter of each read option, whichever side has it', () => {
   expect(joinProfiles(second, first)).toMatchObject(expected);
 });
 
-it('gives a second device of one model its own labels and slave ID', () => {
+it('gives a second device of one model its own slave ID and the same labels', () => {
   const joined = joinProfiles(buildProfile({}), buildProfile({ slaveId: 2 }));
   expect(profileSchema.parse(joined).registers).toMatchObject([
     { label: 'Voltage', slaveId: null },
-    { label: 'Voltage (slave 2)', slaveId: 2 },
+    { label: 'Voltage', slaveId: 2 },
   ]);
+});
+
+it('keeps the note of a joined device, once for two of its model', () => {
+  const drive = buildProfile({ name: 'Drive', note: 'A write can start the motor.' });
+
+  const joined = [drive, drive].reduce(joinProfiles, buildProfile({ note: 'Cabinet 4' }));
+
+  expect(joined.note).toBe('Cabinet 4\n\nDrive: A write can start the motor.');
 });

@@ -1,18 +1,24 @@
 import { createId } from '../schema/id';
-import type { Profile } from '../schema/profile';
+import { getSlaveId, type Profile } from '../schema/profile';
 
-/** Returns target with the registers of device, under device's slave ID, and the stricter of each read option. */
+/** A note can hold a safety warning, so it is kept, but only once for several devices of one model. */
+function joinNotes(target: Profile, device: Profile): string {
+  return target.note.includes(device.note)
+    ? target.note
+    : `${target.note}\n\n${device.name}: ${device.note}`.trim();
+}
+
+/** Returns target with the registers and the note of device, and the stricter of each read option. */
 export function joinProfiles(target: Profile, device: Profile): Profile {
-  const usedLabels = new Set(target.registers.map(({ label }) => label));
-  const addedRegisters = device.registers.map(({ label, ...register }) => ({
+  const addedRegisters = device.registers.map((register) => ({
     ...register,
     id: createId(),
-    label: usedLabels.has(label) ? `${label} (slave ${device.slaveId})` : label,
-    slaveId: device.slaveId,
+    slaveId: getSlaveId(device, register),
   }));
   return {
     ...target,
     registers: [...target.registers, ...addedRegisters],
+    note: joinNotes(target, device),
     readAcrossGaps: target.readAcrossGaps && device.readAcrossGaps,
     maxReadCount: Math.min(target.maxReadCount, device.maxReadCount),
     requestGapMs: Math.max(target.requestGapMs, device.requestGapMs),

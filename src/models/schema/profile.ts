@@ -63,3 +63,8 @@ export function createProfile(
 export function getSlaveId(profile: Pick<Profile, 'slaveId'>, register: RegisterDef): number {
   return register.slaveId ?? profile.slaveId;
 }
+
+/** Returns the distinct slave IDs that the profile's registers are read from. */
+export function listSlaveIds(profile: Profile): number[] {
+  return [...new Set(profile.registers.map((register) => getSlaveId(profile, register)))];
+}

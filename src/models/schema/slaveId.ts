@@ -4,6 +4,8 @@ import {
   MAX_SLAVE_ID,
   MIN_SLAVE_ID,
 } from '../../modbus/pdu/limits';
+import { parseInteger } from '../text/numberText';
+import type { ParseResult } from '../text/parseResult';
 import type { Range } from './range';
 
 export function isReservedSlaveId(slaveId: number): boolean {
@@ -26,4 +28,17 @@ export function findReservedIdError(
   return isReservedSlaveId(slaveId) && !allowsReservedIds
     ? `To use slave ID ${slaveId}, allow it in Settings.`
     : undefined;
+}
+
+/** The error for a reserved ID says how to allow it. */
+export function parseSlaveId(
+  text: string,
+  allowsReservedIds: boolean,
+  canBroadcast = false,
+): ParseResult<number> {
+  const parsed = parseInteger(text, getSlaveIdRange(allowsReservedIds, canBroadcast));
+  const reservedId = parseInteger(text, getSlaveIdRange(true, canBroadcast)).value;
+  return parsed.error !== undefined && reservedId !== undefined
+    ? { error: `${parsed.error}. To use ${reservedId}, allow it in Settings.` }
+    : parsed;
 }

@@ -1,5 +1,5 @@
-/** Returns text such as "Slave 3" or "Slaves 1–8, 12". slaveIds may be unordered and have repeats. */
-export function describeSlaves(slaveIds: number[]): string {
+/** Returns text such as "1–8, 12". slaveIds may be unordered and have repeats. */
+export function formatSlaveIds(slaveIds: number[]): string {
   const sortedIds = [...new Set(slaveIds)].sort((first, second) => first - second);
   const ranges: { min: number; max: number }[] = [];
   for (const slaveId of sortedIds) {
@@ -11,5 +11,10 @@ export function describeSlaves(slaveIds: number[]): string {
     }
   }
   const rangeTexts = ranges.map(({ min, max }) => (min === max ? min : `${min}–${max}`));
-  return `${sortedIds.length === 1 ? 'Slave' : 'Slaves'} ${rangeTexts.join(', ')}`;
+  return rangeTexts.join(', ');
+}
+
+/** Returns text such as "Slave 3" or "Slaves 1–8, 12". */
+export function describeSlaves(slaveIds: number[]): string {
+  return `${new Set(slaveIds).size === 1 ? 'Slave' : 'Slaves'} ${formatSlaveIds(slaveIds)}`;
 }

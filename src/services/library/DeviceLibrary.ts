@@ -21,7 +21,7 @@ import { LibraryFiles } from './LibraryFiles';
 export type LibraryErrorCause =
   ArchiveErrorCause | 'readError' | 'writeError' | 'loadError' | 'removeError';
 
-interface LibraryState {
+export interface LibraryState {
   isLoaded: boolean;
   archive: LibraryArchive | null;
   /** From 0 to 1 while a file is being added. */

@@ -1,0 +1,19 @@
+import { useServices } from '../context/ServicesContext';
+import { isSameBusConfig, type BusConfig } from '../models/schema/serialConfig';
+import { getBusConfig } from '../services/connection/connectionState';
+import { usePortSettings } from './usePortSettings';
+
+/**
+ * Returns a function that stops the device scan and sets the adapter to config, which is null over
+ * BLE. It resolves to false if the adapter refuses.
+ */
+export function useApplyFoundConfig(): (config: BusConfig | null) => Promise<boolean> {
+  const { connection, deviceScanner } = useServices();
+  const { changeConfig } = usePortSettings();
+  return async (config) => {
+    await deviceScanner.stop();
+    const isApplied =
+      config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
+    return isApplied || changeConfig(config);
+  };
+}

@@ -1,0 +1,61 @@
+import { createId } from '../schema/id';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { formatBusConfig, type BusConfig } from '../schema/serialConfig';
+
+/** Where one device, or several of one model, answer. */
+export interface BusLocation {
+  /** In ascending order. */
+  slaveIds: number[];
+  /** null if it is not known, as over BLE. */
+  config: BusConfig | null;
+}
+
+/** Returns the profile of one device: the registers of slaveId, with no slave ID of their own. */
+export function extractSlave(profile: Profile, slaveId: number): Profile {
+  const registers = profile.registers
+    .filter((register) => getSlaveId(profile, register) === slaveId)
+    .map((register) => ({ ...register, slaveId: null }));
+  return { ...profile, slaveId, registers };
+}
+
+/** Returns the register count that applyLocation gives for slaveCount slaves. */
+export function countCopiedRegisters(registers: RegisterDef[], slaveCount: number): number {
+  return registers.reduce((count, { slaveId }) => count + (slaveId === null ? slaveCount : 1), 0);
+}
+
+function copyRegisters(registers: RegisterDef[], slaveIds: number[]): RegisterDef[] {
+  const commonRegisters = registers.filter(({ slaveId }) => slaveId === null);
+  const copies = slaveIds.flatMap((slaveId) =>
+    commonRegisters.map((register) => ({ ...register, id: createId(), slaveId })),
+  );
+  return [...copies, ...registers.filter(({ slaveId }) => slaveId !== null)];
+}
+
+/** Returns profile for location. Each of several slaves gets a copy of the registers that have no slave ID of their own. */
+export function applyLocation(profile: Profile, { slaveIds, config }: BusLocation): Profile {
+  const registers =
+    slaveIds.length > 1 ? copyRegisters(profile.registers, slaveIds) : profile.registers;
+  const locatedProfile = { ...profile, slaveId: slaveIds[0], registers };
+  if (config === null) {
+    return locatedProfile;
+  }
+  const { framing, ...serialConfig } = config;
+  return { ...locatedProfile, framing, serialConfig };
+}
+
+/** Returns the serial settings at which the most slaves answer, with those slaves. */
+export function findCommonLocation(
+  slaves: { slaveId: number; config: BusConfig | null }[],
+): BusLocation {
+  const locations = new Map<string | null, BusLocation>();
+  for (const { slaveId, config } of slaves) {
+    const key = config && formatBusConfig(config);
+    const slaveIds = new Set(locations.get(key)?.slaveIds).add(slaveId);
+    locations.set(key, { config, slaveIds: [...slaveIds].sort((first, second) => first - second) });
+  }
+  const [largestLocation = { slaveIds: [], config: null }] = [...locations.values()].sort(
+    (first, second) => second.slaveIds.length - first.slaveIds.length,
+  );
+  return largestLocation;
+}

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSensorBus, SENSOR_BUS_SLAVE_IDS } from '../../dev/simulator/devices/sensor';
+import { listSlaveIds } from '../../src/models/schema/profile';
+import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../renderApp';
+
+/** It takes three taps after connecting. */
+async function scanSensorBus(profiles = []) {
+  const platform = await renderApp({ profiles });
+  platform.simulator.buses.ftdi.slaves = createSensorBus();
+  await connectUsbAdapter('FTDI FT232R');
+  await pressControls('Modbus tab', 'Find devices', 'Start');
+  await advanceTime(5000);
+  return platform;
+}
+
+it('polls twelve sensors seven taps after connecting, with no typing', async () => {
+  const platform = await scanSensorBus();
+
+  await pressControls('Monitor all 12', 'XY-MD02', 'Create profile', 'Start polling');
+  await advanceTime(3000);
+
+  const [profile] = await readSavedData(platform, 'profiles');
+  expect(listSlaveIds(profile)).toEqual(SENSOR_BUS_SLAVE_IDS);
+  expect(screen.getByLabelText(/^Good: [1-9]\d/)).toBeVisible();
+  expect(screen.getByLabelText(/^Errors: 0/)).toBeVisible();
+});
+
+it('gives the profile the serial settings that the scan found', async () => {
+  const platform = await scanSensorBus();
+
+  await pressControls('Monitor all 12', 'Eastron SDM120', 'Create profile');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { serialConfig: { baudRate: 9600 } },
+  ]);
+});
+
+it('copies a saved profile for the found slaves, and leaves it unchanged', async () => {
+  const boiler = buildProfile([0]);
+  const platform = await scanSensorBus([boiler]);
+
+  await pressControls('Monitor all 12', 'Boiler', 'Create profile');
+
+  const [original, copy] = await readSavedData(platform, 'profiles');
+  expect(original).toEqual(boiler);
+  expect(listSlaveIds(copy)).toEqual(SENSOR_BUS_SLAVE_IDS);
+});
+
+it('adds a template for a list of slave IDs, with no slave in its labels', async () => {
+  const platform = await renderApp();
+  await pressControls('Profiles tab', 'Add profile', 'From a template', 'Eastron SDM120');
+
+  await enterText('Slave ID', '1-3, 12');
+  await pressControl('Create profile');
+
+  const [{ registers }] = await readSavedData(platform, 'profiles');
+  const voltages = registers.filter(({ label }) => label === 'Voltage');
+  expect(voltages.map(({ slaveId }) => slaveId)).toEqual([1, 2, 3, 12]);
+});
+
+it('refuses more copies than a profile holds', async () => {
+  await renderApp();
+  await pressControls('Profiles tab', 'Add profile', 'From a template', 'Eastron SDM630');
+
+  await enterText('Slave ID', '1-247');
+
+  expect(screen.getByText(/at most 2000 registers/)).toBeVisible();
+  expect(getControl('Create profile')).toBeDisabled();
+});
+
+it('imports a file for a list of slave IDs', async () => {
+  const platform = await renderApp();
+  platform.filePicker.queueFile(
+    'boiler.json',
+    JSON.stringify({ version: 2, ...buildProfile([0]) }),
+  );
+  await pressControls('Profiles tab', 'Add profile', 'From a file');
+
+  await enterText('Slave ID', '4-5');
+  await pressControl(/^Save/);
+
+  const [profile] = await readSavedData(platform, 'profiles');
+  expect(listSlaveIds(profile)).toEqual([4, 5]);
+});
