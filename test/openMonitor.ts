@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildProfile, SENSOR_REGISTERS } from './pollingFixture';
 import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './renderApp';
 
@@ -23,4 +25,11 @@ export async function startMonitor(...profiles) {
   await pressControl('Start polling');
   await advanceTime(500);
   return platform;
+}
+
+/** Returns the register name of each card, row or table cell. FlashList recycles them in any order. */
+export function getValueNames() {
+  return screen
+    .getAllByLabelText(/, (\d\d:\d\d:\d\d|not read yet)$/)
+    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
 }

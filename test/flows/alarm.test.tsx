@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
+import { buildProfile } from '../pollingFixture';
 import { advanceTime, enterText, getControl, pressControl, pressControls } from '../renderApp';
 
 async function openAlarmLimits() {
@@ -28,6 +29,36 @@ describe('limits saved from a trend for every register of its unit', () => {
     expect(screen.getByLabelText(/^Return, 48.0 °C, High/)).toBeVisible();
     expect(screen.getByLabelText(/^Humidity, 48.0 %, ok/)).toBeVisible();
     expect(screen.getByText('2 alarms')).toBeVisible();
+  });
+});
+
+describe('a high limit copied to a register that has a low limit', () => {
+  beforeEach(async () => {
+    await openMonitor(
+      buildProfile([
+        { label: 'Temperature', unit: '°C' },
+        { label: 'Return', unit: '°C', alarmLow: 10 },
+      ]),
+    );
+    await openAlarmLimits();
+    await enterText('High limit', '40');
+    await pressControl('Also for 1 other register');
+  });
+
+  it('shows the limits of that register before and after', () => {
+    expect(screen.getByText('Return: at least 10 °C → 10 to 40 °C')).toBeOnTheScreen();
+  });
+
+  it('keeps the low limit', async () => {
+    await pressControls('Save', 'Back', /^Return, /);
+
+    expect(screen.getByLabelText('Alarm limits: 10 to 40 °C')).toBeVisible();
+  });
+
+  it('is refused if it is below the low limit', async () => {
+    await enterText('High limit', '5');
+
+    expect(getControl('Save')).toBeDisabled();
   });
 });
 

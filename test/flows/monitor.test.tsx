@@ -7,7 +7,7 @@ import * as trendChart from '../../src/models/trend/trendChart';
 import * as registerDisplay from '../../src/models/values/registerDisplay';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, openTab, pressControl } from '../renderApp';
+import { advanceTime, openTab, pressControl, pressControls } from '../renderApp';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS);
 
@@ -18,6 +18,15 @@ it('marks a value as not live after Stop', async () => {
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, ok/)).toBeVisible();
 
   await pressControl('Stop polling');
+
+  expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
+});
+
+it('marks a value as not live within one timeout of 5 s after its slave falls silent', async () => {
+  const { bus } = await startMonitor({ ...PROFILE, timeoutMs: 5000 });
+
+  bus.faults.isSilent = true;
+  await advanceTime(5200);
 
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
 });
@@ -84,6 +93,36 @@ it('switches to the serial settings of the profile in one tap', async () => {
 
   expect(serialPort.config).toEqual(serialConfig);
   expect(screen.queryByText('Switch to 19200 8E1')).toBeNull();
+});
+
+it('withdraws the offer of other serial settings once values read correctly', async () => {
+  const serialConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };
+
+  await startMonitor({ ...PROFILE, serialConfig });
+
+  expect(screen.queryByText('Switch to 19200 8E1')).toBeNull();
+});
+
+it('says that a recording was saved only on the profile that was recorded', async () => {
+  await startMonitor(PROFILE, { ...PROFILE, id: 'copy', name: 'Copy' });
+  await pressControls('Record', 'Start recording', 'Back', 'Monitor Copy');
+  await advanceTime(2000);
+
+  await pressControls('Monitor menu', 'Recordings', 'End recording Boiler', 'Back');
+  expect(screen.queryByText('Recording saved')).toBeNull();
+
+  await pressControls('Back', 'Monitor Boiler');
+  expect(screen.getByText('Recording saved')).toBeVisible();
+});
+
+it('stops saying that a recording was saved once the user has left Monitor', async () => {
+  await startMonitor(PROFILE);
+  await pressControls('Record', 'Start recording');
+  await advanceTime(2000);
+
+  await pressControls('End recording', 'Back', 'Monitor Boiler');
+
+  expect(screen.queryByText('Recording saved')).toBeNull();
 });
 
 it('offers to read across gaps when a cycle overruns the interval', async () => {

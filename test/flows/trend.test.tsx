@@ -2,21 +2,32 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
+import { buildProfile } from '../pollingFixture';
 import { advanceTime, getControl, pressControl, pressControls, runAction } from '../renderApp';
 
-it('shows the current value and the statistics of the chosen time span', async () => {
-  const { simulator } = await startMonitor({ ...TWO_TEMPERATURE_PROFILE, pollMs: 40000 });
-  simulator.slaves.sensor.holdingRegisters.setValues(0, [200]);
-  await advanceTime(80000);
+describe('a trend of 25.3 and then two readings of 20.0', () => {
+  beforeEach(async () => {
+    const { simulator } = await startMonitor({ ...TWO_TEMPERATURE_PROFILE, pollMs: 40000 });
+    simulator.slaves.sensor.holdingRegisters.setValues(0, [200]);
+    await advanceTime(80000);
+    await pressControl(/^Temperature, /);
+  });
 
-  await pressControl(/^Temperature, /);
-  expect(screen.getByLabelText(/^Current value: 20.0 °C, ok/)).toBeVisible();
-  expect(screen.getByLabelText('Minimum: 20.0')).toBeVisible();
-  expect(screen.getByLabelText('Average: 21.77')).toBeVisible();
-  expect(screen.getByLabelText('Maximum: 25.3')).toBeVisible();
+  it('shows the current value', () => {
+    expect(screen.getByLabelText(/^Current value: 20.0 °C, ok/)).toBeVisible();
+  });
 
-  await pressControl('Time span: 1 min');
-  expect(screen.getByLabelText('Maximum: 20.0')).toBeVisible();
+  it('shows the statistics of all three readings', () => {
+    expect(screen.getByLabelText('Minimum: 20.0')).toBeVisible();
+    expect(screen.getByLabelText('Average: 21.77')).toBeVisible();
+    expect(screen.getByLabelText('Maximum: 25.3')).toBeVisible();
+  });
+
+  it('leaves the first reading out of a shorter time span', async () => {
+    await pressControl('Time span: 1 min');
+
+    expect(screen.getByLabelText('Maximum: 20.0')).toBeVisible();
+  });
 });
 
 describe('Compare', () => {
@@ -43,6 +54,12 @@ describe('Compare', () => {
     expect(chart.findAllByType(Path)).toHaveLength(2);
   });
 
+  it('keeps the selection after Back', async () => {
+    await pressControls('Return', 'Done', 'Back', /^Temperature, /, 'Compare');
+
+    expect(getControl('Return')).toBeChecked();
+  });
+
   it('adds the selected register to the export', async () => {
     await pressControls('Return', 'Done', 'Export trend');
 
@@ -58,6 +75,11 @@ it('clears the trend after asking', async () => {
   await pressControl('Clear');
 
   expect(screen.getByLabelText('Maximum: --')).toBeVisible();
+});
+
+it('says that it has no good reading yet while the register fails', async () => {
+  await startMonitor(buildProfile([{ label: 'Missing', address: 50 }]));
+  await pressControl(/^Missing, /);
   expect(screen.getByText('Waiting for a good reading.')).toBeVisible();
 });
 

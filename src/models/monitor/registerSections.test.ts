@@ -1,0 +1,33 @@
+import { buildProfile } from '../../../test/pollingFixture';
+import { createSections } from './registerSections';
+
+function listSections(registers) {
+  return createSections(buildProfile(registers)).map((section) => [
+    section.title,
+    section.registers.length,
+  ]);
+}
+
+it('gives a few registers no group headings', () => {
+  expect(listSections([{ group: 'Power' }, { group: 'Energy' }])).toEqual([['', 2]]);
+});
+
+it('collects the registers of a group that are apart in the profile', () => {
+  const registers = Array(4)
+    .fill([{ group: 'Power' }, { group: 'Energy' }, {}])
+    .flat();
+  expect(listSections(registers)).toEqual([
+    ['Power', 4],
+    ['Energy', 4],
+    ['Other registers', 4],
+  ]);
+});
+
+it('lists the starred registers before the slaves', () => {
+  const registers = [{ slaveId: 2 }, {}, { slaveId: 2, isStarred: true }];
+  expect(listSections(registers)).toEqual([
+    ['Starred', 1],
+    ['Slave 1', 1],
+    ['Slave 2', 1],
+  ]);
+});

@@ -1,0 +1,39 @@
+import { buildProfile } from '../../../test/pollingFixture';
+import { createTableItems } from './monitorItems';
+import { createSlaveTables } from './slaveTables';
+
+/** Returns each table row as its slave ID followed by its register IDs. */
+function listRows(registers, maxColumnCount = 3) {
+  return createTableItems(createSlaveTables(buildProfile(registers)), maxColumnCount)
+    .filter(({ type }) => type === 'tableRow')
+    .map((row) => [row.slaveId, ...row.registers.map(({ id }) => id)].join(' '));
+}
+
+it('has no table if all slaves differ', () => {
+  expect(listRows([{ label: 'Voltage' }, { label: 'Pressure', slaveId: 2 }])).toEqual([]);
+});
+
+it('aligns the columns of slaves whose registers are in another order', () => {
+  const registers = [0, 1, { address: 1, slaveId: 2 }, { address: 0, slaveId: 2 }];
+  expect(listRows(registers)).toEqual(['1 r0 r1', '2 r3 r2']);
+});
+
+it('matches a label of format 1 that ends in its slave ID', () => {
+  const registers = [{ label: 'Level' }, { label: 'Level (slave 2)', slaveId: 2 }];
+  expect(listRows(registers)).toEqual(['1 r0', '2 r1']);
+});
+
+it('gives a different slave its own table', () => {
+  const registers = [0, { address: 9, slaveId: 2 }, { slaveId: 3 }];
+  expect(listRows(registers)).toEqual(['1 r0', '3 r2', '2 r1']);
+});
+
+it('continues below with the starred columns that do not fit', () => {
+  const registers = [
+    { isStarred: true },
+    { address: 1, isStarred: true },
+    { slaveId: 2 },
+    { address: 1, slaveId: 2 },
+  ];
+  expect(listRows(registers, 1)).toEqual(['1 r0', '2 r2', '1 r1', '2 r3']);
+});

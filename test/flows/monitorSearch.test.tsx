@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { createDriveProfile } from '../../dev/samples/driveProfile';
+import { getValueNames, openMonitor, startMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressAndroidBack,
+  pressControl,
+  pressControls,
+  recreateActivity,
+  restartApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+const DRIVE_PROFILE = createDriveProfile();
+const PLANT_PROFILE = buildProfile([
+  { label: 'Temperature', group: 'Room', alarmHigh: 100 },
+  { label: 'Missing', group: 'Plant', address: 50 },
+  { label: 'Humidity', group: 'Room', address: 1, isStarred: true },
+]);
+
+async function searchRegisters(query) {
+  await pressControl('Search registers');
+  await enterText('Search registers', query);
+}
+
+it('finds and changes a parameter of the drive in five taps', async () => {
+  const { simulator } = await openMonitor(DRIVE_PROFILE);
+
+  await pressControl('Start polling');
+  await searchRegisters('accel');
+  await pressControls(/^Acceleration time, /, 'Write');
+  await enterText('Value', '12.5');
+  await pressControl('Write');
+  await advanceTime(500);
+
+  expect(simulator.slaves.drive.holdingRegisters.getValue(2301)).toBe(125);
+});
+
+it('reads a search result from the end of a large profile within a second', async () => {
+  await startMonitor(DRIVE_PROFILE);
+
+  await searchRegisters('system');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText(/^System source 1, \d+, ok/)).toBeVisible();
+});
+
+it.each([
+  ['Starred', 'Humidity'],
+  ['Alarm', 'Temperature'],
+  ['Failing', 'Missing'],
+])('lists only the registers of the filter %s', async (filterName, expectedName) => {
+  await startMonitor(PLANT_PROFILE);
+
+  await pressControls('Search registers', filterName);
+
+  expect(getValueNames()).toEqual([expectedName]);
+});
+
+it.each([
+  ['1 alarm', 'Temperature'],
+  ['Show failing registers', 'Missing'],
+])('leads from the notice "%s" to its register', async (noticeName, expectedName) => {
+  await startMonitor(PLANT_PROFILE);
+
+  await pressControl(noticeName);
+
+  expect(getValueNames()).toEqual([expectedName]);
+});
+
+it('removes a register from the Alarm filter when it is back inside its limits', async () => {
+  const { simulator } = await startMonitor(PLANT_PROFILE);
+  await pressControl('1 alarm');
+
+  simulator.slaves.sensor.holdingRegisters.setValues(0, [90]);
+  await advanceTime(1000);
+
+  expect(screen.getByText('No alarms')).toBeVisible();
+});
+
+it('does not claim that there are no alarms before polling', async () => {
+  await openMonitor(PLANT_PROFILE);
+
+  await pressControls('Search registers', 'Alarm');
+
+  expect(screen.getByText('Start polling to find alarms and failures.')).toBeVisible();
+});
+
+it('lists only the registers of the selected group', async () => {
+  await openMonitor(PLANT_PROFILE);
+
+  await pressControl('Search registers');
+  await selectOption('Group', 'Room');
+
+  expect(getValueNames().sort()).toEqual(['Humidity', 'Temperature']);
+});
+
+it('closes the search, and not Monitor, on Back', async () => {
+  await openMonitor(PLANT_PROFILE);
+  await searchRegisters('temp');
+
+  await pressAndroidBack();
+
+  expect(getValueNames()).toHaveLength(3);
+});
+
+it('keeps the search when Android recreates the activity', async () => {
+  await openMonitor(PLANT_PROFILE);
+  await searchRegisters('temp');
+
+  await recreateActivity();
+
+  expect(getValueNames()).toEqual(['Temperature']);
+});
+
+it.each([
+  ['Cards', PLANT_PROFILE],
+  ['List', DRIVE_PROFILE],
+])('starts with the layout %s by the size of the profile', async (expectedLayout, profile) => {
+  await openMonitor(profile);
+
+  await pressControl('Layout');
+
+  expect(getControl(expectedLayout).props.accessibilityState.checked).toBe(true);
+});
+
+it('remembers the layout of a profile after a restart', async () => {
+  await openMonitor(buildProfile(SENSOR_REGISTERS));
+  await pressControls('Layout', 'List');
+
+  await restartApp();
+  await pressControls('Profiles tab', 'Monitor Boiler', 'Layout');
+
+  expect(getControl('List').props.accessibilityState.checked).toBe(true);
+});
+
+it('reads a register whose readMode is once again on pull to refresh', async () => {
+  const { simulator } = await startMonitor(buildProfile([{ label: 'Model', readMode: 'once' }]));
+  simulator.slaves.sensor.holdingRegisters.setValues(0, [7]);
+
+  await runAction(() => screen.root.findByType(RefreshControl).props.onRefresh());
+  await advanceTime(500);
+
+  expect(screen.getByLabelText(/^Model, 7, ok/)).toBeVisible();
+});

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { openMonitor, startMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { pressControl, pressControls } from '../renderApp';
+
+it('shows the description, address, raw words and limits of a register', async () => {
+  await startMonitor(
+    buildProfile([{ label: 'Humidity', address: 1, description: 'Of the room', alarmHigh: 900 }]),
+  );
+
+  await pressControl(/^Humidity, /);
+
+  expect(screen.getByText('Of the room')).toBeVisible();
+  expect(screen.getByLabelText('Address: Holding register 1')).toBeVisible();
+  expect(screen.getByLabelText('Raw words: 01E0 (hex)')).toBeVisible();
+  expect(screen.getByLabelText('Alarm limits: at most 900')).toBeVisible();
+});
+
+it('shows no average for a labelled state', async () => {
+  await startMonitor(buildProfile([{ label: 'State', valueLabels: { 253: 'Running' } }]));
+
+  await pressControl(/^State, /);
+
+  expect(screen.getByLabelText(/^Current value: Running/)).toBeVisible();
+  expect(screen.queryByText('Average')).toBeNull();
+});
+
+it('lists a register under Starred after a tap on its star', async () => {
+  await openMonitor(buildProfile(SENSOR_REGISTERS));
+
+  await pressControls(/^Humidity, /, 'Star', 'Back');
+
+  expect(screen.getByText('Starred (1)')).toBeVisible();
+});
