@@ -20,8 +20,11 @@ export function useScrollToNewItem<Item extends { id: string }>(
     const shownIds = new Set(shownItemsRef.current.map(({ id }) => id));
     const index = items.findLastIndex(({ id }) => !shownIds.has(id));
     shownItemsRef.current = items;
+    // scrollToIndex stops before the list's bottom padding, which leaves the last item under the Add button.
     const scrollToItem = (): void =>
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      index === items.length - 1
+        ? listRef.current?.scrollToEnd({ animated: true })
+        : void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
     return index === -1 ? undefined : clock.setTimer(scrollToItem, LAYOUT_DELAY_MS);
   }, [clock, isFocused, items]);
   return listRef;

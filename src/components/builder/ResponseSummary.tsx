@@ -44,8 +44,10 @@ export function ResponseSummary({ outcome, showsTime, children }: Props): ReactE
   const { title, advice } = describeResult(request, result);
   const appearance = APPEARANCES[result.status];
   const response = 'frame' in result ? result : null;
-  const hasTable = getValueBlock(outcome) !== null;
+  const hasValues = getValueBlock(outcome) !== null;
   const times = [response && `${Math.round(response.rttMs)} ms`, showsTime && formatTime(epochMs)];
+  // Beside the format picker, one line has no room for both.
+  const timesText = times.filter(Boolean).join(hasValues ? '\n' : ' · ');
   return (
     <View style={styles.summary}>
       {tally && <RepeatTallyView tally={tally} />}
@@ -57,7 +59,7 @@ export function ResponseSummary({ outcome, showsTime, children }: Props): ReactE
               {title}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {times.filter(Boolean).join(' · ')}
+              {timesText}
             </AppText>
           </View>
         </View>
@@ -74,7 +76,7 @@ export function ResponseSummary({ outcome, showsTime, children }: Props): ReactE
       )}
       {advice ? <AppText variant="hint">{advice}</AppText> : null}
       {objects.length > 0 && <DeviceIdObjects objects={objects} />}
-      {response && !hasTable && objects.length === 0 && (
+      {response && !hasValues && objects.length === 0 && (
         <AppText variant="detail" color="textSecondary">
           Response <FrameText frame={response.frame} />
         </AppText>

@@ -13,14 +13,17 @@ import {
   describeStepResponses,
   type QuickRun,
 } from '../../models/quick/quickRun';
+import { shortenText } from '../../models/text/shortenText';
+import { AppButton } from '../common/AppButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
+import { STOP_BUTTON } from '../common/buttonPresets';
 import { rowStyles } from '../form/RowGroup';
 import { RUN_APPEARANCES } from './runAppearances';
-import { StopRunButton } from './StopRunButton';
 
-const MAX_RESPONSE_COUNT = 3;
+const MAX_NAME_LENGTH = 26;
+const MAX_RESPONSE_LINE_COUNT = 3;
 
 function RunStatus({ run }: { run: QuickRun }): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +31,8 @@ function RunStatus({ run }: { run: QuickRun }): ReactElement {
   const { message, isRunning } = run;
   const { status, title, advice } = describeQuickRun(run);
   const { icon, color } = RUN_APPEARANCES[status];
-  const responses = describeStepResponses(run).slice(isRunning ? -1 : -MAX_RESPONSE_COUNT);
+  // An active run stays two lines high, so that the Stop buttons of several fit.
+  const responses = isRunning ? [] : describeStepResponses(run);
   const hasResponses = responses.length > 0;
   return (
     <View style={[rowStyles.divided, styles.run]}>
@@ -41,29 +45,35 @@ function RunStatus({ run }: { run: QuickRun }): ReactElement {
         <View style={styles.summary}>
           <AppIcon name={icon} color={color} />
           <View aria-live="polite" style={styles.fill}>
-            <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
-              {message.name}
-            </AppText>
+            <AppText variant="strong">{shortenText(message.name, MAX_NAME_LENGTH)}</AppText>
             <AppText variant="hint" color={color}>
               {title}
             </AppText>
             {advice ? <AppText variant="detail">{advice}</AppText> : null}
             {hasResponses && (
-              <AppText variant="detail" color="textSecondary">
-                {responses.join('\n')}
-              </AppText>
-            )}
-            {hasResponses && !isRunning && (
-              <AppText variant="hint" color="action">
-                Show the whole response
-              </AppText>
+              <>
+                <AppText
+                  variant="detail"
+                  color="textSecondary"
+                  numberOfLines={MAX_RESPONSE_LINE_COUNT}
+                >
+                  {responses.join('\n')}
+                </AppText>
+                <AppText variant="hint" color="action">
+                  Show the whole response
+                </AppText>
+              </>
             )}
           </View>
         </View>
       </TouchableRipple>
       <View style={styles.action}>
         {isRunning ? (
-          <StopRunButton message={message} />
+          <AppButton
+            {...STOP_BUTTON}
+            accessibilityLabel={`Stop ${message.name}`}
+            onPress={() => quickMessageRunner.stopRun(message.id)}
+          />
         ) : (
           <AppIconButton
             icon="close"

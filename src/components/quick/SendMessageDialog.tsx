@@ -20,7 +20,7 @@ export function SendMessageDialog({ message: { name, steps }, ...props }: Props)
   );
   return (
     <ConfirmDialog
-      title={`Send ${name}?`}
+      title={`Send “${name}”?`}
       message={lines.join('\n')}
       confirmLabel="Send"
       {...props}
