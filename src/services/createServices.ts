@@ -61,6 +61,7 @@ function applySettings(services: Services): void {
   const settings = services.savedData.settings.getState();
   services.requestQueue.applySettings(settings);
   services.trafficLog.applySettings(settings);
+  services.quickMessageRunner.applySettings(settings);
   services.alarmTracker.applySettings(settings);
 }
 

@@ -20,8 +20,8 @@ const SEQUENCE = createMessage('Start pump', [
   { modbus: WRITE_REQUEST },
 ]);
 
-async function openConnectedList(quickMessages) {
-  const platform = await renderApp({ quickMessages });
+async function openConnectedList(quickMessages, settings) {
+  const platform = await renderApp({ quickMessages, settings });
   await connectUsbAdapter();
   await openTab('Quick');
   return platform;
@@ -133,6 +133,23 @@ it.each([
 
   expect(screen.getByText(notice)).toBeOnTheScreen();
   expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('sends no broadcast of a running sequence after its setting is turned off', async () => {
+  const steps = [
+    { modbus: READ_REQUEST, delayAfterMs: 2000 },
+    { modbus: { ...WRITE_REQUEST, slaveId: 0 } },
+  ];
+  const { serialPort } = await openConnectedList([createMessage('All on', steps)], {
+    allowReservedSlaveIds: true,
+  });
+  await pressControl('Send All on');
+  await advanceTime(500);
+
+  await pressControls('Settings', /^Allow slave IDs/);
+  await advanceTime(5000);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(['01 03 00 00 00 01 84 0A']);
 });
 
 describe('a float read that is saved from the Builder', () => {

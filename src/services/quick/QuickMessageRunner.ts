@@ -1,6 +1,7 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import { createCancelledResult, diagnoseAsLate, type CancelReason } from '../../modbus/pdu/result';
 import { isFailedResult } from '../../models/builder/requestOutcome';
+import { findStepsError } from '../../models/quick/messageLimits';
 import { describeQuickRun, type QuickRun, type StepOutcome } from '../../models/quick/quickRun';
 import {
   encodeRawStep,
@@ -8,6 +9,7 @@ import {
   type QuickMessage,
   type QuickStep,
 } from '../../models/schema/quickMessage';
+import type { Settings } from '../../models/schema/settings';
 import { MAX_PAYLOAD_LENGTH } from '../../models/text/rawPayload';
 import { sendRequest } from '../bus/sendRequest';
 import { describeLink } from '../connection/connectionState';
@@ -59,6 +61,16 @@ export class QuickMessageRunner {
         this.handleLateResponse(frame.request, frame.lateByMs);
       }
     });
+  }
+
+  /** Stops each run that uses a slave ID that is no longer allowed. */
+  applySettings({ allowReservedSlaveIds }: Pick<Settings, 'allowReservedSlaveIds'>): void {
+    this.getState()
+      .filter(
+        ({ message, isRunning }) =>
+          isRunning && findStepsError(message.steps, allowReservedSlaveIds),
+      )
+      .forEach(({ message }) => this.stopRun(message.id));
   }
 
   isRunning(messageId: string): boolean {
