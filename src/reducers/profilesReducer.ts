@@ -1,6 +1,6 @@
-import { moveElement } from '../models/quick/moveElement';
 import type { Profile } from '../models/schema/profile';
 import { ITEM_SCHEMAS } from '../models/schema/savedData';
+import { moveElement } from './moveElement';
 import { upsertById } from './upsertById';
 
 type ProfilesAction =

@@ -1,5 +1,5 @@
-import { moveElement } from '../models/quick/moveElement';
 import { quickMessageSchema, type QuickMessage } from '../models/schema/quickMessage';
+import { moveElement } from './moveElement';
 import { upsertById } from './upsertById';
 
 type QuickMessagesAction =

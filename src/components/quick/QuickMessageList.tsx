@@ -14,8 +14,8 @@ import type { MenuAction } from '../common/ActionMenu';
 import { CardList } from '../common/CardList';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { CountedHeading } from '../common/CountedHeading';
+import { createMoveActions } from '../common/moveActions';
 import { StatusLabel } from '../common/StatusLabel';
-import { createMoveActions } from './moveActions';
 import { QuickMessageCard } from './QuickMessageCard';
 
 export function QuickMessageList({ messages }: { messages: QuickMessage[] }): ReactElement {

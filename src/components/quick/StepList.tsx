@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { MAX_STEP_COUNT, STEP_LIMIT_MESSAGE } from '../../models/quick/messageLimits';
-import { moveElement } from '../../models/quick/moveElement';
 import {
   createNextStepDraft,
   parseStepDraft,
@@ -10,11 +9,12 @@ import {
   type StepDraft,
 } from '../../models/quick/quickMessageDraft';
 import { createId } from '../../models/schema/id';
+import { moveElement } from '../../reducers/moveElement';
 import type { MenuAction } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
+import { createMoveActions } from '../common/moveActions';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
-import { createMoveActions } from './moveActions';
 import { StepFields } from './StepFields';
 import { StepHeader } from './StepHeader';
 

@@ -1,4 +1,4 @@
-import type { MenuAction } from '../common/ActionMenu';
+import type { MenuAction } from './ActionMenu';
 
 /** Returns the menu actions that reorder the element at index of a list of count elements. */
 export function createMoveActions(
