@@ -1,5 +1,6 @@
 import type { Platform } from '../platform/Platform';
 import { RequestQueue } from './bus/RequestQueue';
+import { clearErrorsWhenResolved } from './connection/clearErrorsWhenResolved';
 import { Connection } from './connection/Connection';
 
 /** What every service that uses the bus depends on. */
@@ -13,5 +14,6 @@ export function createBusServices(
 ): BusServices {
   const { clock, lifecycle } = platform;
   const connection = new Connection(platform);
+  clearErrorsWhenResolved(connection, platform);
   return { clock, lifecycle, connection, requestQueue: new RequestQueue(connection, platform) };
 }

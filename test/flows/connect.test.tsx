@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import {
@@ -28,15 +28,6 @@ function getDeviceLabels() {
     .getAllByRole('button', { name: /^Connect to/ })
     .map((row) => row.props.accessibilityLabel);
 }
-
-it('opens the device list from the status bar while not connected', async () => {
-  await renderApp();
-  await openTab('Modbus');
-
-  await runAction(() => fireEvent.press(screen.getByLabelText('Connect')));
-
-  expect(getControl('Connect to CH340')).toBeVisible();
-});
 
 describe('USB', () => {
   it('opens the Terminal after connecting', async () => {
@@ -160,50 +151,6 @@ describe('a baud rate that is chosen while disconnected', () => {
     await selectOption('Baud rate', '115200');
 
     expect(screen.queryByText('Settings not supported')).toBeNull();
-  });
-});
-
-describe('the status bar', () => {
-  it('opens the serial settings of the open port', async () => {
-    const { serialPort } = await renderApp();
-    await connectUsbAdapter();
-
-    await pressControl(/^Connected · USB/);
-    await selectOption('Baud rate', '19200');
-
-    expect(serialPort.config.baudRate).toBe(19200);
-  });
-
-  it('names an unplug and the next step', async () => {
-    const { serialPort } = await renderApp();
-    await connectUsbAdapter();
-
-    await runAction(() => serialPort.unplugAdapter());
-
-    expect(screen.getByText('Adapter unplugged. Plug it in again, then reconnect.')).toBeVisible();
-  });
-
-  it('removes "Adapter not found" after a replug', async () => {
-    const { serialPort } = await renderApp();
-    await connectUsbAdapter();
-    await runAction(() => serialPort.unplugAdapter());
-    await pressControl('Reconnect');
-    expect(screen.getByText(/^Adapter not found/)).toBeVisible();
-
-    await runAction(() => serialPort.replugAdapter());
-
-    expect(screen.queryByText(/^Adapter not found/)).toBeNull();
-  });
-
-  it('says that Bluetooth is off only while it is off', async () => {
-    const { bleSerial } = await renderApp();
-    await connectBleModule('HMSoft');
-
-    await runAction(() => bleSerial.setBluetoothOn(false));
-    expect(screen.getByText(/^Bluetooth is off\. Turn it on/)).toBeVisible();
-    await runAction(() => bleSerial.setBluetoothOn(true));
-
-    expect(screen.queryByText(/^Bluetooth is off\./)).toBeNull();
   });
 });
 

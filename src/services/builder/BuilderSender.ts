@@ -10,7 +10,7 @@ import { describeLink } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 
-export interface BuilderOutcome extends RecordedOutcome {
+interface BuilderOutcome extends RecordedOutcome {
   /** Its identity distinguishes one single send, or one repeat, from the next. */
   firstRequest: ModbusRequest;
   epochMs: number;

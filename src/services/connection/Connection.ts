@@ -21,7 +21,6 @@ import {
   getBusConfig,
   getDeviceKey,
   INITIAL_CONNECTION_STATE,
-  SYSTEM_SETTINGS_ERRORS,
   type ConnectionErrorCode,
   type ConnectionState,
 } from './connectionState';
@@ -52,23 +51,16 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   private pendingOpen: Promise<void> = Promise.resolve();
   private lastDeviceKey: string | null = null;
 
-  constructor({
-    serialPort,
-    bleSerial,
-    lifecycle,
-  }: Pick<Platform, 'serialPort' | 'bleSerial' | 'lifecycle'>) {
+  constructor({ serialPort, bleSerial }: Pick<Platform, 'serialPort' | 'bleSerial'>) {
     super();
     this.serialPort = serialPort;
     this.bleSerial = bleSerial;
     serialPort.on('data', (bytes) => this.events.emit('data', bytes));
     serialPort.on('detached', () => this.markDisconnected('was unplugged', 'unplugged'));
-    serialPort.on('devicesChanged', () => void this.handleDevicesChanged());
     serialPort.on('error', (error) => this.markFailed(error));
     bleSerial.on('data', (bytes) => this.events.emit('data', bytes));
     bleSerial.on('disconnected', () => this.markDisconnected('lost its link', 'linkLost'));
     bleSerial.on('poweredOff', () => this.handleBluetoothOff());
-    bleSerial.on('poweredOn', () => this.clearError(['bluetoothOff']));
-    lifecycle.on('background', () => this.clearError(SYSTEM_SETTINGS_ERRORS));
   }
 
   isConnected(): boolean {
@@ -244,23 +236,6 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     this.store.updateState(changes);
     if (!isSameBusConfig(getBusConfig(this.getState()), previousConfig)) {
       this.events.emit('configChange');
-    }
-  }
-
-  private async handleDevicesChanged(): Promise<void> {
-    const { usbDevice, lastError } = this.getState();
-    if (usbDevice === null || lastError === null) {
-      return;
-    }
-    const searchError = await findUsbDevice(this.serialPort, usbDevice).then(
-      () => null,
-      getTransportErrorCode,
-    );
-    if (searchError !== 'deviceNotFound') {
-      this.clearError(['unplugged', 'deviceNotFound']);
-    }
-    if (searchError !== 'severalDevices') {
-      this.clearError(['severalDevices']);
     }
   }
 
