@@ -27,7 +27,7 @@ export async function startMonitorServices(registers, profileFields = {}) {
     readingHistory: new ReadingHistory(core.clock, readingFeed),
     alarmTracker,
     eventLog,
-    recorder: new Recorder(core, readingFeed, recordingStorage),
+    recorder: new Recorder({ ...core, eventLog, recordingStorage }),
   };
 
   /** Runs one cycle for each item: the word, or words, that slave 1 then holds from address 0. */

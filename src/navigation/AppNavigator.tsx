@@ -3,7 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { BackgroundProblemDialog } from '../components/background/BackgroundProblemDialog';
 import { OtherMasterDialog } from '../components/connection/OtherMasterDialog';
+import { EndRecordingDialog } from '../components/recording/EndRecordingDialog';
+import { InterruptedRecordingDialog } from '../components/recording/InterruptedRecordingDialog';
 import { navigationTheme } from '../constants/theme';
 import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
@@ -28,6 +31,9 @@ export function AppNavigator(): ReactElement {
         }}
       />
       <OtherMasterDialog onOpenListen={() => navigationRef.navigate('Listen')} />
+      <BackgroundProblemDialog />
+      <EndRecordingDialog />
+      <InterruptedRecordingDialog onOpenRecordings={() => navigationRef.navigate('Recordings')} />
     </SafeAreaView>
   );
 }

@@ -2,12 +2,15 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '../screens/AboutScreen';
+import { EventsScreen } from '../screens/EventsScreen';
 import { FindDevicesScreen } from '../screens/FindDevicesScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { ListenScreen } from '../screens/ListenScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
 import { QuickResultScreen } from '../screens/QuickResultScreen';
+import { RecordingEventScreen } from '../screens/RecordingEventScreen';
+import { RecordingScreen } from '../screens/RecordingScreen';
 import { RecordingsScreen } from '../screens/RecordingsScreen';
 import { RegisterEditorScreen } from '../screens/RegisterEditorScreen';
 import { RegisterScreen } from '../screens/RegisterScreen';
@@ -23,12 +26,15 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     About: AboutScreen,
+    Events: EventsScreen,
     FindDevices: FindDevicesScreen,
     Import: ImportScreen,
     Listen: ListenScreen,
     ProfileEditor: ProfileEditorScreen,
     QuickMessageEditor: QuickMessageEditorScreen,
     QuickResult: QuickResultScreen,
+    Recording: RecordingScreen,
+    RecordingEvent: RecordingEventScreen,
     Recordings: RecordingsScreen,
     Register: RegisterScreen,
     RegisterEditor: RegisterEditorScreen,

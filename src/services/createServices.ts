@@ -19,7 +19,9 @@ import { Poller } from './monitor/Poller';
 import { RegisterWriter } from './monitor/RegisterWriter';
 import { QuickMessageRunner } from './quick/QuickMessageRunner';
 import { ReadingFeed } from './readings/ReadingFeed';
+import { configureUnattendedRecording } from './recording/configureUnattendedRecording';
 import { Recorder } from './recording/Recorder';
+import { RecordingGuard } from './recording/RecordingGuard';
 import { RecordingStorage } from './recording/RecordingStorage';
 import { RetainedScreens } from './RetainedScreens';
 import { SavedDataStorage } from './storage/SavedDataStorage';
@@ -50,6 +52,7 @@ export interface Services extends CoreServices {
   eventLog: EventLog;
   recordingStorage: RecordingStorage;
   recorder: Recorder;
+  recordingGuard: RecordingGuard;
   logCapture: LogCapture;
   /** Outlasts the Report screen, so that leaving it loses no text. */
   reportForm: Store<ReportForm>;
@@ -68,7 +71,6 @@ function applySettings(services: Services): void {
 function registerKeepAwakeConditions(services: Services): void {
   const { display } = services.platform;
   keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
-  keepAwakeWhile(display, services.readingFeed, ({ status }) => status !== 'stopped');
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
 
@@ -85,11 +87,10 @@ function registerBackgroundActivities({
   );
 }
 
-function configureOtherMasterGuard({ requestQueue, readingFeed, recorder }: Services): void {
+function configureOtherMasterGuard({ requestQueue, readingFeed }: Services): void {
   const guard = requestQueue.otherMasterGuard;
   readingFeed.on('start', () => guard.revokeConsent());
   readingFeed.on('stop', () => guard.revokeConsent());
-  recorder.subscribe(() => guard.setUnattended(recorder.getState().isRecording));
 }
 
 /** Call it once per platform: the services subscribe to it and are never disposed. */
@@ -102,6 +103,7 @@ export function createServices(platform: Platform): Services {
   const eventLog = new EventLog({ ...bus, savedData }, readingFeed, alarmTracker);
   const recordingStorage = new RecordingStorage(platform);
   const deviceLibrary = new DeviceLibrary(platform.documentFiles, platform.clock);
+  const recorder = new Recorder({ ...core, readingFeed, eventLog, recordingStorage });
   const services = {
     ...core,
     savedData,
@@ -123,13 +125,15 @@ export function createServices(platform: Platform): Services {
     alarmTracker,
     eventLog,
     recordingStorage,
-    recorder: new Recorder(core, readingFeed, recordingStorage),
+    recorder,
+    recordingGuard: new RecordingGuard(recorder),
     logCapture: new LogCapture(core, recordingStorage, savedData.settings),
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(),
     retainedScreens: new RetainedScreens(),
   };
   registerKeepAwakeConditions(services);
+  configureUnattendedRecording(services);
   registerBackgroundActivities(services);
   configureOtherMasterGuard(services);
   savedData.settings.subscribe(() => applySettings(services));

@@ -28,19 +28,20 @@ async function openRecordings() {
   await pressControl('Recordings');
 }
 
-it('warns before recording that polling pauses in the background', async () => {
+it('mentions the battery before recording', async () => {
   await openMonitor(PROFILE);
 
   await pressControl('Record');
 
-  expect(screen.getByText(/polling pauses while the app is in the background/)).toBeOnTheScreen();
+  expect(screen.getByText(/the phone powers the adapter/)).toBeOnTheScreen();
 });
 
-it('shows REC and keeps the screen awake while it records', async () => {
-  const { display } = await startRecording();
+it('shows REC and a notification, and lets the screen turn off', async () => {
+  const { display, foregroundService } = await startRecording();
 
   expect(screen.getByText('REC')).toBeVisible();
-  expect(display.isKeptAwake()).toBe(true);
+  expect(foregroundService.notification.title).toBe('Recording Boiler');
+  expect(display.isKeptAwake()).toBe(false);
 });
 
 describe('an ended recording', () => {

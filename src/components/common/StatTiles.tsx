@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { colors, type TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 export interface Stat {
   label: string;
   value: string | number;
   color?: TextColor;
+  /** Makes the tile a button with a chevron. */
+  onPress?: () => void;
 }
 
 /** A tile of three on the narrowest phone fits this many characters at the full size. */
@@ -23,20 +27,47 @@ function selectFontSize(stats: Stat[]): number {
   return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingSize));
 }
 
+function StatTile({
+  label,
+  value,
+  color,
+  onPress,
+  fontSize,
+}: Stat & { fontSize: number }): ReactElement {
+  const content = (
+    <>
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {label}
+      </AppText>
+      <AppText color={color} style={[styles.text, styles.value, { fontSize }]}>
+        {value}
+      </AppText>
+      {onPress && (
+        <View style={styles.chevron}>
+          <AppIcon name="chevron-right" size={18} color="textSecondary" />
+        </View>
+      )}
+    </>
+  );
+  const tileProps = { 'aria-label': `${label}: ${value}`, style: styles.tile };
+  return onPress ? (
+    <TouchableRipple borderless role="button" onPress={onPress} {...tileProps}>
+      {content}
+    </TouchableRipple>
+  ) : (
+    <View accessible {...tileProps}>
+      {content}
+    </View>
+  );
+}
+
 /** One row of tiles, usually three. */
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
   const fontSize = selectFontSize(stats);
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value, color }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
-          <AppText variant="caption" color="textSecondary" style={styles.text}>
-            {label}
-          </AppText>
-          <AppText color={color} style={[styles.text, styles.value, { fontSize }]}>
-            {value}
-          </AppText>
-        </View>
+      {stats.map((stat) => (
+        <StatTile key={stat.label} {...stat} fontSize={fontSize} />
       ))}
     </View>
   );
@@ -53,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: layout.groupRadius,
     backgroundColor: colors.surface,
   },
+  chevron: { position: 'absolute', top: 11, right: 4 },
   text: { textAlign: 'center' },
   value: { fontWeight: '600', fontVariant: ['tabular-nums'] },
 });

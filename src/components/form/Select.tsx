@@ -10,6 +10,37 @@ import { AppText } from '../common/AppText';
 import { FormRow, type FormRowProps } from './FormRow';
 import type { ChoiceProps } from './options';
 
+interface SelectBoxProps {
+  label: string;
+  /** The current choice. */
+  text: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** A closed dropdown. Use it alone where the choices are too many for a menu. */
+export function SelectBox({ label, text, disabled, onPress }: SelectBoxProps): ReactElement {
+  const color = disabled ? 'textSecondary' : 'textPrimary';
+  return (
+    <TouchableRipple
+      borderless
+      role="combobox"
+      aria-label={label}
+      aria-valuetext={text}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.box}
+    >
+      <View style={styles.content}>
+        <AppText color={color} style={styles.shrink}>
+          {text}
+        </AppText>
+        <AppIcon name="chevron-down" size={20} color={color} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
 /** A dropdown. */
 export function Select<Value>({
   label,
@@ -19,7 +50,6 @@ export function Select<Value>({
   disabled,
 }: ChoiceProps<Value>): ReactElement {
   const text = options.find((option) => option.value === value)?.label ?? 'Choose…';
-  const color = disabled ? 'textSecondary' : 'textPrimary';
   return (
     <View style={styles.shrink}>
       <ActionMenu
@@ -29,22 +59,7 @@ export function Select<Value>({
           onPress: () => onChange(option.value),
         }))}
         renderAnchor={(openMenu) => (
-          <TouchableRipple
-            borderless
-            role="combobox"
-            aria-label={label}
-            aria-valuetext={text}
-            disabled={disabled}
-            onPress={openMenu}
-            style={styles.box}
-          >
-            <View style={styles.content}>
-              <AppText color={color} style={styles.shrink}>
-                {text}
-              </AppText>
-              <AppIcon name="chevron-down" size={20} color={color} />
-            </View>
-          </TouchableRipple>
+          <SelectBox label={label} text={text} disabled={disabled} onPress={openMenu} />
         )}
       />
     </View>

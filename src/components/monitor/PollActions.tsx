@@ -13,7 +13,7 @@ import { DockedActions } from '../common/DockedActions';
 import { RecordDialog } from '../recording/RecordDialog';
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
-  const { poller, recorder } = useServices();
+  const { poller, recorder, recordingGuard } = useServices();
   const polledId = usePolledProfileId();
   const polledProfile = useProfiles().find(({ id }) => id === polledId);
   const { isRecording } = useStore(recorder);
@@ -24,12 +24,16 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const disabled = disabledReason !== null;
 
   const pollAction: AppButtonProps = isPolled
-    ? { ...STOP_BUTTON, label: 'Stop polling', onPress: () => poller.stop() }
+    ? {
+        ...STOP_BUTTON,
+        label: 'Stop polling',
+        onPress: () => recordingGuard.confirmEnd(() => poller.stop()),
+      }
     : {
         ...START_BUTTON,
         label: 'Start polling',
         disabled,
-        onPress: () => poller.start(profile.id),
+        onPress: () => recordingGuard.confirmEnd(() => poller.start(profile.id)),
       };
   const recordAction: AppButtonProps =
     isPolled && isRecording

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useStore } from '../../hooks/useStore';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { describeSlaves } from '../../models/text/slaveText';
 import { AppIconButton } from '../common/AppIconButton';
@@ -17,7 +19,9 @@ export function PollSummary({
   profile,
   children,
 }: PropsWithChildren<{ profile: Profile }>): ReactElement {
-  const isPolled = usePolledProfileId() === profile.id;
+  const navigation = useNavigation();
+  const feedState = useStore(useServices().readingFeed);
+  const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const statistics = useLinkStatistics(profile.id);
   const { cycleMs, sentCount, successCount, errorCount } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -30,9 +34,19 @@ export function PollSummary({
           <AppText variant="title" role="heading" numberOfLines={2}>
             {profile.name}
           </AppText>
-          {isPolled ? (
+          {status === 'running' && (
             <StatusLabel icon="sync" color="success" text={`Polling ${slavesText}${cycleText}`} />
-          ) : (
+          )}
+          {status === 'paused' && (
+            <StatusLabel
+              icon="pause"
+              color="warning"
+              text={
+                feedState.pauseReason === 'disconnected' ? 'Paused until you reconnect' : 'Paused'
+              }
+            />
+          )}
+          {status === 'stopped' && (
             <StatusLabel icon="sync-off" text={`Not polling · ${slavesText}`} />
           )}
         </View>
@@ -48,7 +62,12 @@ export function PollSummary({
         stats={[
           { label: 'Sent', value: sentCount },
           { label: 'Good', value: successCount, color: successCount > 0 ? 'success' : undefined },
-          { label: 'Errors', value: errorCount, color: errorCount > 0 ? 'error' : undefined },
+          {
+            label: 'Errors',
+            value: errorCount,
+            color: errorCount > 0 ? 'error' : undefined,
+            onPress: () => navigation.navigate('Events', { profileId: profile.id }),
+          },
         ]}
       />
       {isDialogOpen && (

@@ -18,7 +18,7 @@ interface Props {
 
 /** Starts a recording, and polling if it is stopped. */
 export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
-  const { connection, poller, recorder } = useServices();
+  const { connection, poller, recorder, recordingGuard } = useServices();
   const { addressNotation, interFrameMs } = useSettings();
   const disabledReason = useSendDisabledReason();
   const [scope, setScope] = useState<RecordingScope>('all');
@@ -26,9 +26,11 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
   const { cycleMs } = estimateCycle(profile, { ...connection.getTiming(), interFrameMs });
 
   function startRecording(): void {
-    poller.start(profile.id);
-    recorder.start(addressNotation, scope);
     onDismiss();
+    recordingGuard.confirmEnd(() => {
+      poller.start(profile.id);
+      recorder.start(addressNotation, scope);
+    });
   }
 
   return (
@@ -56,8 +58,13 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
         </AppText>
       )}
       <AppText color="textSecondary">
-        Keep Twinlead open: polling pauses while the app is in the background or the phone is
-        locked. The screen stays on while you record.
+        The recording goes on while the phone is locked or you use another app. Outages, errors and
+        alarms are saved with it.
+      </AppText>
+      <AppText color="textSecondary">
+        {connection.getState().transport === 'usb'
+          ? 'Charge the battery before a long recording: the phone powers the adapter, and usually cannot charge meanwhile.'
+          : 'A long recording drains the battery, so plug in a charger if you can.'}
       </AppText>
       <FieldError error={disabledReason} />
     </AppDialog>

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { filesize } from 'filesize';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { formatDateTime } from '../../models/text/timeText';
+import { formatDateTime, formatDuration } from '../../models/text/timeText';
 import type { Recording } from '../../services/recording/RecordingStorage';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';
@@ -20,17 +21,8 @@ interface Props {
   onDelete: () => void;
 }
 
-/** Returns text such as "45 s", "2 min 5 s" or "26 h 3 min". */
-function formatDuration(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  const minutes = Math.floor(seconds / 60);
-  if (minutes >= 60) {
-    return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-  }
-  return minutes > 0 ? `${minutes} min ${seconds % 60} s` : `${seconds} s`;
-}
-
 export function RecordingCard({ recording, onShare, onDelete }: Props): ReactElement {
+  const navigation = useNavigation();
   const { recorder, logCapture } = useServices();
   const isCapture = recording.kind === 'capture';
   const { profileName, startedAt, durationMs, sizeBytes, isOpen } = recording;
@@ -41,16 +33,23 @@ export function RecordingCard({ recording, onShare, onDelete }: Props): ReactEle
     isOpen && RECORDING_LABEL,
     recording.isFromNewerVersion && NEWER_VERSION_LABEL,
   ];
+  const openRecording = (): void => navigation.navigate('Recording', { recording });
+  const canOpen = !isCapture && !recording.isFromNewerVersion;
   return (
     <ListCard
       icon={isCapture ? 'console' : 'file-delimited-outline'}
       title={profileName}
       metadata={metadata}
+      onPress={canOpen ? openRecording : undefined}
       actions={[
+        ...(canOpen
+          ? [{ label: 'Open', icon: 'chart-line', onPress: openRecording } as const]
+          : []),
         { label: 'Share', icon: 'share-variant', onPress: onShare },
         isOpen
           ? {
-              label: isCapture ? 'End capture' : 'End recording',
+              label: 'End',
+              accessibilityLabel: `End ${isCapture ? 'capture' : 'recording'} ${profileName}`,
               icon: 'stop',
               color: 'textPrimary',
               onPress: () => (isCapture ? logCapture : recorder).stop(),

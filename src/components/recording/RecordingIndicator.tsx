@@ -15,9 +15,17 @@ export const RECORDING_LABEL: StatusLabelProps = {
   text: 'Recording',
 };
 
+const PAUSED_LABEL: StatusLabelProps = {
+  icon: 'pause-circle',
+  color: 'warning',
+  text: 'Recording paused',
+};
+
 /** REC in the status bar. Except on the recorded profile's Monitor, it is a button that opens it. */
 export function RecordingIndicator(): ReactElement | null {
-  const { isRecording } = useStore(useServices().recorder);
+  const { recorder, readingFeed } = useServices();
+  const { isRecording } = useStore(recorder);
+  const label = useStore(readingFeed).status === 'paused' ? PAUSED_LABEL : RECORDING_LABEL;
   const { name, params } = useRoute();
   const profileId = usePolledProfileId();
   const { openMonitor } = useOpenTab();
@@ -27,14 +35,14 @@ export function RecordingIndicator(): ReactElement | null {
   const isOnRecordedMonitor =
     name === 'Monitor' && params && 'profileId' in params && params.profileId === profileId;
   return isOnRecordedMonitor ? (
-    <View accessible aria-label={RECORDING_LABEL.text}>
-      <StatusLabel {...RECORDING_LABEL} text="REC" />
+    <View accessible aria-label={label.text}>
+      <StatusLabel {...label} text="REC" />
     </View>
   ) : (
     <StatusBarButton
-      {...RECORDING_LABEL}
+      {...label}
       label="REC"
-      accessibilityLabel="Recording, open Monitor"
+      accessibilityLabel={`${label.text}, open Monitor`}
       onPress={() => openMonitor(profileId)}
     />
   );

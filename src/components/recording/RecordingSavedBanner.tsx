@@ -26,15 +26,16 @@ export function RecordingSavedBanner({ profileId }: { profileId: string }): Reac
   if (!isShown) {
     return null;
   }
+  const openAction = {
+    label: 'Open',
+    accessibilityLabel: 'Open recordings',
+    onPress: () => navigation.navigate('Recordings'),
+  };
   return (
     <NoticeLine
       severity={endReason === 'requested' ? 'success' : 'warning'}
       {...END_REASON_TEXT[endReason]}
-      mainAction={{
-        label: 'Open',
-        accessibilityLabel: 'Open recordings',
-        onPress: () => navigation.navigate('Recordings'),
-      }}
+      mainAction={endReason === 'noRows' ? undefined : openAction}
       actions={[{ label: 'Dismiss', onPress: () => recorder.dismissEndReason() }]}
     />
   );

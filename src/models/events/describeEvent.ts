@@ -26,7 +26,7 @@ const ERROR_NOUNS = {
 
 const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavailable' };
 
-export const PAUSE_TITLES: Record<PauseReason, string> = {
+const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
   disconnected: 'Disconnected',
   otherMaster: 'Paused for another master',

@@ -1,9 +1,6 @@
-import { format } from 'date-fns/format';
-import { unparse } from 'papaparse';
-
 import type { RegisterDef } from '../schema/register';
 import type { AddressNotation } from '../text/address';
-import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../text/spreadsheetText';
+import { formatHeader, formatRow, formatTextCell } from '../text/csvRows';
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
 import { getQualifiedName } from '../values/registerDisplay';
@@ -11,23 +8,6 @@ import { formatExactValue } from '../values/registerSample';
 import type { RegisterReading } from './reading';
 
 const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];
-
-function formatLine(cells: string[]): string {
-  return `${unparse([cells])}\r\n`;
-}
-
-/** Also removes line breaks, so that every line feed in a file ends a row. */
-function formatTextCell(text: string): string {
-  return escapeSpreadsheetText(text.replace(/[\r\n]+/g, ' '));
-}
-
-function formatHeader(titles: string[]): string {
-  return BYTE_ORDER_MARK + formatLine(['Time', ...titles.map(formatTextCell)]);
-}
-
-function formatRow(epochMs: number, cells: string[]): string {
-  return formatLine([format(epochMs, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx"), ...cells]);
-}
 
 function getColumnTitle(register: RegisterDef, notation: AddressNotation): string {
   return getQualifiedName(register, notation) + (register.unit && ` (${register.unit})`);

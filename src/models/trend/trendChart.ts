@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Range } from '../schema/range';
@@ -84,7 +84,8 @@ function getPaddedRange(buckets: TrendBucket[]): Range {
 }
 
 function createTicks({ window: { bucketMs, tickMs }, startMs }: Trend): ChartModel['ticks'] {
-  const pattern = tickMs < millisecondsInMinute ? 'HH:mm:ss' : 'HH:mm';
+  const timePattern = tickMs < millisecondsInMinute ? 'HH:mm:ss' : 'HH:mm';
+  const pattern = tickMs < millisecondsInDay ? timePattern : 'MM-dd';
   const ticks = [];
   for (let x = MIN_TICK_X; x < TREND_BUCKET_COUNT; x++) {
     const epochMs = startMs + x * bucketMs;

@@ -62,7 +62,9 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.closeEvents('interrupted', ({ kind }) => kind === 'pause');
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
-    feed.on('resume', () => this.closeEvents('ended', ({ kind }) => kind === 'pause'));
+    feed.on('resume', (reason) =>
+      this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } }),
+    );
     feed.on('stop', () => {
       this.detectors.forEach((detector) => detector.flushMissedResponses());
       this.closeEvents('interrupted', () => true);

@@ -9,6 +9,9 @@ const COUNT = 4;
 const IS_AFTER_GAP = 5;
 const FIELD_COUNT = 6;
 
+/** A larger value could overflow a sum or an axis, so it is a gap, as NaN and Infinity are. */
+const MAX_MAGNITUDE = 1e300;
+
 function getOffset(sequenceNumber: number): number {
   return (sequenceNumber % TREND_BUCKET_COUNT) * FIELD_COUNT;
 }
@@ -21,6 +24,10 @@ export class BucketRing {
   constructor(private readonly bucketMs: number) {}
 
   addValue(epochMs: number, value: number): void {
+    if (Number.isNaN(value) || Math.abs(value) > MAX_MAGNITUDE) {
+      this.addGap();
+      return;
+    }
     const { fields } = this;
     const sequenceNumber = Math.floor(epochMs / this.bucketMs);
     const offset = getOffset(sequenceNumber);

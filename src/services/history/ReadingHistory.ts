@@ -13,9 +13,6 @@ import { AscendingClock } from '../AscendingClock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { BucketRing } from './BucketRing';
 
-/** A larger value could overflow a sum or an axis, so it is a gap, as NaN and Infinity are. */
-const MAX_MAGNITUDE = 1e300;
-
 interface RegisterHistory {
   /** One for each of TREND_WINDOWS. */
   rings: BucketRing[];
@@ -105,13 +102,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
     history.lastAttemptMs = timeMs;
     history.attemptCount++;
     const numericValue = status === 'ok' ? Number(value) : NaN;
-    for (const ring of history.rings) {
-      if (Math.abs(numericValue) <= MAX_MAGNITUDE) {
-        ring.addValue(timeMs, numericValue);
-      } else {
-        ring.addGap();
-      }
-    }
+    history.rings.forEach((ring) => ring.addValue(timeMs, numericValue));
   }
 
   private createHistory(registerId: string): RegisterHistory {

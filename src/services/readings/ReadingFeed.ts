@@ -156,7 +156,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     }
   }
 
-  /** null resumes. ageMs is for a pause that was noticed only after it began. */
+  /** null resumes. The pause began ageMs ago. */
   setPauseReason(pauseReason: PauseReason | null, ageMs = 0): void {
     const { status, pauseReason: previous } = this.getState();
     if (pauseReason !== null && pauseReason !== previous && status !== 'stopped') {
@@ -168,6 +168,12 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       this.store.updateState({ status: 'running', pauseReason, connection });
       this.events.emit('resume', previous);
     }
+  }
+
+  /** Reports that the app has just been suspended for durationMs, as a pause that is already over. */
+  addSuspension(durationMs: number): void {
+    this.setPauseReason('suspended', durationMs);
+    this.setPauseReason(null);
   }
 
   /** The readings must be of the current version of the profile. They are live only while the feed runs. */

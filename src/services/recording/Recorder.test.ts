@@ -143,6 +143,23 @@ it.each([{ alarmLow: 1 }, { isStarred: true }])('continues after the edit %j', a
   expect(await stopAndGetRows()).toEqual(['10', '11']);
 });
 
+it.each([
+  ['a new name', () => ({ name: 'Boiler 2' })],
+  ['Read across gaps', () => ({ readAcrossGaps: true })],
+  [
+    'an added register',
+    ({ registers }) => ({ registers: [...registers, { ...registers[0], id: 'new' }] }),
+  ],
+])('continues with the same columns after %s', async (_name, getChanges) => {
+  const { pollWords, savedData, profile, stopAndGetRows } = await startRecording();
+  await pollWords(10);
+
+  savedData.profiles.setState([{ ...profile, ...getChanges(profile) }]);
+  await pollWords(11);
+
+  expect(await stopAndGetRows()).toEqual(['10', '11']);
+});
+
 it('has columns only for the starred registers with the scope starred', async () => {
   const registers = [0, { address: 1, isStarred: true }];
   const { pollWords, stopAndGetRows } = await startRecording(registers, {}, 'starred');
@@ -183,8 +200,19 @@ it('leaves no file behind if the disk is full at the start', async () => {
   expect(platform.recordingFiles.getTexts()).toEqual({});
 });
 
+it('deletes a recording that ends before its first row, and does not call it saved', async () => {
+  const { platform, recorder } = await startRecording();
+
+  recorder.stop();
+  await platform.fakeClock.advanceTime(0);
+
+  expect(recorder.getState().endReason).toBe('noRows');
+  expect(platform.recordingFiles.getTexts()).toEqual({});
+});
+
 it('gives two recordings of the same second their own files', async () => {
   const { pollWords, recorder, recordingStorage } = await startRecording();
+  await pollWords(10);
 
   recorder.stop();
   recorder.start('zeroBased');

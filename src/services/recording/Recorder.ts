@@ -1,27 +1,12 @@
-import type { RegisterReading } from '../../models/monitor/reading';
-import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
+import { findUnchangedIds } from '../../models/monitor/liveness';
 import type { Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
 import type { AddressNotation } from '../../models/text/address';
-import type { Unsubscribe } from '../../platform/EventSource';
-import { AscendingClock } from '../AscendingClock';
-import type { CoreServices } from '../CoreServices';
-import type { ReadingFeed } from '../readings/ReadingFeed';
 import { Store } from '../Store';
-import { END_REASON_TEXT, type EndReason } from './recordingEnd';
-import type { RecordingStorage } from './RecordingStorage';
-import { RowWriter } from './RowWriter';
+import { END_REASON_TEXT, isStorageFailure, type EndReason } from './recordingEnd';
+import { RecordingSession, type RecordingServices } from './RecordingSession';
 
-/** Which registers get a column. starred means those that have a star when the recording starts. */
+/** Which registers get a column: those that exist, or have a star, when the recording starts. */
 export type RecordingScope = 'all' | 'starred';
-
-interface RecordingSession {
-  scope: RecordingScope;
-  registers: RegisterDef[];
-  rowClock: AscendingClock;
-  writer: RowWriter;
-  withdrawDemand: Unsubscribe;
-}
 
 interface RecorderState {
   isRecording: boolean;
@@ -31,16 +16,7 @@ interface RecorderState {
   endReason: EndReason | null;
 }
 
-function hasSameColumns(
-  { scope, registers }: RecordingSession,
-  editedProfile: Profile,
-  unchangedIds: ReadonlySet<string>,
-): boolean {
-  const hasNewColumn = scope === 'all' && editedProfile.registers.length > registers.length;
-  return !hasNewColumn && registers.every(({ id }) => unchangedIds.has(id));
-}
-
-/** Writes one row for each cycle of the feed. */
+/** Starts and ends the recording of the feed's profile. */
 export class Recorder {
   private readonly store = new Store<RecorderState>({
     isRecording: false,
@@ -52,20 +28,10 @@ export class Recorder {
 
   private session: RecordingSession | null = null;
 
-  constructor(
-    private readonly services: Pick<CoreServices, 'clock' | 'trafficLog'>,
-    private readonly feed: ReadingFeed,
-    private readonly storage: RecordingStorage,
-  ) {
-    feed.on('cycle', (readings) => this.addRow(readings));
-    feed.on('pause', () => {
-      this.addRow(new Map());
-      // Timers stop in the background, where Android may also end the process.
-      this.session?.writer.flushRows();
-    });
-    feed.on('stop', (reason) => this.stop(reason));
-    feed.on('profileChange', (profile, unchangedIds) => {
-      if (this.session && !hasSameColumns(this.session, profile, unchangedIds)) {
+  constructor(private readonly services: RecordingServices) {
+    services.readingFeed.on('stop', (reason) => this.stop(reason));
+    services.readingFeed.on('profileChange', (_profile, unchangedIds) => {
+      if (this.hasChangedColumn(unchangedIds)) {
         this.stop('profileEdited');
       }
     });
@@ -73,53 +39,56 @@ export class Recorder {
 
   /** Records the profile that is being polled. Does nothing if there is none, or it is being recorded. */
   start(notation: AddressNotation, scope: RecordingScope = 'all'): void {
-    const profile = this.feed.getProfile();
-    if (this.session !== null || this.feed.getActiveId() === null || profile === null) {
+    const { readingFeed, trafficLog } = this.services;
+    const profile = readingFeed.getProfile();
+    if (this.session !== null || readingFeed.getActiveId() === null || profile === null) {
       return;
     }
-    const { clock, trafficLog } = this.services;
     const registers = profile.registers.filter(({ isStarred }) => isStarred || scope === 'all');
-    const rowClock = new AscendingClock(clock);
-    const createdName = this.storage.createRecording(
-      { profileName: profile.name, startedAt: rowClock.readEpochMs() },
-      formatRecordingHeader(registers, notation),
-    );
-    const writer: RowWriter = new RowWriter(clock, this.storage, createdName, (failure) =>
+    const handleFailure = (failure: EndReason): void =>
       // The last write can fail after its session has ended.
-      this.session?.writer === writer ? this.stop(failure) : this.reportEnd(failure),
+      this.session === session ? this.stop(failure) : this.reportEnd(failure);
+    const session = new RecordingSession(
+      this.services,
+      profile,
+      registers,
+      notation,
+      handleFailure,
     );
-    const withdrawDemand = this.feed.demand.addRegisters('recorded', profile.id, registers);
-    this.session = { scope, registers, rowClock, writer, withdrawDemand };
+    this.session = session;
     trafficLog.addInfo(`Recording ${profile.name}`);
     this.store.setState({ isRecording: true, profileId: profile.id, endReason: null });
   }
 
   stop(reason: EndReason = 'requested'): void {
-    if (this.session !== null) {
-      void this.session.writer.closeFile();
-      this.session.withdrawDemand();
+    const { session } = this;
+    if (session !== null) {
       this.session = null;
-      this.reportEnd(reason);
+      void session.closeFiles();
+      this.reportEnd(session.hasRows() || isStorageFailure(reason) ? reason : 'noRows');
     }
+  }
+
+  /** True if saving editedProfile would end the recording. */
+  isEndedByEdit(editedProfile: Profile): boolean {
+    const profile = this.services.readingFeed.getProfile();
+    return (
+      profile?.id === editedProfile.id &&
+      this.hasChangedColumn(findUnchangedIds(profile, editedProfile))
+    );
   }
 
   dismissEndReason(): void {
     this.store.updateState({ endReason: null });
   }
 
+  private hasChangedColumn(unchangedIds: ReadonlySet<string>): boolean {
+    return this.session?.registers.some(({ id }) => !unchangedIds.has(id)) ?? false;
+  }
+
   private reportEnd(endReason: EndReason): void {
     const { title, message } = END_REASON_TEXT[endReason];
     this.services.trafficLog.addInfo(message === null ? title : `${title}. ${message}`);
     this.store.updateState({ isRecording: this.session !== null, endReason });
-  }
-
-  private addRow(readings: ReadonlyMap<string, RegisterReading>): void {
-    this.session?.writer.addRow(
-      formatRecordingRow(
-        this.session.rowClock.readEpochMs(),
-        this.session.registers,
-        (id) => readings.get(id) ?? null,
-      ),
-    );
   }
 }

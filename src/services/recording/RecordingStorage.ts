@@ -7,11 +7,17 @@ import { EventEmitter } from '../../platform/EventSource';
 import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
 import { copyCompleteRows, inspectTail } from './csvFile';
+import { getEventFileNames } from './eventFile';
 
 /** createFileName includes the time to the second. */
 const FILE_NAME_RESOLUTION_MS = 1000;
 
-const metadataSchema = z.object({ profileName: z.string(), startedAt: z.number() });
+const metadataSchema = z.object({
+  profileName: z.string(),
+  startedAt: z.number(),
+  /** One for each column after the time. Format 1 and captures have none. */
+  columns: z.array(z.object({ registerId: z.string(), slaveId: z.number() })).optional(),
+});
 type RecordingMetadata = z.infer<typeof metadataSchema>;
 
 /** A profile's readings, or a capture of the Terminal's log. Each line of either starts with its time. */
@@ -23,7 +29,7 @@ export const RECORDING_FILE_TYPES: Record<RecordingKind, { extension: string; mi
     capture: { extension: 'txt', mimeType: 'text/plain' },
   };
 
-export interface Recording extends FileInfo {
+export interface Recording extends FileInfo, Pick<RecordingMetadata, 'columns'> {
   kind: RecordingKind;
   /** A capture is named after its device. */
   profileName: string;
@@ -40,6 +46,11 @@ export interface Recording extends FileInfo {
 
 function hasKind({ name }: FileInfo, kind: RecordingKind): boolean {
   return name.endsWith(`.${RECORDING_FILE_TYPES[kind].extension}`);
+}
+
+/** This empty file exists while a recording is open, so one that is left over shows a crash. */
+function getOpenMarkerName(name: string): string {
+  return `${name}.open`;
 }
 
 function getMetadataName(name: string): string {
@@ -70,6 +81,7 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
     try {
       const json = JSON.stringify({ version: FORMAT_VERSION, ...metadata });
       await recordingFiles.writeText(getMetadataName(name), json);
+      await recordingFiles.writeText(getOpenMarkerName(name), '');
       await this.appendRows(name, header);
     } catch (error) {
       this.closeRecording(name);
@@ -86,6 +98,8 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
 
   closeRecording(name: string): void {
     this.openNames.delete(name);
+    // If this fails, the next start reports the recording as interrupted and tries again.
+    this.platform.recordingFiles.deleteFile(getOpenMarkerName(name)).catch(() => undefined);
     this.events.emit('change');
   }
 
@@ -105,6 +119,17 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
     return recordings.sort((first, second) => (second.startedAt ?? 0) - (first.startedAt ?? 0));
   }
 
+  /** Returns the recordings that an earlier process left open, until closeRecording is called for them. */
+  async listInterruptedRecordings(): Promise<Recording[]> {
+    const files = await this.platform.recordingFiles.listFiles();
+    const names = new Set(files.map(({ name }) => name));
+    return Promise.all(
+      files
+        .filter(({ name }) => names.has(getOpenMarkerName(name)) && !this.openNames.has(name))
+        .map(async (file) => ({ ...(await this.inspectFile(file)), isOpen: false })),
+    );
+  }
+
   /** Returns the URI of a file that ends with a complete row and will not change. */
   async prepareSharedFile({ name, isOpen, hasPartialRow }: Recording): Promise<string> {
     if (!isOpen && !hasPartialRow) {
@@ -119,8 +144,14 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
       throw new Error(`recording ${name} must be closed before it is deleted`);
     }
     const { recordingFiles, cacheFiles } = this.platform;
-    await recordingFiles.deleteFile(name);
-    await recordingFiles.deleteFile(getMetadataName(name));
+    const sidecarNames = [
+      getMetadataName(name),
+      getOpenMarkerName(name),
+      ...getEventFileNames(name),
+    ];
+    for (const fileName of [name, ...sidecarNames]) {
+      await recordingFiles.deleteFile(fileName);
+    }
     await cacheFiles.deleteFile(name);
     this.cachedRecordings.delete(name);
     this.events.emit('change');

@@ -1,14 +1,18 @@
 import type { StopReason } from '../readings/ReadingFeed';
 
 export type StorageFailure = 'createFailed' | 'writeFailed';
-export type EndReason = StopReason | StorageFailure | 'profileEdited';
+export type EndReason = StopReason | StorageFailure | 'profileEdited' | 'noRows';
 
 export const END_REASON_TEXT: Record<EndReason, { title: string; message: string | null }> = {
   requested: { title: 'Recording saved', message: null },
   disconnected: { title: 'Recording saved', message: 'It ended when the connection closed.' },
   locked: { title: 'Recording saved', message: 'It ended when a scan or Listen started.' },
   otherMaster: { title: 'Recording saved', message: 'It ended because of another master.' },
-  profileEdited: { title: 'Recording saved', message: 'It ended when the profile was edited.' },
+  profileEdited: {
+    title: 'Recording saved',
+    message: 'It ended when a recorded register was changed.',
+  },
+  noRows: { title: 'Nothing was recorded', message: 'It ended before its first row.' },
   createFailed: {
     title: 'Could not record',
     message: 'The phone’s storage is full or cannot be written. Free some space and try again.',

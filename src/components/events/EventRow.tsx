@@ -1,0 +1,73 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors, type TextColor } from '../../constants/colors';
+import { describeEvent } from '../../models/events/describeEvent';
+import type { EventKind, MonitorEvent } from '../../models/events/monitorEvent';
+import { formatTime } from '../../models/text/timeText';
+import { AppIcon, type IconName } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+
+const KIND_ICONS: Record<EventKind, { name: IconName; color: TextColor }> = {
+  outage: { name: 'lan-disconnect', color: 'error' },
+  error: { name: 'alert-outline', color: 'warning' },
+  alarm: { name: 'bell-ring', color: 'error' },
+  write: { name: 'pencil', color: 'action' },
+  pause: { name: 'pause-circle-outline', color: 'textSecondary' },
+};
+
+interface Props {
+  event: MonitorEvent;
+  onPress?: (event: MonitorEvent) => void;
+}
+
+export function EventRow({ event, onPress }: Props): ReactElement {
+  const { title, detail } = describeEvent(event);
+  const time = formatTime(event.startMs);
+  const label = `${time} ${title}. ${detail}`;
+  const content = (
+    <View style={styles.content}>
+      <AppIcon {...KIND_ICONS[event.details.kind]} />
+      <View style={styles.text}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="detail" color="textSecondary">
+          {`${format(event.startMs, 'd MMM')} `}
+          <AppText variant="detail">{time}</AppText>
+          {` · ${detail}`}
+        </AppText>
+      </View>
+      {onPress && <AppIcon name="chevron-right" color="textSecondary" />}
+    </View>
+  );
+  return onPress ? (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(event)}
+      style={styles.row}
+    >
+      {content}
+    </TouchableRipple>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderRadius: 22, backgroundColor: colors.surface },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 60,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 8,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,110 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import Svg, { Path } from 'react-native-svg';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { describeSlave } from '../../models/events/describeEvent';
+import { selectEvents, type MonitorEvent } from '../../models/events/monitorEvent';
+import {
+  createTimelinePath,
+  describeOutages,
+  formatAvailability,
+  listAvailabilities,
+  TIMELINE_WIDTH,
+  type SlaveAvailability,
+} from '../../models/recording/availability';
+import type { RecordingSummary } from '../../models/recording/recordingSummary';
+import { AppButton } from '../common/AppButton';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { RowGroup, rowStyles } from '../form/RowGroup';
+
+const COLLAPSED_SLAVE_COUNT = 3;
+
+interface Props {
+  summary: RecordingSummary;
+  onPressEvent: (event: MonitorEvent) => void;
+}
+
+/** A row for each slave, worst first. Its timeline is red for an outage and grey for a pause. */
+export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const slaves = useMemo(() => listAvailabilities(summary), [summary]);
+  const pausePath = createTimelinePath(selectEvents(summary.events, 'pause'), summary);
+
+  function renderSlave(slave: SlaveAvailability): ReactElement {
+    const { slaveId, ratio, outages } = slave;
+    const hasOutage = outages.length > 0;
+    const content = (
+      <View style={styles.row}>
+        <View style={styles.line}>
+          <AppText variant="strong" style={styles.fill}>
+            {describeSlave(slaveId)}
+          </AppText>
+          <AppText variant="strong" color={hasOutage ? 'error' : 'success'}>
+            {formatAvailability(ratio)}
+          </AppText>
+        </View>
+        <View aria-hidden style={styles.timeline}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${TIMELINE_WIDTH} 1`}
+            preserveAspectRatio="none"
+          >
+            <Path d={pausePath} fill={colors.outline} />
+            <Path d={createTimelinePath(outages, summary)} fill={colors.error} />
+          </Svg>
+        </View>
+        {hasOutage && (
+          <View style={styles.line}>
+            <AppText variant="detail" style={styles.fill}>
+              {describeOutages(slave)}
+            </AppText>
+            <AppIcon name="chevron-right" size={18} color="textSecondary" />
+          </View>
+        )}
+      </View>
+    );
+    return (
+      <View key={slaveId} style={rowStyles.divided}>
+        {hasOutage ? (
+          <TouchableRipple role="button" onPress={() => onPressEvent(outages[0])}>
+            {content}
+          </TouchableRipple>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <RowGroup>
+      {(isExpanded ? slaves : slaves.slice(0, COLLAPSED_SLAVE_COUNT)).map(renderSlave)}
+      {slaves.length > COLLAPSED_SLAVE_COUNT && (
+        <View style={rowStyles.divided}>
+          <AppButton
+            variant="text"
+            label={isExpanded ? 'Show fewer' : `Show all ${slaves.length} slaves`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { gap: 4, paddingHorizontal: layout.rowPadding, paddingTop: 8, paddingBottom: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  timeline: {
+    height: 10,
+    borderRadius: 2,
+    overflow: 'hidden',
+    backgroundColor: colors.accentContainer,
+  },
+});

@@ -1,0 +1,99 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
+import { useFileRead, type FileRead } from '../../hooks/useFileRead';
+import type { RecordingColumn, TimeSpan } from '../../models/recording/recordingSummary';
+import type { Trend } from '../../models/trend/trend';
+import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
+import type { FileInfo } from '../../platform/FileStore';
+import { readColumnTrend } from '../../services/recording/readRecording';
+import { AppText } from '../common/AppText';
+import { StatTiles } from '../common/StatTiles';
+import { SelectBox } from '../form/Select';
+import { TrendChart } from '../trend/TrendChart';
+import { ColumnDialog } from './ColumnDialog';
+import { ReadProgress } from './ReadProgress';
+
+const STATISTIC_LABELS = ['Minimum', 'Average', 'Maximum'];
+
+interface Props {
+  file: FileInfo;
+  columns: RecordingColumn[];
+  initialColumnIndex?: number;
+  span: TimeSpan;
+}
+
+function ChartBody({ read }: { read: FileRead<Trend> }): ReactElement {
+  if (read.status === 'reading') {
+    return <ReadProgress progress={read.progress} />;
+  }
+  if (read.status === 'finished' && read.result.series[0].buckets.length > 0) {
+    return <TrendChart trend={read.result} />;
+  }
+  return (
+    <AppText color="textSecondary" style={styles.message}>
+      {read.status === 'failed'
+        ? 'Could not read the recording.'
+        : 'This column has no numbers in this time.'}
+    </AppText>
+  );
+}
+
+/** A chart of any column of a recording over span, with its three statistics. */
+export function ColumnChartCard({
+  file,
+  columns,
+  initialColumnIndex = 0,
+  span: { startMs, endMs },
+}: Props): ReactElement {
+  const { platform } = useServices();
+  const [columnIndex, setColumnIndex] = useState(initialColumnIndex);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const read = useFileRead(
+    useCallback(
+      (control) => readColumnTrend(platform, file, { columnIndex, startMs, endMs }, control),
+      [platform, file, columnIndex, startMs, endMs],
+    ),
+  );
+  const series = read.status === 'finished' ? read.result.series[0] : null;
+  const statisticTexts = series?.buckets.length
+    ? formatStatistics(series.register, summarizeBuckets(series.buckets))
+    : [];
+  return (
+    <View style={styles.group}>
+      <View style={styles.card}>
+        <SelectBox
+          label="Column"
+          text={columns[columnIndex].title}
+          onPress={() => setIsDialogOpen(true)}
+        />
+        <View style={styles.chart}>
+          <ChartBody read={read} />
+        </View>
+      </View>
+      <StatTiles
+        stats={STATISTIC_LABELS.map((label, index) => ({
+          label,
+          value: statisticTexts.at(index) ?? '--',
+        }))}
+      />
+      {isDialogOpen && (
+        <ColumnDialog
+          columns={columns}
+          onSelect={setColumnIndex}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  card: { padding: 8, borderRadius: layout.groupRadius, backgroundColor: colors.surface },
+  chart: { minHeight: 190, marginHorizontal: -8 },
+  message: { marginVertical: 'auto', padding: 24, textAlign: 'center' },
+});

@@ -1,0 +1,84 @@
+import { EventList } from '../events/EventList';
+import type { MonitorEvent } from '../events/monitorEvent';
+import type { RecordingColumn } from './recordingSummary';
+
+/** An empty row marks a pause if the next row is later than this many of the usual intervals. */
+const PAUSE_INTERVAL_COUNT = 2;
+
+interface Row {
+  timeMs: number;
+  /** For each slave, whether any of its cells has a value. */
+  hasValues: boolean[];
+}
+
+/**
+ * Derives events for a recording that has none stored, such as one of format 1. A slave is out while
+ * all its cells are empty. The recorder of format 1 paused only in the background.
+ */
+export class RowEventDetector {
+  private readonly eventList: EventList;
+  private readonly slaves: { slaveId: number | null; cellIndices: number[]; isOut: boolean }[];
+  /** Only the next row shows whether an empty row is a failed cycle or the mark of a pause. */
+  private pendingRow: Row | null = null;
+  private intervalMs = Infinity;
+
+  constructor(columns: RecordingColumn[], startMs: number) {
+    this.eventList = new EventList(startMs);
+    this.slaves = [...new Set(columns.map(({ slaveId }) => slaveId))].map((slaveId) => ({
+      slaveId,
+      cellIndices: columns.flatMap((column, index) =>
+        column.slaveId === slaveId ? index + 1 : [],
+      ),
+      isOut: false,
+    }));
+  }
+
+  /** cells starts with the time. */
+  addRow(timeMs: number, cells: string[]): void {
+    const hasValue = (index: number): boolean => Boolean(cells[index]);
+    const hasValues = this.slaves.map(({ cellIndices }) => cellIndices.some(hasValue));
+    const previous = this.pendingRow;
+    this.pendingRow = { timeMs, hasValues };
+    if (previous === null) {
+      return;
+    }
+    const gapMs = timeMs - previous.timeMs;
+    const wasEmpty = !previous.hasValues.includes(true);
+    const isEmpty = !hasValues.includes(true);
+    if (wasEmpty && !isEmpty && gapMs > PAUSE_INTERVAL_COUNT * this.intervalMs) {
+      this.addPause(previous.timeMs, timeMs);
+      return;
+    }
+    this.applyRow(previous, 'ended');
+    if (!wasEmpty && !isEmpty) {
+      this.intervalMs = gapMs;
+    }
+  }
+
+  /** Call it once, after the last row. */
+  finishEvents(): MonitorEvent[] {
+    // A last row that is empty may be the mark of a pause, so it starts no outage.
+    if (this.pendingRow?.hasValues.includes(true)) {
+      this.applyRow(this.pendingRow, 'ended');
+    }
+    return this.eventList.getEvents();
+  }
+
+  private addPause(startMs: number, endMs: number): void {
+    const details = { kind: 'pause', reason: 'background' } as const;
+    this.applyRow({ timeMs: startMs, hasValues: this.slaves.map(() => true) }, 'interrupted');
+    this.eventList.applyChange({ phase: 'started', details }, startMs);
+    this.eventList.applyChange({ phase: 'ended', details }, endMs);
+  }
+
+  private applyRow({ timeMs, hasValues }: Row, closingPhase: 'ended' | 'interrupted'): void {
+    this.slaves.forEach((slave, index) => {
+      const isOut = !hasValues[index];
+      if (isOut !== slave.isOut) {
+        slave.isOut = isOut;
+        const details = { kind: 'outage', slaveId: slave.slaveId, cause: 'emptyCells' } as const;
+        this.eventList.applyChange({ phase: isOut ? 'started' : closingPhase, details }, timeMs);
+      }
+    });
+  }
+}

@@ -1,0 +1,73 @@
+import { closeEvent, selectEvents, sumEvents, type MonitorEvent } from '../events/monitorEvent';
+import { formatDuration, formatTime } from '../text/timeText';
+import type { RecordingSummary, TimeSpan } from './recordingSummary';
+
+export const TIMELINE_WIDTH = 1000;
+/** An outage of seconds stays visible on a timeline of days. */
+const MIN_MARK_WIDTH = 12;
+
+export interface SlaveAvailability {
+  slaveId: number | null;
+  /** The share of the polled time, from 0 to 1, in which the slave answered. Pauses do not count. */
+  ratio: number;
+  outages: MonitorEvent[];
+  outageMs: number;
+}
+
+/** Counts an ongoing event up to endMs, and no event beyond it. */
+function sumDurationsMs(events: MonitorEvent[], endMs: number): number {
+  return events
+    .map((event) => closeEvent(event, 'interrupted', endMs))
+    .map((event) => event.durationMs - Math.max(0, event.endMs - endMs))
+    .reduce((sumMs, durationMs) => sumMs + Math.max(0, durationMs), 0);
+}
+
+/** Worst first. */
+export function listAvailabilities({
+  columns,
+  events,
+  startMs,
+  endMs,
+}: RecordingSummary): SlaveAvailability[] {
+  const polledMs = endMs - startMs - sumDurationsMs(selectEvents(events, 'pause'), endMs);
+  return [...new Set(columns.map(({ slaveId }) => slaveId))]
+    .map((slaveId) => {
+      const outages = events.filter(
+        ({ details }) => details.kind === 'outage' && details.slaveId === slaveId,
+      );
+      const outageMs = sumDurationsMs(outages, endMs);
+      const ratio = Math.max(0, 1 - outageMs / Math.max(polledMs, 1));
+      return { slaveId, ratio, outages, outageMs };
+    })
+    .sort(
+      (first, second) => first.ratio - second.ratio || (first.slaveId ?? 0) - (second.slaveId ?? 0),
+    );
+}
+
+/** Rounds down, so that only a slave without an outage has 100%. */
+export function formatAvailability(ratio: number): string {
+  return `${Math.floor(ratio * 10_000) / 100}%`;
+}
+
+/** Returns text such as "Out for 8 s at 01:58:11". The slave must have an outage. */
+export function describeOutages({ outages, outageMs }: SlaveAvailability): string {
+  const { occurrenceCount } = sumEvents(outages);
+  const [duration, time] = [formatDuration(outageMs), formatTime(outages[0].startMs)];
+  return occurrenceCount === 1
+    ? `Out for ${duration} at ${time}`
+    : `Out ${occurrenceCount} times, ${duration} in all, first at ${time}`;
+}
+
+/** Returns an SVG path with a rectangle for each event, in a box of TIMELINE_WIDTH by 1. */
+export function createTimelinePath(events: MonitorEvent[], { startMs, endMs }: TimeSpan): string {
+  const getX = (timeMs: number): number =>
+    Math.round(
+      (TIMELINE_WIDTH * (Math.min(timeMs, endMs) - startMs)) / Math.max(endMs - startMs, 1),
+    );
+  const rectangles = events.map((event) => {
+    const left = Math.min(getX(event.startMs), TIMELINE_WIDTH - MIN_MARK_WIDTH);
+    const right = getX(closeEvent(event, 'interrupted', endMs).endMs);
+    return `M${left} 0H${Math.max(right, left + MIN_MARK_WIDTH)}V1H${left}Z`;
+  });
+  return rectangles.join('');
+}

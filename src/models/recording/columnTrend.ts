@@ -1,0 +1,39 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import { createRegister, type RegisterDef } from '../schema/register';
+import { countDecimals } from '../text/decimalText';
+import { formatDuration } from '../text/timeText';
+import { TREND_BUCKET_COUNT, type TrendBucket, type TrendWindow } from '../trend/trend';
+import type { TimeSpan } from './recordingSummary';
+
+const MAX_TICK_COUNT = 4;
+const TICK_INTERVALS_MS = [
+  ...[1, 2, 5, 10, 20, 30].map((seconds) => seconds * 1000),
+  ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * millisecondsInMinute),
+  ...[1, 2, 3, 4, 6, 12].map((hours) => hours * millisecondsInHour),
+];
+/** A value with more decimals than this is taken to be a float, and not a scaled integer. */
+const MAX_SCALED_DECIMAL_COUNT = 3;
+
+/** Returns a window whose buckets cover span, with as little to spare as its ticks allow. */
+export function selectSpanWindow({ startMs, endMs }: TimeSpan): TrendWindow {
+  const durationMs = Math.max(endMs - startMs, TICK_INTERVALS_MS[0]);
+  const minTickMs = durationMs / MAX_TICK_COUNT;
+  const tickMs =
+    TICK_INTERVALS_MS.find((intervalMs) => intervalMs >= minTickMs) ??
+    Math.ceil(minTickMs / millisecondsInDay) * millisecondsInDay;
+  // One bucket is spare, because the first starts on a multiple of bucketMs.
+  let bucketsPerTick = Math.floor((tickMs * (TREND_BUCKET_COUNT - 1)) / durationMs);
+  while (tickMs % bucketsPerTick !== 0) {
+    bucketsPerTick--;
+  }
+  return { label: formatDuration(durationMs), tickMs, bucketMs: tickMs / bucketsPerTick };
+}
+
+/** A recording does not store its registers. This one gives a column's statistics suitable decimals. */
+export function createColumnRegister(buckets: TrendBucket[]): RegisterDef {
+  const isFloat = buckets.some(
+    ({ firstExtreme }) => countDecimals(firstExtreme) > MAX_SCALED_DECIMAL_COUNT,
+  );
+  return createRegister({ id: 'column', dataType: isFloat ? 'float64' : 'int64' });
+}

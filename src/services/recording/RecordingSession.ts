@@ -1,0 +1,141 @@
+import type { RegisterReading } from '../../models/monitor/reading';
+import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import type { AddressNotation } from '../../models/text/address';
+import type { CancelTimer } from '../../platform/Clock';
+import type { Unsubscribe } from '../../platform/EventSource';
+import { AscendingClock } from '../AscendingClock';
+import type { CoreServices } from '../CoreServices';
+import type { EventLog } from '../events/EventLog';
+import type { ReadingFeed } from '../readings/ReadingFeed';
+import { EventFileWriter } from './eventFile';
+import type { StorageFailure } from './recordingEnd';
+import type { RecordingStorage } from './RecordingStorage';
+import { RowWriter } from './RowWriter';
+
+const HEARTBEAT_INTERVAL_MS = 1000;
+/** A longer time between two heartbeats means that Android suspended the app. */
+const MAX_HEARTBEAT_GAP_MS = 5000;
+
+export interface RecordingServices extends CoreServices {
+  readingFeed: ReadingFeed;
+  eventLog: EventLog;
+  recordingStorage: RecordingStorage;
+}
+
+/** Writes one recording: a row for each cycle of the feed, an empty row for each gap, and the events. */
+export class RecordingSession {
+  private readonly rowClock: AscendingClock;
+  private readonly createdName: Promise<string>;
+  private readonly rowWriter: RowWriter;
+  private readonly eventWriter: EventFileWriter;
+  private readonly subscriptions: Unsubscribe[];
+  private lastRow: 'none' | 'readings' | 'gap' = 'none';
+  /** An epoch time, because Android's monotonic clock stops while the phone sleeps. */
+  private heartbeatMs: number;
+  private cancelHeartbeat: CancelTimer | null = null;
+
+  constructor(
+    private readonly services: RecordingServices,
+    profile: Profile,
+    readonly registers: RegisterDef[],
+    notation: AddressNotation,
+    onFailure: (failure: StorageFailure) => void,
+  ) {
+    const { clock, connection, platform, readingFeed, eventLog, recordingStorage } = services;
+    this.rowClock = new AscendingClock(clock);
+    const startedAt = (this.heartbeatMs = this.rowClock.readEpochMs());
+    const columns = registers.map((register) => ({
+      registerId: register.id,
+      slaveId: getSlaveId(profile, register),
+    }));
+    this.createdName = recordingStorage.createRecording(
+      { profileName: profile.name, startedAt, columns },
+      formatRecordingHeader(registers, notation),
+    );
+    this.rowWriter = new RowWriter(clock, recordingStorage, this.createdName, onFailure);
+    this.eventWriter = new EventFileWriter(
+      clock,
+      platform.recordingFiles,
+      this.createdName,
+      startedAt,
+    );
+    for (const details of eventLog.listOngoingDetails()) {
+      this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
+    }
+    this.subscriptions = [
+      readingFeed.demand.addRegisters('recorded', profile.id, registers),
+      readingFeed.on('cycle', (readings) => this.addCycle(readings)),
+      readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
+      readingFeed.on('resume', () => (this.heartbeatMs = this.rowClock.readEpochMs())),
+      eventLog.on('change', (change) =>
+        this.eventWriter.applyChange(change, this.rowClock.readEpochMs()),
+      ),
+      // A suspended app can hear of a disconnection before any of its timers fires.
+      connection.subscribe(() => this.reportSuspension()),
+    ];
+    this.runHeartbeat();
+  }
+
+  hasRows(): boolean {
+    return this.lastRow !== 'none';
+  }
+
+  /** A recording without rows is deleted. */
+  async closeFiles(): Promise<void> {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.cancelHeartbeat?.();
+    await this.eventWriter.closeFile(this.rowClock.readEpochMs());
+    await this.rowWriter.closeFile();
+    if (!this.hasRows()) {
+      await this.createdName
+        .then((name) => this.services.recordingStorage.deleteRecording(name))
+        // The file was never created, or it stays in the list, where the user can delete it.
+        .catch(() => undefined);
+    }
+  }
+
+  private addCycle(readings: ReadonlyMap<string, RegisterReading>): void {
+    // A cycle that spans a suspension has readings from long before the time of its row.
+    if (!this.reportSuspension()) {
+      const timeMs = this.rowClock.readEpochMs();
+      this.rowWriter.addRow(
+        formatRecordingRow(timeMs, this.registers, (id) => readings.get(id) ?? null),
+      );
+      this.lastRow = 'readings';
+    }
+  }
+
+  private addGap(ageMs: number): void {
+    if (this.lastRow === 'readings') {
+      const timeMs = this.rowClock.readEpochMs() - ageMs;
+      this.rowWriter.addRow(formatRecordingRow(timeMs, this.registers, () => null));
+      this.lastRow = 'gap';
+    }
+    // Timers may stop during the pause, and Android may end the process.
+    this.rowWriter.flushRows();
+    this.eventWriter.saveEvents();
+  }
+
+  private runHeartbeat(): void {
+    this.cancelHeartbeat = this.services.clock.setTimer(
+      () => this.runHeartbeat(),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    this.reportSuspension();
+  }
+
+  /** If the heartbeat has been missing, reports that time to the feed as a pause and returns true. */
+  private reportSuspension(): boolean {
+    const { readingFeed } = this.services;
+    const gapMs = this.rowClock.readEpochMs() - this.heartbeatMs;
+    this.heartbeatMs += gapMs;
+    const wasSuspended =
+      gapMs > MAX_HEARTBEAT_GAP_MS && readingFeed.getState().status === 'running';
+    if (wasSuspended) {
+      readingFeed.addSuspension(gapMs);
+    }
+    return wasSuspended;
+  }
+}

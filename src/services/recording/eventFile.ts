@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { EventList, type EventChange } from '../../models/events/EventList';
+import { closeEvent, monitorEventSchema } from '../../models/events/monitorEvent';
+import { FORMAT_VERSION } from '../../models/schema/formatVersion';
+import { parseJsonObject } from '../../models/schema/json';
+import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { FileStore } from '../../platform/FileStore';
+
+const MIN_SAVE_DELAY_MS = 1000;
+/** Each save writes the whole list, so a long list waits longer: 30 s when it is full. */
+const SAVE_DELAY_PER_EVENT_MS = 60;
+
+const eventFileSchema = z.object({ isClosed: z.boolean(), events: z.array(monitorEventSchema) });
+type EventFile = z.infer<typeof eventFileSchema>;
+
+/** A save writes the copy first, so a crash or a full disk leaves one of the two files whole. */
+export function getEventFileNames(recordingName: string): [name: string, copyName: string] {
+  return [`${recordingName}.events.json`, `${recordingName}.events.tmp`];
+}
+
+/** Resolves to null if the recording has no readable event file. */
+export async function readEventFile(
+  files: FileStore,
+  recordingName: string,
+): Promise<EventFile | null> {
+  for (const name of getEventFileNames(recordingName)) {
+    const text = await files.readText(name).catch(() => '');
+    const { data } = eventFileSchema.safeParse(parseJsonObject(text).value);
+    if (data) {
+      return data;
+    }
+  }
+  return null;
+}
+
+/** Keeps the events of one recording, and saves them shortly after each change. */
+export class EventFileWriter {
+  private readonly eventList: EventList;
+  private saveDelayMs = MIN_SAVE_DELAY_MS;
+  private cancelSave: CancelTimer | null = null;
+  private pendingSave = Promise.resolve();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly files: FileStore,
+    private readonly recordingName: Promise<string>,
+    startMs: number,
+  ) {
+    this.eventList = new EventList(startMs);
+    this.saveEvents();
+  }
+
+  applyChange(change: EventChange, nowMs: number): void {
+    this.eventList.applyChange(change, nowMs);
+    this.cancelSave ??= this.clock.setTimer(() => this.saveEvents(), this.saveDelayMs);
+  }
+
+  saveEvents(): void {
+    const events = this.eventList.getEvents();
+    this.saveDelayMs = Math.max(MIN_SAVE_DELAY_MS, events.length * SAVE_DELAY_PER_EVENT_MS);
+    void this.queueSave({ isClosed: false, events });
+  }
+
+  closeFile(endMs: number): Promise<void> {
+    const events = this.eventList
+      .getEvents()
+      .map((event) => closeEvent(event, 'interrupted', endMs));
+    return this.queueSave({ isClosed: true, events });
+  }
+
+  /** A failure is left to the next save to repair. If the disk is full, the rows report it. */
+  private queueSave(content: EventFile): Promise<void> {
+    this.cancelSave?.();
+    this.cancelSave = null;
+    this.pendingSave = this.pendingSave.then(() => this.writeFile(content)).catch(() => undefined);
+    return this.pendingSave;
+  }
+
+  private async writeFile(content: EventFile): Promise<void> {
+    const [name, copyName] = getEventFileNames(await this.recordingName);
+    const text = JSON.stringify({ version: FORMAT_VERSION, ...content });
+    await this.files.writeText(copyName, text);
+    await this.files.writeText(name, text);
+    await this.files.deleteFile(copyName);
+  }
+}

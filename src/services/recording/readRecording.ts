@@ -1,0 +1,73 @@
+import { closeEvent, type MonitorEvent } from '../../models/events/monitorEvent';
+import { createColumnRegister, selectSpanWindow } from '../../models/recording/columnTrend';
+import {
+  createColumnFromTitle,
+  type RecordingColumn,
+  type RecordingSummary,
+  type TimeSpan,
+} from '../../models/recording/recordingSummary';
+import { RowEventDetector } from '../../models/recording/RowEventDetector';
+import type { Trend } from '../../models/trend/trend';
+import type { FileInfo } from '../../platform/FileStore';
+import type { Platform } from '../../platform/Platform';
+import { BucketRing } from '../history/BucketRing';
+import { readEventFile } from './eventFile';
+import type { Recording } from './RecordingStorage';
+import { RowReader, type ReadControl } from './RowReader';
+
+type ReadPlatform = Pick<Platform, 'clock' | 'recordingFiles'>;
+
+async function deriveEvents(
+  reader: RowReader,
+  columns: RecordingColumn[],
+  span: TimeSpan,
+  control: ReadControl,
+): Promise<MonitorEvent[]> {
+  const detector = new RowEventDetector(columns, span.startMs);
+  await reader.readRows(span, control, (timeMs, cells) => detector.addRow(timeMs, cells));
+  return detector.finishEvents();
+}
+
+/** Reads all the rows only if the recording has no stored events. Rejects if it has no header. */
+export async function readSummary(
+  platform: ReadPlatform,
+  recording: Recording,
+  control: ReadControl,
+): Promise<RecordingSummary> {
+  const { name, profileName, isOpen } = recording;
+  const reader = new RowReader(platform, recording);
+  const { titles, firstRowMs, lastRowMs } = await reader.readOutline();
+  const columns = titles.map((title, index) => ({
+    ...createColumnFromTitle(title),
+    ...recording.columns?.[index],
+  }));
+  const startMs = recording.startedAt ?? firstRowMs ?? 0;
+  const span = { startMs, endMs: Math.max(startMs, lastRowMs ?? 0) };
+  const eventFile = await readEventFile(platform.recordingFiles, name);
+  const events = eventFile?.events ?? (await deriveEvents(reader, columns, span, control));
+  return {
+    ...span,
+    profileName,
+    columns,
+    events: isOpen ? events : events.map((event) => closeEvent(event, 'interrupted', span.endMs)),
+    hasDerivedEvents: eventFile === null,
+    wasInterrupted: !isOpen && eventFile?.isClosed === false,
+  };
+}
+
+/** Reads only the rows of span. An empty cell or a text is a gap in the line. */
+export async function readColumnTrend(
+  platform: ReadPlatform,
+  file: FileInfo,
+  { columnIndex, ...span }: TimeSpan & { columnIndex: number },
+  control: ReadControl,
+): Promise<Trend> {
+  const window = selectSpanWindow(span);
+  const ring = new BucketRing(window.bucketMs);
+  await new RowReader(platform, file).readRows(span, control, (timeMs, cells) =>
+    ring.addValue(timeMs, Number(cells[columnIndex + 1] || NaN)),
+  );
+  const startMs = span.startMs - (span.startMs % window.bucketMs);
+  const buckets = ring.getBuckets(startMs);
+  return { window, startMs, series: [{ register: createColumnRegister(buckets), buckets }] };
+}
