@@ -2,6 +2,8 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '../screens/AboutScreen';
+import { ChangeLinkScreen } from '../screens/ChangeLinkScreen';
+import { CompareSnapshotScreen } from '../screens/CompareSnapshotScreen';
 import { EventsScreen } from '../screens/EventsScreen';
 import { FindDevicesScreen } from '../screens/FindDevicesScreen';
 import { ImportScreen } from '../screens/ImportScreen';
@@ -17,6 +19,7 @@ import { RegisterScreen } from '../screens/RegisterScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SnapshotsScreen } from '../screens/SnapshotsScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { Tabs } from './Tabs';
 
@@ -26,6 +29,8 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     About: AboutScreen,
+    ChangeLink: ChangeLinkScreen,
+    CompareSnapshot: CompareSnapshotScreen,
     Events: EventsScreen,
     FindDevices: FindDevicesScreen,
     Import: ImportScreen,
@@ -41,6 +46,7 @@ const RootStack = createNativeStackNavigator({
     Report: ReportScreen,
     ScanRegisters: ScanRegistersScreen,
     Settings: SettingsScreen,
+    Snapshots: SnapshotsScreen,
     Templates: TemplatesScreen,
   },
 });

@@ -6,6 +6,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { MonitorView } from '../components/monitor/MonitorView';
+import { useCommissioningActions } from '../hooks/useCommissioningActions';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 import { useRetainedState } from '../hooks/useRetainedState';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../models/monitor/registerSections';
@@ -23,6 +24,7 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
       ),
     [setFilter],
   );
+  const commissioningActions = useCommissioningActions(profile);
   const openEditor = (): void => navigation.navigate('ProfileEditor', { profileId });
   const menuActions: MenuAction[] = [
     {
@@ -35,6 +37,7 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
       icon: 'file-delimited-outline',
       onPress: () => navigation.navigate('Recordings'),
     },
+    ...commissioningActions,
     { label: 'Edit profile', icon: 'pencil', onPress: openEditor },
   ];
 

@@ -3,6 +3,10 @@ import type { Platform } from '../platform/Platform';
 import { BackgroundActivities } from './background/BackgroundActivities';
 import { BuilderSender } from './builder/BuilderSender';
 import { createBusServices } from './BusServices';
+import {
+  createCommissioningServices,
+  type CommissioningServices,
+} from './commissioning/CommissioningServices';
 import { BleScanner } from './connection/BleScanner';
 import type { CoreServices } from './CoreServices';
 import { DeviceScanner } from './discovery/deviceScan/DeviceScanner';
@@ -30,7 +34,7 @@ import { Store } from './Store';
 import { LogCapture } from './terminal/LogCapture';
 import { TrafficLog } from './terminal/TrafficLog';
 
-export interface Services extends CoreServices {
+export interface Services extends CoreServices, CommissioningServices {
   savedData: SavedDataStores;
   storage: SavedDataStorage;
   backgroundActivities: BackgroundActivities;
@@ -71,6 +75,9 @@ function applySettings(services: Services): void {
 function registerKeepAwakeConditions(services: Services): void {
   const { display } = services.platform;
   keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
+  keepAwakeWhile(display, services.snapshotLoader, ({ status }) =>
+    ['comparing', 'writing'].includes(status),
+  );
   keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
 }
 
@@ -104,6 +111,8 @@ export function createServices(platform: Platform): Services {
   const recordingStorage = new RecordingStorage(platform);
   const deviceLibrary = new DeviceLibrary(platform.documentFiles, platform.clock);
   const recorder = new Recorder({ ...core, readingFeed, eventLog, recordingStorage });
+  const poller = new Poller({ ...bus, savedData }, readingFeed);
+  const registerWriter = new RegisterWriter(core, readingFeed);
   const services = {
     ...core,
     savedData,
@@ -118,8 +127,9 @@ export function createServices(platform: Platform): Services {
     registerScanner: new RegisterScanner(core),
     sniffer: new Sniffer(core),
     readingFeed,
-    poller: new Poller({ ...bus, savedData }, readingFeed),
-    registerWriter: new RegisterWriter(core, readingFeed),
+    poller,
+    registerWriter,
+    ...createCommissioningServices({ ...bus, savedData, poller, registerWriter }),
     readingHistory: new ReadingHistory(core.clock, readingFeed),
     comparedIds: new Store(new Map<string, string[]>()),
     alarmTracker,

@@ -16,7 +16,7 @@ export const MAX_SNAPSHOT_SIZE_MB = 5;
 /** The latest time that a Date can hold. */
 const MAX_EPOCH_MS = 8.64e15;
 
-const savedRegisterSchema = z
+export const savedRegisterSchema = z
   .object(registerSchema.shape)
   .pick({
     label: true,

@@ -1,0 +1,95 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import type { Comparison } from '../../models/commissioning/comparison';
+import { createComparisonRows, toggleKeys } from '../../models/commissioning/comparisonRows';
+import type { Snapshot } from '../../models/schema/snapshot';
+import { formatCount } from '../../models/text/countText';
+import { getRegisterName } from '../../models/values/registerDisplay';
+import type { ButtonAction } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { CardList } from '../common/CardList';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DockedActions } from '../common/DockedActions';
+import { ComparisonListRow } from './ComparisonListRow';
+
+interface Props {
+  snapshot: Snapshot;
+  comparison: Comparison;
+  compareAction: ButtonAction;
+  otherSlaveAction: ButtonAction;
+}
+
+/** The differences, of which none starts ticked. */
+export function ComparisonView({
+  snapshot,
+  comparison,
+  compareAction,
+  otherSlaveAction,
+}: Props): ReactElement {
+  const { snapshotLoader } = useServices();
+  const { addressNotation } = useSettings();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const [toggledKeys, setToggledKeys] = useState<ReadonlySet<string>>(new Set());
+  const [isConfirming, setIsConfirming] = useState(false);
+  const rows = useMemo(
+    () => createComparisonRows(comparison, toggledKeys),
+    [comparison, toggledKeys],
+  );
+
+  const { device, serialNumber, differences, equalCount, skippedRegisters } = comparison;
+  const unitText = `Slave ${device.slaveId}${serialNumber ? ` (${serialNumber})` : ''}`;
+  const totalCount = equalCount + differences.length + skippedRegisters.length;
+  const countText = formatCount(selectedIds.size, 'value');
+  const roleTexts = differences
+    .filter(({ register, isSelectedAlone }) => isSelectedAlone && selectedIds.has(register.id))
+    .map(
+      ({ register, savedText }) =>
+        ` ${getRegisterName(register, addressNotation)} becomes ${savedText}.`,
+    );
+  const writeAction = {
+    label: selectedIds.size > 0 ? `Write ${countText}` : 'Tick the values to write',
+    disabled: selectedIds.size === 0,
+    onPress: () => setIsConfirming(true),
+  };
+
+  return (
+    <>
+      <CardList
+        data={rows}
+        keyExtractor={({ key }) => key}
+        header={
+          <Banner
+            severity={equalCount === totalCount ? 'success' : 'info'}
+            title={
+              differences.length > 0
+                ? formatCount(differences.length, 'difference')
+                : 'No differences to load'
+            }
+            message={`${unitText} matches “${snapshot.name}” in ${equalCount} of ${formatCount(totalCount, 'value')}.`}
+            actions={[otherSlaveAction]}
+          />
+        }
+        renderCard={(row) => (
+          <ComparisonListRow
+            row={row}
+            selectedIds={selectedIds}
+            onToggleSelection={(ids) => setSelectedIds((previous) => toggleKeys(previous, ids))}
+            onToggleGroup={(key) => setToggledKeys((previous) => toggleKeys(previous, [key]))}
+          />
+        )}
+      />
+      <DockedActions actions={[differences.length > 0 ? writeAction : compareAction]} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Write ${countText} to slave ${device.slaveId}?`}
+          message={`Each is written once and read back. A write can start a machine.${roleTexts.join('')}`}
+          confirmLabel="Write"
+          onConfirm={() => void snapshotLoader.writeDifferences(selectedIds)}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { usePortSettings } from '../../hooks/usePortSettings';
+import { useScan } from '../../hooks/useScan';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useStore } from '../../hooks/useStore';
+import { getLinkConfig } from '../../models/commissioning/deviceLink';
+import {
+  createLinkDraft,
+  createNextDraft,
+  type LinkDraft,
+} from '../../models/commissioning/linkDraft';
+import type { LinkValue } from '../../models/commissioning/linkValues';
+import { describeTaskFailure } from '../../models/commissioning/taskFailure';
+import type { LinkChange } from '../../models/schema/linkChange';
+import type { Profile } from '../../models/schema/profile';
+import { isSameBusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
+import type { AppButtonProps } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { STOP_BUTTON } from '../common/buttonPresets';
+import { CardList } from '../common/CardList';
+import { CountedHeading } from '../common/CountedHeading';
+import { DockedActions } from '../common/DockedActions';
+import { EmptyState } from '../common/EmptyState';
+import { LinkChangeCard } from './LinkChangeCard';
+import { LinkDialog } from './LinkDialog';
+import { LinkProgress } from './LinkProgress';
+import { LinkResultBanner } from './LinkResultBanner';
+
+/** The latest result above the list of configured devices, which spans all profiles. */
+export function LinkChangeView({ profile }: { profile: Profile }): ReactElement {
+  const { linkChanger, savedData, connection } = useServices();
+  const { addressNotation } = useSettings();
+  const { changeConfig } = usePortSettings();
+  const disabledReason = useSendDisabledReason();
+  const { status, outcome } = useScan(linkChanger);
+  const changes = useStore(savedData.linkChanges);
+  const ownChanges = changes.filter(({ profileId }) => profileId === profile.id);
+  const latestChange = ownChanges.at(-1);
+  const createDraft = (): LinkDraft =>
+    createLinkDraft(profile, getBusConfig(connection.getState()));
+  const [openDraft, setOpenDraft] = useState(() => (latestChange ? null : createDraft()));
+  const [submittedDraft, setSubmittedDraft] = useState<LinkDraft | null>(null);
+  const isRunning = status === 'running';
+  const disabled = disabledReason !== null;
+  usePreventRemove(isRunning, () => void linkChanger.stop());
+
+  function submitDraft(draft: LinkDraft, values: LinkValue[]): void {
+    setOpenDraft(null);
+    setSubmittedDraft(draft);
+    void linkChanger.changeLink(profile, { ...draft, values });
+  }
+
+  async function openNextDevice(previous: LinkChange): Promise<void> {
+    const state = connection.getState();
+    const keepsConfig =
+      state.transport === 'ble' ||
+      previous.isOverBle ||
+      isSameBusConfig(getBusConfig(state), previous.oldLink);
+    if (keepsConfig || (await changeConfig(getLinkConfig(previous.oldLink)))) {
+      setOpenDraft(createNextDraft(profile, previous, changes));
+    }
+  }
+
+  function renderStatus(): ReactElement | undefined {
+    if (isRunning) {
+      return <LinkProgress />;
+    }
+    if (submittedDraft && outcome?.failure && outcome.changeId === null) {
+      return (
+        <Banner
+          severity="error"
+          title="Nothing was written"
+          message={describeTaskFailure(outcome.failure, addressNotation)}
+          actions={[{ label: 'Try again', disabled, onPress: () => setOpenDraft(submittedDraft) }]}
+        />
+      );
+    }
+    const change = ownChanges.find(({ id }) => id === outcome?.changeId) ?? latestChange;
+    return change && <LinkResultBanner profile={profile} change={change} />;
+  }
+
+  function listActions(): AppButtonProps[] {
+    const changeAction = {
+      label: 'New values',
+      disabled,
+      onPress: () => setOpenDraft(createDraft()),
+    };
+    if (isRunning) {
+      return [{ ...STOP_BUTTON, onPress: () => void linkChanger.stop() }];
+    }
+    return latestChange
+      ? [
+          { ...changeAction, variant: 'outlined' },
+          { label: 'Next device', disabled, onPress: () => void openNextDevice(latestChange) },
+        ]
+      : [changeAction];
+  }
+
+  const statusElement = renderStatus();
+  return (
+    <>
+      {statusElement || changes.length > 0 ? (
+        <CardList
+          data={[...changes].reverse()}
+          keyExtractor={({ id }) => id}
+          header={
+            <>
+              {statusElement}
+              {changes.length > 0 && (
+                <CountedHeading title="Configured devices" count={changes.length} />
+              )}
+            </>
+          }
+          renderCard={(change) => (
+            <LinkChangeCard
+              change={change}
+              onCheck={
+                !isRunning && !disabled && change.profileId === profile.id
+                  ? () => void linkChanger.checkAgain(profile, change)
+                  : undefined
+              }
+            />
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon="swap-horizontal"
+          title="No device changed yet"
+          hint="Each device that you change is listed here with its serial number."
+        />
+      )}
+      <DockedActions hint={disabledReason} actions={listActions()} />
+      {openDraft && (
+        <LinkDialog
+          profile={profile}
+          initialDraft={openDraft}
+          onSubmit={submitDraft}
+          onDismiss={() => setOpenDraft(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useConfirmSave } from '../../hooks/useConfirmSave';
+import { useConnection } from '../../hooks/useConnection';
+import { usePortSettings } from '../../hooks/usePortSettings';
+import { useSaveProfile } from '../../hooks/useSaveProfile';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useStore } from '../../hooks/useStore';
+import { describeLinkResult, getResultName } from '../../models/commissioning/describeLinkChange';
+import { getLinkConfig } from '../../models/commissioning/deviceLink';
+import { updateProfileLink } from '../../models/commissioning/linkChange';
+import { describeTaskFailure } from '../../models/commissioning/taskFailure';
+import type { LinkChange } from '../../models/schema/linkChange';
+import type { Profile } from '../../models/schema/profile';
+import { isSameBusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
+import type { ButtonAction } from '../common/AppButton';
+import { Banner } from '../common/Banner';
+import { LinkProgress } from './LinkProgress';
+import { LINK_RESULT_APPEARANCES } from './linkResultAppearances';
+
+interface Props {
+  profile: Profile;
+  change: LinkChange;
+}
+
+/** The result of a change, with Check again and the offer to follow the device. */
+export function LinkResultBanner({ profile, change }: Props): ReactElement {
+  const { linkChanger } = useServices();
+  const { addressNotation } = useSettings();
+  const connection = useConnection();
+  const { changeConfig } = usePortSettings();
+  const saveProfile = useSaveProfile();
+  const confirmSave = useConfirmSave();
+  const canSend = useSendDisabledReason() === null;
+  const { status, outcome } = useStore(linkChanger);
+  if (status === 'running') {
+    return <LinkProgress />;
+  }
+
+  const { result, foundLink } = change;
+  const updatedProfile = updateProfileLink(profile, change);
+  const updatesAdapter =
+    canSend &&
+    connection.transport === 'usb' &&
+    !change.isOverBle &&
+    foundLink !== null &&
+    !isSameBusConfig(foundLink, getBusConfig(connection));
+  const updatedParts = [updatedProfile && 'profile', updatesAdapter && 'adapter']
+    .filter(Boolean)
+    .join(' and ');
+
+  async function followDevice(): Promise<void> {
+    if (updatesAdapter && !(await changeConfig(getLinkConfig(foundLink)))) {
+      return;
+    }
+    if (updatedProfile) {
+      saveProfile(updatedProfile);
+    }
+    confirmSave(`Updated the ${updatedParts}.`);
+  }
+
+  const actions: ButtonAction[] = [];
+  if (updatedParts) {
+    actions.push({ label: `Update ${updatedParts}`, onPress: () => void followDevice() });
+  }
+  if (result !== 'changed') {
+    actions.push({
+      label: 'Check again',
+      disabled: !canSend,
+      onPress: () => void linkChanger.checkAgain(profile, change),
+    });
+  }
+  const failure = outcome?.changeId === change.id ? outcome.failure : null;
+  const causeText = failure ? `${describeTaskFailure(failure, addressNotation)}\n` : '';
+  return (
+    <Banner
+      severity={LINK_RESULT_APPEARANCES[result].color}
+      title={getResultName(change)}
+      message={causeText + describeLinkResult(change)}
+      actions={actions}
+    />
+  );
+}

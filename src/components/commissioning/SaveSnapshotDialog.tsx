@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+
+import { createDeviceProfile, listSlaveIds } from '../../models/commissioning/deviceProfile';
+import type { Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
+import { AppDialog } from '../common/AppDialog';
+import { AppText } from '../common/AppText';
+import { RowGroup } from '../form/RowGroup';
+import { TextRow } from '../form/TextRow';
+import { ProfileSlaveRow } from './ProfileSlaveRow';
+
+interface Props {
+  profile: Profile;
+  onSave: (slaveId: number, name: string) => void;
+  onDismiss: () => void;
+}
+
+export function SaveSnapshotDialog({ profile, onSave, onDismiss }: Props): ReactElement {
+  const slaveIds = listSlaveIds(profile, ({ isWritable }) => isWritable);
+  const [slaveId, setSlaveId] = useState(slaveIds[0]);
+  const [name, setName] = useState(profile.name);
+  const { registers } = createDeviceProfile(profile, slaveId);
+  const writableCount = registers.filter(({ isWritable }) => isWritable).length;
+  return (
+    <AppDialog
+      title="Save the device’s settings"
+      onDismiss={onDismiss}
+      actions={[{ label: 'Save', onPress: () => onSave(slaveId, name.trim() || profile.name) }]}
+    >
+      <RowGroup>
+        <TextRow
+          label="Name"
+          defaultValue={profile.name}
+          placeholder={profile.name}
+          selectTextOnFocus
+          onChangeText={setName}
+        />
+        <ProfileSlaveRow slaveIds={slaveIds} slaveId={slaveId} onChange={setSlaveId} />
+      </RowGroup>
+      <AppText variant="hint" color="textSecondary">
+        {`Reads ${formatCount(writableCount, 'writable register')} of slave ${slaveId}.`}
+      </AppText>
+    </AppDialog>
+  );
+}

@@ -1,0 +1,113 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useScan } from '../../hooks/useScan';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { describeMismatch, describeTaskFailure } from '../../models/commissioning/taskFailure';
+import type { Profile } from '../../models/schema/profile';
+import type { Snapshot } from '../../models/schema/snapshot';
+import { describeAddress } from '../../models/text/address';
+import { Banner } from '../common/Banner';
+import { STOP_BUTTON } from '../common/buttonPresets';
+import { CardList } from '../common/CardList';
+import { DockedActions } from '../common/DockedActions';
+import { ScrollContent } from '../common/ScrollContent';
+import { ScanStepRow } from '../discovery/ScanStepRow';
+import { ComparisonView } from './ComparisonView';
+import { OtherSlaveDialog } from './OtherSlaveDialog';
+import { ResultRow } from './ResultRow';
+import { WriteSeriesView } from './WriteSeriesView';
+
+interface Props {
+  profile: Profile;
+  snapshot: Snapshot;
+}
+
+/** Shows each state of the SnapshotLoader. Back during the writes stops them, and shows their result. */
+export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | null {
+  const { snapshotLoader } = useServices();
+  const { addressNotation } = useSettings();
+  const disabledReason = useSendDisabledReason();
+  const state = useScan(snapshotLoader);
+  const [isChoosingSlave, setIsChoosingSlave] = useState(false);
+  const stopLoader = (): void => void snapshotLoader.stop();
+  usePreventRemove(state.status === 'writing', stopLoader);
+  if (state.status === 'idle') {
+    return null;
+  }
+
+  function compareDevice(slaveId: number): void {
+    setIsChoosingSlave(false);
+    void snapshotLoader.compareDevice(profile, snapshot, slaveId);
+  }
+
+  const disabled = disabledReason !== null;
+  const compareAction = {
+    label: 'Compare again',
+    disabled,
+    onPress: () => compareDevice(state.slaveId),
+  };
+  const otherSlaveAction = {
+    label: 'Another slave',
+    disabled,
+    onPress: () => setIsChoosingSlave(true),
+  };
+  const isRunning = state.status === 'comparing' || state.status === 'writing';
+  return (
+    <>
+      {state.status === 'comparing' && (
+        <ScrollContent>
+          <ScanStepRow
+            title={`Reading slave ${state.slaveId}`}
+            detail="Nothing is written yet"
+            progress={state.progress}
+          />
+        </ScrollContent>
+      )}
+      {state.status === 'failed' && (
+        <CardList
+          data={state.failure.cause === 'mismatch' ? state.failure.mismatches : []}
+          header={
+            <Banner
+              severity="error"
+              title="Not compared"
+              message={describeTaskFailure(state.failure, addressNotation)}
+              actions={[otherSlaveAction]}
+            />
+          }
+          renderCard={(mismatch) => (
+            <ResultRow
+              icon="not-equal-variant"
+              color="error"
+              title={mismatch.saved.label || describeAddress(mismatch.saved, addressNotation)}
+              detail={describeMismatch(mismatch, addressNotation)}
+            />
+          )}
+        />
+      )}
+      {'writeStatuses' in state && <WriteSeriesView profile={profile} series={state} />}
+      {state.status === 'compared' ? (
+        <ComparisonView
+          snapshot={snapshot}
+          comparison={state.comparison}
+          compareAction={compareAction}
+          otherSlaveAction={otherSlaveAction}
+        />
+      ) : (
+        <DockedActions
+          hint={disabledReason}
+          actions={[isRunning ? { ...STOP_BUTTON, onPress: stopLoader } : compareAction]}
+        />
+      )}
+      {isChoosingSlave && (
+        <OtherSlaveDialog
+          initialSlaveId={state.slaveId}
+          onCompare={compareDevice}
+          onDismiss={() => setIsChoosingSlave(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import { Big } from 'big.js';
+
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { isCompleteReading, type RegisterReading } from '../monitor/reading';
+import { haveSameValue } from '../monitor/registerWrite';
+import { LINK_ROLES } from '../schema/linkChange';
+import type { Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import type { SavedRegister, Snapshot } from '../schema/snapshot';
+import { normalizeNumberText } from '../text/numberText';
+import { formatValueWithUnit } from '../values/registerDisplay';
+import { formatExactValue } from '../values/registerSample';
+import { parseWriteInput } from '../values/writeInput';
+import { findSerialNumber, type Readings } from './deviceProfile';
+import { decodeLinkValue, isLinkRegister, type LinkValue } from './linkValues';
+import { describeMissingValue, getFormatKey, indexWritableRegisters } from './snapshotValues';
+
+/** A saved value that the device does not hold, and that can be written. */
+export interface Difference {
+  register: RegisterDef;
+  reading: RegisterReading;
+  /** The saved value, as a write takes it. */
+  valueText: string;
+  /** The two values as the user reads them, with every digit. */
+  savedText: string;
+  deviceText: string;
+  /** Not null for the slave ID or a serial setting. */
+  linkValue: LinkValue | null;
+  /** True if the register has a role, or shares a word with one that has. Its group does not select it. */
+  isSelectedAlone: boolean;
+}
+
+/** A register that could not be compared, or whose saved value cannot be written. */
+export interface SkippedRegister {
+  register: RegisterDef;
+  /** In the user's words. */
+  reason: string;
+}
+
+export interface Comparison {
+  device: Profile;
+  serialNumber: string | null;
+  /** In the profile's order. */
+  differences: Difference[];
+  skippedRegisters: SkippedRegister[];
+  equalCount: number;
+}
+
+function listAddressKeys(register: RegisterDef): string[] {
+  const { fc, address } = register;
+  return Array.from(
+    { length: getRegisterCount(register) },
+    (_, index) => `${fc}:${address + index}`,
+  );
+}
+
+/** Returns null if the device holds the saved value. */
+function compareRegister(
+  register: RegisterDef,
+  saved: SavedRegister | undefined,
+  reading: RegisterReading | undefined,
+  isOverBle: boolean,
+): Omit<Difference, 'isSelectedAlone'> | SkippedRegister | null {
+  const valueText = normalizeNumberText(saved?.value ?? '').value;
+  if (valueText === undefined) {
+    return { register, reason: saved?.note ? `Not saved: ${saved.note}` : 'Not in the snapshot' };
+  }
+  if (reading === undefined || !isCompleteReading(reading)) {
+    return { register, reason: `Not read: ${describeMissingValue(register, reading)}` };
+  }
+  if (reading.status === 'ok' && new Big(valueText).eq(formatExactValue(register, reading))) {
+    return null;
+  }
+  const words = parseWriteInput(valueText, register, reading);
+  if (words.error !== undefined) {
+    return { register, reason: `The saved ${valueText} cannot be written. ${words.error}` };
+  }
+  const savedSample = { raw: words.value, exponent: reading.exponent };
+  const savedText = formatValueWithUnit(register, savedSample, 'exact');
+  const linkValue = decodeLinkValue(register, savedSample);
+  if (
+    isLinkRegister(register) &&
+    (linkValue === null || (isOverBle && linkValue.role !== 'slaveId'))
+  ) {
+    return { register, reason: `The app could not reach the device at the saved ${savedText}` };
+  }
+  const deviceText = formatValueWithUnit(register, reading, 'exact');
+  return { register, reading, valueText, savedText, deviceText, linkValue };
+}
+
+/** snapshot must have no mismatch with the registers of device. */
+export function compareSnapshot(
+  snapshot: Snapshot,
+  device: Profile,
+  readings: Readings,
+  isOverBle: boolean,
+): Comparison {
+  const savedByFormat = new Map(snapshot.values.map((saved) => [getFormatKey(saved), saved]));
+  const roleAddressKeys = new Set(
+    device.registers.filter(({ role }) => role !== null).flatMap(listAddressKeys),
+  );
+  const comparison: Comparison = {
+    device,
+    serialNumber: findSerialNumber(device, readings),
+    differences: [],
+    skippedRegisters: [],
+    equalCount: 0,
+  };
+  for (const [key, register] of indexWritableRegisters(device.registers)) {
+    const result = compareRegister(
+      register,
+      savedByFormat.get(key),
+      readings.get(register.id),
+      isOverBle,
+    );
+    if (result === null) {
+      comparison.equalCount++;
+    } else if ('reason' in result) {
+      comparison.skippedRegisters.push(result);
+    } else {
+      const isSelectedAlone = listAddressKeys(register).some((item) => roleAddressKeys.has(item));
+      comparison.differences.push({ ...result, isSelectedAlone });
+    }
+  }
+  return comparison;
+}
+
+/**
+ * Returns exponents first, since the other values are encoded with them. Commands follow the plain
+ * values, on which they may act, and the slave ID and serial settings come last.
+ */
+export function sortForWriting(device: Profile, differences: Difference[]): Difference[] {
+  const exponentKeys = new Set(
+    device.registers.map(({ fc, scaleFactorAddress }) => `${fc}:${scaleFactorAddress}`),
+  );
+  function getRank({ register, linkValue, isSelectedAlone }: Difference): number {
+    if (linkValue !== null) {
+      return 3 + LINK_ROLES.indexOf(linkValue.role);
+    }
+    if (isSelectedAlone) {
+      return 2;
+    }
+    return exponentKeys.has(listAddressKeys(register)[0]) ? 0 : 1;
+  }
+  return [...differences].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** True if readings show the same unit as comparison, and the same value for each of differences. */
+export function isComparisonCurrent(
+  comparison: Comparison,
+  differences: Difference[],
+  readings: Readings,
+): boolean {
+  const { device, serialNumber } = comparison;
+  return (
+    (serialNumber === null || findSerialNumber(device, readings) === serialNumber) &&
+    differences.every(({ register, reading }) => {
+      const current = readings.get(register.id);
+      return current && isCompleteReading(current) && haveSameValue(register, reading, current);
+    })
+  );
+}

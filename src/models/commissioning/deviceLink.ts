@@ -1,0 +1,55 @@
+import type { DeviceLink, LinkRole } from '../schema/linkChange';
+import { formatBusConfig, isSameBusConfig, type BusConfig } from '../schema/serialConfig';
+
+export function getLinkConfig({
+  baudRate,
+  dataBits,
+  parity,
+  stopBits,
+  framing,
+}: DeviceLink): BusConfig {
+  return { baudRate, dataBits, parity, stopBits, framing };
+}
+
+export function isSameLink(first: DeviceLink, second: DeviceLink): boolean {
+  return first.slaveId === second.slaveId && isSameBusConfig(first, second);
+}
+
+export function hasSetting(link: DeviceLink, setting: Partial<DeviceLink>): boolean {
+  return isSameLink(link, { ...link, ...setting });
+}
+
+/** Returns the part of link that the register with this role decides. */
+export function getSetting(
+  { slaveId, baudRate, ...characterFormat }: DeviceLink,
+  role: LinkRole,
+): Partial<DeviceLink> {
+  return { slaveId: { slaveId }, baudRate: { baudRate }, parity: characterFormat }[role];
+}
+
+/** Returns text such as "slave 5 at 19200 8N1". */
+export function describeDeviceLink(link: DeviceLink, isOverBle: boolean): string {
+  return `slave ${link.slaveId}${isOverBle ? '' : ` at ${formatBusConfig(link)}`}`;
+}
+
+export function removeRepeatedLinks(links: DeviceLink[]): DeviceLink[] {
+  return links.filter(
+    (link, index) => links.findIndex((other) => isSameLink(link, other)) === index,
+  );
+}
+
+/**
+ * Returns every link at which a device can be after the writes of roles, since it may apply each
+ * at once or after a restart. The link with all of them applied is first.
+ */
+export function listPossibleLinks(
+  oldLink: DeviceLink,
+  newLink: DeviceLink,
+  roles: LinkRole[],
+): DeviceLink[] {
+  let links = [oldLink];
+  for (const role of roles) {
+    links = links.flatMap((link) => [{ ...link, ...getSetting(newLink, role) }, link]);
+  }
+  return removeRepeatedLinks(links);
+}

@@ -1,0 +1,50 @@
+import { groupRegistersBySlave } from '../monitor/pollPlan';
+import type { RegisterReading } from '../monitor/reading';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { RegisterDef } from '../schema/register';
+import { getValueDisplay } from '../values/registerDisplay';
+
+/** Keyed by register ID. */
+export type Readings = ReadonlyMap<string, RegisterReading>;
+
+/** Returns, in ascending order, the slaves of profile that have a register for which isIncluded is true. */
+export function listSlaveIds(
+  profile: Profile,
+  isIncluded: (register: RegisterDef) => boolean,
+): number[] {
+  return groupRegistersBySlave(profile, profile.registers.filter(isIncluded)).map(
+    ({ slaveId }) => slaveId,
+  );
+}
+
+/** Returns the first of preferredIds that slaveIds includes, or else the first of slaveIds. */
+export function selectSlaveId(slaveIds: number[], preferredIds: number[]): number {
+  return preferredIds.find((id) => slaveIds.includes(id)) ?? slaveIds[0] ?? preferredIds[0];
+}
+
+/**
+ * Returns an unsaved profile of one device: the registers of profileSlaveId, addressed to slaveId.
+ * The two differ for a device that still has its factory ID.
+ */
+export function createDeviceProfile(
+  profile: Profile,
+  profileSlaveId: number,
+  slaveId = profileSlaveId,
+): Profile {
+  const registers = profile.registers
+    .filter((register) => getSlaveId(profile, register) === profileSlaveId)
+    .map((register) => ({ ...register, slaveId: null }));
+  return { ...profile, slaveId, registers };
+}
+
+export function isSerialNumber({ role }: RegisterDef): boolean {
+  return role === 'serialNumber';
+}
+
+export function findSerialNumber(device: Profile, readings: Readings): string | null {
+  const register = device.registers.find(isSerialNumber);
+  const reading = register && readings.get(register.id);
+  return register && reading?.status === 'ok'
+    ? getValueDisplay(register, reading, 'exact').text || null
+    : null;
+}

@@ -1,0 +1,140 @@
+import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
+import { groupRegistersBySlave } from '../monitor/pollPlan';
+import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
+import type { Profile } from '../schema/profile';
+import { isSameBusConfig } from '../schema/serialConfig';
+import { getSetting, hasSetting, isSameLink } from './deviceLink';
+import { findSerialNumber, type Readings } from './deviceProfile';
+import { decodeLinkValue, findLinkRegister, type LinkValue } from './linkValues';
+import type { TaskFailure } from './taskFailure';
+
+/** Where a device answered, and what it held there. */
+export interface DeviceLocation {
+  link: DeviceLink;
+  readings: Readings;
+}
+
+/** True if the register with this role holds its part of link; null if it was not read. */
+export function holdsSetting(
+  device: Profile,
+  readings: Readings,
+  role: LinkRole,
+  link: DeviceLink,
+): boolean | null {
+  const register = findLinkRegister(device, role);
+  const reading = register && readings.get(register.id);
+  if (register === undefined || reading === undefined) {
+    return null;
+  }
+  const value = reading.status === 'ok' ? decodeLinkValue(register, reading) : null;
+  return value !== null && hasSetting(link, value.setting);
+}
+
+/**
+ * A register that is about to be written must hold the setting at which the device answers. If it
+ * does not, an earlier change awaits a restart, or the register means something else on this device.
+ */
+export function findUnexpectedValue(
+  device: Profile,
+  { link, readings }: DeviceLocation,
+  values: LinkValue[],
+): TaskFailure | null {
+  for (const { role, register } of values) {
+    const reading = readings.get(register.id);
+    // Some devices answer a reserved ID as well as their own.
+    const isGeneralAddress = role === 'slaveId' && link.slaveId > MAX_SLAVE_ID;
+    if (reading && !isGeneralAddress && !holdsSetting(device, readings, role, link)) {
+      return { cause: 'unexpectedValue', register, reading };
+    }
+  }
+  return null;
+}
+
+/** change has had no write yet. A factory-fresh device holds none of the new values. */
+export function isPreviousDevice(
+  { serialNumber, writes }: LinkChange,
+  previous: LinkChange,
+): boolean {
+  return serialNumber === null
+    ? writes.some(({ status }) => status === 'written')
+    : serialNumber === previous.serialNumber;
+}
+
+/** The new ID was free. The old ID at other serial settings was not checked, and may be another device's. */
+export function isChangedDevice(
+  change: LinkChange,
+  device: Profile,
+  { link, readings }: DeviceLocation,
+): boolean {
+  const { serialNumber, oldLink, newLink } = change;
+  return (
+    (serialNumber === null || findSerialNumber(device, readings) === serialNumber) &&
+    (isSameLink(link, oldLink) ||
+      link.slaveId === newLink.slaveId ||
+      holdsSetting(device, readings, 'slaveId', newLink) === true)
+  );
+}
+
+export function setWriteStatus(
+  change: LinkChange,
+  role: LinkRole,
+  status: WriteStatus,
+): LinkChange {
+  return {
+    ...change,
+    writes: change.writes.map((write) => (write.role === role ? { role, status } : write)),
+  };
+}
+
+/** Returns change with the result of a complete search. location is null if the search found nothing. */
+export function applyLocation(
+  change: LinkChange,
+  device: Profile,
+  location: DeviceLocation | null,
+): LinkChange {
+  if (location === null) {
+    return { ...change, foundLink: null, result: 'notFound' };
+  }
+  const { link, readings } = location;
+  const { newLink } = change;
+  const writes = change.writes.map(({ role, status }): LinkChange['writes'][number] => {
+    const isInUse = status !== 'notWritten' && hasSetting(link, getSetting(newLink, role));
+    const isStored =
+      holdsSetting(device, readings, role, newLink) ?? (status === 'written' || isInUse);
+    const statusIfMissing = status === 'written' ? 'unconfirmed' : status;
+    return { role, status: isStored ? 'written' : statusIfMissing };
+  });
+  const resultIfStored = isSameLink(link, newLink) ? 'changed' : 'needsRestart';
+  const result = writes.every(({ status }) => status === 'written') ? resultIfStored : 'incomplete';
+  return { ...change, writes, foundLink: link, result };
+}
+
+/** Returns profile as it must be to reach the device where it was found, or null if it needs no edit. */
+export function updateProfileLink(profile: Profile, change: LinkChange): Profile | null {
+  const { foundLink, oldLink, profileSlaveId } = change;
+  if (foundLink === null || isSameLink(foundLink, oldLink)) {
+    return null;
+  }
+  const { slaveId, framing, ...serialConfig } = foundLink;
+  const slaveIds = groupRegistersBySlave(profile).map((slave) => slave.slaveId);
+  // In a profile of several slaves, a device that only borrowed a slave's registers does not replace it.
+  const movesSlave =
+    slaveIds.includes(profileSlaveId) &&
+    !slaveIds.includes(slaveId) &&
+    (slaveIds.length === 1 || oldLink.slaveId === profileSlaveId);
+  const profileConfig = { ...(profile.serialConfig ?? oldLink), framing: profile.framing };
+  const movesConfig = !change.isOverBle && !isSameBusConfig(profileConfig, foundLink);
+  if (!movesSlave && !movesConfig) {
+    return null;
+  }
+  const isMoved = (item: { slaveId: number | null }): boolean =>
+    movesSlave && item.slaveId === profileSlaveId;
+  return {
+    ...profile,
+    ...(isMoved(profile) && { slaveId }),
+    ...(movesConfig && { serialConfig, framing }),
+    registers: profile.registers.map((register) =>
+      isMoved(register) ? { ...register, slaveId } : register,
+    ),
+  };
+}

@@ -1,0 +1,92 @@
+import { createCancelledResult, type CancelReason } from '../../modbus/pdu/result';
+import { describeWrite } from '../monitor/describeWrite';
+import { isFailedReading, type RegisterReading } from '../monitor/reading';
+import { getFailureAdvice } from '../monitor/readingProblems';
+import type { WriteResult } from '../monitor/registerWrite';
+import { describeRegister } from '../profiles/describeRegister';
+import type { DeviceLink } from '../schema/linkChange';
+import { createRegister, type RegisterDef } from '../schema/register';
+import type { AddressNotation } from '../text/address';
+import { formatCount } from '../text/countText';
+import { describeOutcome } from '../text/describeResult';
+import { formatValueWithUnit, getRegisterName } from '../values/registerDisplay';
+import { describeDeviceLink } from './deviceLink';
+import type { Readings } from './deviceProfile';
+import type { RegisterMismatch } from './snapshotValues';
+import { getWriteStatus } from './writeStatus';
+
+export type TaskStopReason = CancelReason | 'profileChanged' | 'configRefused';
+
+/** Why a commissioning task ended early. */
+export type TaskFailure =
+  | { cause: 'stopped'; reason: TaskStopReason }
+  | { cause: 'readFailed'; slaveId: number; reading: RegisterReading }
+  | { cause: 'writeFailed'; register: RegisterDef; write: WriteResult }
+  | { cause: 'mismatch'; mismatches: RegisterMismatch[] }
+  | { cause: 'staleComparison' }
+  | { cause: 'previousDevice' }
+  | { cause: 'unexpectedValue'; register: RegisterDef; reading: RegisterReading }
+  | { cause: 'linkTaken'; link: DeviceLink; isOverBle: boolean };
+
+const WRITABLE_REGISTER = createRegister({ id: 'saved', isWritable: true });
+
+/** Returns a failure if every one of readings failed. */
+export function findTotalFailure(slaveId: number, readings: Readings): TaskFailure | null {
+  const items = [...readings.values()];
+  return items.length > 0 && items.every(isFailedReading)
+    ? { cause: 'readFailed', slaveId, reading: items[0] }
+    : null;
+}
+
+function describeStopReason(reason: TaskStopReason): string {
+  switch (reason) {
+    case 'profileChanged':
+      return 'The profile was edited or deleted meanwhile.';
+    case 'configRefused':
+      return 'The adapter cannot use these serial settings.';
+    default:
+      return `${describeOutcome(createCancelledResult(reason, false)).advice}`;
+  }
+}
+
+function describeFailedWrite(write: WriteResult): string {
+  if (getWriteStatus(write) === 'written') {
+    return 'The acknowledgement was lost, but the device reads back the new value.';
+  }
+  const { title, message } = describeWrite(write);
+  return `${title}. ${message}`;
+}
+
+export function describeTaskFailure(failure: TaskFailure, notation: AddressNotation): string {
+  switch (failure.cause) {
+    case 'stopped':
+      return describeStopReason(failure.reason);
+    case 'readFailed':
+      return `Slave ${failure.slaveId} could not be read. ${getFailureAdvice(failure.reading)}`;
+    case 'writeFailed':
+      return `${getRegisterName(failure.register, notation)}: ${describeFailedWrite(failure.write)}`;
+    case 'mismatch':
+      return `The snapshot and this profile differ in ${formatCount(failure.mismatches.length, 'register')}. Use the profile that it was saved with.`;
+    case 'staleComparison':
+      return 'The device or the connection has changed since the comparison.';
+    case 'previousDevice':
+      return 'The previous device still answers at the factory settings. Restart or disconnect it first.';
+    case 'unexpectedValue': {
+      const { register, reading } = failure;
+      return `${getRegisterName(register, notation)} reads ${formatValueWithUnit(register, reading, 'exact')}, which is not what the device uses. If this device was changed before, restart it. If not, the profile does not fit it.`;
+    }
+    case 'linkTaken':
+      return `Another device already answers as ${describeDeviceLink(failure.link, failure.isOverBle)}. Choose another ID.`;
+  }
+}
+
+/** Returns one line for the snapshot and one for the profile. */
+export function describeMismatch(
+  { saved, register }: RegisterMismatch,
+  notation: AddressNotation,
+): string {
+  const profileText = register
+    ? `${getRegisterName(register, notation)} · ${describeRegister(register, notation)}`
+    : 'missing';
+  return `Saved: ${describeRegister({ ...WRITABLE_REGISTER, ...saved }, notation)}\nProfile: ${profileText}`;
+}

@@ -1,0 +1,19 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { LinkChangesMenu } from '../components/commissioning/LinkChangesMenu';
+import { LinkChangeView } from '../components/commissioning/LinkChangeView';
+import { Screen } from '../components/common/Screen';
+import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
+import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+
+type Props = StaticScreenProps<{ profileId: string }>;
+
+export function ChangeLinkScreen({ route }: Props): ReactElement {
+  const profile = useMonitoredProfile(route.params.profileId);
+  return (
+    <Screen title="ID and baud" headerAction={<LinkChangesMenu />}>
+      {profile ? <LinkChangeView profile={profile} /> : <DeletedProfileState />}
+    </Screen>
+  );
+}

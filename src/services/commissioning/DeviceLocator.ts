@@ -1,0 +1,131 @@
+import isEqual from 'fast-deep-equal';
+
+import { GATEWAY_EXCEPTION_CODES } from '../../modbus/pdu/exceptions';
+import {
+  isSameLink,
+  listPossibleLinks,
+  removeRepeatedLinks,
+} from '../../models/commissioning/deviceLink';
+import { isSerialNumber, type Readings } from '../../models/commissioning/deviceProfile';
+import { isChangedDevice, type DeviceLocation } from '../../models/commissioning/linkChange';
+import { findLinkRegister } from '../../models/commissioning/linkValues';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import { isFailedReading, type RegisterReading } from '../../models/monitor/reading';
+import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
+import type { Profile } from '../../models/schema/profile';
+import { createRegister, type RegisterDef } from '../../models/schema/register';
+import type { TaskRunner } from './TaskRunner';
+
+/** Holding register 0. A device of another kind may ignore the profile's addresses, and answer this one. */
+const PROBE_REGISTER = createRegister({ id: 'probe' });
+
+/** True for any sign of a device, an exception and a damaged response included. */
+function isAnswered({ diagnosis, exceptionCode = 0 }: RegisterReading): boolean {
+  return diagnosis
+    ? diagnosis.cause !== 'silence' && diagnosis.cause !== 'echoOnly'
+    : !GATEWAY_EXCEPTION_CODES.includes(exceptionCode);
+}
+
+/** Looks for one device at several links, and tells it from others. It only reads. */
+export class DeviceLocator {
+  /** The registers of roles, or any other if all of those are write-only. */
+  private readonly requiredRegisters: RegisterDef[];
+
+  constructor(
+    private readonly runner: TaskRunner,
+    readonly device: Profile,
+    private readonly roles: LinkRole[],
+    private readonly onProbe: (link: DeviceLink) => void,
+  ) {
+    const registers = roles
+      .flatMap((role) => findLinkRegister(device, role) ?? [])
+      .filter(isReadableRegister);
+    this.requiredRegisters =
+      registers.length > 0
+        ? registers
+        : [device.registers.find(isReadableRegister) ?? PROBE_REGISTER];
+  }
+
+  async readDevice(link: DeviceLink): Promise<DeviceLocation> {
+    const registers = new Set([
+      ...this.requiredRegisters,
+      ...this.device.registers.filter(isSerialNumber),
+    ]);
+    return { link, readings: await this.readRegisters(link, [...registers]) };
+  }
+
+  /** A device may lack its serial number. A damaged one means that two devices may have answered. */
+  findFailedReading({ readings }: DeviceLocation): RegisterReading | undefined {
+    return [...readings.values()].find((reading) =>
+      this.requiredRegisters.some(({ id }) => id === reading.registerId)
+        ? isFailedReading(reading)
+        : reading.diagnosis !== undefined && isAnswered(reading),
+    );
+  }
+
+  /** Resolves to a link with the new ID at which another device answers, or to null. */
+  async findTakenLink(change: LinkChange, ownReadings: Readings): Promise<DeviceLink | null> {
+    const { oldLink, newLink } = change;
+    const links = listPossibleLinks(oldLink, newLink, this.roles).filter(
+      (link) => link.slaveId === newLink.slaveId && !isSameLink(link, oldLink),
+    );
+    for (const link of links) {
+      const { readings } = await this.readDevice(link);
+      const isTaken = [...readings.values()].some(isAnswered)
+        ? !this.isOwnResponse(change, ownReadings, readings)
+        : [...(await this.readRegisters(link, [PROBE_REGISTER])).values()].some(isAnswered);
+      if (isTaken) {
+        return link;
+      }
+    }
+    return null;
+  }
+
+  /** Tries the settings that were sent, then those of the last response, then each mix of old and new. */
+  async locateDevice(change: LinkChange): Promise<DeviceLocation | null> {
+    const { oldLink, newLink, foundLink, writes } = change;
+    const sentRoles = writes
+      .filter(({ status }) => status !== 'notWritten')
+      .map(({ role }) => role);
+    const [sentLink, ...otherLinks] = listPossibleLinks(oldLink, newLink, sentRoles);
+    for (const link of removeRepeatedLinks([sentLink, foundLink ?? oldLink, ...otherLinks])) {
+      const location = await this.readDevice(link);
+      if (this.runner.signal.aborted) {
+        return null;
+      }
+      if (!this.findFailedReading(location) && isChangedDevice(change, this.device, location)) {
+        return location;
+      }
+    }
+    return null;
+  }
+
+  /**
+   * A device that detects the baud rate, or ignores stop bits, answers at the new settings itself.
+   * Its serial number shows that, and so does an old value that no device at those settings would hold.
+   */
+  private isOwnResponse(
+    { serialNumber, writes }: LinkChange,
+    ownReadings: Readings,
+    readings: Readings,
+  ): boolean {
+    const hasOldValue = writes.some(
+      ({ role, status }) =>
+        status === 'notWritten' && this.requiredRegisters.some((item) => item.role === role),
+    );
+    return (
+      (serialNumber !== null || hasOldValue) &&
+      [...ownReadings].every(([id, { raw }]) => isEqual(raw, readings.get(id)?.raw))
+    );
+  }
+
+  private async readRegisters(link: DeviceLink, registers: RegisterDef[]): Promise<Readings> {
+    const { slaveId, ...config } = link;
+    this.onProbe(link);
+    await this.runner.setConfig(config);
+    return this.runner.readRegisters(
+      { ...this.device, slaveId, registers, readAcrossGaps: false },
+      registers,
+    );
+  }
+}

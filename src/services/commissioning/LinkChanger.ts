@@ -1,0 +1,249 @@
+import { getLinkConfig } from '../../models/commissioning/deviceLink';
+import { createDeviceProfile, findSerialNumber } from '../../models/commissioning/deviceProfile';
+import {
+  applyLocation,
+  findUnexpectedValue,
+  holdsSetting,
+  isPreviousDevice,
+  setWriteStatus,
+  type DeviceLocation,
+} from '../../models/commissioning/linkChange';
+import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/linkDraft';
+import type { LinkValue } from '../../models/commissioning/linkValues';
+import type { TaskFailure } from '../../models/commissioning/taskFailure';
+import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { createId } from '../../models/schema/id';
+import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
+import type { Profile } from '../../models/schema/profile';
+import { getBusConfig } from '../connection/connectionState';
+import { restoreConfig, restoreConfigOnClose } from '../discovery/restoreConfig';
+import type { Poller } from '../monitor/Poller';
+import type { RegisterWriter } from '../monitor/RegisterWriter';
+import type { MonitorServices } from '../readings/ReadingFeed';
+import { Store } from '../Store';
+import { DeviceLocator } from './DeviceLocator';
+import { TaskRunner } from './TaskRunner';
+
+export const LINK_STEPS = ['reading', 'checking', 'writing', 'searching'] as const;
+
+interface LinkRequest extends Omit<LinkDraft, 'newLink'> {
+  /** In the order of LINK_ROLES. */
+  values: LinkValue[];
+}
+
+interface LinkOutcome {
+  /** The record in savedData.linkChanges; null if the task ended before its first write. */
+  changeId: string | null;
+  failure: TaskFailure | null;
+}
+
+interface ChangerState {
+  status: 'idle' | 'running';
+  step: (typeof LINK_STEPS)[number];
+  /** Where the latest request went. */
+  link: DeviceLink | null;
+  /** Of the latest task that has ended. */
+  outcome: LinkOutcome | null;
+}
+
+const IDLE_STATE: ChangerState = { status: 'idle', step: 'reading', link: null, outcome: null };
+
+/**
+ * Changes a device's slave ID and serial settings, following the device from write to write. It
+ * stops polling, and leaves the adapter at the settings that it had.
+ */
+export class LinkChanger {
+  private readonly store = new Store(IDLE_STATE);
+  private readonly runner: TaskRunner;
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+
+  constructor(
+    private readonly services: MonitorServices,
+    private readonly writer: RegisterWriter,
+    private readonly poller: Poller,
+  ) {
+    this.runner = new TaskRunner(services);
+  }
+
+  changeLink(profile: Profile, request: LinkRequest): Promise<LinkOutcome> {
+    const { profileSlaveId, slaveId, values } = request;
+    const locator = this.createLocator(profile, profileSlaveId, values);
+    const oldLink = { ...getBusConfig(this.services.connection.getState()), slaveId };
+    return this.runTask(profile, async () => {
+      const location = await locator.readDevice(oldLink);
+      const change = this.createChange(locator.device, request, location);
+      const pendingValues = values.filter((_, index) => change.writes[index].status !== 'written');
+      const refusal = await this.findRefusal(locator, change, location, {
+        ...request,
+        values: pendingValues,
+      });
+      const failure = this.runner.findStopFailure() ?? refusal;
+      return failure
+        ? { changeId: null, failure }
+        : { changeId: change.id, failure: await this.writeValues(locator, change, pendingValues) };
+    });
+  }
+
+  /** Looks for the device of an earlier change, and updates its record. It only reads. */
+  checkAgain(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
+    const locator = this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
+    return this.runTask(profile, async () => {
+      await this.saveSearchResult(locator, change);
+      return { changeId: change.id, failure: this.runner.findStopFailure() };
+    });
+  }
+
+  /** Resolves once the adapter has its settings back. */
+  stop(): Promise<void> {
+    return this.runner.stop();
+  }
+
+  clearChanges(): void {
+    this.services.savedData.linkChanges.setState([]);
+  }
+
+  private async runTask(
+    profile: Profile,
+    runSteps: () => Promise<LinkOutcome>,
+  ): Promise<LinkOutcome> {
+    if (this.runner.isRunning()) {
+      return { changeId: null, failure: { cause: 'stopped', reason: 'aborted' } };
+    }
+    const { connection } = this.services;
+    const previous = connection.getState();
+    const unsubscribe = restoreConfigOnClose(connection, previous);
+    this.poller.stop();
+    this.store.updateState({ status: 'running' });
+    return this.runner.run(profile, async () => {
+      const outcome = await runSteps();
+      await restoreConfig(connection, previous);
+      unsubscribe();
+      this.store.setState({ ...IDLE_STATE, outcome });
+      return outcome;
+    });
+  }
+
+  private createLocator(
+    profile: Profile,
+    profileSlaveId: number,
+    items: { role: LinkRole }[],
+  ): DeviceLocator {
+    const device = createDeviceProfile(profile, profileSlaveId);
+    const roles = items.map(({ role }) => role);
+    return new DeviceLocator(this.runner, device, roles, (link) =>
+      this.store.updateState({ link }),
+    );
+  }
+
+  /** A value that the device already holds, as after an interrupted attempt, starts as written. */
+  private createChange(
+    device: Profile,
+    { profileSlaveId, values }: LinkRequest,
+    { link, readings }: DeviceLocation,
+  ): LinkChange {
+    const newLink = values.reduce((result, { setting }) => ({ ...result, ...setting }), link);
+    return {
+      id: createId(),
+      ts: this.services.clock.getEpochMs(),
+      profileId: device.id,
+      profileName: device.name,
+      profileSlaveId,
+      serialNumber: findSerialNumber(device, readings),
+      isOverBle: this.services.connection.getState().transport === 'ble',
+      oldLink: link,
+      newLink,
+      foundLink: link,
+      writes: values.map(({ role }) => ({
+        role,
+        status: holdsSetting(device, readings, role, newLink) ? 'written' : 'notWritten',
+      })),
+      result: 'interrupted',
+    };
+  }
+
+  private async findRefusal(
+    locator: DeviceLocator,
+    change: LinkChange,
+    location: DeviceLocation,
+    { slaveId, values, previousChange }: LinkRequest,
+  ): Promise<TaskFailure | null> {
+    const reading = locator.findFailedReading(location);
+    if (reading) {
+      return { cause: 'readFailed', slaveId, reading };
+    }
+    if (previousChange && isPreviousDevice(change, previousChange)) {
+      return { cause: 'previousDevice' };
+    }
+    const unexpectedValue = findUnexpectedValue(locator.device, location, values);
+    if (unexpectedValue) {
+      return unexpectedValue;
+    }
+    this.store.updateState({ step: 'checking' });
+    const link = await locator.findTakenLink(change, location.readings);
+    return link && { cause: 'linkTaken', link, isOverBle: change.isOverBle };
+  }
+
+  /** Sends each write to where the device last answered, until one fails or the device is not found. */
+  private async writeValues(
+    locator: DeviceLocator,
+    initialChange: LinkChange,
+    values: LinkValue[],
+  ): Promise<TaskFailure | null> {
+    let change = initialChange;
+    let failure: TaskFailure | null = null;
+    const addressDevice = ({ slaveId }: DeviceLink): Profile => ({ ...locator.device, slaveId });
+    const locateDevice = async (): Promise<Profile | null> => {
+      const location = await locator.locateDevice(change);
+      change = { ...change, foundLink: location?.link ?? null };
+      return location && addressDevice(location.link);
+    };
+
+    this.store.updateState({ step: 'writing' });
+    for (const { role, register, valueText } of values) {
+      const link = change.foundLink;
+      if (link === null || failure !== null) {
+        break;
+      }
+      await this.runner.setConfig(getLinkConfig(link));
+      // Saved first, so that the record is true if the process ends during the write.
+      change = setWriteStatus(change, role, 'unconfirmed');
+      this.saveChange({ ...change, foundLink: null });
+      const write = await this.writer.writeRegister(
+        addressDevice(link),
+        register,
+        valueText,
+        this.runner.signal,
+        locateDevice,
+      );
+      const status = getWriteStatus(write);
+      change = setWriteStatus(change, role, status);
+      this.saveChange({ ...change, foundLink: null });
+      failure = status === 'written' ? null : { cause: 'writeFailed', register, write };
+    }
+    // The search can show that a write without an acknowledgement did take effect.
+    const { writes } = await this.saveSearchResult(locator, change);
+    return (
+      this.runner.findStopFailure() ??
+      (writes.every(({ status }) => status === 'written') ? null : failure)
+    );
+  }
+
+  /** A search that was stopped proves nothing, so it leaves the record as it is. */
+  private async saveSearchResult(locator: DeviceLocator, change: LinkChange): Promise<LinkChange> {
+    this.store.updateState({ step: 'searching' });
+    const location = await locator.locateDevice(change);
+    if (this.runner.signal.aborted) {
+      return change;
+    }
+    const searchedChange = applyLocation(change, locator.device, location);
+    this.saveChange(searchedChange);
+    return searchedChange;
+  }
+
+  private saveChange(change: LinkChange): void {
+    const { linkChanges } = this.services.savedData;
+    const changesById = new Map(linkChanges.getState().map((item) => [item.id, item]));
+    linkChanges.setState([...changesById.set(change.id, change).values()]);
+  }
+}

@@ -1,0 +1,255 @@
+import { createDriveProfile } from '../../../dev/samples/driveProfile';
+import { createDrive, createFactoryDrive } from '../../../dev/simulator/devices/drive';
+import { createSensor } from '../../../dev/simulator/devices/sensor';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import {
+  connectCommissioning,
+  getTemplateProfile,
+  interruptAtRequest,
+  INTERRUPTIONS,
+} from '../../../test/commissioningFixture';
+import { buildProfile } from '../../../test/pollingFixture';
+import { listGroupSelection } from '../../models/commissioning/comparisonRows';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
+
+const THREE_REGISTERS = [{ address: 0 }, { address: 1 }, { address: 2 }];
+
+async function saveSnapshot(profile, slaves, slaveId = profile.slaveId) {
+  const services = await connectCommissioning(profile, slaves);
+  const { snapshotSaver, snapshotLoader, runTask } = services;
+  const snapshot = await runTask(snapshotSaver.saveSnapshot(profile, slaveId, 'Pump'));
+
+  async function compareDevice(deviceSlaveId = slaveId) {
+    await runTask(snapshotLoader.compareDevice(profile, snapshot, deviceSlaveId));
+    return snapshotLoader.getState().comparison;
+  }
+
+  async function writeAll() {
+    await runTask(snapshotLoader.writeDifferences(new Set(profile.registers.map(({ id }) => id))));
+    return snapshotLoader.getState();
+  }
+
+  return { ...services, snapshot, compareDevice, writeAll };
+}
+
+/** Saves a slave that holds savedWords from address 0, gives it deviceWords, and compares. */
+async function compareWords(registers, savedWords, deviceWords) {
+  const slave = createSimpleSlave(1, { ranges: [[0, 9]] });
+  const table = slave.holdingRegisters;
+  table.setValues(0, savedWords);
+  const profile = buildProfile(registers.map((fields) => ({ isWritable: true, ...fields })));
+  const services = await saveSnapshot(profile, [slave]);
+  table.setValues(0, deviceWords);
+  return { ...services, table, comparison: await services.compareDevice() };
+}
+
+it('copies the 1,900 parameters of a drive to a fresh one', async () => {
+  const { platform, snapshot, compareDevice, writeAll, writes } = await saveSnapshot(
+    createDriveProfile(),
+    [createDrive(3)],
+  );
+  platform.bus.slaves = [createFactoryDrive(1, 1)];
+
+  await compareDevice(1);
+  await writeAll();
+
+  expect(snapshot.serialNumber).toBe('VFD-204817');
+  expect(new Set(writes).size).toBe(writes.length);
+  expect(writes).toContain('1:2301=200');
+  expect(await compareDevice(1)).toMatchObject({ serialNumber: 'VFD-204818', equalCount: 1901 });
+});
+
+it.each([
+  [
+    'a float that rounds to the same text',
+    { dataType: 'float32', decimalCount: 1 },
+    [0x4366, 0x199b],
+    [0x4366, 0x199a],
+  ],
+  ['a tiny scaled float', { dataType: 'float32', scale: 0.3 }, [0x0000, 0x0001], [0, 0]],
+  ['an integer above 2^53', { dataType: 'uint64' }, [0x20, 0, 0, 1], [0x20, 0, 0, 0]],
+  ['a scaled negative integer', { dataType: 'int16', scale: 0.001, offset: -40 }, [0xfa24], [0]],
+  ['a word that is shown as hex', { displayFormat: 'hex', scale: 0.1 }, [0xbeef], [0]],
+])('restores every bit of %s', async (_, fields, savedWords, deviceWords) => {
+  const { writeAll, table } = await compareWords([fields], savedWords, deviceWords);
+
+  await writeAll();
+
+  expect(table.getValues(0, savedWords.length)).toEqual(savedWords);
+});
+
+it.each([
+  ['encodes the value with the exponent of the device', [0, -2], ['1:0=4250'], 0],
+  ['finds no difference in an equal value with another exponent', [4250, -2], [], 0],
+  ['does not round a value that the exponent of the device cannot hold', [42, 0], [], 1],
+])('%s', async (_, deviceWords, expectedWrites, skippedCount) => {
+  const { writeAll, writes, comparison } = await compareWords(
+    [{ scaleFactorAddress: 1 }],
+    [425, -1],
+    deviceWords,
+  );
+
+  await writeAll();
+
+  expect(writes).toEqual(expectedWrites);
+  expect(comparison.skippedRegisters).toHaveLength(skippedCount);
+});
+
+it('writes an exponent before the value that depends on it', async () => {
+  const registers = [{ scaleFactorAddress: 1 }, { address: 1, dataType: 'int16' }];
+  const { writeAll, writes } = await compareWords(registers, [425, -1], [0, -2]);
+
+  await writeAll();
+
+  expect(writes).toEqual(['1:1=65535', '1:0=425']);
+});
+
+it('writes two fields of one word, and keeps its other bits', async () => {
+  const fields = [0, 4].map((bitOffset) => ({ bitOffset, bitCount: 4 }));
+  const { writeAll, table } = await compareWords(fields, [0x0012], [0xab00]);
+
+  await writeAll();
+
+  expect(table.getValue(0)).toBe(0xab12);
+});
+
+it('names what could not be saved, and never writes it', async () => {
+  const registers = [
+    { sentinelLabels: { 65535: 'No sensor' } },
+    { address: 1, readMode: 'never' },
+    { address: 50 },
+  ];
+  const { snapshot, writeAll, writes } = await compareWords(registers, [65535, 7], [1, 1]);
+
+  await writeAll();
+
+  expect(snapshot.values.map(({ note }) => note)).toEqual([
+    'No sensor',
+    'Write-only',
+    'Exception 02, illegal data address',
+  ]);
+  expect(writes).toEqual([]);
+});
+
+it('leaves a command, and a field of its word, out of a group', async () => {
+  const registers = [{ role: 'command' }, { bitOffset: 0, bitCount: 1 }, { address: 1 }];
+  const { comparison } = await compareWords(registers, [1, 1], [0, 0]);
+
+  expect(listGroupSelection(comparison.differences)).toEqual(['r2']);
+});
+
+it('saves and loads only one slave of a profile', async () => {
+  const slaves = [createSimpleSlave(1), createSimpleSlave(2)];
+  slaves[1].holdingRegisters.setValues(0, [22]);
+  const profile = buildProfile([1, 2].map((slaveId) => ({ slaveId, isWritable: true })));
+  const { compareDevice, writeAll, writes } = await saveSnapshot(profile, slaves, 2);
+
+  await compareDevice(1);
+  await writeAll();
+
+  expect(writes).toEqual(['1:0=22']);
+});
+
+it('writes the slave ID last, and finds out that it needs a restart', async () => {
+  const sensor = createSensor(7, DEFAULT_SERIAL_CONFIG);
+  sensor.holdingRegisters.setValues(259, [15]);
+  const profile = { ...getTemplateProfile('xy-md02'), slaveId: 7 };
+  const { platform, savedData, compareDevice, writeAll, writes } = await saveSnapshot(profile, [
+    sensor,
+  ]);
+  platform.bus.slaves = [createSensor(1, DEFAULT_SERIAL_CONFIG)];
+
+  await compareDevice(1);
+  const { linkChangeId } = await writeAll();
+
+  expect(writes).toEqual(['1:259=15', '1:257=7']);
+  expect(savedData.linkChanges.getState()).toMatchObject([
+    { id: linkChangeId, result: 'needsRestart' },
+  ]);
+});
+
+it.each([
+  ['a value', [9, 100]],
+  ['the serial number', [0, 101]],
+])('writes nothing if %s has changed since the comparison', async (_, laterWords) => {
+  const registers = [{}, { address: 1, isWritable: false, role: 'serialNumber' }];
+  const { table, writeAll, writes } = await compareWords(registers, [1, 99], [0, 100]);
+  table.setValues(0, laterWords);
+
+  expect((await writeAll()).failure).toEqual({ cause: 'staleComparison' });
+  expect(writes).toEqual([]);
+});
+
+it.each([
+  [
+    'an edit of the profile',
+    ({ savedData, profile }) => savedData.profiles.setState([{ ...profile, slaveId: 2 }]),
+  ],
+  [
+    'a change of the baud rate',
+    ({ connection }) => connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 }),
+  ],
+])('writes nothing after %s', async (_, applyChange) => {
+  const services = await compareWords(THREE_REGISTERS, [1, 2, 3], [0, 0, 0]);
+  await applyChange(services);
+
+  expect((await services.writeAll()).failure).not.toBeNull();
+  expect(services.writes).toEqual([]);
+});
+
+it('writes a comparison only once', async () => {
+  const { snapshotLoader, writeAll, writes, runTask } = await compareWords([{}], [1], [0]);
+
+  await runTask(Promise.all([1, 2].map(() => snapshotLoader.writeDifferences(new Set(['r0'])))));
+  await writeAll();
+
+  expect(writes).toEqual(['1:0=1']);
+});
+
+it.each([
+  ['a refusal', ({ faults }) => faults.refuseNextRequest(3), 'notWritten'],
+  ['a lost acknowledgement', ({ faults }) => faults.dropNextResponse(), 'written'],
+  ['silence', ({ faults }) => (faults.isSilent = true), 'unconfirmed'],
+])('stops at %s', async (_, addFault, expectedStatus) => {
+  const services = await compareWords(THREE_REGISTERS, [1, 2, 3], [0, 0, 0]);
+  services.runOnWrite(2, () => addFault(services));
+
+  expect((await services.writeAll()).writeStatuses).toEqual(['written', expectedStatus]);
+  expect(services.writes).toEqual(['1:0=1', '1:1=2']);
+});
+
+describe.each(Object.entries(INTERRUPTIONS))('after %s', (_, interrupt) => {
+  it('saves no partial snapshot', async () => {
+    const services = await connectCommissioning(createDriveProfile(), [createDrive(3)]);
+    interruptAtRequest(services, 5, interrupt);
+
+    const result = await services.runTask(
+      services.snapshotSaver.saveSnapshot(services.profile, 3, 'Pump'),
+    );
+
+    expect(result).toMatchObject({ cause: 'stopped' });
+    expect(services.savedData.snapshots.getState()).toEqual([]);
+  });
+
+  it('is truthful and sends no further write, at any request of a series', async () => {
+    for (let requestNumber = 1; ; requestNumber++) {
+      const registers = [{}, { address: 1, bitOffset: 0, bitCount: 8 }, { address: 2 }];
+      const services = await compareWords(registers, [1, 1, 1], [0, 0, 0]);
+      const interruption = interruptAtRequest(services, requestNumber, interrupt);
+
+      const { writeStatuses } = await services.writeAll();
+      await services.platform.fakeClock.advanceTime(5000);
+      if (interruption.writeCount === null) {
+        expect(requestNumber).toBeGreaterThan(8);
+        return;
+      }
+
+      expect(services.writes).toHaveLength(interruption.writeCount);
+      services.table.getValues(0, 3).forEach((word, index) => {
+        expect(writeStatuses[index] ?? 'notWritten').not.toBe(
+          word === 1 ? 'notWritten' : 'written',
+        );
+      });
+    }
+  });
+});
