@@ -1,5 +1,5 @@
-import type { AddressRange } from '../../modbus/pdu/readPlan';
-import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
+import { planReads, type AddressRange } from '../../modbus/pdu/readPlan';
+import { isBitFunctionCode, READ_FUNCTION_CODES, type ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { RegisterDef } from '../../models/schema/register';
 
@@ -21,6 +21,20 @@ const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
 
 export function getRegisterRange(register: RegisterDef): TableRange {
   return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
+}
+
+/** Returns the fewest ranges that cover registers, by table and address. */
+export function planRanges(
+  registers: RegisterDef[],
+  maxQuantity: number,
+  readAcrossGaps = false,
+): TableRange[] {
+  const limits = { maxQuantity, readAcrossGaps, isListed: () => false, refusedRanges: [] };
+  return READ_FUNCTION_CODES.flatMap((fc) => {
+    const values = registers.filter((register) => register.fc === fc).map(getRegisterRange);
+    const reads = planReads(values, limits, { requestMs: 1, addressMs: 0 });
+    return reads.map(({ address, quantity }) => ({ fc, address, quantity }));
+  });
 }
 
 /** Returns the number of ranges for which the device returns more than filler. */

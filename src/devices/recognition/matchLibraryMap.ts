@@ -1,6 +1,7 @@
 import { getEndAddress } from '../../modbus/pdu/readPlan';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
+import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { getRawValue } from '../../models/values/registerValue';
 import type { LibraryArchive } from '../library/LibraryArchive';
@@ -11,6 +12,7 @@ import {
   answersAnyAddress,
   countRangesWithData,
   getRegisterRange,
+  planRanges,
   type DeviceReader,
   type TableRange,
 } from './deviceReads';
@@ -25,8 +27,13 @@ import {
 } from './identityEvidence';
 import type { SelfDescription } from './selfDescription';
 
-/** The number of a map's registers, and of the gaps between them, that are tried on the device. */
+/** The number of a map's blocks, and of the gaps between them, that are tried on the device. */
 const LAYOUT_SAMPLE_COUNT = 5;
+/**
+ * No identity has this length. The response therefore fits none of the reads that a device has
+ * ignored, and the request queue need not repeat the read to rule out a late response.
+ */
+const MAX_SAMPLE_QUANTITY = 15;
 /** A device can lack an optional block of its map, or have a block that the map leaves out. */
 const MAX_LAYOUT_MISMATCH_SHARE = 0.25;
 
@@ -85,9 +92,10 @@ function sampleRanges(ranges: TableRange[]): TableRange[] {
 
 async function measureRefusedShare(
   reader: DeviceReader,
-  registers: RegisterDef[],
+  { registers, maxReadCount }: Profile,
 ): Promise<number> {
-  const ranges = sampleRanges(registers.filter(isReadableRegister).map(getRegisterRange));
+  const maxQuantity = Math.min(maxReadCount, MAX_SAMPLE_QUANTITY);
+  const ranges = sampleRanges(planRanges(registers.filter(isReadableRegister), maxQuantity));
   let refusedCount = 0;
   for (const range of ranges) {
     refusedCount += Number((await reader.readRange(range)) === null);
@@ -96,17 +104,10 @@ async function measureRefusedShare(
 }
 
 /** True if the device's data ends where the blocks of registers end. */
-async function hasSameGaps(reader: DeviceReader, registers: RegisterDef[]): Promise<boolean> {
-  const ranges = registers
-    .filter(({ fc }) => !isBitFunctionCode(fc))
-    .map(getRegisterRange)
-    .sort((first, second) => first.fc - second.fc || getEndAddress(first) - getEndAddress(second));
-  const blockEnds = ranges.filter((range, index) => {
-    const next = ranges.at(index + 1);
-    return next?.fc !== range.fc || next.address > getEndAddress(range);
-  });
+async function hasSameGaps(reader: DeviceReader, { registers }: Profile): Promise<boolean> {
+  const blocks = planRanges(registers, Infinity).filter(({ fc }) => !isBitFunctionCode(fc));
   const gaps = sampleRanges(
-    blockEnds.map((range) => ({ fc: range.fc, address: getEndAddress(range), quantity: 1 })),
+    blocks.map((block) => ({ fc: block.fc, address: getEndAddress(block), quantity: 1 })),
   );
   return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_SHARE * gaps.length;
 }
@@ -157,7 +158,7 @@ export async function matchLibraryMap(
   }
   const model = allEvidence.find((evidence) => evidence.model !== null)?.model ?? null;
   const match: Match = { source: 'library', map, model, profile, isCertain: model !== null };
-  const refusedShare = await measureRefusedShare(reader, profile.registers);
+  const refusedShare = await measureRefusedShare(reader, profile);
   if (match.isCertain && strength >= STRENGTH.text) {
     return refusedShare < 1 ? match : null;
   }
@@ -165,7 +166,7 @@ export async function matchLibraryMap(
     return null;
   }
   const isLongCode = strength >= STRENGTH.longCode;
-  const hasLayout = await hasSameGaps(reader, profile.registers);
+  const hasLayout = await hasSameGaps(reader, profile);
   return isLongCode || hasLayout
     ? { ...match, isCertain: match.isCertain && isLongCode && hasLayout }
     : null;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
-import { planReads } from '../../modbus/pdu/readPlan';
+import { containsRange } from '../../modbus/pdu/readPlan';
 import { READ_FUNCTION_CODES } from '../../modbus/pdu/request';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
@@ -10,6 +10,7 @@ import {
   answersAnyAddress,
   countRangesWithData,
   getRegisterRange,
+  planRanges,
   type DeviceReader,
   type TableRange,
 } from './deviceReads';
@@ -40,24 +41,6 @@ export const valueRulesSchema = z.object({
   holdsSlaveId: z.boolean().default(false),
 });
 type ValueRules = z.infer<typeof valueRulesSchema>;
-
-/** Returns the request in which polling would read register. Some devices accept no other. */
-function findPollingRead(profile: Profile, register: RegisterDef): TableRange {
-  const { fc, readMode } = register;
-  const values = profile.registers
-    .filter((other) => other.fc === fc && other.readMode === readMode)
-    .map((other) => ({ ...getRegisterRange(other), id: other.id }));
-  const limits = {
-    maxQuantity: profile.maxReadCount,
-    readAcrossGaps: profile.readAcrossGaps,
-    isListed: () => false,
-    refusedRanges: [],
-  };
-  const [{ address, quantity }] = planReads(values, limits, { requestMs: 1, addressMs: 0 }).filter(
-    (read) => read.values.some(({ id }) => id === register.id),
-  );
-  return { fc, address, quantity };
-}
 
 /** Reads the registers of one profile on demand, so that a mismatch usually costs one request. */
 class ValueChecker {
@@ -103,7 +86,7 @@ class ValueChecker {
   }
 
   answersAnyAddressLike(id: string): Promise<boolean> {
-    return answersAnyAddress(this.reader, findPollingRead(this.profile, this.getRegister(id)));
+    return answersAnyAddress(this.reader, this.findPollingRead(this.getRegister(id)));
   }
 
   private listIds(isIncluded: (register: RegisterDef) => boolean): string[] {
@@ -118,11 +101,22 @@ class ValueChecker {
     return register;
   }
 
+  /** Returns the request in which polling would read register. Some devices accept no other. */
+  private findPollingRead(register: RegisterDef): TableRange {
+    const { registers, maxReadCount, readAcrossGaps } = this.profile;
+    const peers = registers.filter(
+      ({ fc, readMode }) => fc === register.fc && readMode === register.readMode,
+    );
+    const ownRange = getRegisterRange(register);
+    const ranges = planRanges(peers, maxReadCount, readAcrossGaps);
+    return ranges.find((range) => containsRange(range, ownRange)) ?? ownRange;
+  }
+
   /** A value that could not be read is NaN, which satisfies no rule. */
   private async readValues(ids: string[]): Promise<number[]> {
     const values = [];
     for (const register of ids.map((id) => this.getRegister(id))) {
-      const read = findPollingRead(this.profile, register);
+      const read = this.findPollingRead(register);
       const words = (await this.reader.readRange(read))
         ?.slice(register.address - read.address)
         .slice(0, getRegisterRange(register).quantity);
