@@ -16,6 +16,7 @@ import {
   type BusLocation,
 } from '../models/profiles/busLocation';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
+import { useConnection } from './useConnection';
 import { useConvertedRows } from './useConvertedRows';
 import { useRetainedState } from './useRetainedState';
 
@@ -97,9 +98,13 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     location?.slaveIds ?? [commonSlaveId ?? source.profile.slaveId];
   const [firstSlaveId = NaN] = slaveIds;
   const config = location?.config ?? null;
+  const connection = useConnection();
+  const usesConnectionFraming =
+    location !== undefined || (connection.state === 'connected' && !source.statesFraming);
+  const { framing } = usesConnectionFraming ? connection : source.profile;
   const profile = useMemo(
-    () => applyLocation({ ...source.profile, name }, { slaveIds: [firstSlaveId], config }),
-    [source, name, firstSlaveId, config],
+    () => applyLocation({ ...source.profile, name, framing }, { slaveIds: [firstSlaveId], config }),
+    [source, name, framing, firstSlaveId, config],
   );
 
   function findSaveDisabledReason(): string | null {

@@ -62,6 +62,8 @@ export interface RowConverter {
 export interface ImportSource {
   /** Without registers. */
   profile: Profile;
+  /** Only a shared profile can say whether its device speaks RTU or ASCII. */
+  statesFraming?: boolean;
   createConverter: (userChoices: ImportChoices) => RowConverter;
 }
 

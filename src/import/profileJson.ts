@@ -40,9 +40,12 @@ export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
   }
   // Copying a line in a text editor repeats its id.
   const keepsIds = hasDistinctIds(file.registers);
-  return createJsonSource(result.value, file.registers, (item, line) => {
+  const source = createJsonSource(result.value, file.registers, (item, line) => {
     const id = (keepsIds && item.id) || getRowId(line);
     const register = parseHandEditedFields(registerSchema, { ...item, id });
     return register.error === undefined ? { register: register.value } : { reason: register.error };
   });
+  return source.value
+    ? { value: { ...source.value, statesFraming: Boolean(file.framing) } }
+    : source;
 }

@@ -11,6 +11,7 @@ import { ListenScreen } from '../screens/ListenScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { QuickMessageEditorScreen } from '../screens/QuickMessageEditorScreen';
 import { QuickResultScreen } from '../screens/QuickResultScreen';
+import { RecognitionScreen } from '../screens/RecognitionScreen';
 import { RecordingEventScreen } from '../screens/RecordingEventScreen';
 import { RecordingScreen } from '../screens/RecordingScreen';
 import { RecordingsScreen } from '../screens/RecordingsScreen';
@@ -38,6 +39,7 @@ const RootStack = createNativeStackNavigator({
     ProfileEditor: ProfileEditorScreen,
     QuickMessageEditor: QuickMessageEditorScreen,
     QuickResult: QuickResultScreen,
+    Recognition: RecognitionScreen,
     Recording: RecordingScreen,
     RecordingEvent: RecordingEventScreen,
     Recordings: RecordingsScreen,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
@@ -7,20 +8,28 @@ import { DeviceScanForm } from '../components/discovery/DeviceScanForm';
 import { DeviceScanSteps } from '../components/discovery/DeviceScanSteps';
 import { FoundDeviceList } from '../components/discovery/FoundDeviceList';
 import { ToolActions } from '../components/discovery/ToolActions';
+import { LinkRow } from '../components/form/LinkRow';
+import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
 import { useScan } from '../hooks/useScan';
 import type { DeviceScanOptions } from '../services/discovery/deviceScan/deviceScanState';
 
 export function FindDevicesScreen(): ReactElement {
-  const { deviceScanner } = useServices();
+  const navigation = useNavigation();
+  const { deviceRecognizer, deviceScanner } = useServices();
   const scan = useScan(deviceScanner);
-  const [options, setOptions] = useState(scan.options);
+  const [options = scan.options, setOptions] = useState<DeviceScanOptions>();
   const isRunning = scan.status === 'running';
 
   function startScan(changes: DeviceScanOptions = {}): void {
     const changedOptions = { ...options, ...changes };
     setOptions(changedOptions);
     void deviceScanner.start(changedOptions);
+  }
+
+  function openRecognition(): void {
+    deviceRecognizer.clearResults();
+    navigation.navigate('Recognition');
   }
 
   return (
@@ -31,7 +40,17 @@ export function FindDevicesScreen(): ReactElement {
         {isRunning ? (
           <DeviceScanSteps steps={scan.steps} position={scan.position} />
         ) : (
-          <DeviceScanForm options={options} onChange={setOptions} />
+          <>
+            <DeviceScanForm options={options} onChange={setOptions} />
+            <RowGroup>
+              <LinkRow
+                icon="help-circle-outline"
+                title="What is this device?"
+                details={['If you already know its slave ID']}
+                onPress={openRecognition}
+              />
+            </RowGroup>
+          </>
         )}
       </ScrollContent>
       <ToolActions

@@ -6,6 +6,7 @@ import type { Option } from '../components/form/options';
 import { QuickMessagePanel } from '../components/quick/QuickMessagePanel';
 import type { AutoscrollState } from '../components/terminal/AutoscrollList';
 import { FilterBar } from '../components/terminal/FilterBar';
+import { FirstSteps } from '../components/terminal/FirstSteps';
 import { LogList } from '../components/terminal/LogList';
 import { LogToolbar, type LogToolbarProps } from '../components/terminal/LogToolbar';
 import { SendPanel } from '../components/terminal/SendPanel';
@@ -82,6 +83,7 @@ export function TerminalScreen(): ReactElement {
           {hasTopToolbar && <LogToolbar {...toolbar} />}
           {filter && <FilterBar filter={filter} onChange={changeFilter} />}
           <LogList filter={filter} autoscroll={autoscroll} onAutoscrollChange={setAutoscroll} />
+          <FirstSteps />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>
           {hasSideToolbar && <LogToolbar {...toolbar} />}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { loadTemplates, searchTemplates } from '../../src/devices/templates';
 import { openMonitor } from '../openMonitor';
+import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectBleModule,
@@ -35,6 +36,21 @@ describe.each([
     await connectDevice();
 
     expect(screen.getByText(/· ASCII$/)).toBeVisible();
+  });
+
+  it('gives an imported register map the framing of the connection', async () => {
+    const platform = await renderApp();
+    await connectDevice();
+    await selectAscii();
+    const registers = [{ name: 'Speed', area: 'holding', address: 8451, type: 'uint16' }];
+    const map = { mbmap: 2, vendor: 'Acme', model: 'D1', registers };
+    platform.filePicker.queueFile('d1.mbmap.json', JSON.stringify(map));
+
+    await pressControls('Profiles tab', 'Add profile', 'From a file');
+    await advanceTime(500);
+    await pressControl(/^Save/);
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([{ framing: 'ascii' }]);
   });
 
   it('previews, sends and logs a request in ASCII', async () => {

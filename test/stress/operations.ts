@@ -2,7 +2,6 @@ import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { Repeater } from '../../src/services/bus/Repeater';
 import { createServices } from '../../src/services/createServices';
-import { identifyDevice } from '../../src/services/discovery/deviceScan/identifyDevice';
 import { buildProfile } from '../pollingFixture';
 import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
 
@@ -62,8 +61,9 @@ export const OPERATIONS = [
     stop: ({ registerScanner }) => registerScanner.stop(),
   },
   {
-    name: 'an identification',
-    start: (context) => identifyDevice(context, { slaveId: 3, config: FAST_CONFIG }),
+    name: 'a recognition',
+    start: ({ deviceRecognizer }) => deviceRecognizer.start(3),
+    stop: ({ deviceRecognizer }) => deviceRecognizer.stop(),
   },
   {
     name: 'Listen with detection',

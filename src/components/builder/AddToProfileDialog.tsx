@@ -18,6 +18,7 @@ import {
   MAX_PROFILE_REGISTER_COUNT,
   type Profile,
 } from '../../models/schema/profile';
+import { getProfileSettings } from '../../services/connection/connectionState';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -72,7 +73,7 @@ export function AddToProfileDialog({
         createdAt: clock.getEpochMs(),
         name,
         slaveId,
-        framing: connection.getState().framing,
+        ...getProfileSettings(connection.getState()),
       });
       const draft = appendRegister(emptyProfile, block, interpretation, registerLabel);
       navigation.navigate('ProfileEditor', { draft });

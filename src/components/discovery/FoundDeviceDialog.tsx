@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useShowNotice } from '../../context/NoticeContext';
+import { useServices } from '../../context/ServicesContext';
 import { useApplyFoundConfig } from '../../hooks/useApplyFoundConfig';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -12,7 +13,6 @@ import type { IconName } from '../common/AppIcon';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { SelectRow } from '../form/Select';
-import { IdentifyDialog } from './IdentifyDialog';
 
 interface Props {
   /** One slave ID, at each baud rate where it answered. */
@@ -27,12 +27,12 @@ export function formatDeviceConfig({ config }: FoundDevice): string {
 /** What to do with a found device. Each choice stops the scan. */
 export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
+  const { deviceRecognizer } = useServices();
   const applyFoundConfig = useApplyFoundConfig();
   const { openBuilder } = useOpenTab();
   const openProfile = useOpenDiscoveredProfile();
   const showNotice = useShowNotice();
   const [device, setDevice] = useState(devices[0]);
-  const [isIdentifying, setIsIdentifying] = useState(false);
   const { slaveId, config, request, result } = device;
 
   async function runWithDeviceConfig(runAction: () => void): Promise<void> {
@@ -40,6 +40,11 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
     if (await applyFoundConfig(config)) {
       runAction();
     }
+  }
+
+  function recognizeDevice(): void {
+    void deviceRecognizer.start(slaveId);
+    navigation.navigate('Recognition');
   }
 
   function makeProfile(): void {
@@ -64,9 +69,6 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
     );
   }
 
-  if (isIdentifying) {
-    return <IdentifyDialog location={device} onDismiss={() => setIsIdentifying(false)} />;
-  }
   return (
     <AppDialog
       title={`Slave ${slaveId} · ${formatDeviceConfig(device)}`}
@@ -82,6 +84,18 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
             onChange={setDevice}
           />
         )}
+        {renderChoice(
+          'help-circle-outline',
+          'What is this device?',
+          'Find its model and show its values',
+          recognizeDevice,
+        )}
+        {renderChoice(
+          'meter-electric-outline',
+          'Monitor as…',
+          'A template or one of your profiles',
+          () => navigation.navigate('Templates', { location: { slaveIds: [slaveId], config } }),
+        )}
         {renderChoice('table-search', 'Scan registers', 'Find its values, then monitor them', () =>
           navigation.navigate('ScanRegisters', { slaveId, fc: request.fc }),
         )}
@@ -96,12 +110,6 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
             `Set the adapter to ${formatDeviceConfig(device)}`,
             () => showNotice(`The adapter now uses ${formatDeviceConfig(device)}.`),
           )}
-        <LinkRow
-          icon="card-account-details-outline"
-          title="Identify"
-          details={['Ask for its maker and model']}
-          onPress={() => setIsIdentifying(true)}
-        />
       </RowGroup>
     </AppDialog>
   );

@@ -4,6 +4,7 @@ import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useProfiles } from '../../context/ProfilesContext';
 import type { Template } from '../../devices/templates';
 import { useAddProfile } from '../../hooks/useAddProfile';
+import { useConnection } from '../../hooks/useConnection';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { applyLocation, extractSlave, type BusLocation } from '../../models/profiles/busLocation';
@@ -47,6 +48,7 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
   const saveProfile = useSaveProfile();
   const addProfile = useAddProfile();
   const { openMonitor } = useOpenTab();
+  const connection = useConnection();
   const needsSlaveId = template?.hasFactorySlaveId === false && location === undefined;
   const sourceIds = listSlaveIds(profile);
   const [sourceId, setSourceId] = useState(sourceIds[0]);
@@ -55,7 +57,9 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
   const [fieldKey, setFieldKey] = useState(0);
   const [targetId, setTargetId] = useState<string | null>(null);
 
-  const source = extractSlave(profile, sourceId);
+  // A location has no settings over BLE, but its devices have answered in the connection's framing.
+  const { framing } = location ? connection : profile;
+  const source = { ...extractSlave(profile, sourceId), framing };
   const chosenLocation = { slaveIds, config: location?.config ?? null };
   const target = profiles.find(({ id }) => id === targetId);
   const registerCount = (target?.registers.length ?? 0) + source.registers.length * slaveIds.length;

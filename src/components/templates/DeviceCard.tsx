@@ -22,7 +22,7 @@ const CATEGORY_ICONS: Record<Template['category'], IconName> = {
   'Motor drives': 'engine-outline',
 };
 
-const STATUS_LABELS: Record<LibraryMap['status'], StatusLabelProps> = {
+export const MAP_STATUS_LABELS: Record<LibraryMap['status'], StatusLabelProps> = {
   verified: { icon: 'check-decagram-outline', text: 'Tested', color: 'success' },
   official: { icon: 'file-document-outline', text: 'From documentation' },
   unofficial: { icon: 'alert-outline', text: 'Unofficial', color: 'warning' },
@@ -53,7 +53,7 @@ function getCardContent(
         title: profile.name,
         metadata: [
           { icon: 'information-outline', text: summary },
-          STATUS_LABELS.official,
+          MAP_STATUS_LABELS.official,
           getRegisterCountLabel(profile.registers.length),
           getSerialConfigLabel(profile),
         ],
@@ -65,7 +65,7 @@ function getCardContent(
         icon: 'book-open-outline',
         title: map.name,
         metadata: [
-          STATUS_LABELS[map.status],
+          MAP_STATUS_LABELS[map.status],
           getRegisterCountLabel(map.registerCount),
           getModelsLabel(map),
         ],

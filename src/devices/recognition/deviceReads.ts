@@ -1,5 +1,9 @@
 import { planReads, type AddressRange } from '../../modbus/pdu/readPlan';
-import { isBitFunctionCode, READ_FUNCTION_CODES, type ReadFunctionCode } from '../../modbus/pdu/request';
+import {
+  isBitFunctionCode,
+  READ_FUNCTION_CODES,
+  type ReadFunctionCode,
+} from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { RegisterDef } from '../../models/schema/register';
 

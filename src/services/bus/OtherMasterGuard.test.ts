@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createFakeLibrary } from '../../../dev/fakes/recognizeSlave';
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { startInterval } from '../../../dev/simulator/startInterval';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 import { DeviceScanner } from '../discovery/deviceScan/DeviceScanner';
-import { identifyDevice } from '../discovery/deviceScan/identifyDevice';
+import { DeviceRecognizer } from '../discovery/recognition/DeviceRecognizer';
 import { RegisterScanner } from '../discovery/registerScan/RegisterScanner';
 
 const READ = { slaveId: 1, fc: 3, address: 0, quantity: 4, values: null } as const;
@@ -60,7 +61,10 @@ describe.each(MASTERS)('a master at %s', (_, evidence, config, framing) => {
 
   it.each([
     ...TOOLS,
-    ['Identify', ({ services }) => identifyDevice(services, { slaveId: 1, config: null })],
+    [
+      'recognition',
+      async ({ services }) => new DeviceRecognizer(services, await createFakeLibrary()).start(1),
+    ],
   ])('keeps %s from transmitting', async (_name, startTool) => {
     const fixture = await createFixture();
     fixture.startMaster(config, framing);

@@ -1,6 +1,7 @@
 import type { Framing } from '../../modbus/framing/framing';
 import type { BleProfile } from '../../models/connection/bleDevice';
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
+import type { BusLocation } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import {
   DEFAULT_SERIAL_CONFIG,
@@ -61,6 +62,10 @@ export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
 
 export function getBusConfig({ config, framing }: ConnectionState): BusConfig {
   return { ...config, framing };
+}
+
+export function getSlaveLocation(state: ConnectionState, slaveId: number): BusLocation {
+  return { slaveIds: [slaveId], config: state.transport === 'usb' ? getBusConfig(state) : null };
 }
 
 /** Returns the settings for the profile of a device that answers on this connection. */

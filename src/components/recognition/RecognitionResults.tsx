@@ -1,0 +1,96 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import type { RecognitionState } from '../../services/discovery/recognition/DeviceRecognizer';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { PropertyList } from '../common/PropertyList';
+import { InterruptionBanner } from '../discovery/InterruptionBanner';
+import { CandidateCard } from './CandidateCard';
+import { RecognitionAlternatives } from './RecognitionAlternatives';
+import { RecognitionSteps } from './RecognitionSteps';
+
+function TitledGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View style={styles.group}>
+      <AppText variant="strong" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+function NoMatchBanner({ slaveId, hasAnswered }: RecognitionState): ReactElement {
+  return hasAnswered ? (
+    <Banner
+      severity="info"
+      title={`Slave ${slaveId} was not recognised`}
+      message="It answers, but many devices cannot be told by their answers. Look for the model on its label."
+    />
+  ) : (
+    <Banner
+      severity="warning"
+      title={`Slave ${slaveId} did not answer`}
+      message="Check its ID and the serial settings, or let Find devices search for them."
+    />
+  );
+}
+
+export function RecognitionResults({
+  recognition,
+}: {
+  recognition: RecognitionState;
+}): ReactElement {
+  const { status, slaveId, candidates, properties, progress } = recognition;
+  const hasCandidates = candidates.length > 0;
+  return (
+    <>
+      <InterruptionBanner status={status} />
+      {status === 'finished' && !hasCandidates && <NoMatchBanner {...recognition} />}
+      {hasCandidates && (
+        <TitledGroup title={`Matches for slave ${slaveId} (${candidates.length})`}>
+          {candidates.map((candidate) => (
+            <CandidateCard
+              key={candidate.source === 'library' ? candidate.map.path : candidate.profile.id}
+              candidate={candidate}
+            />
+          ))}
+        </TitledGroup>
+      )}
+      {status === 'stopped' && (
+        <Banner severity="info" message="Stopped early, so a match may be missing." />
+      )}
+      {properties.length > 0 && (
+        <TitledGroup title="What it says about itself">
+          <View style={styles.properties}>
+            <PropertyList
+              properties={Object.fromEntries(properties.map(({ name, text }) => [name, text]))}
+            />
+          </View>
+        </TitledGroup>
+      )}
+      {status === 'running' && (
+        <TitledGroup title={`Asking slave ${slaveId}`}>
+          <RecognitionSteps progress={progress} />
+        </TitledGroup>
+      )}
+      {status !== 'running' && recognition.hasAnswered && (
+        <TitledGroup title={hasCandidates ? 'Not your device?' : 'What you can do'}>
+          <RecognitionAlternatives slaveId={slaveId} />
+        </TitledGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  properties: {
+    padding: layout.rowPadding,
+    borderRadius: layout.groupRadius,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,47 @@
+import isEqual from 'fast-deep-equal';
+
+import { useServices } from '../context/ServicesContext';
+import type { Candidate } from '../devices/recognition/candidate';
+import { getReadingKey } from '../models/monitor/reading';
+import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
+import { getSlaveLocation } from '../services/connection/connectionState';
+import { useAddProfile } from './useAddProfile';
+import { useOpenLibraryMap } from './useOpenLibraryMap';
+import { useOpenTab } from './useOpenTab';
+
+/** Names, stars and alarm limits may differ. */
+function readsSameValues(first: Profile, second: Profile): boolean {
+  const getSignature = (profile: Profile): unknown[] => [
+    profile.serialConfig,
+    profile.framing,
+    profile.registers.map((register) => getReadingKey(profile, register)),
+  ];
+  return (
+    first.registers.length === second.registers.length &&
+    isEqual(getSignature(first), getSignature(second))
+  );
+}
+
+/**
+ * Returns a function that opens Monitor, polling, with a candidate's profile, which it saves unless
+ * it has been saved before. A map above the register limit opens in the import preview instead.
+ */
+export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
+  const { connection, deviceRecognizer, poller, savedData } = useServices();
+  const addProfile = useAddProfile();
+  const openLibraryMap = useOpenLibraryMap();
+  const { openMonitor } = useOpenTab();
+  return async (candidate) => {
+    const { profile } = candidate;
+    await deviceRecognizer.stop();
+    if (candidate.source === 'library' && profile.registers.length > MAX_PROFILE_REGISTER_COUNT) {
+      openLibraryMap(candidate.map, getSlaveLocation(connection.getState(), profile.slaveId));
+      return;
+    }
+    const { id } =
+      savedData.profiles.getState().find((saved) => readsSameValues(saved, profile)) ??
+      addProfile(profile);
+    poller.start(id);
+    openMonitor(id);
+  };
+}

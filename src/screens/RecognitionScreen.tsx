@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import type { AppButtonProps } from '../components/common/AppButton';
+import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { ToolActions } from '../components/discovery/ToolActions';
+import { RowGroup } from '../components/form/RowGroup';
+import { Section } from '../components/form/Section';
+import { SlaveIdRow } from '../components/form/SlaveIdRow';
+import { RecognitionResults } from '../components/recognition/RecognitionResults';
+import { useServices } from '../context/ServicesContext';
+import { useRetainedState } from '../hooks/useRetainedState';
+import { useScan } from '../hooks/useScan';
+
+/** Outlined, because the main action beside results is to monitor a match. */
+const REPEAT_BUTTON: Partial<AppButtonProps> = {
+  label: 'Ask again',
+  icon: 'refresh',
+  color: 'action',
+  variant: 'outlined',
+};
+
+export function RecognitionScreen(): ReactElement {
+  const { deviceRecognizer } = useServices();
+  const recognition = useScan(deviceRecognizer);
+  const [slaveId, setSlaveId] = useRetainedState('slaveId', recognition.slaveId);
+  const isIdle = recognition.status === 'idle';
+  const isRunning = recognition.status === 'running';
+  const slaveIdField = (
+    <RowGroup>
+      <SlaveIdRow slaveId={slaveId} onChange={setSlaveId} />
+    </RowGroup>
+  );
+  return (
+    <Screen title="What is this device?">
+      {isIdle ? (
+        <ScrollContent key="form">
+          <Section
+            icon="help-circle-outline"
+            title="Ask one device"
+            description="Finds its model and its register map. It only reads, and takes up to 30 s."
+          >
+            {slaveIdField}
+          </Section>
+        </ScrollContent>
+      ) : (
+        <ScrollContent>
+          <RecognitionResults recognition={recognition} />
+          {!isRunning && slaveIdField}
+        </ScrollContent>
+      )}
+      <ToolActions
+        isRunning={isRunning}
+        startAction={{
+          ...(!isIdle && slaveId === recognition.slaveId && REPEAT_BUTTON),
+          disabled: Number.isNaN(slaveId),
+          onPress: () => void deviceRecognizer.start(slaveId),
+        }}
+        onStop={() => void deviceRecognizer.stop()}
+      />
+    </Screen>
+  );
+}

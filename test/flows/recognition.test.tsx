@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { createSampleLibrary, packLibrary } from '../../dev/samples/library';
+import { readSavedData } from '../readSavedData';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  recreateActivity,
+  renderApp,
+  runAction,
+} from '../renderApp';
+
+/** Takes three taps after connecting. */
+async function startRecognition(adapterName, slaveId, libraryBytes?) {
+  const platform = createFakePlatform();
+  if (libraryBytes) {
+    await platform.documentFiles.writeText('library.zip', '');
+    await platform.documentFiles.appendBytes('library.zip', libraryBytes);
+  }
+  await renderApp({ platform });
+  await connectUsbAdapter(adapterName);
+  await pressControl('Find my device');
+  await advanceTime(12_000);
+  await pressControls(`Slave ${slaveId}`, 'What is this device?');
+  await advanceTime(1500);
+  return platform;
+}
+
+it.each([
+  [1, 'Eastron SDM630', 'Likely · Its values fit'],
+  [2, 'Twinlead SIM-PV-5000', 'Not covered: SunSpec model 123.'],
+])('shows live values of unknown slave %i after four taps', async (slaveId, name, text) => {
+  await startRecognition('CP210x', slaveId);
+  expect(screen.getByText(text)).toBeVisible();
+
+  await pressControl(`Monitor: ${name}`);
+  await advanceTime(200);
+  await advanceTime(1500);
+
+  expect(getControl(/^Voltage L1, 2\d\d\.\d+ V/)).toBeVisible();
+  expect(getControl('Stop polling')).toBeEnabled();
+});
+
+it('offers the first steps only until there is traffic', async () => {
+  const { serialPort } = await renderApp();
+  await connectUsbAdapter();
+  expect(getControl('Listen to a running bus')).toBeVisible();
+
+  await runAction(() => serialPort.receiveBytes([0x41, 0x0a]));
+  await advanceTime(500);
+
+  expect(screen.queryByText('Find my device')).toBeNull();
+});
+
+it('shows what an unmatched device says about itself, and the other ways to its values', async () => {
+  await startRecognition('CH340', 3);
+  await advanceTime(2000);
+
+  expect(screen.getByLabelText('Product code: SIM-VFD-750')).toBeVisible();
+  await pressControl('Scan registers');
+  expect(screen.getAllByLabelText('Slave ID').at(-1)).toHaveDisplayValue('3');
+});
+
+it('recognises a device by a map of the library', async () => {
+  await startRecognition('CH340', 3, createSampleLibrary());
+  await advanceTime(3000);
+
+  expect(screen.getByText('It reports model SIM-VFD-750')).toBeVisible();
+});
+
+it('asks for a selection if the matching map is too large for a profile', async () => {
+  const registers = Array.from({ length: 2001 }, (_, address) => ({
+    name: `Value ${address}`,
+    area: 'holding',
+    type: 'uint16',
+    address,
+  }));
+  await startRecognition(
+    'CH340',
+    3,
+    packLibrary([{ vendor: 'Twinlead', model: 'SIM-VFD-750', registers }]),
+  );
+  await advanceTime(3000);
+
+  await pressControl('Choose registers: Twinlead SIM-VFD-750');
+  await advanceTime(1000);
+  await advanceTime(1000);
+
+  expect(screen.getByText(/^Tick the registers that you need/)).toBeVisible();
+});
+
+it('asks any slave ID, and saves the same device only once', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter('CP210x');
+
+  for (let round = 0; round < 2; round++) {
+    await openTab('Modbus');
+    await pressControls('Find devices', 'What is this device?');
+    await enterText('Slave ID', '2');
+    await pressControl('Start');
+    await advanceTime(4000);
+    await pressControl('Monitor: Twinlead SIM-PV-5000');
+  }
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ slaveId: 2 }]);
+});
+
+it('keeps a match, but not its values, after an unplug', async () => {
+  const { serialPort } = await startRecognition('CP210x', 2);
+
+  await runAction(() => serialPort.unplugAdapter('cp2102'));
+  await advanceTime(500);
+
+  expect(screen.getByText('The scan did not finish')).toBeVisible();
+  expect(screen.getByLabelText('Voltage L1: --')).toBeVisible();
+});
+
+it('does not start again when Android recreates the activity', async () => {
+  await startRecognition('CH340', 3);
+  await advanceTime(2000);
+
+  await recreateActivity();
+
+  expect(getControl('Ask again')).toBeEnabled();
+});
