@@ -1,23 +1,24 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useCallback, useRef, type ReactElement } from 'react';
 
 import { SAVE_BUTTON } from '../components/common/buttonPresets';
-import { CardList } from '../components/common/CardList';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
-import { Section } from '../components/form/Section';
+import { MoveActions } from '../components/profileEditor/MoveActions';
 import { ProfileFields } from '../components/profileEditor/ProfileFields';
-import { RegisterListRow } from '../components/profileEditor/RegisterListRow';
+import { RegisterList } from '../components/profileEditor/RegisterList';
 import { INVALID_FIELD_MESSAGE, REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useProfiles } from '../context/ProfilesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
+import { useRegisterList } from '../hooks/useRegisterList';
 import { useRetainedState } from '../hooks/useRetainedState';
 import { useSaveProfile } from '../hooks/useSaveProfile';
-import { createNextRegister } from '../models/profiles/registerDraft';
+import { createNextRegister, duplicateRegister } from '../models/profiles/registerDraft';
+import { createUniqueName } from '../models/profiles/uniqueName';
 import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/schema/profile';
 import type { RegisterDef } from '../models/schema/register';
-import { upsertById } from '../reducers/upsertById';
 
 type ProfileSource = { profileId: string } | { draft: Profile };
 
@@ -26,7 +27,7 @@ type Props = StaticScreenProps<ProfileSource & { editedRegister?: RegisterDef }>
 
 function getInitialProfile(source: ProfileSource, profiles: Profile[]): Profile {
   if ('draft' in source) {
-    return source.draft;
+    return { ...source.draft, name: createUniqueName(source.draft.name, profiles) };
   }
   const profile = profiles.find(({ id }) => id === source.profileId);
   if (profile === undefined) {
@@ -43,34 +44,50 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   const [initialProfile] = useRetainedState('initialProfile', () =>
     getInitialProfile(params, profiles),
   );
-  const [draft, setDraft] = useRetainedState('draft', initialProfile);
-  const [appliedRegister, setAppliedRegister] = useRetainedState<RegisterDef | null>(
-    'appliedRegister',
-    null,
-  );
+  const [fields, setFields] = useRetainedState('fields', initialProfile);
+  const [list, dispatch] = useRegisterList(initialProfile.registers, params.editedRegister);
   const isSavedRef = useRef(false);
 
-  const { registers } = draft;
-  const updateDraft = (changes: Partial<Profile>): void => setDraft({ ...draft, ...changes });
-  if (params.editedRegister && params.editedRegister !== appliedRegister) {
-    setAppliedRegister(params.editedRegister);
-    updateDraft({ registers: upsertById(registers, params.editedRegister) });
-  }
-
+  const { registers, movingRegister } = list;
+  const { slaveId } = fields;
+  const draft = { ...fields, registers };
+  const otherProfiles = profiles.filter(({ id }) => id !== draft.id);
+  const defaultName = Number.isNaN(slaveId)
+    ? ''
+    : createUniqueName(`Slave ${slaveId}`, otherProfiles);
+  const name = draft.name.trim() || defaultName;
+  const isNameUsed = otherProfiles.some((profile) => profile.name === name);
   const isNew = 'draft' in params;
   const isPrefilled = isNew && initialProfile.registers.length > 0;
   const isFull = registers.length >= MAX_PROFILE_REGISTER_COUNT;
   // The register editor has already checked each register.
-  const isValid = profileSchema.safeParse({ ...draft, registers: [] }).success;
-  const defaultName = Number.isNaN(draft.slaveId) ? '' : `Slave ${draft.slaveId}`;
+  const isValid = !isNameUsed && profileSchema.safeParse({ ...draft, registers: [] }).success;
   const limitHint = isFull ? REGISTER_LIMIT_MESSAGE : null;
 
-  function editRegister(register: RegisterDef): void {
-    navigation.navigate('RegisterEditor', {
-      register,
-      isNew: !registers.includes(register),
-      profileSlaveId: draft.slaveId,
-    });
+  const changeQuery = useCallback(
+    (query: string | null) => dispatch({ type: 'search', query }),
+    [dispatch],
+  );
+  const editRegister = useCallback(
+    (register: RegisterDef, isNewRegister = false) =>
+      navigation.navigate('RegisterEditor', {
+        register,
+        isNew: isNewRegister,
+        profileSlaveId: slaveId,
+      }),
+    [navigation, slaveId],
+  );
+  const editCopy = useCallback(
+    (register: RegisterDef) => {
+      dispatch({ type: 'prepareInsertion', afterId: register.id });
+      editRegister(duplicateRegister(register), true);
+    },
+    [dispatch, editRegister],
+  );
+
+  function addRegister(): void {
+    dispatch({ type: 'prepareInsertion' });
+    editRegister(createNextRegister(registers.at(-1)), true);
   }
 
   function handleSave(): void {
@@ -78,7 +95,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
       return;
     }
     isSavedRef.current = true;
-    saveProfile({ ...draft, name: draft.name.trim() || defaultName });
+    saveProfile({ ...draft, name });
     if (isPrefilled) {
       openMonitor(draft.id);
     } else if (isNew) {
@@ -89,48 +106,45 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   }
 
   return (
-    <Screen title={isNew ? 'New profile' : 'Edit profile'}>
-      <CardList
-        data={registers}
-        keyExtractor={({ id }) => id}
-        header={
-          <>
-            <ProfileFields profile={draft} defaultName={defaultName} onChange={updateDraft} />
-            <Section
-              icon="format-list-bulleted"
-              title={`Registers (${registers.length})`}
-              description={
-                registers.length === 0
-                  ? 'Add a register for each value that you want to watch.'
-                  : undefined
-              }
-            />
-          </>
-        }
-        renderCard={(register) => (
-          <RegisterListRow
-            register={register}
-            onEdit={() => editRegister(register)}
-            onDelete={() =>
-              updateDraft({ registers: registers.filter((other) => other !== register) })
-            }
+    <Screen
+      title={isNew ? 'New profile' : 'Edit profile'}
+      search={{ label: 'Search registers', query: list.query, onChange: changeQuery }}
+    >
+      <RegisterList
+        list={list}
+        dispatch={dispatch}
+        onEdit={editRegister}
+        onDuplicate={editCopy}
+        profileFields={
+          <ProfileFields
+            profile={draft}
+            defaultName={defaultName}
+            nameError={isNameUsed ? 'Another profile has this name' : null}
+            onChange={(changes) => setFields({ ...fields, ...changes })}
           />
-        )}
+        }
       />
-      <DockedActions
-        hint={isValid ? limitHint : INVALID_FIELD_MESSAGE}
-        actions={[
-          {
-            label: 'Add register',
-            icon: 'plus',
-            variant: 'outlined',
-            disabled: isFull,
-            onPress: () => editRegister(createNextRegister(registers.at(-1))),
-          },
-          { ...SAVE_BUTTON, disabled: !isValid, onPress: handleSave },
-        ]}
+      {movingRegister ? (
+        <MoveActions register={movingRegister} dispatch={dispatch} />
+      ) : (
+        <DockedActions
+          hint={isValid ? limitHint : INVALID_FIELD_MESSAGE}
+          actions={[
+            {
+              label: 'Add register',
+              icon: 'plus',
+              variant: 'outlined',
+              disabled: isFull,
+              onPress: addRegister,
+            },
+            { ...SAVE_BUTTON, disabled: !isValid, onPress: handleSave },
+          ]}
+        />
+      )}
+      <DiscardGuard
+        hasChanges={isPrefilled || !isEqual(draft, initialProfile)}
+        isSavedRef={isSavedRef}
       />
-      <DiscardGuard hasChanges={draft !== initialProfile || isPrefilled} isSavedRef={isSavedRef} />
     </Screen>
   );
 }

@@ -33,9 +33,11 @@ export function ProfilesScreen(): ReactElement {
           data={profiles}
           keyExtractor={({ id }) => id}
           header={<CountedHeading title="Profiles" count={profiles.length} />}
-          renderCard={(profile) => (
+          renderCard={(profile, index) => (
             <ProfileCard
               profile={profile}
+              index={index}
+              profileCount={profiles.length}
               onShare={() => setDialog({ kind: 'share', profile })}
               onDelete={() => setDialog({ kind: 'delete', profile })}
             />

@@ -19,7 +19,12 @@ import { RegisterRows, type RegisterFormProps } from '../components/profileEdito
 import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
 import { useRetainedState } from '../hooks/useRetainedState';
-import { resolveDraft, type LabelTexts } from '../models/profiles/registerDraft';
+import {
+  changeDraft,
+  finishRegister,
+  resolveDraft,
+  type LabelTexts,
+} from '../models/profiles/registerDraft';
 import { createRegister, isNumericRegister, type RegisterDef } from '../models/schema/register';
 import { describeAddress } from '../models/text/address';
 
@@ -64,25 +69,20 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
   const [labelTexts, setLabelTexts] = useRetainedState<LabelTexts>('labelTexts', {});
   const isSavedRef = useRef(false);
 
-  const { register, errors } = resolveDraft(draft, labelTexts);
+  const original = params.isNew ? null : params.register;
+  const { register, errors } = resolveDraft(draft, labelTexts, original);
   const isValid = Object.keys(errors).length === 0;
   const defaultLabel = errors.address ? '' : describeAddress(register, addressNotation);
   const formProps: RegisterFormProps = {
     register,
     errors,
-    onChange: (changes) => setDraft({ ...draft, ...changes }),
+    onChange: (changes) => setDraft(changeDraft(draft, changes)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };
 
   function handleDone(): void {
-    const editedRegister = {
-      ...register,
-      label: register.label.trim() || defaultLabel,
-      unit: register.unit.trim(),
-      group: register.group.trim(),
-      description: register.description.trim(),
-    };
+    const editedRegister = finishRegister(register, original, defaultLabel);
     isSavedRef.current = true;
     navigation.dispatch(
       StackActions.popTo(

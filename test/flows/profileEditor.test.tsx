@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import * as fc from 'fast-check';
 
 import { buildProfile } from '../pollingFixture';
 import { readSavedData } from '../readSavedData';
+import { registerArbitrary } from '../registerArbitrary';
 import {
   enterText,
   getControl,
   openTab,
   pressAndroidBack,
   pressControl,
+  pressControls,
   renderApp,
   selectOption,
 } from '../renderApp';
@@ -179,4 +182,53 @@ it('shows the request count with and without reading across gaps', async () => {
 
   expect(screen.getByText('Off: 2 requests')).toBeVisible();
   expect(screen.getByText('On: 1 request')).toBeVisible();
+});
+
+it('saves any register as it was after Done without a change', async () => {
+  const property = fc.asyncProperty(registerArbitrary, async (register) => {
+    const platform = await renderApp({ profiles: [buildProfile([register])] });
+
+    await pressControls('Profiles tab', 'Edit Boiler', /^Edit/, 'Done', 'Save');
+
+    expect((await readSavedProfile(platform)).registers).toEqual([register]);
+    screen.unmount();
+  });
+  await fc.assert(property, { numRuns: 8, endOnFailure: true });
+});
+
+it('does not ask to discard after Done without a change', async () => {
+  await openEditor();
+
+  await pressControls('Edit Flow', 'Done', 'Back');
+
+  expect(screen.getByText('Profiles (1)')).toBeVisible();
+});
+
+it('updates an automatic label when the address changes', async () => {
+  await openEditor();
+  await pressControls('Add register', 'Done', 'Edit Holding register 4');
+
+  await enterText('Address', '');
+  await enterText('Address', '9');
+  await pressControl('Done');
+
+  expect(getControl('Edit Holding register 9')).toBeVisible();
+});
+
+it('refuses the name of another profile', async () => {
+  await renderApp({ profiles: [buildProfile([0])] });
+  await pressControls('Profiles tab', 'Add profile', 'Blank profile');
+
+  await enterText('Name', 'Boiler ');
+
+  expect(screen.getByText('Another profile has this name')).toBeVisible();
+  expect(getControl('Save')).toBeDisabled();
+});
+
+it('numbers a default name that is in use', async () => {
+  await renderApp({ profiles: [buildProfile([0], { name: 'Slave 1' })] });
+
+  await pressControls('Profiles tab', 'Add profile', 'Blank profile', 'Save');
+
+  expect(screen.getByText('Slave 1 (2)')).toBeVisible();
 });

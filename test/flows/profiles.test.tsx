@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../pollingFixture';
+import { readSavedData } from '../readSavedData';
 import { connectUsbAdapter, openTab, pressControl, renderApp } from '../renderApp';
 
 const EMPTY_TEXT = 'No profiles yet — create one to monitor registers';
@@ -34,4 +35,16 @@ it('marks the profile that is being polled', async () => {
   await pressControl(/^Start/);
   await pressControl('Back');
   expect(screen.getByText('Polling')).toBeVisible();
+});
+
+it('moves a profile in the list', async () => {
+  const profiles = ['Boiler', 'Chiller', 'Pump'].map((name) => ({ ...boiler, id: name, name }));
+  const platform = await renderApp({ profiles });
+  await openTab('Profiles');
+
+  await pressControl('Move Pump');
+  await pressControl('Move to the top');
+
+  const savedProfiles = await readSavedData(platform, 'profiles');
+  expect(savedProfiles.map(({ name }) => name)).toEqual(['Pump', 'Boiler', 'Chiller']);
 });

@@ -16,11 +16,12 @@ import { DeviceSection, ReadOptionsSection } from './ProfileOptionSections';
 interface Props {
   profile: Profile;
   defaultName: string;
+  nameError: string | null;
   onChange: (changes: Partial<Profile>) => void;
 }
 
 /** Everything in a profile but its registers. */
-export function ProfileFields({ profile, defaultName, onChange }: Props): ReactElement {
+export function ProfileFields({ profile, defaultName, nameError, onChange }: Props): ReactElement {
   return (
     <>
       <Section icon="gauge" title="Profile">
@@ -30,6 +31,7 @@ export function ProfileFields({ profile, defaultName, onChange }: Props): ReactE
             placeholder={defaultName}
             autoCapitalize="sentences"
             value={profile.name}
+            error={nameError}
             onChangeText={(name) => onChange({ name })}
           />
           <SlaveIdRow slaveId={profile.slaveId} onChange={(slaveId) => onChange({ slaveId })} />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
@@ -17,6 +18,9 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SwitchRow } from '../form/SwitchRow';
 import { TextRow } from '../form/TextRow';
+
+/** Constant values for the fields that do not affect which reads a cycle makes. */
+const UNPLANNED_FIELDS = { name: '', note: '', pollMs: 0, timeoutMs: 0 };
 
 interface Props {
   profile: Profile;
@@ -39,12 +43,31 @@ function createCycleStat(profile: Profile, timing: PlanTiming, readAcrossGaps: b
   };
 }
 
-export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
+/** Planning a large profile is too slow for a keystroke, so it is repeated only if profile differs. */
+const CycleEstimates = memo(function CycleEstimates({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement {
   const config = useExpectedConfig(profile);
   const timing = {
     ...getUsbTiming(config, profile.framing),
     interFrameMs: useSettings().interFrameMs,
   };
+  return (
+    <>
+      <StatTiles
+        stats={[createCycleStat(profile, timing, false), createCycleStat(profile, timing, true)]}
+      />
+      <AppText
+        variant="detail"
+        color="textSecondary"
+      >{`Estimated cycle time at ${config.baudRate} baud.`}</AppText>
+    </>
+  );
+}, isEqual);
+
+export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
   const { slaveId, maxReadCount, requestGapMs, registers } = profile;
   const canEstimate =
     registers.length > 0 && ![slaveId, maxReadCount, requestGapMs].some(Number.isNaN);
@@ -73,20 +96,7 @@ export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
           onChange={(readAcrossGaps) => onChange({ readAcrossGaps })}
         />
       </RowGroup>
-      {canEstimate && (
-        <>
-          <StatTiles
-            stats={[
-              createCycleStat(profile, timing, false),
-              createCycleStat(profile, timing, true),
-            ]}
-          />
-          <AppText
-            variant="detail"
-            color="textSecondary"
-          >{`Estimated cycle time at ${config.baudRate} baud.`}</AppText>
-        </>
-      )}
+      {canEstimate && <CycleEstimates profile={{ ...profile, ...UNPLANNED_FIELDS }} />}
     </Section>
   );
 }

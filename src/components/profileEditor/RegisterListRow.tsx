@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type Dispatch, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -6,65 +6,98 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { describeRegister } from '../../models/profiles/describeRegister';
+import { MAX_PROFILE_REGISTER_COUNT } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { AppIcon } from '../common/AppIcon';
+import { getQualifiedName, getRegisterName } from '../../models/values/registerDisplay';
+import type { RegisterListAction } from '../../reducers/registerListReducer';
+import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
+import { createMoveActions } from '../common/moveActions';
 
-interface Props {
-  register: RegisterDef;
-  onEdit: () => void;
-  onDelete: () => void;
+export interface RegisterHandlers {
+  dispatch: Dispatch<RegisterListAction>;
+  onEdit: (register: RegisterDef) => void;
+  onDuplicate: (register: RegisterDef) => void;
 }
 
-export function RegisterListRow({ register, onEdit, onDelete }: Props): ReactElement {
-  const description = describeRegister(register, useSettings().addressNotation);
+interface Props extends RegisterHandlers {
+  register: RegisterDef;
+  /** null in a search, where the neighbouring rows are not the register's neighbours. */
+  index: number | null;
+  registerCount: number;
+  isHighlighted: boolean;
+  /** If true, a tap puts the register that is being moved above this one. */
+  isMoveTarget: boolean;
+}
+
+/** Memoised, so that a keystroke in the profile's fields renders no row. */
+export const RegisterListRow = memo(function RegisterListRow(props: Props): ReactElement {
+  const { register, index, registerCount, isHighlighted, isMoveTarget, dispatch } = props;
+  const { addressNotation } = useSettings();
+  const { id } = register;
+  const name = getQualifiedName(register, addressNotation);
+  const description = describeRegister(register, addressNotation);
+  const moveRegister = (offset: number): void => dispatch({ type: 'move', id, offset });
+  const menuActions: MenuAction[] = [
+    {
+      label: 'Duplicate',
+      icon: 'content-copy',
+      disabled: registerCount >= MAX_PROFILE_REGISTER_COUNT,
+      onPress: () => props.onDuplicate(register),
+    },
+    ...(index === null ? [] : createMoveActions(index, registerCount, moveRegister)),
+    {
+      label: 'Move to…',
+      icon: 'swap-vertical',
+      disabled: registerCount === 1,
+      onPress: () => dispatch({ type: 'startMove', register }),
+    },
+  ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isHighlighted && styles.highlighted]}>
       <TouchableRipple
         role="button"
-        aria-label={`Edit ${register.label}`}
+        aria-label={`${isMoveTarget ? 'Move above' : 'Edit'} ${name}`}
         accessibilityHint={description}
-        onPress={onEdit}
+        onPress={() =>
+          isMoveTarget ? dispatch({ type: 'finishMove', beforeId: id }) : props.onEdit(register)
+        }
         style={styles.fill}
       >
         <View style={styles.summary}>
-          <View style={styles.fill}>
-            <AppText variant="strong" numberOfLines={2}>
-              {register.label}
-            </AppText>
-            <AppText variant="detail" color="textSecondary">
-              {description}
-            </AppText>
-          </View>
-          <AppIcon name="pencil" size={20} color="action" />
+          <AppText variant="strong">{getRegisterName(register, addressNotation)}</AppText>
+          <AppText variant="detail" color="textSecondary">
+            {description}
+          </AppText>
         </View>
       </TouchableRipple>
-      <AppIconButton
-        icon="delete-outline"
-        color="error"
-        label={`Delete ${register.label}`}
-        onPress={onDelete}
-      />
+      {!isMoveTarget && (
+        <>
+          <AppIconButton
+            icon="delete-outline"
+            color="error"
+            label={`Delete ${name}`}
+            onPress={() => dispatch({ type: 'delete', register })}
+          />
+          <OverflowMenu label={`More actions for ${name}`} actions={menuActions} />
+        </>
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: layout.groupRadius,
+    borderWidth: 1,
+    borderColor: colors.surface,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  highlighted: { borderColor: colors.accent },
   fill: { flex: 1 },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 10,
-    paddingLeft: layout.rowPadding,
-    paddingRight: 8,
-  },
+  summary: { paddingVertical: 10, paddingLeft: layout.rowPadding, paddingRight: 8 },
 });

@@ -84,7 +84,7 @@ export function RegisterRows({
             disabled={isBitFunctionCode(fc)}
             onChange={(value) => onChange({ dataType: value })}
           />
-          {register.registerCount !== null && (
+          {dataType === 'string' && register.registerCount !== null && (
             <NumberRow
               label="Length"
               unit="registers"

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useProfilesDispatch } from '../../context/ProfilesContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { Profile } from '../../models/schema/profile';
+import { ActionMenu, type MenuAction } from '../common/ActionMenu';
 import { AppIconButton } from '../common/AppIconButton';
 import { ListCard } from '../common/ListCard';
+import { createMoveActions } from '../common/moveActions';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { getRegisterCountLabel, getSerialConfigLabel, getSlaveLabel } from './profileMetadata';
 
@@ -15,16 +18,35 @@ const POLLING_LABEL: StatusLabelProps = { icon: 'play-circle', text: 'Polling', 
 
 interface Props {
   profile: Profile;
+  index: number;
+  profileCount: number;
   onShare: () => void;
   onDelete: () => void;
 }
 
-export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement {
+export function ProfileCard({
+  profile,
+  index,
+  profileCount,
+  onShare,
+  onDelete,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
   const addProfile = useAddProfile();
   const confirmSave = useConfirmSave('profiles');
   const isPolled = usePolledProfileId() === profile.id;
+  const dispatch = useProfilesDispatch();
+  const moveProfile = (offset: number): void => dispatch({ type: 'move', index, offset });
+  const moveActions: MenuAction[] = [
+    {
+      label: 'Move to the top',
+      icon: 'arrow-collapse-up',
+      disabled: index === 0,
+      onPress: () => moveProfile(-index),
+    },
+    ...createMoveActions(index, profileCount, moveProfile),
+  ];
   return (
     <ListCard
       icon="gauge"
@@ -36,7 +58,21 @@ export function ProfileCard({ profile, onShare, onDelete }: Props): ReactElement
         getSerialConfigLabel(profile),
       ]}
       trailing={
-        <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
+        <>
+          <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
+          {profileCount > 1 && (
+            <ActionMenu
+              actions={moveActions}
+              renderAnchor={(openMenu) => (
+                <AppIconButton
+                  icon="swap-vertical"
+                  label={`Move ${profile.name}`}
+                  onPress={openMenu}
+                />
+              )}
+            />
+          )}
+        </>
       }
       accessibilityLabel={`Monitor ${profile.name}`}
       onPress={() => openMonitor(profile.id)}

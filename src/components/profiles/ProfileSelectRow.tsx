@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useProfiles } from '../../context/ProfilesContext';
+import { shortenText } from '../../models/text/shortenText';
 import { SelectRow } from '../form/Select';
+
+/** About what fits a menu's one line. */
+const MAX_NAME_LENGTH = 24;
 
 interface Props {
   label: string;
@@ -14,7 +18,10 @@ interface Props {
 
 /** A choice between a new profile and each saved one. */
 export function ProfileSelectRow({ newProfileLabel, profileId, ...rowProps }: Props): ReactElement {
-  const savedOptions = useProfiles().map(({ id, name }) => ({ value: id, label: name }));
+  const savedOptions = useProfiles().map(({ id, name }) => ({
+    value: id,
+    label: shortenText(name, MAX_NAME_LENGTH),
+  }));
   return (
     <SelectRow
       {...rowProps}

@@ -1,5 +1,15 @@
+import * as fc from 'fast-check';
+
+import { FIELD_ARBITRARIES, registerArbitrary } from '../../../test/registerArbitrary';
 import { createRegister } from '../schema/register';
-import { createNextRegister, resolveDraft } from './registerDraft';
+import {
+  changeDraft,
+  createNextRegister,
+  finishRegister,
+  resolveDraft,
+  usesLabels,
+} from './registerDraft';
+import { formatValueLabels } from './valueLabelText';
 
 const BASE = createRegister({ id: 'a' });
 
@@ -72,4 +82,56 @@ it('refuses a label for a bit that the value does not have', () => {
 
 it('ignores invalid text in a label field that is hidden', () => {
   expect(resolveDraft(BASE, { bitLabels: 'Fault' }).errors).toEqual({});
+});
+
+/** Returns what Done gives, or the errors that disable it. */
+function editRegister(original, changes = {}, labelTexts = {}) {
+  const { register, errors } = resolveDraft(changeDraft(original, changes), labelTexts, original);
+  return Object.keys(errors).length > 0 ? errors : finishRegister(register, original, 'Default');
+}
+
+describe('for any register', () => {
+  const checkProperty = (predicate) =>
+    fc.assert(fc.property(registerArbitrary, predicate), { numRuns: 500 });
+
+  it('has an arbitrary for every field', () => {
+    expect(Object.keys(FIELD_ARBITRARIES).sort()).toEqual(Object.keys(BASE).sort());
+  });
+
+  it('changes nothing on Done without an edit', () => {
+    checkProperty((register) => {
+      expect(editRegister(register)).toEqual(register);
+    });
+  });
+
+  it('changes only the label on an edit of the label', () => {
+    checkProperty((register) => {
+      expect(editRegister(register, { label: 'Flow' })).toEqual({ ...register, label: 'Flow' });
+    });
+  });
+
+  it('keeps the other value labels when one is added', () => {
+    checkProperty((register) => {
+      fc.pre(usesLabels(register, 'valueLabels'));
+      const valueLabels = `${formatValueLabels(register.valueLabels)}\n99 = Fault`;
+      expect(editRegister(register, {}, { valueLabels }).valueLabels).toEqual({
+        ...register.valueLabels,
+        99: 'Fault',
+      });
+    });
+  });
+});
+
+it.each([
+  ['Holding register 0', 'Default'],
+  ['Holding register 40001', 'Default'],
+  ['Flow', 'Flow'],
+])('turns the label %j into %j when the address changes', (label, expected) => {
+  expect(editRegister({ ...BASE, label }, { address: 7 }).label).toBe(expected);
+});
+
+it('makes a holding register after a coil a uint16', () => {
+  const draft = createNextRegister({ ...BASE, fc: 1, dataType: 'bool' });
+
+  expect(changeDraft(draft, { fc: 3 }).dataType).toBe('uint16');
 });

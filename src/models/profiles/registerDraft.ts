@@ -13,9 +13,12 @@ import {
   type RegisterDef,
   type ValueLabels,
 } from '../schema/register';
+import { ADDRESS_NOTATIONS } from '../schema/settings';
+import { describeAddress } from '../text/address';
 import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount } from '../values/bitField';
+import { getRegisterName } from '../values/registerDisplay';
 import { parseValueLabels } from './valueLabelText';
 
 export type RegisterErrors = Partial<Record<keyof RegisterDef, string>>;
@@ -36,6 +39,18 @@ const NON_NUMERIC_FIELDS = {
   alarmHigh: null,
 };
 
+/** The fields that decide which other fields apply. */
+const STRUCTURAL_FIELDS = [
+  'fc',
+  'dataType',
+  'registerCount',
+  'bitOffset',
+  'displayFormat',
+  'readMode',
+  'isWritable',
+] as const;
+const TEXT_FIELDS = ['label', 'unit', 'group', 'description'] as const;
+
 const DEFAULT_TEXT_REGISTER_COUNT = 8;
 
 /** Returns the function code that writes several values of the register's table. */
@@ -53,6 +68,35 @@ export function createNextRegister(previous: RegisterDef | undefined): RegisterD
   const length = getRegisterCount(previous);
   const address = Math.min(previous.address + length, ADDRESS_COUNT - length);
   return createRegister({ id, fc, address, dataType, wordOrder, registerCount, slaveId, group });
+}
+
+/** True if the label is empty, or only states the register's address. */
+function hasAutomaticLabel(register: RegisterDef): boolean {
+  return ADDRESS_NOTATIONS.some(
+    (notation) => getRegisterName(register, notation) === describeAddress(register, notation),
+  );
+}
+
+export function duplicateRegister(register: RegisterDef): RegisterDef {
+  const label = hasAutomaticLabel(register) ? '' : `${register.label} (copy)`;
+  return { ...register, id: createId(), label };
+}
+
+/** Returns draft with changes, and without a label or type that only its old address or table gave it. */
+export function changeDraft(draft: RegisterDef, changes: Partial<RegisterDef>): RegisterDef {
+  const changedDraft = { ...draft, ...changes };
+  const hasMoved = changedDraft.fc !== draft.fc || !Object.is(changedDraft.address, draft.address);
+  if (hasMoved && hasAutomaticLabel(draft)) {
+    changedDraft.label = '';
+  }
+  if (
+    draft.dataType === 'bool' &&
+    isBitFunctionCode(draft.fc) &&
+    !isBitFunctionCode(changedDraft.fc)
+  ) {
+    changedDraft.dataType = 'uint16';
+  }
+  return changedDraft;
 }
 
 export function usesLabels(register: RegisterDef, field: LabelField): boolean {
@@ -96,7 +140,7 @@ export function findRegisterErrors(register: RegisterDef): RegisterErrors {
 }
 
 function parseBitLabels(text: string, register: RegisterDef): ParseResult<ValueLabels> {
-  const labels = parseValueLabels(text);
+  const labels = parseValueLabels(text, register.bitLabels);
   const max = getBitCount(register) - 1;
   const invalidIndex = Object.keys(labels.value ?? {}).find(
     (index) => parseInteger(index, { min: 0, max }).error !== undefined,
@@ -106,18 +150,25 @@ function parseBitLabels(text: string, register: RegisterDef): ParseResult<ValueL
     : { error: `There is no bit ${invalidIndex}. Number the bits from 0 to ${max}` };
 }
 
-/** Returns the register that the editor's fields describe, and the error of each invalid field. */
+/**
+ * Returns the register that the editor's fields describe, and the error of each invalid field.
+ * original is null for a new register. Its hidden fields stay until its structure changes.
+ */
 export function resolveDraft(
   draft: RegisterDef,
   labelTexts: LabelTexts = {},
+  original: RegisterDef | null = null,
 ): { register: RegisterDef; errors: RegisterErrors } {
-  const register = normalizeRegister(draft);
+  const hasSameStructure = STRUCTURAL_FIELDS.every((field) => draft[field] === original?.[field]);
+  const register = hasSameStructure ? { ...draft } : normalizeRegister(draft);
   const errors = findRegisterErrors(register);
   for (const field of LABEL_FIELDS) {
     const text = labelTexts[field];
     if (text !== undefined && usesLabels(register, field)) {
       const labels =
-        field === 'bitLabels' ? parseBitLabels(text, register) : parseValueLabels(text);
+        field === 'bitLabels'
+          ? parseBitLabels(text, register)
+          : parseValueLabels(text, draft[field]);
       if (labels.error === undefined) {
         register[field] = labels.value;
       } else {
@@ -126,4 +177,17 @@ export function resolveDraft(
     }
   }
   return { register, errors };
+}
+
+/** Trims the texts that differ from those of original, and gives defaultLabel to a label that the user left empty. */
+export function finishRegister(
+  register: RegisterDef,
+  original: RegisterDef | null,
+  defaultLabel: string,
+): RegisterDef {
+  const finishedRegister = { ...register };
+  for (const field of TEXT_FIELDS.filter((name) => register[name] !== original?.[name])) {
+    finishedRegister[field] = register[field].trim() || (field === 'label' ? defaultLabel : '');
+  }
+  return finishedRegister;
 }

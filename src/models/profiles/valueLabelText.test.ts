@@ -43,3 +43,14 @@ it('refuses a second label for one value', () => {
     error: 'Line 2: 1 already has a label',
   });
 });
+
+it.each([
+  [
+    'another line is added',
+    '1 = Auto, 2 = day only\n3 = Off',
+    { 1: 'Auto, 2 = day only', 3: 'Off' },
+  ],
+  ['it is edited', '1 = Auto, 2 = by day', { 1: 'Auto, 2 = by day' }],
+])('does not split a stored label when %s', (_title, text, expected) => {
+  expect(parseValueLabels(text, { 1: 'Auto, 2 = day only' })).toEqual({ value: expected });
+});

@@ -8,17 +8,21 @@ import { splitIntoChunks } from '../text/splitIntoChunks';
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
 const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;
 
+type Entry = [value: string, label: string];
+
+function formatEntry([value, label]: Entry): string {
+  return `${value} = ${label.replaceAll('\n', ' ')}`;
+}
+
 export function formatValueLabels(valueLabels: ValueLabels): string {
-  return Object.entries(valueLabels)
-    .map(([value, label]) => `${value} = ${label}`)
-    .join('\n');
+  return Object.entries(valueLabels).map(formatEntry).join('\n');
 }
 
 /**
  * Returns the [value, label] pairs of line, or null if it has none or is ambiguous. A further pair
  * follows a comma or semicolon, and has the separator of the first pair.
  */
-function parseLine(line: string): [string, string][] | null {
+function parseLine(line: string): Entry[] | null {
   const [, valueText = '', separator, remainder] = ENTRY_PATTERN.exec(line) ?? [];
   if (separator === undefined) {
     return null;
@@ -27,7 +31,7 @@ function parseLine(line: string): [string, string][] | null {
   // "0: Alarm 1: Overheat" can be one entry or two.
   const ambiguousPattern = new RegExp(`\\s${INTEGER_SOURCE} *${separator} *[^\\d ]`, 'i');
   const parts = [valueText, ...remainder.split(entryStartPattern)];
-  const entries: [string, string][] = [];
+  const entries: Entry[] = [];
   for (const [numberText, labelText] of splitIntoChunks(parts, 2)) {
     const { value } = normalizeNumberText(numberText);
     const label = labelText.replace(/[,;]$/, '').trim();
@@ -39,11 +43,36 @@ function parseLine(line: string): [string, string][] | null {
   return entries;
 }
 
-/** Parses entries such as "0 = Stopped" or "0: Stopped", between line breaks, commas or semicolons. */
-export function parseValueLabels(text: string): ParseResult<ValueLabels> {
+/**
+ * Returns the one entry of a line that shows a stored label. A label such as "Auto, 2 = day only"
+ * reads like a list, and stays one label when it is edited.
+ */
+function parseStoredLine(line: string, storedLabels: ValueLabels): Entry[] | null {
+  const [value] = line.split(' = ');
+  if (!Object.hasOwn(storedLabels, value)) {
+    return null;
+  }
+  const storedEntry: Entry = [value, storedLabels[value]];
+  if (line === formatEntry(storedEntry)) {
+    return [storedEntry];
+  }
+  const label = line.slice(formatEntry([value, '']).length).trim();
+  const readsLikeList = parseLine(formatEntry(storedEntry))?.length !== 1;
+  return readsLikeList && label !== '' ? [[value, label]] : null;
+}
+
+/**
+ * Parses entries such as "0 = Stopped" or "0: Stopped", between line breaks, commas or semicolons.
+ * storedLabels are the labels that text showed before it was edited.
+ */
+export function parseValueLabels(
+  text: string,
+  storedLabels: ValueLabels = {},
+): ParseResult<ValueLabels> {
   const valueLabels: ValueLabels = {};
   for (const [index, line] of text.split('\n').entries()) {
-    const entries = line.trim() === '' ? [] : parseLine(line);
+    const entries =
+      line.trim() === '' ? [] : (parseStoredLine(line, storedLabels) ?? parseLine(line));
     if (entries === null) {
       return { error: `Line ${index + 1}: write one value and its label, such as 0 = Stopped` };
     }

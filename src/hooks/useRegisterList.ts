@@ -1,0 +1,30 @@
+import { useCallback, type Dispatch } from 'react';
+
+import type { RegisterDef } from '../models/schema/register';
+import {
+  createRegisterListState,
+  reduceRegisterList,
+  type RegisterListAction,
+  type RegisterListState,
+} from '../reducers/registerListReducer';
+import { useRetainedState } from './useRetainedState';
+
+/** Holds the registers of the profile editor, and applies each new editedRegister to them. */
+export function useRegisterList(
+  initialRegisters: RegisterDef[],
+  editedRegister: RegisterDef | undefined,
+): [RegisterListState, Dispatch<RegisterListAction>] {
+  const [list, setList] = useRetainedState('registerList', () =>
+    createRegisterListState(initialRegisters),
+  );
+  const [appliedRegister, setAppliedRegister] = useRetainedState('appliedRegister', editedRegister);
+  const dispatch = useCallback(
+    (action: RegisterListAction) => setList((state) => reduceRegisterList(state, action)),
+    [setList],
+  );
+  if (editedRegister && editedRegister !== appliedRegister) {
+    setAppliedRegister(editedRegister);
+    dispatch({ type: 'save', register: editedRegister });
+  }
+  return [list, dispatch];
+}
