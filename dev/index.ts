@@ -1,3 +1,5 @@
+import './app/disablePerformanceTracks';
+
 import { registerRootComponent } from 'expo';
 
 import { DevApp } from './app/DevApp';

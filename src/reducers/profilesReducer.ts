@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import type { Profile } from '../models/schema/profile';
 import { ITEM_SCHEMAS } from '../models/schema/savedData';
+
 import { moveElement } from './moveElement';
 import { upsertById } from './upsertById';
 
@@ -10,8 +12,11 @@ type ProfilesAction =
 
 export function reduceProfiles(profiles: Profile[], action: ProfilesAction): Profile[] {
   switch (action.type) {
-    case 'save':
-      return upsertById(profiles, ITEM_SCHEMAS.profiles.parse(action.profile));
+    case 'save': {
+      // Parsing copies every register, and a debug build of React diffs each copy in every component.
+      const parsed = ITEM_SCHEMAS.profiles.parse(action.profile);
+      return upsertById(profiles, isEqual(parsed, action.profile) ? action.profile : parsed);
+    }
     case 'delete':
       return profiles.filter(({ id }) => id !== action.id);
     case 'move':

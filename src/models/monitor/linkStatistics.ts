@@ -3,7 +3,7 @@ import { addFailure, type FailureCount } from './readingProblems';
 import type { SlaveHealth } from './slaveHealth';
 
 /** A request is counted once, when its result is known, so sentCount is always the sum of the others. */
-export interface RequestCounts {
+interface RequestCounts {
   sentCount: number;
   successCount: number;
   errorCount: number;
