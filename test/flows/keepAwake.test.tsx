@@ -20,7 +20,7 @@ it.each([
   await advanceTime(200);
   expect(display.isKeptAwake()).toBe(true);
 
-  await pressControl(/^Stop( Sequence)?$/);
+  await pressControl(/^Stop( Sequence| polling)?$/);
   await advanceTime(2000);
   expect(display.isKeptAwake()).toBe(false);
 });
