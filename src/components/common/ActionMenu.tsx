@@ -1,13 +1,16 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { ButtonAction } from './AppButton';
+import type { IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';
 import { MenuPopup } from './MenuPopup';
 
 export interface MenuAction extends Pick<ButtonAction, 'label' | 'onPress' | 'icon' | 'disabled'> {
   isChecked?: boolean;
+  /** An icon button at the end of the row. */
+  trailingAction?: ButtonAction & { icon: IconName };
 }
 
 interface Props {
@@ -23,24 +26,27 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
     setIsOpen(true);
   });
 
+  function runAction(onPress: () => void): void {
+    setIsOpen(false);
+    onPress();
+  }
+
   return (
     <View ref={anchorRef} collapsable={false}>
       {anchor}
       {isOpen && (
         <MenuPopup anchorRef={anchorRef} onDismiss={() => setIsOpen(false)}>
-          {actions.map(({ label, icon, disabled, isChecked, onPress }, index) => (
-            <Menu.Item
-              key={index}
+          {actions.map(({ label, icon, disabled, isChecked, onPress, trailingAction }, index) => (
+<View key={index} style={styles.row}>
+<Menu.Item
               title={label}
               leadingIcon={icon}
               trailingIcon={isChecked ? 'check' : undefined}
               accessibilityState={{ checked: isChecked }}
               disabled={disabled}
-              onPress={() => {
-                setIsOpen(false);
-                onPress();
-              }}
-            />
+              onPress={() => runAction(onPress)} style={styles.item} />
+{trailingAction && <AppIconButton {...trailingAction} color="action" onPress={() => runAction(trailingAction.onPress)} />}
+</View>
           ))}
         </MenuPopup>
       )}
@@ -65,3 +71,5 @@ export function OverflowMenu({
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, item: { flexGrow: 1 } });

@@ -55,6 +55,7 @@ export function mergeSettings(current: Settings, backup: Settings, usesBackup: b
     lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
     controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
     framingByDevice: { ...backup.framingByDevice, ...current.framingByDevice },
+    characteristicsByDevice: { ...backup.characteristicsByDevice, ...current.characteristicsByDevice },
   };
 }
 
@@ -66,6 +67,7 @@ export function hasSameAppSettings(first: Settings, second: Settings): boolean {
       lastConfigByDevice: {},
       controlLinesByDevice: {},
       framingByDevice: {},
+      characteristicsByDevice: {},
     }),
   );
   return firstKey === secondKey;
