@@ -78,6 +78,14 @@ function createUsbControls({ serialPort }: FakeTransports): PanelControl[] {
         (isOn) => (isOn ? serialPort.unplugAdapter(name) : serialPort.replugAdapter(name)),
       ),
     ),
+    createSwitch(
+      'ESP32 board plugged in',
+      () => serialPort.isAttached(ESP32_BOARD_NAME),
+      (isOn) =>
+        isOn
+          ? serialPort.replugAdapter(ESP32_BOARD_NAME)
+          : serialPort.unplugAdapter(ESP32_BOARD_NAME),
+    ),
     createFlagSwitch('Refuse USB access', [serialPort], 'isPermissionRefused'),
   ];
 }

@@ -78,6 +78,7 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
   async setControlLines(lines: ControlLines): Promise<void> {
     this.requireOpenPort();
     this.controlLines = lines;
+    this.connection?.adapter.onControlLines?.(lines);
   }
 
   async write(bytes: Uint8Array): Promise<void> {

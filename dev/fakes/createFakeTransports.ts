@@ -1,5 +1,6 @@
 import type { Clock } from '../../src/platform/Clock';
 import { createSimulator, type Simulator } from '../simulator/createSimulator';
+import { createEsp32Board, ESP32_BOARD_NAME } from '../simulator/devices/esp32Board';
 import {
   ADAPTER_NAMES,
   createUsbAdapter,
@@ -38,6 +39,9 @@ export function createFakeTransports(
       createUsbAdapter(name, buses[name], name === 'ch340' ? adapter : {}),
     ),
   );
+  // The board starts unplugged.
+  serialPort.addAdapter(createEsp32Board(clock));
+  serialPort.unplugAdapter(ESP32_BOARD_NAME);
   const bleSerial = new FakeBleSerial(clock, Object.values(bleModules));
   for (const recorder of [...Object.values(buses), serialPort.writes, bleSerial.writes]) {
     recorder.recordsTraffic = recordsTraffic;

@@ -1,4 +1,5 @@
 import type { UsbDevice } from '../../../src/models/connection/usbDevice';
+import type { ControlLines } from '../../../src/models/schema/serialConfig';
 import type { PortOptions } from '../Receiver';
 import type { SimulatedBus } from '../SimulatedBus';
 
@@ -15,6 +16,7 @@ export interface UsbAdapter extends AdapterOptions {
   /** Identifies the adapter across replugs. */
   name: string;
   bus: SimulatedBus;
+  onControlLines?(lines: ControlLines): void;
 }
 
 const ADAPTER_OPTIONS: Record<AdapterName, AdapterOptions> = {

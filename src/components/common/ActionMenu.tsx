@@ -37,16 +37,24 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
       {isOpen && (
         <MenuPopup anchorRef={anchorRef} onDismiss={() => setIsOpen(false)}>
           {actions.map(({ label, icon, disabled, isChecked, onPress, trailingAction }, index) => (
-<View key={index} style={styles.row}>
-<Menu.Item
-              title={label}
-              leadingIcon={icon}
-              trailingIcon={isChecked ? 'check' : undefined}
-              accessibilityState={{ checked: isChecked }}
-              disabled={disabled}
-              onPress={() => runAction(onPress)} style={styles.item} />
-{trailingAction && <AppIconButton {...trailingAction} color="action" onPress={() => runAction(trailingAction.onPress)} />}
-</View>
+            <View key={index} style={styles.row}>
+              <Menu.Item
+                title={label}
+                leadingIcon={icon}
+                trailingIcon={isChecked ? 'check' : undefined}
+                accessibilityState={{ checked: isChecked }}
+                disabled={disabled}
+                onPress={() => runAction(onPress)}
+                style={styles.item}
+              />
+              {trailingAction && (
+                <AppIconButton
+                  {...trailingAction}
+                  color="action"
+                  onPress={() => runAction(trailingAction.onPress)}
+                />
+              )}
+            </View>
           ))}
         </MenuPopup>
       )}

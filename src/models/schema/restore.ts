@@ -55,7 +55,10 @@ export function mergeSettings(current: Settings, backup: Settings, usesBackup: b
     lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
     controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
     framingByDevice: { ...backup.framingByDevice, ...current.framingByDevice },
-    characteristicsByDevice: { ...backup.characteristicsByDevice, ...current.characteristicsByDevice },
+    characteristicsByDevice: {
+      ...backup.characteristicsByDevice,
+      ...current.characteristicsByDevice,
+    },
   };
 }
 
