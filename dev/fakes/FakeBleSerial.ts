@@ -1,8 +1,11 @@
 import type { BleProfile } from '../../src/models/connection/bleDevice';
+import { findSerialService } from '../../src/models/connection/bleModules';
+import { isSameCharacteristic } from '../../src/models/connection/gattCharacteristic';
+import type { CharacteristicChoice } from '../../src/models/schema/settings';
 import type { BleSerial, BleSerialEvents } from '../../src/platform/BleSerial';
 import type { Clock } from '../../src/platform/Clock';
 import { EventEmitter } from '../../src/platform/EventSource';
-import { TransportError } from '../../src/platform/TransportError';
+import { NoSerialServiceError, TransportError } from '../../src/platform/TransportError';
 import { waitForDelay } from '../../src/services/timers';
 import type { BleLink, BleModule } from '../simulator/devices/bleModules';
 import { splitBytes } from '../simulator/splitBytes';
@@ -54,7 +57,7 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
     this.scanController?.abort();
   }
 
-  async connect(id: string): Promise<BleProfile> {
+  async connect(id: string, choice?: CharacteristicChoice): Promise<BleProfile> {
     this.stopScan();
     this.closeLink();
     this.requireBluetooth();
@@ -66,15 +69,22 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
     if (signal.aborted || !device) {
       throw new TransportError('connectFailed', `the connection to ${id} was cancelled or failed`);
     }
-    if (!device.service) {
-      throw new TransportError('noSerialService', `${id} has no known serial service`);
+    const { service, unknownLayout } = device;
+    const characteristics = unknownLayout?.characteristics ?? [];
+    if (!service || (unknownLayout && !findSerialService(device.name, characteristics, choice))) {
+      throw new NoSerialServiceError(id, characteristics);
     }
-    const { profile, payloadSize, openLink } = device.service;
-    const link = openLink((bytes) =>
-      splitBytes(bytes, payloadSize).forEach((chunk) => this.receiveBytes(chunk)),
-    );
-    this.connection = { link, payloadSize };
-    return profile;
+    // A wrong choice connects too, but carries no data in that direction.
+    const carriesData = (role: keyof CharacteristicChoice): boolean =>
+      !unknownLayout || !choice || isSameCharacteristic(choice[role], unknownLayout.serialPair[role]);
+    const { profile, payloadSize, openLink } = service;
+    const link = openLink((bytes) => {
+      if (carriesData('notify')) {
+        splitBytes(bytes, payloadSize).forEach((chunk) => this.receiveBytes(chunk));
+      }
+    });
+    this.connection = { link: carriesData('write') ? link : { ...link, write: () => {} }, payloadSize };
+    return unknownLayout ? 'custom' : profile;
   }
 
   async write(bytes: Uint8Array): Promise<void> {

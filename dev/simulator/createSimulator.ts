@@ -15,6 +15,7 @@ import { createEnergyMeter } from './devices/energyMeter';
 import { createInverter } from './devices/inverter';
 import { createRelayBoard } from './devices/relayBoard';
 import { createSensor } from './devices/sensor';
+import { createUnknownBleModule } from './devices/unknownBleModule';
 import type { AdapterName } from './devices/usbAdapters';
 import { SecondMaster } from './SecondMaster';
 import { SimulatedBus } from './SimulatedBus';
@@ -37,7 +38,7 @@ export interface Simulator {
     'sensor' | 'relayBoard' | 'drive' | 'asciiDrive' | 'meter' | 'inverter' | 'ftdiSensor',
     SimulatedSlave
   >;
-  bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule };
+  bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule; unknown: BleModule };
   /** On the FTDI adapter's bus; initially stopped. */
   secondMaster: SecondMaster;
 }
@@ -71,6 +72,7 @@ export function createSimulator(clock: Clock): Simulator {
       esp32: createEsp32Module(clock),
       hm10: createHm10Module(buses.ch340),
       fitnessBand: FITNESS_BAND,
+      unknown: createUnknownBleModule(clock),
     },
     secondMaster: new SecondMaster(clock, buses.ftdi, FTDI_BUS_CONFIG, SECOND_MASTER_REQUESTS),
   };

@@ -1,4 +1,5 @@
 import type { BleDevice, BleProfile } from '../models/connection/bleDevice';
+import type { CharacteristicChoice } from '../models/schema/settings';
 import type { EventSource } from './EventSource';
 
 export interface BleSerialEvents {
@@ -22,8 +23,11 @@ export interface BleSerial extends EventSource<BleSerialEvents> {
   /** Resolves after durationMs, or earlier on stopScan() or connect(). It may also end in the background. */
   scan(durationMs: number): Promise<void>;
   stopScan(): void;
-  /** Resolves once notifications are subscribed. Rejects with noSerialService, having written nothing, for an unknown layout. */
-  connect(id: string): Promise<BleProfile>;
+  /**
+   * Resolves once notifications are subscribed. If the device has neither choice nor a known layout,
+   * it rejects with NoSerialServiceError, having written nothing.
+   */
+  connect(id: string, choice?: CharacteristicChoice): Promise<BleProfile>;
   /** Writes chunks of at most MTU - 3 bytes and resolves after the last one. Calls must not overlap. */
   write(bytes: Uint8Array): Promise<void>;
   /** Also makes a pending connect() reject. Does nothing without a link, and never rejects. */

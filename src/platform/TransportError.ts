@@ -1,3 +1,5 @@
+import type { GattCharacteristic } from '../models/connection/gattCharacteristic';
+
 export type TransportErrorCode =
   | 'usbPermissionDenied'
   | 'deviceNotFound'
@@ -25,6 +27,16 @@ export class TransportError extends Error {
     message: string,
   ) {
     super(message);
+  }
+}
+
+/** Carries what the device has instead, so that the user can choose from it. */
+export class NoSerialServiceError extends TransportError {
+  constructor(
+    id: string,
+    readonly characteristics: GattCharacteristic[],
+  ) {
+    super('noSerialService', `device ${id} has no known serial layout`);
   }
 }
 

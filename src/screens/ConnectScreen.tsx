@@ -6,6 +6,7 @@ import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { BlePanel } from '../components/connection/BlePanel';
+import { CharacteristicsDialog } from '../components/connection/CharacteristicsDialog';
 import { ConnectionErrorBanner } from '../components/connection/ConnectionErrorBanner';
 import { UsbPanel } from '../components/connection/UsbPanel';
 import type { Option } from '../components/form/options';
@@ -26,6 +27,7 @@ export function ConnectScreen(): ReactElement {
   const { connection } = useServices();
   const { state, lastError, transport: lastTransport } = useConnection();
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
+  const [isChoosingCharacteristics, setIsChoosingCharacteristics] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const { reconnectDevice, confirmDialog } = useConnectActions(handleConnectAttempt);
 
@@ -38,8 +40,13 @@ export function ConnectScreen(): ReactElement {
 
   function handleConnectAttempt(attempt: Promise<boolean>): void {
     void attempt.then((isConnected) => {
-      if (isConnected && navigation.isFocused()) {
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (isConnected) {
         navigation.navigate('Tabs', { screen: 'Terminal' });
+      } else {
+        setIsChoosingCharacteristics(connection.getState().lastError === 'noSerialService');
       }
     });
   }
@@ -74,6 +81,7 @@ export function ConnectScreen(): ReactElement {
         />
       )}
       {confirmDialog}
+{isChoosingCharacteristics && <CharacteristicsDialog onConnectAttempt={handleConnectAttempt} onDismiss={() => setIsChoosingCharacteristics(false)} />}
     </Screen>
   );
 }

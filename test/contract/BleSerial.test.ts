@@ -1,6 +1,7 @@
 import { FakeBleSerial } from '../../dev/fakes/FakeBleSerial';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { createNusModule } from '../../dev/simulator/devices/bleModules';
+import { createUnknownBleModule } from '../../dev/simulator/devices/unknownBleModule';
 import { PERIPHERAL_ID } from '../native/BlePlxModuleDouble';
 import { createBleFixture } from '../native/createBleFixture';
 import { HEART_RATE_LAYOUT, NUS_TX } from '../native/gattLayouts';
@@ -8,6 +9,7 @@ import { recordEvents } from '../native/recordEvents';
 import { expectTransportError } from './expectTransportError';
 
 const ABSENT_ID = '00:11:22:33:44:55';
+const { unknownLayout: UNKNOWN_LAYOUT } = createUnknownBleModule(new FakeClock());
 
 async function createFakeSubject() {
   const clock = new FakeClock();
@@ -20,6 +22,7 @@ async function createFakeSubject() {
     setBluetoothOn: (isOn) => bleSerial.setBluetoothOn(isOn),
     disableLocation: () => (bleSerial.isLocationOff = true),
     removeSerialService: () => (peripheral.service = null),
+    setUnknownLayout: () => (peripheral.unknownLayout = UNKNOWN_LAYOUT),
     dropLink: () => bleSerial.dropLink(),
     failWrite: () => bleSerial.writes.failNextWrite(),
     receiveBytes: (bytes) => bleSerial.receiveBytes(bytes),
@@ -37,9 +40,10 @@ async function createNativeSubject() {
     setBluetoothOn: (isOn) => ble.setState(isOn ? 'PoweredOn' : 'PoweredOff'),
     disableLocation: () => (ble.scanErrorCode = 601),
     removeSerialService: () => (ble.peripheral.characteristics = HEART_RATE_LAYOUT),
+    setUnknownLayout: () => (ble.peripheral.characteristics = UNKNOWN_LAYOUT.characteristics),
     dropLink: () => ble.dropLink(),
     failWrite: () => (ble.isWriteFailing = true),
-    receiveBytes: (bytes) => ble.sendNotification(NUS_TX, bytes),
+    receiveBytes: (bytes, uuid = NUS_TX) => ble.sendNotification(uuid, bytes),
     isConnected: () => ble.isConnected,
     getWrittenBytes: () => ble.writes.flatMap(({ bytes }) => bytes),
   };
@@ -125,6 +129,29 @@ describe.each([
     await expectTransportError(clock, bleSerial.write(Uint8Array.of(1)), 'notOpen');
     expect(subject.getWrittenBytes()).toEqual([]);
     expect(subject.isConnected()).toBe(false);
+  });
+
+  describe('with an unknown layout', () => {
+    const { characteristics, serialPair } = UNKNOWN_LAYOUT;
+
+    beforeEach(() => void subject.setUnknownLayout());
+
+    it.each([
+      ['no choice', undefined],
+      ['a choice that the device lacks', { ...serialPair, write: HEART_RATE_LAYOUT[1] }],
+    ])('lists the characteristics for %s', async (_title, choice) => {
+      const attempt = clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, choice));
+      await expect(attempt).rejects.toMatchObject({ code: 'noSerialService', characteristics });
+      expect(subject.getWrittenBytes()).toEqual([]);
+    });
+
+    it('exchanges data through the chosen characteristics', async () => {
+      expect(await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, serialPair))).toBe('custom');
+      await clock.runUntilSettled(bleSerial.write(Uint8Array.of(1)));
+      subject.receiveBytes([2], serialPair.notify.uuid);
+      expect(subject.getWrittenBytes()).toEqual([1]);
+      expect(events).toEqual([['data', Uint8Array.of(2)]]);
+    });
   });
 
   it('rejects a pending connect on disconnect', async () => {

@@ -1,5 +1,7 @@
 import type { BleDevice, BleProfile } from '../../../src/models/connection/bleDevice';
+import type { GattCharacteristic } from '../../../src/models/connection/gattCharacteristic';
 import { DEFAULT_SERIAL_CONFIG } from '../../../src/models/schema/serialConfig';
+import type { CharacteristicChoice } from '../../../src/models/schema/settings';
 import type { Clock } from '../../../src/platform/Clock';
 import type { SimulatedBus } from '../SimulatedBus';
 import { startInterval } from '../startInterval';
@@ -20,6 +22,8 @@ export interface BleModule extends BleDevice {
     payloadSize: number;
     openLink(notify: (bytes: Uint8Array) => void): BleLink;
   } | null;
+  /** Present if the app does not know the layout: service then works only through serialPair. */
+  unknownLayout?: { characteristics: GattCharacteristic[]; serialPair: CharacteristicChoice };
 }
 
 const CONNECTION_INTERVAL_MS = 30;

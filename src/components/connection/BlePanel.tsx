@@ -5,6 +5,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
 import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDevice';
+import { formatUuid } from '../../models/connection/gattCharacteristic';
 import { BLE_SCAN_DURATION_MS } from '../../services/connection/BleScanner';
 import { AppButton } from '../common/AppButton';
 import { Banner } from '../common/Banner';
@@ -26,13 +27,16 @@ export function BlePanel({
 }): ReactElement {
   const { bleScanner, connection } = useServices();
   const connectionState = useConnection();
-  const { framingByDevice } = useSettings();
+  const { deviceId, name, framing, characteristicChoice } = connectionState;
+  const { framingByDevice, characteristicsByDevice } = useSettings();
   const { phase, elapsedMs, devices, error } = useStore(bleScanner);
   const startScan = (): void => void bleScanner.startScan();
 
   function renderDevice(device: BleDevice): ReactElement {
-    const isOpen = connectionState.state === 'connected' && connectionState.deviceId === device.id;
-    const bleProfile = isOpen ? connectionState.bleProfile : device.bleProfile;
+    const isOpen = connectionState.state === 'connected' && deviceId === device.id;
+    const savedChoice = characteristicsByDevice[device.id];
+    const expectedProfile = savedChoice ? 'custom' : device.bleProfile;
+    const bleProfile = isOpen ? connectionState.bleProfile : expectedProfile;
     return (
       <LinkRow
         key={device.id}
@@ -52,7 +56,7 @@ export function BlePanel({
           onConnectAttempt(
             isOpen
               ? Promise.resolve(true)
-              : connection.connectBle(device, framingByDevice[device.id]),
+              : connection.connectBle(device, framingByDevice[device.id], savedChoice),
           )
         }
       />
@@ -85,6 +89,11 @@ export function BlePanel({
       {connectionState.state === 'connected' && connectionState.transport === 'ble' && (
         <RowGroup>
           <PortSettingsRows />
+{characteristicChoice && connectionState.bleProfile === 'custom' && (
+<LinkRow icon="swap-vertical" title="Change characteristics"
+ details={[`Write to ${formatUuid(characteristicChoice.write.uuid)}`, `Receive from ${formatUuid(characteristicChoice.notify.uuid)}`]}
+ // An attempt without a choice ends with the list to choose from.
+ onPress={() => onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing))} />)}
         </RowGroup>
       )}
       {phase === 'scanning' && (

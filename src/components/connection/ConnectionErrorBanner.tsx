@@ -29,6 +29,10 @@ export function ConnectionErrorBanner({
   const actions: ButtonAction[] = isRetryableError(code)
     ? [{ label: 'Retry', onPress: onRetry }]
     : [];
+  if (code === 'noSerialService') {
+    // Another attempt lists the characteristics again.
+    actions.push({ label: 'Choose characteristics', onPress: onRetry });
+  }
   if (systemAction) {
     actions.push({
       label: systemAction.label,

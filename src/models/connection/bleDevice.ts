@@ -1,4 +1,4 @@
-export type BleProfile = 'nus' | 'hm10' | 'jdy08' | 'esp32' | 'rn4870' | 'fff0' | 'renogy';
+export type BleProfile = 'nus' | 'hm10' | 'jdy08' | 'esp32' | 'rn4870' | 'fff0' | 'renogy' | 'custom';
 
 export const BLE_PROFILE_NAMES: Record<BleProfile, string> = {
   nus: 'Nordic UART',
@@ -8,6 +8,7 @@ export const BLE_PROFILE_NAMES: Record<BleProfile, string> = {
   rn4870: 'RN4870',
   fff0: 'FFF0 module',
   renogy: 'Renogy BT',
+  custom: 'Chosen characteristics',
 };
 
 /** One advertisement. */

@@ -1,4 +1,6 @@
+import type { CharacteristicChoice } from '../schema/settings';
 import type { BleProfile } from './bleDevice';
+import { canNotify, canWrite, expandUuid, type GattCharacteristic } from './gattCharacteristic';
 
 /** The GATT layout of one kind of serial module. UUIDs are lowercase, of 16 or 128 bits. */
 interface BleModule {
@@ -89,16 +91,6 @@ const BLE_MODULES: BleModule[] = [
   },
 ];
 
-/** A discovered characteristic. UUIDs are lowercase, of 128 bits. */
-export interface GattCharacteristic {
-  serviceUUID: string;
-  uuid: string;
-  isWritableWithResponse: boolean;
-  isWritableWithoutResponse: boolean;
-  isNotifiable: boolean;
-  isIndicatable: boolean;
-}
-
 export interface SerialService {
   bleProfile: BleProfile;
   writeCharacteristic: GattCharacteristic;
@@ -118,10 +110,14 @@ export function detectAdvertisedProfile(
   return module?.bleProfile ?? null;
 }
 
-/** Returns null unless the characteristics have both the UUIDs and the properties of a module. */
+/**
+ * Returns null unless the characteristics have both the UUIDs and the properties of choice or, failing
+ * that, of a known module.
+ */
 export function findSerialService(
   name: string | null,
   characteristics: GattCharacteristic[],
+  choice?: CharacteristicChoice,
 ): SerialService | null {
   const selectCharacteristics = (serviceUuid: string, uuids: string[]): GattCharacteristic[] =>
     uuids.flatMap((uuid) =>
@@ -132,16 +128,16 @@ export function findSerialService(
       ),
     );
 
-  for (const module of listModulesForName(name ?? '')) {
+  const chosenModules = choice ? [createChosenModule(choice)] : [];
+  for (const module of [...chosenModules, ...listModulesForName(name ?? '')]) {
     const { bleProfile, serviceUuid, notifyServiceUuid = serviceUuid } = module;
     const writeCharacteristic = selectCharacteristics(serviceUuid, module.writeUuids).find(
-      ({ isWritableWithResponse, isWritableWithoutResponse }) =>
-        isWritableWithResponse || isWritableWithoutResponse,
+      canWrite
     );
     const notifyCharacteristics = selectCharacteristics(
       notifyServiceUuid,
       module.notifyUuids,
-    ).filter(({ isNotifiable, isIndicatable }) => isNotifiable || isIndicatable);
+    ).filter(canNotify);
     if (writeCharacteristic && notifyCharacteristics.length > 0) {
       const hasFragmentPrefix = module.hasFragmentPrefix ?? false;
       return { bleProfile, writeCharacteristic, notifyCharacteristics, hasFragmentPrefix };
@@ -159,6 +155,12 @@ function listModulesForName(name: string): BleModule[] {
   );
 }
 
-function expandUuid(uuid: string): string {
-  return uuid.length === 4 ? `0000${uuid}-0000-1000-8000-00805f9b34fb` : uuid;
+function createChosenModule({ write, notify }: CharacteristicChoice): BleModule {
+  return {
+    bleProfile: 'custom',
+    serviceUuid: write.serviceUUID,
+    notifyServiceUuid: notify.serviceUUID,
+    writeUuids: [write.uuid],
+    notifyUuids: [notify.uuid],
+  };
 }

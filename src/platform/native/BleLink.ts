@@ -9,10 +9,11 @@ import {
 import type { BleProfile } from '../../models/connection/bleDevice';
 import {
   findSerialService,
-  type GattCharacteristic,
   type SerialService,
 } from '../../models/connection/bleModules';
-import { TransportError } from '../TransportError';
+import type { GattCharacteristic } from '../../models/connection/gattCharacteristic';
+import type { CharacteristicChoice } from '../../models/schema/settings';
+import { NoSerialServiceError, TransportError } from '../TransportError';
 import { isDisconnectionError, isGenericGattError } from './bleErrors';
 import { createFragmentPrefixRemover } from './fragmentPrefix';
 
@@ -45,7 +46,7 @@ export class BleLink {
   ) {}
 
   /** The caller must call close() if this rejects. */
-  async open(advertisedName: string | undefined): Promise<BleProfile> {
+  async open(advertisedName: string | undefined, choice?: CharacteristicChoice): Promise<BleProfile> {
     const { manager, id } = this;
     this.throwIfClosed();
     this.state = 'opening';
@@ -55,7 +56,7 @@ export class BleLink {
     this.throwIfClosed();
     this.subscriptions.push(manager.onDeviceDisconnected(id, () => this.handleLoss()));
 
-    const service = await this.discoverSerialService(advertisedName ?? device.name);
+    const service = await this.discoverSerialService(advertisedName ?? device.name, choice);
     this.mtu = await this.negotiateMtu();
     this.throwIfClosed();
     this.subscribeToNotifications(service);
@@ -103,19 +104,16 @@ export class BleLink {
     }
   }
 
-  private async discoverSerialService(name: string | null): Promise<SerialService> {
+  private async discoverSerialService(name: string | null, choice?: CharacteristicChoice): Promise<SerialService> {
     const { manager, id } = this;
     await manager.discoverAllServicesAndCharacteristicsForDevice(id);
     const serviceUuids = (await manager.servicesForDevice(id)).map(({ uuid }) => uuid);
     const characteristics = await Promise.all(
       serviceUuids.map((uuid) => manager.characteristicsForDevice(id, uuid)),
     );
-    const service = findSerialService(name, characteristics.flat());
+    const service = findSerialService(name, characteristics.flat(), choice);
     if (!service) {
-      throw new TransportError(
-        'noSerialService',
-        `device ${id} has no known serial layout in services ${serviceUuids.join(', ')}`,
-      );
+      throw new NoSerialServiceError(id, characteristics.flat());
     }
     return service;
   }

@@ -2,6 +2,7 @@ import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 
 import type { BleProfile } from '../../models/connection/bleDevice';
 import { detectAdvertisedProfile } from '../../models/connection/bleModules';
+import type { CharacteristicChoice } from '../../models/schema/settings';
 import type { AppLifecycle } from '../AppLifecycle';
 import type { BleSerial, BleSerialEvents } from '../BleSerial';
 import type { Clock } from '../Clock';
@@ -44,7 +45,7 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
     this.scanAbortController?.abort();
   }
 
-  async connect(id: string): Promise<BleProfile> {
+  async connect(id: string, choice?: CharacteristicChoice): Promise<BleProfile> {
     this.stopScan();
     const previousDisconnect = this.disconnect();
     const link = new BleLink(this.getManager(), id, {
@@ -55,7 +56,7 @@ export class NativeBleSerial extends EventEmitter<BleSerialEvents> implements Bl
     try {
       await previousDisconnect;
       await this.ensureBluetoothReady();
-      return await link.open(this.advertisedNameById.get(id));
+      return await link.open(this.advertisedNameById.get(id), choice);
     } catch (error) {
       await link.close();
       throw convertBleError(error, 'connectFailed');

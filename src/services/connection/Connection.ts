@@ -9,11 +9,12 @@ import {
   type ControlLines,
   type SerialConfig,
 } from '../../models/schema/serialConfig';
+import type { CharacteristicChoice } from '../../models/schema/settings';
 import type { BleSerial } from '../../platform/BleSerial';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import type { SerialPort } from '../../platform/SerialPort';
-import { getTransportErrorCode } from '../../platform/TransportError';
+import { getTransportErrorCode, NoSerialServiceError } from '../../platform/TransportError';
 import { Store } from '../Store';
 import { CONNECTION_ERROR_TEXT } from './connectionErrorText';
 import {
@@ -96,11 +97,12 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   connectBle(
     { id, name }: Pick<BleDevice, 'id' | 'name'>,
     framing: Framing = 'rtu',
+    characteristicChoice?: CharacteristicChoice,
   ): Promise<boolean> {
     return this.connect(
-      { transport: 'ble', deviceId: id, name: name ?? id, framing },
+      { transport: 'ble', deviceId: id, name: name ?? id, framing, characteristicChoice },
       async () => ({
-        bleProfile: await this.bleSerial.connect(id),
+        bleProfile: await this.bleSerial.connect(id, characteristicChoice),
       }),
     );
   }
@@ -115,7 +117,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
         return openUsbDevice(this.serialPort, attachedDevice, this.getState());
       });
     }
-    return transport === 'ble' && this.connectBle({ id: deviceId, name }, framing);
+    return transport === 'ble' && this.connectBle({ id: deviceId, name }, framing, previous.characteristicChoice);
   }
 
   /** Also cancels a connection attempt. */
@@ -275,8 +277,9 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   private markFailed(error: unknown): void {
     const lastError = getTransportErrorCode(error);
+    const characteristics = error instanceof NoSerialServiceError ? error.characteristics : [];
     this.markClosed(
-      { state: 'error', lastError },
+      { state: 'error', lastError, characteristics },
       `${this.getState().name}: ${CONNECTION_ERROR_TEXT[lastError].title}`,
     );
   }

@@ -1,5 +1,6 @@
 import type { Framing } from '../../modbus/framing/framing';
 import type { BleProfile } from '../../models/connection/bleDevice';
+import type { GattCharacteristic } from '../../models/connection/gattCharacteristic';
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
 import type { BusLocation } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
@@ -10,6 +11,7 @@ import {
   type ControlLines,
   type SerialConfig,
 } from '../../models/schema/serialConfig';
+import type { CharacteristicChoice } from '../../models/schema/settings';
 import type { TransportErrorCode } from '../../platform/TransportError';
 
 /** Why a connection failed, or ended without the user asking. */
@@ -34,6 +36,9 @@ export interface ConnectionState {
   controlLines: ControlLines;
   usbDevice: UsbDevice | null;
   bleProfile: BleProfile | null;
+  characteristicChoice?: CharacteristicChoice;
+  /** What the user can choose from after the error noSerialService; otherwise empty. */
+  characteristics: GattCharacteristic[];
   /** It returns to null once its cause has gone. */
   lastError: ConnectionErrorCode | null;
 }
@@ -48,6 +53,7 @@ export const INITIAL_CONNECTION_STATE: ConnectionState = {
   controlLines: { dtr: false, rts: false },
   usbDevice: null,
   bleProfile: null,
+  characteristics: [],
   lastError: null,
 };
 

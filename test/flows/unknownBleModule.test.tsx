@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectBleModule,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '../renderApp';
+
+async function isAtAnswered() {
+  await enterText('Message', 'AT');
+  await pressControl('Send');
+  await advanceTime(500);
+  return screen.queryByText(/← RX OK/) !== null;
+}
+
+beforeEach(async () => {
+  await renderApp();
+  await connectBleModule('Custom UART');
+});
+
+it('connects only once both characteristics are chosen', async () => {
+  await pressControl('Write to: AE01');
+
+  expect(getControl('Connect')).toBeDisabled();
+});
+
+it('does not offer the device name to write to', () => {
+  expect(screen.queryByLabelText('Write to: 2A00')).toBeNull();
+});
+
+it('offers the choice again after Cancel', async () => {
+  await pressControls('Cancel', 'Choose characteristics');
+
+  expect(getControl('Write to: AE01')).toBeVisible();
+});
+
+it('remembers the choice across a restart and a Reconnect', async () => {
+  await pressControls('Write to: AE01', 'Receive from: AE02', 'Connect');
+
+  await restartApp();
+  await connectBleModule('Custom UART');
+  await pressControls('Connect tab', 'Disconnect', 'Terminal tab', 'Reconnect');
+
+  expect(await isAtAnswered()).toBe(true);
+});
+
+it('lets the user correct a wrong choice', async () => {
+  await pressControls('Write to: AE01', 'Receive from: 2A19', 'Connect');
+  expect(await isAtAnswered()).toBe(false);
+
+  await pressControls('Connect tab', 'Change characteristics', 'Receive from: AE02', 'Connect');
+
+  expect(await isAtAnswered()).toBe(true);
+});
