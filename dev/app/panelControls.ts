@@ -11,6 +11,7 @@ import { createBattery } from '../simulator/devices/battery';
 import { createFactoryDrive } from '../simulator/devices/drive';
 import { createEnergyMeter } from '../simulator/devices/energyMeter';
 import { createSensor, createSensorBus } from '../simulator/devices/sensor';
+import { ESP32_BOARD_NAME } from '../simulator/devices/esp32Board';
 import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
 import type { FaultInjector } from '../simulator/FaultInjector';
 import type { SimulatedBus } from '../simulator/SimulatedBus';

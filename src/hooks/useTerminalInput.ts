@@ -1,13 +1,21 @@
-import { useState } from 'react';
-
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
 import {
   addToHistory,
-  encodeTerminalInput,
+  getPayload,
   type TerminalInput,
 } from '../models/terminal/terminalInput';
+import { encodeRawPayload, type RawPayload } from '../models/text/rawPayload';
+import { useRepeater } from './useRepeater';
+import { useRetainedState } from './useRetainedState';
+
+export interface InputRepeat {
+  isRunning: boolean;
+  stopMessage: string | null;
+  start: (intervalMs: number) => void;
+  stop: () => void;
+}
 
 interface TerminalInputState {
   input: TerminalInput;
@@ -15,10 +23,10 @@ interface TerminalInputState {
   bytes: Uint8Array | null;
   error: string | undefined;
   /** Newest first. It is never saved, because commands can hold passwords. */
-  history: TerminalInput[];
+  history: RawPayload[];
   changeInput: (changes: Partial<TerminalInput>) => void;
-  recordInput: () => void;
   sendInput: () => Promise<void>;
+  repeat: InputRepeat;
 }
 
 /** The Terminal's input field. Its mode and line ending are saved settings. */
@@ -27,11 +35,13 @@ export function useTerminalInput(): TerminalInputState {
   const { inputMode, lineEnding } = useSettings();
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
-  const [text, setText] = useState('');
-  const [hexSuffix, setHexSuffix] = useState<TerminalInput['hexSuffix']>('none');
-  const [history, setHistory] = useState<TerminalInput[]>([]);
+  const { repeater, isRepeating, stopMessage } = useRepeater();
+  const [text, setText] = useRetainedState('text', '');
+  const [hexSuffix, setHexSuffix] = useRetainedState<TerminalInput['hexSuffix']>('hexSuffix', 'none');
+  const [history, setHistory] = useRetainedState<RawPayload[]>('history', []);
   const input = { text, inputMode, lineEnding, hexSuffix };
-  const { value, error } = encodeTerminalInput(input);
+  const payload = getPayload(input);
+  const { value, error } = encodeRawPayload(payload);
   const bytes = value?.length ? value : null;
 
   function changeInput(changes: Partial<TerminalInput>): void {
@@ -44,7 +54,7 @@ export function useTerminalInput(): TerminalInputState {
   }
 
   function recordInput(): void {
-    setHistory(addToHistory(history, input));
+    setHistory(addToHistory(history, payload));
   }
 
   async function sendInput(): Promise<void> {
@@ -60,5 +70,13 @@ export function useTerminalInput(): TerminalInputState {
     }
   }
 
-  return { input, bytes, error, history, changeInput, recordInput, sendInput };
+  function startRepeat(intervalMs: number): void {
+    if (bytes !== null) {
+      recordInput();
+      repeater.start((signal) => requestQueue.sendRaw(bytes, { signal }), intervalMs);
+    }
+  }
+
+  const repeat: InputRepeat = { isRunning: isRepeating, stopMessage, start: startRepeat, stop: () => repeater.stop() };
+  return { input, bytes, error, history, changeInput, sendInput, repeat };
 }

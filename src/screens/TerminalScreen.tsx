@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/common/Screen';
 import type { Option } from '../components/form/options';
 import { QuickMessagePanel } from '../components/quick/QuickMessagePanel';
-import type { AutoscrollState } from '../components/terminal/AutoscrollList';
 import { FilterBar } from '../components/terminal/FilterBar';
 import { FirstSteps } from '../components/terminal/FirstSteps';
 import { LogList } from '../components/terminal/LogList';
 import { LogToolbar, type LogToolbarProps } from '../components/terminal/LogToolbar';
+import { MacroRow } from '../components/terminal/MacroRow';
 import { SendPanel } from '../components/terminal/SendPanel';
 import { TerminalMenu } from '../components/terminal/TerminalMenu';
-import { useServices } from '../context/ServicesContext';
-import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
+import { useSettings } from '../context/SettingsContext';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../hooks/useIsLandscape';
-import { EMPTY_LOG_FILTER, type LogFilter } from '../models/terminal/logFilter';
+import { useLogView } from '../hooks/useLogView';
+import { EMPTY_LOG_FILTER } from '../models/terminal/logFilter';
 import type { DisplayMode } from '../models/terminal/logText';
 
 /** Below this content height, as on a phone in landscape or above a keyboard, controls fold away. */
@@ -28,48 +28,35 @@ const DISPLAY_MODE_OPTIONS: Option<DisplayMode>[] = [
 ];
 
 export function TerminalScreen(): ReactElement {
-  const { trafficLog } = useServices();
   const settings = useSettings();
-  const dispatch = useSettingsDispatch();
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isCompact, setIsCompact] = useState(false);
-  const [filter, setFilter] = useState<LogFilter | null>(null);
-  const [autoscroll, setAutoscroll] = useState<AutoscrollState>('live');
+  const view = useLogView();
+  const { filter, autoscroll, changeFilter } = view;
 
   const toolbar: LogToolbarProps = {
     display: {
       label: 'Display',
       value: settings.displayMode,
       options: DISPLAY_MODE_OPTIONS,
-      onChange: (displayMode) => dispatch({ type: 'update', changes: { displayMode } }),
+      onChange: (displayMode) => view.changeDisplay({ displayMode }),
     },
     actions: [
       { label: 'Filter', icon: 'magnify', onPress: () => changeFilter(filter ?? EMPTY_LOG_FILTER) },
-      autoscroll === 'live'
-        ? { label: 'Pause autoscroll', icon: 'pause', onPress: () => setAutoscroll('paused') }
-        : { label: 'Resume autoscroll', icon: 'play', onPress: () => setAutoscroll('live') },
+      autoscroll.state === 'live'
+        ? { label: 'Pause autoscroll', icon: 'pause', onPress: () => autoscroll.setState('paused') }
+        : { label: 'Resume autoscroll', icon: 'play', onPress: () => autoscroll.setState('live') },
     ],
   };
   const hasTopToolbar = !isCompact && filter === null;
   const hasSideToolbar = isCompact && isLandscape && !isKeyboardVisible;
   const hiddenToolbar = hasTopToolbar || hasSideToolbar ? null : toolbar;
 
-  function changeFilter(nextFilter: LogFilter | null): void {
-    setFilter(nextFilter);
-    // A new filter scrolls to the newest match, which must not release the frozen rows.
-    setAutoscroll(autoscroll === 'scrolled' && nextFilter !== null ? 'paused' : autoscroll);
-  }
-
-  function clearLog(): void {
-    trafficLog.clear();
-    setAutoscroll('live');
-  }
-
   return (
     <Screen
       title="Terminal"
-      headerAction={<TerminalMenu hiddenToolbar={hiddenToolbar} onClear={clearLog} />}
+      headerAction={<TerminalMenu view={view} hiddenToolbar={hiddenToolbar} />}
     >
       <View
         testID="terminal-panes"
@@ -82,12 +69,11 @@ export function TerminalScreen(): ReactElement {
         <View style={styles.fill}>
           {hasTopToolbar && <LogToolbar {...toolbar} />}
           {filter && <FilterBar filter={filter} onChange={changeFilter} />}
-          <LogList filter={filter} autoscroll={autoscroll} onAutoscrollChange={setAutoscroll} />
+          <LogList view={view} />
           <FirstSteps />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>
-          {hasSideToolbar && <LogToolbar {...toolbar} />}
-          <SendPanel isCompact={isCompact} />
+<SendPanel isCompact={isCompact} header={isLandscape ? hasSideToolbar && <LogToolbar {...toolbar} /> : <MacroRow />} />
           {isLandscape && <QuickMessagePanel />}
         </View>
       </View>

@@ -3,10 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   connectUsbAdapter,
+  doubleTapControl,
   enterText,
   getControl,
   openTab,
   pressControl,
+  pressControls,
+  recreateActivity,
   renderApp,
   restartApp,
   runAction,
@@ -66,6 +69,66 @@ it('sends the same bytes from the history, whatever the mode is by then', async 
     '01 03 00 00 00 01 84 0A',
     '01 03 00 00 00 01 84 0A',
   ]);
+});
+
+it('keeps the line ending of Text when a hex message is recalled', async () => {
+  await pressControls('Send', 'Input mode: Text');
+  await selectOption('Line ending', 'LF');
+
+  await selectOption('Send history', '01');
+  await pressControl('Input mode: Text');
+
+  expect(getControl('Line ending')).toHaveAccessibilityValue({ text: 'LF' });
+});
+
+it('sends no bare line ending for a double tap', async () => {
+  await pressControl('Input mode: Text');
+
+  await doubleTapControl('Send');
+  await advanceTime(200);
+
+  expect(serialPort.writes.getHexStrings()).toEqual(['30 31 0D 0A']);
+});
+
+it('saves a sent line as a macro, which one tap sends from the Terminal', async () => {
+  await pressControls('Send', 'Send history', 'Save 01 as a quick message');
+  await enterText('Name', 'Ping');
+  await pressControl('Save');
+
+  await pressControl('Send Ping');
+  await advanceTime(200);
+
+  expect(screen.getAllByText(/→ TX 01$/)).toHaveLength(2);
+});
+
+it('keeps the typed text and the history when Android recreates the activity', async () => {
+  await pressControl('Send');
+  await enterText('Message', '02');
+
+  await recreateActivity();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('02');
+  await enterText('Message', '');
+  await selectOption('Send history', '01');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('01');
+});
+
+it('locks the message and its options during a repeat', async () => {
+  await pressControls('Repeat', 'Start');
+
+  expect(screen.getByLabelText('Message')).toHaveProp('readOnly', true);
+  for (const name of ['Send', 'Input mode: Text', 'Line ending', 'Append CRC']) {
+    expect(getControl(name)).toBeDisabled();
+  }
+});
+
+it('keeps the repeat interval while Repeat is switched off', async () => {
+  await pressControl('Repeat');
+  await enterText('Repeat interval', '250');
+
+  await pressControls('Repeat', 'Repeat');
+
+  expect(screen.getByLabelText('Repeat interval')).toHaveDisplayValue('250');
 });
 
 it('gives the text back when the write fails', async () => {

@@ -1,9 +1,10 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
+import { useAutoscroll } from '../../hooks/useAutoscroll';
 import { getEntrySlaveId, type TrafficEntry } from '../../models/discovery/busTraffic';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { EmptyState } from '../common/EmptyState';
-import { AutoscrollList, type AutoscrollState } from '../terminal/AutoscrollList';
+import { AutoscrollList } from '../terminal/AutoscrollList';
 import { TrafficRow } from './TrafficRow';
 import { TrafficSummary } from './TrafficSummary';
 
@@ -25,16 +26,17 @@ const WAITING_TEXT = {
 };
 
 export function TrafficView({ view, status, entries, slaves, slaveFilter }: Props): ReactElement {
-  const [scrollState, setScrollState] = useState<AutoscrollState>('live');
-  const filterEntries = useCallback(
-    (items: readonly TrafficEntry[]) =>
+  const autoscroll = useAutoscroll(() => entries);
+  const shownEntries = autoscroll.heldItems ?? entries;
+  const rows = useMemo(
+    () =>
       slaveFilter === 'all'
-        ? items
-        : items.filter((entry) => getEntrySlaveId(entry) === slaveFilter),
-    [slaveFilter],
+        ? shownEntries
+        : shownEntries.filter((entry) => getEntrySlaveId(entry) === slaveFilter),
+    [shownEntries, slaveFilter],
   );
-  if (entries.length === 0 && scrollState !== 'live') {
-    setScrollState('live');
+  if (entries.length === 0 && autoscroll.state !== 'live') {
+    autoscroll.setState('live');
   }
 
   const emptyState = (
@@ -45,13 +47,13 @@ export function TrafficView({ view, status, entries, slaves, slaveFilter }: Prop
   }
   return (
     <AutoscrollList
+      // Another filter starts at its newest row.
+      key={slaveFilter}
       label="Bus traffic"
-      items={entries}
-      filterItems={filterEntries}
+      rows={rows}
       renderRow={(entry) => <TrafficRow entry={entry} />}
       emptyState={emptyState}
-      state={scrollState}
-      onStateChange={setScrollState}
+      autoscroll={autoscroll}
     />
   );
 }

@@ -1,100 +1,58 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
+import type { Autoscroll } from '../../hooks/useAutoscroll';
 import { AppButton } from '../common/AppButton';
+import { AnchoredList, type ListAnchor, type RowListProps } from './AnchoredList';
+import { InvertedList } from './InvertedList';
 
-/** A smaller scroll offset counts as being at the newest row. */
-const PAUSE_OFFSET = 8;
-/** In viewports. Every mounted row renders on each update, so few are mounted until a pause. */
-const LIVE_WINDOW_SIZE = 1.5;
-const PAUSED_WINDOW_SIZE = 9;
-
-/** scrolled ends when the user scrolls back to the newest row; paused does not. */
-export type AutoscrollState = 'live' | 'scrolled' | 'paused';
-
-interface Props<Item> {
-  /** For a screen reader. */
-  label: string;
-  /** Oldest first. The array must not be mutated. */
-  items: readonly Item[];
-  /** Applied after a pause has frozen items, so that a paused list can be searched. */
-  filterItems?: (items: readonly Item[]) => readonly Item[];
-  /** Rows are keyed by index: a mounted row receives another item on each update. */
-  renderRow: (item: Item) => ReactElement;
+interface Props<Item> extends RowListProps<Item> {
+  autoscroll: Autoscroll<Item>;
   emptyState: ReactElement;
-  state: AutoscrollState;
-  onStateChange: (state: AutoscrollState) => void;
+  /** How many rows have arrived since the list was held. */
+  newRowCount?: number;
+  /** For a held list. It returns there whenever layoutKey changes. */
+  anchor?: ListAnchor | null;
+  /** Identifies all that decides the rows of a held list and their heights. */
+  layoutKey?: string;
+  isTallRow?: (item: Item) => boolean;
 }
 
-/**
- * A log that shows its newest row at the bottom, and keeps its rows still unless state is live.
- * It is inverted (which FlashList 2.0 cannot be), so following new rows takes no scrolling and its
- * cost does not depend on the number of items.
- */
-export function AutoscrollList<Item>({
-  label,
-  items,
-  filterItems,
-  renderRow,
+/** A log that follows its newest row until the user scrolls away or pauses it. */
+export function AutoscrollList<Item extends { id: number }>({
+  autoscroll: { state, setState },
   emptyState,
-  state,
-  onStateChange,
+  newRowCount = 0,
+  anchor,
+  layoutKey,
+  isTallRow,
+  ...listProps
 }: Props<Item>): ReactElement {
-  const listRef = useRef<VirtualizedList<Item>>(null);
   const isLive = state === 'live';
-  const [frozenItems, setFrozenItems] = useState<readonly Item[] | null>(null);
-  if (isLive !== (frozenItems === null)) {
-    setFrozenItems(isLive ? null : items);
-  }
-  const sourceItems = frozenItems ?? items;
-  const rows = useMemo(() => filterItems?.(sourceItems) ?? sourceItems, [filterItems, sourceItems]);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterItems]);
-
-  useEffect(() => {
-    if (isLive) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [isLive]);
-
-  function handleScroll(offset: number): void {
-    const isAtNewest = offset < PAUSE_OFFSET;
+  function handleScroll(isAtNewest: boolean): void {
     if (state !== 'paused' && isAtNewest !== isLive) {
-      onStateChange(isAtNewest ? 'live' : 'scrolled');
+      setState(isAtNewest ? 'live' : 'scrolled');
     }
   }
 
+  // An InvertedList cannot jump to a row whose height it has not measured.
+  const list = anchor ? (
+    <AnchoredList key={layoutKey} {...listProps} anchor={anchor} isTallRow={isTallRow} />
+  ) : (
+    <InvertedList {...listProps} isLive={isLive} onScroll={handleScroll} />
+  );
   return (
     <View style={styles.container}>
-      {rows.length === 0 ? (
-        emptyState
-      ) : (
-        <VirtualizedList<Item>
-          ref={listRef}
-          aria-label={label}
-          inverted
-          data={rows}
-          getItemCount={(data: Item[]) => data.length}
-          getItem={(data: Item[], index) => data[data.length - 1 - index]}
-          keyExtractor={(_item, index) => String(index)}
-          renderItem={({ item }) => renderRow(item)}
-          windowSize={isLive ? LIVE_WINDOW_SIZE : PAUSED_WINDOW_SIZE}
-          onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-          scrollEventThrottle={16}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
-      )}
+      {listProps.rows.length === 0 ? emptyState : list}
       {!isLive && (
         <AppButton
           variant="pill"
           icon="arrow-down"
-          label="Newest"
+          label={newRowCount > 0 ? `${newRowCount} new` : 'Newest'}
           accessibilityLabel="Go to newest"
-          onPress={() => onStateChange('live')}
+          onPress={() => setState('live')}
           style={styles.newestButton}
         />
       )}
@@ -104,7 +62,5 @@ export function AutoscrollList<Item>({
 
 const styles = StyleSheet.create({
   container: { flex: 1, backgroundColor: colors.terminal },
-  // In an inverted list, flex-end puts a short log at the top.
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 },
   newestButton: { position: 'absolute', right: 12, bottom: 8 },
 });

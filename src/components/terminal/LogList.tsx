@@ -1,13 +1,16 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
+import type { LogView } from '../../hooks/useLogView';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useStore } from '../../hooks/useStore';
+import { joinEntries } from '../../models/terminal/joinEntries';
+import type { LogEntry } from '../../models/terminal/logEntry';
 import { createEntryFilter, type LogFilter } from '../../models/terminal/logFilter';
 import { EmptyState } from '../common/EmptyState';
-import { AutoscrollList, type AutoscrollState } from './AutoscrollList';
+import { AutoscrollList } from './AutoscrollList';
 import { LogRow } from './LogRow';
 
 function EmptyLog({ isFiltered }: { isFiltered: boolean }): ReactElement {
@@ -33,30 +36,52 @@ function EmptyLog({ isFiltered }: { isFiltered: boolean }): ReactElement {
   );
 }
 
-interface Props {
-  filter: LogFilter | null;
-  autoscroll: AutoscrollState;
-  onAutoscrollChange: (state: AutoscrollState) => void;
+/** In Both, a line of more bytes fills most of a small phone's log. */
+const TALL_ROW_LENGTH = 80;
+const NO_ENTRIES: readonly LogEntry[] = [];
+
+function useMatches(entries: readonly LogEntry[], filter: LogFilter | null): readonly LogEntry[] {
+  const { addressNotation } = useSettings();
+  const filterEntries = useMemo(
+    () => filter && createEntryFilter(filter, addressNotation),
+    [filter, addressNotation],
+  );
+  return useMemo(() => filterEntries?.(entries) ?? entries, [filterEntries, entries]);
 }
 
 /** The only component that renders on traffic. */
-export function LogList({ filter, autoscroll, onAutoscrollChange }: Props): ReactElement {
+export function LogList({ view }: { view: LogView }): ReactElement {
+  const { listRef, autoscroll, anchor, revealEntry } = view;
+  const { heldItems, holdItems } = autoscroll;
+  const { displayMode, showsTimestamps, showsLineEndings } = useSettings();
   const entries = useStore(useServices().trafficLog);
-  const { addressNotation } = useSettings();
-  const deferredFilter = useDeferredValue(filter);
-  const filterEntries = useMemo(
-    () => (deferredFilter ? createEntryFilter(deferredFilter, addressNotation) : undefined),
-    [deferredFilter, addressNotation],
-  );
+  // Typing is deferred, but closing the filter is not.
+  const deferredFilter = useDeferredValue(view.filter);
+  const filter = view.filter && deferredFilter;
+  const liveRows = useMatches(entries, filter);
+  const heldRows = useMatches(heldItems ?? NO_ENTRIES, filter);
+  const lastShownId = (heldItems ?? entries).at(-1)?.id ?? -1;
+  const newRowCount = liveRows.length - 1 - liveRows.findLastIndex(({ id }) => id <= lastShownId);
+
+  // A held list without rows has nothing to keep still, so it takes in the newer lines.
+  useLayoutEffect(() => {
+    if (heldItems !== null && heldRows.length === 0 && newRowCount > 0) {
+      holdItems(joinEntries(heldItems, entries));
+    }
+  });
+
   return (
     <AutoscrollList
+      ref={listRef}
       label="Log"
-      items={entries}
-      filterItems={filterEntries}
-      renderRow={(entry) => <LogRow entry={entry} />}
+      rows={heldItems ? heldRows : liveRows}
+      renderRow={(entry) => <LogRow entry={entry} onPress={filter ? revealEntry : undefined} />}
       emptyState={<EmptyLog isFiltered={filter !== null && entries.length > 0} />}
-      state={autoscroll}
-      onStateChange={onAutoscrollChange}
+      autoscroll={autoscroll}
+      newRowCount={newRowCount}
+      anchor={anchor}
+      isTallRow={({ bytes }) => bytes.length > TALL_ROW_LENGTH}
+      layoutKey={JSON.stringify([filter, displayMode, showsTimestamps, showsLineEndings])}
     />
   );
 }

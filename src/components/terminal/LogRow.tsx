@@ -16,7 +16,7 @@ import {
   formatByteStringHex,
   formatEntryText,
   getTextSpans,
-  type DisplayMode,
+  type LogDisplay,
 } from '../../models/terminal/logText';
 import { formatTimestamp } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
@@ -28,15 +28,19 @@ const DIRECTION_COLORS: Record<LogDirection, TextColor> = {
   info: 'textSecondary',
 };
 
-/** The second form of a longer frame would bury its summary. */
-const MAX_TWO_FORM_LENGTH = 16;
+const LINE_ENDING_PATTERN = /[\r\n]+$/;
 
-/** Returns the one or two forms of the bytes that mode shows, the more readable first. */
-function renderBytes({ bytes }: LogEntry, mode: DisplayMode, hasSummary: boolean): ReactNode[] {
+/** Without timestamps, a received line has no label, so that its text has the whole row. */
+const SHORT_PREFIXES: Record<LogDirection, string> = { tx: '→ ', rx: '', info: 'INFO ' };
+
+/** Returns the one or two forms of the bytes that are shown, the more readable first. */
+function renderBytes({ bytes }: LogEntry, { displayMode: mode, showsLineEndings }: LogDisplay, hasSummary: boolean): ReactNode[] {
   if (mode === 'hex') {
     return [formatByteStringHex(bytes)];
   }
-  const spans = getTextSpans(bytes, mode).map(({ text, ansiColor }, index) => {
+  const isTextLine = isText(bytes);
+  const textBytes = isTextLine && !showsLineEndings ? bytes.replace(LINE_ENDING_PATTERN, '') : bytes;
+  const spans = getTextSpans(textBytes, mode).map(({ text, ansiColor }, index) => {
     const color = getAnsiColor(ansiColor);
     return color ? (
       <Text key={index} style={{ color }}>
@@ -50,15 +54,21 @@ function renderBytes({ bytes }: LogEntry, mode: DisplayMode, hasSummary: boolean
     return [spans];
   }
   const hex = formatByteStringHex(bytes);
-  const forms = isText(bytes) ? [spans, hex] : [hex, spans];
-  return hasSummary && bytes.length > MAX_TWO_FORM_LENGTH ? [forms[0]] : forms;
+  const forms = isTextLine ? [spans, hex] : [hex, spans];
+  return hasSummary ? [forms[0]] : forms;
 }
 
-export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): ReactElement {
-  const { displayMode, addressNotation } = useSettings();
+interface Props {
+  entry: LogEntry;
+  onPress?: (entry: LogEntry) => void;
+}
+
+export const LogRow = memo(function LogRow({ entry, onPress }: Props): ReactElement {
+  const settings = useSettings();
+  const { displayMode, addressNotation, showsTimestamps } = settings;
   const { clipboard } = useServices().platform;
   const showNotice = useShowNotice();
-  // New traffic can give this row another entry before a press becomes a long press.
+  // New traffic can give this row another entry before a press ends or becomes a long press.
   const pressedEntry = useRef<LogEntry | null>(null);
 
   async function copyLine(): Promise<void> {
@@ -73,18 +83,19 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
   const isInfo = entry.dir === 'info';
   const [primary, secondary] = isInfo
     ? [summary]
-    : renderBytes(entry, displayMode, summary !== undefined);
+    : renderBytes(entry, settings, summary !== undefined);
   const color = isInfo && entry.isWarning ? 'warning' : DIRECTION_COLORS[entry.dir];
   return (
     <Pressable
-      accessibilityHint="Long press to copy"
+      accessibilityHint={onPress ? 'Shows the lines around it' : 'Long press to copy'}
       onPressIn={() => (pressedEntry.current = entry)}
+      onPress={onPress && (() => onPress(pressedEntry.current ?? entry))}
       onLongPress={() => void copyLine()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <AppText variant="mono" color={color} style={styles.bytes}>
-        <Text style={styles.timestamp}>{formatTimestamp(entry.ts)}</Text>
-        {` ${DIRECTION_LABELS[entry.dir]} `}
+        {showsTimestamps && <Text style={styles.timestamp}>{formatTimestamp(entry.ts)}</Text>}
+        {showsTimestamps ? ` ${DIRECTION_LABELS[entry.dir]} ` : SHORT_PREFIXES[entry.dir]}
         {primary}
       </AppText>
       {!isInfo && (summary ?? secondary) && (
@@ -103,7 +114,7 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 8, paddingVertical: 2.5 },
+  row: { paddingHorizontal: 8, paddingVertical: 2.5, minHeight: 20 },
   pressed: { backgroundColor: colors.surfaceVariant },
   // At this spacing a timestamp and an 8-byte request fit on one line of 320 dp.
   bytes: { letterSpacing: -0.6 },

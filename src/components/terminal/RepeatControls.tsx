@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import { useNumberText } from '../../hooks/useNumberText';
-import { useRepeater } from '../../hooks/useRepeater';
+import { useRetainedState } from '../../hooks/useRetainedState';
+import type { InputRepeat } from '../../hooks/useTerminalInput';
 import { parseInteger } from '../../models/text/numberText';
 import { DEFAULT_REPEAT_INTERVAL_MS, REPEAT_INTERVAL_RANGE_MS } from '../../services/bus/Repeater';
 import { AppButton } from '../common/AppButton';
@@ -14,29 +14,20 @@ import { FieldInput } from '../form/FieldInput';
 import { barStyles } from './barStyles';
 
 interface Props {
-  /** What Start repeats; null if nothing can be sent. A later change does not affect a running repeat. */
-  bytes: Uint8Array | null;
-  onStart: () => void;
+  canStart: boolean;
+  repeat: InputRepeat;
 }
 
-/** Unmounting it stops the repeat. */
-export function RepeatControls({ bytes, onStart }: Props): ReactElement {
-  const { requestQueue } = useServices();
-  const { repeater, isRepeating, stopMessage } = useRepeater();
-  const [intervalMs, setIntervalMs] = useState(DEFAULT_REPEAT_INTERVAL_MS);
+export function RepeatControls({ canStart, repeat }: Props): ReactElement {
+  const { isRunning: isRepeating, stopMessage } = repeat;
+  // A retained value belongs to the screen, so it also outlasts switching Repeat off.
+  const [intervalMs, setIntervalMs] = useRetainedState('intervalMs', DEFAULT_REPEAT_INTERVAL_MS);
   const { text, error, changeText } = useNumberText<number>({
     value: intervalMs,
     onChange: setIntervalMs,
     formatValue: String,
     parseText: (typedText) => parseInteger(typedText, REPEAT_INTERVAL_RANGE_MS),
   });
-
-  function startRepeat(): void {
-    if (bytes !== null) {
-      onStart();
-      repeater.start((signal) => requestQueue.sendRaw(bytes, { signal }), intervalMs);
-    }
-  }
 
   return (
     <>
@@ -54,12 +45,12 @@ export function RepeatControls({ bytes, onStart }: Props): ReactElement {
         />
         <AppText>ms</AppText>
         {isRepeating ? (
-          <AppButton {...STOP_BUTTON} onPress={() => repeater.stop()} style={styles.button} />
+          <AppButton {...STOP_BUTTON} onPress={repeat.stop} style={styles.button} />
         ) : (
           <AppButton
             {...START_BUTTON}
-            disabled={bytes === null || error !== undefined}
-            onPress={startRepeat}
+            disabled={!canStart || error !== undefined}
+            onPress={() => repeat.start(intervalMs)}
             style={styles.button}
           />
         )}

@@ -21,16 +21,18 @@ export function summarizeSendOptions({ inputMode, lineEnding, hexSuffix }: Termi
 
 interface Props {
   input: TerminalInput;
+  /** Locks everything but Repeat. */
+  disabled: boolean;
   onChange: (changes: Partial<TerminalInput>) => void;
   isRepeatOn: boolean;
   onRepeatChange: (isOn: boolean) => void;
 }
 
-export function SendOptions({ input, onChange, isRepeatOn, onRepeatChange }: Props): ReactElement {
+export function SendOptions({ input, disabled, onChange, isRepeatOn, onRepeatChange }: Props): ReactElement {
   return (
     <View style={[barStyles.row, styles.wrapping]}>
       <Segments
-        label="Input mode"
+        label="Input mode" disabled={disabled}
         value={input.inputMode}
         options={INPUT_MODE_OPTIONS}
         onChange={(inputMode) => onChange({ inputMode })}
@@ -38,7 +40,7 @@ export function SendOptions({ input, onChange, isRepeatOn, onRepeatChange }: Pro
       {input.inputMode === 'text' ? (
         <Select
           label="Line ending"
-          value={input.lineEnding}
+          disabled={disabled} value={input.lineEnding}
           options={LINE_ENDING_OPTIONS}
           onChange={(lineEnding) => onChange({ lineEnding })}
         />
@@ -46,13 +48,13 @@ export function SendOptions({ input, onChange, isRepeatOn, onRepeatChange }: Pro
         <>
           <Select
             label="Line ending"
-            value={input.hexSuffix === 'crc' ? 'none' : input.hexSuffix}
+            disabled={disabled} value={input.hexSuffix === 'crc' ? 'none' : input.hexSuffix}
             options={LINE_ENDING_OPTIONS}
             onChange={(hexSuffix) => onChange({ hexSuffix })}
           />
           <ToggleChip
             label={'Append\nCRC'}
-            accessibilityLabel="Append CRC"
+            accessibilityLabel="Append CRC" disabled={disabled}
             value={input.hexSuffix === 'crc'}
             onChange={(isOn) => onChange({ hexSuffix: isOn ? 'crc' : 'none' })}
           />

@@ -1,33 +1,51 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { typography } from '../../constants/typography';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useTerminalInput } from '../../hooks/useTerminalInput';
-import { ActionMenu } from '../common/ActionMenu';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
 import { barStyles } from './barStyles';
+import { HistoryMenu } from './HistoryMenu';
 import { InputStatus } from './InputStatus';
 import { RepeatControls } from './RepeatControls';
 import { SendOptions, summarizeSendOptions } from './SendOptions';
 import { ToggleChip } from './ToggleChip';
 
-/** The input bar. If isCompact, its options fold into one button. */
-export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
-  const { input, bytes, error, history, changeInput, recordInput, sendInput } = useTerminalInput();
+interface Props {
+  /** The options fold into one button; while open, they take the place of header and Repeat's row. */
+  isCompact: boolean;
+  header: ReactNode;
+}
+
+/** The input bar. It is locked during a repeat, so that it always shows what is being sent. */
+export function SendPanel({ isCompact, header }: Props): ReactElement {
+  const { input, bytes, error, history, changeInput, sendInput, repeat } = useTerminalInput();
+  const isRepeating = repeat.isRunning;
   const disabledReason = useSendDisabledReason();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  const [isRepeatOn, setIsRepeatOn] = useState(false);
-  const sendableBytes = disabledReason === null ? bytes : null;
+  const [isRepeatOn, setIsRepeatOn] = useRetainedState('isRepeatOn', false);
+  const canSend = disabledReason === null && bytes !== null && !isRepeating;
+  const hasUnfoldedOptions = isCompact && areOptionsOpen && !isRepeating;
+
+  function switchRepeat(isOn: boolean): void {
+    repeat.stop();
+    setIsRepeatOn(isOn);
+    setAreOptionsOpen(false);
+  }
+
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.panel}>
+      {!hasUnfoldedOptions && header}
       <View style={barStyles.row}>
         {isCompact && (
           <ToggleChip
             label={summarizeSendOptions(input)}
             accessibilityLabel="Send options"
-            value={areOptionsOpen}
+            value={hasUnfoldedOptions}
+            disabled={isRepeating}
             onChange={(isOpen) => {
               setAreOptionsOpen(isOpen);
               Keyboard.dismiss();
@@ -39,31 +57,22 @@ export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
           placeholder={input.inputMode === 'hex' ? 'Hex bytes' : 'Text'}
           returnKeyType="send"
           submitBehavior="submit"
+          readOnly={isRepeating}
           hasError={error !== undefined}
           value={input.text}
           onChangeText={(text) => changeInput({ text })}
-          onSubmitEditing={() => void sendInput()}
+          onSubmitEditing={() => canSend && void sendInput()}
           style={[barStyles.input, typography.mono, styles.input]}
         />
-        <ActionMenu
-          actions={history.map((sentInput) => ({
-            label: sentInput.text,
-            icon: sentInput.inputMode === 'hex' ? 'hexadecimal' : 'format-text',
-            onPress: () => changeInput(sentInput),
-          }))}
-          renderAnchor={(openMenu) =>
-            input.text === '' &&
-            history.length > 0 && (
-              <AppIconButton icon="history" label="Send history" onPress={openMenu} />
-            )
-          }
-        />
+        {input.text === '' && history.length > 0 && !isRepeating && (
+          <HistoryMenu history={history} onRecall={changeInput} />
+        )}
         <AppIconButton
           isRound
           icon="send"
           color="action"
           label="Send"
-          disabled={sendableBytes === null}
+          disabled={!canSend}
           onPress={() => void sendInput()}
         />
       </View>
@@ -74,15 +83,21 @@ export function SendPanel({ isCompact }: { isCompact: boolean }): ReactElement {
         disabledReason={disabledReason}
         onConvert={(text) => changeInput({ text })}
       />
-      {(!isCompact || areOptionsOpen) && (
-        <SendOptions
-          input={input}
-          onChange={changeInput}
-          isRepeatOn={isRepeatOn}
-          onRepeatChange={setIsRepeatOn}
+      {isRepeatOn && !hasUnfoldedOptions && (
+        <RepeatControls
+          canStart={canSend}
+repeat={repeat}
         />
       )}
-      {isRepeatOn && <RepeatControls bytes={sendableBytes} onStart={recordInput} />}
+      {(!isCompact || hasUnfoldedOptions) && (
+        <SendOptions
+          input={input}
+          disabled={isRepeating}
+          onChange={changeInput}
+          isRepeatOn={isRepeatOn}
+          onRepeatChange={switchRepeat}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -1,13 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
+import type { LogView } from '../../hooks/useLogView';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useShare } from '../../hooks/useShare';
 import { useStore } from '../../hooks/useStore';
 import { formatCount } from '../../models/text/countText';
-import { exportLog } from '../../services/terminal/exportLog';
+import { exportLog, exportReceivedText } from '../../services/terminal/exportLog';
+import { resetBoard } from '../../services/terminal/resetBoard';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { SerialSettingsDialog } from '../connection/SerialSettingsDialog';
@@ -24,64 +28,89 @@ function getToolbarActions({ display, actions }: LogToolbarProps): MenuAction[] 
 }
 
 interface Props {
+  view: LogView;
   /** The controls of a toolbar for which the screen has no room. */
   hiddenToolbar: LogToolbarProps | null;
-  onClear: () => void;
 }
 
-export function TerminalMenu({ hiddenToolbar, onClear }: Props): ReactElement {
-  const { platform, trafficLog, logCapture } = useServices();
+export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
+  const navigation = useNavigation();
+  const services = useServices();
+  const { platform, trafficLog, logCapture } = services;
   const { isCapturing } = useStore(logCapture);
-  const connection = useConnection();
-  const { addressNotation } = useSettings();
+  const { state, transport } = useConnection();
+  const isSendDisabled = useSendDisabledReason() !== null;
+  const { addressNotation, showsTimestamps, showsLineEndings } = useSettings();
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
-  const [isPortDialogOpen, setIsPortDialogOpen] = useState(false);
-  const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
+  const [dialog, setDialog] = useState<'clear' | 'serialSettings' | null>(null);
 
-  function createLogFile(): Promise<string> {
-    const entries = trafficLog.getEntries();
-    showNotice(`Exporting ${formatCount(entries.length, 'line')}…`);
-    return exportLog(platform, entries, connection, addressNotation);
+  function shareLog(exportEntries: typeof exportLog): void {
+    void shareFile(() => {
+      const entries = view.getAllEntries();
+      showNotice(`Exporting ${formatCount(entries.length, 'line')}…`);
+      return exportEntries(platform, entries, addressNotation);
+    }, 'text/plain');
   }
 
+  async function handleReset(): Promise<void> {
+    view.autoscroll.setState('live');
+    trafficLog.addInfo('Resetting the board');
+    if (!(await resetBoard(services))) {
+      showNotice('This adapter cannot reset a board.');
+    }
+  }
+
+  function endCapture(): void {
+    logCapture.stop();
+    showNotice('The capture is in Recordings.');
+  }
+
+  const usbActions: MenuAction[] = [
+    { label: 'Reset board', icon: 'restart', disabled: isSendDisabled, onPress: () => void handleReset() },
+    { label: 'Serial settings', icon: 'tune', onPress: () => setDialog('serialSettings') },
+  ];
   const actions: MenuAction[] = [
     ...(hiddenToolbar ? getToolbarActions(hiddenToolbar) : []),
+    ...(transport === 'usb' && state === 'connected' ? usbActions : []),
+    {
+      label: 'Timestamps',
+      icon: 'clock-outline',
+      isChecked: showsTimestamps,
+      onPress: () => view.changeDisplay({ showsTimestamps: !showsTimestamps }),
+    },
+    {
+      label: 'Line endings',
+      icon: 'keyboard-return',
+      isChecked: showsLineEndings,
+      onPress: () => view.changeDisplay({ showsLineEndings: !showsLineEndings }),
+    },
+    { label: 'Export log', icon: 'share-variant', onPress: () => shareLog(exportLog) },
+    { label: 'Export received text', icon: 'text', onPress: () => shareLog(exportReceivedText) },
     isCapturing
-      ? { label: 'End capture', icon: 'stop', onPress: () => logCapture.stop() }
+      ? { label: 'End capture', icon: 'stop', onPress: endCapture }
       : {
           label: 'Capture to a file',
           icon: 'record-circle-outline',
-          disabled: connection.state !== 'connected',
+          disabled: state !== 'connected',
           onPress: () => logCapture.start(),
         },
-    {
-      label: 'Export log',
-      icon: 'share-variant',
-      onPress: () => void shareFile(createLogFile, 'text/plain'),
-    },
-    { label: 'Clear log', icon: 'delete-outline', onPress: () => setIsClearDialogOpen(true) },
+    { label: 'Recordings', icon: 'folder-outline', onPress: () => navigation.navigate('Recordings') },
+    { label: 'Clear log', icon: 'delete-outline', onPress: () => setDialog('clear') },
   ];
-  if (connection.transport === 'usb' && connection.state === 'connected') {
-    actions.push({
-      label: 'Serial settings',
-      icon: 'tune',
-      onPress: () => setIsPortDialogOpen(true),
-    });
-  }
   return (
     <>
       <OverflowMenu label="Terminal menu" actions={actions} />
-      {isClearDialogOpen && (
+      {dialog === 'clear' && (
         <ConfirmDialog
           title="Clear the log?"
           message="It is not saved. Export it first if you need it."
           confirmLabel="Clear"
-          onConfirm={onClear}
-          onDismiss={() => setIsClearDialogOpen(false)}
+          onConfirm={view.clearLog}
+          onDismiss={() => setDialog(null)}
         />
       )}
-      {isPortDialogOpen && <SerialSettingsDialog onDismiss={() => setIsPortDialogOpen(false)} />}
+      {dialog === 'serialSettings' && <SerialSettingsDialog onDismiss={() => setDialog(null)} />}
     </>
   );
 }

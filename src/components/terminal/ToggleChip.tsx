@@ -11,6 +11,7 @@ interface Props {
   label: string;
   accessibilityLabel?: string;
   value: boolean;
+  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
@@ -19,6 +20,7 @@ export function ToggleChip({
   label,
   accessibilityLabel = label,
   value,
+  disabled,
   onChange,
 }: Props): ReactElement {
   const { doubleTapFilter } = useServices();
@@ -28,11 +30,12 @@ export function ToggleChip({
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
+ disabled={disabled}
       onPress={() => {
         doubleTapFilter.allowSecondTap();
         onChange(!value);
       }}
-      style={[styles.chip, value && styles.checked]}
+      style={[styles.chip, value && styles.checked, disabled && styles.disabled]}
     >
       <AppText
         variant="hint"
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-only',
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
+  disabled: { opacity: 0.5 },
   label: { textAlign: 'center' },
   checkedLabel: { fontWeight: '700' },
 });

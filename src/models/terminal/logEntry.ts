@@ -5,9 +5,16 @@ import type { ByteString } from './byteString';
 
 export type LogDirection = 'tx' | 'rx' | 'info';
 
-/** Immutable. A line that is still arriving is replaced by an entry with a new id. */
+/** The open connection, as the header of an export names it. */
+export interface LogLink {
+  device: string;
+  /** Empty over BLE. */
+  serialSettings: string;
+}
+
+/** Immutable. The newest line may still be arriving, and is then replaced under the same id. */
 export interface LogEntry {
-  /** Increases from the oldest entry to the newest. */
+  /** Increases by 1 with each line. */
   id: number;
   /** The epoch time of the first chunk, in ms. */
   ts: number;
@@ -19,6 +26,10 @@ export interface LogEntry {
   isWarning?: boolean;
   /** The request that a TX line encodes. */
   request?: ModbusRequest;
+  /** Absent if nothing was connected. */
+  link?: LogLink;
+  /** The entry stands for lines that the log has dropped. */
+  isGap?: true;
 }
 
 export const DIRECTION_LABELS: Record<LogDirection, string> = {

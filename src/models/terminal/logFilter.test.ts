@@ -7,7 +7,7 @@ const ENTRIES = [
   { id: 2, dir: 'tx', bytes: 'AT+NAME?\r\n' },
   { id: 3, dir: 'rx', bytes: '\x1b[0;32m25\xc2\xb0C\x1b[0m \xc3\x9cber\n' },
   { id: 4, dir: 'rx', bytes: '\x10\x10\x30' },
-];
+].map((entry) => ({ ...entry, ts: new Date(2026, 0, 15, 14, 25, entry.id, 120).getTime() }));
 
 const getIds = (entries) => entries.map(({ id }) => id);
 
@@ -18,6 +18,10 @@ it.each([
   ['pasted hex', '0x01, 0x03', 'all', [1]],
   ['the summary of a request', 'holding', 'all', [1]],
   ['an info line', 'timeout', 'all', [0]],
+  ['the label INFO', 'INFO', 'all', [0]],
+  ['a time', '14:25:02', 'all', [2]],
+  ['seconds with milliseconds', '03.120', 'all', [3]],
+  ['no time for plain digits', '14', 'all', []],
   ['nothing inside a colour sequence', '32m', 'all', []],
   ['a direction alone', ' ', 'rx', [3, 4]],
   ['a query and a direction', '0A', 'tx', [2]],
@@ -34,6 +38,13 @@ it('follows a log that drops its oldest entries and replaces its newest', () => 
   const matches = filterEntries([...ENTRIES.slice(2, 4), { ...ENTRIES[4], id: 5 }]);
 
   expect(getIds(matches)).toEqual([2, 3, 5]);
+});
+
+it('tests the newest line again after it has grown', () => {
+  const filterEntries = createEntryFilter({ query: 'ready', direction: 'all' }, 'zeroBased');
+  filterEntries([{ id: 0, dir: 'rx', bytes: 'rea' }]);
+
+  expect(getIds(filterEntries([{ id: 0, dir: 'rx', bytes: 'ready' }]))).toEqual([0]);
 });
 
 it('keeps no match of a cleared log', () => {

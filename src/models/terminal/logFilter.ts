@@ -3,10 +3,11 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { AddressNotation } from '../text/address';
 import { parseHex, suggestHexConversion } from '../text/hex';
 import { encodeUtf8ByteString } from './byteString';
+import { createTimestampFormatter } from './createTimestampFormatter';
 import { getEntrySummary, type LogEntry } from './logEntry';
 
 export interface LogFilter {
-  /** Matches text and summaries in either letter case; valid hex also matches those bytes. */
+  /** Matches text, summaries, a time or a label such as INFO in either letter case, and bytes as hex. */
   query: string;
   direction: 'all' | 'tx' | 'rx';
 }
@@ -14,6 +15,10 @@ export interface LogFilter {
 export const EMPTY_LOG_FILTER: LogFilter = { query: '', direction: 'all' };
 
 const COLOR_SEQUENCE_PATTERN = /\x1b\[[\d;]*m/g;
+/** Digits alone are not taken for a time, because they would match most timestamps. */
+const TIME_QUERY_PATTERN = /^[\d:.]*(?:\d:|:\d|\.\d{3})[\d:.]*$/;
+
+const formatLineTime = createTimestampFormatter('HH:mm:ss.SSS');
 
 /** Returns a pattern for the UTF-8 bytes of text in either letter case. */
 function createTextPattern(text: string): RegExp {
@@ -36,13 +41,16 @@ function createQueryPredicate(
   const hexBytes = parsedHex && latin1toString(parsedHex);
   const textPattern = createTextPattern(query);
   const lowerCaseQuery = query.toLowerCase();
+  const isTimeQuery = TIME_QUERY_PATTERN.test(query);
   return (entry) =>
+    entry.dir === lowerCaseQuery ||
+    (isTimeQuery && formatLineTime(entry.ts).includes(query)) ||
     (hexBytes !== null && entry.bytes.includes(hexBytes)) ||
     textPattern.test(entry.bytes.replace(COLOR_SEQUENCE_PATTERN, '')) ||
     (getEntrySummary(entry, notation)?.toLowerCase().includes(lowerCaseQuery) ?? false);
 }
 
-/** Returns a function that filters successive states of one log, and tests each entry only once. */
+/** Returns a function that filters successive states of one log, and tests only what has changed. */
 export function createEntryFilter(
   { query, direction }: LogFilter,
   notation: AddressNotation,
@@ -59,7 +67,8 @@ export function createEntryFilter(
       .slice(testedCount)
       .filter((entry) => (direction === 'all' || entry.dir === direction) && matchesQuery(entry));
     matches = matches.filter(({ id }) => id >= minId && id <= maxId).concat(newMatches);
-    lastTestedId = entries.at(-1)?.id ?? -1;
+    // The newest line may still grow, so it is tested again next time.
+    lastTestedId = entries.at(-2)?.id ?? -1;
     return matches;
   };
 }

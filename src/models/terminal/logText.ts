@@ -8,6 +8,7 @@ import { decodeUtf8ByteString, isText, trimPartialCharacter, type ByteString } f
 import { DIRECTION_LABELS, getEntrySummary, type LogEntry } from './logEntry';
 
 export type DisplayMode = Settings['displayMode'];
+export type LogDisplay = Pick<Settings, 'displayMode' | 'showsTimestamps' | 'showsLineEndings'>;
 
 interface TextSpan {
   text: string;
@@ -64,13 +65,16 @@ export function formatEntryText(
   notation: AddressNotation,
 ): string {
   const { bytes, dir } = entry;
+  const summary = getEntrySummary(entry, notation);
+  // The summary of a binary frame replaces its text, which would be a row of dots.
+  const hasText = mode === 'both' ? summary === undefined || isText(bytes) : mode === 'ascii';
   const columns = [
     mode !== 'ascii' && formatByteStringHex(bytes),
-    mode !== 'hex' &&
+    hasText &&
       getTextSpans(bytes, mode)
         .map(({ text }) => text)
         .join(''),
-    getEntrySummary(entry, notation),
+    summary,
   ];
   return `${DIRECTION_LABELS[dir]} ${columns.filter(Boolean).join(' | ')}`;
 }

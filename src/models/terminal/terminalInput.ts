@@ -1,7 +1,6 @@
 import type { LineEnding } from '../schema/lineEnding';
 import type { Settings } from '../schema/settings';
-import type { ParseResult } from '../text/parseResult';
-import { encodeRawPayload } from '../text/rawPayload';
+import type { RawPayload } from '../text/rawPayload';
 
 const MAX_HISTORY_LENGTH = 20;
 
@@ -12,23 +11,24 @@ export interface TerminalInput extends Pick<Settings, 'inputMode' | 'lineEnding'
   hexSuffix: LineEnding | 'crc';
 }
 
-/** Returns the bytes to send, which may be none, or the reason for refusal. */
-export function encodeTerminalInput(input: TerminalInput): ParseResult<Uint8Array> {
-  const { inputMode, text, lineEnding, hexSuffix } = input;
-  return encodeRawPayload({
-    inputMode,
-    text,
-    suffix: inputMode === 'hex' ? hexSuffix : lineEnding,
-  });
+export function getPayload({ inputMode, text, lineEnding, hexSuffix }: TerminalInput): RawPayload {
+  return { inputMode, text, suffix: inputMode === 'hex' ? hexSuffix : lineEnding };
 }
 
-/** Returns history with input first, once. Blank input is not recorded. */
-export function addToHistory(history: TerminalInput[], input: TerminalInput): TerminalInput[] {
-  if (input.text.trim() === '') {
+/** Returns the changes that make the input send payload. The other mode keeps its own suffix. */
+export function getRecallChanges({ inputMode, text, suffix }: RawPayload): Partial<TerminalInput> {
+  return inputMode === 'hex' || suffix === 'crc'
+    ? { inputMode, text, hexSuffix: suffix }
+    : { inputMode, text, lineEnding: suffix };
+}
+
+/** Returns history with payload first, once. Blank text is not recorded. */
+export function addToHistory(history: RawPayload[], payload: RawPayload): RawPayload[] {
+  if (payload.text.trim() === '') {
     return history;
   }
-  const otherInputs = history.filter(
-    ({ text, inputMode }) => text !== input.text || inputMode !== input.inputMode,
+  const otherPayloads = history.filter(
+    ({ text, inputMode }) => text !== payload.text || inputMode !== payload.inputMode,
   );
-  return [input, ...otherInputs].slice(0, MAX_HISTORY_LENGTH);
+  return [payload, ...otherPayloads].slice(0, MAX_HISTORY_LENGTH);
 }

@@ -34,6 +34,11 @@ it.each([
   ['joins a split UTF-8 character', ['25\xc2', 300, '\xb0C'], ['25\xc2\xb0C']],
   ['ends text that follows noise', ['\x00\xffboot\r\nok\r\n'], ['\x00\xffboot\r\n', 'ok\r\n']],
   ['ends Latin-1 text', ['25\xb0C\r\n26\xb0C\r\n'], ['25\xb0C\r\n', '26\xb0C\r\n']],
+  ['ends short Latin-1 text at LF', ['25\xb0C\n> '], ['25\xb0C\n', '> ']],
+  ['ends short Latin-1 text at CR', ['25\xb0C\r26\xb0C\r'], ['25\xb0C\r', '26\xb0C\r']],
+  ['ends a Latin-1 character at CRLF', ['5\xb0\r\n> '], ['5\xb0\r\n', '> ']],
+  ['ends GBK text once the next line ends', ['\xce\xc2\n\xb6\xc8\n'], ['\xce\xc2\n', '\xb6\xc8\n']],
+  ['keeps 0A after a binary header', ['\xaa\x55\x0a\x41\x02'], ['\xaa\x55\x0a\x41\x02']],
   [
     'does not cut a character at the length limit',
     ['x'.repeat(255) + '\xc2\xb0'],

@@ -11,6 +11,10 @@ const MAX_LINE_LENGTH = 256;
 /** Firmware often prints one line in several calls, with work between them. */
 const TEXT_SILENCE_MS = 1000;
 
+/** One byte of text in any ASCII-based encoding, such as Latin-1 or GBK. */
+const TEXT_BYTE_SOURCE = String.raw`[\t\x1b -~\x80-\xff]`;
+const NON_UTF8_LINE_SOURCE = String.raw`${TEXT_BYTE_SOURCE}+(?:\r*\n|\r+(?=${TEXT_BYTE_SOURCE}))`;
+
 /** 0D and 0A also occur in binary frames, so they end a line only in the context of text. */
 const LINE_END_PATTERN = new RegExp(
   [
@@ -18,7 +22,11 @@ const LINE_END_PATTERN = new RegExp(
     // A CR may be half of CRLF, and a leading LF may be slave ID 10: the next byte decides.
     String.raw`^${TEXT_CHARACTER_SOURCE}*\r+(?=${TEXT_CHARACTER_SOURCE})`,
     String.raw`^\n(?=[\r\n]|${TEXT_CHARACTER_SOURCE})`,
-    // Text that follows noise, or is not UTF-8.
+    // Text that is not UTF-8 needs evidence against binary data: two ASCII characters in a row,
+    // CRLF, or a next line of the same kind.
+    String.raw`^(?=${TEXT_BYTE_SOURCE}*?(?:[ -~]{2}|\r\n))${NON_UTF8_LINE_SOURCE}`,
+    String.raw`^${NON_UTF8_LINE_SOURCE}(?=${TEXT_BYTE_SOURCE}+[\r\n])`,
+    // Text that follows noise.
     String.raw`[ -~]\r\n|[ -~]{8}\n`,
   ].join('|'),
 );
@@ -72,7 +80,9 @@ export class LineAssembler {
   /** Returns the length of the first complete line, or 0. */
   private findLineLength(): number {
     const { openBytes } = this;
-    const match = LINE_END_PATTERN.exec(openBytes.slice(0, MAX_LINE_LENGTH));
+    // The native search spares the pattern, which is far slower, for most chunks.
+    const hasLineBreak = openBytes.includes('\n') || openBytes.includes('\r');
+    const match = hasLineBreak && LINE_END_PATTERN.exec(openBytes.slice(0, MAX_LINE_LENGTH));
     if (match) {
       return match.index + match[0].length;
     }

@@ -3,14 +3,16 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { isUnconfirmed, type ModbusResult } from '../../modbus/pdu/result';
 import type { CheckPurpose, ReceivedFrame } from '../../models/bus/trafficEvents';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import { CHECK_NOTES, describeFrame } from '../../models/terminal/describeTraffic';
-import type { LogEntry } from '../../models/terminal/logEntry';
+import type { LogEntry, LogLink } from '../../models/terminal/logEntry';
 import { describeResponse } from '../../models/text/describeRequest';
 import { describeResult } from '../../models/text/describeResult';
 import type { Clock } from '../../platform/Clock';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
+import { getBusConfig, type ConnectionState } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';
 import { limitLineLength, LineAssembler } from './LineAssembler';
@@ -22,6 +24,16 @@ interface TrafficLogEvents {
   change(): void;
   /** A line is complete. Unlike change, it is raised at once, for every line. */
   entry(entry: LogEntry): void;
+}
+
+function getLogLink(connectionState: ConnectionState): LogLink | undefined {
+  const { state, transport, name } = connectionState;
+  if (state !== 'connected') {
+    return undefined;
+  }
+  return transport === 'usb'
+    ? { device: `${name} (USB)`, serialSettings: formatBusConfig(getBusConfig(connectionState)) }
+    : { device: `${name} (BLE)`, serialSettings: '' };
 }
 
 /** Records all traffic at once, and notifies at most every 100 ms. Its state is the entries, oldest first. */
@@ -37,6 +49,7 @@ export class TrafficLog
   private snapshot: readonly LogEntry[] | null = null;
   private logLimit = DEFAULT_SETTINGS.logLimit;
   private nextId = 0;
+  private link: LogLink | undefined;
   /** The request whose response has been logged since the last transmission. */
   private answeredRequest: ModbusRequest | null = null;
   private lastAdvice: string | null = null;
@@ -47,6 +60,8 @@ export class TrafficLog
     this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
     this.assembler = new LineAssembler((line) => this.addEntry({ ...line, dir: 'rx' }));
 
+    this.link = getLogLink(connection.getState());
+    connection.subscribe(() => (this.link = getLogLink(connection.getState())));
     connection.on('info', (text) => this.addInfo(text));
     requestQueue.on('transmit', (...details) => this.addTransmission(...details));
     requestQueue.on('receive', (frame) =>
@@ -69,7 +84,7 @@ export class TrafficLog
       return this.entries.slice(-this.logLimit);
     }
     const entries = this.entries.slice(1 - this.logLimit);
-    entries.push({ ...openLine, dir: 'rx', id: this.allocateId() });
+    entries.push({ ...openLine, dir: 'rx', id: this.nextId, link: this.link });
     return entries;
   }
 
@@ -147,19 +162,14 @@ export class TrafficLog
   }
 
   private addEntry(fields: Omit<LogEntry, 'id'>): void {
-    const entry = { ...fields, id: this.allocateId() };
+    const entry = { ...fields, id: this.nextId, link: this.link };
+    this.nextId++;
     this.entries.push(entry);
     this.events.emit('entry', entry);
     if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(-this.logLimit);
     }
     this.scheduleNotification();
-  }
-
-  private allocateId(): number {
-    const id = this.nextId;
-    this.nextId++;
-    return id;
   }
 
   private notifyListeners(): void {

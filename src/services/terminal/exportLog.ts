@@ -1,62 +1,81 @@
-import { formatBusConfig } from '../../models/schema/serialConfig';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+
+import { createTimestampFormatter } from '../../models/terminal/createTimestampFormatter';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
 import type { AddressNotation } from '../../models/text/address';
 import { createFileName } from '../../models/text/fileName';
 import { splitIntoChunks } from '../../models/text/splitIntoChunks';
 import { formatDateTime } from '../../models/text/timeText';
+import type { Clock } from '../../platform/Clock';
 import type { Platform } from '../../platform/Platform';
-import type { ConnectionState } from '../connection/connectionState';
 import { yieldToEventLoop } from '../timers';
 
 const BATCH_LINE_COUNT = 1000;
 
-function formatHeader(
-  { transport, name, config, framing }: ConnectionState,
-  epochMs: number,
-): string {
-  const lines = [
-    'Twinlead terminal log',
-    `Exported: ${formatDateTime(epochMs)}`,
-    `Device: ${transport === null ? 'none' : `${name} (${transport.toUpperCase()})`}`,
-    transport === 'usb' && `Serial settings: ${formatBusConfig({ ...config, framing })}`,
-  ];
-  return `${lines.filter(Boolean).join('\n')}\n\n`;
-}
+const formatLineTime = createTimestampFormatter('yyyy-MM-dd HH:mm:ss.SSS');
 
-function formatLines(entries: readonly LogEntry[], notation: AddressNotation): string {
-  // Formatting a date costs more than the rest of a line, so it is done once per second of log.
-  let epochSeconds = NaN;
-  let dateTime = '';
-  const lines = entries.map((entry) => {
-    if (Math.floor(entry.ts / 1000) !== epochSeconds) {
-      epochSeconds = Math.floor(entry.ts / 1000);
-      dateTime = formatDateTime(entry.ts);
+/** Names each device that entries came from, with the serial settings that it was used at. */
+function formatDevices(entries: readonly LogEntry[]): string {
+  const settingsByDevice = new Map<string, Set<string>>();
+  for (const link of new Set(entries.map((entry) => entry.link))) {
+    if (link) {
+      const settings = settingsByDevice.get(link.device) ?? new Set();
+      settingsByDevice.set(link.device, settings.add(link.serialSettings));
     }
-    const milliseconds = String(entry.ts % 1000).padStart(3, '0');
-    return `${dateTime}.${milliseconds} ${formatEntryText(entry, 'both', notation)}\n`;
+  }
+  const lines = [...settingsByDevice].map(([device, settings]) => {
+    const settingsText = [...settings].join(', ');
+    return `Device: ${device}${settingsText && `\nSerial settings: ${settingsText}`}`;
   });
-  return lines.join('');
+  return lines.join('\n') || 'Device: none';
 }
 
-/**
- * Writes entries to a text file in the cache directory and returns its URI. It yields between
- * batches, so that reception and the screen go on during a long export.
- */
-export async function exportLog(
-  { clock, cacheFiles }: Pick<Platform, 'clock' | 'cacheFiles'>,
+/** Yields between batches, so that reception and the screen go on during a long export. */
+async function writeBatches(
+  clock: Clock,
   entries: readonly LogEntry[],
-  connection: ConnectionState,
-  notation: AddressNotation,
-): Promise<string> {
-  const epochMs = clock.getEpochMs();
-  const fileName = createFileName('Twinlead log', epochMs, 'txt');
-  await cacheFiles.writeText(fileName, formatHeader(connection, epochMs));
+  writeBatch: (batch: LogEntry[]) => Promise<void>,
+): Promise<void> {
   for (const [index, batch] of splitIntoChunks(entries, BATCH_LINE_COUNT).entries()) {
     if (index > 0) {
       await yieldToEventLoop(clock);
     }
-    await cacheFiles.appendText(fileName, formatLines(batch, notation));
+    await writeBatch(batch);
   }
+}
+
+/** Writes entries with their times, hex and text to the cache directory, and returns the file's URI. */
+export async function exportLog(
+  { clock, cacheFiles }: Pick<Platform, 'clock' | 'cacheFiles'>,
+  entries: readonly LogEntry[],
+  notation: AddressNotation,
+): Promise<string> {
+  const epochMs = clock.getEpochMs();
+  const fileName = createFileName('Twinlead log', epochMs, 'txt');
+  await cacheFiles.writeText(
+    fileName,
+    `Twinlead terminal log\nExported: ${formatDateTime(epochMs)}\n${formatDevices(entries)}\n\n`,
+  );
+  const formatLine = (entry: LogEntry): string =>
+    `${formatLineTime(entry.ts)} ${formatEntryText(entry, 'both', notation)}\n`;
+  await writeBatches(clock, entries, (batch) =>
+    cacheFiles.appendText(fileName, batch.map(formatLine).join('')),
+  );
+  return cacheFiles.getFileUri(fileName);
+}
+
+/** Like exportLog, but writes only the received bytes, unchanged, and a note where some are missing. */
+export async function exportReceivedText(
+  { clock, cacheFiles }: Pick<Platform, 'clock' | 'cacheFiles'>,
+  entries: readonly LogEntry[],
+): Promise<string> {
+  const fileName = createFileName('Twinlead text', clock.getEpochMs(), 'txt');
+  await cacheFiles.writeText(fileName, '');
+  const receivedEntries = entries.filter(({ dir, isGap }) => dir === 'rx' || isGap);
+  await writeBatches(clock, receivedEntries, (batch) => {
+    const lines = batch.map(({ bytes, note, isGap }) => (isGap ? `\n[${note}]\n` : bytes));
+    return cacheFiles.appendBytes(fileName, latin1fromString(lines.join('')));
+  });
   return cacheFiles.getFileUri(fileName);
 }

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { ESP32_BOARD_NAME } from '../../dev/simulator/devices/esp32Board';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  getControl,
+  pressControls,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+async function connectBoard(controlLines = { dtr: false, rts: false }) {
+  const platform = await renderApp({
+    settings: {
+      defaultConfig: { ...DEFAULT_SERIAL_CONFIG, baudRate: 115200 },
+      controlLinesByDevice: { 'usb:1A86:55D4:0': controlLines },
+    },
+  });
+  await runAction(() => platform.serialPort.replugAdapter(ESP32_BOARD_NAME));
+  await connectUsbAdapter('CH9102');
+  return platform;
+}
+
+it.each([false, true])('boots an ESP32 once and restores the lines, if both are %s', async (isOn) => {
+  const { serialPort } = await connectBoard({ dtr: isOn, rts: isOn });
+
+  await selectOption('Terminal menu', 'Reset board');
+  await advanceTime(1000);
+
+  expect(screen.getAllByText(/main: ready/)).toHaveLength(1);
+  expect(serialPort.controlLines).toEqual({ dtr: isOn, rts: isOn });
+});
+
+it('does not leave the board in reset when the app enters the background', async () => {
+  const { serialPort, lifecycle } = await connectBoard();
+  await selectOption('Terminal menu', 'Reset board');
+  await advanceTime(150);
+
+  await runAction(() => lifecycle.enterBackground());
+
+  expect(serialPort.controlLines).toEqual({ dtr: false, rts: false });
+});
+
+it('is disabled during Listen, where RTS could drive the bus', async () => {
+  await connectBoard();
+
+  await pressControls('Modbus tab', 'Listen', 'Start', 'Back', 'Terminal tab', 'Terminal menu');
+
+  expect(getControl('Reset board')).toBeDisabled();
+});
