@@ -4,7 +4,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { BackgroundProblemDialog } from './src/components/background/BackgroundProblemDialog';
 import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
 import { CaptureFailureDialog } from './src/components/terminal/CaptureFailureDialog';
@@ -27,7 +26,6 @@ function AppContent(): ReactElement {
         <QuickMessagesProvider store={quickMessages}>
           <NoticeProvider>
             <AppNavigator />
-            <BackgroundProblemDialog />
             <CaptureFailureDialog />
           </NoticeProvider>
         </QuickMessagesProvider>

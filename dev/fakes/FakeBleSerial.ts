@@ -76,14 +76,19 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
     }
     // A wrong choice connects too, but carries no data in that direction.
     const carriesData = (role: keyof CharacteristicChoice): boolean =>
-      !unknownLayout || !choice || isSameCharacteristic(choice[role], unknownLayout.serialPair[role]);
+      !unknownLayout ||
+      !choice ||
+      isSameCharacteristic(choice[role], unknownLayout.serialPair[role]);
     const { profile, payloadSize, openLink } = service;
     const link = openLink((bytes) => {
       if (carriesData('notify')) {
         splitBytes(bytes, payloadSize).forEach((chunk) => this.receiveBytes(chunk));
       }
     });
-    this.connection = { link: carriesData('write') ? link : { ...link, write: () => {} }, payloadSize };
+    this.connection = {
+      link: carriesData('write') ? link : { ...link, write: () => {} },
+      payloadSize,
+    };
     return unknownLayout ? 'custom' : profile;
   }
 

@@ -38,7 +38,13 @@ export interface Simulator {
     'sensor' | 'relayBoard' | 'drive' | 'asciiDrive' | 'meter' | 'inverter' | 'ftdiSensor',
     SimulatedSlave
   >;
-  bleModules: { nus: BleModule; esp32: Esp32Module; hm10: BleModule; fitnessBand: BleModule; unknown: BleModule };
+  bleModules: {
+    nus: BleModule;
+    esp32: Esp32Module;
+    hm10: BleModule;
+    fitnessBand: BleModule;
+    unknown: BleModule;
+  };
   /** On the FTDI adapter's bus; initially stopped. */
   secondMaster: SecondMaster;
 }

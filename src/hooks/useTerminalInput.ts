@@ -1,11 +1,7 @@
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
-import {
-  addToHistory,
-  getPayload,
-  type TerminalInput,
-} from '../models/terminal/terminalInput';
+import { addToHistory, getPayload, type TerminalInput } from '../models/terminal/terminalInput';
 import { encodeRawPayload, type RawPayload } from '../models/text/rawPayload';
 import { useRepeater } from './useRepeater';
 import { useRetainedState } from './useRetainedState';
@@ -37,7 +33,10 @@ export function useTerminalInput(): TerminalInputState {
   const showNotice = useShowNotice();
   const { repeater, isRepeating, stopMessage } = useRepeater();
   const [text, setText] = useRetainedState('text', '');
-  const [hexSuffix, setHexSuffix] = useRetainedState<TerminalInput['hexSuffix']>('hexSuffix', 'none');
+  const [hexSuffix, setHexSuffix] = useRetainedState<TerminalInput['hexSuffix']>(
+    'hexSuffix',
+    'none',
+  );
   const [history, setHistory] = useRetainedState<RawPayload[]>('history', []);
   const input = { text, inputMode, lineEnding, hexSuffix };
   const payload = getPayload(input);
@@ -77,6 +76,11 @@ export function useTerminalInput(): TerminalInputState {
     }
   }
 
-  const repeat: InputRepeat = { isRunning: isRepeating, stopMessage, start: startRepeat, stop: () => repeater.stop() };
+  const repeat: InputRepeat = {
+    isRunning: isRepeating,
+    stopMessage,
+    start: startRepeat,
+    stop: () => repeater.stop(),
+  };
   return { input, bytes, error, history, changeInput, sendInput, repeat };
 }

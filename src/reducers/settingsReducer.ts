@@ -1,6 +1,10 @@
 import type { Framing } from '../modbus/framing/framing';
 import type { ControlLines, SerialConfig } from '../models/schema/serialConfig';
-import { settingsSchema, type CharacteristicChoice, type Settings } from '../models/schema/settings';
+import {
+  settingsSchema,
+  type CharacteristicChoice,
+  type Settings,
+} from '../models/schema/settings';
 
 type SettingsAction =
   | { type: 'update'; changes: Partial<Settings> }
@@ -22,7 +26,12 @@ function getChanges(settings: Settings, action: SettingsAction): Partial<Setting
         framingByDevice: { ...settings.framingByDevice, [action.deviceKey]: action.framing },
       };
     case 'saveCharacteristics':
-      return { characteristicsByDevice: { ...settings.characteristicsByDevice, [action.deviceKey]: action.choice } };
+      return {
+        characteristicsByDevice: {
+          ...settings.characteristicsByDevice,
+          [action.deviceKey]: action.choice,
+        },
+      };
     case 'saveControlLines':
       return {
         controlLinesByDevice: {

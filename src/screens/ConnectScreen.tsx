@@ -81,7 +81,12 @@ export function ConnectScreen(): ReactElement {
         />
       )}
       {confirmDialog}
-{isChoosingCharacteristics && <CharacteristicsDialog onConnectAttempt={handleConnectAttempt} onDismiss={() => setIsChoosingCharacteristics(false)} />}
+      {isChoosingCharacteristics && (
+        <CharacteristicsDialog
+          onConnectAttempt={handleConnectAttempt}
+          onDismiss={() => setIsChoosingCharacteristics(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -73,7 +73,10 @@ export function TerminalScreen(): ReactElement {
           <FirstSteps />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>
-<SendPanel isCompact={isCompact} header={isLandscape ? hasSideToolbar && <LogToolbar {...toolbar} /> : <MacroRow />} />
+          <SendPanel
+            isCompact={isCompact}
+            header={isLandscape ? hasSideToolbar && <LogToolbar {...toolbar} /> : <MacroRow />}
+          />
           {isLandscape && <QuickMessagePanel />}
         </View>
       </View>

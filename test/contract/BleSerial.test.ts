@@ -146,7 +146,9 @@ describe.each([
     });
 
     it('exchanges data through the chosen characteristics', async () => {
-      expect(await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, serialPair))).toBe('custom');
+      expect(await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, serialPair))).toBe(
+        'custom',
+      );
       await clock.runUntilSettled(bleSerial.write(Uint8Array.of(1)));
       subject.receiveBytes([2], serialPair.notify.uuid);
       expect(subject.getWrittenBytes()).toEqual([1]);

@@ -24,15 +24,18 @@ async function connectBoard(controlLines = { dtr: false, rts: false }) {
   return platform;
 }
 
-it.each([false, true])('boots an ESP32 once and restores the lines, if both are %s', async (isOn) => {
-  const { serialPort } = await connectBoard({ dtr: isOn, rts: isOn });
+it.each([false, true])(
+  'boots an ESP32 once and restores the lines, if both are %s',
+  async (isOn) => {
+    const { serialPort } = await connectBoard({ dtr: isOn, rts: isOn });
 
-  await selectOption('Terminal menu', 'Reset board');
-  await advanceTime(1000);
+    await selectOption('Terminal menu', 'Reset board');
+    await advanceTime(1000);
 
-  expect(screen.getAllByText(/main: ready/)).toHaveLength(1);
-  expect(serialPort.controlLines).toEqual({ dtr: isOn, rts: isOn });
-});
+    expect(screen.getAllByText(/main: ready/)).toHaveLength(1);
+    expect(serialPort.controlLines).toEqual({ dtr: isOn, rts: isOn });
+  },
+);
 
 it('does not leave the board in reset when the app enters the background', async () => {
   const { serialPort, lifecycle } = await connectBoard();

@@ -89,11 +89,20 @@ export function BlePanel({
       {connectionState.state === 'connected' && connectionState.transport === 'ble' && (
         <RowGroup>
           <PortSettingsRows />
-{characteristicChoice && connectionState.bleProfile === 'custom' && (
-<LinkRow icon="swap-vertical" title="Change characteristics"
- details={[`Write to ${formatUuid(characteristicChoice.write.uuid)}`, `Receive from ${formatUuid(characteristicChoice.notify.uuid)}`]}
- // An attempt without a choice ends with the list to choose from.
- onPress={() => onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing))} />)}
+          {characteristicChoice && connectionState.bleProfile === 'custom' && (
+            <LinkRow
+              icon="swap-vertical"
+              title="Change characteristics"
+              details={[
+                `Write to ${formatUuid(characteristicChoice.write.uuid)}`,
+                `Receive from ${formatUuid(characteristicChoice.notify.uuid)}`,
+              ]}
+              // An attempt without a choice ends with the list to choose from.
+              onPress={() =>
+                onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing))
+              }
+            />
+          )}
         </RowGroup>
       )}
       {phase === 'scanning' && (

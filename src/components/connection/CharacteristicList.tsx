@@ -20,7 +20,12 @@ interface Props {
 }
 
 /** One choice among characteristics. */
-export function CharacteristicList({ title, characteristics, value, onChange }: Props): ReactElement {
+export function CharacteristicList({
+  title,
+  characteristics,
+  value,
+  onChange,
+}: Props): ReactElement {
   function renderRow(characteristic: GattCharacteristic, index: number): ReactElement {
     const isChecked = characteristic === value;
     const color = isChecked ? 'accent' : 'textPrimary';

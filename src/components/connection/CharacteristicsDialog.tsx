@@ -68,8 +68,18 @@ export function CharacteristicsDialog({ onConnectAttempt, onDismiss }: Props): R
       <AppText variant="hint" color="textSecondary">
         {`Twinlead does not know ${name}. Its data sheet names the two that carry serial data. Nothing is sent until you choose.`}
       </AppText>
-      <CharacteristicList title="Write to" characteristics={writeOptions} value={write} onChange={setWrite} />
-      <CharacteristicList title="Receive from" characteristics={notifyOptions} value={notify} onChange={setNotify} />
+      <CharacteristicList
+        title="Write to"
+        characteristics={writeOptions}
+        value={write}
+        onChange={setWrite}
+      />
+      <CharacteristicList
+        title="Receive from"
+        characteristics={notifyOptions}
+        value={notify}
+        onChange={setNotify}
+      />
     </AppDialog>
   );
 }

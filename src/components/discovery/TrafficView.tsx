@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useAutoscroll } from '../../hooks/useAutoscroll';
-import { getEntrySlaveId, type TrafficEntry } from '../../models/discovery/busTraffic';
+import { getEntrySlaveId } from '../../models/discovery/busTraffic';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { EmptyState } from '../common/EmptyState';
 import { AutoscrollList } from '../terminal/AutoscrollList';

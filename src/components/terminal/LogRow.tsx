@@ -34,12 +34,17 @@ const LINE_ENDING_PATTERN = /[\r\n]+$/;
 const SHORT_PREFIXES: Record<LogDirection, string> = { tx: '→ ', rx: '', info: 'INFO ' };
 
 /** Returns the one or two forms of the bytes that are shown, the more readable first. */
-function renderBytes({ bytes }: LogEntry, { displayMode: mode, showsLineEndings }: LogDisplay, hasSummary: boolean): ReactNode[] {
+function renderBytes(
+  { bytes }: LogEntry,
+  { displayMode: mode, showsLineEndings }: LogDisplay,
+  hasSummary: boolean,
+): ReactNode[] {
   if (mode === 'hex') {
     return [formatByteStringHex(bytes)];
   }
   const isTextLine = isText(bytes);
-  const textBytes = isTextLine && !showsLineEndings ? bytes.replace(LINE_ENDING_PATTERN, '') : bytes;
+  const textBytes =
+    isTextLine && !showsLineEndings ? bytes.replace(LINE_ENDING_PATTERN, '') : bytes;
   const spans = getTextSpans(textBytes, mode).map(({ text, ansiColor }, index) => {
     const color = getAnsiColor(ansiColor);
     return color ? (

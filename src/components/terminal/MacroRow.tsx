@@ -15,7 +15,13 @@ import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { barStyles } from './barStyles';
 
-function MacroButton({ message, onSend }: { message: QuickMessage; onSend: () => void }): ReactElement {
+function MacroButton({
+  message,
+  onSend,
+}: {
+  message: QuickMessage;
+  onSend: () => void;
+}): ReactElement {
   const navigation = useNavigation();
   const { quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;

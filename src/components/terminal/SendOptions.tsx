@@ -28,11 +28,18 @@ interface Props {
   onRepeatChange: (isOn: boolean) => void;
 }
 
-export function SendOptions({ input, disabled, onChange, isRepeatOn, onRepeatChange }: Props): ReactElement {
+export function SendOptions({
+  input,
+  disabled,
+  onChange,
+  isRepeatOn,
+  onRepeatChange,
+}: Props): ReactElement {
   return (
     <View style={[barStyles.row, styles.wrapping]}>
       <Segments
-        label="Input mode" disabled={disabled}
+        label="Input mode"
+        disabled={disabled}
         value={input.inputMode}
         options={INPUT_MODE_OPTIONS}
         onChange={(inputMode) => onChange({ inputMode })}
@@ -40,7 +47,8 @@ export function SendOptions({ input, disabled, onChange, isRepeatOn, onRepeatCha
       {input.inputMode === 'text' ? (
         <Select
           label="Line ending"
-          disabled={disabled} value={input.lineEnding}
+          disabled={disabled}
+          value={input.lineEnding}
           options={LINE_ENDING_OPTIONS}
           onChange={(lineEnding) => onChange({ lineEnding })}
         />
@@ -48,13 +56,15 @@ export function SendOptions({ input, disabled, onChange, isRepeatOn, onRepeatCha
         <>
           <Select
             label="Line ending"
-            disabled={disabled} value={input.hexSuffix === 'crc' ? 'none' : input.hexSuffix}
+            disabled={disabled}
+            value={input.hexSuffix === 'crc' ? 'none' : input.hexSuffix}
             options={LINE_ENDING_OPTIONS}
             onChange={(hexSuffix) => onChange({ hexSuffix })}
           />
           <ToggleChip
             label={'Append\nCRC'}
-            accessibilityLabel="Append CRC" disabled={disabled}
+            accessibilityLabel="Append CRC"
+            disabled={disabled}
             value={input.hexSuffix === 'crc'}
             onChange={(isOn) => onChange({ hexSuffix: isOn ? 'crc' : 'none' })}
           />

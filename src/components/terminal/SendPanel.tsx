@@ -83,12 +83,7 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
         disabledReason={disabledReason}
         onConvert={(text) => changeInput({ text })}
       />
-      {isRepeatOn && !hasUnfoldedOptions && (
-        <RepeatControls
-          canStart={canSend}
-repeat={repeat}
-        />
-      )}
+      {isRepeatOn && !hasUnfoldedOptions && <RepeatControls canStart={canSend} repeat={repeat} />}
       {(!isCompact || hasUnfoldedOptions) && (
         <SendOptions
           input={input}

@@ -67,7 +67,12 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
   }
 
   const usbActions: MenuAction[] = [
-    { label: 'Reset board', icon: 'restart', disabled: isSendDisabled, onPress: () => void handleReset() },
+    {
+      label: 'Reset board',
+      icon: 'restart',
+      disabled: isSendDisabled,
+      onPress: () => void handleReset(),
+    },
     { label: 'Serial settings', icon: 'tune', onPress: () => setDialog('serialSettings') },
   ];
   const actions: MenuAction[] = [
@@ -95,7 +100,11 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
           disabled: state !== 'connected',
           onPress: () => logCapture.start(),
         },
-    { label: 'Recordings', icon: 'folder-outline', onPress: () => navigation.navigate('Recordings') },
+    {
+      label: 'Recordings',
+      icon: 'folder-outline',
+      onPress: () => navigation.navigate('Recordings'),
+    },
     { label: 'Clear log', icon: 'delete-outline', onPress: () => setDialog('clear') },
   ];
   return (

@@ -30,7 +30,7 @@ export function ToggleChip({
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
- disabled={disabled}
+      disabled={disabled}
       onPress={() => {
         doubleTapFilter.allowSecondTap();
         onChange(!value);

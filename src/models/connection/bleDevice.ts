@@ -1,4 +1,5 @@
-export type BleProfile = 'nus' | 'hm10' | 'jdy08' | 'esp32' | 'rn4870' | 'fff0' | 'renogy' | 'custom';
+export type BleProfile =
+  'nus' | 'hm10' | 'jdy08' | 'esp32' | 'rn4870' | 'fff0' | 'renogy' | 'custom';
 
 export const BLE_PROFILE_NAMES: Record<BleProfile, string> = {
   nus: 'Nordic UART',

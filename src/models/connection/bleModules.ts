@@ -132,7 +132,7 @@ export function findSerialService(
   for (const module of [...chosenModules, ...listModulesForName(name ?? '')]) {
     const { bleProfile, serviceUuid, notifyServiceUuid = serviceUuid } = module;
     const writeCharacteristic = selectCharacteristics(serviceUuid, module.writeUuids).find(
-      canWrite
+      canWrite,
     );
     const notifyCharacteristics = selectCharacteristics(
       notifyServiceUuid,

@@ -1,6 +1,7 @@
 import { joinEntries } from './joinEntries';
 
-const createEntries = (firstId, texts) => texts.map((bytes, index) => ({ id: firstId + index, bytes }));
+const createEntries = (firstId, texts) =>
+  texts.map((bytes, index) => ({ id: firstId + index, bytes }));
 
 it.each([
   ['overlap', createEntries(1, ['bc', 'd']), ['a', 'bc', 'd']],

@@ -7,10 +7,7 @@ import {
 } from 'react-native-ble-plx';
 
 import type { BleProfile } from '../../models/connection/bleDevice';
-import {
-  findSerialService,
-  type SerialService,
-} from '../../models/connection/bleModules';
+import { findSerialService, type SerialService } from '../../models/connection/bleModules';
 import type { GattCharacteristic } from '../../models/connection/gattCharacteristic';
 import type { CharacteristicChoice } from '../../models/schema/settings';
 import { NoSerialServiceError, TransportError } from '../TransportError';
@@ -46,7 +43,10 @@ export class BleLink {
   ) {}
 
   /** The caller must call close() if this rejects. */
-  async open(advertisedName: string | undefined, choice?: CharacteristicChoice): Promise<BleProfile> {
+  async open(
+    advertisedName: string | undefined,
+    choice?: CharacteristicChoice,
+  ): Promise<BleProfile> {
     const { manager, id } = this;
     this.throwIfClosed();
     this.state = 'opening';
@@ -104,7 +104,10 @@ export class BleLink {
     }
   }
 
-  private async discoverSerialService(name: string | null, choice?: CharacteristicChoice): Promise<SerialService> {
+  private async discoverSerialService(
+    name: string | null,
+    choice?: CharacteristicChoice,
+  ): Promise<SerialService> {
     const { manager, id } = this;
     await manager.discoverAllServicesAndCharacteristicsForDevice(id);
     const serviceUuids = (await manager.servicesForDevice(id)).map(({ uuid }) => uuid);

@@ -117,7 +117,10 @@ export class Connection extends EventEmitter<ConnectionEvents> {
         return openUsbDevice(this.serialPort, attachedDevice, this.getState());
       });
     }
-    return transport === 'ble' && this.connectBle({ id: deviceId, name }, framing, previous.characteristicChoice);
+    return (
+      transport === 'ble' &&
+      this.connectBle({ id: deviceId, name }, framing, previous.characteristicChoice)
+    );
   }
 
   /** Also cancels a connection attempt. */

@@ -7,9 +7,7 @@ const USB_LINK = { device: 'CH340 (USB)', serialSettings: '9600 8N1' };
 async function exportText(entries) {
   const platform = createFakePlatform();
   platform.fakeClock.setEpochMs(EPOCH_MS + 5000);
-  await platform.fakeClock.runUntilSettled(
-    exportLog(platform, entries, 'zeroBased'),
-  );
+  await platform.fakeClock.runUntilSettled(exportLog(platform, entries, 'zeroBased'));
   return platform.cacheFiles.readText('Twinlead-log-2026-01-16-000004.txt');
 }
 
@@ -38,7 +36,9 @@ it('names each device once, with serial settings only for USB', async () => {
     { device: 'HMSoft (BLE)', serialSettings: '' },
   ];
 
-  const text = await exportText(links.map((link, id) => ({ id, ts: EPOCH_MS, dir: 'rx', bytes: 'a', link })));
+  const text = await exportText(
+    links.map((link, id) => ({ id, ts: EPOCH_MS, dir: 'rx', bytes: 'a', link })),
+  );
 
   expect(text).toContain(
     'Device: CH340 (USB)\nSerial settings: 9600 8N1, 115200 8N1\nDevice: HMSoft (BLE)\n\n',
