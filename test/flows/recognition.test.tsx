@@ -16,7 +16,6 @@ import {
   runAction,
 } from '../renderApp';
 
-/** Takes three taps after connecting. */
 async function startRecognition(adapterName, slaveId, libraryBytes?) {
   const platform = createFakePlatform();
   if (libraryBytes) {
@@ -25,8 +24,8 @@ async function startRecognition(adapterName, slaveId, libraryBytes?) {
   }
   await renderApp({ platform });
   await connectUsbAdapter(adapterName);
-  await pressControl('Find my device');
-  await advanceTime(12_000);
+  await pressControls('Modbus tab', 'Find devices', 'Start');
+  await advanceTime(2000);
   await pressControls(`Slave ${slaveId}`, 'What is this device?');
   await advanceTime(1500);
   return platform;
@@ -36,9 +35,14 @@ it.each([
   [1, 'Eastron SDM630', 'Likely · Its values fit'],
   [2, 'Twinlead SIM-PV-5000', 'Not covered: SunSpec model 123.'],
 ])('shows live values of unknown slave %i after four taps', async (slaveId, name, text) => {
-  await startRecognition('CP210x', slaveId);
-  expect(screen.getByText(text)).toBeVisible();
+  await renderApp();
+  await connectUsbAdapter('CP210x');
 
+  await pressControl('Find my device');
+  await advanceTime(22_000);
+  await pressControls(`Slave ${slaveId}`, 'What is this device?');
+  await advanceTime(2000);
+  expect(screen.getByText(text)).toBeVisible();
   await pressControl(`Monitor: ${name}`);
   await advanceTime(200);
   await advanceTime(1500);
@@ -74,7 +78,7 @@ it('recognises a device by a map of the library', async () => {
   expect(screen.getByText('It reports model SIM-VFD-750')).toBeVisible();
 });
 
-it('asks for a selection if the matching map is too large for a profile', async () => {
+it('opens the import preview if the matching map is too large for a profile', async () => {
   const registers = Array.from({ length: 2001 }, (_, address) => ({
     name: `Value ${address}`,
     area: 'holding',
@@ -89,10 +93,8 @@ it('asks for a selection if the matching map is too large for a profile', async 
   await advanceTime(3000);
 
   await pressControl('Choose registers: Twinlead SIM-VFD-750');
-  await advanceTime(1000);
-  await advanceTime(1000);
 
-  expect(screen.getByText(/^Tick the registers that you need/)).toBeVisible();
+  expect(screen.getByText(/^Reading row \d+ of 2001/)).toBeVisible();
 });
 
 it('asks any slave ID, and saves the same device only once', async () => {

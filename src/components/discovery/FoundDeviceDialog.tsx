@@ -27,7 +27,7 @@ export function formatDeviceConfig({ config }: FoundDevice): string {
 /** What to do with a found device. Each choice stops the scan. */
 export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const { deviceRecognizer } = useServices();
+  const { deviceRecognizer, recordingGuard } = useServices();
   const applyFoundConfig = useApplyFoundConfig();
   const { openBuilder } = useOpenTab();
   const openProfile = useOpenDiscoveredProfile();
@@ -43,8 +43,10 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   }
 
   function recognizeDevice(): void {
-    void deviceRecognizer.start(slaveId);
-    navigation.navigate('Recognition');
+    recordingGuard.confirmEnd(() => {
+      void deviceRecognizer.start(slaveId);
+      navigation.navigate('Recognition');
+    });
   }
 
   function makeProfile(): void {

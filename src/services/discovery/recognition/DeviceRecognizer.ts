@@ -21,8 +21,7 @@ import { ThrottledStore } from '../../ThrottledStore';
 import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
 import { RecognitionReader } from './RecognitionReader';
 
-export const RECOGNITION_STEPS = ['sunSpec', 'templates', 'selfDescription', 'library'] as const;
-export type RecognitionStep = (typeof RECOGNITION_STEPS)[number];
+type RecognitionStep = 'sunSpec' | 'templates' | 'selfDescription' | 'library';
 
 export interface RecognitionState {
   status: 'idle' | 'running' | ScanEnd;
