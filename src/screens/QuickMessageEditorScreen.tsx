@@ -25,6 +25,8 @@ import {
 } from '../models/quick/quickMessageDraft';
 
 /** Without messageId it creates a message. */
+const MAX_SUGGESTED_NAME_LENGTH = 24;
+
 type Props = StaticScreenProps<Partial<{ messageId: string } & FirstStep> | undefined>;
 
 export function QuickMessageEditorScreen({ route: { params } }: Props): ReactElement {
@@ -35,9 +37,13 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
   const { quickMessageRunner } = useServices();
   const [initialDraft] = useRetainedState('initialDraft', () => {
     const stored = messages.find(({ id }) => id === params?.messageId);
+    const name = params?.rawPayload?.text.trim() ?? `Message ${messages.length + 1}`;
     return stored
       ? createMessageDraft(stored)
-      : createNewMessageDraft(createUniqueName(`Message ${messages.length + 1}`, messages), params);
+      : createNewMessageDraft(
+          createUniqueName(name.slice(0, MAX_SUGGESTED_NAME_LENGTH), messages),
+          params,
+        );
   });
   const [draft, setDraft] = useRetainedState('draft', initialDraft);
   const isSavedRef = useRef(false);

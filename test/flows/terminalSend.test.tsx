@@ -91,11 +91,9 @@ it('sends no bare line ending for a double tap', async () => {
 });
 
 it('saves a sent line as a macro, which one tap sends from the Terminal', async () => {
-  await pressControls('Send', 'Send history', 'Save 01 as a quick message');
-  await enterText('Name', 'Ping');
-  await pressControl('Save');
+  await pressControls('Send', 'Send history', 'Save 01 as a quick message', 'Save');
 
-  await pressControl('Send Ping');
+  await pressControl('Send 01');
   await advanceTime(200);
 
   expect(screen.getAllByText(/→ TX 01$/)).toHaveLength(2);

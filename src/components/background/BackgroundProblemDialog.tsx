@@ -16,7 +16,7 @@ function describeProblem(problem: BackgroundProblem): string {
 /** Tells the user, on any screen, that a running job will not survive a locked phone. */
 export function BackgroundProblemDialog(): ReactElement | null {
   const { backgroundActivities, platform } = useServices();
-  const { problem } = useStore(backgroundActivities);
+  const { status, problem } = useStore(backgroundActivities);
   if (problem === null) {
     return null;
   }
@@ -34,8 +34,9 @@ export function BackgroundProblemDialog(): ReactElement | null {
       onDismiss={() => backgroundActivities.dismissProblem()}
     >
       <AppText>
-        {describeProblem(problem)} The screen stays on instead: do not lock the phone or change
-        apps.
+        {describeProblem(problem)}
+        {status !== 'stopped' &&
+          ' The screen stays on instead: do not lock the phone or change apps.'}
       </AppText>
       <AppText color="textSecondary">
         For next time, set Twinlead’s battery use to Unrestricted in Android’s settings.

@@ -49,7 +49,9 @@ export function AnchoredList<Item extends { id: number }>({
     getAnchor() {
       const { startIndex = -1, endIndex = -1 } = listRef.current?.computeVisibleIndices() ?? {};
       const hasScrolledAway = startIndex >= 0 && (index < startIndex || index > endIndex);
-      return hasScrolledAway ? { id: rows[startIndex].id, isSelected: false } : anchor;
+      // The first visible row is usually cut off.
+      const topIndex = Math.min(startIndex + 1, endIndex);
+      return hasScrolledAway ? { id: rows[topIndex].id, isSelected: false } : anchor;
     },
   }));
 
