@@ -16,8 +16,8 @@ export function addCommissioningServices(bus, profile) {
 }
 
 /** Returns the commissioning services on a simulated bus at 9600 8N1, with profile saved. */
-export async function connectCommissioning(profile, slaves, transport = 'usb') {
-  const services = addCommissioningServices(await connectFakeBus({ slaves, transport }), profile);
+export async function connectCommissioning(profile, slaves) {
+  const services = addCommissioningServices(await connectFakeBus({ slaves }), profile);
   const { platform, requestQueue } = services;
   /** Every write on the wire, as "slaveId:address=words". */
   const writes: string[] = [];

@@ -7,6 +7,7 @@ import { openMonitor } from '../openMonitor';
 import { buildProfile } from '../pollingFixture';
 import {
   advanceTime,
+  connectBleModule,
   enterText,
   getControl,
   openTab,
@@ -138,4 +139,17 @@ it('polls a sensor at its new settings after its restart', async () => {
   await advanceTime(1000);
 
   expect(screen.getByLabelText(/^Temperature, 25.3/)).toBeOnTheScreen();
+});
+
+it('changes only the ID over BLE', async () => {
+  await openMonitor(getTemplateProfile('xy-md02'));
+  await connectBleModule('HMSoft');
+  await openTab('Profiles');
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+  expect(screen.queryByText('New baud rate')).toBeNull();
+
+  await enterText('New slave ID', '11');
+  await runTask('Change');
+
+  expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ export function ComparisonView({
   compareAction,
   otherSlaveAction,
 }: Props): ReactElement {
-  const { snapshotLoader } = useServices();
+  const { snapshotLoader, recordingGuard } = useServices();
   const { addressNotation } = useSettings();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [toggledKeys, setToggledKeys] = useState<ReadonlySet<string>>(new Set());
@@ -53,6 +53,16 @@ export function ComparisonView({
     disabled: selectedIds.size === 0,
     onPress: () => setIsConfirming(true),
   };
+
+  function startWrites(): void {
+    const writeSelection = (): void => void snapshotLoader.writeDifferences(selectedIds);
+    // A change of the slave ID or the serial settings stops polling.
+    if (differences.some(({ register, linkValue }) => linkValue && selectedIds.has(register.id))) {
+      recordingGuard.confirmEnd(writeSelection);
+    } else {
+      writeSelection();
+    }
+  }
 
   return (
     <>
@@ -86,7 +96,7 @@ export function ComparisonView({
           title={`Write ${countText} to slave ${device.slaveId}?`}
           message={`Each is written once and read back. A write can start a machine.${roleTexts.join('')}`}
           confirmLabel="Write"
-          onConfirm={() => void snapshotLoader.writeDifferences(selectedIds)}
+          onConfirm={startWrites}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

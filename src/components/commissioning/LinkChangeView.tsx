@@ -33,7 +33,7 @@ import { LinkResultBanner } from './LinkResultBanner';
 
 /** The latest result above the list of configured devices, which spans all profiles. */
 export function LinkChangeView({ profile }: { profile: Profile }): ReactElement {
-  const { linkChanger, savedData, connection } = useServices();
+  const { linkChanger, savedData, connection, recordingGuard } = useServices();
   const { addressNotation } = useSettings();
   const { changeConfig } = usePortSettings();
   const disabledReason = useSendDisabledReason();
@@ -52,7 +52,11 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   function submitDraft(draft: LinkDraft, values: LinkValue[]): void {
     setOpenDraft(null);
     setSubmittedDraft(draft);
-    void linkChanger.changeLink(profile, { ...draft, values });
+    recordingGuard.confirmEnd(() => void linkChanger.changeLink(profile, { ...draft, values }));
+  }
+
+  function checkAgain(change: LinkChange): void {
+    recordingGuard.confirmEnd(() => void linkChanger.checkAgain(profile, change));
   }
 
   async function openNextDevice(previous: LinkChange): Promise<void> {
@@ -96,7 +100,11 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     return latestChange
       ? [
           { ...changeAction, variant: 'outlined' },
-          { label: 'Next device', disabled, onPress: () => void openNextDevice(latestChange) },
+          {
+            label: 'Next device',
+            disabled,
+            onPress: () => recordingGuard.confirmEnd(() => void openNextDevice(latestChange)),
+          },
         ]
       : [changeAction];
   }
@@ -121,7 +129,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
               change={change}
               onCheck={
                 !isRunning && !disabled && change.profileId === profile.id
-                  ? () => void linkChanger.checkAgain(profile, change)
+                  ? () => checkAgain(change)
                   : undefined
               }
             />

@@ -6,7 +6,7 @@ import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import { getSetting } from '../../models/commissioning/deviceLink';
-import { createDeviceProfile, listSlaveIds } from '../../models/commissioning/deviceProfile';
+import { findSlaveIds } from '../../models/commissioning/deviceProfile';
 import {
   createLinkValues,
   findLinkValue,
@@ -19,6 +19,7 @@ import {
   listLinkValues,
   type LinkValue,
 } from '../../models/commissioning/linkValues';
+import { extractSlave } from '../../models/profiles/busLocation';
 import type { DeviceLink } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import { formatBusConfig } from '../../models/schema/serialConfig';
@@ -49,7 +50,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
   const { profileSlaveId, slaveId, newLink } = draft;
 
   const isOverBle = connection.transport === 'ble';
-  const device = createDeviceProfile(profile, profileSlaveId);
+  const device = extractSlave(profile, profileSlaveId);
   const oldLink = { ...getBusConfig(connection), slaveId };
   const { value: values = [], error } = createLinkValues(
     device,
@@ -100,7 +101,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
     >
       <RowGroup>
         <ProfileSlaveRow
-          slaveIds={listSlaveIds(profile, isLinkRegister)}
+          slaveIds={findSlaveIds(profile, isLinkRegister)}
           slaveId={profileSlaveId}
           onChange={(id) =>
             setDraft({ profileSlaveId: id, slaveId: id, newLink: { ...oldLink, slaveId: id } })

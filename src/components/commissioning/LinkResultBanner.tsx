@@ -28,7 +28,7 @@ interface Props {
 
 /** The result of a change, with Check again and the offer to follow the device. */
 export function LinkResultBanner({ profile, change }: Props): ReactElement {
-  const { linkChanger } = useServices();
+  const { linkChanger, recordingGuard } = useServices();
   const { addressNotation } = useSettings();
   const connection = useConnection();
   const { changeConfig } = usePortSettings();
@@ -64,13 +64,16 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
 
   const actions: ButtonAction[] = [];
   if (updatedParts) {
-    actions.push({ label: `Update ${updatedParts}`, onPress: () => void followDevice() });
+    actions.push({
+      label: `Update ${updatedParts}`,
+      onPress: () => recordingGuard.confirmEnd(() => void followDevice()),
+    });
   }
   if (result !== 'changed') {
     actions.push({
       label: 'Check again',
       disabled: !canSend,
-      onPress: () => void linkChanger.checkAgain(profile, change),
+      onPress: () => recordingGuard.confirmEnd(() => void linkChanger.checkAgain(profile, change)),
     });
   }
   const failure = outcome?.changeId === change.id ? outcome.failure : null;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { createDeviceProfile, listSlaveIds } from '../../models/commissioning/deviceProfile';
+import { findSlaveIds } from '../../models/commissioning/deviceProfile';
+import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
@@ -16,10 +17,10 @@ interface Props {
 }
 
 export function SaveSnapshotDialog({ profile, onSave, onDismiss }: Props): ReactElement {
-  const slaveIds = listSlaveIds(profile, ({ isWritable }) => isWritable);
+  const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
   const [slaveId, setSlaveId] = useState(slaveIds[0]);
   const [name, setName] = useState(profile.name);
-  const { registers } = createDeviceProfile(profile, slaveId);
+  const { registers } = extractSlave(profile, slaveId);
   const writableCount = registers.filter(({ isWritable }) => isWritable).length;
   return (
     <AppDialog

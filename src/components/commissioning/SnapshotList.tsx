@@ -7,7 +7,7 @@ import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import { useScan } from '../../hooks/useScan';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { listSlaveIds, selectSlaveId } from '../../models/commissioning/deviceProfile';
+import { findSlaveIds, selectSlaveId } from '../../models/commissioning/deviceProfile';
 import { describeTaskFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
@@ -57,7 +57,7 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
   }
 
   function compareSnapshot(snapshot: Snapshot): void {
-    const slaveIds = listSlaveIds(profile, ({ isWritable }) => isWritable);
+    const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
     void snapshotLoader.compareDevice(
       profile,
       snapshot,

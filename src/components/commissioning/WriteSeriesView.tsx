@@ -41,6 +41,10 @@ export function WriteSeriesView({
   );
   const { slaveId, writeStatuses, failure } = series;
   const rows = listWriteRows(series, linkChange);
+  const statusNames =
+    series.status === 'writing'
+      ? { ...WRITE_STATUS_NAMES, notWritten: 'Waiting' }
+      : WRITE_STATUS_NAMES;
   const header =
     series.status === 'writing' ? (
       <ScanStepRow
@@ -69,7 +73,7 @@ export function WriteSeriesView({
         <ResultRow
           {...APPEARANCES[status]}
           title={getRegisterName(difference.register, addressNotation)}
-          detail={`${WRITE_STATUS_NAMES[status]}: ${difference.savedText}`}
+          detail={`${statusNames[status]}: ${difference.savedText}`}
         />
       )}
     />

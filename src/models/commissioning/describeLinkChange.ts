@@ -7,7 +7,7 @@ import { formatDateTime } from '../text/timeText';
 import { describeDeviceLink } from './deviceLink';
 import { WRITE_STATUS_NAMES } from './writeStatus';
 
-export const LINK_ROLE_NAMES: Record<LinkRole, string> = {
+const LINK_ROLE_NAMES: Record<LinkRole, string> = {
   slaveId: 'Slave ID',
   baudRate: 'Baud rate',
   parity: 'Parity',

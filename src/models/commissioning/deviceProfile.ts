@@ -1,6 +1,6 @@
 import { groupRegistersBySlave } from '../monitor/pollPlan';
 import type { RegisterReading } from '../monitor/reading';
-import { getSlaveId, type Profile } from '../schema/profile';
+import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { getValueDisplay } from '../values/registerDisplay';
 
@@ -8,7 +8,7 @@ import { getValueDisplay } from '../values/registerDisplay';
 export type Readings = ReadonlyMap<string, RegisterReading>;
 
 /** Returns, in ascending order, the slaves of profile that have a register for which isIncluded is true. */
-export function listSlaveIds(
+export function findSlaveIds(
   profile: Profile,
   isIncluded: (register: RegisterDef) => boolean,
 ): number[] {
@@ -20,21 +20,6 @@ export function listSlaveIds(
 /** Returns the first of preferredIds that slaveIds includes, or else the first of slaveIds. */
 export function selectSlaveId(slaveIds: number[], preferredIds: number[]): number {
   return preferredIds.find((id) => slaveIds.includes(id)) ?? slaveIds[0] ?? preferredIds[0];
-}
-
-/**
- * Returns an unsaved profile of one device: the registers of profileSlaveId, addressed to slaveId.
- * The two differ for a device that still has its factory ID.
- */
-export function createDeviceProfile(
-  profile: Profile,
-  profileSlaveId: number,
-  slaveId = profileSlaveId,
-): Profile {
-  const registers = profile.registers
-    .filter((register) => getSlaveId(profile, register) === profileSlaveId)
-    .map((register) => ({ ...register, slaveId: null }));
-  return { ...profile, slaveId, registers };
 }
 
 export function isSerialNumber({ role }: RegisterDef): boolean {

@@ -1,7 +1,6 @@
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
-import { groupRegistersBySlave } from '../monitor/pollPlan';
 import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
-import type { Profile } from '../schema/profile';
+import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
 import { getSetting, hasSetting, isSameLink } from './deviceLink';
 import { findSerialNumber, type Readings } from './deviceProfile';
@@ -87,7 +86,7 @@ export function setWriteStatus(
 }
 
 /** Returns change with the result of a complete search. location is null if the search found nothing. */
-export function applyLocation(
+export function applySearchResult(
   change: LinkChange,
   device: Profile,
   location: DeviceLocation | null,
@@ -116,7 +115,7 @@ export function updateProfileLink(profile: Profile, change: LinkChange): Profile
     return null;
   }
   const { slaveId, framing, ...serialConfig } = foundLink;
-  const slaveIds = groupRegistersBySlave(profile).map((slave) => slave.slaveId);
+  const slaveIds = listSlaveIds(profile);
   // In a profile of several slaves, a device that only borrowed a slave's registers does not replace it.
   const movesSlave =
     slaveIds.includes(profileSlaveId) &&

@@ -6,7 +6,7 @@ import type { BusConfig } from '../schema/serialConfig';
 import type { ParseResult } from '../text/parseResult';
 import { parseWriteInput } from '../values/writeInput';
 import { hasSetting } from './deviceLink';
-import { listSlaveIds, selectSlaveId } from './deviceProfile';
+import { findSlaveIds, selectSlaveId } from './deviceProfile';
 import {
   decodeLinkValue,
   findLinkRegister,
@@ -30,14 +30,14 @@ export interface LinkDraft {
 
 /** Returns the slave of profile that describes the device of change, also after the profile has followed it. */
 export function findProfileSlaveId(profile: Profile, change: LinkChange): number {
-  return selectSlaveId(listSlaveIds(profile, isLinkRegister), [
+  return selectSlaveId(findSlaveIds(profile, isLinkRegister), [
     change.profileSlaveId,
     change.newLink.slaveId,
   ]);
 }
 
 export function createLinkDraft(profile: Profile, config: BusConfig): LinkDraft {
-  const slaveId = selectSlaveId(listSlaveIds(profile, isLinkRegister), [profile.slaveId]);
+  const slaveId = selectSlaveId(findSlaveIds(profile, isLinkRegister), [profile.slaveId]);
   return { profileSlaveId: slaveId, slaveId, newLink: { ...config, slaveId } };
 }
 

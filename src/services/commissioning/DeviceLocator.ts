@@ -69,7 +69,8 @@ export class DeviceLocator {
     const links = listPossibleLinks(oldLink, newLink, this.roles).filter(
       (link) => link.slaveId === newLink.slaveId && !isSameLink(link, oldLink),
     );
-    for (const link of links) {
+    // The old serial settings come first, as most of the bus is likely to use them.
+    for (const link of links.reverse()) {
       const { readings } = await this.readDevice(link);
       const isTaken = [...readings.values()].some(isAnswered)
         ? !this.isOwnResponse(change, ownReadings, readings)

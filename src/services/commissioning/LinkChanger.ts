@@ -1,7 +1,7 @@
 import { getLinkConfig } from '../../models/commissioning/deviceLink';
-import { createDeviceProfile, findSerialNumber } from '../../models/commissioning/deviceProfile';
+import { findSerialNumber } from '../../models/commissioning/deviceProfile';
 import {
-  applyLocation,
+  applySearchResult,
   findUnexpectedValue,
   holdsSetting,
   isPreviousDevice,
@@ -12,6 +12,7 @@ import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/l
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { extractSlave } from '../../models/profiles/busLocation';
 import { createId } from '../../models/schema/id';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
@@ -129,7 +130,7 @@ export class LinkChanger {
     profileSlaveId: number,
     items: { role: LinkRole }[],
   ): DeviceLocator {
-    const device = createDeviceProfile(profile, profileSlaveId);
+    const device = extractSlave(profile, profileSlaveId);
     const roles = items.map(({ role }) => role);
     return new DeviceLocator(this.runner, device, roles, (link) =>
       this.store.updateState({ link }),
@@ -206,7 +207,7 @@ export class LinkChanger {
         break;
       }
       await this.runner.setConfig(getLinkConfig(link));
-      // Saved first, so that the record is true if the process ends during the write.
+      // Saved first, so that a record exists if the process ends before the result is known.
       change = setWriteStatus(change, role, 'unconfirmed');
       this.saveChange({ ...change, foundLink: null });
       const write = await this.writer.writeRegister(
@@ -236,7 +237,7 @@ export class LinkChanger {
     if (this.runner.signal.aborted) {
       return change;
     }
-    const searchedChange = applyLocation(change, locator.device, location);
+    const searchedChange = applySearchResult(change, locator.device, location);
     this.saveChange(searchedChange);
     return searchedChange;
   }

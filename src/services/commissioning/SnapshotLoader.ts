@@ -6,15 +6,15 @@ import {
   type Difference,
 } from '../../models/commissioning/comparison';
 import {
-  createDeviceProfile,
   isSerialNumber,
-  listSlaveIds,
+  findSlaveIds,
   selectSlaveId,
 } from '../../models/commissioning/deviceProfile';
 import { findMismatches } from '../../models/commissioning/snapshotValues';
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import type { WriteSeries } from '../../models/commissioning/writeSeries';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
 import type { RegisterWriter } from '../monitor/RegisterWriter';
@@ -65,9 +65,9 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     while (runner.isRunning() || this.linkChanger.getState().status === 'running') {
       await this.stop();
     }
-    const slaveIds = listSlaveIds(profile, ({ isWritable }) => isWritable);
+    const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
     const profileSlaveId = selectSlaveId(slaveIds, [slaveId, snapshot.slaveId]);
-    const device = createDeviceProfile(profile, profileSlaveId, slaveId);
+    const device = { ...extractSlave(profile, profileSlaveId), slaveId };
     const mismatches = findMismatches(snapshot.values, device.registers);
     if (mismatches.length > 0) {
       store.resetState({ status: 'failed', slaveId, failure: { cause: 'mismatch', mismatches } });

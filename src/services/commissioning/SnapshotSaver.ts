@@ -1,10 +1,7 @@
-import {
-  createDeviceProfile,
-  findSerialNumber,
-  isSerialNumber,
-} from '../../models/commissioning/deviceProfile';
+import { findSerialNumber, isSerialNumber } from '../../models/commissioning/deviceProfile';
 import { createSavedRegister } from '../../models/commissioning/snapshotValues';
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
+import { extractSlave } from '../../models/profiles/busLocation';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import type { Profile } from '../../models/schema/profile';
@@ -40,7 +37,7 @@ export class SnapshotSaver implements ReadableStore<SaverState> {
     if (runner.isRunning()) {
       return null;
     }
-    const device = createDeviceProfile(profile, slaveId);
+    const device = extractSlave(profile, slaveId);
     const registers = device.registers.filter((item) => item.isWritable || isSerialNumber(item));
     store.resetState({ status: 'running', progress: 0 });
     const readings = await runner.run(profile, () =>
