@@ -20,7 +20,7 @@ interface ConnectActions {
 
 /** An adapter's row, Reconnect and Retry all open it here, so all use its saved settings. */
 export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void): ConnectActions {
-  const { connection } = useServices();
+  const { connection, recordingGuard } = useServices();
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
   const [confirmation, setConfirmation] = useState<{ onConfirm: () => void } | null>(null);
@@ -46,8 +46,10 @@ export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void
   }
 
   function connectUsb(device: UsbDevice): void {
-    openDevice(device, ({ config, controlLines, framing }) =>
-      connection.connectUsb(device, config, controlLines, framing),
+    recordingGuard.confirmConnect(getUsbDeviceKey(device), () =>
+      openDevice(device, ({ config, controlLines, framing }) =>
+        connection.connectUsb(device, config, controlLines, framing),
+      ),
     );
   }
 

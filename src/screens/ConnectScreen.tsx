@@ -24,12 +24,13 @@ const TRANSPORT_OPTIONS: Option<Transport>[] = [
 
 export function ConnectScreen(): ReactElement {
   const navigation = useNavigation();
-  const { connection } = useServices();
+  const { connection, recordingGuard } = useServices();
   const { state, lastError, transport: lastTransport } = useConnection();
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
   const [isChoosingCharacteristics, setIsChoosingCharacteristics] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const { reconnectDevice, confirmDialog } = useConnectActions(handleConnectAttempt);
+  const closeConnection = (): void => void connection.disconnect();
 
   // The error banner is at the top, and the device that failed can be far down the list.
   useEffect(() => {
@@ -75,7 +76,10 @@ export function ConnectScreen(): ReactElement {
               icon: 'power-plug-off-outline',
               variant: 'outlined',
               color: 'textPrimary',
-              onPress: () => void connection.disconnect(),
+              onPress:
+                state === 'connected'
+                  ? () => recordingGuard.confirmEnd(closeConnection)
+                  : closeConnection,
             },
           ]}
         />

@@ -11,6 +11,7 @@ import { ProfileFields } from '../components/profileEditor/ProfileFields';
 import { RegisterList } from '../components/profileEditor/RegisterList';
 import { INVALID_FIELD_MESSAGE, REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useProfiles } from '../context/ProfilesContext';
+import { useServices } from '../context/ServicesContext';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { useRegisterList } from '../hooks/useRegisterList';
 import { useRetainedState } from '../hooks/useRetainedState';
@@ -40,6 +41,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   const navigation = useNavigation();
   const { openMonitor, openProfiles } = useOpenTab();
   const profiles = useProfiles();
+  const { recordingGuard } = useServices();
   const saveProfile = useSaveProfile();
   const [initialProfile] = useRetainedState('initialProfile', () =>
     getInitialProfile(params, profiles),
@@ -137,7 +139,11 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
               disabled: isFull,
               onPress: addRegister,
             },
-            { ...SAVE_BUTTON, disabled: !isValid, onPress: handleSave },
+            {
+              ...SAVE_BUTTON,
+              disabled: !isValid,
+              onPress: () => recordingGuard.confirmEdit(draft, handleSave),
+            },
           ]}
         />
       )}

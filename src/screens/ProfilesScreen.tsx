@@ -10,6 +10,7 @@ import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
 import { ProfileCard } from '../components/profiles/ProfileCard';
 import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
+import { useServices } from '../context/ServicesContext';
 import type { Profile } from '../models/schema/profile';
 import { formatCount } from '../models/text/countText';
 
@@ -17,6 +18,7 @@ type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile
 
 export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
+  const { recordingGuard } = useServices();
   const dispatch = useProfilesDispatch();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -54,7 +56,11 @@ export function ProfilesScreen(): ReactElement {
           title={`Delete ${dialog.profile.name}?`}
           message={`The profile and its ${formatCount(dialog.profile.registers.length, 'register')} will be removed from this phone.`}
           confirmLabel="Delete"
-          onConfirm={() => dispatch({ type: 'delete', id: dialog.profile.id })}
+          onConfirm={() =>
+            recordingGuard.confirmDelete(dialog.profile, () =>
+              dispatch({ type: 'delete', id: dialog.profile.id }),
+            )
+          }
           onDismiss={closeDialog}
         />
       )}

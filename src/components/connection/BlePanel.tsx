@@ -25,7 +25,7 @@ export function BlePanel({
 }: {
   onConnectAttempt: (attempt: Promise<boolean>) => void;
 }): ReactElement {
-  const { bleScanner, connection } = useServices();
+  const { bleScanner, connection, recordingGuard } = useServices();
   const connectionState = useConnection();
   const { deviceId, name, framing, characteristicChoice } = connectionState;
   const { framingByDevice, characteristicsByDevice } = useSettings();
@@ -53,10 +53,12 @@ export function BlePanel({
         }
         disabled={connectionState.state === 'connecting'}
         onPress={() =>
-          onConnectAttempt(
-            isOpen
-              ? Promise.resolve(true)
-              : connection.connectBle(device, framingByDevice[device.id], savedChoice),
+          recordingGuard.confirmConnect(device.id, () =>
+            onConnectAttempt(
+              isOpen
+                ? Promise.resolve(true)
+                : connection.connectBle(device, framingByDevice[device.id], savedChoice),
+            ),
           )
         }
       />

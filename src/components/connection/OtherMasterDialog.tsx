@@ -28,7 +28,7 @@ export function OtherMasterDialog({
 }: {
   onOpenListen: () => void;
 }): ReactElement | null {
-  const { requestQueue, sniffer } = useServices();
+  const { requestQueue, sniffer, recordingGuard } = useServices();
   const guard = requestQueue.otherMasterGuard;
   const evidence = useStore(guard);
 
@@ -44,7 +44,7 @@ export function OtherMasterDialog({
       <AppDialog
         title={TEXTS[evidence].title}
         dismissLabel="Don’t send"
-        onDismiss={guard.stopSenders}
+        onDismiss={() => recordingGuard.confirmEnd(guard.stopSenders)}
       >
         <AppText color="textSecondary">{TEXTS[evidence].message}</AppText>
         <RowGroup>
@@ -52,7 +52,7 @@ export function OtherMasterDialog({
             icon="ear-hearing"
             title="Listen instead"
             details={['Shows its devices and sends nothing']}
-            onPress={() => void openListen()}
+            onPress={() => recordingGuard.confirmEnd(() => void openListen())}
           />
           <LinkRow
             icon="alert-outline"

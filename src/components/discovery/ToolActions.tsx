@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { type AppButtonProps, type ButtonAction } from '../common/AppButton';
@@ -22,6 +23,7 @@ export function ToolActions({
   onStop,
   onMakeProfile,
 }: Props): ReactElement {
+  const { recordingGuard } = useServices();
   const disabledReason = useSendDisabledReason();
   const pollingHint =
     usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
@@ -31,6 +33,7 @@ export function ToolActions({
       : {
           ...START_BUTTON,
           ...startAction,
+          onPress: () => recordingGuard.confirmEnd(startAction.onPress),
           disabled: disabledReason !== null || startAction.disabled,
         },
   ];

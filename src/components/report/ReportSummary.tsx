@@ -52,7 +52,7 @@ export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
             {
               label: 'Start polling',
               disabled: disabledReason !== null,
-              onPress: () => poller.start(profile.id),
+              onPress: () => services.recordingGuard.confirmEnd(() => poller.start(profile.id)),
             },
           ]}
         />

@@ -14,20 +14,22 @@ export class RecordingGuard {
 
   /** Calls runAction at once if nothing is being recorded, and otherwise after the user has ended it. */
   confirmEnd(runAction: () => void): void {
-    if (this.recorder.getState().isRecording) {
-      this.store.setState({ runAction });
-    } else {
-      runAction();
-    }
+    this.holdAction(this.recorder.getState().isRecording, runAction);
   }
 
   /** Asks only if saving editedProfile would change a recorded column. */
   confirmEdit(editedProfile: Profile, saveProfile: () => void): void {
-    if (this.recorder.isEndedByEdit(editedProfile)) {
-      this.confirmEnd(saveProfile);
-    } else {
-      saveProfile();
-    }
+    this.holdAction(this.recorder.isEndedByEdit(editedProfile), saveProfile);
+  }
+
+  /** Asks only if profile is being recorded. */
+  confirmDelete(profile: Profile, deleteProfile: () => void): void {
+    this.confirmEdit({ ...profile, registers: [] }, deleteProfile);
+  }
+
+  /** Asks only if another adapter or module than deviceKey is being recorded. */
+  confirmConnect(deviceKey: string, connectDevice: () => void): void {
+    this.holdAction(this.recorder.isEndedByDevice(deviceKey), connectDevice);
   }
 
   acceptAction(): void {
@@ -38,5 +40,13 @@ export class RecordingGuard {
 
   cancelAction(): void {
     this.store.setState(null);
+  }
+
+  private holdAction(endsRecording: boolean, runAction: () => void): void {
+    if (endsRecording) {
+      this.store.setState({ runAction });
+    } else {
+      runAction();
+    }
   }
 }

@@ -9,7 +9,7 @@ import { yieldToEventLoop } from '../timers';
 import { findLineStart, inspectTail, LINE_FEED, readRowTime } from './csvFile';
 
 /** Each chunk costs a display frame of waiting, and blocks the screen while it is parsed. */
-const CHUNK_BYTES = 1_000_000;
+const CHUNK_BYTES = 2_000_000;
 const CSV_OPTIONS = { delimiter: ',', newline: '\r\n' } as const;
 
 export interface ReadControl {

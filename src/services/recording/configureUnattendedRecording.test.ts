@@ -1,0 +1,210 @@
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { SecondMaster } from '../../../dev/simulator/SecondMaster';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../../../test/pollingFixture';
+import { getDefaultControlLines } from '../../models/connection/usbDevice';
+import { describeEvent } from '../../models/events/describeEvent';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
+import { Repeater } from '../bus/Repeater';
+import { createServices } from '../createServices';
+import { readSummary } from './readRecording';
+
+const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
+const WRITE = { slaveId: 1, fc: 6, address: 0, quantity: 1, values: [99] };
+
+/** Ends with three rows, half a second after the last. Each row has the value 10. */
+async function startRecording({ isRefused = false } = {}) {
+  const slave = createSimpleSlave(1);
+  slave.holdingRegisters.setValues(0, [10]);
+  const platform = createFakePlatform({ slaves: [slave] });
+  platform.foregroundService.isRefused = isRefused;
+  const services = createServices(platform);
+  const { connection, poller, recorder, recordingStorage } = services;
+  const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
+
+  async function connectAdapter(index) {
+    const device = (await platform.serialPort.listDevices())[index];
+    await platform.fakeClock.runUntilSettled(
+      connection.connectUsb(device, DEFAULT_SERIAL_CONFIG, getDefaultControlLines(device)),
+    );
+  }
+
+  async function stopAndRead() {
+    recorder.stop();
+    await advanceTime(0);
+    const [recording] = await recordingStorage.listRecordings();
+    const { events } = await readSummary(platform, recording, {});
+    const lines = (await platform.recordingFiles.readText(recording.name)).split('\r\n');
+    return {
+      cells: lines.slice(1, -1).map((line) => line.split(',')[1]),
+      eventTexts: events.map((event) => Object.values(describeEvent(event)).join('. ')),
+    };
+  }
+
+  await services.storage.load();
+  services.savedData.profiles.setState([buildProfile([0])]);
+  await connectAdapter(0);
+  poller.start('boiler');
+  recorder.start('zeroBased');
+  await advanceTime(2500);
+  return { ...services, slave, advanceTime, connectAdapter, stopAndRead };
+}
+
+describe('in the background', () => {
+  it('goes on recording, with no gap', async () => {
+    const { lifecycle, advanceTime, stopAndRead } = await startRecording();
+    // A request is outstanding at this moment.
+    await advanceTime(510);
+
+    lifecycle.enterBackground();
+    await advanceTime(59_500);
+
+    expect(await stopAndRead()).toEqual({ cells: Array(63).fill('10'), eventTexts: [] });
+  });
+
+  it.each([
+    ['a write', (queue) => queue.send(WRITE)],
+    ['a read of another sender', (queue) => queue.send(READ)],
+    ['raw bytes', (queue) => queue.sendRaw(Uint8Array.of(1))],
+    ['a transaction', (queue) => queue.runTransaction((send) => send(WRITE))],
+  ])('refuses %s', async (_name, send) => {
+    const { lifecycle, requestQueue } = await startRecording();
+    lifecycle.enterBackground();
+    expect(await send(requestQueue)).toMatchObject({ reason: 'background', wasTransmitted: false });
+  });
+
+  it('refuses a write even from the sender that may read', async () => {
+    const { lifecycle, requestQueue } = await startRecording();
+    const { signal } = new AbortController();
+    lifecycle.enterBackground();
+
+    requestQueue.setBackgroundReader(signal);
+
+    expect(await requestQueue.send(WRITE, { signal })).toMatchObject({ reason: 'background' });
+  });
+
+  it('stops a Repeat', async () => {
+    const services = await startRecording();
+    const repeater = new Repeater(services);
+    repeater.start((signal) => services.requestQueue.send(READ, { signal }), 1000);
+
+    services.lifecycle.enterBackground();
+
+    expect(repeater.getState()).toBe(false);
+  });
+
+  it('stops the service and the reads when the disk is full', async () => {
+    const { lifecycle, platform, readingFeed, advanceTime } = await startRecording();
+    lifecycle.enterBackground();
+
+    platform.recordingFiles.isDiskFull = true;
+    await advanceTime(3000);
+
+    expect(platform.foregroundService.notification).toBeNull();
+    expect(readingFeed.getState().pauseReason).toBe('background');
+  });
+});
+
+it.each([
+  ['Paused in the background. Resumed after 10 min 0 s', true],
+  [expect.stringMatching(/^Suspended by Android. Resumed after 10 min [01] s$/), false],
+])('marks the gap as %s if the service is refused (%s) or killed', async (text, isRefused) => {
+  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isRefused });
+  lifecycle.enterBackground();
+
+  platform.foregroundService.killService();
+  await advanceTime(600_000);
+  lifecycle.enterForeground();
+  await advanceTime(500);
+
+  expect(await stopAndRead()).toEqual({ cells: ['10', '10', '10', '', '10'], eventTexts: [text] });
+});
+
+it('marks a suspension that ends with a dropped adapter', async () => {
+  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording();
+  lifecycle.enterBackground();
+  platform.foregroundService.killService();
+  await advanceTime(30_000);
+
+  platform.serialPort.unplugAdapter();
+  await advanceTime(5000);
+
+  expect((await stopAndRead()).eventTexts).toEqual([
+    'Suspended by Android. Resumed after 30 s',
+    'Disconnected. For at least 5 s',
+  ]);
+});
+
+describe('after a dropped adapter', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await startRecording();
+    services.platform.serialPort.unplugAdapter();
+    await services.advanceTime(1000);
+    services.platform.serialPort.replugAdapter();
+    await services.advanceTime(29_000);
+  });
+
+  it('changes the notification, and does not reconnect by itself', () => {
+    expect(services.platform.foregroundService.notification.title).toBe('CH340 is disconnected');
+    expect(services.connection.isConnected()).toBe(false);
+  });
+
+  it('resumes the same recording on Reconnect, with the gap marked', async () => {
+    await services.platform.fakeClock.runUntilSettled(services.connection.reconnect());
+    await services.advanceTime(500);
+
+    expect(await services.stopAndRead()).toEqual({
+      cells: ['10', '10', '10', '', '10'],
+      eventTexts: ['Disconnected. Reconnected after 30 s'],
+    });
+  });
+
+  it('ends, and sends nothing, if another adapter connects', async () => {
+    const handleTransmit = jest.fn();
+    services.requestQueue.on('transmit', handleTransmit);
+
+    await services.connectAdapter(1);
+    await services.advanceTime(2000);
+
+    expect(services.recorder.getState().endReason).toBe('disconnected');
+    expect(handleTransmit).not.toHaveBeenCalled();
+  });
+
+  it('stops polling and the service when the recording is ended', async () => {
+    await services.stopAndRead();
+
+    expect(services.readingFeed.getState().status).toBe('stopped');
+    expect(services.platform.foregroundService.notification).toBeNull();
+  });
+});
+
+it('saves a pause for another master as an event, and goes on when it has gone', async () => {
+  const { platform, lifecycle, advanceTime, stopAndRead } = await startRecording();
+  const secondMaster = new SecondMaster(platform.fakeClock, platform.bus, DEFAULT_SERIAL_CONFIG, [
+    { ...READ, slaveId: 37 },
+  ]);
+  lifecycle.enterBackground();
+
+  secondMaster.startPolling();
+  await advanceTime(10_000);
+  secondMaster.stopPolling();
+  await advanceTime(120_000);
+
+  const { cells, eventTexts } = await stopAndRead();
+  expect(eventTexts).toContainEqual(expect.stringMatching(/^Paused for another master. Resumed/));
+  expect(cells.at(-1)).toBe('10');
+});
+
+it('starts with an outage that is already ongoing', async () => {
+  const { slave, recorder, advanceTime, stopAndRead } = await startRecording();
+  recorder.stop();
+  slave.isSilent = true;
+  await advanceTime(10_000);
+
+  recorder.start('zeroBased');
+  await advanceTime(5000);
+
+  expect((await stopAndRead()).eventTexts).toEqual(['Slave 1 stopped answering. For at least 5 s']);
+});

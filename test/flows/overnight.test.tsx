@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { createSensorBusProfile } from '../../dev/samples/sensorBusProfile';
+import { createSensorBus } from '../../dev/simulator/devices/sensor';
+import { openMonitor, startMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getCommitCount,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+  runAction,
+} from '../renderApp';
+
+const PROFILE = buildProfile(SENSOR_REGISTERS);
+const OTHER_PROFILE = buildProfile([0], { id: 'chiller', name: 'Chiller' });
+
+async function startRecording() {
+  const platform = await openMonitor(PROFILE, OTHER_PROFILE);
+  await pressControls('Record', 'Start recording');
+  await advanceTime(2500);
+  return platform;
+}
+
+it('names the slave and the time of an outage that happened while the phone was locked', async () => {
+  const slaves = createSensorBus();
+  const platform = createFakePlatform({ slaves, recordsTraffic: false });
+  await renderApp({ platform, profiles: [createSensorBusProfile()] });
+  await connectUsbAdapter();
+  await pressControls('Profiles tab', 'Monitor Sensor bus', 'Record');
+  platform.fakeClock.setEpochMs(new Date(2027, 0, 8, 1, 57, 11).getTime());
+  await pressControl('Start recording');
+
+  await runAction(() => platform.lifecycle.enterBackground());
+  const commitCount = getCommitCount();
+  await advanceTime(60_000);
+  slaves[6].isSilent = true;
+  await advanceTime(8000);
+  slaves[6].isSilent = false;
+  await advanceTime(60_000);
+  expect(getCommitCount()).toBe(commitCount);
+
+  await runAction(() => platform.foregroundService.pressNotification());
+  await pressControls('End recording', 'Open recordings', 'Open Sensor bus');
+  expect(screen.getByText(/^Out for [89] s at 01:58:11$/)).toBeVisible();
+
+  await pressControl(/^01:58:11 Slave 7 stopped answering/);
+  expect(getControl('Column')).toHaveAccessibilityValue({ text: 'Slave 7: Temperature (°C)' });
+});
+
+it('opens the events from the Errors tile, and shares them', async () => {
+  const { bus, shareSheet } = await startMonitor(PROFILE);
+  bus.faults.corruptNextCrc();
+  await advanceTime(1000);
+
+  await pressControls('Errors: 1', 'Share events');
+
+  expect(screen.getByText('Slave 1: 1 CRC error')).toBeVisible();
+  expect(shareSheet.sharedFiles[0].text).toMatch(/,error,1,Slave 1: 1 CRC error,Once,1,\r\n$/);
+});
+
+it('says at once that the screen stays on if Android refuses the service', async () => {
+  const { foregroundService, display } = await openMonitor(PROFILE);
+  foregroundService.isRefused = true;
+
+  await pressControls('Record', 'Start recording');
+
+  expect(screen.getByText('Keep Twinlead open')).toBeOnTheScreen();
+  expect(display.isKeptAwake()).toBe(true);
+});
+
+it('says at the next start, and only then, when a killed recording ended', async () => {
+  await startRecording();
+
+  await restartApp();
+  expect(screen.getByText(/^Boiler ends at \S+ \d\d:\d\d:0[12], because/)).toBeOnTheScreen();
+
+  await pressControls('Open recordings', 'Open Boiler');
+  expect(screen.getByText('This recording ended early')).toBeVisible();
+
+  await restartApp();
+  expect(screen.queryByText('A recording ended early')).toBeNull();
+});
+
+it.each([
+  ['Start on another profile', ['Back', 'Monitor Chiller', 'Start polling']],
+  ['Record on another profile', ['Back', 'Monitor Chiller', 'Record', 'Start recording']],
+  ['Listen', ['Modbus tab', 'Listen', 'Start']],
+  ['Disconnect', ['Connect tab', 'Disconnect']],
+  ['another adapter', ['Connect tab', 'Connect to CP210x']],
+])('asks before %s ends the recording', async (_name, controls) => {
+  const { foregroundService } = await startRecording();
+
+  await pressControls(...controls, 'Keep recording');
+
+  expect(foregroundService.notification.title).toBe('Recording Boiler');
+});
+
+it('records the other profile once the user agrees', async () => {
+  const { foregroundService } = await startRecording();
+  await pressControls('Back', 'Monitor Chiller', 'Record', 'Start recording', 'End and continue');
+  expect(foregroundService.notification.title).toBe('Recording Chiller');
+});
+
+it.each([
+  ['Name', 'Boiler 2', false],
+  ['Slave ID', '2', true],
+])('on a change of %s to %s, asks before it saves: %s', async (label, text, isAsked) => {
+  await startRecording();
+  await pressControls('Monitor menu', 'Edit profile');
+
+  await enterText(label, text);
+  await pressControl('Save');
+
+  expect(screen.queryByText('End the recording?') !== null).toBe(isAsked);
+});
