@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { z } from 'zod';
 
 import { FRAMINGS, type Framing } from '../../src/modbus/framing/framing';
+import { profileSchema, type Profile } from '../../src/models/schema/profile';
 import type { Range } from '../../src/models/schema/range';
 import { BAUD_RATE_RANGE } from '../../src/models/schema/serialConfig';
 
@@ -52,4 +55,17 @@ export function printJsonLine(value: object): void {
 /** Returns the reason that JSON input could not be read, parsed or validated. */
 export function describeInputError(error: unknown): string {
   return error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+}
+
+export async function readProfile(path: string | undefined): Promise<Profile> {
+  if (path === undefined) {
+    throw new Error('--profile is required');
+  }
+  try {
+    return profileSchema
+      .refine(({ registers }) => registers.length > 0, 'registers must not be empty')
+      .parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
+  } catch (error) {
+    throw new Error(`${path} is not a valid Profile: ${describeInputError(error)}`);
+  }
 }

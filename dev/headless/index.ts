@@ -3,6 +3,7 @@ import { runImportCommand } from './import';
 import { runPollCommand } from './poll';
 import { runScanCommand } from './scan';
 import { runSendCommand } from './send';
+import { runServeCommand } from './serve';
 
 /** A command receives the arguments after its name. If it rejects, the exit status is 1. */
 const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
@@ -11,6 +12,7 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   scan: runScanCommand,
   identify: runIdentifyCommand,
   import: runImportCommand,
+  serve: runServeCommand,
 };
 
 async function runCommandLine([name, ...args]: string[]): Promise<void> {

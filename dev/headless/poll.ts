@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { profileSchema, type Profile } from '../../src/models/schema/profile';
 import {
-  describeInputError,
   parseIntegerOption,
   parsePortOptions,
   PORT_OPTIONS,
   printJsonLine,
+  readProfile,
 } from './commandLine';
 import { openBus } from './openBus';
 import { pollCycles } from './pollCycles';
@@ -28,18 +26,5 @@ export async function runPollCommand(args: string[]): Promise<void> {
     await pollCycles(bus, profile, cycleCount, (readings) => printJsonLine({ readings }));
   } finally {
     await bus.connection.disconnect();
-  }
-}
-
-async function readProfile(path: string | undefined): Promise<Profile> {
-  if (path === undefined) {
-    throw new Error('--profile is required');
-  }
-  try {
-    return profileSchema
-      .refine(({ registers }) => registers.length > 0, 'registers must not be empty')
-      .parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
-  } catch (error) {
-    throw new Error(`${path} is not a valid Profile: ${describeInputError(error)}`);
   }
 }

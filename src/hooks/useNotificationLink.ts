@@ -15,6 +15,8 @@ export function useNotificationLink(): void {
     switch (activity?.kind) {
       case 'recording':
         return openMonitor(activity.profileId);
+      case 'slave':
+        return navigation.navigate('Slave', { profileId: activity.profileId }, { pop: true });
       case 'listen':
         return navigation.navigate('Listen', undefined, { pop: true });
       case 'capture':

@@ -20,6 +20,8 @@ import { RegisterScreen } from '../screens/RegisterScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SlavePickerScreen } from '../screens/SlavePickerScreen';
+import { SlaveScreen } from '../screens/SlaveScreen';
 import { SnapshotsScreen } from '../screens/SnapshotsScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { Tabs } from './Tabs';
@@ -48,6 +50,8 @@ const RootStack = createNativeStackNavigator({
     Report: ReportScreen,
     ScanRegisters: ScanRegistersScreen,
     Settings: SettingsScreen,
+    Slave: SlaveScreen,
+    SlavePicker: SlavePickerScreen,
     Snapshots: SnapshotsScreen,
     Templates: TemplatesScreen,
   },

@@ -38,6 +38,11 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
       onPress: () => navigation.navigate('Recordings'),
     },
     ...commissioningActions,
+    {
+      label: 'Act as this device',
+      icon: 'reply',
+      onPress: () => navigation.navigate('Slave', { profileId }),
+    },
     { label: 'Edit profile', icon: 'pencil', onPress: openEditor },
   ];
 

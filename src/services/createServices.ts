@@ -28,6 +28,8 @@ import { Recorder } from './recording/Recorder';
 import { RecordingGuard } from './recording/RecordingGuard';
 import { RecordingStorage } from './recording/RecordingStorage';
 import { RetainedScreens } from './RetainedScreens';
+import { SlaveServer } from './slave/SlaveServer';
+import { SlaveValueStore } from './slave/SlaveValueStore';
 import { SavedDataStorage } from './storage/SavedDataStorage';
 import { createSavedDataStores, type SavedDataStores } from './storage/savedDataStores';
 import { Store } from './Store';
@@ -46,6 +48,8 @@ export interface Services extends CoreServices, CommissioningServices {
   deviceScanner: DeviceScanner;
   registerScanner: RegisterScanner;
   sniffer: Sniffer;
+  slaveValueStore: SlaveValueStore;
+  slaveServer: SlaveServer;
   readingFeed: ReadingFeed;
   poller: Poller;
   registerWriter: RegisterWriter;
@@ -83,9 +87,13 @@ function registerKeepAwakeConditions(services: Services): void {
 
 function registerBackgroundActivities({
   backgroundActivities,
+  slaveServer,
   sniffer,
   logCapture,
 }: Services): void {
+  backgroundActivities.registerActivity(slaveServer, ({ status, profileId, slaveIds }) =>
+    status === 'stopped' || profileId === null ? null : { kind: 'slave', profileId, slaveIds },
+  );
   backgroundActivities.registerActivity(sniffer, ({ status }) =>
     status === 'stopped' ? null : { kind: 'listen' },
   );
@@ -98,6 +106,16 @@ function configureOtherMasterGuard({ requestQueue, readingFeed }: Services): voi
   const guard = requestQueue.otherMasterGuard;
   readingFeed.on('start', () => guard.revokeConsent());
   readingFeed.on('stop', () => guard.revokeConsent());
+}
+
+/** The initial values become the kept ones at a start, and a stop saves the master's last writes. */
+function saveSlaveValuesOnStartAndStop({ slaveServer, slaveValueStore }: Services): void {
+  slaveServer.subscribe(() => {
+    const { status, profileId } = slaveServer.getState();
+    if (status !== 'serving' && profileId !== null) {
+      slaveValueStore.saveValues(profileId);
+    }
+  });
 }
 
 /** Call it once per platform: the services subscribe to it and are never disposed. */
@@ -113,6 +131,7 @@ export function createServices(platform: Platform): Services {
   const recorder = new Recorder({ ...core, readingFeed, eventLog, recordingStorage });
   const poller = new Poller({ ...bus, savedData }, readingFeed);
   const registerWriter = new RegisterWriter(core, readingFeed);
+  const slaveValueStore = new SlaveValueStore(platform.clock, savedData, readingFeed);
   const services = {
     ...core,
     savedData,
@@ -126,6 +145,10 @@ export function createServices(platform: Platform): Services {
     deviceScanner: new DeviceScanner(core),
     registerScanner: new RegisterScanner(core),
     sniffer: new Sniffer(core),
+    slaveValueStore,
+    slaveServer: new SlaveServer(bus, savedData.profiles, (profile) =>
+      slaveValueStore.openMemory(profile),
+    ),
     readingFeed,
     poller,
     registerWriter,
@@ -146,6 +169,7 @@ export function createServices(platform: Platform): Services {
   configureUnattendedRecording(services);
   registerBackgroundActivities(services);
   configureOtherMasterGuard(services);
+  saveSlaveValuesOnStartAndStop(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.
   platform.lifecycle.on('foreground', () => services.storage.saveChanges());

@@ -42,7 +42,7 @@ it('moves a profile in the list', async () => {
   const platform = await renderApp({ profiles });
   await openTab('Profiles');
 
-  await pressControl('Move Pump');
+  await pressControl('More for Pump');
   await pressControl('Move to the top');
 
   const savedProfiles = await readSavedData(platform, 'profiles');

@@ -13,12 +13,13 @@ import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { RecordingFailureDialog } from '../recording/RecordingFailureDialog';
 import { RecordingIndicator } from '../recording/RecordingIndicator';
+import { SlaveIndicator } from '../slave/SlaveIndicator';
 import { CaptureIndicator } from '../terminal/CaptureIndicator';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionSummary } from './ConnectionSummary';
 import { StatusBarButton } from './StatusBarButton';
 
-const LOCK_LABELS: Record<LockPurpose, StatusLabelProps> = {
+const LOCK_LABELS: Record<Exclude<LockPurpose, 'slave'>, StatusLabelProps> = {
   scan: { text: 'Scanning', icon: 'radar', color: 'warning' },
   listen: { text: 'Listening only', icon: 'ear-hearing', color: 'warning' },
 };
@@ -37,6 +38,7 @@ export function ConnectionStatusBar(): ReactElement {
       <View style={styles.row}>
         <ConnectionSummary />
         <CaptureIndicator />
+        <SlaveIndicator />
         <RecordingIndicator />
         <RecordingFailureDialog />
         {lockPurpose === 'listen' && routeName !== 'Listen' ? (
@@ -46,7 +48,7 @@ export function ConnectionStatusBar(): ReactElement {
             onPress={() => navigation.navigate('Listen', undefined, { pop: true })}
           />
         ) : (
-          lockPurpose && <StatusLabel {...LOCK_LABELS[lockPurpose]} />
+          lockPurpose && lockPurpose !== 'slave' && <StatusLabel {...LOCK_LABELS[lockPurpose]} />
         )}
         <ConnectButton />
       </View>

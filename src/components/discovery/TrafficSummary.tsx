@@ -16,6 +16,7 @@ import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficReco
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { StatusLabel } from '../common/StatusLabel';
+import { ActAsDeviceButton } from '../slave/ActAsDeviceButton';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
 function SlaveHeading({ slave }: { slave: ObservedSlave }): ReactElement {
@@ -67,7 +68,14 @@ export function TrafficSummary({ slaves }: { slaves: ObservedSlave[] }): ReactEl
           : `${item.slaveId}:${item.fc}:${item.address}:${item.quantity}`
       }
       renderCard={(item) =>
-        'ranges' in item ? <SlaveHeading slave={item} /> : <RangeCard range={item} />
+        'ranges' in item ? (
+          <>
+            <SlaveHeading slave={item} />
+            <ActAsDeviceButton slave={item} />
+          </>
+        ) : (
+          <RangeCard range={item} />
+        )
       }
     />
   );

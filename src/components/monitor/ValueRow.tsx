@@ -43,7 +43,7 @@ export function CompactValue({
 }
 
 /** A name and a value on one line, wherever the value comes from. */
-function ValueRow({ name, display, onPress }: ValueRowProps): ReactElement {
+export function ValueRow({ name, display, onPress }: ValueRowProps): ReactElement {
   return (
     <TouchableRipple
       role="button"

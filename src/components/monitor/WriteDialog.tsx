@@ -6,13 +6,11 @@ import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { describeFailedRead, describeWrite } from '../../models/monitor/describeWrite';
 import { isSentWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
-import { showsBitPattern, type RegisterDef } from '../../models/schema/register';
-import type { RegisterSample } from '../../models/values/registerSample';
-import { getRawValue } from '../../models/values/registerValue';
+import type { RegisterDef } from '../../models/schema/register';
 import {
-  getValueChoices,
-  isSingleBit,
   getBitChoices,
+  getInitialValueText,
+  HEX_PREFIX,
   needsReadBeforeWrite,
   parseWriteInput,
 } from '../../models/values/writeInput';
@@ -26,17 +24,6 @@ interface Props {
   profile: Profile;
   register: RegisterDef;
   onDismiss: () => void;
-}
-
-const HEX_PREFIX = '0x';
-
-/** A single bit starts at the opposite of its value, a bit pattern with 0x, and anything else empty. */
-function getInitialText(register: RegisterDef, sample: RegisterSample | undefined): string {
-  if (!isSingleBit(register)) {
-    return showsBitPattern(register) ? HEX_PREFIX : '';
-  }
-  const [off, on] = getValueChoices(register);
-  return sample ? (getRawValue(register, sample.raw) ? off : on).value : '';
 }
 
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
@@ -53,7 +40,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
     needsSample && isEditing && disabledReason === null,
   );
   const { write, sendWrite } = useRegisterWrite(profile, target);
-  const [text, setText] = useState(() => getInitialText(register, sample));
+  const [text, setText] = useState(() => getInitialValueText(register, sample));
 
   const words = needsSample && !sample ? undefined : parseWriteInput(text, target, sample);
   const newSample = words?.value ? { raw: words.value, exponent: sample?.exponent } : null;
@@ -62,7 +49,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
   function changeTarget(newTarget: RegisterDef): void {
     if (newTarget !== target) {
       setTarget(newTarget);
-      setText(getInitialText(newTarget, sample));
+      setText(getInitialValueText(newTarget, sample));
     }
   }
 

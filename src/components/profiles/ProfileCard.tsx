@@ -47,6 +47,14 @@ export function ProfileCard({
     },
     ...createMoveActions(index, profileCount, moveProfile),
   ];
+  const menuActions: MenuAction[] = [
+    {
+      label: 'Act as this device',
+      icon: 'reply',
+      onPress: () => navigation.navigate('Slave', { profileId: profile.id }),
+    },
+    ...(profileCount > 1 ? moveActions : []),
+  ];
   return (
     <ListCard
       icon="gauge"
@@ -60,18 +68,16 @@ export function ProfileCard({
       trailing={
         <>
           <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
-          {profileCount > 1 && (
-            <ActionMenu
-              actions={moveActions}
-              renderAnchor={(openMenu) => (
-                <AppIconButton
-                  icon="swap-vertical"
-                  label={`Move ${profile.name}`}
-                  onPress={openMenu}
-                />
-              )}
-            />
-          )}
+          <ActionMenu
+            actions={menuActions}
+            renderAnchor={(openMenu) => (
+              <AppIconButton
+                icon="dots-vertical"
+                label={`More for ${profile.name}`}
+                onPress={openMenu}
+              />
+            )}
+          />
         </>
       }
       accessibilityLabel={`Monitor ${profile.name}`}

@@ -1,6 +1,9 @@
+import { describeServedSlaves } from '../text/slaveText';
+
 /** A job that goes on while the phone is locked or another app is in front. */
 export type BackgroundActivity =
   | { kind: 'recording'; profileId: string; profileName: string }
+  | { kind: 'slave'; profileId: string; slaveIds: number[] }
   | { kind: 'listen' }
   | { kind: 'capture' };
 
@@ -13,6 +16,8 @@ function describeActivity(activity: BackgroundActivity): string {
   switch (activity.kind) {
     case 'recording':
       return `Recording ${activity.profileName}`;
+    case 'slave':
+      return describeServedSlaves(activity.slaveIds);
     case 'listen':
       return 'Listening to the bus';
     case 'capture':

@@ -4,6 +4,7 @@ import { linkChangeSchema, type LinkChange } from './linkChange';
 import { profileSchema, type Profile } from './profile';
 import { quickMessageSchema, type QuickMessage } from './quickMessage';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { slaveValuesSchema, type SlaveValues } from './slaveValues';
 import { snapshotSchema, type Snapshot } from './snapshot';
 
 /** The item type of each collection. A collection is an ordered list with one file per item. */
@@ -12,6 +13,7 @@ export interface ItemTypes {
   quickMessages: QuickMessage;
   snapshots: Snapshot;
   linkChanges: LinkChange;
+  slaveValues: SlaveValues;
 }
 export type CollectionKey = keyof ItemTypes;
 export type Collections = { [Key in CollectionKey]: ItemTypes[Key][] };
@@ -22,6 +24,7 @@ export const ITEM_SCHEMAS: { [Key in CollectionKey]: z.ZodType<ItemTypes[Key]> }
   quickMessages: quickMessageSchema,
   snapshots: z.compile(snapshotSchema),
   linkChanges: linkChangeSchema,
+  slaveValues: z.compile(slaveValuesSchema),
 };
 export const COLLECTION_KEYS = Object.keys(ITEM_SCHEMAS) as CollectionKey[];
 
@@ -35,6 +38,7 @@ export const DEFAULT_SAVED_DATA: SavedData = {
   quickMessages: [],
   snapshots: [],
   linkChanges: [],
+  slaveValues: [],
   settings: DEFAULT_SETTINGS,
 };
 

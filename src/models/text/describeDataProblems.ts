@@ -6,6 +6,7 @@ const DATA_NOUNS: Record<SavedDataKey, string> = {
   quickMessages: 'quick message',
   snapshots: 'snapshot',
   linkChanges: 'configured device',
+  slaveValues: '“Act as device” list',
   settings: 'setting',
 };
 

@@ -8,7 +8,7 @@ const CAUSE_TEXTS: Record<RepeatStopCause, string> = {
   // A change of the serial settings is the only abort that the sender did not ask for.
   aborted: 'the serial settings changed',
   disconnected: 'the connection closed',
-  locked: 'a scan or Listen started',
+  locked: 'a scan, Listen or Act as device started',
   background: 'the app went to the background',
   otherMaster: 'another master was using the bus',
   screenLeft: 'you left this screen',

@@ -42,7 +42,7 @@ const FAILURE_TITLES = { timeout: 'Timeout', crc: 'CRC error', mismatch: 'Unexpe
 const CANCEL_ADVICE: Record<CancelReason, string> = {
   aborted: 'Sending was stopped.',
   disconnected: 'The connection is closed.',
-  locked: 'A scan or Listen is using the bus.',
+  locked: 'A scan, Listen or Act as device is using the bus.',
   background: 'The app went to the background.',
   otherMaster: 'Another master is using the bus.',
 };

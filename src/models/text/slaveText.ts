@@ -18,3 +18,8 @@ export function formatSlaveIds(slaveIds: number[]): string {
 export function describeSlaves(slaveIds: number[]): string {
   return `${new Set(slaveIds).size === 1 ? 'Slave' : 'Slaves'} ${formatSlaveIds(slaveIds)}`;
 }
+
+/** Returns text such as "Acting as slave 1". */
+export function describeServedSlaves(slaveIds: number[]): string {
+  return `Acting as ${describeSlaves(slaveIds).toLowerCase()}`;
+}

@@ -10,8 +10,10 @@ import {
   formatExactValue,
   type RegisterSample,
 } from './registerSample';
-import { findValueLabel, formatRegisterValue, getScaledValue } from './registerValue';
+import { findValueLabel, formatRegisterValue, getRawValue, getScaledValue } from './registerValue';
 import { parseValueInput } from './valueInput';
+
+export const HEX_PREFIX = '0x';
 
 type WriteLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
 
@@ -133,4 +135,16 @@ export function getBitChoices(register: RegisterDef): { label: string; value: Re
       label: `Bit ${index}: ${label}`,
       value: createSingleBitRegister(register, Number(index)),
     }));
+}
+
+/** A single bit starts at the opposite of its value, a bit pattern with 0x, and anything else empty. */
+export function getInitialValueText(
+  register: RegisterDef,
+  sample: RegisterSample | undefined,
+): string {
+  if (!isSingleBit(register)) {
+    return showsBitPattern(register) ? HEX_PREFIX : '';
+  }
+  const [off, on] = getValueChoices(register);
+  return sample ? (getRawValue(register, sample.raw) ? off : on).value : '';
 }

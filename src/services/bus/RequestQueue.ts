@@ -1,8 +1,10 @@
 import {
   decodeRequestFrame,
   encodeRequestFrame,
+  FRAME_CODECS,
   type RequestFrame,
 } from '../../modbus/framing/framing';
+import type { Message } from '../../modbus/pdu/message';
 import {
   isReadOnlyRequest,
   type DeviceIdRequest,
@@ -36,9 +38,9 @@ export interface SendOptions {
   signal?: AbortSignal;
 }
 
-export type LockPurpose = 'scan' | 'listen';
+export type LockPurpose = 'scan' | 'listen' | 'slave';
 
-/** Exclusive use of the bus. It cannot send a write. */
+/** Exclusive use of the bus. It cannot send a write request. */
 export interface BusLock {
   send(
     request: ReadRequest | DeviceIdRequest | ServerIdRequest,
@@ -46,6 +48,8 @@ export interface BusLock {
   ): Promise<ModbusResult>;
   /** Resolves once the request is written; the holder reads responses from the Connection itself. */
   sendProbe(request: ReadRequest, options?: SendOptions): Promise<ModbusResult>;
+  /** Writes a slave's response after the frame gap, in the background too. */
+  sendResponse(response: Message, signal: AbortSignal): Promise<ModbusResult>;
   /** Does nothing if the lock is already released. A disconnection also releases it. */
   release(): void;
 }
@@ -59,6 +63,7 @@ interface RequestQueueEvents extends TrafficEvents {
 interface JobOptions extends SendOptions {
   /** The job is one request that cannot change a slave. */
   isSingleRead?: boolean;
+  isResponse?: boolean;
 }
 
 interface Job {
@@ -71,8 +76,8 @@ interface Job {
  * The only writer to the Connection: first in, first out, with one request outstanding. Bus
  * outcomes are results, never rejections. A disconnection, a lock, the background and a change of
  * the serial settings each cancel everything that has not been transmitted; the background spares
- * only the reads of setBackgroundReader. On a bus with another master, every Modbus request waits for
- * the user's answer to otherMasterGuard.
+ * only responses and the reads of setBackgroundReader. On a bus with another master, every Modbus
+ * request waits for the user's answer to otherMasterGuard.
  */
 export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly lockStore = new Store<LockPurpose | null>(null);
@@ -102,7 +107,12 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     this.otherMasterGuard = new OtherMasterGuard(connection, clock, () =>
       this.interruptSenders('otherMaster'),
     );
-    this.on('transmit', (bytes, request) => this.otherMasterGuard.addTransmission(bytes, request));
+    this.on('transmit', (bytes, request) => {
+      // The requests that follow a response are not its echo, and must count as another master's.
+      if (this.lockStore.getState() !== 'slave') {
+        this.otherMasterGuard.addTransmission(bytes, request);
+      }
+    });
     this.on('receive', (frame) => this.otherMasterGuard.addFrame(frame));
     this.lockStore.subscribe(() => this.otherMasterGuard.revokeConsent());
     lifecycle.on('background', () => this.interruptSenders('background'));
@@ -165,6 +175,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       send: (request, options = {}) => this.enqueueFrame(lock, this.encodeFrame(request), options),
       sendProbe: (request, options = {}) =>
         this.enqueueRequests(lock, options, (runOptions) => this.runProbe(request, runOptions)),
+      sendResponse: (response, signal) =>
+        this.enqueueJob(lock, { signal, isResponse: true }, (runOptions) =>
+          this.runResponse(response, runOptions),
+        ),
       release: () => {
         if (this.lock === lock) {
           this.lock = null;
@@ -208,6 +222,12 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       const exchange = await this.line.startExchange(this.encodeFrame(request), options.timeoutMs);
       exchange.abandonResponse();
     });
+  }
+
+  /** The interFrameMs setting is for requests. A response waits only for the standard's frame gap. */
+  private runResponse(response: Message, options: RunOptions): Promise<ModbusResult> {
+    const bytes = FRAME_CODECS[this.connection.getState().framing].encodeFrame(response);
+    return this.runWrite({ ...options, gapMs: 0 }, () => this.line.writeBytes(bytes, null));
   }
 
   /** Runs a write that waits for no response. */
@@ -303,8 +323,12 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     return this.lifecycle.isInForeground() || this.runsInBackground(options) ? null : 'background';
   }
 
-  private runsInBackground({ isSingleRead = false, signal }: JobOptions): boolean {
-    return isSingleRead && signal === this.backgroundSignal;
+  private runsInBackground({
+    isSingleRead = false,
+    isResponse = false,
+    signal,
+  }: JobOptions): boolean {
+    return isResponse || (isSingleRead && signal === this.backgroundSignal);
   }
 
   private cancelJobs(reason: CancelReason): void {

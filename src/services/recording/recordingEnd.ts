@@ -6,7 +6,10 @@ export type EndReason = StopReason | StorageFailure | 'profileEdited' | 'noRows'
 export const END_REASON_TEXT: Record<EndReason, { title: string; message: string | null }> = {
   requested: { title: 'Recording saved', message: null },
   disconnected: { title: 'Recording saved', message: 'It ended when the connection closed.' },
-  locked: { title: 'Recording saved', message: 'It ended when a scan or Listen started.' },
+  locked: {
+    title: 'Recording saved',
+    message: 'It ended when a scan, Listen or Act as device started.',
+  },
   otherMaster: { title: 'Recording saved', message: 'It ended because of another master.' },
   profileEdited: {
     title: 'Recording saved',

@@ -21,6 +21,7 @@ export function createSavedDataStores(): SavedDataStores {
     quickMessages: new Store(DEFAULT_SAVED_DATA.quickMessages),
     snapshots: new Store(DEFAULT_SAVED_DATA.snapshots),
     linkChanges: new Store(DEFAULT_SAVED_DATA.linkChanges),
+    slaveValues: new Store(DEFAULT_SAVED_DATA.slaveValues),
     settings: new Store(DEFAULT_SAVED_DATA.settings),
   };
 }
@@ -31,6 +32,7 @@ export function getSavedData(stores: SavedDataStores): SavedData {
     quickMessages: stores.quickMessages.getState(),
     snapshots: stores.snapshots.getState(),
     linkChanges: stores.linkChanges.getState(),
+    slaveValues: stores.slaveValues.getState(),
     settings: stores.settings.getState(),
   };
 }

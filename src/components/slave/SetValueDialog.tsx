@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useSlaveSample } from '../../hooks/useSlaveSample';
+import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import { planValueChange, removeWriteLimits } from '../../models/slave/valueChange';
+import { describeAddress } from '../../models/text/address';
+import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
+import { getBitChoices, getInitialValueText, HEX_PREFIX } from '../../models/values/writeInput';
+import { AppDialog } from '../common/AppDialog';
+import { PropertyList } from '../common/PropertyList';
+import { FieldError } from '../form/FieldError';
+import { Select } from '../form/Select';
+import { WriteValueField } from '../monitor/WriteValueField';
+
+interface TextFieldProps {
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+}
+
+function TextValueField({ error, onChangeText }: TextFieldProps): ReactElement {
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        label="Text"
+        aria-label="Value"
+        onChangeText={onChangeText}
+        error={error !== undefined}
+        autoCorrect={false}
+        autoFocus
+        disableFullscreenUI
+      />
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+interface Props {
+  profile: Profile;
+  register: RegisterDef;
+  onDismiss: () => void;
+}
+
+export function SetValueDialog({ profile, register, onDismiss }: Props): ReactElement {
+  const { slaveValueStore } = useServices();
+  const { addressNotation } = useSettings();
+  const sample = useSlaveSample(profile, register);
+  const bitChoices = useMemo(() => getBitChoices(register), [register]);
+  // The register itself, or one of its labelled bits.
+  const [target, setTarget] = useState(register);
+  const [text, setText] = useState(() => getInitialValueText(register, sample));
+  const changes = planValueChange(slaveValueStore.openMemory(profile), target, text);
+  const error = text === '' || text === HEX_PREFIX ? undefined : changes.error;
+
+  function changeTarget(newTarget: RegisterDef): void {
+    if (newTarget !== target) {
+      setTarget(newTarget);
+      setText(getInitialValueText(newTarget, sample));
+    }
+  }
+
+  function setValue(): void {
+    // The master may have written other bits of the register since the last render.
+    const { value = [] } = planValueChange(slaveValueStore.openMemory(profile), target, text);
+    slaveValueStore.setValues(profile, value);
+    onDismiss();
+  }
+
+  const newSample = changes.value?.[0].sample;
+  const properties = {
+    Address: describeAddress(register, addressNotation),
+    Now: formatValueWithUnit(target, sample, 'exact'),
+    New: newSample ? formatValueWithUnit(target, newSample, 'exact') : '--',
+  };
+  // A sentinel such as "No sensor" is a value that the user may want the master to see.
+  const valueLabels = { ...target.valueLabels, ...target.sentinelLabels };
+  return (
+    <AppDialog
+      title={getQualifiedName(register, addressNotation)}
+      actions={[{ label: 'Set', disabled: newSample === undefined, onPress: setValue }]}
+      onDismiss={onDismiss}
+      summary={<PropertyList properties={properties} />}
+    >
+      {bitChoices.length > 0 && (
+        <Select
+          label="Part to set"
+          value={target}
+          options={[{ value: register, label: 'All bits' }, ...bitChoices]}
+          onChange={changeTarget}
+        />
+      )}
+      {register.dataType === 'string' ? (
+        <TextValueField error={error} onChangeText={setText} />
+      ) : (
+        <WriteValueField
+          key={`${target.bitOffset}+${target.bitCount}`}
+          register={{ ...removeWriteLimits(target), valueLabels }}
+          exponent={sample.exponent}
+          initialText={text}
+          error={error}
+          onChangeText={setText}
+        />
+      )}
+    </AppDialog>
+  );
+}

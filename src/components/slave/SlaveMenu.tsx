@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useConfirmSave } from '../../hooks/useConfirmSave';
+import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
+import { useSnapshot } from '../../hooks/useStore';
+import type { Profile } from '../../models/schema/profile';
+import { listMatchingSnapshots } from '../../models/slave/valueSources';
+import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
+
+export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
+  const navigation = useNavigation();
+  const { readingFeed, slaveValueStore } = useServices();
+  const { snapshots } = useSavedSnapshots();
+  const confirmSave = useConfirmSave('slaveValues');
+  const hasReadings = useSnapshot(
+    readingFeed.statistics.subscribe,
+    () => slaveValueStore.listLastReadings(profile).length > 0,
+  );
+  const matchingSnapshots = useMemo(
+    () => listMatchingSnapshots(profile, snapshots),
+    [profile, snapshots],
+  );
+  const actions: MenuAction[] = [
+    {
+      label: 'Edit profile',
+      icon: 'pencil',
+      onPress: () => navigation.navigate('ProfileEditor', { profileId: profile.id }),
+    },
+    {
+      label: 'Use the last readings',
+      icon: 'gauge',
+      disabled: !hasReadings,
+      onPress: () => {
+        slaveValueStore.setValues(profile, slaveValueStore.listLastReadings(profile));
+        confirmSave('Values set from the last readings.');
+      },
+    },
+    ...matchingSnapshots.map((snapshot): MenuAction => ({
+      label: `Use “${snapshot.name}”`,
+      icon: 'content-save-cog-outline',
+      onPress: () => {
+        slaveValueStore.loadSnapshot(profile, snapshot);
+        confirmSave('Values set from the snapshot.');
+      },
+    })),
+  ];
+  return <OverflowMenu label="Act as device menu" actions={actions} />;
+}

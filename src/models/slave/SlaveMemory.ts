@@ -1,0 +1,137 @@
+import { getEndAddress, type AddressRange } from '../../modbus/pdu/readPlan';
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { getSlaveId, listSlaveIds, type Profile } from '../schema/profile';
+import { supportsWriting, type RegisterDef } from '../schema/register';
+import { createSample, type RegisterSample } from '../values/registerSample';
+
+/** Consecutive addresses in the table that fc reads. */
+export interface TableRange extends AddressRange {
+  slaveId: number;
+  fc: ReadFunctionCode;
+}
+
+interface Table {
+  /** The lowest listed address, and the first address after the highest. */
+  startAddress: number;
+  endAddress: number;
+  /** A word, or 0 or 1, by address. An address that has never been set is absent. */
+  words: Map<number, number>;
+  writableAddresses: Set<number>;
+}
+
+export function listAddresses({ address, quantity }: AddressRange): number[] {
+  return Array.from({ length: quantity }, (_, index) => address + index);
+}
+
+export function getRegisterRange(profile: Profile, register: RegisterDef): TableRange {
+  const { fc, address } = register;
+  return {
+    slaveId: getSlaveId(profile, register),
+    fc,
+    address,
+    quantity: getRegisterCount(register),
+  };
+}
+
+/**
+ * The four tables of each slave of a profile. They hold words, so registers that overlap, such as
+ * bit fields, always agree, and a master can write a part of a value.
+ */
+export class SlaveMemory {
+  readonly slaveIds: number[];
+  /** The slaves for which the profile states what is writable. The others accept any listed address. */
+  readonly restrictedSlaveIds: ReadonlySet<number>;
+
+  private readonly tables = new Map<string, Table>();
+
+  constructor(
+    readonly profile: Profile,
+    private readonly onChange?: () => void,
+  ) {
+    this.slaveIds = listSlaveIds(profile);
+    const writableRegisters = profile.registers.filter(({ isWritable }) => isWritable);
+    this.restrictedSlaveIds = new Set(listSlaveIds({ ...profile, registers: writableRegisters }));
+    for (const register of profile.registers) {
+      const range = getRegisterRange(profile, register);
+      const isUnrestricted = !this.restrictedSlaveIds.has(range.slaveId);
+      // A profile cannot mark text as writable, so the missing mark says nothing about it.
+      this.addRange(range, isUnrestricted || register.isWritable || !supportsWriting(register));
+      if (register.scaleFactorAddress !== null) {
+        this.addRange(
+          { ...range, address: register.scaleFactorAddress, quantity: 1 },
+          isUnrestricted,
+        );
+      }
+    }
+  }
+
+  /** Masters read in blocks, so unlisted addresses between listed ones are readable. */
+  isReadable(range: TableRange): boolean {
+    const { startAddress, endAddress } = this.getTable(range);
+    return range.address >= startAddress && getEndAddress(range) <= endAddress;
+  }
+
+  isWritable(range: TableRange): boolean {
+    const { writableAddresses } = this.getTable(range);
+    return listAddresses(range).every((address) => writableAddresses.has(address));
+  }
+
+  readWords(range: TableRange): number[] {
+    const { words } = this.getTable(range);
+    return listAddresses(range).map((address) => words.get(address) ?? 0);
+  }
+
+  writeWords(start: Omit<TableRange, 'quantity'>, newWords: readonly number[]): void {
+    const { words } = this.getTable(start);
+    if (newWords.some((word, index) => word !== words.get(start.address + index))) {
+      newWords.forEach((word, index) => words.set(start.address + index, word));
+      this.onChange?.();
+    }
+  }
+
+  /** False while register reads as zero only because nothing has set it. */
+  hasValue(register: RegisterDef): boolean {
+    const range = getRegisterRange(this.profile, register);
+    const { words } = this.getTable(range);
+    return listAddresses(range).some((address) => words.has(address));
+  }
+
+  getSample(register: RegisterDef): RegisterSample {
+    const range = getRegisterRange(this.profile, register);
+    const address = register.scaleFactorAddress;
+    const exponentWord = address === null ? null : (this.getTable(range).words.get(address) ?? 0);
+    return createSample(this.readWords(range), exponentWord);
+  }
+
+  setSample(register: RegisterDef, { raw, exponent }: RegisterSample): void {
+    const range = getRegisterRange(this.profile, register);
+    this.writeWords(range, raw);
+    if (register.scaleFactorAddress !== null && exponent !== undefined) {
+      this.writeWords({ ...range, address: register.scaleFactorAddress }, [exponent & 0xffff]);
+    }
+  }
+
+  private getTable({ slaveId, fc }: Pick<TableRange, 'slaveId' | 'fc'>): Table {
+    return (
+      this.tables.get(`${slaveId}:${fc}`) ?? {
+        startAddress: Infinity,
+        endAddress: -Infinity,
+        words: new Map(),
+        writableAddresses: new Set(),
+      }
+    );
+  }
+
+  private addRange(range: TableRange, isWritable: boolean): void {
+    const table = this.getTable(range);
+    table.startAddress = Math.min(table.startAddress, range.address);
+    table.endAddress = Math.max(table.endAddress, getEndAddress(range));
+    for (const address of listAddresses(range)) {
+      if (isWritable) {
+        table.writableAddresses.add(address);
+      }
+    }
+    this.tables.set(`${range.slaveId}:${range.fc}`, table);
+  }
+}

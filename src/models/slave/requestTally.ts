@@ -1,0 +1,103 @@
+import { getRangeKey } from '../../modbus/pdu/readPlan';
+import { getFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
+import { formatCount } from '../text/countText';
+import { describeException } from '../text/describeResult';
+import { listAccesses } from './serveRequest';
+
+/** Bounds the memory when a master scans addresses. */
+const MAX_ROW_COUNT = 500;
+const OUTCOME_NAMES = {
+  ok: 'Answered',
+  broadcast: 'No response expected',
+  unanswered: 'Not answered',
+};
+
+/** unanswered: a fault switch suppressed the response, or the master did not wait for it. */
+export type RequestOutcome =
+  { status: 'ok' | 'broadcast' | 'unanswered' } | { status: 'exception'; exceptionCode: number };
+
+/** The requests of one slave, function code and range. request and outcome are those of the latest. */
+export interface RequestRow {
+  key: string;
+  request: ModbusRequest;
+  outcome: RequestOutcome;
+  requestCount: number;
+  exceptionCount: number;
+  /** Monotonic times. */
+  firstAtMs: number;
+  lastAtMs: number;
+}
+
+export interface RequestTally {
+  /** In the order of their first requests. */
+  rows: RequestRow[];
+  requestCount: number;
+  okCount: number;
+  exceptionCount: number;
+}
+
+export const EMPTY_REQUEST_TALLY: RequestTally = {
+  rows: [],
+  requestCount: 0,
+  okCount: 0,
+  exceptionCount: 0,
+};
+
+function limitRows(rows: RequestRow[]): RequestRow[] {
+  if (rows.length <= MAX_ROW_COUNT) {
+    return rows;
+  }
+  const oldestRow = rows.reduce((oldest, row) => (row.lastAtMs < oldest.lastAtMs ? row : oldest));
+  return rows.filter((row) => row !== oldestRow);
+}
+
+export function countRequest(
+  tally: RequestTally,
+  request: ModbusRequest,
+  outcome: RequestOutcome,
+  nowMs: number,
+): RequestTally {
+  const key = [
+    request.slaveId,
+    getFunctionCode(request),
+    ...listAccesses(request).map(getRangeKey),
+  ].join(':');
+  const previous = tally.rows.find((row) => row.key === key);
+  const exceptionIncrement = Number(outcome.status === 'exception');
+  const newRow = {
+    key,
+    request,
+    outcome,
+    requestCount: (previous?.requestCount ?? 0) + 1,
+    exceptionCount: (previous?.exceptionCount ?? 0) + exceptionIncrement,
+    firstAtMs: previous?.firstAtMs ?? nowMs,
+    lastAtMs: nowMs,
+  };
+  return {
+    rows: previous
+      ? tally.rows.map((row) => (row === previous ? newRow : row))
+      : limitRows([...tally.rows, newRow]),
+    requestCount: tally.requestCount + 1,
+    okCount: tally.okCount + Number(outcome.status === 'ok'),
+    exceptionCount: tally.exceptionCount + exceptionIncrement,
+  };
+}
+
+/** Returns text such as "Once" or "12 times, every 1.0 s". */
+export function describeFrequency({ requestCount, firstAtMs, lastAtMs }: RequestRow): string {
+  if (requestCount === 1) {
+    return 'Once';
+  }
+  const intervalMs = (lastAtMs - firstAtMs) / (requestCount - 1);
+  const intervalText =
+    intervalMs < 950 ? `${Math.round(intervalMs)} ms` : `${(intervalMs / 1000).toFixed(1)} s`;
+  return `${requestCount} times, every ${intervalText}`;
+}
+
+export function describeRowOutcome({ outcome, exceptionCount }: RequestRow): string {
+  if (outcome.status === 'exception') {
+    return describeException(outcome.exceptionCode);
+  }
+  const suffix = exceptionCount > 0 ? `, after ${formatCount(exceptionCount, 'exception')}` : '';
+  return OUTCOME_NAMES[outcome.status] + suffix;
+}

@@ -1,0 +1,205 @@
+import isEqual from 'fast-deep-equal';
+
+import { encodeResponse } from '../../modbus/pdu/encodeResponse';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusResponse } from '../../modbus/pdu/result';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import {
+  countRequest,
+  EMPTY_REQUEST_TALLY,
+  type RequestOutcome,
+  type RequestTally,
+} from '../../models/slave/requestTally';
+import { serveBroadcast, serveRequest } from '../../models/slave/serveRequest';
+import { NO_FAULTS } from '../../models/slave/slaveFaults';
+import type { SlaveMemory } from '../../models/slave/SlaveMemory';
+import { EventEmitter } from '../../platform/EventSource';
+import type { BusLock } from '../bus/RequestQueue';
+import type { BusServices } from '../BusServices';
+import { Store, type ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
+import { waitForDelay } from '../timers';
+import { RequestReader, type BusFrame } from './RequestReader';
+
+/** Holds two cycles of a master that polls once a second. */
+export const LISTEN_DURATION_MS = 2500;
+/** A copy of a write that follows it sooner than this is a confirmation, not the master's retry. */
+const MIN_RETRY_DELAY_MS = 75;
+
+type SlaveStopCause = { cause: 'disconnected' } | { cause: 'occupied'; slaveId: number };
+
+interface SlaveServerState {
+  /** listening: it checks that no device answers at slaveIds, and transmits nothing. */
+  status: 'stopped' | 'listening' | 'serving';
+  /** profileId and slaveIds outlast a stop. */
+  profileId: string | null;
+  slaveIds: number[];
+  /** null unless it stopped by itself. */
+  stopCause: SlaveStopCause | null;
+}
+
+interface SlaveServerEvents {
+  /** Raised for each broadcast and each request to a served slave, once its outcome is known. */
+  request(request: ModbusRequest, outcome: RequestOutcome): void;
+}
+
+/** Answers another master as the slaves of a profile. It holds the bus lock, so nothing else is sent. */
+export class SlaveServer extends EventEmitter<SlaveServerEvents> {
+  private readonly store = new Store<SlaveServerState>({
+    status: 'stopped',
+    profileId: null,
+    slaveIds: [],
+    stopCause: null,
+  });
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+  /** A stop resets them, so that a forgotten switch cannot spoil the next run. */
+  readonly faults = new Store(NO_FAULTS);
+  /** The requests since the last start. */
+  readonly tally: ThrottledStore<RequestTally>;
+
+  private lock: BusLock | null = null;
+  /** Aborting it closes the RequestReader. */
+  private readerController: AbortController | null = null;
+  /** Aborting it drops the latest response, unless that has been transmitted. */
+  private responseController: AbortController | null = null;
+  private isDelayingResponse = false;
+
+  constructor(
+    private readonly services: BusServices,
+    private readonly profiles: ReadableStore<Profile[]>,
+    private readonly getMemory: (profile: Profile) => SlaveMemory,
+  ) {
+    super();
+    this.tally = new ThrottledStore(services.clock, EMPTY_REQUEST_TALLY);
+    services.connection.on('closed', () => this.stop({ cause: 'disconnected' }));
+    // Other devices can be heard at other settings.
+    services.connection.on('configChange', () => void this.listenThenServe());
+    profiles.subscribe(() => {
+      const profile = this.findProfile();
+      if (!profile || !isEqual(listSlaveIds(profile), this.getState().slaveIds)) {
+        void this.listenThenServe();
+      }
+    });
+  }
+
+  /** Resolves when the listening has ended. Does nothing if the bus is unavailable. */
+  async start(profileId: string): Promise<void> {
+    const lock = await this.services.requestQueue.acquireLock('slave');
+    if (lock !== null) {
+      this.lock = lock;
+      this.tally.resetState(EMPTY_REQUEST_TALLY);
+      this.store.updateState({ profileId, stopCause: null });
+      await this.listenThenServe();
+    }
+  }
+
+  stop(stopCause: SlaveStopCause | null = null): void {
+    const { lock } = this;
+    if (lock !== null) {
+      this.lock = null;
+      this.closeReader();
+      lock.release();
+      this.faults.setState(NO_FAULTS);
+      this.store.updateState({ status: 'stopped', stopCause });
+    }
+  }
+
+  private findProfile(): Profile | undefined {
+    return this.profiles.getState().find(({ id }) => id === this.getState().profileId);
+  }
+
+  private closeReader(): void {
+    this.readerController?.abort();
+    this.responseController?.abort();
+  }
+
+  private async listenThenServe(): Promise<void> {
+    const profile = this.findProfile();
+    const slaveIds = profile ? listSlaveIds(profile) : [];
+    if (this.lock === null || slaveIds.length === 0) {
+      return this.stop();
+    }
+    this.closeReader();
+    this.readerController = new AbortController();
+    const { signal } = this.readerController;
+    const reader = new RequestReader(this.services, slaveIds, (frame) => {
+      // Handling a frame can close the reader, which must not happen inside its splitter.
+      queueMicrotask(() => !signal.aborted && this.handleFrame(frame));
+    });
+    signal.addEventListener('abort', () => reader.close());
+    this.store.updateState({ status: 'listening', slaveIds });
+    await waitForDelay(this.services.clock, LISTEN_DURATION_MS, signal);
+    if (!signal.aborted) {
+      this.store.updateState({ status: 'serving' });
+    }
+  }
+
+  private isResponseOfOtherDevice({ request, responseTimeMs }: BusFrame): boolean {
+    return this.getState().status === 'listening'
+      ? request === null || (responseTimeMs !== null && responseTimeMs < MIN_RETRY_DELAY_MS)
+      : request === null && responseTimeMs !== null;
+  }
+
+  private handleFrame(frame: BusFrame): void {
+    const { slaveId, request } = frame;
+    const { status, slaveIds } = this.getState();
+    const isOwnId = slaveIds.includes(slaveId);
+    if (isOwnId && this.isResponseOfOtherDevice(frame)) {
+      return this.stop({ cause: 'occupied', slaveId });
+    }
+    // The master has moved on, and would take a response for that of its new request.
+    if (!this.isDelayingResponse) {
+      this.responseController?.abort();
+    }
+    if (status === 'serving' && request !== null && (isOwnId || slaveId === BROADCAST_SLAVE_ID)) {
+      void this.answerRequest(request).then((outcome) => {
+        const nowMs = this.services.clock.getMonotonicMs();
+        this.tally.changeState((tally) => countRequest(tally, request, outcome, nowMs));
+        this.events.emit('request', request, outcome);
+      });
+    }
+  }
+
+  private async answerRequest(request: ModbusRequest): Promise<RequestOutcome> {
+    const { slaveId } = request;
+    const { isSilent, delayMs, exceptionCode } = this.faults.getState();
+    const profile = this.findProfile();
+    // Like a real slow device, it misses the requests that arrive before its delayed response.
+    if (isSilent || this.isDelayingResponse || profile === undefined) {
+      return { status: 'unanswered' };
+    }
+    if (slaveId === BROADCAST_SLAVE_ID) {
+      if (exceptionCode === null) {
+        serveBroadcast(this.getMemory(profile), request);
+      }
+      return { status: 'broadcast' };
+    }
+    const response: ModbusResponse =
+      exceptionCode === null
+        ? serveRequest(this.getMemory(profile), request)
+        : { status: 'exception', slaveId, exceptionCode };
+    if (!(await this.sendResponse(request, response, delayMs))) {
+      return { status: 'unanswered' };
+    }
+    return response.status === 'ok'
+      ? { status: 'ok' }
+      : { status: 'exception', exceptionCode: response.exceptionCode };
+  }
+
+  /** Resolves to true if the response was transmitted. */
+  private async sendResponse(
+    request: ModbusRequest,
+    response: ModbusResponse,
+    delayMs: number,
+  ): Promise<boolean> {
+    this.responseController = new AbortController();
+    const { signal } = this.responseController;
+    this.isDelayingResponse = delayMs > 0;
+    await waitForDelay(this.services.clock, delayMs, signal);
+    this.isDelayingResponse = false;
+    const result = await this.lock?.sendResponse(encodeResponse(request, response), signal);
+    return result?.status === 'sent';
+  }
+}

@@ -1,0 +1,142 @@
+import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
+import type { Profile } from '../../models/schema/profile';
+import type { Snapshot } from '../../models/schema/snapshot';
+import { SlaveMemory } from '../../models/slave/SlaveMemory';
+import { applyChanges, setValueTexts, type SampleChange } from '../../models/slave/valueChange';
+import {
+  createStoredValues,
+  listMatchingSnapshots,
+  loadStoredValues,
+  matchSnapshot,
+} from '../../models/slave/valueSources';
+import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { ReadingFeed } from '../readings/ReadingFeed';
+import type { SavedDataStores } from '../storage/savedDataStores';
+import { ThrottledStore } from '../ThrottledStore';
+
+/** A master can write many times a second, so its writes share a save. */
+const SAVE_DELAY_MS = 2000;
+
+/** The values that the phone answers with, for each profile. They are saved once anything changes one. */
+export class SlaveValueStore {
+  /** Rises with every change of a value. */
+  readonly revision: ThrottledStore<number>;
+
+  private readonly memories = new Map<string, SlaveMemory>();
+  private readonly unsavedIds = new Set<string>();
+  private cancelSave: CancelTimer | null = null;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly savedData: SavedDataStores,
+    private readonly feed: ReadingFeed,
+  ) {
+    this.revision = new ThrottledStore(clock, 0);
+    feed.on('readings', () => this.dropInitialValues());
+    savedData.snapshots.subscribe(() => this.dropInitialValues());
+    let previousProfiles = savedData.profiles.getState();
+    savedData.profiles.subscribe(() => {
+      const ids = new Set(savedData.profiles.getState().map(({ id }) => id));
+      previousProfiles.filter(({ id }) => !ids.has(id)).forEach(({ id }) => this.deleteValues(id));
+      previousProfiles = savedData.profiles.getState();
+    });
+  }
+
+  /** Builds the memory on first use, and again after an edit of the profile. */
+  openMemory(shownProfile: Profile): SlaveMemory {
+    // A hidden screen can still hold an earlier version of the profile.
+    const profile =
+      this.savedData.profiles.getState().find(({ id }) => id === shownProfile.id) ?? shownProfile;
+    const previous = this.memories.get(profile.id);
+    if (previous?.profile === profile) {
+      return previous;
+    }
+    const memory: SlaveMemory = new SlaveMemory(profile, () => {
+      if (this.memories.get(profile.id) === memory) {
+        this.handleChange(profile.id);
+      }
+    });
+    const values = previous
+      ? createStoredValues(previous)
+      : this.savedData.slaveValues.getState().find(({ id }) => id === profile.id)?.values;
+    if (values) {
+      loadStoredValues(memory, values);
+    } else {
+      this.loadInitialValues(memory);
+    }
+    this.memories.set(profile.id, memory);
+    return memory;
+  }
+
+  /** Returns what Monitor last showed for profile. */
+  listLastReadings(profile: Profile): SampleChange[] {
+    if (this.feed.getState().profileId !== profile.id) {
+      return [];
+    }
+    return profile.registers.flatMap((register) => {
+      const sample = getDisplayedReading(this.feed.readings.getEntry(register.id).reading);
+      return sample && isCompleteReading(sample) ? { register, sample } : [];
+    });
+  }
+
+  setValues(profile: Profile, changes: SampleChange[]): void {
+    applyChanges(this.openMemory(profile), changes);
+    this.saveValues(profile.id);
+  }
+
+  loadSnapshot(profile: Profile, snapshot: Snapshot): void {
+    setValueTexts(this.openMemory(profile), matchSnapshot(profile, snapshot));
+    this.saveValues(profile.id);
+  }
+
+  /** Saves and shows the values at once. Does nothing while no value is set. */
+  saveValues(profileId: string): void {
+    this.unsavedIds.delete(profileId);
+    const memory = this.memories.get(profileId);
+    const values = memory ? createStoredValues(memory) : [];
+    if (values.length > 0) {
+      const { slaveValues } = this.savedData;
+      const otherItems = slaveValues.getState().filter(({ id }) => id !== profileId);
+      slaveValues.setState([...otherItems, { id: profileId, values }]);
+      this.revision.resetState(this.revision.getState() + 1);
+    }
+  }
+
+  /** Each slave takes its own newest snapshot, or else that of another unit. Readings override both. */
+  private loadInitialValues(memory: SlaveMemory): void {
+    const { profile, slaveIds } = memory;
+    const snapshots = listMatchingSnapshots(profile, this.savedData.snapshots.getState()).reverse();
+    for (const slaveId of slaveIds) {
+      const snapshot = snapshots.find((item) => item.slaveId === slaveId) ?? snapshots.at(0);
+      if (snapshot) {
+        setValueTexts(memory, matchSnapshot(profile, snapshot));
+      }
+    }
+    applyChanges(memory, this.listLastReadings(profile));
+  }
+
+  private handleChange(profileId: string): void {
+    this.revision.changeState((revision) => revision + 1);
+    this.unsavedIds.add(profileId);
+    this.cancelSave ??= this.clock.setTimer(() => {
+      this.cancelSave = null;
+      this.unsavedIds.forEach((id) => this.saveValues(id));
+    }, SAVE_DELAY_MS);
+  }
+
+  /** Values that nothing has changed or saved follow newer readings and snapshots. */
+  private dropInitialValues(): void {
+    for (const profileId of this.memories.keys()) {
+      const isSaved = this.savedData.slaveValues.getState().some(({ id }) => id === profileId);
+      if (!isSaved && !this.unsavedIds.has(profileId)) {
+        this.memories.delete(profileId);
+      }
+    }
+  }
+
+  private deleteValues(profileId: string): void {
+    const { slaveValues } = this.savedData;
+    this.memories.delete(profileId);
+    slaveValues.setState(slaveValues.getState().filter(({ id }) => id !== profileId));
+  }
+}

@@ -1,0 +1,56 @@
+import { connectFakeBus } from '../dev/fakes/connectFakeBus';
+import { splitBytes } from '../dev/simulator/splitBytes';
+import { appendCrc } from '../src/modbus/framing/crc';
+import { createProfile } from '../src/models/schema/profile';
+import { createRegister, type RegisterDef } from '../src/models/schema/register';
+import { SlaveMemory } from '../src/models/slave/SlaveMemory';
+import { SlaveServer } from '../src/services/slave/SlaveServer';
+import { Store } from '../src/services/Store';
+
+export function parseHexBytes(text: string) {
+  return new Uint8Array(Buffer.from(text.replaceAll(' ', ''), 'hex'));
+}
+
+export function createRtuFrame(hexText: string) {
+  return appendCrc(parseHexBytes(hexText));
+}
+
+/** The registers get the IDs r0, r1 and so on. */
+export function createSlaveProfile(registers: Partial<RegisterDef>[]) {
+  return createProfile({
+    id: 'device',
+    name: 'Device',
+    createdAt: 0,
+    registers: registers.map((fields, index) => createRegister({ id: `r${index}`, ...fields })),
+  });
+}
+
+/** Returns a stopped server on an empty bus. Slaves 1 and 3 have holding registers 0 and 1. */
+export async function createSlaveServer(options: Parameters<typeof connectFakeBus>[0] = {}) {
+  const services = await connectFakeBus(options);
+  const { fakeClock, serialPort, bus } = services.platform;
+  bus.slaves = [];
+  const profile = createSlaveProfile([{ dataType: 'uint32' }, { dataType: 'uint32', slaveId: 3 }]);
+  const memory = new SlaveMemory(profile);
+  memory.writeWords({ slaveId: 1, fc: 3, address: 0 }, [253, 7]);
+  const profiles = new Store([profile]);
+  const server = new SlaveServer(services, profiles, () => memory);
+  const responses: Uint8Array[] = [];
+  services.requestQueue.on('transmit', (bytes) => responses.push(bytes));
+
+  /** Delivers the parts as one stream, and waits 16 ms after each chunk. */
+  async function receiveBytes(parts: Uint8Array[], chunkLength = Infinity) {
+    for (const chunk of splitBytes(new Uint8Array(Buffer.concat(parts)), chunkLength)) {
+      serialPort.receiveBytes(chunk);
+      await fakeClock.advanceTime(16);
+    }
+  }
+
+  return { ...services, fakeClock, profiles, memory, server, responses, receiveBytes };
+}
+
+export async function startSlaveServer(options?: Parameters<typeof connectFakeBus>[0]) {
+  const context = await createSlaveServer(options);
+  await context.fakeClock.runUntilSettled(context.server.start('device'));
+  return context;
+}
