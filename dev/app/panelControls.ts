@@ -14,6 +14,7 @@ import { ESP32_BOARD_NAME } from '../simulator/devices/esp32Board';
 import { createSensor, createSensorBus } from '../simulator/devices/sensor';
 import { ADAPTER_NAMES } from '../simulator/devices/usbAdapters';
 import type { FaultInjector } from '../simulator/FaultInjector';
+import type { SecondMaster } from '../simulator/SecondMaster';
 import type { SimulatedBus } from '../simulator/SimulatedBus';
 import type { SimulatedSlave } from '../simulator/SimulatedSlave';
 import type { DevPlatform } from './createDevPlatform';
@@ -105,7 +106,7 @@ function createFaultControls({ serialPort, simulator }: FakeTransports): PanelCo
 }
 
 function createBusControls({ simulator }: FakeTransports): PanelControl[] {
-  const { buses, slaves, secondMaster } = simulator;
+  const { buses, slaves, secondMaster, meterMaster } = simulator;
   const busSensors = createSensorBus();
   const faultInjectors = Object.values(buses).map((bus) => bus.faults);
   return [
@@ -122,11 +123,8 @@ function createBusControls({ simulator }: FakeTransports): PanelControl[] {
       'isSilent',
     ),
     createFlagSwitch('Adapter echo', faultInjectors, 'hasEcho'),
-    createSwitch(
-      'Second master on FTDI',
-      () => secondMaster.isPolling(),
-      (isOn) => (isOn ? secondMaster.startPolling() : secondMaster.stopPolling()),
-    ),
+    createMasterSwitch('Second master on FTDI', secondMaster),
+    createMasterSwitch('Meter master on CP2102', meterMaster),
   ];
 }
 
@@ -182,6 +180,14 @@ function createSwitch(
   setOn: (isOn: boolean) => void,
 ): PanelControl {
   return { label, isOn, onPress: () => setOn(!isOn()) };
+}
+
+function createMasterSwitch(label: string, master: SecondMaster): PanelControl {
+  return createSwitch(
+    label,
+    () => master.isPolling(),
+    (isOn) => (isOn ? master.startPolling() : master.stopPolling()),
+  );
 }
 
 function createSlavesSwitch(

@@ -17,10 +17,9 @@ import {
 } from './commandLine';
 import { openBus } from './openBus';
 
-const valuesSchema = z.record(
-  z.string(),
-  z.union([z.number(), z.string(), z.boolean().transform(Number)]),
-);
+const JSON_STRING_OR_NUMBER_PATTERN = /"(?:[^"\\]|\\.)*"|-?\d[\d.eE+-]*/g;
+
+const valuesSchema = z.record(z.string(), z.union([z.string(), z.boolean().transform(Number)]));
 
 /** Acts as the slaves of the profile in a JSON file and prints each request, until SIGTERM or SIGINT. */
 export async function runServeCommand(args: string[]): Promise<void> {
@@ -54,18 +53,15 @@ export async function runServeCommand(args: string[]): Promise<void> {
   await bus.connection.disconnect();
 }
 
-/** A JSON.parse reviver that keeps every digit of an integer beyond 2^53. Node 20 passes no context. */
-function keepIntegerDigits(_: string, value: unknown, context?: { source?: string }): unknown {
-  return Number.isInteger(value) && !Number.isSafeInteger(value)
-    ? (context?.source ?? value)
-    : value;
+/** Turns each number into a string, because JSON.parse would round a 64-bit integer. */
+function quoteNumbers(jsonText: string): string {
+  return jsonText.replace(JSON_STRING_OR_NUMBER_PATTERN, (token) =>
+    token.startsWith('"') ? token : `"${token}"`,
+  );
 }
 
 async function loadValues(memory: SlaveMemory, path: string): Promise<void> {
-  const json: unknown = JSON.parse(
-    new TextDecoder().decode(await readFile(path)),
-    keepIntegerDigits,
-  );
+  const json: unknown = JSON.parse(quoteNumbers(new TextDecoder().decode(await readFile(path))));
   const registersById = new Map(
     memory.profile.registers.map((register) => [register.id, register]),
   );

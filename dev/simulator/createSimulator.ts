@@ -1,5 +1,5 @@
 import type { ModbusRequest } from '../../src/modbus/pdu/request';
-import type { SerialConfig } from '../../src/models/schema/serialConfig';
+import { DEFAULT_SERIAL_CONFIG, type SerialConfig } from '../../src/models/schema/serialConfig';
 import type { Clock } from '../../src/platform/Clock';
 import { createAsciiDrive } from './devices/asciiDrive';
 import {
@@ -32,6 +32,17 @@ const SECOND_MASTER_REQUESTS: ModbusRequest[] = [
   { slaveId: 38, fc: 4, address: 1, quantity: 2, values: null },
 ];
 
+/** A logger that expects two SDM630 meters. Slave 3 is absent, and its last read is outside the template. */
+const METER_MASTER_REQUESTS: ModbusRequest[] = [
+  { slaveId: 1, fc: 4, address: 0, quantity: 18, values: null },
+  { slaveId: 1, fc: 4, address: 52, quantity: 12, values: null },
+  { slaveId: 1, fc: 4, address: 70, quantity: 6, values: null },
+  { slaveId: 1, fc: 16, address: 18, quantity: 2, values: [0, 0] },
+  { slaveId: 3, fc: 4, address: 0, quantity: 18, values: null },
+  { slaveId: 3, fc: 4, address: 52, quantity: 2, values: null },
+  { slaveId: 3, fc: 4, address: 346, quantity: 6, values: null },
+];
+
 export interface Simulator {
   buses: Record<AdapterName, SimulatedBus>;
   slaves: Record<
@@ -47,6 +58,8 @@ export interface Simulator {
   };
   /** On the FTDI adapter's bus; initially stopped. */
   secondMaster: SecondMaster;
+  /** On the CP2102 adapter's bus; initially stopped. */
+  meterMaster: SecondMaster;
 }
 
 /** Returns the devices that docs/simulator.md lists. */
@@ -81,5 +94,11 @@ export function createSimulator(clock: Clock): Simulator {
       unknown: createUnknownBleModule(clock),
     },
     secondMaster: new SecondMaster(clock, buses.ftdi, FTDI_BUS_CONFIG, SECOND_MASTER_REQUESTS),
+    meterMaster: new SecondMaster(
+      clock,
+      buses.cp2102,
+      DEFAULT_SERIAL_CONFIG,
+      METER_MASTER_REQUESTS,
+    ),
   };
 }

@@ -4,23 +4,21 @@ import { getRegisterRange, type TableRange } from '../models/slave/SlaveMemory';
 import type { DeviceChoice } from './deviceSearch';
 import { loadTemplates } from './templates';
 
-/** A master's read starts at the start of one value, and ends at the end of another. */
+/** True if most ranges start at the start of a value, and end at the end of one. */
 function fitsRanges(profile: Profile, ranges: TableRange[]): boolean {
   const values = profile.registers.map((register) => getRegisterRange(profile, register));
-  return ranges.every((range) => {
+  const fittingRanges = ranges.filter((range) => {
     const tableValues = values.filter(({ fc }) => fc === range.fc);
     return (
       tableValues.some(({ address }) => address === range.address) &&
       tableValues.some((value) => getEndAddress(value) === getEndAddress(range))
     );
   });
+  return fittingRanges.length > ranges.length / 2;
 }
 
-/** Returns the profiles and templates that have the registers of every unanswered read in ranges. */
+/** Returns the profiles and templates whose addresses fit the reads of an unanswered slave. */
 export function suggestAnsweringDevices(profiles: Profile[], ranges: TableRange[]): DeviceChoice[] {
-  if (ranges.length === 0) {
-    return [];
-  }
   return [
     ...profiles
       .filter((profile) => fitsRanges(profile, ranges))
