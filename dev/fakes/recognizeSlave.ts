@@ -9,7 +9,7 @@ import { connectFakeBus } from './connectFakeBus';
 import { FakeClock } from './FakeClock';
 import { FakeFileStore } from './FakeFileStore';
 
-export interface Recognition extends RecognitionState {
+interface Recognition extends RecognitionState {
   /** Simulated times from the start. */
   durationMs: number;
   firstCandidateMs: number;

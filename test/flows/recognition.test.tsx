@@ -27,7 +27,7 @@ async function startRecognition(adapterName, slaveId, libraryBytes?) {
   await pressControls('Modbus tab', 'Find devices', 'Start');
   await advanceTime(2000);
   await pressControls(`Slave ${slaveId}`, 'What is this device?');
-  await advanceTime(1500);
+  await advanceTime(1000);
   return platform;
 }
 
@@ -39,7 +39,7 @@ it.each([
   await connectUsbAdapter('CP210x');
 
   await pressControl('Find my device');
-  await advanceTime(22_000);
+  await advanceTime(11_000);
   await pressControls(`Slave ${slaveId}`, 'What is this device?');
   await advanceTime(2000);
   expect(screen.getByText(text)).toBeVisible();

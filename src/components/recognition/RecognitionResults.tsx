@@ -48,7 +48,7 @@ export function RecognitionResults({
   const hasCandidates = candidates.length > 0;
   return (
     <>
-      <InterruptionBanner status={status} />
+      <InterruptionBanner status={status} resumeLabel="Ask again" />
       {status === 'finished' && !hasCandidates && <NoMatchBanner {...recognition} />}
       {hasCandidates && (
         <TitledGroup title={`Matches for slave ${slaveId} (${candidates.length})`}>

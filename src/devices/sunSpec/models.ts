@@ -6,7 +6,7 @@ import type { RegisterDef } from '../../models/schema/register';
 /** A register whose addresses count from the first register after its model's ID and length. */
 export type Point = Partial<RegisterDef> & Pick<RegisterDef, 'label' | 'address' | 'dataType'>;
 
-export interface ModelLayout {
+interface ModelLayout {
   name: string;
   /** The length that a device states for the model. */
   registerCount: number;

@@ -29,6 +29,12 @@ const USB_LATENCY_MS = 19;
 const GAP_SLOT_COUNTS = [2, 2, 2, 3, 3, 3, 2, 3, 2, 4];
 /** In the second pass, the cycle starts at this ID. */
 const SECOND_PASS_ORIGIN_ID = 255;
+/**
+ * Most devices have one of the first IDs, which the second pass reaches last. Their probes get a
+ * longer gap in the first pass, so that a meter's usual delay does not hide it until the end.
+ */
+const LAST_COMMON_SLAVE_ID = 3;
+const COMMON_ID_GAP_SLOT_COUNT = 6;
 export const MIN_GAP_SLOT_COUNT = Math.min(...GAP_SLOT_COUNTS);
 
 /** Some devices ignore a read that they do not know. The XY-MD02 answers the second one. */
@@ -104,10 +110,13 @@ function planPass({ slotMs, responseWindowMs }: ScanTiming, passIndex: PassIndex
   return Array.from({ length: MAX_SLAVE_ID }, (_, index) => {
     const slaveId = passIndex === 0 ? MIN_SLAVE_ID + index : MAX_SLAVE_ID - index;
     const cycleIndex = passIndex === 0 ? slaveId : SECOND_PASS_ORIGIN_ID - slaveId;
-    const gapMs = GAP_SLOT_COUNTS[cycleIndex % GAP_SLOT_COUNTS.length] * slotMs;
+    const slotCount =
+      passIndex === 0 && slaveId <= LAST_COMMON_SLAVE_ID
+        ? COMMON_ID_GAP_SLOT_COUNT
+        : GAP_SLOT_COUNTS[cycleIndex % GAP_SLOT_COUNTS.length];
     return {
       request: createProbeRequest(slaveId, passIndex),
-      gapMs: index === MAX_SLAVE_ID - 1 ? responseWindowMs : gapMs,
+      gapMs: index === MAX_SLAVE_ID - 1 ? responseWindowMs : slotCount * slotMs,
     };
   });
 }

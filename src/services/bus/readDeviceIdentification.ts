@@ -2,7 +2,7 @@ import { parseDeviceIdData, type DeviceIdObject } from '../../modbus/pdu/deviceI
 import type { DeviceIdRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 
-export interface DeviceIdentification {
+interface DeviceIdentification {
   /** The last request that was sent. */
   request: DeviceIdRequest;
   /** The result of request. Unless it is ok, objects is incomplete. */
