@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { MenuAction } from '../components/common/ActionMenu';
 import { isLinkRegister } from '../models/commissioning/linkValues';
+import { isReadableRegister } from '../models/monitor/pollPlan';
 import type { Profile } from '../models/schema/profile';
 
 /** Returns the menu entries of the commissioning tools that profile has the registers for. */
 export function useCommissioningActions(profile: Profile | null): MenuAction[] {
   const navigation = useNavigation();
   const actions: MenuAction[] = [];
-  if (profile?.registers.some(({ isWritable }) => isWritable)) {
+  if (profile?.registers.some((register) => register.isWritable && isReadableRegister(register))) {
     actions.push({
       label: 'Save or load settings',
       icon: 'content-save-cog-outline',

@@ -49,13 +49,15 @@ export function findUnexpectedValue(
   return null;
 }
 
-/** change has had no write yet. A factory-fresh device holds none of the new values. */
+/** Without a serial number, the previous device is known by its new values, which a fresh one lacks. */
 export function isPreviousDevice(
-  { serialNumber, writes }: LinkChange,
+  device: Profile,
+  readings: Readings,
   previous: LinkChange,
 ): boolean {
+  const serialNumber = findSerialNumber(device, readings);
   return serialNumber === null
-    ? writes.some(({ status }) => status === 'written')
+    ? previous.writes.some(({ role }) => holdsSetting(device, readings, role, previous.newLink))
     : serialNumber === previous.serialNumber;
 }
 

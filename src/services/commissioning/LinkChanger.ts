@@ -173,7 +173,7 @@ export class LinkChanger {
     if (reading) {
       return { cause: 'readFailed', slaveId, reading };
     }
-    if (previousChange && isPreviousDevice(change, previousChange)) {
+    if (previousChange && isPreviousDevice(locator.device, location.readings, previousChange)) {
       return { cause: 'previousDevice' };
     }
     const unexpectedValue = findUnexpectedValue(locator.device, location, values);
