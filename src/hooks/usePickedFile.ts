@@ -7,7 +7,7 @@ import { Store } from '../services/Store';
 import { useRetainedState } from './useRetainedState';
 import { useStore } from './useStore';
 
-type PickedFileState<Content> =
+export type PickedFileState<Content> =
   | { status: 'none' | 'reading' }
   | { status: 'refused'; error: string }
   | { status: 'parsed'; content: Content };

@@ -1,10 +1,11 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { FileError, FilePreview, FileProgress } from '../components/import/FilePreview';
+import type { LibraryMap } from '../devices/library/libraryIndex';
+import { useLibraryMapFile } from '../hooks/useLibraryMapFile';
 import { usePickedFile } from '../hooks/usePickedFile';
 import { MAX_IMPORT_SIZE_MB } from '../import/limits';
 import type { ImportFile } from '../import/parseImportFile';
@@ -13,8 +14,8 @@ import type { RegisterDef } from '../models/schema/register';
 import type { ParseResult } from '../models/text/parseResult';
 
 type Params = {
-  /** Replaces the file picker. The bytes are in Base64, because route parameters must be serializable. */
-  file?: { name: string; base64: string };
+  /** Replaces the file picker. */
+  map?: LibraryMap;
   /** Replaces the file's slave ID and serial settings. */
   location?: BusLocation;
   /** The register editor returns its result here. */
@@ -26,28 +27,26 @@ function createImportFile(bytes: Uint8Array, name: string): ParseResult<ImportFi
 }
 
 export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): ReactElement {
-  const { file: givenFile, location, editedRegister } = route.params ?? {};
+  const { map, location, editedRegister } = route.params ?? {};
   const { goBack } = useNavigation();
-  const { state, pickFile } = usePickedFile(createImportFile, MAX_IMPORT_SIZE_MB, {
-    opensWithScreen: !givenFile,
+  const { state: pickedState, pickFile } = usePickedFile(createImportFile, MAX_IMPORT_SIZE_MB, {
+    opensWithScreen: !map,
   });
-  const decodedFile = useMemo(
-    () => givenFile && { name: givenFile.name, bytes: fromBase64(givenFile.base64) },
-    [givenFile],
-  );
-  const file = state.status === 'parsed' ? state.content : decodedFile;
+  const mapState = useLibraryMapFile(map);
+  const state = map ? mapState : pickedState;
+  const chooseFile = map ? undefined : pickFile;
   return (
     <Screen title="Import">
-      {file && (
+      {state.status === 'parsed' && (
         <FilePreview
-          file={file}
+          file={state.content}
           location={location}
           editedRegister={editedRegister}
           onCancel={goBack}
-          onChooseFile={givenFile ? undefined : pickFile}
+          onChooseFile={chooseFile}
         />
       )}
-      {!file && state.status === 'none' && (
+      {state.status === 'none' && (
         <EmptyState
           icon="file-import-outline"
           title="Import a register map"
@@ -56,7 +55,7 @@ export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): 
         />
       )}
       {state.status === 'reading' && <FileProgress onCancel={goBack} />}
-      {state.status === 'refused' && <FileError error={state.error} onChooseFile={pickFile} />}
+      {state.status === 'refused' && <FileError error={state.error} onChooseFile={chooseFile} />}
     </Screen>
   );
 }

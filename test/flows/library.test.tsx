@@ -66,12 +66,9 @@ it('reads no file of the library when the app starts', async () => {
 it('makes a profile from one group of a map, which stays when the library is removed', async () => {
   const platform = await addLibrary();
   await enterText('Search templates', 'simulated relay');
-  await pressControls(
-    'Twinlead Simulated relay board',
-    /^Show: Rows/,
-    /^Inputs/,
-    'Save 8 registers',
-  );
+  await pressControl('Twinlead Simulated relay board');
+  await advanceTime(100);
+  await pressControls(/^Show: Rows/, /^Inputs/, 'Save 8 registers');
 
   await pressControls(
     'Back',
@@ -98,6 +95,7 @@ it('asks for a selection from a map above the profile limit', async () => {
   await enterText('Search templates', 'acme');
 
   await pressControl('Acme Analyser');
+  await advanceTime(100);
   while (screen.queryByText(/^Reading row/)) {
     await advanceTime(10);
   }

@@ -7,12 +7,16 @@ import { useServices } from '../../context/ServicesContext';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import { shortenText } from '../../models/text/shortenText';
 import { describeSlaves } from '../../models/text/slaveText';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { StatTiles } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
 import { StatisticsDialog } from './StatisticsDialog';
+
+/** About two lines. */
+const MAX_NAME_LENGTH = 44;
 
 /** The profile's name, whether its slaves are polled, and the request counters. children are more buttons. */
 export function PollSummary({
@@ -31,8 +35,8 @@ export function PollSummary({
     <View style={styles.summary}>
       <View style={styles.heading}>
         <View style={styles.text}>
-          <AppText variant="title" role="heading" numberOfLines={2}>
-            {profile.name}
+          <AppText variant="title" role="heading">
+            {shortenText(profile.name, MAX_NAME_LENGTH)}
           </AppText>
           {status === 'running' && (
             <StatusLabel icon="sync" color="success" text={`Polling ${slavesText}${cycleText}`} />

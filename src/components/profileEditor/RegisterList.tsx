@@ -45,13 +45,15 @@ export function RegisterList({ list, profileFields, ...handlers }: Props): React
 
   useEffect(() => listRef.current?.scrollToTop(), [appliedQuery]);
 
-  const scrollToRegister = useEffectEvent((registerId: string) => {
+  const scrollToRegister = useEffectEvent(async (registerId: string) => {
     const index = matches.findIndex(({ id }) => id === registerId);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    // A long scroll aims at an estimated offset, and measures the rows around it for the second one.
+    await listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    await listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
   useEffect(() => {
     if (highlight) {
-      return clock.setTimer(() => scrollToRegister(highlight.id), LAYOUT_DELAY_MS);
+      return clock.setTimer(() => void scrollToRegister(highlight.id), LAYOUT_DELAY_MS);
     }
   }, [clock, highlight]);
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useProfiles } from '../../context/ProfilesContext';
+import { useServices } from '../../context/ServicesContext';
 import type { Template } from '../../devices/templates';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useConnection } from '../../hooks/useConnection';
@@ -45,6 +46,7 @@ function describeFactorySlaveId({ hasFactorySlaveId, profile }: Template): strin
 /** Copies a template, or one slave of a saved profile, to a new or an existing profile, once for each slave ID. */
 export function AddDeviceDialog({ profile, template, location, onDismiss }: Props): ReactElement {
   const profiles = useProfiles();
+  const { recordingGuard } = useServices();
   const saveProfile = useSaveProfile();
   const addProfile = useAddProfile();
   const { openMonitor } = useOpenTab();
@@ -69,8 +71,11 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
     const devices = applyLocation(source, chosenLocation);
     onDismiss();
     if (target) {
-      saveProfile(joinProfiles(target, devices));
-      openMonitor(target.id);
+      const joinedProfile = joinProfiles(target, devices);
+      recordingGuard.confirmEdit(joinedProfile, () => {
+        saveProfile(joinedProfile);
+        openMonitor(target.id);
+      });
     } else {
       openMonitor(addProfile(devices).id);
     }
