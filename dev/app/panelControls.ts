@@ -6,6 +6,7 @@ import type { FakeTransports } from '../fakes/createFakeTransports';
 import { FakeFileStore } from '../fakes/FakeFileStore';
 import { createBatteryProfile } from '../samples/batteryProfile';
 import { createDriveProfile } from '../samples/driveProfile';
+import { writeOvernightRecording } from '../samples/overnightRecording';
 import { createSensorBusProfile } from '../samples/sensorBusProfile';
 import { createBattery } from '../simulator/devices/battery';
 import { createFactoryDrive } from '../simulator/devices/drive';
@@ -61,6 +62,15 @@ function createPhoneControls(platform: DevPlatform): PanelControl[] {
     createFlagSwitch('Refuse the service', [foregroundService], 'isRefused'),
     { label: 'Kill the service', onPress: () => foregroundService.killService() },
     { label: 'Tap the notification', onPress: () => foregroundService.pressNotification() },
+    {
+      label: 'Add a 12-hour recording',
+      onPress: () =>
+        void writeOvernightRecording(recordingFiles, {
+          startedAt: platform.clock.getEpochMs() - 12 * 3_600_000,
+          hourCount: 12,
+          version: 2,
+        }),
+    },
     ...createStorageControls([documentFiles, recordingFiles, cacheFiles]),
   ];
 }

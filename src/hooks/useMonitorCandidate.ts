@@ -27,7 +27,7 @@ function readsSameValues(first: Profile, second: Profile): boolean {
  * it has been saved before. A map above the register limit opens in the import preview instead.
  */
 export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
-  const { connection, deviceRecognizer, poller, savedData } = useServices();
+  const { connection, deviceRecognizer, poller, recordingGuard, savedData } = useServices();
   const addProfile = useAddProfile();
   const openLibraryMap = useOpenLibraryMap();
   const { openMonitor } = useOpenTab();
@@ -41,7 +41,9 @@ export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
     const { id } =
       savedData.profiles.getState().find((saved) => readsSameValues(saved, profile)) ??
       addProfile(profile);
-    poller.start(id);
-    openMonitor(id);
+    recordingGuard.confirmEnd(() => {
+      poller.start(id);
+      openMonitor(id);
+    });
   };
 }

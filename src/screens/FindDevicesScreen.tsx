@@ -16,7 +16,7 @@ import type { DeviceScanOptions } from '../services/discovery/deviceScan/deviceS
 
 export function FindDevicesScreen(): ReactElement {
   const navigation = useNavigation();
-  const { deviceRecognizer, deviceScanner } = useServices();
+  const { deviceRecognizer, deviceScanner, recordingGuard } = useServices();
   const scan = useScan(deviceScanner);
   const [options = scan.options, setOptions] = useState<DeviceScanOptions>();
   const isRunning = scan.status === 'running';
@@ -35,7 +35,10 @@ export function FindDevicesScreen(): ReactElement {
   return (
     <Screen title="Find devices">
       <ScrollContent>
-        <DeviceScanBanners scan={scan} onRestart={startScan} />
+        <DeviceScanBanners
+          scan={scan}
+          onRestart={(changes) => recordingGuard.confirmEnd(() => startScan(changes))}
+        />
         {(isRunning || scan.devices.length > 0) && <FoundDeviceList devices={scan.devices} />}
         {isRunning ? (
           <DeviceScanSteps steps={scan.steps} position={scan.position} />

@@ -57,7 +57,7 @@ it('names the slave and the time of an outage that happened while the phone was 
 it('opens the events from the Errors tile, and shares them', async () => {
   const { bus, shareSheet } = await startMonitor(PROFILE);
   bus.faults.corruptNextCrc();
-  await advanceTime(1000);
+  await advanceTime(3000);
 
   await pressControls('Errors: 1', 'Share events');
 
