@@ -93,6 +93,7 @@ it('opens the import preview if the matching map is too large for a profile', as
   await advanceTime(3000);
 
   await pressControl('Choose registers: Twinlead SIM-VFD-750');
+  await advanceTime(100);
 
   expect(screen.getByText(/^Reading row \d+ of 2001/)).toBeVisible();
 });
