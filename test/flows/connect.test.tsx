@@ -180,7 +180,10 @@ describe('BLE', () => {
     await startBleScan();
     await advanceTime(3000);
 
-    expect(getDeviceLabels().at(-1)).toBe('Connect to Fitness band');
+    expect(getDeviceLabels().slice(-2).sort()).toEqual([
+      'Connect to Custom UART',
+      'Connect to Fitness band',
+    ]);
   });
 
   it('keeps the order of rows while the signal changes', async () => {

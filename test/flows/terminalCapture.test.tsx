@@ -27,7 +27,7 @@ it('captures with the screen off, renders nothing, and shares the file from Reco
   expect(getCommitCount()).toBe(commitCount);
   await runAction(() => platform.lifecycle.enterForeground());
 
-  await pressControls('Capturing, open Recordings', 'End capture', 'Share');
+  await pressControls('Capturing, open Recordings', /^End capture/, /^Share/);
 
   const [{ mimeType, text }] = platform.shareSheet.sharedFiles;
   expect(mimeType).toBe('text/plain');

@@ -101,7 +101,9 @@ export function BlePanel({
               ]}
               // An attempt without a choice ends with the list to choose from.
               onPress={() =>
-                onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing))
+                recordingGuard.confirmEnd(() =>
+                  onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing)),
+                )
               }
             />
           )}
