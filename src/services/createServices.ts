@@ -18,6 +18,7 @@ import { EventLog } from './events/EventLog';
 import { ReadingHistory } from './history/ReadingHistory';
 import { keepAwakeWhile } from './keepAwakeWhile';
 import { DeviceLibrary } from './library/DeviceLibrary';
+import { ProfileListener } from './listen/ProfileListener';
 import { AlarmTracker } from './monitor/AlarmTracker';
 import { Poller } from './monitor/Poller';
 import { RegisterWriter } from './monitor/RegisterWriter';
@@ -52,6 +53,7 @@ export interface Services extends CoreServices, CommissioningServices {
   slaveServer: SlaveServer;
   readingFeed: ReadingFeed;
   poller: Poller;
+  profileListener: ProfileListener;
   registerWriter: RegisterWriter;
   readingHistory: ReadingHistory;
   /** The Compare choice of each trend, which outlasts its screen. */
@@ -132,6 +134,7 @@ export function createServices(platform: Platform): Services {
   const poller = new Poller({ ...bus, savedData }, readingFeed);
   const registerWriter = new RegisterWriter(core, readingFeed);
   const slaveValueStore = new SlaveValueStore(platform.clock, savedData, readingFeed);
+  const sniffer = new Sniffer(core);
   const services = {
     ...core,
     savedData,
@@ -144,13 +147,14 @@ export function createServices(platform: Platform): Services {
     quickMessageRunner: new QuickMessageRunner(core),
     deviceScanner: new DeviceScanner(core),
     registerScanner: new RegisterScanner(core),
-    sniffer: new Sniffer(core),
+    sniffer,
     slaveValueStore,
     slaveServer: new SlaveServer(bus, savedData.profiles, (profile) =>
       slaveValueStore.openMemory(profile),
     ),
     readingFeed,
     poller,
+    profileListener: new ProfileListener({ ...bus, savedData, sniffer, recorder }, readingFeed),
     registerWriter,
     ...createCommissioningServices({ ...bus, savedData, poller, registerWriter }),
     readingHistory: new ReadingHistory(core.clock, readingFeed),

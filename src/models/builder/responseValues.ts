@@ -1,4 +1,4 @@
-import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { isBitFunctionCode, isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
 import type { Profile } from '../schema/profile';
@@ -10,7 +10,7 @@ import { formatRegisterValue, getRawValue } from '../values/registerValue';
 import type { DisplayFormat } from './displayFormat';
 import type { RequestOutcome } from './requestOutcome';
 
-/** Consecutive registers or bits that a slave returned. */
+/** Consecutive registers or bits of a slave, as it returned them or a master wrote them. */
 export interface ValueBlock extends TableAddress {
   slaveId: number;
   values: number[];
@@ -36,6 +36,16 @@ export function getValueBlock({
         values: result.data,
       }
     : null;
+}
+
+/** Returns null for a request that writes nothing, or whose effect is unknown. */
+export function getWrittenBlock(request: ModbusRequest): ValueBlock | null {
+  if (isReadOnlyRequest(request) || request.fc === 'custom') {
+    return null;
+  }
+  const { slaveId, fc, values } = request;
+  const address = request.fc === 23 ? request.writeAddress : request.address;
+  return { slaveId, fc: getTableFunctionCode(fc), address, values };
 }
 
 export function sliceBlock(block: ValueBlock, start: number, end?: number): ValueBlock {

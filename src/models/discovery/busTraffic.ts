@@ -1,8 +1,11 @@
 import { FRAME_CODECS, type Framing } from '../../modbus/framing/framing';
 import { decodeRequest } from '../../modbus/pdu/decodeRequest';
 import { decodeResponse } from '../../modbus/pdu/decodeResponse';
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { ModbusRequest } from '../../modbus/pdu/request';
-import type { ModbusResponse } from '../../modbus/pdu/result';
+import type { FailedResult, ModbusResponse } from '../../modbus/pdu/result';
+import type { ValueBlock } from '../builder/responseValues';
+import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
 import { describeAddressRange, type AddressNotation, type TableAddress } from '../text/address';
 import { formatCount } from '../text/countText';
 import { describeRequest, describeResponse } from '../text/describeRequest';
@@ -10,8 +13,8 @@ import { formatFrame } from '../text/frameText';
 import { formatTimestamp } from '../text/timeText';
 
 /**
- * uncertain: the response also fits an earlier request that was not answered. unpaired: a response
- * whose request was not received.
+ * uncertain: the response also fits an earlier request that was unanswered or unreadable. late: a
+ * response that fits only an earlier request. unpaired: a response whose request was not received.
  */
 export type TrafficStatus =
   | 'ok'
@@ -21,6 +24,7 @@ export type TrafficStatus =
   | 'corrupt'
   | 'truncated'
   | 'uncertain'
+  | 'late'
   | 'unpaired'
   | 'unreadable';
 
@@ -33,6 +37,8 @@ export interface ObservedExchange {
   response: Uint8Array | null;
   /** Monotonic arrival time of the first byte. */
   startMs: number;
+  /** From startMs to the last byte of the response, if there are both a request and a response. */
+  rttMs?: number;
 }
 
 export interface TrafficEntry extends ObservedExchange {
@@ -47,6 +53,39 @@ export interface ObservedRange extends TableAddress {
   quantity: number;
   latestEntry: TrafficEntry;
   latestOkEntry: TrafficEntry | null;
+  /** The times between its last few requests. */
+  intervalsMs: number[];
+}
+
+/** A range that the other master writes, with the values of its latest write. */
+export interface ObservedWrite extends ValueBlock {
+  quantity: number;
+  request: ModbusRequest;
+  latestEntry: TrafficEntry;
+  /** True if the write before it was recent, and had the same values and outcome. */
+  isRepeat: boolean;
+}
+
+const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };
+const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
+  corrupt: { status: 'crc', diagnosis: { cause: 'badCrc' } },
+  truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },
+  uncertain: { status: 'mismatch', diagnosis: { cause: 'ambiguousResponse' } },
+};
+
+export function getObservedRangeKey({
+  slaveId,
+  fc,
+  address,
+  quantity,
+}: Pick<ObservedRange, 'slaveId' | 'fc' | 'address' | 'quantity'>): string {
+  return `${slaveId}:${fc}:${address}:${quantity}`;
+}
+
+/** Returns the median interval, which ignores one retry or one pause, or 0 after the first request. */
+export function getRequestPeriodMs({ intervalsMs }: ObservedRange): number {
+  const sortedMs = [...intervalsMs].sort((first, second) => first - second);
+  return Math.min(sortedMs[Math.floor((sortedMs.length - 1) / 2)] ?? 0, POLL_INTERVAL_RANGE_MS.max);
 }
 
 export function decodeEntryRequest({ framing, request }: TrafficEntry): ModbusRequest | null {
@@ -61,6 +100,14 @@ function decodeEntryResponse(
 ): ModbusResponse | null {
   const message = response && FRAME_CODECS[framing].decodeFrame(response);
   return message && decodeResponse(request, message);
+}
+
+/** Returns the outcome of request, which must be the request of entry, as the request queue states it. */
+export function getEntryResult(entry: TrafficEntry, request: ModbusRequest): ReadResult {
+  const { status, response: frame, rttMs = 0 } = entry;
+  const response =
+    (status === 'ok' || status === 'exception') && decodeEntryResponse(entry, request);
+  return response && frame ? { ...response, frame, rttMs } : (FAILED_RESULTS[status] ?? SILENCE);
 }
 
 /** Returns null for unreadable bytes. */
@@ -95,6 +142,8 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
       return 'Response cut short';
     case 'uncertain':
       return 'Response that may belong to an earlier request';
+    case 'late':
+      return `Slave ${getEntrySlaveId(entry)}, late response to an earlier request`;
     case 'unpaired':
       return `Slave ${getEntrySlaveId(entry)}, response without a request`;
     case 'unreadable':
@@ -132,6 +181,11 @@ export function describeObservedRange(range: ObservedRange, notation: AddressNot
 export function getLatestValues({ latestOkEntry, ...range }: ObservedRange): number[] {
   const result = latestOkEntry && decodeEntryResponse(latestOkEntry, { ...range, values: null });
   return result?.status === 'ok' ? result.data : [];
+}
+
+export function getLatestBlock(range: ObservedRange): ValueBlock {
+  const { slaveId, fc, address } = range;
+  return { slaveId, fc, address, values: getLatestValues(range) };
 }
 
 /** True if the slave has sent values that fit range. */

@@ -1,6 +1,7 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { overlapsRange } from '../../modbus/pdu/readPlan';
-import { isBitFunctionCode, isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import { getWrittenBlock } from '../builder/responseValues';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { getPolledValues } from './pollPlan';
@@ -9,6 +10,12 @@ import { getReadingKey, type RegisterReading } from './reading';
 /** A value is overdue when it is older than both of these. */
 const OVERDUE_PERIOD_COUNT = 3;
 const MIN_OVERDUE_AGE_MS = 5000;
+
+/**
+ * Why listening gives no reading of a register. notRequested: the other master has read none of its
+ * words. partlyRequested: no single request has had all its words and its exponent.
+ */
+export type UnreadCause = 'notRequested' | 'partlyRequested';
 
 /** The latest reading of a register. */
 export interface ReadingEntry {
@@ -21,6 +28,8 @@ export interface ReadingEntry {
    * being live when it is overdue, when it is written, and when its slave falls silent.
    */
   isLive: boolean;
+  /** Only while reading is null. */
+  unreadCause?: UnreadCause;
 }
 
 export const EMPTY_READING_ENTRY: ReadingEntry = {
@@ -30,8 +39,8 @@ export const EMPTY_READING_ENTRY: ReadingEntry = {
 };
 
 /** periodMs is the expected time between two readings of the value. */
-export function isOverdue(ageMs: number, periodMs: number): boolean {
-  return ageMs > Math.max(OVERDUE_PERIOD_COUNT * periodMs, MIN_OVERDUE_AGE_MS);
+export function getMaxLiveAgeMs(periodMs: number): number {
+  return Math.max(OVERDUE_PERIOD_COUNT * periodMs, MIN_OVERDUE_AGE_MS);
 }
 
 /** True if request writes the value or the exponent of register, which belongs to slaveId. */
@@ -40,14 +49,14 @@ export function isWrittenBy(
   register: RegisterDef,
   slaveId: number,
 ): boolean {
-  if (isReadOnlyRequest(request) || request.fc === 'custom') {
+  const block = getWrittenBlock(request);
+  if (block === null) {
     return false;
   }
-  const address = request.fc === 23 ? request.writeAddress : request.address;
-  const writtenRange = { address, quantity: request.values.length };
+  const writtenRange = { address: block.address, quantity: block.values.length };
   return (
     (request.slaveId === slaveId || request.slaveId === BROADCAST_SLAVE_ID) &&
-    register.fc === (isBitFunctionCode(request.fc) ? 1 : 3) &&
+    register.fc === block.fc &&
     getPolledValues(register).some((value) => overlapsRange(value, writtenRange))
   );
 }

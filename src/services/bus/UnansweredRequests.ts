@@ -68,7 +68,11 @@ export class UnansweredRequests {
 
   private transmissions: Transmission[] = [];
 
-  constructor(private readonly clock: Clock) {}
+  /** A listener sends no checks, and does not control how many requests there are. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly options = { canSendChecks: true, maxLength: Infinity },
+  ) {}
 
   isEmpty(): boolean {
     const nowMs = this.clock.getMonotonicMs();
@@ -120,7 +124,9 @@ export class UnansweredRequests {
     const expiresAtMs = deadlineMs + LATE_RESPONSE_WINDOW_MS;
     const transmission = { request, sentAtMs, deadlineMs, expiresAtMs, response: null };
     this.transmissions = this.transmissions.filter((older) => older.expiresAtMs >= sentAtMs);
-    this.transmissions.push(transmission);
+    if (this.transmissions.push(transmission) > this.options.maxLength) {
+      this.transmissions.shift();
+    }
     return transmission;
   }
 
@@ -137,11 +143,15 @@ export class UnansweredRequests {
     const [oldest] = candidates;
     const newest = candidates[candidates.length - 1];
     this.markAnswered(oldest);
-    if (this.slaves[newest.request.slaveId].unansweredCheckCount >= IGNORED_CHECK_COUNT) {
+    const { unansweredCheckCount } = this.slaves[newest.request.slaveId];
+    if (unansweredCheckCount >= IGNORED_CHECK_COUNT || !this.options.canSendChecks) {
       const limitMs = this.clock.getMonotonicMs() + UNCHECKED_WINDOW_MS;
-      candidates.forEach((entry) => (entry.expiresAtMs = Math.min(entry.expiresAtMs, limitMs)));
-      // newest stays in the list in place of oldest, so it must not start a window of its own.
-      newest.expiresAtMs = Math.max(oldest.expiresAtMs, newest.deadlineMs);
+      // Each entry may stay in the list only in place of the one before it, so it takes over that
+      // one's expiry. Otherwise one lost response would keep every later one ambiguous.
+      for (let index = candidates.length - 1; index > 0; index--) {
+        const expiresAtMs = Math.min(candidates[index - 1].expiresAtMs, limitMs);
+        candidates[index].expiresAtMs = Math.max(expiresAtMs, candidates[index].deadlineMs);
+      }
     }
   }
 

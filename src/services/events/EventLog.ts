@@ -1,11 +1,14 @@
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
+import { getWrittenBlock } from '../../models/builder/responseValues';
 import { EventList, type EventChange } from '../../models/events/EventList';
 import {
   getSubjectKey,
   type EventDetails,
   type MonitorEvent,
 } from '../../models/events/monitorEvent';
+import { describeWrittenValues } from '../../models/listen/observedValues';
 import { hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
 import type { RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
@@ -38,7 +41,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   constructor(
     private readonly services: Pick<MonitorServices, 'clock' | 'savedData'>,
-    feed: ReadingFeed,
+    private readonly feed: ReadingFeed,
     alarmTracker: AlarmTracker,
   ) {
     super();
@@ -99,10 +102,21 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       details: {
         kind: 'write',
         slaveId: request.slaveId,
-        requestText: describeRequest(request, this.getNotation()),
+        requestText: this.describeWrite(request),
         outcomeText: describeOutcome(result).title,
       },
     });
+  }
+
+  private describeWrite(request: ModbusRequest): string {
+    const profile = this.feed.getProfile();
+    const block = getWrittenBlock(request);
+    if (this.feed.getState().source === 'poller' || profile === null || block === null) {
+      return describeRequest(request, this.getNotation());
+    }
+    const target =
+      request.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${request.slaveId}`;
+    return `Master to ${target}, ${describeWrittenValues(profile, block, this.getNotation())}`;
   }
 
   private addCrossing(

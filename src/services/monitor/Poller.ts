@@ -64,7 +64,7 @@ export class Poller {
     if (!isBusAvailable || !profile?.registers.length || this.feed.getActiveId() === profileId) {
       return;
     }
-    this.feed.start(profile, (register) => this.session?.getPeriodMs(register) ?? 0);
+    this.feed.start(profile, 'poller', (register) => this.session?.getPeriodMs(register) ?? 0);
     this.session = new PollSession(this.services, this.feed, profile);
     this.deviceKey = getDeviceKey(connection.getState());
     this.applyConditions();

@@ -9,7 +9,12 @@ import {
   updateSlaveStatistics,
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
-import { findUnchangedIds, isOverdue, isWrittenBy } from '../../models/monitor/liveness';
+import {
+  findUnchangedIds,
+  getMaxLiveAgeMs,
+  isWrittenBy,
+  type UnreadCause,
+} from '../../models/monitor/liveness';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
@@ -41,12 +46,17 @@ export type ReadObserver = Partial<
   >
 >;
 
+/** poller: the app asks for the values. listener: another master does, and the app sends nothing. */
+type FeedSource = 'poller' | 'listener';
+
 interface FeedState {
   status: 'stopped' | 'running' | 'paused';
   /** null unless status is paused. */
   pauseReason: PauseReason | null;
   /** The saved profile that the readings and statistics belong to. It stays after a stop. */
   profileId: string | null;
+  /** It also stays after a stop. */
+  source: FeedSource;
   /** The connection as it was when the readings were made. */
   connection: ConnectionState | null;
 }
@@ -55,6 +65,7 @@ const EMPTY_STATE: FeedState = {
   status: 'stopped',
   pauseReason: null,
   profileId: null,
+  source: 'poller',
   connection: null,
 };
 
@@ -74,8 +85,8 @@ interface FeedEvents {
   readings(readings: RegisterReading[]): void;
   /** Some readings have stopped being live. */
   expiry(): void;
-  /** A cycle has ended. readings has those that were made in it, by register ID. */
-  cycle(readings: ReadonlyMap<string, RegisterReading>): void;
+  /** A cycle ended ageMs ago. readings has those that were made in it, by register ID. */
+  cycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void;
   healthChange(
     slaveId: number,
     status: SlaveHealth['status'],
@@ -84,7 +95,7 @@ interface FeedEvents {
 }
 
 /**
- * The readings and link statistics of one profile at a time. One source, such as the Poller, feeds it.
+ * The readings and link statistics of one profile at a time. The Poller or the ProfileListener feeds it.
  * Cards, history, alarms, recording and the report use it without knowing the source.
  */
 export class ReadingFeed extends EventEmitter<FeedEvents> {
@@ -93,7 +104,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   readonly subscribe = this.store.subscribe;
 
   private readonly readingStore: ReadingStore;
-  readonly readings: Pick<ReadingStore, 'getEntry' | 'subscribe' | 'failures'>;
+  readonly readings: Pick<ReadingStore, 'getEntry' | 'subscribe' | 'failures' | 'unrequestedIds'>;
 
   private readonly statisticsStore: ThrottledStore<LinkStatistics>;
   /** Counted since the last start. */
@@ -140,9 +151,19 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   };
 
   /** Stops any other source. getPeriodMs returns the expected time between two readings of a register. */
-  start(profile: Profile, getPeriodMs: (register: RegisterDef) => number): void {
+  start(
+    profile: Profile,
+    source: FeedSource,
+    getPeriodMs: (register: RegisterDef) => number,
+  ): void {
     const connection = this.services.connection.getState();
-    this.resetState({ status: 'running', pauseReason: null, profileId: profile.id, connection });
+    this.resetState({
+      status: 'running',
+      pauseReason: null,
+      profileId: profile.id,
+      source,
+      connection,
+    });
     this.expireOverdueValues(getPeriodMs);
     this.events.emit('start', profile);
   }
@@ -176,13 +197,18 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.setPauseReason(null);
   }
 
-  /** The readings must be of the current version of the profile. They are live only while the feed runs. */
-  addReadings(newReadings: RegisterReading[]): void {
-    const isLive = this.getState().status === 'running';
+  /** The readings must be of the current version of the profile. They are live only if isCurrent and the feed runs. */
+  addReadings(newReadings: RegisterReading[], isCurrent = true): void {
+    const isLive = isCurrent && this.getState().status === 'running';
     const readings = newReadings.map((reading) => this.readingStore.addReading(reading, isLive));
     if (isLive && readings.length > 0) {
       this.events.emit('readings', readings);
     }
+  }
+
+  /** Has no effect on the registers that have a reading. */
+  setUnreadCause(registers: RegisterDef[], cause: UnreadCause | undefined): void {
+    registers.forEach(({ id }) => this.readingStore.setUnreadCause(id, cause));
   }
 
   /** The values that request may have changed are not live until they are read again. */
@@ -201,9 +227,10 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   endCycle(
     readings: ReadonlyMap<string, RegisterReading>,
     summary: Pick<LinkStatistics, 'cycleMs' | 'hasOverrun'>,
+    ageMs = 0,
   ): void {
     this.statisticsStore.changeState((state) => ({ ...state, ...summary }));
-    this.events.emit('cycle', readings);
+    this.events.emit('cycle', readings, ageMs);
   }
 
   countResult(slaveId: number, result: ReadResult): void {
@@ -264,9 +291,16 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   private expireOverdueValues(getPeriodMs: (register: RegisterDef) => number): void {
     const { clock } = this.services;
     const nowMs = clock.getMonotonicMs();
-    this.expireValues((register) =>
-      isOverdue(nowMs - this.readings.getEntry(register.id).readAtMs, getPeriodMs(register)),
-    );
+    const overdueIds = this.selectRegisters((register) => {
+      const { isLive, readAtMs } = this.readings.getEntry(register.id);
+      return isLive && nowMs - readAtMs > getMaxLiveAgeMs(getPeriodMs(register));
+    }).map(({ id }) => id);
+    if (this.getState().source === 'listener') {
+      // Another master may never repeat a failed read, so its failures expire too.
+      this.readingStore.expireEntries(overdueIds);
+    } else {
+      this.readingStore.expireValues(overdueIds);
+    }
     this.cancelOverdueCheck = clock.setTimer(
       () => this.expireOverdueValues(getPeriodMs),
       OVERDUE_CHECK_INTERVAL_MS,

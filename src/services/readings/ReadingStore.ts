@@ -1,6 +1,10 @@
 import { createNanoEvents } from 'nanoevents';
 
-import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
+import {
+  EMPTY_READING_ENTRY,
+  type ReadingEntry,
+  type UnreadCause,
+} from '../../models/monitor/liveness';
 import {
   getLastGoodReading,
   isFailedReading,
@@ -19,6 +23,10 @@ export class ReadingStore {
   private readonly failureStore = new Store<RegisterReading[]>([]);
   /** The live readings that failed. */
   readonly failures: ReadableStore<RegisterReading[]> = this.failureStore;
+
+  private readonly unrequestedStore = new Store<ReadonlySet<string>>(new Set());
+  /** The IDs of the registers whose unreadCause is notRequested. */
+  readonly unrequestedIds: ReadableStore<ReadonlySet<string>> = this.unrequestedStore;
 
   private readonly entries = new Map<string, ReadingEntry>();
   /** For each changed register, the earliest time at which to notify its listeners. */
@@ -65,6 +73,15 @@ export class ReadingStore {
     return reading;
   }
 
+  setUnreadCause(registerId: string, unreadCause: UnreadCause | undefined): void {
+    const entry = this.getEntry(registerId);
+    if (entry.reading === null && entry.unreadCause !== unreadCause) {
+      this.entries.set(registerId, { ...entry, unreadCause });
+      this.notifyTimesMs.set(registerId, -Infinity);
+      this.scheduleNotification();
+    }
+  }
+
   /** Leaves failures live: they apply until the next attempt, however late that is. */
   expireValues(registerIds: string[]): void {
     const valueIds = registerIds.filter((registerId) => {
@@ -85,7 +102,7 @@ export class ReadingStore {
     this.notifyExpiry(removedIds);
   }
 
-  private expireEntries(registerIds: string[]): void {
+  expireEntries(registerIds: string[]): void {
     registerIds.forEach((id) => this.entries.set(id, { ...this.getEntry(id), isLive: false }));
     this.notifyExpiry(registerIds);
   }
@@ -98,7 +115,16 @@ export class ReadingStore {
     }
   }
 
+  private updateUnrequestedIds(): void {
+    const previousIds = this.unrequestedIds.getState();
+    const isUnrequested = (id: string): boolean => this.getEntry(id).unreadCause === 'notRequested';
+    if ([...this.notifyTimesMs.keys()].some((id) => previousIds.has(id) !== isUnrequested(id))) {
+      this.unrequestedStore.setState(new Set([...this.entries.keys()].filter(isUnrequested)));
+    }
+  }
+
   private notifyListeners(): void {
+    this.updateUnrequestedIds();
     const nowMs = this.clock.getMonotonicMs();
     const previousFailures = this.failures.getState();
     const failures = previousFailures.filter(

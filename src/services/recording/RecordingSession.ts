@@ -27,6 +27,7 @@ export interface RecordingServices extends CoreServices {
 /** Writes one recording: a row for each cycle of the feed, an empty row for each gap, and the events. */
 export class RecordingSession {
   private readonly rowClock: AscendingClock;
+  private readonly startMs: number;
   private readonly createdName: Promise<string>;
   private readonly rowWriter: RowWriter;
   private readonly eventWriter: EventFileWriter;
@@ -45,7 +46,8 @@ export class RecordingSession {
   ) {
     const { clock, connection, platform, readingFeed, eventLog, recordingStorage } = services;
     this.rowClock = new AscendingClock(clock);
-    const startedAt = (this.heartbeatMs = this.rowClock.readEpochMs());
+    const startedAt = this.rowClock.readEpochMs();
+    this.startMs = this.heartbeatMs = startedAt;
     const columns = registers.map((register) => ({
       registerId: register.id,
       slaveId: getSlaveId(profile, register),
@@ -66,7 +68,7 @@ export class RecordingSession {
     }
     this.subscriptions = [
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
-      readingFeed.on('cycle', (readings) => this.addCycle(readings)),
+      readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => (this.heartbeatMs = this.rowClock.readEpochMs())),
       eventLog.on('change', (change) =>
@@ -96,10 +98,10 @@ export class RecordingSession {
     }
   }
 
-  private addCycle(readings: ReadonlyMap<string, RegisterReading>): void {
+  private addCycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {
     // A cycle that spans a suspension has readings from long before the time of its row.
     if (!this.reportSuspension()) {
-      const timeMs = this.rowClock.readEpochMs();
+      const timeMs = Math.max(this.rowClock.readEpochMs() - ageMs, this.startMs);
       this.rowWriter.addRow(
         formatRecordingRow(timeMs, this.registers, (id) => readings.get(id) ?? null),
       );

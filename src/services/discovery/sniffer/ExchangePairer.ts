@@ -3,11 +3,7 @@ import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
 import { decodeRequest } from '../../../modbus/pdu/decodeRequest';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
-import {
-  answersRequest,
-  hasExceptionHeader,
-  hasExpectedHeader,
-} from '../../../modbus/pdu/matchResponse';
+import { hasExceptionHeader, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual, countMatchingBytes } from '../../../modbus/pdu/packing';
 import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../../modbus/pdu/pduLength';
@@ -15,6 +11,9 @@ import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
+import type { Clock } from '../../../platform/Clock';
+import type { Transmission } from '../../bus/UnansweredRequests';
+import { ResponseMatcher } from './ResponseMatcher';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
 const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
@@ -26,20 +25,10 @@ const RESPONSE_DUE_MS = 200;
 
 interface PendingRequest {
   request: ModbusRequest;
+  transmission: Transmission;
   frame: Uint8Array;
   startMs: number;
   endMs: number;
-}
-
-/** A read that may still be answered. frame is null if several different reads may be. */
-interface UnansweredRead {
-  frame: Uint8Array | null;
-  expiresAtMs: number;
-}
-
-/** Reads with the same key have responses that are indistinguishable. */
-function getResponseKey({ request }: PendingRequest): string {
-  return `${request.slaveId}:${request.fc}:${getExpectedPduLength(request)}`;
 }
 
 /** True for a read of bits whose address has the high byte 3, which also reads as a byte count. */
@@ -47,12 +36,20 @@ function resemblesResponse(request: ModbusRequest): boolean {
   return (request.fc === 1 || request.fc === 2) && request.address >> 8 === 3;
 }
 
-/** Returns null unless the unreadable bytes start like a response to request. */
-function findResponseDefect(
+/** True if response could be the master's repeat of the read, which holds no values. */
+function isCopyOfRead({ request, frame }: PendingRequest, response: Uint8Array): boolean {
+  return (
+    returnsValues(request) &&
+    countMatchingBytes(frame, response) >= Math.min(frame.length, response.length)
+  );
+}
+
+/** Returns the length of the response to request that the unreadable bytes start like, or null. */
+function findExpectedLength(
   request: ModbusRequest,
   bytes: Uint8Array,
   framing: Framing,
-): 'corrupt' | 'truncated' | null {
+): number | null {
   const codec = FRAME_CODECS[framing];
   const header = codec.decodeHeader(bytes, 0);
   if (header === null || header.pdu.length === 0) {
@@ -63,24 +60,27 @@ function findResponseDefect(
     return null;
   }
   const pduLength = isException ? EXCEPTION_PDU_LENGTH : (getExpectedPduLength(request) ?? 0);
-  return bytes.length < codec.getFrameLength(pduLength) ? 'truncated' : 'corrupt';
+  return codec.getFrameLength(pduLength);
 }
 
 /** Pairs another master's requests with their responses. */
 export class ExchangePairer implements SegmentHandler {
+  readonly matcher: ResponseMatcher;
+
   private pending: PendingRequest | null = null;
-  /** In order of expiry. */
-  private readonly unansweredReads = new Map<string, UnansweredRead>();
   /** The latest of each slave ID. */
   private readonly responseTimesMs = new Map<number, number>();
   /** The frames of answered reads that would also be valid responses. */
   private readonly responseLikeReads = new Set<string>();
 
   constructor(
+    clock: Clock,
     private readonly framing: Framing,
     private readonly timing: LinkTiming,
     private readonly onExchange: (exchange: ObservedExchange) => void,
-  ) {}
+  ) {
+    this.matcher = new ResponseMatcher(clock);
+  }
 
   hasPendingRequest(): boolean {
     return this.pending !== null;
@@ -109,9 +109,12 @@ export class ExchangePairer implements SegmentHandler {
     const request = this.findRequest(segment);
     if (request !== null) {
       this.abandonRequest();
-      this.pending = { request, frame: bytes, startMs, endMs };
       if (request.slaveId === BROADCAST_SLAVE_ID) {
-        this.finishRequest(this.pending, 'broadcast', null);
+        const { framing } = this;
+        this.onExchange({ status: 'broadcast', framing, request: bytes, response: null, startMs });
+      } else {
+        const transmission = this.matcher.addRequest(request);
+        this.pending = { request, transmission, frame: bytes, startMs, endMs };
       }
     } else if (segment.kind === 'response') {
       this.handleResponse(segment);
@@ -135,87 +138,71 @@ export class ExchangePairer implements SegmentHandler {
     return isKnownRead ? request : null;
   }
 
-  private handleResponse({ message, bytes, startMs }: Segment & { message: Message }): void {
+  private handleResponse(segment: Segment & { message: Message }): void {
     const { pending, framing } = this;
-    if (pending === null || !answersRequest(pending.request, message)) {
-      this.onExchange({ status: 'unpaired', framing, request: null, response: bytes, startMs });
-    } else if (message.pdu[0] & EXCEPTION_FLAG) {
-      this.finishRequest(pending, 'exception', bytes);
-    } else {
-      const isCertain =
-        !returnsValues(pending.request) || this.confirmOwner(pending, bytes, startMs);
-      if (isCertain) {
-        this.responseTimesMs.set(pending.request.slaveId, startMs - pending.endMs);
-      }
-      if (resemblesResponse(pending.request)) {
-        this.responseLikeReads.add(pending.frame.join());
-      }
-      this.finishRequest(pending, isCertain ? 'ok' : 'uncertain', bytes);
-    }
-  }
-
-  /** Returns false if response could be a late one to another read, or a copy of the request. */
-  private confirmOwner(pending: PendingRequest, response: Uint8Array, nowMs: number): boolean {
-    const { frame } = pending;
-    const earlier = this.unansweredReads.get(getResponseKey(pending));
-    if (earlier !== undefined && earlier.expiresAtMs >= nowMs && !isRepeatOf(earlier, frame)) {
-      // If the response was the earlier read's, the response to pending is now the late one.
-      earlier.frame = null;
-      return false;
-    }
-    return countMatchingBytes(frame, response) < Math.min(frame.length, response.length);
-  }
-
-  private handleNoise({ bytes, startMs }: Segment): void {
-    const { pending, framing } = this;
-    const defect = pending && findResponseDefect(pending.request, bytes, framing);
-    if (pending !== null && defect !== null) {
-      this.finishRequest(pending, defect, bytes);
+    const { message, bytes, startMs } = segment;
+    const match = this.matcher.addResponse(message, pending?.transmission ?? null, startMs);
+    if (pending === null || match === 'late' || match === 'unpaired') {
+      const status = match === 'late' ? 'late' : 'unpaired';
+      this.onExchange({ status, framing, request: null, response: bytes, startMs });
       return;
     }
-    // Noise of this length may be a corrupt request, to which the next response would belong.
-    if (bytes.length >= FRAME_CODECS[framing].getFrameLength(1)) {
+    if (resemblesResponse(pending.request)) {
+      this.responseLikeReads.add(pending.frame.join());
+    }
+    if (match === 'uncertain' || isCopyOfRead(pending, bytes)) {
+      this.finishRequest(pending, 'uncertain', segment);
+    } else {
+      this.responseTimesMs.set(pending.request.slaveId, startMs - pending.endMs);
+      this.finishRequest(pending, message.pdu[0] & EXCEPTION_FLAG ? 'exception' : 'ok', segment);
+    }
+  }
+
+  private handleNoise(segment: Segment): void {
+    const { pending, framing } = this;
+    const { bytes, startMs, endMs } = segment;
+    const expectedLength = pending && findExpectedLength(pending.request, bytes, framing);
+    const hasPause =
+      endMs - startMs > bytes.length * this.timing.byteTimeMs + this.timing.silenceMs;
+    const isOneResponse = bytes.length === expectedLength && !hasPause;
+    // Consecutive unreadable frames form one segment, so even a truncated response may include one.
+    const mayIncludeRequest =
+      !isOneResponse && bytes.length >= FRAME_CODECS[framing].getFrameLength(1);
+    if (mayIncludeRequest) {
+      this.matcher.addUnreadableRequest(endMs);
+    }
+    if (pending !== null && expectedLength !== null) {
+      if (!mayIncludeRequest) {
+        this.matcher.addCorruptResponse(pending.transmission);
+      }
+      this.finishRequest(pending, bytes.length < expectedLength ? 'truncated' : 'corrupt', segment);
+      return;
+    }
+    if (mayIncludeRequest) {
       this.abandonRequest();
     }
     this.onExchange({ status: 'unreadable', framing, request: null, response: bytes, startMs });
   }
 
   private abandonRequest(): void {
-    const { pending } = this;
-    if (pending !== null) {
-      if (returnsValues(pending.request)) {
-        this.addUnansweredRead(pending);
-      }
-      this.finishRequest(pending, 'unanswered', null);
+    if (this.pending !== null) {
+      this.finishRequest(this.pending, 'unanswered', null);
     }
-  }
-
-  private addUnansweredRead(read: PendingRequest): void {
-    for (const [key, { expiresAtMs }] of this.unansweredReads) {
-      if (expiresAtMs >= read.endMs) {
-        break;
-      }
-      this.unansweredReads.delete(key);
-    }
-    const key = getResponseKey(read);
-    const earlier = this.unansweredReads.get(key);
-    this.unansweredReads.delete(key);
-    this.unansweredReads.set(key, {
-      frame: earlier === undefined || isRepeatOf(earlier, read.frame) ? read.frame : null,
-      expiresAtMs: read.endMs + MAX_RESPONSE_TIME_MS,
-    });
   }
 
   private finishRequest(
     { frame, startMs }: PendingRequest,
     status: TrafficStatus,
-    response: Uint8Array | null,
+    response: Segment | null,
   ): void {
     this.pending = null;
-    this.onExchange({ status, framing: this.framing, request: frame, response, startMs });
+    this.onExchange({
+      status,
+      framing: this.framing,
+      request: frame,
+      response: response?.bytes ?? null,
+      startMs,
+      rttMs: response ? Math.round(response.endMs - startMs) : undefined,
+    });
   }
-}
-
-function isRepeatOf(earlier: UnansweredRead, frame: Uint8Array): boolean {
-  return earlier.frame !== null && areBytesEqual(earlier.frame, frame);
 }

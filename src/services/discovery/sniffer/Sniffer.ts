@@ -1,6 +1,7 @@
 import type { ObservedExchange } from '../../../models/discovery/busTraffic';
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
 import type { BusConfig, SerialConfig } from '../../../models/schema/serialConfig';
+import { EventEmitter } from '../../../platform/EventSource';
 import type { BusLock } from '../../bus/RequestQueue';
 import type { BusServices } from '../../BusServices';
 import { Store } from '../../Store';
@@ -9,7 +10,7 @@ import { FrameReader } from '../FrameReader';
 import { restoreConfig, restoreConfigOnClose } from '../restoreConfig';
 import { detectConfig } from './detectConfig';
 import { ExchangePairer } from './ExchangePairer';
-import { TrafficRecord, type TrafficSnapshot } from './TrafficRecord';
+import { TrafficRecord, type TrafficChange, type TrafficSnapshot } from './TrafficRecord';
 
 export interface SnifferState extends TrafficSnapshot {
   status: 'stopped' | 'listening' | 'detecting';
@@ -26,7 +27,7 @@ interface Capture {
 }
 
 /** Listen: decodes another master's traffic, and holds the bus lock so that nothing is transmitted. */
-export class Sniffer {
+export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void }> {
   private record = new TrafficRecord();
   private readonly store = new Store<SnifferState>({
     status: 'stopped',
@@ -47,6 +48,7 @@ export class Sniffer {
   private detection: { controller: AbortController; result: Promise<unknown> } | null = null;
 
   constructor(private readonly services: BusServices) {
+    super();
     const { clock, connection } = services;
     this.scheduleUpdate = throttleNotification(clock, () => this.updateTraffic());
     connection.on('closed', () => {
@@ -89,6 +91,11 @@ export class Sniffer {
     await this.detection?.result;
     lock.release();
     this.publishState('stopped');
+  }
+
+  /** Allows for a late response to a request that the master sent before Listen started. */
+  assumeMissedRequest(): void {
+    this.capture?.pairer.matcher.addUnreadableRequest(this.services.clock.getMonotonicMs());
   }
 
   clearTraffic(): void {
@@ -135,9 +142,9 @@ export class Sniffer {
   }
 
   private openCapture(): void {
-    const { connection } = this.services;
+    const { clock, connection } = this.services;
     const { config, framing, transport } = connection.getState();
-    const pairer = new ExchangePairer(framing, connection.getTiming(), (exchange) =>
+    const pairer = new ExchangePairer(clock, framing, connection.getTiming(), (exchange) =>
       this.addExchange(exchange, transport === 'usb' ? config : null),
     );
     const reader = new FrameReader(this.services, {
@@ -161,7 +168,7 @@ export class Sniffer {
   private addExchange(exchange: ObservedExchange, config: SerialConfig | null): void {
     const { clock } = this.services;
     const ageMs = Math.round(clock.getMonotonicMs() - exchange.startMs);
-    this.record.addExchange(exchange, clock.getEpochMs() - ageMs);
+    this.events.emit('traffic', this.record.addExchange(exchange, clock.getEpochMs() - ageMs));
     this.hasUnpublishedTraffic = true;
     if (exchange.request !== null) {
       this.trafficConfig = config;

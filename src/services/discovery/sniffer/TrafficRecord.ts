@@ -1,8 +1,14 @@
+import isEqual from 'fast-deep-equal';
+
+import type { ModbusRequest, ReadRequest, ReadWriteRequest } from '../../../modbus/pdu/request';
 import { findRequestError } from '../../../modbus/pdu/validateRequest';
+import { getWrittenBlock } from '../../../models/builder/responseValues';
 import {
   decodeEntryRequest,
+  getObservedRangeKey,
   type ObservedExchange,
   type ObservedRange,
+  type ObservedWrite,
   type TrafficEntry,
 } from '../../../models/discovery/busTraffic';
 import { getTableFunctionCode } from '../../../models/text/address';
@@ -11,6 +17,9 @@ const MAX_TRAFFIC_ENTRY_COUNT = 5000;
 const MAX_OBSERVED_RANGE_COUNT = 500;
 /** Dropping old entries one by one would copy the array for each. */
 const TRIM_BATCH_LENGTH = 250;
+const KEPT_INTERVAL_COUNT = 3;
+/** Many masters write their outputs in every cycle. An equal write after a longer time is a new command. */
+const MAX_REPEAT_INTERVAL_MS = 60_000;
 
 export interface ObservedSlave {
   slaveId: number;
@@ -28,8 +37,35 @@ export interface TrafficSnapshot {
   entries: TrafficEntry[];
   /** Sorted by slaveId. */
   slaves: ObservedSlave[];
+  /** Of all slaves, broadcasts included. Sorted by table and address. */
+  writes: ObservedWrite[];
   /** The unreadable bytes since the last request of a standard function code. */
   unreadableRunLength: number;
+}
+
+/** The parts of the summary that one exchange has replaced. */
+export interface TrafficChange {
+  range?: ObservedRange;
+  write?: ObservedWrite;
+}
+
+/** Drops the least recently set item if items is full. */
+function setMostRecent<Item>(items: Map<string, Item>, key: string, item: Item): void {
+  items.delete(key);
+  items.set(key, item);
+  if (items.size > MAX_OBSERVED_RANGE_COUNT) {
+    const [oldestKey] = items.keys();
+    items.delete(oldestKey);
+  }
+}
+
+function sortByAddress<Item extends ObservedRange | ObservedWrite>(
+  items: Map<string, Item>,
+): Item[] {
+  return [...items.values()].sort(
+    (first, second) =>
+      first.fc - second.fc || first.address - second.address || first.quantity - second.quantity,
+  );
 }
 
 /** The log and the summary of Listen, in bounded memory. */
@@ -39,10 +75,10 @@ export class TrafficRecord {
   private entries: TrafficEntry[] = [];
   private nextEntryId = 0;
   private readonly slaves = new Map<number, Omit<ObservedSlave, 'ranges'>>();
-  /** The least recently read is first. */
   private readonly ranges = new Map<string, ObservedRange>();
+  private readonly writes = new Map<string, ObservedWrite>();
 
-  addExchange(exchange: ObservedExchange, ts: number): void {
+  addExchange(exchange: ObservedExchange, ts: number): TrafficChange {
     const entry = { id: this.nextEntryId, ts, ...exchange };
     this.nextEntryId++;
     this.entries.push(entry);
@@ -51,35 +87,43 @@ export class TrafficRecord {
     }
     if (entry.status === 'unreadable') {
       this.unreadableRunLength += entry.response?.length ?? 0;
-    } else {
-      this.summarizeEntry(entry);
     }
+    const request = decodeEntryRequest(entry);
+    return request === null ? {} : this.summarizeEntry(entry, request);
   }
 
   createSnapshot(): TrafficSnapshot {
     const slaves = new Map<number, ObservedSlave>();
     this.slaves.forEach((slave, slaveId) => slaves.set(slaveId, { ...slave, ranges: [] }));
-    [...this.ranges.values()]
-      .sort(
-        (first, second) =>
-          first.fc - second.fc ||
-          first.address - second.address ||
-          first.quantity - second.quantity,
-      )
-      .forEach((range) => slaves.get(range.slaveId)?.ranges.push(range));
+    sortByAddress(this.ranges).forEach((range) => slaves.get(range.slaveId)?.ranges.push(range));
     return {
       entries: this.entries.slice(-MAX_TRAFFIC_ENTRY_COUNT),
       slaves: [...slaves.values()].sort((first, second) => first.slaveId - second.slaveId),
+      writes: sortByAddress(this.writes),
       unreadableRunLength: this.unreadableRunLength,
     };
   }
 
-  private summarizeEntry(entry: TrafficEntry): void {
-    const request = decodeEntryRequest(entry);
-    if (request === null || entry.status === 'broadcast') {
-      return;
+  private summarizeEntry(entry: TrafficEntry, request: ModbusRequest): TrafficChange {
+    const isBroadcast = entry.status === 'broadcast';
+    if (!isBroadcast) {
+      this.countExchange(entry, request.slaveId);
     }
-    const { slaveId } = request;
+    if (request.fc === 'custom' || request.fc === 43) {
+      return {};
+    }
+    this.unreadableRunLength = 0;
+    if (findRequestError(request) !== null) {
+      return {};
+    }
+    const isRead = request.values === null || request.fc === 23;
+    return {
+      write: this.updateWrite(entry, request),
+      range: isRead && !isBroadcast ? this.updateRange(entry, request) : undefined,
+    };
+  }
+
+  private countExchange({ status, response }: TrafficEntry, slaveId: number): void {
     const slave = this.slaves.get(slaveId) ?? {
       slaveId,
       requestCount: 0,
@@ -87,32 +131,51 @@ export class TrafficRecord {
       corruptCount: 0,
     };
     slave.requestCount++;
-    if (entry.status === 'corrupt' || entry.status === 'truncated') {
+    if (status === 'corrupt' || status === 'truncated') {
       slave.corruptCount++;
-    } else if (entry.response !== null) {
+    } else if (response !== null) {
       slave.responseCount++;
     }
     this.slaves.set(slaveId, slave);
-    if (request.fc === 'custom' || request.fc === 43) {
-      return;
-    }
-    this.unreadableRunLength = 0;
-    if ((request.values === null || request.fc === 23) && findRequestError(request) === null) {
-      const { address, quantity } = request;
-      const fc = getTableFunctionCode(request.fc);
-      const key = `${slaveId}:${fc}:${address}:${quantity}`;
-      const latestOkEntry =
-        entry.status === 'ok' ? entry : (this.ranges.get(key)?.latestOkEntry ?? null);
-      this.setRange(key, { slaveId, fc, address, quantity, latestEntry: entry, latestOkEntry });
-    }
   }
 
-  private setRange(key: string, range: ObservedRange): void {
-    this.ranges.delete(key);
-    this.ranges.set(key, range);
-    if (this.ranges.size > MAX_OBSERVED_RANGE_COUNT) {
-      const [oldestKey] = this.ranges.keys();
-      this.ranges.delete(oldestKey);
+  private updateRange(
+    latestEntry: TrafficEntry,
+    request: ReadRequest | ReadWriteRequest,
+  ): ObservedRange {
+    const { slaveId, address, quantity } = request;
+    const fc = getTableFunctionCode(request.fc);
+    const key = getObservedRangeKey({ slaveId, fc, address, quantity });
+    const previous = this.ranges.get(key);
+    const latestOkEntry =
+      latestEntry.status === 'ok' ? latestEntry : (previous?.latestOkEntry ?? null);
+    const intervalsMs = previous
+      ? [...previous.intervalsMs, latestEntry.startMs - previous.latestEntry.startMs].slice(
+          -KEPT_INTERVAL_COUNT,
+        )
+      : [];
+    const range = { slaveId, fc, address, quantity, latestEntry, latestOkEntry, intervalsMs };
+    setMostRecent(this.ranges, key, range);
+    return range;
+  }
+
+  private updateWrite(
+    latestEntry: TrafficEntry,
+    request: ModbusRequest,
+  ): ObservedWrite | undefined {
+    const block = getWrittenBlock(request);
+    if (block === null) {
+      return undefined;
     }
+    const quantity = block.values.length;
+    const key = getObservedRangeKey({ ...block, quantity });
+    const previous = this.writes.get(key);
+    const isRepeat =
+      previous?.latestEntry.status === latestEntry.status &&
+      latestEntry.startMs - previous.latestEntry.startMs <= MAX_REPEAT_INTERVAL_MS &&
+      isEqual(previous.values, block.values);
+    const write = { ...block, quantity, request, latestEntry, isRepeat };
+    setMostRecent(this.writes, key, write);
+    return write;
   }
 }

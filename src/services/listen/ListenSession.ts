@@ -1,0 +1,173 @@
+import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import {
+  getEntryResult,
+  getLatestBlock,
+  getObservedRangeKey,
+  getRequestPeriodMs,
+  type ObservedRange,
+} from '../../models/discovery/busTraffic';
+import {
+  containsRegister,
+  extractSample,
+  findTouchedRegisters,
+} from '../../models/listen/observedValues';
+import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import {
+  createReading,
+  createSampleReading,
+  isFailedReading,
+  type RegisterReading,
+} from '../../models/monitor/reading';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
+import type { Clock } from '../../platform/Clock';
+import type { TrafficChange } from '../discovery/sniffer/TrafficRecord';
+import type { ReadingFeed } from '../readings/ReadingFeed';
+import type { MasterCycle } from './MasterCycle';
+
+/** A slave is silent after this many unanswered reads in a row. */
+const SILENT_MISS_COUNT = 3;
+
+/** Returns the readings of the latest certain response to range, if it has had one. */
+function decodeLatestReadings(range: ObservedRange, registers: RegisterDef[]): RegisterReading[] {
+  const { latestOkEntry } = range;
+  const block = getLatestBlock(range);
+  return latestOkEntry === null
+    ? []
+    : registers.map((register) =>
+        createSampleReading(register, extractSample(block, register), latestOkEntry.ts),
+      );
+}
+
+/** Turns another master's exchanges into the readings of one version of a profile. */
+export class ListenSession {
+  private readonly slaveIds: Set<number>;
+  /** The registers that each range contains whole. */
+  private readonly registersByRangeKey = new Map<string, RegisterDef[]>();
+  /** By register ID: the period of the range that last included it. */
+  private readonly periodsMs = new Map<string, number>();
+  private readonly missCountsBySlaveId = new Map<number, number>();
+
+  /** ranges are those that the master has read so far. Their values are shown, but are not live. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly feed: ReadingFeed,
+    private readonly cycle: MasterCycle,
+    private readonly profile: Profile,
+    ranges: ObservedRange[],
+  ) {
+    this.slaveIds = new Set(listSlaveIds(profile));
+    feed.setUnreadCause(profile.registers.filter(isReadableRegister), 'notRequested');
+    for (const range of ranges) {
+      const unreadRegisters = this.trackRange(range).filter(
+        ({ id }) => feed.readings.getEntry(id).reading === null,
+      );
+      feed.addReadings(decodeLatestReadings(range, unreadRegisters), false);
+    }
+  }
+
+  getPeriodMs({ id }: RegisterDef): number {
+    return this.periodsMs.get(id) ?? 0;
+  }
+
+  /** FC23 has both a write and a range. The slave writes before it reads. */
+  addTraffic({ write, range }: TrafficChange): void {
+    if (write && !write.isRepeat) {
+      const { request, latestEntry } = write;
+      if (latestEntry.status === 'broadcast') {
+        this.feed.addWrite(request, { status: 'sent' });
+      } else if (this.slaveIds.has(write.slaveId)) {
+        this.feed.addWrite(request, getEntryResult(latestEntry, request));
+      }
+    }
+    if (range && this.slaveIds.has(range.slaveId)) {
+      this.addRead(range);
+    }
+  }
+
+  private addRead(range: ObservedRange): void {
+    const { status } = range.latestEntry;
+    const result = getEntryResult(range.latestEntry, { ...range, values: null });
+    const registers = this.trackRange(range);
+    this.updateHealth(range, result);
+    const readings =
+      status === 'ok'
+        ? decodeLatestReadings(range, registers)
+        : this.createFailedReadings(range, registers, result);
+    this.feed.addReadings(readings);
+    if (registers.length > 0) {
+      const { health } = getSlaveStatistics(this.feed.statistics.getState(), range.slaveId);
+      const allowsRetry = status === 'unanswered' && health === 'responding';
+      this.cycle.addRead(getObservedRangeKey(range), readings, allowsRetry);
+    }
+  }
+
+  /** As in polling, a lost response does not replace a value that is still live. */
+  private createFailedReadings(
+    { latestEntry: { status, ts } }: ObservedRange,
+    registers: RegisterDef[],
+    failure: ReadResult,
+  ): RegisterReading[] {
+    const keepsLiveValues = status === 'unanswered' || status === 'uncertain';
+    const hasLiveValue = ({ id }: RegisterDef): boolean => {
+      const { reading, isLive } = this.feed.readings.getEntry(id);
+      return isLive && reading !== null && !isFailedReading(reading);
+    };
+    return registers
+      .filter((register) => !(keepsLiveValues && hasLiveValue(register)))
+      .map((register) => createReading(register, 0, failure, ts));
+  }
+
+  /** Notes that the master reads range, and returns the registers that it contains whole. */
+  private trackRange(range: ObservedRange): RegisterDef[] {
+    const key = getObservedRangeKey(range);
+    const registers = this.registersByRangeKey.get(key) ?? this.markRequestedRegisters(range);
+    if (registers.length > 0) {
+      this.registersByRangeKey.set(key, registers);
+    }
+    const periodMs = getRequestPeriodMs(range);
+    registers.forEach(({ id }) => this.periodsMs.set(id, periodMs));
+    return registers;
+  }
+
+  private markRequestedRegisters(range: ObservedRange): RegisterDef[] {
+    const { feed } = this;
+    const touchedRegisters = findTouchedRegisters(this.profile, range).filter(isReadableRegister);
+    const wholeRegisters = touchedRegisters.filter((register) => containsRegister(range, register));
+    feed.setUnreadCause(wholeRegisters, undefined);
+    feed.setUnreadCause(
+      touchedRegisters.filter(
+        ({ id }) => feed.readings.getEntry(id).unreadCause === 'notRequested',
+      ),
+      'partlyRequested',
+    );
+    return wholeRegisters;
+  }
+
+  private updateHealth(
+    { slaveId, latestEntry, latestOkEntry }: ObservedRange,
+    result: ReadResult,
+  ): void {
+    const { feed } = this;
+    if (!isUnanswered(result)) {
+      this.missCountsBySlaveId.set(slaveId, 0);
+      feed.setSlaveHealth(slaveId, { status: 'responding' });
+    }
+    // The slave did nothing wrong if only this listener cannot attribute its response.
+    if (latestEntry.status !== 'uncertain') {
+      feed.countResult(slaveId, result);
+    }
+    const { health } = getSlaveStatistics(feed.statistics.getState(), slaveId);
+    // A slave that is there may ignore a range that it does not have.
+    const isIgnoredRange = health === 'responding' && latestOkEntry === null;
+    if (isUnanswered(result) && !isIgnoredRange) {
+      const missCount = (this.missCountsBySlaveId.get(slaveId) ?? 0) + 1;
+      this.missCountsBySlaveId.set(slaveId, missCount);
+      if (missCount === SILENT_MISS_COUNT) {
+        const failedAtMs = this.clock.getMonotonicMs();
+        feed.setSlaveHealth(slaveId, { status: 'silent', failure: result, failedAtMs });
+      }
+    }
+  }
+}

@@ -1,0 +1,112 @@
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import type { Sniffer } from '../discovery/sniffer/Sniffer';
+import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import { Store, type ReadableStore } from '../Store';
+import { ListenSession } from './ListenSession';
+import { MasterCycle } from './MasterCycle';
+
+interface ListenerServices extends MonitorServices {
+  sniffer: Sniffer;
+  recorder: ReadableStore<{ isRecording: boolean }>;
+}
+
+/**
+ * Feeds a ReadingFeed from another master's traffic. It runs only while the Sniffer does, whose bus
+ * lock prevents every transmission. A disconnection stops it, or pauses it during a recording.
+ */
+export class ProfileListener {
+  /** The profile that each slave was last shown as. */
+  readonly profileIdsBySlaveId = new Store<ReadonlyMap<number, string>>(new Map());
+
+  /** null unless the feed is running or paused with this listener as its source. */
+  private session: ListenSession | null = null;
+  private readonly cycle: MasterCycle;
+
+  constructor(
+    private readonly services: ListenerServices,
+    private readonly feed: ReadingFeed,
+  ) {
+    const { clock, connection, lifecycle, recorder, sniffer } = services;
+    this.cycle = new MasterCycle(clock, feed);
+    sniffer.on('traffic', (change) => {
+      if (feed.getState().status === 'running') {
+        this.session?.addTraffic(change);
+      }
+    });
+    sniffer.subscribe(() => this.applyConditions());
+    recorder.subscribe(() => this.applyConditions());
+    connection.subscribe(() => this.applyConditions());
+    lifecycle.on('foreground', () => this.applyConditions());
+    connection.on('deviceChange', () => this.profileIdsBySlaveId.setState(new Map()));
+    feed.on('profileChange', (profile) => {
+      if (this.session !== null) {
+        this.replaceSession(profile);
+      }
+    });
+    feed.on('pause', () => this.cycle.discardCycle());
+    feed.on('stop', () => {
+      this.session = null;
+      this.cycle.discardCycle();
+    });
+  }
+
+  /** Starts Listen too. Does nothing if this profile is being listened to, is empty, or the bus is unavailable. */
+  async start(profileId: string): Promise<void> {
+    const { savedData, sniffer } = this.services;
+    if (sniffer.getState().status === 'stopped') {
+      await this.restartSniffer();
+    }
+    const profile = savedData.profiles.getState().find(({ id }) => id === profileId);
+    const isSniffing = sniffer.getState().status !== 'stopped';
+    if (isSniffing && profile?.registers.length && this.feed.getActiveId() !== profileId) {
+      this.feed.start(profile, 'listener', (register) => this.session?.getPeriodMs(register) ?? 0);
+      this.replaceSession(profile);
+    }
+  }
+
+  private async restartSniffer(): Promise<void> {
+    const { sniffer } = this.services;
+    await sniffer.start();
+    sniffer.assumeMissedRequest();
+  }
+
+  private async resumeAfterReconnect(): Promise<void> {
+    await this.restartSniffer();
+    // The feed has stopped meanwhile if this is another adapter.
+    if (this.session === null) {
+      await this.services.sniffer.stop();
+    }
+  }
+
+  private replaceSession(profile: Profile): void {
+    const { clock, sniffer } = this.services;
+    const ranges = sniffer.getState().slaves.flatMap((slave) => slave.ranges);
+    this.session = new ListenSession(clock, this.feed, this.cycle, profile, ranges);
+    const profileIds = new Map(this.profileIdsBySlaveId.getState());
+    listSlaveIds(profile).forEach((slaveId) => profileIds.set(slaveId, profile.id));
+    this.profileIdsBySlaveId.setState(profileIds);
+  }
+
+  /** Stops, pauses or resumes the feed, as the present conditions require. */
+  private applyConditions(): void {
+    const { connection, recorder, sniffer } = this.services;
+    const { feed } = this;
+    if (this.session === null) {
+      return;
+    }
+    const isPaused = feed.getState().pauseReason === 'disconnected';
+    if (!connection.isConnected()) {
+      if (recorder.getState().isRecording) {
+        feed.setPauseReason('disconnected');
+      } else {
+        feed.stop('disconnected');
+      }
+    } else if (sniffer.getState().status !== 'stopped') {
+      feed.setPauseReason(null);
+    } else if (isPaused) {
+      void this.resumeAfterReconnect();
+    } else {
+      feed.stop('requested');
+    }
+  }
+}
