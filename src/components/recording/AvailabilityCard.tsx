@@ -9,7 +9,7 @@ import { describeSlave } from '../../models/events/describeEvent';
 import { selectEvents, type MonitorEvent } from '../../models/events/monitorEvent';
 import {
   createTimelinePath,
-  describeOutages,
+  describeFaults,
   formatAvailability,
   listAvailabilities,
   TIMELINE_WIDTH,
@@ -35,15 +35,16 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
   const pausePath = createTimelinePath(selectEvents(summary.events, 'pause'), summary);
 
   function renderSlave(slave: SlaveAvailability): ReactElement {
-    const { slaveId, ratio, outages } = slave;
-    const hasOutage = outages.length > 0;
+    const { slaveId, ratio, outages, errors } = slave;
+    const firstFault = outages.at(0) ?? errors.at(0);
+    const faultColor = outages.length > 0 ? 'error' : 'warning';
     const content = (
       <View style={styles.row}>
         <View style={styles.line}>
           <AppText variant="strong" style={styles.fill}>
             {describeSlave(slaveId)}
           </AppText>
-          <AppText variant="strong" color={hasOutage ? 'error' : 'success'}>
+          <AppText variant="strong" color={firstFault ? faultColor : 'success'}>
             {formatAvailability(ratio)}
           </AppText>
         </View>
@@ -58,10 +59,10 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
             <Path d={createTimelinePath(outages, summary)} fill={colors.error} />
           </Svg>
         </View>
-        {hasOutage && (
+        {firstFault && (
           <View style={styles.line}>
             <AppText variant="detail" style={styles.fill}>
-              {describeOutages(slave)}
+              {describeFaults(slave)}
             </AppText>
             <AppIcon name="chevron-right" size={18} color="textSecondary" />
           </View>
@@ -70,8 +71,8 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
     );
     return (
       <View key={slaveId} style={rowStyles.divided}>
-        {hasOutage ? (
-          <TouchableRipple role="button" onPress={() => onPressEvent(outages[0])}>
+        {firstFault ? (
+          <TouchableRipple role="button" onPress={() => onPressEvent(firstFault)}>
             {content}
           </TouchableRipple>
         ) : (

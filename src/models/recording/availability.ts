@@ -1,4 +1,5 @@
 import { closeEvent, selectEvents, sumEvents, type MonitorEvent } from '../events/monitorEvent';
+import { formatCount } from '../text/countText';
 import { formatDuration, formatTime } from '../text/timeText';
 import type { RecordingSummary, TimeSpan } from './recordingSummary';
 
@@ -12,6 +13,9 @@ export interface SlaveAvailability {
   ratio: number;
   outages: MonitorEvent[];
   outageMs: number;
+  /** A damaged response or an exception is an answer, so these do not lower ratio. */
+  errors: MonitorEvent[];
+  errorCount: number;
 }
 
 /** Counts an ongoing event up to endMs, and no event beyond it. */
@@ -32,15 +36,21 @@ export function listAvailabilities({
   const polledMs = endMs - startMs - sumDurationsMs(selectEvents(events, 'pause'), endMs);
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .map((slaveId) => {
-      const outages = events.filter(
-        ({ details }) => details.kind === 'outage' && details.slaveId === slaveId,
+      const ownEvents = events.filter(
+        ({ details }) => 'slaveId' in details && details.slaveId === slaveId,
       );
+      const outages = selectEvents(ownEvents, 'outage');
+      const errors = selectEvents(ownEvents, 'error');
+      const errorCount = sumEvents(errors).occurrenceCount;
       const outageMs = sumDurationsMs(outages, endMs);
       const ratio = Math.max(0, 1 - outageMs / Math.max(polledMs, 1));
-      return { slaveId, ratio, outages, outageMs };
+      return { slaveId, ratio, outages, outageMs, errors, errorCount };
     })
     .sort(
-      (first, second) => first.ratio - second.ratio || (first.slaveId ?? 0) - (second.slaveId ?? 0),
+      (first, second) =>
+        first.ratio - second.ratio ||
+        second.errorCount - first.errorCount ||
+        (first.slaveId ?? 0) - (second.slaveId ?? 0),
     );
 }
 
@@ -49,13 +59,22 @@ export function formatAvailability(ratio: number): string {
   return `${Math.floor(ratio * 10_000) / 100}%`;
 }
 
-/** Returns text such as "Out for 8 s at 01:58:11". The slave must have an outage. */
-export function describeOutages({ outages, outageMs }: SlaveAvailability): string {
+function describeOutages({ outages, outageMs }: SlaveAvailability): string {
   const { occurrenceCount } = sumEvents(outages);
   const [duration, time] = [formatDuration(outageMs), formatTime(outages[0].startMs)];
   return occurrenceCount === 1
     ? `Out for ${duration} at ${time}`
     : `Out ${occurrenceCount} times, ${duration} in all, first at ${time}`;
+}
+
+/** Returns text such as "Out for 8 s at 01:58:11 · 3 errors", which is empty for a faultless slave. */
+export function describeFaults(slave: SlaveAvailability): string {
+  return [
+    slave.outages.length > 0 && describeOutages(slave),
+    slave.errorCount > 0 && formatCount(slave.errorCount, 'error'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Returns an SVG path with a rectangle for each event, in a box of TIMELINE_WIDTH by 1. */

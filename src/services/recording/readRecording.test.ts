@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { describeEvent } from '../../models/events/describeEvent';
-import { formatAvailability, listAvailabilities } from '../../models/recording/availability';
+import { listAvailabilities } from '../../models/recording/availability';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';
 import { EventFileWriter, readEventFile } from './eventFile';
 import { readColumnTrend, readSummary } from './readRecording';
@@ -72,10 +72,6 @@ it('derives a pause from an empty row before a gap, and leaves it out of the ava
     { slaveId: 7, ratio: 0.75 },
     { slaveId: null, ratio: 1 },
   ]);
-});
-
-it('never rounds the availability of a slave with an outage up to 100%', () => {
-  expect(formatAvailability(1 - 1 / 43_200)).toBe('99.99%');
 });
 
 it('reads past quoted commas, and ignores a last row that was cut short', async () => {

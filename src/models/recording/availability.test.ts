@@ -1,0 +1,37 @@
+import { EventList } from '../events/EventList';
+import { describeFaults, formatAvailability, listAvailabilities } from './availability';
+
+/** Slaves 1 to 3 are recorded for 100 s. Each change is its time, phase and details. */
+function listSlaves(...changes) {
+  const list = new EventList(0);
+  changes.forEach(([timeMs, phase, details]) => list.applyChange({ phase, details }, timeMs));
+  const columns = [1, 2, 3].map((slaveId) => ({ slaveId }));
+  return listAvailabilities({ columns, events: list.getEvents(), startMs: 0, endMs: 100_000 });
+}
+
+it('counts an ongoing outage up to the last row', () => {
+  const [worst] = listSlaves([75_000, 'started', { kind: 'outage', slaveId: 3 }]);
+  expect(worst).toMatchObject({ slaveId: 3, ratio: 0.75 });
+});
+
+it('ignores the part of a pause that follows the last row', () => {
+  const pause = { kind: 'pause', reason: 'disconnected' };
+  const outage = { kind: 'outage', slaveId: 3 };
+  const [worst] = listSlaves(
+    [0, 'started', outage],
+    [50_000, 'ended', outage],
+    [100_000, 'started', pause],
+    [900_000, 'interrupted', pause],
+  );
+  expect(worst.ratio).toBe(0.5);
+});
+
+it('lists a slave with errors before the faultless ones', () => {
+  const slaves = listSlaves([1000, 'instant', { kind: 'error', slaveId: 2, cause: 'crc' }]);
+  expect(slaves.map(({ slaveId }) => slaveId)).toEqual([2, 1, 3]);
+  expect(describeFaults(slaves[0])).toBe('1 error');
+});
+
+it('never rounds the availability of a slave with an outage up to 100%', () => {
+  expect(formatAvailability(1 - 1 / 43_200)).toBe('99.99%');
+});
