@@ -7,6 +7,7 @@ import { AlarmTracker } from '../src/services/monitor/AlarmTracker';
 import { RegisterWriter } from '../src/services/monitor/RegisterWriter';
 import { Recorder } from '../src/services/recording/Recorder';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
+import { WriteHistoryStore } from '../src/services/report/WriteHistoryStore';
 import { TrafficLog } from '../src/services/terminal/TrafficLog';
 import { buildProfile, runUntilCycleEnd } from './pollingFixture';
 
@@ -20,10 +21,12 @@ export async function startMonitorServices(registers, profileFields = {}) {
   const alarmTracker = new AlarmTracker(core, readingFeed);
   const eventLog = new EventLog(core, readingFeed, alarmTracker);
   const recordingStorage = new RecordingStorage(core.platform);
+  const registerWriter = new RegisterWriter(core, readingFeed);
   const services = {
     ...core,
     recordingStorage,
-    registerWriter: new RegisterWriter(core, readingFeed),
+    registerWriter,
+    writeHistoryStore: new WriteHistoryStore(core, readingFeed, registerWriter),
     readingHistory: new ReadingHistory(core.clock, readingFeed),
     alarmTracker,
     eventLog,

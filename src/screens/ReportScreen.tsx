@@ -2,11 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
-import { ReportFields } from '../components/report/ReportFields';
-import { ReportSummary } from '../components/report/ReportSummary';
-import { ShareReportAction } from '../components/report/ShareReportAction';
+import { ReportView } from '../components/report/ReportView';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 
 type Props = StaticScreenProps<{ profileId: string }>;
@@ -15,17 +12,7 @@ export function ReportScreen({ route }: Props): ReactElement {
   const profile = useMonitoredProfile(route.params.profileId);
   return (
     <Screen title="Report">
-      {profile === null ? (
-        <DeletedProfileState />
-      ) : (
-        <>
-          <ScrollContent>
-            <ReportSummary profile={profile} />
-            <ReportFields />
-          </ScrollContent>
-          <ShareReportAction profile={profile} />
-        </>
-      )}
+      {profile === null ? <DeletedProfileState /> : <ReportView profile={profile} />}
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ import { configureUnattendedRecording } from './recording/configureUnattendedRec
 import { Recorder } from './recording/Recorder';
 import { RecordingGuard } from './recording/RecordingGuard';
 import { RecordingStorage } from './recording/RecordingStorage';
+import { WriteHistoryStore } from './report/WriteHistoryStore';
 import { RetainedScreens } from './RetainedScreens';
 import { SlaveServer } from './slave/SlaveServer';
 import { SlaveValueStore } from './slave/SlaveValueStore';
@@ -55,6 +56,7 @@ export interface Services extends CoreServices, CommissioningServices {
   poller: Poller;
   profileListener: ProfileListener;
   registerWriter: RegisterWriter;
+  writeHistoryStore: WriteHistoryStore;
   readingHistory: ReadingHistory;
   /** The Compare choice of each trend, which outlasts its screen. */
   comparedIds: Store<Map<string, string[]>>;
@@ -156,6 +158,7 @@ export function createServices(platform: Platform): Services {
     poller,
     profileListener: new ProfileListener({ ...bus, savedData, sniffer, recorder }, readingFeed),
     registerWriter,
+    writeHistoryStore: new WriteHistoryStore({ ...bus, savedData }, readingFeed, registerWriter),
     ...createCommissioningServices({ ...bus, savedData, poller, registerWriter }),
     readingHistory: new ReadingHistory(core.clock, readingFeed),
     comparedIds: new Store(new Map<string, string[]>()),

@@ -45,6 +45,7 @@ it('passes no unavailable value in the report', async () => {
   const { shareSheet } = await pollPinnedValues();
 
   await pressControls('Monitor menu', 'Report', 'Share PDF');
+  await advanceTime(1000);
 
   const text = shareSheet.sharedFiles[0].text.replace(/(<[^>]*>|\s)+/g, ' ');
   expect(text).toMatch(/40103 – at most 80 °C \S+ Fail: No sensor/);

@@ -1,22 +1,40 @@
 import { screen } from '@testing-library/react-native';
 
-import { startMonitor } from '../openMonitor';
+import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, enterText, pressControl } from '../renderApp';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressControl,
+  pressControls,
+  restartApp,
+  runAction,
+} from '../renderApp';
 
 const PROFILE = buildProfile([
-  { ...SENSOR_REGISTERS[0], alarmLow: 20, alarmHigh: 30 },
-  { label: 'Pump', slaveId: 2, fc: 1, dataType: 'bool', isWritable: true },
+  { ...SENSOR_REGISTERS[0], alarmLow: 20, alarmHigh: 30, isStarred: true },
+  { label: 'Pump', group: 'Outputs', slaveId: 2, fc: 1, dataType: 'bool', isWritable: true },
 ]);
 
-async function openReport() {
-  await pressControl('Monitor menu');
-  await pressControl('Report');
+function openReport() {
+  return pressControls('Monitor menu', 'Report');
+}
+
+async function switchPump() {
+  await pressControls('Switch Pump', 'Write');
+  await advanceTime(300);
+  await pressControl('Close');
+}
+
+function setTemperatureWord({ simulator }, word) {
+  simulator.slaves.sensor.holdingRegisters.setValues(0, [word]);
 }
 
 /** Returns the text of the page, with HH:mm:ss in place of each time. */
 async function shareReport({ shareSheet }) {
   await pressControl('Share PDF');
+  await advanceTime(300);
   const [{ mimeType, text: html }] = shareSheet.sharedFiles;
   expect(mimeType).toBe('application/pdf');
   return html.replace(/(<[^>]*>|\s)+/g, ' ').replace(/\d\d:\d\d:\d\d/g, 'HH:mm:ss');
@@ -24,32 +42,106 @@ async function shareReport({ shareSheet }) {
 
 it('shares a PDF with the form, the link, the readings, the writes and the statistics', async () => {
   const platform = await startMonitor(PROFILE);
-  await pressControl('Switch Pump');
-  await pressControl('Write');
-  await advanceTime(300);
-  await pressControl('Close');
+  await switchPump();
 
   await openReport();
   await enterText('Site', 'Plant room');
   const text = await shareReport(platform);
 
-  expect(text).toMatch(/1[56] January 2026/);
-  expect(text).toContain('Site Plant room Adapter CH340 (USB) Serial settings 9600 8N1');
+  expect(text).toMatch(new RegExp(`Plant room · ${PROFILE.name} 1[56] January 2026`));
+  expect(text).toContain('Adapter CH340 (USB) Serial settings 9600 8N1 Protocol Modbus RTU');
+  expect(text).toContain('2 registers and 1 write 1 passed 1 read 1 written 0 failed');
   expect(text).toContain('Temperature 1 Holding register 0 25.3 °C 20 to 30 °C HH:mm:ss Pass');
-  expect(text).toContain('Pump 2 Coil 0 OFF ON ON HH:mm:ss Written');
-  expect(text).toContain('Errors by cause 1 1 1 0 26 ms 26 ms 26 ms None');
+  expect(text).toMatch(/Pump 2 Coil 0 OFF ON ON 2026-01-1[56] HH:mm:ss Written/);
+  expect(text).toMatch(/Errors by cause 1 (\d+) 0 \1 0 26 ms 26 ms 26 ms None/);
 });
 
-it('reports no register as passed after Stop, with a warning', async () => {
+it('reads the registers anew after Stop', async () => {
   const platform = await startMonitor(PROFILE);
   await pressControl('Stop polling');
+  await openReport();
+
+  setTemperatureWord(platform, 271);
+
+  expect(await shareReport(platform)).toContain('27.1 °C 20 to 30 °C HH:mm:ss Pass');
+});
+
+it('passes no register after an unplug, with a warning', async () => {
+  const platform = await startMonitor(PROFILE);
+  await openReport();
+
+  await runAction(() => platform.serialPort.unplugAdapter());
+
+  expect(await shareReport(platform)).toContain(
+    '2 registers 0 failed 2 not checked The device was not being read',
+  );
+});
+
+it('names a failing register after Read now', async () => {
+  setTemperatureWord(await openMonitor(PROFILE), 350);
+  await openReport();
+
+  await pressControl('Read now');
+  await advanceTime(300);
+
+  expect(screen.getByText('Temperature · High, 35.0 °C')).toBeVisible();
+});
+
+it('summarises the events', async () => {
+  const platform = await startMonitor(PROFILE);
+  setTemperatureWord(platform, 350);
+  await advanceTime(1000);
 
   await openReport();
 
-  expect(screen.getByText('Polling is stopped')).toBeVisible();
-  expect(await shareReport(platform)).toContain(
-    '0 passed 0 failed 2 not checked Polling was not running',
-  );
+  expect(await shareReport(platform)).toMatch(/1 alarm since polling .* Temperature too high/);
+});
+
+it.each([
+  [['Registers: Starred'], '1 selected of 2', 'Pump'],
+  [['Registers: Groups', 'Outputs', 'Done'], '1 of 2: Outputs', 'Temperature'],
+])('limits the registers by %j', async (controlNames, expectedScope, omittedName) => {
+  const platform = await openMonitor(PROFILE);
+  await openReport();
+
+  await pressControls(...controlNames);
+  const text = await shareReport(platform);
+
+  expect(text).toContain(`Registers ${expectedScope}`);
+  expect(text).not.toContain(omittedName);
+});
+
+it.each([
+  ['Stop reading', () => pressControl('Stop reading')],
+  ['Back', () => pressControl('Back')],
+  ['an unplug', ({ serialPort }) => runAction(() => serialPort.unplugAdapter())],
+  ['the background', ({ lifecycle }) => runAction(() => lifecycle.enterBackground())],
+])('shares nothing if %s interrupts the read', async (_name, interrupt) => {
+  const platform = await openMonitor(PROFILE);
+  platform.simulator.slaves.sensor.isSilent = true;
+  await openReport();
+  await pressControl('Share PDF');
+
+  await interrupt(platform);
+  await runAction(() => platform.lifecycle.enterForeground());
+  await advanceTime(5000);
+
+  expect(platform.shareSheet.sharedFiles).toEqual([]);
+});
+
+it('lists a write after a restart, until it is cleared', async () => {
+  const { lifecycle } = await startMonitor(PROFILE);
+  await switchPump();
+  await runAction(() => lifecycle.enterBackground());
+
+  await restartApp();
+  await openTab('Profiles');
+  await pressControl(`Monitor ${PROFILE.name}`);
+  await openReport();
+
+  expect(screen.getByText('Pump: OFF → ON')).toBeVisible();
+  await pressControls('Clear writes', 'Clear');
+  expect(screen.getByText('Writes (0)')).toBeVisible();
 });
 
 it('keeps the typed text when the form is left', async () => {

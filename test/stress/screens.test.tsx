@@ -139,6 +139,7 @@ it('shares one report, with the typed text, after a new activity and a double ta
 
   await recreateActivity();
   await pressControlTwice('Share PDF');
+  await advanceTime(500);
 
   expect(shareSheet.sharedFiles).toMatchObject([{ text: expect.stringContaining('Plant room') }]);
 });

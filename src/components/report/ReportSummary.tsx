@@ -1,68 +1,62 @@
-import { useCallback, useEffect, useReducer, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { useStore } from '../../hooks/useStore';
-import { useSubscribeWhileVisible } from '../../hooks/useSubscribeWhileVisible';
-import { hasAlarmLimits } from '../../models/monitor/alarm';
-import { countOutcomes, OUTCOME_NAMES } from '../../models/report/report';
-import type { Profile } from '../../models/schema/profile';
-import { captureReport } from '../../services/report/captureReport';
+import { useSettings } from '../../context/SettingsContext';
+import type { ReportPreview } from '../../hooks/useReport';
+import { describeTotals, listFailures } from '../../models/report/describeReport';
+import { countTotals, OUTCOME_NAMES } from '../../models/report/report';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { StatTiles } from '../common/StatTiles';
-import { Section } from '../form/Section';
 
-/** The results that a report would have now. It updates after each cycle. */
-export function ReportSummary({ profile }: { profile: Profile }): ReactElement {
-  const services = useServices();
-  const { poller, readingFeed } = services;
-  const disabledReason = useSendDisabledReason();
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const subscribe = useSubscribeWhileVisible(
-    useCallback(
-      (listener) => {
-        const subscriptions = [
-          readingFeed.on('cycle', listener),
-          readingFeed.on('expiry', listener),
-        ];
-        return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-      },
-      [readingFeed],
-    ),
-  );
-  useEffect(() => subscribe(forceRender), [subscribe]);
-  // captureReport reads the feed, so a change of its state must also render.
-  useStore(readingFeed);
-  const { pass, fail, unchecked } = countOutcomes(captureReport(services, profile).checks);
+const MAX_FAILURE_LINE_COUNT = 10;
+
+function NotLiveBanner({ report, reader, readDisabledReason }: ReportPreview): ReactElement {
+  if (readDisabledReason !== null) {
+    return (
+      <Banner
+        severity="warning"
+        title={report.isListening ? 'Listening has stopped' : readDisabledReason}
+        message="The report has only the last readings, and none of them can pass."
+      />
+    );
+  }
+  const registers = report.checks.map(({ register }) => register);
   return (
-    <Section icon="clipboard-check-outline" title={profile.name}>
+    <Banner
+      severity="info"
+      message="Share PDF reads the registers first. Read them now to see the results before you share."
+      actions={[
+        { label: 'Read now', onPress: () => void reader.readRegisters(report.profile, registers) },
+      ]}
+    />
+  );
+}
+
+/** The results that a report would have now, with the names of what fails. */
+export function ReportSummary(preview: ReportPreview): ReactElement {
+  const { report } = preview;
+  const { addressNotation } = useSettings();
+  const { pass, read, fail } = countTotals(report);
+  return (
+    <>
       <StatTiles
         stats={[
           { label: OUTCOME_NAMES.pass, value: pass, color: pass > 0 ? 'success' : undefined },
+          { label: OUTCOME_NAMES.read, value: read },
           { label: OUTCOME_NAMES.fail, value: fail, color: fail > 0 ? 'error' : undefined },
-          { label: OUTCOME_NAMES.unchecked, value: unchecked },
         ]}
       />
-      {readingFeed.getActiveId() !== profile.id && (
+      <AppText variant="detail" color="textSecondary">
+        {describeTotals(report)}
+      </AppText>
+      {fail > 0 && (
         <Banner
-          severity="warning"
-          title="Polling is stopped"
-          message={`Only a live reading can pass. ${disabledReason ?? 'Starting again resets the writes and link statistics'}.`}
-          actions={[
-            {
-              label: 'Start polling',
-              disabled: disabledReason !== null,
-              onPress: () => services.recordingGuard.confirmEnd(() => poller.start(profile.id)),
-            },
-          ]}
+          severity="error"
+          title="Failed"
+          message={listFailures(report, addressNotation, MAX_FAILURE_LINE_COUNT).join('\n')}
         />
       )}
-      {!profile.registers.some(hasAlarmLimits) && (
-        <Banner
-          severity="info"
-          message="A register needs alarm limits to pass. To set them, tap its card on Monitor."
-        />
-      )}
-    </Section>
+      {!report.isLive && <NotLiveBanner {...preview} />}
+    </>
   );
 }

@@ -32,7 +32,7 @@ export interface RegisterWrite {
   register: RegisterDef;
   /** Epoch time, in ms. */
   ts: number;
-  /** From the read before the write, or else from the last reading; null if there was neither. */
+  /** From the read before the write, or else from a live reading; null if there was neither. */
   oldSample: RegisterSample | null;
   newSample: RegisterSample;
   request: WriteRequest;

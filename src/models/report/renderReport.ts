@@ -2,108 +2,153 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import Mustache from 'mustache';
 
+import { describeEvent, summarizeEvents } from '../events/describeEvent';
 import { describeAlarmLimits } from '../monitor/alarm';
-import { describeWrite, formatWrittenValues } from '../monitor/describeWrite';
-import type { SlaveStatistics } from '../monitor/linkStatistics';
-import { describeFailureCount } from '../monitor/readingProblems';
-import type { RegisterWrite } from '../monitor/registerWrite';
+import { createSections } from '../monitor/registerSections';
 import { getSlaveId } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
 import { formatSerialConfig } from '../schema/serialConfig';
+import type { WriteRecord } from '../schema/writeHistory';
 import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '../text/address';
+import { FRAMING_NAMES } from '../text/frameText';
+import { shortenText } from '../text/shortenText';
 import { formatDateTime, formatTime } from '../text/timeText';
 import { formatValueWithUnit } from '../values/registerDisplay';
-import {
-  countOutcomes,
-  OUTCOME_NAMES,
-  type RegisterCheck,
-  type Report,
-  type ReportForm,
-} from './report';
+import { describeContent, describeDroppedWrites, listFailures, listTotals } from './describeReport';
+import { createLinkRows, type LinkRow } from './linkRows';
+import { OUTCOME_NAMES, type RegisterCheck, type Report, type ReportForm } from './report';
+import { describeScope } from './reportScope';
 import { REPORT_TEMPLATE } from './reportTemplate';
+import { describeWriteOutcome, isBroadcast, WRITE_OUTCOMES } from './writeRecord';
 
 const NO_VALUE = '–';
+const MAX_FAILURE_LINE_COUNT = 20;
+const MAX_EVENT_ROW_COUNT = 15;
+/** Chromium does not repeat a table header that is taller than a quarter of the page. */
+const MAX_PAGE_HEADER_TEXT_LENGTH = 120;
 
 /** The values of one section of the template. */
 type View = Record<string, unknown>;
 
+/** Omits the date if epochMs is on the day of referenceMs. */
+function formatRelativeTime(epochMs: number, referenceMs: number): string {
+  return isSameDay(epochMs, referenceMs) ? formatTime(epochMs) : formatDateTime(epochMs);
+}
+
 function createDetailViews(
-  { profile, link }: Report,
+  { profile, scope, link, isListening }: Report,
   form: ReportForm,
   notation: AddressNotation,
 ): View[] {
   const serialText = link?.serialConfig
     ? formatSerialConfig(link.serialConfig)
     : 'Set in the BLE module';
+  const protocolText = link && `Modbus ${FRAMING_NAMES[link.framing]}`;
   return [
     { label: 'Site', text: form.site.trim() },
     { label: 'Technician', text: form.technician.trim() },
     { label: 'Adapter', text: link?.adapter ?? NO_VALUE },
     { label: 'Serial settings', text: link ? serialText : NO_VALUE },
-    { label: 'Poll interval', text: `${profile.pollMs} ms` },
+    { label: 'Protocol', text: protocolText ?? NO_VALUE },
+    { label: 'Source', text: isListening ? 'Listening to another master' : '' },
     { label: 'Addresses', text: ADDRESS_NOTATION_NAMES[notation] },
+    { label: 'Registers', text: describeScope(profile, scope) },
   ].filter(({ text }) => text !== '');
 }
 
-function createCheckView({ register, reading, outcome, reason }: RegisterCheck): View {
+function createCheckView(
+  { profile, createdAt }: Report,
+  { register, reading, outcome, reason }: RegisterCheck,
+  notation: AddressNotation,
+): View {
   return {
+    label: register.label || NO_VALUE,
+    slaveId: getSlaveId(profile, register),
+    address: describeAddress(register, notation),
     value: reading?.status === 'ok' ? formatValueWithUnit(register, reading) : NO_VALUE,
     limits: describeAlarmLimits(register) ?? NO_VALUE,
+    time: reading ? formatRelativeTime(reading.ts, createdAt) : NO_VALUE,
     outcome,
     result: OUTCOME_NAMES[outcome],
     reason,
   };
 }
 
-function createWriteView(write: RegisterWrite): View {
-  const { oldText, newText, readBackText } = formatWrittenValues(write);
-  const { severity, title } = describeWrite(write);
+/** The sections are Monitor's, except that a starred register stays in its group. */
+function createSectionViews(report: Report, notation: AddressNotation): View[] {
+  const { profile, checks } = report;
+  const viewsById = new Map(
+    checks.map((check) => [check.register.id, createCheckView(report, check, notation)]),
+  );
+  const registers = checks.map(({ register }) => ({ ...register, isStarred: false }));
+  return createSections({ ...profile, registers }).map((section) => ({
+    title: section.title,
+    checks: section.registers.map(({ id }) => viewsById.get(id)),
+  }));
+}
+
+function createWriteView(record: WriteRecord, notation: AddressNotation): View {
+  const { ts, lastTs, count, target } = record;
   return {
-    oldValue: oldText ?? NO_VALUE,
-    newValue: newText,
-    readBackValue: readBackText ?? NO_VALUE,
-    outcome: severity === 'success' ? 'pass' : 'fail',
-    result: title,
+    label: record.label || NO_VALUE,
+    slaveId: isBroadcast(record) ? 'All' : record.slaveId,
+    address: target ? describeAddress(target, notation) : NO_VALUE,
+    oldValue: record.oldText ?? NO_VALUE,
+    newValue: record.newText,
+    readBackValue: record.readBackText ?? NO_VALUE,
+    time: formatDateTime(ts),
+    repetition: count > 1 && `${count} times, until ${formatRelativeTime(lastTs, ts)}`,
+    outcome: WRITE_OUTCOMES[record.outcome].total,
+    result: describeWriteOutcome(record),
   };
 }
 
-function createSlaveView({ responseTimes, failureCounts, ...counts }: SlaveStatistics): View {
+/** The app's own writes have their own section; those of another master are events only. */
+function createEventsView({ events, isListening, createdAt }: Report): View | null {
+  if (events === null) {
+    return null;
+  }
+  const selectedEvents = events.filter(({ details }) => isListening || details.kind !== 'write');
+  return {
+    summary: summarizeEvents(selectedEvents),
+    isTruncated: selectedEvents.length > MAX_EVENT_ROW_COUNT,
+    rows: selectedEvents.slice(-MAX_EVENT_ROW_COUNT).map((event) => ({
+      ...describeEvent(event),
+      time: formatRelativeTime(event.startMs, createdAt),
+    })),
+  };
+}
+
+function createSlaveView({ responseTimes, ...counts }: LinkRow): View {
   return {
     ...counts,
     responseTimes: [responseTimes?.minMs, responseTimes?.averageMs, responseTimes?.maxMs].map(
       (timeMs) => (timeMs === undefined ? NO_VALUE : `${Math.round(timeMs)} ms`),
     ),
-    causes: failureCounts.map(describeFailureCount),
   };
 }
 
 /** Returns a self-contained HTML page. Mustache escapes every value. */
 export function renderReport(report: Report, form: ReportForm, notation: AddressNotation): string {
-  const { createdAt, profile, isPolling, checks, writes, statistics } = report;
-  const formatEventTime = (epochMs: number): string =>
-    isSameDay(epochMs, createdAt) ? formatTime(epochMs) : formatDateTime(epochMs);
-  const createRowView = (register: RegisterDef, epochMs: number | undefined): View => ({
-    label: register.label || NO_VALUE,
-    slaveId: getSlaveId(profile, register),
-    address: describeAddress(register, notation),
-    time: epochMs === undefined ? NO_VALUE : formatEventTime(epochMs),
-  });
+  const { createdAt, profile, isLive, isListening, writeHistory } = report;
   return Mustache.render(REPORT_TEMPLATE, {
+    pageHeader: [form.site.trim(), profile.name]
+      .filter((text) => text !== '')
+      .map((text) => shortenText(text, MAX_PAGE_HEADER_TEXT_LENGTH))
+      .join(' · '),
     profileName: profile.name,
     date: format(createdAt, 'd MMMM yyyy'),
     time: format(createdAt, "HH:mm:ss 'UTC'xxx"),
     details: createDetailViews(report, form, notation),
     notes: form.notes.trim(),
-    counts: countOutcomes(checks),
-    isPolling,
-    checks: checks.map((check) => ({
-      ...createRowView(check.register, check.reading?.ts),
-      ...createCheckView(check),
-    })),
-    writes: writes.map((write) => ({
-      ...createRowView(write.register, write.ts),
-      ...createWriteView(write),
-    })),
-    slaves: statistics.slaves.map(createSlaveView),
+    content: describeContent(report),
+    totals: listTotals(report),
+    failures: listFailures(report, notation, MAX_FAILURE_LINE_COUNT),
+    isLive,
+    activity: isListening ? 'listening' : 'polling',
+    sections: createSectionViews(report, notation),
+    writes: writeHistory.records.map((record) => createWriteView(record, notation)),
+    droppedWritesText: describeDroppedWrites(writeHistory.droppedCount),
+    events: createEventsView(report),
+    slaves: createLinkRows(report).map(createSlaveView),
   });
 }

@@ -1,12 +1,16 @@
+import type { Framing } from '../../modbus/framing/framing';
+import type { MonitorEvent } from '../events/monitorEvent';
 import { ALARM_NAMES, findAlarm, hasAlarmLimits } from '../monitor/alarm';
 import type { LinkStatistics } from '../monitor/linkStatistics';
 import { isCompleteReading, type RegisterReading } from '../monitor/reading';
 import { describeFailureCause } from '../monitor/readingProblems';
-import type { RegisterWrite } from '../monitor/registerWrite';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import type { SerialConfig } from '../schema/serialConfig';
+import type { WriteHistory } from '../schema/writeHistory';
 import { formatValueWithUnit } from '../values/registerDisplay';
+import type { ReportScope } from './reportScope';
+import { WRITE_OUTCOMES } from './writeRecord';
 
 export interface ReportForm {
   site: string;
@@ -16,17 +20,20 @@ export interface ReportForm {
 
 export const EMPTY_REPORT_FORM: ReportForm = { site: '', technician: '', notes: '' };
 
-type CheckOutcome = 'pass' | 'fail' | 'unchecked';
+/** read is a live reading of a register that has no limits. */
+type CheckOutcome = 'pass' | 'read' | 'fail' | 'unchecked';
+export type TotalKey = CheckOutcome | 'written';
 
 export const OUTCOME_NAMES: Record<CheckOutcome, string> = {
   pass: 'Pass',
+  read: 'Read',
   fail: 'Fail',
   unchecked: 'Not checked',
 };
 
 interface CheckResult {
   outcome: CheckOutcome;
-  /** In the user's words; null for a pass. */
+  /** In the user's words; null if outcome is pass or read. */
   reason: string | null;
 }
 
@@ -35,16 +42,23 @@ export interface RegisterCheck extends CheckResult {
   reading: RegisterReading | null;
 }
 
-/** The state of Monitor at one instant. */
+/** What is known about a profile's devices at one instant. */
 export interface Report {
   createdAt: number;
   profile: Profile;
-  isPolling: boolean;
-  /** null if the profile has not been polled. serialConfig is null on BLE. */
-  link: { adapter: string; serialConfig: SerialConfig | null } | null;
+  scope: ReportScope;
+  /** False if no reading can be live: Monitor is not running, and the registers were not read anew. */
+  isLive: boolean;
+  /** The readings are the responses to another master's requests. */
+  isListening: boolean;
+  /** null if the profile has not been read. serialConfig is null on BLE. */
+  link: { adapter: string; serialConfig: SerialConfig | null; framing: Framing } | null;
   checks: RegisterCheck[];
-  writes: RegisterWrite[];
+  writeHistory: WriteHistory;
+  /** Counts reads only. */
   statistics: LinkStatistics;
+  /** Since Monitor last started; null if that was with another profile. */
+  events: MonitorEvent[] | null;
 }
 
 /** A pass needs a good, current reading inside limits. */
@@ -74,15 +88,17 @@ export function checkReading(
   if (!isCurrent) {
     return { outcome: 'unchecked', reason: 'Not live' };
   }
-  return hasAlarmLimits(register)
-    ? { outcome: 'pass', reason: null }
-    : { outcome: 'unchecked', reason: 'No limits' };
+  return { outcome: hasAlarmLimits(register) ? 'pass' : 'read', reason: null };
 }
 
-export function countOutcomes(checks: RegisterCheck[]): Record<CheckOutcome, number> {
-  const counts = { pass: 0, fail: 0, unchecked: 0 };
+/** Each register and each write is in exactly one total. */
+export function countTotals({ checks, writeHistory }: Report): Record<TotalKey, number> {
+  const totals = { pass: 0, read: 0, written: 0, fail: 0, unchecked: 0 };
   for (const { outcome } of checks) {
-    counts[outcome]++;
+    totals[outcome]++;
   }
-  return counts;
+  for (const { outcome, count } of writeHistory.records) {
+    totals[WRITE_OUTCOMES[outcome].total] += count;
+  }
+  return totals;
 }

@@ -6,6 +6,7 @@ import { quickMessageSchema, type QuickMessage } from './quickMessage';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { slaveValuesSchema, type SlaveValues } from './slaveValues';
 import { snapshotSchema, type Snapshot } from './snapshot';
+import { writeHistorySchema, type WriteHistory } from './writeHistory';
 
 /** The item type of each collection. A collection is an ordered list with one file per item. */
 export interface ItemTypes {
@@ -14,6 +15,7 @@ export interface ItemTypes {
   snapshots: Snapshot;
   linkChanges: LinkChange;
   slaveValues: SlaveValues;
+  writeHistories: WriteHistory;
 }
 export type CollectionKey = keyof ItemTypes;
 export type Collections = { [Key in CollectionKey]: ItemTypes[Key][] };
@@ -25,6 +27,7 @@ export const ITEM_SCHEMAS: { [Key in CollectionKey]: z.ZodType<ItemTypes[Key]> }
   snapshots: z.compile(snapshotSchema),
   linkChanges: linkChangeSchema,
   slaveValues: z.compile(slaveValuesSchema),
+  writeHistories: z.compile(writeHistorySchema),
 };
 export const COLLECTION_KEYS = Object.keys(ITEM_SCHEMAS) as CollectionKey[];
 
@@ -39,6 +42,7 @@ export const DEFAULT_SAVED_DATA: SavedData = {
   snapshots: [],
   linkChanges: [],
   slaveValues: [],
+  writeHistories: [],
   settings: DEFAULT_SETTINGS,
 };
 

@@ -7,6 +7,7 @@ const DATA_NOUNS: Record<SavedDataKey, string> = {
   snapshots: 'snapshot',
   linkChanges: 'configured device',
   slaveValues: '“Act as device” list',
+  writeHistories: 'write list',
   settings: 'setting',
 };
 

@@ -17,7 +17,7 @@ export function formatList(items: (string | number)[]): string {
   return items.slice(0, MAX_LISTED_VALUE_COUNT).join(', ') + suffix;
 }
 
-function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
+export function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
   if (isBitFunctionCode(fc)) {
     return formatList(values.map((value) => ['OFF', 'ON'][value]));
   }

@@ -6,7 +6,7 @@ import type { RegisterDef } from '../../models/schema/register';
 import { isSameBusConfig, type BusConfig } from '../../models/schema/serialConfig';
 import { getBusConfig } from '../connection/connectionState';
 import { ProfileReader } from '../monitor/ProfileReader';
-import type { MonitorServices } from '../readings/ReadingFeed';
+import type { MonitorServices, ReadObserver } from '../readings/ReadingFeed';
 
 /**
  * Runs one commissioning task at a time. The background, any interruption of the queue and an edit
@@ -74,10 +74,12 @@ export class TaskRunner {
     device: Profile,
     registers: RegisterDef[],
     onProgress?: (progress: number) => void,
+    countResult?: ReadObserver['countResult'],
   ): Promise<Readings> {
     const expectedCount = registers.filter(isReadableRegister).length;
     const readIds = new Set<string>();
     const reader = new ProfileReader(this.services, device, {
+      countResult,
       addReadings: (readings) => {
         readings.forEach(({ registerId }) => readIds.add(registerId));
         onProgress?.(readIds.size / expectedCount);

@@ -1,5 +1,6 @@
 import { isPossibleRefusal } from '../../modbus/pdu/readResult';
-import { createSampleReading, getDisplayedReading } from '../../models/monitor/reading';
+import type { ModbusRequest } from '../../modbus/pdu/request';
+import { createSampleReading, isFailedReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
   findRegistersWithSameSample,
@@ -8,12 +9,12 @@ import {
   type SampleResult,
   type WriteResult,
 } from '../../models/monitor/registerWrite';
-import type { Profile } from '../../models/schema/profile';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
+import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
-import { Store, type ReadableStore } from '../Store';
 import { waitForDelay } from '../timers';
 import { readSample, transmitWrite } from './registerRequests';
 
@@ -28,17 +29,25 @@ function getSendOptions({ timeoutMs, requestGapMs }: Profile): {
   return { timeoutMs, gapMs: requestGapMs };
 }
 
+interface WriterEvents {
+  /** A transmitted write has ended, with its read-back. */
+  write(profile: Profile, write: RegisterWrite): void;
+}
+
 /** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
-export class RegisterWriter {
-  private readonly store = new Store<RegisterWrite[]>([]);
-  /** The transmitted writes to the feed's profile since polling last started, oldest first. */
-  readonly writes: ReadableStore<RegisterWrite[]> = this.store;
+export class RegisterWriter extends EventEmitter<WriterEvents> {
+  private readonly requestProfiles = new WeakMap<ModbusRequest, Profile>();
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
     private readonly feed: ReadingFeed,
   ) {
-    feed.on('start', () => this.store.setState([]));
+    super();
+  }
+
+  /** Returns null unless writeRegister sent request. */
+  findRequestProfile(request: ModbusRequest): Profile | null {
+    return this.requestProfiles.get(request) ?? null;
   }
 
   /** Reads register and its exponent once. If Monitor shows profile, it shows the new value too. */
@@ -86,9 +95,15 @@ export class RegisterWriter {
     }
     const { clock, requestQueue } = this.services;
     const ts = clock.getEpochMs();
-    const displayedSample = this.getDisplayedSample(profile, register);
+    const liveSample = this.findLiveSample(profile, register);
     const transmission = await requestQueue.runTransaction(
-      (send) => transmitWrite(send, profile, register, valueText),
+      (send) => {
+        const sendForProfile: typeof send = (request) => {
+          this.requestProfiles.set(request, profile);
+          return send(request);
+        };
+        return transmitWrite(sendForProfile, profile, register, valueText);
+      },
       { ...getSendOptions(profile), signal },
     );
     if ('status' in transmission) {
@@ -105,12 +120,10 @@ export class RegisterWriter {
       locatedProfile !== null && register.readMode !== 'never'
         ? await this.readUntilEqual(locatedProfile, register, newSample)
         : null;
-    const oldSample = transmission.oldSample ?? displayedSample;
+    const oldSample = transmission.oldSample ?? liveSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
     const write = { ...details, outcome: classifyWrite(details) };
-    if (this.isFeedProfile(profile)) {
-      this.store.setState([...this.store.getState(), write]);
-    }
+    this.events.emit('write', profile, write);
     return write;
   }
 
@@ -136,14 +149,17 @@ export class RegisterWriter {
     }
   }
 
-  private getDisplayedSample(profile: Profile, { id }: RegisterDef): RegisterSample | null {
-    const reading = this.isFeedProfile(profile)
-      ? getDisplayedReading(this.feed.readings.getEntry(id).reading)
-      : undefined;
-    return reading ? { raw: reading.raw, exponent: reading.exponent } : null;
-  }
-
-  private isFeedProfile({ id }: Profile): boolean {
-    return this.feed.getState().profileId === id;
+  /** A reading that is not live, or is of another slave, says nothing about the value that a write replaces. */
+  private findLiveSample(profile: Profile, register: RegisterDef): RegisterSample | null {
+    const feedProfile = this.feed.getProfile();
+    const feedRegister = feedProfile?.registers.find(({ id }) => id === register.id);
+    const isSameRegister =
+      feedProfile?.id === profile.id &&
+      feedRegister !== undefined &&
+      getSlaveId(feedProfile, feedRegister) === getSlaveId(profile, register);
+    const { reading, isLive } = this.feed.readings.getEntry(register.id);
+    return isSameRegister && isLive && reading !== null && !isFailedReading(reading)
+      ? { raw: reading.raw, exponent: reading.exponent }
+      : null;
   }
 }

@@ -27,7 +27,7 @@ it.each([
     [0x8000, 0],
     ['fail', 'No sensor'],
   ],
-  ['without limits', {}, 4, ['unchecked', 'No limits']],
+  ['without limits', {}, 4, ['read', null]],
 ])('classifies a live reading %s', async (_name, register, words, expectedResult) => {
   const services = await startMonitorServices([register]);
   await services.pollWords(words);

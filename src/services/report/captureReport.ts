@@ -1,40 +1,70 @@
-import { EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
-import { EMPTY_READING_ENTRY } from '../../models/monitor/liveness';
+import { countResult, EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
+import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
 import { checkReading, type Report } from '../../models/report/report';
+import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
-import type { Clock } from '../../platform/Clock';
-import type { RegisterWriter } from '../monitor/RegisterWriter';
+import type { BusServices } from '../BusServices';
+import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';
+import type { ReportRead } from './ReportReader';
+import type { WriteHistoryStore } from './WriteHistoryStore';
 
-interface ReportSources {
-  clock: Clock;
+interface ReportSources extends Pick<BusServices, 'clock' | 'connection'> {
   readingFeed: ReadingFeed;
-  registerWriter: RegisterWriter;
+  eventLog: EventLog;
+  writeHistoryStore: WriteHistoryStore;
 }
 
-/** The report has no readings unless profile is the saved version of the feed's profile. */
+type Entry = Pick<ReadingEntry, 'reading' | 'isLive'>;
+
+/** Prefers a live reading, and then the newer one. */
+function selectEntry(first: Entry, second: Entry): Entry {
+  if (first.reading === null || second.reading === null) {
+    return first.reading === null ? second : first;
+  }
+  if (first.isLive !== second.isLive) {
+    return first.isLive ? first : second;
+  }
+  return first.reading.ts > second.reading.ts ? first : second;
+}
+
+/** Monitor's readings and lastRead are used only if they are of this version of profile. */
 export function captureReport(
-  { clock, readingFeed, registerWriter }: ReportSources,
+  { clock, connection, readingFeed, eventLog, writeHistoryStore }: ReportSources,
   profile: Profile,
+  scope = FULL_SCOPE,
+  lastRead: ReportRead | null = null,
 ): Report {
-  const wasPolled = readingFeed.getProfile() === profile;
-  const connection = wasPolled ? readingFeed.getState().connection : null;
-  const statistics = wasPolled ? readingFeed.statistics.getState() : EMPTY_LINK_STATISTICS;
+  const feed = readingFeed.getProfile() === profile ? readingFeed : null;
+  const read = lastRead?.profile === profile ? lastRead : null;
+  const isReadLive = read?.connection === connection.getState();
+  const isFeedLive = feed?.getState().status === 'running';
+  const link = isFeedLive
+    ? connection.getState()
+    : (read?.connection ?? feed?.getState().connection ?? null);
   return {
     createdAt: clock.getEpochMs(),
     profile,
-    isPolling: wasPolled && readingFeed.getState().status === 'running',
-    link: connection && {
-      adapter: `${connection.name} (${connection.transport?.toUpperCase()})`,
-      serialConfig: connection.transport === 'usb' ? connection.config : null,
+    scope,
+    isLive: isReadLive || isFeedLive,
+    isListening: feed?.getState().source === 'listener',
+    link: link && {
+      adapter: `${link.name} (${link.transport?.toUpperCase()})`,
+      serialConfig: link.transport === 'usb' ? link.config : null,
+      framing: link.framing,
     },
-    checks: profile.registers.map((register) => {
-      const { reading, isLive } = wasPolled
-        ? readingFeed.readings.getEntry(register.id)
-        : EMPTY_READING_ENTRY;
+    checks: selectRegisters(profile, scope).map((register) => {
+      const { reading, isLive } = selectEntry(
+        feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
+        { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
+      );
       return { register, reading, ...checkReading(register, reading, isLive) };
     }),
-    writes: wasPolled ? registerWriter.writes.getState() : [],
-    statistics,
+    writeHistory: writeHistoryStore.getHistory(profile.id),
+    statistics: (read?.results ?? []).reduce(
+      (statistics, { slaveId, result }) => countResult(statistics, slaveId, result),
+      feed?.statistics.getState() ?? EMPTY_LINK_STATISTICS,
+    ),
+    events: feed && eventLog.list.getState(),
   };
 }

@@ -22,6 +22,7 @@ export function createSavedDataStores(): SavedDataStores {
     snapshots: new Store(DEFAULT_SAVED_DATA.snapshots),
     linkChanges: new Store(DEFAULT_SAVED_DATA.linkChanges),
     slaveValues: new Store(DEFAULT_SAVED_DATA.slaveValues),
+    writeHistories: new Store(DEFAULT_SAVED_DATA.writeHistories),
     settings: new Store(DEFAULT_SAVED_DATA.settings),
   };
 }
@@ -33,6 +34,7 @@ export function getSavedData(stores: SavedDataStores): SavedData {
     snapshots: stores.snapshots.getState(),
     linkChanges: stores.linkChanges.getState(),
     slaveValues: stores.slaveValues.getState(),
+    writeHistories: stores.writeHistories.getState(),
     settings: stores.settings.getState(),
   };
 }

@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { useReport } from '../../hooks/useReport';
+import { useRetainedState } from '../../hooks/useRetainedState';
+import { useSnapshot } from '../../hooks/useStore';
+import { FULL_SCOPE } from '../../models/report/reportScope';
+import type { Profile } from '../../models/schema/profile';
+import { CardList } from '../common/CardList';
+import { Section } from '../form/Section';
+import { ReportFields } from './ReportFields';
+import { ReportScopeRows } from './ReportScopeRows';
+import { ReportSummary } from './ReportSummary';
+import { ShareReportAction } from './ShareReportAction';
+import { WriteHistoryHeading } from './WriteHistoryHeading';
+import { WriteRecordRow } from './WriteRecordRow';
+
+/** The results and the form, above the writes that the report will list, newest first. */
+export function ReportView({ profile }: { profile: Profile }): ReactElement {
+  const [scope, setScope] = useRetainedState('scope', FULL_SCOPE);
+  const preview = useReport(profile, scope);
+  const { reader, report } = preview;
+  const isReading = useSnapshot(reader.subscribe, () => reader.getState().progress !== null);
+  const { records } = report.writeHistory;
+  const listedRecords = useMemo(() => [...records].reverse(), [records]);
+  return (
+    <>
+      <CardList
+        data={listedRecords}
+        header={
+          <>
+            <Section icon="clipboard-check-outline" title={profile.name}>
+              <ReportScopeRows
+                profile={profile}
+                scope={scope}
+                disabled={isReading}
+                onChange={setScope}
+              />
+              <ReportSummary {...preview} />
+            </Section>
+            <ReportFields />
+            <WriteHistoryHeading history={report.writeHistory} />
+          </>
+        }
+        renderCard={(record) => <WriteRecordRow record={record} />}
+      />
+      <ShareReportAction {...preview} />
+    </>
+  );
+}

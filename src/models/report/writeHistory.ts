@@ -1,0 +1,53 @@
+import isEqual from 'fast-deep-equal';
+
+import {
+  MAX_WRITE_RECORD_COUNT,
+  type WriteHistory,
+  type WriteRecord,
+} from '../schema/writeHistory';
+
+/** After a longer interval, an identical write gets a record, and so a date, of its own. */
+const MAX_REPEAT_INTERVAL_MS = 5 * 60_000;
+/** How many of the newest records a write may repeat: a quick message has up to 100 steps. */
+const MAX_REPEAT_DISTANCE = 100;
+
+export function countWrites(records: WriteRecord[]): number {
+  return records.reduce((sum, { count }) => sum + count, 0);
+}
+
+/** Drops the oldest records beyond MAX_WRITE_RECORD_COUNT. */
+export function appendRecord(history: WriteHistory, record: WriteRecord): WriteHistory {
+  const records = history.records.concat(record);
+  const droppedRecords = records.splice(0, Math.max(0, records.length - MAX_WRITE_RECORD_COUNT));
+  return { ...history, records, droppedCount: history.droppedCount + countWrites(droppedRecords) };
+}
+
+/** Returns -1 if another value was written in between, so that the records keep the order of the values. */
+function findRepeatedIndex(records: WriteRecord[], record: WriteRecord): number {
+  const firstIndex = Math.max(0, records.length - MAX_REPEAT_DISTANCE);
+  for (let index = records.length - 1; index >= firstIndex; index--) {
+    const { slaveId, target, newText, ts, lastTs, count } = records[index];
+    if (slaveId !== record.slaveId || !isEqual(target, record.target)) {
+      continue;
+    }
+    if (newText !== record.newText) {
+      return -1;
+    }
+    const isRecent = Math.abs(record.ts - lastTs) <= MAX_REPEAT_INTERVAL_MS;
+    if (isRecent && isEqual(records[index], { ...record, ts, lastTs, count })) {
+      return index;
+    }
+  }
+  return -1;
+}
+
+/** Counts a repeated write in its earlier record, so that a long Repeat displaces no other write. */
+export function mergeRecord(history: WriteHistory, record: WriteRecord): WriteHistory {
+  const index = findRepeatedIndex(history.records, record);
+  if (index < 0) {
+    return appendRecord(history, record);
+  }
+  const records = history.records.slice();
+  records[index] = { ...records[index], lastTs: record.ts, count: records[index].count + 1 };
+  return { ...history, records };
+}

@@ -1,0 +1,138 @@
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import {
+  getFunctionCode,
+  isBitFunctionCode,
+  type CustomRequest,
+  type ModbusRequest,
+  type ReadWriteRequest,
+  type WriteRequest,
+} from '../../modbus/pdu/request';
+import type { ModbusResult } from '../../modbus/pdu/result';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { getWriteStatus } from '../commissioning/writeStatus';
+import { formatWrittenValues } from '../monitor/describeWrite';
+import { isWrittenBy } from '../monitor/liveness';
+import { describeFailureCause } from '../monitor/readingProblems';
+import type { RegisterWrite } from '../monitor/registerWrite';
+import { getSlaveId, type Profile } from '../schema/profile';
+import type { WriteRecord } from '../schema/writeHistory';
+import { getTableFunctionCode } from '../text/address';
+import { formatList, formatValues } from '../text/describeRequest';
+import { formatHexNumber } from '../text/hex';
+import { formatValueWithUnit } from '../values/registerDisplay';
+import { needsReadBeforeWrite } from '../values/writeInput';
+
+export type RecordedRequest = WriteRequest | ReadWriteRequest | CustomRequest;
+
+/** The public function codes that only read (Modbus Application Protocol V1.1b3, section 5.1). */
+const READ_ONLY_FUNCTION_CODES = [1, 2, 3, 4, 7, 11, 12, 17, 20, 24, 43];
+
+/** The wording of each outcome, and the total of the report that counts it. */
+export const WRITE_OUTCOMES = {
+  written: { name: 'Written', total: 'written' },
+  accepted: { name: 'Accepted', total: 'written' },
+  notReadBack: { name: 'Accepted, but not read back', total: 'written' },
+  differs: { name: 'The device holds another value', total: 'fail' },
+  rejected: { name: 'Refused', total: 'fail' },
+  unconfirmed: { name: 'Not confirmed', total: 'fail' },
+  broadcast: { name: 'Broadcast, not confirmed', total: 'unchecked' },
+} as const satisfies Record<WriteRecord['outcome'], { name: string; total: string }>;
+
+/** A vendor's function code is recorded too, because its effect is unknown. */
+export function isRecordedRequest(request: ModbusRequest): request is RecordedRequest {
+  return !READ_ONLY_FUNCTION_CODES.includes(getFunctionCode(request));
+}
+
+function classifyResult(result: ModbusResult): Pick<WriteRecord, 'outcome' | 'errorText'> {
+  switch (result.status) {
+    case 'ok':
+      return { outcome: 'accepted', errorText: null };
+    case 'sent':
+      return { outcome: 'broadcast', errorText: null };
+    case 'exception':
+      return { outcome: 'rejected', errorText: describeFailureCause(result) };
+    case 'cancelled':
+      return { outcome: 'unconfirmed', errorText: 'Interrupted' };
+    default:
+      return { outcome: 'unconfirmed', errorText: describeFailureCause(result) };
+  }
+}
+
+/** The words are decoded only if they are the whole value of one register of profile. */
+function describePayload(
+  profile: Profile,
+  request: RecordedRequest,
+): Pick<WriteRecord, 'target' | 'label' | 'newText'> {
+  if (request.fc === 'custom') {
+    return {
+      target: null,
+      label: `Function 0x${formatHexNumber(request.functionCode, 2)}`,
+      newText: formatList(request.data.map((byte) => `0x${formatHexNumber(byte, 2)}`)) || 'No data',
+    };
+  }
+  const { fc, values } = request;
+  const address = request.fc === 23 ? request.writeAddress : request.address;
+  const registers = profile.registers.filter((register) =>
+    isWrittenBy(request, register, getSlaveId(profile, register)),
+  );
+  const wholeRegister = registers.find(
+    (register) =>
+      register.address === address &&
+      getRegisterCount(register) === values.length &&
+      !needsReadBeforeWrite(register),
+  );
+  const target = { fc: getTableFunctionCode(fc), address };
+  if (wholeRegister) {
+    const newText = formatValueWithUnit(wholeRegister, { raw: values }, 'exact');
+    return { target, label: wholeRegister.label, newText };
+  }
+  return {
+    target,
+    label: formatList([...new Set(registers.flatMap(({ label }) => label || []))]),
+    newText: formatValues(fc, values) + (isBitFunctionCode(fc) ? '' : ' (raw)'),
+  };
+}
+
+/** Records what the bus alone shows of a write. request must have been transmitted. */
+export function createWriteRecord(
+  profile: Profile,
+  request: RecordedRequest,
+  result: ModbusResult,
+  ts: number,
+): WriteRecord {
+  return {
+    ts,
+    lastTs: ts,
+    count: 1,
+    slaveId: request.slaveId,
+    oldText: null,
+    readBackText: null,
+    ...describePayload(profile, request),
+    ...classifyResult(result),
+  };
+}
+
+/** Adds the register, the old value and the read-back of write to its record. */
+export function completeWriteRecord(record: WriteRecord, write: RegisterWrite): WriteRecord {
+  const isConfirmedByReadBack =
+    write.outcome === 'unconfirmed' && getWriteStatus(write) === 'written';
+  return {
+    ...record,
+    ...formatWrittenValues(write),
+    label: write.register.label,
+    outcome: isConfirmedByReadBack ? 'written' : write.outcome,
+  };
+}
+
+/** Returns text such as "Written" or "Refused: Exception 03, illegal data value". */
+export function describeWriteOutcome({ outcome, errorText }: WriteRecord): string {
+  const { name } = WRITE_OUTCOMES[outcome];
+  if (errorText === null) {
+    return name;
+  }
+  return outcome === 'written' ? `${name}, but not acknowledged` : `${name}: ${errorText}`;
+}
+
+export function isBroadcast({ slaveId }: WriteRecord): boolean {
+  return slaveId === BROADCAST_SLAVE_ID;
+}

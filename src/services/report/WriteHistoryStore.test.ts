@@ -1,0 +1,197 @@
+import { startMonitorServices } from '../../../test/startMonitorServices';
+import { createLinkRows } from '../../models/report/linkRows';
+import { countTotals } from '../../models/report/report';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
+import { captureReport } from './captureReport';
+
+const SETPOINT = { label: 'Setpoint', scale: 0.1, unit: '°C', isWritable: true };
+const WRITE_REQUEST = { slaveId: 1, fc: 6, address: 0, quantity: null, values: [215] };
+
+/** Polls a setpoint of 20.0 °C once. */
+async function createFixture() {
+  const services = await startMonitorServices([SETPOINT], { pollMs: 60000 });
+  const { platform, profile, registerWriter, requestQueue, writeHistoryStore } = services;
+  const runTask = (task) => platform.fakeClock.runUntilSettled(task);
+  await services.pollWords(200);
+  return {
+    ...services,
+    runTask,
+    writeValue: (text, device = profile) =>
+      runTask(registerWriter.writeRegister(device, device.registers[0], text)),
+    sendRequest: (fields = {}) => runTask(requestQueue.send({ ...WRITE_REQUEST, ...fields })),
+    getRecords: (profileId = profile.id) => writeHistoryStore.getHistory(profileId).records,
+  };
+}
+
+it('records a register write once, with its old, new and read-back values', async () => {
+  const { writeValue, getRecords } = await createFixture();
+
+  await writeValue('21.5');
+
+  expect(getRecords()).toMatchObject([
+    { oldText: '20.0 °C', newText: '21.5 °C', readBackText: '21.5 °C', outcome: 'written' },
+  ]);
+});
+
+it('keeps a write and its slave after an edit of the slave ID and a new start', async () => {
+  const { writeValue, getRecords, poller, profile, savedData } = await createFixture();
+  await writeValue('21.5');
+
+  poller.stop();
+  savedData.profiles.setState([{ ...profile, slaveId: 2 }]);
+  poller.start(profile.id);
+
+  expect(getRecords()).toMatchObject([{ slaveId: 1 }]);
+});
+
+it('records a register write to a slave that the saved profile does not list', async () => {
+  const { writeValue, getRecords, profile } = await createFixture();
+
+  await writeValue('21.5', { ...profile, slaveId: 2 });
+
+  expect(getRecords()).toMatchObject([{ slaveId: 2, oldText: null, outcome: 'written' }]);
+});
+
+it('takes no old value from a reading that is not live', async () => {
+  const { writeValue, getRecords, poller } = await createFixture();
+  poller.stop();
+
+  await writeValue('21.5');
+
+  expect(getRecords()).toMatchObject([{ oldText: null, outcome: 'written' }]);
+});
+
+it.each([
+  ['a whole register', {}, { label: 'Setpoint', newText: '21.5 °C', outcome: 'accepted' }],
+  ['more than a register', { fc: 16, values: [1, 2] }, { newText: '1, 2 (raw)' }],
+  ['an address outside the profile', { address: 9 }, { label: '', newText: '215 (raw)' }],
+  ['a coil', { fc: 5, values: [1] }, { target: { fc: 1, address: 0 }, newText: 'ON' }],
+  ['FC23', { fc: 23, quantity: 1, writeAddress: 4 }, { target: { fc: 3, address: 4 } }],
+  ['a broadcast', { slaveId: 0 }, { slaveId: 0, outcome: 'broadcast' }],
+  ['a vendor function', { fc: 'custom', functionCode: 0x42, data: [] }, { label: 'Function 0x42' }],
+])('records a request for %s', async (_name, fields, expectedRecord) => {
+  const { sendRequest, getRecords } = await createFixture();
+
+  await sendRequest(fields);
+
+  expect(getRecords()).toMatchObject([expectedRecord]);
+});
+
+it.each([
+  ['a write to a slave of no profile', { slaveId: 2 }],
+  ['Report Server ID', { fc: 'custom', functionCode: 17, data: [] }],
+])('does not record %s', async (_name, fields) => {
+  const { sendRequest, getRecords } = await createFixture();
+
+  await sendRequest(fields);
+
+  expect(getRecords()).toEqual([]);
+});
+
+it('does not record a write that was cancelled before its transmission', async () => {
+  const { runTask, getRecords, requestQueue } = await createFixture();
+  const controller = new AbortController();
+
+  const result = requestQueue.send(WRITE_REQUEST, { signal: controller.signal });
+  controller.abort();
+
+  expect(await runTask(result)).toMatchObject({ wasTransmitted: false });
+  expect(getRecords()).toEqual([]);
+});
+
+it('records a typed frame', async () => {
+  const { runTask, requestQueue, getRecords } = await createFixture();
+
+  await runTask(requestQueue.sendRaw(Uint8Array.of(1, 6, 0, 0, 0, 1, 0x48, 0x0a)));
+
+  expect(getRecords()).toMatchObject([{ newText: '0.1 °C', outcome: 'accepted' }]);
+});
+
+it('records a write that an unplug interrupts as unconfirmed', async () => {
+  const { writeValue, getRecords, platform, requestQueue } = await createFixture();
+  requestQueue.on('transmit', () =>
+    platform.fakeClock.setTimer(() => platform.serialPort.unplugAdapter(), 1),
+  );
+
+  await writeValue('21.5');
+
+  expect(getRecords()).toMatchObject([{ outcome: 'unconfirmed', errorText: 'Interrupted' }]);
+});
+
+it('counts refused and unanswered writes as failures and as link errors', async () => {
+  const services = await createFixture();
+  await services.sendRequest();
+  await services.sendRequest({ fc: 'custom', functionCode: 0x42, data: [] });
+  services.slaves[0].isSilent = true;
+  await services.sendRequest();
+
+  const report = captureReport(services, services.profile);
+
+  expect(countTotals(report)).toMatchObject({ written: 1, fail: 2 });
+  expect(createLinkRows(report)).toMatchObject([
+    {
+      readCount: 1,
+      writeCount: 3,
+      successCount: 2,
+      errorCount: 2,
+      causes: ['1 × Exception 01, illegal function (write)', '1 × No response (write)'],
+    },
+  ]);
+});
+
+describe('with other profiles of the same slave ID', () => {
+  async function createProfiles() {
+    const services = await createFixture();
+    const { profile, savedData, getRecords } = services;
+    const profiles = [
+      profile,
+      { ...profile, id: 'same', serialConfig: DEFAULT_SERIAL_CONFIG },
+      { ...profile, id: 'faster', serialConfig: { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 } },
+    ];
+    savedData.profiles.setState(profiles);
+    return { ...services, getCounts: () => profiles.map(({ id }) => getRecords(id).length) };
+  }
+
+  it('gives a request to the profile that was monitored on this connection', async () => {
+    const { sendRequest, getCounts, poller } = await createProfiles();
+    poller.stop();
+
+    await sendRequest();
+
+    expect(getCounts()).toEqual([1, 0, 0]);
+  });
+
+  it('gives it to each profile with the serial settings of a new connection', async () => {
+    const { sendRequest, getCounts, connection, runTask } = await createProfiles();
+    await runTask(connection.disconnect());
+    await runTask(connection.reconnect());
+
+    await sendRequest();
+
+    expect(getCounts()).toEqual([1, 1, 0]);
+  });
+});
+
+it('saves a series of writes twice: after the first, and on entering the background', async () => {
+  const { sendRequest, savedData, lifecycle } = await createFixture();
+  const savedCounts = [];
+  savedData.writeHistories.subscribe(() =>
+    savedCounts.push(savedData.writeHistories.getState()[0].records[0].count),
+  );
+
+  for (let index = 0; index < 20; index++) {
+    await sendRequest();
+  }
+  lifecycle.enterBackground();
+
+  expect(savedCounts).toEqual([1, 20]);
+});
+
+it('deletes the history with its profile', async () => {
+  const { sendRequest, savedData } = await createFixture();
+  await sendRequest();
+
+  savedData.profiles.setState([]);
+
+  expect(savedData.writeHistories.getState()).toEqual([]);
+});
