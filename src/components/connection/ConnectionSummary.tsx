@@ -5,7 +5,6 @@ import { TouchableRipple } from 'react-native-paper';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { getDeviceSettings } from '../../models/connection/deviceSettings';
 import { formatSerialConfig } from '../../models/schema/serialConfig';
 import type { Settings } from '../../models/schema/settings';
@@ -18,8 +17,8 @@ import { AppText } from '../common/AppText';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { SerialSettingsDialog } from './SerialSettingsDialog';
 
-/** A phone in landscape has no height to spare. */
-const LANDSCAPE_MIN_HEIGHT = 32;
+/** Less than a touch target, because the bar is on every screen. Connect has the same settings. */
+const MIN_HEIGHT = 32;
 
 const STATE_APPEARANCES: Record<ConnectionState['state'], StatusLabelProps> = {
   disconnected: { text: 'Disconnected', icon: 'power-plug-off-outline', color: 'textSecondary' },
@@ -54,12 +53,11 @@ function describeDevice(connectionState: ConnectionState, settings: Settings): s
 export function ConnectionSummary(): ReactElement {
   const connectionState = useConnection();
   const settings = useSettings();
-  const minHeight = useIsLandscape() ? LANDSCAPE_MIN_HEIGHT : layout.touchTarget;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { state, usbDevice } = connectionState;
   const { text, icon, color } = STATE_APPEARANCES[state];
   const summary = (
-    <View style={[styles.summary, { minHeight }]}>
+    <View style={styles.summary}>
       <AppIcon name={icon} color={color} size={18} />
       <AppText aria-live="polite" numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.text}>
         <AppText variant="strong" color={color}>
@@ -90,6 +88,12 @@ export function ConnectionSummary(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: layout.gutter },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: MIN_HEIGHT,
+    paddingLeft: layout.gutter,
+  },
   text: { flexShrink: 1, lineHeight: 19, marginVertical: 4 },
 });
