@@ -113,11 +113,16 @@ interface TapOptions {
   y?: number;
 }
 
+function getTextContent(element) {
+  return typeof element === 'string' ? element : element.children.map(getTextContent).join('');
+}
+
 /** Offers the touch to the DoubleTapGuard before the control, as the responder system does. */
 function dispatchTap(control, { gapMs = 1000, y = 0 }: TapOptions = {}) {
   touchTimeMs += gapMs;
   const guard = screen.root.findByProps({ testID: DOUBLE_TAP_GUARD_TEST_ID }).props;
-  const event = { target: control, timeStamp: touchTimeMs, nativeEvent: { pageX: 0, pageY: y } };
+  const target = Object.assign(control, { textContent: getTextContent(control) });
+  const event = { target, timeStamp: touchTimeMs, nativeEvent: { pageX: 0, pageY: y } };
   if (!guard.onStartShouldSetResponderCapture(event)) {
     fireEvent.press(control);
   }
@@ -129,10 +134,14 @@ export function pressControl(name: string | RegExp, options?: TapOptions) {
 }
 
 /** A double tap whose second tap lands on secondName, which the first tap puts under the finger. */
-export async function doubleTapControl(name: string | RegExp, secondName = name) {
+export async function doubleTapControl(
+  name: string | RegExp,
+  secondName = name,
+  gapMs = DOUBLE_TAP_GAP_MS,
+) {
   await pressControl(name);
-  await advanceTime(DOUBLE_TAP_GAP_MS);
-  await pressControl(secondName, { gapMs: DOUBLE_TAP_GAP_MS });
+  await advanceTime(gapMs);
+  await pressControl(secondName, { gapMs });
 }
 
 export async function pressControls(...names: (string | RegExp)[]) {

@@ -9,8 +9,8 @@ const CONTROL_ROLES = [
   'combobox',
   'menuitem',
 ] as const;
-/** Longer than the animation of a dialog or a menu. */
-const ANIMATION_DURATION_MS = 400;
+/** Longer than the animation of a dialog or a menu, and than the slowest double tap. */
+const PRESS_INTERVAL_MS = 550;
 
 /** Presses, in order, the topmost control with each accessible name. */
 export async function pressControls(page: Page, ...names: (string | RegExp)[]): Promise<void> {
@@ -20,7 +20,7 @@ export async function pressControls(page: Page, ...names: (string | RegExp)[]): 
       .reduce((first, second) => first.or(second))
       .last()
       .click();
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.waitForTimeout(PRESS_INTERVAL_MS);
   }
 }
 

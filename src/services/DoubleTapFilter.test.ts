@@ -1,6 +1,6 @@
 import { DoubleTapFilter } from './DoubleTapFilter';
 
-const FIRST_TOUCH = { target: 'first', x: 100, y: 100, timeMs: 0 };
+const FIRST_TOUCH = { target: 'first', text: 'Stop', x: 100, y: 100, timeMs: 0 };
 
 /** Returns a filter after one tap that ended at 100 ms. */
 function createTappedFilter() {
@@ -14,6 +14,9 @@ it.each([
   ['ignores a tap 300 ms after the release', { timeMs: 400 }, true],
   ['accepts a tap 301 ms after the release', { timeMs: 401 }, false],
   ['ignores a quick tap on another view 30 dp away', { timeMs: 200, x: 130, target: 'new' }, true],
+  ['ignores a tap on another view after 500 ms', { timeMs: 600, target: 'new' }, true],
+  ['accepts a tap on another view after 501 ms', { timeMs: 601, target: 'new' }, false],
+  ['ignores a tap on a view with another text after 500 ms', { timeMs: 600, text: 'Start' }, true],
   ['accepts a quick tap one touch target away', { timeMs: 200, y: 148, target: 'new' }, false],
 ])('%s', (_title, changes, expected) => {
   expect(createTappedFilter().startTouch({ ...FIRST_TOUCH, ...changes })).toBe(expected);
@@ -25,6 +28,14 @@ it('ignores the third tap of a triple tap', () => {
   filter.endTouch(400);
 
   expect(filter.startTouch({ ...FIRST_TOUCH, timeMs: 600 })).toBe(true);
+});
+
+it('ignores every slow tap on the Start that has replaced Stop', () => {
+  const filter = createTappedFilter();
+  filter.startTouch({ ...FIRST_TOUCH, text: 'Start', timeMs: 500 });
+  filter.endTouch(600);
+
+  expect(filter.startTouch({ ...FIRST_TOUCH, text: 'Start', timeMs: 1000 })).toBe(true);
 });
 
 it('accepts a touch right after a scroll gesture', () => {

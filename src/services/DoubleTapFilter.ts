@@ -1,11 +1,15 @@
 /** Android's double-tap timeout, from the end of one touch to the start of the next. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
+/** A user needs longer than this to read a control that has just appeared and to decide to tap it. */
+const CHANGED_CONTROL_TIMEOUT_MS = 500;
 /** In dp. It is less than one touch target, so a tap on an adjacent control is a new tap. */
 const DOUBLE_TAP_RADIUS = 40;
 
 interface Touch {
   /** The touched view, which is compared by identity. */
   target: unknown;
+  /** The text of target, with the glyphs of its icons. It differs once Stop has replaced Start. */
+  text: string;
   x: number;
   y: number;
   /** The timestamp of the native event, which a busy JavaScript thread does not delay. */
@@ -18,14 +22,22 @@ interface Touch {
  */
 export class DoubleTapFilter {
   private lastTouch: Touch | null = null;
-  private repeatableTarget: unknown = null;
+  private lastAcceptedTouch: Touch | null = null;
+  private allowsSecondTap = false;
   private isIgnoring = false;
 
   /** Returns true if no control may receive the touch. */
   startTouch(touch: Touch): boolean {
-    this.isIgnoring = this.isSecondTap(touch) && touch.target !== this.repeatableTarget;
+    const { lastTouch } = this;
+    this.isIgnoring =
+      lastTouch !== null &&
+      touch.timeMs - lastTouch.timeMs <= this.getTimeoutMs(touch) &&
+      Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) <= DOUBLE_TAP_RADIUS;
     this.lastTouch = touch;
-    this.repeatableTarget = null;
+    this.allowsSecondTap = false;
+    if (!this.isIgnoring) {
+      this.lastAcceptedTouch = touch;
+    }
     return this.isIgnoring;
   }
 
@@ -44,19 +56,21 @@ export class DoubleTapFilter {
    * be touch targets of their own.
    */
   allowSecondTap(): void {
-    this.repeatableTarget = this.lastTouch?.target;
+    this.allowsSecondTap = true;
   }
 
   isLastTouchIgnored(): boolean {
     return this.isIgnoring;
   }
 
-  private isSecondTap({ x, y, timeMs }: Touch): boolean {
-    const { lastTouch } = this;
-    return (
-      lastTouch !== null &&
-      timeMs - lastTouch.timeMs <= DOUBLE_TAP_TIMEOUT_MS &&
-      Math.hypot(x - lastTouch.x, y - lastTouch.y) <= DOUBLE_TAP_RADIUS
-    );
+  private getTimeoutMs({ target, text }: Touch): number {
+    const { lastAcceptedTouch } = this;
+    if (lastAcceptedTouch === null || target !== lastAcceptedTouch.target) {
+      return CHANGED_CONTROL_TIMEOUT_MS;
+    }
+    if (this.allowsSecondTap) {
+      return 0;
+    }
+    return text === lastAcceptedTouch.text ? DOUBLE_TAP_TIMEOUT_MS : CHANGED_CONTROL_TIMEOUT_MS;
   }
 }

@@ -28,19 +28,6 @@ async function countRequests({ bus }, fc) {
 }
 
 it.each([
-  ['Duplicate', ['Options for Pump'], 'Duplicate'],
-  ['Move', ['Options for Pump'], 'Move down'],
-  ['the Cancel button of a dialog', ['Options for Pump', 'Delete'], 'Cancel'],
-])('does not send the message under %s', async (_title, names, name) => {
-  const platform = await openConnectedTab('Quick');
-  await pressControls(...names);
-
-  await doubleTapControl(name, 'Send Pump');
-
-  expect(await countRequests(platform, 5)).toBe(0);
-});
-
-it.each([
   ['once for a double tap', 150, 1],
   ['twice for two deliberate taps', 350, 2],
 ])('sends a write %s', async (_title, gapMs, expectedCount) => {
@@ -78,21 +65,36 @@ it('turns a switch on and off with two quick taps', async () => {
   expect(getControl('Keep screen awake')).not.toBeChecked();
 });
 
-it('deletes one register', async () => {
-  await openConnectedTab('Profiles');
-  await pressControl('Edit Boiler');
+describe.each([150, 450])('a double tap of %i ms', (gapMs) => {
+  it.each([
+    ['Duplicate', ['Options for Pump'], 'Duplicate'],
+    ['Move', ['Options for Pump'], 'Move down'],
+    ['the Cancel button of a dialog', ['Options for Pump', 'Delete'], 'Cancel'],
+  ])('does not send the message under %s', async (_title, names, name) => {
+    const platform = await openConnectedTab('Quick');
+    await pressControls(...names);
 
-  await doubleTapControl('Delete Temperature', 'Delete Humidity');
+    await doubleTapControl(name, 'Send Pump', gapMs);
 
-  expect(screen.getByText('Registers (1)')).toBeVisible();
-});
+    expect(await countRequests(platform, 5)).toBe(0);
+  });
 
-it('does not stop the register scan that the first tap started', async () => {
-  await openConnectedTab('Modbus');
-  await pressControl('Scan registers');
+  it('deletes one register', async () => {
+    await openConnectedTab('Profiles');
+    await pressControl('Edit Boiler');
 
-  await doubleTapControl('Start', 'Stop');
-  await advanceTime(200);
+    await doubleTapControl('Delete Temperature', 'Delete Humidity', gapMs);
 
-  expect(getControl('Stop')).toBeVisible();
+    expect(screen.getByText('Registers (1)')).toBeVisible();
+  });
+
+  it('does not stop the register scan that the first tap started', async () => {
+    await openConnectedTab('Modbus');
+    await pressControl('Scan registers');
+
+    await doubleTapControl('Start', 'Stop', gapMs);
+    await advanceTime(200);
+
+    expect(getControl('Stop')).toBeVisible();
+  });
 });

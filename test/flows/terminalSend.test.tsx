@@ -81,10 +81,10 @@ it('keeps the line ending of Text when a hex message is recalled', async () => {
   expect(getControl('Line ending')).toHaveAccessibilityValue({ text: 'LF' });
 });
 
-it('sends no bare line ending for a double tap', async () => {
+it.each([150, 450])('sends no bare line ending for a double tap of %i ms', async (gapMs) => {
   await pressControl('Input mode: Text');
 
-  await doubleTapControl('Send');
+  await doubleTapControl('Send', 'Send', gapMs);
   await advanceTime(200);
 
   expect(serialPort.writes.getHexStrings()).toEqual(['30 31 0D 0A']);

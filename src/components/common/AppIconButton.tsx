@@ -32,6 +32,7 @@ export function AppIconButton({
       onPress={() => onPress()}
       hitSlop={0}
       style={styles.button}
+      contentStyle={styles.content}
     />
   );
 }
@@ -43,4 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: layout.touchTarget / 2,
     margin: 0,
   },
+  content: { pointerEvents: 'box-only' },
 });

@@ -15,7 +15,13 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
     <View
       testID={DOUBLE_TAP_GUARD_TEST_ID}
       onStartShouldSetResponderCapture={({ target, timeStamp, nativeEvent: { pageX, pageY } }) =>
-        doubleTapFilter.startTouch({ target, x: pageX, y: pageY, timeMs: timeStamp })
+        doubleTapFilter.startTouch({
+          target,
+          text: target.textContent,
+          x: pageX,
+          y: pageY,
+          timeMs: timeStamp,
+        })
       }
       onTouchEnd={({ timeStamp }) => doubleTapFilter.endTouch(timeStamp)}
       onTouchCancel={() => doubleTapFilter.cancelTouch()}

@@ -89,7 +89,7 @@ export function ListCard({
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface, borderRadius: layout.cardRadius, overflow: 'hidden' },
   top: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1 },
+  main: { flex: 1, pointerEvents: 'box-only' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

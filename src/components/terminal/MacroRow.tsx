@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: layout.controlRadius,
     backgroundColor: colors.surface,
+    pointerEvents: 'box-only',
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },

@@ -69,7 +69,8 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
         )}
         <AppIconButton
           isRound
-          icon="send"
+          // The other icon also makes the DoubleTapFilter ignore a slow second tap.
+          icon={input.text === '' && bytes !== null ? 'keyboard-return' : 'send'}
           color="action"
           label="Send"
           disabled={!canSend}
