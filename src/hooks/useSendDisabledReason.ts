@@ -6,7 +6,7 @@ import { useStore } from './useStore';
 const LOCK_HINTS: Record<LockPurpose, string> = {
   scan: 'A scan is using the bus',
   listen: 'Listen is on, so nothing can be sent',
-  slave: 'The phone is acting as a device, so nothing else can be sent',
+  slave: 'The phone is acting as a device',
 };
 
 /** Returns why nothing can be sent now, in the user's words, or null. */

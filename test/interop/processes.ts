@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 /** Debian's python3-pymodbus is installed for the system interpreter only. */
 const PYTHON_PATH = process.env.PYTHON ?? '/usr/bin/python3';
@@ -63,12 +64,32 @@ export function startPymodbusSlave(portPath: string, framing = 'rtu'): Promise<S
   );
 }
 
-/** Runs one mbpoll request at 9600 8N1 with zero-based addresses. A Modbus failure does not reject. */
+/** Runs one mbpoll request at 9600 8N1 with zero-based addresses. Resolves to its output, also after a Modbus failure. */
 export function runMbpoll(portPath: string, options: string, values: number[] = []) {
   const commandArguments = `-m rtu -b 9600 -P none -0 -1 ${options}`.split(' ');
-  return new Promise<void>((resolve, reject) => {
-    execFile('mbpoll', [...commandArguments, portPath, ...values.map(String)], (error) =>
-      error?.code === 'ENOENT' ? reject(error) : resolve(),
+  return new Promise<string>((resolve, reject) => {
+    execFile(
+      'mbpoll',
+      [...commandArguments, portPath, ...values.map(String)],
+      (error, stdout, stderr) =>
+        error?.code === 'ENOENT' ? reject(error) : resolve(stdout + stderr),
     );
   });
+}
+
+/** Starts the app's own slave through the headless runner. */
+export function startHeadlessSlave(serveArguments: string[]): Promise<StopProcess> {
+  const runnerPath = path.join(__dirname, '../../dev/headless/index.ts');
+  return startProcess(
+    process.execPath,
+    ['--require', 'tsx/cjs', runnerPath, 'serve', ...serveArguments],
+    '{"status":"ready"}',
+  );
+}
+
+/** Resolves to what pymodbus_master.py has read. */
+export async function runPymodbusMaster(portPath: string, framing: string) {
+  const scriptPath = path.join(__dirname, 'pymodbus_master.py');
+  const { stdout } = await promisify(execFile)(PYTHON_PATH, [scriptPath, portPath, framing]);
+  return JSON.parse(stdout);
 }

@@ -87,6 +87,10 @@ export function RequestList({ profile }: { profile: Profile }): ReactElement {
     const isRunning = profileId === profile.id && status !== 'stopped';
     return <EmptyState icon="reply" {...(isRunning ? WAITING_TEXT : STOPPED_TEXT)} />;
   }
+  // A range stays at the top after its exception has ended, so that no card moves under a finger.
+  const sortedRows = [...rows].sort(
+    (first, second) => Math.sign(second.exceptionCount) - Math.sign(first.exceptionCount),
+  );
   const stats: Stat[] = [
     { label: 'Requests', value: requestCount },
     { label: 'Answered', value: okCount },
@@ -94,7 +98,7 @@ export function RequestList({ profile }: { profile: Profile }): ReactElement {
   ];
   return (
     <CardList
-      data={rows}
+      data={sortedRows}
       keyExtractor={({ key }) => key}
       header={<StatTiles stats={stats} />}
       renderCard={(row) => <RequestCard profile={profile} row={row} />}

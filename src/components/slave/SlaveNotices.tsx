@@ -28,7 +28,7 @@ function TallyNotice({ onShow }: { onShow: () => void }): ReactElement {
   return refusedCount > 0 ? (
     <NoticeLine
       severity="warning"
-      title={`${formatCount(refusedCount, 'range')} refused`}
+      title={`${okCount} answered, ${formatCount(refusedCount, 'range')} refused`}
       mainAction={mainAction}
     />
   ) : (

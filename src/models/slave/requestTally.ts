@@ -2,6 +2,7 @@ import { getRangeKey } from '../../modbus/pdu/readPlan';
 import { getFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
 import { formatCount } from '../text/countText';
 import { describeException } from '../text/describeResult';
+import { formatTime } from '../text/timeText';
 import { listAccesses } from './serveRequest';
 
 /** Bounds the memory when a master scans addresses. */
@@ -26,6 +27,7 @@ export interface RequestRow {
   /** Monotonic times. */
   firstAtMs: number;
   lastAtMs: number;
+  lastEpochMs: number;
 }
 
 export interface RequestTally {
@@ -55,7 +57,7 @@ export function countRequest(
   tally: RequestTally,
   request: ModbusRequest,
   outcome: RequestOutcome,
-  nowMs: number,
+  { nowMs, epochMs }: { nowMs: number; epochMs: number },
 ): RequestTally {
   const key = [
     request.slaveId,
@@ -72,6 +74,7 @@ export function countRequest(
     exceptionCount: (previous?.exceptionCount ?? 0) + exceptionIncrement,
     firstAtMs: previous?.firstAtMs ?? nowMs,
     lastAtMs: nowMs,
+    lastEpochMs: epochMs,
   };
   return {
     rows: previous
@@ -83,15 +86,20 @@ export function countRequest(
   };
 }
 
-/** Returns text such as "Once" or "12 times, every 1.0 s". */
-export function describeFrequency({ requestCount, firstAtMs, lastAtMs }: RequestRow): string {
+/** Returns text such as "12 times, every 1.0 s, last at 09:30:05". */
+export function describeFrequency({
+  requestCount,
+  firstAtMs,
+  lastAtMs,
+  lastEpochMs,
+}: RequestRow): string {
   if (requestCount === 1) {
-    return 'Once';
+    return `Once, at ${formatTime(lastEpochMs)}`;
   }
   const intervalMs = (lastAtMs - firstAtMs) / (requestCount - 1);
   const intervalText =
     intervalMs < 950 ? `${Math.round(intervalMs)} ms` : `${(intervalMs / 1000).toFixed(1)} s`;
-  return `${requestCount} times, every ${intervalText}`;
+  return `${requestCount} times, every ${intervalText}, last at ${formatTime(lastEpochMs)}`;
 }
 
 export function describeRowOutcome({ outcome, exceptionCount }: RequestRow): string {

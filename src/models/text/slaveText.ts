@@ -19,7 +19,8 @@ export function describeSlaves(slaveIds: number[]): string {
   return `${new Set(slaveIds).size === 1 ? 'Slave' : 'Slaves'} ${formatSlaveIds(slaveIds)}`;
 }
 
-/** Returns text such as "Acting as slave 1". */
+/** Returns text such as "Acting as slave 1". It counts IDs that would crowd the status bar. */
 export function describeServedSlaves(slaveIds: number[]): string {
-  return `Acting as ${describeSlaves(slaveIds).toLowerCase()}`;
+  const isShort = formatSlaveIds(slaveIds).length <= '100–200'.length;
+  return `Acting as ${isShort ? describeSlaves(slaveIds).toLowerCase() : `${slaveIds.length} slaves`}`;
 }

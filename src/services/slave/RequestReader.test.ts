@@ -136,3 +136,14 @@ it.each([1, 4, Infinity])(
     expect(Buffer.concat(responses).toString()).toBe(':01030200FDFD\r\n');
   },
 );
+
+it('does not answer its own confirmation when an echo first appears later', async () => {
+  const { receiveBytes, responses, platform, fakeClock } = await startSlaveServer();
+  await receiveBytes([READ]);
+  platform.bus.faults.hasEcho = true;
+
+  await receiveBytes([WRITE]);
+  await fakeClock.advanceTime(1000);
+
+  expect(responses).toEqual([READ_RESPONSE, WRITE]);
+});

@@ -49,9 +49,8 @@ export class RequestReader {
     private readonly onFrame: (frame: BusFrame) => void,
   ) {
     const { clock, connection, requestQueue } = services;
-    const { framing, transport } = connection.getState();
+    const { framing } = connection.getState();
     const timing = connection.getTiming();
-    const echoLatencyMs = transport === 'usb' ? USB_ECHO_LATENCY_MS : timing.silenceMs;
     this.locator = framing === 'rtu' ? new RtuRequestLocator(slaveIds, timing) : null;
     // Listeners run in order: the locator gets each chunk before the FrameReader, and is asked after it.
     this.subscriptions = [
@@ -63,18 +62,27 @@ export class RequestReader {
     });
     this.subscriptions.push(
       connection.on('data', () => this.flushLocatedRequest()),
-      requestQueue.on('transmit', (bytes) => {
-        // Bytes from before the response must not be taken for its damaged echo.
-        this.frameReader.flush();
-        const wireTimeMs = bytes.length * timing.characterTimeMs;
-        this.echoFilter.addResponse(bytes, clock.getMonotonicMs() + wireTimeMs + echoLatencyMs);
-      }),
+      requestQueue.on('transmit', (bytes) => this.expectEcho(bytes)),
     );
   }
 
   close(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.frameReader.close();
+  }
+
+  private expectEcho(response: Uint8Array): void {
+    const { clock, connection } = this.services;
+    const { characterTimeMs, silenceMs } = connection.getTiming();
+    const latencyMs = connection.getState().transport === 'usb' ? USB_ECHO_LATENCY_MS : silenceMs;
+    const wireTimeMs = response.length * characterTimeMs;
+    const nowMs = clock.getMonotonicMs();
+    // Bytes from before the response must not be taken for its damaged echo.
+    this.frameReader.flush();
+    this.echoFilter.addResponse(response, {
+      earliestRequestMs: nowMs + (connection.hasExactWireTiming() ? wireTimeMs : 0),
+      latestEchoMs: nowMs + wireTimeMs + latencyMs,
+    });
   }
 
   private expectsResponse(header: Message): boolean {

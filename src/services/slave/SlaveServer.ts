@@ -23,7 +23,7 @@ import { waitForDelay } from '../timers';
 import { RequestReader, type BusFrame } from './RequestReader';
 
 /** Holds two cycles of a master that polls once a second. */
-export const LISTEN_DURATION_MS = 2500;
+const LISTEN_DURATION_MS = 2500;
 /** A copy of a write that follows it sooner than this is a confirmation, not the master's retry. */
 const MIN_RETRY_DELAY_MS = 75;
 
@@ -155,8 +155,9 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     }
     if (status === 'serving' && request !== null && (isOwnId || slaveId === BROADCAST_SLAVE_ID)) {
       void this.answerRequest(request).then((outcome) => {
-        const nowMs = this.services.clock.getMonotonicMs();
-        this.tally.changeState((tally) => countRequest(tally, request, outcome, nowMs));
+        const { clock } = this.services;
+        const time = { nowMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
+        this.tally.changeState((tally) => countRequest(tally, request, outcome, time));
         this.events.emit('request', request, outcome);
       });
     }

@@ -14,8 +14,8 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { SavedDataStores } from '../storage/savedDataStores';
 import { ThrottledStore } from '../ThrottledStore';
 
-/** A master can write many times a second, so its writes share a save. */
-const SAVE_DELAY_MS = 2000;
+/** A master can write many times a second, and a save can delay a response, so writes share one. */
+const SAVE_DELAY_MS = 10_000;
 
 /** The values that the phone answers with, for each profile. They are saved once anything changes one. */
 export class SlaveValueStore {

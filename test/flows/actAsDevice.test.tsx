@@ -1,0 +1,160 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  doubleTapControl,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+  runAction,
+} from '../renderApp';
+import { createRtuFrame, createSlaveProfile } from '../slaveFixture';
+
+const PROFILE = createSlaveProfile([
+  { label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' },
+]);
+const READ = createRtuFrame('01 03 0000 0001');
+
+async function openFromProfileMenu() {
+  await openTab('Profiles');
+  await pressControls('More for Device', 'Act as this device');
+}
+
+async function startAnswering() {
+  const platform = await renderApp({ profiles: [PROFILE] });
+  platform.bus.slaves = [];
+  await connectUsbAdapter();
+  await openFromProfileMenu();
+  await doubleTapControl('Start answering', 'Stop');
+  await advanceTime(3000);
+  return platform;
+}
+
+/** Returns what the app transmits after request. */
+async function sendAsMaster(platform, request: Uint8Array) {
+  const previousCount = platform.bus.transmissions.length;
+  await runAction(() => platform.serialPort.receiveBytes(request));
+  await advanceTime(200);
+  return platform.bus.transmissions.slice(previousCount).map(({ bytes }) => bytes);
+}
+
+async function findAbsentMeter() {
+  const { simulator } = await renderApp();
+  await connectUsbAdapter('CP210x');
+  simulator.meterMaster.startPolling();
+  await openTab('Modbus');
+  await pressControls('Listen', 'Start', 'View: Summary');
+  await advanceTime(4000);
+  await pressControl('Act as this device, slave 3');
+  return simulator.buses.cp2102;
+}
+
+it('stands in for the meter that Listen finds unanswered', async () => {
+  const bus = await findAbsentMeter();
+  expect(screen.getByText('Fits the requests (1)')).toBeVisible();
+  await pressControls(/SDM630/, /^Voltage L1, /);
+  await enterText('Value', '231,6');
+  await pressControls('Set', 'Start answering');
+  await advanceTime(6000);
+
+  await pressControls(
+    'Show the requests',
+    'Add these registers: Slave 3, read 6 input registers at 346',
+  );
+  await advanceTime(2000);
+
+  expect(screen.getAllByText('Answered, after 2 exceptions')).toHaveLength(1);
+  expect(bus.transmissions.map(({ bytes }) => bytes)).toContainEqual(
+    createRtuFrame(`03 04 24 4367 999A ${'00'.repeat(32)}`),
+  );
+});
+
+it('answers every observed read without a template', async () => {
+  await findAbsentMeter();
+
+  await pressControls('Use just the requested registers', 'Start answering');
+  await advanceTime(6000);
+
+  expect(screen.getByText(/^(\d+) of \1 answered$/)).toBeVisible();
+});
+
+it('starts from the last readings', async () => {
+  const platform = await renderApp({ profiles: [PROFILE] });
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [217]);
+  await connectUsbAdapter();
+  await openTab('Profiles');
+  await pressControls('Monitor Device', 'Start polling');
+  await advanceTime(500);
+
+  await pressControls('Stop polling', 'Monitor menu', 'Act as this device');
+
+  expect(getControl('Temperature, 21.7 °C')).toBeVisible();
+});
+
+it('shows the master’s write at once, and keeps it through a restart', async () => {
+  const platform = await startAnswering();
+
+  await sendAsMaster(platform, createRtuFrame('01 06 0000 FF83'));
+  expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+
+  await pressControl('Stop');
+  await restartApp();
+  await openFromProfileMenu();
+  expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+});
+
+it('answers in the background, under the foreground service', async () => {
+  const platform = await startAnswering();
+
+  await runAction(() => platform.lifecycle.enterBackground());
+
+  expect(platform.foregroundService.notification.title).toBe('Acting as slave 1');
+  expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 03 02 0000')]);
+});
+
+it('disables sending on other screens, whose status bar leads back', async () => {
+  await startAnswering();
+  await pressControl('Back');
+  await openTab('Modbus');
+  expect(getControl('Send')).toBeDisabled();
+
+  await pressControls('Acting as slave 1', 'Stop', 'Back');
+
+  expect(getControl('Send')).toBeEnabled();
+});
+
+it('answers with an exception until the fault is turned off', async () => {
+  const platform = await startAnswering();
+
+  await pressControls('View: Faults', 'Answer with an exception');
+  expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 83 04')]);
+
+  await pressControl('Turn off');
+  expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 03 02 0000')]);
+});
+
+it('says that the real device is still on the bus', async () => {
+  const { simulator } = await renderApp({ profiles: [PROFILE] });
+  await connectUsbAdapter('CP210x');
+  simulator.meterMaster.startPolling();
+  await openFromProfileMenu();
+
+  await pressControl('Start answering');
+  await advanceTime(3000);
+
+  expect(screen.getByText('Something already answers as slave 1')).toBeVisible();
+});
+
+it('stops at an unplug, and ends the foreground service', async () => {
+  const platform = await startAnswering();
+
+  await runAction(() => platform.serialPort.unplugAdapter('ch340'));
+
+  expect(screen.getByText('Answering stopped')).toBeVisible();
+  expect(platform.foregroundService.isRunning()).toBe(false);
+});
