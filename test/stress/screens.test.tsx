@@ -96,10 +96,11 @@ it('keeps one recording through a double tap, a rotation, Back and a new activit
   }
   await runAction(() => serialPort.unplugAdapter());
 
-  const rowCounts = Object.entries(recordingFiles.getTexts())
+  const rowsByFile = Object.entries(recordingFiles.getTexts())
     .filter(([name]) => name.endsWith('.csv'))
-    .map(([, text]) => text.trim().split('\n').length - 1);
-  expect(rowCounts).toEqual([3]);
+    .map(([, text]) => text.trim().split('\n').slice(1));
+  const [valueRow, gapRow] = [/,\d/, /^[^,]+,+$/].map((pattern) => expect.stringMatching(pattern));
+  expect(rowsByFile).toEqual([[valueRow, valueRow, valueRow, gapRow]]);
 });
 
 describe('the write dialog', () => {
