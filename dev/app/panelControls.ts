@@ -116,7 +116,7 @@ function createFaultControls({ serialPort, simulator }: FakeTransports): PanelCo
 }
 
 function createBusControls({ simulator }: FakeTransports): PanelControl[] {
-  const { buses, slaves, secondMaster, meterMaster } = simulator;
+  const { buses, slaves, secondMaster, meterMaster, asciiMaster } = simulator;
   const busSensors = createSensorBus();
   const faultInjectors = Object.values(buses).map((bus) => bus.faults);
   return [
@@ -135,6 +135,7 @@ function createBusControls({ simulator }: FakeTransports): PanelControl[] {
     createFlagSwitch('Adapter echo', faultInjectors, 'hasEcho'),
     createMasterSwitch('Second master on FTDI', secondMaster),
     createMasterSwitch('Meter master on CP2102', meterMaster),
+    createMasterSwitch('ASCII master on CH340', asciiMaster),
   ];
 }
 

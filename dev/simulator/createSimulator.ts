@@ -43,6 +43,12 @@ const METER_MASTER_REQUESTS: ModbusRequest[] = [
   { slaveId: 3, fc: 4, address: 346, quantity: 6, values: null },
 ];
 
+/** The status block of the ASCII drive, and a write of its frequency setpoint. */
+const ASCII_MASTER_REQUESTS: ModbusRequest[] = [
+  { slaveId: 4, fc: 3, address: 0x2100, quantity: 11, values: null },
+  { slaveId: 4, fc: 6, address: 0x2001, quantity: null, values: [4250] },
+];
+
 export interface Simulator {
   buses: Record<AdapterName, SimulatedBus>;
   slaves: Record<
@@ -60,6 +66,8 @@ export interface Simulator {
   secondMaster: SecondMaster;
   /** On the CP2102 adapter's bus; initially stopped. */
   meterMaster: SecondMaster;
+  /** On the CH340 adapter's bus; initially stopped. */
+  asciiMaster: SecondMaster;
 }
 
 /** Returns the devices that docs/simulator.md lists. */
@@ -99,6 +107,13 @@ export function createSimulator(clock: Clock): Simulator {
       buses.cp2102,
       DEFAULT_SERIAL_CONFIG,
       METER_MASTER_REQUESTS,
+    ),
+    asciiMaster: new SecondMaster(
+      clock,
+      buses.ch340,
+      DEFAULT_SERIAL_CONFIG,
+      ASCII_MASTER_REQUESTS,
+      'ascii',
     ),
   };
 }

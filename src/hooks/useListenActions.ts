@@ -6,6 +6,7 @@ import { listObservedRegisters } from '../models/discovery/discoveredProfile';
 import { formatBusConfig } from '../models/schema/serialConfig';
 import { createFileName } from '../models/text/fileName';
 import { useOpenDiscoveredProfile } from './useOpenDiscoveredProfile';
+import { useOpenTab } from './useOpenTab';
 import { usePortSettings } from './usePortSettings';
 import { useShare } from './useShare';
 
@@ -17,10 +18,13 @@ interface ListenActions {
   exportTraffic: () => Promise<void>;
   /** ranges must include an answered one. Listen stops, so that the profile can be polled. */
   makeProfile: (ranges: ObservedRange[]) => void;
+  /** Opens Monitor with the other master's traffic as the source of a saved profile's readings. */
+  listenInMonitor: (profileId: string) => void;
 }
 
 export function useListenActions(): ListenActions {
-  const { sniffer, clock } = useServices();
+  const { sniffer, clock, profileListener, readingFeed, recordingGuard } = useServices();
+  const { openMonitor } = useOpenTab();
   const { addressNotation } = useSettings();
   const { changeConfig } = usePortSettings();
   const { shareText } = useShare();
@@ -58,5 +62,16 @@ export function useListenActions(): ListenActions {
     }
   }
 
-  return { detectSettings, exportTraffic, makeProfile };
+  function listenInMonitor(profileId: string): void {
+    if (readingFeed.getActiveId() === profileId && readingFeed.getState().source === 'listener') {
+      openMonitor(profileId);
+      return;
+    }
+    recordingGuard.confirmEnd(() => {
+      void profileListener.start(profileId);
+      openMonitor(profileId);
+    });
+  }
+
+  return { detectSettings, exportTraffic, makeProfile, listenInMonitor };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
+import { isReadableRegister } from '../models/monitor/pollPlan';
 import {
   createSections,
   filterSections,
@@ -26,9 +27,21 @@ export function useRegisterSections(
   const failures = useSnapshot(readingFeed.readings.failures.subscribe, () =>
     liveSubset === 'failing' ? readingFeed.readings.failures.getState() : null,
   );
+  const { unrequestedIds } = readingFeed.readings;
+  const excludedIds = useSnapshot(unrequestedIds.subscribe, () =>
+    filter?.subset === 'requested' ? unrequestedIds.getState() : null,
+  );
   const sections = useMemo(() => createSections(profile), [profile]);
   return useMemo(() => {
-    const liveIds = new Set(alarmIds ?? failures?.map(({ registerId }) => registerId));
+    const requestedIds =
+      excludedIds &&
+      profile.registers
+        .filter(isReadableRegister)
+        .map(({ id }) => id)
+        .filter((id) => !excludedIds.has(id));
+    const liveIds = new Set(
+      alarmIds ?? requestedIds ?? failures?.map(({ registerId }) => registerId),
+    );
     return filter ? filterSections(sections, filter, liveIds, addressNotation) : sections;
-  }, [sections, filter, alarmIds, failures, addressNotation]);
+  }, [profile, sections, filter, alarmIds, excludedIds, failures, addressNotation]);
 }

@@ -29,7 +29,7 @@ interface IndexedMap extends Mbmap {
   itemsByName: Map<unknown, JsonObject>;
 }
 
-const FUNCTION_CODES = { coil: 1, discrete: 2, holding: 3, input: 4 } as const;
+export const MBMAP_FUNCTION_CODES = { coil: 1, discrete: 2, holding: 3, input: 4 } as const;
 const PARITIES = { N: 'none', E: 'even', O: 'odd' } as const;
 
 /** Returns null if the map states neither baudrate nor parity, or a baudrate that the app lacks. */
@@ -52,7 +52,7 @@ function formatLabel({ name, firmware_min: min, firmware_max: max }: MbmapRegist
 }
 
 function isRegisterBit({ type, area }: MbmapRegister): boolean {
-  return type === 'bool' && !isBitFunctionCode(FUNCTION_CODES[area]);
+  return type === 'bool' && !isBitFunctionCode(MBMAP_FUNCTION_CODES[area]);
 }
 
 /** The model, firmware and serial number do not change. */
@@ -134,7 +134,7 @@ function convertRegister(map: IndexedMap, json: JsonObject, line: number): RowRe
   if (isProblem(scaleFactor)) {
     return scaleFactor;
   }
-  const fc = FUNCTION_CODES[item.area];
+  const fc = MBMAP_FUNCTION_CODES[item.area];
   const dataType = isRegisterBit(item) ? 'uint16' : item.type;
   const bitCount = isRegisterBit(item) ? 1 : item.bits;
   const bitOffset = bitCount === undefined ? null : (item.bit ?? null);

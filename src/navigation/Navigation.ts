@@ -20,6 +20,7 @@ import { RegisterScreen } from '../screens/RegisterScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ScanRegistersScreen } from '../screens/ScanRegistersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShowAsScreen } from '../screens/ShowAsScreen';
 import { SlavePickerScreen } from '../screens/SlavePickerScreen';
 import { SlaveScreen } from '../screens/SlaveScreen';
 import { SnapshotsScreen } from '../screens/SnapshotsScreen';
@@ -50,6 +51,7 @@ const RootStack = createNativeStackNavigator({
     Report: ReportScreen,
     ScanRegisters: ScanRegistersScreen,
     Settings: SettingsScreen,
+    ShowAs: ShowAsScreen,
     Slave: SlaveScreen,
     SlavePicker: SlavePickerScreen,
     Snapshots: SnapshotsScreen,

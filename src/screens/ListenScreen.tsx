@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
-import { DetectionBanner } from '../components/discovery/DetectionBanner';
 import { InterruptionBanner } from '../components/discovery/InterruptionBanner';
-import { ListenMenu } from '../components/discovery/ListenMenu';
 import { ToolActions } from '../components/discovery/ToolActions';
-import { TrafficView, type TrafficViewName } from '../components/discovery/TrafficView';
 import type { Option } from '../components/form/options';
 import { Segments } from '../components/form/Segments';
 import { Select } from '../components/form/Select';
+import { DetectionBanner } from '../components/listen/DetectionBanner';
+import { ListenMenu } from '../components/listen/ListenMenu';
+import { TrafficView, type TrafficViewName } from '../components/listen/TrafficView';
 import { useServices } from '../context/ServicesContext';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useListenActions } from '../hooks/useListenActions';
@@ -22,8 +22,9 @@ const VIEW_OPTIONS: Option<TrafficViewName>[] = [
 ];
 
 export function ListenScreen(): ReactElement {
-  const { sniffer } = useServices();
-  const { status, entries, slaves, unreadableRunLength, wasDisconnected } = useStore(sniffer);
+  const { recordingGuard, sniffer } = useServices();
+  const { status, entries, slaves, writes, unreadableRunLength, wasDisconnected } =
+    useStore(sniffer);
   const { detectSettings, makeProfile } = useListenActions();
   const isLandscape = useIsLandscape();
   const [view, setView] = useState<TrafficViewName>('traffic');
@@ -46,8 +47,12 @@ export function ListenScreen(): ReactElement {
     <ToolActions
       isRunning={status !== 'stopped'}
       startAction={{ onPress: () => void sniffer.start() }}
-      onStop={() => void sniffer.stop()}
-      onMakeProfile={ranges.some(isAnsweredRange) ? () => makeProfile(ranges) : undefined}
+      onStop={() => recordingGuard.confirmEnd(() => void sniffer.stop())}
+      onMakeProfile={
+        ranges.some(isAnsweredRange)
+          ? () => recordingGuard.confirmEnd(() => makeProfile(ranges))
+          : undefined
+      }
     />
   );
 
@@ -82,6 +87,7 @@ export function ListenScreen(): ReactElement {
             status={status}
             entries={entries}
             slaves={shownSlaves}
+            writes={writes}
             slaveFilter={slaveFilter}
           />
         </View>

@@ -6,15 +6,21 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { MonitorView } from '../components/monitor/MonitorView';
+import { useServices } from '../context/ServicesContext';
 import { useCommissioningActions } from '../hooks/useCommissioningActions';
+import { useIsListening } from '../hooks/useIsListening';
 import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 import { useRetainedState } from '../hooks/useRetainedState';
+import { useSendDisabledReason } from '../hooks/useSendDisabledReason';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../models/monitor/registerSections';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 
 function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   const navigation = useNavigation();
+  const { poller, profileListener, recordingGuard } = useServices();
+  const isListening = useIsListening(profileId);
+  const isBusUnavailable = useSendDisabledReason() !== null;
   const profile = useMonitoredProfile(profileId);
   const [filter, setFilter] = useRetainedState<RegisterFilter | null>(`filter:${profileId}`, null);
   const changeQuery = useCallback(
@@ -26,6 +32,23 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   );
   const commissioningActions = useCommissioningActions(profile);
   const openEditor = (): void => navigation.navigate('ProfileEditor', { profileId });
+  const slaveAction: MenuAction = {
+    label: 'Act as this device',
+    icon: 'reply',
+    onPress: () => navigation.navigate('Slave', { profileId }),
+  };
+  const listenAction: MenuAction = {
+    label: 'Listen only',
+    icon: 'ear-hearing',
+    disabled: isBusUnavailable,
+    onPress: () => recordingGuard.confirmEnd(() => void profileListener.start(profileId)),
+  };
+  const pollAction: MenuAction = {
+    label: 'Poll instead',
+    icon: 'sync',
+    disabled: isBusUnavailable,
+    onPress: () => poller.start(profileId),
+  };
   const menuActions: MenuAction[] = [
     {
       label: 'Report',
@@ -37,12 +60,7 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
       icon: 'file-delimited-outline',
       onPress: () => navigation.navigate('Recordings'),
     },
-    ...commissioningActions,
-    {
-      label: 'Act as this device',
-      icon: 'reply',
-      onPress: () => navigation.navigate('Slave', { profileId }),
-    },
+    ...(isListening ? [pollAction] : [...commissioningActions, slaveAction, listenAction]),
     { label: 'Edit profile', icon: 'pencil', onPress: openEditor },
   ];
 

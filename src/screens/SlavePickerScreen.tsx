@@ -1,19 +1,15 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
-import { DevicePicker } from '../components/templates/DevicePicker';
-import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
-import { useShowNotice } from '../context/NoticeContext';
-import { useProfiles } from '../context/ProfilesContext';
+import { ObservedDevicePicker } from '../components/listen/ObservedDevicePicker';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
-import { suggestAnsweringDevices } from '../devices/suggestAnsweringDevices';
 import { useAddProfile } from '../hooks/useAddProfile';
-import { applyLocation, extractSlave } from '../models/profiles/busLocation';
-import { listSlaveIds, MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
+import { useObservedSlave } from '../hooks/useObservedSlave';
+import { listSlaveIds } from '../models/schema/profile';
 import { createProfileForRanges } from '../models/slave/extendProfile';
 
 type Props = StaticScreenProps<{ slaveId: number }>;
@@ -22,17 +18,9 @@ type Props = StaticScreenProps<{ slaveId: number }>;
 export function SlavePickerScreen({ route }: Props): ReactElement {
   const { slaveId } = route.params;
   const navigation = useNavigation();
-  const { connection, deviceLibrary, recordingGuard, sniffer } = useServices();
-  const profiles = useProfiles();
+  const { recordingGuard, sniffer } = useServices();
   const addProfile = useAddProfile();
-  const showNotice = useShowNotice();
-  const [ranges] = useState(
-    () => sniffer.getState().slaves.find((slave) => slave.slaveId === slaveId)?.ranges ?? [],
-  );
-  const suggestions = useMemo(
-    () => ({ title: 'Fits the requests', choices: suggestAnsweringDevices(profiles, ranges) }),
-    [profiles, ranges],
-  );
+  const { ranges, copyDevice } = useObservedSlave(slaveId);
 
   function openProfile(getProfileId: () => string): void {
     recordingGuard.confirmEnd(() => {
@@ -41,46 +29,29 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
     });
   }
 
-  function openCopy(source: Profile): void {
-    const device = extractSlave(source, listSlaveIds(source)[0]);
-    const { transport, config, framing } = connection.getState();
-    const location = {
-      slaveIds: [slaveId],
-      config: transport === 'usb' ? { ...config, framing } : null,
-    };
-    if (device.registers.length > MAX_PROFILE_REGISTER_COUNT) {
-      showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${device.registers.length}.`);
-    } else {
-      openProfile(() => addProfile({ ...applyLocation(device, location), framing }).id);
+  function openCopy(choice: DeviceChoice): void {
+    const copy = copyDevice(choice);
+    if (copy) {
+      openProfile(() => addProfile(copy).id);
     }
   }
 
   function handlePick(choice: DeviceChoice): void {
-    if (choice.kind === 'template') {
-      openCopy(choice.template.profile);
-    } else if (choice.kind === 'map') {
-      const { value, error } = deviceLibrary.getState().archive?.readProfile(choice.map) ?? {};
-      if (value) {
-        openCopy(value);
-      } else {
-        showNotice(error ?? 'The library has been removed.');
-      }
-    } else if (isEqual(listSlaveIds(choice.profile), [slaveId])) {
+    if (choice.kind === 'profile' && isEqual(listSlaveIds(choice.profile), [slaveId])) {
       openProfile(() => choice.profile.id);
     } else {
-      const hasSlave = listSlaveIds(choice.profile).includes(slaveId);
-      openCopy(hasSlave ? extractSlave(choice.profile, slaveId) : choice.profile);
+      openCopy(choice);
     }
   }
 
   const rangesAction = {
     label: 'Use just the requested registers',
     variant: 'outlined' as const,
-    onPress: () => openCopy(createProfileForRanges(slaveId, ranges)),
+    onPress: () => openCopy({ kind: 'profile', profile: createProfileForRanges(slaveId, ranges) }),
   };
   return (
     <Screen title={`Act as slave ${slaveId}`}>
-      <DevicePicker includesProfiles suggestions={suggestions} onPick={handlePick} />
+      <ObservedDevicePicker ranges={ranges} onPick={handlePick} />
       {ranges.length > 0 && <DockedActions actions={[rangesAction]} />}
     </Screen>
   );

@@ -7,10 +7,11 @@ import {
   selectPlausible,
   type Interpretation,
 } from '../../models/builder/interpretations';
-import { formatWords, type ValueBlock } from '../../models/builder/responseValues';
-import { describeAddress } from '../../models/text/address';
+import { formatWords, sliceBlock, type ValueBlock } from '../../models/builder/responseValues';
+import { describeAddress, formatAddress } from '../../models/text/address';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
+import { Select } from '../form/Select';
 import { AddToProfileDialog } from './AddToProfileDialog';
 import { InterpretationGrid } from './InterpretationGrid';
 import { LongerReadOffer } from './LongerReadOffer';
@@ -19,16 +20,23 @@ import { RegisterBits } from './RegisterBits';
 interface Props {
   /** Its first address is the one inspected. */
   initialBlock: ValueBlock;
+  /** Another master has read the block. The user can choose any of its addresses, and no read is offered. */
+  isObserved?: boolean;
   onDismiss: () => void;
 }
 
 /** Shows a register in every type and order, and adds the chosen one to a profile. A bit has only one type. */
-export function RegisterInspector({ initialBlock, onDismiss }: Props): ReactElement {
+export function RegisterInspector({ initialBlock, isObserved, onDismiss }: Props): ReactElement {
+  const { addressNotation } = useSettings();
   const [block, setBlock] = useState(initialBlock);
   const interpretations = listInterpretations(block);
   const isBit = isBitFunctionCode(block.fc);
-  const [choice, setChoice] = useState<Interpretation | null>(isBit ? interpretations[0] : null);
-  const title = describeAddress(block, useSettings().addressNotation);
+  const hasAddressChoice = isObserved && initialBlock.values.length > 1;
+  const hasOneChoice = isBit && !hasAddressChoice;
+  const [choice, setChoice] = useState<Interpretation | null>(
+    hasOneChoice ? interpretations[0] : null,
+  );
+  const title = describeAddress(block, addressNotation);
   if (choice) {
     return (
       <AddToProfileDialog
@@ -36,7 +44,7 @@ export function RegisterInspector({ initialBlock, onDismiss }: Props): ReactElem
         interpretation={choice}
         initialLabel={title}
         onAdded={onDismiss}
-        onDismiss={isBit ? onDismiss : () => setChoice(null)}
+        onDismiss={hasOneChoice ? onDismiss : () => setChoice(null)}
       />
     );
   }
@@ -45,15 +53,34 @@ export function RegisterInspector({ initialBlock, onDismiss }: Props): ReactElem
   const [word] = block.values;
   return (
     <AppDialog title={title} dismissLabel="Close" onDismiss={onDismiss}>
+      {hasAddressChoice && (
+        <Select
+          label="Address"
+          value={block.address - initialBlock.address}
+          options={initialBlock.values.map((value, offset) => ({
+            value: offset,
+            label: `Address ${formatAddress({ fc: block.fc, address: initialBlock.address + offset }, addressNotation)}: ${value}`,
+          }))}
+          onChange={(offset) => setBlock(sliceBlock(initialBlock, offset))}
+        />
+      )}
       <AppText variant="hint" color="textSecondary">
         Tap the right value to add it to a profile.
       </AppText>
       <InterpretationGrid interpretations={plausibleValues} color="accent" onSelect={setChoice} />
-      <LongerReadOffer block={block} onRead={setBlock} />
-      <AppText variant="strong">{`Bits of hex ${formatWords([word])}`}</AppText>
-      <RegisterBits word={word} />
-      <AppText variant="strong">Less likely values</AppText>
-      <InterpretationGrid interpretations={otherValues} color="textPrimary" onSelect={setChoice} />
+      {!isObserved && <LongerReadOffer block={block} onRead={setBlock} />}
+      {!isBit && (
+        <>
+          <AppText variant="strong">{`Bits of hex ${formatWords([word])}`}</AppText>
+          <RegisterBits word={word} />
+          <AppText variant="strong">Less likely values</AppText>
+          <InterpretationGrid
+            interpretations={otherValues}
+            color="textPrimary"
+            onSelect={setChoice}
+          />
+        </>
+      )}
     </AppDialog>
   );
 }

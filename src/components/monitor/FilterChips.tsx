@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout } from '../../constants/layout';
+import { useIsListening } from '../../hooks/useIsListening';
 import {
   listGroups,
   type RegisterFilter,
@@ -12,6 +13,7 @@ import { Select } from '../form/Select';
 import { ToggleChip } from '../terminal/ToggleChip';
 
 const SUBSET_CHIPS: { subset: RegisterSubset; label: string }[] = [
+  { subset: 'requested', label: 'Read by master' },
   { subset: 'starred', label: 'Starred' },
   { subset: 'alarm', label: 'Alarm' },
   { subset: 'failing', label: 'Failing' },
@@ -25,6 +27,8 @@ interface Props {
 
 export function FilterChips({ profile, filter, onChange }: Props): ReactElement {
   const groups = useMemo(() => listGroups(profile), [profile]);
+  const offersRequested = useIsListening(profile.id) || filter.subset === 'requested';
+  const chips = SUBSET_CHIPS.filter(({ subset }) => subset !== 'requested' || offersRequested);
   return (
     <ScrollView
       horizontal
@@ -44,7 +48,7 @@ export function FilterChips({ profile, filter, onChange }: Props): ReactElement 
           onChange={(group) => onChange({ ...filter, group })}
         />
       )}
-      {SUBSET_CHIPS.map(({ subset, label }) => (
+      {chips.map(({ subset, label }) => (
         <ToggleChip
           key={subset}
           label={label}

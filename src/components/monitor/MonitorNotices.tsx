@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
 import type { RegisterSubset } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { NoticeLine } from '../common/NoticeLine';
+import { FewRequestedNotice, MasterWritesNotice } from '../listen/ListeningNotices';
 import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
 import { FailureNotice } from './FailureNotice';
 import { GapMismatchNotice } from './GapMismatchNotice';
@@ -22,6 +24,7 @@ interface Props {
 export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
   const alarmIds = useStore(useServices().alarmTracker.alarmIds);
   const isPolled = usePolledProfileId() === profile.id;
+  const isListening = useIsListening(profile.id);
   return (
     <>
       {isPolled && alarmIds.length > 0 && (
@@ -37,7 +40,14 @@ export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
         />
       )}
       {isPolled && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
-      <SerialConfigOffer profile={profile} />
+      {isListening && isPolled && (
+        <FewRequestedNotice profile={profile} onShow={() => onShowSubset('requested')} />
+      )}
+      {isListening ? (
+        <MasterWritesNotice profile={profile} />
+      ) : (
+        <SerialConfigOffer profile={profile} />
+      )}
       <RecordingSavedBanner profileId={profile.id} />
       <ReadAcrossGapsOffer profile={profile} />
       <GapMismatchNotice profile={profile} />

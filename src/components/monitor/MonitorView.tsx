@@ -8,6 +8,7 @@ import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsListening } from '../../hooks/useIsListening';
 import { selectLayout } from '../../models/monitor/monitorItems';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor/registerSections';
 import { createSlaveTables } from '../../models/monitor/slaveTables';
@@ -37,6 +38,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const { poller, readingFeed } = useServices();
   const showNotice = useShowNotice();
   const isLandscape = useIsLandscape();
+  const isListening = useIsListening(profile.id);
   const isTypingQuery = useIsKeyboardVisible() && filter !== null;
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
@@ -80,9 +82,9 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           filter={deferredFilter}
           width={isLandscape ? width - SIDE_PANEL_WIDTH : width}
           header={isLandscape || filter ? null : summary}
-          onRefresh={refreshReadings}
+          onRefresh={isListening ? undefined : refreshReadings}
           onOpen={openRegister}
-          onWrite={setRegisterToWrite}
+          onWrite={isListening ? undefined : setRegisterToWrite}
           onChooseColumns={setEditedTableIndex}
         />
       </View>

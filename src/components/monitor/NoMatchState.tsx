@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { RegisterFilter } from '../../models/monitor/registerSections';
 import { EmptyState } from '../common/EmptyState';
@@ -12,13 +13,14 @@ interface Props {
 /** Says why no register passes filter. */
 export function NoMatchState({ profileId, filter }: Props): ReactElement {
   const isPolled = usePolledProfileId() === profileId;
+  const activity = useIsListening(profileId) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
   if (!isPolled && (subset === 'alarm' || subset === 'failing')) {
     return (
       <EmptyState
         icon="sync-off"
-        title="Not polling"
-        hint="Start polling to find alarms and failures."
+        title={`Not ${activity}`}
+        hint={`Start ${activity} to find alarms and failures.`}
       />
     );
   }
@@ -32,6 +34,15 @@ export function NoMatchState({ profileId, filter }: Props): ReactElement {
             ? 'Search by label, address or description.'
             : 'Try fewer words or fewer filters.'
         }
+      />
+    );
+  }
+  if (subset === 'requested') {
+    return (
+      <EmptyState
+        icon="ear-hearing"
+        title="The master reads none of these"
+        hint="Check the slave ID, or choose another device with Show as… in Listen."
       />
     );
   }

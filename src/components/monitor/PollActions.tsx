@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useFeedControls } from '../../hooks/useFeedControls';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import { type AppButtonProps } from '../common/AppButton';
@@ -13,11 +13,11 @@ import { DockedActions } from '../common/DockedActions';
 import { RecordDialog } from '../recording/RecordDialog';
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
-  const { poller, recorder, recordingGuard } = useServices();
+  const { recorder, recordingGuard } = useServices();
   const polledId = usePolledProfileId();
   const polledProfile = useProfiles().find(({ id }) => id === polledId);
   const { isRecording } = useStore(recorder);
-  const disabledReason = useSendDisabledReason();
+  const { isListening, disabledReason, startFeed, stopFeed } = useFeedControls(profile.id);
   const isLandscape = useIsLandscape();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isPolled = polledId === profile.id;
@@ -26,14 +26,14 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const pollAction: AppButtonProps = isPolled
     ? {
         ...STOP_BUTTON,
-        label: 'Stop polling',
-        onPress: () => recordingGuard.confirmEnd(() => poller.stop()),
+        label: isListening ? 'Stop listening' : 'Stop polling',
+        onPress: () => recordingGuard.confirmEnd(stopFeed),
       }
     : {
         ...START_BUTTON,
-        label: 'Start polling',
+        label: isListening ? 'Start listening' : 'Start polling',
         disabled,
-        onPress: () => recordingGuard.confirmEnd(() => poller.start(profile.id)),
+        onPress: () => recordingGuard.confirmEnd(() => void startFeed()),
       };
   const recordAction: AppButtonProps =
     isPolled && isRecording
@@ -46,7 +46,9 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
         };
   const actions: AppButtonProps[] = [pollAction, { ...recordAction, variant: 'outlined' }];
   const startHint =
-    disabledReason ?? (polledProfile && `Starting here stops the polling of ${polledProfile.name}`);
+    disabledReason ??
+    (polledProfile &&
+      `Starting here stops ${isListening ? 'showing' : 'the polling of'} ${polledProfile.name}`);
   return (
     <>
       <DockedActions

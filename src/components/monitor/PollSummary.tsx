@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
+import { useIsListening } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
@@ -26,6 +27,7 @@ export function PollSummary({
   const navigation = useNavigation();
   const feedState = useStore(useServices().readingFeed);
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
+  const isListening = useIsListening(profile.id);
   const statistics = useLinkStatistics(profile.id);
   const { cycleMs, sentCount, successCount, errorCount } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -39,7 +41,13 @@ export function PollSummary({
             {shortenText(profile.name, MAX_NAME_LENGTH)}
           </AppText>
           {status === 'running' && (
-            <StatusLabel icon="sync" color="success" text={`Polling ${slavesText}${cycleText}`} />
+            <StatusLabel
+              icon={isListening ? 'ear-hearing' : 'sync'}
+              color="success"
+              text={
+                isListening ? `Listening only · ${slavesText}` : `Polling ${slavesText}${cycleText}`
+              }
+            />
           )}
           {status === 'paused' && (
             <StatusLabel
@@ -51,7 +59,10 @@ export function PollSummary({
             />
           )}
           {status === 'stopped' && (
-            <StatusLabel icon="sync-off" text={`Not polling · ${slavesText}`} />
+            <StatusLabel
+              icon="sync-off"
+              text={`Not ${isListening ? 'listening' : 'polling'} · ${slavesText}`}
+            />
           )}
         </View>
         {children}
@@ -64,7 +75,7 @@ export function PollSummary({
       </View>
       <StatTiles
         stats={[
-          { label: 'Sent', value: sentCount },
+          { label: isListening ? 'Reads' : 'Sent', value: sentCount },
           { label: 'Good', value: successCount, color: successCount > 0 ? 'success' : undefined },
           {
             label: 'Errors',
@@ -77,7 +88,7 @@ export function PollSummary({
       {isDialogOpen && (
         <StatisticsDialog
           statistics={statistics}
-          pollMs={profile.pollMs}
+          pollMs={isListening ? null : profile.pollMs}
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}

@@ -29,7 +29,7 @@ interface Props extends ItemActions {
   width: number;
   /** Scrolls with the values. */
   header: ReactElement | null;
-  onRefresh: () => void;
+  onRefresh?: () => void;
 }
 
 function countColumns(width: number, minColumnWidth: number): number {

@@ -16,7 +16,8 @@ import { rowStyles } from '../form/RowGroup';
 
 interface Props {
   statistics: LinkStatistics;
-  pollMs: number;
+  /** null while listening to another master. */
+  pollMs: number | null;
   onDismiss: () => void;
 }
 
@@ -63,12 +64,16 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
     <AppDialog title="Link statistics" dismissLabel="Close" onDismiss={onDismiss}>
       {slaves.length === 0 && (
         <AppText color="textSecondary">
-          Start polling to see the response times and failures of each slave.
+          {pollMs === null
+            ? 'The master has not read from this profile’s slaves yet.'
+            : 'Start polling to see the response times and failures of each slave.'}
         </AppText>
       )}
       {cycleMs !== null && (
         <AppText color="textSecondary">
-          {`The last cycle took ${cycleMs} ms. The poll interval is ${pollMs} ms.`}
+          {pollMs === null
+            ? `The master’s last cycle took ${cycleMs} ms.`
+            : `The last cycle took ${cycleMs} ms. The poll interval is ${pollMs} ms.`}
         </AppText>
       )}
       <View>

@@ -1,6 +1,6 @@
 import type { TextColor } from '../../constants/colors';
 import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/monitor/alarm';
-import type { ReadingEntry } from '../../models/monitor/liveness';
+import type { ReadingEntry, UnreadCause } from '../../models/monitor/liveness';
 import { getDisplayedReading, isFailedReading } from '../../models/monitor/reading';
 import { describeFailureCause, READING_STATUS_NAMES } from '../../models/monitor/readingProblems';
 import type { RegisterDef } from '../../models/schema/register';
@@ -13,6 +13,11 @@ const ALARM_ICONS: Record<Alarm, IconName> = {
   high: 'arrow-up-bold-circle',
   low: 'arrow-down-bold-circle',
   unavailable: 'help-circle',
+};
+
+const UNREAD_TEXTS: Record<UnreadCause, string> = {
+  notRequested: 'not read by master',
+  partlyRequested: 'only read in part',
 };
 
 /** What a one-line row shows. */
@@ -35,8 +40,11 @@ interface ReadingDisplay extends ValueDisplay {
 
 function getStatusAppearance(
   { readMode }: RegisterDef,
-  { reading, isLive }: ReadingEntry,
+  { reading, isLive, unreadCause }: ReadingEntry,
 ): StatusLabelProps {
+  if (unreadCause) {
+    return { icon: 'minus-circle-outline', text: UNREAD_TEXTS[unreadCause] };
+  }
   if (reading === null) {
     return {
       icon: 'minus-circle-outline',
@@ -77,7 +85,7 @@ export function getReadingDisplay(register: RegisterDef, entry: ReadingEntry): R
     .join(', ');
   const isNotable = reading
     ? !isLive || alarm !== null || cause !== null
-    : register.readMode === 'never';
+    : register.readMode === 'never' || entry.unreadCause !== undefined;
   return {
     text,
     unit,

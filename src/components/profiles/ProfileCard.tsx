@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useProfilesDispatch } from '../../context/ProfilesContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
+import { useIsListening } from '../../hooks/useIsListening';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { Profile } from '../../models/schema/profile';
@@ -14,6 +15,11 @@ import { createMoveActions } from '../common/moveActions';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { getRegisterCountLabel, getSerialConfigLabel, getSlaveLabel } from './profileMetadata';
 
+const LISTENING_LABEL: StatusLabelProps = {
+  icon: 'ear-hearing',
+  text: 'Listening',
+  color: 'success',
+};
 const POLLING_LABEL: StatusLabelProps = { icon: 'play-circle', text: 'Polling', color: 'success' };
 
 interface Props {
@@ -35,6 +41,7 @@ export function ProfileCard({
   const { openMonitor } = useOpenTab();
   const addProfile = useAddProfile();
   const confirmSave = useConfirmSave('profiles');
+  const activityLabel = useIsListening(profile.id) ? LISTENING_LABEL : POLLING_LABEL;
   const isPolled = usePolledProfileId() === profile.id;
   const dispatch = useProfilesDispatch();
   const moveProfile = (offset: number): void => dispatch({ type: 'move', index, offset });
@@ -60,7 +67,7 @@ export function ProfileCard({
       icon="gauge"
       title={profile.name}
       metadata={[
-        isPolled && POLLING_LABEL,
+        isPolled && activityLabel,
         getRegisterCountLabel(profile.registers.length),
         getSlaveLabel(profile),
         getSerialConfigLabel(profile),

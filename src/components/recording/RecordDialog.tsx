@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useFeedControls } from '../../hooks/useFeedControls';
 import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import type { RecordingScope } from '../../services/recording/Recorder';
@@ -16,11 +16,11 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** Starts a recording, and polling if it is stopped. */
+/** Starts a recording, and polling or listening if it is stopped. */
 export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
-  const { connection, poller, recorder, recordingGuard } = useServices();
+  const { connection, recorder, recordingGuard } = useServices();
   const { addressNotation, interFrameMs } = useSettings();
-  const disabledReason = useSendDisabledReason();
+  const { isListening, disabledReason, startFeed } = useFeedControls(profile.id);
   const [scope, setScope] = useState<RecordingScope>('all');
   const starredCount = profile.registers.filter(({ isStarred }) => isStarred).length;
   const { cycleMs } = estimateCycle(profile, { ...connection.getTiming(), interFrameMs });
@@ -28,8 +28,7 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
   function startRecording(): void {
     onDismiss();
     recordingGuard.confirmEnd(() => {
-      poller.start(profile.id);
-      recorder.start(addressNotation, scope);
+      void startFeed().then(() => recorder.start(addressNotation, scope));
     });
   }
 
@@ -52,7 +51,7 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
           onChange={setScope}
         />
       )}
-      {scope === 'all' && cycleMs > profile.pollMs && (
+      {!isListening && scope === 'all' && cycleMs > profile.pollMs && (
         <AppText color="warning">
           {`With all registers, a row takes about ${(cycleMs / 1000).toFixed(1)} s. To record faster, star the registers that matter and record only those.`}
         </AppText>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
+import { useIsListening } from '../../hooks/useIsListening';
 import { formatWords } from '../../models/builder/responseValues';
 import { describeAlarmLimits } from '../../models/monitor/alarm';
-import type { ReadingEntry } from '../../models/monitor/liveness';
+import type { ReadingEntry, UnreadCause } from '../../models/monitor/liveness';
 import { getDisplayedReading } from '../../models/monitor/reading';
 import { describeEncoding } from '../../models/profiles/describeRegister';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
@@ -15,6 +16,12 @@ import { describeAddress } from '../../models/text/address';
 import { describeWriteLimits } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { PropertyList } from '../common/PropertyList';
+
+const UNREAD_EXPLANATIONS: Record<UnreadCause, string> = {
+  notRequested: 'The master has not asked for this register, so listening cannot show it.',
+  partlyRequested:
+    'No single request of the master has all of this value and its scale factor. Parts from different moments could give a wrong value, so none is shown.',
+};
 
 interface Props {
   profile: Profile;
@@ -26,9 +33,13 @@ interface Props {
 export function RegisterDetails({ profile, register, entry }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const { description, group, isWritable, readMode } = register;
+  const isListening = useIsListening(profile.id);
   const reading = getDisplayedReading(entry.reading);
   return (
     <View style={styles.card}>
+      {entry.unreadCause && (
+        <AppText color="warning">{UNREAD_EXPLANATIONS[entry.unreadCause]}</AppText>
+      )}
       {description ? <AppText>{description}</AppText> : null}
       <PropertyList
         properties={{
@@ -39,7 +50,10 @@ export function RegisterDetails({ profile, register, entry }: Props): ReactEleme
           Group: group || null,
           'Alarm limits': describeAlarmLimits(register),
           'Write limits': isWritable ? describeWriteLimits(register) : null,
-          Read: readMode === 'once' ? 'Once. Pull Monitor down to read it again.' : null,
+          Read:
+            readMode === 'once' && !isListening
+              ? 'Once. Pull Monitor down to read it again.'
+              : null,
         }}
       />
     </View>

@@ -6,6 +6,7 @@ import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useComparison } from '../../hooks/useComparison';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsListening } from '../../hooks/useIsListening';
 import { useReading } from '../../hooks/useReading';
 import { useTrend } from '../../hooks/useTrend';
 import { useVisibleRegisters } from '../../hooks/useVisibleRegisters';
@@ -36,6 +37,7 @@ export function RegisterView({ profile, register }: Props): ReactElement {
   const [window, setWindow] = useState(() => selectDefaultWindow(profile.pollMs));
   const [dialog, setDialog] = useState<'limits' | 'compare' | 'write' | null>(null);
   const { candidates, registers, setCompared } = useComparison(profile, register);
+  const isListening = useIsListening(profile.id);
   const entry = useReading(profile, register.id);
   const trend = useTrend(profile.id, registers, window);
   useVisibleRegisters(profile.id, registers);
@@ -54,7 +56,7 @@ export function RegisterView({ profile, register }: Props): ReactElement {
   if (candidates.length > 0) {
     actions.push({ label: 'Compare', variant: 'outlined', onPress: () => setDialog('compare') });
   }
-  if (register.isWritable) {
+  if (register.isWritable && !isListening) {
     actions.push({ label: 'Write', onPress: () => setDialog('write') });
   }
 

@@ -26,7 +26,7 @@ import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
-import { TRAFFIC_APPEARANCES } from '../discovery/trafficAppearances';
+import { TRAFFIC_APPEARANCES } from '../listen/trafficAppearances';
 
 const STOPPED_TEXT = {
   title: 'Stand in for this device',

@@ -5,6 +5,7 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useShare } from '../../hooks/useShare';
 import { formatTrendCsv } from '../../models/monitor/readingCsv';
@@ -31,6 +32,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
   const { clock, readingHistory } = useServices();
   const { addressNotation } = useSettings();
   const { shareText } = useShare();
+  const activity = useIsListening(profileId) ? 'listening' : 'polling';
   const isPolled = usePolledProfileId() === profileId;
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const isEmpty = trend.series.every(({ buckets }) => buckets.length === 0);
@@ -72,7 +74,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
         <AppText color="textSecondary" style={styles.emptyText}>
           {isPolled
             ? 'Waiting for a good reading.'
-            : 'Start polling on Monitor to see this value move.'}
+            : `Start ${activity} on Monitor to see this value move.`}
         </AppText>
       ) : (
         <>

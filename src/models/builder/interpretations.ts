@@ -44,6 +44,10 @@ const MAX_SHORT_FLOAT_LENGTH = '-1234.5'.length;
 /** The four bytes of a float are often printable, so text needs five. */
 const PLAUSIBLE_TEXT_PATTERN = /^[ -~]{5,}$/;
 
+export function isPlausibleMagnitude(value: number): boolean {
+  return Math.abs(value) >= MIN_PLAUSIBLE_MAGNITUDE && Math.abs(value) < MAX_PLAUSIBLE_MAGNITUDE;
+}
+
 /** Returns dataType in each order that gives a different result. One register and text have no register order. */
 function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {
   const typeName = formatDataType(dataType);
@@ -80,11 +84,7 @@ function isPlausible({ dataType, wordOrder, text }: Interpretation): boolean {
   if (!COMMON_DATA_TYPES.includes(dataType) || (swapsBytes && !isShortFloat)) {
     return false;
   }
-  const magnitude = Math.abs(Number(text));
-  return (
-    getRegisterCount({ dataType }) === 1 ||
-    (magnitude >= MIN_PLAUSIBLE_MAGNITUDE && magnitude < MAX_PLAUSIBLE_MAGNITUDE)
-  );
+  return getRegisterCount({ dataType }) === 1 || isPlausibleMagnitude(Number(text));
 }
 
 /** Returns the interpretations that could be a device's value, the most likely first. */

@@ -64,6 +64,8 @@ export interface ObservedWrite extends ValueBlock {
   latestEntry: TrafficEntry;
   /** True if the write before it was recent, and had the same values and outcome. */
   isRepeat: boolean;
+  /** The startMs of the latest write that was no repeat. */
+  changedAtMs: number;
 }
 
 const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };

@@ -15,7 +15,8 @@ export interface RegisterSection {
   registers: RegisterDef[];
 }
 
-export type RegisterSubset = 'starred' | 'alarm' | 'failing';
+/** requested: another master reads it, at least in part. */
+export type RegisterSubset = 'starred' | 'alarm' | 'failing' | 'requested';
 
 export interface RegisterFilter {
   query: string;

@@ -1,3 +1,4 @@
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import type { Sniffer } from '../discovery/sniffer/Sniffer';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
@@ -15,7 +16,7 @@ interface ListenerServices extends MonitorServices {
  * lock prevents every transmission. A disconnection stops it, or pauses it during a recording.
  */
 export class ProfileListener {
-  /** The profile that each slave was last shown as. */
+  /** The profile that each slave was last shown as. Broadcasts have the latest of them. */
   readonly profileIdsBySlaveId = new Store<ReadonlyMap<number, string>>(new Map());
 
   /** null unless the feed is running or paused with this listener as its source. */
@@ -83,7 +84,9 @@ export class ProfileListener {
     const ranges = sniffer.getState().slaves.flatMap((slave) => slave.ranges);
     this.session = new ListenSession(clock, this.feed, this.cycle, profile, ranges);
     const profileIds = new Map(this.profileIdsBySlaveId.getState());
-    listSlaveIds(profile).forEach((slaveId) => profileIds.set(slaveId, profile.id));
+    for (const slaveId of [BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]) {
+      profileIds.set(slaveId, profile.id);
+    }
     this.profileIdsBySlaveId.setState(profileIds);
   }
 

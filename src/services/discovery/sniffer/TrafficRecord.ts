@@ -174,7 +174,8 @@ export class TrafficRecord {
       previous?.latestEntry.status === latestEntry.status &&
       latestEntry.startMs - previous.latestEntry.startMs <= MAX_REPEAT_INTERVAL_MS &&
       isEqual(previous.values, block.values);
-    const write = { ...block, quantity, request, latestEntry, isRepeat };
+    const changedAtMs = isRepeat ? previous.changedAtMs : latestEntry.startMs;
+    const write = { ...block, quantity, request, latestEntry, isRepeat, changedAtMs };
     setMostRecent(this.writes, key, write);
     return write;
   }

@@ -10,7 +10,7 @@ import { TrafficSummary } from './TrafficSummary';
 
 export type TrafficViewName = 'traffic' | 'summary';
 
-interface Props extends Pick<SnifferState, 'status' | 'entries' | 'slaves'> {
+interface Props extends Pick<SnifferState, 'status' | 'entries' | 'slaves' | 'writes'> {
   view: TrafficViewName;
   /** Filters entries; slaves is already filtered. */
   slaveFilter: number | 'all';
@@ -25,7 +25,14 @@ const WAITING_TEXT = {
   hint: 'If none appear, check the A/B wiring and that the master is running.',
 };
 
-export function TrafficView({ view, status, entries, slaves, slaveFilter }: Props): ReactElement {
+export function TrafficView({
+  view,
+  status,
+  entries,
+  slaves,
+  writes,
+  slaveFilter,
+}: Props): ReactElement {
   const autoscroll = useAutoscroll(() => entries);
   const shownEntries = autoscroll.heldItems ?? entries;
   const rows = useMemo(
@@ -43,7 +50,11 @@ export function TrafficView({ view, status, entries, slaves, slaveFilter }: Prop
     <EmptyState icon="ear-hearing" {...(status === 'stopped' ? STOPPED_TEXT : WAITING_TEXT)} />
   );
   if (view === 'summary') {
-    return slaves.length > 0 ? <TrafficSummary slaves={slaves} /> : emptyState;
+    return slaves.length + writes.length > 0 ? (
+      <TrafficSummary slaves={slaves} writes={writes} />
+    ) : (
+      emptyState
+    );
   }
   return (
     <AutoscrollList

@@ -1,0 +1,83 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useStore } from '../../hooks/useStore';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import { describeWrittenValues } from '../../models/listen/observedValues';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
+import { AppDialog } from '../common/AppDialog';
+import { NoticeLine } from '../common/NoticeLine';
+import { WriteCard } from './WriteCard';
+
+/** Summary has the rest. */
+const MAX_LISTED_WRITE_COUNT = 20;
+
+/** The master's newest write to the slaves of profile, and after a tap the latest write to each range. */
+export function MasterWritesNotice({ profile }: { profile: Profile }): ReactElement | null {
+  const { addressNotation } = useSettings();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const slaveIds = useMemo(() => new Set(listSlaveIds(profile)).add(BROADCAST_SLAVE_ID), [profile]);
+  const writes = useStore(useServices().sniffer)
+    .writes.filter(({ slaveId }) => slaveIds.has(slaveId))
+    .sort((first, second) => second.changedAtMs - first.changedAtMs)
+    .slice(0, MAX_LISTED_WRITE_COUNT);
+  if (writes.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <NoticeLine
+        severity="info"
+        icon="pencil-outline"
+        title={`Master wrote ${describeWrittenValues(profile, writes[0], addressNotation)}`}
+        mainAction={{
+          label: 'All',
+          accessibilityLabel: 'All writes of the master',
+          onPress: () => setIsDialogOpen(true),
+        }}
+      />
+      {isDialogOpen && (
+        <AppDialog
+          title="The master’s writes"
+          dismissLabel="Close"
+          onDismiss={() => setIsDialogOpen(false)}
+        >
+          {writes.map((write, index) => (
+            <WriteCard
+              key={index}
+              write={write}
+              profile={profile}
+              title={write.slaveId === BROADCAST_SLAVE_ID ? 'Broadcast' : `Slave ${write.slaveId}`}
+            />
+          ))}
+        </AppDialog>
+      )}
+    </>
+  );
+}
+
+/** Leads to the values of a profile that the master mostly leaves unread. It must be the profile of the feed. */
+export function FewRequestedNotice({
+  profile,
+  onShow,
+}: {
+  profile: Profile;
+  onShow: () => void;
+}): ReactElement | null {
+  const unrequestedCount = useStore(useServices().readingFeed.readings.unrequestedIds).size;
+  const registerCount = profile.registers.filter(isReadableRegister).length;
+  return unrequestedCount > registerCount / 2 ? (
+    <NoticeLine
+      severity="info"
+      title={`The master reads ${registerCount - unrequestedCount} of ${formatCount(registerCount, 'register')}`}
+      mainAction={{
+        label: 'Show',
+        accessibilityLabel: 'Show what the master reads',
+        onPress: onShow,
+      }}
+    />
+  ) : null;
+}

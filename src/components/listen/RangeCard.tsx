@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors } from '../../constants/colors';
+import { layout } from '../../constants/layout';
+import { useSettings } from '../../context/SettingsContext';
+import { useIsRangeLive } from '../../hooks/useIsRangeLive';
+import type { ValueBlock } from '../../models/builder/responseValues';
+import {
+  describeEntryOutcome,
+  describeObservedRange,
+  getLatestBlock,
+  type ObservedRange,
+} from '../../models/discovery/busTraffic';
+import { extractSample, findWholeRegisters } from '../../models/listen/observedValues';
+import type { Profile } from '../../models/schema/profile';
+import { formatTime } from '../../models/text/timeText';
+import { formatValueWithUnit, getRegisterName } from '../../models/values/registerDisplay';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { StatusLabel } from '../common/StatusLabel';
+import { NamedValueList } from './NamedValueList';
+import { TRAFFIC_APPEARANCES } from './trafficAppearances';
+
+/** Monitor has the rest. */
+const MAX_NAMED_VALUE_COUNT = 4;
+
+interface Props {
+  range: ObservedRange;
+  /** What the slave is shown as. */
+  profile: Profile | undefined;
+  onInspect: (block: ValueBlock) => void;
+}
+
+/** A range that the master reads, with its latest values: by name if profile has them, and otherwise raw. */
+export const RangeCard = memo(function RangeCard({
+  range,
+  profile,
+  onInspect,
+}: Props): ReactElement {
+  const { addressNotation } = useSettings();
+  const { latestEntry, latestOkEntry } = range;
+  const color = useIsRangeLive(range) ? 'accent' : 'textSecondary';
+  const block = getLatestBlock(range);
+  const registers = profile && latestOkEntry ? findWholeRegisters(profile, block) : [];
+  const namedValues = registers.slice(0, MAX_NAMED_VALUE_COUNT).map((register) => ({
+    name: getRegisterName(register, addressNotation),
+    text: formatValueWithUnit(register, extractSample(block, register)),
+  }));
+  const omittedCount = registers.length - namedValues.length;
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      accessibilityHint="Opens the register inspector"
+      disabled={latestOkEntry === null}
+      onPress={() => onInspect(block)}
+      style={summaryCardStyles.card}
+    >
+      <View style={summaryCardStyles.content}>
+        <View style={summaryCardStyles.line}>
+          <AppText variant="strong">{describeObservedRange(range, addressNotation)}</AppText>
+          {latestOkEntry && <AppIcon name="chevron-right" size={20} color="textSecondary" />}
+        </View>
+        <NamedValueList values={namedValues} color={color} />
+        {latestOkEntry && registers.length === 0 && (
+          <AppText variant="mono" color={color}>
+            {block.values.join(', ')}
+          </AppText>
+        )}
+        {latestOkEntry && (
+          <View style={summaryCardStyles.line}>
+            <StatusLabel icon="clock-outline" text={formatTime(latestOkEntry.ts)} />
+            {omittedCount > 0 && (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`${omittedCount} more in Monitor`}</AppText>
+            )}
+          </View>
+        )}
+        {latestEntry !== latestOkEntry && (
+          <StatusLabel
+            {...TRAFFIC_APPEARANCES[latestEntry.status]}
+            text={describeEntryOutcome(latestEntry)}
+          />
+        )}
+      </View>
+    </TouchableRipple>
+  );
+});
+
+export const summaryCardStyles = StyleSheet.create({
+  card: { borderRadius: layout.groupRadius, backgroundColor: colors.surface },
+  content: { gap: 4, padding: 12 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useListenActions } from '../../hooks/useListenActions';
+import type { Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
+import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { ActAsDeviceButton } from '../slave/ActAsDeviceButton';
+
+interface Props {
+  slave: ObservedSlave;
+  /** What the slave is shown as. */
+  profile: Profile | undefined;
+}
+
+export function SlaveHeading({ slave, profile }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { listenInMonitor } = useListenActions();
+  const { slaveId, requestCount, responseCount, corruptCount } = slave;
+  const corruptText = corruptCount > 0 ? `, ${corruptCount} damaged` : '';
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <AppText variant="title" role="heading">{`Slave ${slaveId}`}</AppText>
+          <AppText variant="detail" color="textSecondary">
+            {`${formatCount(requestCount, 'request')}, ${responseCount} answered${corruptText}`}
+          </AppText>
+        </View>
+        <AppButton
+          variant="text"
+          label="Show as…"
+          accessibilityLabel={`Show slave ${slaveId} as…`}
+          onPress={() => navigation.navigate('ShowAs', { slaveId })}
+        />
+      </View>
+      {profile && (
+        <AppButton
+          variant="outlined"
+          icon="gauge"
+          label={`Monitor ${profile.name}`}
+          onPress={() => listenInMonitor(profile.id)}
+        />
+      )}
+      <ActAsDeviceButton slave={slave} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1 },
+});

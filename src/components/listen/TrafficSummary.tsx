@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+
+import { useProfiles } from '../../context/ProfilesContext';
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { ValueBlock } from '../../models/builder/responseValues';
+import {
+  getObservedRangeKey,
+  type ObservedRange,
+  type ObservedWrite,
+} from '../../models/discovery/busTraffic';
+import type { Profile } from '../../models/schema/profile';
+import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
+import { RegisterInspector } from '../builder/RegisterInspector';
+import { AppText } from '../common/AppText';
+import { CardList } from '../common/CardList';
+import { RangeCard } from './RangeCard';
+import { SlaveHeading } from './SlaveHeading';
+import { WriteCard } from './WriteCard';
+
+type Item = { key: string } & (
+  | { type: 'slave'; slave: ObservedSlave }
+  | { type: 'range'; range: ObservedRange }
+  | { type: 'write'; write: ObservedWrite }
+  | { type: 'broadcastHeading' }
+);
+
+interface Props {
+  slaves: ObservedSlave[];
+  writes: ObservedWrite[];
+}
+
+function listItems({ slaves, writes }: Props): Item[] {
+  const listWrites = (slaveId: number): Item[] =>
+    writes
+      .filter((write) => write.slaveId === slaveId)
+      .map((write) => ({ type: 'write', key: getObservedRangeKey(write), write }));
+  const slaveItems = slaves.flatMap((slave): Item[] => [
+    { type: 'slave', key: `${slave.slaveId}`, slave },
+    ...slave.ranges.map((range): Item => ({
+      type: 'range',
+      key: getObservedRangeKey(range),
+      range,
+    })),
+    ...listWrites(slave.slaveId),
+  ]);
+  const broadcasts = listWrites(BROADCAST_SLAVE_ID);
+  return broadcasts.length > 0
+    ? [...slaveItems, { type: 'broadcastHeading', key: '' }, ...broadcasts]
+    : slaveItems;
+}
+
+/** Each slave, with the latest values of the ranges that its master reads and writes. */
+export function TrafficSummary(props: Props): ReactElement {
+  const profiles = useProfiles();
+  const profileIdsBySlaveId = useStore(useServices().profileListener.profileIdsBySlaveId);
+  const [inspectedBlock, setInspectedBlock] = useState<ValueBlock | null>(null);
+  const findProfile = ({ slaveId }: { slaveId: number }): Profile | undefined =>
+    profiles.find(({ id }) => id === profileIdsBySlaveId.get(slaveId));
+
+  function renderItem(item: Item): ReactElement {
+    switch (item.type) {
+      case 'slave':
+        return <SlaveHeading slave={item.slave} profile={findProfile(item.slave)} />;
+      case 'range':
+        return (
+          <RangeCard
+            range={item.range}
+            profile={findProfile(item.range)}
+            onInspect={setInspectedBlock}
+          />
+        );
+      case 'write':
+        return <WriteCard write={item.write} profile={findProfile(item.write)} />;
+      case 'broadcastHeading':
+        return (
+          <AppText variant="title" role="heading">
+            Broadcasts
+          </AppText>
+        );
+    }
+  }
+
+  return (
+    <>
+      <CardList
+        data={listItems(props)}
+        keyExtractor={({ type, key }) => `${type}:${key}`}
+        getItemType={({ type }) => type}
+        renderCard={renderItem}
+      />
+      {inspectedBlock && (
+        <RegisterInspector
+          isObserved
+          initialBlock={inspectedBlock}
+          onDismiss={() => setInspectedBlock(null)}
+        />
+      )}
+    </>
+  );
+}

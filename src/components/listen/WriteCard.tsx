@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSettings } from '../../context/SettingsContext';
+import { describeEntryOutcome, type ObservedWrite } from '../../models/discovery/busTraffic';
+import { listWrittenValues } from '../../models/listen/observedValues';
+import type { Profile } from '../../models/schema/profile';
+import { describeAddressRange } from '../../models/text/address';
+import { formatTime } from '../../models/text/timeText';
+import { AppText } from '../common/AppText';
+import { StatusLabel } from '../common/StatusLabel';
+import { NamedValueList } from './NamedValueList';
+import { summaryCardStyles } from './RangeCard';
+import { TRAFFIC_APPEARANCES } from './trafficAppearances';
+
+interface Props {
+  write: ObservedWrite;
+  /** Without it, the values are raw. */
+  profile: Profile | undefined;
+  /** Replaces the address range. */
+  title?: string;
+}
+
+/** The master's latest write to one range, and what the slave made of it. */
+export const WriteCard = memo(function WriteCard({ write, profile, title }: Props): ReactElement {
+  const { addressNotation } = useSettings();
+  const { latestEntry } = write;
+  return (
+    <View accessible style={[summaryCardStyles.card, summaryCardStyles.content]}>
+      <AppText variant="strong">
+        {title ?? `Write to ${describeAddressRange(write, write.quantity, addressNotation)}`}
+      </AppText>
+      {profile ? (
+        <NamedValueList
+          values={listWrittenValues(profile, write, addressNotation)}
+          color="textPrimary"
+        />
+      ) : (
+        <AppText variant="mono">{write.values.join(', ')}</AppText>
+      )}
+      <View style={summaryCardStyles.line}>
+        <StatusLabel icon="clock-outline" text={formatTime(latestEntry.ts)} />
+        {latestEntry.status === 'ok' ? (
+          <StatusLabel icon="check-circle" color="success" text="Confirmed" />
+        ) : (
+          <StatusLabel
+            {...TRAFFIC_APPEARANCES[latestEntry.status]}
+            text={describeEntryOutcome(latestEntry)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});

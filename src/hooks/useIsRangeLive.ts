@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { getRequestPeriodMs, type ObservedRange } from '../models/discovery/busTraffic';
+import { getMaxLiveAgeMs } from '../models/monitor/liveness';
+import { useSnapshot, useStore } from './useStore';
+
+/** True while Listen is on, the latest read of range has succeeded, and the master still sends it. */
+export function useIsRangeLive(range: ObservedRange): boolean {
+  const { clock, requestQueue } = useServices();
+  const isListenOn = useStore(requestQueue.lockPurpose) === 'listen';
+  const { status, startMs } = range.latestEntry;
+  const expiresAtMs =
+    isListenOn && status === 'ok' ? startMs + getMaxLiveAgeMs(getRequestPeriodMs(range)) : null;
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      expiresAtMs === null
+        ? () => undefined
+        : clock.setTimer(listener, Math.max(0, expiresAtMs - clock.getMonotonicMs()) + 1),
+    [clock, expiresAtMs],
+  );
+  return useSnapshot(subscribe, () => expiresAtMs !== null && clock.getMonotonicMs() < expiresAtMs);
+}

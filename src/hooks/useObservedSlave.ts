@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
+import { useShowNotice } from '../context/NoticeContext';
+import { useServices } from '../context/ServicesContext';
+import type { DeviceChoice } from '../devices/deviceSearch';
+import { selectDevice } from '../devices/trafficFit';
+import type { ObservedRange } from '../models/discovery/busTraffic';
+import { findTouchedRegisters } from '../models/listen/observedValues';
+import { applyLocation } from '../models/profiles/busLocation';
+import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
+import type { ParseResult } from '../models/text/parseResult';
+import { getSlaveLocation } from '../services/connection/connectionState';
+
+interface ObservedSlaveTools {
+  /** What the master had read from the slave when the screen opened. */
+  ranges: ObservedRange[];
+  /**
+   * Returns an unsaved profile of choice for this slave, or shows why there is none. A map above
+   * the register limit keeps only the registers in ranges.
+   */
+  copyDevice: (choice: DeviceChoice) => Profile | null;
+}
+
+/** For a screen that chooses what a slave in Listen's traffic is. */
+export function useObservedSlave(slaveId: number): ObservedSlaveTools {
+  const { connection, deviceLibrary, sniffer } = useServices();
+  const showNotice = useShowNotice();
+  const [ranges] = useState(
+    () => sniffer.getState().slaves.find((slave) => slave.slaveId === slaveId)?.ranges ?? [],
+  );
+
+  function readSource(choice: DeviceChoice): ParseResult<Profile> {
+    if (choice.kind === 'map') {
+      return (
+        deviceLibrary.getState().archive?.readProfile(choice.map) ?? {
+          error: 'The library has been removed.',
+        }
+      );
+    }
+    return { value: choice.kind === 'template' ? choice.template.profile : choice.profile };
+  }
+
+  function copyDevice(choice: DeviceChoice): Profile | null {
+    const { value: source, error } = readSource(choice);
+    if (error !== undefined) {
+      showNotice(error);
+      return null;
+    }
+    const state = connection.getState();
+    const copy = applyLocation(
+      { ...selectDevice(source, slaveId), framing: state.framing },
+      getSlaveLocation(state, slaveId),
+    );
+    if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {
+      return copy;
+    }
+    const registers = [...new Set(ranges.flatMap((range) => findTouchedRegisters(copy, range)))];
+    if (registers.length === 0 || registers.length > MAX_PROFILE_REGISTER_COUNT) {
+      showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${copy.registers.length}.`);
+      return null;
+    }
+    return { ...copy, registers };
+  }
+
+  return { ranges, copyDevice };
+}

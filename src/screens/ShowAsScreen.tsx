@@ -1,0 +1,52 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../components/common/Screen';
+import { ObservedDevicePicker } from '../components/listen/ObservedDevicePicker';
+import { useProfiles } from '../context/ProfilesContext';
+import { useServices } from '../context/ServicesContext';
+import type { DeviceChoice } from '../devices/deviceSearch';
+import { useAddProfile } from '../hooks/useAddProfile';
+import { useListenActions } from '../hooks/useListenActions';
+import { useObservedSlave } from '../hooks/useObservedSlave';
+import { findUnchangedIds } from '../models/monitor/liveness';
+import { listSlaveIds, type Profile } from '../models/schema/profile';
+
+type Props = StaticScreenProps<{ slaveId: number }>;
+
+function hasRegistersOf(profile: Profile, device: Profile): boolean {
+  return (
+    device.registers.length > 0 &&
+    findUnchangedIds(profile, device).size === device.registers.length
+  );
+}
+
+/** Chooses the profile through which Monitor shows what another master reads from a slave. */
+export function ShowAsScreen({ route }: Props): ReactElement {
+  const { slaveId } = route.params;
+  const { recordingGuard } = useServices();
+  const profiles = useProfiles();
+  const addProfile = useAddProfile();
+  const { listenInMonitor } = useListenActions();
+  const { ranges, copyDevice } = useObservedSlave(slaveId);
+
+  function handlePick(choice: DeviceChoice): void {
+    if (choice.kind === 'profile' && listSlaveIds(choice.profile).includes(slaveId)) {
+      listenInMonitor(choice.profile.id);
+      return;
+    }
+    const copy = copyDevice(choice);
+    const earlierCopy = copy && profiles.find((profile) => hasRegistersOf(profile, copy));
+    if (earlierCopy) {
+      listenInMonitor(earlierCopy.id);
+    } else if (copy) {
+      recordingGuard.confirmEnd(() => listenInMonitor(addProfile(copy).id));
+    }
+  }
+
+  return (
+    <Screen title={`Show slave ${slaveId} as…`}>
+      <ObservedDevicePicker ranges={ranges} onPick={handlePick} />
+    </Screen>
+  );
+}

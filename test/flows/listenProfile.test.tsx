@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../renderApp';
+
+async function openSummary() {
+  const platform = await renderApp();
+  await connectUsbAdapter('CP210x');
+  platform.simulator.meterMaster.startPolling();
+  await pressControls('Modbus tab', 'Listen', 'Start');
+  await advanceTime(2000);
+  await pressControl('View: Summary');
+  return platform;
+}
+
+async function showAsSdm630() {
+  await pressControl('Show slave 1 as…');
+  await enterText('Search templates', 'SDM630');
+  await pressControl('Eastron SDM630');
+  await advanceTime(2000);
+}
+
+async function listenToMeter() {
+  const platform = await openSummary();
+  await showAsSdm630();
+  return platform;
+}
+
+it('shows the master’s reads and writes in Monitor, and transmits nothing', async () => {
+  const { serialPort } = await listenToMeter();
+
+  expect(screen.getByText('Listening only · slave 1')).toBeVisible();
+  expect(getControl(/^Voltage L1, 2[23]\d\.\d+ V, ok/)).toBeVisible();
+  expect(getControl('Master wrote Parity and stop bits: 8N1')).toBeVisible();
+  expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('says that the master does not read a register, and offers no Write', async () => {
+  await listenToMeter();
+  await pressControl('Search registers');
+  await enterText('Search registers', 'baud');
+
+  expect(screen.queryByText('Write')).toBeNull();
+  await pressControl('Baud rate, not read by master');
+
+  expect(screen.getByText(/^The master has not asked for this register/)).toBeVisible();
+  expect(screen.queryByText('Write')).toBeNull();
+});
+
+it('names the values and the writes in Summary', async () => {
+  await listenToMeter();
+
+  await pressControls('Listening only', 'View: Summary');
+
+  expect(getControl(/^12 input registers at 52.*Total power.*\d W/)).toBeVisible();
+  expect(screen.getByText('8N1')).toBeVisible();
+});
+
+it('stays in the listening mode after Stop, until the user chooses to poll', async () => {
+  const { simulator } = await listenToMeter();
+  simulator.meterMaster.stopPolling();
+
+  await pressControl('Stop listening');
+  expect(getControl('Start listening')).toBeEnabled();
+
+  await selectOption('Monitor menu', 'Poll instead');
+  expect(getControl('Stop polling')).toBeVisible();
+});
+
+it('records in the background and across a replug', async () => {
+  const platform = await listenToMeter();
+  const { lifecycle, recordingFiles, serialPort } = platform;
+  await pressControls('Record', 'Start recording');
+
+  await runAction(() => lifecycle.enterBackground());
+  await advanceTime(6000);
+  await runAction(() => lifecycle.enterForeground());
+  await runAction(() => serialPort.unplugAdapter('cp2102'));
+  await runAction(() => serialPort.replugAdapter('cp2102'));
+  await pressControl('Reconnect');
+  await advanceTime(9000);
+  await pressControl('End recording');
+
+  const [, csvText] = Object.entries(recordingFiles.getTexts()).find(([name]) =>
+    name.endsWith('.csv'),
+  );
+  const rowKinds = csvText
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((row) => (/,2[23]\d\.\d/.test(row) ? 'value' : 'empty'));
+  expect(rowKinds.join()).toMatch(/^(empty,)?(value,){2,}(empty,)+value(,value)+$/);
+  expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('opens the inspector on any address of a raw range', async () => {
+  await openSummary();
+
+  await pressControl(/^12 input registers at 52/);
+  await selectOption('Address', /^Address 62: /);
+
+  expect(screen.getByText('Input register 62')).toBeVisible();
+  expect(screen.getByText(/^0\.9\d+$/)).toBeVisible();
+});
