@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import type { OtherMasterEvidence } from '../../services/bus/OtherMasterDetector';
+import type { OtherMasterEvidence } from '../../services/otherMaster/OtherMasterDetector';
 import { waitForState } from '../../services/Store';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

@@ -24,9 +24,9 @@ import type { AppLifecycle } from '../../platform/AppLifecycle';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import type { Connection } from '../connection/Connection';
+import { OtherMasterGuard } from '../otherMaster/OtherMasterGuard';
 import { Store, type ReadableStore } from '../Store';
 import { BusLine } from './BusLine';
-import { OtherMasterGuard } from './OtherMasterGuard';
 import { RequestRunner, type RunOptions } from './RequestRunner';
 
 export interface SendOptions {
