@@ -88,6 +88,15 @@ describe.each([150, 450])('a double tap of %i ms', (gapMs) => {
     expect(screen.getByText('Registers (1)')).toBeVisible();
   });
 
+  it('removes one value in the Builder', async () => {
+    await openConnectedTab('Modbus');
+    await pressControls('Function', /^16/, 'Add value', 'Add value');
+
+    await doubleTapControl('Remove Value 1', 'Remove Value 1', gapMs);
+
+    expect(screen.getByLabelText('Value 2')).toBeVisible();
+  });
+
   it('does not stop the register scan that the first tap started', async () => {
     await openConnectedTab('Modbus');
     await pressControl('Scan registers');

@@ -62,7 +62,8 @@ export function RegisterValueList({
       )}
       {pages[pageIndex].map((index) => (
         <RegisterValueRow
-          key={index}
+          // A removal remounts the rows, so that the DoubleTapFilter sees another Remove button.
+          key={`${index}/${valueTexts.length}`}
           label={`Value ${index + 1}`}
           address={address + index * wordCount}
           text={valueTexts[index]}

@@ -25,8 +25,6 @@ function MacroButton({
   const navigation = useNavigation();
   const { quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;
-  // A single step ends too soon for a Stop button to be of use.
-  const canStop = isRunning && message.steps.length > 1;
   const isBlocked = useSendDisabledReason() !== null;
   const enabledColor = isRunning ? 'accent' : 'textPrimary';
   const color = isBlocked ? 'textSecondary' : enabledColor;
@@ -34,15 +32,15 @@ function MacroButton({
     <TouchableRipple
       borderless
       role="button"
-      aria-label={`${canStop ? 'Stop' : 'Send'} ${message.name}`}
+      aria-label={`${isRunning ? 'Stop' : 'Send'} ${message.name}`}
       accessibilityHint="Long press to edit"
       disabled={isBlocked}
-      onPress={canStop ? () => runner.stopRun(message.id) : onSend}
+      onPress={isRunning ? () => runner.stopRun(message.id) : onSend}
       onLongPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
       style={styles.button}
     >
       <View style={styles.content}>
-        <AppIcon name={canStop ? 'stop' : 'flash'} color={color} size={16} />
+        <AppIcon name={isRunning ? 'stop' : 'flash'} color={color} size={16} />
         <AppText variant="hint" color={color} numberOfLines={1} style={styles.name}>
           {message.name}
         </AppText>
