@@ -46,7 +46,7 @@ export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void
   }
 
   function connectUsb(device: UsbDevice): void {
-    recordingGuard.confirmConnect(getUsbDeviceKey(device), () =>
+    recordingGuard.confirmConnect(device.deviceId, () =>
       openDevice(device, ({ config, controlLines, framing }) =>
         connection.connectUsb(device, config, controlLines, framing),
       ),

@@ -78,7 +78,7 @@ export function ConnectScreen(): ReactElement {
               color: 'textPrimary',
               onPress:
                 state === 'connected'
-                  ? () => recordingGuard.confirmEnd(closeConnection)
+                  ? () => recordingGuard.confirmDisconnect(closeConnection)
                   : closeConnection,
             },
           ]}

@@ -133,6 +133,7 @@ export function createServices(platform: Platform): Services {
   const recordingStorage = new RecordingStorage(platform);
   const deviceLibrary = new DeviceLibrary(platform.documentFiles, platform.clock);
   const recorder = new Recorder({ ...core, readingFeed, eventLog, recordingStorage });
+  const logCapture = new LogCapture(core, recordingStorage, savedData.settings);
   const poller = new Poller({ ...bus, savedData }, readingFeed);
   const registerWriter = new RegisterWriter(core, readingFeed);
   const slaveValueStore = new SlaveValueStore(platform.clock, savedData, readingFeed);
@@ -166,8 +167,8 @@ export function createServices(platform: Platform): Services {
     eventLog,
     recordingStorage,
     recorder,
-    recordingGuard: new RecordingGuard(recorder),
-    logCapture: new LogCapture(core, recordingStorage, savedData.settings),
+    recordingGuard: new RecordingGuard(recorder, logCapture, bus.connection),
+    logCapture,
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(),
     retainedScreens: new RetainedScreens(),

@@ -52,3 +52,30 @@ it('ends with a message when the storage is full', async () => {
   expect(screen.getByText(/storage is full.*lines saved so far are in Recordings/)).toBeVisible();
   expect(platform.foregroundService.notification).toBeNull();
 });
+
+it.each([
+  ['Disconnect', ['Disconnect']],
+  ['another module', ['Connect to HMSoft']],
+  ['an adapter', ['Connection type: USB', 'Connect to CH340']],
+])('asks before %s ends the capture', async (_title, names) => {
+  await pressControls('Connect tab', ...names, 'Keep capturing');
+
+  expect(getControl('Capturing, open Recordings')).toBeVisible();
+});
+
+it('ends the capture and disconnects once the user agrees', async () => {
+  await pressControls('Connect tab', 'Disconnect', 'End and continue');
+
+  expect(getControl('Reconnect')).toBeVisible();
+  expect(platform.foregroundService.notification).toBeNull();
+});
+
+it('resumes without a question on the same module', async () => {
+  await runAction(() => platform.bleSerial.dropLink());
+
+  await pressControls('Connect tab', 'Connect to ESP32 Logger');
+  await advanceTime(platform.bleSerial.connectDelayMs);
+
+  expect(getControl(/^Connected/)).toBeVisible();
+  expect(getControl('Capturing, open Recordings')).toBeVisible();
+});

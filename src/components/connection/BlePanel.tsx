@@ -101,7 +101,7 @@ export function BlePanel({
               ]}
               // An attempt without a choice ends with the list to choose from.
               onPress={() =>
-                recordingGuard.confirmEnd(() =>
+                recordingGuard.confirmDisconnect(() =>
                   onConnectAttempt(connection.connectBle({ id: deviceId, name }, framing)),
                 )
               }

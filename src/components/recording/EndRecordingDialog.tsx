@@ -5,27 +5,34 @@ import { useStore } from '../../hooks/useStore';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 
-/** The one question for every action that would end the recording. */
+/** The one question for every action that would end the recording or the capture. */
 export function EndRecordingDialog(): ReactElement | null {
   const { recordingGuard, readingFeed } = useServices();
+  const action = useStore(recordingGuard);
+  if (action === null) {
+    return null;
+  }
+  const { endsRecording, endsCapture } = action;
+  const names = [
+    endsRecording && `the recording of ${readingFeed.getProfile()?.name}`,
+    endsCapture && 'the Terminal’s capture',
+  ];
   return (
-    useStore(recordingGuard) && (
-      <AppDialog
-        title="End the recording?"
-        dismissLabel="Keep recording"
-        actions={[
-          {
-            label: 'End and continue',
-            color: 'error',
-            onPress: () => recordingGuard.acceptAction(),
-          },
-        ]}
-        onDismiss={() => recordingGuard.cancelAction()}
-      >
-        <AppText color="textSecondary">
-          {`This ends the recording of ${readingFeed.getProfile()?.name}. What it has recorded so far is kept.`}
-        </AppText>
-      </AppDialog>
-    )
+    <AppDialog
+      title={endsRecording ? 'End the recording?' : 'End the capture?'}
+      dismissLabel={endsRecording ? 'Keep recording' : 'Keep capturing'}
+      actions={[
+        {
+          label: 'End and continue',
+          color: 'error',
+          onPress: () => recordingGuard.acceptAction(),
+        },
+      ]}
+      onDismiss={() => recordingGuard.cancelAction()}
+    >
+      <AppText color="textSecondary">
+        {`This ends ${names.filter(Boolean).join(' and ')}. What has been saved so far is kept.`}
+      </AppText>
+    </AppDialog>
   );
 }

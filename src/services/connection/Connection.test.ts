@@ -118,3 +118,60 @@ it('reports bluetoothOff when that event precedes the loss of the link', async (
 
   expect(connection.getState()).toMatchObject({ state: 'disconnected', lastError: 'bluetoothOff' });
 });
+
+describe('with a second adapter of the same model', () => {
+  async function unplugFirstAdapter() {
+    const { connection, platform } = await connectFakeBus();
+    const { serialPort, fakeClock } = platform;
+    const onDeviceChange = jest.fn();
+    connection.on('deviceChange', onDeviceChange);
+    serialPort.addAdapter({ ...createUsbAdapter('ch340', platform.bus), name: 'second' });
+    await fakeClock.advanceTime(0);
+    serialPort.unplugAdapter();
+    await fakeClock.advanceTime(0);
+    return { connection, serialPort, onDeviceChange };
+  }
+
+  it('keeps the cause of an unplug', async () => {
+    const { connection } = await unplugFirstAdapter();
+
+    expect(connection.getState().lastError).toBe('unplugged');
+  });
+
+  it('does not open the second one on reconnect', async () => {
+    const { connection } = await unplugFirstAdapter();
+
+    await connection.reconnect();
+
+    expect(connection.getState()).toMatchObject({ state: 'error', lastError: 'deviceNotFound' });
+  });
+
+  it('reconnects to the first one after a replug, without a deviceChange', async () => {
+    const { connection, serialPort, onDeviceChange } = await unplugFirstAdapter();
+    serialPort.replugAdapter();
+
+    await connection.reconnect();
+
+    expect(connection.getState().deviceId).toBe(serialPort.getDeviceId());
+    expect(onDeviceChange).not.toHaveBeenCalled();
+  });
+
+  it('does not choose when both were unplugged and one has returned', async () => {
+    const { connection, serialPort } = await unplugFirstAdapter();
+    serialPort.unplugAdapter('second');
+    serialPort.replugAdapter('second');
+
+    await connection.reconnect();
+
+    expect(connection.getState()).toMatchObject({ state: 'error', lastError: 'severalDevices' });
+  });
+
+  it('raises deviceChange when the second one connects', async () => {
+    const { connection, serialPort, onDeviceChange } = await unplugFirstAdapter();
+    const [secondDevice] = await serialPort.listDevices();
+
+    await connection.connectUsb(secondDevice, FAST_CONFIG, { dtr: false, rts: false });
+
+    expect(onDeviceChange).toHaveBeenCalledTimes(1);
+  });
+});

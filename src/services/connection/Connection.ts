@@ -10,22 +10,20 @@ import {
   type SerialConfig,
 } from '../../models/schema/serialConfig';
 import type { CharacteristicChoice } from '../../models/schema/settings';
-import type { BleSerial } from '../../platform/BleSerial';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
-import type { SerialPort } from '../../platform/SerialPort';
 import { getTransportErrorCode, NoSerialServiceError } from '../../platform/TransportError';
 import { Store } from '../Store';
 import { CONNECTION_ERROR_TEXT } from './connectionErrorText';
 import {
   describeLink,
   getBusConfig,
-  getDeviceKey,
   INITIAL_CONNECTION_STATE,
   type ConnectionErrorCode,
   type ConnectionState,
 } from './connectionState';
-import { findUsbDevice, openUsbDevice } from './usbPort';
+import { Transports } from './Transports';
+import { UsbDeviceTracker } from './UsbDeviceTracker';
 
 interface ConnectionEvents {
   data(bytes: Uint8Array): void;
@@ -44,18 +42,19 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   private readonly store = new Store(INITIAL_CONNECTION_STATE);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
+  readonly usbDevices: UsbDeviceTracker;
 
-  private readonly serialPort: SerialPort;
-  private readonly bleSerial: BleSerial;
+  private readonly transports: Transports;
   /** Incremented by each connect and disconnect, to detect a superseded operation. */
   private generation = 0;
   private pendingOpen: Promise<void> = Promise.resolve();
-  private lastDeviceKey: string | null = null;
+  private lastConnectedState = INITIAL_CONNECTION_STATE;
 
-  constructor({ serialPort, bleSerial }: Pick<Platform, 'serialPort' | 'bleSerial'>) {
+  constructor(private readonly platform: Pick<Platform, 'serialPort' | 'bleSerial'>) {
     super();
-    this.serialPort = serialPort;
-    this.bleSerial = bleSerial;
+    const { serialPort, bleSerial } = platform;
+    this.usbDevices = new UsbDeviceTracker(serialPort);
+    this.transports = new Transports(platform, this.usbDevices);
     serialPort.on('data', (bytes) => this.events.emit('data', bytes));
     serialPort.on('detached', () => this.markDisconnected('was unplugged', 'unplugged'));
     serialPort.on('error', (error) => this.markFailed(error));
@@ -79,6 +78,15 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     return usbDevice !== null && !isCdcBoard(usbDevice);
   }
 
+  /** True if deviceId is the adapter or module that was connected last, also after a replug. */
+  isLastDevice(deviceId: string): boolean {
+    const { usbDevice } = this.lastConnectedState;
+    const lastDevice = usbDevice
+      ? this.usbDevices.findDevice(usbDevice).device
+      : this.lastConnectedState;
+    return deviceId === lastDevice?.deviceId;
+  }
+
   /** Resolves to true if this call connected. */
   connectUsb(
     usbDevice: UsbDevice,
@@ -86,12 +94,8 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     controlLines: ControlLines,
     framing: Framing = 'rtu',
   ): Promise<boolean> {
-    const { deviceId } = usbDevice;
-    const name = getUsbDeviceName(usbDevice);
-    return this.connect(
-      { transport: 'usb', deviceId, name, usbDevice, config, controlLines, framing },
-      () => openUsbDevice(this.serialPort, usbDevice, this.getState()),
-    );
+    const device = { usbDevice, deviceId: usbDevice.deviceId, name: getUsbDeviceName(usbDevice) };
+    return this.connect({ transport: 'usb', ...device, config, controlLines, framing });
   }
 
   connectBle(
@@ -99,34 +103,20 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     framing: Framing = 'rtu',
     characteristicChoice?: CharacteristicChoice,
   ): Promise<boolean> {
-    return this.connect(
-      { transport: 'ble', deviceId: id, name: name ?? id, framing, characteristicChoice },
-      async () => ({
-        bleProfile: await this.bleSerial.connect(id, characteristicChoice),
-      }),
-    );
+    const device = { deviceId: id, name: name ?? id };
+    return this.connect({ transport: 'ble', ...device, framing, characteristicChoice });
   }
 
   /** Connects to the last device again. Without deviceSettings, it keeps the last ones. */
   async reconnect(deviceSettings?: DeviceSettings): Promise<boolean> {
-    const previous = { ...this.getState(), ...deviceSettings };
-    const { transport, usbDevice, deviceId, name, framing } = previous;
-    if (usbDevice !== null) {
-      return this.connect(previous, async () => {
-        const attachedDevice = await findUsbDevice(this.serialPort, usbDevice);
-        return openUsbDevice(this.serialPort, attachedDevice, this.getState());
-      });
-    }
-    return (
-      transport === 'ble' &&
-      this.connectBle({ id: deviceId, name }, framing, previous.characteristicChoice)
-    );
+    const previous = this.getState();
+    return previous.transport !== null && this.connect({ ...previous, ...deviceSettings });
   }
 
   /** Also cancels a connection attempt. */
   async disconnect(): Promise<void> {
     this.markDisconnected('was closed');
-    await this.closeTransports();
+    await this.transports.closeDevices();
   }
 
   /** Clears lastError if it is one of resolvedCodes. */
@@ -142,7 +132,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     framing = this.getState().framing,
     ...config
   }: SerialConfig & Partial<BusConfig>): Promise<boolean> {
-    return this.changePort({ config, framing }, () => this.serialPort.setConfig(config));
+    return this.changePort({ config, framing }, () => this.platform.serialPort.setConfig(config));
   }
 
   /** Applies to BLE too, since the framing is the app's own work. */
@@ -152,29 +142,27 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   /** Resolves to false if the adapter refuses controlLines. */
   setControlLines(controlLines: ControlLines): Promise<boolean> {
-    return this.changePort({ controlLines }, () => this.serialPort.setControlLines(controlLines));
+    return this.changePort({ controlLines }, () =>
+      this.platform.serialPort.setControlLines(controlLines),
+    );
   }
 
   /** For RequestQueue only. A failed write closes the connection and resolves to false. */
   async write(bytes: Uint8Array): Promise<boolean> {
     const { generation } = this;
-    const transport = this.getState().transport === 'ble' ? this.bleSerial : this.serialPort;
     try {
-      await transport.write(bytes);
+      await this.transports.writeBytes(this.getState(), bytes);
       return true;
     } catch (error) {
       if (generation === this.generation) {
         this.markFailed(error);
-        await this.closeTransports();
+        await this.transports.closeDevices();
       }
       return false;
     }
   }
 
-  private async connect(
-    target: Partial<ConnectionState>,
-    openTransport: () => Promise<Partial<ConnectionState>>,
-  ): Promise<boolean> {
+  private async connect(target: Partial<ConnectionState>): Promise<boolean> {
     if (this.getState().state === 'connecting') {
       return false;
     }
@@ -186,23 +174,21 @@ export class Connection extends EventEmitter<ConnectionEvents> {
       ...target,
       state: 'connecting',
       lastError: null,
+      characteristics: [],
     });
     // A cancelled attempt may still be opening its transport; it must close it before this one starts.
-    this.pendingOpen = this.pendingOpen.then(() => this.runAttempt(generation, openTransport));
+    this.pendingOpen = this.pendingOpen.then(() => this.runAttempt(generation));
     await this.pendingOpen;
     return generation === this.generation;
   }
 
-  private async runAttempt(
-    generation: number,
-    openTransport: () => Promise<Partial<ConnectionState>>,
-  ): Promise<void> {
-    await this.closeTransports();
+  private async runAttempt(generation: number): Promise<void> {
+    await this.transports.closeDevices();
     if (generation !== this.generation) {
       return;
     }
     try {
-      const details = await openTransport();
+      const details = await this.transports.openDevice(this.getState());
       if (generation === this.generation) {
         this.markConnected(details);
         return;
@@ -212,7 +198,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
         this.markFailed(error);
       }
     }
-    await this.closeTransports();
+    await this.transports.closeDevices();
   }
 
   private async changePort(
@@ -248,7 +234,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     const { transport, lastError } = this.getState();
     if (transport === 'ble' && this.isConnected()) {
       this.markDisconnected('lost its link, because Bluetooth is off', 'bluetoothOff');
-      void this.bleSerial.disconnect();
+      void this.platform.bleSerial.disconnect();
     } else if (lastError === 'linkLost') {
       // Android can report the lost link before its cause.
       this.store.updateState({ lastError: 'bluetoothOff' });
@@ -256,16 +242,12 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     }
   }
 
-  private async closeTransports(): Promise<void> {
-    await Promise.all([this.serialPort.close(), this.bleSerial.disconnect()]);
-  }
-
   private markConnected(details: Partial<ConnectionState>): void {
-    this.store.updateState({ ...details, state: 'connected' });
-    const state = this.getState();
-    const deviceKey = getDeviceKey(state);
-    if (deviceKey !== this.lastDeviceKey) {
-      this.lastDeviceKey = deviceKey;
+    const state: ConnectionState = { ...this.getState(), ...details, state: 'connected' };
+    const isSameDevice = this.isLastDevice(state.deviceId);
+    this.lastConnectedState = state;
+    this.store.setState(state);
+    if (!isSameDevice) {
       this.events.emit('deviceChange');
     }
     this.events.emit('info', `Connected to ${describeLink(state)}`);

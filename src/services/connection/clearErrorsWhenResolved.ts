@@ -1,23 +1,17 @@
 import type { Platform } from '../../platform/Platform';
-import type { SerialPort } from '../../platform/SerialPort';
-import { getTransportErrorCode } from '../../platform/TransportError';
 import type { Connection } from './Connection';
 import { SYSTEM_SETTINGS_ERRORS } from './connectionState';
-import { findUsbDevice } from './usbPort';
 
-async function recheckAdapter(connection: Connection, serialPort: SerialPort): Promise<void> {
-  const { usbDevice, lastError } = connection.getState();
-  if (usbDevice === null || lastError === null) {
+function recheckAdapter(connection: Connection): void {
+  const { usbDevice } = connection.getState();
+  if (usbDevice === null) {
     return;
   }
-  const searchError = await findUsbDevice(serialPort, usbDevice).then(
-    () => null,
-    getTransportErrorCode,
-  );
-  if (searchError !== 'deviceNotFound') {
+  const { errorCode } = connection.usbDevices.findDevice(usbDevice);
+  if (errorCode !== 'deviceNotFound') {
     connection.clearError(['unplugged', 'deviceNotFound']);
   }
-  if (searchError !== 'severalDevices') {
+  if (errorCode !== 'severalDevices') {
     connection.clearError(['severalDevices']);
   }
 }
@@ -25,9 +19,9 @@ async function recheckAdapter(connection: Connection, serialPort: SerialPort): P
 /** Clears the connection's lastError when its cause has gone. It never reconnects. */
 export function clearErrorsWhenResolved(
   connection: Connection,
-  { serialPort, bleSerial, lifecycle }: Pick<Platform, 'serialPort' | 'bleSerial' | 'lifecycle'>,
+  { bleSerial, lifecycle }: Pick<Platform, 'bleSerial' | 'lifecycle'>,
 ): void {
-  serialPort.on('devicesChanged', () => void recheckAdapter(connection, serialPort));
+  connection.usbDevices.subscribe(() => recheckAdapter(connection));
   bleSerial.on('poweredOn', () => connection.clearError(['bluetoothOff']));
   lifecycle.on('background', () => connection.clearError(SYSTEM_SETTINGS_ERRORS));
 }

@@ -14,7 +14,7 @@ export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string;
     },
     deviceNotFound: { title: 'Adapter not found', advice: 'Plug the adapter in and try again.' },
     severalDevices: {
-      title: 'Several adapters match',
+      title: 'Cannot tell the adapters apart',
       advice: 'Tap the one that you want on the Connect tab.',
     },
     unsupportedDevice: {

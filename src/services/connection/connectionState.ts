@@ -61,7 +61,7 @@ export function isConnectionActive({ state }: ConnectionState): boolean {
   return state === 'connected' || state === 'connecting';
 }
 
-/** Identifies the adapter or module across replugs and restarts. */
+/** Returns the key of the device's saved settings. Adapters of one model share it. */
 export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
   return usbDevice === null ? deviceId : getUsbDeviceKey(usbDevice);
 }

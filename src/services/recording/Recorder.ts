@@ -1,7 +1,6 @@
 import { findUnchangedIds } from '../../models/monitor/liveness';
 import type { Profile } from '../../models/schema/profile';
 import type { AddressNotation } from '../../models/text/address';
-import { getDeviceKey } from '../connection/connectionState';
 import { Store } from '../Store';
 import { END_REASON_TEXT, isStorageFailure, type EndReason } from './recordingEnd';
 import { RecordingSession, type RecordingServices } from './RecordingSession';
@@ -77,12 +76,6 @@ export class Recorder {
       profile?.id === editedProfile.id &&
       this.hasChangedColumn(findUnchangedIds(profile, editedProfile))
     );
-  }
-
-  /** True if connecting the adapter or module with deviceKey would end the recording. */
-  isEndedByDevice(deviceKey: string): boolean {
-    const { connection } = this.services.readingFeed.getState();
-    return this.session !== null && connection !== null && getDeviceKey(connection) !== deviceKey;
   }
 
   dismissEndReason(): void {

@@ -1,52 +1,84 @@
 import type { Profile } from '../../models/schema/profile';
+import type { Connection } from '../connection/Connection';
 import { Store } from '../Store';
+import type { LogCapture } from '../terminal/LogCapture';
 import type { Recorder } from './Recorder';
 
-/** Holds back an action that would end the recording until the user agrees. Its state is that action. */
+interface HeldAction {
+  runAction: () => void;
+  endsRecording: boolean;
+  endsCapture?: boolean;
+}
+
+/**
+ * Holds back an action that would end the recording or the Terminal's capture until the user
+ * agrees. Its state is that action.
+ */
 export class RecordingGuard {
-  private readonly store = new Store<{ runAction: () => void } | null>(null);
+  private readonly store = new Store<HeldAction | null>(null);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  constructor(private readonly recorder: Recorder) {
+  constructor(
+    private readonly recorder: Recorder,
+    private readonly logCapture: LogCapture,
+    private readonly connection: Connection,
+  ) {
     recorder.subscribe(() => this.cancelAction());
+    logCapture.subscribe(() => this.cancelAction());
   }
 
   /** Calls runAction at once if nothing is being recorded, and otherwise after the user has ended it. */
   confirmEnd(runAction: () => void): void {
-    this.holdAction(this.recorder.getState().isRecording, runAction);
+    this.holdAction({ runAction, endsRecording: this.recorder.getState().isRecording });
   }
 
   /** Asks only if saving editedProfile would change a recorded column. */
-  confirmEdit(editedProfile: Profile, saveProfile: () => void): void {
-    this.holdAction(this.recorder.isEndedByEdit(editedProfile), saveProfile);
+  confirmEdit(editedProfile: Profile, runAction: () => void): void {
+    this.holdAction({ runAction, endsRecording: this.recorder.isEndedByEdit(editedProfile) });
   }
 
   /** Asks only if profile is being recorded. */
-  confirmDelete(profile: Profile, deleteProfile: () => void): void {
-    this.confirmEdit({ ...profile, registers: [] }, deleteProfile);
+  confirmDelete(profile: Profile, runAction: () => void): void {
+    this.confirmEdit({ ...profile, registers: [] }, runAction);
   }
 
-  /** Asks only if another adapter or module than deviceKey is being recorded. */
-  confirmConnect(deviceKey: string, connectDevice: () => void): void {
-    this.holdAction(this.recorder.isEndedByDevice(deviceKey), connectDevice);
+  /** For an action that closes the connection, which also ends a capture. */
+  confirmDisconnect(runAction: () => void): void {
+    this.holdAction({
+      runAction,
+      endsRecording: this.recorder.getState().isRecording,
+      endsCapture: this.logCapture.getState().isCapturing,
+    });
+  }
+
+  /** Does not ask for the last device, because a recording or a capture resumes on it. */
+  confirmConnect(deviceId: string, runAction: () => void): void {
+    if (this.connection.isLastDevice(deviceId)) {
+      runAction();
+    } else {
+      this.confirmDisconnect(runAction);
+    }
   }
 
   acceptAction(): void {
-    const pending = this.getState();
+    const action = this.getState();
     this.recorder.stop();
-    pending?.runAction();
+    if (action?.endsCapture) {
+      this.logCapture.stop();
+    }
+    action?.runAction();
   }
 
   cancelAction(): void {
     this.store.setState(null);
   }
 
-  private holdAction(endsRecording: boolean, runAction: () => void): void {
-    if (endsRecording) {
-      this.store.setState({ runAction });
+  private holdAction(action: HeldAction): void {
+    if (action.endsRecording || action.endsCapture) {
+      this.store.setState(action);
     } else {
-      runAction();
+      action.runAction();
     }
   }
 }
