@@ -10,7 +10,12 @@ import { StatTiles } from '../common/StatTiles';
 
 const MAX_FAILURE_LINE_COUNT = 10;
 
-function NotLiveBanner({ report, reader, readDisabledReason }: ReportPreview): ReactElement {
+function NotLiveBanner({
+  report,
+  reader,
+  isReading,
+  readDisabledReason,
+}: ReportPreview): ReactElement {
   if (readDisabledReason !== null) {
     return (
       <Banner
@@ -24,9 +29,13 @@ function NotLiveBanner({ report, reader, readDisabledReason }: ReportPreview): R
   return (
     <Banner
       severity="info"
-      message="Share PDF reads the registers first. Read them now to see the results before you share."
+      message="Share PDF reads the registers first. To see the results here, read them now."
       actions={[
-        { label: 'Read now', onPress: () => void reader.readRegisters(report.profile, registers) },
+        {
+          label: 'Read now',
+          disabled: isReading || registers.length === 0,
+          onPress: () => void reader.readRegisters(report.profile, registers),
+        },
       ]}
     />
   );

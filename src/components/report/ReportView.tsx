@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useReport } from '../../hooks/useReport';
 import { useRetainedState } from '../../hooks/useRetainedState';
-import { useSnapshot } from '../../hooks/useStore';
 import { FULL_SCOPE } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
 import { CardList } from '../common/CardList';
@@ -18,8 +17,7 @@ import { WriteRecordRow } from './WriteRecordRow';
 export function ReportView({ profile }: { profile: Profile }): ReactElement {
   const [scope, setScope] = useRetainedState('scope', FULL_SCOPE);
   const preview = useReport(profile, scope);
-  const { reader, report } = preview;
-  const isReading = useSnapshot(reader.subscribe, () => reader.getState().progress !== null);
+  const { report, isReading } = preview;
   const { records } = report.writeHistory;
   const listedRecords = useMemo(() => [...records].reverse(), [records]);
   return (

@@ -55,7 +55,7 @@ function describeFailedCheck(
 
 function describeFailedWrite(record: WriteRecord, notation: AddressNotation): string {
   const subject = record.count > 1 ? formatCount(record.count, 'write') : 'Write';
-  return `${subject} to ${getRecordName(record, notation)} · ${describeWriteOutcome(record)}`;
+  return `${subject} to slave ${record.slaveId}, ${getRecordName(record, notation)} · ${describeWriteOutcome(record)}`;
 }
 
 /** Returns a line for each failed register and write. Beyond maxLineCount, one more line counts the rest. */

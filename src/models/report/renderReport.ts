@@ -23,6 +23,8 @@ import { describeWriteOutcome, isBroadcast, WRITE_OUTCOMES } from './writeRecord
 const NO_VALUE = '–';
 const MAX_FAILURE_LINE_COUNT = 20;
 const MAX_EVENT_ROW_COUNT = 15;
+/** A shorter table needs no headings, and they would push a small meter onto a second page. */
+const MIN_TITLED_CHECK_COUNT = 40;
 /** Chromium does not repeat a table header that is taller than a quarter of the page. */
 const MAX_PAGE_HEADER_TEXT_LENGTH = 120;
 
@@ -81,13 +83,14 @@ function createSectionViews(report: Report, notation: AddressNotation): View[] {
   );
   const registers = checks.map(({ register }) => ({ ...register, isStarred: false }));
   return createSections({ ...profile, registers }).map((section) => ({
-    title: section.title,
+    title: checks.length >= MIN_TITLED_CHECK_COUNT && section.title,
     checks: section.registers.map(({ id }) => viewsById.get(id)),
   }));
 }
 
 function createWriteView(record: WriteRecord, notation: AddressNotation): View {
   const { ts, lastTs, count, target } = record;
+  const [date, time] = formatDateTime(ts).split(' ');
   return {
     label: record.label || NO_VALUE,
     slaveId: isBroadcast(record) ? 'All' : record.slaveId,
@@ -95,7 +98,8 @@ function createWriteView(record: WriteRecord, notation: AddressNotation): View {
     oldValue: record.oldText ?? NO_VALUE,
     newValue: record.newText,
     readBackValue: record.readBackText ?? NO_VALUE,
-    time: formatDateTime(ts),
+    date,
+    time,
     repetition: count > 1 && `${count} times, until ${formatRelativeTime(lastTs, ts)}`,
     outcome: WRITE_OUTCOMES[record.outcome].total,
     result: describeWriteOutcome(record),

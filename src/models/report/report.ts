@@ -47,7 +47,7 @@ export interface Report {
   createdAt: number;
   profile: Profile;
   scope: ReportScope;
-  /** False if no reading can be live: Monitor is not running, and the registers were not read anew. */
+  /** Monitor is running, or the registers of scope were read anew on the present connection. */
   isLive: boolean;
   /** The readings are the responses to another master's requests. */
   isListening: boolean;

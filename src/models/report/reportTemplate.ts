@@ -12,13 +12,13 @@ thead { display: table-header-group; break-inside: avoid; }
 td { padding: 0; vertical-align: top; }
 .pages { table-layout: fixed; }
 .page-header, header { display: flex; justify-content: space-between; padding-bottom: 7pt; }
-.page-header { font-size: 8pt; color: #555; }
-header { align-items: flex-end; border-bottom: 2pt solid #5a1420; }
+.page-header { color: #555; }
+header { align-items: baseline; border-bottom: 2pt solid #5a1420; }
 .page-header div, header div { min-width: 0; }
-h1 { margin: 0; font-size: 20pt; color: #5a1420; }
+h1 { flex: none; margin: 0; font-size: 20pt; color: #5a1420; }
 h2 { margin: 9pt 0 3pt; font-size: 11pt; color: #5a1420; break-after: avoid; }
 p { margin: 0 0 4pt; }
-.subject { font-size: 13pt; }
+.subject { padding-left: 16pt; font-size: 13pt; text-align: right; }
 .date { flex: none; padding-left: 16pt; text-align: right; }
 dl { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); grid-gap: 5pt 8pt; margin: 8pt 0; }
 dd { margin: 0; font-weight: bold; }
@@ -31,7 +31,7 @@ dd { margin: 0; font-weight: bold; }
 .notes { white-space: pre-wrap; }
 .legend { font-size: 8pt; break-after: avoid; }
 .data { font-size: 8.5pt; }
-.data th, .data td { max-width: 120pt; padding: 2pt 4pt; border-bottom: 0.5pt solid #ccc; }
+.data th, .data td { max-width: 120pt; padding: 1.5pt 4pt; border-bottom: 0.5pt solid #ccc; }
 .data th { background: #eee; text-align: left; }
 .data tr, .unbroken { break-inside: avoid; }
 .group { font-weight: bold; color: #5a1420; break-after: avoid; }
@@ -90,10 +90,10 @@ const WRITES_SECTION = `
   </tr></thead>
   {{#writes}}
   <tr>
-    <td class="name">{{label}}</td><td>{{slaveId}}</td><td>{{address}}</td>
+    <td class="name">{{label}}</td><td>{{slaveId}}</td><td class="nowrap">{{address}}</td>
     <td class="number">{{oldValue}}</td><td class="number"><b>{{newValue}}</b></td><td class="number">{{readBackValue}}</td>
-    <td><div class="nowrap">{{time}}</div>{{#repetition}}<div class="muted">{{repetition}}</div>{{/repetition}}</td>
-    <td class="result {{outcome}}">{{result}}</td>
+    <td><span class="nowrap">{{date}}</span> {{time}}</td>
+    <td class="result"><div class="{{outcome}}">{{result}}</div>{{#repetition}}<div class="muted">{{repetition}}</div>{{/repetition}}</td>
   </tr>
   {{/writes}}
 </table>
@@ -149,12 +149,9 @@ export const REPORT_TEMPLATE = `<!doctype html>
 </head>
 <body>
 <table class="pages">
-<thead><tr><td><div class="page-header"><div>{{pageHeader}}</div><div class="date">{{date}}</div></div></td></tr></thead>
+<thead><tr><td><div class="page-header"><div>{{pageHeader}}</div><div class="date">{{date}}, {{time}}</div></div></td></tr></thead>
 <tbody><tr><td>
-<header>
-  <div><h1>Commissioning report</h1><div class="subject">{{profileName}}</div></div>
-  <div class="date"><b>{{date}}</b><div class="muted">{{time}}</div></div>
-</header>
+<header><h1>Commissioning report</h1><div class="subject">{{profileName}}</div></header>
 <dl>{{#details}}<div><dt>{{label}}</dt><dd>{{text}}</dd></div>{{/details}}</dl>
 ${SUMMARY_SECTION}
 {{#notes}}<h2>Notes</h2><p class="notes">{{notes}}</p>{{/notes}}

@@ -1,5 +1,6 @@
 import { countResult, EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { checkReading, type Report } from '../../models/report/report';
 import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
@@ -39,6 +40,10 @@ export function captureReport(
   const read = lastRead?.profile === profile ? lastRead : null;
   const isReadLive = read?.connection === connection.getState();
   const isFeedLive = feed?.getState().status === 'running';
+  const registers = selectRegisters(profile, scope);
+  const isScopeRead = registers
+    .filter(isReadableRegister)
+    .every(({ id }) => read?.readings.has(id));
   const link = isFeedLive
     ? connection.getState()
     : (read?.connection ?? feed?.getState().connection ?? null);
@@ -46,14 +51,14 @@ export function captureReport(
     createdAt: clock.getEpochMs(),
     profile,
     scope,
-    isLive: isReadLive || isFeedLive,
+    isLive: isFeedLive || (isReadLive && isScopeRead),
     isListening: feed?.getState().source === 'listener',
     link: link && {
       adapter: `${link.name} (${link.transport?.toUpperCase()})`,
       serialConfig: link.transport === 'usb' ? link.config : null,
       framing: link.framing,
     },
-    checks: selectRegisters(profile, scope).map((register) => {
+    checks: registers.map((register) => {
       const { reading, isLive } = selectEntry(
         feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
         { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
