@@ -158,3 +158,17 @@ it('stops at an unplug, and ends the foreground service', async () => {
   expect(screen.getByText('Answering stopped')).toBeVisible();
   expect(platform.foregroundService.isRunning()).toBe(false);
 });
+
+it('sets a text that fits its registers', async () => {
+  const profile = createSlaveProfile([{ label: 'Serial', dataType: 'string', registerCount: 2 }]);
+  await renderApp({ profiles: [profile] });
+  await openFromProfileMenu();
+  await pressControl(/^Serial/);
+  await enterText('Value', 'SN123');
+  expect(getControl('Set')).toBeDisabled();
+
+  await enterText('Value', 'SN12');
+  await pressControl('Set');
+
+  expect(getControl('Serial, SN12')).toBeVisible();
+});

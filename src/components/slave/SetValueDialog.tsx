@@ -23,13 +23,21 @@ interface TextFieldProps {
 }
 
 function TextValueField({ error, onChangeText }: TextFieldProps): ReactElement {
+  const [text, setText] = useState('');
+
+  function changeText(newText: string): void {
+    setText(newText);
+    onChangeText(newText);
+  }
+
   return (
     <View>
       <TextInput
         mode="outlined"
         label="Text"
         aria-label="Value"
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         error={error !== undefined}
         autoCorrect={false}
         autoFocus
@@ -74,7 +82,7 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
   const newSample = changes.value?.[0].sample;
   const properties = {
     Address: describeAddress(register, addressNotation),
-    Now: formatValueWithUnit(target, sample, 'exact'),
+    Now: formatValueWithUnit(target, sample, 'exact') || '--',
     New: newSample ? formatValueWithUnit(target, newSample, 'exact') : '--',
   };
   // A sentinel such as "No sensor" is a value that the user may want the master to see.

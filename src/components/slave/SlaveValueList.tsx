@@ -32,8 +32,10 @@ const NO_REGISTERS_TEXT = {
 
 function SlaveValueRow({ profile, register, name, onOpen }: ReadingProps): ReactElement {
   const sample = useSlaveSample(profile, register);
+  const { text, unit } = getValueDisplay(register, sample);
   const display = {
-    ...getValueDisplay(register, sample),
+    text: text || '--',
+    unit,
     color: 'action' as const,
     notableStatus: null,
     description: formatValueWithUnit(register, sample),

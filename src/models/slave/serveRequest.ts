@@ -18,7 +18,7 @@ import type { SlaveMemory, TableRange } from './SlaveMemory';
 const SUPPORTED_FUNCTION_CODES: number[] = [...READ_FUNCTION_CODES, ...WRITE_FUNCTION_CODES, 23];
 
 /** The read or the write of one range. */
-export interface TableAccess extends TableRange {
+interface TableAccess extends TableRange {
   maxQuantity: number;
   /** null for a read. */
   values: number[] | null;

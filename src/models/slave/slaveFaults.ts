@@ -1,7 +1,7 @@
 import { formatHexNumber } from '../text/hex';
 
 /** Deliberate misbehaviour, to test a master's error handling. */
-export interface SlaveFaults {
+interface SlaveFaults {
   isSilent: boolean;
   delayMs: number;
   /** Every request is refused with it. */
