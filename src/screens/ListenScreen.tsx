@@ -22,12 +22,13 @@ const VIEW_OPTIONS: Option<TrafficViewName>[] = [
 ];
 
 export function ListenScreen(): ReactElement {
-  const { recordingGuard, sniffer } = useServices();
+  const { profileListener, recordingGuard, sniffer } = useServices();
   const { status, entries, slaves, writes, unreadableRunLength, wasDisconnected } =
     useStore(sniffer);
   const { detectSettings, makeProfile } = useListenActions();
   const isLandscape = useIsLandscape();
-  const [view, setView] = useState<TrafficViewName>('traffic');
+  const hasProfiles = profileListener.profileIdsBySlaveId.getState().size > 0;
+  const [view, setView] = useState<TrafficViewName>(hasProfiles ? 'summary' : 'traffic');
   const [slaveFilter, setSlaveFilter] = useState<number | 'all'>('all');
   const shownSlaves = slaves.filter(
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,

@@ -22,16 +22,19 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isPolled = polledId === profile.id;
   const disabled = disabledReason !== null;
+  // The side panel has no room for the longer word beside End recording.
+  const listeningSuffix = isLandscape && isRecording ? '' : ' listening';
+  const labelSuffix = isListening ? listeningSuffix : ' polling';
 
   const pollAction: AppButtonProps = isPolled
     ? {
         ...STOP_BUTTON,
-        label: isListening ? 'Stop listening' : 'Stop polling',
+        label: `Stop${labelSuffix}`,
         onPress: () => recordingGuard.confirmEnd(stopFeed),
       }
     : {
         ...START_BUTTON,
-        label: isListening ? 'Start listening' : 'Start polling',
+        label: `Start${labelSuffix}`,
         disabled,
         onPress: () => recordingGuard.confirmEnd(() => void startFeed()),
       };

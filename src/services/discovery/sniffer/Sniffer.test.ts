@@ -1,8 +1,8 @@
 import { connectFakeBus } from '../../../../dev/fakes/connectFakeBus';
 import { SecondMaster } from '../../../../dev/simulator/SecondMaster';
+import { playTraffic, type TrafficStep } from '../../../../test/listeningFixture';
 import { appendCrc } from '../../../modbus/framing/crc';
 import { getLatestValues } from '../../../models/discovery/busTraffic';
-import { parseHex } from '../../../models/text/hex';
 import { Sniffer } from './Sniffer';
 
 const READ_0 = '01 03 00 00 00 01';
@@ -15,18 +15,11 @@ const WRITE = '01 06 00 05 00 07';
 
 async function startSniffer() {
   const services = await connectFakeBus();
-  const { fakeClock, serialPort, bus } = services.platform;
+  const { fakeClock, bus } = services.platform;
   const sniffer = new Sniffer(services);
   await sniffer.start();
-  /** Text is a frame without its CRC, an array is raw bytes, and a number is a pause in ms. */
-  const receiveTraffic = async (...steps: (string | number[] | number)[]) => {
-    for (const step of [...steps, 6000]) {
-      if (typeof step === 'number') {
-        await fakeClock.advanceTime(step);
-      } else {
-        serialPort.receiveBytes(typeof step === 'string' ? appendCrc(parseHex(step)!) : step);
-      }
-    }
+  const receiveTraffic = async (...steps: TrafficStep[]) => {
+    await playTraffic(services.platform, [...steps, 6000]);
     return sniffer.getState().entries.map(({ status }) => status);
   };
   const getValuesByAddress = () =>
@@ -47,6 +40,11 @@ it.each([
   ['a request without a response', [READ_0], ['unanswered']],
   ['a response without a request', [VALUE_253], ['unpaired']],
   ['another slave’s response', [READ_0, '02 03 02 00 FD'], ['unpaired', 'unanswered']],
+  [
+    'a response after the master has moved on',
+    [READ_0, 500, READ_24_COILS, VALUE_253],
+    ['unanswered', 'late', 'unanswered'],
+  ],
   ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['corrupt']],
   ['a write and its confirmation', [WRITE, 20, WRITE], ['ok']],
   ['a write and its retry', [WRITE, 500, WRITE], ['unanswered', 'unanswered']],

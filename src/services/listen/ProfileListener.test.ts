@@ -1,0 +1,197 @@
+import { playTraffic, startListening, type TrafficStep } from '../../../test/listeningFixture';
+
+const READ_0 = '01 03 00 00 00 01';
+const READ_1 = '01 03 00 01 00 01';
+const READ_0_AND_1 = '01 03 00 00 00 02';
+const VALUE_7 = '01 03 02 00 07';
+const VALUE_9 = '01 03 02 00 09';
+const DAMAGED_READ_0 = [1, 3, 0, 0, 0, 1, 0x55, 0x55];
+const WRITE_0 = '01 06 00 00 00 05';
+
+async function listenTo(...registers) {
+  const services = await startListening(registers);
+  await services.startListener();
+  const { readingFeed, platform, profile } = services;
+  const getEntry = (index = 0) => readingFeed.readings.getEntry(`r${index}`);
+  return {
+    ...services,
+    getEntry,
+    receiveTraffic: (...steps: TrafficStep[]) => playTraffic(platform, [...steps, 150]),
+    getLiveValues: () =>
+      profile.registers.map((_, index) =>
+        getEntry(index).isLive ? getEntry(index).reading.value : null,
+      ),
+  };
+}
+
+function repeatSteps(count: number, ...steps: TrafficStep[]) {
+  return Array.from({ length: count }, () => steps).flat(1);
+}
+
+describe('a response', () => {
+  it.each([
+    ['is late for the read before', [READ_0, 500, READ_1, VALUE_7]],
+    ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
+    ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
+    ['is 20 s late', [READ_0, 20_000, READ_1, VALUE_7]],
+  ])('gives no value if it %s', async (_, steps) => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+
+    await receiveTraffic(...steps);
+
+    expect(getLiveValues()).toEqual([null, null]);
+  });
+
+  it('gives no value if it may be late for a request from before a restart', async () => {
+    const { receiveTraffic, getLiveValues, sniffer, startListener } = await listenTo(0, 1);
+    await sniffer.stop();
+    await startListener();
+
+    await receiveTraffic(READ_1, VALUE_7);
+
+    expect(getLiveValues()).toEqual([null, null]);
+  });
+
+  it('gives values again within 6 s of a lost one, although all have one length', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+
+    await receiveTraffic(READ_1, 500, ...repeatSteps(7, READ_0, VALUE_7, READ_1, VALUE_9, 900));
+
+    expect(getLiveValues()).toEqual([7, 9]);
+  });
+
+  it('gives a value after noise if the master has no other read of that length', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0);
+
+    await receiveTraffic(READ_0, VALUE_7, [0xff, 0xfe, 0xff, 0xfc, 0xff], 900, READ_0, VALUE_9);
+
+    expect(getLiveValues()).toEqual([9]);
+  });
+});
+
+describe('a register', () => {
+  it.each([
+    ['a 32-bit value', { dataType: 'uint32' }],
+    ['a value and its exponent', { scaleFactorAddress: 1 }],
+  ])('is not joined from two reads: %s', async (_, register) => {
+    const { receiveTraffic, getEntry } = await listenTo(register);
+
+    await receiveTraffic(READ_0, VALUE_7, READ_1, VALUE_9);
+
+    expect(getEntry()).toMatchObject({ reading: null, unreadCause: 'partlyRequested' });
+  });
+
+  it('is scaled by an exponent in the same response', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo({ scaleFactorAddress: 1 });
+
+    await receiveTraffic(READ_0_AND_1, '01 03 04 00 FD FF FF');
+
+    expect(getLiveValues()).toEqual([25.3]);
+  });
+
+  it('is marked while the master reads only other tables, addresses or slaves', async () => {
+    const { receiveTraffic, readingFeed } = await listenTo(0, 1, { fc: 4 }, { slaveId: 2 });
+
+    await receiveTraffic(READ_0, VALUE_7);
+
+    expect([...readingFeed.readings.unrequestedIds.getState()]).toEqual(['r1', 'r2', 'r3']);
+  });
+});
+
+describe('a value', () => {
+  it('stops being live when the master stops asking', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+
+    await receiveTraffic(READ_0, VALUE_7, ...repeatSteps(6, READ_1, VALUE_9, 1000));
+
+    expect(getLiveValues()).toEqual([null, 9]);
+  });
+
+  it('stays live between the reads of a slow master', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0);
+
+    await receiveTraffic(...repeatSteps(2, READ_0, VALUE_7, 30_000));
+
+    expect(getLiveValues()).toEqual([7]);
+  });
+
+  it('from before the profile was chosen is shown, but not as live', async () => {
+    const { platform, readingFeed, startListener } = await startListening([0]);
+    await playTraffic(platform, [READ_0, VALUE_7, 500]);
+
+    await startListener();
+
+    expect(readingFeed.readings.getEntry('r0')).toMatchObject({
+      reading: { value: 7 },
+      isLive: false,
+    });
+  });
+
+  it.each([
+    ['a write', [WRITE_0, WRITE_0], [null, 9]],
+    ['a broadcast', ['00 06 00 00 00 05'], [null, 9]],
+    ['a refused write', [WRITE_0, '01 86 03'], [7, 9]],
+    [
+      'an FC23 that writes it and reads its neighbour',
+      ['01 17 00 01 00 01 00 00 00 01 02 00 05', '01 17 02 00 0A'],
+      [null, 10],
+    ],
+    [
+      'an FC23 that writes and reads it',
+      ['01 17 00 00 00 01 00 00 00 01 02 00 05', '01 17 02 00 04'],
+      [4, 9],
+    ],
+  ])('is live only if it is known after %s', async (_, steps, expectedValues) => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+
+    await receiveTraffic(READ_0, VALUE_7, READ_1, VALUE_9, ...steps);
+
+    expect(getLiveValues()).toEqual(expectedValues);
+  });
+
+  it('fails after three unanswered reads, and not after one', async () => {
+    const { receiveTraffic, getEntry } = await listenTo(0);
+
+    await receiveTraffic(READ_0, VALUE_7, ...repeatSteps(2, READ_0, 300));
+    expect(getEntry()).toMatchObject({ reading: { status: 'ok' }, isLive: true });
+
+    await receiveTraffic(...repeatSteps(2, READ_0, 300));
+    expect(getEntry().reading.status).toBe('timeout');
+  });
+});
+
+it('reports a write that the master repeats in every cycle once', async () => {
+  const { receiveTraffic, readingFeed } = await listenTo(0);
+  const writtenValues = [];
+  readingFeed.on('write', ({ values }) => writtenValues.push(values));
+
+  await receiveTraffic(...repeatSteps(3, WRITE_0, WRITE_0, 500), '00 06 00 00 00 06');
+
+  expect(writtenValues).toEqual([[5], [6]]);
+});
+
+it('ends a cycle at the master’s last read of it, and counts a retry as part of it', async () => {
+  const { receiveTraffic, readingFeed } = await listenTo(0, 1);
+  const cycles = [];
+  readingFeed.on('cycle', (readings, ageMs) =>
+    cycles.push([readings.size, Math.round(ageMs / 1000)]),
+  );
+
+  await receiveTraffic(READ_0, VALUE_7, READ_1, 300, READ_1, VALUE_9, 3000, READ_0, VALUE_7);
+
+  expect(cycles).toEqual([[2, 3]]);
+});
+
+it.each([
+  ['Listen stops', ({ sniffer }) => sniffer.stop()],
+  ['the adapter is unplugged', ({ platform }) => platform.serialPort.unplugAdapter()],
+])('stops, with no timer left, when %s', async (_, interrupt) => {
+  const services = await listenTo(0);
+  await services.receiveTraffic(READ_0, VALUE_7);
+
+  await interrupt(services);
+  await services.receiveTraffic();
+
+  expect(services.readingFeed.getActiveId()).toBeNull();
+  expect(services.platform.clock.getPendingTimerCount()).toBe(0);
+});
