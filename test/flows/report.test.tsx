@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { getTemplateProfile } from '../commissioningFixture';
 import { openMonitor, startMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import {
   advanceTime,
+  connectUsbAdapter,
   enterText,
   openTab,
   pressControl,
   pressControls,
+  renderApp,
   restartApp,
   runAction,
 } from '../renderApp';
@@ -127,6 +130,37 @@ it.each([
   await advanceTime(5000);
 
   expect(platform.shareSheet.sharedFiles).toEqual([]);
+});
+
+it('keeps the screen on only while it reads', async () => {
+  const { display } = await openMonitor(PROFILE);
+  await openReport();
+
+  await pressControl('Read now');
+
+  expect(display.isKeptAwake()).toBe(true);
+  await advanceTime(300);
+  expect(display.isKeptAwake()).toBe(false);
+});
+
+it.each([
+  ['while listening', [], /Voltage L1 1 Input register 0 \S+ V – HH:mm:ss Read/],
+  ['after listening', ['Stop listening'], /0 failed \d+ not checked The device was not being read/],
+])('transmits nothing %s', async (_name, controlNames, expectedPattern) => {
+  const profile = getTemplateProfile('eastron-sdm630');
+  const platform = await renderApp({ profiles: [profile] });
+  await connectUsbAdapter('CP210x');
+  await pressControls('Profiles tab', `Monitor ${profile.name}`, 'Monitor menu', 'Listen only');
+  platform.simulator.meterMaster.startPolling();
+  await advanceTime(3000);
+  await pressControls(...controlNames);
+
+  await openReport();
+  const text = await shareReport(platform);
+
+  expect(text).toContain('Source Listening to another master');
+  expect(text).toMatch(expectedPattern);
+  expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
 it('lists a write after a restart, until it is cleared', async () => {

@@ -40,12 +40,12 @@ dd { margin: 0; font-weight: bold; }
 .nowrap, .count { white-space: nowrap; }
 .name, .result { min-width: 72pt; }
 .limits { min-width: 52pt; }
-.number { min-width: 42pt; }
+.number { min-width: 32pt; }
 .data .number, .data .count { padding-right: 8pt; text-align: right; }
 .data .wide { max-width: 220pt; }
 .pass, .written { color: #13692e; font-weight: bold; }
 .fail { color: #b3261e; font-weight: bold; }
-footer { display: grid; grid-template-columns: repeat(3, 1fr); grid-gap: 20pt; padding-top: 32pt; }
+footer { display: grid; grid-template-columns: repeat(3, 1fr); grid-gap: 20pt; padding-top: 28pt; }
 footer div { padding-top: 3pt; border-top: 0.5pt solid #555; }
 `;
 
