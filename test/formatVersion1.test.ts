@@ -7,6 +7,7 @@ import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
 import { createSavedDataStores, getSavedData } from '../src/services/storage/savedDataStores';
 import { importText } from './importText';
+import { createFiles, openStorage } from './storageFixture';
 
 // The fixtures stand for files on users' phones. A later format must load them unedited.
 
@@ -33,8 +34,8 @@ it.each(['profiles.json', 'quickMessages.json', 'settings.json'])(
   },
 );
 
-it('reads every field of a backup', () => {
-  const { value } = parseBackup(new TextEncoder().encode(readFixture('backup.json')));
+it('reads every field of a backup', async () => {
+  const { value } = await parseBackup(new TextEncoder().encode(readFixture('backup.json')));
 
   expect(value).toMatchObject(readContent('backup.json'));
 });
@@ -56,4 +57,26 @@ it('lists a recording with its profile and duration', async () => {
   expect(recordings).toMatchObject([
     { profileName: 'Boiler', durationMs: 3000, hasPartialRow: false },
   ]);
+});
+
+describe('the Slave ID of a template gets its role', () => {
+  const sharedProfile = readContent('sharedProfile.json');
+  const register = { ...sharedProfile.registers[0], label: 'Slave ID', fc: 3, address: 20 };
+  const profile = { ...sharedProfile, registers: [register] };
+  const listText = JSON.stringify({ version: 1, profiles: [profile] });
+
+  it('in a stored profile', async () => {
+    const { stores } = await openStorage(await createFiles({ 'profiles.json': listText }));
+    expect(stores.profiles.getState()[0].registers[0].role).toBe('slaveId');
+  });
+
+  it('in a backup', async () => {
+    const { value } = await parseBackup(Buffer.from(listText));
+    expect(value.profiles[0].registers[0].role).toBe('slaveId');
+  });
+
+  it('in a shared profile', () => {
+    const { registers } = importText(JSON.stringify({ version: 1, ...profile }));
+    expect(registers[0].role).toBe('slaveId');
+  });
 });

@@ -1,5 +1,5 @@
 import { FakeFileStore } from '../dev/fakes/FakeFileStore';
-import { encodeBackup } from '../src/models/schema/backup';
+import { FORMAT_VERSION } from '../src/models/schema/formatVersion';
 import { DEFAULT_SAVED_DATA, type SavedData } from '../src/models/schema/savedData';
 import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
 import { createSavedDataStores } from '../src/services/storage/savedDataStores';
@@ -29,7 +29,7 @@ export async function openStorage(files = new FakeFileStore()) {
   return { files, stores, storage, saveData };
 }
 
-/** Returns the text that Back up writes for data. */
+/** Returns the text of a backup that holds data. */
 export function formatBackup(data: Partial<SavedData>) {
-  return Buffer.concat(encodeBackup({ ...DEFAULT_SAVED_DATA, ...data }).value).toString();
+  return JSON.stringify({ version: FORMAT_VERSION, ...DEFAULT_SAVED_DATA, ...data });
 }

@@ -21,7 +21,7 @@ interface PickedFileActions<Content> {
 
 /** A file over maxSizeMb is refused before it is read. */
 export function usePickedFile<Content>(
-  parseFile: (bytes: Uint8Array, fileName: string) => ParseResult<Content>,
+  parseFile: (bytes: Uint8Array, fileName: string) => ParseResult<Content> | Promise<ParseResult<Content>>,
   maxSizeMb: number,
   { opensWithScreen = false }: { opensWithScreen?: boolean } = {},
 ): PickedFileActions<Content> {
@@ -44,7 +44,7 @@ export function usePickedFile<Content>(
       const sizeError = findFileSizeError(file.sizeBytes, maxSizeMb);
       const result: ParseResult<Content> = sizeError
         ? { error: sizeError }
-        : parseFile(await file.readBytes(), file.name);
+        : await parseFile(await file.readBytes(), file.name);
       store.setState(
         result.error === undefined
           ? { status: 'parsed', content: result.value }

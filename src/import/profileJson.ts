@@ -1,3 +1,4 @@
+import { migrateFormat1 } from '../models/schema/format1';
 import { findVersionError, FORMAT_VERSION } from '../models/schema/formatVersion';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { parseHandEditedFields } from '../models/schema/parseFields';
@@ -28,6 +29,7 @@ export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
   if (error) {
     return { error };
   }
+  migrateFormat1(file);
   const result = parseHandEditedFields(profileSchema, {
     id: 'import',
     createdAt: 0,

@@ -14,7 +14,7 @@ async function openBackup(platform, text) {
   await pressControl('Restore');
 }
 
-it('restores a backup on another phone and keeps what is there', async () => {
+it('restores a backup on another phone beside its existing profiles', async () => {
   const oldPhone = await renderApp({
     profiles: [buildProfile([0])],
     quickMessages: [PING],

@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
+import { useTaskProgress } from '../../hooks/useTaskProgress';
 import { encodeBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/schema/backup';
 import { createFileName } from '../../models/text/fileName';
 import { getSavedData } from '../../services/storage/savedDataStores';
+import { LabelledProgress } from '../common/LabelledProgress';
 import { MessageDialog } from '../common/MessageDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
@@ -15,8 +17,11 @@ import { RestoreDialog } from './RestoreDialog';
 export function BackupSection(): ReactElement {
   const { savedData, platform } = useServices();
   const { shareFile } = useShare();
-  const { state, pickFile, closeFile } = usePickedFile(parseBackup, MAX_BACKUP_SIZE_MB);
+  const { progress, runTask } = useTaskProgress();
+  const { state, pickFile, closeFile } = usePickedFile((bytes) => runTask((reportProgress) => parseBackup(bytes, reportProgress)), MAX_BACKUP_SIZE_MB);
   const [backupError, setBackupError] = useState<string | null>(null);
+  const isReading = state.status === 'reading';
+  const isBusy = isReading || progress !== null;
 
   async function writeBackupFile(chunks: Uint8Array[]): Promise<string> {
     const { cacheFiles, clock } = platform;
@@ -28,10 +33,10 @@ export function BackupSection(): ReactElement {
     return cacheFiles.getFileUri(fileName);
   }
 
-  function shareBackup(): void {
-    const { value: chunks, error } = encodeBackup(getSavedData(savedData));
+  async function shareBackup(): Promise<void> {
+    const { value: chunks, error } = await runTask((reportProgress) => encodeBackup(getSavedData(savedData), reportProgress));
     if (error === undefined) {
-      void shareFile(() => writeBackupFile(chunks), 'application/json');
+      await shareFile(() => writeBackupFile(chunks), 'application/json');
     } else {
       setBackupError(error);
     }
@@ -48,19 +53,18 @@ export function BackupSection(): ReactElement {
           icon="export-variant"
           title="Back up"
           details={['Profiles, quick messages, snapshots and settings in one file']}
-          onPress={shareBackup}
+          disabled={isBusy}
+ onPress={() => void shareBackup()}
         />
         <LinkRow
           icon="file-restore-outline"
           title="Restore"
-          details={[
-            state.status === 'reading'
-              ? 'Reading the file…'
-              : 'Adds what is missing and deletes nothing',
-          ]}
+          details={['Adds what is missing and deletes nothing']}
+ disabled={isBusy}
           onPress={pickFile}
         />
       </RowGroup>
+      {isBusy && <LabelledProgress progress={progress ?? 0} label={isReading ? 'Reading the file…' : 'Making the backup…'} />}
       {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />

@@ -1,34 +1,37 @@
 import { buildProfile } from '../../../test/pollingFixture';
 import { createMessage } from '../../../test/quickMessageFixtures';
-import { formatBackup } from '../../../test/storageFixture';
 import { loadTemplates } from '../../devices/templates';
 import { encodeBackup, parseBackup } from './backup';
 import { DEFAULT_SAVED_DATA } from './savedData';
 import { DEFAULT_SETTINGS } from './settings';
 
+async function encodeText(data) {
+  return Buffer.concat((await encodeBackup({ ...DEFAULT_SAVED_DATA, ...data })).value).toString();
+}
+
 function parseText(text: string) {
   return parseBackup(Buffer.from(text));
 }
 
-it('parses its own backup', () => {
+it('parses its own backup', async () => {
   const data = {
     profiles: loadTemplates().map(({ profile }) => profile),
     quickMessages: [createMessage('Grüße', [{ text: '"a": \\u003a\n' }])],
     settings: { ...DEFAULT_SETTINGS, logLimit: 700 },
   };
-  expect(parseText(formatBackup(data)).value).toMatchObject({ ...data, problems: [] });
+  expect((await parseText(await encodeText(data))).value).toMatchObject({ ...data, problems: [] });
 });
 
-it('leaves out the register fields that have their default', () => {
-  const { profiles } = JSON.parse(formatBackup({ profiles: [buildProfile([{ alarmLow: 0 }])] }));
+it('leaves out the register fields that have their default', async () => {
+  const { profiles } = JSON.parse(await encodeText({ profiles: [buildProfile([{ alarmLow: 0 }])] }));
   expect(Object.keys(profiles[0].registers[0]).join(' ')).toBe(
     'id label fc address dataType wordOrder scale offset unit alarmLow',
   );
 });
 
-it('writes no backup whose size in bytes exceeds the limit of Restore', () => {
+it('writes no backup whose size in bytes exceeds the limit of Restore', async () => {
   const profiles = [buildProfile([], { note: '温'.repeat(400_000) })];
-  expect(encodeBackup({ ...DEFAULT_SAVED_DATA, profiles }, 1).error).toContain(
+  expect((await encodeBackup({ ...DEFAULT_SAVED_DATA, profiles }, undefined, 1)).error).toContain(
     'larger than the 1 MB',
   );
 });
@@ -37,24 +40,40 @@ it.each([
   ['{"version":1,"profiles":[', 'not a complete Twinlead backup'],
   ['{"version":3,"profiles":[]}', 'newer version of Twinlead'],
   ['{"version":"one","profiles":[]}', 'unknown format version "one"'],
-])('refuses %s', (text, cause) => {
-  expect(parseText(text).error).toContain(cause);
+])('refuses %s', async (text, cause) => {
+  expect((await parseText(text)).error).toContain(cause);
 });
 
-it('reads a hand-edited backup with a quoted version and a null note', () => {
+it('reads a hand-edited backup with a quoted version and a null note', async () => {
   const profile = buildProfile([0]);
   const file = { version: '1', profiles: [{ ...profile, note: null }], settings: {} };
-  expect(parseText(JSON.stringify(file)).value).toMatchObject({
+  expect((await parseText(JSON.stringify(file))).value).toMatchObject({
     profiles: [profile],
     problems: [],
   });
 });
 
-it('reads the profiles of a backup whose settings are damaged', () => {
-  const text = formatBackup({ profiles: [buildProfile([0])], settings: { logLimit: 1 } });
-  expect(parseText(text).value).toMatchObject({
+it('reads the profiles of a backup whose settings are damaged', async () => {
+  const text = await encodeText({ profiles: [buildProfile([0])], settings: { logLimit: 1 } });
+  expect((await parseText(text)).value).toMatchObject({
     profiles: [{ name: 'Boiler' }],
     settings: null,
     problems: [{ key: 'settings', detail: 'The log limit must be at least 100.' }],
+  });
+});
+
+describe('progress', () => {
+  const data = { ...DEFAULT_SAVED_DATA, profiles: [buildProfile([0]), buildProfile([1])] };
+
+  it('is reported before each profile is encoded', async () => {
+    const reportProgress = jest.fn();
+    await encodeBackup(data, reportProgress);
+    expect(reportProgress.mock.calls).toEqual([[0], [0.5]]);
+  });
+
+  it('is reported before each profile is parsed', async () => {
+    const reportProgress = jest.fn();
+    await parseBackup(Buffer.from(await encodeText(data)), reportProgress);
+    expect(reportProgress.mock.calls).toEqual([[0], [0.5]]);
   });
 });

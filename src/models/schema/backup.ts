@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 import { findFileSizeError } from '../text/fileSize';
 import type { ParseResult } from '../text/parseResult';
+import { migrateFormat1 } from './format1';
 import { findVersionError, FORMAT_VERSION } from './formatVersion';
 import { parseJsonObject, type JsonObject } from './json';
 import { omitDefaults } from './omitDefaults';
@@ -35,27 +36,29 @@ export interface Backup extends Pick<Collections, (typeof BACKUP_KEYS)[number]> 
   problems: DataProblem[];
 }
 
-/** Yields one JSON object in pieces, with one item a line. */
-function* formatPieces(data: SavedData): Generator<string> {
-  yield `{"version":${FORMAT_VERSION},"settings":${JSON.stringify(data.settings)}`;
-  for (const key of BACKUP_KEYS) {
-    yield `,\n"${key}":[`;
-    for (const [index, item] of data[key].entries()) {
-      const [fields] = omitDefaults(ITEM_SCHEMAS[key], [item]);
-      yield `${index === 0 ? '' : ','}\n${JSON.stringify(fields)}`;
-    }
-    yield '\n]';
-  }
-  yield '}\n';
-}
+/** Is awaited before each item. progress runs from 0 to 1 within each collection. */
+export type ReportProgress = (progress: number) => Promise<void>;
 
-/** Returns the file in chunks, so that no write to the phone's file system holds all of it. */
-export function encodeBackup(
+/** Returns one JSON object in chunks, so that no write to the phone's file system holds all of it. */
+export async function encodeBackup(
   data: SavedData,
+  reportProgress?: ReportProgress,
   maxSizeMb = MAX_BACKUP_SIZE_MB,
-): ParseResult<Uint8Array[]> {
+): Promise<ParseResult<Uint8Array[]>> {
   const encoder = new TextEncoder();
-  const chunks = Array.from(formatPieces(data), (text) => encoder.encode(text));
+  const chunks: Uint8Array[] = [];
+  const addChunk = (text: string): number => chunks.push(encoder.encode(text));
+  addChunk(`{"version":${FORMAT_VERSION},"settings":${JSON.stringify(data.settings)}`);
+  for (const key of BACKUP_KEYS) {
+    addChunk(`,\n"${key}":[`);
+    for (const [index, item] of data[key].entries()) {
+      await reportProgress?.(index / data[key].length);
+      const [fields] = omitDefaults(ITEM_SCHEMAS[key], [item]);
+      addChunk(`${index === 0 ? '' : ','}\n${JSON.stringify(fields)}`);
+    }
+    addChunk('\n]');
+  }
+  addChunk('}\n');
   const sizeBytes = chunks.reduce((sum, { length }) => sum + length, 0);
   return findFileSizeError(sizeBytes, maxSizeMb) === null
     ? { value: chunks }
@@ -65,20 +68,24 @@ export function encodeBackup(
 }
 
 /** A backup from before a collection existed has no list for it. */
-function parseItems<Key extends CollectionKey>(
+async function parseItems<Key extends CollectionKey>(
   file: JsonObject,
   key: Key,
-): LoadResult<ItemTypes[Key][]> {
-  const results = [file[key] ?? []]
-    .flat()
-    .map((input) => parseContent(getItemContentType(key), input, parseHandEditedFields));
+  reportProgress?: ReportProgress,
+): Promise<LoadResult<ItemTypes[Key][]>> {
+  const inputs = [file[key] ?? []].flat();
+  const results: LoadResult<ItemTypes[Key] | null>[] = [];
+  for (const input of inputs) {
+    await reportProgress?.(results.length / inputs.length);
+    results.push(parseContent(getItemContentType(key), input, parseHandEditedFields));
+  }
   return {
     content: results.flatMap(({ content }) => content ?? []),
     problems: results.flatMap(({ problems }) => problems),
   };
 }
 
-export function parseBackup(bytes: Uint8Array): ParseResult<Backup> {
+export async function parseBackup(bytes: Uint8Array, reportProgress?: ReportProgress): Promise<ParseResult<Backup>> {
   const { value: file = {} } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
   if (!('profiles' in file)) {
     return {
@@ -90,9 +97,10 @@ export function parseBackup(bytes: Uint8Array): ParseResult<Backup> {
   if (versionError) {
     return { error: versionError };
   }
-  const profiles = parseItems(file, 'profiles');
-  const quickMessages = parseItems(file, 'quickMessages');
-  const snapshots = parseItems(file, 'snapshots');
+  migrateFormat1(file);
+  const profiles = await parseItems(file, 'profiles', reportProgress);
+  const quickMessages = await parseItems(file, 'quickMessages', reportProgress);
+  const snapshots = await parseItems(file, 'snapshots', reportProgress);
   const settings = parseContent(SETTINGS_CONTENT_TYPE, file.settings, parseHandEditedFields);
   return {
     value: {

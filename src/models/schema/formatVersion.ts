@@ -2,12 +2,12 @@ import type { JsonObject } from './json';
 
 /**
  * The "version" field of every file that the app writes as JSON. Format 2 only adds fields that have
- * defaults, so the current schemas also read the content of format 1.
+ * defaults, so the current schemas also read the content of format 1. See also migrateFormat1.
  */
 export const FORMAT_VERSION = 2;
 
 /** A hand-written file may have its version in quotes, or have none. */
-function readVersion({ version }: JsonObject): number {
+export function readVersion({ version }: JsonObject): number {
   return Number(version ?? FORMAT_VERSION);
 }
 

@@ -64,14 +64,5 @@ export function mergeSettings(current: Settings, backup: Settings, usesBackup: b
 
 /** Compares everything but the settings of single adapters. */
 export function hasSameAppSettings(first: Settings, second: Settings): boolean {
-  const [firstKey, secondKey] = [first, second].map((settings) =>
-    JSON.stringify({
-      ...settings,
-      lastConfigByDevice: {},
-      controlLinesByDevice: {},
-      framingByDevice: {},
-      characteristicsByDevice: {},
-    }),
-  );
-  return firstKey === secondKey;
+  return isEqual(mergeSettings(first, second, true), mergeSettings(first, second, false));
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { migrateFormat1 } from './format1';
 import { hasNewerVersion, FORMAT_VERSION } from './formatVersion';
 import { getValueAtPath, isJsonObject } from './json';
 import { omitDefaults } from './omitDefaults';
@@ -71,10 +72,12 @@ export function parseStoredFile<Content>(
     const itemName = NAME_PATTERN.exec(text)?.[1];
     return { content: null, problems: [{ ...part, cause: 'damaged', itemName }] };
   }
-  return isJsonObject(file) && hasNewerVersion(file)
-    ? {
-        content: null,
-        problems: [{ ...part, cause: 'newerVersion', itemName: findItemName(file) }],
-      }
-    : parseContent(contentType, file);
+  if (isJsonObject(file)) {
+    if (hasNewerVersion(file)) {
+      const itemName = findItemName(file);
+      return { content: null, problems: [{ ...part, cause: 'newerVersion', itemName }] };
+    }
+    migrateFormat1(file);
+  }
+  return parseContent(contentType, file);
 }

@@ -8,11 +8,15 @@ import type {
   ItemTypes,
   LoadResult,
 } from '../../models/schema/savedData';
-import { getItemContentType, parseContent } from '../../models/schema/storedFile';
+import { getItemContentType, parseContent, type ContentType } from '../../models/schema/storedFile';
 import type { FileStore } from '../../platform/FileStore';
 import { DurableFile } from './DurableFile';
 
 const uncheckedItemSchema = z.record(z.string(), z.unknown());
+
+export function getListContentType(key: CollectionKey): ContentType<Record<string, JsonObject[]>> {
+  return { part: { key, scope: 'all' }, schema: z.object({ [key]: z.array(uncheckedItemSchema) }) };
+}
 
 /**
  * Format 1 kept a whole collection in KEY.json, as { "version": 1, KEY: [items] }. That file is never
@@ -28,10 +32,7 @@ export class Format1ListFile<Key extends CollectionKey> {
     private readonly files: FileStore,
     private readonly key: Key,
   ) {
-    this.file = new DurableFile(files, `${key}.json`, {
-      part: { key, scope: 'all' },
-      schema: z.object({ [key]: z.array(uncheckedItemSchema) }),
-    });
+    this.file = new DurableFile(files, `${key}.json`, getListContentType(key));
   }
 
   /** Resolves to the valid items and a problem for each damaged one, unless it has done so before. */

@@ -6,6 +6,7 @@ import {
 import type { FileStore } from '../../platform/FileStore';
 import { Store, type ReadableStore } from '../Store';
 import { CollectionFiles } from './CollectionFiles';
+import { recoverFormat1Lists } from './recoverFormat1Lists';
 import type { SavedDataStores } from './savedDataStores';
 import { SettingsFile } from './SettingsFile';
 
@@ -28,7 +29,7 @@ export class SavedDataStorage {
   private lastSaveProblems: DataProblem[] = [];
 
   constructor(
-    files: FileStore,
+    private readonly files: FileStore,
     private readonly stores: SavedDataStores,
   ) {
     this.storeFiles = [
@@ -40,7 +41,7 @@ export class SavedDataStorage {
   /** Only the first call reads the files. The stores must not be changed before it. */
   load(): Promise<void> {
     if (this.firstLoad === null) {
-      this.firstLoad = this.loadUnreadFiles();
+      this.firstLoad = this.loadUnreadFiles().then(() => this.recoverLists());
       Object.values(this.stores).forEach((store) => store.subscribe(() => this.saveChanges()));
     }
     return this.firstLoad;
@@ -79,6 +80,17 @@ export class SavedDataStorage {
     this.problemStore.setState(
       this.problems.getState().filter((problem) => !problems.includes(problem)),
     );
+  }
+
+  /** Skips a collection that did not load completely, because a recovered item could duplicate one of it. */
+  private async recoverLists(): Promise<void> {
+    for (const key of ['profiles', 'quickMessages'] as const) {
+      if (!this.problems.getState().some((problem) => problem.key === key)) {
+        await recoverFormat1Lists(this.files, this.stores, key, () => this.waitUntilSaved(key))
+          // The list keeps its name, so the next start tries again.
+          .catch(() => undefined);
+      }
+    }
   }
 
   private enqueueTask(runTask: () => Promise<void>): Promise<void> {

@@ -137,3 +137,26 @@ it.each(['profiles.json.tmp', 'profiles.json.prev'])(
     await expectCompleteMigration(files);
   },
 );
+
+describe('a deletion while a full disk blocks the migration', () => {
+  async function deleteOnFullDisk() {
+    const files = await createFormat1Files(PROFILES);
+    files.isDiskFull = true;
+    const { storage, saveData } = await openStorage(files);
+    return { files, storage, isSaved: await saveData({ profiles: [PUMP] }) };
+  }
+
+  it('is reported as unsaved', async () => {
+    expect((await deleteOnFullDisk()).isSaved).toBe(false);
+  });
+
+  it('is permanent after the next successful save', async () => {
+    const { files, storage } = await deleteOnFullDisk();
+
+    files.isDiskFull = false;
+    storage.saveChanges();
+    await storage.waitUntilSaved();
+
+    expect((await openStorage(files)).stores.profiles.getState()).toEqual([PUMP]);
+  });
+});
