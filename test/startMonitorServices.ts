@@ -27,7 +27,7 @@ export async function startMonitorServices(registers, profileFields = {}) {
     recordingStorage,
     registerWriter,
     writeHistoryStore: new WriteHistoryStore(core, readingFeed, registerWriter),
-    readingHistory: new ReadingHistory(core.clock, readingFeed),
+    readingHistory: new ReadingHistory(core, readingFeed),
     alarmTracker,
     eventLog,
     recorder: new Recorder({ ...core, eventLog, recordingStorage }),

@@ -21,7 +21,10 @@ interface PickedFileActions<Content> {
 
 /** A file over maxSizeMb is refused before it is read. */
 export function usePickedFile<Content>(
-  parseFile: (bytes: Uint8Array, fileName: string) => ParseResult<Content> | Promise<ParseResult<Content>>,
+  parseFile: (
+    bytes: Uint8Array,
+    fileName: string,
+  ) => ParseResult<Content> | Promise<ParseResult<Content>>,
   maxSizeMb: number,
   { opensWithScreen = false }: { opensWithScreen?: boolean } = {},
 ): PickedFileActions<Content> {

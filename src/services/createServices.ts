@@ -161,7 +161,7 @@ export function createServices(platform: Platform): Services {
     registerWriter,
     writeHistoryStore: new WriteHistoryStore({ ...bus, savedData }, readingFeed, registerWriter),
     ...createCommissioningServices({ ...bus, savedData, poller, registerWriter }),
-    readingHistory: new ReadingHistory(core.clock, readingFeed),
+    readingHistory: new ReadingHistory(core, readingFeed),
     comparedIds: new Store(new Map<string, string[]>()),
     alarmTracker,
     eventLog,

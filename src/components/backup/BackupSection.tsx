@@ -18,7 +18,10 @@ export function BackupSection(): ReactElement {
   const { savedData, platform } = useServices();
   const { shareFile } = useShare();
   const { progress, runTask } = useTaskProgress();
-  const { state, pickFile, closeFile } = usePickedFile((bytes) => runTask((reportProgress) => parseBackup(bytes, reportProgress)), MAX_BACKUP_SIZE_MB);
+  const { state, pickFile, closeFile } = usePickedFile(
+    (bytes) => runTask((reportProgress) => parseBackup(bytes, reportProgress)),
+    MAX_BACKUP_SIZE_MB,
+  );
   const [backupError, setBackupError] = useState<string | null>(null);
   const isReading = state.status === 'reading';
   const isBusy = isReading || progress !== null;
@@ -34,7 +37,9 @@ export function BackupSection(): ReactElement {
   }
 
   async function shareBackup(): Promise<void> {
-    const { value: chunks, error } = await runTask((reportProgress) => encodeBackup(getSavedData(savedData), reportProgress));
+    const { value: chunks, error } = await runTask((reportProgress) =>
+      encodeBackup(getSavedData(savedData), reportProgress),
+    );
     if (error === undefined) {
       await shareFile(() => writeBackupFile(chunks), 'application/json');
     } else {
@@ -54,17 +59,22 @@ export function BackupSection(): ReactElement {
           title="Back up"
           details={['Profiles, quick messages, snapshots and settings in one file']}
           disabled={isBusy}
- onPress={() => void shareBackup()}
+          onPress={() => void shareBackup()}
         />
         <LinkRow
           icon="file-restore-outline"
           title="Restore"
           details={['Adds what is missing and deletes nothing']}
- disabled={isBusy}
+          disabled={isBusy}
           onPress={pickFile}
         />
       </RowGroup>
-      {isBusy && <LabelledProgress progress={progress ?? 0} label={isReading ? 'Reading the file…' : 'Making the backup…'} />}
+      {isBusy && (
+        <LabelledProgress
+          progress={progress ?? 0}
+          label={isReading ? 'Reading the file…' : 'Making the backup…'}
+        />
+      )}
       {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />

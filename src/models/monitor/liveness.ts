@@ -9,7 +9,7 @@ import { getReadingKey, type RegisterReading } from './reading';
 
 /** A value is overdue when it is older than both of these. */
 const OVERDUE_PERIOD_COUNT = 3;
-const MIN_OVERDUE_AGE_MS = 5000;
+const MIN_OVERDUE_AGE_MS = 3000;
 
 /**
  * Why listening gives no reading of a register. notRequested: the other master has read none of its

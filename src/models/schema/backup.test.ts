@@ -23,7 +23,9 @@ it('parses its own backup', async () => {
 });
 
 it('leaves out the register fields that have their default', async () => {
-  const { profiles } = JSON.parse(await encodeText({ profiles: [buildProfile([{ alarmLow: 0 }])] }));
+  const { profiles } = JSON.parse(
+    await encodeText({ profiles: [buildProfile([{ alarmLow: 0 }])] }),
+  );
   expect(Object.keys(profiles[0].registers[0]).join(' ')).toBe(
     'id label fc address dataType wordOrder scale offset unit alarmLow',
   );

@@ -85,7 +85,10 @@ async function parseItems<Key extends CollectionKey>(
   };
 }
 
-export async function parseBackup(bytes: Uint8Array, reportProgress?: ReportProgress): Promise<ParseResult<Backup>> {
+export async function parseBackup(
+  bytes: Uint8Array,
+  reportProgress?: ReportProgress,
+): Promise<ParseResult<Backup>> {
   const { value: file = {} } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
   if (!('profiles' in file)) {
     return {

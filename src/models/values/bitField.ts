@@ -4,6 +4,7 @@ import {
   createBitMask,
   UNSIGNED,
   type IntegerEncoding,
+  type IntegerLimits,
 } from '../../modbus/values/integerEncodings';
 import { reorderWords } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
@@ -20,6 +21,14 @@ export function getBitCount(layout: BitLayout): number {
 export function getFieldEncoding({ dataType, bitCount }: BitLayout): IntegerEncoding {
   const codec = CODECS[dataType];
   return (codec.kind === 'integer' && bitCount !== 1 && codec.fieldEncoding) || UNSIGNED;
+}
+
+/** Returns the range of an integer or its bit field, before scale and offset. */
+export function getRawLimits(layout: BitLayout): IntegerLimits {
+  const codec = CODECS[layout.dataType];
+  return 'limits' in codec && !layout.bitCount
+    ? codec.limits
+    : getFieldEncoding(layout).getLimits(getBitCount(layout));
 }
 
 /** Returns the bits of the value as an unsigned number. */

@@ -3,7 +3,7 @@ import { Big } from 'big.js';
 import { isIntegerType, type RegisterValue } from '../../modbus/values/dataTypes';
 import { decodeValue } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
-import { extractBits } from './bitField';
+import { extractBits, getRawLimits } from './bitField';
 import { formatScaledValue, getRawValue, scaleRawValue } from './registerValue';
 
 /** SunSpec limits a scale factor to -10..10, and sends -32768 for one that is not implemented. */
@@ -65,11 +65,13 @@ export function findSentinelLabel(
     return undefined;
   }
   const rawValue = getRawValue(register, words);
-  // The pattern of a valid BCD number is another valid number: 0x0010 is 16.
-  const isPatternAmbiguous = isIntegerType(dataType) && Number(rawValue) >= 0;
+  const pattern = extractBits(register, words);
+  // The pattern of a valid BCD number can be another valid number: 10 is 0x0010, which is 16.
+  const isPatternAmbiguous =
+    isIntegerType(dataType) && !Number.isNaN(rawValue) && pattern <= getRawLimits(register).max;
   return (
     sentinelLabels[String(rawValue)] ??
-    (isPatternAmbiguous ? undefined : sentinelLabels[String(extractBits(register, words))])
+    (isPatternAmbiguous ? undefined : sentinelLabels[String(pattern)])
   );
 }
 

@@ -1,6 +1,6 @@
 import { Big } from 'big.js';
 
-import { CODECS, type IntegerCodec } from '../../modbus/values/codecs';
+import { CODECS } from '../../modbus/values/codecs';
 import { createBitMask } from '../../modbus/values/integerEncodings';
 import { encodeValue, type NumericDataType } from '../../modbus/values/values';
 import { showsBitPattern, type RegisterDef } from '../schema/register';
@@ -9,7 +9,7 @@ import { countDecimals } from '../text/decimalText';
 import { formatHexNumber } from '../text/hex';
 import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
-import { getBitCount, getFieldEncoding, replaceBits } from './bitField';
+import { getBitCount, getFieldEncoding, getRawLimits, replaceBits } from './bitField';
 import { formatScaledValue, getRawValue, type ValueFormat } from './registerValue';
 
 /** minValue and maxValue are scaled values. */
@@ -27,12 +27,11 @@ PreciseBig.DP = 350;
 function encodeInteger(
   rawValue: Big,
   format: NumericFormat,
-  codec: IntegerCodec,
   currentWords: readonly number[],
 ): ParseResult<number[]> {
   const { dataType, wordOrder, bitCount } = format;
   const fieldEncoding = getFieldEncoding(format);
-  const { min, max } = bitCount ? fieldEncoding.getLimits(bitCount) : codec.limits;
+  const { min, max } = getRawLimits(format);
   const encodeRaw = (raw: bigint): number[] =>
     bitCount
       ? replaceBits(format, currentWords, fieldEncoding.encode(raw, bitCount))
@@ -122,11 +121,10 @@ export function parseValueInput(
   }
   const value = new PreciseBig(normalized.value);
   const rawValue = dataType === 'bool' ? value : value.minus(offset).div(scale);
-  const codec = CODECS[dataType];
   return (
     findLimitError(value, format) ??
-    (codec.kind === 'float'
+    (CODECS[dataType].kind === 'float'
       ? encodeFloat(rawValue, { ...format, dataType })
-      : encodeInteger(rawValue, { ...format, dataType }, codec, currentWords))
+      : encodeInteger(rawValue, { ...format, dataType }, currentWords))
   );
 }

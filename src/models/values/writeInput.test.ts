@@ -33,3 +33,9 @@ it('scales the value of a choice by the exponent', () => {
 
   expect(getValueChoices(register, -1)).toEqual([{ label: 'Full', value: '100.0' }]);
 });
+
+it.each([undefined, -32768, 32767])('has no choices for the exponent %s', (exponent) => {
+  const register = buildRegister({ scaleFactorAddress: 1, valueLabels: { 1000: 'Full' } });
+
+  expect(getValueChoices(register, exponent)).toEqual([]);
+});

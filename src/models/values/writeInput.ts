@@ -17,9 +17,14 @@ export const HEX_PREFIX = '0x';
 
 type WriteLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
 
-/** True if the words to write depend on what the device holds: the other bits, or the exponent. */
-export function needsReadBeforeWrite({ bitCount, scaleFactorAddress }: RegisterDef): boolean {
-  return bitCount !== null || scaleFactorAddress !== null;
+/** True if a write depends on what the device holds: the other bits, the exponent, or a labelled code. */
+export function needsReadBeforeWrite(register: RegisterDef): boolean {
+  const { bitCount, scaleFactorAddress, readMode } = register;
+  return (
+    bitCount !== null ||
+    scaleFactorAddress !== null ||
+    (acceptsOnlyLabels(register) && readMode !== 'never')
+  );
 }
 
 /** A serial setting that the device does not know can make it unreachable. */
@@ -78,17 +83,31 @@ export function parseWriteInput(
   if (findExponentError(register, currentSample) !== null) {
     return { error: 'The device gives no valid scale factor for this value' };
   }
+  // One model can store its baud rate as a code in some units, and as the rate itself in others.
+  const { raw } = currentSample;
+  if (
+    acceptsOnlyLabels(register) &&
+    raw.length > 0 &&
+    findValueLabel(register, raw) === undefined
+  ) {
+    return {
+      error: `The device holds ${formatExactValue(register, currentSample)}, which has no label, so it may use other codes. Correct the value labels in the profile first`,
+    };
+  }
   const format = { ...applyExponent(register, currentSample), ...getWriteLimits(register) };
-  const words = parseValueInput(text, format, currentSample.raw);
+  const words = parseValueInput(text, format, raw);
   return (words.value && findRoleError(format, words.value)) ?? words;
 }
 
-/** Returns the named values of register. Each value is the text that the user could type for it. */
+/** Returns the labelled values of register as the user would type them, or none if it lacks its exponent. */
 export function getValueChoices(
   register: RegisterDef,
   exponent?: number,
 ): { label: string; value: string }[] {
   const { dataType, wordOrder, bitOffset, bitCount, valueLabels } = register;
+  if (findExponentError(register, { raw: [], exponent }) !== null) {
+    return [];
+  }
   const rawTexts = isSingleBit(register) ? ['0', '1'] : Object.keys(valueLabels);
   return rawTexts.flatMap((rawText) => {
     const raw = parseValueInput(rawText, { dataType, wordOrder, bitOffset, bitCount }).value;
@@ -145,6 +164,6 @@ export function getInitialValueText(
   if (!isSingleBit(register)) {
     return showsBitPattern(register) ? HEX_PREFIX : '';
   }
-  const [off, on] = getValueChoices(register);
-  return sample ? (getRawValue(register, sample.raw) ? off : on).value : '';
+  const [off, on] = getValueChoices(register, sample?.exponent);
+  return (sample && (getRawValue(register, sample.raw) ? off : on))?.value ?? '';
 }

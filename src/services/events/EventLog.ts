@@ -40,12 +40,12 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly scheduleNotification: () => void;
 
   constructor(
-    private readonly services: Pick<MonitorServices, 'clock' | 'savedData'>,
+    private readonly services: Pick<MonitorServices, 'clock' | 'lifecycle' | 'savedData'>,
     private readonly feed: ReadingFeed,
     alarmTracker: AlarmTracker,
   ) {
     super();
-    this.eventClock = new AscendingClock(services.clock);
+    this.eventClock = new AscendingClock(services);
     this.scheduleNotification = throttleNotification(services.clock, () =>
       this.listStore.setState(this.eventList.getEvents()),
     );
@@ -80,7 +80,8 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   }
 
   private resetList(profile: Profile): void {
-    this.eventClock = new AscendingClock(this.services.clock);
+    this.eventClock.unsubscribe();
+    this.eventClock = new AscendingClock(this.services);
     this.eventList = new EventList(this.eventClock.readEpochMs());
     this.detectors.clear();
     this.applyProfile(profile);

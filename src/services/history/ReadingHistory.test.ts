@@ -109,7 +109,7 @@ it('keeps a one-sample spike and a single failure in the one-hour chart', async 
   ]);
 });
 
-it('summarizes exactly the readings of the window after the ring has wrapped', async () => {
+it('summarizes exactly the readings of the window after older buckets were dropped', async () => {
   const { pollWords, getTrend } = await startHistory([0], { pollMs: 200 });
 
   await pollWords(...Array(400).keys());
@@ -123,13 +123,13 @@ it('summarizes exactly the readings of the window after the ring has wrapped', a
   });
 });
 
-describe('after the clock is set back by an hour', () => {
+describe.each([-3_600_000, 3_600_000])('after the clock is changed by %d ms', (changeMs) => {
   let services;
 
   beforeEach(async () => {
     services = await startHistory();
     await services.pollWords(10, 30);
-    services.platform.fakeClock.setEpochMs(services.clock.getEpochMs() - 3_600_000);
+    services.platform.fakeClock.setEpochMs(services.clock.getEpochMs() + changeMs);
     await services.pollWords(20, 15);
   });
 
@@ -141,6 +141,18 @@ describe('after the clock is set back by an hour', () => {
     const endMs = services.getTrend().startMs + 60_000;
     expect(Math.abs(endMs - services.clock.getEpochMs())).toBeLessThanOrEqual(MINUTE.bucketMs);
   });
+});
+
+it('counts a sleep of the phone as elapsed time', async () => {
+  const { pollWords, platform, clock, getSegments } = await startHistory();
+  await pollWords(10, 11);
+
+  platform.lifecycle.enterBackground();
+  platform.fakeClock.setEpochMs(clock.getEpochMs() + 120_000);
+  platform.lifecycle.enterForeground();
+  await pollWords(12, 13);
+
+  expect(getSegments()).toEqual([[12, 13, 13]]);
 });
 
 it('treats NaN and Infinity as gaps', async () => {

@@ -7,15 +7,15 @@ import {
   type Trend,
   type TrendWindow,
 } from '../../models/trend/trend';
-import type { Clock } from '../../platform/Clock';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
+import type { Platform } from '../../platform/Platform';
 import { AscendingClock } from '../AscendingClock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
-import { BucketRing } from './BucketRing';
+import { BucketQueue } from './BucketQueue';
 
 interface RegisterHistory {
   /** One for each of TREND_WINDOWS. */
-  rings: BucketRing[];
+  queues: BucketQueue[];
   lastAttemptMs: number;
   attemptCount: number;
 }
@@ -25,21 +25,21 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
   private readonly histories = new Map<string, RegisterHistory>();
   private profileId: string | undefined;
   private trendIds = new Set<string>();
-  /** The rings use its time, so setting the phone's clock back does not reorder them. */
+  /** The queues use its time, so setting the phone's clock does not break a line. */
   private readonly bucketClock: AscendingClock;
   /** The phone's time minus that of bucketClock, at the latest reading. */
   private clockShiftMs = 0;
 
   constructor(
-    clock: Clock,
+    platform: Pick<Platform, 'clock' | 'lifecycle'>,
     private readonly feed: ReadingFeed,
   ) {
     super();
-    this.bucketClock = new AscendingClock(clock);
+    this.bucketClock = new AscendingClock(platform);
     feed.subscribe(() => this.applyFeedState());
     feed.on('readings', (readings) => {
       const timeMs = this.bucketClock.readEpochMs();
-      this.clockShiftMs = clock.getEpochMs() - timeMs;
+      this.clockShiftMs = platform.clock.getEpochMs() - timeMs;
       readings.forEach((reading) => this.addReading(reading, timeMs));
     });
     feed.on('profileChange', (_profile, unchangedIds) => {
@@ -58,7 +58,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       (Math.floor(endMs / window.bucketMs) + 1 - TREND_BUCKET_COUNT) * window.bucketMs;
     const series = registers.map((register, index) => ({
       register,
-      buckets: histories[index]?.rings[TREND_WINDOWS.indexOf(window)].getBuckets(startMs) ?? [],
+      buckets: histories[index]?.queues[TREND_WINDOWS.indexOf(window)].getBuckets(startMs) ?? [],
     }));
     const shiftMs = Math.round(this.clockShiftMs / window.bucketMs) * window.bucketMs;
     return { window, startMs: startMs + shiftMs, series };
@@ -90,7 +90,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       this.clearRegisters([...this.histories.keys()]);
     }
     if (this.feed.getState().status !== 'running') {
-      this.histories.forEach(({ rings }) => rings.forEach((ring) => ring.addGap()));
+      this.histories.forEach(({ queues }) => queues.forEach((queue) => queue.addGap()));
     }
   }
 
@@ -102,12 +102,12 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
     history.lastAttemptMs = timeMs;
     history.attemptCount++;
     const numericValue = status === 'ok' ? Number(value) : NaN;
-    history.rings.forEach((ring) => ring.addValue(timeMs, numericValue));
+    history.queues.forEach((queue) => queue.addValue(timeMs, numericValue));
   }
 
   private createHistory(registerId: string): RegisterHistory {
-    const rings = TREND_WINDOWS.map(({ bucketMs }) => new BucketRing(bucketMs));
-    const history = { rings, lastAttemptMs: 0, attemptCount: 0 };
+    const queues = TREND_WINDOWS.map(({ bucketMs }) => new BucketQueue(bucketMs));
+    const history = { queues, lastAttemptMs: 0, attemptCount: 0 };
     this.histories.set(registerId, history);
     return history;
   }

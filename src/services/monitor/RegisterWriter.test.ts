@@ -49,6 +49,25 @@ it('reports a read-back that differs', async () => {
   });
 });
 
+it.each([
+  [9600, 'written', [3, 6, 3]],
+  [0, 'invalidValue', [3]],
+])(
+  'for a labelled baud rate that holds %d, has the outcome %s',
+  async (word, outcome, expected) => {
+    const valueLabels = { 9600: '9600', 19200: '19200' };
+    const { writeValue, slave, getSentFunctionCodes } = await createFixture({
+      scale: 1,
+      role: 'baudRate',
+      valueLabels,
+    });
+    slave.holdingRegisters.setValues(0, [word]);
+
+    expect((await writeValue('19200')).outcome).toBe(outcome);
+    expect(getSentFunctionCodes()).toEqual(expected);
+  },
+);
+
 it('never repeats an unanswered write', async () => {
   const { writeValue, bus, getSentFunctionCodes } = await createFixture();
   bus.faults.dropNextResponse();

@@ -63,7 +63,7 @@ describe('the counters', () => {
 });
 
 describe('a value', () => {
-  it('stops being live within 6 s while the bus waits for other slaves', async () => {
+  it('stops being live within 3.5 s while the bus waits for other slaves', async () => {
     const slaves = [1, 2, 3].map((slaveId) => createSimpleSlave(slaveId));
     const registers = slaves.map(({ id }) => ({ slaveId: id }));
     const { readingFeed, runCycles, fakeClock, bus } = await startPolling(registers, slaves, {
@@ -72,7 +72,7 @@ describe('a value', () => {
     await runCycles();
 
     bus.faults.isSilent = true;
-    await fakeClock.advanceTime(6000);
+    await fakeClock.advanceTime(3500);
 
     expect(readingFeed.readings.getEntry('r2')).toMatchObject({
       reading: { status: 'ok' },

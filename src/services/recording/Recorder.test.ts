@@ -167,17 +167,20 @@ it('has columns only for the starred registers with the scope starred', async ()
   expect(await stopAndGetRows()).toEqual(['20']);
 });
 
-it('keeps its duration when the clock is set back', async () => {
-  const { pollWords, platform, recordingStorage, stopAndGetRows } = await startRecording();
-  await pollWords(10, 11);
+it.each([-3_600_000, 3_600_000])(
+  'keeps its duration when the clock is changed by %d ms',
+  async (changeMs) => {
+    const { pollWords, platform, recordingStorage, stopAndGetRows } = await startRecording();
+    await pollWords(10, 11);
 
-  platform.fakeClock.setEpochMs(platform.fakeClock.getEpochMs() - 3_600_000);
-  await pollWords(12, 13);
-  await stopAndGetRows();
+    platform.fakeClock.setEpochMs(platform.fakeClock.getEpochMs() + changeMs);
+    await pollWords(12, 13);
+    await stopAndGetRows();
 
-  const [{ durationMs }] = await recordingStorage.listRecordings();
-  expect(Math.round(durationMs / 1000)).toBe(3);
-});
+    const [{ durationMs }] = await recordingStorage.listRecordings();
+    expect(Math.round(durationMs / 1000)).toBe(3);
+  },
+);
 
 it('reports a full disk that rejects the last rows', async () => {
   const { pollWords, platform, recorder, stopAndGetRows } = await startRecording();

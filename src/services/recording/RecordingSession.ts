@@ -45,7 +45,7 @@ export class RecordingSession {
     onFailure: (failure: StorageFailure) => void,
   ) {
     const { clock, connection, platform, readingFeed, eventLog, recordingStorage } = services;
-    this.rowClock = new AscendingClock(clock);
+    this.rowClock = new AscendingClock(services);
     const startedAt = this.rowClock.readEpochMs();
     this.startMs = this.heartbeatMs = startedAt;
     const columns = registers.map((register) => ({
@@ -67,6 +67,7 @@ export class RecordingSession {
       this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
     }
     this.subscriptions = [
+      this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),

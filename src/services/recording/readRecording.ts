@@ -10,7 +10,7 @@ import { RowEventDetector } from '../../models/recording/RowEventDetector';
 import type { Trend } from '../../models/trend/trend';
 import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
-import { BucketRing } from '../history/BucketRing';
+import { BucketQueue } from '../history/BucketQueue';
 import { readEventFile } from './eventFile';
 import type { Recording } from './RecordingStorage';
 import { RowReader, type ReadControl } from './RowReader';
@@ -63,11 +63,11 @@ export async function readColumnTrend(
   control: ReadControl,
 ): Promise<Trend> {
   const window = selectSpanWindow(span);
-  const ring = new BucketRing(window.bucketMs);
+  const queue = new BucketQueue(window.bucketMs);
   await new RowReader(platform, file).readRows(span, control, (timeMs, cells) =>
-    ring.addValue(timeMs, Number(cells[columnIndex + 1] || NaN)),
+    queue.addValue(timeMs, Number(cells[columnIndex + 1] || NaN)),
   );
   const startMs = span.startMs - (span.startMs % window.bucketMs);
-  const buckets = ring.getBuckets(startMs);
+  const buckets = queue.getBuckets(startMs);
   return { window, startMs, series: [{ register: createColumnRegister(buckets), buckets }] };
 }

@@ -13,7 +13,10 @@ async function loadProfileNames(files) {
 }
 
 it.each(['profiles.json.bak', 'profiles.json.2.bak'])('adds the profiles of %s', async (name) => {
-  const files = await createFiles({ 'profiles.json': createList(PUMP), [name]: createList(BOILER) });
+  const files = await createFiles({
+    'profiles.json': createList(PUMP),
+    [name]: createList(BOILER),
+  });
   expect(await loadProfileNames(files)).toEqual(['Pump', 'Boiler']);
 });
 
@@ -50,10 +53,16 @@ it('keeps the list until its profiles are saved', async () => {
   expect(await loadProfileNames(files)).toEqual(['Pump']);
 });
 
-it.each(['profiles.json', 'profiles.json.bak'])('changes no file while %s is unreadable', async (name) => {
-  const files = await createFiles({ 'profiles.json.bak': createList(PUMP), [name]: createList(PUMP) });
-  const expectedTexts = files.getTexts();
-  files.unreadableNames.add(name);
-  await openStorage(files);
-  expect(files.getTexts()).toEqual(expectedTexts);
-});
+it.each(['profiles.json', 'profiles.json.bak'])(
+  'changes no file while %s is unreadable',
+  async (name) => {
+    const files = await createFiles({
+      'profiles.json.bak': createList(PUMP),
+      [name]: createList(PUMP),
+    });
+    const expectedTexts = files.getTexts();
+    files.unreadableNames.add(name);
+    await openStorage(files);
+    expect(files.getTexts()).toEqual(expectedTexts);
+  },
+);

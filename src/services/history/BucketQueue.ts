@@ -12,17 +12,17 @@ const FIELD_COUNT = 6;
 /** A larger value could overflow a sum or an axis, so it is a gap, as NaN and Infinity are. */
 const MAX_MAGNITUDE = 1e300;
 
-function getOffset(sequenceNumber: number): number {
-  return (sequenceNumber % TREND_BUCKET_COUNT) * FIELD_COUNT;
-}
-
-/** The buckets of one register in one window, in a ring buffer of constant size. */
-export class BucketRing {
-  private readonly fields = new Float64Array(TREND_BUCKET_COUNT * FIELD_COUNT);
+/**
+ * The buckets of one register in one window, oldest first. Only a bucket with a reading takes
+ * memory, because most registers of a large profile are read about once a minute.
+ */
+export class BucketQueue {
+  private fields = new Float64Array(0);
   private hasPendingGap = false;
 
   constructor(private readonly bucketMs: number) {}
 
+  /** A value whose epochMs is before the newest bucket joins that bucket. */
   addValue(epochMs: number, value: number): void {
     if (Number.isNaN(value) || Math.abs(value) > MAX_MAGNITUDE) {
       this.addGap();
@@ -30,10 +30,9 @@ export class BucketRing {
     }
     const { fields } = this;
     const sequenceNumber = Math.floor(epochMs / this.bucketMs);
-    const offset = getOffset(sequenceNumber);
-    if (fields[offset + SEQUENCE_NUMBER] !== sequenceNumber) {
-      fields.set([sequenceNumber, value, value, value, 1, Number(this.hasPendingGap)], offset);
-      this.hasPendingGap = false;
+    const offset = fields.length - FIELD_COUNT;
+    if (offset < 0 || fields[offset + SEQUENCE_NUMBER] < sequenceNumber) {
+      this.appendBucket(sequenceNumber, value);
       return;
     }
     const min = Math.min(fields[offset + FIRST_EXTREME], fields[offset + LAST_EXTREME]);
@@ -55,10 +54,9 @@ export class BucketRing {
   getBuckets(startMs: number): TrendBucket[] {
     const { fields } = this;
     const buckets: TrendBucket[] = [];
-    for (let index = 0; index < TREND_BUCKET_COUNT; index++) {
-      const sequenceNumber = startMs / this.bucketMs + index;
-      const offset = getOffset(sequenceNumber);
-      if (fields[offset + SEQUENCE_NUMBER] === sequenceNumber && fields[offset + COUNT] > 0) {
+    for (let offset = 0; offset < fields.length; offset += FIELD_COUNT) {
+      const index = fields[offset + SEQUENCE_NUMBER] - startMs / this.bucketMs;
+      if (index >= 0 && index < TREND_BUCKET_COUNT) {
         buckets.push({
           index,
           firstExtreme: fields[offset + FIRST_EXTREME],
@@ -70,5 +68,19 @@ export class BucketRing {
       }
     }
     return buckets;
+  }
+
+  /** Reuses the memory of the oldest bucket if that has left the window. */
+  private appendBucket(sequenceNumber: number, value: number): void {
+    const { fields } = this;
+    if (fields.length > 0 && fields[SEQUENCE_NUMBER] <= sequenceNumber - TREND_BUCKET_COUNT) {
+      fields.copyWithin(0, FIELD_COUNT);
+    } else {
+      this.fields = new Float64Array(fields.length + FIELD_COUNT);
+      this.fields.set(fields);
+    }
+    const bucket = [sequenceNumber, value, value, value, 1, Number(this.hasPendingGap)];
+    this.fields.set(bucket, this.fields.length - FIELD_COUNT);
+    this.hasPendingGap = false;
   }
 }
