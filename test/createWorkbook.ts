@@ -11,14 +11,15 @@ function formatCell(value, reference) {
     : `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
-function formatSheet(rows) {
+function formatSheet(rows, mergedRanges) {
   const rowElements = rows.map((values, rowIndex) => {
     const cells = values.map((value, index) =>
       formatCell(value, `${String.fromCharCode(65 + index)}${rowIndex + 1}`),
     );
     return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
   });
-  return `<worksheet ${MAIN_NAMESPACE}><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+  const merges = mergedRanges.map((range) => `<mergeCell ref="${range}"/>`).join('');
+  return `<worksheet ${MAIN_NAMESPACE}><sheetData>${rowElements.join('')}</sheetData>${merges && `<mergeCells>${merges}</mergeCells>`}</worksheet>`;
 }
 
 function formatRelationships(type, targets) {
@@ -30,7 +31,10 @@ function formatRelationships(type, targets) {
 }
 
 /** Returns an .xlsx file with up to 26 columns a sheet. Text must not need XML escapes. */
-export function createWorkbook(rowsBySheet: Record<string, (string | number)[][]>) {
+export function createWorkbook(
+  rowsBySheet: Record<string, (string | number)[][]>,
+  mergedRanges: string[] = [],
+) {
   const sheets = Object.entries(rowsBySheet);
   const paths = sheets.map((_, index) => `worksheets/sheet${index + 1}.xml`);
   const sheetElements = sheets.map(
@@ -45,7 +49,7 @@ export function createWorkbook(rowsBySheet: Record<string, (string | number)[][]
     'xl/workbook.xml': `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONSHIPS}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': formatRelationships('worksheet', paths),
     ...Object.fromEntries(
-      sheets.map(([, rows], index) => [`xl/${paths[index]}`, formatSheet(rows)]),
+      sheets.map(([, rows], index) => [`xl/${paths[index]}`, formatSheet(rows, mergedRanges)]),
     ),
   };
   return zipSync(

@@ -7,7 +7,7 @@ import { readTrialValues, type TrialValue } from '../services/import/readTrialVa
 import type { ImportPreview } from './useImportPreview';
 
 interface AnswerTrial {
-  /** By answer index, as far as they have been read. */
+  /** By answer index, as far as they have been read. Empty once another choice has changed. */
   values: TrialValue[][];
   isRunning: boolean;
   startTrial: () => void;
@@ -20,6 +20,7 @@ export function useAnswerTrial(
 ): AnswerTrial {
   const services = useServices();
   const [values, setValues] = useState<TrialValue[][]>([]);
+  const [trialConverter, setTrialConverter] = useState(converter);
   const [controller, setController] = useState<AbortController | null>(null);
   useEffect(() => () => controller?.abort(), [controller]);
   useEffect(
@@ -30,6 +31,7 @@ export function useAnswerTrial(
   async function runTrial(): Promise<void> {
     const newController = new AbortController();
     setController(newController);
+    setTrialConverter(converter);
     setValues([]);
     const rowIndices = selectTrialRows(converter, question);
     for (const answer of question.answers) {
@@ -45,5 +47,9 @@ export function useAnswerTrial(
     setController(null);
   }
 
-  return { values, isRunning: controller !== null, startTrial: () => void runTrial() };
+  return {
+    values: trialConverter === converter ? values : [],
+    isRunning: controller !== null,
+    startTrial: () => void runTrial(),
+  };
 }

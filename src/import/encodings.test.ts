@@ -22,3 +22,8 @@ it('asks about a file that is too large for detection', () => {
   const bytes = Buffer.from('Volume,100,int16,m³\n'.repeat(6000), 'latin1');
   expect(findEncodingCandidates(bytes).detectedEncoding).toBeUndefined();
 });
+
+it('asks if the likely encoding does not define a byte, as for a DOS file', () => {
+  const bytes = Buffer.from('0;R\x81cklauftemperatur f\x81r die Heizung und das Wasser', 'latin1');
+  expect(findEncodingCandidates(bytes).detectedEncoding).toBeUndefined();
+});

@@ -25,7 +25,7 @@ export const ENCODING_NAMES: Record<string, string> = {
   'euc-kr': 'Korean',
 };
 
-/** Without a JIT, chardet blocks the app for 10 ms per KB. The user is asked about a larger file. */
+/** Without a JIT, chardet blocks the app for 10 ms per KB. Above this size, the user is asked. */
 const MAX_DETECTION_BYTE_COUNT = 100_000;
 /** A match is likely if its confidence reaches this share of the best one's. */
 const MIN_CONFIDENCE_RATIO = 1 / 3;
@@ -34,6 +34,8 @@ const INCONCLUSIVE_CONFIDENCE = 10;
 /** Latin text has single non-ASCII bytes, as in "°C"; a word of another script is a run of them. */
 const NON_LATIN_WORD_PATTERN = /[\x80-\xff]{3}/;
 const NON_ASCII_PATTERN = /[^\0-~]/;
+/** A byte that an encoding does not define is decoded as a control or the replacement character. */
+const UNDEFINED_CHARACTER_PATTERN = /[\x80-\x9f\uFFFD]/;
 const MAX_EXAMPLE_LINE_COUNT = 200;
 /** How much of an example line is shown before its first non-ASCII character. */
 const EXAMPLE_PREFIX_LENGTH = 30;
@@ -65,6 +67,10 @@ function listLikelyEncodings(bytes: Uint8Array, hasNonLatinWord: boolean): strin
     // chardet reports Windows-1250 as ISO-8859-2 unless the file has one of a few letters.
     .flatMap(({ name }) => (name === 'ISO-8859-2' ? ['windows-1250', name] : name))
     .flatMap((name) => normalizeEncoding(name) ?? []);
+  // chardet often ranks Windows-1252 below a rarer encoding.
+  encodings.sort(
+    (first, second) => Number(second === 'windows-1252') - Number(first === 'windows-1252'),
+  );
   return encodings.length > 0 ? encodings : Object.keys(ENCODING_NAMES);
 }
 
@@ -74,12 +80,8 @@ function shortenLine(line: string): string {
   );
 }
 
-/** Chooses the line that tells the most likelyEncodings apart. byteText has one character per byte. */
-function createExampleLines(byteText: string, likelyEncodings: string[]): Map<string, string> {
-  const byteLines = byteText
-    .split(/[\r\n]+/)
-    .filter((line) => NON_ASCII_PATTERN.test(line))
-    .slice(0, MAX_EXAMPLE_LINE_COUNT);
+/** Chooses the line that tells the most likelyEncodings apart. byteLines have one character per byte. */
+function createExampleLines(byteLines: string[], likelyEncodings: string[]): Map<string, string> {
   const bytes = isomorphicEncode(byteLines.join('\n'));
   const decodings = [...new Set([...likelyEncodings, ...Object.keys(ENCODING_NAMES)])]
     .map((encoding) => ({ encoding, text: legacyHookDecode(bytes, encoding) }))
@@ -94,16 +96,20 @@ function createExampleLines(byteText: string, likelyEncodings: string[]): Map<st
   return new Map(decodings.map(({ encoding, lines }) => [encoding, lines[lineIndex]]));
 }
 
-/** bytes must not be Unicode. */
-export function findEncodingCandidates(bytes: Uint8Array): EncodingCandidates {
-  const byteText = isomorphicDecode(bytes);
+/** fileBytes must not be Unicode. Its ASCII lines are left out, as they are the same in every encoding. */
+export function findEncodingCandidates(fileBytes: Uint8Array): EncodingCandidates {
+  const byteLines = isomorphicDecode(fileBytes)
+    .split(/[\r\n]+/)
+    .filter((line) => NON_ASCII_PATTERN.test(line));
+  const byteText = byteLines.join('\n');
+  const bytes = isomorphicEncode(byteText);
   const encodings = listLikelyEncodings(bytes, NON_LATIN_WORD_PATTERN.test(byteText));
   const text = legacyHookDecode(bytes, encodings[0]);
   const isAmbiguous =
-    text.includes('\uFFFD') ||
+    UNDEFINED_CHARACTER_PATTERN.test(text) ||
     encodings.some((encoding) => legacyHookDecode(bytes, encoding) !== text);
   return {
     detectedEncoding: isAmbiguous ? undefined : encodings[0],
-    exampleLines: createExampleLines(byteText, encodings),
+    exampleLines: createExampleLines(byteLines.slice(0, MAX_EXAMPLE_LINE_COUNT), encodings),
   };
 }

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createWorkbook } from '../../test/createWorkbook';
 import { convertAllRows } from './importSource';
@@ -10,6 +10,21 @@ const TWO_LISTS = createWorkbook({ Meter: METER_ROWS, Pump: [HEADER, ['Speed', 0
 
 async function createConverter(bytes, choices = {}) {
   return (await openImportFile({ name: 'map.xlsx', bytes })).value.createConverter(choices);
+}
+
+function replaceXml(bytes, path, text, replacement) {
+  const files = unzipSync(bytes);
+  return zipSync({ ...files, [path]: strToU8(strFromU8(files[path]).replace(text, replacement)) });
+}
+
+function addCell(column, row) {
+  const xml = `<row r="${row}"><c r="${column}${row}"><v>1</v></c></row>$&`;
+  return replaceXml(
+    createWorkbook({ Meter: METER_ROWS }),
+    'xl/worksheets/sheet1.xml',
+    '</sheetData>',
+    xml,
+  );
 }
 
 it('reads the only register list of a workbook, with its row numbers', async () => {
@@ -42,6 +57,15 @@ it('takes the table from a sheet that is named after it', async () => {
   expect(convertAllRows(converter)).toMatchObject([{ register: { fc: 4 } }]);
 });
 
+it('ignores a sheet that is a chart', async () => {
+  const bytes = replaceXml(TWO_LISTS, 'xl/_rels/workbook.xml.rels', '/worksheet"', '/chartsheet"');
+  expect((await createConverter(bytes)).table.sheetName).toBe('Pump');
+});
+
+it('ignores a stray value in the last cell of a sheet', async () => {
+  expect((await createConverter(addCell('XFD', 1_048_576))).rowCount).toBe(1);
+});
+
 it('reads a large sheet without a Worker', async () => {
   jest.useRealTimers();
   const rows = Array.from({ length: 4000 }, (_, index) => [`Cell ${index}`, index, 'u16']);
@@ -51,6 +75,7 @@ it('reads a large sheet without a Worker', async () => {
 
 it.each([
   ['a truncated workbook', () => TWO_LISTS.slice(0, 300), 'damaged'],
+  ['a row number that Excel does not have', () => addCell('A', 2e9), 'damaged'],
   ['another ZIP archive', () => zipSync({ 'a.txt': new Uint8Array(1) }), 'not an Excel workbook'],
   ['a workbook of prose', () => createWorkbook({ Cover: [['Manual']] }), 'No register addresses'],
   ['21 MB unpacked', () => zipSync({ 'a.xml': new Uint8Array(21 << 20) }), 'limit of 20 MB'],

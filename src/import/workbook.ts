@@ -7,9 +7,13 @@ import type { ParseResult } from '../models/text/parseResult';
 import type { ImportSource } from './importSource';
 import { MAX_UNPACKED_WORKBOOK_SIZE_MB } from './limits';
 import { createSheetQuestion } from './questions/fileQuestions';
-import { parseTable, type Table } from './table/parseTable';
+import { parseTable, type MergedCell, type Table } from './table/parseTable';
 import { createTextRow } from './table/splitRows';
 import { createTableSource } from './tableSource';
+
+type CellPosition = [row: number, column: number];
+/** The project's patch adds the first and last cell of each merged range, counted from 1. */
+type PatchedSheetData = Sheet['data'] & { mergedRanges: [CellPosition, CellPosition][] };
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const INVALID_WORKBOOK_ERROR =
@@ -40,11 +44,23 @@ function formatCell(value: unknown): string {
   return String((value instanceof Date ? value.toJSON() : value) ?? '');
 }
 
+function listMergedCells(data: PatchedSheetData): MergedCell[] {
+  return data.mergedRanges
+    .map(([[line, column], [lastLine]]) => ({
+      line,
+      lastLine,
+      columnIndex: column - 1,
+      text: formatCell(data[line - 1]?.[column - 1]).trim(),
+    }))
+    .filter(({ line, lastLine, text }) => lastLine > line && text !== '');
+}
+
 function parseSheet({ sheet, data }: Sheet, fileName: string): ParseResult<Table> {
   const textRows = data.flatMap(
     (values, index) => createTextRow(values.map(formatCell), index + 1) ?? [],
   );
-  return parseTable({ textRows, fileName, sheetName: sheet, delimiter: null });
+  const mergedCells = listMergedCells(data as PatchedSheetData);
+  return parseTable({ textRows, mergedCells, fileName, sheetName: sheet, delimiter: null });
 }
 
 /** False for a cover or a revision history, whose numbers also parse as addresses. */
@@ -57,7 +73,10 @@ function isRegisterList({ detectedColumns: { address, dataType, unit }, samples 
 }
 
 function createWorkbookSource(sheets: Sheet[], fileName: string): ParseResult<ImportSource> {
-  const results = sheets.map((sheet) => ({ ...sheet, ...parseSheet(sheet, fileName) }));
+  const results = sheets
+    // A sheet that is a chart has no data, although the library's types promise it.
+    .filter(({ data }) => data)
+    .map((sheet) => ({ ...sheet, ...parseSheet(sheet, fileName) }));
   const tables = results.flatMap(({ value }) => value ?? []);
   if (tables.length === 0) {
     const [largestSheet] = results.sort((first, second) => second.data.length - first.data.length);

@@ -262,6 +262,13 @@ describe('with the sample workbook and the meter connected', () => {
     expect(getControl('AB CD')).toHaveTextContent(/Voltage L1: 2[23]\d\.\d+ V/);
   });
 
+  it('removes the tried values when another choice changes', async () => {
+    await pressControl('Try on the device');
+    await advanceTime(3000);
+    await selectOption('Unit column', 'None');
+    expect(getControl('AB CD')).not.toHaveTextContent(/Voltage L1/);
+  });
+
   it('removes the live values when the adapter is unplugged', async () => {
     await pressControls('AB CD', /^Show: Rows/);
     await advanceTime(1000);

@@ -1,4 +1,4 @@
-import { normalizeKeyword } from './cellText';
+import { hasUntranslatedWord, normalizeKeyword } from './cellText';
 
 const READ_ONLY_PATTERN = /^(r|ro|read(only)?|lesen|lecture|lectura)$/;
 const WRITABLE_PATTERN =
@@ -11,7 +11,10 @@ export const NO_PATTERN = /^(no|n|false|0|nein|falsch)$/;
 
 export function isAccessCell(cell: string): boolean {
   const keyword = normalizeKeyword(cell);
-  return READ_ONLY_PATTERN.test(keyword) || WRITABLE_PATTERN.test(keyword);
+  return (
+    (READ_ONLY_PATTERN.test(keyword) || WRITABLE_PATTERN.test(keyword)) &&
+    !hasUntranslatedWord(cell)
+  );
 }
 
 /** W alone does not count, because some vendors write it for read and write. */

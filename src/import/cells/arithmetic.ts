@@ -34,7 +34,9 @@ const RANGE_START_PATTERN = new RegExp(`^ ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE}
 const RANGE_END_PATTERN = new RegExp(`\\d ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?$`, 'i');
 /** Follows the key of a state, as in "10=Stopped". */
 const STATE_KEY_PATTERN = /^ ?[-–—=:] ?[^\d\s]/;
+const WORD_SUFFIX_PATTERN = /^ ?[^ -@]\D*$/;
 const SCALE_PATTERN = /^0[.,]0*(1|25?|5)$/;
+const DECIMAL_DIVISORS = [10, 100, 1000];
 const DIVISOR_PATTERN = /^(10+|16|32|64|128|256|512|1024|4096|16384)$/;
 /** The usual divisors and offsets: 10, 40, 500, and the 273 between kelvin and °C. */
 const ROUND_NUMBER_PATTERN = /^([1-9]0{1,4}|273([.,]?15?)?)$/;
@@ -120,7 +122,12 @@ function isImplicitOperand(token: NumberToken): boolean {
     return false;
   }
   const isShortRemark = prefix.length + suffix.length < CONTEXT_LENGTH;
-  const mayBeOperand = ROUND_NUMBER_PATTERN.test(text) || (isShortRemark && /^\d{2,4}$/.test(text));
+  // "2 decimali" counts decimals, whereas "Boiler 2 status" numbers the word before.
+  const mayCountDecimals =
+    /^[1-3]$/.test(text) && WORD_SUFFIX_PATTERN.test(suffix) && !/\d|[ -~]$/.test(prefix);
+  const mayBeOperand =
+    ROUND_NUMBER_PATTERN.test(text) ||
+    (isShortRemark && (/^\d{2,4}$/.test(text) || mayCountDecimals));
   return (
     OFFSET_PREFIX_PATTERN.test(prefix) ||
     (mayBeOperand && !hasUnit(token) && !isStateKey(token) && !isListedName(token))
@@ -134,8 +141,11 @@ function hasConversionExample(tokens: NumberToken[]): boolean {
     value !== 0 &&
     FRACTION_PATTERN.test(text) &&
     tokens.some((other) => other.value === Number(text.replace(FRACTION_PATTERN, '')));
+  const hasRawMultiple = (token: NumberToken): boolean =>
+    hasUnit(token) &&
+    tokens.some((other) => DECIMAL_DIVISORS.includes(other.value / token.value) && !hasUnit(other));
   return (
-    tokens.some(hasRawTwin) ||
+    tokens.some((token) => hasRawTwin(token) || hasRawMultiple(token)) ||
     tokens.some(
       ({ value, suffix }, index) =>
         value >= 100 && /^ ?(=|→|->) ?-?\d/.test(suffix) && tokens[index + 1]?.value !== value,

@@ -5,6 +5,7 @@ const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
 export const MAX_KEYWORD_LENGTH = 80;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
+const NON_LATIN_LETTER_PATTERN = /[\u0370-\u1FFF\u3040-\uD7FF]/;
 const NON_ASCII_PATTERN = /[^ -~]+/g;
 
 /** True for an empty cell and for the usual signs that stand for one. */
@@ -24,6 +25,11 @@ export function normalizeKeyword(cell: string): string {
     .replace(NON_ASCII_PATTERN, normalizeNonAsciiText)
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
+}
+
+/** True if normalizeKeyword drops a word of cell, as it does for the phase "W相". */
+export function hasUntranslatedWord(cell: string): boolean {
+  return NON_LATIN_LETTER_PATTERN.test(cell.replace(NON_ASCII_PATTERN, normalizeNonAsciiText));
 }
 
 /** Normalizing the whole cell instead would turn 10² into 102. */

@@ -1,4 +1,5 @@
 import { parseBitCell, type BitRange } from './addressCell';
+import { RANGE_MARK_SOURCE } from './numberCell';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
 /** Each captures a scale in a form that parseScaleCell reads. */
@@ -13,6 +14,7 @@ const SCALE_PATTERNS = [
   /(?:^|[([_]|[^\d\s] |[Vv]alue)([x×*] ?(?:10+|0[.,]0*1))(?![\w^]|[.,]\d)/,
 ];
 
+const NUMBERED_SERIES_PATTERN = new RegExp(`(\\d{1,3}) ?${RANGE_MARK_SOURCE} ?\\D?(\\d{1,3})`);
 const BIT_PATTERN = /\bbits? ?\d\d?(?: ?[-–~] ?\d\d?)?\b/gi;
 const BYTE_PATTERN = /\b(?:(high|hi|upper)|low|lo|lower) ?(?:byte|8.?bits?)\b/gi;
 
@@ -35,4 +37,10 @@ export function findMentionedBits(label: string): BitRange | null {
     })),
   ];
   return bitFields.length === 1 ? bitFields[0] : null;
+}
+
+/** Returns how many values text enumerates: 16 for "Cells 1-16", 3 for "L1, L2, L3", and otherwise 1. */
+export function countListedValues(text: string): number {
+  const [, first, last] = NUMBERED_SERIES_PATTERN.exec(text) ?? [];
+  return first ? Number(last) - Number(first) + 1 : text.split(/\d ?[,/、，]/).length;
 }

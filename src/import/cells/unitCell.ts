@@ -12,6 +12,9 @@ export const UNIT_SOURCE =
 /** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
 const LEADING_SCALE_PATTERN =
   /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
+const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
+/** A whole number other than a power of ten. Before a word, as in "55 resets", it is no scale. */
+const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;
 /** "V/10", "°C x 10" and "V (0.1)". */
 const TRAILING_SCALE_PATTERN =
   /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
@@ -28,10 +31,12 @@ export function isProse(text: string): boolean {
   return PROSE_PATTERN.test(text);
 }
 
-function separateScale(text: string): UnitCell {
+function separateScale(text: string): UnitCell | null {
   const leading = LEADING_SCALE_PATTERN.exec(text);
   if (leading) {
-    return { unit: leading[2] ?? '', scaleText: leading[1] };
+    const [, scaleText, unit = ''] = leading;
+    const isState = STATE_KEY_PATTERN.test(scaleText) && unit && !COMMON_UNIT_PATTERN.test(unit);
+    return isState ? null : { unit, scaleText };
   }
   const trailing = TRAILING_SCALE_PATTERN.exec(text);
   return trailing ? { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] } : { unit: text };
@@ -53,5 +58,5 @@ export function parseUnitCell(cell: string): UnitCell | null {
     .replace(/\s+/g, ' ')
     .replace(PER_COUNT_PATTERN, '');
   const parts = /\d/.test(text) ? separateScale(text) : { unit: text };
-  return isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
+  return !parts || isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
 }

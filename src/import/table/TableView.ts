@@ -6,43 +6,17 @@ import { parseUnitCell } from '../cells/unitCell';
 import { memoize } from '../memoize';
 import { hasIrrelevantHeader, isExponentColumn } from './columnContent';
 import type { Columns, Field } from './columnNames';
+import { completeRows, fillBitRows } from './completeRows';
 import { createLabels, detectLabelDetail } from './createLabels';
 import type { Table } from './parseTable';
 import { overlapsSection, splitSections, type Section, type SectionRow } from './sections';
 
-/** The fields that a bit row without an address shares with the register above it, as merged cells do. */
-const INHERITED_FIELDS: Field[] = [
-  'address',
-  'fc',
-  'slaveId',
-  'dataType',
-  'length',
-  'wordOrder',
-  'byteOrder',
-];
+/** The end of a name such as "W_SF" or "Power scale factor". */
+const EXPONENT_NAME_PATTERN = /[ _](sf|scale ?factor)$/i;
 /** Such as 40000, which Modicon numbering does not have. */
 const ZERO_REFERENCE_PATTERN = /^[0134]0{4,5}$/;
 /** Bounds the comparison of each section with the others. */
 const MAX_COMPARED_SECTION_COUNT = 100;
-
-function fillBitRows(rows: SectionRow[], columns: Columns): SectionRow[] {
-  const { address, bit } = columns;
-  if (typeof address !== 'number' || typeof bit !== 'number') {
-    return rows;
-  }
-  let registerRow: SectionRow | undefined;
-  return rows.map((row) => {
-    if (row.cells[address] || !row.cells[bit] || !registerRow?.address) {
-      registerRow = row;
-      return row;
-    }
-    const cells = [...row.cells];
-    for (const index of INHERITED_FIELDS.flatMap((field) => columns[field] ?? [])) {
-      cells[index] = registerRow.cells[index] || (cells[index] ?? '');
-    }
-    return { ...row, cells, address: registerRow.address };
-  });
-}
 
 function isZeroReference(address: AddressCell | null): boolean {
   return (
@@ -65,6 +39,8 @@ export class TableView {
   readonly hasBitAddresses: boolean;
   /** The scale column may hold exponents or decimal counts. */
   readonly mayHaveExponents: boolean;
+  /** The indices of the rows whose type or label says that they hold a power of ten. */
+  readonly exponentIndices: ReadonlySet<number>;
   /** The first address cell such as 40000, or an empty string. */
   readonly zeroReference: string;
   // These columns have few distinct cells, and each row reads them several times.
@@ -81,7 +57,8 @@ export class TableView {
     dismissedColumns: readonly number[],
   ) {
     this.headerKeywords = table.header.map(normalizeKeyword);
-    this.rows = fillBitRows(splitSections(table, columns), columns);
+    const rows = completeRows(table, columns);
+    this.rows = fillBitRows(splitSections({ ...table, rows }, columns), columns);
     const addressRows = this.rows.filter(({ address }) => address);
     this.sections = [...new Set(addressRows.map(({ section }) => section))];
     const excludedIndices = [...Object.values(columns), ...dismissedColumns];
@@ -99,6 +76,13 @@ export class TableView {
     );
     this.columns = { ...detectLabelDetail(this), ...columns };
     this.labels = createLabels(this);
+    this.exponentIndices = new Set(
+      [...this.labels.keys()].filter(
+        (index) =>
+          EXPONENT_NAME_PATTERN.test(this.labels[index]) ||
+          this.getText(index, 'dataType').toLowerCase() === 'sunssf',
+      ),
+    );
   }
 
   hasColumn(field: Field): boolean {

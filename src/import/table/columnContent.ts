@@ -23,7 +23,7 @@ const FRACTION_PATTERN = /^-?0[.,]\d+$/;
 const SCALE_EXPRESSION_PATTERN = /^(x|raw|value) ?[*/] ?[\d.,]+$/i;
 /** The headers of columns that do not affect a reading, although their numbers resemble scales or lengths. */
 const IRRELEVANT_HEADER_PATTERN =
-  /step|default|initial|factory|version|firmware|revision|rate$|interval|poll|scan|deadband|^(value|index|no|nr|page)$/;
+  /step|defaul?t|defecto|predefinit|standard|werkse|initial|factory|version|firmware|revision|rate$|interval(m?s)?$|poll|scan|deadband|^(value|index|no|nr|page)$/;
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
 const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
 const WORD_ORDER_PATTERN = /endian|swap|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
@@ -91,7 +91,7 @@ export function hasIrrelevantHeader({ headerKeyword }: ColumnSample): boolean {
 }
 
 /** True for a column that numbers its rows, or that holds only 0 or only 1. */
-function isCounterOrConstant(column: ColumnSample): boolean {
+export function isCounterOrConstant(column: ColumnSample): boolean {
   const numbers = column.values.map(Number);
   const isCounter =
     (column.index === 0 || numbers.length >= MIN_COUNTER_LENGTH) &&
@@ -146,6 +146,15 @@ export function isScaleExpressionColumn({ values }: ColumnSample): boolean {
   return (
     values.some((cell) => FIXED_POINT_PATTERN.test(cell)) ||
     values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4
+  );
+}
+
+/** "##.#" under any header, and a vendor's own "DEC2" under Format, may state the decimals. */
+export function isDecimalFormatColumn({ values, headerKeyword }: ColumnSample): boolean {
+  return values.some(
+    (cell) =>
+      /^[#x]+[.,][#x]+$/i.test(cell) ||
+      (headerKeyword.includes('format') && /^[a-z]+[1-4]$/i.test(cell)),
   );
 }
 

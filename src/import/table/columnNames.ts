@@ -65,6 +65,7 @@ const HEADER_PATTERNS = {
   ],
   labelDetail: [/^(phase|channel)$/],
   description: [/^(notes?|remarks?|comments?|info(rmation)?|bemerkung(en)?|remarques?)$/],
+  lastAddress: [/^(end|last)(addr(ess)?|reg(ister)?)$|^(addr(ess)?|reg(ister)?)?end$/],
   address: [
     /^modbus.*(add?r|reg)/,
     /add?ress|addr|^adr|direccion|indirizzo|endereco/,
@@ -89,6 +90,7 @@ export const FIELD_NAMES: Record<Field, string> = {
   wordOrder: 'Word order',
   byteOrder: 'Byte order',
   length: 'Length',
+  lastAddress: 'Last address',
   sign: 'Signed',
   bit: 'Bit',
   bitCount: 'Bit count',

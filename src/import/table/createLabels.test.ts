@@ -22,3 +22,11 @@ it('makes groups of a distinguishing column that is too long for a label', () =>
     group: 'com.example.energy.charger',
   });
 });
+
+it('takes phases that start like access cells for details', () => {
+  const text = 'Name;相;Address;Type\n電流;R相;0;u16\n電流;W相;1;u16';
+  expect(importText(text, { fc: 3 }).registers[1]).toMatchObject({
+    label: '電流 W相',
+    isWritable: false,
+  });
+});

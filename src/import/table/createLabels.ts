@@ -22,8 +22,8 @@ function getDetail(cell = ''): string {
 function findRepeatedLabels(view: TableView): Map<number, string> {
   const counts = new Map<string, number>();
   let label = '';
-  const entries = view.rows.map((_, index) => {
-    label = view.getText(index, 'label') || label;
+  const entries = view.rows.map(({ defect }, index) => {
+    label = defect ? '' : view.getText(index, 'label') || label;
     counts.set(label, (counts.get(label) ?? 0) + 1);
     return [index, label] as const;
   });

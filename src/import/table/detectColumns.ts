@@ -30,6 +30,7 @@ const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
   label: isMostlyFilled,
   address: (column) =>
     !ADDRESS_BYTE_PATTERN.test(column.headerKeyword) && matchesMajority(column, parseAddressCell),
+  lastAddress: (column) => matchesMajority(column, parseAddressCell),
   fc: (column) => column.headerKeyword !== 'function' || matchesMajority(column, startsWithDigit),
   length: (column) => matchesMajority(column, startsWithDigit),
   unit: (column) => isScaleColumn(column) || column.values.some((cell) => /\D/.test(cell)),
@@ -47,6 +48,7 @@ const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
 /** A label column with this share of its cells filled is preferred to a better named one with gaps. */
 const FULL_COLUMN_RATIO = 0.9;
 const WORD_LENGTH = 5;
+const NON_LETTER_PATTERN = /[ -@~°…～]/g;
 
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
@@ -152,10 +154,10 @@ function assignByHeader(assignment: ColumnAssignment): void {
   }
 }
 
-/** Counts the distinct cells. A short code such as "L1" counts less than a word. */
+/** Counts the distinct cells. A code such as "L1" or a range such as "0…90 °C" counts less than a word. */
 function scoreLabelColumn({ values }: ColumnSample): number {
   return [...new Set(values)].reduce(
-    (score, cell) => score + Math.min(cell.length, WORD_LENGTH),
+    (score, cell) => score + Math.min(cell.replace(NON_LETTER_PATTERN, '').length, WORD_LENGTH),
     0,
   );
 }

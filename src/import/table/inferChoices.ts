@@ -4,6 +4,7 @@ import type { AddressCell } from '../cells/addressCell';
 import { detectDecimalSeparator } from '../cells/numberCell';
 import type { ImportChoices } from '../choices';
 import { getColumnNumbers } from './columnContent';
+import { isLastAddressColumn } from './columnRelations';
 import { inferSizes } from './inferSizes';
 import type { TableView } from './TableView';
 
@@ -47,7 +48,7 @@ function compareAddressColumns({ table, columns }: TableView): ImportChoices['ad
     const pairs = getColumnNumbers(column)
       .map((other, rowIndex) => [addresses[rowIndex], other])
       .filter(([address, other]) => !Number.isNaN(address + other));
-    if (pairs.length === 0) {
+    if (pairs.length === 0 || isLastAddressColumn(column, addressColumn)) {
       continue;
     }
     if (pairs.every(([address, other]) => other === address + 1 || isReferenceTo(other, address))) {

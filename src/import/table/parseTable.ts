@@ -14,6 +14,14 @@ import {
 } from './header';
 import type { TextRow } from './splitRows';
 
+/** A cell of a sheet that spans several rows. Only the first of them holds its text. */
+export interface MergedCell {
+  line: number;
+  lastLine: number;
+  columnIndex: number;
+  text: string;
+}
+
 /** The cells of a text file or of one sheet. */
 export interface Grid {
   fileName: string;
@@ -21,6 +29,7 @@ export interface Grid {
   /** null for a sheet. */
   delimiter: string | null;
   textRows: TextRow[];
+  mergedCells?: MergedCell[];
 }
 
 export interface TableRow {

@@ -13,7 +13,7 @@ import { isUnsizedInteger, type TypeCell, type UnsizedType } from '../cells/type
 import { parseOrderCells } from '../cells/wordOrderCell';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
-import { findRowsAtSameAddress, readBitField } from './readBitField';
+import { checkArray, checkOverlap } from './checkExtent';
 import type { RowLocation } from './readLocation';
 import type { RowReader } from './RowReader';
 
@@ -41,6 +41,8 @@ const INTEGER_TYPES: Record<UnsizedType, Partial<Record<number, DataType>>> = {
 const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
 /** The start of "signed", "yes", "ja", "true", "x" or "1". */
 const SIGNED_CELL_PATTERN = /^[syjtx1]/i;
+/** Several bits, such as "bool32" or "bit[8]". */
+const BIT_ARRAY_PATTERN = /(bool|bit)\D*([2-9]|[1-9]\d+)\W?$/i;
 const WORD_TYPE_PATTERN = /^[dq]?word$/i;
 
 /** Returns the register count that the address range or the length column states. */
@@ -139,8 +141,9 @@ function readTextRegisterCount(row: RowReader, { textLength }: RowType): number 
 
 function readBitTableFormat(row: RowReader, { fc, span = 1 }: RowLocation): RowFormat {
   const typeCell = row.getCell('dataType');
+  const type = row.view.parseType(typeCell);
   const conflictingCell = [
-    (row.view.parseType(typeCell)?.dataType ?? 'bool') !== 'bool' && typeCell,
+    (type ? type.dataType !== 'bool' : BIT_ARRAY_PATTERN.test(typeCell)) && typeCell,
     span > 1 && row.getCell('address'),
     parseInt(row.getCell('length'), 10) > 1 && row.getCell('length'),
   ].find(Boolean);
@@ -153,38 +156,13 @@ function readBitTableFormat(row: RowReader, { fc, span = 1 }: RowLocation): RowF
   return { dataType: 'bool', wordOrder: readWordOrder(row, { dataType: 'bool' }) };
 }
 
-/** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
-function checkOverlap(row: RowReader, format: RowFormat): void {
-  const registerCount = getRegisterCount(format);
-  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'))?.dataType;
-  const previousCount =
-    previousType && !isUnsizedInteger(previousType)
-      ? getRegisterCount({ dataType: previousType })
-      : 1;
-  const [previousStep, nextStep] = [row.getAddressStep(-1), row.getAddressStep()];
-  if (nextStep > 0 && nextStep < registerCount) {
-    const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
-    row.addWarning(
-      'overlap',
-      `As ${format.dataType} it takes ${registerCount} registers, but the next row is at ${nextAddress}`,
-    );
-  } else if (previousStep > 0 && previousStep < previousCount) {
-    row.addWarning('overlap', `It starts inside the ${previousType} of the row above`);
-  } else if (
-    format.bitOffset === undefined &&
-    (previousStep === 0 || nextStep === 0) &&
-    findRowsAtSameAddress(row).some((other) => format.dataType === 'bool' || !readBitField(other))
-  ) {
-    const address = quoteCell(row.getCell('address'));
-    row.addWarning('overlap', `It shares ${address} with another row, but names no bits`);
-  }
-}
-
 function checkFormat(row: RowReader, format: RowFormat, statedCount: number | undefined): void {
   const { dataType, bitOffset } = format;
   const registerCount = getRegisterCount(format);
   if (statedCount !== undefined && statedCount !== registerCount) {
-    const cell = quoteCell(row.getCell('length') || row.getCell('address'));
+    const cell = quoteCell(
+      row.getCell('length') || row.getCell('lastAddress') || row.getCell('address'),
+    );
     row.addWarning(
       'length',
       `${cell} gives it ${formatCount(statedCount, 'register')}, but ${dataType} takes ${registerCount}`,
@@ -195,6 +173,7 @@ function checkFormat(row: RowReader, format: RowFormat, statedCount: number | un
     row.addWarning('sign', `${dataType} has no sign, but the row says ${quoteCell(signedCell)}`);
   }
   checkOverlap(row, format);
+  checkArray(row, format);
 }
 
 export function readFormat(

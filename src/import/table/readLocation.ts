@@ -1,7 +1,7 @@
 import { MAX_ADDRESS } from '../../modbus/pdu/limits';
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { parseModiconReference, TABLE_NAMES, type TableAddress } from '../../models/text/address';
-import { getAddressNumbers, type AddressCell } from '../cells/addressCell';
+import { getAddressNumbers, parseAddressCell, type AddressCell } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import type { ScalarChoices } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
@@ -9,7 +9,7 @@ import { hasBoolType, readSectionTable, readStatedTable } from './readTable';
 import type { RowReader } from './RowReader';
 
 export interface RowLocation extends TableAddress {
-  /** The number of addresses, if the cell is a range. */
+  /** The number of addresses, if the row states its last one. */
   span?: number;
 }
 
@@ -60,11 +60,12 @@ export function readLocation(row: RowReader, hasBit: boolean): RowLocation | Row
   const isHex = dependsOnRadix && row.requireChoice('radix', cell.digits) === 'hex';
   const addressing = row.requireChoice('addressing', text);
   const addressBase = readAddressBase(row, addressing);
-  const { first, last } = getAddressNumbers(cell, isHex);
+  const lastDigits = cell.lastDigits ?? parseAddressCell(row.getCell('lastAddress'))?.digits;
+  const { first, last } = getAddressNumbers({ ...cell, lastDigits }, isHex);
   if (Number.isNaN(first) || Number.isNaN(last) || last < first) {
     return { reason: `The address ${quoteCell(text)} is not understood` };
   }
-  const span = cell.lastDigits === undefined ? undefined : last - first + 1;
+  const span = lastDigits === undefined ? undefined : last - first + 1;
   const statedFc = readStatedTable(row);
   if (addressing.startsWith('modicon') && !cell.fc) {
     const reference = readReference(row, cell, addressBase, statedFc);

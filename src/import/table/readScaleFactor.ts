@@ -1,19 +1,13 @@
 import { quoteCell } from '../cells/cellText';
 import { isProblem } from '../importSource';
 import { readLocation, type RowLocation } from './readLocation';
+import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 
-/** The end of a name such as "W_SF" or "Power scale factor". */
-const EXPONENT_NAME_PATTERN = /.[ _](sf|scale ?factor)$/i;
+const NAME_PATTERN = /[^\s()^*,.;:]{3,}/g;
+const ADDRESS_LIKE_SCALE_PATTERN = /^(?!10*$)\d{2,}$/;
 /** SunSpec lists up to this many values above the exponent that they share. */
 const MAX_SHARED_VALUE_COUNT = 8;
-
-function isExponentRow({ view }: RowReader, index: number): boolean {
-  return (
-    /^sunssf$/i.test(view.getText(index, 'dataType')) ||
-    EXPONENT_NAME_PATTERN.test(view.labels[index] ?? '')
-  );
-}
 
 /** Returns the index of the row that the scale cell names, by its label or its address. */
 function findReferencedRow(row: RowReader): number | undefined {
@@ -26,7 +20,8 @@ function findReferencedRow(row: RowReader): number | undefined {
   const indices = view
     .findRowsByName(cell)
     .filter(
-      (other) => other !== index && (addressCell || /\D/.test(cell) || isExponentRow(row, other)),
+      (other) =>
+        other !== index && (addressCell || /\D/.test(cell) || view.exponentIndices.has(other)),
     );
   const sectionIndices = indices.filter(
     (other) => view.rows[other].section === view.rows[index].section,
@@ -41,18 +36,11 @@ function findReferencedRow(row: RowReader): number | undefined {
   return candidates.find((other) => other > index) ?? candidates.at(-1);
 }
 
-/** A file without a scale column may still list an exponent directly below its values. */
-function findUnreferencedRow(row: RowReader): number | undefined {
+/** Returns the index of the exponent that follows the row and other values of its unit. */
+function findFollowingExponent(row: RowReader): number | undefined {
   const { view, index } = row;
-  if (view.hasColumn('scale') || row.getCell('unit') === '' || isExponentRow(row, index)) {
-    return undefined;
-  }
   for (let other = index + 1; other <= index + MAX_SHARED_VALUE_COUNT; other++) {
-    if (isExponentRow(row, other)) {
-      row.addWarning(
-        'scaleFactor',
-        `${quoteCell(view.labels[other])} follows it and is used as its power of ten, though the file does not say so`,
-      );
+    if (view.exponentIndices.has(other)) {
       return other;
     }
     if (view.getCell(other, 'unit') !== row.getCell('unit')) {
@@ -60,6 +48,62 @@ function findUnreferencedRow(row: RowReader): number | undefined {
     }
   }
   return undefined;
+}
+
+/** A file without a scale column may still list an exponent under its value's name, or directly below its values. */
+function findUnreferencedRow(row: RowReader): number | undefined {
+  const { view, index } = row;
+  const isUnitless = view.hasColumn('unit') && row.getCell('unit') === '';
+  if (
+    view.exponentIndices.size === 0 ||
+    view.hasColumn('scale') ||
+    isUnitless ||
+    view.exponentIndices.has(index)
+  ) {
+    return undefined;
+  }
+  const other = view.findRowsByName(`${view.labels[index]}_SF`).at(0) ?? findFollowingExponent(row);
+  if (other !== undefined) {
+    row.addWarning(
+      'scaleFactor',
+      `${quoteCell(view.labels[other])} is used as its power of ten, though the file does not say so`,
+    );
+  }
+  return other;
+}
+
+/** In any language, an exponent is an int16 without a unit or scale. */
+function mayBeExponent({ view }: RowReader, index: number): boolean {
+  return (
+    view.parseType(view.getCell(index, 'dataType'))?.dataType === 'int16' &&
+    view.getCell(index, 'unit') + view.getCell(index, 'scale') === ''
+  );
+}
+
+/** Warns if the scale equals the address of a possible exponent, or a remark has its label. */
+export function checkExponentMention(row: RowReader): void {
+  const { view } = row;
+  const scaleCell = row.getCell('scale');
+  const words = row.getCell('unit')
+    ? readRemarks(row).flatMap((text) => text.match(NAME_PATTERN) ?? [])
+    : [];
+  const name = [...(ADDRESS_LIKE_SCALE_PATTERN.test(scaleCell) ? [scaleCell] : []), ...words].find(
+    (text) =>
+      view
+        .findRowsByName(text)
+        .slice(0, 1)
+        .some(
+          (index) =>
+            mayBeExponent(row, index) &&
+            [view.labels[index], view.getText(index, 'address')].includes(text),
+        ),
+  );
+  if (name) {
+    row.addWarning(
+      'scaleFactor',
+      `${quoteCell(name)} names another row, which may hold its power of ten`,
+    );
+  }
 }
 
 /** Returns the address of the register that holds the row's power of ten, or null. */

@@ -2,7 +2,6 @@ import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
-import { hasUnappliedArithmetic, hasUnappliedOperand } from '../cells/arithmetic';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
 import {
@@ -12,6 +11,7 @@ import {
   scaleRawValue,
 } from '../cells/scaleCell';
 import type { UnitCell } from '../cells/unitCell';
+import { checkScaling } from './checkScaling';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readScaleFactorAddress } from './readScaleFactor';
@@ -20,15 +20,10 @@ import type { RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'>;
 
-const IDENTITY_FORMULAS = ['', 'x', '1'];
 /** The units of codes and durations, which have no decimals. */
 const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
 /** For a float, such a column may describe only the display. */
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
-/** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
-const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
-const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
-const MAX_MERGED_ROW_COUNT = 32;
 
 /** In a column that has FIX2, a word such as ENUM or Duration names a format without decimals. */
 function isUnscaledFormatName(row: RowReader, cell: string): boolean {
@@ -111,43 +106,6 @@ function readOffset(row: RowReader, scale: number): number {
   return value;
 }
 
-/** A merged cell leaves the scale only in the first row of a series such as L1, L2 and L3. */
-function checkMergedScale(row: RowReader): void {
-  const { view, index } = row;
-  const getScaleText = (rowIndex: number): string =>
-    view.getText(rowIndex, 'scale') ||
-    (view.hasColumn('scale') ? '' : view.getText(rowIndex, 'unit'));
-  const getSeriesName = (rowIndex: number): string =>
-    view.getCell(rowIndex, 'label').replace(SERIES_MARK_PATTERN, '');
-  if (getScaleText(index) || !(view.hasColumn('scale') || view.hasColumn('unit'))) {
-    return;
-  }
-  const seriesName = getSeriesName(index);
-  let firstIndex = index - 1;
-  while (firstIndex > index - MAX_MERGED_ROW_COUNT && !getScaleText(firstIndex)) {
-    firstIndex--;
-  }
-  const text = getScaleText(firstIndex);
-  if (seriesName && MERGED_SCALE_PATTERN.test(text) && getSeriesName(firstIndex) === seriesName) {
-    row.addWarning(
-      'scale',
-      `It has no scale, but ${quoteCell(view.labels[firstIndex])} above it has ${quoteCell(text)}`,
-    );
-  }
-}
-
-function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
-  const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
-  const [label, formula] = [row.getCell('label'), row.getCell('formula')];
-  const cell =
-    (!IDENTITY_FORMULAS.includes(formula) && formula) ||
-    (hasUnappliedOperand(label, applied) && label) ||
-    readRemarks(row).find((remark) => hasUnappliedArithmetic(remark, label, applied));
-  if (cell) {
-    row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
-  }
-}
-
 /** An integer without a scale cell may have its scale in its label or in a remark. Choosing no scale column turns this off. */
 function findScaleInRemarks(
   row: RowReader,
@@ -187,7 +145,7 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
     }
     return { ...scaling, scale: 1, offset: 0 };
   }
-  checkArithmetic(row, format, scaling);
+  checkScaling(row, format, scaling);
   const isResolution = RESOLUTION_HEADER_PATTERN.test(row.view.getHeaderKeyword('scale'));
   if (columnScale !== 1 && isResolution && !isIntegerType(format.dataType)) {
     row.addWarning(
@@ -195,9 +153,6 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
       `A float rarely needs scaling, so ${quoteCell(row.getCell('scale'))} is not applied`,
     );
     return { ...scaling, scale: 1 };
-  }
-  if (scale === 1) {
-    checkMergedScale(row);
   }
   return scaling;
 }

@@ -7,7 +7,8 @@ import type { Field } from './columnNames';
 import type { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
-const NUMBER_PATTERN = /^[-+]?[\d.,]+$/;
+/** A decimal number, or one in hex, as in a second address column. */
+const NUMBER_PATTERN = /^([-+]?[\d.,]+|[\dA-F]{2,4}H?)$/i;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
 function readUnitRemark(row: RowReader): string {
@@ -15,7 +16,7 @@ function readUnitRemark(row: RowReader): string {
   return row.view.parseUnit(text) ? '' : text;
 }
 
-function readUnusedCells({ view, index }: RowReader): string[] {
+export function readUnusedCells({ view, index }: RowReader): string[] {
   return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
 }
 

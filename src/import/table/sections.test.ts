@@ -79,3 +79,22 @@ describe('a bool among numbers', () => {
     expect(importRows(rows, { fc: 3, boolTables }).registers[1].fc).toBe(fc);
   });
 });
+
+it.each(['2.;Cewki', '2.コイル', 'FC01: Spoelen'])(
+  'ends a section at the numbered title %s',
+  (title) => {
+    const text = `Address;Name;Type\nHolding registers\n0;Setpoint;u16\n${title}\n5;Run;bool`;
+    expect(importText(text).skippedRows.at(-1)).toMatchObject({
+      label: 'Run',
+      missingChoice: 'sectionTables',
+    });
+  },
+);
+
+it('asks for each block whose table is stated only in its first row', () => {
+  const text = 'Address;Name;Type;FC\n0;Level;u16;4\n1;Flow;u16;\n10;Setpoint;u16;3\n11;Ramp;u16;';
+  expect(importText(text).skippedRows.map(({ dependencies }) => dependencies.at(-1).key)).toEqual([
+    '2',
+    '4',
+  ]);
+});

@@ -29,8 +29,16 @@ export interface SectionRow extends TableRow {
 
 const MAX_TITLE_CELL_COUNT = 3;
 const REMARK_FIELDS: Field[] = ['description', 'valueLabels', 'range', 'unit'];
-/** A number, a mistyped address, or an entry of a list such as "Bit 3" or "1 = On". */
-const DATA_CELL_PATTERN = /^(\d\S*$|bit ?\d|\w{0,2}\d+ ?[=:])/i;
+/** An entry of a list that continues the row above, such as "Bit 3" or "1 = On". */
+const LIST_ENTRY_PATTERN = /^(bit ?\d|\w{0,2}\d+ ?=)/i;
+/** A mistyped address such as "1O5", or the numbering of a title, as in "2.Coils" and "FC01: Outputs". */
+const NUMBERED_TEXT_PATTERN = /^(\d\S*$|\w{0,2}\d+ ?:)/i;
+
+interface Title {
+  text: string;
+  /** The row is also listed as skipped, as it could be a register with a mistyped address. */
+  mayBeRegister: boolean;
+}
 
 /** A cell on the right that continues the text of the row above is no title. */
 function isContinuation(cells: string[], previousCells: string[], columns: Columns): boolean {
@@ -43,22 +51,23 @@ function isContinuation(cells: string[], previousCells: string[], columns: Colum
   );
 }
 
-/** Returns the text of a row without an address, if it is a title. */
-function readTitle(cells: string[], previousCells: string[], columns: Columns): string | null {
+/** Returns null unless a row without an address can be a title. */
+function readTitle(cells: string[], previousCells: string[], columns: Columns): Title | null {
   const texts = [...new Set(cells.filter(Boolean))].map(shortenCell);
-  const title = shortenCell(
+  const text = shortenCell(
     texts.join(' ').replace(COMMENT_PATTERN, '').replace(/\s+/g, ' ').trim(),
   );
-  if (COMMENT_PATTERN.test(texts[0])) {
-    return title;
+  const isShort = texts.length <= MAX_TITLE_CELL_COUNT;
+  if (COMMENT_PATTERN.test(texts[0]) || (isShort && parseTableTitle(text))) {
+    return { text, mayBeRegister: false };
   }
-  if (texts.length > MAX_TITLE_CELL_COUNT) {
-    return null;
-  }
+  const isNumbered = texts.some((cell) => NUMBERED_TEXT_PATTERN.test(cell));
   const isData =
-    texts.some((text) => DATA_CELL_PATTERN.test(text) || (texts.length > 1 && isTypeName(text))) ||
+    !isShort ||
+    texts.some((cell) => LIST_ENTRY_PATTERN.test(cell) || (texts.length > 1 && isTypeName(cell))) ||
+    (isNumbered && cells.findIndex(Boolean) > Number(columns.address)) ||
     isContinuation(cells, previousCells, columns);
-  return isData && !parseTableTitle(title) ? null : title;
+  return isData ? null : { text, mayBeRegister: isNumbered };
 }
 
 /** The sheet's name, the titles above the header and the address header describe the first section. */
@@ -100,6 +109,19 @@ function isInSectionTable({ cells }: TableRow, columns: Columns): boolean {
   return !cell || (parseTypeCell(cell)?.dataType ?? 'bool') !== 'bool';
 }
 
+/** A merged cell that was saved as CSV states the table only in the first row of its block. */
+function startsTableBlock(
+  row: TableRow,
+  nextRow: TableRow | undefined,
+  { fc, address }: Columns,
+): boolean {
+  return (
+    Boolean(row.cells[fc ?? -1]) &&
+    !nextRow?.cells[fc ?? -1] &&
+    parseAddressCell(nextRow?.cells[address ?? -1] ?? '') !== null
+  );
+}
+
 /**
  * Returns the rows that are neither titles nor headers. A section ends at a title, at a header that
  * renames the address column, and where the addresses start again, as they do in a new table.
@@ -123,9 +145,11 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     const address = defect ? null : parseAddressCell(addressText);
     const mayBeTitle = !address && !defect && addressIndex >= 0;
     const title = mayBeTitle ? readTitle(cells, rows.at(-1)?.cells ?? [], columns) : null;
-    if (title !== null) {
-      section = createNextSection(section, line, title);
-      return;
+    if (title) {
+      section = createNextSection(section, line, title.text);
+      if (!title.mayBeRegister) {
+        return;
+      }
     }
     const key = address && getAddressKey(row, columns);
     const { rowsByAddress } = section;
@@ -135,7 +159,7 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
       isRepeated &&
       (key === rowsByAddress.keys().next().value ||
         rowsByAddress.has(getAddressKey(table.rows[index + 1], columns) ?? ''));
-    if (startsAgain) {
+    if (startsAgain || startsTableBlock(row, table.rows[index + 1], columns)) {
       section = createNextSection(section, line, '');
     }
     if (key !== null) {

@@ -4,10 +4,10 @@ import type { ImportChoices } from '../choices';
 import {
   correlatesWithAddresses,
   countDistinctValues,
-  getColumnNumbers,
   hasIrrelevantHeader,
   isAccessColumn,
   isAddressColumn,
+  isDecimalFormatColumn,
   isFunctionCodeColumn,
   isScaleColumn,
   isScaleExpressionColumn,
@@ -15,10 +15,15 @@ import {
   isTableNameColumn,
   isTypeColumn,
   isWordOrderColumn,
-  MODICON_PREFIX_WEIGHT,
   type ColumnSample,
 } from './columnContent';
 import type { Columns, Field } from './columnNames';
+import {
+  findRelatedFields,
+  hasSameAddresses,
+  isLastAddressColumn,
+  separatesRepeatedCells,
+} from './columnRelations';
 import { fitsHeader } from './detectColumns';
 import type { Table } from './parseTable';
 
@@ -30,7 +35,6 @@ export interface UnusedColumn {
 }
 
 const SAMPLE_CELL_COUNT = 3;
-const TABLE_COUNT = 4;
 /** A second column for one of these fields cannot make a value wrong. */
 const TEXT_FIELDS: Field[] = [
   'label',
@@ -51,6 +55,7 @@ const CONTENT_TESTS: [Field[], (column: ColumnSample) => boolean][] = [
   [['fc'], isFunctionCodeColumn],
   [['scale'], isScaleColumn],
   [['scale'], isScaleExpressionColumn],
+  [['scale'], isDecimalFormatColumn],
 ];
 
 export function formatColumnName({ header }: Table, index: number): string {
@@ -64,66 +69,11 @@ export function formatSampleCells({ samples }: Table, index: number): string {
   return [...new Set(samples[index]?.values)].slice(0, SAMPLE_CELL_COUNT).map(quoteCell).join(', ');
 }
 
-/** True if cells of other repeat, and column tells all those rows apart. */
-function separatesRepeatedCells(column: ColumnSample, other: ColumnSample): boolean {
-  const keys = other.cells.flatMap((cell, index) => (cell ? `${cell} ${column.cells[index]}` : []));
-  return countDistinctValues(other) < keys.length && new Set(keys).size === keys.length;
-}
-
-/** True if most cells equal the distance to the next address. */
-function matchesAddressSteps(column: ColumnSample, addressColumn: ColumnSample): boolean {
-  const addresses = getColumnNumbers(addressColumn);
-  const lengths = column.cells
-    .map(Number)
-    .filter((length, index) => length === addresses[index + 1] - addresses[index]);
-  return lengths.length >= column.cells.length / 2 && lengths.some((length) => length > 1);
-}
-
-/** True for two columns of numbers in which the first is always the lower. */
-function isLimitPair(first: ColumnSample | undefined, second: ColumnSample | undefined): boolean {
-  const [minima, maxima] = [first, second].map((column) =>
-    column?.headerMatch === null ? column.values.map((cell) => Number(cell.replace(',', '.'))) : [],
-  );
-  return (
-    minima.length > 0 &&
-    minima.length === maxima.length &&
-    minima.every((minimum, index) => minimum <= maxima[index])
-  );
-}
-
-/** Returns the fields that column's relation to the other columns suggests, whatever its language. */
-function findRelatedFields(column: ColumnSample, { samples }: Table, columns: Columns): Field[] {
-  const addressColumn = samples[columns.address ?? -1];
-  const getUnusedColumn = (index: number): ColumnSample | undefined =>
-    Object.values(columns).includes(index) ? undefined : samples[index];
-  const hasAccess = typeof columns.access === 'number';
-  const matches: Partial<Record<Field, boolean>> = {
-    fc:
-      typeof columns.fc !== 'number' &&
-      column.values.length >= addressColumn.values.length &&
-      countDistinctValues(column) <= Math.min(TABLE_COUNT, addressColumn.values.length - 1) &&
-      separatesRepeatedCells(column, addressColumn),
-    length: matchesAddressSteps(column, addressColumn),
-    minValue: hasAccess && isLimitPair(column, getUnusedColumn(column.index + 1)),
-    maxValue:
-      hasAccess &&
-      (columns.minValue === column.index - 1 || getUnusedColumn(column.index - 1) !== undefined) &&
-      isLimitPair(samples[column.index - 1], column),
-  };
-  return (Object.keys(matches) as Field[]).filter((field) => matches[field]);
-}
-
-/** True if both columns give the same addresses, apart from the radix, a table prefix or a base of 1. */
-function hasSameAddresses(column: ColumnSample, addressColumn: ColumnSample): boolean {
-  const addresses = getColumnNumbers(addressColumn);
-  const differences = getColumnNumbers(column)
-    .map((number, index) => Math.abs(number - addresses[index]) % MODICON_PREFIX_WEIGHT)
-    .filter((difference) => !Number.isNaN(difference));
-  return differences.filter((difference) => difference <= 1).length >= differences.length / 2;
-}
-
 /** Returns the fields of a second column that is headed like an address. "Modbus address" has no rival. */
 function findAddressFields(column: ColumnSample, addressColumn: ColumnSample): Field[] {
+  if (isLastAddressColumn(column, addressColumn)) {
+    return ['lastAddress'];
+  }
   const isOutranked = addressColumn.headerMatch?.rank === 0 && column.headerMatch?.rank !== 0;
   if (isOutranked || !fitsHeader(column) || hasSameAddresses(column, addressColumn)) {
     return [];
@@ -157,7 +107,7 @@ function findCandidateFields(column: ColumnSample, table: Table, columns: Column
     return [];
   }
   const fields = CONTENT_TESTS.flatMap(([names, isMatch]) => (isMatch(column) ? names : []));
-  return [...new Set([...fields, ...findRelatedFields(column, table, columns)])];
+  return [...new Set([...fields, ...findRelatedFields(column, table.samples, columns)])];
 }
 
 /** A field is no candidate if the user has chosen its column, or if its column has the same cells. */

@@ -1,0 +1,19 @@
+import { importRow, importText } from '../../../test/importText';
+
+it('warns about a last address that does not fit the type', () => {
+  expect(importRow({ 'End address': '101' })).toMatchObject({ warning: { cause: 'length' } });
+});
+
+it.each([
+  ['Ogniwa 1-16', 16, 1],
+  ['Stroom L1, L2, L3', 3, 1],
+  ['Relays 1-16', 1, 0],
+  ['Voltage, H1 magnitude, %', 3, 0],
+])('gives %s, followed by address %i, %i warnings', (label, nextAddress, warningCount) => {
+  const text = `Address;Name;Type\n0;${label};u16\n${nextAddress};Mode;u16`;
+  expect(importText(text, { fc: 3 }).warningRows).toHaveLength(warningCount);
+});
+
+it('warns about a coil whose type has several bits', () => {
+  expect(importRow({ Type: 'bool32' }, { fc: 1 })).toMatchObject({ warning: { cause: 'coil' } });
+});

@@ -1,0 +1,40 @@
+import { importRow, importText } from '../../../test/importText';
+
+const CHOICES = { addressing: 'zero-based', fc: 3 };
+
+it.each(['da 150 a 350 (da 15 a 35 °C)', '1 cijfer achter de komma', '小数点以下1桁'])(
+  'warns about the remark %s',
+  (remark) => {
+    expect(importRow({ Intervallo: remark })).toMatchObject({ warning: { cause: 'arithmetic' } });
+  },
+);
+
+it('does not take a hex address for a remark', () => {
+  expect(importRow({ Address: '1035', 'Address (hex)': '040B' })).toMatchObject({ address: 1035 });
+});
+
+it('warns about an unscaled integer whose limit has decimals', () => {
+  expect(importRow({ Max: '35,5' })).toMatchObject({ warning: { cause: 'scale' } });
+});
+
+it.each(['55 kasuje', '99で保存'])('does not take the unit cell %s for a scale', (cell) => {
+  const row = importRow({ Unit: cell });
+  expect(row.register ?? row).toMatchObject({ scale: 1, unit: '' });
+});
+
+it.each([
+  ['its address as the scale', 'Unit;Scale\n100;Moc;s16;W;101\n101;Potęga;s16;;'],
+  ['its label in a remark', 'Unit;Notes\n100;Moc;s16;W;patrz Potęga\n101;Potęga;s16;;'],
+  ['no unit or scale column', 'Access\n100;Amps;u16;R\n101;A_SF;sunssf;R'],
+])('warns about a value whose exponent has %s', (_, text) => {
+  const { warningRows } = importText(`Address;Name;Type;${text}`, {
+    ...CHOICES,
+    scaleMode: 'multiply',
+  });
+  expect(warningRows).toMatchObject([{ line: 2, warning: { cause: 'scaleFactor' } }]);
+});
+
+it('prefers the exponent that is named after the value to the next one', () => {
+  const text = 'Address;Name;Type\n100;VAr;u16\n101;W_SF;s16\n102;VAr_SF;s16';
+  expect(importText(text, CHOICES).warningRows[0].register.scaleFactorAddress).toBe(102);
+});

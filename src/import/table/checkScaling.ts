@@ -1,0 +1,73 @@
+import { isIntegerType } from '../../modbus/values/dataTypes';
+import { hasUnappliedArithmetic, hasUnappliedOperand } from '../cells/arithmetic';
+import { quoteCell } from '../cells/cellText';
+import { hasAmbiguousNumber } from '../cells/numberCell';
+import type { RowFormat } from './readFormat';
+import { checkExponentMention } from './readScaleFactor';
+import type { RowScaling } from './readScaling';
+import { readRemarks } from './readText';
+import type { RowReader } from './RowReader';
+
+const IDENTITY_FORMULAS = ['', 'x', '1'];
+const FRACTION_PATTERN = /^-?\d+[.,]\d*[1-9]/;
+/** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
+const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
+const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
+const MAX_MERGED_ROW_COUNT = 32;
+
+/** A merged cell that was saved as CSV leaves the scale only in the first row of a series such as L1, L2 and L3. */
+function checkMergedScale(row: RowReader): void {
+  const { view, index } = row;
+  const getScaleText = (rowIndex: number): string =>
+    view.getText(rowIndex, 'scale') ||
+    (view.hasColumn('scale') ? '' : view.getText(rowIndex, 'unit'));
+  const getSeriesName = (rowIndex: number): string =>
+    view.getCell(rowIndex, 'label').replace(SERIES_MARK_PATTERN, '');
+  if (getScaleText(index) || !(view.hasColumn('scale') || view.hasColumn('unit'))) {
+    return;
+  }
+  const seriesName = getSeriesName(index);
+  let firstIndex = index - 1;
+  while (firstIndex > index - MAX_MERGED_ROW_COUNT && !getScaleText(firstIndex)) {
+    firstIndex--;
+  }
+  const text = getScaleText(firstIndex);
+  if (seriesName && MERGED_SCALE_PATTERN.test(text) && getSeriesName(firstIndex) === seriesName) {
+    row.addWarning(
+      'scale',
+      `It has no scale, but ${quoteCell(view.labels[firstIndex])} above it has ${quoteCell(text)}`,
+    );
+  }
+}
+
+function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
+  const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
+  const [label, formula] = [row.getCell('label'), row.getCell('formula')];
+  const cell =
+    (!IDENTITY_FORMULAS.includes(formula) && formula) ||
+    (hasUnappliedOperand(label, applied) && label) ||
+    readRemarks(row).find((remark) => hasUnappliedArithmetic(remark, label, applied));
+  if (cell) {
+    row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
+  }
+}
+
+/** An unscaled integer cannot reach a limit such as 35.5. */
+function checkFractionalLimit(row: RowReader, { dataType }: RowFormat): void {
+  const limit = [row.getCell('minValue'), row.getCell('maxValue')].find(
+    (cell) => FRACTION_PATTERN.test(cell) && !hasAmbiguousNumber(cell),
+  );
+  if (limit && isIntegerType(dataType)) {
+    row.addWarning('scale', `It has no scale, but its limit ${quoteCell(limit)} has decimals`);
+  }
+}
+
+/** Warns if any cell suggests another scaling than the one that was read. */
+export function checkScaling(row: RowReader, format: RowFormat, scaling: RowScaling): void {
+  checkArithmetic(row, format, scaling);
+  checkExponentMention(row);
+  if (scaling.scale === 1) {
+    checkMergedScale(row);
+    checkFractionalLimit(row, format);
+  }
+}

@@ -1,0 +1,30 @@
+import { createWorkbook } from '../../../test/createWorkbook';
+import { importText } from '../../../test/importText';
+import { convertAllRows } from '../importSource';
+import { openImportFile } from '../parseImportFile';
+
+it('skips the rows that only list the later words of a value', () => {
+  const text = 'Address;Name;Type\n0;Energy;u64\n1;;\n2;;\n3;;\n4;Mode;u16';
+  const { registers, skippedRows } = importText(text, {
+    fc: 3,
+    dataType: 'uint16',
+    wordOrder: 'AB_CD',
+  });
+  expect(registers).toMatchObject([{ label: 'Energy' }, { label: 'Mode' }]);
+  expect(skippedRows).toMatchObject([{ line: 3 }, { line: 4 }, { line: 5 }]);
+});
+
+it('applies a merged cell to the rows that it spans, and to no other', async () => {
+  const rows = [
+    ['Name', 'Address', 'Function code', 'Type', 'Scale'],
+    ['Voltage', 0, 4, 's16', 0.1],
+    ['Frequency', 1],
+    ['Mode', 0, 3, 'u16'],
+  ];
+  const bytes = createWorkbook({ Meter: rows }, ['C2:C3', 'D2:D3', 'E2:E3']);
+  const { value: source } = await openImportFile({ name: 'map.xlsx', bytes });
+  expect(convertAllRows(source.createConverter({})).slice(1)).toMatchObject([
+    { register: { fc: 4, dataType: 'int16', scale: 0.1 } },
+    { register: { fc: 3, dataType: 'uint16', scale: 1 } },
+  ]);
+});

@@ -1,0 +1,68 @@
+import { parseAddressCell } from '../cells/addressCell';
+import { isBlankCell } from '../cells/cellText';
+import { groupRows } from '../groupRows';
+import type { Columns, Field } from './columnNames';
+import type { MergedCell, Table, TableRow } from './parseTable';
+import type { SectionRow } from './sections';
+
+/** The fields that a bit row without an address shares with the register above it. */
+const INHERITED_FIELDS: Field[] = [
+  'address',
+  'fc',
+  'slaveId',
+  'dataType',
+  'length',
+  'wordOrder',
+  'byteOrder',
+];
+
+/** True for a row that only lists an unused address, a later word of the value above, or the start of a block. */
+function isPlaceholderRow({ cells }: TableRow, { label, dataType, unit }: Columns): boolean {
+  return (
+    typeof label === 'number' &&
+    typeof dataType === 'number' &&
+    [label, dataType, unit].every((index) => isBlankCell(cells[index ?? -1] ?? ''))
+  );
+}
+
+/** Marks the placeholder rows, and repeats each merged cell but the label in the other rows that have an address. */
+export function completeRows(table: Table, columns: Columns): TableRow[] {
+  const cellsByLine = groupRows(table.mergedCells ?? [], ({ line }) => line);
+  let activeCells: MergedCell[] = [];
+  return table.rows.map((row) => {
+    const inheritedCells = activeCells.filter(({ lastLine }) => lastLine >= row.line);
+    activeCells = inheritedCells.concat(cellsByLine.get(row.line) ?? []);
+    const isPlaceholder = isPlaceholderRow(row, columns);
+    const isComplete = !isPlaceholder && inheritedCells.length === 0;
+    if (isComplete || row.defect || !parseAddressCell(row.cells[columns.address ?? -1] ?? '')) {
+      return row;
+    }
+    if (isPlaceholder) {
+      return { ...row, defect: 'It has neither a name nor a type' };
+    }
+    const cells = [...row.cells];
+    for (const { columnIndex, text } of inheritedCells) {
+      cells[columnIndex] = columnIndex === columns.label ? '' : text;
+    }
+    return { ...row, cells: Array.from(cells, (cell) => cell ?? '') };
+  });
+}
+
+export function fillBitRows(rows: SectionRow[], columns: Columns): SectionRow[] {
+  const { address, bit } = columns;
+  if (typeof address !== 'number' || typeof bit !== 'number') {
+    return rows;
+  }
+  let registerRow: SectionRow | undefined;
+  return rows.map((row) => {
+    if (row.cells[address] || !row.cells[bit] || !registerRow?.address) {
+      registerRow = row;
+      return row;
+    }
+    const cells = [...row.cells];
+    for (const index of INHERITED_FIELDS.flatMap((field) => columns[field] ?? [])) {
+      cells[index] = registerRow.cells[index] || (cells[index] ?? '');
+    }
+    return { ...row, cells, address: registerRow.address };
+  });
+}
