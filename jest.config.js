@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@shopify/flash-list',
   '@exodus/bytes',
-  '@noble/hashes',
   'nanoevents',
   'react-error-boundary',
 ];

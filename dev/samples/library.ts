@@ -1,5 +1,3 @@
-import { toHex } from '@exodus/bytes/hex.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { strToU8, zipSync } from 'fflate';
 
 import type { JsonObject } from '../../src/models/schema/json';
@@ -20,19 +18,8 @@ export function packLibrary(maps: MapFile[], level: 0 | 6 = 6): Uint8Array {
   const indexEntries = maps.map((map) => {
     const { vendor, model, models = [model], description, x_status: status } = map;
     const path = `maps/${vendor}/${model}.mbmap.json`.toLowerCase().replaceAll(' ', '-');
-    const bytes = strToU8(JSON.stringify({ mbmap: 2, ...map }));
-    files[ROOT_PATH + path] = bytes;
-    const registers = map.registers.length;
-    return {
-      path,
-      sha256: toHex(sha256(bytes)),
-      vendor,
-      model,
-      models,
-      description,
-      status,
-      registers,
-    };
+    files[ROOT_PATH + path] = strToU8(JSON.stringify({ mbmap: 2, ...map }));
+    return { path, vendor, model, models, description, status, registers: map.registers.length };
   });
   const index = strToU8(JSON.stringify({ mbmap_index: 1, maps: indexEntries }, null, 2));
   return zipSync({ [`${ROOT_PATH}index.json`]: index, ...files }, { level });

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
-import { useStore } from '../../hooks/useStore';
+import { useDeviceLibrary } from '../../hooks/useDeviceLibrary';
 import type { RecognitionState } from '../../services/discovery/recognition/DeviceRecognizer';
 import { ScanStepRow } from '../discovery/ScanStepRow';
 
 export function RecognitionSteps({ progress }: Pick<RecognitionState, 'progress'>): ReactElement {
-  const { deviceLibrary } = useServices();
-  const { archive } = useStore(deviceLibrary);
-  const identityProgress = useStore(deviceLibrary.identityProgress);
+  const { archive, addProgress } = useDeviceLibrary();
   const { sunSpec = 0, templates = 0, selfDescription = 0, library = 0 } = progress;
   return (
     <View style={styles.list}>
@@ -24,9 +21,9 @@ export function RecognitionSteps({ progress }: Pick<RecognitionState, 'progress'
         <ScanStepRow
           title="Library"
           detail={
-            identityProgress === null ? 'Looks for its model code' : 'Preparing it, only this once'
+            addProgress === null ? 'Looks for its model code' : 'It is still being added'
           }
-          progress={identityProgress ?? library}
+          progress={addProgress ?? library}
         />
       )}
     </View>

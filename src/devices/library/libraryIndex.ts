@@ -8,7 +8,6 @@ const libraryMapSchema = z
   .object({
     /** Relative to the index. */
     path: z.string().min(1),
-    sha256: z.string().nullish(),
     vendor: z.string(),
     model: z.string(),
     /** Every model name or code that the map applies to. */
@@ -18,9 +17,8 @@ const libraryMapSchema = z
     status: z.enum(['verified', 'official', 'unofficial']).catch('unofficial'),
     registers: z.number(),
   })
-  .transform(({ path, sha256, vendor, model, models, description, status, registers }) => ({
+  .transform(({ path, vendor, model, models, description, status, registers }) => ({
     path,
-    sha256,
     vendor,
     name: `${vendor} ${model}`,
     models: models ?? [model],

@@ -43,15 +43,32 @@ function listObjects(value: unknown): JsonObject[] {
   return Array.isArray(value) ? value.filter(isJsonObject) : [];
 }
 
+/** True for a read-only register whose labels are all names of the map's models, such as "EM540 X". */
+function listsOnlyModels({ models }: LibraryMap, item: JsonObject, labels: unknown): boolean {
+  const texts = isJsonObject(labels) ? Object.values(labels) : [];
+  return (
+    texts.length > 0 &&
+    !String(item.access).includes('W') &&
+    texts.every((text) => models.some((model) => `${String(text)} `.startsWith(`${model} `)))
+  );
+}
+
 /** Returns null if file states no identity, or is a map for Modbus TCP only. */
-export function extractIdentityExcerpt(file: JsonObject): JsonObject | null {
-  const inlineEnum = (item: JsonObject): JsonObject => ({
-    ...item,
-    enum: typeof item.enum === 'string' ? getValueAtPath(file, ['enums', item.enum]) : item.enum,
-  });
-  // An identity is a raw value that is read alone, so these keys do not apply to it.
-  const registers = listObjects(file.registers)
-    .filter((item) => item.role === 'model' || item.reference !== undefined)
+export function extractIdentityExcerpt(map: LibraryMap, file: JsonObject): JsonObject | null {
+  const getLabels = (item: JsonObject): unknown =>
+    typeof item.enum === 'string' ? getValueAtPath(file, ['enums', item.enum]) : item.enum;
+  const inlineEnum = (item: JsonObject): JsonObject => ({ ...item, enum: getLabels(item) });
+  const items = listObjects(file.registers).filter(
+    (item) => item.role || item.enum || item.reference !== undefined,
+  );
+  // Some maps, such as the EM540's, label their model codes but give the register no role.
+  const modelItem =
+    items.find(({ role }) => role === 'model') ??
+    items.find((item) => listsOnlyModels(map, item, getLabels(item)));
+  const registers = items
+    .filter((item) => item === modelItem || item.reference !== undefined)
+    .map((item): JsonObject => (item === modelItem ? { ...item, role: 'model' } : item))
+    // An identity is a raw value that is read alone, so these keys do not apply to it.
     .map(({ read_alone, read_group, scale_factor, ...item }) => inlineEnum(item));
   const field = listObjects(getValueAtPath(file, ['identify', 'fields'])).find(
     ({ role }) => role === 'model',

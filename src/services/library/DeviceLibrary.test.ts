@@ -54,6 +54,40 @@ it.each(['isDiskFull', 'truncatesSilently'])('keeps the old library if %s', asyn
   expect(await readStoredName(files)).toBe('Acme Old');
 });
 
+it('keeps the old library if one map of the new one is damaged', async () => {
+  const { files, library } = await openLibrary();
+  const bytes = packLibrary([{ vendor: 'Acme', model: 'New', registers: [VOLTAGE] }], 0);
+  bytes[Buffer.from(bytes).indexOf('Voltage')] ^= 1;
+
+  await runToEnd(library.addFile({ ...createFile('New'), readBytes: async () => bytes }));
+
+  expect(library.getState()).toMatchObject({
+    errorCause: 'damaged',
+    archive: { maps: [{ name: 'Acme Old' }] },
+  });
+  expect(await readStoredName(files)).toBe('Acme Old');
+});
+
+it('lists the new maps while the file is still being added', async () => {
+  const { library } = await openLibrary();
+
+  void library.addFile(createFile('New'));
+  await clock.advanceTime(0);
+
+  expect(library.getState()).toMatchObject({
+    addProgress: 0,
+    archive: { maps: [{ name: 'Acme New' }] },
+  });
+});
+
+it('returns the identities of a file that is still being added', async () => {
+  const { library } = await openLibrary();
+
+  void library.addFile(createFile('New', { registers: [{ ...VOLTAGE, reference: 1 }] }));
+
+  expect(await runToEnd(library.loadIdentities())).toMatchObject([{ map: { name: 'Acme New' } }]);
+});
+
 it('keeps the old library, and no partial copy, if adding is cancelled', async () => {
   const { files, library } = await openLibrary();
   const oldFiles = await files.listFiles();
@@ -63,7 +97,11 @@ it('keeps the old library, and no partial copy, if adding is cancelled', async (
   library.cancelAdding();
   await runToEnd(adding);
 
-  expect(library.getState()).toMatchObject({ errorCause: null, addProgress: null });
+  expect(library.getState()).toMatchObject({
+    errorCause: null,
+    addProgress: null,
+    archive: { maps: [{ name: 'Acme Old' }] },
+  });
   expect(await files.listFiles()).toEqual(oldFiles);
   expect(await readStoredName(files)).toBe('Acme Old');
 });

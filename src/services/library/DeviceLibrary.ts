@@ -17,12 +17,16 @@ import { Store, type ReadableStore } from '../Store';
 import { yieldToEventLoop } from '../timers';
 import { LibraryFiles } from './LibraryFiles';
 
+/** The share of addProgress for checking the maps. The rest is for storing the file. */
+const CHECK_PROGRESS_SHARE = 0.9;
+
 /** loadError and removeError concern the stored library; the others, a file that was not added. */
 export type LibraryErrorCause =
   ArchiveErrorCause | 'readError' | 'writeError' | 'loadError' | 'removeError';
 
 export interface LibraryState {
   isLoaded: boolean;
+  /** While a file is being added, this is already its archive, so that it can be searched. */
   archive: LibraryArchive | null;
   /** From 0 to 1 while a file is being added. */
   addProgress: number | null;
@@ -32,9 +36,6 @@ export interface LibraryState {
 
 /** The mbmap library that the user has added. It reads no file until it is first used, and no method rejects. */
 export class DeviceLibrary implements ReadableStore<LibraryState> {
-  /** From 0 to 1 while loadIdentities unpacks the archive, and null otherwise. */
-  readonly identityProgress = new Store<number | null>(null);
-
   private readonly store = new Store<LibraryState>({
     isLoaded: false,
     archive: null,
@@ -45,6 +46,9 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
   private lastFileOperation: Promise<unknown> = Promise.resolve();
   private loading: Promise<void> | undefined;
   private addController: AbortController | undefined;
+  private adding: Promise<void> | undefined;
+  private storedArchive: LibraryArchive | null = null;
+  /** Of storedArchive. */
   private identities: Promise<MapIdentity[]> | undefined;
 
   constructor(
@@ -63,37 +67,37 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
     return this.getState().archive;
   }
 
-  /**
-   * Resolves to the identity of each serial map that states one. The index lacks them, so the whole
-   * archive is unpacked once, in the background after it is added, and the result is stored.
-   */
+  /** Resolves to the identity of each serial map that states one. It waits for a file that is being added. */
   async loadIdentities(): Promise<MapIdentity[]> {
-    const archive = await this.loadArchive();
+    await this.loadArchive();
+    await this.adding;
+    const archive = this.storedArchive;
     return archive ? (this.identities ??= this.readIdentities(archive)) : [];
   }
 
-  /** Replaces the library with file. A failure or cancelAdding keeps the old library. */
-  async addFile(file: PickedFile): Promise<void> {
-    this.addController?.abort();
+  /** Replaces the library with file once all its maps are checked. A failure or cancelAdding keeps the old one. */
+  addFile(file: PickedFile): Promise<void> {
+    this.cancelAdding();
     const { signal } = (this.addController = new AbortController());
-    this.store.updateState({ addProgress: 0, errorCause: null });
-    await this.loadArchive();
-    const errorCause = await this.storeFile(file, signal);
-    if (!signal.aborted) {
-      this.store.updateState({ addProgress: null, errorCause });
-    }
+    this.store.updateState({ addProgress: 0 });
+    this.adding = this.storeFile(file, signal).then((errorCause) => {
+      if (!signal.aborted) {
+        this.publishStoredArchive(errorCause);
+      }
+    });
+    return this.adding;
   }
 
   cancelAdding(): void {
     this.addController?.abort();
-    this.store.updateState({ addProgress: null });
+    this.publishStoredArchive(null);
   }
 
   async removeArchive(): Promise<void> {
     try {
       await this.runFileOperation(async () => {
         await this.files.deleteArchive();
-        this.setArchive(null);
+        this.setStoredArchive(null);
       });
     } catch {
       this.store.updateState({ errorCause: 'removeError' });
@@ -104,10 +108,14 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
     this.store.updateState({ errorCause: null });
   }
 
-  private setArchive(archive: LibraryArchive | null): void {
+  private setStoredArchive(archive: LibraryArchive | null): void {
+    this.storedArchive = archive;
     this.identities = undefined;
-    this.identityProgress.setState(null);
     this.store.updateState({ archive, errorCause: null });
+  }
+
+  private publishStoredArchive(errorCause: LibraryErrorCause | null): void {
+    this.store.updateState({ archive: this.storedArchive, addProgress: null, errorCause });
   }
 
   /** Starts operation after all earlier ones have ended. */
@@ -122,74 +130,90 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
       const bytes = await this.runFileOperation(() => this.files.readArchive());
       const archive = (bytes && LibraryArchive.open(bytes).archive) ?? null;
       const errorCause = bytes && !archive ? 'loadError' : null;
+      this.storedArchive = archive;
       this.store.updateState({ isLoaded: true, archive, errorCause });
     } catch {
       this.store.updateState({ isLoaded: true, errorCause: 'loadError' });
     }
   }
 
+  /** Its result has no meaning once signal is aborted. */
   private async storeFile(
     file: PickedFile,
     signal: AbortSignal,
   ): Promise<LibraryErrorCause | null> {
+    await this.loadArchive();
     if (findFileSizeError(file.sizeBytes, MAX_LIBRARY_SIZE_MB)) {
       return 'tooLarge';
     }
     const bytes = await file.readBytes().catch(() => null);
-    if (bytes === null) {
+    if (bytes === null || signal.aborted) {
       return 'readError';
     }
     const { archive, errorCause } = LibraryArchive.open(bytes);
     if (errorCause !== undefined) {
       return errorCause;
     }
-    const reportProgress = async (addProgress: number): Promise<void> => {
+    this.store.updateState({ archive });
+    const reportProgress = async (progress: number): Promise<void> => {
       await yieldToEventLoop(this.clock);
       if (signal.aborted) {
         throw new Error('adding was cancelled');
       }
-      this.store.updateState({ addProgress });
+      const addProgress = Math.floor(100 * progress) / 100;
+      if (addProgress !== this.getState().addProgress) {
+        this.store.updateState({ addProgress });
+      }
     };
     try {
+      const excerpts = await extractIdentities(archive, (progress) =>
+        reportProgress(CHECK_PROGRESS_SHARE * progress),
+      );
+      if (excerpts === null) {
+        return 'damaged';
+      }
       await this.runFileOperation(async () => {
-        await this.files.writeArchive(bytes, reportProgress);
-        this.setArchive(archive);
+        await this.files.writeArchive(bytes, (progress) =>
+          reportProgress(CHECK_PROGRESS_SHARE + (1 - CHECK_PROGRESS_SHARE) * progress),
+        );
+        this.setStoredArchive(archive);
       });
+      await this.storeIdentities(archive, excerpts);
+      return null;
     } catch {
       return 'writeError';
     }
-    void this.loadIdentities();
-    return null;
   }
 
   private async readIdentities(archive: LibraryArchive): Promise<MapIdentity[]> {
-    const excerpts =
-      (await this.runFileOperation(() => this.files.readIdentities())) ??
-      (await this.extractIdentities(archive));
-    return archive === this.getState().archive
-      ? parseIdentities(archive.maps, excerpts)
-      : this.loadIdentities();
+    let excerpts = await this.runFileOperation(() => this.files.readIdentities());
+    if (excerpts === null) {
+      excerpts = (await extractIdentities(archive, () => yieldToEventLoop(this.clock))) ?? {};
+      await this.storeIdentities(archive, excerpts);
+    }
+    return parseIdentities(archive.maps, excerpts);
   }
 
-  /** Stops early, and stores nothing, if archive is replaced or removed meanwhile. */
-  private async extractIdentities(archive: LibraryArchive): Promise<IdentityExcerpts> {
-    const isCurrent = (): boolean => archive === this.getState().archive;
-    const excerpts: IdentityExcerpts = {};
-    const steps = archive.streamMaps((map, file) => {
-      excerpts[map.path] = extractIdentityExcerpt(file) ?? undefined;
-    });
-    for (const progress of steps) {
-      await yieldToEventLoop(this.clock);
-      if (!isCurrent()) {
-        return excerpts;
-      }
-      this.identityProgress.setState(Math.floor(100 * progress) / 100);
-    }
-    this.identityProgress.setState(null);
-    // If this write fails, the identities are extracted again after the next start.
+  /** If this fails, readIdentities extracts them again. */
+  private async storeIdentities(archive: LibraryArchive, excerpts: IdentityExcerpts): Promise<void> {
     await this.runFileOperation(
-      async () => isCurrent() && this.files.writeIdentities(excerpts),
+      async () => archive === this.storedArchive && this.files.writeIdentities(excerpts),
     ).catch(() => undefined);
-    return excerpts;
   }
+}
+
+/** Unpacks every map, because the index states no identities. Resolves to null if one is damaged. */
+async function extractIdentities(
+  archive: LibraryArchive,
+  onProgress: (progress: number) => Promise<void>,
+): Promise<IdentityExcerpts | null> {
+  const excerpts: IdentityExcerpts = {};
+  const steps = archive.streamMaps((map, file) => {
+    excerpts[map.path] = extractIdentityExcerpt(map, file) ?? undefined;
+  });
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    await onProgress(step.value);
+  }
+  return step.value ? excerpts : null;
 }
