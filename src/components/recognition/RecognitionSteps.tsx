@@ -20,9 +20,7 @@ export function RecognitionSteps({ progress }: Pick<RecognitionState, 'progress'
       {archive && (
         <ScanStepRow
           title="Library"
-          detail={
-            addProgress === null ? 'Looks for its model code' : 'It is still being added'
-          }
+          detail={addProgress === null ? 'Looks for its model code' : 'It is still being added'}
           progress={addProgress ?? library}
         />
       )}

@@ -44,7 +44,10 @@ export function LibraryPanel({ showsLink }: { showsLink: boolean }): ReactElemen
     return (
       <View style={styles.progressRow}>
         <View style={styles.progress}>
-          <LabelledProgress progress={addProgress} label="Adding the library. You can search meanwhile." />
+          <LabelledProgress
+            progress={addProgress}
+            label="Adding the library. You can search meanwhile."
+          />
         </View>
         <AppButton variant="text" label="Cancel" onPress={() => deviceLibrary.cancelAdding()} />
       </View>

@@ -58,11 +58,15 @@ export class LibraryArchive {
     } catch {
       return { errorCause: 'damaged' };
     }
-    const [indexPath, indexEntry] = [...entries].find(([path]) => INDEX_PATH_PATTERN.test(path)) ?? [];
+    const [indexPath, indexEntry] =
+      [...entries].find(([path]) => INDEX_PATH_PATTERN.test(path)) ?? [];
     if (indexPath === undefined || indexEntry === undefined) {
       return { errorCause: 'notLibrary' };
     }
-    const unpackedSizeBytes = [...entries.values()].reduce((sum, entry) => sum + entry.sizeBytes, 0);
+    const unpackedSizeBytes = [...entries.values()].reduce(
+      (sum, entry) => sum + entry.sizeBytes,
+      0,
+    );
     if (
       findFileSizeError(unpackedSizeBytes, MAX_UNPACKED_LIBRARY_SIZE_MB) ||
       findFileSizeError(indexEntry.sizeBytes, MAX_IMPORT_SIZE_MB)

@@ -28,11 +28,26 @@ export interface PreviewValue {
 
 export type Candidate = Match & { previewValues: PreviewValue[] };
 
+/** True if another map of the maker gives the device's code to a different model. */
+function hasAmbiguousModel(match: Match, matches: Match[]): boolean {
+  return matches.some(
+    (other) =>
+      match.source === 'library' &&
+      other.source === 'library' &&
+      other.map.vendor === match.map.vendor &&
+      other.model !== null &&
+      other.model !== match.model,
+  );
+}
+
 /**
  * Puts the certain matches first. Once the model is known, a map that only shares reference values
  * with the device, such as the maker's name, is dropped: it is usually for another of its products.
  */
-export function rankCandidates(candidates: Candidate[]): Candidate[] {
+export function rankCandidates(matches: Candidate[]): Candidate[] {
+  const candidates = matches.map((match) =>
+    hasAmbiguousModel(match, matches) ? { ...match, isCertain: false } : match,
+  );
   const certain = candidates.filter(({ isCertain }) => isCertain);
   const isSuperseded = (match: Match): boolean =>
     certain.length > 0 && match.source === 'library' && match.model === null;

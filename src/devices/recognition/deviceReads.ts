@@ -22,6 +22,8 @@ export interface DeviceReader {
 const FILLER_WORDS = [0x0000, 0x8000, 0xffff];
 /** Far apart, and in no common register block. They are even, since many meters refuse odd ones. */
 const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
+/** Noise can be filler for a word or two by chance, but not for this many. */
+const LONG_PROBE_QUANTITY = 14;
 
 export function getRegisterRange(register: RegisterDef): TableRange {
   return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
@@ -41,6 +43,10 @@ export function planRanges(
   });
 }
 
+function hasData(words: number[] | null): boolean {
+  return words?.some((word) => !FILLER_WORDS.includes(word)) ?? false;
+}
+
 /** Returns the number of ranges for which the device returns more than filler. */
 export async function countRangesWithData(
   reader: DeviceReader,
@@ -48,8 +54,7 @@ export async function countRangesWithData(
 ): Promise<number> {
   let rangeCount = 0;
   for (const range of ranges) {
-    const words = await reader.readRange(range);
-    rangeCount += Number(words?.some((word) => !FILLER_WORDS.includes(word)) ?? false);
+    rangeCount += Number(hasData(await reader.readRange(range)));
   }
   return rangeCount;
 }
@@ -63,10 +68,13 @@ export async function answersAnyAddress(
   reader: DeviceReader,
   { fc, quantity }: TableRange,
 ): Promise<boolean> {
-  const ranges = ARBITRARY_ADDRESSES.map((address) => ({
-    fc,
-    address,
-    quantity: Math.min(quantity, 2),
-  }));
-  return !isBitFunctionCode(fc) && (await countRangesWithData(reader, ranges)) > 1;
+  let dataCount = 0;
+  for (const address of isBitFunctionCode(fc) ? [] : ARBITRARY_ADDRESSES) {
+    let words = await reader.readRange({ fc, address, quantity: Math.min(quantity, 2) });
+    if (words !== null && !hasData(words)) {
+      words = await reader.readRange({ fc, address, quantity: LONG_PROBE_QUANTITY });
+    }
+    dataCount += Number(hasData(words));
+  }
+  return dataCount > 1;
 }

@@ -8,7 +8,7 @@ import { SUNSPEC_MARKER } from '../sunSpec/readSunSpec';
 import type { SelfDescription } from './selfDescription';
 
 /** How unlikely it is that another device returns the same value. Strengths are added up. */
-export const STRENGTH = { none: 0, shortCode: 1, longCode: 2, text: 3 };
+export const STRENGTH = { none: 0, smallNumber: 1, shortCode: 4, longCode: 8, text: 12 };
 
 /** Most registers that hold a setting or a state hold a number below this. */
 const MIN_CODE = 16;
@@ -27,11 +27,15 @@ export interface Evidence {
 
 function getStrength(value: RegisterValue): number {
   if (typeof value === 'string') {
-    return value.trim().length >= MIN_TEXT_LENGTH ? STRENGTH.text : STRENGTH.none;
+    const { length } = value.trim();
+    return length >= MIN_TEXT_LENGTH ? STRENGTH.text : length * STRENGTH.smallNumber;
   }
   const code = Number(value);
-  if (code < MIN_CODE || code === 0xffff) {
+  if (code <= 0 || code === 0xffff) {
     return STRENGTH.none;
+  }
+  if (code < MIN_CODE) {
+    return STRENGTH.smallNumber;
   }
   const isCommon = code % 100 === 0 || Number.isInteger(Math.log2(code)) || code === SUNSPEC_MARKER;
   return code < MIN_LONG_CODE || isCommon ? STRENGTH.shortCode : STRENGTH.longCode;

@@ -47,7 +47,7 @@ it.each([
   [103, ['likely EM540']],
   [1000, ['likely EM540']],
   [0, []],
-  [1, []],
+  [1, ['likely EM540']],
   [0xffff, []],
 ])('with the model code %i, gives %j', async (code, expected) => {
   expect(await listMatches(createDevice(code), createCodeMap(code))).toEqual(expected);
@@ -56,6 +56,7 @@ it.each([
 it.each([
   [1760, ['likely EM540']],
   [103, []],
+  [1, []],
 ])('with the code %i amid data that the map does not list, gives %j', async (code, expected) => {
   const controller = createDevice(code, { registerCount: 1000 });
 
@@ -74,6 +75,35 @@ it.each([
   ['one-register reads with the code', 1760, createDevice(0, { singleRegisterValue: 1760 })],
 ])('rejects a device that answers %s', async (_name, code, slave) => {
   expect(await listMatches(slave, createCodeMap(code))).toEqual([]);
+});
+
+it('rejects the code 1 on a device whose other addresses read as 0', async () => {
+  const slave = fillUnmappedAddresses(createDevice(1), () => 0);
+
+  expect(await listMatches(slave, createCodeMap(1))).toEqual([]);
+});
+
+it('rejects a code amid noise that is mostly zeros', async () => {
+  const slave = fillUnmappedAddresses(createDevice(1760), (address) => (address % 8 === 1 ? 9 : 0));
+
+  expect(await listMatches(slave, createCodeMap(1760))).toEqual([]);
+});
+
+it.each([
+  [{ enum: { 1760: 'EM540 X', 1761: 'EM540 PFA' } }, ['certain EM540 X']],
+  [{ enum: { 1760: 'EM540 X', 1761: 'Off' } }, []],
+  [{ enum: { 1760: 'EM540 X' }, access: 'RW' }, []],
+])('with the register %j, which has no role, gives %j', async (register, expected) => {
+  expect(await listMatches(createDevice(1760), createMap(register))).toEqual(expected);
+});
+
+it('calls two models with the same code likely', async () => {
+  const sibling = createMap({ role: 'model', enum: { 1760: 'EM530' } }, { model: 'EM530' });
+
+  expect(await listMatches(createDevice(1760), createCodeMap(1760), sibling)).toEqual([
+    'likely EM540',
+    'likely EM530',
+  ]);
 });
 
 it('uses only the map’s own models of a shared code table', async () => {

@@ -1,21 +1,10 @@
-import { getEndAddress } from '../../modbus/pdu/readPlan';
-import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
-import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { getRawValue } from '../../models/values/registerValue';
 import type { LibraryArchive } from '../library/LibraryArchive';
 import type { LibraryMap } from '../library/libraryIndex';
 import type { MapIdentity } from '../library/mapIdentity';
 import type { Match } from './candidate';
-import {
-  answersAnyAddress,
-  countRangesWithData,
-  getRegisterRange,
-  planRanges,
-  type DeviceReader,
-  type TableRange,
-} from './deviceReads';
+import { answersAnyAddress, getRegisterRange, type DeviceReader } from './deviceReads';
 import {
   canNameModel,
   compareDeviceIdObjects,
@@ -25,17 +14,13 @@ import {
   STRENGTH,
   type Evidence,
 } from './identityEvidence';
+import {
+  hasExactLayout,
+  hasSameGaps,
+  MAX_LAYOUT_MISMATCH_SHARE,
+  measureRefusedShare,
+} from './mapLayout';
 import type { SelfDescription } from './selfDescription';
-
-/** The number of a map's blocks, and of the gaps between them, that are tried on the device. */
-const LAYOUT_SAMPLE_COUNT = 5;
-/**
- * No identity has this length. The response therefore fits none of the reads that a device has
- * ignored, and the request queue need not repeat the read to rule out a late response.
- */
-const MAX_SAMPLE_QUANTITY = 15;
-/** A device can lack an optional block of its map, or have a block that the map leaves out. */
-const MAX_LAYOUT_MISMATCH_SHARE = 0.25;
 
 interface RegisterCheck {
   register: RegisterDef;
@@ -82,36 +67,6 @@ async function readRegisterEvidence(
   return allEvidence;
 }
 
-/** Returns ranges from all parts of the list, including its first and its last. */
-function sampleRanges(ranges: TableRange[]): TableRange[] {
-  const step = (ranges.length - 1) / (LAYOUT_SAMPLE_COUNT - 1);
-  return step <= 1
-    ? ranges
-    : Array.from({ length: LAYOUT_SAMPLE_COUNT }, (_, index) => ranges[Math.round(index * step)]);
-}
-
-async function measureRefusedShare(
-  reader: DeviceReader,
-  { registers, maxReadCount }: Profile,
-): Promise<number> {
-  const maxQuantity = Math.min(maxReadCount, MAX_SAMPLE_QUANTITY);
-  const ranges = sampleRanges(planRanges(registers.filter(isReadableRegister), maxQuantity));
-  let refusedCount = 0;
-  for (const range of ranges) {
-    refusedCount += Number((await reader.readRange(range)) === null);
-  }
-  return refusedCount / ranges.length;
-}
-
-/** True if the device's data ends where the blocks of registers end. */
-async function hasSameGaps(reader: DeviceReader, { registers }: Profile): Promise<boolean> {
-  const blocks = planRanges(registers, Infinity).filter(({ fc }) => !isBitFunctionCode(fc));
-  const gaps = sampleRanges(
-    blocks.map((block) => ({ fc: block.fc, address: getEndAddress(block), quantity: 1 })),
-  );
-  return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_SHARE * gaps.length;
-}
-
 /** Puts the maps that the device has named in its FC43 objects first, with or without an identity. */
 export function listIdentitiesToTry(
   maps: LibraryMap[],
@@ -135,7 +90,8 @@ export function listIdentitiesToTry(
 /**
  * A model's name is proof. A number is not, because any register can hold it by chance, so the
  * device must also have the map's layout: a short code then gives a likely match, and a long one a
- * certain match. Reference values alone are never certain, since a product family shares them.
+ * certain match. A small number needs the exact layout. Reference values alone are never certain,
+ * since a product family shares them.
  */
 export async function matchLibraryMap(
   reader: DeviceReader,
@@ -158,6 +114,9 @@ export async function matchLibraryMap(
   }
   const model = allEvidence.find((evidence) => evidence.model !== null)?.model ?? null;
   const match: Match = { source: 'library', map, model, profile, isCertain: model !== null };
+  if (strength < STRENGTH.shortCode) {
+    return (await hasExactLayout(reader, profile)) ? { ...match, isCertain: false } : null;
+  }
   const refusedShare = await measureRefusedShare(reader, profile);
   if (match.isCertain && strength >= STRENGTH.text) {
     return refusedShare < 1 ? match : null;

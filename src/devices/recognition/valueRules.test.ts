@@ -113,3 +113,13 @@ it('never calls a match by values certain', async () => {
 
   expect(candidates).toMatchObject([{ source: 'template', isCertain: false }]);
 });
+
+it.each(['renogy-rover', 'siemens-sinamics-v20'])(
+  'rejects the values of %s inside a controller’s block of 1,000 registers',
+  async (id) => {
+    const slave = createDevice(id, TYPICAL_RAW_VALUES[id]);
+    slave.holdingRegisters.addRange({ firstAddress: 0, lastAddress: 999, getValue: () => 7 });
+
+    expect(await listMatches(slave)).toEqual([]);
+  },
+);

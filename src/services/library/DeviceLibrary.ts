@@ -195,7 +195,10 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
   }
 
   /** If this fails, readIdentities extracts them again. */
-  private async storeIdentities(archive: LibraryArchive, excerpts: IdentityExcerpts): Promise<void> {
+  private async storeIdentities(
+    archive: LibraryArchive,
+    excerpts: IdentityExcerpts,
+  ): Promise<void> {
     await this.runFileOperation(
       async () => archive === this.storedArchive && this.files.writeIdentities(excerpts),
     ).catch(() => undefined);
