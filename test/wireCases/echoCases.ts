@@ -90,6 +90,11 @@ const ECHOING_ADAPTER_CASES = [
     [READ_A, { 22: ECHO_A, 60: RESPONSE_A }, expectData(11, 12)],
     UNANSWERED_WRITE,
   ]),
+  buildCase('response before the echo of every retry, then the echo of a write', [
+    [READ_A, { 10: ECHO_A }, NOT_OK],
+    [READ_A, { 20: RESPONSE_A, 22: ECHO_A }, expectData(11, 12)],
+    UNANSWERED_WRITE,
+  ]),
   buildCase('corrupt echo with the header of a response, then a late response', [
     ECHOED_READ,
     [READ_0400, { 10: '01 03 04 00 00 02 C5 3A 00', 350: RESPONSE_A }, NOT_OK],
@@ -133,8 +138,7 @@ export const ECHO_CASES = [
     CLEAN_A,
     [READ_0400, { 32: buildResponse([0, 709]) }, expectData(0, 709)],
   ]),
-  buildCase('stale frame before the response to a write', [
-    CLEAN_A,
+  buildCase('stale frame before the response to a first write', [
     [WRITE_5, { 20: RESPONSE_A, 45: ECHO_5 }, OK],
   ]),
 ];

@@ -1,10 +1,10 @@
 import { ADDRESS_COUNT } from './limits';
 import { getExpectedPduLength } from './pduLength';
 import {
-  isReadOnlyRequest,
   isBitFunctionCode,
   type DeviceIdRequest,
   type ModbusRequest,
+  type ReadOnlyRequest,
   type ReadRequest,
 } from './request';
 
@@ -23,12 +23,12 @@ export function createDeviceIdRequest(slaveId: number): DeviceIdRequest {
  * shorter one with the same exception.
  */
 export function chooseDistinctRequest(
-  read: ModbusRequest,
+  read: ReadOnlyRequest,
   unansweredRequests: ModbusRequest[],
   isRefused: boolean,
-): ReadRequest | DeviceIdRequest {
+): ReadOnlyRequest {
   const fallback = createDeviceIdRequest(read.slaveId);
-  if (isRefused || !isReadOnlyRequest(read) || read.fc === 43) {
+  if (isRefused || read.fc === 43) {
     return fallback;
   }
   const usedLengths = unansweredRequests

@@ -20,6 +20,11 @@ export function canReachSameSlave(first: ModbusRequest, second: ModbusRequest): 
   return isAddressedSlave(first, second.slaveId) || isAddressedSlave(second, first.slaveId);
 }
 
+/** Reads with the same key have successful responses that are indistinguishable. */
+export function getResponseKey(request: ModbusRequest): string {
+  return `${request.slaveId}:${request.fc}:${getExpectedPduLength(request)}`;
+}
+
 /** True if a message, as far as it has arrived, starts like a successful response to request. */
 export function hasExpectedHeader(request: ModbusRequest, { slaveId, pdu }: Message): boolean {
   if (!isAddressedSlave(request, slaveId)) {

@@ -56,6 +56,8 @@ export interface ServerIdRequest extends CustomRequest {
   functionCode: 17;
 }
 
+export type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
+
 export type ModbusRequest =
   ReadRequest | WriteRequest | ReadWriteRequest | DeviceIdRequest | CustomRequest;
 
@@ -71,9 +73,7 @@ export function getFunctionCode(request: ModbusRequest): number {
 }
 
 /** True if the request cannot change the slave, so that it is safe to repeat. */
-export function isReadOnlyRequest(
-  request: ModbusRequest,
-): request is ReadRequest | DeviceIdRequest {
+export function isReadOnlyRequest(request: ModbusRequest): request is ReadOnlyRequest {
   return request.fc !== 'custom' && (request.fc <= 4 || request.fc === 43);
 }
 

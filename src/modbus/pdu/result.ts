@@ -1,3 +1,5 @@
+import { areBytesEqual } from './packing';
+
 /** What the received bytes show about a failed exchange. */
 export type Diagnosis =
   | { cause: 'silence' }
@@ -43,6 +45,7 @@ interface Reception {
 
 export type OkResult = OkResponse & Reception;
 export type ExceptionResult = ExceptionResponse & Reception;
+export type ResponseResult = OkResult | ExceptionResult;
 
 export interface FailedResult {
   /** mismatch: a frame with a valid checksum that does not answer the request. */
@@ -80,6 +83,10 @@ export function createCancelledResult(
   wasTransmitted: boolean,
 ): CancelledResult {
   return { status: 'cancelled', reason, wasTransmitted };
+}
+
+export function haveEqualResponses(first: ModbusResult, second: ModbusResult): boolean {
+  return 'frame' in first && 'frame' in second && areBytesEqual(first.frame, second.frame);
 }
 
 /** True if nothing came back, apart from an echo. */

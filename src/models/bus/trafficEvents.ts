@@ -1,14 +1,14 @@
 import type { Message } from '../../modbus/pdu/message';
 import type { ModbusRequest } from '../../modbus/pdu/request';
-import type { ExceptionResult, OkResult } from '../../modbus/pdu/result';
+import type { ResponseResult } from '../../modbus/pdu/result';
 
 /** Why the queue transmits a read-only request that no sender asked for. */
 export type CheckPurpose = 'echoCheck' | 'resynchronization';
 
 export type FrameClass =
-  | { kind: 'response'; request: ModbusRequest; result: OkResult | ExceptionResult }
-  /** If several requests fit, request is the newest of them and lateByMs is null. */
-  | { kind: 'lateResponse'; request: ModbusRequest; lateByMs: number | null }
+  | { kind: 'response'; request: ModbusRequest; result: ResponseResult }
+  /** If several requests fit, request and minLateByMs are of the newest, and lateByMs is null. */
+  | { kind: 'lateResponse'; request: ModbusRequest; minLateByMs: number; lateByMs: number | null }
   /** It fits several requests, and the newest of them has not timed out. */
   | { kind: 'ambiguousResponse' }
   | { kind: 'echo' }

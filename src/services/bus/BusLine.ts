@@ -1,19 +1,44 @@
-import { FRAME_CODECS, type RequestFrame } from '../../modbus/framing/framing';
+import type { RequestFrame } from '../../modbus/framing/framing';
 import { MAX_PDU_LENGTH } from '../../modbus/pdu/limits';
-import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../modbus/pdu/pduLength';
-import type { CheckPurpose, TrafficEvents } from '../../models/bus/trafficEvents';
+import {
+  createCancelledResult,
+  type CancelReason,
+  type ModbusResult,
+  type ResponseResult,
+} from '../../modbus/pdu/result';
+import { EchoDetector } from '../../models/bus/EchoDetector';
+import { SlaveRecord } from '../../models/bus/SlaveRecord';
+import type { CheckPurpose, ReceivedFrame, TrafficEvents } from '../../models/bus/trafficEvents';
+import { Transmission } from '../../models/bus/Transmission';
+import { UnansweredRequests } from '../../models/bus/UnansweredRequests';
 import type { CancelTimer, Clock } from '../../platform/Clock';
 import type { Connection } from '../connection/Connection';
-import { Exchange, type ExchangeContext, type ExchangeOutcome } from './Exchange';
-import { UnansweredRequests } from './UnansweredRequests';
+import { Exchange, type ExchangeOutcome } from './Exchange';
 
 /** A request is transmitted after this long even if bytes keep arriving. */
 const MAX_SILENCE_WAIT_MS = 1000;
+/** The time that slaves get to carry out a broadcast. */
+const BROADCAST_TURNAROUND_MS = 100;
 
-/** The half-duplex line: it writes, passes received bytes to the latest exchange, and times every wait. Calls must not overlap. */
+/** SendOptions with the settings applied. */
+export interface RunOptions {
+  timeoutMs: number;
+  gapMs: number;
+  acceptsEarlierRead?: boolean;
+  /** Consulted immediately before each transmission. */
+  getCancelReason: () => CancelReason | null;
+}
+
+/**
+ * The half-duplex line: it writes, passes received bytes to the latest exchange, times every wait,
+ * and holds what outlasts an exchange. Calls must not overlap.
+ */
 export class BusLine {
-  readonly context: ExchangeContext;
+  readonly unansweredRequests = new UnansweredRequests<Transmission>();
+  readonly echoDetector = new EchoDetector();
 
+  private slaveRecords: Partial<Record<number, SlaveRecord>> = {};
+  private previousResponse: ResponseResult | null = null;
   private latestExchange: Exchange | null = null;
   private transmitEndMs = -Infinity;
   private lastChunkAtMs = -Infinity;
@@ -26,26 +51,63 @@ export class BusLine {
     private readonly clock: Clock,
     private readonly listener: TrafficEvents,
   ) {
-    this.context = {
-      unansweredRequests: new UnansweredRequests(clock),
-      echoState: 'unknown',
-      previousResponse: null,
-      emitFrame: (frame) => listener.receive(frame),
-    };
     connection.on('data', (chunk) => this.handleChunk(chunk));
+    connection.on('configChange', () => (this.slaveRecords = {}));
     connection.on('closed', () => {
       this.flushExchange();
-      this.context.echoState = 'unknown';
-      this.context.previousResponse = null;
+      this.echoDetector.resetState();
+      this.slaveRecords = {};
+      this.previousResponse = null;
       this.transmitEndMs = -Infinity;
       this.updateWait?.();
     });
   }
 
-  /** Waits until the last transmission has left the wire and gapMs has passed. Received text does not extend it. */
-  waitForGap(gapMs: number): Promise<void> {
-    const endMs = this.getGapEndMs(gapMs);
-    return this.waitUntil(() => endMs);
+  getOrCreateSlaveRecord(slaveId: number): SlaveRecord {
+    return (this.slaveRecords[slaveId] ??= new SlaveRecord());
+  }
+
+  /** Writes bytes that are no request. */
+  sendBytes(bytes: Uint8Array, options: RunOptions): Promise<ModbusResult> {
+    return this.writeAfterGap(options, () => this.writeBytes(bytes, null));
+  }
+
+  async sendBroadcast(
+    { bytes, request }: RequestFrame,
+    options: RunOptions,
+  ): Promise<ModbusResult> {
+    await this.waitForSilence(options.gapMs);
+    const result = await this.writeAfterGap(options, () => this.writeBytes(bytes, request));
+    await this.waitForGap(result.status === 'sent' ? BROADCAST_TURNAROUND_MS : 0);
+    return result;
+  }
+
+  /** Writes a request without waiting for its response, which is still never taken for that of a later request. */
+  sendProbe(frame: RequestFrame, options: RunOptions): Promise<ModbusResult> {
+    return this.writeAfterGap(options, async () => {
+      (await this.startExchange(frame, options.timeoutMs)).abandonResponse();
+    });
+  }
+
+  /** Writes a request at once. A frame that is still arriving at its timeout is received to its end. */
+  async runExchange(
+    frame: RequestFrame,
+    timeoutMs: number,
+    purpose?: CheckPurpose,
+  ): Promise<ExchangeOutcome & { transmission: Transmission }> {
+    const exchange = await this.startExchange(frame, timeoutMs, purpose);
+    const { transmission } = exchange;
+    const { silenceMs } = transmission.timing;
+    const maxExtensionMs = transmission.getWireTimeMs(MAX_PDU_LENGTH) + MAX_SILENCE_WAIT_MS;
+    await this.waitUntil(() => {
+      if (exchange.hasEnded()) {
+        return -Infinity;
+      }
+      const endMs = exchange.getEndMs();
+      const silentAtMs = Math.min(this.lastChunkAtMs + silenceMs, endMs + maxExtensionMs);
+      return exchange.hasIncompleteFrame() ? Math.max(endMs, silentAtMs) : endMs;
+    });
+    return { ...exchange.decideOutcome(), transmission };
   }
 
   /** Waits until the line has been silent for gapMs. */
@@ -72,54 +134,53 @@ export class BusLine {
     }
   }
 
-  /** Writes a request. From then on, its response is never taken for that of a later request. */
-  async startExchange(
+  /** Waits until the last transmission has left the wire and gapMs has passed. Received text does not extend it. */
+  private waitForGap(gapMs: number): Promise<void> {
+    const endMs = this.getGapEndMs(gapMs);
+    return this.waitUntil(() => endMs);
+  }
+
+  private async writeAfterGap(
+    options: RunOptions,
+    write: () => Promise<void>,
+  ): Promise<ModbusResult> {
+    await this.waitForGap(options.gapMs);
+    const reason = options.getCancelReason();
+    if (reason !== null) {
+      return createCancelledResult(reason, false);
+    }
+    await write();
+    return this.connection.isConnected()
+      ? { status: 'sent' }
+      : createCancelledResult('disconnected', true);
+  }
+
+  private async startExchange(
     frame: RequestFrame,
     timeoutMs: number,
     purpose?: CheckPurpose,
   ): Promise<Exchange> {
-    const { connection, context } = this;
-    const timing = {
-      ...connection.getTiming(),
-      hasExactWireTiming: connection.hasExactWireTiming(),
-    };
-    const wireTimeMs =
-      frame.bytes.length * timing.characterTimeMs +
-      this.getWireTimeMs(frame, getExpectedPduLength(frame.request) ?? EXCEPTION_PDU_LENGTH);
+    const { clock, connection, echoDetector, unansweredRequests } = this;
+    const hasExactWireTiming = connection.hasExactWireTiming();
+    const timing = { ...connection.getTiming(), hasExactWireTiming };
+    const transmission = new Transmission(frame, timing, clock.getMonotonicMs(), timeoutMs);
     this.flushExchange();
-    const transmission = context.unansweredRequests.addRequest(
-      frame.request,
-      wireTimeMs + timeoutMs,
-    );
-    const exchange = new Exchange(context, frame, transmission, timing);
+    unansweredRequests.addEntry(transmission, transmission.sentAtMs);
+    echoDetector.startRequest(frame.request);
+    const exchange = new Exchange(transmission, {
+      unansweredRequests,
+      echoState: echoDetector.getState(),
+      previousResponse: this.previousResponse,
+      emitFrame: (receivedFrame) => this.handleFrame(receivedFrame),
+    });
     this.latestExchange = exchange;
     await this.writeBytes(frame.bytes, frame.request, purpose);
-    // A slow write, as over BLE, does not shorten the timeout.
-    transmission.deadlineMs = Math.max(
-      transmission.deadlineMs,
-      this.clock.getMonotonicMs() + timeoutMs,
-    );
+    transmission.recordWriteEnd(clock.getMonotonicMs());
     return exchange;
   }
 
-  /** A frame that is still arriving at the timeout is received to its end. */
-  async waitForOutcome(exchange: Exchange): Promise<ExchangeOutcome> {
-    const { silenceMs } = this.connection.getTiming();
-    const maxExtensionMs =
-      this.getWireTimeMs(exchange.requestFrame, MAX_PDU_LENGTH) + MAX_SILENCE_WAIT_MS;
-    await this.waitUntil(() => {
-      if (exchange.hasEnded()) {
-        return -Infinity;
-      }
-      const endMs = exchange.getEndMs();
-      const silentAtMs = Math.min(this.lastChunkAtMs + silenceMs, endMs + maxExtensionMs);
-      return exchange.hasIncompleteFrame() ? Math.max(endMs, silentAtMs) : endMs;
-    });
-    return exchange.decideOutcome();
-  }
-
-  /** Resolves to false if the write failed, which closes the connection. */
-  async writeBytes(...details: Parameters<TrafficEvents['transmit']>): Promise<boolean> {
+  /** A failed write closes the connection. */
+  private async writeBytes(...details: Parameters<TrafficEvents['transmit']>): Promise<void> {
     const { clock, connection } = this;
     const [bytes] = details;
     const startMs = clock.getMonotonicMs();
@@ -132,14 +193,13 @@ export class BusLine {
         ? bytes.length * connection.getTiming().characterTimeMs
         : 0;
     this.transmitEndMs = Math.max(startMs + wireTimeMs, clock.getMonotonicMs());
-    return isWritten;
   }
 
   private handleChunk(bytes: Uint8Array): void {
     const nowMs = this.clock.getMonotonicMs();
     const exchange = this.latestExchange;
     this.lastChunkAtMs = nowMs;
-    if (exchange === null || (exchange.hasEnded() && this.context.unansweredRequests.isEmpty())) {
+    if (exchange === null || (exchange.hasEnded() && this.unansweredRequests.isEmpty(nowMs))) {
       this.flushExchange();
       this.latestExchange = null;
       this.listener.receive({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
@@ -156,17 +216,21 @@ export class BusLine {
     }
   }
 
+  private handleFrame(frame: ReceivedFrame): void {
+    this.echoDetector.addFrame(frame);
+    if (frame.kind === 'response') {
+      this.previousResponse = frame.result;
+    } else if (frame.kind === 'lateResponse') {
+      this.getOrCreateSlaveRecord(frame.request.slaveId).recordLateResponse(frame.minLateByMs);
+    }
+    this.listener.receive(frame);
+  }
+
   /** Ends the latest exchange and emits the bytes that it still holds. */
   private flushExchange(): void {
     this.cancelSilenceTimer?.();
     this.latestExchange?.abandonResponse();
     this.latestExchange?.handleSilence();
-  }
-
-  private getWireTimeMs({ framing }: RequestFrame, pduLength: number): number {
-    return (
-      FRAME_CODECS[framing].getFrameLength(pduLength) * this.connection.getTiming().characterTimeMs
-    );
   }
 
   private getGapEndMs(gapMs: number): number {

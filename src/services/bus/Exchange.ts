@@ -1,35 +1,27 @@
-import type { RequestFrame } from '../../modbus/framing/framing';
 import type { ResponseScanner, ScannedBytes } from '../../modbus/framing/ResponseScanner';
 import { createResponseScanner } from '../../modbus/framing/streamParsers';
 import { answersRequest, isConfirmedByCopy } from '../../modbus/pdu/matchResponse';
 import { areBytesEqual } from '../../modbus/pdu/packing';
 import { isReadOnlyRequest } from '../../modbus/pdu/request';
-import type { ExceptionResult, FailedResult, OkResult } from '../../modbus/pdu/result';
-import { diagnoseFailure, MAX_TURNAROUND_NOISE_LENGTH } from '../../models/bus/diagnoseFailure';
+import type { FailedResult, ResponseResult } from '../../modbus/pdu/result';
+import { diagnoseFailure } from '../../models/bus/diagnoseFailure';
+import type { EchoState } from '../../models/bus/EchoDetector';
 import type { FrameClass, ReceivedBytes, ReceivedFrame } from '../../models/bus/trafficEvents';
-import type { LinkTiming } from '../../models/connection/linkTiming';
-import {
-  decodeResult,
-  type Transmission,
-  type UnansweredRequests,
-  type ValidFrame,
-} from './UnansweredRequests';
+import type { Transmission, ValidFrame } from '../../models/bus/Transmission';
+import type { UnansweredRequests } from '../../models/bus/UnansweredRequests';
 
-/** A slave that sends one stop bit where the port has two needs this share of the wire time. */
-const MIN_WIRE_TIME_RATIO = 0.9;
 /** A copy of the previous response may be a duplicate if its rttMs is below this share of that one's. */
 const DUPLICATE_RTT_RATIO = 0.75;
 /** How long to wait for a second frame after a copy of the request that may be an echo. */
 const ECHO_DECISION_MS = 200;
 
-type Response = OkResult | ExceptionResult;
 type Segment = ScannedBytes & ReceivedBytes;
 
 export type ExchangeOutcome =
-  | { name: 'answered'; result: Response }
-  | { name: 'ambiguous'; result: Response; candidates: Transmission[] }
+  | { name: 'answered'; result: ResponseResult }
+  | { name: 'ambiguous'; result: ResponseResult; candidates: Transmission[] }
   /** result applies if the connection does not echo, and failure if it does. */
-  | { name: 'copyOnly'; result: Response; failure: FailedResult }
+  | { name: 'copyOnly'; result: ResponseResult; failure: FailedResult }
   | { name: 'failed'; result: FailedResult }
   | { name: 'abandoned' };
 
@@ -40,12 +32,11 @@ type ExchangeState =
   | { name: 'possibleDuplicate'; frame: ValidFrame; endMs: number; heldSegments: Segment[] }
   | { name: 'ended'; outcome: ExchangeOutcome };
 
-/** What the exchanges of one connection share. */
-export interface ExchangeContext {
-  unansweredRequests: UnansweredRequests;
-  /** Whether the adapter returns the bytes that it transmits. */
-  echoState: 'unknown' | 'present' | 'absent';
-  previousResponse: Response | null;
+interface ExchangeContext {
+  unansweredRequests: UnansweredRequests<Transmission>;
+  /** Both are as they were when the request was transmitted. */
+  readonly echoState: EchoState;
+  readonly previousResponse: ResponseResult | null;
   emitFrame(frame: ReceivedFrame): void;
 }
 
@@ -63,12 +54,10 @@ export class Exchange {
   private bufferEndMs = 0;
 
   constructor(
-    private readonly context: ExchangeContext,
-    readonly requestFrame: RequestFrame,
     readonly transmission: Transmission,
-    private readonly timing: LinkTiming & { hasExactWireTiming: boolean },
+    private readonly context: ExchangeContext,
   ) {
-    this.scanner = createResponseScanner(requestFrame, context.echoState !== 'absent');
+    this.scanner = createResponseScanner(transmission.frame, context.echoState !== 'absent');
   }
 
   hasEnded(): boolean {
@@ -120,11 +109,12 @@ export class Exchange {
     }
     const failure = diagnoseFailure(transmission.request, this.frames, scanner);
     if (state.name === 'possibleEcho') {
-      const result = decodeResult(transmission, state.frame);
+      const result = transmission.decodeResult(state.frame);
       return this.endExchange({ name: 'copyOnly', result, failure });
     }
     // A corrupt frame was the response, unless it may have been the echo.
-    if (scanner.defect !== null && (this.hasEcho() || this.context.echoState !== 'present')) {
+    const hasEcho = this.frames.some(({ kind }) => kind === 'echo');
+    if (scanner.defect !== null && (hasEcho || this.context.echoState !== 'present')) {
       this.context.unansweredRequests.recordCorruptResponse(transmission);
     }
     return this.endExchange({ name: 'failed', result: failure });
@@ -151,8 +141,8 @@ export class Exchange {
       this.emitUnsolicited(segment);
       return;
     }
-    const { request, bytes } = this.requestFrame;
-    const isTooEarly = this.isTooEarly(segment);
+    const { request, bytes } = this.transmission.frame;
+    const isTooEarly = this.transmission.isTooEarly(segment);
     if (segment.kind === 'echo' || (isTooEarly && areBytesEqual(segment.bytes, bytes))) {
       this.handleRequestCopy(segment, isTooEarly);
     } else if (state.name !== 'ended' && !isTooEarly && answersRequest(request, segment.message)) {
@@ -163,13 +153,8 @@ export class Exchange {
   }
 
   private handleRequestCopy(frame: Segment & ValidFrame, isTooEarly: boolean): void {
-    const { context, timing } = this;
-    if (
-      isTooEarly ||
-      context.echoState === 'present' ||
-      !isConfirmedByCopy(this.requestFrame.request)
-    ) {
-      context.echoState = 'present';
+    const { request, timing } = this.transmission;
+    if (isTooEarly || this.context.echoState === 'present' || !isConfirmedByCopy(request)) {
       this.emitFrame(frame, { kind: 'echo' });
     } else if (this.hasEnded()) {
       this.emitUnsolicited(frame);
@@ -185,15 +170,12 @@ export class Exchange {
     const { unansweredRequests, previousResponse } = this.context;
     const candidates = unansweredRequests.findCandidates(frame.message);
     if (candidates.length > 1) {
-      unansweredRequests.recordResponse(candidates);
+      unansweredRequests.markAnswered(candidates[0]);
       this.emitFrame(frame, { kind: 'ambiguousResponse' });
       // A write cannot be repeated, so it keeps waiting for a response that can only be its own.
       if (isReadOnlyRequest(transmission.request)) {
-        this.endExchange({
-          name: 'ambiguous',
-          result: decodeResult(transmission, frame),
-          candidates,
-        });
+        const result = transmission.decodeResult(frame);
+        this.endExchange({ name: 'ambiguous', result, candidates });
       }
     } else if (
       isFirstFrame &&
@@ -202,36 +184,17 @@ export class Exchange {
       areBytesEqual(frame.bytes, previousResponse.frame)
     ) {
       // The request's own response would take about as long as the previous one did.
-      const endMs = transmission.sentAtMs + previousResponse.rttMs + this.timing.silenceMs;
+      const endMs = transmission.sentAtMs + previousResponse.rttMs + transmission.timing.silenceMs;
       this.state = { name: 'possibleDuplicate', frame, endMs, heldSegments: [] };
     } else {
       this.acceptResponse(frame);
     }
   }
 
-  /** True behind a bridge chip if frame ended before the request and a response could have. */
-  private isTooEarly({ bytes, endMs }: ValidFrame): boolean {
-    const { hasExactWireTiming, characterTimeMs } = this.timing;
-    const length = this.requestFrame.bytes.length + Math.ceil(bytes.length * MIN_WIRE_TIME_RATIO);
-    return hasExactWireTiming && endMs - this.transmission.sentAtMs < length * characterTimeMs;
-  }
-
-  private hasEcho(): boolean {
-    return this.frames.some(({ kind }) => kind === 'echo' || kind === 'possibleEcho');
-  }
-
   private acceptResponse(frame: ValidFrame): ExchangeOutcome {
-    const { context, transmission } = this;
-    const result = decodeResult(transmission, frame);
-    // Noise before the response may have been a corrupt echo, and then proves nothing.
-    const maxNoiseLength = context.echoState === 'present' ? 0 : MAX_TURNAROUND_NOISE_LENGTH;
-    if (this.hasEcho()) {
-      context.echoState = 'present';
-    } else if (this.scanner.noiseByteCount <= maxNoiseLength) {
-      context.echoState = 'absent';
-    }
-    context.previousResponse = result;
-    context.unansweredRequests.markAnswered(transmission);
+    const { transmission } = this;
+    const result = transmission.decodeResult(frame);
+    this.context.unansweredRequests.markAnswered(transmission);
     this.emitFrame(frame, { kind: 'response', request: transmission.request, result });
     return this.endExchange({ name: 'answered', result });
   }
@@ -251,14 +214,23 @@ export class Exchange {
     return outcome;
   }
 
+  /** Emits bytes that are not the awaited response. They may answer an exchange that has ended. */
   private emitUnsolicited(segment: Segment): void {
-    const current = this.hasEnded() ? null : this.transmission;
-    this.emitFrame(
-      segment,
-      segment.kind === 'noise'
-        ? { kind: 'noise' }
-        : this.context.unansweredRequests.recordUnsolicitedFrame(segment, current),
-    );
+    if (segment.kind === 'noise') {
+      this.emitFrame(segment, { kind: 'noise' });
+      return;
+    }
+    const { unansweredRequests } = this.context;
+    const candidates = unansweredRequests
+      .findCandidates(segment.message)
+      .filter((candidate) => candidate !== this.transmission || this.hasEnded());
+    const newest = candidates.at(-1);
+    if (newest) {
+      unansweredRequests.markAnswered(candidates[0]);
+      this.emitFrame(segment, newest.addDeferredResponse(segment, candidates.length === 1));
+    } else {
+      this.emitFrame(segment, { kind: 'foreign', message: segment.message });
+    }
   }
 
   private emitFrame({ bytes, startMs, endMs }: ReceivedBytes, frameClass: FrameClass): void {

@@ -7,8 +7,8 @@ import {
 import type { Message } from '../../modbus/pdu/message';
 import {
   isReadOnlyRequest,
-  type DeviceIdRequest,
   type ModbusRequest,
+  type ReadOnlyRequest,
   type ReadRequest,
   type ServerIdRequest,
 } from '../../modbus/pdu/request';
@@ -26,8 +26,9 @@ import type { Platform } from '../../platform/Platform';
 import type { Connection } from '../connection/Connection';
 import { OtherMasterGuard } from '../otherMaster/OtherMasterGuard';
 import { Store, type ReadableStore } from '../Store';
-import { BusLine } from './BusLine';
-import { RequestRunner, type RunOptions } from './RequestRunner';
+import { BusLine, type RunOptions } from './BusLine';
+import { JobQueue, type JobOptions } from './JobQueue';
+import { RequestRunner } from './RequestRunner';
 
 export interface SendOptions {
   /** Excludes the wire time. The default is the responseTimeoutMs setting. */
@@ -36,19 +37,21 @@ export interface SendOptions {
   gapMs?: number;
   /** Prevents transmission. A request that is already on the wire still gets its result. */
   signal?: AbortSignal;
+  /**
+   * Whether a read may take the late response to an identical read: a right value, but of uncertain
+   * age. By default it does so only from a slave that ignores resynchronisation.
+   */
+  acceptsEarlierRead?: boolean;
 }
 
 export type LockPurpose = 'scan' | 'listen' | 'slave';
 
 /** Exclusive use of the bus. It cannot send a write request. */
 export interface BusLock {
-  send(
-    request: ReadRequest | DeviceIdRequest | ServerIdRequest,
-    options?: SendOptions,
-  ): Promise<ModbusResult>;
+  send(request: ReadOnlyRequest | ServerIdRequest, options?: SendOptions): Promise<ModbusResult>;
   /** Resolves once the request is written; the holder reads responses from the Connection itself. */
   sendProbe(request: ReadRequest, options?: SendOptions): Promise<ModbusResult>;
-  /** Writes a slave's response after the frame gap, in the background too. */
+  /** Writes a slave's response after the standard's frame gap, not interFrameMs, and in the background too. */
   sendResponse(response: Message, signal: AbortSignal): Promise<ModbusResult>;
   /** Does nothing if the lock is already released. A disconnection also releases it. */
   release(): void;
@@ -60,17 +63,7 @@ interface RequestQueueEvents extends TrafficEvents {
   interrupted(reason: CancelReason): void;
 }
 
-interface JobOptions extends SendOptions {
-  /** The job is one request that cannot change a slave. */
-  isSingleRead?: boolean;
-  isResponse?: boolean;
-}
-
-interface Job {
-  options: JobOptions;
-  run(): Promise<void>;
-  cancel(reason: CancelReason): void;
-}
+type QueueOptions = SendOptions & JobOptions & { lock?: BusLock };
 
 /**
  * The only writer to the Connection: first in, first out, with one request outstanding. Bus
@@ -85,13 +78,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   readonly otherMasterGuard: OtherMasterGuard;
 
   private readonly line: BusLine;
+  private readonly jobs = new JobQueue(() => this.otherMasterGuard.endWait());
   private readonly lifecycle: AppLifecycle;
   private settings: Pick<Settings, 'interFrameMs' | 'responseTimeoutMs'> = DEFAULT_SETTINGS;
-  private currentJob: Job | undefined;
-  private waitingJobs: Job[] = [];
   private lock: BusLock | null = null;
-  /** Of the senders that the user stopped because of another master. They do not ask again. */
-  private readonly declinedSignals = new WeakSet<AbortSignal>();
   private backgroundSignal: AbortSignal | null = null;
 
   constructor(
@@ -104,17 +94,9 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       transmit: (...details) => this.events.emit('transmit', ...details),
       receive: (frame) => this.events.emit('receive', frame),
     });
-    this.otherMasterGuard = new OtherMasterGuard(connection, clock, () =>
+    this.otherMasterGuard = new OtherMasterGuard(this, connection, clock, () =>
       this.interruptSenders('otherMaster'),
     );
-    this.on('transmit', (bytes, request) => {
-      // The requests that follow a response are not its echo, and must count as another master's.
-      if (this.lockStore.getState() !== 'slave') {
-        this.otherMasterGuard.addTransmission(bytes, request);
-      }
-    });
-    this.on('receive', (frame) => this.otherMasterGuard.addFrame(frame));
-    this.lockStore.subscribe(() => this.otherMasterGuard.revokeConsent());
     lifecycle.on('background', () => this.interruptSenders('background'));
     connection.on('closed', () => {
       this.interruptSenders('disconnected');
@@ -139,18 +121,17 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   /** Throws RangeError if the request exceeds a protocol limit. */
   send(request: ModbusRequest, options: SendOptions = {}): Promise<ModbusResult> {
-    const isSingleRead = isReadOnlyRequest(request);
-    return this.enqueueFrame(null, this.encodeFrame(request), { ...options, isSingleRead });
+    const runsInBackground = (): boolean =>
+      isReadOnlyRequest(request) && options.signal === this.backgroundSignal;
+    return this.enqueueFrame(this.encodeFrame(request), { ...options, runsInBackground });
   }
 
   /** A Modbus frame with a valid checksum is run like any request. Other bytes are only written. */
   sendRaw(bytes: Uint8Array, options: SendOptions = {}): Promise<ModbusResult> {
     const frame = decodeRequestFrame(bytes);
     return frame === null
-      ? this.enqueueJob(null, options, (runOptions) =>
-          this.runWrite(runOptions, () => this.line.writeBytes(bytes, null)),
-        )
-      : this.enqueueFrame(null, frame, options);
+      ? this.enqueueJob(options, (runOptions) => this.line.sendBytes(bytes, runOptions))
+      : this.enqueueFrame(frame, options);
   }
 
   /**
@@ -161,28 +142,33 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     sendRequests: (send: (request: ModbusRequest) => Promise<ModbusResult>) => Promise<Result>,
     options: SendOptions = {},
   ): Promise<Result | CancelledResult> {
-    return this.enqueueRequests(null, options, (runOptions) =>
+    return this.enqueueRequests({ ...options, acceptsEarlierRead: false }, (runOptions) =>
       sendRequests((request) => this.runFrame(this.encodeFrame(request), runOptions)),
     );
   }
 
   /** Resolves once the outstanding request has ended; to null if the bus is locked or unavailable. */
   async acquireLock(purpose: LockPurpose): Promise<BusLock | null> {
-    if (this.findCancelReason(null, {}) !== null) {
+    if (this.findCancelReason({}) !== null) {
       return null;
     }
     const lock: BusLock = {
-      send: (request, options = {}) => this.enqueueFrame(lock, this.encodeFrame(request), options),
-      sendProbe: (request, options = {}) =>
-        this.enqueueRequests(lock, options, (runOptions) => this.runProbe(request, runOptions)),
-      sendResponse: (response, signal) =>
-        this.enqueueJob(lock, { signal, isResponse: true }, (runOptions) =>
-          this.runResponse(response, runOptions),
+      send: (request, options) =>
+        this.enqueueFrame(this.encodeFrame(request), { ...options, lock }),
+      sendProbe: (request, options) =>
+        this.enqueueRequests({ ...options, lock }, (runOptions) =>
+          this.line.sendProbe(this.encodeFrame(request), runOptions),
         ),
+      sendResponse: (response, signal) => {
+        const bytes = FRAME_CODECS[this.connection.getState().framing].encodeFrame(response);
+        return this.enqueueJob({ lock, signal, runsInBackground: () => true }, (runOptions) =>
+          this.line.sendBytes(bytes, { ...runOptions, gapMs: 0 }),
+        );
+      },
       release: () => {
         if (this.lock === lock) {
           this.lock = null;
-          this.cancelJobs('aborted');
+          this.jobs.cancelJobs('aborted');
           this.lockStore.setState(null);
         }
       },
@@ -190,9 +176,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     this.lock = lock;
     this.interruptSenders('locked');
     this.lockStore.setState(purpose);
-    const { status } = await this.enqueueJob(lock, {}, () =>
-      Promise.resolve({ status: 'acquired' }),
-    );
+    const { status } = await this.enqueueJob({ lock }, () => Promise.resolve({ status: 'idle' }));
     if (status === 'cancelled') {
       lock.release();
     }
@@ -209,138 +193,54 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     return result;
   }
 
-  private enqueueFrame(
-    lock: BusLock | null,
-    frame: RequestFrame,
-    options: JobOptions,
-  ): Promise<ModbusResult> {
-    return this.enqueueRequests(lock, options, (runOptions) => this.runFrame(frame, runOptions));
-  }
-
-  private runProbe(request: ReadRequest, options: RunOptions): Promise<ModbusResult> {
-    return this.runWrite(options, async () => {
-      const exchange = await this.line.startExchange(this.encodeFrame(request), options.timeoutMs);
-      exchange.abandonResponse();
-    });
-  }
-
-  /** The interFrameMs setting is for requests. A response waits only for the standard's frame gap. */
-  private runResponse(response: Message, options: RunOptions): Promise<ModbusResult> {
-    const bytes = FRAME_CODECS[this.connection.getState().framing].encodeFrame(response);
-    return this.runWrite({ ...options, gapMs: 0 }, () => this.line.writeBytes(bytes, null));
-  }
-
-  /** Runs a write that waits for no response. */
-  private async runWrite(
-    options: RunOptions,
-    write: () => Promise<unknown>,
-  ): Promise<ModbusResult> {
-    await this.line.waitForGap(options.gapMs);
-    const reason = options.getCancelReason();
-    if (reason !== null) {
-      return createCancelledResult(reason, false);
-    }
-    await write();
-    return this.connection.isConnected()
-      ? { status: 'sent' }
-      : createCancelledResult('disconnected', true);
+  private enqueueFrame(frame: RequestFrame, options: QueueOptions): Promise<ModbusResult> {
+    return this.enqueueRequests(options, (runOptions) => this.runFrame(frame, runOptions));
   }
 
   /** The guard is consulted once per job, so that it never delays the write of a read-modify-write. */
   private enqueueRequests<Result>(
-    lock: BusLock | null,
-    options: JobOptions,
+    options: QueueOptions,
     runJob: (options: RunOptions) => Promise<Result>,
   ): Promise<Result | CancelledResult> {
-    const { signal } = options;
-    if (signal && this.declinedSignals.has(signal)) {
+    if (this.otherMasterGuard.isDeclined(options.signal)) {
       return Promise.resolve(createCancelledResult('otherMaster', false));
     }
-    return this.enqueueJob(lock, options, async (runOptions) => {
-      await this.otherMasterGuard.waitForClearance(lock !== null);
-      if (signal && runOptions.getCancelReason() === 'otherMaster') {
-        this.declinedSignals.add(signal);
-      }
+    return this.enqueueJob(options, async (runOptions) => {
+      await this.otherMasterGuard.waitForClearance(options.signal);
       return runJob(runOptions);
     });
   }
 
   private enqueueJob<Result>(
-    lock: BusLock | null,
-    options: JobOptions,
+    options: QueueOptions,
     runJob: (options: RunOptions) => Promise<Result>,
   ): Promise<Result | CancelledResult> {
-    const { timeoutMs, gapMs = 0, signal } = options;
-    const initialCancelReason = signal?.aborted ? 'aborted' : this.findCancelReason(lock, options);
-    if (initialCancelReason !== null) {
-      return Promise.resolve(createCancelledResult(initialCancelReason, false));
+    const cancelReason = options.signal?.aborted ? 'aborted' : this.findCancelReason(options);
+    if (cancelReason !== null) {
+      return Promise.resolve(createCancelledResult(cancelReason, false));
     }
-    return new Promise((resolve, reject) => {
-      let cancelReason: CancelReason | null = null;
-      const abortJob = (): void => job.cancel('aborted');
-      const job: Job = {
-        options,
-        run: async () => {
-          await runJob({
-            timeoutMs: timeoutMs ?? this.settings.responseTimeoutMs,
-            gapMs: Math.max(gapMs, this.settings.interFrameMs),
-            getCancelReason: () => cancelReason,
-          }).then(resolve, reject);
-          signal?.removeEventListener('abort', abortJob);
-        },
-        cancel: (reason) => {
-          cancelReason ??= reason;
-          if (job === this.currentJob) {
-            this.otherMasterGuard.endWait();
-          } else {
-            signal?.removeEventListener('abort', abortJob);
-            this.waitingJobs = this.waitingJobs.filter((other) => other !== job);
-            resolve(createCancelledResult(reason, false));
-          }
-        },
-      };
-      signal?.addEventListener('abort', abortJob);
-      this.waitingJobs.push(job);
-      if (this.currentJob === undefined) {
-        void this.runJobs();
-      }
-    });
+    return this.jobs.addJob(options, (getCancelReason) =>
+      runJob({
+        timeoutMs: options.timeoutMs ?? this.settings.responseTimeoutMs,
+        gapMs: Math.max(options.gapMs ?? 0, this.settings.interFrameMs),
+        acceptsEarlierRead: options.acceptsEarlierRead,
+        getCancelReason,
+      }),
+    );
   }
 
-  private async runJobs(): Promise<void> {
-    while ((this.currentJob = this.waitingJobs.shift())) {
-      await this.currentJob.run();
-    }
-  }
-
-  private findCancelReason(lock: BusLock | null, options: JobOptions): CancelReason | null {
+  private findCancelReason({ lock, runsInBackground }: QueueOptions): CancelReason | null {
     if (!this.connection.isConnected()) {
       return 'disconnected';
     }
-    if (lock !== this.lock) {
+    if ((lock ?? null) !== this.lock) {
       return 'locked';
     }
-    return this.lifecycle.isInForeground() || this.runsInBackground(options) ? null : 'background';
-  }
-
-  private runsInBackground({
-    isSingleRead = false,
-    isResponse = false,
-    signal,
-  }: JobOptions): boolean {
-    return isResponse || (isSingleRead && signal === this.backgroundSignal);
-  }
-
-  private cancelJobs(reason: CancelReason): void {
-    for (const job of [this.currentJob, ...this.waitingJobs]) {
-      if (job && !(reason === 'background' && this.runsInBackground(job.options))) {
-        job.cancel(reason);
-      }
-    }
+    return this.lifecycle.isInForeground() || runsInBackground?.() ? null : 'background';
   }
 
   private interruptSenders(reason: CancelReason): void {
-    this.cancelJobs(reason);
+    this.jobs.cancelJobs(reason);
     this.events.emit('interrupted', reason);
   }
 }

@@ -1,30 +1,29 @@
+import isEqual from 'fast-deep-equal';
+
 import { encodeRequestFrame, type RequestFrame } from '../../modbus/framing/framing';
 import { chooseDistinctRequest, createSingleRead } from '../../modbus/pdu/checkRequests';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import {
+  getFunctionCode,
+  isReadOnlyRequest,
+  type ModbusRequest,
+  type ReadOnlyRequest,
+} from '../../modbus/pdu/request';
 import {
   createCancelledResult,
   diagnoseAsLate,
+  haveEqualResponses,
   isSilence,
   type CancelledResult,
-  type CancelReason,
   type ModbusResult,
 } from '../../modbus/pdu/result';
+import { checkResponseOrder } from '../../models/bus/checkResponseOrder';
+import type { SlaveRecord } from '../../models/bus/SlaveRecord';
 import type { CheckPurpose } from '../../models/bus/trafficEvents';
+import type { Transmission } from '../../models/bus/Transmission';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../models/schema/profile';
-import type { BusLine } from './BusLine';
+import type { BusLine, RunOptions } from './BusLine';
 import type { ExchangeOutcome } from './Exchange';
-import type { LateResponse, Transmission } from './UnansweredRequests';
-
-/** The time that slaves get to carry out a broadcast. */
-const BROADCAST_TURNAROUND_MS = 100;
-
-export interface RunOptions {
-  timeoutMs: number;
-  gapMs: number;
-  /** Consulted immediately before each transmission. */
-  getCancelReason: () => CancelReason | null;
-}
 
 type Attempt =
   | (Exclude<ExchangeOutcome, { name: 'abandoned' }> & { transmission: Transmission })
@@ -35,162 +34,192 @@ type Attempt =
  * and repeats a read. It never repeats a write.
  */
 export class RequestRunner {
-  /** The transmissions of the request itself, without the checks. */
+  private readonly slave: SlaveRecord;
+  /** Of the request itself and, if it is a read, of its checks. */
   private readonly transmissions: Transmission[] = [];
 
   constructor(
     private readonly line: BusLine,
     private readonly frame: RequestFrame,
     private readonly options: RunOptions,
-  ) {}
+  ) {
+    this.slave = line.getOrCreateSlaveRecord(frame.request.slaveId);
+  }
 
   async runRequest(): Promise<ModbusResult> {
     const { request } = this.frame;
     if (request.slaveId === BROADCAST_SLAVE_ID) {
-      return this.runBroadcast();
+      return this.line.sendBroadcast(this.frame, this.options);
     }
-    const slave = this.line.context.unansweredRequests.slaves[request.slaveId];
-    const previousLateByMs = slave.lateResponse?.minLateByMs ?? 0;
-    slave.lateResponse = null;
-    const result = await (isReadOnlyRequest(request) ? this.runRead() : this.runWrite());
-    if (!isSilence(result)) {
-      return result;
-    }
-    const lateResponse = await this.waitForLateResponse(previousLateByMs);
-    const isOwn = lateResponse !== null && lateResponse.sentAtMs >= this.transmissions[0].sentAtMs;
-    return isOwn ? diagnoseAsLate(result, lateResponse.lateByMs) : result;
+    this.slave.startRequest();
+    const result = await (isReadOnlyRequest(request) ? this.runRead(request) : this.runWrite());
+    return isSilence(result) ? this.diagnoseSilence(result) : result;
   }
 
-  private async runBroadcast(): Promise<ModbusResult> {
-    const { line, frame, options } = this;
-    await line.waitForSilence(options.gapMs);
-    const reason = options.getCancelReason();
-    if (reason !== null) {
-      return createCancelledResult(reason, false);
-    }
-    const isWritten = await line.writeBytes(frame.bytes, frame.request);
-    await line.waitForGap(BROADCAST_TURNAROUND_MS);
-    return isWritten ? { status: 'sent' } : createCancelledResult('disconnected', true);
-  }
-
-  /** Each response removes an unanswered request, so the repetition ends. */
-  private async runRead(): Promise<ModbusResult> {
-    const { unansweredRequests } = this.line.context;
-    const { request } = this.frame;
+  private async runRead(read: ReadOnlyRequest): Promise<ModbusResult> {
     let attempt = await this.runAttempt(this.frame);
-    if (attempt.name === 'ambiguous' && !unansweredRequests.ignoresChecks(request.slaveId)) {
-      const isRefused = attempt.result.status === 'exception';
-      await this.runChecks('resynchronization', attempt.transmission, () =>
-        chooseDistinctRequest(request, unansweredRequests.listRequests(request), isRefused),
+    if (attempt.name === 'ambiguous' && this.countOtherCandidates(attempt) > 0) {
+      await this.resynchronizeSlave(read, attempt);
+      attempt = await this.repeatRead();
+    }
+    this.slave.recordRead(read, attempt.result);
+    return attempt.result;
+  }
+
+  /** Tries to empty the slave's list of unanswered requests, with the cheapest check that it answers. */
+  private async resynchronizeSlave(
+    read: ReadOnlyRequest,
+    { transmission, candidates, result }: Attempt & { name: 'ambiguous' },
+  ): Promise<void> {
+    const { slave } = this;
+    const sendCheck = async (check: ModbusRequest): Promise<ModbusResult> =>
+      (await this.runCheck(check, 'resynchronization')).result;
+    if (slave.isCheckDue(candidates.length)) {
+      const requests = this.listUnanswered().map(({ request }) => request);
+      const check = chooseDistinctRequest(read, requests, result.status === 'exception');
+      slave.recordCheck(await this.repeatCheck(check, 'resynchronization', transmission));
+    }
+    if (!slave.ignoresChecks() || read.fc === 43) {
+      return;
+    }
+    const check = slave.findDistinctRead(read);
+    const similarRead = slave.findSimilarRead(read);
+    if (check) {
+      slave.recordRead(check, await this.repeatCheck(check, 'resynchronization', transmission));
+    } else if (similarRead && (await checkResponseOrder([similarRead, read], sendCheck))) {
+      this.line.unansweredRequests.markAnswered(this.transmissions[this.transmissions.length - 1]);
+    }
+  }
+
+  /**
+   * Repeats the read until its response fits no other request, or has come more times in a row than
+   * other requests can explain. Each response removes an unanswered request, so this ends.
+   */
+  private async repeatRead(): Promise<Attempt> {
+    let attempt = await this.runAttempt(this.frame);
+    let otherCount = this.countOtherCandidates(attempt);
+    while (otherCount > 0) {
+      const previousResult = attempt.result;
+      attempt = await this.runAttempt(this.frame);
+      const isRepeated = haveEqualResponses(previousResult, attempt.result);
+      otherCount = Math.min(
+        this.countOtherCandidates(attempt),
+        isRepeated ? otherCount - 1 : Infinity,
       );
     }
-    const isOtherRequest = (candidate: Transmission): boolean =>
-      !this.transmissions.includes(candidate);
-    while (attempt.name === 'ambiguous' && attempt.candidates.some(isOtherRequest)) {
-      attempt = await this.runAttempt(this.frame);
+    return attempt;
+  }
+
+  /** Counts the requests that the response of attempt also fits, and whose value the sender cannot use. */
+  private countOtherCandidates(attempt: Attempt): number {
+    if (attempt.name !== 'ambiguous') {
+      return 0;
     }
-    return attempt.result;
+    const acceptsEarlierRead =
+      (this.options.acceptsEarlierRead ?? this.slave.ignoresChecks()) &&
+      this.listUnanswered().every(({ request }) => isReadOnlyRequest(request));
+    const isUsable = (candidate: Transmission): boolean =>
+      isEqual(candidate.request, this.frame.request) &&
+      (acceptsEarlierRead || this.transmissions.includes(candidate));
+    return attempt.candidates.filter((candidate) => !isUsable(candidate)).length;
   }
 
   /** Resynchronises first, because a response that fits an earlier write cannot be resolved afterwards. */
   private async runWrite(): Promise<ModbusResult> {
-    const { context } = this.line;
-    const { request } = this.frame;
-    const check = createSingleRead(request);
-    const earlierWrite = context.unansweredRequests.findLatestSimilar(request);
+    const { echoDetector, unansweredRequests } = this.line;
+    const check = createSingleRead(this.frame.request);
+    const earlierWrite = this.findEarlierWrite();
     if (earlierWrite) {
-      await this.runChecks('resynchronization', earlierWrite, () => check);
+      await this.repeatCheck(check, 'resynchronization', earlierWrite);
     }
-    const isSynchronized = !context.unansweredRequests.findLatestSimilar(request);
+    const isSynchronized = !this.findEarlierWrite();
     const attempt = await this.runAttempt(this.frame);
     if (attempt.name !== 'copyOnly') {
       return attempt.result;
     }
-    const { name, result: checkResult } = await this.runChecks(
-      'echoCheck',
-      attempt.transmission,
-      () => check,
-    );
-    // An exchange sets the state on an echo or its own response. Here the lack of an echo is enough.
-    if (context.echoState === 'unknown' && (name === 'ambiguous' || isSilence(checkResult))) {
-      context.echoState = 'absent';
+    const checkResult = await this.repeatCheck(check, 'echoCheck', attempt.transmission);
+    if (checkResult.status === 'cancelled') {
+      return checkResult;
     }
-    if (context.echoState === 'present') {
-      return attempt.transmission.response ?? attempt.failure;
+    echoDetector.finishCheck();
+    if (echoDetector.getState() === 'present') {
+      const response = attempt.transmission.getDeferredResponse();
+      return response?.kind === 'response' ? response.result : attempt.failure;
     }
-    if (context.echoState === 'absent' && isSynchronized) {
-      context.unansweredRequests.markAnswered(attempt.transmission);
+    if (echoDetector.getState() === 'absent' && isSynchronized) {
+      unansweredRequests.markAnswered(attempt.transmission);
       return attempt.result;
     }
-    return checkResult.status === 'cancelled'
-      ? checkResult
-      : { status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } };
+    return { status: 'timeout', diagnosis: { cause: 'ambiguousResponse' } };
   }
 
   /**
-   * After a timeout, gives a slave that has just been late the time to be late again. Its response
-   * would otherwise arrive during the next request, where it cannot be recognised as late.
+   * Gives a slave that has just been late the time to be late again. Its response would otherwise
+   * arrive during the next request, where it cannot be recognised as late.
    */
-  private async waitForLateResponse(previousLateByMs: number): Promise<LateResponse | null> {
-    const { unansweredRequests } = this.line.context;
-    const last = this.transmissions[this.transmissions.length - 1];
-    const slave = unansweredRequests.slaves[last.request.slaveId];
+  private async diagnoseSilence(result: ModbusResult): Promise<ModbusResult> {
+    const latest = this.transmissions[this.transmissions.length - 1];
     await this.line.waitUntil(() => {
-      const lateByMs = previousLateByMs + (slave.lateResponse?.minLateByMs ?? 0);
-      const waitMs = Math.min(lateByMs + this.options.timeoutMs, RESPONSE_TIMEOUT_RANGE_MS.max);
-      return lateByMs > 0 && unansweredRequests.includes(last)
-        ? last.deadlineMs + waitMs
-        : -Infinity;
+      const latenessMs = this.slave.getRecentLatenessMs();
+      const waitMs = Math.min(latenessMs + this.options.timeoutMs, RESPONSE_TIMEOUT_RANGE_MS.max);
+      const isExpected = latenessMs > 0 && this.listUnanswered().includes(latest);
+      return isExpected ? latest.deadlineMs + waitMs : -Infinity;
     });
-    return slave.lateResponse;
+    const lateResponse = this.transmissions
+      .map((transmission) => transmission.getDeferredResponse())
+      .findLast((response) => response?.kind === 'lateResponse');
+    return lateResponse ? diagnoseAsLate(result, lateResponse.lateByMs) : result;
+  }
+
+  private listUnanswered(): Transmission[] {
+    return this.line.unansweredRequests.listEntries(this.frame.request);
+  }
+
+  /** Returns the newest unanswered write whose exception response, at least, would also fit this one. */
+  private findEarlierWrite(): Transmission | undefined {
+    const functionCode = getFunctionCode(this.frame.request);
+    return this.listUnanswered().findLast(
+      ({ request }) => getFunctionCode(request) === functionCode,
+    );
   }
 
   /**
-   * Sends checks until a response can only be to the given transmission or a later one, or until a
-   * check fails. It takes several only if earlier checks are unanswered too.
+   * Sends check until it fails, or its response fits no request older than transmission. That takes
+   * several attempts only if earlier checks are unanswered too.
    */
-  private async runChecks(
+  private async repeatCheck(
+    check: ModbusRequest,
     purpose: CheckPurpose,
     { sentAtMs }: Transmission,
-    createCheck: () => ModbusRequest,
-  ): Promise<Attempt> {
-    const { request, framing } = this.frame;
+  ): Promise<ModbusResult> {
     let attempt: Attempt;
     do {
-      attempt = await this.runAttempt(encodeRequestFrame(createCheck(), framing), purpose);
-      if (attempt.name !== 'cancelled') {
-        this.line.context.unansweredRequests.recordCheck(
-          request.slaveId,
-          !isSilence(attempt.result),
-        );
-      }
+      attempt = await this.runCheck(check, purpose);
     } while (attempt.name === 'ambiguous' && attempt.candidates[0].sentAtMs < sentAtMs);
-    return attempt;
+    return attempt.result;
+  }
+
+  private runCheck(check: ModbusRequest, purpose: CheckPurpose): Promise<Attempt> {
+    return this.runAttempt(encodeRequestFrame(check, this.frame.framing), purpose);
   }
 
   private async runAttempt(frame: RequestFrame, purpose?: CheckPurpose): Promise<Attempt> {
     const { line, options, transmissions } = this;
-    const cancelAttempt = (reason: CancelReason): Attempt => ({
-      name: 'cancelled',
-      result: createCancelledResult(reason, transmissions.length > 0),
-    });
     await line.waitForSilence(options.gapMs);
-    const reason = options.getCancelReason();
-    if (reason !== null) {
-      return cancelAttempt(reason);
+    let reason = options.getCancelReason();
+    if (reason === null) {
+      const outcome = await line.runExchange(frame, options.timeoutMs, purpose);
+      if (purpose === undefined || isReadOnlyRequest(this.frame.request)) {
+        transmissions.push(outcome.transmission);
+      }
+      // Timers stop in the background, so a failure that spans it proves nothing about the slave.
+      const isInconclusive =
+        outcome.name === 'failed' && options.getCancelReason() === 'background';
+      if (outcome.name !== 'abandoned' && !isInconclusive) {
+        return outcome;
+      }
+      reason = isInconclusive ? 'background' : 'disconnected';
     }
-    const exchange = await line.startExchange(frame, options.timeoutMs, purpose);
-    const { transmission } = exchange;
-    if (purpose === undefined) {
-      transmissions.push(transmission);
-    }
-    const outcome = await line.waitForOutcome(exchange);
-    if (outcome.name === 'abandoned') {
-      return cancelAttempt('disconnected');
-    }
-    // Timers stop in the background, so a failure that spans it proves nothing about the slave.
-    return outcome.name === 'failed' && options.getCancelReason() === 'background'
-      ? cancelAttempt('background')
-      : { ...outcome, transmission };
+    return { name: 'cancelled', result: createCancelledResult(reason, transmissions.length > 0) };
   }
 }

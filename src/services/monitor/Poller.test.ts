@@ -35,14 +35,25 @@ it('keeps the last good reading, with its own time, through failures', async () 
   ]);
 });
 
-it('diagnoses a slave that answers after the timeout', async () => {
-  const { runCycles } = await startPolling([0], [createSensor({ turnaroundMs: 300 })], {
-    timeoutMs: 200,
-  });
+it.each([
+  ['and its lateness', true, expect.closeTo(100, -1)],
+  ['but no lateness if the slave has also ignored a request', false, null],
+])('reports a late response %s', async (_name, queuesRequests, lateByMs) => {
+  const sensor = createSensor({ turnaroundMs: 300, queuesRequests });
+  const { runCycles } = await startPolling([0], [sensor], { timeoutMs: 200 });
 
   const [{ diagnosis }] = (await runCycles(2)).readings;
 
-  expect(diagnosis).toMatchObject({ cause: 'lateResponse' });
+  expect(diagnosis).toEqual({ cause: 'lateResponse', lateByMs });
+});
+
+it('repeats a lost read once, with no check if the next read has another length', async () => {
+  const { runCycles, bus } = await startPolling([0, { address: 50, dataType: 'uint32' }]);
+  await runCycles();
+  bus.faults.dropNextResponse();
+
+  expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
+  expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 50, 0, 0, 50]);
 });
 
 it('counts requests, and failures by cause, for each slave', async () => {

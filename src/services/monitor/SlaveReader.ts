@@ -88,8 +88,9 @@ export class SlaveReader {
       if (this.link.getHealth().status === 'unknown') {
         return this.checkPresence(read, results[0], context);
       }
-      // The response may have been lost, or the slave asleep.
-      results.push(await this.link.sendUncountedRead(getTableRange(read), context));
+      // The response may have been lost, or the slave asleep. If it is only late, it serves too.
+      const options = { ...context, acceptsEarlierRead: true };
+      results.push(await this.link.sendUncountedRead(getTableRange(read), options));
     }
     const result = results[results.length - 1];
     let outcome: ReadOutcome = { status: 'finished', result };

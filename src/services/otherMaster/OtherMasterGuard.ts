@@ -1,6 +1,5 @@
-import type { ModbusRequest } from '../../modbus/pdu/request';
-import type { ReceivedFrame } from '../../models/bus/trafficEvents';
 import type { Clock } from '../../platform/Clock';
+import type { RequestQueue } from '../bus/RequestQueue';
 import type { Connection } from '../connection/Connection';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
@@ -22,25 +21,42 @@ export class OtherMasterGuard {
   private acceptedEvidence: OtherMasterEvidence | null = null;
   private isUnattended = false;
   private waitController: AbortController | null = null;
+  /** The signal of the sender that is being held back. */
+  private waitingSignal: AbortSignal | undefined;
+  private readonly declinedSignals = new WeakSet<AbortSignal>();
 
+  /** cancelQueue cancels everything in queue, which ends the wait. */
   constructor(
-    private readonly connection: Connection,
+    private readonly queue: Pick<RequestQueue, 'on' | 'lockPurpose'>,
+    connection: Connection,
     private readonly clock: Clock,
-    /** The user's answer to stop. It cancels everything in the queue, which ends the wait. */
-    readonly stopSenders: () => void,
+    private readonly cancelQueue: () => void,
   ) {
     this.detector = new OtherMasterDetector(clock);
+    queue.on('transmit', (bytes, request) => {
+      // The requests that follow a response are not its echo, and must count as another master's.
+      if (queue.lockPurpose.getState() !== 'slave') {
+        this.detector.addTransmission(bytes, request);
+      }
+    });
+    queue.on('receive', (frame) => this.detector.addFrame(frame, connection.getTiming().silenceMs));
+    queue.lockPurpose.subscribe(() => this.revokeConsent());
     connection.on('closed', () => this.revokeConsent());
     connection.on('deviceChange', () => (this.detector = new OtherMasterDetector(clock)));
   }
 
-  addTransmission(bytes: Uint8Array, request: ModbusRequest | null): void {
-    this.detector.addTransmission(bytes, request);
+  /** True if the user has stopped the sender that owns signal, which therefore must not ask again. */
+  isDeclined(signal: AbortSignal | undefined): boolean {
+    return signal !== undefined && this.declinedSignals.has(signal);
   }
 
-  addFrame(frame: ReceivedFrame): void {
-    this.detector.addFrame(frame, this.connection.getTiming().silenceMs);
-  }
+  /** The user's answer to stop. */
+  readonly stopSenders = (): void => {
+    if (this.waitingSignal) {
+      this.declinedSignals.add(this.waitingSignal);
+    }
+    this.cancelQueue();
+  };
 
   /** The user's answer to transmit anyway. It lasts until revokeConsent(). */
   grantConsent(): void {
@@ -63,14 +79,17 @@ export class OtherMasterGuard {
   }
 
   /** Resolves when the next request may be transmitted, or at endWait(). Calls must not overlap. */
-  async waitForClearance(isScan: boolean): Promise<void> {
+  async waitForClearance(senderSignal: AbortSignal | undefined): Promise<void> {
+    const isScan = this.queue.lockPurpose.getState() !== null;
     const listenEndMs =
       this.acceptedEvidence === null ? this.detector.getListenEndMs(isScan) : -Infinity;
     if (listenEndMs > this.clock.getMonotonicMs() || this.findEvidence(isScan) !== null) {
       this.waitController = new AbortController();
       const { signal } = this.waitController;
+      this.waitingSignal = senderSignal;
       await this.listenUntil(listenEndMs, isScan, signal);
       await this.askUser(isScan, signal);
+      this.waitingSignal = undefined;
     } else if (this.isUnattended) {
       this.acceptedEvidence ??= 'unexplainedBytes';
     }

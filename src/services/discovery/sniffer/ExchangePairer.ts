@@ -12,8 +12,7 @@ import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
-import type { Transmission } from '../../bus/UnansweredRequests';
-import { ResponseMatcher } from './ResponseMatcher';
+import { ResponseMatcher, type ObservedTransmission } from './ResponseMatcher';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
 const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
@@ -25,7 +24,7 @@ const RESPONSE_DUE_MS = 200;
 
 interface PendingRequest {
   request: ModbusRequest;
-  transmission: Transmission;
+  transmission: ObservedTransmission;
   frame: Uint8Array;
   startMs: number;
   endMs: number;

@@ -1,16 +1,27 @@
 import isEqual from 'fast-deep-equal';
 
+import { getResponseKey } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
-import { getExpectedPduLength } from '../../../modbus/pdu/pduLength';
 import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
+import {
+  LATE_RESPONSE_WINDOW_MS,
+  UnansweredRequests,
+} from '../../../models/bus/UnansweredRequests';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
-import { UnansweredRequests, type Transmission } from '../../bus/UnansweredRequests';
 
 /** At a master's timeout of 200 ms, this many unanswered requests take 50 s. */
 const MAX_UNANSWERED_COUNT = 250;
 /** How long the response to an unreadable request is expected. */
 const UNREADABLE_WINDOW_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
+/** A listener cannot resynchronise a slave, so once that responds again its entries last only this long. */
+const RECOVERY_WINDOW_MS = 5000;
+
+export interface ObservedTransmission {
+  request: ModbusRequest;
+  sentAtMs: number;
+  expiresAtMs: number;
+}
 
 /**
  * certain: it answers the pending request, or an identical earlier one.
@@ -27,17 +38,14 @@ interface UnreadableRequest {
   excludedSlaveIds: Set<number>;
 }
 
-/** Reads with the same key have responses that are indistinguishable. */
-function getResponseKey(request: ModbusRequest): string {
-  return `${request.slaveId}:${request.fc}:${getExpectedPduLength(request)}`;
-}
-
 /**
  * Decides which of another master's requests a response belongs to. It uses the ordered list of the
  * request queue, and adds the one case that a master never has: a request that was unreadable.
  */
 export class ResponseMatcher {
-  private readonly unansweredRequests: UnansweredRequests;
+  private readonly unansweredRequests = new UnansweredRequests<ObservedTransmission>(
+    MAX_UNANSWERED_COUNT,
+  );
   /** Oldest first. */
   private unreadableRequests: UnreadableRequest[] = [];
   /** By response key. request is null once the master has sent two different reads with that key. */
@@ -46,22 +54,19 @@ export class ResponseMatcher {
     { request: ModbusRequest | null; isRepeated: boolean }
   >();
 
-  constructor(clock: Clock) {
-    this.unansweredRequests = new UnansweredRequests(clock, {
-      canSendChecks: false,
-      maxLength: MAX_UNANSWERED_COUNT,
-    });
-  }
+  constructor(private readonly clock: Clock) {}
 
-  addRequest(request: ModbusRequest): Transmission {
+  addRequest(request: ModbusRequest): ObservedTransmission {
     if (returnsValues(request)) {
       const key = getResponseKey(request);
       const previous = this.reads.get(key);
       const isRepeated = isEqual(previous?.request, request);
       this.reads.set(key, { request: !previous || isRepeated ? request : null, isRepeated });
     }
-    // The master's timeout is unknown, so no response counts as being in time.
-    return this.unansweredRequests.addRequest(request, 0);
+    const sentAtMs = this.clock.getMonotonicMs();
+    const transmission = { request, sentAtMs, expiresAtMs: sentAtMs + LATE_RESPONSE_WINDOW_MS };
+    this.unansweredRequests.addEntry(transmission, sentAtMs);
+    return transmission;
   }
 
   addUnreadableRequest(endMs: number): void {
@@ -71,12 +76,16 @@ export class ResponseMatcher {
     ].slice(-MAX_UNANSWERED_COUNT);
   }
 
-  addCorruptResponse(pending: Transmission): void {
+  addCorruptResponse(pending: ObservedTransmission): void {
     this.unansweredRequests.recordCorruptResponse(pending);
   }
 
   /** pending is the master's latest request, or null if that has had its outcome. */
-  addResponse(message: Message, pending: Transmission | null, startMs: number): ResponseMatch {
+  addResponse(
+    message: Message,
+    pending: ObservedTransmission | null,
+    startMs: number,
+  ): ResponseMatch {
     const candidates = this.unansweredRequests.findCandidates(message);
     const unreadable = this.unreadableRequests.find(
       ({ expiresAtMs, excludedSlaveIds }) =>
@@ -86,7 +95,7 @@ export class ResponseMatcher {
       this.unreadableRequests = this.unreadableRequests.filter((other) => other !== unreadable);
       return 'unpaired';
     }
-    this.unansweredRequests.recordResponse(candidates);
+    this.recordResponse(candidates);
     if (pending === null || !candidates.includes(pending)) {
       return unreadable ? 'unpaired' : 'late';
     }
@@ -99,6 +108,19 @@ export class ResponseMatcher {
     }
     unreadable?.excludedSlaveIds.add(message.slaveId);
     return 'certain';
+  }
+
+  /**
+   * Each remaining candidate may be in the list only in place of the one before it, so it takes over
+   * that one's expiry. Otherwise one lost response would keep every later one uncertain.
+   */
+  private recordResponse(candidates: ObservedTransmission[]): void {
+    const limitMs = this.clock.getMonotonicMs() + RECOVERY_WINDOW_MS;
+    for (let index = candidates.length - 1; index > 0; index--) {
+      const expiresAtMs = Math.min(candidates[index - 1].expiresAtMs, limitMs);
+      candidates[index].expiresAtMs = Math.max(expiresAtMs, candidates[index].sentAtMs);
+    }
+    this.unansweredRequests.markAnswered(candidates[0]);
   }
 
   /**
