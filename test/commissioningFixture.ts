@@ -3,7 +3,7 @@ import { createPollingServices } from '../dev/headless/pollCycles';
 import { loadTemplates } from '../src/devices/templates';
 import { isReadOnlyRequest } from '../src/modbus/pdu/request';
 import { createCommissioningServices } from '../src/services/commissioning/CommissioningServices';
-import { RegisterWriter } from '../src/services/monitor/RegisterWriter';
+import { RegisterWriter } from '../src/services/writes/RegisterWriter';
 
 export function getTemplateProfile(id: string) {
   return loadTemplates().find(({ profile }) => profile.id === id).profile;

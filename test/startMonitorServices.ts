@@ -3,12 +3,12 @@ import { createPollingServices } from '../dev/headless/pollCycles';
 import { createSimpleSlave } from '../dev/simulator/simpleSlave';
 import { EventLog } from '../src/services/events/EventLog';
 import { ReadingHistory } from '../src/services/history/ReadingHistory';
-import { AlarmTracker } from '../src/services/monitor/AlarmTracker';
-import { RegisterWriter } from '../src/services/monitor/RegisterWriter';
+import { AlarmTracker } from '../src/services/readings/AlarmTracker';
 import { Recorder } from '../src/services/recording/Recorder';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { WriteHistoryStore } from '../src/services/report/WriteHistoryStore';
 import { TrafficLog } from '../src/services/terminal/TrafficLog';
+import { RegisterWriter } from '../src/services/writes/RegisterWriter';
 import { buildProfile, runUntilCycleEnd } from './pollingFixture';
 
 /** Starts a Poller and the services that use its readings, on a bus with slaves 1 and 2. */

@@ -19,10 +19,9 @@ import { ReadingHistory } from './history/ReadingHistory';
 import { keepAwakeWhile } from './keepAwakeWhile';
 import { DeviceLibrary } from './library/DeviceLibrary';
 import { ProfileListener } from './listen/ProfileListener';
-import { AlarmTracker } from './monitor/AlarmTracker';
 import { Poller } from './monitor/Poller';
-import { RegisterWriter } from './monitor/RegisterWriter';
 import { QuickMessageRunner } from './quick/QuickMessageRunner';
+import { AlarmTracker } from './readings/AlarmTracker';
 import { ReadingFeed } from './readings/ReadingFeed';
 import { configureUnattendedRecording } from './recording/configureUnattendedRecording';
 import { Recorder } from './recording/Recorder';
@@ -37,6 +36,7 @@ import { createSavedDataStores, type SavedDataStores } from './storage/savedData
 import { Store } from './Store';
 import { LogCapture } from './terminal/LogCapture';
 import { TrafficLog } from './terminal/TrafficLog';
+import { RegisterWriter } from './writes/RegisterWriter';
 
 export interface Services extends CoreServices, CommissioningServices {
   savedData: SavedDataStores;

@@ -1,6 +1,6 @@
 import { createPollingServices, pollCycles } from '../../dev/headless/pollCycles';
 import { describeWrite } from '../../src/models/monitor/describeWrite';
-import { RegisterWriter } from '../../src/services/monitor/RegisterWriter';
+import { RegisterWriter } from '../../src/services/writes/RegisterWriter';
 import { buildProfile } from '../pollingFixture';
 import { runCleanupSteps } from './cleanup';
 import { connectToPymodbus } from './connectToPymodbus';

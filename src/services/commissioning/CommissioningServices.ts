@@ -1,6 +1,6 @@
 import type { Poller } from '../monitor/Poller';
-import type { RegisterWriter } from '../monitor/RegisterWriter';
 import type { MonitorServices } from '../readings/ReadingFeed';
+import type { RegisterWriter } from '../writes/RegisterWriter';
 import { LinkChanger } from './LinkChanger';
 import { SnapshotLoader } from './SnapshotLoader';
 import { SnapshotSaver } from './SnapshotSaver';

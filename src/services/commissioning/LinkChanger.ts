@@ -19,9 +19,9 @@ import type { Profile } from '../../models/schema/profile';
 import { getBusConfig } from '../connection/connectionState';
 import { restoreConfig, restoreConfigOnClose } from '../discovery/restoreConfig';
 import type { Poller } from '../monitor/Poller';
-import type { RegisterWriter } from '../monitor/RegisterWriter';
 import type { MonitorServices } from '../readings/ReadingFeed';
 import { Store } from '../Store';
+import type { RegisterWriter } from '../writes/RegisterWriter';
 import { DeviceLocator } from './DeviceLocator';
 import { TaskRunner } from './TaskRunner';
 

@@ -17,10 +17,10 @@ import { getWriteStatus } from '../../models/commissioning/writeStatus';
 import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
-import type { RegisterWriter } from '../monitor/RegisterWriter';
 import type { MonitorServices } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
+import type { RegisterWriter } from '../writes/RegisterWriter';
 import type { LinkChanger } from './LinkChanger';
 import { TaskRunner } from './TaskRunner';
 

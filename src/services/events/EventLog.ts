@@ -19,7 +19,7 @@ import { describeOutcome } from '../../models/text/describeResult';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
-import type { AlarmTracker } from '../monitor/AlarmTracker';
+import type { AlarmTracker } from '../readings/AlarmTracker';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import { Store, type ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';

@@ -14,8 +14,8 @@ import { isSameBusConfig } from '../../models/schema/serialConfig';
 import type { WriteHistory, WriteRecord } from '../../models/schema/writeHistory';
 import type { CancelTimer } from '../../platform/Clock';
 import { getBusConfig, type ConnectionState } from '../connection/connectionState';
-import type { RegisterWriter } from '../monitor/RegisterWriter';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import type { RegisterWriter } from '../writes/RegisterWriter';
 
 /** Repeat and a snapshot write many times a second, so the writes of this interval share a save. */
 const SAVE_INTERVAL_MS = 2000;

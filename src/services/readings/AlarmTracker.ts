@@ -14,9 +14,9 @@ import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import { EventEmitter } from '../../platform/EventSource';
 import type { CoreServices } from '../CoreServices';
-import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
+import type { ReadingFeed } from './ReadingFeed';
 
 interface AlarmEvents {
   /** An alarm of null means inside the limits. */
