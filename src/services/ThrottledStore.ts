@@ -6,6 +6,7 @@ import { throttleNotification } from './timers';
 export class ThrottledStore<State> implements ReadableStore<State> {
   private readonly notifiedStore: Store<State>;
   private readonly scheduleNotification: () => void;
+  private getDeferredState: ((state: State) => State) | null = null;
   readonly subscribe: ReadableStore<State>['subscribe'];
 
   constructor(
@@ -14,7 +15,11 @@ export class ThrottledStore<State> implements ReadableStore<State> {
   ) {
     this.notifiedStore = new Store(state);
     this.subscribe = this.notifiedStore.subscribe;
-    this.scheduleNotification = throttleNotification(clock, () => this.resetState(this.state));
+    this.scheduleNotification = throttleNotification(clock, () => {
+      const { getDeferredState } = this;
+      this.getDeferredState = null;
+      this.resetState(getDeferredState ? getDeferredState(this.state) : this.state);
+    });
   }
 
   getState = (): State => this.state;
@@ -22,6 +27,17 @@ export class ThrottledStore<State> implements ReadableStore<State> {
   changeState(getNextState: (state: State) => State): void {
     this.state = getNextState(this.state);
     this.scheduleNotification();
+  }
+
+  /** For a state that is costly to build: only the latest getNextState runs, at the next notification. */
+  deferChange(getNextState: (state: State) => State): void {
+    this.getDeferredState = getNextState;
+    this.scheduleNotification();
+  }
+
+  /** Like resetState, for some fields. */
+  updateState(changes: Partial<State>): void {
+    this.resetState({ ...this.state, ...changes });
   }
 
   /** Notifies at once. */

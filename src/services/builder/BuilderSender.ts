@@ -51,7 +51,7 @@ export class BuilderSender implements ReadableStore<BuilderState> {
     if (this.getState().isWaiting) {
       return;
     }
-    this.store.resetState({ ...this.getState(), isWaiting: true });
+    this.store.updateState({ isWaiting: true });
     const outcome = await this.fetchOutcome({ ...request }, writeFormat);
     this.store.resetState({ isWaiting: false, outcome });
   }
@@ -71,7 +71,7 @@ export class BuilderSender implements ReadableStore<BuilderState> {
   }
 
   clearOutcome(): void {
-    this.store.resetState({ ...this.getState(), outcome: null });
+    this.store.updateState({ outcome: null });
   }
 
   private setOutcome(outcome: BuilderOutcome): void {

@@ -14,15 +14,14 @@ import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
 import { getBusConfig, type ConnectionState } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
-import { throttleNotification } from '../timers';
+import { ThrottledStore } from '../ThrottledStore';
 import { limitLineLength, LineAssembler } from './LineAssembler';
 
 /** Entries over the limit are removed in batches, because each removal copies the array. */
 const TRIM_BATCH_LENGTH = 256;
 
 interface TrafficLogEvents {
-  change(): void;
-  /** A line is complete. Unlike change, it is raised at once, for every line. */
+  /** A line is complete. Unlike a change of the state, it is raised at once, for every line. */
   entry(entry: LogEntry): void;
 }
 
@@ -43,10 +42,8 @@ export class TrafficLog
 {
   private readonly clock: Clock;
   private readonly assembler: LineAssembler;
-  private readonly scheduleNotification: () => void;
+  private readonly store: ThrottledStore<readonly LogEntry[]>;
   private entries: LogEntry[] = [];
-  /** Built on demand, so that a log that no screen shows is never copied. */
-  private snapshot: readonly LogEntry[] | null = null;
   private logLimit = DEFAULT_SETTINGS.logLimit;
   private nextId = 0;
   private link: LogLink | undefined;
@@ -57,7 +54,7 @@ export class TrafficLog
   constructor({ clock, connection, requestQueue }: BusServices) {
     super();
     this.clock = clock;
-    this.scheduleNotification = throttleNotification(clock, () => this.notifyListeners());
+    this.store = new ThrottledStore<readonly LogEntry[]>(clock, []);
     this.assembler = new LineAssembler((line) => this.addEntry({ ...line, dir: 'rx' }));
 
     this.link = getLogLink(connection.getState());
@@ -70,12 +67,9 @@ export class TrafficLog
     requestQueue.on('result', (request, result) => this.addResult(request, result));
   }
 
-  getState = (): readonly LogEntry[] => {
-    this.snapshot ??= this.getEntries();
-    return this.snapshot;
-  };
+  getState = (): readonly LogEntry[] => this.store.getState();
 
-  subscribe = (listener: () => void): Unsubscribe => this.events.on('change', listener);
+  subscribe = (listener: () => void): Unsubscribe => this.store.subscribe(listener);
 
   /** Unlike getState, includes what was recorded since the last notification. */
   getEntries(): LogEntry[] {
@@ -92,7 +86,7 @@ export class TrafficLog
     if (logLimit !== this.logLimit) {
       this.entries = this.entries.slice(-Math.min(logLimit, this.logLimit));
       this.logLimit = logLimit;
-      this.notifyListeners();
+      this.store.resetState(this.getEntries());
     }
   }
 
@@ -104,7 +98,7 @@ export class TrafficLog
     this.assembler.endLine();
     this.entries = [];
     this.lastAdvice = null;
-    this.notifyListeners();
+    this.store.resetState(this.getEntries());
   }
 
   private addNote(note: string, isWarning: boolean): void {
@@ -138,7 +132,7 @@ export class TrafficLog
     const bytes = latin1toString(frame.bytes);
     if (frame.kind === 'noise') {
       this.assembler.addChunk({ ts, bytes, startMs, endMs }, silenceMs);
-      this.scheduleNotification();
+      this.store.deferChange(() => this.getEntries());
       return;
     }
     if (frame.kind === 'response') {
@@ -169,11 +163,6 @@ export class TrafficLog
     if (this.entries.length >= this.logLimit + TRIM_BATCH_LENGTH) {
       this.entries = this.entries.slice(-this.logLimit);
     }
-    this.scheduleNotification();
-  }
-
-  private notifyListeners(): void {
-    this.snapshot = null;
-    this.events.emit('change');
+    this.store.deferChange(() => this.getEntries());
   }
 }

@@ -10,8 +10,8 @@ import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
 import { isSameBusConfig, type BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
 import { getBusConfig, type ConnectionState } from '../../connection/connectionState';
-import { Store } from '../../Store';
-import { throttleNotification, waitForDelay } from '../../timers';
+import { ThrottledStore } from '../../ThrottledStore';
+import { waitForDelay } from '../../timers';
 import { ScanRunner, type ScanContext } from '../ScanRunner';
 import {
   INITIAL_DEVICE_SCAN_STATE,
@@ -46,19 +46,17 @@ function listScanConfigs(
 
 /** Find devices: sweeps the slave IDs with reads, at one serial setting or at all of them. */
 export class DeviceScanner {
-  private readonly store = new Store<DeviceScanState>(INITIAL_DEVICE_SCAN_STATE);
-  readonly getState = this.store.getState;
-  readonly subscribe = this.store.subscribe;
+  private readonly store: ThrottledStore<DeviceScanState>;
+  readonly getState: ThrottledStore<DeviceScanState>['getState'];
+  readonly subscribe: ThrottledStore<DeviceScanState>['subscribe'];
 
   private readonly runner: ScanRunner;
-  private readonly schedulePositionUpdate: () => void;
-  private position = INITIAL_DEVICE_SCAN_STATE.position;
 
   constructor(services: BusServices) {
     this.runner = new ScanRunner(services);
-    this.schedulePositionUpdate = throttleNotification(services.clock, () =>
-      this.store.updateState({ position: this.position }),
-    );
+    this.store = new ThrottledStore(services.clock, INITIAL_DEVICE_SCAN_STATE);
+    this.getState = this.store.getState;
+    this.subscribe = this.store.subscribe;
     const { otherMasterGuard } = services.requestQueue;
     otherMasterGuard.subscribe(() => {
       if (otherMasterGuard.getState() !== null && this.getState().status === 'running') {
@@ -67,7 +65,7 @@ export class DeviceScanner {
       }
     });
     services.connection.on('deviceChange', () => {
-      void this.stop().then(() => this.store.setState(INITIAL_DEVICE_SCAN_STATE));
+      void this.stop().then(() => this.store.resetState(INITIAL_DEVICE_SCAN_STATE));
     });
   }
 
@@ -75,7 +73,7 @@ export class DeviceScanner {
   start(options: DeviceScanOptions = {}): Promise<void> {
     return this.runner.run(
       (context) => this.runScan(context, options),
-      (status) => this.store.updateState({ status, position: this.position }),
+      (status) => this.store.updateState({ status }),
     );
   }
 
@@ -88,8 +86,7 @@ export class DeviceScanner {
     const configs = listScanConfigs(connectionState, options);
     const planOptions = { isThorough: options.isThorough, bleFraming: connectionState.framing };
     const initialSteps = planScan(configs, planOptions);
-    this.position = INITIAL_DEVICE_SCAN_STATE.position;
-    this.store.setState({
+    this.store.resetState({
       ...INITIAL_DEVICE_SCAN_STATE,
       status: 'running',
       options,
@@ -134,7 +131,7 @@ export class DeviceScanner {
       if (isCurrent || (await connection.setConfig(config))) {
         await this.probeConfig(context, configSweeps);
       } else {
-        const completedMs = this.position.completedMs + sumProbeGapsMs(configSweeps);
+        const completedMs = this.getState().position.completedMs + sumProbeGapsMs(configSweeps);
         this.updatePosition({ completedMs });
       }
     }
@@ -151,7 +148,7 @@ export class DeviceScanner {
           slaveId,
           config,
           isRecheck: false,
-          completedMs: this.position.completedMs + gapMs,
+          completedMs: this.getState().position.completedMs + gapMs,
         }),
     );
     await prober.recheckProbes();
@@ -193,7 +190,6 @@ export class DeviceScanner {
   }
 
   private updatePosition(changes: Partial<ScanPosition>): void {
-    this.position = { ...this.position, ...changes };
-    this.schedulePositionUpdate();
+    this.store.changeState((state) => ({ ...state, position: { ...state.position, ...changes } }));
   }
 }

@@ -82,7 +82,7 @@ export class ProbeTracker implements SegmentHandler {
       const responseTimeMs = this.responseTimeMsById.get(request.slaveId);
       return responseCount === 0 && responseTimeMs !== undefined ? [sentAtMs + responseTimeMs] : [];
     });
-    const isExplained = (noiseMs: number): boolean =>
+    const matchesKnownCollision = (noiseMs: number): boolean =>
       collisionTimesMs.some(
         (timeMs) =>
           Math.abs(timeMs - noiseMs) <= transferMs &&
@@ -91,7 +91,9 @@ export class ProbeTracker implements SegmentHandler {
     return [
       ...collisionTimesMs.flatMap((timeMs) => this.listProbes(timeMs - transferMs, timeMs)),
       ...this.noiseIntervals
-        .filter(({ startMs, endMs }) => !isExplained(startMs) || !isExplained(endMs))
+        .filter(
+          ({ startMs, endMs }) => !matchesKnownCollision(startMs) || !matchesKnownCollision(endMs),
+        )
         .flatMap(({ startMs, endMs }) => this.listProbes(startMs - responseWindowMs, endMs)),
     ].map(({ request }) => request);
   }

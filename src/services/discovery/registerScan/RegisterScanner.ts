@@ -5,7 +5,7 @@ import type { Range } from '../../../models/schema/range';
 import type { BusServices } from '../../BusServices';
 import type { ConnectionState } from '../../connection/connectionState';
 import { Store } from '../../Store';
-import { throttleNotification } from '../../timers';
+import { ThrottledStore } from '../../ThrottledStore';
 import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
 import { TableReader } from './TableReader';
 
@@ -76,14 +76,13 @@ function groupIntoRanges(addresses: Iterable<number>): Range[] {
 
 /** Scan registers: finds the addresses of one table that answer. Its results last until the next scan or device. */
 export class RegisterScanner {
-  private readonly store = new Store(INITIAL_STATE);
-  readonly getState = this.store.getState;
-  readonly subscribe = this.store.subscribe;
+  private readonly store: ThrottledStore<RegisterScanState>;
+  readonly getState: ThrottledStore<RegisterScanState>['getState'];
+  readonly subscribe: ThrottledStore<RegisterScanState>['subscribe'];
   /** The user's search and selection, which last as long as the results. */
   readonly view = new Store(EMPTY_SCAN_VIEW);
 
   private readonly runner: ScanRunner<'noResponse'>;
-  private readonly scheduleUpdate: () => void;
   private reader: TableReader | null = null;
   /** A sparse array, indexed by the offset from the target's first address. */
   private registers: ScannedRegister[] = [];
@@ -94,7 +93,9 @@ export class RegisterScanner {
 
   constructor(private readonly services: BusServices) {
     this.runner = new ScanRunner(services);
-    this.scheduleUpdate = throttleNotification(services.clock, () => this.publishState());
+    this.store = new ThrottledStore(services.clock, INITIAL_STATE);
+    this.getState = this.store.getState;
+    this.subscribe = this.store.subscribe;
     services.connection.on('deviceChange', () => {
       void this.stop().then(() => this.resetResults(null));
     });
@@ -153,7 +154,7 @@ export class RegisterScanner {
     this.registers = [];
     this.singleReadAddresses.clear();
     this.view.setState(EMPTY_SCAN_VIEW);
-    this.store.setState({ ...INITIAL_STATE, target });
+    this.store.resetState({ ...INITIAL_STATE, target });
   }
 
   private runScan(readRegisters: (context: ScanContext) => Promise<void>): Promise<void> {
@@ -161,14 +162,15 @@ export class RegisterScanner {
       this.currentCoverage.isFinished = end === 'finished';
       this.hasUnpublishedValues = true;
       // A finished second read must not make an interrupted scan look finished.
-      this.publishState(end === 'finished' && !this.scanCoverage.isFinished ? 'stopped' : end);
+      const status = end === 'finished' && !this.scanCoverage.isFinished ? 'stopped' : end;
+      this.store.resetState(this.buildState(status));
     });
   }
 
   private async readAddresses(context: ScanContext, coverage: Coverage): Promise<void> {
     const { remainingAddresses } = coverage;
     this.currentCoverage = coverage;
-    this.publishState('running');
+    this.store.resetState(this.buildState('running'));
     for (let count = 0; count < MAX_PASS_COUNT && remainingAddresses.size > 0; count++) {
       await this.reader?.readRanges(context, groupIntoRanges(remainingAddresses));
     }
@@ -197,13 +199,13 @@ export class RegisterScanner {
 
   private settleAddress(address: number): void {
     this.currentCoverage.remainingAddresses.delete(address);
-    this.scheduleUpdate();
+    this.store.deferChange(({ status }) => this.buildState(status));
   }
 
-  private publishState(status = this.getState().status): void {
+  private buildState(status: RegisterScanState['status']): RegisterScanState {
     const { reader, scanCoverage } = this;
     if (reader === null) {
-      return;
+      return this.getState();
     }
     const classification = reader.singleReadCheck.getClassification();
     const showsSingleReads =
@@ -215,7 +217,8 @@ export class RegisterScanner {
       : this.getState().registers;
     const coverage = status === 'running' ? this.currentCoverage : scanCoverage;
     this.hasUnpublishedValues = false;
-    this.store.updateState({
+    return {
+      ...this.getState(),
       status,
       registers,
       uncheckedCount: scanCoverage.remainingAddresses.size,
@@ -223,6 +226,6 @@ export class RegisterScanner {
       hasResponse: reader.link.hasResponded(),
       isTableUnsupported: reader.isTableUnsupported,
       requiresPairs: classification === 'constant' || classification === 'refused',
-    });
+    };
   }
 }
