@@ -13,7 +13,7 @@ import {
   toggleRow,
 } from '../../models/discovery/scanRows';
 import { parseSearchValue } from '../../models/discovery/valueSearch';
-import type { RegisterScanState } from '../../services/discovery/registerScan/RegisterScanner';
+import type { RegisterScanState } from '../../services/discovery/registerScan/registerScanState';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';

@@ -5,7 +5,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { RegisterScanTarget } from '../../models/discovery/registerScan';
 import { formatAddress, TABLE_NAMES } from '../../models/text/address';
-import type { RegisterScanState } from '../../services/discovery/registerScan/RegisterScanner';
+import type { RegisterScanState } from '../../services/discovery/registerScan/registerScanState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { InterruptionBanner } from './InterruptionBanner';
@@ -15,9 +15,9 @@ import { ScanStepRow } from './ScanStepRow';
 function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | null {
   const { registerScanner } = useServices();
   const disabled = useSendDisabledReason() !== null;
-  const { status, uncheckedCount } = scan;
+  const { status, uncheckedCount, unconfirmedCount } = scan;
   const listActions = (label: string): ButtonAction[] =>
-    uncheckedCount > 0
+    uncheckedCount + unconfirmedCount > 0
       ? [{ label, disabled, onPress: () => void registerScanner.continueScan() }]
       : [];
   const renderWarning = (title: string, message: string, label?: string): ReactElement => (
@@ -54,6 +54,10 @@ function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | nu
       'Their responses were damaged, late or missing, or the device was busy.',
       'Check them again',
     );
+  }
+  if (status === 'finished' && unconfirmedCount > 0) {
+    const message = `${unconfirmedCount} of the addresses did not answer and were tried only once. A lost response could hide a register.`;
+    return <Banner severity="info" message={message} actions={listActions('Check them again')} />;
   }
   if (status === 'finished' && scan.registers.length === 0) {
     return renderWarning('Nothing in this range', 'Start a new scan of another range or table.');

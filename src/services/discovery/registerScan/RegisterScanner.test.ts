@@ -152,6 +152,46 @@ describe('a slave that ignores unknown addresses', () => {
     });
   });
 
+  describe('whose first response for an isolated address is lost', () => {
+    async function scanWithLoss(lastAddress: number) {
+      const ranges = [
+        [0, 1],
+        [20, 20],
+      ];
+      const fixture = await createScanner(
+        createSimpleSlave(1, { ranges, ignoresUnmappedAddresses: true }),
+      );
+      fixture.injectFault(20, 1, () => fixture.bus.faults.dropNextResponse());
+      await fixture.scanRange(0, lastAddress);
+      return fixture;
+    }
+    const EXPECTED_STATE = {
+      status: 'finished',
+      unconfirmedCount: 0,
+      registers: [{ address: 0 }, { address: 1 }, { address: 20 }],
+    };
+
+    it('loses no address in a scan of 300', async () => {
+      const { scanner } = await scanWithLoss(299);
+
+      expect(scanner.getState()).toMatchObject(EXPECTED_STATE);
+    });
+
+    it('has its timeouts reported as unconfirmed in a longer scan', async () => {
+      const { scanner } = await scanWithLoss(399);
+
+      expect(scanner.getState().unconfirmedCount).toBe(398);
+    });
+
+    it('loses no address after continueScan', async () => {
+      const { scanner, fakeClock } = await scanWithLoss(399);
+
+      await fakeClock.runUntilSettled(scanner.continueScan());
+
+      expect(scanner.getState()).toMatchObject(EXPECTED_STATE);
+    });
+  });
+
   it('costs less than 0.2 s for each missing address', async () => {
     const { scanner, scanRange, fakeClock } = await createScanner(createSlave());
 

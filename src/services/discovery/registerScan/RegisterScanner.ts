@@ -1,78 +1,16 @@
 import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
 import { EMPTY_SCAN_VIEW } from '../../../models/discovery/scanRows';
-import type { Range } from '../../../models/schema/range';
 import type { BusServices } from '../../BusServices';
-import type { ConnectionState } from '../../connection/connectionState';
 import { Store } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';
-import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
+import { ScanRunner, type ScanContext } from '../ScanRunner';
+import { INITIAL_REGISTER_SCAN_STATE, type RegisterScanState } from './registerScanState';
+import { ScanCoverage } from './ScanCoverage';
 import { TableReader } from './TableReader';
 
 /** Each further pass reads only the addresses that the previous one left unchecked. */
-const MAX_PASS_COUNT = 3;
-
-export interface RegisterScanState {
-  /** noResponse: the slave has never answered, or has stopped answering. */
-  status: 'idle' | 'running' | ScanEnd | 'noResponse';
-  target: RegisterScanTarget | null;
-  /** The connection as it was when the latest values were read. */
-  connection: ConnectionState | null;
-  /** Sorted by address. */
-  registers: ScannedRegister[];
-  /** The addresses of target that are not yet known to answer or to be missing. */
-  uncheckedCount: number;
-  /** From 0 to 1. It describes the scan, except while the registers are being read again. */
-  progress: number;
-  hasReadAgain: boolean;
-  hasResponse: boolean;
-  isTableUnsupported: boolean;
-  /** True if one-register reads are refused or all return the same value. registers leaves them out. */
-  requiresPairs: boolean;
-}
-
-const INITIAL_STATE: RegisterScanState = {
-  status: 'idle',
-  target: null,
-  connection: null,
-  registers: [],
-  uncheckedCount: 0,
-  progress: 0,
-  hasReadAgain: false,
-  hasResponse: false,
-  isTableUnsupported: false,
-  requiresPairs: false,
-};
-
-/** The addresses that a scan, or a later read, has still to settle. */
-interface Coverage {
-  /** In ascending order. */
-  remainingAddresses: Set<number>;
-  addressCount: number;
-  /** True once every pass has run, even if addresses remain. */
-  isFinished: boolean;
-}
-
-function createCoverage(addresses: number[]): Coverage {
-  return {
-    remainingAddresses: new Set(addresses),
-    addressCount: addresses.length,
-    isFinished: false,
-  };
-}
-
-function groupIntoRanges(addresses: Iterable<number>): Range[] {
-  const ranges: Range[] = [];
-  for (const address of addresses) {
-    const lastRange = ranges.at(-1);
-    if (lastRange?.max === address - 1) {
-      lastRange.max = address;
-    } else {
-      ranges.push({ min: address, max: address });
-    }
-  }
-  return ranges;
-}
+const MAX_PASS_COUNT = 4;
 
 /** Scan registers: finds the addresses of one table that answer. Its results last until the next scan or device. */
 export class RegisterScanner {
@@ -87,13 +25,13 @@ export class RegisterScanner {
   /** A sparse array, indexed by the offset from the target's first address. */
   private registers: ScannedRegister[] = [];
   private readonly singleReadAddresses = new Set<number>();
-  private scanCoverage = createCoverage([]);
+  private scanCoverage = new ScanCoverage([]);
   private currentCoverage = this.scanCoverage;
   private hasUnpublishedValues = false;
 
   constructor(private readonly services: BusServices) {
     this.runner = new ScanRunner(services);
-    this.store = new ThrottledStore(services.clock, INITIAL_STATE);
+    this.store = new ThrottledStore(services.clock, INITIAL_REGISTER_SCAN_STATE);
     this.getState = this.store.getState;
     this.subscribe = this.store.subscribe;
     services.connection.on('deviceChange', () => {
@@ -107,17 +45,23 @@ export class RegisterScanner {
       const { firstAddress, lastAddress } = target;
       const length = lastAddress - firstAddress + 1;
       this.resetResults(target);
-      this.scanCoverage = createCoverage(
+      this.scanCoverage = new ScanCoverage(
         Array.from({ length }, (_, index) => firstAddress + index),
       );
       return this.readAddresses(context, this.scanCoverage);
     });
   }
 
-  /** Reads the unchecked addresses. If the scan ended because nothing answered, it no longer needs an answer. */
+  /**
+   * Reads the unchecked addresses or, if there are none, the unconfirmed ones. If the scan ended
+   * because nothing answered, it no longer needs an answer.
+   */
   continueScan(): Promise<void> {
     return this.runScan((context) => {
-      const { status, hasResponse } = this.getState();
+      const { status, hasResponse, uncheckedCount } = this.getState();
+      if (uncheckedCount === 0) {
+        this.scanCoverage.requireConfirmation();
+      }
       if (status === 'noResponse' && !hasResponse) {
         this.reader?.acceptAbsence();
       }
@@ -135,7 +79,7 @@ export class RegisterScanner {
         isStale: true,
       }));
       this.store.updateState({ hasReadAgain: true });
-      return this.readAddresses(context, createCoverage(addresses));
+      return this.readAddresses(context, new ScanCoverage(addresses));
     });
   }
 
@@ -148,13 +92,13 @@ export class RegisterScanner {
       target &&
       new TableReader(target, {
         onValues: (address, values) => this.addValues(target, address, values),
-        onMissing: (address) => this.settleAddress(address),
+        onMissing: (address, isConclusive) => this.addResult(address, isConclusive),
         onNoResponse: () => void this.runner.stop('noResponse'),
       });
     this.registers = [];
     this.singleReadAddresses.clear();
     this.view.setState(EMPTY_SCAN_VIEW);
-    this.store.resetState({ ...INITIAL_STATE, target });
+    this.store.resetState({ ...INITIAL_REGISTER_SCAN_STATE, target });
   }
 
   private runScan(readRegisters: (context: ScanContext) => Promise<void>): Promise<void> {
@@ -167,12 +111,11 @@ export class RegisterScanner {
     });
   }
 
-  private async readAddresses(context: ScanContext, coverage: Coverage): Promise<void> {
-    const { remainingAddresses } = coverage;
+  private async readAddresses(context: ScanContext, coverage: ScanCoverage): Promise<void> {
     this.currentCoverage = coverage;
     this.store.resetState(this.buildState('running'));
-    for (let count = 0; count < MAX_PASS_COUNT && remainingAddresses.size > 0; count++) {
-      await this.reader?.readRanges(context, groupIntoRanges(remainingAddresses));
+    for (let count = 0; count < MAX_PASS_COUNT && coverage.getUncheckedCount() > 0; count++) {
+      await this.reader?.readRanges(context, coverage.listUncheckedRanges());
     }
   }
 
@@ -188,7 +131,7 @@ export class RegisterScanner {
       } else {
         this.singleReadAddresses.delete(address);
       }
-      this.settleAddress(address);
+      this.addResult(address, true);
     });
     this.hasUnpublishedValues = true;
     const connection = this.services.connection.getState();
@@ -197,8 +140,8 @@ export class RegisterScanner {
     }
   }
 
-  private settleAddress(address: number): void {
-    this.currentCoverage.remainingAddresses.delete(address);
+  private addResult(address: number, isConclusive: boolean): void {
+    this.currentCoverage.addResult(address, isConclusive);
     this.store.deferChange(({ status }) => this.buildState(status));
   }
 
@@ -221,11 +164,12 @@ export class RegisterScanner {
       ...this.getState(),
       status,
       registers,
-      uncheckedCount: scanCoverage.remainingAddresses.size,
-      progress: 1 - coverage.remainingAddresses.size / Math.max(1, coverage.addressCount),
+      uncheckedCount: scanCoverage.getUncheckedCount(),
+      unconfirmedCount: scanCoverage.getUnconfirmedCount(),
+      progress: coverage.getProgress(),
       hasResponse: reader.link.hasResponded(),
       isTableUnsupported: reader.isTableUnsupported,
-      requiresPairs: classification === 'constant' || classification === 'refused',
+      requiresPairs: classification === 'constant' || classification === 'unsupported',
     };
   }
 }

@@ -14,7 +14,7 @@ import type { Unsubscribe } from '../../../platform/EventSource';
 import type { ScanContext } from '../ScanRunner';
 
 const MAX_ATTEMPT_COUNT = 3;
-const REFUSAL_EXCEPTION_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, ILLEGAL_DATA_VALUE];
+const ILLEGAL_REQUEST_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, ILLEGAL_DATA_VALUE];
 /** Covers the jitter of a USB latency timer and of the phone's timers. */
 const TIMEOUT_MARGIN_MS = 20;
 const RESPONSE_TIME_FACTOR = 1.5;
@@ -26,9 +26,12 @@ type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
 
 export type ReadOutcome =
   | { name: 'values'; values: number[] }
-  | { name: 'refused'; exceptionCode: number }
-  /** Silence, or a repeated exception such as 04: how some slaves refuse, and how any slave fails. */
-  | { name: 'possiblyRefused' }
+  | { name: 'illegalRequest'; exceptionCode: number }
+  /**
+   * A timeout, or an exception such as 04. Some slaves treat an unmapped address that way, but a
+   * fault looks the same.
+   */
+  | { name: 'suspectedUnmapped' }
   | { name: 'failed' }
   | { name: 'cancelled' };
 
@@ -36,14 +39,14 @@ export type ReadOutcome =
 export class ScanLink {
   /** A request that was answered. Repeating it shows whether the slave still responds. */
   private control: { request: ReadOnlyRequest; status: 'ok' | 'exception' } | null = null;
-  /** A slave that sends exception 02 does not refuse by silence. */
+  /** If a slave reports unmapped addresses with exception 02, its timeouts are faults. */
   private sendsAddressExceptions = false;
   private isLossy = false;
   private responseTimesMs: number[] = [];
   private timeoutFactor = 1;
   private ambiguousResponseCount = 0;
 
-  /** onFault is called when a late or lost response shows that a silence may have been no refusal. */
+  /** onFault is called when a late or lost response shows that earlier timeouts may have been faults. */
   constructor(
     private readonly slaveId: number,
     private readonly onFault: () => void,
@@ -68,13 +71,13 @@ export class ScanLink {
     });
   }
 
-  /** If isLikelyMapped is true, one silence is not enough for possiblyRefused. */
+  /** If isLikelyMapped is true, suspectedUnmapped needs two timeouts. */
   async sendRead(
     context: ScanContext,
     request: ReadRequest,
     isLikelyMapped: boolean,
   ): Promise<ReadOutcome> {
-    let possibleRefusalCount = 0;
+    let suspicionCount = 0;
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
       const result = await this.sendRequest(context, request, this.getTimeoutMs());
       if (result.status === 'cancelled' || result.status === 'sent') {
@@ -84,18 +87,18 @@ export class ScanLink {
         return { name: 'values', values: result.data };
       }
       const isException = result.status === 'exception';
-      if (isException && REFUSAL_EXCEPTION_CODES.includes(result.exceptionCode)) {
+      if (isException && ILLEGAL_REQUEST_CODES.includes(result.exceptionCode)) {
         this.sendsAddressExceptions ||= result.exceptionCode === ILLEGAL_DATA_ADDRESS;
-        return { name: 'refused', exceptionCode: result.exceptionCode };
+        return { name: 'illegalRequest', exceptionCode: result.exceptionCode };
       }
       this.isLossy ||= result.status === 'crc';
       if (
         isException ? isPossibleRefusal(result) : isSilence(result) && !this.sendsAddressExceptions
       ) {
-        possibleRefusalCount++;
+        suspicionCount++;
       }
-      if (possibleRefusalCount >= (isException || isLikelyMapped || this.isLossy ? 2 : 1)) {
-        return { name: 'possiblyRefused' };
+      if (suspicionCount >= (isException || isLikelyMapped || this.isLossy ? 2 : 1)) {
+        return { name: 'suspectedUnmapped' };
       }
     }
     return { name: 'failed' };

@@ -7,16 +7,17 @@ import type { ScanContext } from '../ScanRunner';
 import { ScanLink, type ReadOutcome } from './ScanLink';
 import { SingleReadCheck } from './SingleReadCheck';
 
-/** Some devices refuse half of a 32-bit value, so blocks have an even length. */
+/** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
 const GROWTH_FACTOR = 4;
-/** A possible refusal counts once this long has passed without a late response, and the slave is still there. */
-const CONFIRMATION_DELAY_MS = 2000;
+/** A suspected address is reported as missing after this long without a late response, if the slave still answers. */
+const LATE_RESPONSE_WAIT_MS = 2000;
 
 /** An address that is passed to neither onValues nor onMissing has not been checked. */
 interface TableListener {
   onValues(address: number, values: number[]): void;
-  onMissing(address: number): void;
+  /** isConclusive is false if a fault could have had the same outcome, such as a timeout. */
+  onMissing(address: number, isConclusive: boolean): void;
   /** The slave has never answered, or has stopped. The listener ends the scan. */
   onNoResponse(): void;
 }
@@ -34,15 +35,15 @@ export class TableReader {
   private readonly isBitTable: boolean;
   private hasValues = false;
   private acceptsAbsence = false;
-  /** Oldest first. */
-  private possibleRefusals: { address: number; atMs: number }[] = [];
+  /** The addresses whose outcome was suspectedUnmapped, oldest first. */
+  private suspectedAddresses: { address: number; atMs: number }[] = [];
 
   constructor(
     private readonly table: Pick<ReadRequest, 'slaveId' | 'fc'>,
     private readonly listener: TableListener,
   ) {
     this.isBitTable = isBitFunctionCode(table.fc);
-    this.link = new ScanLink(table.slaveId, () => (this.possibleRefusals = []));
+    this.link = new ScanLink(table.slaveId, () => (this.suspectedAddresses = []));
   }
 
   /** From now on, a slave that has never answered is taken to ignore the addresses so far. */
@@ -53,24 +54,24 @@ export class TableReader {
 
   async readRanges(context: ScanContext, ranges: Range[]): Promise<void> {
     const unsubscribe = this.link.watchResponses(context);
-    this.possibleRefusals = [];
+    this.suspectedAddresses = [];
     for (const range of ranges) {
       await this.readRange(context, range);
     }
-    if (this.possibleRefusals.length > 0) {
-      await waitForDelay(context.clock, CONFIRMATION_DELAY_MS, context.signal);
-      await this.confirmRefusals(context, Infinity);
+    if (this.suspectedAddresses.length > 0) {
+      await waitForDelay(context.clock, LATE_RESPONSE_WAIT_MS, context.signal);
+      await this.reportSuspectedAddresses(context, Infinity);
     }
     await this.verifyOnlySingleRead(context);
     unsubscribe();
   }
 
-  /** Grows the block while reads succeed, and halves it at a refusal. */
+  /** Grows the block while reads succeed, and halves it when one fails. */
   private async readRange(context: ScanContext, range: Range): Promise<void> {
     const initialLength = this.isBitTable ? 1 : PAIR_LENGTH;
     const maxLength = roundDownToPair(getMaxReadQuantity(this.table.fc));
     let length = initialLength;
-    let wasRefused = false;
+    let hasLastReadFailed = false;
     let address = range.min;
     let likelyAddress = address;
     while (address <= range.max && !this.isTableUnsupported) {
@@ -84,22 +85,22 @@ export class TableReader {
         await this.recordValues(context, address, outcome.values);
         address += quantity;
         likelyAddress = address;
-        length = wasRefused
+        length = hasLastReadFailed
           ? Math.max(quantity, initialLength)
           : Math.min(GROWTH_FACTOR * quantity, maxLength);
       } else if (outcome.name === 'failed' && quantity <= PAIR_LENGTH) {
-        this.possibleRefusals = [];
+        this.suspectedAddresses = [];
         await this.checkPresence(context);
         address += quantity;
         length = initialLength;
       } else if (quantity > 1) {
         length = quantity > PAIR_LENGTH ? roundDownToPair(Math.floor(quantity / 2)) : 1;
       } else {
-        await this.recordRefusal(context, address, outcome);
+        await this.recordUnreadableAddress(context, address, outcome);
         address++;
         length = initialLength;
       }
-      wasRefused = outcome.name !== 'values';
+      hasLastReadFailed = outcome.name !== 'values';
     }
   }
 
@@ -120,8 +121,8 @@ export class TableReader {
     values: number[],
   ): Promise<void> {
     this.hasValues = true;
-    // The silence just before them may have been a pause of the slave, so it is left for another pass.
-    this.possibleRefusals = [];
+    // The timeouts just before these values may have been an outage, so another pass repeats them.
+    this.suspectedAddresses = [];
     if (!this.isBitTable && values.length === 1) {
       this.singleReadCheck.addResult(address, values[0]);
     } else if (!this.isBitTable) {
@@ -132,36 +133,38 @@ export class TableReader {
     }
   }
 
-  private async recordRefusal(
+  private async recordUnreadableAddress(
     context: ScanContext,
     address: number,
     outcome: ReadOutcome,
   ): Promise<void> {
-    if (outcome.name === 'refused') {
-      // This slave refuses by exception, so its silence was a fault.
-      this.possibleRefusals = [];
+    if (outcome.name === 'illegalRequest') {
+      // This slave reports an unmapped address with an exception, so its timeouts were faults.
+      this.suspectedAddresses = [];
       this.isTableUnsupported = !this.hasValues && outcome.exceptionCode === ILLEGAL_FUNCTION;
-      this.reportMissing(address);
+      this.reportMissing(address, true);
       return;
     }
     const nowMs = context.clock.getMonotonicMs();
-    this.possibleRefusals.push({ address, atMs: nowMs });
+    this.suspectedAddresses.push({ address, atMs: nowMs });
     const isPresenceUnknown = !this.link.hasResponded() && !this.acceptsAbsence;
-    if (isPresenceUnknown || nowMs - this.possibleRefusals[0].atMs >= 2 * CONFIRMATION_DELAY_MS) {
-      await this.confirmRefusals(context, nowMs - CONFIRMATION_DELAY_MS);
+    if (isPresenceUnknown || nowMs - this.suspectedAddresses[0].atMs >= 2 * LATE_RESPONSE_WAIT_MS) {
+      await this.reportSuspectedAddresses(context, nowMs - LATE_RESPONSE_WAIT_MS);
     }
   }
 
-  private async confirmRefusals(context: ScanContext, untilMs: number): Promise<void> {
+  private async reportSuspectedAddresses(context: ScanContext, untilMs: number): Promise<void> {
     if (await this.checkPresence(context)) {
-      const count = this.possibleRefusals.findLastIndex(({ atMs }) => atMs <= untilMs) + 1;
-      this.possibleRefusals.splice(0, count).forEach(({ address }) => this.reportMissing(address));
+      const count = this.suspectedAddresses.findLastIndex(({ atMs }) => atMs <= untilMs) + 1;
+      this.suspectedAddresses
+        .splice(0, count)
+        .forEach(({ address }) => this.reportMissing(address, false));
     }
   }
 
-  private reportMissing(address: number): void {
+  private reportMissing(address: number, isConclusive: boolean): void {
     this.singleReadCheck.addResult(address, null);
-    this.listener.onMissing(address);
+    this.listener.onMissing(address, isConclusive);
   }
 
   private async checkPresence(context: ScanContext): Promise<boolean> {

@@ -1,0 +1,71 @@
+import type { Range } from '../../../models/schema/range';
+
+/** Up to this many addresses, a second pass over the missing ones takes about a minute at 9600 baud. */
+const MAX_AUTOMATIC_CONFIRMATION_COUNT = 300;
+
+/**
+ * Tracks which addresses a scan has still to read. A timeout can be a lost response, so it takes a
+ * timeout in a second pass to confirm that an address is missing. In a long scan, that pass waits
+ * for requireConfirmation.
+ */
+export class ScanCoverage {
+  /** True once every pass has run, even if addresses remain. */
+  isFinished = false;
+
+  /** In ascending order. It includes unconfirmedAddresses. */
+  private readonly openAddresses: Set<number>;
+  private readonly unconfirmedAddresses = new Set<number>();
+  private readonly addressCount: number;
+  private requiresConfirmation: boolean;
+
+  constructor(addresses: number[]) {
+    this.openAddresses = new Set(addresses);
+    this.addressCount = addresses.length;
+    this.requiresConfirmation = addresses.length <= MAX_AUTOMATIC_CONFIRMATION_COUNT;
+  }
+
+  /** isConclusive is true for a value or an exception that rejects the address. */
+  addResult(address: number, isConclusive: boolean): void {
+    const isSecondResult = this.unconfirmedAddresses.delete(address);
+    if (isConclusive || isSecondResult) {
+      this.openAddresses.delete(address);
+    } else {
+      this.unconfirmedAddresses.add(address);
+    }
+  }
+
+  requireConfirmation(): void {
+    this.requiresConfirmation = true;
+  }
+
+  /** Counts the addresses that wait for requireConfirmation. */
+  getUnconfirmedCount(): number {
+    return this.requiresConfirmation ? 0 : this.unconfirmedAddresses.size;
+  }
+
+  getUncheckedCount(): number {
+    return this.openAddresses.size - this.getUnconfirmedCount();
+  }
+
+  /** From 0 to 1. An address that is due for its second pass counts as half. */
+  getProgress(): number {
+    const halfCheckedCount = this.unconfirmedAddresses.size - this.getUnconfirmedCount();
+    return 1 - (this.getUncheckedCount() - halfCheckedCount / 2) / Math.max(1, this.addressCount);
+  }
+
+  listUncheckedRanges(): Range[] {
+    const addresses = [...this.openAddresses].filter(
+      (address) => this.requiresConfirmation || !this.unconfirmedAddresses.has(address),
+    );
+    const ranges: Range[] = [];
+    for (const address of addresses) {
+      const lastRange = ranges.at(-1);
+      if (lastRange?.max === address - 1) {
+        lastRange.max = address;
+      } else {
+        ranges.push({ min: address, max: address });
+      }
+    }
+    return ranges;
+  }
+}
