@@ -1,10 +1,15 @@
+import { getEndAddress, type PlannedRead } from '../../modbus/pdu/readPlan';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import type { RegisterDef } from '../schema/register';
 import type { ReadingEntry } from './liveness';
+import type { PolledValue } from './pollPlan';
 import { isFailedReading } from './reading';
 
 /** The registers of one planned request, and the time that it is expected to take. */
 export interface ReadBatch {
   registers: RegisterDef[];
+  /** The same registers, in the smallest groups that may be read without the rest. */
+  groups: RegisterDef[][];
   durationMs: number;
 }
 
@@ -25,6 +30,28 @@ export function isReadDue({ readMode }: RegisterDef, { reading, isLive }: Readin
     isFailedReading(reading) ||
     reading.unavailableCause === 'missingExponent'
   );
+}
+
+/**
+ * Some meters refuse a register read with an odd address or quantity, or answer it with a wrong value.
+ * If read has neither, it is therefore divided only at even addresses.
+ */
+export function createReadBatch(read: PlannedRead<PolledValue>, durationMs: number): ReadBatch {
+  const areEven = (...numbers: number[]): boolean => numbers.every((number) => number % 2 === 0);
+  const isEvenRead =
+    areEven(read.address, read.quantity) && !isBitFunctionCode(read.values[0].register.fc);
+  const groups: RegisterDef[][] = [];
+  let endAddress = read.address;
+  for (const value of read.values) {
+    if (!isEvenRead || (value.address >= endAddress && areEven(endAddress, value.address))) {
+      groups.push([]);
+    }
+    if (value.kind === 'value') {
+      groups[groups.length - 1].push(value.register);
+    }
+    endAddress = Math.max(endAddress, getEndAddress(value));
+  }
+  return { registers: groups.flat(), groups, durationMs };
 }
 
 export function sumDurationsMs(batches: ReadBatch[]): number {

@@ -1,4 +1,4 @@
-import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
 import { createSequence, startPolling } from '../../../test/pollingFixture';
 
 /** 100 separate registers take about 3 s. The last, at address 990, gets lastFields. */
@@ -76,6 +76,45 @@ describe('when the registers do not fit the interval', () => {
 
     expect(readingFeed.readings.getEntry('r90').isLive).toBe(true);
   });
+
+  it.each([
+    ['the register after it', [{ address: 2000, isStarred: true }, 2001, 2002, 2003], '1:2000+2'],
+    ['the register before it', [{ address: 2003, isStarred: true }, 2000, 2001, 2002], '1:2002+2'],
+    [
+      'the value that contains it',
+      [
+        { address: 2001, isStarred: true },
+        { address: 2000, dataType: 'uint32' },
+      ],
+      '1:2000+2',
+    ],
+    [
+      'the value behind a gap',
+      [
+        { address: 2000, isStarred: true },
+        { address: 2002, dataType: 'uint32' },
+      ],
+      '1:2000+4',
+    ],
+  ])(
+    'a starred uint16 of a meter that needs even reads is read with %s',
+    async (_name, registers, expectedRequest) => {
+      const meter = createSimpleSlave(1, {
+        requiresEvenAddressAndCount: true,
+        singleRegisterValue: 0x70,
+      });
+      const others = createSequence(19, 100).map((address) => ({ address, dataType: 'uint32' }));
+      const { runCycles } = await startPolling([...registers, ...others], [meter], {
+        pollMs: 200,
+        readAcrossGaps: true,
+      });
+
+      const { requests, readings } = await runCycles(2);
+
+      expect(readings[0].value).toBe(getInitialValue(1, 3, registers[0].address));
+      expect(requests[0]).toBe(expectedRequest);
+    },
+  );
 
   it('a slow slave is found not to fit after one cycle', async () => {
     const slave = createSimpleSlave(1, { turnaroundMs: 300 });

@@ -92,7 +92,7 @@ export class PollSession {
       this.periods = { priorityMs: pollMs, otherMs: pollMs };
       await this.readRegisters(cycle, dueRegisters);
     } else {
-      await this.readByPriority(cycle, dueRegisters, batches);
+      await this.readByPriority(cycle, batches);
     }
     if (!cycle.signal.aborted) {
       const cycleMs = Math.round(this.clock.getMonotonicMs() - startMs);
@@ -134,26 +134,23 @@ export class PollSession {
    * Reads the registers that have priority, and then the others, oldest first: at least one batch, and
    * as many as the interval allows. If no register has priority, it reads them all.
    */
-  private async readByPriority(
-    cycle: Cycle,
-    registers: RegisterDef[],
-    batches: ReadBatch[],
-  ): Promise<void> {
+  private async readByPriority(cycle: Cycle, batches: ReadBatch[]): Promise<void> {
     const { profile, signal, endMs } = cycle;
     const isPending = (register: RegisterDef): boolean => this.isPending(cycle, register);
-    const readPending = (isSelected: (register: RegisterDef) => boolean): Promise<void> =>
-      this.readRegisters(cycle, registers.filter(isSelected).filter(isPending));
+    const groups = batches.flatMap((batch) => batch.groups);
+    const selectRegisters = (isSelected: (register: RegisterDef) => boolean): RegisterDef[] =>
+      groups.filter((group) => group.some(isSelected) && group.some(isPending)).flat();
     this.periods = estimatePeriods(
-      this.reader.planBatches(registers.filter(this.hasPriority)),
+      this.reader.planBatches(selectRegisters(this.hasPriority)),
       batches.filter((batch) => !batch.registers.every(this.hasPriority)),
       profile.pollMs,
     );
-    await readPending(this.hasFixedPriority);
-    await readPending(this.isVisible);
+    await this.readRegisters(cycle, selectRegisters(this.hasFixedPriority));
+    await this.readRegisters(cycle, selectRegisters(this.isVisible));
     let batchCount = 0;
     for (const batch of sortOldestFirst(batches, this.getLastCycleIndex)) {
       // Rows that have scrolled into view do not wait for the next cycle.
-      await readPending(this.isVisible);
+      await this.readRegisters(cycle, selectRegisters(this.isVisible));
       const isOutOfTime = batchCount > 0 && this.clock.getMonotonicMs() + batch.durationMs > endMs;
       if (signal.aborted || (isOutOfTime && profile.registers.some(this.hasPriority))) {
         return;

@@ -6,7 +6,7 @@ import {
   type PolledTable,
   type SlaveRegisters,
 } from '../../models/monitor/pollPlan';
-import type { ReadBatch } from '../../models/monitor/pollSchedule';
+import { createReadBatch, type ReadBatch } from '../../models/monitor/pollSchedule';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
@@ -60,12 +60,7 @@ export class ProfileReader {
       const reader = this.getOrCreateSlaveReader(slave.slaveId);
       return this.createTables(slave)
         .flatMap((table) => reader.planReads(table))
-        .map((read) => ({
-          registers: read.values
-            .filter(({ kind }) => kind === 'value')
-            .map(({ register }) => register),
-          durationMs: reader.estimateDurationMs(read),
-        }));
+        .map((read) => createReadBatch(read, reader.estimateDurationMs(read)));
     });
   }
 
