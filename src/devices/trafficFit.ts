@@ -1,3 +1,4 @@
+import { groupRows } from '../import/groupRows';
 import { convertAllRows, isProblem } from '../import/importSource';
 import { MBMAP_FUNCTION_CODES, parseMbmap } from '../import/mbmap';
 import {
@@ -135,11 +136,14 @@ export function scoreMap(map: LibraryMap, file: JsonObject, ranges: ObservedRang
   return { choice: { kind: 'map', map }, score: scoreRegisters(registers, ranges) };
 }
 
-/** Returns the best few of the choices that fit. Ties keep their order. */
+/** Returns the best few of the choices that fit. A maker's models often share a layout, so each has one map. */
 export function selectSuggestions(scoredChoices: ScoredChoice[]): DeviceChoice[] {
-  return scoredChoices
+  const choices = scoredChoices
     .filter(({ score }) => score >= MIN_SUGGESTED_SCORE)
     .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ choice }) => choice);
+  const groups = groupRows(choices, (choice) =>
+    choice.kind === 'map' ? choice.map.vendor : choice,
+  );
+  return Array.from(groups.values(), ([bestChoice]) => bestChoice).slice(0, MAX_SUGGESTION_COUNT);
 }

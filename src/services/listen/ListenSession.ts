@@ -28,6 +28,8 @@ import type { MasterCycle } from './MasterCycle';
 
 /** A slave is silent after this many unanswered reads in a row. */
 const SILENT_MISS_COUNT = 3;
+/** A master that scans addresses has no end of different ranges. */
+const MAX_CACHED_RANGE_COUNT = 10_000;
 
 /** Returns the readings of the latest certain response to range, if it has had one. */
 function decodeLatestReadings(range: ObservedRange, registers: RegisterDef[]): RegisterReading[] {
@@ -123,7 +125,7 @@ export class ListenSession {
   private trackRange(range: ObservedRange): RegisterDef[] {
     const key = getObservedRangeKey(range);
     const registers = this.registersByRangeKey.get(key) ?? this.markRequestedRegisters(range);
-    if (registers.length > 0) {
+    if (this.registersByRangeKey.size < MAX_CACHED_RANGE_COUNT) {
       this.registersByRangeKey.set(key, registers);
     }
     const periodMs = getRequestPeriodMs(range);

@@ -178,6 +178,17 @@ it('detects the serial settings without transmitting', async () => {
   expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
+it('detects ASCII at the present serial settings within 3 s', async () => {
+  const { sniffer, platform, clock } = await startSniffer();
+  platform.simulator.asciiMaster.startPolling();
+  const startMs = clock.getMonotonicMs();
+
+  const config = await platform.fakeClock.runUntilSettled(sniffer.detectConfig());
+
+  expect(config).toMatchObject({ baudRate: 9600, dataBits: 8, framing: 'ascii' });
+  expect(clock.getMonotonicMs() - startMs).toBeLessThan(3000);
+});
+
 it('restores the settings when detection finds none', async () => {
   const { sniffer, platform, startMaster } = await startSniffer();
   startMaster(250000, 'even');

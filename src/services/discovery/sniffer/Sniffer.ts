@@ -113,8 +113,10 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
     this.closeCapture();
     this.publishState('detecting');
     const controller = new AbortController();
+    const [currentConfig, ...otherConfigs] = listSearchConfigs({ ...config, framing }, usbDevice);
+    const otherFraming = framing === 'rtu' ? 'ascii' : 'rtu';
     const result = this.runDetection(
-      listSearchConfigs({ ...config, framing }, usbDevice),
+      [currentConfig, { ...config, framing: otherFraming }, ...otherConfigs],
       controller.signal,
     );
     this.detection = { controller, result };
