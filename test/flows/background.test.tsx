@@ -85,6 +85,6 @@ it('reports the pause and keeps the screen on after Android kills the service', 
   await advanceTime(600_000);
   await runAction(() => lifecycle.enterForeground());
 
-  expect(screen.getByText(/^Android paused Twinlead from \S+ to \S+\./)).toBeVisible();
+  expect(screen.getByText(/^Android paused Twinlead from \S+ to \S+, unless/)).toBeVisible();
   expect(display.isKeptAwake()).toBe(true);
 });

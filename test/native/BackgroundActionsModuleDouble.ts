@@ -12,6 +12,7 @@ export class BackgroundActionsModuleDouble {
   crashes = [];
   /** 'rejected' by startForegroundService, or 'silent' inside the service. */
   refusal = null;
+  rejectsUpdates = false;
   startDelayMs = 50;
   pendingTaskCount = 0;
   private isServiceStarting = false;
@@ -30,8 +31,11 @@ export class BackgroundActionsModuleDouble {
       this.clock.setTimer(() => this.runService(options), this.startDelayMs);
     },
     stop: async () => this.stopService(),
-    // It posts the notification even if no service runs, and then nothing removes it.
-    updateNotification: async (options) => void (this.notification = options),
+    // It posts the notification even if no service runs. Only the patched stop() then removes it.
+    updateNotification: async (options) => {
+      if (this.rejectsUpdates) throw new Error('NotificationManager.notify() failed');
+      this.notification = options;
+    },
   };
 
   constructor(

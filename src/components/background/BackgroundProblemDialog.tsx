@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 function describeProblem(problem: BackgroundProblem): string {
   return problem.cause === 'refused'
     ? 'Android did not let Twinlead run in the background.'
-    : `Android paused Twinlead from ${formatTime(problem.startEpochMs)} to ${formatTime(problem.endEpochMs)}.`;
+    : `Android paused Twinlead from ${formatTime(problem.startEpochMs)} to ${formatTime(problem.endEpochMs)}, unless the phone’s clock was set forward.`;
 }
 
 /** Tells the user, on any screen, that a running job will not survive a locked phone. */

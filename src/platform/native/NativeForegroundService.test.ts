@@ -52,3 +52,13 @@ it('recognises an Android activity that its notification launched', async () => 
   Linking.getInitialURL.mockResolvedValueOnce(fixture.android.notification.linkingURI);
   expect(await fixture.service.wasLaunchedByNotification()).toBe(true);
 });
+
+it('resolves although Android rejects an update of the notification', async () => {
+  const fixture = createForegroundServiceFixture();
+  await startService(fixture);
+  fixture.android.rejectsUpdates = true;
+
+  const update = fixture.service.updateNotification({ title: 'Recording', text: 'CH340' });
+
+  await expect(update).resolves.toBeUndefined();
+});

@@ -57,7 +57,10 @@ export class NativeForegroundService
 
   async updateNotification({ title, text }: ServiceNotification): Promise<void> {
     if (this.isRunning) {
-      await BackgroundService.updateNotification({ taskTitle: title, taskDesc: text });
+      // After a failure the old text stays, and the service goes on.
+      await BackgroundService.updateNotification({ taskTitle: title, taskDesc: text }).catch(
+        () => undefined,
+      );
     }
   }
 

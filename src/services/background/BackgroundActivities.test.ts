@@ -98,3 +98,25 @@ it('reports a refusal once for overlapping activities', async () => {
   await setActivities(RECORDING, CAPTURE);
   expect(activities.getState()).toEqual({ status: 'refused', problem: null });
 });
+
+it('does not start a refused service again when the link drops', async () => {
+  const { foregroundService, bleSerial, fakeClock, setActivities } = await createFixture();
+  foregroundService.isRefused = true;
+  await setActivities(RECORDING);
+  foregroundService.isRefused = false;
+
+  bleSerial.dropLink();
+  await fakeClock.advanceTime(0);
+
+  expect(foregroundService.isRunning()).toBe(false);
+});
+
+it('reports no suspension when the clock is set forward in the foreground', async () => {
+  const { activities, fakeClock, setActivities } = await createFixture();
+  await setActivities(RECORDING);
+
+  fakeClock.setEpochMs(fakeClock.getEpochMs() + 3_600_000);
+  await fakeClock.advanceTime(10_000);
+
+  expect(activities.getState()).toEqual({ status: 'running', problem: null });
+});

@@ -5,14 +5,14 @@ import {
   type BackgroundActivity,
   type ServiceNotification,
 } from '../../models/background/backgroundActivity';
-import type { CancelTimer } from '../../platform/Clock';
 import type { Platform } from '../../platform/Platform';
+import { AscendingClock } from '../AscendingClock';
 import type { Connection } from '../connection/Connection';
 import { keepAwakeWhile } from '../keepAwakeWhile';
 import { Store, type ReadableStore } from '../Store';
+import { Heartbeat } from './Heartbeat';
 
-const HEARTBEAT_INTERVAL_MS = 5000;
-/** A longer time between two heartbeats means that Android suspended the app. */
+/** After a longer suspension, the service is no longer relied on. */
 const MAX_HEARTBEAT_GAP_MS = 15_000;
 
 export type BackgroundProblem =
@@ -39,12 +39,17 @@ export class BackgroundActivities {
   private notification: ServiceNotification | null = null;
   /** Calls of the service must not overlap, so each waits for this. */
   private pendingCall = Promise.resolve();
-  private cancelHeartbeat: CancelTimer | null = null;
+  private readonly epochClock: AscendingClock;
+  private heartbeat: Heartbeat | null = null;
 
   constructor(
-    private readonly platform: Pick<Platform, 'clock' | 'display' | 'foregroundService'>,
+    private readonly platform: Pick<
+      Platform,
+      'clock' | 'display' | 'foregroundService' | 'lifecycle'
+    >,
     private readonly connection: Connection,
   ) {
+    this.epochClock = new AscendingClock(platform);
     connection.subscribe(() => this.updateService());
     keepAwakeWhile(
       platform.display,
@@ -79,7 +84,8 @@ export class BackgroundActivities {
     this.store.updateState({ problem: null });
   }
 
-  private updateService(): void {
+  /** Starts, updates or stops the service. A change of a registered store calls it. */
+  updateService(): void {
     const activities = this.getActivities();
     const device = {
       name: this.connection.getState().name,
@@ -96,45 +102,40 @@ export class BackgroundActivities {
     if (this.notification === null) {
       return this.stopService();
     }
-    return this.isServiceRunning()
-      ? this.platform.foregroundService.updateNotification(this.notification)
-      : this.startService(this.notification);
+    // A refused service is not tried again here, because a start must follow a tap, not an unplug.
+    return this.getState().status === 'stopped'
+      ? this.startService(this.notification)
+      : this.platform.foregroundService.updateNotification(this.notification);
   }
 
   private async startService(notification: ServiceNotification): Promise<void> {
-    const wasRefused = this.getState().status === 'refused';
+    const { clock, foregroundService } = this.platform;
     this.store.updateState({ status: 'starting' });
-    if (await this.platform.foregroundService.start(notification)) {
+    if (await foregroundService.start(notification)) {
       this.store.setState({ status: 'running', problem: null });
-      this.scheduleHeartbeat();
-      return;
-    }
-    this.store.updateState({ status: 'refused' });
-    // A refusal is reported once, and not at all if every activity has ended in the meantime.
-    if (!wasRefused && this.notification !== null) {
-      this.store.updateState({ problem: { cause: 'refused' } });
+      this.heartbeat = new Heartbeat(clock, this.epochClock, MAX_HEARTBEAT_GAP_MS, (gapMs) =>
+        this.reportSuspension(gapMs),
+      );
+    } else {
+      // The refusal is not reported if every activity has ended in the meantime.
+      this.store.setState({
+        status: 'refused',
+        problem: this.notification && { cause: 'refused' },
+      });
     }
   }
 
   private stopService(): Promise<void> {
-    this.cancelHeartbeat?.();
+    this.heartbeat?.stop();
     this.store.updateState({ status: 'stopped' });
     return this.platform.foregroundService.stop();
   }
 
-  /** Uses epoch time, because Android's monotonic clock stops while the phone sleeps. */
-  private scheduleHeartbeat(): void {
-    const { clock } = this.platform;
-    const startEpochMs = clock.getEpochMs();
-    this.cancelHeartbeat = clock.setTimer(() => {
-      const endEpochMs = clock.getEpochMs();
-      if (endEpochMs - startEpochMs > MAX_HEARTBEAT_GAP_MS) {
-        this.store.setState({
-          status: 'unreliable',
-          problem: { cause: 'suspended', startEpochMs, endEpochMs },
-        });
-      }
-      this.scheduleHeartbeat();
-    }, HEARTBEAT_INTERVAL_MS);
+  private reportSuspension(durationMs: number): void {
+    const endEpochMs = this.platform.clock.getEpochMs();
+    this.store.setState({
+      status: 'unreliable',
+      problem: { cause: 'suspended', startEpochMs: endEpochMs - durationMs, endEpochMs },
+    });
   }
 }

@@ -3,9 +3,9 @@ import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { AddressNotation } from '../../models/text/address';
-import type { CancelTimer } from '../../platform/Clock';
 import type { Unsubscribe } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
+import { Heartbeat } from '../background/Heartbeat';
 import type { CoreServices } from '../CoreServices';
 import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';
@@ -14,8 +14,7 @@ import type { StorageFailure } from './recordingEnd';
 import type { RecordingStorage } from './RecordingStorage';
 import { RowWriter } from './RowWriter';
 
-const HEARTBEAT_INTERVAL_MS = 1000;
-/** A longer time between two heartbeats means that Android suspended the app. */
+/** A longer suspension is marked in the recording. */
 const MAX_HEARTBEAT_GAP_MS = 5000;
 
 export interface RecordingServices extends CoreServices {
@@ -33,9 +32,7 @@ export class RecordingSession {
   private readonly eventWriter: EventFileWriter;
   private readonly subscriptions: Unsubscribe[];
   private lastRow: 'none' | 'readings' | 'gap' = 'none';
-  /** An epoch time, because Android's monotonic clock stops while the phone sleeps. */
-  private heartbeatMs: number;
-  private cancelHeartbeat: CancelTimer | null = null;
+  private readonly heartbeat: Heartbeat;
 
   constructor(
     private readonly services: RecordingServices,
@@ -47,7 +44,12 @@ export class RecordingSession {
     const { clock, connection, platform, readingFeed, eventLog, recordingStorage } = services;
     this.rowClock = new AscendingClock(services);
     const startedAt = this.rowClock.readEpochMs();
-    this.startMs = this.heartbeatMs = startedAt;
+    this.startMs = startedAt;
+    this.heartbeat = new Heartbeat(clock, this.rowClock, MAX_HEARTBEAT_GAP_MS, (gapMs) => {
+      if (readingFeed.getState().status === 'running') {
+        readingFeed.addSuspension(gapMs);
+      }
+    });
     const columns = registers.map((register) => ({
       registerId: register.id,
       slaveId: getSlaveId(profile, register),
@@ -71,14 +73,13 @@ export class RecordingSession {
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
-      readingFeed.on('resume', () => (this.heartbeatMs = this.rowClock.readEpochMs())),
+      readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) =>
         this.eventWriter.applyChange(change, this.rowClock.readEpochMs()),
       ),
       // A suspended app can hear of a disconnection before any of its timers fires.
-      connection.subscribe(() => this.reportSuspension()),
+      connection.subscribe(() => this.heartbeat.checkGap()),
     ];
-    this.runHeartbeat();
   }
 
   hasRows(): boolean {
@@ -88,7 +89,7 @@ export class RecordingSession {
   /** A recording without rows is deleted. */
   async closeFiles(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    this.cancelHeartbeat?.();
+    this.heartbeat.stop();
     await this.eventWriter.closeFile(this.rowClock.readEpochMs());
     await this.rowWriter.closeFile();
     if (!this.hasRows()) {
@@ -101,7 +102,7 @@ export class RecordingSession {
 
   private addCycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {
     // A cycle that spans a suspension has readings from long before the time of its row.
-    if (!this.reportSuspension()) {
+    if (!this.heartbeat.checkGap()) {
       const timeMs = Math.max(this.rowClock.readEpochMs() - ageMs, this.startMs);
       this.rowWriter.addRow(
         formatRecordingRow(timeMs, this.registers, (id) => readings.get(id) ?? null),
@@ -119,26 +120,5 @@ export class RecordingSession {
     // Timers may stop during the pause, and Android may end the process.
     this.rowWriter.flushRows();
     this.eventWriter.saveEvents();
-  }
-
-  private runHeartbeat(): void {
-    this.cancelHeartbeat = this.services.clock.setTimer(
-      () => this.runHeartbeat(),
-      HEARTBEAT_INTERVAL_MS,
-    );
-    this.reportSuspension();
-  }
-
-  /** If the heartbeat has been missing, reports that time to the feed as a pause and returns true. */
-  private reportSuspension(): boolean {
-    const { readingFeed } = this.services;
-    const gapMs = this.rowClock.readEpochMs() - this.heartbeatMs;
-    this.heartbeatMs += gapMs;
-    const wasSuspended =
-      gapMs > MAX_HEARTBEAT_GAP_MS && readingFeed.getState().status === 'running';
-    if (wasSuspended) {
-      readingFeed.addSuspension(gapMs);
-    }
-    return wasSuspended;
   }
 }

@@ -38,6 +38,7 @@ export function configureUnattendedRecording(services: UnattendedServices): void
     const profile = isRecording ? readingFeed.getProfile() : null;
     return profile && { kind: 'recording', profileId: profile.id, profileName: profile.name };
   });
+  readingFeed.on('profileChange', () => backgroundActivities.updateService());
   backgroundActivities.subscribe(applyPolicy);
   recorder.subscribe(applyPolicy);
   keepAwakeWhileWatched(services);
