@@ -54,6 +54,37 @@ it('names the slave and the time of an outage that happened while the phone was 
   expect(getControl('Column')).toHaveAccessibilityValue({ text: 'Slave 7: Temperature (°C)' });
 });
 
+it.each([
+  ['Monitor', 720, []],
+  ['a register', 10, [/^Level, /]],
+  ['Events', 10, [/^Errors: /]],
+  ['Recordings', 10, ['Monitor menu', 'Recordings']],
+  ['Report', 10, ['Monitor menu', 'Report']],
+  ['Profiles', 10, ['Back']],
+  ['Terminal', 10, ['Terminal tab']],
+  ['Connect', 10, ['Connect tab']],
+])(
+  'renders nothing on %s during %i locked minutes with faults',
+  async (_name, minuteCount, controls) => {
+    const profile = buildProfile([{ ...SENSOR_REGISTERS[0], label: 'Level', alarmHigh: 0 }], {
+      pollMs: 30_000,
+    });
+    const { bus, lifecycle, serialPort } = await openMonitor(profile);
+    await pressControls('Record', 'Start recording', ...controls);
+    await advanceTime(1000);
+    await runAction(() => lifecycle.enterBackground());
+    const commitCount = getCommitCount();
+
+    bus.faults.corruptNextCrc();
+    await advanceTime(minuteCount * 60_000);
+    await runAction(() => serialPort.unplugAdapter());
+    await advanceTime(60_000);
+
+    expect(serialPort.writes.entries.length).toBeGreaterThan(2 * minuteCount);
+    expect(getCommitCount()).toBe(commitCount);
+  },
+);
+
 it('opens the events from the Errors tile, and shares them', async () => {
   const { bus, shareSheet } = await startMonitor(PROFILE);
   bus.faults.corruptNextCrc();

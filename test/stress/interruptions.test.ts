@@ -17,7 +17,7 @@ function dropLink({ serialPort, bleSerial }) {
   bleSerial.dropLink();
 }
 
-const INTERRUPTIONS = {
+const DISCONNECTIONS = {
   'an unplug': dropLink,
   'an unplug and an immediate Reconnect': (context) => {
     dropLink(context);
@@ -26,7 +26,6 @@ const INTERRUPTIONS = {
   },
   'Disconnect and an immediate Reconnect': ({ connection }) =>
     Promise.all([connection.disconnect(), connection.reconnect()]),
-  'a change of adapter': (context) => context.connectOtherAdapter(),
   'an unplug in the background': async (context) => {
     context.lifecycle.enterBackground();
     await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
@@ -70,9 +69,11 @@ function countListeners({ connection, requestQueue, lifecycle }) {
   ).length;
 }
 
-describe.each(OPERATIONS)('$name', ({ start, stop, continuesAfterBackground }) => {
+describe.each(OPERATIONS)('$name', (operation) => {
+  const { start, stop, continuesAfterBackground, waitsForReconnect } = operation;
   const interruptions = Object.entries({
-    ...INTERRUPTIONS,
+    'a change of adapter': (context) => context.connectOtherAdapter(),
+    ...(!waitsForReconnect && DISCONNECTIONS),
     ...(!continuesAfterBackground && { 'the background': suspendAndResumeApp }),
     ...(stop && { Stop: (context) => void stop(context) }),
   });
@@ -101,4 +102,44 @@ describe.each(OPERATIONS)('$name', ({ start, stop, continuesAfterBackground }) =
       }
     }
   });
+});
+
+it.each([
+  ['an unplug', 'paused'],
+  ['an unplug in the background', 'paused'],
+  ['an unplug and an immediate Reconnect', 'running'],
+  ['Disconnect and an immediate Reconnect', 'running'],
+])('after %s, a recording is %s, and Stop then leaves the app idle', async (name, status) => {
+  const { start, stop } = OPERATIONS.find(({ waitsForReconnect }) => waitsForReconnect);
+  for (const [transport, timesMs] of Object.entries(INTERRUPTION_TIMES_MS)) {
+    for (const timeMs of timesMs) {
+      const context = await createStressContext(transport);
+      const listenerCount = countListeners(context);
+      start(context);
+      await context.fakeClock.advanceTime(timeMs);
+
+      await DISCONNECTIONS[name](context);
+      const writeCount = context.countWrites();
+      await context.fakeClock.advanceTime(2000);
+
+      expect({
+        transport,
+        timeMs,
+        status: context.readingFeed.getState().status,
+        hasTransmitted: context.countWrites() > writeCount,
+        recordings: await context.recordingStorage.listRecordings(),
+      }).toMatchObject({
+        transport,
+        timeMs,
+        status,
+        hasTransmitted: status === 'running',
+        recordings: [{ isOpen: true }],
+      });
+
+      stop(context);
+      await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
+      expect(await getActivity(context)).toEqual(IDLE_STATE);
+      expect(countListeners(context)).toBe(listenerCount);
+    }
+  }
 });

@@ -88,6 +88,7 @@ export const OPERATIONS = [
   },
   {
     name: 'polling with recording',
+    waitsForReconnect: true,
     continuesAfterBackground: true,
     start: ({ poller, recorder }) => {
       poller.start(PROFILE.id);

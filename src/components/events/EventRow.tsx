@@ -16,6 +16,7 @@ const KIND_ICONS: Record<EventKind, { name: IconName; color: TextColor }> = {
   alarm: { name: 'bell-ring', color: 'error' },
   write: { name: 'pencil', color: 'action' },
   pause: { name: 'pause-circle-outline', color: 'textSecondary' },
+  configChange: { name: 'tune', color: 'action' },
 };
 
 interface Props {

@@ -19,6 +19,7 @@ const KIND_LABELS: Record<EventKind | 'all', string> = {
   alarm: 'Alarms',
   write: 'Writes',
   pause: 'Pauses',
+  configChange: 'Settings',
 };
 
 /** children go above the heading, and scroll with the rows. */

@@ -13,7 +13,7 @@ import { RowGroup } from '../form/RowGroup';
 /** What to do after connecting. It is shown while the log holds only info lines. */
 export function FirstSteps(): ReactElement | null {
   const navigation = useNavigation();
-  const { deviceScanner, sniffer, trafficLog } = useServices();
+  const { deviceScanner, recordingGuard, sniffer, trafficLog } = useServices();
   const hasOnlyInfoLines = useSnapshot(trafficLog.subscribe, () => {
     const entries = trafficLog.getState();
     return entries.length > 0 && entries.every(({ dir }) => dir === 'info');
@@ -37,13 +37,21 @@ export function FirstSteps(): ReactElement | null {
   return (
     <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
       <RowGroup>
-        <LinkRow icon="radar" title="Find my device" onPress={findDevices} />
+        <LinkRow
+          icon="radar"
+          title="Find my device"
+          onPress={() => recordingGuard.confirmEnd(findDevices)}
+        />
         <LinkRow
           icon="meter-electric-outline"
           title="Choose a known device"
           onPress={() => navigation.navigate('Templates')}
         />
-        <LinkRow icon="ear-hearing" title="Listen to a running bus" onPress={listenToBus} />
+        <LinkRow
+          icon="ear-hearing"
+          title="Listen to a running bus"
+          onPress={() => recordingGuard.confirmEnd(listenToBus)}
+        />
       </RowGroup>
     </ScrollView>
   );

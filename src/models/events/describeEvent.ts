@@ -10,7 +10,15 @@ import {
   type PauseReason,
 } from './monitorEvent';
 
-export const EVENT_KINDS: EventKind[] = ['outage', 'error', 'alarm', 'write', 'pause'];
+const EVENT_NOUNS: Record<EventKind, string> = {
+  outage: 'outage',
+  error: 'error',
+  alarm: 'alarm',
+  write: 'write',
+  pause: 'pause',
+  configChange: 'settings change',
+};
+export const EVENT_KINDS = Object.keys(EVENT_NOUNS) as EventKind[];
 
 const OUTAGE_PHRASES = {
   stoppedAnswering: 'stopped answering',
@@ -30,7 +38,7 @@ const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
   disconnected: 'Disconnected',
   otherMaster: 'Paused for another master',
-  suspended: 'Suspended by Android',
+  suspended: 'App suspended, or clock set forward',
 };
 
 export function describeSlave(slaveId: number | null): string {
@@ -53,6 +61,8 @@ function getTitle({ details, occurrenceCount }: MonitorEvent): string {
       return details.requestText;
     case 'pause':
       return PAUSE_TITLES[details.reason];
+    case 'configChange':
+      return `Serial settings changed to ${details.configText}`;
   }
 }
 
@@ -89,6 +99,8 @@ function getDetail(event: MonitorEvent): string {
   switch (details.kind) {
     case 'error':
       return occurrenceCount > 1 ? `Until ${endTime}` : 'Once';
+    case 'configChange':
+      return occurrenceCount > 1 ? `${occurrenceCount} times until ${endTime}` : 'On this phone';
     case 'write':
       return occurrenceCount > 1
         ? `${details.outcomeText}, then ${formatCount(occurrenceCount - 1, 'more write')} until ${endTime}`
@@ -107,7 +119,7 @@ export function describeEvent(event: MonitorEvent): { title: string; detail: str
 export function summarizeEvents(events: MonitorEvent[]): string {
   const counts = EVENT_KINDS.flatMap((kind) => {
     const { occurrenceCount } = sumEvents(selectEvents(events, kind));
-    return occurrenceCount > 0 ? formatCount(occurrenceCount, kind) : [];
+    return occurrenceCount > 0 ? formatCount(occurrenceCount, EVENT_NOUNS[kind]) : [];
   });
   return counts.join(', ') || 'No events';
 }

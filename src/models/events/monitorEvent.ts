@@ -3,7 +3,7 @@ import { z } from 'zod';
 /**
  * background: the app left the foreground while no foreground service ran for it.
  * otherMaster: the request queue waits for the user's answer, or for another master to go.
- * suspended: Android stopped the app's timers without notice.
+ * suspended: the app's timers stopped without notice, or the clock was set forward.
  */
 const pauseReasonSchema = z.enum(['background', 'disconnected', 'otherMaster', 'suspended']);
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
@@ -37,6 +37,7 @@ const eventDetailsSchema = z.discriminatedUnion('kind', [
     outcomeText: z.string(),
   }),
   z.object({ kind: z.literal('pause'), reason: pauseReasonSchema }),
+  z.object({ kind: z.literal('configChange'), configText: z.string() }),
 ]);
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
 export type EventKind = EventDetails['kind'];
@@ -69,6 +70,8 @@ export function getSubjectKey(details: EventDetails): string {
       return `alarm:${details.alarm}:${details.registerId}`;
     case 'pause':
       return `pause:${details.reason}`;
+    case 'configChange':
+      return `configChange:${details.configText}`;
   }
 }
 

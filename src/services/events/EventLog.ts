@@ -13,12 +13,15 @@ import { hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
 import type { RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { AddressNotation } from '../../models/text/address';
 import { describeRequest } from '../../models/text/describeRequest';
 import { describeOutcome } from '../../models/text/describeResult';
+import { FRAMING_NAMES } from '../../models/text/frameText';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
+import { getBusConfig } from '../connection/connectionState';
 import type { AlarmTracker } from '../readings/AlarmTracker';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import { Store, type ReadableStore } from '../Store';
@@ -40,7 +43,10 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly scheduleNotification: () => void;
 
   constructor(
-    private readonly services: Pick<MonitorServices, 'clock' | 'lifecycle' | 'savedData'>,
+    private readonly services: Pick<
+      MonitorServices,
+      'clock' | 'connection' | 'lifecycle' | 'savedData'
+    >,
     private readonly feed: ReadingFeed,
     alarmTracker: AlarmTracker,
   ) {
@@ -72,6 +78,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.detectors.forEach((detector) => detector.flushMissedResponses());
       this.closeEvents('interrupted', () => true);
     });
+    services.connection.on('configChange', () => this.addConfigChange());
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
   }
 
@@ -95,6 +102,17 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       'interrupted',
       (details) => details.kind === 'alarm' && !limitedIds.has(details.registerId),
     );
+  }
+
+  private addConfigChange(): void {
+    const state = this.services.connection.getState();
+    const configText =
+      state.transport === 'usb'
+        ? formatBusConfig(getBusConfig(state))
+        : FRAMING_NAMES[state.framing];
+    if (this.feed.getActiveId() !== null) {
+      this.publishChange({ phase: 'instant', details: { kind: 'configChange', configText } });
+    }
   }
 
   private addWrite(request: ModbusRequest, result: ModbusResult): void {

@@ -11,6 +11,7 @@ import { findLineStart, inspectTail, LINE_FEED, readRowTime } from './csvFile';
 /** Each chunk costs a display frame of waiting, and blocks the screen while it is parsed. */
 const CHUNK_BYTES = 2_000_000;
 const CSV_OPTIONS = { delimiter: ',', newline: '\r\n' } as const;
+const QUOTED_TEXT_PATTERN = /"[^"]*"/g;
 
 export interface ReadControl {
   /** The read resolves early, with a partial result. */
@@ -48,8 +49,8 @@ export class RowReader {
   }
 
   /**
-   * Passes each complete row of span to onRow. Cells are decoded as Latin-1, which is right for times
-   * and numbers, because the phone's UTF-8 decoder is written in JavaScript and far slower.
+   * Passes each complete row of span to onRow. Only times, numbers and empty cells are exact. For
+   * speed on the phone, text is decoded as Latin-1, and quoted text is replaced by a placeholder.
    */
   async readRows(
     { startMs, endMs }: TimeSpan,
@@ -68,12 +69,12 @@ export class RowReader {
       const length = Math.min(CHUNK_BYTES, endOffset - offset);
       const text =
         partialRow + latin1toString(await recordingFiles.readBytes(this.file.name, offset, length));
-      const completeLength = text.lastIndexOf('\n') + 1;
-      partialRow = text.slice(completeLength);
-      for (const cells of parse<string[]>(text.slice(0, completeLength), CSV_OPTIONS).data) {
-        const timeMs = Date.parse(cells[0]);
+      const rows = text.split(CSV_OPTIONS.newline);
+      partialRow = rows.pop() ?? '';
+      for (const row of rows) {
+        const timeMs = Date.parse(row.slice(0, row.indexOf(',')));
         if (timeMs >= startMs && timeMs <= endMs) {
-          onRow(timeMs, cells);
+          onRow(timeMs, row.replace(QUOTED_TEXT_PATTERN, 'text').split(','));
         }
       }
     }

@@ -83,6 +83,19 @@ describe('in the background', () => {
     expect(await requestQueue.send(WRITE, { signal })).toMatchObject({ reason: 'background' });
   });
 
+  it.each([
+    ['recognition', ({ deviceRecognizer }) => deviceRecognizer.start(1)],
+    ['acting as a device', ({ slaveServer }) => slaveServer.start('boiler')],
+  ])('does not start %s, and goes on recording', async (_name, startTool) => {
+    const services = await startRecording();
+    services.lifecycle.enterBackground();
+
+    await startTool(services);
+
+    expect(services.requestQueue.lockPurpose.getState()).toBeNull();
+    expect(services.recorder.getState().isRecording).toBe(true);
+  });
+
   it('stops a Repeat', async () => {
     const services = await startRecording();
     const repeater = new Repeater(services);
@@ -107,7 +120,10 @@ describe('in the background', () => {
 
 it.each([
   ['Paused in the background. Resumed after 10 min 0 s', true],
-  [expect.stringMatching(/^Suspended by Android. Resumed after 10 min [01] s$/), false],
+  [
+    expect.stringMatching(/^App suspended, or clock set forward. Resumed after 10 min [01] s$/),
+    false,
+  ],
 ])('marks the gap as %s if the service is refused (%s) or killed', async (text, isRefused) => {
   const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isRefused });
   lifecycle.enterBackground();
@@ -130,7 +146,7 @@ it('marks a suspension that ends with a dropped adapter', async () => {
   await advanceTime(5000);
 
   expect((await stopAndRead()).eventTexts).toEqual([
-    'Suspended by Android. Resumed after 30 s',
+    'App suspended, or clock set forward. Resumed after 30 s',
     'Disconnected. For at least 5 s',
   ]);
 });
@@ -207,4 +223,25 @@ it('starts with an outage that is already ongoing', async () => {
   await advanceTime(5000);
 
   expect((await stopAndRead()).eventTexts).toEqual(['Slave 1 stopped answering. For at least 5 s']);
+});
+
+it('records a change of the serial settings as an event', async () => {
+  const { connection, platform, stopAndRead } = await startRecording();
+
+  await platform.fakeClock.runUntilSettled(
+    connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 }),
+  );
+
+  expect((await stopAndRead()).eventTexts).toEqual([
+    'Serial settings changed to 19200 8N1. On this phone',
+  ]);
+});
+
+it('shows the new name of a renamed profile in the notification', async () => {
+  const { savedData, platform, advanceTime } = await startRecording();
+
+  savedData.profiles.setState([buildProfile([0], { name: 'Chiller' })]);
+  await advanceTime(0);
+
+  expect(platform.foregroundService.notification.title).toBe('Recording Chiller');
 });

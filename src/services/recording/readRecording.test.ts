@@ -116,3 +116,9 @@ it.each([1, 2, 3])('keeps the saved events after a crash at step %d of a save', 
 
   expect((await readEventFile(recordingFiles, 'a.csv')).events).toHaveLength(1);
 });
+
+it('finds the column after a quoted text that has commas and quotes', async () => {
+  const { readStatistics } = await openRecording(formatCsv('Text,Count', ['"1,2 ""a,3"",",7']));
+
+  expect(await readStatistics(1)).toMatchObject({ min: 7, readingCount: 1 });
+});
