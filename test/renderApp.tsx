@@ -43,7 +43,7 @@ export function advanceTime(durationMs: number) {
   return runAction(() => currentPlatform.fakeClock.advanceTime(durationMs));
 }
 
-function setWindowSize(width: number, height: number) {
+export function setWindowSize(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 }

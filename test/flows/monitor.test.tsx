@@ -22,11 +22,11 @@ it('marks a value as not live after Stop', async () => {
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
 });
 
-it('marks a value as not live within one timeout of 5 s after its slave falls silent', async () => {
+it('marks a value as not live after three intervals, before a timeout of 5 s ends', async () => {
   const { bus } = await startMonitor({ ...PROFILE, timeoutMs: 5000 });
 
   bus.faults.isSilent = true;
-  await advanceTime(5200);
+  await advanceTime(3200);
 
   expect(screen.getByLabelText(/^Temperature, 25.3 °C, not live/)).toBeVisible();
 });

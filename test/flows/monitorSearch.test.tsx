@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createDriveProfile } from '../../dev/samples/driveProfile';
@@ -15,6 +16,7 @@ import {
   restartApp,
   runAction,
   selectOption,
+  setWindowSize,
 } from '../renderApp';
 
 const DRIVE_PROFILE = createDriveProfile();
@@ -148,4 +150,27 @@ it('reads a register whose readMode is once again on pull to refresh', async () 
   await advanceTime(500);
 
   expect(screen.getByLabelText(/^Model, 7, ok/)).toBeVisible();
+});
+
+it.each([
+  [false, 'scrolling down a list on a small phone', 'list', 640, [200]],
+  [true, 'scrolling up again', 'list', 640, [200, 170]],
+  [true, 'a jump to the end of the list', 'list', 640, [690]],
+  [true, 'scrolling down cards', 'cards', 640, [200]],
+  [true, 'scrolling down on a tall phone', 'list', 915, [200]],
+])('shows Stop polling (%s) after %s', async (expected, _name, monitorLayout, height, offsets) => {
+  await startMonitor({ ...PLANT_PROFILE, monitorLayout });
+  await runAction(() => setWindowSize(360, height));
+
+  for (const y of offsets) {
+    const nativeEvent = {
+      contentOffset: { x: 0, y },
+      contentSize: { height: 1000 },
+      layoutMeasurement: { height: 300 },
+    };
+    const list = screen.UNSAFE_getAllByType(FlashList).find(({ props }) => props.onRefresh);
+    await runAction(() => fireEvent(list, 'scroll', { nativeEvent }));
+  }
+
+  expect(screen.queryByText('Stop polling') !== null).toBe(expected);
 });

@@ -53,6 +53,12 @@ export function BackupSection(): ReactElement {
       title="Backup"
       description="Your data is not in Android’s cloud backup. Keep a copy somewhere other than this phone."
     >
+      {isBusy && (
+        <LabelledProgress
+          progress={progress ?? 0}
+          label={isReading ? 'Reading the file…' : 'Making the backup…'}
+        />
+      )}
       <RowGroup>
         <LinkRow
           icon="export-variant"
@@ -69,12 +75,6 @@ export function BackupSection(): ReactElement {
           onPress={pickFile}
         />
       </RowGroup>
-      {isBusy && (
-        <LabelledProgress
-          progress={progress ?? 0}
-          label={isReading ? 'Reading the file…' : 'Making the backup…'}
-        />
-      )}
       {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />

@@ -21,6 +21,17 @@ interface Props {
   actions?: ButtonAction[];
 }
 
+/** The buttons overlap the bottom padding of the text above them. */
+export function BannerActions({ actions }: { actions: ButtonAction[] }): ReactElement | null {
+  return actions.length === 0 ? null : (
+    <View style={styles.actions}>
+      {actions.map((action) => (
+        <AppButton key={action.label} variant="text" {...action} />
+      ))}
+    </View>
+  );
+}
+
 /** A message that stays on the screen, with what to do about it. */
 export function Banner({ severity, title, message, actions = [] }: Props): ReactElement {
   const { icon, color } = SEVERITY_APPEARANCES[severity];
@@ -41,13 +52,7 @@ export function Banner({ severity, title, message, actions = [] }: Props): React
           ) : null}
         </View>
       </View>
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <AppButton key={action.label} variant="text" {...action} />
-          ))}
-        </View>
-      )}
+      <BannerActions actions={actions} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { layout } from '../../constants/layout';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
-import { SEVERITY_APPEARANCES } from './Banner';
+import { BannerActions, SEVERITY_APPEARANCES } from './Banner';
 
 interface Props {
   severity: keyof typeof SEVERITY_APPEARANCES;
@@ -69,13 +69,7 @@ export function NoticeLine({
           {message}
         </AppText>
       ) : null}
-      {isExpanded && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <AppButton key={action.label} variant="text" {...action} />
-          ))}
-        </View>
-      )}
+      {isExpanded && <BannerActions actions={actions} />}
     </View>
   );
 }
@@ -91,11 +85,5 @@ const styles = StyleSheet.create({
   heading: { gap: 6, minHeight: layout.compactRowHeight, paddingLeft: layout.gutter },
   title: { flexShrink: 1 },
   mainAction: { minHeight: layout.compactRowHeight, maxWidth: '60%', marginRight: 6 },
-  message: { paddingHorizontal: layout.gutter, paddingBottom: 8 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    paddingHorizontal: 6,
-  },
+  message: { paddingHorizontal: layout.gutter, paddingBottom: 12 },
 });

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
+import { useHideOnScroll } from '../../hooks/useHideOnScroll';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsListening } from '../../hooks/useIsListening';
+import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { selectLayout } from '../../models/monitor/monitorItems';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor/registerSections';
 import { createSlaveTables } from '../../models/monitor/slaveTables';
@@ -24,6 +26,8 @@ import { ReadingList } from './ReadingList';
 import { WriteDialog } from './WriteDialog';
 
 const SIDE_PANEL_WIDTH = 280;
+/** A lower window has no room for eight rows beside a notice and the buttons. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface Props {
   profile: Profile;
@@ -41,12 +45,17 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const isListening = useIsListening(profile.id);
   const isTypingQuery = useIsKeyboardVisible() && filter !== null;
   const { left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right;
+  const window = useWindowDimensions();
+  const width = window.width - left - right;
   const deferredFilter = useDeferredValue(filter);
   const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
   const tables = useMemo(() => createSlaveTables(profile), [profile]);
   const monitorLayout = selectLayout(profile, tables.length > 0);
+  const isPolled = usePolledProfileId() === profile.id;
+  const { isHidden: isScrolledDown, handleScroll } = useHideOnScroll();
+  const needsRowSpace =
+    isPolled && monitorLayout !== 'cards' && !isLandscape && window.height < MIN_TALL_WINDOW_HEIGHT;
 
   const openRegister = useCallback(
     ({ id }: RegisterDef) => {
@@ -83,6 +92,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           width={isLandscape ? width - SIDE_PANEL_WIDTH : width}
           header={isLandscape || filter ? null : summary}
           onRefresh={isListening ? undefined : refreshReadings}
+          onScroll={handleScroll}
           onOpen={openRegister}
           onWrite={isListening ? undefined : setRegisterToWrite}
           onChooseColumns={setEditedTableIndex}
@@ -101,7 +111,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           />
           {isLandscape && summary}
         </ScrollView>
-        <PollActions profile={profile} />
+        {!(needsRowSpace && isScrolledDown) && <PollActions profile={profile} />}
       </View>
       {registerToWrite && (
         <WriteDialog

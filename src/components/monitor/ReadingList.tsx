@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, type ScrollViewProps } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useRegisterSections } from '../../hooks/useRegisterSections';
@@ -30,6 +30,7 @@ interface Props extends ItemActions {
   /** Scrolls with the values. */
   header: ReactElement | null;
   onRefresh?: () => void;
+  onScroll: ScrollViewProps['onScroll'];
 }
 
 function countColumns(width: number, minColumnWidth: number): number {
@@ -45,6 +46,7 @@ export function ReadingList({
   width,
   header,
   onRefresh,
+  onScroll,
   ...actions
 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -92,6 +94,7 @@ export function ReadingList({
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}

@@ -15,6 +15,9 @@ import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { createMoveActions } from '../common/moveActions';
 
+/** Any space but one that follows a separator, so that a line breaks only between two parts. */
+const INNER_SPACE_PATTERN = /(?<!·) /g;
+
 export interface RegisterHandlers {
   dispatch: Dispatch<RegisterListAction>;
   onEdit: (register: RegisterDef) => void;
@@ -68,7 +71,7 @@ export const RegisterListRow = memo(function RegisterListRow(props: Props): Reac
         <View style={styles.summary}>
           <AppText variant="strong">{getRegisterName(register, addressNotation)}</AppText>
           <AppText variant="detail" color="textSecondary">
-            {description}
+            {description.replace(INNER_SPACE_PATTERN, '\u00A0')}
           </AppText>
         </View>
       </TouchableRipple>

@@ -8,8 +8,7 @@ import { useIsListening } from '../../hooks/useIsListening';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import type { Profile } from '../../models/schema/profile';
-import { ActionMenu, type MenuAction } from '../common/ActionMenu';
-import { AppIconButton } from '../common/AppIconButton';
+import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ListCard } from '../common/ListCard';
 import { createMoveActions } from '../common/moveActions';
 import type { StatusLabelProps } from '../common/StatusLabel';
@@ -55,6 +54,7 @@ export function ProfileCard({
     ...createMoveActions(index, profileCount, moveProfile),
   ];
   const menuActions: MenuAction[] = [
+    { label: 'Share', icon: 'share-variant', onPress: onShare },
     {
       label: 'Act as this device',
       icon: 'reply',
@@ -72,21 +72,7 @@ export function ProfileCard({
         getSlaveLabel(profile),
         getSerialConfigLabel(profile),
       ]}
-      trailing={
-        <>
-          <AppIconButton icon="share-variant" label={`Share ${profile.name}`} onPress={onShare} />
-          <ActionMenu
-            actions={menuActions}
-            renderAnchor={(openMenu) => (
-              <AppIconButton
-                icon="dots-vertical"
-                label={`More for ${profile.name}`}
-                onPress={openMenu}
-              />
-            )}
-          />
-        </>
-      }
+      trailing={<OverflowMenu label={`More for ${profile.name}`} actions={menuActions} />}
       accessibilityLabel={`Monitor ${profile.name}`}
       onPress={() => openMonitor(profile.id)}
       actions={[

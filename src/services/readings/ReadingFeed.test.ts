@@ -110,6 +110,19 @@ describe('a value', () => {
   });
 });
 
+it('has no failures once an absent slave returns, although most registers await their turn', async () => {
+  const registers = [...createSequence(300, 10), { address: 5000, isStarred: true }];
+  const { readingFeed, fakeClock, bus } = await startPolling(registers, undefined, { timeoutMs: 100 });
+  bus.faults.isSilent = true;
+  await fakeClock.advanceTime(3000);
+  expect(readingFeed.readings.failures.getState()).toHaveLength(301);
+
+  bus.faults.isSilent = false;
+  await fakeClock.advanceTime(2000);
+
+  expect(readingFeed.readings.failures.getState()).toHaveLength(0);
+});
+
 it('shows a failure to its listeners for 500 ms, although the next read succeeds sooner', async () => {
   const { bus, fakeClock, readingFeed, runCycles } = await startPolling([0], undefined, {
     pollMs: 200,

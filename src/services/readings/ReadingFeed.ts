@@ -253,10 +253,14 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     );
   }
 
-  /** No value of a silent slave is live, and every reading of an absent one fails. */
+  /**
+   * No value of a silent slave is live, and every reading of an absent one fails. When the slave
+   * returns, those failures stop being live, as a large profile takes a minute to replace them.
+   */
   setSlaveHealth(slaveId: number, health: SlaveHealth): void {
     const isOfSlave = (register: RegisterDef, registerSlaveId: number): boolean =>
       registerSlaveId === slaveId && isReadableRegister(register);
+    const previous = getSlaveStatistics(this.statistics.getState(), slaveId).health;
     if (health.status === 'silent') {
       this.expireValues(isOfSlave);
     } else if (health.status === 'absent') {
@@ -266,8 +270,9 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
           createReading(register, 0, health.failure, ts),
         ),
       );
+    } else if (previous === 'silent' || previous === 'absent') {
+      this.readingStore.expireEntries(this.selectRegisters(isOfSlave).map(({ id }) => id));
     }
-    const previous = getSlaveStatistics(this.statistics.getState(), slaveId).health;
     if (health.status !== previous) {
       this.statisticsStore.changeState((state) =>
         updateSlaveStatistics(state, slaveId, { health: health.status }),
