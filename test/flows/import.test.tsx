@@ -102,7 +102,8 @@ it.each(['Profile file (JSON)', 'Spreadsheet (CSV)'])(
     const register = { address: 5, label: '=Flow', scale: 0.1 };
     const platform = await renderApp({ profiles: [buildProfile([register])] });
     await openTab('Profiles');
-    await pressControl('Share Boiler');
+    await pressControl('More for Boiler');
+    await pressControl('Share');
     await pressControl(format);
     const [{ name, text }] = platform.shareSheet.sharedFiles;
     await openFile(platform, name, text);

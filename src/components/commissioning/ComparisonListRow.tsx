@@ -6,8 +6,8 @@ import { getRegisterName } from '../../models/values/registerDisplay';
 import { AppIconButton } from '../common/AppIconButton';
 import { CountedHeading } from '../common/CountedHeading';
 import { StatusLabel } from '../common/StatusLabel';
+import { ChoiceRow } from '../form/ChoiceRow';
 import { RowGroup } from '../form/RowGroup';
-import { ChoiceRow } from '../import/ChoiceRow';
 import { ResultRow } from './ResultRow';
 
 interface Props {

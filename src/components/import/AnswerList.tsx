@@ -13,7 +13,7 @@ import { isFailedReading } from '../../models/monitor/reading';
 import type { TrialValue } from '../../services/import/readTrialValues';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from '../form/ChoiceRow';
 import { PreviewValue } from './PreviewValue';
 
 interface Props {

@@ -16,8 +16,8 @@ import { AppIconButton } from '../common/AppIconButton';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
+import { ChoiceRow } from '../form/ChoiceRow';
 import { FieldInput } from '../form/FieldInput';
-import { ChoiceRow } from './ChoiceRow';
 import { LiveValue } from './PreviewValue';
 import { RowCard } from './RowCard';
 

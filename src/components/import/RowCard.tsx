@@ -4,8 +4,8 @@ import { useSettings } from '../../context/SettingsContext';
 import { describeRegister } from '../../models/profiles/describeRegister';
 import type { RegisterDef } from '../../models/schema/register';
 import { AppIconButton } from '../common/AppIconButton';
+import { ChoiceRow } from '../form/ChoiceRow';
 import { RowGroup } from '../form/RowGroup';
-import { ChoiceRow } from './ChoiceRow';
 
 interface Props extends PropsWithChildren {
   register: RegisterDef;

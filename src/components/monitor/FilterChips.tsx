@@ -10,7 +10,7 @@ import {
 } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
 import { Select } from '../form/Select';
-import { ToggleChip } from '../terminal/ToggleChip';
+import { ToggleChip } from '../form/ToggleChip';
 
 const SUBSET_CHIPS: { subset: RegisterSubset; label: string }[] = [
   { subset: 'requested', label: 'Read by master' },

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { LogFilter } from '../../models/terminal/logFilter';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
+import { ToggleChip } from '../form/ToggleChip';
 import { barStyles } from './barStyles';
-import { ToggleChip } from './ToggleChip';
 
 const DIRECTIONS = ['tx', 'rx'] as const;
 

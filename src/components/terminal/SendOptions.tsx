@@ -5,8 +5,8 @@ import type { TerminalInput } from '../../models/terminal/terminalInput';
 import { LINE_ENDING_OPTIONS, type Option } from '../form/options';
 import { Segments } from '../form/Segments';
 import { Select } from '../form/Select';
+import { ToggleChip } from '../form/ToggleChip';
 import { barStyles } from './barStyles';
-import { ToggleChip } from './ToggleChip';
 
 const INPUT_MODE_OPTIONS: Option<TerminalInput['inputMode']>[] = [
   { value: 'text', label: 'Text' },

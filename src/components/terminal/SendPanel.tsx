@@ -7,12 +7,12 @@ import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useTerminalInput } from '../../hooks/useTerminalInput';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
+import { ToggleChip } from '../form/ToggleChip';
 import { barStyles } from './barStyles';
 import { HistoryMenu } from './HistoryMenu';
 import { InputStatus } from './InputStatus';
 import { RepeatControls } from './RepeatControls';
 import { SendOptions, summarizeSendOptions } from './SendOptions';
-import { ToggleChip } from './ToggleChip';
 
 interface Props {
   /** The options fold into one button; while open, they take the place of header and Repeat's row. */

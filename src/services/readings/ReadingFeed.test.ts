@@ -112,7 +112,9 @@ describe('a value', () => {
 
 it('has no failures once an absent slave returns, although most registers await their turn', async () => {
   const registers = [...createSequence(300, 10), { address: 5000, isStarred: true }];
-  const { readingFeed, fakeClock, bus } = await startPolling(registers, undefined, { timeoutMs: 100 });
+  const { readingFeed, fakeClock, bus } = await startPolling(registers, undefined, {
+    timeoutMs: 100,
+  });
   bus.faults.isSilent = true;
   await fakeClock.advanceTime(3000);
   expect(readingFeed.readings.failures.getState()).toHaveLength(301);

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { rowStyles } from '../form/RowGroup';
+import { rowStyles } from './RowGroup';
 
 const ICONS = {
   radio: { true: 'radiobox-marked', false: 'radiobox-blank', mixed: 'radiobox-blank' },
