@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { openMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
@@ -107,4 +109,15 @@ it('refuses a range that ends before it starts', async () => {
 
   expect(screen.getByText('The last address is before the first')).toBeVisible();
   expect(getControl('Start')).toBeDisabled();
+});
+
+it('asks before Continue ends a recording', async () => {
+  await openMonitor(buildProfile(SENSOR_REGISTERS));
+  await pressControls('Back', 'Modbus tab', 'Scan registers', 'Start', 'Back');
+  await advanceTime(1000);
+  await pressControls('Profiles tab', 'Monitor Boiler', 'Record', 'Start recording', 'Back');
+
+  await pressControls('Modbus tab', 'Scan registers', 'Continue');
+
+  expect(screen.getByText('End the recording?')).toBeVisible();
 });

@@ -13,13 +13,13 @@ import { ScanStepRow } from './ScanStepRow';
 
 /** Says why the scan is incomplete or empty, and offers to continue it. */
 function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | null {
-  const { registerScanner } = useServices();
+  const { registerScanner, recordingGuard } = useServices();
   const disabled = useSendDisabledReason() !== null;
   const { status, uncheckedCount, unconfirmedCount } = scan;
+  const continueScan = (): void =>
+    recordingGuard.confirmEnd(() => void registerScanner.continueScan());
   const listActions = (label: string): ButtonAction[] =>
-    uncheckedCount + unconfirmedCount > 0
-      ? [{ label, disabled, onPress: () => void registerScanner.continueScan() }]
-      : [];
+    uncheckedCount + unconfirmedCount > 0 ? [{ label, disabled, onPress: continueScan }] : [];
   const renderWarning = (title: string, message: string, label?: string): ReactElement => (
     <Banner
       severity="warning"
