@@ -32,7 +32,12 @@ interface ModbusStepOutcome extends RecordedOutcome {
   displayFormat?: DisplayFormat;
 }
 
-function countSentSteps({ outcomes }: QuickRun): number {
+/** A raw step can be cancelled between two of its slices. A Modbus frame is always sent whole. */
+function isPartlySent({ request, result }: StepOutcome): boolean {
+  return request === undefined && result.status === 'cancelled' && result.wasTransmitted;
+}
+
+function countStartedSteps({ outcomes }: QuickRun): number {
   return outcomes.filter(({ result }) => wasTransmitted(result)).length;
 }
 
@@ -43,7 +48,7 @@ function describeStepResult({ message, outcomes }: QuickRun, index: number): Res
 }
 
 function describeUnsentSteps(run: QuickRun): string | null {
-  const firstNumber = countSentSteps(run) + 1;
+  const firstNumber = countStartedSteps(run) + 1;
   const lastNumber = run.message.steps.length;
   if (firstNumber > lastNumber) {
     return null;
@@ -65,14 +70,17 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
   const [failure, cancellation] = [failedIndex, cancelledIndex].map((index) =>
     index === -1 ? null : describeStepResult(run, index),
   );
-  const advice = [failure?.advice, cancellation?.advice, describeUnsentSteps(run)]
+  const hasPartialStep = run.outcomes.some(isPartlySent);
+  const sentCount = countStartedSteps(run) - Number(hasPartialStep);
+  const partialText = hasPartialStep && `Only a part of step ${sentCount + 1} was sent.`;
+  const advice = [failure?.advice, cancellation?.advice, partialText, describeUnsentSteps(run)]
     .filter(Boolean)
     .join(' ');
   if (failure) {
     return { status: 'failed', title: `Step ${failedIndex + 1} failed: ${failure.title}`, advice };
   }
   return cancellation
-    ? { status: 'stopped', title: `Stopped, ${countSentSteps(run)} of ${stepCount} sent`, advice }
+    ? { status: 'stopped', title: `Stopped, ${sentCount} of ${stepCount} sent`, advice }
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 

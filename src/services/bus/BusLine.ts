@@ -8,6 +8,7 @@ import {
 } from '../../modbus/pdu/result';
 import { EchoDetector } from '../../models/bus/EchoDetector';
 import { SlaveRecord } from '../../models/bus/SlaveRecord';
+import { SLICE_LEAD_MS, splitIntoSlices } from '../../models/bus/splitIntoSlices';
 import type { CheckPurpose, ReceivedFrame, TrafficEvents } from '../../models/bus/trafficEvents';
 import { Transmission } from '../../models/bus/Transmission';
 import { UnansweredRequests } from '../../models/bus/UnansweredRequests';
@@ -70,6 +71,24 @@ export class BusLine {
   /** Writes bytes that are no request. */
   sendBytes(bytes: Uint8Array, options: RunOptions): Promise<ModbusResult> {
     return this.writeAfterGap(options, () => this.writeBytes(bytes, null));
+  }
+
+  /** Like sendBytes, but a cancellation also takes effect between two slices. */
+  async sendSlices(bytes: Uint8Array, options: RunOptions): Promise<ModbusResult> {
+    const [firstSlice, ...laterSlices] = splitIntoSlices(bytes, this.connection.getTiming());
+    const result = await this.sendBytes(firstSlice, options);
+    if (result.status !== 'sent') {
+      return result;
+    }
+    for (const slice of laterSlices) {
+      await this.waitUntil(() => this.transmitEndMs - SLICE_LEAD_MS);
+      const reason = options.getCancelReason();
+      if (reason !== null) {
+        return createCancelledResult(reason, true);
+      }
+      await this.writeBytes(slice, null);
+    }
+    return this.connection.isConnected() ? result : createCancelledResult('disconnected', true);
   }
 
   async sendBroadcast(
@@ -183,7 +202,7 @@ export class BusLine {
   private async writeBytes(...details: Parameters<TrafficEvents['transmit']>): Promise<void> {
     const { clock, connection } = this;
     const [bytes] = details;
-    const startMs = clock.getMonotonicMs();
+    const startMs = Math.max(clock.getMonotonicMs(), this.transmitEndMs);
     this.latestExchange?.handleSilence();
     this.listener.transmit(...details);
     const isWritten = await connection.write(bytes);

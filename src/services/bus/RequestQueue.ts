@@ -130,7 +130,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   sendRaw(bytes: Uint8Array, options: SendOptions = {}): Promise<ModbusResult> {
     const frame = decodeRequestFrame(bytes);
     return frame === null
-      ? this.enqueueJob(options, (runOptions) => this.line.sendBytes(bytes, runOptions))
+      ? this.enqueueJob(options, (runOptions) => this.line.sendSlices(bytes, runOptions))
       : this.enqueueFrame(frame, options);
   }
 

@@ -9,8 +9,8 @@ const DELAYED_WRITE = createMessage('Start', [
   { modbus: WRITE_REQUEST },
 ]);
 
-async function createRunner() {
-  const { platform, ...services } = await connectFakeBus();
+async function createRunner(options = {}) {
+  const { platform, ...services } = await connectFakeBus(options);
   platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
   const trafficLog = { addInfo: jest.fn() };
   const runner = new QuickMessageRunner({ ...services, trafficLog });
@@ -198,3 +198,48 @@ it.each([{ modbus: READ_REQUEST }, { payloadHex: READ_HEX }])(
     expect(describeRun().advice).toMatch(/^The response came 3\d\d ms after the timeout/);
   },
 );
+
+describe('a raw step of 4096 bytes at 1200 baud', () => {
+  const LONG_MESSAGE = createMessage('Long', [{ text: 'A'.repeat(4096) }, { text: 'B' }]);
+  const CHARACTER_TIME_MS = 10_000 / 1200;
+
+  it('ends after the slice on the wire when it is stopped', async () => {
+    const { runner, runAndAdvance, fakeClock, writes, describeRun } = await createRunner({
+      baudRate: 1200,
+    });
+    await runAndAdvance(LONG_MESSAGE, 3000);
+
+    runner.stopRun('Long');
+    await fakeClock.advanceTime(1500);
+
+    expect(writes.entries.map(({ bytes }) => bytes.length)).toEqual([256, 256]);
+    expect(describeRun()).toMatchObject({
+      title: 'Stopped, 0 of 2 sent',
+      advice: expect.stringContaining('Only a part of step 1 was sent. Step 2 was not sent.'),
+    });
+  });
+
+  it('has each slice written before the previous one has left the wire', async () => {
+    const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
+
+    await runAndAdvance(LONG_MESSAGE, 40_000);
+
+    const leadTimesMs = writes.entries
+      .slice(1, 16)
+      .map(
+        ({ timeMs }, index) =>
+          writes.entries[0].timeMs + (index + 1) * 256 * CHARACTER_TIME_MS - timeMs,
+      );
+    expect(leadTimesMs.map(Math.round)).toEqual(new Array(15).fill(100));
+  });
+
+  it('holds the next step until its last byte has left the wire', async () => {
+    const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
+
+    await runAndAdvance(LONG_MESSAGE, 40_000);
+
+    expect(writes.entries[16].timeMs - writes.entries[0].timeMs).toBeGreaterThan(
+      4096 * CHARACTER_TIME_MS,
+    );
+  });
+});

@@ -33,6 +33,10 @@ function getPayload(step: QuickStep): ModbusRequest | Uint8Array {
   return payload;
 }
 
+function isFirstSlice(slice: Uint8Array, payload: Uint8Array): boolean {
+  return slice.buffer === payload.buffer && slice.byteOffset === payload.byteOffset;
+}
+
 /**
  * Sends the steps of quick messages. A disconnection, a lock on the bus and the background stop
  * every run. Its state is the active runs, and those that have ended since the last start on
@@ -151,7 +155,7 @@ export class QuickMessageRunner {
     let transmittedAtMs = clock.getMonotonicMs();
     let transmittedRequest: ModbusRequest | undefined;
     const unsubscribe = requestQueue.on('transmit', (bytes, request) => {
-      if (payload === request || payload === bytes) {
+      if ('fc' in payload ? payload === request : isFirstSlice(bytes, payload)) {
         transmittedRequest = request ?? undefined;
         transmittedAtMs = clock.getMonotonicMs();
       }

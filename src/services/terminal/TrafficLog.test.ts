@@ -7,8 +7,8 @@ const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null } as con
 const READ_LINE = '→ TX 01 03 00 00 00 01 84 0A | Slave 1, read 1 holding register at 0';
 const RESPONSE_LINE = '← RX 01 03 02 00 FD 79 C5 | Slave 1, value 253';
 
-async function createFixture() {
-  const bus = await connectFakeBus();
+async function createFixture(options = {}) {
+  const bus = await connectFakeBus(options);
   const { fakeClock, serialPort, simulator } = bus.platform;
   simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
   const log = new TrafficLog(bus);
@@ -179,7 +179,7 @@ describe('entries', () => {
   });
 
   it('continues a long send on further lines', async () => {
-    const { log, sendHex } = await createFixture();
+    const { log, sendHex } = await createFixture({ baudRate: 115200 });
 
     await sendHex('00'.repeat(600));
 
