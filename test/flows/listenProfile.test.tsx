@@ -40,8 +40,16 @@ it('shows the master’s reads and writes in Monitor, and transmits nothing', as
 
   expect(screen.getByText('Listening only · slave 1')).toBeVisible();
   expect(getControl(/^Voltage L1, 2[23]\d\.\d+ V, ok/)).toBeVisible();
-  expect(getControl('Master wrote Parity and stop bits: 8N1')).toBeVisible();
+  expect(getControl('Master set Parity and stop bits: 8N1')).toBeVisible();
   expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('lists the master’s write by label in Events', async () => {
+  await listenToMeter();
+
+  await pressControl(/^Errors/);
+
+  expect(screen.getByText('Master to slave 1, Parity and stop bits: 8N1')).toBeVisible();
 });
 
 it('says that the master does not read a register, and offers no Write', async () => {

@@ -22,17 +22,18 @@ export function MasterWritesNotice({ profile }: { profile: Profile }): ReactElem
   const slaveIds = useMemo(() => new Set(listSlaveIds(profile)).add(BROADCAST_SLAVE_ID), [profile]);
   const writes = useStore(useServices().sniffer)
     .writes.filter(({ slaveId }) => slaveIds.has(slaveId))
-    .sort((first, second) => second.changedAtMs - first.changedAtMs)
+    .sort((first, second) => second.firstEntryId - first.firstEntryId)
     .slice(0, MAX_LISTED_WRITE_COUNT);
   if (writes.length === 0) {
     return null;
   }
+  const hasFailed = !['ok', 'broadcast'].includes(writes[0].latestEntry.status);
   return (
     <>
       <NoticeLine
-        severity="info"
+        severity={hasFailed ? 'warning' : 'info'}
         icon="pencil-outline"
-        title={`Master wrote ${describeWrittenValues(profile, writes[0], addressNotation)}`}
+        title={`Master ${hasFailed ? 'tried' : 'set'} ${describeWrittenValues(profile, writes[0], addressNotation)}`}
         mainAction={{
           label: 'All',
           accessibilityLabel: 'All writes of the master',

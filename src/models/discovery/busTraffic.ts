@@ -62,10 +62,8 @@ export interface ObservedWrite extends ValueBlock {
   quantity: number;
   request: ModbusRequest;
   latestEntry: TrafficEntry;
-  /** True if the write before it was recent, and had the same values and outcome. */
-  isRepeat: boolean;
-  /** The startMs of the latest write that was no repeat. */
-  changedAtMs: number;
+  /** Of the first in the current series of writes with the same values and outcome. */
+  firstEntryId: number;
 }
 
 const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };

@@ -5,6 +5,7 @@ import {
   getObservedRangeKey,
   getRequestPeriodMs,
   type ObservedRange,
+  type ObservedWrite,
 } from '../../models/discovery/busTraffic';
 import {
   containsRegister,
@@ -49,6 +50,8 @@ export class ListenSession {
   private readonly registersByRangeKey = new Map<string, RegisterDef[]>();
   /** By register ID: the period of the range that last included it. */
   private readonly periodsMs = new Map<string, number>();
+  /** By range key: the firstEntryId of the write that the feed last received. */
+  private readonly reportedEntryIds = new Map<string, number>();
   private readonly missCountsBySlaveId = new Map<number, number>();
 
   /** ranges are those that the master has read so far. Their values are shown, but are not live. */
@@ -75,16 +78,27 @@ export class ListenSession {
 
   /** FC23 has both a write and a range. The slave writes before it reads. */
   addTraffic({ write, range }: TrafficChange): void {
-    if (write && !write.isRepeat) {
-      const { request, latestEntry } = write;
-      if (latestEntry.status === 'broadcast') {
-        this.feed.addWrite(request, { status: 'sent' });
-      } else if (this.slaveIds.has(write.slaveId)) {
-        this.feed.addWrite(request, getEntryResult(latestEntry, request));
-      }
+    if (write) {
+      this.addWrite(write);
     }
     if (range && this.slaveIds.has(range.slaveId)) {
       this.addRead(range);
+    }
+  }
+
+  private addWrite(write: ObservedWrite): void {
+    const { request, latestEntry, firstEntryId } = write;
+    const isBroadcast = latestEntry.status === 'broadcast';
+    const key = getObservedRangeKey(write);
+    if (
+      (isBroadcast || this.slaveIds.has(write.slaveId)) &&
+      this.reportedEntryIds.get(key) !== firstEntryId
+    ) {
+      this.reportedEntryIds.set(key, firstEntryId);
+      this.feed.addWrite(
+        request,
+        isBroadcast ? { status: 'sent' } : getEntryResult(latestEntry, request),
+      );
     }
   }
 

@@ -52,10 +52,21 @@ describe('a response', () => {
     expect(getLiveValues()).toEqual([null, null]);
   });
 
-  it('gives values again within 6 s of a lost one, although all have one length', async () => {
+  it.each([
+    ['never pauses', [READ_1, 20, VALUE_7, READ_0, 20, VALUE_9]],
+    ['pauses for less than the delay', [READ_1, 250, VALUE_7, 250, READ_0, 250, VALUE_9, 250]],
+  ])('gives no value while the slave stays one behind a master that %s', async (_, steps) => {
     const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
 
-    await receiveTraffic(READ_1, 500, ...repeatSteps(7, READ_0, VALUE_7, READ_1, VALUE_9, 900));
+    await receiveTraffic(READ_1, 20, VALUE_9, READ_0, 500, ...repeatSteps(300, ...steps));
+
+    expect(getLiveValues()).toEqual([null, null]);
+  });
+
+  it('gives values again within 7 s of a lost one, although all have one length', async () => {
+    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+
+    await receiveTraffic(READ_1, 500, ...repeatSteps(8, READ_0, VALUE_7, READ_1, VALUE_9, 900));
 
     expect(getLiveValues()).toEqual([7, 9]);
   });
@@ -168,6 +179,18 @@ it('reports a write that the master repeats in every cycle once', async () => {
   await receiveTraffic(...repeatSteps(3, WRITE_0, WRITE_0, 500), '00 06 00 00 00 06');
 
   expect(writtenValues).toEqual([[5], [6]]);
+});
+
+it('reports a write that the master was already repeating when the profile was chosen', async () => {
+  const { platform, readingFeed, startListener } = await startListening([0]);
+  const handleWrite = jest.fn();
+  readingFeed.on('write', handleWrite);
+  await playTraffic(platform, [WRITE_0, WRITE_0, 500]);
+
+  await startListener();
+  await playTraffic(platform, repeatSteps(2, WRITE_0, WRITE_0, 500));
+
+  expect(handleWrite).toHaveBeenCalledTimes(1);
 });
 
 it('ends a cycle at the master’s last read of it, and counts a retry as part of it', async () => {

@@ -69,6 +69,8 @@ export class ExchangePairer implements SegmentHandler {
   private pending: PendingRequest | null = null;
   /** The latest of each slave ID. */
   private readonly responseTimesMs = new Map<number, number>();
+  /** By slave ID: the end of its latest exchange, if the response to that was uncertain. */
+  private readonly uncertainEndTimesMs = new Map<number, number>();
   /** The frames of answered reads that would also be valid responses. */
   private readonly responseLikeReads = new Set<string>();
 
@@ -140,7 +142,13 @@ export class ExchangePairer implements SegmentHandler {
   private handleResponse(segment: Segment & { message: Message }): void {
     const { pending, framing } = this;
     const { message, bytes, startMs } = segment;
-    const match = this.matcher.addResponse(message, pending?.transmission ?? null, startMs);
+    const appearsInStep = pending !== null && this.appearsInStep(pending, startMs);
+    const match = this.matcher.addResponse(
+      message,
+      pending?.transmission ?? null,
+      startMs,
+      appearsInStep,
+    );
     if (pending === null || match === 'late' || match === 'unpaired') {
       const status = match === 'late' ? 'late' : 'unpaired';
       this.onExchange({ status, framing, request: null, response: bytes, startMs });
@@ -155,6 +163,21 @@ export class ExchangePairer implements SegmentHandler {
       this.responseTimesMs.set(pending.request.slaveId, startMs - pending.endMs);
       this.finishRequest(pending, message.pdu[0] & EXCEPTION_FLAG ? 'exception' : 'ok', segment);
     }
+  }
+
+  /**
+   * After an uncertain response, a slave has either lost one response or is one behind. If it were
+   * behind, it would use a pause to catch up, or its responses would not come after its usual time.
+   */
+  private appearsInStep(
+    { request, startMs, endMs }: PendingRequest,
+    responseStartMs: number,
+  ): boolean {
+    const { silenceMs } = this.timing;
+    const responseTimeMs = responseStartMs - endMs;
+    const usualTimeMs = this.responseTimesMs.get(request.slaveId) ?? responseTimeMs;
+    const pauseMs = startMs - (this.uncertainEndTimesMs.get(request.slaveId) ?? startMs);
+    return pauseMs > usualTimeMs + silenceMs && Math.abs(responseTimeMs - usualTimeMs) <= silenceMs;
   }
 
   private handleNoise(segment: Segment): void {
@@ -190,11 +213,16 @@ export class ExchangePairer implements SegmentHandler {
   }
 
   private finishRequest(
-    { frame, startMs }: PendingRequest,
+    { request, frame, startMs }: PendingRequest,
     status: TrafficStatus,
     response: Segment | null,
   ): void {
     this.pending = null;
+    if (status === 'uncertain' && response !== null) {
+      this.uncertainEndTimesMs.set(request.slaveId, response.endMs);
+    } else {
+      this.uncertainEndTimesMs.delete(request.slaveId);
+    }
     this.onExchange({
       status,
       framing: this.framing,

@@ -14,13 +14,15 @@ import type { Clock } from '../../../platform/Clock';
 const MAX_UNANSWERED_COUNT = 250;
 /** How long the response to an unreadable request is expected. */
 const UNREADABLE_WINDOW_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
-/** A listener cannot resynchronise a slave, so once that responds again its entries last only this long. */
+/** A listener cannot resynchronise a slave, so once that appears to be in step its entries last only this long. */
 const RECOVERY_WINDOW_MS = 5000;
 
 export interface ObservedTransmission {
   request: ModbusRequest;
   sentAtMs: number;
   expiresAtMs: number;
+  /** Infinity unless the response is presumed lost, which makes the entry expire early. */
+  recoveryEndMs: number;
 }
 
 /**
@@ -64,7 +66,12 @@ export class ResponseMatcher {
       this.reads.set(key, { request: !previous || isRepeated ? request : null, isRepeated });
     }
     const sentAtMs = this.clock.getMonotonicMs();
-    const transmission = { request, sentAtMs, expiresAtMs: sentAtMs + LATE_RESPONSE_WINDOW_MS };
+    const transmission = {
+      request,
+      sentAtMs,
+      expiresAtMs: sentAtMs + LATE_RESPONSE_WINDOW_MS,
+      recoveryEndMs: Infinity,
+    };
     this.unansweredRequests.addEntry(transmission, sentAtMs);
     return transmission;
   }
@@ -80,11 +87,15 @@ export class ResponseMatcher {
     this.unansweredRequests.recordCorruptResponse(pending);
   }
 
-  /** pending is the master's latest request, or null if that has had its outcome. */
+  /**
+   * pending is the master's latest request, or null if that has had its outcome. appearsInStep is
+   * true if the timing of the response speaks against the slave being a response behind.
+   */
   addResponse(
     message: Message,
     pending: ObservedTransmission | null,
     startMs: number,
+    appearsInStep: boolean,
   ): ResponseMatch {
     const candidates = this.unansweredRequests.findCandidates(message);
     const unreadable = this.unreadableRequests.find(
@@ -95,7 +106,7 @@ export class ResponseMatcher {
       this.unreadableRequests = this.unreadableRequests.filter((other) => other !== unreadable);
       return 'unpaired';
     }
-    this.recordResponse(candidates);
+    this.recordResponse(candidates, appearsInStep ? startMs + RECOVERY_WINDOW_MS : Infinity);
     if (pending === null || !candidates.includes(pending)) {
       return unreadable ? 'unpaired' : 'late';
     }
@@ -112,13 +123,13 @@ export class ResponseMatcher {
 
   /**
    * Each remaining candidate may be in the list only in place of the one before it, so it takes over
-   * that one's expiry. Otherwise one lost response would keep every later one uncertain.
+   * that one's recoveryEndMs. Otherwise one lost response would keep every later one uncertain.
    */
-  private recordResponse(candidates: ObservedTransmission[]): void {
-    const limitMs = this.clock.getMonotonicMs() + RECOVERY_WINDOW_MS;
+  private recordResponse(candidates: ObservedTransmission[], maxRecoveryEndMs: number): void {
     for (let index = candidates.length - 1; index > 0; index--) {
-      const expiresAtMs = Math.min(candidates[index - 1].expiresAtMs, limitMs);
-      candidates[index].expiresAtMs = Math.max(expiresAtMs, candidates[index].sentAtMs);
+      const entry = candidates[index];
+      entry.recoveryEndMs = Math.min(candidates[index - 1].recoveryEndMs, maxRecoveryEndMs);
+      entry.expiresAtMs = Math.min(entry.recoveryEndMs, entry.sentAtMs + LATE_RESPONSE_WINDOW_MS);
     }
     this.unansweredRequests.markAnswered(candidates[0]);
   }

@@ -174,8 +174,8 @@ export class TrafficRecord {
       previous?.latestEntry.status === latestEntry.status &&
       latestEntry.startMs - previous.latestEntry.startMs <= MAX_REPEAT_INTERVAL_MS &&
       isEqual(previous.values, block.values);
-    const changedAtMs = isRepeat ? previous.changedAtMs : latestEntry.startMs;
-    const write = { ...block, quantity, request, latestEntry, isRepeat, changedAtMs };
+    const firstEntryId = isRepeat ? previous.firstEntryId : latestEntry.id;
+    const write = { ...block, quantity, request, latestEntry, firstEntryId };
     setMostRecent(this.writes, key, write);
     return write;
   }
