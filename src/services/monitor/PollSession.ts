@@ -21,6 +21,8 @@ import { ProfileReader } from './ProfileReader';
 const SEARCH_TIME_MS = 8000;
 /** From this poll interval on, a slave may be asleep at each cycle, and a single probe would only wake it. */
 const MIN_SLEEP_INTERVAL_MS = 5000;
+/** A cycle may take this long from the next one, so that the bus is not idle when a batch almost fits. */
+const MAX_OVERSHOOT_MS = 25;
 
 interface Cycle {
   profile: Profile;
@@ -76,7 +78,7 @@ export class PollSession {
         endMs,
         readings: new Map(),
       });
-      dueMs = Math.max(endMs, this.clock.getMonotonicMs());
+      dueMs = Math.max(endMs, this.clock.getMonotonicMs() - MAX_OVERSHOOT_MS);
       await waitForDelay(this.clock, dueMs - this.clock.getMonotonicMs(), signal);
     }
   }
@@ -151,7 +153,8 @@ export class PollSession {
     for (const batch of sortOldestFirst(batches, this.getLastCycleIndex)) {
       // Rows that have scrolled into view do not wait for the next cycle.
       await this.readRegisters(cycle, selectRegisters(this.isVisible));
-      const isOutOfTime = batchCount > 0 && this.clock.getMonotonicMs() + batch.durationMs > endMs;
+      const overshootMs = this.clock.getMonotonicMs() + batch.durationMs - endMs;
+      const isOutOfTime = batchCount > 0 && overshootMs > MAX_OVERSHOOT_MS;
       if (signal.aborted || (isOutOfTime && profile.registers.some(this.hasPriority))) {
         return;
       }
