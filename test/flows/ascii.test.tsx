@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { loadTemplates, searchTemplates } from '../../src/devices/templates';
 import { openMonitor } from '../openMonitor';
+import { createMessage } from '../quickMessageFixtures';
 import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
@@ -79,4 +80,58 @@ it('offers the switch to ASCII for the Delta template, and then polls the drive'
   await advanceTime(1000);
 
   expect(getControl(/^Output frequency, 50\.00 Hz/)).toBeVisible();
+});
+
+it('calls a damaged response an LRC error on a card and in the log', async () => {
+  const [{ profile }] = searchTemplates(loadTemplates(), 'Delta');
+  const { bus } = await openMonitor({ ...profile, slaveId: 4 });
+  bus.faults.corruptNextCrc();
+  bus.faults.corruptNextCrc();
+
+  await pressControls('Switch to 9600 7N2 ASCII', 'Start polling');
+  await advanceTime(1500);
+
+  expect(screen.getAllByText('LRC error')[0]).toBeVisible();
+  await pressControls('Back', 'Terminal tab');
+  expect(screen.getByText(/LRC error/)).toBeVisible();
+});
+
+it('scans registers in ASCII, and makes an ASCII profile of them', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter();
+  await selectAscii();
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Slave ID', '4');
+  await enterText('First address', '8440');
+  await enterText('Last address', '8480');
+
+  await pressControl('Start');
+  await advanceTime(8000);
+  await enterText('Find a value', '50');
+  await pressControls(/^Address 8451: /, 'Make profile', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { slaveId: 4, framing: 'ascii', registers: [{ address: 8451, scale: 0.01 }] },
+  ]);
+});
+
+it.each([
+  [
+    'a Modbus step',
+    { modbus: { slaveId: 4, fc: 6, address: 8193, quantity: null, values: [3000] } },
+  ],
+  ['a typed frame', { text: ':040620010BB812\r\n' }],
+])('writes once with %s of a quick message', async (_name, step) => {
+  const { bus } = await renderApp({ quickMessages: [createMessage('30 Hz', [step])] });
+  await connectUsbAdapter();
+  await selectAscii();
+
+  await pressControls('Quick tab', 'Send 30 Hz');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Slave 4, write confirmed')).toBeVisible();
+  expect(bus.getRequests().map(({ bytes }) => new TextDecoder().decode(bytes))).toEqual([
+    ':040620010BB812\r\n',
+    ':040320010001D7\r\n',
+  ]);
 });

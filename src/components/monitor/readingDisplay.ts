@@ -2,7 +2,7 @@ import type { TextColor } from '../../constants/colors';
 import { ALARM_NAMES, findAlarm, type Alarm } from '../../models/monitor/alarm';
 import type { ReadingEntry, UnreadCause } from '../../models/monitor/liveness';
 import { getDisplayedReading, isFailedReading } from '../../models/monitor/reading';
-import { describeFailureCause, READING_STATUS_NAMES } from '../../models/monitor/readingProblems';
+import { describeFailureCause, describeReadingStatus } from '../../models/monitor/readingProblems';
 import type { RegisterDef } from '../../models/schema/register';
 import { formatTime } from '../../models/text/timeText';
 import { getValueDisplay } from '../../models/values/registerDisplay';
@@ -51,7 +51,7 @@ function getStatusAppearance(
       text: readMode === 'never' ? 'write-only' : 'not read yet',
     };
   }
-  const text = READING_STATUS_NAMES[reading.status];
+  const text = describeReadingStatus(reading);
   if (!isFailedReading(reading)) {
     if (!isLive) {
       return { icon: 'pause-circle-outline', text: 'not live' };

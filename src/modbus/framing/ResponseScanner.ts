@@ -21,7 +21,7 @@ export type ScannedBytes = ScannedFrame | { kind: 'noise'; bytes: Uint8Array };
 
 export type FrameMatch = ScannedFrame | 'incomplete' | 'noise';
 
-type FrameDefect = 'badCrc' | 'swappedCrc' | 'truncated';
+type FrameDefect = 'badCrc' | 'badLrc' | 'swappedCrc' | 'truncated';
 
 const NO_BYTES = new Uint8Array(0);
 

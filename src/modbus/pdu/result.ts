@@ -10,6 +10,7 @@ export type Diagnosis =
   | { cause: 'unreadableBytes' }
   | { cause: 'truncated' }
   | { cause: 'badCrc' }
+  | { cause: 'badLrc' }
   | { cause: 'swappedCrc' }
   | { cause: 'mismatch' }
   /** A write received a response that could also be an echo, or belong to an earlier request. */

@@ -68,7 +68,6 @@ export interface ObservedWrite extends ValueBlock {
 
 const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };
 const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
-  corrupt: { status: 'crc', diagnosis: { cause: 'badCrc' } },
   truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },
   uncertain: { status: 'mismatch', diagnosis: { cause: 'ambiguousResponse' } },
 };
@@ -105,6 +104,9 @@ function decodeEntryResponse(
 /** Returns the outcome of request, which must be the request of entry, as the request queue states it. */
 export function getEntryResult(entry: TrafficEntry, request: ModbusRequest): ReadResult {
   const { status, response: frame, rttMs = 0 } = entry;
+  if (status === 'corrupt') {
+    return { status: 'crc', diagnosis: { cause: entry.framing === 'ascii' ? 'badLrc' : 'badCrc' } };
+  }
   const response =
     (status === 'ok' || status === 'exception') && decodeEntryResponse(entry, request);
   return response && frame ? { ...response, frame, rttMs } : (FAILED_RESULTS[status] ?? SILENCE);

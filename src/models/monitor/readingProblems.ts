@@ -1,9 +1,14 @@
 import type { Diagnosis } from '../../modbus/pdu/result';
-import { describeDiagnosis, describeException, getExceptionAdvice } from '../text/describeResult';
+import {
+  describeDiagnosis,
+  describeException,
+  getExceptionAdvice,
+  LRC_ERROR_TITLE,
+} from '../text/describeResult';
 import { describeSlaves } from '../text/slaveText';
 import type { ReadingStatus, RegisterReading } from './reading';
 
-export const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
+const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
   ok: 'ok',
   unavailable: 'unavailable',
   timeout: 'timeout',
@@ -20,6 +25,7 @@ const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
   unreadableBytes: 'Unreadable bytes',
   truncated: 'Response cut short',
   badCrc: 'Damaged response',
+  badLrc: 'Damaged response',
   swappedCrc: 'Swapped CRC',
   mismatch: 'Unexpected response',
   ambiguousResponse: 'Ambiguous response',
@@ -32,6 +38,10 @@ type Failure = Pick<RegisterReading, 'exceptionCode' | 'diagnosis'>;
 export interface FailureCount {
   failure: Failure;
   count: number;
+}
+
+export function describeReadingStatus({ status, diagnosis }: RegisterReading): string {
+  return diagnosis?.cause === 'badLrc' ? LRC_ERROR_TITLE : READING_STATUS_NAMES[status];
 }
 
 /** Returns text such as "No response" or "Exception 02, illegal data address". */

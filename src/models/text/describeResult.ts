@@ -38,6 +38,7 @@ const EXCEPTIONS: Record<number, { name: string; advice: string } | undefined> =
 };
 
 const FAILURE_TITLES = { timeout: 'Timeout', crc: 'CRC error', mismatch: 'Unexpected response' };
+export const LRC_ERROR_TITLE = 'LRC error';
 
 const CANCEL_ADVICE: Record<CancelReason, string> = {
   aborted: 'Sending was stopped.',
@@ -79,6 +80,7 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'truncated':
       return 'The response was cut short. Check the wiring and the termination.';
     case 'badCrc':
+    case 'badLrc':
       return 'The response was damaged. Check the wiring and the termination, and that no two devices share this ID.';
     case 'swappedCrc':
       return 'The device sends its CRC bytes swapped. Look for a CRC order setting on the device.';
@@ -106,7 +108,11 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
         advice: CANCEL_ADVICE[result.reason],
       };
     default:
-      return { title: FAILURE_TITLES[result.status], advice: describeDiagnosis(result.diagnosis) };
+      return {
+        title:
+          result.diagnosis.cause === 'badLrc' ? LRC_ERROR_TITLE : FAILURE_TITLES[result.status],
+        advice: describeDiagnosis(result.diagnosis),
+      };
   }
 }
 
