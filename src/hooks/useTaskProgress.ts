@@ -6,27 +6,30 @@ import { yieldToEventLoop } from '../services/timers';
 
 const MAX_BLOCKING_MS = 100;
 
-interface TaskProgress {
-  /** From 0 to 1. It is null unless a task has been running for MAX_BLOCKING_MS. */
-  progress: number | null;
-  runTask: <Result>(task: (reportProgress: ReportProgress) => Promise<Result>) => Promise<Result>;
+export interface TaskProgress {
+  /** null unless a task has been running for MAX_BLOCKING_MS. progress runs from 0 to 1. */
+  task: { label: string; progress: number } | null;
+  runTask: <Result>(
+    label: string,
+    runSteps: (reportProgress: ReportProgress) => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 /** Lets the screen render and take taps between the steps of a long computation. */
 export function useTaskProgress(): TaskProgress {
   const { clock } = useServices();
-  const [progress, setProgress] = useState<number | null>(null);
+  const [task, setTask] = useState<TaskProgress['task']>(null);
 
-  const runTask: TaskProgress['runTask'] = (task) => {
+  const runTask: TaskProgress['runTask'] = (label, runSteps) => {
     let resumedAtMs = clock.getMonotonicMs();
-    return task(async (newProgress) => {
+    return runSteps(async (progress) => {
       if (clock.getMonotonicMs() - resumedAtMs >= MAX_BLOCKING_MS) {
-        setProgress(newProgress);
+        setTask({ label, progress });
         await yieldToEventLoop(clock);
         resumedAtMs = clock.getMonotonicMs();
       }
-    }).finally(() => setProgress(null));
+    }).finally(() => setTask(null));
   };
 
-  return { progress, runTask };
+  return { task, runTask };
 }

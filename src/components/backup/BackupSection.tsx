@@ -14,17 +14,18 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { RestoreDialog } from './RestoreDialog';
 
+const READING_LABEL = 'Reading the file…';
+
 export function BackupSection(): ReactElement {
   const { savedData, platform } = useServices();
   const { shareFile } = useShare();
-  const { progress, runTask } = useTaskProgress();
+  const { task, runTask } = useTaskProgress();
   const { state, pickFile, closeFile } = usePickedFile(
-    (bytes) => runTask((reportProgress) => parseBackup(bytes, reportProgress)),
+    (bytes) => runTask(READING_LABEL, (reportProgress) => parseBackup(bytes, reportProgress)),
     MAX_BACKUP_SIZE_MB,
   );
   const [backupError, setBackupError] = useState<string | null>(null);
-  const isReading = state.status === 'reading';
-  const isBusy = isReading || progress !== null;
+  const isBusy = state.status === 'reading' || task !== null;
 
   async function writeBackupFile(chunks: Uint8Array[]): Promise<string> {
     const { cacheFiles, clock } = platform;
@@ -37,8 +38,7 @@ export function BackupSection(): ReactElement {
   }
 
   async function shareBackup(): Promise<void> {
-    const { value: chunks, error } = await runTask((reportProgress) =>
-      encodeBackup(getSavedData(savedData), reportProgress),
+    const { value: chunks, error } = await runTask('Making the backup…', (reportProgress) => encodeBackup(getSavedData(savedData), reportProgress),
     );
     if (error === undefined) {
       await shareFile(() => writeBackupFile(chunks), 'application/json');
@@ -53,12 +53,7 @@ export function BackupSection(): ReactElement {
       title="Backup"
       description="Your data is not in Android’s cloud backup. Keep a copy somewhere other than this phone."
     >
-      {isBusy && (
-        <LabelledProgress
-          progress={progress ?? 0}
-          label={isReading ? 'Reading the file…' : 'Making the backup…'}
-        />
-      )}
+      {isBusy && <LabelledProgress label={READING_LABEL} progress={0} {...task} />}
       <RowGroup>
         <LinkRow
           icon="export-variant"
@@ -75,7 +70,7 @@ export function BackupSection(): ReactElement {
           onPress={pickFile}
         />
       </RowGroup>
-      {state.status === 'parsed' && <RestoreDialog backup={state.content} onDismiss={closeFile} />}
+      {state.status === 'parsed' && <RestoreDialog backup={state.content} runTask={runTask} onDismiss={closeFile} />}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
       )}

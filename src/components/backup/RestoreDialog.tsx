@@ -2,10 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { useProfiles, useProfilesDispatch } from '../../context/ProfilesContext';
 import { useQuickMessages, useQuickMessagesDispatch } from '../../context/QuickMessagesContext';
+import { useServices } from '../../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
-import type { Backup } from '../../models/schema/backup';
+import type { TaskProgress } from '../../hooks/useTaskProgress';
+import type { Backup, ReportProgress } from '../../models/schema/backup';
 import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/schema/restore';
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';
 import { formatCount } from '../../models/text/countText';
@@ -29,10 +31,12 @@ function describeAdditions(items: { name: string }[], noun: string): string {
 
 interface Props {
   backup: Backup;
+  runTask: TaskProgress['runTask'];
   onDismiss: () => void;
 }
 
-export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
+export function RestoreDialog({ backup, runTask, onDismiss }: Props): ReactElement {
+  const { storage } = useServices();
   const profiles = useProfiles();
   const quickMessages = useQuickMessages();
   const { snapshots, addSnapshots } = useSavedSnapshots();
@@ -50,15 +54,25 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     hasSameAppSettings(settings, DEFAULT_SETTINGS),
   );
 
-  function restoreBackup(): void {
+  async function addProfiles(reportProgress: ReportProgress): Promise<void> {
+    let canSave = true;
+    for (const [index, profile] of missingProfiles.entries()) {
+      await reportProgress(index / missingProfiles.length);
+      dispatchProfiles({ type: 'save', profile });
+      // After a failure, each further save would also repeat the failed ones.
+      canSave &&= await storage.waitUntilSaved('profiles');
+    }
+  }
+
+  async function restoreBackup(): Promise<void> {
     onDismiss();
-    missingProfiles.forEach((profile) => dispatchProfiles({ type: 'save', profile }));
     missingMessages.forEach((message) => dispatchQuickMessages({ type: 'save', message }));
     addSnapshots(missingSnapshots);
     dispatchSettings({
       type: 'update',
       changes: mergeSettings(settings, backupSettings, usesBackupSettings),
     });
+    await runTask('Restoring…', addProfiles);
     confirmSave(
       backup.problems.length === 0
         ? 'The backup was restored.'
@@ -70,7 +84,7 @@ export function RestoreDialog({ backup, onDismiss }: Props): ReactElement {
     <AppDialog
       title="Restore this backup?"
       onDismiss={onDismiss}
-      actions={[{ label: 'Restore', onPress: restoreBackup }]}
+      actions={[{ label: 'Restore', onPress: () => void restoreBackup() }]}
     >
       <AppText>{describeAdditions(missingProfiles, 'profile')}</AppText>
       <AppText>{describeAdditions(missingMessages, 'quick message')}</AppText>

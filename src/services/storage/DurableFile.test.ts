@@ -98,3 +98,11 @@ it.each([
   expect(await file.delete()).toMatchObject([{ cause }]);
   expect(files.getTexts()).toEqual({ [name]: text });
 });
+
+it('does not load a copy from an interrupted save after a deletion', async () => {
+  const { file, loadAfterRestart } = await createFile({ 'a.json': OLD_TEXT, 'a.json.tmp': OLD_TEXT, 'a.json.prev': OLD_TEXT });
+
+  await file.delete();
+
+  expect(await loadAfterRestart()).toEqual({ content: null, problems: [] });
+});
