@@ -38,7 +38,8 @@ export function BackupSection(): ReactElement {
   }
 
   async function shareBackup(): Promise<void> {
-    const { value: chunks, error } = await runTask('Making the backup…', (reportProgress) => encodeBackup(getSavedData(savedData), reportProgress),
+    const { value: chunks, error } = await runTask('Making the backup…', (reportProgress) =>
+      encodeBackup(getSavedData(savedData), reportProgress),
     );
     if (error === undefined) {
       await shareFile(() => writeBackupFile(chunks), 'application/json');
@@ -70,7 +71,9 @@ export function BackupSection(): ReactElement {
           onPress={pickFile}
         />
       </RowGroup>
-      {state.status === 'parsed' && <RestoreDialog backup={state.content} runTask={runTask} onDismiss={closeFile} />}
+      {state.status === 'parsed' && (
+        <RestoreDialog backup={state.content} runTask={runTask} onDismiss={closeFile} />
+      )}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
       )}

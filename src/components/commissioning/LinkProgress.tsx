@@ -5,7 +5,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
 import { describeDeviceLink } from '../../models/commissioning/deviceLink';
 import { LINK_STEPS } from '../../services/commissioning/LinkChanger';
-import { ScanStepRow } from '../discovery/ScanStepRow';
+import { ScanStepRow } from '../common/ScanStepRow';
 
 const STEP_TITLES = {
   reading: 'Reading the device',

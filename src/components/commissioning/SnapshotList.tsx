@@ -17,7 +17,7 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { DockedActions } from '../common/DockedActions';
 import { EmptyState } from '../common/EmptyState';
 import { MessageDialog } from '../common/MessageDialog';
-import { ScanStepRow } from '../discovery/ScanStepRow';
+import { ScanStepRow } from '../common/ScanStepRow';
 import { SaveSnapshotDialog } from './SaveSnapshotDialog';
 import { SnapshotCard } from './SnapshotCard';
 import { UnreadValuesDialog } from './UnreadValuesDialog';

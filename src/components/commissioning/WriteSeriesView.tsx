@@ -17,7 +17,7 @@ import { getRegisterName } from '../../models/values/registerDisplay';
 import type { IconName } from '../common/AppIcon';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
-import { ScanStepRow } from '../discovery/ScanStepRow';
+import { ScanStepRow } from '../common/ScanStepRow';
 import { LinkResultBanner } from './LinkResultBanner';
 import { ResultRow } from './ResultRow';
 

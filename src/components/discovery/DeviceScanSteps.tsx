@@ -8,7 +8,7 @@ import type {
   ScanPosition,
 } from '../../services/discovery/deviceScan/deviceScanState';
 import { AppText } from '../common/AppText';
-import { ScanStepRow } from './ScanStepRow';
+import { ScanStepRow } from '../common/ScanStepRow';
 
 const STEP_TEXTS: Record<ScanStepName, { title: string; detail: string }> = {
   listen: { title: 'Listen first', detail: 'Checks that nobody else is talking' },

@@ -8,8 +8,8 @@ import { formatAddress, TABLE_NAMES } from '../../models/text/address';
 import type { RegisterScanState } from '../../services/discovery/registerScan/registerScanState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
+import { ScanStepRow } from '../common/ScanStepRow';
 import { InterruptionBanner } from './InterruptionBanner';
-import { ScanStepRow } from './ScanStepRow';
 
 /** Says why the scan is incomplete or empty, and offers to continue it. */
 function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | null {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDeviceLibrary } from '../../hooks/useDeviceLibrary';
 import type { RecognitionState } from '../../services/discovery/recognition/DeviceRecognizer';
-import { ScanStepRow } from '../discovery/ScanStepRow';
+import { ScanStepRow } from '../common/ScanStepRow';
 
 export function RecognitionSteps({ progress }: Pick<RecognitionState, 'progress'>): ReactElement {
   const { archive, addProgress } = useDeviceLibrary();

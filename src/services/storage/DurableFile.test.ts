@@ -100,7 +100,11 @@ it.each([
 });
 
 it('does not load a copy from an interrupted save after a deletion', async () => {
-  const { file, loadAfterRestart } = await createFile({ 'a.json': OLD_TEXT, 'a.json.tmp': OLD_TEXT, 'a.json.prev': OLD_TEXT });
+  const { file, loadAfterRestart } = await createFile({
+    'a.json': OLD_TEXT,
+    'a.json.tmp': OLD_TEXT,
+    'a.json.prev': OLD_TEXT,
+  });
 
   await file.delete();
 

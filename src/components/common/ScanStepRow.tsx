@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 
 import { colors } from '../../constants/colors';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
