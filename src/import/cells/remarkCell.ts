@@ -39,8 +39,8 @@ export function findMentionedBits(label: string): BitRange | null {
   return bitFields.length === 1 ? bitFields[0] : null;
 }
 
-/** Returns how many values text enumerates: 16 for "Cells 1-16", 3 for "L1, L2, L3", and otherwise 1. */
+/** Returns how many values text enumerates: 16 for "Cells 1-16", 3 for "L1, L2, L3" or "R/S/T", and otherwise 1. */
 export function countListedValues(text: string): number {
   const [, first, last] = NUMBERED_SERIES_PATTERN.exec(text) ?? [];
-  return first ? Number(last) - Number(first) + 1 : text.split(/\d ?[,/、，]/).length;
+  return first ? Number(last) - Number(first) + 1 : text.split(/(?:\d|\b[A-Z]) ?[,/、，]/).length;
 }

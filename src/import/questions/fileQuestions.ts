@@ -31,7 +31,9 @@ export function createEncodingQuestion(
 export function createSheetQuestion(tables: Table[], currentSheet: string | undefined): Question {
   const answers = tables.map(({ sheetName = '', rows, header }) => ({
     label: sheetName,
-    hint: [formatCount(rows.length, 'row'), ...header.filter(Boolean)].join(' · '),
+    hint: [formatCount(rows.length, 'row'), ...header.filter(Boolean)]
+      .join(' · ')
+      .replace(/\s+/g, ' '),
     applyTo: () => ({ sheet: sheetName }),
   }));
   return {

@@ -7,6 +7,7 @@ it('warns about a last address that does not fit the type', () => {
 it.each([
   ['Ogniwa 1-16', 16, 1],
   ['Stroom L1, L2, L3', 3, 1],
+  ['Akım R/S/T', 3, 1],
   ['Relays 1-16', 1, 0],
   ['Voltage, H1 magnitude, %', 3, 0],
 ])('gives %s, followed by address %i, %i warnings', (label, nextAddress, warningCount) => {
@@ -17,3 +18,13 @@ it.each([
 it('warns about a coil whose type has several bits', () => {
   expect(importRow({ Type: 'bool32' }, { fc: 1 })).toMatchObject({ warning: { cause: 'coil' } });
 });
+
+it.each(['32-bit', 'zajmuje 2 rejestry'])(
+  'warns about a row without a type that says %s',
+  (remark) => {
+    const text = `Address;Name;Notes\n0;Energy;${remark}\n2;Mode;`;
+    expect(importText(text, { fc: 3, dataType: 'uint16' }).warningRows).toMatchObject([
+      { warning: { cause: 'length' } },
+    ]);
+  },
+);

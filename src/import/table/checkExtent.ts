@@ -4,13 +4,13 @@ import { countListedValues } from '../cells/remarkCell';
 import { isUnsizedInteger } from '../cells/typeCell';
 import { findRowsAtSameAddress, readBitField } from './readBitField';
 import type { RowFormat } from './readFormat';
-import { readUnusedCells } from './readText';
+import { readRemarks, readUnusedCells } from './readText';
 import type { RowReader } from './RowReader';
 
 /** Two numbers, as in "M1M 20/30", are more often part of a name. */
 const MIN_ARRAY_LENGTH = 3;
-/** "L1" and "Cells 1-16", but neither the range "0-3" nor "On/Off". */
-const NUMBERED_NAME_PATTERN = /^[^-\d].*\d/;
+/** A range of values, such as "0-3", lists no registers. */
+const VALUE_RANGE_PATTERN = /^[-\d]/;
 
 /** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
 export function checkOverlap(row: RowReader, format: RowFormat): void {
@@ -48,11 +48,23 @@ export function checkArray(row: RowReader, format: RowFormat): void {
       row.getCell('label'),
       row.getCell('labelDetail'),
       ...readUnusedCells(row).map(shortenCell),
-    ].find((text) => NUMBERED_NAME_PATTERN.test(text) && countListedValues(text) === valueCount);
+    ].find((text) => !VALUE_RANGE_PATTERN.test(text) && countListedValues(text) === valueCount);
   if (cell) {
     row.addWarning(
       'length',
       `${quoteCell(cell)} names ${valueCount} values, but only the first is read`,
     );
+  }
+}
+
+/** Warns about a row without a type whose remark has the distance to the next address, in registers, bytes or bits. */
+export function checkMentionedLength(row: RowReader, format: RowFormat): void {
+  const step = row.getCell('dataType') ? NaN : row.getAddressStep();
+  const lengths = [step, 2 * step, 16 * step];
+  const remark =
+    step > getRegisterCount(format) &&
+    readRemarks(row).find((text) => lengths.includes(Number(/\d+/.exec(text))));
+  if (remark) {
+    row.addWarning('length', `${quoteCell(remark)} may give it ${step} registers`);
   }
 }

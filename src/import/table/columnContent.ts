@@ -26,12 +26,13 @@ const IRRELEVANT_HEADER_PATTERN =
   /step|defaul?t|defecto|predefinit|standard|werkse|initial|factory|version|firmware|revision|rate$|interval(m?s)?$|poll|scan|deadband|^(value|index|no|nr|page)$/;
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
 const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
-const WORD_ORDER_PATTERN = /endian|swap|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
+const WORD_ORDER_PATTERN =
+  /endian|swap|^(1234|3412|2143|4321)$|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
 /** A length such as "2" or "2 words", an exponent or a number of decimals. */
 const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
 const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([ ,;/&、，]+|$)){1,5}$/i;
 /** Fewer rising numbers, such as 0, 1 and 2, may as well be decimal counts. */
-const MIN_COUNTER_LENGTH = 5;
+export const MIN_COUNTER_LENGTH = 5;
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
 /** A scale such as 0.1, which also parses as bit 1 of address 0. */
 const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
@@ -124,9 +125,9 @@ export function isExponentColumn({ headerKeyword, values }: ColumnSample): boole
 }
 
 export function isUnitColumn({ values }: ColumnSample): boolean {
-  // In a column with B, A is a phase.
+  // Beside B, A is a phase; beside D, for digital, it means analogue.
   return (
-    !values.includes('B') &&
+    !values.some((cell) => cell === 'B' || cell === 'D') &&
     values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3
   );
 }

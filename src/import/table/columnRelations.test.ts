@@ -11,6 +11,8 @@ function listAnswers(cells, typeCell = '') {
 
 it.each([
   [['Analog', 'Analog', 'Bobin'], 'Table'],
+  [['A', 'A', 'D'], 'Table'],
+  [['50', '200', '20'], 'Scale'],
   [['singola', 'singola', 'doppia'], 'Type'],
   [['0', '11', '20'], 'Last address'],
   [['20', '', ''], 'Scale factor address'],

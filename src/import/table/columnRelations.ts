@@ -9,17 +9,19 @@ import {
   getColumnNumbers,
   isCounterOrConstant,
   matchesMajority,
+  MIN_COUNTER_LENGTH,
   MODICON_PREFIX_WEIGHT,
   type ColumnSample,
 } from './columnContent';
 import type { Columns, Field } from './columnNames';
 
+const DIVISOR_PATTERN = /^[125]0*$/;
 const TABLE_COUNT = 4;
 const MAX_TYPE_NAME_COUNT = 8;
 /** An offset such as -40 lies below the exponents and the -1 that stands for no value. */
 const MAX_TYPICAL_OFFSET = -10;
-/** One or two words, as the name of a type or a table has. */
-const CATEGORY_NAME_PATTERN = /^[^ -@]{2,}\d{0,2}( [^ -@]+)?$/;
+/** A type or a table is named by a letter, or by one or two words. */
+const CATEGORY_NAME_PATTERN = /^([A-Z]|[^ -@]{2,}\d{0,2}( [^ -@]+)?)$/;
 
 /** True if cells of other repeat, and column tells all those rows apart. */
 export function separatesRepeatedCells(column: ColumnSample, other: ColumnSample): boolean {
@@ -94,7 +96,8 @@ function refersToAddresses(column: ColumnSample, addressColumn: ColumnSample): b
 function listQuantities(column: ColumnSample, addressColumn: ColumnSample): number[] {
   const numbers = column.values.flatMap((cell) => parseNumberCell(cell).value ?? []);
   const isNumbering =
-    numbers.length > 2 && numbers.slice(1).every((number, index) => number > numbers[index]);
+    numbers.length >= MIN_COUNTER_LENGTH &&
+    numbers.slice(1).every((number, index) => number > numbers[index]);
   const isQuantityColumn =
     numbers.length > column.values.length / 2 &&
     !isNumbering &&
@@ -142,6 +145,10 @@ export function findRelatedFields(
     length: matchesAddressSteps(column, addressColumn),
     lastAddress:
       hasSameAddresses(column, addressColumn) && isLastAddressColumn(column, addressColumn),
+    scale:
+      lacksColumn('scale') &&
+      quantities.length > 1 &&
+      quantities.every((number) => DIVISOR_PATTERN.test(String(number))),
     scaleFactorAddress: refersToAddresses(column, addressColumn),
     offset:
       lacksColumn('offset') &&

@@ -1,5 +1,6 @@
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
 import { isBlankCell } from '../cells/cellText';
+import { groupRows } from '../groupRows';
 import {
   countDistinctValues,
   hasIrrelevantHeader,
@@ -63,10 +64,23 @@ export function detectLabelDetail(view: TableView): Columns {
   return column.index === columns.description ? {} : { group: column.index };
 }
 
+/** Returns those of the repeated labels whose rows have different details. */
+function findDetailedLabels(view: TableView): Map<number, string> {
+  const entriesByLabel = groupRows([...findRepeatedLabels(view)], ([, label]) => label);
+  return new Map(
+    [...entriesByLabel.values()].flatMap((entries) => {
+      const details = entries.flatMap(
+        ([index]) => getDetail(view.getText(index, 'labelDetail')) || [],
+      );
+      return new Set(details).size > 1 ? entries : [];
+    }),
+  );
+}
+
 /** Returns each row's label. One that repeats takes its detail, as in "Voltage L1". */
 export function createLabels(view: TableView): string[] {
   const { label: labelIndex, labelDetail: detailIndex } = view.columns;
-  const repeatedLabels = view.hasColumn('labelDetail') ? findRepeatedLabels(view) : undefined;
+  const repeatedLabels = view.hasColumn('labelDetail') ? findDetailedLabels(view) : undefined;
   const isDetailFirst = Number(detailIndex) < Number(labelIndex);
   return view.rows.map(({ address, cells }, index) => {
     const repeatedLabel = repeatedLabels?.get(index);

@@ -86,7 +86,8 @@ function requireSectionTable(row: RowReader, section: Section): ReadFunctionCode
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
   const { section, isDuplicate } = row.view.rows[row.index];
   const fc = requireSectionTable(row, section);
-  const isSettled = isBitFunctionCode(fc) || section.statedFc || hasBit || !hasBoolType(row);
+  const isUnderTitle = section.statedFc && !section.hasIncompleteRow;
+  const isSettled = isBitFunctionCode(fc) || isUnderTitle || hasBit || !hasBoolType(row);
   const boolTable = isSettled
     ? 'register'
     : row.requireChoiceForCell('boolTables', row.getCell('dataType'));

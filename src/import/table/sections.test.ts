@@ -80,10 +80,10 @@ describe('a bool among numbers', () => {
   });
 });
 
-it.each(['2.;Cewki', '2.コイル', 'FC01: Spoelen'])(
-  'ends a section at the numbered title %s',
+it.each(['2.;Cewki', '2.コイル', 'FC01: Spoelen', 'Kelat;luku 01;kirjoitus 05;bitti'])(
+  'ends a section at the title %s',
   (title) => {
-    const text = `Address;Name;Type\nHolding registers\n0;Setpoint;u16\n${title}\n5;Run;bool`;
+    const text = `Address;Name;Type;Unit\nHolding registers\n0;Setpoint;u16\n${title}\n5;Run;bool`;
     expect(importText(text).skippedRows.at(-1)).toMatchObject({
       label: 'Run',
       missingChoice: 'sectionTables',
@@ -97,4 +97,12 @@ it('asks for each block whose table is stated only in its first row', () => {
     '2',
     '4',
   ]);
+});
+
+it('asks about a bool below a title that looks like a register', () => {
+  const text = 'Address;Name;Type\nHolding registers\n0;Setpoint;u16\n2;Spolar\n5;Run;bool';
+  expect(importText(text).skippedRows.at(-1)).toMatchObject({
+    label: 'Run',
+    missingChoice: 'boolTables',
+  });
 });

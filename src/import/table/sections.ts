@@ -4,6 +4,7 @@ import { shortenCell } from '../cells/cellText';
 import { findMentionedTable, parseTableName, parseTableTitle } from '../cells/tableCell';
 import { isTypeName, parseTypeCell } from '../cells/typeCell';
 import { FIELDS, type Columns, type Field } from './columnNames';
+import { hasAddress } from './header';
 import { COMMENT_PATTERN, type Table, type TableRow } from './parseTable';
 
 /** A run of rows that are in one table, unless a row states its own. */
@@ -16,6 +17,8 @@ export interface Section {
   statedFc?: ReadFunctionCode;
   /** The table that a title, the file name or the section above mentions. */
   suggestedFc?: ReadFunctionCode;
+  /** Some row lacks an address or a type, so it may be a title that was not recognised. */
+  hasIncompleteRow?: boolean;
   /** Keyed by the slave ID and address cells. */
   rowsByAddress: Map<string, TableRow>;
 }
@@ -36,7 +39,7 @@ const NUMBERED_TEXT_PATTERN = /^(\d\S*$|\w{0,2}\d+ ?:)/i;
 
 interface Title {
   text: string;
-  /** The row is also listed as skipped, as it could be a register with a mistyped address. */
+  /** The row is also listed as skipped, as it could be a register whose address is wrong or missing. */
   mayBeRegister: boolean;
 }
 
@@ -63,11 +66,11 @@ function readTitle(cells: string[], previousCells: string[], columns: Columns): 
   }
   const isNumbered = texts.some((cell) => NUMBERED_TEXT_PATTERN.test(cell));
   const isData =
-    !isShort ||
+    (!isShort && hasAddress({ cells })) ||
     texts.some((cell) => LIST_ENTRY_PATTERN.test(cell) || (texts.length > 1 && isTypeName(cell))) ||
     (isNumbered && cells.findIndex(Boolean) > Number(columns.address)) ||
     isContinuation(cells, previousCells, columns);
-  return isData ? null : { text, mayBeRegister: isNumbered };
+  return isData ? null : { text, mayBeRegister: isNumbered || !isShort };
 }
 
 /** The sheet's name, the titles above the header and the address header describe the first section. */
@@ -165,6 +168,7 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     if (key !== null) {
       section.rowsByAddress.set(key, row);
     }
+    section.hasIncompleteRow ||= !address || !cells[columns.dataType ?? -1];
     section.name ||= section.group || cells[columns.label ?? -1] || addressText;
     rows.push({ line, cells, defect, address, section, isDuplicate: isRepeated && !startsAgain });
   });
