@@ -3,6 +3,8 @@ import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
 export interface UnitCell {
   unit: string;
   scaleText?: string;
+  /** The word after the number is no common unit: "5 days" is a scale, but "55 resets" is a state. */
+  mayBeState?: boolean;
 }
 
 /** The most common units. Others are accepted wherever a cell is known to be a unit. */
@@ -13,7 +15,7 @@ export const UNIT_SOURCE =
 const LEADING_SCALE_PATTERN =
   /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
 const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
-/** A whole number other than a power of ten. Before a word, as in "55 resets", it is no scale. */
+/** A whole number other than a power of ten. */
 const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;
 /** "V/10", "°C x 10" and "V (0.1)". */
 const TRAILING_SCALE_PATTERN =
@@ -31,12 +33,13 @@ export function isProse(text: string): boolean {
   return PROSE_PATTERN.test(text);
 }
 
-function separateScale(text: string): UnitCell | null {
+function separateScale(text: string): UnitCell {
   const leading = LEADING_SCALE_PATTERN.exec(text);
   if (leading) {
     const [, scaleText, unit = ''] = leading;
-    const isState = STATE_KEY_PATTERN.test(scaleText) && unit && !COMMON_UNIT_PATTERN.test(unit);
-    return isState ? null : { unit, scaleText };
+    const mayBeState =
+      STATE_KEY_PATTERN.test(scaleText) && unit !== '' && !COMMON_UNIT_PATTERN.test(unit);
+    return { unit, scaleText, mayBeState };
   }
   const trailing = TRAILING_SCALE_PATTERN.exec(text);
   return trailing ? { unit: trailing[1], scaleText: trailing[2] ?? trailing[3] } : { unit: text };
@@ -58,5 +61,5 @@ export function parseUnitCell(cell: string): UnitCell | null {
     .replace(/\s+/g, ' ')
     .replace(PER_COUNT_PATTERN, '');
   const parts = /\d/.test(text) ? separateScale(text) : { unit: text };
-  return !parts || isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
+  return isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
 }

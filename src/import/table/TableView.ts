@@ -49,6 +49,7 @@ export class TableView {
   readonly parseUnit = memoize(parseUnitCell);
   private readonly headerKeywords: string[];
   private readonly overlappingSections = new Map<Section, Section[]>();
+  private readonly addressSteps: { hex?: number[]; decimal?: number[] } = {};
   private rowIndicesByName?: Map<string, number[]>;
 
   constructor(
@@ -118,6 +119,13 @@ export class TableView {
 
   /** Returns the next row's address minus this row's, or NaN if they may be in different tables or slaves. */
   getAddressStep(rowIndex: number, isHex: boolean): number {
+    const steps = (this.addressSteps[isHex ? 'hex' : 'decimal'] ??= this.rows.map((_, index) =>
+      this.computeAddressStep(index, isHex),
+    ));
+    return steps[rowIndex] ?? NaN;
+  }
+
+  private computeAddressStep(rowIndex: number, isHex: boolean): number {
     const [row, nextRow] = [this.rows[rowIndex], this.rows[rowIndex + 1]];
     if (!row?.address || !nextRow?.address) {
       return NaN;

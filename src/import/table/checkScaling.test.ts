@@ -17,10 +17,12 @@ it('warns about an unscaled integer whose limit has decimals', () => {
   expect(importRow({ Max: '35,5' })).toMatchObject({ warning: { cause: 'scale' } });
 });
 
-it.each(['55 kasuje', '99で保存'])('does not take the unit cell %s for a scale', (cell) => {
-  const row = importRow({ Unit: cell });
-  expect(row.register ?? row).toMatchObject({ scale: 1, unit: '' });
-});
+it.each(['55 kasuje', '99で保存', '5 Days'])(
+  'warns about the scale in the unit cell %s',
+  (cell) => {
+    expect(importRow({ Unit: cell })).toMatchObject({ warning: { cause: 'scale' } });
+  },
+);
 
 it.each([
   ['its address as the scale', 'Unit;Scale\n100;Moc;s16;W;101\n101;Potęga;s16;;'],

@@ -130,6 +130,9 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
   if (columnScale !== 1 && unitScale !== 1 && columnScale !== unitScale) {
     row.addWarning('scale', `The scale is ${columnScale}, but the unit says ${unitScale}`);
   }
+  if (unitCell.mayBeState) {
+    row.addWarning('scale', `${quoteCell(row.getCell('unit'))} is read as a scale and a unit`);
+  }
   const statedScale = columnScale === 1 ? unitScale : columnScale;
   const { typeScale = 1 } = format;
   const scale =
