@@ -105,6 +105,14 @@ it('resolves a scale factor to the address of its register', () => {
   expect(importMap({}, { registers, address_base: 1 }).registers[0].scaleFactorAddress).toBe(84);
 });
 
+it('skips a register whose scale factor is in another table', () => {
+  const registers = [
+    { name: 'Power', area: 'holding', address: 84, type: 'int16', scale_factor: 'W_SF' },
+    { name: 'W_SF', area: 'input', address: 85, type: 'int16' },
+  ];
+  expect(importMap({}, { registers }).skippedRows).toMatchObject([{ label: 'Power' }]);
+});
+
 it('refuses a map whose shared enum would make a huge profile', () => {
   const fault = Object.fromEntries(Array.from({ length: 5000 }, (_, code) => [code, 'Fault']));
   const register = { name: 'Fault', area: 'input', address: 0, type: 'uint16', enum: 'fault' };
