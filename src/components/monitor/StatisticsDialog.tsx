@@ -59,7 +59,7 @@ function SlaveRow({ slave }: { slave: SlaveStatistics }): ReactElement {
 }
 
 export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): ReactElement {
-  const { cycleMs, slaves, refusedTrialCount } = statistics;
+  const { cycleMs, slaves, rejectedTrialCount } = statistics;
   return (
     <AppDialog title="Link statistics" dismissLabel="Close" onDismiss={onDismiss}>
       {slaves.length === 0 && (
@@ -81,9 +81,9 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
           <SlaveRow key={slave.slaveId} slave={slave} />
         ))}
       </View>
-      {refusedTrialCount > 0 && (
+      {rejectedTrialCount > 0 && (
         <AppText variant="hint" color="textSecondary">
-          {`Not counted: ${formatCount(refusedTrialCount, 'read')} refused while finding what the device accepts.`}
+          {`Not counted: ${formatCount(rejectedTrialCount, 'read')} refused while finding what the device accepts.`}
         </AppText>
       )}
     </AppDialog>

@@ -35,7 +35,7 @@ export function planRanges(
   maxQuantity: number,
   readAcrossGaps = false,
 ): TableRange[] {
-  const limits = { maxQuantity, readAcrossGaps, isListed: () => false, refusedRanges: [] };
+  const limits = { maxQuantity, readAcrossGaps, isListed: () => false, rejectedRanges: [] };
   return READ_FUNCTION_CODES.flatMap((fc) => {
     const values = registers.filter((register) => register.fc === fc).map(getRegisterRange);
     const reads = planReads(values, limits, { requestMs: 1, addressMs: 0 });

@@ -8,7 +8,7 @@ import {
   type ReadRequest,
 } from './request';
 
-/** Each gives another response length. Two registers come first, since many meters refuse one. */
+/** Each gives another response length. Two registers come first, since many meters reject one. */
 const SHORT_REGISTER_COUNTS = [2, 1, 4];
 const SHORT_BIT_COUNTS = [1, 9, 17];
 
@@ -19,16 +19,16 @@ export function createDeviceIdRequest(slaveId: number): DeviceIdRequest {
 
 /**
  * Returns a read-only request whose response can be told from those to read and to unansweredRequests:
- * a shorter read at the same address, or else FC43. If the slave refuses read, it would refuse a
+ * a shorter read at the same address, or else FC43. If the slave rejects read, it would reject a
  * shorter one with the same exception.
  */
 export function chooseDistinctRequest(
   read: ReadOnlyRequest,
   unansweredRequests: ModbusRequest[],
-  isRefused: boolean,
+  isRejected: boolean,
 ): ReadOnlyRequest {
   const fallback = createDeviceIdRequest(read.slaveId);
-  if (isRefused || read.fc === 43) {
+  if (isRejected || read.fc === 43) {
     return fallback;
   }
   const usedLengths = unansweredRequests

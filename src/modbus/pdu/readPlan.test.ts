@@ -7,7 +7,7 @@ const LIMITS = {
   maxQuantity: 125,
   readAcrossGaps: false,
   isListed: () => false,
-  refusedRanges: [],
+  rejectedRanges: [],
 };
 
 /** Ranges are written "address+quantity". */
@@ -42,9 +42,9 @@ it.each([
     '0+1 8+3',
   ],
   [
-    'avoids a refused range',
+    'avoids a rejected range',
     '0+1 2+1 4+1 6+1',
-    { readAcrossGaps: true, refusedRanges: [{ address: 2, quantity: 3 }] },
+    { readAcrossGaps: true, rejectedRanges: [{ address: 2, quantity: 3 }] },
     '0+3 4+3',
   ],
 ])('%s', (_title, values, limits, expected) => {
@@ -58,10 +58,10 @@ function getReadCost(quantity) {
 function searchCheapestCost(addresses, limits) {
   const [first] = addresses;
   const costs = addresses.map((last, index) => {
-    const isRefused = limits.refusedRanges.some(
+    const isRejected = limits.rejectedRanges.some(
       ({ address, quantity }) => first <= address && address + quantity - 1 <= last,
     );
-    return index > 0 && (isRefused || last - first >= limits.maxQuantity)
+    return index > 0 && (isRejected || last - first >= limits.maxQuantity)
       ? Infinity
       : getReadCost(last - first + 1) + searchCheapestCost(addresses.slice(index + 1), limits);
   });
@@ -73,7 +73,7 @@ it('costs the same as the best plan of an exhaustive search', () => {
   const limitsArbitrary = fc.record({
     readAcrossGaps: fc.constant(true),
     maxQuantity: fc.integer({ min: 1, max: 40 }),
-    refusedRanges: fc.array(
+    rejectedRanges: fc.array(
       fc.record({ address: fc.nat(60), quantity: fc.integer({ min: 1, max: 9 }) }),
       { maxLength: 3 },
     ),

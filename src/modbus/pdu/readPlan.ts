@@ -17,7 +17,7 @@ export interface ReadLimits {
   readAcrossGaps: boolean;
   isListed(address: number): boolean;
   /** No merged read contains the whole of one of these. */
-  refusedRanges: readonly AddressRange[];
+  rejectedRanges: readonly AddressRange[];
 }
 
 /** A read takes requestMs + quantity × addressMs. */
@@ -88,17 +88,17 @@ function groupNestedValues<Value extends AddressRange>(values: readonly Value[])
 
 /** Returns, for each part, the highest end address of a merged read that starts with it. */
 function getEndLimits(parts: AddressRange[], limits: ReadLimits): number[] {
-  const refusedRanges = [...limits.refusedRanges].sort(
+  const rejectedRanges = [...limits.rejectedRanges].sort(
     (first, second) => second.address - first.address,
   );
   const endLimits = new Array<number>(parts.length);
-  let refusedIndex = 0;
+  let rejectedIndex = 0;
   let endLimit = Infinity;
   for (let index = parts.length - 1; index >= 0; index--) {
     const part = parts[index];
-    while (refusedRanges[refusedIndex]?.address >= part.address) {
-      endLimit = Math.min(endLimit, getEndAddress(refusedRanges[refusedIndex]) - 1);
-      refusedIndex++;
+    while (rejectedRanges[rejectedIndex]?.address >= part.address) {
+      endLimit = Math.min(endLimit, getEndAddress(rejectedRanges[rejectedIndex]) - 1);
+      rejectedIndex++;
     }
     if (!limits.readAcrossGaps && hasUnlistedGap(parts.slice(index, index + 2), limits)) {
       endLimit = Math.min(endLimit, getEndAddress(part));

@@ -13,7 +13,7 @@ export function isUnanswered(result: ReadResult): boolean {
 }
 
 /** True if the slave may object to the addresses or the quantity of the read. */
-export function isPossibleRefusal(result: ReadResult): boolean {
+export function isPossibleRejection(result: ReadResult): boolean {
   return result.status === 'exception'
     ? !TRANSIENT_EXCEPTION_CODES.includes(result.exceptionCode)
     : isUnanswered(result);

@@ -60,7 +60,7 @@ export class UnexplainedBursts {
       this.latestKey = (this.latestKey << 8) | byte;
       if (prefix.length < PREFIX_LENGTH) {
         prefix.push(byte);
-        if (prefix.length === PREFIX_LENGTH && !this.isExplained(prefix)) {
+        if (prefix.length === PREFIX_LENGTH && !this.isTextOrResponse(prefix)) {
           this.addBurst(current.startMs);
         }
       } else if (this.prefixKeys.has(this.latestKey) && this.isRecurrenceDue(startMs)) {
@@ -69,7 +69,7 @@ export class UnexplainedBursts {
     }
   }
 
-  private isExplained(prefix: number[]): boolean {
+  private isTextOrResponse(prefix: number[]): boolean {
     return prefix.every(isTextByte) || this.isResponseStart(prefix);
   }
 

@@ -8,60 +8,60 @@ import {
   type ReadLimits,
 } from '../../modbus/pdu/readPlan';
 import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
-import type { Refusal } from './locateRefusal';
+import type { Rejection } from './locateRejection';
 import type { PolledTable, PolledValue } from './pollPlan';
 
-/** A read that was accepted before is split only after this many consecutive refusals. */
-const MAX_REFUSAL_COUNT = 3;
+/** A read that was accepted before is split only after this many consecutive rejections. */
+const MAX_REJECTION_COUNT = 3;
 /** Such a read is tried whole again after this time, because the cause was probably temporary. */
-const TEMPORARY_REFUSAL_LIFETIME_MS = 60000;
-/** This many refusals of one cause, with no counterexample, become a limit for the whole table. */
-const RULE_REFUSAL_COUNT = 3;
-/** An exception costs no timeout, so more gaps are worth trying on a slave that refuses with one. */
+const TEMPORARY_REJECTION_LIFETIME_MS = 60000;
+/** This many rejections of one cause, with no counterexample, become a limit for the whole table. */
+const RULE_REJECTION_COUNT = 3;
+/** An exception costs no timeout, so more gaps are worth trying on a slave that rejects with one. */
 const GAP_RULE_EXCEPTION_COUNT = 10;
 
-interface ConfirmedRefusal extends Refusal {
-  /** An exception, or a timeout if the slave refuses by silence. */
+interface ConfirmedRejection extends Rejection {
+  /** An exception, or a timeout if the slave rejects by silence. */
   result: ReadResult;
   expiresAtMs: number;
 }
 
 export interface PolledRead extends PlannedRead<PolledValue> {
   table: PolledTable;
-  /** If this is the read of one value that the slave is known to refuse, how it refused. */
-  knownRefusal: ReadResult | null;
+  /** If this is the read of one value that the slave is known to reject, how it rejected. */
+  knownRejection: ReadResult | null;
 }
 
-/** True if read is that of a value which the slave is known to refuse by silence. */
-export function isIgnoredRead({ knownRefusal }: PolledRead): boolean {
-  return knownRefusal !== null && isUnanswered(knownRefusal);
+/** True if read is that of a value which the slave is known to reject by silence. */
+export function isIgnoredRead({ knownRejection }: PolledRead): boolean {
+  return knownRejection !== null && isUnanswered(knownRejection);
 }
 
-/** Remembers what one table of a slave accepts and refuses, and plans reads accordingly. */
+/** Remembers what one table of a slave accepts and rejects, and plans reads accordingly. */
 export class TablePlanner {
   /** Both maps are keyed by getRangeKey. */
-  private readonly refusals = new Map<string, ConfirmedRefusal>();
-  /** For each read that was ever accepted, its refusals since then. */
-  private readonly refusalCounts = new Map<string, number>();
+  private readonly rejections = new Map<string, ConfirmedRejection>();
+  /** For each read that was ever accepted, its rejections since then. */
+  private readonly rejectionCounts = new Map<string, number>();
   private longestMergedQuantity = 0;
   private hasAcceptedGap = false;
 
-  /** Returns the cheapest reads that avoid every known refusal, and then one for each refused value. */
+  /** Returns the cheapest reads that avoid every known rejection, and then one for each rejected value. */
   planReads(table: PolledTable, nowMs: number): PolledRead[] {
-    const refusedReads = new Map<ConfirmedRefusal, PolledRead>();
+    const rejectedReads = new Map<ConfirmedRejection, PolledRead>();
     const readableValues: PolledValue[] = [];
     for (const value of table.values) {
-      const refusal = this.refusals.get(getRangeKey(value));
-      if (refusal?.cause === 'value') {
-        const { address, quantity, result: knownRefusal } = refusal;
-        const values = [...(refusedReads.get(refusal)?.values ?? []), value];
-        refusedReads.set(refusal, {
+      const rejection = this.rejections.get(getRangeKey(value));
+      if (rejection?.cause === 'value') {
+        const { address, quantity, result: knownRejection } = rejection;
+        const values = [...(rejectedReads.get(rejection)?.values ?? []), value];
+        rejectedReads.set(rejection, {
           address,
           quantity,
           parts: [value],
           values,
           table,
-          knownRefusal,
+          knownRejection,
         });
       } else {
         readableValues.push(value);
@@ -69,78 +69,80 @@ export class TablePlanner {
     }
     const reads = planReads(readableValues, this.restrictLimits(table.limits, nowMs), table.cost);
     return [
-      ...reads.map((read) => ({ ...read, table, knownRefusal: null })),
-      ...refusedReads.values(),
+      ...reads.map((read) => ({ ...read, table, knownRejection: null })),
+      ...rejectedReads.values(),
     ];
   }
 
-  /** True if the slave is known neither to accept read nor to refuse it. */
+  /** True if the slave is known neither to accept read nor to reject it. */
   isUntried(read: PolledRead): boolean {
-    return read.knownRefusal === null && !this.refusalCounts.has(getRangeKey(read));
+    return read.knownRejection === null && !this.rejectionCounts.has(getRangeKey(read));
   }
 
   /** range is read, or a part of it. */
   recordAcceptance(read: PolledRead, range: AddressRange = read): void {
     const key = getRangeKey(range);
-    if (!this.refusalCounts.has(key)) {
+    if (!this.rejectionCounts.has(key)) {
       const parts = read.parts.filter((part) => containsRange(range, part));
       if (parts.length > 1) {
         this.longestMergedQuantity = Math.max(this.longestMergedQuantity, range.quantity);
         this.hasAcceptedGap ||= hasUnlistedGap(parts, read.table.limits);
       }
     }
-    this.refusalCounts.set(key, 0);
-    this.refusals.delete(key);
+    this.rejectionCounts.set(key, 0);
+    this.rejections.delete(key);
   }
 
-  countRefusal(read: PolledRead): void {
+  countRejection(read: PolledRead): void {
     const key = getRangeKey(read);
-    const count = this.refusalCounts.get(key);
+    const count = this.rejectionCounts.get(key);
     if (count !== undefined) {
-      this.refusalCounts.set(key, count + 1);
+      this.rejectionCounts.set(key, count + 1);
     }
   }
 
-  /** True if read, which was just refused, should be searched for the cause. */
+  /** True if read, which was just rejected, should be searched for the cause. */
   needsSearch(read: PolledRead): boolean {
-    const refusalCount = this.refusalCounts.get(getRangeKey(read)) ?? 0;
-    return this.isUntried(read) || refusalCount >= MAX_REFUSAL_COUNT;
+    const rejectionCount = this.rejectionCounts.get(getRangeKey(read)) ?? 0;
+    return this.isUntried(read) || rejectionCount >= MAX_REJECTION_COUNT;
   }
 
-  /** refusal explains why read was refused, and result is that of reading its range. */
-  addRefusal(read: PolledRead, refusal: Refusal, result: ReadResult, nowMs: number): void {
-    // A refused value needs no expiry, because its own read shows when it is accepted again.
-    const isPermanent = refusal.cause === 'value' || this.isUntried(read);
-    const expiresAtMs = isPermanent ? Infinity : nowMs + TEMPORARY_REFUSAL_LIFETIME_MS;
-    this.refusalCounts.delete(getRangeKey(read));
-    this.refusalCounts.delete(getRangeKey(refusal));
-    this.refusals.set(getRangeKey(refusal), { ...refusal, result, expiresAtMs });
+  /** rejection explains why read was rejected, and result is that of reading its range. */
+  addRejection(read: PolledRead, rejection: Rejection, result: ReadResult, nowMs: number): void {
+    // A rejected value needs no expiry, because its own read shows when it is accepted again.
+    const isPermanent = rejection.cause === 'value' || this.isUntried(read);
+    const expiresAtMs = isPermanent ? Infinity : nowMs + TEMPORARY_REJECTION_LIFETIME_MS;
+    this.rejectionCounts.delete(getRangeKey(read));
+    this.rejectionCounts.delete(getRangeKey(rejection));
+    this.rejections.set(getRangeKey(rejection), { ...rejection, result, expiresAtMs });
   }
 
   private restrictLimits(limits: ReadLimits, nowMs: number): ReadLimits {
-    const refusals = [...this.refusals.values()].filter(({ expiresAtMs }) => expiresAtMs > nowMs);
-    const gaps = refusals.filter(({ cause }) => cause === 'gap');
+    const rejections = [...this.rejections.values()].filter(
+      ({ expiresAtMs }) => expiresAtMs > nowMs,
+    );
+    const gaps = rejections.filter(({ cause }) => cause === 'gap');
     const silentGaps = gaps.filter(({ result }) => isUnanswered(result));
-    const refusesGaps =
+    const rejectsGaps =
       !this.hasAcceptedGap &&
-      (silentGaps.length >= RULE_REFUSAL_COUNT || gaps.length >= GAP_RULE_EXCEPTION_COUNT);
-    const longPairs = refusals.filter(
+      (silentGaps.length >= RULE_REJECTION_COUNT || gaps.length >= GAP_RULE_EXCEPTION_COUNT);
+    const longPairs = rejections.filter(
       ({ cause, quantity }) => cause === 'boundary' && quantity > this.longestMergedQuantity,
     );
     const tooLongRanges = [
-      ...refusals.filter(({ cause }) => cause === 'length'),
-      ...(longPairs.length >= RULE_REFUSAL_COUNT ? longPairs : []),
+      ...rejections.filter(({ cause }) => cause === 'length'),
+      ...(longPairs.length >= RULE_REJECTION_COUNT ? longPairs : []),
     ];
-    // The next lower even quantity, for meters that refuse an odd one.
+    // The next lower even quantity, for meters that reject an odd one.
     const quantityLimits = tooLongRanges.map(({ quantity }) => quantity - 2 + (quantity % 2));
     return {
       ...limits,
       maxQuantity: Math.min(limits.maxQuantity, ...quantityLimits),
-      readAcrossGaps: limits.readAcrossGaps && !refusesGaps,
-      refusedRanges: refusals.map((refusal) =>
-        refusal.splitAddress === undefined
-          ? refusal
-          : { address: refusal.splitAddress - 1, quantity: 2 },
+      readAcrossGaps: limits.readAcrossGaps && !rejectsGaps,
+      rejectedRanges: rejections.map((rejection) =>
+        rejection.splitAddress === undefined
+          ? rejection
+          : { address: rejection.splitAddress - 1, quantity: 2 },
       ),
     };
   }

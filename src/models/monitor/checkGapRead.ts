@@ -1,6 +1,6 @@
 import { getEndAddress, type AddressRange, type PlannedRead } from '../../modbus/pdu/readPlan';
-import { isPossibleRefusal, type ReadResult } from '../../modbus/pdu/readResult';
-import { joinEvenPairs } from './locateRefusal';
+import { isPossibleRejection, type ReadResult } from '../../modbus/pdu/readResult';
+import { joinEvenPairs } from './locateRejection';
 
 /** Two series of 12 samples of the same noise fail to overlap less than once in a million checks. */
 const MAX_SAMPLE_COUNT = 12;
@@ -39,8 +39,9 @@ export async function checkGapRead(
     const isSeparate = separateSamples.length < mergedSamples.length;
     const result = await sendRead(isSeparate ? value : read);
     if (result.status !== 'ok') {
-      // A value that the device refuses to give alone can only be read merged.
-      const isOnlyMerged = isSeparate && result.status === 'exception' && isPossibleRefusal(result);
+      // A value that the device rejects to give alone can only be read merged.
+      const isOnlyMerged =
+        isSeparate && result.status === 'exception' && isPossibleRejection(result);
       return isOnlyMerged && separateSamples.length === 0
         ? { status: 'passed' }
         : { status: 'interrupted', failure: result };

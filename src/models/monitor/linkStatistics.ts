@@ -26,7 +26,7 @@ export interface LinkStatistics extends RequestCounts {
   /** Reading every register of the responding slaves takes longer than the poll interval. */
   hasOverrun: boolean;
   /** Reads that a slave refused while the poller was learning what it accepts. No other count has them. */
-  refusedTrialCount: number;
+  rejectedTrialCount: number;
   slaves: SlaveStatistics[];
 }
 
@@ -44,7 +44,7 @@ export const EMPTY_LINK_STATISTICS: LinkStatistics = {
   ...ZERO_COUNTS,
   cycleMs: null,
   hasOverrun: false,
-  refusedTrialCount: 0,
+  rejectedTrialCount: 0,
   slaves: [],
 };
 

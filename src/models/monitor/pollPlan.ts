@@ -112,7 +112,7 @@ export function createPolledTables(
       maxQuantity: isBitFunctionCode(fc) ? MAX_READ_BIT_COUNT : profile.maxReadCount,
       readAcrossGaps: profile.readAcrossGaps,
       isListed: (address) => listedAddressKeys.has(getAddressKey(slaveId, fc, address)),
-      refusedRanges: [],
+      rejectedRanges: [],
     },
     cost: {
       requestMs: READ_OVERHEAD_LENGTH * byteTimeMs + TURNAROUND_MS + gapMs,

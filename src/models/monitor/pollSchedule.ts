@@ -33,7 +33,7 @@ export function isReadDue({ readMode }: RegisterDef, { reading, isLive }: Readin
 }
 
 /**
- * Some meters refuse a register read with an odd address or quantity, or answer it with a wrong value.
+ * Some meters reject a register read with an odd address or quantity, or answer it with a wrong value.
  * If read has neither, it is therefore divided only at even addresses.
  */
 export function createReadBatch(read: PlannedRead<PolledValue>, durationMs: number): ReadBatch {

@@ -4,8 +4,8 @@ import type { LogEntry } from './logEntry';
 
 /** The line before a request that the user did not send. */
 export const CHECK_NOTES: Record<CheckPurpose, string> = {
-  echoCheck: 'Reading once, to tell the adapter’s echo from a response',
-  resynchronization: 'Reading once, to rule out a late response to an earlier request',
+  echoCheck: 'Extra read, to tell the adapter’s echo from a response',
+  resynchronization: 'Extra read, to rule out a late response to an earlier request',
 };
 
 /** Returns the summary beside the bytes of a received frame. */

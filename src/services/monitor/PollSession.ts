@@ -17,7 +17,7 @@ import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
 import { ProfileReader } from './ProfileReader';
 
-/** Limits the search for what one slave refuses, so that other values keep updating meanwhile. */
+/** Limits the search for what one slave rejects, so that other values keep updating meanwhile. */
 const SEARCH_TIME_MS = 8000;
 /** From this poll interval on, a slave may be asleep at each cycle, and a single probe would only wake it. */
 const MIN_SLEEP_INTERVAL_MS = 5000;

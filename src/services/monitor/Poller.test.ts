@@ -27,7 +27,7 @@ it('keeps the last good reading, with its own time, through failures', async () 
   const { runCycles, bus } = await startPolling([{ scale: 0.1 }], [createSensor()]);
   const [{ ts }] = (await runCycles()).readings;
 
-  bus.faults.refuseNextRequest(6);
+  bus.faults.rejectNextRequest(6);
   bus.faults.corruptNextCrc();
 
   expect((await runCycles(2)).readings).toMatchObject([
@@ -212,7 +212,7 @@ describe('an edit of the profile', () => {
     },
   );
 
-  it('keeps values live, and what the slave refuses known, when a register is starred', async () => {
+  it('keeps values live, and what the slave rejects known, when a register is starred', async () => {
     const slave = createSimpleSlave(1, { maxReadCount: 2 });
     const { savedData, readingFeed, runCycles } = await startPolling([0, 1, 2, 3], [slave]);
     await runCycles();

@@ -71,7 +71,7 @@ describe('a value with a scale factor', () => {
     expect(bus.getRequests()).toHaveLength(requestCount);
   });
 
-  it('is unavailable if the device refuses the exponent', async () => {
+  it('is unavailable if the device rejects the exponent', async () => {
     const { readRegisters } = await createReader(buildProfile([POWER]), [createInverter([[0, 2]])]);
 
     expect(await readRegisters()).toMatchObject([{ status: 'unavailable', value: null }]);

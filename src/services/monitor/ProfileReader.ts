@@ -43,7 +43,7 @@ export class ProfileReader {
   setProfile(profile: Profile): void {
     const { timeoutMs, requestGapMs } = this.profile;
     if (profile.timeoutMs !== timeoutMs || profile.requestGapMs !== requestGapMs) {
-      // What seemed to be refused by silence may be answered now.
+      // What seemed to be rejected by silence may be answered now.
       this.slaveReaders.clear();
     }
     this.profile = profile;
@@ -67,7 +67,7 @@ export class ProfileReader {
   /**
    * Resolves to a fresh reading, by register ID, for each of registers whose readMode is not
    * never; to fewer if signal aborts or the bus becomes unavailable. Once the searches for what a slave
-   * refuses have taken searchTimeMs, a refused read fails all its registers.
+   * rejects have taken searchTimeMs, a rejected read fails all its registers.
    */
   async readRegisters(
     registers: RegisterDef[],

@@ -1,4 +1,4 @@
-import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { ReadRequest } from '../../modbus/pdu/request';
 import {
   getHealthAfterSilence,
@@ -60,10 +60,10 @@ export class SlaveLink {
     return result;
   }
 
-  /** A trial tests what the slave accepts, so its refusal is not an error. */
+  /** A trial tests what the slave accepts, so its rejection is not an error. */
   countResult(result: ReadResult, isTrial: boolean): void {
-    if (isTrial && isPossibleRefusal(result)) {
-      this.observer.countRefusedTrial?.();
+    if (isTrial && isPossibleRejection(result)) {
+      this.observer.countRejectedTrial?.();
     } else {
       this.observer.countResult?.(this.slaveId, result);
     }

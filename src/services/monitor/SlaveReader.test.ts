@@ -16,8 +16,8 @@ function createSlave(rangesText, options = {}) {
 describe.each([
   ['an exception', { ignoresUnmappedAddresses: false }, 'exception'],
   ['silence', { ignoresUnmappedAddresses: true }, 'timeout'],
-])('a slave that refuses by %s', (_name, options, failedStatus) => {
-  it('gets a read that is split at the refused gap only', async () => {
+])('a slave that rejects by %s', (_name, options, failedStatus) => {
+  it('gets a read that is split at the rejected gap only', async () => {
     const slave = createSlave('0-10 12-30', options);
     const { runCycles } = await startPolling([0, 5, 10, 12, 20, 30], [slave], ACROSS_GAPS);
 
@@ -39,7 +39,7 @@ describe.each([
     ]);
   });
 
-  it('still yields a value that lies inside a refused one', async () => {
+  it('still yields a value that lies inside a rejected one', async () => {
     const slave = createSlave('0-1', options);
     const { runCycles } = await startPolling([0, 1, { address: 1, dataType: 'uint32' }], [slave]);
 
@@ -128,7 +128,7 @@ it('retries an ignored address once in 30 s', async () => {
 describe('a meter that needs an even address and quantity', () => {
   const options = { requiresEvenAddressAndCount: true, singleRegisterValue: 0x70 };
 
-  it('keeps even reads around a refused gap', async () => {
+  it('keeps even reads around a rejected gap', async () => {
     const slave = createSlave('0-3 10-11', options);
     const { runCycles } = await startPolling([0, 1, 2, 3, 10, 11], [slave], ACROSS_GAPS);
 
@@ -146,12 +146,12 @@ describe('a meter that needs an even address and quantity', () => {
 describe.each([0, 2])('after %d good cycles', (cycleCount) => {
   it.each([
     ['one lost response', (faults) => faults.dropNextResponse()],
-    ['one exception 02', (faults) => faults.refuseNextRequest(2)],
+    ['one exception 02', (faults) => faults.rejectNextRequest(2)],
     ['one bad CRC', (faults) => faults.corruptNextCrc()],
     ['five lost responses', (faults) => createSequence(5).forEach(() => faults.dropNextResponse())],
     [
       'five busy exceptions',
-      (faults) => createSequence(5).forEach(() => faults.refuseNextRequest(6)),
+      (faults) => createSequence(5).forEach(() => faults.rejectNextRequest(6)),
     ],
   ])('the plan stays merged through %s', async (_name, injectFault) => {
     const { runCycles, bus } = await startPolling(createSequence(6));
@@ -163,7 +163,7 @@ describe.each([0, 2])('after %d good cycles', (cycleCount) => {
   });
 });
 
-it('splits a refused read that comes 9 s into a cycle', async () => {
+it('splits a rejected read that comes 9 s into a cycle', async () => {
   const slave = createSlave('0-1000 1002-1002', { turnaroundMs: 150 });
   const addresses = [...createSequence(50, 10), 1000, 1001, 1002];
   const { runCycles } = await startPolling(addresses, [slave], { pollMs: 20000 });

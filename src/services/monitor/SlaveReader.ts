@@ -1,9 +1,9 @@
 import { getRangeKey, hasUnlistedGap, type AddressRange } from '../../modbus/pdu/readPlan';
-import { isPossibleRefusal, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
 import type { OkResult } from '../../modbus/pdu/result';
 import { checkGapRead } from '../../models/monitor/checkGapRead';
-import { locateRefusal } from '../../models/monitor/locateRefusal';
+import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
 import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
@@ -16,7 +16,7 @@ const GAP_CHECK_INTERVAL_MS = 60000;
 
 /** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {
-  /** The time that is left for searching the cause of a refusal. Ordinary reads do not use it up. */
+  /** The time that is left for searching the cause of a rejection. Ordinary reads do not use it up. */
   searchTimeMs: number;
   publishResult(read: PolledRead, result: ReadResult): void;
   /** Reports without delay that a slave's first read got no response. A final result follows. */
@@ -27,7 +27,7 @@ export interface ReadContext extends SendOptions {
 type ReadOutcome =
   { status: 'finished' | 'slaveSilent'; result: ReadResult } | { status: 'replanned' };
 
-/** Runs the planned reads of one slave, and splits those that it refuses. */
+/** Runs the planned reads of one slave, and splits those that it rejects. */
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
   private readonly gapCheckDueTimesMs = new Map<string, number>();
@@ -81,7 +81,7 @@ export class SlaveReader {
   private async runRead(read: PolledRead, context: ReadContext): Promise<ReadOutcome> {
     const planner = this.getPlanner(read.table);
     // Two timeouts normally mean that the slave is silent. A control read is worth the risk of a third
-    // only if the slave has just answered, or may be refusing this read by silence.
+    // only if the slave has just answered, or may be rejecting this read by silence.
     const isSilenceUnlikely = this.link.hasJustAnswered() || planner.isUntried(read);
     const results = [await this.sendTimedRead(read, context)];
     if (isUnanswered(results[0])) {
@@ -102,10 +102,10 @@ export class SlaveReader {
       !(isSilenceUnlikely && (await this.link.sendControlRead(context)))
     ) {
       outcome = { status: 'slaveSilent', result };
-    } else if (isPossibleRefusal(result)) {
-      planner.countRefusal(read);
+    } else if (isPossibleRejection(result)) {
+      planner.countRejection(read);
       const canSearch = planner.needsSearch(read) && context.searchTimeMs > 0;
-      if (canSearch && (await this.searchRefusal(read, context))) {
+      if (canSearch && (await this.searchRejection(read, context))) {
         outcome = { status: 'replanned' };
       }
     }
@@ -165,33 +165,33 @@ export class SlaveReader {
   }
 
   /**
-   * Resolves to true if it finds a range of read that the slave refuses twice, with an answer in
+   * Resolves to true if it finds a range of read that the slave rejects twice, with an answer in
    * between. Trial values are not published: some meters answer a one-register read with a constant.
    */
-  private async searchRefusal(read: PolledRead, context: ReadContext): Promise<boolean> {
+  private async searchRejection(read: PolledRead, context: ReadContext): Promise<boolean> {
     const planner = this.getPlanner(read.table);
     const startMs = this.clock.getMonotonicMs();
-    const refusal = await locateRefusal(read.parts, async (range) => {
+    const rejection = await locateRejection(read.parts, async (range) => {
       const trialResult = await this.link.sendRead(getTableRange(read, range), context, true);
       if (trialResult.status === 'ok') {
         planner.recordAcceptance(read, range);
       }
-      return isPossibleRefusal(trialResult);
+      return isPossibleRejection(trialResult);
     });
     const result = (await this.link.sendControlRead(context))
-      ? await this.link.sendUncountedRead(getTableRange(read, refusal), context)
+      ? await this.link.sendUncountedRead(getTableRange(read, rejection), context)
       : null;
     const nowMs = this.clock.getMonotonicMs();
     context.searchTimeMs -= nowMs - startMs;
     if (result === null) {
       return false;
     }
-    this.link.countResult(result, refusal.cause !== 'value');
-    if (isPossibleRefusal(result)) {
-      planner.addRefusal(read, refusal, result, nowMs);
+    this.link.countResult(result, rejection.cause !== 'value');
+    if (isPossibleRejection(result)) {
+      planner.addRejection(read, rejection, result, nowMs);
       this.ignoredRetry.dueMs = nowMs + IGNORED_VALUE_RETRY_MS;
     }
-    return isPossibleRefusal(result);
+    return isPossibleRejection(result);
   }
 
   /** Each attempt costs a timeout, so one of reads is sent now and then. The others keep their failure. */
@@ -199,7 +199,7 @@ export class SlaveReader {
     const isRetryDue = reads.length > 0 && this.clock.getMonotonicMs() >= this.ignoredRetry.dueMs;
     const retriedRead = isRetryDue ? reads[this.ignoredRetry.count++ % reads.length] : null;
     for (const read of reads) {
-      const knownResult = read === retriedRead ? null : read.knownRefusal;
+      const knownResult = read === retriedRead ? null : read.knownRejection;
       const result = knownResult ?? (await this.link.sendRead(getTableRange(read), context));
       if (result.status === 'ok') {
         this.getPlanner(read.table).recordAcceptance(read);

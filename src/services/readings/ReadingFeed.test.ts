@@ -10,11 +10,11 @@ describe('the counters', () => {
 
     const { statuses, requests } = await runCycles();
 
-    const { sentCount, errorCount, refusedTrialCount } = readingFeed.statistics.getState();
+    const { sentCount, errorCount, rejectedTrialCount } = readingFeed.statistics.getState();
     expect(statuses).toEqual(['ok', 'ok', 'ok', 'ok']);
     expect(errorCount).toBe(0);
-    expect(refusedTrialCount).toBeGreaterThan(0);
-    expect(sentCount + refusedTrialCount).toBe(requests.length);
+    expect(rejectedTrialCount).toBeGreaterThan(0);
+    expect(sentCount + rejectedTrialCount).toBe(requests.length);
   });
 
   it('have as errors only the last trial and the own read of a refused address', async () => {
@@ -38,7 +38,7 @@ describe('the counters', () => {
     expect(readingFeed.statistics.getState()).toMatchObject({
       sentCount: 2,
       errorCount: 2,
-      refusedTrialCount: 0,
+      rejectedTrialCount: 0,
     });
   });
 

@@ -42,7 +42,7 @@ export type StopReason = 'requested' | 'disconnected' | 'locked' | 'otherMaster'
 export type ReadObserver = Partial<
   Pick<
     ReadingFeed,
-    'addReadings' | 'countResult' | 'countRefusedTrial' | 'setSlaveHealth' | 'reportGapMismatch'
+    'addReadings' | 'countResult' | 'countRejectedTrial' | 'setSlaveHealth' | 'reportGapMismatch'
   >
 >;
 
@@ -238,10 +238,10 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.events.emit('result', slaveId, result);
   }
 
-  countRefusedTrial(): void {
+  countRejectedTrial(): void {
     this.statisticsStore.changeState((state) => ({
       ...state,
-      refusedTrialCount: state.refusedTrialCount + 1,
+      rejectedTrialCount: state.rejectedTrialCount + 1,
     }));
   }
 

@@ -1,4 +1,4 @@
-import { isPossibleRefusal } from '../../modbus/pdu/readResult';
+import { isPossibleRejection } from '../../modbus/pdu/readResult';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { createSampleReading, isFailedReading } from '../../models/monitor/reading';
 import {
@@ -141,7 +141,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
         result.status === 'ok'
           ? haveSameValue(register, expectedSample, result.sample)
           : result.status === 'cancelled' ||
-            (result.status === 'exception' && isPossibleRefusal(result));
+            (result.status === 'exception' && isPossibleRejection(result));
       if (isFinal || register.role === 'command' || clock.getMonotonicMs() >= deadlineMs) {
         return result;
       }

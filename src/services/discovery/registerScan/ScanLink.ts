@@ -5,7 +5,7 @@ import {
   ILLEGAL_DATA_VALUE,
   ILLEGAL_FUNCTION,
 } from '../../../modbus/pdu/exceptions';
-import { isPossibleRefusal } from '../../../modbus/pdu/readResult';
+import { isPossibleRejection } from '../../../modbus/pdu/readResult';
 import type { DeviceIdRequest, ReadRequest } from '../../../modbus/pdu/request';
 import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
 import { createProbeRequest } from '../../../models/discovery/scanPlan';
@@ -93,7 +93,9 @@ export class ScanLink {
       }
       this.isLossy ||= result.status === 'crc';
       if (
-        isException ? isPossibleRefusal(result) : isSilence(result) && !this.sendsAddressExceptions
+        isException
+          ? isPossibleRejection(result)
+          : isSilence(result) && !this.sendsAddressExceptions
       ) {
         suspicionCount++;
       }
@@ -143,7 +145,7 @@ export class ScanLink {
   ): Promise<ModbusResult> {
     this.ambiguousResponseCount = 0;
     const result = await lock.send(request, { signal, timeoutMs });
-    if (result.status === 'ok' || (result.status === 'exception' && isPossibleRefusal(result))) {
+    if (result.status === 'ok' || (result.status === 'exception' && isPossibleRejection(result))) {
       const { bytes } = encodeRequestFrame(request, connection.getState().framing);
       const wireTimeMs =
         (bytes.length + result.frame.length) * connection.getTiming().characterTimeMs;

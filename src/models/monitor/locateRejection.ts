@@ -9,15 +9,15 @@ import {
 /** How many of a read's widest gaps are tried before the general search. */
 const CANDIDATE_GAP_COUNT = 3;
 
-/** A short range that a slave refuses, and what it objects to. */
-export interface Refusal extends AddressRange {
+/** A short range that a slave rejects, and what it objects to. */
+export interface Rejection extends AddressRange {
   /** gap and boundary: two neighbours that it accepts separately, with or without addresses between. */
   cause: 'value' | 'gap' | 'boundary' | 'length';
   /** For gap and boundary: the end address of the first neighbour. No merged read should cross it. */
   splitAddress?: number;
 }
 
-type RefusalPredicate = (range: AddressRange) => Promise<boolean>;
+type RejectionPredicate = (range: AddressRange) => Promise<boolean>;
 
 /**
  * Returns the neighbours around the widest gaps, which are the most likely to be unmapped. The
@@ -33,7 +33,7 @@ function selectCandidatePairs(parts: AddressRange[]): AddressRange[][] {
   return [...pairs.slice(-1), ...pairs.slice(0, -1).slice(0, CANDIDATE_GAP_COUNT)];
 }
 
-/** Joins one-register parts at addresses 2n and 2n + 1, because some meters refuse an odd address or quantity. */
+/** Joins one-register parts at addresses 2n and 2n + 1, because some meters reject an odd address or quantity. */
 export function joinEvenPairs(parts: AddressRange[]): AddressRange[] {
   const units: AddressRange[] = [];
   for (const part of parts) {
@@ -47,59 +47,62 @@ export function joinEvenPairs(parts: AddressRange[]): AddressRange[] {
   return units;
 }
 
-/** Grows from the short end, because an accepted read is quick and a refused one may cost a timeout. */
-async function findShortestRefusedPrefix(
+/** Grows from the short end, because an accepted read is quick and a rejected one may cost a timeout. */
+async function findShortestRejectedPrefix(
   parts: AddressRange[],
-  isRefused: RefusalPredicate,
+  isRejected: RejectionPredicate,
 ): Promise<AddressRange[]> {
   let acceptedCount = 0;
-  let refusedCount = parts.length;
-  while (refusedCount - acceptedCount > 1) {
-    const middleCount = Math.floor((acceptedCount + refusedCount) / 2);
+  let rejectedCount = parts.length;
+  while (rejectedCount - acceptedCount > 1) {
+    const middleCount = Math.floor((acceptedCount + rejectedCount) / 2);
     const count = Math.min(Math.max(1, 2 * acceptedCount), middleCount);
-    if (await isRefused(joinRanges(parts.slice(0, count)))) {
-      refusedCount = count;
+    if (await isRejected(joinRanges(parts.slice(0, count)))) {
+      rejectedCount = count;
     } else {
       acceptedCount = count;
     }
   }
-  return parts.slice(0, refusedCount);
+  return parts.slice(0, rejectedCount);
 }
 
-async function searchParts(parts: AddressRange[], isRefused: RefusalPredicate): Promise<Refusal> {
-  const prefix = await findShortestRefusedPrefix(parts, isRefused);
+async function searchParts(
+  parts: AddressRange[],
+  isRejected: RejectionPredicate,
+): Promise<Rejection> {
+  const prefix = await findShortestRejectedPrefix(parts, isRejected);
   const lastRange = joinRanges(prefix.slice(-1));
-  if (prefix.length === 1 || (await isRefused(lastRange))) {
+  if (prefix.length === 1 || (await isRejected(lastRange))) {
     return { ...lastRange, cause: 'value' };
   }
   const [first, second] = prefix.slice(-2);
   const pairRange = joinRanges([first, second]);
-  if (prefix.length === 2 || (await isRefused(pairRange))) {
+  if (prefix.length === 2 || (await isRejected(pairRange))) {
     const cause = getGapLength(first, second) > 0 ? 'gap' : 'boundary';
     return { ...pairRange, cause, splitAddress: getEndAddress(first) };
   }
   return { ...joinRanges(prefix), cause: 'length' };
 }
 
-/** Finds one reason why the read of parts was refused. It only tests whole values inside that read. */
-export async function locateRefusal(
+/** Finds one reason why the read of parts was rejected. It only tests whole values inside that read. */
+export async function locateRejection(
   parts: AddressRange[],
-  isRefused: RefusalPredicate,
-): Promise<Refusal> {
+  isRejected: RejectionPredicate,
+): Promise<Rejection> {
   let candidates = joinEvenPairs(parts);
   for (const pair of candidates.length > 2 ? selectCandidatePairs(candidates) : []) {
-    if (await isRefused(joinRanges(pair))) {
+    if (await isRejected(joinRanges(pair))) {
       candidates = pair;
       break;
     }
   }
-  const refusal = await searchParts(candidates, isRefused);
-  if (refusal.cause !== 'value') {
-    return refusal;
+  const rejection = await searchParts(candidates, isRejected);
+  if (rejection.cause !== 'value') {
+    return rejection;
   }
-  // The refused unit may be two values that joinEvenPairs joined.
+  // The rejected unit may be two values that joinEvenPairs joined.
   return searchParts(
-    parts.filter((part) => containsRange(refusal, part)),
-    isRefused,
+    parts.filter((part) => containsRange(rejection, part)),
+    isRejected,
   );
 }
