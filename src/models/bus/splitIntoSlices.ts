@@ -3,8 +3,11 @@ import type { LinkTiming } from '../connection/linkTiming';
 /** A slice is written this long before the previous one has left the UART, so that the wire has no pause. */
 export const SLICE_LEAD_MS = 100;
 
-const SLICE_DURATION_MS = 500;
-/** The longest Modbus RTU frame, so that a typed frame is always one write. */
+const SLICE_DURATION_MS = 600;
+/**
+ * The longest Modbus RTU frame. The last slice is always longer, as is every slice over BLE, where
+ * only a longer write is paced by the module's acknowledgements.
+ */
 const MIN_SLICE_LENGTH = 256;
 const MAX_CONTINUATION_BYTE_COUNT = 3;
 
@@ -21,7 +24,7 @@ export function splitIntoSlices(bytes: Uint8Array, { characterTimeMs }: LinkTimi
   const sliceLength = MIN_SLICE_LENGTH * Math.max(1, blockCount);
   const slices: Uint8Array[] = [];
   let remainingBytes = bytes;
-  while (remainingBytes.length > sliceLength) {
+  while (remainingBytes.length > sliceLength + MIN_SLICE_LENGTH) {
     let length = sliceLength;
     while (
       sliceLength - length < MAX_CONTINUATION_BYTE_COUNT &&

@@ -225,12 +225,12 @@ describe('a raw step of 4096 bytes at 1200 baud', () => {
     await runAndAdvance(LONG_MESSAGE, 40_000);
 
     const leadTimesMs = writes.entries
-      .slice(1, 16)
+      .slice(1, 15)
       .map(
         ({ timeMs }, index) =>
           writes.entries[0].timeMs + (index + 1) * 256 * CHARACTER_TIME_MS - timeMs,
       );
-    expect(leadTimesMs.map(Math.round)).toEqual(new Array(15).fill(100));
+    expect(leadTimesMs.map(Math.round)).toEqual(new Array(14).fill(100));
   });
 
   it('holds the next step until its last byte has left the wire', async () => {
@@ -238,7 +238,7 @@ describe('a raw step of 4096 bytes at 1200 baud', () => {
 
     await runAndAdvance(LONG_MESSAGE, 40_000);
 
-    expect(writes.entries[16].timeMs - writes.entries[0].timeMs).toBeGreaterThan(
+    expect(writes.entries[15].timeMs - writes.entries[0].timeMs).toBeGreaterThan(
       4096 * CHARACTER_TIME_MS,
     );
   });
