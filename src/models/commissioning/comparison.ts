@@ -9,11 +9,15 @@ import type { RegisterDef } from '../schema/register';
 import type { SavedRegister, Snapshot } from '../schema/snapshot';
 import { normalizeNumberText } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
-import { formatExactValue } from '../values/registerSample';
 import { parseWriteInput } from '../values/writeInput';
 import { findSerialNumber, type Readings } from './deviceProfile';
 import { decodeLinkValue, isLinkRegister, type LinkValue } from './linkValues';
-import { describeMissingValue, getFormatKey, indexWritableRegisters } from './snapshotValues';
+import {
+  describeMissingValue,
+  findValueText,
+  getFormatKey,
+  indexWritableRegisters,
+} from './snapshotValues';
 
 /** A saved value that the device does not hold, and that can be written. */
 export interface Difference {
@@ -68,7 +72,8 @@ function compareRegister(
   if (reading === undefined || !isCompleteReading(reading)) {
     return { register, reason: `Not read: ${describeMissingValue(register, reading)}` };
   }
-  if (reading.status === 'ok' && new Big(valueText).eq(formatExactValue(register, reading))) {
+  const deviceValueText = findValueText(register, reading);
+  if (deviceValueText !== null && new Big(valueText).eq(deviceValueText)) {
     return null;
   }
   const words = parseWriteInput(valueText, register, reading);

@@ -4,6 +4,7 @@ import type { RegisterDef } from '../schema/register';
 import { getLocationKey, savedRegisterSchema, type SavedRegister } from '../schema/snapshot';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { formatExactValue } from '../values/registerSample';
+import { getRawValue } from '../values/registerValue';
 
 /** A saved register that the profile does not have in the same form. */
 export interface RegisterMismatch {
@@ -22,15 +23,25 @@ export function describeMissingValue(register: RegisterDef, reading?: RegisterRe
     : formatValueWithUnit(register, reading);
 }
 
+/**
+ * Returns the value of reading as a write takes it, or null if it has none. A sentinel such as
+ * 65535 = Off is a setting too, unless another exponent would turn its number into other words.
+ */
+export function findValueText(register: RegisterDef, reading: RegisterReading): string | null {
+  const isWritableSentinel =
+    reading.unavailableCause === 'sentinel' &&
+    register.scaleFactorAddress === null &&
+    Number.isFinite(Number(getRawValue(register, reading.raw)));
+  return reading.status === 'ok' || isWritableSentinel ? formatExactValue(register, reading) : null;
+}
+
 export function createSavedRegister(
   register: RegisterDef,
   reading?: RegisterReading,
 ): SavedRegister {
-  return savedRegisterSchema.parse(
-    reading?.status === 'ok'
-      ? { ...register, value: formatExactValue(register, reading) }
-      : { ...register, note: describeMissingValue(register, reading) },
-  );
+  const value = reading ? findValueText(register, reading) : null;
+  const note = value === null ? describeMissingValue(register, reading) : '';
+  return savedRegisterSchema.parse({ ...register, value, note });
 }
 
 /** Two registers with the same key turn a value into the same words. */

@@ -70,6 +70,8 @@ it.each([
   ['an integer above 2^53', { dataType: 'uint64' }, [0x20, 0, 0, 1], [0x20, 0, 0, 0]],
   ['a scaled negative integer', { dataType: 'int16', scale: 0.001, offset: -40 }, [0xfa24], [0]],
   ['a word that is shown as hex', { displayFormat: 'hex', scale: 0.1 }, [0xbeef], [0]],
+  ['a scaled sentinel', { scale: 0.1, sentinelLabels: { 65535: 'Off' } }, [0xffff], [0]],
+  ['a signed sentinel', { dataType: 'int16', sentinelLabels: { 32768: 'Off' } }, [0x8000], [0]],
 ])('restores every bit of %s', async (_, fields, savedWords, deviceWords) => {
   const { writeAll, table } = await compareWords([fields], savedWords, deviceWords);
 
@@ -93,6 +95,22 @@ it.each([
 
   expect(writes).toEqual(expectedWrites);
   expect(comparison.skippedRegisters).toHaveLength(skippedCount);
+});
+
+it('finds no difference if the device holds the saved sentinel', async () => {
+  const fields = { sentinelLabels: { 65535: 'Off' } };
+
+  const { comparison } = await compareWords([fields], [0xffff], [0xffff]);
+
+  expect(comparison.equalCount).toBe(1);
+});
+
+it('does not turn a sentinel into a number at another exponent', async () => {
+  const fields = { scaleFactorAddress: 1, sentinelLabels: { 999: 'Off' } };
+
+  const { comparison } = await compareWords([fields], [999, 0], [0, -1]);
+
+  expect(comparison.skippedRegisters).toMatchObject([{ reason: 'Not saved: Off' }]);
 });
 
 it('writes an exponent before the value that depends on it', async () => {
