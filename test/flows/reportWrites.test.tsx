@@ -6,7 +6,7 @@ import { getTemplateProfile } from '../commissioningFixture';
 import { openMonitor } from '../openMonitor';
 import { buildProfile } from '../pollingFixture';
 import { createMessage, WRITE_REQUEST } from '../quickMessageFixtures';
-import { advanceTime, enterText, pressControls, selectOption } from '../renderApp';
+import { advanceTime, enterText, pressControls, restartApp, selectOption } from '../renderApp';
 
 const PROFILE = buildProfile([
   { label: 'Pump', slaveId: 2, fc: 1, dataType: 'bool', isWritable: true },
@@ -30,16 +30,21 @@ it('lists the Builder’s Repeat as one entry', async () => {
   await advanceTime(2500);
 
   await openReportFromTabs();
+  await pressControls('Choose writes', /^Pump/, 'Add to report');
 
   expect(screen.getByText(/ · Slave 2 · 3 times$/)).toBeVisible();
 });
 
-it('lists the write of a quick message', async () => {
+it('lists the write of a quick message once the user has chosen it, after a restart', async () => {
   const quickMessages = [createMessage('Start pump', [{ modbus: WRITE_REQUEST }])];
   await openConnectedBuilder({ profiles: [PROFILE], quickMessages });
   await runTask('Quick tab', 'Send Start pump');
 
+  await restartApp();
   await openReportFromTabs();
+  expect(screen.getByText('Writes (0)')).toBeVisible();
+
+  await pressControls('Choose writes', /^Pump/, 'Add to report');
 
   expect(screen.getByText('Pump: ON')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useReport } from '../../hooks/useReport';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { FULL_SCOPE } from '../../models/report/reportScope';
@@ -10,6 +11,7 @@ import { ReportFields } from './ReportFields';
 import { ReportScopeRows } from './ReportScopeRows';
 import { ReportSummary } from './ReportSummary';
 import { ShareReportAction } from './ShareReportAction';
+import { UnassignedWrites } from './UnassignedWrites';
 import { WriteHistoryHeading } from './WriteHistoryHeading';
 import { WriteRecordRow } from './WriteRecordRow';
 
@@ -20,12 +22,16 @@ export function ReportView({ profile }: { profile: Profile }): ReactElement {
   const { report, isReading } = preview;
   const { records } = report.writeHistory;
   const listedRecords = useMemo(() => [...records].reverse(), [records]);
+  const unassignedRecords = useServices().writeHistoryStore.listUnassignedRecords(profile);
   return (
     <>
       <CardList
         data={listedRecords}
         header={
           <>
+            {unassignedRecords.length > 0 && (
+              <UnassignedWrites profile={profile} records={unassignedRecords} />
+            )}
             <Section icon="clipboard-check-outline" title={profile.name}>
               <ReportScopeRows
                 profile={profile}

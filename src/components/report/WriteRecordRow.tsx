@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { getRecordName } from '../../models/report/describeReport';
-import { describeWriteOutcome, isBroadcast, WRITE_OUTCOMES } from '../../models/report/writeRecord';
+import { describeWriteChange, describeWriteOrigin } from '../../models/report/describeReport';
+import { describeWriteOutcome, WRITE_OUTCOMES } from '../../models/report/writeRecord';
 import type { WriteRecord } from '../../models/schema/writeHistory';
-import { formatDateTime } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
 import { SEVERITY_APPEARANCES } from '../common/Banner';
 import { StatusLabel } from '../common/StatusLabel';
@@ -20,22 +19,14 @@ const TOTAL_APPEARANCES = {
 
 export function WriteRecordRow({ record }: { record: WriteRecord }): ReactElement {
   const { addressNotation } = useSettings();
-  const { ts, count, slaveId, oldText, newText, outcome } = record;
-  const details = [
-    formatDateTime(ts),
-    isBroadcast(record) ? 'All slaves' : `Slave ${slaveId}`,
-    count > 1 && `${count} times`,
-  ];
   return (
     <View accessible style={styles.row}>
-      <AppText variant="strong">
-        {`${getRecordName(record, addressNotation)}: ${oldText === null ? '' : `${oldText} → `}${newText}`}
-      </AppText>
+      <AppText variant="strong">{describeWriteChange(record, addressNotation)}</AppText>
       <AppText variant="detail" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
+        {describeWriteOrigin(record)}
       </AppText>
       <StatusLabel
-        {...TOTAL_APPEARANCES[WRITE_OUTCOMES[outcome].total]}
+        {...TOTAL_APPEARANCES[WRITE_OUTCOMES[record.outcome].total]}
         text={describeWriteOutcome(record)}
       />
     </View>

@@ -42,7 +42,7 @@ export function listGroupSelection(differences: Difference[]): string[] {
 }
 
 /** Returns set without keys if it has all of them, and otherwise with them. */
-export function toggleKeys(set: ReadonlySet<string>, keys: string[]): Set<string> {
+export function toggleKeys<Key>(set: ReadonlySet<Key>, keys: Key[]): Set<Key> {
   const result = new Set(set);
   const hasAll = keys.every((key) => set.has(key));
   keys.forEach((key) => (hasAll ? result.delete(key) : result.add(key)));

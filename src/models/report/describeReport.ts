@@ -1,10 +1,11 @@
 import type { WriteRecord } from '../schema/writeHistory';
 import { describeAddress, type AddressNotation } from '../text/address';
 import { formatCount } from '../text/countText';
+import { formatDateTime } from '../text/timeText';
 import { formatValueWithUnit, getQualifiedName } from '../values/registerDisplay';
 import { countTotals, type RegisterCheck, type Report, type TotalKey } from './report';
 import { countWrites } from './writeHistory';
-import { describeWriteOutcome, WRITE_OUTCOMES } from './writeRecord';
+import { describeWriteOutcome, isBroadcast, WRITE_OUTCOMES } from './writeRecord';
 
 const TOTAL_NAMES: Record<TotalKey, string> = {
   pass: 'passed',
@@ -51,6 +52,19 @@ function describeFailedCheck(
 ): string {
   const suffix = reading?.status === 'ok' ? `, ${formatValueWithUnit(register, reading)}` : '';
   return `${getQualifiedName(register, notation)} · ${reason}${suffix}`;
+}
+
+/** Returns text such as "Setpoint: 20.0 °C → 21.5 °C". */
+export function describeWriteChange(record: WriteRecord, notation: AddressNotation): string {
+  const { oldText, newText } = record;
+  return `${getRecordName(record, notation)}: ${oldText === null ? '' : `${oldText} → `}${newText}`;
+}
+
+/** Returns the date, the slave and the number of repeats. */
+export function describeWriteOrigin(record: WriteRecord): string {
+  const { ts, slaveId, count } = record;
+  const slaveText = isBroadcast(record) ? 'All slaves' : `Slave ${slaveId}`;
+  return `${formatDateTime(ts)} · ${slaveText}${count > 1 ? ` · ${count} times` : ''}`;
 }
 
 function describeFailedWrite(record: WriteRecord, notation: AddressNotation): string {

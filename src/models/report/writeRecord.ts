@@ -10,11 +10,11 @@ import {
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getWriteStatus } from '../commissioning/writeStatus';
+import { findTouchedRegisters } from '../listen/observedValues';
 import { formatWrittenValues } from '../monitor/describeWrite';
-import { isWrittenBy } from '../monitor/liveness';
 import { describeFailureCause } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
-import { getSlaveId, type Profile } from '../schema/profile';
+import type { Profile } from '../schema/profile';
 import type { WriteRecord } from '../schema/writeHistory';
 import { getTableFunctionCode } from '../text/address';
 import { formatList, formatValues } from '../text/describeRequest';
@@ -58,44 +58,29 @@ function classifyResult(result: ModbusResult): Pick<WriteRecord, 'outcome' | 'er
   }
 }
 
-/** The words are decoded only if they are the whole value of one register of profile. */
 function describePayload(
-  profile: Profile,
   request: RecordedRequest,
-): Pick<WriteRecord, 'target' | 'label' | 'newText'> {
+): Pick<WriteRecord, 'target' | 'values' | 'label' | 'newText'> {
   if (request.fc === 'custom') {
     return {
       target: null,
+      values: [],
       label: `Function 0x${formatHexNumber(request.functionCode, 2)}`,
       newText: formatList(request.data.map((byte) => `0x${formatHexNumber(byte, 2)}`)) || 'No data',
     };
   }
   const { fc, values } = request;
   const address = request.fc === 23 ? request.writeAddress : request.address;
-  const registers = profile.registers.filter((register) =>
-    isWrittenBy(request, register, getSlaveId(profile, register)),
-  );
-  const wholeRegister = registers.find(
-    (register) =>
-      register.address === address &&
-      getRegisterCount(register) === values.length &&
-      !needsReadBeforeWrite(register),
-  );
-  const target = { fc: getTableFunctionCode(fc), address };
-  if (wholeRegister) {
-    const newText = formatValueWithUnit(wholeRegister, { raw: values }, 'exact');
-    return { target, label: wholeRegister.label, newText };
-  }
   return {
-    target,
-    label: formatList([...new Set(registers.flatMap(({ label }) => label || []))]),
+    target: { fc: getTableFunctionCode(fc), address },
+    values,
+    label: '',
     newText: formatValues(fc, values) + (isBitFunctionCode(fc) ? '' : ' (raw)'),
   };
 }
 
 /** Records what the bus alone shows of a write. request must have been transmitted. */
 export function createWriteRecord(
-  profile: Profile,
   request: RecordedRequest,
   result: ModbusResult,
   ts: number,
@@ -107,9 +92,31 @@ export function createWriteRecord(
     slaveId: request.slaveId,
     oldText: null,
     readBackText: null,
-    ...describePayload(profile, request),
+    excludedProfileIds: [],
+    ...describePayload(request),
     ...classifyResult(result),
   };
+}
+
+/** Names the written registers of profile. The words are decoded only if they are the whole value of one. */
+export function labelWriteRecord(profile: Profile, record: WriteRecord): WriteRecord {
+  const { slaveId, target, values } = record;
+  if (target === null) {
+    return record;
+  }
+  const registers = findTouchedRegisters(profile, { ...target, slaveId, quantity: values.length });
+  const wholeRegister = registers.find(
+    (register) =>
+      register.address === target.address &&
+      getRegisterCount(register) === values.length &&
+      !needsReadBeforeWrite(register),
+  );
+  if (wholeRegister) {
+    const newText = formatValueWithUnit(wholeRegister, { raw: values }, 'exact');
+    return { ...record, label: wholeRegister.label, newText };
+  }
+  const labels = new Set(registers.flatMap(({ label }) => label || []));
+  return { ...record, label: formatList([...labels]) };
 }
 
 /** Adds the register, the old value and the read-back of write to its record. */

@@ -12,6 +12,8 @@ const writeRecordSchema = z.object({
   slaveId: z.number(),
   /** null for a custom function code. */
   target: z.object({ fc: z.literal(READ_FUNCTION_CODES), address: z.number() }).nullable(),
+  /** The words or bits that start at target. */
+  values: z.array(z.number()).default([]),
   /** Empty if the profile has no labelled register at target. */
   label: z.string().default(''),
   oldText: z.string().nullable().default(null),
@@ -29,8 +31,13 @@ const writeRecordSchema = z.object({
   ]),
   /** Why the request was not acknowledged, in the user's words; null if it was, or is a broadcast. */
   errorText: z.string().nullable().default(null),
+  /** For an unassigned write, the profiles that the user has said it does not belong to. */
+  excludedProfileIds: z.array(z.string()).default([]),
 });
 export type WriteRecord = z.infer<typeof writeRecordSchema>;
+
+/** The ID of the history whose writes are not known to belong to any profile. */
+export const UNASSIGNED_HISTORY_ID = 'unassigned';
 
 /** The writes to the slaves of one profile. id is that of the profile. */
 export const writeHistorySchema = z.object({

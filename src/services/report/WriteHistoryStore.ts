@@ -7,65 +7,51 @@ import {
   completeWriteRecord,
   createWriteRecord,
   isRecordedRequest,
+  labelWriteRecord,
   type RecordedRequest,
 } from '../../models/report/writeRecord';
-import { getSlaveId, type Profile } from '../../models/schema/profile';
-import { isSameBusConfig } from '../../models/schema/serialConfig';
-import type { WriteHistory, WriteRecord } from '../../models/schema/writeHistory';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import {
+  UNASSIGNED_HISTORY_ID,
+  type WriteHistory,
+  type WriteRecord,
+} from '../../models/schema/writeHistory';
 import type { CancelTimer } from '../../platform/Clock';
-import { getBusConfig, type ConnectionState } from '../connection/connectionState';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import type { RegisterWriter } from '../writes/RegisterWriter';
 
 /** Repeat and a snapshot write many times a second, so the writes of this interval share a save. */
 const SAVE_INTERVAL_MS = 2000;
 
-function hasSlave(profile: Profile, slaveId: number): boolean {
-  return (
-    slaveId === BROADCAST_SLAVE_ID ||
-    profile.registers.some((register) => getSlaveId(profile, register) === slaveId)
-  );
-}
-
-/** Serial settings that the profile or the connection does not know count as equal. */
-function matchesConnection({ serialConfig, framing }: Profile, state: ConnectionState): boolean {
-  const config = state.transport === 'usb' && serialConfig !== null ? serialConfig : state.config;
-  return isSameBusConfig({ ...config, framing }, getBusConfig(state));
+function getAddressedIds(profile: Profile): Set<number> {
+  return new Set([BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]);
 }
 
 /**
  * Keeps the writes to each profile's slaves until the user clears them. It takes them from the
- * request queue, so no tool has to report its own.
+ * request queue, so no tool has to report its own. Profiles of different sites often share a slave
+ * ID, so a request that names no profile is unassigned unless its slave is being polled.
  */
 export class WriteHistoryStore {
   /** By profile ID. They are newer than those in savedData. */
   private readonly unsavedHistories = new Map<string, WriteHistory>();
   /** The records that wait for the read-back of their register. */
   private readonly pendingRecords = new WeakMap<ModbusRequest, WriteRecord>();
-  /** The profiles that Monitor has shown live since the connection opened. */
-  private readonly monitoredIds = new Set<string>();
   private savedAtMs = -Infinity;
   private cancelSave: CancelTimer | null = null;
 
   constructor(
     private readonly services: MonitorServices,
-    feed: ReadingFeed,
+    private readonly feed: ReadingFeed,
     private readonly writer: RegisterWriter,
   ) {
-    const { connection, lifecycle, requestQueue, savedData } = services;
+    const { lifecycle, requestQueue, savedData } = services;
     requestQueue.on('result', (request, result) => {
       if (isRecordedRequest(request) && wasTransmitted(result)) {
         this.addWrite(request, result);
       }
     });
     writer.on('write', (profile, write) => this.completeWrite(profile, write));
-    feed.subscribe(() => {
-      const { status, profileId } = feed.getState();
-      if (status === 'running' && profileId !== null) {
-        this.monitoredIds.add(profileId);
-      }
-    });
-    connection.on('closed', () => this.monitoredIds.clear());
     lifecycle.on('background', () => this.saveHistories());
     let previousProfiles = savedData.profiles.getState();
     savedData.profiles.subscribe(() => {
@@ -89,20 +75,56 @@ export class WriteHistoryStore {
     writeHistories.setState(writeHistories.getState().filter(({ id }) => id !== profileId));
   }
 
+  /** Returns the unassigned writes that may belong to profile, oldest first. */
+  listUnassignedRecords(profile: Profile): WriteRecord[] {
+    const slaveIds = getAddressedIds(profile);
+    return this.getHistory(UNASSIGNED_HISTORY_ID).records.filter(
+      ({ slaveId, excludedProfileIds }) =>
+        slaveIds.has(slaveId) && !excludedProfileIds.includes(profile.id),
+    );
+  }
+
+  /**
+   * isIncludedByTs has the user's answer for unassigned records, by their ts. An included record moves
+   * to the history of profile, and an excluded one stays for the other profiles.
+   */
+  assignRecords(profile: Profile, isIncludedByTs: ReadonlyMap<number, boolean>): void {
+    const unassignedHistory = this.getHistory(UNASSIGNED_HISTORY_ID);
+    const remainingRecords: WriteRecord[] = [];
+    let history = this.getHistory(profile.id);
+    for (const record of unassignedHistory.records) {
+      const isIncluded = isIncludedByTs.get(record.ts);
+      if (isIncluded === undefined) {
+        remainingRecords.push(record);
+      } else if (isIncluded) {
+        history = appendRecord(history, labelWriteRecord(profile, record));
+      } else {
+        const excludedProfileIds = [...record.excludedProfileIds, profile.id];
+        remainingRecords.push({ ...record, excludedProfileIds });
+      }
+    }
+    const records = [...history.records].sort((first, second) => first.ts - second.ts);
+    this.setHistory({ ...history, records });
+    this.setHistory({ ...unassignedHistory, records: remainingRecords });
+    this.saveHistories();
+  }
+
+  private setHistory(history: WriteHistory): void {
+    this.unsavedHistories.set(history.id, history);
+  }
+
   private addWrite(request: RecordedRequest, result: ModbusResult): void {
     const { clock, savedData } = this.services;
-    const ts = clock.getEpochMs();
+    const record = createWriteRecord(request, result, clock.getEpochMs());
     const writerProfile = this.writer.findRequestProfile(request);
     if (writerProfile === null) {
-      for (const profile of this.findSlaveProfiles(request.slaveId)) {
-        const record = createWriteRecord(profile, request, result, ts);
-        this.unsavedHistories.set(profile.id, mergeRecord(this.getHistory(profile.id), record));
-      }
+      const profile = this.findPolledProfile(request.slaveId);
+      const history = this.getHistory(profile?.id ?? UNASSIGNED_HISTORY_ID);
+      this.setHistory(mergeRecord(history, profile ? labelWriteRecord(profile, record) : record));
     } else if (savedData.profiles.getState().some(({ id }) => id === writerProfile.id)) {
-      const { id } = writerProfile;
-      const record = createWriteRecord(writerProfile, request, result, ts);
-      this.pendingRecords.set(request, record);
-      this.unsavedHistories.set(id, appendRecord(this.getHistory(id), record));
+      const labelledRecord = labelWriteRecord(writerProfile, record);
+      this.pendingRecords.set(request, labelledRecord);
+      this.setHistory(appendRecord(this.getHistory(writerProfile.id), labelledRecord));
     }
     this.scheduleSave();
   }
@@ -114,23 +136,14 @@ export class WriteHistoryStore {
     if (index >= 0) {
       const records = history.records.slice();
       records[index] = completeWriteRecord(records[index], write);
-      this.unsavedHistories.set(id, { ...history, records });
+      this.setHistory({ ...history, records });
       this.scheduleSave();
     }
   }
 
-  /**
-   * Profiles of different sites often share a slave ID. Those monitored on this connection are known
-   * to be on this bus; without one, any profile that has its serial settings may be.
-   */
-  private findSlaveProfiles(slaveId: number): Profile[] {
-    const { connection, savedData } = this.services;
-    const selectProfiles = (isOnBus: (profile: Profile) => boolean): Profile[] =>
-      savedData.profiles.getState().filter((item) => isOnBus(item) && hasSlave(item, slaveId));
-    const monitoredProfiles = selectProfiles(({ id }) => this.monitoredIds.has(id));
-    return monitoredProfiles.length > 0
-      ? monitoredProfiles
-      : selectProfiles((profile) => matchesConnection(profile, connection.getState()));
+  private findPolledProfile(slaveId: number): Profile | null {
+    const profile = this.feed.getActiveId() === null ? null : this.feed.getProfile();
+    return profile && getAddressedIds(profile).has(slaveId) ? profile : null;
   }
 
   private scheduleSave(): void {
