@@ -1,4 +1,4 @@
-import { areBytesEqual } from '../../modbus/pdu/packing';
+import { countMatchingBytes } from '../../modbus/pdu/packing';
 import type { ReceivedBytes } from '../bus/trafficEvents';
 
 /** How much later a busy JavaScript thread may deliver an echo that is known to come. */
@@ -11,10 +11,18 @@ interface EchoWindow {
   latestEchoMs: number;
 }
 
+/** A frame keeps a valid CRC with one final 00 more or less, and a response can then parse as a request. */
+function isCopyOf(response: Uint8Array, bytes: Uint8Array): boolean {
+  return (
+    Math.abs(response.length - bytes.length) <= 1 &&
+    countMatchingBytes(response, bytes) === Math.min(response.length, bytes.length)
+  );
+}
+
 /**
  * Tells the echo of a response from a request. An FC05 or FC06 response equals its request, so a copy
- * can also be the master's next write. Every other response shows whether the adapter echoes; until
- * one has, the arrival time decides.
+ * can also be the master's next write. Every other response, and one that no copy follows, shows
+ * whether the adapter echoes. Until then, the arrival time decides.
  */
 export class EchoFilter {
   private echoState: 'unknown' | 'present' | 'absent' = 'unknown';
@@ -34,13 +42,21 @@ export class EchoFilter {
     }
   }
 
+  /** True if the adapter is known to echo, and the echo of the last response has not arrived. */
+  isEchoDue(): boolean {
+    return this.echoState === 'present' && this.window !== null;
+  }
+
   /** Takes every valid frame, in order. Returns true if it is an echo. */
   consumeEcho({ bytes, startMs }: ReceivedBytes, isSingleWrite: boolean): boolean {
     const { window } = this;
-    if (!areBytesEqual(bytes, this.lastResponse)) {
-      if (this.echoState === 'unknown' && window !== null) {
-        this.echoState = 'absent';
-      }
+    const isCopy = isCopyOf(this.lastResponse, bytes);
+    const isEchoMissing =
+      window !== null && (!isCopy || startMs >= window.latestEchoMs + MAX_STALL_MS);
+    if (this.echoState === 'unknown' && isEchoMissing) {
+      this.echoState = 'absent';
+    }
+    if (!isCopy) {
       return false;
     }
     this.window = null;

@@ -47,13 +47,13 @@ export class RtuRequestLocator {
   /** Returns the broadcast, or the frame for one of slaveIds, that ends with the last byte, or null. */
   findRequest(): { bytes: Uint8Array; message: Message } | null {
     const { buffer } = this;
-    // The data of a frame that is still arriving can look like a request.
-    const maxStart = Math.min(
-      buffer.length - MIN_RTU_FRAME_LENGTH,
-      this.startsWithIncompleteFrame() ? MIN_DATA_OFFSET - 1 : Infinity,
-    );
-    for (let start = 0; start <= maxStart; start++) {
-      if (this.canStartRequest(start) && hasValidCrc(buffer, start)) {
+    const isFrameArriving = this.startsWithIncompleteFrame();
+    const lastGapIndex = this.followsGap.lastIndexOf(true);
+    for (let start = 0; start <= buffer.length - MIN_RTU_FRAME_LENGTH; start++) {
+      // The data of a frame that is still arriving can look like a request. A gap before the request,
+      // and none inside it, shows that the frame was truncated instead.
+      const mayBeData = isFrameArriving && start >= MIN_DATA_OFFSET && start !== lastGapIndex;
+      if (!mayBeData && this.canStartRequest(start) && hasValidCrc(buffer, start)) {
         const bytes = buffer.slice(start);
         return { bytes, message: { slaveId: bytes[0], pdu: bytes.subarray(1, -CRC_LENGTH) } };
       }

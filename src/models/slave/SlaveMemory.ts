@@ -18,6 +18,8 @@ interface Table {
   /** A word, or 0 or 1, by address. An address that has never been set is absent. */
   words: Map<number, number>;
   writableAddresses: Set<number>;
+  /** The registers whose value or exponent is at each address. */
+  registersByAddress: Map<number, RegisterDef[]>;
 }
 
 export function listAddresses({ address, quantity }: AddressRange): number[] {
@@ -44,6 +46,7 @@ export class SlaveMemory {
   readonly restrictedSlaveIds: ReadonlySet<number>;
 
   private readonly tables = new Map<string, Table>();
+  private readonly changedRegisters = new Set<RegisterDef>();
 
   constructor(
     readonly profile: Profile,
@@ -56,9 +59,14 @@ export class SlaveMemory {
       const range = getRegisterRange(profile, register);
       const isUnrestricted = !this.restrictedSlaveIds.has(range.slaveId);
       // A profile cannot mark text as writable, so the missing mark says nothing about it.
-      this.addRange(range, isUnrestricted || register.isWritable || !supportsWriting(register));
+      this.addRange(
+        register,
+        range,
+        isUnrestricted || register.isWritable || !supportsWriting(register),
+      );
       if (register.scaleFactorAddress !== null) {
         this.addRange(
+          register,
           { ...range, address: register.scaleFactorAddress, quantity: 1 },
           isUnrestricted,
         );
@@ -83,11 +91,22 @@ export class SlaveMemory {
   }
 
   writeWords(start: Omit<TableRange, 'quantity'>, newWords: readonly number[]): void {
-    const { words } = this.getTable(start);
+    const { words, registersByAddress } = this.getTable(start);
     if (newWords.some((word, index) => word !== words.get(start.address + index))) {
-      newWords.forEach((word, index) => words.set(start.address + index, word));
+      newWords.forEach((word, index) => {
+        const address = start.address + index;
+        words.set(address, word);
+        registersByAddress.get(address)?.forEach((register) => this.changedRegisters.add(register));
+      });
       this.onChange?.();
     }
+  }
+
+  /** Returns the registers whose words or exponent were written since the previous call. */
+  takeChangedRegisters(): RegisterDef[] {
+    const registers = [...this.changedRegisters];
+    this.changedRegisters.clear();
+    return registers;
   }
 
   /** False while register reads as zero only because nothing has set it. */
@@ -119,15 +138,18 @@ export class SlaveMemory {
         endAddress: -Infinity,
         words: new Map(),
         writableAddresses: new Set(),
+        registersByAddress: new Map(),
       }
     );
   }
 
-  private addRange(range: TableRange, isWritable: boolean): void {
+  private addRange(register: RegisterDef, range: TableRange, isWritable: boolean): void {
     const table = this.getTable(range);
     table.startAddress = Math.min(table.startAddress, range.address);
     table.endAddress = Math.max(table.endAddress, getEndAddress(range));
     for (const address of listAddresses(range)) {
+      const otherRegisters = table.registersByAddress.get(address) ?? [];
+      table.registersByAddress.set(address, [...otherRegisters, register]);
       if (isWritable) {
         table.writableAddresses.add(address);
       }

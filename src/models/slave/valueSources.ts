@@ -8,19 +8,24 @@ import { decodeSample, formatExactValue } from '../values/registerSample';
 import type { SlaveMemory } from './SlaveMemory';
 import { setValueTexts } from './valueChange';
 
+const storedValuesByMemory = new WeakMap<SlaveMemory, Map<string, StoredValue>>();
+
 function getStoredFormatKey(register: RegisterDef): string {
   return `${getFormatKey(register)}:${getRegisterCount(register)}`;
 }
 
-export function createStoredValues(memory: SlaveMemory): StoredValue[] {
-  return memory.profile.registers
-    .filter((register) => memory.hasValue(register))
-    .map((register) => {
-      const sample = memory.getSample(register);
-      const isMeasurement = decodeSample(register, sample).status === 'ok';
-      const text = isMeasurement ? formatExactValue(register, sample) : null;
-      return { registerId: register.id, formatKey: getStoredFormatKey(register), ...sample, text };
-    });
+/** Formats only the registers that changed since the previous call, because a save delays a response. */
+export function collectStoredValues(memory: SlaveMemory): StoredValue[] {
+  const valuesById = storedValuesByMemory.get(memory) ?? new Map<string, StoredValue>();
+  storedValuesByMemory.set(memory, valuesById);
+  for (const register of memory.takeChangedRegisters().filter((item) => memory.hasValue(item))) {
+    const sample = memory.getSample(register);
+    const isMeasurement = decodeSample(register, sample).status === 'ok';
+    const text = isMeasurement ? formatExactValue(register, sample) : null;
+    const formatKey = getStoredFormatKey(register);
+    valuesById.set(register.id, { registerId: register.id, formatKey, ...sample, text });
+  }
+  return [...valuesById.values()];
 }
 
 /** A register whose type, order or scale was edited keeps its value in engineering units, if that still fits. */

@@ -89,7 +89,7 @@ export class RequestReader {
     const previous = this.previousRequest;
     return (
       previous !== null &&
-      !this.slaveIds.includes(header.slaveId) &&
+      (!this.slaveIds.includes(header.slaveId) || this.echoFilter.isEchoDue()) &&
       hasExpectedHeader(previous.request, header)
     );
   }

@@ -4,7 +4,7 @@ import type { Snapshot } from '../../models/schema/snapshot';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
 import { applyChanges, setValueTexts, type SampleChange } from '../../models/slave/valueChange';
 import {
-  createStoredValues,
+  collectStoredValues,
   listMatchingSnapshots,
   loadStoredValues,
   matchSnapshot,
@@ -57,7 +57,7 @@ export class SlaveValueStore {
       }
     });
     const values = previous
-      ? createStoredValues(previous)
+      ? collectStoredValues(previous)
       : this.savedData.slaveValues.getState().find(({ id }) => id === profile.id)?.values;
     if (values) {
       loadStoredValues(memory, values);
@@ -93,7 +93,7 @@ export class SlaveValueStore {
   saveValues(profileId: string): void {
     this.unsavedIds.delete(profileId);
     const memory = this.memories.get(profileId);
-    const values = memory ? createStoredValues(memory) : [];
+    const values = memory ? collectStoredValues(memory) : [];
     if (values.length > 0) {
       const { slaveValues } = this.savedData;
       const otherItems = slaveValues.getState().filter(({ id }) => id !== profileId);
