@@ -25,12 +25,15 @@ export function createSlaveProfile(registers: Partial<RegisterDef>[]) {
   });
 }
 
-/** Returns a stopped server on an empty bus. Slaves 1 and 3 have holding registers 0 and 1. */
-export async function createSlaveServer(options: Parameters<typeof connectFakeBus>[0] = {}) {
+/** Returns a stopped server on an empty bus. By default, slaves 1 and 3 have holding registers 0 and 1. */
+export async function createSlaveServer(
+  options: Parameters<typeof connectFakeBus>[0] = {},
+  registers: Partial<RegisterDef>[] = [{ dataType: 'uint32' }, { dataType: 'uint32', slaveId: 3 }],
+) {
   const services = await connectFakeBus(options);
   const { fakeClock, serialPort, bus } = services.platform;
   bus.slaves = [];
-  const profile = createSlaveProfile([{ dataType: 'uint32' }, { dataType: 'uint32', slaveId: 3 }]);
+  const profile = createSlaveProfile(registers);
   const memory = new SlaveMemory(profile);
   memory.writeWords({ slaveId: 1, fc: 3, address: 0 }, [253, 7]);
   const profiles = new Store([profile]);
@@ -49,8 +52,8 @@ export async function createSlaveServer(options: Parameters<typeof connectFakeBu
   return { ...services, fakeClock, profiles, memory, server, responses, receiveBytes };
 }
 
-export async function startSlaveServer(options?: Parameters<typeof connectFakeBus>[0]) {
-  const context = await createSlaveServer(options);
+export async function startSlaveServer(...args: Parameters<typeof createSlaveServer>) {
+  const context = await createSlaveServer(...args);
   await context.fakeClock.runUntilSettled(context.server.start('device'));
   return context;
 }

@@ -9,17 +9,10 @@ import type { DeviceChoice } from '../devices/deviceSearch';
 import { useAddProfile } from '../hooks/useAddProfile';
 import { useListenActions } from '../hooks/useListenActions';
 import { useObservedSlave } from '../hooks/useObservedSlave';
-import { findUnchangedIds } from '../models/monitor/liveness';
-import { listSlaveIds, type Profile } from '../models/schema/profile';
+import { hasRegistersOf } from '../models/listen/observedValues';
+import { listSlaveIds } from '../models/schema/profile';
 
 type Props = StaticScreenProps<{ slaveId: number }>;
-
-function hasRegistersOf(profile: Profile, device: Profile): boolean {
-  return (
-    device.registers.length > 0 &&
-    findUnchangedIds(profile, device).size === device.registers.length
-  );
-}
 
 /** Chooses the profile through which Monitor shows what another master reads from a slave. */
 export function ShowAsScreen({ route }: Props): ReactElement {

@@ -5,11 +5,13 @@ import type { ReactElement } from 'react';
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
 import { ObservedDevicePicker } from '../components/listen/ObservedDevicePicker';
+import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { useAddProfile } from '../hooks/useAddProfile';
 import { useObservedSlave } from '../hooks/useObservedSlave';
-import { listSlaveIds } from '../models/schema/profile';
+import { hasRegistersOf } from '../models/listen/observedValues';
+import { listSlaveIds, type Profile } from '../models/schema/profile';
 import { createProfileForRanges } from '../models/slave/extendProfile';
 
 type Props = StaticScreenProps<{ slaveId: number }>;
@@ -19,8 +21,10 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
   const { slaveId } = route.params;
   const navigation = useNavigation();
   const { recordingGuard, sniffer } = useServices();
+  const profiles = useProfiles();
   const addProfile = useAddProfile();
   const { ranges, copyDevice } = useObservedSlave(slaveId);
+  const hasOnlyThisSlave = (profile: Profile): boolean => isEqual(listSlaveIds(profile), [slaveId]);
 
   function openProfile(getProfileId: () => string): void {
     recordingGuard.confirmEnd(() => {
@@ -32,12 +36,16 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
   function openCopy(choice: DeviceChoice): void {
     const copy = copyDevice(choice);
     if (copy) {
-      openProfile(() => addProfile(copy).id);
+      // An earlier copy has the values that the user set.
+      const earlierCopy = profiles.find(
+        (item) => hasOnlyThisSlave(item) && hasRegistersOf(item, copy),
+      );
+      openProfile(() => (earlierCopy ?? addProfile(copy)).id);
     }
   }
 
   function handlePick(choice: DeviceChoice): void {
-    if (choice.kind === 'profile' && isEqual(listSlaveIds(choice.profile), [slaveId])) {
+    if (choice.kind === 'profile' && hasOnlyThisSlave(choice.profile)) {
       openProfile(() => choice.profile.id);
     } else {
       openCopy(choice);

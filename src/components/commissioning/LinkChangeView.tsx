@@ -50,9 +50,11 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   usePreventRemove(isRunning, () => void linkChanger.stop());
 
   function submitDraft(draft: LinkDraft, values: LinkValue[]): void {
-    setOpenDraft(null);
-    setSubmittedDraft(draft);
-    recordingGuard.confirmEnd(() => void linkChanger.changeLink(profile, { ...draft, values }));
+    recordingGuard.confirmEnd(() => {
+      setOpenDraft(null);
+      setSubmittedDraft(draft);
+      void linkChanger.changeLink(profile, { ...draft, values });
+    });
   }
 
   function checkAgain(change: LinkChange): void {

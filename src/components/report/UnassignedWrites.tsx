@@ -11,8 +11,8 @@ import type { WriteRecord } from '../../models/schema/writeHistory';
 import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
+import { ChoiceRow } from '../form/ChoiceRow';
 import { RowGroup } from '../form/RowGroup';
-import { ChoiceRow } from '../import/ChoiceRow';
 
 /** The dialog renders all its rows at once. The banner offers older records after these. */
 const MAX_ROW_COUNT = 100;

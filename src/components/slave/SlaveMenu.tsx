@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
@@ -8,12 +8,14 @@ import { useSnapshot } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import { listMatchingSnapshots } from '../../models/slave/valueSources';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
+import { SnapshotChoiceDialog } from './SnapshotChoiceDialog';
 
 export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
   const { readingFeed, slaveValueStore } = useServices();
   const { snapshots } = useSavedSnapshots();
   const confirmSave = useConfirmSave('slaveValues');
+  const [isChoosingSnapshot, setIsChoosingSnapshot] = useState(false);
   const hasReadings = useSnapshot(
     readingFeed.statistics.subscribe,
     () => slaveValueStore.listLastReadings(profile).length > 0,
@@ -37,14 +39,27 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
         confirmSave('Values set from the last readings.');
       },
     },
-    ...matchingSnapshots.map((snapshot): MenuAction => ({
-      label: `Use “${snapshot.name}”`,
+    {
+      label: 'Use a snapshot…',
       icon: 'content-save-cog-outline',
-      onPress: () => {
-        slaveValueStore.loadSnapshot(profile, snapshot);
-        confirmSave('Values set from the snapshot.');
-      },
-    })),
+      disabled: matchingSnapshots.length === 0,
+      onPress: () => setIsChoosingSnapshot(true),
+    },
   ];
-  return <OverflowMenu label="Act as device menu" actions={actions} />;
+  return (
+    <>
+      <OverflowMenu label="Act as device menu" actions={actions} />
+      {isChoosingSnapshot && (
+        <SnapshotChoiceDialog
+          snapshots={matchingSnapshots}
+          onChoose={(snapshot) => {
+            setIsChoosingSnapshot(false);
+            slaveValueStore.loadSnapshot(profile, snapshot);
+            confirmSave('Values set from the snapshot.');
+          }}
+          onDismiss={() => setIsChoosingSnapshot(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -2,6 +2,7 @@ import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { containsRange, overlapsRange, type AddressRange } from '../../modbus/pdu/readPlan';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { ValueBlock } from '../builder/responseValues';
+import { findUnchangedIds } from '../monitor/liveness';
 import { getPolledValues } from '../monitor/pollPlan';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
@@ -15,6 +16,14 @@ type SlaveRange = TableAddress & AddressRange & { slaveId: number };
 export interface NamedValue {
   name: string;
   text: string;
+}
+
+/** True if profile was saved from device, and still has all its registers. */
+export function hasRegistersOf(profile: Profile, device: Profile): boolean {
+  return (
+    device.registers.length > 0 &&
+    findUnchangedIds(profile, device).size === device.registers.length
+  );
 }
 
 /** Returns the registers that have a word of their value, or their exponent, in range. */

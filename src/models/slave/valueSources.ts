@@ -58,7 +58,7 @@ export function matchSnapshot(profile: Profile, snapshot: Snapshot): Map<Registe
   return texts;
 }
 
-/** Returns the snapshots of which most values belong to registers of profile, oldest first. */
+/** Returns the snapshots of which most values belong to registers of profile, newest first. */
 export function listMatchingSnapshots(profile: Profile, snapshots: Snapshot[]): Snapshot[] {
   return snapshots
     .filter(
@@ -66,5 +66,5 @@ export function listMatchingSnapshots(profile: Profile, snapshots: Snapshot[]): 
         matchSnapshot(profile, snapshot).size >
         snapshot.values.filter(({ value }) => value).length / 2,
     )
-    .sort((first, second) => first.savedAt - second.savedAt);
+    .sort((first, second) => second.savedAt - first.savedAt);
 }

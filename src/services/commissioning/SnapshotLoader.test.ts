@@ -133,7 +133,7 @@ it('writes two fields of one word, and keeps its other bits', async () => {
 
 it('names what could not be saved, and never writes it', async () => {
   const registers = [
-    { sentinelLabels: { 65535: 'No sensor' } },
+    { dataType: 'bcd16', sentinelLabels: { 65535: 'No sensor' } },
     { address: 1, readMode: 'never' },
     { address: 50 },
   ];

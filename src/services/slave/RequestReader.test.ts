@@ -62,18 +62,39 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     expect(responses.slice(1)).toEqual([READ_RESPONSE]);
   });
 
-  it.each([
-    ['with the 00 after it', [0], '01 03 02 0000 B844 00'],
-    ['without its last byte', [0, 0x0185], '01 03 04 0000 0185 3A00'],
-  ])('ignores an echo that is a valid request %s', async (_, words, echo) => {
+  it('ignores an echo that is a valid request without its final 00', async () => {
     const { receiveBytes, responses, memory, fakeClock } = await startSlaveServer();
-    memory.writeWords({ slaveId: 1, fc: 3, address: 0 }, words);
-    await receiveBytes([createRtuFrame(`01 03 0000 000${words.length}`)]);
+    memory.writeWords({ slaveId: 1, fc: 3, address: 0 }, [0, 0x0185]);
+    await receiveBytes([createRtuFrame('01 03 0000 0002')]);
 
-    await receiveBytes([parseHexBytes(echo)], chunkLength);
+    await receiveBytes([responses[0]], chunkLength);
     await fakeClock.advanceTime(2000);
 
-    expect(responses).toHaveLength(1);
+    expect(responses).toEqual([parseHexBytes('01 03 04 0000 0185 3A00')]);
+  });
+});
+
+describe('with an echo that a following 00 makes a valid request', () => {
+  const REQUEST = createRtuFrame('11 03 0000 0001');
+  const ECHO = parseHexBytes('11 03 02 0000 7987');
+
+  it('does not answer it', async () => {
+    const { receiveBytes, responses } = await startSlaveServer({}, [{ slaveId: 17 }]);
+    await receiveBytes([REQUEST]);
+
+    await receiveBytes([ECHO, parseHexBytes('00')]);
+
+    expect(responses).toEqual([ECHO]);
+  });
+
+  it('executes a broadcast that directly follows it', async () => {
+    const { receiveBytes, memory } = await startSlaveServer({}, [{ slaveId: 17 }]);
+    await receiveBytes([REQUEST]);
+    await receiveBytes([ECHO, REQUEST]);
+
+    await receiveBytes([ECHO, createRtuFrame('00 06 0000 0009')]);
+
+    expect(memory.readWords({ slaveId: 17, fc: 3, address: 0, quantity: 1 })).toEqual([9]);
   });
 });
 

@@ -105,7 +105,7 @@ export class SlaveValueStore {
   /** Each slave takes its own newest snapshot, or else that of another unit. Readings override both. */
   private loadInitialValues(memory: SlaveMemory): void {
     const { profile, slaveIds } = memory;
-    const snapshots = listMatchingSnapshots(profile, this.savedData.snapshots.getState()).reverse();
+    const snapshots = listMatchingSnapshots(profile, this.savedData.snapshots.getState());
     for (const slaveId of slaveIds) {
       const snapshot = snapshots.find((item) => item.slaveId === slaveId) ?? snapshots.at(0);
       if (snapshot) {
