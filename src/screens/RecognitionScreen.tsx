@@ -12,7 +12,6 @@ import { useServices } from '../context/ServicesContext';
 import { useRetainedState } from '../hooks/useRetainedState';
 import { useScan } from '../hooks/useScan';
 
-/** Outlined, because the main action beside results is to monitor a match. */
 const REPEAT_BUTTON: Partial<AppButtonProps> = {
   label: 'Ask again',
   icon: 'refresh',
@@ -31,6 +30,19 @@ export function RecognitionScreen(): ReactElement {
       <SlaveIdRow slaveId={slaveId} onChange={setSlaveId} />
     </RowGroup>
   );
+  const actions = (
+    <ToolActions
+      isRunning={isRunning}
+      startAction={{
+        ...(!isIdle && slaveId === recognition.slaveId && REPEAT_BUTTON),
+        disabled: Number.isNaN(slaveId),
+        onPress: () => void deviceRecognizer.start(slaveId),
+      }}
+      onStop={() => void deviceRecognizer.stop()}
+    />
+  );
+  // Beside a match the main action is Monitor, which docked buttons would hide in landscape.
+  const isDocked = isRunning || recognition.candidates.length === 0;
   return (
     <Screen title="What is this device?">
       {isIdle ? (
@@ -47,17 +59,10 @@ export function RecognitionScreen(): ReactElement {
         <ScrollContent>
           <RecognitionResults recognition={recognition} />
           {!isRunning && slaveIdField}
+          {!isDocked && actions}
         </ScrollContent>
       )}
-      <ToolActions
-        isRunning={isRunning}
-        startAction={{
-          ...(!isIdle && slaveId === recognition.slaveId && REPEAT_BUTTON),
-          disabled: Number.isNaN(slaveId),
-          onPress: () => void deviceRecognizer.start(slaveId),
-        }}
-        onStop={() => void deviceRecognizer.stop()}
-      />
+      {isDocked && actions}
     </Screen>
   );
 }

@@ -123,3 +123,15 @@ it('keeps the old library when its replacement is damaged', async () => {
   expect(screen.getByText(/damaged or incomplete/)).toBeVisible();
   expect(screen.getByText('3 maps from mbmap')).toBeVisible();
 });
+
+it('reports a damaged map that is found during a search', async () => {
+  const registers = [{ name: 'Voltage'.repeat(20_000), area: 'input', address: 0, type: 'uint16' }];
+  const bytes = packLibrary([{ vendor: 'Acme', model: 'M1', registers }], 0);
+  bytes[Buffer.from(bytes).indexOf('Voltage')] ^= 1;
+  await startAdding(bytes);
+
+  await enterText('Search templates', 'sdm');
+  await advanceTime(1000);
+
+  expect(screen.getByText(/damaged or incomplete/)).toBeVisible();
+});

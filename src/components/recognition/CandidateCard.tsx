@@ -1,7 +1,9 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Candidate } from '../../devices/recognition/candidate';
 import { useConnection } from '../../hooks/useConnection';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useMonitorCandidate } from '../../hooks/useMonitorCandidate';
 import { usePreviewPoller } from '../../hooks/usePreviewPoller';
 import { useStore } from '../../hooks/useStore';
@@ -73,6 +75,7 @@ function CandidateValues({ profile, previewValues }: Candidate): ReactElement {
 
 export function CandidateCard({ candidate }: { candidate: Candidate }): ReactElement {
   const monitorCandidate = useMonitorCandidate();
+  const isLandscape = useIsLandscape();
   const { name, registers } = candidate.profile;
   const note = getNote(candidate);
   const label = registers.length > MAX_PROFILE_REGISTER_COUNT ? 'Choose registers' : 'Monitor';
@@ -87,13 +90,17 @@ export function CandidateCard({ candidate }: { candidate: Candidate }): ReactEle
       ]}
       onPress={handlePress}
     >
-      <CandidateValues {...candidate} />
-      <AppButton
-        {...START_BUTTON}
-        label={label}
-        accessibilityLabel={`${label}: ${name}`}
-        onPress={handlePress}
-      />
+      <View style={isLandscape ? styles.row : styles.column}>
+        <View style={isLandscape && styles.fill}>
+          <CandidateValues {...candidate} />
+        </View>
+        <AppButton
+          {...START_BUTTON}
+          label={label}
+          accessibilityLabel={`${label}: ${name}`}
+          onPress={handlePress}
+        />
+      </View>
       {note !== '' && (
         <AppText variant="detail" color="textSecondary">
           {note}
@@ -102,3 +109,9 @@ export function CandidateCard({ candidate }: { candidate: Candidate }): ReactEle
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+});

@@ -28,7 +28,7 @@ interface Props {
   onPressEvent: (event: MonitorEvent) => void;
 }
 
-/** A row for each slave, worst first. Its timeline is red for an outage and grey for a pause. */
+/** A row for each slave, worst first. Red is an outage, amber a series of outages, and grey a pause. */
 export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const slaves = useMemo(() => listAvailabilities(summary), [summary]);
@@ -38,6 +38,8 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
     const { slaveId, ratio, outages, errors } = slave;
     const firstFault = outages.at(0) ?? errors.at(0);
     const faultColor = outages.length > 0 ? 'error' : 'warning';
+    const singleOutages = outages.filter(({ occurrenceCount }) => occurrenceCount === 1);
+    const mergedOutages = outages.filter(({ occurrenceCount }) => occurrenceCount > 1);
     const content = (
       <View style={styles.row}>
         <View style={styles.line}>
@@ -56,7 +58,8 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
             preserveAspectRatio="none"
           >
             <Path d={pausePath} fill={colors.outline} />
-            <Path d={createTimelinePath(outages, summary)} fill={colors.error} />
+            <Path d={createTimelinePath(mergedOutages, summary)} fill={colors.warning} />
+            <Path d={createTimelinePath(singleOutages, summary)} fill={colors.error} />
           </Svg>
         </View>
         {firstFault && (

@@ -55,7 +55,7 @@ export function RecordingView({ file, summary }: Props): ReactElement {
         </AppText>
         {pausedMs > 0 && (
           <AppText variant="detail" color="warning">
-            {`Nothing was polled for ${formatDuration(pausedMs)}, shown in grey.`}
+            {`Nothing was recorded for ${formatDuration(pausedMs)}, shown in grey.`}
           </AppText>
         )}
         {summary.hasDerivedEvents && (

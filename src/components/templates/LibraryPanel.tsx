@@ -62,7 +62,7 @@ export function LibraryPanel({ showsLink }: { showsLink: boolean }): ReactElemen
     : { title: 'Add 1,500 more devices', details: ['A free library that works offline'] };
   return (
     <>
-      {showsLink && errorCause && (
+      {errorCause && (
         <Banner
           severity="error"
           title={STORED_LIBRARY_ERROR_TITLES[errorCause] ?? addErrorTitle}

@@ -7,6 +7,8 @@ import { TREND_BUCKET_COUNT, type TrendBucket, type TrendWindow } from '../trend
 import type { TimeSpan } from './recordingSummary';
 
 const MAX_TICK_COUNT = 4;
+/** A label with seconds is wider. */
+const MAX_SECOND_TICK_COUNT = 2;
 const TICK_INTERVALS_MS = [
   ...[1, 2, 5, 10, 20, 30].map((seconds) => seconds * 1000),
   ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * millisecondsInMinute),
@@ -18,10 +20,12 @@ const MAX_SCALED_DECIMAL_COUNT = 3;
 /** Returns a window whose buckets cover span, with as little to spare as its ticks allow. */
 export function selectSpanWindow({ startMs, endMs }: TimeSpan): TrendWindow {
   const durationMs = Math.max(endMs - startMs, TICK_INTERVALS_MS[0]);
-  const minTickMs = durationMs / MAX_TICK_COUNT;
+  const coversDuration = (intervalMs: number): boolean =>
+    intervalMs * (intervalMs < millisecondsInMinute ? MAX_SECOND_TICK_COUNT : MAX_TICK_COUNT) >=
+    durationMs;
   const tickMs =
-    TICK_INTERVALS_MS.find((intervalMs) => intervalMs >= minTickMs) ??
-    Math.ceil(minTickMs / millisecondsInDay) * millisecondsInDay;
+    TICK_INTERVALS_MS.find(coversDuration) ??
+    Math.ceil(durationMs / MAX_TICK_COUNT / millisecondsInDay) * millisecondsInDay;
   // One bucket is spare, because the first starts on a multiple of bucketMs.
   let bucketsPerTick = Math.floor((tickMs * (TREND_BUCKET_COUNT - 1)) / durationMs);
   while (tickMs % bucketsPerTick !== 0) {
