@@ -16,6 +16,9 @@ import {
   runAction,
 } from '../renderApp';
 
+/** The first steps appear with the log's first line, which is published after this delay. */
+const LOG_DELAY_MS = 100;
+
 async function startRecognition(adapterName, slaveId, libraryBytes?) {
   const platform = createFakePlatform();
   if (libraryBytes) {
@@ -37,6 +40,7 @@ it.each([
 ])('shows live values of unknown slave %i after four taps', async (slaveId, name, text) => {
   await renderApp();
   await connectUsbAdapter('CP210x');
+  await advanceTime(LOG_DELAY_MS);
 
   await pressControl('Find my device');
   await advanceTime(11_000);
@@ -54,6 +58,7 @@ it.each([
 it('offers the first steps only until there is traffic', async () => {
   const { serialPort } = await renderApp();
   await connectUsbAdapter();
+  await advanceTime(LOG_DELAY_MS);
   expect(getControl('Listen to a running bus')).toBeVisible();
 
   await runAction(() => serialPort.receiveBytes([0x41, 0x0a]));
