@@ -12,7 +12,7 @@ import {
   type IntegerLimits,
 } from './integerEncodings';
 
-export interface IntegerCodec {
+interface IntegerCodec {
   kind: 'bool' | 'integer';
   registerCount: number;
   limits: IntegerLimits;
