@@ -143,7 +143,7 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
     case 'truncated':
       return 'Response cut short';
     case 'uncertain':
-      return 'Response that may belong to an earlier request';
+      return 'Uncertain response, not used';
     case 'late':
       return `Slave ${getEntrySlaveId(entry)}, late response to an earlier request`;
     case 'unpaired':

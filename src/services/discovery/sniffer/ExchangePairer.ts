@@ -3,16 +3,16 @@ import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
 import { decodeRequest } from '../../../modbus/pdu/decodeRequest';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
-import { hasExceptionHeader, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
+import { hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
-import { areBytesEqual, countMatchingBytes } from '../../../modbus/pdu/packing';
-import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../../modbus/pdu/pduLength';
-import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
+import { areBytesEqual } from '../../../modbus/pdu/packing';
+import type { ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
 import { ResponseMatcher, type ObservedTransmission } from './ResponseMatcher';
+import { findExpectedLength, isCopyOfRead, resemblesResponse } from './responseShapes';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
 const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
@@ -22,6 +22,8 @@ const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
  */
 const RESPONSE_DUE_MS = 200;
 
+type RequestSegment = Extract<Segment, { kind: 'request' }>;
+
 interface PendingRequest {
   request: ModbusRequest;
   transmission: ObservedTransmission;
@@ -30,43 +32,13 @@ interface PendingRequest {
   endMs: number;
 }
 
-/** True for a read of bits whose address has the high byte 3, which also reads as a byte count. */
-function resemblesResponse(request: ModbusRequest): boolean {
-  return (request.fc === 1 || request.fc === 2) && request.address >> 8 === 3;
-}
-
-/** True if response could be the master's repeat of the read, which holds no values. */
-function isCopyOfRead({ request, frame }: PendingRequest, response: Uint8Array): boolean {
-  return (
-    returnsValues(request) &&
-    countMatchingBytes(frame, response) >= Math.min(frame.length, response.length)
-  );
-}
-
-/** Returns the length of the response to request that the unreadable bytes start like, or null. */
-function findExpectedLength(
-  request: ModbusRequest,
-  bytes: Uint8Array,
-  framing: Framing,
-): number | null {
-  const codec = FRAME_CODECS[framing];
-  const header = codec.decodeHeader(bytes, 0);
-  if (header === null || header.pdu.length === 0) {
-    return null;
-  }
-  const isException = hasExceptionHeader(request, header);
-  if (!isException && !hasExpectedHeader(request, header)) {
-    return null;
-  }
-  const pduLength = isException ? EXCEPTION_PDU_LENGTH : (getExpectedPduLength(request) ?? 0);
-  return codec.getFrameLength(pduLength);
-}
-
 /** Pairs another master's requests with their responses. */
 export class ExchangePairer implements SegmentHandler {
   readonly matcher: ResponseMatcher;
 
   private pending: PendingRequest | null = null;
+  /** A request that is also a slow response to pending. It is a request only if something answers it. */
+  private ambiguousFrame: RequestSegment | null = null;
   /** The latest of each slave ID. */
   private readonly responseTimesMs = new Map<number, number>();
   /** By slave ID: the end of its latest exchange, if the response to that was uncertain. */
@@ -99,28 +71,61 @@ export class ExchangePairer implements SegmentHandler {
     if (pending === null) {
       return false;
     }
+    if (this.ambiguousFrame !== null) {
+      return hasExpectedHeader(this.ambiguousFrame.request, header);
+    }
     const responseTimeMs = this.responseTimesMs.get(pending.request.slaveId) ?? 0;
     const maxDelayMs = Math.max(RESPONSE_DUE_MS, responseTimeMs + this.timing.silenceMs);
     return startMs - pending.endMs <= maxDelayMs && hasExpectedHeader(pending.request, header);
   }
 
   handleSegment(segment: Segment): void {
-    const { bytes, startMs, endMs } = segment;
-    this.expireRequest(startMs);
+    this.expireRequest(segment.startMs);
+    const { ambiguousFrame } = this;
+    if (ambiguousFrame === null && segment.kind === 'request' && this.mayBeResponse(segment)) {
+      this.ambiguousFrame = segment;
+      return;
+    }
+    if (ambiguousFrame !== null && segment.kind === 'response') {
+      this.ambiguousFrame = null;
+      this.startRequest(ambiguousFrame.request, ambiguousFrame);
+    }
     const request = this.findRequest(segment);
     if (request !== null) {
-      this.abandonRequest();
-      if (request.slaveId === BROADCAST_SLAVE_ID) {
-        const { framing } = this;
-        this.onExchange({ status: 'broadcast', framing, request: bytes, response: null, startMs });
-      } else {
-        const transmission = this.matcher.addRequest(request);
-        this.pending = { request, transmission, frame: bytes, startMs, endMs };
-      }
+      this.startRequest(request, segment);
     } else if (segment.kind === 'response') {
       this.handleResponse(segment);
     } else {
       this.handleNoise(segment);
+    }
+  }
+
+  private mayBeResponse({ request, message, bytes }: RequestSegment): boolean {
+    const { pending } = this;
+    return (
+      pending !== null &&
+      resemblesResponse(request) &&
+      hasExpectedHeader(pending.request, message) &&
+      !this.isKnownRead(bytes)
+    );
+  }
+
+  private isKnownRead(frame: Uint8Array): boolean {
+    const { pending } = this;
+    return (
+      this.responseLikeReads.has(frame.join()) ||
+      (pending !== null && areBytesEqual(pending.frame, frame))
+    );
+  }
+
+  private startRequest(request: ModbusRequest, { bytes, startMs, endMs }: Segment): void {
+    this.abandonRequest();
+    if (request.slaveId === BROADCAST_SLAVE_ID) {
+      const { framing } = this;
+      this.onExchange({ status: 'broadcast', framing, request: bytes, response: null, startMs });
+    } else {
+      const transmission = this.matcher.addRequest(request);
+      this.pending = { request, transmission, frame: bytes, startMs, endMs };
     }
   }
 
@@ -129,14 +134,10 @@ export class ExchangePairer implements SegmentHandler {
     if (segment.kind !== 'response') {
       return segment.kind === 'request' ? segment.request : null;
     }
-    const { pending } = this;
     const request = decodeRequest(segment.message);
-    const isKnownRead =
-      request !== null &&
-      resemblesResponse(request) &&
-      (this.responseLikeReads.has(segment.bytes.join()) ||
-        (pending !== null && areBytesEqual(pending.frame, segment.bytes)));
-    return isKnownRead ? request : null;
+    return request && resemblesResponse(request) && this.isKnownRead(segment.bytes)
+      ? request
+      : null;
   }
 
   private handleResponse(segment: Segment & { message: Message }): void {
@@ -181,6 +182,9 @@ export class ExchangePairer implements SegmentHandler {
   }
 
   private handleNoise(segment: Segment): void {
+    if (this.ambiguousFrame !== null) {
+      this.abandonRequest();
+    }
     const { pending, framing } = this;
     const { bytes, startMs, endMs } = segment;
     const expectedLength = pending && findExpectedLength(pending.request, bytes, framing);
@@ -207,8 +211,14 @@ export class ExchangePairer implements SegmentHandler {
   }
 
   private abandonRequest(): void {
-    if (this.pending !== null) {
-      this.finishRequest(this.pending, 'unanswered', null);
+    const { pending, ambiguousFrame } = this;
+    this.ambiguousFrame = null;
+    if (ambiguousFrame !== null) {
+      // If it was a request after all, its late response must not pass for that of a later one.
+      this.matcher.addRequest(ambiguousFrame.request);
+    }
+    if (pending !== null) {
+      this.finishRequest(pending, ambiguousFrame ? 'uncertain' : 'unanswered', ambiguousFrame);
     }
   }
 

@@ -67,6 +67,22 @@ it.each([
     [VALUES_24_COILS, '05 01 01 1F', READ_24_COILS, 100, VALUES_24_COILS, '05 01 01 1F'],
     ['ok', 'unanswered', 'ok'],
   ],
+  ['the first slow response of 24 coils', [READ_24_COILS, 400, VALUES_24_COILS], ['uncertain']],
+  [
+    'the first slow response of 24 coils, and the next exchange',
+    [READ_24_COILS, 400, VALUES_24_COILS, 20, READ_0, VALUE_253],
+    ['uncertain', 'ok'],
+  ],
+  [
+    'the first slow response of 24 coils, and a stray byte',
+    [READ_24_COILS, 400, VALUES_24_COILS, [0xff]],
+    ['uncertain', 'unreadable'],
+  ],
+  [
+    'the same bytes after a timeout, as a request that is then answered',
+    [READ_24_COILS, 400, VALUES_24_COILS, 20, '05 01 01 1F'],
+    ['unanswered', 'ok'],
+  ],
   ['a truncated response', [READ_0, [1, 3, 2, 0, 0xfd]], ['truncated']],
   ['a response of three bytes', [READ_0, [1, 3, 2], 250, READ_9, VALUE_253], ['truncated', 'ok']],
   ['a corrupt exception', [READ_0, [1, 0x83, 2, 0, 0]], ['corrupt']],

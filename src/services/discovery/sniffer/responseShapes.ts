@@ -1,0 +1,40 @@
+import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
+import { hasExceptionHeader, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
+import { countMatchingBytes } from '../../../modbus/pdu/packing';
+import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../../modbus/pdu/pduLength';
+import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
+
+/** True for a read of bits whose address has the high byte 3, which also reads as a byte count. */
+export function resemblesResponse(request: ModbusRequest): boolean {
+  return (request.fc === 1 || request.fc === 2) && request.address >> 8 === 3;
+}
+
+/** True if response could be the master's repeat of the read, which holds no values. */
+export function isCopyOfRead(
+  { request, frame }: { request: ModbusRequest; frame: Uint8Array },
+  response: Uint8Array,
+): boolean {
+  return (
+    returnsValues(request) &&
+    countMatchingBytes(frame, response) >= Math.min(frame.length, response.length)
+  );
+}
+
+/** Returns the length of the response to request that the unreadable bytes start like, or null. */
+export function findExpectedLength(
+  request: ModbusRequest,
+  bytes: Uint8Array,
+  framing: Framing,
+): number | null {
+  const codec = FRAME_CODECS[framing];
+  const header = codec.decodeHeader(bytes, 0);
+  if (header === null || header.pdu.length === 0) {
+    return null;
+  }
+  const isException = hasExceptionHeader(request, header);
+  if (!isException && !hasExpectedHeader(request, header)) {
+    return null;
+  }
+  const pduLength = isException ? EXCEPTION_PDU_LENGTH : (getExpectedPduLength(request) ?? 0);
+  return codec.getFrameLength(pduLength);
+}
