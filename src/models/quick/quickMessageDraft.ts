@@ -105,13 +105,34 @@ export function encodeStepPayload({
   return encodeRawPayload({ inputMode, text: payloadText, suffix: lineEnding });
 }
 
+/** Drafts are immutable. Without this cache, a keystroke would parse every payload of the message twice. */
+const payloadFieldsByDraft = new WeakMap<StepDraft, Pick<QuickStep, 'payloadHex' | 'text'>>();
+
+function parsePayloadFields(draft: StepDraft): Pick<QuickStep, 'payloadHex' | 'text'> | null {
+  const cachedFields = payloadFieldsByDraft.get(draft);
+  if (cachedFields) {
+    return cachedFields;
+  }
+  const bytes = encodeStepPayload(draft).value;
+  if (!bytes?.length) {
+    return null;
+  }
+  const payloadLength = bytes.length - LINE_ENDING_TEXT[draft.lineEnding].length;
+  const fields =
+    draft.inputMode === 'text'
+      ? { payloadHex: null, text: draft.payloadText }
+      : { payloadHex: formatHex(bytes.subarray(0, payloadLength)), text: null };
+  payloadFieldsByDraft.set(draft, fields);
+  return fields;
+}
+
 /** Returns null while a field is invalid or the step has no bytes. */
 export function parseStepDraft(
   draft: StepDraft,
   kind: QuickMessage['kind'],
   allowsReservedIds: boolean,
 ): QuickStep | null {
-  const { inputMode, payloadText, lineEnding, delayAfterMs } = draft;
+  const { lineEnding, delayAfterMs } = draft;
   if (Number.isNaN(delayAfterMs)) {
     return null;
   }
@@ -121,14 +142,8 @@ export function parseStepDraft(
     const { writeFormat, displayFormat } = draft.request;
     return modbus && { ...step, modbus, lineEnding: 'none', writeFormat, displayFormat };
   }
-  const bytes = encodeStepPayload(draft).value;
-  if (!bytes?.length) {
-    return null;
-  }
-  const payloadLength = bytes.length - LINE_ENDING_TEXT[lineEnding].length;
-  return inputMode === 'text'
-    ? { ...step, text: payloadText }
-    : { ...step, payloadHex: formatHex(bytes.subarray(0, payloadLength)) };
+  const payloadFields = parsePayloadFields(draft);
+  return payloadFields && { ...step, ...payloadFields };
 }
 
 /** Returns the message, or what the user must do before it can be saved. */
