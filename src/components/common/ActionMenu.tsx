@@ -46,6 +46,7 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
                 disabled={disabled}
                 onPress={() => runAction(onPress)}
                 style={styles.item}
+                contentStyle={styles.item}
               />
               {trailingAction && (
                 <AppIconButton

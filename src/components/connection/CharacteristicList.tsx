@@ -64,4 +64,4 @@ export function CharacteristicList({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: 6 } });
