@@ -9,9 +9,11 @@ type SearchResult =
 /**
  * Follows an adapter across a replug, which changes its deviceId. Most adapters have no serial
  * number, so two of one model are known to differ only if they were attached at the same time.
+ * Its state is the attached devices.
  */
 export class UsbDeviceTracker {
   private readonly attachedDevices = new Store<UsbDevice[]>([]);
+  readonly getState = this.attachedDevices.getState;
   readonly subscribe = this.attachedDevices.subscribe;
 
   /** For each deviceId, the other adapters of its model at the last time that it was attached. */
@@ -36,7 +38,7 @@ export class UsbDeviceTracker {
 
   /** Finds previous among the devices of the latest refresh. */
   findDevice(previous: UsbDevice): SearchResult {
-    const matches = filterByModel(this.attachedDevices.getState(), previous);
+    const matches = filterByModel(this.getState(), previous);
     const device = matches.find(({ deviceId }) => deviceId === previous.deviceId);
     if (device !== undefined) {
       return { device };

@@ -24,15 +24,15 @@ import { AscendingClock } from '../AscendingClock';
 import { getBusConfig } from '../connection/connectionState';
 import type { AlarmTracker } from '../readings/AlarmTracker';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
-import { Store, type ReadableStore } from '../Store';
-import { throttleNotification } from '../timers';
+import type { ReadableStore } from '../Store';
+import { ThrottledStore } from '../ThrottledStore';
 import { SlaveEventDetector } from './SlaveEventDetector';
 
 /** Lists what has changed since the feed started. Its change event lets a recording keep a list of its own. */
 export class EventLog extends EventEmitter<{ change(change: EventChange): void }> {
-  private readonly listStore = new Store<MonitorEvent[]>([]);
+  private readonly listStore: ThrottledStore<MonitorEvent[]>;
   /** The events of the feed's profile, oldest first, at most 100 ms behind. They stay after a stop. */
-  readonly list: ReadableStore<MonitorEvent[]> = this.listStore;
+  readonly list: ReadableStore<MonitorEvent[]>;
 
   private eventList = new EventList(0);
   private eventClock: AscendingClock;
@@ -40,7 +40,6 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly detectors = new Map<number, SlaveEventDetector>();
   /** By subject key. */
   private readonly ongoingDetails = new Map<string, EventDetails>();
-  private readonly scheduleNotification: () => void;
 
   constructor(
     private readonly services: Pick<
@@ -52,9 +51,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   ) {
     super();
     this.eventClock = new AscendingClock(services);
-    this.scheduleNotification = throttleNotification(services.clock, () =>
-      this.listStore.setState(this.eventList.getEvents()),
-    );
+    this.list = this.listStore = new ThrottledStore<MonitorEvent[]>(services.clock, []);
     feed.on('start', (profile) => this.resetList(profile));
     feed.on('profileChange', (profile) => this.applyProfile(profile));
     feed.on('result', (slaveId, result) =>
@@ -92,7 +89,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.eventList = new EventList(this.eventClock.readEpochMs());
     this.detectors.clear();
     this.applyProfile(profile);
-    this.listStore.setState([]);
+    this.listStore.resetState([]);
   }
 
   private applyProfile({ timeoutMs, registers }: Profile): void {
@@ -180,7 +177,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.ongoingDetails.delete(key);
     }
     this.events.emit('change', change);
-    this.scheduleNotification();
+    this.listStore.deferChange(() => this.eventList.getEvents());
   }
 
   private getOrCreateDetector(slaveId: number): SlaveEventDetector {
