@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { createSimpleSlave } from '../../dev/simulator/simpleSlave';
 import { openMonitor } from '../openMonitor';
 import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import { readSavedData } from '../readSavedData';
@@ -120,4 +122,21 @@ it('asks before Continue ends a recording', async () => {
   await pressControls('Modbus tab', 'Scan registers', 'Continue');
 
   expect(screen.getByText('End the recording?')).toBeVisible();
+});
+
+it('offers to check the addresses again that a long scan tried only once', async () => {
+  const slave = createSimpleSlave(1, { ranges: [[0, 399]], ignoresUnmappedAddresses: true });
+  await renderApp({ platform: createFakePlatform({ slaves: [slave] }) });
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Last address', '409');
+  await pressControl('Start');
+  await advanceTime(15_000);
+  expect(screen.getByText(/^10 of the addresses did not answer/)).toBeVisible();
+
+  await pressControl('Check them again');
+  await advanceTime(10_000);
+
+  expect(screen.queryByText(/of the addresses/)).toBeNull();
+  expect(getControl('Read again')).toBeVisible();
 });

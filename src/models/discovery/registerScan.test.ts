@@ -67,3 +67,17 @@ it.each([
 ])('checks the range from 10 to %i', (lastAddress, expected) => {
   expect(findScanRangeError({ slaveId: 1, fc: 3, firstAddress: 10, lastAddress })).toBe(expected);
 });
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('with requiresPairs %s, finds %i matches of one register', (requiresPairs, expectedCount) => {
+  const registers = [235, 9999].map((value, address) => ({ address, value }));
+
+  const matches = findValueMatches(
+    { firstAddress: 0, registers, requiresPairs },
+    { value: 23.5, tolerance: 0.05 },
+  );
+
+  expect(matches).toHaveLength(expectedCount);
+});

@@ -243,3 +243,12 @@ describe('a raw step of 4096 bytes at 1200 baud', () => {
     );
   });
 });
+
+it('removes a result when another device connects', async () => {
+  const { runner, runAndAdvance, connection, fakeClock, simulator } = await createRunner();
+  await runAndAdvance(createMessage('Read', [{ modbus: READ_REQUEST }]), 500);
+
+  await fakeClock.runUntilSettled(connection.connectBle(simulator.bleModules.nus));
+
+  expect(runner.getState()).toEqual([]);
+});

@@ -31,7 +31,7 @@ async function createScanner(slave: SimulatedSlave) {
       }
     });
   };
-  return { ...services.platform, scanner, scanRange, injectFault };
+  return { ...services.platform, connection: services.connection, scanner, scanRange, injectFault };
 }
 
 it.each([
@@ -292,4 +292,15 @@ describe('a stopped scan', () => {
     expect(scanner.getState().registers).toHaveLength(290);
     expect(scanner.getState().progress).toBe(1);
   });
+});
+
+it('removes its results when another device connects', async () => {
+  const { scanner, scanRange, connection, fakeClock, simulator } = await createScanner(
+    createSimpleSlave(1),
+  );
+  await scanRange(0, 9);
+
+  await fakeClock.runUntilSettled(connection.connectBle(simulator.bleModules.nus));
+
+  expect(scanner.getState()).toMatchObject({ target: null, registers: [] });
 });

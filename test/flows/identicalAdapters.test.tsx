@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { createUsbAdapter } from '../../dev/simulator/devices/usbAdapters';
+import { openMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { advanceTime, pressControl, pressControls, runAction } from '../renderApp';
+
+let serialPort;
+
+beforeEach(async () => {
+  const platform = await openMonitor(buildProfile(SENSOR_REGISTERS));
+  ({ serialPort } = platform);
+  await pressControls('Record', 'Start recording');
+  await advanceTime(1500);
+  await runAction(() =>
+    serialPort.addAdapter(
+      createUsbAdapter('ch340', platform.simulator.buses.ftdi, { name: 'second' }),
+    ),
+  );
+  await runAction(() => serialPort.unplugAdapter());
+});
+
+it('does not resume a recording on the other adapter after Reconnect', async () => {
+  await pressControl('Reconnect');
+
+  expect(serialPort.isOpen()).toBe(false);
+});
+
+it('asks before a tap on the other adapter ends the recording', async () => {
+  await pressControls('Connect tab', 'Connect to CH340');
+
+  expect(screen.getByText('End the recording?')).toBeVisible();
+});
