@@ -102,12 +102,8 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       this.interruptSenders('disconnected');
       this.lock?.release();
     });
-    connection.on('configChange', () => {
-      // At other settings, a slave ID can belong to another device. A lock's holder expects that.
-      if (this.lock === null) {
-        this.interruptSenders('aborted');
-      }
-    });
+    connection.on('configChangeStart', () => this.handleConfigChange());
+    connection.on('configChange', () => this.handleConfigChange());
   }
 
   applySettings(settings: Pick<Settings, 'interFrameMs' | 'responseTimeoutMs'>): void {
@@ -237,6 +233,13 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       return 'locked';
     }
     return this.lifecycle.isInForeground() || runsInBackground?.() ? null : 'background';
+  }
+
+  /** At other settings, a slave ID can belong to another device. A lock's holder expects that. */
+  private handleConfigChange(): void {
+    if (this.lock === null) {
+      this.interruptSenders('aborted');
+    }
   }
 
   private interruptSenders(reason: CancelReason): void {

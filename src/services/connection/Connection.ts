@@ -31,6 +31,8 @@ interface ConnectionEvents {
   closed(): void;
   /** Another adapter or module than the last one has connected, so earlier results are of another bus. */
   deviceChange(): void;
+  /** The adapter is about to get other serial settings. It uses them before it confirms them. */
+  configChangeStart(): void;
   /** The serial settings or the framing differ from before. */
   configChange(): void;
   /** A line for the log, in the user's words. */
@@ -132,7 +134,12 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     framing = this.getState().framing,
     ...config
   }: SerialConfig & Partial<BusConfig>): Promise<boolean> {
-    return this.changePort({ config, framing }, () => this.platform.serialPort.setConfig(config));
+    return this.changePort({ config, framing }, () => {
+      if (!isSameBusConfig({ ...config, framing }, getBusConfig(this.getState()))) {
+        this.events.emit('configChangeStart');
+      }
+      return this.platform.serialPort.setConfig(config);
+    });
   }
 
   /** Applies to BLE too, since the framing is the app's own work. */
