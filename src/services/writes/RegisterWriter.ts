@@ -29,6 +29,12 @@ function getSendOptions({ timeoutMs, requestGapMs }: Profile): {
   return { timeoutMs, gapMs: requestGapMs };
 }
 
+/** profile reaches the written device until linkSignal aborts. */
+interface ReadBackTarget {
+  profile: Profile;
+  linkSignal: AbortSignal;
+}
+
 interface WriterEvents {
   /** A transmitted write has ended, with its read-back. */
   write(profile: Profile, write: RegisterWrite): void;
@@ -37,12 +43,20 @@ interface WriterEvents {
 /** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
 export class RegisterWriter extends EventEmitter<WriterEvents> {
   private readonly requestProfiles = new WeakMap<ModbusRequest, Profile>();
+  /** Aborted and replaced when the link closes or changes, after which a slave ID can belong to another device. */
+  private linkController = new AbortController();
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
     private readonly feed: ReadingFeed,
   ) {
     super();
+    services.requestQueue.on('interrupted', (reason) => {
+      if (reason === 'disconnected' || reason === 'aborted') {
+        this.linkController.abort();
+        this.linkController = new AbortController();
+      }
+    });
   }
 
   /** Returns null unless writeRegister sent request. */
@@ -88,7 +102,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     register: RegisterDef,
     valueText: string,
     signal?: AbortSignal,
-    locateDevice = async (): Promise<Profile | null> => profile,
+    locateDevice?: () => Promise<Profile | null>,
   ): Promise<WriteResult> {
     if (!register.isWritable) {
       throw new TypeError(`register ${register.id} must have isWritable=true`);
@@ -96,6 +110,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     const { clock, requestQueue } = this.services;
     const ts = clock.getEpochMs();
     const liveSample = this.findLiveSample(profile, register);
+    const writeTarget = this.createTarget(profile);
     const transmission = await requestQueue.runTransaction(
       (send) => {
         const sendForProfile: typeof send = (request) => {
@@ -115,10 +130,14 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
 
     const { result, newSample } = transmission;
     const isRejectedOrCancelled = result.status === 'exception' || result.status === 'cancelled';
-    const locatedProfile = isRejectedOrCancelled ? null : await locateDevice();
+    let target = isRejectedOrCancelled ? null : writeTarget;
+    if (target !== null && locateDevice) {
+      const locatedProfile = await locateDevice();
+      target = locatedProfile && this.createTarget(locatedProfile);
+    }
     const readBack =
-      locatedProfile !== null && register.readMode !== 'never'
-        ? await this.readUntilEqual(locatedProfile, register, newSample)
+      target !== null && register.readMode !== 'never'
+        ? await this.readUntilEqual(target, register, newSample)
         : null;
     const oldSample = transmission.oldSample ?? liveSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
@@ -127,16 +146,20 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     return write;
   }
 
+  private createTarget(profile: Profile): ReadBackTarget {
+    return { profile, linkSignal: this.linkController.signal };
+  }
+
   /** Returns the first read that gives expectedSample or cannot succeed later, or else the last one. */
   private async readUntilEqual(
-    profile: Profile,
+    { profile, linkSignal }: ReadBackTarget,
     register: RegisterDef,
     expectedSample: RegisterSample,
   ): Promise<SampleResult> {
     const { clock } = this.services;
     const deadlineMs = clock.getMonotonicMs() + READ_BACK_DURATION_MS;
     for (;;) {
-      const result = await this.readRegister(profile, register);
+      const result = await this.readRegister(profile, register, linkSignal);
       const isFinal =
         result.status === 'ok'
           ? haveSameValue(register, expectedSample, result.sample)
@@ -145,7 +168,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
       if (isFinal || register.role === 'command' || clock.getMonotonicMs() >= deadlineMs) {
         return result;
       }
-      await waitForDelay(clock, READ_BACK_INTERVAL_MS);
+      await waitForDelay(clock, READ_BACK_INTERVAL_MS, linkSignal);
     }
   }
 
