@@ -5,7 +5,7 @@ import {
   pressControls,
   renderApp,
 } from '../renderApp';
-import { PROFILE, SEQUENCE } from '../stress/operations';
+import { PROFILE, SEQUENCE } from '../stress/stressContext';
 
 it.each([
   ['Repeat', ['Modbus tab', 'Repeat', 'Start']],

@@ -1,27 +1,18 @@
-import { createStressContext, OPERATIONS } from './operations';
+import { dropLink } from './actions';
+import { getHeldResources, getIdleResources, SETTLE_DURATION_MS } from './heldResources';
+import { OPERATIONS } from './operations';
+import { createStressContext } from './stressContext';
 
 /** Before, during and after the first exchange, and within later ones. */
-const INTERRUPTION_TIMES_MS = { usb: [0, 3, 12, 24, 31, 130, 1010, 1600], ble: [0, 40, 1600] };
-const SETTLE_DURATION_MS = 20_000;
-
-const IDLE_STATE = {
-  lockPurpose: null,
-  timerCount: 0,
-  isKeptAwake: false,
-  baudRate: 9600,
-  activeServices: [],
-};
-
-function dropLink({ serialPort, bleSerial }) {
-  serialPort.unplugAdapter();
-  bleSerial.dropLink();
-}
+const INTERRUPTION_POINTS = [
+  ...[0, 3, 12, 24, 31, 130, 940, 2800].map((timeMs) => ({ transport: 'usb', timeMs })),
+  ...[0, 40, 1600].map((timeMs) => ({ transport: 'ble', timeMs })),
+];
 
 const DISCONNECTIONS = {
   'an unplug': dropLink,
   'an unplug and an immediate Reconnect': (context) => {
     dropLink(context);
-    context.serialPort.replugAdapter();
     return context.connection.reconnect();
   },
   'Disconnect and an immediate Reconnect': ({ connection }) =>
@@ -40,66 +31,37 @@ async function suspendAndResumeApp({ fakeClock, lifecycle }) {
   lifecycle.enterForeground();
 }
 
-async function getActivity(context) {
-  const isActiveByService = {
-    deviceScanner: context.deviceScanner.getState().status === 'running',
-    registerScanner: context.registerScanner.getState().status === 'running',
-    sniffer: context.sniffer.getState().status !== 'stopped',
-    poller: context.readingFeed.getState().status !== 'stopped',
-    readings: context.readingFeed.readings.getEntry('r0').isLive,
-    alarmTracker: context.alarmTracker.alarmIds.getState().length > 0,
-    recorder: context.recorder.getState().isRecording,
-    recordingStorage: (await context.recordingStorage.listRecordings()).some((file) => file.isOpen),
-    repeater: context.repeater.getState(),
-    builderSender: context.builderSender.getState().isWaiting,
-    quickMessageRunner: context.quickMessageRunner.getState().some((run) => run.isRunning),
-  };
-  return {
-    lockPurpose: context.requestQueue.lockPurpose.getState(),
-    timerCount: context.clock.getPendingTimerCount(),
-    isKeptAwake: context.display.isKeptAwake(),
-    baudRate: (context.serialPort.config ?? context.connection.getState().config).baudRate,
-    activeServices: Object.keys(isActiveByService).filter((name) => isActiveByService[name]),
-  };
-}
-
-function countListeners({ connection, requestQueue, lifecycle }) {
-  return [connection, connection.store, requestQueue, lifecycle].flatMap(({ events }) =>
-    Object.values(events.events).flat(),
-  ).length;
-}
-
 describe.each(OPERATIONS)('$name', (operation) => {
   const { start, stop, continuesAfterBackground, waitsForReconnect } = operation;
   const interruptions = Object.entries({
-    'a change of adapter': (context) => context.connectOtherAdapter(),
+    'a change of adapter': ({ connectAdapter }) => connectAdapter('cp2102'),
     ...(!waitsForReconnect && DISCONNECTIONS),
     ...(!continuesAfterBackground && { 'the background': suspendAndResumeApp }),
     ...(stop && { Stop: (context) => void stop(context) }),
   });
 
   it.each(interruptions)('ends idle and transmits nothing after %s', async (_name, interrupt) => {
-    for (const [transport, timesMs] of Object.entries(INTERRUPTION_TIMES_MS)) {
-      for (const timeMs of timesMs) {
-        const context = await createStressContext(transport);
-        const listenerCount = countListeners(context);
-        // The second call is the second tap of a double tap.
-        const completion = Promise.all([start(context), start(context)]);
-        await context.fakeClock.advanceTime(timeMs);
-        const writeCount = context.countWrites();
+    for (const point of INTERRUPTION_POINTS) {
+      const context = await createStressContext(point.transport);
+      const { connection, countWrites, fakeClock, otherMaster, serialPort, wireChecker } = context;
+      const idleResources = getIdleResources(context);
+      // The second call is the second tap of a double tap.
+      const completion = Promise.all([start(context), start(context)]);
+      await fakeClock.advanceTime(point.timeMs);
+      otherMaster.stopPolling();
+      const writeCount = countWrites();
 
-        await interrupt(context);
-        await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
+      await interrupt(context);
+      await fakeClock.advanceTime(SETTLE_DURATION_MS);
 
-        expect({
-          transport,
-          timeMs,
-          ...(await getActivity(context)),
-          listenerCount: countListeners(context),
-          writeCount: context.countWrites(),
-        }).toEqual({ transport, timeMs, ...IDLE_STATE, listenerCount, writeCount });
-        await context.fakeClock.runUntilSettled(completion, 0);
-      }
+      expect({
+        ...point,
+        ...(await getHeldResources(context)),
+        baudRate: (serialPort.config ?? connection.getState().config).baudRate,
+        writeCount: countWrites(),
+        violations: wireChecker.violations,
+      }).toEqual({ ...point, ...idleResources, baudRate: 9600, writeCount, violations: [] });
+      await fakeClock.runUntilSettled(completion, 0);
     }
   });
 });
@@ -110,36 +72,31 @@ it.each([
   ['an unplug and an immediate Reconnect', 'running'],
   ['Disconnect and an immediate Reconnect', 'running'],
 ])('after %s, a recording is %s, and Stop then leaves the app idle', async (name, status) => {
-  const { start, stop } = OPERATIONS.find(({ waitsForReconnect }) => waitsForReconnect);
-  for (const [transport, timesMs] of Object.entries(INTERRUPTION_TIMES_MS)) {
-    for (const timeMs of timesMs) {
-      const context = await createStressContext(transport);
-      const listenerCount = countListeners(context);
-      start(context);
-      await context.fakeClock.advanceTime(timeMs);
+  const { start, stop } = OPERATIONS.find((operation) => operation.name === 'a recording');
+  for (const point of INTERRUPTION_POINTS) {
+    const context = await createStressContext(point.transport);
+    const idleResources = getIdleResources(context);
+    start(context);
+    await context.fakeClock.advanceTime(point.timeMs);
 
-      await DISCONNECTIONS[name](context);
-      const writeCount = context.countWrites();
-      await context.fakeClock.advanceTime(2000);
+    await DISCONNECTIONS[name](context);
+    const writeCount = context.countWrites();
+    await context.fakeClock.advanceTime(2000);
 
-      expect({
-        transport,
-        timeMs,
-        status: context.readingFeed.getState().status,
-        hasTransmitted: context.countWrites() > writeCount,
-        recordings: await context.recordingStorage.listRecordings(),
-      }).toMatchObject({
-        transport,
-        timeMs,
-        status,
-        hasTransmitted: status === 'running',
-        recordings: [{ isOpen: true }],
-      });
+    expect({
+      ...point,
+      status: context.readingFeed.getState().status,
+      hasTransmitted: context.countWrites() > writeCount,
+      recordings: await context.recordingStorage.listRecordings(),
+    }).toMatchObject({
+      ...point,
+      status,
+      hasTransmitted: status === 'running',
+      recordings: [{ isOpen: true }],
+    });
 
-      stop(context);
-      await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
-      expect(await getActivity(context)).toEqual(IDLE_STATE);
-      expect(countListeners(context)).toBe(listenerCount);
-    }
+    stop(context);
+    await context.fakeClock.advanceTime(SETTLE_DURATION_MS);
+    expect(await getHeldResources(context)).toEqual(idleResources);
   }
 });

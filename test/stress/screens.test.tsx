@@ -18,7 +18,7 @@ import {
   runAction,
 } from '../renderApp';
 import { formatBackup } from '../storageFixture';
-import { PROFILE, SEQUENCE } from './operations';
+import { PROFILE, SEQUENCE } from './stressContext';
 
 function countRelayWrites({ serialPort }) {
   return serialPort.writes.getHexStrings().filter((hex) => hex.startsWith('02 05')).length;

@@ -1,0 +1,20 @@
+import { assert, asyncProperty } from 'fast-check';
+
+import { runScenario, scenarioArbitrary } from './scenario';
+
+/** A failure prints the seed and the shortest scenario found, which runScenario takes as it is. */
+const PARAMETERS = {
+  seed: Number(process.env.STRESS_SEED ?? 20270108),
+  numRuns: Number(process.env.STRESS_RUN_COUNT ?? 200),
+  // By default, fast-check favours short arrays, which here are scenarios with no interleaving.
+  unbiased: true,
+  includeErrorInReport: true,
+};
+
+it('operations and disturbances in any order transmit only what was asked for, and end idle', () =>
+  assert(
+    asyncProperty(scenarioArbitrary, async (scenario) => {
+      await runScenario(scenario);
+    }),
+    PARAMETERS,
+  ));
