@@ -1,0 +1,69 @@
+import type { Services } from './createServices';
+import { keepAwakeWhile } from './keepAwakeWhile';
+import { configureUnattendedRecording } from './recording/configureUnattendedRecording';
+
+function applySettings(services: Services): void {
+  const settings = services.savedData.settings.getState();
+  services.requestQueue.applySettings(settings);
+  services.trafficLog.applySettings(settings);
+  services.quickMessageRunner.applySettings(settings);
+  services.alarmTracker.applySettings(settings);
+}
+
+/** A tool that stops with its screen keeps the display on through useScan or useRepeater instead. */
+function registerKeepAwakeConditions(services: Services): void {
+  const { display } = services.platform;
+  keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);
+  keepAwakeWhile(display, services.snapshotLoader, ({ status }) =>
+    ['comparing', 'writing'].includes(status),
+  );
+  keepAwakeWhile(display, services.quickMessageRunner, (runs) => runs.some((run) => run.isRunning));
+}
+
+function registerBackgroundActivities({
+  backgroundActivities,
+  slaveServer,
+  sniffer,
+  logCapture,
+}: Services): void {
+  backgroundActivities.registerActivity(slaveServer, ({ status, profileId, slaveIds }) =>
+    status === 'stopped' || profileId === null ? null : { kind: 'slave', profileId, slaveIds },
+  );
+  backgroundActivities.registerActivity(sniffer, ({ status }) =>
+    status === 'stopped' ? null : { kind: 'listen' },
+  );
+  backgroundActivities.registerActivity(logCapture, ({ isCapturing }) =>
+    isCapturing ? { kind: 'capture' } : null,
+  );
+}
+
+/** Send anyway covers one tool, so it ends when polling starts or stops. */
+function revokeConsentOnFeedChange({ requestQueue, readingFeed }: Services): void {
+  const guard = requestQueue.otherMasterGuard;
+  readingFeed.on('start', () => guard.revokeConsent());
+  readingFeed.on('stop', () => guard.revokeConsent());
+}
+
+/** The initial values become the kept ones at a start, and a stop saves the master's last writes. */
+function saveSlaveValuesOnStartAndStop({ slaveServer, slaveValueStore }: Services): void {
+  slaveServer.subscribe(() => {
+    const { status, profileId } = slaveServer.getState();
+    if (status !== 'serving' && profileId !== null) {
+      slaveValueStore.saveValues(profileId);
+    }
+  });
+}
+
+/** Adds the subscriptions between services that do not know each other. */
+export function configureServices(services: Services): void {
+  const { lifecycle, savedData, storage } = services;
+  registerKeepAwakeConditions(services);
+  // The notification leads to the activity that registers first, which must be the recording.
+  configureUnattendedRecording(services);
+  registerBackgroundActivities(services);
+  revokeConsentOnFeedChange(services);
+  saveSlaveValuesOnStartAndStop(services);
+  savedData.settings.subscribe(() => applySettings(services));
+  // A failed save is repeated when the user returns from freeing storage.
+  lifecycle.on('foreground', () => storage.saveChanges());
+}
