@@ -19,6 +19,8 @@ export const MAX_UNPACKED_LIBRARY_SIZE_MB = 400;
 const INDEX_PATH_PATTERN = /^([^/]+\/)?index\.json$/;
 /** Unpacking and parsing this much takes about one display frame. */
 const STEP_SIZE_BYTES = 96 * 1024;
+/** Parsing cannot be split, so a larger map is parsed in a step of its own. */
+const MAX_INLINE_PARSE_SIZE_BYTES = 1024 * 1024;
 
 export type ArchiveErrorCause =
   'tooLarge' | 'tooLargeUnpacked' | 'notZip' | 'notLibrary' | 'newerVersion' | 'damaged';
@@ -139,6 +141,10 @@ export class LibraryArchive {
       }
       if (chunk.value === null) {
         return false;
+      }
+      if (entry.sizeBytes > MAX_INLINE_PARSE_SIZE_BYTES) {
+        yield index / this.maps.length;
+        stepSizeBytes = STEP_SIZE_BYTES;
       }
       const file = decodeJsonObject(chunk.value);
       if (file) {
