@@ -1,7 +1,9 @@
 import { TREND_BUCKET_COUNT } from '../trend/trend';
 import { selectSpanWindow } from './columnTrend';
 
-const DURATIONS_MS = [1, 4, 8, 19, 30, 40, 61, 115, 250, 43_200, 900_000].map((seconds) => seconds * 1000);
+const DURATIONS_MS = [1, 4, 8, 19, 30, 40, 61, 115, 250, 43_200, 900_000].map(
+  (seconds) => seconds * 1000,
+);
 
 it.each(DURATIONS_MS)('covers a span of %i ms with one bucket to spare', (endMs) => {
   const { bucketMs } = selectSpanWindow({ startMs: 0, endMs });
@@ -9,8 +11,11 @@ it.each(DURATIONS_MS)('covers a span of %i ms with one bucket to spare', (endMs)
   expect(bucketMs * (TREND_BUCKET_COUNT - 1)).toBeGreaterThanOrEqual(endMs);
 });
 
-it.each(DURATIONS_MS.slice(0, 8))('has at most 3 tick intervals in a short span of %i ms', (endMs) => {
-  const { bucketMs, tickMs } = selectSpanWindow({ startMs: 0, endMs });
+it.each(DURATIONS_MS.slice(0, 8))(
+  'has at most 3 tick intervals in a short span of %i ms',
+  (endMs) => {
+    const { bucketMs, tickMs } = selectSpanWindow({ startMs: 0, endMs });
 
-  expect((bucketMs * TREND_BUCKET_COUNT) / tickMs).toBeLessThanOrEqual(3);
-});
+    expect((bucketMs * TREND_BUCKET_COUNT) / tickMs).toBeLessThanOrEqual(3);
+  },
+);
