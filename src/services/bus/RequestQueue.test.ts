@@ -55,6 +55,19 @@ it('does not count wire time towards the timeout', async () => {
   expect(result.status).toBe('ok');
 });
 
+it('does not count a slow write towards the timeout', async () => {
+  const { queue, fakeClock, serialPort } = await connectQueue();
+  const writeBytes = serialPort.write.bind(serialPort);
+  jest.spyOn(serialPort, 'write').mockImplementation(async (bytes) => {
+    await new Promise((resolve) => fakeClock.setTimer(resolve, 300));
+    await writeBytes(bytes);
+  });
+
+  const result = await fakeClock.runUntilSettled(queue.send(READ, { timeoutMs: 100 }));
+
+  expect(result.status).toBe('ok');
+});
+
 it('times out although noise never stops', async () => {
   const { queue, fakeClock, serialPort } = await connectQueue();
   for (let atMs = 0; atMs < 10_000; atMs += 2) {

@@ -12,7 +12,7 @@ function createRead(address: number, quantity = 1) {
 /** The slave ignores FC43, the only standard check for a read of one register. Its first response is lost. */
 async function connectSlave(slaveOptions = {}) {
   const slave = createSimpleSlave(1, { ignoresUnknownFunctions: true, ...slaveOptions });
-  const { platform, requestQueue } = await connectFakeBus({ slaves: [slave] });
+  const { platform, connection, requestQueue } = await connectFakeBus({ slaves: [slave] });
   const { fakeClock, bus } = platform;
   const sendRequest = (request, options = {}) =>
     fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs: TIMEOUT_MS, ...options }));
@@ -37,7 +37,16 @@ async function connectSlave(slaveOptions = {}) {
   }
 
   bus.faults.dropNextResponse();
-  return { fakeClock, bus, slave, requestQueue, sendRequest, readInTurn, countTransmissions };
+  return {
+    fakeClock,
+    bus,
+    slave,
+    connection,
+    requestQueue,
+    sendRequest,
+    readInTurn,
+    countTransmissions,
+  };
 }
 
 it.each([300, 6000, 20_000])(
@@ -114,6 +123,18 @@ it('resynchronises with an answered read of another length', async () => {
 
   const addresses = bus.getRequests().map(({ bytes }) => bytes[3]);
   expect(addresses.slice(-4)).toEqual([0, 10, 50, 10]);
+});
+
+it('does not repeat a read of the previous connection as a check', async () => {
+  const { bus, fakeClock, connection, sendRequest, readInTurn } = await connectSlave();
+  await readInTurn([0, 10], 3);
+  await sendRequest(createRead(50, 2));
+  await fakeClock.runUntilSettled(connection.reconnect());
+  bus.faults.dropNextResponse();
+
+  await readInTurn([0, 10], 4);
+
+  expect(bus.getRequests().filter(({ bytes }) => bytes[3] === 50)).toHaveLength(1);
 });
 
 it('does not repeat a read more often with each read of an ignored address', async () => {

@@ -22,7 +22,7 @@ const SEARCH_TIME_MS = 8000;
 /** From this poll interval on, a slave may be asleep at each cycle, and a single probe would only wake it. */
 const MIN_SLEEP_INTERVAL_MS = 5000;
 /** A cycle may take this long from the next one, so that the bus is not idle when a batch almost fits. */
-const MAX_OVERSHOOT_MS = 25;
+const MAX_OVERSHOOT_MS = 15;
 
 interface Cycle {
   profile: Profile;
