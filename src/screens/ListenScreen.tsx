@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { NoticeLine } from '../components/common/NoticeLine';
 import { Screen } from '../components/common/Screen';
 import { InterruptionBanner } from '../components/discovery/InterruptionBanner';
 import { ToolActions } from '../components/discovery/ToolActions';
@@ -15,6 +16,8 @@ import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useListenActions } from '../hooks/useListenActions';
 import { useStore } from '../hooks/useStore';
 import { isAnsweredRange } from '../models/discovery/busTraffic';
+import { describeSlaves } from '../models/text/slaveText';
+import { isUnansweredSlave } from '../services/discovery/sniffer/TrafficRecord';
 
 const VIEW_OPTIONS: Option<TrafficViewName>[] = [
   { value: 'traffic', label: 'Traffic' },
@@ -34,6 +37,7 @@ export function ListenScreen(): ReactElement {
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
   );
   const ranges = shownSlaves.flatMap((slave) => slave.ranges);
+  const unansweredIds = slaves.filter(isUnansweredSlave).map(({ slaveId }) => slaveId);
   const slaveOptions: Option<number | 'all'>[] = [
     { value: 'all', label: 'All slaves' },
     ...slaves.map(({ slaveId }) => ({ value: slaveId, label: `Slave ${slaveId}` })),
@@ -42,6 +46,11 @@ export function ListenScreen(): ReactElement {
   function clearTraffic(): void {
     sniffer.clearTraffic();
     setSlaveFilter('all');
+  }
+
+  function showUnansweredSlave(): void {
+    setView('summary');
+    setSlaveFilter(unansweredIds[0]);
   }
 
   const actions = (
@@ -91,6 +100,17 @@ export function ListenScreen(): ReactElement {
             writes={writes}
             slaveFilter={slaveFilter}
           />
+          {slaveFilter === 'all' && unansweredIds.length > 0 && (
+            <NoticeLine
+              severity="warning"
+              title={`${describeSlaves(unansweredIds)}: no response`}
+              mainAction={{
+                label: 'Show',
+                accessibilityLabel: `Show slave ${unansweredIds[0]}`,
+                onPress: showUnansweredSlave,
+              }}
+            />
+          )}
         </View>
       </View>
       {!isLandscape && actions}

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { SecondMaster } from '../../dev/simulator/SecondMaster';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
+import { openMonitor } from '../openMonitor';
 import {
   advanceTime,
+  connectBleModule,
   connectUsbAdapter,
   doubleTapControl,
   enterText,
@@ -48,9 +52,9 @@ async function findAbsentMeter() {
   await connectUsbAdapter('CP210x');
   simulator.meterMaster.startPolling();
   await openTab('Modbus');
-  await pressControls('Listen', 'Start', 'View: Summary');
+  await pressControls('Listen', 'Start');
   await advanceTime(4000);
-  await pressControl('Act as this device, slave 3');
+  await pressControls('Show slave 3', 'Act as this device, slave 3');
   return simulator.buses.cp2102;
 }
 
@@ -72,6 +76,45 @@ it('stands in for the meter that Listen finds unanswered', async () => {
   expect(bus.transmissions.map(({ bytes }) => bytes)).toContainEqual(
     createRtuFrame(`03 04 24 4367 999A ${'00'.repeat(32)}`),
   );
+});
+
+it('keeps the values when the same template is picked again', async () => {
+  await findAbsentMeter();
+  await pressControls(/SDM630/, /^Voltage L1, /);
+  await enterText('Value', '231.6');
+  await pressControls('Set', 'Act as device menu', 'Edit profile');
+  await enterText('Name', 'Stand-in');
+  await pressControls('Save', 'Back');
+
+  await pressControls('Act as this device, slave 3', /SDM630/);
+
+  expect(getControl('Voltage L1, 231.6 V')).toBeVisible();
+});
+
+it('answers over BLE', async () => {
+  const { simulator, clock } = await renderApp({ profiles: [{ ...PROFILE, slaveId: 9 }] });
+  const request = { slaveId: 9, fc: 3, address: 0, quantity: 1, values: null };
+  await connectBleModule('HMSoft');
+  await openFromProfileMenu();
+  new SecondMaster(clock, simulator.buses.ch340, DEFAULT_SERIAL_CONFIG, [request]).startPolling();
+
+  await pressControl('Start answering');
+  await advanceTime(6000);
+
+  expect(screen.getByText(/^(1\d) of \1 answered$/)).toBeVisible();
+});
+
+it('replaces a set value with that of a snapshot', async () => {
+  await openMonitor({ ...PROFILE, registers: [{ ...PROFILE.registers[0], isWritable: true }] });
+  await pressControls('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  await advanceTime(2000);
+  await pressControls('Back', 'Monitor menu', 'Act as this device', 'Temperature, 25.3 °C');
+  await enterText('Value', '1');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
+
+  expect(getControl('Temperature, 25.3 °C')).toBeVisible();
 });
 
 it('answers every observed read without a template', async () => {

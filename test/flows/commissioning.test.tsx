@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFactoryDrive } from '../../dev/simulator/devices/drive';
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
+import { SimulatedSlave } from '../../dev/simulator/SimulatedSlave';
 import { getTemplateProfile } from '../commissioningFixture';
 import { openMonitor } from '../openMonitor';
 import { buildProfile } from '../pollingFixture';
@@ -62,6 +63,29 @@ it('loads a group into a fresh drive without starting its motor', async () => {
   expect(screen.getByText('2 of 2 values written')).toBeOnTheScreen();
   expect(bus.slaves[0].holdingRegisters.getValues(0, 3)).toEqual([0x422a, 0, 50]);
   expect(bus.slaves[0].coils.getValue(0)).toBe(0);
+});
+
+it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) => {
+  const framing = linkName === 'ASCII' ? 'ascii' : 'rtu';
+  const slave = new SimulatedSlave(1, { framing });
+  slave.holdingRegisters.addWritable(0, [7]);
+  const { bus } = await openMonitor(
+    buildProfile([{ label: 'Mode', isWritable: true }], { framing }),
+  );
+  bus.slaves = [slave];
+  if (linkName === 'BLE') {
+    await connectBleModule('HMSoft');
+    await openTab('Profiles');
+  } else {
+    await pressControl(/^Switch to /);
+  }
+  await runTask('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  slave.holdingRegisters.setValues(0, [0]);
+
+  await runTask(/^Compare /);
+  await runTask('Mode', 'Write 1 value', 'Write');
+
+  expect(slave.holdingRegisters.getValue(0)).toBe(7);
 });
 
 it('stops the writes on Back, and stays to show the result', async () => {
@@ -152,4 +176,29 @@ it('changes only the ID over BLE', async () => {
   await runTask('Change');
 
   expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
+});
+
+it('changes the chosen slave of a profile with several', async () => {
+  const registers = [1, 2].flatMap((slaveId) =>
+    METER_PROFILE.registers.map((item) => ({ ...item, id: item.id + slaveId, slaveId })),
+  );
+  const { bus } = await openMonitor({ ...METER_PROFILE, registers });
+  bus.slaves = [createEnergyMeter(1), createEnergyMeter(2, 1)];
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await selectOption('Device', 'Slave 2');
+  await enterText('New slave ID', '11');
+  await runTask('Change');
+
+  expect(bus.slaves.map(({ id }) => id)).toEqual([1, 11]);
+});
+
+it('keeps the new values when the user keeps a recording', async () => {
+  await openMonitor(getTemplateProfile('xy-md02'));
+  await pressControls('Record', 'Start recording');
+  await changeFirstDevice();
+
+  await runTask('Keep recording', 'Change', 'End and continue');
+
+  expect(screen.getByText('Slave 11')).toBeOnTheScreen();
 });

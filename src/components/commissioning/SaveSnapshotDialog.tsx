@@ -19,23 +19,18 @@ interface Props {
 export function SaveSnapshotDialog({ profile, onSave, onDismiss }: Props): ReactElement {
   const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
   const [slaveId, setSlaveId] = useState(slaveIds[0]);
-  const [name, setName] = useState(profile.name);
+  const [name, setName] = useState('');
+  const defaultName = slaveIds.length > 1 ? `${profile.name}, slave ${slaveId}` : profile.name;
   const { registers } = extractSlave(profile, slaveId);
   const writableCount = registers.filter(({ isWritable }) => isWritable).length;
   return (
     <AppDialog
       title="Save the device’s settings"
       onDismiss={onDismiss}
-      actions={[{ label: 'Save', onPress: () => onSave(slaveId, name.trim() || profile.name) }]}
+      actions={[{ label: 'Save', onPress: () => onSave(slaveId, name.trim() || defaultName) }]}
     >
       <RowGroup>
-        <TextRow
-          label="Name"
-          defaultValue={profile.name}
-          placeholder={profile.name}
-          selectTextOnFocus
-          onChangeText={setName}
-        />
+        <TextRow label="Name" placeholder={defaultName} onChangeText={setName} />
         <ProfileSlaveRow slaveIds={slaveIds} slaveId={slaveId} onChange={setSlaveId} />
       </RowGroup>
       <AppText variant="hint" color="textSecondary">

@@ -28,7 +28,7 @@ function TallyNotice({ onShow }: { onShow: () => void }): ReactElement {
   return refusedCount > 0 ? (
     <NoticeLine
       severity="warning"
-      title={`${okCount} answered, ${formatCount(refusedCount, 'range')} refused`}
+      title={`${formatCount(refusedCount, 'range')} refused, ${okCount} answered`}
       mainAction={mainAction}
     />
   ) : (

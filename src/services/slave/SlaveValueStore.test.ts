@@ -61,6 +61,16 @@ it('saves a burst of the master’s writes once', async () => {
   expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [0, 3] }] }]);
 });
 
+it('saves a later write of one word of a saved value', () => {
+  const { savedData, store } = createStore();
+  store.setValues(PROFILE, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+
+  store.openMemory(PROFILE).writeWords({ slaveId: 1, fc: 3, address: 1 }, [30]);
+  store.saveValues(PROFILE.id);
+
+  expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ text: '3.0' }] }]);
+});
+
 it('deletes the values with their profile', () => {
   const { savedData, store } = createStore();
   store.setValues(PROFILE, [{ register: REGISTER, sample: { raw: [0, 25] } }]);

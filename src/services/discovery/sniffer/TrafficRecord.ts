@@ -32,6 +32,14 @@ export interface ObservedSlave {
   ranges: ObservedRange[];
 }
 
+/** True if the slave has never answered, or has stopped answering every range. */
+export function isUnansweredSlave({ responseCount, corruptCount, ranges }: ObservedSlave): boolean {
+  return (
+    responseCount + corruptCount === 0 ||
+    (ranges.length > 0 && ranges.every(({ latestEntry }) => latestEntry.status === 'unanswered'))
+  );
+}
+
 export interface TrafficSnapshot {
   /** The newest MAX_TRAFFIC_ENTRY_COUNT, oldest first. */
   entries: TrafficEntry[];
