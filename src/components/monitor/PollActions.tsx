@@ -22,19 +22,19 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isPolled = polledId === profile.id;
   const disabled = disabledReason !== null;
-  // The side panel has no room for the longer word beside End recording.
-  const listeningSuffix = isLandscape && isRecording ? '' : ' listening';
-  const labelSuffix = isListening ? listeningSuffix : ' polling';
+  const activity = isListening ? 'listening' : 'polling';
 
   const pollAction: AppButtonProps = isPolled
     ? {
         ...STOP_BUTTON,
-        label: `Stop${labelSuffix}`,
+        // With the longer word the two buttons wrap, and hide the values.
+        label: isListening ? 'Stop' : 'Stop polling',
+        accessibilityLabel: `Stop ${activity}`,
         onPress: () => recordingGuard.confirmEnd(stopFeed),
       }
     : {
         ...START_BUTTON,
-        label: `Start${labelSuffix}`,
+        label: `Start ${activity}`,
         disabled,
         onPress: () => recordingGuard.confirmEnd(() => void startFeed()),
       };
