@@ -1,11 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openMonitor } from '../openMonitor';
+import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
 import {
+  advanceTime,
   connectBleModule,
   connectUsbAdapter,
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
   runAction,
   selectOption,
@@ -28,6 +32,23 @@ it('opens the serial settings of the open port', async () => {
   await selectOption('Baud rate', '19200');
 
   expect(serialPort.config.baudRate).toBe(19200);
+});
+
+it('ends neither a recording nor a capture when the serial settings change', async () => {
+  await openMonitor(buildProfile(SENSOR_REGISTERS));
+  await pressControls(
+    'Record',
+    'Start recording',
+    'Terminal tab',
+    'Terminal menu',
+    'Capture to a file',
+  );
+
+  await pressControls(/^Connected · USB/, 'Baud rate', '19200', 'Close');
+  await advanceTime(2000);
+
+  expect(getControl('Recording, open Monitor')).toBeVisible();
+  expect(getControl('Capturing, open Recordings')).toBeVisible();
 });
 
 it('names an unplug and the next step', async () => {
