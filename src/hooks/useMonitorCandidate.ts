@@ -27,8 +27,7 @@ function readsSameValues(first: Profile, second: Profile): boolean {
  * it has been saved before. A map above the register limit opens in the import preview instead.
  */
 export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
-  const { connection, deviceRecognizer, poller, readingFeed, recordingGuard, savedData } =
-    useServices();
+  const { connection, deviceRecognizer, poller, recordingGuard, savedData } = useServices();
   const addProfile = useAddProfile();
   const openLibraryMap = useOpenLibraryMap();
   const { openMonitor } = useOpenTab();
@@ -39,15 +38,10 @@ export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
       openLibraryMap(candidate.map, getSlaveLocation(connection.getState(), profile.slaveId));
       return;
     }
-    const savedProfile = savedData.profiles
-      .getState()
-      .find((saved) => readsSameValues(saved, profile));
-    if (savedProfile?.id === readingFeed.getActiveId()) {
-      openMonitor(savedProfile.id);
-      return;
-    }
+    const { id } =
+      savedData.profiles.getState().find((saved) => readsSameValues(saved, profile)) ??
+      addProfile(profile);
     recordingGuard.confirmEnd(() => {
-      const { id } = savedProfile ?? addProfile(profile);
       poller.start(id);
       openMonitor(id);
     });

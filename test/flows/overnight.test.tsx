@@ -151,3 +151,25 @@ it.each([
 
   expect(screen.queryByText('End the recording?') !== null).toBe(isAsked);
 });
+
+it.each(['Find my device', 'Listen to a running bus'])(
+  'asks before %s, in a cleared Terminal, ends the recording',
+  async (name) => {
+    await startMonitor({ ...PROFILE, pollMs: 60_000 });
+    await pressControls('Record', 'Start recording', 'Terminal tab');
+    await advanceTime(3000);
+    // The first steps need a log with only info lines, and a capture adds one.
+    await pressControls(
+      'Terminal menu',
+      'Clear log',
+      'Clear',
+      'Terminal menu',
+      'Capture to a file',
+    );
+    await advanceTime(200);
+
+    await pressControl(name);
+
+    expect(screen.getByText('End the recording?')).toBeOnTheScreen();
+  },
+);
