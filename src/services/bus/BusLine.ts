@@ -7,6 +7,7 @@ import {
   type ResponseResult,
 } from '../../modbus/pdu/result';
 import { EchoDetector } from '../../models/bus/EchoDetector';
+import { ForeignTraffic } from '../../models/bus/ForeignTraffic';
 import { SlaveRecord } from '../../models/bus/SlaveRecord';
 import { SLICE_LEAD_MS, splitIntoSlices } from '../../models/bus/splitIntoSlices';
 import type { CheckPurpose, ReceivedFrame, TrafficEvents } from '../../models/bus/trafficEvents';
@@ -38,6 +39,7 @@ export class BusLine {
   readonly unansweredRequests = new UnansweredRequests<Transmission>();
   readonly echoDetector = new EchoDetector();
 
+  private readonly foreignTraffic = new ForeignTraffic();
   private slaveRecords: Partial<Record<number, SlaveRecord>> = {};
   private previousResponse: ResponseResult | null = null;
   private latestExchange: Exchange | null = null;
@@ -57,6 +59,7 @@ export class BusLine {
     connection.on('closed', () => {
       this.flushExchange();
       this.echoDetector.resetState();
+      this.foreignTraffic.clearBytes();
       this.slaveRecords = {};
       this.previousResponse = null;
       this.transmitEndMs = -Infinity;
@@ -188,6 +191,7 @@ export class BusLine {
     echoDetector.startRequest(frame.request);
     const exchange = new Exchange(transmission, {
       unansweredRequests,
+      foreignTraffic: this.foreignTraffic,
       echoState: echoDetector.getState(),
       previousResponse: this.previousResponse,
       emitFrame: (receivedFrame) => this.handleFrame(receivedFrame),
@@ -221,7 +225,7 @@ export class BusLine {
     if (exchange === null || (exchange.hasEnded() && this.unansweredRequests.isEmpty(nowMs))) {
       this.flushExchange();
       this.latestExchange = null;
-      this.listener.receive({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
+      this.emitFrame({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
       return;
     }
     this.cancelSilenceTimer?.();
@@ -242,6 +246,11 @@ export class BusLine {
     } else if (frame.kind === 'lateResponse') {
       this.getOrCreateSlaveRecord(frame.request.slaveId).recordLateResponse(frame.minLateByMs);
     }
+    this.emitFrame(frame);
+  }
+
+  private emitFrame(frame: ReceivedFrame): void {
+    this.foreignTraffic.addFrame(frame);
     this.listener.receive(frame);
   }
 

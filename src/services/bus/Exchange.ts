@@ -6,6 +6,7 @@ import { isReadOnlyRequest } from '../../modbus/pdu/request';
 import type { FailedResult, ResponseResult } from '../../modbus/pdu/result';
 import { diagnoseFailure } from '../../models/bus/diagnoseFailure';
 import type { EchoState } from '../../models/bus/EchoDetector';
+import type { ForeignTraffic } from '../../models/bus/ForeignTraffic';
 import type { FrameClass, ReceivedBytes, ReceivedFrame } from '../../models/bus/trafficEvents';
 import type { Transmission, ValidFrame } from '../../models/bus/Transmission';
 import type { UnansweredRequests } from '../../models/bus/UnansweredRequests';
@@ -34,6 +35,7 @@ type ExchangeState =
 
 interface ExchangeContext {
   unansweredRequests: UnansweredRequests<Transmission>;
+  foreignTraffic: ForeignTraffic;
   /** Both are as they were when the request was transmitted. */
   readonly echoState: EchoState;
   readonly previousResponse: ResponseResult | null;
@@ -141,10 +143,13 @@ export class Exchange {
       this.emitUnsolicited(segment);
       return;
     }
-    const { request, bytes } = this.transmission.frame;
+    const { frame } = this.transmission;
+    const { request, bytes } = frame;
     const isTooEarly = this.transmission.isTooEarly(segment);
     if (segment.kind === 'echo' || (isTooEarly && areBytesEqual(segment.bytes, bytes))) {
       this.handleRequestCopy(segment, isTooEarly);
+    } else if (this.context.foreignTraffic.isForeignResponse(segment.message, frame)) {
+      this.emitFrame(segment, { kind: 'foreign', message: segment.message });
     } else if (state.name !== 'ended' && !isTooEarly && answersRequest(request, segment.message)) {
       this.handleFittingFrame(segment, state.name === 'awaitingResponse');
     } else {

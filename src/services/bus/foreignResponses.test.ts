@@ -1,0 +1,67 @@
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { FRAME_CODECS, encodeRequestFrame } from '../../modbus/framing/framing';
+
+const OWN_READ = { slaveId: 1, fc: 3, address: 1, quantity: 1, values: null };
+const OTHER_READ = { ...OWN_READ, address: 200 };
+
+/** Returns a bus without slaves, on which the test plays another master and the slave. */
+async function connectScriptedBus(framing) {
+  const { connection, platform, requestQueue } = await connectFakeBus({ slaves: [] });
+  connection.setFraming(framing);
+
+  async function receiveBytes(bytes) {
+    await platform.fakeClock.advanceTime(100);
+    platform.serialPort.receiveBytes(bytes);
+  }
+
+  return {
+    ...platform,
+    requestQueue,
+    receiveRequest: (request) => receiveBytes(encodeRequestFrame(request, framing).bytes),
+    receiveResponse: (value) =>
+      receiveBytes(
+        FRAME_CODECS[framing].encodeFrame({ slaveId: 1, pdu: Uint8Array.of(3, 2, 0, value) }),
+      ),
+  };
+}
+
+describe.each(['rtu', 'ascii'])('in %s, a read', (framing) => {
+  it('skips the response to a request that another master sends meanwhile', async () => {
+    const { fakeClock, requestQueue, receiveRequest, receiveResponse } =
+      await connectScriptedBus(framing);
+    const result = requestQueue.send(OWN_READ);
+
+    await receiveRequest(OTHER_READ);
+    await receiveResponse(99);
+    await receiveResponse(7);
+
+    expect(await fakeClock.runUntilSettled(result)).toMatchObject({ status: 'ok', data: [7] });
+  });
+
+  it.each([false, true])(
+    'skips the response to a request that another master sent before it, with hasEcho=%s',
+    async (hasEcho) => {
+      const { bus, fakeClock, requestQueue, receiveRequest, receiveResponse } =
+        await connectScriptedBus(framing);
+      bus.faults.hasEcho = hasEcho;
+      await receiveRequest(OTHER_READ);
+
+      const result = requestQueue.send(OWN_READ);
+      await receiveResponse(99);
+
+      expect((await fakeClock.runUntilSettled(result)).status).not.toBe('ok');
+    },
+  );
+
+  it('takes its response after the other master has had its own', async () => {
+    const { fakeClock, requestQueue, receiveRequest, receiveResponse } =
+      await connectScriptedBus(framing);
+    await receiveRequest(OTHER_READ);
+    await receiveResponse(99);
+
+    const result = requestQueue.send(OWN_READ);
+    await receiveResponse(7);
+
+    expect(await fakeClock.runUntilSettled(result)).toMatchObject({ status: 'ok', data: [7] });
+  });
+});
