@@ -66,6 +66,7 @@ const USER_ACTIONS = {
 const BUS_FAULTS = {
   'a corrupt response': (faults) => faults.corruptNextCrc(),
   'a lost response': (faults) => faults.dropNextResponse(),
+  'a response after 60 ms': (faults) => faults.delayNextResponse(60),
   'a response after 150 ms': (faults) => faults.delayNextResponse(150),
   'a response after 1200 ms': (faults) => faults.delayNextResponse(1200),
   'a truncated response': (faults) => faults.truncateNextResponse(),

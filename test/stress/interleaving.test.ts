@@ -11,10 +11,17 @@ const PARAMETERS = {
   includeErrorInReport: true,
 };
 
-it('operations and disturbances in any order transmit only what was asked for, and end idle', () =>
-  assert(
-    asyncProperty(scenarioArbitrary, async (scenario) => {
-      await runScenario(scenario);
-    }),
-    PARAMETERS,
-  ));
+/** Allows for a large STRESS_RUN_COUNT, and for shrinking a failure. */
+const TIMEOUT_MS = 900_000;
+
+it(
+  'operations and disturbances in any order transmit only what was asked for, and end idle',
+  () =>
+    assert(
+      asyncProperty(scenarioArbitrary, async (scenario) => {
+        await runScenario(scenario);
+      }),
+      PARAMETERS,
+    ),
+  TIMEOUT_MS,
+);

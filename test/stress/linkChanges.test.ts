@@ -4,7 +4,7 @@ import { captureReport } from '../../src/services/report/captureReport';
 import { READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
 import {
   createStressContext,
-  delayUsbCalls,
+  delayNativeCalls,
   FAST_CONFIG,
   PROFILE,
   SEQUENCE,
@@ -135,7 +135,7 @@ describe('after a change of baud rate', () => {
   it('a sequence sends no step while the adapter has yet to confirm the change', async () => {
     const context = await createStressContext();
     const { connection, countWrites, fakeClock, quickMessageRunner } = context;
-    delayUsbCalls(context, 20);
+    delayNativeCalls(context, 20);
     void quickMessageRunner.runMessage(SEQUENCE);
     await fakeClock.advanceTime(SEQUENCE.steps[0].delayAfterMs - 10);
 

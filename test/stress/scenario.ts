@@ -21,11 +21,10 @@ import {
 } from './actions';
 import { getHeldResources, getIdleResources, SETTLE_DURATION_MS } from './heldResources';
 import { OPERATIONS } from './operations';
-import { createStressContext, delayUsbCalls } from './stressContext';
+import { createStressContext, delayNativeCalls } from './stressContext';
 
 const MAX_STEP_COUNT = 40;
-/** An operation that waits for the bus lock has no Stop button until the outstanding request ends. */
-const MAX_LOCK_WAIT_MS = 6000;
+const MAX_REQUEST_DURATION_MS = 6000;
 
 const RECOVERY_NAMES = ['Reconnect', 'answer Send anyway'];
 
@@ -43,15 +42,28 @@ const stepsArbitrary = tuple(
 });
 
 export const scenarioArbitrary = record(
-  { hasEcho: boolean(), usbCallDurationMs: constantFrom(0, 20), steps: stepsArbitrary },
+  { hasEcho: boolean(), nativeCallDurationMs: constantFrom(0, 20), steps: stepsArbitrary },
   { noNullPrototype: true },
 );
 
+/** Resolves to true if Monitor shows polling as running, but no request goes out. */
+async function detectStalledPolling({ countWrites, fakeClock, readingFeed }) {
+  const writeCount = countWrites();
+  await fakeClock.advanceTime(MAX_REQUEST_DURATION_MS);
+  const { status, source } = readingFeed.getState();
+  return status === 'running' && source === 'poller' && countWrites() === writeCount;
+}
+
+/** Returns true if the adapter is left at a baud rate that only a scan or a search has chosen. */
+function hasTrialBaudRate({ connection, serialPort }, steps) {
+  const { baudRate } = serialPort.config ?? connection.getState().config;
+  return baudRate !== 9600 && !steps.some(([name]) => name === `set ${baudRate} baud`);
+}
+
 /** Presses only the buttons that are visible, so that a lock without a visible holder stays. */
 async function stopActiveOperations(context) {
-  context.lifecycle.enterForeground();
-  context.otherMaster.stopPolling();
-  for (const waitMs of [MAX_LOCK_WAIT_MS, SETTLE_DURATION_MS]) {
+  // An operation that waits for the bus lock has no Stop button until the outstanding request ends.
+  for (const waitMs of [MAX_REQUEST_DURATION_MS, SETTLE_DURATION_MS]) {
     declineToSend(context);
     for (const operation of OPERATIONS) {
       if (operation.stop && operation.isActive(context)) {
@@ -66,12 +78,12 @@ async function stopActiveOperations(context) {
  * Runs each step's action and then waits for its time in ms. Rejects unless the WireChecker has
  * found nothing, every action has ended, and the app is idle after Stop.
  */
-export async function runScenario({ hasEcho = false, usbCallDurationMs = 0, steps }) {
+export async function runScenario({ hasEcho = false, nativeCallDurationMs = 0, steps }) {
   const context = await createStressContext();
   const { fakeClock, wireChecker } = context;
   const idleResources = getIdleResources(context);
   context.bus.faults.hasEcho = hasEcho;
-  delayUsbCalls(context, usbCallDurationMs);
+  delayNativeCalls(context, nativeCallDurationMs);
 
   const pendingSteps = new Set();
   const errors = [];
@@ -85,6 +97,9 @@ export async function runScenario({ hasEcho = false, usbCallDurationMs = 0, step
     await fakeClock.advanceTime(waitMs);
     wireChecker.checkLiveValues();
   }
+  context.lifecycle.enterForeground();
+  context.otherMaster.stopPolling();
+  const isPollingStalled = await detectStalledPolling(context);
   await stopActiveOperations(context);
 
   deepEqual(
@@ -93,8 +108,17 @@ export async function runScenario({ hasEcho = false, usbCallDurationMs = 0, step
       violations: wireChecker.violations,
       pendingSteps: [...pendingSteps],
       errors,
+      isPollingStalled,
+      hasTrialBaudRate: hasTrialBaudRate(context, steps),
     },
-    { ...idleResources, violations: [], pendingSteps: [], errors: [] },
+    {
+      ...idleResources,
+      violations: [],
+      pendingSteps: [],
+      errors: [],
+      isPollingStalled: false,
+      hasTrialBaudRate: false,
+    },
   );
   return context;
 }

@@ -30,6 +30,12 @@ export const SEQUENCE = createMessage(
 
 const PRODUCT_IDS = { ch340: 0x7523, cp2102: 0xea60 };
 
+const NATIVE_METHOD_NAMES = {
+  serialPort: ['open', 'setConfig', 'write', 'close'],
+  bleSerial: ['connect', 'write'],
+  foregroundService: ['start', 'stop'],
+};
+
 const OTHER_MASTER_REQUESTS = [
   { ...READ_REQUEST, slaveId: CONTROLLER_PROFILE.slaveId, address: 100, quantity: 2 },
   { ...READ_REQUEST, slaveId: CONTROLLER_PROFILE.slaveId, address: 200 },
@@ -41,12 +47,15 @@ function createController(valueSeed: number) {
   return Object.assign(createSimpleSlave(valueSeed), { id: CONTROLLER_PROFILE.slaveId });
 }
 
-/** As with a native module, each call takes effect before its promise resolves. */
-export function delayUsbCalls({ fakeClock, serialPort }, durationMs: number) {
-  for (const methodName of ['open', 'setConfig']) {
-    const callMethod = serialPort[methodName].bind(serialPort);
-    serialPort[methodName] = (...parameters) =>
-      callMethod(...parameters).then(() => waitForDelay(fakeClock, durationMs));
+/** As with a native module, each call takes effect durationMs before its promise resolves. */
+export function delayNativeCalls(context, durationMs: number) {
+  for (const [fakeName, methodNames] of Object.entries(NATIVE_METHOD_NAMES)) {
+    const fake = context[fakeName];
+    for (const methodName of methodNames) {
+      const callMethod = fake[methodName].bind(fake);
+      fake[methodName] = (...parameters) =>
+        callMethod(...parameters).finally(() => waitForDelay(context.fakeClock, durationMs));
+    }
   }
 }
 
