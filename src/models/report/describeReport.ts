@@ -42,7 +42,7 @@ export function describeDroppedWrites(droppedCount: number): string | null {
     : null;
 }
 
-export function getRecordName({ label, target }: WriteRecord, notation: AddressNotation): string {
+function getRecordName({ label, target }: WriteRecord, notation: AddressNotation): string {
   return label === '' && target !== null ? describeAddress(target, notation) : label;
 }
 

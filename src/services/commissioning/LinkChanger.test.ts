@@ -60,6 +60,19 @@ it('returns to the old baud rate after checking the new one', async () => {
   expect(getChange().result).toBe('changed');
 });
 
+it('does not take a meter with another serial number for the changed one', async () => {
+  const { changeLink, checkAgain, getChange, platform } = await connectDevices(
+    METER_PROFILE,
+    createEnergyMeter(1),
+  );
+  await changeLink({ slaveId: 5 });
+  platform.bus.slaves = [createEnergyMeter(5, 1)];
+
+  await checkAgain();
+
+  expect(getChange().result).toBe('notFound');
+});
+
 it('leaves alone an earlier sensor that has the old ID at the new baud rate', async () => {
   const earlierSensor = createSensor(1, FAST_CONFIG);
   const { changeLink, getChange } = await connectDevices(

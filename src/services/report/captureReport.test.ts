@@ -3,6 +3,7 @@ import { startMonitorServices } from '../../../test/startMonitorServices';
 import { renderReport } from '../../models/report/renderReport';
 import { EMPTY_REPORT_FORM } from '../../models/report/report';
 import { captureReport } from './captureReport';
+import { ReportReader } from './ReportReader';
 
 const PRESSURE = { label: 'Pressure', unit: 'bar', alarmLow: 2, alarmHigh: 6 };
 
@@ -68,6 +69,19 @@ it.each([
   await services.pollWords(4);
   await interrupt(services);
   expect(getResult(services)).toEqual(['unchecked', 'Not live']);
+});
+
+it('does not pass its own reading after a disconnection', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  const { platform, profile, connection } = services;
+  const reader = new ReportReader(services);
+  await services.pollWords(4);
+  await platform.fakeClock.runUntilSettled(reader.readRegisters(profile, profile.registers));
+
+  await platform.fakeClock.runUntilSettled(connection.disconnect());
+
+  const { checks } = captureReport(services, profile, undefined, reader.getState().lastRead);
+  expect(checks).toMatchObject([{ outcome: 'unchecked', reason: 'Not live' }]);
 });
 
 it('does not pass the old value after a write whose read-back is lost', async () => {
