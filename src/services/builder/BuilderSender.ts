@@ -4,11 +4,11 @@ import { addToTally, EMPTY_TALLY } from '../../models/builder/repeatTally';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import type { RepeatedSend } from '../bus/Repeater';
-import { sendRequest } from '../bus/sendRequest';
 import type { BusServices } from '../BusServices';
 import { describeLink } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
+import { sendRequest } from './sendRequest';
 
 interface BuilderOutcome extends RecordedOutcome {
   /** Its identity distinguishes one single send, or one repeat, from the next. */

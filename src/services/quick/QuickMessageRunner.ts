@@ -11,7 +11,7 @@ import {
 } from '../../models/schema/quickMessage';
 import type { Settings } from '../../models/schema/settings';
 import { MAX_PAYLOAD_LENGTH } from '../../models/text/rawPayload';
-import { sendRequest } from '../bus/sendRequest';
+import { sendRequest } from '../builder/sendRequest';
 import { describeLink } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
