@@ -29,6 +29,7 @@ const OUTAGE_PHRASES = {
 const ERROR_NOUNS = {
   timeout: 'missed response',
   crc: 'CRC error',
+  lrc: 'LRC error',
   mismatch: 'unexpected response',
 };
 

@@ -20,7 +20,7 @@ const eventDetailsSchema = z.discriminatedUnion('kind', [
     kind: z.literal('error'),
     slaveId: z.number(),
     /** A number is an exception code. */
-    cause: z.union([z.enum(['timeout', 'crc', 'mismatch']), z.number()]),
+    cause: z.union([z.enum(['timeout', 'crc', 'lrc', 'mismatch']), z.number()]),
   }),
   z.object({
     kind: z.literal('alarm'),

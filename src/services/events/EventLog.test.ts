@@ -41,6 +41,15 @@ it('lists one lost response as an error, not as an outage', async () => {
   expect(await readEventTexts()).toEqual(['Slave 1: 1 missed response. Once']);
 });
 
+it('calls a damaged ASCII response an LRC error', async () => {
+  const { platform, connection, slaves, pollWords, readEventTexts } = await startEventLog();
+  slaves[0].options.framing = 'ascii';
+  platform.bus.faults.corruptNextCrc();
+  connection.setFraming('ascii');
+  await pollWords(10, 10);
+  expect(await readEventTexts()).toEqual(['Slave 1: 1 LRC error. Once']);
+});
+
 it('lists a burst of CRC errors as one event', async () => {
   const { platform, pollWords, readEventTexts } = await startEventLog();
   for (let index = 0; index < 3; index++) {

@@ -25,8 +25,10 @@ export class SlaveEventDetector {
     if (!isUnanswered(result)) {
       this.answeredAtMs = nowMs;
       this.flushMissedResponses();
-      if (result.status !== 'ok') {
-        this.publishError(result.status === 'exception' ? result.exceptionCode : result.status);
+      if (result.status === 'exception') {
+        this.publishError(result.exceptionCode);
+      } else if (result.status !== 'ok') {
+        this.publishError(result.diagnosis.cause === 'badLrc' ? 'lrc' : result.status);
       }
     } else if (this.isUnresponsive) {
       // This has an effect only after a pause, which interrupts the outage.
@@ -58,7 +60,7 @@ export class SlaveEventDetector {
     this.firstMissMs = Infinity;
   }
 
-  private publishError(cause: 'timeout' | 'crc' | 'mismatch' | number): void {
+  private publishError(cause: 'timeout' | 'crc' | 'lrc' | 'mismatch' | number): void {
     this.publishChange({
       phase: 'instant',
       details: { kind: 'error', slaveId: this.slaveId, cause },
