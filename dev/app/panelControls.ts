@@ -59,7 +59,7 @@ function createPhoneControls(platform: DevPlatform): PanelControl[] {
       () => !lifecycle.isInForeground(),
       (isOn) => (isOn ? lifecycle.enterBackground() : lifecycle.enterForeground()),
     ),
-    createFlagSwitch('Refuse the service', [foregroundService], 'isRefused'),
+    createFlagSwitch('Refuse the service', [foregroundService], 'isStartDenied'),
     { label: 'Kill the service', onPress: () => foregroundService.killService() },
     { label: 'Tap the notification', onPress: () => foregroundService.pressNotification() },
     {
@@ -98,7 +98,7 @@ function createUsbControls({ serialPort }: FakeTransports): PanelControl[] {
           ? serialPort.replugAdapter(ESP32_BOARD_NAME)
           : serialPort.unplugAdapter(ESP32_BOARD_NAME),
     ),
-    createFlagSwitch('Refuse USB access', [serialPort], 'isPermissionRefused'),
+    createFlagSwitch('Refuse USB access', [serialPort], 'isPermissionDenied'),
   ];
 }
 
@@ -108,7 +108,7 @@ function createFaultControls({ serialPort, simulator }: FakeTransports): PanelCo
     (serialPort.getConnectedBus() ?? simulator.buses.ch340).faults;
   return [
     { label: 'Bad CRC', onPress: () => getFaults().corruptNextCrc() },
-    { label: 'Exception 04', onPress: () => getFaults().refuseNextRequest(SLAVE_DEVICE_FAILURE) },
+    { label: 'Exception 04', onPress: () => getFaults().rejectNextRequest(SLAVE_DEVICE_FAILURE) },
     { label: 'Late', onPress: () => getFaults().delayNextResponse(LATE_RESPONSE_DELAY_MS) },
     { label: 'Truncated', onPress: () => getFaults().truncateNextResponse() },
     { label: 'Dropped', onPress: () => getFaults().dropNextResponse() },
@@ -169,7 +169,7 @@ function createBluetoothControls({ bleSerial, simulator }: FakeTransports): Pane
       () => !bleSerial.isBluetoothOn(),
       (isOn) => bleSerial.setBluetoothOn(!isOn),
     ),
-    createFlagSwitch('Refuse Bluetooth access', [bleSerial], 'isPermissionRefused'),
+    createFlagSwitch('Refuse Bluetooth access', [bleSerial], 'isPermissionDenied'),
     createFlagSwitch('ESP32 flood', [simulator.bleModules.esp32], 'isFlooding'),
     { label: 'Drop link', onPress: () => bleSerial.dropLink() },
   ];

@@ -17,8 +17,8 @@ const RSSI_AMPLITUDE_DB = 6;
 
 export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleSerial {
   readonly writes: WriteRecorder;
-  /** While true, the user refuses the permission dialog of scan() and connect(). */
-  isPermissionRefused = false;
+  /** While true, the user denies the permission dialog of scan() and connect(). */
+  isPermissionDenied = false;
   /** While true, scan() rejects with locationOff, as it does up to Android 11. */
   isLocationOff = false;
   /** The duration of connect(). With 0, it resolves without the clock advancing. */
@@ -150,7 +150,7 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
   }
 
   private requireBluetooth(): void {
-    if (this.isPermissionRefused) {
+    if (this.isPermissionDenied) {
       throw new TransportError('bluetoothPermissionDenied', 'Bluetooth permission denied');
     }
     if (!this.isPoweredOn) {

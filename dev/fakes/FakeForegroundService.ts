@@ -13,7 +13,7 @@ export class FakeForegroundService
 {
   /** null unless the service runs. */
   notification: ServiceNotification | null = null;
-  isRefused = false;
+  isStartDenied = false;
   /** The result of wasLaunchedByNotification(). */
   hasLaunchedActivity = false;
   private isStarting = false;
@@ -27,7 +27,7 @@ export class FakeForegroundService
     this.isStarting = true;
     await waitForForeground(this.lifecycle);
     this.isStarting = false;
-    this.notification = this.isRefused ? null : notification;
+    this.notification = this.isStartDenied ? null : notification;
     return this.isRunning();
   }
 

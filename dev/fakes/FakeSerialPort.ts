@@ -13,8 +13,8 @@ const FIRST_DEVICE_NUMBER = 1002;
 /** USB adapters on simulated buses. Methods that take an adapter name default to the first adapter. */
 export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements SerialPort {
   readonly writes: WriteRecorder;
-  /** While true, the user refuses the permission dialog of open(). */
-  isPermissionRefused = false;
+  /** While true, the user denies the permission dialog of open(). */
+  isPermissionDenied = false;
   /** open() and setConfig() reject these with unsupportedConfig. */
   unsupportedBaudRates: number[] = [];
   /** null while the port is closed. */
@@ -58,7 +58,7 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     if (adapter.driverName === null) {
       throw new TransportError('unsupportedDevice', `deviceId ${deviceId} has no driver`);
     }
-    if (this.isPermissionRefused) {
+    if (this.isPermissionDenied) {
       throw new TransportError('usbPermissionDenied', `permission denied for deviceId ${deviceId}`);
     }
     this.recordConfig(config);

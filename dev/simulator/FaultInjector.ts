@@ -38,7 +38,7 @@ export class FaultInjector {
     this.replaceNextResponse((response) => [response.slice(0, byteCount)]);
   }
 
-  refuseNextRequest(exceptionCode: number): void {
+  rejectNextRequest(exceptionCode: number): void {
     this.pendingFaults.push({ exceptionCode });
   }
 

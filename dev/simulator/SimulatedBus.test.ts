@@ -133,7 +133,7 @@ describe('faults', () => {
     ['corruptNextCrc', [], '01 03 02 00 FC 79 C5'],
     ['dropNextResponse', [], ''],
     ['truncateNextResponse', [3], '01 03 02'],
-    ['refuseNextRequest', [4], '01 83 04 40 F3'],
+    ['rejectNextRequest', [4], '01 83 04 40 F3'],
     ['addLeadingNoise', [], `00 FF ${READ_RESPONSE}`],
     ['addTrailingByte', [], `${READ_RESPONSE} 00`],
     ['sendOtherSlaveFrameFirst', [], `02 03 02 00 FC FC 05 ${READ_RESPONSE}`],

@@ -76,7 +76,7 @@ function scoreRange(allRegisters: RegisterDef[], range: ObservedRange): number {
   return layoutScore + scoreValues(registers, range);
 }
 
-/** A range that the slave only refuses says nothing about its map. */
+/** A range that the slave only rejects says nothing about its map. */
 function scoreRegisters(registers: RegisterDef[], ranges: ObservedRange[]): number {
   return computeMean(
     ranges

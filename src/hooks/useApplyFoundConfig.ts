@@ -5,7 +5,7 @@ import { usePortSettings } from './usePortSettings';
 
 /**
  * Returns a function that stops the device scan and sets the adapter to config, which is null over
- * BLE. It resolves to false if the adapter refuses.
+ * BLE. It resolves to false if the adapter rejects.
  */
 export function useApplyFoundConfig(): (config: BusConfig | null) => Promise<boolean> {
   const { connection, deviceScanner } = useServices();

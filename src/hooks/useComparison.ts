@@ -6,7 +6,7 @@ import type { RegisterDef } from '../models/schema/register';
 import { findComparableRegisters } from '../models/trend/trend';
 import { useStore } from './useStore';
 
-interface Comparison {
+interface TrendComparison {
   /** The registers that can share the chart. */
   candidates: RegisterDef[];
   /** The lines of the chart: the register itself, and then the selected candidates. It is memoised. */
@@ -15,7 +15,7 @@ interface Comparison {
 }
 
 /** The Compare choice of register, which lasts until the app closes. */
-export function useComparison(profile: Profile, register: RegisterDef): Comparison {
+export function useComparison(profile: Profile, register: RegisterDef): TrendComparison {
   const { comparedIds } = useServices();
   const idsByKey = useStore(comparedIds);
   const key = JSON.stringify([profile.id, register.id]);

@@ -6,7 +6,7 @@ import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { selectDevice } from '../devices/trafficFit';
 import type { ObservedRange } from '../models/discovery/busTraffic';
-import { findTouchedRegisters } from '../models/listen/observedValues';
+import { findOverlappingRegisters } from '../models/listen/observedValues';
 import { applyLocation } from '../models/profiles/busLocation';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import type { ParseResult } from '../models/text/parseResult';
@@ -55,7 +55,9 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
     if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {
       return copy;
     }
-    const registers = [...new Set(ranges.flatMap((range) => findTouchedRegisters(copy, range)))];
+    const registers = [
+      ...new Set(ranges.flatMap((range) => findOverlappingRegisters(copy, range))),
+    ];
     if (registers.length === 0 || registers.length > MAX_PROFILE_REGISTER_COUNT) {
       showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${copy.registers.length}.`);
       return null;

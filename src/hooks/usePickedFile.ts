@@ -19,7 +19,7 @@ interface PickedFileActions<Content> {
   closeFile: () => void;
 }
 
-/** A file over maxSizeMb is refused before it is read. */
+/** A file over maxSizeMb is rejected before it is read. */
 export function usePickedFile<Content>(
   parseFile: (
     bytes: Uint8Array,

@@ -13,7 +13,7 @@ interface PortSettings {
   changeControlLines: (controlLines: ControlLines) => Promise<void>;
 }
 
-/** Changes the open connection and saves the change for its device. A refusal shows a notice. */
+/** Changes the open connection and saves the change for its device. A rejection shows a notice. */
 export function usePortSettings(): PortSettings {
   const { connection, trafficLog } = useServices();
   const dispatch = useSettingsDispatch();

@@ -13,7 +13,7 @@ export interface ForegroundServiceEvents {
 export interface ForegroundService extends EventSource<ForegroundServiceEvents> {
   /**
    * Asks for the notification permission, which the service does not depend on, and waits for the
-   * foreground. Resolves to true once the service runs, or to false if Android refuses it.
+   * foreground. Resolves to true once the service runs, or to false if Android denies it.
    */
   start(notification: ServiceNotification): Promise<boolean>;
   /** Does nothing unless start() has succeeded. */

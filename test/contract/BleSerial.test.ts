@@ -18,7 +18,7 @@ async function createFakeSubject() {
   return {
     clock,
     bleSerial,
-    refusePermission: () => (bleSerial.isPermissionRefused = true),
+    denyPermission: () => (bleSerial.isPermissionDenied = true),
     setBluetoothOn: (isOn) => bleSerial.setBluetoothOn(isOn),
     disableLocation: () => (bleSerial.isLocationOff = true),
     removeSerialService: () => (peripheral.service = null),
@@ -36,7 +36,7 @@ async function createNativeSubject() {
   return {
     clock,
     bleSerial,
-    refusePermission: () => (permissions.result = 'denied'),
+    denyPermission: () => (permissions.result = 'denied'),
     setBluetoothOn: (isOn) => ble.setState(isOn ? 'PoweredOn' : 'PoweredOff'),
     disableLocation: () => (ble.scanErrorCode = 601),
     removeSerialService: () => (ble.peripheral.characteristics = HEART_RATE_LAYOUT),
@@ -89,7 +89,7 @@ describe.each([
     ['connect', PERIPHERAL_ID],
   ])('%s', (method, argument) => {
     it('rejects when permission is refused', async () => {
-      subject.refusePermission();
+      subject.denyPermission();
       await expectTransportError(clock, bleSerial[method](argument), 'bluetoothPermissionDenied');
     });
 

@@ -12,20 +12,20 @@ function createFakeSubject() {
     lifecycle,
     service,
     crashes: [],
-    setRefused: (isRefused) => (service.isRefused = isRefused),
+    setStartDenied: (isStartDenied) => (service.isStartDenied = isStartDenied),
     getNotification: () => service.notification,
     pressNotification: () => service.pressNotification(),
   };
 }
 
-function createNativeSubject(refusal) {
+function createNativeSubject(startFailure) {
   const { clock, lifecycle, service, android } = createForegroundServiceFixture();
   return {
     clock,
     lifecycle,
     service,
     crashes: android.crashes,
-    setRefused: (isRefused) => (android.refusal = isRefused ? refusal : null),
+    setStartDenied: (isStartDenied) => (android.startFailure = isStartDenied ? startFailure : null),
     getNotification: ({ notification } = android) =>
       notification && { title: notification.taskTitle, text: notification.taskDesc },
     pressNotification: () => android.pressNotification(),
@@ -80,16 +80,16 @@ describe.each([
   });
 
   it('reports a refusal, and then ignores an update', async () => {
-    subject.setRefused(true);
+    subject.setStartDenied(true);
     expect(await startService()).toBe(false);
     await subject.service.updateNotification(SECOND);
     expect(subject.getNotification()).toBeNull();
   });
 
   it('starts after an earlier refusal', async () => {
-    subject.setRefused(true);
+    subject.setStartDenied(true);
     await startService();
-    subject.setRefused(false);
+    subject.setStartDenied(false);
     expect(await startService()).toBe(true);
   });
 

@@ -14,7 +14,7 @@ function createFakeSubject() {
   return {
     clock,
     serialPort,
-    setPermissionRefused: (isRefused) => (serialPort.isPermissionRefused = isRefused),
+    setPermissionDenied: (isStartDenied) => (serialPort.isPermissionDenied = isStartDenied),
     rejectBaudRate: (baudRate) => serialPort.unsupportedBaudRates.push(baudRate),
     unplugDevice: () => serialPort.unplugAdapter(),
     replugDevice: () => serialPort.replugAdapter(),
@@ -32,7 +32,7 @@ function createNativeSubject() {
   return {
     clock,
     serialPort,
-    setPermissionRefused: (isRefused) => (usb.permissionAnswer = !isRefused),
+    setPermissionDenied: (isStartDenied) => (usb.permissionAnswer = !isStartDenied),
     rejectBaudRate: (baudRate) => usb.unsupportedBaudRates.push(baudRate),
     unplugDevice: () => {
       usb.failRead(nativeId);
@@ -91,9 +91,9 @@ describe.each([
   });
 
   it('opens on a retry after permission was refused', async () => {
-    subject.setPermissionRefused(true);
+    subject.setPermissionDenied(true);
     await expectTransportError(clock, serialPort.open(deviceId, CONFIG), 'usbPermissionDenied');
-    subject.setPermissionRefused(false);
+    subject.setPermissionDenied(false);
     await serialPort.open(deviceId, CONFIG);
     expect(subject.getBaudRate()).toBe(9600);
   });

@@ -69,7 +69,7 @@ it('opens Listen when the notification launches a new Android activity', async (
 
 it('says at once that the screen stays on if Android refuses the service', async () => {
   const platform = createFakePlatform();
-  platform.foregroundService.isRefused = true;
+  platform.foregroundService.isStartDenied = true;
 
   await startListening(platform);
 

@@ -59,7 +59,7 @@ describe('a finished result', () => {
 describe('Repeat', () => {
   it('still shows a failure after later reads have succeeded', async () => {
     const { bus } = await openConnectedBuilder();
-    bus.faults.refuseNextRequest(6);
+    bus.faults.rejectNextRequest(6);
 
     await pressControls('Repeat', 'Start');
     await advanceTime(2500);

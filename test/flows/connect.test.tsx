@@ -50,11 +50,11 @@ describe('USB', () => {
 
   it('connects on Retry after the permission was refused', async () => {
     const { serialPort } = await renderApp();
-    serialPort.isPermissionRefused = true;
+    serialPort.isPermissionDenied = true;
     await connectUsbAdapter();
     expect(screen.getByText('USB access denied')).toBeVisible();
 
-    serialPort.isPermissionRefused = false;
+    serialPort.isPermissionDenied = false;
     await pressControl('Retry');
 
     expect(serialPort.isOpen()).toBe(true);
@@ -132,9 +132,9 @@ describe('a baud rate that is chosen while disconnected', () => {
 
   it('is used by Retry', async () => {
     const { serialPort } = await renderApp();
-    serialPort.isPermissionRefused = true;
+    serialPort.isPermissionDenied = true;
     await connectUsbAdapter();
-    serialPort.isPermissionRefused = false;
+    serialPort.isPermissionDenied = false;
 
     await selectOption('Baud rate', '115200');
     await pressControl('Retry');
@@ -215,7 +215,7 @@ describe('BLE', () => {
 
   it('links to the system settings when the permission is refused', async () => {
     const { bleSerial, systemSettings } = await renderApp();
-    bleSerial.isPermissionRefused = true;
+    bleSerial.isPermissionDenied = true;
 
     await startBleScan();
     await pressControl('Open system settings');
@@ -225,7 +225,7 @@ describe('BLE', () => {
 
   it('removes the permission message once the user has been to the system settings', async () => {
     const { bleSerial, lifecycle } = await renderApp();
-    bleSerial.isPermissionRefused = true;
+    bleSerial.isPermissionDenied = true;
     await startBleScan();
 
     await runAction(() => lifecycle.enterBackground());

@@ -98,7 +98,7 @@ it('opens the events from the Errors tile, and shares them', async () => {
 
 it('says at once that the screen stays on if Android refuses the service', async () => {
   const { foregroundService, display } = await openMonitor(PROFILE);
-  foregroundService.isRefused = true;
+  foregroundService.isStartDenied = true;
 
   await pressControls('Record', 'Start recording');
 

@@ -127,7 +127,7 @@ it('exports the held lines that a flood has replaced, and marks the gap', async 
 });
 
 it('names no device in the export that never connected', async () => {
-  platform.serialPort.isPermissionRefused = true;
+  platform.serialPort.isPermissionDenied = true;
   await connectUsbAdapter('CP210x');
   await openTab('Terminal');
 

@@ -11,7 +11,7 @@ export class BackgroundActionsModuleDouble {
   notification = null;
   crashes = [];
   /** 'rejected' by startForegroundService, or 'silent' inside the service. */
-  refusal = null;
+  startFailure = null;
   rejectsUpdates = false;
   startDelayMs = 50;
   pendingTaskCount = 0;
@@ -24,7 +24,7 @@ export class BackgroundActionsModuleDouble {
       if (`${options.taskIcon.type}/${options.taskIcon.name}` !== 'drawable/notification_icon') {
         throw new Error('Task icon not found');
       }
-      if (this.refusal === 'rejected' || !this.lifecycle.isInForeground()) {
+      if (this.startFailure === 'rejected' || !this.lifecycle.isInForeground()) {
         throw new Error('startForegroundService() not allowed');
       }
       this.isServiceStarting = true;
@@ -55,7 +55,7 @@ export class BackgroundActionsModuleDouble {
 
   private async runService(options) {
     this.isServiceStarting = false;
-    if (this.refusal === 'silent') return;
+    if (this.startFailure === 'silent') return;
     if (String(options.foregroundServiceType) !== 'connectedDevice') {
       this.crashes.push('the service type is not the one in the manifest');
     }

@@ -70,7 +70,7 @@ const BUS_FAULTS = {
   'a response after 150 ms': (faults) => faults.delayNextResponse(150),
   'a response after 1200 ms': (faults) => faults.delayNextResponse(1200),
   'a truncated response': (faults) => faults.truncateNextResponse(),
-  'a busy slave': (faults) => faults.refuseNextRequest(6),
+  'a busy slave': (faults) => faults.rejectNextRequest(6),
 };
 
 const EXTERNAL_EVENTS = {
@@ -84,7 +84,7 @@ const EXTERNAL_EVENTS = {
   'the background': ({ lifecycle }) => lifecycle.enterBackground(),
   'the foreground': ({ lifecycle }) => lifecycle.enterForeground(),
   'a killed service': ({ foregroundService }) => foregroundService.killService(),
-  'a refused service': ({ foregroundService }) => (foregroundService.isRefused = true),
+  'a refused service': ({ foregroundService }) => (foregroundService.isStartDenied = true),
   'another master starts': ({ otherMaster }) => otherMaster.startPolling(),
   'the other master stops': ({ otherMaster }) => otherMaster.stopPolling(),
 };

@@ -8,7 +8,7 @@ import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 
 function describeProblem(problem: BackgroundProblem): string {
-  return problem.cause === 'refused'
+  return problem.cause === 'denied'
     ? 'Android did not let Twinlead run in the background.'
     : `Android paused Twinlead from ${formatTime(problem.startEpochMs)} to ${formatTime(problem.endEpochMs)}, unless the phone’s clock was set forward.`;
 }

@@ -20,15 +20,15 @@ interface Props {
 
 function TallyNotice({ onShow }: { onShow: () => void }): ReactElement {
   const { rows, requestCount, okCount } = useStore(useServices().slaveServer.tally);
-  const refusedCount = rows.filter(({ outcome }) => outcome.status === 'exception').length;
+  const rejectedCount = rows.filter(({ outcome }) => outcome.status === 'exception').length;
   const mainAction = { label: 'Show', accessibilityLabel: 'Show the requests', onPress: onShow };
   if (requestCount === 0) {
     return <NoticeLine severity="info" title="No requests yet" mainAction={mainAction} />;
   }
-  return refusedCount > 0 ? (
+  return rejectedCount > 0 ? (
     <NoticeLine
       severity="warning"
-      title={`${formatCount(refusedCount, 'range')} refused, ${okCount} answered`}
+      title={`${formatCount(rejectedCount, 'range')} refused, ${okCount} answered`}
       mainAction={mainAction}
     />
   ) : (

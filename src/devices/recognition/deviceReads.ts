@@ -14,13 +14,13 @@ export interface TableRange extends AddressRange {
 /** The device that is being recognised. Reading a range again costs no request. */
 export interface DeviceReader {
   readonly slaveId: number;
-  /** Resolves to null if the device refuses or ignores the read. */
+  /** Resolves to null if the device rejects or ignores the read. */
   readRange(range: TableRange): Promise<number[] | null>;
 }
 
 /** What devices return for an address that they do not use. */
 const FILLER_WORDS = [0x0000, 0x8000, 0xffff];
-/** Far apart, and in no common register block. They are even, since many meters refuse odd ones. */
+/** Far apart, and in no common register block. They are even, since many meters reject odd ones. */
 const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
 /** Noise can be filler for a word or two by chance, but not for this many. */
 const LONG_PROBE_QUANTITY = 14;

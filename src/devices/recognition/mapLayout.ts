@@ -12,7 +12,7 @@ const LAYOUT_SAMPLE_COUNT = 5;
  */
 const MAX_SAMPLE_QUANTITY = 15;
 /** A device can lack an optional block of its map, or have a block that the map leaves out. */
-export const MAX_LAYOUT_MISMATCH_SHARE = 0.25;
+export const MAX_LAYOUT_MISMATCH_RATIO = 0.25;
 const MAX_GAP_QUANTITY = 4;
 
 /** Returns ranges from all parts of the list, including its first and its last. */
@@ -40,20 +40,23 @@ function sampleGaps({ registers }: Profile, maxQuantity: number): TableRange[] {
   return sampleRanges(gaps.filter(({ quantity }) => quantity > 0));
 }
 
-/** Resolves to the share of the sampled blocks that the device does not answer. */
-export async function measureRefusedShare(reader: DeviceReader, profile: Profile): Promise<number> {
+/** Resolves to the fraction of the sampled blocks that the device does not answer. */
+export async function measureRejectedRatio(
+  reader: DeviceReader,
+  profile: Profile,
+): Promise<number> {
   const ranges = sampleBlocks(profile);
-  let refusedCount = 0;
+  let rejectedCount = 0;
   for (const range of ranges) {
-    refusedCount += Number((await reader.readRange(range)) === null);
+    rejectedCount += Number((await reader.readRange(range)) === null);
   }
-  return refusedCount / ranges.length;
+  return rejectedCount / ranges.length;
 }
 
 /** True if the device's data ends where most of the blocks end. */
 export async function hasSameGaps(reader: DeviceReader, profile: Profile): Promise<boolean> {
   const gaps = sampleGaps(profile, MAX_GAP_QUANTITY);
-  return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_SHARE * gaps.length;
+  return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_RATIO * gaps.length;
 }
 
 /** True if the device answers every sampled block, and not one address after them. */

@@ -17,8 +17,8 @@ import {
 import {
   hasExactLayout,
   hasSameGaps,
-  MAX_LAYOUT_MISMATCH_SHARE,
-  measureRefusedShare,
+  MAX_LAYOUT_MISMATCH_RATIO,
+  measureRejectedRatio,
 } from './mapLayout';
 import type { SelfDescription } from './selfDescription';
 
@@ -44,7 +44,7 @@ function listRegisterChecks({ map, modelRegister, references }: MapIdentity): Re
   return [modelCheck, ...referenceChecks.filter(({ register }) => register !== modelRegister)];
 }
 
-/** Resolves to null if a register contradicts the map. It stops at the first one that is refused. */
+/** Resolves to null if a register contradicts the map. It stops at the first one that is rejected. */
 async function readRegisterEvidence(
   reader: DeviceReader,
   identity: MapIdentity,
@@ -117,11 +117,11 @@ export async function matchLibraryMap(
   if (strength < STRENGTH.shortCode) {
     return (await hasExactLayout(reader, profile)) ? { ...match, isCertain: false } : null;
   }
-  const refusedShare = await measureRefusedShare(reader, profile);
+  const rejectedRatio = await measureRejectedRatio(reader, profile);
   if (match.isCertain && strength >= STRENGTH.text) {
-    return refusedShare < 1 ? match : null;
+    return rejectedRatio < 1 ? match : null;
   }
-  if (refusedShare > MAX_LAYOUT_MISMATCH_SHARE) {
+  if (rejectedRatio > MAX_LAYOUT_MISMATCH_RATIO) {
     return null;
   }
   const isLongCode = strength >= STRENGTH.longCode;

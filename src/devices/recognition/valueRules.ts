@@ -16,8 +16,8 @@ import {
 } from './deviceReads';
 
 /** Variants of a model lack a few of its registers. */
-const MIN_ANSWERED_SHARE = 0.75;
-/** A product may be off by this share, plus 1 for rounding. */
+const MIN_ANSWERED_RATIO = 0.75;
+/** A product may be off by this fraction, plus 1 for rounding. */
 const PRODUCT_TOLERANCE = 0.1;
 
 /** What a device must return to be a likely match for a template. Registers are named by ID. */
@@ -82,7 +82,7 @@ class ValueChecker {
   async answersPolling(): Promise<boolean> {
     const values = await this.readValues(this.listIds(({ readMode }) => readMode === 'cycle'));
     const answeredCount = values.filter((value) => !Number.isNaN(value)).length;
-    return answeredCount >= MIN_ANSWERED_SHARE * values.length;
+    return answeredCount >= MIN_ANSWERED_RATIO * values.length;
   }
 
   answersAnyAddressLike(id: string): Promise<boolean> {

@@ -8,7 +8,7 @@ import type { LinkTiming } from '../connection/linkTiming';
 import type { FrameClass, ReceivedBytes } from './trafficEvents';
 import { LATE_RESPONSE_WINDOW_MS } from './UnansweredRequests';
 
-/** A slave that sends one stop bit where the port has two needs this share of the wire time. */
+/** A slave that sends one stop bit where the port has two needs this fraction of the wire time. */
 const MIN_WIRE_TIME_RATIO = 0.9;
 
 export type ValidFrame = ReceivedBytes & { message: Message };

@@ -68,7 +68,7 @@ export function findLinkValue(register: RegisterDef, link: DeviceLink): LinkValu
     .find(({ setting }) => hasSetting(link, setting));
 }
 
-/** Returns the writes that take device from oldLink to newLink, or why its ID register refuses the new ID. */
+/** Returns the writes that take device from oldLink to newLink, or why its ID register rejects the new ID. */
 export function createLinkValues(
   device: Profile,
   oldLink: DeviceLink,

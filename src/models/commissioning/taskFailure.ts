@@ -15,7 +15,7 @@ import type { Readings } from './deviceProfile';
 import type { RegisterMismatch } from './snapshotValues';
 import { getWriteStatus } from './writeStatus';
 
-export type TaskStopReason = CancelReason | 'profileChanged' | 'configRefused';
+export type TaskStopReason = CancelReason | 'profileChanged' | 'configRejected';
 
 /** Why a commissioning task ended early. */
 export type TaskFailure =
@@ -26,7 +26,7 @@ export type TaskFailure =
   | { cause: 'staleComparison' }
   | { cause: 'previousDevice' }
   | { cause: 'unexpectedValue'; register: RegisterDef; reading: RegisterReading }
-  | { cause: 'linkTaken'; link: DeviceLink; isOverBle: boolean };
+  | { cause: 'linkConflict'; link: DeviceLink; isOverBle: boolean };
 
 const WRITABLE_REGISTER = createRegister({ id: 'saved', isWritable: true });
 
@@ -42,7 +42,7 @@ function describeStopReason(reason: TaskStopReason): string {
   switch (reason) {
     case 'profileChanged':
       return 'The profile was edited or deleted meanwhile.';
-    case 'configRefused':
+    case 'configRejected':
       return 'The adapter cannot use these serial settings.';
     default:
       return `${describeOutcome(createCancelledResult(reason, false)).advice}`;
@@ -75,7 +75,7 @@ export function describeTaskFailure(failure: TaskFailure, notation: AddressNotat
       const { register, reading } = failure;
       return `${getRegisterName(register, notation)} reads ${formatValueWithUnit(register, reading, 'exact')}, which is not what the device uses. If this device was changed before, restart it. If not, the profile does not fit it.`;
     }
-    case 'linkTaken':
+    case 'linkConflict':
       return `Another device already answers as ${describeDeviceLink(failure.link, failure.isOverBle)}. Choose another ID.`;
   }
 }

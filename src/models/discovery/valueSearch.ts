@@ -27,7 +27,7 @@ interface ValueMatch {
   registers: ScannedRegister[];
 }
 
-interface Candidate extends ValueMatch {
+interface MatchCandidate extends ValueMatch {
   /** Of overlapping candidates, the one with the lowest rank is taken. */
   rank: number;
   isWholePair: boolean;
@@ -139,7 +139,7 @@ function listCandidates(
   highIndex: number,
   formatIndices: number[],
   { value, tolerance }: SearchValue,
-): Candidate[] {
+): MatchCandidate[] {
   const candidates = formatIndices.flatMap((formatIndex) => {
     const format = SEARCH_FORMATS[formatIndex];
     const { dataType, wordOrder, scale } = format;

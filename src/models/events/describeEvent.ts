@@ -46,7 +46,7 @@ export function describeSlave(slaveId: number | null): string {
   return slaveId === null ? 'The profile’s slave' : `Slave ${slaveId}`;
 }
 
-function getTitle({ details, occurrenceCount }: MonitorEvent): string {
+function describeTitle({ details, occurrenceCount }: MonitorEvent): string {
   switch (details.kind) {
     case 'outage':
       return `${describeSlave(details.slaveId)} ${OUTAGE_PHRASES[details.cause]}`;
@@ -75,7 +75,7 @@ function getEndPhrase(details: EventDetails): string {
 }
 
 /** Describes an event whose occurrences have a duration. */
-function describeCourse(event: MonitorEvent): string {
+function describeEventDuration(event: MonitorEvent): string {
   const { details, occurrenceCount, status } = event;
   const duration = formatDuration(event.durationMs);
   const endTime = formatTime(event.endMs);
@@ -94,7 +94,7 @@ function describeCourse(event: MonitorEvent): string {
   }
 }
 
-function getDetail(event: MonitorEvent): string {
+function describeDetail(event: MonitorEvent): string {
   const { details, occurrenceCount } = event;
   const endTime = formatTime(event.endMs);
   switch (details.kind) {
@@ -107,13 +107,13 @@ function getDetail(event: MonitorEvent): string {
         ? `${details.outcomeText}, then ${formatCount(occurrenceCount - 1, 'more write')} until ${endTime}`
         : details.outcomeText;
     default:
-      return describeCourse(event);
+      return describeEventDuration(event);
   }
 }
 
 /** Returns texts such as "Slave 7 stopped answering" and "Back after 8 s". */
 export function describeEvent(event: MonitorEvent): { title: string; detail: string } {
-  return { title: getTitle(event), detail: getDetail(event) };
+  return { title: describeTitle(event), detail: describeDetail(event) };
 }
 
 /** Counts the occurrences, as in "2 outages, 14 errors, 1 write". */

@@ -27,7 +27,7 @@ export function hasRegistersOf(profile: Profile, device: Profile): boolean {
 }
 
 /** Returns the registers that have a word of their value, or their exponent, in range. */
-export function findTouchedRegisters(profile: Profile, range: SlaveRange): RegisterDef[] {
+export function findOverlappingRegisters(profile: Profile, range: SlaveRange): RegisterDef[] {
   return profile.registers.filter(
     (register) =>
       register.fc === range.fc &&
@@ -59,7 +59,7 @@ export function extractSample(
 
 export function findWholeRegisters(profile: Profile, block: ValueBlock): RegisterDef[] {
   const range = { ...block, quantity: block.values.length };
-  return findTouchedRegisters(profile, range).filter((register) =>
+  return findOverlappingRegisters(profile, range).filter((register) =>
     containsRegister(range, register),
   );
 }

@@ -25,7 +25,7 @@ export interface LinkStatistics extends RequestCounts {
   cycleMs: number | null;
   /** Reading every register of the responding slaves takes longer than the poll interval. */
   hasOverrun: boolean;
-  /** Reads that a slave refused while the poller was learning what it accepts. No other count has them. */
+  /** Reads that a slave rejected while the poller was learning what it accepts. No other count has them. */
   rejectedTrialCount: number;
   slaves: SlaveStatistics[];
 }
@@ -105,7 +105,7 @@ export function isNotAnswering({ health }: SlaveStatistics): boolean {
   return health === 'silent' || health === 'absent';
 }
 
-/** Sorts those that do not answer first, and then by the share of errors. Ties keep their order. */
+/** Sorts those that do not answer first, and then by the fraction of errors. Ties keep their order. */
 export function sortWorstFirst(slaves: SlaveStatistics[]): SlaveStatistics[] {
   const getErrorRatio = ({ errorCount, sentCount }: SlaveStatistics): number =>
     errorCount / Math.max(sentCount, 1);

@@ -1,8 +1,8 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { SlaveRegisters } from './pollPlan';
 
-/** The share of the time that failed retries of absent slaves may take while another slave responds. */
-const RETRY_TIME_SHARE = 1 / 6;
+/** The fraction of the time that failed retries of absent slaves may take while another slave responds. */
+const RETRY_TIME_RATIO = 1 / 6;
 /** Its multiples, modulo 1, spread evenly over a list of any length. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
@@ -43,7 +43,7 @@ export function getNextRetryMs(
   pollMs: number,
 ): number {
   const { allowedAtMs, startMs, endMs } = retry;
-  return Math.max(allowedAtMs, startMs - pollMs) + (endMs - startMs) / RETRY_TIME_SHARE;
+  return Math.max(allowedAtMs, startMs - pollMs) + (endMs - startMs) / RETRY_TIME_RATIO;
 }
 
 /** Returns the unresponsive ones of slaves, starting with the one that has waited longest for a retry. */

@@ -12,12 +12,13 @@ interface Row {
 }
 
 /**
- * Derives events for a recording that has none stored, such as one of format 1. A slave is out while
+ * Derives events for a recording that has none stored, such as one of format 1. A slave has an outage
+ * while
  * all its cells are empty. The recorder of format 1 paused only in the background.
  */
 export class RowEventDetector {
   private readonly eventList: EventList;
-  private readonly slaves: { slaveId: number | null; cellIndices: number[]; isOut: boolean }[];
+  private readonly slaves: { slaveId: number | null; cellIndices: number[]; isInOutage: boolean }[];
   /** Only the next row shows whether an empty row is a failed cycle or the mark of a pause. */
   private pendingRow: Row | null = null;
   private intervalMs = Infinity;
@@ -29,7 +30,7 @@ export class RowEventDetector {
       cellIndices: columns.flatMap((column, index) =>
         column.slaveId === slaveId ? index + 1 : [],
       ),
-      isOut: false,
+      isInOutage: false,
     }));
   }
 
@@ -73,11 +74,14 @@ export class RowEventDetector {
 
   private applyRow({ timeMs, hasValues }: Row, closingPhase: 'ended' | 'interrupted'): void {
     this.slaves.forEach((slave, index) => {
-      const isOut = !hasValues[index];
-      if (isOut !== slave.isOut) {
-        slave.isOut = isOut;
+      const isInOutage = !hasValues[index];
+      if (isInOutage !== slave.isInOutage) {
+        slave.isInOutage = isInOutage;
         const details = { kind: 'outage', slaveId: slave.slaveId, cause: 'emptyCells' } as const;
-        this.eventList.applyChange({ phase: isOut ? 'started' : closingPhase, details }, timeMs);
+        this.eventList.applyChange(
+          { phase: isInOutage ? 'started' : closingPhase, details },
+          timeMs,
+        );
       }
     });
   }

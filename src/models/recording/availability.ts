@@ -9,7 +9,7 @@ const MIN_MARK_WIDTH = 12;
 
 export interface SlaveAvailability {
   slaveId: number | null;
-  /** The share of the polled time, from 0 to 1, in which the slave answered. Pauses do not count. */
+  /** The fraction of the polled time, from 0 to 1, in which the slave answered. Pauses do not count. */
   ratio: number;
   outages: MonitorEvent[];
   outageMs: number;
@@ -19,7 +19,7 @@ export interface SlaveAvailability {
 }
 
 /** Counts an ongoing event up to endMs, and no event beyond it. */
-function sumDurationsMs(events: MonitorEvent[], endMs: number): number {
+function sumDurationsUntilMs(events: MonitorEvent[], endMs: number): number {
   return events
     .map((event) => closeEvent(event, 'interrupted', endMs))
     .map((event) => event.durationMs - Math.max(0, event.endMs - endMs))
@@ -33,7 +33,7 @@ export function listAvailabilities({
   startMs,
   endMs,
 }: RecordingSummary): SlaveAvailability[] {
-  const polledMs = endMs - startMs - sumDurationsMs(selectEvents(events, 'pause'), endMs);
+  const polledMs = endMs - startMs - sumDurationsUntilMs(selectEvents(events, 'pause'), endMs);
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .map((slaveId) => {
       const ownEvents = events.filter(
@@ -42,7 +42,7 @@ export function listAvailabilities({
       const outages = selectEvents(ownEvents, 'outage');
       const errors = selectEvents(ownEvents, 'error');
       const errorCount = sumEvents(errors).occurrenceCount;
-      const outageMs = sumDurationsMs(outages, endMs);
+      const outageMs = sumDurationsUntilMs(outages, endMs);
       const ratio = Math.max(0, 1 - outageMs / Math.max(polledMs, 1));
       return { slaveId, ratio, outages, outageMs, errors, errorCount };
     })

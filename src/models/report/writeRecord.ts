@@ -10,7 +10,7 @@ import {
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getWriteStatus } from '../commissioning/writeStatus';
-import { findTouchedRegisters } from '../listen/observedValues';
+import { findOverlappingRegisters } from '../listen/observedValues';
 import { formatWrittenValues } from '../monitor/describeWrite';
 import { describeFailureCause } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
@@ -104,7 +104,11 @@ export function labelWriteRecord(profile: Profile, record: WriteRecord): WriteRe
   if (target === null) {
     return record;
   }
-  const registers = findTouchedRegisters(profile, { ...target, slaveId, quantity: values.length });
+  const registers = findOverlappingRegisters(profile, {
+    ...target,
+    slaveId,
+    quantity: values.length,
+  });
   const wholeRegister = registers.find(
     (register) =>
       register.address === target.address &&

@@ -15,7 +15,7 @@ export function hasNewerVersion(file: JsonObject): boolean {
   return readVersion(file) > FORMAT_VERSION;
 }
 
-/** Returns the refusal of a file whose format this version of the app does not know, or null. */
+/** Returns the error of a file whose format this version of the app does not know, or null. */
 export function findVersionError(file: JsonObject): string | null {
   if (hasNewerVersion(file)) {
     return `This file is from a newer version of Twinlead (format version ${readVersion(file)}). Update the app to open it.`;

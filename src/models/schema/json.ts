@@ -28,7 +28,7 @@ function countColons(json: string): number {
 }
 
 /**
- * Refuses a repeated key, of which JSON.parse would silently keep the last. Each key has a colon, so
+ * Rejects a repeated key, of which JSON.parse would silently keep the last. Each key has a colon, so
  * the parsed value has fewer colons than the text exactly if a key was dropped.
  */
 export function parseJsonObject(text: string): ParseResult<JsonObject> {

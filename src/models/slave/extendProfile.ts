@@ -42,7 +42,7 @@ function addRange(profile: Profile, newRange: TableRange, isWritable: boolean): 
 }
 
 /**
- * Returns profile with a register for each unlisted address that request was refused, and with the
+ * Returns profile with a register for each unlisted address that request accesses, and with the
  * written registers marked writable. The result may exceed MAX_PROFILE_REGISTER_COUNT.
  */
 export function extendProfile(profile: Profile, request: ModbusRequest): Profile {

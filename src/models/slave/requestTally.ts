@@ -14,14 +14,14 @@ const OUTCOME_NAMES = {
 };
 
 /** unanswered: a fault switch suppressed the response, or the master did not wait for it. */
-export type RequestOutcome =
+export type ServeOutcome =
   { status: 'ok' | 'broadcast' | 'unanswered' } | { status: 'exception'; exceptionCode: number };
 
 /** The requests of one slave, function code and range. request and outcome are those of the latest. */
 export interface RequestRow {
   key: string;
   request: ModbusRequest;
-  outcome: RequestOutcome;
+  outcome: ServeOutcome;
   requestCount: number;
   exceptionCount: number;
   /** Monotonic times. */
@@ -56,7 +56,7 @@ function limitRows(rows: RequestRow[]): RequestRow[] {
 export function countRequest(
   tally: RequestTally,
   request: ModbusRequest,
-  outcome: RequestOutcome,
+  outcome: ServeOutcome,
   { nowMs, epochMs }: { nowMs: number; epochMs: number },
 ): RequestTally {
   const key = [

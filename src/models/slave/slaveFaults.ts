@@ -4,7 +4,7 @@ import { formatHexNumber } from '../text/hex';
 interface SlaveFaults {
   isSilent: boolean;
   delayMs: number;
-  /** Every request is refused with it. */
+  /** Every request is rejected with it. */
   exceptionCode: number | null;
 }
 

@@ -127,7 +127,7 @@ function findRescaling(
   return null;
 }
 
-/** A user's "1.234" may mean 1234 and is refused. In a program's text the point is always decimal. */
+/** A user's "1.234" may mean 1234 and is rejected. In a program's text the point is always decimal. */
 function removeAmbiguity({ dataType }: RegisterDef, text: string): string {
   return dataType !== 'string' && DECIMAL_FRACTION_PATTERN.test(text)
     ? new Big(text).toExponential()

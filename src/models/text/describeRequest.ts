@@ -97,9 +97,9 @@ export function describeResponse(request: ModbusRequest, response: ModbusRespons
     response.status === 'ok'
       ? describeData(request, response.data)
       : describeException(response.exceptionCode);
-  const doubt =
+  const ambiguitySuffix =
     response.status === 'ok' && response.isLengthAmbiguous
       ? ', or more if the following 00 is part of the frame'
       : '';
-  return `Slave ${response.slaveId}, ${content}${doubt}`;
+  return `Slave ${response.slaveId}, ${content}${ambiguitySuffix}`;
 }

@@ -9,7 +9,7 @@ import type { ForegroundService, ForegroundServiceEvents } from '../ForegroundSe
 import { waitForForeground } from './waitForCompletion';
 
 const ANDROID_13_API_LEVEL = 33;
-/** A refusal inside the service is silent, so only a timeout detects it. */
+/** A denial inside the service is silent, so only a timeout detects it. */
 const START_TIMEOUT_MS = 5000;
 /** app.json declares the scheme. */
 const NOTIFICATION_URL = 'twinlead://running';
@@ -41,7 +41,7 @@ export class NativeForegroundService
   async start(notification: ServiceNotification): Promise<boolean> {
     try {
       await this.requestNotificationPermission();
-      // Android 12 and later refuse a start from the background.
+      // Android 12 and later deny a start from the background.
       await waitForForeground(this.lifecycle);
       const [hasEnteredTask] = await Promise.all([
         this.waitForTaskEntry(),

@@ -126,7 +126,7 @@ export class NativeSerialPort extends EventEmitter<SerialPortEvents> implements 
     session.abortController.abort();
   }
 
-  /** Resolves when the dialog has any answer; the native open() then reports a refusal. */
+  /** Resolves when the dialog has any answer; the native open() then reports a denial. */
   private requestPermission(nativeId: number, signal: AbortSignal): Promise<void> {
     return waitForCompletion(signal, (resolve, reject) => {
       let cancelTimer: CancelTimer | undefined;

@@ -4,7 +4,7 @@ import { TransportError } from '../TransportError';
 
 const ANDROID_12_API_LEVEL = 31;
 
-/** Prompts for the permissions that are missing, and rejects if one stays refused. */
+/** Prompts for the permissions that are missing, and rejects if one stays denied. */
 export async function requestBluetoothPermissions(): Promise<void> {
   const { PERMISSIONS, RESULTS } = PermissionsAndroid;
   const permissions =
@@ -12,11 +12,11 @@ export async function requestBluetoothPermissions(): Promise<void> {
       ? [PERMISSIONS.BLUETOOTH_SCAN, PERMISSIONS.BLUETOOTH_CONNECT]
       : [PERMISSIONS.ACCESS_FINE_LOCATION];
   const results = await PermissionsAndroid.requestMultiple(permissions);
-  const refusedPermission = permissions.find((name) => results[name] !== RESULTS.GRANTED);
-  if (refusedPermission) {
+  const deniedPermission = permissions.find((name) => results[name] !== RESULTS.GRANTED);
+  if (deniedPermission) {
     throw new TransportError(
       'bluetoothPermissionDenied',
-      `the request for ${refusedPermission} returned ${results[refusedPermission]}`,
+      `the request for ${deniedPermission} returned ${results[deniedPermission]}`,
     );
   }
 }

@@ -80,7 +80,7 @@ it('reports no problem after a night in the background', async () => {
 
 it('keeps the screen on after a refusal, until the last activity ends', async () => {
   const { foregroundService, display, setActivities } = await createFixture();
-  foregroundService.isRefused = true;
+  foregroundService.isStartDenied = true;
   await setActivities(RECORDING);
   expect(display.isKeptAwake()).toBe(true);
 
@@ -90,20 +90,20 @@ it('keeps the screen on after a refusal, until the last activity ends', async ()
 
 it('reports a refusal once for overlapping activities', async () => {
   const { foregroundService, activities, setActivities } = await createFixture();
-  foregroundService.isRefused = true;
+  foregroundService.isStartDenied = true;
   await setActivities(RECORDING);
-  expect(activities.getState().problem).toEqual({ cause: 'refused' });
+  expect(activities.getState().problem).toEqual({ cause: 'denied' });
 
   activities.dismissProblem();
   await setActivities(RECORDING, CAPTURE);
-  expect(activities.getState()).toEqual({ status: 'refused', problem: null });
+  expect(activities.getState()).toEqual({ status: 'denied', problem: null });
 });
 
 it('does not start a refused service again when the link drops', async () => {
   const { foregroundService, bleSerial, fakeClock, setActivities } = await createFixture();
-  foregroundService.isRefused = true;
+  foregroundService.isStartDenied = true;
   await setActivities(RECORDING);
-  foregroundService.isRefused = false;
+  foregroundService.isStartDenied = false;
 
   bleSerial.dropLink();
   await fakeClock.advanceTime(0);

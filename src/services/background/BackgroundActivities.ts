@@ -16,11 +16,11 @@ import { Heartbeat } from './Heartbeat';
 const MAX_HEARTBEAT_GAP_MS = 15_000;
 
 export type BackgroundProblem =
-  { cause: 'refused' } | { cause: 'suspended'; startEpochMs: number; endEpochMs: number };
+  { cause: 'denied' } | { cause: 'suspended'; startEpochMs: number; endEpochMs: number };
 
 interface BackgroundState {
   /** unreliable: the service was started, but Android has since suspended the app in spite of it. */
-  status: 'stopped' | 'starting' | 'running' | 'unreliable' | 'refused';
+  status: 'stopped' | 'starting' | 'running' | 'unreliable' | 'denied';
   /** Set until the user dismisses it. */
   problem: BackgroundProblem | null;
 }
@@ -102,7 +102,7 @@ export class BackgroundActivities {
     if (this.notification === null) {
       return this.stopService();
     }
-    // A refused service is not tried again here, because a start must follow a tap, not an unplug.
+    // A denied service is not tried again here, because a start must follow a tap, not an unplug.
     return this.getState().status === 'stopped'
       ? this.startService(this.notification)
       : this.platform.foregroundService.updateNotification(this.notification);
@@ -117,10 +117,10 @@ export class BackgroundActivities {
         this.reportSuspension(gapMs),
       );
     } else {
-      // The refusal is not reported if every activity has ended in the meantime.
+      // The denial is not reported if every activity has ended in the meantime.
       this.store.setState({
-        status: 'refused',
-        problem: this.notification && { cause: 'refused' },
+        status: 'denied',
+        problem: this.notification && { cause: 'denied' },
       });
     }
   }

@@ -11,7 +11,7 @@ import type { FrameClass, ReceivedBytes, ReceivedFrame } from '../../models/bus/
 import type { Transmission, ValidFrame } from '../../models/bus/Transmission';
 import type { UnansweredRequests } from '../../models/bus/UnansweredRequests';
 
-/** A copy of the previous response may be a duplicate if its rttMs is below this share of that one's. */
+/** A copy of the previous response may be a duplicate if its rttMs is below this fraction of that one's. */
 const DUPLICATE_RTT_RATIO = 0.75;
 /** How long to wait for a second frame after a copy of the request that may be an echo. */
 const ECHO_DECISION_MS = 200;

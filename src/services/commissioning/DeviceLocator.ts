@@ -64,7 +64,7 @@ export class DeviceLocator {
   }
 
   /** Resolves to a link with the new ID at which another device answers, or to null. */
-  async findTakenLink(change: LinkChange, ownReadings: Readings): Promise<DeviceLink | null> {
+  async findConflictingLink(change: LinkChange, ownReadings: Readings): Promise<DeviceLink | null> {
     const { oldLink, newLink } = change;
     const links = listPossibleLinks(oldLink, newLink, this.roles).filter(
       (link) => link.slaveId === newLink.slaveId && !isSameLink(link, oldLink),
@@ -72,10 +72,10 @@ export class DeviceLocator {
     // The old serial settings come first, as most of the bus is likely to use them.
     for (const link of links.reverse()) {
       const { readings } = await this.readDevice(link);
-      const isTaken = [...readings.values()].some(isAnswered)
+      const hasConflict = [...readings.values()].some(isAnswered)
         ? !this.isOwnResponse(change, ownReadings, readings)
         : [...(await this.readRegisters(link, [PROBE_REGISTER])).values()].some(isAnswered);
-      if (isTaken) {
+      if (hasConflict) {
         return link;
       }
     }

@@ -149,7 +149,7 @@ it.each([
     createSimpleSlave(5, options),
   );
 
-  expect(await changeLink()).toMatchObject({ cause: 'linkTaken', link: options.serialConfig });
+  expect(await changeLink()).toMatchObject({ cause: 'linkConflict', link: options.serialConfig });
   expect(writes).toEqual([]);
 });
 
@@ -160,7 +160,7 @@ it('refuses a baud rate at which another sensor has the same ID', async () => {
     createSensor(1, FAST_CONFIG),
   );
 
-  expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkTaken' });
+  expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkConflict' });
 });
 
 it('does not mistake a sensor that answers at any baud rate for another', async () => {
@@ -187,7 +187,7 @@ it('says where the meter is after it takes the ID and refuses the baud rate', as
     METER_PROFILE,
     createEnergyMeter(1),
   );
-  runOnWrite(2, () => faults.refuseNextRequest(3));
+  runOnWrite(2, () => faults.rejectNextRequest(3));
 
   expect(await changeLink()).toMatchObject({ cause: 'writeFailed' });
   expect(getChange()).toMatchObject({
@@ -249,7 +249,7 @@ it('writes no baud rate that the adapter refuses', async () => {
   );
   jest.spyOn(platform.serialPort, 'setConfig').mockRejectedValue(new Error('unsupported baudRate'));
 
-  expect(await changeLink()).toEqual({ cause: 'stopped', reason: 'configRefused' });
+  expect(await changeLink()).toEqual({ cause: 'stopped', reason: 'configRejected' });
   expect(writes).toEqual([]);
 });
 

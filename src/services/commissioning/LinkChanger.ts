@@ -75,11 +75,11 @@ export class LinkChanger {
       const location = await locator.readDevice(oldLink);
       const change = this.createChange(locator.device, request, location);
       const pendingValues = values.filter((_, index) => change.writes[index].status !== 'written');
-      const refusal = await this.findRefusal(locator, change, location, {
+      const preconditionFailure = await this.findPreconditionFailure(locator, change, location, {
         ...request,
         values: pendingValues,
       });
-      const failure = this.runner.findStopFailure() ?? refusal;
+      const failure = this.runner.findStopFailure() ?? preconditionFailure;
       return failure
         ? { changeId: null, failure }
         : { changeId: change.id, failure: await this.writeValues(locator, change, pendingValues) };
@@ -116,7 +116,7 @@ export class LinkChanger {
     const unsubscribe = restoreConfigOnClose(connection, previous);
     this.poller.stop();
     this.store.updateState({ status: 'running' });
-    return this.runner.run(profile, async () => {
+    return this.runner.runTask(profile, async () => {
       const outcome = await runSteps();
       await restoreConfig(connection, previous);
       unsubscribe();
@@ -163,7 +163,7 @@ export class LinkChanger {
     };
   }
 
-  private async findRefusal(
+  private async findPreconditionFailure(
     locator: DeviceLocator,
     change: LinkChange,
     location: DeviceLocation,
@@ -181,8 +181,8 @@ export class LinkChanger {
       return unexpectedValue;
     }
     this.store.updateState({ step: 'checking' });
-    const link = await locator.findTakenLink(change, location.readings);
-    return link && { cause: 'linkTaken', link, isOverBle: change.isOverBle };
+    const link = await locator.findConflictingLink(change, location.readings);
+    return link && { cause: 'linkConflict', link, isOverBle: change.isOverBle };
   }
 
   /** Sends each write to where the device last answered, until one fails or the device is not found. */

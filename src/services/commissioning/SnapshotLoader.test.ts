@@ -225,7 +225,7 @@ it('writes a comparison only once', async () => {
 });
 
 it.each([
-  ['a refusal', ({ faults }) => faults.refuseNextRequest(3), 'notWritten'],
+  ['a refusal', ({ faults }) => faults.rejectNextRequest(3), 'notWritten'],
   ['a lost acknowledgement', ({ faults }) => faults.dropNextResponse(), 'written'],
   ['silence', ({ faults }) => (faults.isSilent = true), 'unconfirmed'],
 ])('stops at %s', async (_, addFault, expectedStatus) => {

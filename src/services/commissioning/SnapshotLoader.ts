@@ -76,7 +76,7 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
 
     const registers = device.registers.filter((item) => item.isWritable || isSerialNumber(item));
     store.resetState({ status: 'comparing', slaveId, progress: 0 });
-    await runner.run(profile, async () => {
+    await runner.runTask(profile, async () => {
       const readings = await runner.readRegisters(device, registers, (progress) =>
         store.changeState(() => ({ status: 'comparing', slaveId, progress })),
       );
@@ -110,7 +110,7 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
       linkChangeId: null,
       failure: null,
     });
-    await this.runner.run(profile, async () => {
+    await this.runner.runTask(profile, async () => {
       const failure =
         (await this.checkComparison(comparison, differences)) ??
         (await this.writePlainValues(comparison.device, differences)) ??

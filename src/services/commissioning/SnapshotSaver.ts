@@ -40,7 +40,7 @@ export class SnapshotSaver implements ReadableStore<SaverState> {
     const device = extractSlave(profile, slaveId);
     const registers = device.registers.filter((item) => item.isWritable || isSerialNumber(item));
     store.resetState({ status: 'running', progress: 0 });
-    const readings = await runner.run(profile, () =>
+    const readings = await runner.runTask(profile, () =>
       runner.readRegisters(device, registers, (progress) =>
         store.changeState(() => ({ status: 'running', progress })),
       ),

@@ -29,7 +29,7 @@ export class TaskRunner {
   }
 
   /** The caller must check isRunning first. */
-  run<Result>(profile: Profile, runTask: () => Promise<Result>): Promise<Result> {
+  runTask<Result>(profile: Profile, runSteps: () => Promise<Result>): Promise<Result> {
     const { requestQueue, lifecycle, savedData } = this.services;
     const checkProfile = (): void => {
       if (!savedData.profiles.getState().includes(profile)) {
@@ -48,7 +48,7 @@ export class TaskRunner {
         }
       }),
     ];
-    const completion = runTask().finally(() => {
+    const completion = runSteps().finally(() => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       this.completion = null;
     });
@@ -93,7 +93,7 @@ export class TaskRunner {
     return readings;
   }
 
-  /** Changes the adapter's settings unless the task has stopped. A refusal stops it. */
+  /** Changes the adapter's settings unless the task has stopped. A rejection stops it. */
   async setConfig(config: BusConfig): Promise<void> {
     const { connection } = this.services;
     if (this.signal.aborted || isSameBusConfig(getBusConfig(connection.getState()), config)) {
@@ -103,7 +103,7 @@ export class TaskRunner {
     const isAccepted = await connection.setConfig(config);
     this.isSettingConfig = false;
     if (!isAccepted) {
-      void this.stop('configRefused');
+      void this.stop('configRejected');
     }
   }
 }

@@ -129,7 +129,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     }
   }
 
-  /** Resolves to false if the adapter refuses config. Without a connection, it only changes the state. */
+  /** Resolves to false if the adapter rejects config. Without a connection, it only changes the state. */
   setConfig({
     framing = this.getState().framing,
     ...config
@@ -147,7 +147,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     this.applyChanges({ framing });
   }
 
-  /** Resolves to false if the adapter refuses controlLines. */
+  /** Resolves to false if the adapter rejects controlLines. */
   setControlLines(controlLines: ControlLines): Promise<boolean> {
     return this.changePort({ controlLines }, () =>
       this.platform.serialPort.setControlLines(controlLines),

@@ -19,14 +19,14 @@ export class ScanRunner<StopReason extends string = never> {
   constructor(private readonly services: BusServices) {}
 
   /** Calls neither function if a scan is running or the bus is unavailable. */
-  run(
-    runScan: (context: ScanContext) => Promise<void>,
+  runScan(
+    runSteps: (context: ScanContext) => Promise<void>,
     onEnd?: (end: ScanEnd | StopReason) => void,
   ): Promise<void> {
     if (this.controller === null) {
       this.controller = new AbortController();
       this.end = 'finished';
-      this.completion = this.runLocked(runScan, this.controller.signal).then((hasRun) =>
+      this.completion = this.runLocked(runSteps, this.controller.signal).then((hasRun) =>
         hasRun ? onEnd?.(this.end) : undefined,
       );
     }
@@ -43,7 +43,7 @@ export class ScanRunner<StopReason extends string = never> {
   }
 
   private async runLocked(
-    runScan: (context: ScanContext) => Promise<void>,
+    runSteps: (context: ScanContext) => Promise<void>,
     signal: AbortSignal,
   ): Promise<boolean> {
     const { connection, requestQueue } = this.services;
@@ -55,7 +55,7 @@ export class ScanRunner<StopReason extends string = never> {
     });
     try {
       if (lock !== null) {
-        await runScan({ ...this.services, lock, signal });
+        await runSteps({ ...this.services, lock, signal });
       }
       return lock !== null;
     } finally {

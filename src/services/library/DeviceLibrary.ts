@@ -17,8 +17,8 @@ import { Store, type ReadableStore } from '../Store';
 import { yieldToEventLoop } from '../timers';
 import { LibraryFiles } from './LibraryFiles';
 
-/** The share of addProgress for checking the maps. The rest is for storing the file. */
-const CHECK_PROGRESS_SHARE = 0.9;
+/** The fraction of addProgress for checking the maps. The rest is for storing the file. */
+const CHECK_PROGRESS_RATIO = 0.9;
 
 /** loadError and removeError concern the stored library; the others, a file that was not added. */
 export type LibraryErrorCause =
@@ -167,14 +167,14 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
     };
     try {
       const excerpts = await extractIdentities(archive, (progress) =>
-        reportProgress(CHECK_PROGRESS_SHARE * progress),
+        reportProgress(CHECK_PROGRESS_RATIO * progress),
       );
       if (excerpts === null) {
         return 'damaged';
       }
       await this.runFileOperation(async () => {
         await this.files.writeArchive(bytes, (progress) =>
-          reportProgress(CHECK_PROGRESS_SHARE + (1 - CHECK_PROGRESS_SHARE) * progress),
+          reportProgress(CHECK_PROGRESS_RATIO + (1 - CHECK_PROGRESS_RATIO) * progress),
         );
         this.setStoredArchive(archive);
       });

@@ -10,7 +10,7 @@ import {
 import {
   containsRegister,
   extractSample,
-  findTouchedRegisters,
+  findOverlappingRegisters,
 } from '../../models/listen/observedValues';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
@@ -149,11 +149,15 @@ export class ListenSession {
 
   private markRequestedRegisters(range: ObservedRange): RegisterDef[] {
     const { feed } = this;
-    const touchedRegisters = findTouchedRegisters(this.profile, range).filter(isReadableRegister);
-    const wholeRegisters = touchedRegisters.filter((register) => containsRegister(range, register));
+    const overlappingRegisters = findOverlappingRegisters(this.profile, range).filter(
+      isReadableRegister,
+    );
+    const wholeRegisters = overlappingRegisters.filter((register) =>
+      containsRegister(range, register),
+    );
     feed.setUnreadCause(wholeRegisters, undefined);
     feed.setUnreadCause(
-      touchedRegisters.filter(
+      overlappingRegisters.filter(
         ({ id }) => feed.readings.getEntry(id).unreadCause === 'notRequested',
       ),
       'partlyRequested',

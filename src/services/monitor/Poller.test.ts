@@ -27,7 +27,7 @@ it('keeps the last good reading, with its own time, through failures', async () 
   const { runCycles, bus } = await startPolling([{ scale: 0.1 }], [createSensor()]);
   const [{ ts }] = (await runCycles()).readings;
 
-  bus.faults.refuseNextRequest(6);
+  bus.faults.rejectNextRequest(6);
   bus.faults.corruptNextCrc();
 
   expect((await runCycles(2)).readings).toMatchObject([

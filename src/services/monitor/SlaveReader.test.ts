@@ -146,12 +146,12 @@ describe('a meter that needs an even address and quantity', () => {
 describe.each([0, 2])('after %d good cycles', (cycleCount) => {
   it.each([
     ['one lost response', (faults) => faults.dropNextResponse()],
-    ['one exception 02', (faults) => faults.refuseNextRequest(2)],
+    ['one exception 02', (faults) => faults.rejectNextRequest(2)],
     ['one bad CRC', (faults) => faults.corruptNextCrc()],
     ['five lost responses', (faults) => createSequence(5).forEach(() => faults.dropNextResponse())],
     [
       'five busy exceptions',
-      (faults) => createSequence(5).forEach(() => faults.refuseNextRequest(6)),
+      (faults) => createSequence(5).forEach(() => faults.rejectNextRequest(6)),
     ],
   ])('the plan stays merged through %s', async (_name, injectFault) => {
     const { runCycles, bus } = await startPolling(createSequence(6));

@@ -98,7 +98,7 @@ export class OtherMasterDetector {
       return 'requests';
     }
     const burstTimesMs = this.listSuspiciousBursts(isScan)
-      .filter((burst) => this.isUnprompted(burst))
+      .filter((burst) => this.isUnsolicited(burst))
       .map(({ startMs }) => startMs);
     return isOngoing(burstTimesMs, MIN_BURST_COUNT, nowMs) ? 'unexplainedBytes' : null;
   }
@@ -124,12 +124,12 @@ export class OtherMasterDetector {
     const repeatCount = bursts.length - new Set(bursts.map(({ prefixKey }) => prefixKey)).size;
     const isSuspicious = isScan
       ? bursts.length >= this.suspiciousBurstCount ||
-        bursts.some((burst) => this.isUnprompted(burst))
+        bursts.some((burst) => this.isUnsolicited(burst))
       : repeatCount >= this.suspiciousBurstCount;
     return isSuspicious ? bursts : [];
   }
 
-  private isUnprompted({ startMs }: Burst): boolean {
+  private isUnsolicited({ startMs }: Burst): boolean {
     return startMs > (this.transmissions.at(-1)?.sentAtMs ?? -Infinity) + RESPONSE_WINDOW_MS;
   }
 

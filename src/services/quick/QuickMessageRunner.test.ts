@@ -54,7 +54,7 @@ describe('after a failure of the first step', () => {
     const steps = [READ_REQUEST, READ_REQUEST, WRITE_REQUEST, READ_REQUEST].map((modbus) => ({
       modbus,
     }));
-    fixture.bus.faults.refuseNextRequest(6);
+    fixture.bus.faults.rejectNextRequest(6);
     await fixture.runAndAdvance(createMessage('Mixed', steps), 1000);
     return fixture;
   }

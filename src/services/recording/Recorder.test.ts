@@ -3,11 +3,11 @@ import { startMonitorServices } from '../../../test/startMonitorServices';
 async function startRecording(
   registers = [0],
   profileFields = {},
-  { scope = 'all', isServiceRefused = false } = {},
+  { scope = 'all', isServiceDenied = false } = {},
 ) {
   const services = await startMonitorServices(registers, profileFields);
   const { recorder, platform } = services;
-  platform.foregroundService.isRefused = isServiceRefused;
+  platform.foregroundService.isStartDenied = isServiceDenied;
   recorder.start('zeroBased', scope);
   const getLines = () =>
     Object.entries(platform.recordingFiles.getTexts())
@@ -97,7 +97,7 @@ it('writes a row to the file within a second', async () => {
 });
 
 it('writes an empty row at once when polling pauses, and continues afterwards', async () => {
-  const options = { isServiceRefused: true };
+  const options = { isServiceDenied: true };
   const { pollWords, platform, getRows, stopAndGetRows } = await startRecording([0], {}, options);
   await pollWords(10);
 

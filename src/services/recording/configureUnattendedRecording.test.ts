@@ -13,11 +13,11 @@ const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
 const WRITE = { slaveId: 1, fc: 6, address: 0, quantity: 1, values: [99] };
 
 /** Ends with three rows, half a second after the last. Each row has the value 10. */
-async function startRecording({ isRefused = false } = {}) {
+async function startRecording({ isStartDenied = false } = {}) {
   const slave = createSimpleSlave(1);
   slave.holdingRegisters.setValues(0, [10]);
   const platform = createFakePlatform({ slaves: [slave] });
-  platform.foregroundService.isRefused = isRefused;
+  platform.foregroundService.isStartDenied = isStartDenied;
   const services = createServices(platform);
   const { connection, poller, recorder, recordingStorage } = services;
   const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
@@ -124,8 +124,8 @@ it.each([
     expect.stringMatching(/^App suspended, or clock set forward. Resumed after 10 min [01] s$/),
     false,
   ],
-])('marks the gap as %s if the service is refused (%s) or killed', async (text, isRefused) => {
-  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isRefused });
+])('marks the gap as %s if the service is refused (%s) or killed', async (text, isStartDenied) => {
+  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isStartDenied });
   lifecycle.enterBackground();
 
   platform.foregroundService.killService();

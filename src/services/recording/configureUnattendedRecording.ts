@@ -12,13 +12,13 @@ interface UnattendedServices extends RecordingServices {
 }
 
 /** Polling keeps the screen on. A recording leaves that to backgroundActivities, to save the battery. */
-function keepAwakeWhileWatched({ platform, readingFeed, recorder }: UnattendedServices): void {
-  const isWatched = new Store(false);
+function keepAwakeWhileMonitoring({ platform, readingFeed, recorder }: UnattendedServices): void {
+  const isMonitoring = new Store(false);
   const updateState = (): void =>
-    isWatched.setState(readingFeed.getActiveId() !== null && !recorder.getState().isRecording);
+    isMonitoring.setState(readingFeed.getActiveId() !== null && !recorder.getState().isRecording);
   readingFeed.subscribe(updateState);
   recorder.subscribe(updateState);
-  keepAwakeWhile(platform.display, isWatched, Boolean);
+  keepAwakeWhile(platform.display, isMonitoring, Boolean);
 }
 
 /** Makes a recording outlast a locked phone, a dropped adapter and noise on the bus. */
@@ -41,5 +41,5 @@ export function configureUnattendedRecording(services: UnattendedServices): void
   readingFeed.on('profileChange', () => backgroundActivities.updateService());
   backgroundActivities.subscribe(applyPolicy);
   recorder.subscribe(applyPolicy);
-  keepAwakeWhileWatched(services);
+  keepAwakeWhileMonitoring(services);
 }

@@ -49,7 +49,7 @@ export class ReportReader implements ReadableStore<ReaderState> {
     }
     const results: ReportRead['results'] = [];
     store.resetState({ ...store.getState(), progress: 0, failure: null });
-    const readings = await runner.run(profile, () =>
+    const readings = await runner.runTask(profile, () =>
       runner.readRegisters(
         profile,
         registers,

@@ -8,7 +8,7 @@ import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import {
   countRequest,
   EMPTY_REQUEST_TALLY,
-  type RequestOutcome,
+  type ServeOutcome,
   type RequestTally,
 } from '../../models/slave/requestTally';
 import { serveBroadcast, serveRequest } from '../../models/slave/serveRequest';
@@ -41,7 +41,7 @@ interface SlaveServerState {
 
 interface SlaveServerEvents {
   /** Raised for each broadcast and each request to a served slave, once its outcome is known. */
-  request(request: ModbusRequest, outcome: RequestOutcome): void;
+  request(request: ModbusRequest, outcome: ServeOutcome): void;
 }
 
 /** Answers another master as the slaves of a profile. It holds the bus lock, so nothing else is sent. */
@@ -163,7 +163,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     }
   }
 
-  private async answerRequest(request: ModbusRequest): Promise<RequestOutcome> {
+  private async answerRequest(request: ModbusRequest): Promise<ServeOutcome> {
     const { slaveId } = request;
     const { isSilent, delayMs, exceptionCode } = this.faults.getState();
     const profile = this.findProfile();

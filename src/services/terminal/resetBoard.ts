@@ -14,7 +14,7 @@ const RESET_STEPS: ControlLines[] = [
   { dtr: false, rts: true },
 ];
 
-/** Pulses the control lines and restores them. Resolves to false if the adapter refuses. */
+/** Pulses the control lines and restores them. Resolves to false if the adapter rejects. */
 export async function resetBoard({
   clock,
   lifecycle,

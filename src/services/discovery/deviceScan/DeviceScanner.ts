@@ -71,7 +71,7 @@ export class DeviceScanner {
 
   /** Resolves when the scan has ended. Does nothing if one is running or the bus is unavailable. */
   start(options: DeviceScanOptions = {}): Promise<void> {
-    return this.runner.run(
+    return this.runner.runScan(
       (context) => this.runScan(context, options),
       (status) => this.store.updateState({ status }),
     );

@@ -171,7 +171,7 @@ export class DeviceRecognizer implements ReadableStore<RecognitionState> {
   start(slaveId: number): Promise<void> {
     const { store } = this;
     this.clearResults(slaveId);
-    return this.runner.run(
+    return this.runner.runScan(
       (context) => {
         store.resetState({ ...INITIAL_STATE, slaveId, status: 'running' });
         return new RecognitionRun(context, this.library, store).runSteps();

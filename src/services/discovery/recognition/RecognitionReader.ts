@@ -84,7 +84,7 @@ export class RecognitionReader implements DeviceReader {
     };
   }
 
-  /** Repeats request after a corrupt response, and after a silence that may not be a refusal. */
+  /** Repeats request after a corrupt response, and after a silence that may not be a rejection. */
   private readonly sendRequest: BusLock['send'] = async (request) => {
     const { lock, signal } = this.context;
     for (let attemptCount = 1; ; attemptCount++) {

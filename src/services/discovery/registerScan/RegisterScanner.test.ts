@@ -73,15 +73,15 @@ it.each([
 it('repeats a read after a damaged response or a busy slave', async () => {
   const { scanRange, bus } = await createScanner(createSimpleSlave(1));
   bus.faults.corruptNextCrc();
-  bus.faults.refuseNextRequest(6);
+  bus.faults.rejectNextRequest(6);
 
   expect(await scanRange(7, 7)).toEqual([7]);
 });
 
 it('ends early if the slave does not support the table', async () => {
   const { scanner, scanRange, bus } = await createScanner(createSimpleSlave(1));
-  bus.faults.refuseNextRequest(1);
-  bus.faults.refuseNextRequest(1);
+  bus.faults.rejectNextRequest(1);
+  bus.faults.rejectNextRequest(1);
 
   expect(await scanRange(0, 299)).toEqual([]);
   expect(scanner.getState().isTableUnsupported).toBe(true);
@@ -130,7 +130,7 @@ it.each([
 
 it.each([1, 2])('is not misled by one exception 04 to a meter’s read of %i', async (quantity) => {
   const { scanRange, injectFault, bus } = await createScanner(createEnergyMeter(1));
-  injectFault(quantity === 1 ? 5 : 18, quantity, () => bus.faults.refuseNextRequest(4));
+  injectFault(quantity === 1 ? 5 : 18, quantity, () => bus.faults.rejectNextRequest(4));
 
   expect(await scanRange(0, 30)).toEqual([18, 19, 20, 21, 28, 29]);
 });
@@ -251,7 +251,7 @@ it('reports the addresses of a slave that stays busy as unchecked', async () => 
   const { scanner, scanRange, bus, serialPort } = await createScanner(createSimpleSlave(1));
   serialPort.writes.onWrite = () => {
     if (serialPort.writes.getHexStrings().at(-1).startsWith('01 03 00 02')) {
-      bus.faults.refuseNextRequest(6);
+      bus.faults.rejectNextRequest(6);
     }
   };
 

@@ -102,7 +102,7 @@ export class RegisterScanner {
   }
 
   private runScan(readRegisters: (context: ScanContext) => Promise<void>): Promise<void> {
-    return this.runner.run(readRegisters, (end) => {
+    return this.runner.runScan(readRegisters, (end) => {
       this.currentCoverage.isFinished = end === 'finished';
       this.hasUnpublishedValues = true;
       // A finished second read must not make an interrupted scan look finished.

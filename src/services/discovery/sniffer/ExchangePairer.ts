@@ -143,12 +143,12 @@ export class ExchangePairer implements SegmentHandler {
   private handleResponse(segment: Segment & { message: Message }): void {
     const { pending, framing } = this;
     const { message, bytes, startMs } = segment;
-    const appearsInStep = pending !== null && this.appearsInStep(pending, startMs);
+    const appearsSynchronized = pending !== null && this.appearsSynchronized(pending, startMs);
     const match = this.matcher.addResponse(
       message,
       pending?.transmission ?? null,
       startMs,
-      appearsInStep,
+      appearsSynchronized,
     );
     if (pending === null || match === 'late' || match === 'unpaired') {
       const status = match === 'late' ? 'late' : 'unpaired';
@@ -170,7 +170,7 @@ export class ExchangePairer implements SegmentHandler {
    * After an uncertain response, a slave has either lost one response or is one behind. If it were
    * behind, it would use a pause to catch up, or its responses would not come after its usual time.
    */
-  private appearsInStep(
+  private appearsSynchronized(
     { request, startMs, endMs }: PendingRequest,
     responseStartMs: number,
   ): boolean {

@@ -14,7 +14,7 @@ import type { Clock } from '../../../platform/Clock';
 const MAX_UNANSWERED_COUNT = 250;
 /** How long the response to an unreadable request is expected. */
 const UNREADABLE_WINDOW_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
-/** A listener cannot resynchronise a slave, so once that appears to be in step its entries last only this long. */
+/** A listener cannot resynchronise a slave, so once that appears to be synchronised its entries last only this long. */
 const RECOVERY_WINDOW_MS = 5000;
 
 export interface ObservedTransmission {
@@ -88,14 +88,14 @@ export class ResponseMatcher {
   }
 
   /**
-   * pending is the master's latest request, or null if that has had its outcome. appearsInStep is
+   * pending is the master's latest request, or null if that has had its outcome. appearsSynchronized is
    * true if the timing of the response speaks against the slave being a response behind.
    */
   addResponse(
     message: Message,
     pending: ObservedTransmission | null,
     startMs: number,
-    appearsInStep: boolean,
+    appearsSynchronized: boolean,
   ): ResponseMatch {
     const candidates = this.unansweredRequests.findCandidates(message);
     const unreadable = this.unreadableRequests.find(
@@ -106,7 +106,7 @@ export class ResponseMatcher {
       this.unreadableRequests = this.unreadableRequests.filter((other) => other !== unreadable);
       return 'unpaired';
     }
-    this.recordResponse(candidates, appearsInStep ? startMs + RECOVERY_WINDOW_MS : Infinity);
+    this.recordResponse(candidates, appearsSynchronized ? startMs + RECOVERY_WINDOW_MS : Infinity);
     if (pending === null || !candidates.includes(pending)) {
       return unreadable ? 'unpaired' : 'late';
     }
