@@ -5,7 +5,7 @@ import { runScenario, scenarioArbitrary } from './scenario';
 /** A failure prints the seed and the shortest scenario found, which runScenario takes as it is. */
 const PARAMETERS = {
   seed: Number(process.env.STRESS_SEED ?? 20270108),
-  numRuns: Number(process.env.STRESS_RUN_COUNT ?? 200),
+  numRuns: Number(process.env.STRESS_RUN_COUNT ?? 300),
   // By default, fast-check favours short arrays, which here are scenarios with no interleaving.
   unbiased: true,
   includeErrorInReport: true,

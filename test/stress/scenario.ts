@@ -26,7 +26,8 @@ import { createStressContext, delayNativeCalls } from './stressContext';
 const MAX_STEP_COUNT = 40;
 const MAX_REQUEST_DURATION_MS = 6000;
 
-const RECOVERY_NAMES = ['Reconnect', 'answer Send anyway'];
+/** Every scenario can use these. */
+const COMMON_ACTION_NAMES = ['the background', 'Reconnect', 'answer Send anyway'];
 
 /** The next step comes at once, within an exchange, within a cycle, or after several. */
 const waitMsArbitrary = oneof(constant(0), nat(40), nat(400), nat(3000));
@@ -37,7 +38,11 @@ const stepsArbitrary = tuple(
   subarray(Object.keys(DISTURBANCES), { minLength: 1, maxLength: 6 }),
 ).chain(([operations, disturbanceNames]) => {
   const operationNames = operations.flatMap((item) => Object.keys(createOperationActions(item)));
-  const nameArbitrary = constantFrom(...operationNames, ...disturbanceNames, ...RECOVERY_NAMES);
+  const nameArbitrary = constantFrom(
+    ...operationNames,
+    ...disturbanceNames,
+    ...COMMON_ACTION_NAMES,
+  );
   return array(tuple(nameArbitrary, waitMsArbitrary), { maxLength: MAX_STEP_COUNT, size: 'max' });
 });
 
