@@ -225,7 +225,7 @@ export class BusLine {
     if (exchange === null || (exchange.hasEnded() && this.unansweredRequests.isEmpty(nowMs))) {
       this.flushExchange();
       this.latestExchange = null;
-      this.emitFrame({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
+      this.handleFrame({ kind: 'noise', bytes, startMs: nowMs, endMs: nowMs });
       return;
     }
     this.cancelSilenceTimer?.();
@@ -246,10 +246,6 @@ export class BusLine {
     } else if (frame.kind === 'lateResponse') {
       this.getOrCreateSlaveRecord(frame.request.slaveId).recordLateResponse(frame.minLateByMs);
     }
-    this.emitFrame(frame);
-  }
-
-  private emitFrame(frame: ReceivedFrame): void {
     this.foreignTraffic.addFrame(frame);
     this.listener.receive(frame);
   }
