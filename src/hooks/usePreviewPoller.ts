@@ -6,17 +6,25 @@ import type { Profile } from '../models/schema/profile';
 import { PreviewPoller } from '../services/import/PreviewPoller';
 import { useSendDisabledReason } from './useSendDisabledReason';
 
-/**
- * Returns a poller that runs while the screen is focused and the bus is free, unless the user
- * has declined to send beside another master.
- */
-export function usePreviewPoller(profile: Profile): PreviewPoller {
+export interface LiveValues {
+  poller: PreviewPoller;
+  /** The user has declined to send beside another master, for the live values or for a trial. */
+  isDeclined: boolean;
+  resumePolling: () => void;
+}
+
+/** Polls while isVisible is true, the screen is focused and the bus is free, unless the user has declined. */
+export function usePreviewPoller(profile: Profile, isVisible = true): LiveValues {
   const services = useServices();
   const [poller] = useState(() => new PreviewPoller(services));
   const isFocused = useIsFocused();
   const [isDeclined, setIsDeclined] = useState(false);
   const isEnabled =
-    useSendDisabledReason() === null && isFocused && !isDeclined && !Number.isNaN(profile.slaveId);
+    useSendDisabledReason() === null &&
+    isVisible &&
+    isFocused &&
+    !isDeclined &&
+    !Number.isNaN(profile.slaveId);
 
   useEffect(
     () =>
@@ -45,5 +53,5 @@ export function usePreviewPoller(profile: Profile): PreviewPoller {
     }
   }, [services, poller, profile, isEnabled]);
 
-  return poller;
+  return { poller, isDeclined, resumePolling: () => setIsDeclined(false) };
 }

@@ -76,6 +76,33 @@ it.each(TOOLS)('%s continues after Send anyway', async (_, controls) => {
   expect(serialPort.writes.entries.length).toBeGreaterThan(1);
 });
 
+describe('the import preview, after the user has declined a trial', () => {
+  async function openRowsAfterDecline() {
+    await startToolBesideMaster([
+      'Profiles tab',
+      'Add profile',
+      'From a file',
+      'Energy meter',
+      'Try on the device',
+    ]);
+    await pressControls('Don’t send', 'Modicon', 'AB CD', /^Show: Rows/);
+    await advanceTime(2000);
+  }
+
+  it('says why it has no live values, and does not ask again', async () => {
+    await openRowsAfterDecline();
+    expect(screen.getByText(/^No live values/)).toBeVisible();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it('asks again after Try again', async () => {
+    await openRowsAfterDecline();
+    await pressControl('Try again');
+    await advanceTime(2000);
+    expect(screen.getByText(QUESTION)).toBeVisible();
+  });
+});
+
 it('keeps a recording going through repeated noise', async () => {
   const { serialPort, fakeClock } = await renderApp({ profiles: [PROFILE] });
   await connectUsbAdapter();

@@ -8,6 +8,7 @@ import { useImportRowEditor } from '../../hooks/useImportRowEditor';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { usePreviewPoller } from '../../hooks/usePreviewPoller';
 import type { ImportSource } from '../../import/importSource';
 import { applyLocation, type BusLocation } from '../../models/profiles/busLocation';
 import type { RegisterDef } from '../../models/schema/register';
@@ -63,6 +64,7 @@ export function PreviewPanes({ source, location, editedRegister }: Props): React
   const isSavedRef = useRef(false);
   const needsOnlySelection = preview.exceedsRegisterLimit && preview.converter.table === null;
   const pane = chosenPane ?? (needsOnlySelection ? 'registers' : 'setup');
+  const liveValues = usePreviewPoller(preview.profile, pane === 'registers');
 
   function showPane(newPane: Pane, isWritableOnly = false): void {
     setChosenPane(newPane);
@@ -98,6 +100,7 @@ export function PreviewPanes({ source, location, editedRegister }: Props): React
           <RegistersPane
             key={String(showsWritableOnly)}
             preview={preview}
+            liveValues={liveValues}
             showsWritableOnly={showsWritableOnly}
             onShowAll={() => showPane('registers')}
             onEditRow={(row) => editRows([row])}

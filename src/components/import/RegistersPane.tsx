@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { usePreviewPoller } from '../../hooks/usePreviewPoller';
+import type { LiveValues } from '../../hooks/usePreviewPoller';
 import { groupRows } from '../../import/groupRows';
 import type { RegisterRow } from '../../import/importSource';
 import { editRows } from '../../import/review';
@@ -32,16 +32,16 @@ interface GroupHeading {
 
 interface Props {
   preview: ImportPreview;
+  liveValues: LiveValues;
   showsWritableOnly: boolean;
   onShowAll: () => void;
   onEditRow: (row: RegisterRow) => void;
 }
 
 export function RegistersPane(props: Props): ReactElement {
-  const { preview, showsWritableOnly, onShowAll, onEditRow } = props;
+  const { preview, liveValues, showsWritableOnly, onShowAll, onEditRow } = props;
   const { registerRows, isRowSelected, selectRows } = preview;
   const { addressNotation } = useSettings();
-  const poller = usePreviewPoller(preview.profile);
   const [query, setQuery] = useState('');
   const [expansions, setExpansions] = useState<ReadonlyMap<string, boolean>>(new Map());
   const deferredQuery = useDeferredValue(query);
@@ -107,7 +107,7 @@ export function RegistersPane(props: Props): ReactElement {
         onToggle={() => selectRows([row], !isRowSelected(row))}
         onEdit={() => onEditRow(row)}
       >
-        <LiveValue poller={poller} register={row.register} />
+        <LiveValue poller={liveValues.poller} register={row.register} />
       </RowCard>
     );
   }
@@ -133,6 +133,13 @@ export function RegistersPane(props: Props): ReactElement {
               severity="info"
               title={`This map has ${registerRows.length} registers`}
               message={`${REGISTER_LIMIT_MESSAGE}. Tick the ones that you need.`}
+            />
+          )}
+          {liveValues.isDeclined && (
+            <Banner
+              severity="info"
+              message="No live values: you chose not to send beside another master."
+              actions={[{ label: 'Try again', onPress: liveValues.resumePolling }]}
             />
           )}
           {showsWritableOnly && (

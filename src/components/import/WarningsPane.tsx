@@ -21,7 +21,7 @@ const CAUSE_TITLES: Record<WarningCause, string> = {
   scaleFactor: 'Unclear scale factor',
   offset: 'Unclear offset',
   arithmetic: 'A calculation in a remark',
-  sign: 'Negative, but unsigned',
+  sign: 'Unclear sign or format',
   limits: 'Unclear write limits',
 };
 

@@ -52,7 +52,7 @@ function CandidateValues({ profile, previewValues }: Candidate): ReactElement {
     () => ({ ...profile, registers: previewValues.map(({ register }) => register) }),
     [profile, previewValues],
   );
-  const poller = usePreviewPoller(previewProfile);
+  const { poller } = usePreviewPoller(previewProfile);
   const readings = useStore(poller.readings);
   const isConnected = useConnection().state === 'connected';
 

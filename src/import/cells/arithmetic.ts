@@ -27,7 +27,7 @@ const NUMBER_PATTERN =
   /(?<![\da-wyzA-Z]|[\da-z]x|\d[.,’])\d{1,10}(?:[.,’]\d{1,10})?(?![\d_]|[.,]\d|x[\da-fA-F])/g;
 const FRACTION_PATTERN = /[.,’]/;
 const UNIT_SUFFIX_PATTERN = new RegExp(
-  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|char)`,
+  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|char|regist)`,
   'i',
 );
 const RANGE_START_PATTERN = new RegExp(`^ ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?\\d`, 'i');
@@ -40,15 +40,28 @@ const DECIMAL_DIVISORS = [10, 100, 1000];
 const DIVISOR_PATTERN = /^(10+|16|32|64|128|256|512|1024|4096|16384)$/;
 /** The usual divisors and offsets: 10, 40, 500, and the 273 between kelvin and °C. */
 const ROUND_NUMBER_PATTERN = /^([1-9]0{1,4}|273([.,]?15?)?)$/;
-const OPERATOR_PREFIX_PATTERN = /([*×÷^]|(\d\)|\b(x|raw|value)) ?[-+/]|(?<!\d )\bx) ?\(?-?$/i;
-const OFFSET_PREFIX_PATTERN = /(\b(offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
+const OPERATOR_PREFIX_PATTERN =
+  /([*×÷]|(?<!m)\^|(\d\)|\b(x|raw|value)) ?[-+/]|(?<!\d )\bx) ?\(?-?$/i;
+const OPERAND_NAME_PATTERN =
+  /(\b((?<!power )fa[ck]tor|offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
 const NON_OPERAND_PREFIX_PATTERN =
-  /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version)\w*( value| is)?[ .:=#]{0,3}$/i;
+  /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id)\w*( value| is)?[ .:=#]{0,3}$/i;
 /** These words show arithmetic even with an unusual operand, or with none. */
 const OPERATION_WORD_PATTERN =
-  /\b(divid|divis|multipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma|tenths|hundredths|zehntel|dixi[eè]me|d[eé]cim(as|os|i)\b)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
+  /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
+/** A product with another quantity, as in "value * CT". */
+const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]) ?[A-Z]{2}/;
+/** Tenths and hundredths: the only operands that vendors spell out. */
+const FRACTION_WORD_PATTERN =
+  /\b(tenths|hundredths|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
+/** A number after a capitalized word names a model, as in "Vitocal 100"; one after "3 of" is a count. */
+const NAME_PREFIX_PATTERN = /[A-ZА-Я]\S* ?$|\d \S+ $/;
 
-function findNumberTokens(text: string): NumberToken[] {
+function findNumberTokens(cell: string): NumberToken[] {
+  if (!/[\d０-９]/.test(cell)) {
+    return [];
+  }
+  const text = replaceFullWidthCharacters(cell);
   return Array.from(text.matchAll(NUMBER_PATTERN))
     .slice(0, MAX_TOKEN_COUNT)
     .map(({ 0: digits, index }) => ({
@@ -91,7 +104,7 @@ function hasUnit({ suffix }: NumberToken): boolean {
   return UNIT_SUFFIX_PATTERN.test(suffix);
 }
 
-/** "x 10", "/100", "raw - 40", "offset 40" and "0.1". */
+/** "x 10", "/100", "raw - 40", "offset 40" and "0.1", but not the name "Offset 2". */
 function isExplicitOperand(token: NumberToken): boolean {
   const { text, value, prefix, suffix } = token;
   if (value === 0 || value === 1 || NON_OPERAND_PREFIX_PATTERN.test(prefix)) {
@@ -102,7 +115,10 @@ function isExplicitOperand(token: NumberToken): boolean {
   return (
     isDivisor ||
     OPERATOR_PREFIX_PATTERN.test(prefix) ||
-    (!isInRange(token) && (SCALE_PATTERN.test(text) || /^ ?[*×^倍]/.test(suffix)))
+    (!isInRange(token) &&
+      (SCALE_PATTERN.test(text) ||
+        (value >= 10 && OPERAND_NAME_PATTERN.test(prefix)) ||
+        /^ ?[*×^倍]/.test(suffix)))
   );
 }
 
@@ -125,11 +141,12 @@ function isImplicitOperand(token: NumberToken): boolean {
   // "2 decimali" counts decimals, whereas "Boiler 2 status" numbers the word before.
   const mayCountDecimals =
     /^[1-3]$/.test(text) && WORD_SUFFIX_PATTERN.test(suffix) && !/\d|[ -~]$/.test(prefix);
+  const isName = NAME_PREFIX_PATTERN.test(prefix) && suffix === '' && !DIVISOR_PATTERN.test(text);
   const mayBeOperand =
     ROUND_NUMBER_PATTERN.test(text) ||
-    (isShortRemark && (/^\d{2,4}$/.test(text) || mayCountDecimals));
+    (isShortRemark && !isName && (/^\d{2,4}$/.test(text) || mayCountDecimals));
   return (
-    OFFSET_PREFIX_PATTERN.test(prefix) ||
+    OPERAND_NAME_PATTERN.test(prefix) ||
     (mayBeOperand && !hasUnit(token) && !isStateKey(token) && !isListedName(token))
   );
 }
@@ -158,8 +175,22 @@ function hasConversionExample(tokens: NumberToken[]): boolean {
 
 /** True if a label has an operand, as in "Voltage /10", that applied does not account for. */
 export function hasUnappliedOperand(label: string, applied: AppliedArithmetic): boolean {
-  const tokens = /\d/.test(label) ? findNumberTokens(replaceFullWidthCharacters(label)) : [];
-  return removeAppliedNumbers(tokens, applied).some(isExplicitOperand);
+  return (
+    (applied.scale === 1 && label.search(FRACTION_WORD_PATTERN) >= 0) ||
+    removeAppliedNumbers(findNumberTokens(label), applied).some(isExplicitOperand)
+  );
+}
+
+/** True if a title, header or footnote may state a scale. Such text is full of model numbers, so only powers of ten count. */
+export function mentionsScale(note: string): boolean {
+  const tokens = findNumberTokens(note);
+  const isScale = (token: NumberToken): boolean =>
+    DECIMAL_DIVISORS.includes(Math.max(token.value, 1 / token.value)) &&
+    (isExplicitOperand(token) ||
+      (isImplicitOperand(token) && token.prefix !== '' && !NAME_PREFIX_PATTERN.test(token.prefix)));
+  return (
+    note.search(FRACTION_WORD_PATTERN) >= 0 || tokens.some(isScale) || hasConversionExample(tokens)
+  );
 }
 
 /** True if remark describes a conversion that applied does not account for. A number that label also has is a name. */
@@ -169,10 +200,7 @@ export function hasUnappliedArithmetic(
   applied: AppliedArithmetic,
 ): boolean {
   const stateCount = Object.keys(parseValueLabelsCell(remark) ?? {}).length;
-  const allTokens = /[\d０-９]/.test(remark)
-    ? findNumberTokens(replaceFullWidthCharacters(remark))
-    : [];
-  const tokens = removeAppliedNumbers(allTokens, applied);
+  const tokens = removeAppliedNumbers(findNumberTokens(remark), applied);
   const operationCount = Number(applied.scale !== 1) + Number(applied.offset !== 0);
   const isWholeNumber = applied.isInteger && applied.scale === 1;
   // The numbers in a list of states belong to those states, but two entries may be the ends of a scale.
@@ -180,7 +208,10 @@ export function hasUnappliedArithmetic(
     return stateCount === 2 && hasConversionExample(tokens);
   }
   return (
-    (remark.match(OPERATION_WORD_PATTERN)?.length ?? 0) > operationCount ||
+    [OPERATION_WORD_PATTERN, FRACTION_WORD_PATTERN].flatMap(
+      (pattern) => remark.match(pattern) ?? [],
+    ).length > operationCount ||
+    SYMBOL_OPERAND_PATTERN.test(remark) ||
     hasConversionExample(tokens) ||
     tokens.some(
       (token) =>

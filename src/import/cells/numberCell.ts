@@ -13,11 +13,13 @@ const DECIMAL_MARKS = { point: '.', comma: ',' };
 const AMBIGUOUS_PATTERN = /(?:^|[^\d.,])[1-9]\d{0,2}([.,])\d{3}(?![\d.,])/;
 const GROUPED_PATTERN = /^[-+−]?[1-9]\d{0,2}([.,'’\s])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 const DECIMAL_PATTERN = /^[-+−]?\d*([.,])\d+$/;
-const LIMIT_SOURCE = '([-+−]?\\d+(?:[.,]\\d+)?) ?[^\\d\\s()]{0,5}?';
+const LIMIT_SOURCE = '([-+−]?\\d+(?:[.,]\\d+)?) ?[^\\d\\s()]{0,10}?';
+/** A short word between two numbers means "to" in any language. */
 const RANGE_PATTERN = new RegExp(
-  `^\\[?${LIMIT_SOURCE} ?${RANGE_MARK_SOURCE} ?${LIMIT_SOURCE}$`,
+  `^\\[?${LIMIT_SOURCE} ?(?:${RANGE_MARK_SOURCE}| [a-zа-я]{1,4} ) ?${LIMIT_SOURCE}$`,
   'i',
 );
+const HEX_NUMBER_PATTERN = /\b0x[\da-f]{1,8}\b/gi;
 
 export function hasAmbiguousNumber(cell: string): boolean {
   return AMBIGUOUS_PATTERN.test(cell);
@@ -52,5 +54,8 @@ export function parseNumberCell(
 
 /** Returns the two numbers of a cell that is only a range, such as "0~60 s", or none. */
 export function splitRangeCell(cell: string): string[] {
-  return RANGE_PATTERN.exec(cell)?.slice(1) ?? [];
+  return (
+    RANGE_PATTERN.exec(cell.replace(HEX_NUMBER_PATTERN, (hex) => String(Number(hex))))?.slice(1) ??
+    []
+  );
 }

@@ -31,6 +31,8 @@ const TITLE_FILLER_PATTERN =
   /\b(fc ?\d+|\d\w*|modbus|read|write|only|r|w|ro|rw|table|list|map|section|function|codes?)\b|[\s!-/:-@[-`–—]/gi;
 /** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
 const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
+const CITED_CODE_PATTERN = /\b(?:fc|function code) ?(?:0x)?0?([1-4])\b/gi;
+const MAX_TABLE_NAME_LENGTH = 24;
 
 function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode | undefined {
   return READ_FUNCTION_CODES.find((fc) => patterns[fc].test(keyword));
@@ -58,6 +60,12 @@ export function findMentionedTable(text: string): ReadFunctionCode | undefined {
   const words = text.toLowerCase().replace(/[^a-z\d]+/g, ' ');
   const codes = READ_FUNCTION_CODES.filter((fc) => MENTION_PATTERNS[fc].test(words));
   return codes.length === 1 ? codes[0] : undefined;
+}
+
+/** Returns the tables that remark is the name of, or whose function codes it cites. */
+export function listCitedTables(remark: string): number[] {
+  const fc = remark.length > MAX_TABLE_NAME_LENGTH ? undefined : parseTableTitle(remark);
+  return fc ? [fc] : Array.from(remark.matchAll(CITED_CODE_PATTERN), ([, code]) => Number(code));
 }
 
 /** Parses a cell such as "3", "FC04", "03H" or "0x03/0x06/0x10". */

@@ -4,11 +4,12 @@ import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { parseUnitCell } from '../cells/unitCell';
 import { memoize } from '../memoize';
-import { hasIrrelevantHeader, isExponentColumn } from './columnContent';
+import { hasIrrelevantHeader, hasValueHeader, isExponentColumn } from './columnContent';
 import type { Columns, Field } from './columnNames';
 import { completeRows, fillBitRows } from './completeRows';
 import { createLabels, detectLabelDetail } from './createLabels';
 import type { Table } from './parseTable';
+import { findScaleNotes, type ScaleNotes } from './scaleNotes';
 import { overlapsSection, splitSections, type Section, type SectionRow } from './sections';
 
 /** The end of a name such as "W_SF" or "Power scale factor". */
@@ -33,6 +34,9 @@ export class TableView {
   readonly labels: string[];
   /** The indices of the columns that belong to no field and may hold remarks. */
   readonly remarkIndices: number[];
+  /** The indices of the columns that hold values of the register, such as its limits and default. */
+  readonly valueIndices: number[];
+  readonly scaleNotes: ScaleNotes;
   /** The app's own CSV states every field, so its text is taken verbatim and its rows need no check. */
   readonly isSharedCsv: boolean;
   /** Some address ends in a bit other than .0, so 100.0 is bit 0 and not a formatted number. */
@@ -66,6 +70,14 @@ export class TableView {
     this.remarkIndices = table.samples
       .filter((column) => !excludedIndices.includes(column.index) && !hasIrrelevantHeader(column))
       .map(({ index }) => index);
+    this.valueIndices = table.samples
+      .filter(
+        (column) =>
+          [columns.minValue, columns.maxValue].includes(column.index) ||
+          (!excludedIndices.includes(column.index) && hasValueHeader(column)),
+      )
+      .map(({ index }) => index);
+    this.scaleNotes = findScaleNotes(table, this.rows, columns);
     this.isSharedCsv = this.hasColumn('alarmLow') || this.hasColumn('sentinelLabels');
     this.hasBitAddresses = addressRows.some(({ address }) => address?.bit);
     const scaleColumn = table.samples[columns.scale ?? -1];

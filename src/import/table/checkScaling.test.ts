@@ -9,6 +9,10 @@ it.each(['da 150 a 350 (da 15 a 35 °C)', '1 cijfer achter de komma', '小数点
   },
 );
 
+it('warns about an offset in the unit', () => {
+  expect(importRow({ Unit: '°C (-40)' })).toMatchObject({ warning: { cause: 'arithmetic' } });
+});
+
 it('does not take a hex address for a remark', () => {
   expect(importRow({ Address: '1035', 'Address (hex)': '040B' })).toMatchObject({ address: 1035 });
 });

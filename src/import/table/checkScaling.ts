@@ -40,25 +40,36 @@ function checkMergedScale(row: RowReader): void {
   }
 }
 
+function findScaleNote({ view, index }: RowReader): string | undefined {
+  const { scaleNotes, rows, table } = view;
+  return (
+    scaleNotes.get(rows[index]) ?? scaleNotes.get(rows[index].section) ?? scaleNotes.get(table)
+  );
+}
+
 function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
   const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
   const [label, formula] = [row.getCell('label'), row.getCell('formula')];
   const cell =
     (!IDENTITY_FORMULAS.includes(formula) && formula) ||
     (hasUnappliedOperand(label, applied) && label) ||
-    readRemarks(row).find((remark) => hasUnappliedArithmetic(remark, label, applied));
+    [...readRemarks(row), scaling.unit].find((text) =>
+      hasUnappliedArithmetic(text, label, applied),
+    ) ||
+    (applied.isInteger && scaling.scale === 1 && !row.getCell('scale') && findScaleNote(row));
   if (cell) {
     row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
   }
 }
 
-/** An unscaled integer cannot reach a limit such as 35.5. */
-function checkFractionalLimit(row: RowReader, { dataType }: RowFormat): void {
-  const limit = [row.getCell('minValue'), row.getCell('maxValue')].find(
-    (cell) => FRACTION_PATTERN.test(cell) && !hasAmbiguousNumber(cell),
-  );
-  if (limit && isIntegerType(dataType)) {
-    row.addWarning('scale', `It has no scale, but its limit ${quoteCell(limit)} has decimals`);
+/** An unscaled integer cannot have a limit, default or step such as 35.5. */
+function checkFractionalValue(row: RowReader, { dataType }: RowFormat): void {
+  const { rows, valueIndices } = row.view;
+  const value = valueIndices
+    .map((columnIndex) => rows[row.index].cells[columnIndex] ?? '')
+    .find((cell) => FRACTION_PATTERN.test(cell) && !hasAmbiguousNumber(cell));
+  if (value && isIntegerType(dataType)) {
+    row.addWarning('scale', `It has no scale, but its value ${quoteCell(value)} has decimals`);
   }
 }
 
@@ -68,6 +79,6 @@ export function checkScaling(row: RowReader, format: RowFormat, scaling: RowScal
   checkExponentMention(row);
   if (scaling.scale === 1) {
     checkMergedScale(row);
-    checkFractionalLimit(row, format);
+    checkFractionalValue(row, format);
   }
 }

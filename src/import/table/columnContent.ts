@@ -1,10 +1,12 @@
+import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { isAccessCell } from '../cells/accessCell';
 import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
 import { isBlankCell } from '../cells/cellText';
 import { FIXED_POINT_PATTERN } from '../cells/scaleCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
-import { isTypeName } from '../cells/typeCell';
+import { isTypeName, isUnsizedInteger, parseTypeCell } from '../cells/typeCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
+import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { HeaderMatch } from './columnNames';
 
 /** One column of the sampled rows. */
@@ -21,9 +23,12 @@ const UNIT_PATTERN = new RegExp(`^([\\d.,]+ ?)?${UNIT_SOURCE}$`, 'i');
 const POWER_OF_TEN_PATTERN = /^[-x×*/]?(1\/)?(10*([.,]0+)?|0[.,]0*10*)$/;
 const FRACTION_PATTERN = /^-?0[.,]\d+$/;
 const SCALE_EXPRESSION_PATTERN = /^(x|raw|value) ?[*/] ?[\d.,]+$/i;
-/** The headers of columns that do not affect a reading, although their numbers resemble scales or lengths. */
-const IRRELEVANT_HEADER_PATTERN =
-  /step|defaul?t|defecto|predefinit|standard|werkse|initial|factory|version|firmware|revision|rate$|interval(m?s)?$|poll|scan|deadband|^(value|index|no|nr|page)$/;
+/** The headers of columns that hold a value of the register: its default, its step or an example. */
+const VALUE_HEADER_PATTERN =
+  /step|defaul?t|defecto|predefinit|standard|werkse|initial|factory|example|^value$/;
+/** The headers of other columns that do not affect a reading. */
+const METADATA_HEADER_PATTERN =
+  /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|location|^(index|no|nr|nummer|page)$/;
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
 const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
 const WORD_ORDER_PATTERN =
@@ -31,8 +36,8 @@ const WORD_ORDER_PATTERN =
 /** A length such as "2" or "2 words", an exponent or a number of decimals. */
 const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
 const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([ ,;/&、，]+|$)){1,5}$/i;
-/** Fewer rising numbers, such as 0, 1 and 2, may as well be decimal counts. */
-export const MIN_COUNTER_LENGTH = 5;
+/** With fewer rows, a column of decimal counts may equal the types' sizes by chance. */
+const MIN_SIZE_MATCH_COUNT = 4;
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
 /** A scale such as 0.1, which also parses as bit 1 of address 0. */
 const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
@@ -87,31 +92,39 @@ export function isWordOrderColumn(column: ColumnSample): boolean {
   );
 }
 
-export function hasIrrelevantHeader({ headerKeyword }: ColumnSample): boolean {
-  return IRRELEVANT_HEADER_PATTERN.test(headerKeyword);
+export function hasValueHeader({ headerKeyword }: ColumnSample): boolean {
+  return VALUE_HEADER_PATTERN.test(headerKeyword);
 }
 
-/** True for a column that numbers its rows, or that holds only 0 or only 1. */
-export function isCounterOrConstant(column: ColumnSample): boolean {
-  const numbers = column.values.map(Number);
-  const isCounter =
-    (column.index === 0 || numbers.length >= MIN_COUNTER_LENGTH) &&
-    numbers.every((number, index) => number === numbers[0] + index);
-  return isCounter || (countDistinctValues(column) === 1 && (numbers[0] === 0 || numbers[0] === 1));
+export function hasIrrelevantHeader(column: ColumnSample): boolean {
+  return hasValueHeader(column) || METADATA_HEADER_PATTERN.test(column.headerKeyword);
 }
 
 export function isSmallNumberColumn(column: ColumnSample): boolean {
+  return matchesMajority(column, (cell) => SMALL_NUMBER_PATTERN.test(cell));
+}
+
+/** True if each number is the size of its row's type, in registers or in bytes, for several sizes. */
+export function repeatsTypeSizes(
+  column: ColumnSample,
+  typeColumn: ColumnSample | undefined,
+): boolean {
+  const ratios = column.cells.flatMap((cell, index) => {
+    const dataType = parseTypeCell(typeColumn?.cells[index] ?? '')?.dataType ?? 'string';
+    return dataType === 'string' || isUnsizedInteger(dataType)
+      ? []
+      : Number(cell) / getRegisterCount({ dataType });
+  });
   return (
-    matchesMajority(column, (cell) => SMALL_NUMBER_PATTERN.test(cell)) &&
-    !isCounterOrConstant(column)
+    ratios.length >= MIN_SIZE_MATCH_COUNT &&
+    countDistinctValues(column) > 1 &&
+    [1, 2].some((unitRatio) => ratios.every((ratio) => ratio === unitRatio))
   );
 }
 
 export function isFunctionCodeColumn(column: ColumnSample): boolean {
   return (
-    matchesMajority(column, (cell) => FUNCTION_CODES_PATTERN.test(cell)) &&
-    !isScaleColumn(column) &&
-    !isCounterOrConstant(column)
+    matchesMajority(column, (cell) => FUNCTION_CODES_PATTERN.test(cell)) && !isScaleColumn(column)
   );
 }
 
@@ -125,10 +138,12 @@ export function isExponentColumn({ headerKeyword, values }: ColumnSample): boole
 }
 
 export function isUnitColumn({ values }: ColumnSample): boolean {
+  // Vendors also list states among the units.
+  const cells = values.filter((cell) => !parseValueLabelsCell(cell));
   // Beside B, A is a phase; beside D, for digital, it means analogue.
   return (
     !values.some((cell) => cell === 'B' || cell === 'D') &&
-    values.filter((cell) => UNIT_PATTERN.test(cell)).length > values.length / 3
+    cells.filter((cell) => UNIT_PATTERN.test(cell)).length > cells.length / 3
   );
 }
 

@@ -22,7 +22,7 @@ const HEADER_PATTERNS = {
   ],
   writeFc: [/^write(fc|function(code)?)$|^(fc|function(code)?)write$/],
   fc: [
-    /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?)(read|hex|dec)?$/,
+    /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?|(code)?fonction|funcion|funcao|funzione)(read|hex|dec)?$/,
     /^(modbus|data|memory|reg(ister)?)?(table|area|bank)$|^(reg(ister)?|object|modbus)type?$/,
   ],
   wordOrder: [/(word|register)(order|swap)|swapwords?|^swap$/],
@@ -30,7 +30,7 @@ const HEADER_PATTERNS = {
   bitCount: [/^bit(count|length|width)$/],
   bit: [/^(start)?bit(offset|no|nr|number|pos(ition)?|index)?$/],
   length: [
-    /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of)?(reg(ister)?s?|words|bytes)$/,
+    /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of|de|di)?(reg(ist(er|r[eoi]))?s?|words|bytes)$/,
     /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
   dataType: [
@@ -44,7 +44,7 @@ const HEADER_PATTERNS = {
   formula: [/^(formula|formel|expression|conversion|equation|transform|(bit)?mask)$/],
   scale: [
     /m[ou]ltipl|divis|divide|teiler/,
-    /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|escala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fattore|gain|coef(f|ficient)?|sf|exponent)$/,
+    /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|e?s[ck]ala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fattore|gain|coef(f|ficient)?|sf|exponent)$/,
     /^(resolution|auflosung|ratio|precision|decimals?(places|points?)?)$/,
   ],
   offset: [/^valueoffset$/, /^offset$/],

@@ -1,6 +1,7 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
 import { parseTableName } from '../cells/tableCell';
+import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
   correlatesWithAddresses,
@@ -16,6 +17,8 @@ import {
   isUnitColumn,
   isFullWordOrderColumn,
   isMostlyFilled,
+  isSmallNumberColumn,
+  repeatsTypeSizes,
   type ColumnSample,
 } from './columnContent';
 import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
@@ -31,7 +34,8 @@ const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
   address: (column) =>
     !ADDRESS_BYTE_PATTERN.test(column.headerKeyword) && matchesMajority(column, parseAddressCell),
   lastAddress: (column) => matchesMajority(column, parseAddressCell),
-  fc: (column) => column.headerKeyword !== 'function' || matchesMajority(column, startsWithDigit),
+  fc: (column) =>
+    !/^f\w+(ione?|ao)$/.test(column.headerKeyword) || matchesMajority(column, startsWithDigit),
   length: (column) => matchesMajority(column, startsWithDigit),
   unit: (column) => isScaleColumn(column) || column.values.some((cell) => /\D/.test(cell)),
 };
@@ -172,6 +176,10 @@ function assignByContent(assignment: ColumnAssignment): void {
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
   assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
   assignment.assignColumn('unit', assignment.getUnnamedColumns().find(isUnitColumn));
+  assignment.assignColumn(
+    'valueLabels',
+    assignment.getUnnamedColumns().find((column) => matchesMajority(column, parseValueLabelsCell)),
+  );
   const [richestColumn] = assignment
     .getFreeColumns()
     .filter((column) => isMostlyFilled(column) && !matchesMajority(column, parseAddressCell))
@@ -193,6 +201,13 @@ export function detectColumns(samples: ColumnSample[]): Columns {
   }
   assignByKeywords(assignment);
   assignByHeader(assignment);
+  const typeColumn = samples[assignment.getIndices().dataType ?? -1];
+  assignment.assignColumn(
+    'length',
+    assignment
+      .getUnnamedColumns()
+      .find((column) => isSmallNumberColumn(column) && repeatsTypeSizes(column, typeColumn)),
+  );
   assignByContent(assignment);
   return assignment.getIndices();
 }

@@ -6,9 +6,11 @@ import type { TextRow } from './splitRows';
 
 /** How many rows are searched for the header and the delimiter. */
 export const LEADING_ROW_COUNT = 60;
+/** These also parse as hex addresses. */
+const FUNCTION_CODE_PATTERN = /^FC(0?[1-6]|1[56])$/;
 
 export function hasAddress({ cells }: Pick<TextRow, 'cells'>): boolean {
-  return cells.some((cell) => parseAddressCell(cell) !== null);
+  return cells.some((cell) => parseAddressCell(cell) !== null && !FUNCTION_CODE_PATTERN.test(cell));
 }
 
 export function countFilledCells({ cells }: Pick<TextRow, 'cells'>): number {

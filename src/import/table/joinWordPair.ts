@@ -13,7 +13,7 @@ interface HalfLabel {
 
 /** Captures the name, the mark if it means high, and a suffix such as "word". */
 const HALF_LABEL_PATTERN =
-  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|高)|low|lo|l|lower|ls[wb]|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]）]?$/i;
+  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]）]?$/i;
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
 const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
 const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;

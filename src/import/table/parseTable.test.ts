@@ -171,7 +171,7 @@ describe('columns', () => {
 
   it('does not read a step size as a scale', () => {
     const text = 'Name,Address,Type,Step size\nFlow,1,u16,0.1';
-    expect(importText(text, CHOICES).registers).toMatchObject([{ scale: 1 }]);
+    expect(importText(text, CHOICES).warningRows).toMatchObject([{ register: { scale: 1 } }]);
   });
 
   it('asks about scales under an unknown header', () => {

@@ -161,3 +161,12 @@ describe('bit rows', () => {
     expect(importText(text, choices).registers[1]).toMatchObject({ bitOffset, bitCount });
   });
 });
+
+it.each([
+  { Notes: 'BCD coded' },
+  { Notes: 'Sign in bit 15' },
+  { Signed: 'sin signo' },
+  { Type: 'uint32', Notes: 'Low word first' },
+])('warns about an unsigned value with %j', (cells) => {
+  expect(importRow(cells, { wordOrder: 'AB_CD' })).toMatchObject({ warning: { cause: 'sign' } });
+});

@@ -15,6 +15,7 @@ import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
 import { checkArray, checkMentionedLength, checkOverlap } from './checkExtent';
 import type { RowLocation } from './readLocation';
+import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 
 interface RowType extends Omit<TypeCell, 'dataType'> {
@@ -39,8 +40,15 @@ const INTEGER_TYPES: Record<UnsizedType, Partial<Record<number, DataType>>> = {
 };
 
 const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
-/** The start of "signed", "yes", "ja", "true", "x" or "1". */
-const SIGNED_CELL_PATTERN = /^[syjtx1]/i;
+const SIGNED_PATTERN = /^(s|signed|y|yes|j|ja|true|x|1)$/i;
+const UNSIGNED_PATTERN = /^(u|unsigned|n|no|nein|false|0)?$/i;
+/** The words with which a remark names an encoding, and the "type wordOrder" texts that they contradict. */
+const ENCODING_CONFLICTS = [
+  { mention: /\bbcd/i, formats: /^u?int/ },
+  { mention: /\bsign(ed)?\b|[ck]omplement\b|有符号|补码/i, formats: /^uint/ },
+  { mention: /\b(low word|lsw) first|\bswapped|\bcd.?ab\b/i, formats: /(32|48|64) AB_CD/ },
+  { mention: /\b(high word|msw) first|\bab.?cd\b/i, formats: /(32|48|64) CD_AB/ },
+];
 /** Several bits, such as "bool32" or "bit[8]". */
 const BIT_ARRAY_PATTERN = /(bool|bit)\D*([2-9]|[1-9]\d+)\W?$/i;
 const WORD_TYPE_PATTERN = /^[dq]?word$/i;
@@ -48,7 +56,7 @@ const WORD_TYPE_PATTERN = /^[dq]?word$/i;
 /** Returns the register count that the address range or the length column states. */
 function readStatedCount(row: RowReader, { span }: RowLocation): number | undefined {
   const cell = row.getCell('length');
-  const length = parseInt(cell, 10);
+  const length = Number(cell) || parseInt(cell, 10);
   if (span !== undefined || !(length > 0)) {
     return span;
   }
@@ -66,7 +74,7 @@ function findSignedCell(row: RowReader): string | undefined {
   if (hasNegativeRawValues) {
     return minimum;
   }
-  return SIGNED_CELL_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
+  return SIGNED_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
 }
 
 function applySign(row: RowReader, dataType: DataType): DataType {
@@ -156,6 +164,22 @@ function readBitTableFormat(row: RowReader, { fc, span = 1 }: RowLocation): RowF
   return { dataType: 'bool', wordOrder: readWordOrder(row, { dataType: 'bool' }) };
 }
 
+/** Returns a cell that contradicts the row's format, or a sign cell that is not understood. */
+function findEncodingConflict(
+  row: RowReader,
+  { dataType, wordOrder }: RowFormat,
+): string | undefined {
+  const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
+  return (
+    (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell)) ||
+    readRemarks(row).find((remark) =>
+      ENCODING_CONFLICTS.some(
+        ({ mention, formats }) => formats.test(`${dataType} ${wordOrder}`) && mention.test(remark),
+      ),
+    )
+  );
+}
+
 function checkFormat(row: RowReader, format: RowFormat, statedCount: number | undefined): void {
   const { dataType, bitOffset } = format;
   const registerCount = getRegisterCount(format);
@@ -168,9 +192,12 @@ function checkFormat(row: RowReader, format: RowFormat, statedCount: number | un
       `${cell} gives it ${formatCount(statedCount, 'register')}, but ${dataType} takes ${registerCount}`,
     );
   }
-  const signedCell = isUnsignedType(dataType) && bitOffset === undefined && findSignedCell(row);
-  if (signedCell) {
-    row.addWarning('sign', `${dataType} has no sign, but the row says ${quoteCell(signedCell)}`);
+  const encodingCell = bitOffset === undefined && findEncodingConflict(row, format);
+  if (encodingCell) {
+    row.addWarning(
+      'sign',
+      `It is read as ${dataType}, but the row says ${quoteCell(encodingCell)}`,
+    );
   }
   checkOverlap(row, format);
   checkArray(row, format);

@@ -4,9 +4,11 @@ import {
   WRITE_FUNCTION_CODES,
   type ReadFunctionCode,
 } from '../../modbus/pdu/request';
-import { getTableFunctionCode } from '../../models/text/address';
+import { getTableFunctionCode, TABLE_NAMES } from '../../models/text/address';
+import { isWritableCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
-import { findMentionedTable, parseFunctionCodes } from '../cells/tableCell';
+import { findMentionedTable, listCitedTables, parseFunctionCodes } from '../cells/tableCell';
+import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 import type { Section } from './sections';
 
@@ -82,6 +84,25 @@ function requireSectionTable(row: RowReader, section: Section): ReadFunctionCode
   return fc;
 }
 
+/** Warns if the row's access or a remark contradicts the table that it takes from its section. */
+function checkSectionTable(row: RowReader, fc: ReadFunctionCode): void {
+  const access = row.getCell('access');
+  const isReadOnlyTable = fc === 2 || fc === 4;
+  const cell =
+    isReadOnlyTable && isWritableCell(access, row.view.getHeaderKeyword('access'))
+      ? access
+      : readRemarks(row).find((remark) => {
+          const codes = listCitedTables(remark);
+          return codes.length > 0 && !codes.includes(fc);
+        });
+  if (cell) {
+    row.addWarning(
+      'section',
+      `It is read from the ${TABLE_NAMES[fc]}s, but the row says ${quoteCell(cell)}`,
+    );
+  }
+}
+
 /** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
   const { section, isDuplicate } = row.view.rows[row.index];
@@ -94,6 +115,7 @@ export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionC
   if (boolTable !== 'register') {
     return boolTable;
   }
+  checkSectionTable(row, fc);
   if (isDuplicate) {
     row.addWarning('overlap', `An earlier row also has ${quoteCell(row.getCell('address'))}`);
   }

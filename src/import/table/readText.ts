@@ -7,8 +7,9 @@ import type { Field } from './columnNames';
 import type { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
-/** A decimal number, or one in hex, as in a second address column. */
-const NUMBER_PATTERN = /^([-+]?[\d.,]+|[\dA-F]{2,4}H?)$/i;
+/** A decimal number, or one in hex, as in a second address column. FC03 is a function code. */
+const NUMBER_PATTERN = /^([-+]?[\d.,]+|(?!FC0)[\dA-F]{2,4}H?)$/i;
+const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
 function readUnitRemark(row: RowReader): string {
@@ -20,12 +21,16 @@ export function readUnusedCells({ view, index }: RowReader): string[] {
   return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
 }
 
-/** Returns the row's free text, wherever it is. A cell that is only a number is no remark. */
+/** Returns the row's free text, wherever it is. A number is no remark, and a check mark stands for its header. */
 export function readRemarks(row: RowReader): string[] {
   const fieldCells = (['description', 'range', 'valueLabels'] as const).map((field) =>
     row.getText(field),
   );
-  return [...fieldCells, readUnitRemark(row), ...readUnusedCells(row)]
+  const { table, remarkIndices } = row.view;
+  const unusedCells = readUnusedCells(row).map((cell, index) =>
+    CHECK_MARK_PATTERN.test(cell) ? (table.header[remarkIndices[index]] ?? '') : cell,
+  );
+  return [...fieldCells, readUnitRemark(row), ...unusedCells]
     .filter((cell) => cell !== '' && !NUMBER_PATTERN.test(cell))
     .map((cell) => cell.slice(0, MAX_REMARK_LENGTH));
 }

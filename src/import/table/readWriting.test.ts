@@ -29,3 +29,13 @@ it('warns about a limit that is not a number', () => {
 it('never reads a write-only row', () => {
   expect(importRow({ Access: 'WO' })).toMatchObject({ isWritable: true, readMode: 'never' });
 });
+
+it.each(['5 till 30 °C', '5 to 30 seconds', '0x05~0x1E'])('reads the range %s', (Range) => {
+  expect(importRow({ Access: 'RW', Range })).toMatchObject({ minValue: 5, maxValue: 30 });
+});
+
+it('warns about a range that it cannot enforce', () => {
+  expect(importRow({ Access: 'RW', Range: '≤ 8 bar' })).toMatchObject({
+    warning: { cause: 'limits' },
+  });
+});

@@ -12,10 +12,14 @@ import { scaleRawValue } from '../cells/scaleCell';
 import type { RowFormat } from './readFormat';
 import type { RowScaling } from './readScaling';
 import { readWriteCodes } from './readTable';
+import { readLabels } from './readText';
 import type { RowReader } from './RowReader';
 
 type RowValue = Pick<RegisterDef, 'fc'> & RowFormat & RowScaling;
 type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
+
+/** A number with any other text, as in "≤60", but not a list of codes such as "0/1/2". */
+const BOUND_PATTERN = /^(?![\d ,;/、]+$).*\d/;
 
 /** cell may end in the row's unit. */
 export function readLimit(row: RowReader, cell: string, unit: string): number | null {
@@ -50,6 +54,12 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
   const [minValue, maxValue] = cells.map((cell = '') => readLimit(row, cell, value.unit));
   if (row.view.isSharedCsv) {
     return { minValue, maxValue };
+  }
+  if (maxValue === null && BOUND_PATTERN.test(row.getCell('range')) && !readLabels(row, 'range')) {
+    row.addWarning(
+      'limits',
+      `The range ${quoteCell(rangeCell)} is not understood, so it is not enforced`,
+    );
   }
   if (minValue !== null && maxValue !== null && minValue >= maxValue) {
     // Vendors write 0 and 0 for no limits.

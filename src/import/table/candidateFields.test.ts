@@ -17,6 +17,10 @@ it.each([
   [['0', '11', '20'], 'Last address'],
   [['20', '', ''], 'Scale factor address'],
   [['-40', '0', '0'], 'Value offset'],
+  [['40', '0', '273'], 'Value offset'],
+  [['256', '3.6', '256'], 'Scale'],
+  [['1', '1', '1'], 'Scale'],
+  [['11', '11', '25'], 'Slave ID'],
   [['', '60', ''], 'Maximum'],
   [['', '0,5 - 60', '0…1'], 'Range'],
 ])('asks whether %j under an unknown header is the %s', (cells, label) => {
@@ -37,4 +41,22 @@ it('does not take a column of last addresses as proof of 0-based addressing', ()
     choices: { addressing: undefined },
     fileQuestions: [{ answers: [{ label: 'Last address' }, { label: 'Not needed' }] }],
   });
+});
+
+it('asks about words that sort typed rows into blocks if no column gives the access', () => {
+  const text = 'Address;Name;Type;Område\n0;Ude;u16;Indgang\n1;Frem;u16;Indgang\n20;Nat;u16;Holde';
+  expect(importText(text).converter.fileQuestions[0].answers[0].label).toBe('Table');
+});
+
+it('takes a column that repeats the sizes of the types for the length', () => {
+  const text = 'Address;Name;Type;Délka\n0;U;float;2\n2;I;float;2\n4;Stav;u16;1\n5;E;u32;2';
+  expect(importText(text).converter).toMatchObject({
+    choices: { columns: { length: 3 } },
+    fileQuestions: [],
+  });
+});
+
+it('takes a column of states under an unknown header for the value labels', () => {
+  const text = 'Address;Name;Type;Waarden\n0;Pomp;u16;0=Uit, 1=Aan';
+  expect(importText(text, { fc: 3 }).registers[0].valueLabels).toEqual({ 0: 'Uit', 1: 'Aan' });
 });

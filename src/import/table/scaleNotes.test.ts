@@ -1,0 +1,29 @@
+import { importText } from '../../../test/importText';
+
+const HEADER = 'Address;Name;Type;Notes';
+const [FLOW, SPEED] = ['0;Flow;u16;At the pump', '1;Speed;u16;'];
+
+function listWarningLabels(lines) {
+  return importText(lines.join('\n'), { fc: 3 }).warningRows.map(({ label }) => label);
+}
+
+it.each([
+  ['the title', ['Wszystkie wartości razy 10', HEADER, FLOW, SPEED], ['Flow', 'Speed']],
+  ['a header', [`${HEADER} (x0.1)`, FLOW, SPEED], ['Flow', 'Speed']],
+  ['a footnote', [HEADER, FLOW, SPEED, '* 235 betyder 23,5'], ['Flow', 'Speed']],
+  ['a section title', [HEADER, FLOW, 'Motor (x10)', SPEED], ['Speed']],
+  ['a wrapped remark', [HEADER, FLOW, ';;;offset 273', SPEED], ['Flow']],
+])('warns about the rows that a calculation in %s may describe', (_, lines, expectedLabels) => {
+  expect(listWarningLabels(lines)).toEqual(expectedLabels);
+});
+
+it.each(['Vitocal 100', 'Wait 100 ms', 'Page 3 of 10', 'Meter 3×230 V, rev. 0.1'])(
+  'finds no scale in the title %s',
+  (title) => {
+    expect(listWarningLabels([title, HEADER, FLOW])).toEqual([]);
+  },
+);
+
+it('does not warn about a row that states its own scale', () => {
+  expect(listWarningLabels(['Values x10', 'Address;Name;Type;Scale', '0;Mode;u16;1'])).toEqual([]);
+});
