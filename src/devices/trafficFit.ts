@@ -4,19 +4,18 @@ import { MBMAP_FUNCTION_CODES, parseMbmap } from '../import/mbmap';
 import {
   containsRange,
   getEndAddress,
+  listAddresses,
   overlapsRange,
-  type AddressRange,
-} from '../modbus/pdu/readPlan';
+} from '../modbus/pdu/addressRange';
 import { CODECS } from '../modbus/values/codecs';
-import { getRegisterCount } from '../modbus/values/dataTypes';
 import { isPlausibleMagnitude } from '../models/builder/interpretations';
 import { getLatestBlock, type ObservedRange } from '../models/discovery/busTraffic';
-import { extractSample } from '../models/listen/observedValues';
 import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
-import type { RegisterDef } from '../models/schema/register';
+import { getRegisterRange, type RegisterDef } from '../models/schema/register';
 import { getRawValue } from '../models/values/registerValue';
+import { extractSample } from '../models/values/valueBlock';
 import type { DeviceChoice } from './deviceSearch';
 import type { LibraryMap } from './library/libraryIndex';
 import { loadTemplates } from './templates';
@@ -32,10 +31,6 @@ export interface ScoredChoice {
 
 function computeMean(numbers: number[]): number {
   return numbers.reduce((sum, number) => sum + number, 0) / Math.max(numbers.length, 1);
-}
-
-function getValueRange(register: RegisterDef): AddressRange {
-  return { address: register.address, quantity: getRegisterCount(register) };
 }
 
 /** Few bit patterns are floats of an everyday size, so a float is evidence for or against a map. */
@@ -57,17 +52,13 @@ function scoreValues(registers: RegisterDef[], range: ObservedRange): number {
 /** A master's read starts at the start of one value, ends at the end of another, and cuts none. */
 function scoreRange(allRegisters: RegisterDef[], range: ObservedRange): number {
   const registers = allRegisters.filter(
-    (register) => register.fc === range.fc && overlapsRange(getValueRange(register), range),
+    (register) => register.fc === range.fc && overlapsRange(getRegisterRange(register), range),
   );
-  const values = registers.map(getValueRange);
+  const values = registers.map(getRegisterRange);
   if (values.length === 0 || !values.every((value) => containsRange(range, value))) {
     return 0;
   }
-  const addresses = new Set(
-    values.flatMap(({ address, quantity }) =>
-      Array.from({ length: quantity }, (_, index) => address + index),
-    ),
-  );
+  const addresses = new Set(values.flatMap(listAddresses));
   const layoutScore = computeMean([
     Number(addresses.has(range.address)),
     Number(addresses.has(getEndAddress(range) - 1)),

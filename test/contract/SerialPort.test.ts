@@ -14,7 +14,7 @@ function createFakeSubject() {
   return {
     clock,
     serialPort,
-    setPermissionDenied: (isStartDenied) => (serialPort.isPermissionDenied = isStartDenied),
+    setPermissionDenied: (isDenied) => (serialPort.isPermissionDenied = isDenied),
     rejectBaudRate: (baudRate) => serialPort.unsupportedBaudRates.push(baudRate),
     unplugDevice: () => serialPort.unplugAdapter(),
     replugDevice: () => serialPort.replugAdapter(),
@@ -32,7 +32,7 @@ function createNativeSubject() {
   return {
     clock,
     serialPort,
-    setPermissionDenied: (isStartDenied) => (usb.permissionAnswer = !isStartDenied),
+    setPermissionDenied: (isDenied) => (usb.permissionAnswer = !isDenied),
     rejectBaudRate: (baudRate) => usb.unsupportedBaudRates.push(baudRate),
     unplugDevice: () => {
       usb.failRead(nativeId);

@@ -6,11 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import type { Interpretation } from '../../models/builder/interpretations';
-import {
-  appendRegister,
-  findOverlappingRegister,
-  type ValueBlock,
-} from '../../models/builder/responseValues';
+import { appendRegister, findRegisterOfFirstValue } from '../../models/builder/responseValues';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import {
@@ -18,6 +14,7 @@ import {
   MAX_PROFILE_REGISTER_COUNT,
   type Profile,
 } from '../../models/schema/profile';
+import type { ValueBlock } from '../../models/values/valueBlock';
 import { getProfileSettings } from '../../services/connection/connectionState';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
@@ -58,7 +55,7 @@ export function AddToProfileDialog({
   const [profileId, setProfileId] = useState(findLatestProfile(profiles, slaveId)?.id ?? null);
   const profile = profiles.find(({ id }) => id === profileId);
   const isFull = profile?.registers.length === MAX_PROFILE_REGISTER_COUNT;
-  const duplicate = profile && findOverlappingRegister(profile, block, interpretation.dataType);
+  const duplicate = profile && findRegisterOfFirstValue(profile, block, interpretation.dataType);
 
   function addRegister(): void {
     const registerLabel = label.trim() || initialLabel;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
-import type { ValueBlock } from '../../models/builder/responseValues';
 import { describeOutcome } from '../../models/text/describeResult';
+import type { ValueBlock } from '../../models/values/valueBlock';
 import { AppButton } from '../common/AppButton';
 import { FieldError } from '../form/FieldError';
 

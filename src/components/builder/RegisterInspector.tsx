@@ -7,8 +7,9 @@ import {
   selectPlausible,
   type Interpretation,
 } from '../../models/builder/interpretations';
-import { formatWords, sliceBlock, type ValueBlock } from '../../models/builder/responseValues';
+import { formatWords } from '../../models/builder/responseValues';
 import { describeAddress, formatAddress } from '../../models/text/address';
+import { sliceBlock, type ValueBlock } from '../../models/values/valueBlock';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Select } from '../form/Select';

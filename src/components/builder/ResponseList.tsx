@@ -7,12 +7,8 @@ import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import type { DisplayFormat } from '../../models/builder/displayFormat';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
-import {
-  getValueBlock,
-  getValueLength,
-  sliceBlock,
-  type ValueBlock,
-} from '../../models/builder/responseValues';
+import { getValueBlock, getValueLength } from '../../models/builder/responseValues';
+import { sliceBlock, type ValueBlock } from '../../models/values/valueBlock';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';
 import { RegisterInspector } from './RegisterInspector';

@@ -7,13 +7,10 @@ import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import type { DisplayFormat } from '../../models/builder/displayFormat';
-import {
-  formatFirstValue,
-  formatWords,
-  type ValueBlock,
-} from '../../models/builder/responseValues';
+import { formatFirstValue, formatWords } from '../../models/builder/responseValues';
 import { formatAddress } from '../../models/text/address';
 import { formatTime } from '../../models/text/timeText';
+import type { ValueBlock } from '../../models/values/valueBlock';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { rowStyles } from '../form/RowGroup';

@@ -6,17 +6,17 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useIsRangeLive } from '../../hooks/useIsRangeLive';
-import type { ValueBlock } from '../../models/builder/responseValues';
 import {
   describeEntryOutcome,
   describeObservedRange,
   getLatestBlock,
   type ObservedRange,
 } from '../../models/discovery/busTraffic';
-import { extractSample, findWholeRegisters } from '../../models/listen/observedValues';
+import { findWholeRegisters } from '../../models/listen/observedValues';
 import type { Profile } from '../../models/schema/profile';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit, getRegisterName } from '../../models/values/registerDisplay';
+import { extractSample, type ValueBlock } from '../../models/values/valueBlock';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';

@@ -3,14 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
+import { getSlaveRangeKey } from '../../modbus/pdu/addressRange';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import type { ValueBlock } from '../../models/builder/responseValues';
-import {
-  getObservedRangeKey,
-  type ObservedRange,
-  type ObservedWrite,
-} from '../../models/discovery/busTraffic';
+import type { ObservedRange, ObservedWrite } from '../../models/discovery/busTraffic';
 import type { Profile } from '../../models/schema/profile';
+import type { ValueBlock } from '../../models/values/valueBlock';
 import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
 import { RegisterInspector } from '../builder/RegisterInspector';
 import { AppText } from '../common/AppText';
@@ -35,12 +32,12 @@ function listItems({ slaves, writes }: Props): Item[] {
   const listWrites = (slaveId: number): Item[] =>
     writes
       .filter((write) => write.slaveId === slaveId)
-      .map((write) => ({ type: 'write', key: getObservedRangeKey(write), write }));
+      .map((write) => ({ type: 'write', key: getSlaveRangeKey(write), write }));
   const slaveItems = slaves.flatMap((slave): Item[] => [
     { type: 'slave', key: `${slave.slaveId}`, slave },
     ...slave.ranges.map((range): Item => ({
       type: 'range',
-      key: getObservedRangeKey(range),
+      key: getSlaveRangeKey(range),
       range,
     })),
     ...listWrites(slave.slaveId),

@@ -1,8 +1,11 @@
+import { joinRanges } from '../../modbus/pdu/addressRange';
+import { getPolledValues } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { createSample, type RegisterSample } from '../../models/values/registerSample';
+import type { RegisterSample } from '../../models/values/registerSample';
+import { extractSample } from '../../models/values/valueBlock';
 import type { LibraryMap } from '../library/libraryIndex';
-import { getRegisterRange, type DeviceReader } from './deviceReads';
+import type { DeviceReader } from './deviceReads';
 
 const PREVIEW_REGISTER_COUNT = 3;
 /** The measurements that a user can best compare with the device's display, best first. */
@@ -85,20 +88,9 @@ async function readSample(
   reader: DeviceReader,
   register: RegisterDef,
 ): Promise<RegisterSample | null> {
-  const { fc, address, quantity } = getRegisterRange(register);
-  const { scaleFactorAddress } = register;
-  const firstAddress = Math.min(address, scaleFactorAddress ?? address);
-  const endAddress = Math.max(address + quantity, (scaleFactorAddress ?? address) + 1);
-  const words = await reader.readRange({
-    fc,
-    address: firstAddress,
-    quantity: endAddress - firstAddress,
-  });
-  return (
-    words &&
-    createSample(
-      words.slice(address - firstAddress).slice(0, quantity),
-      scaleFactorAddress === null ? null : words[scaleFactorAddress - firstAddress],
-    )
+  const range = joinRanges(
+    getPolledValues(register).sort((first, second) => first.address - second.address),
   );
+  const values = await reader.readRange({ fc: register.fc, ...range });
+  return values && extractSample({ address: range.address, values }, register);
 }

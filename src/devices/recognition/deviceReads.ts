@@ -1,15 +1,7 @@
-import { planReads, type AddressRange } from '../../modbus/pdu/readPlan';
-import {
-  isBitFunctionCode,
-  READ_FUNCTION_CODES,
-  type ReadFunctionCode,
-} from '../../modbus/pdu/request';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
-import type { RegisterDef } from '../../models/schema/register';
-
-export interface TableRange extends AddressRange {
-  fc: ReadFunctionCode;
-}
+import type { TableRange } from '../../modbus/pdu/addressRange';
+import { planReads } from '../../modbus/pdu/readPlan';
+import { isBitFunctionCode, READ_FUNCTION_CODES } from '../../modbus/pdu/request';
+import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
 
 /** The device that is being recognised. Reading a range again costs no request. */
 export interface DeviceReader {
@@ -24,10 +16,6 @@ const FILLER_WORDS = [0x0000, 0x8000, 0xffff];
 const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
 /** Noise can be filler for a word or two by chance, but not for this many. */
 const LONG_PROBE_QUANTITY = 14;
-
-export function getRegisterRange(register: RegisterDef): TableRange {
-  return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
-}
 
 /** Returns the fewest ranges that cover registers, by table and address. */
 export function planRanges(

@@ -1,8 +1,8 @@
-import { getEndAddress } from '../../modbus/pdu/readPlan';
+import { getEndAddress, type TableRange } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
-import { countRangesWithData, planRanges, type DeviceReader, type TableRange } from './deviceReads';
+import { countRangesWithData, planRanges, type DeviceReader } from './deviceReads';
 
 /** The number of a map's blocks, and of the gaps between them, that are tried on the device. */
 const LAYOUT_SAMPLE_COUNT = 5;

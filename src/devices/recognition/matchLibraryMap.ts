@@ -1,10 +1,10 @@
-import type { RegisterDef } from '../../models/schema/register';
+import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
 import { getRawValue } from '../../models/values/registerValue';
 import type { LibraryArchive } from '../library/LibraryArchive';
 import type { LibraryMap } from '../library/libraryIndex';
 import type { MapIdentity } from '../library/mapIdentity';
 import type { Match } from './candidate';
-import { answersAnyAddress, getRegisterRange, type DeviceReader } from './deviceReads';
+import { answersAnyAddress, type DeviceReader } from './deviceReads';
 import {
   canNameModel,
   compareDeviceIdObjects,

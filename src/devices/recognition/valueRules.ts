@@ -1,18 +1,16 @@
 import { z } from 'zod';
 
+import { containsRange, sliceWords, type TableRange } from '../../modbus/pdu/addressRange';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
-import { containsRange } from '../../modbus/pdu/readPlan';
 import { READ_FUNCTION_CODES } from '../../modbus/pdu/request';
 import type { Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
 import { getScaledValue } from '../../models/values/registerValue';
 import {
   answersAnyAddress,
   countRangesWithData,
-  getRegisterRange,
   planRanges,
   type DeviceReader,
-  type TableRange,
 } from './deviceReads';
 
 /** Variants of a model lack a few of its registers. */
@@ -117,9 +115,8 @@ class ValueChecker {
     const values = [];
     for (const register of ids.map((id) => this.getRegister(id))) {
       const read = this.findPollingRead(register);
-      const words = (await this.reader.readRange(read))
-        ?.slice(register.address - read.address)
-        .slice(0, getRegisterRange(register).quantity);
+      const readWords = await this.reader.readRange(read);
+      const words = readWords && sliceWords(readWords, read.address, getRegisterRange(register));
       values.push(words ? Number(getScaledValue(register, words)) : NaN);
     }
     return values;

@@ -1,9 +1,9 @@
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
 import { decodeValue } from '../../modbus/values/values';
 import { createProfile } from '../../models/schema/profile';
-import { createRegister, type RegisterDef } from '../../models/schema/register';
+import { createRegister, getRegisterRange, type RegisterDef } from '../../models/schema/register';
 import type { Match } from '../recognition/candidate';
-import { getRegisterRange, type DeviceReader } from '../recognition/deviceReads';
+import type { DeviceReader } from '../recognition/deviceReads';
 import type { DeviceProperty } from '../recognition/selfDescription';
 import { COMMON_MODEL_ID, COMMON_POINTS, findModelLayout, type Point } from './models';
 

@@ -1,8 +1,4 @@
-/** Consecutive addresses of one table. */
-export interface AddressRange {
-  address: number;
-  quantity: number;
-}
+import { containsRange, getEndAddress, joinRanges, type AddressRange } from './addressRange';
 
 /** One request. Its parts ascend, and none contains another. */
 export interface PlannedRead<Value> extends AddressRange {
@@ -28,34 +24,6 @@ export interface ReadCost {
 
 /** Absorbs rounding, so that among plans of equal cost the one with the longest first read wins. */
 const COST_TOLERANCE_MS = 1e-6;
-
-/** Returns the first address after range. */
-export function getEndAddress({ address, quantity }: AddressRange): number {
-  return address + quantity;
-}
-
-export function containsRange(outer: AddressRange, inner: AddressRange): boolean {
-  return outer.address <= inner.address && getEndAddress(inner) <= getEndAddress(outer);
-}
-
-export function overlapsRange(first: AddressRange, second: AddressRange): boolean {
-  return first.address < getEndAddress(second) && second.address < getEndAddress(first);
-}
-
-/** ranges must ascend, and must not be empty. */
-export function joinRanges(ranges: readonly AddressRange[]): AddressRange {
-  const { address } = ranges[0];
-  return { address, quantity: getEndAddress(ranges[ranges.length - 1]) - address };
-}
-
-/** Returns the number of addresses between two ascending ranges; 0 if they touch or overlap. */
-export function getGapLength(first: AddressRange, second: AddressRange): number {
-  return Math.max(0, second.address - getEndAddress(first));
-}
-
-export function getRangeKey({ address, quantity }: AddressRange): string {
-  return `${address}+${quantity}`;
-}
 
 /** True if an address between two of the ascending parts is not listed. */
 export function hasUnlistedGap(parts: readonly AddressRange[], limits: ReadLimits): boolean {

@@ -8,8 +8,9 @@ import {
 } from '../../modbus/values/dataTypes';
 import { isNumericRegister } from '../schema/register';
 import { formatDataType, formatWordOrder } from '../text/dataTypeText';
+import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';
-import { BIT_FORMAT, formatFirstValue, hasInvalidPattern, type ValueBlock } from './responseValues';
+import { BIT_FORMAT, formatFirstValue, hasInvalidPattern } from './responseValues';
 
 /** One way to read the start of a block. */
 export interface Interpretation extends DisplayFormat {

@@ -1,5 +1,5 @@
 import { createProfile } from '../schema/profile';
-import { appendRegister, findOverlappingRegister, getValueBlock } from './responseValues';
+import { appendRegister, findRegisterOfFirstValue, getValueBlock } from './responseValues';
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10, values: [0x422a, 0] };
 
@@ -39,5 +39,5 @@ it.each([
     'Flow',
   );
 
-  expect(findOverlappingRegister(profile, { ...BLOCK, ...fields }, 'uint16')?.label).toBe(label);
+  expect(findRegisterOfFirstValue(profile, { ...BLOCK, ...fields }, 'uint16')?.label).toBe(label);
 });

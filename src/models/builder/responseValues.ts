@@ -1,20 +1,16 @@
-import { isBitFunctionCode, isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { overlapsRange } from '../../modbus/pdu/addressRange';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
-import type { Profile } from '../schema/profile';
-import { createRegister, type RegisterDef } from '../schema/register';
-import { getTableFunctionCode, type TableAddress } from '../text/address';
+import { getSlaveId, type Profile } from '../schema/profile';
+import { createRegister, getRegisterRange, type RegisterDef } from '../schema/register';
+import { getTableFunctionCode } from '../text/address';
 import { formatHexNumber } from '../text/hex';
 import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatRegisterValue, getRawValue } from '../values/registerValue';
+import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';
 import type { RequestOutcome } from './requestOutcome';
-
-/** Consecutive registers or bits of a slave, as it returned them or a master wrote them. */
-export interface ValueBlock extends TableAddress {
-  slaveId: number;
-  values: number[];
-}
 
 export const BIT_FORMAT: DisplayFormat = { dataType: 'bool', wordOrder: 'AB_CD' };
 
@@ -36,20 +32,6 @@ export function getValueBlock({
         values: result.data,
       }
     : null;
-}
-
-/** Returns null for a request that writes nothing, or whose effect is unknown. */
-export function getWrittenBlock(request: ModbusRequest): ValueBlock | null {
-  if (isReadOnlyRequest(request) || request.fc === 'custom') {
-    return null;
-  }
-  const { slaveId, fc, values } = request;
-  const address = request.fc === 23 ? request.writeAddress : request.address;
-  return { slaveId, fc: getTableFunctionCode(fc), address, values };
-}
-
-export function sliceBlock(block: ValueBlock, start: number, end?: number): ValueBlock {
-  return { ...block, address: block.address + start, values: block.values.slice(start, end) };
 }
 
 /** Returns how many of the block's addresses one value occupies. Text takes them all. */
@@ -86,17 +68,17 @@ export function formatAllValues(block: ValueBlock, format: DisplayFormat): strin
 }
 
 /** Returns a register of profile that already reads part of the block's first value. */
-export function findOverlappingRegister(
+export function findRegisterOfFirstValue(
   profile: Profile,
   block: ValueBlock,
   dataType: DataType,
 ): RegisterDef | undefined {
+  const range = { address: block.address, quantity: getValueLength(block, dataType) };
   return profile.registers.find(
     (register) =>
-      (register.slaveId ?? profile.slaveId) === block.slaveId &&
+      getSlaveId(profile, register) === block.slaveId &&
       register.fc === block.fc &&
-      register.address < block.address + getValueLength(block, dataType) &&
-      block.address < register.address + getRegisterCount(register),
+      overlapsRange(getRegisterRange(register), range),
   );
 }
 

@@ -1,11 +1,11 @@
 import { Big } from 'big.js';
 
-import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { listAddresses } from '../../modbus/pdu/addressRange';
 import { isCompleteReading, type RegisterReading } from '../monitor/reading';
 import { haveSameValue } from '../monitor/registerWrite';
 import { LINK_ROLES } from '../schema/linkChange';
 import type { Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
+import { getRegisterRange, type RegisterDef } from '../schema/register';
 import type { SavedRegister, Snapshot } from '../schema/snapshot';
 import { normalizeNumberText } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
@@ -51,11 +51,7 @@ export interface Comparison {
 }
 
 function listAddressKeys(register: RegisterDef): string[] {
-  const { fc, address } = register;
-  return Array.from(
-    { length: getRegisterCount(register) },
-    (_, index) => `${fc}:${address + index}`,
-  );
+  return listAddresses(getRegisterRange(register)).map((address) => `${register.fc}:${address}`);
 }
 
 /** Returns null if the device holds the saved value. */

@@ -1,16 +1,17 @@
 import { FRAME_CODECS, type Framing } from '../../modbus/framing/framing';
+import type { SlaveRange } from '../../modbus/pdu/addressRange';
 import { decodeRequest } from '../../modbus/pdu/decodeRequest';
 import { decodeResponse } from '../../modbus/pdu/decodeResponse';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { FailedResult, ModbusResponse } from '../../modbus/pdu/result';
-import type { ValueBlock } from '../builder/responseValues';
 import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
-import { describeAddressRange, type AddressNotation, type TableAddress } from '../text/address';
+import { describeAddressRange, type AddressNotation } from '../text/address';
 import { formatCount } from '../text/countText';
 import { describeRequest, describeResponse } from '../text/describeRequest';
 import { formatFrame } from '../text/frameText';
 import { formatTimestamp } from '../text/timeText';
+import type { ValueBlock } from '../values/valueBlock';
 
 /**
  * uncertain: the response also fits an earlier request that was unanswered or unreadable. late: a
@@ -48,9 +49,7 @@ export interface TrafficEntry extends ObservedExchange {
 }
 
 /** A range that the other master reads. */
-export interface ObservedRange extends TableAddress {
-  slaveId: number;
-  quantity: number;
+export interface ObservedRange extends SlaveRange {
   latestEntry: TrafficEntry;
   latestOkEntry: TrafficEntry | null;
   /** The times between its last few requests. */
@@ -71,15 +70,6 @@ const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
   truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },
   uncertain: { status: 'mismatch', diagnosis: { cause: 'ambiguousResponse' } },
 };
-
-export function getObservedRangeKey({
-  slaveId,
-  fc,
-  address,
-  quantity,
-}: Pick<ObservedRange, 'slaveId' | 'fc' | 'address' | 'quantity'>): string {
-  return `${slaveId}:${fc}:${address}:${quantity}`;
-}
 
 /** Returns the median interval, which ignores one retry or one pause, or 0 after the first request. */
 export function getRequestPeriodMs({ intervalsMs }: ObservedRange): number {

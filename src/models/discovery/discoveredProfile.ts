@@ -1,3 +1,4 @@
+import { listAddresses } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { createId } from '../schema/id';
 import { createProfile, type Profile } from '../schema/profile';
@@ -39,8 +40,9 @@ export function createDiscoveredProfile(
 /** Returns each address of the answered ranges once. */
 export function listObservedRegisters(ranges: ObservedRange[]): DiscoveredRegister[] {
   const registers = new Map<string, DiscoveredRegister>();
-  for (const { slaveId, fc, address: firstAddress, quantity } of ranges.filter(isAnsweredRange)) {
-    for (let address = firstAddress; address < firstAddress + quantity; address++) {
+  for (const range of ranges.filter(isAnsweredRange)) {
+    const { slaveId, fc } = range;
+    for (const address of listAddresses(range)) {
       registers.set(`${slaveId}:${fc}:${address}`, { slaveId, fc, address });
     }
   }

@@ -1,17 +1,12 @@
-import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import { containsRange, overlapsRange, type AddressRange } from '../../modbus/pdu/readPlan';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
-import type { ValueBlock } from '../builder/responseValues';
+import { containsAddress } from '../../modbus/pdu/addressRange';
 import { findUnchangedIds } from '../monitor/liveness';
-import { getPolledValues } from '../monitor/pollPlan';
-import { getSlaveId, type Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
-import { describeAddress, type AddressNotation, type TableAddress } from '../text/address';
+import { containsRegister, findOverlappingRegisters } from '../profiles/registerOverlap';
+import type { Profile } from '../schema/profile';
+import { getRegisterRange, type RegisterDef } from '../schema/register';
+import { describeAddress, type AddressNotation } from '../text/address';
 import { formatList } from '../text/describeRequest';
 import { formatValueWithUnit, getRegisterName } from '../values/registerDisplay';
-import { createSample, type RegisterSample } from '../values/registerSample';
-
-type SlaveRange = TableAddress & AddressRange & { slaveId: number };
+import { extractSample, getBlockRange, type ValueBlock } from '../values/valueBlock';
 
 export interface NamedValue {
   name: string;
@@ -26,39 +21,8 @@ export function hasRegistersOf(profile: Profile, device: Profile): boolean {
   );
 }
 
-/** Returns the registers that have a word of their value, or their exponent, in range. */
-export function findOverlappingRegisters(profile: Profile, range: SlaveRange): RegisterDef[] {
-  return profile.registers.filter(
-    (register) =>
-      register.fc === range.fc &&
-      (range.slaveId === BROADCAST_SLAVE_ID || range.slaveId === getSlaveId(profile, register)) &&
-      getPolledValues(register).some((value) => overlapsRange(value, range)),
-  );
-}
-
-/**
- * True if range has every word of register, and its exponent. Parts from different requests are
- * never joined: a counter can carry, and an exponent can change, between the two.
- */
-export function containsRegister(range: AddressRange, register: RegisterDef): boolean {
-  return getPolledValues(register).every((value) => containsRange(range, value));
-}
-
-/** block must contain register. */
-export function extractSample(
-  { address, values }: ValueBlock,
-  register: RegisterDef,
-): RegisterSample {
-  const { scaleFactorAddress } = register;
-  const startIndex = register.address - address;
-  return createSample(
-    values.slice(startIndex, startIndex + getRegisterCount(register)),
-    scaleFactorAddress === null ? null : values[scaleFactorAddress - address],
-  );
-}
-
 export function findWholeRegisters(profile: Profile, block: ValueBlock): RegisterDef[] {
-  const range = { ...block, quantity: block.values.length };
+  const range = getBlockRange(block);
   return findOverlappingRegisters(profile, range).filter((register) =>
     containsRegister(range, register),
   );
@@ -77,9 +41,8 @@ export function listWrittenValues(
   }));
   block.values.forEach((word, index) => {
     const address = block.address + index;
-    const isNamed = registers.some(
-      (register) =>
-        register.address <= address && address < register.address + getRegisterCount(register),
+    const isNamed = registers.some((register) =>
+      containsAddress(getRegisterRange(register), address),
     );
     if (!isNamed) {
       namedValues.push({

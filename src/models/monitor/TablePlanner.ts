@@ -1,9 +1,7 @@
+import { containsRange, getRangeKey, type AddressRange } from '../../modbus/pdu/addressRange';
 import {
-  containsRange,
-  getRangeKey,
   hasUnlistedGap,
   planReads,
-  type AddressRange,
   type PlannedRead,
   type ReadLimits,
 } from '../../modbus/pdu/readPlan';

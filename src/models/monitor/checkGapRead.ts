@@ -1,4 +1,5 @@
-import { getEndAddress, type AddressRange, type PlannedRead } from '../../modbus/pdu/readPlan';
+import { sliceWords, type AddressRange } from '../../modbus/pdu/addressRange';
+import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import { isPossibleRejection, type ReadResult } from '../../modbus/pdu/readResult';
 import { joinEvenPairs } from './locateRejection';
 
@@ -27,13 +28,12 @@ export async function checkGapRead(
   data: number[],
   sendRead: (range: AddressRange) => Promise<ReadResult>,
 ): Promise<GapCheck> {
-  const sliceWords = (readData: number[], range: AddressRange): number[] =>
-    readData.slice(range.address - read.address, getEndAddress(range) - read.address);
   // The first value is right on any device, and a zero is likely to match by chance.
   const candidates = joinEvenPairs(read.parts).slice(1).reverse();
   const value =
-    candidates.find((range) => sliceWords(data, range).some((word) => word !== 0)) ?? candidates[0];
-  const mergedSamples = [sliceWords(data, value)];
+    candidates.find((range) => sliceWords(data, read.address, range).some((word) => word !== 0)) ??
+    candidates[0];
+  const mergedSamples = [sliceWords(data, read.address, value)];
   const separateSamples: number[][] = [];
   while (separateSamples.length < MAX_SAMPLE_COUNT) {
     const isSeparate = separateSamples.length < mergedSamples.length;
@@ -49,7 +49,7 @@ export async function checkGapRead(
     if (isSeparate) {
       separateSamples.push(result.data);
     } else {
-      mergedSamples.push(sliceWords(result.data, value));
+      mergedSamples.push(sliceWords(result.data, read.address, value));
     }
     if (haveOverlappingRanges(mergedSamples, separateSamples)) {
       return { status: 'passed' };

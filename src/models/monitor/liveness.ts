@@ -1,10 +1,4 @@
-import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import { overlapsRange } from '../../modbus/pdu/readPlan';
-import type { ModbusRequest } from '../../modbus/pdu/request';
-import { getWrittenBlock } from '../builder/responseValues';
 import type { Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
-import { getPolledValues } from './pollPlan';
 import { getReadingKey, type RegisterReading } from './reading';
 
 /** A value is overdue when it is older than both of these. */
@@ -41,24 +35,6 @@ export const EMPTY_READING_ENTRY: ReadingEntry = {
 /** periodMs is the expected time between two readings of the value. */
 export function getMaxLiveAgeMs(periodMs: number): number {
   return Math.max(OVERDUE_PERIOD_COUNT * periodMs, MIN_OVERDUE_AGE_MS);
-}
-
-/** True if request writes the value or the exponent of register, which belongs to slaveId. */
-export function isWrittenBy(
-  request: ModbusRequest,
-  register: RegisterDef,
-  slaveId: number,
-): boolean {
-  const block = getWrittenBlock(request);
-  if (block === null) {
-    return false;
-  }
-  const writtenRange = { address: block.address, quantity: block.values.length };
-  return (
-    (request.slaveId === slaveId || request.slaveId === BROADCAST_SLAVE_ID) &&
-    register.fc === block.fc &&
-    getPolledValues(register).some((value) => overlapsRange(value, writtenRange))
-  );
 }
 
 /** Returns the IDs of the registers whose readings stay valid when previous is edited into profile. */

@@ -4,7 +4,7 @@ import {
   getGapLength,
   joinRanges,
   type AddressRange,
-} from '../../modbus/pdu/readPlan';
+} from '../../modbus/pdu/addressRange';
 
 /** How many of a read's widest gaps are tried before the general search. */
 const CANDIDATE_GAP_COUNT = 3;

@@ -1,10 +1,6 @@
+import type { AddressRange } from '../../modbus/pdu/addressRange';
 import { MAX_READ_BIT_COUNT } from '../../modbus/pdu/limits';
-import {
-  planReads,
-  type AddressRange,
-  type ReadCost,
-  type ReadLimits,
-} from '../../modbus/pdu/readPlan';
+import { planReads, type ReadCost, type ReadLimits } from '../../modbus/pdu/readPlan';
 import {
   isBitFunctionCode,
   READ_FUNCTION_CODES,

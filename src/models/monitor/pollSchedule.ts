@@ -1,4 +1,5 @@
-import { getEndAddress, type PlannedRead } from '../../modbus/pdu/readPlan';
+import { getEndAddress } from '../../modbus/pdu/addressRange';
+import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import type { RegisterDef } from '../schema/register';
 import type { ReadingEntry } from './liveness';

@@ -1,8 +1,9 @@
+import { sliceWords } from '../../modbus/pdu/addressRange';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { Diagnosis } from '../../modbus/pdu/result';
-import { getRegisterCount, type RegisterValue } from '../../modbus/values/dataTypes';
+import type { RegisterValue } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
+import { getRegisterRange, type RegisterDef } from '../schema/register';
 import {
   createSample,
   decodeSample,
@@ -48,8 +49,7 @@ export function createReading(
   exponentWord: number | null = null,
 ): RegisterReading {
   if (result.status === 'ok') {
-    const startIndex = register.address - readAddress;
-    const raw = result.data.slice(startIndex, startIndex + getRegisterCount(register));
+    const raw = sliceWords(result.data, readAddress, getRegisterRange(register));
     return createSampleReading(register, createSample(raw, exponentWord), ts);
   }
   const reading = { registerId: register.id, raw: [], value: null, status: result.status, ts };

@@ -10,10 +10,10 @@ import {
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getWriteStatus } from '../commissioning/writeStatus';
-import { findOverlappingRegisters } from '../listen/observedValues';
 import { formatWrittenValues } from '../monitor/describeWrite';
 import { describeFailureCause } from '../monitor/readingProblems';
 import type { RegisterWrite } from '../monitor/registerWrite';
+import { findOverlappingRegisters } from '../profiles/registerOverlap';
 import type { Profile } from '../schema/profile';
 import type { WriteRecord } from '../schema/writeHistory';
 import { getTableFunctionCode } from '../text/address';

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import type { SlaveRange } from '../../modbus/pdu/addressRange';
 import { createIntegerSchema, type Range } from './range';
 import {
+  getRegisterRange,
   REGISTER_COUNT_RANGE,
   registerSchema,
   storedSlaveIdSchema,
@@ -62,6 +64,10 @@ export function createProfile(
 
 export function getSlaveId(profile: Pick<Profile, 'slaveId'>, register: RegisterDef): number {
   return register.slaveId ?? profile.slaveId;
+}
+
+export function getSlaveRange(profile: Profile, register: RegisterDef): SlaveRange {
+  return { slaveId: getSlaveId(profile, register), ...getRegisterRange(register) };
 }
 
 /** Returns the distinct slave IDs that the profile's registers are read from. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { containsAddress, type TableRange } from '../../modbus/pdu/addressRange';
 import {
   ADDRESS_COUNT,
   MAX_ADDRESS,
@@ -91,6 +92,11 @@ const registerFieldsSchema = z.object({
 export type RegisterDef = z.infer<typeof registerFieldsSchema>;
 export type ValueLabels = RegisterDef['valueLabels'];
 
+/** Returns the addresses of the register's value, without that of its exponent. */
+export function getRegisterRange(register: RegisterDef): TableRange {
+  return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
+}
+
 export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
   const { kind } = CODECS[dataType];
   return kind === 'integer' || kind === 'float';
@@ -129,11 +135,11 @@ export function hasValidWriteFc(register: RegisterDef): boolean {
 }
 
 function hasValidScaleFactorAddress(register: RegisterDef): boolean {
-  const { address, scaleFactorAddress } = register;
+  const { scaleFactorAddress } = register;
   return (
     scaleFactorAddress === null ||
     (isNumericRegister(register) &&
-      (scaleFactorAddress < address || scaleFactorAddress >= address + getRegisterCount(register)))
+      !containsAddress(getRegisterRange(register), scaleFactorAddress))
   );
 }
 

@@ -1,15 +1,7 @@
-import { getEndAddress, type AddressRange } from '../../modbus/pdu/readPlan';
-import type { ReadFunctionCode } from '../../modbus/pdu/request';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
-import { getSlaveId, listSlaveIds, type Profile } from '../schema/profile';
+import { getEndAddress, listAddresses, type SlaveRange } from '../../modbus/pdu/addressRange';
+import { getSlaveRange, listSlaveIds, type Profile } from '../schema/profile';
 import { supportsWriting, type RegisterDef } from '../schema/register';
 import { createSample, type RegisterSample } from '../values/registerSample';
-
-/** Consecutive addresses in the table that fc reads. */
-export interface TableRange extends AddressRange {
-  slaveId: number;
-  fc: ReadFunctionCode;
-}
 
 interface Table {
   /** The lowest listed address, and the first address after the highest. */
@@ -20,20 +12,6 @@ interface Table {
   writableAddresses: Set<number>;
   /** The registers whose value or exponent is at each address. */
   registersByAddress: Map<number, RegisterDef[]>;
-}
-
-export function listAddresses({ address, quantity }: AddressRange): number[] {
-  return Array.from({ length: quantity }, (_, index) => address + index);
-}
-
-export function getRegisterRange(profile: Profile, register: RegisterDef): TableRange {
-  const { fc, address } = register;
-  return {
-    slaveId: getSlaveId(profile, register),
-    fc,
-    address,
-    quantity: getRegisterCount(register),
-  };
 }
 
 /**
@@ -56,7 +34,7 @@ export class SlaveMemory {
     const writableRegisters = profile.registers.filter(({ isWritable }) => isWritable);
     this.restrictedSlaveIds = new Set(listSlaveIds({ ...profile, registers: writableRegisters }));
     for (const register of profile.registers) {
-      const range = getRegisterRange(profile, register);
+      const range = getSlaveRange(profile, register);
       const isUnrestricted = !this.restrictedSlaveIds.has(range.slaveId);
       // A profile cannot mark text as writable, so the missing mark says nothing about it.
       this.addRange(
@@ -75,22 +53,22 @@ export class SlaveMemory {
   }
 
   /** Masters read in blocks, so unlisted addresses between listed ones are readable. */
-  isReadable(range: TableRange): boolean {
+  isReadable(range: SlaveRange): boolean {
     const { startAddress, endAddress } = this.getTable(range);
     return range.address >= startAddress && getEndAddress(range) <= endAddress;
   }
 
-  isWritable(range: TableRange): boolean {
+  isWritable(range: SlaveRange): boolean {
     const { writableAddresses } = this.getTable(range);
     return listAddresses(range).every((address) => writableAddresses.has(address));
   }
 
-  readWords(range: TableRange): number[] {
+  readWords(range: SlaveRange): number[] {
     const { words } = this.getTable(range);
     return listAddresses(range).map((address) => words.get(address) ?? 0);
   }
 
-  writeWords(start: Omit<TableRange, 'quantity'>, newWords: readonly number[]): void {
+  writeWords(start: Omit<SlaveRange, 'quantity'>, newWords: readonly number[]): void {
     const { words, registersByAddress } = this.getTable(start);
     if (newWords.some((word, index) => word !== words.get(start.address + index))) {
       newWords.forEach((word, index) => {
@@ -111,27 +89,27 @@ export class SlaveMemory {
 
   /** False while register reads as zero only because nothing has set it. */
   hasValue(register: RegisterDef): boolean {
-    const range = getRegisterRange(this.profile, register);
+    const range = getSlaveRange(this.profile, register);
     const { words } = this.getTable(range);
     return listAddresses(range).some((address) => words.has(address));
   }
 
   getSample(register: RegisterDef): RegisterSample {
-    const range = getRegisterRange(this.profile, register);
+    const range = getSlaveRange(this.profile, register);
     const address = register.scaleFactorAddress;
     const exponentWord = address === null ? null : (this.getTable(range).words.get(address) ?? 0);
     return createSample(this.readWords(range), exponentWord);
   }
 
   setSample(register: RegisterDef, { raw, exponent }: RegisterSample): void {
-    const range = getRegisterRange(this.profile, register);
+    const range = getSlaveRange(this.profile, register);
     this.writeWords(range, raw);
     if (register.scaleFactorAddress !== null && exponent !== undefined) {
       this.writeWords({ ...range, address: register.scaleFactorAddress }, [exponent & 0xffff]);
     }
   }
 
-  private getTable({ slaveId, fc }: Pick<TableRange, 'slaveId' | 'fc'>): Table {
+  private getTable({ slaveId, fc }: Pick<SlaveRange, 'slaveId' | 'fc'>): Table {
     return (
       this.tables.get(`${slaveId}:${fc}`) ?? {
         startAddress: Infinity,
@@ -143,7 +121,7 @@ export class SlaveMemory {
     );
   }
 
-  private addRange(register: RegisterDef, range: TableRange, isWritable: boolean): void {
+  private addRange(register: RegisterDef, range: SlaveRange, isWritable: boolean): void {
     const table = this.getTable(range);
     table.startAddress = Math.min(table.startAddress, range.address);
     table.endAddress = Math.max(table.endAddress, getEndAddress(range));

@@ -1,12 +1,17 @@
+import {
+  getEndAddress,
+  listAddresses,
+  overlapsRange,
+  type SlaveRange,
+} from '../../modbus/pdu/addressRange';
 import { ILLEGAL_DATA_ADDRESS } from '../../modbus/pdu/exceptions';
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
-import { getEndAddress, overlapsRange } from '../../modbus/pdu/readPlan';
 import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
 import { createId } from '../schema/id';
-import { createProfile, type Profile } from '../schema/profile';
+import { createProfile, getSlaveRange, type Profile } from '../schema/profile';
 import { createRegister, supportsWriting, type RegisterDef } from '../schema/register';
 import { allowsAccess, findExceptionCode, listAccesses } from './serveRequest';
-import { getRegisterRange, listAddresses, SlaveMemory, type TableRange } from './SlaveMemory';
+import { SlaveMemory } from './SlaveMemory';
 
 /** True if request gets exception 02, and extendProfile would end that. */
 export function canExtendProfile(memory: SlaveMemory, request: ModbusRequest): boolean {
@@ -17,11 +22,11 @@ export function canExtendProfile(memory: SlaveMemory, request: ModbusRequest): b
   );
 }
 
-function addRange(profile: Profile, newRange: TableRange, isWritable: boolean): Profile {
+function addRange(profile: Profile, newRange: SlaveRange, isWritable: boolean): Profile {
   const { slaveId, fc } = newRange;
   const missingAddresses = new Set(listAddresses(newRange));
   const registers = profile.registers.map((register): RegisterDef => {
-    const range = getRegisterRange(profile, register);
+    const range = getSlaveRange(profile, register);
     if (range.slaveId !== slaveId || range.fc !== fc || !overlapsRange(range, newRange)) {
       return register;
     }
@@ -58,7 +63,7 @@ export function extendProfile(profile: Profile, request: ModbusRequest): Profile
 }
 
 /** Returns an unsaved profile with a register for each address of ranges. */
-export function createProfileForRanges(slaveId: number, ranges: TableRange[]): Profile {
+export function createProfileForRanges(slaveId: number, ranges: SlaveRange[]): Profile {
   const profile = createProfile({
     id: createId(),
     createdAt: 0,

@@ -1,4 +1,4 @@
-import { getRangeKey } from '../../modbus/pdu/readPlan';
+import { getRangeKey } from '../../modbus/pdu/addressRange';
 import { getFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
 import { formatCount } from '../text/countText';
 import { describeException } from '../text/describeResult';

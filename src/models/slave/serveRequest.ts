@@ -1,3 +1,4 @@
+import type { SlaveRange } from '../../modbus/pdu/addressRange';
 import {
   ILLEGAL_DATA_ADDRESS,
   ILLEGAL_DATA_VALUE,
@@ -13,12 +14,12 @@ import {
 import type { ModbusResponse } from '../../modbus/pdu/result';
 import { getMaxReadQuantity, MAX_VALUE_COUNT_BY_FC } from '../../modbus/pdu/validateRequest';
 import { getTableFunctionCode } from '../text/address';
-import type { SlaveMemory, TableRange } from './SlaveMemory';
+import type { SlaveMemory } from './SlaveMemory';
 
 const SUPPORTED_FUNCTION_CODES: number[] = [...READ_FUNCTION_CODES, ...WRITE_FUNCTION_CODES, 23];
 
 /** The read or the write of one range. */
-interface TableAccess extends TableRange {
+interface TableAccess extends SlaveRange {
   maxQuantity: number;
   /** null for a read. */
   values: number[] | null;

@@ -1,7 +1,6 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
-import { getWrittenBlock } from '../../models/builder/responseValues';
 import { EventList, type EventChange } from '../../models/events/EventList';
 import {
   getSubjectKey,
@@ -19,6 +18,7 @@ import { describeRequest } from '../../models/text/describeRequest';
 import { describeOutcome } from '../../models/text/describeResult';
 import { FRAMING_NAMES } from '../../models/text/frameText';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
+import { getWrittenBlock } from '../../models/values/valueBlock';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
 import { getBusConfig } from '../connection/connectionState';

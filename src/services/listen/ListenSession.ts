@@ -1,17 +1,12 @@
+import { getSlaveRangeKey } from '../../modbus/pdu/addressRange';
 import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import {
   getEntryResult,
   getLatestBlock,
-  getObservedRangeKey,
   getRequestPeriodMs,
   type ObservedRange,
   type ObservedWrite,
 } from '../../models/discovery/busTraffic';
-import {
-  containsRegister,
-  extractSample,
-  findOverlappingRegisters,
-} from '../../models/listen/observedValues';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import {
@@ -20,8 +15,10 @@ import {
   isFailedReading,
   type RegisterReading,
 } from '../../models/monitor/reading';
+import { containsRegister, findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { extractSample } from '../../models/values/valueBlock';
 import type { Clock } from '../../platform/Clock';
 import type { TrafficChange } from '../discovery/sniffer/TrafficRecord';
 import type { ReadingFeed } from '../readings/ReadingFeed';
@@ -89,7 +86,7 @@ export class ListenSession {
   private addWrite(write: ObservedWrite): void {
     const { request, latestEntry, firstEntryId } = write;
     const isBroadcast = latestEntry.status === 'broadcast';
-    const key = getObservedRangeKey(write);
+    const key = getSlaveRangeKey(write);
     if (
       (isBroadcast || this.slaveIds.has(write.slaveId)) &&
       this.reportedEntryIds.get(key) !== firstEntryId
@@ -115,7 +112,7 @@ export class ListenSession {
     if (registers.length > 0) {
       const { health } = getSlaveStatistics(this.feed.statistics.getState(), range.slaveId);
       const allowsRetry = status === 'unanswered' && health === 'responding';
-      this.cycle.addRead(getObservedRangeKey(range), readings, allowsRetry);
+      this.cycle.addRead(getSlaveRangeKey(range), readings, allowsRetry);
     }
   }
 
@@ -137,7 +134,7 @@ export class ListenSession {
 
   /** Notes that the master reads range, and returns the registers that it contains whole. */
   private trackRange(range: ObservedRange): RegisterDef[] {
-    const key = getObservedRangeKey(range);
+    const key = getSlaveRangeKey(range);
     const registers = this.registersByRangeKey.get(key) ?? this.markRequestedRegisters(range);
     if (this.registersByRangeKey.size < MAX_CACHED_RANGE_COUNT) {
       this.registersByRangeKey.set(key, registers);

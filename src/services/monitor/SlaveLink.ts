@@ -1,5 +1,5 @@
+import { createReadRequest, type TableRange } from '../../modbus/pdu/addressRange';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
-import type { ReadRequest } from '../../modbus/pdu/request';
 import {
   getHealthAfterSilence,
   selectProbe,
@@ -15,8 +15,6 @@ const RECENT_RESPONSE_MS = 100;
 const LOSSY_LINK_MS = 60000;
 /** On a lossy link, a long cycle is likely to lose three responses in a row although the slave is there. */
 const LOSSY_CONTROL_READ_COUNT = 4;
-
-export type TableRange = Pick<ReadRequest, 'fc' | 'address' | 'quantity'>;
 
 /** Unwinds a series of reads when one of them is cancelled. */
 export class ReadInterruptedError extends Error {}
@@ -47,8 +45,7 @@ export class SlaveLink {
 
   /** The caller passes the result to countResult once it knows whether the read was a trial. */
   async sendUncountedRead(range: TableRange, options: SendOptions): Promise<ReadResult> {
-    const { fc, address, quantity } = range;
-    const request = { slaveId: this.slaveId, fc, address, quantity, values: null };
+    const request = createReadRequest(this.slaveId, range);
     const result = await this.services.requestQueue.send(request, options);
     if (options.signal?.aborted || result.status === 'cancelled' || result.status === 'sent') {
       throw new ReadInterruptedError();

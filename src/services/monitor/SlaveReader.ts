@@ -1,4 +1,5 @@
-import { getRangeKey, hasUnlistedGap, type AddressRange } from '../../modbus/pdu/readPlan';
+import { getRangeKey, type AddressRange, type TableRange } from '../../modbus/pdu/addressRange';
+import { hasUnlistedGap } from '../../modbus/pdu/readPlan';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
 import type { OkResult } from '../../modbus/pdu/result';
@@ -8,7 +9,7 @@ import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan'
 import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/RequestQueue';
-import type { SlaveLink, TableRange } from './SlaveLink';
+import type { SlaveLink } from './SlaveLink';
 
 const IGNORED_VALUE_RETRY_MS = 30000;
 /** Two different values can be equal at the time of one check, so it is repeated. */

@@ -9,17 +9,14 @@ import {
   updateSlaveStatistics,
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
-import {
-  findUnchangedIds,
-  getMaxLiveAgeMs,
-  isWrittenBy,
-  type UnreadCause,
-} from '../../models/monitor/liveness';
+import { findUnchangedIds, getMaxLiveAgeMs, type UnreadCause } from '../../models/monitor/liveness';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import type { CancelTimer } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
@@ -213,8 +210,11 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
 
   /** The values that request may have changed are not live until they are read again. */
   addWrite(request: ModbusRequest, result: ModbusResult): void {
-    if (result.status !== 'exception') {
-      this.expireValues((register, slaveId) => isWrittenBy(request, register, slaveId));
+    const profile = this.getProfile();
+    const block = getWrittenBlock(request);
+    if (profile !== null && block !== null && result.status !== 'exception') {
+      const registers = findOverlappingRegisters(profile, getBlockRange(block));
+      this.readingStore.expireValues(registers.map(({ id }) => id));
     }
     this.events.emit('write', request, result);
   }

@@ -1,6 +1,6 @@
+import { createReadRequest, type TableRange } from '../../modbus/pdu/addressRange';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
-import { getRegisterCount } from '../../modbus/values/dataTypes';
 import {
   createWriteRequest,
   type RegisterWrite,
@@ -8,7 +8,7 @@ import {
   type UnsentWrite,
 } from '../../models/monitor/registerWrite';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
 import { createSample } from '../../models/values/registerSample';
 import { needsReadBeforeWrite, parseWriteInput } from '../../models/values/writeInput';
 
@@ -23,12 +23,12 @@ export async function readSample(
   register: RegisterDef,
 ): Promise<SampleResult> {
   const { fc, scaleFactorAddress } = register;
-  const readWords = (address: number, quantity: number): Promise<ModbusResult> =>
-    send({ slaveId: getSlaveId(profile, register), fc, address, quantity, values: null });
+  const readWords = (range: TableRange): Promise<ModbusResult> =>
+    send(createReadRequest(getSlaveId(profile, register), range));
 
   let exponentWord: number | null = null;
   if (scaleFactorAddress !== null) {
-    const exponentResult = await readWords(scaleFactorAddress, 1);
+    const exponentResult = await readWords({ fc, address: scaleFactorAddress, quantity: 1 });
     if (exponentResult.status !== 'ok') {
       return exponentResult;
     }
@@ -37,7 +37,7 @@ export async function readSample(
   if (register.readMode === 'never') {
     return { status: 'ok', sample: createSample([], exponentWord) };
   }
-  const result = await readWords(register.address, getRegisterCount(register));
+  const result = await readWords(getRegisterRange(register));
   return result.status === 'ok'
     ? { status: 'ok', sample: createSample(result.data, exponentWord) }
     : result;

@@ -1,5 +1,11 @@
-import type { DeviceReader, TableRange } from '../../../devices/recognition/deviceReads';
+import type { DeviceReader } from '../../../devices/recognition/deviceReads';
 import type { SelfDescription } from '../../../devices/recognition/selfDescription';
+import {
+  createReadRequest,
+  getEndAddress,
+  getSlaveRangeKey,
+  type TableRange,
+} from '../../../modbus/pdu/addressRange';
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
 import { ADDRESS_COUNT, MAX_READ_REGISTER_COUNT } from '../../../modbus/pdu/limits';
 import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
@@ -54,12 +60,13 @@ export class RecognitionReader implements DeviceReader {
     }
   }
 
-  async readRange({ fc, address, quantity }: TableRange): Promise<number[] | null> {
-    const key = `${fc} ${address} ${quantity}`;
-    const isValid = quantity <= MAX_READ_REGISTER_COUNT && address + quantity <= ADDRESS_COUNT;
+  async readRange(range: TableRange): Promise<number[] | null> {
+    const request = createReadRequest(this.slaveId, range);
+    const key = getSlaveRangeKey(request);
+    const isValid =
+      range.quantity <= MAX_READ_REGISTER_COUNT && getEndAddress(range) <= ADDRESS_COUNT;
     if (isValid && !this.wordsByRange.has(key)) {
-      const { slaveId } = this;
-      const result = await this.sendRequest({ slaveId, fc, address, quantity, values: null });
+      const result = await this.sendRequest(request);
       this.wordsByRange.set(key, result.status === 'ok' ? result.data : null);
     }
     return this.wordsByRange.get(key) ?? null;

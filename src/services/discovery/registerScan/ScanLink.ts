@@ -6,7 +6,7 @@ import {
   ILLEGAL_FUNCTION,
 } from '../../../modbus/pdu/exceptions';
 import { isPossibleRejection } from '../../../modbus/pdu/readResult';
-import type { DeviceIdRequest, ReadRequest } from '../../../modbus/pdu/request';
+import type { ReadOnlyRequest, ReadRequest } from '../../../modbus/pdu/request';
 import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
 import { createProbeRequest } from '../../../models/discovery/scanPlan';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
@@ -21,8 +21,6 @@ const RESPONSE_TIME_FACTOR = 1.5;
 const RESPONSE_TIME_SAMPLE_COUNT = 8;
 /** Applies when the user scans a slave that has never answered. */
 const ASSUMED_RESPONSE_TIME_MS = 65;
-
-type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
 
 export type ReadOutcome =
   | { name: 'values'; values: number[] }

@@ -1,3 +1,4 @@
+import { createReadRequest } from '../../../modbus/pdu/addressRange';
 import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
 import { isBitFunctionCode, type ReadRequest } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
@@ -111,7 +112,7 @@ export class TableReader {
     isLikelyMapped = true,
   ): Promise<ReadOutcome> {
     const { slaveId, fc } = this.table;
-    const request = { slaveId, fc, address, quantity, values: null };
+    const request = createReadRequest(slaveId, { fc, address, quantity });
     return this.link.sendRead(context, request, isLikelyMapped);
   }
 

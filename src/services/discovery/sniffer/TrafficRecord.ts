@@ -1,17 +1,17 @@
 import isEqual from 'fast-deep-equal';
 
+import { getSlaveRangeKey } from '../../../modbus/pdu/addressRange';
 import type { ModbusRequest, ReadRequest, ReadWriteRequest } from '../../../modbus/pdu/request';
 import { findRequestError } from '../../../modbus/pdu/validateRequest';
-import { getWrittenBlock } from '../../../models/builder/responseValues';
 import {
   decodeEntryRequest,
-  getObservedRangeKey,
   type ObservedExchange,
   type ObservedRange,
   type ObservedWrite,
   type TrafficEntry,
 } from '../../../models/discovery/busTraffic';
 import { getTableFunctionCode } from '../../../models/text/address';
+import { getWrittenBlock } from '../../../models/values/valueBlock';
 
 const MAX_TRAFFIC_ENTRY_COUNT = 5000;
 const MAX_OBSERVED_RANGE_COUNT = 500;
@@ -153,7 +153,7 @@ export class TrafficRecord {
   ): ObservedRange {
     const { slaveId, address, quantity } = request;
     const fc = getTableFunctionCode(request.fc);
-    const key = getObservedRangeKey({ slaveId, fc, address, quantity });
+    const key = getSlaveRangeKey({ slaveId, fc, address, quantity });
     const previous = this.ranges.get(key);
     const latestOkEntry =
       latestEntry.status === 'ok' ? latestEntry : (previous?.latestOkEntry ?? null);
@@ -176,7 +176,7 @@ export class TrafficRecord {
       return undefined;
     }
     const quantity = block.values.length;
-    const key = getObservedRangeKey({ ...block, quantity });
+    const key = getSlaveRangeKey({ ...block, quantity });
     const previous = this.writes.get(key);
     const isRepeat =
       previous?.latestEntry.status === latestEntry.status &&

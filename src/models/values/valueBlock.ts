@@ -1,0 +1,40 @@
+import { sliceWords, type SlaveRange } from '../../modbus/pdu/addressRange';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { getRegisterRange, type RegisterDef } from '../schema/register';
+import { getTableFunctionCode } from '../text/address';
+import { createSample, type RegisterSample } from './registerSample';
+
+/** Consecutive registers or bits of a slave, as it returned them or a master wrote them. */
+export interface ValueBlock extends Omit<SlaveRange, 'quantity'> {
+  values: number[];
+}
+
+export function getBlockRange({ slaveId, fc, address, values }: ValueBlock): SlaveRange {
+  return { slaveId, fc, address, quantity: values.length };
+}
+
+/** Returns null for a request that writes nothing, or whose effect is unknown. */
+export function getWrittenBlock(request: ModbusRequest): ValueBlock | null {
+  if (isReadOnlyRequest(request) || request.fc === 'custom') {
+    return null;
+  }
+  const { slaveId, fc, values } = request;
+  const address = request.fc === 23 ? request.writeAddress : request.address;
+  return { slaveId, fc: getTableFunctionCode(fc), address, values };
+}
+
+export function sliceBlock(block: ValueBlock, start: number, end?: number): ValueBlock {
+  return { ...block, address: block.address + start, values: block.values.slice(start, end) };
+}
+
+/** The block must contain the value of register and its exponent. */
+export function extractSample(
+  { address, values }: Pick<ValueBlock, 'address' | 'values'>,
+  register: RegisterDef,
+): RegisterSample {
+  const { scaleFactorAddress } = register;
+  return createSample(
+    sliceWords(values, address, getRegisterRange(register)),
+    scaleFactorAddress === null ? null : values[scaleFactorAddress - address],
+  );
+}
