@@ -17,7 +17,7 @@ it('runs due timers by due time, then by creation', async () => {
   expect(calls).toEqual(['first', 'second', 'third']);
 });
 
-it('settles a long promise chain before time moves on', async () => {
+it('settles a long promise chain before the time advances', async () => {
   const clock = new FakeClock();
   const measureEndTime = async () => {
     await waitForDelay(clock, 10);

@@ -15,7 +15,7 @@ it.each([
   expect(clock.getMonotonicMs()).toBeCloseTo(expectedMs);
 });
 
-it('holds timers in the background and fires the uncancelled ones on return', async () => {
+it('suspends timers in the background and fires the uncancelled ones in the foreground', async () => {
   const fakeClock = new FakeClock();
   const lifecycle = new FakeAppLifecycle();
   const clock = new PhoneClock(fakeClock, lifecycle);

@@ -44,7 +44,7 @@ describe('timing', () => {
     expect(clock.getPendingTimerCount()).toBe(0);
   });
 
-  it('holds bytes until the latency timer expires', async () => {
+  it('buffers bytes until the latency timer expires', async () => {
     const { clock, chunks, writeHex } = createBus({ turnaroundMs: 20 }, { latencyTimerMs: 16 });
     writeHex(READ_REQUEST);
     await clock.advanceTime(100);
@@ -55,7 +55,7 @@ describe('timing', () => {
     ]);
   });
 
-  it('joins writes that are less than a frame gap apart', async () => {
+  it('concatenates writes that are less than a frame gap apart', async () => {
     const { writeHex, sendRequest } = createBus();
     writeHex('01 03 00');
 
@@ -79,7 +79,7 @@ describe('timing', () => {
 });
 
 describe('the shared wire', () => {
-  it('loses a response and a request that overlap', async () => {
+  it('drops a response and a request that collide', async () => {
     const { clock, writeHex, sendRequest } = createBus();
     writeHex(READ_REQUEST);
     await clock.advanceTime(18);

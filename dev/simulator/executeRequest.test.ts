@@ -49,7 +49,7 @@ it('continues the identification in a second response', () => {
   expect(executeHex(slave, '2B 0E 01 02')).toEqual(parseHex('2B 0E 01 82 00 00 01 02 01 43'));
 });
 
-it('gives no response to an unmapped address with ignoresUnmappedAddresses', () => {
+it('sends no response for an unmapped address with ignoresUnmappedAddresses', () => {
   const slave = createSimpleSlave(1, { ranges: [[0, 9]], ignoresUnmappedAddresses: true });
 
   expect(executeHex(slave, '03 00 09 00 02')).toBeNull();

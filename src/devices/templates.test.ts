@@ -71,7 +71,7 @@ it.each([
   ['Slave ID', '1.5'],
   ['Parity and stop bits', '7.5'],
   ['Baud rate', '9600'],
-])('refuses to write the SDM630’s %s as %s', (label, text) => {
+])('rejects a write of the SDM630’s %s as %s', (label, text) => {
   const [{ profile }] = searchTemplates(templates, 'SDM630');
   const register = profile.registers.find((candidate) => candidate.label === label);
 

@@ -178,7 +178,7 @@ describe.each([
   describe('while connected', () => {
     beforeEach(() => bleSerial.connect(PERIPHERAL_ID));
 
-    it('writes a payload longer than the MTU whole and in order', async () => {
+    it('writes a payload longer than the MTU completely and in order', async () => {
       const bytes = Array.from({ length: 600 }, (_, index) => index % 251);
       await bleSerial.write(Uint8Array.from(bytes));
       expect(subject.getWrittenBytes()).toEqual(bytes);

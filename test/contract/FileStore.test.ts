@@ -50,7 +50,7 @@ describe.each([
     expect(await store.readText('a.csv')).toBe('5°');
   });
 
-  it('keeps bytes that are not UTF-8', async () => {
+  it('round-trips bytes that are not UTF-8', async () => {
     for (const byte of [0xff, 0x00, 0x80, 0xc0]) {
       await store.appendBytes('a.zip', Uint8Array.of(byte));
     }

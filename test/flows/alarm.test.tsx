@@ -55,14 +55,14 @@ describe('a high limit copied to a register that has a low limit', () => {
     expect(screen.getByLabelText('Alarm limits: 10 to 40 °C')).toBeVisible();
   });
 
-  it('is refused if it is below the low limit', async () => {
+  it('is rejected if it is below the low limit', async () => {
     await enterText('High limit', '5');
 
     expect(getControl('Save')).toBeDisabled();
   });
 });
 
-it('refuses a limit that is not a number', async () => {
+it('rejects a limit that is not a number', async () => {
   await openMonitor(TWO_TEMPERATURE_PROFILE);
   await openAlarmLimits();
 
@@ -71,7 +71,7 @@ it('refuses a limit that is not a number', async () => {
   expect(getControl('Save')).toBeDisabled();
 });
 
-it('refuses a high limit below the low limit', async () => {
+it('rejects a high limit below the low limit', async () => {
   await openMonitor(TWO_TEMPERATURE_PROFILE);
   await openAlarmLimits();
 

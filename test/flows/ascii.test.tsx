@@ -39,7 +39,7 @@ describe.each([
     expect(screen.getByText(/· ASCII$/)).toBeVisible();
   });
 
-  it('gives an imported register map the framing of the connection', async () => {
+  it('applies the framing of the connection to an imported register map', async () => {
     const platform = await renderApp();
     await connectDevice();
     await selectAscii();
@@ -96,7 +96,7 @@ it('calls a damaged response an LRC error on a card and in the log', async () =>
   expect(screen.getByText(/LRC error/)).toBeVisible();
 });
 
-it('scans registers in ASCII, and makes an ASCII profile of them', async () => {
+it('scans registers in ASCII, and creates an ASCII profile from them', async () => {
   const platform = await renderApp();
   await connectUsbAdapter();
   await selectAscii();

@@ -67,7 +67,7 @@ it('opens Listen when the notification launches a new Android activity', async (
   expect(getControl('Listen menu')).toBeVisible();
 });
 
-it('says at once that the screen stays on if Android refuses the service', async () => {
+it('warns immediately that the screen stays on if Android refuses the service', async () => {
   const platform = createFakePlatform();
   platform.foregroundService.isStartDenied = true;
 

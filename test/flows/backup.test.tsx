@@ -58,7 +58,7 @@ it('keeps settings that the user has changed on this phone', async () => {
   expect(await readSavedData(platform, 'settings')).toMatchObject({ logLimit: 900 });
 });
 
-it('names a damaged profile and its register, and restores the rest', async () => {
+it('shows a damaged profile and its register, and restores the rest', async () => {
   const platform = await renderApp();
   const profiles = [
     buildProfile([0, { label: 'Flow', dataType: 'float32' }]),
@@ -78,7 +78,7 @@ it('names a damaged profile and its register, and restores the rest', async () =
   expect(await readSavedData(platform, 'profiles')).toMatchObject([{ name: 'Chiller' }]);
 });
 
-it('does not confirm a restore that could not be saved', async () => {
+it('does not overwrite the settings of a newer version, and repeats the warning after a change', async () => {
   const platform = await renderApp();
   await openBackup(platform, formatBackup({ profiles: [buildProfile([0])] }));
   platform.documentFiles.isDiskFull = true;
@@ -89,7 +89,7 @@ it('does not confirm a restore that could not be saved', async () => {
   expect(screen.queryByText(/was restored/)).toBeNull();
 });
 
-it('refuses a file that is not a backup', async () => {
+it('rejects a file that is not a backup', async () => {
   await openBackup(await renderApp(), 'Name,Address\nFlow,1');
   expect(screen.getByText('Nothing was restored')).toBeVisible();
 });

@@ -71,7 +71,7 @@ it('writes a typed float once for a double tap', async () => {
   expect(serialPort.writes.entries).toHaveLength(1);
 });
 
-it('names the setting that allows a reserved slave ID', async () => {
+it('points to the setting that allows a reserved slave ID', async () => {
   await openConnectedBuilder();
 
   await enterText('Slave ID', '248');

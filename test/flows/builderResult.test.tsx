@@ -36,7 +36,7 @@ describe('a finished result', () => {
     expect(getControl('Address 0: 16938')).toBeVisible();
   });
 
-  it('names its serial settings once they have changed', async () => {
+  it('shows its serial settings once they have changed', async () => {
     await openConnectedBuilder();
     await sendRequest();
 
@@ -69,7 +69,7 @@ describe('Repeat', () => {
     expect(screen.getByText(/^Last failure at .*: Exception 06, device busy$/)).toBeVisible();
   });
 
-  it('says why it stopped by itself', async () => {
+  it('shows the cause of an automatic stop', async () => {
     const { lifecycle } = await openConnectedBuilder();
     await pressControls('Repeat', 'Start');
 
@@ -79,7 +79,7 @@ describe('Repeat', () => {
     expect(screen.getByText('Repeat stopped: the app went to the background.')).toBeVisible();
   });
 
-  it('gives no cause after Stop', async () => {
+  it('shows no cause after Stop', async () => {
     await openConnectedBuilder();
     await pressControls('Repeat', 'Start');
 

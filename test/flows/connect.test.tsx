@@ -38,7 +38,7 @@ describe('USB', () => {
     expect(screen.getByRole('heading', { name: 'Terminal' })).toBeVisible();
   });
 
-  it('says what to plug in when the last adapter is unplugged', async () => {
+  it('shows the empty state when the last adapter is unplugged', async () => {
     const { serialPort } = await renderApp();
 
     await runAction(() =>
@@ -223,7 +223,7 @@ describe('BLE', () => {
     expect(systemSettings.calls).toEqual(['openAppSettings']);
   });
 
-  it('removes the permission message once the user has been to the system settings', async () => {
+  it('removes the permission message after a visit to the system settings', async () => {
     const { bleSerial, lifecycle } = await renderApp();
     bleSerial.isPermissionDenied = true;
     await startBleScan();

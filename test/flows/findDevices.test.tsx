@@ -52,7 +52,7 @@ it('restores the settings and saves nothing when the user leaves', async () => {
   expect(screen.getByText('Connected · USB FTDI FT232R · 9600 8N1')).toBeVisible();
 });
 
-it('offers a wider search when no device answers', async () => {
+it('offers a search of all serial settings when no device answers', async () => {
   await openFindDevices('FTDI FT232R');
 
   await pressControl('Start');
@@ -62,7 +62,7 @@ it('offers a wider search when no device answers', async () => {
   expect(getControl('Try all baud rates')).toBeEnabled();
 });
 
-it('opens the probe that a device answered in the Builder, ready to send', async () => {
+it('fills the Builder with the probe that a device answered', async () => {
   const { serialPort } = await openFindDevices('CH340');
   await pressControl('Start');
   await advanceTime(2000);

@@ -32,7 +32,7 @@ async function pollPinnedValues() {
   return platform;
 }
 
-it('shows scaled values, and a label for each value that is no measurement', async () => {
+it('shows scaled values, and a label for each unavailable value', async () => {
   await pollPinnedValues();
 
   expect(screen.getByLabelText(/^Power, 245\.00 W, Low/)).toBeVisible();
@@ -52,7 +52,7 @@ it('passes no unavailable value in the report', async () => {
   expect(text).toMatch(/40080 – – \S+ Not checked: Not implemented/);
 });
 
-it('draws the sensor’s dropout as a gap, and leaves it out of the statistics', async () => {
+it('draws the sensor’s dropout as a gap, and excludes it from the statistics', async () => {
   await openInverterMonitor();
   await pressControls('Start polling', /^Heat sink, /);
 
@@ -75,7 +75,7 @@ describe('a recording of 40 s', () => {
     return rows.map((cells) => cells[titles.indexOf(title)]);
   }
 
-  it('follows the power through its change of exponent at 3276.7 W', async () => {
+  it('records the scaled power across its change of exponent at 3276.7 W', async () => {
     const powers = (await recordColumn('Power (W)')).map(Number);
 
     expect(powers.filter((power) => power < 2600 || power > 3800)).toEqual([]);

@@ -63,7 +63,7 @@ it('reads no file of the library when the app starts', async () => {
   expect(readNames.filter((name) => name.startsWith('library'))).toEqual([]);
 });
 
-it('makes a profile from one group of a map, which stays when the library is removed', async () => {
+it('keeps a profile created from one group of a map when the library is removed', async () => {
   const platform = await addLibrary();
   await enterText('Search templates', 'simulated relay');
   await pressControl('Twinlead Simulated relay board');

@@ -27,7 +27,7 @@ async function listenToSecondMaster() {
   return platform;
 }
 
-it('makes a profile from the ranges that another master reads', async () => {
+it('creates a profile from the ranges that another master reads', async () => {
   const platform = await listenToSecondMaster();
 
   await pressControl('View: Summary');
@@ -46,7 +46,7 @@ it('makes a profile from the ranges that another master reads', async () => {
   expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
-it('says that an unplug ended it', async () => {
+it('shows an unplug as the cause of its stop', async () => {
   const { serialPort } = await listenToSecondMaster();
 
   await runAction(() => serialPort.unplugAdapter('ftdi'));

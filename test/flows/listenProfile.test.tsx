@@ -52,7 +52,7 @@ it('lists the master’s write by label in Events', async () => {
   expect(screen.getByText('Master to slave 1, Parity and stop bits: 8N1')).toBeVisible();
 });
 
-it('says that the master does not read a register, and offers no Write', async () => {
+it('marks a register that the master does not read, and offers no Write', async () => {
   await listenToMeter();
   await pressControl('Search registers');
   await enterText('Search registers', 'baud');
@@ -64,7 +64,7 @@ it('says that the master does not read a register, and offers no Write', async (
   expect(screen.queryByText('Write')).toBeNull();
 });
 
-it('names the values and the writes in Summary', async () => {
+it('labels the values and the writes in Summary', async () => {
   await listenToMeter();
 
   await pressControl('Listening only');

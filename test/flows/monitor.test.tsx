@@ -43,7 +43,7 @@ it('keeps the last good value and its time after a failure', async () => {
   ).toBeVisible();
 });
 
-it('gives the advice once for registers that fail with the same cause', async () => {
+it('shows the advice once for registers that fail with the same cause', async () => {
   const { bus } = await startMonitor(PROFILE);
 
   bus.faults.isSilent = true;
@@ -95,7 +95,7 @@ it('switches to the serial settings of the profile in one tap', async () => {
   expect(screen.queryByText('Switch to 19200 8E1')).toBeNull();
 });
 
-it('withdraws the offer of other serial settings once values read correctly', async () => {
+it('removes the offer of other serial settings once reads succeed', async () => {
   const serialConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };
 
   await startMonitor({ ...PROFILE, serialConfig });
@@ -103,7 +103,7 @@ it('withdraws the offer of other serial settings once values read correctly', as
   expect(screen.queryByText('Switch to 19200 8E1')).toBeNull();
 });
 
-it('says that a recording was saved only on the profile that was recorded', async () => {
+it('shows "Recording saved" only on the recorded profile', async () => {
   await startMonitor(PROFILE, { ...PROFILE, id: 'copy', name: 'Copy' });
   await pressControls('Record', 'Start recording', 'Back', 'Monitor Copy');
   await advanceTime(2000);
@@ -115,7 +115,7 @@ it('says that a recording was saved only on the profile that was recorded', asyn
   expect(screen.getByText('Recording saved')).toBeVisible();
 });
 
-it('stops saying that a recording was saved once the user has left Monitor', async () => {
+it('removes "Recording saved" once the user has left Monitor', async () => {
   await startMonitor(PROFILE);
   await pressControls('Record', 'Start recording');
   await advanceTime(2000);
@@ -138,7 +138,7 @@ it('offers to read across gaps when a cycle overruns the interval', async () => 
   expect(screen.queryByText('Read across gaps')).toBeNull();
 });
 
-it('says that a slave is no longer read across gaps', async () => {
+it('reports that a slave is no longer read across gaps', async () => {
   const { bus } = await openMonitor(createBatteryProfile());
   bus.slaves.push(createBattery());
 

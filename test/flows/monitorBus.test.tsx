@@ -40,7 +40,7 @@ it('records a value of every slave after Columns has starred it', async () => {
   );
 });
 
-it('names the slave that fails', async () => {
+it('shows the slave that fails', async () => {
   await startSensorBus();
 
   expect(screen.getByText('Slave 7: No response')).toBeVisible();

@@ -68,7 +68,7 @@ it.each([
 it.each([
   ['1 alarm', 'Temperature'],
   ['Show failing registers', 'Missing'],
-])('leads from the notice "%s" to its register', async (noticeName, expectedName) => {
+])('navigates from the notice "%s" to its register', async (noticeName, expectedName) => {
   await startMonitor(PLANT_PROFILE);
 
   await pressControl(noticeName);
@@ -86,7 +86,7 @@ it('removes a register from the Alarm filter when it is back inside its limits',
   expect(screen.getByText('No alarms')).toBeVisible();
 });
 
-it('does not claim that there are no alarms before polling', async () => {
+it('does not report an absence of alarms before polling', async () => {
   await openMonitor(PLANT_PROFILE);
 
   await pressControls('Search registers', 'Alarm');
@@ -132,7 +132,7 @@ it.each([
   expect(getControl(expectedLayout).props.accessibilityState.checked).toBe(true);
 });
 
-it('remembers the layout of a profile after a restart', async () => {
+it('restores the layout of a profile after a restart', async () => {
   await openMonitor(buildProfile(SENSOR_REGISTERS));
   await pressControls('Layout', 'List');
 

@@ -29,7 +29,7 @@ function getWrites({ serialPort }) {
     .map((hex) => hex.slice(0, -6));
 }
 
-it('shows what a write will send before it sends anything', async () => {
+it('previews a write without transmitting', async () => {
   const platform = await startMonitor(PROFILE);
 
   await pressControl('Write Setpoint');
@@ -61,7 +61,7 @@ it('writes once on a double tap, and shows the read-back on the card', async () 
   expect(screen.getByLabelText(/^Setpoint, 45.5 Hz, ok/)).toBeVisible();
 });
 
-it('refuses a value above the maximum', async () => {
+it('rejects a value above the maximum', async () => {
   await startMonitor(PROFILE);
   await pressControl('Write Setpoint');
 

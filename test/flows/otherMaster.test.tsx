@@ -103,7 +103,7 @@ describe('the import preview, after the user has declined a trial', () => {
   });
 });
 
-it('keeps a recording going through repeated noise', async () => {
+it('continues a recording through repeated noise', async () => {
   const { serialPort, fakeClock } = await renderApp({ profiles: [PROFILE] });
   await connectUsbAdapter();
   await pressControls('Profiles tab', 'Monitor Sensor', 'Record', 'Start recording');
@@ -116,7 +116,7 @@ it('keeps a recording going through repeated noise', async () => {
   expect(serialPort.writes.entries.length).toBeGreaterThan(10);
 });
 
-it('turns a scan into Listen', async () => {
+it('switches from a scan to Listen', async () => {
   const { serialPort } = await startToolBesideMaster(TOOLS[0][1]);
 
   await pressControl('Listen instead');

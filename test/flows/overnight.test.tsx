@@ -28,7 +28,7 @@ async function startRecording() {
   return platform;
 }
 
-it('names the slave and the time of an outage that happened while the phone was locked', async () => {
+it('shows the slave and the time of an outage that happened while the phone was locked', async () => {
   const slaves = createSensorBus();
   const platform = createFakePlatform({ slaves, recordsTraffic: false });
   await renderApp({ platform, profiles: [createSensorBusProfile()] });
@@ -96,7 +96,7 @@ it('opens the events from the Errors tile, and shares them', async () => {
   expect(shareSheet.sharedFiles[0].text).toMatch(/,error,1,Slave 1: 1 CRC error,Once,1,\r\n$/);
 });
 
-it('says at once that the screen stays on if Android refuses the service', async () => {
+it('warns immediately that the screen stays on if Android refuses the service', async () => {
   const { foregroundService, display } = await openMonitor(PROFILE);
   foregroundService.isStartDenied = true;
 
@@ -133,7 +133,7 @@ it.each([
   expect(foregroundService.notification.title).toBe('Recording Boiler');
 });
 
-it('records the other profile once the user agrees', async () => {
+it('records the other profile after confirmation', async () => {
   const { foregroundService } = await startRecording();
   await pressControls('Back', 'Monitor Chiller', 'Record', 'Start recording', 'End and continue');
   expect(foregroundService.notification.title).toBe('Recording Chiller');

@@ -111,7 +111,7 @@ it('deletes a register', async () => {
   expect(registers.map(({ label }) => label)).toEqual(['Return']);
 });
 
-it('disables Save and names the limit of the poll interval', async () => {
+it('disables Save and reports the limit of the poll interval', async () => {
   await openEditor();
 
   await enterText('Poll interval', '199');
@@ -142,7 +142,7 @@ it('saves nothing when the changes are discarded', async () => {
   expect(name).toBe('Boiler');
 });
 
-it('turns a Modicon reference into its table and address on one tap', async () => {
+it('converts a Modicon reference to its table and address on one tap', async () => {
   const platform = await openEditor();
   await pressControl('Edit Flow');
 
@@ -184,7 +184,7 @@ it('shows the request count with and without reading across gaps', async () => {
   expect(screen.getByText('On: 1 request')).toBeVisible();
 });
 
-it('saves any register as it was after Done without a change', async () => {
+it('saves any register unchanged after Done without an edit', async () => {
   const property = fc.asyncProperty(registerArbitrary, async (register) => {
     const platform = await renderApp({ profiles: [buildProfile([register])] });
 
@@ -215,7 +215,7 @@ it('updates an automatic label when the address changes', async () => {
   expect(getControl('Edit Holding register 9')).toBeVisible();
 });
 
-it('refuses the name of another profile', async () => {
+it('rejects the name of another profile', async () => {
   await renderApp({ profiles: [buildProfile([0])] });
   await pressControls('Profiles tab', 'Add profile', 'Blank profile');
 
@@ -225,7 +225,7 @@ it('refuses the name of another profile', async () => {
   expect(getControl('Save')).toBeDisabled();
 });
 
-it('numbers a default name that is in use', async () => {
+it('appends a number to a default name that is in use', async () => {
   await renderApp({ profiles: [buildProfile([0], { name: 'Slave 1' })] });
 
   await pressControls('Profiles tab', 'Add profile', 'Blank profile', 'Save');

@@ -53,7 +53,7 @@ it('sends and stops a message from the panel beside the Terminal', async () => {
   expect(serialPort.writes.getHexStrings()).toEqual(['01 03 00 00 00 01 84 0A']);
 });
 
-it('names a failed step and the write that was not sent', async () => {
+it('shows a failed step and the write that was not sent', async () => {
   const { bus } = await openConnectedList([SEQUENCE]);
   bus.faults.dropNextResponse();
 
@@ -104,15 +104,18 @@ it('dismisses a finished result', async () => {
 it.each([
   ['Cancel', 0],
   ['Send', 1],
-])('asks first if it is set to, and after %s has sent %d frames', async (name, frameCount) => {
-  const { serialPort } = await openConnectedList([createMessage('Reset', [{ text: 'ATZ' }])]);
-  await pressControls('Options for Reset', 'Edit', 'Ask before sending', 'Save');
+])(
+  'asks for confirmation if configured, and after %s has sent %d frames',
+  async (name, frameCount) => {
+    const { serialPort } = await openConnectedList([createMessage('Reset', [{ text: 'ATZ' }])]);
+    await pressControls('Options for Reset', 'Edit', 'Ask before sending', 'Save');
 
-  await pressControls('Send Reset', name);
-  await advanceTime(100);
+    await pressControls('Send Reset', name);
+    await advanceTime(100);
 
-  expect(serialPort.writes.entries).toHaveLength(frameCount);
-});
+    expect(serialPort.writes.entries).toHaveLength(frameCount);
+  },
+);
 
 it.each([
   [

@@ -103,7 +103,7 @@ it('opens the import preview if the matching map is too large for a profile', as
   expect(screen.getByText(/^Reading row \d+ of 2001/)).toBeVisible();
 });
 
-it('asks any slave ID, and saves the same device only once', async () => {
+it('queries any slave ID, and saves the same device only once', async () => {
   const platform = await renderApp();
   await connectUsbAdapter('CP210x');
 

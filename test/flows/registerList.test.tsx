@@ -76,7 +76,7 @@ it.each([
   expect(await saveLabels(platform)).toEqual(expected);
 });
 
-it('puts a duplicate after its source', async () => {
+it('inserts a duplicate after its source', async () => {
   const platform = await openEditor();
 
   await pressControls('More actions for Return', 'Duplicate', 'Done');
@@ -109,7 +109,7 @@ it('restores two deleted registers to their positions', async () => {
   expect(await saveLabels(platform)).toEqual(['Flow', 'Return', 'Pressure', 'Burner']);
 });
 
-it('withdraws Undo after ten seconds', async () => {
+it('removes Undo after ten seconds', async () => {
   await openEditor();
   await pressControl('Delete Flow');
 

@@ -59,7 +59,7 @@ it('shares a PDF with the form, the link, the readings, the writes and the stati
   expect(text).toMatch(/Errors by cause 1 (\d+) 0 \1 0 26 ms 26 ms 26 ms None/);
 });
 
-it('reads the registers anew after Stop', async () => {
+it('reads the registers again after Stop', async () => {
   const platform = await startMonitor(PROFILE);
   await pressControl('Stop polling');
   await openReport();
@@ -80,7 +80,7 @@ it('passes no register after an unplug, with a warning', async () => {
   );
 });
 
-it('names a failing register after Read now', async () => {
+it('shows a failing register after Read now', async () => {
   setTemperatureWord(await openMonitor(PROFILE), 350);
   await openReport();
 

@@ -30,7 +30,7 @@ async function scanSensor(words = [235, 482]) {
   return platform;
 }
 
-it('turns the row that matches a known value into a scaled register', async () => {
+it('converts the row that matches a known value to a scaled register', async () => {
   const platform = await scanSensor();
 
   await enterText('Find a value', '23.5');
@@ -57,7 +57,7 @@ it('marks what changed since the last read', async () => {
   expect(screen.getByText('Addresses (1)')).toBeVisible();
 });
 
-it('keeps the results and the search after Back, and notices a change in a float’s second word', async () => {
+it('keeps the results and the search after Back, and marks a change in a float’s second word', async () => {
   const { holdingRegisters } = (await scanSensor([0x41bc, 0])).simulator.slaves.sensor;
   await enterText('Find a value', '23.5');
 
@@ -71,7 +71,7 @@ it('keeps the results and the search after Back, and notices a change in a float
   expect(screen.getByText('Changed from 23.5')).toBeVisible();
 });
 
-it('makes a whole float of a meter’s address 0', async () => {
+it('creates a two-word float from a meter’s address 0', async () => {
   const platform = await renderApp();
   await connectUsbAdapter('CP210x');
   await pressControls('Modbus tab', 'Scan registers');
@@ -103,7 +103,7 @@ it('survives a double tap on Start, and continues after Stop', async () => {
   expect(screen.getByRole('progressbar', { name: /0 to 29, 100%/ })).toBeVisible();
 });
 
-it('refuses a range that ends before it starts', async () => {
+it('rejects a range that ends before it starts', async () => {
   await scanSensor();
 
   await pressControl('New scan');
@@ -124,7 +124,7 @@ it('asks before Continue ends a recording', async () => {
   expect(screen.getByText('End the recording?')).toBeVisible();
 });
 
-it('offers to check the addresses again that a long scan tried only once', async () => {
+it('offers to retry the addresses that a long scan read only once', async () => {
   const slave = createSimpleSlave(1, { ranges: [[0, 399]], ignoresUnmappedAddresses: true });
   await renderApp({ platform: createFakePlatform({ slaves: [slave] }) });
   await connectUsbAdapter();

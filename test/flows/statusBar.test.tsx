@@ -51,7 +51,7 @@ it('ends neither a recording nor a capture when the serial settings change', asy
   expect(getControl('Capturing, open Recordings')).toBeVisible();
 });
 
-it('names an unplug and the next step', async () => {
+it('shows an unplug and the next step', async () => {
   const { serialPort } = await renderApp();
   await connectUsbAdapter();
 
@@ -72,7 +72,7 @@ it('removes "Adapter not found" after a replug', async () => {
   expect(screen.queryByText(/^Adapter not found/)).toBeNull();
 });
 
-it('says that Bluetooth is off only while it is off', async () => {
+it('reports that Bluetooth is off only while it is off', async () => {
   const { bleSerial } = await renderApp();
   await connectBleModule('HMSoft');
 

@@ -61,7 +61,7 @@ describe.each([
   });
 });
 
-it('names a damaged profile, and shares a file whose other registers import', async () => {
+it('shows a damaged profile, and shares a file whose other registers import', async () => {
   const text = JSON.stringify({ version: 1, profiles: [BOILER] }).replace('float32', 'float128');
   const { shareSheet } = await renderAppWithFiles(await createFiles({ 'profiles.json': text }));
   expect(screen.getByText('Could not open the profile “Boiler”')).toBeVisible();

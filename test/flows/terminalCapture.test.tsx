@@ -63,14 +63,14 @@ it.each([
   expect(getControl('Capturing, open Recordings')).toBeVisible();
 });
 
-it('ends the capture and disconnects once the user agrees', async () => {
+it('ends the capture and disconnects after confirmation', async () => {
   await pressControls('Connect tab', 'Disconnect', 'End and continue');
 
   expect(getControl('Reconnect')).toBeVisible();
   expect(platform.foregroundService.notification).toBeNull();
 });
 
-it('resumes without a question on the same module', async () => {
+it('resumes without confirmation on the same module', async () => {
   await runAction(() => platform.bleSerial.dropLink());
 
   await pressControls('Connect tab', 'Connect to ESP32 Logger');

@@ -41,7 +41,7 @@ it('shows only the bytes in the Hex display', async () => {
   expect(screen.queryByText(/first/)).toBeNull();
 });
 
-it('holds the rows still after a scroll, until Newest is tapped', async () => {
+it('pauses autoscroll after a scroll, until Newest is tapped', async () => {
   await scrollLog(200);
   await receiveText('second\n');
   expect(screen.queryByText(/second/)).toBeNull();
@@ -51,7 +51,7 @@ it('holds the rows still after a scroll, until Newest is tapped', async () => {
   expect(screen.getByText(/second/)).toBeVisible();
 });
 
-it('holds the rows still after Pause autoscroll', async () => {
+it('adds no rows after Pause autoscroll', async () => {
   await pressControl('Pause autoscroll');
 
   await receiveText('second\n');
@@ -59,7 +59,7 @@ it('holds the rows still after Pause autoscroll', async () => {
   expect(screen.queryByText(/second/)).toBeNull();
 });
 
-it('follows the log again when scrolled back to the newest row', async () => {
+it('resumes autoscroll when scrolled back to the newest row', async () => {
   await scrollLog(200);
   await receiveText('second\n');
 
@@ -68,7 +68,7 @@ it('follows the log again when scrolled back to the newest row', async () => {
   expect(screen.getByText(/second/)).toBeVisible();
 });
 
-it('filters the paused rows, even after a flood has replaced them in the log', async () => {
+it('filters the paused rows, even after the log limit has evicted them', async () => {
   await scrollLog(200);
   await receiveText('flood\n'.repeat(500));
 
@@ -80,7 +80,7 @@ it('filters the paused rows, even after a flood has replaced them in the log', a
   expect(screen.queryByText(/flood|Connected to/)).toBeNull();
 });
 
-it('says so when no line has the chosen direction', async () => {
+it('shows an empty state when no line has the chosen direction', async () => {
   await pressControl('Filter');
   await pressControl('TX only');
 
@@ -115,7 +115,7 @@ it('exports the log through the share sheet', async () => {
   ]);
 });
 
-it('exports the held lines that a flood has replaced, and marks the gap', async () => {
+it('exports the paused lines that the log limit has evicted, and marks the gap', async () => {
   await scrollLog(200);
   await receiveText('flood\n'.repeat(500));
 
@@ -126,7 +126,7 @@ it('exports the held lines that a flood has replaced, and marks the gap', async 
   );
 });
 
-it('names no device in the export that never connected', async () => {
+it('omits a device that never connected from the export', async () => {
   platform.serialPort.isPermissionDenied = true;
   await connectUsbAdapter('CP210x');
   await openTab('Terminal');
@@ -138,7 +138,7 @@ it('names no device in the export that never connected', async () => {
   ]);
 });
 
-it('exports the text as received, with a line that was held unfinished only once', async () => {
+it('exports the text as received, without duplicating a line that was incomplete at the pause', async () => {
   await enterText('Message', 'AT');
   await pressControl('Send');
   await receiveText('25°');
@@ -189,7 +189,7 @@ describe('in a long log', () => {
     await advanceTime(0);
   });
 
-  it('shows a tapped match among its neighbours', () => {
+  it('shows a tapped match with its adjacent lines', () => {
     expect(screen.getByText(/line 49;/)).toBeVisible();
     expect(screen.getByText(/line 51;/)).toBeVisible();
     expect(screen.queryByLabelText('Filter by text or hex')).toBeNull();
@@ -234,7 +234,7 @@ it('keeps the log and the typed text through a rotation', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('AT+NA');
 });
 
-it('moves the toolbar into the menu when there is little height', async () => {
+it('moves the toolbar into the menu in a 200 dp high pane', async () => {
   const nativeEvent = { layout: { width: 640, height: 200 } };
   await runAction(() => fireEvent(screen.getByTestId('terminal-panes'), 'layout', { nativeEvent }));
   expect(screen.queryByLabelText('Display: ASCII')).toBeNull();

@@ -23,7 +23,7 @@ describe('a trend of 25.3 and then two readings of 20.0', () => {
     expect(screen.getByLabelText('Maximum: 25.3')).toBeVisible();
   });
 
-  it('leaves the first reading out of a shorter time span', async () => {
+  it('excludes the first reading from a shorter time span', async () => {
     await pressControl('Time span: 1 min');
 
     expect(screen.getByLabelText('Maximum: 20.0')).toBeVisible();
@@ -67,7 +67,7 @@ describe('Compare', () => {
   });
 });
 
-it('clears the trend after asking', async () => {
+it('clears the trend after confirmation', async () => {
   await startMonitor(TWO_TEMPERATURE_PROFILE);
   await pressControl(/^Temperature, /);
 
@@ -77,13 +77,13 @@ it('clears the trend after asking', async () => {
   expect(screen.getByLabelText('Maximum: --')).toBeVisible();
 });
 
-it('says that it has no good reading yet while the register fails', async () => {
+it('shows a waiting state while every read of the register fails', async () => {
   await startMonitor(buildProfile([{ label: 'Missing', address: 50 }]));
   await pressControl(/^Missing, /);
   expect(screen.getByText('Waiting for a good reading.')).toBeVisible();
 });
 
-it('says what to do before polling has started', async () => {
+it('shows a hint to start polling before the first reading', async () => {
   await openMonitor(TWO_TEMPERATURE_PROFILE);
   await pressControl(/^Temperature, /);
   expect(screen.getByText('Start polling on Monitor to see this value move.')).toBeVisible();

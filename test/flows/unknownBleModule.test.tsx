@@ -29,7 +29,7 @@ it('connects only once both characteristics are chosen', async () => {
   expect(getControl('Connect')).toBeDisabled();
 });
 
-it('does not offer the device name to write to', () => {
+it('does not offer the Device Name characteristic for writing', () => {
   expect(screen.queryByLabelText('Write to: 2A00')).toBeNull();
 });
 
@@ -39,7 +39,7 @@ it('offers the choice again after Cancel', async () => {
   expect(getControl('Write to: AE01')).toBeVisible();
 });
 
-it('remembers the choice across a restart and a Reconnect', async () => {
+it('persists the choice across a restart and a Reconnect', async () => {
   await pressControls('Write to: AE01', 'Receive from: AE02', 'Connect');
 
   await restartApp();
@@ -49,7 +49,7 @@ it('remembers the choice across a restart and a Reconnect', async () => {
   expect(await isAtAnswered()).toBe(true);
 });
 
-it('lets the user correct a wrong choice', async () => {
+it('reconnects with other characteristics after a wrong choice', async () => {
   await pressControls('Write to: AE01', 'Receive from: 2A19', 'Connect');
   expect(await isAtAnswered()).toBe(false);
 

@@ -36,7 +36,7 @@ it('polls twelve sensors seven taps after connecting, with no typing', async () 
   expect(screen.getByLabelText(/^Errors: 0/)).toBeVisible();
 });
 
-it('gives the profile the serial settings that the scan found', async () => {
+it('stores the serial settings that the scan found in the profile', async () => {
   const platform = await scanSensorBus();
 
   await pressControls('Monitor all 12', 'Eastron SDM120', 'Create profile');
@@ -69,7 +69,7 @@ it('adds a template for a list of slave IDs, with no slave in its labels', async
   expect(voltages.map(({ slaveId }) => slaveId)).toEqual([1, 2, 3, 12]);
 });
 
-it('refuses more copies than a profile holds', async () => {
+it('rejects copies that exceed the register limit of a profile', async () => {
   await renderApp();
   await pressControls('Profiles tab', 'Add profile', 'From a template', 'Eastron SDM630');
 

@@ -26,7 +26,7 @@ beforeEach(async () => {
   await renderApp();
 });
 
-it('leaves the navigation bar to the tab bar, and clears it on a screen without tabs', async () => {
+it('pads the bottom inset only on a screen without a tab bar', async () => {
   await pressControl('Settings');
 
   const margins = screen
@@ -45,7 +45,7 @@ describe('a menu', () => {
   it.each([
     ['Back', pressAndroidBack],
     ['a rotation', rotateScreen],
-  ])('closes on %s, and its screen stays', async (_title, interrupt) => {
+  ])('closes on %s without leaving its screen', async (_title, interrupt) => {
     await interrupt();
 
     expect(screen.queryAllByRole('menuitem')).toHaveLength(0);

@@ -50,27 +50,30 @@ it.each([
   ['ble', 'Cancel and USB', 'usb'],
   ['ble', 'an unplug', 'ble'],
   ['ble', 'Bluetooth off', 'nothing'],
-])('connecting over %s with %s leaves %s open, and says so', async (transport, name, expected) => {
-  for (const timeMs of [0, 150, 300, 450, 599]) {
-    const context = await createSlowContext();
-    const { bleSerial, connection, fakeClock, serialPort } = context;
-    void context.connectOver(transport);
-    await fakeClock.advanceTime(timeMs);
+])(
+  'connecting over %s with %s leaves %s open, with a matching state',
+  async (transport, name, expected) => {
+    for (const timeMs of [0, 150, 300, 450, 599]) {
+      const context = await createSlowContext();
+      const { bleSerial, connection, fakeClock, serialPort } = context;
+      void context.connectOver(transport);
+      await fakeClock.advanceTime(timeMs);
 
-    INTERRUPTIONS[name](context, transport);
-    await fakeClock.advanceTime(5000);
+      INTERRUPTIONS[name](context, transport);
+      await fakeClock.advanceTime(5000);
 
-    expect([serialPort.isOpen(), bleSerial.isConnected()]).toEqual([
-      expected === 'usb',
-      expected === 'ble',
-    ]);
-    expect(connection.getState()).toMatchObject(
-      expected === 'nothing'
-        ? { state: expect.stringMatching(/^(disconnected|error)$/) }
-        : { state: 'connected', transport: expected },
-    );
-  }
-});
+      expect([serialPort.isOpen(), bleSerial.isConnected()]).toEqual([
+        expected === 'usb',
+        expected === 'ble',
+      ]);
+      expect(connection.getState()).toMatchObject(
+        expected === 'nothing'
+          ? { state: expect.stringMatching(/^(disconnected|error)$/) }
+          : { state: 'connected', transport: expected },
+      );
+    }
+  },
+);
 
 it.each([
   ['a double tap', ({ bleScanner }) => bleScanner.startScan()],

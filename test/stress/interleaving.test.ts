@@ -15,7 +15,7 @@ const PARAMETERS = {
 const TIMEOUT_MS = 900_000;
 
 it(
-  'operations and disturbances in any order transmit only what was asked for, and end idle',
+  'transmits only requested frames and ends idle for any order of operations and disturbances',
   () =>
     assert(
       asyncProperty(scenarioArbitrary, async (scenario) => {

@@ -8,14 +8,14 @@ function renderChange(oldText, newText) {
   return screen.getByText(newText);
 }
 
-it('shrinks a value that outgrows the card', () => {
+it('reduces the font size of a value that is wider than the card', () => {
   expect(renderChange('981.25', '3281.25')).toHaveStyle({ fontSize: 21 });
 });
 
-it('keeps the size when a value loses its decimals', () => {
+it('keeps the font size when a value has fewer decimals than the previous one', () => {
   expect(renderChange('3281.25', '3281')).toHaveStyle({ fontSize: 21 });
 });
 
-it('returns to the full size after a much longer value', () => {
+it('restores the maximum font size after a much longer value', () => {
   expect(renderChange('-1.234567e-38', '25.3')).toHaveStyle({ fontSize: 32 });
 });

@@ -60,11 +60,11 @@ it.each([
   ['an index whose maps are missing', packWithoutMaps, 'damaged'],
   ['a file over the limit', () => new Uint8Array(51 * 1024 * 1024), 'tooLarge'],
   ['a ZIP over the unpacked limit', packOversizedLibrary, 'tooLargeUnpacked'],
-])('refuses %s', (_title, createBytes, errorCause) => {
+])('rejects %s', (_title, createBytes, errorCause) => {
   expect(LibraryArchive.open(createBytes())).toEqual({ errorCause });
 });
 
-it('refuses a map in which damage has changed an address', () => {
+it('rejects a map with a corrupted address', () => {
   const bytes = packLibrary([METER], 0);
   bytes[Buffer.from(bytes).indexOf(':7777') + 1] ^= 1;
   const { archive } = LibraryArchive.open(bytes);

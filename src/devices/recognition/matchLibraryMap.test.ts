@@ -49,7 +49,7 @@ it.each([
   [0, []],
   [1, ['likely EM540']],
   [0xffff, []],
-])('with the model code %i, gives %j', async (code, expected) => {
+])('with the model code %i, returns %j', async (code, expected) => {
   expect(await listMatches(createDevice(code), createCodeMap(code))).toEqual(expected);
 });
 
@@ -57,7 +57,7 @@ it.each([
   [1760, ['likely EM540']],
   [103, []],
   [1, []],
-])('with the code %i amid data that the map does not list, gives %j', async (code, expected) => {
+])('with the code %i among unlisted non-zero registers, returns %j', async (code, expected) => {
   const controller = createDevice(code, { registerCount: 1000 });
 
   expect(await listMatches(controller, createCodeMap(code))).toEqual(expected);
@@ -83,7 +83,7 @@ it('rejects the code 1 on a device whose other addresses read as 0', async () =>
   expect(await listMatches(slave, createCodeMap(1))).toEqual([]);
 });
 
-it('rejects a code amid noise that is mostly zeros', async () => {
+it('rejects a code within random data that is mostly zeros', async () => {
   const slave = fillUnmappedAddresses(createDevice(1760), (address) => (address % 8 === 1 ? 9 : 0));
 
   expect(await listMatches(slave, createCodeMap(1760))).toEqual([]);
@@ -93,11 +93,11 @@ it.each([
   [{ enum: { 1760: 'EM540 X', 1761: 'EM540 PFA' } }, ['certain EM540 X']],
   [{ enum: { 1760: 'EM540 X', 1761: 'Off' } }, []],
   [{ enum: { 1760: 'EM540 X' }, access: 'RW' }, []],
-])('with the register %j, which has no role, gives %j', async (register, expected) => {
+])('with the register %j, which has no role, returns %j', async (register, expected) => {
   expect(await listMatches(createDevice(1760), createMap(register))).toEqual(expected);
 });
 
-it('calls two models with the same code likely', async () => {
+it('rates two models with the same code as likely', async () => {
   const sibling = createMap({ role: 'model', enum: { 1760: 'EM530' } }, { model: 'EM530' });
 
   expect(await listMatches(createDevice(1760), createCodeMap(1760), sibling)).toEqual([
@@ -119,7 +119,7 @@ it.each([
   ['EM540-H', []],
   ['XEM540', []],
   ['', []],
-])('with the model text "%s", gives %j', async (text, expected) => {
+])('with the model text "%s", returns %j', async (text, expected) => {
   const slave = createDevice(0);
   setRawValue(slave, TEXT_REGISTER, text);
 
@@ -128,13 +128,13 @@ it.each([
   ).toEqual(expected);
 });
 
-it('calls a match by reference values likely', async () => {
+it('rates a match by reference values as likely', async () => {
   expect(await listMatches(createDevice(0xd201), createMap({ reference: '0xD201' }))).toEqual([
     'likely null',
   ]);
 });
 
-it('drops a match by reference values once the model is known', async () => {
+it('discards a match by reference values once the model is identified', async () => {
   const sibling = createMap({ reference: 1760 }, { model: 'Gateway' });
 
   expect(await listMatches(createDevice(1760), sibling, createCodeMap(1760))).toEqual([
@@ -161,7 +161,7 @@ it.each([
   ['ACME Inc.', ['certain EM540']],
   ['Other Controls', []],
 ])(
-  'with the FC43 vendor "%s" and a map that states no identity, gives %j',
+  'with the FC43 vendor "%s" and a map without an identity, returns %j',
   async (vendor, expected) => {
     const slave = createDevice(0, { identification: [vendor, 'EM540', '1.0'] });
 

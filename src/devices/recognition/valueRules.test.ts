@@ -77,7 +77,7 @@ describe.each(DEVICES)('%s', (_name, createSlave, expectedIds) => {
     expect(await listMatches(createSlave())).toEqual(expectedIds);
   });
 
-  it('matches the same if its unused addresses read as 0', async () => {
+  it('returns the same matches if its unused addresses read as 0', async () => {
     const slave = createSlave();
     const filledSlave = new SimulatedSlave(slave.id, slave.options);
     for (const fc of [1, 2, 3, 4]) {
@@ -97,18 +97,18 @@ it.each([
   expect(await listMatches(fillUnmappedAddresses(new SimulatedSlave(100), getWord))).toEqual([]);
 });
 
-it('takes an SDM630 that is wired to one phase for an SDM630', async () => {
+it('identifies an SDM630 that is wired to one phase', async () => {
   const meter = createEnergyMeter(1);
   meter.inputRegisters.setValues(2, [0, 0, 0, 0]);
 
   expect(await listMatches(meter)).toEqual(['eastron-sdm630']);
 });
 
-it('does not take a temperature and a humidity for the voltage and current of a PZEM-017', async () => {
+it('does not match a temperature and a humidity to the voltage and current of a PZEM-017', async () => {
   expect(await listMatches(createDevice('pzem-017', { voltage: 253, current: 482 }))).toEqual([]);
 });
 
-it('never calls a match by values certain', async () => {
+it('never rates a match by values as certain', async () => {
   const { candidates } = await recognizeSlave(createEnergyMeter(1));
 
   expect(candidates).toMatchObject([{ source: 'template', isCertain: false }]);

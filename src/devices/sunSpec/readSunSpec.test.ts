@@ -22,7 +22,7 @@ function findRegister({ profile }, label) {
   return profile.registers.find((register) => register.label === label);
 }
 
-it('names the simulated inverter, scales its values and lists the model that it leaves out', async () => {
+it('reports the simulated inverter, scales its values and lists the model that it omits', async () => {
   const { candidates, properties } = await recognizeSlave(createInverter(2, new FakeClock()));
 
   expect(candidates).toMatchObject([
@@ -60,7 +60,7 @@ it.each([
   [211, 124, 'Energy imported', 66, null, 'float32'],
   [214, 124, 'Events', 122, null, 'uint32'],
 ])(
-  'in model %i of length %i, puts %s at offset %i',
+  'in model %i of length %i, maps %s to offset %i',
   async (id, length, label, offset, scaleOffset, dataType) => {
     expect(findRegister(await recognizeChain([[id, length]]), label)).toMatchObject({
       address: 40071 + offset,
@@ -84,11 +84,11 @@ it.each([
   },
 );
 
-it('leaves out the phases that a single-phase model lacks', async () => {
+it('omits the unused phases of a single-phase model', async () => {
   expect(findRegister(await recognizeChain([[101, 50]]), 'Current L2')).toBeUndefined();
 });
 
-it('tells the values of an inverter from those of the meter that it lists', async () => {
+it('distinguishes the values of an inverter from those of its attached meter', async () => {
   const candidate = await recognizeChain([
     [103, 50],
     [1, 65],
@@ -100,7 +100,7 @@ it('tells the values of an inverter from those of the meter that it lists', asyn
   expect(findRegister(candidate, 'Meter 1: Power').address).toBe(40206);
 });
 
-it('does not cover a model whose length differs from the standard', async () => {
+it('reports a model with a non-standard length as not covered', async () => {
   const candidate = await recognizeChain([[103, 48]]);
 
   expect(candidate.uncoveredModelIds).toEqual([103]);

@@ -48,7 +48,7 @@ const streamArbitrary = fc
   )
   .map((parts) => Uint8Array.from(parts.flatMap((part) => [...part])));
 
-it('gives the same segments for any chunking', () => {
+it('returns the same segments for any chunking', () => {
   const chunkLengths = fc.array(fc.integer({ min: 1, max: 70 }), { minLength: 1 });
   fc.assert(
     fc.property(streamArbitrary, chunkLengths, (stream, lengths) => {
@@ -58,7 +58,7 @@ it('gives the same segments for any chunking', () => {
   );
 });
 
-it('puts every byte into exactly one segment', () => {
+it('assigns every byte to exactly one segment', () => {
   fc.assert(
     fc.property(streamArbitrary, (stream) => {
       expect(splitStream(stream, [7]).segments.flatMap(({ bytes }) => [...bytes])).toEqual([
@@ -68,7 +68,7 @@ it('puts every byte into exactly one segment', () => {
   );
 });
 
-it('starts in the middle of a frame', () => {
+it('synchronises to a stream that starts in the middle of a frame', () => {
   expect(splitHex(`00 FD 79 C5 ${REQUEST} ${RESPONSE}`)).toEqual([
     'noise 00 FD 79 C5',
     `request ${REQUEST}`,
@@ -85,7 +85,7 @@ it('recovers at silence from noise that declares a long frame', () => {
   expect(getTexts()).toEqual(['noise 07 03 F0', `request ${REQUEST}`]);
 });
 
-it('keeps a frame whole across a short silence', () => {
+it('does not split a frame at a short silence', () => {
   const { splitter, getTexts } = createSplitter();
 
   splitter.addChunk(parseHex('01 03 00 00 00')!, 100);

@@ -36,7 +36,7 @@ describe.each([
     expect(formatWithoutCrc(parseFields(fields).request)).toBe(expected);
   });
 
-  it('reopens with the same frame', () => {
+  it('restores a draft that encodes to the same frame', () => {
     const draft = createRequestDraft(parseFields(fields).request);
 
     expect(formatWithoutCrc(parseRequestDraft(draft, true).request)).toBe(expected);
@@ -85,7 +85,7 @@ it('has no request while its only value is invalid', () => {
   expect(parseFields({ fc: 6, valueTexts: ['-5'] }).request).toBeNull();
 });
 
-it('does not turn a register value into a coil state', () => {
+it('does not convert a register value to a coil state', () => {
   expect(parseFields({ fc: 5, valueTexts: ['1'] }).request.values).toEqual([0]);
 });
 
@@ -95,7 +95,7 @@ it('ignores invalid fields that the function code does not use', () => {
   expect(formatWithoutCrc(request)).toBe('01 03 00 00 00 01');
 });
 
-it('reopens any words unchanged in any format, including NaN, -0 and an incomplete value', () => {
+it('round-trips any words in any format, including NaN, -0 and an incomplete value', () => {
   const word = fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 0x8000, 0x7fc0, 0xffff));
   const formats = fc.record({
     dataType: fc.constantFrom(...writeFormatSchema.shape.dataType.options),

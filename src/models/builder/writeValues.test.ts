@@ -14,13 +14,13 @@ it.each([
   ['16384,0', 'uint16'],
   ['100,200,300', 'uint32'],
   ['1,500.5', 'float32'],
-])('refuses the ambiguous comma in %s as %s', (text, dataType) => {
+])('rejects the ambiguous comma in %s as %s', (text, dataType) => {
   expect(splitValueList(text, { dataType }).error).toBe(
     `The comma in ${text} is unclear. Put a space after it if it separates values.`,
   );
 });
 
-it('refuses an empty list', () => {
+it('rejects an empty list', () => {
   expect(splitValueList(' \n', { dataType: 'uint16' })).toEqual({
     error: 'Enter at least one value',
   });

@@ -16,14 +16,17 @@ function runCheck(getValue, delayedIndex = Infinity) {
 
 const getRisingValue = (address, requestIndex) => 1000 * address + requestIndex;
 
-it('passes a prompt slave whose values move', async () => {
+it('accepts an in-order slave whose values change', async () => {
   expect(await runCheck(getRisingValue)).toBe(true);
 });
 
-it('does not pass a slave whose two values are equal', async () => {
+it('rejects a slave whose two values are equal', async () => {
   expect(await runCheck(() => 7)).toBe(false);
 });
 
-it.each([0, 9, 17, 18, 19])('does not pass a slave that falls behind at step %d', async (index) => {
-  expect(await runCheck(getRisingValue, index)).toBe(false);
-});
+it.each([0, 9, 17, 18, 19])(
+  'rejects a slave that starts to lag by one response at step %d',
+  async (index) => {
+    expect(await runCheck(getRisingValue, index)).toBe(false);
+  },
+);

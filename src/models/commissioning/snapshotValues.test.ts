@@ -19,7 +19,7 @@ it.each([
   ).toHaveLength(expectedCount);
 });
 
-it('refuses a profile whose registers differ only in their names', () => {
+it('reports a mismatch for registers that differ only in their labels', () => {
   const otherRegisters = registers.map((register) => ({ ...register, label: 'Other' }));
 
   expect(findMismatches(values, otherRegisters)).toHaveLength(3);

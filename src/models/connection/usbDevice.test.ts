@@ -17,7 +17,7 @@ it.each([
   ['CH340', {}],
   ['FTDI FT2232 port 2', { vendorId: 0x0403, productId: 0x6010, portIndex: 1, portCount: 2 }],
   ['PL2303', { vendorId: 0x067b, productId: 0x23a3, driverName: 'ProlificSerialDriver' }],
-])('names the chip %s', (expected, fields) => {
+])('identifies the chip %s', (expected, fields) => {
   expect(getUsbDeviceName({ ...CH340, ...fields })).toBe(expected);
 });
 

@@ -46,7 +46,7 @@ it.each([
   ['a value that has just moved on', [1, 184, 0x422a, 0x51ec], 0, '2 float32 AB_CD 1'],
   ['a table that starts at 1', [1, 184, 0x422a, 0x0100], 1, '3 float32 AB_CD 1'],
 ])(
-  'takes the aligned one of two overlapping floats, with %s',
+  'selects the aligned one of two overlapping floats, with %s',
   (_, words, startAddress, expected) => {
     expect(searchWords('42.5', words, 1, startAddress)).toEqual([expected]);
   },
@@ -56,7 +56,7 @@ it('does not match a value that a display would round differently', () => {
   expect(searchWords('23.5', [234, 236, 2356, 23, 24])).toEqual([]);
 });
 
-it('does not join registers across a gap', () => {
+it('does not combine registers across an address gap', () => {
   expect(searchWords('23.5', [0x41bc, 0x0000], 2)).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ function createFullList() {
   return list.getEvents();
 }
 
-it('joins the outages of a burst, and adds up their time', () => {
+it('merges the outages of a burst, with the sum of their durations', () => {
   const list = new EventList(0);
   [0, 30_000, 70_000].forEach((startMs) => addOutage(list, 7, startMs, 2000));
 
@@ -26,13 +26,13 @@ it('joins the outages of a burst, and adds up their time', () => {
   expect(describeEvent(list.getEvents()[0]).detail).toMatch(/^3 times until \S+, 6 s in all$/);
 });
 
-it('keeps outages apart that are over a minute apart', () => {
+it('does not merge outages that are over a minute apart', () => {
   const list = new EventList(0);
   [0, 63_000].forEach((startMs) => addOutage(list, 7, startMs, 2000));
   expect(list.getEvents()).toHaveLength(2);
 });
 
-it('joins a repeated write, but not a write of another value', () => {
+it('merges a repeated write, but not a write of another value', () => {
   const list = new EventList(0);
   for (const requestText of ['write 1', 'write 1', 'write 2']) {
     const details = { kind: 'write', slaveId: 1, requestText, outcomeText: 'OK' };
@@ -41,7 +41,7 @@ it('joins a repeated write, but not a write of another value', () => {
   expect(list.getEvents().map(({ occurrenceCount }) => occurrenceCount)).toEqual([2, 1]);
 });
 
-it('stays at its limit while a slave flaps, with exact totals', () => {
+it('keeps exact totals when a flapping slave exceeds the entry limit', () => {
   const events = createFullList();
 
   expect(events).toHaveLength(MAX_EVENT_COUNT);

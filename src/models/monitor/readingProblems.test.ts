@@ -10,12 +10,12 @@ function describeSlaveFailures(failuresBySlaveId) {
   );
 }
 
-it('names consecutive slaves as a range', () => {
+it('formats consecutive slave IDs as a range', () => {
   const { title } = describeSlaveFailures({ 1: SILENCE, 2: SILENCE, 3: SILENCE, 12: SILENCE });
   expect(title).toBe('Slaves 1–3, 12: No response');
 });
 
-it('names the slaves of each cause, the most widespread cause first', () => {
+it('lists the slaves of each cause, the most frequent cause first', () => {
   const { message } = describeSlaveFailures({ 1: { exceptionCode: 2 }, 5: SILENCE, 7: SILENCE });
   expect(message).toMatch(/^Slaves 5, 7: No response\..*\n\nSlave 1: Exception 02/);
 });

@@ -8,11 +8,11 @@ function listSections(registers) {
   ]);
 }
 
-it('gives a few registers no group headings', () => {
+it('adds no group headings to a short register list', () => {
   expect(listSections([{ group: 'Power' }, { group: 'Energy' }])).toEqual([['', 2]]);
 });
 
-it('collects the registers of a group that are apart in the profile', () => {
+it('collects the non-adjacent registers of a group in one section', () => {
   const registers = Array(4)
     .fill([{ group: 'Power' }, { group: 'Energy' }, {}])
     .flat();

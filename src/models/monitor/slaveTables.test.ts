@@ -9,7 +9,7 @@ function listRows(registers, maxColumnCount = 3) {
     .map((row) => [row.slaveId, ...row.registers.map(({ id }) => id)].join(' '));
 }
 
-it('has no table if all slaves differ', () => {
+it('returns no table if all slaves have different registers', () => {
   expect(listRows([{ label: 'Voltage' }, { label: 'Pressure', slaveId: 2 }])).toEqual([]);
 });
 
@@ -23,12 +23,12 @@ it('matches a label of format 1 that ends in its slave ID', () => {
   expect(listRows(registers)).toEqual(['1 r0', '2 r1']);
 });
 
-it('gives a different slave its own table', () => {
+it('creates a separate table for a slave with different registers', () => {
   const registers = [0, { address: 9, slaveId: 2 }, { slaveId: 3 }];
   expect(listRows(registers)).toEqual(['1 r0', '3 r2', '2 r1']);
 });
 
-it('continues below with the starred columns that do not fit', () => {
+it('wraps the starred columns that do not fit into another table', () => {
   const registers = [
     { isStarred: true },
     { address: 1, isStarred: true },

@@ -71,7 +71,7 @@ it.each([
   expect(Object.keys(resolveDraft({ ...BASE, ...changes }).errors)).toEqual([field]);
 });
 
-it('refuses a label for a bit that the value does not have', () => {
+it('rejects a label for a bit that the value does not have', () => {
   const { errors } = resolveDraft(
     { ...BASE, displayFormat: 'bits' },
     { bitLabels: '0x80 = Fault' },
@@ -126,11 +126,11 @@ it.each([
   ['Holding register 0', 'Default'],
   ['Holding register 40001', 'Default'],
   ['Flow', 'Flow'],
-])('turns the label %j into %j when the address changes', (label, expected) => {
+])('changes the label %j to %j when the address changes', (label, expected) => {
   expect(editRegister({ ...BASE, label }, { address: 7 }).label).toBe(expected);
 });
 
-it('makes a holding register after a coil a uint16', () => {
+it('defaults to uint16 for a holding register after a coil', () => {
   const draft = createNextRegister({ ...BASE, fc: 1, dataType: 'bool' });
 
   expect(changeDraft(draft, { fc: 3 }).dataType).toBe('uint16');

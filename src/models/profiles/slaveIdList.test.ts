@@ -13,6 +13,6 @@ it.each([
   ['0-3', /minimum is 1/],
   ['1-99999999', /maximum is 247/],
   ['250', /allow it in Settings/],
-])('refuses %j', (text, expected) => {
+])('rejects %j', (text, expected) => {
   expect(parseSlaveIdList(text, false).error).toMatch(expected);
 });

@@ -10,7 +10,7 @@ it.each([
   expect(parseValueLabels(text)).toEqual({ value: expected });
 });
 
-it('names the line that has no value', () => {
+it('reports the line that has no value', () => {
   expect(parseValueLabels('0 = Stopped\nRunning').error).toMatch(/^Line 2: write one value/);
 });
 
@@ -24,7 +24,7 @@ it.each([
 });
 
 it.each(['0=Stopped 1=Running', '0: Alarm 1: Overheat'])(
-  'refuses the ambiguous line %j',
+  'rejects the ambiguous line %j',
   (text) => {
     expect(parseValueLabels(text).error).toMatch(/^Line 1: write one value/);
   },
@@ -38,7 +38,7 @@ it('keeps an equals sign inside a label', () => {
   expect(parseValueLabels('1 = Speed = 0')).toEqual({ value: { 1: 'Speed = 0' } });
 });
 
-it('refuses a second label for one value', () => {
+it('rejects a second label for one value', () => {
   expect(parseValueLabels('1 = On\n01 = Running')).toEqual({
     error: 'Line 2: 1 already has a label',
   });

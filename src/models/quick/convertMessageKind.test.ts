@@ -25,7 +25,7 @@ it.each([
   ['text', { text: 'AT' }],
   ['a wrong CRC', { payloadHex: '01 03 00 00 00 01 84 0B' }],
   ['a quantity of 0', { payloadHex: '01 03 00 00 00 00 45 CA' }],
-])('reports a step with %s as lost', (_title, step) => {
+])('reports a step with %s as not convertible', (_title, step) => {
   const { lostStepNumbers } = convertSteps([{ payloadHex: '01 03 00 00 00 01 84 0A' }, step]);
 
   expect(lostStepNumbers).toEqual([2]);

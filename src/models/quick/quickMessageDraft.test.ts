@@ -16,7 +16,7 @@ it.each([
   ['no bytes', { payloadText: '', lineEnding: 'none' }],
   ['more than 4096 bytes', { payloadText: 'x'.repeat(4095) }],
   ['an invalid delay', { delayAfterMs: NaN }],
-])('names a step with %s', (_title, fields) => {
+])('reports a step with %s', (_title, fields) => {
   const draft = createMessageDraft(MESSAGE);
   Object.assign(draft.steps[1], fields);
 
@@ -29,7 +29,7 @@ it('requires a name', () => {
   });
 });
 
-it('refuses more than 100 steps', () => {
+it('rejects more than 100 steps', () => {
   const message = createMessage('Long', Array(101).fill({ text: 'A' }));
 
   expect(parseMessageDraft(createMessageDraft(message))).toEqual({

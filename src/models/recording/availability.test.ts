@@ -26,7 +26,7 @@ it('ignores the part of a pause that follows the last row', () => {
   expect(worst.ratio).toBe(0.5);
 });
 
-it('lists a slave with errors before the faultless ones', () => {
+it('lists a slave with errors before those without', () => {
   const slaves = listSlaves([1000, 'instant', { kind: 'error', slaveId: 2, cause: 'crc' }]);
   expect(slaves.map(({ slaveId }) => slaveId)).toEqual([2, 1, 3]);
   expect(describeFaults(slaves[0])).toBe('1 error');

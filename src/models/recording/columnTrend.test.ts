@@ -5,7 +5,7 @@ const DURATIONS_MS = [1, 4, 8, 19, 30, 40, 61, 115, 250, 43_200, 900_000].map(
   (seconds) => seconds * 1000,
 );
 
-it.each(DURATIONS_MS)('covers a span of %i ms with one bucket to spare', (endMs) => {
+it.each(DURATIONS_MS)('covers a span of %i ms with one extra bucket', (endMs) => {
   const { bucketMs } = selectSpanWindow({ startMs: 0, endMs });
 
   expect(bucketMs * (TREND_BUCKET_COUNT - 1)).toBeGreaterThanOrEqual(endMs);

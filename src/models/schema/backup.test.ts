@@ -13,7 +13,7 @@ function parseText(text: string) {
   return parseBackup(Buffer.from(text));
 }
 
-it('parses its own backup', async () => {
+it('round-trips a backup', async () => {
   const data = {
     profiles: loadTemplates().map(({ profile }) => profile),
     quickMessages: [createMessage('Grüße', [{ text: '"a": \\u003a\n' }])],
@@ -22,7 +22,7 @@ it('parses its own backup', async () => {
   expect((await parseText(await encodeText(data))).value).toMatchObject({ ...data, problems: [] });
 });
 
-it('leaves out the register fields that have their default', async () => {
+it('omits the register fields that have their default', async () => {
   const { profiles } = JSON.parse(
     await encodeText({ profiles: [buildProfile([{ alarmLow: 0 }])] }),
   );
@@ -42,7 +42,7 @@ it.each([
   ['{"version":1,"profiles":[', 'not a complete Twinlead backup'],
   ['{"version":3,"profiles":[]}', 'newer version of Twinlead'],
   ['{"version":"one","profiles":[]}', 'unknown format version "one"'],
-])('refuses %s', async (text, cause) => {
+])('rejects %s', async (text, cause) => {
   expect((await parseText(text)).error).toContain(cause);
 });
 

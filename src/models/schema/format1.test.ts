@@ -10,7 +10,7 @@ it.each([
   ['Slave ID (slave 2)', 257, { role: 'slaveId', readMode: 'once' }],
   ['Parity and stop bits', 18, { role: 'parity', readMode: 'once' }],
   ['Control word', 99, { role: 'command', readMode: 'cycle' }],
-])('gives the template register %s at %d its role', (label, address, expected) => {
+])('assigns a role to the template register %s at %d', (label, address, expected) => {
   expect(migrateRegister({ label, fc: 3, address })).toMatchObject(expected);
 });
 
@@ -18,7 +18,7 @@ it.each([
   { label: 'Setpoint', fc: 3, address: 20 },
   { label: 'Slave ID', fc: 3, address: 21 },
   { label: 'Slave ID', fc: 4, address: 20 },
-])('gives no role to %j', (register) => {
+])('assigns no role to %j', (register) => {
   expect(migrateRegister(register).role).toBeUndefined();
 });
 

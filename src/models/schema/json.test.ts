@@ -1,7 +1,7 @@
 import { parseJsonObject } from './json';
 
 it.each(['{"a":1,"a":2}', '{"list":[{"a":1,"\\u0061":2}]}', '{"a":1,"a":"\\u003a"}'])(
-  'refuses the repeated key in %s',
+  'rejects the repeated key in %s',
   (text) => {
     expect(parseJsonObject(text).error).toContain('same key twice');
   },

@@ -31,6 +31,6 @@ it.each([
   [{ alarmHigh: '1,000' }, 'The alarm high “1,000” is not valid.'],
   [{ slaveId: 300 }, 'The slave ID is over the limit of 255.'],
   [{ scale: 0 }, 'The scale cannot be 0.'],
-])('refuses %j and names the register', (changes, expected) => {
+])('rejects %j and reports the register', (changes, expected) => {
   expect(parseEditedRegister(changes).error).toBe(`Register 2, “Flow”: ${expected}`);
 });

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS } from './settings';
 
 const boiler = createProfile({ id: 'a', createdAt: 0, name: 'Kessel Süd' });
 
-it('restores a profile that was edited since as a copy', () => {
+it('restores a profile as a copy if it was edited after the backup', () => {
   const [copy] = findMissingItems([{ ...boiler, slaveId: 9 }], [boiler]);
   expect(copy).toMatchObject({ name: 'Kessel Süd (2)', slaveId: 1 });
   expect(copy.id).not.toBe('a');

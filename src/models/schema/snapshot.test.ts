@@ -21,7 +21,7 @@ function parseFile(value, fields = {}) {
   return parseSnapshotFile(new TextEncoder().encode(JSON.stringify(file)));
 }
 
-it('takes a value without quotes', () => {
+it('accepts an unquoted value', () => {
   expect(parseFile(2.5).value.values[0].value).toBe('2.5');
 });
 
@@ -30,6 +30,6 @@ it.each([
   ['1,500', {}, 'Register 1, “Ramp”: Write 1500 or 1.5.'],
   ['1', { version: 99 }, 'from a newer version'],
   ['1', { values: undefined }, 'This file is not a snapshot.'],
-])('refuses the value %s with the fields %j', (value, fields, expectedError) => {
+])('rejects the value %s with the fields %j', (value, fields, expectedError) => {
   expect(parseFile(value, fields).error).toContain(expectedError);
 });

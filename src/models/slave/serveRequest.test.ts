@@ -66,7 +66,7 @@ it.each([
   ['a byte count that contradicts the quantity', '10 000A 0002 02 0001', 3],
   ['FC23 that reads 126 and writes an unlisted address', '17 000A 007E 0000 0001 02 0001', 3],
   ['a range past the last address', '03 FFFF 0002', 2],
-])('refuses %s, which no register can change', (_, request, exceptionCode) => {
+])('rejects %s, which no register can change', (_, request, exceptionCode) => {
   expect(servePdus([request])).toEqual(
     Uint8Array.of(parseHexBytes(request)[0] | 0x80, exceptionCode),
   );
@@ -80,7 +80,7 @@ it.each([
   ['a write to a read-only register', '06 000C 0001'],
   ['a write between two registers', '06 000D 0001'],
   ['a write to an unlisted coil', '05 0004 FF00'],
-])('gives exception 02 for %s until the profile is extended', (_, request) => {
+])('returns exception 02 for %s until the profile is extended', (_, request) => {
   const functionCode = parseHexBytes(request)[0];
 
   expect(servePdus([request])).toEqual(Uint8Array.of(functionCode | 0x80, 2));

@@ -28,7 +28,7 @@ it.each([
   [{ dataType: 'float32' }, '1e39', 'This number is too large for float32'],
   [{ dataType: 'float32' }, '', 'Enter a number'],
   [{ dataType: 'string', registerCount: 1 }, 'ABC', 'At most 2 characters fit'],
-])('refuses for a register %j the value %j', (fields, text, error) => {
+])('rejects for a register %j the value %j', (fields, text, error) => {
   expect(setValues([[fields, text]])).toEqual({ errors: [error], words: [0] });
 });
 
@@ -51,7 +51,7 @@ it('sets a listed exponent before the values that use it', () => {
   expect(setValues(entries, 2).words).toEqual([23050, 0xfffe]);
 });
 
-it('chooses an unlisted exponent that keeps every value that shares it', () => {
+it('chooses an unlisted exponent that can represent every value that shares it', () => {
   const entries = [
     [{ scaleFactorAddress: 2 }, '230'],
     [{ address: 1, scaleFactorAddress: 2 }, '1.25'],

@@ -31,7 +31,7 @@ it.each([
   );
 });
 
-it('follows a log that drops its oldest entries and replaces its newest', () => {
+it('updates its matches when the log drops its oldest entries and replaces its newest', () => {
   const filterEntries = createEntryFilter({ query: '', direction: 'all' }, 'zeroBased');
   filterEntries(ENTRIES);
 
@@ -40,14 +40,14 @@ it('follows a log that drops its oldest entries and replaces its newest', () => 
   expect(getIds(matches)).toEqual([2, 3, 5]);
 });
 
-it('tests the newest line again after it has grown', () => {
+it('matches the newest line again after bytes are appended to it', () => {
   const filterEntries = createEntryFilter({ query: 'ready', direction: 'all' }, 'zeroBased');
   filterEntries([{ id: 0, dir: 'rx', bytes: 'rea' }]);
 
   expect(getIds(filterEntries([{ id: 0, dir: 'rx', bytes: 'ready' }]))).toEqual([0]);
 });
 
-it('keeps no match of a cleared log', () => {
+it('has no matches after the log is cleared', () => {
   const filterEntries = createEntryFilter({ query: '', direction: 'tx' }, 'zeroBased');
   filterEntries(ENTRIES);
 

@@ -11,7 +11,7 @@ it.each([
   expect(getTextSpans(bytes, mode)).toEqual([{ text: expectedText, ansiColor: null }]);
 });
 
-it('turns ANSI sequences into colours', () => {
+it('converts ANSI sequences to colours', () => {
   expect(getTextSpans('\x1b[0;31mE (5) failed\x1b[0m\n', 'ascii')).toEqual([
     { text: 'E (5) failed', ansiColor: 'ansi-red' },
     { text: '<LF>', ansiColor: null },

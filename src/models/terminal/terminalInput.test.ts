@@ -25,11 +25,11 @@ it.each([
   expect(formatHex(encodeTerminalInput(input).value)).toBe(expectedHex);
 });
 
-it.each(['1 3', '010', '0G', '0x01'])('refuses the hex "%s"', (text) => {
+it.each(['1 3', '010', '0G', '0x01'])('rejects the hex "%s"', (text) => {
   expect(encodeTerminalInput({ ...HEX, text })).toEqual({ error: 'Invalid hex' });
 });
 
-it('refuses more than 4096 bytes', () => {
+it('rejects more than 4096 bytes', () => {
   expect(encodeTerminalInput({ ...TEXT, text: 'x'.repeat(4095) })).toEqual({
     error: 'This is 4097 bytes. Send at most 4096 at a time.',
   });

@@ -26,7 +26,7 @@ it('parses the six-digit reference 400001 as address 0', () => {
 });
 
 it.each(['30001', '40000', '465537', '12'])(
-  'refuses %s as a holding register reference',
+  'rejects %s as a holding register reference',
   (text) => {
     expect(parseAddress(text, 3, 'modicon')).toEqual({
       error: 'References of holding registers start at 40001',

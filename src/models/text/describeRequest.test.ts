@@ -58,7 +58,7 @@ describe('describeResponse', () => {
     expect(describeResponse(request, { ...RESPONSE, status: 'ok', data })).toBe(expectedText);
   });
 
-  it('names an exception', () => {
+  it('describes an exception response', () => {
     expect(describeResponse(READ, { ...RESPONSE, status: 'exception', exceptionCode: 2 })).toBe(
       'Slave 1, Exception 02, illegal data address',
     );

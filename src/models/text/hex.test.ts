@@ -4,7 +4,7 @@ it.each(['01 0a ff', '010AFF', ' 01\t0Aff\n'])('parses %j', (text) => {
   expect([...parseHex(text)]).toEqual([1, 10, 255]);
 });
 
-it.each(['1 3', '013', '0G', '0x01'])('refuses %j', (text) => {
+it.each(['1 3', '013', '0G', '0x01'])('rejects %j', (text) => {
   expect(parseHex(text)).toBeNull();
 });
 

@@ -14,13 +14,13 @@ it.each([
 });
 
 it.each(['', '-', '1.2.3', '1,234.5', '12abc', 'Infinity', '1 2'])(
-  'refuses the decimal "%s"',
+  'rejects the decimal "%s"',
   (text) => {
     expect(parseDecimal(text)).toEqual({ error: 'Enter a number' });
   },
 );
 
-it('names both readings of an ambiguous comma', () => {
+it('reports both interpretations of an ambiguous comma', () => {
   expect(parseDecimal('1,500')).toEqual({ error: 'Write 1500 or 1.5' });
 });
 
@@ -34,7 +34,7 @@ it.each([
 });
 
 it.each(['115,200', '1.000', '60 000'])(
-  'names the thousands separator in the integer "%s"',
+  'reports the thousands separator in the integer "%s"',
   (text) => {
     expect(parseInteger(text, { min: 1, max: 921600 })).toEqual({
       error: 'Enter a whole number with no thousands separator',

@@ -65,7 +65,7 @@ it.each([
   ['Slave 2 holding register 5', 'Slave 2: Holding register 5'],
   ['Pump of slave 2', 'Pump of slave 2'],
   ['Link to slave 20', 'Slave 2: Link to slave 20'],
-])('names the slave once for the label %s', (label, expectedName) => {
+])('includes the slave ID once for the label %s', (label, expectedName) => {
   const register = createRegister({ id: 'r0', slaveId: 2, label });
   expect(getQualifiedName(register, 'zeroBased')).toBe(expectedName);
 });

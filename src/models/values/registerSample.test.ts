@@ -14,7 +14,7 @@ it.each([
   [0.3, SCALED, [3], 0xffff],
   [-5, { dataType: 'signMagnitude16', bitOffset: 0, bitCount: 8 }, [0x1a85], null],
   [16, { dataType: 'bcd16', sentinelLabels: { 22: 'Fault' } }, [0x0016], null],
-])('gives %d for %j', (value, fields, words, exponentWord) => {
+])('decodes %d for %j', (value, fields, words, exponentWord) => {
   expect(decodeWords(fields, words, exponentWord)).toEqual({ status: 'ok', value });
 });
 

@@ -5,7 +5,7 @@ import { isNumericRegister } from '../schema/register';
 import { formatScaledValue } from './registerValue';
 import { parseValueInput } from './valueInput';
 
-function parseAs(text, dataType, fields = {}) {
+function parseInput(text, dataType, fields = {}) {
   return parseValueInput(text, { dataType, wordOrder: 'AB_CD', ...fields });
 }
 
@@ -31,7 +31,7 @@ it.each([
   ['0x8001', 'int16', { displayFormat: 'hex', scale: 0.1 }, [0x8001]],
   ['50', 'uint16', { minValue: 50, maxValue: 50 }, [50]],
 ])('encodes %s as %s with %j', (text, dataType, fields, words) => {
-  expect(parseAs(text, dataType, fields)).toEqual({ value: words });
+  expect(parseInput(text, dataType, fields)).toEqual({ value: words });
 });
 
 it.each([
@@ -53,8 +53,8 @@ it.each([
   ['0x1A', 'bcd16', { displayFormat: 'hex' }, 'This is not a valid BCD 16 value'],
   ['0x10', 'uint16', { displayFormat: 'hex', maxValue: 15 }, 'The maximum is 15'],
   ['1', 'string', {}, 'Text is read-only'],
-])('refuses "%s" as %s with %j', (text, dataType, fields, error) => {
-  expect(parseAs(text, dataType, fields)).toEqual({ error });
+])('rejects "%s" as %s with %j', (text, dataType, fields, error) => {
+  expect(parseInput(text, dataType, fields)).toEqual({ error });
 });
 
 it.each([
@@ -74,7 +74,7 @@ it.each([
   });
 });
 
-it('accepts every displayed number and encodes words that display the same', () => {
+it('round-trips every displayed number through parsing and encoding', () => {
   const formats = fc.record({
     dataType: fc.constantFrom(...DATA_TYPES.filter((dataType) => isNumericRegister({ dataType }))),
     wordOrder: fc.constantFrom(...WORD_ORDERS),
@@ -96,6 +96,6 @@ it('accepts every displayed number and encodes words that display the same', () 
 it.each([
   ['2.000', 'uint16', 'Write 2000 or 2'],
   ['-1.500', 'float32', 'Write -1500 or -1.5'],
-])('refuses the ambiguous point in "%s" as %s', (text, dataType, error) => {
-  expect(parseAs(text, dataType)).toEqual({ error });
+])('rejects the ambiguous point in "%s" as %s', (text, dataType, error) => {
+  expect(parseInput(text, dataType)).toEqual({ error });
 });

@@ -24,7 +24,7 @@ it.each([
   ['7.5', PARITY, 'Choose one of 8N1, 8E1'],
   ['9600', { role: 'baudRate', valueLabels: { 2: '9600' } }, 'Choose one of 9600'],
   ['1', { scaleFactorAddress: 1 }, 'The device gives no valid scale factor for this value'],
-])('refuses %s for %j', (text, fields, error) => {
+])('rejects %s for %j', (text, fields, error) => {
   expect(parseWriteInput(text, buildRegister(fields))).toEqual({ error });
 });
 

@@ -32,7 +32,7 @@ describe('scan', () => {
     expect(clock.getPendingTimerCount()).toBe(0);
   });
 
-  it('keeps one unfiltered low-latency native scan when it is started twice', async () => {
+  it('runs one unfiltered low-latency native scan when it is started twice', async () => {
     const { bleSerial, ble, clock } = await createBleFixture();
     void bleSerial.scan(10_000);
     await clock.advanceTime(6000);
@@ -116,7 +116,7 @@ describe('connect', () => {
     });
   });
 
-  it('keeps only the later of two overlapping calls', async () => {
+  it('connects only for the later of two overlapping calls', async () => {
     const { bleSerial, ble } = await createBleFixture();
     const results = await Promise.allSettled([
       bleSerial.connect(PERIPHERAL_ID),

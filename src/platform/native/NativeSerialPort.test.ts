@@ -53,17 +53,17 @@ describe('devices', () => {
       await serialPort.open('1003:0', CONFIG);
     });
 
-    it('has released the first', () => {
+    it('has closed the first device', () => {
       expect([...usb.openPorts.keys()]).toEqual([1003]);
     });
 
-    it('ignores data from the first', () => {
+    it('ignores data from the first device', () => {
       usb.receiveBytes(1002, [1]);
       expect(events).toEqual([]);
     });
   });
 
-  it('keeps only the later of two overlapping opens', async () => {
+  it('leaves only the port of the later of two overlapping calls open', async () => {
     const results = await Promise.allSettled([
       serialPort.open('1002:0', CONFIG),
       serialPort.open('1002:0', { ...CONFIG, baudRate: 19200 }),

@@ -21,7 +21,7 @@ beforeEach(() => {
   platform = createNativePlatform();
 });
 
-it('keeps documents, recordings and exports in separate directories', () => {
+it('stores documents, recordings and exports in separate directories', () => {
   const { documentFiles, recordingFiles, cacheFiles } = platform;
   expect([documentFiles, recordingFiles, cacheFiles].map((store) => store.getFileUri('a'))).toEqual(
     ['file:///mock/document/a', 'file:///mock/document/recordings/a', 'file:///mock/cache/a'],
@@ -69,7 +69,7 @@ it('resolves to null when the file picker is cancelled', async () => {
   expect(await platform.filePicker.pickFile()).toBeNull();
 });
 
-it('prints an A4 PDF over an earlier one of the same name', async () => {
+it('prints an A4 PDF that overwrites a file of the same name', async () => {
   await platform.cacheFiles.writeText('Report 1.pdf', 'old');
   await platform.cacheFiles.writeText('printed.pdf', 'new');
   printToFileAsync.mockResolvedValue({ uri: 'file:///mock/cache/printed.pdf' });

@@ -23,7 +23,7 @@ it('does not continue a sequence that has ended', () => {
 });
 
 it.each(['##', '####################', '## Heading of a report', '##\x02\x01short'])(
-  'keeps the unfragmented data %j',
+  'returns the unfragmented data %j unchanged',
   (text) => {
     expect(removePrefixes(text)).toEqual([text]);
   },

@@ -21,7 +21,7 @@ async function createFixture() {
   return { ...platform, activities, setActivities };
 }
 
-it('names every activity in one notification', async () => {
+it('lists every activity in one notification', async () => {
   const { foregroundService, setActivities } = await createFixture();
   await setActivities(null, CAPTURE);
   await setActivities(RECORDING, CAPTURE);
@@ -67,7 +67,7 @@ it('changes the notification when the link drops', async () => {
   });
 });
 
-it('reports no problem after a night in the background', async () => {
+it('reports no problem after hours in the background', async () => {
   const { activities, lifecycle, fakeClock, setActivities } = await createFixture();
   await setActivities(RECORDING);
 

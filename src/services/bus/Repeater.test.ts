@@ -24,7 +24,7 @@ it('does not drift although timers fire on display frames', async () => {
   expect(writes).toHaveLength(101);
 });
 
-it('builds no backlog when a send takes longer than the interval', async () => {
+it('queues no backlog when a send takes longer than the interval', async () => {
   // 120 bytes take one second at 1200 baud.
   const { fakeClock, writes, repeater } = await startRepeater(50, {
     baudRate: 1200,
@@ -42,7 +42,7 @@ it.each([
   ['an unplug', 'disconnected', ({ serialPort }) => serialPort.unplugAdapter()],
   ['the background', 'background', ({ lifecycle }) => lifecycle.enterBackground()],
   ['a lock', 'locked', ({ requestQueue }) => requestQueue.acquireLock('listen')],
-])('stops at once on %s, with the cause %s', async (_name, cause, interrupt) => {
+])('stops immediately on %s, with the cause %s', async (_name, cause, interrupt) => {
   const context = await startRepeater(60_000);
   await context.fakeClock.advanceTime(100);
 

@@ -68,7 +68,7 @@ it('does not count a slow write towards the timeout', async () => {
   expect(result.status).toBe('ok');
 });
 
-it('times out although noise never stops', async () => {
+it('times out during continuous noise', async () => {
   const { queue, fakeClock, serialPort } = await connectQueue();
   for (let atMs = 0; atMs < 10_000; atMs += 2) {
     fakeClock.setTimer(() => serialPort.receiveBytes([1, 3]), atMs);
@@ -105,7 +105,7 @@ it('emits every received byte once, in order and classified', async () => {
   ]);
 });
 
-it('lets no request come between those of a transaction', async () => {
+it('sends no other request between those of a transaction', async () => {
   const { queue, fakeClock } = await connectQueue();
 
   void queue.runTransaction(async (send) => {
@@ -195,7 +195,7 @@ describe('raw bytes', () => {
     expect(results).toMatchObject([{ status: 'ok' }, { status: 'ok' }, { data: [5] }]);
   });
 
-  it('are sent at once if they are no Modbus frame', async () => {
+  it('are sent immediately if they are not a Modbus frame', async () => {
     const { queue, fakeClock } = await connectQueue();
 
     const result = await fakeClock.runUntilSettled(
@@ -279,7 +279,7 @@ describe('cancellation', () => {
 });
 
 describe('lock', () => {
-  it('refuses other senders', async () => {
+  it('cancels the requests of other senders', async () => {
     const { queue } = await connectQueue();
     await queue.acquireLock('listen');
 

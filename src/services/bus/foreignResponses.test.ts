@@ -53,7 +53,7 @@ describe.each(['rtu', 'ascii'])('in %s, a read', (framing) => {
     },
   );
 
-  it('takes its response after the other master has had its own', async () => {
+  it('accepts its response after the response to the other master', async () => {
     const { fakeClock, requestQueue, receiveRequest, receiveResponse } =
       await connectScriptedBus(framing);
     await receiveRequest(OTHER_READ);

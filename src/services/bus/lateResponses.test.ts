@@ -20,12 +20,12 @@ async function connectSlave(slaveOptions = {}) {
   const { fakeClock, bus } = platform;
   const sendRequest = (request, timeoutMs = TIMEOUT_MS) =>
     fakeClock.runUntilSettled(requestQueue.send(request, { timeoutMs }));
-  const lateness = [];
+  const lateByMsValues = [];
   requestQueue.on(
     'receive',
-    (frame) => frame.kind === 'lateResponse' && lateness.push(frame.lateByMs),
+    (frame) => frame.kind === 'lateResponse' && lateByMsValues.push(frame.lateByMs),
   );
-  return { fakeClock, bus, slave, requestQueue, sendRequest, lateness };
+  return { fakeClock, bus, slave, requestQueue, sendRequest, lateByMsValues };
 }
 
 async function findWrongValues({ fakeClock, sendRequest }, pauseMs: number) {
@@ -83,8 +83,8 @@ it.each([
 
 it('keeps reading at 10% loss', async () => {
   const { bus, sendRequest } = await connectSlave();
-  for (const draw of sample(nat(9), { seed: 1, numRuns: 10_000, unbiased: true })) {
-    bus.faults.replaceNextResponse((response) => (draw === 0 ? [] : [response]));
+  for (const randomDigit of sample(nat(9), { seed: 1, numRuns: 10_000, unbiased: true })) {
+    bus.faults.replaceNextResponse((response) => (randomDigit === 0 ? [] : [response]));
   }
   let okCount = 0;
 
@@ -97,7 +97,7 @@ it('keeps reading at 10% loss', async () => {
   expect(okCount / 600).toBeGreaterThan(0.85);
 });
 
-it('does not take a response that is 59 s late for that of the next read', async () => {
+it('does not attribute a response that is 59 s late to the next read', async () => {
   const { bus, fakeClock, sendRequest } = await connectSlave();
   bus.faults.delayNextResponse(59_000);
   await sendRequest(createRead(0));
@@ -106,16 +106,16 @@ it('does not take a response that is 59 s late for that of the next read', async
   expect(await sendRequest(createRead(1))).toMatchObject({ status: 'ok', data: [200] });
 });
 
-it('reports a prompt exception after a lost response, and does not call it late', async () => {
-  const { bus, lateness, sendRequest } = await connectSlave({ ranges: [[0, 9]] });
+it('does not diagnose a timely exception after a lost response as late', async () => {
+  const { bus, lateByMsValues, sendRequest } = await connectSlave({ ranges: [[0, 9]] });
   bus.faults.dropNextResponse();
   await sendRequest(createRead(0));
 
   expect(await sendRequest(createRead(50))).toMatchObject({ exceptionCode: 2 });
-  expect(lateness).toEqual([]);
+  expect(lateByMsValues).toEqual([]);
 });
 
-it('returns no wrong value after a repeated read was one response behind for 15 s', async () => {
+it('returns no wrong value after a repeated read lagged by one response for 15 s', async () => {
   const { bus, fakeClock, sendRequest } = await connectSlave({
     queuesRequests: true,
     turnaroundMs: 120,
@@ -144,9 +144,9 @@ it.each([
   ['a truncated', (faults) => faults.truncateNextResponse(), expect.closeTo(300, -1)],
   ['a lost', (faults) => faults.dropNextResponse(), null],
 ])(
-  'states a lateness only where it is known, after %s response',
+  'reports lateByMs only if it is known, after %s response',
   async (_name, injectFault, expected) => {
-    const { bus, fakeClock, lateness, sendRequest } = await connectSlave();
+    const { bus, fakeClock, lateByMsValues, sendRequest } = await connectSlave();
     injectFault(bus.faults);
     bus.faults.delayNextResponse(TIMEOUT_MS + 300);
     await sendRequest(createRead(0));
@@ -155,7 +155,7 @@ it.each([
     await sendRequest(createRead(0));
     await fakeClock.advanceTime(1000);
 
-    expect(lateness).toEqual([expected]);
+    expect(lateByMsValues).toEqual([expected]);
   },
 );
 
@@ -173,7 +173,7 @@ it.each([false, true])(
   },
 );
 
-it('confirms a first write whose echo check also fits a lost read', async () => {
+it('confirms a first write whose echo check also matches a lost read', async () => {
   const { bus, sendRequest } = await connectSlave();
   bus.faults.dropNextResponse();
   await sendRequest(createRead(0));

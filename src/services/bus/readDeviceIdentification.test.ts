@@ -8,7 +8,7 @@ function createSender(...results) {
   return jest.fn(async () => results.shift());
 }
 
-it('continues at the next object ID until no more follows', async () => {
+it('continues at the next object ID until the last object', async () => {
   const send = createSender(FIRST_RESULT, LAST_RESULT);
 
   const { objects } = await readDeviceIdentification(send, REQUEST);

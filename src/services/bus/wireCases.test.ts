@@ -127,7 +127,7 @@ describe('echo', () => {
 describe('on a bridge chip', () => {
   const driverName = 'FtdiSerialDriver';
 
-  it('ignores a frame that arrives before a response physically could', async () => {
+  it('ignores a frame that arrives before the minimum response time', async () => {
     const chunks = { 4: '01 03 02 00 63 F8 6D', 30: VALUE_7_HEX };
 
     expect(await replayExchange(READ_ONE, chunks, { driverName })).toMatchObject({ data: [7] });
@@ -201,7 +201,7 @@ describe('custom requests', () => {
     ['a stray 00 follows', '01 41 AA BB CC 5F 79 00', true],
     ['another stray byte follows', '01 41 AA BB CC 5F 79 FF', undefined],
   ])(
-    'adds no data byte if %s, and says if the CRC also fits with it',
+    'adds no data byte if %s, and reports whether the CRC is also valid with it',
     async (_name, hex, isLengthAmbiguous) => {
       expect(await replayExchange(custom, { 30: hex })).toMatchObject({
         data: [0xaa, 0xbb, 0xcc],

@@ -60,7 +60,7 @@ async function receiveStream(request, stream: Uint8Array, chunkLengths: number[]
 
 const chunkLengths = array(integer({ min: 1, max: 9 }), { minLength: 5, maxLength: 60 });
 
-it('gives the same result for any chunking of a stream', async () => {
+it('returns the same result for any chunking of a stream', async () => {
   await assert(
     asyncProperty(
       constantFrom(...REQUESTS),

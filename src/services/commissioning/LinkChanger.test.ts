@@ -34,7 +34,7 @@ async function connectDevices(profile, ...slaves) {
 }
 
 it.each(['afterResponse', 'beforeResponse'])(
-  'follows a meter that applies each write %s',
+  'changes the link of a meter that applies each write %s',
   async (linkChangeTime) => {
     const meter = createEnergyMeter(1);
     meter.options.linkChangeTime = linkChangeTime;
@@ -52,7 +52,7 @@ it.each(['afterResponse', 'beforeResponse'])(
   },
 );
 
-it('returns to the old baud rate after checking the new one', async () => {
+it('restores the old baud rate after checking the new one', async () => {
   const { changeLink, getChange } = await connectDevices(METER_PROFILE, createEnergyMeter(1));
 
   await changeLink({ baudRate: 19200 });
@@ -73,7 +73,7 @@ it('does not take a meter with another serial number for the changed one', async
   expect(getChange().result).toBe('notFound');
 });
 
-it('leaves alone an earlier sensor that has the old ID at the new baud rate', async () => {
+it('does not write to an earlier sensor that has the old ID at the new baud rate', async () => {
   const earlierSensor = createSensor(1, FAST_CONFIG);
   const { changeLink, getChange } = await connectDevices(
     SENSOR_PROFILE,
@@ -87,7 +87,7 @@ it('leaves alone an earlier sensor that has the old ID at the new baud rate', as
   expect(earlierSensor.holdingRegisters.getValue(257)).toBe(1);
 });
 
-it('follows a meter whose registers are write-only', async () => {
+it('changes the link of a meter whose registers are write-only', async () => {
   const registers = METER_PROFILE.registers.map((item) =>
     item.isWritable ? { ...item, readMode: 'never' } : item,
   );
@@ -101,7 +101,7 @@ it('follows a meter whose registers are write-only', async () => {
   expect(getChange().result).toBe('changed');
 });
 
-it('asks for a restart, and finds the sensor after it without another write', async () => {
+it('reports needsRestart until the sensor restarts, without repeating a write', async () => {
   const sensor = createFactorySensor();
   const { changeLink, checkAgain, getChange, writes } = await connectDevices(
     SENSOR_PROFILE,
@@ -142,7 +142,7 @@ it.each([
     'the new baud rate by a device that ignores the read',
     { serialConfig: FAST_CONFIG, ranges: [[0, 3]], ignoresUnmappedAddresses: true },
   ],
-])('refuses an ID that is taken at %s', async (_, options) => {
+])('rejects an ID that is in use at %s', async (_, options) => {
   const { changeLink, writes } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
@@ -153,7 +153,7 @@ it.each([
   expect(writes).toEqual([]);
 });
 
-it('refuses a baud rate at which another sensor has the same ID', async () => {
+it('rejects a baud rate at which another sensor has the same ID', async () => {
   const { changeLink } = await connectDevices(
     SENSOR_PROFILE,
     createFactorySensor(),
@@ -163,14 +163,14 @@ it('refuses a baud rate at which another sensor has the same ID', async () => {
   expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkConflict' });
 });
 
-it('does not mistake a sensor that answers at any baud rate for another', async () => {
+it('reports no ID conflict for a sensor that answers at any baud rate', async () => {
   const { changeLink, writes } = await connectDevices(SENSOR_PROFILE, createSensor(1, null));
 
   expect(await changeLink({ baudRate: 19200 })).toBeNull();
   expect(writes).toEqual(['1:258=19200']);
 });
 
-it('continues after a lost acknowledgement once the device shows the value', async () => {
+it('continues after a lost acknowledgement if the value reads back', async () => {
   const { changeLink, getChange, writes, runOnWrite, faults } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
@@ -182,7 +182,7 @@ it('continues after a lost acknowledgement once the device shows the value', asy
   expect(getChange().result).toBe('changed');
 });
 
-it('says where the meter is after it takes the ID and refuses the baud rate', async () => {
+it('reports the current link of a meter that accepts the ID and rejects the baud rate', async () => {
   const { changeLink, getChange, runOnWrite, faults } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
@@ -197,7 +197,7 @@ it('says where the meter is after it takes the ID and refuses the baud rate', as
   });
 });
 
-it('sends no second write to a device that has vanished', async () => {
+it('sends no second write to a device that has stopped responding', async () => {
   const meter = createEnergyMeter(1);
   const { changeLink, getChange, writes, runOnWrite } = await connectDevices(METER_PROFILE, meter);
   runOnWrite(1, () => (meter.isSilent = true));
@@ -211,7 +211,7 @@ it('sends no second write to a device that has vanished', async () => {
   });
 });
 
-it('refuses the previous sensor while it awaits its restart', async () => {
+it('rejects the previous sensor while it awaits its restart', async () => {
   const { changeLink, getChange, writes } = await connectDevices(
     SENSOR_PROFILE,
     createFactorySensor(),
@@ -233,7 +233,7 @@ it('writes nothing while two meters share the factory ID', async () => {
   expect(writes).toEqual([]);
 });
 
-it('refuses a sensor that stores a code where the profile expects the baud rate', async () => {
+it('rejects a sensor that stores a code where the profile expects the baud rate', async () => {
   const sensor = createFactorySensor();
   sensor.holdingRegisters.setValues(258, [0]);
   const { changeLink, writes } = await connectDevices(SENSOR_PROFILE, sensor);
@@ -242,7 +242,7 @@ it('refuses a sensor that stores a code where the profile expects the baud rate'
   expect(writes).toEqual([]);
 });
 
-it('writes no baud rate that the adapter refuses', async () => {
+it('writes no baud rate that the adapter rejects', async () => {
   const { changeLink, writes, platform } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
@@ -254,7 +254,7 @@ it('writes no baud rate that the adapter refuses', async () => {
 });
 
 it.each(Object.entries(INTERRUPTIONS))(
-  'is truthful and sends no further write after %s at any request',
+  'reports the actual state and sends no further write after %s at any request',
   async (_, interrupt) => {
     for (let requestNumber = 1; ; requestNumber++) {
       const meter = createEnergyMeter(1);

@@ -24,12 +24,12 @@ async function saveSnapshot(profile, slaves, slaveId = profile.slaveId) {
     return snapshotLoader.getState().comparison;
   }
 
-  async function writeAll() {
+  async function writeAllDifferences() {
     await runTask(snapshotLoader.writeDifferences(new Set(profile.registers.map(({ id }) => id))));
     return snapshotLoader.getState();
   }
 
-  return { ...services, snapshot, compareDevice, writeAll };
+  return { ...services, snapshot, compareDevice, writeAllDifferences };
 }
 
 /** Saves a slave that holds savedWords from address 0, gives it deviceWords, and compares. */
@@ -43,15 +43,15 @@ async function compareWords(registers, savedWords, deviceWords) {
   return { ...services, table, comparison: await services.compareDevice() };
 }
 
-it('copies the 1,900 parameters of a drive to a fresh one', async () => {
-  const { platform, snapshot, compareDevice, writeAll, writes } = await saveSnapshot(
+it('copies the 1,900 parameters of a drive to one with factory settings', async () => {
+  const { platform, snapshot, compareDevice, writeAllDifferences, writes } = await saveSnapshot(
     createDriveProfile(),
     [createDrive(3)],
   );
   platform.bus.slaves = [createFactoryDrive(1, 1)];
 
   await compareDevice(1);
-  await writeAll();
+  await writeAllDifferences();
 
   expect(snapshot.serialNumber).toBe('VFD-204817');
   expect(new Set(writes).size).toBe(writes.length);
@@ -73,9 +73,9 @@ it.each([
   ['a scaled sentinel', { scale: 0.1, sentinelLabels: { 65535: 'Off' } }, [0xffff], [0]],
   ['a signed sentinel', { dataType: 'int16', sentinelLabels: { 32768: 'Off' } }, [0x8000], [0]],
 ])('restores every bit of %s', async (_, fields, savedWords, deviceWords) => {
-  const { writeAll, table } = await compareWords([fields], savedWords, deviceWords);
+  const { writeAllDifferences, table } = await compareWords([fields], savedWords, deviceWords);
 
-  await writeAll();
+  await writeAllDifferences();
 
   expect(table.getValues(0, savedWords.length)).toEqual(savedWords);
 });
@@ -85,13 +85,13 @@ it.each([
   ['finds no difference in an equal value with another exponent', [4250, -2], [], 0],
   ['does not round a value that the exponent of the device cannot hold', [42, 0], [], 1],
 ])('%s', async (_, deviceWords, expectedWrites, skippedCount) => {
-  const { writeAll, writes, comparison } = await compareWords(
+  const { writeAllDifferences, writes, comparison } = await compareWords(
     [{ scaleFactorAddress: 1 }],
     [425, -1],
     deviceWords,
   );
 
-  await writeAll();
+  await writeAllDifferences();
 
   expect(writes).toEqual(expectedWrites);
   expect(comparison.skippedRegisters).toHaveLength(skippedCount);
@@ -105,7 +105,7 @@ it('finds no difference if the device holds the saved sentinel', async () => {
   expect(comparison.equalCount).toBe(1);
 });
 
-it('does not turn a sentinel into a number at another exponent', async () => {
+it('does not convert a sentinel to a number at another exponent', async () => {
   const fields = { scaleFactorAddress: 1, sentinelLabels: { 999: 'Off' } };
 
   const { comparison } = await compareWords([fields], [999, 0], [0, -1]);
@@ -115,31 +115,35 @@ it('does not turn a sentinel into a number at another exponent', async () => {
 
 it('writes an exponent before the value that depends on it', async () => {
   const registers = [{ scaleFactorAddress: 1 }, { address: 1, dataType: 'int16' }];
-  const { writeAll, writes } = await compareWords(registers, [425, -1], [0, -2]);
+  const { writeAllDifferences, writes } = await compareWords(registers, [425, -1], [0, -2]);
 
-  await writeAll();
+  await writeAllDifferences();
 
   expect(writes).toEqual(['1:1=65535', '1:0=425']);
 });
 
 it('writes two fields of one word, and keeps its other bits', async () => {
   const fields = [0, 4].map((bitOffset) => ({ bitOffset, bitCount: 4 }));
-  const { writeAll, table } = await compareWords(fields, [0x0012], [0xab00]);
+  const { writeAllDifferences, table } = await compareWords(fields, [0x0012], [0xab00]);
 
-  await writeAll();
+  await writeAllDifferences();
 
   expect(table.getValue(0)).toBe(0xab12);
 });
 
-it('names what could not be saved, and never writes it', async () => {
+it('lists a value that could not be saved, and never writes it', async () => {
   const registers = [
     { dataType: 'bcd16', sentinelLabels: { 65535: 'No sensor' } },
     { address: 1, readMode: 'never' },
     { address: 50 },
   ];
-  const { snapshot, writeAll, writes } = await compareWords(registers, [65535, 7], [1, 1]);
+  const { snapshot, writeAllDifferences, writes } = await compareWords(
+    registers,
+    [65535, 7],
+    [1, 1],
+  );
 
-  await writeAll();
+  await writeAllDifferences();
 
   expect(snapshot.values.map(({ note }) => note)).toEqual([
     'No sensor',
@@ -149,7 +153,7 @@ it('names what could not be saved, and never writes it', async () => {
   expect(writes).toEqual([]);
 });
 
-it('leaves a command, and a field of its word, out of a group', async () => {
+it('excludes a command, and a bit field of its word, from a group', async () => {
   const registers = [{ role: 'command' }, { bitOffset: 0, bitCount: 1 }, { address: 1 }];
   const { comparison } = await compareWords(registers, [1, 1], [0, 0]);
 
@@ -160,25 +164,26 @@ it('saves and loads only one slave of a profile', async () => {
   const slaves = [createSimpleSlave(1), createSimpleSlave(2)];
   slaves[1].holdingRegisters.setValues(0, [22]);
   const profile = buildProfile([1, 2].map((slaveId) => ({ slaveId, isWritable: true })));
-  const { compareDevice, writeAll, writes } = await saveSnapshot(profile, slaves, 2);
+  const { compareDevice, writeAllDifferences, writes } = await saveSnapshot(profile, slaves, 2);
 
   await compareDevice(1);
-  await writeAll();
+  await writeAllDifferences();
 
   expect(writes).toEqual(['1:0=22']);
 });
 
-it('writes the slave ID last, and finds out that it needs a restart', async () => {
+it('writes the slave ID last, and detects that it needs a restart', async () => {
   const sensor = createSensor(7, DEFAULT_SERIAL_CONFIG);
   sensor.holdingRegisters.setValues(259, [15]);
   const profile = { ...getTemplateProfile('xy-md02'), slaveId: 7 };
-  const { platform, savedData, compareDevice, writeAll, writes } = await saveSnapshot(profile, [
-    sensor,
-  ]);
+  const { platform, savedData, compareDevice, writeAllDifferences, writes } = await saveSnapshot(
+    profile,
+    [sensor],
+  );
   platform.bus.slaves = [createSensor(1, DEFAULT_SERIAL_CONFIG)];
 
   await compareDevice(1);
-  const { linkChangeId } = await writeAll();
+  const { linkChangeId } = await writeAllDifferences();
 
   expect(writes).toEqual(['1:259=15', '1:257=7']);
   expect(savedData.linkChanges.getState()).toMatchObject([
@@ -191,10 +196,10 @@ it.each([
   ['the serial number', [0, 101]],
 ])('writes nothing if %s has changed since the comparison', async (_, laterWords) => {
   const registers = [{}, { address: 1, isWritable: false, role: 'serialNumber' }];
-  const { table, writeAll, writes } = await compareWords(registers, [1, 99], [0, 100]);
+  const { table, writeAllDifferences, writes } = await compareWords(registers, [1, 99], [0, 100]);
   table.setValues(0, laterWords);
 
-  expect((await writeAll()).failure).toEqual({ cause: 'staleComparison' });
+  expect((await writeAllDifferences()).failure).toEqual({ cause: 'staleComparison' });
   expect(writes).toEqual([]);
 });
 
@@ -211,15 +216,19 @@ it.each([
   const services = await compareWords(THREE_REGISTERS, [1, 2, 3], [0, 0, 0]);
   await applyChange(services);
 
-  expect((await services.writeAll()).failure).not.toBeNull();
+  expect((await services.writeAllDifferences()).failure).not.toBeNull();
   expect(services.writes).toEqual([]);
 });
 
 it('writes a comparison only once', async () => {
-  const { snapshotLoader, writeAll, writes, runTask } = await compareWords([{}], [1], [0]);
+  const { snapshotLoader, writeAllDifferences, writes, runTask } = await compareWords(
+    [{}],
+    [1],
+    [0],
+  );
 
   await runTask(Promise.all([1, 2].map(() => snapshotLoader.writeDifferences(new Set(['r0'])))));
-  await writeAll();
+  await writeAllDifferences();
 
   expect(writes).toEqual(['1:0=1']);
 });
@@ -232,7 +241,7 @@ it.each([
   const services = await compareWords(THREE_REGISTERS, [1, 2, 3], [0, 0, 0]);
   services.runOnWrite(2, () => addFault(services));
 
-  expect((await services.writeAll()).writeStatuses).toEqual(['written', expectedStatus]);
+  expect((await services.writeAllDifferences()).writeStatuses).toEqual(['written', expectedStatus]);
   expect(services.writes).toEqual(['1:0=1', '1:1=2']);
 });
 
@@ -249,13 +258,13 @@ describe.each(Object.entries(INTERRUPTIONS))('after %s', (_, interrupt) => {
     expect(services.savedData.snapshots.getState()).toEqual([]);
   });
 
-  it('is truthful and sends no further write, at any request of a series', async () => {
+  it('reports the actual state and sends no further write, at any request of a series', async () => {
     for (let requestNumber = 1; ; requestNumber++) {
       const registers = [{}, { address: 1, bitOffset: 0, bitCount: 8 }, { address: 2 }];
       const services = await compareWords(registers, [1, 1, 1], [0, 0, 0]);
       const interruption = interruptAtRequest(services, requestNumber, interrupt);
 
-      const { writeStatuses } = await services.writeAll();
+      const { writeStatuses } = await services.writeAllDifferences();
       await services.platform.fakeClock.advanceTime(5000);
       if (interruption.writeCount === null) {
         expect(requestNumber).toBeGreaterThan(8);

@@ -3,7 +3,7 @@ import { createUsbAdapter } from '../../../dev/simulator/devices/usbAdapters';
 
 const FAST_CONFIG = { baudRate: 115200, dataBits: 8, parity: 'even', stopBits: 1 };
 
-it('does not reconnect by itself after a replug', async () => {
+it('does not reconnect automatically after a replug', async () => {
   const { connection, platform } = await connectFakeBus();
 
   platform.serialPort.unplugAdapter();
@@ -44,7 +44,7 @@ it('does not choose between two matching adapters', async () => {
   expect(connection.getState()).toMatchObject({ state: 'error', lastError: 'severalDevices' });
 });
 
-it('keeps the previous settings when the adapter refuses new ones', async () => {
+it('keeps the previous settings when the adapter rejects new ones', async () => {
   const { connection, platform } = await connectFakeBus();
   platform.serialPort.unsupportedBaudRates = [115200];
 

@@ -29,7 +29,7 @@ it('lists an outage once, from the first unanswered request', async () => {
   expect(Math.abs(eventLog.list.getState()[0].startMs - nextCycleMs)).toBeLessThan(200);
 });
 
-it('does not say that a slave stopped if it never answered', async () => {
+it('does not report that a slave stopped if it never answered', async () => {
   const { readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
   expect(await readEventTexts()).toEqual(['Slave 9 did not answer. Ongoing']);
 });

@@ -29,7 +29,7 @@ async function startHistory(registers = [0], profileFields = {}) {
   return { ...services, getTrend, getSegments };
 }
 
-it('joins good readings that are several buckets apart', async () => {
+it('connects successful readings that are several buckets apart', async () => {
   const { pollWords, getSegments } = await startHistory([0], { pollMs: 5000 });
   await pollWords(10, 30, 20);
   expect(getSegments()).toEqual([[10, 30, 20]]);
@@ -109,7 +109,7 @@ it('keeps a one-sample spike and a single failure in the one-hour chart', async 
   ]);
 });
 
-it('summarizes exactly the readings of the window after older buckets were dropped', async () => {
+it('summarises exactly the readings of the window after older buckets were dropped', async () => {
   const { pollWords, getTrend } = await startHistory([0], { pollMs: 200 });
 
   await pollWords(...Array(400).keys());
@@ -143,7 +143,7 @@ describe.each([-3_600_000, 3_600_000])('after the clock is changed by %d ms', (c
   });
 });
 
-it('counts a sleep of the phone as elapsed time', async () => {
+it('counts a system suspension as elapsed time', async () => {
   const { pollWords, platform, clock, getSegments } = await startHistory();
   await pollWords(10, 11);
 
@@ -174,7 +174,7 @@ it('drops the history of a register whose scale changed', async () => {
   expect(getTrend().series.map(({ buckets }) => buckets.length)).toEqual([0, 1]);
 });
 
-it('gives another profile with the same register IDs no history', async () => {
+it('returns no history for another profile with the same register IDs', async () => {
   const { pollWords, poller, savedData, profile, readingHistory } = await startHistory();
   const getCopyBuckets = () =>
     readingHistory.getTrend('copy', profile.registers, MINUTE).series[0].buckets;

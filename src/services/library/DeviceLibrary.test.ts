@@ -6,7 +6,7 @@ import { DeviceLibrary } from './DeviceLibrary';
 const VOLTAGE = { name: 'Voltage', area: 'input', address: 1, type: 'uint16' };
 const clock = new FakeClock();
 
-async function runToEnd(promise) {
+async function awaitOperation(promise) {
   await clock.advanceTime(1000);
   return promise;
 }
@@ -19,7 +19,7 @@ function createFile(model, fields = {}) {
 async function openLibrary(fields = {}) {
   const files = new FakeFileStore();
   const library = new DeviceLibrary(files, clock);
-  await runToEnd(library.addFile(createFile('Old', fields)));
+  await awaitOperation(library.addFile(createFile('Old', fields)));
   return { files, library };
 }
 
@@ -27,10 +27,10 @@ async function readStoredName(files) {
   return (await new DeviceLibrary(files, clock).loadArchive())?.maps[0].name;
 }
 
-it('has the replacement after a restart', async () => {
+it('loads the replacement library after a restart', async () => {
   const { files, library } = await openLibrary();
 
-  await runToEnd(library.addFile(createFile('New')));
+  await awaitOperation(library.addFile(createFile('New')));
 
   expect(await readStoredName(files)).toBe('Acme New');
 });
@@ -48,7 +48,7 @@ it.each(['isDiskFull', 'truncatesSilently'])('keeps the old library if %s', asyn
   const { files, library } = await openLibrary();
   files[fault] = true;
 
-  await runToEnd(library.addFile(createFile('New')));
+  await awaitOperation(library.addFile(createFile('New')));
 
   expect(library.getState()).toMatchObject({ errorCause: 'writeError', addProgress: null });
   expect(await readStoredName(files)).toBe('Acme Old');
@@ -59,7 +59,7 @@ it('keeps the old library if one map of the new one is damaged', async () => {
   const bytes = packLibrary([{ vendor: 'Acme', model: 'New', registers: [VOLTAGE] }], 0);
   bytes[Buffer.from(bytes).indexOf('Voltage')] ^= 1;
 
-  await runToEnd(library.addFile({ ...createFile('New'), readBytes: async () => bytes }));
+  await awaitOperation(library.addFile({ ...createFile('New'), readBytes: async () => bytes }));
 
   expect(library.getState()).toMatchObject({
     errorCause: 'damaged',
@@ -85,17 +85,19 @@ it('returns the identities of a file that is still being added', async () => {
 
   void library.addFile(createFile('New', { registers: [{ ...VOLTAGE, reference: 1 }] }));
 
-  expect(await runToEnd(library.loadIdentities())).toMatchObject([{ map: { name: 'Acme New' } }]);
+  expect(await awaitOperation(library.loadIdentities())).toMatchObject([
+    { map: { name: 'Acme New' } },
+  ]);
 });
 
 it('keeps the old library, and no partial copy, if adding is cancelled', async () => {
   const { files, library } = await openLibrary();
   const oldFiles = await files.listFiles();
-  const adding = library.addFile(createFile('New'));
+  const pendingAdd = library.addFile(createFile('New'));
   await clock.advanceTime(0);
 
   library.cancelAdding();
-  await runToEnd(adding);
+  await awaitOperation(pendingAdd);
 
   expect(library.getState()).toMatchObject({
     errorCause: null,
@@ -107,21 +109,25 @@ it('keeps the old library, and no partial copy, if adding is cancelled', async (
 });
 
 it.each([1, 2, 3, 4, 5, 6, 7, 8])(
-  'has one whole library after a crash at file operation %i',
+  'has one complete library after a crash at file operation %i',
   async (operationNumber) => {
-    const withReference = (reference) => ({ registers: [{ ...VOLTAGE, reference }] });
-    const { files, library } = await openLibrary(withReference(1));
+    const createReferenceFields = (reference) => ({ registers: [{ ...VOLTAGE, reference }] });
+    const { files, library } = await openLibrary(createReferenceFields(1));
     files.crashAtOperation(operationNumber);
-    await runToEnd(library.addFile(createFile('Old', { ...withReference(2), description: 'New' })));
+    await awaitOperation(
+      library.addFile(createFile('Old', { ...createReferenceFields(2), description: 'New' })),
+    );
     files.recoverFromCrash();
 
-    const [{ map, references }] = await runToEnd(new DeviceLibrary(files, clock).loadIdentities());
+    const [{ map, references }] = await awaitOperation(
+      new DeviceLibrary(files, clock).loadIdentities(),
+    );
 
     expect(references[0].rawValue).toBe(map.description === 'New' ? 2 : 1);
   },
 );
 
-it('refuses a file over the limit without reading it', async () => {
+it('rejects a file over the limit without reading it', async () => {
   const { library } = await openLibrary();
   const readBytes = jest.fn();
 
@@ -164,7 +170,7 @@ it('finds no identity in a map for Modbus TCP', async () => {
   expect(await library.loadIdentities()).toEqual([]);
 });
 
-it('has the identities after a restart without unpacking the archive again', async () => {
+it('loads the identities after a restart without unpacking the archive again', async () => {
   const { files } = await openLibrary({ registers: [{ ...VOLTAGE, reference: '0x016A' }] });
 
   // Unpacking waits for the clock, which does not advance here.

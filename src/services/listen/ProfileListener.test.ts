@@ -8,7 +8,7 @@ const VALUE_9 = '01 03 02 00 09';
 const DAMAGED_READ_0 = [1, 3, 0, 0, 0, 1, 0x55, 0x55];
 const WRITE_0 = '01 06 00 00 00 05';
 
-async function listenTo(...registers) {
+async function startProfileListener(...registers) {
   const services = await startListening(registers);
   await services.startListener();
   const { readingFeed, platform, profile } = services;
@@ -34,16 +34,19 @@ describe('a response', () => {
     ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
     ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
     ['is 20 s late', [READ_0, 20_000, READ_1, VALUE_7]],
-  ])('gives no value if it %s', async (_, steps) => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+  ])('yields no value if it %s', async (_, steps) => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
 
     await receiveTraffic(...steps);
 
     expect(getLiveValues()).toEqual([null, null]);
   });
 
-  it('gives no value if it may be late for a request from before a restart', async () => {
-    const { receiveTraffic, getLiveValues, sniffer, startListener } = await listenTo(0, 1);
+  it('yields no value if it may be late for a request from before a restart', async () => {
+    const { receiveTraffic, getLiveValues, sniffer, startListener } = await startProfileListener(
+      0,
+      1,
+    );
     await sniffer.stop();
     await startListener();
 
@@ -55,24 +58,27 @@ describe('a response', () => {
   it.each([
     ['never pauses', [READ_1, 20, VALUE_7, READ_0, 20, VALUE_9]],
     ['pauses for less than the delay', [READ_1, 250, VALUE_7, 250, READ_0, 250, VALUE_9, 250]],
-  ])('gives no value while the slave stays one behind a master that %s', async (_, steps) => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+  ])(
+    'yields no value while the slave lags one response behind a master that %s',
+    async (_, steps) => {
+      const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
 
-    await receiveTraffic(READ_1, 20, VALUE_9, READ_0, 500, ...repeatSteps(300, ...steps));
+      await receiveTraffic(READ_1, 20, VALUE_9, READ_0, 500, ...repeatSteps(300, ...steps));
 
-    expect(getLiveValues()).toEqual([null, null]);
-  });
+      expect(getLiveValues()).toEqual([null, null]);
+    },
+  );
 
-  it('gives values again within 7 s of a lost one, although all have one length', async () => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+  it('yields values again within 7 s of a lost one, although all have the same length', async () => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
 
     await receiveTraffic(READ_1, 500, ...repeatSteps(8, READ_0, VALUE_7, READ_1, VALUE_9, 900));
 
     expect(getLiveValues()).toEqual([7, 9]);
   });
 
-  it('gives a value after noise if the master has no other read of that length', async () => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0);
+  it('yields a value after noise if the master has no other read of that length', async () => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0);
 
     await receiveTraffic(READ_0, VALUE_7, [0xff, 0xfe, 0xff, 0xfc, 0xff], 900, READ_0, VALUE_9);
 
@@ -84,8 +90,8 @@ describe('a register', () => {
   it.each([
     ['a 32-bit value', { dataType: 'uint32' }],
     ['a value and its exponent', { scaleFactorAddress: 1 }],
-  ])('is not joined from two reads: %s', async (_, register) => {
-    const { receiveTraffic, getEntry } = await listenTo(register);
+  ])('is not assembled from two reads: %s', async (_, register) => {
+    const { receiveTraffic, getEntry } = await startProfileListener(register);
 
     await receiveTraffic(READ_0, VALUE_7, READ_1, VALUE_9);
 
@@ -93,7 +99,7 @@ describe('a register', () => {
   });
 
   it('is scaled by an exponent in the same response', async () => {
-    const { receiveTraffic, getLiveValues } = await listenTo({ scaleFactorAddress: 1 });
+    const { receiveTraffic, getLiveValues } = await startProfileListener({ scaleFactorAddress: 1 });
 
     await receiveTraffic(READ_0_AND_1, '01 03 04 00 FD FF FF');
 
@@ -101,7 +107,12 @@ describe('a register', () => {
   });
 
   it('is marked while the master reads only other tables, addresses or slaves', async () => {
-    const { receiveTraffic, readingFeed } = await listenTo(0, 1, { fc: 4 }, { slaveId: 2 });
+    const { receiveTraffic, readingFeed } = await startProfileListener(
+      0,
+      1,
+      { fc: 4 },
+      { slaveId: 2 },
+    );
 
     await receiveTraffic(READ_0, VALUE_7);
 
@@ -110,8 +121,8 @@ describe('a register', () => {
 });
 
 describe('a value', () => {
-  it('stops being live when the master stops asking', async () => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+  it('stops being live when the master stops polling', async () => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
 
     await receiveTraffic(READ_0, VALUE_7, ...repeatSteps(6, READ_1, VALUE_9, 1000));
 
@@ -119,7 +130,7 @@ describe('a value', () => {
   });
 
   it('stays live between the reads of a slow master', async () => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0);
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0);
 
     await receiveTraffic(...repeatSteps(2, READ_0, VALUE_7, 30_000));
 
@@ -153,7 +164,7 @@ describe('a value', () => {
       [4, 9],
     ],
   ])('is live only if it is known after %s', async (_, steps, expectedValues) => {
-    const { receiveTraffic, getLiveValues } = await listenTo(0, 1);
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
 
     await receiveTraffic(READ_0, VALUE_7, READ_1, VALUE_9, ...steps);
 
@@ -161,7 +172,7 @@ describe('a value', () => {
   });
 
   it('fails after three unanswered reads, and not after one', async () => {
-    const { receiveTraffic, getEntry } = await listenTo(0);
+    const { receiveTraffic, getEntry } = await startProfileListener(0);
 
     await receiveTraffic(READ_0, VALUE_7, ...repeatSteps(2, READ_0, 300));
     expect(getEntry()).toMatchObject({ reading: { status: 'ok' }, isLive: true });
@@ -172,7 +183,7 @@ describe('a value', () => {
 });
 
 it('reports a write that the master repeats in every cycle once', async () => {
-  const { receiveTraffic, readingFeed } = await listenTo(0);
+  const { receiveTraffic, readingFeed } = await startProfileListener(0);
   const writtenValues = [];
   readingFeed.on('write', ({ values }) => writtenValues.push(values));
 
@@ -194,7 +205,7 @@ it('reports a write that the master was already repeating when the profile was c
 });
 
 it('ends a cycle at the master’s last read of it, and counts a retry as part of it', async () => {
-  const { receiveTraffic, readingFeed } = await listenTo(0, 1);
+  const { receiveTraffic, readingFeed } = await startProfileListener(0, 1);
   const cycles = [];
   readingFeed.on('cycle', (readings, ageMs) =>
     cycles.push([readings.size, Math.round(ageMs / 1000)]),
@@ -209,7 +220,7 @@ it.each([
   ['Listen stops', ({ sniffer }) => sniffer.stop()],
   ['the adapter is unplugged', ({ platform }) => platform.serialPort.unplugAdapter()],
 ])('stops, with no timer left, when %s', async (_, interrupt) => {
-  const services = await listenTo(0);
+  const services = await startProfileListener(0);
   await services.receiveTraffic(READ_0, VALUE_7);
 
   await interrupt(services);

@@ -13,14 +13,14 @@ it('reads every register in merged requests while all fit the interval', async (
 });
 
 describe('when the registers do not fit the interval', () => {
-  it('a cycle reads them all if none has priority', async () => {
+  it('reads all registers in each cycle if none has priority', async () => {
     const { runCycles } = await startPolling(createLargeMap());
 
     expect((await runCycles(2)).requests).toHaveLength(100);
   });
 
   it.each([{ isStarred: true }, { alarmHigh: 5 }])(
-    'each second starts with a register that has %j',
+    'starts each second with a register that has %j',
     async (fields) => {
       const { runCycles, fakeClock } = await startPolling(createLargeMap(fields));
 
@@ -32,24 +32,26 @@ describe('when the registers do not fit the interval', () => {
   );
 
   it.each(['visible', 'recorded'])(
-    'a register is read in each cycle while it is %s',
+    'reads a register in each cycle while it is %s',
     async (reason) => {
       const { runCycles, readingFeed, profile } = await startPolling(
         createLargeMap({ isStarred: true }),
       );
-      const withdraw = readingFeed.demand.addRegisters(reason, profile.id, [profile.registers[5]]);
+      const removeDemand = readingFeed.demand.addRegisters(reason, profile.id, [
+        profile.registers[5],
+      ]);
       for (let cycle = 0; cycle < 3; cycle++) {
         expect((await runCycles()).requests).toContain('1:50+1');
       }
 
-      withdraw();
+      removeDemand();
 
       // The next cycle may have started already.
       expect((await runCycles(2)).requests).not.toContain('1:50+1');
     },
   );
 
-  it('the others are read in turn', async () => {
+  it('reads the registers without priority round-robin', async () => {
     const { runCycles, requests } = await startPolling(createLargeMap({ isStarred: true }));
 
     await runCycles(4);
@@ -60,7 +62,7 @@ describe('when the registers do not fit the interval', () => {
     );
   });
 
-  it('the others get one request a cycle even if the starred ones fill the interval', async () => {
+  it('sends one request without priority in each cycle, even if starred registers fill the interval', async () => {
     const starred = createSequence(10, 10).map((address) => ({ address, isStarred: true }));
     const { runCycles } = await startPolling([...starred, 500, 600], undefined, { pollMs: 200 });
 
@@ -68,7 +70,7 @@ describe('when the registers do not fit the interval', () => {
     expect((await runCycles()).requests.slice(10)).toEqual(['1:600+1']);
   });
 
-  it('a register that scrolls into view is read after the outstanding request', async () => {
+  it('reads a register that becomes visible directly after the outstanding request', async () => {
     const { fakeClock, readingFeed, profile } = await startPolling(createLargeMap());
     await fakeClock.advanceTime(200);
 
@@ -98,7 +100,7 @@ describe('when the registers do not fit the interval', () => {
       '1:2000+4',
     ],
   ])(
-    'a starred uint16 of a meter that needs even reads is read with %s',
+    'reads a starred uint16 of a meter that requires even reads with %s',
     async (_name, registers, expectedRequest) => {
       const meter = createSimpleSlave(1, {
         requiresEvenAddressAndCount: true,
@@ -117,7 +119,7 @@ describe('when the registers do not fit the interval', () => {
     },
   );
 
-  it('a slow slave is found not to fit after one cycle', async () => {
+  it('detects after one cycle that a slow slave overruns the interval', async () => {
     const slave = createSimpleSlave(1, { turnaroundMs: 300 });
     const { runCycles } = await startPolling(
       [0, 10, 20, 30, { address: 40, isStarred: true }],

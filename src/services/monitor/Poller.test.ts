@@ -23,7 +23,7 @@ it('leaves requestGapMs before each request', async () => {
   expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
 });
 
-it('keeps the last good reading, with its own time, through failures', async () => {
+it('keeps the last successful reading, with its timestamp, through failures', async () => {
   const { runCycles, bus } = await startPolling([{ scale: 0.1 }], [createSensor()]);
   const [{ ts }] = (await runCycles()).readings;
 
@@ -110,7 +110,7 @@ it('ignores a second start of the polled profile', async () => {
   expect(bus.getRequests()).toHaveLength(1);
 });
 
-it('gives a new profile nothing from the outstanding request of the old one', async () => {
+it('does not apply the outstanding response of the previous profile to a new one', async () => {
   const { savedData, profile, poller, readingFeed, fakeClock } = await startPolling(
     [0],
     [createSensor()],
@@ -212,7 +212,7 @@ describe('an edit of the profile', () => {
     },
   );
 
-  it('keeps values live, and what the slave rejects known, when a register is starred', async () => {
+  it('keeps live values and the known rejected ranges when a register is starred', async () => {
     const slave = createSimpleSlave(1, { maxReadCount: 2 });
     const { savedData, readingFeed, runCycles } = await startPolling([0, 1, 2, 3], [slave]);
     await runCycles();

@@ -30,7 +30,7 @@ it.each([
   expect(readings.filter(({ status }) => status === 'ok')).toHaveLength(profile.registers.length);
 });
 
-it('fails only the missing registers, however long the search takes', async () => {
+it('fails only the unmapped registers, regardless of the search duration', async () => {
   const ranges = createSequence(6, 3).map((address) => [address, address + 1]);
   const slave = createSimpleSlave(1, { ranges, ignoresUnmappedAddresses: true });
   const { readRegisters } = await createReader(buildProfile(createSequence(18)), [slave]);

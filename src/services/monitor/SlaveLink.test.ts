@@ -8,7 +8,7 @@ function createRegisters(slaveIds, addresses) {
 }
 
 describe('a slave that falls silent', () => {
-  it('costs two requests and then one a cycle, and fails all its readings', async () => {
+  it('receives two requests and then one per cycle, and fails all its readings', async () => {
     const slave = createSimpleSlave(1);
     const { runCycles } = await startPolling([0, 50, 100], [slave]);
     await runCycles();
@@ -40,7 +40,7 @@ describe('a slave that falls silent', () => {
 describe('an absent slave', () => {
   const registers = createRegisters([1, 2], [0, 50, 100]);
 
-  it('is tried about every 6 s while another slave answers', async () => {
+  it('is retried about every 6 s while another slave answers', async () => {
     const { fakeClock, requests } = await startPolling(registers);
     await fakeClock.advanceTime(5000);
     const startIndex = requests.length;
@@ -78,13 +78,13 @@ describe('eight absent slaves among 32', () => {
     return fakeClock.getMonotonicMs() - startMs;
   }
 
-  it('make a cycle at most 1.5 times as long', async () => {
+  it('increase the cycle time by a factor of at most 1.5', async () => {
     const presentMs = await measureSteadyTimeMs(await startBus(presentIds));
 
     expect(await measureSteadyTimeMs(await startBus(slaveIds))).toBeLessThan(1.5 * presentMs);
   });
 
-  it('are retried in turn', async () => {
+  it('are retried round-robin', async () => {
     const { runCycles, requests } = await startBus(slaveIds);
     const firstCycle = await runCycles();
 
@@ -97,7 +97,7 @@ describe('eight absent slaves among 32', () => {
     expect(retriedIds.slice(0, 9)).toEqual([4, 8, 12, 16, 20, 24, 28, 32, 4]);
   });
 
-  it('do not hide that the others overrun the interval', async () => {
+  it('do not mask an interval overrun by the other slaves', async () => {
     const { runCycles, readingFeed } = await startBus(slaveIds);
 
     await runCycles(2);
@@ -114,8 +114,12 @@ it.each([
   'fails at most 12%% of the readings at 10%% loss, with %d reads a cycle',
   async (readCount, cycleCount) => {
     const { runCycles, bus, readingFeed } = await startPolling(createSequence(readCount, 10));
-    for (const draw of fc.sample(fc.nat(9), { seed: readCount, numRuns: 3000, unbiased: true })) {
-      bus.faults.replaceNextResponse((response) => (draw === 0 ? [] : [response]));
+    for (const randomDigit of fc.sample(fc.nat(9), {
+      seed: readCount,
+      numRuns: 3000,
+      unbiased: true,
+    })) {
+      bus.faults.replaceNextResponse((response) => (randomDigit === 0 ? [] : [response]));
     }
     let goodCount = 0;
     readingFeed.on('cycle', (readings) => {
@@ -128,7 +132,7 @@ it.each([
   },
 );
 
-it('reads a slave that sleeps through the first request of every cycle', async () => {
+it('reads a slave that ignores the first request of every cycle', async () => {
   const { runCycles, bus } = await startPolling([0, 50], undefined, { pollMs: 10000 });
 
   for (let cycle = 0; cycle < 4; cycle++) {
@@ -137,7 +141,7 @@ it('reads a slave that sleeps through the first request of every cycle', async (
   }
 });
 
-it('reads a sleeping slave again after an outage', async () => {
+it('reads a slave in sleep mode again after an outage', async () => {
   const { runCycles, bus } = await startPolling([0], undefined, { pollMs: 10000 });
   await runCycles();
   bus.faults.isSilent = true;

@@ -17,7 +17,7 @@ describe.each([
   ['an exception', { ignoresUnmappedAddresses: false }, 'exception'],
   ['silence', { ignoresUnmappedAddresses: true }, 'timeout'],
 ])('a slave that rejects by %s', (_name, options, failedStatus) => {
-  it('gets a read that is split at the rejected gap only', async () => {
+  it('receives a read that is split only at the rejected gap', async () => {
     const slave = createSlave('0-10 12-30', options);
     const { runCycles } = await startPolling([0, 5, 10, 12, 20, 30], [slave], ACROSS_GAPS);
 
@@ -46,7 +46,7 @@ describe.each([
     expect((await runCycles(4)).statuses).toEqual(['ok', 'ok', failedStatus]);
   });
 
-  it('gets the merged read again once the address is mapped', async () => {
+  it('receives the merged read again once the address is mapped', async () => {
     const slave = createSlave('0-1 3-4', options);
     const { runCycles } = await startPolling(createSequence(5), [slave]);
     await runCycles(3);
@@ -56,7 +56,7 @@ describe.each([
     expect((await runCycles(35)).requests).toEqual(['1:0+5']);
   });
 
-  it('gets one read for each mapped block by the fifth cycle', async () => {
+  it('receives one read for each mapped block by the fifth cycle', async () => {
     const blockArbitrary = fc.uniqueArray(fc.nat(15), { minLength: 1, maxLength: 6 });
     await fc.assert(
       fc.asyncProperty(fc.array(blockArbitrary, { minLength: 5, maxLength: 5 }), async (blocks) => {
@@ -83,7 +83,7 @@ it('detects the longest read that a slave accepts', async () => {
   expect((await runCycles(2)).requests).toEqual(['1:0+32', '1:32+32', '1:64+26']);
 });
 
-it('stops crossing gaps when a slave ignores every such read', async () => {
+it('stops reading across gaps when a slave ignores every such read', async () => {
   const addresses = createSequence(30, 2);
   const slave = createSlave(addresses.map((address) => `${address}-${address}`).join(' '), {
     ignoresUnmappedAddresses: true,
@@ -94,7 +94,7 @@ it('stops crossing gaps when a slave ignores every such read', async () => {
   expect(fakeClock.getMonotonicMs()).toBeLessThan(20000);
 });
 
-it('stops crossing gaps without trying them all when each gives an exception', async () => {
+it('stops reading across gaps before trying them all if each returns an exception', async () => {
   const addresses = createSequence(100, 2);
   const slave = createSlave(addresses.map((address) => `${address}-${address}`).join(' '));
   const { runCycles } = await startPolling(addresses, [slave], ACROSS_GAPS);
@@ -105,7 +105,7 @@ it('stops crossing gaps without trying them all when each gives an exception', a
   expect(requests.length).toBeLessThan(200);
 });
 
-it('reads values singly when a slave ignores every merged read from the start', async () => {
+it('reads values individually when a slave ignores every merged read from the start', async () => {
   const slave = createSimpleSlave(1, { ignoresUnmappedAddresses: true });
   slave.holdingRegisters.getValues = (address, count) => (count === 1 ? [address] : null);
   const { runCycles, fakeClock } = await startPolling(createSequence(30), [slave]);
@@ -153,7 +153,7 @@ describe.each([0, 2])('after %d good cycles', (cycleCount) => {
       'five busy exceptions',
       (faults) => createSequence(5).forEach(() => faults.rejectNextRequest(6)),
     ],
-  ])('the plan stays merged through %s', async (_name, injectFault) => {
+  ])('keeps the plan merged through %s', async (_name, injectFault) => {
     const { runCycles, bus } = await startPolling(createSequence(6));
     await runCycles(cycleCount);
 
@@ -171,7 +171,7 @@ it('splits a rejected read that comes 9 s into a cycle', async () => {
   expect((await runCycles()).statuses.slice(50)).toEqual(['ok', 'exception', 'ok']);
 });
 
-it('tries a read that was once accepted again, a minute after splitting it', async () => {
+it('retries a previously accepted read one minute after splitting it', async () => {
   const slave = createSimpleSlave(1);
   const { runCycles } = await startPolling(createSequence(4), [slave]);
   await runCycles();
@@ -186,7 +186,7 @@ it('tries a read that was once accepted again, a minute after splitting it', asy
 describe('a read across gaps', () => {
   const { registers, ...batteryFields } = createBatteryProfile();
 
-  it('never gives the values of other cells of a BMS that counts addresses in bytes', async () => {
+  it('never returns the values of other cells of a byte-addressed BMS', async () => {
     const { runCycles, readingFeed } = await startPolling(
       registers,
       [createBattery()],
@@ -202,7 +202,7 @@ describe('a read across gaps', () => {
     expect(centivolts).toEqual([321, 322, 323, 324, 321, 322, 323, 324]);
   });
 
-  it('is not trusted on a last value that is zero both ways', async () => {
+  it('is not verified by a last value that is zero in both reads', async () => {
     const battery = createBattery();
     [0x2006, 0x200c].forEach((address) => battery.holdingRegisters.setValues(address, [0]));
     const { runCycles } = await startPolling(registers, [battery], batteryFields);
@@ -210,7 +210,7 @@ describe('a read across gaps', () => {
     expect((await runCycles()).readings[1].value).toBeCloseTo(3220, -1);
   });
 
-  it('ends within a minute when cells that were equal drift apart', async () => {
+  it('is disabled within a minute when equal cells diverge', async () => {
     const battery = createBattery();
     battery.holdingRegisters.setValues(0x2000, new Array(32).fill(3300));
     const { runCycles } = await startPolling(registers, [battery], batteryFields);
@@ -221,7 +221,7 @@ describe('a read across gaps', () => {
     expect((await runCycles(61)).readings[3].value).toBe(3100);
   });
 
-  it('goes on for the other slaves', async () => {
+  it('stays enabled for the other slaves', async () => {
     const otherRegisters = [0, 2].map((address) => ({ slaveId: 1, address }));
     const slaves = [createSimpleSlave(1), createBattery()];
     const { runCycles } = await startPolling(
@@ -237,7 +237,7 @@ describe('a read across gaps', () => {
   it.each([
     ['counts up', (timeMs) => [timeMs]],
     ['is noise', (timeMs) => [noise[Math.round(timeMs) % noise.length]]],
-  ])('goes on for an hour if its last value %s', async (_name, getValues) => {
+  ])('stays enabled for an hour if its last value %s', async (_name, getValues) => {
     const slave = createSimpleSlave(1);
     slave.holdingRegisters.addReadOnly(4, getValues);
     const { runCycles, readingFeed } = await startPolling([0, 2, 4], [slave], {

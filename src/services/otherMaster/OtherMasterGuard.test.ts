@@ -65,7 +65,7 @@ describe.each(MASTERS)('a master at %s', (_, evidence, config, framing) => {
       'recognition',
       async ({ services }) => new DeviceRecognizer(services, await createFakeLibrary()).start(1),
     ],
-  ])('keeps %s from transmitting', async (_name, startTool) => {
+  ])('blocks the transmissions of %s', async (_name, startTool) => {
     const fixture = await createFixture();
     fixture.startMaster(config, framing);
     await fixture.fakeClock.advanceTime(2000);
@@ -77,7 +77,7 @@ describe.each(MASTERS)('a master at %s', (_, evidence, config, framing) => {
     expect(fixture.getWriteCount()).toBe(0);
   });
 
-  it.each(TOOLS)('halts %s if it starts late', async (_name, startTool) => {
+  it.each(TOOLS)('suspends %s if it starts late', async (_name, startTool) => {
     const fixture = await createFixture([createSimpleSlave(1, { ranges: [[0, 20]] })]);
     void startTool(fixture);
     await fixture.fakeClock.advanceTime(3000);
@@ -92,7 +92,7 @@ describe.each(MASTERS)('a master at %s', (_, evidence, config, framing) => {
   });
 });
 
-it('notices a master that sends the same read as the app', async () => {
+it('detects a master that sends the same read as the app', async () => {
   const { startPolling, startMaster, fakeClock, guard } = await createFixture();
   startPolling();
   await fakeClock.advanceTime(1000);
@@ -103,7 +103,7 @@ it('notices a master that sends the same read as the app', async () => {
   expect(guard.getState()).toBe('requests');
 });
 
-it('notices the repeated cycle of unreadable traffic that has no pauses', async () => {
+it('detects the repeated cycle of undecodable traffic that has no pauses', async () => {
   const { startPolling, serialPort, fakeClock, guard, getWriteCount } = await createFixture();
   startInterval(fakeClock, 30, (index) => serialPort.receiveBytes(createRandomBytes(index % 23)));
   await fakeClock.advanceTime(3000);
@@ -152,7 +152,7 @@ describe('the question', () => {
     return { ...fixture, master, result };
   }
 
-  it('lets the held request through after consent', async () => {
+  it('transmits the pending request after consent', async () => {
     const { guard, fakeClock, result } = await holdWrite();
 
     guard.grantConsent();
@@ -178,7 +178,7 @@ describe('the question', () => {
     expect(fixture.guard.getState()).toBeNull();
   });
 
-  it('is not repeated for a sender that ignores the refusal', async () => {
+  it('is not repeated for a sender that retries after being declined', async () => {
     const { guard, fakeClock, requestQueue, startMaster } = await createFixture();
     const { signal } = new AbortController();
     startMaster();
@@ -205,7 +205,7 @@ describe('the question', () => {
   it.each([
     [false, 'requests'],
     [true, null],
-  ])('with isUnattended %s, is %s after the master has gone', async (isUnattended, expected) => {
+  ])('with isUnattended %s, is %s after the master has stopped', async (isUnattended, expected) => {
     const { guard, fakeClock, master } = await holdWrite();
     guard.setUnattended(isUnattended);
 
@@ -230,7 +230,7 @@ describe('a faulty bus', () => {
       ['a trailing byte', (faults) => faults.addTrailingByte()],
       ['constant leading noise', (faults) => faults.addLeadingNoise([0xfe, 0xf8, 0x80, 0xe0])],
       ['a frame of another slave', (faults) => faults.sendOtherSlaveFrameFirst()],
-    ])('has no other master in %s', async (_name, addFault) => {
+    ])('detects no other master in %s', async (_name, addFault) => {
       const { startPolling, bus, fakeClock, guard } = await createFixture();
 
       startPolling(request, () => addFault(bus.faults));
@@ -239,24 +239,27 @@ describe('a faulty bus', () => {
       expect(guard.getState()).toBeNull();
     });
 
-    it.each([11, 60])('has none in a twin slave that answers after %i ms', async (turnaroundMs) => {
-      const { startPolling, fakeClock, guard } = await createFixture([
-        createSimpleSlave(1),
-        createSimpleSlave(1, { turnaroundMs }),
-      ]);
+    it.each([11, 60])(
+      'detects no other master in a slave with a duplicate ID that answers after %i ms',
+      async (turnaroundMs) => {
+        const { startPolling, fakeClock, guard } = await createFixture([
+          createSimpleSlave(1),
+          createSimpleSlave(1, { turnaroundMs }),
+        ]);
 
-      startPolling(request);
-      await fakeClock.advanceTime(20_000);
+        startPolling(request);
+        await fakeClock.advanceTime(20_000);
 
-      expect(guard.getState()).toBeNull();
-    });
+        expect(guard.getState()).toBeNull();
+      },
+    );
   });
 
   it.each([
     ['a stray byte', () => [0xf8]],
     ['random noise', createRandomBytes],
     ['text', () => Buffer.from('T=23.5 H=41\r\n')],
-  ])('has no other master in %s between the requests', async (_, createBytes) => {
+  ])('detects no other master in %s between the requests', async (_, createBytes) => {
     const { startPolling, startNoise, fakeClock, guard } = await createFixture();
     startNoise(createBytes);
     await fakeClock.advanceTime(5000);
@@ -279,7 +282,7 @@ describe('a faulty bus', () => {
     expect(getWriteCount()).toBeGreaterThanOrEqual(100);
   });
 
-  it('never holds back bytes that are no Modbus frame', async () => {
+  it('never blocks bytes that are not a Modbus frame', async () => {
     const { startNoise, fakeClock, requestQueue } = await createFixture();
     startNoise(() => [0xaa, 0xc0, 0x12, 0x80]);
     await fakeClock.advanceTime(5000);

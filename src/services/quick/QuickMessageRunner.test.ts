@@ -65,7 +65,7 @@ describe('after a failure of the first step', () => {
     expect(writes.getHexStrings()).toEqual([READ_HEX, READ_HEX]);
   });
 
-  it('names the failure and the unsent steps', async () => {
+  it('reports the failure and the unsent steps', async () => {
     const { describeRun } = await runFailingMessage();
 
     expect(describeRun()).toEqual({
@@ -85,7 +85,7 @@ describe('after a failure of the first step', () => {
   });
 });
 
-it('sends nothing more after the background, and logs why', async () => {
+it('stops sending in the background, and logs the cause', async () => {
   const { runAndAdvance, writes, lifecycle, fakeClock, trafficLog } = await createRunner();
   await runAndAdvance(DELAYED_WRITE, 100);
 
@@ -155,7 +155,7 @@ it('continues after a broadcast', async () => {
   expect(describeStepResponses(runner.getState()[0])).toEqual(['Step 2: Slave 1, value 253']);
 });
 
-it('follows an identification through its continuation', async () => {
+it('reads every continuation of an identification', async () => {
   const { runAndAdvance, runner } = await createRunner();
   const message = createMessage('Identify', [
     { modbus: { slaveId: 3, fc: 43, readDeviceIdCode: 1, objectId: 0 } },
@@ -168,7 +168,7 @@ it('follows an identification through its continuation', async () => {
   ]);
 });
 
-it('lets each raw Modbus frame wait for its response, and shows the responses', async () => {
+it('awaits and reports the response to each raw Modbus frame', async () => {
   const { runAndAdvance, runner } = await createRunner();
   const frames = [READ_HEX, '02 05 00 00 FF 00 8C 09', '02 01 00 00 00 01 FD F9'];
 
@@ -219,7 +219,7 @@ describe('a raw step of 4096 bytes at 1200 baud', () => {
     });
   });
 
-  it('has each slice written before the previous one has left the wire', async () => {
+  it('writes each slice before the previous one is completely transmitted', async () => {
     const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
 
     await runAndAdvance(LONG_MESSAGE, 40_000);
@@ -233,7 +233,7 @@ describe('a raw step of 4096 bytes at 1200 baud', () => {
     expect(leadTimesMs.map(Math.round)).toEqual(new Array(14).fill(100));
   });
 
-  it('holds the next step until its last byte has left the wire', async () => {
+  it('delays the next step until its last byte is transmitted', async () => {
     const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
 
     await runAndAdvance(LONG_MESSAGE, 40_000);

@@ -11,7 +11,7 @@ function getAlarmLines(trafficLog) {
     .filter((line) => line.includes('limits'));
 }
 
-it('treats a value on a limit as inside', async () => {
+it('treats a value equal to a limit as within the limits', async () => {
   const { pollWords, trafficLog } = await startMonitorServices([PRESSURE]);
 
   await pollWords(2, 6);

@@ -2,7 +2,7 @@ import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { createSequence, startPolling } from '../../../test/pollingFixture';
 
 describe('the counters', () => {
-  it('have no error for a responding slave that refuses a merged read', async () => {
+  it('count no error for a responding slave that rejects a merged read', async () => {
     const { readingFeed, runCycles } = await startPolling(
       [0, 1, 2, 3],
       [createSimpleSlave(1, { maxReadCount: 2 })],
@@ -17,7 +17,7 @@ describe('the counters', () => {
     expect(sentCount + rejectedTrialCount).toBe(requests.length);
   });
 
-  it('have as errors only the last trial and the own read of a refused address', async () => {
+  it('count as errors only the last trial read and the single read of a rejected address', async () => {
     const { readingFeed, runCycles } = await startPolling(
       [0, 1, 2, 3],
       [createSimpleSlave(1, { ranges: [[0, 2]] })],
@@ -30,7 +30,7 @@ describe('the counters', () => {
     ]);
   });
 
-  it('have the read of a silent slave and its repeat as errors', async () => {
+  it('count the read of a silent slave and its retry as errors', async () => {
     const { readingFeed, runCycles } = await startPolling([0, 1], [], { timeoutMs: 100 });
 
     await runCycles();
@@ -42,7 +42,7 @@ describe('the counters', () => {
     });
   });
 
-  it('add up at every moment, in total and for each slave', async () => {
+  it('are consistent at every moment, in total and for each slave', async () => {
     const { readingFeed, fakeClock, bus } = await startPolling([0, 50, { slaveId: 9 }], undefined, {
       timeoutMs: 100,
     });
@@ -80,7 +80,7 @@ describe('a value', () => {
     });
   });
 
-  it('stays live between its turns if it has no priority', async () => {
+  it('stays live between its round-robin reads if it has no priority', async () => {
     const registers = [...createSequence(300, 10), { address: 5000, isStarred: true }];
     const { readingFeed, fakeClock } = await startPolling(registers);
     const handleExpiry = jest.fn();
@@ -110,7 +110,7 @@ describe('a value', () => {
   });
 });
 
-it('has no failures once an absent slave returns, although most registers await their turn', async () => {
+it('has no failures once an absent slave responds, although most registers are not yet read again', async () => {
   const registers = [...createSequence(300, 10), { address: 5000, isStarred: true }];
   const { readingFeed, fakeClock, bus } = await startPolling(registers, undefined, {
     timeoutMs: 100,

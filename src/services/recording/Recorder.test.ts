@@ -28,7 +28,7 @@ async function startRecording(
   return { ...services, getLines, getRows, stopAndGetRows };
 }
 
-it('starts with a byte order mark and labels that stay text', async () => {
+it('starts with a byte order mark and escaped labels', async () => {
   const { pollWords, getLines } = await startRecording([
     { label: '=1+1', unit: '°C' },
     { label: '<b>, "x"' },
@@ -38,7 +38,7 @@ it('starts with a byte order mark and labels that stay text', async () => {
   expect(getLines()[0]).toBe(`\uFEFFTime,'=1+1 (°C),"<b>, ""x""",Slave 2: Holding register 7`);
 });
 
-it('gives each row the ISO 8601 time of its cycle, with an offset', async () => {
+it('stamps each row with the ISO 8601 time of its cycle, with an offset', async () => {
   const { pollWords, clock, getLines, stopAndGetRows } = await startRecording();
   await pollWords(0);
   await stopAndGetRows();
@@ -96,7 +96,7 @@ it('writes a row to the file within a second', async () => {
   expect(getRows()).toEqual(['10']);
 });
 
-it('writes an empty row at once when polling pauses, and continues afterwards', async () => {
+it('writes an empty row immediately when polling pauses, and continues afterwards', async () => {
   const options = { isServiceDenied: true };
   const { pollWords, platform, getRows, stopAndGetRows } = await startRecording([0], {}, options);
   await pollWords(10);
@@ -198,7 +198,7 @@ it('reports a full disk that rejects the last rows', async () => {
   expect(recorder.getState().endReason).toBe('writeFailed');
 });
 
-it('leaves no file behind if the disk is full at the start', async () => {
+it('creates no file if the disk is full at the start', async () => {
   const { pollWords, platform, recorder } = await startMonitorServices([0]);
   platform.recordingFiles.isDiskFull = true;
 
@@ -209,7 +209,7 @@ it('leaves no file behind if the disk is full at the start', async () => {
   expect(platform.recordingFiles.getTexts()).toEqual({});
 });
 
-it('deletes a recording that ends before its first row, and does not call it saved', async () => {
+it('deletes a recording that ends before its first row, and does not report it as saved', async () => {
   const { platform, recorder } = await startRecording();
 
   recorder.stop();
@@ -219,7 +219,7 @@ it('deletes a recording that ends before its first row, and does not call it sav
   expect(platform.recordingFiles.getTexts()).toEqual({});
 });
 
-it('gives two recordings of the same second their own files', async () => {
+it('creates separate files for two recordings of the same second', async () => {
   const { pollWords, recorder, recordingStorage } = await startRecording();
   await pollWords(10);
 

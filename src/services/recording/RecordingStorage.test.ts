@@ -61,13 +61,13 @@ it('shares a complete file without needing free storage', async () => {
   expect(await storage.prepareSharedFile(recording)).toBe(platform.recordingFiles.getFileUri(name));
 });
 
-it('refuses to delete an open recording', async () => {
+it('rejects the deletion of an open recording', async () => {
   const { name, openStorage } = await createRecording(ROW);
   await expect(openStorage.deleteRecording(name)).rejects.toThrow('must be closed');
   expect(await openStorage.listRecordings()).toHaveLength(1);
 });
 
-it('marks a recording of a newer version, and shares it as it is', async () => {
+it('marks a recording of a newer version, and shares it unchanged', async () => {
   const { platform, name, storage } = await createRecording('an unknown layout');
   await platform.recordingFiles.writeText(`${name}.json`, '{"version":3}');
 

@@ -51,7 +51,7 @@ async function startRecording({ isStartDenied = false } = {}) {
 }
 
 describe('in the background', () => {
-  it('goes on recording, with no gap', async () => {
+  it('continues recording, with no gap', async () => {
     const { lifecycle, advanceTime, stopAndRead } = await startRecording();
     // A request is outstanding at this moment.
     await advanceTime(510);
@@ -67,13 +67,13 @@ describe('in the background', () => {
     ['a read of another sender', (queue) => queue.send(READ)],
     ['raw bytes', (queue) => queue.sendRaw(Uint8Array.of(1))],
     ['a transaction', (queue) => queue.runTransaction((send) => send(WRITE))],
-  ])('refuses %s', async (_name, send) => {
+  ])('rejects %s', async (_name, send) => {
     const { lifecycle, requestQueue } = await startRecording();
     lifecycle.enterBackground();
     expect(await send(requestQueue)).toMatchObject({ reason: 'background', wasTransmitted: false });
   });
 
-  it('refuses a write even from the sender that may read', async () => {
+  it('rejects a write even from the sender that may read', async () => {
     const { lifecycle, requestQueue } = await startRecording();
     const { signal } = new AbortController();
     lifecycle.enterBackground();
@@ -86,7 +86,7 @@ describe('in the background', () => {
   it.each([
     ['recognition', ({ deviceRecognizer }) => deviceRecognizer.start(1)],
     ['acting as a device', ({ slaveServer }) => slaveServer.start('boiler')],
-  ])('does not start %s, and goes on recording', async (_name, startTool) => {
+  ])('does not start %s, and continues recording', async (_name, startTool) => {
     const services = await startRecording();
     services.lifecycle.enterBackground();
 
@@ -162,7 +162,7 @@ describe('after a dropped adapter', () => {
     await services.advanceTime(29_000);
   });
 
-  it('changes the notification, and does not reconnect by itself', () => {
+  it('changes the notification, and does not reconnect automatically', () => {
     expect(services.platform.foregroundService.notification.title).toBe('CH340 is disconnected');
     expect(services.connection.isConnected()).toBe(false);
   });
@@ -196,7 +196,7 @@ describe('after a dropped adapter', () => {
   });
 });
 
-it('saves a pause for another master as an event, and goes on when it has gone', async () => {
+it('saves a pause for another master as an event, and resumes when that master stops', async () => {
   const { platform, lifecycle, advanceTime, stopAndRead } = await startRecording();
   const secondMaster = new SecondMaster(platform.fakeClock, platform.bus, DEFAULT_SERIAL_CONFIG, [
     { ...READ, slaveId: 37 },

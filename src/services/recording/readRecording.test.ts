@@ -63,7 +63,7 @@ it('derives an outage where all the cells of a slave are empty', async () => {
   expect(eventTexts).toEqual(['Slave 7 gave no values. Back after 2 s']);
 });
 
-it('derives a pause from an empty row before a gap, and leaves it out of the availability', async () => {
+it('derives a pause from an empty row before a gap, and excludes it from the availability', async () => {
   const rows = ['1,2', '1,', '1,2', ',', ...Array(9).fill(null), '1,2', '1,2'];
   const { summary, eventTexts } = await openRecording(formatCsv('A,Slave 7: B', rows));
 
@@ -74,7 +74,7 @@ it('derives a pause from an empty row before a gap, and leaves it out of the ava
   ]);
 });
 
-it('reads past quoted commas, and ignores a last row that was cut short', async () => {
+it('parses quoted commas, and ignores a truncated last row', async () => {
   const csv = formatCsv(`"Name, long",'=Flow`, ['"a, ""b""",10', '"c,d",20', 'e,3000']);
   const { summary, readStatistics } = await openRecording(csv.slice(0, -5));
 

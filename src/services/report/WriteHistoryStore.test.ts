@@ -51,7 +51,7 @@ it('records a register write to a slave that the saved profile does not list', a
   expect(getRecords()).toMatchObject([{ slaveId: 2, oldText: null, outcome: 'written' }]);
 });
 
-it('takes no old value from a reading that is not live', async () => {
+it('records no old value from a reading that is not live', async () => {
   const { writeValue, getRecords, poller } = await createFixture();
   poller.stop();
 

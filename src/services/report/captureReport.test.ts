@@ -99,7 +99,7 @@ it('does not pass the old value after a write whose read-back is lost', async ()
   expect(getResult(services)[0]).not.toBe('pass');
 });
 
-it('passes a reading that is made only once, however old it is', async () => {
+it('passes a read-once reading regardless of its age', async () => {
   const services = await startMonitorServices([{ ...PRESSURE, readMode: 'once' }, 5]);
   await services.pollWords(4);
   await services.platform.fakeClock.advanceTime(30000);

@@ -23,7 +23,7 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     ['noise that holds the header of a long frame', [parseHexBytes('FF 7E 55 02 03 F0')]],
     ['a request with a wrong CRC', [parseHexBytes('01 03 0001 0001 840A')]],
     ['a broadcast', [createRtuFrame('00 06 0001 0009')]],
-  ])('answers at once a request that directly follows %s', async (_, precedingParts) => {
+  ])('answers immediately a request that directly follows %s', async (_, precedingParts) => {
     const { receiveBytes, responses, fakeClock } = await startSlaveServer();
 
     await receiveBytes([...precedingParts, READ], chunkLength);
@@ -40,7 +40,7 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     ['FC43', '01 2B 0E 01 00', '01 AB 01'],
     ['a read that is too long', '01 03 0000 0001 55', '01 83 03'],
     ['a write of 124 registers', `01 10 0000 007C F8 ${'00'.repeat(248)}`, '01 90 03'],
-  ])('refuses %s', async (_, request, expected) => {
+  ])('rejects %s', async (_, request, expected) => {
     const { receiveBytes, responses } = await startSlaveServer();
 
     await receiveBytes([OTHER_READ, OTHER_RESPONSE, createRtuFrame(request)], chunkLength);
@@ -108,7 +108,7 @@ it('ignores a request inside a damaged frame', async () => {
 });
 
 it.each([0, 100])(
-  'answers at once after a truncated response, a gap and %d ms more',
+  'answers immediately after a truncated response, a gap and %d ms more',
   async (delayMs) => {
     const { receiveBytes, responses, fakeClock } = await startSlaveServer();
     await receiveBytes([createRtuFrame('02 03 0000 0064'), parseHexBytes('02 03 C8 00 00')]);
@@ -128,7 +128,7 @@ it('answers only the last of several requests that arrive together', async () =>
   expect(responses).toEqual([READ_RESPONSE]);
 });
 
-it('answers a write that is repeated at once, if a read has shown that there is no echo', async () => {
+it('answers a write that is repeated immediately, if a read has shown that there is no echo', async () => {
   const { receiveBytes, responses } = await startSlaveServer();
 
   for (const request of [READ, WRITE, WRITE, WRITE]) {
@@ -138,7 +138,7 @@ it('answers a write that is repeated at once, if a read has shown that there is 
   expect(responses).toEqual([READ_RESPONSE, WRITE, WRITE, WRITE]);
 });
 
-it('answers a write that is repeated at once, if an earlier write had no echo', async () => {
+it('answers a write that is repeated immediately, if an earlier write had no echo', async () => {
   const { receiveBytes, responses, fakeClock } = await startSlaveServer();
   await receiveBytes([WRITE]);
   await fakeClock.advanceTime(500);

@@ -22,7 +22,7 @@ describe.each([READ_REQUEST, WRITE_REQUEST])('with a master that repeats FC$fc',
     return context;
   }
 
-  it('does not start if a device answers at the ID', async () => {
+  it('does not start if another device answers at the slave ID', async () => {
     const { server, responses, requestQueue } = await startBesideMaster([createSimpleSlave(1)]);
 
     expect(server.getState()).toMatchObject({
@@ -33,7 +33,7 @@ describe.each([READ_REQUEST, WRITE_REQUEST])('with a master that repeats FC$fc',
     expect(requestQueue.lockPurpose.getState()).toBeNull();
   });
 
-  it('is silent while it listens, and then answers', async () => {
+  it('sends no response until the listening phase ends', async () => {
     const { responses, fakeClock } = await startBesideMaster([]);
     expect(responses).toEqual([]);
 
@@ -85,7 +85,7 @@ it.each([
   expect([readWord(memory), responses]).toEqual([7, expected]);
 });
 
-it('sends a delayed response even if the master has moved on', async () => {
+it('sends a delayed response even if the master has sent another request', async () => {
   const { server, receiveBytes, responses, fakeClock } = await startSlaveServer();
   server.faults.updateState({ delayMs: 500 });
   await receiveBytes([WRITE]);
@@ -109,13 +109,13 @@ it('drops a delayed response at a stop', async () => {
   expect([responses, server.faults.getState().delayMs]).toEqual([[], 0]);
 });
 
-it('refuses other sends', async () => {
+it('cancels the requests of other senders', async () => {
   const { requestQueue } = await startSlaveServer();
 
   expect(await requestQueue.sendRaw(READ)).toMatchObject({ reason: 'locked' });
 });
 
-it('listens again when the profile gets another slave ID', async () => {
+it('repeats the listening phase when the slave ID of the profile changes', async () => {
   const { server, profiles } = await startSlaveServer();
 
   profiles.setState([{ ...profiles.getState()[0], slaveId: 9 }]);

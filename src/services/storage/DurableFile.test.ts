@@ -44,16 +44,19 @@ describe.each(SAVE_OPERATION_NUMBERS)('after a crash at operation %d of a save',
     expect(await loadAfterRestart()).toEqual(OLD_OR_NEW_RESULT);
   });
 
-  it.each(SAVE_OPERATION_NUMBERS)('survives another at operation %d', async (secondNumber) => {
-    const { files, file, crashInSave, loadAfterRestart } = await createFile();
-    await crashInSave(firstNumber);
+  it.each(SAVE_OPERATION_NUMBERS)(
+    'survives a second crash at operation %d',
+    async (secondNumber) => {
+      const { files, file, crashInSave, loadAfterRestart } = await createFile();
+      await crashInSave(firstNumber);
 
-    files.crashAtOperation(secondNumber);
-    await file.save({ name: 'New' });
-    files.recoverFromCrash();
+      files.crashAtOperation(secondNumber);
+      await file.save({ name: 'New' });
+      files.recoverFromCrash();
 
-    expect(await loadAfterRestart()).toEqual(OLD_OR_NEW_RESULT);
-  });
+      expect(await loadAfterRestart()).toEqual(OLD_OR_NEW_RESULT);
+    },
+  );
 });
 
 it.each([
@@ -72,7 +75,7 @@ it.each([
   ['truncated', '{"version":2,"name":"Old",'],
   ['invalid', '{"version":2,"name":5}'],
   ['empty', ''],
-])('keeps a file that is %s under an unused .bak name', async (_description, text) => {
+])('renames a file that is %s to an unused .bak name', async (_description, text) => {
   const { files, file } = await createFile({ 'a.json': text, 'a.json.bak': 'an earlier backup' });
 
   expect(await file.load()).toMatchObject({

@@ -56,7 +56,7 @@ describe('a save', () => {
     expect(await readProfiles(files)).toEqual(profiles);
   });
 
-  it('keeps an ID that is no valid file name', async () => {
+  it('round-trips an ID that is not a valid file name', async () => {
     const { files, saveData } = await openStorage();
     const profiles = [{ ...PUMP, id: '../50%.tmp' }];
 
@@ -113,7 +113,7 @@ describe('a damaged file', () => {
   it.each([
     ['an unknown data type', (text) => text.replace('uint16', 'float128')],
     ['a truncated text', (text) => text.slice(0, -20)],
-  ])('affects only the profile that has %s, and names it', async (_description, damageText) => {
+  ])('affects only the profile that has %s, and reports it', async (_description, damageText) => {
     const { files } = await openFilledStorage();
     const text = damageText(await files.readText('profiles-boiler.json'));
     await files.writeText('profiles-boiler.json', text);
@@ -135,7 +135,7 @@ describe('a damaged file', () => {
 
 describe('a read error at the start', () => {
   it.each(['profiles-boiler.json', 'profiles.order.json', 'settings.json'])(
-    'in %s changes no file, and a second load gets everything',
+    'in %s changes no file, and a second load reads all data',
     async (name) => {
       const { files } = await openFilledStorage();
       const expectedTexts = files.getTexts();

@@ -55,7 +55,7 @@ it('replaces each list by one file per item', async () => {
   ]);
 });
 
-it('loads every profile but the damaged one, and names that', async () => {
+it('loads every profile but the damaged one, and reports that', async () => {
   const { stores, storage } = await openStorage(await createFormat1Files());
 
   expect(stores.profiles.getState()).toEqual(PROFILES);
@@ -78,7 +78,7 @@ it('survives a crash at every operation', async () => {
   expect(operationNumber).toBeGreaterThan(20);
 });
 
-it('opens everything, and loses nothing, wherever the disk becomes full', async () => {
+it('loads all data without loss if the disk becomes full at any operation', async () => {
   let freeBytes = 0;
   for (let isSaved = false; !isSaved; freeBytes += 20) {
     const files = await createFormat1Files();

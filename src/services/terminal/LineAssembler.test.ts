@@ -54,7 +54,7 @@ it('stamps each line with the time of its first chunk', () => {
   expect(lines.map(({ ts }) => ts)).toEqual([0, 10]);
 });
 
-it('keeps every byte, in lines of 1 to 256 bytes', () => {
+it('preserves every byte, in lines of 1 to 256 bytes', () => {
   const unit = fc.constantFrom(...'aaaa\r\n\x00\xc2\xb0');
   const step = fc.oneof(fc.nat(1200), fc.string({ unit, maxLength: 700, size: 'max' }));
   fc.assert(

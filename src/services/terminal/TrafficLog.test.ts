@@ -80,7 +80,7 @@ describe('Modbus traffic', () => {
     ]);
   });
 
-  it('gives the advice for a repeated timeout once', async () => {
+  it('logs the advice for a repeated timeout once', async () => {
     const { faults, sendRequest, getLines } = await createFixture();
     faults.isSilent = true;
 
@@ -169,7 +169,7 @@ describe('Modbus traffic', () => {
 });
 
 describe('entries', () => {
-  it('gives each send its own TX line', async () => {
+  it('logs each send on its own TX line', async () => {
     const { sendHex, getLines } = await createFixture();
 
     await sendHex('41');
@@ -196,7 +196,7 @@ describe('entries', () => {
     expect([lines.length, lines[0], lines[99]]).toEqual([100, '← RX 900<LF>', '← RX 999<LF>']);
   });
 
-  it('applies a lower limit at once', async () => {
+  it('applies a lower limit immediately', async () => {
     const { log, receiveText } = await createFixture();
     receiveText('x\n'.repeat(300));
 

@@ -29,7 +29,7 @@ it('states the date, the device and the serial settings above the lines', async 
   ]);
 });
 
-it('names each device once, with serial settings only for USB', async () => {
+it('reports each device once, with serial settings only for USB', async () => {
   const links = [
     USB_LINK,
     { ...USB_LINK, serialSettings: '115200 8N1' },

@@ -146,7 +146,7 @@ it('does not read a write-only register back', async () => {
 describe('a register with a scale factor', () => {
   const FIELDS = { scale: 1, scaleFactorAddress: 1 };
 
-  it('is written with the exponent that the device holds at that time', async () => {
+  it('is written with the current exponent of the device', async () => {
     const { writeValue, slave } = await createFixture(FIELDS);
     slave.holdingRegisters.setValues(1, [-2]);
 
@@ -176,7 +176,7 @@ describe('a register with a scale factor', () => {
 describe('a bit field', () => {
   const FIELDS = { scale: 1, bitOffset: 4, bitCount: 2 };
 
-  it('keeps the other bits as they are at the time of the write', async () => {
+  it('preserves the current values of the other bits', async () => {
     const { writeValue, slave } = await createFixture(FIELDS);
     slave.holdingRegisters.setValues(0, [0xff1f]);
 

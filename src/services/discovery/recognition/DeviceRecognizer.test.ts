@@ -27,7 +27,7 @@ it('sends only reads, FC17 and FC43', async () => {
   expect(new Set(recognition.functionCodes)).toEqual(new Set([3, 4, 17, 43]));
 });
 
-it('reports what a device says about itself although nothing matches', async () => {
+it('reports the identification of a device although no map matches', async () => {
   const slave = new SimulatedSlave(1, {
     identification: ['Acme', 'X-1', '2.0'],
     serverId: [0x01, 0xff, 0x50, 0x75, 0x6d, 0x70],
@@ -61,7 +61,7 @@ it.each([
   ['Modbus ASCII', createAsciiDrive(4), {}, { framing: 'ascii', serialConfig: { dataBits: 8 } }],
   ['BLE', createSensor(1, null), { transport: 'ble' }, { serialConfig: null }],
 ])(
-  'gives the profile the settings of a connection with %s',
+  'copies to the profile the settings of a connection with %s',
   async (_name, slave, options, profile) => {
     const { candidates } = await recognizeSlave(slave, undefined, options);
 
@@ -96,7 +96,7 @@ it.each(['dropNextResponse', 'corruptNextCrc'])(
   },
 );
 
-it('lists a candidate before the end, and keeps it after Stop', async () => {
+it('keeps a candidate that was listed before Stop', async () => {
   const { recognizer, requestQueue, fakeClock } = await createFixture();
   void recognizer.start(1);
   await fakeClock.advanceTime(1000);
@@ -108,7 +108,7 @@ it('lists a candidate before the end, and keeps it after Stop', async () => {
   expect(requestQueue.lockPurpose.getState()).toBeNull();
 });
 
-it('forgets its results when the serial settings change', async () => {
+it('clears its results when the serial settings change', async () => {
   const { recognizer, connection, fakeClock } = await createFixture();
   await fakeClock.runUntilSettled(recognizer.start(1));
 

@@ -120,7 +120,7 @@ it.each([
     true,
   ],
   ['an ordinary slave', createSimpleSlave(1), false],
-])('finds out whether %s requires pairs, in a range without gaps', async (_, slave, expected) => {
+])('detects whether %s requires pairs, in a range without gaps', async (_, slave, expected) => {
   const { scanner, scanRange } = await createScanner(slave);
 
   await scanRange(0, 9, 4);
@@ -128,12 +128,15 @@ it.each([
   expect(scanner.getState().requiresPairs).toBe(expected);
 });
 
-it.each([1, 2])('is not misled by one exception 04 to a meter’s read of %i', async (quantity) => {
-  const { scanRange, injectFault, bus } = await createScanner(createEnergyMeter(1));
-  injectFault(quantity === 1 ? 5 : 18, quantity, () => bus.faults.rejectNextRequest(4));
+it.each([1, 2])(
+  'returns the same result despite one exception 04 to a meter’s read of %i',
+  async (quantity) => {
+    const { scanRange, injectFault, bus } = await createScanner(createEnergyMeter(1));
+    injectFault(quantity === 1 ? 5 : 18, quantity, () => bus.faults.rejectNextRequest(4));
 
-  expect(await scanRange(0, 30)).toEqual([18, 19, 20, 21, 28, 29]);
-});
+    expect(await scanRange(0, 30)).toEqual([18, 19, 20, 21, 28, 29]);
+  },
+);
 
 describe('a slave that ignores unknown addresses', () => {
   const createSlave = () =>
@@ -143,13 +146,16 @@ describe('a slave that ignores unknown addresses', () => {
     [5, 1],
     [9, 2],
   ])('whose response to address %i', (address, quantity) => {
-    it.each([100, 170, 300, 450, 800, 1500])('is %i ms late, loses no address', async (delayMs) => {
-      const { scanner, scanRange, injectFault, bus } = await createScanner(createSlave());
-      injectFault(address, quantity, () => bus.faults.delayNextResponse(delayMs));
+    it.each([100, 170, 300, 450, 800, 1500])(
+      'is %i ms late, misses no address',
+      async (delayMs) => {
+        const { scanner, scanRange, injectFault, bus } = await createScanner(createSlave());
+        injectFault(address, quantity, () => bus.faults.delayNextResponse(delayMs));
 
-      expect(await scanRange(0, 30)).toEqual(SPARSE_ADDRESSES);
-      expect(scanner.getState().progress).toBe(1);
-    });
+        expect(await scanRange(0, 30)).toEqual(SPARSE_ADDRESSES);
+        expect(scanner.getState().progress).toBe(1);
+      },
+    );
   });
 
   describe('whose first response for an isolated address is lost', () => {
@@ -171,7 +177,7 @@ describe('a slave that ignores unknown addresses', () => {
       registers: [{ address: 0 }, { address: 1 }, { address: 20 }],
     };
 
-    it('loses no address in a scan of 300', async () => {
+    it('misses no address in a scan of 300', async () => {
       const { scanner } = await scanWithLoss(299);
 
       expect(scanner.getState()).toMatchObject(EXPECTED_STATE);
@@ -183,7 +189,7 @@ describe('a slave that ignores unknown addresses', () => {
       expect(scanner.getState().unconfirmedCount).toBe(398);
     });
 
-    it('loses no address after continueScan', async () => {
+    it('misses no address after continueScan', async () => {
       const { scanner, fakeClock } = await scanWithLoss(399);
 
       await fakeClock.runUntilSettled(scanner.continueScan());
@@ -192,7 +198,7 @@ describe('a slave that ignores unknown addresses', () => {
     });
   });
 
-  it('costs less than 0.2 s for each missing address', async () => {
+  it('takes less than 0.2 s for each missing address', async () => {
     const { scanner, scanRange, fakeClock } = await createScanner(createSlave());
 
     await scanRange(100, 599);
@@ -201,7 +207,7 @@ describe('a slave that ignores unknown addresses', () => {
     expect(fakeClock.getMonotonicMs()).toBeLessThan(100_000);
   });
 
-  it('is scanned whole by continueScan after its cable was cut', async () => {
+  it('is scanned completely by continueScan after an outage', async () => {
     const { scanner, scanRange, injectFault, bus, fakeClock } = await createScanner(createSlave());
     injectFault(4, 1, () => (bus.faults.isSilent = true));
     await scanRange(0, 30);
@@ -232,7 +238,7 @@ describe('when nothing answers', () => {
     expect(fakeClock.getMonotonicMs()).toBeLessThan(10_000);
   });
 
-  it('goes on through the silence after continueScan', async () => {
+  it('continues past the timeouts after continueScan', async () => {
     const { scanner, scanRange, injectFault, fakeClock, bus } = await createScanner(createSlave());
     bus.faults.isSilent = true;
     injectFault(20, 2, () => (bus.faults.isSilent = false));

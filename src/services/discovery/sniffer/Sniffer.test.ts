@@ -133,13 +133,13 @@ describe('after 10,500 different reads', () => {
     ...appendCrc([1, 4, address >> 8, address & 0xff, 0, 100]),
   ]);
 
-  it('keeps 5000 log entries', async () => {
+  it('limits the log to 5000 entries', async () => {
     const { receiveTraffic } = await startSniffer();
 
     expect(await receiveTraffic(...requests)).toHaveLength(5000);
   });
 
-  it('keeps 500 ranges in the summary', async () => {
+  it('limits the summary to 500 ranges', async () => {
     const { sniffer, receiveTraffic } = await startSniffer();
 
     await receiveTraffic(...requests);
@@ -155,7 +155,7 @@ it('blocks every transmission', async () => {
   expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
-it('keeps pairing in the background', async () => {
+it('pairs requests and responses in the background', async () => {
   const { platform, receiveTraffic } = await startSniffer();
 
   platform.lifecycle.enterBackground();
@@ -165,7 +165,7 @@ it('keeps pairing in the background', async () => {
   expect(await receiveTraffic()).toEqual(['ok']);
 });
 
-it('detects a master that speaks ASCII, and pairs its reads and writes', async () => {
+it('detects a master that uses ASCII framing, and pairs its reads and writes', async () => {
   const { sniffer, platform, getValuesByAddress } = await startSniffer();
   const { fakeClock, bus } = platform;
   const config = { baudRate: 9600, dataBits: 7, parity: 'even', stopBits: 1 };
