@@ -71,5 +71,5 @@ it('shows the version in About', async () => {
 
   await pressControl('About Twinlead');
 
-  expect(screen.getByText('Version 1.0.0')).toBeVisible();
+  expect(screen.getByText('Version 1.1.0')).toBeVisible();
 });
