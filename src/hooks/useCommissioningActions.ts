@@ -11,7 +11,7 @@ export function useCommissioningActions(profile: Profile | null): MenuAction[] {
   const actions: MenuAction[] = [];
   if (profile?.registers.some((register) => register.isWritable && isReadableRegister(register))) {
     actions.push({
-      label: 'Save or load settings',
+      label: 'Settings snapshots',
       icon: 'content-save-cog-outline',
       onPress: () => navigation.navigate('Snapshots', { profileId: profile.id }),
     });

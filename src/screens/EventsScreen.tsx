@@ -24,7 +24,7 @@ export function EventsScreen({ route: { params } }: Props): ReactElement {
         <EmptyState
           icon="timeline-check-outline"
           title="No events"
-          hint="Outages, errors, alarms, writes and pauses appear here while you poll. Tap Record on Monitor to keep them."
+          hint="Outages, errors, alarms, writes and pauses appear here while you poll or listen. Tap Record on Monitor to keep them."
         />
       )}
     </Screen>

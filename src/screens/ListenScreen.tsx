@@ -103,7 +103,7 @@ export function ListenScreen(): ReactElement {
           {slaveFilter === 'all' && unansweredIds.length > 0 && (
             <NoticeLine
               severity="warning"
-              title={`${describeSlaves(unansweredIds)}: no response`}
+              title={`${describeSlaves(unansweredIds)}: No response`}
               mainAction={{
                 label: 'Show',
                 accessibilityLabel: `Show slave ${unansweredIds[0]}`,

@@ -32,11 +32,6 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   );
   const commissioningActions = useCommissioningActions(profile);
   const openEditor = (): void => navigation.navigate('ProfileEditor', { profileId });
-  const slaveAction: MenuAction = {
-    label: 'Act as this device',
-    icon: 'reply',
-    onPress: () => navigation.navigate('Slave', { profileId }),
-  };
   const listenAction: MenuAction = {
     label: 'Listen only',
     icon: 'ear-hearing',
@@ -57,11 +52,12 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
     },
     {
       label: 'Recordings',
-      icon: 'file-delimited-outline',
+      icon: 'folder-outline',
       onPress: () => navigation.navigate('Recordings'),
     },
-    ...(isListening ? [pollAction] : [...commissioningActions, slaveAction, listenAction]),
-    { label: 'Edit profile', icon: 'pencil', onPress: openEditor },
+    ...(isListening ? [] : commissioningActions),
+    { ...(isListening ? pollAction : listenAction), startsGroup: true },
+    { label: 'Edit profile', icon: 'pencil-outline', onPress: openEditor },
   ];
 
   if (profile === null) {

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddButton } from '../components/common/AddButton';
+import { AppButton } from '../components/common/AppButton';
 import { CardList } from '../components/common/CardList';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { CountedHeading } from '../components/common/CountedHeading';
@@ -9,12 +12,29 @@ import { Screen } from '../components/common/Screen';
 import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
 import { ProfileCard } from '../components/profiles/ProfileCard';
 import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
+import { layout } from '../constants/layout';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import type { Profile } from '../models/schema/profile';
 import { formatCount } from '../models/text/countText';
 
 type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
+
+function ProfilesHeading({ count }: { count: number }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.heading}>
+      <CountedHeading title="Profiles" count={count}>
+        <AppButton
+          variant="text"
+          icon="folder-outline"
+          label="Recordings"
+          onPress={() => navigation.navigate('Recordings')}
+        />
+      </CountedHeading>
+    </View>
+  );
+}
 
 export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
@@ -25,16 +45,21 @@ export function ProfilesScreen(): ReactElement {
   return (
     <Screen title="Profiles">
       {profiles.length === 0 ? (
-        <EmptyState
-          icon="gauge"
-          title="No profiles yet — create one to monitor registers"
-          hint="Tap + to start from a device template, a register map file or a blank profile."
-        />
+        <>
+          <View style={styles.emptyHeading}>
+            <ProfilesHeading count={0} />
+          </View>
+          <EmptyState
+            icon="gauge"
+            title="No profiles yet — create one to monitor registers"
+            hint="Tap + to start from a device template, a register map file or a blank profile."
+          />
+        </>
       ) : (
         <CardList
           data={profiles}
           keyExtractor={({ id }) => id}
-          header={<CountedHeading title="Profiles" count={profiles.length} />}
+          header={<ProfilesHeading count={profiles.length} />}
           renderCard={(profile, index) => (
             <ProfileCard
               profile={profile}
@@ -67,3 +92,9 @@ export function ProfilesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's own padding provides the space around the heading.
+  heading: { marginVertical: -10, marginRight: -10 },
+  emptyHeading: { padding: layout.gutter },
+});

@@ -54,7 +54,9 @@ export function RecordingEventScreen({ route }: Props): ReactElement {
               initialColumnIndex={findEventColumnIndex(summary.columns, event)}
               span={span}
             />
-            <CountedHeading title="Other events in these minutes" count={otherEvents.length} />
+            {otherEvents.length > 0 && (
+              <CountedHeading title="Other events in these minutes" count={otherEvents.length} />
+            )}
           </>
         }
         renderCard={(other) => <EventRow event={other} />}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { CardList } from '../components/common/CardList';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
+import { CountedHeading } from '../components/common/CountedHeading';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { RecordingCard } from '../components/recording/RecordingCard';
@@ -39,6 +40,7 @@ export function RecordingsScreen(): ReactElement {
         <CardList
           data={recordings}
           keyExtractor={({ name }) => name}
+          header={<CountedHeading title="Recordings" count={recordings.length} />}
           renderCard={(recording) => (
             <RecordingCard
               recording={recording}
@@ -54,7 +56,7 @@ export function RecordingsScreen(): ReactElement {
         />
       ) : (
         <EmptyState
-          icon="file-delimited-outline"
+          icon="folder-outline"
           {...EMPTY_STATE_TEXT[Array.isArray(recordings) ? 'empty' : recordings]}
         />
       )}

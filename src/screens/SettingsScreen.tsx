@@ -99,12 +99,6 @@ export function SettingsScreen(): ReactElement {
               onChange={(keepAwake) => updateSettings({ keepAwake })}
             />
             <LinkRow
-              icon="file-table-outline"
-              title="Recordings"
-              details={['CSV files from Monitor']}
-              onPress={() => navigation.navigate('Recordings')}
-            />
-            <LinkRow
               icon="information-outline"
               title="About Twinlead"
               details={['Privacy, wiring and version']}

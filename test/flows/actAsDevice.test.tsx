@@ -106,9 +106,11 @@ it('answers over BLE', async () => {
 
 it('replaces a set value with that of a snapshot', async () => {
   await openMonitor({ ...PROFILE, registers: [{ ...PROFILE.registers[0], isWritable: true }] });
-  await pressControls('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   await advanceTime(2000);
-  await pressControls('Back', 'Monitor menu', 'Act as this device', 'Temperature, 25.3 °C');
+  await pressControls('Back', 'Back');
+  await openFromProfileMenu();
+  await pressControl('Temperature, 25.3 °C');
   await enterText('Value', '1');
   await pressControl('Set');
 
@@ -134,7 +136,8 @@ it('starts from the last readings', async () => {
   await pressControls('Monitor Device', 'Start polling');
   await advanceTime(500);
 
-  await pressControls('Stop polling', 'Monitor menu', 'Act as this device');
+  await pressControls('Stop polling', 'Back');
+  await openFromProfileMenu();
 
   expect(getControl('Temperature, 21.7 °C')).toBeVisible();
 });

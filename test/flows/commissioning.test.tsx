@@ -37,7 +37,7 @@ async function runTask(...names) {
 /** Saves the installed drive, and then replaces it with a fresh one. */
 async function saveDrive() {
   const platform = await openMonitor(DRIVE_PROFILE);
-  await runTask('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   platform.bus.slaves = [createFactoryDrive(3, 1)];
   return platform;
 }
@@ -79,7 +79,7 @@ it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) =>
   } else {
     await pressControl(/^Switch to /);
   }
-  await runTask('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   slave.holdingRegisters.setValues(0, [0]);
 
   await runTask(/^Compare /);
@@ -111,7 +111,7 @@ it('imports a shared snapshot, and refuses it for a profile with another scale',
   const { filePicker } = await openMonitor(buildProfile(registers));
   filePicker.queueFile('Pump.json', shareSheet.sharedFiles[0].text);
 
-  await pressControls('Monitor menu', 'Save or load settings', 'Import a snapshot', 'Import');
+  await pressControls('Monitor menu', 'Settings snapshots', 'Import a snapshot', 'Import');
   await pressControl('Compare Pump');
 
   expect(screen.getByText(/differ in 1 register/)).toBeOnTheScreen();

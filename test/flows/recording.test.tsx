@@ -8,6 +8,7 @@ import {
   openTab,
   pressControl,
   pressControls,
+  renderApp,
   restartApp,
 } from '../renderApp';
 
@@ -120,4 +121,12 @@ it('opens the recorded Monitor from REC on another tab', async () => {
   await pressControl('Recording, open Monitor');
 
   expect(getControl('End recording')).toBeVisible();
+});
+
+it('opens Recordings from the Profiles tab without a profile', async () => {
+  await renderApp();
+
+  await pressControls('Profiles tab', 'Recordings');
+
+  expect(screen.getByText('No recordings yet')).toBeVisible();
 });

@@ -51,7 +51,7 @@ it('lists the write of a quick message once the user has chosen it, after a rest
 
 it('lists the write of a loaded snapshot', async () => {
   const { bus } = await openMonitor(PROFILE);
-  await runTask('Monitor menu', 'Save or load settings', 'Save settings', 'Save');
+  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   bus.slaves.find(({ id }) => id === 2).coils.setValues(0, [1]);
   await runTask(`Compare ${PROFILE.name}`);
   await runTask(/^Pump/, 'Write 1 value', 'Write');

@@ -169,7 +169,7 @@ it.each([
 });
 
 it('changes the baud rate and DTR while connected', async () => {
-  await selectOption('Terminal menu', 'Serial settings');
+  await pressControl(/^Connected · USB/);
 
   await selectOption('Baud rate', '115200');
   await pressControl('DTR');

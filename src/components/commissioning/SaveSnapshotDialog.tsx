@@ -25,7 +25,7 @@ export function SaveSnapshotDialog({ profile, onSave, onDismiss }: Props): React
   const writableCount = registers.filter(({ isWritable }) => isWritable).length;
   return (
     <AppDialog
-      title="Save the device’s settings"
+      title="Save a snapshot"
       onDismiss={onDismiss}
       actions={[{ label: 'Save', onPress: () => onSave(slaveId, name.trim() || defaultName) }]}
     >

@@ -14,6 +14,7 @@ import type { Snapshot } from '../../models/schema/snapshot';
 import { SAVE_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
 import { CardList } from '../common/CardList';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { CountedHeading } from '../common/CountedHeading';
 import { DockedActions } from '../common/DockedActions';
 import { EmptyState } from '../common/EmptyState';
 import { MessageDialog } from '../common/MessageDialog';
@@ -73,12 +74,14 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
           data={isSaving ? [] : [...snapshots].reverse()}
           keyExtractor={({ id }) => id}
           header={
-            isSaving && (
+            isSaving ? (
               <ScanStepRow
                 title="Reading the settings"
                 detail={profile.name}
                 progress={saver.progress}
               />
+            ) : (
+              <CountedHeading title="Snapshots" count={snapshots.length} />
             )
           }
           renderCard={(snapshot) => (
@@ -94,7 +97,7 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
         <EmptyState
           icon="content-save-cog-outline"
           title="No snapshots yet"
-          hint="Save a device’s settings to compare them later, or to load them into its replacement."
+          hint="A snapshot keeps a device’s settings, to compare later or to load into its replacement."
         />
       )}
       <DockedActions
@@ -104,7 +107,7 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
             ? { ...STOP_BUTTON, onPress: () => void snapshotSaver.stop() }
             : {
                 ...SAVE_BUTTON,
-                label: 'Save settings',
+                label: 'Save a snapshot',
                 disabled: disabledReason !== null,
                 onPress: () => setDialog({ kind: 'save' }),
               },

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
+import { colors } from '../../constants/colors';
 import type { ButtonAction } from './AppButton';
 import type { IconName } from './AppIcon';
 import { AppIconButton } from './AppIconButton';
@@ -9,6 +10,8 @@ import { MenuPopup } from './MenuPopup';
 
 export interface MenuAction extends Pick<ButtonAction, 'label' | 'onPress' | 'icon' | 'disabled'> {
   isChecked?: boolean;
+  /** Draws a divider above the row, unless it is the first. */
+  startsGroup?: boolean;
   /** An icon button at the end of the row. */
   trailingAction?: ButtonAction & { icon: IconName };
 }
@@ -36,27 +39,29 @@ export function ActionMenu({ actions, renderAnchor }: Props): ReactElement {
       {anchor}
       {isOpen && (
         <MenuPopup anchorRef={anchorRef} onDismiss={() => setIsOpen(false)}>
-          {actions.map(({ label, icon, disabled, isChecked, onPress, trailingAction }, index) => (
-            <View key={index} style={styles.row}>
-              <Menu.Item
-                title={label}
-                leadingIcon={icon}
-                trailingIcon={isChecked ? 'check' : undefined}
-                accessibilityState={{ checked: isChecked }}
-                disabled={disabled}
-                onPress={() => runAction(onPress)}
-                style={styles.item}
-                contentStyle={styles.item}
-              />
-              {trailingAction && (
-                <AppIconButton
-                  {...trailingAction}
-                  color="action"
-                  onPress={() => runAction(trailingAction.onPress)}
+          {actions.map(
+            ({ label, icon, disabled, isChecked, startsGroup, onPress, trailingAction }, index) => (
+              <View key={index} style={[styles.row, startsGroup && index > 0 && styles.groupStart]}>
+                <Menu.Item
+                  title={label}
+                  leadingIcon={icon}
+                  trailingIcon={isChecked ? 'check' : undefined}
+                  accessibilityState={{ checked: isChecked }}
+                  disabled={disabled}
+                  onPress={() => runAction(onPress)}
+                  style={styles.item}
+                  contentStyle={styles.item}
                 />
-              )}
-            </View>
-          ))}
+                {trailingAction && (
+                  <AppIconButton
+                    {...trailingAction}
+                    color="action"
+                    onPress={() => runAction(trailingAction.onPress)}
+                  />
+                )}
+              </View>
+            ),
+          )}
         </MenuPopup>
       )}
     </View>
@@ -81,4 +86,8 @@ export function OverflowMenu({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, item: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  groupStart: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  item: { flexGrow: 1 },
+});

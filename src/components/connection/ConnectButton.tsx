@@ -1,13 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnectActions } from '../../hooks/useConnectActions';
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { isConnectionActive } from '../../services/connection/connectionState';
+import { AppButton } from '../common/AppButton';
 import { isRetryableError } from './isRetryableError';
-import { StatusBarButton } from './StatusBarButton';
 
 /** While there is no connection: Reconnect if the last device can be retried, otherwise Connect. */
 export function ConnectButton(): ReactElement | null {
@@ -34,10 +35,20 @@ export function ConnectButton(): ReactElement | null {
   if (transport !== null && (lastError === null || isRetryableError(lastError))) {
     return (
       <>
-        <StatusBarButton label="Reconnect" onPress={reconnectDevice} />
+        <AppButton
+          variant="text"
+          style={styles.button}
+          label="Reconnect"
+          onPress={reconnectDevice}
+        />
         {confirmDialog}
       </>
     );
   }
-  return isOnConnectScreen ? null : <StatusBarButton label="Connect" onPress={openConnect} />;
+  return isOnConnectScreen ? null : (
+    <AppButton variant="text" style={styles.button} label="Connect" onPress={openConnect} />
+  );
 }
+
+// The negative margin makes the label end at the status bar's gutter.
+const styles = StyleSheet.create({ button: { marginRight: -10 } });

@@ -49,23 +49,34 @@ function describeDevice(connectionState: ConnectionState, settings: Settings): s
     .join('');
 }
 
+interface Props {
+  /** Uses smaller text and no settings icon, to leave room for the badges of running jobs. */
+  isCompact: boolean;
+}
+
 /** The state, device and serial settings in the status bar. A tap opens the serial settings. */
-export function ConnectionSummary(): ReactElement {
+export function ConnectionSummary({ isCompact }: Props): ReactElement {
   const connectionState = useConnection();
   const settings = useSettings();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { state, usbDevice } = connectionState;
   const { text, icon, color } = STATE_APPEARANCES[state];
+  const sizeStyle = isCompact && styles.compactText;
   const summary = (
     <View style={styles.summary}>
       <AppIcon name={icon} color={color} size={18} />
-      <AppText aria-live="polite" numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.text}>
-        <AppText variant="strong" color={color}>
+      <AppText
+        aria-live="polite"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.text, sizeStyle]}
+      >
+        <AppText variant="strong" color={color} style={sizeStyle}>
           {text}
         </AppText>
         {describeDevice(connectionState, settings)}
       </AppText>
-      {state === 'connected' && <AppIcon name="tune" color="action" size={18} />}
+      {state === 'connected' && !isCompact && <AppIcon name="tune" color="action" size={18} />}
     </View>
   );
   return (
@@ -96,4 +107,5 @@ const styles = StyleSheet.create({
     paddingLeft: layout.gutter,
   },
   text: { flexShrink: 1, lineHeight: 19, marginVertical: 4 },
+  compactText: { fontSize: 13, lineHeight: 16 },
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../constants/layout';
 import { formatCount } from '../../models/text/countText';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
@@ -23,10 +22,9 @@ export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactE
   const slaveIds = [...new Set(devices.map(({ slaveId }) => slaveId))];
   return (
     <View style={styles.list}>
-      <View style={styles.heading}>
-        <CountedHeading title="Devices found" count={slaveIds.length} />
+      <CountedHeading title="Devices found" count={slaveIds.length}>
         <MonitorAllButton devices={devices} />
-      </View>
+      </CountedHeading>
       {slaveIds.length > 0 && (
         <RowGroup>
           {slaveIds.map((slaveId) => {
@@ -50,15 +48,4 @@ export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 8 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    minHeight: layout.touchTarget,
-  },
-});
+const styles = StyleSheet.create({ list: { gap: 8 } });

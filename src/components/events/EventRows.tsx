@@ -1,5 +1,4 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useShare } from '../../hooks/useShare';
 import { EVENT_KINDS } from '../../models/events/describeEvent';
@@ -19,7 +18,7 @@ const KIND_LABELS: Record<EventKind | 'all', string> = {
   alarm: 'Alarms',
   write: 'Writes',
   pause: 'Pauses',
-  configChange: 'Settings',
+  configChange: 'Serial settings',
 };
 
 /** children go above the heading, and scroll with the rows. */
@@ -54,10 +53,7 @@ export function EventRows({ events, profileName, onPressEvent, children }: Props
         <>
           {children}
           {events.length > 0 && (
-            <View style={styles.heading}>
-              <View style={styles.title}>
-                <CountedHeading title="Events" count={shownEvents.length} />
-              </View>
+            <CountedHeading title="Events" count={shownEvents.length}>
               {(presentKinds.length > 1 || kind !== 'all') && (
                 <Select
                   label="Kind of event"
@@ -75,7 +71,7 @@ export function EventRows({ events, profileName, onPressEvent, children }: Props
                 label="Share events"
                 onPress={shareEvents}
               />
-            </View>
+            </CountedHeading>
           )}
         </>
       }
@@ -83,8 +79,3 @@ export function EventRows({ events, profileName, onPressEvent, children }: Props
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
-});

@@ -5,9 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useListenActions } from '../../hooks/useListenActions';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
-import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
+import {
+  isUnansweredSlave,
+  type ObservedSlave,
+} from '../../services/discovery/sniffer/TrafficRecord';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
+import { StatusLabel } from '../common/StatusLabel';
 import { ActAsDeviceButton } from '../slave/ActAsDeviceButton';
 
 interface Props {
@@ -25,7 +29,12 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
     <>
       <View style={styles.heading}>
         <View style={styles.text}>
-          <AppText variant="title" role="heading">{`Slave ${slaveId}`}</AppText>
+          <View style={styles.title}>
+            <AppText variant="title" role="heading">{`Slave ${slaveId}`}</AppText>
+            {isUnansweredSlave(slave) && (
+              <StatusLabel icon="alert-outline" color="warning" text="No response" />
+            )}
+          </View>
           <AppText variant="detail" color="textSecondary">
             {`${formatCount(requestCount, 'request')}, ${responseCount} answered${corruptText}`}
           </AppText>
@@ -53,4 +62,5 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

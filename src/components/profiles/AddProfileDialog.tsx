@@ -30,7 +30,7 @@ export function AddProfileDialog({ onDismiss }: { onDismiss: () => void }): Reac
         <LinkRow
           icon="meter-electric-outline"
           title="From a template"
-          details={['Common devices, and a library of 1,500']}
+          details={['Meters, drives, sensors and more']}
           onPress={() => openScreen('Templates')}
         />
         <LinkRow

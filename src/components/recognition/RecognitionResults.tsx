@@ -51,7 +51,7 @@ export function RecognitionResults({
       <InterruptionBanner status={status} resumeLabel="Ask again" />
       {status === 'finished' && !hasCandidates && <NoMatchBanner {...recognition} />}
       {hasCandidates && (
-        <TitledGroup title={`Matches for slave ${slaveId} (${candidates.length})`}>
+        <TitledGroup title={`${candidates.length > 1 ? 'Matches' : 'Match'} for slave ${slaveId}`}>
           {candidates.map((candidate) => (
             <CandidateCard
               key={candidate.source === 'library' ? candidate.map.path : candidate.profile.id}

@@ -57,12 +57,11 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
         </AppText>
       )}
       <AppText color="textSecondary">
-        The recording goes on while the phone is locked or you use another app. Outages, errors and
-        alarms are saved with it.
+        It goes on while the phone is locked, and includes outages, errors and alarms.
       </AppText>
       <AppText color="textSecondary">
         {connection.getState().transport === 'usb'
-          ? 'Charge the battery before a long recording: the phone powers the adapter, and usually cannot charge meanwhile.'
+          ? 'Charge the battery first: the phone powers the adapter, and usually cannot charge meanwhile.'
           : 'A long recording drains the battery, so plug in a charger if you can.'}
       </AppText>
       <FieldError error={disabledReason} />

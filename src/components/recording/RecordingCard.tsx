@@ -7,7 +7,6 @@ import { formatDateTime, formatDuration } from '../../models/text/timeText';
 import type { Recording } from '../../services/recording/RecordingStorage';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';
-import { RECORDING_LABEL } from './RecordingIndicator';
 
 const NEWER_VERSION_LABEL: StatusLabelProps = {
   icon: 'alert-outline',
@@ -30,7 +29,7 @@ export function RecordingCard({ recording, onShare, onDelete }: Props): ReactEle
     startedAt !== null && { icon: 'calendar-outline', text: formatDateTime(startedAt) },
     durationMs !== null && { icon: 'timer-outline', text: formatDuration(durationMs) },
     { icon: 'file-outline', text: filesize(sizeBytes, { round: 1 }) },
-    isOpen && RECORDING_LABEL,
+    isOpen && { icon: 'record-circle', color: 'error', text: 'Recording' },
     recording.isFromNewerVersion && NEWER_VERSION_LABEL,
   ];
   const openRecording = (): void => navigation.navigate('Recording', { recording });

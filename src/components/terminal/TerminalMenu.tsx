@@ -14,7 +14,6 @@ import { exportLog, exportReceivedText } from '../../services/terminal/exportLog
 import { resetBoard } from '../../services/terminal/resetBoard';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { SerialSettingsDialog } from '../connection/SerialSettingsDialog';
 import type { LogToolbarProps } from './LogToolbar';
 
 function getToolbarActions({ display, actions }: LogToolbarProps): MenuAction[] {
@@ -43,7 +42,7 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
   const { addressNotation, showsTimestamps, showsLineEndings } = useSettings();
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
-  const [dialog, setDialog] = useState<'clear' | 'serialSettings' | null>(null);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function shareLog(exportEntries: typeof exportLog): void {
     void shareFile(() => {
@@ -66,22 +65,20 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
     showNotice('The capture is in Recordings.');
   }
 
-  const usbActions: MenuAction[] = [
-    {
-      label: 'Reset board',
-      icon: 'restart',
-      disabled: isSendDisabled,
-      onPress: () => void handleReset(),
-    },
-    { label: 'Serial settings', icon: 'tune', onPress: () => setDialog('serialSettings') },
-  ];
+  const resetAction: MenuAction = {
+    label: 'Reset board',
+    icon: 'restart',
+    disabled: isSendDisabled,
+    onPress: () => void handleReset(),
+  };
   const actions: MenuAction[] = [
     ...(hiddenToolbar ? getToolbarActions(hiddenToolbar) : []),
-    ...(transport === 'usb' && state === 'connected' ? usbActions : []),
+    ...(transport === 'usb' && state === 'connected' ? [resetAction] : []),
     {
       label: 'Timestamps',
       icon: 'clock-outline',
       isChecked: showsTimestamps,
+      startsGroup: true,
       onPress: () => view.changeDisplay({ showsTimestamps: !showsTimestamps }),
     },
     {
@@ -90,13 +87,20 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
       isChecked: showsLineEndings,
       onPress: () => view.changeDisplay({ showsLineEndings: !showsLineEndings }),
     },
-    { label: 'Export log', icon: 'share-variant', onPress: () => shareLog(exportLog) },
+    {
+      label: 'Export log',
+      icon: 'share-variant',
+      startsGroup: true,
+      onPress: () => shareLog(exportLog),
+    },
     { label: 'Export received text', icon: 'text', onPress: () => shareLog(exportReceivedText) },
+    { label: 'Clear log', icon: 'trash-can-outline', onPress: () => setIsConfirmingClear(true) },
     isCapturing
-      ? { label: 'End capture', icon: 'stop', onPress: endCapture }
+      ? { label: 'End capture', icon: 'stop', startsGroup: true, onPress: endCapture }
       : {
           label: 'Capture to a file',
           icon: 'record-circle-outline',
+          startsGroup: true,
           disabled: state !== 'connected',
           onPress: () => logCapture.start(),
         },
@@ -105,21 +109,19 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
       icon: 'folder-outline',
       onPress: () => navigation.navigate('Recordings'),
     },
-    { label: 'Clear log', icon: 'delete-outline', onPress: () => setDialog('clear') },
   ];
   return (
     <>
       <OverflowMenu label="Terminal menu" actions={actions} />
-      {dialog === 'clear' && (
+      {isConfirmingClear && (
         <ConfirmDialog
           title="Clear the log?"
           message="It is not saved. Export it first if you need it."
           confirmLabel="Clear"
           onConfirm={view.clearLog}
-          onDismiss={() => setDialog(null)}
+          onDismiss={() => setIsConfirmingClear(false)}
         />
       )}
-      {dialog === 'serialSettings' && <SerialSettingsDialog onDismiss={() => setDialog(null)} />}
     </>
   );
 }
