@@ -163,3 +163,9 @@ describe('no input makes a parser throw', () => {
     expect(() => fc.assert(property, { numRuns: 200 })).not.toThrow();
   });
 });
+
+it('skips a register whose id cannot be converted to a string', () => {
+  const register = { id: { toString: null }, label: 'Flow', fc: 3 };
+  const profile = { name: 'Pump', slaveId: 1, pollMs: 500, timeoutMs: 500, registers: [register] };
+  expect(importText(JSON.stringify(profile)).skippedRows).toHaveLength(1);
+});

@@ -20,7 +20,7 @@ export function formatProfileJson({ registers, ...fields }: Profile): string {
 function hasDistinctIds(items: unknown): boolean {
   return (
     Array.isArray(items) &&
-    new Set(items.filter(isJsonObject).map(({ id }) => String(id))).size === items.length
+    new Set(items.filter(isJsonObject).map(({ id }) => id)).size === items.length
   );
 }
 

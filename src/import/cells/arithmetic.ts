@@ -181,15 +181,24 @@ export function hasUnappliedOperand(label: string, applied: AppliedArithmetic): 
   );
 }
 
-/** True if a title, header or footnote may state a scale. Such text is full of model numbers, so only powers of ten count. */
+/** "razy 10", but neither the numbering "10. Alarms", the model "Vitocal 100" nor the quantity "100 litres". */
+function isOperandInNote(token: NumberToken): boolean {
+  const { value, prefix, suffix } = token;
+  const isName = prefix === '' || NAME_PREFIX_PATTERN.test(prefix);
+  const isQuantity = value > 10 && WORD_SUFFIX_PATTERN.test(suffix);
+  return isExplicitOperand(token) || (isImplicitOperand(token) && !isName && !isQuantity);
+}
+
+/** True if a title, header or footnote may state a scale. Such text is full of other numbers, so only powers of ten count. */
 export function mentionsScale(note: string): boolean {
   const tokens = findNumberTokens(note);
-  const isScale = (token: NumberToken): boolean =>
-    DECIMAL_DIVISORS.includes(Math.max(token.value, 1 / token.value)) &&
-    (isExplicitOperand(token) ||
-      (isImplicitOperand(token) && token.prefix !== '' && !NAME_PREFIX_PATTERN.test(token.prefix)));
+  const powers = tokens.filter(({ value }) =>
+    DECIMAL_DIVISORS.includes(Math.max(value, 1 / value)),
+  );
   return (
-    note.search(FRACTION_WORD_PATTERN) >= 0 || tokens.some(isScale) || hasConversionExample(tokens)
+    powers.some((token) => isOperandInNote(token) || note.search(OPERATION_WORD_PATTERN) >= 0) ||
+    note.search(FRACTION_WORD_PATTERN) >= 0 ||
+    hasConversionExample(tokens)
   );
 }
 

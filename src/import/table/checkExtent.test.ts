@@ -28,3 +28,12 @@ it.each(['32-bit', 'zajmuje 2 rejestry'])(
     ]);
   },
 );
+
+it.each([
+  ['One for each of 8 strings', 1],
+  ['8 strings', 1],
+  ['String 8', 0],
+])('gives the remark %s, before a gap of 8 registers, %i warnings', (remark, warningCount) => {
+  const text = `Address;Name;Type;Notes\n0;Current;u16;${remark}\n8;Mode;u16;`;
+  expect(importText(text, { fc: 3 }).warningRows).toHaveLength(warningCount);
+});

@@ -4,13 +4,15 @@ import { countListedValues } from '../cells/remarkCell';
 import { isUnsizedInteger } from '../cells/typeCell';
 import { findRowsAtSameAddress, readBitField } from './readBitField';
 import type { RowFormat } from './readFormat';
-import { readRemarks, readUnusedCells } from './readText';
+import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 
 /** Two numbers, as in "M1M 20/30", are more often part of a name. */
 const MIN_ARRAY_LENGTH = 3;
 /** A range of values, such as "0-3", lists no registers. */
-const VALUE_RANGE_PATTERN = /^[-\d]/;
+const VALUE_RANGE_PATTERN = /^-?\d+(?!\d| ?[^ -@~…]{4})/;
+/** "8 strings" counts, whereas "String 8" names. */
+const COUNT_PATTERN = /\b\d+ ?[^ -@]{4}/;
 
 /** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
 export function checkOverlap(row: RowReader, format: RowFormat): void {
@@ -39,32 +41,35 @@ export function checkOverlap(row: RowReader, format: RowFormat): void {
   }
 }
 
-/** Warns about a row that names as many values as fit before the next address. */
-export function checkArray(row: RowReader, format: RowFormat): void {
-  const valueCount = row.getAddressStep() / getRegisterCount(format);
+/**
+ * Warns if the row's text accounts for the unread registers before the next address: as a number or
+ * list of values or, in a row without a type, as a length in registers, bytes or bits.
+ */
+export function checkAddressGap(row: RowReader, format: RowFormat): void {
+  const step = row.getAddressStep();
+  const valueCount = step / getRegisterCount(format);
+  if (!(valueCount > 1)) {
+    return;
+  }
+  const lengths = row.getCell('dataType') ? [] : [step, 2 * step, 16 * step];
+  const remarks = readRemarks(row).map(shortenCell);
+  const mayListValues = (text: string): boolean =>
+    valueCount >= MIN_ARRAY_LENGTH && !VALUE_RANGE_PATTERN.test(text);
   const cell =
-    valueCount >= MIN_ARRAY_LENGTH &&
-    [
-      row.getCell('label'),
-      row.getCell('labelDetail'),
-      ...readUnusedCells(row).map(shortenCell),
-    ].find((text) => !VALUE_RANGE_PATTERN.test(text) && countListedValues(text) === valueCount);
+    remarks.find((text) => {
+      const number = Number(/\d+/.exec(text));
+      return (
+        lengths.includes(number) ||
+        (number === valueCount && mayListValues(text) && COUNT_PATTERN.test(text))
+      );
+    }) ??
+    [row.getCell('label'), row.getCell('labelDetail'), ...remarks].find(
+      (text) => mayListValues(text) && countListedValues(text) === valueCount,
+    );
   if (cell) {
     row.addWarning(
       'length',
-      `${quoteCell(cell)} names ${valueCount} values, but only the first is read`,
+      `${quoteCell(cell)} may give it ${step} registers, but only one ${format.dataType} is read`,
     );
-  }
-}
-
-/** Warns about a row without a type whose remark has the distance to the next address, in registers, bytes or bits. */
-export function checkMentionedLength(row: RowReader, format: RowFormat): void {
-  const step = row.getCell('dataType') ? NaN : row.getAddressStep();
-  const lengths = [step, 2 * step, 16 * step];
-  const remark =
-    step > getRegisterCount(format) &&
-    readRemarks(row).find((text) => lengths.includes(Number(/\d+/.exec(text))));
-  if (remark) {
-    row.addWarning('length', `${quoteCell(remark)} may give it ${step} registers`);
   }
 }

@@ -31,7 +31,7 @@ const HEADER_PATTERNS = {
   bit: [/^(start)?bit(offset|no|nr|number|pos(ition)?|index)?$/],
   length: [
     /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of|de|di)?(reg(ist(er|r[eoi]))?s?|words|bytes)$/,
-    /^(data|reg(ister)?)?(len|length|size|count|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
+    /^(data|reg(ister)?)?(len|length|size|count|cnt|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
   dataType: [
     /^(data|daten|value|var(iable)?)(type?|format)$|^(type|tipo)(de|di)?(donnees?|dat[oi]s?|dados?)$/,
@@ -44,7 +44,7 @@ const HEADER_PATTERNS = {
   formula: [/^(formula|formel|expression|conversion|equation|transform|(bit)?mask)$/],
   scale: [
     /m[ou]ltipl|divis|divide|teiler/,
-    /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|e?s[ck]ala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fattore|gain|coef(f|ficient)?|sf|exponent)$/,
+    /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|e?s[ck]ala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fatt?ore?|gain|coef(f|ficient)?|sf|exponent)$/,
     /^(resolution|auflosung|ratio|precision|decimals?(places|points?)?)$/,
   ],
   offset: [/^valueoffset$/, /^offset$/],

@@ -13,7 +13,7 @@ import { isUnsizedInteger, type TypeCell, type UnsizedType } from '../cells/type
 import { parseOrderCells } from '../cells/wordOrderCell';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
-import { checkArray, checkMentionedLength, checkOverlap } from './checkExtent';
+import { checkAddressGap, checkOverlap } from './checkExtent';
 import type { RowLocation } from './readLocation';
 import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
@@ -200,8 +200,7 @@ function checkFormat(row: RowReader, format: RowFormat, statedCount: number | un
     );
   }
   checkOverlap(row, format);
-  checkArray(row, format);
-  checkMentionedLength(row, format);
+  checkAddressGap(row, format);
 }
 
 export function readFormat(

@@ -17,12 +17,15 @@ it.each([
   expect(listWarningLabels(lines)).toEqual(expectedLabels);
 });
 
-it.each(['Vitocal 100', 'Wait 100 ms', 'Page 3 of 10', 'Meter 3×230 V, rev. 0.1'])(
-  'finds no scale in the title %s',
-  (title) => {
-    expect(listWarningLabels([title, HEADER, FLOW])).toEqual([]);
-  },
-);
+it.each([
+  'Vitocal 100',
+  'Wait 100 ms',
+  'Tank of 100 litres',
+  'Page 3 of 10',
+  'Meter 3×230 V, rev. 0.1',
+])('finds no scale in the title %s', (title) => {
+  expect(listWarningLabels([title, HEADER, FLOW])).toEqual([]);
+});
 
 it('does not warn about a row that states its own scale', () => {
   expect(listWarningLabels(['Values x10', 'Address;Name;Type;Scale', '0;Mode;u16;1'])).toEqual([]);

@@ -4,6 +4,8 @@ import type { Table } from './parseTable';
 import type { Section, SectionRow } from './sections';
 
 const MAX_NOTE_LENGTH = 240;
+/** Bounds the time that a file of prose takes. */
+const MAX_NOTE_LINE_COUNT = 3000;
 const UNSCALED = { scale: 1, offset: 0, isInteger: true };
 
 /** The text outside the registers' own rows that mentions a scale, keyed by what it may describe. */
@@ -31,10 +33,12 @@ export function findScaleNotes(table: Table, rows: SectionRow[], columns: Column
   const sections = new Map(rows.map(({ section }) => [section.line, section]));
   const bodyLines = new Set(rows.map(({ line }) => line));
   let previousRow: SectionRow | undefined;
+  let noteLineCount = 0;
   for (const { line, cells } of table.rows) {
     if (registerRows.has(line)) {
       previousRow = registerRows.get(line);
-    } else {
+    } else if (noteLineCount < MAX_NOTE_LINE_COUNT) {
+      noteLineCount++;
       addNote((bodyLines.has(line) ? previousRow : sections.get(line)) ?? table, cells);
     }
   }
