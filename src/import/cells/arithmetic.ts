@@ -198,7 +198,7 @@ export function mentionsScale(note: string): boolean {
   return (
     powers.some((token) => isOperandInNote(token) || note.search(OPERATION_WORD_PATTERN) >= 0) ||
     note.search(FRACTION_WORD_PATTERN) >= 0 ||
-    hasConversionExample(tokens)
+    (tokens.some(({ text }) => FRACTION_PATTERN.test(text)) && hasConversionExample(tokens))
   );
 }
 

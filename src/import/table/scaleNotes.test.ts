@@ -20,6 +20,7 @@ it.each([
 it.each([
   'Vitocal 100',
   'Wait 100 ms',
+  'Every 1 min for block 100 - 199',
   'Tank of 100 litres',
   'Page 3 of 10',
   'Meter 3×230 V, rev. 0.1',
