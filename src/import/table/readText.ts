@@ -17,7 +17,7 @@ function readUnitRemark(row: RowReader): string {
   return row.view.parseUnit(text) ? '' : text;
 }
 
-export function readUnusedCells({ view, index }: RowReader): string[] {
+function readUnusedCells({ view, index }: RowReader): string[] {
   return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
 }
 
