@@ -1,3 +1,4 @@
+import { buildProfile } from '../../../test/pollingFixture';
 import { startMonitorServices } from '../../../test/startMonitorServices';
 import { describeEvent } from '../../models/events/describeEvent';
 
@@ -90,6 +91,50 @@ it('does not count a pause as part of an outage', async () => {
     'Slave 1 did not answer. Ongoing',
   ]);
 });
+
+it('does not count a pause as part of an alarm', async () => {
+  const { platform, advanceTime, readEventTexts } = await startEventLog([
+    { label: 'Flow', alarmHigh: 5 },
+  ]);
+  await advanceTime(3000);
+
+  platform.lifecycle.enterBackground();
+  await advanceTime(120_000);
+  platform.lifecycle.enterForeground();
+  await advanceTime(1000);
+
+  expect(await readEventTexts()).toEqual([
+    'Flow too high: 10. For at least 3 s',
+    'Paused in the background. Resumed after 2 min 0 s',
+    'Flow too high: 10. Ongoing',
+  ]);
+});
+
+it('interrupts the outage of a slave that an edit removes from the profile', async () => {
+  const { savedData, pollWords, readEventTexts } = await startEventLog([0], { slaveId: 9 });
+
+  savedData.profiles.setState([buildProfile([0], { slaveId: 1 })]);
+  await pollWords(10);
+
+  expect(await readEventTexts()).toEqual([
+    expect.stringMatching(/^Slave 9 did not answer. For at least/),
+  ]);
+});
+
+it.each([{ scale: 0.1 }, { address: 1 }, { alarmHigh: 20 }, { alarmHigh: null }])(
+  'does not say that a value returned inside its limits after the edit %j',
+  async (edit) => {
+    const register = { label: 'Flow', alarmHigh: 5 };
+    const { savedData, pollWords, readEventTexts } = await startEventLog([register]);
+
+    savedData.profiles.setState([buildProfile([{ ...register, ...edit }])]);
+    await pollWords([10, 0]);
+
+    expect(await readEventTexts()).toEqual([
+      expect.stringMatching(/^Flow too high: 10. For at least/),
+    ]);
+  },
+);
 
 it('keeps its events after Stop, until the next Start', async () => {
   const { poller, profile, eventLog, readEventTexts } = await startEventLog([0, { slaveId: 9 }]);

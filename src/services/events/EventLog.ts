@@ -8,9 +8,10 @@ import {
   type MonitorEvent,
 } from '../../models/events/monitorEvent';
 import { describeWrittenValues } from '../../models/listen/observedValues';
-import { hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
+import type { Alarm } from '../../models/monitor/alarm';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { RegisterReading } from '../../models/monitor/reading';
-import type { Profile } from '../../models/schema/profile';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { AddressNotation } from '../../models/text/address';
@@ -77,6 +78,13 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     });
     services.connection.on('configChange', () => this.addConfigChange());
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
+    alarmTracker.on('interruption', (registerId, ageMs) =>
+      this.closeEvents(
+        'interrupted',
+        (details) => details.kind === 'alarm' && details.registerId === registerId,
+        ageMs,
+      ),
+    );
   }
 
   listOngoingDetails(): EventDetails[] {
@@ -92,12 +100,14 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.listStore.resetState([]);
   }
 
-  private applyProfile({ timeoutMs, registers }: Profile): void {
-    this.timeoutMs = timeoutMs;
-    const limitedIds = new Set(registers.filter(hasAlarmLimits).map(({ id }) => id));
+  /** A slave that is no longer read cannot end its outage with an answer. */
+  private applyProfile(profile: Profile): void {
+    this.timeoutMs = profile.timeoutMs;
+    const registers = profile.registers.filter(isReadableRegister);
+    const slaveIds = new Set<number | null>(listSlaveIds({ ...profile, registers }));
     this.closeEvents(
       'interrupted',
-      (details) => details.kind === 'alarm' && !limitedIds.has(details.registerId),
+      (details) => details.kind === 'outage' && !slaveIds.has(details.slaveId),
     );
   }
 

@@ -7,7 +7,11 @@ import {
   hasAlarmLimits,
   type Alarm,
 } from '../../models/monitor/alarm';
-import { isCompleteReading, type RegisterReading } from '../../models/monitor/reading';
+import {
+  getDisplayedReading,
+  isCompleteReading,
+  type RegisterReading,
+} from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
@@ -26,6 +30,8 @@ interface AlarmEvents {
     alarm: Alarm | null,
     previous: Alarm | null,
   ): void;
+  /** A pause or an edit ended the alarm of registerId ageMs ago, without a crossing. */
+  interruption(registerId: string, ageMs: number): void;
 }
 
 /** Lists the live readings that are outside their alarm limits, and logs each crossing. */
@@ -35,7 +41,7 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
   readonly alarmIds: ReadableStore<string[]>;
 
   private registersWithLimits = new Map<string, RegisterDef>();
-  /** By register ID, from the last good response: a failure or a pause is not a crossing. */
+  /** By register ID, from the last good response: a failure is not a crossing. */
   private readonly lastAlarms = new Map<string, Alarm | null>();
   private readonly liveAlarmIds = new Set<string>();
   private notation = DEFAULT_SETTINGS.addressNotation;
@@ -52,8 +58,10 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     });
     feed.on('profileChange', (profile) => {
       this.loadLimits(profile);
+      this.interruptAlarms((registerId, alarm) => this.findLatestAlarm(registerId) !== alarm);
       this.recheckAlarms();
     });
+    feed.on('pause', (_reason, ageMs) => this.interruptAlarms(() => true, ageMs));
     feed.on('readings', (readings) => {
       readings.forEach((reading) => this.checkReading(reading));
       const alarmIds = [...this.liveAlarmIds];
@@ -83,9 +91,23 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     this.registersWithLimits = new Map(
       registers.filter(hasAlarmLimits).map((register) => [register.id, register]),
     );
-    for (const registerId of this.lastAlarms.keys()) {
-      if (!this.registersWithLimits.has(registerId)) {
+  }
+
+  /** Checks the latest reading against the present limits. */
+  private findLatestAlarm(registerId: string): Alarm | null {
+    const register = this.registersWithLimits.get(registerId);
+    const reading = getDisplayedReading(this.feed.readings.getEntry(registerId).reading);
+    return register && reading ? findAlarm(register, reading) : null;
+  }
+
+  private interruptAlarms(
+    isSelected: (registerId: string, alarm: Alarm) => boolean,
+    ageMs = 0,
+  ): void {
+    for (const [registerId, alarm] of this.lastAlarms) {
+      if (alarm !== null && isSelected(registerId, alarm)) {
         this.lastAlarms.delete(registerId);
+        this.events.emit('interruption', registerId, ageMs);
       }
     }
   }
