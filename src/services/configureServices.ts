@@ -44,13 +44,10 @@ function revokeConsentOnFeedChange({ requestQueue, readingFeed }: Services): voi
   readingFeed.on('stop', () => guard.revokeConsent());
 }
 
-/** The initial values become the kept ones at a start, and a stop saves the master's last writes. */
-function saveSlaveValuesOnStartAndStop({ slaveServer, slaveValueStore }: Services): void {
+function trackServedProfile({ slaveServer, slaveValueStore }: Services): void {
   slaveServer.subscribe(() => {
     const { status, profileId } = slaveServer.getState();
-    if (status !== 'serving' && profileId !== null) {
-      slaveValueStore.saveValues(profileId);
-    }
+    slaveValueStore.setServedProfile(status === 'stopped' ? null : profileId);
   });
 }
 
@@ -62,7 +59,7 @@ export function configureServices(services: Services): void {
   configureUnattendedRecording(services);
   registerBackgroundActivities(services);
   revokeConsentOnFeedChange(services);
-  saveSlaveValuesOnStartAndStop(services);
+  trackServedProfile(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.
   lifecycle.on('foreground', () => storage.saveChanges());

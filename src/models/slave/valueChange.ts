@@ -65,7 +65,7 @@ function encodeNearestFloat(text: string, register: RegisterDef): number[] | nul
 }
 
 /** The result has the exponent of current, and its bits outside a bit field. */
-function encodeSample(
+export function encodeSample(
   text: string,
   register: RegisterDef,
   current: RegisterSample,

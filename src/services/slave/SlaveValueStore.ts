@@ -1,6 +1,7 @@
 import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
+import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
 import { applyChanges, setValueTexts, type SampleChange } from '../../models/slave/valueChange';
 import {
@@ -24,6 +25,7 @@ export class SlaveValueStore {
 
   private readonly memories = new Map<string, SlaveMemory>();
   private readonly unsavedIds = new Set<string>();
+  private servedProfileId: string | null = null;
   private cancelSave: CancelTimer | null = null;
 
   constructor(
@@ -68,15 +70,17 @@ export class SlaveValueStore {
     return memory;
   }
 
-  /** Returns what Monitor last showed for profile. */
+  /** Returns what Monitor last showed for profile, oldest first. */
   listLastReadings(profile: Profile): SampleChange[] {
     if (this.feed.getState().profileId !== profile.id) {
       return [];
     }
-    return profile.registers.flatMap((register) => {
-      const sample = getDisplayedReading(this.feed.readings.getEntry(register.id).reading);
-      return sample && isCompleteReading(sample) ? { register, sample } : [];
-    });
+    return profile.registers
+      .flatMap((register) => {
+        const sample = getDisplayedReading(this.feed.readings.getEntry(register.id).reading);
+        return sample && isCompleteReading(sample) ? { register, sample } : [];
+      })
+      .sort((first, second) => first.sample.ts - second.sample.ts);
   }
 
   setValues(profile: Profile, changes: SampleChange[]): void {
@@ -84,9 +88,28 @@ export class SlaveValueStore {
     this.saveValues(profile.id);
   }
 
+  loadLastReadings(profile: Profile): void {
+    loadSamples(this.openMemory(profile), this.listLastReadings(profile));
+    this.saveValues(profile.id);
+  }
+
   loadSnapshot(profile: Profile, snapshot: Snapshot): void {
     setValueTexts(this.openMemory(profile), matchSnapshot(profile, snapshot));
     this.saveValues(profile.id);
+  }
+
+  /**
+   * null means that the phone has stopped answering. The initial values become the saved ones at a
+   * start, and a stop saves the master's last writes.
+   */
+  setServedProfile(profileId: string | null): void {
+    const changedId = profileId ?? this.servedProfileId;
+    const profile = this.savedData.profiles.getState().find(({ id }) => id === changedId);
+    if (profile && profileId !== this.servedProfileId) {
+      this.openMemory(profile);
+      this.saveValues(profile.id);
+    }
+    this.servedProfileId = profileId;
   }
 
   /** Saves and shows the values at once. Does nothing while no value is set. */
@@ -112,7 +135,7 @@ export class SlaveValueStore {
         setValueTexts(memory, matchSnapshot(profile, snapshot));
       }
     }
-    applyChanges(memory, this.listLastReadings(profile));
+    loadSamples(memory, this.listLastReadings(profile));
   }
 
   private handleChange(profileId: string): void {
@@ -124,11 +147,11 @@ export class SlaveValueStore {
     }, SAVE_DELAY_MS);
   }
 
-  /** Values that nothing has changed or saved follow newer readings and snapshots. */
+  /** Values that nothing has changed, saved or served follow newer readings and snapshots. */
   private dropInitialValues(): void {
     for (const profileId of this.memories.keys()) {
       const isSaved = this.savedData.slaveValues.getState().some(({ id }) => id === profileId);
-      if (!isSaved && !this.unsavedIds.has(profileId)) {
+      if (!isSaved && !this.unsavedIds.has(profileId) && profileId !== this.servedProfileId) {
         this.memories.delete(profileId);
       }
     }
