@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
+import type { PauseReason } from '../../models/events/monitorEvent';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { shortenText } from '../../models/text/shortenText';
 import { describeSlaves } from '../../models/text/slaveText';
@@ -18,6 +19,11 @@ import { StatisticsDialog } from './StatisticsDialog';
 
 /** About two lines. */
 const MAX_NAME_LENGTH = 44;
+
+const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
+  disconnected: 'Paused until you reconnect',
+  masterSilent: 'The master has stopped reading',
+};
 
 /** The profile's name, whether its slaves are polled, and the request counters. children are more buttons. */
 export function PollSummary({
@@ -49,13 +55,11 @@ export function PollSummary({
               }
             />
           )}
-          {status === 'paused' && (
+          {status === 'paused' && feedState.pauseReason && (
             <StatusLabel
               icon="pause"
               color="warning"
-              text={
-                feedState.pauseReason === 'disconnected' ? 'Paused until you reconnect' : 'Paused'
-              }
+              text={PAUSE_TEXTS[feedState.pauseReason] ?? 'Paused'}
             />
           )}
           {status === 'stopped' && (

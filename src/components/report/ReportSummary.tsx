@@ -20,7 +20,7 @@ function NotLiveBanner({
     return (
       <Banner
         severity="warning"
-        title={report.isListening ? 'Listening has stopped' : readDisabledReason}
+        title={report.isListening ? 'No values are arriving' : readDisabledReason}
         message="The report has only the last readings, and none of them can pass."
       />
     );

@@ -72,9 +72,13 @@ const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
 };
 
 /** Returns the median interval, which ignores one retry or one pause, or 0 after the first request. */
-export function getRequestPeriodMs({ intervalsMs }: ObservedRange): number {
+export function getMedianIntervalMs({ intervalsMs }: ObservedRange): number {
   const sortedMs = [...intervalsMs].sort((first, second) => first - second);
-  return Math.min(sortedMs[Math.floor((sortedMs.length - 1) / 2)] ?? 0, POLL_INTERVAL_RANGE_MS.max);
+  return sortedMs[Math.floor((sortedMs.length - 1) / 2)] ?? 0;
+}
+
+export function getRequestPeriodMs(range: ObservedRange): number {
+  return Math.min(getMedianIntervalMs(range), POLL_INTERVAL_RANGE_MS.max);
 }
 
 export function decodeEntryRequest({ framing, request }: TrafficEntry): ModbusRequest | null {

@@ -38,6 +38,7 @@ const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavaila
 const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
   disconnected: 'Disconnected',
+  masterSilent: 'The master stopped reading',
   otherMaster: 'Paused for another master',
   suspended: 'App suspended, or clock set forward',
 };

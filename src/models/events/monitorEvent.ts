@@ -2,10 +2,17 @@ import { z } from 'zod';
 
 /**
  * background: the app left the foreground while no foreground service ran for it.
+ * masterSilent: the master that the app listens to reads none of the profile's slaves.
  * otherMaster: the request queue waits for the user's answer, or for another master to go.
  * suspended: the app's timers stopped without notice, or the clock was set forward.
  */
-const pauseReasonSchema = z.enum(['background', 'disconnected', 'otherMaster', 'suspended']);
+const pauseReasonSchema = z.enum([
+  'background',
+  'disconnected',
+  'masterSilent',
+  'otherMaster',
+  'suspended',
+]);
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
 
 const eventDetailsSchema = z.discriminatedUnion('kind', [

@@ -6,7 +6,13 @@ function listSlaves(...changes) {
   const list = new EventList(0);
   changes.forEach(([timeMs, phase, details]) => list.applyChange({ phase, details }, timeMs));
   const columns = [1, 2, 3].map((slaveId) => ({ slaveId }));
-  return listAvailabilities({ columns, events: list.getEvents(), startMs: 0, endMs: 100_000 });
+  return listAvailabilities({
+    columns,
+    unreadSlaveIds: [],
+    events: list.getEvents(),
+    startMs: 0,
+    endMs: 100_000,
+  });
 }
 
 it('counts an ongoing outage up to the last row', () => {

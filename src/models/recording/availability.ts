@@ -26,15 +26,17 @@ function sumDurationsUntilMs(events: MonitorEvent[], endMs: number): number {
     .reduce((sumMs, durationMs) => sumMs + Math.max(0, durationMs), 0);
 }
 
-/** Worst first. */
+/** Worst first. A slave that was never read is left out. */
 export function listAvailabilities({
   columns,
   events,
+  unreadSlaveIds,
   startMs,
   endMs,
 }: RecordingSummary): SlaveAvailability[] {
   const polledMs = endMs - startMs - sumDurationsUntilMs(selectEvents(events, 'pause'), endMs);
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
+    .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
       const ownEvents = events.filter(
         ({ details }) => 'slaveId' in details && details.slaveId === slaveId,

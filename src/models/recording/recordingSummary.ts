@@ -26,6 +26,8 @@ export interface RecordingSummary extends TimeSpan {
   columns: RecordingColumn[];
   /** Oldest first. */
   events: MonitorEvent[];
+  /** The slaves that no read addressed, so nothing is known about them. */
+  unreadSlaveIds: number[];
   /** The recording has no stored events, so events were derived from its empty cells. */
   hasDerivedEvents: boolean;
   /** The recorder never closed it. */

@@ -23,6 +23,7 @@ import type { Clock } from '../../platform/Clock';
 import type { TrafficChange } from '../discovery/sniffer/TrafficRecord';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { MasterCycle } from './MasterCycle';
+import type { MasterSilenceDetector } from './MasterSilenceDetector';
 
 /** A slave is silent after this many unanswered reads in a row. */
 const SILENT_MISS_COUNT = 3;
@@ -56,6 +57,7 @@ export class ListenSession {
     private readonly clock: Clock,
     private readonly feed: ReadingFeed,
     private readonly cycle: MasterCycle,
+    private readonly silenceDetector: MasterSilenceDetector,
     private readonly profile: Profile,
     ranges: ObservedRange[],
   ) {
@@ -79,6 +81,7 @@ export class ListenSession {
       this.addWrite(write);
     }
     if (range && this.slaveIds.has(range.slaveId)) {
+      this.silenceDetector.addRead(range);
       this.addRead(range);
     }
   }

@@ -5,6 +5,7 @@ import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import { Store, type ReadableStore } from '../Store';
 import { ListenSession } from './ListenSession';
 import { MasterCycle } from './MasterCycle';
+import { MasterSilenceDetector } from './MasterSilenceDetector';
 
 interface ListenerServices extends MonitorServices {
   sniffer: Sniffer;
@@ -22,6 +23,7 @@ export class ProfileListener {
   /** null unless the feed is running or paused with this listener as its source. */
   private session: ListenSession | null = null;
   private readonly cycle: MasterCycle;
+  private readonly silenceDetector: MasterSilenceDetector;
 
   constructor(
     private readonly services: ListenerServices,
@@ -29,8 +31,9 @@ export class ProfileListener {
   ) {
     const { clock, connection, lifecycle, recorder, sniffer } = services;
     this.cycle = new MasterCycle(clock, feed);
+    this.silenceDetector = new MasterSilenceDetector(clock, feed);
     sniffer.on('traffic', (change) => {
-      if (feed.getState().status === 'running') {
+      if (feed.getState().pauseReason !== 'disconnected') {
         this.session?.addTraffic(change);
       }
     });
@@ -82,7 +85,14 @@ export class ProfileListener {
   private replaceSession(profile: Profile): void {
     const { clock, sniffer } = this.services;
     const ranges = sniffer.getState().slaves.flatMap((slave) => slave.ranges);
-    this.session = new ListenSession(clock, this.feed, this.cycle, profile, ranges);
+    this.session = new ListenSession(
+      clock,
+      this.feed,
+      this.cycle,
+      this.silenceDetector,
+      profile,
+      ranges,
+    );
     const profileIds = new Map(this.profileIdsBySlaveId.getState());
     for (const slaveId of [BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]) {
       profileIds.set(slaveId, profile.id);
@@ -98,17 +108,18 @@ export class ProfileListener {
       return;
     }
     const isPaused = feed.getState().pauseReason === 'disconnected';
+    const isSniffing = sniffer.getState().status !== 'stopped';
     if (!connection.isConnected()) {
       if (recorder.getState().isRecording) {
         feed.setPauseReason('disconnected');
       } else {
         feed.stop('disconnected');
       }
-    } else if (sniffer.getState().status !== 'stopped') {
+    } else if (isPaused && isSniffing) {
       feed.setPauseReason(null);
     } else if (isPaused) {
       void this.resumeAfterReconnect();
-    } else {
+    } else if (!isSniffing) {
       feed.stop('requested');
     }
   }

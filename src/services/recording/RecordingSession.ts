@@ -64,6 +64,7 @@ export class RecordingSession {
       platform.recordingFiles,
       this.createdName,
       startedAt,
+      new Set(columns.map(({ slaveId }) => slaveId)),
     );
     for (const details of eventLog.listOngoingDetails()) {
       this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
@@ -72,6 +73,7 @@ export class RecordingSession {
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
+      readingFeed.on('result', (slaveId) => this.eventWriter.markSlaveRead(slaveId)),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) =>

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { EventList, type EventChange } from '../../models/events/EventList';
-import { closeEvent, monitorEventSchema } from '../../models/events/monitorEvent';
+import {
+  closeEvent,
+  monitorEventSchema,
+  type MonitorEvent,
+} from '../../models/events/monitorEvent';
 import { FORMAT_VERSION } from '../../models/schema/formatVersion';
 import { parseJsonObject } from '../../models/schema/json';
 import type { CancelTimer, Clock } from '../../platform/Clock';
@@ -11,7 +15,12 @@ const MIN_SAVE_DELAY_MS = 1000;
 /** Each save writes the whole list, so a long list waits longer: 30 s when it is full. */
 const SAVE_DELAY_PER_EVENT_MS = 60;
 
-const eventFileSchema = z.object({ isClosed: z.boolean(), events: z.array(monitorEventSchema) });
+const eventFileSchema = z.object({
+  isClosed: z.boolean(),
+  events: z.array(monitorEventSchema),
+  /** The slaves of the columns that no read has addressed. */
+  unreadSlaveIds: z.array(z.number()).default([]),
+});
 type EventFile = z.infer<typeof eventFileSchema>;
 
 /** A save writes the copy first, so a crash or a full disk leaves one of the two files whole. */
@@ -46,6 +55,7 @@ export class EventFileWriter {
     private readonly files: FileStore,
     private readonly recordingName: Promise<string>,
     startMs: number,
+    private readonly unreadSlaveIds = new Set<number>(),
   ) {
     this.eventList = new EventList(startMs);
     this.saveEvents();
@@ -53,24 +63,35 @@ export class EventFileWriter {
 
   applyChange(change: EventChange, nowMs: number): void {
     this.eventList.applyChange(change, nowMs);
-    this.cancelSave ??= this.clock.setTimer(() => this.saveEvents(), this.saveDelayMs);
+    this.scheduleSave();
+  }
+
+  markSlaveRead(slaveId: number): void {
+    if (this.unreadSlaveIds.delete(slaveId)) {
+      this.scheduleSave();
+    }
   }
 
   saveEvents(): void {
     const events = this.eventList.getEvents();
     this.saveDelayMs = Math.max(MIN_SAVE_DELAY_MS, events.length * SAVE_DELAY_PER_EVENT_MS);
-    void this.queueSave({ isClosed: false, events });
+    void this.queueSave(events, false);
   }
 
   closeFile(endMs: number): Promise<void> {
     const events = this.eventList
       .getEvents()
       .map((event) => closeEvent(event, 'interrupted', endMs));
-    return this.queueSave({ isClosed: true, events });
+    return this.queueSave(events, true);
+  }
+
+  private scheduleSave(): void {
+    this.cancelSave ??= this.clock.setTimer(() => this.saveEvents(), this.saveDelayMs);
   }
 
   /** A failure is left to the next save to repair. If the disk is full, the rows report it. */
-  private queueSave(content: EventFile): Promise<void> {
+  private queueSave(events: MonitorEvent[], isClosed: boolean): Promise<void> {
+    const content = { isClosed, events, unreadSlaveIds: [...this.unreadSlaveIds] };
     this.cancelSave?.();
     this.cancelSave = null;
     this.pendingSave = this.pendingSave.then(() => this.writeFile(content)).catch(() => undefined);

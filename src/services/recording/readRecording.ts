@@ -50,6 +50,7 @@ export async function readSummary(
     profileName,
     columns,
     events: isOpen ? events : events.map((event) => closeEvent(event, 'interrupted', span.endMs)),
+    unreadSlaveIds: eventFile?.unreadSlaveIds ?? [],
     hasDerivedEvents: eventFile === null,
     wasInterrupted: !isOpen && eventFile?.isClosed === false,
   };
