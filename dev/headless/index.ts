@@ -18,7 +18,7 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
 async function runCommandLine([name, ...args]: string[]): Promise<void> {
   if (!Object.hasOwn(COMMANDS, name)) {
     const names = Object.keys(COMMANDS).join('|');
-    throw new Error(`usage: npm run -s headless -- ${names} [options]; see docs/simulator.md`);
+    throw new Error(`usage: npm run -s headless -- ${names} [options]; see docs/headless.md`);
   }
   await COMMANDS[name](args);
 }
