@@ -14,6 +14,12 @@ function createUserAction(runAction) {
   };
 }
 
+/** The screen of a link change cannot be left while it runs, so no scan starts at its trial baud rate. */
+function startOperation(context, { start, restoresConfig }) {
+  const isUnreachable = restoresConfig && context.linkChanger.getState().status === 'running';
+  return isUnreachable ? undefined : start(context);
+}
+
 export function stopOperation(context, { stop, writeAddresses = [] }) {
   context.wireChecker.revokePermits(writeAddresses);
   return stop(context);
@@ -106,9 +112,9 @@ export const DISTURBANCES = {
 };
 
 export function createOperationActions(operation) {
-  const { name, start, stop } = operation;
+  const { name, stop } = operation;
   const actions = {
-    [`start ${name}`]: start,
+    [`start ${name}`]: (context) => startOperation(context, operation),
     ...(stop && { [`stop ${name}`]: (context) => stopOperation(context, operation) }),
   };
   return mapActions(actions, createUserAction);
