@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TextColor } from '../../constants/colors';
 import { AppIcon, type IconName } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
+import { TitleAndDetail } from '../common/TitleAndDetail';
 import { RowGroup, rowStyles } from '../form/RowGroup';
 
 interface Props {
@@ -19,15 +19,8 @@ export function ResultRow({ icon, color, title, detail }: Props): ReactElement {
     <RowGroup>
       <View accessible aria-label={`${title}, ${detail}`} style={rowStyles.content}>
         <AppIcon name={icon} color={color} />
-        <View style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="detail" color="textSecondary">
-            {detail}
-          </AppText>
-        </View>
+        <TitleAndDetail title={title} detail={detail} />
       </View>
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });

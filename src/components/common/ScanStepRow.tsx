@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 
 import { colors } from '../../constants/colors';
-import { AppText } from './AppText';
+import { cardStyles } from './cardStyles';
+import { TitleAndDetail } from './TitleAndDetail';
 
 interface Props {
   title: string;
@@ -19,14 +20,9 @@ export function ScanStepRow({ title, detail, progress }: Props): ReactElement {
       accessible
       role="progressbar"
       aria-label={`${title}, ${detail}, ${percentText}`}
-      style={styles.row}
+      style={[cardStyles.step, cardStyles.stepContent]}
     >
-      <View style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="detail" color="textSecondary">
-          {detail}
-        </AppText>
-      </View>
+      <TitleAndDetail title={title} detail={detail} />
       <Circle
         size={46}
         thickness={3}
@@ -44,17 +40,4 @@ export function ScanStepRow({ title, detail, progress }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 60,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-    borderRadius: 22,
-    backgroundColor: colors.surface,
-  },
-  text: { flex: 1, gap: 2 },
-  percent: { fontSize: 12, fontWeight: '500' },
-});
+const styles = StyleSheet.create({ percent: { fontSize: 12, fontWeight: '500' } });

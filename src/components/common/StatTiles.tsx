@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors, type TextColor } from '../../constants/colors';
-import { layout } from '../../constants/layout';
+import type { TextColor } from '../../constants/colors';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { cardSurface } from './cardStyles';
 
 export interface Stat {
   label: string;
@@ -76,13 +76,12 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   tile: {
+    ...cardSurface,
     flex: 1,
     justifyContent: 'center',
     gap: 2,
     paddingVertical: 12,
     paddingHorizontal: 4,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
   },
   chevron: { position: 'absolute', top: 11, right: 4 },
   text: { textAlign: 'center' },

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors } from '../../constants/colors';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { cardSurface } from '../common/cardStyles';
 
 const TOOLS = [
   { route: 'FindDevices', label: 'Find devices', icon: 'radar' },
@@ -40,7 +40,7 @@ export function DiscoveryTools(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, justifyContent: 'center', borderRadius: 10, backgroundColor: colors.surface },
+  button: { ...cardSurface, flex: 1, justifyContent: 'center' },
   content: { alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 8 },
   label: { textAlign: 'center' },
 });

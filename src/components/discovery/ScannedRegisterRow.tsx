@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
@@ -20,6 +18,7 @@ import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText'
 import { formatHexNumber } from '../../models/text/hex';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { cardSurface } from '../common/cardStyles';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { rowStyles } from '../form/RowGroup';
 
@@ -104,7 +103,7 @@ export function ScannedRegisterRow({ fc, row, isSelected, onToggle }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: layout.groupRadius, backgroundColor: colors.surface },
+  card: { ...cardSurface },
   address: { flex: 1, alignItems: 'flex-start' },
   value: { alignItems: 'flex-end' },
 });

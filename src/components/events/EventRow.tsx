@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors, type TextColor } from '../../constants/colors';
+import type { TextColor } from '../../constants/colors';
 import { describeEvent } from '../../models/events/describeEvent';
 import type { EventKind, MonitorEvent } from '../../models/events/monitorEvent';
 import { formatTime } from '../../models/text/timeText';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { cardStyles } from '../common/cardStyles';
+import { TitleAndDetail } from '../common/TitleAndDetail';
 
 const KIND_ICONS: Record<EventKind, { name: IconName; color: TextColor }> = {
   outage: { name: 'lan-disconnect', color: 'error' },
@@ -29,16 +31,18 @@ export function EventRow({ event, onPress }: Props): ReactElement {
   const time = formatTime(event.startMs);
   const label = `${time} ${title}. ${detail}`;
   const content = (
-    <View style={styles.content}>
+    <View style={cardStyles.stepContent}>
       <AppIcon {...KIND_ICONS[event.details.kind]} />
-      <View style={styles.text}>
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="detail" color="textSecondary">
-          {`${format(event.startMs, 'd MMM')} `}
-          <AppText variant="detail">{time}</AppText>
-          {` · ${detail}`}
-        </AppText>
-      </View>
+      <TitleAndDetail
+        title={title}
+        detail={
+          <>
+            {`${format(event.startMs, 'd MMM')} `}
+            <AppText variant="detail">{time}</AppText>
+            {` · ${detail}`}
+          </>
+        }
+      />
       {onPress && <AppIcon name="chevron-right" color="textSecondary" />}
     </View>
   );
@@ -48,27 +52,13 @@ export function EventRow({ event, onPress }: Props): ReactElement {
       role="button"
       aria-label={label}
       onPress={() => onPress(event)}
-      style={styles.row}
+      style={cardStyles.step}
     >
       {content}
     </TouchableRipple>
   ) : (
-    <View accessible aria-label={label} style={styles.row}>
+    <View accessible aria-label={label} style={cardStyles.step}>
       {content}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { borderRadius: 22, backgroundColor: colors.surface },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 60,
-    paddingLeft: 16,
-    paddingRight: 8,
-    paddingVertical: 8,
-  },
-  text: { flex: 1, gap: 2 },
-});

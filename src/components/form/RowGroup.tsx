@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { IsInDialogContext } from '../../context/IsInDialogContext';
+import { cardSurface } from '../common/cardStyles';
 
 /** A rounded group of rows. Each row draws its own divider with rowStyles.divided; the first is clipped. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
@@ -29,7 +30,7 @@ export const rowStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  group: { borderRadius: layout.groupRadius, backgroundColor: colors.surface, overflow: 'hidden' },
+  group: { ...cardSurface, overflow: 'hidden' },
   // A dialog has the group's colour, so the rows line up with its title instead.
   flush: { marginHorizontal: -layout.rowPadding },
   rows: { marginTop: -1 },

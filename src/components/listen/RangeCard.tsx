@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useIsRangeLive } from '../../hooks/useIsRangeLive';
 import {
@@ -19,6 +17,7 @@ import { formatValueWithUnit, getRegisterName } from '../../models/values/regist
 import { extractSample, type ValueBlock } from '../../models/values/valueBlock';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { cardStyles, cardSurface } from '../common/cardStyles';
 import { StatusLabel } from '../common/StatusLabel';
 import { NamedValueList } from './NamedValueList';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
@@ -56,10 +55,10 @@ export const RangeCard = memo(function RangeCard({
       accessibilityHint="Opens the register inspector"
       disabled={latestOkEntry === null}
       onPress={() => onInspect(block)}
-      style={summaryCardStyles.card}
+      style={cardSurface}
     >
-      <View style={summaryCardStyles.content}>
-        <View style={summaryCardStyles.line}>
+      <View style={cardStyles.content}>
+        <View style={cardStyles.line}>
           <AppText variant="strong">{describeObservedRange(range, addressNotation)}</AppText>
           {latestOkEntry && <AppIcon name="chevron-right" size={20} color="textSecondary" />}
         </View>
@@ -70,7 +69,7 @@ export const RangeCard = memo(function RangeCard({
           </AppText>
         )}
         {latestOkEntry && (
-          <View style={summaryCardStyles.line}>
+          <View style={cardStyles.line}>
             <StatusLabel icon="clock-outline" text={formatTime(latestOkEntry.ts)} />
             {omittedCount > 0 && (
               <AppText
@@ -89,10 +88,4 @@ export const RangeCard = memo(function RangeCard({
       </View>
     </TouchableRipple>
   );
-});
-
-export const summaryCardStyles = StyleSheet.create({
-  card: { borderRadius: layout.groupRadius, backgroundColor: colors.surface },
-  content: { gap: 4, padding: 12 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
 });

@@ -8,9 +8,9 @@ import type { Profile } from '../../models/schema/profile';
 import { describeAddressRange } from '../../models/text/address';
 import { formatTime } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
+import { cardStyles, cardSurface } from '../common/cardStyles';
 import { StatusLabel } from '../common/StatusLabel';
 import { NamedValueList } from './NamedValueList';
-import { summaryCardStyles } from './RangeCard';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
 interface Props {
@@ -26,7 +26,7 @@ export const WriteCard = memo(function WriteCard({ write, profile, title }: Prop
   const { addressNotation } = useSettings();
   const { latestEntry } = write;
   return (
-    <View accessible style={[summaryCardStyles.card, summaryCardStyles.content]}>
+    <View accessible style={[cardSurface, cardStyles.content]}>
       <AppText variant="strong">
         {title ?? `Write to ${describeAddressRange(write, write.quantity, addressNotation)}`}
       </AppText>
@@ -38,7 +38,7 @@ export const WriteCard = memo(function WriteCard({ write, profile, title }: Prop
       ) : (
         <AppText variant="mono">{write.values.join(', ')}</AppText>
       )}
-      <View style={summaryCardStyles.line}>
+      <View style={cardStyles.line}>
         <StatusLabel icon="clock-outline" text={formatTime(latestEntry.ts)} />
         {latestEntry.status === 'ok' ? (
           <StatusLabel icon="check-circle" color="success" text="Confirmed" />

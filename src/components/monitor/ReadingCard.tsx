@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useReading } from '../../hooks/useReading';
 import { getLastGoodReading } from '../../models/monitor/reading';
 import type { RegisterDef } from '../../models/schema/register';
 import { hasTrend } from '../../models/trend/trend';
 import { isSingleBit } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
+import { cardSurface } from '../common/cardStyles';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from './readingDisplay';
 import { ReadingValue } from './ReadingValue';
@@ -74,9 +73,9 @@ export const ReadingCard = memo(function ReadingCard({
 
 const styles = StyleSheet.create({
   card: {
+    ...cardSurface,
     flexGrow: 1,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
+
     overflow: 'hidden',
   },
   main: { flexGrow: 1 },

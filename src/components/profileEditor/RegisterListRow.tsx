@@ -13,6 +13,7 @@ import type { RegisterListAction } from '../../reducers/registerListReducer';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
+import { cardSurface } from '../common/cardStyles';
 import { createMoveActions } from '../common/moveActions';
 
 /** Any space but one that follows a separator, so that a line breaks only between two parts. */
@@ -92,12 +93,12 @@ export const RegisterListRow = memo(function RegisterListRow(props: Props): Reac
 
 const styles = StyleSheet.create({
   row: {
+    ...cardSurface,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: layout.groupRadius,
+
     borderWidth: 1,
     borderColor: colors.surface,
-    backgroundColor: colors.surface,
     overflow: 'hidden',
   },
   highlighted: { borderColor: colors.accent },

@@ -48,6 +48,7 @@ export function ProfileCard({
     {
       label: 'Move to the top',
       icon: 'arrow-collapse-up',
+      startsGroup: true,
       disabled: index === 0,
       onPress: () => moveProfile(-index),
     },
@@ -86,7 +87,7 @@ export function ProfileCard({
           icon: 'content-copy',
           onPress: () => confirmSave(`Added ${addProfile(profile).name}.`),
         },
-        { label: 'Delete', icon: 'trash-can-outline', color: 'error', onPress: onDelete },
+        { label: 'Delete', icon: 'delete-outline', color: 'error', onPress: onDelete },
       ]}
     />
   );

@@ -41,7 +41,7 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
     return [
       {
         label: 'Edit',
-        icon: 'pencil',
+        icon: 'pencil-outline',
         onPress: () => navigation.navigate('QuickMessageEditor', { messageId: message.id }),
       },
       ...createMoveActions(index, messages.length, (offset) =>

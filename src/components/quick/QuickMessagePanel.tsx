@@ -63,7 +63,7 @@ function PanelRow({
         <StopRunButton message={message} />
       ) : (
         <AppIconButton
-          icon="pencil"
+          icon="pencil-outline"
           color="textSecondary"
           label={`Edit ${message.name}`}
           onPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import type { RecognitionState } from '../../services/discovery/recognition/DeviceRecognizer';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { cardSurface } from '../common/cardStyles';
 import { PropertyList } from '../common/PropertyList';
 import { InterruptionBanner } from '../discovery/InterruptionBanner';
 import { CandidateCard } from './CandidateCard';
@@ -88,9 +88,5 @@ export function RecognitionResults({
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  properties: {
-    padding: layout.rowPadding,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
-  },
+  properties: { ...cardSurface, padding: layout.rowPadding },
 });

@@ -1,8 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useFileRead, type FileRead } from '../../hooks/useFileRead';
 import type { RecordingColumn, TimeSpan } from '../../models/recording/recordingSummary';
@@ -11,6 +9,7 @@ import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStat
 import type { FileInfo } from '../../platform/FileStore';
 import { readColumnTrend } from '../../services/recording/readRecording';
 import { AppText } from '../common/AppText';
+import { cardSurface, cardStyles } from '../common/cardStyles';
 import { StatTiles } from '../common/StatTiles';
 import { SelectBox } from '../form/Select';
 import { TrendChart } from '../trend/TrendChart';
@@ -34,7 +33,7 @@ function ChartBody({ read }: { read: FileRead<Trend> }): ReactElement {
     return <TrendChart trend={read.result} />;
   }
   return (
-    <AppText color="textSecondary" style={styles.message}>
+    <AppText color="textSecondary" style={cardStyles.message}>
       {read.status === 'failed'
         ? 'Could not read the recording.'
         : 'This column has no numbers in this time.'}
@@ -93,7 +92,6 @@ export function ColumnChartCard({
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  card: { padding: 8, borderRadius: layout.groupRadius, backgroundColor: colors.surface },
+  card: { ...cardSurface, padding: 8 },
   chart: { minHeight: 190, marginHorizontal: -8 },
-  message: { marginVertical: 'auto', padding: 24, textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useIsListening } from '../../hooks/useIsListening';
@@ -15,6 +14,7 @@ import type { RegisterDef } from '../../models/schema/register';
 import { describeAddress } from '../../models/text/address';
 import { describeWriteLimits } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
+import { cardSurface } from '../common/cardStyles';
 import { PropertyList } from '../common/PropertyList';
 
 const UNREAD_EXPLANATIONS: Record<UnreadCause, string> = {
@@ -61,11 +61,5 @@ export function RegisterDetails({ profile, register, entry }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: 8,
-    paddingHorizontal: layout.rowPadding,
-    paddingVertical: 10,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
-  },
+  card: { ...cardSurface, gap: 8, paddingHorizontal: layout.rowPadding, paddingVertical: 10 },
 });

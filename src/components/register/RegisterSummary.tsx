@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import type { ReadingEntry } from '../../models/monitor/liveness';
 import { getLastGoodReading } from '../../models/monitor/reading';
@@ -14,6 +12,7 @@ import { getQualifiedName } from '../../models/values/registerDisplay';
 import { applyExponent } from '../../models/values/registerSample';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { cardSurface } from '../common/cardStyles';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from '../monitor/readingDisplay';
@@ -87,13 +86,7 @@ export function RegisterSummary({ register, entry, buckets, isCompact }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
-  },
+  card: { ...cardSurface, alignItems: 'center', paddingHorizontal: 12, paddingVertical: 8 },
   name: { textAlign: 'center' },
   line: {
     flexDirection: 'row',

@@ -19,7 +19,7 @@ export function WriteHistoryHeading({ history }: { history: WriteHistory }): Rea
       : 'Writes to this profile’s slaves, from any tool, appear here and in the report.';
   return (
     <Section
-      icon="pencil"
+      icon="pencil-outline"
       title={`Writes (${writeCount})`}
       description={describeDroppedWrites(history.droppedCount) ?? description}
       trailing={

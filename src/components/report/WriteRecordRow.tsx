@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { describeWriteChange, describeWriteOrigin } from '../../models/report/describeReport';
 import { describeWriteOutcome, WRITE_OUTCOMES } from '../../models/report/writeRecord';
 import type { WriteRecord } from '../../models/schema/writeHistory';
 import { AppText } from '../common/AppText';
 import { SEVERITY_APPEARANCES } from '../common/Banner';
+import { cardStyles, cardSurface } from '../common/cardStyles';
 import { StatusLabel } from '../common/StatusLabel';
 
 const TOTAL_APPEARANCES = {
@@ -20,7 +19,7 @@ const TOTAL_APPEARANCES = {
 export function WriteRecordRow({ record }: { record: WriteRecord }): ReactElement {
   const { addressNotation } = useSettings();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[cardSurface, cardStyles.content]}>
       <AppText variant="strong">{describeWriteChange(record, addressNotation)}</AppText>
       <AppText variant="detail" color="textSecondary">
         {describeWriteOrigin(record)}
@@ -32,13 +31,3 @@ export function WriteRecordRow({ record }: { record: WriteRecord }): ReactElemen
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    gap: 2,
-    paddingHorizontal: layout.rowPadding,
-    paddingVertical: 10,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
-  },
-});

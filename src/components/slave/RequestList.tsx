@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
@@ -23,6 +21,7 @@ import { describeRequest } from '../../models/text/describeRequest';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
+import { cardStyles, cardSurface } from '../common/cardStyles';
 import { EmptyState } from '../common/EmptyState';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
@@ -61,7 +60,7 @@ function RequestCard({ profile, row }: { profile: Profile; row: RequestRow }): R
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[cardSurface, cardStyles.content]}>
       <AppText variant="strong">{requestText}</AppText>
       <StatusLabel icon="repeat" text={describeFrequency(row)} />
       <StatusLabel {...TRAFFIC_APPEARANCES[outcome.status]} text={describeRowOutcome(row)} />
@@ -106,7 +105,4 @@ export function RequestList({ profile }: { profile: Profile }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 4, padding: 12, borderRadius: layout.groupRadius, backgroundColor: colors.surface },
-  button: { marginTop: 4 },
-});
+const styles = StyleSheet.create({ button: { marginTop: 4 } });

@@ -27,7 +27,7 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
   const actions: MenuAction[] = [
     {
       label: 'Edit profile',
-      icon: 'pencil',
+      icon: 'pencil-outline',
       onPress: () => navigation.navigate('ProfileEditor', { profileId: profile.id }),
     },
     {

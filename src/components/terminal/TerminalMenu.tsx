@@ -94,7 +94,7 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
       onPress: () => shareLog(exportLog),
     },
     { label: 'Export received text', icon: 'text', onPress: () => shareLog(exportReceivedText) },
-    { label: 'Clear log', icon: 'trash-can-outline', onPress: () => setIsConfirmingClear(true) },
+    { label: 'Clear log', icon: 'delete-outline', onPress: () => setIsConfirmingClear(true) },
     isCapturing
       ? { label: 'End capture', icon: 'stop', startsGroup: true, onPress: endCapture }
       : {

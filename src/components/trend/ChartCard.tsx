@@ -1,8 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useIsListening } from '../../hooks/useIsListening';
@@ -14,6 +12,7 @@ import { TREND_WINDOWS, type Trend, type TrendWindow } from '../../models/trend/
 import { getRegisterName } from '../../models/values/registerDisplay';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
+import { cardSurface, cardStyles } from '../common/cardStyles';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Segments } from '../form/Segments';
 import { TrendChart } from './TrendChart';
@@ -71,7 +70,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
         </View>
       </View>
       {isEmpty ? (
-        <AppText color="textSecondary" style={styles.emptyText}>
+        <AppText color="textSecondary" style={cardStyles.message}>
           {isPolled
             ? 'Waiting for a good reading.'
             : `Start ${activity} on Monitor to see this value move.`}
@@ -98,12 +97,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    paddingVertical: 6,
-    borderRadius: layout.groupRadius,
-    backgroundColor: colors.surface,
-  },
+  card: { ...cardSurface, flexGrow: 1, paddingVertical: 6 },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,5 +106,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   buttons: { flexDirection: 'row', gap: 8, marginLeft: 'auto' },
-  emptyText: { marginVertical: 'auto', padding: 24, textAlign: 'center' },
 });

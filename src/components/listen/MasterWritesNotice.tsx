@@ -5,9 +5,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useStore } from '../../hooks/useStore';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { describeWrittenValues } from '../../models/listen/observedValues';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
-import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { NoticeLine } from '../common/NoticeLine';
 import { WriteCard } from './WriteCard';
@@ -58,27 +56,4 @@ export function MasterWritesNotice({ profile }: { profile: Profile }): ReactElem
       )}
     </>
   );
-}
-
-/** Leads to the values of a profile that the master mostly leaves unread. It must be the profile of the feed. */
-export function FewRequestedNotice({
-  profile,
-  onShow,
-}: {
-  profile: Profile;
-  onShow: () => void;
-}): ReactElement | null {
-  const unrequestedCount = useStore(useServices().readingFeed.readings.unrequestedIds).size;
-  const registerCount = profile.registers.filter(isReadableRegister).length;
-  return unrequestedCount > registerCount / 2 ? (
-    <NoticeLine
-      severity="info"
-      title={`The master reads ${registerCount - unrequestedCount} of ${formatCount(registerCount, 'register')}`}
-      mainAction={{
-        label: 'Show',
-        accessibilityLabel: 'Show what the master reads',
-        onPress: onShow,
-      }}
-    />
-  ) : null;
 }

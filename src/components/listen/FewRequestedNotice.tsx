@@ -1,0 +1,31 @@
+import { type ReactElement } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+import { isReadableRegister } from '../../models/monitor/pollPlan';
+import { type Profile } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
+import { NoticeLine } from '../common/NoticeLine';
+
+/** Leads to the values of a profile that the master mostly leaves unread. It must be the profile of the feed. */
+export function FewRequestedNotice({
+  profile,
+  onShow,
+}: {
+  profile: Profile;
+  onShow: () => void;
+}): ReactElement | null {
+  const unrequestedCount = useStore(useServices().readingFeed.readings.unrequestedIds).size;
+  const registerCount = profile.registers.filter(isReadableRegister).length;
+  return unrequestedCount > registerCount / 2 ? (
+    <NoticeLine
+      severity="info"
+      title={`The master reads ${registerCount - unrequestedCount} of ${formatCount(registerCount, 'register')}`}
+      mainAction={{
+        label: 'Show',
+        accessibilityLabel: 'Show what the master reads',
+        onPress: onShow,
+      }}
+    />
+  ) : null;
+}
