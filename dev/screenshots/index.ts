@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { pressSimulatorControl, runInDevApp, saveScreenshot, setAppViewport } from './browser';
+import { pressSimulatorControl, runInDevApp, saveScreenshot } from './browser';
 import { enterText, pressControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.argv[2] ?? path.resolve(__dirname, '../../docs/images');
@@ -10,6 +10,8 @@ const SERVER_PORT = 8099;
 const VIEWPORT = { width: 390, height: 800 };
 /** Fills most of the one-minute chart. */
 const TREND_DURATION_MS = 50_000;
+/** Covers a read of the drive's 1,901 settings on a busy machine. */
+const TASK_TIMEOUT_MS = 90_000;
 
 async function captureScreen(page: Page, name: string): Promise<void> {
   // The pointer would leave a hover highlight on the last control.
@@ -20,7 +22,11 @@ async function captureScreen(page: Page, name: string): Promise<void> {
 }
 
 async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await page
+    .getByText(text)
+    .filter({ visible: true })
+    .first()
+    .waitFor({ timeout: TASK_TIMEOUT_MS });
 }
 
 async function captureTerminal(page: Page): Promise<void> {
@@ -49,6 +55,15 @@ async function captureBuilder(page: Page): Promise<void> {
   await captureScreen(page, 'builder');
 }
 
+async function captureRecognition(page: Page): Promise<void> {
+  await pressControls(page, 'Find devices', 'What is this device?');
+  await enterText(page, 'Slave ID', '2');
+  await pressControls(page, 'Start');
+  await waitForText(page, 'Not your device?');
+  await captureScreen(page, 'recognition');
+  await pressControls(page, 'Back', 'Back');
+}
+
 async function captureMonitor(page: Page): Promise<void> {
   await pressControls(
     page,
@@ -71,41 +86,74 @@ async function captureMonitor(page: Page): Promise<void> {
     'Done',
   );
   await captureScreen(page, 'trend');
-  await pressControls(page, 'Back', 'Stop polling');
-}
-
-async function captureDeviceScan(page: Page): Promise<void> {
-  await pressControls(
-    page,
-    'Connect tab',
-    'Connect to CH340',
-    'Modbus tab',
-    'Find devices',
-    'Start',
-  );
-  await waitForText(page, /^Slave 3$/);
-  await page.waitForTimeout(6000);
-  await captureScreen(page, 'find-devices');
+  await pressControls(page, 'Back', 'Stop polling', 'Back');
 }
 
 async function captureListen(page: Page): Promise<void> {
-  await pressControls(page, 'Back', 'Connect tab', 'Connect to FTDI FT232R', 'Modbus tab');
-  await pressSimulatorControl(page, 'Second master on FTDI');
-  await pressControls(page, 'Listen', 'Start', 'Detect settings');
-  await waitForText(page, /Slave 37, read/);
-  await setAppViewport(page, { width: VIEWPORT.height, height: VIEWPORT.width });
-  // The notice of the detected settings disappears meanwhile.
-  await page.waitForTimeout(6000);
+  await pressSimulatorControl(page, 'Meter master on CP2102');
+  await pressControls(page, 'Modbus tab', 'Listen', 'Start');
+  await waitForText(page, 'Slave 3: No response');
   await captureScreen(page, 'listen');
+}
+
+/** Stands in for the absent meter that Listen has found. */
+async function captureActAsDevice(page: Page): Promise<void> {
+  await pressControls(page, 'Show slave 3', 'Act as this device, slave 3', 'Eastron SDM630');
+  await pressControls(page, 'Start answering', 'View: Requests');
+  await waitForText(page, /^3 times/);
+  await captureScreen(page, 'act-as-device');
+  await pressControls(page, 'Stop', 'Back', 'Back');
+}
+
+async function captureDeviceScan(page: Page): Promise<void> {
+  await pressControls(page, 'Connect tab', 'Connect to CH340');
+  await pressControls(page, 'Modbus tab', 'Find devices', 'Start');
+  await waitForText(page, /^Slave 3$/);
+  await page.waitForTimeout(3000);
+  await captureScreen(page, 'find-devices');
+  await pressControls(page, 'Back');
+}
+
+async function captureDrive(page: Page): Promise<void> {
+  await pressSimulatorControl(page, 'Whole drive map');
+  await pressControls(page, 'Profiles tab', 'Monitor Simulated drive', 'Start polling');
+  await page.waitForTimeout(3000);
+  await captureScreen(page, 'drive');
+  await pressControls(page, 'Stop polling');
+}
+
+async function captureComparison(page: Page): Promise<void> {
+  await pressControls(page, 'Monitor menu', 'Settings snapshots', 'Save a snapshot');
+  await enterText(page, 'Name', 'Supply fan');
+  await pressControls(page, 'Save');
+  await waitForText(page, /^\d+ values$/);
+  await pressSimulatorControl(page, 'Fresh drive');
+  await pressControls(page, 'Compare Supply fan');
+  await waitForText(page, /^\d+ differences$/);
+  await pressControls(page, /^23 Ramps/, 'Show 23 Ramps');
+  await captureScreen(page, 'compare');
+  await pressControls(page, 'Back', 'Back', 'Back');
+}
+
+async function captureRecording(page: Page): Promise<void> {
+  await pressSimulatorControl(page, 'Add a 12-hour recording');
+  await pressControls(page, 'Recordings', 'Open Plant room');
+  await page.getByLabel(/^Chart over/).waitFor({ timeout: TASK_TIMEOUT_MS });
+  await captureScreen(page, 'recording');
 }
 
 async function captureScreens(): Promise<void> {
   const errors = await runInDevApp({ port: SERVER_PORT, viewport: VIEWPORT }, async (page) => {
     await captureTerminal(page);
     await captureBuilder(page);
+    await captureRecognition(page);
     await captureMonitor(page);
-    await captureDeviceScan(page);
     await captureListen(page);
+    await captureActAsDevice(page);
+    await captureDeviceScan(page);
+    await captureDrive(page);
+    await captureComparison(page);
+    await captureRecording(page);
   });
   if (errors.length > 0) {
     throw new Error(`the page reported ${errors.length} errors`);
