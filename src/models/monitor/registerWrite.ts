@@ -25,6 +25,12 @@ export type SentWriteOutcome =
   /** No valid response came, so the write may or may not have taken effect. */
   | 'unconfirmed';
 
+/** Accompanies the requests of one call of writeRegister, so that listeners can attribute them. */
+export interface WriteOrigin {
+  writeId: number;
+  profile: Profile;
+}
+
 /** A write that was transmitted. */
 export interface RegisterWrite {
   outcome: SentWriteOutcome;

@@ -19,6 +19,7 @@ import {
   type ModbusResult,
 } from '../../modbus/pdu/result';
 import type { TrafficEvents } from '../../models/bus/trafficEvents';
+import type { WriteOrigin } from '../../models/monitor/registerWrite';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import type { AppLifecycle } from '../../platform/AppLifecycle';
 import { EventEmitter } from '../../platform/EventSource';
@@ -29,20 +30,7 @@ import { Store, type ReadableStore } from '../Store';
 import { BusLine, type RunOptions } from './BusLine';
 import { JobQueue, type JobOptions } from './JobQueue';
 import { RequestRunner } from './RequestRunner';
-
-export interface SendOptions {
-  /** Excludes the wire time. The default is the responseTimeoutMs setting. */
-  timeoutMs?: number;
-  /** The silence before the request, if it is longer than the interFrameMs setting. */
-  gapMs?: number;
-  /** Prevents transmission. A request that is already on the wire still gets its result. */
-  signal?: AbortSignal;
-  /**
-   * Whether a read may take the late response to an identical read: a right value, but of uncertain
-   * age. By default it does so only from a slave that ignores resynchronisation.
-   */
-  acceptsEarlierRead?: boolean;
-}
+import type { SendOptions } from './sendOptions';
 
 export type LockPurpose = 'scan' | 'listen' | 'slave';
 
@@ -58,7 +46,8 @@ export interface BusLock {
 }
 
 interface RequestQueueEvents extends TrafficEvents {
-  result(request: ModbusRequest, result: ModbusResult): void;
+  /** origin is that of the transaction to which request belongs, if it has one. */
+  result(request: ModbusRequest, result: ModbusResult, origin?: WriteOrigin): void;
   /** Everything queued was cancelled. A sender that is waiting between two sends should stop too. */
   interrupted(reason: CancelReason): void;
 }
@@ -136,10 +125,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
    */
   runTransaction<Result>(
     sendRequests: (send: (request: ModbusRequest) => Promise<ModbusResult>) => Promise<Result>,
-    options: SendOptions = {},
+    { origin, ...options }: SendOptions & { origin?: WriteOrigin } = {},
   ): Promise<Result | CancelledResult> {
     return this.enqueueRequests({ ...options, acceptsEarlierRead: false }, (runOptions) =>
-      sendRequests((request) => this.runFrame(this.encodeFrame(request), runOptions)),
+      sendRequests((request) => this.runFrame(this.encodeFrame(request), runOptions, origin)),
     );
   }
 
@@ -183,9 +172,13 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     return encodeRequestFrame(request, this.connection.getState().framing);
   }
 
-  private async runFrame(frame: RequestFrame, options: RunOptions): Promise<ModbusResult> {
+  private async runFrame(
+    frame: RequestFrame,
+    options: RunOptions,
+    origin?: WriteOrigin,
+  ): Promise<ModbusResult> {
     const result = await new RequestRunner(this.line, frame, options).runRequest();
-    this.events.emit('result', frame.request, result);
+    this.events.emit('result', frame.request, result, origin);
     return result;
   }
 

@@ -12,7 +12,7 @@ import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import type { SendOptions } from '../bus/RequestQueue';
+import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices, ReadObserver } from '../readings/ReadingFeed';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';
@@ -81,7 +81,7 @@ export class ProfileReader {
         this.observer.addReadings?.(newReadings);
       }
     };
-    const options = { ...this.getSendOptions(signal), searchTimeMs };
+    const options = { ...getSendOptions(this.profile, signal), searchTimeMs };
     try {
       for (const slave of groupRegistersBySlave(
         this.profile,
@@ -101,7 +101,7 @@ export class ProfileReader {
       values.map(({ address, quantity }) => ({ fc, address, quantity })),
     );
     const { link } = this.getOrCreateSlaveReader(slave.slaveId);
-    await link.sendProbe(ranges, this.getSendOptions(signal)).catch(ignoreInterruption);
+    await link.sendProbe(ranges, getSendOptions(this.profile, signal)).catch(ignoreInterruption);
   }
 
   private async readSlave(
@@ -128,10 +128,6 @@ export class ProfileReader {
         return;
       }
     }
-  }
-
-  private getSendOptions(signal?: AbortSignal): SendOptions {
-    return { timeoutMs: this.profile.timeoutMs, gapMs: this.profile.requestGapMs, signal };
   }
 
   private createTables(slave: SlaveRegisters): PolledTable[] {

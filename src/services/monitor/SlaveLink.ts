@@ -5,7 +5,7 @@ import {
   selectProbe,
   type SlaveHealth,
 } from '../../models/monitor/slaveHealth';
-import type { SendOptions } from '../bus/RequestQueue';
+import type { SendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
 

@@ -8,7 +8,7 @@ import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
 import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
-import type { SendOptions } from '../bus/RequestQueue';
+import type { SendOptions } from '../bus/sendOptions';
 import type { SlaveLink } from './SlaveLink';
 
 const IGNORED_VALUE_RETRY_MS = 30000;

@@ -1,7 +1,6 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import type { ModbusRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
-import type { RegisterWrite } from '../../models/monitor/registerWrite';
+import type { RegisterWrite, WriteOrigin } from '../../models/monitor/registerWrite';
 import { appendRecord, mergeRecord } from '../../models/report/writeHistory';
 import {
   completeWriteRecord,
@@ -35,23 +34,23 @@ function getAddressedIds(profile: Profile): Set<number> {
 export class WriteHistoryStore {
   /** By profile ID. They are newer than those in savedData. */
   private readonly unsavedHistories = new Map<string, WriteHistory>();
-  /** The records that wait for the read-back of their register. */
-  private readonly pendingRecords = new WeakMap<ModbusRequest, WriteRecord>();
+  /** By writeId, the records that wait for the read-back of their register. */
+  private readonly pendingRecords = new Map<number, WriteRecord>();
   private savedAtMs = -Infinity;
   private cancelSave: CancelTimer | null = null;
 
   constructor(
     private readonly services: MonitorServices,
     private readonly feed: ReadingFeed,
-    private readonly writer: RegisterWriter,
+    writer: RegisterWriter,
   ) {
     const { lifecycle, requestQueue, savedData } = services;
-    requestQueue.on('result', (request, result) => {
+    requestQueue.on('result', (request, result, origin) => {
       if (isRecordedRequest(request) && wasTransmitted(result)) {
-        this.addWrite(request, result);
+        this.addWrite(request, result, origin);
       }
     });
-    writer.on('write', (profile, write) => this.completeWrite(profile, write));
+    writer.on('write', (origin, write) => this.completeWrite(origin, write));
     lifecycle.on('background', () => this.saveHistories());
     let previousProfiles = savedData.profiles.getState();
     savedData.profiles.subscribe(() => {
@@ -113,25 +112,25 @@ export class WriteHistoryStore {
     this.unsavedHistories.set(history.id, history);
   }
 
-  private addWrite(request: RecordedRequest, result: ModbusResult): void {
+  private addWrite(request: RecordedRequest, result: ModbusResult, origin?: WriteOrigin): void {
     const { clock, savedData } = this.services;
     const record = createWriteRecord(request, result, clock.getEpochMs());
-    const writerProfile = this.writer.findRequestProfile(request);
-    if (writerProfile === null) {
+    if (origin === undefined) {
       const profile = this.findPolledProfile(request.slaveId);
       const history = this.getHistory(profile?.id ?? UNASSIGNED_HISTORY_ID);
       this.setHistory(mergeRecord(history, profile ? labelWriteRecord(profile, record) : record));
-    } else if (savedData.profiles.getState().some(({ id }) => id === writerProfile.id)) {
-      const labelledRecord = labelWriteRecord(writerProfile, record);
-      this.pendingRecords.set(request, labelledRecord);
-      this.setHistory(appendRecord(this.getHistory(writerProfile.id), labelledRecord));
+    } else if (savedData.profiles.getState().some(({ id }) => id === origin.profile.id)) {
+      const labelledRecord = labelWriteRecord(origin.profile, record);
+      this.pendingRecords.set(origin.writeId, labelledRecord);
+      this.setHistory(appendRecord(this.getHistory(origin.profile.id), labelledRecord));
     }
     this.scheduleSave();
   }
 
-  private completeWrite({ id }: Profile, write: RegisterWrite): void {
-    const history = this.getHistory(id);
-    const pendingRecord = this.pendingRecords.get(write.request);
+  private completeWrite({ writeId, profile }: WriteOrigin, write: RegisterWrite): void {
+    const history = this.getHistory(profile.id);
+    const pendingRecord = this.pendingRecords.get(writeId);
+    this.pendingRecords.delete(writeId);
     const index = pendingRecord ? history.records.lastIndexOf(pendingRecord) : -1;
     if (index >= 0) {
       const records = history.records.slice();

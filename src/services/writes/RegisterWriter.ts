@@ -1,5 +1,4 @@
 import { isPossibleRejection } from '../../modbus/pdu/readResult';
-import type { ModbusRequest } from '../../modbus/pdu/request';
 import { createSampleReading, isFailedReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
@@ -7,12 +6,14 @@ import {
   haveSameValue,
   type RegisterWrite,
   type SampleResult,
+  type WriteOrigin,
   type WriteResult,
 } from '../../models/monitor/registerWrite';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
 import { EventEmitter } from '../../platform/EventSource';
+import { getSendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
@@ -22,13 +23,6 @@ import { readSample, transmitWrite } from './registerRequests';
 const READ_BACK_DURATION_MS = 2000;
 const READ_BACK_INTERVAL_MS = 250;
 
-function getSendOptions({ timeoutMs, requestGapMs }: Profile): {
-  timeoutMs: number;
-  gapMs: number;
-} {
-  return { timeoutMs, gapMs: requestGapMs };
-}
-
 /** profile reaches the written device until linkSignal aborts. */
 interface ReadBackTarget {
   profile: Profile;
@@ -37,12 +31,12 @@ interface ReadBackTarget {
 
 interface WriterEvents {
   /** A transmitted write has ended, with its read-back. */
-  write(profile: Profile, write: RegisterWrite): void;
+  write(origin: WriteOrigin, write: RegisterWrite): void;
 }
 
 /** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
 export class RegisterWriter extends EventEmitter<WriterEvents> {
-  private readonly requestProfiles = new WeakMap<ModbusRequest, Profile>();
+  private nextWriteId = 0;
   /** Aborted and replaced when the link closes or changes, after which a slave ID can belong to another device. */
   private linkController = new AbortController();
 
@@ -59,18 +53,13 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     });
   }
 
-  /** Returns null unless writeRegister sent request. */
-  findRequestProfile(request: ModbusRequest): Profile | null {
-    return this.requestProfiles.get(request) ?? null;
-  }
-
   /** Reads register and its exponent once. If Monitor shows profile, it shows the new value too. */
   async readRegister(
     profile: Profile,
     register: RegisterDef,
     signal?: AbortSignal,
   ): Promise<SampleResult> {
-    const options = { ...getSendOptions(profile), signal };
+    const options = getSendOptions(profile, signal);
     const result = await readSample(
       (request) => this.services.requestQueue.send(request, options),
       profile,
@@ -111,15 +100,10 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     const ts = clock.getEpochMs();
     const liveSample = this.findLiveSample(profile, register);
     const writeTarget = this.createTarget(profile);
+    const origin = { writeId: this.nextWriteId++, profile };
     const transmission = await requestQueue.runTransaction(
-      (send) => {
-        const sendForProfile: typeof send = (request) => {
-          this.requestProfiles.set(request, profile);
-          return send(request);
-        };
-        return transmitWrite(sendForProfile, profile, register, valueText);
-      },
-      { ...getSendOptions(profile), signal },
+      (send) => transmitWrite(send, profile, register, valueText),
+      { ...getSendOptions(profile, signal), origin },
     );
     if ('status' in transmission) {
       return { outcome: 'cancelled', result: transmission };
@@ -142,7 +126,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     const oldSample = transmission.oldSample ?? liveSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
     const write = { ...details, outcome: classifyWrite(details) };
-    this.events.emit('write', profile, write);
+    this.events.emit('write', origin, write);
     return write;
   }
 
