@@ -61,6 +61,11 @@ export type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
 export type ModbusRequest =
   ReadRequest | WriteRequest | ReadWriteRequest | DeviceIdRequest | CustomRequest;
 
+export type ModifyingRequest = WriteRequest | ReadWriteRequest | CustomRequest;
+
+/** The public function codes that only read (Modbus Application Protocol V1.1b3, section 5.1). */
+const READ_ONLY_FUNCTION_CODES = [1, 2, 3, 4, 7, 11, 12, 17, 20, 24, 43];
+
 export const DEVICE_ID_MEI_TYPE = 0x0e;
 
 /** The value field of FC05. */
@@ -75,6 +80,14 @@ export function getFunctionCode(request: ModbusRequest): number {
 /** True if the request cannot change the slave, so that it is safe to repeat. */
 export function isReadOnlyRequest(request: ModbusRequest): request is ReadOnlyRequest {
   return request.fc !== 'custom' && (request.fc <= 4 || request.fc === 43);
+}
+
+/**
+ * True if the app reports request as a write. That includes a vendor's function code, whose effect is
+ * unknown, and excludes a custom request whose function code the standard defines as a read.
+ */
+export function mayChangeSlave(request: ModbusRequest): request is ModifyingRequest {
+  return !READ_ONLY_FUNCTION_CODES.includes(getFunctionCode(request));
 }
 
 /** True if the response carries read data, so that the request cannot be broadcast. */

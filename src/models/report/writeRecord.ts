@@ -1,12 +1,5 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import {
-  getFunctionCode,
-  isBitFunctionCode,
-  type CustomRequest,
-  type ModbusRequest,
-  type ReadWriteRequest,
-  type WriteRequest,
-} from '../../modbus/pdu/request';
+import { isBitFunctionCode, type ModifyingRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getWriteStatus } from '../commissioning/writeStatus';
@@ -22,11 +15,6 @@ import { formatHexNumber } from '../text/hex';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { needsReadBeforeWrite } from '../values/writeInput';
 
-export type RecordedRequest = WriteRequest | ReadWriteRequest | CustomRequest;
-
-/** The public function codes that only read (Modbus Application Protocol V1.1b3, section 5.1). */
-const READ_ONLY_FUNCTION_CODES = [1, 2, 3, 4, 7, 11, 12, 17, 20, 24, 43];
-
 /** The wording of each outcome, and the total of the report that counts it. */
 export const WRITE_OUTCOMES = {
   written: { name: 'Written', total: 'written' },
@@ -37,11 +25,6 @@ export const WRITE_OUTCOMES = {
   unconfirmed: { name: 'Not confirmed', total: 'fail' },
   broadcast: { name: 'Broadcast, not confirmed', total: 'unchecked' },
 } as const satisfies Record<WriteRecord['outcome'], { name: string; total: string }>;
-
-/** A vendor's function code is recorded too, because its effect is unknown. */
-export function isRecordedRequest(request: ModbusRequest): request is RecordedRequest {
-  return !READ_ONLY_FUNCTION_CODES.includes(getFunctionCode(request));
-}
 
 function classifyResult(result: ModbusResult): Pick<WriteRecord, 'outcome' | 'errorText'> {
   switch (result.status) {
@@ -59,7 +42,7 @@ function classifyResult(result: ModbusResult): Pick<WriteRecord, 'outcome' | 'er
 }
 
 function describePayload(
-  request: RecordedRequest,
+  request: ModifyingRequest,
 ): Pick<WriteRecord, 'target' | 'values' | 'label' | 'newText'> {
   if (request.fc === 'custom') {
     return {
@@ -81,7 +64,7 @@ function describePayload(
 
 /** Records what the bus alone shows of a write. request must have been transmitted. */
 export function createWriteRecord(
-  request: RecordedRequest,
+  request: ModifyingRequest,
   result: ModbusResult,
   ts: number,
 ): WriteRecord {

@@ -75,6 +75,13 @@ it('lists a write from any tool', async () => {
   expect(await readEventTexts()).toEqual(['Slave 2, write 1 holding register at 5: 42. OK']);
 });
 
+it('does not list Report Server ID as a write', async () => {
+  const { requestQueue, pollWords, readEventTexts } = await startEventLog();
+  void requestQueue.send({ slaveId: 1, fc: 'custom', functionCode: 17, data: [] });
+  await pollWords(10, 10);
+  expect(await readEventTexts()).toEqual([]);
+});
+
 it('does not count a pause as part of an outage', async () => {
   const { slaves, platform, advanceTime, readEventTexts } = await startEventLog();
   slaves[0].isSilent = true;

@@ -1,5 +1,5 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import type { PauseReason } from '../../models/events/monitorEvent';
 import {
@@ -123,7 +123,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       this.applyProfileChange(previous, this.getProfile());
     });
     requestQueue.on('result', (request, result) => {
-      if (!isReadOnlyRequest(request) && wasTransmitted(result) && this.getActiveId() !== null) {
+      if (mayChangeSlave(request) && wasTransmitted(result) && this.getActiveId() !== null) {
         this.addWrite(request, result);
       }
     });

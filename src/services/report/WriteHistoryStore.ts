@@ -5,9 +5,7 @@ import { appendRecord, mergeRecord } from '../../models/report/writeHistory';
 import {
   completeWriteRecord,
   createWriteRecord,
-  isRecordedRequest,
   labelWriteRecord,
-  type RecordedRequest,
 } from '../../models/report/writeRecord';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import {
@@ -18,6 +16,7 @@ import {
 import type { CancelTimer } from '../../platform/Clock';
 import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
 import type { RegisterWriter } from '../writes/RegisterWriter';
+import { mayChangeSlave, type ModifyingRequest } from '../../modbus/pdu/request';
 
 /** Repeat and a snapshot write many times a second, so the writes of this interval share a save. */
 const SAVE_INTERVAL_MS = 2000;
@@ -46,7 +45,7 @@ export class WriteHistoryStore {
   ) {
     const { lifecycle, requestQueue, savedData } = services;
     requestQueue.on('result', (request, result, origin) => {
-      if (isRecordedRequest(request) && wasTransmitted(result)) {
+      if (mayChangeSlave(request) && wasTransmitted(result)) {
         this.addWrite(request, result, origin);
       }
     });
@@ -112,7 +111,7 @@ export class WriteHistoryStore {
     this.unsavedHistories.set(history.id, history);
   }
 
-  private addWrite(request: RecordedRequest, result: ModbusResult, origin?: WriteOrigin): void {
+  private addWrite(request: ModifyingRequest, result: ModbusResult, origin?: WriteOrigin): void {
     const { clock, savedData } = this.services;
     const record = createWriteRecord(request, result, clock.getEpochMs());
     if (origin === undefined) {
