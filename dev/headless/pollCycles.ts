@@ -1,8 +1,8 @@
 import type { RegisterReading } from '../../src/models/monitor/reading';
 import type { Profile } from '../../src/models/schema/profile';
-import type { BusServices } from '../../src/services/BusServices';
+import type { BusServices, MonitorServices } from '../../src/services/BusServices';
 import { Poller } from '../../src/services/monitor/Poller';
-import { ReadingFeed, type MonitorServices } from '../../src/services/readings/ReadingFeed';
+import { ReadingFeed } from '../../src/services/readings/ReadingFeed';
 import { createSavedDataStores } from '../../src/services/storage/savedDataStores';
 
 export interface PollingServices extends MonitorServices {

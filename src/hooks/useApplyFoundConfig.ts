@@ -1,6 +1,6 @@
 import { useServices } from '../context/ServicesContext';
-import { isSameBusConfig, type BusConfig } from '../models/schema/serialConfig';
-import { getBusConfig } from '../services/connection/connectionState';
+import type { BusConfig } from '../models/schema/serialConfig';
+import { hasBusConfig } from '../services/connection/connectionState';
 import { usePortSettings } from './usePortSettings';
 
 /**
@@ -12,8 +12,7 @@ export function useApplyFoundConfig(): (config: BusConfig | null) => Promise<boo
   const { changeConfig } = usePortSettings();
   return async (config) => {
     await deviceScanner.stop();
-    const isApplied =
-      config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
+    const isApplied = config === null || hasBusConfig(connection.getState(), config);
     return isApplied || changeConfig(config);
   };
 }

@@ -70,9 +70,9 @@ export function previewCopiedLimits(
   targets: RegisterDef[],
   limits: Partial<AlarmLimits>,
 ): LimitsChange[] {
-  const changes = new Map<string | null, LimitsChange>();
+  const changes = new Map<string, LimitsChange>();
   for (const register of targets) {
-    const key = describeAlarmLimits(register);
+    const key = `${register.alarmLow}:${register.alarmHigh}`;
     const result = { ...register, ...limits };
     const change = changes.get(key) ?? {
       registers: [],

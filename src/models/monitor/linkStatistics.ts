@@ -1,6 +1,6 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import { addFailure, type FailureCount } from './readingProblems';
-import type { SlaveHealth } from './slaveHealth';
+import { isUnresponsiveStatus, type SlaveHealth } from './slaveHealth';
 
 /** A request is counted once, when its result is known, so sentCount is always the sum of the others. */
 interface RequestCounts {
@@ -102,7 +102,7 @@ export function countResult(
 }
 
 export function isNotAnswering({ health }: SlaveStatistics): boolean {
-  return health === 'silent' || health === 'absent';
+  return isUnresponsiveStatus(health);
 }
 
 /** Sorts those that do not answer first, and then by the fraction of errors. Ties keep their order. */

@@ -1,5 +1,5 @@
 import type { Profile } from '../schema/profile';
-import { getReadingKey, type RegisterReading } from './reading';
+import { getReadingKey, isFailedReading, type RegisterReading } from './reading';
 
 /** A value is overdue when it is older than both of these. */
 const OVERDUE_PERIOD_COUNT = 3;
@@ -31,6 +31,11 @@ export const EMPTY_READING_ENTRY: ReadingEntry = {
   readAtMs: -Infinity,
   isLive: false,
 };
+
+/** Returns null unless the reading is live, and its request succeeded. */
+export function getLiveValue({ reading, isLive }: ReadingEntry): RegisterReading | null {
+  return isLive && reading !== null && !isFailedReading(reading) ? reading : null;
+}
 
 /** periodMs is the expected time between two readings of the value. */
 export function getMaxLiveAgeMs(periodMs: number): number {

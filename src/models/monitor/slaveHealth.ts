@@ -21,8 +21,12 @@ export interface UnresponsiveHealth {
   failedAtMs: number;
 }
 
+export function isUnresponsiveStatus(status: SlaveHealth['status']): boolean {
+  return status === 'silent' || status === 'absent';
+}
+
 export function isUnresponsive(health: SlaveHealth): health is UnresponsiveHealth {
-  return health.status === 'silent' || health.status === 'absent';
+  return isUnresponsiveStatus(health.status);
 }
 
 export function getHealthAfterSilence(

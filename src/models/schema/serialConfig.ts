@@ -44,7 +44,12 @@ export function formatSerialConfig({ baudRate, dataBits, parity, stopBits }: Ser
 }
 
 export function isSameSerialConfig(first: SerialConfig, second: SerialConfig): boolean {
-  return formatSerialConfig(first) === formatSerialConfig(second);
+  return (
+    first.baudRate === second.baudRate &&
+    first.dataBits === second.dataBits &&
+    first.parity === second.parity &&
+    first.stopBits === second.stopBits
+  );
 }
 
 /** Returns text such as "9600 8N1" or "9600 7E1 ASCII". RTU is the default, and is not named. */

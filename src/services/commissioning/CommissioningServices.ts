@@ -1,5 +1,5 @@
+import type { MonitorServices } from '../BusServices';
 import type { Poller } from '../monitor/Poller';
-import type { MonitorServices } from '../readings/ReadingFeed';
 import type { RegisterWriter } from '../writes/RegisterWriter';
 import { LinkChanger } from './LinkChanger';
 import { SnapshotLoader } from './SnapshotLoader';

@@ -17,7 +17,7 @@ import { getWriteStatus } from '../../models/commissioning/writeStatus';
 import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
-import type { MonitorServices } from '../readings/ReadingFeed';
+import type { MonitorServices } from '../BusServices';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import type { RegisterWriter } from '../writes/RegisterWriter';

@@ -6,7 +6,7 @@ import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
-import type { MonitorServices } from '../readings/ReadingFeed';
+import type { MonitorServices } from '../BusServices';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { TaskRunner } from './TaskRunner';

@@ -3,10 +3,11 @@ import type { TaskFailure, TaskStopReason } from '../../models/commissioning/tas
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { isSameBusConfig, type BusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../connection/connectionState';
+import type { BusConfig } from '../../models/schema/serialConfig';
+import type { MonitorServices } from '../BusServices';
+import { hasBusConfig } from '../connection/connectionState';
 import { ProfileReader } from '../monitor/ProfileReader';
-import type { MonitorServices, ReadObserver } from '../readings/ReadingFeed';
+import type { ReadObserver } from '../readings/ReadingFeed';
 
 /**
  * Runs one commissioning task at a time. The background, any interruption of the queue and an edit
@@ -96,7 +97,7 @@ export class TaskRunner {
   /** Changes the adapter's settings unless the task has stopped. A rejection stops it. */
   async setConfig(config: BusConfig): Promise<void> {
     const { connection } = this.services;
-    if (this.signal.aborted || isSameBusConfig(getBusConfig(connection.getState()), config)) {
+    if (this.signal.aborted || hasBusConfig(connection.getState(), config)) {
       return;
     }
     this.isSettingConfig = true;

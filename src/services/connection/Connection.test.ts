@@ -1,5 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createUsbAdapter } from '../../../dev/simulator/devices/usbAdapters';
+import { describeTransition } from './connectionErrorText';
 
 const FAST_CONFIG = { baudRate: 115200, dataBits: 8, parity: 'even', stopBits: 1 };
 
@@ -92,7 +93,7 @@ it('closes a port that opens after its attempt was cancelled', async () => {
 it('raises one info line for a lost BLE link', async () => {
   const { connection, platform } = await connectFakeBus({ transport: 'ble' });
   const onInfo = jest.fn();
-  connection.on('info', onInfo);
+  connection.on('transition', (...details) => onInfo(describeTransition(...details)));
 
   platform.bleSerial.dropLink();
 

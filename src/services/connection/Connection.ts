@@ -3,41 +3,23 @@ import type { BleDevice } from '../../models/connection/bleDevice';
 import type { DeviceSettings } from '../../models/connection/deviceSettings';
 import { getBleTiming, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
 import { getUsbDeviceName, isCdcBoard, type UsbDevice } from '../../models/connection/usbDevice';
-import {
-  isSameBusConfig,
-  type BusConfig,
-  type ControlLines,
-  type SerialConfig,
-} from '../../models/schema/serialConfig';
+import type { BusConfig, ControlLines, SerialConfig } from '../../models/schema/serialConfig';
 import type { CharacteristicChoice } from '../../models/schema/settings';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import { getTransportErrorCode, NoSerialServiceError } from '../../platform/TransportError';
 import { Store } from '../Store';
-import { CONNECTION_ERROR_TEXT } from './connectionErrorText';
 import {
-  describeLink,
   getBusConfig,
+  hasBusConfig,
   INITIAL_CONNECTION_STATE,
   type ConnectionErrorCode,
+  type ConnectionEvents,
   type ConnectionState,
+  type ConnectionTransition,
 } from './connectionState';
 import { Transports } from './Transports';
 import { UsbDeviceTracker } from './UsbDeviceTracker';
-
-interface ConnectionEvents {
-  data(bytes: Uint8Array): void;
-  /** The state is no longer connected, for any reason. */
-  closed(): void;
-  /** Another adapter or module than the last one has connected, so earlier results are of another bus. */
-  deviceChange(): void;
-  /** The adapter is about to get other serial settings. It uses them before it confirms them. */
-  configChangeStart(): void;
-  /** The serial settings or the framing differ from before. */
-  configChange(): void;
-  /** A line for the log, in the user's words. */
-  info(text: string): void;
-}
 
 /** The one link to a device, over USB or BLE. A failure to connect is a state, not a rejection. */
 export class Connection extends EventEmitter<ConnectionEvents> {
@@ -58,10 +40,10 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     this.usbDevices = new UsbDeviceTracker(serialPort);
     this.transports = new Transports(platform, this.usbDevices);
     serialPort.on('data', (bytes) => this.events.emit('data', bytes));
-    serialPort.on('detached', () => this.markDisconnected('was unplugged', 'unplugged'));
+    serialPort.on('detached', () => this.markDisconnected('unplugged'));
     serialPort.on('error', (error) => this.markFailed(error));
     bleSerial.on('data', (bytes) => this.events.emit('data', bytes));
-    bleSerial.on('disconnected', () => this.markDisconnected('lost its link', 'linkLost'));
+    bleSerial.on('disconnected', () => this.markDisconnected('linkLost'));
     bleSerial.on('poweredOff', () => this.handleBluetoothOff());
   }
 
@@ -117,7 +99,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
 
   /** Also cancels a connection attempt. */
   async disconnect(): Promise<void> {
-    this.markDisconnected('was closed');
+    this.markDisconnected();
     await this.transports.closeDevices();
   }
 
@@ -135,7 +117,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     ...config
   }: SerialConfig & Partial<BusConfig>): Promise<boolean> {
     return this.changePort({ config, framing }, () => {
-      if (!isSameBusConfig({ ...config, framing }, getBusConfig(this.getState()))) {
+      if (!hasBusConfig(this.getState(), { ...config, framing })) {
         this.events.emit('configChangeStart');
       }
       return this.platform.serialPort.setConfig(config);
@@ -173,7 +155,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     if (this.getState().state === 'connecting') {
       return false;
     }
-    this.markDisconnected('was closed');
+    this.markDisconnected();
     this.generation++;
     const { generation } = this;
     this.store.setState({
@@ -232,7 +214,7 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   private applyChanges(changes: Partial<ConnectionState>): void {
     const previousConfig = getBusConfig(this.getState());
     this.store.updateState(changes);
-    if (!isSameBusConfig(getBusConfig(this.getState()), previousConfig)) {
+    if (!hasBusConfig(this.getState(), previousConfig)) {
       this.events.emit('configChange');
     }
   }
@@ -240,12 +222,12 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   private handleBluetoothOff(): void {
     const { transport, lastError } = this.getState();
     if (transport === 'ble' && this.isConnected()) {
-      this.markDisconnected('lost its link, because Bluetooth is off', 'bluetoothOff');
+      this.markDisconnected('bluetoothOff');
       void this.platform.bleSerial.disconnect();
     } else if (lastError === 'linkLost') {
       // Android can report the lost link before its cause.
       this.store.updateState({ lastError: 'bluetoothOff' });
-      this.events.emit('info', CONNECTION_ERROR_TEXT.bluetoothOff.title);
+      this.events.emit('transition', 'causeUpdated', this.getState());
     }
   }
 
@@ -257,33 +239,27 @@ export class Connection extends EventEmitter<ConnectionEvents> {
     if (!isSameDevice) {
       this.events.emit('deviceChange');
     }
-    this.events.emit('info', `Connected to ${describeLink(state)}`);
+    this.events.emit('transition', 'connected', state);
   }
 
-  private markDisconnected(causeText: string, lastError: ConnectionErrorCode | null = null): void {
-    this.markClosed(
-      { state: 'disconnected', lastError },
-      `Disconnected: ${this.getState().name} ${causeText}`,
-    );
+  private markDisconnected(lastError: ConnectionErrorCode | null = null): void {
+    this.markClosed('disconnected', { state: 'disconnected', lastError });
   }
 
   private markFailed(error: unknown): void {
     const lastError = getTransportErrorCode(error);
     const characteristics = error instanceof NoSerialServiceError ? error.characteristics : [];
-    this.markClosed(
-      { state: 'error', lastError, characteristics },
-      `${this.getState().name}: ${CONNECTION_ERROR_TEXT[lastError].title}`,
-    );
+    this.markClosed('failed', { state: 'error', lastError, characteristics });
   }
 
-  private markClosed(changes: Partial<ConnectionState>, infoText: string): void {
+  private markClosed(transition: ConnectionTransition, changes: Partial<ConnectionState>): void {
     const { state } = this.getState();
     if (state !== 'connected' && state !== 'connecting') {
       return;
     }
     this.generation++;
     this.store.updateState(changes);
-    this.events.emit('info', infoText);
+    this.events.emit('transition', transition, this.getState());
     if (state === 'connected') {
       this.events.emit('closed');
     }

@@ -1,4 +1,9 @@
-import type { ConnectionErrorCode } from './connectionState';
+import {
+  describeLink,
+  type ConnectionErrorCode,
+  type ConnectionState,
+  type ConnectionTransition,
+} from './connectionState';
 
 /** The cause and the next step that the user reads for each error code. */
 export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string; advice: string }> =
@@ -62,3 +67,28 @@ export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string;
       advice: 'This device has no serial service that Twinlead knows. Nothing was sent to it.',
     },
   };
+
+const DISCONNECTION_PHRASES: Partial<Record<ConnectionErrorCode, string>> = {
+  unplugged: 'was unplugged',
+  linkLost: 'lost its link',
+  bluetoothOff: 'lost its link, because Bluetooth is off',
+};
+
+/** Returns a line for the log, such as "Disconnected: CH340 was unplugged". */
+export function describeTransition(
+  transition: ConnectionTransition,
+  state: ConnectionState,
+): string {
+  const { name, lastError } = state;
+  const errorTitle = lastError === null ? '' : CONNECTION_ERROR_TEXT[lastError].title;
+  switch (transition) {
+    case 'connected':
+      return `Connected to ${describeLink(state)}`;
+    case 'disconnected':
+      return `Disconnected: ${name} ${(lastError && DISCONNECTION_PHRASES[lastError]) ?? 'was closed'}`;
+    case 'failed':
+      return `${name}: ${errorTitle}`;
+    case 'causeUpdated':
+      return errorTitle;
+  }
+}

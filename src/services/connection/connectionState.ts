@@ -4,13 +4,7 @@ import type { GattCharacteristic } from '../../models/connection/gattCharacteris
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
 import type { BusLocation } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
-import {
-  DEFAULT_SERIAL_CONFIG,
-  formatBusConfig,
-  type BusConfig,
-  type ControlLines,
-  type SerialConfig,
-} from '../../models/schema/serialConfig';
+import { DEFAULT_SERIAL_CONFIG, formatBusConfig, isSameBusConfig, type BusConfig, type ControlLines, type SerialConfig } from '../../models/schema/serialConfig';
 import type { CharacteristicChoice } from '../../models/schema/settings';
 import type { TransportErrorCode } from '../../platform/TransportError';
 
@@ -43,6 +37,23 @@ export interface ConnectionState {
   lastError: ConnectionErrorCode | null;
 }
 
+/** causeUpdated: the connection had already closed, and lastError now has a more specific cause. */
+export type ConnectionTransition = 'connected' | 'disconnected' | 'failed' | 'causeUpdated';
+
+export interface ConnectionEvents {
+  data(bytes: Uint8Array): void;
+  /** The state is no longer connected, for any reason. */
+  closed(): void;
+  /** Another adapter or module than the last one has connected, so earlier results are of another bus. */
+  deviceChange(): void;
+  /** The adapter is about to get other serial settings. It uses them before it confirms them. */
+  configChangeStart(): void;
+  /** The serial settings or the framing differ from before. */
+  configChange(): void;
+  /** A connection has opened or closed, or an attempt has failed. state is the one after transition. */
+  transition(transition: ConnectionTransition, state: ConnectionState): void;
+}
+
 export const INITIAL_CONNECTION_STATE: ConnectionState = {
   state: 'disconnected',
   transport: null,
@@ -68,6 +79,10 @@ export function getDeviceKey({ usbDevice, deviceId }: ConnectionState): string {
 
 export function getBusConfig({ config, framing }: ConnectionState): BusConfig {
   return { ...config, framing };
+}
+
+export function hasBusConfig(state: ConnectionState, config: BusConfig): boolean {
+  return isSameBusConfig(getBusConfig(state), config);
 }
 
 export function getSlaveLocation(state: ConnectionState, slaveId: number): BusLocation {

@@ -1,7 +1,6 @@
-import { isSameBusConfig } from '../../models/schema/serialConfig';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { Connection } from '../connection/Connection';
-import { getBusConfig, type ConnectionState } from '../connection/connectionState';
+import { getBusConfig, hasBusConfig, type ConnectionState } from '../connection/connectionState';
 
 /** Returns the port to the settings in previous, unless another device has been opened since. */
 export async function restoreConfig(
@@ -10,7 +9,7 @@ export async function restoreConfig(
 ): Promise<void> {
   const current = connection.getState();
   const config = getBusConfig(previous);
-  if (current.deviceId === previous.deviceId && !isSameBusConfig(getBusConfig(current), config)) {
+  if (current.deviceId === previous.deviceId && !hasBusConfig(current, config)) {
     await connection.setConfig(config);
   }
 }

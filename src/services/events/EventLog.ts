@@ -22,9 +22,10 @@ import { formatValueWithUnit, getQualifiedName } from '../../models/values/regis
 import { getWrittenBlock } from '../../models/values/valueBlock';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
+import type { MonitorServices } from '../BusServices';
 import { getBusConfig } from '../connection/connectionState';
 import type { AlarmTracker } from '../readings/AlarmTracker';
-import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { SlaveEventDetector } from './SlaveEventDetector';

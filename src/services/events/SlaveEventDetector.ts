@@ -1,6 +1,6 @@
 import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { EventChange } from '../../models/events/EventList';
-import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Clock } from '../../platform/Clock';
 
 /**
@@ -41,7 +41,7 @@ export class SlaveEventDetector {
   }
 
   setHealth(status: SlaveHealth['status'], previous: SlaveHealth['status']): void {
-    this.isUnresponsive = status === 'silent' || status === 'absent';
+    this.isUnresponsive = isUnresponsiveStatus(status);
     const cause = previous === 'responding' ? 'stoppedAnswering' : 'notAnswering';
     if (this.isUnresponsive) {
       const ageMs = Math.max(0, this.clock.getMonotonicMs() - this.firstMissMs);

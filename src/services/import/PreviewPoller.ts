@@ -1,8 +1,8 @@
 import type { RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import type { MonitorServices } from '../BusServices';
 import { ProfileReader } from '../monitor/ProfileReader';
-import type { MonitorServices } from '../readings/ReadingFeed';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
 

@@ -1,8 +1,8 @@
 import { isFailedReading, type RegisterReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import type { MonitorServices } from '../BusServices';
 import { ProfileReader } from '../monitor/ProfileReader';
-import type { MonitorServices } from '../readings/ReadingFeed';
 
 export interface TrialValue {
   register: RegisterDef;

@@ -8,11 +8,11 @@ import {
   type ObservedWrite,
 } from '../../models/discovery/busTraffic';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
+import { getLiveValue } from '../../models/monitor/liveness';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import {
   createReading,
   createSampleReading,
-  isFailedReading,
   type RegisterReading,
 } from '../../models/monitor/reading';
 import { containsRegister, findOverlappingRegisters } from '../../models/profiles/registerOverlap';
@@ -126,10 +126,8 @@ export class ListenSession {
     failure: ReadResult,
   ): RegisterReading[] {
     const keepsLiveValues = status === 'unanswered' || status === 'uncertain';
-    const hasLiveValue = ({ id }: RegisterDef): boolean => {
-      const { reading, isLive } = this.feed.readings.getEntry(id);
-      return isLive && reading !== null && !isFailedReading(reading);
-    };
+    const hasLiveValue = ({ id }: RegisterDef): boolean =>
+      getLiveValue(this.feed.readings.getEntry(id)) !== null;
     return registers
       .filter((register) => !(keepsLiveValues && hasLiveValue(register)))
       .map((register) => createReading(register, 0, failure, ts));

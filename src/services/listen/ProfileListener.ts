@@ -1,7 +1,8 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import type { MonitorServices } from '../BusServices';
 import type { Sniffer } from '../discovery/sniffer/Sniffer';
-import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { Store, type ReadableStore } from '../Store';
 import { ListenSession } from './ListenSession';
 import { MasterCycle } from './MasterCycle';

@@ -13,7 +13,8 @@ import { getNextRetryMs, isUnresponsive, listRetries } from '../../models/monito
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { Clock } from '../../platform/Clock';
-import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import type { MonitorServices } from '../BusServices';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
 import { ProfileReader } from './ProfileReader';
 

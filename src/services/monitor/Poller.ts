@@ -1,6 +1,8 @@
 import type { PauseReason } from '../../models/events/monitorEvent';
+import type { MonitorServices } from '../BusServices';
 import { getDeviceKey } from '../connection/connectionState';
-import type { MonitorServices, ReadingFeed, StopReason } from '../readings/ReadingFeed';
+import type { StopReason } from '../readings/feedState';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import { PollSession } from './PollSession';
 
 /** What polling outlasts. A recording needs both; other polling has neither. */

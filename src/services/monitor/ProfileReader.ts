@@ -13,7 +13,8 @@ import type { SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
-import type { MonitorServices, ReadObserver } from '../readings/ReadingFeed';
+import type { MonitorServices } from '../BusServices';
+import type { ReadObserver } from '../readings/ReadingFeed';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';
 

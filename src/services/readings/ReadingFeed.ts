@@ -12,28 +12,27 @@ import {
 import { findUnchangedIds, getMaxLiveAgeMs, type UnreadCause } from '../../models/monitor/liveness';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
-import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import type { CancelTimer } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
-import type { BusServices } from '../BusServices';
-import type { ConnectionState } from '../connection/connectionState';
-import type { SavedDataStores } from '../storage/savedDataStores';
+import type { MonitorServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
+import {
+  EMPTY_FEED_STATE,
+  type FeedEvents,
+  type FeedSource,
+  type FeedState,
+  type StopReason,
+} from './feedState';
 import { ReadingStore } from './ReadingStore';
 import { RegisterDemand } from './RegisterDemand';
 
 const OVERDUE_CHECK_INTERVAL_MS = 500;
-
-export interface MonitorServices extends BusServices {
-  savedData: SavedDataStores;
-}
-
-export type StopReason = 'requested' | 'disconnected' | 'locked' | 'otherMaster';
 
 /** The part of the feed that a series of reads reports to. */
 export type ReadObserver = Partial<
@@ -43,60 +42,12 @@ export type ReadObserver = Partial<
   >
 >;
 
-/** poller: the app asks for the values. listener: another master does, and the app sends nothing. */
-type FeedSource = 'poller' | 'listener';
-
-interface FeedState {
-  status: 'stopped' | 'running' | 'paused';
-  /** null unless status is paused. */
-  pauseReason: PauseReason | null;
-  /** The saved profile that the readings and statistics belong to. It stays after a stop. */
-  profileId: string | null;
-  /** It also stays after a stop. */
-  source: FeedSource;
-  /** The connection as it was when the readings were made. */
-  connection: ConnectionState | null;
-}
-
-const EMPTY_STATE: FeedState = {
-  status: 'stopped',
-  pauseReason: null,
-  profileId: null,
-  source: 'poller',
-  connection: null,
-};
-
-interface FeedEvents {
-  start(profile: Profile): void;
-  stop(reason: StopReason): void;
-  /** The pause began ageMs ago. It is raised again, with no resume between, if its reason changes. */
-  pause(reason: PauseReason, ageMs: number): void;
-  resume(reason: PauseReason): void;
-  /** A read has ended. */
-  result(slaveId: number, result: ReadResult): void;
-  /** A request that may change a slave was transmitted. */
-  write(request: ModbusRequest, result: ModbusResult): void;
-  /** The profile was edited. Earlier readings remain only for unchangedIds. */
-  profileChange(profile: Profile, unchangedIds: ReadonlySet<string>): void;
-  /** Live readings have arrived. */
-  readings(readings: RegisterReading[]): void;
-  /** Some readings have stopped being live. */
-  expiry(): void;
-  /** A cycle ended ageMs ago. readings has those that were made in it, by register ID. */
-  cycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void;
-  healthChange(
-    slaveId: number,
-    status: SlaveHealth['status'],
-    previous: SlaveHealth['status'],
-  ): void;
-}
-
 /**
  * The readings and link statistics of one profile at a time. The Poller or the ProfileListener feeds it.
  * Cards, history, alarms, recording and the report use it without knowing the source.
  */
 export class ReadingFeed extends EventEmitter<FeedEvents> {
-  private readonly store = new Store(EMPTY_STATE);
+  private readonly store = new Store(EMPTY_FEED_STATE);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
@@ -133,7 +84,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
         this.store.updateState({ connection: connection.getState() });
       }
     });
-    connection.on('deviceChange', () => this.resetState(EMPTY_STATE));
+    connection.on('deviceChange', () => this.resetState(EMPTY_FEED_STATE));
   }
 
   getProfile(profiles = this.services.savedData.profiles.getState()): Profile | null {
@@ -270,7 +221,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
           createReading(register, 0, health.failure, ts),
         ),
       );
-    } else if (previous === 'silent' || previous === 'absent') {
+    } else if (isUnresponsiveStatus(previous)) {
       this.readingStore.expireEntries(this.selectRegisters(isOfSlave).map(({ id }) => id));
     }
     if (health.status !== previous) {
@@ -317,7 +268,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       return;
     }
     if (profile === null || profile.registers.length === 0) {
-      this.resetState(EMPTY_STATE);
+      this.resetState(EMPTY_FEED_STATE);
       return;
     }
     const unchangedIds = findUnchangedIds(previous, profile);

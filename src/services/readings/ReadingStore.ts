@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 
 import {
   EMPTY_READING_ENTRY,
+  getLiveValue,
   type ReadingEntry,
   type UnreadCause,
 } from '../../models/monitor/liveness';
@@ -84,11 +85,7 @@ export class ReadingStore {
 
   /** Leaves failures live: they apply until the next attempt, however late that is. */
   expireValues(registerIds: string[]): void {
-    const valueIds = registerIds.filter((registerId) => {
-      const { reading, isLive } = this.getEntry(registerId);
-      return isLive && reading !== null && !isFailedReading(reading);
-    });
-    this.expireEntries(valueIds);
+    this.expireEntries(registerIds.filter((id) => getLiveValue(this.getEntry(id)) !== null));
   }
 
   expireAll(): void {

@@ -3,9 +3,9 @@ import type { Readings } from '../../models/commissioning/deviceProfile';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import type { MonitorServices } from '../BusServices';
 import { TaskRunner } from '../commissioning/TaskRunner';
 import type { ConnectionState } from '../connection/connectionState';
-import type { MonitorServices } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 

@@ -1,4 +1,5 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import { mayChangeSlave, type ModifyingRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import type { RegisterWrite, WriteOrigin } from '../../models/monitor/registerWrite';
 import { appendRecord, mergeRecord } from '../../models/report/writeHistory';
@@ -14,9 +15,9 @@ import {
   type WriteRecord,
 } from '../../models/schema/writeHistory';
 import type { CancelTimer } from '../../platform/Clock';
-import type { MonitorServices, ReadingFeed } from '../readings/ReadingFeed';
+import type { MonitorServices } from '../BusServices';
+import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { RegisterWriter } from '../writes/RegisterWriter';
-import { mayChangeSlave, type ModifyingRequest } from '../../modbus/pdu/request';
 
 /** Repeat and a snapshot write many times a second, so the writes of this interval share a save. */
 const SAVE_INTERVAL_MS = 2000;

@@ -12,6 +12,7 @@ import { describeResult } from '../../models/text/describeResult';
 import type { Clock } from '../../platform/Clock';
 import { EventEmitter, type Unsubscribe } from '../../platform/EventSource';
 import type { BusServices } from '../BusServices';
+import { describeTransition } from '../connection/connectionErrorText';
 import { getBusConfig, type ConnectionState } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
@@ -59,7 +60,9 @@ export class TrafficLog
 
     this.link = getLogLink(connection.getState());
     connection.subscribe(() => (this.link = getLogLink(connection.getState())));
-    connection.on('info', (text) => this.addInfo(text));
+    connection.on('transition', (transition, state) =>
+      this.addInfo(describeTransition(transition, state)),
+    );
     requestQueue.on('transmit', (...details) => this.addTransmission(...details));
     requestQueue.on('receive', (frame) =>
       this.addReception(frame, connection.getTiming().silenceMs),

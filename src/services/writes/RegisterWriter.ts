@@ -1,5 +1,6 @@
 import { isPossibleRejection } from '../../modbus/pdu/readResult';
-import { createSampleReading, isFailedReading } from '../../models/monitor/reading';
+import { getLiveValue } from '../../models/monitor/liveness';
+import { createSampleReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
   findRegistersWithSameSample,
@@ -164,8 +165,8 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
       feedProfile?.id === profile.id &&
       feedRegister !== undefined &&
       getSlaveId(feedProfile, feedRegister) === getSlaveId(profile, register);
-    const { reading, isLive } = this.feed.readings.getEntry(register.id);
-    return isSameRegister && isLive && reading !== null && !isFailedReading(reading)
+    const reading = getLiveValue(this.feed.readings.getEntry(register.id));
+    return isSameRegister && reading !== null
       ? { raw: reading.raw, exponent: reading.exponent }
       : null;
   }

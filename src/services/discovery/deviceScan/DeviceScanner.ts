@@ -7,9 +7,9 @@ import {
   type Sweep,
 } from '../../../models/discovery/scanPlan';
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
-import { isSameBusConfig, type BusConfig } from '../../../models/schema/serialConfig';
+import type { BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
-import { getBusConfig, type ConnectionState } from '../../connection/connectionState';
+import { getBusConfig, hasBusConfig, type ConnectionState } from '../../connection/connectionState';
 import { ThrottledStore } from '../../ThrottledStore';
 import { waitForDelay } from '../../timers';
 import { ScanRunner, type ScanContext } from '../ScanRunner';
@@ -126,8 +126,7 @@ export class DeviceScanner {
       const { config } = sweeps[0];
       const endIndex = sweeps.findIndex((sweep) => sweep.config !== config);
       const configSweeps = sweeps.splice(0, endIndex === -1 ? sweeps.length : endIndex);
-      const isCurrent =
-        config === null || isSameBusConfig(config, getBusConfig(connection.getState()));
+      const isCurrent = config === null || hasBusConfig(connection.getState(), config);
       if (isCurrent || (await connection.setConfig(config))) {
         await this.probeConfig(context, configSweeps);
       } else {
