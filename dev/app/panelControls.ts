@@ -1,6 +1,6 @@
+import { upsertById } from '../../src/models/lists/itemLists';
 import type { Profile } from '../../src/models/schema/profile';
 import type { FileStore } from '../../src/platform/FileStore';
-import { upsertById } from '../../src/reducers/upsertById';
 import type { Store } from '../../src/services/Store';
 import type { FakeTransports } from '../fakes/createFakeTransports';
 import { FakeFileStore } from '../fakes/FakeFileStore';

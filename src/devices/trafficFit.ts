@@ -8,12 +8,12 @@ import {
   overlapsRange,
 } from '../modbus/pdu/addressRange';
 import { CODECS } from '../modbus/values/codecs';
-import { isPlausibleMagnitude } from '../models/builder/interpretations';
 import { getLatestBlock, type ObservedRange } from '../models/discovery/busTraffic';
 import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
 import { getRegisterRange, type RegisterDef } from '../models/schema/register';
+import { isPlausibleMagnitude } from '../models/values/plausibility';
 import { getRawValue } from '../models/values/registerValue';
 import { extractSample } from '../models/values/valueBlock';
 import type { DeviceChoice } from './deviceSearch';

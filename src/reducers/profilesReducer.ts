@@ -1,9 +1,7 @@
 import isEqual from 'fast-deep-equal';
+import { moveElement, upsertById } from '../models/lists/itemLists';
 import type { Profile } from '../models/schema/profile';
 import { ITEM_SCHEMAS } from '../models/schema/savedData';
-
-import { moveElement } from './moveElement';
-import { upsertById } from './upsertById';
 
 type ProfilesAction =
   | { type: 'save'; profile: Profile }

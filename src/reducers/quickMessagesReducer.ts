@@ -1,6 +1,5 @@
+import { moveElement, upsertById } from '../models/lists/itemLists';
 import { quickMessageSchema, type QuickMessage } from '../models/schema/quickMessage';
-import { moveElement } from './moveElement';
-import { upsertById } from './upsertById';
 
 type QuickMessagesAction =
   | { type: 'save'; message: Omit<QuickMessage, 'order'> }

@@ -1,6 +1,5 @@
+import { moveElement, upsertById } from '../models/lists/itemLists';
 import type { RegisterDef } from '../models/schema/register';
-import { moveElement } from './moveElement';
-import { upsertById } from './upsertById';
 
 /** The registers of the profile editor's draft. */
 export interface RegisterListState {

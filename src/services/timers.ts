@@ -1,4 +1,4 @@
-import type { Clock } from '../platform/Clock';
+import type { CancelTimer, Clock } from '../platform/Clock';
 
 const NOTIFY_INTERVAL_MS = 100;
 
@@ -23,20 +23,33 @@ export function yieldToEventLoop(clock: Clock): Promise<void> {
   return waitForDelay(clock, 1);
 }
 
+/** Runs action once for any number of calls of schedule, after the delay of the first. */
+export class DeferredCall {
+  private cancelTimer: CancelTimer | null = null;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly action: () => void,
+  ) {}
+
+  schedule(delayMs: number): void {
+    this.cancelTimer ??= this.clock.setTimer(() => {
+      this.cancelTimer = null;
+      this.action();
+    }, delayMs);
+  }
+
+  cancel(): void {
+    this.cancelTimer?.();
+    this.cancelTimer = null;
+  }
+}
+
 /**
  * Returns a function that schedules one call of notify 100 ms later, however often it is called
  * until then. Services use it to publish fast-changing data to the screens.
  */
 export function throttleNotification(clock: Clock, notify: () => void): () => void {
-  let isScheduled = false;
-  return () => {
-    if (isScheduled) {
-      return;
-    }
-    isScheduled = true;
-    clock.setTimer(() => {
-      isScheduled = false;
-      notify();
-    }, NOTIFY_INTERVAL_MS);
-  };
+  const notification = new DeferredCall(clock, notify);
+  return () => notification.schedule(NOTIFY_INTERVAL_MS);
 }

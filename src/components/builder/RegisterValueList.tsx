@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { WriteValues } from '../../models/builder/writeValues';
-import { splitIntoChunks } from '../../models/text/splitIntoChunks';
+import { splitIntoChunks } from '../../models/lists/itemLists';
 import { AppButton } from '../common/AppButton';
 import { FieldError } from '../form/FieldError';
 import { rowStyles } from '../form/RowGroup';

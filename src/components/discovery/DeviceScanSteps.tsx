@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sumDurationsMs, type ScanStepName } from '../../models/discovery/scanPlan';
+import type { ScanStepName } from '../../models/discovery/scanPlan';
+import { sumDurationsMs } from '../../models/lists/numberLists';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import type {
   DeviceScanState,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { moveElement } from '../../models/lists/itemLists';
 import { MAX_STEP_COUNT, STEP_LIMIT_MESSAGE } from '../../models/quick/messageLimits';
 import {
   createNextStepDraft,
@@ -9,7 +10,6 @@ import {
   type StepDraft,
 } from '../../models/quick/quickMessageDraft';
 import { createId } from '../../models/schema/id';
-import { moveElement } from '../../reducers/moveElement';
 import type { MenuAction } from '../common/ActionMenu';
 import { AppButton } from '../common/AppButton';
 import { createMoveActions } from '../common/moveActions';

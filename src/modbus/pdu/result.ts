@@ -70,6 +70,11 @@ export interface CancelledResult {
 
 export type ModbusResult = OkResult | ExceptionResult | FailedResult | SentResult | CancelledResult;
 
+/** True for an exception, a timeout and a corrupt or mismatched response. */
+export function isFailedResult(result: ModbusResult): boolean {
+  return result.status === 'exception' || 'diagnosis' in result;
+}
+
 export function wasTransmitted(result: ModbusResult): boolean {
   return result.status !== 'cancelled' || result.wasTransmitted;
 }

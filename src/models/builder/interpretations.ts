@@ -8,6 +8,7 @@ import {
 } from '../../modbus/values/dataTypes';
 import { isNumericRegister } from '../schema/register';
 import { formatDataType, formatWordOrder } from '../text/dataTypeText';
+import { isPlausibleMagnitude } from '../values/plausibility';
 import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';
 import { BIT_FORMAT, formatFirstValue, hasInvalidPattern } from './responseValues';
@@ -38,16 +39,9 @@ const COMMON_DATA_TYPES: DataType[] = [
   'int64',
 ];
 
-/** Measurements, settings and counters nearly always have a magnitude in this range. */
-const MIN_PLAUSIBLE_MAGNITUDE = 0.001;
-const MAX_PLAUSIBLE_MAGNITUDE = 1e7;
 const MAX_SHORT_FLOAT_LENGTH = '-1234.5'.length;
 /** The four bytes of a float are often printable, so text needs five. */
 const PLAUSIBLE_TEXT_PATTERN = /^[ -~]{5,}$/;
-
-export function isPlausibleMagnitude(value: number): boolean {
-  return Math.abs(value) >= MIN_PLAUSIBLE_MAGNITUDE && Math.abs(value) < MAX_PLAUSIBLE_MAGNITUDE;
-}
 
 /** Returns dataType in each order that gives a different result. One register and text have no register order. */
 function listFormats(dataType: DataType): Omit<Interpretation, 'text'>[] {

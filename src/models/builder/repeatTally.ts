@@ -1,4 +1,5 @@
-import { isFailedResult, type RecordedOutcome } from './requestOutcome';
+import { isFailedResult } from '../../modbus/pdu/result';
+import type { RecordedOutcome } from './requestOutcome';
 
 type TimedResult = Pick<RecordedOutcome, 'result' | 'epochMs'>;
 

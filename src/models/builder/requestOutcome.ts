@@ -23,7 +23,3 @@ export interface RecordedOutcome extends RequestOutcome {
   /** Only for the latest outcome of a repeat. */
   tally?: RepeatTally;
 }
-
-export function isFailedResult(result: ModbusResult): boolean {
-  return result.status === 'exception' || 'diagnosis' in result;
-}

@@ -1,12 +1,12 @@
 import { overlapsRange } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
+import { splitIntoChunks } from '../lists/itemLists';
 import { createId } from '../schema/id';
 import { getSlaveId, type Profile } from '../schema/profile';
 import { createRegister, getRegisterRange, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode } from '../text/address';
 import { formatHexNumber } from '../text/hex';
-import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatRegisterValue, getRawValue } from '../values/registerValue';
 import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';

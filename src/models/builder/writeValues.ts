@@ -6,8 +6,8 @@ import {
   getRegisterCount,
   WORD_ORDERS,
 } from '../../modbus/values/dataTypes';
+import { splitIntoChunks } from '../lists/itemLists';
 import type { ParseResult } from '../text/parseResult';
-import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatScaledValue } from '../values/registerValue';
 import { parseValueInput } from '../values/valueInput';
 

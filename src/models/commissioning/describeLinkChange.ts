@@ -1,8 +1,7 @@
-import { unparse } from 'papaparse';
-
 import type { DeviceLink, LinkChange, LinkRole } from '../schema/linkChange';
 import { formatBusConfig } from '../schema/serialConfig';
-import { BYTE_ORDER_MARK, escapeSpreadsheetText } from '../text/spreadsheetText';
+import { formatCsvLine, formatHeader } from '../text/csvRows';
+import { escapeSpreadsheetText } from '../text/spreadsheetText';
 import { formatDateTime } from '../text/timeText';
 import { describeDeviceLink } from './deviceLink';
 import { WRITE_STATUS_NAMES } from './writeStatus';
@@ -22,7 +21,6 @@ const RESULT_NAMES: Record<LinkChange['result'], string> = {
 };
 
 const CSV_TITLES = [
-  'Time',
   'Profile',
   'Serial number',
   'Old ID',
@@ -80,5 +78,5 @@ export function formatLinkChangesCsv(changes: LinkChange[]): string {
       describeWrites(change),
     ].map(escapeSpreadsheetText);
   });
-  return `${BYTE_ORDER_MARK}${unparse([CSV_TITLES, ...rows])}\r\n`;
+  return formatHeader(CSV_TITLES) + rows.map(formatCsvLine).join('');
 }

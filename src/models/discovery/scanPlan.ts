@@ -164,7 +164,3 @@ export function planScan(configs: (BusConfig | null)[], options: PlanOptions = {
   ];
   return steps.filter(({ durationMs }) => durationMs > 0);
 }
-
-export function sumDurationsMs(steps: ScanStep[]): number {
-  return steps.reduce((sum, { durationMs }) => sum + durationMs, 0);
-}

@@ -1,6 +1,6 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
-import { reorderWords } from '../../modbus/values/values';
+import { isMeasurementFloat } from '../values/plausibility';
 import { formatScaledValue } from '../values/registerValue';
 import {
   formatTableValue,
@@ -11,9 +11,6 @@ import {
   type ScannedTable,
 } from './registerScan';
 import { findValueMatches, type MatchFormat, type SearchValue } from './valueSearch';
-
-/** The float32 high words, without the sign, of about 0.0001 and 10^9. */
-const MEASUREMENT_HIGH_WORDS = { min: 0x38d1, max: 0x4e6e };
 
 /** One value of a scan. A profile made from it has the same format. */
 export interface ScanRow {
@@ -57,23 +54,18 @@ export function formatRowValue(fc: ReadFunctionCode, { format }: ScanRow, words:
   return format ? formatScaledValue(format, words) : formatTableValue(fc, words[0]);
 }
 
-function isMeasurementFloat(registers: ScannedRegister[], wordOrder: WordOrder): boolean {
-  const [highWord, lowWord] = reorderWords(getRowWords({ registers }), wordOrder);
-  const { min, max } = MEASUREMENT_HIGH_WORDS;
-  const magnitude = highWord & 0x7fff;
-  return (magnitude >= min && magnitude <= max) || (magnitude === 0 && lowWord === 0);
-}
-
 /** Shows a pair as a float where that gives a measurement, in the word order that gives the most. */
 function listPairRows(table: ScannedTable): ScanRow[] {
   const pairs = listPairStarts(table)
     .map((isStart, index) => (isStart ? sliceConsecutive(table.registers, index, 2) : null))
     .filter((pair) => pair !== null);
   const countFloats = (order: WordOrder): number =>
-    pairs.filter((pair) => isMeasurementFloat(pair, order)).length;
+    pairs.filter((registers) => isMeasurementFloat(getRowWords({ registers }), order)).length;
   const wordOrder = countFloats('CD_AB') > countFloats('AB_CD') ? 'CD_AB' : 'AB_CD';
   return pairs.map((registers) => {
-    const dataType = isMeasurementFloat(registers, wordOrder) ? 'float32' : 'int32';
+    const dataType = isMeasurementFloat(getRowWords({ registers }), wordOrder)
+      ? 'float32'
+      : 'int32';
     return { address: registers[0].address, format: { dataType, wordOrder, scale: 1 }, registers };
   });
 }

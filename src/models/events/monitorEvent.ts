@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumDurationsMs } from '../lists/numberLists';
 
 /**
  * background: the app left the foreground while no foreground service ran for it.
@@ -104,6 +105,6 @@ export function sumEvents(
 ): Pick<MonitorEvent, 'occurrenceCount' | 'durationMs'> {
   return {
     occurrenceCount: events.reduce((sum, event) => sum + event.occurrenceCount, 0),
-    durationMs: events.reduce((sum, event) => sum + event.durationMs, 0),
+    durationMs: sumDurationsMs(events),
   };
 }

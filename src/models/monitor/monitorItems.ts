@@ -1,6 +1,6 @@
+import { splitIntoChunks } from '../lists/itemLists';
 import type { MonitorLayout, Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { splitIntoChunks } from '../text/splitIntoChunks';
 import type { RegisterSection } from './registerSections';
 import { selectColumns, type SlaveTable } from './slaveTables';
 

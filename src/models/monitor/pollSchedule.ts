@@ -1,6 +1,7 @@
 import { getEndAddress } from '../../modbus/pdu/addressRange';
 import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { sumDurationsMs } from '../lists/numberLists';
 import type { RegisterDef } from '../schema/register';
 import type { ReadingEntry } from './liveness';
 import type { PolledValue } from './pollPlan';
@@ -53,10 +54,6 @@ export function createReadBatch(read: PlannedRead<PolledValue>, durationMs: numb
     endAddress = Math.max(endAddress, getEndAddress(value));
   }
   return { registers: groups.flat(), groups, durationMs };
-}
-
-export function sumDurationsMs(batches: ReadBatch[]): number {
-  return batches.reduce((sumMs, { durationMs }) => sumMs + durationMs, 0);
 }
 
 /** Sorts batches by their least recently read register. Ties keep their order. */

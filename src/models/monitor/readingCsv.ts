@@ -1,3 +1,4 @@
+import { sortDistinctNumbers } from '../lists/numberLists';
 import type { RegisterDef } from '../schema/register';
 import type { AddressNotation } from '../text/address';
 import { formatHeader, formatRow, formatTextCell } from '../text/csvRows';
@@ -47,17 +48,17 @@ export function formatTrendCsv(
   const titles = series.flatMap(({ register }) =>
     STATISTIC_NAMES.map((name) => `${getColumnTitle(register, notation)} ${name}`),
   );
-  const indices = new Set(series.flatMap(({ buckets }) => buckets.map(({ index }) => index)));
-  const rows = [...indices]
-    .sort((first, second) => first - second)
-    .map((index) => {
-      const cells = series.flatMap(({ register, buckets }) => {
-        const bucket = buckets.find((candidate) => candidate.index === index);
-        return bucket
-          ? formatStatistics(register, summarizeBuckets([bucket]), 'exact')
-          : ['', '', ''];
-      });
-      return formatRow(startMs + index * window.bucketMs, cells);
+  const indices = sortDistinctNumbers(
+    series.flatMap(({ buckets }) => buckets.map(({ index }) => index)),
+  );
+  const rows = indices.map((index) => {
+    const cells = series.flatMap(({ register, buckets }) => {
+      const bucket = buckets.find((candidate) => candidate.index === index);
+      return bucket
+        ? formatStatistics(register, summarizeBuckets([bucket]), 'exact')
+        : ['', '', ''];
     });
+    return formatRow(startMs + index * window.bucketMs, cells);
+  });
   return formatHeader(titles) + rows.join('');
 }

@@ -1,3 +1,4 @@
+import { sortDistinctNumbers } from '../lists/numberLists';
 import { createId } from '../schema/id';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
@@ -52,7 +53,7 @@ export function findCommonLocation(
   for (const { slaveId, config } of slaves) {
     const key = config && formatBusConfig(config);
     const slaveIds = new Set(locations.get(key)?.slaveIds).add(slaveId);
-    locations.set(key, { config, slaveIds: [...slaveIds].sort((first, second) => first - second) });
+    locations.set(key, { config, slaveIds: sortDistinctNumbers(slaveIds) });
   }
   const [largestLocation = { slaveIds: [], config: null }] = [...locations.values()].sort(
     (first, second) => second.slaveIds.length - first.slaveIds.length,

@@ -1,3 +1,4 @@
+import { sortDistinctNumbers } from '../lists/numberLists';
 import { parseSlaveId } from '../schema/slaveId';
 import type { ParseResult } from '../text/parseResult';
 
@@ -27,7 +28,5 @@ export function parseSlaveIdList(text: string, allowsReservedIds: boolean): Pars
       slaveIds.add(slaveId);
     }
   }
-  return slaveIds.size > 0
-    ? { value: [...slaveIds].sort((first, second) => first - second) }
-    : { error: SYNTAX_ERROR };
+  return slaveIds.size > 0 ? { value: sortDistinctNumbers(slaveIds) } : { error: SYNTAX_ERROR };
 }

@@ -1,9 +1,9 @@
 import { Big } from 'big.js';
 
+import { splitIntoChunks } from '../lists/itemLists';
 import type { ValueLabels } from '../schema/register';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
-import { splitIntoChunks } from '../text/splitIntoChunks';
 
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
 const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;

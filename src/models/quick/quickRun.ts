@@ -1,8 +1,8 @@
 import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
-import { wasTransmitted } from '../../modbus/pdu/result';
+import { isFailedResult, wasTransmitted } from '../../modbus/pdu/result';
 import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
 import { getFormatSuffix, type DisplayFormat } from '../builder/displayFormat';
-import { isFailedResult, type RecordedOutcome } from '../builder/requestOutcome';
+import type { RecordedOutcome } from '../builder/requestOutcome';
 import { formatAllValues, getValueBlock } from '../builder/responseValues';
 import { getStepRequest, type QuickMessage } from '../schema/quickMessage';
 import { describeResponse, formatList } from '../text/describeRequest';

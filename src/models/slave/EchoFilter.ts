@@ -1,4 +1,5 @@
 import { countMatchingBytes } from '../../modbus/pdu/packing';
+import type { EchoState } from '../bus/EchoDetector';
 import type { ReceivedBytes } from '../bus/trafficEvents';
 
 /** How much later a busy JavaScript thread may deliver an echo that is known to come. */
@@ -25,7 +26,7 @@ function isCopyOf(response: Uint8Array, bytes: Uint8Array): boolean {
  * whether the adapter echoes. Until then, the arrival time decides.
  */
 export class EchoFilter {
-  private echoState: 'unknown' | 'present' | 'absent' = 'unknown';
+  private echoState: EchoState = 'unknown';
   private lastResponse: Uint8Array = new Uint8Array(0);
   /** null once the echo of lastResponse, or its copy, has arrived. */
   private window: EchoWindow | null = null;

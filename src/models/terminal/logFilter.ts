@@ -2,8 +2,8 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 
 import type { AddressNotation } from '../text/address';
 import { parseHex, suggestHexConversion } from '../text/hex';
+import { formatTimestamp } from '../text/timeText';
 import { encodeUtf8ByteString } from './byteString';
-import { createTimestampFormatter } from './createTimestampFormatter';
 import { getEntrySummary, type LogEntry } from './logEntry';
 
 export interface LogFilter {
@@ -17,8 +17,6 @@ export const EMPTY_LOG_FILTER: LogFilter = { query: '', direction: 'all' };
 const COLOR_SEQUENCE_PATTERN = /\x1b\[[\d;]*m/g;
 /** Digits alone are not taken for a time, because they would match most timestamps. */
 const TIME_QUERY_PATTERN = /^[\d:.]*(?:\d:|:\d|\.\d{3})[\d:.]*$/;
-
-const formatLineTime = createTimestampFormatter('HH:mm:ss.SSS');
 
 /** Returns a pattern for the UTF-8 bytes of text in either letter case. */
 function createTextPattern(text: string): RegExp {
@@ -44,7 +42,7 @@ function createQueryPredicate(
   const isTimeQuery = TIME_QUERY_PATTERN.test(query);
   return (entry) =>
     entry.dir === lowerCaseQuery ||
-    (isTimeQuery && formatLineTime(entry.ts).includes(query)) ||
+    (isTimeQuery && formatTimestamp(entry.ts).includes(query)) ||
     (hexBytes !== null && entry.bytes.includes(hexBytes)) ||
     textPattern.test(entry.bytes.replace(COLOR_SEQUENCE_PATTERN, '')) ||
     (getEntrySummary(entry, notation)?.toLowerCase().includes(lowerCaseQuery) ?? false);

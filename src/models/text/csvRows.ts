@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { unparse } from 'papaparse';
 
 import { BYTE_ORDER_MARK, escapeSpreadsheetText } from './spreadsheetText';
+import { formatIsoTime } from './timeText';
 
-function formatLine(cells: string[]): string {
+export function formatCsvLine(cells: string[]): string {
   return `${unparse([cells])}\r\n`;
 }
 
@@ -14,9 +14,9 @@ export function formatTextCell(text: string): string {
 
 /** Starts a CSV file whose first column is the time. */
 export function formatHeader(titles: string[]): string {
-  return BYTE_ORDER_MARK + formatLine(['Time', ...titles.map(formatTextCell)]);
+  return BYTE_ORDER_MARK + formatCsvLine(['Time', ...titles.map(formatTextCell)]);
 }
 
 export function formatRow(epochMs: number, cells: string[]): string {
-  return formatLine([format(epochMs, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx"), ...cells]);
+  return formatCsvLine([formatIsoTime(epochMs), ...cells]);
 }

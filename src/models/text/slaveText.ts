@@ -1,15 +1,8 @@
+import { groupConsecutiveIntegers, sortDistinctNumbers } from '../lists/numberLists';
+
 /** Returns text such as "1–8, 12". slaveIds may be unordered and have repeats. */
 export function formatSlaveIds(slaveIds: number[]): string {
-  const sortedIds = [...new Set(slaveIds)].sort((first, second) => first - second);
-  const ranges: { min: number; max: number }[] = [];
-  for (const slaveId of sortedIds) {
-    const lastRange = ranges.at(-1);
-    if (lastRange?.max === slaveId - 1) {
-      lastRange.max = slaveId;
-    } else {
-      ranges.push({ min: slaveId, max: slaveId });
-    }
-  }
+  const ranges = groupConsecutiveIntegers(sortDistinctNumbers(slaveIds));
   const rangeTexts = ranges.map(({ min, max }) => (min === max ? min : `${min}–${max}`));
   return rangeTexts.join(', ');
 }

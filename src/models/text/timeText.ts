@@ -1,4 +1,23 @@
+import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
+
+/**
+ * Returns a formatter for a date-fns pattern that contains SSS. Formatting a date costs more than
+ * the rest of a log line, so it reuses all but the milliseconds while the second stays the same.
+ */
+export function createTimestampFormatter(pattern: string): (epochMs: number) => string {
+  let cachedSecond = NaN;
+  let prefix = '';
+  let suffix = '';
+  return (epochMs) => {
+    const second = Math.floor(epochMs / 1000);
+    if (second !== cachedSecond) {
+      cachedSecond = second;
+      [prefix, suffix] = format(epochMs, pattern.replace('SSS', '|')).split('|');
+    }
+    return prefix + String(Math.floor(epochMs) % 1000).padStart(3, '0') + suffix;
+  };
+}
 
 /** Returns the local time as HH:mm:ss. */
 export function formatTime(epochMs: number): string {
@@ -6,9 +25,10 @@ export function formatTime(epochMs: number): string {
 }
 
 /** Returns the local time as HH:mm:ss.SSS. */
-export function formatTimestamp(epochMs: number): string {
-  return lightFormat(epochMs, 'HH:mm:ss.SSS');
-}
+export const formatTimestamp = createTimestampFormatter('HH:mm:ss.SSS');
+
+/** Every line of a recording or a capture starts with this time, which has the UTC offset. */
+export const formatIsoTime = createTimestampFormatter("yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
 
 /** Returns the local date and time as yyyy-MM-dd HH:mm:ss. */
 export function formatDateTime(epochMs: number): string {

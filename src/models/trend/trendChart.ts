@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { sortDistinctNumbers } from '../lists/numberLists';
 import type { Range } from '../schema/range';
 import { TREND_BUCKET_COUNT, type Trend, type TrendBucket } from './trend';
 import { summarizeBuckets } from './trendStatistics';
@@ -100,12 +101,11 @@ function createTicks({ window: { bucketMs, tickMs }, startMs }: Trend): ChartMod
 export function createChartModel(trend: Trend): ChartModel {
   const lines = trend.series.map(({ buckets }) => createLinePoints(buckets));
   const ticks = createTicks(trend);
-  const xValues = new Set([
+  const sortedXValues = sortDistinctNumbers([
     0,
     TREND_BUCKET_COUNT,
     ...[...ticks, ...lines.flat()].map(({ x }) => x),
   ]);
-  const sortedXValues = [...xValues].sort((first, second) => first - second);
   const rows = sortedXValues.map((x): ChartRow => ({ x }));
   lines.forEach((points, seriesIndex) => {
     const key = getSeriesKey(seriesIndex);

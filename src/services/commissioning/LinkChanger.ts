@@ -12,6 +12,7 @@ import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/l
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { upsertById } from '../../models/lists/itemLists';
 import { extractSlave } from '../../models/profiles/busLocation';
 import { createId } from '../../models/schema/id';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
@@ -244,7 +245,6 @@ export class LinkChanger {
 
   private saveChange(change: LinkChange): void {
     const { linkChanges } = this.services.savedData;
-    const changesById = new Map(linkChanges.getState().map((item) => [item.id, item]));
-    linkChanges.setState([...changesById.set(change.id, change).values()]);
+    linkChanges.setState(upsertById(linkChanges.getState(), change));
   }
 }

@@ -4,7 +4,14 @@ import type { GattCharacteristic } from '../../models/connection/gattCharacteris
 import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
 import type { BusLocation } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
-import { DEFAULT_SERIAL_CONFIG, formatBusConfig, isSameBusConfig, type BusConfig, type ControlLines, type SerialConfig } from '../../models/schema/serialConfig';
+import {
+  DEFAULT_SERIAL_CONFIG,
+  formatBusConfig,
+  isSameBusConfig,
+  type BusConfig,
+  type ControlLines,
+  type SerialConfig,
+} from '../../models/schema/serialConfig';
 import type { CharacteristicChoice } from '../../models/schema/settings';
 import type { TransportErrorCode } from '../../platform/TransportError';
 

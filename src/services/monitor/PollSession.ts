@@ -1,10 +1,10 @@
+import { sumDurationsMs } from '../../models/lists/numberLists';
 import { hasAlarmLimits } from '../../models/monitor/alarm';
 import { groupRegistersBySlave, isReadableRegister } from '../../models/monitor/pollPlan';
 import {
   estimatePeriods,
   isReadDue,
   sortOldestFirst,
-  sumDurationsMs,
   type ReadBatch,
   type ReadPeriods,
 } from '../../models/monitor/pollSchedule';

@@ -1,6 +1,10 @@
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
-import { createCancelledResult, diagnoseAsLate, type CancelReason } from '../../modbus/pdu/result';
-import { isFailedResult } from '../../models/builder/requestOutcome';
+import {
+  createCancelledResult,
+  diagnoseAsLate,
+  isFailedResult,
+  type CancelReason,
+} from '../../modbus/pdu/result';
 import { findStepsError } from '../../models/quick/messageLimits';
 import { describeQuickRun, type QuickRun, type StepOutcome } from '../../models/quick/quickRun';
 import {

@@ -1,4 +1,5 @@
-import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/Clock';
+import { DeferredCall } from '../timers';
 import type { StorageFailure } from './recordingEnd';
 import type { RecordingStorage } from './RecordingStorage';
 
@@ -7,16 +8,17 @@ const FLUSH_DELAY_MS = 1000;
 /** Buffers the rows of one recording and appends them in order. It writes nothing after a failure. */
 export class RowWriter {
   private bufferedText = '';
-  private cancelFlush: CancelTimer | null = null;
+  private readonly deferredFlush: DeferredCall;
   /** Resolves after the queued writes, to the name of the file, or to null after a failure. */
   private pendingName: Promise<string | null>;
 
   constructor(
-    private readonly clock: Clock,
+    clock: Clock,
     private readonly storage: RecordingStorage,
     createdName: Promise<string>,
     private readonly onFailure: (failure: StorageFailure) => void,
   ) {
+    this.deferredFlush = new DeferredCall(clock, () => this.flushRows());
     this.pendingName = createdName.catch(() => {
       onFailure('createFailed');
       return null;
@@ -25,14 +27,13 @@ export class RowWriter {
 
   addRow(row: string): void {
     this.bufferedText += row;
-    this.cancelFlush ??= this.clock.setTimer(() => this.flushRows(), FLUSH_DELAY_MS);
+    this.deferredFlush.schedule(FLUSH_DELAY_MS);
   }
 
   flushRows(): void {
     const text = this.bufferedText;
     this.bufferedText = '';
-    this.cancelFlush?.();
-    this.cancelFlush = null;
+    this.deferredFlush.cancel();
     if (text !== '') {
       this.pendingName = this.pendingName.then((name) => name && this.appendText(name, text));
     }

@@ -8,8 +8,9 @@ import {
 } from '../../models/events/monitorEvent';
 import { FORMAT_VERSION } from '../../models/schema/formatVersion';
 import { parseJsonObject } from '../../models/schema/json';
-import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/Clock';
 import type { FileStore } from '../../platform/FileStore';
+import { DeferredCall } from '../timers';
 
 const MIN_SAVE_DELAY_MS = 1000;
 /** Each save writes the whole list, so a long list waits longer: 30 s when it is full. */
@@ -47,17 +48,18 @@ export async function readEventFile(
 export class EventFileWriter {
   private readonly eventList: EventList;
   private saveDelayMs = MIN_SAVE_DELAY_MS;
-  private cancelSave: CancelTimer | null = null;
+  private readonly deferredSave: DeferredCall;
   private pendingSave = Promise.resolve();
 
   constructor(
-    private readonly clock: Clock,
+    clock: Clock,
     private readonly files: FileStore,
     private readonly recordingName: Promise<string>,
     startMs: number,
     private readonly unreadSlaveIds = new Set<number>(),
   ) {
     this.eventList = new EventList(startMs);
+    this.deferredSave = new DeferredCall(clock, () => this.saveEvents());
     this.saveEvents();
   }
 
@@ -86,14 +88,13 @@ export class EventFileWriter {
   }
 
   private scheduleSave(): void {
-    this.cancelSave ??= this.clock.setTimer(() => this.saveEvents(), this.saveDelayMs);
+    this.deferredSave.schedule(this.saveDelayMs);
   }
 
   /** A failure is left to the next save to repair. If the disk is full, the rows report it. */
   private queueSave(events: MonitorEvent[], isClosed: boolean): Promise<void> {
     const content = { isClosed, events, unreadSlaveIds: [...this.unreadSlaveIds] };
-    this.cancelSave?.();
-    this.cancelSave = null;
+    this.deferredSave.cancel();
     this.pendingSave = this.pendingSave.then(() => this.writeFile(content)).catch(() => undefined);
     return this.pendingSave;
   }

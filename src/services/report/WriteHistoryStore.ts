@@ -1,6 +1,7 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { mayChangeSlave, type ModifyingRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
+import { upsertById } from '../../models/lists/itemLists';
 import type { RegisterWrite, WriteOrigin } from '../../models/monitor/registerWrite';
 import { appendRecord, mergeRecord } from '../../models/report/writeHistory';
 import {
@@ -14,9 +15,10 @@ import {
   type WriteHistory,
   type WriteRecord,
 } from '../../models/schema/writeHistory';
-import type { CancelTimer } from '../../platform/Clock';
 import type { MonitorServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
+import { subscribeToDeletions } from '../storage/savedDataStores';
+import { DeferredCall } from '../timers';
 import type { RegisterWriter } from '../writes/RegisterWriter';
 
 /** Repeat and a snapshot write many times a second, so the writes of this interval share a save. */
@@ -37,14 +39,15 @@ export class WriteHistoryStore {
   /** By writeId, the records that wait for the read-back of their register. */
   private readonly pendingRecords = new Map<number, WriteRecord>();
   private savedAtMs = -Infinity;
-  private cancelSave: CancelTimer | null = null;
+  private readonly deferredSave: DeferredCall;
 
   constructor(
     private readonly services: MonitorServices,
     private readonly feed: ReadingFeed,
     writer: RegisterWriter,
   ) {
-    const { lifecycle, requestQueue, savedData } = services;
+    const { clock, lifecycle, requestQueue, savedData } = services;
+    this.deferredSave = new DeferredCall(clock, () => this.saveHistories());
     requestQueue.on('result', (request, result, origin) => {
       if (mayChangeSlave(request) && wasTransmitted(result)) {
         this.addWrite(request, result, origin);
@@ -52,12 +55,7 @@ export class WriteHistoryStore {
     });
     writer.on('write', (origin, write) => this.completeWrite(origin, write));
     lifecycle.on('background', () => this.saveHistories());
-    let previousProfiles = savedData.profiles.getState();
-    savedData.profiles.subscribe(() => {
-      const ids = new Set(savedData.profiles.getState().map(({ id }) => id));
-      previousProfiles.filter(({ id }) => !ids.has(id)).forEach(({ id }) => this.clearHistory(id));
-      previousProfiles = savedData.profiles.getState();
-    });
+    subscribeToDeletions(savedData.profiles, (id) => this.clearHistory(id));
   }
 
   /** Includes the writes that savedData.writeHistories gets only with the next save. */
@@ -152,21 +150,22 @@ export class WriteHistoryStore {
     if (delayMs <= 0 || !lifecycle.isInForeground()) {
       this.saveHistories();
     } else {
-      this.cancelSave ??= clock.setTimer(() => this.saveHistories(), delayMs);
+      this.deferredSave.schedule(delayMs);
     }
   }
 
   private saveHistories(): void {
-    this.cancelSave?.();
-    this.cancelSave = null;
+    this.deferredSave.cancel();
     if (this.unsavedHistories.size === 0) {
       return;
     }
     const { clock, savedData } = this.services;
-    const histories = [...savedData.writeHistories.getState(), ...this.unsavedHistories.values()];
-    const historiesById = new Map(histories.map((history) => [history.id, history]));
+    const histories = [...this.unsavedHistories.values()].reduce(
+      upsertById,
+      savedData.writeHistories.getState(),
+    );
     this.unsavedHistories.clear();
     this.savedAtMs = clock.getMonotonicMs();
-    savedData.writeHistories.setState([...historiesById.values()]);
+    savedData.writeHistories.setState(histories);
   }
 }

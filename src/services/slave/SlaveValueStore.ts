@@ -1,3 +1,4 @@
+import { upsertById } from '../../models/lists/itemLists';
 import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
@@ -10,10 +11,11 @@ import {
   loadStoredValues,
   matchSnapshot,
 } from '../../models/slave/valueSources';
-import type { CancelTimer, Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/Clock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
-import type { SavedDataStores } from '../storage/savedDataStores';
+import { subscribeToDeletions, type SavedDataStores } from '../storage/savedDataStores';
 import { ThrottledStore } from '../ThrottledStore';
+import { DeferredCall } from '../timers';
 
 /** A master can write many times a second, and a save can delay a response, so writes share one. */
 const SAVE_DELAY_MS = 10_000;
@@ -26,22 +28,20 @@ export class SlaveValueStore {
   private readonly memories = new Map<string, SlaveMemory>();
   private readonly unsavedIds = new Set<string>();
   private servedProfileId: string | null = null;
-  private cancelSave: CancelTimer | null = null;
+  private readonly deferredSave: DeferredCall;
 
   constructor(
-    private readonly clock: Clock,
+    clock: Clock,
     private readonly savedData: SavedDataStores,
     private readonly feed: ReadingFeed,
   ) {
     this.revision = new ThrottledStore(clock, 0);
+    this.deferredSave = new DeferredCall(clock, () =>
+      this.unsavedIds.forEach((id) => this.saveValues(id)),
+    );
     feed.on('readings', () => this.dropInitialValues());
     savedData.snapshots.subscribe(() => this.dropInitialValues());
-    let previousProfiles = savedData.profiles.getState();
-    savedData.profiles.subscribe(() => {
-      const ids = new Set(savedData.profiles.getState().map(({ id }) => id));
-      previousProfiles.filter(({ id }) => !ids.has(id)).forEach(({ id }) => this.deleteValues(id));
-      previousProfiles = savedData.profiles.getState();
-    });
+    subscribeToDeletions(savedData.profiles, (id) => this.deleteValues(id));
   }
 
   /** Builds the memory on first use, and again after an edit of the profile. */
@@ -119,8 +119,7 @@ export class SlaveValueStore {
     const values = memory ? collectStoredValues(memory) : [];
     if (values.length > 0) {
       const { slaveValues } = this.savedData;
-      const otherItems = slaveValues.getState().filter(({ id }) => id !== profileId);
-      slaveValues.setState([...otherItems, { id: profileId, values }]);
+      slaveValues.setState(upsertById(slaveValues.getState(), { id: profileId, values }));
       this.revision.resetState(this.revision.getState() + 1);
     }
   }
@@ -141,10 +140,7 @@ export class SlaveValueStore {
   private handleChange(profileId: string): void {
     this.revision.changeState((revision) => revision + 1);
     this.unsavedIds.add(profileId);
-    this.cancelSave ??= this.clock.setTimer(() => {
-      this.cancelSave = null;
-      this.unsavedIds.forEach((id) => this.saveValues(id));
-    }, SAVE_DELAY_MS);
+    this.deferredSave.schedule(SAVE_DELAY_MS);
   }
 
   /** Values that nothing has changed, saved or served follow newer readings and snapshots. */

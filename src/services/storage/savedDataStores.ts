@@ -5,7 +5,7 @@ import {
   type SavedData,
 } from '../../models/schema/savedData';
 import type { Settings } from '../../models/schema/settings';
-import { Store } from '../Store';
+import { Store, type ReadableStore } from '../Store';
 
 export type CollectionStores = { [Key in CollectionKey]: Store<ItemTypes[Key][]> };
 
@@ -37,4 +37,18 @@ export function getSavedData(stores: SavedDataStores): SavedData {
     writeHistories: stores.writeHistories.getState(),
     settings: stores.settings.getState(),
   };
+}
+
+/** Calls onDelete with the ID of each item that is removed from store. */
+export function subscribeToDeletions(
+  store: ReadableStore<{ id: string }[]>,
+  onDelete: (id: string) => void,
+): void {
+  let previousItems = store.getState();
+  store.subscribe(() => {
+    const ids = new Set(store.getState().map(({ id }) => id));
+    const deletedItems = previousItems.filter(({ id }) => !ids.has(id));
+    previousItems = store.getState();
+    deletedItems.forEach(({ id }) => onDelete(id));
+  });
 }

@@ -1,12 +1,11 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
-import { createTimestampFormatter } from '../../models/terminal/createTimestampFormatter';
+import { splitIntoChunks } from '../../models/lists/itemLists';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatEntryText } from '../../models/terminal/logText';
 import type { AddressNotation } from '../../models/text/address';
 import { createFileName } from '../../models/text/fileName';
-import { splitIntoChunks } from '../../models/text/splitIntoChunks';
-import { formatDateTime } from '../../models/text/timeText';
+import { createTimestampFormatter, formatDateTime } from '../../models/text/timeText';
 import type { Clock } from '../../platform/Clock';
 import type { Platform } from '../../platform/Platform';
 import { yieldToEventLoop } from '../timers';

@@ -1,3 +1,4 @@
+import { groupConsecutiveIntegers } from '../../../models/lists/numberLists';
 import type { Range } from '../../../models/schema/range';
 
 /** Up to this many addresses, a second pass over the missing ones takes about a minute at 9600 baud. */
@@ -57,15 +58,6 @@ export class ScanCoverage {
     const addresses = [...this.openAddresses].filter(
       (address) => this.requiresConfirmation || !this.unconfirmedAddresses.has(address),
     );
-    const ranges: Range[] = [];
-    for (const address of addresses) {
-      const lastRange = ranges.at(-1);
-      if (lastRange?.max === address - 1) {
-        lastRange.max = address;
-      } else {
-        ranges.push({ min: address, max: address });
-      }
-    }
-    return ranges;
+    return groupConsecutiveIntegers(addresses);
   }
 }
