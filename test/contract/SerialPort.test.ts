@@ -123,7 +123,7 @@ describe.each([
       expect(subject.getWrittenBytes()).toEqual([0x00, 0x0a, 0xff]);
     });
 
-    it('delivers each chunk in an array that the listener may keep', () => {
+    it('delivers each chunk in an array that is not reused', () => {
       subject.receiveBytes([0x00, 0xab]);
       subject.receiveBytes([0xff, 0x10]);
       expect(events).toEqual([

@@ -58,7 +58,7 @@ async function findAbsentMeter() {
   return simulator.buses.cp2102;
 }
 
-it('stands in for the meter that Listen finds unanswered', async () => {
+it('answers as the meter whose requests Listen finds unanswered', async () => {
   const bus = await findAbsentMeter();
   expect(screen.getByText('Fits the requests (1)')).toBeVisible();
   await pressControls(/SDM630/, /^Voltage L1, /);
@@ -142,7 +142,7 @@ it('starts from the last readings', async () => {
   expect(getControl('Temperature, 21.7 °C')).toBeVisible();
 });
 
-it('shows the master’s write at once, and keeps it through a restart', async () => {
+it('shows the master’s write immediately, and keeps it through a restart', async () => {
   const platform = await startAnswering();
 
   await sendAsMaster(platform, createRtuFrame('01 06 0000 FF83'));
@@ -184,7 +184,7 @@ it('answers with an exception until the fault is turned off', async () => {
   expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 03 02 0000')]);
 });
 
-it('says that the real device is still on the bus', async () => {
+it('reports that another device answers at the slave ID', async () => {
   const { simulator } = await renderApp({ profiles: [PROFILE] });
   await connectUsbAdapter('CP210x');
   simulator.meterMaster.startPolling();

@@ -88,7 +88,7 @@ it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) =>
   expect(slave.holdingRegisters.getValue(0)).toBe(7);
 });
 
-it('stops the writes on Back, and stays to show the result', async () => {
+it('stops the writes on Back, and shows the partial result', async () => {
   const { display } = await saveDrive();
   await runTask('Compare Pump');
   await pressControls('Motor (3)', 'Write 2 values', 'Write');
@@ -103,7 +103,7 @@ it('stops the writes on Back, and stays to show the result', async () => {
   expect(display.isKeptAwake()).toBe(false);
 });
 
-it('imports a shared snapshot, and refuses it for a profile with another scale', async () => {
+it('imports a shared snapshot, and rejects it for a profile with another scale', async () => {
   const { shareSheet } = await saveDrive();
   await pressControl('Share Pump');
   screen.unmount();
@@ -129,7 +129,7 @@ it('restores a deleted snapshot from the backup', async () => {
   expect(getControl('Compare Pump')).toBeOnTheScreen();
 });
 
-it('gives each further meter the next ID in two taps, and lists them after a restart', async () => {
+it('assigns the next ID to each further meter in two taps, and lists them after a restart', async () => {
   const { bus } = await openMonitor(METER_PROFILE);
   bus.slaves = [createEnergyMeter(1)];
   await changeFirstDevice();

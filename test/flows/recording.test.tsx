@@ -29,7 +29,7 @@ async function openRecordings() {
   await pressControl('Recordings');
 }
 
-it('mentions the battery before recording', async () => {
+it('shows a battery warning before recording', async () => {
   await openMonitor(PROFILE);
 
   await pressControl('Record');

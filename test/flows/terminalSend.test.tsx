@@ -54,7 +54,7 @@ it('shows the CRC that it will append', async () => {
   expect(screen.getByText('8 bytes, with CRC 84 0A')).toBeVisible();
 });
 
-it('sends the same bytes from the history, whatever the mode is by then', async () => {
+it('sends the same bytes from the history, regardless of the current input mode', async () => {
   await enterText('Message', '01 03 00 00 00 01');
   await pressControl('Append CRC');
   await pressControl('Send');
@@ -129,7 +129,7 @@ it('keeps the repeat interval while Repeat is switched off', async () => {
   expect(screen.getByLabelText('Repeat interval')).toHaveDisplayValue('250');
 });
 
-it('gives the text back when the write fails', async () => {
+it('restores the input text when the write fails', async () => {
   serialPort.writes.failNextWrite();
 
   await pressControl('Send');
@@ -138,7 +138,7 @@ it('gives the text back when the write fails', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('01');
 });
 
-it('refuses a repeat interval below 50 ms', async () => {
+it('rejects a repeat interval below 50 ms', async () => {
   await pressControl('Repeat');
 
   await enterText('Repeat interval', '49');
@@ -178,7 +178,7 @@ it('changes the baud rate and DTR while connected', async () => {
   expect(serialPort.controlLines).toEqual({ dtr: true, rts: false });
 });
 
-it('remembers the display mode, the input mode and the line ending', async () => {
+it('persists the display mode, the input mode and the line ending', async () => {
   await pressControl('Display: ASCII');
   await pressControl('Input mode: Text');
   await selectOption('Line ending', 'LF');

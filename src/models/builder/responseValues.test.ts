@@ -3,7 +3,7 @@ import { appendRegister, findRegisterOfFirstValue, getValueBlock } from './respo
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10, values: [0x422a, 0] };
 
-it('places the values of FC23 at its read address, on the slave that answered', () => {
+it('assigns the values of FC23 to its read address and the responding slave', () => {
   const request = { slaveId: 255, fc: 23, address: 10, quantity: 2, writeAddress: 50, values: [1] };
   const result = { status: 'ok', slaveId: 3, data: [0x422a, 0] };
 
