@@ -6,8 +6,8 @@ import { parseBackup } from '../src/models/schema/backup';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
 import { createSavedDataStores, getSavedData } from '../src/services/storage/savedDataStores';
-import { importText } from './importText';
-import { createFiles, openStorage } from './storageFixture';
+import { importText } from './helpers/services/import';
+import { createFiles, openStorage } from './helpers/services/storage';
 
 // The fixtures stand for files on users' phones. A later format must load them unedited.
 

@@ -8,8 +8,8 @@ import { readColumnTrend, readSummary } from '../src/services/recording/readReco
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { getSavedData } from '../src/services/storage/savedDataStores';
 import expectedData from './fixtures/format-2/expected.json';
-import { importText } from './importText';
-import { createFiles, openStorage } from './storageFixture';
+import { importText } from './helpers/services/import';
+import { createFiles, openStorage } from './helpers/services/storage';
 
 // Release 1.1 wrote these fixtures, and a later format must load them unedited. They leave out the
 // fields that have their default, and expected.json states those, so a changed default fails too.

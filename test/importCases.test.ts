@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { parseImportFlags } from '../dev/headless/importFlags';
 import cases from './fixtures/import/cases/index.json';
-import { importText } from './importText';
+import { importText } from './helpers/services/import';
 
 /** What the preview raises for the files that cannot be read without the user. */
 const OPEN_POINTS = {

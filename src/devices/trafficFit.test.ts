@@ -1,5 +1,5 @@
-import { playTraffic, startListening } from '../../test/listeningFixture';
-import { buildProfile } from '../../test/pollingFixture';
+import { buildProfile } from '../../test/helpers/data/profiles';
+import { playTraffic, startListening } from '../../test/helpers/services/listening';
 import { scoreMap, scoreProfilesAndTemplates, selectSuggestions } from './trafficFit';
 
 const READ_3_VOLTAGES = '01 04 00 00 00 06';

@@ -1,4 +1,4 @@
-import { importText } from '../../test/importText';
+import { importText } from '../../test/helpers/services/import';
 
 function importMap(item, fields = {}) {
   const registers = [{ name: 'Flow', area: 'holding', address: 10, type: 'uint16', ...item }];

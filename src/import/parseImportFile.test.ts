@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { importText } from '../../test/importText';
+import { importText } from '../../test/helpers/services/import';
 import { parseBackup } from '../models/schema/backup';
 import { findFileSizeError } from '../models/text/fileSize';
 import { convertAllRows } from './importSource';

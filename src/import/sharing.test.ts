@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { importText } from '../../test/importText';
+import { importText } from '../../test/helpers/services/import';
 import { loadTemplates } from '../devices/templates';
 import { DATA_TYPES, WORD_ORDERS } from '../modbus/values/dataTypes';
 import { createRegister, registerSchema } from '../models/schema/register';

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { createWorkbook } from '../../test/createWorkbook';
+import { createWorkbook } from '../../test/helpers/data/workbook';
 import { convertAllRows } from './importSource';
 import { openImportFile } from './parseImportFile';
 

@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 it('check 1: slave 1, FC03, address 0, quantity 1 previews 01 03 00 00 00 01 84 0A', async () => {
   await renderApp();

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { connectUsbAdapter, pressControl, renderApp, runAction, selectOption } from '../renderApp';
+import {
+  connectUsbAdapter,
+  pressControl,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../helpers/screens/app';
 
 it('check 3: a CH340 opened at 19200 shows as connected at 19200', async () => {
   await renderApp();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, getControl, openTab, pressControl, runAction } from '../renderApp';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { advanceTime, getControl, openTab, pressControl, runAction } from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 it('check 5: an unplug stops polling, reads disconnected and adds an info line to the log', async () => {
   const { serialPort } = await startMonitor(buildProfile(SENSOR_REGISTERS));

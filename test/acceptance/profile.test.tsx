@@ -8,7 +8,7 @@ import {
   pressControl,
   renderApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 it('check 8: a new profile with two registers updates both cards, and raw 253 shows as 25.3', async () => {
   const { holdingRegisters } = (await renderApp()).simulator.slaves.sensor;

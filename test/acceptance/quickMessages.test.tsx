@@ -7,7 +7,7 @@ import {
   openTab,
   pressControl,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 it('check 10: two steps with a 500 ms delay show as two TX lines 500 ms apart', async () => {
   const { fakeClock } = await renderApp();

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createMessage } from '../quickMessageFixtures';
+import { createMessage } from '../helpers/data/quickMessages';
 import {
   advanceTime,
   connectBleModule,
@@ -10,7 +10,7 @@ import {
   renderApp,
   rotateScreen,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 it('check 6: "AT" with CRLF to a NUS module shows as a timestamped TX line 41 54 0D 0A', async () => {
   const { bleSerial } = await renderApp();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { SecondMaster } from '../../dev/simulator/SecondMaster';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
-import { openMonitor } from '../openMonitor';
+import { buildProfile } from '../helpers/data/profiles';
+import { createRtuFrame } from '../helpers/data/requests';
 import {
   advanceTime,
   connectBleModule,
@@ -16,17 +17,15 @@ import {
   renderApp,
   restartApp,
   runAction,
-} from '../renderApp';
-import { createRtuFrame, createSlaveProfile } from '../slaveFixture';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
-const PROFILE = createSlaveProfile([
-  { label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' },
-]);
+const PROFILE = buildProfile([{ label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' }]);
 const READ = createRtuFrame('01 03 0000 0001');
 
 async function openFromProfileMenu() {
   await openTab('Profiles');
-  await pressControls('More for Device', 'Act as this device');
+  await pressControls('More for Boiler', 'Act as this device');
 }
 
 async function startAnswering() {
@@ -133,7 +132,7 @@ it('starts from the last readings', async () => {
   platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [217]);
   await connectUsbAdapter();
   await openTab('Profiles');
-  await pressControls('Monitor Device', 'Start polling');
+  await pressControls('Monitor Boiler', 'Start polling');
   await advanceTime(500);
 
   await pressControls('Stop polling', 'Back');
@@ -206,7 +205,7 @@ it('stops at an unplug, and ends the foreground service', async () => {
 });
 
 it('sets a text that fits its registers', async () => {
-  const profile = createSlaveProfile([{ label: 'Serial', dataType: 'string', registerCount: 2 }]);
+  const profile = buildProfile([{ label: 'Serial', dataType: 'string', registerCount: 2 }]);
   await renderApp({ profiles: [profile] });
   await openFromProfileMenu();
   await pressControl(/^Serial/);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   enterText,
@@ -11,7 +10,8 @@ import {
   recreateActivity,
   renderApp,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { startMonitor } from '../helpers/screens/monitor';
 
 it('can stop its polling after Android recreates the activity', async () => {
   const { bus } = await startMonitor(buildProfile(SENSOR_REGISTERS));

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
-import { advanceTime, enterText, getControl, pressControl, pressControls } from '../renderApp';
+import { buildProfile, TWO_TEMPERATURE_PROFILE } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 async function openAlarmLimits() {
   await pressControls(/^Temperature, /, 'Alarm limits');

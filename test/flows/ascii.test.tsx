@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadTemplates, searchTemplates } from '../../src/devices/templates';
-import { openMonitor } from '../openMonitor';
-import { createMessage } from '../quickMessageFixtures';
-import { readSavedData } from '../readSavedData';
+import { createMessage } from '../helpers/data/quickMessages';
 import {
   advanceTime,
   connectBleModule,
@@ -15,7 +13,9 @@ import {
   pressControls,
   renderApp,
   restartApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
+import { readSavedData } from '../helpers/services/storage';
 
 async function selectAscii() {
   await openTab('Connect');

@@ -11,7 +11,7 @@ import {
   recreateActivity,
   renderApp,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 async function startListening(platform = createFakePlatform()) {
   const defaultConfig = { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 };

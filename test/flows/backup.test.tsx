@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../pollingFixture';
-import { createMessage } from '../quickMessageFixtures';
-import { readSavedData } from '../readSavedData';
-import { pressControl, renderApp } from '../renderApp';
-import { formatBackup } from '../storageFixture';
+import { buildProfile } from '../helpers/data/profiles';
+import { createMessage } from '../helpers/data/quickMessages';
+import { pressControl, renderApp } from '../helpers/screens/app';
+import { formatBackup, readSavedData } from '../helpers/services/storage';
 
 const PING = createMessage('Ping', [{ payloadHex: '01' }]);
 

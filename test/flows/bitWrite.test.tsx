@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
-import { advanceTime, enterText, getControl, pressControl, selectOption } from '../renderApp';
+import { buildProfile } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressControl,
+  selectOption,
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 /** Two views of the simulated drive's holding register 2, which holds 0x0032. */
 const PROFILE = buildProfile(

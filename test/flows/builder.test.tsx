@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../builderFixture';
 import {
   advanceTime,
   doubleTapControl,
@@ -13,7 +12,8 @@ import {
   rotateScreen,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
 
 it('disables Send with a hint while not connected', async () => {
   await renderApp();

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../builderFixture';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -11,7 +10,8 @@ import {
   pressControls,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
 
 describe('a finished result', () => {
   it('keeps its written value when the byte order changes', async () => {

@@ -3,9 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFactoryDrive } from '../../dev/simulator/devices/drive';
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
 import { SimulatedSlave } from '../../dev/simulator/SimulatedSlave';
-import { getTemplateProfile } from '../commissioningFixture';
-import { openMonitor } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
+import { buildProfile, getTemplateProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectBleModule,
@@ -15,9 +13,11 @@ import {
   pressAndroidBack,
   pressControl,
   pressControls,
+  pressControlsAndWait,
   restartApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
 const METER_PROFILE = getTemplateProfile('eastron-sdm630');
 const DRIVE_REGISTERS = [
@@ -28,16 +28,10 @@ const DRIVE_REGISTERS = [
 ].map((fields) => ({ ...fields, group: 'Motor' }));
 const DRIVE_PROFILE = buildProfile(DRIVE_REGISTERS, { name: 'Pump', slaveId: 3 });
 
-/** Presses the controls, and lets the task that the last one starts finish. */
-async function runTask(...names) {
-  await pressControls(...names);
-  await advanceTime(20_000);
-}
-
 /** Saves the installed drive, and then replaces it with a fresh one. */
 async function saveDrive() {
   const platform = await openMonitor(DRIVE_PROFILE);
-  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   platform.bus.slaves = [createFactoryDrive(3, 1)];
   return platform;
 }
@@ -46,19 +40,19 @@ async function changeFirstDevice() {
   await pressControls('Monitor menu', 'Change ID or baud rate');
   await enterText('New slave ID', '11');
   await selectOption('New baud rate', '19200');
-  await runTask('Change');
+  await pressControlsAndWait('Change');
 }
 
 it('loads a group into a fresh drive without starting its motor', async () => {
   const { bus } = await saveDrive();
   expect(screen.getByText('VFD-204817')).toBeOnTheScreen();
 
-  await runTask('Compare Pump');
+  await pressControlsAndWait('Compare Pump');
   expect(screen.getByText('Saved 5.0 s · Device 10.0 s')).toBeOnTheScreen();
   expect(getControl('Tick the values to write')).toBeDisabled();
   await pressControls('Motor (3)', 'Write 2 values');
   expect(screen.getByText('Write 2 values to slave 3?')).toBeOnTheScreen();
-  await runTask('Write');
+  await pressControlsAndWait('Write');
 
   expect(screen.getByText('2 of 2 values written')).toBeOnTheScreen();
   expect(bus.slaves[0].holdingRegisters.getValues(0, 3)).toEqual([0x422a, 0, 50]);
@@ -79,18 +73,18 @@ it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) =>
   } else {
     await pressControl(/^Switch to /);
   }
-  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   slave.holdingRegisters.setValues(0, [0]);
 
-  await runTask(/^Compare /);
-  await runTask('Mode', 'Write 1 value', 'Write');
+  await pressControlsAndWait(/^Compare /);
+  await pressControlsAndWait('Mode', 'Write 1 value', 'Write');
 
   expect(slave.holdingRegisters.getValue(0)).toBe(7);
 });
 
 it('stops the writes on Back, and shows the partial result', async () => {
   const { display } = await saveDrive();
-  await runTask('Compare Pump');
+  await pressControlsAndWait('Compare Pump');
   await pressControls('Motor (3)', 'Write 2 values', 'Write');
   await advanceTime(150);
   expect(display.isKeptAwake()).toBe(true);
@@ -136,7 +130,7 @@ it('assigns the next ID to each further meter in two taps, and lists them after 
   await pressControl('Update profile and adapter');
   for (const unitIndex of [1, 2]) {
     bus.slaves.push(createEnergyMeter(1, unitIndex));
-    await runTask('Next device', 'Change');
+    await pressControlsAndWait('Next device', 'Change');
   }
 
   const { shareSheet } = await restartApp();
@@ -158,7 +152,7 @@ it('polls a sensor at its new settings after its restart', async () => {
   expect(screen.getByText(/still answers as slave 1 at 9600 8N1/)).toBeOnTheScreen();
   simulator.slaves.sensor.applyStoredLink();
 
-  await runTask('Check again');
+  await pressControlsAndWait('Check again');
   await pressControls('Update profile and adapter', 'Back', 'Start polling');
   await advanceTime(1000);
 
@@ -173,7 +167,7 @@ it('changes only the ID over BLE', async () => {
   expect(screen.queryByText('New baud rate')).toBeNull();
 
   await enterText('New slave ID', '11');
-  await runTask('Change');
+  await pressControlsAndWait('Change');
 
   expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
 });
@@ -188,7 +182,7 @@ it('changes the chosen slave of a profile with several', async () => {
 
   await selectOption('Device', 'Slave 2');
   await enterText('New slave ID', '11');
-  await runTask('Change');
+  await pressControlsAndWait('Change');
 
   expect(bus.slaves.map(({ id }) => id)).toEqual([1, 11]);
 });
@@ -198,7 +192,7 @@ it('keeps the new values when the user keeps a recording', async () => {
   await pressControls('Record', 'Start recording');
   await changeFirstDevice();
 
-  await runTask('Keep recording', 'Change', 'End and continue');
+  await pressControlsAndWait('Keep recording', 'Change', 'End and continue');
 
   expect(screen.getByText('Slave 11')).toBeOnTheScreen();
 });

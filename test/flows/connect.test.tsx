@@ -14,7 +14,7 @@ import {
   restartApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 const PICO = { vendorId: 0x2e8a, productId: 0x000a, driverName: 'CdcAcmSerialDriver' };
 

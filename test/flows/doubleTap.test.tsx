@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { createMessage, WRITE_REQUEST } from '../quickMessageFixtures';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { createMessage } from '../helpers/data/quickMessages';
+import { WRITE_REQUEST } from '../helpers/data/requests';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -10,7 +11,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 async function openConnectedTab(name) {
   const platform = await renderApp({

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -9,7 +8,8 @@ import {
   pressControl,
   renderApp,
   restartApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 async function openFindDevices(adapterName: string) {
   const platform = await renderApp();

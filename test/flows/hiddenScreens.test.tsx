@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, getCommitCount, openTab, pressControl, runAction } from '../renderApp';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  getCommitCount,
+  openTab,
+  pressControl,
+  runAction,
+} from '../helpers/screens/app';
+import { startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS);
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createUsbAdapter } from '../../dev/simulator/devices/usbAdapters';
-import { openMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, pressControl, pressControls, runAction } from '../renderApp';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { advanceTime, pressControl, pressControls, runAction } from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
 let serialPort;
 

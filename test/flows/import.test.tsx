@@ -2,8 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
+import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -16,7 +15,8 @@ import {
   renderApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 const HEAT_PUMP_BYTES = Uint8Array.from(
   readFileSync('test/fixtures/import/heat-pump-windows-1252.csv'),

@@ -9,7 +9,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 const POWER_ADDRESS = 40083;
 const HEAT_SINK_ADDRESS = 40103;

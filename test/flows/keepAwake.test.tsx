@@ -4,7 +4,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 import { PROFILE, SEQUENCE } from '../stress/stressContext';
 
 it.each([

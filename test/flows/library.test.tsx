@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSampleLibrary, packLibrary } from '../../dev/samples/library';
-import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   enterText,
@@ -10,13 +9,11 @@ import {
   pressControls,
   renderApp,
   restartApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openTemplates } from '../helpers/screens/profiles';
+import { readSavedData } from '../helpers/services/storage';
 
 const SAMPLE_LIBRARY = createSampleLibrary();
-
-function openTemplates() {
-  return pressControls('Profiles tab', 'Add profile', 'From a template');
-}
 
 async function startAdding(bytes = SAMPLE_LIBRARY) {
   const platform = await renderApp();

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -11,7 +10,8 @@ import {
   renderApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 async function listenToSecondMaster() {
   const platform = await renderApp();

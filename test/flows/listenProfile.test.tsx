@@ -10,7 +10,7 @@ import {
   renderApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 async function openSummary() {
   const platform = await renderApp();

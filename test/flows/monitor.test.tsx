@@ -5,9 +5,9 @@ import { createBattery } from '../../dev/simulator/devices/battery';
 import { formatTime } from '../../src/models/text/timeText';
 import * as trendChart from '../../src/models/trend/trendChart';
 import * as registerDisplay from '../../src/models/values/registerDisplay';
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { advanceTime, openTab, pressControl, pressControls } from '../renderApp';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { advanceTime, openTab, pressControl, pressControls } from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS);
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createSensorBusProfile } from '../../dev/samples/sensorBusProfile';
 import { createSensorBus } from '../../dev/simulator/devices/sensor';
-import { getValueNames, openMonitor } from '../openMonitor';
-import { advanceTime, getControl, pressControl, pressControls } from '../renderApp';
+import { advanceTime, getControl, pressControl, pressControls } from '../helpers/screens/app';
+import { getValueNames, openMonitor } from '../helpers/screens/monitor';
 
 /** Polls the 12 sensors as a table. Sensor 7 is silent. */
 async function startSensorBus() {

@@ -3,8 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createDriveProfile } from '../../dev/samples/driveProfile';
-import { getValueNames, openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   enterText,
@@ -17,7 +16,8 @@ import {
   runAction,
   selectOption,
   setWindowSize,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const DRIVE_PROFILE = createDriveProfile();
 const PLANT_PROFILE = buildProfile([

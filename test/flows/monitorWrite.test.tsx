@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startMonitor } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
+import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   doubleTapControl,
@@ -10,7 +9,8 @@ import {
   pressControl,
   pressControlTwice,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(
   [

@@ -11,7 +11,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 const QUESTION = 'Someone else is talking';
 const PROFILE = createProfile({

@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createSensorBusProfile } from '../../dev/samples/sensorBusProfile';
 import { createSensorBus } from '../../dev/simulator/devices/sensor';
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -16,7 +15,8 @@ import {
   renderApp,
   restartApp,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS);
 const OTHER_PROFILE = buildProfile([0], { id: 'chiller', name: 'Chiller' });

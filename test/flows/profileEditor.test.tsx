@@ -1,29 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
-import { registerArbitrary } from '../registerArbitrary';
+import { buildProfile } from '../helpers/data/profiles';
+import { registerArbitrary } from '../helpers/data/registerArbitrary';
 import {
   enterText,
   getControl,
-  openTab,
   pressAndroidBack,
   pressControl,
   pressControls,
   renderApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openProfileEditor } from '../helpers/screens/profiles';
+import { readSavedData } from '../helpers/services/storage';
 
-async function openEditor(settings = {}) {
+function openEditor(settings = {}) {
   const profile = buildProfile([
     { address: 0, label: 'Flow' },
     { address: 3, label: 'Return' },
   ]);
-  const platform = await renderApp({ profiles: [profile], settings });
-  await openTab('Profiles');
-  await pressControl('Edit Boiler');
-  return platform;
+  return openProfileEditor(profile, settings);
 }
 
 async function readSavedProfile(platform) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
-import { connectUsbAdapter, openTab, pressControl, renderApp } from '../renderApp';
+import { buildProfile } from '../helpers/data/profiles';
+import { connectUsbAdapter, openTab, pressControl, renderApp } from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 const EMPTY_TEXT = 'No profiles yet — create one to monitor registers';
 const boiler = buildProfile([0, 1]);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMessage } from '../quickMessageFixtures';
-import { readSavedData } from '../readSavedData';
+import { createMessage } from '../helpers/data/quickMessages';
 import {
   enterText,
   getControl,
@@ -12,7 +11,8 @@ import {
   renderApp,
   restartApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 it('saves the Builder’s request, and reopens it after a restart with its type and frame', async () => {
   await renderApp();

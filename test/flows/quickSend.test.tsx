@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openConnectedBuilder, readDriveSetpoint } from '../builderFixture';
-import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
+import { createMessage } from '../helpers/data/quickMessages';
+import { READ_REQUEST, WRITE_REQUEST } from '../helpers/data/requests';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -13,7 +13,8 @@ import {
   renderApp,
   rotateScreen,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openConnectedBuilder, readDriveSetpoint } from '../helpers/screens/builder';
 
 const SEQUENCE = createMessage('Start pump', [
   { modbus: READ_REQUEST, delayAfterMs: 2000 },

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createSampleLibrary, packLibrary } from '../../dev/samples/library';
-import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -14,7 +13,8 @@ import {
   recreateActivity,
   renderApp,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 /** The first steps appear with the log's first line, which is published after this delay. */
 const LOG_DELAY_MS = 100;

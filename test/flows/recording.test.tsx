@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   getControl,
@@ -10,7 +9,8 @@ import {
   pressControls,
   renderApp,
   restartApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS, { pollMs: 2000 });
 const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,25.3,48\r\n){2}$/;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { connectUsbAdapter, pressControl, renderApp } from '../renderApp';
+import { connectUsbAdapter, pressControl, renderApp } from '../helpers/screens/app';
 
 jest.mock('../../src/screens/AboutScreen', () => ({
   AboutScreen: () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { pressControl, pressControls } from '../renderApp';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { pressControl, pressControls } from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 it('shows the description, address, raw words and limits of a register', async () => {
   await startMonitor(

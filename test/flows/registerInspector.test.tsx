@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '../../src/models/schema/profile';
-import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../builderFixture';
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
-import { advanceTime, enterText, getControl, pressControl, pressControls } from '../renderApp';
+import { buildProfile } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+} from '../helpers/screens/app';
+import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
+import { readSavedData } from '../helpers/services/storage';
 
 it('adds an inspected register to an existing profile with the chosen type', async () => {
   const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import * as registerDescriptions from '../../src/models/profiles/describeRegister';
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
+import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   enterText,
   getControl,
   pressControl,
   pressControls,
-  renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openProfileEditor } from '../helpers/screens/profiles';
+import { readSavedData } from '../helpers/services/storage';
 
 const REGISTERS = ['Flow', 'Return', 'Pressure', 'Burner'].map((label, address) => ({
   label,
@@ -21,10 +21,8 @@ const FULL_REGISTER_LIST = Array.from({ length: 2000 }, (_, address) => ({
   address,
 }));
 
-async function openEditor(registers = REGISTERS) {
-  const platform = await renderApp({ profiles: [buildProfile(registers)] });
-  await pressControls('Profiles tab', 'Edit Boiler');
-  return platform;
+function openEditor(registers = REGISTERS) {
+  return openProfileEditor(buildProfile(registers));
 }
 
 async function saveLabels(platform) {

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getTemplateProfile } from '../commissioningFixture';
-import { openMonitor, startMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, getTemplateProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -13,7 +11,8 @@ import {
   renderApp,
   restartApp,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile([
   { ...SENSOR_REGISTERS[0], alarmLow: 20, alarmHigh: 30, isStarred: true },

@@ -1,22 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
-import { openConnectedBuilder } from '../builderFixture';
-import { getTemplateProfile } from '../commissioningFixture';
-import { openMonitor } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
-import { createMessage, WRITE_REQUEST } from '../quickMessageFixtures';
-import { advanceTime, enterText, pressControls, restartApp, selectOption } from '../renderApp';
+import { buildProfile, getTemplateProfile } from '../helpers/data/profiles';
+import { createMessage } from '../helpers/data/quickMessages';
+import { WRITE_REQUEST } from '../helpers/data/requests';
+import {
+  advanceTime,
+  enterText,
+  pressControls,
+  pressControlsAndWait,
+  restartApp,
+  selectOption,
+} from '../helpers/screens/app';
+import { openConnectedBuilder } from '../helpers/screens/builder';
+import { openMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile([
   { label: 'Pump', slaveId: 2, fc: 1, dataType: 'bool', isWritable: true },
 ]);
-
-/** Presses the controls, and then advances the clock until their requests have ended. */
-async function runTask(...names) {
-  await pressControls(...names);
-  await advanceTime(10_000);
-}
 
 function openReportFromTabs() {
   return pressControls('Profiles tab', `Monitor ${PROFILE.name}`, 'Monitor menu', 'Report');
@@ -38,7 +39,7 @@ it('lists the Builder’s Repeat as one entry', async () => {
 it('lists the write of a quick message once the user has chosen it, after a restart', async () => {
   const quickMessages = [createMessage('Start pump', [{ modbus: WRITE_REQUEST }])];
   await openConnectedBuilder({ profiles: [PROFILE], quickMessages });
-  await runTask('Quick tab', 'Send Start pump');
+  await pressControlsAndWait('Quick tab', 'Send Start pump');
 
   await restartApp();
   await openReportFromTabs();
@@ -51,10 +52,10 @@ it('lists the write of a quick message once the user has chosen it, after a rest
 
 it('lists the write of a loaded snapshot', async () => {
   const { bus } = await openMonitor(PROFILE);
-  await runTask('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
   bus.slaves.find(({ id }) => id === 2).coils.setValues(0, [1]);
-  await runTask(`Compare ${PROFILE.name}`);
-  await runTask(/^Pump/, 'Write 1 value', 'Write');
+  await pressControlsAndWait(`Compare ${PROFILE.name}`);
+  await pressControlsAndWait(/^Pump/, 'Write 1 value', 'Write');
 
   await pressControls('Back', 'Back', 'Monitor menu', 'Report');
 
@@ -67,7 +68,7 @@ it('lists a change of the slave ID under the old ID', async () => {
   bus.slaves = [createEnergyMeter(1)];
   await pressControls('Monitor menu', 'Change ID or baud rate');
   await enterText('New slave ID', '11');
-  await runTask('Change');
+  await pressControlsAndWait('Change');
 
   await pressControls(/^Update profile/, 'Back', 'Monitor menu', 'Report');
 

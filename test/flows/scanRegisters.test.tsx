@@ -2,9 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createSimpleSlave } from '../../dev/simulator/simpleSlave';
-import { openMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -16,7 +14,9 @@ import {
   pressControls,
   renderApp,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
+import { readSavedData } from '../helpers/services/storage';
 
 async function scanSensor(words = [235, 482]) {
   const platform = await renderApp();

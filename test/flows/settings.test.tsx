@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { readSavedData } from '../readSavedData';
 import {
   connectUsbAdapter,
   enterText,
@@ -10,7 +9,8 @@ import {
   restartApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 it('opens a new adapter with the default serial settings', async () => {
   const { serialPort } = await renderApp();

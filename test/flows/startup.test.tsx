@@ -1,4 +1,4 @@
-import { renderApp } from '../renderApp';
+import { renderApp } from '../helpers/screens/app';
 
 it('allows the screen to rotate', async () => {
   const { display } = await renderApp();

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openMonitor } from '../openMonitor';
-import { buildProfile, SENSOR_REGISTERS } from '../pollingFixture';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectBleModule,
@@ -13,7 +12,8 @@ import {
   renderApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
 it('opens the device list from the status bar while not connected', async () => {
   await renderApp();

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
-import { importText } from '../importText';
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
-import { openTab, pressControl, pressControls, renderApp, runAction } from '../renderApp';
-import { createFiles } from '../storageFixture';
+import { buildProfile } from '../helpers/data/profiles';
+import { openTab, pressControl, pressControls, renderApp, runAction } from '../helpers/screens/app';
+import { importText } from '../helpers/services/import';
+import { createFiles, readSavedData } from '../helpers/services/storage';
 
 const BOILER = buildProfile([{ label: 'Level' }, { label: 'Flow', dataType: 'float32' }]);
 

@@ -1,24 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
+import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
   enterText,
   getControl,
-  openTab,
   pressControl,
   pressControls,
   renderApp,
   selectOption,
-} from '../renderApp';
-
-async function openTemplates() {
-  await openTab('Profiles');
-  await pressControl('Add profile');
-  await pressControl('From a template');
-}
+} from '../helpers/screens/app';
+import { openTemplates } from '../helpers/screens/profiles';
+import { readSavedData } from '../helpers/services/storage';
 
 it('shows live SDM630 values six taps after connecting, with no typing', async () => {
   await renderApp();

@@ -10,7 +10,7 @@ import {
   rotateScreen,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 let platform;
 

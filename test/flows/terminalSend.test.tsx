@@ -14,7 +14,7 @@ import {
   restartApp,
   runAction,
   selectOption,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 let serialPort;
 

@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import { openMonitor, startMonitor, TWO_TEMPERATURE_PROFILE } from '../openMonitor';
-import { buildProfile } from '../pollingFixture';
-import { advanceTime, getControl, pressControl, pressControls, runAction } from '../renderApp';
+import { buildProfile, TWO_TEMPERATURE_PROFILE } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  getControl,
+  pressControl,
+  pressControls,
+  runAction,
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 describe('a trend of 25.3 and then two readings of 20.0', () => {
   beforeEach(async () => {

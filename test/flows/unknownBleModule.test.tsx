@@ -9,7 +9,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 async function isAtAnswered() {
   await enterText('Message', 'AT');

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSensorBus, SENSOR_BUS_SLAVE_IDS } from '../../dev/simulator/devices/sensor';
 import { listSlaveIds } from '../../src/models/schema/profile';
-import { buildProfile } from '../pollingFixture';
-import { readSavedData } from '../readSavedData';
+import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -12,7 +11,8 @@ import {
   pressControl,
   pressControls,
   renderApp,
-} from '../renderApp';
+} from '../helpers/screens/app';
+import { readSavedData } from '../helpers/services/storage';
 
 /** It takes three taps after connecting. */
 async function scanSensorBus(profiles = []) {

@@ -12,7 +12,7 @@ import {
   renderApp,
   rotateScreen,
   runAction,
-} from '../renderApp';
+} from '../helpers/screens/app';
 
 const INSETS = { top: 24, right: 0, bottom: 48, left: 0 };
 

@@ -1,7 +1,7 @@
 import { createPollingServices, pollCycles } from '../../dev/headless/pollCycles';
 import { describeWrite } from '../../src/models/monitor/describeWrite';
 import { RegisterWriter } from '../../src/services/writes/RegisterWriter';
-import { buildProfile } from '../pollingFixture';
+import { buildProfile } from '../helpers/data/profiles';
 import { runCleanupSteps } from './cleanup';
 import { connectToPymodbus } from './connectToPymodbus';
 

@@ -1,6 +1,6 @@
 import { parseSnapshotFile } from '../../src/models/schema/snapshot';
-import { addCommissioningServices } from '../commissioningFixture';
-import { buildProfile } from '../pollingFixture';
+import { buildProfile } from '../helpers/data/profiles';
+import { addCommissioningServices } from '../helpers/services/commissioning';
 import { runCleanupSteps } from './cleanup';
 import { connectToPymodbus } from './connectToPymodbus';
 

@@ -1,7 +1,7 @@
 import { describeQuickRun } from '../../src/models/quick/quickRun';
 import { TREND_WINDOWS } from '../../src/models/trend/trend';
 import { captureReport } from '../../src/services/report/captureReport';
-import { READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
+import { READ_REQUEST, WRITE_REQUEST } from '../helpers/data/requests';
 import {
   createStressContext,
   delayNativeCalls,

@@ -4,7 +4,7 @@ import { createSimpleSlave, getInitialValue } from '../../dev/simulator/simpleSl
 import { SimulatedBus } from '../../dev/simulator/SimulatedBus';
 import { encodeRequestFrame } from '../../src/modbus/framing/framing';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
-import { startListening } from '../listeningFixture';
+import { startListening } from '../helpers/services/listening';
 
 const REQUEST_COUNT = 3000;
 const REQUEST_INTERVAL_MS = 200;

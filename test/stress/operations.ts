@@ -2,7 +2,8 @@ import { createSensor } from '../../dev/simulator/devices/sensor';
 import { decodeLinkValue } from '../../src/models/commissioning/linkValues';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { snapshotSchema } from '../../src/models/schema/snapshot';
-import { createMessage, READ_REQUEST } from '../quickMessageFixtures';
+import { createMessage } from '../helpers/data/quickMessages';
+import { READ_REQUEST } from '../helpers/data/requests';
 import {
   ABSENT_SLAVE_ID,
   CONTROLLER_PROFILE,

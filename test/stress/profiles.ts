@@ -1,4 +1,4 @@
-import { buildProfile } from '../pollingFixture';
+import { buildProfile } from '../helpers/data/profiles';
 
 export const ABSENT_SLAVE_ID = 9;
 

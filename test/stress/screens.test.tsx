@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMonitor, startMonitor } from '../openMonitor';
-import { readSavedData } from '../readSavedData';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -16,8 +14,9 @@ import {
   renderApp,
   rotateScreen,
   runAction,
-} from '../renderApp';
-import { formatBackup } from '../storageFixture';
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
+import { formatBackup, readSavedData } from '../helpers/services/storage';
 import { PROFILE, SEQUENCE } from './stressContext';
 
 function countRelayWrites({ serialPort }) {

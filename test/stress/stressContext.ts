@@ -6,8 +6,9 @@ import { Repeater } from '../../src/services/bus/Repeater';
 import { createServices } from '../../src/services/createServices';
 import { ReportReader } from '../../src/services/report/ReportReader';
 import { waitForDelay } from '../../src/services/timers';
-import { buildProfile } from '../pollingFixture';
-import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../quickMessageFixtures';
+import { buildProfile } from '../helpers/data/profiles';
+import { createMessage } from '../helpers/data/quickMessages';
+import { READ_REQUEST, WRITE_REQUEST } from '../helpers/data/requests';
 import { ABSENT_SLAVE_ID, CONTROLLER_PROFILE, OPERATION_PROFILES } from './profiles';
 import { WireChecker } from './WireChecker';
 

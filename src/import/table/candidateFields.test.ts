@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 const ROWS = ['0;Level;R', '10;Setpoint;RW', '20;Pump;RW'];
 

@@ -1,4 +1,4 @@
-import { importRow, importText } from '../../../test/importText';
+import { importRow, importText } from '../../../test/helpers/services/import';
 
 it('warns about a last address that does not fit the type', () => {
   expect(importRow({ 'End address': '101' })).toMatchObject({ warning: { cause: 'length' } });

@@ -1,5 +1,5 @@
-import { createWorkbook } from '../../../test/createWorkbook';
-import { importText } from '../../../test/importText';
+import { createWorkbook } from '../../../test/helpers/data/workbook';
+import { importText } from '../../../test/helpers/services/import';
 import { convertAllRows } from '../importSource';
 import { openImportFile } from '../parseImportFile';
 

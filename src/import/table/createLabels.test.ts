@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 function importRows(header, rows) {
   const lines = rows.map((row, index) => `${row};${index};u16`);

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 import { formatProfileCsv } from '../profileCsv';
 
 function importRows(rows, choices = {}) {

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 const CHOICES = { addressing: 'zero-based', fc: 3 };
 const HEADER = 'Name,Address,Type,Scale,Unit';

@@ -1,4 +1,4 @@
-import { importRow, importText } from '../../../test/importText';
+import { importRow, importText } from '../../../test/helpers/services/import';
 
 describe('addresses', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 const CHOICES = { addressing: 'one-based', fc: 3 };
 

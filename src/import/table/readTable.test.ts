@@ -1,4 +1,4 @@
-import { importRow } from '../../../test/importText';
+import { importRow } from '../../../test/helpers/services/import';
 
 it.each([{ Access: 'R/W' }, { Notes: 'Read with FC03' }, { Notes: 'Coil' }, { FC03: 'x' }])(
   'warns about an input register with %j',

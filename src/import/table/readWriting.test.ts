@@ -1,4 +1,4 @@
-import { importRow } from '../../../test/importText';
+import { importRow } from '../../../test/helpers/services/import';
 
 const RAMP = { Access: 'RW', Scale: '0.1', Min: '5', Max: '600' };
 

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 const HEADER = 'Address;Name;Type;Notes';
 const [FLOW, SPEED] = ['0;Flow;u16;At the pump', '1;Speed;u16;'];

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 function importRows(rows, choices = {}) {
   return importText(`Address;Name;Type;Notes\n${rows}`, { addressing: 'zero-based', ...choices });

@@ -1,4 +1,4 @@
-import { importText } from '../../../test/importText';
+import { importText } from '../../../test/helpers/services/import';
 
 function importColumn(header, cells, choices = {}) {
   const rows = cells.map((cell, index) => `${10 * index};${'ABC'[index]};u16;${cell}`);

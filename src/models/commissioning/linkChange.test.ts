@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { getSlaveId } from '../schema/profile';
 import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
 import { updateProfileLink } from './linkChange';

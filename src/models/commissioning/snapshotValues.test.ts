@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createSavedRegister, findMismatches } from './snapshotValues';
 
 const { registers } = buildProfile(

@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { findUnchangedIds } from './liveness';
 
 function listUnchangedIds(changes) {

@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createSections } from './registerSections';
 
 function listSections(registers) {

@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createTableItems } from './monitorItems';
 import { createSlaveTables } from './slaveTables';
 

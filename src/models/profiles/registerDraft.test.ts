@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { FIELD_ARBITRARIES, registerArbitrary } from '../../../test/registerArbitrary';
+import { FIELD_ARBITRARIES, registerArbitrary } from '../../../test/helpers/data/registerArbitrary';
 import { createRegister } from '../schema/register';
 import {
   changeDraft,

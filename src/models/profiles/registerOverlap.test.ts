@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { getBlockRange, getWrittenBlock } from '../values/valueBlock';
 import { findOverlappingRegisters } from './registerOverlap';
 

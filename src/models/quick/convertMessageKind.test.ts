@@ -1,4 +1,5 @@
-import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
+import { READ_REQUEST, WRITE_REQUEST } from '../../../test/helpers/data/requests';
 import { convertMessageKind } from './convertMessageKind';
 import { createMessageDraft, parseMessageDraft } from './quickMessageDraft';
 

@@ -1,4 +1,4 @@
-import { createMessage } from '../../../test/quickMessageFixtures';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
 import { createMessageDraft, createNewMessageDraft, parseMessageDraft } from './quickMessageDraft';
 
 const MESSAGE = createMessage('Reset', [

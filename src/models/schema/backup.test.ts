@@ -1,5 +1,5 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { createMessage } from '../../../test/quickMessageFixtures';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
 import { loadTemplates } from '../../devices/templates';
 import { encodeBackup, parseBackup } from './backup';
 import { DEFAULT_SAVED_DATA } from './savedData';

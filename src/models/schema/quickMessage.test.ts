@@ -1,4 +1,5 @@
-import { createMessage, READ_REQUEST } from '../../../test/quickMessageFixtures';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
+import { READ_REQUEST } from '../../../test/helpers/data/requests';
 
 it('rejects a stored payloadHex that is not hex', () => {
   expect(() => createMessage('Bad', [{ payloadHex: '1 3' }])).toThrow('Invalid hex');

@@ -1,11 +1,12 @@
-import { createSlaveProfile, parseHexBytes } from '../../../test/slaveFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { decodeRequest } from '../../modbus/pdu/decodeRequest';
 import { encodeResponse } from '../../modbus/pdu/encodeResponse';
+import { parseHex } from '../text/hex';
 import { canExtendProfile, extendProfile } from './extendProfile';
 import { serveRequest } from './serveRequest';
 import { SlaveMemory } from './SlaveMemory';
 
-const PROFILE = createSlaveProfile([
+const PROFILE = buildProfile([
   { fc: 1, address: 0, dataType: 'bool', isWritable: true },
   { fc: 1, address: 1, dataType: 'bool', isWritable: true },
   { fc: 2, address: 4, dataType: 'bool' },
@@ -15,7 +16,7 @@ const PROFILE = createSlaveProfile([
 ]);
 
 function parseRequest(pduText: string) {
-  return decodeRequest({ slaveId: 1, pdu: parseHexBytes(pduText) });
+  return decodeRequest({ slaveId: 1, pdu: parseHex(pduText) });
 }
 
 /** Returns the response PDU of the last request. */
@@ -52,7 +53,7 @@ it.each([
     '03 02 0002',
   ],
 ])('%s', (_, requests, expected) => {
-  expect(servePdus(requests)).toEqual(parseHexBytes(expected));
+  expect(servePdus(requests)).toEqual(parseHex(expected));
 });
 
 it.each([
@@ -67,9 +68,7 @@ it.each([
   ['FC23 that reads 126 and writes an unlisted address', '17 000A 007E 0000 0001 02 0001', 3],
   ['a range past the last address', '03 FFFF 0002', 2],
 ])('rejects %s, which no register can change', (_, request, exceptionCode) => {
-  expect(servePdus([request])).toEqual(
-    Uint8Array.of(parseHexBytes(request)[0] | 0x80, exceptionCode),
-  );
+  expect(servePdus([request])).toEqual(Uint8Array.of(parseHex(request)[0] | 0x80, exceptionCode));
   expect(canExtendProfile(new SlaveMemory(PROFILE), parseRequest(request))).toBe(false);
 });
 
@@ -81,17 +80,14 @@ it.each([
   ['a write between two registers', '06 000D 0001'],
   ['a write to an unlisted coil', '05 0004 FF00'],
 ])('returns exception 02 for %s until the profile is extended', (_, request) => {
-  const functionCode = parseHexBytes(request)[0];
+  const functionCode = parseHex(request)[0];
 
   expect(servePdus([request])).toEqual(Uint8Array.of(functionCode | 0x80, 2));
   expect(servePdus([request], extendProfile(PROFILE, parseRequest(request)))[0]).toBe(functionCode);
 });
 
 it('accepts a write to any listed register if the profile marks none as writable', () => {
-  const profile = extendProfile(
-    createSlaveProfile([{ address: 10 }]),
-    parseRequest('06 0020 0001'),
-  );
+  const profile = extendProfile(buildProfile([{ address: 10 }]), parseRequest('06 0020 0001'));
 
-  expect(servePdus(['06 000A 0005'], profile)).toEqual(parseHexBytes('06 000A 0005'));
+  expect(servePdus(['06 000A 0005'], profile)).toEqual(parseHex('06 000A 0005'));
 });

@@ -1,9 +1,9 @@
-import { createSlaveProfile } from '../../../test/slaveFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { SlaveMemory } from './SlaveMemory';
 import { setValueTexts } from './valueChange';
 
 function setValues(entries, quantity = 1) {
-  const memory = new SlaveMemory(createSlaveProfile(entries.map(([fields]) => fields)));
+  const memory = new SlaveMemory(buildProfile(entries.map(([fields]) => fields)));
   const texts = new Map(
     memory.profile.registers.map((register, index) => [register, entries[index][1]]),
   );

@@ -1,5 +1,5 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
-import { READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
+import { READ_REQUEST, WRITE_REQUEST } from '../../../test/helpers/data/requests';
 import { BuilderSender } from './BuilderSender';
 
 async function createSender() {

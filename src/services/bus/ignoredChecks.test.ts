@@ -2,12 +2,9 @@ import { nat, sample } from 'fast-check';
 
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
+import { createRead } from '../../../test/helpers/data/requests';
 
 const TIMEOUT_MS = 200;
-
-function createRead(address: number, quantity = 1) {
-  return { slaveId: 1, fc: 3, address, quantity, values: null };
-}
 
 /** The slave ignores FC43, the only standard check for a read of one register. Its first response is lost. */
 async function connectSlave(slaveOptions = {}) {

@@ -3,15 +3,12 @@ import { nat, sample } from 'fast-check';
 import { runSoak } from '../../../dev/bench/soak/runSoak';
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { createRead } from '../../../test/helpers/data/requests';
 import { parseHex } from '../../models/text/hex';
 
 const TIMEOUT_MS = 200;
 /** Equal neighbours make a late response look like a confirmation. */
 const VALUES = [100, 200, 0, 0, 300, 0, 0, 0, 400];
-
-function createRead(address: number) {
-  return { slaveId: 1, fc: 3, address, quantity: 1, values: null };
-}
 
 async function connectSlave(slaveOptions = {}) {
   const slave = createSimpleSlave(1, slaveOptions);

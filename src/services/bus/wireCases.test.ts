@@ -1,5 +1,5 @@
 import reportedCases from '../../../test/fixtures/wireCases.json';
-import { replayExchanges } from '../../../test/replayExchanges';
+import { replayExchanges } from '../../../test/helpers/services/exchanges';
 import { ECHO_CASES } from '../../../test/wireCases/echoCases';
 import { FRAMING_CASES } from '../../../test/wireCases/framingCases';
 import { STALE_CASES } from '../../../test/wireCases/staleCases';

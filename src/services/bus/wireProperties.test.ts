@@ -9,7 +9,7 @@ import {
   uint8Array,
 } from 'fast-check';
 
-import { replayExchanges } from '../../../test/replayExchanges';
+import { replayExchanges } from '../../../test/helpers/services/exchanges';
 import { appendCrc } from '../../modbus/framing/crc';
 import { encodeRequestFrame } from '../../modbus/framing/framing';
 import { formatHex } from '../../models/text/hex';

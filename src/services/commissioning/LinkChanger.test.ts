@@ -1,12 +1,12 @@
 import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSensor } from '../../../dev/simulator/devices/sensor';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { getTemplateProfile } from '../../../test/helpers/data/profiles';
 import {
   connectCommissioning,
-  getTemplateProfile,
   interruptAtRequest,
   INTERRUPTIONS,
-} from '../../../test/commissioningFixture';
+} from '../../../test/helpers/services/commissioning';
 import { createLinkValues } from '../../models/commissioning/linkDraft';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 

@@ -2,13 +2,12 @@ import { createDriveProfile } from '../../../dev/samples/driveProfile';
 import { createDrive, createFactoryDrive } from '../../../dev/simulator/devices/drive';
 import { createSensor } from '../../../dev/simulator/devices/sensor';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile, getTemplateProfile } from '../../../test/helpers/data/profiles';
 import {
   connectCommissioning,
-  getTemplateProfile,
   interruptAtRequest,
   INTERRUPTIONS,
-} from '../../../test/commissioningFixture';
-import { buildProfile } from '../../../test/pollingFixture';
+} from '../../../test/helpers/services/commissioning';
 import { listGroupSelection } from '../../models/commissioning/comparisonRows';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 

@@ -1,5 +1,5 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { describeEvent } from '../../models/events/describeEvent';
 
 /** Ends after the first cycle. */

@@ -1,4 +1,4 @@
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { TREND_WINDOWS } from '../../models/trend/trend';
 import { createChartModel, createSparklinePath } from '../../models/trend/trendChart';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';

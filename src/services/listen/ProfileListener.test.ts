@@ -1,4 +1,8 @@
-import { playTraffic, startListening, type TrafficStep } from '../../../test/listeningFixture';
+import {
+  playTraffic,
+  startListening,
+  type TrafficStep,
+} from '../../../test/helpers/services/listening';
 
 const READ_0 = '01 03 00 00 00 01';
 const READ_1 = '01 03 00 01 00 01';

@@ -1,4 +1,8 @@
-import { playTraffic, startListening, type TrafficStep } from '../../../test/listeningFixture';
+import {
+  playTraffic,
+  startListening,
+  type TrafficStep,
+} from '../../../test/helpers/services/listening';
 import { describeEvent } from '../../models/events/describeEvent';
 import { listAvailabilities } from '../../models/recording/availability';
 import { readSummary } from '../recording/readRecording';

@@ -1,5 +1,5 @@
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
-import { createSequence, startPolling } from '../../../test/pollingFixture';
+import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 /** 100 separate registers take about 3 s. The last, at address 990, gets lastFields. */
 function createLargeMap(lastFields = {}) {

@@ -1,5 +1,6 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { buildProfile, startPolling } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { startPolling } from '../../../test/helpers/services/polling';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 
 function createSensor(options = {}) {

@@ -4,7 +4,8 @@ import { createSensorBusProfile } from '../../../dev/samples/sensorBusProfile';
 import { createDrive } from '../../../dev/simulator/devices/drive';
 import { createSensorBus } from '../../../dev/simulator/devices/sensor';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { buildProfile, createSequence } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { createSequence } from '../../../test/helpers/services/polling';
 import { createSavedDataStores } from '../storage/savedDataStores';
 import { ProfileReader } from './ProfileReader';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { createSequence, startPolling } from '../../../test/pollingFixture';
+import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 function createRegisters(slaveIds, addresses) {
   return slaveIds.flatMap((slaveId) => addresses.map((address) => ({ slaveId, address })));

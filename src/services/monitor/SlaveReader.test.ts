@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createBatteryProfile } from '../../../dev/samples/batteryProfile';
 import { createBattery } from '../../../dev/simulator/devices/battery';
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
-import { createSequence, startPolling } from '../../../test/pollingFixture';
+import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 const ACROSS_GAPS = { readAcrossGaps: true };
 

@@ -1,5 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
-import { createMessage, READ_REQUEST, WRITE_REQUEST } from '../../../test/quickMessageFixtures';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
+import { READ_REQUEST, WRITE_REQUEST } from '../../../test/helpers/data/requests';
 import { describeQuickRun, describeStepResponses } from '../../models/quick/quickRun';
 import { QuickMessageRunner } from './QuickMessageRunner';
 

@@ -1,5 +1,5 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { formatEntryText } from '../../models/terminal/logText';
 
 const PRESSURE = { label: 'Pressure', unit: 'bar', alarmLow: 2, alarmHigh: 6 };

@@ -1,5 +1,5 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { createSequence, startPolling } from '../../../test/pollingFixture';
+import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 describe('the counters', () => {
   it('count no error for a responding slave that rejects a merged read', async () => {

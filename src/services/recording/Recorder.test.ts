@@ -1,4 +1,4 @@
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 
 async function startRecording(
   registers = [0],

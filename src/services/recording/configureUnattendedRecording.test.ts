@@ -1,7 +1,7 @@
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { buildProfile } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { getDefaultControlLines } from '../../models/connection/usbDevice';
 import { describeEvent } from '../../models/events/describeEvent';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';

@@ -1,4 +1,4 @@
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { createLinkRows } from '../../models/report/linkRows';
 import { countTotals } from '../../models/report/report';
 import { captureReport } from './captureReport';

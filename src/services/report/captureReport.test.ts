@@ -1,5 +1,5 @@
-import { READ_REQUEST } from '../../../test/quickMessageFixtures';
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { READ_REQUEST } from '../../../test/helpers/data/requests';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { renderReport } from '../../models/report/renderReport';
 import { EMPTY_REPORT_FORM } from '../../models/report/report';
 import { captureReport } from './captureReport';

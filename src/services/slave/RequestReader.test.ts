@@ -1,7 +1,9 @@
-import { createRtuFrame, parseHexBytes, startSlaveServer } from '../../../test/slaveFixture';
+import { createRtuFrame } from '../../../test/helpers/data/requests';
+import { startSlaveServer } from '../../../test/helpers/services/slave';
+import { parseHex } from '../../models/text/hex';
 
-const READ = parseHexBytes('01 03 0000 0001 840A');
-const READ_RESPONSE = parseHexBytes('01 03 02 00FD 79C5');
+const READ = parseHex('01 03 0000 0001 840A');
+const READ_RESPONSE = parseHex('01 03 02 00FD 79C5');
 const WRITE = createRtuFrame('01 06 0001 002A');
 const OTHER_READ = createRtuFrame('02 03 0000 0004');
 /** Its data is a valid request to slave 1. */
@@ -19,9 +21,9 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
       'an unanswered request that starts like its response',
       [0, 1].map(() => createRtuFrame('02 03 2000 0010')),
     ],
-    ['a noise byte', [parseHexBytes('00')]],
-    ['noise that holds the header of a long frame', [parseHexBytes('FF 7E 55 02 03 F0')]],
-    ['a request with a wrong CRC', [parseHexBytes('01 03 0001 0001 840A')]],
+    ['a noise byte', [parseHex('00')]],
+    ['noise that holds the header of a long frame', [parseHex('FF 7E 55 02 03 F0')]],
+    ['a request with a wrong CRC', [parseHex('01 03 0001 0001 840A')]],
     ['a broadcast', [createRtuFrame('00 06 0001 0009')]],
   ])('answers immediately a request that directly follows %s', async (_, precedingParts) => {
     const { receiveBytes, responses, fakeClock } = await startSlaveServer();
@@ -70,19 +72,19 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     await receiveBytes([responses[0]], chunkLength);
     await fakeClock.advanceTime(2000);
 
-    expect(responses).toEqual([parseHexBytes('01 03 04 0000 0185 3A00')]);
+    expect(responses).toEqual([parseHex('01 03 04 0000 0185 3A00')]);
   });
 });
 
 describe('with an echo that a following 00 makes a valid request', () => {
   const REQUEST = createRtuFrame('11 03 0000 0001');
-  const ECHO = parseHexBytes('11 03 02 0000 7987');
+  const ECHO = parseHex('11 03 02 0000 7987');
 
   it('does not answer it', async () => {
     const { receiveBytes, responses } = await startSlaveServer({}, [{ slaveId: 17 }]);
     await receiveBytes([REQUEST]);
 
-    await receiveBytes([ECHO, parseHexBytes('00')]);
+    await receiveBytes([ECHO, parseHex('00')]);
 
     expect(responses).toEqual([ECHO]);
   });
@@ -111,7 +113,7 @@ it.each([0, 100])(
   'answers immediately after a truncated response, a gap and %d ms more',
   async (delayMs) => {
     const { receiveBytes, responses, fakeClock } = await startSlaveServer();
-    await receiveBytes([createRtuFrame('02 03 0000 0064'), parseHexBytes('02 03 C8 00 00')]);
+    await receiveBytes([createRtuFrame('02 03 0000 0064'), parseHex('02 03 C8 00 00')]);
     await fakeClock.advanceTime(delayMs);
 
     await receiveBytes([READ]);

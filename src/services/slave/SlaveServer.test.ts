@@ -1,6 +1,7 @@
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { createRtuFrame, createSlaveServer, startSlaveServer } from '../../../test/slaveFixture';
+import { createRtuFrame } from '../../../test/helpers/data/requests';
+import { createSlaveServer, startSlaveServer } from '../../../test/helpers/services/slave';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 
 const READ = createRtuFrame('01 03 0001 0001');
@@ -18,7 +19,7 @@ describe.each([READ_REQUEST, WRITE_REQUEST])('with a master that repeats FC$fc',
     const { fakeClock, platform, server } = context;
     platform.bus.slaves = slaves;
     new SecondMaster(fakeClock, platform.bus, DEFAULT_SERIAL_CONFIG, [request]).startPolling();
-    await fakeClock.runUntilSettled(server.start('device'));
+    await fakeClock.runUntilSettled(server.start('boiler'));
     return context;
   }
 

@@ -1,9 +1,9 @@
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
-import { createSlaveProfile } from '../../../test/slaveFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { snapshotSchema } from '../../models/schema/snapshot';
 import { createServices } from '../createServices';
 
-const PROFILE = createSlaveProfile([{ label: 'Limit', dataType: 'uint32', scale: 0.1 }]);
+const PROFILE = buildProfile([{ label: 'Limit', dataType: 'uint32', scale: 0.1 }]);
 const [REGISTER] = PROFILE.registers;
 
 function createStore() {

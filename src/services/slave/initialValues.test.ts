@@ -1,5 +1,5 @@
-import { playTraffic, startListening } from '../../../test/listeningFixture';
-import { startMonitorServices } from '../../../test/startMonitorServices';
+import { playTraffic, startListening } from '../../../test/helpers/services/listening';
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { snapshotSchema } from '../../models/schema/snapshot';
 import { decodeSample } from '../../models/values/registerSample';
 

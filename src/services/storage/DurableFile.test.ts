@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createFiles } from '../../../test/storageFixture';
+import { createFiles } from '../../../test/helpers/services/storage';
 import { DurableFile } from './DurableFile';
 
 const CONTENT_TYPE = {

@@ -1,6 +1,5 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { readSavedData } from '../../../test/readSavedData';
-import { openStorage } from '../../../test/storageFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { openStorage, readSavedData } from '../../../test/helpers/services/storage';
 import { DEFAULT_SAVED_DATA } from '../../models/schema/savedData';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';

@@ -1,6 +1,6 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { createMessage } from '../../../test/quickMessageFixtures';
-import { createFiles, openStorage } from '../../../test/storageFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
+import { createFiles, openStorage } from '../../../test/helpers/services/storage';
 import { getSavedData } from './savedDataStores';
 
 const PROFILES = ['Pump', 'Boiler', 'Chiller'].map((name) =>

@@ -1,6 +1,6 @@
-import { buildProfile } from '../../../test/pollingFixture';
-import { createMessage } from '../../../test/quickMessageFixtures';
-import { createFiles, openStorage } from '../../../test/storageFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { createMessage } from '../../../test/helpers/data/quickMessages';
+import { createFiles, openStorage } from '../../../test/helpers/services/storage';
 
 const [PUMP, BOILER] = ['Pump', 'Boiler'].map((name) => buildProfile([0], { id: name, name }));
 

@@ -1,5 +1,6 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { buildProfile, startPolling } from '../../../test/pollingFixture';
+import { buildProfile } from '../../../test/helpers/data/profiles';
+import { startPolling } from '../../../test/helpers/services/polling';
 import { describeWrite } from '../../models/monitor/describeWrite';
 import { RegisterWriter } from './RegisterWriter';
 

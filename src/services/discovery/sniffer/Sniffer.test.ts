@@ -1,6 +1,6 @@
 import { connectFakeBus } from '../../../../dev/fakes/connectFakeBus';
 import { SecondMaster } from '../../../../dev/simulator/SecondMaster';
-import { playTraffic, type TrafficStep } from '../../../../test/listeningFixture';
+import { playTraffic, type TrafficStep } from '../../../../test/helpers/services/listening';
 import { appendCrc } from '../../../modbus/framing/crc';
 import { getLatestValues } from '../../../models/discovery/busTraffic';
 import { Sniffer } from './Sniffer';

@@ -1,7 +1,7 @@
-import type { ImportChoices } from '../src/import/choices';
-import { convertAllRows } from '../src/import/importSource';
-import { parseImportFile } from '../src/import/parseImportFile';
-import { classifyRows } from '../src/import/review';
+import type { ImportChoices } from '../../../src/import/choices';
+import { convertAllRows } from '../../../src/import/importSource';
+import { parseImportFile } from '../../../src/import/parseImportFile';
+import { classifyRows } from '../../../src/import/review';
 
 /** Runs a file through the importer. Throws its refusal. */
 export function importText(

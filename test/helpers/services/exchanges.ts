@@ -1,8 +1,8 @@
-import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { executeRequest } from '../dev/simulator/executeRequest';
-import { createSimpleSlave } from '../dev/simulator/simpleSlave';
-import { appendCrc } from '../src/modbus/framing/crc';
-import { formatHex, parseHex } from '../src/models/text/hex';
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { executeRequest } from '../../../dev/simulator/executeRequest';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { appendCrc } from '../../../src/modbus/framing/crc';
+import { formatHex, parseHex } from '../../../src/models/text/hex';
 
 /**
  * Sends each exchange's request on one new connection, and delivers its chunks atMs after every

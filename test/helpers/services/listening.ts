@@ -1,7 +1,6 @@
-import { appendCrc } from '../src/modbus/framing/crc';
-import { parseHex } from '../src/models/text/hex';
-import { connectServices } from './connectServices';
-import { buildProfile } from './pollingFixture';
+import { buildProfile } from '../data/profiles';
+import { createRtuFrame } from '../data/requests';
+import { connectServices } from './connection';
 
 /** Text is a frame without its CRC, an array is raw bytes, and a number is a pause in ms. */
 export type TrafficStep = string | number[] | number;
@@ -11,7 +10,7 @@ export async function playTraffic({ fakeClock, serialPort }, steps: TrafficStep[
     if (typeof step === 'number') {
       await fakeClock.advanceTime(step);
     } else {
-      serialPort.receiveBytes(typeof step === 'string' ? appendCrc(parseHex(step)!) : step);
+      serialPort.receiveBytes(typeof step === 'string' ? createRtuFrame(step) : step);
     }
   }
 }

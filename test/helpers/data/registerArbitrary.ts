@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 
-import { READ_FUNCTION_CODES, WRITE_FUNCTION_CODES } from '../src/modbus/pdu/request';
-import { DATA_TYPES, WORD_ORDERS } from '../src/modbus/values/dataTypes';
+import { READ_FUNCTION_CODES, WRITE_FUNCTION_CODES } from '../../../src/modbus/pdu/request';
+import { DATA_TYPES, WORD_ORDERS } from '../../../src/modbus/values/dataTypes';
 import {
   createRegister,
   READ_MODES,
   REGISTER_ROLES,
   registerSchema,
   type RegisterDef,
-} from '../src/models/schema/register';
+} from '../../../src/models/schema/register';
 
 const text = fc.oneof(
   fc.string(),

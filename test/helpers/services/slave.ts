@@ -1,29 +1,10 @@
-import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { splitBytes } from '../dev/simulator/splitBytes';
-import { appendCrc } from '../src/modbus/framing/crc';
-import { createProfile } from '../src/models/schema/profile';
-import { createRegister, type RegisterDef } from '../src/models/schema/register';
-import { SlaveMemory } from '../src/models/slave/SlaveMemory';
-import { SlaveServer } from '../src/services/slave/SlaveServer';
-import { Store } from '../src/services/Store';
-
-export function parseHexBytes(text: string) {
-  return new Uint8Array(Buffer.from(text.replaceAll(' ', ''), 'hex'));
-}
-
-export function createRtuFrame(hexText: string) {
-  return appendCrc(parseHexBytes(hexText));
-}
-
-/** The registers get the IDs r0, r1 and so on. */
-export function createSlaveProfile(registers: Partial<RegisterDef>[]) {
-  return createProfile({
-    id: 'device',
-    name: 'Device',
-    createdAt: 0,
-    registers: registers.map((fields, index) => createRegister({ id: `r${index}`, ...fields })),
-  });
-}
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { splitBytes } from '../../../dev/simulator/splitBytes';
+import type { RegisterDef } from '../../../src/models/schema/register';
+import { SlaveMemory } from '../../../src/models/slave/SlaveMemory';
+import { SlaveServer } from '../../../src/services/slave/SlaveServer';
+import { Store } from '../../../src/services/Store';
+import { buildProfile } from '../data/profiles';
 
 /** Returns a stopped server on an empty bus. By default, slaves 1 and 3 have holding registers 0 and 1. */
 export async function createSlaveServer(
@@ -33,7 +14,7 @@ export async function createSlaveServer(
   const services = await connectFakeBus(options);
   const { fakeClock, serialPort, bus } = services.platform;
   bus.slaves = [];
-  const profile = createSlaveProfile(registers);
+  const profile = buildProfile(registers);
   const memory = new SlaveMemory(profile);
   memory.writeWords({ slaveId: 1, fc: 3, address: 0 }, [253, 7]);
   const profiles = new Store([profile]);
@@ -54,6 +35,6 @@ export async function createSlaveServer(
 
 export async function startSlaveServer(...args: Parameters<typeof createSlaveServer>) {
   const context = await createSlaveServer(...args);
-  await context.fakeClock.runUntilSettled(context.server.start('device'));
+  await context.fakeClock.runUntilSettled(context.server.start('boiler'));
   return context;
 }

@@ -2,18 +2,20 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
-import { App } from '../App';
-import { createFakePlatform, type FakePlatform } from '../dev/fakes/createFakePlatform';
-import { DOUBLE_TAP_GUARD_TEST_ID } from '../src/components/common/DoubleTapGuard';
-import type { SavedData } from '../src/models/schema/savedData';
-import { DEFAULT_SETTINGS } from '../src/models/schema/settings';
-import { createServices, type Services } from '../src/services/createServices';
-import { openStorage } from './storageFixture';
+import { App } from '../../../App';
+import { createFakePlatform, type FakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { DOUBLE_TAP_GUARD_TEST_ID } from '../../../src/components/common/DoubleTapGuard';
+import type { SavedData } from '../../../src/models/schema/savedData';
+import { DEFAULT_SETTINGS } from '../../../src/models/schema/settings';
+import { createServices, type Services } from '../../../src/services/createServices';
+import { openStorage } from '../services/storage';
 
 /** Longer than any animation of Paper or React Navigation. */
 const ANIMATION_DURATION_MS = 500;
 /** The time between the two taps of a double tap. */
 const DOUBLE_TAP_GAP_MS = 150;
+/** Longer than a snapshot, a link change or a quick message takes on the simulated bus. */
+const TASK_DURATION_MS = 20_000;
 
 let currentPlatform: FakePlatform;
 let currentServices: Services;
@@ -148,6 +150,12 @@ export async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) {
     await pressControl(name);
   }
+}
+
+/** Presses the controls, then advances the clock until the task that the last one starts has ended. */
+export async function pressControlsAndWait(...names: (string | RegExp)[]) {
+  await pressControls(...names);
+  await advanceTime(TASK_DURATION_MS);
 }
 
 /** A double tap in which both taps arrive before the next render. */

@@ -1,7 +1,10 @@
-import { openFakeLink } from '../dev/fakes/connectFakeBus';
-import { createFakePlatform, type FakePlatformOptions } from '../dev/fakes/createFakePlatform';
-import type { Profile } from '../src/models/schema/profile';
-import { createServices } from '../src/services/createServices';
+import { openFakeLink } from '../../../dev/fakes/connectFakeBus';
+import {
+  createFakePlatform,
+  type FakePlatformOptions,
+} from '../../../dev/fakes/createFakePlatform';
+import type { Profile } from '../../../src/models/schema/profile';
+import { createServices } from '../../../src/services/createServices';
 
 /** Returns all the app's services, connected to the simulated bus, with profile as the only saved one. */
 export async function connectServices(profile: Profile, options: FakePlatformOptions) {

@@ -1,27 +1,8 @@
-import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { createPollingServices, getLatestReadings } from '../dev/headless/pollCycles';
-import { createSimpleSlave } from '../dev/simulator/simpleSlave';
-import { createProfile, type Profile } from '../src/models/schema/profile';
-import { createRegister, type RegisterDef } from '../src/models/schema/register';
-
-/** A number stands for a uint16 holding register at that address. */
-type RegisterFields = number | Partial<RegisterDef>;
-
-/** Returns the profile "Boiler", whose registers have the IDs r0, r1 and so on. */
-export function buildProfile(registers: RegisterFields[], fields: Partial<Profile> = {}) {
-  return createProfile({
-    id: 'boiler',
-    name: 'Boiler',
-    createdAt: 0,
-    registers: registers.map((register, index) =>
-      createRegister({
-        id: `r${index}`,
-        ...(typeof register === 'number' ? { address: register } : register),
-      }),
-    ),
-    ...fields,
-  });
-}
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createPollingServices, getLatestReadings } from '../../../dev/headless/pollCycles';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import type { Profile } from '../../../src/models/schema/profile';
+import { buildProfile, type RegisterFields } from '../data/profiles';
 
 /** Advances the clock to the end of the feed's next cycle. */
 export async function runUntilCycleEnd({ platform, readingFeed }) {
@@ -77,9 +58,3 @@ export async function startPolling(
     runCycles,
   };
 }
-
-/** The temperature and humidity of the simulated sensor. */
-export const SENSOR_REGISTERS: RegisterFields[] = [
-  { label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' },
-  { label: 'Humidity', address: 1, scale: 0.1, unit: '%' },
-];

@@ -1,8 +1,13 @@
-import { FakeFileStore } from '../dev/fakes/FakeFileStore';
-import { FORMAT_VERSION } from '../src/models/schema/formatVersion';
-import { DEFAULT_SAVED_DATA, type SavedData } from '../src/models/schema/savedData';
-import { SavedDataStorage } from '../src/services/storage/SavedDataStorage';
-import { createSavedDataStores } from '../src/services/storage/savedDataStores';
+import type { FakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
+import { FORMAT_VERSION } from '../../../src/models/schema/formatVersion';
+import {
+  DEFAULT_SAVED_DATA,
+  type SavedData,
+  type SavedDataKey,
+} from '../../../src/models/schema/savedData';
+import { SavedDataStorage } from '../../../src/services/storage/SavedDataStorage';
+import { createSavedDataStores } from '../../../src/services/storage/savedDataStores';
 
 /** contents maps each file name to its text, or to a value that is written as JSON. */
 export async function createFiles(contents: Record<string, unknown>) {
@@ -32,4 +37,13 @@ export async function openStorage(files = new FakeFileStore()) {
 /** Returns the text of a backup that holds data. */
 export function formatBackup(data: Partial<SavedData>) {
   return JSON.stringify({ version: FORMAT_VERSION, ...DEFAULT_SAVED_DATA, ...data });
+}
+
+/** Returns what the next start would load under key. It loads a copy, so the app's files stay as they are. */
+export async function readSavedData(
+  { documentFiles }: Pick<FakePlatform, 'documentFiles'>,
+  key: SavedDataKey,
+) {
+  const { stores } = await openStorage(await createFiles(documentFiles.getTexts()));
+  return stores[key].getState();
 }

@@ -1,6 +1,7 @@
-import { createSimpleSlave } from '../dev/simulator/simpleSlave';
-import { connectServices } from './connectServices';
-import { buildProfile, runUntilCycleEnd } from './pollingFixture';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../data/profiles';
+import { connectServices } from './connection';
+import { runUntilCycleEnd } from './polling';
 
 /** Returns the app's services, polling a bus with slaves 1 and 2. */
 export async function startMonitorServices(registers, profileFields = {}) {

@@ -1,13 +1,8 @@
-import { connectFakeBus } from '../dev/fakes/connectFakeBus';
-import { createPollingServices } from '../dev/headless/pollCycles';
-import { loadTemplates } from '../src/devices/templates';
-import { isReadOnlyRequest } from '../src/modbus/pdu/request';
-import { createCommissioningServices } from '../src/services/commissioning/CommissioningServices';
-import { RegisterWriter } from '../src/services/writes/RegisterWriter';
-
-export function getTemplateProfile(id: string) {
-  return loadTemplates().find(({ profile }) => profile.id === id).profile;
-}
+import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createPollingServices } from '../../../dev/headless/pollCycles';
+import { isReadOnlyRequest } from '../../../src/modbus/pdu/request';
+import { createCommissioningServices } from '../../../src/services/commissioning/CommissioningServices';
+import { RegisterWriter } from '../../../src/services/writes/RegisterWriter';
 
 export function addCommissioningServices(bus, profile) {
   const core = createPollingServices(bus, profile);

@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile, SENSOR_REGISTERS } from './pollingFixture';
-import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './renderApp';
-
-/** Temperature and Return have the same unit, and Humidity has another. */
-export const TWO_TEMPERATURE_PROFILE = buildProfile([
-  ...SENSOR_REGISTERS,
-  { label: 'Return', address: 1, scale: 0.1, unit: '°C' },
-]);
+import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './app';
 
 /** Starts the app with these profiles saved, connects the CH340 and opens the first one's Monitor. */
 export async function openMonitor(...profiles) {

@@ -1,11 +1,4 @@
-import {
-  advanceTime,
-  connectUsbAdapter,
-  enterText,
-  openTab,
-  pressControl,
-  renderApp,
-} from './renderApp';
+import { advanceTime, connectUsbAdapter, enterText, openTab, pressControl, renderApp } from './app';
 
 export async function openConnectedBuilder(options) {
   const platform = await renderApp(options);
