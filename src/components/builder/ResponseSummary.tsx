@@ -16,7 +16,7 @@ import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { DeviceIdObjects } from './DeviceIdObjects';
 import { FrameText } from './FrameText';
-import { RepeatTallyView } from './RepeatTallyView';
+import { RepeatCountsView } from './RepeatCountsView';
 
 const FAILURE_APPEARANCE = { name: 'alert-circle-outline', color: 'error' } as const;
 
@@ -38,7 +38,7 @@ interface Props extends PropsWithChildren {
 
 /** A result, the request that produced it and what to try. children go beside the title. */
 export function ResponseSummary({ outcome, showsTime, children }: Props): ReactElement {
-  const { request, result, objects, epochMs, writeFormat, linkText, tally } = outcome;
+  const { request, result, objects, epochMs, writeFormat, linkText, repeatCounts } = outcome;
   const currentLinkText = describeLink(useConnection());
   const { addressNotation } = useSettings();
   const { title, advice } = describeResult(request, result);
@@ -50,7 +50,7 @@ export function ResponseSummary({ outcome, showsTime, children }: Props): ReactE
   const timesText = times.filter(Boolean).join(hasValues ? '\n' : ' · ');
   return (
     <View style={styles.summary}>
-      {tally && <RepeatTallyView tally={tally} />}
+      {repeatCounts && <RepeatCountsView repeatCounts={repeatCounts} />}
       <View style={styles.heading}>
         <View style={styles.status}>
           <AppIcon {...appearance} />

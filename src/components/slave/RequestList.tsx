@@ -15,7 +15,7 @@ import {
   describeFrequency,
   describeRowOutcome,
   type RequestRow,
-} from '../../models/slave/requestTally';
+} from '../../models/slave/requestStatistics';
 import { formatCount } from '../../models/text/countText';
 import { describeRequest } from '../../models/text/describeRequest';
 import { AppButton } from '../common/AppButton';
@@ -81,7 +81,7 @@ function RequestCard({ profile, row }: { profile: Profile; row: RequestRow }): R
 export function RequestList({ profile }: { profile: Profile }): ReactElement {
   const { slaveServer } = useServices();
   const { status, profileId } = useStore(slaveServer);
-  const { rows, requestCount, okCount, exceptionCount } = useStore(slaveServer.tally);
+  const { rows, requestCount, okCount, exceptionCount } = useStore(slaveServer.statistics);
   if (profileId !== profile.id || rows.length === 0) {
     const isRunning = profileId === profile.id && status !== 'stopped';
     return <EmptyState icon="reply" {...(isRunning ? WAITING_TEXT : STOPPED_TEXT)} />;

@@ -18,8 +18,8 @@ interface Props {
   onShowRequests?: () => void;
 }
 
-function TallyNotice({ onShow }: { onShow: () => void }): ReactElement {
-  const { rows, requestCount, okCount } = useStore(useServices().slaveServer.tally);
+function StatisticsNotice({ onShow }: { onShow: () => void }): ReactElement {
+  const { rows, requestCount, okCount } = useStore(useServices().slaveServer.statistics);
   const rejectedCount = rows.filter(({ outcome }) => outcome.status === 'exception').length;
   const mainAction = { label: 'Show', accessibilityLabel: 'Show the requests', onPress: onShow };
   if (requestCount === 0) {
@@ -56,7 +56,7 @@ export function SlaveNotices({ profile, onShowRequests }: Props): ReactElement {
           title="Checking that nothing else answers…"
         />
       )}
-      {status === 'serving' && onShowRequests && <TallyNotice onShow={onShowRequests} />}
+      {status === 'serving' && onShowRequests && <StatisticsNotice onShow={onShowRequests} />}
       {faultText && (
         <NoticeLine
           severity="warning"

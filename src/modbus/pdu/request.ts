@@ -53,7 +53,7 @@ export interface CustomRequest {
 
 /** FC17, Report Server ID: the one custom request that is known to change nothing. */
 export interface ServerIdRequest extends CustomRequest {
-  functionCode: 17;
+  functionCode: typeof SERVER_ID_FUNCTION_CODE;
 }
 
 export type ReadOnlyRequest = ReadRequest | DeviceIdRequest;
@@ -66,6 +66,7 @@ export type ModifyingRequest = WriteRequest | ReadWriteRequest | CustomRequest;
 /** The public function codes that only read (Modbus Application Protocol V1.1b3, section 5.1). */
 const READ_ONLY_FUNCTION_CODES = [1, 2, 3, 4, 7, 11, 12, 17, 20, 24, 43];
 
+export const SERVER_ID_FUNCTION_CODE = 17;
 export const DEVICE_ID_MEI_TYPE = 0x0e;
 
 /** The value field of FC05. */

@@ -4,7 +4,11 @@ import {
   MAX_ADDRESS,
   MAX_CUSTOM_DATA_LENGTH,
 } from '../../modbus/pdu/limits';
-import { returnsValues, type ModbusRequest } from '../../modbus/pdu/request';
+import {
+  returnsValues,
+  SERVER_ID_FUNCTION_CODE,
+  type ModbusRequest,
+} from '../../modbus/pdu/request';
 import {
   findRequestError,
   getMaxReadQuantity,
@@ -57,9 +61,6 @@ interface ParsedDraft {
   errors: DraftErrors;
 }
 
-/** The default for a custom request, because it changes nothing in the slave. */
-const REPORT_SERVER_ID_FUNCTION_CODE = 17;
-
 export const DEFAULT_REQUEST_DRAFT: RequestDraft = {
   slaveId: 1,
   fc: 3,
@@ -72,7 +73,8 @@ export const DEFAULT_REQUEST_DRAFT: RequestDraft = {
   coilsText: '0',
   readDeviceIdCode: 1,
   objectId: 0,
-  functionCode: REPORT_SERVER_ID_FUNCTION_CODE,
+  // A custom request starts as Report Server ID, because that changes nothing in the slave.
+  functionCode: SERVER_ID_FUNCTION_CODE,
   dataHex: '',
   displayFormat: DEFAULT_DISPLAY_FORMAT,
 };

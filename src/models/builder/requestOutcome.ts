@@ -1,7 +1,7 @@
 import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
-import type { RepeatTally } from './repeatTally';
+import type { RepeatCounts } from './repeatCounts';
 import type { WriteFormat } from './writeValues';
 
 /** A result with the request that produced it. */
@@ -21,5 +21,5 @@ export interface RecordedOutcome extends RequestOutcome {
   linkText: string;
   epochMs: number;
   /** Only for the latest outcome of a repeat. */
-  tally?: RepeatTally;
+  repeatCounts?: RepeatCounts;
 }

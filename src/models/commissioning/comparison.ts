@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 
 import { listAddresses } from '../../modbus/pdu/addressRange';
-import { isCompleteReading, type RegisterReading } from '../monitor/reading';
+import { isCompleteReading, type Readings, type RegisterReading } from '../monitor/reading';
 import { haveSameValue } from '../monitor/registerWrite';
 import { LINK_ROLES } from '../schema/linkChange';
 import type { Profile } from '../schema/profile';
@@ -10,7 +10,7 @@ import type { SavedRegister, Snapshot } from '../schema/snapshot';
 import { normalizeNumberText } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { parseWriteInput } from '../values/writeInput';
-import { findSerialNumber, type Readings } from './deviceProfile';
+import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, isLinkRegister, type LinkValue } from './linkValues';
 import {
   describeMissingValue,

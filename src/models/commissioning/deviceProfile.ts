@@ -1,11 +1,8 @@
 import { groupRegistersBySlave } from '../monitor/pollPlan';
-import type { RegisterReading } from '../monitor/reading';
+import type { Readings } from '../monitor/reading';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { getValueDisplay } from '../values/registerDisplay';
-
-/** Keyed by register ID. */
-export type Readings = ReadonlyMap<string, RegisterReading>;
 
 /** Returns, in ascending order, the slaves of profile that have a register for which isIncluded is true. */
 export function findSlaveIds(

@@ -1,9 +1,10 @@
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { Readings } from '../monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
 import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
 import { getSetting, hasSetting, isSameLink } from './deviceLink';
-import { findSerialNumber, type Readings } from './deviceProfile';
+import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, findLinkRegister, type LinkValue } from './linkValues';
 import type { TaskFailure } from './taskFailure';
 

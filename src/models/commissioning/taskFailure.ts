@@ -1,6 +1,6 @@
 import { createCancelledResult, type CancelReason } from '../../modbus/pdu/result';
 import { describeWrite } from '../monitor/describeWrite';
-import { isFailedReading, type RegisterReading } from '../monitor/reading';
+import { isFailedReading, type Readings, type RegisterReading } from '../monitor/reading';
 import { getFailureAdvice } from '../monitor/readingProblems';
 import type { WriteResult } from '../monitor/registerWrite';
 import { describeRegister } from '../profiles/describeRegister';
@@ -11,7 +11,6 @@ import { formatCount } from '../text/countText';
 import { describeOutcome } from '../text/describeResult';
 import { formatValueWithUnit, getRegisterName } from '../values/registerDisplay';
 import { describeDeviceLink } from './deviceLink';
-import type { Readings } from './deviceProfile';
 import type { RegisterMismatch } from './snapshotValues';
 import { getWriteStatus } from './writeStatus';
 

@@ -29,6 +29,9 @@ export interface RegisterReading extends RegisterSample {
   lastGoodReading?: RegisterReading;
 }
 
+/** Keyed by register ID. */
+export type Readings = ReadonlyMap<string, RegisterReading>;
+
 export function createSampleReading(
   register: RegisterDef,
   sample: RegisterSample,

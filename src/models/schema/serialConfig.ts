@@ -58,5 +58,5 @@ export function formatBusConfig(config: BusConfig): string {
 }
 
 export function isSameBusConfig(first: BusConfig, second: BusConfig): boolean {
-  return formatBusConfig(first) === formatBusConfig(second);
+  return isSameSerialConfig(first, second) && first.framing === second.framing;
 }

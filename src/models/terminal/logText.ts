@@ -4,7 +4,14 @@ import Anser from 'anser';
 import type { Settings } from '../schema/settings';
 import type { AddressNotation } from '../text/address';
 import { formatHex, formatHexNumber } from '../text/hex';
-import { decodeUtf8ByteString, isText, trimPartialCharacter, type ByteString } from './byteString';
+import { formatIsoTime } from '../text/timeText';
+import {
+  decodeUtf8ByteString,
+  isText,
+  isWholeText,
+  trimPartialCharacter,
+  type ByteString,
+} from './byteString';
 import { DIRECTION_LABELS, getEntrySummary, type LogEntry } from './logEntry';
 
 export type DisplayMode = Settings['displayMode'];
@@ -77,4 +84,14 @@ export function formatEntryText(
     summary,
   ];
   return `${DIRECTION_LABELS[dir]} ${columns.filter(Boolean).join(' | ')}`;
+}
+
+/** Returns a line of a capture file. Text stays as it was on the wire, and other data becomes hex. */
+export function formatCaptureLine(entry: LogEntry, notation: AddressNotation): string {
+  const { ts, dir, bytes } = entry;
+  if (!isWholeText(bytes)) {
+    return `${formatIsoTime(ts)} ${formatEntryText(entry, 'hex', notation)}\n`;
+  }
+  const lineFeed = bytes.endsWith('\n') ? '' : '\n';
+  return `${formatIsoTime(ts)} ${DIRECTION_LABELS[dir]} ${decodeUtf8ByteString(bytes)}${lineFeed}`;
 }

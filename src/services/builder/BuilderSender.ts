@@ -1,6 +1,6 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { diagnoseAsLate, wasTransmitted } from '../../modbus/pdu/result';
-import { addToTally, EMPTY_TALLY } from '../../models/builder/repeatTally';
+import { countRepeatResult, EMPTY_REPEAT_COUNTS } from '../../models/builder/repeatCounts';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import type { RepeatedSend } from '../bus/Repeater';
@@ -59,12 +59,12 @@ export class BuilderSender implements ReadableStore<BuilderState> {
   /** Returns the function for a Repeater. A send that is cancelled before transmission keeps the previous outcome. */
   createRepeatedSend(request: ModbusRequest, writeFormat?: WriteFormat): RepeatedSend {
     const firstRequest = { ...request };
-    let tally = EMPTY_TALLY;
+    let repeatCounts = EMPTY_REPEAT_COUNTS;
     return async (signal) => {
       const outcome = await this.fetchOutcome(firstRequest, writeFormat, signal);
       if (wasTransmitted(outcome.result)) {
-        tally = addToTally(tally, outcome);
-        this.setOutcome({ ...outcome, tally });
+        repeatCounts = countRepeatResult(repeatCounts, outcome);
+        this.setOutcome({ ...outcome, repeatCounts });
       }
       return outcome.result;
     };

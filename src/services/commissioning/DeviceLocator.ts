@@ -6,11 +6,11 @@ import {
   listPossibleLinks,
   removeRepeatedLinks,
 } from '../../models/commissioning/deviceLink';
-import { isSerialNumber, type Readings } from '../../models/commissioning/deviceProfile';
+import { isSerialNumber } from '../../models/commissioning/deviceProfile';
 import { isChangedDevice, type DeviceLocation } from '../../models/commissioning/linkChange';
 import { findLinkRegister } from '../../models/commissioning/linkValues';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
-import { isFailedReading, type RegisterReading } from '../../models/monitor/reading';
+import { isFailedReading, type Readings, type RegisterReading } from '../../models/monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import { createRegister, type RegisterDef } from '../../models/schema/register';

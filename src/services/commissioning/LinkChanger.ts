@@ -19,7 +19,7 @@ import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkC
 import type { Profile } from '../../models/schema/profile';
 import type { MonitorServices } from '../BusServices';
 import { getBusConfig } from '../connection/connectionState';
-import { restoreConfig, restoreConfigOnClose } from '../discovery/restoreConfig';
+import { restoreConfig, restoreConfigOnClose } from '../connection/restoreConfig';
 import type { Poller } from '../monitor/Poller';
 import { Store } from '../Store';
 import type { RegisterWriter } from '../writes/RegisterWriter';

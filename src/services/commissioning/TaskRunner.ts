@@ -1,6 +1,6 @@
-import type { Readings } from '../../models/commissioning/deviceProfile';
 import type { TaskFailure, TaskStopReason } from '../../models/commissioning/taskFailure';
 import { isReadableRegister } from '../../models/monitor/pollPlan';
+import type { Readings } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { BusConfig } from '../../models/schema/serialConfig';

@@ -1,6 +1,6 @@
 import type { BusLock } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';
-import { restoreConfig, restoreConfigOnClose } from './restoreConfig';
+import { restoreConfig, restoreConfigOnClose } from '../connection/restoreConfig';
 
 export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background' | 'otherMaster';
 

@@ -1,6 +1,6 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import type { Readings } from '../../models/commissioning/deviceProfile';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
+import type { Readings } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { MonitorServices } from '../BusServices';

@@ -10,8 +10,8 @@ import type { ReceivedBytes } from '../../models/bus/trafficEvents';
 import { EchoFilter } from '../../models/slave/EchoFilter';
 import { RtuRequestLocator } from '../../models/slave/RtuRequestLocator';
 import type { Unsubscribe } from '../../platform/EventSource';
+import { FrameReader } from '../bus/FrameReader';
 import type { BusServices } from '../BusServices';
-import { FrameReader } from '../discovery/FrameReader';
 
 /** Two periods of an FTDI chip's latency timer. */
 const USB_ECHO_LATENCY_MS = 32;

@@ -7,10 +7,10 @@ import type { ModbusResponse } from '../../modbus/pdu/result';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import {
   countRequest,
-  EMPTY_REQUEST_TALLY,
+  EMPTY_REQUEST_STATISTICS,
   type ServeOutcome,
-  type RequestTally,
-} from '../../models/slave/requestTally';
+  type RequestStatistics,
+} from '../../models/slave/requestStatistics';
 import { serveBroadcast, serveRequest } from '../../models/slave/serveRequest';
 import { NO_FAULTS } from '../../models/slave/slaveFaults';
 import type { SlaveMemory } from '../../models/slave/SlaveMemory';
@@ -57,7 +57,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
   /** A stop resets them, so that a forgotten switch cannot spoil the next run. */
   readonly faults = new Store(NO_FAULTS);
   /** The requests since the last start. */
-  readonly tally: ThrottledStore<RequestTally>;
+  readonly statistics: ThrottledStore<RequestStatistics>;
 
   private lock: BusLock | null = null;
   /** Aborting it closes the RequestReader. */
@@ -72,7 +72,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     private readonly getMemory: (profile: Profile) => SlaveMemory,
   ) {
     super();
-    this.tally = new ThrottledStore(services.clock, EMPTY_REQUEST_TALLY);
+    this.statistics = new ThrottledStore(services.clock, EMPTY_REQUEST_STATISTICS);
     services.connection.on('closed', () => this.stop({ cause: 'disconnected' }));
     // Other devices can be heard at other settings.
     services.connection.on('configChange', () => void this.listenThenServe());
@@ -89,7 +89,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     const lock = await this.services.requestQueue.acquireLock('slave');
     if (lock !== null) {
       this.lock = lock;
-      this.tally.resetState(EMPTY_REQUEST_TALLY);
+      this.statistics.resetState(EMPTY_REQUEST_STATISTICS);
       this.store.updateState({ profileId, stopCause: null });
       await this.listenThenServe();
     }
@@ -157,7 +157,9 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
       void this.answerRequest(request).then((outcome) => {
         const { clock } = this.services;
         const time = { nowMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
-        this.tally.changeState((tally) => countRequest(tally, request, outcome, time));
+        this.statistics.changeState((statistics) =>
+          countRequest(statistics, request, outcome, time),
+        );
         this.events.emit('request', request, outcome);
       });
     }

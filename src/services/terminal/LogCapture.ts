@@ -1,4 +1,4 @@
-import { formatCaptureLine } from '../../models/terminal/captureLine';
+import { formatCaptureLine } from '../../models/terminal/logText';
 import { describeLink } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import type { StorageFailure } from '../recording/recordingEnd';

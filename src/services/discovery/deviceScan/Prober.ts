@@ -5,8 +5,8 @@ import {
   type PlannedProbe,
   type ScanTiming,
 } from '../../../models/discovery/scanPlan';
+import { FrameReader } from '../../bus/FrameReader';
 import { waitForDelay } from '../../timers';
-import { FrameReader } from '../FrameReader';
 import type { ScanContext } from '../ScanRunner';
 import { ProbeTracker, type ProbeListener } from './ProbeTracker';
 

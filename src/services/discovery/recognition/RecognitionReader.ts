@@ -8,6 +8,7 @@ import {
 } from '../../../modbus/pdu/addressRange';
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
 import { ADDRESS_COUNT, MAX_READ_REGISTER_COUNT } from '../../../modbus/pdu/limits';
+import { SERVER_ID_FUNCTION_CODE } from '../../../modbus/pdu/request';
 import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
 import { PROBE_READS } from '../../../models/discovery/scanPlan';
 import { readDeviceIdentification } from '../../bus/readDeviceIdentification';
@@ -84,7 +85,12 @@ export class RecognitionReader implements DeviceReader {
     const objectsById = new Map(
       [...basic.objects, ...regular.objects].map((object) => [object.id, object]),
     );
-    const result = await sendRequest({ slaveId, fc: 'custom', functionCode: 17, data: [] });
+    const result = await sendRequest({
+      slaveId,
+      fc: 'custom',
+      functionCode: SERVER_ID_FUNCTION_CODE,
+      data: [],
+    });
     return {
       objects: [...objectsById.values()],
       serverId: Uint8Array.from(result.status === 'ok' ? result.data.slice(1) : []),

@@ -1,8 +1,8 @@
 import { MAX_PDU_LENGTH } from '../../../modbus/pdu/limits';
 import type { BusConfig } from '../../../models/schema/serialConfig';
+import { FrameReader } from '../../bus/FrameReader';
 import type { BusServices } from '../../BusServices';
 import { waitForDelay } from '../../timers';
-import { FrameReader } from '../FrameReader';
 
 type DetectionServices = Pick<BusServices, 'clock' | 'connection'>;
 

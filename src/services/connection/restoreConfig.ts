@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../platform/EventSource';
-import type { Connection } from '../connection/Connection';
-import { getBusConfig, hasBusConfig, type ConnectionState } from '../connection/connectionState';
+import type { Connection } from './Connection';
+import { getBusConfig, hasBusConfig, type ConnectionState } from './connectionState';
 
 /** Returns the port to the settings in previous, unless another device has been opened since. */
 export async function restoreConfig(

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RepeatTally } from '../../models/builder/repeatTally';
+import type { RepeatCounts } from '../../models/builder/repeatCounts';
 import { describeOutcome } from '../../models/text/describeResult';
 import { formatTime } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 
 /** The counts of a repeat and its last failure, which the next good response would hide. */
-export function RepeatTallyView({ tally }: { tally: RepeatTally }): ReactElement {
-  const { sentCount, goodCount, failedCount, lastFailure } = tally;
+export function RepeatCountsView({ repeatCounts }: { repeatCounts: RepeatCounts }): ReactElement {
+  const { sentCount, successCount, failedCount, lastFailure } = repeatCounts;
   return (
-    <View style={styles.tally}>
+    <View style={styles.repeatCounts}>
       <View style={styles.counts}>
         <StatusLabel icon="repeat" text={`${sentCount} sent`} />
-        <StatusLabel icon="check-circle-outline" text={`${goodCount} good`} />
+        <StatusLabel icon="check-circle-outline" text={`${successCount} good`} />
         <StatusLabel
           icon="alert-circle-outline"
           text={`${failedCount} failed`}
@@ -31,6 +31,6 @@ export function RepeatTallyView({ tally }: { tally: RepeatTally }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  tally: { gap: 2 },
+  repeatCounts: { gap: 2 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
 });

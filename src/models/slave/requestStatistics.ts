@@ -30,7 +30,7 @@ export interface RequestRow {
   lastEpochMs: number;
 }
 
-export interface RequestTally {
+export interface RequestStatistics {
   /** In the order of their first requests. */
   rows: RequestRow[];
   requestCount: number;
@@ -38,7 +38,7 @@ export interface RequestTally {
   exceptionCount: number;
 }
 
-export const EMPTY_REQUEST_TALLY: RequestTally = {
+export const EMPTY_REQUEST_STATISTICS: RequestStatistics = {
   rows: [],
   requestCount: 0,
   okCount: 0,
@@ -54,17 +54,17 @@ function limitRows(rows: RequestRow[]): RequestRow[] {
 }
 
 export function countRequest(
-  tally: RequestTally,
+  statistics: RequestStatistics,
   request: ModbusRequest,
   outcome: ServeOutcome,
   { nowMs, epochMs }: { nowMs: number; epochMs: number },
-): RequestTally {
+): RequestStatistics {
   const key = [
     request.slaveId,
     getFunctionCode(request),
     ...listAccesses(request).map(getRangeKey),
   ].join(':');
-  const previous = tally.rows.find((row) => row.key === key);
+  const previous = statistics.rows.find((row) => row.key === key);
   const exceptionIncrement = Number(outcome.status === 'exception');
   const newRow = {
     key,
@@ -78,11 +78,11 @@ export function countRequest(
   };
   return {
     rows: previous
-      ? tally.rows.map((row) => (row === previous ? newRow : row))
-      : limitRows([...tally.rows, newRow]),
-    requestCount: tally.requestCount + 1,
-    okCount: tally.okCount + Number(outcome.status === 'ok'),
-    exceptionCount: tally.exceptionCount + exceptionIncrement,
+      ? statistics.rows.map((row) => (row === previous ? newRow : row))
+      : limitRows([...statistics.rows, newRow]),
+    requestCount: statistics.requestCount + 1,
+    okCount: statistics.okCount + Number(outcome.status === 'ok'),
+    exceptionCount: statistics.exceptionCount + exceptionIncrement,
   };
 }
 
