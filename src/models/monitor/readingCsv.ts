@@ -1,6 +1,6 @@
 import { sortDistinctNumbers } from '../lists/numberLists';
 import type { RegisterDef } from '../schema/register';
-import type { AddressNotation } from '../text/address';
+import { describeAddress, type AddressNotation } from '../text/address';
 import { formatHeader, formatRow, formatTextCell } from '../text/csvRows';
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
@@ -10,8 +10,18 @@ import type { RegisterReading } from './reading';
 
 const STATISTIC_NAMES = ['minimum', 'average', 'maximum'];
 
-function getColumnTitle(register: RegisterDef, notation: AddressNotation): string {
-  return getQualifiedName(register, notation) + (register.unit && ` (${register.unit})`);
+/** Maps repeat a label in several groups, so a title that is not unique gets its address. */
+function createColumnTitles(registers: RegisterDef[], notation: AddressNotation): string[] {
+  const titles = registers.map(
+    (register) => getQualifiedName(register, notation) + (register.unit && ` (${register.unit})`),
+  );
+  const countsByTitle = new Map<string, number>();
+  titles.forEach((title) => countsByTitle.set(title, (countsByTitle.get(title) ?? 0) + 1));
+  return titles.map((title, index) =>
+    countsByTitle.get(title) === 1
+      ? title
+      : `${title} · ${describeAddress(registers[index], notation)}`,
+  );
 }
 
 function formatReadingCell(register: RegisterDef, reading: RegisterReading | null): string {
@@ -27,7 +37,7 @@ function formatReadingCell(register: RegisterDef, reading: RegisterReading | nul
 }
 
 export function formatRecordingHeader(registers: RegisterDef[], notation: AddressNotation): string {
-  return formatHeader(registers.map((register) => getColumnTitle(register, notation)));
+  return formatHeader(createColumnTitles(registers, notation));
 }
 
 /** A cell is empty if getReading returns null, or a reading that failed or is unavailable. */
@@ -45,8 +55,9 @@ export function formatTrendCsv(
   { window, startMs, series }: Trend,
   notation: AddressNotation,
 ): string {
-  const titles = series.flatMap(({ register }) =>
-    STATISTIC_NAMES.map((name) => `${getColumnTitle(register, notation)} ${name}`),
+  const registers = series.map(({ register }) => register);
+  const titles = createColumnTitles(registers, notation).flatMap((title) =>
+    STATISTIC_NAMES.map((name) => `${title} ${name}`),
   );
   const indices = sortDistinctNumbers(
     series.flatMap(({ buckets }) => buckets.map(({ index }) => index)),

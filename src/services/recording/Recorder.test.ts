@@ -38,6 +38,27 @@ it('starts with a byte order mark and escaped labels', async () => {
   expect(getLines()[0]).toBe(`\uFEFFTime,'=1+1 (°C),"<b>, ""x""",Slave 2: Holding register 7`);
 });
 
+it('adds the address to column titles that are equal', async () => {
+  const { pollWords, getLines } = await startRecording([
+    { label: 'Current', unit: 'A' },
+    { label: 'Current', unit: 'A', address: 1 },
+  ]);
+  await pollWords(0);
+  expect(getLines()[0]).toBe(
+    '\uFEFFTime,Current (A) · Holding register 0,Current (A) · Holding register 1',
+  );
+});
+
+it('includes a read-once value that was read before it started', async () => {
+  const { pollWords, recorder, platform } = await startMonitorServices([{ readMode: 'once' }, 1]);
+  await pollWords([7, 8]);
+
+  recorder.start('zeroBased');
+  await platform.fakeClock.advanceTime(3000);
+
+  expect(Object.values(platform.recordingFiles.getTexts()).join()).toContain(',7,8\r\n');
+});
+
 it('stamps each row with the ISO 8601 time of its cycle, with an offset', async () => {
   const { pollWords, clock, getLines, stopAndGetRows } = await startRecording();
   await pollWords(0);

@@ -69,6 +69,8 @@ export class RecordingSession {
     for (const details of eventLog.listOngoingDetails()) {
       this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
     }
+    // A row has only the readings of its cycle, so these values must be read again.
+    readingFeed.expireValues(({ readMode }) => readMode === 'once');
     this.subscriptions = [
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
