@@ -3,7 +3,9 @@ const KEPT_END_LENGTH = 10;
 
 /** Returns text with an ellipsis in place of its middle, if it is longer than maxLength. */
 export function shortenText(text: string, maxLength: number): string {
-  return text.length > maxLength
-    ? `${text.slice(0, maxLength - KEPT_END_LENGTH - 1)}…${text.slice(-KEPT_END_LENGTH)}`
+  const characters = [...text];
+  const start = characters.slice(0, maxLength - KEPT_END_LENGTH - 1).join('');
+  return characters.length > maxLength
+    ? `${start}…${characters.slice(-KEPT_END_LENGTH).join('')}`
     : text;
 }

@@ -71,14 +71,17 @@ it.each([
   expect(getResult(services)).toEqual(['unchecked', 'Not live']);
 });
 
-it('does not pass its own reading after a disconnection', async () => {
+it.each([
+  ['a disconnection', ({ connection }) => connection.disconnect()],
+  ['Listen has taken the bus', ({ sniffer }) => sniffer.start()],
+])('does not pass its own reading after %s', async (_name, interrupt) => {
   const services = await startMonitorServices([PRESSURE]);
-  const { platform, profile, connection } = services;
+  const { platform, profile } = services;
   const reader = new ReportReader(services);
   await services.pollWords(4);
   await platform.fakeClock.runUntilSettled(reader.readRegisters(profile, profile.registers));
 
-  await platform.fakeClock.runUntilSettled(connection.disconnect());
+  await platform.fakeClock.runUntilSettled(interrupt(services));
 
   const { checks } = captureReport(services, profile, undefined, reader.getState().lastRead);
   expect(checks).toMatchObject([{ outcome: 'unchecked', reason: 'Not live' }]);

@@ -10,7 +10,7 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReportRead } from './ReportReader';
 import type { WriteHistoryStore } from './WriteHistoryStore';
 
-interface ReportSources extends Pick<BusServices, 'clock' | 'connection'> {
+interface ReportSources extends Pick<BusServices, 'clock' | 'connection' | 'requestQueue'> {
   readingFeed: ReadingFeed;
   eventLog: EventLog;
   writeHistoryStore: WriteHistoryStore;
@@ -31,14 +31,16 @@ function selectEntry(first: Entry, second: Entry): Entry {
 
 /** Monitor's readings and lastRead are used only if they are of this version of profile. */
 export function captureReport(
-  { clock, connection, readingFeed, eventLog, writeHistoryStore }: ReportSources,
+  { clock, connection, requestQueue, readingFeed, eventLog, writeHistoryStore }: ReportSources,
   profile: Profile,
   scope = FULL_SCOPE,
   lastRead: ReportRead | null = null,
 ): Report {
   const feed = readingFeed.getProfile() === profile ? readingFeed : null;
   const read = lastRead?.profile === profile ? lastRead : null;
-  const isReadLive = read?.connection === connection.getState();
+  // Under a bus lock the registers cannot be read anew, so lastRead may be of any age.
+  const isReadLive =
+    read?.connection === connection.getState() && requestQueue.lockPurpose.getState() === null;
   const isFeedLive = feed?.getState().status === 'running';
   const registers = selectRegisters(profile, scope);
   const isScopeRead = registers
