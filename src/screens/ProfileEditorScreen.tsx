@@ -1,8 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 
 import { SAVE_BUTTON } from '../components/common/buttonPresets';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
@@ -49,6 +50,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   const [fields, setFields] = useRetainedState('fields', initialProfile);
   const [list, dispatch] = useRegisterList(initialProfile.registers, params.editedRegister);
   const isSavedRef = useRef(false);
+  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
 
   const { registers, movingRegister } = list;
   const { slaveId } = fields;
@@ -60,6 +62,8 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
   const name = draft.name.trim() || defaultName;
   const isNameUsed = otherProfiles.some((profile) => profile.name === name);
   const isNew = 'draft' in params;
+  // The status bar can open Act as device above this screen, and that can add registers.
+  const hasNewerVersion = !isNew && !profiles.includes(initialProfile);
   const isPrefilled = isNew && initialProfile.registers.length > 0;
   const isFull = registers.length >= MAX_PROFILE_REGISTER_COUNT;
   // The register editor has already checked each register.
@@ -107,6 +111,8 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
     }
   }
 
+  const requestSave = (): void => recordingGuard.confirmEdit(draft, handleSave);
+
   return (
     <Screen
       title={isNew ? 'New profile' : 'Edit profile'}
@@ -142,9 +148,18 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
             {
               ...SAVE_BUTTON,
               disabled: !isValid,
-              onPress: () => recordingGuard.confirmEdit(draft, handleSave),
+              onPress: hasNewerVersion ? () => setIsConfirmingReplace(true) : requestSave,
             },
           ]}
+        />
+      )}
+      {isConfirmingReplace && (
+        <ConfirmDialog
+          title="Replace the newer version?"
+          message="This profile was changed on another screen after you opened it here. Saving undoes those changes."
+          confirmLabel="Replace"
+          onConfirm={requestSave}
+          onDismiss={() => setIsConfirmingReplace(false)}
         />
       )}
       <DiscardGuard

@@ -15,10 +15,19 @@ import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
 import { layout } from '../constants/layout';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
+import { countWrites } from '../models/report/writeHistory';
 import type { Profile } from '../models/schema/profile';
+import type { WriteHistory } from '../models/schema/writeHistory';
 import { formatCount } from '../models/text/countText';
 
 type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
+
+function describeDeletion({ registers }: Profile, { records }: WriteHistory): string {
+  const text = `The profile and its ${formatCount(registers.length, 'register')} will be removed from this phone.`;
+  return records.length === 0
+    ? text
+    : `${text} So will its list of ${formatCount(countWrites(records), 'write')} for the report, which no backup has.`;
+}
 
 function ProfilesHeading({ count }: { count: number }): ReactElement {
   const navigation = useNavigation();
@@ -38,7 +47,7 @@ function ProfilesHeading({ count }: { count: number }): ReactElement {
 
 export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
-  const { recordingGuard } = useServices();
+  const { recordingGuard, writeHistoryStore } = useServices();
   const dispatch = useProfilesDispatch();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -79,7 +88,10 @@ export function ProfilesScreen(): ReactElement {
       {dialog?.kind === 'delete' && (
         <ConfirmDialog
           title={`Delete ${dialog.profile.name}?`}
-          message={`The profile and its ${formatCount(dialog.profile.registers.length, 'register')} will be removed from this phone.`}
+          message={describeDeletion(
+            dialog.profile,
+            writeHistoryStore.getHistory(dialog.profile.id),
+          )}
           confirmLabel="Delete"
           onConfirm={() =>
             recordingGuard.confirmDelete(dialog.profile, () =>

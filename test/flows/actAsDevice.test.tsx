@@ -18,7 +18,7 @@ import {
   restartApp,
   runAction,
 } from '../helpers/screens/app';
-import { openMonitor } from '../helpers/screens/monitor';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile([{ label: 'Temperature', dataType: 'int16', scale: 0.1, unit: '°C' }]);
 const READ = createRtuFrame('01 03 0000 0001');
@@ -216,4 +216,26 @@ it('sets a text that fits its registers', async () => {
   await pressControl('Set');
 
   expect(getControl('Serial, SN12')).toBeVisible();
+});
+
+it('replaces a set value with Monitor’s last reading', async () => {
+  await startMonitor(PROFILE);
+  await pressControls('Back', 'More for Boiler', 'Act as this device', 'Temperature, 25.3 °C');
+  await enterText('Value', '1');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use the last readings');
+
+  expect(getControl('Temperature, 25.3 °C')).toBeVisible();
+});
+
+it('asks before an open editor overwrites registers that were added meanwhile', async () => {
+  const platform = await startAnswering();
+  await sendAsMaster(platform, createRtuFrame('01 03 0009 0001'));
+  await pressControls('Back', /^Edit/, /^Acting as slave 1/, 'Show the requests');
+  await pressControls(/^Add these registers/, 'Back');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Replace the newer version?')).toBeOnTheScreen();
 });

@@ -75,3 +75,13 @@ it('lists a change of the slave ID under the old ID', async () => {
   expect(screen.getByText('Slave ID: 11')).toBeVisible();
   expect(screen.getByText(/ · Slave 1$/)).toBeVisible();
 });
+
+it('says that deleting a profile also deletes its writes', async () => {
+  await openMonitor(PROFILE);
+  await pressControlsAndWait('Start polling');
+  await pressControlsAndWait('Switch Pump', 'Write');
+
+  await pressControls('Close', 'Back', /^Delete/);
+
+  expect(screen.getByText(/its list of 1 write\b/)).toBeOnTheScreen();
+});

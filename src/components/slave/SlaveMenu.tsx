@@ -35,7 +35,7 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
       icon: 'gauge',
       disabled: !hasReadings,
       onPress: () => {
-        slaveValueStore.setValues(profile, slaveValueStore.listLastReadings(profile));
+        slaveValueStore.loadLastReadings(profile);
         confirmSave('Values set from the last readings.');
       },
     },
