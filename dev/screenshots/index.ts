@@ -7,7 +7,7 @@ import { enterText, pressControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.argv[2] ?? path.resolve(__dirname, '../../docs/images');
 const SERVER_PORT = 8099;
-const VIEWPORT = { width: 390, height: 800 };
+const VIEWPORT = { width: 390, height: 844 };
 /** Fills most of the one-minute chart. */
 const TREND_DURATION_MS = 50_000;
 /** Covers a read of the drive's 1,901 settings on a busy machine. */
@@ -56,24 +56,13 @@ async function captureBuilder(page: Page): Promise<void> {
 }
 
 async function captureRecognition(page: Page): Promise<void> {
-  await pressControls(page, 'Find devices', 'What is this device?');
-  await enterText(page, 'Slave ID', '2');
-  await pressControls(page, 'Start');
+  await pressControls(page, 'Find devices', 'What is this device?', 'Start');
   await waitForText(page, 'Not your device?');
   await captureScreen(page, 'recognition');
-  await pressControls(page, 'Back', 'Back');
 }
 
 async function captureMonitor(page: Page): Promise<void> {
-  await pressControls(
-    page,
-    'Profiles tab',
-    'Add profile',
-    'From a template',
-    /SDM630/,
-    'Create profile',
-    'Start polling',
-  );
+  await pressControls(page, /^Monitor: Eastron SDM630/);
   await page.waitForTimeout(TREND_DURATION_MS);
   await captureScreen(page, 'monitor');
   await pressControls(
@@ -93,12 +82,13 @@ async function captureListen(page: Page): Promise<void> {
   await pressSimulatorControl(page, 'Meter master on CP2102');
   await pressControls(page, 'Modbus tab', 'Listen', 'Start');
   await waitForText(page, 'Slave 3: No response');
+  await page.waitForTimeout(1500);
   await captureScreen(page, 'listen');
 }
 
 /** Stands in for the absent meter that Listen has found. */
 async function captureActAsDevice(page: Page): Promise<void> {
-  await pressControls(page, 'Show slave 3', 'Act as this device, slave 3', 'Eastron SDM630');
+  await pressControls(page, 'Show slave 3', 'Act as this device, slave 3', 'Eastron SDM120');
   await pressControls(page, 'Start answering', 'View: Requests');
   await waitForText(page, /^3 times/);
   await captureScreen(page, 'act-as-device');
@@ -117,7 +107,8 @@ async function captureDeviceScan(page: Page): Promise<void> {
 async function captureDrive(page: Page): Promise<void> {
   await pressSimulatorControl(page, 'Whole drive map');
   await pressControls(page, 'Profiles tab', 'Monitor Simulated drive', 'Start polling');
-  await page.waitForTimeout(3000);
+  await pressControls(page, 'Polling could be faster', 'Not now');
+  await page.waitForTimeout(2000);
   await captureScreen(page, 'drive');
   await pressControls(page, 'Stop polling');
 }

@@ -12,7 +12,7 @@ type Props = StaticScreenProps<{ profileId: string }>;
 export function ChangeLinkScreen({ route }: Props): ReactElement {
   const profile = useMonitoredProfile(route.params.profileId);
   return (
-    <Screen title="ID and baud" headerAction={<LinkChangesMenu />}>
+    <Screen title="ID and baud rate" headerAction={<LinkChangesMenu />}>
       {profile ? <LinkChangeView profile={profile} /> : <DeletedProfileState />}
     </Screen>
   );

@@ -130,7 +130,7 @@ it('offers to read across gaps when a cycle overruns the interval', async () => 
     buildProfile([0, 2, 4, 6, 8, 10, 12, 14], { slaveId: 3, pollMs: 200 }),
   );
 
-  await pressControl('Slower than the poll interval');
+  await pressControl('Polling could be faster');
   await pressControl('Read across gaps');
   await advanceTime(500);
 

@@ -92,7 +92,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
 
   function listActions(): AppButtonProps[] {
     const changeAction = {
-      label: 'New values',
+      label: 'Change a device',
       disabled,
       onPress: () => setOpenDraft(createDraft()),
     };
@@ -101,7 +101,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     }
     return latestChange
       ? [
-          { ...changeAction, variant: 'outlined' },
+          { ...changeAction, label: 'New values', variant: 'outlined' },
           {
             label: 'Next device',
             disabled,

@@ -71,15 +71,17 @@ export function ListCard({
       </View>
       {children ? <View style={styles.details}>{children}</View> : null}
       {actions && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <AppButton
-              key={action.label}
-              variant="text"
-              accessibilityLabel={`${action.label} ${title}`}
-              {...action}
-            />
-          ))}
+        <View style={styles.footer}>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <AppButton
+                key={action.label}
+                variant="text"
+                accessibilityLabel={`${action.label} ${title}`}
+                {...action}
+              />
+            ))}
+          </View>
         </View>
       )}
     </View>
@@ -110,12 +112,12 @@ const styles = StyleSheet.create({
   metadata: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   trailing: { paddingRight: 8 },
   details: { paddingHorizontal: 20, paddingBottom: 15, gap: 8 },
+  footer: { marginHorizontal: 12, borderTopWidth: 1, borderTopColor: colors.divider },
+  // In landscape, maxWidth keeps the last action from under the AddButton.
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginHorizontal: 12,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    maxWidth: 400,
   },
 });

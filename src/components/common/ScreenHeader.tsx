@@ -95,11 +95,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   tallBar: { minHeight: 56 },
-  start: { flexShrink: 1 },
+  // The high factor makes a long title take the empty space beside Back before it is cut.
+  start: { flexShrink: 10_000, minWidth: layout.touchTarget },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   title: {
-    flex: 1,
-    minWidth: 2 * layout.touchTarget,
+    flexGrow: 1,
+    flexShrink: 1,
     textAlign: 'center',
     fontSize: 20,
     lineHeight: 28,

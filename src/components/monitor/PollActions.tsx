@@ -28,7 +28,7 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
     ? {
         ...STOP_BUTTON,
         // With the longer word the two buttons wrap, and hide the values.
-        label: isListening ? 'Stop' : 'Stop polling',
+        label: isListening || isRecording ? 'Stop' : 'Stop polling',
         accessibilityLabel: `Stop ${activity}`,
         onPress: () => recordingGuard.confirmEnd(stopFeed),
       }

@@ -38,7 +38,8 @@ export function PollSummary({
   const { cycleMs, sentCount, successCount, errorCount } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const slavesText = useMemo(() => describeSlaves(listSlaveIds(profile)).toLowerCase(), [profile]);
-  const cycleText = cycleMs === null ? '' : ` · cycle ${cycleMs} ms`;
+  // The no-break spaces keep the cycle time on one line.
+  const cycleText = cycleMs === null ? '' : ` · cycle\u00A0${cycleMs}\u00A0ms`;
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>

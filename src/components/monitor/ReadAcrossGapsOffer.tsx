@@ -32,8 +32,8 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   return (
     <NoticeLine
       severity="info"
-      title="Slower than the poll interval"
-      message={`Reading across gaps needs ${formatCount(acrossGapsCycle.requestCount, 'request')} instead of ${currentCycle.requestCount}, about ${acrossGapsCycle.cycleMs} ms. It also reads unlisted addresses, and a few devices clear a register when it is read.`}
+      title="Polling could be faster"
+      message={`The registers do not all fit the poll interval. Reading across gaps needs ${formatCount(acrossGapsCycle.requestCount, 'request')} instead of ${currentCycle.requestCount}, about ${acrossGapsCycle.cycleMs} ms. It also reads unlisted addresses, and a few devices clear a register when it is read.`}
       actions={[
         { label: 'Not now', color: 'textSecondary', onPress: () => setIsDeclined(true) },
         { label: 'Read across gaps', onPress: () => saveProfile(acrossGapsProfile) },
