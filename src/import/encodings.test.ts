@@ -3,7 +3,7 @@ import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 
 import { findEncodingCandidates } from './encodings';
 
-it('detects the encoding if the likely ones give the same text', () => {
+it('detects the encoding if all likely encodings decode to the same text', () => {
   const text = `${'The temperature in the tank,100,int16,C\n'.repeat(30)}Outlet,1,int16,°C\n`;
   expect(findEncodingCandidates(Buffer.from(text, 'latin1')).detectedEncoding).toBe('windows-1252');
 });
@@ -12,11 +12,14 @@ it.each([
   ['windows-1251', 'Напряжение', createSinglebyteEncoder],
   ['gb18030', '温度', createMultibyteEncoder],
   ['euc-kr', '온도', createMultibyteEncoder],
-])('offers a line in %s for a short table with one such word', (encoding, label, createEncoder) => {
-  const bytes = createEncoder(encoding)(`Name,Address,Type\n${label},0,u16\nPressure,1,u16`);
-  const { detectedEncoding, exampleLines } = findEncodingCandidates(bytes);
-  expect([detectedEncoding, exampleLines.get(encoding)]).toEqual([undefined, `${label},0,u16`]);
-});
+])(
+  'offers a sample line in %s for a short table with one non-ASCII word',
+  (encoding, label, createEncoder) => {
+    const bytes = createEncoder(encoding)(`Name,Address,Type\n${label},0,u16\nPressure,1,u16`);
+    const { detectedEncoding, exampleLines } = findEncodingCandidates(bytes);
+    expect([detectedEncoding, exampleLines.get(encoding)]).toEqual([undefined, `${label},0,u16`]);
+  },
+);
 
 it('asks about a file that is too large for detection', () => {
   const bytes = Buffer.from('Volume,100,int16,m³\n'.repeat(6000), 'latin1');

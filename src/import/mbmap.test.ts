@@ -93,7 +93,7 @@ it.each([
 it.each([
   [{ mbmap: 3 }, 'mbmap version 3'],
   [{ word_order: 'middle' }, 'word_order'],
-])('refuses a map with %j', (fields, cause) => {
+])('rejects a map with %j', (fields, cause) => {
   expect(() => importMap({}, fields)).toThrow(cause);
 });
 
@@ -113,7 +113,7 @@ it('skips a register whose scale factor is in another table', () => {
   expect(importMap({}, { registers }).skippedRows).toMatchObject([{ label: 'Power' }]);
 });
 
-it('refuses a map whose shared enum would make a huge profile', () => {
+it('rejects a map whose shared enum expands beyond the size limit', () => {
   const fault = Object.fromEntries(Array.from({ length: 5000 }, (_, code) => [code, 'Fault']));
   const register = { name: 'Fault', area: 'input', address: 0, type: 'uint16', enum: 'fault' };
   const fields = { enums: { fault }, registers: new Array(1000).fill(register) };

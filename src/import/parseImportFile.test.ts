@@ -54,7 +54,7 @@ describe('refusals', () => {
     ['a backup', '{"version": 1, "profiles": []}', 'Restore in Settings'],
     ['20,001 rows', createTable(20_001), 'more than 20000 rows'],
     ['201 columns', `Flow${',1'.repeat(200)}`, 'more than 200 columns'],
-  ])('refuses %s with the cause', (_, text, cause) => {
+  ])('rejects %s with the cause', (_, text, cause) => {
     expect(() => importText(text)).toThrow(cause);
   });
 
@@ -67,7 +67,7 @@ describe('refusals', () => {
     expect(findFileSizeError(5_242_880, 5)).toBeNull();
   });
 
-  it('refuses a file one byte over the size limit', () => {
+  it('rejects a file one byte over the size limit', () => {
     expect(findFileSizeError(5_242_881, 5)).toBe('This file is larger than the limit of 5 MB.');
   });
 });

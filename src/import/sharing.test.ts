@@ -14,18 +14,18 @@ function removeIds(registers) {
 }
 
 describe('JSON', () => {
-  it.each(PROFILES)('imports $name back identically', (profile) => {
+  it.each(PROFILES)('round-trips $name unchanged', (profile) => {
     const imported = importText(formatProfileJson(profile));
     expect({ ...imported.profile, registers: imported.registers }).toEqual(profile);
   });
 
-  it('gives new IDs to registers that share one', () => {
+  it('assigns new IDs to registers with duplicate IDs', () => {
     const register = createRegister({ id: 'a' });
     const text = formatProfileJson({ ...PROFILES[0], registers: [register, register] });
     expect(importText(text).registers).toMatchObject([{ id: 'row-1' }, { id: 'row-2' }]);
   });
 
-  it('refuses a later format version', () => {
+  it('rejects a later format version', () => {
     expect(() => importText('{"version": 3, "registers": []}')).toThrow(
       'newer version of Twinlead',
     );
@@ -39,19 +39,19 @@ describe('JSON', () => {
 });
 
 describe('CSV', () => {
-  it.each(PROFILES)('imports $name back to the same registers', ({ registers }) => {
+  it.each(PROFILES)('round-trips the registers of $name', ({ registers }) => {
     expect(removeIds(importText(formatProfileCsv({ slaveId: 1, registers })).registers)).toEqual(
       removeIds(registers),
     );
   });
 
-  it('states the slave ID of the profile', () => {
+  it('includes the slave ID of the profile', () => {
     const text = formatProfileCsv({ ...PROFILES[0], slaveId: 7 });
     expect(importText(text).converter.commonSlaveId).toBe(7);
   });
 
   it.each(['=SUM(A1)', '+24 V', '-5 V', '@home', "'quoted'"])(
-    'keeps the label %s as text',
+    'escapes the label %s as text',
     (label) => {
       const text = formatProfileCsv({
         slaveId: 1,
@@ -62,7 +62,7 @@ describe('CSV', () => {
     },
   );
 
-  it('imports any valid registers back unchanged', () => {
+  it('round-trips arbitrary valid registers unchanged', () => {
     const text = fc.oneof(
       fc.string(),
       fc.string({ unit: 'grapheme', maxLength: 4 }),

@@ -52,7 +52,7 @@ it('reads the chosen sheet', async () => {
   expect(convertAllRows(converter)).toMatchObject([{ register: { label: 'Speed' } }]);
 });
 
-it('takes the table from a sheet that is named after it', async () => {
+it('reads the table from the sheet name', async () => {
   const converter = await createConverter(createWorkbook({ 'Input registers': METER_ROWS }));
   expect(convertAllRows(converter)).toMatchObject([{ register: { fc: 4 } }]);
 });
@@ -79,6 +79,6 @@ it.each([
   ['another ZIP archive', () => zipSync({ 'a.txt': new Uint8Array(1) }), 'not an Excel workbook'],
   ['a workbook of prose', () => createWorkbook({ Cover: [['Manual']] }), 'No register addresses'],
   ['21 MB unpacked', () => zipSync({ 'a.xml': new Uint8Array(21 << 20) }), 'limit of 20 MB'],
-])('refuses %s', async (_, createBytes, cause) => {
+])('rejects %s', async (_, createBytes, cause) => {
   expect((await openImportFile({ name: 'map.xlsx', bytes: createBytes() })).error).toContain(cause);
 });

@@ -88,7 +88,7 @@ describe.each([
     ['scan', 10_000],
     ['connect', PERIPHERAL_ID],
   ])('%s', (method, argument) => {
-    it('rejects when permission is refused', async () => {
+    it('rejects when permission is denied', async () => {
       subject.denyPermission();
       await expectTransportError(clock, bleSerial[method](argument), 'bluetoothPermissionDenied');
     });

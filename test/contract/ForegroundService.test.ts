@@ -79,14 +79,14 @@ describe.each([
     expect(subject.getNotification()).toBeNull();
   });
 
-  it('reports a refusal, and then ignores an update', async () => {
+  it('reports a denial, and then ignores an update', async () => {
     subject.setStartDenied(true);
     expect(await startService()).toBe(false);
     await subject.service.updateNotification(SECOND);
     expect(subject.getNotification()).toBeNull();
   });
 
-  it('starts after an earlier refusal', async () => {
+  it('starts after an earlier denial', async () => {
     subject.setStartDenied(true);
     await startService();
     subject.setStartDenied(false);

@@ -90,7 +90,7 @@ describe.each([
     await expectTransportError(clock, serialPort.open('ttyUSB0', CONFIG), 'deviceNotFound');
   });
 
-  it('opens on a retry after permission was refused', async () => {
+  it('opens on a retry after permission was denied', async () => {
     subject.setPermissionDenied(true);
     await expectTransportError(clock, serialPort.open(deviceId, CONFIG), 'usbPermissionDenied');
     subject.setPermissionDenied(false);

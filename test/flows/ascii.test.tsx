@@ -14,6 +14,7 @@ import {
   renderApp,
   restartApp,
 } from '../helpers/screens/app';
+import { sendRequest } from '../helpers/screens/builder';
 import { openMonitor } from '../helpers/screens/monitor';
 import { readSavedData } from '../helpers/services/storage';
 
@@ -26,17 +27,24 @@ describe.each([
   ['an adapter', () => connectUsbAdapter()],
   ['a BLE module', () => connectBleModule('HMSoft')],
 ])('on %s', (_name, connectDevice) => {
-  it('keeps ASCII across a restart, and not for another device', async () => {
-    await renderApp();
-    await connectDevice();
-    await selectAscii();
+  describe('after ASCII was selected and the app restarted', () => {
+    beforeEach(async () => {
+      await renderApp();
+      await connectDevice();
+      await selectAscii();
+      await restartApp();
+      await connectUsbAdapter('CP210x');
+    });
 
-    await restartApp();
-    await connectUsbAdapter('CP210x');
-    expect(screen.queryByText(/· ASCII$/)).toBeNull();
-    await connectDevice();
+    it('does not use ASCII for another device', () => {
+      expect(screen.queryByText(/· ASCII$/)).toBeNull();
+    });
 
-    expect(screen.getByText(/· ASCII$/)).toBeVisible();
+    it('uses ASCII for the same device', async () => {
+      await connectDevice();
+
+      expect(screen.getByText(/· ASCII$/)).toBeVisible();
+    });
   });
 
   it('applies the framing of the connection to an imported register map', async () => {
@@ -54,21 +62,32 @@ describe.each([
     expect(await readSavedData(platform, 'profiles')).toMatchObject([{ framing: 'ascii' }]);
   });
 
-  it('previews, sends and logs a request in ASCII', async () => {
-    await renderApp();
-    await connectDevice();
-    await selectAscii();
-    await openTab('Modbus');
-    await enterText('Slave ID', '4');
-    await enterText('Start address', '8451');
-    expect(screen.getByText(':040321030001D4<CR><LF>')).toBeVisible();
+  describe('a request in the Builder', () => {
+    beforeEach(async () => {
+      await renderApp();
+      await connectDevice();
+      await selectAscii();
+      await openTab('Modbus');
+      await enterText('Slave ID', '4');
+      await enterText('Start address', '8451');
+    });
 
-    await pressControl('Send');
-    await advanceTime(500);
+    it('is previewed as an ASCII frame', () => {
+      expect(screen.getByText(':040321030001D4<CR><LF>')).toBeVisible();
+    });
 
-    expect(getControl('Address 8451: 5000')).toBeVisible();
-    await openTab('Terminal');
-    expect(screen.getByText(/Slave 4, value 5000/)).toBeVisible();
+    it('shows the decoded response', async () => {
+      await sendRequest(500);
+
+      expect(getControl('Address 8451: 5000')).toBeVisible();
+    });
+
+    it('logs the decoded response', async () => {
+      await sendRequest(500);
+      await openTab('Terminal');
+
+      expect(screen.getByText(/Slave 4, value 5000/)).toBeVisible();
+    });
   });
 });
 

@@ -21,19 +21,33 @@ async function startListening(platform = createFakePlatform()) {
   return platform;
 }
 
-it('listens in the background without rendering, and lets the screen turn off', async () => {
-  const { lifecycle, simulator, display } = await startListening();
+it('lets the screen turn off while it listens', async () => {
+  const { display } = await startListening();
+
   expect(display.isKeptAwake()).toBe(false);
+});
 
-  await runAction(() => lifecycle.enterBackground());
-  const commitCount = getCommitCount();
-  simulator.secondMaster.startPolling();
-  await advanceTime(30_000);
-  expect(getCommitCount()).toBe(commitCount);
+describe('traffic that arrives in the background', () => {
+  let platform, commitCount;
 
-  await runAction(() => lifecycle.enterForeground());
-  expect(screen.getAllByText(/^Slave 37, read /)[0]).toBeVisible();
-  expect(screen.queryByText('Keep Twinlead open')).toBeNull();
+  beforeEach(async () => {
+    platform = await startListening();
+    await runAction(() => platform.lifecycle.enterBackground());
+    commitCount = getCommitCount();
+    platform.simulator.secondMaster.startPolling();
+    await advanceTime(30_000);
+  });
+
+  it('causes no render', () => {
+    expect(getCommitCount()).toBe(commitCount);
+  });
+
+  it('is listed in the foreground, without a warning', async () => {
+    await runAction(() => platform.lifecycle.enterForeground());
+
+    expect(screen.getAllByText(/^Slave 37, read /)[0]).toBeVisible();
+    expect(screen.queryByText('Keep Twinlead open')).toBeNull();
+  });
 });
 
 it.each([
@@ -67,7 +81,7 @@ it('opens Listen when the notification launches a new Android activity', async (
   expect(getControl('Listen menu')).toBeVisible();
 });
 
-it('warns immediately that the screen stays on if Android refuses the service', async () => {
+it('warns immediately that the screen stays on if Android denies the service', async () => {
   const platform = createFakePlatform();
   platform.foregroundService.isStartDenied = true;
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../helpers/data/profiles';
 import { createMessage } from '../helpers/data/quickMessages';
-import { pressControl, renderApp } from '../helpers/screens/app';
+import { pressControl, pressControls, renderApp } from '../helpers/screens/app';
 import { formatBackup, readSavedData } from '../helpers/services/storage';
 
 const PING = createMessage('Ping', [{ payloadHex: '01' }]);
@@ -13,28 +13,37 @@ async function openBackup(platform, text) {
   await pressControl('Restore');
 }
 
-it('restores a backup on another phone beside its existing profiles', async () => {
-  const oldPhone = await renderApp({
-    profiles: [buildProfile([0])],
-    quickMessages: [PING],
-    settings: { logLimit: 700 },
-  });
-  await pressControl('Settings');
-  await pressControl('Back up');
-  screen.unmount();
+describe('a backup from another phone', () => {
+  let newPhone;
 
-  const newPhone = await renderApp({ profiles: [buildProfile([9], { name: 'Chiller' })] });
-  await openBackup(newPhone, oldPhone.shareSheet.sharedFiles[0].text);
-  expect(screen.getByText('Adds 1 profile: Boiler.')).toBeVisible();
-  expect(screen.getByText('Adds 1 quick message: Ping.')).toBeVisible();
-  await pressControl('Restore');
-  expect(screen.getByText('The backup was restored.')).toBeOnTheScreen();
-  expect(await readSavedData(newPhone, 'profiles')).toMatchObject([
-    { name: 'Chiller' },
-    { name: 'Boiler' },
-  ]);
-  expect(await readSavedData(newPhone, 'quickMessages')).toMatchObject([{ name: 'Ping' }]);
-  expect(await readSavedData(newPhone, 'settings')).toMatchObject({ logLimit: 700 });
+  beforeEach(async () => {
+    const oldPhone = await renderApp({
+      profiles: [buildProfile([0])],
+      quickMessages: [PING],
+      settings: { logLimit: 700 },
+    });
+    await pressControls('Settings', 'Back up');
+    screen.unmount();
+    newPhone = await renderApp({ profiles: [buildProfile([9], { name: 'Chiller' })] });
+    await openBackup(newPhone, oldPhone.shareSheet.sharedFiles[0].text);
+  });
+
+  it('is previewed with the items that it adds', () => {
+    expect(screen.getByText('Adds 1 profile: Boiler.')).toBeVisible();
+    expect(screen.getByText('Adds 1 quick message: Ping.')).toBeVisible();
+  });
+
+  it('is restored in addition to the existing profiles', async () => {
+    await pressControl('Restore');
+
+    expect(screen.getByText('The backup was restored.')).toBeOnTheScreen();
+    expect(await readSavedData(newPhone, 'profiles')).toMatchObject([
+      { name: 'Chiller' },
+      { name: 'Boiler' },
+    ]);
+    expect(await readSavedData(newPhone, 'quickMessages')).toMatchObject([{ name: 'Ping' }]);
+    expect(await readSavedData(newPhone, 'settings')).toMatchObject({ logLimit: 700 });
+  });
 });
 
 it.each([
@@ -57,24 +66,33 @@ it('keeps settings that the user has changed on this phone', async () => {
   expect(await readSavedData(platform, 'settings')).toMatchObject({ logLimit: 900 });
 });
 
-it('shows a damaged profile and its register, and restores the rest', async () => {
-  const platform = await renderApp();
-  const profiles = [
-    buildProfile([0, { label: 'Flow', dataType: 'float32' }]),
-    buildProfile([0], { name: 'Chiller' }),
-  ];
-  await openBackup(platform, formatBackup({ profiles }).replace('float32', 'float128'));
-  expect(screen.getByText('Cannot restore the profile “Boiler”')).toBeVisible();
-  expect(
-    screen.getByText('Register 2, “Flow”: The data type “float128” is not known.'),
-  ).toBeVisible();
+describe('a backup with a damaged profile', () => {
+  let platform;
 
-  await pressControl('Restore');
+  beforeEach(async () => {
+    platform = await renderApp();
+    const profiles = [
+      buildProfile([0, { label: 'Flow', dataType: 'float32' }]),
+      buildProfile([0], { name: 'Chiller' }),
+    ];
+    await openBackup(platform, formatBackup({ profiles }).replace('float32', 'float128'));
+  });
 
-  expect(
-    screen.getByText('The backup was restored, except for the profile “Boiler”.'),
-  ).toBeOnTheScreen();
-  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ name: 'Chiller' }]);
+  it('is previewed with that profile and its invalid register', () => {
+    expect(screen.getByText('Cannot restore the profile “Boiler”')).toBeVisible();
+    expect(
+      screen.getByText('Register 2, “Flow”: The data type “float128” is not known.'),
+    ).toBeVisible();
+  });
+
+  it('is restored without that profile', async () => {
+    await pressControl('Restore');
+
+    expect(
+      screen.getByText('The backup was restored, except for the profile “Boiler”.'),
+    ).toBeOnTheScreen();
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([{ name: 'Chiller' }]);
+  });
 });
 
 it('does not overwrite the settings of a newer version, and repeats the warning after a change', async () => {

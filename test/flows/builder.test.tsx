@@ -109,36 +109,54 @@ it('edits the last of 123 values on its own page', async () => {
   );
 });
 
-it('fills the form from its route parameter once, and keeps later edits across tabs', async () => {
-  await renderApp();
-  const { navigation } = screen.UNSAFE_root.find(
-    ({ props }) => props.route?.name === 'Tabs' && props.navigation,
-  ).props;
-  const request = { slaveId: 1, fc: 3, address: 107, quantity: 3, values: null };
+describe('a request in the route parameters', () => {
+  beforeEach(async () => {
+    await renderApp();
+    const { navigation } = screen.UNSAFE_root.find(
+      ({ props }) => props.route?.name === 'Tabs' && props.navigation,
+    ).props;
+    const request = { slaveId: 1, fc: 3, address: 107, quantity: 3, values: null };
+    await runAction(() => navigation.navigate('Tabs', { screen: 'Modbus', params: { request } }));
+  });
 
-  await runAction(() => navigation.navigate('Tabs', { screen: 'Modbus', params: { request } }));
-  expect(screen.getByText('01 03 00 6B 00 03 74 17')).toBeVisible();
-  await enterText('Quantity', '5');
-  await openTab('Quick');
-  await openTab('Modbus');
+  it('fills the form', () => {
+    expect(screen.getByText('01 03 00 6B 00 03 74 17')).toBeVisible();
+  });
 
-  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
+  it('does not overwrite a later edit when the tab is opened again', async () => {
+    await enterText('Quantity', '5');
+    await openTab('Quick');
+    await openTab('Modbus');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
+  });
 });
 
-it('repeats the original request through an edit and a rotation, until the tab is left', async () => {
-  const { serialPort } = await openConnectedBuilder();
-  await pressControl('Repeat');
-  await enterText('Interval', '200');
-  await pressControl('Start');
+describe('Repeat after an edit and a rotation', () => {
+  const EXPECTED_FRAMES = Array(3).fill('01 03 00 00 00 01 84 0A');
+  let serialPort;
 
-  await enterText('Quantity', '2');
-  await rotateScreen();
-  await advanceTime(500);
-  expect(screen.getByText('Repeating every 200 ms, without your changes')).toBeVisible();
-  await openTab('Quick');
-  await advanceTime(1000);
+  beforeEach(async () => {
+    ({ serialPort } = await openConnectedBuilder());
+    await pressControl('Repeat');
+    await enterText('Interval', '200');
+    await pressControl('Start');
+    await enterText('Quantity', '2');
+    await rotateScreen();
+    await advanceTime(500);
+  });
 
-  expect(serialPort.writes.getHexStrings()).toEqual(Array(3).fill('01 03 00 00 00 01 84 0A'));
+  it('continues with the original request', () => {
+    expect(screen.getByText('Repeating every 200 ms, without your changes')).toBeVisible();
+    expect(serialPort.writes.getHexStrings()).toEqual(EXPECTED_FRAMES);
+  });
+
+  it('stops when another tab is opened', async () => {
+    await openTab('Quick');
+    await advanceTime(1000);
+
+    expect(serialPort.writes.getHexStrings()).toEqual(EXPECTED_FRAMES);
+  });
 });
 
 it('mounts only the first rows of a 2000-coil response', async () => {

@@ -6,6 +6,7 @@ import {
   getControl,
   openTab,
   pressControl,
+  pressControls,
   renderApp,
   restartApp,
 } from '../helpers/screens/app';
@@ -37,19 +38,30 @@ it('finds a sensor with an unknown ID and baud rate, and saves a profile for it'
   ]);
 });
 
-it('restores the settings and saves nothing when the user leaves', async () => {
-  const { serialPort, display } = await openFindDevices('FTDI FT232R');
-  await pressControl('All baud rates and parities');
-  await pressControl('Start');
-  await advanceTime(2500);
+describe('Back during a search of all serial settings', () => {
+  let platform;
 
-  await pressControl('Back');
+  beforeEach(async () => {
+    platform = await openFindDevices('FTDI FT232R');
+    await pressControls('All baud rates and parities', 'Start');
+    await advanceTime(2500);
+    await pressControl('Back');
+  });
 
-  expect(serialPort.config).toMatchObject({ baudRate: 9600, parity: 'none' });
-  expect(display.isKeptAwake()).toBe(false);
-  await restartApp();
-  await connectUsbAdapter('FTDI FT232R');
-  expect(screen.getByText('Connected · USB FTDI FT232R · 9600 8N1')).toBeVisible();
+  it('restores the serial settings', () => {
+    expect(platform.serialPort.config).toMatchObject({ baudRate: 9600, parity: 'none' });
+  });
+
+  it('lets the screen turn off', () => {
+    expect(platform.display.isKeptAwake()).toBe(false);
+  });
+
+  it('does not persist the trial settings', async () => {
+    await restartApp();
+    await connectUsbAdapter('FTDI FT232R');
+
+    expect(screen.getByText('Connected · USB FTDI FT232R · 9600 8N1')).toBeVisible();
+  });
 });
 
 it('offers a search of all serial settings when no device answers', async () => {

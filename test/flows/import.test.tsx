@@ -29,26 +29,55 @@ async function openFile(platform, fileName, content) {
   await pressControl('From a file');
 }
 
-it('asks only what the file does not specify, then saves the registers', async () => {
-  const platform = await renderApp();
-  await openFile(platform, 'Heat pump.csv', HEAT_PUMP_BYTES);
-  expect(screen.getByText('What does the address “30001” mean?')).toBeVisible();
-  expect(screen.getByText('Reads address 30000')).toBeVisible();
-  expect(screen.getByText('Reads input register 0')).toBeVisible();
-  await pressControl('Modicon');
-  expect(getControl(/^Save/)).toBeDisabled();
-  await advanceTime(1000);
-  await pressControl('CD AB');
-  await pressControl('Show: Skipped (1)');
-  expect(screen.getByText('Line 7: Kennlinie')).toBeVisible();
-  expect(screen.getByText('The type “Tabelle” is not known')).toBeVisible();
-  await pressControl('Save 3 registers');
-  expect(await readSavedData(platform, 'profiles')).toMatchObject([
-    {
-      name: 'Heat pump',
-      registers: [{ fc: 4, address: 0, scale: 0.1 }, { address: 2, wordOrder: 'CD_AB' }, { fc: 3 }],
-    },
-  ]);
+describe('a file that specifies neither addressing nor word order', () => {
+  let platform;
+
+  async function answerQuestions() {
+    await pressControl('Modicon');
+    await advanceTime(1000);
+    await pressControl('CD AB');
+  }
+
+  beforeEach(async () => {
+    platform = await renderApp();
+    await openFile(platform, 'Heat pump.csv', HEAT_PUMP_BYTES);
+  });
+
+  it('asks for the addressing, with the address that each answer reads', () => {
+    expect(screen.getByText('What does the address “30001” mean?')).toBeVisible();
+    expect(screen.getByText('Reads address 30000')).toBeVisible();
+    expect(screen.getByText('Reads input register 0')).toBeVisible();
+  });
+
+  it('disables Save while a question is unanswered', async () => {
+    await pressControl('Modicon');
+
+    expect(getControl(/^Save/)).toBeDisabled();
+  });
+
+  it('lists a skipped row with its line number and reason', async () => {
+    await answerQuestions();
+    await pressControl('Show: Skipped (1)');
+
+    expect(screen.getByText('Line 7: Kennlinie')).toBeVisible();
+    expect(screen.getByText('The type “Tabelle” is not known')).toBeVisible();
+  });
+
+  it('saves the registers according to the answers', async () => {
+    await answerQuestions();
+    await pressControl('Save 3 registers');
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([
+      {
+        name: 'Heat pump',
+        registers: [
+          { fc: 4, address: 0, scale: 0.1 },
+          { address: 2, wordOrder: 'CD_AB' },
+          { fc: 3 },
+        ],
+      },
+    ]);
+  });
 });
 
 it('reads a field from the column that the user picks', async () => {
@@ -91,7 +120,7 @@ it('asks before leaving a preview with choices made', async () => {
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });
 
-it('refuses a file over 5 MB', async () => {
+it('rejects a file over 5 MB', async () => {
   await openFile(await renderApp(), 'Manual.pdf', new Uint8Array(6_000_000));
   expect(screen.getByText('This file is larger than the limit of 5 MB.')).toBeVisible();
 });
@@ -160,7 +189,7 @@ describe('sections', () => {
       ['Same for all 2 sections', 'Input registers'],
       [{ fc: 4 }, { fc: 4 }],
     ],
-  ])('takes the answers %j', async (names, expected) => {
+  ])('applies the answers %j', async (names, expected) => {
     const platform = await renderApp();
     await openFile(platform, 'Pump.csv', text);
     await pressControls(...names, 'Save 2 registers');
@@ -204,7 +233,7 @@ describe('rows to check', () => {
     );
   });
 
-  it('leaves them out at first', async () => {
+  it('excludes them by default', async () => {
     await pressControl('Save 1 register');
     expect(await readSavedRegisters(platform)).toMatchObject([{ label: 'Mode' }]);
   });
@@ -256,14 +285,14 @@ describe('with the sample workbook and the meter connected', () => {
     await pressControls('Energy meter', 'Modicon');
   });
 
-  it('shows the mains voltage beside the right word order only', async () => {
+  it('shows the mains voltage only beside the correct word order', async () => {
     await pressControl('Try on the device');
     await advanceTime(3000);
     expect(screen.getAllByText(/^Voltage L1: 2[23]\d\.\d+ V$/)).toHaveLength(1);
     expect(getControl('AB CD')).toHaveTextContent(/Voltage L1: 2[23]\d\.\d+ V/);
   });
 
-  it('removes the tried values when another choice changes', async () => {
+  it('removes the trial readings when another choice changes', async () => {
     await pressControl('Try on the device');
     await advanceTime(3000);
     await selectOption('Unit column', 'None');

@@ -101,9 +101,14 @@ it('asks for a selection from a map above the profile limit', async () => {
   expect(getControl(/^Save/)).toBeDisabled();
 });
 
-it('shows progress, and adds nothing after Cancel', async () => {
+it('shows progress while it adds a library', async () => {
   await startAdding();
+
   expect(screen.getByRole('progressbar', { name: /^Adding the library/ })).toBeVisible();
+});
+
+it('adds no library after Cancel', async () => {
+  await startAdding();
 
   await pressControl('Cancel');
   await advanceTime(1000);

@@ -52,16 +52,25 @@ it('lists the master’s write by label in Events', async () => {
   expect(screen.getByText('Master to slave 1, Parity and stop bits: 8N1')).toBeVisible();
 });
 
-it('marks a register that the master does not read, and offers no Write', async () => {
-  await listenToMeter();
-  await pressControl('Search registers');
-  await enterText('Search registers', 'baud');
+describe('a writable register that the master does not read', () => {
+  beforeEach(async () => {
+    await listenToMeter();
+    await pressControl('Search registers');
+    await enterText('Search registers', 'baud');
+  });
 
-  expect(screen.queryByText('Write')).toBeNull();
-  await pressControl('Baud rate, not read by master');
+  it('has no Write button in Monitor', () => {
+    expect(getControl('Baud rate, not read by master')).toBeVisible();
+    expect(screen.queryByText('Write')).toBeNull();
+    expect(screen.queryByLabelText('Write Baud rate')).toBeNull();
+  });
 
-  expect(screen.getByText(/^The master has not asked for this register/)).toBeVisible();
-  expect(screen.queryByText('Write')).toBeNull();
+  it('has an explanation instead of a Write button on its own screen', async () => {
+    await pressControl('Baud rate, not read by master');
+
+    expect(screen.getByText(/^The master has not asked for this register/)).toBeVisible();
+    expect(screen.queryByText('Write')).toBeNull();
+  });
 });
 
 it('labels the values and the writes in Summary', async () => {

@@ -47,18 +47,30 @@ it('previews a write without transmitting', async () => {
   expect(getWrites(platform)).toEqual([]);
 });
 
-it('writes once on a double tap, and shows the read-back on the card', async () => {
-  const platform = await startMonitor(PROFILE);
-  await pressControl('Write Setpoint');
-  await enterText('Value', '45.5');
+describe('a double tap on Write', () => {
+  let platform;
 
-  await pressControlTwice('Write');
-  await advanceTime(500);
+  beforeEach(async () => {
+    platform = await startMonitor(PROFILE);
+    await pressControl('Write Setpoint');
+    await enterText('Value', '45.5');
+    await pressControlTwice('Write');
+    await advanceTime(500);
+  });
 
-  expect(getWrites(platform)).toEqual(['03 10 00 00 00 02 04 42 36 00 00']);
-  expect(screen.getByText('The device reads back 45.5 Hz.')).toBeOnTheScreen();
-  await pressControl('Close');
-  expect(screen.getByLabelText(/^Setpoint, 45.5 Hz, ok/)).toBeVisible();
+  it('transmits one write', () => {
+    expect(getWrites(platform)).toEqual(['03 10 00 00 00 02 04 42 36 00 00']);
+  });
+
+  it('shows the read-back in the dialog', () => {
+    expect(screen.getByText('The device reads back 45.5 Hz.')).toBeOnTheScreen();
+  });
+
+  it('shows the read-back on the card', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByLabelText(/^Setpoint, 45.5 Hz, ok/)).toBeVisible();
+  });
 });
 
 it('rejects a value above the maximum', async () => {

@@ -28,30 +28,48 @@ async function startRecording() {
   return platform;
 }
 
-it('shows the slave and the time of an outage that happened while the phone was locked', async () => {
-  const slaves = createSensorBus();
-  const platform = createFakePlatform({ slaves, recordsTraffic: false });
-  await renderApp({ platform, profiles: [createSensorBusProfile()] });
-  await connectUsbAdapter();
-  await pressControls('Profiles tab', 'Monitor Sensor bus', 'Record');
-  platform.fakeClock.setEpochMs(new Date(2027, 0, 8, 1, 57, 11).getTime());
-  await pressControl('Start recording');
+describe('an outage while the phone is locked', () => {
+  let platform, commitCount;
 
-  await runAction(() => platform.lifecycle.enterBackground());
-  const commitCount = getCommitCount();
-  await advanceTime(60_000);
-  slaves[6].isSilent = true;
-  await advanceTime(8000);
-  slaves[6].isSilent = false;
-  await advanceTime(60_000);
-  expect(getCommitCount()).toBe(commitCount);
+  async function endAndOpenRecording() {
+    await runAction(() => platform.foregroundService.pressNotification());
+    await pressControls('End recording', 'Open recordings', 'Open Sensor bus');
+  }
 
-  await runAction(() => platform.foregroundService.pressNotification());
-  await pressControls('End recording', 'Open recordings', 'Open Sensor bus');
-  expect(screen.getByText(/^Out for [89] s at 01:58:11$/)).toBeVisible();
+  beforeEach(async () => {
+    const slaves = createSensorBus();
+    platform = createFakePlatform({ slaves, recordsTraffic: false });
+    await renderApp({ platform, profiles: [createSensorBusProfile()] });
+    await connectUsbAdapter();
+    await pressControls('Profiles tab', 'Monitor Sensor bus', 'Record');
+    platform.fakeClock.setEpochMs(new Date(2027, 0, 8, 1, 57, 11).getTime());
+    await pressControl('Start recording');
 
-  await pressControl(/^01:58:11 Slave 7 stopped answering/);
-  expect(getControl('Column')).toHaveAccessibilityValue({ text: 'Slave 7: Temperature (°C)' });
+    await runAction(() => platform.lifecycle.enterBackground());
+    commitCount = getCommitCount();
+    await advanceTime(60_000);
+    slaves[6].isSilent = true;
+    await advanceTime(8000);
+    slaves[6].isSilent = false;
+    await advanceTime(60_000);
+  });
+
+  it('causes no render', () => {
+    expect(getCommitCount()).toBe(commitCount);
+  });
+
+  it('is listed in the recording with its time and duration', async () => {
+    await endAndOpenRecording();
+
+    expect(screen.getByText(/^Out for [89] s at 01:58:11$/)).toBeVisible();
+  });
+
+  it('selects a column of its slave when its event is tapped', async () => {
+    await endAndOpenRecording();
+    await pressControl(/^01:58:11 Slave 7 stopped answering/);
+
+    expect(getControl('Column')).toHaveAccessibilityValue({ text: 'Slave 7: Temperature (°C)' });
+  });
 });
 
 it.each([
@@ -96,7 +114,7 @@ it('opens the events from the Errors tile, and shares them', async () => {
   expect(shareSheet.sharedFiles[0].text).toMatch(/,error,1,Slave 1: 1 CRC error,Once,1,\r\n$/);
 });
 
-it('warns immediately that the screen stays on if Android refuses the service', async () => {
+it('warns immediately that the screen stays on if Android denies the service', async () => {
   const { foregroundService, display } = await openMonitor(PROFILE);
   foregroundService.isStartDenied = true;
 
@@ -106,17 +124,29 @@ it('warns immediately that the screen stays on if Android refuses the service', 
   expect(display.isKeptAwake()).toBe(true);
 });
 
-it('says at the next start, and only then, when a killed recording ended', async () => {
-  await startRecording();
+describe('a recording whose process was killed', () => {
+  beforeEach(async () => {
+    await startRecording();
+    await restartApp();
+  });
 
-  await restartApp();
-  expect(screen.getByText(/^Boiler ends at \S+ \d\d:\d\d:0[12], because/)).toBeOnTheScreen();
+  it('is reported at the next start, with its end time', () => {
+    expect(screen.getByText('A recording ended early')).toBeOnTheScreen();
+    expect(screen.getByText(/^Boiler ends at \S+ \d\d:\d\d:0[12], because/)).toBeOnTheScreen();
+  });
 
-  await pressControls('Open recordings', 'Open Boiler');
-  expect(screen.getByText('This recording ended early')).toBeVisible();
+  it('is marked as ended early when it is opened', async () => {
+    await pressControls('Open recordings', 'Open Boiler');
 
-  await restartApp();
-  expect(screen.queryByText('A recording ended early')).toBeNull();
+    expect(screen.getByText('This recording ended early')).toBeVisible();
+  });
+
+  it('is not reported again at a later start', async () => {
+    await pressControls('Open recordings', 'Open Boiler');
+    await restartApp();
+
+    expect(screen.queryByText('A recording ended early')).toBeNull();
+  });
 });
 
 it.each([

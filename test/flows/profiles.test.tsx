@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../helpers/data/profiles';
-import { connectUsbAdapter, openTab, pressControl, renderApp } from '../helpers/screens/app';
+import {
+  connectUsbAdapter,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../helpers/screens/app';
 import { readSavedData } from '../helpers/services/storage';
 
 const EMPTY_TEXT = 'No profiles yet — create one to monitor registers';
@@ -15,15 +21,24 @@ it('duplicates a profile under a new name', async () => {
   expect(screen.getAllByText('2 registers')).toHaveLength(2);
 });
 
-it('deletes a profile only after confirmation', async () => {
-  await renderApp({ profiles: [boiler] });
-  await openTab('Profiles');
-  await pressControl('Delete Boiler');
-  await pressControl('Cancel');
-  expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
-  await pressControl('Delete Boiler');
-  await pressControl('Delete');
-  expect(screen.getByText(EMPTY_TEXT)).toBeVisible();
+describe('the confirmation of a deletion', () => {
+  beforeEach(async () => {
+    await renderApp({ profiles: [boiler] });
+    await pressControls('Profiles tab', 'Delete Boiler');
+  });
+
+  it('keeps the profile on Cancel', async () => {
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Boiler')).toBeVisible();
+    expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
+  });
+
+  it('deletes the profile on Delete', async () => {
+    await pressControl('Delete');
+
+    expect(screen.getByText(EMPTY_TEXT)).toBeVisible();
+  });
 });
 
 it('marks the profile that is being polled', async () => {

@@ -28,17 +28,26 @@ async function openConnectedList(quickMessages, settings) {
   return platform;
 }
 
-it('shows the progress of a sequence on its card, and sends nothing after Stop', async () => {
-  const { serialPort } = await openConnectedList([SEQUENCE]);
-  await pressControl('Send Start pump');
-  await advanceTime(1000);
-  expect(getControl('Send Start pump')).toHaveTextContent(/Step 2 of 2/);
+describe('a sequence in its delay', () => {
+  let serialPort;
 
-  await pressControl('Stop Start pump');
-  await advanceTime(5000);
+  beforeEach(async () => {
+    ({ serialPort } = await openConnectedList([SEQUENCE]));
+    await pressControl('Send Start pump');
+    await advanceTime(1000);
+  });
 
-  expect(screen.getByText('Stopped, 1 of 2 sent')).toBeVisible();
-  expect(serialPort.writes.entries).toHaveLength(1);
+  it('shows its progress on its card', () => {
+    expect(getControl('Send Start pump')).toHaveTextContent(/Step 2 of 2/);
+  });
+
+  it('sends no further step after Stop', async () => {
+    await pressControl('Stop Start pump');
+    await advanceTime(5000);
+
+    expect(screen.getByText('Stopped, 1 of 2 sent')).toBeVisible();
+    expect(serialPort.writes.entries).toHaveLength(1);
+  });
 });
 
 it('sends and stops a message from the panel beside the Terminal', async () => {

@@ -67,13 +67,21 @@ it('offers the first steps only until there is traffic', async () => {
   expect(screen.queryByText('Find my device')).toBeNull();
 });
 
-it('shows what an unmatched device says about itself, and the other ways to its values', async () => {
-  await startRecognition('CH340', 3);
-  await advanceTime(2000);
+describe('a device without a matching map', () => {
+  beforeEach(async () => {
+    await startRecognition('CH340', 3);
+    await advanceTime(2000);
+  });
 
-  expect(screen.getByLabelText('Product code: SIM-VFD-750')).toBeVisible();
-  await pressControl('Scan registers');
-  expect(screen.getAllByLabelText('Slave ID').at(-1)).toHaveDisplayValue('3');
+  it('is shown with its identification', () => {
+    expect(screen.getByLabelText('Product code: SIM-VFD-750')).toBeVisible();
+  });
+
+  it('opens Scan registers with its slave ID', async () => {
+    await pressControl('Scan registers');
+
+    expect(screen.getAllByLabelText('Slave ID').at(-1)).toHaveDisplayValue('3');
+  });
 });
 
 it('recognises a device by a map of the library', async () => {

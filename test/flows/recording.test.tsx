@@ -82,19 +82,27 @@ it('offers Delete only after the recording has ended', async () => {
   expect(screen.getByText('Delete')).toBeVisible();
 });
 
-it('reports a full disk on another tab, and keeps the file', async () => {
-  const { recordingFiles, shareSheet } = await startRecording();
-  await openTab('Connect');
+describe('a full disk while another tab is open', () => {
+  let platform;
 
-  recordingFiles.isDiskFull = true;
-  await advanceTime(2000);
-  expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
+  beforeEach(async () => {
+    platform = await startRecording();
+    await openTab('Connect');
+    platform.recordingFiles.isDiskFull = true;
+    await advanceTime(2000);
+  });
 
-  await pressControl('Close');
-  await openTab('Profiles');
-  await openRecordings();
-  await pressControl('Share Boiler');
-  expect(shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+  it('is reported on that tab', () => {
+    expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
+  });
+
+  it('keeps the rows that were already written', async () => {
+    await pressControls('Close', 'Profiles tab');
+    await openRecordings();
+    await pressControl('Share Boiler');
+
+    expect(platform.shareSheet.sharedFiles[0].text).toMatch(TWO_ROW_PATTERN);
+  });
 });
 
 it('shares a recording that a crash truncated, up to its last complete row', async () => {

@@ -162,19 +162,26 @@ it.each([
   expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
-it('lists a write after a restart, until it is cleared', async () => {
-  const { lifecycle } = await startMonitor(PROFILE);
-  await switchPump();
-  await runAction(() => lifecycle.enterBackground());
+describe('a write from before a restart', () => {
+  beforeEach(async () => {
+    const { lifecycle } = await startMonitor(PROFILE);
+    await switchPump();
+    await runAction(() => lifecycle.enterBackground());
+    await restartApp();
+    await openTab('Profiles');
+    await pressControl(`Monitor ${PROFILE.name}`);
+    await openReport();
+  });
 
-  await restartApp();
-  await openTab('Profiles');
-  await pressControl(`Monitor ${PROFILE.name}`);
-  await openReport();
+  it('is listed', () => {
+    expect(screen.getByText('Pump: OFF → ON')).toBeVisible();
+  });
 
-  expect(screen.getByText('Pump: OFF → ON')).toBeVisible();
-  await pressControls('Clear writes', 'Clear');
-  expect(screen.getByText('Writes (0)')).toBeVisible();
+  it('is removed by Clear writes', async () => {
+    await pressControls('Clear writes', 'Clear');
+
+    expect(screen.getByText('Writes (0)')).toBeVisible();
+  });
 });
 
 it('keeps the typed text when the form is left', async () => {

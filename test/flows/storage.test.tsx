@@ -60,16 +60,25 @@ describe.each([
   });
 });
 
-it('shows a damaged profile, and shares a file whose other registers import', async () => {
-  const text = JSON.stringify({ version: 1, profiles: [BOILER] }).replace('float32', 'float128');
-  const { shareSheet } = await renderAppWithFiles(await createFiles({ 'profiles.json': text }));
-  expect(screen.getByText('Could not open the profile “Boiler”')).toBeVisible();
-  expect(screen.getByText(/^Register 2, “Flow”: The data type “float128”/)).toBeVisible();
+describe('a stored profile with an invalid register', () => {
+  let shareSheet;
 
-  await pressControl('Share the file');
+  beforeEach(async () => {
+    const text = JSON.stringify({ version: 1, profiles: [BOILER] }).replace('float32', 'float128');
+    ({ shareSheet } = await renderAppWithFiles(await createFiles({ 'profiles.json': text })));
+  });
 
-  const { registers } = await importText(shareSheet.sharedFiles[0].text);
-  expect(registers).toMatchObject([{ label: 'Level' }]);
+  it('is reported with that register', () => {
+    expect(screen.getByText('Could not open the profile “Boiler”')).toBeVisible();
+    expect(screen.getByText(/^Register 2, “Flow”: The data type “float128”/)).toBeVisible();
+  });
+
+  it('is shared as a file whose other registers import', async () => {
+    await pressControl('Share the file');
+
+    const { registers } = importText(shareSheet.sharedFiles[0].text);
+    expect(registers).toMatchObject([{ label: 'Level' }]);
+  });
 });
 
 it('loads an unreadable file on Try again', async () => {

@@ -54,15 +54,26 @@ it('asks for the slave ID of a device that has no factory one', async () => {
   ]);
 });
 
-it('joins an existing profile under the chosen slave ID', async () => {
-  const platform = await renderApp({ profiles: [buildProfile([0])] });
-  await openTemplates();
-  await pressControl('Eastron SDM120');
-  await selectOption('Add to', 'Boiler');
-  expect(screen.getByText(/Boiler already reads slave 1/)).toBeVisible();
-  await enterText('Slave ID', '5');
-  await pressControl('Add to profile');
-  const profiles = await readSavedData(platform, 'profiles');
-  expect(profiles).toMatchObject([{ name: 'Boiler', slaveId: 1, maxReadCount: 80 }]);
-  expect(profiles[0].registers[1]).toMatchObject({ label: 'Voltage', slaveId: 5 });
+describe('a template for an existing profile', () => {
+  let platform;
+
+  beforeEach(async () => {
+    platform = await renderApp({ profiles: [buildProfile([0])] });
+    await openTemplates();
+    await pressControl('Eastron SDM120');
+    await selectOption('Add to', 'Boiler');
+  });
+
+  it('warns about a slave ID that the profile already reads', () => {
+    expect(screen.getByText(/Boiler already reads slave 1/)).toBeVisible();
+  });
+
+  it('is added under the chosen slave ID', async () => {
+    await enterText('Slave ID', '5');
+    await pressControl('Add to profile');
+
+    const profiles = await readSavedData(platform, 'profiles');
+    expect(profiles).toMatchObject([{ name: 'Boiler', slaveId: 1, maxReadCount: 80 }]);
+    expect(profiles[0].registers[1]).toMatchObject({ label: 'Voltage', slaveId: 5 });
+  });
 });

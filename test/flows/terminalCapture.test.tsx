@@ -20,19 +20,38 @@ beforeEach(async () => {
   await selectOption('Terminal menu', 'Capture to a file');
 });
 
-it('captures with the screen off, renders nothing, and shares the file from Recordings', async () => {
-  await runAction(() => platform.lifecycle.enterBackground());
-  const commitCount = getCommitCount();
-  await advanceTime(300_000);
-  expect(getCommitCount()).toBe(commitCount);
-  await runAction(() => platform.lifecycle.enterForeground());
+describe('after five minutes in the background', () => {
+  let commitCount;
 
-  await pressControls('Capturing, open Recordings', /^End capture/, /^Share/);
+  async function endCapture() {
+    await runAction(() => platform.lifecycle.enterForeground());
+    await pressControls('Capturing, open Recordings', /^End capture/);
+  }
 
-  const [{ mimeType, text }] = platform.shareSheet.sharedFiles;
-  expect(mimeType).toBe('text/plain');
-  expect(text.match(/← RX/g)).toHaveLength(300);
-  expect(platform.foregroundService.notification).toBeNull();
+  beforeEach(async () => {
+    await runAction(() => platform.lifecycle.enterBackground());
+    commitCount = getCommitCount();
+    await advanceTime(300_000);
+  });
+
+  it('renders nothing', () => {
+    expect(getCommitCount()).toBe(commitCount);
+  });
+
+  it('shares a text file with every received line', async () => {
+    await endCapture();
+    await pressControls(/^Share/);
+
+    const [{ mimeType, text }] = platform.shareSheet.sharedFiles;
+    expect(mimeType).toBe('text/plain');
+    expect(text.match(/← RX/g)).toHaveLength(300);
+  });
+
+  it('removes the notification when the capture ends', async () => {
+    await endCapture();
+
+    expect(platform.foregroundService.notification).toBeNull();
+  });
 });
 
 it('opens the Terminal from the notification', async () => {

@@ -99,16 +99,23 @@ it('saves a sent line as a macro, which one tap sends from the Terminal', async 
   expect(screen.getAllByText(/→ TX 01$/)).toHaveLength(2);
 });
 
-it('keeps the typed text and the history when Android recreates the activity', async () => {
-  await pressControl('Send');
-  await enterText('Message', '02');
+describe('when Android recreates the activity', () => {
+  beforeEach(async () => {
+    await pressControl('Send');
+    await enterText('Message', '02');
+    await recreateActivity();
+  });
 
-  await recreateActivity();
+  it('keeps the typed text', () => {
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('02');
+  });
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('02');
-  await enterText('Message', '');
-  await selectOption('Send history', '01');
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('01');
+  it('keeps the send history', async () => {
+    await enterText('Message', '');
+    await selectOption('Send history', '01');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('01');
+  });
 });
 
 it('locks the message and its options during a repeat', async () => {

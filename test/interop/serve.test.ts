@@ -98,37 +98,55 @@ it.each(['rtu', 'ascii'])('serves every table and data type to pymodbus in %s', 
   });
 });
 
-it('serves every table and data type to mbpoll', async () => {
-  const masterPath = await startServedBus();
+describe('with mbpoll as the master', () => {
+  let masterPath;
+
+  beforeEach(async () => {
+    masterPath = await startServedBus();
+  });
+
   async function readValues(options: string) {
     const output = await runMbpoll(masterPath, options);
     return [...output.matchAll(/^\[\d+\]:\s+(?:0x)?(\S+)/gm)].map(([, value]) => value).join(' ');
   }
+
   async function writeAndRead(options: string, values: number[]) {
     await runMbpoll(masterPath, options, values);
     return readValues(`${options} -c ${values.length}`);
   }
 
-  expect(await readValues('-t 0 -r 0 -c 3')).toBe('1 0 1');
-  expect(await readValues('-t 1 -r 0 -c 3')).toBe('1 0 1');
-  for (const table of [3, 4]) {
-    expect(await readValues(`-t ${table}:hex -r 0 -c 4`)).toBe('00FD FF83 EE6B 2800');
-    expect(await readValues(`-t ${table}:int -B -r 4`)).toBe('-70000');
-    expect(await readValues(`-t ${table}:float -B -r 6`)).toBe('231.5');
-    expect(await readValues(`-t ${table}:hex -r 8 -c 28`)).toBe(
-      `FFFF FFFF FFFF FFFF FFDF FFFF FFFF FFFF 3FB9 9999 9999 999A 534E 3432 ${VENDOR_WORDS}`,
-    );
-  }
-  expect(await readValues('-a 2 -t 4 -r 0')).toBe('253');
+  it('answers reads of every table and data type', async () => {
+    expect(await readValues('-t 0 -r 0 -c 3')).toBe('1 0 1');
+    expect(await readValues('-t 1 -r 0 -c 3')).toBe('1 0 1');
+    for (const table of [3, 4]) {
+      expect(await readValues(`-t ${table}:hex -r 0 -c 4`)).toBe('00FD FF83 EE6B 2800');
+      expect(await readValues(`-t ${table}:int -B -r 4`)).toBe('-70000');
+      expect(await readValues(`-t ${table}:float -B -r 6`)).toBe('231.5');
+      expect(await readValues(`-t ${table}:hex -r 8 -c 28`)).toBe(
+        `FFFF FFFF FFFF FFFF FFDF FFFF FFFF FFFF 3FB9 9999 9999 999A 534E 3432 ${VENDOR_WORDS}`,
+      );
+    }
+  });
 
-  expect(await writeAndRead('-t 0 -r 0', [0])).toBe('0');
-  expect(await writeAndRead('-t 0 -r 1', [1, 0])).toBe('1 0');
-  expect(await writeAndRead('-t 4 -r 0', [7])).toBe('7');
-  expect(await writeAndRead('-t 4:int -B -r 4', [123456])).toBe('123456');
-  expect(await writeAndRead('-t 4:float -B -r 6', [49.75])).toBe('49.75');
-  const allWords = Array.from({ length: 36 }, (_, index) => 100 + index);
-  expect(await writeAndRead('-t 4 -r 0', allWords)).toBe(allWords.join(' '));
+  it('answers at the second slave ID of the profile', async () => {
+    expect(await readValues('-a 2 -t 4 -r 0')).toBe('253');
+  });
 
-  expect(await runMbpoll(masterPath, '-t 4 -r 36')).toContain('Illegal data address');
-  expect(await runMbpoll(masterPath, '-a 9 -t 4 -r 0')).toContain('timed out');
+  it('applies writes of coils and registers', async () => {
+    expect(await writeAndRead('-t 0 -r 0', [0])).toBe('0');
+    expect(await writeAndRead('-t 0 -r 1', [1, 0])).toBe('1 0');
+    expect(await writeAndRead('-t 4 -r 0', [7])).toBe('7');
+    expect(await writeAndRead('-t 4:int -B -r 4', [123456])).toBe('123456');
+    expect(await writeAndRead('-t 4:float -B -r 6', [49.75])).toBe('49.75');
+    const allWords = Array.from({ length: 36 }, (_, index) => 100 + index);
+    expect(await writeAndRead('-t 4 -r 0', allWords)).toBe(allWords.join(' '));
+  });
+
+  it('answers an unmapped address with exception 02', async () => {
+    expect(await runMbpoll(masterPath, '-t 4 -r 36')).toContain('Illegal data address');
+  });
+
+  it('ignores another slave ID', async () => {
+    expect(await runMbpoll(masterPath, '-a 9 -t 4 -r 0')).toContain('timed out');
+  });
 });

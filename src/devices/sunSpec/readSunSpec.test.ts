@@ -22,22 +22,36 @@ function findRegister({ profile }, label) {
   return profile.registers.find((register) => register.label === label);
 }
 
-it('reports the simulated inverter, scales its values and lists the model that it omits', async () => {
-  const { candidates, properties } = await recognizeSlave(createInverter(2, new FakeClock()));
+describe('the simulated inverter', () => {
+  const recognizeInverter = () => recognizeSlave(createInverter(2, new FakeClock()));
 
-  expect(candidates).toMatchObject([
-    {
-      isCertain: true,
-      uncoveredModelIds: [123],
-      profile: { name: 'Twinlead SIM-PV-5000', slaveId: 2 },
-    },
-  ]);
-  expect(
-    candidates[0].previewValues
-      .map(({ register, sample }) => formatValueWithUnit(register, sample))
-      .join(),
-  ).toMatch(/^23\d\.\d V,1\d\.\d\d A,(49|50)\.\d{3} Hz$/);
-  expect(properties).toContainEqual({ name: 'Serial number', text: 'PV-7E0A41C2' });
+  it('is a certain candidate with one uncovered model', async () => {
+    const { candidates } = await recognizeInverter();
+
+    expect(candidates).toMatchObject([
+      {
+        isCertain: true,
+        uncoveredModelIds: [123],
+        profile: { name: 'Twinlead SIM-PV-5000', slaveId: 2 },
+      },
+    ]);
+  });
+
+  it('has scaled preview values', async () => {
+    const { candidates } = await recognizeInverter();
+
+    expect(
+      candidates[0].previewValues
+        .map(({ register, sample }) => formatValueWithUnit(register, sample))
+        .join(),
+    ).toMatch(/^23\d\.\d V,1\d\.\d\d A,(49|50)\.\d{3} Hz$/);
+  });
+
+  it('reports its serial number', async () => {
+    const { properties } = await recognizeInverter();
+
+    expect(properties).toContainEqual({ name: 'Serial number', text: 'PV-7E0A41C2' });
+  });
 });
 
 it.each([0, 50000])('finds the marker at %i', async (markerAddress) => {

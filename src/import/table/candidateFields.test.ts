@@ -27,7 +27,7 @@ it.each([
   expect(listAnswers(cells)).toContain(label);
 });
 
-it('asks about words that sort typed rows by their access', () => {
+it('asks about a column whose words correlate with the access of typed rows', () => {
   expect(listAnswers(['tulo', 'pito', 'pito'], 'u16')).toEqual(['Table', 'Not needed']);
 });
 
@@ -35,7 +35,7 @@ it('does not ask about other words beside typed rows', () => {
   expect(listAnswers(['User', 'User', 'Service'], 'u16')).toEqual([]);
 });
 
-it('does not take a column of last addresses as proof of 0-based addressing', () => {
+it('does not infer 0-based addressing from a column of last addresses', () => {
   const text = 'Startadresse;Endadresse;Name;Type\n1;2;Voltage;float\n3;4;Current;float';
   expect(importText(text).converter).toMatchObject({
     choices: { addressing: undefined },
@@ -43,12 +43,12 @@ it('does not take a column of last addresses as proof of 0-based addressing', ()
   });
 });
 
-it('asks about words that sort typed rows into blocks if no column gives the access', () => {
+it('asks about a column whose words partition typed rows, if there is no access column', () => {
   const text = 'Address;Name;Type;Område\n0;Ude;u16;Indgang\n1;Frem;u16;Indgang\n20;Nat;u16;Holde';
   expect(importText(text).converter.fileQuestions[0].answers[0].label).toBe('Table');
 });
 
-it('takes a column that repeats the sizes of the types for the length', () => {
+it('detects a column that matches the type sizes as the length', () => {
   const text = 'Address;Name;Type;Délka\n0;U;float;2\n2;I;float;2\n4;Stav;u16;1\n5;E;u32;2';
   expect(importText(text).converter).toMatchObject({
     choices: { columns: { length: 3 } },
@@ -56,7 +56,7 @@ it('takes a column that repeats the sizes of the types for the length', () => {
   });
 });
 
-it('takes a column of states under an unknown header for the value labels', () => {
+it('detects a column of states under an unknown header as the value labels', () => {
   const text = 'Address;Name;Type;Waarden\n0;Pomp;u16;0=Uit, 1=Aan';
   expect(importText(text, { fc: 3 }).registers[0].valueLabels).toEqual({ 0: 'Uit', 1: 'Aan' });
 });

@@ -10,7 +10,7 @@ it.each([
   ['Akım R/S/T', 3, 1],
   ['Relays 1-16', 1, 0],
   ['Voltage, H1 magnitude, %', 3, 0],
-])('gives %s, followed by address %i, %i warnings', (label, nextAddress, warningCount) => {
+])('for %s, followed by address %i, reports %i warnings', (label, nextAddress, warningCount) => {
   const text = `Address;Name;Type\n0;${label};u16\n${nextAddress};Mode;u16`;
   expect(importText(text, { fc: 3 }).warningRows).toHaveLength(warningCount);
 });
@@ -20,7 +20,7 @@ it('warns about a coil whose type has several bits', () => {
 });
 
 it.each(['32-bit', 'zajmuje 2 rejestry'])(
-  'warns about a row without a type that says %s',
+  'warns about a row without a type that contains %s',
   (remark) => {
     const text = `Address;Name;Notes\n0;Energy;${remark}\n2;Mode;`;
     expect(importText(text, { fc: 3, dataType: 'uint16' }).warningRows).toMatchObject([
@@ -33,7 +33,10 @@ it.each([
   ['One for each of 8 strings', 1],
   ['8 strings', 1],
   ['String 8', 0],
-])('gives the remark %s, before a gap of 8 registers, %i warnings', (remark, warningCount) => {
-  const text = `Address;Name;Type;Notes\n0;Current;u16;${remark}\n8;Mode;u16;`;
-  expect(importText(text, { fc: 3 }).warningRows).toHaveLength(warningCount);
-});
+])(
+  'for the remark %s, before a gap of 8 registers, reports %i warnings',
+  (remark, warningCount) => {
+    const text = `Address;Name;Type;Notes\n0;Current;u16;${remark}\n8;Mode;u16;`;
+    expect(importText(text, { fc: 3 }).warningRows).toHaveLength(warningCount);
+  },
+);

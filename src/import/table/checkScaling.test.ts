@@ -13,7 +13,7 @@ it('warns about an offset in the unit', () => {
   expect(importRow({ Unit: '°C (-40)' })).toMatchObject({ warning: { cause: 'arithmetic' } });
 });
 
-it('does not take a hex address for a remark', () => {
+it('does not interpret a hex address as a remark', () => {
   expect(importRow({ Address: '1035', 'Address (hex)': '040B' })).toMatchObject({ address: 1035 });
 });
 

@@ -11,11 +11,11 @@ it.each([
   ['Name;Kanava', ['Level;1', 'Level;2'], 'Level 2'],
   ['Name;Description', ['Current;Phase A', 'Current;Phase B'], 'Current Phase B'],
   ['Name;Vaihe', ['Current;L1', ';L2'], 'Current L2'],
-])('tells repeated labels apart under %s', (header, rows, label) => {
+])('disambiguates duplicate labels under %s', (header, rows, label) => {
   expect(importRows(header, rows)[1].label).toBe(label);
 });
 
-it('makes groups of a distinguishing column that is too long for a label', () => {
+it('creates groups from a distinguishing column that is too long for a label', () => {
   const rows = ['com.example.energy.battery;Voltage', 'com.example.energy.charger;Voltage'];
   expect(importRows('Service;Name', rows)[1]).toMatchObject({
     label: 'Voltage',
@@ -23,7 +23,7 @@ it('makes groups of a distinguishing column that is too long for a label', () =>
   });
 });
 
-it('takes phases that start like access cells for details', () => {
+it('treats phase names that start like access values as label details', () => {
   const text = 'Name;相;Address;Type\n電流;R相;0;u16\n電流;W相;1;u16';
   expect(importText(text, { fc: 3 }).registers[1]).toMatchObject({
     label: '電流 W相',

@@ -46,7 +46,7 @@ it('skips halves whose scales differ', () => {
   );
 });
 
-it('imports separate halves back from a shared CSV', () => {
+it('round-trips separate halves through a shared CSV', () => {
   const { registers } = importRows(BARE_PAIR, { wordPairing: 'separate' });
   expect(importText(formatProfileCsv({ slaveId: 1, registers })).registers).toEqual(registers);
 });

@@ -49,7 +49,7 @@ describe('layout', () => {
     ]);
   });
 
-  it('keeps the words of a label together in a typed list', () => {
+  it('does not split a multi-word label in a typed list', () => {
     expect(
       importText('100 - Tank 1 level u16 0.1 %\n101  Speed u16 1 rpm', CHOICES).registers,
     ).toMatchObject([
@@ -85,7 +85,7 @@ describe('layout', () => {
     expect(skippedRows).toMatchObject([{ reason: expect.stringContaining(reason) }]);
   });
 
-  it('refuses a file whose blocks each select a table', () => {
+  it('rejects a file whose blocks each select a table', () => {
     const text =
       'block,input_register,10,2\nitem,input_reg 1,10,uint16\nitem,input_reg 2,11,uint16';
     expect(() => importText(text, CHOICES)).toThrow('not one table: line 1');

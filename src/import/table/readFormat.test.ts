@@ -21,13 +21,13 @@ describe('types', () => {
   });
 
   it.each(['2', 'byte', 'BCD', 'INT', 'INT[16]', 'constructor'])(
-    'never gives %s the type chosen for rows without one',
+    'never applies the default type to %s',
     (Type) => {
       expect(importRow({ Type }, { dataType: 'uint16' }).missingChoice).toBe('typeDefinitions');
     },
   );
 
-  it('applies the definition that the user gives a vendor code', () => {
+  it('applies the user’s definition of a vendor code', () => {
     const typeDefinitions = new Map([['2', { dataType: 'int16', scale: 0.1 }]]);
     expect(importRow({ Type: '2' }, { typeDefinitions })).toMatchObject({
       dataType: 'int16',
@@ -40,7 +40,7 @@ describe('types', () => {
   });
 
   it.each([{ Min: '-999' }, { Range: '-40~85' }, { Signed: 'yes' }])(
-    'makes the chosen type signed for %j',
+    'uses the signed variant of the chosen type for %j',
     (cells) => {
       expect(importRow({ Type: '', ...cells }, { dataType: 'uint16' }).dataType).toBe('int16');
     },
@@ -85,7 +85,7 @@ describe('types', () => {
     expect(importText(text, CHOICES).registers[0].registerCount).toBe(count);
   });
 
-  it('asks what the length of a string without a next row counts', () => {
+  it('asks for the length unit of a string in the last row', () => {
     expect(importRow({ Type: 'string[8]' }).missingChoice).toBe('textLengthUnit');
   });
 });
@@ -100,7 +100,7 @@ describe('bits', () => {
     expect(importRow(cells)).toMatchObject({ dataType: 'uint16', bitOffset, bitCount });
   });
 
-  it('holds back flags that share a register and name no bit', () => {
+  it('does not import flags that share a register and have no bit number', () => {
     expect(importText('Name,Address,Type\nRun,5,bit\nFault,5,bit', CHOICES).registers).toEqual([]);
   });
 });
@@ -141,7 +141,7 @@ describe('signs', () => {
 describe('bit rows', () => {
   const choices = { addressing: 'zero-based', fc: 3 };
 
-  it('gives a bit without an address the register above it', () => {
+  it('assigns a bit without an address to the preceding register', () => {
     const text = 'Address,Table,Bit,Name,Type\n100,input,,Status,uint32sw\n,,17,Fault,bit';
     expect(importText(text, choices).registers[1]).toMatchObject({
       fc: 4,

@@ -41,7 +41,7 @@ describe('addresses', () => {
     expect(importRow({ Address }).missingChoice).toBe('radix');
   });
 
-  it('reads bare digits as hex under a header that says so', () => {
+  it('reads bare digits as hex under a hex header', () => {
     const text = 'Name,Address (hex),Type\nFlow,0010,u16\nLevel,0000,u16';
     expect(importText(text, { fc: 3 }).registers[0].address).toBe(16);
   });
@@ -80,13 +80,13 @@ describe('tables', () => {
     expect(importRow({ 'Register type': '4' }).missingChoice).toBe('namedTables');
   });
 
-  it('applies the table that the user gives a name', () => {
+  it('applies the table that the user maps to a name', () => {
     expect(importRow({ Table: 'Messwert' }, { namedTables: new Map([['messwert', 4]]) }).fc).toBe(
       4,
     );
   });
 
-  it('follows the section titles', () => {
+  it('reads the table from the section titles', () => {
     const text = 'Name,Address,Type\nInput registers\nFlow,0,u16\nHolding registers\nMode,0,u16';
     expect(importText(text).registers).toMatchObject([{ fc: 4 }, { fc: 3 }]);
   });

@@ -33,7 +33,7 @@ describe('scales', () => {
     { SF: '-1' },
     { Decimals: '1' },
     { Unit: 'V x 10' },
-  ])('asks what %j does', (cells) => {
+  ])('asks whether %j multiplies or divides', (cells) => {
     expect(importRow(cells).missingChoice).toBe('scaleMode');
   });
 
@@ -104,7 +104,7 @@ describe('remarks', () => {
     expect((row.register ?? row).scale).toBe(1);
   });
 
-  it('asks what x10 in a label does', () => {
+  it('asks whether x10 in a label multiplies or divides', () => {
     expect(importRow({ Name: 'Temperature x10' }).missingChoice).toBe('scaleMode');
   });
 
@@ -144,7 +144,7 @@ describe('units', () => {
   );
 
   it.each(['See the note below', '10 minutes after each start', '详见附录中的说明'])(
-    'makes the prose %s the description',
+    'stores the free text %s as the description',
     (Unit) => {
       expect(importRow({ Unit })).toMatchObject({ scale: 1, unit: '', description: Unit });
     },

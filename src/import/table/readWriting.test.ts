@@ -18,7 +18,7 @@ it.each([
   expect(importRow({ ...RAMP, Scale }, { limitBasis })).toMatchObject({ minValue, maxValue });
 });
 
-it('takes limits from a range', () => {
+it('reads limits from a range', () => {
   expect(importRow({ Access: 'RW', Range: '1~247' })).toMatchObject({ minValue: 1, maxValue: 247 });
 });
 

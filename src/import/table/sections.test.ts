@@ -9,7 +9,7 @@ it.each([
   ['2.3 Read discrete inputs (FC02)', 2],
   ['# 04 - READ INPUT REGISTER', 4],
   ['输入寄存器', 4],
-])('takes the table from the title %s', (title, fc) => {
+])('reads the table from the title %s', (title, fc) => {
   expect(importRows(`${title}\n7;Run;bool`).registers).toMatchObject([{ fc }]);
 });
 
@@ -41,7 +41,7 @@ it('ends a section where the addresses start again', () => {
 describe('with two titles that name no table', () => {
   const rows = 'Messwerte\n0;Flow;u16\nParameter\n100;Mode;u16';
 
-  it('gives each section its own answer', () => {
+  it('applies a separate answer to each section', () => {
     const sectionTables = new Map([['2', 4]]);
     expect(importRows(rows, { sectionTables, fc: 3 }).registers).toMatchObject([
       { fc: 4 },
@@ -49,14 +49,14 @@ describe('with two titles that name no table', () => {
     ]);
   });
 
-  it('makes the titles groups', () => {
+  it('uses the titles as groups', () => {
     expect(importRows(rows, { fc: 3 }).registers).toMatchObject([
       { group: 'Messwerte' },
       { group: 'Parameter' },
     ]);
   });
 
-  it('warns if one answer puts the same addresses twice in a table', () => {
+  it('warns if one answer produces duplicate addresses in a table', () => {
     const { warningRows } = importRows(rows.replace('100', '0'), { fc: 3 });
     expect(warningRows.map(({ warning }) => warning.cause)).toEqual(['section', 'section']);
   });
@@ -65,7 +65,7 @@ describe('with two titles that name no table', () => {
 describe('a bool among numbers', () => {
   const rows = '0;Speed;u16\n9;Run;BOOL';
 
-  it('is not settled by the table of the numbers', () => {
+  it('does not inherit the table of the numbers', () => {
     expect(importRows(rows, { fc: 3 }).skippedRows).toMatchObject([
       { missingChoice: 'boolTables' },
     ]);
@@ -74,7 +74,7 @@ describe('a bool among numbers', () => {
   it.each([
     [1, 1],
     ['register', 3],
-  ])('follows the answer %s', (answer, fc) => {
+  ])('applies the answer %s', (answer, fc) => {
     const boolTables = new Map([['bool', answer]]);
     expect(importRows(rows, { fc: 3, boolTables }).registers[1].fc).toBe(fc);
   });

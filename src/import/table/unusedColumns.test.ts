@@ -15,7 +15,7 @@ it.each([
   expect(answers).toContainEqual(expect.objectContaining({ label }));
 });
 
-it('skips the rows that have a cell in an open column', () => {
+it('skips the rows that have a cell in an unresolved column', () => {
   expect(importColumn('Pituus', ['2', '', '2']).registers).toMatchObject([{ label: 'B' }]);
 });
 
@@ -40,7 +40,7 @@ it.each([
   expect(importColumn(header, cells).converter.fileQuestions[0].prompt).toContain(prompt);
 });
 
-it('asks about a column in any language that tells equal addresses apart', () => {
+it('asks about a column in any language that distinguishes equal addresses', () => {
   const text = 'Address;Name;Alue\n0;Speed;Pito\n1;Ramp;Pito\n0;Run;Kela';
   expect(importText(text).converter.fileQuestions).toMatchObject([
     { answers: [{ label: 'Table' }, { label: 'Not needed' }] },

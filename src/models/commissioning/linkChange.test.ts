@@ -6,10 +6,16 @@ import { updateProfileLink } from './linkChange';
 const createLink = (slaveId) => ({ ...DEFAULT_SERIAL_CONFIG, framing: 'rtu', slaveId });
 
 it.each([
-  ['moves the default slave of a profile', 1, 1, 9, [9, 2]],
-  ['moves a slave that its registers name', 2, 2, 9, [1, 9]],
+  ['changes the default slave ID of a profile', 1, 1, 9, [9, 2]],
+  ['changes a slave ID that is set on registers', 2, 2, 9, [1, 9]],
   ['does not merge two slaves', 1, 1, 2, undefined],
-  ['does not move a slave whose registers were only borrowed', 2, 30, 9, undefined],
+  [
+    'does not change a profile slave whose ID differs from that of the changed device',
+    2,
+    30,
+    9,
+    undefined,
+  ],
 ])('%s', (_, profileSlaveId, oldId, newId, expectedIds) => {
   const change = { profileSlaveId, oldLink: createLink(oldId), foundLink: createLink(newId) };
 

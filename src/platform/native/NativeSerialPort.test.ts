@@ -125,7 +125,7 @@ describe('while the permission dialog is open', () => {
     expect(usb.openPorts.has(1002)).toBe(true);
   });
 
-  it('rejects on the broadcast of a refusal, while timers are stopped', async () => {
+  it('rejects on the broadcast of a denial, while timers are stopped', async () => {
     usb.answerDialog(false);
     await expect(pendingOpen).rejects.toMatchObject({ code: 'usbPermissionDenied' });
   });
@@ -146,7 +146,7 @@ describe('while the permission dialog is open', () => {
     expect(usb.openPorts.has(1002)).toBe(true);
   });
 
-  it('rejects after the return to the foreground if the broadcast of a refusal is lost', async () => {
+  it('rejects after the return to the foreground if the broadcast of a denial is lost', async () => {
     usb.answerDialog(false, { isBroadcastLost: true });
     lifecycle.enterForeground();
     await expect(clock.runUntilSettled(pendingOpen)).rejects.toMatchObject({

@@ -78,7 +78,7 @@ it('reports no problem after hours in the background', async () => {
   expect(activities.getState()).toEqual({ status: 'running', problem: null });
 });
 
-it('keeps the screen on after a refusal, until the last activity ends', async () => {
+it('keeps the screen on after a denial, until the last activity ends', async () => {
   const { foregroundService, display, setActivities } = await createFixture();
   foregroundService.isStartDenied = true;
   await setActivities(RECORDING);
@@ -88,7 +88,7 @@ it('keeps the screen on after a refusal, until the last activity ends', async ()
   expect(display.isKeptAwake()).toBe(false);
 });
 
-it('reports a refusal once for overlapping activities', async () => {
+it('reports a denial once for overlapping activities', async () => {
   const { foregroundService, activities, setActivities } = await createFixture();
   foregroundService.isStartDenied = true;
   await setActivities(RECORDING);
@@ -99,7 +99,7 @@ it('reports a refusal once for overlapping activities', async () => {
   expect(activities.getState()).toEqual({ status: 'denied', problem: null });
 });
 
-it('does not start a refused service again when the link drops', async () => {
+it('does not start a denied service again when the link drops', async () => {
   const { foregroundService, bleSerial, fakeClock, setActivities } = await createFixture();
   foregroundService.isStartDenied = true;
   await setActivities(RECORDING);

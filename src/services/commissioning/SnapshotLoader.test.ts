@@ -233,10 +233,10 @@ it('writes a comparison only once', async () => {
 });
 
 it.each([
-  ['a refusal', ({ faults }) => faults.rejectNextRequest(3), 'notWritten'],
+  ['an exception', ({ faults }) => faults.rejectNextRequest(3), 'notWritten'],
   ['a lost acknowledgement', ({ faults }) => faults.dropNextResponse(), 'written'],
-  ['silence', ({ faults }) => (faults.isSilent = true), 'unconfirmed'],
-])('stops at %s', async (_, addFault, expectedStatus) => {
+  ['a timeout', ({ faults }) => (faults.isSilent = true), 'unconfirmed'],
+])('sends no further write after %s', async (_, addFault, expectedStatus) => {
   const services = await compareWords(THREE_REGISTERS, [1, 2, 3], [0, 0, 0]);
   services.runOnWrite(2, () => addFault(services));
 

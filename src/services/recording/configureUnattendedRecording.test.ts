@@ -73,14 +73,16 @@ describe('in the background', () => {
     expect(await send(requestQueue)).toMatchObject({ reason: 'background', wasTransmitted: false });
   });
 
-  it('rejects a write even from the sender that may read', async () => {
-    const { lifecycle, requestQueue } = await startRecording();
+  it('rejects a write even from the background reader', async () => {
+    const { lifecycle, requestQueue, advanceTime } = await startRecording();
     const { signal } = new AbortController();
     lifecycle.enterBackground();
 
     requestQueue.setBackgroundReader(signal);
+    const pendingResult = requestQueue.send(WRITE, { signal });
+    await advanceTime(1000);
 
-    expect(await requestQueue.send(WRITE, { signal })).toMatchObject({ reason: 'background' });
+    expect(await pendingResult).toMatchObject({ reason: 'background' });
   });
 
   it.each([
@@ -124,7 +126,7 @@ it.each([
     expect.stringMatching(/^App suspended, or clock set forward. Resumed after 10 min [01] s$/),
     false,
   ],
-])('marks the gap as %s if the service is refused (%s) or killed', async (text, isStartDenied) => {
+])('marks the gap as %s if the service is denied (%s) or killed', async (text, isStartDenied) => {
   const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isStartDenied });
   lifecycle.enterBackground();
 

@@ -117,7 +117,7 @@ it('records a write that an unplug interrupts as unconfirmed', async () => {
   expect(getRecords()).toMatchObject([{ outcome: 'unconfirmed', errorText: 'Interrupted' }]);
 });
 
-it('counts refused and unanswered writes as failures and as link errors', async () => {
+it('counts rejected and unanswered writes as failures and as link errors', async () => {
   const services = await createFixture();
   await services.sendRequest();
   await services.sendRequest({ fc: 'custom', functionCode: 0x42, data: [] });

@@ -42,7 +42,7 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     ['FC43', '01 2B 0E 01 00', '01 AB 01'],
     ['a read that is too long', '01 03 0000 0001 55', '01 83 03'],
     ['a write of 124 registers', `01 10 0000 007C F8 ${'00'.repeat(248)}`, '01 90 03'],
-  ])('rejects %s', async (_, request, expected) => {
+  ])('answers %s with an exception', async (_, request, expected) => {
     const { receiveBytes, responses } = await startSlaveServer();
 
     await receiveBytes([OTHER_READ, OTHER_RESPONSE, createRtuFrame(request)], chunkLength);

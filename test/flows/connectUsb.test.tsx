@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import {
+  connectUsbAdapter,
+  enterText,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+  runAction,
+  selectOption,
+} from '../helpers/screens/app';
+
+const PICO = { vendorId: 0x2e8a, productId: 0x000a, driverName: 'CdcAcmSerialDriver' };
+
+it('opens the Terminal after connecting', async () => {
+  await renderApp();
+
+  await connectUsbAdapter();
+
+  expect(screen.getByRole('heading', { name: 'Terminal' })).toBeVisible();
+});
+
+it('shows the empty state when the last adapter is unplugged', async () => {
+  const { serialPort } = await renderApp();
+
+  await runAction(() =>
+    ['ch340', 'cp2102', 'ftdi'].forEach((name) => serialPort.unplugAdapter(name)),
+  );
+
+  expect(screen.getByText('Plug in a USB serial adapter')).toBeVisible();
+});
+
+it('connects on Retry after the permission was denied', async () => {
+  const { serialPort } = await renderApp();
+  serialPort.isPermissionDenied = true;
+  await connectUsbAdapter();
+  expect(screen.getByText('USB access denied')).toBeVisible();
+
+  serialPort.isPermissionDenied = false;
+  await pressControl('Retry');
+
+  expect(serialPort.isOpen()).toBe(true);
+});
+
+it('opens a device with its own settings after a restart', async () => {
+  await renderApp();
+  await selectOption('For adapter', 'CP210x');
+  await pressControl('Parity: Even');
+  await connectUsbAdapter('CP210x');
+
+  const { serialPort } = await restartApp();
+  await connectUsbAdapter('CH340');
+  await connectUsbAdapter('CP210x');
+
+  expect(serialPort.configHistory.map(({ parity }) => parity)).toEqual(['none', 'even']);
+});
+
+it('opens at a typed baud rate', async () => {
+  const { serialPort } = await renderApp();
+
+  await selectOption('Baud rate', 'Other…');
+  await enterText('Rate', '74880');
+  await pressControl('Use');
+  await connectUsbAdapter();
+
+  expect(serialPort.config.baudRate).toBe(74880);
+});
+
+it('asks before opening a CDC board at 1200 baud', async () => {
+  const { serialPort } = await renderApp({ platform: createFakePlatform({ adapter: PICO }) });
+
+  await selectOption('Baud rate', '1200');
+  await connectUsbAdapter('Raspberry Pi Pico');
+
+  expect(screen.getByText('Use 1200 baud?')).toBeVisible();
+  expect(serialPort.isOpen()).toBe(false);
+});
+
+it('closes the port on Disconnect', async () => {
+  const { serialPort } = await renderApp();
+  await connectUsbAdapter();
+
+  await openTab('Connect');
+  await pressControl('Disconnect');
+
+  expect(serialPort.isOpen()).toBe(false);
+});
+
+describe('a baud rate that is chosen while disconnected', () => {
+  async function chooseRateAfterDisconnect() {
+    const platform = await renderApp();
+    await connectUsbAdapter('CP210x');
+    await pressControls('Connect tab', 'Disconnect');
+    await selectOption('Baud rate', '115200');
+    return platform;
+  }
+
+  it.each(['Reconnect', 'Connect to CP210x'])('is used by "%s"', async (name) => {
+    const { serialPort } = await chooseRateAfterDisconnect();
+
+    await pressControl(name);
+
+    expect(serialPort.config.baudRate).toBe(115200);
+  });
+
+  it('is not used for another adapter', async () => {
+    const { serialPort } = await chooseRateAfterDisconnect();
+
+    await pressControl('Connect to CH340');
+
+    expect(serialPort.config.baudRate).toBe(9600);
+  });
+
+  it('is used by Retry', async () => {
+    const { serialPort } = await renderApp();
+    serialPort.isPermissionDenied = true;
+    await connectUsbAdapter();
+    serialPort.isPermissionDenied = false;
+
+    await selectOption('Baud rate', '115200');
+    await pressControl('Retry');
+
+    expect(serialPort.config.baudRate).toBe(115200);
+  });
+
+  it('removes the message about a rejected baud rate', async () => {
+    const { serialPort } = await renderApp();
+    serialPort.unsupportedBaudRates = [9600];
+    await connectUsbAdapter();
+    expect(screen.getByText('Settings not supported')).toBeVisible();
+
+    await selectOption('Baud rate', '115200');
+
+    expect(screen.queryByText('Settings not supported')).toBeNull();
+  });
+});

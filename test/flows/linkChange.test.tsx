@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
+import { getTemplateProfile } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  connectBleModule,
+  enterText,
+  openTab,
+  pressControl,
+  pressControls,
+  pressControlsAndWait,
+  restartApp,
+  selectOption,
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
+
+const METER_PROFILE = getTemplateProfile('eastron-sdm630');
+
+async function changeFirstDevice() {
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+  await enterText('New slave ID', '11');
+  await selectOption('New baud rate', '19200');
+  await pressControlsAndWait('Change');
+}
+
+it('assigns the next ID to each further meter in two taps, and lists them after a restart', async () => {
+  const { bus } = await openMonitor(METER_PROFILE);
+  bus.slaves = [createEnergyMeter(1)];
+  await changeFirstDevice();
+  await pressControl('Update profile and adapter');
+  for (const unitIndex of [1, 2]) {
+    bus.slaves.push(createEnergyMeter(1, unitIndex));
+    await pressControlsAndWait('Next device', 'Change');
+  }
+
+  const { shareSheet } = await restartApp();
+  await openTab('Profiles');
+  await pressControls('Monitor Eastron SDM630', 'Monitor menu', 'Change ID or baud rate');
+  await pressControls('List menu', 'Share as CSV');
+
+  const rows = shareSheet.sharedFiles[0].text.trim().split('\r\n').slice(1);
+  expect(rows.map((row) => row.split(',').slice(2, 8).join())).toEqual([
+    '21034567,1,9600 8N1,11,19200 8N1,Changed',
+    '21034568,1,9600 8N1,12,19200 8N1,Changed',
+    '21034569,1,9600 8N1,13,19200 8N1,Changed',
+  ]);
+});
+
+it('polls a sensor at its new settings after its restart', async () => {
+  const { simulator } = await openMonitor(getTemplateProfile('xy-md02'));
+  await changeFirstDevice();
+  expect(screen.getByText(/still answers as slave 1 at 9600 8N1/)).toBeOnTheScreen();
+  simulator.slaves.sensor.applyStoredLink();
+
+  await pressControlsAndWait('Check again');
+  await pressControls('Update profile and adapter', 'Back', 'Start polling');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText(/^Temperature, 25.3/)).toBeOnTheScreen();
+});
+
+it('changes only the ID over BLE', async () => {
+  await openMonitor(getTemplateProfile('xy-md02'));
+  await connectBleModule('HMSoft');
+  await openTab('Profiles');
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+  expect(screen.queryByText('New baud rate')).toBeNull();
+
+  await enterText('New slave ID', '11');
+  await pressControlsAndWait('Change');
+
+  expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
+});
+
+it('changes the chosen slave of a profile with several', async () => {
+  const registers = [1, 2].flatMap((slaveId) =>
+    METER_PROFILE.registers.map((item) => ({ ...item, id: item.id + slaveId, slaveId })),
+  );
+  const { bus } = await openMonitor({ ...METER_PROFILE, registers });
+  bus.slaves = [createEnergyMeter(1), createEnergyMeter(2, 1)];
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await selectOption('Device', 'Slave 2');
+  await enterText('New slave ID', '11');
+  await pressControlsAndWait('Change');
+
+  expect(bus.slaves.map(({ id }) => id)).toEqual([1, 11]);
+});
+
+it('keeps the entered values when the user declines to end a recording', async () => {
+  await openMonitor(getTemplateProfile('xy-md02'));
+  await pressControls('Record', 'Start recording');
+  await changeFirstDevice();
+
+  await pressControlsAndWait('Keep recording', 'Change', 'End and continue');
+
+  expect(screen.getByText('Slave 11')).toBeOnTheScreen();
+});

@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFactoryDrive } from '../../dev/simulator/devices/drive';
+import { SimulatedSlave } from '../../dev/simulator/SimulatedSlave';
+import { buildProfile } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  connectBleModule,
+  getControl,
+  openTab,
+  pressAndroidBack,
+  pressControl,
+  pressControls,
+  pressControlsAndWait,
+} from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
+
+const DRIVE_REGISTERS = [
+  { label: 'Setpoint', dataType: 'float32', unit: 'Hz', isWritable: true },
+  { label: 'Ramp time', address: 2, scale: 0.1, unit: 's', isWritable: true },
+  { label: 'Run', fc: 1, dataType: 'bool', role: 'command', isWritable: true },
+  { address: 12, dataType: 'string', registerCount: 6, role: 'serialNumber' },
+].map((fields) => ({ ...fields, group: 'Motor' }));
+const DRIVE_PROFILE = buildProfile(DRIVE_REGISTERS, { name: 'Pump', slaveId: 3 });
+
+/** Saves the installed drive, and then replaces it with a fresh one. */
+async function saveDrive() {
+  const platform = await openMonitor(DRIVE_PROFILE);
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  platform.bus.slaves = [createFactoryDrive(3, 1)];
+  return platform;
+}
+
+describe('the snapshot of a replaced drive', () => {
+  let bus;
+
+  beforeEach(async () => {
+    ({ bus } = await saveDrive());
+  });
+
+  it('is listed with its serial number', () => {
+    expect(screen.getByText('VFD-204817')).toBeOnTheScreen();
+  });
+
+  it('is compared with no difference selected', async () => {
+    await pressControlsAndWait('Compare Pump');
+
+    expect(screen.getByText('Saved 5.0 s · Device 10.0 s')).toBeOnTheScreen();
+    expect(getControl('Tick the values to write')).toBeDisabled();
+  });
+
+  it('asks for confirmation before a group is written', async () => {
+    await pressControlsAndWait('Compare Pump');
+    await pressControls('Motor (3)', 'Write 2 values');
+
+    expect(screen.getByText('Write 2 values to slave 3?')).toBeOnTheScreen();
+  });
+
+  it('writes a group without its command coil', async () => {
+    await pressControlsAndWait('Compare Pump');
+    await pressControlsAndWait('Motor (3)', 'Write 2 values', 'Write');
+
+    expect(screen.getByText('2 of 2 values written')).toBeOnTheScreen();
+    expect(bus.slaves[0].holdingRegisters.getValues(0, 3)).toEqual([0x422a, 0, 50]);
+    expect(bus.slaves[0].coils.getValue(0)).toBe(0);
+  });
+});
+
+it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) => {
+  const framing = linkName === 'ASCII' ? 'ascii' : 'rtu';
+  const slave = new SimulatedSlave(1, { framing });
+  slave.holdingRegisters.addWritable(0, [7]);
+  const { bus } = await openMonitor(
+    buildProfile([{ label: 'Mode', isWritable: true }], { framing }),
+  );
+  bus.slaves = [slave];
+  if (linkName === 'BLE') {
+    await connectBleModule('HMSoft');
+    await openTab('Profiles');
+  } else {
+    await pressControl(/^Switch to /);
+  }
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  slave.holdingRegisters.setValues(0, [0]);
+
+  await pressControlsAndWait(/^Compare /);
+  await pressControlsAndWait('Mode', 'Write 1 value', 'Write');
+
+  expect(slave.holdingRegisters.getValue(0)).toBe(7);
+});
+
+it('stops the writes on Back, and shows the partial result', async () => {
+  const { display } = await saveDrive();
+  await pressControlsAndWait('Compare Pump');
+  await pressControls('Motor (3)', 'Write 2 values', 'Write');
+  await advanceTime(150);
+  expect(display.isKeptAwake()).toBe(true);
+
+  await pressAndroidBack();
+  await advanceTime(2000);
+
+  expect(screen.getByLabelText('Setpoint, Written: 42.5 Hz')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ramp time, Not written: 5.0 s')).toBeOnTheScreen();
+  expect(display.isKeptAwake()).toBe(false);
+});
+
+it('imports a shared snapshot, and rejects it for a profile with another scale', async () => {
+  const { shareSheet } = await saveDrive();
+  await pressControl('Share Pump');
+  screen.unmount();
+  const registers = DRIVE_REGISTERS.map((fields) => ({ ...fields, scale: 1 }));
+  const { filePicker } = await openMonitor(buildProfile(registers));
+  filePicker.queueFile('Pump.json', shareSheet.sharedFiles[0].text);
+
+  await pressControls('Monitor menu', 'Settings snapshots', 'Import a snapshot', 'Import');
+  await pressControl('Compare Pump');
+
+  expect(screen.getByText(/differ in 1 register/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Ramp time, Saved: .*× 0.1/)).toBeOnTheScreen();
+});
+
+it('restores a deleted snapshot from the backup', async () => {
+  const { shareSheet, filePicker } = await saveDrive();
+  await pressControls('Settings', 'Back up', 'Back', 'Delete Pump', 'Delete');
+  expect(screen.getByText('No snapshots yet')).toBeOnTheScreen();
+  filePicker.queueFile('backup.json', shareSheet.sharedFiles[0].text);
+
+  await pressControls('Settings', 'Restore', 'Restore', 'Back');
+
+  expect(getControl('Compare Pump')).toBeOnTheScreen();
+});
