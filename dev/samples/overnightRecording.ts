@@ -40,8 +40,8 @@ function formatMinute(startedAt: number, minute: number): string {
   const rows = Array.from({ length: ROWS_PER_MINUTE }, (_, second) => {
     const index = minute * ROWS_PER_MINUTE + second + 1;
     const time = new Date(startedAt + index * 1000).toISOString().replace('Z', '+00:00');
-    const isOut = index >= OUTAGE.startIndex && index < OUTAGE.endIndex;
-    return `${time},${isOut ? formatValueCells(minute, OUTAGE.slaveId) : cells}\r\n`;
+    const isInOutage = index >= OUTAGE.startIndex && index < OUTAGE.endIndex;
+    return `${time},${isInOutage ? formatValueCells(minute, OUTAGE.slaveId) : cells}\r\n`;
   });
   return rows.join('');
 }

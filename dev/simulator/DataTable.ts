@@ -1,4 +1,4 @@
-interface AddressRange {
+interface MappedRange {
   firstAddress: number;
   lastAddress: number;
   isWritable: boolean;
@@ -12,14 +12,14 @@ export class DataTable {
   /** The distance between the addresses of two consecutive values of a read; 2 if addresses count bytes. */
   addressStep = 1;
   /** Newest first, so that a later definition overrides an earlier one. */
-  private readonly ranges: AddressRange[] = [];
+  private readonly ranges: MappedRange[] = [];
   private readonly storedValues = new Map<number, number>();
 
-  addRange(range: AddressRange): void {
+  addRange(range: MappedRange): void {
     this.ranges.unshift(range);
   }
 
-  addWritable(address: number, initialValues: number[], onWrite?: AddressRange['onWrite']): void {
+  addWritable(address: number, initialValues: number[], onWrite?: MappedRange['onWrite']): void {
     this.addValues(address, () => initialValues, { isWritable: true, onWrite });
   }
 
@@ -67,7 +67,7 @@ export class DataTable {
   private addValues(
     firstAddress: number,
     getValues: (timeMs: number) => number[],
-    access: Pick<AddressRange, 'isWritable' | 'onWrite'>,
+    access: Pick<MappedRange, 'isWritable' | 'onWrite'>,
   ): void {
     this.addRange({
       firstAddress,
@@ -77,7 +77,7 @@ export class DataTable {
     });
   }
 
-  private findRange(address: number): AddressRange | undefined {
+  private findRange(address: number): MappedRange | undefined {
     return this.ranges.find(
       (range) => range.firstAddress <= address && address <= range.lastAddress,
     );

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { MenuAction } from '../components/common/ActionMenu';
 import { isLinkRegister } from '../models/commissioning/linkValues';
-import { isReadableRegister } from '../models/monitor/pollPlan';
 import type { Profile } from '../models/schema/profile';
+import { isReadableRegister } from '../models/schema/register';
 
 /** Returns the menu entries of the commissioning tools that profile has the registers for. */
 export function useCommissioningActions(profile: Profile | null): MenuAction[] {

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
-import { isReadableRegister } from '../models/monitor/pollPlan';
 import {
   createSections,
   filterSections,
@@ -10,6 +9,7 @@ import {
   type RegisterSection,
 } from '../models/monitor/registerSections';
 import type { Profile } from '../models/schema/profile';
+import { isReadableRegister } from '../models/schema/register';
 import { usePolledProfileId } from './usePolledProfileId';
 import { useSnapshot } from './useStore';
 

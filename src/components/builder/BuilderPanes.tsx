@@ -37,7 +37,7 @@ export function BuilderPanes({ form, draft, request, onChangeDraft }: Props): Re
   }
 
   const formatProps = { format, onChangeFormat: changeFormat };
-  const responseProps = { ...formatProps, outcome, scrollKey: outcome?.firstRequest };
+  const responseProps = { ...formatProps, outcome, scrollKey: outcome?.sendId };
   const formPaneProps = isSplit ? { ...formatProps, outcome: null } : responseProps;
   return (
     <View style={styles.panes}>

@@ -17,8 +17,7 @@ import type { LinkValue } from '../../models/commissioning/linkValues';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
-import { isSameBusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../../services/connection/connectionState';
+import { getBusConfig, hasBusConfig } from '../../services/connection/connectionState';
 import type { AppButtonProps } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { STOP_BUTTON } from '../common/buttonPresets';
@@ -64,9 +63,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   async function openNextDevice(previous: LinkChange): Promise<void> {
     const state = connection.getState();
     const keepsConfig =
-      state.transport === 'ble' ||
-      previous.isOverBle ||
-      isSameBusConfig(getBusConfig(state), previous.oldLink);
+      state.transport === 'ble' || previous.isOverBle || hasBusConfig(state, previous.oldLink);
     if (keepsConfig || (await changeConfig(getLinkConfig(previous.oldLink)))) {
       setOpenDraft(createNextDraft(profile, previous, changes));
     }

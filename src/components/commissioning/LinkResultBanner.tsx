@@ -14,8 +14,7 @@ import { updateProfileLink } from '../../models/commissioning/linkChange';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
-import { isSameBusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../../services/connection/connectionState';
+import { hasBusConfig } from '../../services/connection/connectionState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { LinkProgress } from './LinkProgress';
@@ -47,7 +46,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
     connection.transport === 'usb' &&
     !change.isOverBle &&
     foundLink !== null &&
-    !isSameBusConfig(foundLink, getBusConfig(connection));
+    !hasBusConfig(connection, foundLink);
   const updatedParts = [updatedProfile && 'profile', updatesAdapter && 'adapter']
     .filter(Boolean)
     .join(' and ');

@@ -2,8 +2,8 @@ import { type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { type Profile } from '../../models/schema/profile';
+import { isReadableRegister } from '../../models/schema/register';
 import { formatCount } from '../../models/text/countText';
 import { NoticeLine } from '../common/NoticeLine';
 

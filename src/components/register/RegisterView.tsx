@@ -10,9 +10,12 @@ import { useIsListening } from '../../hooks/useIsListening';
 import { useReading } from '../../hooks/useReading';
 import { useTrend } from '../../hooks/useTrend';
 import { useVisibleRegisters } from '../../hooks/useVisibleRegisters';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
-import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
+import {
+  isNumericRegister,
+  isReadableRegister,
+  type RegisterDef,
+} from '../../models/schema/register';
 import { hasTrend, selectDefaultWindow } from '../../models/trend/trend';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { AppButton, type AppButtonProps } from '../common/AppButton';

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { convertAllRows, isProblem } from '../../import/importSource';
 import { parseMbmap } from '../../import/mbmap';
 import { labelTableSchema, mbmapSchema } from '../../import/mbmapSchema';
-import { getValueAtPath, isJsonObject, type JsonObject } from '../../models/schema/json';
+import {
+  getValueAtPath,
+  isJsonObject,
+  listJsonObjects,
+  type JsonObject,
+} from '../../models/schema/json';
 import type { RegisterDef } from '../../models/schema/register';
 import type { LibraryMap } from './libraryIndex';
 
@@ -39,10 +44,6 @@ export type IdentityExcerpts = Record<string, JsonObject | undefined>;
 
 const referenceSchema = z.union([z.string(), z.number(), z.boolean()]);
 
-function listObjects(value: unknown): JsonObject[] {
-  return Array.isArray(value) ? value.filter(isJsonObject) : [];
-}
-
 /** True for a read-only register whose labels are all names of the map's models, such as "EM540 X". */
 function listsOnlyModels({ models }: LibraryMap, item: JsonObject, labels: unknown): boolean {
   const texts = isJsonObject(labels) ? Object.values(labels) : [];
@@ -58,7 +59,7 @@ export function extractIdentityExcerpt(map: LibraryMap, file: JsonObject): JsonO
   const getLabels = (item: JsonObject): unknown =>
     typeof item.enum === 'string' ? getValueAtPath(file, ['enums', item.enum]) : item.enum;
   const inlineEnum = (item: JsonObject): JsonObject => ({ ...item, enum: getLabels(item) });
-  const items = listObjects(file.registers).filter(
+  const items = listJsonObjects(file.registers).filter(
     (item) => item.role || item.enum || item.reference !== undefined,
   );
   // Some maps, such as the EM540's, label their model codes but give the register no role.
@@ -70,7 +71,7 @@ export function extractIdentityExcerpt(map: LibraryMap, file: JsonObject): JsonO
     .map((item): JsonObject => (item === modelItem ? { ...item, role: 'model' } : item))
     // An identity is a raw value that is read alone, so these keys do not apply to it.
     .map(({ read_alone, read_group, scale_factor, ...item }) => inlineEnum(item));
-  const field = listObjects(getValueAtPath(file, ['identify', 'fields'])).find(
+  const field = listJsonObjects(getValueAtPath(file, ['identify', 'fields'])).find(
     ({ role }) => role === 'model',
   );
   if (file.protocol === 'tcp' || (registers.length === 0 && field === undefined)) {
@@ -91,7 +92,7 @@ export function extractIdentityExcerpt(map: LibraryMap, file: JsonObject): JsonO
 function parseIdentity(map: LibraryMap, excerpt: JsonObject): MapIdentity {
   const source = parseMbmap(excerpt).value;
   const rows = source ? convertAllRows(source.createConverter({})) : [];
-  const items = listObjects(excerpt.registers);
+  const items = listJsonObjects(excerpt.registers);
   const entries = rows.flatMap((row, index) =>
     isProblem(row) ? [] : { register: row.register, item: items[index] },
   );

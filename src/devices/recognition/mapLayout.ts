@@ -1,7 +1,7 @@
 import { getEndAddress, type TableRange } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
+import { isReadableRegister } from '../../models/schema/register';
 import { countRangesWithData, planRanges, type DeviceReader } from './deviceReads';
 
 /** The number of a map's blocks, and of the gaps between them, that are tried on the device. */

@@ -58,10 +58,6 @@ export function groupRegistersBySlave(
   return [...groups.values()].sort((first, second) => first.slaveId - second.slaveId);
 }
 
-export function isReadableRegister({ readMode }: RegisterDef): boolean {
-  return readMode !== 'never';
-}
-
 function getCyclicRegisters({ registers }: Profile): RegisterDef[] {
   return registers.filter(({ readMode }) => readMode === 'cycle');
 }

@@ -2,7 +2,7 @@ import type { WriteRequest } from '../../modbus/pdu/request';
 import type { CancelledResult, ModbusResult, OkResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
+import { isReadableRegister, type RegisterDef } from '../schema/register';
 import { decodeSample, type RegisterSample } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
 
@@ -88,7 +88,7 @@ export function findRegistersWithSameSample(
       getSlaveId(profile, other) === getSlaveId(profile, register) &&
       getRegisterCount(other) === getRegisterCount(register) &&
       other.scaleFactorAddress === register.scaleFactorAddress &&
-      other.readMode !== 'never',
+      isReadableRegister(other),
   );
 }
 

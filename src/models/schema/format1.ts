@@ -1,5 +1,5 @@
 import { readVersion } from './formatVersion';
-import { isJsonObject, type JsonObject } from './json';
+import { listJsonObjects, type JsonObject } from './json';
 import type { RegisterRole } from './register';
 
 /** The holding registers of release 1.0's templates that have a role in format 2. */
@@ -13,10 +13,6 @@ const TEMPLATE_ROLES: { label: string; addresses: unknown[]; role: RegisterRole 
 
 /** Release 1.0 appended this to the labels of a template that joined a profile. */
 const SLAVE_SUFFIX_PATTERN = / \(slave \d+\)$/;
-
-function listObjects(value: unknown): JsonObject[] {
-  return Array.isArray(value) ? value.filter(isJsonObject) : [];
-}
 
 function findTemplateRole({ label, fc, address }: JsonObject): RegisterRole | undefined {
   const name = String(label).replace(SLAVE_SUFFIX_PATTERN, '');
@@ -33,8 +29,8 @@ export function migrateFormat1(file: JsonObject): void {
   if (readVersion(file) !== 1) {
     return;
   }
-  for (const profile of [file, ...listObjects(file.profiles)]) {
-    for (const register of listObjects(profile.registers)) {
+  for (const profile of [file, ...listJsonObjects(file.profiles)]) {
+    for (const register of listJsonObjects(profile.registers)) {
       const role = findTemplateRole(register);
       if (role !== undefined) {
         register.role ??= role;

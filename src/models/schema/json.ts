@@ -11,6 +11,11 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+/** Returns the objects in value, or none if it is not an array. */
+export function listJsonObjects(value: unknown): JsonObject[] {
+  return Array.isArray(value) ? value.filter(isJsonObject) : [];
+}
+
 /** Returns undefined if root has nothing at path. */
 export function getValueAtPath(root: unknown, path: PropertyKey[]): unknown {
   return path.reduce((value, key) => Object(value)[key], root);

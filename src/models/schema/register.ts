@@ -97,6 +97,10 @@ export function getRegisterRange(register: RegisterDef): TableRange {
   return { fc: register.fc, address: register.address, quantity: getRegisterCount(register) };
 }
 
+export function isReadableRegister({ readMode }: RegisterDef): boolean {
+  return readMode !== 'never';
+}
+
 export function isNumericRegister({ dataType }: Pick<RegisterDef, 'dataType'>): boolean {
   const { kind } = CODECS[dataType];
   return kind === 'integer' || kind === 'float';

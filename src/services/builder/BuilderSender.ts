@@ -11,8 +11,8 @@ import { ThrottledStore } from '../ThrottledStore';
 import { sendRequest } from './sendRequest';
 
 interface BuilderOutcome extends RecordedOutcome {
-  /** Its identity distinguishes one single send, or one repeat, from the next. */
-  firstRequest: ModbusRequest;
+  /** Each single send has its own, and all outcomes of one repeat share one. */
+  sendId: number;
   epochMs: number;
 }
 
@@ -27,6 +27,7 @@ export class BuilderSender implements ReadableStore<BuilderState> {
   private readonly store: ThrottledStore<BuilderState>;
   readonly getState: ReadableStore<BuilderState>['getState'];
   readonly subscribe: ReadableStore<BuilderState>['subscribe'];
+  private nextSendId = 0;
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'connection' | 'requestQueue'>,
@@ -52,16 +53,17 @@ export class BuilderSender implements ReadableStore<BuilderState> {
       return;
     }
     this.store.updateState({ isWaiting: true });
-    const outcome = await this.fetchOutcome({ ...request }, writeFormat);
+    const outcome = await this.fetchOutcome(this.nextSendId++, { ...request }, writeFormat);
     this.store.resetState({ isWaiting: false, outcome });
   }
 
   /** Returns the function for a Repeater. A send that is cancelled before transmission keeps the previous outcome. */
   createRepeatedSend(request: ModbusRequest, writeFormat?: WriteFormat): RepeatedSend {
-    const firstRequest = { ...request };
+    const sendId = this.nextSendId++;
+    const requestCopy = { ...request };
     let repeatCounts = EMPTY_REPEAT_COUNTS;
     return async (signal) => {
-      const outcome = await this.fetchOutcome(firstRequest, writeFormat, signal);
+      const outcome = await this.fetchOutcome(sendId, requestCopy, writeFormat, signal);
       if (wasTransmitted(outcome.result)) {
         repeatCounts = countRepeatResult(repeatCounts, outcome);
         this.setOutcome({ ...outcome, repeatCounts });
@@ -78,14 +80,16 @@ export class BuilderSender implements ReadableStore<BuilderState> {
     this.store.changeState((state) => ({ ...state, outcome }));
   }
 
+  /** No other sendId may share the request object, because a late response is matched to it. */
   private async fetchOutcome(
-    firstRequest: ModbusRequest,
+    sendId: number,
+    request: ModbusRequest,
     writeFormat?: WriteFormat,
     signal?: AbortSignal,
   ): Promise<BuilderOutcome> {
     const { clock, connection, requestQueue } = this.services;
     const linkText = describeLink(connection.getState());
-    const outcome = await sendRequest(requestQueue, firstRequest, signal);
-    return { ...outcome, firstRequest, writeFormat, linkText, epochMs: clock.getEpochMs() };
+    const outcome = await sendRequest(requestQueue, request, signal);
+    return { ...outcome, sendId, writeFormat, linkText, epochMs: clock.getEpochMs() };
   }
 }

@@ -9,11 +9,10 @@ import {
 import { isSerialNumber } from '../../models/commissioning/deviceProfile';
 import { isChangedDevice, type DeviceLocation } from '../../models/commissioning/linkChange';
 import { findLinkRegister } from '../../models/commissioning/linkValues';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { isFailedReading, type Readings, type RegisterReading } from '../../models/monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
-import { createRegister, type RegisterDef } from '../../models/schema/register';
+import { createRegister, isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { TaskRunner } from './TaskRunner';
 
 /** Holding register 0. A device of another kind may ignore the profile's addresses, and answer this one. */

@@ -1,8 +1,7 @@
 import type { TaskFailure, TaskStopReason } from '../../models/commissioning/taskFailure';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { Readings } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { BusConfig } from '../../models/schema/serialConfig';
 import type { MonitorServices } from '../BusServices';
 import { hasBusConfig } from '../connection/connectionState';

@@ -9,10 +9,9 @@ import {
 } from '../../models/events/monitorEvent';
 import { describeWrittenValues } from '../../models/listen/observedValues';
 import type { Alarm } from '../../models/monitor/alarm';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import type { RegisterReading } from '../../models/monitor/reading';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { AddressNotation } from '../../models/text/address';
 import { describeRequest } from '../../models/text/describeRequest';

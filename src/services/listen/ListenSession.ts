@@ -9,7 +9,6 @@ import {
 } from '../../models/discovery/busTraffic';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import { getLiveValue } from '../../models/monitor/liveness';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import {
   createReading,
   createSampleReading,
@@ -17,7 +16,7 @@ import {
 } from '../../models/monitor/reading';
 import { containsRegister, findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { extractSample } from '../../models/values/valueBlock';
 import type { Clock } from '../../platform/Clock';
 import type { TrafficChange } from '../discovery/sniffer/TrafficRecord';

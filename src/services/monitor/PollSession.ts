@@ -1,6 +1,6 @@
 import { sumDurationsMs } from '../../models/lists/numberLists';
 import { hasAlarmLimits } from '../../models/monitor/alarm';
-import { groupRegistersBySlave, isReadableRegister } from '../../models/monitor/pollPlan';
+import { groupRegistersBySlave } from '../../models/monitor/pollPlan';
 import {
   estimatePeriods,
   isReadDue,
@@ -11,7 +11,7 @@ import {
 import type { RegisterReading } from '../../models/monitor/reading';
 import { getNextRetryMs, isUnresponsive, listRetries } from '../../models/monitor/slaveHealth';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { Clock } from '../../platform/Clock';
 import type { MonitorServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';

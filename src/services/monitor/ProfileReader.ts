@@ -2,7 +2,6 @@ import {
   createPolledTables,
   getListedAddressKeys,
   groupRegistersBySlave,
-  isReadableRegister,
   type PolledTable,
   type SlaveRegisters,
 } from '../../models/monitor/pollPlan';
@@ -11,7 +10,7 @@ import { createReading, type RegisterReading } from '../../models/monitor/readin
 import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';

@@ -10,12 +10,11 @@ import {
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
 import { findUnchangedIds, getMaxLiveAgeMs, type UnreadCause } from '../../models/monitor/liveness';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import type { CancelTimer } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';

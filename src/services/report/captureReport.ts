@@ -1,9 +1,9 @@
 import { countResult, EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
-import { isReadableRegister } from '../../models/monitor/pollPlan';
 import { checkReading, type Report } from '../../models/report/report';
 import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
+import { isReadableRegister } from '../../models/schema/register';
 import type { BusServices } from '../BusServices';
 import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';

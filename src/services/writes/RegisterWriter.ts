@@ -11,7 +11,7 @@ import {
   type WriteResult,
 } from '../../models/monitor/registerWrite';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
 import { EventEmitter } from '../../platform/EventSource';
 import { getSendOptions } from '../bus/sendOptions';
@@ -68,7 +68,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     );
     if (
       result.status === 'ok' &&
-      register.readMode !== 'never' &&
+      isReadableRegister(register) &&
       this.feed.getProfile() === profile
     ) {
       const ts = this.services.clock.getEpochMs();
@@ -121,7 +121,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
       target = locatedProfile && this.createTarget(locatedProfile);
     }
     const readBack =
-      target !== null && register.readMode !== 'never'
+      target !== null && isReadableRegister(register)
         ? await this.readUntilEqual(target, register, newSample)
         : null;
     const oldSample = transmission.oldSample ?? liveSample;

@@ -8,7 +8,11 @@ import {
   type UnsentWrite,
 } from '../../models/monitor/registerWrite';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
+import {
+  getRegisterRange,
+  isReadableRegister,
+  type RegisterDef,
+} from '../../models/schema/register';
 import { createSample } from '../../models/values/registerSample';
 import { needsReadBeforeWrite, parseWriteInput } from '../../models/values/writeInput';
 
@@ -34,7 +38,7 @@ export async function readSample(
     }
     [exponentWord] = exponentResult.data;
   }
-  if (register.readMode === 'never') {
+  if (!isReadableRegister(register)) {
     return { status: 'ok', sample: createSample([], exponentWord) };
   }
   const result = await readWords(getRegisterRange(register));
@@ -66,7 +70,7 @@ export async function transmitWrite(
     return { outcome: 'cancelled', result };
   }
   return {
-    oldSample: current !== null && register.readMode !== 'never' ? current.sample : null,
+    oldSample: current !== null && isReadableRegister(register) ? current.sample : null,
     newSample: { ...current?.sample, raw: words.value },
     request,
     result,
