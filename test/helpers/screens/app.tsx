@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
@@ -16,6 +16,7 @@ const ANIMATION_DURATION_MS = 500;
 const DOUBLE_TAP_GAP_MS = 150;
 /** Longer than a snapshot, a link change or a quick message takes on the simulated bus. */
 const TASK_DURATION_MS = 20_000;
+const CONTROL_ROLE_PATTERN = /^(button|tab|radio|switch|checkbox|combobox|menuitem)$/;
 
 let currentPlatform: FakePlatform;
 let currentServices: Services;
@@ -101,11 +102,17 @@ export async function recreateActivity() {
   await advanceTime(0);
 }
 
-/** Returns the topmost visible control with this accessibility label or text. */
+/**
+ * Returns the topmost visible control with this accessibility label or text, and throws if there
+ * is none. Matching a name is slow, so the search starts at the top and ends at the first match.
+ */
 export function getControl(name: string | RegExp) {
-  return screen
-    .getAllByRole(/^(button|tab|radio|switch|checkbox|combobox|menuitem)$/, { name })
-    .at(-1);
+  const control = screen
+    .queryAllByRole(CONTROL_ROLE_PATTERN, { includeHiddenElements: true })
+    .findLast(
+      (element) => within(element).queryAllByRole(CONTROL_ROLE_PATTERN, { name }).length > 0,
+    );
+  return control ?? screen.getByRole(CONTROL_ROLE_PATTERN, { name });
 }
 
 interface TapOptions {
