@@ -141,16 +141,22 @@ it('starts from the last readings', async () => {
   expect(getControl('Temperature, 21.7 °C')).toBeVisible();
 });
 
-it('shows the master’s write immediately, and keeps it through a restart', async () => {
-  const platform = await startAnswering();
+describe('a value that the master writes', () => {
+  beforeEach(async () => {
+    await sendAsMaster(await startAnswering(), createRtuFrame('01 06 0000 FF83'));
+  });
 
-  await sendAsMaster(platform, createRtuFrame('01 06 0000 FF83'));
-  expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  it('is shown immediately', () => {
+    expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  });
 
-  await pressControl('Stop');
-  await restartApp();
-  await openFromProfileMenu();
-  expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  it('persists across a restart', async () => {
+    await pressControl('Stop');
+    await restartApp();
+    await openFromProfileMenu();
+
+    expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  });
 });
 
 it('answers in the background, under the foreground service', async () => {
@@ -162,15 +168,22 @@ it('answers in the background, under the foreground service', async () => {
   expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 03 02 0000')]);
 });
 
-it('disables sending on other screens, whose status bar leads back', async () => {
-  await startAnswering();
-  await pressControl('Back');
-  await openTab('Modbus');
-  expect(getControl('Send')).toBeDisabled();
+describe('on the Modbus tab while answering', () => {
+  beforeEach(async () => {
+    await startAnswering();
+    await pressControl('Back');
+    await openTab('Modbus');
+  });
 
-  await pressControls('Acting as slave 1', 'Stop', 'Back');
+  it('disables Send', () => {
+    expect(getControl('Send')).toBeDisabled();
+  });
 
-  expect(getControl('Send')).toBeEnabled();
+  it('enables Send after a stop through the status bar', async () => {
+    await pressControls('Acting as slave 1', 'Stop', 'Back');
+
+    expect(getControl('Send')).toBeEnabled();
+  });
 });
 
 it('answers with an exception until the fault is turned off', async () => {

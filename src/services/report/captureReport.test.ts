@@ -1,5 +1,6 @@
 import { READ_REQUEST } from '../../../test/helpers/data/requests';
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
+import { createSequence } from '../../../test/helpers/services/polling';
 import { renderReport } from '../../models/report/renderReport';
 import { EMPTY_REPORT_FORM } from '../../models/report/report';
 import { captureReport } from './captureReport';
@@ -119,7 +120,7 @@ it('includes nothing from the polling of another profile', async () => {
   });
 });
 
-it('escapes all text from the user', async () => {
+it('escapes HTML in the profile and the form', async () => {
   const text = '<img src=x>';
   const services = await startMonitorServices([{ label: '<b>', unit: text, alarmLow: 1 }], {
     name: text,
@@ -130,4 +131,31 @@ it('escapes all text from the user', async () => {
 
   expect(html).toContain('>&lt;b&gt;</td>');
   expect(html).not.toMatch(/<img|src=|href=|url\(/);
+});
+
+it('escapes HTML in the failures, the writes and the events', async () => {
+  const text = '<img src=x>';
+  const services = await startMonitorServices([
+    { label: text, unit: text, alarmHigh: 1, isWritable: true },
+  ]);
+  const { platform, profile, registerWriter, pollWords } = services;
+  await pollWords(4);
+  await platform.fakeClock.runUntilSettled(
+    registerWriter.writeRegister(profile, profile.registers[0], '5'),
+  );
+  await pollWords(5);
+
+  const html = renderHtml(services);
+
+  expect(html).toContain('<div class="written">');
+  expect(html).toContain('too high');
+  expect(html).not.toContain('<img');
+});
+
+it('escapes HTML in a group title', async () => {
+  const services = await startMonitorServices(
+    createSequence(60).map((address) => ({ address, group: address < 30 ? '<b>' : 'Plant' })),
+  );
+
+  expect(renderHtml(services)).toContain('>&lt;b&gt;</td>');
 });
