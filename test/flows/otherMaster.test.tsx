@@ -125,3 +125,13 @@ it('switches from a scan to Listen', async () => {
   expect(screen.getByText('Listening only')).toBeVisible();
   expect(serialPort.writes.entries).toEqual([]);
 });
+
+it('continues a scan if Send anyway comes after a minute', async () => {
+  const { serialPort } = await startToolBesideMaster(TOOLS[0][1]);
+  await advanceTime(61_000);
+
+  await pressControl('Send anyway');
+  await advanceTime(1000);
+
+  expect(serialPort.writes.getHexStrings()[0]).toBe('01 03 00 00 00 01 84 0A');
+});

@@ -83,9 +83,10 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
       transmit: (...details) => this.events.emit('transmit', ...details),
       receive: (frame) => this.events.emit('receive', frame),
     });
-    this.otherMasterGuard = new OtherMasterGuard(this, connection, clock, () =>
-      this.interruptSenders('otherMaster'),
-    );
+    this.otherMasterGuard = new OtherMasterGuard(this, connection, clock, {
+      interruptSenders: () => this.interruptSenders('otherMaster'),
+      cancelJobs: () => this.jobs.cancelJobs('otherMaster'),
+    });
     lifecycle.on('background', () => this.interruptSenders('background'));
     connection.on('closed', () => {
       this.interruptSenders('disconnected');

@@ -47,8 +47,8 @@ export class Poller {
     });
     feed.on('profileChange', () => this.restartCycles());
     feed.on('resume', (reason) => {
-      // The interrupted cycle would mix readings from before and after the suspension.
-      if (reason === 'suspended') {
+      // The interrupted cycle would mix readings from before and after the pause.
+      if (reason === 'suspended' || reason === 'otherMaster') {
         this.restartCycles();
       }
     });

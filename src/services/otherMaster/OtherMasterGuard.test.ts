@@ -178,6 +178,24 @@ describe('the question', () => {
     expect(fixture.guard.getState()).toBeNull();
   });
 
+  it('cancels the pending write if consent comes minutes later', async () => {
+    const { guard, fakeClock, result } = await holdWrite();
+    await fakeClock.advanceTime(120_000);
+
+    guard.grantConsent();
+
+    expect(await fakeClock.runUntilSettled(result)).toMatchObject({ wasTransmitted: false });
+  });
+
+  it('cancels the pending write if it is withdrawn without an answer', async () => {
+    const { guard, fakeClock, master, result } = await holdWrite();
+    guard.setUnattended(true);
+
+    master.stopPolling();
+
+    expect(await fakeClock.runUntilSettled(result)).toMatchObject({ wasTransmitted: false });
+  });
+
   it('is not repeated for a sender that retries after being declined', async () => {
     const { guard, fakeClock, requestQueue, startMaster } = await createFixture();
     const { signal } = new AbortController();

@@ -6,6 +6,15 @@ import { waitForDelay } from '../timers';
 import { OtherMasterDetector, type OtherMasterEvidence } from './OtherMasterDetector';
 
 const CHECK_INTERVAL_MS = 100;
+/** After this long, the user who answers may no longer know that a write is waiting. */
+const MAX_HOLD_DURATION_MS = 60_000;
+
+interface QueueControls {
+  /** Cancels every queued job, which ends the wait, and stops every sender. */
+  interruptSenders(): void;
+  /** Cancels every queued job. Polling continues with its next cycle. */
+  cancelJobs(): void;
+}
 
 /**
  * Holds back the RequestQueue while another master seems to use the bus, until the user has decided.
@@ -25,12 +34,11 @@ export class OtherMasterGuard {
   private waitingSignal: AbortSignal | undefined;
   private readonly declinedSignals = new WeakSet<AbortSignal>();
 
-  /** cancelQueue cancels everything in queue, which ends the wait. */
   constructor(
     private readonly queue: Pick<RequestQueue, 'on' | 'lockPurpose'>,
     connection: Connection,
     private readonly clock: Clock,
-    private readonly cancelQueue: () => void,
+    private readonly controls: QueueControls,
   ) {
     this.detector = new OtherMasterDetector(clock);
     queue.on('transmit', (bytes, request) => {
@@ -55,7 +63,7 @@ export class OtherMasterGuard {
     if (this.waitingSignal) {
       this.declinedSignals.add(this.waitingSignal);
     }
-    this.cancelQueue();
+    this.controls.interruptSenders();
   };
 
   /** The user's answer to transmit anyway. It lasts until revokeConsent(). */
@@ -115,8 +123,12 @@ export class OtherMasterGuard {
     }
   }
 
-  /** Does nothing without evidence. */
+  /**
+   * Does nothing without evidence. The held jobs are cancelled if the question is withdrawn or
+   * answered late, so that no write is transmitted at a time that the user did not choose.
+   */
   private async askUser(isScan: boolean, signal: AbortSignal): Promise<void> {
+    const deadlineMs = this.clock.getMonotonicMs() + MAX_HOLD_DURATION_MS;
     let evidence = this.findEvidence(isScan);
     while (!signal.aborted && evidence !== null) {
       if (evidence !== this.getState()) {
@@ -124,6 +136,12 @@ export class OtherMasterGuard {
       }
       await waitForDelay(this.clock, CHECK_INTERVAL_MS, signal);
       evidence = this.findEvidence(isScan) ?? (this.isUnattended ? null : evidence);
+    }
+    const isWithdrawn = !signal.aborted && this.getState() !== null;
+    const isExpired = isWithdrawn || this.clock.getMonotonicMs() > deadlineMs;
+    // The holder of a lock cannot write.
+    if (isExpired && this.queue.lockPurpose.getState() === null) {
+      this.controls.cancelJobs();
     }
     this.store.setState(null);
   }
