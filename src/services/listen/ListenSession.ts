@@ -7,6 +7,7 @@ import {
   type ObservedRange,
   type ObservedWrite,
 } from '../../models/discovery/busTraffic';
+import { ExponentPairer } from '../../models/listen/ExponentPairer';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import { getLiveValue } from '../../models/monitor/liveness';
 import {
@@ -29,6 +30,12 @@ const SILENT_MISS_COUNT = 3;
 /** A master that scans addresses has no end of different ranges. */
 const MAX_CACHED_RANGE_COUNT = 10_000;
 
+interface RangeRegisters {
+  wholeRegisters: RegisterDef[];
+  /** Those with an exponent that the range contains only in part. */
+  splitRegisters: RegisterDef[];
+}
+
 /** Returns the readings of the latest certain response to range, if it has had one. */
 function decodeLatestReadings(range: ObservedRange, registers: RegisterDef[]): RegisterReading[] {
   const { latestOkEntry } = range;
@@ -43,8 +50,8 @@ function decodeLatestReadings(range: ObservedRange, registers: RegisterDef[]): R
 /** Turns another master's exchanges into the readings of one version of a profile. */
 export class ListenSession {
   private readonly slaveIds: Set<number>;
-  /** The registers that each range contains whole. */
-  private readonly registersByRangeKey = new Map<string, RegisterDef[]>();
+  private readonly registersByRangeKey = new Map<string, RangeRegisters>();
+  private readonly exponentPairer = new ExponentPairer();
   /** By register ID: the period of the range that last included it. */
   private readonly periodsMs = new Map<string, number>();
   /** By range key: the firstEntryId of the write that the feed last received. */
@@ -63,15 +70,15 @@ export class ListenSession {
     this.slaveIds = new Set(listSlaveIds(profile));
     feed.setUnreadCause(profile.registers.filter(isReadableRegister), 'notRequested');
     for (const range of ranges) {
-      const unreadRegisters = this.trackRange(range).filter(
+      const unreadRegisters = this.trackRange(range).wholeRegisters.filter(
         ({ id }) => feed.readings.getEntry(id).reading === null,
       );
       feed.addReadings(decodeLatestReadings(range, unreadRegisters), false);
     }
   }
 
-  getPeriodMs({ id }: RegisterDef): number {
-    return this.periodsMs.get(id) ?? 0;
+  getPeriodMs(register: RegisterDef): number {
+    return this.periodsMs.get(register.id) ?? this.exponentPairer.getPeriodMs(register);
   }
 
   /** FC23 has both a write and a range. The slave writes before it reads. */
@@ -89,6 +96,7 @@ export class ListenSession {
     const { request, latestEntry, firstEntryId } = write;
     const isBroadcast = latestEntry.status === 'broadcast';
     const key = getSlaveRangeKey(write);
+    this.exponentPairer.discardParts(findOverlappingRegisters(this.profile, write));
     if (
       (isBroadcast || this.slaveIds.has(write.slaveId)) &&
       this.reportedEntryIds.get(key) !== firstEntryId
@@ -104,18 +112,31 @@ export class ListenSession {
   private addRead(range: ObservedRange): void {
     const { status } = range.latestEntry;
     const result = getEntryResult(range.latestEntry, { ...range, values: null });
-    const registers = this.trackRange(range);
+    const { wholeRegisters, splitRegisters } = this.trackRange(range);
     this.updateHealth(range, result);
     const readings =
       status === 'ok'
-        ? decodeLatestReadings(range, registers)
-        : this.createFailedReadings(range, registers, result);
+        ? [...decodeLatestReadings(range, wholeRegisters), ...this.pairParts(range, splitRegisters)]
+        : this.createFailedReadings(range, wholeRegisters, result);
     this.feed.addReadings(readings);
-    if (registers.length > 0) {
+    if (wholeRegisters.length + splitRegisters.length > 0) {
       const { health } = getSlaveStatistics(this.feed.statistics.getState(), range.slaveId);
       const allowsRetry = status === 'unanswered' && health === 'responding';
       this.cycle.addRead(getSlaveRangeKey(range), readings, allowsRetry);
     }
+  }
+
+  private pairParts(range: ObservedRange, registers: RegisterDef[]): RegisterReading[] {
+    if (registers.length === 0) {
+      return [];
+    }
+    const readings = this.exponentPairer.addRead(range, registers);
+    const pairedIds = new Set(readings.map(({ registerId }) => registerId));
+    this.feed.setUnreadCause(
+      registers.filter(({ id }) => pairedIds.has(id)),
+      undefined,
+    );
+    return readings;
   }
 
   /** As in polling, a lost response does not replace a value that is still live. */
@@ -132,19 +153,19 @@ export class ListenSession {
       .map((register) => createReading(register, 0, failure, ts));
   }
 
-  /** Notes that the master reads range, and returns the registers that it contains whole. */
-  private trackRange(range: ObservedRange): RegisterDef[] {
+  /** Notes that the master reads range, and returns its registers. */
+  private trackRange(range: ObservedRange): RangeRegisters {
     const key = getSlaveRangeKey(range);
     const registers = this.registersByRangeKey.get(key) ?? this.markRequestedRegisters(range);
     if (this.registersByRangeKey.size < MAX_CACHED_RANGE_COUNT) {
       this.registersByRangeKey.set(key, registers);
     }
     const periodMs = getRequestPeriodMs(range);
-    registers.forEach(({ id }) => this.periodsMs.set(id, periodMs));
+    registers.wholeRegisters.forEach(({ id }) => this.periodsMs.set(id, periodMs));
     return registers;
   }
 
-  private markRequestedRegisters(range: ObservedRange): RegisterDef[] {
+  private markRequestedRegisters(range: ObservedRange): RangeRegisters {
     const { feed } = this;
     const overlappingRegisters = findOverlappingRegisters(this.profile, range).filter(
       isReadableRegister,
@@ -159,7 +180,10 @@ export class ListenSession {
       ),
       'partlyRequested',
     );
-    return wholeRegisters;
+    const splitRegisters = overlappingRegisters.filter(
+      (register) => register.scaleFactorAddress !== null && !containsRegister(range, register),
+    );
+    return { wholeRegisters, splitRegisters };
   }
 
   private updateHealth(

@@ -37,6 +37,7 @@ describe('a response', () => {
     ['is late for the read before', [READ_0, 500, READ_1, VALUE_7]],
     ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
     ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
+    ['is 20 s late for a damaged request', [DAMAGED_READ_0, 20_000, READ_1, VALUE_7]],
     ['is 20 s late', [READ_0, 20_000, READ_1, VALUE_7]],
   ])('yields no value if it %s', async (_, steps) => {
     const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
@@ -61,6 +62,7 @@ describe('a response', () => {
 
   it.each([
     ['never pauses', [READ_1, 20, VALUE_7, READ_0, 20, VALUE_9]],
+    ['pauses for as long as the delay', [READ_1, 20, VALUE_7, 480, READ_0, 20, VALUE_9, 480]],
     ['pauses for less than the delay', [READ_1, 250, VALUE_7, 250, READ_0, 250, VALUE_9, 250]],
   ])(
     'yields no value while the slave lags one response behind a master that %s',
@@ -72,6 +74,24 @@ describe('a response', () => {
       expect(getLiveValues()).toEqual([null, null]);
     },
   );
+
+  it('yields no value while the slave lags because of a damaged request', async () => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
+    const laggingCycle = [READ_1, VALUE_7, 200, READ_0, VALUE_9, 200];
+
+    await receiveTraffic(DAMAGED_READ_0, 200, ...repeatSteps(200, ...laggingCycle));
+
+    expect(getLiveValues()).toEqual([null, null]);
+  });
+
+  it('yields values again after a lost one if they match the earlier values of their reads', async () => {
+    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
+    const cycle = [READ_0, 20, VALUE_7, READ_1, 20, VALUE_9];
+
+    await receiveTraffic(...cycle, READ_1, 4000, ...repeatSteps(7, ...cycle));
+
+    expect(getLiveValues()).toEqual([7, 9]);
+  });
 
   it('yields values again within 7 s of a lost one, although all have the same length', async () => {
     const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
@@ -91,13 +111,10 @@ describe('a response', () => {
 });
 
 describe('a register', () => {
-  it.each([
-    ['a 32-bit value', { dataType: 'uint32' }],
-    ['a value and its exponent', { scaleFactorAddress: 1 }],
-  ])('is not assembled from two reads: %s', async (_, register) => {
-    const { receiveTraffic, getEntry } = await startProfileListener(register);
+  it('is not assembled from words of two reads', async () => {
+    const { receiveTraffic, getEntry } = await startProfileListener({ dataType: 'uint32' });
 
-    await receiveTraffic(READ_0, VALUE_7, READ_1, VALUE_9);
+    await receiveTraffic(...repeatSteps(3, READ_0, VALUE_7, READ_1, VALUE_9, 900));
 
     expect(getEntry()).toMatchObject({ reading: null, unreadCause: 'partlyRequested' });
   });
@@ -121,6 +138,50 @@ describe('a register', () => {
     await receiveTraffic(READ_0, VALUE_7);
 
     expect([...readingFeed.readings.unrequestedIds.getState()]).toEqual(['r1', 'r2', 'r3']);
+  });
+});
+
+describe('an exponent in another request', () => {
+  const EXPONENT_MINUS_1 = '01 03 02 FF FF';
+  const READ_VALUE = [READ_0, 20, VALUE_7];
+  const READ_EXPONENT = [READ_1, 20, EXPONENT_MINUS_1];
+
+  it.each([
+    ['after', [...READ_VALUE, ...READ_EXPONENT]],
+    ['before', [...READ_EXPONENT, ...READ_VALUE]],
+  ])('applies if it is read directly %s the value', async (_, steps) => {
+    const { receiveTraffic, getEntry } = await startProfileListener({ scaleFactorAddress: 1 });
+
+    await receiveTraffic(...repeatSteps(2, ...steps, 10_000));
+
+    expect(getEntry()).toMatchObject({ reading: { value: 0.7 }, isLive: true });
+    expect(getEntry().unreadCause).toBeUndefined();
+  });
+
+  it('is not applied to the value of the next cycle', async () => {
+    const { receiveTraffic, readingFeed } = await startProfileListener({ scaleFactorAddress: 1 });
+    const values = new Set();
+    readingFeed.on('readings', (readings) => readings.forEach(({ value }) => values.add(value)));
+
+    await receiveTraffic(...repeatSteps(3, ...READ_VALUE, ...READ_EXPONENT, 900));
+    await receiveTraffic(READ_0, 20, VALUE_9, READ_1, 20, '01 03 02 00 00');
+
+    expect([...values]).toEqual([0.7, 9]);
+  });
+
+  it.each([
+    ['it is read only once', [...READ_EXPONENT, ...repeatSteps(3, ...READ_VALUE, 900)]],
+    ['it is read 5 s from the value', repeatSteps(3, ...READ_VALUE, 5000, ...READ_EXPONENT, 9000)],
+    [
+      'the value is written in between',
+      repeatSteps(3, ...READ_VALUE, WRITE_0, WRITE_0, ...READ_EXPONENT, 900),
+    ],
+  ])('gives no reading if %s', async (_, steps) => {
+    const { receiveTraffic, getEntry } = await startProfileListener({ scaleFactorAddress: 1 });
+
+    await receiveTraffic(...steps);
+
+    expect(getEntry()).toMatchObject({ reading: null, unreadCause: 'partlyRequested' });
   });
 });
 

@@ -6,6 +6,7 @@ import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
 import { hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual } from '../../../modbus/pdu/packing';
+import { TWO_WORD_PDU_LENGTH } from '../../../modbus/pdu/pduLength';
 import type { ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
@@ -41,8 +42,6 @@ export class ExchangePairer implements SegmentHandler {
   private ambiguousFrame: RequestSegment | null = null;
   /** The latest of each slave ID. */
   private readonly responseTimesMs = new Map<number, number>();
-  /** By slave ID: the end of its latest exchange, if the response to that was uncertain. */
-  private readonly uncertainEndTimesMs = new Map<number, number>();
   /** The frames of answered reads that would also be valid responses. */
   private readonly responseLikeReads = new Set<string>();
 
@@ -52,7 +51,7 @@ export class ExchangePairer implements SegmentHandler {
     private readonly timing: LinkTiming,
     private readonly onExchange: (exchange: ObservedExchange) => void,
   ) {
-    this.matcher = new ResponseMatcher(clock);
+    this.matcher = new ResponseMatcher(clock, timing.silenceMs);
   }
 
   hasPendingRequest(): boolean {
@@ -143,13 +142,7 @@ export class ExchangePairer implements SegmentHandler {
   private handleResponse(segment: Segment & { message: Message }): void {
     const { pending, framing } = this;
     const { message, bytes, startMs } = segment;
-    const appearsSynchronized = pending !== null && this.appearsSynchronized(pending, startMs);
-    const match = this.matcher.addResponse(
-      message,
-      pending?.transmission ?? null,
-      startMs,
-      appearsSynchronized,
-    );
+    const match = this.matcher.addResponse(message, pending?.transmission ?? null, startMs);
     if (pending === null || match === 'late' || match === 'unpaired') {
       const status = match === 'late' ? 'late' : 'unpaired';
       this.onExchange({ status, framing, request: null, response: bytes, startMs });
@@ -166,21 +159,6 @@ export class ExchangePairer implements SegmentHandler {
     }
   }
 
-  /**
-   * After an uncertain response, a slave has either lost one response or is one behind. If it were
-   * behind, it would use a pause to catch up, or its responses would not come after its usual time.
-   */
-  private appearsSynchronized(
-    { request, startMs, endMs }: PendingRequest,
-    responseStartMs: number,
-  ): boolean {
-    const { silenceMs } = this.timing;
-    const responseTimeMs = responseStartMs - endMs;
-    const usualTimeMs = this.responseTimesMs.get(request.slaveId) ?? responseTimeMs;
-    const pauseMs = startMs - (this.uncertainEndTimesMs.get(request.slaveId) ?? startMs);
-    return pauseMs > usualTimeMs + silenceMs && Math.abs(responseTimeMs - usualTimeMs) <= silenceMs;
-  }
-
   private handleNoise(segment: Segment): void {
     if (this.ambiguousFrame !== null) {
       this.abandonRequest();
@@ -195,7 +173,11 @@ export class ExchangePairer implements SegmentHandler {
     const mayIncludeRequest =
       !isOneResponse && bytes.length >= FRAME_CODECS[framing].getFrameLength(1);
     if (mayIncludeRequest) {
-      this.matcher.addUnreadableRequest(endMs);
+      const readLength = FRAME_CODECS[framing].getFrameLength(TWO_WORD_PDU_LENGTH);
+      const requestCount = Math.max(1, Math.round(bytes.length / readLength));
+      for (let index = 0; index < requestCount; index++) {
+        this.matcher.addUnreadableRequest(endMs);
+      }
     }
     if (pending !== null && expectedLength !== null) {
       if (!mayIncludeRequest) {
@@ -228,11 +210,6 @@ export class ExchangePairer implements SegmentHandler {
     response: Segment | null,
   ): void {
     this.pending = null;
-    if (status === 'uncertain' && response !== null) {
-      this.uncertainEndTimesMs.set(request.slaveId, response.endMs);
-    } else {
-      this.uncertainEndTimesMs.delete(request.slaveId);
-    }
     this.onExchange({
       status,
       framing: this.framing,

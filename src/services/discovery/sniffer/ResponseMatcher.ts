@@ -1,33 +1,30 @@
-import isEqual from 'fast-deep-equal';
-
 import { getResponseKey } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
+import { countMatchingBytes } from '../../../modbus/pdu/packing';
 import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
 import {
   LATE_RESPONSE_WINDOW_MS,
   UnansweredRequests,
 } from '../../../models/bus/UnansweredRequests';
-import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
+import { LagEvidence } from '../../../models/listen/LagEvidence';
 import type { Clock } from '../../../platform/Clock';
 
-/** At a master's timeout of 200 ms, this many unanswered requests take 50 s. */
-const MAX_UNANSWERED_COUNT = 250;
-/** How long the response to an unreadable request is expected. */
-const UNREADABLE_WINDOW_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
-/** A listener cannot resynchronise a slave, so once that appears to be synchronised its entries last only this long. */
-const RECOVERY_WINDOW_MS = 5000;
+/** At a master's timeout of 200 ms, this many unanswered requests take LATE_RESPONSE_WINDOW_MS. */
+const MAX_UNANSWERED_COUNT = 300;
+/** A master that scans addresses has no end of different requests. */
+const MAX_STORED_RESPONSE_COUNT = 2000;
 
 export interface ObservedTransmission {
   request: ModbusRequest;
+  /** Equal for identical requests. */
+  requestKey: string;
   sentAtMs: number;
   expiresAtMs: number;
-  /** Infinity unless the response is presumed lost, which makes the entry expire early. */
-  recoveryEndMs: number;
 }
 
 /**
  * certain: it answers the pending request, or an identical earlier one.
- * uncertain: it fits the pending request, and also a different one.
+ * uncertain: it fits the pending request, and may also answer a different one.
  * late: it fits only earlier requests.
  * unpaired: its request was not received, or was unreadable.
  */
@@ -35,14 +32,22 @@ type ResponseMatch = 'certain' | 'uncertain' | 'late' | 'unpaired';
 
 /** Bytes that the slaves may have received as a valid request. */
 interface UnreadableRequest {
-  expiresAtMs: number;
-  /** The slaves that have answered a later request, and so will not answer this one. */
-  excludedSlaveIds: Set<number>;
+  requestKey: null;
+  sentAtMs: number;
+  /** The slaves for which it counts as answered. */
+  answeredSlaveIds: Set<number>;
+}
+
+/** Consecutive requests to one slave that each got one fitting response. */
+interface ResponseSeries {
+  latest: ObservedTransmission;
+  evidence: LagEvidence;
 }
 
 /**
  * Decides which of another master's requests a response belongs to. It uses the ordered list of the
- * request queue, and adds the one case that a master never has: a request that was unreadable.
+ * request queue, in which an unreadable request fits every response. A listener cannot resynchronise a
+ * slave, so it waits until the traffic rules out that the slave lags.
  */
 export class ResponseMatcher {
   private readonly unansweredRequests = new UnansweredRequests<ObservedTransmission>(
@@ -50,36 +55,40 @@ export class ResponseMatcher {
   );
   /** Oldest first. */
   private unreadableRequests: UnreadableRequest[] = [];
-  /** By response key. request is null once the master has sent two different reads with that key. */
-  private readonly reads = new Map<
-    string,
-    { request: ModbusRequest | null; isRepeated: boolean }
-  >();
+  private readonly seriesBySlaveId = new Map<number, ResponseSeries>();
+  /** By request key, the PDU of the latest certain response to a read. */
+  private readonly certainPdus = new Map<string, Uint8Array>();
+  /** By response key. requestKey is null once the master has sent two different reads with that key. */
+  private readonly reads = new Map<string, { requestKey: string | null; isRepeated: boolean }>();
 
-  constructor(private readonly clock: Clock) {}
+  /** Times that differ by at most toleranceMs count as equal. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly toleranceMs: number,
+  ) {}
 
   addRequest(request: ModbusRequest): ObservedTransmission {
+    const requestKey = JSON.stringify(request);
     if (returnsValues(request)) {
       const key = getResponseKey(request);
       const previous = this.reads.get(key);
-      const isRepeated = isEqual(previous?.request, request);
-      this.reads.set(key, { request: !previous || isRepeated ? request : null, isRepeated });
+      const isRepeated = previous?.requestKey === requestKey;
+      this.reads.set(key, { requestKey: !previous || isRepeated ? requestKey : null, isRepeated });
     }
     const sentAtMs = this.clock.getMonotonicMs();
-    const transmission = {
-      request,
-      sentAtMs,
-      expiresAtMs: sentAtMs + LATE_RESPONSE_WINDOW_MS,
-      recoveryEndMs: Infinity,
-    };
+    const expiresAtMs = sentAtMs + LATE_RESPONSE_WINDOW_MS;
+    const transmission = { request, requestKey, sentAtMs, expiresAtMs };
     this.unansweredRequests.addEntry(transmission, sentAtMs);
+    this.unreadableRequests = this.unreadableRequests.filter(
+      (unreadable) => sentAtMs - unreadable.sentAtMs <= LATE_RESPONSE_WINDOW_MS,
+    );
     return transmission;
   }
 
-  addUnreadableRequest(endMs: number): void {
+  addUnreadableRequest(sentAtMs: number): void {
     this.unreadableRequests = [
-      ...this.unreadableRequests.filter(({ expiresAtMs }) => expiresAtMs >= endMs),
-      { expiresAtMs: endMs + UNREADABLE_WINDOW_MS, excludedSlaveIds: new Set<number>() },
+      ...this.unreadableRequests,
+      { requestKey: null, sentAtMs, answeredSlaveIds: new Set<number>() },
     ].slice(-MAX_UNANSWERED_COUNT);
   }
 
@@ -87,51 +96,99 @@ export class ResponseMatcher {
     this.unansweredRequests.recordCorruptResponse(pending);
   }
 
-  /**
-   * pending is the master's latest request, or null if that has had its outcome. appearsSynchronized is
-   * true if the timing of the response speaks against the slave being a response behind.
-   */
+  /** pending is the master's latest request, or null if that has had its outcome. */
   addResponse(
     message: Message,
     pending: ObservedTransmission | null,
     startMs: number,
-    appearsSynchronized: boolean,
   ): ResponseMatch {
     const candidates = this.unansweredRequests.findCandidates(message);
-    const unreadable = this.unreadableRequests.find(
-      ({ expiresAtMs, excludedSlaveIds }) =>
-        expiresAtMs >= startMs && !excludedSlaveIds.has(message.slaveId),
-    );
+    if (pending !== null && candidates.includes(pending)) {
+      const otherCandidates = this.findOtherCandidates(message, pending, candidates, startMs);
+      this.markAnswered(otherCandidates.at(-1) ?? pending, message.slaveId);
+      const isUncertain = otherCandidates.some(({ requestKey }) =>
+        requestKey === null
+          ? this.hasSimilarRead(pending.request)
+          : requestKey !== pending.requestKey,
+      );
+      if (!isUncertain) {
+        this.storeResponse(pending, message);
+      }
+      return isUncertain ? 'uncertain' : 'certain';
+    }
+    this.seriesBySlaveId.delete(message.slaveId);
+    const unreadable = this.listUnreadable(message.slaveId).at(0);
     if (candidates.length === 0) {
       this.unreadableRequests = this.unreadableRequests.filter((other) => other !== unreadable);
       return 'unpaired';
     }
-    this.recordResponse(candidates, appearsSynchronized ? startMs + RECOVERY_WINDOW_MS : Infinity);
-    if (pending === null || !candidates.includes(pending)) {
-      return unreadable ? 'unpaired' : 'late';
-    }
-    const { request } = pending;
-    if (
-      candidates.some((other) => other !== pending && !isEqual(other.request, request)) ||
-      (unreadable && this.hasSimilarRead(request))
-    ) {
-      return 'uncertain';
-    }
-    unreadable?.excludedSlaveIds.add(message.slaveId);
-    return 'certain';
+    const isUnreadableOlder = unreadable && unreadable.sentAtMs <= candidates[0].sentAtMs;
+    this.markAnswered(isUnreadableOlder ? unreadable : candidates[0], message.slaveId);
+    return unreadable ? 'unpaired' : 'late';
   }
 
-  /**
-   * Each remaining candidate may be in the list only in place of the one before it, so it takes over
-   * that one's recoveryEndMs. Otherwise one lost response would keep every later one uncertain.
-   */
-  private recordResponse(candidates: ObservedTransmission[], maxRecoveryEndMs: number): void {
-    for (let index = candidates.length - 1; index > 0; index--) {
-      const entry = candidates[index];
-      entry.recoveryEndMs = Math.min(candidates[index - 1].recoveryEndMs, maxRecoveryEndMs);
-      entry.expiresAtMs = Math.min(entry.recoveryEndMs, entry.sentAtMs + LATE_RESPONSE_WINDOW_MS);
+  /** Adds message to the slave's evidence. Returns the requests before pending that it may answer, newest first. */
+  private findOtherCandidates(
+    { slaveId, pdu }: Message,
+    pending: ObservedTransmission,
+    candidates: ObservedTransmission[],
+    startMs: number,
+  ): (ObservedTransmission | UnreadableRequest)[] {
+    const entries = [
+      ...this.listUnreadable(slaveId),
+      ...this.unansweredRequests.listEntries(pending.request).filter((entry) => entry !== pending),
+    ]
+      .sort((first, second) => first.sentAtMs - second.sentAtMs)
+      .reverse();
+    const candidateSet = new Set(candidates);
+    const earlierRequests = entries.map((entry) => ({
+      sentAtMs: entry.sentAtMs,
+      fitsResponse: entry.requestKey === null || candidateSet.has(entry),
+      resemblance: this.compareResemblance(pdu, entry.requestKey, pending.requestKey),
+    }));
+    const series = this.seriesBySlaveId.get(slaveId);
+    const evidence =
+      series && series.latest === entries[0] ? series.evidence : new LagEvidence(this.toleranceMs);
+    this.seriesBySlaveId.set(slaveId, { latest: pending, evidence });
+    evidence.addResponse(pending.sentAtMs, startMs - pending.sentAtMs, earlierRequests);
+    return entries.filter(
+      (_, index) => earlierRequests[index].fitsResponse && !evidence.isRuledOut(index),
+    );
+  }
+
+  /** Returns how many more leading bytes pdu shares with the last response to firstKey than with that to secondKey. */
+  private compareResemblance(pdu: Uint8Array, firstKey: string | null, secondKey: string): number {
+    const firstPdu = firstKey && this.certainPdus.get(firstKey);
+    const secondPdu = this.certainPdus.get(secondKey);
+    return firstPdu && secondPdu && firstPdu !== secondPdu
+      ? countMatchingBytes(firstPdu, pdu) - countMatchingBytes(secondPdu, pdu)
+      : 0;
+  }
+
+  /** An exception is not stored: every successful response would resemble any other read more. */
+  private storeResponse({ request, requestKey }: ObservedTransmission, { pdu }: Message): void {
+    if (this.certainPdus.size > MAX_STORED_RESPONSE_COUNT) {
+      this.certainPdus.clear();
     }
-    this.unansweredRequests.markAnswered(candidates[0]);
+    if (returnsValues(request) && pdu[0] === request.fc) {
+      this.certainPdus.set(requestKey, pdu);
+    }
+  }
+
+  /** Removes answered, and every older request, from those that the slave may still answer. */
+  private markAnswered(answered: ObservedTransmission | UnreadableRequest, slaveId: number): void {
+    if (answered.requestKey === null) {
+      answered.answeredSlaveIds.add(slaveId);
+      return;
+    }
+    this.unansweredRequests.markAnswered(answered);
+    this.unreadableRequests
+      .filter(({ sentAtMs }) => sentAtMs <= answered.sentAtMs)
+      .forEach(({ answeredSlaveIds }) => answeredSlaveIds.add(slaveId));
+  }
+
+  private listUnreadable(slaveId: number): UnreadableRequest[] {
+    return this.unreadableRequests.filter(({ answeredSlaveIds }) => !answeredSlaveIds.has(slaveId));
   }
 
   /**
