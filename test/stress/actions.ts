@@ -14,12 +14,6 @@ function createUserAction(runAction) {
   };
 }
 
-/** The screen of a link change cannot be left while it runs, so no scan starts at its trial baud rate. */
-function startOperation(context, { start, restoresConfig }) {
-  const isUnreachable = restoresConfig && context.linkChanger.getState().status === 'running';
-  return isUnreachable ? undefined : start(context);
-}
-
 export function stopOperation(context, { stop, writeAddresses = [] }) {
   context.wireChecker.revokePermits(writeAddresses);
   return stop(context);
@@ -112,9 +106,9 @@ export const DISTURBANCES = {
 };
 
 export function createOperationActions(operation) {
-  const { name, stop } = operation;
+  const { name, start, stop } = operation;
   const actions = {
-    [`start ${name}`]: (context) => startOperation(context, operation),
+    [`start ${name}`]: start,
     ...(stop && { [`stop ${name}`]: (context) => stopOperation(context, operation) }),
   };
   return mapActions(actions, createUserAction);

@@ -1,7 +1,9 @@
 import { describeQuickRun } from '../../src/models/quick/quickRun';
 import { TREND_WINDOWS } from '../../src/models/trend/trend';
 import { captureReport } from '../../src/services/report/captureReport';
+import { waitForState } from '../../src/services/Store';
 import { READ_REQUEST, WRITE_REQUEST } from '../helpers/data/requests';
+import { ACTIONS } from './actions';
 import {
   createStressContext,
   delayNativeCalls,
@@ -184,3 +186,22 @@ it('does not show a read-back on a register whose address was edited during the 
 
   expect(readingFeed.readings.getEntry('r1').reading).toMatchObject({ raw: [0] });
 });
+
+it.each(['a device scan', 'a register scan', 'Listen with detection'])(
+  'restores the baud rate if %s starts at the trial rate of a link change',
+  async (operationName) => {
+    const context = await createStressContext();
+    const { connection, fakeClock } = context;
+    delayNativeCalls(context, 20);
+    void ACTIONS['start a change of ID and baud rate'](context);
+    await fakeClock.runUntilSettled(
+      waitForState(connection, ({ config }) => config.baudRate === 19200),
+    );
+
+    void ACTIONS[`start ${operationName}`](context);
+    await fakeClock.advanceTime(2000);
+    await fakeClock.runUntilSettled(ACTIONS[`stop ${operationName}`](context));
+
+    expect(connection.getState().config.baudRate).toBe(9600);
+  },
+);

@@ -23,8 +23,6 @@ interface Operation {
   isActive?(context): boolean;
   /** The addresses that it may write to. */
   writeAddresses?: number[];
-  /** At its end, it restores the serial settings that it found at its start. */
-  restoresConfig?: boolean;
   continuesAfterBackground?: boolean;
   waitsForReconnect?: boolean;
 }
@@ -147,26 +145,22 @@ export const OPERATIONS: Operation[] = [
   },
   {
     name: 'a device scan',
-    restoresConfig: true,
     ...createControls('deviceScanner'),
     start: ({ deviceScanner }) => deviceScanner.start({ searchesSettings: true }),
   },
   {
     name: 'a register scan',
-    restoresConfig: true,
     ...createControls('registerScanner'),
     start: ({ registerScanner }) =>
       registerScanner.start({ slaveId: 1, fc: 3, firstAddress: 0, lastAddress: 299 }),
   },
   {
     name: 'a recognition',
-    restoresConfig: true,
     ...createControls('deviceRecognizer'),
     start: ({ deviceRecognizer }) => deviceRecognizer.start(3),
   },
   {
     name: 'Listen with detection',
-    restoresConfig: true,
     ...LISTEN_CONTROLS,
     start: async ({ fakeClock, serialPort, sniffer }) => {
       // Noise makes detection go on to the next setting.

@@ -71,6 +71,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
   private readonly lifecycle: AppLifecycle;
   private settings: Pick<Settings, 'interFrameMs' | 'responseTimeoutMs'> = DEFAULT_SETTINGS;
   private lock: BusLock | null = null;
+  private lockPrecondition: Promise<unknown> | null = null;
   private backgroundSignal: AbortSignal | null = null;
 
   constructor(
@@ -133,6 +134,14 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     );
   }
 
+  /**
+   * Makes acquireLock wait for completion. It is for a task that a lock interrupts, and that must
+   * restore the serial settings before the lock's holder reads them.
+   */
+  deferLocksUntil(completion: Promise<unknown>): void {
+    this.lockPrecondition = completion.finally(() => (this.lockPrecondition = null));
+  }
+
   /** Resolves once the outstanding request has ended; to null if the bus is locked or unavailable. */
   async acquireLock(purpose: LockPurpose): Promise<BusLock | null> {
     if (this.findCancelReason({}) !== null) {
@@ -162,6 +171,9 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     this.lock = lock;
     this.interruptSenders('locked');
     this.lockStore.setState(purpose);
+    if (this.lockPrecondition !== null) {
+      await this.lockPrecondition;
+    }
     const { status } = await this.enqueueJob({ lock }, () => Promise.resolve({ status: 'idle' }));
     if (status === 'cancelled') {
       lock.release();

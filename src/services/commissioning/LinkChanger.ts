@@ -112,18 +112,20 @@ export class LinkChanger {
     if (this.runner.isRunning()) {
       return { changeId: null, failure: { cause: 'stopped', reason: 'aborted' } };
     }
-    const { connection } = this.services;
+    const { connection, requestQueue } = this.services;
     const previous = connection.getState();
     const unsubscribe = restoreConfigOnClose(connection, previous);
     this.poller.stop();
     this.store.updateState({ status: 'running' });
-    return this.runner.runTask(profile, async () => {
+    const completion = this.runner.runTask(profile, async () => {
       const outcome = await runSteps();
       await restoreConfig(connection, previous);
       unsubscribe();
       this.store.setState({ ...IDLE_STATE, outcome });
       return outcome;
     });
+    requestQueue.deferLocksUntil(completion);
+    return completion;
   }
 
   private createLocator(
