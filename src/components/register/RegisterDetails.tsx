@@ -20,7 +20,7 @@ import { PropertyList } from '../common/PropertyList';
 const UNREAD_EXPLANATIONS: Record<UnreadCause, string> = {
   notRequested: 'The master has not asked for this register, so listening cannot show it.',
   partlyRequested:
-    'No single request of the master has all of this value and its scale factor. Parts from different moments could give a wrong value, so none is shown.',
+    'The master does not read all of this value and its scale factor together. Parts from different moments could give a wrong value, so none is shown.',
 };
 
 interface Props {

@@ -7,7 +7,7 @@ const MIN_OVERDUE_AGE_MS = 3000;
 
 /**
  * Why listening gives no reading of a register. notRequested: the other master has read none of its
- * words. partlyRequested: no single request has had all its words and its exponent.
+ * words. partlyRequested: no single request has had all its words, or no cycle its exponent too.
  */
 export type UnreadCause = 'notRequested' | 'partlyRequested';
 

@@ -19,10 +19,7 @@ export function findOverlappingRegisters(profile: Profile, range: SlaveRange): R
   );
 }
 
-/**
- * True if range has every word of register, and its exponent. Parts from different requests are
- * never joined: a counter can carry, and an exponent can change, between the two.
- */
+/** True if range has every word of register, and its exponent. */
 export function containsRegister(range: AddressRange, register: RegisterDef): boolean {
   return getPolledValues(register).every((value) => containsRange(range, value));
 }
