@@ -19,7 +19,7 @@ function listSuggestedNames(profiles, ranges) {
 
 it.each([
   ['an answered read', [READ_3_VOLTAGES, VOLTAGES]],
-  ['an answered and a refused read', [READ_3_VOLTAGES, VOLTAGES, '01 03 7F 00 00 01', '01 83 02']],
+  ['an answered and a rejected read', [READ_3_VOLTAGES, VOLTAGES, '01 03 7F 00 00 01', '01 83 02']],
   ['unanswered reads', ['01 04 00 00 00 12', '01 04 00 34 00 02']],
 ])('suggests the SDM630 first for %s', async (_, frames) => {
   expect(listSuggestedNames([], await observeRanges(...frames))[0]).toBe('Eastron SDM630');
@@ -27,7 +27,7 @@ it.each([
 
 it.each([
   [
-    'a read cuts one of its values',
+    'a read covers only part of one of its values',
     [0, 1, 2, 3, 4, 5].map((address) => ({
       fc: 4,
       address,
@@ -35,7 +35,7 @@ it.each([
     })),
   ],
   [
-    'its floats come out absurd',
+    'its floats decode to implausible values',
     [0, 2, 4].map((address) => ({ fc: 4, address, dataType: 'float32', wordOrder: 'CD_AB' })),
   ],
   ['it has another table', [0, 1, 2, 3, 4, 5]],

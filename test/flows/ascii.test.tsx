@@ -101,7 +101,7 @@ it('offers the switch to ASCII for the Delta template, and then polls the drive'
   expect(getControl(/^Output frequency, 50\.00 Hz/)).toBeVisible();
 });
 
-it('calls a damaged response an LRC error on a card and in the log', async () => {
+it('reports a corrupt response as an LRC error on a card and in the log', async () => {
   const [{ profile }] = searchTemplates(loadTemplates(), 'Delta');
   const { bus } = await openMonitor({ ...profile, slaveId: 4 });
   bus.faults.corruptNextCrc();

@@ -89,7 +89,7 @@ describe('the import preview, after the user has declined a trial', () => {
     await advanceTime(2000);
   }
 
-  it('says why it has no live values, and does not ask again', async () => {
+  it('shows why it has no live values instead of asking again', async () => {
     await openRowsAfterDecline();
     expect(screen.getByText(/^No live values/)).toBeVisible();
     expect(screen.queryByText(QUESTION)).toBeNull();

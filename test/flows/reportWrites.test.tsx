@@ -76,7 +76,7 @@ it('lists a change of the slave ID under the old ID', async () => {
   expect(screen.getByText(/ · Slave 1$/)).toBeVisible();
 });
 
-it('says that deleting a profile also deletes its writes', async () => {
+it('warns that deleting a profile also deletes its writes', async () => {
   await openMonitor(PROFILE);
   await pressControlsAndWait('Start polling');
   await pressControlsAndWait('Switch Pump', 'Write');

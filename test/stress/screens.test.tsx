@@ -23,29 +23,38 @@ function countRelayWrites({ serialPort }) {
   return serialPort.writes.getHexStrings().filter((hex) => hex.startsWith('02 05')).length;
 }
 
-it.each([
+describe.each([
   ['Find devices', 'a new activity', ['Modbus tab', 'Find devices'], recreateActivity],
   ['Scan registers', 'Back', ['Modbus tab', 'Scan registers'], pressAndroidBack],
   ['a Builder repeat', 'Back', ['Modbus tab', 'Repeat'], pressAndroidBack],
   ['a Terminal repeat', 'a new activity', ['Repeat'], recreateActivity],
-])('%s continues through a rotation and stops on %s', async (_name, _cause, names, interrupt) => {
-  const { serialPort, display } = await renderApp();
-  const { entries } = serialPort.writes;
-  await connectUsbAdapter();
-  await enterText('Message', '01');
-  await pressControls(...names, 'Start');
-  await advanceTime(100);
+])('%s after a rotation', (_name, cause, controlNames, interrupt) => {
+  let platform, writes;
 
-  await rotateScreen();
-  entries.length = 0;
-  await advanceTime(1500);
-  expect(entries).not.toEqual([]);
+  beforeEach(async () => {
+    platform = await renderApp();
+    writes = platform.serialPort.writes.entries;
+    await connectUsbAdapter();
+    await enterText('Message', '01');
+    await pressControls(...controlNames, 'Start');
+    await advanceTime(100);
+    await rotateScreen();
+    writes.length = 0;
+    await advanceTime(1500);
+  });
 
-  await interrupt();
-  entries.length = 0;
-  await advanceTime(5000);
-  expect(entries).toEqual([]);
-  expect(display.isKeptAwake()).toBe(false);
+  it('continues to transmit', () => {
+    expect(writes).not.toEqual([]);
+  });
+
+  it(`stops on ${cause}`, async () => {
+    await interrupt();
+    writes.length = 0;
+    await advanceTime(5000);
+
+    expect(writes).toEqual([]);
+    expect(platform.display.isKeptAwake()).toBe(false);
+  });
 });
 
 it('stays stopped after a double tap on Stop', async () => {

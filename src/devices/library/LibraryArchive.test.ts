@@ -54,9 +54,9 @@ function packOversizedLibrary() {
 it.each([
   ['a text file', () => strToU8('address,label'), 'notZip'],
   ['a ZIP without an index', () => zipSync({ 'photo.jpg': new Uint8Array(9) }), 'notLibrary'],
-  ['the index of something else', () => zipIndex({ pages: [] }), 'notLibrary'],
+  ['an index of another format', () => zipIndex({ pages: [] }), 'notLibrary'],
   ['a newer index', () => zipIndex({ mbmap_index: 2 }), 'newerVersion'],
-  ['a download that was cut short', () => packLibrary([METER]).slice(0, -40), 'damaged'],
+  ['a truncated download', () => packLibrary([METER]).slice(0, -40), 'damaged'],
   ['an index whose maps are missing', packWithoutMaps, 'damaged'],
   ['a file over the limit', () => new Uint8Array(51 * 1024 * 1024), 'tooLarge'],
   ['a ZIP over the unpacked limit', packOversizedLibrary, 'tooLargeUnpacked'],

@@ -34,7 +34,7 @@ it.each([
   ['crosses a gap that costs less than a request', '0+1 10+1', { readAcrossGaps: true }, '0+11'],
   ['skips a gap that costs more than a request', '0+1 12+1', { readAcrossGaps: true }, '0+1 12+1'],
   ['splits between values at maxQuantity', '0+2 2+2 4+2', { maxQuantity: 5 }, '0+4 4+2'],
-  ['reads a value longer than maxQuantity whole', '0+4 4+1', { maxQuantity: 2 }, '0+4 4+1'],
+  ['does not split a value longer than maxQuantity', '0+4 4+1', { maxQuantity: 2 }, '0+4 4+1'],
   [
     'splits at the widest gap rather than filling the first read',
     '0+1 8+1 9+1 10+1',

@@ -3,9 +3,9 @@ import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
 import { splitIntoSlices } from './splitIntoSlices';
 
 it.each([
-  ['keeps 256 bytes whole at 1200 baud', 1200, new Uint8Array(256), [256]],
+  ['does not split 256 bytes at 1200 baud', 1200, new Uint8Array(256), [256]],
   ['splits 600 bytes at 1200 baud', 1200, new Uint8Array(600), [256, 344]],
-  ['keeps 4096 bytes whole at 115200 baud', 115200, new Uint8Array(4096), [4096]],
+  ['does not split 4096 bytes at 115200 baud', 115200, new Uint8Array(4096), [4096]],
   ['ends a slice before a UTF-8 character', 1200, Buffer.from('€'.repeat(200)), [255, 345]],
   ['splits binary data that resembles UTF-8', 1200, new Uint8Array(600).fill(0x80), [253, 347]],
 ])('%s', (_title, baudRate, bytes, expectedLengths) => {

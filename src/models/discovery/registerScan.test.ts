@@ -43,7 +43,7 @@ it.each([
 it.each([
   ['the high word first', [1, 184, 0x422a, 0x0100], 0, '2 float32 AB_CD 1'],
   ['the low word first', [0x0100, 0x422a, 184, 1], 0, '0 float32 CD_AB 1'],
-  ['a value that has just moved on', [1, 184, 0x422a, 0x51ec], 0, '2 float32 AB_CD 1'],
+  ['a value that has changed slightly', [1, 184, 0x422a, 0x51ec], 0, '2 float32 AB_CD 1'],
   ['a table that starts at 1', [1, 184, 0x422a, 0x0100], 1, '3 float32 AB_CD 1'],
 ])(
   'selects the aligned one of two overlapping floats, with %s',

@@ -48,7 +48,7 @@ it.each([
     '03 02 0002',
   ],
   [
-    'writes nothing if the read of FC23 is refused',
+    'writes nothing if the read of FC23 is rejected',
     ['17 0000 0001 000B 0001 02 0009', '03 000B 0001'],
     '03 02 0002',
   ],

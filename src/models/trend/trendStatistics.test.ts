@@ -10,7 +10,7 @@ it.each([
     ['0.10000', '0.15000', '0.20000'],
   ],
   [
-    'readings that cancel out',
+    'readings whose sum is zero',
     { dataType: 'float32' },
     [0.1, 0.2, -0.3],
     ['-0.30000', '0.00000', '0.20000'],

@@ -18,7 +18,7 @@ async function createSender() {
 
 it.each([
   ['a write twice for two taps 500 ms apart', WRITE_REQUEST, 500, 2],
-  ['a write once while its response is due', { ...WRITE_REQUEST, slaveId: 99 }, 800, 1],
+  ['a write once while its response is pending', { ...WRITE_REQUEST, slaveId: 99 }, 800, 1],
   ['a read twice for two taps 100 ms apart', READ_REQUEST, 100, 2],
 ])('sends %s', async (_title, request, gapMs, count) => {
   const { sendAndAdvance, serialPort } = await createSender();

@@ -30,7 +30,7 @@ it.each([
   ['with pauses', [':', '1', '10306022', 'B0000006455\r', '\n']],
   ['after an echo', [REQUEST_TEXT + RESPONSE_TEXT]],
   ['between text', [`\0Boot: ok\r\n${RESPONSE_TEXT}OK`]],
-  ['after a frame that lost its end', [`:110306022${RESPONSE_TEXT}`]],
+  ['after a truncated frame', [`:110306022${RESPONSE_TEXT}`]],
   ['after the frame of another slave', [':02830279\r\n', RESPONSE_TEXT]],
 ])('reads a response %s', async (_name, chunks) => {
   expect((await receiveChunks(chunks)).result).toMatchObject({ status: 'ok', data: [555, 0, 100] });

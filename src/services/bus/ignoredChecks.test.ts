@@ -54,7 +54,10 @@ it.each([300, 6000, 20_000])(
     bus.faults.delayNextResponse(280);
     bus.faults.delayNextResponse(delayMs);
 
-    expect(await readRoundRobin([0, 10, 20], 120)).not.toContain('wrong');
+    const outcomes = await readRoundRobin([0, 10, 20], 120);
+
+    expect(outcomes).toContain('correct');
+    expect(outcomes).not.toContain('wrong');
   },
 );
 

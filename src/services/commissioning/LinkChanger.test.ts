@@ -60,7 +60,7 @@ it('restores the old baud rate after checking the new one', async () => {
   expect(getChange().result).toBe('changed');
 });
 
-it('does not take a meter with another serial number for the changed one', async () => {
+it('does not identify a meter with another serial number as the changed one', async () => {
   const { changeLink, checkAgain, getChange, platform } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
@@ -135,7 +135,7 @@ it.each([
   ['the old baud rate', { serialConfig: DEFAULT_SERIAL_CONFIG }],
   ['the new baud rate', { serialConfig: FAST_CONFIG }],
   [
-    'the new baud rate by a device that refuses the read',
+    'the new baud rate by a device that rejects the read',
     { serialConfig: FAST_CONFIG, ranges: [] },
   ],
   [

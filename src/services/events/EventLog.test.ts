@@ -42,7 +42,7 @@ it('lists one lost response as an error, not as an outage', async () => {
   expect(await readEventTexts()).toEqual(['Slave 1: 1 missed response. Once']);
 });
 
-it('calls a damaged ASCII response an LRC error', async () => {
+it('reports a corrupt ASCII response as an LRC error', async () => {
   const { platform, connection, slaves, pollWords, readEventTexts } = await startEventLog();
   slaves[0].options.framing = 'ascii';
   platform.bus.faults.corruptNextCrc();

@@ -34,7 +34,7 @@ function repeatSteps(count: number, ...steps: TrafficStep[]) {
 
 describe('a response', () => {
   it.each([
-    ['is late for the read before', [READ_0, 500, READ_1, VALUE_7]],
+    ['is late for the previous read', [READ_0, 500, READ_1, VALUE_7]],
     ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
     ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
     ['is 20 s late for a damaged request', [DAMAGED_READ_0, 20_000, READ_1, VALUE_7]],
@@ -176,7 +176,7 @@ describe('an exponent in another request', () => {
       'the value is written in between',
       repeatSteps(3, ...READ_VALUE, WRITE_0, WRITE_0, ...READ_EXPONENT, 900),
     ],
-  ])('gives no reading if %s', async (_, steps) => {
+  ])('yields no reading if %s', async (_, steps) => {
     const { receiveTraffic, getEntry } = await startProfileListener({ scaleFactorAddress: 1 });
 
     await receiveTraffic(...steps);
@@ -217,9 +217,9 @@ describe('a value', () => {
   it.each([
     ['a write', [WRITE_0, WRITE_0], [null, 9]],
     ['a broadcast', ['00 06 00 00 00 05'], [null, 9]],
-    ['a refused write', [WRITE_0, '01 86 03'], [7, 9]],
+    ['a rejected write', [WRITE_0, '01 86 03'], [7, 9]],
     [
-      'an FC23 that writes it and reads its neighbour',
+      'an FC23 that writes it and reads the adjacent register',
       ['01 17 00 01 00 01 00 00 00 01 02 00 05', '01 17 02 00 0A'],
       [null, 10],
     ],

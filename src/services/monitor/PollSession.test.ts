@@ -92,7 +92,7 @@ describe('when the registers do not fit the interval', () => {
       '1:2000+2',
     ],
     [
-      'the value behind a gap',
+      'the value after an address gap',
       [
         { address: 2000, isStarred: true },
         { address: 2002, dataType: 'uint32' },

@@ -7,7 +7,7 @@ function createRegisters(slaveIds, addresses) {
   return slaveIds.flatMap((slaveId) => addresses.map((address) => ({ slaveId, address })));
 }
 
-describe('a slave that falls silent', () => {
+describe('a slave that stops responding', () => {
   it('receives two requests and then one per cycle, and fails all its readings', async () => {
     const slave = createSimpleSlave(1);
     const { runCycles } = await startPolling([0, 50, 100], [slave]);

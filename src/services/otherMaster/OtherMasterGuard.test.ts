@@ -142,7 +142,7 @@ it('reports no shared ID when Find devices continues over a master at other sett
   expect(scanner.getState()).toMatchObject({ status: 'finished', sharedIds: [] });
 });
 
-describe('the question', () => {
+describe('the consent prompt', () => {
   async function holdWrite() {
     const fixture = await createFixture();
     const master = fixture.startMaster();

@@ -54,7 +54,7 @@ describe('values that share a scale factor', () => {
     return services;
   }
 
-  it('keep their size if they were read with different exponents', async () => {
+  it('keep their magnitude if they were read with different exponents', async () => {
     const services = await listenToReads(...FIRST_READ, ...SECOND_READ);
     expect(getValues(services)).toEqual([230, -2, 231.5]);
   });
@@ -65,7 +65,7 @@ describe('values that share a scale factor', () => {
     expect(getValues(services)).toEqual([2300, 0, 232]);
   });
 
-  it('keep their size if the last readings have only some of them', async () => {
+  it('keep their magnitude if the last readings have only some of them', async () => {
     const services = await listenToReads(...SECOND_READ);
     const { slaveValueStore, profile } = services;
     const sample = { raw: [240], exponent: 0 };

@@ -71,10 +71,13 @@ it.each([
 
 it.each([
   [
-    'ignores what it does not know',
+    'ignores unsupported requests',
     { ignoresUnmappedAddresses: true, ignoresUnknownFunctions: true },
   ],
-  ['does so and takes 400 ms', { ignoresUnmappedAddresses: true, turnaroundMs: 400 }],
+  [
+    'ignores unsupported requests and responds after 400 ms',
+    { ignoresUnmappedAddresses: true, turnaroundMs: 400 },
+  ],
   ['needs 60 ms between requests', { minRequestGapMs: 60 }],
 ])('recognises a meter that %s', async (_name, options) => {
   const meter = createEnergyMeter(1);

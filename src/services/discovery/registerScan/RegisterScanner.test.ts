@@ -39,7 +39,7 @@ it.each([
   ['coils', 1, {}],
   ['a slave that ignores unknown addresses', 3, { ignoresUnmappedAddresses: true }],
   ['a slave that reads one register at a time', 4, { maxReadCount: 1 }],
-  ['a slave that refuses only long reads', 3, { maxReadCount: 4, ignoresUnmappedAddresses: true }],
+  ['a slave that rejects only long reads', 3, { maxReadCount: 4, ignoresUnmappedAddresses: true }],
 ] as const)('finds every address and value of %s', async (_, fc, options) => {
   const { scanner, scanRange } = await createScanner(
     createSimpleSlave(1, { ranges: SPARSE_RANGES, ...options }),
@@ -115,7 +115,7 @@ it('marks a value as stale if it cannot be read again', async () => {
 it.each([
   ['a meter with constant one-register reads', createEnergyMeter(1), true],
   [
-    'a slave that refuses odd reads',
+    'a slave that rejects odd reads',
     createSimpleSlave(1, { requiresEvenAddressAndCount: true }),
     true,
   ],

@@ -41,7 +41,7 @@ it.each([
   ['a response without a request', [VALUE_253], ['unpaired']],
   ['another slave’s response', [READ_0, '02 03 02 00 FD'], ['unpaired', 'unanswered']],
   [
-    'a response after the master has moved on',
+    'a response after the master’s next request',
     [READ_0, 500, READ_24_COILS, VALUE_253],
     ['unanswered', 'late', 'unanswered'],
   ],
