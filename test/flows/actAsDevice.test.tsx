@@ -252,3 +252,13 @@ it('asks before an open editor overwrites registers that were added meanwhile', 
 
   expect(screen.getByText('Replace the newer version?')).toBeOnTheScreen();
 });
+
+it('offers no fault switches on the screen of a profile that is not the served one', async () => {
+  await startAnswering();
+  await pressControls('Back', /^Duplicate/, 'More for Boiler (2)', 'Act as this device');
+
+  await pressControl('View: Faults');
+
+  expect(screen.getByText('The phone is acting as another device')).toBeVisible();
+  expect(screen.queryByText('Stay silent')).toBeNull();
+});

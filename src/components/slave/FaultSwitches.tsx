@@ -4,6 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import { describeException } from '../../models/text/describeResult';
 import { AppText } from '../common/AppText';
+import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 import { RowGroup } from '../form/RowGroup';
 import { SelectRow } from '../form/Select';
@@ -21,9 +22,22 @@ const EXCEPTION_OPTIONS = [0x01, 0x02, 0x03, DEVICE_FAILURE, 0x05, 0x06].map((va
   label: describeException(value).replace('Exception ', ''),
 }));
 
-export function FaultSwitches(): ReactElement {
+export function FaultSwitches({
+  isOtherProfileServed,
+}: {
+  isOtherProfileServed: boolean;
+}): ReactElement {
   const { faults } = useServices().slaveServer;
   const { isSilent, delayMs, exceptionCode } = useStore(faults);
+  if (isOtherProfileServed) {
+    return (
+      <EmptyState
+        icon="reply"
+        title="The phone is acting as another device"
+        hint="Stop it to set faults for this one."
+      />
+    );
+  }
   return (
     <ScrollContent>
       <RowGroup>

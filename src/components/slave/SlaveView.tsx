@@ -55,7 +55,9 @@ export function SlaveView({ profile, query }: Props): ReactElement {
       <View style={styles.fill}>
         {pane === 'values' && <SlaveValueList profile={profile} query="" />}
         {pane === 'requests' && <RequestList profile={profile} />}
-        {pane === 'faults' && <FaultSwitches />}
+        {pane === 'faults' && (
+          <FaultSwitches isOtherProfileServed={status !== 'stopped' && profileId !== profile.id} />
+        )}
       </View>
       <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
         <ScrollView>
