@@ -22,7 +22,7 @@ const MAX_NAME_LENGTH = 44;
 
 const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
   disconnected: 'Paused until you reconnect',
-  masterSilent: 'The master has stopped reading',
+  masterSilent: 'No reads from the master',
 };
 
 /** The profile's name, whether its slaves are polled, and the request counters. children are more buttons. */

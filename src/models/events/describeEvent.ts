@@ -38,7 +38,7 @@ const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavaila
 const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
   disconnected: 'Disconnected',
-  masterSilent: 'The master stopped reading',
+  masterSilent: 'No reads from the master',
   otherMaster: 'Paused for another master',
   suspended: 'App suspended, or clock set forward',
 };

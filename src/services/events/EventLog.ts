@@ -69,9 +69,10 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.closeEvents('interrupted', ({ kind }) => kind === 'pause');
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
-    feed.on('resume', (reason) =>
-      this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } }),
-    );
+    feed.on('resume', (reason) => {
+      this.detectors.forEach((detector) => detector.markResumption());
+      this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
+    });
     feed.on('stop', () => {
       this.detectors.forEach((detector) => detector.flushMissedResponses());
       this.closeEvents('interrupted', () => true);
@@ -103,6 +104,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   /** A slave that is no longer read cannot end its outage with an answer. */
   private applyProfile(profile: Profile): void {
     this.timeoutMs = profile.timeoutMs;
+    this.detectors.forEach((detector) => detector.markResumption());
     const registers = profile.registers.filter(isReadableRegister);
     const slaveIds = new Set<number | null>(listSlaveIds({ ...profile, registers }));
     this.closeEvents(

@@ -10,6 +10,7 @@ import type { Clock } from '../../platform/Clock';
 export class SlaveEventDetector {
   private isUnresponsive = false;
   private answeredAtMs = -Infinity;
+  private resumedAtMs = 0;
   private missedCount = 0;
   /** The monotonic time at which the first of the missedCount requests was sent. */
   private firstMissMs = Infinity;
@@ -31,8 +32,8 @@ export class SlaveEventDetector {
         this.publishError(result.diagnosis.cause === 'badLrc' ? 'lrc' : result.status);
       }
     } else if (this.isUnresponsive) {
-      // This has an effect only after a pause, which interrupts the outage.
-      this.publishOutage('started', 'notAnswering', timeoutMs);
+      // This has an effect only after a pause or an edit has interrupted the outage.
+      this.publishOutage('started', 'notAnswering', nowMs - this.resumedAtMs);
     } else {
       // A read and its repeat are reported together, when each has waited for timeoutMs.
       const sentAtMs = Math.max(nowMs - ++this.missedCount * timeoutMs, this.answeredAtMs);
@@ -51,6 +52,11 @@ export class SlaveEventDetector {
     } else {
       this.publishOutage('ended', cause, 0);
     }
+  }
+
+  /** An interrupted outage continues from now, unless the slave answers its next request. */
+  markResumption(): void {
+    this.resumedAtMs = this.clock.getMonotonicMs();
   }
 
   flushMissedResponses(): void {

@@ -18,15 +18,20 @@ export class MasterSilenceDetector {
   ) {
     feed.on('start', () => (this.periodMs = 0));
     feed.on('pause', () => this.cancelTimer?.());
+    feed.on('resume', () => this.restartTimer());
     feed.on('stop', () => this.cancelTimer?.());
   }
 
   addRead(range: ObservedRange): void {
-    this.cancelTimer?.();
     this.feed.setPauseReason(null);
     if (range.latestEntry.status === 'ok') {
       this.periodMs = getMedianIntervalMs(range) || this.periodMs;
     }
+    this.restartTimer();
+  }
+
+  private restartTimer(): void {
+    this.cancelTimer?.();
     if (this.periodMs > 0) {
       const timeoutMs = Math.max(getMaxLiveAgeMs(this.periodMs), MIN_SILENCE_MS);
       this.cancelTimer = this.clock.setTimer(

@@ -38,7 +38,7 @@ describe('a master that stops for ten minutes', () => {
 
   it('is listed as a pause', async () => {
     const { eventTexts } = await recordTraffic([0], ...steps);
-    expect(eventTexts).toEqual(['The master stopped reading. Resumed after 10 min 0 s']);
+    expect(eventTexts).toEqual(['No reads from the master. Resumed after 10 min 0 s']);
   });
 
   it('leaves an empty row', async () => {
@@ -66,4 +66,30 @@ it('keeps an outage open while the master waits to retry a slave that does not a
 it('gives no availability to a slave that the master never reads', async () => {
   const { availabilities } = await recordTraffic([0, { slaveId: 2 }], ...createCycles(3, 1000));
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);
+});
+
+it('gives 0% to a slave that answers neither before nor after a pause', async () => {
+  const cycles = createCycles(5, 1000, [READ_0, VALUE_7, 3000, '02 03 00 00 00 01']);
+  const { availabilities } = await recordTraffic(
+    [0, { slaveId: 2 }],
+    '02 03 00 00 00 01',
+    ...cycles,
+    60_000,
+    ...cycles,
+  );
+  expect(availabilities[0]).toMatchObject({ slaveId: 2, ratio: 0 });
+});
+
+it('pauses again if the master is silent after a reconnection', async () => {
+  const { platform, connection, recorder, readingFeed, startListener } = await startListening([0]);
+  await startListener();
+  recorder.start('zeroBased');
+  await playTraffic(platform, createCycles(3, 1000));
+
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.replugAdapter();
+  void connection.reconnect();
+  await platform.fakeClock.advanceTime(20_000);
+
+  expect(readingFeed.getState().pauseReason).toBe('masterSilent');
 });
