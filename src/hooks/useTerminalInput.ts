@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
+import { splitIntoSlices } from '../models/bus/splitIntoSlices';
 import { addToHistory, getPayload, type TerminalInput } from '../models/terminal/terminalInput';
 import { encodeRawPayload, type RawPayload } from '../models/text/rawPayload';
 import { useRepeater } from './useRepeater';
@@ -22,12 +25,14 @@ interface TerminalInputState {
   history: RawPayload[];
   changeInput: (changes: Partial<TerminalInput>) => void;
   sendInput: () => Promise<void>;
+  /** null unless a single send is running that is long enough to be stopped part way. */
+  stopSend: (() => void) | null;
   repeat: InputRepeat;
 }
 
 /** The Terminal's input field. Its mode and line ending are saved settings. */
 export function useTerminalInput(): TerminalInputState {
-  const { requestQueue } = useServices();
+  const { connection, requestQueue } = useServices();
   const { inputMode, lineEnding } = useSettings();
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
@@ -38,6 +43,7 @@ export function useTerminalInput(): TerminalInputState {
     'none',
   );
   const [history, setHistory] = useRetainedState<RawPayload[]>('history', []);
+  const [sendController, setSendController] = useState<AbortController | null>(null);
   const input = { text, inputMode, lineEnding, hexSuffix };
   const payload = getPayload(input);
   const { value, error } = encodeRawPayload(payload);
@@ -62,7 +68,12 @@ export function useTerminalInput(): TerminalInputState {
     }
     recordInput();
     setText('');
-    const result = await requestQueue.sendRaw(bytes);
+    const controller = new AbortController();
+    if (splitIntoSlices(bytes, connection.getTiming()).length > 1) {
+      setSendController(controller);
+    }
+    const result = await requestQueue.sendRaw(bytes, { signal: controller.signal });
+    setSendController((current) => (current === controller ? null : current));
     if (result.status === 'cancelled') {
       setText((currentText) => currentText || text);
       showNotice(result.wasTransmitted ? 'Sending was interrupted.' : 'Nothing was sent.');
@@ -82,5 +93,6 @@ export function useTerminalInput(): TerminalInputState {
     start: startRepeat,
     stop: () => repeater.stop(),
   };
-  return { input, bytes, error, history, changeInput, sendInput, repeat };
+  const stopSend = sendController && ((): void => sendController.abort());
+  return { input, bytes, error, history, changeInput, sendInput, stopSend, repeat };
 }

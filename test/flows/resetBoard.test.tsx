@@ -54,3 +54,13 @@ it('is disabled during Listen, where RTS could drive the bus', async () => {
 
   expect(getControl('Reset board')).toBeDisabled();
 });
+
+it('logs a failure if the adapter rejects the control lines', async () => {
+  const { serialPort } = await connectBoard();
+  jest.spyOn(serialPort, 'setControlLines').mockRejectedValue(new Error('unsupported'));
+
+  await selectOption('Terminal menu', 'Reset board');
+  await advanceTime(1000);
+
+  expect(screen.getByText(/The reset failed/)).toBeVisible();
+});

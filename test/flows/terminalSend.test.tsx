@@ -197,3 +197,27 @@ it('persists the display mode, the input mode and the line ending', async () => 
   expect(getControl('Input mode: Text')).toBeChecked();
   expect(getControl('Line ending')).toHaveAccessibilityValue({ text: 'LF' });
 });
+
+describe('a single send of 4096 bytes', () => {
+  beforeEach(async () => {
+    await enterText('Message', '55'.repeat(4096));
+    await pressControl('Send');
+  });
+
+  it('transmits no further slice after Stop', async () => {
+    await advanceTime(1000);
+    const sliceCount = serialPort.writes.entries.length;
+
+    await pressControl('Stop sending');
+    await advanceTime(1000);
+
+    expect(serialPort.writes.entries).toHaveLength(sliceCount);
+    expect(screen.getByText('Sending was interrupted.')).toBeOnTheScreen();
+  });
+
+  it('offers no Stop once it has ended', async () => {
+    await advanceTime(5000);
+
+    expect(screen.queryByLabelText('Stop sending')).toBeNull();
+  });
+});

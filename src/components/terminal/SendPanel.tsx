@@ -22,12 +22,13 @@ interface Props {
 
 /** The input bar. It is locked during a repeat, so that it always shows what is being sent. */
 export function SendPanel({ isCompact, header }: Props): ReactElement {
-  const { input, bytes, error, history, changeInput, sendInput, repeat } = useTerminalInput();
+  const { input, bytes, error, history, changeInput, sendInput, stopSend, repeat } = useTerminalInput();
   const isRepeating = repeat.isRunning;
   const disabledReason = useSendDisabledReason();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [isRepeatOn, setIsRepeatOn] = useRetainedState('isRepeatOn', false);
-  const canSend = disabledReason === null && bytes !== null && !isRepeating;
+  const isSending = isRepeating || stopSend !== null;
+  const canSend = disabledReason === null && bytes !== null && !isSending;
   const hasUnfoldedOptions = isCompact && areOptionsOpen && !isRepeating;
 
   function switchRepeat(isOn: boolean): void {
@@ -64,9 +65,11 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
           onSubmitEditing={() => canSend && void sendInput()}
           style={[barStyles.input, typography.mono, styles.input]}
         />
-        {input.text === '' && history.length > 0 && !isRepeating && (
+        {input.text === '' && history.length > 0 && !isSending && (
           <HistoryMenu history={history} onRecall={changeInput} />
         )}
+        {/* Stop does not replace Send, where a tap just after the end would send a line ending. */}
+        {stopSend && <AppIconButton isRound icon="stop" label="Stop sending" onPress={stopSend} />}
         <AppIconButton
           isRound
           // The other icon also makes the DoubleTapFilter ignore a slow second tap.

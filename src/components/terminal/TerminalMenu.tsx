@@ -56,6 +56,7 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
     view.autoscroll.setState('live');
     trafficLog.addInfo('Resetting the board');
     if (!(await resetBoard(services))) {
+      trafficLog.addInfo('The reset failed');
       showNotice('This adapter cannot reset a board.');
     }
   }
