@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 
 import { useNumberText } from '../../hooks/useNumberText';
 import type { Range } from '../../models/schema/range';
-import { findAmbiguousPointError, parseDecimal, parseInteger } from '../../models/text/numberText';
+import {
+  findAmbiguousPointError,
+  padAmbiguousDecimal,
+  parseDecimal,
+  parseInteger,
+} from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import { NumberTextRow, type NumberFieldProps } from './NumberTextRow';
 
@@ -28,7 +33,12 @@ export function ParsedNumberRow<Value extends number | null>({
   parseText,
   ...rowProps
 }: ValueProps<Value> & { parseText: (text: string) => ParseResult<Value> }): ReactElement {
-  const field = useNumberText({ value, onChange, parseText, formatValue: String });
+  const field = useNumberText({
+    value,
+    onChange,
+    parseText,
+    formatValue: (number) => padAmbiguousDecimal(String(number)),
+  });
   return (
     <NumberTextRow
       {...rowProps}

@@ -22,7 +22,8 @@ interface Props {
 
 /** The input bar. It is locked during a repeat, so that it always shows what is being sent. */
 export function SendPanel({ isCompact, header }: Props): ReactElement {
-  const { input, bytes, error, history, changeInput, sendInput, stopSend, repeat } = useTerminalInput();
+  const { input, bytes, error, history, changeInput, sendInput, stopSend, repeat } =
+    useTerminalInput();
   const isRepeating = repeat.isRunning;
   const disabledReason = useSendDisabledReason();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);

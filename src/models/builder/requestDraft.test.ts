@@ -110,3 +110,9 @@ it('round-trips any words in any format, including NaN, -0 and an incomplete val
     { seed: 1, numRuns: 500 },
   );
 });
+
+it('pads a saved float with three decimals, which its field would reject as ambiguous', () => {
+  const request = { slaveId: 1, fc: 16, address: 0, quantity: 2, values: [0x3f90, 0] };
+
+  expect(createRequestDraft(request, FLOAT32).valueTexts).toEqual(['1.1250']);
+});

@@ -24,7 +24,7 @@ import { parseValueInput } from '../values/valueInput';
 import { DEFAULT_DISPLAY_FORMAT, type DisplayFormat } from './displayFormat';
 import {
   DEFAULT_WRITE_FORMAT,
-  formatWriteValues,
+  formatEditableValues,
   parseCoilStates,
   type WriteValues,
 } from './writeValues';
@@ -100,7 +100,7 @@ export function createRequestDraft(
       return {
         ...draft,
         address: request.address,
-        ...formatWriteValues(request.values, writeFormat),
+        ...formatEditableValues(request.values, writeFormat),
       };
     case 23:
       return {
@@ -108,7 +108,7 @@ export function createRequestDraft(
         address: request.writeAddress,
         readAddress: request.address,
         quantityText: String(request.quantity),
-        ...formatWriteValues(request.values, writeFormat),
+        ...formatEditableValues(request.values, writeFormat),
       };
     case 43:
       return { ...draft, readDeviceIdCode: request.readDeviceIdCode, objectId: request.objectId };

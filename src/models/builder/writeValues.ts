@@ -7,6 +7,7 @@ import {
   WORD_ORDERS,
 } from '../../modbus/values/dataTypes';
 import { splitIntoChunks } from '../lists/itemLists';
+import { padAmbiguousDecimal } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { formatScaledValue } from '../values/registerValue';
 import { parseValueInput } from '../values/valueInput';
@@ -34,10 +35,18 @@ export function formatWriteValues(words: number[], writeFormat: WriteFormat): Wr
   const valueTexts = splitIntoChunks(words, wordCount)
     .filter((chunk) => chunk.length === wordCount)
     .map((chunk) => formatScaledValue(writeFormat, chunk));
-  const encodedWords = valueTexts.flatMap((text) => parseValueInput(text, writeFormat).value ?? []);
+  const encodedWords = valueTexts.flatMap(
+    (text) => parseValueInput(padAmbiguousDecimal(text), writeFormat).value ?? [],
+  );
   return encodedWords.join() === words.join()
     ? { writeFormat, valueTexts }
     : { writeFormat: DEFAULT_WRITE_FORMAT, valueTexts: words.map(String) };
+}
+
+/** Like formatWriteValues, but for the value fields. */
+export function formatEditableValues(words: number[], writeFormat: WriteFormat): WriteValues {
+  const values = formatWriteValues(words, writeFormat);
+  return { ...values, valueTexts: values.valueTexts.map(padAmbiguousDecimal) };
 }
 
 /** Splits at white space, semicolons and commas. In a float, a single comma between digits is a decimal comma. */

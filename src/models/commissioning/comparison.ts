@@ -7,7 +7,7 @@ import { LINK_ROLES } from '../schema/linkChange';
 import type { Profile } from '../schema/profile';
 import { getRegisterRange, type RegisterDef } from '../schema/register';
 import type { SavedRegister, Snapshot } from '../schema/snapshot';
-import { normalizeNumberText } from '../text/numberText';
+import { normalizeNumberText, padAmbiguousDecimal } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { parseWriteInput } from '../values/writeInput';
 import { findSerialNumber } from './deviceProfile';
@@ -61,7 +61,7 @@ function compareRegister(
   reading: RegisterReading | undefined,
   isOverBle: boolean,
 ): Omit<Difference, 'isSelectedAlone'> | SkippedRegister | null {
-  const valueText = normalizeNumberText(saved?.value ?? '').value;
+  const valueText = normalizeNumberText(padAmbiguousDecimal(saved?.value ?? '')).value;
   if (valueText === undefined) {
     return { register, reason: saved?.note ? `Not saved: ${saved.note}` : 'Not in the snapshot' };
   }

@@ -9,8 +9,8 @@ const INTEGER_PATTERN = /^-?\d+$/;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,3})?$/i;
 /** 1,500 is 1500 in English and 1.5 in German. */
 const AMBIGUOUS_COMMA_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
-/** 2.000 is 2000 in German. As a decimal, it would have no reason to end in 0. */
-const AMBIGUOUS_POINT_PATTERN = /^-?[1-9]\d{0,2}\.\d\d0$/;
+/** 1.234 is 1234 in German. */
+const AMBIGUOUS_POINT_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
 const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([,.'\s]\d{3})+$/;
 
 function normalizeSign(text: string): string {
@@ -20,10 +20,14 @@ function normalizeSign(text: string): string {
     .replace(/^\+(?=[\d.,])/, '');
 }
 
+/** Makes a decimal that the app has formatted acceptable as typed text: 1.234 becomes 1.2340. */
+export function padAmbiguousDecimal(text: string): string {
+  return AMBIGUOUS_POINT_PATTERN.test(text) ? `${text}0` : text;
+}
+
 function describeBothReadings(signedText: string): { error: string } {
-  return {
-    error: `Write ${signedText.replace(/[.,]/, '')} or ${Number(signedText.replace(',', '.'))}`,
-  };
+  const decimalText = padAmbiguousDecimal(String(Number(signedText.replace(',', '.'))));
+  return { error: `Write ${signedText.replace(/[.,]/, '')} or ${decimalText}` };
 }
 
 /** Returns an error if the point in typed text could be a thousands separator. */

@@ -24,7 +24,7 @@ it.each([
   ['9007199254740993', 'uint64', {}, [0x20, 0, 0, 1]],
   ['25.3', 'int16', { scale: 0.1 }, [253]],
   ['2.000', 'uint16', { scale: 0.001 }, [2000]],
-  ['1.125', 'float32', {}, [0x3f90, 0]],
+  ['1.1250', 'float32', {}, [0x3f90, 0]],
   ['-39.9', 'uint16', { scale: 0.1, offset: -40 }, [1]],
   ['12.34', 'bcd16', { scale: 0.01 }, [0x1234]],
   ['-125', 'signMagnitude16', {}, [0x807d]],
@@ -95,6 +95,7 @@ it('round-trips every displayed number through parsing and encoding', () => {
 
 it.each([
   ['2.000', 'uint16', 'Write 2000 or 2'],
+  ['1.234', 'float32', 'Write 1234 or 1.2340'],
   ['-1.500', 'float32', 'Write -1500 or -1.5'],
 ])('rejects the ambiguous point in "%s" as %s', (text, dataType, error) => {
   expect(parseInput(text, dataType)).toEqual({ error });

@@ -1,6 +1,6 @@
 import { MAX_RESERVED_SLAVE_ID, MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
 import { showsBitPattern, supportsBitField, type RegisterDef } from '../schema/register';
-import { parseInteger } from '../text/numberText';
+import { padAmbiguousDecimal, parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount } from './bitField';
 import { formatHexValue } from './registerDisplay';
@@ -116,7 +116,7 @@ export function getValueChoices(
     }
     const value = showsBitPattern(register)
       ? formatHexValue(register, raw)
-      : formatExactValue(register, { raw, exponent });
+      : padAmbiguousDecimal(formatExactValue(register, { raw, exponent }));
     return { label: formatRegisterValue(register, raw), value };
   });
 }

@@ -279,3 +279,12 @@ describe.each(Object.entries(INTERRUPTIONS))('after %s', (_, interrupt) => {
     }
   });
 });
+
+it('writes a saved float with three decimals, which is ambiguous only when typed', async () => {
+  const registers = [{ address: 0, dataType: 'float32' }];
+  const { writeAllDifferences, compareDevice } = await compareWords(registers, [0x3f90, 0], [0, 0]);
+
+  await writeAllDifferences();
+
+  expect(await compareDevice()).toMatchObject({ equalCount: 1 });
+});
