@@ -1,4 +1,5 @@
 import { READ_REQUEST } from '../../../test/helpers/data/requests';
+import { playTraffic, startListening } from '../../../test/helpers/services/listening';
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { createSequence } from '../../../test/helpers/services/polling';
 import { renderReport } from '../../models/report/renderReport';
@@ -101,6 +102,16 @@ it('does not pass the old value after a write whose read-back is lost', async ()
   );
 
   expect(getResult(services)[0]).not.toBe('pass');
+});
+
+it('does not fail a register whose response the listener cannot attribute', async () => {
+  const services = await startListening([PRESSURE]);
+  await services.startListener();
+
+  const [otherRead, ownRead] = ['01 03 00 01 00 01', '01 03 00 00 00 01'];
+  await playTraffic(services.platform, [otherRead, 500, ownRead, '01 03 02 00 04', 500]);
+
+  expect(getResult(services)).toEqual(['unchecked', 'Ambiguous response']);
 });
 
 it('passes a read-once reading regardless of its age', async () => {

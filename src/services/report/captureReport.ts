@@ -1,5 +1,6 @@
 import { countResult, EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
+import { describeFailureCause } from '../../models/monitor/readingProblems';
 import { checkReading, type Report } from '../../models/report/report';
 import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
@@ -42,6 +43,7 @@ export function captureReport(
   const isReadLive =
     read?.connection === connection.getState() && requestQueue.lockPurpose.getState() === null;
   const isFeedLive = feed?.getState().status === 'running';
+  const isListening = feed?.getState().source === 'listener';
   const registers = selectRegisters(profile, scope);
   const isScopeRead = registers
     .filter(isReadableRegister)
@@ -54,7 +56,7 @@ export function captureReport(
     profile,
     scope,
     isLive: isFeedLive || (isReadLive && isScopeRead),
-    isListening: feed?.getState().source === 'listener',
+    isListening,
     link: link && {
       adapter: `${link.name} (${link.transport?.toUpperCase()})`,
       serialConfig: link.transport === 'usb' ? link.config : null,
@@ -65,6 +67,10 @@ export function captureReport(
         feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
         { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
       );
+      // The slave did nothing wrong if only the listener cannot attribute its response.
+      if (isListening && reading?.diagnosis?.cause === 'ambiguousResponse') {
+        return { register, reading, outcome: 'unchecked', reason: describeFailureCause(reading) };
+      }
       return { register, reading, ...checkReading(register, reading, isLive) };
     }),
     writeHistory: writeHistoryStore.getHistory(profile.id),
