@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { pressSimulatorControl, runInDevApp, saveScreenshot } from './browser';
+import { pressSimulatorControl, runInDevApp, saveScreenshot, setAppViewport } from './browser';
 import { enterText, pressControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.argv[2] ?? path.resolve(__dirname, '../../docs/images');
@@ -82,15 +82,17 @@ async function captureListen(page: Page): Promise<void> {
   await pressSimulatorControl(page, 'Meter master on CP2102');
   await pressControls(page, 'Modbus tab', 'Listen', 'Start');
   await waitForText(page, 'Slave 3: No response');
-  await page.waitForTimeout(1500);
+  await setAppViewport(page, { width: VIEWPORT.height, height: VIEWPORT.width });
+  await page.waitForTimeout(1000);
   await captureScreen(page, 'listen');
+  await setAppViewport(page, VIEWPORT);
 }
 
 /** Stands in for the absent meter that Listen has found. */
 async function captureActAsDevice(page: Page): Promise<void> {
   await pressControls(page, 'Show slave 3', 'Act as this device, slave 3', 'Eastron SDM120');
   await pressControls(page, 'Start answering', 'View: Requests');
-  await waitForText(page, /^3 times/);
+  await waitForText(page, /^\d+ times/);
   await captureScreen(page, 'act-as-device');
   await pressControls(page, 'Stop', 'Back', 'Back');
 }

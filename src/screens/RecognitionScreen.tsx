@@ -9,6 +9,7 @@ import { Section } from '../components/form/Section';
 import { SlaveIdRow } from '../components/form/SlaveIdRow';
 import { RecognitionResults } from '../components/recognition/RecognitionResults';
 import { useServices } from '../context/ServicesContext';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRetainedState } from '../hooks/useRetainedState';
 import { useScan } from '../hooks/useScan';
 
@@ -23,6 +24,7 @@ export function RecognitionScreen(): ReactElement {
   const { deviceRecognizer } = useServices();
   const recognition = useScan(deviceRecognizer);
   const [slaveId, setSlaveId] = useRetainedState('slaveId', recognition.slaveId);
+  const isLandscape = useIsLandscape();
   const isIdle = recognition.status === 'idle';
   const isRunning = recognition.status === 'running';
   const slaveIdField = (
@@ -42,7 +44,7 @@ export function RecognitionScreen(): ReactElement {
     />
   );
   // Beside a match the main action is Monitor, which docked buttons would hide in landscape.
-  const isDocked = isRunning || recognition.candidates.length === 0;
+  const isDocked = !isLandscape || isRunning || recognition.candidates.length === 0;
   return (
     <Screen title="What is this device?">
       {isIdle ? (
