@@ -5,7 +5,6 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
-  connectUsbAdapter,
   doubleTapControl,
   enterText,
   getControl,
@@ -13,21 +12,14 @@ import {
   pressControl,
   pressControls,
   renderApp,
-  runAction,
   selectOption,
 } from '../helpers/screens/app';
+import { openImportFile } from '../helpers/screens/profiles';
 import { readSavedData } from '../helpers/services/storage';
 
 const HEAT_PUMP_BYTES = Uint8Array.from(
   readFileSync('test/fixtures/import/heat-pump-windows-1252.csv'),
 );
-
-async function openFile(platform, fileName, content) {
-  platform.filePicker.queueFile(fileName, content);
-  await openTab('Profiles');
-  await pressControl('Add profile');
-  await pressControl('From a file');
-}
 
 describe('a file that specifies neither addressing nor word order', () => {
   let platform;
@@ -40,7 +32,7 @@ describe('a file that specifies neither addressing nor word order', () => {
 
   beforeEach(async () => {
     platform = await renderApp();
-    await openFile(platform, 'Heat pump.csv', HEAT_PUMP_BYTES);
+    await openImportFile(platform, 'Heat pump.csv', HEAT_PUMP_BYTES);
   });
 
   it('asks for the addressing, with the address that each answer reads', () => {
@@ -82,7 +74,11 @@ describe('a file that specifies neither addressing nor word order', () => {
 
 it('reads a field from the column that the user picks', async () => {
   const platform = await renderApp();
-  await openFile(platform, 'Tank.csv', 'Tag,Text,Address,FC,Type,Slave ID\nLT1,Level,0,4,u16,7');
+  await openImportFile(
+    platform,
+    'Tank.csv',
+    'Tag,Text,Address,FC,Type,Slave ID\nLT1,Level,0,4,u16,7',
+  );
   await selectOption('Label column', 'Text');
   await pressControl('Save 1 register');
   expect(await readSavedData(platform, 'profiles')).toMatchObject([
@@ -93,7 +89,7 @@ it('reads a field from the column that the user picks', async () => {
 it('saves a searched selection from a file over the register limit', async () => {
   const platform = await renderApp();
   const rows = Array.from({ length: 2001 }, (_, index) => `Cell ${index},${index},3,u16`);
-  await openFile(platform, 'Battery.csv', ['Name,Address,FC,Type', ...rows].join('\n'));
+  await openImportFile(platform, 'Battery.csv', ['Name,Address,FC,Type', ...rows].join('\n'));
   while (screen.queryByText(/^Reading row/)) {
     await advanceTime(20);
   }
@@ -108,20 +104,20 @@ it('saves a searched selection from a file over the register limit', async () =>
 });
 
 it('ignores the second tap of a double tap, which would answer the next question', async () => {
-  await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
+  await openImportFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
   await doubleTapControl('Modicon', 'BA DC');
   expect(screen.getByText(/^In which order/)).toBeVisible();
 });
 
 it('asks before leaving a preview with choices made', async () => {
-  await openFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
+  await openImportFile(await renderApp(), 'Heat pump.csv', HEAT_PUMP_BYTES);
   await pressControl('Modicon');
   await pressControl('Back');
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });
 
 it('rejects a file over 5 MB', async () => {
-  await openFile(await renderApp(), 'Manual.pdf', new Uint8Array(6_000_000));
+  await openImportFile(await renderApp(), 'Manual.pdf', new Uint8Array(6_000_000));
   expect(screen.getByText('This file is larger than the limit of 5 MB.')).toBeVisible();
 });
 
@@ -135,7 +131,7 @@ it.each(['Profile file (JSON)', 'Spreadsheet (CSV)'])(
     await pressControl('Share');
     await pressControl(format);
     const [{ name, text }] = platform.shareSheet.sharedFiles;
-    await openFile(platform, name, text);
+    await openImportFile(platform, name, text);
     await pressControl('Save 1 register');
     expect(await readSavedData(platform, 'profiles')).toMatchObject([
       { name: 'Boiler' },
@@ -158,7 +154,7 @@ it('saves the ticked group of a map over the register limit', async () => {
     type: 'uint16',
     address,
   }));
-  await openFile(
+  await openImportFile(
     platform,
     'm.json',
     JSON.stringify({ mbmap: 2, vendor: 'A', model: 'B', registers }),
@@ -172,7 +168,11 @@ it('saves the ticked group of a map over the register limit', async () => {
 
 it('cancels a long conversion', async () => {
   const rows = Array.from({ length: 5000 }, (_, index) => `Cell ${index},${index},3,u16`);
-  await openFile(await renderApp(), 'Battery.csv', ['Name,Address,FC,Type', ...rows].join('\n'));
+  await openImportFile(
+    await renderApp(),
+    'Battery.csv',
+    ['Name,Address,FC,Type', ...rows].join('\n'),
+  );
   await pressControl('Cancel');
   expect(getControl('Add profile')).toBeVisible();
 });
@@ -191,7 +191,7 @@ describe('sections', () => {
     ],
   ])('applies the answers %j', async (names, expected) => {
     const platform = await renderApp();
-    await openFile(platform, 'Pump.csv', text);
+    await openImportFile(platform, 'Pump.csv', text);
     await pressControls(...names, 'Save 2 registers');
     expect(await readSavedRegisters(platform)).toMatchObject(expected);
   });
@@ -199,14 +199,14 @@ describe('sections', () => {
 
 it('changes an inferred choice', async () => {
   const platform = await renderApp();
-  await openFile(platform, 'Tank.csv', 'Name,Address (0-based),FC,Type\nLevel,5,4,u16');
+  await openImportFile(platform, 'Tank.csv', 'Name,Address (0-based),FC,Type\nLevel,5,4,u16');
   await pressControls('Addressing', '1-based', 'Save 1 register');
   expect(await readSavedRegisters(platform)).toMatchObject([{ address: 4 }]);
 });
 
 it('assigns a column that it asked about', async () => {
   const platform = await renderApp();
-  await openFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Desimaalit\nLevel,0,4,u16,2');
+  await openImportFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Desimaalit\nLevel,0,4,u16,2');
   await pressControls('Scale', 'Counts decimals', 'Save 1 register');
   expect(await readSavedRegisters(platform)).toMatchObject([{ scale: 0.01 }]);
 });
@@ -216,7 +216,7 @@ it('decodes a file in the character set whose line the user picks', async () => 
   const bytes = Uint8Array.from(
     readFileSync('test/fixtures/import/cases/heat-meter-windows-1252.csv'),
   );
-  await openFile(platform, 'Heat meter.csv', bytes);
+  await openImportFile(platform, 'Heat meter.csv', bytes);
   await pressControls('Western European', 'Modicon', 'Save 14 registers');
   expect((await readSavedRegisters(platform))[3].unit).toBe('m³/h');
 });
@@ -226,7 +226,7 @@ describe('rows to check', () => {
   beforeEach(async () => {
     platform = await renderApp();
     const rows = ['Mode,0,3,u16,RW,', 'Inlet,1,3,u16,R,235 = 23.5', 'Outlet,2,3,u16,R,235 = 23.5'];
-    await openFile(
+    await openImportFile(
       platform,
       'Boiler.csv',
       ['Name,Address,FC,Type,Access,Notes', ...rows].join('\n'),
@@ -257,7 +257,7 @@ describe('rows to check', () => {
 
 it('imports a skipped row that the user completes', async () => {
   const platform = await renderApp();
-  await openFile(
+  await openImportFile(
     platform,
     'Tank.csv',
     'Name,Address,FC,Type\nLevel,0,4,u16\nMode,1,4,u16\nFlow,soon,4,u16',
@@ -270,45 +270,7 @@ it('imports a skipped row that the user completes', async () => {
 
 it('makes the writable rows read-only from their review', async () => {
   const platform = await renderApp();
-  await openFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Access\nMode,0,3,u16,RW');
+  await openImportFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Access\nMode,0,3,u16,RW');
   await pressControls('Review 1 writable', 'Make them read-only', 'Save 1 register');
   expect(await readSavedRegisters(platform)).toMatchObject([{ isWritable: false }]);
-});
-
-describe('with the sample workbook and the meter connected', () => {
-  let platform;
-  beforeEach(async () => {
-    platform = await renderApp();
-    await connectUsbAdapter('CP210x');
-    const bytes = Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx'));
-    await openFile(platform, 'Meter.xlsx', bytes);
-    await pressControls('Energy meter', 'Modicon');
-  });
-
-  it('shows the mains voltage only beside the correct word order', async () => {
-    await pressControl('Try on the device');
-    await advanceTime(3000);
-    expect(screen.getAllByText(/^Voltage L1: 2[23]\d\.\d+ V$/)).toHaveLength(1);
-    expect(getControl('AB CD')).toHaveTextContent(/Voltage L1: 2[23]\d\.\d+ V/);
-  });
-
-  it('removes the trial readings when another choice changes', async () => {
-    await pressControl('Try on the device');
-    await advanceTime(3000);
-    await selectOption('Unit column', 'None');
-    expect(getControl('AB CD')).not.toHaveTextContent(/Voltage L1/);
-  });
-
-  it('removes the live values when the adapter is unplugged', async () => {
-    await pressControls('AB CD', /^Show: Rows/);
-    await advanceTime(1000);
-    await runAction(() => platform.serialPort.unplugAdapter('cp2102'));
-    expect(getControl('Voltage L2')).not.toHaveTextContent(/\d\.\d+ V/);
-  });
-
-  it('shows live values in the rows', async () => {
-    await pressControls('AB CD', /^Show: Rows/);
-    await advanceTime(1000);
-    expect(getControl('Voltage L2')).toHaveTextContent(/2[23]\d\.\d+ V/);
-  });
 });

@@ -41,7 +41,7 @@ describe('a master that stops for ten minutes', () => {
     expect(eventTexts).toEqual(['No reads from the master. Resumed after 10 min 0 s']);
   });
 
-  it('leaves an empty row', async () => {
+  it('is recorded as an empty row', async () => {
     const { cells } = await recordTraffic([0], ...steps);
     expect(cells).toEqual(['7', '7', '7', '', '7', '7']);
   });
@@ -63,7 +63,7 @@ it('keeps an outage open while the master waits to retry a slave that does not a
   expect(eventTexts).toEqual([expect.stringMatching(/stopped answering. Back after 1 min/)]);
 });
 
-it('gives no availability to a slave that the master never reads', async () => {
+it('computes no availability for a slave that the master never reads', async () => {
   const { availabilities } = await recordTraffic([0, { slaveId: 2 }], ...createCycles(3, 1000));
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);
 });

@@ -10,3 +10,9 @@ export async function openProfileEditor(profile, settings = {}) {
   await pressControls('Profiles tab', `Edit ${profile.name}`);
   return platform;
 }
+
+/** Opens the import preview, with the file picker returning this file. */
+export function openImportFile({ filePicker }, fileName: string, content: string | Uint8Array) {
+  filePicker.queueFile(fileName, content);
+  return pressControls('Profiles tab', 'Add profile', 'From a file');
+}

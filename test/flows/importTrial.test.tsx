@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  connectUsbAdapter,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../helpers/screens/app';
+import { openImportFile } from '../helpers/screens/profiles';
+
+describe('with the sample workbook and the meter connected', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    await connectUsbAdapter('CP210x');
+    const bytes = Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx'));
+    await openImportFile(platform, 'Meter.xlsx', bytes);
+    await pressControls('Energy meter', 'Modicon');
+  });
+
+  it('shows the mains voltage only beside the correct word order', async () => {
+    await pressControl('Try on the device');
+    await advanceTime(3000);
+    expect(screen.getAllByText(/^Voltage L1: 2[23]\d\.\d+ V$/)).toHaveLength(1);
+    expect(getControl('AB CD')).toHaveTextContent(/Voltage L1: 2[23]\d\.\d+ V/);
+  });
+
+  it('removes the trial readings when another choice changes', async () => {
+    await pressControl('Try on the device');
+    await advanceTime(3000);
+    await selectOption('Unit column', 'None');
+    expect(getControl('AB CD')).not.toHaveTextContent(/Voltage L1/);
+  });
+
+  it('removes the live values when the adapter is unplugged', async () => {
+    await pressControls('AB CD', /^Show: Rows/);
+    await advanceTime(1000);
+    await runAction(() => platform.serialPort.unplugAdapter('cp2102'));
+    expect(getControl('Voltage L2')).not.toHaveTextContent(/\d\.\d+ V/);
+  });
+
+  it('shows live values in the rows', async () => {
+    await pressControls('AB CD', /^Show: Rows/);
+    await advanceTime(1000);
+    expect(getControl('Voltage L2')).toHaveTextContent(/2[23]\d\.\d+ V/);
+  });
+});
