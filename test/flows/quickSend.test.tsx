@@ -184,3 +184,22 @@ describe('a float read that is saved from the Builder', () => {
     expect(getControl('Address 0: 42.5')).toBeVisible();
   });
 });
+
+it.each([
+  [200, 2],
+  [700, 3],
+])(
+  'after a tap on a macro %d ms after its Stop has become Send, has sent %d frames',
+  async (delayMs, frameCount) => {
+    const { serialPort } = await renderApp({ quickMessages: [SEQUENCE] });
+    await connectUsbAdapter();
+    await pressControl('Send Start pump');
+    await advanceTime(2100);
+    await advanceTime(delayMs);
+
+    await pressControl('Send Start pump');
+    await advanceTime(200);
+
+    expect(serialPort.writes.entries).toHaveLength(frameCount);
+  },
+);

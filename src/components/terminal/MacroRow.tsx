@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -11,6 +11,7 @@ import { useQuickRun } from '../../hooks/useQuickRun';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useSendQuickMessage } from '../../hooks/useSendQuickMessage';
 import type { QuickMessage } from '../../models/schema/quickMessage';
+import { CHANGED_CONTROL_TIMEOUT_MS } from '../../services/DoubleTapFilter';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { barStyles } from './barStyles';
@@ -23,11 +24,32 @@ function MacroButton({
   onSend: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const { quickMessageRunner: runner } = useServices();
+  const { clock, quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;
   const isBlocked = useSendDisabledReason() !== null;
   const enabledColor = isRunning ? 'accent' : 'textPrimary';
   const color = isBlocked ? 'textSecondary' : enabledColor;
+  const sendAllowedAtMs = useRef(-Infinity);
+
+  // If Stop was visible long enough to aim at, a tap just after the run's end was meant for it.
+  useEffect(() => {
+    const startMs = clock.getMonotonicMs();
+    return () => {
+      const endMs = clock.getMonotonicMs();
+      if (isRunning && endMs - startMs > CHANGED_CONTROL_TIMEOUT_MS) {
+        sendAllowedAtMs.current = endMs + CHANGED_CONTROL_TIMEOUT_MS;
+      }
+    };
+  }, [clock, isRunning]);
+
+  function handlePress(): void {
+    if (isRunning) {
+      runner.stopRun(message.id);
+    } else if (clock.getMonotonicMs() >= sendAllowedAtMs.current) {
+      onSend();
+    }
+  }
+
   return (
     <TouchableRipple
       borderless
@@ -35,7 +57,7 @@ function MacroButton({
       aria-label={`${isRunning ? 'Stop' : 'Send'} ${message.name}`}
       accessibilityHint="Long press to edit"
       disabled={isBlocked}
-      onPress={isRunning ? () => runner.stopRun(message.id) : onSend}
+      onPress={handlePress}
       onLongPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
       style={styles.button}
     >
