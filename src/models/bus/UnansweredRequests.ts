@@ -4,6 +4,8 @@ import type { ModbusRequest } from '../../modbus/pdu/request';
 
 /** How long after its timeout a request may still be answered. */
 export const LATE_RESPONSE_WINDOW_MS = 60_000;
+/** Fewer unanswered requests are taken for lost responses, which must expire so that they do not add up. */
+const MIN_BACKLOG_COUNT = 10;
 
 /**
  * The requests that may still be answered, oldest first. A read response carries no address, so a
@@ -13,11 +15,13 @@ export const LATE_RESPONSE_WINDOW_MS = 60_000;
  */
 export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresAtMs: number }> {
   private entries: Entry[] = [];
+  /** By slave ID. A slave that still answers old requests keeps all its entries until this time. */
+  private readonly backlogEndTimesMs = new Map<number, number>();
 
   constructor(private readonly maxLength = Infinity) {}
 
   isEmpty(nowMs: number): boolean {
-    return this.entries.every(({ expiresAtMs }) => expiresAtMs < nowMs);
+    return this.entries.every((entry) => this.isExpired(entry, nowMs));
   }
 
   /** Returns the entries that can have reached the slave of request. */
@@ -32,7 +36,7 @@ export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresA
 
   /** Also drops the expired entries. */
   addEntry(entry: Entry, nowMs: number): void {
-    const olderEntries = this.entries.filter(({ expiresAtMs }) => expiresAtMs >= nowMs);
+    const olderEntries = this.entries.filter((other) => !this.isExpired(other, nowMs));
     this.entries = [...olderEntries, entry].slice(-this.maxLength);
   }
 
@@ -42,6 +46,10 @@ export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresA
     this.entries = this.entries.filter(
       ({ request }, index) => index > answeredIndex || request.slaveId !== answered.request.slaveId,
     );
+    const backlog = this.listEntries(answered.request);
+    if (backlog.length >= MIN_BACKLOG_COUNT) {
+      this.backlogEndTimesMs.set(answered.request.slaveId, backlog[backlog.length - 1].expiresAtMs);
+    }
   }
 
   /** A corrupt response fits any request, so it counts only if entry is the slave's only one. */
@@ -49,5 +57,9 @@ export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresA
     if (this.listEntries(entry.request).length === 1) {
       this.markAnswered(entry);
     }
+  }
+
+  private isExpired({ request, expiresAtMs }: Entry, nowMs: number): boolean {
+    return Math.max(expiresAtMs, this.backlogEndTimesMs.get(request.slaveId) ?? -Infinity) < nowMs;
   }
 }

@@ -1,30 +1,29 @@
 import { containsRange, sliceWords } from '../../modbus/pdu/addressRange';
 import { getLatestValues, getRequestPeriodMs, type ObservedRange } from '../discovery/busTraffic';
-import { getPolledValues, type PolledValue } from '../monitor/pollPlan';
+import { getMaxLiveAgeMs } from '../monitor/liveness';
+import { getPolledValues } from '../monitor/pollPlan';
 import { createSampleReading, type RegisterReading } from '../monitor/reading';
 import type { RegisterDef } from '../schema/register';
 import { createSample } from '../values/registerSample';
 
-/** An exponent can change, so it is not applied to a value that was read much earlier or later. */
-const MAX_PAIR_INTERVAL_MS = 2000;
-
-interface ReadPart {
-  words: number[];
-  startMs: number;
-  periodMs: number;
+interface RegisterParts {
+  exponentWord?: number;
+  /** The latest value since exponentWord was read. */
+  value?: { words: number[]; ts: number; expiresAtMs: number };
+  periodsMs: { value: number; exponent: number };
 }
 
 /**
  * Decodes registers whose value and exponent another master reads in different requests. As in polling,
- * both must come from one cycle: here, within half the time after which the master repeats either.
+ * the exponent counts only if it was the same before and after the value.
  */
 export class ExponentPairer {
-  private readonly partsById = new Map<string, Partial<Record<PolledValue['kind'], ReadPart>>>();
+  private readonly partsById = new Map<string, RegisterParts>();
 
-  /** Returns the expected time between two pairs of register, or 0 if it has no part. */
+  /** Returns the expected time between two readings of register, or 0 if it is unknown. */
   getPeriodMs({ id }: RegisterDef): number {
-    const { value, exponent } = this.partsById.get(id) ?? {};
-    return Math.max(value?.periodMs ?? 0, exponent?.periodMs ?? 0);
+    const periodsMs = this.partsById.get(id)?.periodsMs;
+    return periodsMs ? Math.max(periodsMs.value, periodsMs.exponent) : 0;
   }
 
   /** The latest response to range must be certain. Returns the readings that it completes. */
@@ -37,22 +36,24 @@ export class ExponentPairer {
       if (!part) {
         return [];
       }
-      const parts = this.partsById.get(register.id) ?? {};
-      parts[part.kind] = { words: sliceWords(values, range.address, part), startMs, periodMs };
+      const words = sliceWords(values, range.address, part);
+      const parts = this.partsById.get(register.id) ?? { periodsMs: { value: 0, exponent: 0 } };
       this.partsById.set(register.id, parts);
-      const { value, exponent } = parts;
-      return value && exponent && areInOneCycle(value, exponent)
-        ? createSampleReading(register, createSample(value.words, exponent.words[0]), ts)
+      parts.periodsMs[part.kind] = periodMs;
+      if (part.kind === 'value') {
+        parts.value = { words, ts, expiresAtMs: startMs + getMaxLiveAgeMs(periodMs) };
+        return [];
+      }
+      const { value, exponentWord } = parts;
+      parts.value = undefined;
+      parts.exponentWord = words[0];
+      return value && startMs <= value.expiresAtMs && exponentWord === words[0]
+        ? createSampleReading(register, createSample(value.words, exponentWord), value.ts)
         : [];
     });
   }
 
-  discardParts(registers: RegisterDef[]): void {
-    registers.forEach(({ id }) => this.partsById.delete(id));
+  discardValues(registers: RegisterDef[]): void {
+    registers.forEach(({ id }) => delete this.partsById.get(id)?.value);
   }
-}
-
-function areInOneCycle(first: ReadPart, second: ReadPart): boolean {
-  const maxIntervalMs = Math.min(first.periodMs / 2, second.periodMs / 2, MAX_PAIR_INTERVAL_MS);
-  return maxIntervalMs > 0 && Math.abs(first.startMs - second.startMs) <= maxIntervalMs;
 }

@@ -3,24 +3,31 @@ import type { RegisterDef } from '../schema/register';
 import type { PolledValue } from './pollPlan';
 import { createReading, type RegisterReading } from './reading';
 
-/** A field is undefined until the read that includes it has ended. */
 interface PartialReading {
-  value?: { readAddress: number; result: ReadResult };
-  /** null if the register has no exponent, or its read failed. */
-  exponentWord?: number | null;
+  /** previousExponentWord is the latest one from before this read, if there was any. */
+  value?: { readAddress: number; result: ReadResult; previousExponentWord?: number };
+  nextKind: PolledValue['kind'];
+  hasExponentFailure?: boolean;
 }
 
-/** Makes one reading for each of some registers, whose value and exponent may come in different reads. */
+/**
+ * Makes one reading for each of some registers. An exponent can change between two reads, so one from
+ * another read than the value counts only if it was the same before and after that value.
+ */
 export class ReadingAssembler {
   private readonly partialReadings: Map<RegisterDef, PartialReading>;
 
-  constructor(registers: RegisterDef[]) {
-    this.partialReadings = new Map(
-      registers.map((register) => [
-        register,
-        register.scaleFactorAddress === null ? { exponentWord: null } : {},
-      ]),
-    );
+  /** exponentWords has the latest exponent by register ID. It is updated, to serve the next assembler. */
+  constructor(
+    registers: RegisterDef[],
+    private readonly exponentWords: Map<string, number>,
+  ) {
+    this.partialReadings = new Map(registers.map((register) => [register, { nextKind: 'value' }]));
+  }
+
+  /** True if the register has no reading yet, and this is the part of it to read next. */
+  needsRead({ register, kind }: PolledValue): boolean {
+    return this.partialReadings.get(register)?.nextKind === kind;
   }
 
   /** Takes the result of a read of values that starts at readAddress. Returns the readings that it completes. */
@@ -31,20 +38,48 @@ export class ReadingAssembler {
     ts: number,
   ): RegisterReading[] {
     const readings: RegisterReading[] = [];
-    for (const { register, kind, address } of values) {
-      const partial = this.partialReadings.get(register) ?? {};
-      if (kind === 'value') {
-        partial.value = { readAddress, result };
-      } else {
-        partial.exponentWord = result.status === 'ok' ? result.data[address - readAddress] : null;
+    // Values come first, so that an exponent at a lower address finds the value of the same read.
+    const parts = [
+      ...values.filter(({ kind }) => kind === 'value'),
+      ...values.filter(({ kind }) => kind === 'exponent'),
+    ];
+    for (const { register, kind, address } of parts) {
+      const partial = this.partialReadings.get(register);
+      if (partial === undefined) {
+        continue;
       }
-      const { value, exponentWord } = partial;
-      if (value !== undefined && exponentWord !== undefined) {
+      let exponentWord: number | null = null;
+      let isComplete = true;
+      if (kind === 'value') {
+        const previousExponentWord = this.exponentWords.get(register.id);
+        partial.value = { readAddress, result, previousExponentWord };
+        isComplete =
+          register.scaleFactorAddress === null ||
+          result.status !== 'ok' ||
+          partial.hasExponentFailure === true;
+      } else if (result.status === 'ok') {
+        exponentWord = result.data[address - readAddress];
+        this.exponentWords.set(register.id, exponentWord);
+        isComplete =
+          partial.value?.result === result || partial.value?.previousExponentWord === exponentWord;
+      } else {
+        partial.hasExponentFailure = true;
+      }
+      partial.nextKind = kind === 'value' ? 'exponent' : 'value';
+      const { value } = partial;
+      if (isComplete && value) {
         readings.push(createReading(register, value.readAddress, value.result, ts, exponentWord));
         this.partialReadings.delete(register);
       }
     }
     return readings;
+  }
+
+  /** Returns a reading without an exponent for each value whose exponent has kept changing. */
+  finishUnconfirmed(ts: number): RegisterReading[] {
+    return [...this.partialReadings].flatMap(([register, { value }]) =>
+      value ? createReading(register, value.readAddress, value.result, ts) : [],
+    );
   }
 
   /** Returns a failed reading for each register that has no reading yet. */

@@ -19,6 +19,26 @@ function haveOverlappingRanges(firstSamples: number[][], secondSamples: number[]
 }
 
 /**
+ * Returns the part that is least likely to match by chance. A device that counts bytes has each value at
+ * half its offset, so that is the part which differs most from the words there. Among equals it is the
+ * last one that is not zero. The first part is right on any device.
+ */
+function selectCheckedPart(read: PlannedRead<AddressRange>, data: number[]): AddressRange {
+  const candidates = joinEvenPairs(read.parts)
+    .slice(1)
+    .map((part) => {
+      const words = sliceWords(data, read.address, part);
+      const halfOffset = Math.floor((part.address - read.address) / 2);
+      const difference = words.reduce(
+        (sum, word, index) => sum + Math.abs(word - data[halfOffset + index]),
+        0,
+      );
+      return { part, rank: 2 * difference + (words.some((word) => word !== 0) ? 1 : 0) };
+    });
+  return candidates.reduce((best, other) => (other.rank >= best.rank ? other : best)).part;
+}
+
+/**
  * Checks that a read across gaps, which returned data, holds the same values as separate reads. On a
  * device that counts addresses in bytes it does not. One value is read alone and merged in turn,
  * until the two series overlap, which they soon do even if the value moves.
@@ -28,11 +48,7 @@ export async function checkGapRead(
   data: number[],
   sendRead: (range: AddressRange) => Promise<ReadResult>,
 ): Promise<GapCheck> {
-  // The first value is right on any device, and a zero is likely to match by chance.
-  const candidates = joinEvenPairs(read.parts).slice(1).reverse();
-  const value =
-    candidates.find((range) => sliceWords(data, read.address, range).some((word) => word !== 0)) ??
-    candidates[0];
+  const value = selectCheckedPart(read, data);
   const mergedSamples = [sliceWords(data, read.address, value)];
   const separateSamples: number[][] = [];
   while (separateSamples.length < MAX_SAMPLE_COUNT) {

@@ -2,7 +2,7 @@ import { nat, sample } from 'fast-check';
 
 import { runSoak } from '../../../dev/bench/soak/runSoak';
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
-import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
 import { createRead } from '../../../test/helpers/data/requests';
 import { parseHex } from '../../models/text/hex';
 
@@ -230,4 +230,23 @@ it('returns no wrong value in 3000 exchanges with 10% mixed faults', async () =>
 
   expect(wrongValueCount).toBe(0);
   expect(okCount).toBeGreaterThan(2500);
+});
+
+it('returns no wrong value from a slave whose backlog takes minutes', async () => {
+  const { bus, sendRequest } = await connectSlave({ queuesRequests: true, turnaroundMs: 40 });
+  for (let index = 0; index < 14; index++) {
+    bus.faults.delayNextResponse(9000);
+  }
+
+  const counts = { right: 0, wrong: 0 };
+  for (let index = 0; index < 600; index++) {
+    const address = 20 + (index % 5) * 11;
+    const result = await sendRequest({ ...createRead(address), quantity: 3 }, 350);
+    if (result.status === 'ok') {
+      counts[result.data[0] === getInitialValue(1, 3, address) ? 'right' : 'wrong']++;
+    }
+  }
+
+  expect(counts.wrong).toBe(0);
+  expect(counts.right).toBeGreaterThan(100);
 });

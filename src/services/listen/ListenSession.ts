@@ -96,7 +96,7 @@ export class ListenSession {
     const { request, latestEntry, firstEntryId } = write;
     const isBroadcast = latestEntry.status === 'broadcast';
     const key = getSlaveRangeKey(write);
-    this.exponentPairer.discardParts(findOverlappingRegisters(this.profile, write));
+    this.exponentPairer.discardValues(findOverlappingRegisters(this.profile, write));
     if (
       (isBroadcast || this.slaveIds.has(write.slaveId)) &&
       this.reportedEntryIds.get(key) !== firstEntryId

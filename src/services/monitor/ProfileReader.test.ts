@@ -61,7 +61,7 @@ describe('a value with a scale factor', () => {
 
   it.each([
     ['in its request if the addresses between are listed', [POWER, 1, 2], 1],
-    ['in a request of its own if they are not', [POWER], 2],
+    ['in requests before and after the value if they are not', [POWER], 4],
   ])('gets its exponent %s', async (_name, registers, requestCount) => {
     const profile = buildProfile(registers);
     const slave = createInverter();
@@ -70,6 +70,41 @@ describe('a value with a scale factor', () => {
 
     expect(await readRegisters([profile.registers[0]])).toMatchObject([{ value: 245 }]);
     expect(bus.getRequests()).toHaveLength(requestCount);
+  });
+
+  it('needs only two requests once its exponent is known', async () => {
+    const { readRegisters, bus } = await createReader(buildProfile([POWER]), [createInverter()]);
+    await readRegisters();
+    const previousCount = bus.getRequests().length;
+
+    await readRegisters();
+
+    expect(bus.getRequests()).toHaveLength(previousCount + 2);
+  });
+
+  it.each([
+    ['after', 0, 90],
+    ['before', 90, 0],
+  ])('stays right while an exponent %s it changes', async (_, address, scaleFactorAddress) => {
+    const slave = createSimpleSlave(1);
+    const getExponent = (timeMs) => Math.floor(timeMs / 410) % 2;
+    slave.holdingRegisters.addReadOnly(address, (timeMs) => [5000 / 10 ** getExponent(timeMs)]);
+    slave.holdingRegisters.addReadOnly(scaleFactorAddress, (timeMs) => [getExponent(timeMs)]);
+    const profile = buildProfile([{ address, scaleFactorAddress }]);
+    const { readRegisters } = await createReader(profile, [slave]);
+
+    for (let index = 0; index < 50; index++) {
+      expect(await readRegisters()).toMatchObject([{ value: 5000 }]);
+    }
+  });
+
+  it('is unavailable if its exponent differs at each read', async () => {
+    const slave = createInverter();
+    let exponent = 0;
+    slave.holdingRegisters.addReadOnly(3, () => [exponent++]);
+    const { readRegisters } = await createReader(buildProfile([POWER]), [slave]);
+
+    expect(await readRegisters()).toMatchObject([{ unavailableCause: 'missingExponent' }]);
   });
 
   it('is unavailable if the device rejects the exponent', async () => {

@@ -17,6 +17,9 @@ import type { ReadObserver } from '../readings/ReadingFeed';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';
 
+/** Each pass reads a value or its exponent again. This many allow for a first read and one change. */
+const MAX_PASS_COUNT = 5;
+
 function ignoreInterruption(error: unknown): void {
   if (!(error instanceof ReadInterruptedError)) {
     throw error;
@@ -29,6 +32,7 @@ function ignoreInterruption(error: unknown): void {
  */
 export class ProfileReader {
   private readonly slaveReaders = new Map<number, SlaveReader>();
+  private readonly exponentWords = new Map<string, number>();
   private listedAddressKeys: ReadonlySet<string>;
 
   constructor(
@@ -111,7 +115,7 @@ export class ProfileReader {
   ): Promise<void> {
     const { clock } = this.services;
     const reader = this.getOrCreateSlaveReader(slave.slaveId);
-    const assembler = new ReadingAssembler(slave.registers);
+    const assembler = new ReadingAssembler(slave.registers, this.exponentWords);
     const context: ReadContext = {
       ...options,
       publishResult: ({ values, address }, result) =>
@@ -121,13 +125,27 @@ export class ProfileReader {
           values.map(({ register }) => createReading(register, 0, failure, clock.getEpochMs())),
         ),
     };
-    for (const table of this.createTables(slave)) {
-      const silence = await reader.readTable(table, context);
-      if (silence !== null) {
-        publishReadings(assembler.failRemaining(silence, clock.getEpochMs()));
+    const allTables = this.createTables(slave);
+    let tables = allTables;
+    for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
+      for (const table of tables) {
+        const silence = await reader.readTable(table, context);
+        if (silence !== null) {
+          publishReadings(assembler.failRemaining(silence, clock.getEpochMs()));
+          return;
+        }
+      }
+      tables = allTables
+        .map((table) => ({
+          ...table,
+          values: table.values.filter((value) => assembler.needsRead(value)),
+        }))
+        .filter(({ values }) => values.length > 0);
+      if (tables.length === 0) {
         return;
       }
     }
+    publishReadings(assembler.finishUnconfirmed(clock.getEpochMs()));
   }
 
   private createTables(slave: SlaveRegisters): PolledTable[] {

@@ -250,3 +250,21 @@ describe('a read across gaps', () => {
     expect(readingFeed.statistics.getState().slaves[0].hasGapMismatch).toBe(false);
   });
 });
+
+it.each([
+  ['are all equal', [3310, 3310, 3310, 3310], 0],
+  ['are equal but for one', [3310, 2950, 3310, 3310], 3310],
+])('detects a device that counts bytes although its cells %s', async (_, cells, unlistedValue) => {
+  const slave = createSimpleSlave(1, { ranges: [] });
+  slave.holdingRegisters.addressStep = 2;
+  slave.holdingRegisters.addRange({
+    firstAddress: 0,
+    lastAddress: 99,
+    getValue: (address) => cells[address / 2] ?? unlistedValue,
+  });
+  const { runCycles } = await startPolling(createSequence(cells.length, 2), [slave], ACROSS_GAPS);
+
+  const { readings } = await runCycles();
+
+  expect(readings.map(({ value }) => value)).toEqual(cells);
+});
