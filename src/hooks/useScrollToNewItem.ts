@@ -5,14 +5,18 @@ import { useEffect, useRef, type RefObject } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { LAYOUT_DELAY_MS } from './useScrollPastHeader';
 
-/** Returns the ref of a list, and scrolls the list to an added item once its screen is visible. */
+/**
+ * Returns the ref of a list, and scrolls the list to an added item once its screen is visible.
+ * initialNewId identifies an item that was added before the list mounted.
+ */
 export function useScrollToNewItem<Item extends { id: string }>(
   items: Item[],
+  initialNewId: string | null,
 ): RefObject<FlashListRef<Item> | null> {
   const { clock } = useServices();
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const shownItemsRef = useRef(items);
+  const shownItemsRef = useRef(items.filter(({ id }) => id !== initialNewId));
   useEffect(() => {
     if (!isFocused) {
       return undefined;

@@ -34,7 +34,7 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
   const messages = useQuickMessages();
   const dispatch = useQuickMessagesDispatch();
   const confirmSave = useConfirmSave('quickMessages');
-  const { quickMessageRunner } = useServices();
+  const { quickMessageRunner, newQuickMessageId } = useServices();
   const [initialDraft] = useRetainedState('initialDraft', () => {
     const stored = messages.find(({ id }) => id === params?.messageId);
     const name = params?.rawPayload?.text.trim() ?? `Message ${messages.length + 1}`;
@@ -54,6 +54,9 @@ export function QuickMessageEditorScreen({ route: { params } }: Props): ReactEle
       isSavedRef.current = true;
       quickMessageRunner.removeRun(message.id);
       dispatch({ type: 'save', message });
+      if (params?.messageId === undefined) {
+        newQuickMessageId.setState(message.id);
+      }
       // A caller that supplies the first step has no list in which the message would appear.
       if (params?.requestDraft || params?.rawPayload) {
         confirmSave('Saved on the Quick tab.');

@@ -72,6 +72,8 @@ interface SlaveServices {
 interface ScreenServices {
   /** The Compare choice of each trend. */
   comparedIds: Store<Map<string, string[]>>;
+  /** The ID of the quick message that was created last, for a Quick tab that mounts later. */
+  newQuickMessageId: Store<string | null>;
   reportForm: Store<ReportForm>;
   doubleTapFilter: DoubleTapFilter;
   retainedScreens: RetainedScreens;
@@ -141,6 +143,7 @@ function createSlaveServices(base: BaseServices, readingFeed: ReadingFeed): Slav
 function createScreenServices(): ScreenServices {
   return {
     comparedIds: new Store(new Map<string, string[]>()),
+    newQuickMessageId: new Store<string | null>(null),
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(),
     retainedScreens: new RetainedScreens(),

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createMessage } from '../helpers/data/quickMessages';
 import {
+  advanceTime,
   enterText,
   getControl,
   longPressControl,
   openTab,
   pressAndroidBack,
   pressControl,
+  pressControls,
   renderApp,
   restartApp,
   selectOption,
@@ -31,6 +34,20 @@ it('saves the Builder’s request, and reopens it after a restart with its type 
 
   expect(screen.getByLabelText('Value')).toHaveDisplayValue('-5');
   expect(screen.getByText('01 06 00 00 FF FB 89 B9')).toBeVisible();
+});
+
+it.each([
+  ['scrolls to a message saved from the Builder', ['Save as quick message', 'Save'], 1],
+  ['does not scroll without a new message', [], 0],
+])('%s when the Quick tab first opens', async (_name, controlNames, expectedScrollCount) => {
+  await renderApp({ quickMessages: [createMessage('A', [{ text: 'A' }])] });
+  await pressControls('Modbus tab', ...controlNames);
+  const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+  await openTab('Quick');
+  await advanceTime(500);
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(expectedScrollCount);
 });
 
 it('keeps a new order of messages after a restart', async () => {

@@ -22,9 +22,9 @@ export function QuickMessageList({ messages }: { messages: QuickMessage[] }): Re
   const navigation = useNavigation();
   const dispatch = useQuickMessagesDispatch();
   const { sendMessage, confirmDialog } = useSendQuickMessage();
-  const listRef = useScrollToNewItem(messages);
+  const { quickMessageRunner, newQuickMessageId } = useServices();
+  const listRef = useScrollToNewItem(messages, newQuickMessageId.getState());
   const disabledReason = useSendDisabledReason();
-  const { quickMessageRunner } = useServices();
   const [messageToDelete, setMessageToDelete] = useState<QuickMessage | null>(null);
 
   function duplicateMessage(message: QuickMessage, index: number): void {
