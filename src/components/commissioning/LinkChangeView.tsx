@@ -65,7 +65,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     const keepsConfig =
       state.transport === 'ble' || previous.isOverBle || hasBusConfig(state, previous.oldLink);
     if (keepsConfig || (await changeConfig(getLinkConfig(previous.oldLink)))) {
-      setOpenDraft(createNextDraft(profile, previous, changes));
+      setOpenDraft(createNextDraft(profile, previous, changes, getBusConfig(state)));
     }
   }
 

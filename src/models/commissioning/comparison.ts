@@ -1,4 +1,5 @@
 import { Big } from 'big.js';
+import isEqual from 'fast-deep-equal';
 
 import { listAddresses } from '../../modbus/pdu/addressRange';
 import { isCompleteReading, type Readings, type RegisterReading } from '../monitor/reading';
@@ -11,7 +12,7 @@ import { normalizeNumberText, padAmbiguousDecimal } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { parseWriteInput } from '../values/writeInput';
 import { findSerialNumber } from './deviceProfile';
-import { decodeLinkValue, isLinkRegister, type LinkValue } from './linkValues';
+import { decodeLinkValue, findLinkRegister, isLinkRegister, type LinkValue } from './linkValues';
 import {
   describeMissingValue,
   findValueText,
@@ -54,8 +55,24 @@ function listAddressKeys(register: RegisterDef): string[] {
   return listAddresses(getRegisterRange(register)).map((address) => `${register.fc}:${address}`);
 }
 
+/** Returns, in the user's words, why LinkChanger could not tell a saved value from that of reading. */
+function findLinkValueError(
+  device: Profile,
+  { register, role, setting, label }: LinkValue,
+  reading: RegisterReading,
+): string | null {
+  if (getFormatKey(findLinkRegister(device, role) ?? register) !== getFormatKey(register)) {
+    return 'An earlier register of the profile has the same role';
+  }
+  const deviceValue = decodeLinkValue(register, reading);
+  return deviceValue && isEqual(deviceValue.setting, { ...deviceValue.setting, ...setting })
+    ? `The profile does not say how the saved “${label}” differs from “${deviceValue.label}”`
+    : null;
+}
+
 /** Returns null if the device holds the saved value. */
 function compareRegister(
+  device: Profile,
   register: RegisterDef,
   saved: SavedRegister | undefined,
   reading: RegisterReading | undefined,
@@ -85,6 +102,10 @@ function compareRegister(
   ) {
     return { register, reason: `The app could not reach the device at the saved ${savedText}` };
   }
+  const linkValueError = linkValue && findLinkValueError(device, linkValue, reading);
+  if (linkValueError !== null) {
+    return { register, reason: linkValueError };
+  }
   const deviceText = formatValueWithUnit(register, reading, 'exact');
   return { register, reading, valueText, savedText, deviceText, linkValue };
 }
@@ -109,6 +130,7 @@ export function compareSnapshot(
   };
   for (const [key, register] of indexWritableRegisters(device.registers)) {
     const result = compareRegister(
+      device,
       register,
       savedByFormat.get(key),
       readings.get(register.id),

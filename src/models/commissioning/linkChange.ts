@@ -5,7 +5,7 @@ import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
 import { getSetting, hasSetting, isSameLink } from './deviceLink';
 import { findSerialNumber } from './deviceProfile';
-import { decodeLinkValue, findLinkRegister, type LinkValue } from './linkValues';
+import { decodeLinkValue, findLinkRegister, listLinkValues, type LinkValue } from './linkValues';
 import type { TaskFailure } from './taskFailure';
 
 /** Where a device answered, and what it held there. */
@@ -27,7 +27,14 @@ export function holdsSetting(
     return null;
   }
   const value = reading.status === 'ok' ? decodeLinkValue(register, reading) : null;
-  return value !== null && hasSetting(link, value.setting);
+  if (value === null || !hasSetting(link, value.setting)) {
+    return false;
+  }
+  // "None" fits 8N2 too, but does not mean it if the register also takes "None, 2 stop bits".
+  const fieldCount = Object.keys(value.setting).length;
+  return !listLinkValues(register).some(
+    ({ setting }) => hasSetting(link, setting) && Object.keys(setting).length > fieldCount,
+  );
 }
 
 /**

@@ -41,13 +41,17 @@ export function createLinkDraft(profile: Profile, config: BusConfig): LinkDraft 
   return { profileSlaveId: slaveId, slaveId, newLink: { ...config, slaveId } };
 }
 
-/** The next device starts where the previous one did, and gets the next ID that no device in changes has. */
+/**
+ * The next device starts where the previous one did, and gets the next ID that no device in changes
+ * has. A change over BLE has no serial settings to repeat, so the device then keeps adapterConfig.
+ */
 export function createNextDraft(
   profile: Profile,
   previousChange: LinkChange,
   changes: LinkChange[],
+  adapterConfig: BusConfig,
 ): LinkDraft {
-  const { oldLink, newLink } = previousChange;
+  const { oldLink, newLink, isOverBle } = previousChange;
   const usedIds = new Set([oldLink.slaveId, ...changes.map((change) => change.newLink.slaveId)]);
   let nextId = newLink.slaveId;
   while (usedIds.has(nextId)) {
@@ -56,7 +60,10 @@ export function createNextDraft(
   return {
     profileSlaveId: findProfileSlaveId(profile, previousChange),
     slaveId: oldLink.slaveId,
-    newLink: { ...newLink, slaveId: nextId <= MAX_SLAVE_ID ? nextId : NaN },
+    newLink: {
+      ...(isOverBle ? adapterConfig : newLink),
+      slaveId: nextId <= MAX_SLAVE_ID ? nextId : NaN,
+    },
     previousChange,
   };
 }

@@ -288,3 +288,35 @@ it('writes a saved float with three decimals, which is ambiguous only when typed
 
   expect(await compareDevice()).toMatchObject({ equalCount: 1 });
 });
+
+it('skips a second register with the same link role', async () => {
+  const registers = [0, 1].map((address) => ({
+    address,
+    label: `Port ${address}`,
+    role: 'baudRate',
+  }));
+
+  const { comparison } = await compareWords(registers, [9600, 9600], [9600, 19200]);
+
+  expect(comparison.skippedRegisters).toMatchObject([
+    { reason: 'An earlier register of the profile has the same role' },
+  ]);
+});
+
+describe('with a parity label that omits the stop bits', () => {
+  const registers = [{ role: 'parity', valueLabels: { 0: 'None', 1: 'None, 2 stop bits' } }];
+
+  it('writes the saved label that has them', async () => {
+    const { writeAllDifferences, writes } = await compareWords(registers, [1], [0]);
+
+    await writeAllDifferences();
+
+    expect(writes).toEqual(['1:0=1']);
+  });
+
+  it('skips the saved label that omits them', async () => {
+    const { comparison } = await compareWords(registers, [0], [1]);
+
+    expect(comparison.skippedRegisters).toHaveLength(1);
+  });
+});

@@ -117,6 +117,16 @@ it('records a write that an unplug interrupts as unconfirmed', async () => {
   expect(getRecords()).toMatchObject([{ outcome: 'unconfirmed', errorText: 'Interrupted' }]);
 });
 
+it('records an unanswered write of the old value as unconfirmed', async () => {
+  const { writeValue, getRecords, slaves, requestQueue } = await createFixture();
+  slaves[0].isSilent = true;
+  requestQueue.on('result', () => (slaves[0].isSilent = false));
+
+  await writeValue('20');
+
+  expect(getRecords()).toMatchObject([{ outcome: 'unconfirmed', readBackText: '20.0 °C' }]);
+});
+
 it('counts rejected and unanswered writes as failures and as link errors', async () => {
   const services = await createFixture();
   await services.sendRequest();
