@@ -1,7 +1,7 @@
 import { createProfile, profileSchema } from '../schema/profile';
 import { createRegister } from '../schema/register';
 import { DEFAULT_SERIAL_CONFIG } from '../schema/serialConfig';
-import { applyLocation, findCommonLocation } from './busLocation';
+import { applyLocation, extractSlave, findCommonLocation } from './busLocation';
 
 const SLOW = { ...DEFAULT_SERIAL_CONFIG, framing: 'rtu' };
 const FAST = { ...SLOW, baudRate: 19200 };
@@ -20,6 +20,17 @@ it('copies a register for each slave, unless it has a slave ID of its own', () =
     { label: 'Temperature', slaveId: 4 },
     { label: 'Pump', slaveId: 9 },
   ]);
+});
+
+it.each([
+  ['Temperature (slave 2)', 'Temperature'],
+  ['Slave 2 holding 0', 'Holding 0'],
+  ['', ''],
+])('extracts a slave without its ID in the format 1 label "%s"', (label, expectedLabel) => {
+  const registers = [createRegister({ id: 'a', label, slaveId: 2 })];
+  const profile = createProfile({ id: 'p', createdAt: 0, registers });
+
+  expect(extractSlave(profile, 2).registers).toMatchObject([{ label: expectedLabel }]);
 });
 
 it('finds the settings that the most slaves share', () => {

@@ -3,6 +3,7 @@ import { createId } from '../schema/id';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { formatBusConfig, type BusConfig } from '../schema/serialConfig';
+import { getLabelWithoutSlave } from '../values/registerDisplay';
 
 /** Where one device, or several of one model, answer. */
 export interface BusLocation {
@@ -16,7 +17,7 @@ export interface BusLocation {
 export function extractSlave(profile: Profile, slaveId: number): Profile {
   const registers = profile.registers
     .filter((register) => getSlaveId(profile, register) === slaveId)
-    .map((register) => ({ ...register, slaveId: null }));
+    .map((register) => ({ ...register, label: getLabelWithoutSlave(register), slaveId: null }));
   return { ...profile, slaveId, registers };
 }
 

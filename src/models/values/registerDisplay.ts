@@ -26,16 +26,16 @@ const UNAVAILABLE_NAMES: Record<UnavailableCause, string> = {
   invalidExponent: 'No valid scale',
 };
 
-/**
- * Returns the label, or the address of a register that has none. A generated label of format 1 can
- * start or end with the slave ID, which is dropped because the screens add it where needed.
- */
-export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
-  const { slaveId } = register;
-  const label = register.label
+/** A generated label of format 1 can start or end with the slave ID. The screens add it where needed. */
+export function getLabelWithoutSlave({ label, slaveId }: RegisterDef): string {
+  return label
     .replace(` (slave ${slaveId})`, '')
     .replace(new RegExp(`^Slave ${slaveId} ([a-z])`), (_, letter: string) => letter.toUpperCase());
-  return label || describeAddress(register, notation);
+}
+
+/** Returns the label, or the address of a register that has none. */
+export function getRegisterName(register: RegisterDef, notation: AddressNotation): string {
+  return getLabelWithoutSlave(register) || describeAddress(register, notation);
 }
 
 /** Returns the register's name with its own slave ID, if any, as two slaves can use one label. */
