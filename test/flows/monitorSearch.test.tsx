@@ -9,6 +9,7 @@ import {
   pressControl,
   pressControls,
   recreateActivity,
+  runAction,
   selectOption,
 } from '../helpers/screens/app';
 import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
@@ -78,6 +79,18 @@ it('removes a register from the Alarm filter when it is back inside its limits',
   await advanceTime(1000);
 
   expect(screen.getByText('No alarms')).toBeVisible();
+});
+
+it('does not report an absence of alarms while a recording is paused', async () => {
+  const { serialPort } = await startMonitor(PLANT_PROFILE);
+  await pressControls('Record', 'Start recording', '1 alarm');
+
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(screen.queryByText('No alarms')).toBeNull();
+  expect(
+    screen.getByText('Alarms and failures are unknown until the readings resume.'),
+  ).toBeVisible();
 });
 
 it('does not report an absence of alarms before polling', async () => {

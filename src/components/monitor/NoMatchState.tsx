@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useStore } from '../../hooks/useStore';
 import type { RegisterFilter } from '../../models/monitor/registerSections';
 import { EmptyState } from '../common/EmptyState';
 
@@ -13,14 +15,25 @@ interface Props {
 /** Says why no register passes filter. */
 export function NoMatchState({ profileId, filter }: Props): ReactElement {
   const isPolled = usePolledProfileId() === profileId;
+  const isPaused = useStore(useServices().readingFeed).status === 'paused';
   const activity = useIsListening(profileId) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
-  if (!isPolled && (subset === 'alarm' || subset === 'failing')) {
+  const needsReadings = subset === 'alarm' || subset === 'failing';
+  if (needsReadings && !isPolled) {
     return (
       <EmptyState
         icon="sync-off"
         title={`Not ${activity}`}
         hint={`Start ${activity} to find alarms and failures.`}
+      />
+    );
+  }
+  if (needsReadings && isPaused) {
+    return (
+      <EmptyState
+        icon="pause"
+        title="Paused"
+        hint="Alarms and failures are unknown until the readings resume."
       />
     );
   }
