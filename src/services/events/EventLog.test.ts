@@ -117,6 +117,23 @@ it('does not count a pause as part of an alarm', async () => {
   ]);
 });
 
+it('does not count an outage as part of an alarm of that slave', async () => {
+  const { slaves, advanceTime, readEventTexts } = await startEventLog([
+    { label: 'Flow', alarmHigh: 5 },
+    { label: 'Level', slaveId: 2, alarmLow: 50_000 },
+  ]);
+  await advanceTime(3000);
+
+  slaves[0].isSilent = true;
+  await advanceTime(120_000);
+
+  expect(await readEventTexts()).toEqual([
+    'Flow too high: 10. For at least 3 s',
+    expect.stringMatching(/^Slave 2: Level too low: \d+. Ongoing$/),
+    'Slave 1 stopped answering. Ongoing',
+  ]);
+});
+
 it('interrupts the outage of a slave that an edit removes from the profile', async () => {
   const { savedData, pollWords, readEventTexts } = await startEventLog([0], { slaveId: 9 });
 

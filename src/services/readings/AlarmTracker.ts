@@ -12,7 +12,8 @@ import {
   isCompleteReading,
   type RegisterReading,
 } from '../../models/monitor/reading';
-import type { Profile } from '../../models/schema/profile';
+import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
+import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
@@ -30,7 +31,7 @@ interface AlarmEvents {
     alarm: Alarm | null,
     previous: Alarm | null,
   ): void;
-  /** A pause or an edit ended the alarm of registerId ageMs ago, without a crossing. */
+  /** A pause, an outage or an edit ended the alarm of registerId ageMs ago, without a crossing. */
   interruption(registerId: string, ageMs: number): void;
 }
 
@@ -62,6 +63,11 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
       this.recheckAlarms();
     });
     feed.on('pause', (_reason, ageMs) => this.interruptAlarms(() => true, ageMs));
+    feed.on('healthChange', (slaveId, status) => {
+      if (isUnresponsiveStatus(status)) {
+        this.interruptSlaveAlarms(slaveId);
+      }
+    });
     feed.on('readings', (readings) => {
       readings.forEach((reading) => this.checkReading(reading));
       const alarmIds = [...this.liveAlarmIds];
@@ -108,6 +114,18 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
       if (alarm !== null && isSelected(registerId, alarm)) {
         this.lastAlarms.delete(registerId);
         this.events.emit('interruption', registerId, ageMs);
+      }
+    }
+  }
+
+  /** Each alarm ends at its last reading, because a silence is detected only after timeouts. */
+  private interruptSlaveAlarms(slaveId: number): void {
+    const profile = this.feed.getProfile();
+    const nowMs = this.services.clock.getMonotonicMs();
+    for (const [registerId, register] of this.registersWithLimits) {
+      if (profile !== null && getSlaveId(profile, register) === slaveId) {
+        const { readAtMs } = this.feed.readings.getEntry(registerId);
+        this.interruptAlarms((id) => id === registerId, nowMs - readAtMs);
       }
     }
   }
