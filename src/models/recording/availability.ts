@@ -34,7 +34,9 @@ export function listAvailabilities({
   startMs,
   endMs,
 }: RecordingSummary): SlaveAvailability[] {
-  const polledMs = endMs - startMs - sumDurationsUntilMs(selectEvents(events, 'pause'), endMs);
+  const pauses = selectEvents(events, 'pause');
+  const getPolledMs = (untilMs: number): number =>
+    untilMs - startMs - sumDurationsUntilMs(pauses, untilMs);
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
@@ -45,7 +47,12 @@ export function listAvailabilities({
       const errors = selectEvents(ownEvents, 'error');
       const errorCount = sumEvents(errors).occurrenceCount;
       const outageMs = sumDurationsUntilMs(outages, endMs);
-      const ratio = Math.max(0, 1 - outageMs / Math.max(polledMs, 1));
+      // If the first outage follows no answer, the slave had not been asked before it.
+      const first = outages.at(0);
+      const hadAnswered =
+        first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
+      const polledMs = getPolledMs(endMs) - (hadAnswered ? 0 : getPolledMs(first.startMs));
+      const ratio = first ? Math.max(0, polledMs - outageMs) / Math.max(polledMs, 1) : 1;
       return { slaveId, ratio, outages, outageMs, errors, errorCount };
     })
     .sort(

@@ -8,8 +8,8 @@ import {
   type MonitorEvent,
 } from '../../models/events/monitorEvent';
 import { describeWrittenValues } from '../../models/listen/observedValues';
-import type { Alarm } from '../../models/monitor/alarm';
-import type { RegisterReading } from '../../models/monitor/reading';
+import { findAlarm, type Alarm } from '../../models/monitor/alarm';
+import { getDisplayedReading, type RegisterReading } from '../../models/monitor/reading';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { formatBusConfig } from '../../models/schema/serialConfig';
@@ -88,8 +88,24 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     );
   }
 
+  /** Describes the ongoing events as they are now, for a list that starts now. */
   listOngoingDetails(): EventDetails[] {
-    return [...this.ongoingDetails.values()];
+    return [...this.ongoingDetails.values()].map((details) => {
+      if (details.kind === 'alarm') {
+        const valueText = this.formatAlarmValue(details.registerId, details.alarm);
+        return { ...details, valueText: valueText ?? details.valueText };
+      }
+      return details.kind === 'outage' ? { ...details, cause: 'notAnswering' } : details;
+    });
+  }
+
+  /** Returns the latest value of registerId, or null if that value does not raise alarm. */
+  private formatAlarmValue(registerId: string, alarm: Alarm): string | null {
+    const register = this.feed.getProfile()?.registers.find(({ id }) => id === registerId);
+    const reading = getDisplayedReading(this.feed.readings.getEntry(registerId).reading);
+    return register && reading && findAlarm(register, reading) === alarm
+      ? formatValueWithUnit(register, reading)
+      : null;
   }
 
   private resetList(profile: Profile): void {
@@ -173,7 +189,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     isSelected: (details: EventDetails) => boolean,
     ageMs = 0,
   ): void {
-    this.listOngoingDetails()
+    [...this.ongoingDetails.values()]
       .filter(isSelected)
       .forEach((details) => this.publishChange({ phase, details, ageMs }));
   }

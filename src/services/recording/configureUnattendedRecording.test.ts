@@ -224,7 +224,7 @@ it('starts with an outage that is already ongoing', async () => {
   recorder.start('zeroBased');
   await advanceTime(5000);
 
-  expect((await stopAndRead()).eventTexts).toEqual(['Slave 1 stopped answering. For at least 5 s']);
+  expect((await stopAndRead()).eventTexts).toEqual(['Slave 1 did not answer. For at least 5 s']);
 });
 
 it('records a change of the serial settings as an event', async () => {

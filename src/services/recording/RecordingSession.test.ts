@@ -1,0 +1,31 @@
+import { startMonitorServices } from '../../../test/helpers/services/monitoring';
+import { describeEvent } from '../../models/events/describeEvent';
+import { formatAvailability, listAvailabilities } from '../../models/recording/availability';
+import { readSummary } from './readRecording';
+
+/** Records for 10 s from now, and resolves to the summary of that recording. */
+async function recordSummary({ platform, recorder, recordingStorage }) {
+  recorder.start('zeroBased');
+  await platform.fakeClock.advanceTime(10_000);
+  recorder.stop();
+  await platform.fakeClock.advanceTime(0);
+  const [recording] = await recordingStorage.listRecordings();
+  return readSummary(platform, recording, {});
+}
+
+it('gives a slave that never answered no availability for the time before its first request', async () => {
+  const services = await startMonitorServices([0, { slaveId: 8 }, { slaveId: 9 }]);
+
+  const slaves = listAvailabilities(await recordSummary(services));
+
+  expect(slaves.map(({ ratio }) => formatAvailability(ratio))).toEqual(['0%', '0%', '100%']);
+});
+
+it('lists an alarm that began before the recording with its value at the start', async () => {
+  const services = await startMonitorServices([{ label: 'Flow', alarmHigh: 80 }]);
+  await services.pollWords(81, 95);
+
+  const { events } = await recordSummary(services);
+
+  expect(events.map((event) => describeEvent(event).title)).toEqual(['Flow too high: 95']);
+});
