@@ -73,6 +73,11 @@ const FAULT_PATTERNS = {
       faults.delayNextResponse(getRandom() % (index % 2 === 0 ? 1500 : 9000));
     }
   },
+  'two minutes of delays': ({ faults }, index) => {
+    if (index >= 50 && index < 64) {
+      faults.delayNextResponse(9030);
+    }
+  },
   'lasting delays': ({ faults }, index) => {
     if (index % 200 >= 50 && index % 200 < 130) {
       faults.delayNextResponse(index % 200 === 50 ? 230 : 150 + Math.floor(index / 200) * 20);
@@ -153,6 +158,7 @@ it.each([
   ['rtu', 'equal', 'a fixed pace', 'lasting delays', 5],
   ['rtu', 'equal', 'no pauses', 'lasting delays', 6],
   ['rtu', 'equal', 'no pauses', 'lost responses', 7],
+  ['rtu', 'equal', 'no pauses', 'two minutes of delays', 9],
 ])(
   'shows no wrong value in %s, from %s requests with %s and %s',
   async (framing, cycle, master, faultPattern, seed) => {

@@ -4,7 +4,7 @@ const RULED_OUT_SCORE = 12;
 const STRONG_WEIGHT = 4;
 
 /** An unanswered request from before the master's latest one. */
-export interface EarlierRequest {
+interface EarlierRequest {
   sentAtMs: number;
   fitsResponse: boolean;
   /** Positive if the response is more like this request's last values than the latest request's; negative if less. */

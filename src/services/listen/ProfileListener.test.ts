@@ -38,6 +38,7 @@ describe('a response', () => {
     ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
     ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
     ['is 20 s late for a damaged request', [DAMAGED_READ_0, 20_000, READ_1, VALUE_7]],
+    ['follows several without a request', [VALUE_7, VALUE_9, VALUE_7, READ_0, VALUE_9]],
     ['is 20 s late', [READ_0, 20_000, READ_1, VALUE_7]],
   ])('yields no value if it %s', async (_, steps) => {
     const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);

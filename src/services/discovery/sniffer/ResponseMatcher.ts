@@ -56,6 +56,8 @@ export class ResponseMatcher {
   /** Oldest first. */
   private unreadableRequests: UnreadableRequest[] = [];
   private readonly seriesBySlaveId = new Map<number, ResponseSeries>();
+  /** For each slave that has responded: true if it has since answered more requests than are listed. */
+  private readonly hasUnlistedBacklog = new Map<number, boolean>();
   /** By request key, the PDU of the latest certain response to a read. */
   private readonly certainPdus = new Map<string, Uint8Array>();
   /** By response key. requestKey is null once the master has sent two different reads with that key. */
@@ -113,18 +115,33 @@ export class ResponseMatcher {
       );
       if (!isUncertain) {
         this.storeResponse(pending, message);
+        this.hasUnlistedBacklog.set(message.slaveId, false);
       }
       return isUncertain ? 'uncertain' : 'certain';
     }
-    this.seriesBySlaveId.delete(message.slaveId);
-    const unreadable = this.listUnreadable(message.slaveId).at(0);
-    if (candidates.length === 0) {
+    return this.addUnsolicitedResponse(message.slaveId, candidates.at(0), startMs);
+  }
+
+  private addUnsolicitedResponse(
+    slaveId: number,
+    oldestCandidate: ObservedTransmission | undefined,
+    startMs: number,
+  ): ResponseMatch {
+    this.seriesBySlaveId.delete(slaveId);
+    const unreadable = this.listUnreadable(slaveId).at(0);
+    if (oldestCandidate) {
+      const isUnreadableOlder = unreadable && unreadable.sentAtMs <= oldestCandidate.sentAtMs;
+      this.markAnswered(isUnreadableOlder ? unreadable : oldestCandidate, slaveId);
+    } else if (unreadable) {
       this.unreadableRequests = this.unreadableRequests.filter((other) => other !== unreadable);
-      return 'unpaired';
+    } else {
+      // A slave's first response only shows that Listen started during an exchange.
+      this.hasUnlistedBacklog.set(slaveId, this.hasUnlistedBacklog.has(slaveId));
     }
-    const isUnreadableOlder = unreadable && unreadable.sentAtMs <= candidates[0].sentAtMs;
-    this.markAnswered(isUnreadableOlder ? unreadable : candidates[0], message.slaveId);
-    return unreadable ? 'unpaired' : 'late';
+    if (this.hasUnlistedBacklog.get(slaveId) && this.listUnreadable(slaveId).length === 0) {
+      this.addUnreadableRequest(startMs);
+    }
+    return oldestCandidate && !unreadable ? 'late' : 'unpaired';
   }
 
   /** Adds message to the slave's evidence. Returns the requests before pending that it may answer, newest first. */
