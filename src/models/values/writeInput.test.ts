@@ -39,3 +39,9 @@ it.each([undefined, -32768, 32767])('has no choices for the exponent %s', (expon
 
   expect(getValueChoices(register, exponent)).toEqual([]);
 });
+
+it('offers a float label whose key has three decimals', () => {
+  const register = buildRegister({ dataType: 'float32', valueLabels: { 1.234: 'Default' } });
+
+  expect(getValueChoices(register)).toEqual([{ label: 'Default', value: '1.2340' }]);
+});

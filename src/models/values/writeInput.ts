@@ -110,7 +110,8 @@ export function getValueChoices(
   }
   const rawTexts = isSingleBit(register) ? ['0', '1'] : Object.keys(valueLabels);
   return rawTexts.flatMap((rawText) => {
-    const raw = parseValueInput(rawText, { dataType, wordOrder, bitOffset, bitCount }).value;
+    const rawFormat = { dataType, wordOrder, bitOffset, bitCount };
+    const raw = parseValueInput(padAmbiguousDecimal(rawText), rawFormat).value;
     if (raw === undefined) {
       return [];
     }
