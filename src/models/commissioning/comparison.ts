@@ -55,6 +55,10 @@ function listAddressKeys(register: RegisterDef): string[] {
   return listAddresses(getRegisterRange(register)).map((address) => `${register.fc}:${address}`);
 }
 
+function getExponentKey({ fc, scaleFactorAddress }: RegisterDef): string {
+  return `${fc}:${scaleFactorAddress}`;
+}
+
 /** Returns, in the user's words, why LinkChanger could not tell a saved value from that of reading. */
 function findLinkValueError(
   device: Profile,
@@ -128,18 +132,25 @@ export function compareSnapshot(
     skippedRegisters: [],
     equalCount: 0,
   };
-  for (const [key, register] of indexWritableRegisters(device.registers)) {
-    const result = compareRegister(
-      device,
-      register,
-      savedByFormat.get(key),
-      readings.get(register.id),
-      isOverBle,
-    );
+  const results = [...indexWritableRegisters(device.registers)].map(([key, register]) => {
+    const reading = readings.get(register.id);
+    const result = compareRegister(device, register, savedByFormat.get(key), reading, isOverBle);
+    return { register, reading, result };
+  });
+  // Writing one of these exponents would change a non-zero value that is not listed as a difference.
+  const fixedExponentKeys = new Set(
+    results
+      .filter(({ reading, result }) => result === null && reading?.raw.some((word) => word !== 0))
+      .map(({ register }) => getExponentKey(register)),
+  );
+  for (const { register, result } of results) {
     if (result === null) {
       comparison.equalCount++;
     } else if ('reason' in result) {
       comparison.skippedRegisters.push(result);
+    } else if (fixedExponentKeys.has(listAddressKeys(register)[0])) {
+      const reason = 'This scale factor would change a value that already matches';
+      comparison.skippedRegisters.push({ register, reason });
     } else {
       const isSelectedAlone = listAddressKeys(register).some((item) => roleAddressKeys.has(item));
       comparison.differences.push({ ...result, isSelectedAlone });
@@ -153,9 +164,7 @@ export function compareSnapshot(
  * values, on which they may act, and the slave ID and serial settings come last.
  */
 export function sortForWriting(device: Profile, differences: Difference[]): Difference[] {
-  const exponentKeys = new Set(
-    device.registers.map(({ fc, scaleFactorAddress }) => `${fc}:${scaleFactorAddress}`),
-  );
+  const exponentKeys = new Set(device.registers.map(getExponentKey));
   function getRank({ register, linkValue, isSelectedAlone }: Difference): number {
     if (linkValue !== null) {
       return 3 + LINK_ROLES.indexOf(linkValue.role);

@@ -121,6 +121,15 @@ it('writes an exponent before the value that depends on it', async () => {
   expect(writes).toEqual(['1:1=65535', '1:0=425']);
 });
 
+it('does not write an exponent whose value already matches', async () => {
+  const registers = [{ scaleFactorAddress: 1 }, { address: 1, dataType: 'int16' }];
+  const { writeAllDifferences, writes } = await compareWords(registers, [425, -1], [4250, -2]);
+
+  await writeAllDifferences();
+
+  expect(writes).toEqual([]);
+});
+
 it('writes two fields of one word, and keeps its other bits', async () => {
   const fields = [0, 4].map((bitOffset) => ({ bitOffset, bitCount: 4 }));
   const { writeAllDifferences, table } = await compareWords(fields, [0x0012], [0xab00]);
