@@ -60,6 +60,8 @@ export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresA
   }
 
   private isExpired({ request, expiresAtMs }: Entry, nowMs: number): boolean {
-    return Math.max(expiresAtMs, this.backlogEndTimesMs.get(request.slaveId) ?? -Infinity) < nowMs;
+    return (
+      expiresAtMs < nowMs && (this.backlogEndTimesMs.get(request.slaveId) ?? -Infinity) < nowMs
+    );
   }
 }
