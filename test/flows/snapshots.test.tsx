@@ -66,6 +66,30 @@ describe('the snapshot of a replaced drive', () => {
   });
 });
 
+it('writes a scale factor only together with the value that it would change', async () => {
+  const slave = new SimulatedSlave(1);
+  slave.holdingRegisters.addWritable(0, [425, 0xffff]);
+  const { bus } = await openMonitor(
+    buildProfile([
+      { label: 'Limit', scaleFactorAddress: 1, isWritable: true },
+      { label: 'Factor', address: 1, dataType: 'int16', isWritable: true },
+    ]),
+  );
+  bus.slaves = [slave];
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  slave.holdingRegisters.setValues(0, [1000, 0xfffe]);
+
+  await pressControlsAndWait(/^Compare /);
+  await pressControl('Factor');
+
+  expect(getControl('Write 1 value')).toBeDisabled();
+  expect(screen.getByText('Tick “Limit” too: its scale factor would change it.')).toBeVisible();
+
+  await pressControlsAndWait('Limit', 'Write 2 values', 'Write');
+
+  expect(slave.holdingRegisters.getValues(0, 2)).toEqual([425, 0xffff]);
+});
+
 it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) => {
   const framing = linkName === 'ASCII' ? 'ascii' : 'rtu';
   const slave = new SimulatedSlave(1, { framing });

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import type { Comparison } from '../../models/commissioning/comparison';
+import { findRescaledDifference, type Comparison } from '../../models/commissioning/comparison';
 import { createComparisonRows, toggleKeys } from '../../models/commissioning/comparisonRows';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { formatCount } from '../../models/text/countText';
@@ -48,9 +48,13 @@ export function ComparisonView({
       ({ register, savedText }) =>
         ` ${getRegisterName(register, addressNotation)} becomes ${savedText}.`,
     );
+  const rescaledDifference = findRescaledDifference(comparison, selectedIds);
+  const rescaleHint = rescaledDifference
+    ? `Tick “${getRegisterName(rescaledDifference.register, addressNotation)}” too: its scale factor would change it.`
+    : null;
   const writeAction = {
     label: selectedIds.size > 0 ? `Write ${countText}` : 'Tick the values to write',
-    disabled: selectedIds.size === 0,
+    disabled: selectedIds.size === 0 || rescaleHint !== null,
     onPress: () => setIsConfirming(true),
   };
 
@@ -90,7 +94,10 @@ export function ComparisonView({
           />
         )}
       />
-      <DockedActions actions={[differences.length > 0 ? writeAction : compareAction]} />
+      <DockedActions
+        hint={rescaleHint}
+        actions={[differences.length > 0 ? writeAction : compareAction]}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={`Write ${countText} to slave ${device.slaveId}?`}

@@ -59,6 +59,15 @@ function getExponentKey({ fc, scaleFactorAddress }: RegisterDef): string {
   return `${fc}:${scaleFactorAddress}`;
 }
 
+/** True if reading has the same value at any exponent, as zero words and a sentinel have. */
+function isExponentIndependent(reading: RegisterReading | undefined): boolean {
+  return (
+    reading !== undefined &&
+    isCompleteReading(reading) &&
+    (reading.unavailableCause === 'sentinel' || reading.raw.every((word) => word === 0))
+  );
+}
+
 /** Returns, in the user's words, why LinkChanger could not tell a saved value from that of reading. */
 function findLinkValueError(
   device: Profile,
@@ -137,10 +146,11 @@ export function compareSnapshot(
     const result = compareRegister(device, register, savedByFormat.get(key), reading, isOverBle);
     return { register, reading, result };
   });
-  // Writing one of these exponents would change a non-zero value that is not listed as a difference.
+  // Writing one of these exponents would change a value that is not listed as a difference.
   const fixedExponentKeys = new Set(
     results
-      .filter(({ reading, result }) => result === null && reading?.raw.some((word) => word !== 0))
+      .filter(({ result }) => result === null || 'reason' in result)
+      .filter(({ reading }) => !isExponentIndependent(reading))
       .map(({ register }) => getExponentKey(register)),
   );
   for (const { register, result } of results) {
@@ -149,7 +159,7 @@ export function compareSnapshot(
     } else if ('reason' in result) {
       comparison.skippedRegisters.push(result);
     } else if (fixedExponentKeys.has(listAddressKeys(register)[0])) {
-      const reason = 'This scale factor would change a value that already matches';
+      const reason = 'This scale factor would change a value that matches or cannot be loaded';
       comparison.skippedRegisters.push({ register, reason });
     } else {
       const isSelectedAlone = listAddressKeys(register).some((item) => roleAddressKeys.has(item));
@@ -157,6 +167,24 @@ export function compareSnapshot(
     }
   }
   return comparison;
+}
+
+/** Returns a difference outside selectedIds whose value a selected exponent would change. */
+export function findRescaledDifference(
+  { differences }: Comparison,
+  selectedIds: ReadonlySet<string>,
+): Difference | undefined {
+  const selectedAddressKeys = new Set(
+    differences
+      .filter(({ register }) => selectedIds.has(register.id))
+      .flatMap(({ register }) => listAddressKeys(register)),
+  );
+  return differences.find(
+    ({ register, reading }) =>
+      !selectedIds.has(register.id) &&
+      selectedAddressKeys.has(getExponentKey(register)) &&
+      !isExponentIndependent(reading),
+  );
 }
 
 /**

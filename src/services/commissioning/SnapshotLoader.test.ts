@@ -130,6 +130,26 @@ it('does not write an exponent whose value already matches', async () => {
   expect(writes).toEqual([]);
 });
 
+describe('an exponent that is selected without the value that depends on it', () => {
+  const registers = [
+    { scaleFactorAddress: 1, sentinelLabels: { 999: 'Off' } },
+    { address: 1, dataType: 'int16' },
+  ];
+
+  it.each([
+    ['is not written if the value differs', [1000, -2], []],
+    ['is not written if the saved value cannot be loaded', [42, 0], []],
+    ['is written if the value is zero', [0, -2], ['1:1=65535']],
+    ['is written if the value is a sentinel', [999, -2], ['1:1=65535']],
+  ])('%s', async (_, deviceWords, expectedWrites) => {
+    const services = await compareWords(registers, [425, -1], deviceWords);
+
+    await services.runTask(services.snapshotLoader.writeDifferences(new Set(['r1'])));
+
+    expect(services.writes).toEqual(expectedWrites);
+  });
+});
+
 it('writes two fields of one word, and keeps its other bits', async () => {
   const fields = [0, 4].map((bitOffset) => ({ bitOffset, bitCount: 4 }));
   const { writeAllDifferences, table } = await compareWords(fields, [0x0012], [0xab00]);

@@ -1,5 +1,6 @@
 import {
   compareSnapshot,
+  findRescaledDifference,
   isComparisonCurrent,
   sortForWriting,
   type Comparison,
@@ -91,10 +92,13 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     });
   }
 
-  /** Writes the differences of registerIds, each once, until one fails. */
+  /**
+   * Writes the differences of registerIds, each once, until one fails. Writes nothing if an exponent
+   * in registerIds would change a value outside it.
+   */
   async writeDifferences(registerIds: ReadonlySet<string>): Promise<void> {
     const state = this.getState();
-    if (state.status !== 'compared') {
+    if (state.status !== 'compared' || findRescaledDifference(state.comparison, registerIds)) {
       return;
     }
     const { comparison, profile, slaveId } = state;
