@@ -55,6 +55,7 @@ export class TableView {
   private readonly overlappingSections = new Map<Section, Section[]>();
   private readonly addressSteps: { hex?: number[]; decimal?: number[] } = {};
   private rowIndicesByName?: Map<string, number[]>;
+  private tableCellIndices?: number[];
 
   constructor(
     readonly table: Table,
@@ -157,6 +158,17 @@ export class TableView {
   /** Returns the table that the row's type cell names, as "Coil" does. */
   getTypeTable(rowIndex: number): ReturnType<typeof parseTableName> {
     return this.parseTableName(this.getText(rowIndex, 'dataType'));
+  }
+
+  /** Returns the index of the nearest row, at or above rowIndex, with a cell that may state a table, or -1. */
+  findTableCellIndex(rowIndex: number): number {
+    const field = this.hasColumn('fc') ? 'fc' : 'dataType';
+    let lastIndex = -1;
+    this.tableCellIndices ??= this.rows.map(({ address }, index) => {
+      lastIndex = address && this.getCell(index, field) ? index : lastIndex;
+      return lastIndex;
+    });
+    return this.tableCellIndices[rowIndex];
   }
 
   /** Returns the other sections that cannot be in section's table, because they have its addresses. */

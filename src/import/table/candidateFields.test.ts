@@ -60,3 +60,43 @@ it('detects a column of states under an unknown header as the value labels', () 
   const text = 'Address;Name;Type;Waarden\n0;Pomp;u16;0=Uit, 1=Aan';
   expect(importText(text, { fc: 3 }).registers[0].valueLabels).toEqual({ 0: 'Uit', 1: 'Aan' });
 });
+
+it.each([
+  [['Analoginen', 'Kokonaisluku', 'Kela']],
+  [['Pitorekisteri', '', 'Kela']],
+  [['Rekisteri', 'Rekisteri', '"Kela\nRelay"']],
+  [['Registro de retención', 'Registro de retención', 'Salida de relé']],
+  [['Rekisteri (4x)', 'Rekisteri (4x)', 'Kela (0x)']],
+])('asks whether %j is the table of rows without a type', (cells) => {
+  expect(listAnswers(cells)).toContain('Table');
+});
+
+it('asks about a column with a name that only rows without a type have', () => {
+  const text = 'Address;Name;Laji;Type\n0;Asetus;Rekisteri;int16\n12;Pumppu;Kela;';
+  expect(importText(text).converter.fileQuestions[0].answers[0].label).toBe('Table');
+});
+
+it('detects short Korean words as labels, and asks about the longer table names', () => {
+  const text = '이름,주소,종류,R/W\n온도,4,아날로그,R\n펌프,12,코일,R/W';
+  expect(importText(text).converter).toMatchObject({
+    choices: { columns: { label: 0 } },
+    fileQuestions: [{ title: '종류' }],
+  });
+});
+
+it('does not ask about access words beside rows without a type', () => {
+  expect(listAnswers(['Lezen', 'Lezen/Schrijven', 'Lezen/Schrijven'])).toEqual([]);
+});
+
+it('imports no row with an empty cell in a column that may be the table', () => {
+  const text = 'Address;Name;Alue\n0;Asetus;Rekisteri\n12;Pumppu;Kela\n13;Puhallin;';
+  expect(importText(text, { fc: 3, dataType: 'uint16' }).registers).toEqual([]);
+});
+
+it('asks about table names that were detected as labels, once the labels are assigned', () => {
+  const text = '종류,주소,이름\n아날로그,4,온도\n코일,12,펌프';
+  const [, labelAnswer] = importText(text).converter.fileQuestions[0].answers;
+  expect(importText(text, labelAnswer.applyTo({})).converter.fileQuestions).toMatchObject([
+    { title: '종류', answers: [{ label: 'Table' }, { label: 'Not needed' }] },
+  ]);
+});

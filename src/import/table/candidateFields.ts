@@ -1,5 +1,6 @@
 import { WRITE_FUNCTION_CODES } from '../../modbus/pdu/request';
 import { isWritableCell } from '../cells/accessCell';
+import { isBlankCell } from '../cells/cellText';
 import { parseNumberCell, splitRangeCell } from '../cells/numberCell';
 import { parseFunctionCodes, parseTableTitle } from '../cells/tableCell';
 import {
@@ -10,6 +11,7 @@ import {
   isAddressColumn,
   isDecimalFormatColumn,
   isFunctionCodeColumn,
+  isMostlyFilled,
   isScaleColumn,
   isScaleExpressionColumn,
   isSlaveIdColumn,
@@ -50,6 +52,8 @@ const MIN_NUMBERING_LENGTH = 5;
 const MIN_RISING_RATIO = 0.75;
 /** A type or a table is named by a letter, or by one or two words. */
 const CATEGORY_NAME_PATTERN = /^([A-Z]|[^ -@]{2,}\d{0,2}( [^ -@]+)?)$/;
+/** Up to four words, such as "Registro de retención (4x)". A slash marks access, as in "Lezen/Schrijven". */
+const SHORT_PHRASE_PATTERN = /^[^ -@][^ /]*( [^ /]+){0,3}$/;
 
 /** True for a column that numbers the rows, the parameters or the channels of repeated labels. */
 function isNumberingColumn(column: ColumnSample, { label, labelDetail }: FieldColumns): boolean {
@@ -114,6 +118,25 @@ function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMat
   };
 }
 
+/**
+ * True if column has a few names, one of which occurs only in rows without a type: no other cell
+ * would show that those rows are coils. Merged cells leave gaps, but never in the first row.
+ */
+function hasUntypedCategory(column: ColumnSample, { dataType }: FieldColumns): boolean {
+  const { cells, values } = column;
+  const nameCount = countDistinctValues(column);
+  const typedNames = new Set(
+    cells.filter((_, index) => !isBlankCell(dataType?.cells[index] ?? '')),
+  );
+  return (
+    nameCount > 1 &&
+    nameCount <= MAX_TYPE_NAME_COUNT &&
+    (isMostlyFilled(column) || cells[0] === values[0]) &&
+    values.every((cell) => SHORT_PHRASE_PATTERN.test(cell)) &&
+    values.some((cell) => !typedNames.has(cell))
+  );
+}
+
 /** Matches the known keywords and, in any language, a few words that sort all rows into categories. */
 function matchWordFields(column: ColumnSample, fields: FieldColumns): FieldMatches {
   const { address } = fields;
@@ -126,9 +149,9 @@ function matchWordFields(column: ColumnSample, fields: FieldColumns): FieldMatch
     column.values.every((cell) => CATEGORY_NAME_PATTERN.test(cell));
   const separatesAddresses = hasCategories(TABLE_COUNT) && separatesRepeatedCells(column, address);
   const mayNameTables =
-    hasNames &&
-    hasCategories(TABLE_COUNT) &&
-    (!fields.dataType ||
+    (column !== fields.labelDetail && hasUntypedCategory(column, fields)) ||
+    (hasNames &&
+      hasCategories(TABLE_COUNT) &&
       (fields.access ? determinesColumn(column, fields.access) : formsBlocks(column)));
   const mayNameTypes = hasNames && hasCategories(MAX_TYPE_NAME_COUNT) && !separatesAddresses;
   return {
@@ -137,6 +160,12 @@ function matchWordFields(column: ColumnSample, fields: FieldColumns): FieldMatch
       isTableNameColumn(column) ||
       column.values.some(parseTableTitle) ||
       ((separatesAddresses || mayNameTables) && !fields.fc),
+    // In a short file with unknown headers, the table names may have been detected as the labels.
+    label:
+      mayNameTables &&
+      !fields.fc &&
+      !fields.label?.headerMatch &&
+      countDistinctValues(column) === address.values.length,
     access: isAccessColumn(column),
     wordOrder: isWordOrderColumn(column),
     scale: isScaleExpressionColumn(column) || isDecimalFormatColumn(column),

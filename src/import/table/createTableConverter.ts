@@ -115,8 +115,11 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
     .map((column) => ({ ...column, question: createColumnQuestion(table, columns, column) }));
 
   function findColumnProblem(cells: string[]): RowProblem | undefined {
+    // A table cell may be merged, so its column also affects the rows in which it is empty.
     const reason = view.hasColumn('address')
-      ? openColumns.find(({ index }) => cells[index])?.question.prompt
+      ? openColumns.find(
+          ({ index, candidateFields }) => cells[index] || candidateFields[0] === 'fc',
+        )?.question.prompt
       : 'Choose the column that holds the address';
     return reason ? { reason, missingChoice: 'columns' } : undefined;
   }

@@ -53,6 +53,8 @@ const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
 const FULL_COLUMN_RATIO = 0.9;
 const WORD_LENGTH = 5;
 const NON_LETTER_PATTERN = /[ -@~°…～]/g;
+/** Two kana, Han or Hangul characters are a whole word. */
+const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
@@ -158,12 +160,15 @@ function assignByHeader(assignment: ColumnAssignment): void {
   }
 }
 
+function scoreLabelCell(cell: string): number {
+  return CJK_WORD_PATTERN.test(cell)
+    ? WORD_LENGTH
+    : Math.min(cell.replace(NON_LETTER_PATTERN, '').length, WORD_LENGTH);
+}
+
 /** Counts the distinct cells. A code such as "L1" or a range such as "0…90 °C" counts less than a word. */
 function scoreLabelColumn({ values }: ColumnSample): number {
-  return [...new Set(values)].reduce(
-    (score, cell) => score + Math.min(cell.replace(NON_LETTER_PATTERN, '').length, WORD_LENGTH),
-    0,
-  );
+  return [...new Set(values)].reduce((score, cell) => score + scoreLabelCell(cell), 0);
 }
 
 function assignByContent(assignment: ColumnAssignment): void {

@@ -1,4 +1,4 @@
-import { importRow } from '../../../test/helpers/services/import';
+import { importRow, importText } from '../../../test/helpers/services/import';
 
 it.each([{ Access: 'R/W' }, { Notes: 'Read with FC03' }, { Notes: 'Coil' }, { FC03: 'x' }])(
   'warns about an input register with %j',
@@ -11,5 +11,21 @@ it.each(['Heating coil', 'FC03 or FC04'])(
   'accepts an input register with the remark %s',
   (Notes) => {
     expect(importRow({ Notes }, { fc: 4 }).fc).toBe(4);
+  },
+);
+
+it.each([
+  ['Table', 'Holding', 'Coil'],
+  ['Function code', '03', '01'],
+  ['Type', 'uint16', 'Coil'],
+  ['Type', 'uint16', 'BOOL'],
+])(
+  'warns about an empty %s cell below a coil, in a column of %s and %s',
+  (header, registerCell, coilCell) => {
+    const text = `Address;Name;${header}\n0;Speed;${registerCell}\n1;Ramp;\n8;Pump;${coilCell}\n9;Fan;`;
+    const boolTables = new Map([['bool', 1]]);
+    expect(importText(text, { fc: 3, dataType: 'uint16', boolTables }).warningRows).toMatchObject([
+      { label: 'Fan', warning: { cause: 'section' } },
+    ]);
   },
 );

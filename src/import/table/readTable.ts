@@ -103,6 +103,25 @@ function checkSectionTable(row: RowReader, fc: ReadFunctionCode): void {
   }
 }
 
+/** A merged cell that was saved as CSV states the table only in the first of its rows. */
+function checkMergedTable(row: RowReader, fc: ReadFunctionCode): void {
+  const { view, index, choices } = row;
+  const firstIndex = view.findTableCellIndex(index);
+  if (firstIndex === index || view.rows[firstIndex]?.section !== view.rows[index].section) {
+    return;
+  }
+  const firstRow = row.getOtherRow(firstIndex);
+  const firstFc =
+    readStatedTable(firstRow) ??
+    choices.boolTables?.get(firstRow.getCell('dataType').toLowerCase());
+  if (typeof firstFc === 'number' && firstFc !== fc) {
+    row.addWarning(
+      'section',
+      `It is read from the ${TABLE_NAMES[fc]}s, but ${quoteCell(view.labels[firstIndex])} above it is among the ${TABLE_NAMES[firstFc]}s`,
+    );
+  }
+}
+
 /** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
   const { section, isDuplicate } = row.view.rows[row.index];
@@ -116,6 +135,7 @@ export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionC
     return boolTable;
   }
   checkSectionTable(row, fc);
+  checkMergedTable(row, fc);
   if (isDuplicate) {
     row.addWarning('overlap', `An earlier row also has ${quoteCell(row.getCell('address'))}`);
   }
