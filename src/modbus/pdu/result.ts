@@ -13,6 +13,8 @@ export type Diagnosis =
   | { cause: 'badLrc' }
   | { cause: 'swappedCrc' }
   | { cause: 'mismatch' }
+  /** The slave answers every one-register read with the same word. */
+  | { cause: 'constantResponse' }
   /** A write received a response that could also be an echo, or belong to an earlier request. */
   | { cause: 'ambiguousResponse' };
 

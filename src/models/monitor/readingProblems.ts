@@ -28,6 +28,7 @@ const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
   badLrc: 'Damaged response',
   swappedCrc: 'Swapped CRC',
   mismatch: 'Unexpected response',
+  constantResponse: 'Needs register pairs',
   ambiguousResponse: 'Ambiguous response',
 };
 

@@ -86,6 +86,8 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
       return 'The device sends its CRC bytes swapped. Look for a CRC order setting on the device.';
     case 'mismatch':
       return 'The response does not fit the request. Check the manual, and that no other master is on the bus.';
+    case 'constantResponse':
+      return 'The device sends one fixed number for any register that is read alone. Add its neighbour to the profile, to make a pair that starts at an even 0-based address.';
     case 'ambiguousResponse':
       return 'The response could be an echo, or belong to an earlier request that timed out. Read the value to check.';
   }

@@ -54,7 +54,8 @@ it('repeats a lost read once, with no check if the next read has another length'
   bus.faults.dropNextResponse();
 
   expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
-  expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 50, 0, 0, 50]);
+  // The second request is SingleReadVerifier's, in the first cycle.
+  expect(bus.getRequests().map(({ bytes }) => bytes[3])).toEqual([0, 50, 50, 0, 0, 50]);
 });
 
 it('counts requests, and failures by cause, for each slave', async () => {

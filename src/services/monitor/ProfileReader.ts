@@ -1,6 +1,8 @@
+import type { TableRange } from '../../modbus/pdu/addressRange';
 import {
   createPolledTables,
   getListedAddressKeys,
+  getListedPairs,
   groupRegistersBySlave,
   type PolledTable,
   type SlaveRegisters,
@@ -34,6 +36,7 @@ export class ProfileReader {
   private readonly slaveReaders = new Map<number, SlaveReader>();
   private readonly exponentWords = new Map<string, number>();
   private listedAddressKeys: ReadonlySet<string>;
+  private listedPairs: ReadonlyMap<number, TableRange[]>;
 
   constructor(
     private readonly services: MonitorServices,
@@ -41,6 +44,7 @@ export class ProfileReader {
     private readonly observer: ReadObserver = {},
   ) {
     this.listedAddressKeys = getListedAddressKeys(profile);
+    this.listedPairs = getListedPairs(profile);
   }
 
   /** Takes an edited version of the profile. */
@@ -52,6 +56,7 @@ export class ProfileReader {
     }
     this.profile = profile;
     this.listedAddressKeys = getListedAddressKeys(profile);
+    this.listedPairs = getListedPairs(profile);
   }
 
   getHealth(slaveId: number): SlaveHealth {
@@ -118,6 +123,7 @@ export class ProfileReader {
     const assembler = new ReadingAssembler(slave.registers, this.exponentWords);
     const context: ReadContext = {
       ...options,
+      listedPairs: this.listedPairs.get(slave.slaveId) ?? [],
       publishResult: ({ values, address }, result) =>
         publishReadings(assembler.addResult(values, address, result, clock.getEpochMs())),
       publishFirstFailure: ({ values }, failure) =>

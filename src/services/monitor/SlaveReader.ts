@@ -9,6 +9,7 @@ import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan'
 import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/sendOptions';
+import { SingleReadVerifier } from './SingleReadVerifier';
 import type { SlaveLink } from './SlaveLink';
 
 const IGNORED_VALUE_RETRY_MS = 30000;
@@ -19,6 +20,8 @@ const GAP_CHECK_INTERVAL_MS = 60000;
 export interface ReadContext extends SendOptions {
   /** The time that is left for searching the cause of a rejection. Ordinary reads do not use it up. */
   searchTimeMs: number;
+  /** The register pairs that may be read to verify a one-register read. */
+  listedPairs: readonly TableRange[];
   publishResult(read: PolledRead, result: ReadResult): void;
   /** Reports without delay that a slave's first read got no response. A final result follows. */
   publishFirstFailure(read: PolledRead, failure: ReadResult): void;
@@ -32,6 +35,7 @@ type ReadOutcome =
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
   private readonly gapCheckDueTimesMs = new Map<string, number>();
+  private readonly singleReadVerifier: SingleReadVerifier;
   private hasGapMismatch = false;
   private ignoredRetry = { count: 0, dueMs: -Infinity };
   /** How much longer the good reads took than estimateReadMs assumes. */
@@ -41,7 +45,9 @@ export class SlaveReader {
     readonly link: SlaveLink,
     private readonly clock: Clock,
     private readonly onGapMismatch: () => void,
-  ) {}
+  ) {
+    this.singleReadVerifier = new SingleReadVerifier(link, clock);
+  }
 
   planReads(table: PolledTable): PolledRead[] {
     const limits = this.hasGapMismatch ? { ...table.limits, readAcrossGaps: false } : table.limits;
@@ -143,6 +149,15 @@ export class SlaveReader {
     context: ReadContext,
   ): Promise<ReadOutcome> {
     const { fc, limits } = read.table;
+    if (read.quantity === 1 && !isBitFunctionCode(fc)) {
+      const verifiedResult = await this.singleReadVerifier.verifyResult(
+        getTableRange(read),
+        result,
+        context.listedPairs,
+        context,
+      );
+      return { status: 'finished', result: verifiedResult };
+    }
     const key = `${fc}:${getRangeKey(read)}`;
     const nowMs = this.clock.getMonotonicMs();
     const isCheckDue = nowMs >= (this.gapCheckDueTimesMs.get(key) ?? -Infinity);

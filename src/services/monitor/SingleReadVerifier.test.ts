@@ -1,0 +1,109 @@
+import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
+import { startPolling } from '../../../test/helpers/services/polling';
+
+const CONSTANT_WORD = 0x70;
+const WITH_ONCE_PARTNER = [0, { address: 1, readMode: 'once' }];
+const WITH_UNLISTED_PARTNER = [0, { address: 10, dataType: 'uint32' }];
+
+function createMeter(singleRegisterValue = CONSTANT_WORD) {
+  return createSimpleSlave(1, { requiresEvenAddressAndCount: true, singleRegisterValue });
+}
+
+describe('a meter that answers every one-register read with a constant', () => {
+  it.each([
+    [0, 1, CONSTANT_WORD],
+    [1, 0, CONSTANT_WORD],
+    [0, 1, 0],
+  ])(
+    'yields address %d in each cycle if address %d is read once and the constant is %d',
+    async (address, partnerAddress, constantWord) => {
+      const meter = createMeter(constantWord);
+      const registers = [address, { address: partnerAddress, readMode: 'once' }];
+      const { runCycles } = await startPolling(registers, [meter]);
+      await runCycles();
+
+      for (const word of [5, constantWord, 7]) {
+        meter.holdingRegisters.setValues(address, [word]);
+        expect((await runCycles()).readings[0]).toMatchObject({ status: 'ok', value: word });
+      }
+    },
+  );
+
+  it.each([
+    ['unlisted', WITH_UNLISTED_PARTNER],
+    ['never read', [...WITH_UNLISTED_PARTNER, { address: 1, readMode: 'never' }]],
+  ])('fails a uint16 whose partner is %s, without reading that partner', async (_, registers) => {
+    const { runCycles, requests } = await startPolling(registers, [createMeter()]);
+
+    for (let cycle = 0; cycle < 3; cycle++) {
+      expect((await runCycles()).readings).toMatchObject([
+        { status: 'mismatch', value: null, diagnosis: { cause: 'constantResponse' } },
+        { status: 'ok' },
+      ]);
+    }
+    expect(new Set(requests)).toEqual(new Set(['1:0+1', '1:10+1', '1:10+2']));
+  });
+
+  it.each([
+    ['is lost', (faults) => faults.dropNextResponse()],
+    ['has a bad CRC', (faults) => faults.corruptNextCrc()],
+  ])('is detected although a response to the check %s', async (_, injectFault) => {
+    const { runCycles, requestQueue, bus } = await startPolling(WITH_UNLISTED_PARTNER, [
+      createMeter(),
+    ]);
+    const unsubscribe = requestQueue.on('result', () => {
+      unsubscribe();
+      injectFault(bus.faults);
+    });
+
+    expect((await runCycles()).statuses[0]).not.toBe('ok');
+    expect((await runCycles()).statuses[0]).toBe('mismatch');
+  });
+
+  it('is detected within a minute if the pair held the constant at the first check', async () => {
+    const meter = createMeter();
+    meter.holdingRegisters.setValues(0, [CONSTANT_WORD, CONSTANT_WORD]);
+    const { runCycles } = await startPolling(WITH_ONCE_PARTNER, [meter]);
+    await runCycles(2);
+
+    meter.holdingRegisters.setValues(0, [5]);
+
+    expect((await runCycles(61)).readings[0].value).toBe(5);
+  });
+});
+
+describe('a slave that answers one-register reads correctly', () => {
+  it('receives one check, and no further read of a register whose readMode is once', async () => {
+    const { runCycles, requests } = await startPolling(WITH_ONCE_PARTNER);
+
+    await runCycles(70);
+
+    expect(requests.filter((request) => request !== '1:0+1')).toEqual(['1:0+2', '1:1+1']);
+  });
+
+  it('is checked on a pair whose readMode is cycle if there is one', async () => {
+    const onceRegister = { address: 4, dataType: 'uint32', readMode: 'once' };
+    const { runCycles } = await startPolling([onceRegister, ...WITH_UNLISTED_PARTNER]);
+
+    expect((await runCycles()).requests).toEqual(['1:0+1', '1:10+1', '1:4+2', '1:10+2']);
+  });
+
+  it('keeps a value that equals both words of the listed pair', async () => {
+    const slave = createSimpleSlave(1);
+    slave.holdingRegisters.setValues(0, new Array(12).fill(5));
+    const { runCycles } = await startPolling(WITH_UNLISTED_PARTNER, [slave]);
+
+    expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
+    expect((await runCycles()).requests).toEqual(['1:0+1', '1:10+2']);
+  });
+
+  it.each([false, true])(
+    'keeps its value if it rejects the check, with ignoresUnmappedAddresses %s',
+    async (ignoresUnmappedAddresses) => {
+      const slave = createSimpleSlave(1, { ranges: [[0, 0]], ignoresUnmappedAddresses });
+      const { runCycles } = await startPolling(WITH_UNLISTED_PARTNER, [slave]);
+
+      expect((await runCycles()).readings[0].value).toBe(getInitialValue(1, 3, 0));
+    },
+  );
+});
