@@ -93,6 +93,17 @@ it('does not report an absence of alarms while a recording is paused', async () 
   ).toBeVisible();
 });
 
+it('does not report an absence of alarms while a register with limits fails', async () => {
+  const { simulator } = await startMonitor(PLANT_PROFILE);
+  await pressControl('1 alarm');
+
+  simulator.slaves.sensor.isSilent = true;
+  await advanceTime(6000);
+
+  expect(screen.queryByText('No alarms')).toBeNull();
+  expect(screen.getByText('Alarms unknown')).toBeVisible();
+});
+
 it('does not report an absence of alarms before polling', async () => {
   await openMonitor(PLANT_PROFILE);
 

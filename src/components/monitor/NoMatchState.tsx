@@ -4,19 +4,23 @@ import { useServices } from '../../context/ServicesContext';
 import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
+import { hasAlarmLimits } from '../../models/monitor/alarm';
 import type { RegisterFilter } from '../../models/monitor/registerSections';
+import type { Profile } from '../../models/schema/profile';
 import { EmptyState } from '../common/EmptyState';
 
 interface Props {
-  profileId: string;
+  profile: Profile;
   filter: RegisterFilter;
 }
 
 /** Says why no register passes filter. */
-export function NoMatchState({ profileId, filter }: Props): ReactElement {
-  const isPolled = usePolledProfileId() === profileId;
-  const isPaused = useStore(useServices().readingFeed).status === 'paused';
-  const activity = useIsListening(profileId) ? 'listening' : 'polling';
+export function NoMatchState({ profile, filter }: Props): ReactElement {
+  const isPolled = usePolledProfileId() === profile.id;
+  const { readingFeed } = useServices();
+  const isPaused = useStore(readingFeed).status === 'paused';
+  const failedIds = new Set(useStore(readingFeed.readings.failures).map((item) => item.registerId));
+  const activity = useIsListening(profile.id) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
   const needsReadings = subset === 'alarm' || subset === 'failing';
   if (needsReadings && !isPolled) {
@@ -56,6 +60,18 @@ export function NoMatchState({ profileId, filter }: Props): ReactElement {
         icon="ear-hearing"
         title="The master reads none of these"
         hint="Check the slave ID, or choose another device with Show as… in Listen."
+      />
+    );
+  }
+  if (
+    subset === 'alarm' &&
+    profile.registers.some((register) => hasAlarmLimits(register) && failedIds.has(register.id))
+  ) {
+    return (
+      <EmptyState
+        icon="sync-off"
+        title="Alarms unknown"
+        hint="Some registers with limits cannot be read. Failing lists them."
       />
     );
   }

@@ -98,7 +98,7 @@ export function ReadingList({
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      ListEmptyComponent={filter && <NoMatchState profileId={profile.id} filter={filter} />}
+      ListEmptyComponent={filter && <NoMatchState profile={profile} filter={filter} />}
       renderItem={({ item }) => (
         <ReadingListItem
           profile={profile}

@@ -28,6 +28,13 @@ it('creates a separate table for a slave with different registers', () => {
   expect(listRows(registers)).toEqual(['1 r0', '3 r2', '2 r1']);
 });
 
+it('keeps two registers that differ only in their data type', () => {
+  const registers = [1, 2].flatMap((slaveId) =>
+    ['uint16', 'int16'].map((dataType) => ({ label: 'Level', slaveId, dataType })),
+  );
+  expect(listRows(registers)).toEqual(['1 r0 r1', '2 r2 r3']);
+});
+
 it('wraps the starred columns that do not fit into another table', () => {
   const registers = [
     { isStarred: true },

@@ -17,6 +17,19 @@ function getColumnKey(register: RegisterDef): string {
   return JSON.stringify([fc, address, bitOffset, unit, getRegisterName(register, 'zeroBased')]);
 }
 
+/** Registers that share a column key, such as two data types at one address, each get a column. */
+function indexByColumn(registers: RegisterDef[]): Map<string, RegisterDef> {
+  const keyCounts = new Map<string, number>();
+  const registersByKey = new Map<string, RegisterDef>();
+  for (const register of registers) {
+    const key = getColumnKey(register);
+    const keyCount = keyCounts.get(key) ?? 0;
+    keyCounts.set(key, keyCount + 1);
+    registersByKey.set(`${key}:${keyCount}`, register);
+  }
+  return registersByKey;
+}
+
 /** Returns no table unless two slaves have the same registers. Otherwise every slave is in one. */
 export function createSlaveTables(profile: Profile): SlaveTable[] {
   const slaves = groupRegistersBySlave(profile);
@@ -25,7 +38,7 @@ export function createSlaveTables(profile: Profile): SlaveTable[] {
   }
   const tables = new Map<string, { slaveIds: number[]; columns: Map<string, TableColumn> }>();
   for (const { slaveId, registers } of slaves) {
-    const registersByKey = new Map(registers.map((register) => [getColumnKey(register), register]));
+    const registersByKey = indexByColumn(registers);
     const tableKey = [...registersByKey.keys()].sort().join();
     const { slaveIds = [], columns = new Map<string, TableColumn>() } = tables.get(tableKey) ?? {};
     for (const [key, register] of registersByKey) {

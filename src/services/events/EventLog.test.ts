@@ -99,6 +99,23 @@ it('does not count a pause as part of an outage', async () => {
   ]);
 });
 
+it('starts an outage at the resumption if its slave has not answered since the pause', async () => {
+  const { slaves, platform, clock, eventLog, advanceTime } = await startEventLog([
+    0,
+    { slaveId: 2 },
+  ]);
+  platform.lifecycle.enterBackground();
+  slaves.forEach((slave) => (slave.isSilent = true));
+  await advanceTime(120_000);
+  const resumedAtMs = clock.getEpochMs();
+
+  platform.lifecycle.enterForeground();
+  await advanceTime(2000);
+
+  const outages = eventLog.list.getState().filter(({ details }) => details.kind === 'outage');
+  expect(outages.map(({ startMs }) => Math.abs(startMs - resumedAtMs) < 5)).toEqual([true, true]);
+});
+
 it('does not count a pause as part of an alarm', async () => {
   const { platform, advanceTime, readEventTexts } = await startEventLog([
     { label: 'Flow', alarmHigh: 5 },

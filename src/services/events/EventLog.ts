@@ -70,7 +70,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
     feed.on('resume', (reason) => {
-      this.detectors.forEach((detector) => detector.markResumption());
+      this.detectors.forEach((detector) => detector.markPauseEnd());
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
     });
     feed.on('stop', () => {

@@ -11,6 +11,8 @@ export class SlaveEventDetector {
   private isUnresponsive = false;
   private answeredAtMs = -Infinity;
   private resumedAtMs = 0;
+  /** The monotonic time at which the last pause ended, until the slave answers again. */
+  private pauseEndMs = Infinity;
   private missedCount = 0;
   /** The monotonic time at which the first of the missedCount requests was sent. */
   private firstMissMs = Infinity;
@@ -25,6 +27,7 @@ export class SlaveEventDetector {
     const nowMs = this.clock.getMonotonicMs();
     if (!isUnanswered(result)) {
       this.answeredAtMs = nowMs;
+      this.pauseEndMs = Infinity;
       this.flushMissedResponses();
       if (result.status === 'exception') {
         this.publishError(result.exceptionCode);
@@ -37,7 +40,7 @@ export class SlaveEventDetector {
     } else {
       // A read and its repeat are reported together, when each has waited for timeoutMs.
       const sentAtMs = Math.max(nowMs - ++this.missedCount * timeoutMs, this.answeredAtMs);
-      this.firstMissMs = Math.min(this.firstMissMs, sentAtMs);
+      this.firstMissMs = Math.min(this.firstMissMs, sentAtMs, this.pauseEndMs);
     }
   }
 
@@ -57,6 +60,12 @@ export class SlaveEventDetector {
   /** An interrupted outage continues from now, unless the slave answers its next request. */
   markResumption(): void {
     this.resumedAtMs = this.clock.getMonotonicMs();
+  }
+
+  /** The slave may have failed during the pause, so an outage before its next answer starts now. */
+  markPauseEnd(): void {
+    this.markResumption();
+    this.pauseEndMs = this.resumedAtMs;
   }
 
   flushMissedResponses(): void {
