@@ -1,3 +1,4 @@
+import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
 import { startPolling } from '../../../test/helpers/services/polling';
 
@@ -70,6 +71,20 @@ describe('a meter that answers every one-register read with a constant', () => {
 
     expect((await runCycles(61)).readings[0].value).toBe(5);
   });
+});
+
+it('never yields the constant of the simulated SDM630', async () => {
+  const meter = createEnergyMeter(1);
+  const registers = [0xfc01, { address: 0xfc00, readMode: 'once' }, { fc: 4, address: 70 }];
+  const { runCycles } = await startPolling(registers, [meter]);
+
+  for (let cycle = 0; cycle < 3; cycle++) {
+    expect((await runCycles()).readings.map(({ value }) => value)).toEqual([
+      meter.holdingRegisters.getValue(0xfc01),
+      meter.holdingRegisters.getValue(0xfc00),
+      null,
+    ]);
+  }
 });
 
 describe('a slave that answers one-register reads correctly', () => {
