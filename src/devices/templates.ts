@@ -38,8 +38,9 @@ const templateFieldsSchema = z.object({
   hasFactorySlaveId: z.boolean().default(true),
   recognition: valueRulesSchema,
 });
+type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
-export interface Template extends z.infer<typeof templateFieldsSchema> {
+export interface Template extends TemplateFields {
   profile: Profile;
 }
 
