@@ -1,5 +1,3 @@
-import { Big } from 'big.js';
-
 import { DOUBLE_DIGIT_COUNT } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import type { ScalarChoices } from '../choices';
@@ -61,12 +59,4 @@ export function applyScaleMode(number: number, mode: ScalarChoices['scaleMode'])
     case 'ignore':
       return 1;
   }
-}
-
-/** Decimal arithmetic makes 3 × 0.1 exactly 0.3. */
-export function scaleRawValue(
-  rawValue: number,
-  { scale, offset }: { scale: number; offset: number },
-): number {
-  return new Big(rawValue).times(scale).plus(offset).toNumber();
 }

@@ -3,7 +3,7 @@ import type { RegisterDef } from '../../models/schema/register';
 import { formatAddress, TABLE_NAMES, type AddressNotation } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
 import { formatDataType } from '../../models/text/dataTypeText';
-import { scaleRawValue } from '../cells/scaleCell';
+import { scaleDecimal } from '../../models/values/registerValue';
 import type { ImportChoices, RowChoices } from '../choices';
 import type { Question } from './question';
 
@@ -50,7 +50,7 @@ function describeLengthEffect(register: RegisterDef): string {
 }
 
 function describeScaleEffect(register: RegisterDef): string {
-  const value = scaleRawValue(EXAMPLE_RAW_VALUE, register);
+  const value = scaleDecimal(EXAMPLE_RAW_VALUE, register).toNumber();
   return `Raw ${EXAMPLE_RAW_VALUE} shows as ${value} ${register.unit}`.trim();
 }
 

@@ -1,5 +1,4 @@
-import { getSlaveIdRange } from '../../models/schema/slaveId';
-import { parseInteger } from '../../models/text/numberText';
+import { parseSlaveId } from '../../models/schema/slaveId';
 import { YES_PATTERN } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import type { ChoiceDependency, ImportChoices } from '../choices';
@@ -48,14 +47,10 @@ function isReservedRow(row: RowReader): boolean {
   );
 }
 
-function parseSlaveId(cell: string): number | undefined {
-  return parseInteger(cell, getSlaveIdRange(true)).value;
-}
-
 function findCommonSlaveId(view: TableView): number | undefined {
   const cells = new Set(view.getValues('slaveId'));
   const hasGap = view.rows.some(({ address }, index) => address && !view.getText(index, 'slaveId'));
-  return cells.size === 1 && !hasGap ? parseSlaveId([...cells][0]) : undefined;
+  return cells.size === 1 && !hasGap ? parseSlaveId([...cells][0], true).value : undefined;
 }
 
 function convertCells(
@@ -84,7 +79,7 @@ function convertCells(
     return describeOpenChoice(openDependency);
   }
   const slaveIdCell = row.getCell('slaveId');
-  const slaveId = slaveIdCell ? parseSlaveId(slaveIdCell) : null;
+  const slaveId = slaveIdCell ? parseSlaveId(slaveIdCell, true).value : null;
   if (slaveId === undefined) {
     return { reason: `The slave ID ${quoteCell(slaveIdCell)} is not valid` };
   }

@@ -2,14 +2,10 @@ import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
+import { scaleDecimal } from '../../models/values/registerValue';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
-import {
-  applyScaleMode,
-  FIXED_POINT_PATTERN,
-  parseScaleCell,
-  scaleRawValue,
-} from '../cells/scaleCell';
+import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/scaleCell';
 import type { UnitCell } from '../cells/unitCell';
 import { checkScaling } from './checkScaling';
 import type { RowFormat } from './readFormat';
@@ -136,7 +132,9 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
   const statedScale = columnScale === 1 ? unitScale : columnScale;
   const { typeScale = 1 } = format;
   const scale =
-    typeScale === 1 ? statedScale : scaleRawValue(statedScale, { scale: typeScale, offset: 0 });
+    typeScale === 1
+      ? statedScale
+      : scaleDecimal(statedScale, { scale: typeScale, offset: 0 }).toNumber();
   const scaling = { scale, offset: readOffset(row, scale), unit, scaleFactorAddress };
   if (isSharedCsv || scaleFactorAddress !== null) {
     return scaling;

@@ -5,10 +5,10 @@ import {
   type ReadMode,
   type RegisterDef,
 } from '../../models/schema/register';
+import { scaleDecimal } from '../../models/values/registerValue';
 import { isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { splitRangeCell } from '../cells/numberCell';
-import { scaleRawValue } from '../cells/scaleCell';
 import type { RowFormat } from './readFormat';
 import type { RowScaling } from './readScaling';
 import { readWriteCodes } from './readTable';
@@ -76,7 +76,7 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
     return {};
   }
   const [first, second] = [minValue, maxValue].map((limit) =>
-    limit === null ? null : scaleRawValue(limit, value),
+    limit === null ? null : scaleDecimal(limit, value).toNumber(),
   );
   return value.scale > 0
     ? { minValue: first, maxValue: second }

@@ -38,7 +38,14 @@ export function getRawValue(format: BitLayout, words: readonly number[]): Regist
   return typeof value === 'bigint' ? fieldValue : Number(fieldValue);
 }
 
-/** Uses decimal arithmetic, in which 253 × 0.1 is 25.3. */
+/** Decimal arithmetic makes 3 × 0.1 exactly 0.3. rawValue must be finite. */
+export function scaleDecimal(
+  rawValue: number | bigint,
+  { scale, offset }: Pick<RegisterDef, 'scale' | 'offset'>,
+): Big {
+  return new Big(String(rawValue)).times(scale).plus(offset);
+}
+
 function applyScale(
   { dataType, scale = 1, offset = 0 }: ValueFormat,
   rawValue: RegisterValue,
@@ -47,7 +54,7 @@ function applyScale(
     return rawValue;
   }
   return Number.isFinite(Number(rawValue))
-    ? new Big(String(rawValue)).times(scale).plus(offset)
+    ? scaleDecimal(rawValue, { scale, offset })
     : Number(rawValue) * scale;
 }
 
