@@ -23,6 +23,9 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   const isBusUnavailable = useSendDisabledReason() !== null;
   const profile = useMonitoredProfile(profileId);
   const [filter, setFilter] = useRetainedState<RegisterFilter | null>(`filter:${profileId}`, null);
+  if (filter?.subset === 'requested' && !isListening) {
+    setFilter({ ...filter, subset: null });
+  }
   const changeQuery = useCallback(
     (query: string | null) =>
       setFilter((previous) =>

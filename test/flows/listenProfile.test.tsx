@@ -93,6 +93,31 @@ it('stays in the listening mode after Stop, until the user chooses to poll', asy
   expect(getControl('Stop polling')).toBeVisible();
 });
 
+it('drops the Read by master filter with the readings of the previous adapter', async () => {
+  await listenToMeter();
+  await pressControls('Search registers', 'Read by master', 'Connect tab', 'Disconnect');
+
+  await connectUsbAdapter();
+  await pressControls('Profiles tab', 'Start polling');
+
+  expect(screen.queryByText('Read by master')).toBeNull();
+});
+
+it('does not report an absence of alarms for a register that the master does not read', async () => {
+  await listenToMeter();
+  await pressControl('Search registers');
+  await enterText('Search registers', 'baud');
+  await pressControls('Baud rate, not read by master', 'Alarm limits');
+  await enterText('High limit', '1');
+  await pressControls('Save', 'Back');
+
+  await enterText('Search registers', '');
+  await pressControl('Alarm');
+
+  expect(screen.queryByText('No alarms')).toBeNull();
+  expect(screen.getByText('Alarms unknown')).toBeVisible();
+});
+
 it('records in the background and across a replug', async () => {
   const platform = await listenToMeter();
   const { lifecycle, recordingFiles, serialPort } = platform;

@@ -104,6 +104,31 @@ it('does not report an absence of alarms while a register with limits fails', as
   expect(screen.getByText('Alarms unknown')).toBeVisible();
 });
 
+it.each([
+  ['Alarm', 'Alarms unknown'],
+  ['Failing', 'Not all read yet'],
+])('reports no result for the %s filter before the first response', async (chip, expected) => {
+  const { simulator } = await openMonitor({ ...PLANT_PROFILE, timeoutMs: 5000 });
+  simulator.slaves.sensor.isSilent = true;
+
+  await pressControls('Start polling', 'Search registers', chip);
+  await advanceTime(4000);
+
+  expect(screen.queryByText(/^No (alarms|register is failing)$/)).toBeNull();
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+it('reports an absence of alarms only while the values with limits are live', async () => {
+  const { simulator } = await startMonitor(buildProfile([{ alarmHigh: 300 }], { timeoutMs: 5000 }));
+  await pressControls('Search registers', 'Alarm');
+  expect(screen.getByText('No alarms')).toBeVisible();
+
+  simulator.slaves.sensor.isSilent = true;
+  await advanceTime(4500);
+
+  expect(screen.queryByText('No alarms')).toBeNull();
+});
+
 it('does not report an absence of alarms before polling', async () => {
   await openMonitor(PLANT_PROFILE);
 

@@ -27,8 +27,8 @@ interface Props {
 
 export function FilterChips({ profile, filter, onChange }: Props): ReactElement {
   const groups = useMemo(() => listGroups(profile), [profile]);
-  const offersRequested = useIsListening(profile.id) || filter.subset === 'requested';
-  const chips = SUBSET_CHIPS.filter(({ subset }) => subset !== 'requested' || offersRequested);
+  const isListening = useIsListening(profile.id);
+  const chips = SUBSET_CHIPS.filter(({ subset }) => subset !== 'requested' || isListening);
   return (
     <ScrollView
       horizontal

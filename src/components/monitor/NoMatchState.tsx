@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useIsListening } from '../../hooks/useIsListening';
 import { usePolledProfileId } from '../../hooks/usePolledProfileId';
-import { useStore } from '../../hooks/useStore';
-import { hasAlarmLimits } from '../../models/monitor/alarm';
+import { useSnapshot, useStore } from '../../hooks/useStore';
+import { findAlarm, hasAlarmLimits } from '../../models/monitor/alarm';
+import type { ReadingEntry } from '../../models/monitor/liveness';
+import { isFailedReading } from '../../models/monitor/reading';
 import type { RegisterFilter } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { EmptyState } from '../common/EmptyState';
 
 interface Props {
@@ -14,12 +17,68 @@ interface Props {
   filter: RegisterFilter;
 }
 
+/** Returns whether the feed's entry of each readable one of registers satisfies predicate. */
+function useEveryEntry(
+  registers: RegisterDef[],
+  predicate: (entry: ReadingEntry, register: RegisterDef) => boolean,
+): boolean {
+  const { readingFeed } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        readingFeed.on('readings', listener),
+        readingFeed.on('expiry', listener),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [readingFeed],
+  );
+  return useSnapshot(subscribe, () =>
+    registers
+      .filter(isReadableRegister)
+      .every((register) => predicate(readingFeed.readings.getEntry(register.id), register)),
+  );
+}
+
+/** Only a live value inside its limits rules out an alarm. */
+function NoAlarmState({ profile }: Pick<Props, 'profile'>): ReactElement {
+  const areAllInsideLimits = useEveryEntry(
+    profile.registers.filter(hasAlarmLimits),
+    ({ reading, isLive }, register) =>
+      isLive && reading?.status === 'ok' && findAlarm(register, reading) === null,
+  );
+  return areAllInsideLimits ? (
+    <EmptyState icon="check-circle-outline" title="No alarms" />
+  ) : (
+    <EmptyState
+      icon="sync-off"
+      title="Alarms unknown"
+      hint="Some registers with limits have no live value."
+    />
+  );
+}
+
+function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
+  const areAllRead = useEveryEntry(
+    profile.registers,
+    ({ reading }) => reading !== null && !isFailedReading(reading),
+  );
+  return areAllRead ? (
+    <EmptyState icon="check-circle-outline" title="No register is failing" />
+  ) : (
+    <EmptyState
+      icon="timer-sand"
+      title="Not all read yet"
+      hint="A register is listed here when its read fails."
+    />
+  );
+}
+
 /** Says why no register passes filter. */
 export function NoMatchState({ profile, filter }: Props): ReactElement {
   const isPolled = usePolledProfileId() === profile.id;
   const { readingFeed } = useServices();
   const isPaused = useStore(readingFeed).status === 'paused';
-  const failedIds = new Set(useStore(readingFeed.readings.failures).map((item) => item.registerId));
   const activity = useIsListening(profile.id) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
   const needsReadings = subset === 'alarm' || subset === 'failing';
@@ -63,28 +122,18 @@ export function NoMatchState({ profile, filter }: Props): ReactElement {
       />
     );
   }
-  if (
-    subset === 'alarm' &&
-    profile.registers.some((register) => hasAlarmLimits(register) && failedIds.has(register.id))
-  ) {
+  if (subset === 'starred') {
     return (
       <EmptyState
-        icon="sync-off"
-        title="Alarms unknown"
-        hint="Some registers with limits cannot be read. Failing lists them."
+        icon="star-outline"
+        title="No stars yet"
+        hint="Tap a register, then the star. Starred values are listed first and read first."
       />
     );
   }
-  return subset === 'starred' ? (
-    <EmptyState
-      icon="star-outline"
-      title="No stars yet"
-      hint="Tap a register, then the star. Starred values are listed first and read first."
-    />
+  return subset === 'alarm' ? (
+    <NoAlarmState profile={profile} />
   ) : (
-    <EmptyState
-      icon="check-circle-outline"
-      title={subset === 'alarm' ? 'No alarms' : 'No register is failing'}
-    />
+    <NoFailureState profile={profile} />
   );
 }
