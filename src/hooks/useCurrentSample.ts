@@ -11,7 +11,7 @@ import { useReading } from './useReading';
 interface CurrentSample {
   /** undefined while nothing is known. */
   sample: RegisterSample | undefined;
-  /** The epoch time of sample if it is an old reading; otherwise null. */
+  /** The epoch time of sample if it is not live; otherwise null. */
   staleEpochMs: number | null;
   /** Why the required read gave no sample. */
   failure: FailedRead | null;
@@ -27,9 +27,9 @@ export function useCurrentSample(
   register: RegisterDef,
   isRequired: boolean,
 ): CurrentSample {
-  const { registerWriter } = useServices();
+  const { clock, registerWriter } = useServices();
   const { reading, isLive } = useReading(profile, register.id);
-  const [ownRead, setOwnRead] = useState<SampleResult | null>(null);
+  const [ownRead, setOwnRead] = useState<(SampleResult & { ts: number }) | null>(null);
   const displayedReading = getDisplayedReading(reading);
   const hasLiveSample = isLive && reading !== null && isCompleteReading(reading);
   const shouldRead = isRequired && !hasLiveSample && ownRead === null;
@@ -42,19 +42,21 @@ export function useCurrentSample(
     if (shouldRead) {
       void readRegister(controller.signal).then((result) => {
         if (!controller.signal.aborted) {
-          setOwnRead(result);
+          setOwnRead({ ...result, ts: clock.getEpochMs() });
         }
       });
     }
     return () => controller.abort();
-  }, [shouldRead]);
+  }, [shouldRead, clock]);
 
   const defaults = { staleEpochMs: null, failure: null, readAgain: () => setOwnRead(null) };
   if (hasLiveSample) {
     return { ...defaults, sample: displayedReading };
   }
   if (ownRead?.status === 'ok') {
-    return { ...defaults, sample: ownRead.sample };
+    return displayedReading && displayedReading.ts > ownRead.ts
+      ? { ...defaults, sample: displayedReading, staleEpochMs: displayedReading.ts }
+      : { ...defaults, sample: ownRead.sample, staleEpochMs: ownRead.ts };
   }
   return isRequired
     ? { ...defaults, sample: undefined, failure: ownRead }

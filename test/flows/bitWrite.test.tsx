@@ -6,6 +6,7 @@ import {
   enterText,
   getControl,
   pressControl,
+  runAction,
   selectOption,
 } from '../helpers/screens/app';
 import { openMonitor, startMonitor } from '../helpers/screens/monitor';
@@ -72,4 +73,32 @@ it('allows no write until the register has been read', async () => {
   await advanceTime(3000);
 
   expect(getControl('Write')).toBeEnabled();
+});
+
+describe('the old value after an unplug', () => {
+  it('is the latest reading, not the one from when the dialog opened', async () => {
+    const { simulator, serialPort } = await openMonitor({ ...PROFILE, pollMs: 1000 });
+    simulator.slaves.drive.isSilent = true;
+    await pressControl('Start polling');
+    await advanceTime(8000);
+    simulator.slaves.drive.isSilent = false;
+    await pressControl('Write Mode');
+    await advanceTime(3000);
+    simulator.slaves.drive.holdingRegisters.setValues(2, [0x0012]);
+    await advanceTime(15_000);
+
+    await runAction(() => serialPort.unplugAdapter());
+
+    expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 1 at \d/);
+  });
+
+  it('has its time also without polling', async () => {
+    const { serialPort } = await openMonitor(PROFILE);
+    await pressControl('Write Mode');
+    await advanceTime(500);
+
+    await runAction(() => serialPort.unplugAdapter());
+
+    expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 3 at \d/);
+  });
 });
