@@ -7,7 +7,9 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  runAction,
 } from '../helpers/screens/app';
+import { startMonitor } from '../helpers/screens/monitor';
 import { readSavedData } from '../helpers/services/storage';
 
 const EMPTY_TEXT = 'No profiles yet — create one to monitor registers';
@@ -19,6 +21,17 @@ it('duplicates a profile under a new name', async () => {
   await pressControl('Duplicate Boiler');
   expect(screen.getByText('Boiler (2)')).toBeVisible();
   expect(screen.getAllByText('2 registers')).toHaveLength(2);
+});
+
+it('shows a profile as paused while its recording waits for the adapter', async () => {
+  const { serialPort } = await startMonitor(boiler);
+  await pressControls('Record', 'Start recording', 'Back');
+  expect(screen.getByText('Polling')).toBeVisible();
+
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(screen.queryByText('Polling')).toBeNull();
+  expect(screen.getByText('Paused')).toBeVisible();
 });
 
 describe('the confirmation of a deletion', () => {

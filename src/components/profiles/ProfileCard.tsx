@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfilesDispatch } from '../../context/ProfilesContext';
+import { useServices } from '../../context/ServicesContext';
 import { useAddProfile } from '../../hooks/useAddProfile';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ListCard } from '../common/ListCard';
@@ -20,6 +21,7 @@ const LISTENING_LABEL: StatusLabelProps = {
   color: 'success',
 };
 const POLLING_LABEL: StatusLabelProps = { icon: 'play-circle', text: 'Polling', color: 'success' };
+const PAUSED_LABEL: StatusLabelProps = { icon: 'pause', text: 'Paused', color: 'warning' };
 
 interface Props {
   profile: Profile;
@@ -27,6 +29,13 @@ interface Props {
   profileCount: number;
   onShare: () => void;
   onDelete: () => void;
+}
+
+function useActivityLabel(profileId: string): StatusLabelProps | null {
+  const feedState = useStore(useServices().readingFeed);
+  const runningLabel = useIsListening(profileId) ? LISTENING_LABEL : POLLING_LABEL;
+  const labelsByStatus = { running: runningLabel, paused: PAUSED_LABEL, stopped: null };
+  return feedState.profileId === profileId ? labelsByStatus[feedState.status] : null;
 }
 
 export function ProfileCard({
@@ -40,8 +49,7 @@ export function ProfileCard({
   const { openMonitor } = useOpenTab();
   const addProfile = useAddProfile();
   const confirmSave = useConfirmSave('profiles');
-  const activityLabel = useIsListening(profile.id) ? LISTENING_LABEL : POLLING_LABEL;
-  const isPolled = usePolledProfileId() === profile.id;
+  const activityLabel = useActivityLabel(profile.id);
   const dispatch = useProfilesDispatch();
   const moveProfile = (offset: number): void => dispatch({ type: 'move', index, offset });
   const moveActions: MenuAction[] = [
@@ -68,7 +76,7 @@ export function ProfileCard({
       icon="gauge"
       title={profile.name}
       metadata={[
-        isPolled && activityLabel,
+        activityLabel,
         getRegisterCountLabel(profile.registers.length),
         getSlaveLabel(profile),
         getSerialConfigLabel(profile),
