@@ -7,10 +7,11 @@ import {
   enterText,
   getControl,
   pressControl,
+  pressControls,
   pressControlTwice,
   selectOption,
 } from '../helpers/screens/app';
-import { startMonitor } from '../helpers/screens/monitor';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(
   [
@@ -131,3 +132,22 @@ it('marks the old value as not live when the read-back is lost', async () => {
   await pressControl('Close');
   expect(screen.getByLabelText(/^Setpoint, 42.5 Hz, not live/)).toBeVisible();
 });
+
+it.each([
+  ['bool', 'Data type', 'bool', '01 06 00 02 00 01'],
+  ['coil', 'Function', /^01/, '01 05 00 02 FF 00'],
+])(
+  'writes ON to a %s that was added after a byte-swapped float',
+  async (_name, field, option, expected) => {
+    const platform = await openMonitor(buildProfile([{ dataType: 'float32', wordOrder: 'DC_BA' }]));
+    await pressControls('Monitor menu', 'Edit profile', 'Add register');
+    await enterText('Label', 'Run');
+    await selectOption(field, option);
+    await pressControls('More options', 'Writable', 'Done', 'Save');
+
+    await pressControls('Write Run', 'Value: ON', 'Write');
+    await advanceTime(500);
+
+    expect(getWrites(platform)).toEqual([expected]);
+  },
+);

@@ -93,7 +93,7 @@ export function RegisterRows({
               onChange={(registerCount) => onChange({ registerCount })}
             />
           )}
-          {dataType !== 'bool' && (
+          {!isBitFunctionCode(fc) && (
             <SelectRow
               label="Word order"
               hint={

@@ -135,3 +135,19 @@ it('defaults to uint16 for a holding register after a coil', () => {
 
   expect(changeDraft(draft, { fc: 3 }).dataType).toBe('uint16');
 });
+
+it.each([
+  ['the length of a bit field', BASE, { bitCount: 4 }],
+  ['an invalid write limit', BASE, { minValue: NaN }],
+  ['the unit of a bool', { ...BASE, dataType: 'bool' }, { unit: 'V' }],
+])('drops %s that was entered and then hidden again', (_name, original, changes) => {
+  expect(editRegister(original, changes)).toEqual(original);
+});
+
+it.each(['valueLabels', 'sentinelLabels'])('rejects a fraction in %s of an integer', (field) => {
+  const { errors } = resolveDraft({ ...BASE, scale: 0.1 }, { [field]: '6553.5 = No sensor' });
+
+  expect(errors).toEqual({
+    [field]: '6553.5 is not a whole number. Enter the raw value, before the scale',
+  });
+});

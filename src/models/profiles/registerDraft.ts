@@ -82,7 +82,7 @@ export function duplicateRegister(register: RegisterDef): RegisterDef {
   return { ...register, id: createId(), label };
 }
 
-/** Returns draft with changes, and without a label or type that only its old address or table gave it. */
+/** Returns draft with changes, and without a label, type or order that only its old address, table or type gave it. */
 export function changeDraft(draft: RegisterDef, changes: Partial<RegisterDef>): RegisterDef {
   const changedDraft = { ...draft, ...changes };
   const hasMoved = changedDraft.fc !== draft.fc || !Object.is(changedDraft.address, draft.address);
@@ -95,6 +95,9 @@ export function changeDraft(draft: RegisterDef, changes: Partial<RegisterDef>): 
     !isBitFunctionCode(changedDraft.fc)
   ) {
     changedDraft.dataType = 'uint16';
+  }
+  if (changedDraft.dataType === 'bool' && draft.dataType !== 'bool') {
+    changedDraft.wordOrder = 'AB_CD';
   }
   return changedDraft;
 }
@@ -134,6 +137,15 @@ function normalizeRegister(draft: RegisterDef): RegisterDef {
   return register;
 }
 
+/** Undoes what the user entered in a field of draft before hiding that field again. */
+function restoreHiddenFields(draft: RegisterDef, original: RegisterDef): RegisterDef {
+  const normalizedDraft = normalizeRegister(draft);
+  const hiddenFields = (Object.keys(draft) as (keyof RegisterDef)[]).filter(
+    (field) => !Object.is(draft[field], normalizedDraft[field]),
+  );
+  return { ...draft, ...Object.fromEntries(hiddenFields.map((field) => [field, original[field]])) };
+}
+
 export function findRegisterErrors(register: RegisterDef): RegisterErrors {
   const issues = registerSchema.safeParse(register).error?.issues ?? [];
   return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
@@ -150,6 +162,21 @@ function parseBitLabels(text: string, register: RegisterDef): ParseResult<ValueL
     : { error: `There is no bit ${invalidIndex}. Number the bits from 0 to ${max}` };
 }
 
+/** An integer never equals a fraction, so a label of a scaled value such as 6553.5 would never apply. */
+function parseRawValueLabels(
+  text: string,
+  register: RegisterDef,
+  field: LabelField,
+): ParseResult<ValueLabels> {
+  const labels = parseValueLabels(text, register[field]);
+  const fraction = Object.keys(labels.value ?? {}).find(
+    (value) => !Number.isInteger(Number(value)),
+  );
+  return fraction !== undefined && isIntegerType(register.dataType)
+    ? { error: `${fraction} is not a whole number. Enter the raw value, before the scale` }
+    : labels;
+}
+
 /**
  * Returns the register that the editor's fields describe, and the error of each invalid field.
  * original is null for a new register. Its hidden fields stay until its structure changes.
@@ -160,7 +187,8 @@ export function resolveDraft(
   original: RegisterDef | null = null,
 ): { register: RegisterDef; errors: RegisterErrors } {
   const hasSameStructure = STRUCTURAL_FIELDS.every((field) => draft[field] === original?.[field]);
-  const register = hasSameStructure ? { ...draft } : normalizeRegister(draft);
+  const register =
+    original && hasSameStructure ? restoreHiddenFields(draft, original) : normalizeRegister(draft);
   const errors = findRegisterErrors(register);
   for (const field of LABEL_FIELDS) {
     const text = labelTexts[field];
@@ -168,7 +196,7 @@ export function resolveDraft(
       const labels =
         field === 'bitLabels'
           ? parseBitLabels(text, register)
-          : parseValueLabels(text, draft[field]);
+          : parseRawValueLabels(text, register, field);
       if (labels.error === undefined) {
         register[field] = labels.value;
       } else {

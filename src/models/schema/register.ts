@@ -214,7 +214,11 @@ export const registerSchema = registerFieldsSchema
   .refine((register) => isAscending(register.alarmLow, register.alarmHigh), {
     path: ['alarmHigh'],
     error: 'The high limit is below the low limit',
-  });
+  })
+  // A bit has no bytes to swap. With another order, ON would be encoded as 256.
+  .overwrite((register): RegisterDef =>
+    isBitFunctionCode(register.fc) ? { ...register, wordOrder: 'AB_CD' } : register,
+  );
 
 /** Returns a valid register: a uint16 holding register at address 0, except for fields. */
 export function createRegister(
