@@ -10,7 +10,7 @@ interface ShareActions {
   shareText: (fileName: string, text: string, mimeType: string) => Promise<void>;
 }
 
-/** Opens the fraction sheet, once for a double tap. A failure shows a notice. */
+/** Opens the share sheet, once for a double tap. A failure shows a notice. */
 export function useShare(): ShareActions {
   const { shareSheet, cacheFiles } = useServices().platform;
   const showNotice = useShowNotice();

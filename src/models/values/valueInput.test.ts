@@ -43,6 +43,8 @@ it.each([
   ['2.5', 'uint16', {}, 'The nearest possible values are 2 and 3'],
   ['-25.35', 'int16', { scale: 0.1 }, 'The nearest possible values are -25.4 and -25.3'],
   ['16777217', 'float32', {}, 'The nearest possible value is 16777216'],
+  ['1.23400001', 'float32', {}, 'The nearest possible value is 1.2340'],
+  ['2', 'float32', { maxValue: 1.125 }, 'The maximum is 1.1250'],
   ['1e-60', 'float32', {}, 'The nearest possible value is 0'],
   ['1e39', 'float32', {}, 'This number is too large for float32'],
   ['4.9', 'float32', { minValue: 5 }, 'The minimum is 5'],

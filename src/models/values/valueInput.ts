@@ -7,7 +7,11 @@ import { showsBitPattern, type RegisterDef } from '../schema/register';
 import { formatDataType } from '../text/dataTypeText';
 import { countDecimals } from '../text/decimalText';
 import { formatHexNumber } from '../text/hex';
-import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText';
+import {
+  findAmbiguousPointError,
+  normalizeNumberText,
+  padAmbiguousDecimal,
+} from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount, getFieldEncoding, getRawLimits, replaceBits } from './bitField';
 import { formatScaledValue, getRawValue, type ValueFormat } from './registerValue';
@@ -66,7 +70,9 @@ function encodeFloat(rawValue: Big, format: NumericFormat): ParseResult<number[]
   const words = encodeValue(storedValue, dataType, wordOrder);
   return rawValue.eq(storedValue) || rawValue.eq(formatScaledValue({ dataType, wordOrder }, words))
     ? { value: words }
-    : { error: `The nearest possible value is ${formatScaledValue(format, words)}` };
+    : {
+        error: `The nearest possible value is ${padAmbiguousDecimal(formatScaledValue(format, words))}`,
+      };
 }
 
 function findLimitError(
@@ -74,9 +80,11 @@ function findLimitError(
   { minValue = null, maxValue = null }: ValueInputFormat,
 ): { error: string } | null {
   if (minValue !== null && value.lt(minValue)) {
-    return { error: `The minimum is ${minValue}` };
+    return { error: `The minimum is ${padAmbiguousDecimal(String(minValue))}` };
   }
-  return maxValue !== null && value.gt(maxValue) ? { error: `The maximum is ${maxValue}` } : null;
+  return maxValue !== null && value.gt(maxValue)
+    ? { error: `The maximum is ${padAmbiguousDecimal(String(maxValue))}` }
+    : null;
 }
 
 function encodeBitPattern(
