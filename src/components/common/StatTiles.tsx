@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { TextColor } from '../../constants/colors';
+import { layout } from '../../constants/layout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { cardSurface } from './cardStyles';
@@ -33,7 +34,8 @@ function StatTile({
   color,
   onPress,
   fontSize,
-}: Stat & { fontSize: number }): ReactElement {
+  isCompact,
+}: Stat & { fontSize: number; isCompact: boolean }): ReactElement {
   const content = (
     <>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
@@ -43,13 +45,16 @@ function StatTile({
         {value}
       </AppText>
       {onPress && (
-        <View style={styles.chevron}>
+        <View style={[styles.chevron, isCompact && styles.compactChevron]}>
           <AppIcon name="chevron-right" size={18} color="textSecondary" />
         </View>
       )}
     </>
   );
-  const tileProps = { 'aria-label': `${label}: ${value}`, style: styles.tile };
+  const tileProps = {
+    'aria-label': `${label}: ${value}`,
+    style: [styles.tile, isCompact && styles.compactTile],
+  };
   return onPress ? (
     <TouchableRipple borderless role="button" onPress={onPress} {...tileProps}>
       {content}
@@ -62,12 +67,18 @@ function StatTile({
 }
 
 /** One row of tiles, usually three. */
-export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
+export function StatTiles({
+  stats,
+  isCompact = false,
+}: {
+  stats: Stat[];
+  isCompact?: boolean;
+}): ReactElement {
   const fontSize = selectFontSize(stats);
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
-        <StatTile key={stat.label} {...stat} fontSize={fontSize} />
+        <StatTile key={stat.label} {...stat} fontSize={fontSize} isCompact={isCompact} />
       ))}
     </View>
   );
@@ -83,7 +94,9 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingHorizontal: 4,
   },
+  compactTile: { minHeight: layout.compactRowHeight, gap: 0, paddingVertical: 2 },
   chevron: { position: 'absolute', top: 11, right: 4 },
+  compactChevron: { top: 2, right: 2 },
   text: { textAlign: 'center' },
   value: { fontWeight: '600', fontVariant: ['tabular-nums'] },
 });

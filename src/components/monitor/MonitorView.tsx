@@ -21,6 +21,7 @@ import { FilterChips } from './FilterChips';
 import { LayoutMenu } from './LayoutMenu';
 import { MonitorNotices } from './MonitorNotices';
 import { PollActions } from './PollActions';
+import { PollCounters } from './PollCounters';
 import { PollSummary } from './PollSummary';
 import { ReadingList } from './ReadingList';
 import { WriteDialog } from './WriteDialog';
@@ -78,6 +79,13 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
       <LayoutMenu profile={profile} value={monitorLayout} hasTables={tables.length > 0} />
     </PollSummary>
   );
+  const counters = <PollCounters profile={profile} />;
+  const portraitHeader = (
+    <>
+      {summary}
+      {counters}
+    </>
+  );
   return (
     <View style={[styles.fill, isLandscape && styles.split]}>
       <View style={styles.fill}>
@@ -90,7 +98,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           tables={tables}
           filter={deferredFilter}
           width={isLandscape ? width - SIDE_PANEL_WIDTH : width}
-          header={isLandscape || filter ? null : summary}
+          header={isLandscape || filter ? null : portraitHeader}
           onRefresh={isListening ? undefined : refreshReadings}
           onScroll={handleScroll}
           onOpen={openRegister}
@@ -111,6 +119,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           />
           {isLandscape && summary}
         </ScrollView>
+        {isLandscape && counters}
         {!(needsRowSpace && isScrolledDown) && <PollActions profile={profile} />}
       </View>
       {registerToWrite && (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +12,6 @@ import { shortenText } from '../../models/text/shortenText';
 import { describeSlaves } from '../../models/text/slaveText';
 import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
-import { StatTiles } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
 import { StatisticsDialog } from './StatisticsDialog';
 
@@ -25,70 +23,55 @@ const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
   masterSilent: 'No reads from the master',
 };
 
-/** The profile's name, whether its slaves are polled, and the request counters. children are more buttons. */
+/** The profile's name, and whether its slaves are polled. children are more buttons. */
 export function PollSummary({
   profile,
   children,
 }: PropsWithChildren<{ profile: Profile }>): ReactElement {
-  const navigation = useNavigation();
   const feedState = useStore(useServices().readingFeed);
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const isListening = useIsListening(profile.id);
   const statistics = useLinkStatistics(profile.id);
-  const { cycleMs, sentCount, successCount, errorCount } = statistics;
+  const { cycleMs } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const slavesText = useMemo(() => describeSlaves(listSlaveIds(profile)).toLowerCase(), [profile]);
   // The no-break spaces keep the cycle time on one line.
   const cycleText = cycleMs === null ? '' : ` · cycle\u00A0${cycleMs}\u00A0ms`;
   return (
-    <View style={styles.summary}>
-      <View style={styles.heading}>
-        <View style={styles.text}>
-          <AppText variant="title" role="heading">
-            {shortenText(profile.name, MAX_NAME_LENGTH)}
-          </AppText>
-          {status === 'running' && (
-            <StatusLabel
-              icon={isListening ? 'ear-hearing' : 'sync'}
-              color="success"
-              text={
-                isListening ? `Listening only · ${slavesText}` : `Polling ${slavesText}${cycleText}`
-              }
-            />
-          )}
-          {status === 'paused' && feedState.pauseReason && (
-            <StatusLabel
-              icon="pause"
-              color="warning"
-              text={PAUSE_TEXTS[feedState.pauseReason] ?? 'Paused'}
-            />
-          )}
-          {status === 'stopped' && (
-            <StatusLabel
-              icon="sync-off"
-              text={`Not ${isListening ? 'listening' : 'polling'} · ${slavesText}`}
-            />
-          )}
-        </View>
-        {children}
-        <AppIconButton
-          isRound
-          icon="poll"
-          label="Link statistics"
-          onPress={() => setIsDialogOpen(true)}
-        />
+    <View style={styles.heading}>
+      <View style={styles.text}>
+        <AppText variant="title" role="heading">
+          {shortenText(profile.name, MAX_NAME_LENGTH)}
+        </AppText>
+        {status === 'running' && (
+          <StatusLabel
+            icon={isListening ? 'ear-hearing' : 'sync'}
+            color="success"
+            text={
+              isListening ? `Listening only · ${slavesText}` : `Polling ${slavesText}${cycleText}`
+            }
+          />
+        )}
+        {status === 'paused' && feedState.pauseReason && (
+          <StatusLabel
+            icon="pause"
+            color="warning"
+            text={PAUSE_TEXTS[feedState.pauseReason] ?? 'Paused'}
+          />
+        )}
+        {status === 'stopped' && (
+          <StatusLabel
+            icon="sync-off"
+            text={`Not ${isListening ? 'listening' : 'polling'} · ${slavesText}`}
+          />
+        )}
       </View>
-      <StatTiles
-        stats={[
-          { label: isListening ? 'Reads' : 'Sent', value: sentCount },
-          { label: 'Good', value: successCount, color: successCount > 0 ? 'success' : undefined },
-          {
-            label: 'Errors',
-            value: errorCount,
-            color: errorCount > 0 ? 'error' : undefined,
-            onPress: () => navigation.navigate('Events', { profileId: profile.id }),
-          },
-        ]}
+      {children}
+      <AppIconButton
+        isRound
+        icon="poll"
+        label="Link statistics"
+        onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
         <StatisticsDialog
@@ -102,7 +85,12 @@ export function PollSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 8, paddingHorizontal: layout.gutter, paddingVertical: 8 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: layout.gutter,
+    paddingVertical: 8,
+  },
   text: { flex: 1, gap: 2 },
 });
