@@ -56,7 +56,7 @@ export class CollectionFiles<Key extends CollectionKey> {
     const items = await this.loadItems(storedIds);
 
     // After an interrupted migration an item is in both formats, and its own file is the newer one.
-    const allItems = [...this.store.getState(), ...format1Items.content, ...items.content];
+    const allItems = [...format1Items.content, ...this.store.getState(), ...items.content];
     const itemsById = new Map(allItems.map((item) => [item.id, item]));
     this.savedIds = (order.content?.ids ?? []).filter((id) => itemsById.has(id));
     this.canSaveOrder = !this.orderFile.isProtected();
@@ -69,6 +69,7 @@ export class CollectionFiles<Key extends CollectionKey> {
   async save(): Promise<DataProblem[]> {
     const items = this.store.getState();
     const ids = items.map(({ id }) => id);
+    await this.format1File.markOtherItems(new Set(ids));
     const problems = [
       // Deletions come first, because they free space for the writes.
       ...(await this.deleteOtherItems(new Set(ids))),

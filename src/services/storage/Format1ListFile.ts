@@ -20,12 +20,15 @@ export function getListContentType(key: CollectionKey): ContentType<Record<strin
 
 /**
  * Format 1 kept a whole collection in KEY.json, as { "version": 1, KEY: [items] }. That file is never
- * written again. It is loaded at every start until each of its items has a file of its own.
+ * written again. It is loaded at every start until each of its items has a file of its own. Until
+ * then, an empty KEY-ID.deleted marks a deleted item, because a full disk still takes an empty file.
  */
 export class Format1ListFile<Key extends CollectionKey> {
   private readonly file: DurableFile<Record<string, JsonObject[]>>;
   /** By the name of the file that will keep each one. */
   private readonly damagedItems = new Map<string, JsonObject>();
+  /** Of the valid items in the file, including the deleted ones. */
+  private readonly listedIds = new Set<string>();
   private needsRemoval = false;
 
   constructor(
@@ -50,10 +53,22 @@ export class Format1ListFile<Key extends CollectionKey> {
         this.damagedItems.set(backupName, input);
         problems.push({ ...item.problems[0], backupName });
       } else {
-        items.push(item.content);
+        this.listedIds.add(item.content.id);
+        if (!(await this.isMarkedAsDeleted(item.content.id))) {
+          items.push(item.content);
+        }
       }
     }
     return { content: items, problems };
+  }
+
+  /** Marks each listed item that keptIds lacks as deleted. */
+  async markOtherItems(keptIds: Set<string>): Promise<void> {
+    const deletedIds = [...this.listedIds].filter((id) => !keptIds.has(id));
+    // A failure needs no problem of its own: the save has one for as long as the list remains.
+    await Promise.allSettled(
+      deletedIds.map((id) => this.files.writeText(this.getMarkerName(id), '')),
+    );
   }
 
   /** Copies each damaged item to a file, and deletes the list. Call it once every valid item is saved. */
@@ -70,6 +85,25 @@ export class Format1ListFile<Key extends CollectionKey> {
     }
     const problems = await this.file.delete();
     this.needsRemoval = problems.length > 0;
+    if (!this.needsRemoval) {
+      await this.deleteMarkers();
+    }
     return problems;
+  }
+
+  private getMarkerName(id: string): string {
+    return `${this.key}-${encodeURIComponent(id)}.deleted`;
+  }
+
+  private isMarkedAsDeleted(id: string): Promise<boolean> {
+    return this.files.hasFile(this.getMarkerName(id)).catch(() => false);
+  }
+
+  /** A marker that remains has no effect without the list. */
+  private async deleteMarkers(): Promise<void> {
+    await Promise.allSettled(
+      [...this.listedIds].map((id) => this.files.deleteFile(this.getMarkerName(id))),
+    );
+    this.listedIds.clear();
   }
 }

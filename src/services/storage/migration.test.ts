@@ -114,6 +114,21 @@ it('prefers an edit to the old file that could not be removed', async () => {
   expect((await openStorage(files)).stores.profiles.getState()).toEqual(profiles);
 });
 
+it('prefers an edit to the old file that a second load can read', async () => {
+  const files = await createFormat1Files(PROFILES);
+  const oldText = await files.readText('profiles.json');
+  const profiles = [{ ...PUMP, slaveId: 9 }, BOILER, CHILLER];
+  await (await openStorage(files)).saveData({ profiles });
+  await files.writeText('profiles.json', oldText);
+  files.unreadableNames.add('profiles.json');
+  const { stores, storage } = await openStorage(files);
+
+  files.unreadableNames.clear();
+  await storage.loadUnreadFiles();
+
+  expect(stores.profiles.getState()).toEqual(profiles);
+});
+
 it('keeps an unreadable old file, and migrates it on a second load', async () => {
   const files = await createFormat1Files();
   files.unreadableNames.add('profiles.json');
@@ -148,6 +163,21 @@ describe('a deletion while a full disk blocks the migration', () => {
 
   it('is reported as unsaved', async () => {
     expect((await deleteOnFullDisk()).isSaved).toBe(false);
+  });
+
+  it('is permanent after a restart', async () => {
+    const { files } = await deleteOnFullDisk();
+
+    expect((await openStorage(files)).stores.profiles.getState()).toEqual([PUMP]);
+  });
+
+  it('leaves no file of a deleted profile once the migration is complete', async () => {
+    const { files } = await deleteOnFullDisk();
+
+    files.isDiskFull = false;
+    await openStorage(files);
+
+    expect(Object.keys(files.getTexts()).filter((name) => /boiler/.test(name))).toEqual([]);
   });
 
   it('is permanent after the next successful save', async () => {
