@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_SETTINGS } from '../../src/models/schema/settings';
 import { buildProfile } from '../helpers/data/profiles';
 import { createMessage } from '../helpers/data/quickMessages';
-import { pressControl, pressControls, renderApp } from '../helpers/screens/app';
+import {
+  connectUsbAdapter,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '../helpers/screens/app';
 import { formatBackup, readSavedData } from '../helpers/services/storage';
 
 const PING = createMessage('Ping', [{ payloadHex: '01' }]);
@@ -66,6 +73,49 @@ it('keeps settings that the user has changed on this phone', async () => {
   expect(await readSavedData(platform, 'settings')).toMatchObject({ logLimit: 900 });
 });
 
+it('keeps the Modbus mode and the control lines of an adapter that this phone has used', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter();
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    framingByDevice: { 'usb:1A86:7523:0': 'ascii' },
+    controlLinesByDevice: { 'usb:1A86:7523:0': { dtr: false, rts: true } },
+  };
+  await openBackup(platform, formatBackup({ settings }));
+  await pressControl('Restore');
+
+  const { serialPort } = await restartApp();
+  await connectUsbAdapter();
+
+  expect(screen.getByText(/^Connected · USB CH340 · 9600 8N1$/)).toBeVisible();
+  expect(serialPort.controlLines.rts).toBe(false);
+});
+
+describe('Back up while a profile cannot be read', () => {
+  let shareSheet;
+
+  beforeEach(async () => {
+    const { documentFiles } = await renderApp({
+      profiles: [buildProfile([0], { id: 'boiler' })],
+      quickMessages: [PING],
+    });
+    documentFiles.unreadableNames.add('profiles-boiler.json');
+    ({ shareSheet } = await restartApp());
+    await pressControls('Later', 'Settings', 'Back up');
+  });
+
+  it('says so before it shares a file', () => {
+    expect(shareSheet.sharedFiles).toEqual([]);
+    expect(screen.getByText(/^The backup would lack 1 profile/)).toBeVisible();
+  });
+
+  it('shares the other data on request', async () => {
+    await pressControl('Back up the rest');
+
+    expect(shareSheet.sharedFiles[0].text).toContain('Ping');
+  });
+});
+
 describe('a backup with a damaged profile', () => {
   let platform;
 
@@ -95,7 +145,7 @@ describe('a backup with a damaged profile', () => {
   });
 });
 
-it('does not overwrite the settings of a newer version, and repeats the warning after a change', async () => {
+it('does not confirm a restore that could not be saved', async () => {
   const platform = await renderApp();
   await openBackup(platform, formatBackup({ profiles: [buildProfile([0])] }));
   platform.documentFiles.isDiskFull = true;

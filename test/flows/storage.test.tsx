@@ -95,6 +95,23 @@ it('loads an unreadable file on Try again', async () => {
   expect(screen.queryByText('Could not read your profiles')).toBeNull();
 });
 
+it('keeps the stored settings of an adapter that was opened while they could not be read', async () => {
+  const lastConfigByDevice = {
+    'usb:1A86:7523:0': { baudRate: 19200, dataBits: 8, parity: 'even', stopBits: 1 },
+  };
+  const files = await createFiles({
+    'settings.json': { version: 2, settings: { lastConfigByDevice } },
+  });
+  files.unreadableNames.add('settings.json');
+  const platform = await renderAppWithFiles(files);
+  await pressControl('Connect to CH340');
+
+  files.unreadableNames.clear();
+  await pressControl('Try again');
+
+  expect(await readSavedData(platform, 'settings')).toMatchObject({ lastConfigByDevice });
+});
+
 it('leaves the settings of a newer version untouched, and says so again after a change', async () => {
   const texts = { 'settings.json': '{"version":3}' };
   const { documentFiles } = await renderAppWithFiles(await createFiles(texts));

@@ -4,9 +4,16 @@ import { useServices } from '../../context/ServicesContext';
 import { usePickedFile } from '../../hooks/usePickedFile';
 import { useShare } from '../../hooks/useShare';
 import { useTaskProgress } from '../../hooks/useTaskProgress';
-import { encodeBackup, MAX_BACKUP_SIZE_MB, parseBackup } from '../../models/schema/backup';
+import {
+  encodeBackup,
+  isBackupContent,
+  MAX_BACKUP_SIZE_MB,
+  parseBackup,
+} from '../../models/schema/backup';
+import { describeAffectedData } from '../../models/text/describeDataProblems';
 import { createFileName } from '../../models/text/fileName';
 import { getSavedData } from '../../services/storage/savedDataStores';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { LabelledProgress } from '../common/LabelledProgress';
 import { MessageDialog } from '../common/MessageDialog';
 import { LinkRow } from '../form/LinkRow';
@@ -17,7 +24,7 @@ import { RestoreDialog } from './RestoreDialog';
 const READING_LABEL = 'Reading the file…';
 
 export function BackupSection(): ReactElement {
-  const { savedData, platform } = useServices();
+  const { savedData, storage, platform } = useServices();
   const { shareFile } = useShare();
   const { task, runTask } = useTaskProgress();
   const { state, pickFile, closeFile } = usePickedFile(
@@ -25,6 +32,7 @@ export function BackupSection(): ReactElement {
     MAX_BACKUP_SIZE_MB,
   );
   const [backupError, setBackupError] = useState<string | null>(null);
+  const [unreadDataText, setUnreadDataText] = useState<string | null>(null);
   const isBusy = state.status === 'reading' || task !== null;
 
   async function writeBackupFile(chunks: Uint8Array[]): Promise<string> {
@@ -48,6 +56,15 @@ export function BackupSection(): ReactElement {
     }
   }
 
+  function startBackup(): void {
+    const problems = storage.getUnreadProblems().filter(isBackupContent);
+    if (problems.length > 0) {
+      setUnreadDataText(describeAffectedData(problems));
+    } else {
+      void shareBackup();
+    }
+  }
+
   return (
     <Section
       icon="backup-restore"
@@ -61,7 +78,7 @@ export function BackupSection(): ReactElement {
           title="Back up"
           details={['Profiles, quick messages, snapshots and settings in one file']}
           disabled={isBusy}
-          onPress={() => void shareBackup()}
+          onPress={startBackup}
         />
         <LinkRow
           icon="file-restore-outline"
@@ -76,6 +93,15 @@ export function BackupSection(): ReactElement {
       )}
       {state.status === 'refused' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
+      )}
+      {unreadDataText !== null && (
+        <ConfirmDialog
+          title="Make an incomplete backup?"
+          message={`The backup would lack ${unreadDataText}, which the app could not read.`}
+          confirmLabel="Back up the rest"
+          onConfirm={() => void shareBackup()}
+          onDismiss={() => setUnreadDataText(null)}
+        />
       )}
       {backupError !== null && (
         <MessageDialog

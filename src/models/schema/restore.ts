@@ -14,6 +14,13 @@ const IGNORED_FIELDS = {
   monitorLayout: null,
 };
 
+const DEVICE_SETTING_NAMES = [
+  'lastConfigByDevice',
+  'controlLinesByDevice',
+  'framingByDevice',
+  'characteristicsByDevice',
+] satisfies (keyof Settings)[];
+
 interface NamedItem {
   id: string;
   name: string;
@@ -48,18 +55,19 @@ export function findMissingItems<Item extends NamedItem>(
   return missingItems;
 }
 
-/** For an adapter that has settings in both, those of current take precedence. */
+/**
+ * A device with any setting in current gets none from backup. A missing entry stands for a default,
+ * such as RTU, so merging the entries singly would change a device that works.
+ */
 export function mergeSettings(current: Settings, backup: Settings, usesBackup: boolean): Settings {
-  return {
-    ...(usesBackup ? backup : current),
-    lastConfigByDevice: { ...backup.lastConfigByDevice, ...current.lastConfigByDevice },
-    controlLinesByDevice: { ...backup.controlLinesByDevice, ...current.controlLinesByDevice },
-    framingByDevice: { ...backup.framingByDevice, ...current.framingByDevice },
-    characteristicsByDevice: {
-      ...backup.characteristicsByDevice,
-      ...current.characteristicsByDevice,
-    },
-  };
+  const knownDeviceKeys = DEVICE_SETTING_NAMES.flatMap((name) => Object.keys(current[name]));
+  const deviceSettings = DEVICE_SETTING_NAMES.map((name) => {
+    const newEntries = Object.entries(backup[name]).filter(
+      ([deviceKey]) => !knownDeviceKeys.includes(deviceKey),
+    );
+    return [name, { ...Object.fromEntries(newEntries), ...current[name] }];
+  });
+  return { ...(usesBackup ? backup : current), ...Object.fromEntries(deviceSettings) };
 }
 
 /** Compares everything but the settings of single adapters. */

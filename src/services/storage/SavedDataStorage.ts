@@ -10,6 +10,8 @@ import { recoverFormat1Lists } from './recoverFormat1Lists';
 import type { SavedDataStores } from './savedDataStores';
 import { SettingsFile } from './SettingsFile';
 
+const UNREAD_CAUSES: DataProblem['cause'][] = ['readError', 'newerVersion'];
+
 /** The files behind one store. */
 interface StoreFiles {
   load(): Promise<DataProblem[]>;
@@ -26,6 +28,7 @@ export class SavedDataStorage {
   private firstLoad: Promise<void> | null = null;
   private lastTask = Promise.resolve();
   private isSaveQueued = false;
+  private lastLoadProblems: DataProblem[] = [];
   private lastSaveProblems: DataProblem[] = [];
 
   constructor(
@@ -50,7 +53,8 @@ export class SavedDataStorage {
   /** Does not wait for the save that follows, which moves any data of format 1 to its new files. */
   loadUnreadFiles(): Promise<void> {
     const load = this.enqueueTask(async () => {
-      this.replaceProblems(['readError', 'newerVersion'], await this.runOnAllFiles('load'));
+      this.lastLoadProblems = await this.runOnAllFiles('load');
+      this.replaceProblems(UNREAD_CAUSES, this.lastLoadProblems);
     });
     this.saveChanges();
     return load;
@@ -73,6 +77,11 @@ export class SavedDataStorage {
   async waitUntilSaved(key?: SavedDataKey): Promise<boolean> {
     await this.lastTask;
     return !this.lastSaveProblems.some((problem) => key === undefined || problem.key === key);
+  }
+
+  /** Returns a problem, dismissed or not, for each file that may hold valid data that the stores lack. */
+  getUnreadProblems(): DataProblem[] {
+    return this.lastLoadProblems.filter(({ cause }) => UNREAD_CAUSES.includes(cause));
   }
 
   /** A dismissed problem returns when it blocks a save. */

@@ -34,8 +34,9 @@ export class SettingsFile {
     this.isLoaded = !this.file.isProtected();
     if (content !== null) {
       this.savedSettings = content.settings;
-      // An adapter that was used while the file was unreadable keeps its serial settings.
-      this.store.setState(mergeSettings(this.store.getState(), content.settings, true));
+      // While the file was unreadable, adapters opened at the defaults, which must not replace
+      // their stored settings. Only an adapter that is new keeps what it was used with.
+      this.store.setState(mergeSettings(content.settings, this.store.getState(), false));
     }
     return problems;
   }
