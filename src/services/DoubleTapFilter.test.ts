@@ -1,10 +1,11 @@
+import { FakeClock } from '../../dev/fakes/FakeClock';
 import { DoubleTapFilter } from './DoubleTapFilter';
 
 const FIRST_TOUCH = { target: 'first', text: 'Stop', x: 100, y: 100, timeMs: 0 };
 
 /** Returns a filter after one tap that ended at 100 ms. */
 function createTappedFilter() {
-  const filter = new DoubleTapFilter();
+  const filter = new DoubleTapFilter(new FakeClock());
   filter.startTouch(FIRST_TOUCH);
   filter.endTouch(100);
   return filter;
@@ -39,7 +40,7 @@ it('ignores every slow tap on the Start that has replaced Stop', () => {
 });
 
 it('accepts a touch right after a scroll gesture', () => {
-  const filter = new DoubleTapFilter();
+  const filter = new DoubleTapFilter(new FakeClock());
   filter.startTouch(FIRST_TOUCH);
   filter.cancelTouch();
 
@@ -51,4 +52,21 @@ it('ignores an allowed second tap if it lands on another view', () => {
   filter.allowSecondTap();
 
   expect(filter.startTouch({ ...FIRST_TOUCH, timeMs: 200, target: 'new' })).toBe(true);
+});
+
+it.each([
+  ['is late just after Stop has disappeared', 2000, 499, 'pump', true],
+  ['is not late 500 ms after Stop has disappeared', 2000, 500, 'pump', false],
+  ['is not late after a Stop that was visible only briefly', 100, 0, 'pump', false],
+  ['is not late on another control', 2000, 0, 'fan', false],
+])('a tap %s', async (_title, stopDurationMs, delayMs, controlId, expected) => {
+  const clock = new FakeClock();
+  const filter = new DoubleTapFilter(clock);
+  const endStopAction = filter.trackStopAction('pump');
+  await clock.advanceTime(stopDurationMs);
+
+  endStopAction();
+  await clock.advanceTime(delayMs);
+
+  expect(filter.isLateTap(controlId)).toBe(expected);
 });

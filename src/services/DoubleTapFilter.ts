@@ -1,7 +1,9 @@
+import type { Clock } from '../platform/Clock';
+
 /** Android's double-tap timeout, from the end of one touch to the start of the next. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** A user needs longer than this to read a control that has just appeared and to decide to tap it. */
-export const CHANGED_CONTROL_TIMEOUT_MS = 500;
+const CHANGED_CONTROL_TIMEOUT_MS = 500;
 /** In dp. It is less than one touch target, so a tap on an adjacent control is a new tap. */
 const DOUBLE_TAP_RADIUS = 40;
 
@@ -18,13 +20,17 @@ interface Touch {
 
 /**
  * Makes a double tap count as one tap. The second tap would repeat a write, or press whatever the
- * first tap has put under the finger.
+ * first tap has put under the finger. It also detects a tap that comes too late for a Stop.
  */
 export class DoubleTapFilter {
   private lastTouch: Touch | null = null;
   private lastAcceptedTouch: Touch | null = null;
   private allowsSecondTap = false;
   private isIgnoring = false;
+  /** By control ID, the monotonic time until which a tap is meant for the Stop that it showed. */
+  private readonly lateTapEndTimesMs = new Map<string, number>();
+
+  constructor(private readonly clock: Clock) {}
 
   /** Returns true if no control may receive the touch. */
   startTouch(touch: Touch): boolean {
@@ -57,6 +63,25 @@ export class DoubleTapFilter {
    */
   allowSecondTap(): void {
     this.allowsSecondTap = true;
+  }
+
+  /**
+   * A control whose Stop turns into Send without a touch calls this when Stop appears, and the
+   * returned function when it disappears. Nobody aims at a Stop that was visible only briefly.
+   */
+  trackStopAction(controlId: string): () => void {
+    const startMs = this.clock.getMonotonicMs();
+    return () => {
+      const endMs = this.clock.getMonotonicMs();
+      if (endMs - startMs > CHANGED_CONTROL_TIMEOUT_MS) {
+        this.lateTapEndTimesMs.set(controlId, endMs + CHANGED_CONTROL_TIMEOUT_MS);
+      }
+    };
+  }
+
+  /** The control calls this from its onPress, because Stop can also disappear during the touch. */
+  isLateTap(controlId: string): boolean {
+    return this.clock.getMonotonicMs() < (this.lateTapEndTimesMs.get(controlId) ?? -Infinity);
   }
 
   isLastTouchIgnored(): boolean {

@@ -140,12 +140,12 @@ function createSlaveServices(base: BaseServices, readingFeed: ReadingFeed): Slav
   return { slaveValueStore, slaveServer };
 }
 
-function createScreenServices(): ScreenServices {
+function createScreenServices({ clock }: BaseServices): ScreenServices {
   return {
     comparedIds: new Store(new Map<string, string[]>()),
     newQuickMessageId: new Store<string | null>(null),
     reportForm: new Store(EMPTY_REPORT_FORM),
-    doubleTapFilter: new DoubleTapFilter(),
+    doubleTapFilter: new DoubleTapFilter(clock),
     retainedScreens: new RetainedScreens(),
   };
 }
@@ -165,7 +165,7 @@ export function createServices(platform: Platform): Services {
     ...discovery,
     ...createSlaveServices(base, readingFeed),
     ...createCommissioningServices({ ...base, poller, registerWriter }),
-    ...createScreenServices(),
+    ...createScreenServices(base),
     logCapture,
     recordingGuard: new RecordingGuard(recorder, logCapture, connection),
     profileListener: new ProfileListener({ ...base, sniffer, recorder }, readingFeed),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -11,7 +11,6 @@ import { useQuickRun } from '../../hooks/useQuickRun';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useSendQuickMessage } from '../../hooks/useSendQuickMessage';
 import type { QuickMessage } from '../../models/schema/quickMessage';
-import { CHANGED_CONTROL_TIMEOUT_MS } from '../../services/DoubleTapFilter';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { barStyles } from './barStyles';
@@ -24,28 +23,21 @@ function MacroButton({
   onSend: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const { clock, quickMessageRunner: runner } = useServices();
+  const { doubleTapFilter, quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;
   const isBlocked = useSendDisabledReason() !== null;
   const enabledColor = isRunning ? 'accent' : 'textPrimary';
   const color = isBlocked ? 'textSecondary' : enabledColor;
-  const sendAllowedAtMs = useRef(-Infinity);
 
-  // If Stop was visible long enough to aim at, a tap just after the run's end was meant for it.
-  useEffect(() => {
-    const startMs = clock.getMonotonicMs();
-    return () => {
-      const endMs = clock.getMonotonicMs();
-      if (isRunning && endMs - startMs > CHANGED_CONTROL_TIMEOUT_MS) {
-        sendAllowedAtMs.current = endMs + CHANGED_CONTROL_TIMEOUT_MS;
-      }
-    };
-  }, [clock, isRunning]);
+  useEffect(
+    () => (isRunning ? doubleTapFilter.trackStopAction(message.id) : undefined),
+    [doubleTapFilter, isRunning, message.id],
+  );
 
   function handlePress(): void {
     if (isRunning) {
       runner.stopRun(message.id);
-    } else if (clock.getMonotonicMs() >= sendAllowedAtMs.current) {
+    } else if (!doubleTapFilter.isLateTap(message.id)) {
       onSend();
     }
   }
