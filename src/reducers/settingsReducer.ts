@@ -1,16 +1,12 @@
 import type { Framing } from '../modbus/framing/framing';
 import type { ControlLines, SerialConfig } from '../models/schema/serialConfig';
-import {
-  settingsSchema,
-  type CharacteristicChoice,
-  type Settings,
-} from '../models/schema/settings';
+import { settingsSchema, type Settings } from '../models/schema/settings';
 
 type SettingsAction =
   | { type: 'update'; changes: Partial<Settings> }
   | { type: 'saveDeviceConfig'; deviceKey: string; config: SerialConfig }
   | { type: 'saveFraming'; deviceKey: string; framing: Framing }
-  | { type: 'saveCharacteristics'; deviceKey: string; choice: CharacteristicChoice }
+  | { type: 'deleteCharacteristics'; deviceKey: string }
   | { type: 'saveControlLines'; deviceKey: string; controlLines: ControlLines };
 
 function getChanges(settings: Settings, action: SettingsAction): Partial<Settings> {
@@ -25,12 +21,13 @@ function getChanges(settings: Settings, action: SettingsAction): Partial<Setting
       return {
         framingByDevice: { ...settings.framingByDevice, [action.deviceKey]: action.framing },
       };
-    case 'saveCharacteristics':
+    case 'deleteCharacteristics':
       return {
-        characteristicsByDevice: {
-          ...settings.characteristicsByDevice,
-          [action.deviceKey]: action.choice,
-        },
+        characteristicsByDevice: Object.fromEntries(
+          Object.entries(settings.characteristicsByDevice).filter(
+            ([deviceKey]) => deviceKey !== action.deviceKey,
+          ),
+        ),
       };
     case 'saveControlLines':
       return {

@@ -1,3 +1,4 @@
+import { settingsSchema } from '../models/schema/settings';
 import type { Services } from './createServices';
 import { keepAwakeWhile } from './keepAwakeWhile';
 import { configureUnattendedRecording } from './recording/configureUnattendedRecording';
@@ -44,6 +45,23 @@ function revokeConsentOnFeedChange({ requestQueue, readingFeed }: Services): voi
   readingFeed.on('stop', () => guard.revokeConsent());
 }
 
+/**
+ * A choice is saved once it connects, by any button. One that cannot connect is never saved, because
+ * Change characteristics is available only on an open connection.
+ */
+function saveConnectedCharacteristics({ connection, savedData }: Services): void {
+  connection.on('transition', (transition, { deviceId, characteristicChoice }) => {
+    if (transition === 'connected' && characteristicChoice) {
+      const settings = savedData.settings.getState();
+      const characteristicsByDevice = {
+        ...settings.characteristicsByDevice,
+        [deviceId]: characteristicChoice,
+      };
+      savedData.settings.setState(settingsSchema.parse({ ...settings, characteristicsByDevice }));
+    }
+  });
+}
+
 function trackServedProfile({ slaveServer, slaveValueStore }: Services): void {
   slaveServer.subscribe(() => {
     const { status, profileId } = slaveServer.getState();
@@ -60,6 +78,7 @@ export function configureServices(services: Services): void {
   registerBackgroundActivities(services);
   revokeConsentOnFeedChange(services);
   trackServedProfile(services);
+  saveConnectedCharacteristics(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.
   lifecycle.on('foreground', () => storage.saveChanges());

@@ -18,8 +18,10 @@ async function isAtAnswered() {
   return screen.queryByText(/← RX OK/) !== null;
 }
 
+let bleSerial;
+
 beforeEach(async () => {
-  await renderApp();
+  ({ bleSerial } = await renderApp());
   await connectBleModule('Custom UART');
 });
 
@@ -54,6 +56,20 @@ it('reconnects with other characteristics after a wrong choice', async () => {
   expect(await isAtAnswered()).toBe(false);
 
   await pressControls('Connect tab', 'Change characteristics', 'Receive from: AE02', 'Connect');
+
+  expect(await isAtAnswered()).toBe(true);
+});
+
+it('persists a corrected choice that connects only on Retry', async () => {
+  await pressControls('Write to: AE01', 'Receive from: 2A19', 'Connect');
+  await pressControls('Connect tab', 'Change characteristics', 'Receive from: AE02');
+  const modulesOutOfRange = bleSerial.modules.splice(0);
+  await pressControl('Connect');
+  bleSerial.modules.push(...modulesOutOfRange);
+  await pressControl('Retry');
+
+  await restartApp();
+  await connectBleModule('Custom UART');
 
   expect(await isAtAnswered()).toBe(true);
 });

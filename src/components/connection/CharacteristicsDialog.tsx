@@ -35,13 +35,11 @@ export function CharacteristicsDialog({ onConnectAttempt, onDismiss }: Props): R
     savedChoice && notifyOptions.find((option) => isSameCharacteristic(option, savedChoice.notify)),
   );
 
-  async function connectDevice(choice: CharacteristicChoice): Promise<boolean> {
+  function connectDevice(choice: CharacteristicChoice): Promise<boolean> {
     onDismiss();
-    const isConnected = await connection.connectBle({ id: deviceId, name }, framing, choice);
-    if (isConnected) {
-      dispatch({ type: 'saveCharacteristics', deviceKey: deviceId, choice });
-    }
-    return isConnected;
+    // The old choice must not be used again if this attempt fails. A success saves the new one.
+    dispatch({ type: 'deleteCharacteristics', deviceKey: deviceId });
+    return connection.connectBle({ id: deviceId, name }, framing, choice);
   }
 
   if (writeOptions.length === 0 || notifyOptions.length === 0) {
