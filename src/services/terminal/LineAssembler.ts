@@ -9,7 +9,7 @@ import type { LogEntry } from '../../models/terminal/logEntry';
 /** Bounds the memory of the log. Longer data continues on the next line. */
 const MAX_LINE_LENGTH = 256;
 /** Firmware often prints one line in several calls, with work between them. */
-const TEXT_SILENCE_MS = 1000;
+export const TEXT_SILENCE_MS = 1000;
 
 /** One byte of text in any ASCII-based encoding, such as Latin-1 or GBK. */
 const TEXT_BYTE_SOURCE = String.raw`[\t\x1b -~\x80-\xff]`;
@@ -70,6 +70,13 @@ export class LineAssembler {
     this.openBytes += bytes;
     for (let length = this.findLineLength(); length > 0; length = this.findLineLength()) {
       this.emitLine(length);
+    }
+  }
+
+  /** Ends the open line if no chunk at or after nowMs could extend it. */
+  endIdleLine(nowMs: number): void {
+    if (nowMs - this.lastChunkAtMs >= TEXT_SILENCE_MS) {
+      this.endLine();
     }
   }
 

@@ -65,6 +65,18 @@ it('saves its buffered lines when the app enters the background', async () => {
   expect(await readCapture()).toContain('last words');
 });
 
+it('saves a line without a line ending after a silence, without waiting for more data', async () => {
+  const { fakeClock, receiveText, readCapture } = await startCapture();
+  for (const text of ['Brownout ', 'detector ', 'was trig']) {
+    receiveText(text);
+    await fakeClock.advanceTime(900);
+  }
+
+  await fakeClock.advanceTime(2000);
+
+  expect(await readCapture()).toContain('← RX Brownout detector was trig\n');
+});
+
 it('continues in the same file after an unplug and Reconnect', async () => {
   const { serialPort, connection, capture, receiveText, readCapture } = await startCapture();
   serialPort.unplugAdapter();

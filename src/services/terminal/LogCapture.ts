@@ -6,6 +6,8 @@ import type { RecordingStorage } from '../recording/RecordingStorage';
 import { RowWriter } from '../recording/RowWriter';
 import type { SavedDataStores } from '../storage/savedDataStores';
 import { Store } from '../Store';
+import { DeferredCall } from '../timers';
+import { TEXT_SILENCE_MS } from './LineAssembler';
 
 interface CaptureState {
   isCapturing: boolean;
@@ -23,6 +25,8 @@ export class LogCapture {
   readonly subscribe = this.store.subscribe;
 
   private writer: RowWriter | null = null;
+  /** Saves the last output of a device that has gone silent in the middle of a line. */
+  private readonly deferredLineEnd: DeferredCall;
 
   constructor(
     private readonly services: Pick<
@@ -36,6 +40,13 @@ export class LogCapture {
     trafficLog.on('entry', (entry) =>
       this.writer?.addRow(formatCaptureLine(entry, settings.getState().addressNotation)),
     );
+    this.deferredLineEnd = new DeferredCall(services.clock, () => trafficLog.endIdleLine());
+    trafficLog.subscribe(() => {
+      if (this.writer !== null) {
+        this.deferredLineEnd.cancel();
+        this.deferredLineEnd.schedule(TEXT_SILENCE_MS);
+      }
+    });
     // Without the foreground service, the writer's timer stops in the background.
     lifecycle.on('background', () => this.writer?.flushRows());
     connection.on('deviceChange', () => this.stop());
@@ -72,6 +83,7 @@ export class LogCapture {
     if (this.writer !== null) {
       // This also completes, and so captures, a line that was still arriving.
       this.services.trafficLog.addInfo('Capture ended');
+      this.deferredLineEnd.cancel();
       void this.writer.closeFile();
       this.writer = null;
       this.store.updateState({ isCapturing: false });

@@ -97,6 +97,11 @@ export class TrafficLog
     this.addNote(text, false);
   }
 
+  /** Completes the newest line if a silence has ended it, which otherwise waits for the next entry. */
+  endIdleLine(): void {
+    this.assembler.endIdleLine(this.clock.getMonotonicMs());
+  }
+
   clear(): void {
     this.assembler.endLine();
     this.entries = [];
