@@ -91,3 +91,13 @@ describe('a landscape dialog above the keyboard', () => {
     expect(screen.getByLabelText('Slave ID')).toHaveDisplayValue('7x');
   });
 });
+
+it('keeps a dialog of the status bar open while a landscape keyboard hides the bar', async () => {
+  await rotateScreen();
+  await pressControls('Connect to CH340', /^Connected · USB/, 'Baud rate', 'Other…');
+
+  await emitKeyboardEvent('keyboardDidShow');
+  await emitKeyboardEvent('keyboardDidHide');
+
+  expect(screen.getByLabelText('Rate')).toBeOnTheScreen();
+});

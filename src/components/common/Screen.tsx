@@ -19,26 +19,24 @@ export function Screen({
   // In landscape the keyboard leaves room only for the focused field and the main button.
   const isLandscape = useIsLandscape();
   const isCompact = useIsKeyboardVisible() && isLandscape;
-  const isSearching = typeof headerProps.search?.query === 'string';
+  const isHeaderHidden = isCompact && typeof headerProps.search?.query !== 'string';
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, !hasTabBar && { marginBottom: bottom }]}
     >
-      {isCompact && !isSearching ? (
-        <View style={{ height: top }} />
-      ) : (
+      {isHeaderHidden && <View style={{ height: top }} />}
+      {/* The bars stay mounted while hidden, because the keyboard can belong to a dialog of theirs. */}
+      <View style={isHeaderHidden && styles.hidden}>
         <ScreenHeader {...headerProps} />
-      )}
-      {!isCompact && (
-        <>
-          <ConnectionStatusBar />
-          <StorageBanner />
-        </>
-      )}
+      </View>
+      <View style={isCompact && styles.hidden}>
+        <ConnectionStatusBar />
+        <StorageBanner />
+      </View>
       <View style={styles.fill}>{children}</View>
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
