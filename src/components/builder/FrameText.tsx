@@ -18,7 +18,8 @@ export function FrameText({ frame, maxBodyLength = Infinity }: Props): ReactElem
     <AppText variant="mono">
       {body.length > maxBodyLength ? `${body.slice(0, maxBodyLength)}… ` : body}
       <AppText variant="mono" color="accent" style={styles.checksum}>
-        {checksum}
+        {/* The no-break space keeps both bytes of a CRC on one line. */}
+        {checksum.replace(' ', '\u00A0')}
       </AppText>
       {ending}
     </AppText>
