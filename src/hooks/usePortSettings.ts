@@ -5,7 +5,7 @@ import type { Framing } from '../modbus/framing/framing';
 import { getUsbDeviceKey } from '../models/connection/usbDevice';
 import { formatBusConfig, type BusConfig, type ControlLines } from '../models/schema/serialConfig';
 import { FRAMING_NAMES } from '../models/text/frameText';
-import { getDeviceKey } from '../services/connection/connectionState';
+import { getDeviceKey, hasBusConfig } from '../services/connection/connectionState';
 
 interface PortSettings {
   changeConfig: (config: BusConfig) => Promise<boolean>;
@@ -21,11 +21,14 @@ export function usePortSettings(): PortSettings {
 
   async function changeConfig(config: BusConfig): Promise<boolean> {
     const { usbDevice } = connection.getState();
+    const isChange = !hasBusConfig(connection.getState(), config);
     if (usbDevice === null || !(await connection.setConfig(config))) {
       showNotice(`The adapter refused ${formatBusConfig(config)}.`);
       return false;
     }
-    trafficLog.addInfo(`Serial settings changed to ${formatBusConfig(config)}`);
+    if (isChange) {
+      trafficLog.addInfo(`Serial settings changed to ${formatBusConfig(config)}`);
+    }
     const deviceKey = getUsbDeviceKey(usbDevice);
     dispatch({ type: 'saveDeviceConfig', deviceKey, config });
     dispatch({ type: 'saveFraming', deviceKey, framing: config.framing });
@@ -33,8 +36,10 @@ export function usePortSettings(): PortSettings {
   }
 
   function changeFraming(framing: Framing): void {
-    connection.setFraming(framing);
-    trafficLog.addInfo(`Modbus mode changed to ${FRAMING_NAMES[framing]}`);
+    if (framing !== connection.getState().framing) {
+      connection.setFraming(framing);
+      trafficLog.addInfo(`Modbus mode changed to ${FRAMING_NAMES[framing]}`);
+    }
     dispatch({ type: 'saveFraming', deviceKey: getDeviceKey(connection.getState()), framing });
   }
 

@@ -7,7 +7,7 @@ export interface AppLifecycleEvents {
   foreground(): void;
 }
 
-/** Permission dialogs, the fraction sheet and the file picker also put the app in the background. */
+/** Permission dialogs, the share sheet and the file picker also put the app in the background. */
 export interface AppLifecycle extends EventSource<AppLifecycleEvents> {
   isInForeground(): boolean;
 }

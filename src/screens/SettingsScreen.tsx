@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactElement {
             />
             <SwitchRow
               label="Keep screen awake"
-              hint="It always stays on while you poll, scan, listen or repeat."
+              hint="It stays on anyway while you scan, repeat, or monitor without recording."
               value={settings.keepAwake}
               onChange={(keepAwake) => updateSettings({ keepAwake })}
             />

@@ -34,6 +34,21 @@ it('opens the serial settings of the open port', async () => {
   expect(serialPort.config.baudRate).toBe(19200);
 });
 
+it.each([
+  ['Parity: Even', 1],
+  ['Parity: None', 0],
+  ['Modbus mode: ASCII', 1],
+  ['Modbus mode: RTU', 0],
+])('after a tap on %s at 8N1 RTU, logs %d changes', async (name, expectedCount) => {
+  await renderApp();
+  await connectUsbAdapter();
+
+  await pressControls(/^Connected · USB/, name, 'Close');
+  await advanceTime(200);
+
+  expect(screen.queryAllByText(/ changed to /)).toHaveLength(expectedCount);
+});
+
 it('ends neither a recording nor a capture when the serial settings change', async () => {
   await openMonitor(buildProfile(SENSOR_REGISTERS));
   await pressControls(

@@ -32,9 +32,20 @@ interface ModbusStepOutcome extends RecordedOutcome {
   displayFormat?: DisplayFormat;
 }
 
+/** The connection closed during this step. A failed write does not report how much was transmitted. */
+function isInterrupted({ result }: StepOutcome): boolean {
+  return result.status === 'cancelled' && result.wasTransmitted && result.reason === 'disconnected';
+}
+
 /** A raw step can be cancelled between two of its slices. A Modbus frame is always sent whole. */
-function isPartlySent({ request, result }: StepOutcome): boolean {
-  return request === undefined && result.status === 'cancelled' && result.wasTransmitted;
+function isPartlySent(outcome: StepOutcome): boolean {
+  const { request, result } = outcome;
+  return (
+    request === undefined &&
+    result.status === 'cancelled' &&
+    result.wasTransmitted &&
+    !isInterrupted(outcome)
+  );
 }
 
 function countStartedSteps({ outcomes }: QuickRun): number {
@@ -79,8 +90,11 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
   if (failure) {
     return { status: 'failed', title: `Step ${failedIndex + 1} failed: ${failure.title}`, advice };
   }
+  const stoppedTitle = run.outcomes.some(isInterrupted)
+    ? `Interrupted in step ${cancelledIndex + 1} of ${stepCount}`
+    : `Stopped, ${sentCount} of ${stepCount} sent`;
   return cancellation
-    ? { status: 'stopped', title: `Stopped, ${sentCount} of ${stepCount} sent`, advice }
+    ? { status: 'stopped', title: stoppedTitle, advice }
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 

@@ -29,6 +29,25 @@ async function createRunner(options = {}) {
   };
 }
 
+it.each([
+  ['raw', { payloadHex: '01' }, 'The connection is closed.'],
+  [
+    'Modbus',
+    { modbus: WRITE_REQUEST },
+    'The write may or may not have taken effect. The connection is closed.',
+  ],
+])('does not report a %s step as sent if its write fails', async (_kind, step, expectedAdvice) => {
+  const { runAndAdvance, writes, describeRun } = await createRunner();
+  writes.failNextWrite();
+
+  await runAndAdvance(createMessage('Start', [step]), 100);
+
+  expect(describeRun()).toMatchObject({
+    title: 'Interrupted in step 1 of 1',
+    advice: expectedAdvice,
+  });
+});
+
 it('sends hex and UTF-8 text with their line endings', async () => {
   const { runAndAdvance, writes } = await createRunner();
 
