@@ -15,20 +15,34 @@ it.each([
   expect(clock.getMonotonicMs()).toBeCloseTo(expectedMs);
 });
 
-it('suspends timers in the background and fires the uncancelled ones in the foreground', async () => {
-  const fakeClock = new FakeClock();
-  const lifecycle = new FakeAppLifecycle();
-  const clock = new PhoneClock(fakeClock, lifecycle);
-  const calls = [];
-  clock.setTimer(() => calls.push('second'), 20);
-  clock.setTimer(() => calls.push('first'), 10);
-  const cancelTimer = clock.setTimer(() => calls.push('cancelled'), 15);
+describe('with timers that become due in the background', () => {
+  let lifecycle, calls, cancelFirstTimer;
 
-  lifecycle.enterBackground();
-  await fakeClock.advanceTime(1000);
-  expect(calls).toEqual([]);
+  beforeEach(async () => {
+    const fakeClock = new FakeClock();
+    lifecycle = new FakeAppLifecycle();
+    const clock = new PhoneClock(fakeClock, lifecycle);
+    calls = [];
+    clock.setTimer(() => calls.push('second'), 20);
+    cancelFirstTimer = clock.setTimer(() => calls.push('first'), 10);
+    lifecycle.enterBackground();
+    await fakeClock.advanceTime(1000);
+  });
 
-  cancelTimer();
-  lifecycle.enterForeground();
-  expect(calls).toEqual(['first', 'second']);
+  it('fires none in the background', () => {
+    expect(calls).toEqual([]);
+  });
+
+  it('fires them in order in the foreground', () => {
+    lifecycle.enterForeground();
+
+    expect(calls).toEqual(['first', 'second']);
+  });
+
+  it('does not fire one that is cancelled while it is overdue', () => {
+    cancelFirstTimer();
+    lifecycle.enterForeground();
+
+    expect(calls).toEqual(['second']);
+  });
 });

@@ -145,10 +145,14 @@ describe.each([
       expect(subject.getWrittenBytes()).toEqual([]);
     });
 
-    it('exchanges data through the chosen characteristics', async () => {
+    it('reports the chosen characteristics as a custom layout', async () => {
       expect(await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, serialPair))).toBe(
         'custom',
       );
+    });
+
+    it('exchanges data through the chosen characteristics', async () => {
+      await clock.runUntilSettled(bleSerial.connect(PERIPHERAL_ID, serialPair));
       await clock.runUntilSettled(bleSerial.write(Uint8Array.of(1)));
       subject.receiveBytes([2], serialPair.notify.uuid);
       expect(subject.getWrittenBytes()).toEqual([1]);

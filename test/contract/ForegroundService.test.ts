@@ -79,9 +79,14 @@ describe.each([
     expect(subject.getNotification()).toBeNull();
   });
 
-  it('reports a denial, and then ignores an update', async () => {
+  it('reports a denial', async () => {
     subject.setStartDenied(true);
     expect(await startService()).toBe(false);
+  });
+
+  it('ignores an update after a denial', async () => {
+    subject.setStartDenied(true);
+    await startService();
     await subject.service.updateNotification(SECOND);
     expect(subject.getNotification()).toBeNull();
   });

@@ -101,18 +101,25 @@ it('offers the switch to ASCII for the Delta template, and then polls the drive'
   expect(getControl(/^Output frequency, 50\.00 Hz/)).toBeVisible();
 });
 
-it('reports a corrupt response as an LRC error on a card and in the log', async () => {
-  const [{ profile }] = searchTemplates(loadTemplates(), 'Delta');
-  const { bus } = await openMonitor({ ...profile, slaveId: 4 });
-  bus.faults.corruptNextCrc();
-  bus.faults.corruptNextCrc();
+describe('a corrupt response', () => {
+  beforeEach(async () => {
+    const [{ profile }] = searchTemplates(loadTemplates(), 'Delta');
+    const { bus } = await openMonitor({ ...profile, slaveId: 4 });
+    bus.faults.corruptNextCrc();
+    bus.faults.corruptNextCrc();
+    await pressControls('Switch to 9600 7N2 ASCII', 'Start polling');
+    await advanceTime(1500);
+  });
 
-  await pressControls('Switch to 9600 7N2 ASCII', 'Start polling');
-  await advanceTime(1500);
+  it('is an LRC error on a card', () => {
+    expect(screen.getAllByText('LRC error')[0]).toBeVisible();
+  });
 
-  expect(screen.getAllByText('LRC error')[0]).toBeVisible();
-  await pressControls('Back', 'Terminal tab');
-  expect(screen.getByText(/LRC error/)).toBeVisible();
+  it('is an LRC error in the log', async () => {
+    await pressControls('Back', 'Terminal tab');
+
+    expect(screen.getByText(/LRC error/)).toBeVisible();
+  });
 });
 
 it('scans registers in ASCII, and creates an ASCII profile from them', async () => {

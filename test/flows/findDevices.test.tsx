@@ -20,22 +20,28 @@ async function openFindDevices(adapterName: string) {
   return platform;
 }
 
-it('finds a sensor with an unknown ID and baud rate, and saves a profile for it', async () => {
-  const platform = await openFindDevices('FTDI FT232R');
+describe('a sensor with an unknown ID and baud rate', () => {
+  let platform;
 
-  await pressControl('All baud rates and parities');
-  await pressControl('Start');
-  await advanceTime(25_000);
-  expect(screen.getByText(/^19200 8E1 · \d+ ms$/)).toBeVisible();
-  await pressControl('Slave 37');
-  await pressControl('Make profile');
-  await pressControl('Save');
+  beforeEach(async () => {
+    platform = await openFindDevices('FTDI FT232R');
+    await pressControls('All baud rates and parities', 'Start');
+    await advanceTime(25_000);
+  });
 
-  const serialConfig = { baudRate: 19200, parity: 'even' };
-  expect(platform.serialPort.config).toMatchObject(serialConfig);
-  expect(await readSavedData(platform, 'profiles')).toMatchObject([
-    { slaveId: 37, serialConfig, registers: [{ fc: 3, address: 0 }] },
-  ]);
+  it('is listed with its serial settings', () => {
+    expect(screen.getByText(/^19200 8E1 · \d+ ms$/)).toBeVisible();
+  });
+
+  it('gets a profile with its ID and serial settings', async () => {
+    await pressControls('Slave 37', 'Make profile', 'Save');
+
+    const serialConfig = { baudRate: 19200, parity: 'even' };
+    expect(platform.serialPort.config).toMatchObject(serialConfig);
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([
+      { slaveId: 37, serialConfig, registers: [{ fc: 3, address: 0 }] },
+    ]);
+  });
 });
 
 describe('Back during a search of all serial settings', () => {

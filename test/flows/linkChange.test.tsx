@@ -60,17 +60,25 @@ it('polls a sensor at its new settings after its restart', async () => {
   expect(screen.getByLabelText(/^Temperature, 25.3/)).toBeOnTheScreen();
 });
 
-it('changes only the ID over BLE', async () => {
-  await openMonitor(getTemplateProfile('xy-md02'));
-  await connectBleModule('HMSoft');
-  await openTab('Profiles');
-  await pressControls('Monitor menu', 'Change ID or baud rate');
-  expect(screen.queryByText('New baud rate')).toBeNull();
+describe('over BLE', () => {
+  beforeEach(async () => {
+    await openMonitor(getTemplateProfile('xy-md02'));
+    await connectBleModule('HMSoft');
+    await openTab('Profiles');
+    await pressControls('Monitor menu', 'Change ID or baud rate');
+  });
 
-  await enterText('New slave ID', '11');
-  await pressControlsAndWait('Change');
+  it('offers no baud rate', () => {
+    expect(screen.getByLabelText('New slave ID')).toBeOnTheScreen();
+    expect(screen.queryByText('New baud rate')).toBeNull();
+  });
 
-  expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
+  it('changes the ID', async () => {
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+
+    expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
+  });
 });
 
 it('changes the chosen slave of a profile with several', async () => {

@@ -27,13 +27,18 @@ async function listenToSecondMaster() {
   return platform;
 }
 
+it('shows the values that another master reads in the summary', async () => {
+  await listenToSecondMaster();
+
+  await pressControl('View: Summary');
+
+  expect(screen.getByText('253, 482')).toBeVisible();
+});
+
 it('creates a profile from the ranges that another master reads', async () => {
   const platform = await listenToSecondMaster();
 
-  await pressControl('View: Summary');
-  expect(screen.getByText('253, 482')).toBeVisible();
-  await pressControl('Make profile');
-  await pressControl('Save');
+  await pressControls('View: Summary', 'Make profile', 'Save');
   await advanceTime(1000);
 
   expect(await readSavedData(platform, 'profiles')).toMatchObject([

@@ -88,16 +88,23 @@ it('shows the end of a long name', async () => {
   expect(screen.getByText('Start the second circulation pump… house (2)')).toBeVisible();
 });
 
-it('asks before a change of type removes a payload', async () => {
-  await renderApp({ quickMessages: [createMessage('Hello', [{ text: 'AT' }])] });
-  await openTab('Quick');
-  await selectOption('Options for Hello', 'Edit');
+describe('a change of type that would remove a payload', () => {
+  beforeEach(async () => {
+    await renderApp({ quickMessages: [createMessage('Hello', [{ text: 'AT' }])] });
+    await openTab('Quick');
+    await selectOption('Options for Hello', 'Edit');
+    await pressControl('Type: Modbus');
+  });
 
-  await pressControl('Type: Modbus');
-  expect(screen.getByText(/^Step 1 cannot be converted/)).toBeOnTheScreen();
-  await pressControl('Cancel');
+  it('asks for confirmation', () => {
+    expect(screen.getByText(/^Step 1 cannot be converted/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText('Payload')).toHaveDisplayValue('AT');
+  it('keeps the payload after Cancel', async () => {
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('Payload')).toHaveDisplayValue('AT');
+  });
 });
 
 describe('a new message with the payload "0x01, 0x03"', () => {

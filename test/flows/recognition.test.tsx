@@ -34,25 +34,32 @@ async function startRecognition(adapterName, slaveId, libraryBytes?) {
   return platform;
 }
 
-it.each([
+describe.each([
   [1, 'Eastron SDM630', 'Likely · Its values fit'],
   [2, 'Twinlead SIM-PV-5000', 'Not covered: SunSpec model 123.'],
-])('shows live values of unknown slave %i after four taps', async (slaveId, name, text) => {
-  await renderApp();
-  await connectUsbAdapter('CP210x');
-  await advanceTime(LOG_DELAY_MS);
+])('for unknown slave %i', (slaveId, name, expectedDetail) => {
+  beforeEach(async () => {
+    await renderApp();
+    await connectUsbAdapter('CP210x');
+    await advanceTime(LOG_DELAY_MS);
+    await pressControl('Find my device');
+    await advanceTime(11_000);
+    await pressControls(`Slave ${slaveId}`, 'What is this device?');
+    await advanceTime(2000);
+  });
 
-  await pressControl('Find my device');
-  await advanceTime(11_000);
-  await pressControls(`Slave ${slaveId}`, 'What is this device?');
-  await advanceTime(2000);
-  expect(screen.getByText(text)).toBeVisible();
-  await pressControl(`Monitor: ${name}`);
-  await advanceTime(200);
-  await advanceTime(1500);
+  it('describes the candidate after three taps', () => {
+    expect(screen.getByText(expectedDetail)).toBeVisible();
+  });
 
-  expect(getControl(/^Voltage L1, 2\d\d\.\d+ V/)).toBeVisible();
-  expect(getControl('Stop polling')).toBeEnabled();
+  it('shows live values after four taps', async () => {
+    await pressControl(`Monitor: ${name}`);
+    await advanceTime(200);
+    await advanceTime(1500);
+
+    expect(getControl(/^Voltage L1, 2\d\d\.\d+ V/)).toBeVisible();
+    expect(getControl('Stop polling')).toBeEnabled();
+  });
 });
 
 it('offers the first steps only until there is traffic', async () => {

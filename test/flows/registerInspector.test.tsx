@@ -12,28 +12,37 @@ import {
 import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
 import { readSavedData } from '../helpers/services/storage';
 
-it('adds an inspected register to an existing profile with the chosen type', async () => {
-  const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];
-  const platform = await openConnectedBuilder({ profiles });
-  await readDriveSetpoint();
+describe('an inspected register', () => {
+  let platform;
 
-  await pressControl('Address 0: 16938');
-  expect(screen.getByLabelText('Bits set: 14, 9, 5, 3, 1')).toBeOnTheScreen();
-  await pressControl('float32 AB CD: 42.5');
-  await enterText('Label', 'Setpoint');
-  await pressControl('Add');
+  beforeEach(async () => {
+    const profiles = [createProfile({ id: 'p', name: 'Drive', slaveId: 3, createdAt: 0 })];
+    platform = await openConnectedBuilder({ profiles });
+    await readDriveSetpoint();
+    await pressControl('Address 0: 16938');
+  });
 
-  const [profile] = await readSavedData(platform, 'profiles');
-  expect(profile.registers).toMatchObject([
-    {
-      label: 'Setpoint',
-      fc: 3,
-      address: 0,
-      dataType: 'float32',
-      wordOrder: 'AB_CD',
-      slaveId: null,
-    },
-  ]);
+  it('shows its set bits', () => {
+    expect(screen.getByLabelText('Bits set: 14, 9, 5, 3, 1')).toBeOnTheScreen();
+  });
+
+  it('is added to an existing profile with the chosen type', async () => {
+    await pressControl('float32 AB CD: 42.5');
+    await enterText('Label', 'Setpoint');
+    await pressControl('Add');
+
+    const [profile] = await readSavedData(platform, 'profiles');
+    expect(profile.registers).toMatchObject([
+      {
+        label: 'Setpoint',
+        fc: 3,
+        address: 0,
+        dataType: 'float32',
+        wordOrder: 'AB_CD',
+        slaveId: null,
+      },
+    ]);
+  });
 });
 
 it('starts a new profile from an inspected register', async () => {

@@ -117,18 +117,29 @@ it('writes a row to the file within a second', async () => {
   expect(getRows()).toEqual(['10']);
 });
 
-it('writes an empty row immediately when polling pauses, and continues afterwards', async () => {
-  const options = { isServiceDenied: true };
-  const { pollWords, platform, getRows, stopAndGetRows } = await startRecording([0], {}, options);
-  await pollWords(10);
+describe('when polling pauses in the background', () => {
+  async function pauseRecording() {
+    const services = await startRecording([0], {}, { isServiceDenied: true });
+    await services.pollWords(10);
+    services.platform.lifecycle.enterBackground();
+    await services.platform.fakeClock.advanceTime(60000);
+    return services;
+  }
 
-  platform.lifecycle.enterBackground();
-  await platform.fakeClock.advanceTime(60000);
-  expect(getRows()).toEqual(['10', '']);
+  it('writes an empty row immediately', async () => {
+    const { getRows } = await pauseRecording();
 
-  platform.lifecycle.enterForeground();
-  await pollWords(11);
-  expect(await stopAndGetRows()).toEqual(['10', '', '11']);
+    expect(getRows()).toEqual(['10', '']);
+  });
+
+  it('continues in the foreground', async () => {
+    const { pollWords, platform, stopAndGetRows } = await pauseRecording();
+
+    platform.lifecycle.enterForeground();
+    await pollWords(11);
+
+    expect(await stopAndGetRows()).toEqual(['10', '', '11']);
+  });
 });
 
 it.each([

@@ -78,16 +78,28 @@ describe('a save', () => {
     expect(await readProfiles(files)).toMatchObject([{ name: 'Second' }]);
   });
 
-  it.each([1, 2, 3, 4, 5])('keeps a revert after a failure at operation %d', async (number) => {
-    const { files, saveData } = await openFilledStorage();
-    files.crashAtOperation(number);
-    await saveData({ profiles: [{ ...PUMP, name: 'New' }, BOILER, CHILLER] });
-    files.recoverFromCrash();
-    expect(await readProfiles(files)).toHaveLength(3);
+  describe.each([1, 2, 3, 4, 5])('after a save that fails at operation %d', (operationNumber) => {
+    async function failSave() {
+      const { files, saveData } = await openFilledStorage();
+      files.crashAtOperation(operationNumber);
+      await saveData({ profiles: [{ ...PUMP, name: 'New' }, BOILER, CHILLER] });
+      files.recoverFromCrash();
+      return { files, saveData };
+    }
 
-    await saveData({ profiles: PROFILES });
+    it('loses no profile', async () => {
+      const { files } = await failSave();
 
-    expect(await readProfiles(files)).toEqual(PROFILES);
+      expect(await readProfiles(files)).toHaveLength(3);
+    });
+
+    it('saves a revert', async () => {
+      const { files, saveData } = await failSave();
+
+      await saveData({ profiles: PROFILES });
+
+      expect(await readProfiles(files)).toEqual(PROFILES);
+    });
   });
 
   it('writes the other profiles if one is invalid', async () => {
