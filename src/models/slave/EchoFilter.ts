@@ -28,44 +28,50 @@ function isCopyOf(response: Uint8Array, bytes: Uint8Array): boolean {
 export class EchoFilter {
   private echoState: EchoState = 'unknown';
   private lastResponse: Uint8Array = new Uint8Array(0);
-  /** null once the echo of lastResponse, or its copy, has arrived. */
-  private window: EchoWindow | null = null;
+  /**
+   * The responses whose echo may still arrive, oldest first. A request that was already in the adapter
+   * arrives before the echo, and can be answered before it.
+   */
+  private pendingEchoes: (EchoWindow & { bytes: Uint8Array })[] = [];
 
   addResponse(bytes: Uint8Array, window: EchoWindow): void {
     this.lastResponse = bytes;
-    this.window = window;
+    this.pendingEchoes.push({ ...window, bytes });
   }
 
-  /** Noise of about the length of the response is its damaged echo. */
+  /** Noise of about the length of a response is its damaged echo. */
   addNoise({ bytes }: ReceivedBytes): void {
-    if (bytes.length > this.lastResponse.length / 2) {
-      this.window = null;
+    const oldest = this.pendingEchoes.at(0);
+    if (oldest && bytes.length > oldest.bytes.length / 2) {
+      this.pendingEchoes.shift();
     }
   }
 
   /** True if the adapter is known to echo, and the echo of the last response has not arrived. */
   isEchoDue(): boolean {
-    return this.echoState === 'present' && this.window !== null;
+    return this.echoState === 'present' && this.pendingEchoes.length > 0;
   }
 
   /** Takes every valid frame, in order. Returns true if it is an echo. */
   consumeEcho({ bytes, startMs }: ReceivedBytes, isSingleWrite: boolean): boolean {
-    const { window } = this;
-    const isCopy = isCopyOf(this.lastResponse, bytes);
-    const isEchoMissing =
-      window !== null && (!isCopy || startMs >= window.latestEchoMs + MAX_STALL_MS);
+    const echoes = this.pendingEchoes.filter(
+      ({ latestEchoMs }) => startMs < latestEchoMs + MAX_STALL_MS,
+    );
+    const index = echoes.findIndex((echo) => isCopyOf(echo.bytes, bytes));
+    // Echoes arrive in order, so the copy of a later response shows that an earlier one had none.
+    const isEchoMissing = echoes.length < this.pendingEchoes.length || index > 0;
     if (this.echoState === 'unknown' && isEchoMissing) {
       this.echoState = 'absent';
     }
-    if (!isCopy) {
-      return false;
+    this.pendingEchoes = echoes.slice(index + 1);
+    if (isSingleWrite) {
+      return index !== -1 && startMs < this.getEchoDeadlineMs(echoes[index]);
     }
-    this.window = null;
-    if (!isSingleWrite) {
+    const isEcho = index !== -1 || isCopyOf(this.lastResponse, bytes);
+    if (isEcho) {
       this.echoState = 'present';
-      return true;
     }
-    return window !== null && startMs < this.getEchoDeadlineMs(window);
+    return isEcho;
   }
 
   private getEchoDeadlineMs({ earliestRequestMs, latestEchoMs }: EchoWindow): number {

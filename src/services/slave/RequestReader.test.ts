@@ -198,3 +198,21 @@ it('does not answer its own confirmation when an echo first appears later', asyn
 
   expect(responses).toEqual([READ_RESPONSE, WRITE]);
 });
+
+it.each([
+  ['a request to another slave', WRITE, OTHER_READ, 1],
+  ['another write', WRITE, createRtuFrame('01 06 0001 0005'), 2],
+  ['another read', READ, createRtuFrame('01 03 0001 0001'), 2],
+])('ignores an echo that arrives after %s', async (_, request, nextRequest, expectedCount) => {
+  const { responses, platform, fakeClock, requestQueue, server } = await startSlaveServer();
+  const receiveAfterDelay = (bytes, delayMs) =>
+    fakeClock.setTimer(() => platform.serialPort.receiveBytes(bytes), delayMs);
+  // This is the wire time and the 16 ms of an FTDI chip's latency timer.
+  requestQueue.on('transmit', (bytes) => receiveAfterDelay(bytes, 24));
+
+  receiveAfterDelay(request, 0);
+  receiveAfterDelay(nextRequest, 5);
+  await fakeClock.advanceTime(1000);
+
+  expect([responses.length, server.getState().status]).toEqual([expectedCount, 'serving']);
+});
