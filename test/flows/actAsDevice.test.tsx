@@ -118,6 +118,27 @@ it('replaces a set value with that of a snapshot', async () => {
   expect(getControl('Temperature, 25.3 °C')).toBeVisible();
 });
 
+it('names a value of a snapshot that does not fit the scale factor', async () => {
+  const { bus } = await openMonitor(
+    buildProfile([
+      { label: 'Limit', address: 0, isWritable: true, scaleFactorAddress: 1 },
+      { label: 'Factor', address: 1, dataType: 'int16' },
+    ]),
+  );
+  bus.slaves[0].holdingRegisters.setValues(0, [125, 0xffff]);
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await advanceTime(2000);
+  await pressControls('Back', 'Back');
+  await openFromProfileMenu();
+  await pressControl('Factor, -1');
+  await enterText('Value', '0');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
+
+  expect(screen.getByText('Values set from the snapshot. Did not fit: Limit.')).toBeOnTheScreen();
+});
+
 it('answers every observed read without a template', async () => {
   await findAbsentMeter();
 

@@ -2,17 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useSettings } from '../../context/SettingsContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import { useSnapshot } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
+import type { Snapshot } from '../../models/schema/snapshot';
 import { listMatchingSnapshots } from '../../models/slave/valueSources';
+import { formatList } from '../../models/text/describeRequest';
+import { getQualifiedName } from '../../models/values/registerDisplay';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { SnapshotChoiceDialog } from './SnapshotChoiceDialog';
 
 export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
   const { readingFeed, slaveValueStore } = useServices();
+  const { addressNotation } = useSettings();
   const { snapshots } = useSavedSnapshots();
   const confirmSave = useConfirmSave('slaveValues');
   const [isChoosingSnapshot, setIsChoosingSnapshot] = useState(false);
@@ -24,6 +29,16 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
     () => listMatchingSnapshots(profile, snapshots),
     [profile, snapshots],
   );
+
+  function loadSnapshot(snapshot: Snapshot): void {
+    setIsChoosingSnapshot(false);
+    const skippedNames = slaveValueStore
+      .loadSnapshot(profile, snapshot)
+      .map((register) => getQualifiedName(register, addressNotation));
+    const suffix = skippedNames.length > 0 ? ` Did not fit: ${formatList(skippedNames)}.` : '';
+    confirmSave(`Values set from the snapshot.${suffix}`);
+  }
+
   const actions: MenuAction[] = [
     {
       label: 'Edit profile',
@@ -52,11 +67,7 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
       {isChoosingSnapshot && (
         <SnapshotChoiceDialog
           snapshots={matchingSnapshots}
-          onChoose={(snapshot) => {
-            setIsChoosingSnapshot(false);
-            slaveValueStore.loadSnapshot(profile, snapshot);
-            confirmSave('Values set from the snapshot.');
-          }}
+          onChoose={loadSnapshot}
           onDismiss={() => setIsChoosingSnapshot(false)}
         />
       )}

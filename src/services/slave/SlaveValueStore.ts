@@ -1,6 +1,7 @@
 import { upsertById } from '../../models/lists/itemLists';
 import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
+import type { RegisterDef } from '../../models/schema/register';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
@@ -93,9 +94,11 @@ export class SlaveValueStore {
     this.saveValues(profile.id);
   }
 
-  loadSnapshot(profile: Profile, snapshot: Snapshot): void {
-    setValueTexts(this.openMemory(profile), matchSnapshot(profile, snapshot));
+  /** Returns the registers that keep their value, because that of snapshot does not fit. */
+  loadSnapshot(profile: Profile, snapshot: Snapshot): RegisterDef[] {
+    const errors = setValueTexts(this.openMemory(profile), matchSnapshot(profile, snapshot));
     this.saveValues(profile.id);
+    return [...errors.keys()];
   }
 
   /**
