@@ -6,10 +6,12 @@ import type { Recording } from '../../services/recording/RecordingStorage';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 
+/** A pause or a silent device can put the last line long before the end of the process. */
 function describeEnd({ profileName, startedAt, durationMs }: Recording): string {
+  const causeText = `Twinlead was closed while it recorded ${profileName}.`;
   return startedAt === null || durationMs === null
-    ? `${profileName} ended when Twinlead was closed.`
-    : `${profileName} ends at ${formatDateTime(startedAt + durationMs)}, because Twinlead was closed.`;
+    ? causeText
+    : `${causeText} The file ends at ${formatDateTime(startedAt + durationMs)}.`;
 }
 
 /** Says, once after the app starts, which recordings the previous process left open and when they ended. */
@@ -46,8 +48,8 @@ export function InterruptedRecordingDialog({
         <AppText key={recording.name}>{describeEnd(recording)}</AppText>
       ))}
       <AppText color="textSecondary">
-        Everything before that is saved. If you did not close it, the battery ran out or Android
-        stopped it: set Twinlead’s battery use to Unrestricted in Android’s settings.
+        Everything before that is saved. If you did not close the app, the battery ran out or
+        Android stopped it: set Twinlead’s battery use to Unrestricted in Android’s settings.
       </AppText>
     </AppDialog>
   );

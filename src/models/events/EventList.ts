@@ -11,6 +11,8 @@ export interface EventChange {
   details: EventDetails;
   /** How long ago it happened. The default is 0. */
   ageMs?: number;
+  /** For a change that closes an outage: how much earlier it may have ended. The default is 0. */
+  uncertainMs?: number;
 }
 
 function mergeEvents(first: MonitorEvent, second: MonitorEvent): MonitorEvent {
@@ -20,6 +22,7 @@ function mergeEvents(first: MonitorEvent, second: MonitorEvent): MonitorEvent {
     status: second.status,
     occurrenceCount: first.occurrenceCount + second.occurrenceCount,
     durationMs: first.durationMs + second.durationMs,
+    uncertainMs: first.uncertainMs + second.uncertainMs,
   };
 }
 
@@ -46,14 +49,16 @@ export class EventList {
   constructor(private readonly startMs: number) {}
 
   /** Returns false if change starts what is ongoing or closes what is not, and so has no effect. */
-  applyChange({ phase, details, ageMs = 0 }: EventChange, nowMs: number): boolean {
+  applyChange({ phase, details, ageMs = 0, uncertainMs }: EventChange, nowMs: number): boolean {
     const key = getSubjectKey(details);
     const events = this.eventsBySubject.get(key) ?? [];
     const previous = events.at(-1);
     const timeMs = Math.max(Math.round(nowMs - ageMs), previous?.endMs ?? this.startMs);
     const isClosing = phase === 'ended' || phase === 'interrupted';
     if (previous?.status === 'ongoing') {
-      events[events.length - 1] = isClosing ? closeEvent(previous, phase, timeMs) : previous;
+      events[events.length - 1] = isClosing
+        ? closeEvent(previous, phase, timeMs, uncertainMs)
+        : previous;
       return isClosing;
     }
     if (!isClosing) {
@@ -65,6 +70,7 @@ export class EventList {
         endMs: timeMs,
         occurrenceCount: 1,
         durationMs: 0,
+        uncertainMs: 0,
         status: phase === 'started' ? 'ongoing' : 'ended',
       });
     }

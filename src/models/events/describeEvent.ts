@@ -2,6 +2,7 @@ import { formatCount } from '../text/countText';
 import { describeException } from '../text/describeResult';
 import { formatDuration, formatTime } from '../text/timeText';
 import {
+  getMinDurationMs,
   selectEvents,
   sumEvents,
   type EventDetails,
@@ -75,10 +76,15 @@ function getEndPhrase(details: EventDetails): string {
   return details.kind === 'alarm' ? 'Back inside limits' : 'Back';
 }
 
+/** Returns text such as "8 s" or "5 s to 10 s". */
+export function formatDurationRange(minMs: number, maxMs: number): string {
+  return [...new Set([formatDuration(minMs), formatDuration(maxMs)])].join(' to ');
+}
+
 /** Describes an event whose occurrences have a duration. */
 function describeEventDuration(event: MonitorEvent): string {
   const { details, occurrenceCount, status } = event;
-  const duration = formatDuration(event.durationMs);
+  const duration = formatDurationRange(getMinDurationMs(event), event.durationMs);
   const endTime = formatTime(event.endMs);
   if (occurrenceCount > 1) {
     return status === 'ongoing'
@@ -91,7 +97,7 @@ function describeEventDuration(event: MonitorEvent): string {
     case 'ended':
       return `${getEndPhrase(details)} after ${duration}`;
     case 'interrupted':
-      return `For at least ${duration}`;
+      return `For at least ${formatDuration(getMinDurationMs(event))}`;
   }
 }
 

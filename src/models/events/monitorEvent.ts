@@ -61,6 +61,8 @@ export const monitorEventSchema = z.object({
   occurrenceCount: z.number(),
   /** The sum of the occurrences' durations up to endMs. */
   durationMs: z.number(),
+  /** The part of an outage's durationMs in which the slave was not asked, and may have been back. */
+  uncertainMs: z.number().default(0),
   /** interrupted: the readings paused or stopped at endMs, so its real end is unknown. */
   status: z.enum(['ongoing', 'ended', 'interrupted']),
 });
@@ -88,12 +90,23 @@ export function closeEvent(
   event: MonitorEvent,
   status: 'ended' | 'interrupted',
   timeMs: number,
+  uncertainMs = 0,
 ): MonitorEvent {
   if (event.status !== 'ongoing') {
     return event;
   }
-  const endMs = Math.max(timeMs, event.endMs);
-  return { ...event, status, endMs, durationMs: event.durationMs + endMs - event.endMs };
+  const occurrenceMs = Math.max(timeMs - event.endMs, 0);
+  return {
+    ...event,
+    status,
+    endMs: event.endMs + occurrenceMs,
+    durationMs: event.durationMs + occurrenceMs,
+    uncertainMs: event.uncertainMs + Math.min(uncertainMs, occurrenceMs),
+  };
+}
+
+export function getMinDurationMs({ durationMs, uncertainMs }: MonitorEvent): number {
+  return durationMs - uncertainMs;
 }
 
 export function selectEvents(events: MonitorEvent[], kind: EventKind): MonitorEvent[] {

@@ -1,6 +1,7 @@
+import { formatDurationRange } from '../events/describeEvent';
 import { closeEvent, selectEvents, sumEvents, type MonitorEvent } from '../events/monitorEvent';
 import { formatCount } from '../text/countText';
-import { formatDuration, formatTime } from '../text/timeText';
+import { formatTime } from '../text/timeText';
 import type { RecordingSummary, TimeSpan } from './recordingSummary';
 
 export const TIMELINE_WIDTH = 1000;
@@ -13,17 +14,24 @@ export interface SlaveAvailability {
   ratio: number;
   outages: MonitorEvent[];
   outageMs: number;
+  /** The part of outageMs that unanswered requests confirm. */
+  minOutageMs: number;
   /** A damaged response or an exception is an answer, so these do not lower ratio. */
   errors: MonitorEvent[];
   errorCount: number;
 }
 
-/** Counts an ongoing event up to endMs, and no event beyond it. */
-function sumDurationsUntilMs(events: MonitorEvent[], endMs: number): number {
+/** Counts an ongoing event up to endMs, and no event beyond it. The bound min omits uncertain time. */
+function sumDurationsUntilMs(
+  events: MonitorEvent[],
+  endMs: number,
+  bound: 'min' | 'max' = 'max',
+): number {
+  const getOmittedMs = (event: MonitorEvent): number =>
+    Math.max(bound === 'min' ? event.uncertainMs : 0, event.endMs - endMs);
   return events
     .map((event) => closeEvent(event, 'interrupted', endMs))
-    .map((event) => event.durationMs - Math.max(0, event.endMs - endMs))
-    .reduce((sumMs, durationMs) => sumMs + Math.max(0, durationMs), 0);
+    .reduce((sumMs, event) => sumMs + Math.max(0, event.durationMs - getOmittedMs(event)), 0);
 }
 
 /** Worst first. A slave that was never read is left out. */
@@ -47,13 +55,14 @@ export function listAvailabilities({
       const errors = selectEvents(ownEvents, 'error');
       const errorCount = sumEvents(errors).occurrenceCount;
       const outageMs = sumDurationsUntilMs(outages, endMs);
+      const minOutageMs = sumDurationsUntilMs(outages, endMs, 'min');
       // If the first outage follows no answer, the slave had not been asked before it.
       const first = outages.at(0);
       const hadAnswered =
         first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
       const polledMs = getPolledMs(endMs) - (hadAnswered ? 0 : getPolledMs(first.startMs));
       const ratio = first ? Math.max(0, polledMs - outageMs) / Math.max(polledMs, 1) : 1;
-      return { slaveId, ratio, outages, outageMs, errors, errorCount };
+      return { slaveId, ratio, outages, outageMs, minOutageMs, errors, errorCount };
     })
     .sort(
       (first, second) =>
@@ -68,9 +77,10 @@ export function formatAvailability(ratio: number): string {
   return `${Math.floor(ratio * 10_000) / 100}%`;
 }
 
-function describeOutages({ outages, outageMs }: SlaveAvailability): string {
+function describeOutages({ outages, outageMs, minOutageMs }: SlaveAvailability): string {
   const { occurrenceCount } = sumEvents(outages);
-  const [duration, time] = [formatDuration(outageMs), formatTime(outages[0].startMs)];
+  const duration = formatDurationRange(minOutageMs, outageMs);
+  const time = formatTime(outages[0].startMs);
   return occurrenceCount === 1
     ? `Out for ${duration} at ${time}`
     : `Out ${occurrenceCount} times, ${duration} in all, first at ${time}`;

@@ -30,6 +30,22 @@ it('lists an outage once, from the first unanswered request', async () => {
   expect(Math.abs(eventLog.list.getState()[0].startMs - nextCycleMs)).toBeLessThan(200);
 });
 
+it.each([3, 1])('gives both bounds of an 8 s outage beside %d absent slaves', async (count) => {
+  const absentRegisters = Array.from({ length: count }, (_, index) => ({ slaveId: 20 + index }));
+  const { slaves, advanceTime, readEventTexts } = await startEventLog(
+    [0, { slaveId: 2 }, ...absentRegisters],
+    { timeoutMs: 1000 },
+  );
+  await advanceTime(30_000);
+
+  slaves[0].isSilent = true;
+  await advanceTime(8000);
+  slaves[0].isSilent = false;
+  await advanceTime(60_000);
+
+  expect((await readEventTexts()).at(-1)).toMatch(/^Slave 1 .* Back after [1-8] s to \d\d s$/);
+});
+
 it('does not report that a slave stopped if it never answered', async () => {
   const { readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
   expect(await readEventTexts()).toEqual(['Slave 9 did not answer. Ongoing']);

@@ -55,18 +55,20 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.list = this.listStore = new ThrottledStore<MonitorEvent[]>(services.clock, []);
     feed.on('start', (profile) => this.resetList(profile));
     feed.on('profileChange', (profile) => this.applyProfile(profile));
-    feed.on('result', (slaveId, result) =>
-      this.getOrCreateDetector(slaveId).addResult(result, this.timeoutMs),
+    feed.on('result', (slaveId, result, ageMs) =>
+      this.getOrCreateDetector(slaveId).addResult(result, this.timeoutMs, ageMs),
     );
+    feed.on('uncertainResponse', (slaveId) => this.getOrCreateDetector(slaveId).markAnswer());
+    feed.on('flush', () => this.flushMissedResponses());
     feed.on('healthChange', (slaveId, status, previous) =>
       this.getOrCreateDetector(slaveId).setHealth(status, previous),
     );
     feed.on('write', (request, result) => this.addWrite(request, result));
     feed.on('pause', (reason, ageMs) => {
-      this.detectors.forEach((detector) => detector.flushMissedResponses());
+      this.flushMissedResponses();
       // Nothing is known about a slave during a pause, so that time is no part of its outage.
-      this.closeEvents('interrupted', ({ kind }) => kind === 'outage', ageMs);
-      this.closeEvents('interrupted', ({ kind }) => kind === 'pause');
+      this.interruptEvents(({ kind }) => kind === 'outage', ageMs);
+      this.interruptEvents(({ kind }) => kind === 'pause');
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
     feed.on('resume', (reason) => {
@@ -74,14 +76,13 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
     });
     feed.on('stop', () => {
-      this.detectors.forEach((detector) => detector.flushMissedResponses());
-      this.closeEvents('interrupted', () => true);
+      this.flushMissedResponses();
+      this.interruptEvents(() => true);
     });
     services.connection.on('configChange', () => this.addConfigChange());
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
     alarmTracker.on('interruption', (registerId, ageMs) =>
-      this.closeEvents(
-        'interrupted',
+      this.interruptEvents(
         (details) => details.kind === 'alarm' && details.registerId === registerId,
         ageMs,
       ),
@@ -96,6 +97,15 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
         return { ...details, valueText: valueText ?? details.valueText };
       }
       return details.kind === 'outage' ? { ...details, cause: 'notAnswering' } : details;
+    });
+  }
+
+  /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
+  listInterruptions(ageMs = 0): EventChange[] {
+    return [...this.ongoingDetails.values()].map((details) => {
+      const slaveId = details.kind === 'outage' ? details.slaveId : null;
+      const uncertainMs = slaveId === null ? 0 : this.detectors.get(slaveId)?.getUncertainMs(ageMs);
+      return { phase: 'interrupted', details, ageMs, uncertainMs };
     });
   }
 
@@ -123,10 +133,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.detectors.forEach((detector) => detector.markResumption());
     const registers = profile.registers.filter(isReadableRegister);
     const slaveIds = new Set<number | null>(listSlaveIds({ ...profile, registers }));
-    this.closeEvents(
-      'interrupted',
-      (details) => details.kind === 'outage' && !slaveIds.has(details.slaveId),
-    );
+    this.interruptEvents((details) => details.kind === 'outage' && !slaveIds.has(details.slaveId));
   }
 
   private addConfigChange(): void {
@@ -184,14 +191,14 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     }
   }
 
-  private closeEvents(
-    phase: 'ended' | 'interrupted',
-    isSelected: (details: EventDetails) => boolean,
-    ageMs = 0,
-  ): void {
-    [...this.ongoingDetails.values()]
-      .filter(isSelected)
-      .forEach((details) => this.publishChange({ phase, details, ageMs }));
+  private flushMissedResponses(): void {
+    this.detectors.forEach((detector) => detector.flushMissedResponses());
+  }
+
+  private interruptEvents(isSelected: (details: EventDetails) => boolean, ageMs = 0): void {
+    this.listInterruptions(ageMs)
+      .filter(({ details }) => isSelected(details))
+      .forEach((change) => this.publishChange(change));
   }
 
   private publishChange(change: EventChange): void {

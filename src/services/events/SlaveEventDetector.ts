@@ -3,6 +3,9 @@ import type { EventChange } from '../../models/events/EventList';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Clock } from '../../platform/Clock';
 
+/** An outage whose end is known more exactly than this has one duration, and not two bounds. */
+const MIN_UNCERTAIN_MS = 1500;
+
 /**
  * Turns the results and the health of one slave into outages and errors. An unanswered request is
  * held back until it is known to be either the start of an outage or a single missed response.
@@ -16,6 +19,8 @@ export class SlaveEventDetector {
   private missedCount = 0;
   /** The monotonic time at which the first of the missedCount requests was sent. */
   private firstMissMs = Infinity;
+  /** The monotonic time at which the latest unanswered request was sent. */
+  private lastMissMs = Infinity;
 
   constructor(
     private readonly clock: Clock,
@@ -23,38 +28,43 @@ export class SlaveEventDetector {
     private readonly publishChange: (change: EventChange) => void,
   ) {}
 
-  addResult(result: ReadResult, timeoutMs: number): void {
-    const nowMs = this.clock.getMonotonicMs();
-    if (!isUnanswered(result)) {
-      this.answeredAtMs = nowMs;
-      this.pauseEndMs = Infinity;
-      this.flushMissedResponses();
-      if (result.status === 'exception') {
-        this.publishError(result.exceptionCode);
-      } else if (result.status !== 'ok') {
-        this.publishError(result.diagnosis.cause === 'badLrc' ? 'lrc' : result.status);
-      }
-    } else if (this.isUnresponsive) {
-      // This has an effect only after a pause or an edit has interrupted the outage.
-      this.publishOutage('started', 'notAnswering', nowMs - this.resumedAtMs);
-    } else {
-      // A read and its repeat are reported together, when each has waited for timeoutMs.
-      const sentAtMs = Math.max(nowMs - ++this.missedCount * timeoutMs, this.answeredAtMs);
-      this.firstMissMs = Math.min(this.firstMissMs, sentAtMs, this.pauseEndMs);
+  addResult(result: ReadResult, timeoutMs: number, ageMs?: number): void {
+    if (isUnanswered(result)) {
+      this.addMiss(timeoutMs, ageMs);
+      return;
     }
+    this.markAnswer();
+    if (result.status === 'exception') {
+      this.publishError(result.exceptionCode);
+    } else if (result.status !== 'ok') {
+      this.publishError(result.diagnosis.cause === 'badLrc' ? 'lrc' : result.status);
+    }
+  }
+
+  markAnswer(): void {
+    this.answeredAtMs = this.clock.getMonotonicMs();
+    this.pauseEndMs = Infinity;
+    this.flushMissedResponses();
   }
 
   setHealth(status: SlaveHealth['status'], previous: SlaveHealth['status']): void {
     this.isUnresponsive = isUnresponsiveStatus(status);
     const cause = previous === 'responding' ? 'stoppedAnswering' : 'notAnswering';
     if (this.isUnresponsive) {
-      const ageMs = Math.max(0, this.clock.getMonotonicMs() - this.firstMissMs);
-      this.publishOutage('started', cause, ageMs);
+      const startMs = Math.min(this.firstMissMs, this.pauseEndMs);
+      const ageMs = Math.max(0, this.clock.getMonotonicMs() - startMs);
+      this.publishOutage(cause, { phase: 'started', ageMs });
       this.missedCount = 0;
       this.firstMissMs = Infinity;
     } else {
-      this.publishOutage('ended', cause, 0);
+      this.publishOutage(cause, { phase: 'ended', uncertainMs: this.getUncertainMs(0) });
     }
+  }
+
+  /** For an outage that closed ageMs ago, returns its time after the last unanswered request. */
+  getUncertainMs(ageMs: number): number {
+    const uncertainMs = Math.round(this.clock.getMonotonicMs() - ageMs - this.lastMissMs);
+    return uncertainMs < MIN_UNCERTAIN_MS ? 0 : uncertainMs;
   }
 
   /** An interrupted outage continues from now, unless the slave answers its next request. */
@@ -68,25 +78,42 @@ export class SlaveEventDetector {
     this.pauseEndMs = this.resumedAtMs;
   }
 
+  /** All but the first get the time of the last. */
   flushMissedResponses(): void {
-    for (; this.missedCount > 0; this.missedCount--) {
-      this.publishError('timeout');
+    const nowMs = this.clock.getMonotonicMs();
+    for (let index = 0; index < this.missedCount; index++) {
+      this.publishError('timeout', nowMs - (index === 0 ? this.firstMissMs : this.lastMissMs));
     }
+    this.missedCount = 0;
     this.firstMissMs = Infinity;
   }
 
-  private publishError(cause: 'timeout' | 'crc' | 'lrc' | 'mismatch' | number): void {
+  private addMiss(timeoutMs: number, ageMs?: number): void {
+    const nowMs = this.clock.getMonotonicMs();
+    this.lastMissMs = nowMs - (ageMs ?? timeoutMs);
+    if (this.isUnresponsive) {
+      // This has an effect only after a pause or an edit has interrupted the outage.
+      this.publishOutage('notAnswering', { phase: 'started', ageMs: nowMs - this.resumedAtMs });
+      return;
+    }
+    this.missedCount++;
+    // Polling reports a read and its repeat together, when each has waited for timeoutMs.
+    const sentAtMs = nowMs - (ageMs ?? this.missedCount * timeoutMs);
+    this.firstMissMs = Math.min(this.firstMissMs, Math.max(sentAtMs, this.answeredAtMs));
+  }
+
+  private publishError(cause: 'timeout' | 'crc' | 'lrc' | 'mismatch' | number, ageMs = 0): void {
     this.publishChange({
       phase: 'instant',
       details: { kind: 'error', slaveId: this.slaveId, cause },
+      ageMs,
     });
   }
 
   private publishOutage(
-    phase: 'started' | 'ended',
     cause: 'stoppedAnswering' | 'notAnswering',
-    ageMs: number,
+    change: Omit<EventChange, 'details'>,
   ): void {
-    this.publishChange({ phase, details: { kind: 'outage', slaveId: this.slaveId, cause }, ageMs });
+    this.publishChange({ ...change, details: { kind: 'outage', slaveId: this.slaveId, cause } });
   }
 }

@@ -8,6 +8,7 @@ import {
   type ObservedWrite,
 } from '../../models/discovery/busTraffic';
 import { ExponentPairer } from '../../models/listen/ExponentPairer';
+import { MissedReads } from '../../models/listen/MissedReads';
 import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import { getLiveValue } from '../../models/monitor/liveness';
 import {
@@ -25,8 +26,6 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { MasterCycle } from './MasterCycle';
 import type { MasterSilenceDetector } from './MasterSilenceDetector';
 
-/** A slave is silent after this many unanswered reads in a row. */
-const SILENT_MISS_COUNT = 3;
 /** A master that scans addresses has no end of different ranges. */
 const MAX_CACHED_RANGE_COUNT = 10_000;
 
@@ -56,7 +55,7 @@ export class ListenSession {
   private readonly periodsMs = new Map<string, number>();
   /** By range key: the firstEntryId of the write that the feed last received. */
   private readonly reportedEntryIds = new Map<string, number>();
-  private readonly missCountsBySlaveId = new Map<number, number>();
+  private readonly missedReadsBySlaveId = new Map<number, MissedReads>();
 
   /** ranges are those that the master has read so far. Their values are shown, but are not live. */
   constructor(
@@ -139,13 +138,17 @@ export class ListenSession {
     return readings;
   }
 
-  /** As in polling, a lost response does not replace a value that is still live. */
+  /**
+   * As in polling, a lost response does not replace a value that is still live. Nor does the failure
+   * of a range that has never succeeded, since that value comes from another read.
+   */
   private createFailedReadings(
-    { latestEntry: { status, ts } }: ObservedRange,
+    { latestEntry: { status, ts }, latestOkEntry }: ObservedRange,
     registers: RegisterDef[],
     failure: ReadResult,
   ): RegisterReading[] {
-    const keepsLiveValues = status === 'unanswered' || status === 'uncertain';
+    const keepsLiveValues =
+      status === 'unanswered' || status === 'uncertain' || latestOkEntry === null;
     const hasLiveValue = ({ id }: RegisterDef): boolean =>
       getLiveValue(this.feed.readings.getEntry(id)) !== null;
     return registers
@@ -186,29 +189,33 @@ export class ListenSession {
     return { wholeRegisters, splitRegisters };
   }
 
-  private updateHealth(
-    { slaveId, latestEntry, latestOkEntry }: ObservedRange,
-    result: ReadResult,
-  ): void {
+  private updateHealth(range: ObservedRange, result: ReadResult): void {
     const { feed } = this;
+    const { slaveId, latestEntry } = range;
     if (!isUnanswered(result)) {
-      this.missCountsBySlaveId.set(slaveId, 0);
+      this.missedReadsBySlaveId.delete(slaveId);
       feed.setSlaveHealth(slaveId, { status: 'responding' });
     }
     // The slave did nothing wrong if only this listener cannot attribute its response.
-    if (latestEntry.status !== 'uncertain') {
-      feed.countResult(slaveId, result);
+    if (latestEntry.status === 'uncertain') {
+      feed.reportUncertainResponse(slaveId);
+    } else {
+      feed.countResult(slaveId, result, this.clock.getMonotonicMs() - latestEntry.startMs);
     }
-    const { health } = getSlaveStatistics(feed.statistics.getState(), slaveId);
-    // A slave that is there may ignore a range that it does not have.
-    const isIgnoredRange = health === 'responding' && latestOkEntry === null;
-    if (isUnanswered(result) && !isIgnoredRange) {
-      const missCount = (this.missCountsBySlaveId.get(slaveId) ?? 0) + 1;
-      this.missCountsBySlaveId.set(slaveId, missCount);
-      if (missCount === SILENT_MISS_COUNT) {
-        const failedAtMs = this.clock.getMonotonicMs();
-        feed.setSlaveHealth(slaveId, { status: 'silent', failure: result, failedAtMs });
-      }
+    if (isUnanswered(result)) {
+      this.addMiss(range, result);
+    }
+  }
+
+  private addMiss(range: ObservedRange, failure: ReadResult): void {
+    const { slaveId, latestOkEntry } = range;
+    const { health } = getSlaveStatistics(this.feed.statistics.getState(), slaveId);
+    const missedReads = this.missedReadsBySlaveId.get(slaveId) ?? new MissedReads();
+    this.missedReadsBySlaveId.set(slaveId, missedReads);
+    const mayBeIgnored = health === 'responding' && latestOkEntry === null;
+    if (health !== 'silent' && missedReads.addMiss(getSlaveRangeKey(range), mayBeIgnored)) {
+      const failedAtMs = this.clock.getMonotonicMs();
+      this.feed.setSlaveHealth(slaveId, { status: 'silent', failure, failedAtMs });
     }
   }
 }

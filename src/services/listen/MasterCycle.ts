@@ -35,7 +35,14 @@ export class MasterCycle {
     readings.forEach((reading) => this.readings.set(reading.registerId, reading));
     this.lastReadMs = nowMs;
     this.cancelTimer?.();
-    this.cancelTimer = this.clock.setTimer(() => this.endCycle(null), MAX_IDLE_MS);
+    this.cancelTimer = this.clock.setTimer(() => this.flushCycle(), MAX_IDLE_MS);
+  }
+
+  /** Ends the cycle that is under way, if there is one. */
+  flushCycle(): void {
+    if (this.cancelTimer !== null) {
+      this.endCycle(null);
+    }
   }
 
   discardCycle(): void {

@@ -258,6 +258,18 @@ it('reports a write that the master repeats in every cycle once', async () => {
   expect(writtenValues).toEqual([[5], [6]]);
 });
 
+it('reports the first write after the traffic is cleared', async () => {
+  const { receiveTraffic, readingFeed, sniffer } = await startProfileListener(0);
+  const writtenValues = [];
+  readingFeed.on('write', ({ values }) => writtenValues.push(values));
+  await receiveTraffic(WRITE_0, WRITE_0);
+
+  sniffer.clearTraffic();
+  await receiveTraffic(...repeatSteps(2, '01 06 00 00 00 06'));
+
+  expect(writtenValues).toEqual([[5], [6]]);
+});
+
 it('reports a write that the master was already repeating when the profile was chosen', async () => {
   const { platform, readingFeed, startListener } = await startListening([0]);
   const handleWrite = jest.fn();

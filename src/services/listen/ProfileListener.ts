@@ -48,6 +48,7 @@ export class ProfileListener {
         this.replaceSession(profile);
       }
     });
+    feed.on('flush', () => this.cycle.flushCycle());
     feed.on('pause', () => this.cycle.discardCycle());
     feed.on('stop', () => {
       this.session = null;
@@ -112,6 +113,7 @@ export class ProfileListener {
     const isSniffing = sniffer.getState().status !== 'stopped';
     if (!connection.isConnected()) {
       if (recorder.getState().isRecording) {
+        feed.requestFlush();
         feed.setPauseReason('disconnected');
       } else {
         feed.stop('disconnected');

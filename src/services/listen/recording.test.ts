@@ -8,18 +8,25 @@ import { listAvailabilities } from '../../models/recording/availability';
 import { readSummary } from '../recording/readRecording';
 
 const READ_0 = '01 03 00 00 00 01';
+const READ_1 = '01 03 00 01 00 01';
+const READ_0_AND_1 = '01 03 00 00 00 02';
 const VALUE_7 = '01 03 02 00 07';
+const EXCEPTION_02 = '01 83 02';
 
 function createCycles(count: number, periodMs: number, steps: TrafficStep[] = [READ_0, VALUE_7]) {
   return Array.from({ length: count }, () => [...steps, periodMs]).flat();
 }
 
-/** Records the other master's traffic as the profile of registers, and opens the recording. */
-async function recordTraffic(registers, ...steps: TrafficStep[]) {
-  const { platform, recorder, recordingStorage, startListener } = await startListening(registers);
-  await startListener();
-  recorder.start('zeroBased');
-  await playTraffic(platform, steps);
+/** Records the other master's traffic as the profile of registers. */
+async function startRecording(registers, steps: TrafficStep[]) {
+  const services = await startListening(registers);
+  await services.startListener();
+  services.recorder.start('zeroBased');
+  await playTraffic(services.platform, steps);
+  return services;
+}
+
+async function stopAndRead({ platform, recorder, recordingStorage }) {
   recorder.stop();
   await platform.fakeClock.advanceTime(0);
 
@@ -29,8 +36,13 @@ async function recordTraffic(registers, ...steps: TrafficStep[]) {
   return {
     cells: rows.map((row) => row.split(',')[1]),
     availabilities: listAvailabilities(summary),
+    eventStartsMs: summary.events.map(({ startMs }) => startMs - summary.startMs),
     eventTexts: summary.events.map((event) => Object.values(describeEvent(event)).join('. ')),
   };
+}
+
+async function recordTraffic(registers, ...steps: TrafficStep[]) {
+  return stopAndRead(await startRecording(registers, steps));
 }
 
 describe('a master that stops for ten minutes', () => {
@@ -43,7 +55,7 @@ describe('a master that stops for ten minutes', () => {
 
   it('is recorded as an empty row', async () => {
     const { cells } = await recordTraffic([0], ...steps);
-    expect(cells).toEqual(['7', '7', '7', '', '7', '7']);
+    expect(cells).toEqual(['7', '7', '7', '', '7', '7', '7']);
   });
 });
 
@@ -60,7 +72,75 @@ it('keeps an outage open while the master waits to retry a slave that does not a
     60_000,
     ...createCycles(3, 1000),
   );
-  expect(eventTexts).toEqual([expect.stringMatching(/stopped answering. Back after 1 min/)]);
+  expect(eventTexts).toEqual(['Slave 1 stopped answering. Back after 2 s to 1 min 3 s']);
+});
+
+it('lists an outage if the master falls back to a read that it had not sent before', async () => {
+  const { eventTexts } = await recordTraffic(
+    [0],
+    ...createCycles(3, 1000),
+    ...createCycles(1, 1000, [READ_0]),
+    ...createCycles(59, 1000, [READ_0_AND_1]),
+    ...createCycles(3, 1000),
+  );
+  expect(eventTexts).toEqual(['Slave 1 stopped answering. Back after 1 min 0 s']);
+});
+
+it('lists an outage of a slave that had answered only with exceptions', async () => {
+  const { eventTexts } = await recordTraffic(
+    [0],
+    ...createCycles(3, 1000, [READ_0, EXCEPTION_02]),
+    ...createCycles(30, 500, [READ_0]),
+  );
+  expect(eventTexts[1]).toBe('Slave 1 stopped answering. For at least 15 s');
+});
+
+it('lists no outage for the retries of a read that the slave always ignores', async () => {
+  const cycle = [READ_0, VALUE_7, ...createCycles(5, 200, [READ_0_AND_1])];
+  const { availabilities } = await recordTraffic([0], ...createCycles(5, 1000, cycle));
+  expect(availabilities[0].outages).toEqual([]);
+});
+
+it('does not count uncertain responses as part of the following outage', async () => {
+  const { eventTexts } = await recordTraffic(
+    [0, 1],
+    ...createCycles(1, 500),
+    ...createCycles(1, 500, [READ_1]),
+    ...createCycles(60, 500, [READ_0, VALUE_7, 500, READ_1, VALUE_7]),
+    ...createCycles(8, 500, [READ_0]),
+    ...createCycles(1, 500),
+  );
+  expect(eventTexts).toEqual([
+    'Slave 1: 1 missed response. Once',
+    'Slave 1 stopped answering. Back after 4 s',
+  ]);
+});
+
+it('lists a missed response at the time of its request', async () => {
+  const { eventStartsMs } = await recordTraffic(
+    [0],
+    ...createCycles(2, 300_000),
+    ...createCycles(1, 300_000, [READ_0]),
+    ...createCycles(1, 1000),
+  );
+  expect(eventStartsMs).toEqual([600_000]);
+});
+
+it('saves the missed responses of a slave that the master no longer reads', async () => {
+  const read = '02 03 00 00 00 01';
+  const { eventTexts } = await recordTraffic(
+    [0, { slaveId: 2 }],
+    ...createCycles(1, 1000, [read, '02 03 02 00 07']),
+    ...createCycles(2, 1000, [read]),
+    ...createCycles(10, 1000),
+  );
+  expect(eventTexts).toEqual([expect.stringMatching(/^Slave 2: 2 missed responses/)]);
+});
+
+it('records a value although a later read of the same cycle fails for it', async () => {
+  const cycle = [READ_0, VALUE_7, READ_0_AND_1, EXCEPTION_02];
+  const { cells } = await recordTraffic([0], ...createCycles(3, 6000, cycle));
+  expect(cells).toEqual(['7', '7', '7']);
 });
 
 it('computes no availability for a slave that the master never reads', async () => {
@@ -81,10 +161,7 @@ it('gives 0% to a slave that answers neither before nor after a pause', async ()
 });
 
 it('pauses again if the master is silent after a reconnection', async () => {
-  const { platform, connection, recorder, readingFeed, startListener } = await startListening([0]);
-  await startListener();
-  recorder.start('zeroBased');
-  await playTraffic(platform, createCycles(3, 1000));
+  const { platform, connection, readingFeed } = await startRecording([0], createCycles(3, 1000));
 
   platform.serialPort.unplugAdapter();
   platform.serialPort.replugAdapter();
@@ -93,3 +170,26 @@ it('pauses again if the master is silent after a reconnection', async () => {
 
   expect(readingFeed.getState().pauseReason).toBe('masterSilent');
 });
+
+it('records the last cycle before a dropped adapter', async () => {
+  const services = await startRecording([0], createCycles(3, 1000));
+
+  services.platform.serialPort.unplugAdapter();
+
+  expect((await stopAndRead(services)).cells).toEqual(['7', '7', '7', '']);
+});
+
+it.each([1000, 6000])(
+  'marks a sleep of the phone that starts %d ms after a read and ends with a dropped adapter',
+  async (periodMs) => {
+    const services = await startRecording([0], createCycles(3, periodMs));
+    const { fakeClock, lifecycle, serialPort } = services.platform;
+    lifecycle.enterBackground();
+
+    // Monotonic time stops while the phone sleeps.
+    fakeClock.setEpochMs(fakeClock.getEpochMs() + 600_000);
+    serialPort.unplugAdapter();
+
+    expect((await stopAndRead(services)).eventTexts[0]).toMatch(/^App suspended.* 10 min 0 s$/);
+  },
+);

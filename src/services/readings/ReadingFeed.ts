@@ -183,9 +183,17 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.events.emit('cycle', readings, ageMs);
   }
 
-  countResult(slaveId: number, result: ReadResult): void {
+  countResult(slaveId: number, result: ReadResult, ageMs?: number): void {
     this.statisticsStore.changeState((state) => countResult(state, slaveId, result));
-    this.events.emit('result', slaveId, result);
+    this.events.emit('result', slaveId, result, ageMs);
+  }
+
+  reportUncertainResponse(slaveId: number): void {
+    this.events.emit('uncertainResponse', slaveId);
+  }
+
+  requestFlush(): void {
+    this.events.emit('flush');
   }
 
   countRejectedTrial(): void {

@@ -38,8 +38,12 @@ export interface FeedEvents {
   /** The pause began ageMs ago. It is raised again, with no resume between, if its reason changes. */
   pause(reason: PauseReason, ageMs: number): void;
   resume(reason: PauseReason): void;
-  /** A read has ended. */
-  result(slaveId: number, result: ReadResult): void;
+  /** A read has ended. It was sent ageMs ago; polling omits that, since its timeout is known. */
+  result(slaveId: number, result: ReadResult, ageMs?: number): void;
+  /** The slave has answered another master, but it is not known which request. */
+  uncertainResponse(slaveId: number): void;
+  /** A recording is about to end or pause, so cycles and events that are held back are due now. */
+  flush(): void;
   /** A request that may change a slave was transmitted. */
   write(request: ModbusRequest, result: ModbusResult): void;
   /** The profile was edited. Earlier readings remain only for unchangedIds. */

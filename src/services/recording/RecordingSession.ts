@@ -1,3 +1,4 @@
+import type { EventChange } from '../../models/events/EventList';
 import type { RegisterReading } from '../../models/monitor/reading';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
@@ -78,11 +79,10 @@ export class RecordingSession {
       readingFeed.on('result', (slaveId) => this.eventWriter.markSlaveRead(slaveId)),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
-      eventLog.on('change', (change) =>
-        this.eventWriter.applyChange(change, this.rowClock.readEpochMs()),
-      ),
+      eventLog.on('change', (change) => this.addEventChange(change)),
       // A suspended app can hear of a disconnection before any of its timers fires.
       connection.subscribe(() => this.heartbeat.checkGap()),
+      readingFeed.on('flush', () => this.heartbeat.checkGap()),
     ];
   }
 
@@ -92,16 +92,23 @@ export class RecordingSession {
 
   /** A recording without rows is deleted. */
   async closeFiles(): Promise<void> {
+    const { eventLog, readingFeed, recordingStorage } = this.services;
+    readingFeed.requestFlush();
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.heartbeat.stop();
-    await this.eventWriter.closeFile(this.rowClock.readEpochMs());
+    eventLog.listInterruptions().forEach((change) => this.addEventChange(change));
+    await this.eventWriter.closeFile();
     await this.rowWriter.closeFile();
     if (!this.hasRows()) {
       await this.createdName
-        .then((name) => this.services.recordingStorage.deleteRecording(name))
+        .then((name) => recordingStorage.deleteRecording(name))
         // The file was never created, or it stays in the list, where the user can delete it.
         .catch(() => undefined);
     }
+  }
+
+  private addEventChange(change: EventChange): void {
+    this.eventWriter.applyChange(change, this.rowClock.readEpochMs());
   }
 
   private addCycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 
 import { EventList, type EventChange } from '../../models/events/EventList';
-import {
-  closeEvent,
-  monitorEventSchema,
-  type MonitorEvent,
-} from '../../models/events/monitorEvent';
+import { monitorEventSchema, type MonitorEvent } from '../../models/events/monitorEvent';
 import { FORMAT_VERSION } from '../../models/schema/formatVersion';
 import { parseJsonObject } from '../../models/schema/json';
 import type { Clock } from '../../platform/Clock';
@@ -80,11 +76,8 @@ export class EventFileWriter {
     void this.queueSave(events, false);
   }
 
-  closeFile(endMs: number): Promise<void> {
-    const events = this.eventList
-      .getEvents()
-      .map((event) => closeEvent(event, 'interrupted', endMs));
-    return this.queueSave(events, true);
+  closeFile(): Promise<void> {
+    return this.queueSave(this.eventList.getEvents(), true);
   }
 
   private scheduleSave(): void {

@@ -28,7 +28,7 @@ interface Capture {
 
 /** Listen: decodes another master's traffic, and holds the bus lock so that nothing is transmitted. */
 export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void }> {
-  private record = new TrafficRecord();
+  private readonly record = new TrafficRecord();
   private readonly store = new Store<SnifferState>({
     status: 'stopped',
     trafficConfig: null,
@@ -99,7 +99,7 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
   }
 
   clearTraffic(): void {
-    this.record = new TrafficRecord();
+    this.record.clearTraffic();
     this.store.updateState({ wasDisconnected: false });
     this.publishState();
   }

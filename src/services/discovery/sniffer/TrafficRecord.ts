@@ -100,6 +100,13 @@ export class TrafficRecord {
     return request === null ? {} : this.summarizeEntry(entry, request);
   }
 
+  /** Entry IDs continue, because a ListenSession identifies a write by one. */
+  clearTraffic(): void {
+    this.unreadableRunLength = 0;
+    this.entries = [];
+    [this.slaves, this.ranges, this.writes].forEach((items) => items.clear());
+  }
+
   createSnapshot(): TrafficSnapshot {
     const slaves = new Map<number, ObservedSlave>();
     this.slaves.forEach((slave, slaveId) => slaves.set(slaveId, { ...slave, ranges: [] }));
