@@ -69,7 +69,7 @@ async function captureMonitor(page: Page): Promise<void> {
     page,
     /^Voltage L1, /,
     'Time span: 1 min',
-    'Compare',
+    'Overlay',
     'Voltage L2',
     'Voltage L3',
     'Done',
@@ -124,7 +124,7 @@ async function captureComparison(page: Page): Promise<void> {
   await pressControls(page, 'Compare Supply fan');
   await waitForText(page, /^\d+ differences$/);
   await pressControls(page, /^23 Ramps/, 'Show 23 Ramps');
-  await captureScreen(page, 'compare');
+  await captureScreen(page, 'overlay');
   await pressControls(page, 'Back', 'Back', 'Back');
 }
 

@@ -70,8 +70,8 @@ interface SlaveServices {
 
 /** State of the screens that outlasts their components. */
 interface ScreenServices {
-  /** The Compare choice of each trend. */
-  comparedIds: Store<Map<string, string[]>>;
+  /** The Overlay choice of each trend. */
+  overlaidIds: Store<Map<string, string[]>>;
   /** The ID of the quick message that was created last, for a Quick tab that mounts later. */
   newQuickMessageId: Store<string | null>;
   reportForm: Store<ReportForm>;
@@ -142,7 +142,7 @@ function createSlaveServices(base: BaseServices, readingFeed: ReadingFeed): Slav
 
 function createScreenServices({ clock }: BaseServices): ScreenServices {
   return {
-    comparedIds: new Store(new Map<string, string[]>()),
+    overlaidIds: new Store(new Map<string, string[]>()),
     newQuickMessageId: new Store<string | null>(null),
     reportForm: new Store(EMPTY_REPORT_FORM),
     doubleTapFilter: new DoubleTapFilter(clock),

@@ -54,9 +54,9 @@ it('lists the worst slave first in Link statistics', async () => {
   expect(screen.getAllByText(/^Slave \d+$/)[0]).toHaveTextContent('Slave 7');
 });
 
-it('compares at most eight lines', async () => {
+it('overlays at most eight lines', async () => {
   await startSensorBus();
-  await pressControls(/^Slave 1: Humidity, /, 'Compare');
+  await pressControls(/^Slave 1: Humidity, /, 'Overlay');
 
   await pressControls(...[2, 3, 4, 5, 6, 7, 8].map((slaveId) => `Slave ${slaveId}: Humidity`));
 

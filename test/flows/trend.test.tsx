@@ -36,7 +36,7 @@ describe('a trend of 25.3 and then two readings of 20.0', () => {
   });
 });
 
-describe('Compare', () => {
+describe('Overlay', () => {
   let shareSheet, chart;
 
   beforeEach(async () => {
@@ -46,7 +46,7 @@ describe('Compare', () => {
     await runAction(() =>
       fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 380, height: 300 } } }),
     );
-    await pressControl('Compare');
+    await pressControl('Overlay');
   });
 
   it('offers no register of another unit', () => {
@@ -61,7 +61,7 @@ describe('Compare', () => {
   });
 
   it('keeps the selection after Back', async () => {
-    await pressControls('Return', 'Done', 'Back', /^Temperature, /, 'Compare');
+    await pressControls('Return', 'Done', 'Back', /^Temperature, /, 'Overlay');
 
     expect(getControl('Return')).toBeChecked();
   });

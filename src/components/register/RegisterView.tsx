@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { seriesColors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import { useComparison } from '../../hooks/useComparison';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useReading } from '../../hooks/useReading';
 import { useTrend } from '../../hooks/useTrend';
+import { useTrendOverlay } from '../../hooks/useTrendOverlay';
 import { useVisibleRegisters } from '../../hooks/useVisibleRegisters';
 import type { Profile } from '../../models/schema/profile';
 import {
@@ -27,7 +27,7 @@ import { AlarmLimitsDialog } from './AlarmLimitsDialog';
 import { RegisterDetails } from './RegisterDetails';
 import { RegisterSummary } from './RegisterSummary';
 
-const MAX_COMPARED_COUNT = seriesColors.length - 1;
+const MAX_OVERLAID_COUNT = seriesColors.length - 1;
 
 interface Props {
   profile: Profile;
@@ -38,8 +38,8 @@ interface Props {
 export function RegisterView({ profile, register }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const [window, setWindow] = useState(() => selectDefaultWindow(profile.pollMs));
-  const [dialog, setDialog] = useState<'limits' | 'compare' | 'write' | null>(null);
-  const { candidates, registers, setCompared } = useComparison(profile, register);
+  const [dialog, setDialog] = useState<'limits' | 'overlay' | 'write' | null>(null);
+  const { candidates, registers, setOverlaid } = useTrendOverlay(profile, register);
   const isListening = useIsListening(profile.id);
   const entry = useReading(profile, register.id);
   const trend = useTrend(profile.id, registers, window);
@@ -57,7 +57,7 @@ export function RegisterView({ profile, register }: Props): ReactElement {
     });
   }
   if (candidates.length > 0) {
-    actions.push({ label: 'Compare', variant: 'outlined', onPress: () => setDialog('compare') });
+    actions.push({ label: 'Overlay', variant: 'outlined', onPress: () => setDialog('overlay') });
   }
   if (register.isWritable && !isListening) {
     actions.push({ label: 'Write', onPress: () => setDialog('write') });
@@ -84,17 +84,17 @@ export function RegisterView({ profile, register }: Props): ReactElement {
       {!isCompact && actions.length > 0 && <DockedActions actions={actions} />}
       {dialog === 'limits' && <AlarmLimitsDialog {...dialogProps} />}
       {dialog === 'write' && <WriteDialog {...dialogProps} />}
-      {dialog === 'compare' && (
+      {dialog === 'overlay' && (
         <RegisterChoiceDialog
-          title="Compare"
-          hint={`Add up to ${MAX_COMPARED_COUNT} registers with the same unit to the chart.`}
+          title="Overlay"
+          hint={`Add up to ${MAX_OVERLAID_COUNT} registers with the same unit to the chart.`}
           choices={candidates.map((candidate) => ({
             id: candidate.id,
             name: getQualifiedName(candidate, addressNotation),
             isSelected: registers.includes(candidate),
-            onChange: (isSelected) => setCompared(candidate.id, isSelected),
+            onChange: (isSelected) => setOverlaid(candidate.id, isSelected),
           }))}
-          maxSelectedCount={MAX_COMPARED_COUNT}
+          maxSelectedCount={MAX_OVERLAID_COUNT}
           onDismiss={dialogProps.onDismiss}
         />
       )}

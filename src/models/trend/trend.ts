@@ -80,8 +80,8 @@ export function findSameUnitRegisters(
   );
 }
 
-/** Returns the measurements that can share the chart of register. Without a unit, it compares across slaves. */
-export function findComparableRegisters(
+/** Returns the measurements that can share the chart of register. Without a unit, those are its equals on other slaves. */
+export function findOverlayCandidates(
   registers: RegisterDef[],
   register: RegisterDef,
 ): RegisterDef[] {
