@@ -93,6 +93,12 @@ const styles = StyleSheet.create({
   content: { gap: 8 },
   name: { flex: 1, minWidth: '25%' },
   valueBox: { flexShrink: 1, maxWidth: '62%' },
-  value: { fontSize: 16, fontWeight: '700', fontVariant: ['tabular-nums'], textAlign: 'right' },
+  value: {
+    maxWidth: '100%',
+    fontSize: 16,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+    textAlign: 'right',
+  },
   regular: { fontWeight: '400' },
 });
