@@ -1,4 +1,4 @@
-import { groupRows } from '../import/groupRows';
+import { groupByKey } from '../models/lists/itemLists';
 import type { Profile } from '../models/schema/profile';
 import { createTextMatcher } from '../models/text/textSearch';
 import type { LibraryMap } from './library/libraryIndex';
@@ -44,7 +44,7 @@ export function searchDevices(
       .filter((map) => isMatch(getSearchText(map)))
       .map((map) => ({ kind: 'map', map }) as const),
   ];
-  return Array.from(groupRows(choices, getSectionTitle), ([title, sectionChoices]) => ({
+  return Array.from(groupByKey(choices, getSectionTitle), ([title, sectionChoices]) => ({
     title,
     choices: sectionChoices,
   }));

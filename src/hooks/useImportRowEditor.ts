@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getRowId, type ImportedRow } from '../import/importSource';
 import { editRows, findChangedFields } from '../import/review';
 import { createRegister, type RegisterDef } from '../models/schema/register';
+import { useApplyParam } from './useApplyParam';
 import type { ImportPreview } from './useImportPreview';
 import { useRetainedState } from './useRetainedState';
 
@@ -16,17 +17,16 @@ export function useImportRowEditor(
 ): (rows: ImportedRow[]) => void {
   const navigation = useNavigation();
   const [editedRows, setEditedRows] = useRetainedState<ImportedRow[]>('editedRows', []);
-  const [appliedRegister, setAppliedRegister] = useRetainedState('appliedRegister', editedRegister);
-  if (editedRegister && editedRegister !== appliedRegister) {
-    setAppliedRegister(editedRegister);
+
+  useApplyParam('editedRegister', editedRegister, (register) => {
     const [firstRow, ...otherRows] = editedRows;
-    const changes = findChangedFields(firstRow, editedRegister);
+    const changes = findChangedFields(firstRow, register);
     const { label, address, ...sharedChanges } = changes;
     preview.updateReview((review) =>
       editRows(editRows(review, [firstRow], changes), otherRows, sharedChanges),
     );
     preview.selectRows(editedRows, true);
-  }
+  });
 
   return (rows) => {
     setEditedRows(rows);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 
 import { useServices } from '../context/ServicesContext';
@@ -6,7 +7,6 @@ import { getReadingKey } from '../models/monitor/reading';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { getSlaveLocation } from '../services/connection/connectionState';
 import { useAddProfile } from './useAddProfile';
-import { useOpenLibraryMap } from './useOpenLibraryMap';
 import { useOpenTab } from './useOpenTab';
 
 /** Names, stars and alarm limits may differ. */
@@ -29,13 +29,14 @@ function readsSameValues(first: Profile, second: Profile): boolean {
 export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
   const { connection, deviceRecognizer, poller, recordingGuard, savedData } = useServices();
   const addProfile = useAddProfile();
-  const openLibraryMap = useOpenLibraryMap();
+  const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
   return async (candidate) => {
     const { profile } = candidate;
     await deviceRecognizer.stop();
     if (candidate.source === 'library' && profile.registers.length > MAX_PROFILE_REGISTER_COUNT) {
-      openLibraryMap(candidate.map, getSlaveLocation(connection.getState(), profile.slaveId));
+      const location = getSlaveLocation(connection.getState(), profile.slaveId);
+      navigation.navigate('Import', { map: candidate.map, location });
       return;
     }
     const { id } =

@@ -7,6 +7,7 @@ import {
   type RegisterListAction,
   type RegisterListState,
 } from '../reducers/registerListReducer';
+import { useApplyParam } from './useApplyParam';
 import { useRetainedState } from './useRetainedState';
 
 /** Holds the registers of the profile editor, and applies each new editedRegister to them. */
@@ -17,14 +18,12 @@ export function useRegisterList(
   const [list, setList] = useRetainedState('registerList', () =>
     createRegisterListState(initialRegisters),
   );
-  const [appliedRegister, setAppliedRegister] = useRetainedState('appliedRegister', editedRegister);
   const dispatch = useCallback(
     (action: RegisterListAction) => setList((state) => reduceRegisterList(state, action)),
     [setList],
   );
-  if (editedRegister && editedRegister !== appliedRegister) {
-    setAppliedRegister(editedRegister);
-    dispatch({ type: 'save', register: editedRegister });
-  }
+  useApplyParam('editedRegister', editedRegister, (register) =>
+    dispatch({ type: 'save', register }),
+  );
   return [list, dispatch];
 }

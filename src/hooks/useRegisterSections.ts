@@ -39,9 +39,9 @@ export function useRegisterSections(
         .filter(isReadableRegister)
         .map(({ id }) => id)
         .filter((id) => !excludedIds.has(id));
-    const liveIds = new Set(
+    const subsetIds = new Set(
       alarmIds ?? requestedIds ?? failures?.map(({ registerId }) => registerId),
     );
-    return filter ? filterSections(sections, filter, liveIds, addressNotation) : sections;
+    return filter ? filterSections(sections, filter, subsetIds, addressNotation) : sections;
   }, [profile, sections, filter, alarmIds, excludedIds, failures, addressNotation]);
 }

@@ -1,4 +1,4 @@
-import { moveElement, upsertById } from '../models/lists/itemLists';
+import { insertElement, moveElement, upsertById } from '../models/lists/itemLists';
 import { quickMessageSchema, type QuickMessage } from '../models/schema/quickMessage';
 
 type QuickMessagesAction =
@@ -24,11 +24,7 @@ export function reduceQuickMessages(
         upsertById(messages, quickMessageSchema.parse({ ...action.message, order: 0 })),
       );
     case 'insert':
-      return assignOrder([
-        ...messages.slice(0, action.index),
-        action.message,
-        ...messages.slice(action.index),
-      ]);
+      return assignOrder(insertElement(messages, action.index, action.message));
     case 'delete':
       return assignOrder(messages.filter(({ id }) => id !== action.id));
     case 'move':

@@ -1,4 +1,4 @@
-import { moveElement, upsertById } from '../models/lists/itemLists';
+import { insertElement, moveElement, upsertById } from '../models/lists/itemLists';
 import type { RegisterDef } from '../models/schema/register';
 
 /** The registers of the profile editor's draft. */
@@ -43,15 +43,11 @@ function insertRegister(
   register: RegisterDef,
   index: number,
 ): RegisterListState {
-  const state = createRegisterListState([
-    ...registers.slice(0, index),
-    register,
-    ...registers.slice(index),
-  ]);
+  const state = createRegisterListState(insertElement(registers, index, register));
   return { ...state, highlight: { id: register.id } };
 }
 
-function findIndex(registers: RegisterDef[], id: string): number {
+function findRegisterIndex(registers: RegisterDef[], id: string): number {
   return registers.findIndex((register) => register.id === id);
 }
 
@@ -61,7 +57,7 @@ function finishMove(state: RegisterListState, beforeId: string | undefined): Reg
     return { ...state, movingRegister: null };
   }
   const others = registers.filter(({ id }) => id !== movingRegister.id);
-  const index = beforeId === undefined ? others.length : findIndex(others, beforeId);
+  const index = beforeId === undefined ? others.length : findRegisterIndex(others, beforeId);
   return insertRegister(others, movingRegister, index);
 }
 
@@ -76,11 +72,11 @@ export function reduceRegisterList(
     case 'prepareInsertion': {
       const { afterId } = action;
       const insertionIndex =
-        afterId === undefined ? registers.length : findIndex(registers, afterId) + 1;
+        afterId === undefined ? registers.length : findRegisterIndex(registers, afterId) + 1;
       return { ...state, insertionIndex };
     }
     case 'save':
-      return findIndex(registers, action.register.id) === -1
+      return findRegisterIndex(registers, action.register.id) === -1
         ? insertRegister(registers, action.register, state.insertionIndex)
         : { ...state, registers: upsertById(registers, action.register) };
     case 'delete': {
@@ -88,7 +84,7 @@ export function reduceRegisterList(
       return {
         ...state,
         registers: registers.filter(({ id }) => id !== register.id),
-        deletions: [...deletions, { register, index: findIndex(registers, register.id) }],
+        deletions: [...deletions, { register, index: findRegisterIndex(registers, register.id) }],
       };
     }
     case 'undoDeletion': {
@@ -105,7 +101,7 @@ export function reduceRegisterList(
       return { ...state, deletions: [] };
     case 'move': {
       const { id, offset } = action;
-      const movedRegisters = moveElement(registers, findIndex(registers, id), offset);
+      const movedRegisters = moveElement(registers, findRegisterIndex(registers, id), offset);
       return { ...createRegisterListState(movedRegisters), highlight: { id } };
     }
     case 'startMove':

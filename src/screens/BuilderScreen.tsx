@@ -11,6 +11,7 @@ import { DiscoveryTools } from '../components/discovery/DiscoveryTools';
 import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
+import { useApplyParam } from '../hooks/useApplyParam';
 import { useRetainedState } from '../hooks/useRetainedState';
 import type { ModbusRequest } from '../modbus/pdu/request';
 import {
@@ -27,16 +28,9 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
   const { builderSender } = useServices();
   const { allowReservedSlaveIds } = useSettings();
   const [draft, setDraft] = useRetainedState('draft', DEFAULT_REQUEST_DRAFT);
-  const [appliedParams, setAppliedParams] = useRetainedState<typeof params>(
-    'appliedParams',
-    undefined,
-  );
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
-    setDraft(createRequestDraft(params.request));
-  }
+  useApplyParam('request', params, ({ request }) => setDraft(createRequestDraft(request)));
   // A long response would keep the newly filled form off the screen.
-  useEffect(() => builderSender.clearOutcome(), [builderSender, appliedParams]);
+  useEffect(() => builderSender.clearOutcome(), [builderSender, params]);
   const { request, errors } = useMemo(
     () => parseRequestDraft(draft, allowReservedSlaveIds),
     [draft, allowReservedSlaveIds],

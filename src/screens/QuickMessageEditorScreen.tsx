@@ -24,9 +24,9 @@ import {
   type FirstStep,
 } from '../models/quick/quickMessageDraft';
 
-/** Without messageId it creates a message. */
 const MAX_SUGGESTED_NAME_LENGTH = 24;
 
+/** Without messageId, the screen creates a message. */
 type Props = StaticScreenProps<Partial<{ messageId: string } & FirstStep> | undefined>;
 
 export function QuickMessageEditorScreen({ route: { params } }: Props): ReactElement {

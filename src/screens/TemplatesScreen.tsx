@@ -1,11 +1,10 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
 import { AddDeviceDialog, type DeviceSource } from '../components/templates/AddDeviceDialog';
 import { DevicePicker } from '../components/templates/DevicePicker';
 import type { DeviceChoice } from '../devices/deviceSearch';
-import { useOpenLibraryMap } from '../hooks/useOpenLibraryMap';
 import { useOpenTab } from '../hooks/useOpenTab';
 import type { BusLocation } from '../models/profiles/busLocation';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
@@ -15,7 +14,7 @@ type Props = StaticScreenProps<{ location?: BusLocation; query?: string } | unde
 
 export function TemplatesScreen({ route }: Props): ReactElement {
   const { location, query } = route.params ?? {};
-  const openLibraryMap = useOpenLibraryMap();
+  const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
   const [source, setSource] = useState<DeviceSource | null>(null);
 
@@ -26,7 +25,7 @@ export function TemplatesScreen({ route }: Props): ReactElement {
 
   function handlePick(choice: DeviceChoice): void {
     if (choice.kind === 'map') {
-      openLibraryMap(choice.map, location);
+      navigation.navigate('Import', { map: choice.map, location });
     } else if (choice.kind === 'template') {
       setSource({ profile: choice.template.profile, template: choice.template });
     } else if (readsAllFoundSlaves(choice.profile)) {

@@ -12,6 +12,7 @@ import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../model
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';
 import { formatCount } from '../../models/text/countText';
 import { describeAffectedData } from '../../models/text/describeDataProblems';
+import { formatList } from '../../models/text/describeRequest';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -24,9 +25,8 @@ function describeAdditions(items: { name: string }[], noun: string): string {
   if (items.length === 0) {
     return `Adds no ${noun}s.`;
   }
-  const names = items.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
-  const suffix = items.length > names.length ? ` and ${items.length - names.length} more` : '';
-  return `Adds ${formatCount(items.length, noun)}: ${names.join(', ')}${suffix}.`;
+  const names = items.map(({ name }) => name);
+  return `Adds ${formatCount(items.length, noun)}: ${formatList(names, MAX_LISTED_NAME_COUNT)}.`;
 }
 
 interface Props {

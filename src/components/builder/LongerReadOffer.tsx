@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
-import { describeOutcome } from '../../models/text/describeResult';
+import { describeFailedRead } from '../../models/monitor/describeWrite';
 import type { ValueBlock } from '../../models/values/valueBlock';
 import { AppButton } from '../common/AppButton';
 import { FieldError } from '../form/FieldError';
@@ -36,8 +36,7 @@ export function LongerReadOffer({ block, onRead }: Props): ReactElement | null {
     if (result.status === 'ok') {
       onRead({ ...block, values: result.data });
     } else {
-      const { title, advice } = describeOutcome(result);
-      setError(`${title}. ${advice}`);
+      setError(describeFailedRead(result));
     }
   }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { BOOTLOADER_BAUD_RATE } from '../../models/connection/usbDevice';
+import { sortDistinctNumbers } from '../../models/lists/numberLists';
 import {
   BAUD_RATE_RANGE,
   STANDARD_BAUD_RATES,
@@ -29,9 +30,7 @@ const STOP_BITS_OPTIONS: Option<SerialConfig['stopBits']>[] = [
 ];
 
 function getBaudRateOptions(currentBaudRate: number): Option<number | 'other'>[] {
-  const baudRates = [...new Set([...STANDARD_BAUD_RATES, currentBaudRate])].sort(
-    (first, second) => first - second,
-  );
+  const baudRates = sortDistinctNumbers([...STANDARD_BAUD_RATES, currentBaudRate]);
   return [
     ...baudRates.map((value) => ({ value, label: String(value) })),
     { value: 'other', label: 'Other…' },

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnectActions } from '../../hooks/useConnectActions';
 import { useConnection } from '../../hooks/useConnection';
-import { useUsbDevices } from '../../hooks/useUsbDevices';
+import { useStore } from '../../hooks/useStore';
 import { getDeviceSettings } from '../../models/connection/deviceSettings';
 import { formatUsbId, getUsbDeviceName, type UsbDevice } from '../../models/connection/usbDevice';
 import { formatBusConfig } from '../../models/schema/serialConfig';
@@ -13,6 +14,13 @@ import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SerialSettingsSection } from './SerialSettingsSection';
+
+/** Returns the attached USB devices. It lists them again on mount, and renders on each attach or detach. */
+function useUsbDevices(): UsbDevice[] {
+  const { usbDevices } = useServices().connection;
+  useEffect(() => void usbDevices.refreshDevices(), [usbDevices]);
+  return useStore(usbDevices);
+}
 
 export function UsbPanel({
   onConnectAttempt,

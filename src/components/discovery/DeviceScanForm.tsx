@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
 import { formatBusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
 import type { DeviceScanOptions } from '../../services/discovery/deviceScan/deviceScanState';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
@@ -13,11 +14,11 @@ interface Props {
 }
 
 export function DeviceScanForm({ options, onChange }: Props): ReactElement {
-  const { transport, config, framing } = useConnection();
-  const isBle = transport === 'ble';
+  const connection = useConnection();
+  const isBle = connection.transport === 'ble';
   const usbHint = options.searchesSettings
     ? 'RTU and ASCII up to 115200 baud, likeliest first'
-    : `Off: only ${formatBusConfig({ ...config, framing })}`;
+    : `Off: only ${formatBusConfig(getBusConfig(connection))}`;
   return (
     <Section
       icon="radar"

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { groupByKey } from '../../models/lists/itemLists';
 import { formatCount } from '../../models/text/countText';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
@@ -9,7 +10,7 @@ import { RowGroup } from '../form/RowGroup';
 import { formatDeviceConfig, FoundDeviceDialog } from './FoundDeviceDialog';
 import { MonitorAllButton } from './MonitorAllButton';
 
-function describeSlave([device, ...others]: FoundDevice[]): string[] {
+function listDeviceDetails([device, ...others]: FoundDevice[]): string[] {
   const summary = `${formatDeviceConfig(device)} · ${device.responseTimeMs} ms`;
   return others.length > 0
     ? [summary, `Also answers at ${formatCount(others.length, 'other baud rate')}`]
@@ -19,26 +20,23 @@ function describeSlave([device, ...others]: FoundDevice[]): string[] {
 /** One row per slave ID, in the order found, so that no row moves during a tap. */
 export function FoundDeviceList({ devices }: { devices: FoundDevice[] }): ReactElement {
   const [selectedDevices, setSelectedDevices] = useState<FoundDevice[] | null>(null);
-  const slaveIds = [...new Set(devices.map(({ slaveId }) => slaveId))];
+  const devicesBySlaveId = groupByKey(devices, ({ slaveId }) => slaveId);
   return (
     <View style={styles.list}>
-      <CountedHeading title="Devices found" count={slaveIds.length}>
+      <CountedHeading title="Devices found" count={devicesBySlaveId.size}>
         <MonitorAllButton devices={devices} />
       </CountedHeading>
-      {slaveIds.length > 0 && (
+      {devicesBySlaveId.size > 0 && (
         <RowGroup>
-          {slaveIds.map((slaveId) => {
-            const slaveDevices = devices.filter((device) => device.slaveId === slaveId);
-            return (
-              <LinkRow
-                key={slaveId}
-                icon="chip"
-                title={`Slave ${slaveId}`}
-                details={describeSlave(slaveDevices)}
-                onPress={() => setSelectedDevices(slaveDevices)}
-              />
-            );
-          })}
+          {Array.from(devicesBySlaveId, ([slaveId, slaveDevices]) => (
+            <LinkRow
+              key={slaveId}
+              icon="chip"
+              title={`Slave ${slaveId}`}
+              details={listDeviceDetails(slaveDevices)}
+              onPress={() => setSelectedDevices(slaveDevices)}
+            />
+          ))}
         </RowGroup>
       )}
       {selectedDevices && (

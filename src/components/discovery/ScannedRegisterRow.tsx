@@ -6,6 +6,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { decodeValue } from '../../modbus/values/values';
+import { formatWords } from '../../models/builder/responseValues';
 import {
   formatRowValue,
   getPreviousWords,
@@ -15,7 +16,6 @@ import {
 import type { MatchFormat } from '../../models/discovery/valueSearch';
 import { formatAddress } from '../../models/text/address';
 import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText';
-import { formatHexNumber } from '../../models/text/hex';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { cardSurface } from '../common/cardStyles';
@@ -38,8 +38,7 @@ function describeFormat(format: MatchFormat): string {
 function describeWords(row: ScanRow): string {
   const words = getRowWords(row);
   const signedValue = row.format ? 0 : Number(decodeValue(words, 'int16', 'AB_CD'));
-  const hexText = words.map((word) => formatHexNumber(word, 4)).join(' ');
-  return `${signedValue < 0 ? `${signedValue} · ` : ''}0x${hexText}`;
+  return `${signedValue < 0 ? `${signedValue} · ` : ''}0x${formatWords(words)}`;
 }
 
 function isRowStale({ registers }: ScanRow): boolean {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { formatBusConfig } from '../../models/schema/serialConfig';
+import { getBusConfig } from '../../services/connection/connectionState';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { Banner } from '../common/Banner';
 
@@ -20,12 +21,12 @@ export function DetectionBanner({
   onDetect,
 }: Props): ReactElement | null {
   const { sniffer } = useServices();
-  const { transport, config, framing } = useConnection();
+  const connection = useConnection();
   if (status === 'detecting') {
     return (
       <Banner
         severity="info"
-        title={`Trying ${formatBusConfig({ ...config, framing })}`}
+        title={`Trying ${formatBusConfig(getBusConfig(connection))}`}
         message="Each setting waits for traffic. Nothing is sent."
         actions={[{ label: 'Cancel', onPress: () => sniffer.cancelDetection() }]}
       />
@@ -34,7 +35,7 @@ export function DetectionBanner({
   if (status === 'stopped' || unreadableRunLength < MIN_UNREADABLE_RUN_LENGTH) {
     return null;
   }
-  const isUsb = transport === 'usb';
+  const isUsb = connection.transport === 'usb';
   return (
     <Banner
       severity="warning"

@@ -12,7 +12,6 @@ import {
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
-import { ActAsDeviceButton } from '../slave/ActAsDeviceButton';
 
 interface Props {
   slave: ObservedSlave;
@@ -54,7 +53,15 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
           onPress={() => listenInMonitor(profile.id)}
         />
       )}
-      <ActAsDeviceButton slave={slave} />
+      {isUnansweredSlave(slave) && (
+        <AppButton
+          variant="outlined"
+          icon="reply"
+          label="Act as this device"
+          accessibilityLabel={`Act as this device, slave ${slaveId}`}
+          onPress={() => navigation.navigate('SlavePicker', { slaveId })}
+        />
+      )}
     </>
   );
 }

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
-import type { MonitorItem } from '../../models/monitor/monitorItems';
+import { getListedName, type MonitorItem } from '../../models/monitor/monitorItems';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { getNameWithSlave, getRegisterName } from '../../models/values/registerDisplay';
 import { CountedHeading } from '../common/CountedHeading';
 import { ReadingCard } from './ReadingCard';
 import { TableHeader, TableRow, TableTitle } from './SlaveTableRows';
@@ -37,10 +36,6 @@ export function ReadingListItem({
   onChooseColumns,
 }: Props): ReactElement {
   const { addressNotation } = useSettings();
-  const getName = (register: RegisterDef, hasMixedSlaves: boolean): string =>
-    hasMixedSlaves
-      ? getNameWithSlave(profile, register, addressNotation)
-      : getRegisterName(register, addressNotation);
 
   switch (item.type) {
     case 'heading':
@@ -51,7 +46,7 @@ export function ReadingListItem({
       );
     case 'row': {
       const [register] = item.registers;
-      const name = getName(register, item.hasMixedSlaves);
+      const name = getListedName(profile, register, item, addressNotation);
       return <ReadingRow profile={profile} register={register} name={name} onOpen={onOpen} />;
     }
     case 'cards':
@@ -63,7 +58,7 @@ export function ReadingListItem({
                 <ReadingCard
                   profile={profile}
                   register={item.registers[index]}
-                  name={getName(item.registers[index], item.hasMixedSlaves)}
+                  name={getListedName(profile, item.registers[index], item, addressNotation)}
                   onOpen={onOpen}
                   onWrite={onWrite}
                 />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useCurrentSample } from '../../hooks/useCurrentSample';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
@@ -8,7 +8,6 @@ import { isSentWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import {
-  getBitChoices,
   getInitialValueText,
   HEX_PREFIX,
   needsReadBeforeWrite,
@@ -16,7 +15,7 @@ import {
 } from '../../models/values/writeInput';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
-import { Select } from '../form/Select';
+import { BitSelect } from './BitSelect';
 import { WriteSummary, type WriteSamples } from './WriteSummary';
 import { WriteValueField } from './WriteValueField';
 
@@ -28,8 +27,7 @@ interface Props {
 
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const disabledReason = useSendDisabledReason();
-  const bitChoices = useMemo(() => getBitChoices(register), [register]);
-  // The register itself, or one of its labelled bits.
+  // The target is register itself, or one of its labelled bits.
   const [target, setTarget] = useState(register);
   const [samplesAtSend, setSamplesAtSend] = useState<WriteSamples | null>(null);
   const isEditing = samplesAtSend === null;
@@ -47,10 +45,8 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
   const previewSamples = samplesAtSend ?? { oldSample: sample ?? null, staleEpochMs, newSample };
 
   function changeTarget(newTarget: RegisterDef): void {
-    if (newTarget !== target) {
-      setTarget(newTarget);
-      setText(getInitialValueText(newTarget, sample));
-    }
+    setTarget(newTarget);
+    setText(getInitialValueText(newTarget, sample));
   }
 
   function handleWrite(): void {
@@ -75,11 +71,11 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
       onDismiss={onDismiss}
       summary={<WriteSummary profile={profile} register={target} samples={samples} />}
     >
-      {isEditing && bitChoices.length > 0 && (
-        <Select
+      {isEditing && (
+        <BitSelect
           label="Part to write"
+          register={register}
           value={target}
-          options={[{ value: register, label: 'All bits' }, ...bitChoices]}
           onChange={changeTarget}
         />
       )}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { moveElement } from '../../models/lists/itemLists';
+import { insertElement, moveElement } from '../../models/lists/itemLists';
 import { MAX_STEP_COUNT, STEP_LIMIT_MESSAGE } from '../../models/quick/messageLimits';
 import {
   createNextStepDraft,
@@ -29,7 +29,7 @@ export function StepList({ kind, steps, onChange }: Props): ReactElement {
   const isFull = steps.length >= MAX_STEP_COUNT;
 
   function insertStep(index: number, step: StepDraft): void {
-    onChange([...steps.slice(0, index), step, ...steps.slice(index)]);
+    onChange(insertElement(steps, index, step));
     setExpandedKey(step.key);
   }
 

@@ -5,7 +5,6 @@ import { useServices } from '../../context/ServicesContext';
 import { useFileRead, type FileRead } from '../../hooks/useFileRead';
 import type { RecordingColumn, TimeSpan } from '../../models/recording/recordingSummary';
 import type { Trend } from '../../models/trend/trend';
-import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
 import type { FileInfo } from '../../platform/FileStore';
 import { readColumnTrend } from '../../services/recording/readRecording';
 import { AppText } from '../common/AppText';
@@ -13,10 +12,9 @@ import { cardSurface, cardStyles } from '../common/cardStyles';
 import { StatTiles } from '../common/StatTiles';
 import { SelectBox } from '../form/Select';
 import { TrendChart } from '../trend/TrendChart';
+import { createTrendStats } from '../trend/trendStats';
 import { ColumnDialog } from './ColumnDialog';
 import { ReadProgress } from './ReadProgress';
-
-const STATISTIC_LABELS = ['Minimum', 'Average', 'Maximum'];
 
 interface Props {
   file: FileInfo;
@@ -58,9 +56,7 @@ export function ColumnChartCard({
     ),
   );
   const series = read.status === 'finished' ? read.result.series[0] : null;
-  const statisticTexts = series?.buckets.length
-    ? formatStatistics(series.register, summarizeBuckets(series.buckets))
-    : [];
+
   return (
     <View style={styles.group}>
       <View style={styles.card}>
@@ -73,12 +69,7 @@ export function ColumnChartCard({
           <ChartBody read={read} />
         </View>
       </View>
-      <StatTiles
-        stats={STATISTIC_LABELS.map((label, index) => ({
-          label,
-          value: statisticTexts.at(index) ?? '--',
-        }))}
-      />
+      <StatTiles stats={createTrendStats(series)} />
       {isDialogOpen && (
         <ColumnDialog
           columns={columns}

@@ -14,6 +14,7 @@ import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { AddressNotation } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
+import { formatList } from '../../models/text/describeRequest';
 import { findSameUnitRegisters } from '../../models/trend/trend';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { AppDialog } from '../common/AppDialog';
@@ -30,12 +31,9 @@ interface Props {
   onDismiss: () => void;
 }
 
-function listNames(registers: RegisterDef[], notation: AddressNotation): string {
-  const names = registers
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map((register) => getQualifiedName(register, notation));
-  const omittedCount = registers.length - names.length;
-  return names.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+function formatRegisterNames(registers: RegisterDef[], notation: AddressNotation): string {
+  const names = registers.map((register) => getQualifiedName(register, notation));
+  return formatList(names, MAX_LISTED_NAME_COUNT);
 }
 
 function describeChange(
@@ -46,7 +44,7 @@ function describeChange(
   const newText = isValid
     ? (describeAlarmLimits(result) ?? 'no limits')
     : 'the high limit would be below the low limit';
-  return `${listNames(registers, notation)}: ${oldText} → ${newText}`;
+  return `${formatRegisterNames(registers, notation)}: ${oldText} → ${newText}`;
 }
 
 export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): ReactElement {
@@ -100,7 +98,7 @@ export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): Reac
         {otherRegisters.length > 0 && (
           <SwitchRow
             label={`Also for ${formatCount(otherRegisters.length, 'other register')}`}
-            hint={includesOthers ? undefined : listNames(otherRegisters, addressNotation)}
+            hint={includesOthers ? undefined : formatRegisterNames(otherRegisters, addressNotation)}
             value={includesOthers}
             onChange={setIncludesOthers}
           />

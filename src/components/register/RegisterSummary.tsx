@@ -7,7 +7,6 @@ import { getLastGoodReading } from '../../models/monitor/reading';
 import { getFailureAdvice } from '../../models/monitor/readingProblems';
 import type { RegisterDef } from '../../models/schema/register';
 import type { TrendBucket } from '../../models/trend/trend';
-import { formatStatistics, summarizeBuckets } from '../../models/trend/trendStatistics';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { applyExponent } from '../../models/values/registerSample';
 import { AppText } from '../common/AppText';
@@ -17,6 +16,7 @@ import { StatTiles, type Stat } from '../common/StatTiles';
 import { StatusLabel } from '../common/StatusLabel';
 import { getReadingDisplay } from '../monitor/readingDisplay';
 import { ReadingValue } from '../monitor/ReadingValue';
+import { createTrendStats } from '../trend/trendStats';
 
 /** The header of the narrowest phone cuts off a longer title, so the card repeats it in full. */
 const MAX_TITLE_LENGTH = 16;
@@ -33,12 +33,10 @@ interface Props {
 function createStats(register: RegisterDef, entry: ReadingEntry, buckets: TrendBucket[]): Stat[] {
   // The latest exponent gives the statistics the decimals of the current value.
   const goodReading = getLastGoodReading(entry.reading);
-  const format = goodReading ? applyExponent(register, goodReading) : register;
-  const texts = buckets.length > 0 ? formatStatistics(format, summarizeBuckets(buckets)) : [];
-  return ['Minimum', 'Average', 'Maximum'].map((label, index) => ({
-    label,
-    value: texts[index] ?? '--',
-  }));
+  return createTrendStats({
+    register: goodReading ? applyExponent(register, goodReading) : register,
+    buckets,
+  });
 }
 
 /** The current value, what to try if it fails, and the statistics of its trend. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { toggleKeys } from '../../models/commissioning/comparisonRows';
+import { toggleKeys } from '../../models/lists/itemLists';
 import { describeWriteChange, describeWriteOrigin } from '../../models/report/describeReport';
 import { countWrites } from '../../models/report/writeHistory';
 import { labelWriteRecord } from '../../models/report/writeRecord';

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -10,11 +10,11 @@ import type { RegisterDef } from '../../models/schema/register';
 import { planValueChange, removeWriteLimits } from '../../models/slave/valueChange';
 import { describeAddress } from '../../models/text/address';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
-import { getBitChoices, getInitialValueText, HEX_PREFIX } from '../../models/values/writeInput';
+import { getInitialValueText, HEX_PREFIX } from '../../models/values/writeInput';
 import { AppDialog } from '../common/AppDialog';
 import { PropertyList } from '../common/PropertyList';
 import { FieldError } from '../form/FieldError';
-import { Select } from '../form/Select';
+import { BitSelect } from '../monitor/BitSelect';
 import { WriteValueField } from '../monitor/WriteValueField';
 
 interface TextFieldProps {
@@ -58,18 +58,15 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
   const { slaveValueStore } = useServices();
   const { addressNotation } = useSettings();
   const sample = useSlaveSample(profile, register);
-  const bitChoices = useMemo(() => getBitChoices(register), [register]);
-  // The register itself, or one of its labelled bits.
+  // The target is register itself, or one of its labelled bits.
   const [target, setTarget] = useState(register);
   const [text, setText] = useState(() => getInitialValueText(register, sample));
   const changes = planValueChange(slaveValueStore.openMemory(profile), target, text);
   const error = text === '' || text === HEX_PREFIX ? undefined : changes.error;
 
   function changeTarget(newTarget: RegisterDef): void {
-    if (newTarget !== target) {
-      setTarget(newTarget);
-      setText(getInitialValueText(newTarget, sample));
-    }
+    setTarget(newTarget);
+    setText(getInitialValueText(newTarget, sample));
   }
 
   function setValue(): void {
@@ -94,14 +91,7 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
       onDismiss={onDismiss}
       summary={<PropertyList properties={properties} />}
     >
-      {bitChoices.length > 0 && (
-        <Select
-          label="Part to set"
-          value={target}
-          options={[{ value: register, label: 'All bits' }, ...bitChoices]}
-          onChange={changeTarget}
-        />
-      )}
+      <BitSelect label="Part to set" register={register} value={target} onChange={changeTarget} />
       {register.dataType === 'string' ? (
         <TextValueField error={error} onChangeText={setText} />
       ) : (

@@ -5,7 +5,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useSlaveSample } from '../../hooks/useSlaveSample';
-import { createSectionItems, type MonitorItem } from '../../models/monitor/monitorItems';
+import {
+  createSectionItems,
+  getListedName,
+  type MonitorItem,
+} from '../../models/monitor/monitorItems';
 import {
   createSections,
   EMPTY_REGISTER_FILTER,
@@ -13,12 +17,7 @@ import {
 } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import {
-  formatValueWithUnit,
-  getNameWithSlave,
-  getRegisterName,
-  getValueDisplay,
-} from '../../models/values/registerDisplay';
+import { formatValueWithUnit, getValueDisplay } from '../../models/values/registerDisplay';
 import { CountedHeading } from '../common/CountedHeading';
 import { EmptyState } from '../common/EmptyState';
 import { ValueRow, type ReadingProps } from '../monitor/ValueRow';
@@ -63,9 +62,7 @@ export function SlaveValueList({
   function renderItem({ item }: { item: MonitorItem }): ReactElement | null {
     if (item.type === 'row') {
       const [register] = item.registers;
-      const name = item.hasMixedSlaves
-        ? getNameWithSlave(profile, register, addressNotation)
-        : getRegisterName(register, addressNotation);
+      const name = getListedName(profile, register, item, addressNotation);
       return (
         <SlaveValueRow
           profile={profile}

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { DeviceChoice } from '../../devices/deviceSearch';
 import type { LibraryMap } from '../../devices/library/libraryIndex';
 import type { Template } from '../../devices/templates';
+import { formatList } from '../../models/text/describeRequest';
 import type { IconName } from '../common/AppIcon';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';
@@ -31,9 +32,7 @@ export const MAP_STATUS_LABELS: Record<LibraryMap['status'], StatusLabelProps> =
 /** Returns the models that the map's name does not state, or null if there is none. */
 function getModelsLabel({ name, models }: LibraryMap): StatusLabelProps | null {
   const otherModels = models.filter((model) => !name.includes(model));
-  const omittedCount = otherModels.length - MAX_LISTED_MODEL_COUNT;
-  const list = otherModels.slice(0, MAX_LISTED_MODEL_COUNT).join(', ');
-  const text = omittedCount > 0 ? `${list} and ${omittedCount} more` : list;
+  const text = formatList(otherModels, MAX_LISTED_MODEL_COUNT);
   return text ? { icon: 'tag-outline', text } : null;
 }
 

@@ -1,3 +1,4 @@
+import { groupByKey } from '../lists/itemLists';
 import type { Comparison, Difference, SkippedRegister } from './comparison';
 
 /** With more differences than this, the groups start closed. */
@@ -15,12 +16,11 @@ export function createComparisonRows(
   { differences, skippedRegisters }: Comparison,
   toggledKeys: ReadonlySet<string>,
 ): ComparisonRow[] {
-  const names = [...new Set(differences.map(({ register }) => register.group))];
-  const startsOpen = names.length === 1 || differences.length <= MAX_OPEN_DIFFERENCE_COUNT;
+  const groups = groupByKey(differences, ({ register }) => register.group);
+  const startsOpen = groups.size === 1 || differences.length <= MAX_OPEN_DIFFERENCE_COUNT;
   const rows: ComparisonRow[] = [];
-  for (const name of names) {
+  for (const [name, members] of groups) {
     const key = `group:${name}`;
-    const members = differences.filter(({ register }) => register.group === name);
     const isOpen = startsOpen !== toggledKeys.has(key);
     rows.push({ key, kind: 'group', name: name || 'No group', differences: members, isOpen });
     for (const difference of isOpen ? members : []) {
@@ -36,15 +36,7 @@ export function createComparisonRows(
   return rows;
 }
 
-/** Returns the IDs that ticking a group of these differences selects. */
+/** Returns the register IDs that the checkbox of a group of differences selects. */
 export function listGroupSelection(differences: Difference[]): string[] {
   return differences.filter((item) => !item.isSelectedAlone).map(({ register }) => register.id);
-}
-
-/** Returns set without keys if it has all of them, and otherwise with them. */
-export function toggleKeys<Key>(set: ReadonlySet<Key>, keys: Key[]): Set<Key> {
-  const result = new Set(set);
-  const hasAll = keys.every((key) => set.has(key));
-  keys.forEach((key) => (hasAll ? result.delete(key) : result.add(key)));
-  return result;
 }

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../lists/itemLists';
 import type { DeviceLink, LinkRole } from '../schema/linkChange';
 import { formatBusConfig, isSameBusConfig, type BusConfig } from '../schema/serialConfig';
 
@@ -33,9 +34,7 @@ export function describeDeviceLink(link: DeviceLink, isOverBle: boolean): string
 }
 
 export function removeRepeatedLinks(links: DeviceLink[]): DeviceLink[] {
-  return links.filter(
-    (link, index) => links.findIndex((other) => isSameLink(link, other)) === index,
-  );
+  return removeDuplicates(links, isSameLink);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { BOOTLOADER_BAUD_RATE, isCdcBoard, type UsbDevice } from '../connection/usbDevice';
+import { removeDuplicates } from '../lists/itemLists';
 import { isSameBusConfig, type BusConfig } from '../schema/serialConfig';
 
 function createConfigs(parity: BusConfig['parity'], baudRates: number[]): BusConfig[] {
@@ -50,10 +51,7 @@ export function isCommonAsciiConfig({ framing, baudRate }: BusConfig): boolean {
 
 /** Returns the settings to try on usbDevice: currentConfig, then the likeliest first. */
 export function listSearchConfigs(currentConfig: BusConfig, usbDevice: UsbDevice): BusConfig[] {
-  const configs = [currentConfig, ...SEARCH_CONFIGS];
-  return configs.filter(
-    (config, index) =>
-      configs.findIndex((other) => isSameBusConfig(other, config)) === index &&
-      !(config.baudRate === BOOTLOADER_BAUD_RATE && isCdcBoard(usbDevice)),
+  return removeDuplicates([currentConfig, ...SEARCH_CONFIGS], isSameBusConfig).filter(
+    ({ baudRate }) => baudRate !== BOOTLOADER_BAUD_RATE || !isCdcBoard(usbDevice),
   );
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '../lists/itemLists';
 import { isNumericRegister, registerSchema, type RegisterDef } from '../schema/register';
 import { isCompleteReading, type RegisterReading } from './reading';
 
@@ -65,22 +66,14 @@ export function selectCopiedLimits(
   };
 }
 
-/** Returns what limits would make of targets, once for each pair of limits that they have now. */
+/** Returns the result of applying limits to targets, which are grouped by their present limits. */
 export function previewCopiedLimits(
   targets: RegisterDef[],
   limits: Partial<AlarmLimits>,
 ): LimitsChange[] {
-  const changes = new Map<string, LimitsChange>();
-  for (const register of targets) {
-    const key = `${register.alarmLow}:${register.alarmHigh}`;
-    const result = { ...register, ...limits };
-    const change = changes.get(key) ?? {
-      registers: [],
-      result,
-      isValid: registerSchema.safeParse(result).success,
-    };
-    change.registers.push(register);
-    changes.set(key, change);
-  }
-  return [...changes.values()];
+  const groups = groupByKey(targets, ({ alarmLow, alarmHigh }) => `${alarmLow}:${alarmHigh}`);
+  return Array.from(groups.values(), (registers) => {
+    const result = { ...registers[0], ...limits };
+    return { registers, result, isValid: registerSchema.safeParse(result).success };
+  });
 }

@@ -1,6 +1,8 @@
 import { splitIntoChunks } from '../lists/itemLists';
 import type { MonitorLayout, Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
+import type { AddressNotation } from '../text/address';
+import { getNameWithSlave, getRegisterName } from '../values/registerDisplay';
 import type { RegisterSection } from './registerSections';
 import { selectColumns, type SlaveTable } from './slaveTables';
 
@@ -62,4 +64,16 @@ export function createTableItems(tables: SlaveTable[], maxColumnCount: number): 
     const key = `tableTitle:${tableIndex}`;
     return [{ key, type: 'tableTitle', tableIndex, slaveIds }, ...blockItems];
   });
+}
+
+/** Returns the name of a register in a card or a row. */
+export function getListedName(
+  profile: Profile,
+  register: RegisterDef,
+  { hasMixedSlaves }: Pick<RegisterSection, 'hasMixedSlaves'>,
+  notation: AddressNotation,
+): string {
+  return hasMixedSlaves
+    ? getNameWithSlave(profile, register, notation)
+    : getRegisterName(register, notation);
 }

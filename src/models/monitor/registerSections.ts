@@ -1,3 +1,4 @@
+import { groupByKey } from '../lists/itemLists';
 import { createRegisterMatcher } from '../profiles/registerSearch';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
@@ -32,14 +33,8 @@ export function listGroups({ registers }: Profile): string[] {
 }
 
 function splitByGroup(registers: RegisterDef[]): Map<string, RegisterDef[]> {
-  const groups = new Map<string, RegisterDef[]>();
-  for (const register of registers) {
-    const name = registers.length >= MIN_GROUPED_REGISTER_COUNT ? register.group : '';
-    const group = groups.get(name) ?? [];
-    group.push(register);
-    groups.set(name, group);
-  }
-  return groups;
+  const isGrouped = registers.length >= MIN_GROUPED_REGISTER_COUNT;
+  return groupByKey(registers, ({ group }) => (isGrouped ? group : ''));
 }
 
 /** Puts each register in one section: the starred ones first, and the others by slave and group. */
@@ -61,16 +56,16 @@ export function createSections(profile: Profile): RegisterSection[] {
     : sections;
 }
 
-/** liveIds has the registers that are in alarm or failing, whichever of the two filter asks for. */
+/** subsetIds lists the members of the subsets that depend on readings: alarm, failing and requested. */
 export function filterSections(
   sections: RegisterSection[],
   { query, group, subset }: RegisterFilter,
-  liveIds: ReadonlySet<string>,
+  subsetIds: ReadonlySet<string>,
   notation: AddressNotation,
 ): RegisterSection[] {
   const matchesQuery = createRegisterMatcher(query, notation);
   const isInSubset = ({ id, isStarred }: RegisterDef): boolean =>
-    subset === 'starred' ? isStarred : liveIds.has(id);
+    subset === 'starred' ? isStarred : subsetIds.has(id);
   const matchesFilter = (register: RegisterDef): boolean =>
     (group === null || register.group === group) &&
     (subset === null || isInSubset(register)) &&

@@ -13,8 +13,7 @@ interface Row {
 
 /**
  * Derives events for a recording that has none stored, such as one of format 1. A slave has an outage
- * while
- * all its cells are empty. The recorder of format 1 paused only in the background.
+ * while all its cells are empty. The recorder of format 1 paused only in the background.
  */
 export class RowEventDetector {
   private readonly eventList: EventList;

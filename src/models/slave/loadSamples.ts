@@ -1,6 +1,8 @@
 import { Big } from 'big.js';
 
 import { isIntegerType } from '../../modbus/values/dataTypes';
+import { groupByKey } from '../lists/itemLists';
+import { sortDistinctNumbers } from '../lists/numberLists';
 import { getSlaveId } from '../schema/profile';
 import { decodeSample } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
@@ -19,10 +21,9 @@ function convertToExponent({ register, sample }: SampleChange, exponent: number)
 
 /** Converts changes to the smallest of their exponents at which they all fit. */
 function alignExponents(changes: SampleChange[]): SampleChange[] {
-  const exponents = new Set(changes.map(({ sample }) => sample.exponent ?? 0));
+  const exponents = sortDistinctNumbers(changes.map(({ sample }) => sample.exponent ?? 0));
   return (
-    [...exponents]
-      .sort((first, second) => first - second)
+    exponents
       .map((exponent) => changes.flatMap((change) => convertToExponent(change, exponent)))
       .find((convertedChanges) => convertedChanges.length === changes.length) ?? changes
   );
@@ -35,18 +36,18 @@ function alignExponents(changes: SampleChange[]): SampleChange[] {
 export function loadSamples(memory: SlaveMemory, changes: SampleChange[]): void {
   const { profile } = memory;
   const samplesById = new Map(changes.map(({ register, sample }) => [register.id, sample]));
-  const changesByScaleFactor = new Map<string, SampleChange[]>();
-  for (const register of profile.registers.filter((item) => item.scaleFactorAddress !== null)) {
-    const sample =
-      samplesById.get(register.id) ??
-      (memory.hasValue(register) ? memory.getSample(register) : null);
-    if (sample !== null && decodeSample(register, sample).status === 'ok') {
-      const key = `${getSlaveId(profile, register)}:${register.fc}:${register.scaleFactorAddress}`;
-      changesByScaleFactor.set(key, [
-        ...(changesByScaleFactor.get(key) ?? []),
-        { register, sample },
-      ]);
-    }
-  }
+  const scaledChanges = profile.registers
+    .filter(({ scaleFactorAddress }) => scaleFactorAddress !== null)
+    .flatMap((register) => {
+      const sample =
+        samplesById.get(register.id) ??
+        (memory.hasValue(register) ? memory.getSample(register) : null);
+      return sample && decodeSample(register, sample).status === 'ok' ? { register, sample } : [];
+    });
+  const changesByScaleFactor = groupByKey(
+    scaledChanges,
+    ({ register }) =>
+      `${getSlaveId(profile, register)}:${register.fc}:${register.scaleFactorAddress}`,
+  );
   applyChanges(memory, [...changes, ...[...changesByScaleFactor.values()].flatMap(alignExponents)]);
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '../lists/itemLists';
 import type { DataProblem, SavedDataKey } from '../schema/savedData';
 import { formatCount } from './countText';
 
@@ -14,10 +15,6 @@ const DATA_NOUNS: Record<SavedDataKey, string> = {
 /** Returns "a", "a and b" or "a, b and c". */
 function joinPhrases(phrases: string[]): string {
   return [...phrases.slice(0, -2), phrases.slice(-2).join(' and ')].join(', ');
-}
-
-function getDistinctKeys(problems: DataProblem[]): SavedDataKey[] {
-  return [...new Set(problems.map(({ key }) => key))];
 }
 
 /** problems all have the same key. */
@@ -38,15 +35,12 @@ function describeParts(problems: DataProblem[]): string {
 
 /** Returns text such as "the profile “Boiler”" or "2 profiles and your settings". */
 export function describeAffectedData(problems: DataProblem[]): string {
-  return joinPhrases(
-    getDistinctKeys(problems).map((key) =>
-      describeParts(problems.filter((problem) => problem.key === key)),
-    ),
-  );
+  const groups = groupByKey(problems, ({ key }) => key);
+  return joinPhrases(Array.from(groups.values(), describeParts));
 }
 
 /** Returns text such as "your profiles and settings". */
 export function describeAffectedKeys(problems: DataProblem[]): string {
-  const nouns = getDistinctKeys(problems).map((key) => `${DATA_NOUNS[key]}s`);
-  return `your ${joinPhrases(nouns)}`;
+  const nouns = new Set(problems.map(({ key }) => `${DATA_NOUNS[key]}s`));
+  return `your ${joinPhrases([...nouns])}`;
 }

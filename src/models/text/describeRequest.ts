@@ -11,10 +11,10 @@ import { formatHexNumber } from './hex';
 const MAX_LISTED_VALUE_COUNT = 8;
 
 /** Returns text such as "1, 2, 3". A long list ends with the number of items left out. */
-export function formatList(items: (string | number)[]): string {
-  const omittedCount = items.length - MAX_LISTED_VALUE_COUNT;
+export function formatList(items: (string | number)[], maxCount = MAX_LISTED_VALUE_COUNT): string {
+  const omittedCount = items.length - maxCount;
   const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
-  return items.slice(0, MAX_LISTED_VALUE_COUNT).join(', ') + suffix;
+  return items.slice(0, maxCount).join(', ') + suffix;
 }
 
 export function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
