@@ -1,4 +1,5 @@
 import reportedCases from '../../../test/fixtures/wireCases.json';
+import { READ_REQUEST } from '../../../test/helpers/data/requests';
 import { replayExchanges } from '../../../test/helpers/services/exchanges';
 import { ECHO_CASES } from '../../../test/wireCases/echoCases';
 import { FRAMING_CASES } from '../../../test/wireCases/framingCases';
@@ -6,7 +7,6 @@ import { STALE_CASES } from '../../../test/wireCases/staleCases';
 
 const wireCases = [...reportedCases, ...ECHO_CASES, ...FRAMING_CASES, ...STALE_CASES];
 
-const READ_ONE = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
 const READ_ONE_HEX = '01 03 00 00 00 01 84 0A';
 const VALUE_7_HEX = '01 03 02 00 07 F9 86';
 const WRITE_ONE = { slaveId: 1, fc: 6, address: 210, quantity: null, values: [475] };
@@ -66,19 +66,19 @@ describe('recovery', () => {
       { 20: '02 03 08 01 03 02 00 63 F8 6D', 36: `00 DA 98 ${VALUE_7_HEX}` },
     ],
   ])('reads the value after %s', async (_name, chunks) => {
-    expect(await replayExchange(READ_ONE, chunks)).toMatchObject({ status: 'ok', data: [7] });
+    expect(await replayExchange(READ_REQUEST, chunks)).toMatchObject({ status: 'ok', data: [7] });
   });
 
   it('waits for a slow response that is still arriving at the timeout', async () => {
     const chunks = { 310: '01 03', 360: '02 00', 410: '07 F9', 460: '86' };
 
-    expect(await replayExchange(READ_ONE, chunks)).toMatchObject({ status: 'ok', data: [7] });
+    expect(await replayExchange(READ_REQUEST, chunks)).toMatchObject({ status: 'ok', data: [7] });
   });
 });
 
 describe('echo', () => {
   it('does not accept an echo with a trailing 00 as a response, although its CRC is valid', async () => {
-    const request = { ...READ_ONE, address: 0x0400, quantity: 2 };
+    const request = { ...READ_REQUEST, address: 0x0400, quantity: 2 };
 
     const result = await replayExchange(request, { 10: '01 03 04 00 00 02 C5 3B 00' });
 
@@ -86,7 +86,7 @@ describe('echo', () => {
   });
 
   it('does not decode coil values from an echo that has the form of a response', async () => {
-    const request = { ...READ_ONE, fc: 1, address: 0x0300, quantity: 24 };
+    const request = { ...READ_REQUEST, fc: 1, address: 0x0300, quantity: 24 };
 
     const result = await replayExchange(request, { 30: '01 01 03 00 00 18 3C 44' });
 
@@ -130,12 +130,12 @@ describe('on a bridge chip', () => {
   it('ignores a frame that arrives before the minimum response time', async () => {
     const chunks = { 4: '01 03 02 00 63 F8 6D', 30: VALUE_7_HEX };
 
-    expect(await replayExchange(READ_ONE, chunks, { driverName })).toMatchObject({ data: [7] });
+    expect(await replayExchange(READ_REQUEST, chunks, { driverName })).toMatchObject({ data: [7] });
   });
 
   it('recognises an early echo although the line was silent before', async () => {
     const exchanges = [
-      { request: READ_ONE, chunks: [] },
+      { request: READ_REQUEST, chunks: [] },
       { request: WRITE_ONE, chunks: [{ atMs: 10, hex: WRITE_ONE_HEX }] },
     ];
 
@@ -156,12 +156,12 @@ describe('diagnosis', () => {
     [{ 30: '01 03 02 00 07 86 F9' }, 'crc', { cause: 'swappedCrc' }],
     [{ 30: '01 03 04 00 01 00 02 2A 32' }, 'mismatch', { cause: 'mismatch' }],
   ])('%j is %s with %j', async (chunks, status, diagnosis) => {
-    expect(await replayExchange(READ_ONE, chunks)).toEqual({ status, diagnosis });
+    expect(await replayExchange(READ_REQUEST, chunks)).toEqual({ status, diagnosis });
   });
 
   it('reports a bad CRC, not the exception frame inside the corrupt payload', async () => {
     const result = await replayExchange(
-      { ...READ_ONE, quantity: 3 },
+      { ...READ_REQUEST, quantity: 3 },
       { 30: '01 03 06 01 83 02 C0 F1 00 12 34' },
     );
 

@@ -1,25 +1,19 @@
-import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
-import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { buildProfile } from '../../../test/helpers/data/profiles';
+import { READ_REQUEST } from '../../../test/helpers/data/requests';
+import { startRecording } from '../../../test/helpers/services/recording';
 import { getDefaultControlLines } from '../../models/connection/usbDevice';
 import { describeEvent } from '../../models/events/describeEvent';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 import { Repeater } from '../bus/Repeater';
-import { createServices } from '../createServices';
 import { readSummary } from './readRecording';
 
-const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
 const WRITE = { slaveId: 1, fc: 6, address: 0, quantity: 1, values: [99] };
 
 /** Ends with three rows, half a second after the last. Each row has the value 10. */
-async function startRecording({ isStartDenied = false } = {}) {
-  const slave = createSimpleSlave(1);
-  slave.holdingRegisters.setValues(0, [10]);
-  const platform = createFakePlatform({ slaves: [slave] });
-  platform.foregroundService.isStartDenied = isStartDenied;
-  const services = createServices(platform);
-  const { connection, poller, recorder, recordingStorage } = services;
+async function recordThreeRows(options = {}) {
+  const services = await startRecording([0], {}, options);
+  const { platform, connection, recorder, recordingStorage, slaves } = services;
   const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
 
   async function connectAdapter(index) {
@@ -41,18 +35,14 @@ async function startRecording({ isStartDenied = false } = {}) {
     };
   }
 
-  await services.storage.load();
-  services.savedData.profiles.setState([buildProfile([0])]);
-  await connectAdapter(0);
-  poller.start('boiler');
-  recorder.start('zeroBased');
+  slaves[0].holdingRegisters.setValues(0, [10]);
   await advanceTime(2500);
-  return { ...services, slave, advanceTime, connectAdapter, stopAndRead };
+  return { ...services, slave: slaves[0], advanceTime, connectAdapter, stopAndRead };
 }
 
 describe('in the background', () => {
   it('continues recording, with no gap', async () => {
-    const { lifecycle, advanceTime, stopAndRead } = await startRecording();
+    const { lifecycle, advanceTime, stopAndRead } = await recordThreeRows();
     // A request is outstanding at this moment.
     await advanceTime(510);
 
@@ -64,17 +54,17 @@ describe('in the background', () => {
 
   it.each([
     ['a write', (queue) => queue.send(WRITE)],
-    ['a read of another sender', (queue) => queue.send(READ)],
+    ['a read of another sender', (queue) => queue.send(READ_REQUEST)],
     ['raw bytes', (queue) => queue.sendRaw(Uint8Array.of(1))],
     ['a transaction', (queue) => queue.runTransaction((send) => send(WRITE))],
   ])('rejects %s', async (_name, send) => {
-    const { lifecycle, requestQueue } = await startRecording();
+    const { lifecycle, requestQueue } = await recordThreeRows();
     lifecycle.enterBackground();
     expect(await send(requestQueue)).toMatchObject({ reason: 'background', wasTransmitted: false });
   });
 
   it('rejects a write even from the background reader', async () => {
-    const { lifecycle, requestQueue, advanceTime } = await startRecording();
+    const { lifecycle, requestQueue, advanceTime } = await recordThreeRows();
     const { signal } = new AbortController();
     lifecycle.enterBackground();
 
@@ -89,7 +79,7 @@ describe('in the background', () => {
     ['recognition', ({ deviceRecognizer }) => deviceRecognizer.start(1)],
     ['acting as a device', ({ slaveServer }) => slaveServer.start('boiler')],
   ])('does not start %s, and continues recording', async (_name, startTool) => {
-    const services = await startRecording();
+    const services = await recordThreeRows();
     services.lifecycle.enterBackground();
 
     await startTool(services);
@@ -99,9 +89,9 @@ describe('in the background', () => {
   });
 
   it('stops a Repeat', async () => {
-    const services = await startRecording();
+    const services = await recordThreeRows();
     const repeater = new Repeater(services);
-    repeater.start((signal) => services.requestQueue.send(READ, { signal }), 1000);
+    repeater.start((signal) => services.requestQueue.send(READ_REQUEST, { signal }), 1000);
 
     services.lifecycle.enterBackground();
 
@@ -109,7 +99,7 @@ describe('in the background', () => {
   });
 
   it('stops the service and the reads when the disk is full', async () => {
-    const { lifecycle, platform, readingFeed, advanceTime } = await startRecording();
+    const { lifecycle, platform, readingFeed, advanceTime } = await recordThreeRows();
     lifecycle.enterBackground();
 
     platform.recordingFiles.isDiskFull = true;
@@ -126,8 +116,10 @@ it.each([
     expect.stringMatching(/^App suspended, or clock set forward. Resumed after 10 min [01] s$/),
     false,
   ],
-])('marks the gap as %s if the service is denied (%s) or killed', async (text, isStartDenied) => {
-  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording({ isStartDenied });
+])('marks the gap as %s if the service is denied (%s) or killed', async (text, isServiceDenied) => {
+  const { lifecycle, platform, advanceTime, stopAndRead } = await recordThreeRows({
+    isServiceDenied,
+  });
   lifecycle.enterBackground();
 
   platform.foregroundService.killService();
@@ -139,7 +131,7 @@ it.each([
 });
 
 it('marks a suspension that ends with a dropped adapter', async () => {
-  const { lifecycle, platform, advanceTime, stopAndRead } = await startRecording();
+  const { lifecycle, platform, advanceTime, stopAndRead } = await recordThreeRows();
   lifecycle.enterBackground();
   platform.foregroundService.killService();
   await advanceTime(30_000);
@@ -157,7 +149,7 @@ describe('after a dropped adapter', () => {
   let services;
 
   beforeEach(async () => {
-    services = await startRecording();
+    services = await recordThreeRows();
     services.platform.serialPort.unplugAdapter();
     await services.advanceTime(1000);
     services.platform.serialPort.replugAdapter();
@@ -199,9 +191,9 @@ describe('after a dropped adapter', () => {
 });
 
 it('saves a pause for another master as an event, and resumes when that master stops', async () => {
-  const { platform, lifecycle, advanceTime, stopAndRead } = await startRecording();
+  const { platform, lifecycle, advanceTime, stopAndRead } = await recordThreeRows();
   const secondMaster = new SecondMaster(platform.fakeClock, platform.bus, DEFAULT_SERIAL_CONFIG, [
-    { ...READ, slaveId: 37 },
+    { ...READ_REQUEST, slaveId: 37 },
   ]);
   lifecycle.enterBackground();
 
@@ -216,7 +208,7 @@ it('saves a pause for another master as an event, and resumes when that master s
 });
 
 it('starts with an outage that is already ongoing', async () => {
-  const { slave, recorder, advanceTime, stopAndRead } = await startRecording();
+  const { slave, recorder, advanceTime, stopAndRead } = await recordThreeRows();
   recorder.stop();
   slave.isSilent = true;
   await advanceTime(10_000);
@@ -228,7 +220,7 @@ it('starts with an outage that is already ongoing', async () => {
 });
 
 it('records a change of the serial settings as an event', async () => {
-  const { connection, platform, stopAndRead } = await startRecording();
+  const { connection, platform, stopAndRead } = await recordThreeRows();
 
   await platform.fakeClock.runUntilSettled(
     connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 }),
@@ -240,7 +232,7 @@ it('records a change of the serial settings as an event', async () => {
 });
 
 it('shows the new name of a renamed profile in the notification', async () => {
-  const { savedData, platform, advanceTime } = await startRecording();
+  const { savedData, platform, advanceTime } = await recordThreeRows();
 
   savedData.profiles.setState([buildProfile([0], { name: 'Chiller' })]);
   await advanceTime(0);

@@ -1,12 +1,11 @@
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { createRtuFrame } from '../../../test/helpers/data/requests';
+import { createRtuFrame, READ_REQUEST } from '../../../test/helpers/data/requests';
 import { createSlaveServer, startSlaveServer } from '../../../test/helpers/services/slave';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 
 const READ = createRtuFrame('01 03 0001 0001');
 const WRITE = createRtuFrame('01 06 0001 002A');
-const READ_REQUEST = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null };
 const WRITE_REQUEST = { slaveId: 1, fc: 6, address: 0, quantity: null, values: [5] };
 
 function readWord(memory, slaveId = 1) {

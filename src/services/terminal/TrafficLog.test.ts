@@ -1,9 +1,9 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { READ_REQUEST } from '../../../test/helpers/data/requests';
 import { formatEntryText } from '../../models/terminal/logText';
 import { parseHex } from '../../models/text/hex';
 import { TrafficLog } from './TrafficLog';
 
-const READ = { slaveId: 1, fc: 3, address: 0, quantity: 1, values: null } as const;
 const READ_LINE = '→ TX 01 03 00 00 00 01 84 0A | Slave 1, read 1 holding register at 0';
 const RESPONSE_LINE = '← RX 01 03 02 00 FD 79 C5 | Slave 1, value 253';
 
@@ -32,7 +32,7 @@ describe('Modbus traffic', () => {
   it('summarises a request and its response', async () => {
     const { sendRequest, getLines } = await createFixture();
 
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
 
     expect(getLines()).toEqual([READ_LINE, RESPONSE_LINE]);
   });
@@ -41,7 +41,7 @@ describe('Modbus traffic', () => {
     const { platform, sendRequest, getLines } = await createFixture();
     platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [0x410d, 0x0a42]);
 
-    await sendRequest({ ...READ, quantity: 2 });
+    await sendRequest({ ...READ_REQUEST, quantity: 2 });
 
     expect(getLines().slice(1)).toEqual([expect.stringMatching(/41 0D 0A 42.*16653, 2626$/)]);
   });
@@ -50,7 +50,7 @@ describe('Modbus traffic', () => {
     const { faults, sendRequest, getLines } = await createFixture();
     faults.hasEcho = true;
 
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
 
     expect(getLines()).toEqual([READ_LINE, '← RX 01 03 00 00 00 01 84 0A | Echo', RESPONSE_LINE]);
   });
@@ -59,7 +59,7 @@ describe('Modbus traffic', () => {
     const { faults, sendRequest, getLines } = await createFixture();
     faults.sendOtherSlaveFrameFirst();
 
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
 
     expect(getLines()).toEqual([
       READ_LINE,
@@ -72,7 +72,7 @@ describe('Modbus traffic', () => {
     const { faults, sendRequest, getLines } = await createFixture();
     faults.corruptNextCrc();
 
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
 
     expect(getLines().slice(1)).toEqual([
       '← RX 01 03 02 00 FC 79 C5',
@@ -84,8 +84,8 @@ describe('Modbus traffic', () => {
     const { faults, sendRequest, getLines } = await createFixture();
     faults.isSilent = true;
 
-    await sendRequest(READ);
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
+    await sendRequest(READ_REQUEST);
 
     expect(getLines()).toEqual([
       READ_LINE,
@@ -99,7 +99,7 @@ describe('Modbus traffic', () => {
     const { faults, fakeClock, sendRequest, getLines } = await createFixture();
     faults.delayNextResponse(1300);
 
-    await sendRequest(READ);
+    await sendRequest(READ_REQUEST);
     await fakeClock.advanceTime(1000);
 
     expect(getLines().slice(2)).toEqual([
@@ -158,7 +158,7 @@ describe('Modbus traffic', () => {
   it('splits text into lines again after a scan', async () => {
     const { requestQueue, fakeClock, receiveText, getLines } = await createFixture();
     const lock = await requestQueue.acquireLock('scan');
-    await fakeClock.runUntilSettled(lock.sendProbe({ ...READ, slaveId: 99 }));
+    await fakeClock.runUntilSettled(lock.sendProbe({ ...READ_REQUEST, slaveId: 99 }));
     lock.release();
 
     receiveText('a\nb\n');

@@ -1,0 +1,123 @@
+import { createSimpleSlave } from '../../../../dev/simulator/simpleSlave';
+import {
+  createRegisterScanner,
+  SPARSE_ADDRESSES,
+  SPARSE_RANGES,
+} from '../../../../test/helpers/services/registerScan';
+
+describe('a slave that ignores unknown addresses', () => {
+  const createSlave = () =>
+    createSimpleSlave(1, { ranges: SPARSE_RANGES, ignoresUnmappedAddresses: true });
+
+  describe.each([
+    [5, 1],
+    [9, 2],
+  ])('whose response to address %i', (address, quantity) => {
+    it.each([100, 170, 300, 450, 800, 1500])(
+      'is %i ms late, misses no address',
+      async (delayMs) => {
+        const { scanner, scanRange, injectFault, bus } = await createRegisterScanner(createSlave());
+        injectFault(address, quantity, () => bus.faults.delayNextResponse(delayMs));
+
+        expect(await scanRange(0, 30)).toEqual(SPARSE_ADDRESSES);
+        expect(scanner.getState().progress).toBe(1);
+      },
+    );
+  });
+
+  describe('whose first response for an isolated address is lost', () => {
+    async function scanWithLoss(lastAddress: number) {
+      const ranges = [
+        [0, 1],
+        [20, 20],
+      ];
+      const fixture = await createRegisterScanner(
+        createSimpleSlave(1, { ranges, ignoresUnmappedAddresses: true }),
+      );
+      fixture.injectFault(20, 1, () => fixture.bus.faults.dropNextResponse());
+      await fixture.scanRange(0, lastAddress);
+      return fixture;
+    }
+    const EXPECTED_STATE = {
+      status: 'finished',
+      unconfirmedCount: 0,
+      registers: [{ address: 0 }, { address: 1 }, { address: 20 }],
+    };
+
+    it('misses no address in a scan of 300', async () => {
+      const { scanner } = await scanWithLoss(299);
+
+      expect(scanner.getState()).toMatchObject(EXPECTED_STATE);
+    });
+
+    it('has its timeouts reported as unconfirmed in a longer scan', async () => {
+      const { scanner } = await scanWithLoss(399);
+
+      expect(scanner.getState().unconfirmedCount).toBe(398);
+    });
+
+    it('misses no address after continueScan', async () => {
+      const { scanner, fakeClock } = await scanWithLoss(399);
+
+      await fakeClock.runUntilSettled(scanner.continueScan());
+
+      expect(scanner.getState()).toMatchObject(EXPECTED_STATE);
+    });
+  });
+
+  it('takes less than 0.2 s for each missing address', async () => {
+    const { scanner, scanRange, fakeClock } = await createRegisterScanner(createSlave());
+
+    await scanRange(100, 599);
+
+    expect(scanner.getState()).toMatchObject({ status: 'finished', progress: 1 });
+    expect(fakeClock.getMonotonicMs()).toBeLessThan(100_000);
+  });
+
+  it('is scanned completely by continueScan after an outage', async () => {
+    const { scanner, scanRange, injectFault, bus, fakeClock } =
+      await createRegisterScanner(createSlave());
+    injectFault(4, 1, () => (bus.faults.isSilent = true));
+    await scanRange(0, 30);
+    expect(scanner.getState()).toMatchObject({ status: 'noResponse', hasResponse: true });
+
+    bus.faults.isSilent = false;
+    await fakeClock.runUntilSettled(scanner.continueScan());
+
+    expect(scanner.getState().registers.map(({ address }) => address)).toEqual(SPARSE_ADDRESSES);
+  });
+});
+
+describe('when nothing answers', () => {
+  const createSlave = () =>
+    createSimpleSlave(1, { ranges: [[20, 21]], ignoresUnmappedAddresses: true });
+
+  it('stops within 10 s, with no address checked', async () => {
+    const { scanner, scanRange, fakeClock, bus } = await createRegisterScanner(createSlave());
+    bus.faults.isSilent = true;
+
+    await scanRange(0, 9999);
+
+    expect(scanner.getState()).toMatchObject({
+      status: 'noResponse',
+      hasResponse: false,
+      progress: 0,
+    });
+    expect(fakeClock.getMonotonicMs()).toBeLessThan(10_000);
+  });
+
+  it('continues past the timeouts after continueScan', async () => {
+    const { scanner, scanRange, injectFault, fakeClock, bus } =
+      await createRegisterScanner(createSlave());
+    bus.faults.isSilent = true;
+    injectFault(20, 2, () => (bus.faults.isSilent = false));
+    await scanRange(0, 30);
+
+    await fakeClock.runUntilSettled(scanner.continueScan());
+
+    expect(scanner.getState()).toMatchObject({
+      progress: 1,
+      registers: [{ address: 20 }, { address: 21 }],
+    });
+  });
+});
