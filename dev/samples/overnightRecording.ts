@@ -1,6 +1,6 @@
 import { EventList } from '../../src/models/events/EventList';
 import { FORMAT_VERSION } from '../../src/models/schema/formatVersion';
-import { formatHeader } from '../../src/models/text/csvRows';
+import { formatCsvHeader } from '../../src/models/text/csvRows';
 import { createFileName } from '../../src/models/text/fileName';
 import type { FileStore } from '../../src/platform/FileStore';
 import { getEventFileNames } from '../../src/services/recording/eventFile';
@@ -57,7 +57,7 @@ export async function writeOvernightRecording(
     `${name}.json`,
     JSON.stringify({ version, profileName: PROFILE_NAME, startedAt }),
   );
-  await files.writeText(name, formatHeader(titles));
+  await files.writeText(name, formatCsvHeader(titles));
   for (let minute = 0; minute < hourCount * 60; minute++) {
     await files.appendText(name, formatMinute(startedAt, minute));
   }

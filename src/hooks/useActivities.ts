@@ -3,8 +3,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StatusLabelProps } from '../components/common/StatusLabel';
 import { useServices } from '../context/ServicesContext';
 import { describeServedSlaves } from '../models/text/slaveText';
+import { useActiveProfileId } from './useActiveProfileId';
 import { useOpenTab } from './useOpenTab';
-import { usePolledProfileId } from './usePolledProfileId';
 import { useStore } from './useStore';
 
 /** A job that blocks sending or goes on behind the current screen. */
@@ -33,7 +33,7 @@ function useRecordingActivity(): Activity | null {
   const { isRecording } = useStore(recorder);
   const isPaused = useStore(readingFeed).status === 'paused';
   const { name, params } = useRoute();
-  const profileId = usePolledProfileId();
+  const profileId = useActiveProfileId();
   const { openMonitor } = useOpenTab();
   if (!isRecording || profileId === null) {
     return null;

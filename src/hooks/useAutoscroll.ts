@@ -1,30 +1,32 @@
 import { useState } from 'react';
 
-/** scrolled ends when the user scrolls back to the newest row; paused does not. */
+/** The state 'scrolled' returns to 'live' when the user scrolls to the newest row, and 'paused' does not. */
 type AutoscrollState = 'live' | 'scrolled' | 'paused';
 
 export interface Autoscroll<Item> {
   state: AutoscrollState;
   setState: (state: AutoscrollState) => void;
   /** What the list shows in place of the live items; null while state is live. */
-  heldItems: readonly Item[] | null;
-  holdItems: (items: readonly Item[]) => void;
+  frozenItems: readonly Item[] | null;
+  freezeItems: (items: readonly Item[]) => void;
 }
 
-/** The state of an AutoscrollList. Leaving live holds the result of getItems, so the rows keep still. */
+/** The state of an AutoscrollList. Leaving 'live' freezes the result of getItems, so the rows do not move. */
 export function useAutoscroll<Item>(getItems: () => readonly Item[]): Autoscroll<Item> {
-  const [{ state, heldItems }, setHold] = useState<Pick<Autoscroll<Item>, 'state' | 'heldItems'>>({
+  const [{ state, frozenItems }, setScrollState] = useState<
+    Pick<Autoscroll<Item>, 'state' | 'frozenItems'>
+  >({
     state: 'live',
-    heldItems: null,
+    frozenItems: null,
   });
   return {
     state,
-    heldItems,
+    frozenItems,
     setState: (nextState) =>
-      setHold({
+      setScrollState({
         state: nextState,
-        heldItems: nextState === 'live' ? null : (heldItems ?? getItems()),
+        frozenItems: nextState === 'live' ? null : (frozenItems ?? getItems()),
       }),
-    holdItems: (items) => setHold({ state: 'paused', heldItems: items }),
+    freezeItems: (items) => setScrollState({ state: 'paused', frozenItems: items }),
   };
 }

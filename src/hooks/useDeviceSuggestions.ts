@@ -18,7 +18,7 @@ interface DeviceSuggestions {
   /** From 0 to 1 while the library is being searched. */
   searchProgress: number | null;
   /** The number of library maps that fit; null until a search has ended. */
-  fittingMapCount: number | null;
+  matchingMapCount: number | null;
   /** Unpacks every map, which takes a while. null if there is no library, or the search has begun. */
   searchLibrary: (() => void) | null;
 }
@@ -66,7 +66,7 @@ export function useDeviceSuggestions(ranges: ObservedRange[]): DeviceSuggestions
   return {
     suggestions,
     searchProgress: isSearchRequested && scoredMaps === null ? progress : null,
-    fittingMapCount: scoredMaps && selectSuggestions(scoredMaps).length,
+    matchingMapCount: scoredMaps && selectSuggestions(scoredMaps).length,
     searchLibrary: canSearch ? () => setIsSearchRequested(true) : null,
   };
 }

@@ -20,7 +20,7 @@ export function useLibraryMapFile(map: LibraryMap | undefined): PickedFileState<
         setState(
           bytes
             ? { status: 'parsed', content: { name: map.path, bytes } }
-            : { status: 'refused', error },
+            : { status: 'failed', error },
         );
       }, UNPACK_DELAY_MS);
     }

@@ -20,11 +20,11 @@ export interface LogView {
   /** Closes the filter and shows entry among its neighbours. */
   revealEntry: (entry: LogEntry) => void;
   clearLog: () => void;
-  /** Returns the log, with the held lines that it has dropped since. */
+  /** Returns the log, with the frozen lines that it has dropped since. */
   getAllEntries: () => readonly LogEntry[];
 }
 
-/** Which lines the Terminal shows. Every change to a held log keeps the line that is being read. */
+/** Which lines the Terminal shows. Every change to a frozen log keeps the line that is being read. */
 export function useLogView(): LogView {
   const { trafficLog } = useServices();
   const dispatch = useSettingsDispatch();
@@ -65,6 +65,6 @@ export function useLogView(): LogView {
       trafficLog.clear();
       autoscroll.setState('live');
     },
-    getAllEntries: () => joinEntries(autoscroll.heldItems ?? [], trafficLog.getEntries()),
+    getAllEntries: () => joinEntries(autoscroll.frozenItems ?? [], trafficLog.getEntries()),
   };
 }

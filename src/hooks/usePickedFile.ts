@@ -9,7 +9,7 @@ import { useStore } from './useStore';
 
 export type PickedFileState<Content> =
   | { status: 'none' | 'reading' }
-  | { status: 'refused'; error: string }
+  | { status: 'failed'; error: string }
   | { status: 'parsed'; content: Content };
 
 interface PickedFileActions<Content> {
@@ -51,7 +51,7 @@ export function usePickedFile<Content>(
       store.setState(
         result.error === undefined
           ? { status: 'parsed', content: result.value }
-          : { status: 'refused', error: result.error },
+          : { status: 'failed', error: result.error },
       );
     }
 
@@ -60,7 +60,7 @@ export function usePickedFile<Content>(
       readFile()
         .catch(() =>
           store.setState({
-            status: 'refused',
+            status: 'failed',
             error: 'The file could not be opened. If it is in cloud storage, download it first.',
           }),
         )

@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import {
-  createSections,
+  createRegisterSections,
   filterSections,
   type RegisterFilter,
   type RegisterSection,
 } from '../models/monitor/registerSections';
 import type { Profile } from '../models/schema/profile';
 import { isReadableRegister } from '../models/schema/register';
-import { usePolledProfileId } from './usePolledProfileId';
+import { useActiveProfileId } from './useActiveProfileId';
 import { useSnapshot } from './useStore';
 
 /** Returns the registers that pass filter. Alarms and failures cause a render only if it asks for them. */
@@ -20,7 +20,7 @@ export function useRegisterSections(
 ): RegisterSection[] {
   const { alarmTracker, readingFeed } = useServices();
   const { addressNotation } = useSettings();
-  const liveSubset = usePolledProfileId() === profile.id ? filter?.subset : null;
+  const liveSubset = useActiveProfileId() === profile.id ? filter?.subset : null;
   const alarmIds = useSnapshot(alarmTracker.alarmIds.subscribe, () =>
     liveSubset === 'alarm' ? alarmTracker.alarmIds.getState() : null,
   );
@@ -31,7 +31,7 @@ export function useRegisterSections(
   const excludedIds = useSnapshot(unrequestedIds.subscribe, () =>
     filter?.subset === 'requested' ? unrequestedIds.getState() : null,
   );
-  const sections = useMemo(() => createSections(profile), [profile]);
+  const sections = useMemo(() => createRegisterSections(profile), [profile]);
   return useMemo(() => {
     const requestedIds =
       excludedIds &&

@@ -4,7 +4,11 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
 import { splitIntoSlices } from '../models/bus/splitIntoSlices';
-import { addToHistory, getPayload, type TerminalInput } from '../models/terminal/terminalInput';
+import {
+  addToHistory,
+  getInputPayload,
+  type TerminalInput,
+} from '../models/terminal/terminalInput';
 import { encodeRawPayload, type RawPayload } from '../models/text/rawPayload';
 import { useRepeater } from './useRepeater';
 import { useRetainedState } from './useRetainedState';
@@ -45,7 +49,7 @@ export function useTerminalInput(): TerminalInputState {
   const [history, setHistory] = useRetainedState<RawPayload[]>('history', []);
   const [sendController, setSendController] = useState<AbortController | null>(null);
   const input = { text, inputMode, lineEnding, hexSuffix };
-  const payload = getPayload(input);
+  const payload = getInputPayload(input);
   const { value, error } = encodeRawPayload(payload);
   const bytes = value?.length ? value : null;
 

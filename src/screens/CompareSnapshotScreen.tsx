@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { SnapshotLoadView } from '../components/commissioning/SnapshotLoadView';
 import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useSavedSnapshots } from '../hooks/useSavedSnapshots';
 
 type Props = StaticScreenProps<{ profileId: string; snapshotId: string }>;
 
 /** The caller starts the comparison, so that mounting this screen again transmits nothing. */
 export function CompareSnapshotScreen({ route: { params } }: Props): ReactElement {
-  const profile = useMonitoredProfile(params.profileId);
+  const profile = useSavedProfile(params.profileId);
   const snapshot = useSavedSnapshots().snapshots.find(({ id }) => id === params.snapshotId);
   return (
     <Screen title="Compare">

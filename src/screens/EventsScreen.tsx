@@ -5,7 +5,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { EventRows } from '../components/events/EventRows';
 import { useServices } from '../context/ServicesContext';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useStore } from '../hooks/useStore';
 
 type Props = StaticScreenProps<{ profileId: string }>;
@@ -13,7 +13,7 @@ type Props = StaticScreenProps<{ profileId: string }>;
 /** The events of a profile since polling last started. */
 export function EventsScreen({ route: { params } }: Props): ReactElement {
   const { eventLog, readingFeed } = useServices();
-  const profile = useMonitoredProfile(params.profileId);
+  const profile = useSavedProfile(params.profileId);
   const events = useStore(eventLog.list);
   const hasEvents = useStore(readingFeed).profileId === params.profileId && events.length > 0;
   return (

@@ -55,7 +55,7 @@ export function ImportScreen({ route }: StaticScreenProps<Params | undefined>): 
         />
       )}
       {state.status === 'reading' && <FileProgress onCancel={goBack} />}
-      {state.status === 'refused' && <FileError error={state.error} onChooseFile={chooseFile} />}
+      {state.status === 'failed' && <FileError error={state.error} onChooseFile={chooseFile} />}
     </Screen>
   );
 }

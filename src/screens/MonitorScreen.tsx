@@ -9,8 +9,8 @@ import { MonitorView } from '../components/monitor/MonitorView';
 import { useServices } from '../context/ServicesContext';
 import { useCommissioningActions } from '../hooks/useCommissioningActions';
 import { useIsListening } from '../hooks/useIsListening';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 import { useRetainedState } from '../hooks/useRetainedState';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useSendDisabledReason } from '../hooks/useSendDisabledReason';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../models/monitor/registerSections';
 
@@ -21,7 +21,7 @@ function ProfileMonitor({ profileId }: { profileId: string }): ReactElement {
   const { poller, profileListener, recordingGuard } = useServices();
   const isListening = useIsListening(profileId);
   const isBusUnavailable = useSendDisabledReason() !== null;
-  const profile = useMonitoredProfile(profileId);
+  const profile = useSavedProfile(profileId);
   const [filter, setFilter] = useRetainedState<RegisterFilter | null>(`filter:${profileId}`, null);
   if (filter?.subset === 'requested' && !isListening) {
     setFilter({ ...filter, subset: null });

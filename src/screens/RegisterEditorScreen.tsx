@@ -20,7 +20,7 @@ import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
 import { useRetainedState } from '../hooks/useRetainedState';
 import {
-  changeDraft,
+  applyDraftChanges,
   finishRegister,
   resolveDraft,
   type LabelTexts,
@@ -76,7 +76,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
   const formProps: RegisterFormProps = {
     register,
     errors,
-    onChange: (changes) => setDraft(changeDraft(draft, changes)),
+    onChange: (changes) => setDraft(applyDraftChanges(draft, changes)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };

@@ -6,7 +6,7 @@ import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { RegisterView } from '../components/register/RegisterView';
 import { useSettings } from '../context/SettingsContext';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useSaveProfile } from '../hooks/useSaveProfile';
 import { updateRegisters } from '../models/profiles/updateRegisters';
 import { getRegisterName } from '../models/values/registerDisplay';
@@ -17,7 +17,7 @@ export function RegisterScreen({ route }: Props): ReactElement {
   const { profileId, registerId } = route.params;
   const { addressNotation } = useSettings();
   const saveProfile = useSaveProfile();
-  const profile = useMonitoredProfile(profileId);
+  const profile = useSavedProfile(profileId);
   const register = profile?.registers.find(({ id }) => id === registerId);
   if (!profile || !register) {
     return (

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { ReportView } from '../components/report/ReportView';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 
 export function ReportScreen({ route }: Props): ReactElement {
-  const profile = useMonitoredProfile(route.params.profileId);
+  const profile = useSavedProfile(route.params.profileId);
   return (
     <Screen title="Report">
       {profile === null ? <DeletedProfileState /> : <ReportView profile={profile} />}

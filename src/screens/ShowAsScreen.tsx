@@ -9,7 +9,7 @@ import type { DeviceChoice } from '../devices/deviceSearch';
 import { useAddProfile } from '../hooks/useAddProfile';
 import { useListenActions } from '../hooks/useListenActions';
 import { useObservedSlave } from '../hooks/useObservedSlave';
-import { hasRegistersOf } from '../models/listen/observedValues';
+import { containsAllRegisters } from '../models/listen/observedValues';
 import { listSlaveIds } from '../models/schema/profile';
 
 type Props = StaticScreenProps<{ slaveId: number }>;
@@ -29,7 +29,7 @@ export function ShowAsScreen({ route }: Props): ReactElement {
       return;
     }
     const copy = copyDevice(choice);
-    const earlierCopy = copy && profiles.find((profile) => hasRegistersOf(profile, copy));
+    const earlierCopy = copy && profiles.find((profile) => containsAllRegisters(profile, copy));
     if (earlierCopy) {
       listenInMonitor(earlierCopy.id);
     } else if (copy) {

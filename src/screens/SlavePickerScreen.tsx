@@ -10,7 +10,7 @@ import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { useAddProfile } from '../hooks/useAddProfile';
 import { useObservedSlave } from '../hooks/useObservedSlave';
-import { hasRegistersOf } from '../models/listen/observedValues';
+import { containsAllRegisters } from '../models/listen/observedValues';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
 import { createProfileForRanges } from '../models/slave/extendProfile';
 
@@ -24,7 +24,8 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
   const profiles = useProfiles();
   const addProfile = useAddProfile();
   const { ranges, copyDevice } = useObservedSlave(slaveId);
-  const hasOnlyThisSlave = (profile: Profile): boolean => isEqual(listSlaveIds(profile), [slaveId]);
+  const isSingleSlaveProfile = (profile: Profile): boolean =>
+    isEqual(listSlaveIds(profile), [slaveId]);
 
   function openProfile(getProfileId: () => string): void {
     recordingGuard.confirmEnd(() => {
@@ -38,14 +39,14 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
     if (copy) {
       // An earlier copy has the values that the user set.
       const earlierCopy = profiles.find(
-        (item) => hasOnlyThisSlave(item) && hasRegistersOf(item, copy),
+        (item) => isSingleSlaveProfile(item) && containsAllRegisters(item, copy),
       );
       openProfile(() => (earlierCopy ?? addProfile(copy)).id);
     }
   }
 
   function handlePick(choice: DeviceChoice): void {
-    if (choice.kind === 'profile' && hasOnlyThisSlave(choice.profile)) {
+    if (choice.kind === 'profile' && isSingleSlaveProfile(choice.profile)) {
       openProfile(() => choice.profile.id);
     } else {
       openCopy(choice);

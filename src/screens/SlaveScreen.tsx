@@ -5,13 +5,13 @@ import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { SlaveMenu } from '../components/slave/SlaveMenu';
 import { SlaveView } from '../components/slave/SlaveView';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
 import { useRetainedState } from '../hooks/useRetainedState';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 
 export function SlaveScreen({ route: { params } }: Props): ReactElement {
-  const profile = useMonitoredProfile(params.profileId);
+  const profile = useSavedProfile(params.profileId);
   const [query, setQuery] = useRetainedState<string | null>('query', null);
   if (profile === null) {
     return (

@@ -5,12 +5,12 @@ import { ImportSnapshotButton } from '../components/commissioning/ImportSnapshot
 import { SnapshotList } from '../components/commissioning/SnapshotList';
 import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
-import { useMonitoredProfile } from '../hooks/useMonitoredProfile';
+import { useSavedProfile } from '../hooks/useSavedProfile';
 
 type Props = StaticScreenProps<{ profileId: string }>;
 
 export function SnapshotsScreen({ route }: Props): ReactElement {
-  const profile = useMonitoredProfile(route.params.profileId);
+  const profile = useSavedProfile(route.params.profileId);
   return (
     <Screen title="Snapshots" headerAction={<ImportSnapshotButton />}>
       {profile ? <SnapshotList profile={profile} /> : <DeletedProfileState />}

@@ -18,7 +18,7 @@ export function TemplatesScreen({ route }: Props): ReactElement {
   const { openMonitor } = useOpenTab();
   const [source, setSource] = useState<DeviceSource | null>(null);
 
-  function readsAllFoundSlaves(profile: Profile): boolean {
+  function includesAllFoundSlaves(profile: Profile): boolean {
     const profileSlaveIds = listSlaveIds(profile);
     return location?.slaveIds.every((slaveId) => profileSlaveIds.includes(slaveId)) ?? false;
   }
@@ -28,7 +28,7 @@ export function TemplatesScreen({ route }: Props): ReactElement {
       navigation.navigate('Import', { map: choice.map, location });
     } else if (choice.kind === 'template') {
       setSource({ profile: choice.template.profile, template: choice.template });
-    } else if (readsAllFoundSlaves(choice.profile)) {
+    } else if (includesAllFoundSlaves(choice.profile)) {
       openMonitor(choice.profile.id);
     } else {
       setSource({ profile: choice.profile });

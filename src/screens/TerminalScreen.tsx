@@ -18,7 +18,7 @@ import { useLogView } from '../hooks/useLogView';
 import { EMPTY_LOG_FILTER } from '../models/terminal/logFilter';
 import type { DisplayMode } from '../models/terminal/logText';
 
-/** Below this content height, as on a phone in landscape or above a keyboard, controls fold away. */
+/** Below this content height, as on a phone in landscape or above a keyboard, the controls collapse. */
 const COMPACT_HEIGHT = 360;
 
 const DISPLAY_MODE_OPTIONS: Option<DisplayMode>[] = [

@@ -91,7 +91,7 @@ export function BackupSection(): ReactElement {
       {state.status === 'parsed' && (
         <RestoreDialog backup={state.content} runTask={runTask} onDismiss={closeFile} />
       )}
-      {state.status === 'refused' && (
+      {state.status === 'failed' && (
         <MessageDialog title="Nothing was restored" message={state.error} onDismiss={closeFile} />
       )}
       {unreadDataText !== null && (

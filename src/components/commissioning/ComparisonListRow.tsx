@@ -51,7 +51,7 @@ export function ComparisonListRow({
       );
     }
     case 'difference': {
-      const { register, savedText, deviceText, linkValue, isSelectedAlone } = row.difference;
+      const { register, savedText, deviceText, linkValue, needsExplicitSelection } = row.difference;
       return (
         <RowGroup>
           <ChoiceRow
@@ -61,7 +61,7 @@ export function ComparisonListRow({
             isChecked={selectedIds.has(register.id)}
             onPress={() => onToggleSelection([register.id])}
           >
-            {isSelectedAlone && (
+            {needsExplicitSelection && (
               <StatusLabel
                 icon="alert-outline"
                 color="warning"

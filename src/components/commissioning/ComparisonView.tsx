@@ -44,7 +44,10 @@ export function ComparisonView({
   const totalCount = equalCount + differences.length + skippedRegisters.length;
   const countText = formatCount(selectedIds.size, 'value');
   const roleTexts = differences
-    .filter(({ register, isSelectedAlone }) => isSelectedAlone && selectedIds.has(register.id))
+    .filter(
+      ({ register, needsExplicitSelection }) =>
+        needsExplicitSelection && selectedIds.has(register.id),
+    )
     .map(
       ({ register, savedText }) =>
         ` ${getRegisterName(register, addressNotation)} becomes ${savedText}.`,

@@ -45,7 +45,7 @@ export function ImportSnapshotButton(): ReactElement {
           </AppText>
         </AppDialog>
       )}
-      {state.status === 'refused' && (
+      {state.status === 'failed' && (
         <MessageDialog title="Nothing was imported" message={state.error} onDismiss={closeFile} />
       )}
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getResultName } from '../../models/commissioning/describeLinkChange';
+import { getLinkResultName } from '../../models/commissioning/describeLinkChange';
 import type { LinkChange } from '../../models/schema/linkChange';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import { formatDateTime } from '../../models/text/timeText';
@@ -21,7 +21,7 @@ export function LinkChangeCard({ change, onCheck }: Props): ReactElement {
       icon="swap-horizontal"
       title={`Slave ${newLink.slaveId}`}
       metadata={[
-        { ...LINK_RESULT_APPEARANCES[result], text: getResultName(change) },
+        { ...LINK_RESULT_APPEARANCES[result], text: getLinkResultName(change) },
         !change.isOverBle && { icon: 'serial-port', text: formatBusConfig(newLink) },
         serialNumber !== null && { icon: 'barcode', text: serialNumber },
         { icon: 'gauge', text: profileName },

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useConnection } from '../../hooks/useConnection';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
-import { getSetting } from '../../models/commissioning/deviceLink';
+import { getLinkSetting } from '../../models/commissioning/deviceLink';
 import { findSlaveIds } from '../../models/commissioning/deviceProfile';
 import {
   createLinkValues,
@@ -45,7 +45,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
   const { allowReservedSlaveIds } = useSettings();
   const connection = useConnection();
   const disabledReason = useSendDisabledReason();
-  const isPolling = usePolledProfileId() !== null;
+  const isPolling = useActiveProfileId() !== null;
   const [draft, setDraft] = useState(initialDraft);
   const { profileSlaveId, slaveId, newLink } = draft;
 
@@ -82,7 +82,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
         disabled={choices.length === 0}
         value={choices.find(({ valueText }) => valueText === selectedText) ?? null}
         options={choices.map((value) => ({ value, label: value.label }))}
-        onChange={({ setting }) => changeNewLink({ ...getSetting(oldLink, role), ...setting })}
+        onChange={({ setting }) => changeNewLink({ ...getLinkSetting(oldLink, role), ...setting })}
       />
     );
   }

@@ -8,7 +8,10 @@ import { usePortSettings } from '../../hooks/usePortSettings';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
-import { describeLinkResult, getResultName } from '../../models/commissioning/describeLinkChange';
+import {
+  describeLinkResult,
+  getLinkResultName,
+} from '../../models/commissioning/describeLinkChange';
 import { getLinkConfig } from '../../models/commissioning/deviceLink';
 import { updateProfileLink } from '../../models/commissioning/linkChange';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
@@ -51,7 +54,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
     .filter(Boolean)
     .join(' and ');
 
-  async function followDevice(): Promise<void> {
+  async function applyFoundLink(): Promise<void> {
     if (updatesAdapter && !(await changeConfig(getLinkConfig(foundLink)))) {
       return;
     }
@@ -65,7 +68,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
   if (updatedParts) {
     actions.push({
       label: `Update ${updatedParts}`,
-      onPress: () => recordingGuard.confirmEnd(() => void followDevice()),
+      onPress: () => recordingGuard.confirmEnd(() => void applyFoundLink()),
     });
   }
   if (result !== 'changed') {
@@ -80,7 +83,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
   return (
     <Banner
       severity={LINK_RESULT_APPEARANCES[result].color}
-      title={getResultName(change)}
+      title={getLinkResultName(change)}
       message={causeText + describeLinkResult(change)}
       actions={actions}
     />

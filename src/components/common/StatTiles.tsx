@@ -24,8 +24,8 @@ const MIN_FONT_SIZE = 12;
 /** Returns one size for the row, at which its longest value stays on one line if it can. */
 function selectFontSize(stats: Stat[]): number {
   const characterCount = Math.max(...stats.map(({ value }) => String(value).length));
-  const fittingSize = Math.floor((FULL_FONT_SIZE * FULL_SIZE_CHARACTER_COUNT) / characterCount);
-  return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingSize));
+  const maxFontSize = Math.floor((FULL_FONT_SIZE * FULL_SIZE_CHARACTER_COUNT) / characterCount);
+  return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, maxFontSize));
 }
 
 function StatTile({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import {
-  describeProperties,
+  describeGattProperties,
   formatUuid,
   type GattCharacteristic,
 } from '../../models/connection/gattCharacteristic';
@@ -30,7 +30,7 @@ export function CharacteristicList({
     const isChecked = characteristic === value;
     const color = isChecked ? 'accent' : 'textPrimary';
     const uuid = formatUuid(characteristic.uuid);
-    const detail = `${describeProperties(characteristic)} · Service ${formatUuid(characteristic.serviceUUID)}`;
+    const detail = `${describeGattProperties(characteristic)} · Service ${formatUuid(characteristic.serviceUUID)}`;
     return (
       <TouchableRipple
         key={index}

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import {
-  canCarryData,
+  isDataCharacteristic,
   canNotify,
   canWrite,
   isSameCharacteristic,
@@ -26,8 +26,8 @@ export function CharacteristicsDialog({ onConnectAttempt, onDismiss }: Props): R
   const { deviceId, name, framing, characteristics } = useConnection();
   const savedChoice = useSettings().characteristicsByDevice[deviceId];
   const dispatch = useSettingsDispatch();
-  const writeOptions = characteristics.filter(canCarryData).filter(canWrite);
-  const notifyOptions = characteristics.filter(canCarryData).filter(canNotify);
+  const writeOptions = characteristics.filter(isDataCharacteristic).filter(canWrite);
+  const notifyOptions = characteristics.filter(isDataCharacteristic).filter(canNotify);
   const [write, setWrite] = useState(
     savedChoice && writeOptions.find((option) => isSameCharacteristic(option, savedChoice.write)),
   );

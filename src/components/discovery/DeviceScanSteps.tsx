@@ -25,7 +25,7 @@ function describePosition({ slaveId, config, isRecheck }: ScanPosition): string 
   return `${isRecheck ? 'Second look: slave' : 'Slave'} ${location}`;
 }
 
-function formatTimeLeft(durationMs: number): string {
+function formatRemainingTime(durationMs: number): string {
   const seconds = Math.max(1, Math.ceil(durationMs / 1000));
   return seconds < 100 ? `About ${seconds} s left` : `About ${Math.round(seconds / 60)} min left`;
 }
@@ -37,7 +37,7 @@ export function DeviceScanSteps({
   return (
     <View style={styles.list}>
       <AppText variant="strong">
-        {formatTimeLeft(sumDurationsMs(steps) - position.completedMs)}
+        {formatRemainingTime(sumDurationsMs(steps) - position.completedMs)}
       </AppText>
       {steps.map(({ name, durationMs }, index) => {
         const elapsedMs = Math.round(position.completedMs - sumDurationsMs(steps.slice(0, index)));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { type AppButtonProps, type ButtonAction } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
@@ -26,7 +26,7 @@ export function ToolActions({
   const { recordingGuard } = useServices();
   const disabledReason = useSendDisabledReason();
   const pollingHint =
-    usePolledProfileId() === null ? null : 'This stops the profile that is being polled';
+    useActiveProfileId() === null ? null : 'This stops the profile that is being polled';
   const actions: AppButtonProps[] = [
     isRunning
       ? { ...STOP_BUTTON, onPress: onStop }

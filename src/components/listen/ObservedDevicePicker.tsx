@@ -17,7 +17,7 @@ interface Props {
 
 /** A DevicePicker that starts with the devices whose registers fit the traffic. */
 export function ObservedDevicePicker({ ranges, onPick }: Props): ReactElement {
-  const { suggestions, searchProgress, fittingMapCount, searchLibrary } =
+  const { suggestions, searchProgress, matchingMapCount, searchLibrary } =
     useDeviceSuggestions(ranges);
   return (
     <>
@@ -38,7 +38,7 @@ export function ObservedDevicePicker({ ranges, onPick }: Props): ReactElement {
           />
         </View>
       )}
-      {fittingMapCount === 0 && (
+      {matchingMapCount === 0 && (
         <NoticeLine severity="info" title="No library map fits the requests" />
       )}
     </>

@@ -16,7 +16,7 @@ import { RangeCard } from './RangeCard';
 import { SlaveHeading } from './SlaveHeading';
 import { WriteCard } from './WriteCard';
 
-type Item = { key: string } & (
+type SummaryItem = { key: string } & (
   | { type: 'slave'; slave: ObservedSlave }
   | { type: 'range'; range: ObservedRange }
   | { type: 'write'; write: ObservedWrite }
@@ -28,14 +28,14 @@ interface Props {
   writes: ObservedWrite[];
 }
 
-function listItems({ slaves, writes }: Props): Item[] {
-  const listWrites = (slaveId: number): Item[] =>
+function listItems({ slaves, writes }: Props): SummaryItem[] {
+  const listWrites = (slaveId: number): SummaryItem[] =>
     writes
       .filter((write) => write.slaveId === slaveId)
       .map((write) => ({ type: 'write', key: getSlaveRangeKey(write), write }));
-  const slaveItems = slaves.flatMap((slave): Item[] => [
+  const slaveItems = slaves.flatMap((slave): SummaryItem[] => [
     { type: 'slave', key: `${slave.slaveId}`, slave },
-    ...slave.ranges.map((range): Item => ({
+    ...slave.ranges.map((range): SummaryItem => ({
       type: 'range',
       key: getSlaveRangeKey(range),
       range,
@@ -56,7 +56,7 @@ export function TrafficSummary(props: Props): ReactElement {
   const findProfile = ({ slaveId }: { slaveId: number }): Profile | undefined =>
     profiles.find(({ id }) => id === profileIdsBySlaveId.get(slaveId));
 
-  function renderItem(item: Item): ReactElement {
+  function renderItem(item: SummaryItem): ReactElement {
     switch (item.type) {
       case 'slave':
         return <SlaveHeading slave={item.slave} profile={findProfile(item.slave)} />;

@@ -34,7 +34,7 @@ export function TrafficView({
   slaveFilter,
 }: Props): ReactElement {
   const autoscroll = useAutoscroll(() => entries);
-  const shownEntries = autoscroll.heldItems ?? entries;
+  const shownEntries = autoscroll.frozenItems ?? entries;
   const rows = useMemo(
     () =>
       slaveFilter === 'all'

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
 import type { RegisterSubset } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
@@ -24,7 +24,7 @@ interface Props {
 /** The notices about profile, the most urgent first. Each is shown only while it applies. */
 export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
   const alarmIds = useStore(useServices().alarmTracker.alarmIds);
-  const isPolled = usePolledProfileId() === profile.id;
+  const isPolled = useActiveProfileId() === profile.id;
   const isListening = useIsListening(profile.id);
   return (
     <>

@@ -6,17 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useHideOnScroll } from '../../hooks/useHideOnScroll';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsListening } from '../../hooks/useIsListening';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { selectLayout } from '../../models/monitor/monitorItems';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor/registerSections';
 import { createSlaveTables } from '../../models/monitor/slaveTables';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
-import { ColumnsDialog } from './ColumnsDialog';
 import { FilterChips } from './FilterChips';
 import { LayoutMenu } from './LayoutMenu';
 import { MonitorNotices } from './MonitorNotices';
@@ -24,6 +23,7 @@ import { PollActions } from './PollActions';
 import { PollCounters } from './PollCounters';
 import { PollSummary } from './PollSummary';
 import { ReadingList } from './ReadingList';
+import { TableColumnsDialog } from './TableColumnsDialog';
 import { WriteDialog } from './WriteDialog';
 
 const SIDE_PANEL_WIDTH = 280;
@@ -53,7 +53,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
   const tables = useMemo(() => createSlaveTables(profile), [profile]);
   const monitorLayout = selectLayout(profile, tables.length > 0);
-  const isPolled = usePolledProfileId() === profile.id;
+  const isPolled = useActiveProfileId() === profile.id;
   const { isHidden: isScrolledDown, handleScroll } = useHideOnScroll();
   const needsRowSpace =
     isPolled && monitorLayout !== 'cards' && !isLandscape && window.height < MIN_TALL_WINDOW_HEIGHT;
@@ -130,7 +130,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
         />
       )}
       {editedTableIndex !== null && (
-        <ColumnsDialog
+        <TableColumnsDialog
           profile={profile}
           table={tables[editedTableIndex]}
           onDismiss={() => setEditedTableIndex(null)}

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useSnapshot, useStore } from '../../hooks/useStore';
 import { findAlarm, hasAlarmLimits } from '../../models/monitor/alarm';
 import type { ReadingEntry } from '../../models/monitor/liveness';
@@ -76,7 +76,7 @@ function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
 
 /** Says why no register passes filter. */
 export function NoMatchState({ profile, filter }: Props): ReactElement {
-  const isPolled = usePolledProfileId() === profile.id;
+  const isPolled = useActiveProfileId() === profile.id;
   const { readingFeed } = useServices();
   const isPaused = useStore(readingFeed).status === 'paused';
   const activity = useIsListening(profile.id) ? 'listening' : 'polling';

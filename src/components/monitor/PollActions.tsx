@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useFeedControls } from '../../hooks/useFeedControls';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import { type AppButtonProps } from '../common/AppButton';
@@ -14,7 +14,7 @@ import { RecordDialog } from '../recording/RecordDialog';
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const { recorder, recordingGuard } = useServices();
-  const polledId = usePolledProfileId();
+  const polledId = useActiveProfileId();
   const polledProfile = useProfiles().find(({ id }) => id === polledId);
   const { isRecording } = useStore(recorder);
   const { isListening, disabledReason, startFeed, stopFeed } = useFeedControls(profile.id);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { useSnapshot } from '../../hooks/useStore';
 import { estimateCycle } from '../../models/monitor/pollPlan';
@@ -16,7 +16,7 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   const { statistics } = readingFeed;
   const { interFrameMs } = useSettings();
   const saveProfile = useSaveProfile();
-  const isPolled = usePolledProfileId() === profile.id;
+  const isPolled = useActiveProfileId() === profile.id;
   const hasOverrun = useSnapshot(statistics.subscribe, () => statistics.getState().hasOverrun);
   const [isDeclined, setIsDeclined] = useState(false);
   if (!isPolled || !hasOverrun || isDeclined || profile.readAcrossGaps) {

@@ -8,7 +8,7 @@ import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { CountedHeading } from '../common/CountedHeading';
 import { ReadingCard } from './ReadingCard';
-import { TableHeader, TableRow, TableTitle } from './SlaveTableRows';
+import { SlaveTableHeader, SlaveTableRow, SlaveTableTitle } from './SlaveTableRows';
 import { ReadingRow } from './ValueRow';
 
 export const CARD_GAP = 8;
@@ -69,16 +69,16 @@ export function ReadingListItem({
       );
     case 'tableTitle':
       return (
-        <TableTitle
+        <SlaveTableTitle
           slaveIds={item.slaveIds}
           onChooseColumns={() => onChooseColumns(item.tableIndex)}
         />
       );
     case 'tableHeader':
-      return <TableHeader registers={item.columnRegisters} />;
+      return <SlaveTableHeader registers={item.columnRegisters} />;
     case 'tableRow':
       return (
-        <TableRow
+        <SlaveTableRow
           profile={profile}
           slaveId={item.slaveId}
           registers={item.registers}

@@ -15,7 +15,7 @@ import { FRAMING_NAMES } from '../../models/text/frameText';
 import { NoticeLine } from '../common/NoticeLine';
 
 /** Returns whether a slave of the profile gives good responses at the connection's present settings. */
-function useReadsCorrectly(profileId: string): boolean {
+function useHasGoodResponses(profileId: string): boolean {
   const { readingFeed } = useServices();
   const { config, framing } = useConnection();
   const feedState = useStore(readingFeed);
@@ -37,12 +37,12 @@ export function SerialConfigOffer({ profile }: { profile: Profile }): ReactEleme
   const { transport, config, framing } = useConnection();
   const { changeConfig, changeFraming } = usePortSettings();
   const canSend = useSendDisabledReason() === null;
-  const readsCorrectly = useReadsCorrectly(profile.id);
+  const hasGoodResponses = useHasGoodResponses(profile.id);
   // A BLE module has its own serial settings, which the app cannot change.
   const profileConfig = (transport === 'usb' && profile.serialConfig) || config;
   const hasOtherConfig = !isSameSerialConfig(config, profileConfig);
   const hasOtherFraming = framing !== profile.framing;
-  if (!canSend || readsCorrectly || !(hasOtherConfig || hasOtherFraming)) {
+  if (!canSend || hasGoodResponses || !(hasOtherConfig || hasOtherFraming)) {
     return null;
   }
 

@@ -18,17 +18,17 @@ export const MIN_TABLE_COLUMN_WIDTH = 92;
 /** The slave column has a fixed width, which fits its title up to this font scale. */
 const MAX_SLAVE_FONT_SCALE = 1.3;
 
-interface TableTitleProps {
+interface SlaveTableTitleProps {
   slaveIds: number[];
   onChooseColumns: () => void;
 }
 
-interface TableRowProps extends Pick<ReadingProps, 'profile' | 'onOpen'> {
+interface SlaveTableRowProps extends Pick<ReadingProps, 'profile' | 'onOpen'> {
   slaveId: number;
   registers: RegisterDef[];
 }
 
-export function TableTitle({ slaveIds, onChooseColumns }: TableTitleProps): ReactElement {
+export function SlaveTableTitle({ slaveIds, onChooseColumns }: SlaveTableTitleProps): ReactElement {
   return (
     <View style={compactRowStyles.content}>
       <AppText variant="strong" role="heading" style={styles.title}>
@@ -45,7 +45,7 @@ export function TableTitle({ slaveIds, onChooseColumns }: TableTitleProps): Reac
   );
 }
 
-export function TableHeader({ registers }: { registers: RegisterDef[] }): ReactElement {
+export function SlaveTableHeader({ registers }: { registers: RegisterDef[] }): ReactElement {
   const { addressNotation } = useSettings();
   return (
     <View style={[compactRowStyles.content, styles.header]}>
@@ -66,7 +66,7 @@ export function TableHeader({ registers }: { registers: RegisterDef[] }): ReactE
   );
 }
 
-const TableCell = memo(function TableCell({
+const SlaveTableCell = memo(function SlaveTableCell({
   profile,
   register,
   name,
@@ -88,7 +88,12 @@ const TableCell = memo(function TableCell({
   );
 });
 
-export function TableRow({ profile, slaveId, registers, onOpen }: TableRowProps): ReactElement {
+export function SlaveTableRow({
+  profile,
+  slaveId,
+  registers,
+  onOpen,
+}: SlaveTableRowProps): ReactElement {
   const { addressNotation } = useSettings();
   return (
     <View style={[compactRowStyles.surface, compactRowStyles.content]}>
@@ -96,7 +101,7 @@ export function TableRow({ profile, slaveId, registers, onOpen }: TableRowProps)
         {slaveId}
       </AppText>
       {registers.map((register, index) => (
-        <TableCell
+        <SlaveTableCell
           key={index}
           profile={profile}
           register={register}

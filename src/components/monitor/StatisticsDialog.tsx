@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  isNotAnswering,
-  sortWorstFirst,
+  isUnresponsiveSlave,
+  sortByErrorSeverity,
   type LinkStatistics,
   type SlaveStatistics,
 } from '../../models/monitor/linkStatistics';
@@ -23,7 +23,7 @@ interface Props {
 
 function getSlaveStatus(slave: SlaveStatistics): StatusLabelProps {
   const errorText = formatCount(slave.errorCount, 'error');
-  if (isNotAnswering(slave)) {
+  if (isUnresponsiveSlave(slave)) {
     return { icon: 'alert-circle', color: 'error', text: `Not answering, ${errorText}` };
   }
   return slave.errorCount > 0
@@ -77,7 +77,7 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
         </AppText>
       )}
       <View>
-        {sortWorstFirst(slaves).map((slave) => (
+        {sortByErrorSeverity(slaves).map((slave) => (
           <SlaveRow key={slave.slaveId} slave={slave} />
         ))}
       </View>

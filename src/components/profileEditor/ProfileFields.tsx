@@ -11,7 +11,7 @@ import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';
 import { SlaveIdRow } from '../form/SlaveIdRow';
 import { TextRow } from '../form/TextRow';
-import { DeviceSection, ReadOptionsSection } from './ProfileOptionSections';
+import { DeviceOptionsSection, ReadOptionsSection } from './ProfileOptionSections';
 
 interface Props {
   profile: Profile;
@@ -53,7 +53,7 @@ export function ProfileFields({ profile, defaultName, nameError, onChange }: Pro
       </Section>
       <MoreOptions hasError={[profile.maxReadCount, profile.requestGapMs].some(Number.isNaN)}>
         <ReadOptionsSection profile={profile} onChange={onChange} />
-        <DeviceSection profile={profile} onChange={onChange} />
+        <DeviceOptionsSection profile={profile} onChange={onChange} />
       </MoreOptions>
     </>
   );

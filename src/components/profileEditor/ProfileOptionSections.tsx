@@ -20,7 +20,7 @@ import { SwitchRow } from '../form/SwitchRow';
 import { TextRow } from '../form/TextRow';
 
 /** Constant values for the fields that do not affect which reads a cycle makes. */
-const UNPLANNED_FIELDS = { name: '', note: '', pollMs: 0, timeoutMs: 0 };
+const PLAN_INDEPENDENT_FIELDS = { name: '', note: '', pollMs: 0, timeoutMs: 0 };
 
 interface Props {
   profile: Profile;
@@ -96,12 +96,12 @@ export function ReadOptionsSection({ profile, onChange }: Props): ReactElement {
           onChange={(readAcrossGaps) => onChange({ readAcrossGaps })}
         />
       </RowGroup>
-      {canEstimate && <CycleEstimates profile={{ ...profile, ...UNPLANNED_FIELDS }} />}
+      {canEstimate && <CycleEstimates profile={{ ...profile, ...PLAN_INDEPENDENT_FIELDS }} />}
     </Section>
   );
 }
 
-export function DeviceSection({ profile, onChange }: Props): ReactElement {
+export function DeviceOptionsSection({ profile, onChange }: Props): ReactElement {
   const config = useExpectedConfig(profile);
   return (
     <Section icon="chip" title="Device">

@@ -27,17 +27,17 @@ function PanelRow({
   onSend: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const isBlocked = useSendDisabledReason() !== null;
+  const isSendDisabled = useSendDisabledReason() !== null;
   const run = useQuickRun(message.id);
   const description = run && describeQuickRun(run);
   const appearance = description && RUN_APPEARANCES[description.status];
-  const color = isBlocked ? 'textSecondary' : 'textPrimary';
+  const color = isSendDisabled ? 'textSecondary' : 'textPrimary';
   return (
     <View style={[rowStyles.divided, styles.row]}>
       <TouchableRipple
         role="button"
         aria-label={`Send ${message.name}`}
-        disabled={isBlocked}
+        disabled={isSendDisabled}
         onPress={() => onSend()}
         style={styles.fill}
       >

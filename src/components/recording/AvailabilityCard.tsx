@@ -5,11 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
-import { describeSlave } from '../../models/events/describeEvent';
+import { describeEventSlave } from '../../models/events/describeEvent';
 import { selectEvents, type MonitorEvent } from '../../models/events/monitorEvent';
 import {
   createTimelinePath,
-  describeFaults,
+  describeOutagesAndErrors,
   formatAvailability,
   listAvailabilities,
   TIMELINE_WIDTH,
@@ -44,7 +44,7 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
       <View style={styles.row}>
         <View style={styles.line}>
           <AppText variant="strong" style={styles.fill}>
-            {describeSlave(slaveId)}
+            {describeEventSlave(slaveId)}
           </AppText>
           <AppText variant="strong" color={firstFault ? faultColor : 'success'}>
             {formatAvailability(ratio)}
@@ -65,7 +65,7 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
         {firstFault && (
           <View style={styles.line}>
             <AppText variant="detail" style={styles.fill}>
-              {describeFaults(slave)}
+              {describeOutagesAndErrors(slave)}
             </AppText>
             <AppIcon name="chevron-right" size={18} color="textSecondary" />
           </View>

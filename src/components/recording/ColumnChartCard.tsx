@@ -13,7 +13,7 @@ import { StatTiles } from '../common/StatTiles';
 import { SelectBox } from '../form/Select';
 import { TrendChart } from '../trend/TrendChart';
 import { createTrendStats } from '../trend/trendStats';
-import { ColumnDialog } from './ColumnDialog';
+import { ChartColumnDialog } from './ChartColumnDialog';
 import { ReadProgress } from './ReadProgress';
 
 interface Props {
@@ -71,7 +71,7 @@ export function ColumnChartCard({
       </View>
       <StatTiles stats={createTrendStats(series)} />
       {isDialogOpen && (
-        <ColumnDialog
+        <ChartColumnDialog
           columns={columns}
           onSelect={setColumnIndex}
           onDismiss={() => setIsDialogOpen(false)}

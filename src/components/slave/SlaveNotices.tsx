@@ -5,7 +5,7 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
-import { describeFaults, NO_FAULTS } from '../../models/slave/slaveFaults';
+import { describeActiveFaults, NO_FAULTS } from '../../models/slave/slaveFaults';
 import { formatCount } from '../../models/text/countText';
 import { Banner } from '../common/Banner';
 import { NoticeLine } from '../common/NoticeLine';
@@ -43,7 +43,7 @@ function StatisticsNotice({ onShow }: { onShow: () => void }): ReactElement {
 export function SlaveNotices({ profile, onShowRequests }: Props): ReactElement {
   const { slaveServer } = useServices();
   const state = useStore(slaveServer);
-  const faultText = describeFaults(useStore(slaveServer.faults));
+  const faultText = describeActiveFaults(useStore(slaveServer.faults));
   const { status, stopCause } =
     state.profileId === profile.id ? state : { status: 'stopped', stopCause: null };
   return (

@@ -11,7 +11,7 @@ import {
   type MonitorItem,
 } from '../../models/monitor/monitorItems';
 import {
-  createSections,
+  createRegisterSections,
   EMPTY_REGISTER_FILTER,
   filterSections,
 } from '../../models/monitor/registerSections';
@@ -55,7 +55,12 @@ export function SlaveValueList({
   const [editedRegister, setEditedRegister] = useState<RegisterDef | null>(null);
   const items = useMemo(() => {
     const filter = { ...EMPTY_REGISTER_FILTER, query: deferredQuery };
-    const sections = filterSections(createSections(profile), filter, new Set(), addressNotation);
+    const sections = filterSections(
+      createRegisterSections(profile),
+      filter,
+      new Set(),
+      addressNotation,
+    );
     return createSectionItems(sections, 'row', 1);
   }, [profile, deferredQuery, addressNotation]);
 

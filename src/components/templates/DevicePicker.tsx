@@ -15,7 +15,7 @@ import { FieldInput } from '../form/FieldInput';
 import { DeviceCard } from './DeviceCard';
 import { LibraryPanel } from './LibraryPanel';
 
-type Item = DeviceSection | DeviceChoice;
+type PickerItem = DeviceSection | DeviceChoice;
 
 interface Props {
   includesProfiles?: boolean;
@@ -37,7 +37,7 @@ export function DevicePicker({
   const { archive } = useDeviceLibrary();
   const [query, setQuery] = useRetainedState('deviceQuery', initialQuery);
   const deferredQuery = useDeferredValue(query.trim());
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlashListRef<PickerItem>>(null);
 
   const items = useMemo(() => {
     const sections = searchDevices(
@@ -47,7 +47,7 @@ export function DevicePicker({
     if (deferredQuery === '' && suggestions?.choices.length) {
       sections.unshift(suggestions);
     }
-    return sections.flatMap((section): Item[] => [section, ...section.choices]);
+    return sections.flatMap((section): PickerItem[] => [section, ...section.choices]);
   }, [includesProfiles, profiles, templates, archive, suggestions, deferredQuery]);
 
   function changeQuery(text: string): void {

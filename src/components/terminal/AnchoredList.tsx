@@ -31,7 +31,7 @@ interface Props<Item> extends RowListProps<Item> {
   isTallRow?: (item: Item) => boolean;
 }
 
-/** A list of rows that keep still. It mounts at anchor, or at the next row if rows lacks that one. */
+/** A list of frozen rows. It mounts at anchor, or at the next row if rows lacks that one. */
 export function AnchoredList<Item extends { id: number }>({
   ref,
   label,

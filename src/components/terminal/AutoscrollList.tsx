@@ -10,11 +10,11 @@ import { InvertedList } from './InvertedList';
 interface Props<Item> extends RowListProps<Item> {
   autoscroll: Autoscroll<Item>;
   emptyState: ReactElement;
-  /** How many rows have arrived since the list was held. */
+  /** How many rows have arrived since the list was frozen. */
   newRowCount?: number;
-  /** For a held list. It returns there whenever layoutKey changes. */
+  /** For a frozen list. It returns there whenever layoutKey changes. */
   anchor?: ListAnchor | null;
-  /** Identifies all that decides the rows of a held list and their heights. */
+  /** Identifies all that decides the rows of a frozen list and their heights. */
   layoutKey?: string;
   isTallRow?: (item: Item) => boolean;
 }

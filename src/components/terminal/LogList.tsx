@@ -52,21 +52,21 @@ function useMatches(entries: readonly LogEntry[], filter: LogFilter | null): rea
 /** The only component that renders on traffic. */
 export function LogList({ view }: { view: LogView }): ReactElement {
   const { listRef, autoscroll, anchor, revealEntry } = view;
-  const { heldItems, holdItems } = autoscroll;
+  const { frozenItems, freezeItems } = autoscroll;
   const { displayMode, showsTimestamps, showsLineEndings } = useSettings();
   const entries = useStore(useServices().trafficLog);
   // Typing is deferred, but closing the filter is not.
   const deferredFilter = useDeferredValue(view.filter);
   const filter = view.filter && deferredFilter;
   const liveRows = useMatches(entries, filter);
-  const heldRows = useMatches(heldItems ?? NO_ENTRIES, filter);
-  const lastShownId = (heldItems ?? entries).at(-1)?.id ?? -1;
+  const frozenRows = useMatches(frozenItems ?? NO_ENTRIES, filter);
+  const lastShownId = (frozenItems ?? entries).at(-1)?.id ?? -1;
   const newRowCount = liveRows.length - 1 - liveRows.findLastIndex(({ id }) => id <= lastShownId);
 
-  // A held list without rows has nothing to keep still, so it takes in the newer lines.
+  // A frozen list without rows has no scroll position to preserve, so the newer lines are added to it.
   useLayoutEffect(() => {
-    if (heldItems !== null && heldRows.length === 0 && newRowCount > 0) {
-      holdItems(joinEntries(heldItems, entries));
+    if (frozenItems !== null && frozenRows.length === 0 && newRowCount > 0) {
+      freezeItems(joinEntries(frozenItems, entries));
     }
   });
 
@@ -74,7 +74,7 @@ export function LogList({ view }: { view: LogView }): ReactElement {
     <AutoscrollList
       ref={listRef}
       label="Log"
-      rows={heldItems ? heldRows : liveRows}
+      rows={frozenItems ? frozenRows : liveRows}
       renderRow={(entry) => <LogRow entry={entry} onPress={filter ? revealEntry : undefined} />}
       emptyState={<EmptyLog isFiltered={filter !== null && entries.length > 0} />}
       autoscroll={autoscroll}

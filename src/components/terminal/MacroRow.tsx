@@ -25,9 +25,9 @@ function MacroButton({
   const navigation = useNavigation();
   const { doubleTapFilter, quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;
-  const isBlocked = useSendDisabledReason() !== null;
+  const isSendDisabled = useSendDisabledReason() !== null;
   const enabledColor = isRunning ? 'accent' : 'textPrimary';
-  const color = isBlocked ? 'textSecondary' : enabledColor;
+  const color = isSendDisabled ? 'textSecondary' : enabledColor;
 
   useEffect(
     () => (isRunning ? doubleTapFilter.trackStopAction(message.id) : undefined),
@@ -48,7 +48,7 @@ function MacroButton({
       role="button"
       aria-label={`${isRunning ? 'Stop' : 'Send'} ${message.name}`}
       accessibilityHint="Long press to edit"
-      disabled={isBlocked}
+      disabled={isSendDisabled}
       onPress={handlePress}
       onLongPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
       style={styles.button}

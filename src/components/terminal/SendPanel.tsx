@@ -12,10 +12,10 @@ import { barStyles } from './barStyles';
 import { HistoryMenu } from './HistoryMenu';
 import { InputStatus } from './InputStatus';
 import { RepeatControls } from './RepeatControls';
-import { SendOptions, summarizeSendOptions } from './SendOptions';
+import { SendOptionsBar, summarizeSendOptions } from './SendOptionsBar';
 
 interface Props {
-  /** The options fold into one button; while open, they take the place of header and Repeat's row. */
+  /** Collapses the options into one button. While expanded, they replace header and RepeatControls. */
   isCompact: boolean;
   header: ReactNode;
 }
@@ -30,9 +30,9 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
   const [isRepeatOn, setIsRepeatOn] = useRetainedState('isRepeatOn', false);
   const isSending = isRepeating || stopSend !== null;
   const canSend = disabledReason === null && bytes !== null && !isSending;
-  const hasUnfoldedOptions = isCompact && areOptionsOpen && !isRepeating;
+  const hasExpandedOptions = isCompact && areOptionsOpen && !isRepeating;
 
-  function switchRepeat(isOn: boolean): void {
+  function toggleRepeat(isOn: boolean): void {
     repeat.stop();
     setIsRepeatOn(isOn);
     setAreOptionsOpen(false);
@@ -40,13 +40,13 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
 
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.panel}>
-      {!hasUnfoldedOptions && header}
+      {!hasExpandedOptions && header}
       <View style={barStyles.row}>
         {isCompact && (
           <ToggleChip
             label={summarizeSendOptions(input)}
             accessibilityLabel="Send options"
-            value={hasUnfoldedOptions}
+            value={hasExpandedOptions}
             disabled={isRepeating}
             onChange={(isOpen) => {
               setAreOptionsOpen(isOpen);
@@ -88,14 +88,14 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
         disabledReason={disabledReason}
         onConvert={(text) => changeInput({ text })}
       />
-      {isRepeatOn && !hasUnfoldedOptions && <RepeatControls canStart={canSend} repeat={repeat} />}
-      {(!isCompact || hasUnfoldedOptions) && (
-        <SendOptions
+      {isRepeatOn && !hasExpandedOptions && <RepeatControls canStart={canSend} repeat={repeat} />}
+      {(!isCompact || hasExpandedOptions) && (
+        <SendOptionsBar
           input={input}
           disabled={isRepeating}
           onChange={changeInput}
           isRepeatOn={isRepeatOn}
-          onRepeatChange={switchRepeat}
+          onRepeatChange={toggleRepeat}
         />
       )}
     </ScrollView>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
-import { usePolledProfileId } from '../../hooks/usePolledProfileId';
 import { useShare } from '../../hooks/useShare';
 import { formatTrendCsv } from '../../models/monitor/readingCsv';
 import { createFileName } from '../../models/text/fileName';
@@ -32,7 +32,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
   const { addressNotation } = useSettings();
   const { shareText } = useShare();
   const activity = useIsListening(profileId) ? 'listening' : 'polling';
-  const isPolled = usePolledProfileId() === profileId;
+  const isPolled = useActiveProfileId() === profileId;
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const isEmpty = trend.series.every(({ buckets }) => buckets.length === 0);
 

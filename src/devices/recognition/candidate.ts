@@ -24,12 +24,12 @@ export type Match = {
   | { source: 'library'; map: LibraryMap; model: string | null }
 );
 
-export interface PreviewValue {
+export interface CandidateValue {
   register: RegisterDef;
   sample: RegisterSample;
 }
 
-export type Candidate = Match & { previewValues: PreviewValue[] };
+export type Candidate = Match & { previewValues: CandidateValue[] };
 
 /** True if another map of the maker gives the device's code to a different model. */
 function hasAmbiguousModel(match: Match, matches: Match[]): boolean {
@@ -72,10 +72,10 @@ function selectPreviewRegisters({ registers }: Profile): RegisterDef[] {
 export async function readPreviewValues(
   reader: DeviceReader,
   profile: Profile,
-): Promise<PreviewValue[]> {
+): Promise<CandidateValue[]> {
   const previewValues = [];
   for (const register of selectPreviewRegisters(profile)) {
-    const sample = await readSample(reader, register);
+    const sample = await readPreviewSample(reader, register);
     if (sample !== null) {
       previewValues.push({ register, sample });
     }
@@ -84,7 +84,7 @@ export async function readPreviewValues(
 }
 
 /** An exponent can change with its value, so both come from one request. */
-async function readSample(
+async function readPreviewSample(
   reader: DeviceReader,
   register: RegisterDef,
 ): Promise<RegisterSample | null> {

@@ -52,7 +52,7 @@ function listTotalsAndPhases(...labels: string[]): Measurement[] {
   return labels.flatMap((label) => [...listValues(label), ...listPhases(label)]);
 }
 
-function numberLabels(firstNumber: number, labels: string[]): Record<string, string> {
+function createNumberedLabels(firstNumber: number, labels: string[]): Record<string, string> {
   return Object.fromEntries(labels.map((label, index) => [firstNumber + index, label]));
 }
 
@@ -77,7 +77,7 @@ const REACTIVE_ENERGIES = listTotalsAndPhases(
   ...[1, 2, 3, 4].map((quadrant) => `Reactive energy Q${quadrant}`),
 );
 
-const INVERTER_STATES = numberLabels(1, [
+const INVERTER_STATES = createNumberedLabels(1, [
   'Off',
   'Sleeping',
   'Starting',
@@ -87,7 +87,7 @@ const INVERTER_STATES = numberLabels(1, [
   'Fault',
   'Standby',
 ]);
-const INVERTER_EVENTS = numberLabels(0, [
+const INVERTER_EVENTS = createNumberedLabels(0, [
   'Ground fault',
   'DC overvoltage',
   'AC disconnect open',
@@ -105,7 +105,7 @@ const INVERTER_EVENTS = numberLabels(0, [
   'Memory loss',
   'Hardware test failed',
 ]);
-const METER_EVENTS = numberLabels(2, [
+const METER_EVENTS = createNumberedLabels(2, [
   'Power failure',
   'Undervoltage',
   'Low power factor',

@@ -32,7 +32,7 @@ export interface Difference {
   /** Not null for the slave ID or a serial setting. */
   linkValue: LinkValue | null;
   /** True if the register has a role, or shares a word with one that has. Its group does not select it. */
-  isSelectedAlone: boolean;
+  needsExplicitSelection: boolean;
 }
 
 /** A register that could not be compared, or whose saved value cannot be written. */
@@ -90,7 +90,7 @@ function compareRegister(
   saved: SavedRegister | undefined,
   reading: RegisterReading | undefined,
   isOverBle: boolean,
-): Omit<Difference, 'isSelectedAlone'> | SkippedRegister | null {
+): Omit<Difference, 'needsExplicitSelection'> | SkippedRegister | null {
   const valueText = normalizeNumberText(padAmbiguousDecimal(saved?.value ?? '')).value;
   if (valueText === undefined) {
     return { register, reason: saved?.note ? `Not saved: ${saved.note}` : 'Not in the snapshot' };
@@ -162,8 +162,10 @@ export function compareSnapshot(
       const reason = 'This scale factor would change a value that matches or cannot be loaded';
       comparison.skippedRegisters.push({ register, reason });
     } else {
-      const isSelectedAlone = listAddressKeys(register).some((item) => roleAddressKeys.has(item));
-      comparison.differences.push({ ...result, isSelectedAlone });
+      const needsExplicitSelection = listAddressKeys(register).some((item) =>
+        roleAddressKeys.has(item),
+      );
+      comparison.differences.push({ ...result, needsExplicitSelection });
     }
   }
   return comparison;
@@ -193,11 +195,11 @@ export function findRescaledDifference(
  */
 export function sortForWriting(device: Profile, differences: Difference[]): Difference[] {
   const exponentKeys = new Set(device.registers.map(getExponentKey));
-  function getRank({ register, linkValue, isSelectedAlone }: Difference): number {
+  function getRank({ register, linkValue, needsExplicitSelection }: Difference): number {
     if (linkValue !== null) {
       return 3 + LINK_ROLES.indexOf(linkValue.role);
     }
-    if (isSelectedAlone) {
+    if (needsExplicitSelection) {
       return 2;
     }
     return exponentKeys.has(listAddressKeys(register)[0]) ? 0 : 1;

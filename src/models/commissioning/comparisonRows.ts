@@ -38,5 +38,7 @@ export function createComparisonRows(
 
 /** Returns the register IDs that the checkbox of a group of differences selects. */
 export function listGroupSelection(differences: Difference[]): string[] {
-  return differences.filter((item) => !item.isSelectedAlone).map(({ register }) => register.id);
+  return differences
+    .filter((item) => !item.needsExplicitSelection)
+    .map(({ register }) => register.id);
 }

@@ -1,6 +1,6 @@
 import type { DeviceLink, LinkChange, LinkRole } from '../schema/linkChange';
 import { formatBusConfig } from '../schema/serialConfig';
-import { formatCsvLine, formatHeader } from '../text/csvRows';
+import { formatCsvLine, formatCsvHeader } from '../text/csvRows';
 import { escapeSpreadsheetText } from '../text/spreadsheetText';
 import { formatDateTime } from '../text/timeText';
 import { describeDeviceLink } from './deviceLink';
@@ -31,7 +31,7 @@ const CSV_TITLES = [
   'Writes',
 ];
 
-export function getResultName({ result, writes }: LinkChange): string {
+export function getLinkResultName({ result, writes }: LinkChange): string {
   const isPartial = result === 'incomplete' && writes.some(({ status }) => status === 'written');
   return isPartial ? 'Partly changed' : RESULT_NAMES[result];
 }
@@ -74,9 +74,9 @@ export function formatLinkChangesCsv(changes: LinkChange[]): string {
       change.serialNumber ?? '',
       ...formatLink(change.oldLink),
       ...formatLink(change.newLink),
-      getResultName(change),
+      getLinkResultName(change),
       describeWrites(change),
     ].map(escapeSpreadsheetText);
   });
-  return formatHeader(CSV_TITLES) + rows.map(formatCsvLine).join('');
+  return formatCsvHeader(CSV_TITLES) + rows.map(formatCsvLine).join('');
 }

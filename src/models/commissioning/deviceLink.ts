@@ -16,12 +16,12 @@ export function isSameLink(first: DeviceLink, second: DeviceLink): boolean {
   return first.slaveId === second.slaveId && isSameBusConfig(first, second);
 }
 
-export function hasSetting(link: DeviceLink, setting: Partial<DeviceLink>): boolean {
+export function hasLinkSetting(link: DeviceLink, setting: Partial<DeviceLink>): boolean {
   return isSameLink(link, { ...link, ...setting });
 }
 
 /** Returns the part of link that the register with this role decides. */
-export function getSetting(
+export function getLinkSetting(
   { slaveId, baudRate, ...characterFormat }: DeviceLink,
   role: LinkRole,
 ): Partial<DeviceLink> {
@@ -48,7 +48,7 @@ export function listPossibleLinks(
 ): DeviceLink[] {
   let links = [oldLink];
   for (const role of roles) {
-    links = links.flatMap((link) => [{ ...link, ...getSetting(newLink, role) }, link]);
+    links = links.flatMap((link) => [{ ...link, ...getLinkSetting(newLink, role) }, link]);
   }
   return removeRepeatedLinks(links);
 }

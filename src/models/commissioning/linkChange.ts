@@ -3,7 +3,7 @@ import type { Readings } from '../monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
 import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
-import { getSetting, hasSetting, isSameLink } from './deviceLink';
+import { getLinkSetting, hasLinkSetting, isSameLink } from './deviceLink';
 import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, findLinkRegister, listLinkValues, type LinkValue } from './linkValues';
 import type { TaskFailure } from './taskFailure';
@@ -27,13 +27,13 @@ export function holdsSetting(
     return null;
   }
   const value = reading.status === 'ok' ? decodeLinkValue(register, reading) : null;
-  if (value === null || !hasSetting(link, value.setting)) {
+  if (value === null || !hasLinkSetting(link, value.setting)) {
     return false;
   }
   // "None" fits 8N2 too, but does not mean it if the register also takes "None, 2 stop bits".
   const fieldCount = Object.keys(value.setting).length;
   return !listLinkValues(register).some(
-    ({ setting }) => hasSetting(link, setting) && Object.keys(setting).length > fieldCount,
+    ({ setting }) => hasLinkSetting(link, setting) && Object.keys(setting).length > fieldCount,
   );
 }
 
@@ -107,7 +107,7 @@ export function applySearchResult(
   const { link, readings } = location;
   const { newLink } = change;
   const writes = change.writes.map(({ role, status }): LinkChange['writes'][number] => {
-    const isInUse = status !== 'notWritten' && hasSetting(link, getSetting(newLink, role));
+    const isInUse = status !== 'notWritten' && hasLinkSetting(link, getLinkSetting(newLink, role));
     const isStored =
       holdsSetting(device, readings, role, newLink) ?? (status === 'written' || isInUse);
     const statusIfMissing = status === 'written' ? 'unconfirmed' : status;

@@ -5,7 +5,7 @@ import type { RegisterDef } from '../schema/register';
 import type { BusConfig } from '../schema/serialConfig';
 import type { ParseResult } from '../text/parseResult';
 import { parseWriteInput } from '../values/writeInput';
-import { hasSetting } from './deviceLink';
+import { hasLinkSetting } from './deviceLink';
 import { findSlaveIds, selectSlaveId } from './deviceProfile';
 import {
   decodeLinkValue,
@@ -72,7 +72,7 @@ export function createNextDraft(
 export function findLinkValue(register: RegisterDef, link: DeviceLink): LinkValue | undefined {
   return listLinkValues(register)
     .sort((first, second) => Object.keys(second.setting).length - Object.keys(first.setting).length)
-    .find(({ setting }) => hasSetting(link, setting));
+    .find(({ setting }) => hasLinkSetting(link, setting));
 }
 
 /** Returns the writes that take device from oldLink to newLink, or why its ID register rejects the new ID. */
@@ -83,7 +83,7 @@ export function createLinkValues(
 ): ParseResult<LinkValue[]> {
   const serialValues = SERIAL_ROLES.flatMap((role) => findLinkRegister(device, role) ?? [])
     .flatMap((register) => findLinkValue(register, newLink) ?? [])
-    .filter(({ setting }) => !hasSetting(oldLink, setting));
+    .filter(({ setting }) => !hasLinkSetting(oldLink, setting));
   const idRegister = findLinkRegister(device, 'slaveId');
   if (idRegister === undefined || newLink.slaveId === oldLink.slaveId) {
     return { value: serialValues };

@@ -34,11 +34,11 @@ export function canNotify({ isNotifiable, isIndicatable }: GattCharacteristic): 
   return isNotifiable || isIndicatable;
 }
 
-export function canCarryData({ serviceUUID }: GattCharacteristic): boolean {
+export function isDataCharacteristic({ serviceUUID }: GattCharacteristic): boolean {
   return !GENERIC_SERVICE_UUIDS.includes(serviceUUID);
 }
 
-export function describeProperties(characteristic: GattCharacteristic): string {
+export function describeGattProperties(characteristic: GattCharacteristic): string {
   const names = [
     characteristic.isWritableWithResponse && 'Write',
     characteristic.isWritableWithoutResponse && 'Write without response',

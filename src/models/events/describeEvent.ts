@@ -44,16 +44,16 @@ const PAUSE_TITLES: Record<PauseReason, string> = {
   suspended: 'App suspended, or clock set forward',
 };
 
-export function describeSlave(slaveId: number | null): string {
+export function describeEventSlave(slaveId: number | null): string {
   return slaveId === null ? 'The profile’s slave' : `Slave ${slaveId}`;
 }
 
 function describeTitle({ details, occurrenceCount }: MonitorEvent): string {
   switch (details.kind) {
     case 'outage':
-      return `${describeSlave(details.slaveId)} ${OUTAGE_PHRASES[details.cause]}`;
+      return `${describeEventSlave(details.slaveId)} ${OUTAGE_PHRASES[details.cause]}`;
     case 'error':
-      return `${describeSlave(details.slaveId)}: ${
+      return `${describeEventSlave(details.slaveId)}: ${
         typeof details.cause === 'number'
           ? `${occurrenceCount} × ${describeException(details.cause)}`
           : formatCount(occurrenceCount, ERROR_NOUNS[details.cause])

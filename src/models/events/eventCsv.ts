@@ -1,4 +1,4 @@
-import { formatHeader, formatRow, formatTextCell } from '../text/csvRows';
+import { formatCsvHeader, formatTimedCsvRow, formatTextCell } from '../text/csvRows';
 import { describeEvent } from './describeEvent';
 import type { MonitorEvent } from './monitorEvent';
 
@@ -6,7 +6,7 @@ export function formatEventCsv(events: MonitorEvent[]): string {
   const rows = events.map((event) => {
     const { details, startMs, occurrenceCount, durationMs, status } = event;
     const { title, detail } = describeEvent(event);
-    return formatRow(startMs, [
+    return formatTimedCsvRow(startMs, [
       details.kind,
       'slaveId' in details ? String(details.slaveId ?? '') : '',
       formatTextCell(title),
@@ -16,6 +16,6 @@ export function formatEventCsv(events: MonitorEvent[]): string {
     ]);
   });
   return (
-    formatHeader(['Kind', 'Slave', 'Event', 'Detail', 'Count', 'Duration (s)']) + rows.join('')
+    formatCsvHeader(['Kind', 'Slave', 'Event', 'Detail', 'Count', 'Duration (s)']) + rows.join('')
   );
 }

@@ -14,7 +14,7 @@ export interface NamedValue {
 }
 
 /** True if profile was saved from device, and still has all its registers. */
-export function hasRegistersOf(profile: Profile, device: Profile): boolean {
+export function containsAllRegisters(profile: Profile, device: Profile): boolean {
   return (
     device.registers.length > 0 &&
     findUnchangedIds(profile, device).size === device.registers.length

@@ -101,17 +101,17 @@ export function countResult(
   };
 }
 
-export function isNotAnswering({ health }: SlaveStatistics): boolean {
+export function isUnresponsiveSlave({ health }: SlaveStatistics): boolean {
   return isUnresponsiveStatus(health);
 }
 
 /** Sorts those that do not answer first, and then by the fraction of errors. Ties keep their order. */
-export function sortWorstFirst(slaves: SlaveStatistics[]): SlaveStatistics[] {
+export function sortByErrorSeverity(slaves: SlaveStatistics[]): SlaveStatistics[] {
   const getErrorRatio = ({ errorCount, sentCount }: SlaveStatistics): number =>
     errorCount / Math.max(sentCount, 1);
   return [...slaves].sort(
     (first, second) =>
-      Number(isNotAnswering(second)) - Number(isNotAnswering(first)) ||
+      Number(isUnresponsiveSlave(second)) - Number(isUnresponsiveSlave(first)) ||
       getErrorRatio(second) - getErrorRatio(first),
   );
 }

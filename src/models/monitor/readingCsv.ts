@@ -1,7 +1,7 @@
 import { sortDistinctNumbers } from '../lists/numberLists';
 import type { RegisterDef } from '../schema/register';
 import { describeAddress, type AddressNotation } from '../text/address';
-import { formatHeader, formatRow, formatTextCell } from '../text/csvRows';
+import { formatCsvHeader, formatTimedCsvRow, formatTextCell } from '../text/csvRows';
 import type { Trend } from '../trend/trend';
 import { formatStatistics, summarizeBuckets } from '../trend/trendStatistics';
 import { getQualifiedName } from '../values/registerDisplay';
@@ -37,7 +37,7 @@ function formatReadingCell(register: RegisterDef, reading: RegisterReading | nul
 }
 
 export function formatRecordingHeader(registers: RegisterDef[], notation: AddressNotation): string {
-  return formatHeader(createColumnTitles(registers, notation));
+  return formatCsvHeader(createColumnTitles(registers, notation));
 }
 
 /** A cell is empty if getReading returns null, or a reading that failed or is unavailable. */
@@ -47,7 +47,7 @@ export function formatRecordingRow(
   getReading: (registerId: string) => RegisterReading | null,
 ): string {
   const cells = registers.map((register) => formatReadingCell(register, getReading(register.id)));
-  return formatRow(epochMs, cells);
+  return formatTimedCsvRow(epochMs, cells);
 }
 
 /** Returns one row for each interval in which any series has a reading. */
@@ -69,7 +69,7 @@ export function formatTrendCsv(
         ? formatStatistics(register, summarizeBuckets([bucket]), 'exact')
         : ['', '', ''];
     });
-    return formatRow(startMs + index * window.bucketMs, cells);
+    return formatTimedCsvRow(startMs + index * window.bucketMs, cells);
   });
-  return formatHeader(titles) + rows.join('');
+  return formatCsvHeader(titles) + rows.join('');
 }

@@ -1,8 +1,8 @@
 import { buildProfile } from '../../../test/helpers/data/profiles';
-import { createSections } from './registerSections';
+import { createRegisterSections } from './registerSections';
 
 function listSections(registers) {
-  return createSections(buildProfile(registers)).map((section) => [
+  return createRegisterSections(buildProfile(registers)).map((section) => [
     section.title,
     section.registers.length,
   ]);

@@ -38,7 +38,7 @@ function splitByGroup(registers: RegisterDef[]): Map<string, RegisterDef[]> {
 }
 
 /** Puts each register in one section: the starred ones first, and the others by slave and group. */
-export function createSections(profile: Profile): RegisterSection[] {
+export function createRegisterSections(profile: Profile): RegisterSection[] {
   const slaves = groupRegistersBySlave(profile);
   const starredRegisters = profile.registers.filter(({ isStarred }) => isStarred);
   const sections = [

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { FIELD_ARBITRARIES, registerArbitrary } from '../../../test/helpers/data/registerArbitrary';
 import { createRegister } from '../schema/register';
 import {
-  changeDraft,
+  applyDraftChanges,
   createNextRegister,
   finishRegister,
   resolveDraft,
@@ -86,7 +86,11 @@ it('ignores invalid text in a label field that is hidden', () => {
 
 /** Returns what Done gives, or the errors that disable it. */
 function editRegister(original, changes = {}, labelTexts = {}) {
-  const { register, errors } = resolveDraft(changeDraft(original, changes), labelTexts, original);
+  const { register, errors } = resolveDraft(
+    applyDraftChanges(original, changes),
+    labelTexts,
+    original,
+  );
   return Object.keys(errors).length > 0 ? errors : finishRegister(register, original, 'Default');
 }
 
@@ -133,7 +137,7 @@ it.each([
 it('defaults to uint16 for a holding register after a coil', () => {
   const draft = createNextRegister({ ...BASE, fc: 1, dataType: 'bool' });
 
-  expect(changeDraft(draft, { fc: 3 }).dataType).toBe('uint16');
+  expect(applyDraftChanges(draft, { fc: 3 }).dataType).toBe('uint16');
 });
 
 it.each([

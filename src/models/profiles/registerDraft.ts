@@ -83,7 +83,7 @@ export function duplicateRegister(register: RegisterDef): RegisterDef {
 }
 
 /** Returns draft with changes, and without a label, type or order that only its old address, table or type gave it. */
-export function changeDraft(draft: RegisterDef, changes: Partial<RegisterDef>): RegisterDef {
+export function applyDraftChanges(draft: RegisterDef, changes: Partial<RegisterDef>): RegisterDef {
   const changedDraft = { ...draft, ...changes };
   const hasMoved = changedDraft.fc !== draft.fc || !Object.is(changedDraft.address, draft.address);
   if (hasMoved && hasAutomaticLabel(draft)) {

@@ -8,9 +8,9 @@ import type { ParseResult } from '../text/parseResult';
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
 const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;
 
-type Entry = [value: string, label: string];
+type LabelEntry = [value: string, label: string];
 
-function formatEntry([value, label]: Entry): string {
+function formatEntry([value, label]: LabelEntry): string {
   return `${value} = ${label.replaceAll('\n', ' ')}`;
 }
 
@@ -22,7 +22,7 @@ export function formatValueLabels(valueLabels: ValueLabels): string {
  * Returns the [value, label] pairs of line, or null if it has none or is ambiguous. A further pair
  * follows a comma or semicolon, and has the separator of the first pair.
  */
-function parseLine(line: string): Entry[] | null {
+function parseLine(line: string): LabelEntry[] | null {
   const [, valueText = '', separator, remainder] = ENTRY_PATTERN.exec(line) ?? [];
   if (separator === undefined) {
     return null;
@@ -31,7 +31,7 @@ function parseLine(line: string): Entry[] | null {
   // "0: Alarm 1: Overheat" can be one entry or two.
   const ambiguousPattern = new RegExp(`\\s${INTEGER_SOURCE} *${separator} *[^\\d ]`, 'i');
   const parts = [valueText, ...remainder.split(entryStartPattern)];
-  const entries: Entry[] = [];
+  const entries: LabelEntry[] = [];
   for (const [numberText, labelText] of splitIntoChunks(parts, 2)) {
     const { value } = normalizeNumberText(numberText);
     const label = labelText.replace(/[,;]$/, '').trim();
@@ -47,12 +47,12 @@ function parseLine(line: string): Entry[] | null {
  * Returns the one entry of a line that shows a stored label. A label such as "Auto, 2 = day only"
  * reads like a list, and stays one label when it is edited.
  */
-function parseStoredLine(line: string, storedLabels: ValueLabels): Entry[] | null {
+function parseStoredLine(line: string, storedLabels: ValueLabels): LabelEntry[] | null {
   const [value] = line.split(' = ');
   if (!Object.hasOwn(storedLabels, value)) {
     return null;
   }
-  const storedEntry: Entry = [value, storedLabels[value]];
+  const storedEntry: LabelEntry = [value, storedLabels[value]];
   if (line === formatEntry(storedEntry)) {
     return [storedEntry];
   }

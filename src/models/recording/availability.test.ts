@@ -1,5 +1,5 @@
 import { EventList } from '../events/EventList';
-import { describeFaults, formatAvailability, listAvailabilities } from './availability';
+import { describeOutagesAndErrors, formatAvailability, listAvailabilities } from './availability';
 
 /** Slaves 1 to 3 are recorded for 100 s. Each change is its time, phase and details. */
 function listSlaves(...changes) {
@@ -35,7 +35,7 @@ it('ignores the part of a pause that follows the last row', () => {
 it('lists a slave with errors before those without', () => {
   const slaves = listSlaves([1000, 'instant', { kind: 'error', slaveId: 2, cause: 'crc' }]);
   expect(slaves.map(({ slaveId }) => slaveId)).toEqual([2, 1, 3]);
-  expect(describeFaults(slaves[0])).toBe('1 error');
+  expect(describeOutagesAndErrors(slaves[0])).toBe('1 error');
 });
 
 it('never rounds the availability of a slave with an outage up to 100%', () => {

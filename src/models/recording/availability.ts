@@ -87,7 +87,7 @@ function describeOutages({ outages, outageMs, minOutageMs }: SlaveAvailability):
 }
 
 /** Returns text such as "Out for 8 s at 01:58:11 · 3 errors", which is empty for a faultless slave. */
-export function describeFaults(slave: SlaveAvailability): string {
+export function describeOutagesAndErrors(slave: SlaveAvailability): string {
   return [
     slave.outages.length > 0 && describeOutages(slave),
     slave.errorCount > 0 && formatCount(slave.errorCount, 'error'),

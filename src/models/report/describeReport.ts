@@ -24,7 +24,7 @@ export function listTotals(report: Report): { key: TotalKey; name: string; count
 }
 
 /** Returns text such as "19 registers and 3 writes". */
-export function describeContent({ checks, writeHistory }: Report): string {
+export function describeReportContent({ checks, writeHistory }: Report): string {
   const writeCount = countWrites(writeHistory.records);
   const registerText = formatCount(checks.length, 'register');
   return writeCount > 0 ? `${registerText} and ${formatCount(writeCount, 'write')}` : registerText;
@@ -33,7 +33,7 @@ export function describeContent({ checks, writeHistory }: Report): string {
 /** Returns text such as "19 registers and 3 writes: 19 read, 2 written, 1 failed". */
 export function describeTotals(report: Report): string {
   const totalTexts = listTotals(report).map(({ count, name }) => `${count} ${name}`);
-  return `${describeContent(report)}: ${totalTexts.join(', ')}`;
+  return `${describeReportContent(report)}: ${totalTexts.join(', ')}`;
 }
 
 export function describeDroppedWrites(droppedCount: number): string | null {
@@ -67,7 +67,7 @@ export function describeWriteOrigin(record: WriteRecord): string {
   return `${formatDateTime(ts)} · ${slaveText}${count > 1 ? ` · ${count} times` : ''}`;
 }
 
-function describeFailedWrite(record: WriteRecord, notation: AddressNotation): string {
+function describeFailedRecord(record: WriteRecord, notation: AddressNotation): string {
   const subject = record.count > 1 ? formatCount(record.count, 'write') : 'Write';
   return `${subject} to slave ${record.slaveId}, ${getRecordName(record, notation)} · ${describeWriteOutcome(record)}`;
 }
@@ -88,7 +88,7 @@ export function listFailures(
   const lines = failures.map((failure) =>
     'register' in failure
       ? describeFailedCheck(failure, notation)
-      : describeFailedWrite(failure, notation),
+      : describeFailedRecord(failure, notation),
   );
   return omittedCount > 0 ? [...lines, `and ${omittedCount} more`] : lines;
 }

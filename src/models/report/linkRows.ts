@@ -6,7 +6,7 @@ import { countWrites } from './writeHistory';
 import { isBroadcast } from './writeRecord';
 
 /** The requests to one slave. readCount + writeCount equals successCount + errorCount. */
-export interface LinkRow extends Pick<SlaveStatistics, 'slaveId' | 'responseTimes'> {
+export interface LinkStatisticsRow extends Pick<SlaveStatistics, 'slaveId' | 'responseTimes'> {
   readCount: number;
   writeCount: number;
   successCount: number;
@@ -16,7 +16,7 @@ export interface LinkRow extends Pick<SlaveStatistics, 'slaveId' | 'responseTime
 }
 
 /** Adds the listed writes to the statistics of the reads. A broadcast has no response, so it is in no row. */
-export function createLinkRows({ statistics, writeHistory }: Report): LinkRow[] {
+export function createLinkRows({ statistics, writeHistory }: Report): LinkStatisticsRow[] {
   const records = writeHistory.records.filter((record) => !isBroadcast(record));
   const slaveIds = sortDistinctNumbers(
     [...statistics.slaves, ...records].map(({ slaveId }) => slaveId),

@@ -4,7 +4,7 @@ import Mustache from 'mustache';
 
 import { describeEvent, summarizeEvents } from '../events/describeEvent';
 import { describeAlarmLimits } from '../monitor/alarm';
-import { createSections } from '../monitor/registerSections';
+import { createRegisterSections } from '../monitor/registerSections';
 import { getSlaveId } from '../schema/profile';
 import { formatSerialConfig } from '../schema/serialConfig';
 import type { WriteRecord } from '../schema/writeHistory';
@@ -13,8 +13,13 @@ import { FRAMING_NAMES } from '../text/frameText';
 import { shortenText } from '../text/shortenText';
 import { formatDateTime, formatTime } from '../text/timeText';
 import { formatValueWithUnit } from '../values/registerDisplay';
-import { describeContent, describeDroppedWrites, listFailures, listTotals } from './describeReport';
-import { createLinkRows, type LinkRow } from './linkRows';
+import {
+  describeReportContent,
+  describeDroppedWrites,
+  listFailures,
+  listTotals,
+} from './describeReport';
+import { createLinkRows, type LinkStatisticsRow } from './linkRows';
 import { OUTCOME_NAMES, type RegisterCheck, type Report, type ReportForm } from './report';
 import { describeScope } from './reportScope';
 import { REPORT_TEMPLATE } from './reportTemplate';
@@ -82,7 +87,7 @@ function createSectionViews(report: Report, notation: AddressNotation): View[] {
     checks.map((check) => [check.register.id, createCheckView(report, check, notation)]),
   );
   const registers = checks.map(({ register }) => ({ ...register, isStarred: false }));
-  return createSections({ ...profile, registers }).map((section) => ({
+  return createRegisterSections({ ...profile, registers }).map((section) => ({
     title: checks.length >= MIN_TITLED_CHECK_COUNT && section.title,
     checks: section.registers.map(({ id }) => viewsById.get(id)),
   }));
@@ -122,7 +127,7 @@ function createEventsView({ events, isListening, createdAt }: Report): View | nu
   };
 }
 
-function createSlaveView({ responseTimes, ...counts }: LinkRow): View {
+function createSlaveView({ responseTimes, ...counts }: LinkStatisticsRow): View {
   return {
     ...counts,
     responseTimes: [responseTimes?.minMs, responseTimes?.averageMs, responseTimes?.maxMs].map(
@@ -144,7 +149,7 @@ export function renderReport(report: Report, form: ReportForm, notation: Address
     time: format(createdAt, "HH:mm:ss 'UTC'xxx"),
     details: createDetailViews(report, form, notation),
     notes: form.notes.trim(),
-    content: describeContent(report),
+    content: describeReportContent(report),
     totals: listTotals(report),
     failures: listFailures(report, notation, MAX_FAILURE_LINE_COUNT),
     isLive,

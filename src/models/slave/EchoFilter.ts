@@ -13,7 +13,7 @@ interface EchoWindow {
 }
 
 /** A frame keeps a valid CRC with one final 00 more or less, and a response can then parse as a request. */
-function isCopyOf(response: Uint8Array, bytes: Uint8Array): boolean {
+function isResponseCopy(response: Uint8Array, bytes: Uint8Array): boolean {
   return (
     Math.abs(response.length - bytes.length) <= 1 &&
     countMatchingBytes(response, bytes) === Math.min(response.length, bytes.length)
@@ -57,7 +57,7 @@ export class EchoFilter {
     const echoes = this.pendingEchoes.filter(
       ({ latestEchoMs }) => startMs < latestEchoMs + MAX_STALL_MS,
     );
-    const index = echoes.findIndex((echo) => isCopyOf(echo.bytes, bytes));
+    const index = echoes.findIndex((echo) => isResponseCopy(echo.bytes, bytes));
     // Echoes arrive in order, so the copy of a later response shows that an earlier one had none.
     const isEchoMissing = echoes.length < this.pendingEchoes.length || index > 0;
     if (this.echoState === 'unknown' && isEchoMissing) {
@@ -67,7 +67,7 @@ export class EchoFilter {
     if (isSingleWrite) {
       return index !== -1 && startMs < this.getEchoDeadlineMs(echoes[index]);
     }
-    const isEcho = index !== -1 || isCopyOf(this.lastResponse, bytes);
+    const isEcho = index !== -1 || isResponseCopy(this.lastResponse, bytes);
     if (isEcho) {
       this.echoState = 'present';
     }

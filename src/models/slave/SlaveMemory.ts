@@ -3,7 +3,7 @@ import { getSlaveRange, listSlaveIds, type Profile } from '../schema/profile';
 import { supportsWriting, type RegisterDef } from '../schema/register';
 import { createSample, type RegisterSample } from '../values/registerSample';
 
-interface Table {
+interface MemoryTable {
   /** The lowest listed address, and the first address after the highest. */
   startAddress: number;
   endAddress: number;
@@ -23,7 +23,7 @@ export class SlaveMemory {
   /** The slaves for which the profile states what is writable. The others accept any listed address. */
   readonly restrictedSlaveIds: ReadonlySet<number>;
 
-  private readonly tables = new Map<string, Table>();
+  private readonly tables = new Map<string, MemoryTable>();
   private readonly changedRegisters = new Set<RegisterDef>();
 
   constructor(
@@ -109,7 +109,7 @@ export class SlaveMemory {
     }
   }
 
-  private getTable({ slaveId, fc }: Pick<SlaveRange, 'slaveId' | 'fc'>): Table {
+  private getTable({ slaveId, fc }: Pick<SlaveRange, 'slaveId' | 'fc'>): MemoryTable {
     return (
       this.tables.get(`${slaveId}:${fc}`) ?? {
         startAddress: Infinity,

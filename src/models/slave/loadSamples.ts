@@ -7,7 +7,7 @@ import { getSlaveId } from '../schema/profile';
 import { decodeSample } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
 import type { SlaveMemory } from './SlaveMemory';
-import { applyChanges, encodeSample, type SampleChange } from './valueChange';
+import { applySampleChanges, encodeSample, type SampleChange } from './valueChange';
 
 /** Returns the nearest value at exponent, or an empty array if the data type cannot hold it. */
 function convertToExponent({ register, sample }: SampleChange, exponent: number): SampleChange[] {
@@ -49,5 +49,8 @@ export function loadSamples(memory: SlaveMemory, changes: SampleChange[]): void 
     ({ register }) =>
       `${getSlaveId(profile, register)}:${register.fc}:${register.scaleFactorAddress}`,
   );
-  applyChanges(memory, [...changes, ...[...changesByScaleFactor.values()].flatMap(alignExponents)]);
+  applySampleChanges(memory, [
+    ...changes,
+    ...[...changesByScaleFactor.values()].flatMap(alignExponents),
+  ]);
 }

@@ -11,7 +11,11 @@ interface SlaveFaults {
 export const NO_FAULTS: SlaveFaults = { isSilent: false, delayMs: 0, exceptionCode: null };
 
 /** Returns text such as "Fault: silent", or null if there is none. */
-export function describeFaults({ isSilent, delayMs, exceptionCode }: SlaveFaults): string | null {
+export function describeActiveFaults({
+  isSilent,
+  delayMs,
+  exceptionCode,
+}: SlaveFaults): string | null {
   const names = isSilent
     ? ['silent']
     : [

@@ -148,7 +148,7 @@ export function planValueChange(
   return changes ? { value: changes } : { error: change.error };
 }
 
-export function applyChanges(memory: SlaveMemory, changes: SampleChange[]): void {
+export function applySampleChanges(memory: SlaveMemory, changes: SampleChange[]): void {
   changes.forEach(({ register, sample }) => memory.setSample(register, sample));
 }
 
@@ -165,7 +165,7 @@ export function setValueTexts(
   for (const [register, text] of orderedTexts) {
     const changes = planValueChange(memory, register, removeAmbiguity(register, text));
     if (changes.error === undefined) {
-      applyChanges(memory, changes.value);
+      applySampleChanges(memory, changes.value);
     } else {
       errors.set(register, changes.error);
     }

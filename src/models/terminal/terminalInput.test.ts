@@ -1,11 +1,11 @@
 import { formatHex } from '../text/hex';
 import { encodeRawPayload } from '../text/rawPayload';
-import { addToHistory, getPayload } from './terminalInput';
+import { addToHistory, getInputPayload } from './terminalInput';
 
 const TEXT = { text: 'AT', inputMode: 'text', lineEnding: 'crlf', hexSuffix: 'none' };
 const HEX = { ...TEXT, inputMode: 'hex' };
 
-const encodeTerminalInput = (input) => encodeRawPayload(getPayload(input));
+const encodeTerminalInput = (input) => encodeRawPayload(getInputPayload(input));
 
 it.each([
   ['text with no line ending', { ...TEXT, lineEnding: 'none' }, '41 54'],

@@ -11,7 +11,12 @@ export interface TerminalInput extends Pick<Settings, 'inputMode' | 'lineEnding'
   hexSuffix: LineEnding | 'crc';
 }
 
-export function getPayload({ inputMode, text, lineEnding, hexSuffix }: TerminalInput): RawPayload {
+export function getInputPayload({
+  inputMode,
+  text,
+  lineEnding,
+  hexSuffix,
+}: TerminalInput): RawPayload {
   return { inputMode, text, suffix: inputMode === 'hex' ? hexSuffix : lineEnding };
 }
 

@@ -13,10 +13,10 @@ export function formatTextCell(text: string): string {
 }
 
 /** Starts a CSV file whose first column is the time. */
-export function formatHeader(titles: string[]): string {
+export function formatCsvHeader(titles: string[]): string {
   return BYTE_ORDER_MARK + formatCsvLine(['Time', ...titles.map(formatTextCell)]);
 }
 
-export function formatRow(epochMs: number, cells: string[]): string {
+export function formatTimedCsvRow(epochMs: number, cells: string[]): string {
   return formatCsvLine([formatIsoTime(epochMs), ...cells]);
 }

@@ -25,7 +25,7 @@ export function padAmbiguousDecimal(text: string): string {
   return AMBIGUOUS_POINT_PATTERN.test(text) ? `${text}0` : text;
 }
 
-function describeBothReadings(signedText: string): { error: string } {
+function createAmbiguityError(signedText: string): { error: string } {
   const decimalText = padAmbiguousDecimal(String(Number(signedText.replace(',', '.'))));
   return { error: `Write ${signedText.replace(/[.,]/, '')} or ${decimalText}` };
 }
@@ -33,7 +33,7 @@ function describeBothReadings(signedText: string): { error: string } {
 /** Returns an error if the point in typed text could be a thousands separator. */
 export function findAmbiguousPointError(text: string): { error: string } | null {
   const signedText = normalizeSign(text);
-  return AMBIGUOUS_POINT_PATTERN.test(signedText) ? describeBothReadings(signedText) : null;
+  return AMBIGUOUS_POINT_PATTERN.test(signedText) ? createAmbiguityError(signedText) : null;
 }
 
 /**
@@ -47,7 +47,7 @@ export function normalizeNumberText(text: string): ParseResult<string> {
   }
   const value = signedText.replace(',', '.');
   if (AMBIGUOUS_COMMA_PATTERN.test(signedText)) {
-    return describeBothReadings(signedText);
+    return createAmbiguityError(signedText);
   }
   return DECIMAL_PATTERN.test(value) ? { value } : { error: 'Enter a number' };
 }

@@ -1,11 +1,11 @@
 /** The end often tells two texts apart, as the "(2)" of a copy does. */
-const KEPT_END_LENGTH = 10;
+const SUFFIX_LENGTH = 10;
 
 /** Returns text with an ellipsis in place of its middle, if it is longer than maxLength. */
 export function shortenText(text: string, maxLength: number): string {
   const characters = [...text];
-  const start = characters.slice(0, maxLength - KEPT_END_LENGTH - 1).join('');
+  const start = characters.slice(0, maxLength - SUFFIX_LENGTH - 1).join('');
   return characters.length > maxLength
-    ? `${start}…${characters.slice(-KEPT_END_LENGTH).join('')}`
+    ? `${start}…${characters.slice(-SUFFIX_LENGTH).join('')}`
     : text;
 }

@@ -75,26 +75,28 @@ export function findSentinelLabel(
   );
 }
 
-function createUnavailable(unavailableCause: UnavailableCause): DecodedSample {
+function createUnavailableSample(unavailableCause: UnavailableCause): DecodedSample {
   return { status: 'unavailable', value: null, unavailableCause };
 }
 
 /** Returns raw × 10^exponent × scale + offset, or the reason why the sample is no measurement. */
 export function decodeSample(register: RegisterDef, sample: RegisterSample): DecodedSample {
   if (findSentinelLabel(register, sample.raw) !== undefined) {
-    return createUnavailable('sentinel');
+    return createUnavailableSample('sentinel');
   }
   const rawValue = getRawValue(register, sample.raw);
   if (Number.isNaN(rawValue)) {
-    return createUnavailable(isIntegerType(register.dataType) ? 'invalidPattern' : 'notANumber');
+    return createUnavailableSample(
+      isIntegerType(register.dataType) ? 'invalidPattern' : 'notANumber',
+    );
   }
   const exponentError = findExponentError(register, sample);
   if (exponentError !== null) {
-    return createUnavailable(exponentError);
+    return createUnavailableSample(exponentError);
   }
   const value = scaleRawValue(applyExponent(register, sample), rawValue);
   return value === Infinity || value === -Infinity
-    ? createUnavailable('infinity')
+    ? createUnavailableSample('infinity')
     : { status: 'ok', value };
 }
 

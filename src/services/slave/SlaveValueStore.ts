@@ -5,7 +5,11 @@ import type { RegisterDef } from '../../models/schema/register';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
-import { applyChanges, setValueTexts, type SampleChange } from '../../models/slave/valueChange';
+import {
+  applySampleChanges,
+  setValueTexts,
+  type SampleChange,
+} from '../../models/slave/valueChange';
 import {
   collectStoredValues,
   listMatchingSnapshots,
@@ -85,7 +89,7 @@ export class SlaveValueStore {
   }
 
   setValues(profile: Profile, changes: SampleChange[]): void {
-    applyChanges(this.openMemory(profile), changes);
+    applySampleChanges(this.openMemory(profile), changes);
     this.saveValues(profile.id);
   }
 

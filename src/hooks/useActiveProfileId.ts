@@ -1,8 +1,8 @@
 import { useServices } from '../context/ServicesContext';
 import { useSnapshot } from './useStore';
 
-/** Returns the ID of the profile that is being polled, or null. */
-export function usePolledProfileId(): string | null {
+/** Returns the ID of the profile that is being polled or listened to, or null. */
+export function useActiveProfileId(): string | null {
   const { readingFeed } = useServices();
   return useSnapshot(readingFeed.subscribe, readingFeed.getActiveId);
 }

@@ -14,7 +14,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function ColumnsDialog({ profile, table, onDismiss }: Props): ReactElement {
+export function TableColumnsDialog({ profile, table, onDismiss }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const saveProfile = useSaveProfile();
   return (

@@ -28,7 +28,7 @@ interface Props {
   onRepeatChange: (isOn: boolean) => void;
 }
 
-export function SendOptions({
+export function SendOptionsBar({
   input,
   disabled,
   onChange,

@@ -54,7 +54,7 @@ function ColumnChoices({ columns, onSelect, onDismiss }: Props): ReactElement {
   );
 }
 
-export function ColumnDialog(props: Props): ReactElement {
+export function ChartColumnDialog(props: Props): ReactElement {
   return (
     <AppDialog title="Chart a column" onDismiss={props.onDismiss}>
       <ColumnChoices {...props} />
