@@ -11,7 +11,7 @@ export interface EventChange {
   details: EventDetails;
   /** How long ago it happened. The default is 0. */
   ageMs?: number;
-  /** For a change that closes an outage: how much earlier it may have ended. The default is 0. */
+  /** For a change that closes an event: how much earlier it may have ended. The default is 0. */
   uncertainMs?: number;
 }
 

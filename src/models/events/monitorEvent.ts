@@ -61,7 +61,7 @@ export const monitorEventSchema = z.object({
   occurrenceCount: z.number(),
   /** The sum of the occurrences' durations up to endMs. */
   durationMs: z.number(),
-  /** The part of an outage's durationMs in which the slave was not asked, and may have been back. */
+  /** The part of durationMs after the last read that showed each occurrence of an outage or alarm. */
   uncertainMs: z.number().default(0),
   /** interrupted: the readings paused or stopped at endMs, so its real end is unknown. */
   status: z.enum(['ongoing', 'ended', 'interrupted']),

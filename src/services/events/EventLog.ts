@@ -29,6 +29,9 @@ import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { SlaveEventDetector } from './SlaveEventDetector';
 
+/** An event whose end is known more exactly than this has one duration, and not two bounds. */
+const MIN_UNCERTAIN_MS = 1500;
+
 /** Lists what has changed since the feed started. Its change event lets a recording keep a list of its own. */
 export class EventLog extends EventEmitter<{ change(change: EventChange): void }> {
   private readonly listStore: ThrottledStore<MonitorEvent[]>;
@@ -48,7 +51,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       'clock' | 'connection' | 'lifecycle' | 'savedData'
     >,
     private readonly feed: ReadingFeed,
-    alarmTracker: AlarmTracker,
+    private readonly alarmTracker: AlarmTracker,
   ) {
     super();
     this.eventClock = new AscendingClock(services);
@@ -102,11 +105,25 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
   listInterruptions(ageMs = 0): EventChange[] {
-    return [...this.ongoingDetails.values()].map((details) => {
-      const slaveId = details.kind === 'outage' ? details.slaveId : null;
-      const uncertainMs = slaveId === null ? 0 : this.detectors.get(slaveId)?.getUncertainMs(ageMs);
-      return { phase: 'interrupted', details, ageMs, uncertainMs };
-    });
+    return [...this.ongoingDetails.values()].map((details) =>
+      this.addUncertainTime({ phase: 'interrupted', details, ageMs }),
+    );
+  }
+
+  /** An outage or an alarm may have ended at any time since the last read that showed it. */
+  private addUncertainTime(change: EventChange): EventChange {
+    const timeMs = this.services.clock.getMonotonicMs() - (change.ageMs ?? 0);
+    const uncertainMs = Math.round(timeMs - (this.findLastEvidenceMs(change.details) ?? timeMs));
+    return uncertainMs < MIN_UNCERTAIN_MS ? change : { ...change, uncertainMs };
+  }
+
+  private findLastEvidenceMs(details: EventDetails): number | undefined {
+    if (details.kind === 'outage' && details.slaveId !== null) {
+      return this.detectors.get(details.slaveId)?.getLastMissMs();
+    }
+    return details.kind === 'alarm'
+      ? this.alarmTracker.getLastAlarmMs(details.registerId)
+      : undefined;
   }
 
   /** Returns the latest value of registerId, or null if that value does not raise alarm. */
@@ -201,7 +218,8 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       .forEach((change) => this.publishChange(change));
   }
 
-  private publishChange(change: EventChange): void {
+  private publishChange(reportedChange: EventChange): void {
+    const change = this.addUncertainTime(reportedChange);
     if (!this.eventList.applyChange(change, this.eventClock.readEpochMs())) {
       return;
     }

@@ -3,9 +3,6 @@ import type { EventChange } from '../../models/events/EventList';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import type { Clock } from '../../platform/Clock';
 
-/** An outage whose end is known more exactly than this has one duration, and not two bounds. */
-const MIN_UNCERTAIN_MS = 1500;
-
 /**
  * Turns the results and the health of one slave into outages and errors. An unanswered request is
  * held back until it is known to be either the start of an outage or a single missed response.
@@ -57,14 +54,12 @@ export class SlaveEventDetector {
       this.missedCount = 0;
       this.firstMissMs = Infinity;
     } else {
-      this.publishOutage(cause, { phase: 'ended', uncertainMs: this.getUncertainMs(0) });
+      this.publishOutage(cause, { phase: 'ended' });
     }
   }
 
-  /** For an outage that closed ageMs ago, returns its time after the last unanswered request. */
-  getUncertainMs(ageMs: number): number {
-    const uncertainMs = Math.round(this.clock.getMonotonicMs() - ageMs - this.lastMissMs);
-    return uncertainMs < MIN_UNCERTAIN_MS ? 0 : uncertainMs;
+  getLastMissMs(): number {
+    return this.lastMissMs;
   }
 
   /** An interrupted outage continues from now, unless the slave answers its next request. */

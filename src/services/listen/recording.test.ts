@@ -137,6 +137,30 @@ it('saves the missed responses of a slave that the master no longer reads', asyn
   expect(eventTexts).toEqual([expect.stringMatching(/^Slave 2: 2 missed responses/)]);
 });
 
+it('omits a missed response from before the recording', async () => {
+  const services = await startListening([0]);
+  await services.startListener();
+  await playTraffic(services.platform, [READ_0, VALUE_7, READ_0, 8000]);
+
+  services.recorder.start('zeroBased');
+  await playTraffic(services.platform, createCycles(2, 1000));
+
+  expect((await stopAndRead(services)).eventTexts).toEqual([]);
+});
+
+it.each([
+  ['For at least 2 s', []],
+  ['Back inside limits after 2 s to 10 min 3 s', [READ_0, '01 03 02 00 01']],
+])('says "%s" of an alarm whose register the master stops reading', async (expected, steps) => {
+  const { eventTexts } = await recordTraffic(
+    [{ label: 'Flow', alarmHigh: 5 }, 1],
+    ...createCycles(3, 1000),
+    ...createCycles(600, 1000, [READ_1, VALUE_7]),
+    ...steps,
+  );
+  expect(eventTexts).toEqual([`Flow too high: 7. ${expected}`]);
+});
+
 it('records a value although a later read of the same cycle fails for it', async () => {
   const cycle = [READ_0, VALUE_7, READ_0_AND_1, EXCEPTION_02];
   const { cells } = await recordTraffic([0], ...createCycles(3, 6000, cycle));

@@ -44,6 +44,8 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
   private registersWithLimits = new Map<string, RegisterDef>();
   /** By register ID, from the last good response: a failure is not a crossing. */
   private readonly lastAlarms = new Map<string, Alarm | null>();
+  /** By register ID, the monotonic time of the latest reading that was in alarm. */
+  private readonly lastAlarmTimesMs = new Map<string, number>();
   private readonly liveAlarmIds = new Set<string>();
   private notation = DEFAULT_SETTINGS.addressNotation;
 
@@ -55,6 +57,7 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     this.alarmIds = this.alarmIdStore = new ThrottledStore<string[]>(services.clock, []);
     feed.on('start', (profile) => {
       this.lastAlarms.clear();
+      this.lastAlarmTimesMs.clear();
       this.loadLimits(profile);
     });
     feed.on('profileChange', (profile) => {
@@ -80,6 +83,11 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
 
   applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
     this.notation = addressNotation;
+  }
+
+  /** During a crossing, it is still that of the previous alarm. */
+  getLastAlarmMs(registerId: string): number | undefined {
+    return this.lastAlarmTimesMs.get(registerId);
   }
 
   private recheckAlarms(): void {
@@ -151,6 +159,9 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
       this.services.trafficLog.addInfo(
         `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`,
       );
+    }
+    if (alarm !== null) {
+      this.lastAlarmTimesMs.set(registerId, this.services.clock.getMonotonicMs());
     }
   }
 }

@@ -43,6 +43,8 @@ export class RecordingSession {
     onFailure: (failure: StorageFailure) => void,
   ) {
     const { clock, connection, platform, readingFeed, eventLog, recordingStorage } = services;
+    // What the feed's services hold back is from before the recording.
+    readingFeed.requestFlush();
     this.rowClock = new AscendingClock(services);
     const startedAt = this.rowClock.readEpochMs();
     this.startMs = startedAt;
