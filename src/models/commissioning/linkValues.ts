@@ -75,11 +75,9 @@ export function decodeLinkValue(register: RegisterDef, sample: RegisterSample): 
 
 /** Returns the baud rates or parities that register takes and whose meaning is known. */
 export function listLinkValues(register: RegisterDef): LinkValue[] {
-  // Without labels, only a read can show that the register holds the rate itself, and not a code.
-  const plainRates = register.readMode === 'never' ? [] : STANDARD_BAUD_RATES.map(String);
   const valueTexts = acceptsOnlyLabels(register)
     ? getValueChoices(register).map(({ value }) => value)
-    : plainRates;
+    : STANDARD_BAUD_RATES.map(String);
   return valueTexts.flatMap((text) => {
     const raw = parseWriteInput(text, register).value;
     return (raw && decodeLinkValue(register, { raw })) ?? [];

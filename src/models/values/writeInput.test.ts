@@ -28,6 +28,15 @@ it.each([
   expect(parseWriteInput(text, buildRegister(fields))).toEqual({ error });
 });
 
+it.each([
+  ['960', { role: 'baudRate' }, [9600], /^Choose one of 1200, /],
+  ['19200', { role: 'baudRate' }, [2], /value labels first$/],
+  ['19200', { role: 'baudRate', readMode: 'never' }, [], /value labels first$/],
+  ['7', { role: 'parity' }, [0], /value labels first$/],
+])('rejects %s for %j without labels while it holds %j', (text, fields, raw, errorPattern) => {
+  expect(parseWriteInput(text, buildRegister(fields), { raw }).error).toMatch(errorPattern);
+});
+
 it('scales the value of a choice by the exponent', () => {
   const register = buildRegister({ scaleFactorAddress: 1, valueLabels: { 1000: 'Full' } });
 

@@ -1,5 +1,6 @@
 import { MAX_RESERVED_SLAVE_ID, MAX_SLAVE_ID, MIN_SLAVE_ID } from '../../modbus/pdu/limits';
 import { showsBitPattern, supportsBitField, type RegisterDef } from '../schema/register';
+import { STANDARD_BAUD_RATES } from '../schema/serialConfig';
 import { padAmbiguousDecimal, parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount } from './bitField';
@@ -17,19 +18,23 @@ export const HEX_PREFIX = '0x';
 
 type WriteLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
 
-/** True if a write depends on what the device holds: the other bits, the exponent, or a labelled code. */
+/** True if a write depends on what the device holds: the other bits, the exponent, or a serial setting. */
 export function needsReadBeforeWrite(register: RegisterDef): boolean {
   const { bitCount, scaleFactorAddress, readMode } = register;
   return (
     bitCount !== null ||
     scaleFactorAddress !== null ||
-    (acceptsOnlyLabels(register) && readMode !== 'never')
+    (isSerialSetting(register) && readMode !== 'never')
   );
 }
 
+function isSerialSetting({ role }: RegisterDef): boolean {
+  return role === 'baudRate' || role === 'parity';
+}
+
 /** A serial setting that the device does not know can make it unreachable. */
-export function acceptsOnlyLabels({ role, valueLabels }: RegisterDef): boolean {
-  return (role === 'baudRate' || role === 'parity') && Object.keys(valueLabels).length > 0;
+export function acceptsOnlyLabels(register: RegisterDef): boolean {
+  return isSerialSetting(register) && Object.keys(register.valueLabels).length > 0;
 }
 
 export function isSingleBit({ dataType, bitCount }: RegisterDef): boolean {
@@ -56,17 +61,39 @@ export function describeWriteLimits(register: RegisterDef): string | null {
   return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
 }
 
-function isLinkSetting({ role }: RegisterDef): boolean {
-  return role === 'slaveId' || role === 'baudRate' || role === 'parity';
+function isLinkSetting(register: RegisterDef): boolean {
+  return register.role === 'slaveId' || isSerialSetting(register);
+}
+
+/** Without labels, a register can only be known to hold a baud rate itself. */
+function isKnownSerialSetting(register: RegisterDef, words: readonly number[]): boolean {
+  return acceptsOnlyLabels(register)
+    ? findValueLabel(register, words) !== undefined
+    : STANDARD_BAUD_RATES.includes(Number(getScaledValue(register, words)));
+}
+
+/** One model can store its baud rate as a code in some units, and as the rate itself in others. */
+function findUnknownCodeError(register: RegisterDef, currentSample: RegisterSample): string | null {
+  const { raw } = currentSample;
+  const holdsUnknownCode = raw.length > 0 && !isKnownSerialSetting(register, raw);
+  if (acceptsOnlyLabels(register)) {
+    return holdsUnknownCode
+      ? `The device holds ${formatExactValue(register, currentSample)}, which has no label, so it may use other codes. Correct the value labels in the profile first`
+      : null;
+  }
+  return holdsUnknownCode || register.role === 'parity' || register.readMode === 'never'
+    ? 'A wrong code can make the device unreachable. Give this register value labels first'
+    : null;
 }
 
 function findRoleError(register: RegisterDef, words: number[]): { error: string } | null {
-  if (acceptsOnlyLabels(register)) {
-    return findValueLabel(register, words) === undefined
-      ? { error: `Choose one of ${Object.values(register.valueLabels).join(', ')}` }
-      : null;
+  if (isSerialSetting(register) && !isKnownSerialSetting(register, words)) {
+    const choices = acceptsOnlyLabels(register)
+      ? Object.values(register.valueLabels)
+      : STANDARD_BAUD_RATES;
+    return { error: `Choose one of ${choices.join(', ')}` };
   }
-  return isLinkSetting(register) && !Number.isInteger(Number(getScaledValue(register, words)))
+  return register.role === 'slaveId' && !Number.isInteger(Number(getScaledValue(register, words)))
     ? { error: 'Enter a whole number' }
     : null;
 }
@@ -83,19 +110,12 @@ export function parseWriteInput(
   if (findExponentError(register, currentSample) !== null) {
     return { error: 'The device gives no valid scale factor for this value' };
   }
-  // One model can store its baud rate as a code in some units, and as the rate itself in others.
-  const { raw } = currentSample;
-  if (
-    acceptsOnlyLabels(register) &&
-    raw.length > 0 &&
-    findValueLabel(register, raw) === undefined
-  ) {
-    return {
-      error: `The device holds ${formatExactValue(register, currentSample)}, which has no label, so it may use other codes. Correct the value labels in the profile first`,
-    };
+  const codeError = isSerialSetting(register) && findUnknownCodeError(register, currentSample);
+  if (codeError) {
+    return { error: codeError };
   }
   const format = { ...applyExponent(register, currentSample), ...getWriteLimits(register) };
-  const words = parseValueInput(text, format, raw);
+  const words = parseValueInput(text, format, currentSample.raw);
   return (words.value && findRoleError(format, words.value)) ?? words;
 }
 
