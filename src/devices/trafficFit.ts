@@ -13,7 +13,7 @@ import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
 import { getRegisterRange, type RegisterDef } from '../models/schema/register';
-import { isPlausibleMagnitude } from '../models/values/plausibility';
+import { isPlausibleValue } from '../models/values/plausibility';
 import { getRawValue } from '../models/values/registerValue';
 import { extractSample } from '../models/values/valueBlock';
 import type { DeviceChoice } from './deviceSearch';
@@ -43,8 +43,9 @@ function scoreValues(registers: RegisterDef[], range: ObservedRange): number {
   const wordBalance = floatRegisters.reduce((balance, register) => {
     const { raw } = extractSample(block, register);
     const value = Number(getRawValue(register, raw));
+    const sign = isPlausibleValue(value, register.dataType) ? 1 : -1;
     // Zero and NaN are what many devices send for a value that they lack.
-    return value ? balance + (isPlausibleMagnitude(value) ? raw.length : -raw.length) : balance;
+    return value ? balance + sign * raw.length : balance;
   }, 0);
   return Math.max(-1, Math.min(1, wordBalance / range.quantity));
 }

@@ -57,6 +57,15 @@ it('marks what changed since the last read', async () => {
   expect(screen.getByText('Addresses (1)')).toBeVisible();
 });
 
+it('reports the addresses that a stopped second read has not reached', async () => {
+  await scanSensor();
+
+  await pressControls('Read again', 'Stop');
+  await advanceTime(1000);
+
+  expect(screen.getByText(/^2 of the addresses could not be read again/)).toBeVisible();
+});
+
 it('keeps the results and the search after Back, and marks a change in a float’s second word', async () => {
   const { holdingRegisters } = (await scanSensor([0x41bc, 0])).simulator.slaves.sensor;
   await enterText('Find a value', '23.5');

@@ -83,6 +83,8 @@ export function RegisterScanStatus({
   const rangeText = [firstAddress, lastAddress]
     .map((address) => formatAddress({ fc, address }, notation))
     .join(' to ');
+  const staleCount =
+    scan.status === 'running' ? 0 : scan.registers.filter(({ isStale }) => isStale).length;
   return (
     <>
       <ScanStepRow
@@ -91,6 +93,12 @@ export function RegisterScanStatus({
         progress={scan.progress}
       />
       <OutcomeBanner scan={scan} />
+      {staleCount > 0 && (
+        <Banner
+          severity="warning"
+          message={`${staleCount} of the addresses could not be read again, so a change may be missing.`}
+        />
+      )}
       {scan.requiresPairs && (
         <Banner
           severity="info"

@@ -41,3 +41,11 @@ it.each([
 
   expect(first).toMatchObject({ formatName, text });
 });
+
+it('lists a float of eight digits, as Scan registers does', () => {
+  const interpretations = selectPlausible(
+    listInterpretations({ ...BLOCK, values: [0x4b98, 0x9680] }),
+  );
+
+  expect(interpretations.at(-1)).toMatchObject({ formatName: 'float32 AB CD', text: '20000000' });
+});

@@ -1,4 +1,5 @@
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { CODECS } from '../../modbus/values/codecs';
 import {
   DATA_TYPES,
   getRegisterCount,
@@ -8,7 +9,7 @@ import {
 } from '../../modbus/values/dataTypes';
 import { isNumericRegister } from '../schema/register';
 import { formatDataType, formatWordOrder } from '../text/dataTypeText';
-import { isPlausibleMagnitude } from '../values/plausibility';
+import { isPlausibleValue, isTypicalValue } from '../values/plausibility';
 import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';
 import { BIT_FORMAT, formatFirstValue, hasInvalidPattern } from './responseValues';
@@ -79,15 +80,18 @@ function isPlausible({ dataType, wordOrder, text }: Interpretation): boolean {
   if (!COMMON_DATA_TYPES.includes(dataType) || (swapsBytes && !isShortFloat)) {
     return false;
   }
-  return getRegisterCount({ dataType }) === 1 || isPlausibleMagnitude(Number(text));
+  return getRegisterCount({ dataType }) === 1 || isPlausibleValue(Number(text), dataType);
+}
+
+/** A very small or very large float follows all the other interpretations. */
+function getRank({ dataType, text }: Interpretation): number {
+  const isAtypicalFloat = CODECS[dataType].kind === 'float' && !isTypicalValue(Number(text));
+  return COMMON_DATA_TYPES.indexOf(dataType) + (isAtypicalFloat ? COMMON_DATA_TYPES.length : 0);
 }
 
 /** Returns the interpretations that could be a device's value, the most likely first. */
 export function selectPlausible(interpretations: Interpretation[]): Interpretation[] {
   return interpretations
     .filter(isPlausible)
-    .sort(
-      (first, second) =>
-        COMMON_DATA_TYPES.indexOf(first.dataType) - COMMON_DATA_TYPES.indexOf(second.dataType),
-    );
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -1,6 +1,7 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
-import { isMeasurementFloat } from '../values/plausibility';
+import { decodeValue } from '../../modbus/values/values';
+import { isPlausibleValue } from '../values/plausibility';
 import { formatScaledValue } from '../values/registerValue';
 import {
   formatTableValue,
@@ -11,6 +12,9 @@ import {
   type ScannedTable,
 } from './registerScan';
 import { findValueMatches, type MatchFormat, type SearchValue } from './valueSearch';
+
+const PAIR_TYPES = ['float32', 'int32'] as const;
+type PairType = (typeof PAIR_TYPES)[number];
 
 /** One value of a scan. A profile made from it has the same format. */
 export interface ScanRow {
@@ -54,18 +58,40 @@ export function formatRowValue(fc: ReadFunctionCode, { format }: ScanRow, words:
   return format ? formatScaledValue(format, words) : formatTableValue(fc, words[0]);
 }
 
-/** Shows a pair as a float where that gives a measurement, in the word order that gives the most. */
+/** Returns null if words are evidence for neither type. */
+function findPairType(words: number[], wordOrder: WordOrder): PairType | null {
+  const isPlausible = (dataType: PairType): boolean =>
+    isPlausibleValue(Number(decodeValue(words, dataType, wordOrder)), dataType);
+  return PAIR_TYPES.find(isPlausible) ?? null;
+}
+
+/**
+ * Returns the word order that gives the most plausible values, and their most common type. A float
+ * counts twice, because a round one is also a plausible integer in the other order.
+ */
+function findCommonFormat(pairs: number[][]): { dataType: PairType; wordOrder: WordOrder } {
+  const countPairs = (dataType: PairType, order: WordOrder): number =>
+    pairs.filter((words) => findPairType(words, order) === dataType).length;
+  const scoreOrder = (order: WordOrder): number =>
+    2 * countPairs('float32', order) + countPairs('int32', order);
+  const wordOrder = scoreOrder('CD_AB') > scoreOrder('AB_CD') ? 'CD_AB' : 'AB_CD';
+  const hasMoreIntegers = countPairs('int32', wordOrder) > countPairs('float32', wordOrder);
+  return { dataType: hasMoreIntegers ? 'int32' : 'float32', wordOrder };
+}
+
+/** A pair is a float where that is plausible, and else an integer. A zero has the type of most others. */
 function listPairRows(table: ScannedTable): ScanRow[] {
   const pairs = listPairStarts(table)
     .map((isStart, index) => (isStart ? sliceConsecutive(table.registers, index, 2) : null))
     .filter((pair) => pair !== null);
-  const countFloats = (order: WordOrder): number =>
-    pairs.filter((registers) => isMeasurementFloat(getRowWords({ registers }), order)).length;
-  const wordOrder = countFloats('CD_AB') > countFloats('AB_CD') ? 'CD_AB' : 'AB_CD';
+  const commonFormat = findCommonFormat(pairs.map((registers) => getRowWords({ registers })));
+  const { wordOrder } = commonFormat;
   return pairs.map((registers) => {
-    const dataType = isMeasurementFloat(getRowWords({ registers }), wordOrder)
-      ? 'float32'
-      : 'int32';
+    const words = getRowWords({ registers });
+    const dataType =
+      decodeValue(words, 'float32', wordOrder) === 0
+        ? commonFormat.dataType
+        : (findPairType(words, wordOrder) ?? 'int32');
     return { address: registers[0].address, format: { dataType, wordOrder, scale: 1 }, registers };
   });
 }

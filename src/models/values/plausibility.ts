@@ -1,21 +1,23 @@
-import type { WordOrder } from '../../modbus/values/dataTypes';
-import { reorderWords } from '../../modbus/values/values';
+import { isIntegerType, type DataType } from '../../modbus/values/dataTypes';
+import type { Range } from '../schema/range';
 
 /** Measurements, settings and counters nearly always have a magnitude in this range. */
-const MIN_PLAUSIBLE_MAGNITUDE = 0.001;
-const MAX_PLAUSIBLE_MAGNITUDE = 1e7;
-/** The float32 high words, without the sign, of about 0.0001 and 10^9. */
-const MEASUREMENT_HIGH_WORDS = { min: 0x38d1, max: 0x4e6e };
+const TYPICAL_MAGNITUDE_RANGE = { min: 0.001, max: 1e7 };
+/** It can be wider, because few arbitrary words are such a float, while many are a large integer. */
+const FLOAT_MAGNITUDE_RANGE = { min: 0.0001, max: 1e9 };
 
-/** Ranks competing data types and maps, so its range is narrow, and zero is no evidence. */
-export function isPlausibleMagnitude(value: number): boolean {
-  return Math.abs(value) >= MIN_PLAUSIBLE_MAGNITUDE && Math.abs(value) < MAX_PLAUSIBLE_MAGNITUDE;
+function hasMagnitudeIn(value: number, { min, max }: Range): boolean {
+  return Math.abs(value) >= min && Math.abs(value) < max;
 }
 
-/** Tells a float32 from an int32. Few integers look like a float, so its range is wide and includes zero. */
-export function isMeasurementFloat(words: number[], wordOrder: WordOrder): boolean {
-  const [highWord, lowWord] = reorderWords(words, wordOrder);
-  const { min, max } = MEASUREMENT_HIGH_WORDS;
-  const magnitude = highWord & 0x7fff;
-  return (magnitude >= min && magnitude <= max) || (magnitude === 0 && lowWord === 0);
+/** True if value is evidence that its words hold dataType. Zero is none, since it fits every type. */
+export function isPlausibleValue(value: number, dataType: DataType): boolean {
+  return isIntegerType(dataType)
+    ? isTypicalValue(value)
+    : hasMagnitudeIn(value, FLOAT_MAGNITUDE_RANGE);
+}
+
+/** Of two plausible values of the same words, a typical one is the more likely. */
+export function isTypicalValue(value: number): boolean {
+  return hasMagnitudeIn(value, TYPICAL_MAGNITUDE_RANGE);
 }
