@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFactoryDrive } from '../../dev/simulator/devices/drive';
+import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
 import { SimulatedSlave } from '../../dev/simulator/SimulatedSlave';
-import { buildProfile } from '../helpers/data/profiles';
+import { buildProfile, getTemplateProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectBleModule,
+  enterText,
   getControl,
   openTab,
   pressAndroidBack,
@@ -111,6 +113,52 @@ it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) =>
   await pressControlsAndWait('Mode', 'Write 1 value', 'Write');
 
   expect(slave.holdingRegisters.getValue(0)).toBe(7);
+});
+
+describe('a replacement that has loaded the saved link', () => {
+  async function loadLink(meter, ...labels) {
+    const { bus } = await openMonitor({ ...getTemplateProfile('eastron-sdm630'), slaveId: 11 });
+    bus.slaves = [meter];
+    await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+    bus.slaves = [createEnergyMeter(1, 1)];
+    await pressControlsAndWait(/^Compare /);
+    await pressControl('Another slave');
+    await enterText('Slave ID', '1');
+    await pressControlsAndWait('Compare');
+    await pressControlsAndWait(...labels, /^Write \d value/, 'Write');
+  }
+
+  it('is compared again at its new ID', async () => {
+    await loadLink(createEnergyMeter(11), 'Slave ID');
+
+    await pressControlsAndWait('Compare again');
+
+    expect(screen.getByText('No differences to load')).toBeOnTheScreen();
+  });
+
+  it('is not compared again until the adapter has its new baud rate', async () => {
+    const meter = createEnergyMeter(11);
+    // The float 3 is the code for 19200 baud.
+    meter.holdingRegisters.setValues(28, [0x4040, 0]);
+    await loadLink(meter, 'Baud rate');
+    expect(getControl('Compare again')).toBeDisabled();
+
+    await pressControlsAndWait('Update profile and adapter');
+
+    expect(getControl('Compare again')).toBeEnabled();
+  });
+});
+
+it('does not report an incomplete snapshot as saved when the storage is full', async () => {
+  const { documentFiles } = await openMonitor(
+    buildProfile([257, 500].map((address) => ({ address, isWritable: true }))),
+  );
+  documentFiles.isDiskFull = true;
+
+  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+
+  expect(screen.queryByText(/^Saved|was saved/)).toBeNull();
+  expect(screen.getByText('1 value not read')).toBeOnTheScreen();
 });
 
 it('stops the writes on Back, and shows the partial result', async () => {

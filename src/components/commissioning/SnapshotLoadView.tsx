@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useConnection } from '../../hooks/useConnection';
 import { useScan } from '../../hooks/useScan';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useStore } from '../../hooks/useStore';
 import { describeMismatch, describeTaskFailure } from '../../models/commissioning/taskFailure';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { describeAddress } from '../../models/text/address';
+import { hasBusConfig } from '../../services/connection/connectionState';
 import { Banner } from '../common/Banner';
 import { STOP_BUTTON } from '../common/buttonPresets';
 import { CardList } from '../common/CardList';
@@ -27,10 +30,12 @@ interface Props {
 
 /** Shows each state of the SnapshotLoader. Back during the writes stops them, and shows their result. */
 export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | null {
-  const { snapshotLoader } = useServices();
+  const { snapshotLoader, savedData } = useServices();
   const { addressNotation } = useSettings();
   const disabledReason = useSendDisabledReason();
   const state = useScan(snapshotLoader);
+  const linkChanges = useStore(savedData.linkChanges);
+  const connection = useConnection();
   const [isChoosingSlave, setIsChoosingSlave] = useState(false);
   const stopLoader = (): void => void snapshotLoader.stop();
   usePreventRemove(state.status === 'writing', stopLoader);
@@ -43,11 +48,16 @@ export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | n
     void snapshotLoader.compareDevice(profile, snapshot, slaveId);
   }
 
+  const series = 'writeStatuses' in state ? state : null;
+  const linkChange = linkChanges.find(({ id }) => id === series?.linkChangeId);
+  const foundLink = linkChange?.foundLink;
+  const adapterHint =
+    foundLink && !hasBusConfig(connection, foundLink) ? 'Update the adapter first' : null;
   const disabled = disabledReason !== null;
   const compareAction = {
     label: 'Compare again',
-    disabled,
-    onPress: () => compareDevice(state.slaveId),
+    disabled: disabled || adapterHint !== null,
+    onPress: () => compareDevice(foundLink?.slaveId ?? state.slaveId),
   };
   const otherSlaveAction = {
     label: 'Another slave',
@@ -87,7 +97,7 @@ export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | n
           )}
         />
       )}
-      {'writeStatuses' in state && <WriteSeriesView profile={profile} series={state} />}
+      {series && <WriteSeriesView profile={profile} series={series} linkChange={linkChange} />}
       {state.status === 'compared' ? (
         <ComparisonView
           snapshot={snapshot}
@@ -97,7 +107,7 @@ export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | n
         />
       ) : (
         <DockedActions
-          hint={disabledReason}
+          hint={disabledReason ?? adapterHint}
           actions={[isRunning ? { ...STOP_BUTTON, onPress: stopLoader } : compareAction]}
         />
       )}

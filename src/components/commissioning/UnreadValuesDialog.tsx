@@ -20,7 +20,7 @@ export function UnreadValuesDialog({ snapshot, onDismiss }: Props): ReactElement
   const notes = [...new Set(unreadValues.map(({ note }) => note))];
   return (
     <AppDialog
-      title={`Saved without ${formatCount(unreadValues.length, 'value')}`}
+      title={`${formatCount(unreadValues.length, 'value')} not read`}
       dismissLabel="Close"
       onDismiss={onDismiss}
     >

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { TextColor } from '../../constants/colors';
-import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useStore } from '../../hooks/useStore';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
 import {
   listWriteRows,
@@ -11,7 +9,7 @@ import {
   type WriteSeries,
 } from '../../models/commissioning/writeSeries';
 import { WRITE_STATUS_NAMES } from '../../models/commissioning/writeStatus';
-import type { WriteStatus } from '../../models/schema/linkChange';
+import type { LinkChange, WriteStatus } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import { getRegisterName } from '../../models/values/registerDisplay';
 import type { IconName } from '../common/AppIcon';
@@ -27,18 +25,16 @@ const APPEARANCES: Record<WriteStatus, { icon: IconName; color: TextColor }> = {
   notWritten: { icon: 'minus-circle-outline', color: 'textSecondary' },
 };
 
-/** The progress of a series of writes, and then what was and was not written. */
-export function WriteSeriesView({
-  profile,
-  series,
-}: {
+interface Props {
   profile: Profile;
   series: WriteSeries;
-}): ReactElement {
+  /** The record of series.linkChangeId. */
+  linkChange: LinkChange | undefined;
+}
+
+/** The progress of a series of writes, and then what was and was not written. */
+export function WriteSeriesView({ profile, series, linkChange }: Props): ReactElement {
   const { addressNotation } = useSettings();
-  const linkChange = useStore(useServices().savedData.linkChanges).find(
-    ({ id }) => id === series.linkChangeId,
-  );
   const { slaveId, writeStatuses, failure } = series;
   const rows = listWriteRows(series, linkChange);
   const statusNames =

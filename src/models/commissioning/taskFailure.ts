@@ -14,7 +14,7 @@ import { describeDeviceLink } from './deviceLink';
 import type { RegisterMismatch } from './snapshotValues';
 import { getWriteStatus } from './writeStatus';
 
-export type TaskStopReason = CancelReason | 'profileChanged' | 'configRejected';
+export type TaskStopReason = CancelReason | 'profileChanged' | 'configRejected' | 'otherTransport';
 
 /** Why a commissioning task ended early. */
 export type TaskFailure =
@@ -43,6 +43,8 @@ function describeStopReason(reason: TaskStopReason): string {
       return 'The profile was edited or deleted meanwhile.';
     case 'configRejected':
       return 'The adapter cannot use these serial settings.';
+    case 'otherTransport':
+      return 'Not checked. Connect over USB or BLE as you did for this change.';
     default:
       return `${describeOutcome(createCancelledResult(reason, false)).advice}`;
   }

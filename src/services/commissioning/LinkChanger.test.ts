@@ -1,3 +1,4 @@
+import { openFakeLink } from '../../../dev/fakes/connectFakeBus';
 import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSensor } from '../../../dev/simulator/devices/sensor';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
@@ -58,6 +59,23 @@ it('restores the old baud rate after checking the new one', async () => {
   await changeLink({ baudRate: 19200 });
 
   expect(getChange().result).toBe('changed');
+});
+
+it('keeps the result of a change over BLE when it is checked over USB', async () => {
+  const sensor = createFactorySensor();
+  const { changeLink, checkAgain, getChange, platform, connection } = await connectDevices(
+    SENSOR_PROFILE,
+    sensor,
+  );
+  await openFakeLink(platform, connection, { transport: 'ble' });
+  await changeLink({ slaveId: 5 });
+  // The record does not know the baud rate of the BLE module.
+  sensor.options.serialConfig = FAST_CONFIG;
+  await openFakeLink(platform, connection, FAST_CONFIG);
+
+  const { failure } = await checkAgain();
+
+  expect([getChange().result, failure?.reason]).toEqual(['needsRestart', 'otherTransport']);
 });
 
 it('does not identify a meter with another serial number as the changed one', async () => {

@@ -91,6 +91,10 @@ export class LinkChanger {
   checkAgain(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
     const locator = this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
     return this.runTask(profile, async () => {
+      // A record made over BLE lacks the serial settings, and BLE cannot try those of any other record.
+      if (change.isOverBle !== this.isOverBle()) {
+        void this.runner.stop('otherTransport');
+      }
       await this.saveSearchResult(locator, change);
       return { changeId: change.id, failure: this.runner.findStopFailure() };
     });
@@ -128,6 +132,10 @@ export class LinkChanger {
     return completion;
   }
 
+  private isOverBle(): boolean {
+    return this.services.connection.getState().transport === 'ble';
+  }
+
   private createLocator(
     profile: Profile,
     profileSlaveId: number,
@@ -154,7 +162,7 @@ export class LinkChanger {
       profileName: device.name,
       profileSlaveId,
       serialNumber: findSerialNumber(device, readings),
-      isOverBle: this.services.connection.getState().transport === 'ble',
+      isOverBle: this.isOverBle(),
       oldLink: link,
       newLink,
       foundLink: link,
