@@ -28,6 +28,7 @@ export function InterruptionBanner({
         ? `The connection is back. Tap ${resumeLabel}.`
         : `${cause}. Reconnect, then tap ${resumeLabel}.`,
     background: `The app went to the background. Tap ${resumeLabel} and keep it open.`,
+    noResponse: `The device stopped answering, or is busy. Check its power and wiring, then tap ${resumeLabel}.`,
     otherMaster: 'Something else was using the bus. Disconnect it, or use Listen.',
   };
   const message = messages[status];

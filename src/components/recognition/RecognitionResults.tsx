@@ -28,7 +28,7 @@ function NoMatchBanner({ slaveId, hasAnswered }: RecognitionState): ReactElement
     <Banner
       severity="info"
       title={`Slave ${slaveId} was not recognised`}
-      message="It answers, but no known device fits. A search for its model may still find a map."
+      message="Its answers fit no known device. A search for its model may still find a map."
     />
   ) : (
     <Banner

@@ -31,20 +31,9 @@ export function planRanges(
   });
 }
 
-function hasData(words: number[] | null): boolean {
+/** True if words hold more than filler. */
+export function hasData(words: number[] | null): boolean {
   return words?.some((word) => !FILLER_WORDS.includes(word)) ?? false;
-}
-
-/** Returns the number of ranges for which the device returns more than filler. */
-export async function countRangesWithData(
-  reader: DeviceReader,
-  ranges: TableRange[],
-): Promise<number> {
-  let rangeCount = 0;
-  for (const range of ranges) {
-    rangeCount += Number(hasData(await reader.readRange(range)));
-  }
-  return rangeCount;
 }
 
 /**

@@ -2,7 +2,7 @@ import { getEndAddress, type TableRange } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister } from '../../models/schema/register';
-import { countRangesWithData, planRanges, type DeviceReader } from './deviceReads';
+import { hasData, planRanges, type DeviceReader } from './deviceReads';
 
 /** The number of a map's blocks, and of the gaps between them, that are tried on the device. */
 const LAYOUT_SAMPLE_COUNT = 5;
@@ -53,10 +53,17 @@ export async function measureRejectedRatio(
   return rejectedCount / ranges.length;
 }
 
-/** True if the device's data ends where most of the blocks end. */
-export async function hasSameGaps(reader: DeviceReader, profile: Profile): Promise<boolean> {
+/** Resolves to the fraction of the sampled gaps between blocks in which the device has data. */
+export async function measureFilledGapRatio(
+  reader: DeviceReader,
+  profile: Profile,
+): Promise<number> {
   const gaps = sampleGaps(profile, MAX_GAP_QUANTITY);
-  return (await countRangesWithData(reader, gaps)) <= MAX_LAYOUT_MISMATCH_RATIO * gaps.length;
+  let filledCount = 0;
+  for (const gap of gaps) {
+    filledCount += Number(hasData(await reader.readRange(gap)));
+  }
+  return filledCount / Math.max(1, gaps.length);
 }
 
 /** True if the device answers every sampled block, and not one address after them. */

@@ -16,11 +16,14 @@ import {
 } from './identityEvidence';
 import {
   hasExactLayout,
-  hasSameGaps,
+  measureFilledGapRatio,
   MAX_LAYOUT_MISMATCH_RATIO,
   measureRejectedRatio,
 } from './mapLayout';
 import type { SelfDescription } from './selfDescription';
+
+/** A map can leave out registers, but a device with data in most gaps has a long code only by chance. */
+const MAX_LIKELY_FILLED_GAP_RATIO = 0.5;
 
 interface RegisterCheck {
   register: RegisterDef;
@@ -125,8 +128,9 @@ export async function matchLibraryMap(
     return null;
   }
   const isLongCode = strength >= STRENGTH.longCode;
-  const hasLayout = await hasSameGaps(reader, profile);
-  return isLongCode || hasLayout
+  const filledGapRatio = await measureFilledGapRatio(reader, profile);
+  const hasLayout = filledGapRatio <= MAX_LAYOUT_MISMATCH_RATIO;
+  return hasLayout || (isLongCode && filledGapRatio <= MAX_LIKELY_FILLED_GAP_RATIO)
     ? { ...match, isCertain: match.isCertain && isLongCode && hasLayout }
     : null;
 }

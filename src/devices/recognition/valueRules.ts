@@ -6,12 +6,7 @@ import { READ_FUNCTION_CODES } from '../../modbus/pdu/request';
 import type { Profile } from '../../models/schema/profile';
 import { getRegisterRange, type RegisterDef } from '../../models/schema/register';
 import { getScaledValue } from '../../models/values/registerValue';
-import {
-  answersAnyAddress,
-  countRangesWithData,
-  planRanges,
-  type DeviceReader,
-} from './deviceReads';
+import { answersAnyAddress, hasData, planRanges, type DeviceReader } from './deviceReads';
 
 /** Variants of a model lack a few of its registers. */
 const MIN_ANSWERED_RATIO = 0.75;
@@ -77,6 +72,16 @@ class ValueChecker {
     return slaveId > MAX_SLAVE_ID ? value > 0 : value === slaveId;
   }
 
+  /** A range inside a polling read is taken from that read, so that a lost response cannot empty it. */
+  async hasNoData(ranges: TableRange[]): Promise<boolean> {
+    for (const range of ranges) {
+      if (hasData(await this.readWords(range, 'cycle'))) {
+        return false;
+      }
+    }
+    return true;
+  }
+
   async answersPolling(): Promise<boolean> {
     const values = await this.readValues(this.listIds(({ readMode }) => readMode === 'cycle'));
     const answeredCount = values.filter((value) => !Number.isNaN(value)).length;
@@ -84,7 +89,9 @@ class ValueChecker {
   }
 
   answersAnyAddressLike(id: string): Promise<boolean> {
-    return answersAnyAddress(this.reader, this.findPollingRead(this.getRegister(id)));
+    const register = this.getRegister(id);
+    const read = this.findPollingRead(getRegisterRange(register), register.readMode);
+    return answersAnyAddress(this.reader, read);
   }
 
   private listIds(isIncluded: (register: RegisterDef) => boolean): string[] {
@@ -99,24 +106,28 @@ class ValueChecker {
     return register;
   }
 
-  /** Returns the request in which polling would read register. Some devices accept no other. */
-  private findPollingRead(register: RegisterDef): TableRange {
+  /** Returns the request in which polling would read range. Some devices accept no other. */
+  private findPollingRead(range: TableRange, readMode: RegisterDef['readMode']): TableRange {
     const { registers, maxReadCount, readAcrossGaps } = this.profile;
-    const peers = registers.filter(
-      ({ fc, readMode }) => fc === register.fc && readMode === register.readMode,
-    );
-    const ownRange = getRegisterRange(register);
-    const ranges = planRanges(peers, maxReadCount, readAcrossGaps);
-    return ranges.find((range) => containsRange(range, ownRange)) ?? ownRange;
+    const peers = registers.filter((peer) => peer.fc === range.fc && peer.readMode === readMode);
+    const reads = planRanges(peers, maxReadCount, readAcrossGaps);
+    return reads.find((read) => containsRange(read, range)) ?? range;
+  }
+
+  private async readWords(
+    range: TableRange,
+    readMode: RegisterDef['readMode'],
+  ): Promise<number[] | null> {
+    const read = this.findPollingRead(range, readMode);
+    const words = await this.reader.readRange(read);
+    return words && sliceWords(words, read.address, range);
   }
 
   /** A value that could not be read is NaN, which satisfies no rule. */
   private async readValues(ids: string[]): Promise<number[]> {
     const values = [];
     for (const register of ids.map((id) => this.getRegister(id))) {
-      const read = this.findPollingRead(register);
-      const readWords = await this.reader.readRange(read);
-      const words = readWords && sliceWords(readWords, read.address, getRegisterRange(register));
+      const words = await this.readWords(getRegisterRange(register), register.readMode);
       values.push(words ? Number(getScaledValue(register, words)) : NaN);
     }
     return values;
@@ -134,7 +145,7 @@ export async function satisfiesValueRules(
     (!anyNonZero || (await checker.hasNonZeroValue(anyNonZero))) &&
     (!product || (await checker.hasProduct(product.result, product.factors))) &&
     (!holdsSlaveId || (await checker.holdsSlaveId())) &&
-    (await countRangesWithData(reader, emptyRanges)) === 0 &&
+    (await checker.hasNoData(emptyRanges)) &&
     (await checker.answersPolling()) &&
     !(await checker.answersAnyAddressLike(Object.keys(values)[0]))
   );

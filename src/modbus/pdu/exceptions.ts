@@ -9,6 +9,11 @@ const DEVICE_BUSY = 0x06;
 const GATEWAY_PATH_UNAVAILABLE = 0x0a;
 const GATEWAY_TARGET_FAILED = 0x0b;
 
+/** The slave rejects the same request every time. */
+export const ILLEGAL_REQUEST_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, ILLEGAL_DATA_VALUE];
 /** The slave may accept the same request later. */
 export const BUSY_EXCEPTION_CODES = [ACKNOWLEDGE, DEVICE_BUSY];
+/** A gateway sends these for a slave that it cannot reach. */
 export const GATEWAY_EXCEPTION_CODES = [GATEWAY_PATH_UNAVAILABLE, GATEWAY_TARGET_FAILED];
+/** These do not depend on the address or the quantity. */
+export const TRANSIENT_EXCEPTION_CODES = [...BUSY_EXCEPTION_CODES, ...GATEWAY_EXCEPTION_CODES];

@@ -1,11 +1,8 @@
-import { BUSY_EXCEPTION_CODES, GATEWAY_EXCEPTION_CODES } from './exceptions';
+import { TRANSIENT_EXCEPTION_CODES } from './exceptions';
 import type { ExceptionResult, FailedResult, OkResult } from './result';
 
 /** The outcome of a read that was not cancelled. */
 export type ReadResult = OkResult | ExceptionResult | FailedResult;
-
-/** These do not depend on the address or the quantity. */
-const TRANSIENT_EXCEPTION_CODES = [...BUSY_EXCEPTION_CODES, ...GATEWAY_EXCEPTION_CODES];
 
 /** True if no received bytes could be the slave's response, even a corrupt one. */
 export function isUnanswered(result: ReadResult): boolean {

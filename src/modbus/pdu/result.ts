@@ -97,6 +97,10 @@ export function haveEqualResponses(first: ModbusResult, second: ModbusResult): b
   return 'frame' in first && 'frame' in second && areBytesEqual(first.frame, second.frame);
 }
 
+export function hasExceptionCode(result: ModbusResult, exceptionCodes: number[]): boolean {
+  return result.status === 'exception' && exceptionCodes.includes(result.exceptionCode);
+}
+
 /** True if nothing came back, apart from an echo. */
 export function isSilence(result: ModbusResult): boolean {
   return 'diagnosis' in result && ['silence', 'echoOnly'].includes(result.diagnosis.cause);

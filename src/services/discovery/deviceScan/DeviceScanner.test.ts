@@ -43,6 +43,13 @@ it('counts an exception as a response', async () => {
   ]);
 });
 
+it('does not count a gateway’s exception as a response of the slave', async () => {
+  const { finishScan, requestQueue, bus } = await startScan({ slaves: [createSimpleSlave(9)] });
+  requestQueue.on('transmit', () => bus.faults.rejectNextRequest(0x0a));
+
+  expect(await finishScan()).toMatchObject({ slaveIds: [], sharedIds: [] });
+});
+
 it('finds consecutive slow slaves whose responses collide with later probes', async () => {
   const slaves = [26, 93, 5, 143, 60, 43].map((turnaroundMs, index) =>
     createSimpleSlave(index + 1, { turnaroundMs, ranges: [] }),

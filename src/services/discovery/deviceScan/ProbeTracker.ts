@@ -1,12 +1,12 @@
 import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplitter';
 import { decodeResponse } from '../../../modbus/pdu/decodeResponse';
 import { encodeRequest } from '../../../modbus/pdu/encodeRequest';
-import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
+import { EXCEPTION_FLAG, GATEWAY_EXCEPTION_CODES } from '../../../modbus/pdu/exceptions';
 import { answersRequest, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual } from '../../../modbus/pdu/packing';
 import type { ReadRequest } from '../../../modbus/pdu/request';
-import type { ExceptionResult, OkResult } from '../../../modbus/pdu/result';
+import { hasExceptionCode, type ExceptionResult, type OkResult } from '../../../modbus/pdu/result';
 import { TURNAROUND_BYTES } from '../../../models/bus/diagnoseFailure';
 import type { ScanTiming } from '../../../models/discovery/scanPlan';
 
@@ -151,6 +151,9 @@ export class ProbeTracker implements SegmentHandler {
     const result = answersRequest(request, message)
       ? { ...decodeResponse(request, message), frame: bytes, rttMs: responseTimeMs }
       : null;
+    if (result && hasExceptionCode(result, GATEWAY_EXCEPTION_CODES)) {
+      return;
+    }
     if (!this.responseTimeMsById.has(slaveId)) {
       this.responseTimeMsById.set(slaveId, responseTimeMs);
       this.listener.onResponse({ request, result, responseTimeMs });

@@ -1,9 +1,11 @@
 import { connectFakeBus } from '../../../../dev/fakes/connectFakeBus';
+import { FakeClock } from '../../../../dev/fakes/FakeClock';
 import { createFakeLibrary, recognizeSlave } from '../../../../dev/fakes/recognizeSlave';
 import { createSampleLibrary } from '../../../../dev/samples/library';
 import { createAsciiDrive } from '../../../../dev/simulator/devices/asciiDrive';
 import { createDrive } from '../../../../dev/simulator/devices/drive';
 import { createEnergyMeter } from '../../../../dev/simulator/devices/energyMeter';
+import { createInverter } from '../../../../dev/simulator/devices/inverter';
 import { createSensor } from '../../../../dev/simulator/devices/sensor';
 import { SimulatedSlave } from '../../../../dev/simulator/SimulatedSlave';
 import { DeviceRecognizer } from './DeviceRecognizer';
@@ -12,8 +14,8 @@ function getNames({ candidates }) {
   return candidates.map(({ profile }) => profile.name);
 }
 
-async function createFixture() {
-  const services = await connectFakeBus({ slaves: [createEnergyMeter(1)] });
+async function createFixture(slave = createEnergyMeter(1)) {
+  const services = await connectFakeBus({ slaves: [slave] });
   const recognizer = new DeviceRecognizer(services, await createFakeLibrary());
   return { ...services, ...services.platform, recognizer };
 }
@@ -98,6 +100,56 @@ it.each(['dropNextResponse', 'corruptNextCrc'])(
     expect(getNames(recognizer.getState())).toEqual(['Eastron SDM630']);
   },
 );
+
+describe.each([
+  ['Eastron SDM630 (20)', () => createEnergyMeter(1)],
+  ['Twinlead SIM-PV-5000 (30)', () => createInverter(1, new FakeClock())],
+])('a fault after any of the first 15 requests to %s', (expectedSummary, createSlave) => {
+  /** Returns the distinct outcomes, each with its status and its candidates' register counts. */
+  async function listOutcomes(injectFault) {
+    const outcomes = new Set();
+    for (let requestNumber = 1; requestNumber <= 15; requestNumber++) {
+      const { recognizer, requestQueue, bus, fakeClock } = await createFixture(createSlave());
+      let resultCount = 0;
+      requestQueue.on('result', () => ++resultCount === requestNumber && injectFault(bus.faults));
+      await fakeClock.runUntilSettled(recognizer.start(1));
+      const { status, candidates } = recognizer.getState();
+      const summaries = candidates.map(
+        ({ profile }) => `${profile.name} (${profile.registers.length})`,
+      );
+      outcomes.add([status, ...summaries].join());
+    }
+    return [...outcomes];
+  }
+
+  it.each([
+    ['a late response', (faults) => faults.delayNextResponse(1300)],
+    ['exception 04', (faults) => faults.rejectNextRequest(4)],
+    ['exception 06', (faults) => faults.rejectNextRequest(6)],
+  ])('does not change the result if it is %s', async (_name, injectFault) => {
+    expect(await listOutcomes(injectFault)).toEqual([`finished,${expectedSummary}`]);
+  });
+
+  it('ends the run without a partial match if the slave stays silent', async () => {
+    expect(await listOutcomes((faults) => (faults.isSilent = true))).toEqual([
+      'noResponse',
+      `noResponse,${expectedSummary}`,
+    ]);
+  });
+});
+
+it.each([
+  [0x04, { status: 'finished', hasAnswered: true }],
+  [0x06, { status: 'noResponse' }],
+  [0x0b, { status: 'finished', hasAnswered: false }],
+])('with exception %i for every request, ends with %j', async (exceptionCode, expectedState) => {
+  const { recognizer, requestQueue, bus, fakeClock } = await createFixture();
+  requestQueue.on('transmit', () => bus.faults.rejectNextRequest(exceptionCode));
+
+  await fakeClock.runUntilSettled(recognizer.start(1));
+
+  expect(recognizer.getState()).toMatchObject(expectedState);
+});
 
 it('keeps a candidate that was listed before Stop', async () => {
   const { recognizer, requestQueue, fakeClock } = await createFixture();

@@ -19,12 +19,14 @@ import type { DeviceLibrary } from '../../library/DeviceLibrary';
 import type { ReadableStore } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';
 import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
+import { RecognitionLink } from './RecognitionLink';
 import { RecognitionReader } from './RecognitionReader';
 
 type RecognitionStep = 'sunSpec' | 'templates' | 'selfDescription' | 'library';
 
 export interface RecognitionState {
-  status: 'idle' | 'running' | ScanEnd;
+  /** noResponse: the slave has stopped answering, or stays busy. */
+  status: 'idle' | 'running' | ScanEnd | 'noResponse';
   slaveId: number;
   /** From 0 to 1, for each step that has begun. */
   progress: Partial<Record<RecognitionStep, number>>;
@@ -46,15 +48,12 @@ const INITIAL_STATE: RecognitionState = {
 
 /** One pass through the steps. Once it is aborted, every read fails at once and nothing is published. */
 class RecognitionRun {
-  private readonly reader: RecognitionReader;
-
   constructor(
     private readonly context: ScanContext,
+    private readonly reader: RecognitionReader,
     private readonly library: DeviceLibrary,
     private readonly store: ThrottledStore<RecognitionState>,
-  ) {
-    this.reader = new RecognitionReader(context, store.getState().slaveId);
-  }
+  ) {}
 
   async runSteps(): Promise<void> {
     await this.reader.measureLatency();
@@ -69,6 +68,7 @@ class RecognitionRun {
     this.setProgress('selfDescription', 1);
     // The first use of a library can wait for its identities, which must not delay Stop.
     await Promise.race([this.tryLibrary(description), waitForAbort(this.context.signal)]);
+    await this.reader.link.checkPresence();
   }
 
   private async trySunSpec(): Promise<void> {
@@ -113,7 +113,7 @@ class RecognitionRun {
       ...match.profile,
       ...getProfileSettings(context.connection.getState()),
       slaveId: reader.slaveId,
-      requestGapMs: Math.max(match.profile.requestGapMs, reader.getGapMs()),
+      requestGapMs: Math.max(match.profile.requestGapMs, reader.link.getGapMs()),
     };
     this.publishChanges(({ candidates }) => ({
       candidates: rankCandidates([...candidates, { ...match, profile, previewValues }]),
@@ -135,7 +135,7 @@ class RecognitionRun {
 
   private publishChanges(getChanges: (state: RecognitionState) => Partial<RecognitionState>): void {
     if (!this.context.signal.aborted) {
-      const hasAnswered = this.reader.hasAnswered();
+      const hasAnswered = this.reader.link.hasAnswered();
       this.store.changeState((state) => ({ ...state, ...getChanges(state), hasAnswered }));
     }
   }
@@ -150,7 +150,7 @@ function waitForAbort(signal: AbortSignal): Promise<unknown> {
 /** Finds the profiles that fit one slave, at the connection's current settings. It only reads. */
 export class DeviceRecognizer implements ReadableStore<RecognitionState> {
   private readonly store: ThrottledStore<RecognitionState>;
-  private readonly runner: ScanRunner;
+  private readonly runner: ScanRunner<'noResponse'>;
   readonly getState: ReadableStore<RecognitionState>['getState'];
   readonly subscribe: ReadableStore<RecognitionState>['subscribe'];
 
@@ -174,7 +174,9 @@ export class DeviceRecognizer implements ReadableStore<RecognitionState> {
     return this.runner.runScan(
       (context) => {
         store.resetState({ ...INITIAL_STATE, slaveId, status: 'running' });
-        return new RecognitionRun(context, this.library, store).runSteps();
+        const link = new RecognitionLink(context, () => void this.runner.stop('noResponse'));
+        const reader = new RecognitionReader(link, slaveId);
+        return new RecognitionRun(context, reader, this.library, store).runSteps();
       },
       (status) => store.resetState({ ...store.getState(), status }),
     );

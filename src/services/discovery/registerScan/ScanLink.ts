@@ -1,10 +1,6 @@
 import { encodeRequestFrame } from '../../../modbus/framing/framing';
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
-import {
-  ILLEGAL_DATA_ADDRESS,
-  ILLEGAL_DATA_VALUE,
-  ILLEGAL_FUNCTION,
-} from '../../../modbus/pdu/exceptions';
+import { ILLEGAL_DATA_ADDRESS, ILLEGAL_REQUEST_CODES } from '../../../modbus/pdu/exceptions';
 import { isPossibleRejection } from '../../../modbus/pdu/readResult';
 import type { ReadOnlyRequest, ReadRequest } from '../../../modbus/pdu/request';
 import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
@@ -14,7 +10,6 @@ import type { Unsubscribe } from '../../../platform/EventSource';
 import type { ScanContext } from '../ScanRunner';
 
 const MAX_ATTEMPT_COUNT = 3;
-const ILLEGAL_REQUEST_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, ILLEGAL_DATA_VALUE];
 /** Covers the jitter of a USB latency timer and of the phone's timers. */
 const TIMEOUT_MARGIN_MS = 20;
 const RESPONSE_TIME_FACTOR = 1.5;

@@ -1,0 +1,138 @@
+import {
+  BUSY_EXCEPTION_CODES,
+  GATEWAY_EXCEPTION_CODES,
+  ILLEGAL_REQUEST_CODES,
+  TRANSIENT_EXCEPTION_CODES,
+} from '../../../modbus/pdu/exceptions';
+import type { ReadOnlyRequest, ServerIdRequest } from '../../../modbus/pdu/request';
+import { hasExceptionCode, isSilence, type ModbusResult } from '../../../modbus/pdu/result';
+import type { ScanContext } from '../ScanRunner';
+
+/** As in a device scan, a slave that has not answered yet is taken to answer within this time. */
+const INITIAL_TIMEOUT_MS = 150;
+/** The silence before a request that an Eastron meter needs, the longest among the templates. */
+const LONG_GAP_MS = 60;
+/** One request that is answered only when repeated can be a lost frame; this many show a need for a gap. */
+const MISSED_REQUEST_LIMIT = 2;
+const MAX_ATTEMPT_COUNT = 3;
+
+type RecognitionRequest = ReadOnlyRequest | ServerIdRequest;
+
+/** True if repeating the request cannot give a better result. */
+function isConclusive(result: ModbusResult): boolean {
+  return (
+    result.status === 'ok' ||
+    result.status === 'cancelled' ||
+    hasExceptionCode(result, ILLEGAL_REQUEST_CODES)
+  );
+}
+
+function isRepeatedRejection(result: ModbusResult, previousResult: ModbusResult | null): boolean {
+  if (previousResult === null || hasExceptionCode(result, BUSY_EXCEPTION_CODES)) {
+    return false;
+  }
+  return result.status === 'exception'
+    ? hasExceptionCode(previousResult, [result.exceptionCode])
+    : isSilence(result) && isSilence(previousResult);
+}
+
+/**
+ * Sends about 100 requests to an unknown slave, most of which it does not support. It learns how
+ * fast the slave is, so that one which ignores such requests does not cost a full timeout for each.
+ */
+export class RecognitionLink {
+  /** A request that was answered. Repeating it shows whether the slave still responds. */
+  private controlRequest: RecognitionRequest | null = null;
+  private lastResult: ModbusResult | null = null;
+  /** The longest time to a response, without its wire time. */
+  private maxLatencyMs = 0;
+  private ignoresRequests = false;
+  private missedRequestCount = 0;
+
+  /** onNoResponse is called if a slave that has answered stops doing so, or stays busy. */
+  constructor(
+    private readonly context: ScanContext,
+    private readonly onNoResponse: () => void,
+  ) {}
+
+  hasAnswered(): boolean {
+    return this.controlRequest !== null;
+  }
+
+  /** Returns the silence that the slave has turned out to need before a request. */
+  getGapMs(): number {
+    return this.missedRequestCount >= MISSED_REQUEST_LIMIT ? LONG_GAP_MS : 0;
+  }
+
+  /** Treats the next request as the first, which has the full timeout. */
+  resetTimeout(): void {
+    this.ignoresRequests = false;
+    this.lastResult = null;
+  }
+
+  /**
+   * Some slaves reject a request with silence or an exception such as 04, but a fault looks the
+   * same. The first of a series of such failures is therefore repeated, after a presence check.
+   */
+  readonly sendRequest = async (request: RecognitionRequest): Promise<ModbusResult> => {
+    let previousResult = this.lastResult;
+    for (let attemptCount = 1; ; attemptCount++) {
+      const gapMs = attemptCount > 1 ? LONG_GAP_MS : this.getGapMs();
+      const result = await this.sendOnce(request, gapMs, this.getTimeoutMs());
+      if (isConclusive(result)) {
+        const wasMissed = attemptCount > 1 && previousResult !== null && isSilence(previousResult);
+        this.missedRequestCount += Number(wasMissed);
+        return result;
+      }
+      if (isRepeatedRejection(result, previousResult) || attemptCount === MAX_ATTEMPT_COUNT) {
+        return result;
+      }
+      previousResult = result;
+      await this.checkPresence();
+    }
+  };
+
+  /** Sends nothing if the slave has never answered, or has just done so. */
+  async checkPresence(): Promise<void> {
+    const { controlRequest, lastResult } = this;
+    if (controlRequest === null || (lastResult && isConclusive(lastResult))) {
+      return;
+    }
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+      const result = await this.sendOnce(controlRequest, LONG_GAP_MS);
+      if ('rttMs' in result && !hasExceptionCode(result, TRANSIENT_EXCEPTION_CODES)) {
+        return;
+      }
+    }
+    this.onNoResponse();
+  }
+
+  /** undefined selects the full timeout of the settings. */
+  private getTimeoutMs(): number | undefined {
+    const { silenceMs } = this.context.connection.getTiming();
+    const { maxLatencyMs } = this;
+    if (!this.ignoresRequests) {
+      return undefined;
+    }
+    return this.hasAnswered()
+      ? maxLatencyMs + Math.max(maxLatencyMs, silenceMs)
+      : Math.max(INITIAL_TIMEOUT_MS, silenceMs);
+  }
+
+  private async sendOnce(
+    request: RecognitionRequest,
+    gapMs: number,
+    timeoutMs?: number,
+  ): Promise<ModbusResult> {
+    const { lock, signal, connection } = this.context;
+    const result = await lock.send(request, { signal, timeoutMs, gapMs });
+    this.lastResult = result;
+    this.ignoresRequests ||= isSilence(result);
+    if ('rttMs' in result && !hasExceptionCode(result, GATEWAY_EXCEPTION_CODES)) {
+      const wireTimeMs = result.frame.length * connection.getTiming().characterTimeMs;
+      this.maxLatencyMs = Math.max(this.maxLatencyMs, result.rttMs - wireTimeMs);
+      this.controlRequest = isConclusive(result) ? request : (this.controlRequest ?? request);
+    }
+    return result;
+  }
+}
