@@ -10,7 +10,7 @@ import { useServices } from './ServicesContext';
 
 const MIN_DURATION_MS = 4000;
 const DURATION_PER_CHARACTER_MS = 60;
-/** A younger notice comes from the action that navigates, so it belongs to the new screen. */
+/** A notice shown within this time before a navigation comes from the same action, so it stays on the new screen. */
 const NAVIGATION_GRACE_PERIOD_MS = 500;
 
 interface Notice {

@@ -15,7 +15,7 @@ import siemensV20 from './templates/siemens-sinamics-v20.json';
 import waveshareRelay from './templates/waveshare-relay-8.json';
 import xyMd02 from './templates/xy-md02.json';
 
-/** Grouped by category. */
+/** The files of one category must be adjacent. */
 const TEMPLATE_FILES = [
   eastronSdm630,
   eastronSdm120,

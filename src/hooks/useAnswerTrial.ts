@@ -7,7 +7,7 @@ import { readTrialValues, type TrialValue } from '../services/import/readTrialVa
 import type { ImportPreview } from './useImportPreview';
 
 interface AnswerTrial {
-  /** By answer index, as far as they have been read. Empty once another choice has changed. */
+  /** The values read so far, indexed by answer. It is empty once another choice has changed. */
   values: TrialValue[][];
   isRunning: boolean;
   startTrial: () => void;

@@ -3,11 +3,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { ImportedRow, RowConverter } from '../import/importSource';
 
-/** About 0.1 s of work without a JIT. */
+/** Converting this many rows takes about 0.1 s without a JIT. */
 const BATCH_ROW_COUNT = 500;
 
 interface Conversion {
-  /** Only the first batch, until every row is converted. */
+  /** It holds only the first batch until every row is converted. */
   rows: ImportedRow[];
   convertedCount: number;
 }

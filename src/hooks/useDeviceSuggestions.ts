@@ -15,7 +15,7 @@ import { useDeviceLibrary } from './useDeviceLibrary';
 
 interface DeviceSuggestions {
   suggestions: DeviceSection;
-  /** From 0 to 1 while the library is being searched. */
+  /** It runs from 0 to 1 during the library search, and is null otherwise. */
   searchProgress: number | null;
   /** The number of library maps that fit; null until a search has ended. */
   matchingMapCount: number | null;

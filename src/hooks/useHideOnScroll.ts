@@ -11,7 +11,7 @@ interface HideOnScroll {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
-/** For a bar under a list: scrolling down hides it, and scrolling up shows it. */
+/** Hides a bar under a list when the list scrolls down, and shows it when the list scrolls up. */
 export function useHideOnScroll(): HideOnScroll {
   const [isHidden, setIsHidden] = useState(false);
   const previousOffsetRef = useRef(0);

@@ -22,7 +22,7 @@ interface ObservedSlaveTools {
   copyDevice: (choice: DeviceChoice) => Profile | null;
 }
 
-/** For a screen that chooses what a slave in Listen's traffic is. */
+/** Serves the screens on which the user chooses a profile for a slave in Listen's traffic. */
 export function useObservedSlave(slaveId: number): ObservedSlaveTools {
   const { connection, deviceLibrary, sniffer } = useServices();
   const showNotice = useShowNotice();

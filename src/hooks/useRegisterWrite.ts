@@ -14,7 +14,7 @@ interface RegisterWriteControl {
   sendWrite: (valueText: string) => Promise<void>;
 }
 
-/** One write. Unmounting cancels it if it is still queued, and its result then comes as a notice. */
+/** Sends at most one write. Unmounting cancels it if it is still queued, and a notice then shows its result. */
 export function useRegisterWrite(profile: Profile, register: RegisterDef): RegisterWriteControl {
   const { registerWriter } = useServices();
   const showNotice = useShowNotice();

@@ -15,7 +15,7 @@ interface QuickMessageSender {
   confirmDialog: ReactNode;
 }
 
-/** The one way for a screen to send a quick message. */
+/** Every screen sends quick messages through this hook, so that all apply the same checks. */
 export function useSendQuickMessage(): QuickMessageSender {
   const { quickMessageRunner } = useServices();
   const { allowReservedSlaveIds } = useSettings();

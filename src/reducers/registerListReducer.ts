@@ -6,7 +6,7 @@ export interface RegisterListState {
   registers: RegisterDef[];
   /** null while the search is closed. */
   query: string | null;
-  /** What Undo can restore, the latest last. */
+  /** The stack of deletions that Undo can revert. The latest is last. */
   deletions: { register: RegisterDef; index: number }[];
   /** The register whose new position the user is choosing. */
   movingRegister: RegisterDef | null;

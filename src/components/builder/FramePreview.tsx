@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { FrameText } from './FrameText';
 import { PANE_GUTTER } from './paneLayout';
 
-/** In characters. With the checksum, it fills two lines on a small phone. */
+/** This many characters and the checksum fill two lines on a small phone. */
 const MAX_PREVIEW_LENGTH = 45;
 
 interface Props {

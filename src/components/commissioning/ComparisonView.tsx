@@ -22,7 +22,7 @@ interface Props {
   otherSlaveAction: ButtonAction;
 }
 
-/** The differences, of which none starts ticked. */
+/** Lists the differences for selection. None is selected initially. */
 export function ComparisonView({
   snapshot,
   comparison,

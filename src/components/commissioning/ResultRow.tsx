@@ -13,7 +13,7 @@ interface Props {
   detail: string;
 }
 
-/** One register and what became of it. */
+/** Shows the result of comparing or writing one register. */
 export function ResultRow({ icon, color, title, detail }: Props): ReactElement {
   return (
     <RowGroup>

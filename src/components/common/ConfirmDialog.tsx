@@ -9,7 +9,7 @@ interface Props {
   confirmLabel: string;
   dismissLabel?: string;
   onConfirm: () => void;
-  /** Also called before onConfirm. */
+  /** It is also called before onConfirm. */
   onDismiss: () => void;
 }
 

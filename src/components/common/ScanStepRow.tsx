@@ -9,7 +9,7 @@ import { TitleAndDetail } from './TitleAndDetail';
 interface Props {
   title: string;
   detail: string;
-  /** From 0 to 1. */
+  /** It runs from 0 to 1. */
   progress: number;
 }
 

@@ -19,7 +19,7 @@ function selectShownProblems(problems: DataProblem[]): DataProblem[] {
   return groups.find((group) => group.length > 0) ?? problems.slice(0, 1);
 }
 
-/** problems have one cause. */
+/** All problems must have the same cause. */
 function useBannerProps(problems: DataProblem[]): ComponentProps<typeof Banner> {
   const { storage, platform } = useServices();
   const { shareFile } = useShare();

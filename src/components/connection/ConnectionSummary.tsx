@@ -17,7 +17,7 @@ import { AppText } from '../common/AppText';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { SerialSettingsDialog } from './SerialSettingsDialog';
 
-/** Less than a touch target, because the bar is on every screen. Connect has the same settings. */
+/** It is less than a touch target, because the bar is on every screen. Connect has the same settings. */
 const MIN_HEIGHT = 32;
 
 const STATE_APPEARANCES: Record<ConnectionState['state'], StatusLabelProps> = {

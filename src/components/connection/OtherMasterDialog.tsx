@@ -22,7 +22,7 @@ const TEXTS: Record<OtherMasterEvidence, { title: string; message: string }> = {
   },
 };
 
-/** The one question for every tool. It is visible while the queue holds back a request. */
+/** Asks, for every tool, whether to send beside another master. It is visible while the queue defers a request. */
 export function OtherMasterDialog({
   onOpenListen,
 }: {

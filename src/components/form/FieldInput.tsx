@@ -5,7 +5,7 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 
 interface Props extends TextInputProps {
-  /** For a screen reader; the visible label is the row's. */
+  /** Only a screen reader uses it, because the row shows the visible label. */
   label: string;
   hasError?: boolean;
 }

@@ -7,7 +7,7 @@ import { isReadableRegister } from '../../models/schema/register';
 import { formatCount } from '../../models/text/countText';
 import { NoticeLine } from '../common/NoticeLine';
 
-/** Leads to the values of a profile that the master mostly leaves unread. It must be the profile of the feed. */
+/** Offers a filter if the master reads less than half of profile, which must be the profile of the feed. */
 export function FewRequestedNotice({
   profile,
   onShow,

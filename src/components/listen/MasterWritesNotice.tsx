@@ -10,7 +10,7 @@ import { AppDialog } from '../common/AppDialog';
 import { NoticeLine } from '../common/NoticeLine';
 import { WriteCard } from './WriteCard';
 
-/** Summary has the rest. */
+/** Listen's Summary lists the older writes. */
 const MAX_LISTED_WRITE_COUNT = 20;
 
 /** The master's newest write to the slaves of profile, and after a tap the latest write to each range. */

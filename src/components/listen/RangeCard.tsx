@@ -22,12 +22,12 @@ import { StatusLabel } from '../common/StatusLabel';
 import { NamedValueList } from './NamedValueList';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
-/** Monitor has the rest. */
+/** A card names this many values, and Monitor shows the others. */
 const MAX_NAMED_VALUE_COUNT = 4;
 
 interface Props {
   range: ObservedRange;
-  /** What the slave is shown as. */
+  /** The profile that the user has assigned to the slave, if any. */
   profile: Profile | undefined;
   onInspect: (block: ValueBlock) => void;
 }

@@ -15,7 +15,7 @@ import { StatusLabel } from '../common/StatusLabel';
 
 interface Props {
   slave: ObservedSlave;
-  /** What the slave is shown as. */
+  /** The profile that the user has assigned to the slave, if any. */
   profile: Profile | undefined;
 }
 

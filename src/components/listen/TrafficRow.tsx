@@ -13,7 +13,7 @@ import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { TRAFFIC_APPEARANCES } from './trafficAppearances';
 
-/** In characters: 24 bytes in hex. The export has every byte. */
+/** This many characters hold 24 bytes in hex. The export has every byte. */
 const MAX_SHOWN_LENGTH = 71;
 
 function FrameBytes({ bytes }: { bytes: Uint8Array }): ReactElement {

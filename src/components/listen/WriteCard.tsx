@@ -21,7 +21,7 @@ interface Props {
   title?: string;
 }
 
-/** The master's latest write to one range, and what the slave made of it. */
+/** Shows the master's latest write to one range, and the slave's response to it. */
 export const WriteCard = memo(function WriteCard({ write, profile, title }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const { latestEntry } = write;

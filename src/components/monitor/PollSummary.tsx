@@ -15,7 +15,7 @@ import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 import { StatisticsDialog } from './StatisticsDialog';
 
-/** About two lines. */
+/** A name of this length takes about two lines. */
 const MAX_NAME_LENGTH = 44;
 
 const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {

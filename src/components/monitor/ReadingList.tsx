@@ -18,7 +18,7 @@ import { CARD_GAP, ReadingListItem, type ItemActions } from './ReadingListItem';
 import { MIN_TABLE_COLUMN_WIDTH, SLAVE_COLUMN_WIDTH } from './SlaveTableRows';
 
 const MIN_CARD_WIDTH = 160;
-/** Rows that are only passed during a scroll are not worth a request. */
+/** A row that is visible for less time than this, during a scroll, is not polled with priority. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 100 };
 
 interface Props extends ItemActions {

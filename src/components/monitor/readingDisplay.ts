@@ -27,7 +27,7 @@ export interface ValueDisplay {
   color: TextColor;
   /** null where text says enough: for a live value without an alarm, and before the first read. */
   notableStatus: StatusLabelProps | null;
-  /** For a screen reader. */
+  /** Only a screen reader uses it. */
   description: string;
 }
 

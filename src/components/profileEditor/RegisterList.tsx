@@ -24,7 +24,7 @@ import { UndoBar } from './UndoBar';
 
 interface Props extends RegisterHandlers {
   list: RegisterListState;
-  /** Hidden during a search, so that the matches are above the keyboard. */
+  /** They are hidden during a search, so that the matches are above the keyboard. */
   profileFields: ReactNode;
 }
 

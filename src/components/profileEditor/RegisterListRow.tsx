@@ -35,7 +35,7 @@ interface Props extends RegisterHandlers {
   isMoveTarget: boolean;
 }
 
-/** Memoised, so that a keystroke in the profile's fields renders no row. */
+/** It is memoised, so that a keystroke in the profile's fields renders no row. */
 export const RegisterListRow = memo(function RegisterListRow(props: Props): ReactElement {
   const { register, index, registerCount, isHighlighted, isMoveTarget, dispatch } = props;
   const { addressNotation } = useSettings();

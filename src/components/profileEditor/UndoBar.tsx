@@ -15,7 +15,7 @@ interface Props {
   onTimeout: () => void;
 }
 
-/** Lies over the bottom of its parent. Paper's Snackbar does not tell its action from its timeout. */
+/** Overlays the bottom of its parent. Paper's Snackbar calls the same onDismiss for its action and its timeout. */
 export function UndoBar({ text, onUndo, onTimeout }: Props): ReactElement {
   const { clock } = useServices();
   const handleTimeout = useEffectEvent(onTimeout);

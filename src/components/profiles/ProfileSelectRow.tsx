@@ -4,7 +4,7 @@ import { useProfiles } from '../../context/ProfilesContext';
 import { shortenText } from '../../models/text/shortenText';
 import { SelectRow } from '../form/Select';
 
-/** About what fits a menu's one line. */
+/** A menu item has one line, which holds about this many characters. */
 const MAX_NAME_LENGTH = 24;
 
 interface Props {

@@ -8,7 +8,7 @@ import { getSlaveLocation } from '../../services/connection/connectionState';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 
-/** The other ways to a profile for a slave that was not recognised. */
+/** Links to the other sources of a profile, for a slave that was not recognised. */
 export function RecognitionAlternatives({ slaveId }: { slaveId: number }): ReactElement {
   const navigation = useNavigation();
   const { archive } = useStore(useServices().deviceLibrary);

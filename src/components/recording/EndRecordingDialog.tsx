@@ -5,7 +5,7 @@ import { useStore } from '../../hooks/useStore';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 
-/** The one question for every action that would end the recording or the capture. */
+/** Asks for confirmation before any action that would end the recording or the capture. */
 export function EndRecordingDialog(): ReactElement | null {
   const { recordingGuard, readingFeed } = useServices();
   const action = useStore(recordingGuard);

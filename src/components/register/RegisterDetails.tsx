@@ -29,7 +29,7 @@ interface Props {
   entry: ReadingEntry;
 }
 
-/** What the register is, where it is, and the words behind the value that is shown. */
+/** Lists the register's definition, its address and the raw words of the displayed value. */
 export function RegisterDetails({ profile, register, entry }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const { description, group, isWritable, readMode } = register;

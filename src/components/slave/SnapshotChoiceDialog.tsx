@@ -7,7 +7,7 @@ import { ChoiceRow } from '../form/ChoiceRow';
 import { RowGroup } from '../form/RowGroup';
 
 interface Props {
-  /** At least one. The first starts selected. */
+  /** It must not be empty. The first snapshot is selected initially. */
   snapshots: Snapshot[];
   onChoose: (snapshot: Snapshot) => void;
   onDismiss: () => void;

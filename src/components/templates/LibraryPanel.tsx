@@ -34,7 +34,7 @@ const STORED_LIBRARY_ERROR_TITLES: Partial<Record<LibraryErrorCause, string>> = 
   removeError: 'The library was not removed',
 };
 
-/** The way to add, replace or remove the library, with the progress or failure of doing so. */
+/** Opens the dialog that adds, replaces or removes the library, and shows the progress or the error. */
 export function LibraryPanel({ showsLink }: { showsLink: boolean }): ReactElement {
   const { deviceLibrary } = useServices();
   const { isLoaded, archive, addProgress, errorCause } = useDeviceLibrary();

@@ -17,9 +17,9 @@ export interface ListHandle {
 
 export interface RowListProps<Item> {
   ref?: Ref<ListHandle>;
-  /** For a screen reader. */
+  /** Only a screen reader uses it. */
   label: string;
-  /** In ascending order of id. The array must not be mutated. */
+  /** The rows must ascend by id, and the array must not be mutated. */
   rows: readonly Item[];
   /** Rows are recycled: a mounted row can receive another item at any update. */
   renderRow: (item: Item) => ReactElement;

@@ -12,7 +12,7 @@ interface Props<Item> extends RowListProps<Item> {
   emptyState: ReactElement;
   /** How many rows have arrived since the list was frozen. */
   newRowCount?: number;
-  /** For a frozen list. It returns there whenever layoutKey changes. */
+  /** A frozen list scrolls to this row whenever layoutKey changes. */
   anchor?: ListAnchor | null;
   /** Identifies all that decides the rows of a frozen list and their heights. */
   layoutKey?: string;

@@ -9,7 +9,7 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
 
-/** Eight bytes. */
+/** This many characters hold eight bytes in hex. */
 const MAX_PREVIEW_LENGTH = 23;
 
 function describeHexBytes(bytes: Uint8Array | null, appendsCrc: boolean): string {

@@ -5,7 +5,7 @@ import type { RowListProps } from './AnchoredList';
 
 /** A smaller scroll offset counts as being at the newest row. */
 const PAUSE_OFFSET = 8;
-/** In viewports. Every mounted row renders on each update, so few are mounted until a pause. */
+/** The unit is one viewport. Every mounted row renders on each update, so few are mounted until a pause. */
 const LIVE_WINDOW_SIZE = 1.5;
 const PAUSED_WINDOW_SIZE = 9;
 /** A row is viewable if it is whole, or fills half of the list. */
@@ -29,7 +29,7 @@ export function InvertedList<Item extends { id: number }>({
   onScroll,
 }: Props<Item>): ReactElement {
   const listRef = useRef<VirtualizedList<Item>>(null);
-  /** Counted from the newest row, like every index of the list. */
+  /** Like every index of the list, it counts from the newest row. */
   const topIndex = useRef(0);
 
   useImperativeHandle(ref, () => ({

@@ -36,7 +36,7 @@ function EmptyLog({ isFiltered }: { isFiltered: boolean }): ReactElement {
   );
 }
 
-/** In Both, a line of more bytes fills most of a small phone's log. */
+/** In displayMode 'both', a line of more bytes than this fills most of a small phone's log. */
 const TALL_ROW_LENGTH = 80;
 const NO_ENTRIES: readonly LogEntry[] = [];
 

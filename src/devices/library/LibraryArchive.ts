@@ -11,7 +11,7 @@ import type { ParseResult } from '../../models/text/parseResult';
 import { LIBRARY_INDEX_VERSION, libraryIndexSchema, type LibraryMap } from './libraryIndex';
 import { listZipEntries, unpackEntry, unpackEntryInSteps, type ZipEntry } from './zipEntries';
 
-/** About four times the size of the library in January 2027. */
+/** The limits are about four times the size of the library in January 2027. */
 export const MAX_LIBRARY_SIZE_MB = 50;
 export const MAX_UNPACKED_LIBRARY_SIZE_MB = 400;
 
@@ -42,7 +42,7 @@ function decodeJsonObject(bytes: Uint8Array): JsonObject | null {
 /** The ZIP of the mbmap library. Opening it unpacks only the index. */
 export class LibraryArchive {
   private constructor(
-    /** By the path of each map. */
+    /** It is keyed by the path of each map. */
     private readonly entries: Map<string, ZipEntry>,
     readonly maps: LibraryMap[],
   ) {}

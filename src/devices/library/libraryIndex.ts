@@ -6,7 +6,7 @@ export const LIBRARY_INDEX_VERSION = 1;
 
 const libraryMapSchema = z
   .object({
-    /** Relative to the index. */
+    /** It is relative to the directory of index.json. */
     path: z.string().min(1),
     vendor: z.string(),
     model: z.string(),

@@ -18,7 +18,7 @@ const modelFieldSchema = z.discriminatedUnion('function', [
   z.object({ function: z.literal(43), object: z.coerce.number() }),
   z.object({
     function: z.literal(17),
-    /** In bytes, from the first byte after the response's byte count. */
+    /** It counts bytes from the first one after the response's byte count. */
     offset: z.coerce.number(),
     type: z.enum(['uint8', 'uint16', 'string']),
     /** The byte count of a string. */

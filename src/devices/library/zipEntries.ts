@@ -12,7 +12,7 @@ const PACKED_CHUNK_SIZE_BYTES = 4096;
 
 export interface ZipEntry {
   isCompressed: boolean;
-  /** Signed, as fflate returns it. */
+  /** It is a signed 32-bit integer, as fflate returns it. */
   crc: number;
   /** The stated size after unpacking. */
   sizeBytes: number;

@@ -19,7 +19,7 @@ const MAX_MODEL_COUNT = 32;
 
 interface ChainedModel {
   id: number;
-  /** Of the first register after the header. */
+  /** The address of the first register after the header. */
   address: number;
   registerCount: number;
 }

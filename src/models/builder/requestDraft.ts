@@ -38,9 +38,9 @@ export interface RequestDraft extends WriteValues {
   fc: ModbusRequest['fc'];
   /** For FC23, the address of the write. */
   address: number;
-  /** FC23 only. */
+  /** Only FC23 uses it. */
   readAddress: number;
-  /** Text, because its limit depends on fc. */
+  /** The quantity stays text, because its limit depends on fc. */
   quantityText: string;
   isCoilOn: boolean;
   coilsText: string;
@@ -52,7 +52,7 @@ export interface RequestDraft extends WriteValues {
   displayFormat: DisplayFormat;
 }
 
-/** In the user's words. A field that finds its own errors, such as an address or one value, is not listed. */
+/** The errors are shown to the user. A field that validates itself, such as an address or one value, has no key. */
 export type DraftErrors = Partial<Record<'slaveId' | 'fc' | 'quantity' | 'values', string>>;
 
 interface ParsedDraft {

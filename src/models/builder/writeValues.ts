@@ -43,7 +43,7 @@ export function formatWriteValues(words: number[], writeFormat: WriteFormat): Wr
     : { writeFormat: DEFAULT_WRITE_FORMAT, valueTexts: words.map(String) };
 }
 
-/** Like formatWriteValues, but for the value fields. */
+/** Returns the texts of formatWriteValues, padded so that a value field does not reject them as ambiguous. */
 export function formatEditableValues(words: number[], writeFormat: WriteFormat): WriteValues {
   const values = formatWriteValues(words, writeFormat);
   return { ...values, valueTexts: values.valueTexts.map(padAmbiguousDecimal) };

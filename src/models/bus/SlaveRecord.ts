@@ -5,7 +5,7 @@ import { isSilence, type ModbusResult } from '../../modbus/pdu/result';
 /** One unanswered check may have been lost; this many in a row show that the slave ignores them. */
 const IGNORED_CHECK_COUNT = 2;
 
-/** What the earlier requests to one slave have shown. */
+/** Records one slave's lateness, its unanswered checks and the reads that it has answered. */
 export class SlaveRecord {
   private lateByMs = 0;
   private previousLateByMs = 0;

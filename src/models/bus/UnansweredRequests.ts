@@ -15,7 +15,7 @@ const MIN_BACKLOG_COUNT = 10;
  */
 export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresAtMs: number }> {
   private entries: Entry[] = [];
-  /** By slave ID. A slave that still answers old requests keeps all its entries until this time. */
+  /** It is keyed by slave ID. A slave that still answers old requests keeps all its entries until that time. */
   private readonly backlogEndTimesMs = new Map<number, number>();
 
   constructor(private readonly maxLength = Infinity) {}

@@ -24,12 +24,12 @@ import {
 export interface Difference {
   register: RegisterDef;
   reading: RegisterReading;
-  /** The saved value, as a write takes it. */
+  /** The saved value in the form that parseWriteInput accepts. */
   valueText: string;
   /** The two values as the user reads them, with every digit. */
   savedText: string;
   deviceText: string;
-  /** Not null for the slave ID or a serial setting. */
+  /** It is null unless the register holds the slave ID or a serial setting. */
   linkValue: LinkValue | null;
   /** True if the register has a role, or shares a word with one that has. Its group does not select it. */
   needsExplicitSelection: boolean;
@@ -38,14 +38,14 @@ export interface Difference {
 /** A register that could not be compared, or whose saved value cannot be written. */
 export interface SkippedRegister {
   register: RegisterDef;
-  /** In the user's words. */
+  /** It is shown to the user. */
   reason: string;
 }
 
 export interface Comparison {
   device: Profile;
   serialNumber: string | null;
-  /** In the profile's order. */
+  /** They are in the order of the profile's registers. */
   differences: Difference[];
   skippedRegisters: SkippedRegister[];
   equalCount: number;

@@ -3,15 +3,15 @@ import { formatCount } from '../text/countText';
 import type { Difference } from './comparison';
 import type { TaskFailure } from './taskFailure';
 
-/** What needs the user's attention comes first. */
+/** The statuses that need the user's attention come first. */
 const STATUS_ORDER: WriteStatus[] = ['unconfirmed', 'notWritten', 'written'];
 
 export interface WriteSeries {
   status: 'writing' | 'ended';
   slaveId: number;
-  /** In the order of writing. */
+  /** They are in the order in which they are written. */
   differences: Difference[];
-  /** Of the leading differences, as far as the series has come. Link values have theirs in the link change. */
+  /** It has one status for each difference attempted so far. The LinkChange holds those of link values. */
   writeStatuses: WriteStatus[];
   /** The record of the writes of the slave ID and serial settings, if the series reached them. */
   linkChangeId: string | null;

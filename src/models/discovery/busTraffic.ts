@@ -34,11 +34,11 @@ export interface ObservedExchange {
   status: TrafficStatus;
   framing: Framing;
   request: Uint8Array | null;
-  /** Also holds unreadable bytes. */
+  /** If status is unreadable, it holds those bytes. */
   response: Uint8Array | null;
   /** Monotonic arrival time of the first byte. */
   startMs: number;
-  /** From startMs to the last byte of the response, if there are both a request and a response. */
+  /** The time from startMs to the last byte of the response. It needs both a request and a response. */
   rttMs?: number;
 }
 
@@ -61,7 +61,7 @@ export interface ObservedWrite extends ValueBlock {
   quantity: number;
   request: ModbusRequest;
   latestEntry: TrafficEntry;
-  /** Of the first in the current series of writes with the same values and outcome. */
+  /** The entry ID of the first write in the current series of equal values and outcomes. */
   firstEntryId: number;
 }
 

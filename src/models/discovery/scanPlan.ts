@@ -49,7 +49,7 @@ export interface ScanTiming {
   slotMs: number;
   /** The wire time of a probe and its response, plus the latency of the link. */
   transferMs: number;
-  /** From the write of a probe until the slowest expected response has arrived. */
+  /** The time from the write of a probe until the slowest expected response has arrived. */
   responseWindowMs: number;
 }
 

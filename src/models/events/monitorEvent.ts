@@ -53,7 +53,7 @@ export type EventKind = EventDetails['kind'];
 /** One occurrence, or several of the same subject. Times are epoch times. */
 export const monitorEventSchema = z.object({
   id: z.number(),
-  /** Of the first occurrence. */
+  /** They describe the first occurrence. */
   details: eventDetailsSchema,
   startMs: z.number(),
   /** While the event is ongoing, this is the start of its latest occurrence. */

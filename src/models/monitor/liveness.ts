@@ -22,7 +22,7 @@ export interface ReadingEntry {
    * being live when it is overdue, when it is written, and when its slave falls silent.
    */
   isLive: boolean;
-  /** Only while reading is null. */
+  /** It is set only while reading is null. */
   unreadCause?: UnreadCause;
 }
 

@@ -38,7 +38,7 @@ export interface RegisterWrite {
   register: RegisterDef;
   /** Epoch time, in ms. */
   ts: number;
-  /** From the read before the write, or else from a live reading; null if there was neither. */
+  /** It comes from the read before the write, or else from a live reading, and is null without either. */
   oldSample: RegisterSample | null;
   newSample: RegisterSample;
   request: WriteRequest;

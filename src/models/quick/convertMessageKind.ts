@@ -11,7 +11,7 @@ import {
 export interface KindConversion {
   /** It lacks the steps that could not be converted. */
   draft: MessageDraft;
-  /** Counted from 1. */
+  /** Step numbers start at 1. */
   lostStepNumbers: number[];
 }
 

@@ -6,7 +6,7 @@ const EVENT_MARGIN_MS = 2 * millisecondsInMinute;
 /** A longer event is shown in two parts: its start and its end. */
 const MAX_WHOLE_EVENT_MS = 10 * millisecondsInMinute;
 
-/** Epoch times. */
+/** Both fields are epoch times. */
 export interface TimeSpan {
   startMs: number;
   endMs: number;
@@ -22,7 +22,7 @@ export interface RecordingColumn {
 /** An opened recording without its values. It ends with its last row. */
 export interface RecordingSummary extends TimeSpan {
   profileName: string;
-  /** Without the time column. */
+  /** The time column is not included. */
   columns: RecordingColumn[];
   /** Oldest first. */
   events: MonitorEvent[];

@@ -33,7 +33,7 @@ export const OUTCOME_NAMES: Record<CheckOutcome, string> = {
 
 interface CheckResult {
   outcome: CheckOutcome;
-  /** In the user's words; null if outcome is pass or read. */
+  /** It is shown to the user, and is null if outcome is pass or read. */
   reason: string | null;
 }
 
@@ -57,7 +57,7 @@ export interface Report {
   writeHistory: WriteHistory;
   /** Counts reads only. */
   statistics: LinkStatistics;
-  /** Since Monitor last started; null if that was with another profile. */
+  /** The events since Monitor last started, or null if it started with another profile. */
   events: MonitorEvent[] | null;
 }
 

@@ -1,4 +1,4 @@
-/** For white paper, so it does not use the app's dark palette. */
+/** The report is printed on white paper, so it does not use the app's dark palette. */
 const STYLE_SHEET = `
 @page {
   size: A4;

@@ -21,7 +21,7 @@ const quickStepSchema = z
       .nullable(),
     text: z.string().nullable(),
     modbus: modbusRequestSchema.nullable(),
-    /** Counted from the transmission of this step. */
+    /** The delay starts when this step is transmitted. */
     delayAfterMs: createIntegerSchema(STEP_DELAY_RANGE_MS),
     lineEnding: lineEndingSchema.default('none'),
     /** How the editor shows the values of modbus. It has no effect on the frame. */

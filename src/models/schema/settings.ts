@@ -26,12 +26,12 @@ export const settingsSchema = z.object({
   controlLinesByDevice: z.record(z.string(), controlLinesSchema).default({}),
   /** A BLE module is keyed by its address. A device without an entry uses RTU. */
   framingByDevice: z.record(z.string(), z.enum(FRAMINGS)).default({}),
-  /** For BLE modules with no known serial service. */
+  /** It holds the user's choice for each BLE module that has no known serial service. */
   characteristicsByDevice: z.record(z.string(), characteristicChoiceSchema).default({}),
   logLimit: createIntegerSchema(LOG_LIMIT_RANGE).default(5000),
   interFrameMs: createIntegerSchema(INTER_FRAME_RANGE_MS).default(5),
   keepAwake: z.boolean().default(false),
-  /** For the Builder and quick messages; a profile has its own. */
+  /** It applies to the Builder and quick messages. A profile has its own timeoutMs. */
   responseTimeoutMs: createIntegerSchema(RESPONSE_TIMEOUT_RANGE_MS).default(1000),
   addressNotation: z.enum(ADDRESS_NOTATIONS).default('zeroBased'),
   /** Allows slave ID 0 (broadcast) and 248..255 in forms. */

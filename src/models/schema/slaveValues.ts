@@ -9,7 +9,7 @@ const storedValueSchema = z.object({
   formatKey: z.string(),
   raw: z.array(createIntegerSchema({ min: 0, max: MAX_REGISTER_VALUE })),
   exponent: z.number().int().optional(),
-  /** In engineering units; null if raw is no measurement. */
+  /** The value in engineering units, or null if raw is no measurement. */
   text: z.string().nullable(),
 });
 export type StoredValue = z.infer<typeof storedValueSchema>;

@@ -32,7 +32,7 @@ export const savedRegisterSchema = z
     unit: true,
   })
   .extend({
-    /** In the register's unit, with every digit, so it holds for any exponent. null if it was not read. */
+    /** It is in the register's unit and has every digit, so it is valid for any exponent. It is null if the read failed. */
     value: z
       .string()
       .refine((text) => normalizeNumberText(text).error === undefined, {

@@ -24,14 +24,14 @@ export interface RequestRow {
   outcome: ServeOutcome;
   requestCount: number;
   exceptionCount: number;
-  /** Monotonic times. */
+  /** Both are monotonic times. */
   firstAtMs: number;
   lastAtMs: number;
   lastEpochMs: number;
 }
 
 export interface RequestStatistics {
-  /** In the order of their first requests. */
+  /** The rows are in the order of their first requests. */
   rows: RequestRow[];
   requestCount: number;
   okCount: number;

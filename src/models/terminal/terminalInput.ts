@@ -7,7 +7,7 @@ const MAX_HISTORY_LENGTH = 20;
 /** lineEnding applies to text only, so that a remembered CRLF never corrupts a hex frame. */
 export interface TerminalInput extends Pick<Settings, 'inputMode' | 'lineEnding'> {
   text: string;
-  /** What follows hex input. */
+  /** The line ending or CRC that is appended to hex input. */
   hexSuffix: LineEnding | 'crc';
 }
 

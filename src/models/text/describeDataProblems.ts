@@ -17,7 +17,7 @@ function joinPhrases(phrases: string[]): string {
   return [...phrases.slice(0, -2), phrases.slice(-2).join(' and ')].join(', ');
 }
 
-/** problems all have the same key. */
+/** All problems must have the same key. */
 function describeParts(problems: DataProblem[]): string {
   const noun = DATA_NOUNS[problems[0].key];
   if (problems.some(({ scope }) => scope === 'all')) {

@@ -3,7 +3,7 @@ import type { CancelReason } from '../../modbus/pdu/result';
 /** Why a repeat ended without a tap on Stop. */
 export type RepeatStopCause = CancelReason | 'screenLeft';
 
-/** In the past tense, so that each stays true after its cause has gone. */
+/** The texts are in the past tense, so that each stays true after its cause has ended. */
 const CAUSE_TEXTS: Record<RepeatStopCause, string> = {
   // A change of the serial settings is the only abort that the sender did not ask for.
   aborted: 'the serial settings changed',

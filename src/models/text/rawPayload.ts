@@ -4,7 +4,7 @@ import type { Settings } from '../schema/settings';
 import { parseHex } from './hex';
 import type { ParseResult } from './parseResult';
 
-/** In bytes. Such a payload holds the bus for 4.3 s at 9600 baud. */
+/** A payload of this many bytes occupies the bus for 4.3 s at 9600 baud. */
 export const MAX_PAYLOAD_LENGTH = 4096;
 
 /** Bytes as the user types them, in the Terminal or in a quick message's raw step. */

@@ -18,7 +18,7 @@ export const TREND_WINDOWS: readonly TrendWindow[] = [
 
 /** Aggregates the good readings of one register in one interval of bucketMs. */
 export interface TrendBucket {
-  /** From 0, the oldest interval of the window, to TREND_BUCKET_COUNT - 1. */
+  /** It runs from 0, the oldest interval of the window, to TREND_BUCKET_COUNT - 1. */
   index: number;
   /** The minimum and the maximum, in the order in which they were read. */
   firstExtreme: number;
