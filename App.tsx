@@ -6,7 +6,6 @@ import { PaperProvider } from 'react-native-paper';
 
 import { DoubleTapGuard } from './src/components/common/DoubleTapGuard';
 import { RecoveryScreen } from './src/components/common/RecoveryScreen';
-import { CaptureFailureDialog } from './src/components/terminal/CaptureFailureDialog';
 import { colors } from './src/constants/colors';
 import { paperTheme } from './src/constants/theme';
 import { NoticeProvider } from './src/context/NoticeContext';
@@ -26,7 +25,6 @@ function AppContent(): ReactElement {
         <QuickMessagesProvider store={quickMessages}>
           <NoticeProvider>
             <AppNavigator />
-            <CaptureFailureDialog />
           </NoticeProvider>
         </QuickMessagesProvider>
       </ProfilesProvider>

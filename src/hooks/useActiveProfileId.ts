@@ -6,3 +6,8 @@ export function useActiveProfileId(): string | null {
   const { readingFeed } = useServices();
   return useSnapshot(readingFeed.subscribe, readingFeed.getActiveId);
 }
+
+/** True while the profile is being polled or listened to, even if that is paused. */
+export function useIsMonitored(profileId: string): boolean {
+  return useActiveProfileId() === profileId;
+}

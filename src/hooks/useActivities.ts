@@ -4,6 +4,7 @@ import type { StatusLabelProps } from '../components/common/StatusLabel';
 import { useServices } from '../context/ServicesContext';
 import { describeServedSlaves } from '../models/text/slaveText';
 import { useActiveProfileId } from './useActiveProfileId';
+import { useLockPurpose } from './useLockPurpose';
 import { useOpenTab } from './useOpenTab';
 import { useStore } from './useStore';
 
@@ -58,8 +59,8 @@ function useRecordingActivity(): Activity | null {
 
 /** Returns the job that has the bus to itself. */
 function useBusActivity(): Activity | null {
-  const { requestQueue, slaveServer } = useServices();
-  const lockPurpose = useStore(requestQueue.lockPurpose);
+  const { slaveServer } = useServices();
+  const lockPurpose = useLockPurpose();
   const { status, profileId, slaveIds } = useStore(slaveServer);
   const navigation = useNavigation();
   const isOnListenScreen = useRoute().name === 'Listen';

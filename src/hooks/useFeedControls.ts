@@ -1,7 +1,7 @@
 import { useServices } from '../context/ServicesContext';
 import { useIsListening } from './useIsListening';
+import { useLockPurpose } from './useLockPurpose';
 import { useSendDisabledReason } from './useSendDisabledReason';
-import { useStore } from './useStore';
 
 interface FeedControls {
   isListening: boolean;
@@ -13,9 +13,9 @@ interface FeedControls {
 
 /** Starts and stops the source of a profile's readings: Listen in the listening mode, and otherwise polling. */
 export function useFeedControls(profileId: string): FeedControls {
-  const { poller, profileListener, requestQueue, sniffer } = useServices();
+  const { poller, profileListener, sniffer } = useServices();
   const isListening = useIsListening(profileId);
-  const isListenOn = useStore(requestQueue.lockPurpose) === 'listen';
+  const isListenOn = useLockPurpose() === 'listen';
   const sendDisabledReason = useSendDisabledReason();
   return {
     isListening,

@@ -3,12 +3,13 @@ import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { getRequestPeriodMs, type ObservedRange } from '../models/discovery/busTraffic';
 import { getMaxLiveAgeMs } from '../models/monitor/liveness';
-import { useSnapshot, useStore } from './useStore';
+import { useLockPurpose } from './useLockPurpose';
+import { useSnapshot } from './useStore';
 
 /** True while Listen is on, the latest read of range has succeeded, and the master still sends it. */
 export function useIsRangeLive(range: ObservedRange): boolean {
-  const { clock, requestQueue } = useServices();
-  const isListenOn = useStore(requestQueue.lockPurpose) === 'listen';
+  const { clock } = useServices();
+  const isListenOn = useLockPurpose() === 'listen';
   const { status, startMs } = range.latestEntry;
   const expiresAtMs =
     isListenOn && status === 'ok' ? startMs + getMaxLiveAgeMs(getRequestPeriodMs(range)) : null;

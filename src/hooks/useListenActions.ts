@@ -1,8 +1,9 @@
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
-import { formatTraffic, type ObservedRange } from '../models/discovery/busTraffic';
+import type { ObservedRange } from '../models/discovery/busTraffic';
 import { listObservedRegisters } from '../models/discovery/discoveredProfile';
+import { formatTraffic } from '../models/discovery/trafficText';
 import { formatBusConfig } from '../models/schema/serialConfig';
 import { createFileName } from '../models/text/fileName';
 import { useOpenDiscoveredProfile } from './useOpenDiscoveredProfile';

@@ -10,7 +10,7 @@ import {
 } from '../models/monitor/registerSections';
 import type { Profile } from '../models/schema/profile';
 import { isReadableRegister } from '../models/schema/register';
-import { useActiveProfileId } from './useActiveProfileId';
+import { useIsMonitored } from './useActiveProfileId';
 import { useSnapshot } from './useStore';
 
 /** Returns the registers that pass filter. Alarms and failures cause a render only if it asks for them. */
@@ -20,7 +20,7 @@ export function useRegisterSections(
 ): RegisterSection[] {
   const { alarmTracker, readingFeed } = useServices();
   const { addressNotation } = useSettings();
-  const liveSubset = useActiveProfileId() === profile.id ? filter?.subset : null;
+  const liveSubset = useIsMonitored(profile.id) ? filter?.subset : null;
   const alarmIds = useSnapshot(alarmTracker.alarmIds.subscribe, () =>
     liveSubset === 'alarm' ? alarmTracker.alarmIds.getState() : null,
   );

@@ -1,7 +1,6 @@
-import { useServices } from '../context/ServicesContext';
 import type { LockPurpose } from '../services/bus/RequestQueue';
 import { useConnection } from './useConnection';
-import { useStore } from './useStore';
+import { useLockPurpose } from './useLockPurpose';
 
 const LOCK_HINTS: Record<LockPurpose, string> = {
   scan: 'A scan is using the bus',
@@ -12,7 +11,7 @@ const LOCK_HINTS: Record<LockPurpose, string> = {
 /** Returns why nothing can be sent now, in the user's words, or null. */
 export function useSendDisabledReason(): string | null {
   const { state } = useConnection();
-  const lockPurpose = useStore(useServices().requestQueue.lockPurpose);
+  const lockPurpose = useLockPurpose();
   if (state !== 'connected') {
     return 'Not connected';
   }

@@ -7,6 +7,7 @@ import { BackgroundProblemDialog } from '../components/background/BackgroundProb
 import { OtherMasterDialog } from '../components/connection/OtherMasterDialog';
 import { EndRecordingDialog } from '../components/recording/EndRecordingDialog';
 import { InterruptedRecordingDialog } from '../components/recording/InterruptedRecordingDialog';
+import { CaptureFailureDialog } from '../components/terminal/CaptureFailureDialog';
 import { navigationTheme } from '../constants/theme';
 import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
@@ -32,6 +33,7 @@ export function AppNavigator(): ReactElement {
       />
       <OtherMasterDialog onOpenListen={() => navigationRef.navigate('Listen')} />
       <BackgroundProblemDialog />
+      <CaptureFailureDialog />
       <EndRecordingDialog />
       <InterruptedRecordingDialog onOpenRecordings={() => navigationRef.navigate('Recordings')} />
     </SafeAreaView>

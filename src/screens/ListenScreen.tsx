@@ -5,7 +5,7 @@ import { NoticeLine } from '../components/common/NoticeLine';
 import { Screen } from '../components/common/Screen';
 import { InterruptionBanner } from '../components/discovery/InterruptionBanner';
 import { ToolActions } from '../components/discovery/ToolActions';
-import type { Option } from '../components/form/options';
+import { createSlaveOptions, type Option } from '../components/form/options';
 import { Segments } from '../components/form/Segments';
 import { Select } from '../components/form/Select';
 import { DetectionBanner } from '../components/listen/DetectionBanner';
@@ -40,7 +40,7 @@ export function ListenScreen(): ReactElement {
   const unansweredIds = slaves.filter(isUnansweredSlave).map(({ slaveId }) => slaveId);
   const slaveOptions: Option<number | 'all'>[] = [
     { value: 'all', label: 'All slaves' },
-    ...slaves.map(({ slaveId }) => ({ value: slaveId, label: `Slave ${slaveId}` })),
+    ...createSlaveOptions(slaves.map(({ slaveId }) => slaveId)),
   ];
 
   function clearTraffic(): void {

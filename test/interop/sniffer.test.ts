@@ -1,5 +1,5 @@
 import { openBus } from '../../dev/headless/openBus';
-import { describeEntryOutcome, describeEntryRequest } from '../../src/models/discovery/busTraffic';
+import { describeEntryOutcome, describeEntryRequest } from '../../src/models/discovery/trafficText';
 import { Sniffer } from '../../src/services/discovery/sniffer/Sniffer';
 import { addCleanupStep, runCleanupSteps } from './cleanup';
 import { runMbpoll, startPymodbusSlave, startSocatPair } from './processes';

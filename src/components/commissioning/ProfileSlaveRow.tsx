@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { createSlaveOptions } from '../form/options';
 import { SelectRow } from '../form/Select';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
 
 /** Chooses one of a profile's slaves. Renders nothing if there is no choice. */
 export function ProfileSlaveRow({ slaveIds, slaveId, onChange }: Props): ReactElement | null {
-  const options = slaveIds.map((value) => ({ value, label: `Slave ${value}` }));
+  const options = createSlaveOptions(slaveIds);
   return options.length > 1 ? (
     <SelectRow label="Device" value={slaveId} options={options} onChange={onChange} />
   ) : null;

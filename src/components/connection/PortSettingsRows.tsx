@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
+import { useLockPurpose } from '../../hooks/useLockPurpose';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { useSnapshot, useStore } from '../../hooks/useStore';
+import { useSnapshot } from '../../hooks/useStore';
 import { isCdcBoard } from '../../models/connection/usbDevice';
 import { SwitchRow } from '../form/SwitchRow';
 import { FramingRow } from './FramingRow';
@@ -13,8 +14,8 @@ import { SerialConfigRows } from './SerialConfigRows';
 export function PortSettingsRows(): ReactElement {
   const { state, config, framing, controlLines, usbDevice } = useConnection();
   const { changeConfig, changeFraming, changeControlLines } = usePortSettings();
-  const { requestQueue, sniffer } = useServices();
-  const lockPurpose = useStore(requestQueue.lockPurpose);
+  const { sniffer } = useServices();
+  const lockPurpose = useLockPurpose();
   const isDetecting = useSnapshot(
     sniffer.subscribe,
     () => sniffer.getState().status === 'detecting',

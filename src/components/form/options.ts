@@ -45,3 +45,7 @@ export const LINE_ENDING_OPTIONS: Option<LineEnding>[] = [
   { value: 'lf', label: 'LF' },
   { value: 'crlf', label: 'CRLF' },
 ];
+
+export function createSlaveOptions(slaveIds: number[]): Option<number>[] {
+  return slaveIds.map((value) => ({ value, label: `Slave ${value}` }));
+}

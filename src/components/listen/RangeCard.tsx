@@ -4,14 +4,11 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useIsRangeLive } from '../../hooks/useIsRangeLive';
-import {
-  describeEntryOutcome,
-  describeObservedRange,
-  getLatestBlock,
-  type ObservedRange,
-} from '../../models/discovery/busTraffic';
+import { getLatestBlock, type ObservedRange } from '../../models/discovery/busTraffic';
+import { describeEntryOutcome } from '../../models/discovery/trafficText';
 import { findWholeRegisters } from '../../models/listen/observedValues';
 import type { Profile } from '../../models/schema/profile';
+import { describeAddressRange } from '../../models/text/address';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit, getRegisterName } from '../../models/values/registerDisplay';
 import { extractSample, type ValueBlock } from '../../models/values/valueBlock';
@@ -59,7 +56,9 @@ export const RangeCard = memo(function RangeCard({
     >
       <View style={cardStyles.content}>
         <View style={cardStyles.line}>
-          <AppText variant="strong">{describeObservedRange(range, addressNotation)}</AppText>
+          <AppText variant="strong">
+            {describeAddressRange(range, range.quantity, addressNotation)}
+          </AppText>
           {latestOkEntry && <AppIcon name="chevron-right" size={20} color="textSecondary" />}
         </View>
         <NamedValueList values={namedValues} color={color} />

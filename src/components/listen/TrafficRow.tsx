@@ -2,11 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import {
-  describeEntryOutcome,
-  describeEntryRequest,
-  type TrafficEntry,
-} from '../../models/discovery/busTraffic';
+import type { TrafficEntry } from '../../models/discovery/busTraffic';
+import { describeEntryOutcome, describeEntryRequest } from '../../models/discovery/trafficText';
 import { formatFrame } from '../../models/text/frameText';
 import { formatTimestamp } from '../../models/text/timeText';
 import { AppIcon } from '../common/AppIcon';

@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { describeEntryOutcome, type ObservedWrite } from '../../models/discovery/busTraffic';
+import type { ObservedWrite } from '../../models/discovery/busTraffic';
+import { describeEntryOutcome } from '../../models/discovery/trafficText';
 import { listWrittenValues } from '../../models/listen/observedValues';
 import type { Profile } from '../../models/schema/profile';
 import { describeAddressRange } from '../../models/text/address';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useIsMonitored } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useStore } from '../../hooks/useStore';
 import type { RegisterSubset } from '../../models/monitor/registerSections';
@@ -24,11 +24,11 @@ interface Props {
 /** The notices about profile, the most urgent first. Each is shown only while it applies. */
 export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
   const alarmIds = useStore(useServices().alarmTracker.alarmIds);
-  const isPolled = useActiveProfileId() === profile.id;
+  const isMonitored = useIsMonitored(profile.id);
   const isListening = useIsListening(profile.id);
   return (
     <>
-      {isPolled && alarmIds.length > 0 && (
+      {isMonitored && alarmIds.length > 0 && (
         <NoticeLine
           severity="error"
           icon="bell-ring"
@@ -40,8 +40,8 @@ export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
           }}
         />
       )}
-      {isPolled && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
-      {isListening && isPolled && (
+      {isMonitored && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
+      {isListening && isMonitored && (
         <FewRequestedNotice profile={profile} onShow={() => onShowSubset('requested')} />
       )}
       {isListening ? (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
-import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useIsMonitored } from '../../hooks/useActiveProfileId';
 import { useHideOnScroll } from '../../hooks/useHideOnScroll';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
@@ -53,10 +53,13 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
   const tables = useMemo(() => createSlaveTables(profile), [profile]);
   const monitorLayout = selectLayout(profile, tables.length > 0);
-  const isPolled = useActiveProfileId() === profile.id;
+  const isMonitored = useIsMonitored(profile.id);
   const { isHidden: isScrolledDown, handleScroll } = useHideOnScroll();
   const needsRowSpace =
-    isPolled && monitorLayout !== 'cards' && !isLandscape && window.height < MIN_TALL_WINDOW_HEIGHT;
+    isMonitored &&
+    monitorLayout !== 'cards' &&
+    !isLandscape &&
+    window.height < MIN_TALL_WINDOW_HEIGHT;
 
   const openRegister = useCallback(
     ({ id }: RegisterDef) => {

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useIsMonitored } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useSnapshot, useStore } from '../../hooks/useStore';
 import { findAlarm, hasAlarmLimits } from '../../models/monitor/alarm';
@@ -76,13 +76,13 @@ function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
 
 /** Says why no register passes filter. */
 export function NoMatchState({ profile, filter }: Props): ReactElement {
-  const isPolled = useActiveProfileId() === profile.id;
+  const isMonitored = useIsMonitored(profile.id);
   const { readingFeed } = useServices();
   const isPaused = useStore(readingFeed).status === 'paused';
   const activity = useIsListening(profile.id) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
   const needsReadings = subset === 'alarm' || subset === 'failing';
-  if (needsReadings && !isPolled) {
+  if (needsReadings && !isMonitored) {
     return (
       <EmptyState
         icon="sync-off"

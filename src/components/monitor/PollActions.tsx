@@ -14,17 +14,17 @@ import { RecordDialog } from '../recording/RecordDialog';
 
 export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const { recorder, recordingGuard } = useServices();
-  const polledId = useActiveProfileId();
-  const polledProfile = useProfiles().find(({ id }) => id === polledId);
+  const activeId = useActiveProfileId();
+  const activeProfile = useProfiles().find(({ id }) => id === activeId);
   const { isRecording } = useStore(recorder);
   const { isListening, disabledReason, startFeed, stopFeed } = useFeedControls(profile.id);
   const isLandscape = useIsLandscape();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const isPolled = polledId === profile.id;
+  const isMonitored = activeId === profile.id;
   const disabled = disabledReason !== null;
   const activity = isListening ? 'listening' : 'polling';
 
-  const pollAction: AppButtonProps = isPolled
+  const pollAction: AppButtonProps = isMonitored
     ? {
         ...STOP_BUTTON,
         // With the longer word the two buttons wrap, and hide the values.
@@ -39,7 +39,7 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
         onPress: () => recordingGuard.confirmEnd(() => void startFeed()),
       };
   const recordAction: AppButtonProps =
-    isPolled && isRecording
+    isMonitored && isRecording
       ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }
       : {
           label: 'Record',
@@ -50,12 +50,12 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
   const actions: AppButtonProps[] = [pollAction, { ...recordAction, variant: 'outlined' }];
   const startHint =
     disabledReason ??
-    (polledProfile &&
-      `Starting here stops ${isListening ? 'showing' : 'the polling of'} ${polledProfile.name}`);
+    (activeProfile &&
+      `Starting here stops ${isListening ? 'showing' : 'the polling of'} ${activeProfile.name}`);
   return (
     <>
       <DockedActions
-        hint={isPolled ? null : startHint}
+        hint={isMonitored ? null : startHint}
         // Without icons, both buttons fit one line of the side panel.
         actions={isLandscape ? actions.map((action) => ({ ...action, icon: undefined })) : actions}
       />

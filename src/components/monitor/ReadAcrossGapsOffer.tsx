@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useIsMonitored } from '../../hooks/useActiveProfileId';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { useSnapshot } from '../../hooks/useStore';
 import { estimateCycle } from '../../models/monitor/pollPlan';
@@ -16,10 +16,10 @@ export function ReadAcrossGapsOffer({ profile }: { profile: Profile }): ReactEle
   const { statistics } = readingFeed;
   const { interFrameMs } = useSettings();
   const saveProfile = useSaveProfile();
-  const isPolled = useActiveProfileId() === profile.id;
+  const isMonitored = useIsMonitored(profile.id);
   const hasOverrun = useSnapshot(statistics.subscribe, () => statistics.getState().hasOverrun);
   const [isDeclined, setIsDeclined] = useState(false);
-  if (!isPolled || !hasOverrun || isDeclined || profile.readAcrossGaps) {
+  if (!isMonitored || !hasOverrun || isDeclined || profile.readAcrossGaps) {
     return null;
   }
   const timing = { ...connection.getTiming(), interFrameMs };

@@ -4,6 +4,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import {
   describeAlarmLimits,
+  findSameUnitRegisters,
   previewCopiedLimits,
   selectCopiedLimits,
   type LimitsChange,
@@ -15,7 +16,6 @@ import type { RegisterDef } from '../../models/schema/register';
 import type { AddressNotation } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
 import { formatList } from '../../models/text/describeRequest';
-import { findSameUnitRegisters } from '../../models/trend/trend';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

@@ -19,6 +19,7 @@ import { AppButton } from '../common/AppButton';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { createSlaveOptions } from '../form/options';
 import { RowGroup } from '../form/RowGroup';
 import { SelectRow } from '../form/Select';
 import { SlaveIdListRow } from '../form/SlaveIdListRow';
@@ -98,7 +99,7 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
           <SelectRow
             label="Copy from"
             value={sourceId}
-            options={sourceIds.map((value) => ({ value, label: `Slave ${value}` }))}
+            options={createSlaveOptions(sourceIds)}
             onChange={setSourceId}
           />
         )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useIsMonitored } from '../../hooks/useActiveProfileId';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useShare } from '../../hooks/useShare';
 import { formatTrendCsv } from '../../models/monitor/readingCsv';
@@ -32,7 +32,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
   const { addressNotation } = useSettings();
   const { shareText } = useShare();
   const activity = useIsListening(profileId) ? 'listening' : 'polling';
-  const isPolled = useActiveProfileId() === profileId;
+  const isMonitored = useIsMonitored(profileId);
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const isEmpty = trend.series.every(({ buckets }) => buckets.length === 0);
 
@@ -71,7 +71,7 @@ export function ChartCard({ profileId, trend, onWindowChange, children }: Props)
       </View>
       {isEmpty ? (
         <AppText color="textSecondary" style={cardStyles.message}>
-          {isPolled
+          {isMonitored
             ? 'Waiting for a good reading.'
             : `Start ${activity} on Monitor to see this value move.`}
         </AppText>

@@ -77,3 +77,13 @@ export function previewCopiedLimits(
     return { registers, result, isValid: registerSchema.safeParse(result).success };
   });
 }
+
+/** Returns the other numeric registers that have the unit of register. An empty unit matches none. */
+export function findSameUnitRegisters(
+  registers: RegisterDef[],
+  { id, unit }: RegisterDef,
+): RegisterDef[] {
+  return registers.filter(
+    (other) => unit !== '' && other.unit === unit && other.id !== id && isNumericRegister(other),
+  );
+}

@@ -70,16 +70,6 @@ export function selectDefaultWindow(pollMs: number): TrendWindow {
   );
 }
 
-/** Returns the other numeric registers that have the unit of register. An empty unit matches none. */
-export function findSameUnitRegisters(
-  registers: RegisterDef[],
-  { id, unit }: RegisterDef,
-): RegisterDef[] {
-  return registers.filter(
-    (other) => unit !== '' && other.unit === unit && other.id !== id && isNumericRegister(other),
-  );
-}
-
 /** Returns the measurements that can share the chart of register. Without a unit, those are its equals on other slaves. */
 export function findOverlayCandidates(
   registers: RegisterDef[],

@@ -1,0 +1,8 @@
+import { useServices } from '../context/ServicesContext';
+import type { LockPurpose } from '../services/bus/RequestQueue';
+import { useStore } from './useStore';
+
+/** Returns the purpose of the bus lock, or null while nothing holds the lock. */
+export function useLockPurpose(): LockPurpose | null {
+  return useStore(useServices().requestQueue.lockPurpose);
+}
