@@ -2,16 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createUsbAdapter } from '../../dev/simulator/devices/usbAdapters';
 import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
-import { advanceTime, pressControl, pressControls, runAction } from '../helpers/screens/app';
-import { openMonitor } from '../helpers/screens/monitor';
+import { pressControl, pressControls, runAction } from '../helpers/screens/app';
+import { startRecording } from '../helpers/screens/monitor';
 
 let serialPort;
 
 beforeEach(async () => {
-  const platform = await openMonitor(buildProfile(SENSOR_REGISTERS));
+  const platform = await startRecording([buildProfile(SENSOR_REGISTERS)], 1500);
   ({ serialPort } = platform);
-  await pressControls('Record', 'Start recording');
-  await advanceTime(1500);
   await runAction(() =>
     serialPort.addAdapter(
       createUsbAdapter('ch340', platform.simulator.buses.ftdi, { name: 'second' }),

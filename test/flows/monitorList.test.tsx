@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createDriveProfile } from '../../dev/samples/driveProfile';
-import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { buildProfile, PLANT_PROFILE, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   getControl,
@@ -16,11 +16,6 @@ import {
 import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const DRIVE_PROFILE = createDriveProfile();
-const PLANT_PROFILE = buildProfile([
-  { label: 'Temperature', group: 'Room', alarmHigh: 100 },
-  { label: 'Missing', group: 'Plant', address: 50 },
-  { label: 'Humidity', group: 'Room', address: 1, isStarred: true },
-]);
 
 it.each([
   ['Cards', PLANT_PROFILE],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDriveProfile } from '../../dev/samples/driveProfile';
-import { buildProfile } from '../helpers/data/profiles';
+import { buildProfile, PLANT_PROFILE } from '../helpers/data/profiles';
 import {
   advanceTime,
   enterText,
@@ -15,11 +15,6 @@ import {
 import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 const DRIVE_PROFILE = createDriveProfile();
-const PLANT_PROFILE = buildProfile([
-  { label: 'Temperature', group: 'Room', alarmHigh: 100 },
-  { label: 'Missing', group: 'Plant', address: 50 },
-  { label: 'Humidity', group: 'Room', address: 1, isStarred: true },
-]);
 
 async function searchRegisters(query) {
   await pressControl('Search registers');

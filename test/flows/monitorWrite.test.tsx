@@ -116,21 +116,28 @@ it('keeps the result open when the second tap on Write presses Close', async () 
   expect(screen.getByText('The device reads back ON.')).toBeOnTheScreen();
 });
 
-it('marks the old value as not live when the read-back is lost', async () => {
-  const { bus } = await startMonitor(PROFILE);
-  await pressControl('Write Setpoint');
-  await enterText('Value', '45.5');
-  bus.faults.replaceNextResponse((response) => {
-    bus.faults.isSilent = true;
-    return [response];
+describe('when the read-back is lost', () => {
+  beforeEach(async () => {
+    const { bus } = await startMonitor(PROFILE);
+    await pressControl('Write Setpoint');
+    await enterText('Value', '45.5');
+    bus.faults.replaceNextResponse((response) => {
+      bus.faults.isSilent = true;
+      return [response];
+    });
+    await pressControl('Write');
+    await advanceTime(5000);
   });
 
-  await pressControl('Write');
-  await advanceTime(5000);
+  it('reports the write as not read back', () => {
+    expect(screen.getByText('Written, but not read back')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Written, but not read back')).toBeOnTheScreen();
-  await pressControl('Close');
-  expect(screen.getByLabelText(/^Setpoint, 42.5 Hz, not live/)).toBeVisible();
+  it('marks the old value as not live', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByLabelText(/^Setpoint, 42.5 Hz, not live/)).toBeVisible();
+  });
 });
 
 it.each([

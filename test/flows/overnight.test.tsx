@@ -16,17 +16,10 @@ import {
   restartApp,
   runAction,
 } from '../helpers/screens/app';
-import { openMonitor, startMonitor } from '../helpers/screens/monitor';
+import { openMonitor, startMonitor, startRecording } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS);
 const OTHER_PROFILE = buildProfile([0], { id: 'chiller', name: 'Chiller' });
-
-async function startRecording() {
-  const platform = await openMonitor(PROFILE, OTHER_PROFILE);
-  await pressControls('Record', 'Start recording');
-  await advanceTime(2500);
-  return platform;
-}
 
 describe('an outage while the phone is locked', () => {
   let platform, commitCount;
@@ -126,7 +119,7 @@ it('warns immediately that the screen stays on if Android denies the service', a
 
 describe('a recording whose process was killed', () => {
   beforeEach(async () => {
-    await startRecording();
+    await startRecording([PROFILE, OTHER_PROFILE]);
     await restartApp();
   });
 
@@ -158,7 +151,7 @@ it.each([
   ['Disconnect', ['Connect tab', 'Disconnect']],
   ['another adapter', ['Connect tab', 'Connect to CP210x']],
 ])('asks before %s ends the recording', async (_name, controls) => {
-  const { foregroundService } = await startRecording();
+  const { foregroundService } = await startRecording([PROFILE, OTHER_PROFILE]);
 
   await pressControls(...controls, 'Keep recording');
 
@@ -166,7 +159,7 @@ it.each([
 });
 
 it('records the other profile after confirmation', async () => {
-  const { foregroundService } = await startRecording();
+  const { foregroundService } = await startRecording([PROFILE, OTHER_PROFILE]);
   await pressControls('Back', 'Monitor Chiller', 'Record', 'Start recording', 'End and continue');
   expect(foregroundService.notification.title).toBe('Recording Chiller');
 });
@@ -175,7 +168,7 @@ it.each([
   ['Name', 'Boiler 2', false],
   ['Slave ID', '2', true],
 ])('on a change of %s to %s, asks before it saves: %s', async (label, text, isAsked) => {
-  await startRecording();
+  await startRecording([PROFILE, OTHER_PROFILE]);
   await pressControls('Monitor menu', 'Edit profile');
 
   await enterText(label, text);

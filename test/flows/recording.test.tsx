@@ -10,19 +10,10 @@ import {
   renderApp,
   restartApp,
 } from '../helpers/screens/app';
-import { openMonitor } from '../helpers/screens/monitor';
+import { openMonitor, startRecording } from '../helpers/screens/monitor';
 
 const PROFILE = buildProfile(SENSOR_REGISTERS, { pollMs: 2000 });
 const TWO_ROW_PATTERN = /^\uFEFFTime,Temperature \(°C\),Humidity \(%\)\r\n(\S+,25.3,48\r\n){2}$/;
-
-/** Ends with two rows in the file. */
-async function startRecording() {
-  const platform = await openMonitor(PROFILE);
-  await pressControl('Record');
-  await pressControl('Start recording');
-  await advanceTime(3500);
-  return platform;
-}
 
 async function openRecordings() {
   await pressControl('Monitor menu');
@@ -38,7 +29,7 @@ it('shows a battery warning before recording', async () => {
 });
 
 it('shows REC and a notification, and lets the screen turn off', async () => {
-  const { display, foregroundService } = await startRecording();
+  const { display, foregroundService } = await startRecording([PROFILE], 3500);
 
   expect(screen.getByText('REC')).toBeVisible();
   expect(foregroundService.notification.title).toBe('Recording Boiler');
@@ -49,7 +40,7 @@ describe('an ended recording', () => {
   let platform;
 
   beforeEach(async () => {
-    platform = await startRecording();
+    platform = await startRecording([PROFILE], 3500);
     await pressControls('End recording', 'Open recordings');
   });
 
@@ -73,7 +64,7 @@ describe('an ended recording', () => {
 });
 
 it('offers Delete only after the recording has ended', async () => {
-  await startRecording();
+  await startRecording([PROFILE], 3500);
   await openRecordings();
   expect(screen.queryByText('Delete')).toBeNull();
 
@@ -86,7 +77,7 @@ describe('a full disk while another tab is open', () => {
   let platform;
 
   beforeEach(async () => {
-    platform = await startRecording();
+    platform = await startRecording([PROFILE], 3500);
     await openTab('Connect');
     platform.recordingFiles.isDiskFull = true;
     await advanceTime(2000);
@@ -106,7 +97,7 @@ describe('a full disk while another tab is open', () => {
 });
 
 it('shares a recording that a crash truncated, up to its last complete row', async () => {
-  const { recordingFiles } = await startRecording();
+  const { recordingFiles } = await startRecording([PROFILE], 3500);
   recordingFiles.crashAtOperation(1);
   await advanceTime(2000);
   recordingFiles.recoverFromCrash();
@@ -123,7 +114,7 @@ it('shares a recording that a crash truncated, up to its last complete row', asy
 });
 
 it('opens the recorded Monitor from REC on another tab', async () => {
-  await startRecording();
+  await startRecording([PROFILE], 3500);
   await openTab('Terminal');
 
   await pressControl('Recording, open Monitor');

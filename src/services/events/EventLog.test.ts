@@ -193,12 +193,20 @@ it.each([{ scale: 0.1 }, { address: 1 }, { alarmHigh: 20 }, { alarmHigh: null }]
   },
 );
 
-it('keeps its events after Stop, until the next Start', async () => {
-  const { poller, profile, eventLog, readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
+it('keeps its events after Stop', async () => {
+  const { poller, readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
 
   poller.stop();
+
   expect(await readEventTexts()).toEqual([expect.stringMatching(/For at least/)]);
+});
+
+it('clears its events at the next Start', async () => {
+  const { poller, profile, eventLog, readEventTexts } = await startEventLog([0, { slaveId: 9 }]);
+  poller.stop();
+  expect(await readEventTexts()).toHaveLength(1);
 
   poller.start(profile.id);
+
   expect(eventLog.list.getState()).toEqual([]);
 });

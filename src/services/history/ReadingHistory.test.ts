@@ -174,15 +174,26 @@ it('drops the history of a register whose scale changed', async () => {
   expect(getTrend().series.map(({ buckets }) => buckets.length)).toEqual([0, 1]);
 });
 
-it('returns no history for another profile with the same register IDs', async () => {
-  const { pollWords, poller, savedData, profile, readingHistory } = await startHistory();
-  const getCopyBuckets = () =>
+describe('for another profile with the same register IDs', () => {
+  const getCopyBuckets = ({ readingHistory, profile }) =>
     readingHistory.getTrend('copy', profile.registers, MINUTE).series[0].buckets;
-  await pollWords(10);
-  expect(getCopyBuckets()).toEqual([]);
 
-  savedData.profiles.setState([profile, { ...profile, id: 'copy' }]);
-  poller.start('copy');
+  it('returns no history while the first profile is polled', async () => {
+    const services = await startHistory();
 
-  expect(getCopyBuckets()).toEqual([]);
+    await services.pollWords(10);
+
+    expect(getCopyBuckets(services)).toEqual([]);
+  });
+
+  it('starts with no history', async () => {
+    const services = await startHistory();
+    const { pollWords, poller, savedData, profile } = services;
+    await pollWords(10);
+
+    savedData.profiles.setState([profile, { ...profile, id: 'copy' }]);
+    poller.start('copy');
+
+    expect(getCopyBuckets(services)).toEqual([]);
+  });
 });

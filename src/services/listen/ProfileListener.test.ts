@@ -1,115 +1,16 @@
 import {
   playTraffic,
+  READ_0,
+  READ_1,
+  repeatSteps,
   startListening,
-  type TrafficStep,
+  startProfileListener,
+  VALUE_7,
+  VALUE_9,
 } from '../../../test/helpers/services/listening';
 
-const READ_0 = '01 03 00 00 00 01';
-const READ_1 = '01 03 00 01 00 01';
 const READ_0_AND_1 = '01 03 00 00 00 02';
-const VALUE_7 = '01 03 02 00 07';
-const VALUE_9 = '01 03 02 00 09';
-const DAMAGED_READ_0 = [1, 3, 0, 0, 0, 1, 0x55, 0x55];
 const WRITE_0 = '01 06 00 00 00 05';
-
-async function startProfileListener(...registers) {
-  const services = await startListening(registers);
-  await services.startListener();
-  const { readingFeed, platform, profile } = services;
-  const getEntry = (index = 0) => readingFeed.readings.getEntry(`r${index}`);
-  return {
-    ...services,
-    getEntry,
-    receiveTraffic: (...steps: TrafficStep[]) => playTraffic(platform, [...steps, 150]),
-    getLiveValues: () =>
-      profile.registers.map((_, index) =>
-        getEntry(index).isLive ? getEntry(index).reading.value : null,
-      ),
-  };
-}
-
-function repeatSteps(count: number, ...steps: TrafficStep[]) {
-  return Array.from({ length: count }, () => steps).flat(1);
-}
-
-describe('a response', () => {
-  it.each([
-    ['is late for the previous read', [READ_0, 500, READ_1, VALUE_7]],
-    ['follows a damaged request', [READ_1, 500, DAMAGED_READ_0, VALUE_7]],
-    ['is late for a damaged request', [DAMAGED_READ_0, 500, READ_1, VALUE_7]],
-    ['is 20 s late for a damaged request', [DAMAGED_READ_0, 20_000, READ_1, VALUE_7]],
-    ['follows several without a request', [VALUE_7, VALUE_9, VALUE_7, READ_0, VALUE_9]],
-    ['is 20 s late', [READ_0, 20_000, READ_1, VALUE_7]],
-  ])('yields no value if it %s', async (_, steps) => {
-    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
-
-    await receiveTraffic(...steps);
-
-    expect(getLiveValues()).toEqual([null, null]);
-  });
-
-  it('yields no value if it may be late for a request from before a restart', async () => {
-    const { receiveTraffic, getLiveValues, sniffer, startListener } = await startProfileListener(
-      0,
-      1,
-    );
-    await sniffer.stop();
-    await startListener();
-
-    await receiveTraffic(READ_1, VALUE_7);
-
-    expect(getLiveValues()).toEqual([null, null]);
-  });
-
-  it.each([
-    ['never pauses', [READ_1, 20, VALUE_7, READ_0, 20, VALUE_9]],
-    ['pauses for as long as the delay', [READ_1, 20, VALUE_7, 480, READ_0, 20, VALUE_9, 480]],
-    ['pauses for less than the delay', [READ_1, 250, VALUE_7, 250, READ_0, 250, VALUE_9, 250]],
-  ])(
-    'yields no value while the slave lags one response behind a master that %s',
-    async (_, steps) => {
-      const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
-
-      await receiveTraffic(READ_1, 20, VALUE_9, READ_0, 500, ...repeatSteps(300, ...steps));
-
-      expect(getLiveValues()).toEqual([null, null]);
-    },
-  );
-
-  it('yields no value while the slave lags because of a damaged request', async () => {
-    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
-    const laggingCycle = [READ_1, VALUE_7, 200, READ_0, VALUE_9, 200];
-
-    await receiveTraffic(DAMAGED_READ_0, 200, ...repeatSteps(200, ...laggingCycle));
-
-    expect(getLiveValues()).toEqual([null, null]);
-  });
-
-  it('yields values again after a lost one if they match the earlier values of their reads', async () => {
-    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
-    const cycle = [READ_0, 20, VALUE_7, READ_1, 20, VALUE_9];
-
-    await receiveTraffic(...cycle, READ_1, 4000, ...repeatSteps(7, ...cycle));
-
-    expect(getLiveValues()).toEqual([7, 9]);
-  });
-
-  it('yields values again within 7 s of a lost one, although all have the same length', async () => {
-    const { receiveTraffic, getLiveValues } = await startProfileListener(0, 1);
-
-    await receiveTraffic(READ_1, 500, ...repeatSteps(8, READ_0, VALUE_7, READ_1, VALUE_9, 900));
-
-    expect(getLiveValues()).toEqual([7, 9]);
-  });
-
-  it('yields a value after noise if the master has no other read of that length', async () => {
-    const { receiveTraffic, getLiveValues } = await startProfileListener(0);
-
-    await receiveTraffic(READ_0, VALUE_7, [0xff, 0xfe, 0xff, 0xfc, 0xff], 900, READ_0, VALUE_9);
-
-    expect(getLiveValues()).toEqual([9]);
-  });
-});
 
 describe('a register', () => {
   it('is not assembled from words of two reads', async () => {

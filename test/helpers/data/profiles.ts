@@ -33,6 +33,13 @@ export const TWO_TEMPERATURE_PROFILE = buildProfile([
   { label: 'Return', address: 1, scale: 0.1, unit: '°C' },
 ]);
 
+/** Has two groups. The simulated sensor has no register at the address of Missing. */
+export const PLANT_PROFILE = buildProfile([
+  { label: 'Temperature', group: 'Room', alarmHigh: 100 },
+  { label: 'Missing', group: 'Plant', address: 50 },
+  { label: 'Humidity', group: 'Room', address: 1, isStarred: true },
+]);
+
 export function getTemplateProfile(id: string) {
   return loadTemplates().find(({ profile }) => profile.id === id).profile;
 }

@@ -12,12 +12,14 @@ import {
 
 const text = fc.oneof(
   fc.string(),
+  fc.string({ unit: 'grapheme', maxLength: 4 }),
+  // These resemble the syntax of the editor's fields, and then that of a CSV register table.
   fc.constantFrom('', ' Padded ', 'Auto, 2 = day only', 'Two\nlines', 'Holding register 0'),
+  fc.constantFrom('-', 'n/a', '0.1V', '# 1', '0=a; 1=b', 'Address', 'Coil', 'u16', 'a;1;b'),
 );
 const number = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
-const labels = fc.dictionary(fc.integer({ min: -70, max: 70 }).map(String), text, {
-  noNullPrototype: true,
-});
+const labelKey = fc.oneof(fc.integer({ min: -70, max: 70 }), fc.integer()).map(String);
+const labels = fc.dictionary(labelKey, text, { noNullPrototype: true });
 const createOptionalInteger = (min, max) => fc.option(fc.integer({ min, max }), { freq: 2 });
 
 export const FIELD_ARBITRARIES = {
@@ -27,7 +29,7 @@ export const FIELD_ARBITRARIES = {
   address: fc.integer({ min: 0, max: 65535 }),
   dataType: fc.constantFrom(...DATA_TYPES),
   wordOrder: fc.constantFrom(...WORD_ORDERS),
-  scale: number,
+  scale: fc.oneof(number, fc.constantFrom(1, -1, 10, 1.234)),
   offset: number,
   unit: text,
   slaveId: createOptionalInteger(1, 255),
@@ -60,7 +62,7 @@ const REPAIRS_BY_FIELD = {
   bitCount: { bitOffset: null, bitCount: null },
 };
 
-/** Resets each field that the schema refuses, and keeps the rest, even where it has no effect. */
+/** Resets each field that the schema rejects, and keeps the rest, even where it has no effect. */
 function repairRegister(fields): RegisterDef {
   const field = registerSchema.safeParse(fields).error?.issues[0].path[0];
   return field === undefined

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, connectUsbAdapter, openTab, pressControl, renderApp } from './app';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+} from './app';
 
 /** Starts the app with these profiles saved, connects the CH340 and opens the first one's Monitor. */
 export async function openMonitor(...profiles) {
@@ -17,6 +24,14 @@ export async function startMonitor(...profiles) {
   const platform = await openMonitor(...profiles);
   await pressControl('Start polling');
   await advanceTime(500);
+  return platform;
+}
+
+/** Opens the first profile's Monitor, starts a recording and advances the clock by durationMs. */
+export async function startRecording(profiles, durationMs = 2500) {
+  const platform = await openMonitor(...profiles);
+  await pressControls('Record', 'Start recording');
+  await advanceTime(durationMs);
   return platform;
 }
 

@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../helpers/data/profiles';
+import { createRtuFrame } from '../helpers/data/requests';
+import {
+  findAbsentMeter,
+  openActAsDevice,
+  sendAsMaster,
+  SERVED_PROFILE,
+  startAnswering,
+} from '../helpers/screens/actAsDevice';
+import {
+  advanceTime,
+  connectUsbAdapter,
+  enterText,
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+  restartApp,
+} from '../helpers/screens/app';
+import { openMonitor, startMonitor } from '../helpers/screens/monitor';
+
+it('keeps the values when the same template is picked again', async () => {
+  await findAbsentMeter();
+  await pressControls(/SDM630/, /^Voltage L1, /);
+  await enterText('Value', '231.6');
+  await pressControls('Set', 'Act as device menu', 'Edit profile');
+  await enterText('Name', 'Stand-in');
+  await pressControls('Save', 'Back');
+
+  await pressControls('Act as this device, slave 3', /SDM630/);
+
+  expect(getControl('Voltage L1, 231.6 V')).toBeVisible();
+});
+
+it('replaces a set value with that of a snapshot', async () => {
+  await openMonitor({
+    ...SERVED_PROFILE,
+    registers: [{ ...SERVED_PROFILE.registers[0], isWritable: true }],
+  });
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await advanceTime(2000);
+  await pressControls('Back', 'Back');
+  await openActAsDevice();
+  await pressControl('Temperature, 25.3 °C');
+  await enterText('Value', '1');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
+
+  expect(getControl('Temperature, 25.3 °C')).toBeVisible();
+});
+
+it('reports a value of a snapshot that does not fit the scale factor', async () => {
+  const { bus } = await openMonitor(
+    buildProfile([
+      { label: 'Limit', address: 0, isWritable: true, scaleFactorAddress: 1 },
+      { label: 'Factor', address: 1, dataType: 'int16' },
+    ]),
+  );
+  bus.slaves[0].holdingRegisters.setValues(0, [125, 0xffff]);
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await advanceTime(2000);
+  await pressControls('Back', 'Back');
+  await openActAsDevice();
+  await pressControl('Factor, -1');
+  await enterText('Value', '0');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
+
+  expect(screen.getByText('Values set from the snapshot. Did not fit: Limit.')).toBeOnTheScreen();
+});
+
+it('starts from the last readings', async () => {
+  const platform = await renderApp({ profiles: [SERVED_PROFILE] });
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [217]);
+  await connectUsbAdapter();
+  await openTab('Profiles');
+  await pressControls('Monitor Boiler', 'Start polling');
+  await advanceTime(500);
+
+  await pressControls('Stop polling', 'Back');
+  await openActAsDevice();
+
+  expect(getControl('Temperature, 21.7 °C')).toBeVisible();
+});
+
+describe('a value that the master writes', () => {
+  beforeEach(async () => {
+    await sendAsMaster(await startAnswering(), createRtuFrame('01 06 0000 FF83'));
+  });
+
+  it('is shown immediately', () => {
+    expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  });
+
+  it('persists across a restart', async () => {
+    await pressControl('Stop');
+    await restartApp();
+    await openActAsDevice();
+
+    expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  });
+});
+
+describe('a string of two registers', () => {
+  beforeEach(async () => {
+    const profile = buildProfile([{ label: 'Serial', dataType: 'string', registerCount: 2 }]);
+    await renderApp({ profiles: [profile] });
+    await openActAsDevice();
+    await pressControl(/^Serial/);
+  });
+
+  it('rejects five characters', async () => {
+    await enterText('Value', 'SN123');
+
+    expect(getControl('Set')).toBeDisabled();
+  });
+
+  it('accepts four characters', async () => {
+    await enterText('Value', 'SN12');
+    await pressControl('Set');
+
+    expect(getControl('Serial, SN12')).toBeVisible();
+  });
+});
+
+it('replaces a set value with Monitor’s last reading', async () => {
+  await startMonitor(SERVED_PROFILE);
+  await pressControls('Back', 'More for Boiler', 'Act as this device', 'Temperature, 25.3 °C');
+  await enterText('Value', '1');
+  await pressControl('Set');
+
+  await pressControls('Act as device menu', 'Use the last readings');
+
+  expect(getControl('Temperature, 25.3 °C')).toBeVisible();
+});
