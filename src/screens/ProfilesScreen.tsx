@@ -7,7 +7,7 @@ import { AppButton } from '../components/common/AppButton';
 import { CardList } from '../components/common/CardList';
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { CountedHeading } from '../components/common/CountedHeading';
-import { EmptyState } from '../components/common/EmptyState';
+import { EmptyCollectionState } from '../components/common/EmptyCollectionState';
 import { Screen } from '../components/common/Screen';
 import { AddProfileDialog } from '../components/profiles/AddProfileDialog';
 import { ProfileCard } from '../components/profiles/ProfileCard';
@@ -58,7 +58,8 @@ export function ProfilesScreen(): ReactElement {
           <View style={styles.emptyHeading}>
             <ProfilesHeading count={0} />
           </View>
-          <EmptyState
+          <EmptyCollectionState
+            collectionKey="profiles"
             icon="gauge"
             title="No profiles yet — create one to monitor registers"
             hint="Tap + to start from a device template, a register map file or a blank profile."

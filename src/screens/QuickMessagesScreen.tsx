@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AddButton } from '../components/common/AddButton';
-import { EmptyState } from '../components/common/EmptyState';
+import { EmptyCollectionState } from '../components/common/EmptyCollectionState';
 import { Screen } from '../components/common/Screen';
 import { QuickMessageList } from '../components/quick/QuickMessageList';
 import { QuickRunDock } from '../components/quick/QuickRunDock';
@@ -19,7 +19,8 @@ export function QuickMessagesScreen(): ReactElement {
       <View style={[styles.fill, isLandscape && styles.split]}>
         <View style={styles.fill}>
           {messages.length === 0 ? (
-            <EmptyState
+            <EmptyCollectionState
+              collectionKey="quickMessages"
               icon="flash"
               title="No quick messages yet"
               hint="Tap + to store a command or a sequence, then send it with one tap."

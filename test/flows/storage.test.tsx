@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { buildProfile } from '../helpers/data/profiles';
-import { openTab, pressControl, pressControls, renderApp, runAction } from '../helpers/screens/app';
+import {
+  getControl,
+  openTab,
+  pressControl,
+  pressControls,
+  renderApp,
+  runAction,
+} from '../helpers/screens/app';
 import { importText } from '../helpers/services/import';
 import { createFiles, readSavedData } from '../helpers/services/storage';
 
@@ -93,6 +100,20 @@ it('loads an unreadable file on Try again', async () => {
 
   expect(screen.getByText('Boiler')).toBeVisible();
   expect(screen.queryByText('Could not read your profiles')).toBeNull();
+});
+
+it.each([
+  ['profiles.json', 'Profiles tab'],
+  ['quickMessages.json', 'Quick tab'],
+])('does not call the list empty while %s is unreadable', async (fileName, tabName) => {
+  const files = await createFiles({ [fileName]: {} });
+  files.unreadableNames.add(fileName);
+  await renderAppWithFiles(files);
+
+  await pressControls('Later', tabName);
+
+  expect(screen.queryByText(/^No .* yet/)).toBeNull();
+  expect(getControl('Try again')).toBeVisible();
 });
 
 it('keeps the stored settings of an adapter that was opened while they could not be read', async () => {

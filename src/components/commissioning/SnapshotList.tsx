@@ -16,7 +16,7 @@ import { CardList } from '../common/CardList';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { CountedHeading } from '../common/CountedHeading';
 import { DockedActions } from '../common/DockedActions';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyCollectionState } from '../common/EmptyCollectionState';
 import { MessageDialog } from '../common/MessageDialog';
 import { ScanStepRow } from '../common/ScanStepRow';
 import { SaveSnapshotDialog } from './SaveSnapshotDialog';
@@ -94,7 +94,8 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
           )}
         />
       ) : (
-        <EmptyState
+        <EmptyCollectionState
+          collectionKey="snapshots"
           icon="content-save-cog-outline"
           title="No snapshots yet"
           hint="A snapshot keeps a device’s settings, to compare later or to load into its replacement."

@@ -40,9 +40,8 @@ export interface Backup extends Pick<Collections, (typeof BACKUP_KEYS)[number]> 
 /** Is awaited before each item. progress runs from 0 to 1 within each collection. */
 export type ReportProgress = (progress: number) => Promise<void>;
 
-/** True if a backup holds the items or the settings of this part. */
-export function isBackupContent({ key, scope }: DataPart): boolean {
-  return scope !== 'order' && ['settings', ...BACKUP_KEYS].includes(key);
+export function isBackupContent({ key }: DataPart): boolean {
+  return ['settings', ...BACKUP_KEYS].includes(key);
 }
 
 /** Returns one JSON object in chunks, so that no write to the phone's file system holds all of it. */

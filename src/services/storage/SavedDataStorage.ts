@@ -79,9 +79,11 @@ export class SavedDataStorage {
     return !this.lastSaveProblems.some((problem) => key === undefined || problem.key === key);
   }
 
-  /** Returns a problem, dismissed or not, for each file that may hold valid data that the stores lack. */
+  /** Returns a problem, dismissed or not, for each file with items or settings that the stores lack. */
   getUnreadProblems(): DataProblem[] {
-    return this.lastLoadProblems.filter(({ cause }) => UNREAD_CAUSES.includes(cause));
+    return this.lastLoadProblems.filter(
+      ({ cause, scope }) => UNREAD_CAUSES.includes(cause) && scope !== 'order',
+    );
   }
 
   /** A dismissed problem returns when it blocks a save. */
