@@ -23,7 +23,10 @@ export function usePortSettings(): PortSettings {
     const { usbDevice } = connection.getState();
     const isChange = !hasBusConfig(connection.getState(), config);
     if (usbDevice === null || !(await connection.setConfig(config))) {
-      showNotice(`The adapter refused ${formatBusConfig(config)}.`);
+      // An unplug is no refusal, and the status bar reports it.
+      if (connection.isConnected()) {
+        showNotice(`The adapter refused ${formatBusConfig(config)}.`);
+      }
       return false;
     }
     if (isChange) {

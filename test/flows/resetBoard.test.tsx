@@ -64,3 +64,19 @@ it('logs a failure if the adapter rejects the control lines', async () => {
 
   expect(screen.getByText(/The reset failed/)).toBeVisible();
 });
+
+it('reports no failure if the reset makes a board with native USB drop its link', async () => {
+  const { serialPort } = await renderApp();
+  await connectUsbAdapter();
+  await pressControls('Terminal menu', 'Reset board');
+  await advanceTime(150);
+
+  jest.spyOn(serialPort, 'setControlLines').mockImplementation(async () => {
+    serialPort.unplugAdapter();
+    throw new Error('the control transfer failed');
+  });
+  await advanceTime(500);
+
+  expect(screen.getByText(/was unplugged/)).toBeVisible();
+  expect(screen.queryAllByText(/reset failed|cannot reset/)).toHaveLength(0);
+});

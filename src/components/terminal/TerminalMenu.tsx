@@ -55,7 +55,8 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
   async function handleReset(): Promise<void> {
     view.autoscroll.setState('live');
     trafficLog.addInfo('Resetting the board');
-    if (!(await resetBoard(services))) {
+    // A board with native USB drops the link when it resets, and then rejects the last step.
+    if (!(await resetBoard(services)) && services.connection.isConnected()) {
       trafficLog.addInfo('The reset failed');
       showNotice('This adapter cannot reset a board.');
     }

@@ -64,7 +64,8 @@ export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string;
     },
     noSerialService: {
       title: 'No serial service',
-      advice: 'This device has no serial service that Twinlead knows. Nothing was sent to it.',
+      advice:
+        'This device has no serial service that Twinlead knows. Nothing is sent until you choose its characteristics.',
     },
   };
 
