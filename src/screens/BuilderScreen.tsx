@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BuilderPanes } from '../components/builder/BuilderPanes';
@@ -29,8 +29,13 @@ export function BuilderScreen({ route: { params } }: Props): ReactElement {
   const { allowReservedSlaveIds } = useSettings();
   const [draft, setDraft] = useRetainedState('draft', DEFAULT_REQUEST_DRAFT);
   useApplyParam('request', params, ({ request }) => setDraft(createRequestDraft(request)));
+  const [initialParams] = useState(params);
   // A long response would keep the newly filled form off the screen.
-  useEffect(() => builderSender.clearOutcome(), [builderSender, params]);
+  useEffect(() => {
+    if (params && params !== initialParams) {
+      builderSender.clearOutcome();
+    }
+  }, [builderSender, params, initialParams]);
   const { request, errors } = useMemo(
     () => parseRequestDraft(draft, allowReservedSlaveIds),
     [draft, allowReservedSlaveIds],

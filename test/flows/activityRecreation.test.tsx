@@ -11,6 +11,7 @@ import {
   renderApp,
   runAction,
 } from '../helpers/screens/app';
+import { openConnectedBuilder, readDriveSetpoint } from '../helpers/screens/builder';
 import { startMonitor } from '../helpers/screens/monitor';
 
 it('can stop its polling after Android recreates the activity', async () => {
@@ -94,4 +95,13 @@ it('imports the file that was being picked, without opening the picker again', a
 
   expect(getControl('Save 2 registers')).toBeEnabled();
   expect(pickFile).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the response in the Builder', async () => {
+  await openConnectedBuilder();
+  await readDriveSetpoint();
+
+  await recreateActivity();
+
+  expect(screen.getByText('Slave 3, read 3 holding registers at 0')).toBeVisible();
 });

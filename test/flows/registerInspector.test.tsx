@@ -85,3 +85,15 @@ it('warns before it adds an address that the profile already reads', async () =>
     screen.getByText('Boiler already reads this address, as “Temperature”.'),
   ).toBeOnTheScreen();
 });
+
+it('gives a new profile the serial settings at which the register was read', async () => {
+  const platform = await openConnectedBuilder();
+  await sendRequest();
+  await pressControls(/^Connected · USB/, 'Parity: Even', 'Close');
+
+  await pressControls(/^Address 0/, /^uint16:/, 'Add', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { serialConfig: { parity: 'none' } },
+  ]);
+});

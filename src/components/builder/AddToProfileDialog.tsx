@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import type { Interpretation } from '../../models/builder/interpretations';
+import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import { appendRegister, findRegisterOfFirstValue } from '../../models/builder/responseValues';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
@@ -27,6 +28,8 @@ interface Props {
   block: ValueBlock;
   interpretation: Interpretation;
   initialLabel: string;
+  /** The settings at which block was read. The default is those of the connection. */
+  profileSettings?: RecordedOutcome['profileSettings'];
   onAdded: () => void;
   onDismiss: () => void;
 }
@@ -42,6 +45,7 @@ export function AddToProfileDialog({
   block,
   interpretation,
   initialLabel,
+  profileSettings,
   onAdded,
   onDismiss,
 }: Props): ReactElement {
@@ -70,7 +74,7 @@ export function AddToProfileDialog({
         createdAt: clock.getEpochMs(),
         name,
         slaveId,
-        ...getProfileSettings(connection.getState()),
+        ...(profileSettings ?? getProfileSettings(connection.getState())),
       });
       const draft = appendRegister(emptyProfile, block, interpretation, registerLabel);
       navigation.navigate('ProfileEditor', { draft });

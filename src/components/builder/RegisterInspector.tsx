@@ -7,6 +7,7 @@ import {
   selectPlausible,
   type Interpretation,
 } from '../../models/builder/interpretations';
+import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import { formatWords } from '../../models/builder/responseValues';
 import { describeAddress, formatAddress } from '../../models/text/address';
 import { sliceBlock, type ValueBlock } from '../../models/values/valueBlock';
@@ -23,11 +24,17 @@ interface Props {
   initialBlock: ValueBlock;
   /** Another master has read the block. The user can choose any of its addresses, and no read is offered. */
   isObserved?: boolean;
+  profileSettings?: RecordedOutcome['profileSettings'];
   onDismiss: () => void;
 }
 
 /** Shows a register in every type and order, and adds the chosen one to a profile. A bit has only one type. */
-export function RegisterInspector({ initialBlock, isObserved, onDismiss }: Props): ReactElement {
+export function RegisterInspector({
+  initialBlock,
+  isObserved,
+  profileSettings,
+  onDismiss,
+}: Props): ReactElement {
   const { addressNotation } = useSettings();
   const [block, setBlock] = useState(initialBlock);
   const interpretations = listInterpretations(block);
@@ -44,6 +51,8 @@ export function RegisterInspector({ initialBlock, isObserved, onDismiss }: Props
         block={block}
         interpretation={choice}
         initialLabel={title}
+        // A longer read was made at the connection's present settings.
+        profileSettings={block === initialBlock ? profileSettings : undefined}
         onAdded={onDismiss}
         onDismiss={hasOneChoice ? onDismiss : () => setChoice(null)}
       />

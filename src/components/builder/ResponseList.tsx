@@ -93,6 +93,7 @@ export function ResponseList({
       {inspectedBlock && (
         <RegisterInspector
           initialBlock={inspectedBlock}
+          profileSettings={outcome?.profileSettings}
           onDismiss={() => setInspectedBlock(null)}
         />
       )}

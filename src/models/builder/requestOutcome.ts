@@ -1,6 +1,7 @@
 import type { DeviceIdObject } from '../../modbus/pdu/deviceIdentification';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
+import type { Profile } from '../schema/profile';
 import type { RepeatCounts } from './repeatCounts';
 import type { WriteFormat } from './writeValues';
 
@@ -19,6 +20,8 @@ export interface RecordedOutcome extends RequestOutcome {
   writeFormat?: WriteFormat;
   /** The adapter and its settings, such as "CH340 at 9600 8N1". */
   linkText: string;
+  /** The same settings, for a new profile that is made from the response. */
+  profileSettings: Pick<Profile, 'serialConfig' | 'framing'>;
   epochMs: number;
   /** Only for the latest outcome of a repeat. */
   repeatCounts?: RepeatCounts;

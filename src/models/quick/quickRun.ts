@@ -14,7 +14,7 @@ export interface StepOutcome extends Pick<RecordedOutcome, 'result' | 'objects' 
 }
 
 /** One sending of a quick message. */
-export interface QuickRun extends Pick<RecordedOutcome, 'linkText'> {
+export interface QuickRun extends Pick<RecordedOutcome, 'linkText' | 'profileSettings'> {
   /** The message as it was when the run started. */
   message: QuickMessage;
   isRunning: boolean;
@@ -98,12 +98,19 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 
-export function listModbusOutcomes({ message, outcomes, linkText }: QuickRun): ModbusStepOutcome[] {
+export function listModbusOutcomes({
+  message,
+  outcomes,
+  linkText,
+  profileSettings,
+}: QuickRun): ModbusStepOutcome[] {
   return outcomes.flatMap((outcome, stepIndex) => {
     const step = message.steps[stepIndex];
     const { writeFormat, displayFormat } = step;
     const request = getStepRequest(step);
-    return request ? { ...outcome, request, linkText, stepIndex, writeFormat, displayFormat } : [];
+    return request
+      ? { ...outcome, request, linkText, profileSettings, stepIndex, writeFormat, displayFormat }
+      : [];
   });
 }
 

@@ -5,7 +5,7 @@ import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import type { WriteFormat } from '../../models/builder/writeValues';
 import type { RepeatedSend } from '../bus/Repeater';
 import type { BusServices } from '../BusServices';
-import { describeLink } from '../connection/connectionState';
+import { describeLink, getProfileSettings } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { sendRequest } from './sendRequest';
@@ -89,7 +89,15 @@ export class BuilderSender implements ReadableStore<BuilderState> {
   ): Promise<BuilderOutcome> {
     const { clock, connection, requestQueue } = this.services;
     const linkText = describeLink(connection.getState());
+    const profileSettings = getProfileSettings(connection.getState());
     const outcome = await sendRequest(requestQueue, request, signal);
-    return { ...outcome, sendId, writeFormat, linkText, epochMs: clock.getEpochMs() };
+    return {
+      ...outcome,
+      sendId,
+      writeFormat,
+      linkText,
+      profileSettings,
+      epochMs: clock.getEpochMs(),
+    };
   }
 }

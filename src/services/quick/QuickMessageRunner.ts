@@ -16,7 +16,7 @@ import {
 import type { Settings } from '../../models/schema/settings';
 import { MAX_PAYLOAD_LENGTH } from '../../models/text/rawPayload';
 import { sendRequest } from '../builder/sendRequest';
-import { describeLink } from '../connection/connectionState';
+import { describeLink, getProfileSettings } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
@@ -93,12 +93,17 @@ export class QuickMessageRunner {
     const cancellation: Cancellation = { controller: new AbortController(), reason: null };
     this.cancellations.set(message.id, cancellation);
     const activeRuns = this.getState().filter(({ isRunning }) => isRunning);
-    const linkText = describeLink(this.services.connection.getState());
-    this.store.setState([...activeRuns, { message, linkText, isRunning: true, outcomes: [] }]);
+    const connectionState = this.services.connection.getState();
+    const runFields = {
+      message,
+      linkText: describeLink(connectionState),
+      profileSettings: getProfileSettings(connectionState),
+    };
+    this.store.setState([...activeRuns, { ...runFields, isRunning: true, outcomes: [] }]);
 
     await this.sendSteps(message, cancellation);
     this.cancellations.delete(message.id);
-    const run = { message, linkText, isRunning: false, outcomes: this.getOutcomes(message) };
+    const run = { ...runFields, isRunning: false, outcomes: this.getOutcomes(message) };
     this.updateRun(message, run);
     const { status, title, advice } = describeQuickRun(run);
     if (status !== 'succeeded') {
