@@ -11,9 +11,15 @@ const UNREADABLE_FILE_ERROR =
 export function useImportSource(file: ImportFile): ParseResult<ImportSource> | null {
   const [parsed, setParsed] = useState<{ file: ImportFile; result: ParseResult<ImportSource> }>();
   useEffect(() => {
-    void openImportFile(file)
+    const controller = new AbortController();
+    void openImportFile(file, controller.signal)
       .catch(() => ({ error: UNREADABLE_FILE_ERROR }))
-      .then((result) => setParsed({ file, result }));
+      .then((result) => {
+        if (!controller.signal.aborted) {
+          setParsed({ file, result });
+        }
+      });
+    return () => controller.abort();
   }, [file]);
   return parsed?.file === file ? parsed.result : null;
 }

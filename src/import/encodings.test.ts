@@ -30,3 +30,11 @@ it('asks if the likely encoding does not define a byte, as for a DOS file', () =
   const bytes = Buffer.from('0;R\x81cklauftemperatur f\x81r die Heizung und das Wasser', 'latin1');
   expect(findEncodingCandidates(bytes).detectedEncoding).toBeUndefined();
 });
+
+it.each([
+  ['cp850', '0;R\x81cklauf;m\xfc/h', '0;Rücklauf;m³/h'],
+  ['ibm866', '0;\x92\xae\xaa', '0;Ток'],
+])('offers %s, which detection does not know', (encoding, byteText, expectedLine) => {
+  const { exampleLines } = findEncodingCandidates(Buffer.from(byteText, 'latin1'));
+  expect(exampleLines.get(encoding)).toBe(expectedLine);
+});

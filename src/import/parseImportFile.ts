@@ -51,14 +51,14 @@ export function parseImportFile(bytes: Uint8Array, fileName: string): ParseResul
   return error ? { error } : parseTextFile(bytes, fileName);
 }
 
-/** Parses a file of any format. */
-export async function openImportFile({
-  bytes,
-  name,
-}: ImportFile): Promise<ParseResult<ImportSource>> {
+/** Parses a file of any format. After signal aborts, the result is meaningless. */
+export async function openImportFile(
+  { bytes, name }: ImportFile,
+  signal?: AbortSignal,
+): Promise<ParseResult<ImportSource>> {
   const error = findFileSizeError(bytes.length, MAX_IMPORT_SIZE_MB);
   if (error) {
     return { error };
   }
-  return isZipArchive(bytes) ? parseWorkbook(bytes, name) : parseImportFile(bytes, name);
+  return isZipArchive(bytes) ? parseWorkbook(bytes, name, signal) : parseImportFile(bytes, name);
 }

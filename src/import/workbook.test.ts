@@ -73,6 +73,25 @@ it('reads a large sheet without a Worker', async () => {
   expect(converter.rowCount).toBe(4000);
 });
 
+it('stops parsing when the signal aborts', async () => {
+  const controller = new AbortController();
+  const result = openImportFile({ name: 'map.xlsx', bytes: TWO_LISTS }, controller.signal);
+  controller.abort();
+  expect((await result).value).toBeUndefined();
+});
+
+it('warns about a scale cell whose formula has failed', async () => {
+  const bytes = replaceXml(
+    createWorkbook({ Meter: METER_ROWS }),
+    'xl/worksheets/sheet1.xml',
+    /<c r="D4">.*?<\/c>/,
+    '<c r="D4" t="e"><v>#REF!</v></c>',
+  );
+  expect(convertAllRows(await createConverter(bytes, { fc: 3 }))).toMatchObject([
+    { warnings: [{ reason: 'The scale “#REF!” is not a number' }] },
+  ]);
+});
+
 it.each([
   ['a truncated workbook', () => TWO_LISTS.slice(0, 300), 'damaged'],
   ['a row number that Excel does not have', () => addCell('A', 2e9), 'damaged'],

@@ -2,8 +2,8 @@ import { unzipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 
 import { findFileSizeError } from '../models/text/fileSize';
-import { DOUBLE_DIGIT_COUNT } from '../models/text/numberText';
 import type { ParseResult } from '../models/text/parseResult';
+import { removeRoundingError } from './cells/numberCell';
 import type { ImportSource } from './importSource';
 import { MAX_UNPACKED_WORKBOOK_SIZE_MB } from './limits';
 import { createSheetQuestion } from './questions/fileQuestions';
@@ -38,8 +38,7 @@ function getUnpackedByteCount(bytes: Uint8Array): number {
 
 function formatCell(value: unknown): string {
   if (typeof value === 'number') {
-    // A formula may leave 0.30000000000000004 where Excel shows 0.3.
-    return String(Number(value.toPrecision(DOUBLE_DIGIT_COUNT)));
+    return String(removeRoundingError(value));
   }
   return String((value instanceof Date ? value.toJSON() : value) ?? '');
 }
@@ -92,13 +91,15 @@ function createWorkbookSource(sheets: Sheet[], fileName: string): ParseResult<Im
   };
 }
 
-async function readSheets(bytes: Uint8Array): Promise<ParseResult<Sheet[]>> {
+async function readSheets(bytes: Uint8Array, signal?: AbortSignal): Promise<ParseResult<Sheet[]>> {
+  // The project's patch adds signal, which stops the parser after its current chunk.
+  const options = { trim: false, signal };
   try {
     return findFileSizeError(getUnpackedByteCount(bytes), MAX_UNPACKED_WORKBOOK_SIZE_MB)
       ? {
           error: `Unpacked, this workbook is larger than the limit of ${MAX_UNPACKED_WORKBOOK_SIZE_MB} MB. Save the sheet with the registers as CSV.`,
         }
-      : { value: await readXlsxFile(bytes, { trim: false }) };
+      : { value: await readXlsxFile(bytes, options) };
   } catch {
     return { error: INVALID_WORKBOOK_ERROR };
   }
@@ -107,7 +108,8 @@ async function readSheets(bytes: Uint8Array): Promise<ParseResult<Sheet[]>> {
 export async function parseWorkbook(
   bytes: Uint8Array,
   fileName: string,
+  signal?: AbortSignal,
 ): Promise<ParseResult<ImportSource>> {
-  const { value: sheets, error } = await readSheets(bytes);
+  const { value: sheets, error } = await readSheets(bytes, signal);
   return error === undefined ? createWorkbookSource(sheets, fileName) : { error };
 }

@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../models/text/numberText';
+import { DOUBLE_DIGIT_COUNT, parseDecimal } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import type { ImportChoices } from '../choices';
 import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
@@ -20,6 +20,11 @@ const RANGE_PATTERN = new RegExp(
   'i',
 );
 const HEX_NUMBER_PATTERN = /\b0x[\da-f]{1,8}\b/gi;
+
+/** Turns 0.30000000000000004 into 0.3. */
+export function removeRoundingError(value: number): number {
+  return Number(value.toPrecision(DOUBLE_DIGIT_COUNT));
+}
 
 export function hasAmbiguousNumber(cell: string): boolean {
   return AMBIGUOUS_PATTERN.test(cell);
