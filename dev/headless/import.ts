@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
-import { convertAllRows, type SkippedRow } from '../../src/import/importSource';
+import { convertAllRows, listRowRegisters, type SkippedRow } from '../../src/import/importSource';
 import { MAX_IMPORT_SIZE_MB } from '../../src/import/limits';
 import { openImportFile } from '../../src/import/parseImportFile';
 import type { Question } from '../../src/import/questions/question';
@@ -62,7 +62,7 @@ export async function runImportCommand(args: string[]): Promise<void> {
     throw new Error(describeFailedImport(omittedRows));
   }
   printJsonLine({
-    registers: registerRows.map(({ register }) => ({
+    registers: registerRows.flatMap(listRowRegisters).map((register) => ({
       ...register,
       id: undefined,
       slaveId: converter.commonSlaveId ?? register.slaveId,

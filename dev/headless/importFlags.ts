@@ -8,6 +8,7 @@ import {
   type ImportChoices,
   type TypeDefinition,
 } from '../../src/import/choices';
+import { ENCODING_NAMES } from '../../src/import/encodings';
 import { MAX_COLUMN_COUNT } from '../../src/import/limits';
 import { assignColumn, dismissColumn } from '../../src/import/questions/fileQuestions';
 import { QUESTION_TEXTS } from '../../src/import/questions/questionTexts';
@@ -38,12 +39,16 @@ const FLAGS: Record<ChoiceName, Flag> = {
   dataType: { flag: 'type' },
   typeDefinitions: { flag: 'type-name', keyName: 'NAME', valueName: 'TYPE[:SCALE]' },
   lengthUnit: { flag: 'length' },
+  lengthReadings: { flag: 'row-length', keyName: 'LINE' },
   textLengthUnit: { flag: 'text-length' },
   wordOrder: { flag: 'word-order' },
+  namedOrders: { flag: 'order-name', keyName: 'NAME' },
   wordPairing: { flag: 'word-pairs' },
   namedWordPairing: { flag: 'named-word-pairs' },
+  otherWordPairs: { flag: 'word-pair', keyName: 'WORD/WORD' },
   decimalSeparator: { flag: 'decimal-mark' },
   scaleMode: { flag: 'scale' },
+  namedAccess: { flag: 'access-name', keyName: 'NAME' },
   limitBasis: { flag: 'limits' },
 };
 const CHOICE_NAMES = Object.keys(FLAGS) as ChoiceName[];
@@ -76,7 +81,7 @@ function parseTypeDefinition(flag: string, text: string): TypeDefinition {
 }
 
 function parseEncoding(text: string): string {
-  const encoding = normalizeEncoding(text);
+  const encoding = Object.hasOwn(ENCODING_NAMES, text) ? text : normalizeEncoding(text);
   if (encoding === null) {
     throw new Error(`--encoding must be a name such as windows-1252 or gbk, received ${text}`);
   }

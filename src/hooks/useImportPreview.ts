@@ -1,8 +1,14 @@
 import { useMemo } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
+import { useProfiles } from '../context/ProfilesContext';
 import type { ImportChoices } from '../import/choices';
-import type { ImportSource, RegisterRow, RowConverter } from '../import/importSource';
+import {
+  countRegisters,
+  type ImportSource,
+  type RegisterRow,
+  type RowConverter,
+} from '../import/importSource';
 import type { Question } from '../import/questions/question';
 import {
   createRowQuestion,
@@ -10,11 +16,7 @@ import {
   type ChoiceUsage,
 } from '../import/questions/rowQuestions';
 import { classifyRows, EMPTY_REVIEW, type ClassifiedRows, type RowReview } from '../import/review';
-import {
-  applyLocation,
-  countCopiedRegisters,
-  type BusLocation,
-} from '../models/profiles/busLocation';
+import { applyLocation, type BusLocation } from '../models/profiles/busLocation';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { useConnection } from './useConnection';
 import { useConvertedRows } from './useConvertedRows';
@@ -24,6 +26,8 @@ interface ProfileFields {
   name: string;
   /** Empty while the field is invalid. */
   slaveIds: number[];
+  /** null for a new profile. */
+  targetId: string | null;
 }
 
 /** Everything that the user has entered in the preview. */
@@ -57,6 +61,8 @@ export interface ImportPreview extends ClassifiedRows {
   /** With the user's name and the first of slaveIds, or NaN, and without registers. */
   profile: Profile;
   slaveIds: number[];
+  /** The saved profile that gets the registers, if the user has chosen one. */
+  target: Profile | undefined;
   hasChanges: boolean;
   /** Why the profile cannot be saved yet, in the user's words. */
   saveDisabledReason: string | null;
@@ -92,10 +98,12 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     selection.get(line) ?? !exceedsRegisterLimit;
   const selectedRows = registerRows.filter(isRowSelected);
 
-  const { commonSlaveId } = converter;
+  const target = useProfiles().find(({ id }) => id === fields.targetId);
+  // A table that is added to a profile is usually another sheet for its device.
+  const tableSlaveId = converter.commonSlaveId ?? (converter.table ? target?.slaveId : undefined);
   const { name = source.profile.name } = fields;
   const slaveIds = fields.slaveIds ??
-    location?.slaveIds ?? [commonSlaveId ?? source.profile.slaveId];
+    location?.slaveIds ?? [tableSlaveId ?? source.profile.slaveId];
   const [firstSlaveId = NaN] = slaveIds;
   const config = location?.config ?? null;
   const connection = useConnection();
@@ -123,11 +131,14 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     if (selectedRows.length === 0 && registerRows.length > 0) {
       return 'Tick the registers that you need under Rows';
     }
-    const registers = selectedRows.map(({ register }) => register);
-    if (countCopiedRegisters(registers, slaveIds.length) > MAX_PROFILE_REGISTER_COUNT) {
+    // Each further slave gets a copy of the rows without a slave ID of their own.
+    const copiedRows = selectedRows.filter(({ register }) => register.slaveId === null);
+    const addedCount =
+      countRegisters(selectedRows) + countRegisters(copiedRows) * (slaveIds.length - 1);
+    if ((target?.registers.length ?? 0) + addedCount > MAX_PROFILE_REGISTER_COUNT) {
       return `${REGISTER_LIMIT_MESSAGE}; select fewer${slaveIds.length > 1 ? ' rows or slaves' : ''}`;
     }
-    return profile.name.trim() === '' || Number.isNaN(profile.slaveId)
+    return (target ?? profile).name.trim() === '' || Number.isNaN(profile.slaveId)
       ? 'Enter a name and a slave ID in Setup'
       : null;
   }
@@ -148,6 +159,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     selectedRows,
     profile,
     slaveIds,
+    target,
     hasChanges: draft !== EMPTY_DRAFT,
     saveDisabledReason: findSaveDisabledReason(),
     isRowSelected,

@@ -41,6 +41,13 @@ export interface KeyedChoices {
   /** For bool rows that state no table. A register is in the table of the row's section. */
   boolTables: 1 | 2 | 'register';
   typeDefinitions: TypeDefinition;
+  /** Keyed by line, for a length that does not fit the type: several values, or one of either size. */
+  lengthReadings: 'array' | 'length' | 'type';
+  /** For the cells of the word order and access columns that are not understood. */
+  namedOrders: WordOrder;
+  namedAccess: 'read-only' | 'writable';
+  /** For rows that may be halves. Keyed by the words in which their labels differ, as in "hoog/laag". */
+  otherWordPairs: 'high-first' | 'low-first' | 'separate';
 }
 
 export type KeyedChoiceMaps = {

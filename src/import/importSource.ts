@@ -1,8 +1,10 @@
+import { ADDRESS_COUNT } from '../modbus/pdu/limits';
+import { getRegisterCount } from '../modbus/values/dataTypes';
 import { describeSchemaError } from '../models/schema/json';
 import type { Profile } from '../models/schema/profile';
 import { registerSchema, type RegisterDef } from '../models/schema/register';
 import type { ChoiceDependency, ChoiceName, ImportChoices } from './choices';
-import type { Question } from './questions/question';
+import type { Answer, Question } from './questions/question';
 import type { Table } from './table/parseTable';
 
 /** Why a row gives no register, in the user's words. */
@@ -20,6 +22,8 @@ export type WarningCause =
   | 'scaleFactor'
   | 'offset'
   | 'arithmetic'
+  | 'remark'
+  | 'cell'
   | 'sign'
   | 'limits';
 
@@ -28,6 +32,8 @@ export interface RowWarning {
   cause: WarningCause;
   /** In the user's words, with the cell that it concerns. */
   reason: string;
+  /** The possible readings of the row, each of which settles the warning. */
+  answers?: Answer[];
 }
 
 interface RowOrigin {
@@ -38,8 +44,14 @@ interface RowOrigin {
   warnings?: RowWarning[];
 }
 
-export type RowResult = { register: RegisterDef } | RowProblem;
-export type RegisterRow = RowOrigin & { register: RegisterDef };
+export interface RowRegister {
+  register: RegisterDef;
+  /** Set for an array, whose first element is register: the number of addresses that it spans. */
+  arrayAddressCount?: number;
+}
+
+export type RowResult = RowRegister | RowProblem;
+export type RegisterRow = RowOrigin & RowRegister;
 export type SkippedRow = RowOrigin & RowProblem;
 export type ImportedRow = RegisterRow | SkippedRow;
 
@@ -79,6 +91,29 @@ export function getRowId(line: number): string {
 export function validateRegister(fields: unknown): RowResult {
   const result = registerSchema.safeParse(fields);
   return result.success ? { register: result.data } : { reason: describeSchemaError(result.error) };
+}
+
+function countRowRegisters({ register, arrayAddressCount = 0 }: RowRegister): number {
+  const addressCount = Math.min(arrayAddressCount, ADDRESS_COUNT - register.address);
+  return Math.max(1, Math.floor(addressCount / getRegisterCount(register)));
+}
+
+export function countRegisters(rows: RowRegister[]): number {
+  return rows.reduce((count, row) => count + countRowRegisters(row), 0);
+}
+
+/** Returns the row's register or, for an array, one numbered register per element. */
+export function listRowRegisters(row: RowRegister): RegisterDef[] {
+  const { register } = row;
+  const length = countRowRegisters(row);
+  return length === 1
+    ? [register]
+    : Array.from({ length }, (_, index) => ({
+        ...register,
+        id: `${register.id}-${index + 1}`,
+        label: `${register.label} ${index + 1}`,
+        address: register.address + index * getRegisterCount(register),
+      }));
 }
 
 export function convertAllRows({ rowCount, convertRow }: RowConverter): ImportedRow[] {

@@ -33,8 +33,14 @@ function getWarningId(line: number, { cause }: RowWarning): string {
 
 function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
   const { line, label, warnings } = row;
-  const register = 'register' in row ? row.register : {};
-  return { line, label, warnings, ...validateRegister({ ...register, ...edit }) };
+  const { register, arrayAddressCount }: Partial<RegisterRow> = row;
+  return {
+    line,
+    label,
+    warnings,
+    arrayAddressCount,
+    ...validateRegister({ ...register, ...edit }),
+  };
 }
 
 export function classifyRows(rows: ImportedRow[], review = EMPTY_REVIEW): ClassifiedRows {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../helpers/data/profiles';
+import { createWorkbook } from '../helpers/data/workbook';
 import {
   advanceTime,
   doubleTapControl,
@@ -273,4 +274,42 @@ it('makes the writable rows read-only from their review', async () => {
   await openImportFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Access\nMode,0,3,u16,RW');
   await pressControls('Review 1 writable', 'Make them read-only', 'Save 1 register');
   expect(await readSavedRegisters(platform)).toMatchObject([{ isWritable: false }]);
+});
+
+it('adds a second sheet to the profile of the first', async () => {
+  const header = ['Address', 'Name', 'Type'];
+  const bytes = createWorkbook({
+    'Holding registers': [header, [0, 'Speed', 'u16']],
+    Coils: [header, [0, 'Run', 'bool']],
+  });
+  const platform = await renderApp();
+  await openImportFile(platform, 'Drive.xlsx', bytes);
+  await pressControl('Holding registers');
+  await enterText('Slave ID', '7');
+  await pressControl('Save 1 register');
+  await openImportFile(platform, 'Drive.xlsx', bytes);
+  await pressControl('Coils');
+  await selectOption('Add to', 'Drive');
+  await pressControl('Save 1 register');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    {
+      registers: [
+        { label: 'Speed', fc: 3 },
+        { label: 'Run', fc: 1, slaveId: null },
+      ],
+    },
+  ]);
+});
+
+it('saves one register per element after one tap under To check', async () => {
+  const platform = await renderApp();
+  await openImportFile(platform, 'Pack.csv', 'Address,Name,Type,FC\n0,Cell,uint16[3],3');
+  await pressControls('Show: To check (1)', 'Cell: 3 values', 'Save 3 registers');
+
+  expect(await readSavedRegisters(platform)).toMatchObject([
+    { label: 'Cell 1' },
+    { address: 1 },
+    { address: 2 },
+  ]);
 });

@@ -1,16 +1,15 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
-import { useAddProfile } from '../../hooks/useAddProfile';
 import { useImportPreview, type ImportPreview } from '../../hooks/useImportPreview';
 import { useImportRowEditor } from '../../hooks/useImportRowEditor';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePreviewPoller } from '../../hooks/usePreviewPoller';
+import { useSaveImport } from '../../hooks/useSaveImport';
 import type { ImportSource } from '../../import/importSource';
-import { applyLocation, type BusLocation } from '../../models/profiles/busLocation';
+import type { BusLocation } from '../../models/profiles/busLocation';
 import type { RegisterDef } from '../../models/schema/register';
 import { DiscardGuard } from '../common/DiscardGuard';
 import type { Option } from '../form/options';
@@ -55,13 +54,11 @@ function listPaneOptions(preview: ImportPreview, currentPane: Pane): Option<Pane
 export function PreviewPanes({ source, location, editedRegister }: Props): ReactElement {
   const preview = useImportPreview(source, location);
   const editRows = useImportRowEditor(preview, editedRegister);
-  const addProfile = useAddProfile();
-  const { openMonitor } = useOpenTab();
+  const { isSavedRef, saveImport } = useSaveImport(preview);
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [chosenPane, setChosenPane] = useState<Pane | null>(null);
   const [showsWritableOnly, setShowsWritableOnly] = useState(false);
-  const isSavedRef = useRef(false);
   const needsOnlySelection = preview.exceedsRegisterLimit && preview.converter.table === null;
   const pane = chosenPane ?? (needsOnlySelection ? 'registers' : 'setup');
   const liveValues = usePreviewPoller(preview.profile, pane === 'registers');
@@ -69,16 +66,6 @@ export function PreviewPanes({ source, location, editedRegister }: Props): React
   function showPane(newPane: Pane, isWritableOnly = false): void {
     setChosenPane(newPane);
     setShowsWritableOnly(isWritableOnly);
-  }
-
-  function saveProfile(): void {
-    if (!isSavedRef.current) {
-      isSavedRef.current = true;
-      const { profile, slaveIds, selectedRows } = preview;
-      const registers = selectedRows.map(({ register }) => register);
-      const device = { ...profile, name: profile.name.trim(), registers };
-      openMonitor(addProfile(applyLocation(device, { slaveIds, config: null })).id);
-    }
   }
 
   const paneSwitch = (
@@ -120,7 +107,7 @@ export function PreviewPanes({ source, location, editedRegister }: Props): React
         <SaveActions
           preview={preview}
           onReviewWritable={() => showPane('registers', true)}
-          onSave={saveProfile}
+          onSave={saveImport}
         />
       </View>
       <DiscardGuard hasChanges={preview.hasChanges} isSavedRef={isSavedRef} />

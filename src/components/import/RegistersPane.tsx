@@ -102,7 +102,7 @@ export function RegistersPane(props: Props): ReactElement {
   function renderRow(row: RegisterRow): ReactElement {
     return (
       <RowCard
-        register={row.register}
+        row={row}
         isChecked={isRowSelected(row)}
         onToggle={() => selectRows([row], !isRowSelected(row))}
         onEdit={() => onEditRow(row)}

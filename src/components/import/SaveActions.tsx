@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import type { ImportPreview } from '../../hooks/useImportPreview';
+import { countRegisters } from '../../import/importSource';
 import { formatCount } from '../../models/text/countText';
 import type { AppButtonProps } from '../common/AppButton';
 import { SAVE_BUTTON } from '../common/buttonPresets';
@@ -39,7 +40,7 @@ export function SaveActions({ preview, onReviewWritable, onSave }: Props): React
   const omittedCount = preview.warningRows.length + preview.skippedRows.length;
   const omittedHint =
     omittedCount > 0 ? `${formatCount(omittedCount, 'row')} will be left out` : null;
-  const writableCount = selectedRows.filter(({ register }) => register.isWritable).length;
+  const writableCount = countRegisters(selectedRows.filter(({ register }) => register.isWritable));
   const reviewButton: AppButtonProps = {
     label: `${writableCount} writable`,
     accessibilityLabel: `Review ${writableCount} writable`,
@@ -49,7 +50,7 @@ export function SaveActions({ preview, onReviewWritable, onSave }: Props): React
   };
   const saveButton: AppButtonProps = {
     ...SAVE_BUTTON,
-    label: openQuestion ? 'Save' : `Save ${formatCount(selectedRows.length, 'register')}`,
+    label: openQuestion ? 'Save' : `Save ${formatCount(countRegisters(selectedRows), 'register')}`,
     disabled: saveDisabledReason !== null,
     onPress: onSave,
   };

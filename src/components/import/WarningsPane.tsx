@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import { groupRows } from '../../import/groupRows';
 import type { WarningCause } from '../../import/importSource';
+import type { Answer } from '../../import/questions/question';
 import { acceptWarnings, type WarningRow } from '../../import/review';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
@@ -21,6 +22,8 @@ const CAUSE_TITLES: Record<WarningCause, string> = {
   scaleFactor: 'Unclear scale factor',
   offset: 'Unclear offset',
   arithmetic: 'A calculation in a remark',
+  remark: 'A remark, but no scale',
+  cell: 'Unclear cell',
   sign: 'Unclear sign or format',
   limits: 'Unclear write limits',
 };
@@ -52,6 +55,11 @@ export function WarningsPane({ preview, onEditRows }: Props): ReactElement {
     preview.selectRows(rows, true);
   }
 
+  function chooseReading(row: WarningRow, { applyTo }: Answer): void {
+    preview.updateChoices(applyTo);
+    preview.selectRows([row], true);
+  }
+
   function renderHeading({ cause, rows }: CauseHeading): ReactElement {
     const title = CAUSE_TITLES[cause];
     return (
@@ -78,9 +86,15 @@ export function WarningsPane({ preview, onEditRows }: Props): ReactElement {
   }
 
   function renderRow(row: WarningRow): ReactElement {
+    const actions = row.warning.answers?.map((answer) => ({
+      label: answer.label,
+      accessibilityLabel: `${row.label}: ${answer.label}`,
+      onPress: () => chooseReading(row, answer),
+    }));
     return (
       <RowCard
-        register={row.register}
+        row={row}
+        actions={actions}
         isChecked={false}
         onToggle={() => acceptRows([row])}
         onEdit={() => onEditRows([row])}

@@ -29,7 +29,7 @@ export function isWritableCell(cell: string, headerKeyword: string): boolean {
     return NO_PATTERN.test(keyword);
   }
   return (
-    WRITABLE_PATTERN.test(keyword) ||
+    (WRITABLE_PATTERN.test(keyword) && !hasUntranslatedWord(cell)) ||
     INITIALS_PATTERN.test(cell) ||
     (/^(is)?writ/.test(headerKeyword) && YES_PATTERN.test(keyword))
   );

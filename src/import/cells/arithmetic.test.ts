@@ -50,9 +50,11 @@ it.each(['Divide by 10', '490 = 49.0 °C', '100~300 (10,0~30,0 °C)'])(
   },
 );
 
-it.each(['400 abziehen, dann durch 10', '(x-400)/10', '1234 = 12.34 V'])(
-  'detects arithmetic beyond a scale of 0.1 in %s',
-  (remark) => {
-    expect(hasUnappliedArithmetic(remark, 'Flow', TENTHS)).toBe(true);
-  },
-);
+it.each([
+  '400 abziehen, dann durch 10',
+  '(x-400)/10',
+  '1234 = 12.34 V',
+  'Multiply by the CT ratio',
+])('detects arithmetic beyond a scale of 0.1 in %s', (remark) => {
+  expect(hasUnappliedArithmetic(remark, 'Flow', TENTHS)).toBe(true);
+});

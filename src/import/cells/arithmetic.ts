@@ -50,7 +50,7 @@ const NON_OPERAND_PREFIX_PATTERN =
 const OPERATION_WORD_PATTERN =
   /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
 /** A product with another quantity, as in "value * CT". */
-const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]) ?[A-Z]{2}/;
+const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]|times) ?[A-Z]{2}/;
 /** Tenths and hundredths: the only operands that vendors spell out. */
 const FRACTION_WORD_PATTERN =
   /\b(tenths|hundredths|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
@@ -138,13 +138,9 @@ function isImplicitOperand(token: NumberToken): boolean {
     return false;
   }
   const isShortRemark = prefix.length + suffix.length < CONTEXT_LENGTH;
-  // "2 decimali" counts decimals, whereas "Boiler 2 status" numbers the word before.
-  const mayCountDecimals =
-    /^[1-3]$/.test(text) && WORD_SUFFIX_PATTERN.test(suffix) && !/\d|[ -~]$/.test(prefix);
   const isName = NAME_PREFIX_PATTERN.test(prefix) && suffix === '' && !DIVISOR_PATTERN.test(text);
   const mayBeOperand =
-    ROUND_NUMBER_PATTERN.test(text) ||
-    (isShortRemark && !isName && (/^\d{2,4}$/.test(text) || mayCountDecimals));
+    ROUND_NUMBER_PATTERN.test(text) || (isShortRemark && !isName && /^\d{2,4}$/.test(text));
   return (
     OPERAND_NAME_PATTERN.test(prefix) ||
     (mayBeOperand && !hasUnit(token) && !isStateKey(token) && !isListedName(token))
@@ -209,17 +205,21 @@ export function hasUnappliedArithmetic(
   applied: AppliedArithmetic,
 ): boolean {
   const stateCount = Object.keys(parseValueLabelsCell(remark) ?? {}).length;
-  const tokens = removeAppliedNumbers(findNumberTokens(remark), applied);
-  const operationCount = Number(applied.scale !== 1) + Number(applied.offset !== 0);
+  const allTokens = findNumberTokens(remark);
+  const tokens = removeAppliedNumbers(allTokens, applied);
+  // A word such as "divide" describes an applied operation only beside that operation's number.
+  const operationCount =
+    tokens.length < allTokens.length
+      ? Number(applied.scale !== 1) + Number(applied.offset !== 0)
+      : 0;
   const isWholeNumber = applied.isInteger && applied.scale === 1;
   // The numbers in a list of states belong to those states, but two entries may be the ends of a scale.
   if (stateCount > 1) {
     return stateCount === 2 && hasConversionExample(tokens);
   }
   return (
-    [OPERATION_WORD_PATTERN, FRACTION_WORD_PATTERN].flatMap(
-      (pattern) => remark.match(pattern) ?? [],
-    ).length > operationCount ||
+    (remark.match(OPERATION_WORD_PATTERN) ?? []).length > operationCount ||
+    (applied.scale === 1 && remark.search(FRACTION_WORD_PATTERN) >= 0) ||
     SYMBOL_OPERAND_PATTERN.test(remark) ||
     hasConversionExample(tokens) ||
     tokens.some(

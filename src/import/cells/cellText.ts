@@ -1,6 +1,8 @@
 import { translateKeyword } from './translateKeyword';
 
 const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
+/** "#REF!", "#DIV/0!" and "#N/A", also as other languages spell them. */
+const ERROR_PATTERN = /^#([^\s#a-z]{2,12}[!?]|N\/?[ABDV])$/;
 
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
 export const MAX_KEYWORD_LENGTH = 80;
@@ -11,6 +13,10 @@ const NON_ASCII_PATTERN = /[^ -~]+/g;
 /** True for an empty cell and for the usual signs that stand for one. */
 export function isBlankCell(cell: string): boolean {
   return cell === '' || BLANK_PATTERN.test(cell);
+}
+
+export function isErrorCell(cell: string): boolean {
+  return cell.startsWith('#') && ERROR_PATTERN.test(cell);
 }
 
 /** Decomposes after translating, because NFKD splits the й of a Russian term. */

@@ -1,7 +1,6 @@
-import { DOUBLE_DIGIT_COUNT } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
 import type { ScalarChoices } from '../choices';
-import { parseNumberCell, type DecimalSeparator } from './numberCell';
+import { parseNumberCell, removeRoundingError, type DecimalSeparator } from './numberCell';
 
 interface ScaleCell {
   number: number;
@@ -50,8 +49,7 @@ export function applyScaleMode(number: number, mode: ScalarChoices['scaleMode'])
     case 'multiply':
       return number;
     case 'divide':
-      // Rounding makes 1 / 0.00001 exactly 100000.
-      return Number((1 / number).toPrecision(DOUBLE_DIGIT_COUNT));
+      return removeRoundingError(1 / number);
     case 'exponent':
       return Number(`1e${number}`);
     case 'decimals':

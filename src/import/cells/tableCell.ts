@@ -38,10 +38,13 @@ function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode 
   return READ_FUNCTION_CODES.find((fc) => patterns[fc].test(keyword));
 }
 
-/** Parses a cell such as "Holding", "input_register" or "4x". */
+/** Parses a cell such as "Holding", "input_register" or "4x", but not the contradictory "Input (1x)". */
 export function parseTableName(cell: string): ReadFunctionCode | undefined {
-  const keyword = normalizeKeyword(cell.split('(')[0]).replace(/^(modbus|read)/, '');
-  return matchTable(STANDARD_NAME_PATTERNS, keyword) ?? matchTable(SHORT_NAME_PATTERNS, keyword);
+  const [fc, bracketedFc = fc] = cell.split('(', 2).map((text) => {
+    const keyword = normalizeKeyword(text).replace(/^(modbus|read)/, '');
+    return matchTable(STANDARD_NAME_PATTERNS, keyword) ?? matchTable(SHORT_NAME_PATTERNS, keyword);
+  });
+  return fc === bracketedFc ? fc : undefined;
 }
 
 /** Returns the table if title is nothing but its name: "2. Coil status (FC01)", but not "Fan coils". */

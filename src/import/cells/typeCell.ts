@@ -1,5 +1,5 @@
 import type { DataType, WordOrder } from '../../modbus/values/dataTypes';
-import { normalizeKeyword } from './cellText';
+import { hasUntranslatedWord, normalizeKeyword } from './cellText';
 import { parseFullOrder } from './wordOrderCell';
 
 /** These have 16 bits in PLCs and 32 in C, so the rest of the file must decide. */
@@ -10,6 +10,8 @@ export interface TypeCell {
   wordOrder?: WordOrder;
   /** The 8 of string[8]. */
   textLength?: number;
+  /** The 8 of uint16[8]. */
+  elementCount?: number;
   /** The 3 of "bool (bit 3)". */
   bit?: number;
 }
@@ -70,6 +72,13 @@ const TYPES_BY_NAME = new Map(
   TYPE_NAMES.flatMap(([dataType, names]) => names.map((name) => [name, dataType] as const)),
 );
 
+/** Keyed by register count. */
+const SIZED_TYPES: Record<UnsizedType, Partial<Record<number, DataType>>> = {
+  int: { 1: 'int16', 2: 'int32', 4: 'int64' },
+  uint: { 1: 'uint16', 2: 'uint32', 4: 'uint64' },
+  bcd: { 1: 'bcd16', 2: 'bcd32' },
+};
+
 /** The suffixes of ioBroker (floatsw) and ESPHome (U_DWORD_R). */
 const ORDERS_BY_SUFFIX: Partial<Record<string, WordOrder>> = {
   be: 'AB_CD',
@@ -83,8 +92,8 @@ const SUFFIX_PATTERN = /^(.+?)(be|le|sw|sb|r|abcd|cdab|badc|dcba)$/;
 const TEXT_PATTERN = /^(?:utf8|string|str|ascii|char|text)(\d*)$/;
 const REGISTER_BIT_PATTERN = /^bool(?:ean)?bit(\d\d?)$/;
 const BYTE_PATTERN = /^((u|s|i|u?int)8|s?byte$|u?sint$)/;
-/** An array, such as INT[16], which must not be taken for int16. */
-const ARRAY_PATTERN = /\[\d+\]/;
+/** The count of an array, as in "uint16[8]" and "8 x uint16". */
+const ELEMENT_COUNT_PATTERN = /\[(\d{1,4})\]|^([1-9]\d{0,3}) ?[x×*] ?(?=[a-z])/i;
 
 /** Maps spellings to those of TYPE_NAMES: "Entier non signé 16 bits" is "uint16bit", and "IEEE 754 floating point" is "float". */
 function normalizeTypeName(cell: string): string {
@@ -100,7 +109,26 @@ export function isUnsizedInteger(dataType: TypeCell['dataType']): dataType is Un
   return dataType === 'int' || dataType === 'uint' || dataType === 'bcd';
 }
 
-/** Returns null for a name that is not known. */
+function parseValueType(text: string): TypeCell | null {
+  const keyword = normalizeTypeName(text);
+  const [, name = keyword, suffix] = TYPES_BY_NAME.has(keyword)
+    ? []
+    : (SUFFIX_PATTERN.exec(keyword) ?? []);
+  const dataType = TYPES_BY_NAME.get(name);
+  if (dataType === undefined || hasUntranslatedWord(text)) {
+    return null;
+  }
+  return suffix
+    ? { dataType, wordOrder: ORDERS_BY_SUFFIX[suffix] ?? parseFullOrder(suffix) }
+    : { dataType };
+}
+
+/** Returns the integer type of registerCount registers, if there is one. */
+export function getSizedType(dataType: UnsizedType, registerCount: number): DataType | undefined {
+  return SIZED_TYPES[dataType][registerCount];
+}
+
+/** Returns null unless every word of cell is known. */
 export function parseTypeCell(cell: string): TypeCell | null {
   const keyword = normalizeTypeName(cell);
   const textMatch = TEXT_PATTERN.exec(keyword);
@@ -111,16 +139,15 @@ export function parseTypeCell(cell: string): TypeCell | null {
   if (bit) {
     return { dataType: 'bool', bit: Number(bit) };
   }
-  const [, name = keyword, suffix] = TYPES_BY_NAME.has(keyword)
-    ? []
-    : (SUFFIX_PATTERN.exec(keyword) ?? []);
-  const dataType = TYPES_BY_NAME.get(name);
-  if (dataType === undefined || ARRAY_PATTERN.test(cell)) {
-    return null;
+  const arrayMatch = ELEMENT_COUNT_PATTERN.exec(cell);
+  const type = parseValueType(cell.replace(ELEMENT_COUNT_PATTERN, ''));
+  if (!type || !arrayMatch) {
+    return type;
   }
-  return suffix
-    ? { dataType, wordOrder: ORDERS_BY_SUFFIX[suffix] ?? parseFullOrder(suffix) }
-    : { dataType };
+  // The number in INT[16] may be a width, and the one in bit[3] a position.
+  return isUnsizedInteger(type.dataType) || type.dataType === 'bool'
+    ? null
+    : { ...type, elementCount: Number(arrayMatch[1] ?? arrayMatch[2]) };
 }
 
 /** Also true for 8-bit types, which parseTypeCell leaves to the user: a file rarely says which byte. */

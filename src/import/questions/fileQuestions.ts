@@ -41,7 +41,7 @@ export function createSheetQuestion(tables: Table[], currentSheet: string | unde
     name: 'sheet',
     title: 'Sheet',
     prompt: 'Which sheet lists the registers?',
-    detail: 'One sheet makes one profile.',
+    detail: 'To add another sheet, import the file again and choose this profile under Add to.',
     answers,
     currentAnswer: answers.find(({ label }) => label === currentSheet),
     rowIndices: [],

@@ -25,6 +25,13 @@ const TABLE_ANSWERS: QuestionText<RowChoices['fc']>['answers'] = [
   { value: 2, label: 'Discrete inputs', hint: 'Function 02, contacts that you only read' },
 ];
 
+const WORD_ORDER_ANSWERS: QuestionText<RowChoices['wordOrder']>['answers'] = [
+  { value: 'AB_CD', label: 'AB CD', hint: 'High word first, the most common' },
+  { value: 'CD_AB', label: 'CD AB', hint: 'Low word first' },
+  { value: 'BA_DC', label: 'BA DC', hint: 'High word first, bytes swapped' },
+  { value: 'DC_BA', label: 'DC BA', hint: 'Low word first, bytes swapped' },
+];
+
 const WORD_PAIRING_TEXT: QuestionText<RowChoices['wordPairing']> = {
   formatTitle: () => 'High and low rows',
   formatPrompt: (cell) => `Is ${cell} one half of a 32-bit value?`,
@@ -140,6 +147,15 @@ export const QUESTION_TEXTS: { [Name in keyof RowChoices]: QuestionText<RowChoic
     formatPrompt: (cell) => `The type ${cell} is not known`,
     answers: [{ value: { dataType: 'uint16', scale: 1 }, label: 'uint16' }],
   },
+  lengthReadings: {
+    formatTitle: (cell) => `Length of ${cell}`,
+    formatPrompt: (cell) => `The length and the type of ${cell} disagree. What does it hold?`,
+    answers: [
+      { value: 'array', label: 'Several values', hint: 'As many of its type as fit its length' },
+      { value: 'length', label: 'One value of its length' },
+      { value: 'type', label: 'One value of its type' },
+    ],
+  },
   textLengthUnit: {
     formatTitle: () => 'Text length',
     formatPrompt: (cell) => `What does the number in ${cell} count?`,
@@ -152,15 +168,24 @@ export const QUESTION_TEXTS: { [Name in keyof RowChoices]: QuestionText<RowChoic
   wordOrder: {
     formatTitle: () => 'Word order',
     formatPrompt: (cell) => `In which order does the device send ${cell} values?`,
-    answers: [
-      { value: 'AB_CD', label: 'AB CD', hint: 'High word first, the most common' },
-      { value: 'CD_AB', label: 'CD AB', hint: 'Low word first' },
-      { value: 'BA_DC', label: 'BA DC', hint: 'High word first, bytes swapped' },
-      { value: 'DC_BA', label: 'DC BA', hint: 'Low word first, bytes swapped' },
-    ],
+    answers: WORD_ORDER_ANSWERS,
+  },
+  namedOrders: {
+    formatTitle: (cell) => `Word order ${cell}`,
+    formatPrompt: (cell) => `Which word order is ${cell}?`,
+    answers: WORD_ORDER_ANSWERS,
   },
   wordPairing: WORD_PAIRING_TEXT,
   namedWordPairing: { ...WORD_PAIRING_TEXT, formatTitle: () => 'High and low words' },
+  otherWordPairs: {
+    formatTitle: (cell) => `Rows like ${cell}`,
+    formatPrompt: (cell) => `Are ${cell} and the next row halves of one 32-bit value?`,
+    answers: [
+      { value: 'separate', label: 'Two values', hint: 'Keeps both rows' },
+      { value: 'high-first', label: 'One value, high half first' },
+      { value: 'low-first', label: 'One value, low half first' },
+    ],
+  },
   decimalSeparator: {
     formatTitle: () => 'Decimal mark',
     formatPrompt: (cell) => `Which decimal mark does the file use, as in ${cell}?`,
@@ -180,6 +205,14 @@ export const QUESTION_TEXTS: { [Name in keyof RowChoices]: QuestionText<RowChoic
       { value: 'ignore', label: 'Nothing' },
     ],
     describeEffect: describeScaleEffect,
+  },
+  namedAccess: {
+    formatTitle: (cell) => `Access ${cell}`,
+    formatPrompt: (cell) => `Can a register marked ${cell} be written?`,
+    answers: [
+      { value: 'read-only', label: 'Read-only' },
+      { value: 'writable', label: 'Writable' },
+    ],
   },
   limitBasis: {
     formatTitle: () => 'Min and Max',

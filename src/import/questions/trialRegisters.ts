@@ -6,7 +6,7 @@ import type { Answer, Question } from './question';
 
 const TRIAL_ROW_COUNT = 3;
 /** Every answer to these reads the same values. */
-const UNTESTABLE_CHOICES: ChoiceName[] = ['limitBasis', 'lengthUnit'];
+const UNTESTABLE_CHOICES: ChoiceName[] = ['limitBasis', 'lengthUnit', 'namedAccess'];
 
 export function supportsTrial({ name, rowIndices }: Question): boolean {
   return rowIndices.length > 0 && !UNTESTABLE_CHOICES.includes(name);

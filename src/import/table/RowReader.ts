@@ -9,6 +9,7 @@ import type {
   ScalarChoices,
 } from '../choices';
 import type { RowWarning, WarningCause } from '../importSource';
+import type { Answer } from '../questions/question';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
 import type { Field } from './columnNames';
 import type { TableView } from './TableView';
@@ -42,6 +43,13 @@ export class RowReader {
     return this.view.getAddressStep(this.index + indexOffset, this.choices.radix === 'hex');
   }
 
+  /** Returns the rows above and below this one whose address is addressDistance away. */
+  findAdjacentRows(addressDistance: number): RowReader[] {
+    return [-1, 1]
+      .filter((offset) => Math.abs(this.getAddressStep(Math.min(offset, 0))) === addressDistance)
+      .map((offset) => this.getOtherRow(this.index + offset));
+  }
+
   findOpenDependency(): ChoiceDependency | undefined {
     const dependency = this.dependencies.at(-1);
     return dependency?.value === undefined ? dependency : undefined;
@@ -67,14 +75,18 @@ export class RowReader {
     return this.addDependency({ name, cell, value });
   }
 
+  /** The choice is open unless the user has made it for key, or there is a defaultValue. */
   requireChoiceForCell<Name extends keyof KeyedChoices>(
     name: Name,
     cell: string,
+    {
+      key = cell.toLowerCase(),
+      defaultValue,
+    }: { key?: string; defaultValue?: RowChoices[Name] } = {},
   ): RowChoices[Name] {
-    const key = cell.toLowerCase();
     const maps: KeyedChoiceMaps = this.choices;
     const value = maps[name]?.get(key) as RowChoices[Name] | undefined;
-    return this.addDependency({ name, key, cell, value });
+    return this.addDependency({ name, key, cell, value: value ?? defaultValue });
   }
 
   /** Depends on the choice only if cell has a number such as 1,000. */
@@ -87,9 +99,9 @@ export class RowReader {
   }
 
   /** Keeps the first warning of each cause. */
-  addWarning(cause: WarningCause, reason: string): void {
+  addWarning(cause: WarningCause, reason: string, answers?: Answer[]): void {
     if (!this.warnings.some((warning) => warning.cause === cause)) {
-      this.warnings.push({ cause, reason });
+      this.warnings.push({ cause, reason, answers });
     }
   }
 }

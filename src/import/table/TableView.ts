@@ -1,15 +1,21 @@
 import { getAddressNumbers, type AddressCell } from '../cells/addressCell';
-import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
+import { isBlankCell, shortenCell } from '../cells/cellText';
 import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { parseUnitCell } from '../cells/unitCell';
 import { memoize } from '../memoize';
-import { hasIrrelevantHeader, hasValueHeader, isExponentColumn } from './columnContent';
+import {
+  correlatesWithAddresses,
+  hasMetadataHeader,
+  hasValueHeader,
+  isExponentColumn,
+  type ColumnSample,
+} from './columnContent';
 import type { Columns, Field } from './columnNames';
 import { completeRows, fillBitRows } from './completeRows';
 import { createLabels, detectLabelDetail } from './createLabels';
+import { findNotes, type Notes } from './notes';
 import type { Table } from './parseTable';
-import { findScaleNotes, type ScaleNotes } from './scaleNotes';
 import { overlapsSection, splitSections, type Section, type SectionRow } from './sections';
 
 /** The end of a name such as "W_SF" or "Power scale factor". */
@@ -36,11 +42,16 @@ export class TableView {
   readonly remarkIndices: number[];
   /** The indices of the columns that hold values of the register, such as its limits and default. */
   readonly valueIndices: number[];
-  readonly scaleNotes: ScaleNotes;
+  readonly notes: Notes;
   /** The app's own CSV states every field, so its text is taken verbatim and its rows need no check. */
   readonly isSharedCsv: boolean;
   /** Some address ends in a bit other than .0, so 100.0 is bit 0 and not a formatted number. */
   readonly hasBitAddresses: boolean;
+  /** The file has a place for scales, in a column or in its units, so a row without one is unscaled. */
+  readonly statesScales: boolean;
+  readonly hasFloats: boolean;
+  /** The file has a type for 32-bit integers, so it has no need to list their halves. */
+  readonly hasLongIntegers: boolean;
   /** The scale column may hold exponents or decimal counts. */
   readonly mayHaveExponents: boolean;
   /** The indices of the rows whose type or label says that they hold a power of ten. */
@@ -51,7 +62,6 @@ export class TableView {
   readonly parseType = memoize(parseTypeCell);
   readonly parseTableName = memoize(parseTableName);
   readonly parseUnit = memoize(parseUnitCell);
-  private readonly headerKeywords: string[];
   private readonly overlappingSections = new Map<Section, Section[]>();
   private readonly addressSteps: { hex?: number[]; decimal?: number[] } = {};
   private rowIndicesByName?: Map<string, number[]>;
@@ -62,14 +72,17 @@ export class TableView {
     readonly columns: Columns,
     dismissedColumns: readonly number[],
   ) {
-    this.headerKeywords = table.header.map(normalizeKeyword);
     const rows = completeRows(table, columns);
     this.rows = fillBitRows(splitSections({ ...table, rows }, columns), columns);
     const addressRows = this.rows.filter(({ address }) => address);
     this.sections = [...new Set(addressRows.map(({ section }) => section))];
     const excludedIndices = [...Object.values(columns), ...dismissedColumns];
+    const isSecondAddress = (column: ColumnSample): boolean =>
+      column.headerMatch?.field === 'address' ||
+      correlatesWithAddresses(column, this.getSample('address') ?? column);
     this.remarkIndices = table.samples
-      .filter((column) => !excludedIndices.includes(column.index) && !hasIrrelevantHeader(column))
+      .filter(({ index }) => !excludedIndices.includes(index))
+      .filter((column) => !hasMetadataHeader(column) && !isSecondAddress(column))
       .map(({ index }) => index);
     this.valueIndices = table.samples
       .filter(
@@ -78,10 +91,16 @@ export class TableView {
           (!excludedIndices.includes(column.index) && hasValueHeader(column)),
       )
       .map(({ index }) => index);
-    this.scaleNotes = findScaleNotes(table, this.rows, columns);
+    this.notes = findNotes(table, this.rows, columns);
     this.isSharedCsv = this.hasColumn('alarmLow') || this.hasColumn('sentinelLabels');
     this.hasBitAddresses = addressRows.some(({ address }) => address?.bit);
-    const scaleColumn = table.samples[columns.scale ?? -1];
+    this.statesScales =
+      this.getValues('scale').length + this.getValues('rawRange').length > 0 ||
+      this.getValues('unit').some((cell) => this.parseUnit(cell)?.scaleText);
+    const dataTypes = this.getValues('dataType').map((cell) => this.parseType(cell)?.dataType);
+    this.hasFloats = dataTypes.includes('float32');
+    this.hasLongIntegers = dataTypes.includes('uint32');
+    const scaleColumn = this.getSample('scale');
     this.mayHaveExponents =
       !this.isSharedCsv && scaleColumn !== undefined && isExponentColumn(scaleColumn);
     this.zeroReference = this.getText(
@@ -103,8 +122,12 @@ export class TableView {
     return typeof this.columns[field] === 'number';
   }
 
+  getSample(field: Field): ColumnSample | undefined {
+    return this.table.samples[this.columns[field] ?? -1];
+  }
+
   getHeaderKeyword(field: Field): string {
-    return this.headerKeywords[this.columns[field] ?? -1] ?? '';
+    return this.getSample(field)?.headerKeyword ?? '';
   }
 
   getText(rowIndex: number, field: Field): string {

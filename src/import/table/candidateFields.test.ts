@@ -64,6 +64,8 @@ it('detects a column of states under an unknown header as the value labels', () 
 it.each([
   [['Analoginen', 'Kokonaisluku', 'Kela']],
   [['Pitorekisteri', '', 'Kela']],
+  [['', '', 'Kela']],
+  [['Rekisteri', 'Rekisteri', 'Kela/Rele']],
   [['Rekisteri', 'Rekisteri', '"Kela\nRelay"']],
   [['Registro de retención', 'Registro de retención', 'Salida de relé']],
   [['Rekisteri (4x)', 'Rekisteri (4x)', 'Kela (0x)']],
@@ -84,8 +86,10 @@ it('detects short Korean words as labels, and asks about the longer table names'
   });
 });
 
-it('does not ask about access words beside rows without a type', () => {
-  expect(listAnswers(['Lezen', 'Lezen/Schrijven', 'Lezen/Schrijven'])).toEqual([]);
+it('asks about a mostly empty column whose names start blocks of typed rows', () => {
+  const text =
+    'Address;Name;Type;Alue\n0;Ulko;u16;Tulo\n1;Meno;u16;\n2;Paluu;u16;\n8;Yö;u16;Pito\n9;Päivä;u16;';
+  expect(importText(text).converter.fileQuestions[0].answers[0].label).toBe('Table');
 });
 
 it('imports no row with an empty cell in a column that may be the table', () => {
@@ -97,6 +101,13 @@ it('asks about table names that were detected as labels, once the labels are ass
   const text = '종류,주소,이름\n아날로그,4,온도\n코일,12,펌프';
   const [, labelAnswer] = importText(text).converter.fileQuestions[0].answers;
   expect(importText(text, labelAnswer.applyTo({})).converter.fileQuestions).toMatchObject([
-    { title: '종류', answers: [{ label: 'Table' }, { label: 'Not needed' }] },
+    { title: '종류', answers: [{ label: 'Table' }, { label: 'Access' }, { label: 'Not needed' }] },
   ]);
+});
+
+it.each([
+  [['normaal', 'omgekeerd', 'normaal'], 'float', 'Word order'],
+  [['etumerkillinen', 'etumerkitön', 'etumerkillinen'], 'word', 'Signed'],
+])('asks whether %j beside %s is the column %s', (cells, typeCell, label) => {
+  expect(listAnswers(cells, typeCell)).toContain(label);
 });

@@ -1,17 +1,13 @@
-import { WRITE_FUNCTION_CODES } from '../../modbus/pdu/request';
-import { isWritableCell } from '../cells/accessCell';
 import { isBlankCell } from '../cells/cellText';
 import { parseNumberCell, splitRangeCell } from '../cells/numberCell';
-import { parseFunctionCodes, parseTableTitle } from '../cells/tableCell';
+import { parseTableTitle } from '../cells/tableCell';
 import {
   correlatesWithAddresses,
   countDistinctValues,
   hasIrrelevantHeader,
   isAccessColumn,
   isAddressColumn,
-  isDecimalFormatColumn,
   isFunctionCodeColumn,
-  isMostlyFilled,
   isScaleColumn,
   isScaleExpressionColumn,
   isSlaveIdColumn,
@@ -50,10 +46,12 @@ const MAX_TYPE_NAME_COUNT = 8;
 const MIN_NUMBERING_LENGTH = 5;
 /** A numbering may start again in each section. */
 const MIN_RISING_RATIO = 0.75;
-/** A type or a table is named by a letter, or by one or two words. */
-const CATEGORY_NAME_PATTERN = /^([A-Z]|[^ -@]{2,}\d{0,2}( [^ -@]+)?)$/;
-/** Up to four words, such as "Registro de retención (4x)". A slash marks access, as in "Lezen/Schrijven". */
-const SHORT_PHRASE_PATTERN = /^[^ -@][^ /]*( [^ /]+){0,3}$/;
+/** A type, a table or an access is named by a letter, or by one or two words. */
+const CATEGORY_NAME_PATTERN = /^([A-Z](\/[A-Z])?|[^ -@]{2,}\d{0,2}([ /]+[^ -@]+)?)$/;
+/** Up to four words, such as "Registro de retención (4x)". */
+const SHORT_PHRASE_PATTERN = /^[^ -@][^ ]*( [^ ]+){0,3}$/;
+/** The type cells that leave a field open. Without a type, no cell shows that a row is a coil. */
+const OPEN_TYPE_PATTERNS = { fc: /^[-–—/]*$/, wordOrder: /32|float|real/i, sign: /^d?word$/i };
 
 /** True for a column that numbers the rows, the parameters or the channels of repeated labels. */
 function isNumberingColumn(column: ColumnSample, { label, labelDetail }: FieldColumns): boolean {
@@ -79,11 +77,9 @@ function formsBlocks(column: ColumnSample): boolean {
   );
 }
 
-function hasWritableRows({ access, writeFc, fc }: FieldColumns): boolean {
-  const codes = (writeFc ?? fc)?.values.flatMap(parseFunctionCodes);
-  return access
-    ? access.values.some((cell) => isWritableCell(cell, access.headerKeyword))
-    : WRITE_FUNCTION_CODES.some((code) => codes?.includes(code));
+/** True if the file has a column that can make rows writable, and no range. */
+function needsLimits({ access, writeFc, fc, range }: FieldColumns): boolean {
+  return !range && (access ?? writeFc ?? fc) !== undefined;
 }
 
 /** Any column of numbers may change a reading, unless it numbers the rows or holds only zeros. */
@@ -100,8 +96,6 @@ function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMat
     matchesMajority(column, (cell) => parseNumberCell(cell).error === undefined) &&
     !correlatesWithAddresses(column, fields.address);
   const isCount = isNumeric && isSlaveIdColumn(column);
-  const rangeCount = column.values.filter((cell) => splitRangeCell(cell).length > 0).length;
-  const needsLimits = !fields.range && hasWritableRows(fields);
   return {
     length: isSmall || (isCount && !fields.length),
     scale: isSmall || isScaleColumn(column) || (isNumeric && !fields.scale),
@@ -112,63 +106,102 @@ function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMat
       !column.values.every((cell) => /^-?\d$/.test(cell)) &&
       !isScaleColumn(column) &&
       !fields.offset,
-    minValue: isNumeric && needsLimits && !fields.minValue,
-    maxValue: isNumeric && needsLimits && !fields.maxValue,
-    range: needsLimits && !fields.maxValue && rangeCount >= column.values.length / 2,
+    minValue: isNumeric && needsLimits(fields) && !fields.minValue,
+    maxValue: isNumeric && needsLimits(fields) && !fields.maxValue,
   };
 }
 
-/**
- * True if column has a few names, one of which occurs only in rows without a type: no other cell
- * would show that those rows are coils. Merged cells leave gaps, but never in the first row.
- */
-function hasUntypedCategory(column: ColumnSample, { dataType }: FieldColumns): boolean {
-  const { cells, values } = column;
-  const nameCount = countDistinctValues(column);
-  const typedNames = new Set(
-    cells.filter((_, index) => !isBlankCell(dataType?.cells[index] ?? '')),
+function isRangeColumn({ values }: ColumnSample): boolean {
+  const rangeCount = values.filter((cell) => splitRangeCell(cell).length > 0).length;
+  return rangeCount > 0 && rangeCount >= values.length / 2;
+}
+
+/** One column of ranges may limit the writes, and two may give the scale. */
+function matchRangeFields(
+  column: ColumnSample,
+  fields: FieldColumns,
+  samples: ColumnSample[],
+): FieldMatches {
+  if (!isRangeColumn(column)) {
+    return {};
+  }
+  const { address, range, maxValue, rawRange } = fields;
+  const isSecondRange = samples.some(
+    (other) =>
+      other !== column && other !== address && (other === maxValue || isRangeColumn(other)),
+  );
+  return {
+    range: !range && !maxValue && (isSecondRange || needsLimits(fields)),
+    rawRange: !rawRange && isSecondRange,
+  };
+}
+
+/** True if column has a few names, one of which occurs only in rows whose type cell matches typePattern. */
+function hasNameOnlyForType(
+  { cells, values }: ColumnSample,
+  { dataType }: FieldColumns,
+  typePattern: RegExp,
+): boolean {
+  const nameCount = new Set(cells).size;
+  const otherNames = new Set(
+    cells.filter((_, index) => !typePattern.test(dataType?.cells[index] ?? '')),
   );
   return (
     nameCount > 1 &&
     nameCount <= MAX_TYPE_NAME_COUNT &&
-    (isMostlyFilled(column) || cells[0] === values[0]) &&
     values.every((cell) => SHORT_PHRASE_PATTERN.test(cell)) &&
-    values.some((cell) => !typedNames.has(cell))
+    values.some((cell) => !otherNames.has(cell))
   );
+}
+
+/** Repeats each cell in the empty ones below it, as a merged cell that was saved as CSV requires. */
+function fillColumn(column: ColumnSample): ColumnSample {
+  let lastCell = '';
+  const cells = column.cells.map((cell) => (lastCell = cell || lastCell));
+  return { ...column, cells, values: cells.filter((cell) => !isBlankCell(cell)) };
 }
 
 /** Matches the known keywords and, in any language, a few words that sort all rows into categories. */
 function matchWordFields(column: ColumnSample, fields: FieldColumns): FieldMatches {
   const { address } = fields;
+  const filledColumn = fillColumn(column);
   const hasCategories = (maxCount: number): boolean =>
-    column.values.length >= address.values.length &&
+    filledColumn.values.length >= address.values.length &&
     countDistinctValues(column) <= Math.min(maxCount, address.values.length - 1);
   const hasNames =
     column !== fields.labelDetail &&
     countDistinctValues(column) > 1 &&
     column.values.every((cell) => CATEGORY_NAME_PATTERN.test(cell));
-  const separatesAddresses = hasCategories(TABLE_COUNT) && separatesRepeatedCells(column, address);
+  const separatesAddresses =
+    hasCategories(TABLE_COUNT) && separatesRepeatedCells(filledColumn, address);
   const mayNameTables =
-    (column !== fields.labelDetail && hasUntypedCategory(column, fields)) ||
+    (column !== fields.labelDetail && hasNameOnlyForType(column, fields, OPEN_TYPE_PATTERNS.fc)) ||
     (hasNames &&
       hasCategories(TABLE_COUNT) &&
-      (fields.access ? determinesColumn(column, fields.access) : formsBlocks(column)));
+      (fields.access ? determinesColumn(filledColumn, fields.access) : formsBlocks(column)));
+  const mayName = (field: 'wordOrder' | 'sign'): boolean =>
+    !fields[field] &&
+    !column.headerMatch &&
+    hasNames &&
+    hasCategories(2) &&
+    hasNameOnlyForType(column, fields, OPEN_TYPE_PATTERNS[field]);
   const mayNameTypes = hasNames && hasCategories(MAX_TYPE_NAME_COUNT) && !separatesAddresses;
   return {
-    dataType: isTypeColumn(column) || (mayNameTypes && !fields.dataType),
     fc:
       isTableNameColumn(column) ||
       column.values.some(parseTableTitle) ||
       ((separatesAddresses || mayNameTables) && !fields.fc),
+    dataType: isTypeColumn(column) || (mayNameTypes && !fields.dataType),
     // In a short file with unknown headers, the table names may have been detected as the labels.
     label:
       mayNameTables &&
       !fields.fc &&
       !fields.label?.headerMatch &&
       countDistinctValues(column) === address.values.length,
-    access: isAccessColumn(column),
-    wordOrder: isWordOrderColumn(column),
-    scale: isScaleExpressionColumn(column) || isDecimalFormatColumn(column),
+    access: isAccessColumn(column) || (mayNameTables && !fields.fc && !fields.access),
+    wordOrder: isWordOrderColumn(column) || mayName('wordOrder'),
+    sign: mayName('sign'),
+    scale: isScaleExpressionColumn(column),
   };
 }
 
@@ -222,8 +255,8 @@ export function findCandidateFields(
     ([field, index]) => [field, samples[index ?? -1]] as const,
   );
   const fields = { ...Object.fromEntries(entries), address };
-  const candidates = [matchWordFields, matchNumberFields, matchAddressFields]
-    .flatMap((matchFields) => Object.entries(matchFields(column, fields)))
+  const candidates = [matchWordFields, matchNumberFields, matchRangeFields, matchAddressFields]
+    .flatMap((matchFields) => Object.entries(matchFields(column, fields, samples)))
     .flatMap(([field, isMatch]) => (isMatch ? (field as Field) : []));
   return [...new Set(candidates)];
 }

@@ -3,7 +3,6 @@ import { hasUnappliedArithmetic, hasUnappliedOperand } from '../cells/arithmetic
 import { quoteCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import type { RowFormat } from './readFormat';
-import { checkExponentMention } from './readScaleFactor';
 import type { RowScaling } from './readScaling';
 import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
@@ -41,10 +40,8 @@ function checkMergedScale(row: RowReader): void {
 }
 
 function findScaleNote({ view, index }: RowReader): string | undefined {
-  const { scaleNotes, rows, table } = view;
-  return (
-    scaleNotes.get(rows[index]) ?? scaleNotes.get(rows[index].section) ?? scaleNotes.get(table)
-  );
+  const { scaleNotes } = view.notes;
+  return scaleNotes.get(view.rows[index].section) ?? scaleNotes.get(view.table);
 }
 
 function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
@@ -76,7 +73,6 @@ function checkFractionalValue(row: RowReader, { dataType }: RowFormat): void {
 /** Warns if any cell suggests another scaling than the one that was read. */
 export function checkScaling(row: RowReader, format: RowFormat, scaling: RowScaling): void {
   checkArithmetic(row, format, scaling);
-  checkExponentMention(row);
   if (scaling.scale === 1) {
     checkMergedScale(row);
     checkFractionalValue(row, format);

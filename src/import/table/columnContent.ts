@@ -1,7 +1,7 @@
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { isAccessCell } from '../cells/accessCell';
 import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
-import { isBlankCell } from '../cells/cellText';
+import { isBlankCell, normalizeKeyword } from '../cells/cellText';
 import { FIXED_POINT_PATTERN } from '../cells/scaleCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { isTypeName, isUnsizedInteger, parseTypeCell } from '../cells/typeCell';
@@ -25,10 +25,10 @@ const FRACTION_PATTERN = /^-?0[.,]\d+$/;
 const SCALE_EXPRESSION_PATTERN = /^(x|raw|value) ?[*/] ?[\d.,]+$/i;
 /** The headers of columns that hold a value of the register: its default, its step or an example. */
 const VALUE_HEADER_PATTERN =
-  /step|defaul?t|defecto|predefinit|standard|werkse|initial|factory|example|^value$/;
+  /step|defaul?t|defecto|predefinit|standard(wert|value)?$|werkse|initial|factory|example|^value$/;
 /** The headers of other columns that do not affect a reading. */
 const METADATA_HEADER_PATTERN =
-  /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|location|^(index|no|nr|nummer|page)$/;
+  /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|^(location|index|no|nr|nummer|page)$/;
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
 const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
 const WORD_ORDER_PATTERN =
@@ -63,7 +63,7 @@ export function countDistinctValues({ values }: ColumnSample): number {
 export function isAccessColumn(column: ColumnSample): boolean {
   return (
     matchesMajority(column, isAccessCell) &&
-    column.values.some((cell) => /^r/i.test(cell) && isAccessCell(cell))
+    column.values.some((cell) => normalizeKeyword(cell) !== 'w' && isAccessCell(cell))
   );
 }
 
@@ -96,8 +96,12 @@ export function hasValueHeader({ headerKeyword }: ColumnSample): boolean {
   return VALUE_HEADER_PATTERN.test(headerKeyword);
 }
 
+export function hasMetadataHeader({ headerKeyword }: ColumnSample): boolean {
+  return METADATA_HEADER_PATTERN.test(headerKeyword);
+}
+
 export function hasIrrelevantHeader(column: ColumnSample): boolean {
-  return hasValueHeader(column) || METADATA_HEADER_PATTERN.test(column.headerKeyword);
+  return hasValueHeader(column) || hasMetadataHeader(column);
 }
 
 export function isSmallNumberColumn(column: ColumnSample): boolean {
@@ -162,15 +166,6 @@ export function isScaleExpressionColumn({ values }: ColumnSample): boolean {
   return (
     values.some((cell) => FIXED_POINT_PATTERN.test(cell)) ||
     values.filter((cell) => SCALE_EXPRESSION_PATTERN.test(cell)).length > values.length / 4
-  );
-}
-
-/** "##.#" under any header, and a vendor's own "DEC2" under Format, may state the decimals. */
-export function isDecimalFormatColumn({ values, headerKeyword }: ColumnSample): boolean {
-  return values.some(
-    (cell) =>
-      /^[#x]+[.,][#x]+$/i.test(cell) ||
-      (headerKeyword.includes('format') && /^[a-z]+[1-4]$/i.test(cell)),
   );
 }
 

@@ -53,9 +53,20 @@ const HEADER_PATTERNS = {
     /units?$/,
   ],
   valueLabels: [/^(valuelabels|enum(eration)?s?|coding|states|options|values)$/],
-  range: [/^(value|data|setting)?range$|^(bounds|limits|minmax|(werte)?bereich|plage|rango)$/],
-  minValue: [/^(valeur|valore?)?min(i|im(um|o|al))?(value|wert|scaled|raw)?$|^lowerlimit$/],
-  maxValue: [/^(valeur|valore?)?max(i|im(um|o|al))?(value|wert|scaled|raw)?$|^upperlimit$/],
+  rawRange: [/^raw(value|data)?range$|^rangeraw$/],
+  rawMinValue: [/^raw(min(imum)?|low?|zero)$|^min(imum)?raw$/],
+  rawMaxValue: [/^raw(max(imum)?|hi(gh)?|full)$|^max(imum)?raw$/],
+  range: [
+    /^(value|data|setting|scaled|eng(ineering)?|eu)?range$|^(bounds|limits|minmax|(werte)?bereich|plage|rango)$/,
+  ],
+  minValue: [
+    /^(valeur|valore?)?min(i|im(um|o|al))?(value|wert|scaled|eu)?$|^lowerlimit$/,
+    /^(scaled|eng(ineering)?|eu)(min(imum)?|low?|zero)$/,
+  ],
+  maxValue: [
+    /^(valeur|valore?)?max(i|im(um|o|al))?(value|wert|scaled|eu)?$|^upperlimit$/,
+    /^(scaled|eng(ineering)?|eu)(max(imum)?|hi(gh)?|full)$/,
+  ],
   group: [/^(group|category|gruppe|groupe|grupo)$/],
   label: [
     /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|nom|nombre|nome|bezeichnung)$/,
@@ -101,6 +112,9 @@ export const FIELD_NAMES: Record<Field, string> = {
   minValue: 'Minimum',
   maxValue: 'Maximum',
   range: 'Range',
+  rawMinValue: 'Raw minimum',
+  rawMaxValue: 'Raw maximum',
+  rawRange: 'Raw range',
   formula: 'Formula',
   group: 'Group',
   description: 'Description',

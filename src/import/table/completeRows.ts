@@ -42,7 +42,8 @@ export function completeRows(table: Table, columns: Columns): TableRow[] {
     }
     const cells = [...row.cells];
     for (const { columnIndex, text } of inheritedCells) {
-      cells[columnIndex] = columnIndex === columns.label ? '' : text;
+      const index = row.layout?.[columnIndex]?.columnIndex ?? columnIndex;
+      cells[index] = index === columns.label ? '' : text;
     }
     return { ...row, cells: Array.from(cells, (cell) => cell ?? '') };
   });

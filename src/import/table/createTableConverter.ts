@@ -12,15 +12,17 @@ import {
 } from '../importSource';
 import { createColumnQuestion } from '../questions/fileQuestions';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
+import { checkUnreadCells } from './checkUnreadCells';
 import { inferChoices } from './inferChoices';
 import { joinWordPair } from './joinWordPair';
 import type { Table } from './parseTable';
 import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
+import { readLimit } from './readRange';
 import { readScaling } from './readScaling';
 import { readLabels, readText } from './readText';
-import { readLimit, readWriting } from './readWriting';
+import { readWriting } from './readWriting';
 import { RowReader } from './RowReader';
 import { TableView } from './TableView';
 import { listUnusedColumns } from './unusedColumns';
@@ -33,7 +35,7 @@ function readDisplayFields(row: RowReader): Record<string, unknown> {
     alarmHigh: readLimit(row, row.getCell('alarmHigh'), ''),
     sentinelLabels: readLabels(row, 'sentinelLabels') ?? {},
     bitLabels: readLabels(row, 'bitLabels') ?? {},
-    decimalCount: decimalCount ? Number(decimalCount) : null,
+    ...(decimalCount && { decimalCount: Number(decimalCount) }),
     displayFormat: row.getCell('displayFormat').toLowerCase() || undefined,
     role: row.getCell('role') || null,
     isStarred: YES_PATTERN.test(row.getCell('isStarred').toLowerCase()),
@@ -84,7 +86,7 @@ function convertCells(
     return { reason: `The slave ID ${quoteCell(slaveIdCell)} is not valid` };
   }
   const value = { ...location, ...format, ...readScaling(row, location, format) };
-  return validateRegister({
+  const result = validateRegister({
     id: getRowId(row.view.rows[row.index].line),
     label: row.view.labels[row.index],
     slaveId: slaveId === commonSlaveId ? null : slaveId,
@@ -93,6 +95,10 @@ function convertCells(
     ...readWriting(row, value),
     ...readDisplayFields(row),
   });
+  if (!isProblem(result) && !row.view.isSharedCsv) {
+    checkUnreadCells(row, result.register);
+  }
+  return { ...result, arrayAddressCount: format.arrayAddressCount };
 }
 
 function describeOpenChoice({ name, cell }: ChoiceDependency): RowProblem {

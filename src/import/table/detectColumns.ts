@@ -1,6 +1,6 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
-import { parseTableName } from '../cells/tableCell';
+import { parseTableName, parseTableTitle } from '../cells/tableCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
@@ -127,6 +127,14 @@ function assignByKeywords(assignment: ColumnAssignment): void {
     column.headerMatch?.field === 'dataType'
       ? column.values.length > 0 && column.values.every(parseTableName)
       : isTableNameColumn(column),
+  );
+  assignment.assignColumn(
+    'fc',
+    assignment.getNamedColumns('fc').length > 0
+      ? undefined
+      : assignment
+          .getNamedColumns('group')
+          .find((column) => matchesMajority(column, parseTableTitle)),
   );
   assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
   assignField('access', isAccessColumn);

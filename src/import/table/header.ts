@@ -1,8 +1,12 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
 import { MAX_COLUMN_COUNT } from '../limits';
+import { memoize } from '../memoize';
 import { matchHeader } from './columnNames';
 import type { TextRow } from './splitRows';
+
+/** For each cell of a row below a later header: that header's cell, and the table's column for it. */
+export type RowLayout = { headerCell: string; columnIndex: number }[];
 
 /** How many rows are searched for the header and the delimiter. */
 export const LEADING_ROW_COUNT = 60;
@@ -32,12 +36,25 @@ export function findBestIndex(scores: number[]): number {
   return bestScore === 0 ? -1 : scores.indexOf(bestScore);
 }
 
+/** True if most cells of row name a field or, in any language, are cells of header. */
+export function resemblesHeader(row: TextRow, header: string[]): boolean {
+  const cells = new Set(row.cells);
+  const sharedCount = header.filter((cell) => cell !== '' && cells.has(cell)).length;
+  const minCount = Math.max(1, countFilledCells(row) / 2);
+  return !hasAddress(row) && (sharedCount > minCount || countHeaderFields(row) > minCount);
+}
+
 /** Returns the row that names the most fields. In an unknown language, it is the full row of text directly above the data. */
 export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
   const rows = textRows.slice(0, LEADING_ROW_COUNT);
   const namedIndex = findBestIndex(rows.map(countHeaderFields));
   if (namedIndex >= 0) {
-    return rows[namedIndex];
+    // An earlier section may have a header with fewer columns.
+    const isEarlierHeader = (row: TextRow, index: number): boolean =>
+      hasAddress(rows[index + 1]) &&
+      resemblesHeader(row, rows[namedIndex].cells) &&
+      row.cells.some((cell) => matchHeader(cell)?.field === 'address');
+    return rows.slice(0, namedIndex).find(isEarlierHeader) ?? rows[namedIndex];
   }
   const dataIndex = rows.findIndex(hasAddress);
   return rows
@@ -50,11 +67,35 @@ export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
     );
 }
 
-/** True if cells has header's fields in the same columns. It may omit the last ones. */
-export function hasSameLayout(cells: string[], header: string[]): boolean {
-  return cells.every(
-    (cell, index) =>
-      cell === header[index] ||
-      matchHeader(cell)?.field === matchHeader(header[index] ?? '')?.field,
-  );
+/**
+ * Finds the column of each cell of a later header: the one with its text, or else a free one of its
+ * field. A cell without either gets a new column, which is appended to header.
+ */
+export function alignHeader(cells: string[], header: string[]): RowLayout {
+  const getField = memoize((cell) => matchHeader(cell)?.field);
+  const freeIndices = new Set([...cells.keys(), ...header.keys()]);
+  return cells.map((headerCell, index) => {
+    const field = getField(headerCell);
+    const indices = freeIndices.has(index) ? [index, ...freeIndices] : [...freeIndices];
+    const mayBeRenamed = (other: number): boolean =>
+      (!header[other] || !cells.includes(header[other])) &&
+      (getField(header[other] ?? '') === field || (other === index && !(field && header[other])));
+    let columnIndex =
+      indices.find((other) => header[other] === headerCell) ?? indices.find(mayBeRenamed);
+    if (columnIndex === undefined) {
+      columnIndex = Math.max(cells.length, header.length);
+      header.push(...Array<string>(columnIndex - header.length).fill(''), headerCell);
+    }
+    freeIndices.delete(columnIndex);
+    return { headerCell, columnIndex };
+  });
+}
+
+/** Moves each cell to its column of the table. */
+export function applyLayout(cells: string[], layout: RowLayout): string[] {
+  const alignedCells: string[] = [];
+  cells.forEach((cell, index) => {
+    alignedCells[layout[index].columnIndex] = cell;
+  });
+  return Array.from(alignedCells, (cell = '') => cell);
 }

@@ -13,27 +13,34 @@ const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;
 const NEUTRAL_SCALE_PATTERN = /^[x×* ]*1([.,]0+)?$|[/÷^]/i;
 const ZERO_BASED_HEADER_PATTERN = /(0|zero)based|base0|pdu/;
 const ONE_BASED_HEADER_PATTERN = /(1|one)based|base1/;
+const HEX_MENTION_PATTERN = /\b(hex|he(x|ks)ade\w+|esadec\w+)\b|\((h|16)\)|16 ?[进進진]|шестн/i;
 const DIVISOR_HEADER_PATTERN = /divis|divide|teiler/;
 const MULTIPLIER_HEADER_PATTERN = /m[ou]ltipl/;
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung/;
 /** The Modicon reference of the first input register. */
 const MIN_REGISTER_REFERENCE = 30_001;
 
-/** True for hex letters, and for four zero-padded digits without a table prefix. */
-function mayBeUnmarkedHex({ digits, isMarkedHex, fc }: AddressCell): boolean {
+/** True for a hex mark, for hex letters, and for four zero-padded digits without a table prefix. */
+function suggestsHex({ digits, isMarkedHex, fc }: AddressCell): boolean {
   const isZeroPadded = fc === undefined && /^0\d{3}$/.test(digits);
-  return !isMarkedHex && (/\D/.test(digits) || isZeroPadded);
+  return isMarkedHex || /\D/.test(digits) || isZeroPadded;
 }
 
 function isReferenceTo(reference: number, address: number): boolean {
   return parseModiconReference(String(reference))?.address === address;
 }
 
-function inferRadix(headerKeyword: string, addresses: AddressCell[]): ImportChoices['radix'] {
+/** Digits are decimal only if nothing in the addresses, their header or a title suggests hex. */
+function inferRadix(view: TableView, addresses: AddressCell[]): ImportChoices['radix'] {
+  const headerKeyword = view.getHeaderKeyword('address');
   if (/hex/.test(headerKeyword) !== /dec/.test(headerKeyword)) {
     return /hex/.test(headerKeyword) ? 'hex' : 'decimal';
   }
-  return addresses.some(mayBeUnmarkedHex) ? undefined : 'decimal';
+  const { titles, header } = view.table;
+  const mentionsHex = HEX_MENTION_PATTERN.test(
+    [...titles, header[view.columns.address ?? -1]].join(),
+  );
+  return mentionsHex || addresses.some(suggestsHex) ? undefined : 'decimal';
 }
 
 /** Of two address columns that differ by 1, or by a Modicon prefix and 1, the lower is 0-based. */
@@ -130,7 +137,7 @@ function inferLimitBasis(view: TableView): ImportChoices['limitBasis'] {
 /** Returns userChoices, completed with the choices that the file determines. */
 export function inferChoices(view: TableView, userChoices: ImportChoices): ImportChoices {
   const addresses = view.rows.map(({ address }) => address).filter((address) => address !== null);
-  const radix = userChoices.radix ?? inferRadix(view.getHeaderKeyword('address'), addresses);
+  const radix = userChoices.radix ?? inferRadix(view, addresses);
   const sizes = inferSizes(view, radix === 'hex');
   return {
     radix,

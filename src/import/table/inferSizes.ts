@@ -1,7 +1,7 @@
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { isUnsizedInteger, type TypeCell } from '../cells/typeCell';
 import type { ImportChoices, ScalarChoices, TypeDefinition } from '../choices';
-import { LENGTHS_PER_REGISTER } from './readFormat';
+import { LENGTHS_PER_REGISTER } from './readLength';
 import { getSampleIndices } from './sampleIndices';
 import type { TableView } from './TableView';
 
@@ -23,7 +23,11 @@ function inferLengthUnit(headerKeyword: string, samples: RowSample[]): ScalarCho
   const ratios = samples.map(({ type, length, addressStep }) => {
     const dataType = type?.dataType ?? 'string';
     const isUnsized = dataType === 'string' || isUnsizedInteger(dataType);
-    return length / (isUnsized ? addressStep : getRegisterCount({ dataType }));
+    return (
+      length /
+      (type?.elementCount ?? 1) /
+      (isUnsized ? addressStep : getRegisterCount({ dataType }))
+    );
   });
   const units = ['registers', 'bytes', 'bits'] as const;
   const counts = units.map(

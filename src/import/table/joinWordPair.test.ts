@@ -50,3 +50,35 @@ it('round-trips separate halves through a shared CSV', () => {
   const { registers } = importRows(BARE_PAIR, { wordPairing: 'separate' });
   expect(importText(formatProfileCsv({ slaveId: 1, registers })).registers).toEqual(registers);
 });
+
+const FINNISH_PAIR = '4,Energia ylempi,u16,kWh\n5,Energia alempi,u16,';
+
+it.each([
+  FINNISH_PAIR,
+  '4,Moc (starsze słowo),u16,W\n5,Moc (młodsze słowo),u16,W',
+  '4,電力(上位),u16,W\n5,電力(下位),u16,W',
+  '4,Energy,u16,kWh\n5,Energy,u16,kWh',
+])('asks whether %j are halves', (rows) => {
+  expect(importRows(rows).skippedRows.map(({ missingChoice }) => missingChoice)).toEqual([
+    'otherWordPairs',
+    'otherWordPairs',
+  ]);
+});
+
+it.each([
+  ['high-first', [{ label: 'Energia', dataType: 'uint32', wordOrder: 'AB_CD', unit: 'kWh' }]],
+  ['low-first', [{ wordOrder: 'CD_AB' }]],
+  ['separate', [{ dataType: 'uint16' }, { dataType: 'uint16' }]],
+])('follows the answer %s for halves in an unknown language', (answer, expected) => {
+  const otherWordPairs = new Map([['ylempi/alempi', answer]]);
+  expect(importRows(FINNISH_PAIR, { otherWordPairs }).registers).toMatchObject(expected);
+});
+
+it.each([
+  '4,Energy T1,u16,kWh\n5,Energy T2,u16,kWh',
+  '4,Energy day,u16,kWh\n5,Energy month,u16,kWh\n6,Energy year,u16,kWh',
+  '4,Energy today,u16,kWh\n5,Energy yesterday,u16,kWh\n6,Total,u32be,kWh',
+  '4,Temperature supply,s16,°C\n5,Temperature return,s16,°C',
+])('does not ask whether %j are halves', (rows) => {
+  expect(importRows(rows).skippedRows).toEqual([]);
+});

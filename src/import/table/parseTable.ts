@@ -1,4 +1,5 @@
 import type { ParseResult } from '../../models/text/parseResult';
+import { isErrorCell } from '../cells/cellText';
 import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
@@ -6,11 +7,13 @@ import type { ColumnSample } from './columnContent';
 import type { Columns } from './columnNames';
 import { detectColumns, sampleColumns } from './detectColumns';
 import {
+  alignHeader,
+  applyLayout,
   countFilledCells,
-  countHeaderFields,
   findHeaderRow,
   hasAddress,
-  hasSameLayout,
+  resemblesHeader,
+  type RowLayout,
 } from './header';
 import type { TextRow } from './splitRows';
 
@@ -38,10 +41,12 @@ export interface TableRow {
   /** Why the cells cannot be trusted, in the user's words. */
   defect?: string;
   isHeader?: boolean;
+  /** Set below a header that differs from the first. cells are already in the table's order. */
+  layout?: RowLayout;
 }
 
 export interface Table extends Omit<Grid, 'textRows'> {
-  /** Empty if the file has none. */
+  /** The first header, and the columns that later ones add. Empty if the file has none. */
   header: string[];
   /** The lines of text above the header. */
   titles: string[];
@@ -68,44 +73,49 @@ function getMaxCellCount({ textRows, delimiter }: Grid, headerRow: TextRow | und
   return Math.max(headerRow.cellCount, counts[Math.floor((counts.length - 1) / 2)]);
 }
 
-function findDefect(
-  row: TextRow,
-  maxCellCount: number,
-  otherHeaderLine: number | null,
-): string | undefined {
+export function isComment(cell: string): boolean {
+  return COMMENT_PATTERN.test(cell) && !isErrorCell(cell);
+}
+
+function findDefect(row: TextRow, maxCellCount: number): string | undefined {
   if (row.lastMalformedLine !== undefined) {
     return `A quote is out of place, so the text up to line ${row.lastMalformedLine} cannot be read`;
   }
-  if (COMMENT_PATTERN.test(row.cells[0])) {
+  if (isComment(row.cells[0])) {
     return 'It is commented out';
   }
-  if (row.cellCount > maxCellCount) {
-    return 'It has more cells than the header, so its values may be in the wrong columns';
-  }
-  return otherHeaderLine === null
-    ? undefined
-    : `Its header, on line ${otherHeaderLine}, differs from the main one. Import this part as a file of its own`;
+  return row.cellCount > maxCellCount
+    ? 'It has more cells than the header, so its values may be in the wrong columns'
+    : undefined;
 }
 
-function collectBodyRows(textRows: TextRow[], header: string[], maxCellCount: number): TableRow[] {
+/** Brings the rows below every header into one order of columns. Appends the new columns to header. */
+function collectBodyRows(
+  textRows: TextRow[],
+  header: string[],
+  columnCount: number,
+  maxCellCount: number,
+): TableRow[] {
   const addressFlags = textRows.map(hasAddress);
-  let otherHeaderLine: number | null = null;
+  let layout: RowLayout | undefined;
+  let headerIndex = -1;
   return textRows.map((row, index) => {
-    const { line, cells } = row;
     const precedesData =
       !addressFlags[index] && (addressFlags[index + 1] || addressFlags[index + 2]);
-    const isHeader =
-      precedesData &&
-      cells.length > 1 &&
-      (cells.every((cell, columnIndex) => cell === header[columnIndex]) ||
-        countHeaderFields(row) > countFilledCells(row) / 2);
-    if (isHeader) {
-      // A second line of the main header, such as a translation, comes before any data.
-      otherHeaderLine = index === 0 || hasSameLayout(cells, header) ? null : line;
+    const isHeader = precedesData && resemblesHeader(row, header);
+    // The second line of a header, such as a translation, has the columns of the first.
+    if (isHeader && index > headerIndex + 1) {
+      const isRepeated = row.cells.every((cell, columnIndex) => cell === header[columnIndex]);
+      const paddedCells = Array.from({ length: columnCount }, (_, other) => row.cells[other] ?? '');
+      layout = isRepeated ? undefined : alignHeader(paddedCells, header);
     }
+    headerIndex = isHeader ? index : headerIndex;
+    const cellLimit = Math.max(maxCellCount, textRows[headerIndex]?.cellCount ?? 0);
     const mayHoldData = addressFlags[index] || row.lastMalformedLine !== undefined;
-    const defect = mayHoldData ? findDefect(row, maxCellCount, otherHeaderLine) : undefined;
-    return { line, cells, isHeader, defect };
+    // A title of one cell stays in its column.
+    const cells = layout && row.cells.length > 1 ? applyLayout(row.cells, layout) : row.cells;
+    const defect = mayHoldData ? findDefect(row, cellLimit) : undefined;
+    return { line: row.line, cells, isHeader, layout, defect };
   });
 }
 
@@ -134,7 +144,7 @@ export function parseTable(grid: Grid): ParseResult<Table> {
   }
   const textRows = allRows.filter(({ cells }) => !cells.every((cell) => RULE_PATTERN.test(cell)));
   const headerRow = findHeaderRow(textRows);
-  const header = headerRow?.cells ?? [];
+  const header = [...(headerRow?.cells ?? [])];
   const bodyIndex = headerRow ? textRows.indexOf(headerRow) + 1 : 0;
   if (textRows.length - bodyIndex > MAX_IMPORT_ROW_COUNT) {
     return { error: ROW_LIMIT_ERROR };
@@ -146,9 +156,14 @@ export function parseTable(grid: Grid): ParseResult<Table> {
     ...leadingRows
       .filter((row) => !isTitle(row))
       .map(({ line, cells }) => ({ line, cells, defect: 'It is above the header' })),
-    ...collectBodyRows(textRows.slice(bodyIndex), header, getMaxCellCount(grid, headerRow)),
+    ...collectBodyRows(
+      textRows.slice(bodyIndex),
+      header,
+      columnCount,
+      getMaxCellCount(grid, headerRow),
+    ),
   ];
-  const samples = sampleColumns(header, rows, columnCount);
+  const samples = sampleColumns(header, rows, Math.max(columnCount, header.length));
   const detectedColumns = detectColumns(samples);
   const blockRow = !headerRow && findBlockRow(rows, detectedColumns);
   if (blockRow) {

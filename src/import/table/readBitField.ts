@@ -5,13 +5,6 @@ import type { RowProblem } from '../importSource';
 import { hasBoolType } from './readTable';
 import type { RowReader } from './RowReader';
 
-/** Returns the adjacent rows that have the same address. */
-export function findRowsAtSameAddress(row: RowReader): RowReader[] {
-  return [-1, 1]
-    .filter((indexOffset) => row.getAddressStep(Math.min(indexOffset, 0)) === 0)
-    .map((indexOffset) => row.getOtherRow(row.index + indexOffset));
-}
-
 /** Returns the bits that the bit column, the address, the type or the label of a shared register names. */
 export function readBitField(row: RowReader): BitRange | RowProblem | null {
   const { view, index } = row;
@@ -29,7 +22,7 @@ export function readBitField(row: RowReader): BitRange | RowProblem | null {
   if (bit !== undefined) {
     return { bitOffset: bit, bitCount: 1 };
   }
-  return !view.hasColumn('bit') && findRowsAtSameAddress(row).length > 0
+  return !view.hasColumn('bit') && row.findAdjacentRows(0).length > 0
     ? findMentionedBits(row.getCell('label'))
     : null;
 }

@@ -20,7 +20,7 @@ describe('types', () => {
     expect(importRow({ Type }, CHOICES).dataType).toBe(dataType);
   });
 
-  it.each(['2', 'byte', 'BCD', 'INT', 'INT[16]', 'constructor'])(
+  it.each(['2', 'byte', 'BCD', 'INT', 'INT[16]', 'int16 без знака', 'constructor'])(
     'never applies the default type to %s',
     (Type) => {
       expect(importRow({ Type }, { dataType: 'uint16' }).missingChoice).toBe('typeDefinitions');
@@ -47,7 +47,7 @@ describe('types', () => {
   );
 
   it('warns about a length that contradicts the type, and quotes the cell', () => {
-    expect(importRow({ Words: '2' }).warning.reason).toBe(
+    expect(importRow({ Words: '2' }, { wordOrder: 'AB_CD' }).warning.reason).toBe(
       '“2” gives it 2 registers, but uint16 takes 1',
     );
   });
@@ -169,4 +169,13 @@ it.each([
   { Type: 'uint32', Notes: 'Low word first' },
 ])('warns about an unsigned value with %j', (cells) => {
   expect(importRow(cells, { wordOrder: 'AB_CD' })).toMatchObject({ warning: { cause: 'sign' } });
+});
+
+it('asks for each unknown name in a word order column', () => {
+  const text = 'Name,Address,Type,Word order\nFlow,0,float,normaal\nSum,2,float,omgekeerd';
+  const namedOrders = new Map([['omgekeerd', 'CD_AB']]);
+  expect(importText(text, { ...CHOICES, wordOrder: 'AB_CD', namedOrders })).toMatchObject({
+    registers: [{ label: 'Sum', wordOrder: 'CD_AB' }],
+    skippedRows: [{ missingChoice: 'namedOrders' }],
+  });
 });

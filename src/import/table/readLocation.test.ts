@@ -121,3 +121,11 @@ describe('access', () => {
     expect(importRow(cells).isWritable).toBe(isWritable);
   });
 });
+
+it.each([
+  ['a title', 'Adressen hexadezimal\nAddress;Name\n10;Flow'],
+  ['the header', 'Address (H);Name\n10;Flow'],
+  ['another address', 'Address;Name\n10;Flow\n0x0F;Mode'],
+])('asks for the radix if %s suggests hex', (_, text) => {
+  expect(importText(text).skippedRows[0].missingChoice).toBe('radix');
+});

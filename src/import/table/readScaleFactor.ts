@@ -1,10 +1,8 @@
 import { quoteCell } from '../cells/cellText';
 import { isProblem } from '../importSource';
 import { readLocation, type RowLocation } from './readLocation';
-import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 
-const NAME_PATTERN = /[^\s()^*,.;:]{3,}/g;
 const ADDRESS_LIKE_SCALE_PATTERN = /^(?!10*$)\d{2,}$/;
 /** SunSpec lists up to this many values above the exponent that they share. */
 const MAX_SHARED_VALUE_COUNT = 8;
@@ -72,36 +70,21 @@ function findUnreferencedRow(row: RowReader): number | undefined {
   return other;
 }
 
-/** In any language, an exponent is an int16 without a unit or scale. */
-function mayBeExponent({ view }: RowReader, index: number): boolean {
-  return (
-    view.parseType(view.getCell(index, 'dataType'))?.dataType === 'int16' &&
-    view.getCell(index, 'unit') + view.getCell(index, 'scale') === ''
-  );
-}
-
-/** Warns if the scale equals the address of a possible exponent, or a remark has its label. */
-export function checkExponentMention(row: RowReader): void {
+/** Warns if the scale equals the address of an int16 without a unit or scale, which may be its exponent. */
+function checkAddressLikeScale(row: RowReader): void {
   const { view } = row;
-  const scaleCell = row.getCell('scale');
-  const words = row.getCell('unit')
-    ? readRemarks(row).flatMap((text) => text.match(NAME_PATTERN) ?? [])
-    : [];
-  const name = [...(ADDRESS_LIKE_SCALE_PATTERN.test(scaleCell) ? [scaleCell] : []), ...words].find(
-    (text) =>
-      view
-        .findRowsByName(text)
-        .slice(0, 1)
-        .some(
-          (index) =>
-            mayBeExponent(row, index) &&
-            [view.labels[index], view.getText(index, 'address')].includes(text),
-        ),
-  );
-  if (name) {
+  const cell = row.getCell('scale');
+  const mayBeExponent = (index: number): boolean =>
+    view.getCell(index, 'address') === cell &&
+    view.parseType(view.getCell(index, 'dataType'))?.dataType === 'int16' &&
+    view.getCell(index, 'unit') + view.getCell(index, 'scale') === '';
+  if (
+    ADDRESS_LIKE_SCALE_PATTERN.test(cell) &&
+    view.findRowsByName(cell).slice(0, 1).some(mayBeExponent)
+  ) {
     row.addWarning(
       'scaleFactor',
-      `${quoteCell(name)} names another row, which may hold its power of ten`,
+      `${quoteCell(cell)} names another row, which may hold its power of ten`,
     );
   }
 }
@@ -120,5 +103,6 @@ export function readScaleFactorAddress(row: RowReader, { fc }: RowLocation): num
   if (addressCell) {
     row.addWarning('scaleFactor', `No row of its table has the address ${quoteCell(addressCell)}`);
   }
+  checkAddressLikeScale(row);
   return null;
 }

@@ -146,7 +146,11 @@ describe('units', () => {
   it.each(['See the note below', '10 minutes after each start', '详见附录中的说明'])(
     'stores the free text %s as the description',
     (Unit) => {
-      expect(importRow({ Unit })).toMatchObject({ scale: 1, unit: '', description: Unit });
+      expect(importRow({ Unit, Scale: '1' })).toMatchObject({
+        scale: 1,
+        unit: '',
+        description: Unit,
+      });
     },
   );
 

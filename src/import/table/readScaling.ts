@@ -10,11 +10,13 @@ import type { UnitCell } from '../cells/unitCell';
 import { checkScaling } from './checkScaling';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
+import { readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
 import { readRemarks } from './readText';
 import type { RowReader } from './RowReader';
 
-export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'>;
+export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'> &
+  Partial<Pick<RegisterDef, 'decimalCount'>>;
 
 /** The units of codes and durations, which have no decimals. */
 const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
@@ -23,11 +25,10 @@ const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
 
 /** In a column that has FIX2, a word such as ENUM or Duration names a format without decimals. */
 function isUnscaledFormatName(row: RowReader, cell: string): boolean {
-  const { table, columns } = row.view;
   return (
     /^[^\d*/×÷]{2,}\d?$/.test(cell) &&
     (COUNT_UNIT_PATTERN.test(row.getCell('unit')) || /^raw$/i.test(cell)) &&
-    table.samples[columns.scale ?? -1]?.values.some((value) => FIXED_POINT_PATTERN.test(value))
+    (row.view.getSample('scale')?.values ?? []).some((value) => FIXED_POINT_PATTERN.test(value))
   );
 }
 
@@ -114,6 +115,22 @@ function findScaleInRemarks(
   return [row.getCell('label'), ...readRemarks(row)].map(findMentionedScale).find(Boolean);
 }
 
+/** A raw range beside a scaled one gives the scaling of a row that states none, and must agree with any other. */
+function applyRanges(row: RowReader, scaling: RowScaling): RowScaling {
+  const rangeScaling = readRangeScaling(row, scaling.unit);
+  const { scale, offset } = rangeScaling ?? scaling;
+  const hasOtherScale =
+    scale !== scaling.scale && (scaling.scale !== 1 || row.getCell('scale') !== '');
+  if (hasOtherScale || (offset !== scaling.offset && scaling.offset !== 0)) {
+    row.addWarning(
+      'scale',
+      `Its two ranges give the scale ${scale} and the offset ${offset} instead`,
+    );
+    return scaling;
+  }
+  return { ...scaling, ...rangeScaling };
+}
+
 export function readScaling(row: RowReader, location: RowLocation, format: RowFormat): RowScaling {
   const { isSharedCsv } = row.view;
   const isNumeric = isNumericRegister(format);
@@ -135,7 +152,12 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
     typeScale === 1
       ? statedScale
       : scaleDecimal(statedScale, { scale: typeScale, offset: 0 }).toNumber();
-  const scaling = { scale, offset: readOffset(row, scale), unit, scaleFactorAddress };
+  const scaling = applyRanges(row, {
+    scale,
+    offset: readOffset(row, scale),
+    unit,
+    scaleFactorAddress,
+  });
   if (isSharedCsv || scaleFactorAddress !== null) {
     return scaling;
   }

@@ -10,7 +10,7 @@ it.each([{ Access: 'R/W' }, { Notes: 'Read with FC03' }, { Notes: 'Coil' }, { FC
 it.each(['Heating coil', 'FC03 or FC04'])(
   'accepts an input register with the remark %s',
   (Notes) => {
-    expect(importRow({ Notes }, { fc: 4 }).fc).toBe(4);
+    expect(importRow({ Notes, Scale: '1' }, { fc: 4 }).fc).toBe(4);
   },
 );
 
@@ -29,3 +29,14 @@ it.each([
     ]);
   },
 );
+
+it.each([[{ Table: 'Input (1x)' }], [{ Table: 'Input', Type: 'bool' }]])(
+  'asks for the table of %j',
+  (cells) => {
+    expect(importRow(cells).missingChoice).toBe('namedTables');
+  },
+);
+
+it('reads the table from a column of groups that are table names', () => {
+  expect(importRow({ Category: 'Input registers' }).fc).toBe(4);
+});

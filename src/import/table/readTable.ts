@@ -37,7 +37,10 @@ export function readStatedTable(row: RowReader): ReadFunctionCode | undefined {
   }
   const namedFc = row.view.parseTableName(cell);
   if (namedFc) {
-    return namedFc;
+    // Beside a bool, "Input" alone may as well mean a discrete input.
+    return /^input$/i.test(cell) && hasBoolType(row)
+      ? row.requireChoiceForCell('namedTables', cell)
+      : namedFc;
   }
   const codes = readFunctionCodes(row);
   return (
@@ -91,7 +94,7 @@ function checkSectionTable(row: RowReader, fc: ReadFunctionCode): void {
   const cell =
     isReadOnlyTable && isWritableCell(access, row.view.getHeaderKeyword('access'))
       ? access
-      : readRemarks(row).find((remark) => {
+      : [row.getCell('group'), ...readRemarks(row)].find((remark) => {
           const codes = listCitedTables(remark);
           return codes.length > 0 && !codes.includes(fc);
         });

@@ -7,8 +7,8 @@ import type { Field } from './columnNames';
 import type { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
-/** A decimal number, or one in hex, as in a second address column. FC03 is a function code. */
-const NUMBER_PATTERN = /^([-+]?[\d.,]+|(?!FC0)[\dA-F]{2,4}H?)$/i;
+/** A decimal or hex number. */
+const NUMBER_PATTERN = /^([-+]?[\d.,]+|(0x|\d)[\dA-F]+H?)$/i;
 const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
@@ -26,11 +26,16 @@ export function readRemarks(row: RowReader): string[] {
   const fieldCells = (['description', 'range', 'valueLabels'] as const).map((field) =>
     row.getText(field),
   );
-  const { table, remarkIndices } = row.view;
+  const { table, remarkIndices, notes, rows } = row.view;
   const unusedCells = readUnusedCells(row).map((cell, index) =>
     CHECK_MARK_PATTERN.test(cell) ? (table.header[remarkIndices[index]] ?? '') : cell,
   );
-  return [...fieldCells, readUnitRemark(row), ...unusedCells]
+  return [
+    ...fieldCells,
+    readUnitRemark(row),
+    ...unusedCells,
+    ...(notes.rowRemarks.get(rows[row.index]) ?? []),
+  ]
     .filter((cell) => cell !== '' && !NUMBER_PATTERN.test(cell))
     .map((cell) => cell.slice(0, MAX_REMARK_LENGTH));
 }

@@ -39,3 +39,9 @@ it('warns about a range that it cannot enforce', () => {
     warning: { cause: 'limits' },
   });
 });
+
+it('reads an unknown access as read-only, as a choice that the user can change', () => {
+  const namedAccess = new Map([['rwc', 'writable']]);
+  expect(importRow({ Access: 'RWC' }).isWritable).toBe(false);
+  expect(importRow({ Access: 'RWC' }, { namedAccess }).isWritable).toBe(true);
+});

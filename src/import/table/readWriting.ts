@@ -6,10 +6,11 @@ import {
   type RegisterDef,
 } from '../../models/schema/register';
 import { scaleDecimal } from '../../models/values/registerValue';
-import { isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
+import { isAccessCell, isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { splitRangeCell } from '../cells/numberCell';
 import type { RowFormat } from './readFormat';
+import { readLimit, readRangeCells } from './readRange';
 import type { RowScaling } from './readScaling';
 import { readWriteCodes } from './readTable';
 import { readLabels } from './readText';
@@ -20,19 +21,6 @@ type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 
 /** A number with any other text, as in "≤60", but not a list of codes such as "0/1/2". */
 const BOUND_PATTERN = /^(?![\d ,;/、]+$).*\d/;
-
-/** cell may end in the row's unit. */
-export function readLimit(row: RowReader, cell: string, unit: string): number | null {
-  if (cell === '') {
-    return null;
-  }
-  const hasUnit = /\D$/.test(unit) && cell.endsWith(unit);
-  const { value = null, error } = row.parseNumber(hasUnit ? cell.slice(0, -unit.length) : cell);
-  if (error) {
-    row.addWarning('limits', `The limit ${error}, so it is not enforced`);
-  }
-  return value;
-}
 
 /** An integer's limit with decimals can only be scaled. Any other limit of a scaled row could also be raw. */
 function hasRawLimits(row: RowReader, value: RowValue, limits: (number | null)[]): boolean {
@@ -47,15 +35,24 @@ function hasRawLimits(row: RowReader, value: RowValue, limits: (number | null)[]
   );
 }
 
+/** Returns the ends of a range that is all of another cell. One in a foreign unit, such as 4-20 mA, is no limit. */
+function findRangeInRemarks(row: RowReader, unit: string): string[] {
+  const remark = row.getCell('description');
+  const isInRowUnit = /\d$/.test(remark) || (unit !== '' && remark.replace(/^.*\d ?/, '') === unit);
+  return splitRangeCell(row.getCell('valueLabels') || (isInRowUnit ? remark : ''));
+}
+
 function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
-  const rangeCell = row.view.isSharedCsv ? '' : row.getCell('range') || row.getCell('valueLabels');
-  const range = splitRangeCell(rangeCell);
-  const cells = [row.getCell('minValue') || range[0], row.getCell('maxValue') || range[1]];
-  const [minValue, maxValue] = cells.map((cell = '') => readLimit(row, cell, value.unit));
+  const rangeCell = row.getCell('range') || row.getCell('rawRange');
+  const rawCells = readRangeCells(row, 'raw');
+  const remarkCells = row.view.isSharedCsv ? [] : findRangeInRemarks(row, value.unit);
+  const cells =
+    [readRangeCells(row, 'stated'), rawCells, remarkCells].find((ends) => ends.some(Boolean)) ?? [];
+  const [minValue = null, maxValue = null] = cells.map((cell) => readLimit(row, cell, value.unit));
   if (row.view.isSharedCsv) {
     return { minValue, maxValue };
   }
-  if (maxValue === null && BOUND_PATTERN.test(row.getCell('range')) && !readLabels(row, 'range')) {
+  if (maxValue === null && BOUND_PATTERN.test(rangeCell) && !readLabels(row, 'range')) {
     row.addWarning(
       'limits',
       `The range ${quoteCell(rangeCell)} is not understood, so it is not enforced`,
@@ -68,7 +65,10 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
     }
     return {};
   }
-  if (!hasRawLimits(row, value, [minValue, maxValue])) {
+  const isRaw = rawCells.some(Boolean)
+    ? cells === rawCells
+    : hasRawLimits(row, value, [minValue, maxValue]);
+  if (!isRaw) {
     return { minValue, maxValue };
   }
   if (value.scaleFactorAddress !== null) {
@@ -83,6 +83,15 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
     : { minValue: second, maxValue: first };
 }
 
+/** An access cell that is not understood is read-only until the user says otherwise. */
+function allowsWriting(row: RowReader, access: string): boolean {
+  return (
+    isWritableCell(access, row.view.getHeaderKeyword('access')) ||
+    (!isAccessCell(access) &&
+      row.requireChoiceForCell('namedAccess', access, { defaultValue: 'read-only' }) === 'writable')
+  );
+}
+
 /** A row is writable only if it says so. */
 export function readWriting(row: RowReader, value: RowValue): Record<string, unknown> {
   const access = row.getCell('access');
@@ -92,8 +101,7 @@ export function readWriting(row: RowReader, value: RowValue): Record<string, unk
     (isWriteOnlyCell(access) ? 'never' : 'cycle')) as ReadMode;
   const fields = { ...value, bitOffset: value.bitOffset ?? null, readMode };
   const isWritable =
-    supportsWriting(fields) &&
-    (access ? isWritableCell(access, row.view.getHeaderKeyword('access')) : writeCodes.length > 0);
+    supportsWriting(fields) && (access ? allowsWriting(row, access) : writeCodes.length > 0);
   const hasLimits = row.view.isSharedCsv || (isWritable && isNumericRegister(value));
   // Vendors repeat "03/06" on rows that FC06 cannot write.
   const usableCodes = writeCodes.filter((code) => code !== 6 || getRegisterCount(value) === 1);

@@ -30,7 +30,7 @@ it.each([
 
 it('does not end a section at a remark that continues on the next line', () => {
   const rows = 'Holding registers\n0;Mode;u16;Set it\n;;;while stopped\n1;Speed;u16';
-  expect(importRows(rows).registers).toHaveLength(2);
+  expect(importRows(rows).registers.at(-1)).toMatchObject({ label: 'Speed', fc: 3 });
 });
 
 it('ends a section where the addresses start again', () => {
@@ -104,5 +104,23 @@ it('asks about a bool below a title that looks like a register', () => {
   expect(importText(text).skippedRows.at(-1)).toMatchObject({
     label: 'Run',
     missingChoice: 'boolTables',
+  });
+});
+
+it.each(['100;Mittaukset', '100-199;Mittaukset', '99;Input registers', '3000;Mittaukset'])(
+  'ends a section at the heading %s, which has an address',
+  (heading) => {
+    const { skippedRows } = importRows(`Holding registers\n0;Mode;u16\n${heading} A\n100;Flow;u16`);
+    expect(skippedRows).toMatchObject([
+      { reason: 'It is read as a heading' },
+      { missingChoice: 'sectionTables' },
+    ]);
+  },
+);
+
+it('skips a row whose address is a spreadsheet error, without ending the section', () => {
+  expect(importRows('Holding registers\n#REF!;Mode;u16\n1;Flow;u16')).toMatchObject({
+    registers: [{ fc: 3 }],
+    skippedRows: [{ reason: 'The address “#REF!” is not understood' }],
   });
 });

@@ -1,11 +1,12 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { parseAddressCell, type AddressCell } from '../cells/addressCell';
 import { shortenCell } from '../cells/cellText';
+import { findMentionedBits } from '../cells/remarkCell';
 import { findMentionedTable, parseTableName, parseTableTitle } from '../cells/tableCell';
 import { isTypeName, parseTypeCell } from '../cells/typeCell';
 import { FIELDS, type Columns, type Field } from './columnNames';
 import { hasAddress } from './header';
-import { COMMENT_PATTERN, type Table, type TableRow } from './parseTable';
+import { COMMENT_PATTERN, isComment, type Table, type TableRow } from './parseTable';
 
 /** A run of rows that are in one table, unless a row states its own. */
 export interface Section {
@@ -32,6 +33,7 @@ export interface SectionRow extends TableRow {
 
 const MAX_TITLE_CELL_COUNT = 3;
 const REMARK_FIELDS: Field[] = ['description', 'valueLabels', 'range', 'unit'];
+const VALUE_FIELDS: Field[] = ['dataType', 'unit', 'scale', 'access', 'bit'];
 /** An entry of a list that continues the row above, such as "Bit 3" or "1 = On". */
 const LIST_ENTRY_PATTERN = /^(bit ?\d|\w{0,2}\d+ ?=)/i;
 /** A mistyped address such as "1O5", or the numbering of a title, as in "2.Coils" and "FC01: Outputs". */
@@ -61,7 +63,7 @@ function readTitle(cells: string[], previousCells: string[], columns: Columns): 
     texts.join(' ').replace(COMMENT_PATTERN, '').replace(/\s+/g, ' ').trim(),
   );
   const isShort = texts.length <= MAX_TITLE_CELL_COUNT;
-  if (COMMENT_PATTERN.test(texts[0]) || (isShort && parseTableTitle(text))) {
+  if (isComment(texts[0]) || (isShort && parseTableTitle(text))) {
     return { text, mayBeRegister: false };
   }
   const isNumbered = texts.some((cell) => NUMBERED_TEXT_PATTERN.test(cell));
@@ -71,6 +73,32 @@ function readTitle(cells: string[], previousCells: string[], columns: Columns): 
     (isNumbered && cells.findIndex(Boolean) > Number(columns.address)) ||
     isContinuation(cells, previousCells, columns);
   return isData ? null : { text, mayBeRegister: isNumbered || !isShort };
+}
+
+/**
+ * Returns null unless a row with an address can be a title: it describes no value, and it has the
+ * address of the next row or, above a row with a type, a round address or a table's name.
+ */
+function readAddressedTitle(
+  row: TableRow,
+  nextRow: TableRow | undefined,
+  columns: Columns,
+): Title | null {
+  const getCell = ({ cells }: TableRow, field: Field): string => cells[columns[field] ?? -1] ?? '';
+  if (!nextRow || VALUE_FIELDS.some((field) => getCell(row, field))) {
+    return null;
+  }
+  const [firstAddress] = getCell(row, 'address').split(/[-–~ ]/);
+  const sharesAddress =
+    firstAddress === getCell(nextRow, 'address') &&
+    getCell(row, 'slaveId') + getCell(row, 'fc') + getCell(nextRow, 'bit') === '' &&
+    !findMentionedBits(getCell(nextRow, 'label'));
+  const text =
+    (sharesAddress || getCell(nextRow, 'dataType')) &&
+    row.cells.find((cell) => cell !== '' && !parseAddressCell(cell));
+  return text && (sharesAddress || firstAddress.endsWith('000') || findMentionedTable(text))
+    ? { text: shortenCell(text), mayBeRegister: true }
+    : null;
 }
 
 /** The sheet's name, the titles above the header and the address header describe the first section. */
@@ -135,7 +163,7 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
   let addressHeader = table.header[addressIndex] ?? '';
   let section = createFirstSection(table, addressHeader);
   table.rows.forEach((row, index) => {
-    const { line, cells, defect } = row;
+    const { line, cells } = row;
     const addressText = cells[addressIndex] ?? '';
     if (row.isHeader) {
       if (addressText !== addressHeader && (section.rowsByAddress.size > 0 || !section.statedFc)) {
@@ -145,9 +173,12 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
       addressHeader = addressText;
       return;
     }
-    const address = defect ? null : parseAddressCell(addressText);
-    const mayBeTitle = !address && !defect && addressIndex >= 0;
-    const title = mayBeTitle ? readTitle(cells, rows.at(-1)?.cells ?? [], columns) : null;
+    const addressCell = parseAddressCell(addressText);
+    const title = addressCell
+      ? readAddressedTitle(row, table.rows[index + 1], columns)
+      : !row.defect && addressIndex >= 0 && readTitle(cells, rows.at(-1)?.cells ?? [], columns);
+    const defect = addressCell && title ? 'It is read as a heading' : row.defect;
+    const address = defect ? null : addressCell;
     if (title) {
       section = createNextSection(section, line, title.text);
       if (!title.mayBeRegister) {
@@ -170,7 +201,7 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     }
     section.hasIncompleteRow ||= !address || !cells[columns.dataType ?? -1];
     section.name ||= section.group || cells[columns.label ?? -1] || addressText;
-    rows.push({ line, cells, defect, address, section, isDuplicate: isRepeated && !startsAgain });
+    rows.push({ ...row, defect, address, section, isDuplicate: isRepeated && !startsAgain });
   });
   return rows;
 }

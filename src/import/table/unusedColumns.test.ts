@@ -43,6 +43,6 @@ it.each([
 it('asks about a column in any language that distinguishes equal addresses', () => {
   const text = 'Address;Name;Alue\n0;Speed;Pito\n1;Ramp;Pito\n0;Run;Kela';
   expect(importText(text).converter.fileQuestions).toMatchObject([
-    { answers: [{ label: 'Table' }, { label: 'Not needed' }] },
+    { answers: [{ label: 'Table' }, { label: 'Access' }, { label: 'Not needed' }] },
   ]);
 });

@@ -21,11 +21,6 @@ export function extractSlave(profile: Profile, slaveId: number): Profile {
   return { ...profile, slaveId, registers };
 }
 
-/** Returns the register count that applyLocation gives for slaveCount slaves. */
-export function countCopiedRegisters(registers: RegisterDef[], slaveCount: number): number {
-  return registers.reduce((count, { slaveId }) => count + (slaveId === null ? slaveCount : 1), 0);
-}
-
 function copyRegisters(registers: RegisterDef[], slaveIds: number[]): RegisterDef[] {
   const commonRegisters = registers.filter(({ slaveId }) => slaveId === null);
   const copies = slaveIds.flatMap((slaveId) =>

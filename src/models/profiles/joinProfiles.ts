@@ -10,11 +10,11 @@ function joinNotes(target: Profile, device: Profile): string {
 
 /** Returns target with the registers and the note of device, and the stricter of each read option. */
 export function joinProfiles(target: Profile, device: Profile): Profile {
-  const addedRegisters = device.registers.map((register) => ({
-    ...register,
-    id: createId(),
-    slaveId: getSlaveId(device, register),
-  }));
+  const addedRegisters = device.registers.map((register) => {
+    const slaveId = getSlaveId(device, register);
+    // More registers of target's own device must follow a later change of its slave ID.
+    return { ...register, id: createId(), slaveId: slaveId === target.slaveId ? null : slaveId };
+  });
   return {
     ...target,
     registers: [...target.registers, ...addedRegisters],

@@ -1,5 +1,5 @@
 import type { ImportChoices } from '../../../src/import/choices';
-import { convertAllRows } from '../../../src/import/importSource';
+import { convertAllRows, listRowRegisters } from '../../../src/import/importSource';
 import { parseImportFile } from '../../../src/import/parseImportFile';
 import { classifyRows } from '../../../src/import/review';
 
@@ -18,7 +18,7 @@ export function importText(
   return {
     profile: source.profile,
     converter,
-    registers: registerRows.map(({ register }) => register),
+    registers: registerRows.flatMap(listRowRegisters),
     warningRows,
     skippedRows,
   };

@@ -1,7 +1,7 @@
 import { importText } from '../../../test/helpers/services/import';
 
 const HEADER = 'Address;Name;Type;Notes';
-const [FLOW, SPEED] = ['0;Flow;u16;At the pump', '1;Speed;u16;'];
+const [FLOW, SPEED] = ['0;Flow;u16;0-50', '1;Speed;u16;'];
 
 function listWarningLabels(lines) {
   return importText(lines.join('\n'), { fc: 3 }).warningRows.map(({ label }) => label);
@@ -30,4 +30,13 @@ it.each([
 
 it('does not warn about a row that states its own scale', () => {
   expect(listWarningLabels(['Values x10', 'Address;Name;Type;Scale', '0;Mode;u16;1'])).toEqual([]);
+});
+
+it.each([
+  ['a wrapped line', [HEADER, FLOW, ';;;jaa sadalla', SPEED]],
+  ['a footnote', [HEADER, '0;Flow;u16;*', SPEED, '* jaa sadalla']],
+])('treats %s as a remark of its row', (_, lines) => {
+  expect(importText(lines.join('\n'), { fc: 3 }).warningRows).toMatchObject([
+    { label: 'Flow', warning: { reason: expect.stringContaining('jaa sadalla') } },
+  ]);
 });

@@ -1,0 +1,77 @@
+import { getRegisterCount, isUnsignedType } from '../../modbus/values/dataTypes';
+import { quoteCell } from '../cells/cellText';
+import { isUnsizedInteger } from '../cells/typeCell';
+import { readBitField } from './readBitField';
+import type { RowFormat } from './readFormat';
+import { readRemarks } from './readText';
+import type { RowReader } from './RowReader';
+
+/** The fields that may start with the lowest value, the raw ones first. */
+const MINIMUM_FIELDS = ['rawMinValue', 'rawRange', 'minValue', 'range', 'valueLabels'] as const;
+const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
+const SIGNED_PATTERN = /^(s|signed|y|yes|j|ja|true|x|1)$/i;
+const UNSIGNED_PATTERN = /^(u|unsigned|n|no|nein|false|0)?$/i;
+/** The words with which a remark names an encoding, and the "type wordOrder" texts that they contradict. */
+const ENCODING_CONFLICTS = [
+  { mention: /^(bit ?\d+|(high|low) ?byte)$/i, formats: /^(bool|u?int16)/ },
+  { mention: /\bbcd/i, formats: /^u?int/ },
+  { mention: /\bsign(ed)?\b|[ck]omplement\b|有符号|补码/i, formats: /^uint/ },
+  { mention: /\b(low word|lsw) first|\bswapped|\bcd.?ab\b/i, formats: /(32|48|64) AB_CD/ },
+  { mention: /\b(high word|msw) first|\bab.?cd\b/i, formats: /(32|48|64) CD_AB/ },
+];
+
+/** Returns the cell that shows that the raw value can be negative. */
+export function findSignedCell(row: RowReader): string | undefined {
+  const minimum = MINIMUM_FIELDS.map((field) => row.getCell(field)).find(Boolean) ?? '';
+  // A negative offset or scale gives an unsigned value a negative minimum.
+  const hasNegativeRawValues =
+    NEGATIVE_PATTERN.test(minimum) &&
+    !NEGATIVE_PATTERN.test(row.getCell('offset')) &&
+    !NEGATIVE_PATTERN.test(row.getCell('scale'));
+  if (hasNegativeRawValues) {
+    return minimum;
+  }
+  return SIGNED_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
+}
+
+/** Warns about a cell that contradicts the row's format, and a sign cell that is not understood. */
+export function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
+  const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
+  const cell =
+    (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell)) ||
+    readRemarks(row).find((remark) =>
+      ENCODING_CONFLICTS.some(
+        ({ mention, formats }) => formats.test(`${dataType} ${wordOrder}`) && mention.test(remark),
+      ),
+    );
+  if (cell && bitOffset === undefined) {
+    row.addWarning('sign', `It is read as ${dataType}, but the row says ${quoteCell(cell)}`);
+  }
+}
+
+/** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
+export function checkOverlap(row: RowReader, format: RowFormat): void {
+  const registerCount = format.arrayAddressCount ?? getRegisterCount(format);
+  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'))?.dataType;
+  const previousCount =
+    previousType && !isUnsizedInteger(previousType)
+      ? getRegisterCount({ dataType: previousType })
+      : 1;
+  const [previousStep, nextStep] = [row.getAddressStep(-1), row.getAddressStep()];
+  if (nextStep > 0 && nextStep < registerCount) {
+    const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
+    row.addWarning(
+      'overlap',
+      `As ${format.dataType} it takes ${registerCount} registers, but the next row is at ${nextAddress}`,
+    );
+  } else if (previousStep > 0 && previousStep < previousCount) {
+    row.addWarning('overlap', `It starts inside the ${previousType} of the row above`);
+  } else if (
+    format.bitOffset === undefined &&
+    (previousStep === 0 || nextStep === 0) &&
+    row.findAdjacentRows(0).some((other) => format.dataType === 'bool' || !readBitField(other))
+  ) {
+    const address = quoteCell(row.getCell('address'));
+    row.addWarning('overlap', `It shares ${address} with another row, but names no bits`);
+  }
+}

@@ -1,0 +1,44 @@
+import { importRow } from '../../../test/helpers/services/import';
+
+it.each([
+  [{ Notes: 'jaa sadalla' }],
+  [{ Unit: '°C', Description: 'in halve graden' }],
+  [{ Unit: 'w połówkach stopnia Celsjusza' }],
+  [{ 備考: '小数点以下1桁' }],
+  [{ Format: 'DEC2' }],
+])('warns about the remark in %j if the file states no scale', (cells) => {
+  expect(importRow(cells).warning.cause).toBe('remark');
+});
+
+it.each([
+  ['a scale column', { Scale: '1', Notes: 'pumpulla' }],
+  ['a scale in the unit', { Unit: '0.1 V', Notes: 'pumpulla' }],
+  ['a float', { Type: 'floatbe', Unit: 'V', Notes: 'pumpulla' }],
+  ['value labels', { Values: '0=Seis; 1=Käy', Notes: 'pumpulla' }],
+  ['a range as the remark', { Unit: '°C', Notes: '0~90 °C' }],
+  ['a description without a unit', { Description: 'Operating mode' }],
+])('does not warn about a remark with %s', (_, cells) => {
+  expect(importRow(cells)).toMatchObject({ address: 100 });
+});
+
+it.each([
+  [{ Scale: '#REF!' }, '#REF!'],
+  [{ Unit: '#BEZUG!' }, '#BEZUG!'],
+  [{ Access: 'RW', Range: '#N/A' }, '#N/A'],
+])('warns once about the spreadsheet error in %j', (cells, errorCell) => {
+  expect(importRow(cells).warnings).toMatchObject([{ reason: expect.stringContaining(errorCell) }]);
+});
+
+it.each(['max. 60 s', 'Einstellbereich: 5...60', 'range (5-60)'])(
+  'warns about the limit in the remark %s',
+  (Notes) => {
+    expect(importRow({ Access: 'RW', Scale: '1', Unit: 's', Notes }).warning.cause).toBe('limits');
+  },
+);
+
+it.each(['Output 0-10 V', 'Between L1-2', 'Uses bits 0-3'])(
+  'finds no limit in the remark %s',
+  (Notes) => {
+    expect(importRow({ Access: 'RW', Scale: '1', Unit: 's', Notes }).isWritable).toBe(true);
+  },
+);

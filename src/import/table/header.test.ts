@@ -1,0 +1,39 @@
+import { importText } from '../../../test/helpers/services/import';
+
+function importLines(...lines) {
+  return importText(lines.join('\n'), { fc: 3, scaleMode: 'multiply' });
+}
+
+const FIRST_SECTION = 'Address;Name;Type;Scale\n0;Flow;u16;0.1';
+
+it('reads a section whose columns are in another order', () => {
+  const { registers } = importLines(FIRST_SECTION, 'Name;Scale;Type;Address', 'Power;10;s16;7');
+  expect(registers[1]).toMatchObject({ label: 'Power', address: 7, dataType: 'int16', scale: 10 });
+});
+
+it('recognises a reordered header in an unknown language', () => {
+  const { registers } = importLines(
+    'Adres;Naam;Soort;Schaal\n0;Debiet;u16;0.1',
+    'Schaal;Naam;Soort;Adres',
+    '10;Vermogen;s16;7',
+  );
+  expect(registers[1]).toMatchObject({ address: 7, scale: 10 });
+});
+
+it('reads a column that only a later section has', () => {
+  const { registers } = importLines(
+    'Address;Name;Type\n0;Mode;u16',
+    'Address;Name;Unit;Type',
+    '1;Power;kW;s16',
+  );
+  expect(registers).toMatchObject([{ label: 'Mode' }, { dataType: 'int16', unit: 'kW' }]);
+});
+
+it.each([
+  ['Address;Name;Type;Divisor', 'Its column “Divisor” is read as “Scale”'],
+  ['Address (hex);Name;Type;Scale', 'Its column “Address (hex)” is read as “Address”'],
+])('warns about the rows below %s', (header, reason) => {
+  expect(importLines(FIRST_SECTION, header, '10;Power;s16;10').warningRows).toMatchObject([
+    { warning: { reason } },
+  ]);
+});
