@@ -8,7 +8,7 @@ import {
   scoreProfilesAndTemplates,
   selectSuggestions,
   type ScoredChoice,
-} from '../devices/trafficFit';
+} from '../devices/trafficScore';
 import type { ObservedRange } from '../models/discovery/busTraffic';
 import { yieldToEventLoop } from '../services/timers';
 import { useDeviceLibrary } from './useDeviceLibrary';

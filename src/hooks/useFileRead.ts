@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import type { ReadControl } from '../services/recording/RowReader';
+import type { ReadControl } from '../services/recording/RecordingRowReader';
 import { Store } from '../services/Store';
 import { useStore } from './useStore';
 

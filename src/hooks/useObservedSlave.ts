@@ -4,7 +4,7 @@ import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
-import { selectDevice } from '../devices/trafficFit';
+import { extractSlaveOrFirst } from '../devices/trafficScore';
 import type { ObservedRange } from '../models/discovery/busTraffic';
 import { applyLocation } from '../models/profiles/busLocation';
 import { findOverlappingRegisters } from '../models/profiles/registerOverlap';
@@ -49,7 +49,7 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
     }
     const state = connection.getState();
     const copy = applyLocation(
-      { ...selectDevice(source, slaveId), framing: state.framing },
+      { ...extractSlaveOrFirst(source, slaveId), framing: state.framing },
       getSlaveLocation(state, slaveId),
     );
     if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {

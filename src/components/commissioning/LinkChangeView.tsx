@@ -56,8 +56,8 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     });
   }
 
-  function checkAgain(change: LinkChange): void {
-    recordingGuard.confirmEnd(() => void linkChanger.checkAgain(profile, change));
+  function recheckChange(change: LinkChange): void {
+    recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change));
   }
 
   async function openNextDevice(previous: LinkChange): Promise<void> {
@@ -128,7 +128,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
               change={change}
               onCheck={
                 !isRunning && !disabled && change.profileId === profile.id
-                  ? () => checkAgain(change)
+                  ? () => recheckChange(change)
                   : undefined
               }
             />

@@ -75,7 +75,8 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
     actions.push({
       label: 'Check again',
       disabled: !canSend,
-      onPress: () => recordingGuard.confirmEnd(() => void linkChanger.checkAgain(profile, change)),
+      onPress: () =>
+        recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change)),
     });
   }
   const failure = outcome?.changeId === change.id ? outcome.failure : null;

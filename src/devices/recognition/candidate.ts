@@ -12,7 +12,7 @@ const PREVIEW_REGISTER_COUNT = 3;
 const PREVIEW_UNITS = ['V', 'A', 'Hz', 'W', 'kW', '°C', '%'];
 
 /** A profile that fits the device, and why. */
-export type Match = {
+export type DeviceMatch = {
   /** A library map can have more registers than a saved profile may. */
   profile: Profile;
   /** False if another device could give the same responses by chance. */
@@ -29,10 +29,10 @@ export interface CandidateValue {
   sample: RegisterSample;
 }
 
-export type Candidate = Match & { previewValues: CandidateValue[] };
+export type Candidate = DeviceMatch & { previewValues: CandidateValue[] };
 
 /** True if another map of the maker gives the device's code to a different model. */
-function hasAmbiguousModel(match: Match, matches: Match[]): boolean {
+function hasAmbiguousModel(match: DeviceMatch, matches: DeviceMatch[]): boolean {
   return matches.some(
     (other) =>
       match.source === 'library' &&
@@ -52,7 +52,7 @@ export function rankCandidates(matches: Candidate[]): Candidate[] {
     hasAmbiguousModel(match, matches) ? { ...match, isCertain: false } : match,
   );
   const certain = candidates.filter(({ isCertain }) => isCertain);
-  const isSuperseded = (match: Match): boolean =>
+  const isSuperseded = (match: DeviceMatch): boolean =>
     certain.length > 0 && match.source === 'library' && match.model === null;
   return [...certain, ...candidates.filter((match) => !match.isCertain && !isSuperseded(match))];
 }

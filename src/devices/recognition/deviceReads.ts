@@ -12,7 +12,7 @@ export interface DeviceReader {
 
 /** What devices return for an address that they do not use. */
 const FILLER_WORDS = [0x0000, 0x8000, 0xffff];
-/** Far apart, and in no common register block. They are even, since many meters reject odd ones. */
+/** They are far apart and in no common register block. They are even, since many meters reject odd ones. */
 const ARBITRARY_ADDRESSES = [0x3a76, 0x6d52, 0xb7e4];
 /** Noise can be filler for a word or two by chance, but not for this many. */
 const LONG_PROBE_QUANTITY = 14;

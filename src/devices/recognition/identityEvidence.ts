@@ -68,7 +68,7 @@ function getModelsByCode(models: string[], labels: ValueLabels): ValueLabels {
 }
 
 /** False for a numeric register whose codes the map does not give. */
-export function canNameModel({ models }: LibraryMap, register: RegisterDef): boolean {
+export function canIdentifyModel({ models }: LibraryMap, register: RegisterDef): boolean {
   return (
     register.dataType === 'string' ||
     Object.keys(getModelsByCode(models, register.valueLabels)).length > 0

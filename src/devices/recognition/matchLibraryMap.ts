@@ -3,10 +3,10 @@ import { getRawValue } from '../../models/values/registerValue';
 import type { LibraryArchive } from '../library/LibraryArchive';
 import type { LibraryMap } from '../library/libraryIndex';
 import type { MapIdentity } from '../library/mapIdentity';
-import type { Match } from './candidate';
+import type { DeviceMatch } from './candidate';
 import { answersAnyAddress, type DeviceReader } from './deviceReads';
 import {
-  canNameModel,
+  canIdentifyModel,
   compareDeviceIdObjects,
   compareModel,
   compareModelField,
@@ -25,21 +25,21 @@ import type { SelfDescription } from './selfDescription';
 /** A map can leave out registers, but a device with data in most gaps has a long code only by chance. */
 const MAX_LIKELY_FILLED_GAP_RATIO = 0.5;
 
-interface RegisterCheck {
+interface IdentityCheck {
   register: RegisterDef;
   compareWords(words: number[]): Evidence | null;
 }
 
 /** A reference on the model register is left out, so that one value does not count twice. */
-function listRegisterChecks({ map, modelRegister, references }: MapIdentity): RegisterCheck[] {
-  const referenceChecks = references.map(({ register, rawValue }): RegisterCheck => ({
+function listIdentityChecks({ map, modelRegister, references }: MapIdentity): IdentityCheck[] {
+  const referenceChecks = references.map(({ register, rawValue }): IdentityCheck => ({
     register,
     compareWords: (words) => compareReference(getRawValue(register, words), rawValue),
   }));
-  if (modelRegister === null || !canNameModel(map, modelRegister)) {
+  if (modelRegister === null || !canIdentifyModel(map, modelRegister)) {
     return referenceChecks;
   }
-  const modelCheck: RegisterCheck = {
+  const modelCheck: IdentityCheck = {
     register: modelRegister,
     compareWords: (words) =>
       compareModel(map, getRawValue(modelRegister, words), modelRegister.valueLabels),
@@ -53,7 +53,7 @@ async function readRegisterEvidence(
   identity: MapIdentity,
 ): Promise<Evidence[] | null> {
   const allEvidence = [];
-  for (const { register, compareWords } of listRegisterChecks(identity)) {
+  for (const { register, compareWords } of listIdentityChecks(identity)) {
     const range = getRegisterRange(register);
     const words = await reader.readRange(range);
     if (words === null) {
@@ -71,7 +71,7 @@ async function readRegisterEvidence(
 }
 
 /** Puts the maps that the device has named in its FC43 objects first, with or without an identity. */
-export function listIdentitiesToTry(
+export function listCandidateIdentities(
   maps: LibraryMap[],
   identities: MapIdentity[],
   description: SelfDescription,
@@ -101,7 +101,7 @@ export async function matchLibraryMap(
   archive: LibraryArchive,
   identity: MapIdentity,
   description: SelfDescription,
-): Promise<Match | null> {
+): Promise<DeviceMatch | null> {
   const { map } = identity;
   const registerEvidence = await readRegisterEvidence(reader, identity);
   if (registerEvidence === null) {
@@ -116,7 +116,7 @@ export async function matchLibraryMap(
     return null;
   }
   const model = allEvidence.find((evidence) => evidence.model !== null)?.model ?? null;
-  const match: Match = { source: 'library', map, model, profile, isCertain: model !== null };
+  const match: DeviceMatch = { source: 'library', map, model, profile, isCertain: model !== null };
   if (strength < STRENGTH.shortCode) {
     return (await hasExactLayout(reader, profile)) ? { ...match, isCertain: false } : null;
   }

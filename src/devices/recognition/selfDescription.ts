@@ -20,7 +20,7 @@ export interface DeviceProperty {
 /** Shorter runs of printable characters are common in binary data. */
 const PRINTABLE_RUN_PATTERN = /[ -~]{4,}/g;
 
-export function listProperties({ objects, serverId }: SelfDescription): DeviceProperty[] {
+export function listDeviceProperties({ objects, serverId }: SelfDescription): DeviceProperty[] {
   const serverTexts = latin1toString(serverId).match(PRINTABLE_RUN_PATTERN) ?? [];
   return [
     ...objects.map(describeDeviceIdObject),

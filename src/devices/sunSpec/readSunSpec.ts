@@ -2,7 +2,7 @@ import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
 import { decodeValue } from '../../modbus/values/values';
 import { createProfile } from '../../models/schema/profile';
 import { createRegister, getRegisterRange, type RegisterDef } from '../../models/schema/register';
-import type { Match } from '../recognition/candidate';
+import type { DeviceMatch } from '../recognition/candidate';
 import type { DeviceReader } from '../recognition/deviceReads';
 import type { DeviceProperty } from '../recognition/selfDescription';
 import { COMMON_MODEL_ID, COMMON_POINTS, findModelLayout, type Point } from './models';
@@ -109,7 +109,7 @@ async function readProperty(reader: DeviceReader, register: RegisterDef): Promis
 /** Builds a profile from the device's chain of models. Resolves to null if it is no SunSpec device. */
 export async function readSunSpec(
   reader: DeviceReader,
-): Promise<{ match: Match; properties: DeviceProperty[] } | null> {
+): Promise<{ match: DeviceMatch; properties: DeviceProperty[] } | null> {
   const markerAddress = await findMarkerAddress(reader);
   const models = markerAddress === null ? [] : await readModelChain(reader, markerAddress);
   const commonModel = models.at(0);

@@ -16,7 +16,7 @@ import { BIT_FORMAT, formatFirstValue, hasInvalidPattern } from './responseValue
 
 /** One way to read the start of a block. */
 export interface Interpretation extends DisplayFormat {
-  /** Such as "float32 CD AB". */
+  /** The type and order, such as "float32 CD AB". */
   formatName: string;
   text: string;
 }

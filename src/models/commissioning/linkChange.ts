@@ -15,7 +15,7 @@ export interface DeviceLocation {
 }
 
 /** True if the register with this role holds its part of link; null if it was not read. */
-export function holdsSetting(
+export function hasStoredSetting(
   device: Profile,
   readings: Readings,
   role: LinkRole,
@@ -50,7 +50,7 @@ export function findUnexpectedValue(
     const reading = readings.get(register.id);
     // Some devices answer a reserved ID as well as their own.
     const isGeneralAddress = role === 'slaveId' && link.slaveId > MAX_SLAVE_ID;
-    if (reading && !isGeneralAddress && !holdsSetting(device, readings, role, link)) {
+    if (reading && !isGeneralAddress && !hasStoredSetting(device, readings, role, link)) {
       return { cause: 'unexpectedValue', register, reading };
     }
   }
@@ -65,7 +65,7 @@ export function isPreviousDevice(
 ): boolean {
   const serialNumber = findSerialNumber(device, readings);
   return serialNumber === null
-    ? previous.writes.some(({ role }) => holdsSetting(device, readings, role, previous.newLink))
+    ? previous.writes.some(({ role }) => hasStoredSetting(device, readings, role, previous.newLink))
     : serialNumber === previous.serialNumber;
 }
 
@@ -80,7 +80,7 @@ export function isChangedDevice(
     (serialNumber === null || findSerialNumber(device, readings) === serialNumber) &&
     (isSameLink(link, oldLink) ||
       link.slaveId === newLink.slaveId ||
-      holdsSetting(device, readings, 'slaveId', newLink) === true)
+      hasStoredSetting(device, readings, 'slaveId', newLink) === true)
   );
 }
 
@@ -109,7 +109,7 @@ export function applySearchResult(
   const writes = change.writes.map(({ role, status }): LinkChange['writes'][number] => {
     const isInUse = status !== 'notWritten' && hasLinkSetting(link, getLinkSetting(newLink, role));
     const isStored =
-      holdsSetting(device, readings, role, newLink) ?? (status === 'written' || isInUse);
+      hasStoredSetting(device, readings, role, newLink) ?? (status === 'written' || isInUse);
     const statusIfMissing = status === 'written' ? 'unconfirmed' : status;
     return { role, status: isStored ? 'written' : statusIfMissing };
   });

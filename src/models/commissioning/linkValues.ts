@@ -4,7 +4,12 @@ import type { RegisterDef } from '../schema/register';
 import { serialConfigSchema, STANDARD_BAUD_RATES } from '../schema/serialConfig';
 import { decodeSample, formatExactValue, type RegisterSample } from '../values/registerSample';
 import { findValueLabel } from '../values/registerValue';
-import { acceptsOnlyLabels, getValueChoices, parseWriteInput } from '../values/writeInput';
+import {
+  acceptsOnlyLabels,
+  getValueChoices,
+  hasLinkRole,
+  parseWriteInput,
+} from '../values/writeInput';
 
 /** Matches "9600", "19,200 bps" and "115.2k". */
 const BAUD_RATE_PATTERN = /^(\d[\d ,.]*)(k?)\s*(?:bps|baud|bd|bits?\/s)?$/;
@@ -19,7 +24,7 @@ const PARITIES_BY_INITIAL: Record<string, DeviceLink['parity']> = {
 export interface LinkValue {
   register: RegisterDef;
   role: LinkRole;
-  /** As a write takes it. */
+  /** The value in the form that parseWriteInput accepts. */
   valueText: string;
   label: string;
   /** The part of the device's link that this value sets. */
@@ -27,7 +32,7 @@ export interface LinkValue {
 }
 
 export function isLinkRegister(register: RegisterDef): boolean {
-  return register.isWritable && LINK_ROLES.some((role) => role === register.role);
+  return register.isWritable && hasLinkRole(register);
 }
 
 export function findLinkRegister(device: Profile, role: LinkRole): RegisterDef | undefined {

@@ -30,7 +30,7 @@ export interface ScannedTable {
 }
 
 /** Returns count registers from index, or null unless they all exist and their addresses are consecutive. */
-export function sliceConsecutive(
+export function sliceConsecutiveRegisters(
   registers: readonly ScannedRegister[],
   index: number,
   count: number,

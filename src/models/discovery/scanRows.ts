@@ -7,7 +7,7 @@ import {
   formatTableValue,
   hasChanged,
   listPairStarts,
-  sliceConsecutive,
+  sliceConsecutiveRegisters,
   type ScannedRegister,
   type ScannedTable,
 } from './registerScan';
@@ -82,7 +82,9 @@ function findCommonFormat(pairs: number[][]): { dataType: PairType; wordOrder: W
 /** A pair is a float where that is plausible, and else an integer. A zero has the type of most others. */
 function listPairRows(table: ScannedTable): ScanRow[] {
   const pairs = listPairStarts(table)
-    .map((isStart, index) => (isStart ? sliceConsecutive(table.registers, index, 2) : null))
+    .map((isStart, index) =>
+      isStart ? sliceConsecutiveRegisters(table.registers, index, 2) : null,
+    )
     .filter((pair) => pair !== null);
   const commonFormat = findCommonFormat(pairs.map((registers) => getRowWords({ registers })));
   const { wordOrder } = commonFormat;
@@ -126,7 +128,7 @@ export function listScanRows(
       return row;
     }
     const index = table.registers.indexOf(row.registers[0]);
-    const registers = sliceConsecutive(table.registers, index, getRegisterCount(format));
+    const registers = sliceConsecutiveRegisters(table.registers, index, getRegisterCount(format));
     return registers ? { address, format, registers } : row;
   });
 }

@@ -12,7 +12,7 @@ import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import {
   listPairStarts,
-  sliceConsecutive,
+  sliceConsecutiveRegisters,
   type ScannedRegister,
   type ScannedTable,
 } from './registerScan';
@@ -146,7 +146,7 @@ function listCandidates(
     const count = getRegisterCount(format);
     const index =
       wordOrder === 'AB_CD' || wordOrder === 'BA_DC' ? highIndex : highIndex - count + 1;
-    const slice = sliceConsecutive(registers, index, count);
+    const slice = sliceConsecutiveRegisters(registers, index, count);
     if (slice === null) {
       return [];
     }

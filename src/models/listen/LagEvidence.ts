@@ -14,7 +14,7 @@ interface EarlierRequest {
 /**
  * After an unanswered request, a slave has either lost that response or lags behind the master. This
  * scores the evidence against each lag, over one series of requests that each got one response. Index 0
- * stands for a lag of one request. Time alone is no evidence, because a slave can lag without end.
+ * stands for a lag of one request. Time alone is no evidence, because a slave can lag indefinitely.
  */
 export class LagEvidence {
   /** spanMs is the time from the request at that lag to the latest one. */

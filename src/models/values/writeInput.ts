@@ -16,7 +16,7 @@ import { parseValueInput } from './valueInput';
 
 export const HEX_PREFIX = '0x';
 
-type WriteLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
+type ScaledLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
 
 /** True if a write depends on what the device holds: the other bits, the exponent, or a serial setting. */
 export function needsReadBeforeWrite(register: RegisterDef): boolean {
@@ -42,7 +42,7 @@ export function isSingleBit({ dataType, bitCount }: RegisterDef): boolean {
 }
 
 /** A slave ID is at most 247, unless the register's own maximum allows a reserved ID. */
-function getWriteLimits({ role, minValue, maxValue }: RegisterDef): WriteLimits {
+function getWriteLimits({ role, minValue, maxValue }: RegisterDef): ScaledLimits {
   if (role !== 'slaveId') {
     return { minValue, maxValue };
   }
@@ -61,7 +61,7 @@ export function describeWriteLimits(register: RegisterDef): string | null {
   return maxValue === null ? `At least ${minValue}` : `From ${minValue} to ${maxValue}`;
 }
 
-function isLinkSetting(register: RegisterDef): boolean {
+export function hasLinkRole(register: RegisterDef): boolean {
   return register.role === 'slaveId' || isSerialSetting(register);
 }
 
@@ -165,7 +165,7 @@ export function getBitChoices(register: RegisterDef): { label: string; value: Re
     showsBitPattern(register) &&
     supportsBitField(register) &&
     register.readMode !== 'never' &&
-    !isLinkSetting(register);
+    !hasLinkRole(register);
   return Object.entries(canWriteOneBit ? register.bitLabels : {})
     .filter(
       ([index]) =>

@@ -30,8 +30,8 @@ async function connectDevices(profile, ...slaves) {
     return (await runTask(linkChanger.changeLink(profile, request))).failure;
   }
 
-  const checkAgain = () => runTask(linkChanger.checkAgain(profile, getChange()));
-  return { ...services, getChange, changeLink, checkAgain };
+  const recheckChange = () => runTask(linkChanger.recheckChange(profile, getChange()));
+  return { ...services, getChange, changeLink, recheckChange };
 }
 
 it.each(['afterResponse', 'beforeResponse'])(
@@ -63,7 +63,7 @@ it('restores the old baud rate after checking the new one', async () => {
 
 it('keeps the result of a change over BLE when it is checked over USB', async () => {
   const sensor = createFactorySensor();
-  const { changeLink, checkAgain, getChange, platform, connection } = await connectDevices(
+  const { changeLink, recheckChange, getChange, platform, connection } = await connectDevices(
     SENSOR_PROFILE,
     sensor,
   );
@@ -73,20 +73,20 @@ it('keeps the result of a change over BLE when it is checked over USB', async ()
   sensor.options.serialConfig = FAST_CONFIG;
   await openFakeLink(platform, connection, FAST_CONFIG);
 
-  const { failure } = await checkAgain();
+  const { failure } = await recheckChange();
 
   expect([getChange().result, failure?.reason]).toEqual(['needsRestart', 'otherTransport']);
 });
 
 it('does not identify a meter with another serial number as the changed one', async () => {
-  const { changeLink, checkAgain, getChange, platform } = await connectDevices(
+  const { changeLink, recheckChange, getChange, platform } = await connectDevices(
     METER_PROFILE,
     createEnergyMeter(1),
   );
   await changeLink({ slaveId: 5 });
   platform.bus.slaves = [createEnergyMeter(5, 1)];
 
-  await checkAgain();
+  await recheckChange();
 
   expect(getChange().result).toBe('notFound');
 });
@@ -121,16 +121,16 @@ it('changes the link of a meter whose registers are write-only', async () => {
 
 it('reports needsRestart until the sensor restarts, without repeating a write', async () => {
   const sensor = createFactorySensor();
-  const { changeLink, checkAgain, getChange, writes } = await connectDevices(
+  const { changeLink, recheckChange, getChange, writes } = await connectDevices(
     SENSOR_PROFILE,
     sensor,
   );
 
   await changeLink();
-  await checkAgain();
+  await recheckChange();
   expect(getChange().result).toBe('needsRestart');
   sensor.applyStoredLink();
-  await checkAgain();
+  await recheckChange();
 
   expect(getChange().result).toBe('changed');
   expect(writes).toEqual(['1:257=5', '1:258=19200']);

@@ -3,7 +3,7 @@ import { findSerialNumber } from '../../models/commissioning/deviceProfile';
 import {
   applySearchResult,
   findUnexpectedValue,
-  holdsSetting,
+  hasStoredSetting,
   isPreviousDevice,
   setWriteStatus,
   type DeviceLocation,
@@ -44,7 +44,7 @@ interface ChangerState {
   step: (typeof LINK_STEPS)[number];
   /** Where the latest request went. */
   link: DeviceLink | null;
-  /** Of the latest task that has ended. */
+  /** The outcome of the latest task that has ended. */
   outcome: LinkOutcome | null;
 }
 
@@ -88,7 +88,7 @@ export class LinkChanger {
   }
 
   /** Looks for the device of an earlier change, and updates its record. It only reads. */
-  checkAgain(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
+  recheckChange(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
     const locator = this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
     return this.runTask(profile, async () => {
       // A record made over BLE lacks the serial settings, and BLE cannot try those of any other record.
@@ -168,7 +168,7 @@ export class LinkChanger {
       foundLink: link,
       writes: values.map(({ role }) => ({
         role,
-        status: holdsSetting(device, readings, role, newLink) ? 'written' : 'notWritten',
+        status: hasStoredSetting(device, readings, role, newLink) ? 'written' : 'notWritten',
       })),
       result: 'interrupted',
     };
@@ -204,11 +204,14 @@ export class LinkChanger {
   ): Promise<TaskFailure | null> {
     let change = initialChange;
     let failure: TaskFailure | null = null;
-    const addressDevice = ({ slaveId }: DeviceLink): Profile => ({ ...locator.device, slaveId });
+    const createDeviceProfile = ({ slaveId }: DeviceLink): Profile => ({
+      ...locator.device,
+      slaveId,
+    });
     const locateDevice = async (): Promise<Profile | null> => {
       const location = await locator.locateDevice(change);
       change = { ...change, foundLink: location?.link ?? null };
-      return location && addressDevice(location.link);
+      return location && createDeviceProfile(location.link);
     };
 
     this.store.updateState({ step: 'writing' });
@@ -222,7 +225,7 @@ export class LinkChanger {
       change = setWriteStatus(change, role, 'unconfirmed');
       this.saveChange({ ...change, foundLink: null });
       const write = await this.writer.writeRegister(
-        addressDevice(link),
+        createDeviceProfile(link),
         register,
         valueText,
         this.runner.signal,

@@ -2,7 +2,7 @@ import type { BusLock } from '../bus/RequestQueue';
 import type { BusServices } from '../BusServices';
 import { restoreConfig, restoreConfigOnClose } from '../connection/restoreConfig';
 
-export type ScanEnd = 'finished' | 'stopped' | 'disconnected' | 'background' | 'otherMaster';
+export type ScanEndReason = 'finished' | 'stopped' | 'disconnected' | 'background' | 'otherMaster';
 
 export interface ScanContext extends BusServices {
   lock: BusLock;
@@ -13,7 +13,7 @@ export interface ScanContext extends BusServices {
 /** Runs one scan at a time under the bus lock, and restores the serial settings however it ends. */
 export class ScanRunner<StopReason extends string = never> {
   private controller: AbortController | null = null;
-  private end: ScanEnd | StopReason = 'finished';
+  private end: ScanEndReason | StopReason = 'finished';
   private completion: Promise<void> = Promise.resolve();
 
   constructor(private readonly services: BusServices) {}
@@ -21,7 +21,7 @@ export class ScanRunner<StopReason extends string = never> {
   /** Calls neither function if a scan is running or the bus is unavailable. */
   runScan(
     runSteps: (context: ScanContext) => Promise<void>,
-    onEnd?: (end: ScanEnd | StopReason) => void,
+    onEnd?: (end: ScanEndReason | StopReason) => void,
   ): Promise<void> {
     if (this.controller === null) {
       this.controller = new AbortController();
@@ -34,7 +34,7 @@ export class ScanRunner<StopReason extends string = never> {
   }
 
   /** Resolves once the settings are restored and the lock is released. The first reason is kept. */
-  stop(reason: ScanEnd | StopReason = 'stopped'): Promise<void> {
+  stop(reason: ScanEndReason | StopReason = 'stopped'): Promise<void> {
     if (this.controller?.signal.aborted === false) {
       this.end = reason;
       this.controller.abort();

@@ -48,7 +48,7 @@ export class DeviceLibrary implements ReadableStore<LibraryState> {
   private addController: AbortController | undefined;
   private adding: Promise<void> | undefined;
   private storedArchive: LibraryArchive | null = null;
-  /** Of storedArchive. */
+  /** The identities of the maps in storedArchive. */
   private identities: Promise<MapIdentity[]> | undefined;
 
   constructor(

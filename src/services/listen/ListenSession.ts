@@ -26,7 +26,7 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { MasterCycle } from './MasterCycle';
 import type { MasterSilenceDetector } from './MasterSilenceDetector';
 
-/** A master that scans addresses has no end of different ranges. */
+/** A master that scans addresses reads an unbounded number of different ranges. */
 const MAX_CACHED_RANGE_COUNT = 10_000;
 
 interface RangeRegisters {

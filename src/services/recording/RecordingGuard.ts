@@ -4,7 +4,7 @@ import { Store } from '../Store';
 import type { LogCapture } from '../terminal/LogCapture';
 import type { Recorder } from './Recorder';
 
-interface HeldAction {
+interface PendingAction {
   runAction: () => void;
   endsRecording: boolean;
   endsCapture?: boolean;
@@ -15,7 +15,7 @@ interface HeldAction {
  * agrees. Its state is that action.
  */
 export class RecordingGuard {
-  private readonly store = new Store<HeldAction | null>(null);
+  private readonly store = new Store<PendingAction | null>(null);
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
@@ -30,12 +30,12 @@ export class RecordingGuard {
 
   /** Calls runAction at once if nothing is being recorded, and otherwise after the user has ended it. */
   confirmEnd(runAction: () => void): void {
-    this.holdAction({ runAction, endsRecording: this.recorder.getState().isRecording });
+    this.runOrDeferAction({ runAction, endsRecording: this.recorder.getState().isRecording });
   }
 
   /** Asks only if saving editedProfile would change a recorded column. */
   confirmEdit(editedProfile: Profile, runAction: () => void): void {
-    this.holdAction({ runAction, endsRecording: this.recorder.isEndedByEdit(editedProfile) });
+    this.runOrDeferAction({ runAction, endsRecording: this.recorder.isEndedByEdit(editedProfile) });
   }
 
   /** Asks only if profile is being recorded. */
@@ -45,7 +45,7 @@ export class RecordingGuard {
 
   /** For an action that closes the connection, which also ends a capture. */
   confirmDisconnect(runAction: () => void): void {
-    this.holdAction({
+    this.runOrDeferAction({
       runAction,
       endsRecording: this.recorder.getState().isRecording,
       endsCapture: this.logCapture.getState().isCapturing,
@@ -74,7 +74,7 @@ export class RecordingGuard {
     this.store.setState(null);
   }
 
-  private holdAction(action: HeldAction): void {
+  private runOrDeferAction(action: PendingAction): void {
     if (action.endsRecording || action.endsCapture) {
       this.store.setState(action);
     } else {

@@ -12,8 +12,8 @@ import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { EventFileWriter } from './eventFile';
 import type { StorageFailure } from './recordingEnd';
+import { RecordingRowWriter } from './RecordingRowWriter';
 import type { RecordingStorage } from './RecordingStorage';
-import { RowWriter } from './RowWriter';
 
 /** A longer suspension is marked in the recording. */
 const MAX_HEARTBEAT_GAP_MS = 5000;
@@ -29,7 +29,7 @@ export class RecordingSession {
   private readonly rowClock: AscendingClock;
   private readonly startMs: number;
   private readonly createdName: Promise<string>;
-  private readonly rowWriter: RowWriter;
+  private readonly rowWriter: RecordingRowWriter;
   private readonly eventWriter: EventFileWriter;
   private readonly subscriptions: Unsubscribe[];
   private lastRow: 'none' | 'readings' | 'gap' = 'none';
@@ -61,7 +61,7 @@ export class RecordingSession {
       { profileName: profile.name, startedAt, columns },
       formatRecordingHeader(registers, notation),
     );
-    this.rowWriter = new RowWriter(clock, recordingStorage, this.createdName, onFailure);
+    this.rowWriter = new RecordingRowWriter(clock, recordingStorage, this.createdName, onFailure);
     this.eventWriter = new EventFileWriter(
       clock,
       platform.recordingFiles,

@@ -12,13 +12,13 @@ import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
 import { BucketQueue } from '../history/BucketQueue';
 import { readEventFile } from './eventFile';
+import { RecordingRowReader, type ReadControl } from './RecordingRowReader';
 import type { Recording } from './RecordingStorage';
-import { RowReader, type ReadControl } from './RowReader';
 
 type ReadPlatform = Pick<Platform, 'clock' | 'recordingFiles'>;
 
 async function deriveEvents(
-  reader: RowReader,
+  reader: RecordingRowReader,
   columns: RecordingColumn[],
   span: TimeSpan,
   control: ReadControl,
@@ -35,8 +35,8 @@ export async function readSummary(
   control: ReadControl,
 ): Promise<RecordingSummary> {
   const { name, profileName, isOpen } = recording;
-  const reader = new RowReader(platform, recording);
-  const { titles, firstRowMs, lastRowMs } = await reader.readOutline();
+  const reader = new RecordingRowReader(platform, recording);
+  const { titles, firstRowMs, lastRowMs } = await reader.readTitlesAndTimes();
   const columns = titles.map((title, index) => ({
     ...createColumnFromTitle(title),
     ...recording.columns?.[index],
@@ -65,7 +65,7 @@ export async function readColumnTrend(
 ): Promise<Trend> {
   const window = selectSpanWindow(span);
   const queue = new BucketQueue(window.bucketMs);
-  await new RowReader(platform, file).readRows(span, control, (timeMs, cells) =>
+  await new RecordingRowReader(platform, file).readRows(span, control, (timeMs, cells) =>
     queue.addValue(timeMs, Number(cells[columnIndex + 1] || NaN)),
   );
   const startMs = span.startMs - (span.startMs % window.bucketMs);

@@ -2,8 +2,8 @@ import { formatCaptureLine } from '../../models/terminal/logText';
 import { describeLink } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import type { StorageFailure } from '../recording/recordingEnd';
+import { RecordingRowWriter } from '../recording/RecordingRowWriter';
 import type { RecordingStorage } from '../recording/RecordingStorage';
-import { RowWriter } from '../recording/RowWriter';
 import type { SavedDataStores } from '../storage/savedDataStores';
 import { Store } from '../Store';
 import { DeferredCall } from '../timers';
@@ -24,7 +24,7 @@ export class LogCapture {
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
-  private writer: RowWriter | null = null;
+  private writer: RecordingRowWriter | null = null;
   /** Saves the last output of a device that has gone silent in the middle of a line. */
   private readonly deferredLineEnd: DeferredCall;
 
@@ -67,7 +67,7 @@ export class LogCapture {
     const link = connection.getState();
     const metadata = { profileName: `${link.name} capture`, startedAt: clock.getEpochMs() };
     const createdName = this.storage.createRecording(metadata, '', 'capture');
-    const writer = new RowWriter(clock, this.storage, createdName, (failure) => {
+    const writer = new RecordingRowWriter(clock, this.storage, createdName, (failure) => {
       // The last write can fail after its capture has ended.
       if (this.writer === writer) {
         this.stop();

@@ -1,6 +1,6 @@
 import type { ScanStep } from '../../../models/discovery/scanPlan';
 import type { BusConfig } from '../../../models/schema/serialConfig';
-import type { ScanEnd } from '../ScanRunner';
+import type { ScanEndReason } from '../ScanRunner';
 import type { ProbeResponse } from './ProbeTracker';
 
 export interface DeviceScanOptions {
@@ -25,7 +25,7 @@ export interface ScanPosition extends SlaveLocation {
 }
 
 export interface DeviceScanState {
-  status: 'idle' | 'running' | ScanEnd;
+  status: 'idle' | 'running' | ScanEndReason;
   options: DeviceScanOptions;
   steps: ScanStep[];
   position: ScanPosition;

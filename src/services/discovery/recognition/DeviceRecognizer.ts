@@ -2,11 +2,14 @@ import {
   rankCandidates,
   readPreviewValues,
   type Candidate,
-  type Match,
+  type DeviceMatch,
 } from '../../../devices/recognition/candidate';
-import { listIdentitiesToTry, matchLibraryMap } from '../../../devices/recognition/matchLibraryMap';
 import {
-  listProperties,
+  listCandidateIdentities,
+  matchLibraryMap,
+} from '../../../devices/recognition/matchLibraryMap';
+import {
+  listDeviceProperties,
   type DeviceProperty,
   type SelfDescription,
 } from '../../../devices/recognition/selfDescription';
@@ -18,7 +21,7 @@ import { getProfileSettings } from '../../connection/connectionState';
 import type { DeviceLibrary } from '../../library/DeviceLibrary';
 import type { ReadableStore } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';
-import { ScanRunner, type ScanContext, type ScanEnd } from '../ScanRunner';
+import { ScanRunner, type ScanContext, type ScanEndReason } from '../ScanRunner';
 import { RecognitionLink } from './RecognitionLink';
 import { RecognitionReader } from './RecognitionReader';
 
@@ -26,7 +29,7 @@ type RecognitionStep = 'sunSpec' | 'templates' | 'selfDescription' | 'library';
 
 export interface RecognitionState {
   /** noResponse: the slave has stopped answering, or stays busy. */
-  status: 'idle' | 'running' | ScanEnd | 'noResponse';
+  status: 'idle' | 'running' | ScanEndReason | 'noResponse';
   slaveId: number;
   /** From 0 to 1, for each step that has begun. */
   progress: Partial<Record<RecognitionStep, number>>;
@@ -57,21 +60,21 @@ class RecognitionRun {
 
   async runSteps(): Promise<void> {
     await this.reader.measureLatency();
-    await this.trySunSpec();
-    await this.tryEach('templates', loadTemplates(), async ({ profile, recognition }) =>
+    await this.matchSunSpec();
+    await this.matchItems('templates', loadTemplates(), async ({ profile, recognition }) =>
       (await satisfiesValueRules(this.reader, profile, recognition))
         ? { source: 'template', isCertain: false, profile }
         : null,
     );
     const description = await this.reader.readSelfDescription();
-    this.addProperties(listProperties(description));
+    this.addProperties(listDeviceProperties(description));
     this.setProgress('selfDescription', 1);
     // The first use of a library can wait for its identities, which must not delay Stop.
-    await Promise.race([this.tryLibrary(description), waitForAbort(this.context.signal)]);
+    await Promise.race([this.matchLibrary(description), waitForAbort(this.context.signal)]);
     await this.reader.link.checkPresence();
   }
 
-  private async trySunSpec(): Promise<void> {
+  private async matchSunSpec(): Promise<void> {
     const device = await readSunSpec(this.reader);
     if (device !== null) {
       this.addProperties(device.properties);
@@ -80,22 +83,22 @@ class RecognitionRun {
     this.setProgress('sunSpec', 1);
   }
 
-  private async tryLibrary(description: SelfDescription): Promise<void> {
+  private async matchLibrary(description: SelfDescription): Promise<void> {
     const identities = await this.library.loadIdentities();
     const { archive } = this.library.getState();
     if (archive !== null) {
-      await this.tryEach(
+      await this.matchItems(
         'library',
-        listIdentitiesToTry(archive.maps, identities, description),
+        listCandidateIdentities(archive.maps, identities, description),
         (identity) => matchLibraryMap(this.reader, archive, identity, description),
       );
     }
   }
 
-  private async tryEach<Item>(
+  private async matchItems<Item>(
     step: RecognitionStep,
     items: Item[],
-    findMatch: (item: Item) => Promise<Match | null>,
+    findMatch: (item: Item) => Promise<DeviceMatch | null>,
   ): Promise<void> {
     for (let index = 0; index < items.length && !this.context.signal.aborted; index++) {
       const match = await findMatch(items[index]);
@@ -106,7 +109,7 @@ class RecognitionRun {
     }
   }
 
-  private async addCandidate(match: Match): Promise<void> {
+  private async addCandidate(match: DeviceMatch): Promise<void> {
     const { reader, context } = this;
     const previewValues = await readPreviewValues(reader, match.profile);
     const profile = {

@@ -14,13 +14,13 @@ export class ScanCoverage {
   isFinished = false;
 
   /** In ascending order. It includes unconfirmedAddresses. */
-  private readonly openAddresses: Set<number>;
+  private readonly pendingAddresses: Set<number>;
   private readonly unconfirmedAddresses = new Set<number>();
   private readonly addressCount: number;
   private requiresConfirmation: boolean;
 
   constructor(addresses: number[]) {
-    this.openAddresses = new Set(addresses);
+    this.pendingAddresses = new Set(addresses);
     this.addressCount = addresses.length;
     this.requiresConfirmation = addresses.length <= MAX_AUTOMATIC_CONFIRMATION_COUNT;
   }
@@ -29,7 +29,7 @@ export class ScanCoverage {
   addResult(address: number, isConclusive: boolean): void {
     const isSecondResult = this.unconfirmedAddresses.delete(address);
     if (isConclusive || isSecondResult) {
-      this.openAddresses.delete(address);
+      this.pendingAddresses.delete(address);
     } else {
       this.unconfirmedAddresses.add(address);
     }
@@ -45,7 +45,7 @@ export class ScanCoverage {
   }
 
   getUncheckedCount(): number {
-    return this.openAddresses.size - this.getUnconfirmedCount();
+    return this.pendingAddresses.size - this.getUnconfirmedCount();
   }
 
   /** From 0 to 1. An address that is due for its second pass counts as half. */
@@ -55,7 +55,7 @@ export class ScanCoverage {
   }
 
   listUncheckedRanges(): Range[] {
-    const addresses = [...this.openAddresses].filter(
+    const addresses = [...this.pendingAddresses].filter(
       (address) => this.requiresConfirmation || !this.unconfirmedAddresses.has(address),
     );
     return groupConsecutiveIntegers(addresses);

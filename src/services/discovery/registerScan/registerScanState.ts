@@ -1,10 +1,10 @@
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
 import type { ConnectionState } from '../../connection/connectionState';
-import type { ScanEnd } from '../ScanRunner';
+import type { ScanEndReason } from '../ScanRunner';
 
 export interface RegisterScanState {
   /** noResponse: the slave has never answered, or has stopped answering. */
-  status: 'idle' | 'running' | ScanEnd | 'noResponse';
+  status: 'idle' | 'running' | ScanEndReason | 'noResponse';
   target: RegisterScanTarget | null;
   /** The connection as it was when the latest values were read. */
   connection: ConnectionState | null;

@@ -40,7 +40,7 @@ export class ExchangePairer implements SegmentHandler {
   private pending: PendingRequest | null = null;
   /** A request that is also a slow response to pending. It is a request only if something answers it. */
   private ambiguousFrame: RequestSegment | null = null;
-  /** The latest of each slave ID. */
+  /** The latest response time of each slave ID. */
   private readonly responseTimesMs = new Map<number, number>();
   /** The frames of answered reads that would also be valid responses. */
   private readonly responseLikeReads = new Set<string>();

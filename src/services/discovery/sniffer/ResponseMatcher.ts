@@ -11,7 +11,7 @@ import type { Clock } from '../../../platform/Clock';
 
 /** At a master's timeout of 200 ms, this many unanswered requests take LATE_RESPONSE_WINDOW_MS. */
 const MAX_UNANSWERED_COUNT = 300;
-/** A master that scans addresses has no end of different requests. */
+/** A master that scans addresses sends an unbounded number of different requests. */
 const MAX_STORED_RESPONSE_COUNT = 2000;
 
 export interface ObservedTransmission {
@@ -128,7 +128,7 @@ export class ResponseMatcher {
     startMs: number,
   ): ResponseMatch {
     this.seriesBySlaveId.delete(slaveId);
-    const unreadable = this.listUnreadable(slaveId).at(0);
+    const unreadable = this.listUnreadableRequests(slaveId).at(0);
     if (oldestCandidate) {
       const isUnreadableOlder = unreadable && unreadable.sentAtMs <= oldestCandidate.sentAtMs;
       this.markAnswered(isUnreadableOlder ? unreadable : oldestCandidate, slaveId);
@@ -138,7 +138,7 @@ export class ResponseMatcher {
       // A slave's first response only shows that Listen started during an exchange.
       this.hasUnlistedBacklog.set(slaveId, this.hasUnlistedBacklog.has(slaveId));
     }
-    if (this.hasUnlistedBacklog.get(slaveId) && this.listUnreadable(slaveId).length === 0) {
+    if (this.hasUnlistedBacklog.get(slaveId) && this.listUnreadableRequests(slaveId).length === 0) {
       this.addUnreadableRequest(startMs);
     }
     return oldestCandidate && !unreadable ? 'late' : 'unpaired';
@@ -152,7 +152,7 @@ export class ResponseMatcher {
     startMs: number,
   ): (ObservedTransmission | UnreadableRequest)[] {
     const entries = [
-      ...this.listUnreadable(slaveId),
+      ...this.listUnreadableRequests(slaveId),
       ...this.unansweredRequests.listEntries(pending.request).filter((entry) => entry !== pending),
     ]
       .sort((first, second) => first.sentAtMs - second.sentAtMs)
@@ -204,13 +204,13 @@ export class ResponseMatcher {
       .forEach(({ answeredSlaveIds }) => answeredSlaveIds.add(slaveId));
   }
 
-  private listUnreadable(slaveId: number): UnreadableRequest[] {
+  private listUnreadableRequests(slaveId: number): UnreadableRequest[] {
     return this.unreadableRequests.filter(({ answeredSlaveIds }) => !answeredSlaveIds.has(slaveId));
   }
 
   /**
    * A master repeats its requests, so an unreadable one is taken to be one of those. Only a read
-   * that has come round again, with no similar one between, is known to have none.
+   * that has been repeated, with no similar one between, is known to have none.
    */
   private hasSimilarRead(request: ModbusRequest): boolean {
     return returnsValues(request) && !this.reads.get(getResponseKey(request))?.isRepeated;

@@ -17,7 +17,7 @@ const MAX_TRAFFIC_ENTRY_COUNT = 5000;
 const MAX_OBSERVED_RANGE_COUNT = 500;
 /** Dropping old entries one by one would copy the array for each. */
 const TRIM_BATCH_LENGTH = 250;
-const KEPT_INTERVAL_COUNT = 3;
+const MAX_INTERVAL_COUNT = 3;
 /** Many masters write their outputs in every cycle. An equal write after a longer time is a new command. */
 const MAX_REPEAT_INTERVAL_MS = 60_000;
 
@@ -45,7 +45,7 @@ export interface TrafficSnapshot {
   entries: TrafficEntry[];
   /** Sorted by slaveId. */
   slaves: ObservedSlave[];
-  /** Of all slaves, broadcasts included. Sorted by table and address. */
+  /** The writes to all slaves and the broadcasts, sorted by table and address. */
   writes: ObservedWrite[];
   /** The unreadable bytes since the last request of a standard function code. */
   unreadableRunLength: number;
@@ -166,7 +166,7 @@ export class TrafficRecord {
       latestEntry.status === 'ok' ? latestEntry : (previous?.latestOkEntry ?? null);
     const intervalsMs = previous
       ? [...previous.intervalsMs, latestEntry.startMs - previous.latestEntry.startMs].slice(
-          -KEPT_INTERVAL_COUNT,
+          -MAX_INTERVAL_COUNT,
         )
       : [];
     const range = { slaveId, fc, address, quantity, latestEntry, latestOkEntry, intervalsMs };

@@ -1,4 +1,3 @@
-import { groupRows } from '../import/groupRows';
 import { convertAllRows, isProblem } from '../import/importSource';
 import { MBMAP_FUNCTION_CODES, parseMbmap } from '../import/mbmap';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../modbus/pdu/addressRange';
 import { CODECS } from '../modbus/values/codecs';
 import { getLatestBlock, type ObservedRange } from '../models/discovery/busTraffic';
+import { groupByKey } from '../models/lists/itemLists';
 import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
@@ -33,7 +33,7 @@ function computeMean(numbers: number[]): number {
   return numbers.reduce((sum, number) => sum + number, 0) / Math.max(numbers.length, 1);
 }
 
-/** Few bit patterns are floats of an everyday size, so a float is evidence for or against a map. */
+/** Few bit patterns are floats of a plausible magnitude, so a float is evidence for or against a map. */
 function scoreValues(registers: RegisterDef[], range: ObservedRange): number {
   const floatRegisters = registers.filter(({ dataType }) => CODECS[dataType].kind === 'float');
   if (range.latestOkEntry === null) {
@@ -81,7 +81,7 @@ function scoreRegisters(registers: RegisterDef[], ranges: ObservedRange[]): numb
 }
 
 /** Returns the part of profile that describes slaveId, or else its first slave. */
-export function selectDevice(profile: Profile, slaveId: number): Profile {
+export function extractSlaveOrFirst(profile: Profile, slaveId: number): Profile {
   const slaveIds = listSlaveIds(profile);
   return extractSlave(profile, slaveIds.includes(slaveId) ? slaveId : slaveIds[0]);
 }
@@ -94,7 +94,7 @@ export function scoreProfilesAndTemplates(
   const scoreProfile = (profile: Profile): number =>
     ranges.length === 0
       ? 0
-      : scoreRegisters(selectDevice(profile, ranges[0].slaveId).registers, ranges);
+      : scoreRegisters(extractSlaveOrFirst(profile, ranges[0].slaveId).registers, ranges);
   return [
     ...profiles.map((profile) => ({
       choice: { kind: 'profile', profile } as const,
@@ -134,7 +134,7 @@ export function selectSuggestions(scoredChoices: ScoredChoice[]): DeviceChoice[]
     .filter(({ score }) => score >= MIN_SUGGESTED_SCORE)
     .sort((first, second) => second.score - first.score)
     .map(({ choice }) => choice);
-  const groups = groupRows(choices, (choice) =>
+  const groups = groupByKey(choices, (choice) =>
     choice.kind === 'map' ? choice.map.vendor : choice,
   );
   return Array.from(groups.values(), ([bestChoice]) => bestChoice).slice(0, MAX_SUGGESTION_COUNT);

@@ -6,7 +6,7 @@ import type { RecordingStorage } from './RecordingStorage';
 const FLUSH_DELAY_MS = 1000;
 
 /** Buffers the rows of one recording and appends them in order. It writes nothing after a failure. */
-export class RowWriter {
+export class RecordingRowWriter {
   private bufferedText = '';
   private readonly deferredFlush: DeferredCall;
   /** Resolves after the queued writes, to the name of the file, or to null after a failure. */

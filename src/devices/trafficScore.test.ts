@@ -1,6 +1,6 @@
 import { buildProfile } from '../../test/helpers/data/profiles';
 import { playTraffic, startListening } from '../../test/helpers/services/listening';
-import { scoreMap, scoreProfilesAndTemplates, selectSuggestions } from './trafficFit';
+import { scoreMap, scoreProfilesAndTemplates, selectSuggestions } from './trafficScore';
 
 const READ_3_VOLTAGES = '01 04 00 00 00 06';
 const VOLTAGES = '01 04 0C 43 67 99 9A 43 66 19 9A 43 68 33 33';

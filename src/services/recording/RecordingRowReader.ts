@@ -21,14 +21,14 @@ export interface ReadControl {
 }
 
 /** Reads a recording's CSV in constant memory. It ignores what was appended after file.sizeBytes. */
-export class RowReader {
+export class RecordingRowReader {
   constructor(
     private readonly platform: Pick<Platform, 'clock' | 'recordingFiles'>,
     private readonly file: FileInfo,
   ) {}
 
   /** titles omits the time column. The times are null if there are no rows. */
-  async readOutline(): Promise<{
+  async readTitlesAndTimes(): Promise<{
     titles: string[];
     firstRowMs: number | null;
     lastRowMs: number | null;
