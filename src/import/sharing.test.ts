@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { registerArbitrary } from '../../test/helpers/data/registerArbitrary';
 import { importText } from '../../test/helpers/services/import';
 import { loadTemplates } from '../devices/templates';
-import { createRegister, registerSchema } from '../models/schema/register';
+import { createRegister } from '../models/schema/register';
 import { formatProfileCsv } from './profileCsv';
 import { formatProfileJson } from './profileJson';
 
@@ -64,13 +64,11 @@ describe('CSV', () => {
 
   it('round-trips arbitrary valid registers unchanged', () => {
     // A CSV row always has a slave ID, and has a register count only for a string.
-    const register = registerArbitrary.map((fields) =>
-      registerSchema.parse({
-        ...fields,
-        slaveId: fields.slaveId ?? 1,
-        registerCount: fields.dataType === 'string' ? fields.registerCount : null,
-      }),
-    );
+    const register = registerArbitrary.map((fields) => ({
+      ...fields,
+      slaveId: fields.slaveId ?? 1,
+      registerCount: fields.dataType === 'string' ? fields.registerCount : null,
+    }));
     fc.assert(
       fc.property(fc.array(register, { minLength: 1 }), (registers) => {
         const imported = importText(formatProfileCsv({ slaveId: 1, registers }));

@@ -64,11 +64,12 @@ const REPAIRS_BY_FIELD = {
 
 /** Resets each field that the schema rejects, and keeps the rest, even where it has no effect. */
 function repairRegister(fields): RegisterDef {
-  const field = registerSchema.safeParse(fields).error?.issues[0].path[0];
+  const { data, error } = registerSchema.safeParse(fields);
+  const field = error?.issues[0].path[0];
   return field === undefined
-    ? { ...fields }
+    ? data
     : repairRegister({ ...fields, [field]: DEFAULT_REGISTER[field], ...REPAIRS_BY_FIELD[field] });
 }
 
-/** Any register that a file may hold. */
+/** Any register that the app may load from a file. */
 export const registerArbitrary = fc.record(FIELD_ARBITRARIES).map(repairRegister);
