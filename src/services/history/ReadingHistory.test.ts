@@ -1,3 +1,4 @@
+import { playTraffic, startListening } from '../../../test/helpers/services/listening';
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { TREND_WINDOWS } from '../../models/trend/trend';
 import { createChartModel, createSparklinePath } from '../../models/trend/trendChart';
@@ -162,6 +163,33 @@ it('treats NaN and Infinity as gaps', async () => {
     [1, 1, 1],
     [2, 2, 2],
   ]);
+});
+
+it('breaks the line for the time in which a register was shown as hex', async () => {
+  const { pollWords, savedData, profile, getSegments } = await startHistory();
+  await pollWords(10);
+  const registers = [{ ...profile.registers[0], displayFormat: 'hex' }];
+  savedData.profiles.setState([{ ...profile, registers }]);
+  await pollWords(99, 10);
+
+  savedData.profiles.setState([profile]);
+  await pollWords(10);
+
+  expect(getSegments()).toHaveLength(2);
+});
+
+it('breaks the line while another master reads only other registers', async () => {
+  const { platform, profile, readingHistory, startListener } = await startListening([0, 1]);
+  await startListener();
+  const readBoth = ['01 03 00 00 00 02', '01 03 04 00 07 00 09', 1000];
+  const readFirst = ['01 03 00 00 00 01', '01 03 02 00 07', 1000];
+
+  for (const steps of [readBoth, readFirst, readBoth]) {
+    await playTraffic(platform, Array(15).fill(steps).flat());
+  }
+
+  const { series } = readingHistory.getTrend(profile.id, profile.registers, MINUTE);
+  expect(series.map(({ buckets }) => summarizeBuckets(buckets).gapCount)).toEqual([0, 1]);
 });
 
 it('drops the history of a register whose scale changed', async () => {

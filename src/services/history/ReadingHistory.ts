@@ -42,6 +42,7 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       this.clockShiftMs = platform.clock.getEpochMs() - timeMs;
       readings.forEach((reading) => this.addReading(reading, timeMs));
     });
+    feed.on('overdue', (registerIds) => registerIds.forEach((id) => this.addGap(id)));
     feed.on('profileChange', (_profile, unchangedIds) => {
       this.applyFeedState();
       this.clearRegisters([...this.histories.keys()].filter((id) => !unchangedIds.has(id)));
@@ -90,12 +91,18 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       this.clearRegisters([...this.histories.keys()]);
     }
     if (this.feed.getState().status !== 'running') {
-      this.histories.forEach(({ queues }) => queues.forEach((queue) => queue.addGap()));
+      this.histories.forEach((_history, registerId) => this.addGap(registerId));
     }
+  }
+
+  private addGap(registerId: string): void {
+    this.histories.get(registerId)?.queues.forEach((queue) => queue.addGap());
   }
 
   private addReading({ registerId, status, value }: RegisterReading, timeMs: number): void {
     if (!this.trendIds.has(registerId)) {
+      // An edit can take the trend from a register, and a later one give it back.
+      this.addGap(registerId);
       return;
     }
     const history = this.histories.get(registerId) ?? this.createHistory(registerId);

@@ -261,6 +261,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     if (this.getState().source === 'listener') {
       // Another master may never repeat a failed read, so its failures expire too.
       this.readingStore.expireEntries(overdueIds);
+      this.events.emit('overdue', overdueIds);
     } else {
       this.readingStore.expireValues(overdueIds);
     }
