@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { containsAddress } from '../../modbus/pdu/addressRange';
 import { findUnchangedIds } from '../monitor/liveness';
 import { containsRegister, findOverlappingRegisters } from '../profiles/registerOverlap';
@@ -13,11 +15,25 @@ export interface NamedValue {
   text: string;
 }
 
-/** True if profile was saved from device, and still has all its registers. */
+function getLabels({ label, valueLabels, bitLabels }: RegisterDef): Partial<RegisterDef> {
+  return { label, valueLabels, bitLabels };
+}
+
+/**
+ * True if profile was saved from device, and still has all its registers. Every map numbers its
+ * register IDs alike, so only the labels tell two maps with the same layout apart.
+ */
 export function containsAllRegisters(profile: Profile, device: Profile): boolean {
+  const unchangedIds = findUnchangedIds(profile, device);
+  const labelsById = new Map(
+    profile.registers.map((register) => [register.id, getLabels(register)]),
+  );
   return (
     device.registers.length > 0 &&
-    findUnchangedIds(profile, device).size === device.registers.length
+    device.registers.every(
+      (register) =>
+        unchangedIds.has(register.id) && isEqual(labelsById.get(register.id), getLabels(register)),
+    )
   );
 }
 
