@@ -45,20 +45,26 @@ export function RegisterSummary({ register, entry, buckets, isCompact }: Props):
   const display = getReadingDisplay(register, entry);
   const { text, unit, time, color, status, cause } = display;
   const stats = buckets && createStats(register, entry, buckets);
+  const failureBanner = cause && entry.isLive && entry.reading && (
+    <Banner severity="warning" title={cause} message={getFailureAdvice(entry.reading)} />
+  );
 
   if (isCompact) {
     return (
-      <View style={[styles.line, styles.wideLine]}>
-        <View style={styles.line}>
-          <AppText variant="title" color={color}>{`${text} ${unit}`}</AppText>
-          <StatusLabel {...status} />
+      <>
+        <View style={[styles.line, styles.wideLine]}>
+          <View style={styles.line}>
+            <AppText variant="title" color={color}>{`${text} ${unit}`}</AppText>
+            <StatusLabel {...status} />
+          </View>
+          {stats?.map(({ label, value }) => (
+            <AppText key={label} variant="detail" color="textSecondary">
+              {label} <AppText variant="strong">{value}</AppText>
+            </AppText>
+          ))}
         </View>
-        {stats?.map(({ label, value }) => (
-          <AppText key={label} variant="detail" color="textSecondary">
-            {label} <AppText variant="strong">{value}</AppText>
-          </AppText>
-        ))}
-      </View>
+        {failureBanner}
+      </>
     );
   }
   return (
@@ -75,9 +81,7 @@ export function RegisterSummary({ register, entry, buckets, isCompact }: Props):
           {time && <StatusLabel icon="clock-outline" text={time} />}
         </View>
       </View>
-      {cause && entry.isLive && entry.reading && (
-        <Banner severity="warning" title={cause} message={getFailureAdvice(entry.reading)} />
-      )}
+      {failureBanner}
       {stats && <StatTiles stats={stats} />}
     </>
   );
