@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import type { ReportProgress } from '../models/schema/backup';
+import type { ProgressCallback } from '../models/schema/backup';
 import { yieldToEventLoop } from '../services/timers';
 
 const MAX_BLOCKING_MS = 100;
@@ -11,7 +11,7 @@ export interface TaskProgress {
   task: { label: string; progress: number } | null;
   runTask: <Result>(
     label: string,
-    runSteps: (reportProgress: ReportProgress) => Promise<Result>,
+    runSteps: (reportProgress: ProgressCallback) => Promise<Result>,
   ) => Promise<Result>;
 }
 

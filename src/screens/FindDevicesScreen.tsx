@@ -11,13 +11,13 @@ import { ToolActions } from '../components/discovery/ToolActions';
 import { LinkRow } from '../components/form/LinkRow';
 import { RowGroup } from '../components/form/RowGroup';
 import { useServices } from '../context/ServicesContext';
-import { useScan } from '../hooks/useScan';
+import { useScreenTask } from '../hooks/useScreenTask';
 import type { DeviceScanOptions } from '../services/discovery/deviceScan/deviceScanState';
 
 export function FindDevicesScreen(): ReactElement {
   const navigation = useNavigation();
   const { deviceRecognizer, deviceScanner, recordingGuard } = useServices();
-  const scan = useScan(deviceScanner);
+  const scan = useScreenTask(deviceScanner);
   const [options = scan.options, setOptions] = useState<DeviceScanOptions>();
   const isRunning = scan.status === 'running';
 

@@ -20,7 +20,7 @@ import type { Profile } from '../models/schema/profile';
 import type { WriteHistory } from '../models/schema/writeHistory';
 import { formatCount } from '../models/text/countText';
 
-type OpenDialog = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
+type ProfileDialogState = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
 
 function describeDeletion({ registers }: Profile, { records }: WriteHistory): string {
   const text = `The profile and its ${formatCount(registers.length, 'register')} will be removed from this phone.`;
@@ -49,7 +49,7 @@ export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
   const { recordingGuard, writeHistoryStore } = useServices();
   const dispatch = useProfilesDispatch();
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const [dialog, setDialog] = useState<ProfileDialogState | null>(null);
   const closeDialog = (): void => setDialog(null);
   return (
     <Screen title="Profiles">

@@ -11,7 +11,7 @@ import { RecognitionResults } from '../components/recognition/RecognitionResults
 import { useServices } from '../context/ServicesContext';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRetainedState } from '../hooks/useRetainedState';
-import { useScan } from '../hooks/useScan';
+import { useScreenTask } from '../hooks/useScreenTask';
 
 const REPEAT_BUTTON: Partial<AppButtonProps> = {
   label: 'Ask again',
@@ -22,7 +22,7 @@ const REPEAT_BUTTON: Partial<AppButtonProps> = {
 
 export function RecognitionScreen(): ReactElement {
   const { deviceRecognizer } = useServices();
-  const recognition = useScan(deviceRecognizer);
+  const recognition = useScreenTask(deviceRecognizer);
   const [slaveId, setSlaveId] = useRetainedState('slaveId', recognition.slaveId);
   const isLandscape = useIsLandscape();
   const isIdle = recognition.status === 'idle';

@@ -8,7 +8,7 @@ import { RegisterScanResults } from '../components/discovery/RegisterScanResults
 import { ToolActions } from '../components/discovery/ToolActions';
 import { useServices } from '../context/ServicesContext';
 import { useRetainedState } from '../hooks/useRetainedState';
-import { useScan } from '../hooks/useScan';
+import { useScreenTask } from '../hooks/useScreenTask';
 import type { ReadFunctionCode } from '../modbus/pdu/request';
 import { findScanRangeError, type RegisterScanTarget } from '../models/discovery/registerScan';
 
@@ -19,7 +19,7 @@ const DEFAULT_TARGET: RegisterScanTarget = { slaveId: 1, fc: 3, firstAddress: 0,
 
 export function ScanRegistersScreen({ route }: Props): ReactElement {
   const scanner = useServices().registerScanner;
-  const scan = useScan(scanner);
+  const scan = useScreenTask(scanner);
   const [target, setTarget] = useRetainedState('target', {
     ...(scan.target ?? DEFAULT_TARGET),
     ...route.params,

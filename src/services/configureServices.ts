@@ -11,7 +11,7 @@ function applySettings(services: Services): void {
   services.alarmTracker.applySettings(settings);
 }
 
-/** A tool that stops with its screen keeps the display on through useScan or useRepeater instead. */
+/** A tool that stops with its screen keeps the display on through useScreenTask or useRepeater instead. */
 function registerKeepAwakeConditions(services: Services): void {
   const { display } = services.platform;
   keepAwakeWhile(display, services.savedData.settings, ({ keepAwake }) => keepAwake);

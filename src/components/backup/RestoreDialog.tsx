@@ -7,7 +7,7 @@ import { useSettings, useSettingsDispatch } from '../../context/SettingsContext'
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import type { TaskProgress } from '../../hooks/useTaskProgress';
-import type { Backup, ReportProgress } from '../../models/schema/backup';
+import type { Backup, ProgressCallback } from '../../models/schema/backup';
 import { findMissingItems, hasSameAppSettings, mergeSettings } from '../../models/schema/restore';
 import { DEFAULT_SETTINGS } from '../../models/schema/settings';
 import { formatCount } from '../../models/text/countText';
@@ -54,7 +54,7 @@ export function RestoreDialog({ backup, runTask, onDismiss }: Props): ReactEleme
     hasSameAppSettings(settings, DEFAULT_SETTINGS),
   );
 
-  async function addProfiles(reportProgress: ReportProgress): Promise<void> {
+  async function addProfiles(reportProgress: ProgressCallback): Promise<void> {
     let canSave = true;
     for (const [index, profile] of missingProfiles.entries()) {
       await reportProgress(index / missingProfiles.length);

@@ -4,7 +4,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import {
   listInterpretations,
-  selectPlausible,
+  selectPlausibleInterpretations,
   type Interpretation,
 } from '../../models/builder/interpretations';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
@@ -58,7 +58,7 @@ export function RegisterInspector({
       />
     );
   }
-  const plausibleValues = selectPlausible(interpretations);
+  const plausibleValues = selectPlausibleInterpretations(interpretations);
   const otherValues = interpretations.filter((value) => !plausibleValues.includes(value));
   const [word] = block.values;
   return (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { useScan } from '../../hooks/useScan';
+import { useScreenTask } from '../../hooks/useScreenTask';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import { getLinkConfig } from '../../models/commissioning/deviceLink';
@@ -36,7 +36,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   const { addressNotation } = useSettings();
   const { changeConfig } = usePortSettings();
   const disabledReason = useSendDisabledReason();
-  const { status, outcome } = useScan(linkChanger);
+  const { status, outcome } = useScreenTask(linkChanger);
   const changes = useStore(savedData.linkChanges);
   const ownChanges = changes.filter(({ profileId }) => profileId === profile.id);
   const latestChange = ownChanges.at(-1);

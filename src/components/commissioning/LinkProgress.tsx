@@ -5,7 +5,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
 import { describeDeviceLink } from '../../models/commissioning/deviceLink';
 import { LINK_STEPS } from '../../services/commissioning/LinkChanger';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 
 const STEP_TITLES = {
   reading: 'Reading the device',
@@ -18,7 +18,7 @@ export function LinkProgress(): ReactElement {
   const { step, link } = useStore(useServices().linkChanger);
   const isOverBle = useConnection().transport === 'ble';
   return (
-    <ScanStepRow
+    <ProgressRow
       title={STEP_TITLES[step]}
       detail={link ? `Asking ${describeDeviceLink(link, isOverBle)}` : ''}
       progress={LINK_STEPS.indexOf(step) / LINK_STEPS.length}

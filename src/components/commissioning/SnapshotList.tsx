@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
-import { useScan } from '../../hooks/useScan';
+import { useScreenTask } from '../../hooks/useScreenTask';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { findSlaveIds, selectSlaveId } from '../../models/commissioning/deviceProfile';
 import { describeTaskFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
@@ -18,12 +18,12 @@ import { CountedHeading } from '../common/CountedHeading';
 import { DockedActions } from '../common/DockedActions';
 import { EmptyCollectionState } from '../common/EmptyCollectionState';
 import { MessageDialog } from '../common/MessageDialog';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 import { SaveSnapshotDialog } from './SaveSnapshotDialog';
 import { SnapshotCard } from './SnapshotCard';
 import { UnreadValuesDialog } from './UnreadValuesDialog';
 
-type OpenDialog =
+type SnapshotDialogState =
   | { kind: 'save' }
   | { kind: 'failure'; failure: TaskFailure }
   | { kind: 'unread' | 'delete'; snapshot: Snapshot };
@@ -36,8 +36,8 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
   const { snapshots, deleteSnapshot } = useSavedSnapshots();
   const confirmSave = useConfirmSave('snapshots');
   const disabledReason = useSendDisabledReason();
-  const saver = useScan(snapshotSaver);
-  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const saver = useScreenTask(snapshotSaver);
+  const [dialog, setDialog] = useState<SnapshotDialogState | null>(null);
   const closeDialog = (): void => setDialog(null);
   const isSaving = saver.status === 'running';
   usePreventRemove(isSaving, () => void snapshotSaver.stop());
@@ -75,7 +75,7 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
           keyExtractor={({ id }) => id}
           header={
             isSaving ? (
-              <ScanStepRow
+              <ProgressRow
                 title="Reading the settings"
                 detail={profile.name}
                 progress={saver.progress}

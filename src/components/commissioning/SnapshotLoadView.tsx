@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useScan } from '../../hooks/useScan';
+import { useScreenTask } from '../../hooks/useScreenTask';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useStore } from '../../hooks/useStore';
 import { describeMismatch, describeTaskFailure } from '../../models/commissioning/taskFailure';
@@ -16,7 +16,7 @@ import { Banner } from '../common/Banner';
 import { STOP_BUTTON } from '../common/buttonPresets';
 import { CardList } from '../common/CardList';
 import { DockedActions } from '../common/DockedActions';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 import { ScrollContent } from '../common/ScrollContent';
 import { ComparisonView } from './ComparisonView';
 import { OtherSlaveDialog } from './OtherSlaveDialog';
@@ -33,7 +33,7 @@ export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | n
   const { snapshotLoader, savedData } = useServices();
   const { addressNotation } = useSettings();
   const disabledReason = useSendDisabledReason();
-  const state = useScan(snapshotLoader);
+  const state = useScreenTask(snapshotLoader);
   const linkChanges = useStore(savedData.linkChanges);
   const connection = useConnection();
   const [isChoosingSlave, setIsChoosingSlave] = useState(false);
@@ -69,7 +69,7 @@ export function SnapshotLoadView({ profile, snapshot }: Props): ReactElement | n
     <>
       {state.status === 'comparing' && (
         <ScrollContent>
-          <ScanStepRow
+          <ProgressRow
             title={`Reading slave ${state.slaveId}`}
             detail="Nothing is written yet"
             progress={state.progress}

@@ -15,7 +15,7 @@ import { getRegisterName } from '../../models/values/registerDisplay';
 import type { IconName } from '../common/AppIcon';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 import { LinkResultBanner } from './LinkResultBanner';
 import { ResultRow } from './ResultRow';
 
@@ -43,7 +43,7 @@ export function WriteSeriesView({ profile, series, linkChange }: Props): ReactEl
       : WRITE_STATUS_NAMES;
   const header =
     series.status === 'writing' ? (
-      <ScanStepRow
+      <ProgressRow
         title={`Writing to slave ${slaveId}`}
         detail={`${writeStatuses.length} of ${rows.length}. Keep the app open.`}
         progress={writeStatuses.length / rows.length}

@@ -9,7 +9,7 @@ import type {
   ScanPosition,
 } from '../../services/discovery/deviceScan/deviceScanState';
 import { AppText } from '../common/AppText';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 
 const STEP_TEXTS: Record<ScanStepName, { title: string; detail: string }> = {
   listen: { title: 'Listen first', detail: 'Checks that nobody else is talking' },
@@ -45,7 +45,7 @@ export function DeviceScanSteps({
         const { title, detail } = STEP_TEXTS[name];
         const isCurrent = progress > 0 && (progress < 1 || index === steps.length - 1);
         return (
-          <ScanStepRow
+          <ProgressRow
             key={name}
             title={title}
             detail={isCurrent ? describePosition(position) : detail}

@@ -8,7 +8,7 @@ import { formatAddress, TABLE_NAMES } from '../../models/text/address';
 import type { RegisterScanState } from '../../services/discovery/registerScan/registerScanState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
-import { ScanStepRow } from '../common/ScanStepRow';
+import { ProgressRow } from '../common/ProgressRow';
 import { InterruptionBanner } from './InterruptionBanner';
 
 /** Says why the scan is incomplete or empty, and offers to continue it. */
@@ -87,7 +87,7 @@ export function RegisterScanStatus({
     scan.status === 'running' ? 0 : scan.registers.filter(({ isStale }) => isStale).length;
   return (
     <>
-      <ScanStepRow
+      <ProgressRow
         title={`Slave ${slaveId}, ${TABLE_NAMES[fc]}s`}
         detail={rangeText}
         progress={scan.progress}

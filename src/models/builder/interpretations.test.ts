@@ -1,4 +1,4 @@
-import { listInterpretations, selectPlausible } from './interpretations';
+import { listInterpretations, selectPlausibleInterpretations } from './interpretations';
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10 };
 
@@ -37,13 +37,13 @@ it.each([
   ['uint16', '253', [253, 601, 0, 0]],
   ['text', 'EM540', [0x454d, 0x3534, 0x3000]],
 ])('ranks %s first for %s', (formatName, text, values) => {
-  const [first] = selectPlausible(listInterpretations({ ...BLOCK, values }));
+  const [first] = selectPlausibleInterpretations(listInterpretations({ ...BLOCK, values }));
 
   expect(first).toMatchObject({ formatName, text });
 });
 
 it('lists a float of eight digits, as Scan registers does', () => {
-  const interpretations = selectPlausible(
+  const interpretations = selectPlausibleInterpretations(
     listInterpretations({ ...BLOCK, values: [0x4b98, 0x9680] }),
   );
 

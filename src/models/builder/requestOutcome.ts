@@ -23,6 +23,6 @@ export interface RecordedOutcome extends RequestOutcome {
   /** The same settings, for a new profile that is made from the response. */
   profileSettings: Pick<Profile, 'serialConfig' | 'framing'>;
   epochMs: number;
-  /** Only for the latest outcome of a repeat. */
+  /** Only the latest outcome of a repeat has it. */
   repeatCounts?: RepeatCounts;
 }

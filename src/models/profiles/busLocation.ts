@@ -7,7 +7,7 @@ import { getLabelWithoutSlave } from '../values/registerDisplay';
 
 /** Where one device, or several of one model, answer. */
 export interface BusLocation {
-  /** In ascending order. */
+  /** They are in ascending order. */
   slaveIds: number[];
   /** null if it is not known, as over BLE. */
   config: BusConfig | null;

@@ -38,7 +38,7 @@ export interface Backup extends Pick<Collections, (typeof BACKUP_KEYS)[number]> 
 }
 
 /** Is awaited before each item. progress runs from 0 to 1 within each collection. */
-export type ReportProgress = (progress: number) => Promise<void>;
+export type ProgressCallback = (progress: number) => Promise<void>;
 
 export function isBackupContent({ key }: DataPart): boolean {
   return ['settings', ...BACKUP_KEYS].includes(key);
@@ -47,7 +47,7 @@ export function isBackupContent({ key }: DataPart): boolean {
 /** Returns one JSON object in chunks, so that no write to the phone's file system holds all of it. */
 export async function encodeBackup(
   data: SavedData,
-  reportProgress?: ReportProgress,
+  reportProgress?: ProgressCallback,
   maxSizeMb = MAX_BACKUP_SIZE_MB,
 ): Promise<ParseResult<Uint8Array[]>> {
   const encoder = new TextEncoder();
@@ -76,7 +76,7 @@ export async function encodeBackup(
 async function parseItems<Key extends CollectionKey>(
   file: JsonObject,
   key: Key,
-  reportProgress?: ReportProgress,
+  reportProgress?: ProgressCallback,
 ): Promise<LoadResult<ItemTypes[Key][]>> {
   const inputs = [file[key] ?? []].flat();
   const results: LoadResult<ItemTypes[Key] | null>[] = [];
@@ -92,7 +92,7 @@ async function parseItems<Key extends CollectionKey>(
 
 export async function parseBackup(
   bytes: Uint8Array,
-  reportProgress?: ReportProgress,
+  reportProgress?: ProgressCallback,
 ): Promise<ParseResult<Backup>> {
   const { value: file = {} } = parseJsonObject(legacyHookDecode(bytes, 'utf-8'));
   if (!('profiles' in file)) {

@@ -29,7 +29,7 @@ interface Cancellation {
   reason: CancelReason | null;
 }
 
-function getPayload(step: QuickStep): ModbusRequest | Uint8Array {
+function getStepPayload(step: QuickStep): ModbusRequest | Uint8Array {
   const payload = step.modbus ?? encodeRawStep(step).value;
   if (payload === undefined) {
     throw new RangeError(`a raw step must have at most ${MAX_PAYLOAD_LENGTH} bytes`);
@@ -160,7 +160,7 @@ export class QuickMessageRunner {
     signal: AbortSignal,
   ): Promise<{ outcome: UntimedOutcome; transmittedAtMs: number }> {
     const { clock, requestQueue } = this.services;
-    const payload = getPayload(step);
+    const payload = getStepPayload(step);
     let transmittedAtMs = clock.getMonotonicMs();
     let transmittedRequest: ModbusRequest | undefined;
     const unsubscribe = requestQueue.on('transmit', (bytes, request) => {

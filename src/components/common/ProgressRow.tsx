@@ -13,7 +13,7 @@ interface Props {
   progress: number;
 }
 
-export function ScanStepRow({ title, detail, progress }: Props): ReactElement {
+export function ProgressRow({ title, detail, progress }: Props): ReactElement {
   const percentText = `${Math.floor(100 * progress)}%`;
   return (
     <View

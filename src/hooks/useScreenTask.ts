@@ -10,7 +10,7 @@ import { useStore } from './useStore';
  * Returns the state of scanner, and stops it when the screen loses focus. The display stays on
  * while it runs, because the background would end it.
  */
-export function useScan<State extends { status: string }>(
+export function useScreenTask<State extends { status: string }>(
   scanner: ReadableStore<State> & { stop(): Promise<void> },
 ): State {
   const { display } = useServices().platform;
