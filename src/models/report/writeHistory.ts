@@ -26,11 +26,12 @@ export function appendRecord(history: WriteHistory, record: WriteRecord): WriteH
 function findRepeatedIndex(records: WriteRecord[], record: WriteRecord): number {
   const firstIndex = Math.max(0, records.length - MAX_REPEAT_DISTANCE);
   for (let index = records.length - 1; index >= firstIndex; index--) {
-    const { slaveId, target, newText, ts, lastTs, count } = records[index];
+    const { slaveId, target, values, newText, ts, lastTs, count } = records[index];
     if (slaveId !== record.slaveId || !isEqual(target, record.target)) {
       continue;
     }
-    if (newText !== record.newText) {
+    // newText abbreviates a long list, and values is empty for a custom function code.
+if (!isEqual(values, record.values) || newText !== record.newText) {
       return -1;
     }
     const isRecent = Math.abs(record.ts - lastTs) <= MAX_REPEAT_INTERVAL_MS;
