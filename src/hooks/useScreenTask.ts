@@ -7,17 +7,17 @@ import type { ReadableStore } from '../services/Store';
 import { useStore } from './useStore';
 
 /**
- * Returns the state of scanner, and stops it when the screen loses focus. The display stays on
+ * Returns the state of task, and stops it when the screen loses focus. The display stays on
  * while it runs, because the background would end it.
  */
 export function useScreenTask<State extends { status: string }>(
-  scanner: ReadableStore<State> & { stop(): Promise<void> },
+  task: ReadableStore<State> & { stop(): Promise<void> },
 ): State {
   const { display } = useServices().platform;
-  useFocusEffect(useCallback(() => () => void scanner.stop(), [scanner]));
+  useFocusEffect(useCallback(() => () => void task.stop(), [task]));
   useEffect(
-    () => keepAwakeWhile(display, scanner, ({ status }) => status === 'running'),
-    [display, scanner],
+    () => keepAwakeWhile(display, task, ({ status }) => status === 'running'),
+    [display, task],
   );
-  return useStore(scanner);
+  return useStore(task);
 }

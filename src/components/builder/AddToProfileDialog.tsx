@@ -5,9 +5,9 @@ import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
+import { appendRegister, findRegisterOfFirstValue } from '../../models/builder/addToProfile';
 import type { Interpretation } from '../../models/builder/interpretations';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
-import { appendRegister, findRegisterOfFirstValue } from '../../models/builder/responseValues';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import {

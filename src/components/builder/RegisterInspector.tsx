@@ -8,8 +8,8 @@ import {
   type Interpretation,
 } from '../../models/builder/interpretations';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
-import { formatWords } from '../../models/builder/responseValues';
 import { describeAddress, formatAddress } from '../../models/text/address';
+import { formatWords } from '../../models/text/hex';
 import { sliceBlock, type ValueBlock } from '../../models/values/valueBlock';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';

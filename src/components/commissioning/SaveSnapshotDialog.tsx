@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { findSlaveIds } from '../../models/commissioning/deviceProfile';
+import { findWritableSlaveIds } from '../../models/commissioning/deviceProfile';
 import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function SaveSnapshotDialog({ profile, onSave, onDismiss }: Props): ReactElement {
-  const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
+  const slaveIds = findWritableSlaveIds(profile);
   const [slaveId, setSlaveId] = useState(slaveIds[0]);
   const [name, setName] = useState('');
   const defaultName = slaveIds.length > 1 ? `${profile.name}, slave ${slaveId}` : profile.name;

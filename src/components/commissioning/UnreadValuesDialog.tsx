@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
+import { groupByKey } from '../../models/lists/itemLists';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { describeAddress } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
@@ -17,19 +18,18 @@ interface Props {
 export function UnreadValuesDialog({ snapshot, onDismiss }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const unreadValues = snapshot.values.filter(({ value }) => value === null);
-  const notes = [...new Set(unreadValues.map(({ note }) => note))];
+  const valuesByNote = groupByKey(unreadValues, ({ note }) => note);
   return (
     <AppDialog
       title={`${formatCount(unreadValues.length, 'value')} not read`}
       dismissLabel="Close"
       onDismiss={onDismiss}
     >
-      {notes.map((note) => (
+      {Array.from(valuesByNote, ([note, values]) => (
         <View key={note}>
           <AppText variant="strong">{note || 'Not read'}</AppText>
           <AppText color="textSecondary">
-            {unreadValues
-              .filter((saved) => saved.note === note)
+            {values
               .map((saved) => saved.label || describeAddress(saved, addressNotation))
               .join(', ')}
           </AppText>

@@ -6,7 +6,6 @@ import { useSettings } from '../../context/SettingsContext';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { decodeValue } from '../../modbus/values/values';
-import { formatWords } from '../../models/builder/responseValues';
 import {
   formatRowValue,
   getPreviousWords,
@@ -16,6 +15,7 @@ import {
 import type { MatchFormat } from '../../models/discovery/valueSearch';
 import { formatAddress } from '../../models/text/address';
 import { formatDataType, formatWordOrder } from '../../models/text/dataTypeText';
+import { formatWords } from '../../models/text/hex';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { cardSurface } from '../common/cardStyles';

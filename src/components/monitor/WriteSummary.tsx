@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { formatWords } from '../../models/builder/responseValues';
 import { formatRawWords } from '../../models/monitor/describeWrite';
 import { createWriteRequest } from '../../models/monitor/registerWrite';
 import { describeBitField } from '../../models/profiles/describeRegister';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { describeAddress } from '../../models/text/address';
+import { formatWords } from '../../models/text/hex';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit } from '../../models/values/registerDisplay';
 import type { RegisterSample } from '../../models/values/registerSample';

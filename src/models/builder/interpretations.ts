@@ -90,7 +90,9 @@ function getRank({ dataType, text }: Interpretation): number {
 }
 
 /** Returns the interpretations that could be a device's value, the most likely first. */
-export function selectPlausibleInterpretations(interpretations: Interpretation[]): Interpretation[] {
+export function selectPlausibleInterpretations(
+  interpretations: Interpretation[],
+): Interpretation[] {
   return interpretations
     .filter(isPlausible)
     .sort((first, second) => getRank(first) - getRank(second));

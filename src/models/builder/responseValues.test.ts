@@ -1,5 +1,6 @@
 import { createProfile } from '../schema/profile';
-import { appendRegister, findRegisterOfFirstValue, getValueBlock } from './responseValues';
+import { appendRegister, findRegisterOfFirstValue } from './addToProfile';
+import { getValueBlock } from './responseValues';
 
 const BLOCK = { slaveId: 3, fc: 3, address: 10, values: [0x422a, 0] };
 

@@ -1,23 +1,13 @@
-import { overlapsRange } from '../../modbus/pdu/addressRange';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
 import { splitIntoChunks } from '../lists/itemLists';
-import { createId } from '../schema/id';
-import { getSlaveId, type Profile } from '../schema/profile';
-import { createRegister, getRegisterRange, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode } from '../text/address';
-import { formatHexNumber } from '../text/hex';
 import { formatRegisterValue, getRawValue } from '../values/registerValue';
 import type { ValueBlock } from '../values/valueBlock';
 import type { DisplayFormat } from './displayFormat';
 import type { RequestOutcome } from './requestOutcome';
 
 export const BIT_FORMAT: DisplayFormat = { dataType: 'bool', wordOrder: 'AB_CD' };
-
-/** Returns text such as "4000 0000". */
-export function formatWords(words: readonly number[]): string {
-  return words.map((word) => formatHexNumber(word, 4)).join(' ');
-}
 
 /** Returns null unless the outcome is a successful read of registers or bits. */
 export function getValueBlock({
@@ -65,39 +55,4 @@ export function formatAllValues(block: ValueBlock, format: DisplayFormat): strin
   return splitIntoChunks(block.values, getValueLength(block, format.dataType)).flatMap(
     (values) => formatFirstValue({ ...block, values }, format) ?? [],
   );
-}
-
-/** Returns a register of profile that already reads part of the block's first value. */
-export function findRegisterOfFirstValue(
-  profile: Profile,
-  block: ValueBlock,
-  dataType: DataType,
-): RegisterDef | undefined {
-  const range = { address: block.address, quantity: getValueLength(block, dataType) };
-  return profile.registers.find(
-    (register) =>
-      getSlaveId(profile, register) === block.slaveId &&
-      register.fc === block.fc &&
-      overlapsRange(getRegisterRange(register), range),
-  );
-}
-
-/** Returns profile with one more register, which reads the block's first value from the block's slave. */
-export function appendRegister(
-  profile: Profile,
-  block: ValueBlock,
-  { dataType, wordOrder }: DisplayFormat,
-  label: string,
-): Profile {
-  const register = createRegister({
-    id: createId(),
-    label,
-    fc: block.fc,
-    address: block.address,
-    dataType,
-    wordOrder,
-    slaveId: block.slaveId === profile.slaveId ? null : block.slaveId,
-    registerCount: dataType === 'string' ? block.values.length : null,
-  });
-  return { ...profile, registers: [...profile.registers, register] };
 }

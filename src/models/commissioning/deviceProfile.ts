@@ -14,6 +14,10 @@ export function findSlaveIds(
   );
 }
 
+export function findWritableSlaveIds(profile: Profile): number[] {
+  return findSlaveIds(profile, ({ isWritable }) => isWritable);
+}
+
 /** Returns the first of preferredIds that slaveIds includes, or else the first of slaveIds. */
 export function selectSlaveId(slaveIds: number[], preferredIds: number[]): number {
   return preferredIds.find((id) => slaveIds.includes(id)) ?? slaveIds[0] ?? preferredIds[0];
@@ -21,6 +25,11 @@ export function selectSlaveId(slaveIds: number[], preferredIds: number[]): numbe
 
 export function isSerialNumber({ role }: RegisterDef): boolean {
   return role === 'serialNumber';
+}
+
+/** Returns the registers that saving or comparing a snapshot reads. */
+export function listSnapshotRegisters({ registers }: Profile): RegisterDef[] {
+  return registers.filter((register) => register.isWritable || isSerialNumber(register));
 }
 
 export function findSerialNumber(device: Profile, readings: Readings): string | null {

@@ -15,8 +15,12 @@ it.each([
   ['one value with occasional timeouts', [{}, TIMEOUT, {}, TIMEOUT, {}], [3, 2]],
   ['two addresses in turn', [{}, OTHER_TARGET, {}, OTHER_TARGET], [2, 2]],
   ['a value that changes and returns', [{}, { newText: '2' }, {}], [1, 1, 1]],
-  ['a list that changes and returns under one text', [{ values: [1] }, { values: [2] }, { values: [1] }], [1, 1, 1]],
-['one value an hour apart', [{}, { ts: 3_600_000 }], [1, 1]],
+  [
+    'a list that changes and returns under one text',
+    [{ values: [1] }, { values: [2] }, { values: [1] }],
+    [1, 1, 1],
+  ],
+  ['one value an hour apart', [{}, { ts: 3_600_000 }], [1, 1]],
 ])('merges the writes of %s', (_name, writes, expectedCounts) => {
   const { records } = writes.map(buildRecord).reduce(mergeRecord, EMPTY_HISTORY);
 

@@ -31,7 +31,7 @@ function findRepeatedIndex(records: WriteRecord[], record: WriteRecord): number 
       continue;
     }
     // newText abbreviates a long list, and values is empty for a custom function code.
-if (!isEqual(values, record.values) || newText !== record.newText) {
+    if (!isEqual(values, record.values) || newText !== record.newText) {
       return -1;
     }
     const isRecent = Math.abs(record.ts - lastTs) <= MAX_REPEAT_INTERVAL_MS;

@@ -32,3 +32,8 @@ export function suggestHexConversion(text: string): string | null {
     ? digits.map((pair) => pair.toUpperCase().padStart(2, '0')).join(' ')
     : null;
 }
+
+/** Returns text such as "4000 0000". */
+export function formatWords(words: readonly number[]): string {
+  return words.map((word) => formatHexNumber(word, 4)).join(' ');
+}

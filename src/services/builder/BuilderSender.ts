@@ -13,7 +13,6 @@ import { sendRequest } from './sendRequest';
 interface BuilderOutcome extends RecordedOutcome {
   /** Each single send has its own, and all outcomes of one repeat share one. */
   sendId: number;
-  epochMs: number;
 }
 
 interface BuilderState {

@@ -7,8 +7,9 @@ import {
   type Difference,
 } from '../../models/commissioning/comparison';
 import {
+  findWritableSlaveIds,
   isSerialNumber,
-  findSlaveIds,
+  listSnapshotRegisters,
   selectSlaveId,
 } from '../../models/commissioning/deviceProfile';
 import { findMismatches } from '../../models/commissioning/snapshotValues';
@@ -66,7 +67,7 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     while (runner.isRunning() || this.linkChanger.getState().status === 'running') {
       await this.stop();
     }
-    const slaveIds = findSlaveIds(profile, ({ isWritable }) => isWritable);
+    const slaveIds = findWritableSlaveIds(profile);
     const profileSlaveId = selectSlaveId(slaveIds, [slaveId, snapshot.slaveId]);
     const device = { ...extractSlave(profile, profileSlaveId), slaveId };
     const mismatches = findMismatches(snapshot.values, device.registers);
@@ -75,7 +76,7 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
       return;
     }
 
-    const registers = device.registers.filter((item) => item.isWritable || isSerialNumber(item));
+    const registers = listSnapshotRegisters(device);
     store.resetState({ status: 'comparing', slaveId, progress: 0 });
     await runner.runTask(profile, async () => {
       const readings = await runner.readRegisters(device, registers, (progress) =>

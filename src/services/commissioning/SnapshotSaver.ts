@@ -1,4 +1,4 @@
-import { findSerialNumber, isSerialNumber } from '../../models/commissioning/deviceProfile';
+import { findSerialNumber, listSnapshotRegisters } from '../../models/commissioning/deviceProfile';
 import { createSavedRegister } from '../../models/commissioning/snapshotValues';
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import { extractSlave } from '../../models/profiles/busLocation';
@@ -38,7 +38,7 @@ export class SnapshotSaver implements ReadableStore<SaverState> {
       return null;
     }
     const device = extractSlave(profile, slaveId);
-    const registers = device.registers.filter((item) => item.isWritable || isSerialNumber(item));
+    const registers = listSnapshotRegisters(device);
     store.resetState({ status: 'running', progress: 0 });
     const readings = await runner.runTask(profile, () =>
       runner.readRegisters(device, registers, (progress) =>
