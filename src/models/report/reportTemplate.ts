@@ -103,7 +103,7 @@ const EVENTS_SECTION = `
 {{#events}}
 <div class="unbroken">
 <h2>Events</h2>
-<p>{{summary}} since {{activity}} last started.{{#isTruncated}} The last {{rows.length}} entries are listed.{{/isTruncated}}</p>
+<p>{{summary}} in the latest {{activity}} session.{{#isTruncated}} The last {{rows.length}} entries are listed.{{/isTruncated}}</p>
 {{#rows.length}}
 <table class="data">
   <thead><tr><th>Time</th><th>Event</th><th>Details</th></tr></thead>
@@ -117,7 +117,7 @@ const STATISTICS_SECTION = `
 <h2>Link statistics</h2>
 {{^slaves}}<p class="muted">No request is on record.</p>{{/slaves}}
 {{#slaves.length}}
-<p class="muted legend">The reads {{#events}}since {{activity}} last started{{/events}}{{^events}}for this report{{/events}}, and the writes listed above except broadcasts.</p>
+<p class="muted legend">The reads {{#events}}of the latest {{activity}} session and {{/events}}for this report, and the writes listed above except broadcasts.</p>
 <table class="data">
   <thead><tr>
     <th>Slave</th><th class="count">Reads</th><th class="count">Writes</th><th class="count">Good</th><th class="count">Errors</th>

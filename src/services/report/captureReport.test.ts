@@ -131,6 +131,14 @@ it('includes nothing from the polling of another profile', async () => {
   });
 });
 
+it('does not rule out events after polling has stopped', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  await services.pollWords(4);
+  services.poller.stop();
+
+  expect(renderHtml(services)).toContain('No events in the latest polling session.');
+});
+
 it('escapes HTML in the profile and the form', async () => {
   const text = '<img src=x>';
   const services = await startMonitorServices([{ label: '<b>', unit: text, alarmLow: 1 }], {
