@@ -15,6 +15,8 @@ const LONG_GAP_MS = 60;
 /** One request that is answered only when repeated can be a lost frame; this many show a need for a gap. */
 const MISSED_REQUEST_LIMIT = 2;
 const MAX_ATTEMPT_COUNT = 3;
+/** Each retry of the control request has the full timeout, so that they outlast a late response. */
+const MAX_CONTROL_RETRY_COUNT = 3;
 
 type RecognitionRequest = ReadOnlyRequest | ServerIdRequest;
 
@@ -98,8 +100,9 @@ export class RecognitionLink {
     if (controlRequest === null || (lastResult && isConclusive(lastResult))) {
       return;
     }
-    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-      const result = await this.sendOnce(controlRequest, LONG_GAP_MS);
+    for (let retryCount = 0; retryCount <= MAX_CONTROL_RETRY_COUNT; retryCount++) {
+      const timeoutMs = retryCount === 0 ? this.getTimeoutMs() : undefined;
+      const result = await this.sendOnce(controlRequest, LONG_GAP_MS, timeoutMs);
       if ('rttMs' in result && !hasExceptionCode(result, TRANSIENT_EXCEPTION_CODES)) {
         return;
       }
