@@ -75,18 +75,18 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
       throw new NoSerialServiceError(id, characteristics);
     }
     // A wrong choice connects too, but carries no data in that direction.
-    const carriesData = (role: keyof CharacteristicChoice): boolean =>
+    const isSerialCharacteristic = (role: keyof CharacteristicChoice): boolean =>
       !unknownLayout ||
       !choice ||
       isSameCharacteristic(choice[role], unknownLayout.serialPair[role]);
     const { profile, payloadSize, openLink } = service;
     const link = openLink((bytes) => {
-      if (carriesData('notify')) {
+      if (isSerialCharacteristic('notify')) {
         splitBytes(bytes, payloadSize).forEach((chunk) => this.receiveBytes(chunk));
       }
     });
     this.connection = {
-      link: carriesData('write') ? link : { ...link, write: () => {} },
+      link: isSerialCharacteristic('write') ? link : { ...link, write: () => {} },
       payloadSize,
     };
     return unknownLayout ? 'custom' : profile;
@@ -135,7 +135,7 @@ export class FakeBleSerial extends EventEmitter<BleSerialEvents> implements BleS
     }
   }
 
-  /** Raises one notification at once if there is a link, bypassing the module. */
+  /** Raises one notification synchronously if there is a link, bypassing the module. */
   receiveBytes(bytes: ArrayLike<number>): void {
     if (this.isConnected()) {
       this.events.emit('data', Uint8Array.from(bytes));

@@ -132,7 +132,7 @@ export class FakeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     }
   }
 
-  /** Raises data at once if the port is open, bypassing the bus. */
+  /** Raises data synchronously if the port is open, bypassing the bus. */
   receiveBytes(bytes: ArrayLike<number>): void {
     if (this.isOpen()) {
       this.events.emit('data', Uint8Array.from(bytes));

@@ -38,8 +38,8 @@ export class NodeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     this.stream = stream;
     stream.on('data', (buffer: Buffer) => this.events.emit('data', new Uint8Array(buffer)));
     // serialport closes the stream itself after any read or write error.
-    stream.on('error', () => this.handleLoss(stream));
-    stream.on('close', () => this.handleLoss(stream));
+    stream.on('error', () => this.handleStreamClose(stream));
+    stream.on('close', () => this.handleStreamClose(stream));
   }
 
   /** Reopens the port, because serialport can change only the baud rate of an open one. */
@@ -65,7 +65,7 @@ export class NodeSerialPort extends EventEmitter<SerialPortEvents> implements Se
     }
   }
 
-  private handleLoss(stream: SerialPortStream): void {
+  private handleStreamClose(stream: SerialPortStream): void {
     if (this.stream === stream) {
       this.stream = null;
       this.events.emit('detached');

@@ -22,7 +22,7 @@ export async function openBus(
   const services = createBusServices(platform);
   const { otherMasterGuard } = services.requestQueue;
   otherMasterGuard.subscribe(() => {
-    // Nobody can be asked here, so the answer is always to stop.
+    // A command has no consent prompt, so another master always stops it.
     if (otherMasterGuard.getState() !== null) {
       otherMasterGuard.stopSenders();
     }

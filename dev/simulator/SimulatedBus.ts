@@ -25,7 +25,7 @@ const RETENTION_MS = 100;
 
 /** A master's connection to the bus. */
 export interface BusPort {
-  /** The bytes start at once, or after those that the port is still transmitting. */
+  /** The bytes start immediately, or after those that the port is still transmitting. */
   write(bytes: Uint8Array): void;
   setConfig(config: SerialConfig): void;
   /** Stops receiving; written bytes still reach the slaves. */

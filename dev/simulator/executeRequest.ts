@@ -61,7 +61,7 @@ function executeFunction(
       return writeRegisters(slave, data);
     case 17:
       return slave.options.serverId.length > 0
-        ? prefixLength(slave.options.serverId)
+        ? prependByteCount(slave.options.serverId)
         : ILLEGAL_FUNCTION;
     case 23: {
       const writeOutcome = writeRegisters(slave, data.subarray(4));
@@ -82,7 +82,7 @@ function readBits(table: DataTable, data: Uint8Array, timeMs: number): Outcome {
     return ILLEGAL_DATA_VALUE;
   }
   const bits = table.getValues(address, count, timeMs);
-  return bits ? prefixLength(packBits(bits)) : ILLEGAL_DATA_ADDRESS;
+  return bits ? prependByteCount(packBits(bits)) : ILLEGAL_DATA_ADDRESS;
 }
 
 function readRegisters(
@@ -97,13 +97,13 @@ function readRegisters(
     return ILLEGAL_DATA_VALUE;
   }
   if (count === 1 && singleRegisterValue !== null) {
-    return prefixLength(packWords([singleRegisterValue]));
+    return prependByteCount(packWords([singleRegisterValue]));
   }
   if (requiresEvenAddressAndCount && (address % 2 !== 0 || count % 2 !== 0)) {
     return ILLEGAL_DATA_ADDRESS;
   }
   const words = slave.getTable(fc).getValues(address, count, timeMs);
-  return words ? prefixLength(packWords(words)) : ILLEGAL_DATA_ADDRESS;
+  return words ? prependByteCount(packWords(words)) : ILLEGAL_DATA_ADDRESS;
 }
 
 function writeCoil(slave: SimulatedSlave, data: Uint8Array): Outcome {
@@ -158,11 +158,11 @@ function readIdentification(objects: string[], data: Uint8Array): Outcome {
   const texts = category.slice(firstId, nextId);
   const objectBytes = texts.flatMap((text, index) => [
     firstId + index,
-    ...prefixLength([...new TextEncoder().encode(text)]),
+    ...prependByteCount([...new TextEncoder().encode(text)]),
   ]);
   return [meiType, readCode, CONFORMITY_LEVEL, ...continuation, texts.length, ...objectBytes];
 }
 
-function prefixLength(bytes: number[]): number[] {
+function prependByteCount(bytes: number[]): number[] {
   return [bytes.length, ...bytes];
 }

@@ -104,7 +104,7 @@ describe('Back up while a profile cannot be read', () => {
     await pressControls('Later', 'Settings', 'Back up');
   });
 
-  it('says so before it shares a file', () => {
+  it('warns about the omitted profile before it shares a file', () => {
     expect(shareSheet.sharedFiles).toEqual([]);
     expect(screen.getByText(/^The backup would lack 1 profile/)).toBeVisible();
   });

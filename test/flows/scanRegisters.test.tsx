@@ -30,19 +30,27 @@ async function scanSensor(words = [235, 482]) {
   return platform;
 }
 
-it('converts the row that matches a known value to a scaled register', async () => {
-  const platform = await scanSensor();
+describe('a row that matches a known value', () => {
+  let platform;
 
-  await enterText('Find a value', '23.5');
-  await pressControl('Address 0: 23.5');
-  await enterText('Find a value', '');
-  expect(screen.getByText('int16 × 0.1')).toBeVisible();
-  await pressControl('Make profile');
-  await pressControl('Save');
+  beforeEach(async () => {
+    platform = await scanSensor();
+    await enterText('Find a value', '23.5');
+    await pressControl('Address 0: 23.5');
+    await enterText('Find a value', '');
+  });
 
-  expect(await readSavedData(platform, 'profiles')).toMatchObject([
-    { slaveId: 1, registers: [{ fc: 3, address: 0, dataType: 'int16', scale: 0.1 }] },
-  ]);
+  it('shows its type and scale', () => {
+    expect(screen.getByText('int16 × 0.1')).toBeVisible();
+  });
+
+  it('becomes a scaled register of the profile', async () => {
+    await pressControls('Make profile', 'Save');
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([
+      { slaveId: 1, registers: [{ fc: 3, address: 0, dataType: 'int16', scale: 0.1 }] },
+    ]);
+  });
 });
 
 it('marks what changed since the last read', async () => {

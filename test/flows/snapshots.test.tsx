@@ -68,28 +68,35 @@ describe('the snapshot of a replaced drive', () => {
   });
 });
 
-it('writes a scale factor only together with the value that it would change', async () => {
-  const slave = new SimulatedSlave(1);
-  slave.holdingRegisters.addWritable(0, [425, 0xffff]);
-  const { bus } = await openMonitor(
-    buildProfile([
-      { label: 'Limit', scaleFactorAddress: 1, isWritable: true },
-      { label: 'Factor', address: 1, dataType: 'int16', isWritable: true },
-    ]),
-  );
-  bus.slaves = [slave];
-  await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
-  slave.holdingRegisters.setValues(0, [1000, 0xfffe]);
+describe('a selected scale factor', () => {
+  let slave;
 
-  await pressControlsAndWait(/^Compare /);
-  await pressControl('Factor');
+  beforeEach(async () => {
+    slave = new SimulatedSlave(1);
+    slave.holdingRegisters.addWritable(0, [425, 0xffff]);
+    const { bus } = await openMonitor(
+      buildProfile([
+        { label: 'Limit', scaleFactorAddress: 1, isWritable: true },
+        { label: 'Factor', address: 1, dataType: 'int16', isWritable: true },
+      ]),
+    );
+    bus.slaves = [slave];
+    await pressControlsAndWait('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+    slave.holdingRegisters.setValues(0, [1000, 0xfffe]);
+    await pressControlsAndWait(/^Compare /);
+    await pressControl('Factor');
+  });
 
-  expect(getControl('Write 1 value')).toBeDisabled();
-  expect(screen.getByText('Tick “Limit” too: its scale factor would change it.')).toBeVisible();
+  it('cannot be written without the value that it would change', () => {
+    expect(getControl('Write 1 value')).toBeDisabled();
+    expect(screen.getByText('Tick “Limit” too: its scale factor would change it.')).toBeVisible();
+  });
 
-  await pressControlsAndWait('Limit', 'Write 2 values', 'Write');
+  it('is written together with that value', async () => {
+    await pressControlsAndWait('Limit', 'Write 2 values', 'Write');
 
-  expect(slave.holdingRegisters.getValues(0, 2)).toEqual([425, 0xffff]);
+    expect(slave.holdingRegisters.getValues(0, 2)).toEqual([425, 0xffff]);
+  });
 });
 
 it.each(['ASCII', 'BLE'])('saves and loads a value over %s', async (linkName) => {
@@ -161,19 +168,28 @@ it('does not report an incomplete snapshot as saved when the storage is full', a
   expect(screen.getByText('1 value not read')).toBeOnTheScreen();
 });
 
-it('stops the writes on Back, and shows the partial result', async () => {
-  const { display } = await saveDrive();
-  await pressControlsAndWait('Compare Pump');
-  await pressControls('Motor (3)', 'Write 2 values', 'Write');
-  await advanceTime(150);
-  expect(display.isKeptAwake()).toBe(true);
+describe('during the writes', () => {
+  let display;
 
-  await pressAndroidBack();
-  await advanceTime(2000);
+  beforeEach(async () => {
+    ({ display } = await saveDrive());
+    await pressControlsAndWait('Compare Pump');
+    await pressControls('Motor (3)', 'Write 2 values', 'Write');
+    await advanceTime(150);
+  });
 
-  expect(screen.getByLabelText('Setpoint, Written: 42.5 Hz')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Ramp time, Not written: 5.0 s')).toBeOnTheScreen();
-  expect(display.isKeptAwake()).toBe(false);
+  it('keeps the screen on', () => {
+    expect(display.isKeptAwake()).toBe(true);
+  });
+
+  it('stops on Back, and shows the partial result', async () => {
+    await pressAndroidBack();
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Setpoint, Written: 42.5 Hz')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ramp time, Not written: 5.0 s')).toBeOnTheScreen();
+    expect(display.isKeptAwake()).toBe(false);
+  });
 });
 
 it('imports a shared snapshot, and rejects it for a profile with another scale', async () => {

@@ -133,7 +133,7 @@ it('keeps the stored settings of an adapter that was opened while they could not
   expect(await readSavedData(platform, 'settings')).toMatchObject({ lastConfigByDevice });
 });
 
-it('leaves the settings of a newer version untouched, and says so again after a change', async () => {
+it('does not overwrite the settings of a newer version, and warns again after a change', async () => {
   const texts = { 'settings.json': '{"version":3}' };
   const { documentFiles } = await renderAppWithFiles(await createFiles(texts));
 

@@ -52,12 +52,12 @@ def run_requests(client: ModbusSerialClient) -> dict:
     )
     results["readWrite"] = client.execute(read_write).registers
 
-    refusals = [
+    exception_responses = [
         client.execute(MaskWriteRegisterRequest(0, 0xFF, 0, unit=1)),
         client.read_holding_registers(500, 1, slave=1),
         client.read_holding_registers(500, 126, slave=1),
     ]
-    results["exceptionCodes"] = [response.exception_code for response in refusals]
+    results["exceptionCodes"] = [response.exception_code for response in exception_responses]
     return results
 
 

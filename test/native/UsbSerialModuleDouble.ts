@@ -16,7 +16,7 @@ function createNativeError(code) {
 export class UsbSerialModuleDouble {
   unsupportedBaudRates = [];
   isSendFailing = false;
-  /** true or false answers each permission dialog at once; null leaves it open. */
+  /** true or false answers each permission dialog immediately; null leaves it open. */
   permissionAnswer = true;
   dialogCount = 0;
   readonly sends = [];

@@ -33,7 +33,7 @@ describe('the patched Java of the USB library', () => {
     /@ReactMethod\s+public void (\w+)\(([^)]*)Promise promise\)/g,
     /\w+(?=,)/g,
   );
-  // The adapter learns of a refusal from open, so it has no use for hasPermission.
+  // The adapter detects a denial in open, so it has no use for hasPermission.
   const usedSignatures = javaSignatures.filter(
     (signature) => signature !== 'hasPermission(deviceId)',
   );

@@ -12,7 +12,7 @@ export const RAW_ADDRESS = -1;
 interface Permit {
   address: number;
   value: number;
-  /** The rate of the fake port, not the one that the app believes it has. undefined over BLE. */
+  /** The rate of the fake port, not the one in the app's state. undefined over BLE. */
   baudRate: number | undefined;
   remainingCount: number;
 }

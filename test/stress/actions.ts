@@ -19,7 +19,7 @@ export function stopOperation(context, { stop, writeAddresses = [] }) {
   return stop(context);
 }
 
-/** The adapters are plugged in again at once, but the app stays disconnected. */
+/** The adapters are plugged in again immediately, but the app stays disconnected. */
 export function dropLink({ bleSerial, serialPort }) {
   bleSerial.dropLink();
   for (const name of ['ch340', 'cp2102']) {
@@ -35,7 +35,7 @@ function editProfiles({ savedData }, editRegister) {
   );
 }
 
-export function declineToSend({ requestQueue: { otherMasterGuard } }) {
+export function denyConsent({ requestQueue: { otherMasterGuard } }) {
   if (otherMasterGuard.getState() !== null) {
     otherMasterGuard.stopSenders();
   }
@@ -53,7 +53,7 @@ const USER_ACTIONS = {
     connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, framing: 'rtu' }),
   'answer Send anyway': ({ requestQueue: { otherMasterGuard } }) =>
     otherMasterGuard.getState() && otherMasterGuard.grantConsent(),
-  'answer Don’t send': declineToSend,
+  'answer Don’t send': denyConsent,
   'star the registers': (context) =>
     editProfiles(context, (register) => ({ ...register, isStarred: true })),
   'edit an address': (context) =>
@@ -80,11 +80,11 @@ const EXTERNAL_EVENTS = {
     return ACTIONS.Reconnect(context);
   },
   'a failed USB write': ({ serialPort }) => serialPort.writes.failNextWrite(),
-  'the adapter refuses 19200 baud': ({ serialPort }) => serialPort.unsupportedBaudRates.push(19200),
+  'the adapter rejects 19200 baud': ({ serialPort }) => serialPort.unsupportedBaudRates.push(19200),
   'the background': ({ lifecycle }) => lifecycle.enterBackground(),
   'the foreground': ({ lifecycle }) => lifecycle.enterForeground(),
   'a killed service': ({ foregroundService }) => foregroundService.killService(),
-  'a refused service': ({ foregroundService }) => (foregroundService.isStartDenied = true),
+  'a denied service': ({ foregroundService }) => (foregroundService.isStartDenied = true),
   'another master starts': ({ otherMaster }) => otherMaster.startPolling(),
   'the other master stops': ({ otherMaster }) => otherMaster.stopPolling(),
 };

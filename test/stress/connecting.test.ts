@@ -17,20 +17,26 @@ async function createSlowContext() {
   }
   const services = createServices(platform);
   const [device] = await serialPort.listDevices();
-  const connectOver = (transport) =>
+  const connectTransport = (transport) =>
     transport === 'usb'
       ? services.connection.connectUsb(device, DEFAULT_SERIAL_CONFIG, { dtr: true, rts: true })
       : services.connection.connectBle(simulator.bleModules.hm10);
-  return { ...services, ...platform, connectOver };
+  return { ...services, ...platform, connectTransport };
 }
 
 const INTERRUPTIONS = {
-  'a double tap': ({ connectOver }, transport) => connectOver(transport),
+  'a double tap': ({ connectTransport }, transport) => connectTransport(transport),
   'the background': ({ lifecycle }) => lifecycle.enterBackground(),
   Cancel: ({ connection }) => connection.disconnect(),
   'Cancel and Reconnect': ({ connection }) => [connection.disconnect(), connection.reconnect()],
-  'Cancel and USB': ({ connection, connectOver }) => [connection.disconnect(), connectOver('usb')],
-  'Cancel and BLE': ({ connection, connectOver }) => [connection.disconnect(), connectOver('ble')],
+  'Cancel and USB': ({ connection, connectTransport }) => [
+    connection.disconnect(),
+    connectTransport('usb'),
+  ],
+  'Cancel and BLE': ({ connection, connectTransport }) => [
+    connection.disconnect(),
+    connectTransport('ble'),
+  ],
   'an unplug': ({ serialPort }) => serialPort.unplugAdapter(),
   'Bluetooth off': ({ bleSerial }) => bleSerial.setBluetoothOn(false),
 };
@@ -56,7 +62,7 @@ it.each([
     for (const timeMs of [0, 150, 300, 450, 599]) {
       const context = await createSlowContext();
       const { bleSerial, connection, fakeClock, serialPort } = context;
-      void context.connectOver(transport);
+      void context.connectTransport(transport);
       await fakeClock.advanceTime(timeMs);
 
       INTERRUPTIONS[name](context, transport);
@@ -80,7 +86,7 @@ it.each([
   ['Stop', ({ bleScanner }) => bleScanner.stopScan()],
   ['Bluetooth off', INTERRUPTIONS['Bluetooth off']],
   ['the background', INTERRUPTIONS['the background']],
-  ['a connection', ({ connectOver }) => connectOver('ble')],
+  ['a connection', ({ connectTransport }) => connectTransport('ble')],
 ])('a BLE scan with %s ends with its devices and no timer', async (_name, interrupt) => {
   const context = await createSlowContext();
   const { bleScanner, clock, fakeClock, lifecycle } = context;

@@ -10,7 +10,7 @@ function countListeners({ connection, lifecycle, readingFeed, requestQueue, save
   ).length;
 }
 
-/** Returns everything that an operation takes while it runs, and must give back however it ends. */
+/** Returns the resources that an operation acquires, and must release however it ends. */
 export async function getHeldResources(context) {
   const recordings = await context.recordingStorage.listRecordings();
   const activeOperations = OPERATIONS.filter(({ isActive }) => isActive?.(context));
@@ -22,7 +22,7 @@ export async function getHeldResources(context) {
     isKeptAwake: context.display.isKeptAwake(),
     serviceNotification: context.foregroundService.notification,
     openFileCount: recordings.filter(({ isOpen }) => isOpen).length,
-    otherMasterQuestion: context.requestQueue.otherMasterGuard.getState(),
+    consentPrompt: context.requestQueue.otherMasterGuard.getState(),
     hasLiveValue: context.readingFeed.readings.getEntry('measurement').isLive,
     alarmIds: context.alarmTracker.alarmIds.getState(),
   };
@@ -38,7 +38,7 @@ export function getIdleResources(context) {
     isKeptAwake: false,
     serviceNotification: null,
     openFileCount: 0,
-    otherMasterQuestion: null,
+    consentPrompt: null,
     hasLiveValue: false,
     alarmIds: [],
   };

@@ -117,10 +117,10 @@ async function runSoak({ framing, requests, waitForNextRequest, injectFault, has
   const slaves = SLAVE_IDS.map((id) =>
     createSimpleSlave(id, { framing, queuesRequests: id === 3 }),
   );
-  const randoms = sample(nat(), { seed, numRuns: 4 * REQUEST_COUNT, unbiased: true });
+  const randomNumbers = sample(nat(), { seed, numRuns: 4 * REQUEST_COUNT, unbiased: true });
   // With noise, the high words are alike, as three phase voltages are. The low word identifies the read.
   for (const address of hasNoise ? [0, 2, 4] : []) {
-    slaves[1].holdingRegisters.addReadOnly(address, () => [0x4365 + (randoms.pop() % 3)]);
+    slaves[1].holdingRegisters.addReadOnly(address, () => [0x4365 + (randomNumbers.pop() % 3)]);
   }
   const bus = new SimulatedBus(fakeClock, slaves);
   bus.recordsTraffic = false;
@@ -136,14 +136,14 @@ async function runSoak({ framing, requests, waitForNextRequest, injectFault, has
   readingFeed.on('readings', (readings) => {
     for (const { registerId, raw } of readings.filter((reading) => reading.raw.length > 0)) {
       const { slaveId, address, label } = profile.registers.find(({ id }) => id === registerId);
-      const isRight = raw[1] === getInitialValue(slaveId, 3, address + 1);
-      counts[isRight && label !== 'split' ? 'valueCount' : 'wrongValueCount']++;
+      const isCorrect = raw[1] === getInitialValue(slaveId, 3, address + 1);
+      counts[isCorrect && label !== 'split' ? 'valueCount' : 'wrongValueCount']++;
     }
   });
   await startListener();
 
   for (let index = 0; index < REQUEST_COUNT; index++) {
-    injectFault(line, index, () => randoms.pop());
+    injectFault(line, index, () => randomNumbers.pop());
     masterPort.write(encodeRequestFrame(requests[index % requests.length], framing).bytes);
     await waitForNextRequest(line, (index + 1) % requests.length === 0);
   }

@@ -2,7 +2,7 @@ import { buildProfile } from '../helpers/data/profiles';
 
 export const ABSENT_SLAVE_ID = 9;
 
-/** Each operation writes to holding registers of its own, so a write on the wire names its sender. */
+/** Each operation writes to holding registers of its own, so a write on the wire identifies its sender. */
 export const WRITE_ADDRESSES = {
   setpoint: 0,
   bitField: 1,
@@ -32,14 +32,14 @@ export const CONTROLLER_PROFILE = buildProfile(
     WRITE_ADDRESSES.builder,
     WRITE_ADDRESSES.repeat,
     WRITE_ADDRESSES.quickMessage,
-    // Its read has the length of the measurement's, so a late response to one fits the other.
+    // Its read has the length of the measurement's, so a late response to one matches the other.
     200,
     { slaveId: ABSENT_SLAVE_ID },
   ],
   { id: 'controller', slaveId: 5, pollMs: 200, timeoutMs: 100 },
 );
 
-/** The simulated sensor as it leaves the factory. */
+/** The simulated sensor with its factory settings. */
 export const NEW_SENSOR_PROFILE = buildProfile(
   [
     { address: WRITE_ADDRESSES.slaveId, role: 'slaveId', isWritable: true },

@@ -15,7 +15,7 @@ import {
 import {
   ACTIONS,
   createOperationActions,
-  declineToSend,
+  denyConsent,
   DISTURBANCES,
   stopOperation,
 } from './actions';
@@ -29,7 +29,7 @@ const MAX_REQUEST_DURATION_MS = 6000;
 /** Every scenario can use these. */
 const COMMON_ACTION_NAMES = ['the background', 'Reconnect', 'answer Send anyway'];
 
-/** The next step comes at once, within an exchange, within a cycle, or after several. */
+/** The next step comes immediately, within an exchange, within a cycle, or after several. */
 const waitMsArbitrary = oneof(constant(0), nat(40), nat(400), nat(3000));
 
 /** Each scenario repeats a few actions. With all of them, it would mostly be disconnected or locked. */
@@ -51,7 +51,7 @@ export const scenarioArbitrary = record(
   { noNullPrototype: true },
 );
 
-/** Resolves to true if Monitor shows polling as running, but no request goes out. */
+/** Resolves to true if Monitor shows polling as running, but no request is transmitted. */
 async function detectStalledPolling({ countWrites, fakeClock, readingFeed }) {
   const writeCount = countWrites();
   await fakeClock.advanceTime(MAX_REQUEST_DURATION_MS);
@@ -69,7 +69,7 @@ function hasTrialBaudRate({ connection, serialPort }, steps) {
 async function stopActiveOperations(context) {
   // An operation that waits for the bus lock has no Stop button until the outstanding request ends.
   for (const waitMs of [MAX_REQUEST_DURATION_MS, SETTLE_DURATION_MS]) {
-    declineToSend(context);
+    denyConsent(context);
     for (const operation of OPERATIONS) {
       if (operation.stop && operation.isActive(context)) {
         void stopOperation(context, operation);

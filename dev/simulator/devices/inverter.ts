@@ -60,7 +60,7 @@ function getSinglePhasePoints(timeMs: number): number[] {
     power: encodeWithExponent(power),
     frequency: [computeWave(timeMs, 50_000, 40, 31_000), -3],
     apparentPower: encodeWithExponent(power / 0.995),
-    // Only the scale factor says that this 0 is no measurement.
+    // Only the scale factor marks this 0 as not implemented.
     reactivePower: [0, NO_INT16],
     powerFactor: [9950, -2],
     energy: [...encodeValue(energy, 'uint32', 'AB_CD'), 0],

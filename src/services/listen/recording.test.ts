@@ -172,7 +172,7 @@ it('computes no availability for a slave that the master never reads', async () 
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);
 });
 
-it('gives 0% to a slave that answers neither before nor after a pause', async () => {
+it('computes 0% availability for a slave that answers neither before nor after a pause', async () => {
   const cycles = createCycles(5, 1000, [READ_0, VALUE_7, 3000, '02 03 00 00 00 01']);
   const { availabilities } = await recordTraffic(
     [0, { slaveId: 2 }],

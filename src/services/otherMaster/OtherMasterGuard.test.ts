@@ -50,7 +50,7 @@ describe('the consent prompt', () => {
     expect(await fakeClock.runUntilSettled(result)).toMatchObject({ wasTransmitted: false });
   });
 
-  it('cancels the pending write if it is withdrawn without an answer', async () => {
+  it('cancels the pending write if it closes without an answer', async () => {
     const { guard, fakeClock, master, result } = await queueBlockedWrite();
     guard.setUnattended(true);
 
@@ -74,7 +74,7 @@ describe('the consent prompt', () => {
     });
   });
 
-  it('is asked again for a scan', async () => {
+  it('is shown again for a scan', async () => {
     const { guard, fakeClock, services } = await queueBlockedWrite();
     guard.grantConsent();
     await fakeClock.advanceTime(1000);

@@ -13,7 +13,7 @@ async function recordSummary({ platform, recorder, recordingStorage }) {
   return readSummary(platform, recording, {});
 }
 
-it('gives a slave that never answered no availability for the time before its first request', async () => {
+it('does not count the time before the first request as available for a slave that never answered', async () => {
   const services = await startMonitorServices([0, { slaveId: 8 }, { slaveId: 9 }]);
 
   const slaves = listAvailabilities(await recordSummary(services));

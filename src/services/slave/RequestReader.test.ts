@@ -25,15 +25,18 @@ describe.each(CHUNK_LENGTHS)('in chunks of %d bytes', (chunkLength) => {
     ['noise that holds the header of a long frame', [parseHex('FF 7E 55 02 03 F0')]],
     ['a request with a wrong CRC', [parseHex('01 03 0001 0001 840A')]],
     ['a broadcast', [createRtuFrame('00 06 0001 0009')]],
-  ])('answers immediately a request that directly follows %s', async (_, precedingParts) => {
-    const { receiveBytes, responses, fakeClock } = await startSlaveServer();
+  ])(
+    'answers, immediately and once, a request that directly follows %s',
+    async (_, precedingParts) => {
+      const { receiveBytes, responses, fakeClock } = await startSlaveServer();
 
-    await receiveBytes([...precedingParts, READ], chunkLength);
-    expect(responses).toEqual([READ_RESPONSE]);
+      await receiveBytes([...precedingParts, READ], chunkLength);
+      expect(responses).toEqual([READ_RESPONSE]);
 
-    await fakeClock.advanceTime(2000);
-    expect(responses).toHaveLength(1);
-  });
+      await fakeClock.advanceTime(2000);
+      expect(responses).toHaveLength(1);
+    },
+  );
 
   it.each([
     ['a vendor function code', '01 41 0102 03', '01 C1 01'],

@@ -55,7 +55,7 @@ it('replaces each list by one file per item', async () => {
   ]);
 });
 
-it('loads every profile but the damaged one, and reports that', async () => {
+it('loads every valid profile, and reports the damaged one', async () => {
   const { stores, storage } = await openStorage(await createFormat1Files());
 
   expect(stores.profiles.getState()).toEqual(PROFILES);

@@ -3,7 +3,7 @@ import { convertAllRows, listRowRegisters } from '../../../src/import/importSour
 import { parseImportFile } from '../../../src/import/parseImportFile';
 import { classifyRows } from '../../../src/import/review';
 
-/** Runs a file through the importer. Throws its refusal. */
+/** Runs a file through the importer. Throws if the file is rejected. */
 export function importText(
   content: string | Uint8Array,
   choices: ImportChoices = {},
