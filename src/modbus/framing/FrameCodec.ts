@@ -3,6 +3,8 @@ import type { Message } from '../pdu/message';
 /** Converts between a message and its bytes on the wire. */
 export interface FrameCodec {
   charactersPerByte: number;
+  /** The indices of the address and the checksum in the frame of a read request. */
+  addressDependentIndices: readonly number[];
   encodeFrame(message: Message): Uint8Array;
   /** Returns null unless bytes is one whole frame with a valid checksum. */
   decodeFrame(bytes: Uint8Array): Message | null;

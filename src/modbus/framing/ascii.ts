@@ -41,6 +41,7 @@ export function measureAsciiLine(bytes: Uint8Array, offset: number): number | 'i
  */
 export const asciiCodec: FrameCodec = {
   charactersPerByte: 2,
+  addressDependentIndices: [5, 6, 7, 8, 13, 14],
   encodeFrame({ slaveId, pdu }) {
     const bytes = Uint8Array.of(slaveId, ...pdu, 0);
     bytes[bytes.length - 1] = computeLrc(bytes);

@@ -11,6 +11,7 @@ export const MAX_RTU_FRAME_LENGTH = RTU_OVERHEAD_LENGTH + MAX_PDU_LENGTH;
 /** Modbus over Serial Line V1.02, section 2.5.1: the slave ID, the PDU and a CRC. */
 export const rtuCodec = {
   charactersPerByte: 1,
+  addressDependentIndices: [2, 3, 6, 7],
   encodeFrame({ slaveId, pdu }) {
     const frame = new Uint8Array(pdu.length + RTU_OVERHEAD_LENGTH);
     frame[0] = slaveId;

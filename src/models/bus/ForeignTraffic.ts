@@ -1,44 +1,82 @@
-import { decodeRequestFrame, type RequestFrame } from '../../modbus/framing/framing';
+import { decodeRequestFrame, FRAME_CODECS, type RequestFrame } from '../../modbus/framing/framing';
 import { answersRequest } from '../../modbus/pdu/matchResponse';
 import type { Message } from '../../modbus/pdu/message';
 import { areBytesEqual, concatBytes } from '../../modbus/pdu/packing';
 import { isReadOnlyRequest } from '../../modbus/pdu/request';
+import { MAX_TURNAROUND_NOISE_LENGTH } from './diagnoseFailure';
 import type { ReceivedFrame } from './trafficEvents';
 
 /** The length of a read request in ASCII. The response to a write names its address, so it needs no check. */
 const MAX_REQUEST_LENGTH = 17;
+const HISTORY_LENGTH = MAX_REQUEST_LENGTH + MAX_TURNAROUND_NOISE_LENGTH;
+/** Another address changes the checksum too. A frame that differs in one byte is a corrupt echo. */
+const MIN_DIFFERING_BYTE_COUNT = 2;
+
+/** True if bytes is a valid read that differs from ownFrame, and message answers it. */
+function isOtherRead(bytes: Uint8Array, message: Message, ownFrame: RequestFrame): boolean {
+  const frame = decodeRequestFrame(bytes);
+  return (
+    frame !== null &&
+    isReadOnlyRequest(frame.request) &&
+    !areBytesEqual(bytes, ownFrame.bytes) &&
+    answersRequest(frame.request, message)
+  );
+}
+
+/**
+ * True if bytes is a corrupt read that differs from ownFrame in its address. Either its address and
+ * checksum are intact, and valid between the other bytes of ownFrame, or those other bytes are.
+ */
+function isCorruptRead(bytes: Uint8Array, message: Message, ownFrame: RequestFrame): boolean {
+  const { request, framing, bytes: ownBytes } = ownFrame;
+  if (!isReadOnlyRequest(request) || request.fc === 43 || !answersRequest(request, message)) {
+    return false;
+  }
+  const repairedBytes = ownBytes.slice();
+  for (const index of FRAME_CODECS[framing].addressDependentIndices) {
+    repairedBytes[index] = bytes[index];
+  }
+  const differingBytes = repairedBytes.filter((byte, index) => byte !== ownBytes[index]);
+  return (
+    differingBytes.length >= MIN_DIFFERING_BYTE_COUNT &&
+    (areBytesEqual(repairedBytes, bytes) || isOtherRead(repairedBytes, message, ownFrame))
+  );
+}
 
 /**
  * Keeps the latest bytes that belong to no request of the app. A read response carries no address,
  * so only the request before it shows that it is meant for another master.
  */
 export class ForeignTraffic {
-  private latestBytes: Uint8Array = new Uint8Array(0);
+  /** null if there are none. Leading zeros pad it, so that a request without its start is a corrupt one. */
+  private latestBytes: Uint8Array | null = null;
 
   addFrame({ kind, bytes }: ReceivedFrame): void {
     if (kind === 'noise' || kind === 'foreign') {
-      const joinedBytes = concatBytes(this.latestBytes, bytes.subarray(-MAX_REQUEST_LENGTH));
-      this.latestBytes = joinedBytes.subarray(-MAX_REQUEST_LENGTH);
+      const olderBytes = this.latestBytes ?? new Uint8Array(HISTORY_LENGTH);
+      const joinedBytes = concatBytes(olderBytes, bytes.subarray(-HISTORY_LENGTH));
+      this.latestBytes = joinedBytes.subarray(-HISTORY_LENGTH);
     } else if (kind !== 'echo') {
       this.clearBytes();
     }
   }
 
   clearBytes(): void {
-    this.latestBytes = new Uint8Array(0);
+    this.latestBytes = null;
   }
 
   /**
-   * True if message answers a read that was received directly before it and differs from
-   * ownFrame. Two reads whose responses can be confused have the same length.
+   * True if message answers a read that differs from ownFrame, and that only turnaround noise separates
+   * from message. Two reads whose responses can be confused have the same length.
    */
   isForeignResponse(message: Message, ownFrame: RequestFrame): boolean {
-    const frame = decodeRequestFrame(this.latestBytes.subarray(-ownFrame.bytes.length));
-    return (
-      frame !== null &&
-      isReadOnlyRequest(frame.request) &&
-      !areBytesEqual(frame.bytes, ownFrame.bytes) &&
-      answersRequest(frame.request, message)
-    );
+    const { latestBytes } = this;
+    for (let end = MAX_REQUEST_LENGTH; latestBytes !== null && end <= HISTORY_LENGTH; end++) {
+      const bytes = latestBytes.subarray(0, end).subarray(-ownFrame.bytes.length);
+      if (isOtherRead(bytes, message, ownFrame) || isCorruptRead(bytes, message, ownFrame)) {
+        return true;
+      }
+    }
+    return false;
   }
 }

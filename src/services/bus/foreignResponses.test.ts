@@ -4,6 +4,10 @@ import { FRAME_CODECS, encodeRequestFrame } from '../../modbus/framing/framing';
 const OWN_READ = { slaveId: 1, fc: 3, address: 1, quantity: 1, values: null };
 const OTHER_READ = { ...OWN_READ, address: 200 };
 
+function corruptByte(bytes, corruptIndex) {
+  return bytes.map((byte, index) => (index === corruptIndex ? byte ^ 0x40 : byte));
+}
+
 /** Returns a bus without slaves, on which the test plays another master and the slave. */
 async function connectScriptedBus(framing) {
   const { connection, platform, requestQueue } = await connectFakeBus({ slaves: [] });
@@ -17,6 +21,7 @@ async function connectScriptedBus(framing) {
   return {
     ...platform,
     requestQueue,
+    receiveBytes,
     receiveRequest: (request) => receiveBytes(encodeRequestFrame(request, framing).bytes),
     receiveResponse: (value) =>
       receiveBytes(
@@ -50,6 +55,41 @@ describe.each(['rtu', 'ascii'])('in %s, a read', (framing) => {
       await receiveResponse(99);
 
       expect((await fakeClock.runUntilSettled(result)).status).not.toBe('ok');
+    },
+  );
+
+  const otherBytes = encodeRequestFrame(OTHER_READ, framing).bytes;
+  const ownBytes = encodeRequestFrame(OWN_READ, framing).bytes;
+
+  /** Returns the result of a read that receives bytes, and then responses with 99 and 7. */
+  async function readAfterBytes(bytes) {
+    const { fakeClock, requestQueue, receiveBytes, receiveResponse } =
+      await connectScriptedBus(framing);
+    const result = requestQueue.send(OWN_READ);
+    await receiveBytes(bytes);
+    await receiveResponse(99);
+    await receiveResponse(7);
+    return fakeClock.runUntilSettled(result);
+  }
+
+  it.each([...otherBytes.keys()])(
+    'skips the response to another master’s request whose byte %d is corrupt',
+    async (index) => {
+      expect((await readAfterBytes(corruptByte(otherBytes, index))).data).toEqual([7]);
+    },
+  );
+
+  it.each([
+    ['lacks its first two bytes', otherBytes.subarray(2)],
+    ['is followed by a turnaround byte', Uint8Array.of(...otherBytes, 0xff)],
+  ])('skips the response to another master’s request that %s', async (_, bytes) => {
+    expect((await readAfterBytes(bytes)).data).toEqual([7]);
+  });
+
+  it.each([...ownBytes.keys()])(
+    'accepts the response after its own echo whose byte %d is corrupt',
+    async (index) => {
+      expect((await readAfterBytes(corruptByte(ownBytes, index))).data).toEqual([99]);
     },
   );
 
