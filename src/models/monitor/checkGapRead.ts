@@ -1,13 +1,67 @@
 import { sliceWords, type AddressRange } from '../../modbus/pdu/addressRange';
+import { packWords, unpackWords } from '../../modbus/pdu/packing';
 import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import { isPossibleRejection, type ReadResult } from '../../modbus/pdu/readResult';
+import type { OkResult } from '../../modbus/pdu/result';
 import { joinEvenPairs } from './locateRejection';
 
-/** Two series of 12 samples of the same noise fail to overlap less than once in a million checks. */
-const MAX_SAMPLE_COUNT = 12;
+const WORD_VALUE_COUNT = 0x10000;
+/** Two series of this many samples of the same noise fail to overlap less than once in 10^8 checks. */
+const MAX_SAMPLE_COUNT = 16;
+/** A sample with a lower distance ratio cannot be told from noise. */
+const MIN_DISTANCE_RATIO = 2;
+/** Noise reaches this product of distance ratios about once in as many checks. */
+const MIN_RATIO_PRODUCT = MIN_DISTANCE_RATIO ** MAX_SAMPLE_COUNT;
+const MAX_CHECKED_PART_COUNT = 3;
+/** A check that needs more samples than this would rarely finish on a lossy bus, so a failure ends it. */
+const MAX_RESTARTED_SAMPLE_COUNT = 2;
 
-/** interrupted: a read of the check failed, so it showed nothing. */
-type GapCheck = { status: 'passed' | 'mismatch' } | { status: 'interrupted'; failure: ReadResult };
+type GapCheck =
+  /** result is that of the latest merged read. */
+  | { status: 'passed'; result: OkResult }
+  /** inconclusive: the values move too much, or the bus fails too often, to decide. */
+  | { status: 'mismatch' | 'inconclusive' }
+  /** A read of the check failed, so it showed nothing. */
+  | { status: 'interrupted'; failure: ReadResult };
+
+interface GapCheckOptions {
+  /** If true, the check passes only if it also rules out byte addresses. */
+  needsAddressingProof: boolean;
+  sendRead: (range: AddressRange) => Promise<ReadResult>;
+}
+
+/** The words of one part of a merged read, if the slave counts addresses in words or in bytes. */
+interface Interpretations {
+  byWord: number[];
+  byByte: number[];
+}
+
+function getInterpretations(
+  read: AddressRange,
+  data: number[],
+  part: AddressRange,
+): Interpretations {
+  const bytes = Uint8Array.from(packWords(data));
+  return {
+    byWord: sliceWords(data, read.address, part),
+    byByte: unpackWords(bytes, part.address - read.address, part.quantity),
+  };
+}
+
+/** Wraps around, because a signed value passes from 0 to 65535. */
+function getDistance(firstWord: number, secondWord: number): number {
+  const difference = Math.abs(firstWord - secondWord);
+  return Math.min(difference, WORD_VALUE_COUNT - difference);
+}
+
+function sumDistances({ byWord, byByte }: Interpretations): number {
+  return byWord.reduce((sum, word, index) => sum + getDistance(word, byByte[index]), 0);
+}
+
+/** False if data gives the same values whether the slave counts addresses in words or in bytes. */
+export function dependsOnAddressing(read: PlannedRead<AddressRange>, data: number[]): boolean {
+  return read.parts.some((part) => sumDistances(getInterpretations(read, data, part)) > 0);
+}
 
 /** Each sample is the words of one value. True if, for every word, the ranges of the two series overlap. */
 function haveOverlappingRanges(firstSamples: number[][], secondSamples: number[][]): boolean {
@@ -18,58 +72,96 @@ function haveOverlappingRanges(firstSamples: number[][], secondSamples: number[]
   });
 }
 
-/**
- * Returns the part that is least likely to match by chance. A device that counts bytes has each value at
- * half its offset, so that is the part which differs most from the words there. Among equals it is the
- * last one that is not zero. The first part is right on any device.
- */
-function selectCheckedPart(read: PlannedRead<AddressRange>, data: number[]): AddressRange {
-  const candidates = joinEvenPairs(read.parts)
-    .slice(1)
-    .map((part) => {
-      const words = sliceWords(data, read.address, part);
-      const halfOffset = Math.floor((part.address - read.address) / 2);
-      const difference = words.reduce(
-        (sum, word, index) => sum + Math.abs(word - data[halfOffset + index]),
-        0,
+/** Returns how many times nearer every separate sample is to byWord than to byByte, in the best word. */
+function getDistanceRatio(mergedSamples: Interpretations[], separateSamples: number[][]): number {
+  const ratios = separateSamples[0].map((_, wordIndex) => {
+    const listDistances = (key: keyof Interpretations): number[] =>
+      separateSamples.map(
+        (words, index) => 1 + getDistance(words[wordIndex], mergedSamples[index][key][wordIndex]),
       );
-      return { part, rank: 2 * difference + (words.some((word) => word !== 0) ? 1 : 0) };
-    });
-  return candidates.reduce((best, other) => (other.rank >= best.rank ? other : best)).part;
+    return Math.min(...listDistances('byByte')) / Math.max(...listDistances('byWord'));
+  });
+  return Math.max(...ratios);
 }
 
 /**
- * Checks that a read across gaps, which returned data, holds the same values as separate reads. On a
- * device that counts addresses in bytes it does not. One value is read alone and merged in turn,
- * until the two series overlap, which they soon do even if the value moves.
+ * Returns the parts that are least likely to match by chance: those whose interpretations differ most,
+ * and among equals the last that are not zero. The first part is right on any device.
  */
-export async function checkGapRead(
-  read: PlannedRead<AddressRange>,
-  data: number[],
-  sendRead: (range: AddressRange) => Promise<ReadResult>,
-): Promise<GapCheck> {
-  const value = selectCheckedPart(read, data);
-  const mergedSamples = [sliceWords(data, read.address, value)];
+function selectCheckedParts(read: PlannedRead<AddressRange>, data: number[]): AddressRange[] {
+  return joinEvenPairs(read.parts)
+    .slice(1)
+    .map((part) => {
+      const interpretations = getInterpretations(read, data, part);
+      const isZero = interpretations.byWord.every((word) => word === 0);
+      return { part, rank: 2 * sumDistances(interpretations) + (isZero ? 0 : 1) };
+    })
+    .sort((first, second) => second.rank - first.rank || second.part.address - first.part.address)
+    .slice(0, MAX_CHECKED_PART_COUNT)
+    .map(({ part }) => part);
+}
+
+/**
+ * Reads part alone and merged in turn, until the two series overlap, which they soon do even if the
+ * value moves. Resolves to null if the slave gives part only in a merged read.
+ */
+async function checkPart(
+  read: AddressRange,
+  firstResult: OkResult,
+  part: AddressRange,
+  { needsAddressingProof, sendRead }: GapCheckOptions,
+): Promise<GapCheck | null> {
+  let mergedResult = firstResult;
+  const mergedSamples = [getInterpretations(read, firstResult.data, part)];
   const separateSamples: number[][] = [];
   while (separateSamples.length < MAX_SAMPLE_COUNT) {
     const isSeparate = separateSamples.length < mergedSamples.length;
-    const result = await sendRead(isSeparate ? value : read);
+    const result = await sendRead(isSeparate ? part : read);
+    if (result.status !== 'ok' && separateSamples.length > MAX_RESTARTED_SAMPLE_COUNT) {
+      return { status: 'inconclusive' };
+    }
     if (result.status !== 'ok') {
-      // A value that the device rejects to give alone can only be read merged.
-      const isOnlyMerged =
-        isSeparate && result.status === 'exception' && isPossibleRejection(result);
-      return isOnlyMerged && separateSamples.length === 0
-        ? { status: 'passed' }
+      const isRejected = result.status === 'exception' && isPossibleRejection(result);
+      return isRejected && separateSamples.length === 0
+        ? null
         : { status: 'interrupted', failure: result };
     }
     if (isSeparate) {
       separateSamples.push(result.data);
     } else {
-      mergedSamples.push(sliceWords(result.data, read.address, value));
+      mergedResult = result;
+      mergedSamples.push(getInterpretations(read, result.data, part));
     }
-    if (haveOverlappingRanges(mergedSamples, separateSamples)) {
-      return { status: 'passed' };
+    const mergedWords = mergedSamples.map(({ byWord }) => byWord);
+    if (haveOverlappingRanges(mergedWords, separateSamples)) {
+      const ratio = getDistanceRatio(mergedSamples, separateSamples);
+      if (!needsAddressingProof || ratio ** separateSamples.length >= MIN_RATIO_PRODUCT) {
+        return { status: 'passed', result: mergedResult };
+      }
+      if (ratio < MIN_DISTANCE_RATIO) {
+        return { status: 'inconclusive' };
+      }
     }
   }
   return { status: 'mismatch' };
+}
+
+/**
+ * Checks that a read across gaps, which had this result, holds the same values as separate reads. On a
+ * device that counts addresses in bytes it does not.
+ */
+export async function checkGapRead(
+  read: PlannedRead<AddressRange>,
+  result: OkResult,
+  options: GapCheckOptions,
+): Promise<GapCheck> {
+  let isInconclusive = false;
+  for (const part of selectCheckedParts(read, result.data)) {
+    const check = await checkPart(read, result, part, options);
+    if (check !== null && check.status !== 'inconclusive') {
+      return check;
+    }
+    isInconclusive ||= check !== null;
+  }
+  return isInconclusive ? { status: 'inconclusive' } : { status: 'passed', result };
 }

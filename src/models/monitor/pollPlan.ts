@@ -1,4 +1,4 @@
-import { listAddresses, type AddressRange, type TableRange } from '../../modbus/pdu/addressRange';
+import type { AddressRange } from '../../modbus/pdu/addressRange';
 import { MAX_READ_BIT_COUNT } from '../../modbus/pdu/limits';
 import { planReads, type ReadCost, type ReadLimits } from '../../modbus/pdu/readPlan';
 import {
@@ -9,7 +9,7 @@ import {
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { LinkTiming } from '../connection/linkTiming';
 import { getSlaveId, type Profile } from '../schema/profile';
-import { isReadableRegister, type RegisterDef } from '../schema/register';
+import type { RegisterDef } from '../schema/register';
 import type { Settings } from '../schema/settings';
 
 /** The 8 bytes of a read request, and the 5 around the data of its response. */
@@ -58,7 +58,7 @@ export function groupRegistersBySlave(
   return [...groups.values()].sort((first, second) => first.slaveId - second.slaveId);
 }
 
-function getCyclicRegisters({ registers }: Pick<Profile, 'registers'>): RegisterDef[] {
+function getCyclicRegisters({ registers }: Profile): RegisterDef[] {
   return registers.filter(({ readMode }) => readMode === 'cycle');
 }
 
@@ -88,33 +88,6 @@ export function getListedAddressKeys(profile: Profile): Set<string> {
     }
   }
   return keys;
-}
-
-/**
- * Returns, by slave ID, the register pairs at 2n and 2n + 1 that profile allows to be read whole.
- * Those whose readMode is cycle come first.
- */
-export function getListedPairs(profile: Profile): Map<number, TableRange[]> {
-  const registers = profile.registers.filter(
-    (register) =>
-      profile.maxReadCount > 1 && isReadableRegister(register) && !isBitFunctionCode(register.fc),
-  );
-  return new Map(
-    groupRegistersBySlave(profile, registers).map((slave) => [
-      slave.slaveId,
-      [...listPairs(getCyclicRegisters(slave)), ...listPairs(slave.registers)],
-    ]),
-  );
-}
-
-function listPairs(registers: RegisterDef[]): TableRange[] {
-  return READ_FUNCTION_CODES.flatMap((fc) => {
-    const values = registers.filter((register) => register.fc === fc).flatMap(getPolledValues);
-    const addresses = new Set(values.flatMap(listAddresses));
-    return [...addresses]
-      .filter((address) => address % 2 === 0 && addresses.has(address + 1))
-      .map((address) => ({ fc, address, quantity: 2 }));
-  });
 }
 
 export function createPolledTables(

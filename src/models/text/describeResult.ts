@@ -87,7 +87,7 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'mismatch':
       return 'The response does not fit the request. Check the manual, and that no other master is on the bus.';
     case 'constantResponse':
-      return 'The device sends one fixed number for any register that is read alone. Add its neighbour to the profile, to make a pair that starts at an even 0-based address.';
+      return 'Every register that is read alone gives the same number, which some meters send instead of the value. Add this register’s neighbour to the profile, to make a pair that starts at an even 0-based address.';
     case 'ambiguousResponse':
       return 'The response could be an echo, or belong to an earlier request that timed out. Read the value to check.';
   }

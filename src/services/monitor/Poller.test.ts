@@ -94,6 +94,7 @@ it('sends another sender’s request after one poll request', async () => {
 
 it('notifies only the listeners of the register that was read', async () => {
   const { fakeClock, readingFeed } = await startPolling([0, 50], undefined, { requestGapMs: 500 });
+  await fakeClock.advanceTime(1500);
   const notifiedIds = [];
   ['r0', 'r1'].forEach((id) => readingFeed.readings.subscribe(id, () => notifiedIds.push(id)));
 

@@ -1,8 +1,6 @@
-import type { TableRange } from '../../modbus/pdu/addressRange';
 import {
   createPolledTables,
   getListedAddressKeys,
-  getListedPairs,
   groupRegistersBySlave,
   type PolledTable,
   type SlaveRegisters,
@@ -36,7 +34,6 @@ export class ProfileReader {
   private readonly slaveReaders = new Map<number, SlaveReader>();
   private readonly exponentWords = new Map<string, number>();
   private listedAddressKeys: ReadonlySet<string>;
-  private listedPairs: ReadonlyMap<number, TableRange[]>;
 
   constructor(
     private readonly services: MonitorServices,
@@ -44,7 +41,6 @@ export class ProfileReader {
     private readonly observer: ReadObserver = {},
   ) {
     this.listedAddressKeys = getListedAddressKeys(profile);
-    this.listedPairs = getListedPairs(profile);
   }
 
   /** Takes an edited version of the profile. */
@@ -56,7 +52,6 @@ export class ProfileReader {
     }
     this.profile = profile;
     this.listedAddressKeys = getListedAddressKeys(profile);
-    this.listedPairs = getListedPairs(profile);
   }
 
   getHealth(slaveId: number): SlaveHealth {
@@ -123,7 +118,7 @@ export class ProfileReader {
     const assembler = new ReadingAssembler(slave.registers, this.exponentWords);
     const context: ReadContext = {
       ...options,
-      listedPairs: this.listedPairs.get(slave.slaveId) ?? [],
+      profile: this.profile,
       publishResult: ({ values, address }, result) =>
         publishReadings(assembler.addResult(values, address, result, clock.getEpochMs())),
       publishFirstFailure: ({ values }, failure) =>

@@ -1,131 +1,143 @@
-import { containsRange, sliceWords, type TableRange } from '../../modbus/pdu/addressRange';
+import {
+  containsRange,
+  getRangeKey,
+  sliceWords,
+  type TableRange,
+} from '../../modbus/pdu/addressRange';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
-import type { OkResult } from '../../modbus/pdu/result';
-import type { Clock } from '../../platform/Clock';
-import type { SendOptions } from '../bus/sendOptions';
-import type { SlaveLink } from './SlaveLink';
+import { isBitFunctionCode } from '../../modbus/pdu/request';
+import {
+  SingleReadCheck,
+  type ReadWords,
+  type WordsOutcome,
+} from '../../models/bus/SingleReadCheck';
+import { getAllowedReads, type AllowedReads } from '../../models/monitor/allowedReads';
+import type { Profile } from '../../models/schema/profile';
 
-/** A word that changes at random passes this many comparisons less than once in a million checks. */
-const COMPARISON_COUNT = 10;
-const UNDECIDED_RETRY_MS = 60000;
-/** Some slaves answer half of a 32-bit value with one of these, and a 16-bit value correctly. */
-const FILLER_WORDS = [0, 0xffff];
+/** These limit the extra requests to a slave whose registers all hold the same word. */
+const MAX_SINGLE_COUNT = 8;
+const MAX_PAIR_COUNT = 2;
+/** A rejection verifies the slave for good, so lost responses must rarely pass for one. */
+const IGNORED_READ_COUNT = 3;
 const CONSTANT_FAILURE: ReadResult = {
   status: 'mismatch',
   diagnosis: { cause: 'constantResponse' },
 };
 
-/** Detects a slave that answers every one-register read with the same word, as some meters do. */
-export class SingleReadVerifier {
-  private status: 'undecided' | 'varying' | 'constant' = 'undecided';
-  private firstWord: number | null = null;
-  private checkDueMs = -Infinity;
+interface VerifiedSlave {
+  profile: Profile;
+  slaveId: number;
+  sendRead: (range: TableRange) => Promise<ReadResult>;
+}
 
-  constructor(
-    private readonly link: SlaveLink,
-    private readonly clock: Clock,
-  ) {}
+function getReadKey(range: TableRange): string {
+  return `${range.fc}:${getRangeKey(range)}`;
+}
+
+/** Timeouts count as a rejection only if the slave answers controlRange after each. */
+async function sendCheckRead(
+  range: TableRange,
+  controlRange: TableRange,
+  { sendRead }: VerifiedSlave,
+): Promise<{ result: ReadResult; words: WordsOutcome }> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    const result = await sendRead(range);
+    if (result.status === 'ok') {
+      return { result, words: result.data };
+    }
+    const isSlaveSilent = isUnanswered(result) && isUnanswered(await sendRead(controlRange));
+    if (isSlaveSilent || !isPossibleRejection(result)) {
+      return { result, words: 'failed' };
+    }
+    if (!isUnanswered(result) || attemptCount === IGNORED_READ_COUNT) {
+      return { result, words: 'rejected' };
+    }
+  }
+}
+
+/** Runs a SingleReadCheck on one slave, for polling and writes. It reads only what the profile allows. */
+export class SingleReadVerifier {
+  private readonly check = new SingleReadCheck();
+  private readonly checkedReadKeys = new Set<string>();
+  private hasRejectedOwnPair = false;
+  private allowedReads: (AllowedReads & { profile: Profile }) | null = null;
 
   /**
-   * Resolves to result, the response to the one-register read of range, unless that is a constant.
-   * Then it reads the pair that contains range, or fails if listedPairs lacks that pair. It reads no
-   * address outside listedPairs.
+   * Resolves to result, that of any read of range, unless it may be a constant. Then it reads the even
+   * pair that contains range. If the profile forbids that, it fails for a slave that is classified as constant.
    */
   async verifyResult(
     range: TableRange,
-    result: OkResult,
-    listedPairs: readonly TableRange[],
-    options: SendOptions,
+    result: ReadResult,
+    slave: VerifiedSlave,
   ): Promise<ReadResult> {
-    const [word] = result.data;
-    this.firstWord ??= word;
-    if (this.status === 'varying' || word !== this.firstWord) {
-      this.status = 'varying';
+    const { check, checkedReadKeys } = this;
+    const isRelevant = range.quantity === 1 || check.hasSingleRead();
+    if (
+      result.status !== 'ok' ||
+      isBitFunctionCode(range.fc) ||
+      check.isVerified() ||
+      !isRelevant
+    ) {
       return result;
     }
-    const ownPair = listedPairs.find((pair) => pair.fc === range.fc && containsRange(pair, range));
-    const pair = ownPair ?? (FILLER_WORDS.includes(word) ? undefined : listedPairs.at(0));
-    if (pair === undefined) {
+    let latestResult: ReadResult = result;
+    const readWords: ReadWords = async (checkRange) => {
+      const outcome = await sendCheckRead(checkRange, range, slave);
+      latestResult = outcome.result;
+      return outcome.words;
+    };
+    await check.addRead(range, result.data, readWords);
+    if (range.quantity > 1) {
       return result;
     }
-    const isCheckDue =
-      this.status === 'undecided' && this.clock.getMonotonicMs() >= this.checkDueMs;
-    const failure = isCheckDue ? await this.checkPair(pair, range, options) : null;
-    if (this.status !== 'constant') {
-      return failure ?? result;
+    checkedReadKeys.add(getReadKey(range));
+    const { singles, pairs } = this.getAllowedReads(slave);
+    const checkRanges = [...singles.slice(0, MAX_SINGLE_COUNT), ...pairs.slice(0, MAX_PAIR_COUNT)];
+    if (!(await this.readUntilVerified(checkRanges, readWords))) {
+      return latestResult;
     }
+    const isConstant = check.getClassification() === 'constant';
+    if (check.isVerified() || (this.hasRejectedOwnPair && !isConstant)) {
+      return result;
+    }
+    const ownPair = pairs.find(
+      (pair) => pair.fc === range.fc && pair.address % 2 === 0 && containsRange(pair, range),
+    );
     if (ownPair === undefined) {
-      return CONSTANT_FAILURE;
+      return isConstant ? CONSTANT_FAILURE : result;
     }
-    const pairResult = await this.sendRead(ownPair, options, false);
-    return pairResult.status === 'ok'
-      ? { ...pairResult, data: sliceWords(pairResult.data, ownPair.address, range) }
-      : pairResult;
+    const pairWords = await readWords(ownPair);
+    if (Array.isArray(pairWords)) {
+      await check.addRead(ownPair, pairWords, readWords);
+      return { ...result, data: sliceWords(pairWords, ownPair.address, range) };
+    }
+    this.hasRejectedOwnPair ||= pairWords === 'rejected';
+    return pairWords === 'rejected' && !isConstant ? result : latestResult;
   }
 
-  /**
-   * Updates status by reading, in turn, one word of pair and the whole of it. range has just returned
-   * firstWord. Resolves to the failure that interrupted the check, if any.
-   */
-  private async checkPair(
-    pair: TableRange,
-    range: TableRange,
-    options: SendOptions,
-  ): Promise<ReadResult | null> {
-    let wordIndex = pair.address === range.address ? 1 : 0;
-    for (let readIndex = 0; readIndex < 2 * COMPARISON_COUNT; readIndex++) {
-      const isSingle = readIndex % 2 === 0;
-      const wordRange = { ...pair, address: pair.address + wordIndex, quantity: 1 };
-      const result = await this.sendRead(isSingle ? wordRange : pair, options, true);
-      if (result.status !== 'ok') {
-        return this.handleFailure(result, isSingle, options);
+  /** Adds each of ranges to the check once. Resolves to false if a read failed. */
+  private async readUntilVerified(ranges: TableRange[], readWords: ReadWords): Promise<boolean> {
+    const { check, checkedReadKeys } = this;
+    for (const range of ranges) {
+      if (check.isVerified() || checkedReadKeys.has(getReadKey(range))) {
+        continue;
       }
-      const differingIndex = result.data.findIndex((word) => word !== this.firstWord);
-      if (isSingle && differingIndex >= 0) {
-        this.status = 'varying';
-        return null;
+      const words = await readWords(range);
+      if (words === 'rejected') {
+        check.addRejection(range);
+      } else if (words === 'failed' || !(await check.addRead(range, words, readWords))) {
+        return false;
       }
-      if (!isSingle && differingIndex < 0) {
-        this.postponeCheck();
-        return null;
-      }
-      wordIndex = isSingle ? wordIndex : differingIndex;
+      checkedReadKeys.add(getReadKey(range));
     }
-    this.status = 'constant';
-    return null;
+    return true;
   }
 
-  /** Resolves to failure unless it is a rejection. A rejected one-register read is not a constant. */
-  private async handleFailure(
-    failure: ReadResult,
-    isSingle: boolean,
-    options: SendOptions,
-  ): Promise<ReadResult | null> {
-    const isSlaveSilent = isUnanswered(failure) && !(await this.link.sendControlRead(options));
-    if (isSlaveSilent || !isPossibleRejection(failure)) {
-      return failure;
+  private getAllowedReads({ profile, slaveId }: VerifiedSlave): AllowedReads {
+    if (this.allowedReads?.profile !== profile) {
+      this.allowedReads = { ...getAllowedReads(profile, slaveId), profile };
     }
-    if (isSingle) {
-      this.status = 'varying';
-    } else {
-      this.postponeCheck();
-    }
-    return null;
-  }
-
-  private postponeCheck(): void {
-    this.checkDueMs = this.clock.getMonotonicMs() + UNDECIDED_RETRY_MS;
-  }
-
-  /** Repeats an unanswered read once, because its response may have been lost. */
-  private async sendRead(
-    range: TableRange,
-    options: SendOptions,
-    isTrial: boolean,
-  ): Promise<ReadResult> {
-    const result = await this.link.sendRead(range, options, isTrial);
-    return isUnanswered(result)
-      ? this.link.sendRead(range, { ...options, acceptsEarlierRead: true }, isTrial)
-      : result;
+    return this.allowedReads;
   }
 }

@@ -31,7 +31,7 @@ export class SlaveLink {
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
-    private readonly slaveId: number,
+    readonly slaveId: number,
     private readonly observer: ReadObserver,
   ) {}
 

@@ -1,27 +1,31 @@
+import isEqual from 'fast-deep-equal';
+
 import { getRangeKey, type AddressRange, type TableRange } from '../../modbus/pdu/addressRange';
 import { hasUnlistedGap } from '../../modbus/pdu/readPlan';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
-import type { OkResult } from '../../modbus/pdu/result';
-import { checkGapRead } from '../../models/monitor/checkGapRead';
+import { checkGapRead, dependsOnAddressing } from '../../models/monitor/checkGapRead';
 import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
 import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
+import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/sendOptions';
 import { SingleReadVerifier } from './SingleReadVerifier';
 import type { SlaveLink } from './SlaveLink';
 
 const IGNORED_VALUE_RETRY_MS = 30000;
-/** Two different values can be equal at the time of one check, so it is repeated. */
+/** A check is repeated, because the values may be equal, or only noise, at the time of one. */
 const GAP_CHECK_INTERVAL_MS = 60000;
 
 /** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {
   /** The time that is left for searching the cause of a rejection. Ordinary reads do not use it up. */
   searchTimeMs: number;
-  /** The register pairs that may be read to verify a one-register read. */
-  listedPairs: readonly TableRange[];
+  /** Any of its registers may be read to verify a one-register read. */
+  profile: Profile;
+  /** The latest such read. It also serves as the next planned read if that has the same range. */
+  checkRead?: { range: TableRange; result: ReadResult };
   publishResult(read: PolledRead, result: ReadResult): void;
   /** Reports without delay that a slave's first read got no response. A final result follows. */
   publishFirstFailure(read: PolledRead, failure: ReadResult): void;
@@ -35,8 +39,10 @@ type ReadOutcome =
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
   private readonly gapCheckDueTimesMs = new Map<string, number>();
-  private readonly singleReadVerifier: SingleReadVerifier;
-  private hasGapMismatch = false;
+  private readonly singleReadVerifier = new SingleReadVerifier();
+  /** True once a gap check has ruled out that the slave counts addresses in bytes. */
+  private hasAddressingProof = false;
+  private gapsAllowedAtMs = -Infinity;
   private ignoredRetry = { count: 0, dueMs: -Infinity };
   /** How much longer the good reads took than estimateReadMs assumes. */
   private excessTime = { sumMs: 0, count: 0 };
@@ -45,13 +51,13 @@ export class SlaveReader {
     readonly link: SlaveLink,
     private readonly clock: Clock,
     private readonly onGapMismatch: () => void,
-  ) {
-    this.singleReadVerifier = new SingleReadVerifier(link, clock);
-  }
+  ) {}
 
   planReads(table: PolledTable): PolledRead[] {
-    const limits = this.hasGapMismatch ? { ...table.limits, readAcrossGaps: false } : table.limits;
-    return this.getPlanner(table).planReads({ ...table, limits }, this.clock.getMonotonicMs());
+    const nowMs = this.clock.getMonotonicMs();
+    const readAcrossGaps = table.limits.readAcrossGaps && nowMs >= this.gapsAllowedAtMs;
+    const limits = { ...table.limits, readAcrossGaps };
+    return this.getPlanner(table).planReads({ ...table, limits }, nowMs);
   }
 
   estimateDurationMs(read: PolledRead): number {
@@ -87,6 +93,15 @@ export class SlaveReader {
 
   private async runRead(read: PolledRead, context: ReadContext): Promise<ReadOutcome> {
     const planner = this.getPlanner(read.table);
+    const { checkRead } = context;
+    context.checkRead = undefined;
+    if (checkRead?.result.status === 'ok' && isEqual(checkRead.range, getTableRange(read))) {
+      planner.recordAcceptance(read);
+      return {
+        status: 'finished',
+        result: await this.verifyWords(read, checkRead.result, context),
+      };
+    }
     // Two timeouts normally mean that the slave is silent. A control read is worth the risk of a third
     // only if the slave has just answered, or may be rejecting this read by silence.
     const isSilenceUnlikely = this.link.hasJustAnswered() || planner.isUntried(read);
@@ -103,7 +118,7 @@ export class SlaveReader {
     let outcome: ReadOutcome = { status: 'finished', result };
     if (result.status === 'ok') {
       planner.recordAcceptance(read);
-      outcome = await this.verifyResult(read, result, context);
+      outcome = await this.verifyGaps(read, await this.verifyWords(read, result, context), context);
     } else if (
       isUnanswered(result) &&
       !(isSilenceUnlikely && (await this.link.sendControlRead(context)))
@@ -143,38 +158,54 @@ export class SlaveReader {
     return isUnanswered(result) ? { status: 'slaveSilent', result } : { status: 'replanned' };
   }
 
-  private async verifyResult(
+  private verifyWords(
     read: PolledRead,
-    result: OkResult,
+    result: ReadResult,
+    context: ReadContext,
+  ): Promise<ReadResult> {
+    return this.singleReadVerifier.verifyResult(getTableRange(read), result, {
+      profile: context.profile,
+      slaveId: this.link.slaveId,
+      sendRead: async (range) => {
+        context.checkRead = { range, result: await this.link.sendRead(range, context, true) };
+        return context.checkRead.result;
+      },
+    });
+  }
+
+  private async verifyGaps(
+    read: PolledRead,
+    result: ReadResult,
     context: ReadContext,
   ): Promise<ReadOutcome> {
     const { fc, limits } = read.table;
-    if (read.quantity === 1 && !isBitFunctionCode(fc)) {
-      const verifiedResult = await this.singleReadVerifier.verifyResult(
-        getTableRange(read),
-        result,
-        context.listedPairs,
-        context,
-      );
-      return { status: 'finished', result: verifiedResult };
-    }
-    const key = `${fc}:${getRangeKey(read)}`;
-    const nowMs = this.clock.getMonotonicMs();
-    const isCheckDue = nowMs >= (this.gapCheckDueTimesMs.get(key) ?? -Infinity);
-    if (!isCheckDue || isBitFunctionCode(fc) || !hasUnlistedGap(read.parts, limits)) {
+    if (result.status !== 'ok' || isBitFunctionCode(fc) || !hasUnlistedGap(read.parts, limits)) {
       return { status: 'finished', result };
     }
-    const check = await checkGapRead(read, result.data, (range) =>
-      this.link.sendCheckRead(getTableRange(read, range), context),
-    );
+    const key = `${fc}:${getRangeKey(read)}`;
+    const isDue = this.clock.getMonotonicMs() >= (this.gapCheckDueTimesMs.get(key) ?? -Infinity);
+    const needsAddressingProof = !this.hasAddressingProof && dependsOnAddressing(read, result.data);
+    if (!isDue && !needsAddressingProof) {
+      return { status: 'finished', result };
+    }
+    const check = await checkGapRead(read, result, {
+      needsAddressingProof,
+      sendRead: (range) => this.link.sendCheckRead(getTableRange(read, range), context),
+    });
+    const nextCheckMs = this.clock.getMonotonicMs() + GAP_CHECK_INTERVAL_MS;
     switch (check.status) {
       case 'passed':
-        this.gapCheckDueTimesMs.set(key, nowMs + GAP_CHECK_INTERVAL_MS);
-        return { status: 'finished', result };
+        this.gapCheckDueTimesMs.set(key, nextCheckMs);
+        this.hasAddressingProof ||= needsAddressingProof;
+        // The newer data can be the first that needs the proof.
+        return this.verifyGaps(read, check.result, context);
       case 'interrupted':
         return { status: 'finished', result: check.failure };
+      case 'inconclusive':
+        this.gapsAllowedAtMs = nextCheckMs;
+        return { status: 'replanned' };
       case 'mismatch':
-        this.hasGapMismatch = true;
+        this.gapsAllowedAtMs = Infinity;
         this.onGapMismatch();
         return { status: 'replanned' };
     }
@@ -222,7 +253,7 @@ export class SlaveReader {
       } else if (read === retriedRead) {
         this.ignoredRetry.dueMs = this.clock.getMonotonicMs() + IGNORED_VALUE_RETRY_MS;
       }
-      context.publishResult(read, result);
+      context.publishResult(read, await this.verifyWords(read, result, context));
     }
   }
 

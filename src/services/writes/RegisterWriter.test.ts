@@ -5,11 +5,11 @@ import { describeWrite } from '../../models/monitor/describeWrite';
 import { RegisterWriter } from './RegisterWriter';
 
 /** Polls a setpoint of 20.0 °C once. */
-async function createFixture(registerFields = {}) {
-  const slave = createSimpleSlave(1);
+async function createFixture(registerFields = {}, otherRegisters = [], slaveOptions = {}) {
+  const slave = createSimpleSlave(1, slaveOptions);
   slave.holdingRegisters.setValues(0, [200]);
   const register = { scale: 0.1, unit: '°C', isWritable: true, ...registerFields };
-  const fixture = await startPolling([register], [slave], { pollMs: 60000 });
+  const fixture = await startPolling([register, ...otherRegisters], [slave], { pollMs: 60000 });
   const { readingFeed, profile, fakeClock, bus } = fixture;
   const writer = new RegisterWriter(fixture, readingFeed);
   await fixture.runCycles();
@@ -164,6 +164,18 @@ describe('a register with a scale factor', () => {
     expect(slave.holdingRegisters.getValue(0)).toBe(200);
   });
 
+  it('is never read with an exponent that changes before the read of its value', async () => {
+    const { writer, profile, fakeClock, requestQueue, slave } = await createFixture(FIELDS);
+    slave.holdingRegisters.setValues(0, [245, 0]);
+    requestQueue.on('result', () => slave.holdingRegisters.setValues(0, [2450, -1]));
+
+    const result = await fakeClock.runUntilSettled(
+      writer.readRegister(profile, profile.registers[0]),
+    );
+
+    expect(result.sample).toEqual({ raw: [2450], exponent: -1 });
+  });
+
   it('is confirmed if the device stores the value with another exponent', async () => {
     const { writeValue, slave } = await createFixture(FIELDS);
     const registers = slave.holdingRegisters;
@@ -196,6 +208,19 @@ describe('a bit field', () => {
     expect(getSentFunctionCodes()).toEqual([3, 6, 4, 3]);
   });
 
+  it('preserves a bit that changes during the check of one-register reads', async () => {
+    const { writeValue, requestQueue, slave } = await createFixture(FIELDS, [10]);
+    requestQueue.on('transmit', (_, { address }) => {
+      if (address === 10) {
+        slave.holdingRegisters.setValues(0, [0x8000]);
+      }
+    });
+
+    await writeValue('2');
+
+    expect(slave.holdingRegisters.getValue(0)).toBe(0x8020);
+  });
+
   it('is not written if the read fails', async () => {
     const { writeValue, bus, getSentFunctionCodes } = await createFixture(FIELDS);
     bus.faults.corruptNextCrc();
@@ -221,5 +246,40 @@ describe('a bit field', () => {
     );
 
     expect((await writeValue('2')).outcome).toBe('written');
+  });
+});
+
+describe('on a meter that answers every one-register read with a constant', () => {
+  const METER_OPTIONS = { requiresEvenAddressAndCount: true, singleRegisterValue: 0x70 };
+  const BIT_FIELDS = { scale: 1, bitOffset: 0, bitCount: 1 };
+
+  it('takes the other bits of a bit field from its listed pair', async () => {
+    const { writeValue, slave } = await createFixture(BIT_FIELDS, [1], METER_OPTIONS);
+
+    await writeValue('1');
+
+    expect(slave.holdingRegisters.getValue(0)).toBe(201);
+  });
+
+  it.each([
+    ['a pair', { address: 10, dataType: 'uint32' }],
+    ['one register', 10],
+  ])('does not write a bit field whose pair is unlisted, beside %s', async (_, otherRegister) => {
+    const { writeValue, slave } = await createFixture(BIT_FIELDS, [otherRegister], METER_OPTIONS);
+
+    expect(await writeValue('1')).toMatchObject({
+      outcome: 'readFailed',
+      result: { diagnosis: { cause: 'constantResponse' } },
+    });
+    expect(slave.holdingRegisters.getValue(0)).toBe(200);
+  });
+
+  it.each([
+    [1, 'written'],
+    [10, 'notReadBack'],
+  ])('with address %d listed too, ends a write as %s', async (otherAddress, outcome) => {
+    const { writeValue } = await createFixture({}, [otherAddress], METER_OPTIONS);
+
+    expect((await writeValue('21.5')).outcome).toBe(outcome);
   });
 });

@@ -16,9 +16,11 @@ import type { RegisterSample } from '../../models/values/registerSample';
 import { EventEmitter } from '../../platform/EventSource';
 import { getSendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
+import { SingleReadVerifier } from '../monitor/SingleReadVerifier';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
-import { readSample, transmitWrite } from './registerRequests';
+import { readSample } from './readSample';
+import { transmitWrite } from './transmitWrite';
 
 /** Some devices take a second to apply a write, and are busy or return the old value until then. */
 const READ_BACK_DURATION_MS = 2000;
@@ -54,15 +56,16 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     });
   }
 
-  /** Reads register and its exponent once. If Monitor shows profile, it shows the new value too. */
+  /** Reads register and its exponent. If Monitor shows profile, it shows the new value too. */
   async readRegister(
     profile: Profile,
     register: RegisterDef,
     signal?: AbortSignal,
+    verifier = new SingleReadVerifier(),
   ): Promise<SampleResult> {
     const options = getSendOptions(profile, signal);
     const result = await readSample(
-      (request) => this.services.requestQueue.send(request, options),
+      { send: (request) => this.services.requestQueue.send(request, options), verifier },
       profile,
       register,
     );
@@ -102,8 +105,9 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     const liveSample = this.findLiveSample(profile, register);
     const writeTarget = this.createTarget(profile);
     const origin = { writeId: this.nextWriteId++, profile };
+    const verifier = new SingleReadVerifier();
     const transmission = await requestQueue.runTransaction(
-      (send) => transmitWrite(send, profile, register, valueText),
+      (send) => transmitWrite({ send, verifier }, profile, register, valueText),
       { ...getSendOptions(profile, signal), origin },
     );
     if ('status' in transmission) {
@@ -122,7 +126,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     }
     const readBack =
       target !== null && isReadableRegister(register)
-        ? await this.readUntilEqual(target, register, newSample)
+        ? await this.readUntilEqual(target, register, newSample, verifier)
         : null;
     const oldSample = transmission.oldSample ?? liveSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
@@ -140,11 +144,12 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     { profile, linkSignal }: ReadBackTarget,
     register: RegisterDef,
     expectedSample: RegisterSample,
+    verifier: SingleReadVerifier,
   ): Promise<SampleResult> {
     const { clock } = this.services;
     const deadlineMs = clock.getMonotonicMs() + READ_BACK_DURATION_MS;
     for (;;) {
-      const result = await this.readRegister(profile, register, linkSignal);
+      const result = await this.readRegister(profile, register, linkSignal, verifier);
       const isFinal =
         result.status === 'ok'
           ? haveSameValue(register, expectedSample, result.sample)

@@ -2,11 +2,11 @@ import { createReadRequest } from '../../../modbus/pdu/addressRange';
 import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
 import { isBitFunctionCode, type ReadRequest } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
+import { SingleReadCheck } from '../../../models/bus/SingleReadCheck';
 import type { Range } from '../../../models/schema/range';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
 import { ScanLink, type ReadOutcome } from './ScanLink';
-import { SingleReadCheck } from './SingleReadCheck';
 
 /** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
@@ -124,9 +124,7 @@ export class TableReader {
     this.hasValues = true;
     // The timeouts just before these values may have been an outage, so another pass repeats them.
     this.suspectedAddresses = [];
-    if (!this.isBitTable && values.length === 1) {
-      this.singleReadCheck.addResult(address, values[0]);
-    } else if (!this.isBitTable) {
+    if (!this.isBitTable) {
       await this.checkSingleReads(context, address, values);
     }
     if (!context.signal.aborted) {
@@ -164,7 +162,7 @@ export class TableReader {
   }
 
   private reportMissing(address: number, isConclusive: boolean): void {
-    this.singleReadCheck.addResult(address, null);
+    this.singleReadCheck.addRejection({ address, quantity: 1 });
     this.listener.onMissing(address, isConclusive);
   }
 
@@ -181,19 +179,16 @@ export class TableReader {
   private async checkSingleReads(
     context: ScanContext,
     address: number,
-    blockValues: number[],
+    values: number[],
   ): Promise<void> {
-    const { singleReadCheck } = this;
-    for (const [index, blockValue] of blockValues.entries()) {
-      if (singleReadCheck.needsCheck(blockValue)) {
-        const outcome = await this.readBlock(context, address + index, 1);
-        if (outcome.name === 'cancelled' || outcome.name === 'failed') {
-          return;
-        }
-        const value = outcome.name === 'values' ? outcome.values[0] : null;
-        singleReadCheck.addResult(address + index, value, blockValue);
+    const range = { fc: this.table.fc, address, quantity: values.length };
+    await this.singleReadCheck.addRead(range, values, async (checkRange) => {
+      const outcome = await this.readBlock(context, checkRange.address, checkRange.quantity);
+      if (outcome.name === 'values') {
+        return outcome.values;
       }
-    }
+      return outcome.name === 'cancelled' || outcome.name === 'failed' ? 'failed' : 'rejected';
+    });
   }
 
   /** If a one-register read is all that has answered, only the pair around it can show that it is real. */

@@ -1,0 +1,130 @@
+import isEqual from 'fast-deep-equal';
+
+import type { AddressRange, TableRange } from '../../modbus/pdu/addressRange';
+
+/** Bounds the extra requests to a device that rejects every half of a 32-bit value. */
+const MAX_COMPARED_WORD_COUNT = 64;
+/** A word that changes at random passes this many comparisons about once in a million checks. */
+const COMPARISON_COUNT = 10;
+/** Unused registers hold one of these, so equal ones do not indicate a constant. */
+const FILLER_WORDS = [0, 0xffff];
+
+/** rejected: the slave refuses range. failed: a fault or a cancellation, which proves nothing. */
+export type WordsOutcome = number[] | 'rejected' | 'failed';
+
+export type ReadWords = (range: TableRange) => Promise<WordsOutcome>;
+
+/**
+ * Decides whether a slave can be read one register at a time. Some meters reject half of a 32-bit
+ * value, and some, such as Eastron's, answer every one-register read with the same constant, at any
+ * address.
+ */
+export class SingleReadCheck {
+  private firstRead: { range: TableRange; word: number } | null = null;
+  private hasOtherAddress = false;
+  private hasOtherWord = false;
+  private hasRejection = false;
+  private comparedWordCount = 0;
+  /** How the one-register reads compare with longer reads of the same addresses. */
+  private comparison: 'none' | 'equal' | 'different' = 'none';
+
+  hasSingleRead(): boolean {
+    return this.firstRead !== null;
+  }
+
+  /** True if the slave has done what one that sends a constant cannot. */
+  isVerified(): boolean {
+    const isSelective = this.hasRejection && this.hasSingleRead();
+    return this.hasOtherWord || (isSelective && this.comparison !== 'different');
+  }
+
+  getClassification(): 'real' | 'undecided' | 'constant' | 'unsupported' {
+    const { firstRead, comparison } = this;
+    if (firstRead === null) {
+      return this.comparedWordCount > 0 ? 'unsupported' : 'undecided';
+    }
+    const isFiller = comparison === 'none' && FILLER_WORDS.includes(firstRead.word);
+    if (this.isVerified() || comparison === 'equal' || isFiller) {
+      return 'real';
+    }
+    return comparison === 'different' || this.hasOtherAddress ? 'constant' : 'undecided';
+  }
+
+  /** Returns the only address read alone so far, if its word could be the constant. */
+  findUnverifiedAddress(): number | undefined {
+    return this.getClassification() === 'undecided' ? this.firstRead?.range.address : undefined;
+  }
+
+  addRejection({ quantity }: AddressRange): void {
+    this.hasRejection ||= quantity === 1;
+  }
+
+  /**
+   * Takes the words of any register read. Those of a longer read are read alone too, as far as that can
+   * change the classification. Resolves to false if one of these reads failed.
+   */
+  async addRead(range: TableRange, words: number[], readWords: ReadWords): Promise<boolean> {
+    if (range.quantity === 1) {
+      this.addSingleRead(range, words[0]);
+      return true;
+    }
+    for (const [index, word] of words.entries()) {
+      if (this.needsComparison(word) && !(await this.compareWord(range, index, word, readWords))) {
+        return false;
+      }
+    }
+    if (this.comparison === 'none' && words.every((word) => word === this.firstRead?.word)) {
+      this.comparison = 'equal';
+    }
+    return true;
+  }
+
+  private addSingleRead(range: TableRange, word: number): void {
+    this.firstRead ??= { range, word };
+    this.hasOtherAddress ||= !isEqual(range, this.firstRead.range);
+    this.hasOtherWord ||= word !== this.firstRead.word;
+  }
+
+  private needsComparison(blockWord: number): boolean {
+    return (
+      !this.isVerified() &&
+      blockWord !== this.firstRead?.word &&
+      this.comparison !== 'different' &&
+      this.comparedWordCount < MAX_COMPARED_WORD_COUNT
+    );
+  }
+
+  /** Reads the word at index of block alone and in block, in turn. Resolves to false if a read failed. */
+  private async compareWord(
+    block: TableRange,
+    index: number,
+    firstBlockWord: number,
+    readWords: ReadWords,
+  ): Promise<boolean> {
+    const range = { fc: block.fc, address: block.address + index, quantity: 1 };
+    let blockWord = firstBlockWord;
+    for (let count = 0; count < COMPARISON_COUNT; count++) {
+      const words = await readWords(range);
+      if (words === 'failed') {
+        return false;
+      }
+      this.comparedWordCount++;
+      if (words === 'rejected') {
+        this.addRejection(range);
+        return true;
+      }
+      this.addSingleRead(range, words[0]);
+      if (this.hasOtherWord || words[0] === blockWord) {
+        this.comparison = 'equal';
+        return true;
+      }
+      const blockWords = await readWords(block);
+      if (!Array.isArray(blockWords)) {
+        return false;
+      }
+      blockWord = blockWords[index];
+    }
+    this.comparison = 'different';
+    return true;
+  }
+}

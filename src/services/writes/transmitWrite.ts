@@ -1,0 +1,61 @@
+import {
+  createWriteRequest,
+  type RegisterWrite,
+  type SampleResult,
+  type UnsentWrite,
+} from '../../models/monitor/registerWrite';
+import type { Profile } from '../../models/schema/profile';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
+import { needsReadBeforeWrite, parseWriteInput } from '../../models/values/writeInput';
+import { readSample, type SlaveAccess } from './readSample';
+
+type WriteTransmission = Pick<RegisterWrite, 'oldSample' | 'newSample' | 'request' | 'result'>;
+
+/** Reads a bit field again if checks followed its read, because its other bits can change meanwhile. */
+async function readLatestSample(
+  access: SlaveAccess,
+  profile: Profile,
+  register: RegisterDef,
+): Promise<SampleResult> {
+  let requestCount = 0;
+  const send: SlaveAccess['send'] = (request) => {
+    requestCount++;
+    return access.send(request);
+  };
+  const result = await readSample({ ...access, send }, profile, register);
+  return result.status === 'ok' && register.bitCount !== null && requestCount > 1
+    ? readSample(access, profile, register)
+    : result;
+}
+
+/** Reads what the new words depend on, encodes valueText, and sends the write once. */
+export async function transmitWrite(
+  access: SlaveAccess,
+  profile: Profile,
+  register: RegisterDef,
+  valueText: string,
+): Promise<WriteTransmission | UnsentWrite> {
+  const current = needsReadBeforeWrite(register)
+    ? await readLatestSample(access, profile, register)
+    : null;
+  if (current !== null && current.status !== 'ok') {
+    return current.status === 'cancelled'
+      ? { outcome: 'cancelled', result: current }
+      : { outcome: 'readFailed', result: current };
+  }
+  const words = parseWriteInput(valueText, register, current?.sample);
+  if (words.error !== undefined) {
+    return { outcome: 'invalidValue', error: words.error };
+  }
+  const request = createWriteRequest(profile, register, words.value);
+  const result = await access.send(request);
+  if (result.status === 'cancelled' && !result.wasTransmitted) {
+    return { outcome: 'cancelled', result };
+  }
+  return {
+    oldSample: current !== null && isReadableRegister(register) ? current.sample : null,
+    newSample: { ...current?.sample, raw: words.value },
+    request,
+    result,
+  };
+}
