@@ -75,6 +75,13 @@ export class ReadingAssembler {
     return readings;
   }
 
+  /** Makes the values of registers that await their exponent due again, as after a write to them. */
+  discardValues(registers: RegisterDef[]): void {
+    for (const register of registers.filter((item) => this.partialReadings.has(item))) {
+      this.partialReadings.set(register, { nextKind: 'value' });
+    }
+  }
+
   /** Returns a reading without an exponent for each value whose exponent has kept changing. */
   finishUnconfirmed(ts: number): RegisterReading[] {
     return [...this.partialReadings].flatMap(([register, { value }]) =>

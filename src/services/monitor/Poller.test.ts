@@ -238,3 +238,25 @@ describe('an edit of the profile', () => {
     expect(values).toEqual([480]);
   });
 });
+
+it.each([
+  ['its exponent', [{ address: 5, scaleFactorAddress: 0 }], {}],
+  ['the check of its gaps', [5, 9], { readAcrossGaps: true }],
+])(
+  'does not yield a value that is overwritten while it awaits %s',
+  async (_, registers, profileFields) => {
+    const { runCycles, requestQueue } = await startPolling(registers, undefined, {
+      ...profileFields,
+      pollMs: 50000,
+    });
+    await runCycles(2);
+    const unsubscribe = requestQueue.on('result', (request) => {
+      if (request.address === 5) {
+        unsubscribe();
+        void requestQueue.send({ slaveId: 1, fc: 6, address: 5, quantity: null, values: [42] });
+      }
+    });
+
+    expect((await runCycles()).readings[0].raw).toEqual([42]);
+  },
+);

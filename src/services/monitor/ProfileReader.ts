@@ -1,3 +1,4 @@
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import {
   createPolledTables,
   getListedAddressKeys,
@@ -9,8 +10,10 @@ import { createReadBatch, type ReadBatch } from '../../models/monitor/pollSchedu
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
+import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
+import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
@@ -113,12 +116,12 @@ export class ProfileReader {
     options: SendOptions & Pick<ReadContext, 'searchTimeMs'>,
     publishReadings: (readings: RegisterReading[]) => void,
   ): Promise<void> {
-    const { clock } = this.services;
-    const reader = this.getOrCreateSlaveReader(slave.slaveId);
+    const { clock, requestQueue } = this.services;
     const assembler = new ReadingAssembler(slave.registers, this.exponentWords);
     const context: ReadContext = {
       ...options,
       profile: this.profile,
+      writeCount: 0,
       publishResult: ({ values, address }, result) =>
         publishReadings(assembler.addResult(values, address, result, clock.getEpochMs())),
       publishFirstFailure: ({ values }, failure) =>
@@ -126,14 +129,35 @@ export class ProfileReader {
           values.map(({ register }) => createReading(register, 0, failure, clock.getEpochMs())),
         ),
     };
+    const unsubscribe = requestQueue.on('result', (request) => {
+      const block = getWrittenBlock(request);
+      const registers = block
+        ? findOverlappingRegisters(context.profile, getBlockRange(block))
+        : [];
+      context.writeCount += registers.length > 0 ? 1 : 0;
+      assembler.discardValues(registers);
+    });
+    const silence = await this.readTables(slave, assembler, context).finally(unsubscribe);
+    const ts = clock.getEpochMs();
+    publishReadings(
+      silence ? assembler.failRemaining(silence, ts) : assembler.finishUnconfirmed(ts),
+    );
+  }
+
+  /** Reads what assembler needs. Resolves to null, or to the failure that shows that the slave is silent. */
+  private async readTables(
+    slave: SlaveRegisters,
+    assembler: ReadingAssembler,
+    context: ReadContext,
+  ): Promise<ReadResult | null> {
+    const reader = this.getOrCreateSlaveReader(slave.slaveId);
     const allTables = this.createTables(slave);
     let tables = allTables;
-    for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
+    for (let pass = 0; pass < MAX_PASS_COUNT && tables.length > 0; pass++) {
       for (const table of tables) {
         const silence = await reader.readTable(table, context);
         if (silence !== null) {
-          publishReadings(assembler.failRemaining(silence, clock.getEpochMs()));
-          return;
+          return silence;
         }
       }
       tables = allTables
@@ -142,11 +166,8 @@ export class ProfileReader {
           values: table.values.filter((value) => assembler.needsRead(value)),
         }))
         .filter(({ values }) => values.length > 0);
-      if (tables.length === 0) {
-        return;
-      }
     }
-    publishReadings(assembler.finishUnconfirmed(clock.getEpochMs()));
+    return null;
   }
 
   private createTables(slave: SlaveRegisters): PolledTable[] {

@@ -26,6 +26,8 @@ export interface ReadContext extends SendOptions {
   profile: Profile;
   /** The latest such read. It also serves as the next planned read if that has the same range. */
   checkRead?: { range: TableRange; result: ReadResult };
+  /** The writes to registers of profile, by any sender, since the series began. */
+  writeCount: number;
   publishResult(read: PolledRead, result: ReadResult): void;
   /** Reports without delay that a slave's first read got no response. A final result follows. */
   publishFirstFailure(read: PolledRead, failure: ReadResult): void;
@@ -97,10 +99,7 @@ export class SlaveReader {
     context.checkRead = undefined;
     if (checkRead?.result.status === 'ok' && isEqual(checkRead.range, getTableRange(read))) {
       planner.recordAcceptance(read);
-      return {
-        status: 'finished',
-        result: await this.verifyWords(read, checkRead.result, context),
-      };
+      return this.verifyResult(read, checkRead.result, context);
     }
     // Two timeouts normally mean that the slave is silent. A control read is worth the risk of a third
     // only if the slave has just answered, or may be rejecting this read by silence.
@@ -118,7 +117,7 @@ export class SlaveReader {
     let outcome: ReadOutcome = { status: 'finished', result };
     if (result.status === 'ok') {
       planner.recordAcceptance(read);
-      outcome = await this.verifyGaps(read, await this.verifyWords(read, result, context), context);
+      outcome = await this.verifyResult(read, result, context);
     } else if (
       isUnanswered(result) &&
       !(isSilenceUnlikely && (await this.link.sendControlRead(context)))
@@ -156,6 +155,19 @@ export class SlaveReader {
     context.publishFirstFailure(read, failure);
     const result = await this.link.sendCheckRead(getTableRange(read, read.parts[0]), context);
     return isUnanswered(result) ? { status: 'slaveSilent', result } : { status: 'replanned' };
+  }
+
+  private async verifyResult(
+    read: PolledRead,
+    result: ReadResult,
+    context: ReadContext,
+  ): Promise<ReadOutcome> {
+    const { writeCount } = context;
+    const wordsResult = await this.verifyWords(read, result, context);
+    const outcome = await this.verifyGaps(read, wordsResult, context);
+    // A write between the reads of a check can outdate result, but not a pair that was read in its place.
+    const isOutdated = context.writeCount > writeCount && wordsResult === result;
+    return isOutdated ? { status: 'replanned' } : outcome;
   }
 
   private verifyWords(

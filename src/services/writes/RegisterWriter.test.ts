@@ -40,6 +40,14 @@ it.each([
   expect(getSentFunctionCodes()).toEqual(expected);
 });
 
+it('reads no other register if the read-back equals the written value', async () => {
+  const { writeValue, requests } = await createFixture({}, [1]);
+
+  await writeValue('21.5');
+
+  expect(requests.slice(1)).toEqual(['1:0+1', '1:0+1']);
+});
+
 it('reports a read-back that differs', async () => {
   const { writeValue, slave } = await createFixture();
   slave.holdingRegisters.writeValues = () => true;

@@ -19,7 +19,7 @@ import type { BusServices } from '../BusServices';
 import { SingleReadVerifier } from '../monitor/SingleReadVerifier';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { waitForDelay } from '../timers';
-import { readSample } from './readSample';
+import { readSample, type SlaveAccess } from './readSample';
 import { transmitWrite } from './transmitWrite';
 
 /** Some devices take a second to apply a write, and are busy or return the old value until then. */
@@ -31,6 +31,9 @@ interface ReadBackTarget {
   profile: Profile;
   linkSignal: AbortSignal;
 }
+
+/** What a write has shown about its slave, for the read-back. */
+type WriteEvidence = Omit<SlaveAccess, 'send'>;
 
 interface WriterEvents {
   /** A transmitted write has ended, with its read-back. */
@@ -61,11 +64,11 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     profile: Profile,
     register: RegisterDef,
     signal?: AbortSignal,
-    verifier = new SingleReadVerifier(),
+    evidence: WriteEvidence = { verifier: new SingleReadVerifier() },
   ): Promise<SampleResult> {
     const options = getSendOptions(profile, signal);
     const result = await readSample(
-      { send: (request) => this.services.requestQueue.send(request, options), verifier },
+      { ...evidence, send: (request) => this.services.requestQueue.send(request, options) },
       profile,
       register,
     );
@@ -117,7 +120,8 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
       return transmission;
     }
 
-    const { result, newSample } = transmission;
+    const { request, result, newSample } = transmission;
+    const evidence = { verifier, acknowledgedWrite: result.status === 'ok' ? request : undefined };
     const isRejectedOrCancelled = result.status === 'exception' || result.status === 'cancelled';
     let target = isRejectedOrCancelled ? null : writeTarget;
     if (target !== null && locateDevice) {
@@ -126,7 +130,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     }
     const readBack =
       target !== null && isReadableRegister(register)
-        ? await this.readUntilEqual(target, register, newSample, verifier)
+        ? await this.readUntilEqual(target, register, newSample, evidence)
         : null;
     const oldSample = transmission.oldSample ?? liveSample;
     const details = { ...transmission, register, ts, oldSample, readBack };
@@ -144,12 +148,12 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     { profile, linkSignal }: ReadBackTarget,
     register: RegisterDef,
     expectedSample: RegisterSample,
-    verifier: SingleReadVerifier,
+    evidence: WriteEvidence,
   ): Promise<SampleResult> {
     const { clock } = this.services;
     const deadlineMs = clock.getMonotonicMs() + READ_BACK_DURATION_MS;
     for (;;) {
-      const result = await this.readRegister(profile, register, linkSignal, verifier);
+      const result = await this.readRegister(profile, register, linkSignal, evidence);
       const isFinal =
         result.status === 'ok'
           ? haveSameValue(register, expectedSample, result.sample)

@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal';
+
 import { createReadRequest, type TableRange } from '../../modbus/pdu/addressRange';
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import type { ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusRequest, WriteRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import type { FailedRead, SampleResult } from '../../models/monitor/registerWrite';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
@@ -19,6 +21,8 @@ const MAX_VALUE_READ_COUNT = 3;
 export interface SlaveAccess {
   send: (request: ModbusRequest) => Promise<ModbusResult>;
   verifier: SingleReadVerifier;
+  /** A write that the slave has just acknowledged. A read that returns its values needs no check. */
+  acknowledgedWrite?: WriteRequest;
 }
 
 /** Unwinds the reads of one sample. */
@@ -55,7 +59,7 @@ async function readWithExponent(
 
 /** Reads the exponent of register, if it has one, and its words, unless it is write-only. */
 export async function readSample(
-  { send, verifier }: SlaveAccess,
+  { send, verifier, acknowledgedWrite }: SlaveAccess,
   profile: Profile,
   register: RegisterDef,
 ): Promise<SampleResult> {
@@ -68,8 +72,14 @@ export async function readSample(
     return result;
   };
   const readWords = async (range: TableRange): Promise<number[]> => {
-    const slave = { profile, slaveId, sendRead };
-    const result = await verifier.verifyResult(range, await sendRead(range), slave);
+    const firstResult = await sendRead(range);
+    const isAsWritten =
+      firstResult.status === 'ok' &&
+      range.address === acknowledgedWrite?.address &&
+      isEqual(firstResult.data, acknowledgedWrite.values);
+    const result = isAsWritten
+      ? firstResult
+      : await verifier.verifyResult(range, firstResult, { profile, slaveId, sendRead });
     if (result.status !== 'ok') {
       throw new FailedReadError(result);
     }
