@@ -1,6 +1,6 @@
 import { useServices } from '../context/ServicesContext';
+import { hasBusConfig } from '../models/connection/connectionState';
 import type { BusConfig } from '../models/schema/serialConfig';
-import { hasBusConfig } from '../services/connection/connectionState';
 import { usePortSettings } from './usePortSettings';
 
 /**

@@ -1,5 +1,5 @@
 import { useServices } from '../context/ServicesContext';
-import type { ConnectionState } from '../services/connection/connectionState';
+import type { ConnectionState } from '../models/connection/connectionState';
 import { useStore } from './useStore';
 
 export function useConnection(): ConnectionState {

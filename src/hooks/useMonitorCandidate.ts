@@ -3,9 +3,9 @@ import isEqual from 'fast-deep-equal';
 
 import { useServices } from '../context/ServicesContext';
 import type { Candidate } from '../devices/recognition/candidate';
+import { getSlaveLocation } from '../models/connection/connectionState';
 import { getReadingKey } from '../models/monitor/reading';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
-import { getSlaveLocation } from '../services/connection/connectionState';
 import { useAddProfile } from './useAddProfile';
 import { useOpenTab } from './useOpenTab';
 

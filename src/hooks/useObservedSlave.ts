@@ -5,12 +5,12 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { extractSlaveOrFirst } from '../devices/trafficScore';
+import { getSlaveLocation } from '../models/connection/connectionState';
 import type { ObservedRange } from '../models/discovery/busTraffic';
 import { applyLocation } from '../models/profiles/busLocation';
 import { findOverlappingRegisters } from '../models/profiles/registerOverlap';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import type { ParseResult } from '../models/text/parseResult';
-import { getSlaveLocation } from '../services/connection/connectionState';
 
 interface ObservedSlaveTools {
   /** What the master had read from the slave when the screen opened. */

@@ -2,10 +2,10 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettingsDispatch } from '../context/SettingsContext';
 import type { Framing } from '../modbus/framing/framing';
+import { getDeviceKey, hasBusConfig } from '../models/connection/connectionState';
 import { getUsbDeviceKey } from '../models/connection/usbDevice';
 import { formatBusConfig, type BusConfig, type ControlLines } from '../models/schema/serialConfig';
 import { FRAMING_NAMES } from '../models/text/frameText';
-import { getDeviceKey, hasBusConfig } from '../services/connection/connectionState';
 
 interface PortSettings {
   changeConfig: (config: BusConfig) => Promise<boolean>;

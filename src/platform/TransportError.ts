@@ -1,22 +1,8 @@
+import type { ConnectionErrorCode } from '../models/connection/connectionError';
 import type { GattCharacteristic } from '../models/connection/gattCharacteristic';
 
-export type TransportErrorCode =
-  | 'usbPermissionDenied'
-  | 'deviceNotFound'
-  | 'severalDevices'
-  | 'unsupportedDevice'
-  | 'unsupportedConfig'
-  | 'openFailed'
-  | 'notOpen'
-  | 'writeFailed'
-  | 'readFailed'
-  | 'bluetoothUnsupported'
-  | 'bluetoothPermissionDenied'
-  | 'bluetoothOff'
-  | 'locationOff'
-  | 'scanFailed'
-  | 'connectFailed'
-  | 'noSerialService';
+/** An unplug and a lost link arrive as events, not as rejections. */
+export type TransportErrorCode = Exclude<ConnectionErrorCode, 'unplugged' | 'linkLost'>;
 
 /** The only error that SerialPort and BleSerial reject with. The message is technical; screens use the code. */
 export class TransportError extends Error {

@@ -8,6 +8,7 @@ import { useSaveProfile } from '../../hooks/useSaveProfile';
 import { appendRegister, findRegisterOfFirstValue } from '../../models/builder/addToProfile';
 import type { Interpretation } from '../../models/builder/interpretations';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
+import { getProfileSettings } from '../../models/connection/connectionState';
 import { createUniqueName } from '../../models/profiles/uniqueName';
 import { createId } from '../../models/schema/id';
 import {
@@ -16,7 +17,6 @@ import {
   type Profile,
 } from '../../models/schema/profile';
 import type { ValueBlock } from '../../models/values/valueBlock';
-import { getProfileSettings } from '../../services/connection/connectionState';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';

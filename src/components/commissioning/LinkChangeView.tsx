@@ -15,9 +15,9 @@ import {
 } from '../../models/commissioning/linkDraft';
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
+import { getBusConfig, hasBusConfig } from '../../models/connection/connectionState';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
-import { getBusConfig, hasBusConfig } from '../../services/connection/connectionState';
 import type { AppButtonProps } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { STOP_BUTTON } from '../common/buttonPresets';

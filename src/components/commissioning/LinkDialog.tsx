@@ -19,12 +19,12 @@ import {
   listLinkValues,
   type LinkValue,
 } from '../../models/commissioning/linkValues';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { extractSlave } from '../../models/profiles/busLocation';
 import type { DeviceLink } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import { getSlaveIdRange } from '../../models/schema/slaveId';
-import { getBusConfig } from '../../services/connection/connectionState';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { NumberRow } from '../form/NumberRow';

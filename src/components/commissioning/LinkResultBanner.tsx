@@ -15,9 +15,9 @@ import {
 import { getLinkConfig } from '../../models/commissioning/deviceLink';
 import { updateProfileLink } from '../../models/commissioning/linkChange';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
+import { hasBusConfig } from '../../models/connection/connectionState';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
-import { hasBusConfig } from '../../services/connection/connectionState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 import { LinkProgress } from './LinkProgress';

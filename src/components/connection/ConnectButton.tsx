@@ -6,9 +6,9 @@ import { useServices } from '../../context/ServicesContext';
 import { useConnectActions } from '../../hooks/useConnectActions';
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { isConnectionActive } from '../../services/connection/connectionState';
+import { isRetryableError } from '../../models/connection/connectionError';
+import { isConnectionActive } from '../../models/connection/connectionState';
 import { AppButton } from '../common/AppButton';
-import { isRetryableError } from './isRetryableError';
 
 /** While there is no connection: Reconnect if the last device can be retried, otherwise Connect. */
 export function ConnectButton(): ReactElement | null {

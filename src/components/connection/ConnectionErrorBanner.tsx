@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import {
+  isRetryableError,
+  type ConnectionErrorCode,
+} from '../../models/connection/connectionError';
+import { CONNECTION_ERROR_TEXT } from '../../models/connection/connectionErrorText';
 import type { SystemSettings } from '../../platform/Platform';
-import { CONNECTION_ERROR_TEXT } from '../../services/connection/connectionErrorText';
-import type { ConnectionErrorCode } from '../../services/connection/connectionState';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
-import { isRetryableError } from './isRetryableError';
 
 const SYSTEM_ACTIONS: Partial<
   Record<ConnectionErrorCode, { label: string; method: keyof SystemSettings }>

@@ -6,7 +6,7 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useActivities } from '../../hooks/useActivities';
 import { useConnection } from '../../hooks/useConnection';
-import { CONNECTION_ERROR_TEXT } from '../../services/connection/connectionErrorText';
+import { CONNECTION_ERROR_TEXT } from '../../models/connection/connectionErrorText';
 import { AppText } from '../common/AppText';
 import { RecordingFailureDialog } from '../recording/RecordingFailureDialog';
 import { ActivityBadge } from './ActivityBadge';

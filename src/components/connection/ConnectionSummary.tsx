@@ -5,13 +5,10 @@ import { TouchableRipple } from 'react-native-paper';
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
+import { isConnectionActive, type ConnectionState } from '../../models/connection/connectionState';
 import { getDeviceSettings } from '../../models/connection/deviceSettings';
 import { formatSerialConfig } from '../../models/schema/serialConfig';
 import type { Settings } from '../../models/schema/settings';
-import {
-  isConnectionActive,
-  type ConnectionState,
-} from '../../services/connection/connectionState';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import type { StatusLabelProps } from '../common/StatusLabel';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { formatBusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../../services/connection/connectionState';
 import type { DeviceScanOptions } from '../../services/discovery/deviceScan/deviceScanState';
 import { RowGroup } from '../form/RowGroup';
 import { Section } from '../form/Section';

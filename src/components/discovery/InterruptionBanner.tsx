@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useConnection } from '../../hooks/useConnection';
-import { CONNECTION_ERROR_TEXT } from '../../services/connection/connectionErrorText';
+import { CONNECTION_ERROR_TEXT } from '../../models/connection/connectionErrorText';
 import type { ButtonAction } from '../common/AppButton';
 import { Banner } from '../common/Banner';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { formatBusConfig } from '../../models/schema/serialConfig';
-import { getBusConfig } from '../../services/connection/connectionState';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { Banner } from '../common/Banner';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { useStore } from '../../hooks/useStore';
-import { getSlaveLocation } from '../../services/connection/connectionState';
+import { getSlaveLocation } from '../../models/connection/connectionState';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import { END_REASON_TEXT, isStorageFailure } from '../../services/recording/recordingEnd';
+import { END_REASON_TEXT, isStorageFailure } from '../../models/recording/recordingEnd';
 import { MessageDialog } from '../common/MessageDialog';
 
 /** Reports that storage ended a recording. Every screen mounts it, and the focused one shows it. */

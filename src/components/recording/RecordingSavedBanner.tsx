@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import { END_REASON_TEXT, isStorageFailure } from '../../services/recording/recordingEnd';
+import { END_REASON_TEXT, isStorageFailure } from '../../models/recording/recordingEnd';
 import { NoticeLine } from '../common/NoticeLine';
 
 /** Shown on the Monitor of the profile that was recorded, until the user leaves that screen. */

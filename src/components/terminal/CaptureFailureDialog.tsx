@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
-import type { StorageFailure } from '../../services/recording/recordingEnd';
+import type { StorageFailure } from '../../models/recording/recordingEnd';
 import { MessageDialog } from '../common/MessageDialog';
 
 const NEXT_STEPS: Record<StorageFailure, string> = {

@@ -12,13 +12,13 @@ import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/l
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { upsertById } from '../../models/lists/itemLists';
 import { extractSlave } from '../../models/profiles/busLocation';
 import { createId } from '../../models/schema/id';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import type { MonitorServices } from '../BusServices';
-import { getBusConfig } from '../connection/connectionState';
 import { restoreConfig, restoreConfigOnClose } from '../connection/restoreConfig';
 import type { Poller } from '../monitor/Poller';
 import { Store } from '../Store';

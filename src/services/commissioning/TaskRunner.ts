@@ -1,10 +1,10 @@
 import type { TaskFailure, TaskStopReason } from '../../models/commissioning/taskFailure';
+import { hasBusConfig } from '../../models/connection/connectionState';
 import type { Readings } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { BusConfig } from '../../models/schema/serialConfig';
 import type { MonitorServices } from '../BusServices';
-import { hasBusConfig } from '../connection/connectionState';
 import { ProfileReader } from '../monitor/ProfileReader';
 import type { ReadObserver } from '../readings/ReadingFeed';
 

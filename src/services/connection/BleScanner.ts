@@ -1,9 +1,9 @@
 import type { BleDevice } from '../../models/connection/bleDevice';
+import { SYSTEM_SETTINGS_ERRORS } from '../../models/connection/connectionError';
 import type { Platform } from '../../platform/Platform';
 import { getTransportErrorCode, type TransportErrorCode } from '../../platform/TransportError';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';
-import { SYSTEM_SETTINGS_ERRORS } from './connectionState';
 
 export const BLE_SCAN_DURATION_MS = 10_000;
 const PUBLISH_INTERVAL_MS = 250;

@@ -1,6 +1,6 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createUsbAdapter } from '../../../dev/simulator/devices/usbAdapters';
-import { describeTransition } from './connectionErrorText';
+import { describeTransition } from '../../models/connection/connectionErrorText';
 
 const FAST_CONFIG = { baudRate: 115200, dataBits: 8, parity: 'even', stopBits: 1 };
 

@@ -1,5 +1,14 @@
 import type { Framing } from '../../modbus/framing/framing';
 import type { BleDevice } from '../../models/connection/bleDevice';
+import type { ConnectionErrorCode } from '../../models/connection/connectionError';
+import {
+  getBusConfig,
+  hasBusConfig,
+  INITIAL_CONNECTION_STATE,
+  type ConnectionEvents,
+  type ConnectionState,
+  type ConnectionTransition,
+} from '../../models/connection/connectionState';
 import type { DeviceSettings } from '../../models/connection/deviceSettings';
 import { getBleTiming, getUsbTiming, type LinkTiming } from '../../models/connection/linkTiming';
 import { getUsbDeviceName, isCdcBoard, type UsbDevice } from '../../models/connection/usbDevice';
@@ -9,15 +18,6 @@ import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import { getTransportErrorCode, NoSerialServiceError } from '../../platform/TransportError';
 import { Store } from '../Store';
-import {
-  getBusConfig,
-  hasBusConfig,
-  INITIAL_CONNECTION_STATE,
-  type ConnectionErrorCode,
-  type ConnectionEvents,
-  type ConnectionState,
-  type ConnectionTransition,
-} from './connectionState';
 import { Transports } from './Transports';
 import { UsbDeviceTracker } from './UsbDeviceTracker';
 

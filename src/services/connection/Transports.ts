@@ -1,7 +1,10 @@
+import {
+  INITIAL_CONNECTION_STATE,
+  type ConnectionState,
+} from '../../models/connection/connectionState';
 import type { UsbDevice } from '../../models/connection/usbDevice';
 import type { Platform } from '../../platform/Platform';
 import { TransportError } from '../../platform/TransportError';
-import { INITIAL_CONNECTION_STATE, type ConnectionState } from './connectionState';
 import type { UsbDeviceTracker } from './UsbDeviceTracker';
 
 /** Opens, writes to and closes the USB port or the BLE link that a ConnectionState describes. */

@@ -1,6 +1,6 @@
+import { SYSTEM_SETTINGS_ERRORS } from '../../models/connection/connectionError';
 import type { Platform } from '../../platform/Platform';
 import type { Connection } from './Connection';
-import { SYSTEM_SETTINGS_ERRORS } from './connectionState';
 
 function recheckAdapter(connection: Connection): void {
   const { usbDevice } = connection.getState();

@@ -1,6 +1,10 @@
+import {
+  getBusConfig,
+  hasBusConfig,
+  type ConnectionState,
+} from '../../models/connection/connectionState';
 import type { Unsubscribe } from '../../platform/EventSource';
 import type { Connection } from './Connection';
-import { getBusConfig, hasBusConfig, type ConnectionState } from './connectionState';
 
 /** Returns the port to the settings in previous, unless another device has been opened since. */
 export async function restoreConfig(

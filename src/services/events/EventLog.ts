@@ -1,6 +1,7 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { EventList, type EventChange } from '../../models/events/EventList';
 import {
   getSubjectKey,
@@ -22,7 +23,6 @@ import { getWrittenBlock } from '../../models/values/valueBlock';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
 import type { MonitorServices } from '../BusServices';
-import { getBusConfig } from '../connection/connectionState';
 import type { AlarmTracker } from '../readings/AlarmTracker';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { ReadableStore } from '../Store';

@@ -1,7 +1,7 @@
+import { getDeviceKey } from '../../models/connection/connectionState';
 import type { PauseReason } from '../../models/events/monitorEvent';
+import type { StopReason } from '../../models/monitor/feedState';
 import type { MonitorServices } from '../BusServices';
-import { getDeviceKey } from '../connection/connectionState';
-import type { StopReason } from '../readings/feedState';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { PollSession } from './PollSession';
 

@@ -5,6 +5,7 @@ import {
   isFailedResult,
   type CancelReason,
 } from '../../modbus/pdu/result';
+import { describeLink, getProfileSettings } from '../../models/connection/connectionState';
 import { findStepsError } from '../../models/quick/messageLimits';
 import { describeQuickRun, type QuickRun, type StepOutcome } from '../../models/quick/quickRun';
 import {
@@ -16,7 +17,6 @@ import {
 import type { Settings } from '../../models/schema/settings';
 import { MAX_PAYLOAD_LENGTH } from '../../models/text/rawPayload';
 import { sendRequest } from '../builder/sendRequest';
-import { describeLink, getProfileSettings } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
 import { Store } from '../Store';
 import { waitForDelay } from '../timers';

@@ -3,6 +3,13 @@ import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
 import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import type { PauseReason } from '../../models/events/monitorEvent';
 import {
+  EMPTY_FEED_STATE,
+  type FeedEvents,
+  type FeedSource,
+  type FeedState,
+  type StopReason,
+} from '../../models/monitor/feedState';
+import {
   countResult,
   EMPTY_LINK_STATISTICS,
   getSlaveStatistics,
@@ -21,13 +28,6 @@ import { EventEmitter } from '../../platform/EventSource';
 import type { MonitorServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
-import {
-  EMPTY_FEED_STATE,
-  type FeedEvents,
-  type FeedSource,
-  type FeedState,
-  type StopReason,
-} from './feedState';
 import { ReadingStore } from './ReadingStore';
 import { RegisterDemand } from './RegisterDemand';
 

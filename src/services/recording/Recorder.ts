@@ -1,8 +1,12 @@
 import { findUnchangedIds } from '../../models/monitor/liveness';
+import {
+  END_REASON_TEXT,
+  isStorageFailure,
+  type EndReason,
+} from '../../models/recording/recordingEnd';
 import type { Profile } from '../../models/schema/profile';
 import type { AddressNotation } from '../../models/text/address';
 import { Store } from '../Store';
-import { END_REASON_TEXT, isStorageFailure, type EndReason } from './recordingEnd';
 import { RecordingSession, type RecordingServices } from './RecordingSession';
 
 /** Which registers get a column: those that exist, or have a star, when the recording starts. */

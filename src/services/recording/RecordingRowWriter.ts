@@ -1,6 +1,6 @@
+import type { StorageFailure } from '../../models/recording/recordingEnd';
 import type { Clock } from '../../platform/Clock';
 import { DeferredCall } from '../timers';
-import type { StorageFailure } from './recordingEnd';
 import type { RecordingStorage } from './RecordingStorage';
 
 const FLUSH_DELAY_MS = 1000;

@@ -1,6 +1,7 @@
 import type { EventChange } from '../../models/events/EventList';
 import type { RegisterReading } from '../../models/monitor/reading';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
+import type { StorageFailure } from '../../models/recording/recordingEnd';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { AddressNotation } from '../../models/text/address';
@@ -11,7 +12,6 @@ import type { CoreServices } from '../CoreServices';
 import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { EventFileWriter } from './eventFile';
-import type { StorageFailure } from './recordingEnd';
 import { RecordingRowWriter } from './RecordingRowWriter';
 import type { RecordingStorage } from './RecordingStorage';
 

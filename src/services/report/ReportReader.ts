@@ -1,11 +1,11 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
+import type { ConnectionState } from '../../models/connection/connectionState';
 import type { Readings } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { MonitorServices } from '../BusServices';
 import { TaskRunner } from '../commissioning/TaskRunner';
-import type { ConnectionState } from '../connection/connectionState';
 import type { ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 

@@ -1,7 +1,7 @@
+import { describeLink } from '../../models/connection/connectionState';
+import type { StorageFailure } from '../../models/recording/recordingEnd';
 import { formatCaptureLine } from '../../models/terminal/logText';
-import { describeLink } from '../connection/connectionState';
 import type { CoreServices } from '../CoreServices';
-import type { StorageFailure } from '../recording/recordingEnd';
 import { RecordingRowWriter } from '../recording/RecordingRowWriter';
 import type { RecordingStorage } from '../recording/RecordingStorage';
 import type { SavedDataStores } from '../storage/savedDataStores';

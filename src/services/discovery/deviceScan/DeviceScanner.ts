@@ -1,4 +1,9 @@
 import {
+  getBusConfig,
+  hasBusConfig,
+  type ConnectionState,
+} from '../../../models/connection/connectionState';
+import {
   LISTEN_DURATION_MS,
   planScan,
   sumProbeGapsMs,
@@ -9,7 +14,6 @@ import {
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
 import type { BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
-import { getBusConfig, hasBusConfig, type ConnectionState } from '../../connection/connectionState';
 import { ThrottledStore } from '../../ThrottledStore';
 import { waitForDelay } from '../../timers';
 import { ScanRunner, type ScanContext } from '../ScanRunner';

@@ -16,8 +16,8 @@ import {
 import { satisfiesValueRules } from '../../../devices/recognition/valueRules';
 import { readSunSpec } from '../../../devices/sunSpec/readSunSpec';
 import { loadTemplates } from '../../../devices/templates';
+import { getProfileSettings } from '../../../models/connection/connectionState';
 import type { BusServices } from '../../BusServices';
-import { getProfileSettings } from '../../connection/connectionState';
 import type { DeviceLibrary } from '../../library/DeviceLibrary';
 import type { ReadableStore } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';

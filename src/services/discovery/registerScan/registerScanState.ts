@@ -1,5 +1,5 @@
+import type { ConnectionState } from '../../../models/connection/connectionState';
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
-import type { ConnectionState } from '../../connection/connectionState';
 import type { ScanEndReason } from '../ScanRunner';
 
 export interface RegisterScanState {

@@ -1,9 +1,5 @@
-import {
-  describeLink,
-  type ConnectionErrorCode,
-  type ConnectionState,
-  type ConnectionTransition,
-} from './connectionState';
+import type { ConnectionErrorCode } from './connectionError';
+import { describeLink, type ConnectionState, type ConnectionTransition } from './connectionState';
 
 /** The cause and the next step that the user reads for each error code. */
 export const CONNECTION_ERROR_TEXT: Record<ConnectionErrorCode, { title: string; advice: string }> =

@@ -1,4 +1,4 @@
-import type { StopReason } from '../readings/feedState';
+import type { StopReason } from '../monitor/feedState';
 
 export type StorageFailure = 'createFailed' | 'writeFailed';
 export type EndReason = StopReason | StorageFailure | 'profileEdited' | 'noRows';

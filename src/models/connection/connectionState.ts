@@ -1,9 +1,6 @@
 import type { Framing } from '../../modbus/framing/framing';
-import type { BleProfile } from '../../models/connection/bleDevice';
-import type { GattCharacteristic } from '../../models/connection/gattCharacteristic';
-import { getUsbDeviceKey, type UsbDevice } from '../../models/connection/usbDevice';
-import type { BusLocation } from '../../models/profiles/busLocation';
-import type { Profile } from '../../models/schema/profile';
+import type { BusLocation } from '../profiles/busLocation';
+import type { Profile } from '../schema/profile';
 import {
   DEFAULT_SERIAL_CONFIG,
   formatBusConfig,
@@ -11,18 +8,12 @@ import {
   type BusConfig,
   type ControlLines,
   type SerialConfig,
-} from '../../models/schema/serialConfig';
-import type { CharacteristicChoice } from '../../models/schema/settings';
-import type { TransportErrorCode } from '../../platform/TransportError';
-
-/** Why a connection failed, or ended without the user asking. */
-export type ConnectionErrorCode = TransportErrorCode | 'unplugged' | 'linkLost';
-
-/** The user resolves these in Android's settings, and no event reports that. */
-export const SYSTEM_SETTINGS_ERRORS: ConnectionErrorCode[] = [
-  'bluetoothPermissionDenied',
-  'locationOff',
-];
+} from '../schema/serialConfig';
+import type { CharacteristicChoice } from '../schema/settings';
+import type { BleProfile } from './bleDevice';
+import type { ConnectionErrorCode } from './connectionError';
+import type { GattCharacteristic } from './gattCharacteristic';
+import { getUsbDeviceKey, type UsbDevice } from './usbDevice';
 
 /** After a disconnection the fields still describe the last device, for Reconnect. */
 export interface ConnectionState {

@@ -1,11 +1,11 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
-import type { PauseReason } from '../../models/events/monitorEvent';
-import type { RegisterReading } from '../../models/monitor/reading';
-import type { SlaveHealth } from '../../models/monitor/slaveHealth';
-import type { Profile } from '../../models/schema/profile';
 import type { ConnectionState } from '../connection/connectionState';
+import type { PauseReason } from '../events/monitorEvent';
+import type { Profile } from '../schema/profile';
+import type { RegisterReading } from './reading';
+import type { SlaveHealth } from './slaveHealth';
 
 export type StopReason = 'requested' | 'disconnected' | 'locked' | 'otherMaster';
 
