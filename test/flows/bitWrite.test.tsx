@@ -92,7 +92,7 @@ describe('the old value after an unplug', () => {
     expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 1 at \d/);
   });
 
-  it('has its time also without polling', async () => {
+  it('has a timestamp even without polling', async () => {
     const { serialPort } = await openMonitor(PROFILE);
     await pressControl('Write Mode');
     await advanceTime(500);

@@ -33,7 +33,7 @@ describe('a sensor with an unknown ID and baud rate', () => {
     expect(screen.getByText(/^19200 8E1 · \d+ ms$/)).toBeVisible();
   });
 
-  it('gets a profile with its ID and serial settings', async () => {
+  it('is saved as a profile with its ID and serial settings', async () => {
     await pressControls('Slave 37', 'Make profile', 'Save');
 
     const serialConfig = { baudRate: 19200, parity: 'even' };

@@ -86,7 +86,7 @@ it('warns before it adds an address that the profile already reads', async () =>
   ).toBeOnTheScreen();
 });
 
-it('gives a new profile the serial settings at which the register was read', async () => {
+it('creates a profile with the serial settings at which the register was read', async () => {
   const platform = await openConnectedBuilder();
   await sendRequest();
   await pressControls(/^Connected · USB/, 'Parity: Even', 'Close');

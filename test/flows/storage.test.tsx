@@ -105,7 +105,7 @@ it('loads an unreadable file on Try again', async () => {
 it.each([
   ['profiles.json', 'Profiles tab'],
   ['quickMessages.json', 'Quick tab'],
-])('does not call the list empty while %s is unreadable', async (fileName, tabName) => {
+])('shows no empty state while %s is unreadable', async (fileName, tabName) => {
   const files = await createFiles({ [fileName]: {} });
   files.unreadableNames.add(fileName);
   await renderAppWithFiles(files);

@@ -1,45 +1,24 @@
 import { openFakeLink } from '../../../dev/fakes/connectFakeBus';
 import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSensor } from '../../../dev/simulator/devices/sensor';
-import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
-import { getTemplateProfile } from '../../../test/helpers/data/profiles';
+import { interruptAtRequest, INTERRUPTIONS } from '../../../test/helpers/services/commissioning';
 import {
-  connectCommissioning,
-  interruptAtRequest,
-  INTERRUPTIONS,
-} from '../../../test/helpers/services/commissioning';
-import { createLinkValues } from '../../models/commissioning/linkDraft';
+  connectLinkChanger,
+  createFactorySensor,
+  FACTORY_LINK,
+  FAST_CONFIG,
+  METER_PROFILE,
+  NEW_SETTINGS,
+  SENSOR_PROFILE,
+} from '../../../test/helpers/services/linkChange';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
-
-const METER_PROFILE = getTemplateProfile('eastron-sdm630');
-const SENSOR_PROFILE = getTemplateProfile('xy-md02');
-const FACTORY_LINK = { ...DEFAULT_SERIAL_CONFIG, framing: 'rtu', slaveId: 1 };
-const FAST_CONFIG = { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 };
-const NEW_SETTINGS = { slaveId: 5, baudRate: 19200 };
-
-const createFactorySensor = () => createSensor(1, DEFAULT_SERIAL_CONFIG);
-
-async function connectDevices(profile, ...slaves) {
-  const services = await connectCommissioning(profile, slaves);
-  const { linkChanger, savedData, runTask } = services;
-  const getChange = () => savedData.linkChanges.getState().at(-1);
-
-  async function changeLink(settings = NEW_SETTINGS, previousChange = undefined) {
-    const values = createLinkValues(profile, FACTORY_LINK, { ...FACTORY_LINK, ...settings }).value;
-    const request = { profileSlaveId: 1, slaveId: 1, values, previousChange };
-    return (await runTask(linkChanger.changeLink(profile, request))).failure;
-  }
-
-  const recheckChange = () => runTask(linkChanger.recheckChange(profile, getChange()));
-  return { ...services, getChange, changeLink, recheckChange };
-}
 
 it.each(['afterResponse', 'beforeResponse'])(
   'changes the link of a meter that applies each write %s',
   async (linkChangeTime) => {
     const meter = createEnergyMeter(1);
     meter.options.linkChangeTime = linkChangeTime;
-    const { changeLink, getChange, writes, connection } = await connectDevices(
+    const { changeLink, getChange, writes, connection } = await connectLinkChanger(
       METER_PROFILE,
       meter,
     );
@@ -54,7 +33,7 @@ it.each(['afterResponse', 'beforeResponse'])(
 );
 
 it('restores the old baud rate after checking the new one', async () => {
-  const { changeLink, getChange } = await connectDevices(METER_PROFILE, createEnergyMeter(1));
+  const { changeLink, getChange } = await connectLinkChanger(METER_PROFILE, createEnergyMeter(1));
 
   await changeLink({ baudRate: 19200 });
 
@@ -63,7 +42,7 @@ it('restores the old baud rate after checking the new one', async () => {
 
 it('keeps the result of a change over BLE when it is checked over USB', async () => {
   const sensor = createFactorySensor();
-  const { changeLink, recheckChange, getChange, platform, connection } = await connectDevices(
+  const { changeLink, recheckChange, getChange, platform, connection } = await connectLinkChanger(
     SENSOR_PROFILE,
     sensor,
   );
@@ -79,7 +58,7 @@ it('keeps the result of a change over BLE when it is checked over USB', async ()
 });
 
 it('does not identify a meter with another serial number as the changed one', async () => {
-  const { changeLink, recheckChange, getChange, platform } = await connectDevices(
+  const { changeLink, recheckChange, getChange, platform } = await connectLinkChanger(
     METER_PROFILE,
     createEnergyMeter(1),
   );
@@ -93,7 +72,7 @@ it('does not identify a meter with another serial number as the changed one', as
 
 it('does not write to an earlier sensor that has the old ID at the new baud rate', async () => {
   const earlierSensor = createSensor(1, FAST_CONFIG);
-  const { changeLink, getChange } = await connectDevices(
+  const { changeLink, getChange } = await connectLinkChanger(
     SENSOR_PROFILE,
     createFactorySensor(),
     earlierSensor,
@@ -109,7 +88,7 @@ it('changes the link of a meter whose registers are write-only', async () => {
   const registers = METER_PROFILE.registers.map((item) =>
     item.isWritable ? { ...item, readMode: 'never' } : item,
   );
-  const { changeLink, getChange } = await connectDevices(
+  const { changeLink, getChange } = await connectLinkChanger(
     { ...METER_PROFILE, registers },
     createEnergyMeter(1),
   );
@@ -119,25 +98,34 @@ it('changes the link of a meter whose registers are write-only', async () => {
   expect(getChange().result).toBe('changed');
 });
 
-it('reports needsRestart until the sensor restarts, without repeating a write', async () => {
-  const sensor = createFactorySensor();
-  const { changeLink, recheckChange, getChange, writes } = await connectDevices(
-    SENSOR_PROFILE,
-    sensor,
-  );
+describe('with a sensor that needs a restart', () => {
+  async function changeAndCheckLink() {
+    const sensor = createFactorySensor();
+    const fixture = await connectLinkChanger(SENSOR_PROFILE, sensor);
+    await fixture.changeLink();
+    await fixture.recheckChange();
+    return { ...fixture, sensor };
+  }
 
-  await changeLink();
-  await recheckChange();
-  expect(getChange().result).toBe('needsRestart');
-  sensor.applyStoredLink();
-  await recheckChange();
+  it('reports needsRestart before the restart', async () => {
+    const { getChange } = await changeAndCheckLink();
 
-  expect(getChange().result).toBe('changed');
-  expect(writes).toEqual(['1:257=5', '1:258=19200']);
+    expect(getChange().result).toBe('needsRestart');
+  });
+
+  it('reports changed after the restart, without repeating a write', async () => {
+    const { sensor, recheckChange, getChange, writes } = await changeAndCheckLink();
+
+    sensor.applyStoredLink();
+    await recheckChange();
+
+    expect(getChange().result).toBe('changed');
+    expect(writes).toEqual(['1:257=5', '1:258=19200']);
+  });
 });
 
 it('does not write a value that the device already holds', async () => {
-  const { changeLink, getChange, writes } = await connectDevices(
+  const { changeLink, getChange, writes } = await connectLinkChanger(
     SENSOR_PROFILE,
     createFactorySensor(),
   );
@@ -149,47 +137,8 @@ it('does not write a value that the device already holds', async () => {
   expect(getChange().result).toBe('needsRestart');
 });
 
-it.each([
-  ['the old baud rate', { serialConfig: DEFAULT_SERIAL_CONFIG }],
-  ['the new baud rate', { serialConfig: FAST_CONFIG }],
-  [
-    'the new baud rate by a device that rejects the read',
-    { serialConfig: FAST_CONFIG, ranges: [] },
-  ],
-  [
-    'the new baud rate by a device that ignores the read',
-    { serialConfig: FAST_CONFIG, ranges: [[0, 3]], ignoresUnmappedAddresses: true },
-  ],
-])('rejects an ID that is in use at %s', async (_, options) => {
-  const { changeLink, writes } = await connectDevices(
-    METER_PROFILE,
-    createEnergyMeter(1),
-    createSimpleSlave(5, options),
-  );
-
-  expect(await changeLink()).toMatchObject({ cause: 'linkConflict', link: options.serialConfig });
-  expect(writes).toEqual([]);
-});
-
-it('rejects a baud rate at which another sensor has the same ID', async () => {
-  const { changeLink } = await connectDevices(
-    SENSOR_PROFILE,
-    createFactorySensor(),
-    createSensor(1, FAST_CONFIG),
-  );
-
-  expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkConflict' });
-});
-
-it('reports no ID conflict for a sensor that answers at any baud rate', async () => {
-  const { changeLink, writes } = await connectDevices(SENSOR_PROFILE, createSensor(1, null));
-
-  expect(await changeLink({ baudRate: 19200 })).toBeNull();
-  expect(writes).toEqual(['1:258=19200']);
-});
-
 it('continues after a lost acknowledgement if the value reads back', async () => {
-  const { changeLink, getChange, writes, runOnWrite, faults } = await connectDevices(
+  const { changeLink, getChange, writes, runOnWrite, faults } = await connectLinkChanger(
     METER_PROFILE,
     createEnergyMeter(1),
   );
@@ -201,7 +150,7 @@ it('continues after a lost acknowledgement if the value reads back', async () =>
 });
 
 it('reports the current link of a meter that accepts the ID and rejects the baud rate', async () => {
-  const { changeLink, getChange, runOnWrite, faults } = await connectDevices(
+  const { changeLink, getChange, runOnWrite, faults } = await connectLinkChanger(
     METER_PROFILE,
     createEnergyMeter(1),
   );
@@ -217,7 +166,10 @@ it('reports the current link of a meter that accepts the ID and rejects the baud
 
 it('sends no second write to a device that has stopped responding', async () => {
   const meter = createEnergyMeter(1);
-  const { changeLink, getChange, writes, runOnWrite } = await connectDevices(METER_PROFILE, meter);
+  const { changeLink, getChange, writes, runOnWrite } = await connectLinkChanger(
+    METER_PROFILE,
+    meter,
+  );
   runOnWrite(1, () => (meter.isSilent = true));
 
   await changeLink();
@@ -229,54 +181,12 @@ it('sends no second write to a device that has stopped responding', async () => 
   });
 });
 
-it('rejects the previous sensor while it awaits its restart', async () => {
-  const { changeLink, getChange, writes } = await connectDevices(
-    SENSOR_PROFILE,
-    createFactorySensor(),
-  );
-  await changeLink({ baudRate: 19200 });
-
-  expect(await changeLink(NEW_SETTINGS, getChange())).toEqual({ cause: 'previousDevice' });
-  expect(writes).toHaveLength(1);
-});
-
-it('writes nothing while two meters share the factory ID', async () => {
-  const { changeLink, writes } = await connectDevices(
-    METER_PROFILE,
-    createEnergyMeter(1),
-    createEnergyMeter(1, 1),
-  );
-
-  expect(await changeLink()).toMatchObject({ cause: 'readFailed' });
-  expect(writes).toEqual([]);
-});
-
-it('rejects a sensor that stores a code where the profile expects the baud rate', async () => {
-  const sensor = createFactorySensor();
-  sensor.holdingRegisters.setValues(258, [0]);
-  const { changeLink, writes } = await connectDevices(SENSOR_PROFILE, sensor);
-
-  expect(await changeLink()).toMatchObject({ cause: 'unexpectedValue' });
-  expect(writes).toEqual([]);
-});
-
-it('writes no baud rate that the adapter rejects', async () => {
-  const { changeLink, writes, platform } = await connectDevices(
-    METER_PROFILE,
-    createEnergyMeter(1),
-  );
-  jest.spyOn(platform.serialPort, 'setConfig').mockRejectedValue(new Error('unsupported baudRate'));
-
-  expect(await changeLink()).toEqual({ cause: 'stopped', reason: 'configRejected' });
-  expect(writes).toEqual([]);
-});
-
 it.each(Object.entries(INTERRUPTIONS))(
   'reports the actual state and sends no further write after %s at any request',
   async (_, interrupt) => {
     for (let requestNumber = 1; ; requestNumber++) {
       const meter = createEnergyMeter(1);
-      const services = await connectDevices(METER_PROFILE, meter);
+      const services = await connectLinkChanger(METER_PROFILE, meter);
       const interruption = interruptAtRequest(services, requestNumber, interrupt);
 
       const failure = await services.changeLink();

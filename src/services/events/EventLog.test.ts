@@ -30,7 +30,7 @@ it('lists an outage once, from the first unanswered request', async () => {
   expect(Math.abs(eventLog.list.getState()[0].startMs - nextCycleMs)).toBeLessThan(200);
 });
 
-it.each([3, 1])('gives both bounds of an 8 s outage beside %d absent slaves', async (count) => {
+it.each([3, 1])('reports both bounds of an 8 s outage beside %d absent slaves', async (count) => {
   const absentRegisters = Array.from({ length: count }, (_, index) => ({ slaveId: 20 + index }));
   const { slaves, advanceTime, readEventTexts } = await startEventLog(
     [0, { slaveId: 2 }, ...absentRegisters],

@@ -151,7 +151,7 @@ it('omits a missed response from before the recording', async () => {
 it.each([
   ['For at least 2 s', []],
   ['Back inside limits after 2 s to 10 min 3 s', [READ_0, '01 03 02 00 01']],
-])('says "%s" of an alarm whose register the master stops reading', async (expected, steps) => {
+])('reports "%s" for an alarm whose register the master stops reading', async (expected, steps) => {
   const { eventTexts } = await recordTraffic(
     [{ label: 'Flow', alarmHigh: 5 }, 1],
     ...createCycles(3, 1000),
@@ -204,7 +204,7 @@ it('records the last cycle before a dropped adapter', async () => {
 });
 
 it.each([1000, 6000])(
-  'marks a sleep of the phone that starts %d ms after a read and ends with a dropped adapter',
+  'marks a suspension that starts %d ms after a read and ends with a dropped adapter',
   async (periodMs) => {
     const services = await startRecording([0], createCycles(3, periodMs));
     const { fakeClock, lifecycle, serialPort } = services.platform;

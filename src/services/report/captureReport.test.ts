@@ -76,7 +76,7 @@ it.each([
 it.each([
   ['a disconnection', ({ connection }) => connection.disconnect()],
   ['Listen has taken the bus', ({ sniffer }) => sniffer.start()],
-])('does not pass its own reading after %s', async (_name, interrupt) => {
+])('does not report its own reading as passed after %s', async (_name, interrupt) => {
   const services = await startMonitorServices([PRESSURE]);
   const { platform, profile } = services;
   const reader = new ReportReader(services);
@@ -131,7 +131,7 @@ it('includes nothing from the polling of another profile', async () => {
   });
 });
 
-it('does not rule out events after polling has stopped', async () => {
+it('does not report an absence of events after polling has stopped', async () => {
   const services = await startMonitorServices([PRESSURE]);
   await services.pollWords(4);
   services.poller.stop();

@@ -165,7 +165,7 @@ describe('a deletion while a full disk blocks the migration', () => {
     expect((await deleteOnFullDisk()).isSaved).toBe(false);
   });
 
-  it('is permanent after a restart', async () => {
+  it('persists across a restart', async () => {
     const { files } = await deleteOnFullDisk();
 
     expect((await openStorage(files)).stores.profiles.getState()).toEqual([PUMP]);

@@ -47,3 +47,9 @@ export async function readSavedData(
   const { stores } = await openStorage(await createFiles(documentFiles.getTexts()));
   return stores[key].getState();
 }
+
+/** Returns the saved registers of the first profile. */
+export async function readSavedRegisters(platform) {
+  const [{ registers }] = await readSavedData(platform, 'profiles');
+  return registers;
+}

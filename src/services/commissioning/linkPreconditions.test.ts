@@ -1,0 +1,93 @@
+import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
+import { createSensor } from '../../../dev/simulator/devices/sensor';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import {
+  connectLinkChanger,
+  createFactorySensor,
+  FAST_CONFIG,
+  METER_PROFILE,
+  NEW_SETTINGS,
+  SENSOR_PROFILE,
+} from '../../../test/helpers/services/linkChange';
+import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
+
+it.each([
+  ['the old baud rate', { serialConfig: DEFAULT_SERIAL_CONFIG }],
+  ['the new baud rate', { serialConfig: FAST_CONFIG }],
+  [
+    'the new baud rate by a device that rejects the read',
+    { serialConfig: FAST_CONFIG, ranges: [] },
+  ],
+  [
+    'the new baud rate by a device that ignores the read',
+    { serialConfig: FAST_CONFIG, ranges: [[0, 3]], ignoresUnmappedAddresses: true },
+  ],
+])('rejects an ID that is in use at %s', async (_, options) => {
+  const { changeLink, writes } = await connectLinkChanger(
+    METER_PROFILE,
+    createEnergyMeter(1),
+    createSimpleSlave(5, options),
+  );
+
+  expect(await changeLink()).toMatchObject({ cause: 'linkConflict', link: options.serialConfig });
+  expect(writes).toEqual([]);
+});
+
+it('rejects a baud rate at which another sensor has the same ID', async () => {
+  const { changeLink } = await connectLinkChanger(
+    SENSOR_PROFILE,
+    createFactorySensor(),
+    createSensor(1, FAST_CONFIG),
+  );
+
+  expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkConflict' });
+});
+
+it('reports no ID conflict for a sensor that answers at any baud rate', async () => {
+  const { changeLink, writes } = await connectLinkChanger(SENSOR_PROFILE, createSensor(1, null));
+
+  expect(await changeLink({ baudRate: 19200 })).toBeNull();
+  expect(writes).toEqual(['1:258=19200']);
+});
+
+it('rejects the previous sensor while it awaits its restart', async () => {
+  const { changeLink, getChange, writes } = await connectLinkChanger(
+    SENSOR_PROFILE,
+    createFactorySensor(),
+  );
+  await changeLink({ baudRate: 19200 });
+
+  expect(await changeLink(NEW_SETTINGS, getChange())).toEqual({ cause: 'previousDevice' });
+  expect(writes).toHaveLength(1);
+});
+
+it('writes nothing while two meters share the factory ID', async () => {
+  const { changeLink, writes } = await connectLinkChanger(
+    METER_PROFILE,
+    createEnergyMeter(1),
+    createEnergyMeter(1, 1),
+  );
+
+  expect(await changeLink()).toMatchObject({ cause: 'readFailed' });
+  expect(writes).toEqual([]);
+});
+
+it('rejects a sensor that stores a code where the profile expects the baud rate', async () => {
+  const sensor = createFactorySensor();
+  sensor.holdingRegisters.setValues(258, [0]);
+  const { changeLink, writes } = await connectLinkChanger(SENSOR_PROFILE, sensor);
+
+  expect(await changeLink()).toMatchObject({ cause: 'unexpectedValue' });
+  expect(writes).toEqual([]);
+});
+
+it('writes no baud rate that the adapter rejects', async () => {
+  const { changeLink, writes, platform } = await connectLinkChanger(
+    METER_PROFILE,
+    createEnergyMeter(1),
+  );
+  jest.spyOn(platform.serialPort, 'setConfig').mockRejectedValue(new Error('unsupported baudRate'));
+
+  expect(await changeLink()).toEqual({ cause: 'stopped', reason: 'configRejected' });
+  expect(writes).toEqual([]);
+});

@@ -1,0 +1,69 @@
+import { enterText, pressControl, pressControls, renderApp } from '../helpers/screens/app';
+import { openImportFile } from '../helpers/screens/profiles';
+import { readSavedRegisters } from '../helpers/services/storage';
+
+describe('rows to check', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    const rows = ['Mode,0,3,u16,RW,', 'Inlet,1,3,u16,R,235 = 23.5', 'Outlet,2,3,u16,R,235 = 23.5'];
+    await openImportFile(
+      platform,
+      'Boiler.csv',
+      ['Name,Address,FC,Type,Access,Notes', ...rows].join('\n'),
+    );
+  });
+
+  it('excludes them by default', async () => {
+    await pressControl('Save 1 register');
+    expect(await readSavedRegisters(platform)).toMatchObject([{ label: 'Mode' }]);
+  });
+
+  it('accepts the rows of one cause together', async () => {
+    await pressControls('Show: To check (2)', /^Accept all/, 'Save 3 registers');
+    expect(await readSavedRegisters(platform)).toHaveLength(3);
+  });
+
+  it('edits the rows of one cause together', async () => {
+    await pressControls('Show: To check (2)', /^Edit all/);
+    await enterText('Scale', '0.1');
+    await pressControls('Done', 'Save 3 registers');
+    expect(await readSavedRegisters(platform)).toMatchObject([
+      { scale: 1 },
+      { label: 'Inlet', address: 1, scale: 0.1 },
+      { label: 'Outlet', address: 2, scale: 0.1 },
+    ]);
+  });
+});
+
+it('imports a skipped row that the user completes', async () => {
+  const platform = await renderApp();
+  await openImportFile(
+    platform,
+    'Tank.csv',
+    'Name,Address,FC,Type\nLevel,0,4,u16\nMode,1,4,u16\nFlow,soon,4,u16',
+  );
+  await pressControls('Show: Skipped (1)', 'Edit Flow');
+  await enterText('Address', '7');
+  await pressControls('Done', 'Save 3 registers');
+  expect((await readSavedRegisters(platform))[2]).toMatchObject({ label: 'Flow', address: 7 });
+});
+
+it('makes the writable rows read-only from their review', async () => {
+  const platform = await renderApp();
+  await openImportFile(platform, 'Tank.csv', 'Name,Address,FC,Type,Access\nMode,0,3,u16,RW');
+  await pressControls('Review 1 writable', 'Make them read-only', 'Save 1 register');
+  expect(await readSavedRegisters(platform)).toMatchObject([{ isWritable: false }]);
+});
+
+it('saves one register per element after one tap under To check', async () => {
+  const platform = await renderApp();
+  await openImportFile(platform, 'Pack.csv', 'Address,Name,Type,FC\n0,Cell,uint16[3],3');
+  await pressControls('Show: To check (1)', 'Cell: 3 values', 'Save 3 registers');
+
+  expect(await readSavedRegisters(platform)).toMatchObject([
+    { label: 'Cell 1' },
+    { address: 1 },
+    { address: 2 },
+  ]);
+});
