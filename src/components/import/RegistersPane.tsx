@@ -5,9 +5,9 @@ import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
 import type { LiveValues } from '../../hooks/usePreviewPoller';
-import { groupRows } from '../../import/groupRows';
 import type { RegisterRow } from '../../import/importSource';
 import { editRows } from '../../import/review';
+import { groupByKey } from '../../models/lists/itemLists';
 import { formatAddress } from '../../models/text/address';
 import { formatCount } from '../../models/text/countText';
 import { createTextMatcher } from '../../models/text/textSearch';
@@ -59,7 +59,7 @@ export function RegistersPane(props: Props): ReactElement {
   }, [registerRows, showsWritableOnly, deferredQuery, addressNotation]);
 
   const items = useMemo((): (RegisterRow | GroupHeading)[] => {
-    const groups = groupRows(shownRows, ({ register }) => register.group || 'Other');
+    const groups = groupByKey(shownRows, ({ register }) => register.group || 'Other');
     return groups.size < 2
       ? shownRows
       : [...groups].flatMap(([name, rows]) => {

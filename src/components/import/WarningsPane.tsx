@@ -2,10 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { groupRows } from '../../import/groupRows';
 import type { WarningCause } from '../../import/importSource';
 import type { Answer } from '../../import/questions/question';
 import { acceptWarnings, type WarningRow } from '../../import/review';
+import { groupByKey } from '../../models/lists/itemLists';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
@@ -44,7 +44,7 @@ export function WarningsPane({ preview, onEditRows }: Props): ReactElement {
   const { warningRows } = preview;
   const items = useMemo(
     () =>
-      [...groupRows(warningRows, ({ warning }) => warning.cause)].flatMap(
+      [...groupByKey(warningRows, ({ warning }) => warning.cause)].flatMap(
         ([cause, rows]): (CauseHeading | WarningRow)[] => [{ cause, rows }, ...rows],
       ),
     [warningRows],

@@ -1,6 +1,6 @@
+import { groupByKey } from '../../models/lists/itemLists';
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell } from '../cells/cellText';
-import { groupRows } from '../groupRows';
 import type { Columns, Field } from './columnNames';
 import type { MergedCell, Table, TableRow } from './parseTable';
 import type { SectionRow } from './sections';
@@ -27,7 +27,7 @@ function isPlaceholderRow({ cells }: TableRow, { label, dataType, unit }: Column
 
 /** Marks the placeholder rows, and repeats each merged cell but the label in the other rows that have an address. */
 export function completeRows(table: Table, columns: Columns): TableRow[] {
-  const cellsByLine = groupRows(table.mergedCells ?? [], ({ line }) => line);
+  const cellsByLine = groupByKey(table.mergedCells ?? [], ({ line }) => line);
   let activeCells: MergedCell[] = [];
   return table.rows.map((row) => {
     const inheritedCells = activeCells.filter(({ lastLine }) => lastLine >= row.line);

@@ -1,6 +1,6 @@
+import { groupByKey } from '../../models/lists/itemLists';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
 import { isBlankCell } from '../cells/cellText';
-import { groupRows } from '../groupRows';
 import {
   countDistinctValues,
   hasIrrelevantHeader,
@@ -66,7 +66,7 @@ export function detectLabelDetail(view: TableView): Columns {
 
 /** Returns those of the repeated labels whose rows have different details. */
 function findDetailedLabels(view: TableView): Map<number, string> {
-  const entriesByLabel = groupRows([...findRepeatedLabels(view)], ([, label]) => label);
+  const entriesByLabel = groupByKey([...findRepeatedLabels(view)], ([, label]) => label);
   return new Map(
     [...entriesByLabel.values()].flatMap((entries) => {
       const details = entries.flatMap(

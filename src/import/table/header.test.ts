@@ -37,3 +37,14 @@ it.each([
     { warning: { reason } },
   ]);
 });
+
+it('names a column that a header far down the file appends', () => {
+  const rows = Array.from({ length: 70 }, (_, address) => `${address};Relay ${address};u16`);
+  const { registers } = importLines(
+    'Address;Name;Type',
+    ...rows,
+    'Address;Name;Type;Offset',
+    '70;Flow;u16;-40',
+  );
+  expect(registers.at(-1)).toMatchObject({ label: 'Flow', offset: -40 });
+});

@@ -69,22 +69,25 @@ export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
 
 /**
  * Finds the column of each cell of a later header: the one with its text, or else a free one of its
- * field. A cell without either gets a new column, which is appended to header.
+ * field. A cell without either gets a new column. The names of new columns are added to header.
  */
 export function alignHeader(cells: string[], header: string[]): RowLayout {
   const getField = memoize((cell) => matchHeader(cell)?.field);
   const freeIndices = new Set([...cells.keys(), ...header.keys()]);
+  let columnCount = freeIndices.size;
   return cells.map((headerCell, index) => {
     const field = getField(headerCell);
     const indices = freeIndices.has(index) ? [index, ...freeIndices] : [...freeIndices];
     const mayBeRenamed = (other: number): boolean =>
       (!header[other] || !cells.includes(header[other])) &&
       (getField(header[other] ?? '') === field || (other === index && !(field && header[other])));
-    let columnIndex =
-      indices.find((other) => header[other] === headerCell) ?? indices.find(mayBeRenamed);
-    if (columnIndex === undefined) {
-      columnIndex = Math.max(cells.length, header.length);
-      header.push(...Array<string>(columnIndex - header.length).fill(''), headerCell);
+    const columnIndex =
+      indices.find((other) => header[other] === headerCell) ??
+      indices.find(mayBeRenamed) ??
+      columnCount++;
+    if (header.length > 0 && !header[columnIndex]) {
+      header.push(...Array<string>(Math.max(0, columnIndex - header.length)).fill(''));
+      header[columnIndex] = headerCell;
     }
     freeIndices.delete(columnIndex);
     return { headerCell, columnIndex };

@@ -6,8 +6,9 @@ import type { Table } from './parseTable';
 import type { Section, SectionRow } from './sections';
 
 const MAX_NOTE_LENGTH = 240;
-/** Bounds the time that a file of prose takes. */
+/** These bound the time that a file of prose takes. */
 const MAX_NOTE_LINE_COUNT = 3000;
+const MAX_ROW_REMARK_COUNT = 200;
 /** The mark of a footnote, such as "*" or "1)", at its start and at the end of a cell that refers to it. */
 const FOOTNOTE_PATTERN = /^(\*{1,3}\d?|\(?\d\))/;
 const FOOTNOTE_REFERENCE_PATTERN = /(\*{1,3}\d?|\(\d\)|(?<=^[^(]* )\d\))\)?$/;
@@ -30,7 +31,10 @@ function findFootnotes({ cells }: SectionRow, footnotes: Map<string, string>): s
 export function findNotes(table: Table, rows: SectionRow[], columns: Columns): Notes {
   const notes: Notes = { rowRemarks: new Map(), scaleNotes: new Map() };
   function addRemarks(row: SectionRow, texts: string[]): void {
-    notes.rowRemarks.set(row, (notes.rowRemarks.get(row) ?? []).concat(texts));
+    notes.rowRemarks.set(
+      row,
+      (notes.rowRemarks.get(row) ?? []).concat(texts).slice(0, MAX_ROW_REMARK_COUNT),
+    );
   }
   function addScaleNote(scope: Section | Table, texts: string[]): void {
     const note = texts.map((text) => text.slice(0, MAX_NOTE_LENGTH)).find(mentionsScale);

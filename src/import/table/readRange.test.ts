@@ -49,3 +49,9 @@ it('asks about two columns of ranges under unknown headers', () => {
     { label: 'Not needed' },
   ]);
 });
+
+it('asks about a second column that is headed like a range', () => {
+  expect(importRow({ 'Data range': '0-4000', 'Value range': '0-10' }).missingChoice).toBe(
+    'columns',
+  );
+});
