@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import type { TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { cardSurface } from './cardStyles';
+import { OptionalButton } from './OptionalButton';
 
 export interface Stat {
   label: string;
@@ -36,8 +36,7 @@ function StatTile({
   fontSize,
   isCompact,
 }: Stat & { fontSize: number; isCompact: boolean }): ReactElement {
-  const content = (
-    <>
+  return (<OptionalButton isRounded label={`${label}: ${value}`} onPress={onPress} style={[styles.tile, isCompact && styles.compactTile]}>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {label}
       </AppText>
@@ -49,21 +48,7 @@ function StatTile({
           <AppIcon name="chevron-right" size={18} color="textSecondary" />
         </View>
       )}
-    </>
-  );
-  const tileProps = {
-    'aria-label': `${label}: ${value}`,
-    style: [styles.tile, isCompact && styles.compactTile],
-  };
-  return onPress ? (
-    <TouchableRipple borderless role="button" onPress={onPress} {...tileProps}>
-      {content}
-    </TouchableRipple>
-  ) : (
-    <View accessible {...tileProps}>
-      {content}
-    </View>
-  );
+    </OptionalButton>);
 }
 
 /** One row of tiles, usually three. */

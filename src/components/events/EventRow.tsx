@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import type { TextColor } from '../../constants/colors';
 import { describeEvent } from '../../models/events/describeEvent';
@@ -10,6 +9,7 @@ import { formatTime } from '../../models/text/timeText';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/cardStyles';
+import { OptionalButton } from '../common/OptionalButton';
 import { TitleAndDetail } from '../common/TitleAndDetail';
 
 const KIND_ICONS: Record<EventKind, { name: IconName; color: TextColor }> = {
@@ -29,8 +29,7 @@ interface Props {
 export function EventRow({ event, onPress }: Props): ReactElement {
   const { title, detail } = describeEvent(event);
   const time = formatTime(event.startMs);
-  const label = `${time} ${title}. ${detail}`;
-  const content = (
+  return (<OptionalButton isRounded label={`${time} ${title}. ${detail}`} onPress={onPress && (() => onPress(event))} style={cardStyles.step}>
     <View style={cardStyles.stepContent}>
       <AppIcon {...KIND_ICONS[event.details.kind]} />
       <TitleAndDetail
@@ -45,20 +44,5 @@ export function EventRow({ event, onPress }: Props): ReactElement {
       />
       {onPress && <AppIcon name="chevron-right" color="textSecondary" />}
     </View>
-  );
-  return onPress ? (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
-      onPress={() => onPress(event)}
-      style={cardStyles.step}
-    >
-      {content}
-    </TouchableRipple>
-  ) : (
-    <View accessible aria-label={label} style={cardStyles.step}>
-      {content}
-    </View>
-  );
+  </OptionalButton>);
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { listGroups } from '../../models/monitor/registerSections';
 import type { ReportScope } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
-import { formatList } from '../../models/text/describeRequest';
+import { formatList } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { LinkRow } from '../form/LinkRow';
 import { RowGroup } from '../form/RowGroup';

@@ -9,7 +9,7 @@ import { useSnapshot } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { listMatchingSnapshots } from '../../models/slave/valueSources';
-import { formatList } from '../../models/text/describeRequest';
+import { formatList } from '../../models/text/countText';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { SnapshotChoiceDialog } from './SnapshotChoiceDialog';

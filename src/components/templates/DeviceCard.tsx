@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { DeviceChoice } from '../../devices/deviceSearch';
 import type { LibraryMap } from '../../devices/library/libraryIndex';
 import type { Template } from '../../devices/templates';
-import { formatList } from '../../models/text/describeRequest';
+import { formatList } from '../../models/text/countText';
 import type { IconName } from '../common/AppIcon';
 import { ListCard } from '../common/ListCard';
 import type { StatusLabelProps } from '../common/StatusLabel';

@@ -1,12 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { containsAddress } from '../../modbus/pdu/addressRange';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { findUnchangedIds } from '../monitor/liveness';
 import { containsRegister, findOverlappingRegisters } from '../profiles/registerOverlap';
 import type { Profile } from '../schema/profile';
 import { getRegisterRange, type RegisterDef } from '../schema/register';
 import { describeAddress, type AddressNotation } from '../text/address';
-import { formatList } from '../text/describeRequest';
+import { formatList } from '../text/countText';
 import { formatValueWithUnit, getRegisterName } from '../values/registerDisplay';
 import { extractSample, getBlockRange, type ValueBlock } from '../values/valueBlock';
 
@@ -80,4 +81,10 @@ export function describeWrittenValues(
   return formatList(
     listWrittenValues(profile, block, notation).map(({ name, text }) => `${name}: ${text}`),
   );
+}
+
+/** Returns text such as "Master to slave 2, Speed: 42.5 Hz". */
+export function describeMasterWrite(profile: Profile, block: ValueBlock, notation: AddressNotation): string {
+const target = block.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${block.slaveId}`;
+return `Master to ${target}, ${describeWrittenValues(profile, block, notation)}`;
 }

@@ -1,5 +1,7 @@
 import { groupByKey } from '../lists/itemLists';
 import { isNumericRegister, registerSchema, type RegisterDef } from '../schema/register';
+import type { AddressNotation } from '../text/address';
+import { formatValueWithUnit, getQualifiedName } from '../values/registerDisplay';
 import { isCompleteReading, type RegisterReading } from './reading';
 
 type AlarmLimits = Pick<RegisterDef, 'alarmLow' | 'alarmHigh'>;
@@ -53,6 +55,14 @@ export function describeAlarmLimits(register: RegisterDef): string | null {
   return alarmHigh === null
     ? `at least ${alarmLow}${suffix}`
     : `${alarmLow} to ${alarmHigh}${suffix}`;
+}
+
+/** Returns the log line for a reading that has crossed a limit of register, in either direction. */
+export function describeAlarmCrossing(register: RegisterDef, reading: RegisterReading, notation: AddressNotation): string {
+const alarm = findAlarm(register, reading);
+const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
+const name = getQualifiedName(register, notation);
+return `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`;
 }
 
 /** Returns the limits to copy to other registers. One that register lacks before and after is left out. */

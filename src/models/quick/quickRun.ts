@@ -5,7 +5,8 @@ import { getFormatSuffix, type DisplayFormat } from '../builder/displayFormat';
 import type { RecordedOutcome } from '../builder/requestOutcome';
 import { formatAllValues, getValueBlock } from '../builder/responseValues';
 import { getStepRequest, type QuickMessage } from '../schema/quickMessage';
-import { describeResponse, formatList } from '../text/describeRequest';
+import { formatList } from '../text/countText';
+import { describeResponse } from '../text/describeRequest';
 import { describeOutcome, describeResult, type ResultDescription } from '../text/describeResult';
 
 export interface StepOutcome extends Pick<RecordedOutcome, 'result' | 'objects' | 'epochMs'> {

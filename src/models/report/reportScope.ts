@@ -1,6 +1,6 @@
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { formatList } from '../text/describeRequest';
+import { formatList } from '../text/countText';
 
 /** Which registers a report covers. */
 export interface ReportScope {

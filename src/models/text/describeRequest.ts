@@ -4,18 +4,11 @@ import type { ModbusResponse } from '../../modbus/pdu/result';
 import { getFormatSuffix } from '../builder/displayFormat';
 import { formatWriteValues, type WriteFormat } from '../builder/writeValues';
 import { describeAddressRange, type AddressNotation } from './address';
-import { formatCount } from './countText';
+import { formatCount, formatList } from './countText';
 import { describeException } from './describeResult';
 import { formatHexNumber } from './hex';
 
-const MAX_LISTED_VALUE_COUNT = 8;
 
-/** Returns text such as "1, 2, 3". A long list ends with the number of items left out. */
-export function formatList(items: (string | number)[], maxCount = MAX_LISTED_VALUE_COUNT): string {
-  const omittedCount = items.length - maxCount;
-  const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
-  return items.slice(0, maxCount).join(', ') + suffix;
-}
 
 export function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
   if (isBitFunctionCode(fc)) {

@@ -1,4 +1,3 @@
-import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getBusConfig } from '../../models/connection/connectionState';
@@ -8,7 +7,7 @@ import {
   type EventDetails,
   type MonitorEvent,
 } from '../../models/events/monitorEvent';
-import { describeWrittenValues } from '../../models/listen/observedValues';
+import { describeMasterWrite } from '../../models/listen/observedValues';
 import { findAlarm, type Alarm } from '../../models/monitor/alarm';
 import { getDisplayedReading, type RegisterReading } from '../../models/monitor/reading';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
@@ -182,9 +181,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     if (this.feed.getState().source === 'poller' || profile === null || block === null) {
       return describeRequest(request, this.getNotation());
     }
-    const target =
-      request.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${request.slaveId}`;
-    return `Master to ${target}, ${describeWrittenValues(profile, block, this.getNotation())}`;
+    return describeMasterWrite(profile, block, this.getNotation());
   }
 
   private addCrossing(

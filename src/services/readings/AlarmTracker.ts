@@ -1,12 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import {
-  ALARM_NAMES,
-  describeAlarmLimits,
-  findAlarm,
-  hasAlarmLimits,
-  type Alarm,
-} from '../../models/monitor/alarm';
+import { describeAlarmCrossing, findAlarm, hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
 import {
   getDisplayedReading,
   isCompleteReading,
@@ -16,7 +10,6 @@ import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
-import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import { EventEmitter } from '../../platform/EventSource';
 import type { CoreServices } from '../CoreServices';
 import type { ReadableStore } from '../Store';
@@ -154,11 +147,7 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     if (isCompleteReading(reading) && alarm !== previous) {
       this.lastAlarms.set(registerId, alarm);
       this.events.emit('crossing', register, reading, alarm, previous);
-      const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
-      const name = getQualifiedName(register, this.notation);
-      this.services.trafficLog.addInfo(
-        `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`,
-      );
+      this.services.trafficLog.addInfo(describeAlarmCrossing(register, reading, this.notation));
     }
     if (alarm !== null) {
       this.lastAlarmTimesMs.set(registerId, this.services.clock.getMonotonicMs());

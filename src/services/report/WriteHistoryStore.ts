@@ -114,7 +114,7 @@ export class WriteHistoryStore {
     const { clock, savedData } = this.services;
     const record = createWriteRecord(request, result, clock.getEpochMs());
     if (origin === undefined) {
-      const profile = this.findPolledProfile(request.slaveId);
+      const profile = this.findActiveProfile(request.slaveId);
       const history = this.getHistory(profile?.id ?? UNASSIGNED_HISTORY_ID);
       this.setHistory(mergeRecord(history, profile ? labelWriteRecord(profile, record) : record));
     } else if (savedData.profiles.getState().some(({ id }) => id === origin.profile.id)) {
@@ -138,7 +138,7 @@ export class WriteHistoryStore {
     }
   }
 
-  private findPolledProfile(slaveId: number): Profile | null {
+  private findActiveProfile(slaveId: number): Profile | null {
     const profile = this.feed.getActiveId() === null ? null : this.feed.getProfile();
     return profile && getAddressedIds(profile).has(slaveId) ? profile : null;
   }

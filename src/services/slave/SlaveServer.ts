@@ -54,7 +54,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
   });
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
-  /** A stop resets them, so that a forgotten switch cannot spoil the next run. */
+  /** A stop resets them, so that a fault that was left enabled does not affect the next run. */
   readonly faults = new Store(NO_FAULTS);
   /** The requests since the last start. */
   readonly statistics: ThrottledStore<RequestStatistics>;
@@ -74,12 +74,12 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     super();
     this.statistics = new ThrottledStore(services.clock, EMPTY_REQUEST_STATISTICS);
     services.connection.on('closed', () => this.stop({ cause: 'disconnected' }));
-    // Other devices can be heard at other settings.
-    services.connection.on('configChange', () => void this.listenThenServe());
+    // At other serial settings another device may answer, so the check is repeated.
+    services.connection.on('configChange', () => void this.startServingAfterCheck());
     profiles.subscribe(() => {
       const profile = this.findProfile();
       if (!profile || !isEqual(listSlaveIds(profile), this.getState().slaveIds)) {
-        void this.listenThenServe();
+        void this.startServingAfterCheck();
       }
     });
   }
@@ -91,7 +91,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
       this.lock = lock;
       this.statistics.resetState(EMPTY_REQUEST_STATISTICS);
       this.store.updateState({ profileId, stopCause: null });
-      await this.listenThenServe();
+      await this.startServingAfterCheck();
     }
   }
 
@@ -115,7 +115,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     this.responseController?.abort();
   }
 
-  private async listenThenServe(): Promise<void> {
+  private async startServingAfterCheck(): Promise<void> {
     const profile = this.findProfile();
     const slaveIds = profile ? listSlaveIds(profile) : [];
     if (this.lock === null || slaveIds.length === 0) {
@@ -149,7 +149,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     if (isOwnId && this.isResponseOfOtherDevice(frame)) {
       return this.stop({ cause: 'occupied', slaveId });
     }
-    // The master has moved on, and would take a response for that of its new request.
+    // The master has sent another request, and would take the pending response for the answer to it.
     if (!this.isDelayingResponse) {
       this.responseController?.abort();
     }

@@ -25,9 +25,9 @@ export function getListContentType(key: CollectionKey): ContentType<Record<strin
  */
 export class Format1ListFile<Key extends CollectionKey> {
   private readonly file: DurableFile<Record<string, JsonObject[]>>;
-  /** By the name of the file that will keep each one. */
+  /** It is keyed by the name of the backup file that each item will get. */
   private readonly damagedItems = new Map<string, JsonObject>();
-  /** Of the valid items in the file, including the deleted ones. */
+  /** The IDs of the valid items in the file, including the deleted ones. */
   private readonly listedIds = new Set<string>();
   private needsRemoval = false;
 
