@@ -22,7 +22,7 @@ import { useConnection } from './useConnection';
 import { useConvertedRows } from './useConvertedRows';
 import { useRetainedState } from './useRetainedState';
 
-interface ProfileFields {
+interface ImportProfileFields {
   name: string;
   /** Empty while the field is invalid. */
   slaveIds: number[];
@@ -33,7 +33,7 @@ interface ProfileFields {
 /** Everything that the user has entered in the preview. */
 interface ImportDraft {
   choices: ImportChoices;
-  fields: Partial<ProfileFields>;
+  fields: Partial<ImportProfileFields>;
   review: RowReview;
   /** By line, for the rows that the user has ticked or unticked. */
   selection: ReadonlyMap<number, boolean>;
@@ -69,7 +69,7 @@ export interface ImportPreview extends ClassifiedRows {
   isRowSelected: (row: RegisterRow) => boolean;
   updateChoices: (update: (choices: ImportChoices) => ImportChoices) => void;
   updateReview: (update: (review: RowReview) => RowReview) => void;
-  changeFields: (changes: Partial<ProfileFields>) => void;
+  changeFields: (changes: Partial<ImportProfileFields>) => void;
   selectRows: (rows: Pick<RegisterRow, 'line'>[], isSelected: boolean) => void;
 }
 

@@ -12,13 +12,27 @@ interface Props extends PropsWithChildren {
 }
 
 /** Renders a button if it has onPress, and otherwise a plain view with the same layout. */
-export function OptionalButton({ label, onPress, isRounded, style, children }: Props): ReactElement {
+export function OptionalButton({
+  label,
+  onPress,
+  isRounded,
+  style,
+  children,
+}: Props): ReactElement {
   return onPress ? (
-    <TouchableRipple borderless={isRounded} role="button" aria-label={label} onPress={() => onPress()} style={style}>
+    <TouchableRipple
+      borderless={isRounded}
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={style}
+    >
       {/* TouchableRipple accepts only one child. */}
       <>{children}</>
     </TouchableRipple>
   ) : (
-    <View accessible aria-label={label} style={style}>{children}</View>
+    <View accessible aria-label={label} style={style}>
+      {children}
+    </View>
   );
 }

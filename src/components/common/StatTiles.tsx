@@ -36,7 +36,13 @@ function StatTile({
   fontSize,
   isCompact,
 }: Stat & { fontSize: number; isCompact: boolean }): ReactElement {
-  return (<OptionalButton isRounded label={`${label}: ${value}`} onPress={onPress} style={[styles.tile, isCompact && styles.compactTile]}>
+  return (
+    <OptionalButton
+      isRounded
+      label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, isCompact && styles.compactTile]}
+    >
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {label}
       </AppText>
@@ -48,7 +54,8 @@ function StatTile({
           <AppIcon name="chevron-right" size={18} color="textSecondary" />
         </View>
       )}
-    </OptionalButton>);
+    </OptionalButton>
+  );
 }
 
 /** One row of tiles, usually three. */

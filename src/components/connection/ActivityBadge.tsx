@@ -15,14 +15,16 @@ export function ActivityBadge({
   accessibilityLabel = text,
   onPress,
 }: Activity): ReactElement {
-  return (<OptionalButton label={accessibilityLabel} onPress={onPress}>
-    <View style={styles.content}>
-      <AppIcon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15}>
-        {text}
-      </AppText>
-    </View>
-  </OptionalButton>);
+  return (
+    <OptionalButton label={accessibilityLabel} onPress={onPress}>
+      <View style={styles.content}>
+        <AppIcon name={icon} size={16} color={color} />
+        <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15}>
+          {text}
+        </AppText>
+      </View>
+    </OptionalButton>
+  );
 }
 
 const styles = StyleSheet.create({

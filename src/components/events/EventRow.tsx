@@ -29,20 +29,27 @@ interface Props {
 export function EventRow({ event, onPress }: Props): ReactElement {
   const { title, detail } = describeEvent(event);
   const time = formatTime(event.startMs);
-  return (<OptionalButton isRounded label={`${time} ${title}. ${detail}`} onPress={onPress && (() => onPress(event))} style={cardStyles.step}>
-    <View style={cardStyles.stepContent}>
-      <AppIcon {...KIND_ICONS[event.details.kind]} />
-      <TitleAndDetail
-        title={title}
-        detail={
-          <>
-            {`${format(event.startMs, 'd MMM')} `}
-            <AppText variant="detail">{time}</AppText>
-            {` · ${detail}`}
-          </>
-        }
-      />
-      {onPress && <AppIcon name="chevron-right" color="textSecondary" />}
-    </View>
-  </OptionalButton>);
+  return (
+    <OptionalButton
+      isRounded
+      label={`${time} ${title}. ${detail}`}
+      onPress={onPress && (() => onPress(event))}
+      style={cardStyles.step}
+    >
+      <View style={cardStyles.stepContent}>
+        <AppIcon {...KIND_ICONS[event.details.kind]} />
+        <TitleAndDetail
+          title={title}
+          detail={
+            <>
+              {`${format(event.startMs, 'd MMM')} `}
+              <AppText variant="detail">{time}</AppText>
+              {` · ${detail}`}
+            </>
+          }
+        />
+        {onPress && <AppIcon name="chevron-right" color="textSecondary" />}
+      </View>
+    </OptionalButton>
+  );
 }

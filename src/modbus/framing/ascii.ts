@@ -20,7 +20,7 @@ function computeLrc(bytes: Uint8Array): number {
   return -bytes.reduce((sum, byte) => sum + byte, 0) & 0xff;
 }
 
-function readText(bytes: Uint8Array, offset: number): string {
+function decodeFrameText(bytes: Uint8Array, offset: number): string {
   return latin1toString(bytes.subarray(offset, offset + MAX_FRAME_LENGTH));
 }
 
@@ -29,7 +29,7 @@ export function measureAsciiLine(bytes: Uint8Array, offset: number): number | 'i
   if (bytes[offset] !== COLON) {
     return null;
   }
-  const text = readText(bytes, offset);
+  const text = decodeFrameText(bytes, offset);
   return (
     LINE_PATTERN.exec(text)?.[0].length ?? (text.length < MAX_FRAME_LENGTH ? 'incomplete' : null)
   );
@@ -48,14 +48,14 @@ export const asciiCodec: FrameCodec = {
     return latin1fromString(`:${toHex(bytes).toUpperCase()}\r\n`);
   },
   decodeFrame(frame) {
-    const match = frame.length <= MAX_FRAME_LENGTH && FRAME_PATTERN.exec(readText(frame, 0));
+    const match = frame.length <= MAX_FRAME_LENGTH && FRAME_PATTERN.exec(decodeFrameText(frame, 0));
     const bytes = match && fromHex(match[1]);
     return bytes && computeLrc(bytes) === 0
       ? { slaveId: bytes[0], pdu: bytes.subarray(1, -1) }
       : null;
   },
   decodeHeader(frame, offset) {
-    const match = HEADER_PATTERN.exec(readText(frame, offset));
+    const match = HEADER_PATTERN.exec(decodeFrameText(frame, offset));
     const bytes = match && fromHex(match[1]);
     return bytes && { slaveId: bytes[0], pdu: bytes.subarray(1) };
   },

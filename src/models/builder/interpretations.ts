@@ -84,7 +84,7 @@ function isPlausible({ dataType, wordOrder, text }: Interpretation): boolean {
 }
 
 /** A very small or very large float follows all the other interpretations. */
-function getRank({ dataType, text }: Interpretation): number {
+function getPlausibilityRank({ dataType, text }: Interpretation): number {
   const isAtypicalFloat = CODECS[dataType].kind === 'float' && !isTypicalValue(Number(text));
   return COMMON_DATA_TYPES.indexOf(dataType) + (isAtypicalFloat ? COMMON_DATA_TYPES.length : 0);
 }
@@ -95,5 +95,5 @@ export function selectPlausibleInterpretations(
 ): Interpretation[] {
   return interpretations
     .filter(isPlausible)
-    .sort((first, second) => getRank(first) - getRank(second));
+    .sort((first, second) => getPlausibilityRank(first) - getPlausibilityRank(second));
 }

@@ -16,7 +16,7 @@ export interface NamedValue {
   text: string;
 }
 
-function getLabels({ label, valueLabels, bitLabels }: RegisterDef): Partial<RegisterDef> {
+function pickLabelFields({ label, valueLabels, bitLabels }: RegisterDef): Partial<RegisterDef> {
   return { label, valueLabels, bitLabels };
 }
 
@@ -27,13 +27,14 @@ function getLabels({ label, valueLabels, bitLabels }: RegisterDef): Partial<Regi
 export function containsAllRegisters(profile: Profile, device: Profile): boolean {
   const unchangedIds = findUnchangedIds(profile, device);
   const labelsById = new Map(
-    profile.registers.map((register) => [register.id, getLabels(register)]),
+    profile.registers.map((register) => [register.id, pickLabelFields(register)]),
   );
   return (
     device.registers.length > 0 &&
     device.registers.every(
       (register) =>
-        unchangedIds.has(register.id) && isEqual(labelsById.get(register.id), getLabels(register)),
+        unchangedIds.has(register.id) &&
+        isEqual(labelsById.get(register.id), pickLabelFields(register)),
     )
   );
 }
@@ -84,7 +85,11 @@ export function describeWrittenValues(
 }
 
 /** Returns text such as "Master to slave 2, Speed: 42.5 Hz". */
-export function describeMasterWrite(profile: Profile, block: ValueBlock, notation: AddressNotation): string {
-const target = block.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${block.slaveId}`;
-return `Master to ${target}, ${describeWrittenValues(profile, block, notation)}`;
+export function describeMasterWrite(
+  profile: Profile,
+  block: ValueBlock,
+  notation: AddressNotation,
+): string {
+  const target = block.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${block.slaveId}`;
+  return `Master to ${target}, ${describeWrittenValues(profile, block, notation)}`;
 }

@@ -83,14 +83,14 @@ export class ReadingAssembler {
   }
 
   /** Returns a reading without an exponent for each value whose exponent has kept changing. */
-  finishUnconfirmed(ts: number): RegisterReading[] {
+  createUnconfirmedReadings(ts: number): RegisterReading[] {
     return [...this.partialReadings].flatMap(([register, { value }]) =>
       value ? createReading(register, value.readAddress, value.result, ts) : [],
     );
   }
 
   /** Returns a failed reading for each register that has no reading yet. */
-  failRemaining(failure: ReadResult, ts: number): RegisterReading[] {
+  createRemainingFailures(failure: ReadResult, ts: number): RegisterReading[] {
     return [...this.partialReadings.keys()].map((register) =>
       createReading(register, 0, failure, ts),
     );

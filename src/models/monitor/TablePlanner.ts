@@ -31,7 +31,7 @@ export interface PolledRead extends PlannedRead<PolledValue> {
 }
 
 /** True if read is that of a value which the slave is known to reject by silence. */
-export function isIgnoredRead({ knownRejection }: PolledRead): boolean {
+export function isSilentlyRejectedRead({ knownRejection }: PolledRead): boolean {
   return knownRejection !== null && isUnanswered(knownRejection);
 }
 

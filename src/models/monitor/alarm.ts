@@ -58,11 +58,15 @@ export function describeAlarmLimits(register: RegisterDef): string | null {
 }
 
 /** Returns the log line for a reading that has crossed a limit of register, in either direction. */
-export function describeAlarmCrossing(register: RegisterDef, reading: RegisterReading, notation: AddressNotation): string {
-const alarm = findAlarm(register, reading);
-const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
-const name = getQualifiedName(register, notation);
-return `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`;
+export function describeAlarmCrossing(
+  register: RegisterDef,
+  reading: RegisterReading,
+  notation: AddressNotation,
+): string {
+  const alarm = findAlarm(register, reading);
+  const title = alarm === null ? 'Back inside limits' : ALARM_NAMES[alarm];
+  const name = getQualifiedName(register, notation);
+  return `${title}: ${name} is ${formatValueWithUnit(register, reading)} (limits: ${describeAlarmLimits(register)})`;
 }
 
 /** Returns the limits to copy to other registers. One that register lacks before and after is left out. */

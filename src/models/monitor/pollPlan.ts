@@ -8,6 +8,7 @@ import {
 } from '../../modbus/pdu/request';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { LinkTiming } from '../connection/linkTiming';
+import { groupByKey } from '../lists/itemLists';
 import { getSlaveId, type Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import type { Settings } from '../schema/settings';
@@ -48,14 +49,11 @@ export function groupRegistersBySlave(
   profile: Profile,
   registers: RegisterDef[] = profile.registers,
 ): SlaveRegisters[] {
-  const groups = new Map<number, SlaveRegisters>();
-  for (const register of registers) {
-    const slaveId = getSlaveId(profile, register);
-    const group = groups.get(slaveId) ?? { slaveId, registers: [] };
-    group.registers.push(register);
-    groups.set(slaveId, group);
-  }
-  return [...groups.values()].sort((first, second) => first.slaveId - second.slaveId);
+  const groups = groupByKey(registers, (register) => getSlaveId(profile, register));
+  return Array.from(groups, ([slaveId, slaveRegisters]) => ({
+    slaveId,
+    registers: slaveRegisters,
+  })).sort((first, second) => first.slaveId - second.slaveId);
 }
 
 function getCyclicRegisters({ registers }: Profile): RegisterDef[] {
@@ -74,7 +72,7 @@ export function getPolledValues(register: RegisterDef): PolledValue[] {
   return values;
 }
 
-function getAddressKey(slaveId: number, fc: ReadFunctionCode, address: number): string {
+function getSlaveAddressKey(slaveId: number, fc: ReadFunctionCode, address: number): string {
   return `${slaveId}:${fc}:${address}`;
 }
 
@@ -84,7 +82,7 @@ export function getListedAddressKeys(profile: Profile): Set<string> {
   const values = getCyclicRegisters(profile).flatMap(getPolledValues);
   for (const { register, address, quantity } of values) {
     for (let offset = 0; offset < quantity; offset++) {
-      keys.add(getAddressKey(getSlaveId(profile, register), register.fc, address + offset));
+      keys.add(getSlaveAddressKey(getSlaveId(profile, register), register.fc, address + offset));
     }
   }
   return keys;
@@ -103,7 +101,7 @@ export function createPolledTables(
     limits: {
       maxQuantity: isBitFunctionCode(fc) ? MAX_READ_BIT_COUNT : profile.maxReadCount,
       readAcrossGaps: profile.readAcrossGaps,
-      isListed: (address) => listedAddressKeys.has(getAddressKey(slaveId, fc, address)),
+      isListed: (address) => listedAddressKeys.has(getSlaveAddressKey(slaveId, fc, address)),
       rejectedRanges: [],
     },
     cost: {

@@ -1,3 +1,4 @@
+import { groupByKey } from '../lists/itemLists';
 import { sortDistinctNumbers } from '../lists/numberLists';
 import { createId } from '../schema/id';
 import { getSlaveId, type Profile } from '../schema/profile';
@@ -45,13 +46,12 @@ export function applyLocation(profile: Profile, { slaveIds, config }: BusLocatio
 export function findCommonLocation(
   slaves: { slaveId: number; config: BusConfig | null }[],
 ): BusLocation {
-  const locations = new Map<string | null, BusLocation>();
-  for (const { slaveId, config } of slaves) {
-    const key = config && formatBusConfig(config);
-    const slaveIds = new Set(locations.get(key)?.slaveIds).add(slaveId);
-    locations.set(key, { config, slaveIds: sortDistinctNumbers(slaveIds) });
-  }
-  const [largestLocation = { slaveIds: [], config: null }] = [...locations.values()].sort(
+  const groups = groupByKey(slaves, ({ config }) => config && formatBusConfig(config));
+  const locations = Array.from(groups.values(), (group) => ({
+    config: group[0].config,
+    slaveIds: sortDistinctNumbers(group.map(({ slaveId }) => slaveId)),
+  }));
+  const [largestLocation = { slaveIds: [], config: null }] = locations.sort(
     (first, second) => second.slaveIds.length - first.slaveIds.length,
   );
   return largestLocation;

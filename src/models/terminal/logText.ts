@@ -36,7 +36,7 @@ function escapeCharacter(character: string): string {
   return `<${CONTROL_NAMES[character] ?? formatHexNumber(character.charCodeAt(0), 2)}>`;
 }
 
-function decodeText(bytes: ByteString): string {
+function decodeWithEscapes(bytes: ByteString): string {
   const wholeCharacters = trimPartialCharacter(bytes);
   return (
     decodeUtf8ByteString(wholeCharacters).replace(CONTROL_PATTERN, escapeCharacter) +
@@ -61,7 +61,7 @@ export function getTextSpans(bytes: ByteString, mode: DisplayMode): TextSpan[] {
     return [{ text, ansiColor: null }];
   }
   return Anser.ansiToJson(bytes, { use_classes: true, remove_empty: true }).map(
-    ({ content, fg }) => ({ text: decodeText(content), ansiColor: fg }),
+    ({ content, fg }) => ({ text: decodeWithEscapes(content), ansiColor: fg }),
   );
 }
 

@@ -8,8 +8,6 @@ import { formatCount, formatList } from './countText';
 import { describeException } from './describeResult';
 import { formatHexNumber } from './hex';
 
-
-
 export function formatValues(fc: number, values: number[], writeFormat?: WriteFormat): string {
   if (isBitFunctionCode(fc)) {
     return formatList(values.map((value) => ['OFF', 'ON'][value]));

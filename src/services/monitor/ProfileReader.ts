@@ -140,7 +140,9 @@ export class ProfileReader {
     const silence = await this.readTables(slave, assembler, context).finally(unsubscribe);
     const ts = clock.getEpochMs();
     publishReadings(
-      silence ? assembler.failRemaining(silence, ts) : assembler.finishUnconfirmed(ts),
+      silence
+        ? assembler.createRemainingFailures(silence, ts)
+        : assembler.createUnconfirmedReadings(ts),
     );
   }
 

@@ -7,7 +7,11 @@ import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/reque
 import { checkGapRead, dependsOnAddressing } from '../../models/monitor/checkGapRead';
 import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
-import { isIgnoredRead, TablePlanner, type PolledRead } from '../../models/monitor/TablePlanner';
+import {
+  isSilentlyRejectedRead,
+  TablePlanner,
+  type PolledRead,
+} from '../../models/monitor/TablePlanner';
 import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/sendOptions';
@@ -64,7 +68,9 @@ export class SlaveReader {
 
   estimateDurationMs(read: PolledRead): number {
     const { sumMs, count } = this.excessTime;
-    return isIgnoredRead(read) ? 0 : estimateReadMs(read, read.table.cost) + sumMs / (count || 1);
+    return isSilentlyRejectedRead(read)
+      ? 0
+      : estimateReadMs(read, read.table.cost) + sumMs / (count || 1);
   }
 
   /** Publishes a result for every value and resolves to null, unless a failure shows that the slave is silent. */
@@ -72,7 +78,7 @@ export class SlaveReader {
     let reads = this.planReads(table);
     const ignoredReads: PolledRead[] = [];
     for (let read = reads.shift(); read !== undefined; read = reads.shift()) {
-      if (isIgnoredRead(read)) {
+      if (isSilentlyRejectedRead(read)) {
         ignoredReads.push(read);
         continue;
       }

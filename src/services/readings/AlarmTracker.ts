@@ -1,6 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
-import { describeAlarmCrossing, findAlarm, hasAlarmLimits, type Alarm } from '../../models/monitor/alarm';
+import {
+  describeAlarmCrossing,
+  findAlarm,
+  hasAlarmLimits,
+  type Alarm,
+} from '../../models/monitor/alarm';
 import {
   getDisplayedReading,
   isCompleteReading,

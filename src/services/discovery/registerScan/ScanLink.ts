@@ -17,7 +17,7 @@ const RESPONSE_TIME_SAMPLE_COUNT = 8;
 /** Applies when the user scans a slave that has never answered. */
 const ASSUMED_RESPONSE_TIME_MS = 65;
 
-export type ReadOutcome =
+export type ScanReadOutcome =
   | { name: 'values'; values: number[] }
   | { name: 'illegalRequest'; exceptionCode: number }
   /**
@@ -69,7 +69,7 @@ export class ScanLink {
     context: ScanContext,
     request: ReadRequest,
     isLikelyMapped: boolean,
-  ): Promise<ReadOutcome> {
+  ): Promise<ScanReadOutcome> {
     let suspicionCount = 0;
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
       const result = await this.sendRequest(context, request, this.getTimeoutMs());

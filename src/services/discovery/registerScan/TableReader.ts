@@ -6,7 +6,7 @@ import { SingleReadCheck } from '../../../models/bus/SingleReadCheck';
 import type { Range } from '../../../models/schema/range';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
-import { ScanLink, type ReadOutcome } from './ScanLink';
+import { ScanLink, type ScanReadOutcome } from './ScanLink';
 
 /** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
@@ -110,7 +110,7 @@ export class TableReader {
     address: number,
     quantity: number,
     isLikelyMapped = true,
-  ): Promise<ReadOutcome> {
+  ): Promise<ScanReadOutcome> {
     const { slaveId, fc } = this.table;
     const request = createReadRequest(slaveId, { fc, address, quantity });
     return this.link.sendRead(context, request, isLikelyMapped);
@@ -135,7 +135,7 @@ export class TableReader {
   private async recordUnreadableAddress(
     context: ScanContext,
     address: number,
-    outcome: ReadOutcome,
+    outcome: ScanReadOutcome,
   ): Promise<void> {
     if (outcome.name === 'illegalRequest') {
       // This slave reports an unmapped address with an exception, so its timeouts were faults.
