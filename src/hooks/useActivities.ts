@@ -8,7 +8,7 @@ import { useLockPurpose } from './useLockPurpose';
 import { useOpenTab } from './useOpenTab';
 import { useStore } from './useStore';
 
-/** A job that blocks sending or goes on behind the current screen. */
+/** A job that blocks sending or continues while another screen is open. */
 export interface Activity extends StatusLabelProps {
   accessibilityLabel?: string;
   /** Opens the job's screen. It is absent where there is nothing to open. */

@@ -23,7 +23,7 @@ export function usePortSettings(): PortSettings {
     const { usbDevice } = connection.getState();
     const isChange = !hasBusConfig(connection.getState(), config);
     if (usbDevice === null || !(await connection.setConfig(config))) {
-      // An unplug is no refusal, and the status bar reports it.
+      // An unplug is not a rejection of the settings, and the status bar reports it.
       if (connection.isConnected()) {
         showNotice(`The adapter refused ${formatBusConfig(config)}.`);
       }

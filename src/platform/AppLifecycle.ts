@@ -1,7 +1,7 @@
 import type { EventSource } from './EventSource';
 
 export interface AppLifecycleEvents {
-  /** Timers stop unless the ForegroundService runs. Native events, such as received bytes, go on. */
+  /** Timers stop unless the ForegroundService runs. Native events, such as received bytes, continue. */
   background(): void;
   /** Overdue timers fire together, before or after this event. */
   foreground(): void;

@@ -16,7 +16,7 @@ import { createProfileForRanges } from '../models/slave/extendProfile';
 
 type Props = StaticScreenProps<{ slaveId: number }>;
 
-/** Chooses the registers with which the phone stands in for a slave that Listen found unanswered. */
+/** Chooses the registers with which the phone emulates a slave that Listen found unanswered. */
 export function SlavePickerScreen({ route }: Props): ReactElement {
   const { slaveId } = route.params;
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ export function isUnanswered(result: ReadResult): boolean {
   return result.status === 'timeout' && result.diagnosis.cause !== 'truncated';
 }
 
-/** True if the slave may object to the addresses or the quantity of the read. */
+/** True if the slave may have rejected the addresses or the quantity of the read. */
 export function isPossibleRejection(result: ReadResult): boolean {
   return result.status === 'exception'
     ? !TRANSIENT_EXCEPTION_CODES.includes(result.exceptionCode)

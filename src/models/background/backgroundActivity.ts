@@ -1,6 +1,6 @@
 import { describeServedSlaves } from '../text/slaveText';
 
-/** A job that goes on while the phone is locked or another app is in front. */
+/** A job that continues while the phone is locked or another app is in front. */
 export type BackgroundActivity =
   | { kind: 'recording'; profileId: string; profileName: string }
   | { kind: 'slave'; profileId: string; slaveIds: number[] }

@@ -9,7 +9,7 @@ const COMPARISON_COUNT = 10;
 /** Unused registers hold one of these, so equal ones do not indicate a constant. */
 const FILLER_WORDS = [0, 0xffff];
 
-/** rejected: the slave refuses range. failed: a fault or a cancellation, which proves nothing. */
+/** rejected: the slave does not accept range. failed: a fault or a cancellation, which proves nothing. */
 export type WordsOutcome = number[] | 'rejected' | 'failed';
 
 export type ReadWords = (range: TableRange) => Promise<WordsOutcome>;

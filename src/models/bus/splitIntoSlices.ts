@@ -17,7 +17,7 @@ function isUtf8ContinuationByte(byte: number): boolean {
 
 /**
  * Splits a long payload into writes that take about 0.5 s each, because a write cannot be cancelled
- * once the adapter has it. A slice does not end inside a UTF-8 character, which the log would garble.
+ * once the adapter has it. A slice does not end inside a UTF-8 character, which the log could not decode.
  */
 export function splitIntoSlices(bytes: Uint8Array, { characterTimeMs }: LinkTiming): Uint8Array[] {
   const blockCount = Math.floor(SLICE_DURATION_MS / (MIN_SLICE_LENGTH * characterTimeMs));

@@ -126,7 +126,7 @@ export function updateProfileLink(profile: Profile, change: LinkChange): Profile
   }
   const { slaveId, framing, ...serialConfig } = foundLink;
   const slaveIds = listSlaveIds(profile);
-  // In a profile of several slaves, a device that only borrowed a slave's registers does not replace it.
+  // In a profile of several slaves, a device that only used a slave's register definitions does not replace that slave.
   const movesSlave =
     slaveIds.includes(profileSlaveId) &&
     !slaveIds.includes(slaveId) &&

@@ -31,7 +31,7 @@ export interface ConnectionState {
   characteristicChoice?: CharacteristicChoice;
   /** What the user can choose from after the error noSerialService; otherwise empty. */
   characteristics: GattCharacteristic[];
-  /** It returns to null once its cause has gone. */
+  /** It returns to null once its cause is resolved. */
   lastError: ConnectionErrorCode | null;
 }
 

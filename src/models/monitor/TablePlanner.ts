@@ -15,7 +15,7 @@ const MAX_REJECTION_COUNT = 3;
 const TEMPORARY_REJECTION_LIFETIME_MS = 60000;
 /** This many rejections of one cause, with no counterexample, become a limit for the whole table. */
 const RULE_REJECTION_COUNT = 3;
-/** An exception costs no timeout, so more gaps are worth trying on a slave that rejects with one. */
+/** An exception costs no timeout, so more gaps are tried on a slave that rejects with one. */
 const GAP_RULE_EXCEPTION_COUNT = 10;
 
 interface ConfirmedRejection extends Rejection {

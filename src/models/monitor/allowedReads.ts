@@ -13,7 +13,7 @@ export interface AllowedReads {
 
 /**
  * The lowest rank is that of a cyclic value, which is read often anyway; a whole one, which the slave
- * does not refuse; and a writable one, which a read does not clear.
+ * does not reject; and a writable one, which a read does not clear.
  */
 function getRank({ register, quantity }: PolledValue): number {
   const { readMode, isWritable } = register;

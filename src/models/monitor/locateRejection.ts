@@ -9,7 +9,7 @@ import {
 /** How many of a read's widest gaps are tried before the general search. */
 const CANDIDATE_GAP_COUNT = 3;
 
-/** A short range that a slave rejects, and what it objects to. */
+/** A short range that a slave rejects, and the cause of the rejection. */
 export interface Rejection extends AddressRange {
   /** gap and boundary: two neighbours that it accepts separately, with or without addresses between. */
   cause: 'value' | 'gap' | 'boundary' | 'length';

@@ -17,7 +17,7 @@ const TICK_INTERVALS_MS = [
 /** A value with more decimals than this is taken to be a float, and not a scaled integer. */
 const MAX_SCALED_DECIMAL_COUNT = 3;
 
-/** Returns a window whose buckets cover span, with as little to spare as its ticks allow. */
+/** Returns a window whose buckets cover span, and exceed it as little as the ticks allow. */
 export function selectSpanWindow({ startMs, endMs }: TimeSpan): TrendWindow {
   const durationMs = Math.max(endMs - startMs, TICK_INTERVALS_MS[0]);
   const coversDuration = (intervalMs: number): boolean =>
@@ -26,7 +26,7 @@ export function selectSpanWindow({ startMs, endMs }: TimeSpan): TrendWindow {
   const tickMs =
     TICK_INTERVALS_MS.find(coversDuration) ??
     Math.ceil(durationMs / MAX_TICK_COUNT / millisecondsInDay) * millisecondsInDay;
-  // One bucket is spare, because the first starts on a multiple of bucketMs.
+  // One bucket is reserved, because the first starts on a multiple of bucketMs.
   let bucketsPerTick = Math.floor((tickMs * (TREND_BUCKET_COUNT - 1)) / durationMs);
   while (tickMs % bucketsPerTick !== 0) {
     bucketsPerTick--;

@@ -25,7 +25,7 @@ function getCandidateValues(issue: z.core.$ZodIssue, text: string): unknown[] {
   return [text, Number(text), true, false].filter((value) => typeof value === expectedType);
 }
 
-/** Replaces the field that issue is about, if its meaning is beyond doubt. */
+/** Replaces the field that issue is about, if its meaning is unambiguous. */
 function repairField(input: unknown, issue: z.core.$ZodIssue): void {
   const parent = getValueAtPath(input, issue.path.slice(0, -1));
   if (!isJsonObject(parent)) {

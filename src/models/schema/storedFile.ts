@@ -13,7 +13,7 @@ import {
   type LoadResult,
 } from './savedData';
 
-/** Finds the name of an item even in a file that is cut short. */
+/** Finds the name of an item even in a truncated file. */
 const NAME_PATTERN = /"name":"([^"\\]*)"/;
 
 /** What a stored file, or a part of a backup, holds. */

@@ -91,7 +91,7 @@ function listTableRegisters(profile: Profile, register: RegisterDef): RegisterDe
 
 /**
  * Looks for an exponent at which text, and every value that shares the exponent, is exact. An
- * exponent that has a row of its own is left alone once it has a value.
+ * exponent that has a row of its own is not changed once it has a value.
  */
 function findRescaling(
   memory: SlaveMemory,

@@ -12,7 +12,7 @@ export function describeSlaves(slaveIds: number[]): string {
   return `${new Set(slaveIds).size === 1 ? 'Slave' : 'Slaves'} ${formatSlaveIds(slaveIds)}`;
 }
 
-/** Returns text such as "Acting as slave 1". It counts IDs that would crowd the status bar. */
+/** Returns text such as "Acting as slave 1". If the IDs are too long for the status bar, it gives their count. */
 export function describeServedSlaves(slaveIds: number[]): string {
   const isShort = formatSlaveIds(slaveIds).length <= '100–200'.length;
   return `Acting as ${isShort ? describeSlaves(slaveIds).toLowerCase() : `${slaveIds.length} slaves`}`;

@@ -57,7 +57,7 @@ export class NativeForegroundService
 
   async updateNotification({ title, text }: ServiceNotification): Promise<void> {
     if (this.isRunning) {
-      // After a failure the old text stays, and the service goes on.
+      // After a failure the old text stays, and the service keeps running.
       await BackgroundService.updateNotification({ taskTitle: title, taskDesc: text }).catch(
         () => undefined,
       );

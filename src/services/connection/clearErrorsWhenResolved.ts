@@ -16,7 +16,7 @@ function recheckAdapter(connection: Connection): void {
   }
 }
 
-/** Clears the connection's lastError when its cause has gone. It never reconnects. */
+/** Clears the connection's lastError when its cause is resolved. It never reconnects. */
 export function clearErrorsWhenResolved(
   connection: Connection,
   { bleSerial, lifecycle }: Pick<Platform, 'bleSerial' | 'lifecycle'>,

@@ -55,7 +55,7 @@ export class LibraryFiles {
     }
   }
 
-  /** Resolves to null if the file is missing or cut short. It can be built again from the archive. */
+  /** Resolves to null if the file is missing or truncated. It can be built again from the archive. */
   async readIdentities(): Promise<IdentityExcerpts | null> {
     try {
       return JSON.parse(await this.files.readText(IDENTITIES_NAME)) as IdentityExcerpts;

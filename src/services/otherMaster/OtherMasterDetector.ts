@@ -120,7 +120,7 @@ export class OtherMasterDetector {
   /** Returns the recent bursts, or none if they look like the noise of a faulty bus. */
   private listSuspiciousBursts(isScan: boolean): Burst[] {
     const bursts = this.bursts.listBursts(this.clock.getMonotonicMs() - EVIDENCE_WINDOW_MS);
-    // A master repeats its requests, so their garbled bytes repeat too. Random noise does not.
+    // A master repeats its requests, so their misdecoded bytes repeat too. Random noise does not.
     const repeatCount = bursts.length - new Set(bursts.map(({ prefixKey }) => prefixKey)).size;
     const isSuspicious = isScan
       ? bursts.length >= this.suspiciousBurstCount ||

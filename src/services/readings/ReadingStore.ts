@@ -16,7 +16,7 @@ import type { Unsubscribe } from '../../platform/EventSource';
 import { Store, type ReadableStore } from '../Store';
 import { throttleNotification } from '../timers';
 
-/** Listeners hear of a new failure at once, and of the recovery no sooner than this, so that a card shows it. */
+/** Listeners are notified of a new failure at once, and of the recovery no sooner than this, so that a card shows it. */
 const FAILURE_DISPLAY_MS = 500;
 
 /** The latest reading of each register. A new reading notifies only that register's listeners. */

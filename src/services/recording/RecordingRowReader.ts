@@ -89,7 +89,7 @@ export class RecordingRowReader {
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
       const rowOffset = await findLineStart(recordingFiles, name, middle);
-      // A line without a time is the header, or a last row that was cut short.
+      // A line without a time is the header, or a truncated last row.
       const rowMs =
         (await readRowTime(recordingFiles, name, rowOffset)) ??
         (rowOffset === 0 ? -Infinity : Infinity);

@@ -67,7 +67,7 @@ export function captureReport(
         feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
         { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
       );
-      // The slave did nothing wrong if only the listener cannot attribute its response.
+      // A response that only the listener cannot attribute is not a failure of the slave.
       if (isListening && reading?.diagnosis?.cause === 'ambiguousResponse') {
         return { register, reading, outcome: 'unchecked', reason: describeFailureCause(reading) };
       }

@@ -65,7 +65,7 @@ export class CollectionFiles<Key extends CollectionKey> {
     return [...order.problems, ...format1Items.problems, ...items.problems];
   }
 
-  /** Writes what differs from the store. A file that fails does not hold up the others. */
+  /** Writes what differs from the store. A file that fails does not block the others. */
   async save(): Promise<DataProblem[]> {
     const items = this.store.getState();
     const ids = items.map(({ id }) => id);

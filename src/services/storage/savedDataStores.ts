@@ -11,7 +11,7 @@ export type CollectionStores = { [Key in CollectionKey]: Store<ItemTypes[Key][]>
 
 /**
  * The only copy of the saved data in memory. Screens reach it through the reducer contexts, services
- * subscribe to it, and SavedDataStorage keeps the files in step with it.
+ * subscribe to it, and SavedDataStorage synchronises the files with it.
  */
 export type SavedDataStores = CollectionStores & { settings: Store<Settings> };
 

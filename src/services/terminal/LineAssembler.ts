@@ -87,7 +87,7 @@ export class LineAssembler {
   /** Returns the length of the first complete line, or 0. */
   private findLineLength(): number {
     const { openBytes } = this;
-    // The native search spares the pattern, which is far slower, for most chunks.
+    // Most chunks have no line break, and includes is far faster than the pattern.
     const hasLineBreak = openBytes.includes('\n') || openBytes.includes('\r');
     const match = hasLineBreak && LINE_END_PATTERN.exec(openBytes.slice(0, MAX_LINE_LENGTH));
     if (match) {

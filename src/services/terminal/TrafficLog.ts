@@ -152,7 +152,7 @@ export class TrafficLog
 
   private addResult(request: ModbusRequest, result: ModbusResult): void {
     if ('frame' in result && request !== this.answeredRequest) {
-      // The response was still in doubt when its bytes were logged.
+      // The response was still ambiguous when its bytes were logged.
       this.addNote(describeResponse(request, result), result.status === 'exception');
     } else if (isUnconfirmed(result)) {
       const { title, advice } = describeResult(request, result);

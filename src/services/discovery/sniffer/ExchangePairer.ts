@@ -196,7 +196,7 @@ export class ExchangePairer implements SegmentHandler {
     const { pending, ambiguousFrame } = this;
     this.ambiguousFrame = null;
     if (ambiguousFrame !== null) {
-      // If it was a request after all, its late response must not pass for that of a later one.
+      // If it was a request after all, its late response must not be matched to a later one.
       this.matcher.addRequest(ambiguousFrame.request);
     }
     if (pending !== null) {
