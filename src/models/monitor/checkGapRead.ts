@@ -155,7 +155,8 @@ export async function checkGapRead(
   result: OkResult,
   options: GapCheckOptions,
 ): Promise<GapCheck> {
-  let isInconclusive = false;
+  // Parts that the slave rejects alone contradict nothing, but prove nothing either.
+  let isInconclusive = options.needsAddressingProof;
   for (const part of selectCheckedParts(read, result.data)) {
     const check = await checkPart(read, result, part, options);
     if (check !== null && check.status !== 'inconclusive') {

@@ -273,6 +273,12 @@ describe('a read across gaps', () => {
     expect((await runCycles()).readings[0].value).toBe(42);
   });
 
+  it('is not verified by a value that the BMS rejects alone', async () => {
+    const { runCycles } = await startPolling([0x2000, 0x2003], [createBattery()], batteryFields);
+
+    expect((await runCycles()).statuses).toEqual(['ok', 'exception']);
+  });
+
   it('stays enabled for the other slaves', async () => {
     const otherRegisters = [0, 2].map((address) => ({ slaveId: 1, address }));
     const slaves = [createSimpleSlave(1), createBattery()];
