@@ -88,7 +88,7 @@ describe('a value with a scale factor', () => {
   it.each([
     ['after', 0, 90],
     ['before', 90, 0],
-  ])('stays right while an exponent %s it changes', async (_, address, scaleFactorAddress) => {
+  ])('stays correct while an exponent %s it changes', async (_, address, scaleFactorAddress) => {
     const slave = createSimpleSlave(1);
     const getExponent = (timeMs) => Math.floor(timeMs / 410) % 2;
     slave.holdingRegisters.addReadOnly(address, (timeMs) => [5000 / 10 ** getExponent(timeMs)]);
