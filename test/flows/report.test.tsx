@@ -96,7 +96,9 @@ it('summarises the events', async () => {
 
   await openReport();
 
-  expect(await shareReport(platform)).toMatch(/1 alarm since polling .* Temperature too high/);
+  expect(await shareReport(platform)).toMatch(
+    /1 alarm in the latest polling session\. .* Temperature too high/,
+  );
 });
 
 it.each([
