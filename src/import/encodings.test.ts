@@ -38,3 +38,8 @@ it.each([
   const { exampleLines } = findEncodingCandidates(Buffer.from(byteText, 'latin1'));
   expect(exampleLines.get(encoding)).toBe(expectedLine);
 });
+
+it('asks about English text with the degree sign of CP850', () => {
+  const text = 'The temperature in the tank,100,int16,\xf8C\n'.repeat(30);
+  expect(findEncodingCandidates(Buffer.from(text, 'latin1')).detectedEncoding).toBeUndefined();
+});

@@ -48,6 +48,8 @@ const NON_LATIN_WORD_PATTERN = /[\x80-\xff]{3}/;
 const NON_ASCII_PATTERN = /[^\0-~]/;
 /** A byte that an encoding does not define is decoded as a control or the replacement character. */
 const UNDEFINED_CHARACTER_PATTERN = /[\x80-\x9f\uFFFD]/;
+/** chardet knows no DOS encoding. In Windows-1252, its degree sign is "ø" and its accents are quotation marks. */
+const DOS_TEXT_PATTERN = /ø[CF]\b|[a-z][‚„”][a-z]/;
 const MAX_EXAMPLE_LINE_COUNT = 200;
 /** How much of an example line is shown before its first non-ASCII character. */
 const EXAMPLE_PREFIX_LENGTH = 30;
@@ -128,6 +130,7 @@ export function findEncodingCandidates(fileBytes: Uint8Array): EncodingCandidate
   const text = legacyHookDecode(bytes, encodings[0]);
   const isAmbiguous =
     UNDEFINED_CHARACTER_PATTERN.test(text) ||
+    DOS_TEXT_PATTERN.test(text) ||
     encodings.some((encoding) => legacyHookDecode(bytes, encoding) !== text);
   return {
     detectedEncoding: isAmbiguous ? undefined : encodings[0],

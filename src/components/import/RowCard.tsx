@@ -30,7 +30,7 @@ export function RowCard({
   const { addressNotation } = useSettings();
   const { register } = row;
   const registerCount = countRegisters([row]);
-  const countSuffix = registerCount > 1 ? ` · ${registerCount} values` : '';
+  const countSuffix = registerCount > 1 ? ` · ${registerCount}\u00A0values` : '';
   return (
     <RowGroup>
       <ChoiceRow

@@ -19,6 +19,15 @@ const ENCODING_CONFLICTS = [
   { mention: /\b(low word|lsw) first|\bswapped|\bcd.?ab\b/i, formats: /(32|48|64) AB_CD/ },
   { mention: /\b(high word|msw) first|\bab.?cd\b/i, formats: /(32|48|64) CD_AB/ },
 ];
+/** These contradict only a type that the user chose for the rows without one. */
+const DEFAULT_TYPE_CONFLICTS = [
+  ...ENCODING_CONFLICTS,
+  {
+    mention: /\b(float(32|ing.point)?|ieee|ascii|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
+    formats: /int16/,
+  },
+  { mention: /^\[?[-−][1-9]\d/, formats: /^uint/ },
+];
 
 /** Returns the cell that shows that the raw value can be negative. */
 export function findSignedCell(row: RowReader): string | undefined {
@@ -34,16 +43,24 @@ export function findSignedCell(row: RowReader): string | undefined {
   return SIGNED_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
 }
 
+/** A row without a type may have it in the title of its section, or in brackets after its label. */
+function findConflictingText(row: RowReader, formatText: string): string | undefined {
+  const { section } = row.view.rows[row.index];
+  const [, labelSuffix = ''] = row.getCell('label').split('(');
+  const [conflicts, otherTexts] = row.getCell('dataType')
+    ? [ENCODING_CONFLICTS, []]
+    : [DEFAULT_TYPE_CONFLICTS, [labelSuffix.replace(')', ''), section.group]];
+  return [...readRemarks(row), ...otherTexts].find((text) =>
+    conflicts.some(({ mention, formats }) => formats.test(formatText) && mention.test(text)),
+  );
+}
+
 /** Warns about a cell that contradicts the row's format, and a sign cell that is not understood. */
 export function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
   const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
   const cell =
     (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell)) ||
-    readRemarks(row).find((remark) =>
-      ENCODING_CONFLICTS.some(
-        ({ mention, formats }) => formats.test(`${dataType} ${wordOrder}`) && mention.test(remark),
-      ),
-    );
+    findConflictingText(row, `${dataType} ${wordOrder}`);
   if (cell && bitOffset === undefined) {
     row.addWarning('sign', `It is read as ${dataType}, but the row says ${quoteCell(cell)}`);
   }

@@ -23,9 +23,10 @@ it.each([
 
 it.each([
   [{ Scale: '#REF!' }, '#REF!'],
+  [{ Unit: '同上' }, '同上'],
   [{ Unit: '#BEZUG!' }, '#BEZUG!'],
   [{ Access: 'RW', Range: '#N/A' }, '#N/A'],
-])('warns once about the spreadsheet error in %j', (cells, errorCell) => {
+])('warns once about the cell without a value in %j', (cells, errorCell) => {
   expect(importRow(cells).warnings).toMatchObject([{ reason: expect.stringContaining(errorCell) }]);
 });
 

@@ -29,6 +29,8 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
 ];
 /** The part of an address header that gives its notation. The rest may name the section's table. */
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
+/** Stands for the cell above. */
+const DITTO_PATTERN = /^(["″〃]|-"-|同上|ditto|idem|dto\.)$/i;
 /** A date, a footnote's mark, a single letter, or the names of bits. */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
 /** "5…60 s", "max. 60" and "≤ 60", but not "L1-2" or "bits 0-3". Captures the unit. */
@@ -134,9 +136,10 @@ function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
 }
 
 export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
-  const errorCell = row.view.rows[row.index].cells.find(isErrorCell);
-  if (errorCell && !isReported(row, errorCell)) {
-    row.addWarning('cell', `The spreadsheet shows the error ${quoteCell(errorCell)} in this row`);
+  const { cells } = row.view.rows[row.index];
+  const cell = cells.find((text) => isErrorCell(text) || DITTO_PATTERN.test(text));
+  if (cell && !isReported(row, cell)) {
+    row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
   }
   checkSectionHeader(row);
   checkUnreadLimits(row, register);

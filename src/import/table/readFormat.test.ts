@@ -179,3 +179,16 @@ it('asks for each unknown name in a word order column', () => {
     skippedRows: [{ missingChoice: 'namedOrders' }],
   });
 });
+
+it.each([
+  ['a remark', '0;Power;1;IEEE 754'],
+  ['a negative range', '0;Outdoor;0.1;-40...80'],
+  ['the label', '0;Power (float);1;'],
+  ['the section title', 'Floating point (IEEE 754)\n0;Power;1;'],
+])('warns if %s contradicts the type that the user chose', (_, rows) => {
+  const { warningRows } = importText(`Address;Name;Scale;Notes\n${rows}`, {
+    ...CHOICES,
+    dataType: 'uint16',
+  });
+  expect(warningRows).toMatchObject([{ warning: { cause: 'sign' } }]);
+});

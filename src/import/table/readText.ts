@@ -8,7 +8,7 @@ import type { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
 /** A decimal or hex number. */
-const NUMBER_PATTERN = /^([-+]?[\d.,]+|(0x|\d)[\dA-F]+H?)$/i;
+const NUMBER_PATTERN = /^([-+]?\d*([.,]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
 const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
