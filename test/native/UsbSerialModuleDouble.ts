@@ -15,6 +15,8 @@ function createNativeError(code) {
 /** The patched native module of the USB library, with the Android behaviour behind it. */
 export class UsbSerialModuleDouble {
   unsupportedBaudRates = [];
+  /** Like the second port of a CP2105, it rejects these after it has set the baud rate. */
+  unsupportedDataBits = [];
   isSendFailing = false;
   /** true or false answers each permission dialog immediately; null leaves it open. */
   permissionAnswer = true;
@@ -57,7 +59,11 @@ export class UsbSerialModuleDouble {
     setParameters: async (deviceId, baudRate, dataBits, stopBits, parity) => {
       const port = this.getOpenPort(deviceId);
       this.validateBaudRate(baudRate);
-      Object.assign(port, { baudRate, dataBits, stopBits, parity });
+      port.baudRate = baudRate;
+      if (this.unsupportedDataBits.includes(dataBits)) {
+        throw createNativeError('unsupported_parameters');
+      }
+      Object.assign(port, { dataBits, stopBits, parity });
     },
     setDtr: async (deviceId, isAsserted) => this.setControlLine(deviceId, { dtr: isAsserted }),
     setRts: async (deviceId, isAsserted) => this.setControlLine(deviceId, { rts: isAsserted }),

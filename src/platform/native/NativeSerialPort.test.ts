@@ -95,6 +95,15 @@ describe('parameters', () => {
     expect(usb.sends[0].timeoutMs).toBe(3338);
   });
 
+  it('keeps the previous baud rate if the driver rejects the data bits', async () => {
+    usb.unsupportedDataBits = [7];
+    await serialPort.open('1002:0', CONFIG);
+    await expect(
+      serialPort.setConfig({ ...CONFIG, baudRate: 19200, dataBits: 7 }),
+    ).rejects.toMatchObject({ code: 'unsupportedConfig' });
+    expect(usb.openPorts.get(1002).baudRate).toBe(9600);
+  });
+
   it('asserts DTR before RTS and deasserts it after RTS', async () => {
     await serialPort.open('1002:0', CONFIG);
     await serialPort.setControlLines({ dtr: true, rts: true });

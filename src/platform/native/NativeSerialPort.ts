@@ -92,7 +92,15 @@ export class NativeSerialPort extends EventEmitter<SerialPortEvents> implements 
 
   setConfig(config: SerialConfig): Promise<void> {
     return this.runTransfer(async (session) => {
-      await this.nativeModule.setParameters(session.nativeId, ...getNativeParameters(config));
+      const applyConfig = (nextConfig: SerialConfig): Promise<void> =>
+        this.nativeModule.setParameters(session.nativeId, ...getNativeParameters(nextConfig));
+      try {
+        await applyConfig(config);
+      } catch (error) {
+        // A driver sets the baud rate before it checks the other parameters.
+        await applyConfig(session.config);
+        throw error;
+      }
       session.config = config;
     });
   }
