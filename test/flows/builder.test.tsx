@@ -15,6 +15,27 @@ import {
 } from '../helpers/screens/app';
 import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
 
+it('does not report rejected serial settings as changed when they stop a repeat', async () => {
+  const { serialPort } = await openConnectedBuilder();
+  serialPort.unsupportedBaudRates = [19200];
+  await pressControls('Repeat', 'Start', /^Connected/);
+
+  await selectOption('Baud rate', '19200');
+  await pressControl('Close');
+
+  expect(screen.getByText('Repeat stopped: you chose other serial settings.')).toBeVisible();
+});
+
+it('does not describe an unanswered Report Server ID as a write', async () => {
+  await openConnectedBuilder();
+  await enterText('Slave ID', '99');
+  await selectOption('Function', 'Custom request');
+
+  await sendRequest(3000);
+
+  expect(screen.getByText(/^Nothing came back/)).toBeVisible();
+});
+
 it('disables Send with a hint while not connected', async () => {
   await renderApp();
   await openTab('Modbus');

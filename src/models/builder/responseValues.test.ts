@@ -11,6 +11,13 @@ it('assigns the values of FC23 to its read address and the responding slave', ()
   expect(getValueBlock({ request, result })).toEqual(BLOCK);
 });
 
+it('keeps the requested slave ID if the response has ID 0, which cannot be read', () => {
+  const request = { slaveId: 255, fc: 3, address: 10, quantity: 1, values: null };
+  const result = { status: 'ok', slaveId: 0, data: [1] };
+
+  expect(getValueBlock({ request, result }).slaveId).toBe(255);
+});
+
 it.each([
   ['the address and length of its text', { address: 10, registerCount: 2 }],
   ['its own slave ID if the profile has another', { slaveId: 3 }],

@@ -1,3 +1,4 @@
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, isIntegerType, type DataType } from '../../modbus/values/dataTypes';
 import { splitIntoChunks } from '../lists/itemLists';
@@ -16,7 +17,8 @@ export function getValueBlock({
 }: Pick<RequestOutcome, 'request' | 'result'>): ValueBlock | null {
   return result.status === 'ok' && 'address' in request && result.data.length > 0
     ? {
-        slaveId: result.slaveId,
+        // A slave without an address can answer a reserved ID from ID 0, at which it cannot be read.
+        slaveId: result.slaveId === BROADCAST_SLAVE_ID ? request.slaveId : result.slaveId,
         fc: getTableFunctionCode(request.fc),
         address: request.address,
         values: result.data,

@@ -5,8 +5,9 @@ export type RepeatStopCause = CancelReason | 'screenLeft';
 
 /** The texts are in the past tense, so that each stays true after its cause has ended. */
 const CAUSE_TEXTS: Record<RepeatStopCause, string> = {
-  // A change of the serial settings is the only abort that the sender did not ask for.
-  aborted: 'the serial settings changed',
+  // A change of the serial settings is the only abort that the sender did not ask for. It
+  // precedes the adapter's answer, which can be a rejection.
+  aborted: 'you chose other serial settings',
   disconnected: 'the connection closed',
   locked: 'a scan, Listen or Act as device started',
   background: 'the app went to the background',

@@ -1,4 +1,4 @@
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
 import {
   isUnconfirmed,
   type CancelReason,
@@ -120,7 +120,7 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
 
 export function describeResult(request: ModbusRequest, result: ModbusResult): ResultDescription {
   const { title, advice } = describeOutcome(result);
-  return isUnconfirmed(result) && !isReadOnlyRequest(request)
+  return isUnconfirmed(result) && mayChangeSlave(request)
     ? { title, advice: `${UNCONFIRMED_WRITE_ADVICE} ${advice}` }
     : { title, advice };
 }

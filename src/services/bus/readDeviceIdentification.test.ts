@@ -38,3 +38,15 @@ it('stops when the next object ID does not advance', async () => {
   expect(send).toHaveBeenCalledTimes(2);
   expect(objects.map(({ id }) => id)).toEqual([0, 1]);
 });
+
+it('reports a cancelled continuation as transmitted, because the first request was', async () => {
+  const send = createSender(FIRST_RESULT, {
+    status: 'cancelled',
+    reason: 'aborted',
+    wasTransmitted: false,
+  });
+
+  const { result } = await readDeviceIdentification(send, REQUEST);
+
+  expect(result).toEqual({ status: 'cancelled', reason: 'aborted', wasTransmitted: true });
+});

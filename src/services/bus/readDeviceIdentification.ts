@@ -5,7 +5,7 @@ import type { ModbusResult } from '../../modbus/pdu/result';
 interface DeviceIdentification {
   /** The last request that was sent. */
   request: DeviceIdRequest;
-  /** The result of request. Unless it is ok, objects is incomplete. */
+  /** The result of request; wasTransmitted also counts the earlier ones. Unless it is ok, objects is incomplete. */
   result: ModbusResult;
   objects: DeviceIdObject[];
 }
@@ -18,7 +18,10 @@ export async function readDeviceIdentification(
   const objectsById = new Map<number, DeviceIdObject>();
   let request = firstRequest;
   while (true) {
-    const result = await send(request);
+    let result = await send(request);
+    if (result.status === 'cancelled' && request !== firstRequest) {
+      result = { ...result, wasTransmitted: true };
+    }
     const response = result.status === 'ok' ? parseDeviceIdData(result.data) : null;
     response?.objects.forEach((object) => objectsById.set(object.id, object));
     const objectId = response?.nextObjectId ?? null;

@@ -272,3 +272,33 @@ it('removes a result when another device connects', async () => {
 
   expect(runner.getState()).toEqual([]);
 });
+
+it('logs the unsent steps of a run that is removed', async () => {
+  const { runner, runAndAdvance, fakeClock, trafficLog } = await createRunner();
+  await runAndAdvance(DELAYED_WRITE, 100);
+
+  runner.removeRun(DELAYED_WRITE.id);
+  await fakeClock.advanceTime(0);
+
+  expect(trafficLog.addInfo.mock.calls).toEqual([
+    ['Start: Stopped, 1 of 2 sent. Sending was stopped. Step 2 was not sent.'],
+  ]);
+});
+
+it('does not credit the late response of a duplicate to the original message', async () => {
+  const { runner, runAndAdvance, bus } = await createRunner();
+  const original = createMessage('Read', [
+    { modbus: READ_REQUEST, delayAfterMs: 60_000 },
+    { modbus: READ_REQUEST },
+  ]);
+  bus.faults.dropNextResponse();
+  await runAndAdvance(original, 30_000);
+  bus.faults.delayNextResponse(1350);
+
+  await runAndAdvance({ ...original, id: 'duplicate' }, 2000);
+
+  expect(runner.getState().map(({ outcomes }) => outcomes[0].result.diagnosis.cause)).toEqual([
+    'silence',
+    'lateResponse',
+  ]);
+});

@@ -27,10 +27,13 @@ type UntimedOutcome = Omit<StepOutcome, 'epochMs'>;
 interface Cancellation {
   controller: AbortController;
   reason: CancelReason | null;
+  /** True if the run leaves the state when it ends. */
+  removesRun?: boolean;
 }
 
+/** Copies a request, because a late response is matched to its object, which duplicated messages share. */
 function getStepPayload(step: QuickStep): ModbusRequest | Uint8Array {
-  const payload = step.modbus ?? encodeRawStep(step).value;
+  const payload = step.modbus ? { ...step.modbus } : encodeRawStep(step).value;
   if (payload === undefined) {
     throw new RangeError(`a raw step must have at most ${MAX_PAYLOAD_LENGTH} bytes`);
   }
@@ -109,6 +112,9 @@ export class QuickMessageRunner {
     if (status !== 'succeeded') {
       this.services.trafficLog.addInfo(`${message.name}: ${title}. ${advice}`);
     }
+    if (cancellation.removesRun) {
+      this.removeRun(message.id);
+    }
   }
 
   /** A request that is already on the wire still gets its result. */
@@ -120,10 +126,15 @@ export class QuickMessageRunner {
     }
   }
 
-  /** Stops the message's run and removes it from the state. */
+  /** Removes the message's run from the state. An active run is stopped, and removed once it has ended. */
   removeRun(messageId: string): void {
-    this.stopRun(messageId);
-    this.store.setState(this.getState().filter(({ message }) => message.id !== messageId));
+    const cancellation = this.cancellations.get(messageId);
+    if (cancellation) {
+      cancellation.removesRun = true;
+      this.stopRun(messageId);
+    } else {
+      this.store.setState(this.getState().filter(({ message }) => message.id !== messageId));
+    }
   }
 
   private async sendSteps(message: QuickMessage, cancellation: Cancellation): Promise<void> {
