@@ -72,6 +72,22 @@ it('ends with a message when the storage is full', async () => {
   expect(platform.foregroundService.notification).toBeNull();
 });
 
+it('confirms End capture once the last lines are saved', async () => {
+  await selectOption('Terminal menu', 'End capture');
+
+  expect(screen.getByText('The capture is in Recordings.')).toBeOnTheScreen();
+});
+
+it('does not confirm End capture if the last lines cannot be saved', async () => {
+  platform.recordingFiles.isDiskFull = true;
+
+  await selectOption('Terminal menu', 'End capture');
+
+  expect(
+    screen.queryByText('The capture is in Recordings.', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 it.each([
   ['Disconnect', ['Disconnect']],
   ['another module', ['Connect to HMSoft']],

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   connectUsbAdapter,
   enterText,
@@ -55,4 +57,10 @@ it('exports the text as received, without duplicating a line that was incomplete
   await selectOption('Terminal menu', 'Export received text');
 
   expect(platform.shareSheet.sharedFiles[0].text).toBe('first\n25°C\r\n');
+});
+
+it('counts only received lines in the notice of a text export', async () => {
+  await selectOption('Terminal menu', 'Export received text');
+
+  expect(screen.getByText('Exporting 1 line…')).toBeOnTheScreen();
 });

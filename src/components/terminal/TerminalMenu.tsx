@@ -9,8 +9,13 @@ import type { LogView } from '../../hooks/useLogView';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useShare } from '../../hooks/useShare';
 import { useStore } from '../../hooks/useStore';
+import type { LogEntry } from '../../models/terminal/logEntry';
 import { formatCount } from '../../models/text/countText';
-import { exportLog, exportReceivedText } from '../../services/terminal/exportLog';
+import {
+  exportLog,
+  exportReceivedText,
+  selectReceivedEntries,
+} from '../../services/terminal/exportLog';
 import { resetBoard } from '../../services/terminal/resetBoard';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -44,9 +49,8 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
   const showNotice = useShowNotice();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
-  function shareLog(exportEntries: typeof exportLog): void {
+  function shareLog(exportEntries: typeof exportLog, entries: readonly LogEntry[]): void {
     void shareFile(() => {
-      const entries = view.getAllEntries();
       showNotice(`Exporting ${formatCount(entries.length, 'line')}…`);
       return exportEntries(platform, entries, addressNotation);
     }, 'text/plain');
@@ -62,9 +66,11 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
     }
   }
 
-  function endCapture(): void {
+  async function endCapture(): Promise<void> {
     logCapture.stop();
-    showNotice('The capture is in Recordings.');
+    if (await logCapture.waitUntilSaved()) {
+      showNotice('The capture is in Recordings.');
+    }
   }
 
   const resetAction: MenuAction = {
@@ -93,12 +99,16 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
       label: 'Export log',
       icon: 'share-variant',
       startsGroup: true,
-      onPress: () => shareLog(exportLog),
+      onPress: () => shareLog(exportLog, view.getAllEntries()),
     },
-    { label: 'Export received text', icon: 'text', onPress: () => shareLog(exportReceivedText) },
+    {
+      label: 'Export received text',
+      icon: 'text',
+      onPress: () => shareLog(exportReceivedText, selectReceivedEntries(view.getAllEntries())),
+    },
     { label: 'Clear log', icon: 'delete-outline', onPress: () => setIsConfirmingClear(true) },
     isCapturing
-      ? { label: 'End capture', icon: 'stop', startsGroup: true, onPress: endCapture }
+      ? { label: 'End capture', icon: 'stop', startsGroup: true, onPress: () => void endCapture() }
       : {
           label: 'Capture to a file',
           icon: 'record-circle-outline',

@@ -7,8 +7,11 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
  */
 export type ByteString = string;
 
+/** The first two bytes of an overlong sequence, a surrogate, or a code point above U+10FFFF. */
+const INVALID_UTF8_SOURCE = String.raw`\xe0[\x80-\x9f]|\xed[\xa0-\xbf]|\xf0[\x80-\x8f]|\xf4[\x90-\xbf]`;
+
 /** A regular expression for one character of text: BEL, BS, TAB, ESC, printable ASCII or a UTF-8 sequence. */
-export const TEXT_CHARACTER_SOURCE = String.raw`(?:[\x07-\x09\x1b -~]|[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3})`;
+export const TEXT_CHARACTER_SOURCE = String.raw`(?:[\x07-\x09\x1b -~]|[\xc2-\xdf][\x80-\xbf]|(?!${INVALID_UTF8_SOURCE})(?:[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3}))`;
 
 const PARTIAL_CHARACTER_PATTERN =
   /(?:[\xc2-\xdf]|[\xe0-\xef][\x80-\xbf]?|[\xf0-\xf4][\x80-\xbf]{0,2})$/;

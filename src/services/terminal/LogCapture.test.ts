@@ -1,4 +1,5 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { parseHex } from '../../models/text/hex';
 import { RecordingStorage } from '../recording/RecordingStorage';
 import { createSavedDataStores } from '../storage/savedDataStores';
 import { LogCapture } from './LogCapture';
@@ -45,6 +46,18 @@ it('writes text as it arrived, frames as hex, and an unfinished line', async () 
     '',
   ]);
 });
+
+it.each(['E0 81 90', 'ED A0 80', 'F0 80 81 82', 'F4 90 80 80'])(
+  'writes %s, which resembles UTF-8 but is invalid, as hex',
+  async (hex) => {
+    const { serialPort, capture, readCapture } = await startCapture();
+    serialPort.receiveBytes(parseHex(hex));
+
+    capture.stop();
+
+    expect(await readCapture()).toContain(`← RX ${hex}\n`);
+  },
+);
 
 it('keeps every line beyond the log limit', async () => {
   const { capture, receiveText, readCapture } = await startCapture();

@@ -25,6 +25,7 @@ export class LogCapture {
   readonly subscribe = this.store.subscribe;
 
   private writer: RecordingRowWriter | null = null;
+  private pendingClose = Promise.resolve();
   /** Saves the last output of a device that has gone silent in the middle of a line. */
   private readonly deferredLineEnd: DeferredCall;
 
@@ -84,10 +85,16 @@ export class LogCapture {
       // This also completes, and so captures, a line that was still arriving.
       this.services.trafficLog.addInfo('Capture ended');
       this.deferredLineEnd.cancel();
-      void this.writer.closeFile();
+      this.pendingClose = this.writer.closeFile();
       this.writer = null;
       this.store.updateState({ isCapturing: false });
     }
+  }
+
+  /** Resolves to true once the capture that stop() has ended is completely in its file. */
+  async waitUntilSaved(): Promise<boolean> {
+    await this.pendingClose;
+    return this.getState().failure === null;
   }
 
   dismissFailure(): void {

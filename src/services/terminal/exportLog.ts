@@ -64,14 +64,18 @@ export async function exportLog(
   return cacheFiles.getFileUri(fileName);
 }
 
-/** Like exportLog, but writes only the received bytes, unchanged, and a note where some are missing. */
+/** Returns the entries that exportReceivedText takes. */
+export function selectReceivedEntries(entries: readonly LogEntry[]): LogEntry[] {
+  return entries.filter(({ dir, isGap }) => dir === 'rx' || isGap);
+}
+
+/** Like exportLog, but writes only the bytes, unchanged, and a note where some are missing. */
 export async function exportReceivedText(
   { clock, cacheFiles }: Pick<Platform, 'clock' | 'cacheFiles'>,
-  entries: readonly LogEntry[],
+  receivedEntries: readonly LogEntry[],
 ): Promise<string> {
   const fileName = createFileName('Twinlead text', clock.getEpochMs(), 'txt');
   await cacheFiles.writeText(fileName, '');
-  const receivedEntries = entries.filter(({ dir, isGap }) => dir === 'rx' || isGap);
   await writeBatches(clock, receivedEntries, (batch) => {
     const lines = batch.map(({ bytes, note, isGap }) => (isGap ? `\n[${note}]\n` : bytes));
     return cacheFiles.appendBytes(fileName, latin1fromString(lines.join('')));
