@@ -92,3 +92,15 @@ it('fills the Builder with the probe that a device answered', async () => {
 
   expect(serialPort.writes.getHexStrings().at(-1)).toBe('03 03 00 00 00 01 85 E8');
 });
+
+it('keeps the results if a tap for Stop comes just after the end of the scan', async () => {
+  await openFindDevices('CH340');
+  await pressControl('Start');
+  while (screen.queryByText('Stop')) {
+    await advanceTime(400);
+  }
+
+  await pressControl(/^(Start|Scan again)$/);
+
+  expect(screen.queryByText('Stop')).toBeNull();
+});

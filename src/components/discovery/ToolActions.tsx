@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useLateTapGuard } from '../../hooks/useLateTapGuard';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { type AppButtonProps, type ButtonAction } from '../common/AppButton';
 import { START_BUTTON, STOP_BUTTON } from '../common/buttonPresets';
@@ -24,6 +25,7 @@ export function ToolActions({
   onMakeProfile,
 }: Props): ReactElement {
   const { recordingGuard } = useServices();
+  const guardStart = useLateTapGuard(isRunning);
   const disabledReason = useSendDisabledReason();
   const pollingHint =
     useActiveProfileId() === null ? null : 'This stops the profile that is being polled';
@@ -33,7 +35,7 @@ export function ToolActions({
       : {
           ...START_BUTTON,
           ...startAction,
-          onPress: () => recordingGuard.confirmEnd(startAction.onPress),
+          onPress: () => guardStart(() => recordingGuard.confirmEnd(startAction.onPress)),
           disabled: disabledReason !== null || startAction.disabled,
         },
   ];

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -7,6 +7,7 @@ import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { useQuickMessages } from '../../context/QuickMessagesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useLateTapGuard } from '../../hooks/useLateTapGuard';
 import { useQuickRun } from '../../hooks/useQuickRun';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { useSendQuickMessage } from '../../hooks/useSendQuickMessage';
@@ -23,24 +24,12 @@ function MacroButton({
   onSend: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const { doubleTapFilter, quickMessageRunner: runner } = useServices();
+  const { quickMessageRunner: runner } = useServices();
   const isRunning = useQuickRun(message.id)?.isRunning ?? false;
+  const guardStart = useLateTapGuard(isRunning);
   const isSendDisabled = useSendDisabledReason() !== null;
   const enabledColor = isRunning ? 'accent' : 'textPrimary';
   const color = isSendDisabled ? 'textSecondary' : enabledColor;
-
-  useEffect(
-    () => (isRunning ? doubleTapFilter.trackStopAction(message.id) : undefined),
-    [doubleTapFilter, isRunning, message.id],
-  );
-
-  function handlePress(): void {
-    if (isRunning) {
-      runner.stopRun(message.id);
-    } else if (!doubleTapFilter.isLateTap(message.id)) {
-      onSend();
-    }
-  }
 
   return (
     <TouchableRipple
@@ -49,7 +38,7 @@ function MacroButton({
       aria-label={`${isRunning ? 'Stop' : 'Send'} ${message.name}`}
       accessibilityHint="Long press to edit"
       disabled={isSendDisabled}
-      onPress={handlePress}
+      onPress={() => (isRunning ? runner.stopRun(message.id) : guardStart(onSend))}
       onLongPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
       style={styles.button}
     >
