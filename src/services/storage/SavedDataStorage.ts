@@ -30,6 +30,8 @@ export class SavedDataStorage {
   private isSaveQueued = false;
   private lastLoadProblems: DataProblem[] = [];
   private lastSaveProblems: DataProblem[] = [];
+  /** By file name, the collection of each format 1 list whose recovered items are not saved yet. */
+  private readonly recoveredLists = new Map<string, SavedDataKey>();
 
   constructor(
     private readonly files: FileStore,
@@ -70,6 +72,7 @@ export class SavedDataStorage {
       this.isSaveQueued = false;
       this.lastSaveProblems = await this.runOnAllFiles('save');
       this.replaceProblems(['writeError'], this.lastSaveProblems);
+      await this.renameRecoveredLists();
     });
   }
 
@@ -97,9 +100,26 @@ export class SavedDataStorage {
   private async recoverLists(): Promise<void> {
     for (const key of ['profiles', 'quickMessages'] as const) {
       if (!this.problems.getState().some((problem) => problem.key === key)) {
-        await recoverFormat1Lists(this.files, this.stores, key, () => this.waitUntilSaved(key))
+        await recoverFormat1Lists(this.files, this.stores, key, (name) =>
+          this.recoveredLists.set(name, key),
+        )
           // The list keeps its name, so the next start tries again.
           .catch(() => undefined);
+      }
+    }
+    if (this.recoveredLists.size > 0) {
+      await this.lastTask;
+    }
+  }
+
+  /** Renames each list whose collection is saved to NAME.recovered. The next save repeats a failed rename. */
+  private async renameRecoveredLists(): Promise<void> {
+    for (const [name, key] of this.recoveredLists) {
+      if (!this.isSaveQueued && !this.lastSaveProblems.some((problem) => problem.key === key)) {
+        await this.files.renameFile(name, `${name}.recovered`).then(
+          () => this.recoveredLists.delete(name),
+          () => undefined,
+        );
       }
     }
   }

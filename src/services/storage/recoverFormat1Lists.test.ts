@@ -46,6 +46,15 @@ it('does not add a recovered profile again after its deletion', async () => {
   expect(await loadProfileNames(files)).toEqual([]);
 });
 
+it('does not add a profile again that was deleted after a recovery on a full disk', async () => {
+  const files = await createFiles({ 'profiles.json.bak': createList(PUMP, BOILER) });
+  files.isDiskFull = true;
+  const { stores, saveData } = await openStorage(files);
+  files.isDiskFull = false;
+  await saveData({ profiles: stores.profiles.getState().slice(1) });
+  expect(await loadProfileNames(files)).toEqual(['Boiler']);
+});
+
 it('keeps the list until its profiles are saved', async () => {
   const files = await createFiles({ 'profiles.json.bak': createList(PUMP) });
   files.isDiskFull = true;

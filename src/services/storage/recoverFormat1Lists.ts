@@ -8,14 +8,14 @@ import type { CollectionStores } from './savedDataStores';
 
 /**
  * Release 1.0 renamed a whole list to KEY.json.bak after one failed read, or for one damaged item.
- * This adds the valid items of such a list that the collection lacks. Once waitUntilSaved confirms
- * them, it renames the list to NAME.recovered. It rejects on an I/O error.
+ * This adds the valid items of such a list that the collection lacks. It passes the name of
+ * each such list to onRecover. It rejects on an I/O error.
  */
 export async function recoverFormat1Lists<Key extends 'profiles' | 'quickMessages'>(
   files: FileStore,
   stores: CollectionStores,
   key: Key,
-  waitUntilSaved: () => Promise<boolean>,
+  onRecover: (listName: string) => void,
 ): Promise<void> {
   const store: Store<ItemTypes[Key][]> = stores[key];
   const namePattern = new RegExp(`^${key}\\.json(\\.\\d+)?\\.bak$`);
@@ -26,9 +26,7 @@ export async function recoverFormat1Lists<Key extends 'profiles' | 'quickMessage
     );
     if (items.length > 0) {
       store.setState([...store.getState(), ...findMissingItems(store.getState(), items)]);
-      if (await waitUntilSaved()) {
-        await files.renameFile(name, `${name}.recovered`);
-      }
+      onRecover(name);
     }
   }
 }
