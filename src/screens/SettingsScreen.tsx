@@ -6,13 +6,14 @@ import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SerialConfigRows } from '../components/connection/SerialConfigRows';
 import { LinkRow } from '../components/form/LinkRow';
+import { NumberRow } from '../components/form/NumberRow';
 import type { Option } from '../components/form/options';
 import { RowGroup } from '../components/form/RowGroup';
 import { Section } from '../components/form/Section';
 import { SelectRow } from '../components/form/Select';
 import { SwitchRow } from '../components/form/SwitchRow';
-import { SettingNumberRow } from '../components/settings/SettingNumberRow';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
+import { useNumberSettings } from '../hooks/useNumberSettings';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../models/schema/profile';
 import {
   ADDRESS_NOTATIONS,
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
+  const { getRowProps, applyTypedValues } = useNumberSettings();
   const updateSettings = (changes: Partial<Settings>): void =>
     dispatch({ type: 'update', changes });
   return (
@@ -54,15 +56,15 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section icon="swap-horizontal" title="Modbus">
           <RowGroup>
-            <SettingNumberRow
-              name="interFrameMs"
+            <NumberRow
+              {...getRowProps('interFrameMs')}
               label="Inter-frame gap"
               unit="ms"
               range={INTER_FRAME_RANGE_MS}
               hint="The pause before each request. It is never shorter than 3.5 characters."
             />
-            <SettingNumberRow
-              name="responseTimeoutMs"
+            <NumberRow
+              {...getRowProps('responseTimeoutMs')}
               label="Response timeout"
               unit="ms"
               range={RESPONSE_TIMEOUT_RANGE_MS}
@@ -85,8 +87,8 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section icon="cellphone" title="App">
           <RowGroup>
-            <SettingNumberRow
-              name="logLimit"
+            <NumberRow
+              {...getRowProps('logLimit')}
               label="Log limit"
               unit="lines"
               range={LOG_LIMIT_RANGE}
@@ -106,7 +108,7 @@ export function SettingsScreen(): ReactElement {
             />
           </RowGroup>
         </Section>
-        <BackupSection />
+        <BackupSection onBeforeBackup={applyTypedValues} />
       </ScrollContent>
     </Screen>
   );

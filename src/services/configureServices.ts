@@ -46,19 +46,25 @@ function revokeConsentOnFeedChange({ requestQueue, readingFeed }: Services): voi
 }
 
 /**
- * A choice is saved once it connects, by any button. One that cannot connect is never saved, because
- * Change characteristics is available only on an open connection.
+ * A BLE module's settings are saved once it connects, by any button. Its framing entry marks it as
+ * known to Restore. A choice of characteristics that cannot connect is never saved, because Change
+ * characteristics is available only on an open connection.
  */
-function saveConnectedCharacteristics({ connection, savedData }: Services): void {
-  connection.on('transition', (transition, { deviceId, characteristicChoice }) => {
-    if (transition === 'connected' && characteristicChoice) {
-      const settings = savedData.settings.getState();
-      const characteristicsByDevice = {
-        ...settings.characteristicsByDevice,
-        [deviceId]: characteristicChoice,
-      };
-      savedData.settings.setState(settingsSchema.parse({ ...settings, characteristicsByDevice }));
+function saveConnectedBleSettings({ connection, savedData }: Services): void {
+  connection.on('transition', (transition, state) => {
+    const { transport, deviceId, framing, characteristicChoice } = state;
+    if (transition !== 'connected' || transport !== 'ble') {
+      return;
     }
+    const settings = savedData.settings.getState();
+    const framingByDevice = { [deviceId]: framing, ...settings.framingByDevice };
+    const characteristicsByDevice = {
+      ...settings.characteristicsByDevice,
+      ...(characteristicChoice && { [deviceId]: characteristicChoice }),
+    };
+    savedData.settings.setState(
+      settingsSchema.parse({ ...settings, framingByDevice, characteristicsByDevice }),
+    );
   });
 }
 
@@ -78,7 +84,7 @@ export function configureServices(services: Services): void {
   registerBackgroundActivities(services);
   revokeConsentOnFeedChange(services);
   trackServedProfile(services);
-  saveConnectedCharacteristics(services);
+  saveConnectedBleSettings(services);
   savedData.settings.subscribe(() => applySettings(services));
   // A failed save is repeated when the user returns from freeing storage.
   lifecycle.on('foreground', () => storage.saveChanges());

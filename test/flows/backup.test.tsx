@@ -4,7 +4,9 @@ import { DEFAULT_SETTINGS } from '../../src/models/schema/settings';
 import { buildProfile } from '../helpers/data/profiles';
 import { createMessage } from '../helpers/data/quickMessages';
 import {
+  connectBleModule,
   connectUsbAdapter,
+  enterText,
   pressControl,
   pressControls,
   renderApp,
@@ -89,6 +91,29 @@ it('keeps the Modbus mode and the control lines of an adapter that this phone ha
 
   expect(screen.getByText(/^Connected · USB CH340 · 9600 8N1$/)).toBeVisible();
   expect(serialPort.controlLines.rts).toBe(false);
+});
+
+it('keeps the Modbus mode of a BLE module that this phone has used', async () => {
+  const platform = await renderApp();
+  await connectBleModule('HMSoft');
+  const framingByDevice = { [platform.simulator.bleModules.hm10.id]: 'ascii' };
+  await openBackup(platform, formatBackup({ settings: { ...DEFAULT_SETTINGS, framingByDevice } }));
+  await pressControl('Restore');
+
+  await restartApp();
+  await connectBleModule('HMSoft');
+
+  expect(screen.getByText(/^Connected · BLE HMSoft$/)).toBeVisible();
+});
+
+it('backs up a number whose field still has the focus', async () => {
+  const { shareSheet } = await renderApp();
+  await pressControl('Settings');
+  await enterText('Log limit', '300');
+
+  await pressControl('Back up');
+
+  expect(JSON.parse(shareSheet.sharedFiles[0].text).settings.logLimit).toBe(300);
 });
 
 describe('Back up while a profile cannot be read', () => {

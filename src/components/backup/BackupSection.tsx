@@ -23,7 +23,7 @@ import { RestoreDialog } from './RestoreDialog';
 
 const READING_LABEL = 'Reading the file…';
 
-export function BackupSection(): ReactElement {
+export function BackupSection({ onBeforeBackup }: { onBeforeBackup: () => void }): ReactElement {
   const { savedData, storage, platform } = useServices();
   const { shareFile } = useShare();
   const { task, runTask } = useTaskProgress();
@@ -57,6 +57,7 @@ export function BackupSection(): ReactElement {
   }
 
   function startBackup(): void {
+    onBeforeBackup();
     const problems = storage.getUnreadProblems().filter(isBackupContent);
     if (problems.length > 0) {
       setUnreadDataText(describeAffectedData(problems));
