@@ -30,6 +30,18 @@ it('lists an outage once, from the first unanswered request', async () => {
   expect(Math.abs(eventLog.list.getState()[0].startMs - nextCycleMs)).toBeLessThan(200);
 });
 
+it('lists an outage while a gateway reports that the slave does not respond', async () => {
+  const { platform, advanceTime, readEventTexts } = await startEventLog([0], { timeoutMs: 5000 });
+  const takeNextFault = jest.spyOn(platform.bus.faults, 'takeNextFault');
+
+  takeNextFault.mockReturnValue({ exceptionCode: 0x0b });
+  await advanceTime(8500);
+  takeNextFault.mockRestore();
+  await advanceTime(2000);
+
+  expect(await readEventTexts()).toEqual(['Slave 1 stopped answering. Back after 8 s']);
+});
+
 it.each([3, 1])('reports both bounds of an 8 s outage beside %d absent slaves', async (count) => {
   const absentRegisters = Array.from({ length: count }, (_, index) => ({ slaveId: 20 + index }));
   const { slaves, advanceTime, readEventTexts } = await startEventLog(

@@ -27,7 +27,7 @@ export class SlaveEventDetector {
 
   addResult(result: ReadResult, timeoutMs: number, ageMs?: number): void {
     if (isUnanswered(result)) {
-      this.addMiss(timeoutMs, ageMs);
+      this.addMiss('rttMs' in result ? result.rttMs : timeoutMs, ageMs);
       return;
     }
     this.markAnswer();
@@ -83,17 +83,17 @@ export class SlaveEventDetector {
     this.firstMissMs = Infinity;
   }
 
-  private addMiss(timeoutMs: number, ageMs?: number): void {
+  private addMiss(durationMs: number, ageMs?: number): void {
     const nowMs = this.clock.getMonotonicMs();
-    this.lastMissMs = nowMs - (ageMs ?? timeoutMs);
+    this.lastMissMs = nowMs - (ageMs ?? durationMs);
     if (this.isUnresponsive) {
       // This has an effect only after a pause or an edit has interrupted the outage.
       this.publishOutage('notAnswering', { phase: 'started', ageMs: nowMs - this.resumedAtMs });
       return;
     }
     this.missedCount++;
-    // Polling reports a read and its repeat together, when each has waited for timeoutMs.
-    const sentAtMs = nowMs - (ageMs ?? this.missedCount * timeoutMs);
+    // Polling reports a read and its repeat together, when each has taken durationMs.
+    const sentAtMs = nowMs - (ageMs ?? this.missedCount * durationMs);
     this.firstMissMs = Math.min(this.firstMissMs, Math.max(sentAtMs, this.answeredAtMs));
   }
 

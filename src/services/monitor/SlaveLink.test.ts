@@ -152,3 +152,47 @@ it('reads a slave in sleep mode again after an outage', async () => {
 
   expect((await runCycles()).statuses).toEqual(['ok']);
 });
+
+describe.each([0x0a, 0x0b])('a slave for which a gateway sends exception %d', (exceptionCode) => {
+  async function startOutage() {
+    const slave = createSimpleSlave(1);
+    const fixture = await startPolling([0, { address: 50, readMode: 'once' }], [slave]);
+    await fixture.runCycles();
+    const outage = jest
+      .spyOn(fixture.bus.faults, 'takeNextFault')
+      .mockReturnValue({ exceptionCode });
+    return { ...fixture, slave, outage, cycle: await fixture.runCycles(3) };
+  }
+
+  it('is absent, and keeps no live value', async () => {
+    const { readingFeed, cycle } = await startOutage();
+
+    expect(readingFeed.statistics.getState().slaves[0].health).toBe('absent');
+    expect(cycle.statuses).toEqual(['exception', 'exception']);
+  });
+
+  it('has its read-once registers read again when it returns', async () => {
+    const { slave, outage, runCycles } = await startOutage();
+
+    slave.holdingRegisters.setValues(50, [777]);
+    outage.mockRestore();
+
+    expect((await runCycles(2)).readings[1].value).toBe(777);
+  });
+});
+
+it('fails only the register that a slave behind a gateway ignores', async () => {
+  const slave = createSimpleSlave(1);
+  const { bus, readingFeed, runCycles } = await startPolling([0, 50, 100], [slave]);
+  const changes = [];
+  readingFeed.on('healthChange', (_slaveId, status) => changes.push(status));
+  const isIgnored = () => bus.getRequests().at(-1).bytes[3] === 0;
+  jest
+    .spyOn(bus.faults, 'takeNextFault')
+    .mockImplementation(() => (isIgnored() ? { exceptionCode: 0x0b } : {}));
+  await runCycles(5);
+  changes.length = 0;
+
+  expect((await runCycles(10)).statuses).toEqual(['exception', 'ok', 'ok']);
+  expect(changes).toEqual([]);
+});
