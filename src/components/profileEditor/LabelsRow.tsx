@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { usesLabels, type LabelField } from '../../models/profiles/registerDraft';
+import { usesLabels } from '../../models/profiles/registerDraft';
+import type { LabelField } from '../../models/profiles/registerLabels';
 import { formatValueLabels } from '../../models/profiles/valueLabelText';
 import { TextRow } from '../form/TextRow';
 import type { RegisterFormProps } from './RegisterRows';

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { getRegisterCount, type WordOrder } from '../../modbus/values/dataTypes';
-import type { LabelField, LabelTexts, RegisterErrors } from '../../models/profiles/registerDraft';
+import type { LabelTexts, RegisterErrors } from '../../models/profiles/registerDraft';
+import type { LabelField } from '../../models/profiles/registerLabels';
 import {
   isNumericRegister,
   REGISTER_COUNT_RANGE,

@@ -155,3 +155,40 @@ it.each(['valueLabels', 'sentinelLabels'])('rejects a fraction in %s of an integ
     [field]: '6553.5 is not a whole number. Enter the raw value, before the scale',
   });
 });
+
+it.each([
+  [{ displayFormat: 'bits', bitLabels: { 0: 'Ready' } }, 'displayFormat', 'decimal'],
+  [{ decimalCount: 2 }, 'displayFormat', 'hex'],
+  [{ isWritable: true, minValue: 5, maxValue: 50, writeFc: 16 }, 'isWritable', false],
+])(
+  'keeps %j through an edit that sets %s to %s and one that reverts it',
+  (fields, field, value) => {
+    const original = { ...BASE, ...fields };
+
+    const editedRegister = editRegister(original, { [field]: value });
+
+    expect(editRegister(editedRegister, { [field]: original[field] })).toEqual(original);
+  },
+);
+
+it.each([
+  [{}, '-1 = No sensor', '-1 cannot occur. The raw value runs from 0 to 65535'],
+  [
+    { bitOffset: 0, bitCount: 8 },
+    '0xFFFF = No sensor',
+    '65535 cannot occur. The raw value runs from 0 to 255',
+  ],
+])('for %j, rejects the sentinel %j', (fields, sentinelLabels, error) => {
+  const { errors } = resolveDraft({ ...BASE, ...fields }, { sentinelLabels });
+
+  expect(errors).toEqual({ sentinelLabels: error });
+});
+
+it('converts a value label’s bit pattern to the signed value', () => {
+  const { register } = resolveDraft(
+    { ...BASE, dataType: 'int16' },
+    { valueLabels: '0xFFFF = Auto' },
+  );
+
+  expect(register.valueLabels).toEqual({ '-1': 'Auto' });
+});

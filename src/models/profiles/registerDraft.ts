@@ -11,20 +11,13 @@ import {
   supportsBitField,
   supportsWriting,
   type RegisterDef,
-  type ValueLabels,
 } from '../schema/register';
 import { ADDRESS_NOTATIONS } from '../schema/settings';
 import { describeAddress } from '../text/address';
-import { parseInteger } from '../text/numberText';
-import type { ParseResult } from '../text/parseResult';
-import { getBitCount } from '../values/bitField';
 import { getRegisterName } from '../values/registerDisplay';
-import { parseValueLabels } from './valueLabelText';
+import { LABEL_FIELDS, parseRegisterLabels, type LabelField } from './registerLabels';
 
 export type RegisterErrors = Partial<Record<keyof RegisterDef, string>>;
-
-const LABEL_FIELDS = ['valueLabels', 'bitLabels', 'sentinelLabels'] as const;
-export type LabelField = (typeof LABEL_FIELDS)[number];
 
 /** The label tables that the user has edited, as typed. */
 export type LabelTexts = Partial<Record<LabelField, string>>;
@@ -110,8 +103,11 @@ export function usesLabels(register: RegisterDef, field: LabelField): boolean {
   }[field];
 }
 
-/** Resets the fields that the draft's table and type do not use, so that a hidden field has no effect. */
-function normalizeRegister(draft: RegisterDef): RegisterDef {
+/**
+ * Resets the fields that the draft's table and type do not use. Those that only displayFormat or
+ * isWritable hides have no effect, so they keep the values of original for when they apply again.
+ */
+function normalizeRegister(draft: RegisterDef, original: RegisterDef | null): RegisterDef {
   const register = { ...draft, dataType: isBitFunctionCode(draft.fc) ? 'bool' : draft.dataType };
   register.registerCount =
     register.dataType === 'string' ? (draft.registerCount ?? DEFAULT_TEXT_REGISTER_COUNT) : null;
@@ -120,18 +116,27 @@ function normalizeRegister(draft: RegisterDef): RegisterDef {
   }
   if (!isIntegerType(register.dataType)) {
     register.displayFormat = 'decimal';
+    register.bitLabels = {};
   }
   if (showsBitPattern(register)) {
-    register.decimalCount = null;
+    register.decimalCount = original?.decimalCount ?? null;
   }
-  for (const field of LABEL_FIELDS) {
+  for (const field of ['valueLabels', 'sentinelLabels'] as const) {
     register[field] = usesLabels(register, field) ? draft[field] : {};
   }
+
   register.bitOffset = supportsBitField(register) ? draft.bitOffset : null;
   register.bitCount = register.bitOffset === null ? null : (draft.bitCount ?? 1);
+
   register.isWritable &&= supportsWriting(register);
-  register.writeFc = register.isWritable && hasValidWriteFc(register) ? draft.writeFc : null;
-  if (!register.isWritable || !isNumericRegister(register)) {
+  if (!register.isWritable) {
+    const { writeFc = null, minValue = null, maxValue = null } = original ?? {};
+    Object.assign(register, { writeFc, minValue, maxValue });
+  }
+  if (!hasValidWriteFc(register)) {
+    register.writeFc = null;
+  }
+  if (!isNumericRegister(register)) {
     Object.assign(register, { minValue: null, maxValue: null });
   }
   return register;
@@ -139,7 +144,7 @@ function normalizeRegister(draft: RegisterDef): RegisterDef {
 
 /** Undoes what the user entered in a field of draft before hiding that field again. */
 function restoreHiddenFields(draft: RegisterDef, original: RegisterDef): RegisterDef {
-  const normalizedDraft = normalizeRegister(draft);
+  const normalizedDraft = normalizeRegister(draft, original);
   const hiddenFields = (Object.keys(draft) as (keyof RegisterDef)[]).filter(
     (field) => !Object.is(draft[field], normalizedDraft[field]),
   );
@@ -149,32 +154,6 @@ function restoreHiddenFields(draft: RegisterDef, original: RegisterDef): Registe
 export function findRegisterErrors(register: RegisterDef): RegisterErrors {
   const issues = registerSchema.safeParse(register).error?.issues ?? [];
   return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
-}
-
-function parseBitLabels(text: string, register: RegisterDef): ParseResult<ValueLabels> {
-  const labels = parseValueLabels(text, register.bitLabels);
-  const max = getBitCount(register) - 1;
-  const invalidIndex = Object.keys(labels.value ?? {}).find(
-    (index) => parseInteger(index, { min: 0, max }).error !== undefined,
-  );
-  return invalidIndex === undefined
-    ? labels
-    : { error: `There is no bit ${invalidIndex}. Number the bits from 0 to ${max}` };
-}
-
-/** An integer never equals a fraction, so a label of a scaled value such as 6553.5 would never apply. */
-function parseRawValueLabels(
-  text: string,
-  register: RegisterDef,
-  field: LabelField,
-): ParseResult<ValueLabels> {
-  const labels = parseValueLabels(text, register[field]);
-  const fraction = Object.keys(labels.value ?? {}).find(
-    (value) => !Number.isInteger(Number(value)),
-  );
-  return fraction !== undefined && isIntegerType(register.dataType)
-    ? { error: `${fraction} is not a whole number. Enter the raw value, before the scale` }
-    : labels;
 }
 
 /**
@@ -188,15 +167,14 @@ export function resolveDraft(
 ): { register: RegisterDef; errors: RegisterErrors } {
   const hasSameStructure = STRUCTURAL_FIELDS.every((field) => draft[field] === original?.[field]);
   const register =
-    original && hasSameStructure ? restoreHiddenFields(draft, original) : normalizeRegister(draft);
+    original && hasSameStructure
+      ? restoreHiddenFields(draft, original)
+      : normalizeRegister(draft, original);
   const errors = findRegisterErrors(register);
   for (const field of LABEL_FIELDS) {
     const text = labelTexts[field];
     if (text !== undefined && usesLabels(register, field)) {
-      const labels =
-        field === 'bitLabels'
-          ? parseBitLabels(text, register)
-          : parseRawValueLabels(text, register, field);
+      const labels = parseRegisterLabels(text, register, field);
       if (labels.error === undefined) {
         register[field] = labels.value;
       } else {

@@ -47,15 +47,14 @@ export interface Trend {
  * only once have no meaningful average. A number with a unit stays one if it labels a value, as 0 = Off.
  */
 export function hasTrend(register: RegisterDef): boolean {
-  const { readMode, role, unit, valueLabels, bitLabels, bitCount } = register;
+  const { readMode, role, unit, valueLabels, bitCount } = register;
   const isState = bitCount === 1 || (unit === '' && Object.keys(valueLabels).length > 0);
-  const isStatusWord = showsBitPattern(register) || Object.keys(bitLabels).length > 0;
   return (
     isNumericRegister(register) &&
     readMode === 'cycle' &&
     role === null &&
     !isState &&
-    !isStatusWord
+    !showsBitPattern(register)
   );
 }
 
