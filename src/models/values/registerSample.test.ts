@@ -33,6 +33,18 @@ it.each([
     [0x7f7f, 0xffff],
     null,
   ],
+  [
+    'sentinel',
+    { dataType: 'float32', sentinelLabels: { '3.40282347e+38': 'None' } },
+    [0x7f7f, 0xffff],
+    null,
+  ],
+  [
+    'sentinel',
+    { dataType: 'float32', sentinelLabels: { 99999999: 'None' } },
+    [0x4cbe, 0xbc20],
+    null,
+  ],
   ['sentinel', { bitOffset: 8, bitCount: 8, sentinelLabels: { 255: 'None' } }, [0xff01], null],
   ['sentinel', { ...SCALED, sentinelLabels: { '-32768': 'None' } }, [0x8000], 0x8000],
   ['sentinel', { dataType: 'signMagnitude16', sentinelLabels: { 0x8000: 'None' } }, [0x8000], null],

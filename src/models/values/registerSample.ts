@@ -69,8 +69,14 @@ export function findSentinelLabel(
   // The pattern of a valid BCD number can be another valid number: 10 is 0x0010, which is 16.
   const isPatternAmbiguous =
     isIntegerType(dataType) && !Number.isNaN(rawValue) && pattern <= getRawLimits(register).max;
+  // Many decimals stand for one float32: 3.40282347e38 and 3.4028235e38, or 99999999 and 1e8.
+  const float32Key =
+    dataType === 'float32' &&
+    Object.keys(sentinelLabels).find(
+      (key) => Math.fround(Number(key)) === Math.fround(Number(rawValue)),
+    );
   return (
-    sentinelLabels[String(rawValue)] ??
+    sentinelLabels[float32Key || String(rawValue)] ??
     (isPatternAmbiguous ? undefined : sentinelLabels[String(pattern)])
   );
 }
