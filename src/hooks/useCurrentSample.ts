@@ -31,7 +31,9 @@ export function useCurrentSample(
   const { reading, isLive } = useReading(profile, register.id);
   const [ownRead, setOwnRead] = useState<(SampleResult & { ts: number }) | null>(null);
   const displayedReading = getDisplayedReading(reading);
-  const hasLiveSample = isLive && reading !== null && isCompleteReading(reading);
+  // The live reading of a register that is read once can be hours old.
+  const hasLiveSample =
+    isLive && register.readMode !== 'once' && reading !== null && isCompleteReading(reading);
   const shouldRead = isRequired && !hasLiveSample && ownRead === null;
 
   const readRegister = useEffectEvent((signal: AbortSignal) =>

@@ -5,7 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import { describeWrite } from '../models/monitor/describeWrite';
 import type { WriteResult } from '../models/monitor/registerWrite';
 import type { Profile } from '../models/schema/profile';
-import type { RegisterDef } from '../models/schema/register';
+import type { WriteTarget } from '../models/values/writeInput';
 
 interface RegisterWriteControl {
   /** null until the write and its read-back have ended. */
@@ -15,7 +15,7 @@ interface RegisterWriteControl {
 }
 
 /** Sends at most one write. Unmounting cancels it if it is still queued, and a notice then shows its result. */
-export function useRegisterWrite(profile: Profile, register: RegisterDef): RegisterWriteControl {
+export function useRegisterWrite(profile: Profile, register: WriteTarget): RegisterWriteControl {
   const { registerWriter } = useServices();
   const showNotice = useShowNotice();
   const controller = useRef<AbortController | null>(null);

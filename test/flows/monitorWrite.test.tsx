@@ -158,3 +158,24 @@ it.each([
     expect(getWrites(platform)).toEqual([expected]);
   },
 );
+
+describe('the old value', () => {
+  it('stays after the write if it was not live', async () => {
+    await startMonitor(PROFILE);
+    await pressControls('Stop polling', 'Write Setpoint');
+    await enterText('Value', '45.5');
+
+    await pressControl('Write');
+    await advanceTime(500);
+
+    expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 42.5 Hz at \d/);
+  });
+
+  it('has a timestamp if the register is read once', async () => {
+    await startMonitor({ ...PROFILE, registers: [{ ...PROFILE.registers[0], readMode: 'once' }] });
+
+    await pressControl('Write Setpoint');
+
+    expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 42.5 Hz at \d/);
+  });
+});

@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import type { RegisterDef } from '../../models/schema/register';
-import { getBitChoices } from '../../models/values/writeInput';
+import { getBitChoices, type WriteTarget } from '../../models/values/writeInput';
 import { Select } from '../form/Select';
 
 interface Props {
   label: string;
   register: RegisterDef;
   /** register itself, or the one-bit field that onChange last received. */
-  value: RegisterDef;
+  value: WriteTarget;
   /** It is not called when the user selects value again. */
-  onChange: (target: RegisterDef) => void;
+  onChange: (target: WriteTarget) => void;
 }
 
 /** Selects the whole of register or one of its labelled bits. It renders nothing if there are none. */

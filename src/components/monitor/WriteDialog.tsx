@@ -4,7 +4,7 @@ import { useCurrentSample } from '../../hooks/useCurrentSample';
 import { useRegisterWrite } from '../../hooks/useRegisterWrite';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { describeFailedRead, describeWrite } from '../../models/monitor/describeWrite';
-import { isSentWrite } from '../../models/monitor/registerWrite';
+import { isSentWrite, type RegisterWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import {
@@ -12,6 +12,7 @@ import {
   HEX_PREFIX,
   needsReadBeforeWrite,
   parseWriteInput,
+  type WriteTarget,
 } from '../../models/values/writeInput';
 import { AppDialog } from '../common/AppDialog';
 import { Banner } from '../common/Banner';
@@ -25,10 +26,14 @@ interface Props {
   onDismiss: () => void;
 }
 
+/** The samples of write replace those of preview, as the device may have changed since. */
+function mergeSamples(preview: WriteSamples, write: RegisterWrite): WriteSamples {
+  return write.oldSample ? write : { ...preview, newSample: write.newSample };
+}
+
 export function WriteDialog({ profile, register, onDismiss }: Props): ReactElement {
   const disabledReason = useSendDisabledReason();
-  // The target is register itself, or one of its labelled bits.
-  const [target, setTarget] = useState(register);
+  const [target, setTarget] = useState<WriteTarget>(register);
   const [samplesAtSend, setSamplesAtSend] = useState<WriteSamples | null>(null);
   const isEditing = samplesAtSend === null;
   const needsSample = needsReadBeforeWrite(target);
@@ -56,8 +61,8 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
     }
   }
 
-  // The words of the write itself replace the preview, as the device may have changed since.
-  const samples = write && isSentWrite(write) ? write : previewSamples;
+  const samples =
+    write && isSentWrite(write) ? mergeSamples(previewSamples, write) : previewSamples;
   const writeAction = {
     label: 'Write',
     disabled: newSample === null || disabledReason !== null,

@@ -15,5 +15,7 @@ export const ILLEGAL_REQUEST_CODES = [ILLEGAL_FUNCTION, ILLEGAL_DATA_ADDRESS, IL
 export const BUSY_EXCEPTION_CODES = [ACKNOWLEDGE, DEVICE_BUSY];
 /** A gateway sends these for a slave that it cannot reach. */
 export const GATEWAY_EXCEPTION_CODES = [GATEWAY_PATH_UNAVAILABLE, GATEWAY_TARGET_FAILED];
+/** The slave may have executed the request, or may still do so. */
+export const INCONCLUSIVE_EXCEPTION_CODES = [ACKNOWLEDGE, GATEWAY_TARGET_FAILED];
 /** These do not depend on the address or the quantity. */
 export const TRANSIENT_EXCEPTION_CODES = [...BUSY_EXCEPTION_CODES, ...GATEWAY_EXCEPTION_CODES];

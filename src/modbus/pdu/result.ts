@@ -1,3 +1,4 @@
+import { INCONCLUSIVE_EXCEPTION_CODES } from './exceptions';
 import { areBytesEqual } from './packing';
 
 /** What the received bytes show about a failed exchange. */
@@ -81,9 +82,16 @@ export function wasTransmitted(result: ModbusResult): boolean {
   return result.status !== 'cancelled' || result.wasTransmitted;
 }
 
-/** True if the request was transmitted, and then failed or was cancelled without a valid response. */
+/** True if the request was transmitted, and result does not show whether the slave executed it. */
 export function isUnconfirmed(result: ModbusResult): boolean {
-  return result.status === 'cancelled' ? result.wasTransmitted : 'diagnosis' in result;
+  return result.status === 'cancelled'
+    ? result.wasTransmitted
+    : 'diagnosis' in result || hasExceptionCode(result, INCONCLUSIVE_EXCEPTION_CODES);
+}
+
+/** True for an exception which shows that the slave did not execute the request. */
+export function isRejected(result: ModbusResult): boolean {
+  return result.status === 'exception' && !isUnconfirmed(result);
 }
 
 export function createCancelledResult(

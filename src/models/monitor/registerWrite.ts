@@ -1,5 +1,10 @@
 import type { WriteRequest } from '../../modbus/pdu/request';
-import type { CancelledResult, ModbusResult, OkResult } from '../../modbus/pdu/result';
+import {
+  isRejected,
+  type CancelledResult,
+  type ModbusResult,
+  type OkResult,
+} from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
 import { isReadableRegister, type RegisterDef } from '../schema/register';
@@ -20,9 +25,9 @@ export type SentWriteOutcome =
   | 'differs'
   /** The device acknowledged the write, and the read-back failed. */
   | 'notReadBack'
-  /** The device answered with an exception. */
+  /** The device answered with an exception, and did not execute the write. */
   | 'rejected'
-  /** No valid response came, so the write may or may not have taken effect. */
+  /** No conclusive response came, so the write may or may not have taken effect. */
   | 'unconfirmed';
 
 /** Accompanies the requests of one call of writeRegister, so that listeners can attribute them. */
@@ -112,7 +117,7 @@ export function classifyWrite({
   readBack,
 }: Omit<RegisterWrite, 'outcome'>): SentWriteOutcome {
   if (result.status !== 'ok') {
-    return result.status === 'exception' ? 'rejected' : 'unconfirmed';
+    return isRejected(result) ? 'rejected' : 'unconfirmed';
   }
   if (readBack?.status === 'ok' && haveSameValue(register, newSample, readBack.sample)) {
     return 'written';

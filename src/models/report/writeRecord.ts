@@ -1,6 +1,6 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { isBitFunctionCode, type ModifyingRequest } from '../../modbus/pdu/request';
-import type { ModbusResult } from '../../modbus/pdu/result';
+import { isRejected, type ModbusResult } from '../../modbus/pdu/result';
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getWriteStatus } from '../commissioning/writeStatus';
 import { formatWrittenValues } from '../monitor/describeWrite';
@@ -33,12 +33,13 @@ function classifyResult(result: ModbusResult): Pick<WriteRecord, 'outcome' | 'er
       return { outcome: 'accepted', errorText: null };
     case 'sent':
       return { outcome: 'broadcast', errorText: null };
-    case 'exception':
-      return { outcome: 'rejected', errorText: describeFailureCause(result) };
     case 'cancelled':
       return { outcome: 'unconfirmed', errorText: 'Interrupted' };
     default:
-      return { outcome: 'unconfirmed', errorText: describeFailureCause(result) };
+      return {
+        outcome: isRejected(result) ? 'rejected' : 'unconfirmed',
+        errorText: describeFailureCause(result),
+      };
   }
 }
 

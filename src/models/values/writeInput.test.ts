@@ -1,5 +1,5 @@
 import { createRegister } from '../schema/register';
-import { getValueChoices, parseWriteInput } from './writeInput';
+import { getBitChoices, getValueChoices, parseWriteInput } from './writeInput';
 
 const SLAVE_ID = { role: 'slaveId', dataType: 'float32' };
 const PARITY = { role: 'parity', dataType: 'float32', valueLabels: { 0: '8N1', 1: '8E1' } };
@@ -53,4 +53,34 @@ it('offers a float label whose key has three decimals', () => {
   const register = buildRegister({ dataType: 'float32', valueLabels: { 1.234: 'Default' } });
 
   expect(getValueChoices(register)).toEqual([{ label: 'Default', value: '1.2340' }]);
+});
+
+describe('a write of a labelled bit', () => {
+  function writeBit(fields, text, currentWord) {
+    const register = buildRegister({ displayFormat: 'bits', bitLabels: { 3: 'Jog' }, ...fields });
+    return parseWriteInput(text, getBitChoices(register)[0].value, { raw: [currentWord] });
+  }
+
+  it.each([
+    [{ maxValue: 9 }, '1', 2, 'The whole value would be 0x000A. The maximum is 9'],
+    [{ minValue: 1 }, '0', 8, 'The whole value would be 0x0000. The minimum is 1'],
+    [
+      { dataType: 'bcd16' },
+      '1',
+      2,
+      'The whole value would be 0x000A. This is not a valid BCD 16 value',
+    ],
+  ])('is rejected for %j', (fields, text, currentWord, error) => {
+    expect(writeBit(fields, text, currentWord)).toEqual({ error });
+  });
+
+  it('is accepted on the limit of the whole value', () => {
+    expect(writeBit({ maxValue: 10 }, '1', 2)).toEqual({ value: [10] });
+  });
+
+  it('does not take the other bits from a sentinel', () => {
+    expect(writeBit({ sentinelLabels: { 65535: 'Offline' } }, '0', 0xffff)).toEqual({
+      error: 'The device gives no value for the other bits',
+    });
+  });
 });

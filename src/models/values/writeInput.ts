@@ -8,6 +8,7 @@ import { formatHexValue } from './registerDisplay';
 import {
   applyExponent,
   findExponentError,
+  findSentinelLabel,
   formatExactValue,
   type RegisterSample,
 } from './registerSample';
@@ -15,6 +16,9 @@ import { findValueLabel, formatRegisterValue, getRawValue, getScaledValue } from
 import { parseValueInput } from './valueInput';
 
 export const HEX_PREFIX = '0x';
+
+/** A register, or one labelled bit of parentRegister. */
+export type WriteTarget = RegisterDef & { parentRegister?: RegisterDef };
 
 type ScaledLimits = Pick<RegisterDef, 'minValue' | 'maxValue'>;
 
@@ -98,13 +102,30 @@ function findRoleError(register: RegisterDef, words: number[]): { error: string 
     : null;
 }
 
+/** A write of one labelled bit sends the whole value, so that must be valid for parentRegister. */
+function findParentError(
+  { parentRegister }: WriteTarget,
+  currentWords: number[],
+  words: number[],
+): { error: string } | null {
+  if (parentRegister === undefined) {
+    return null;
+  }
+  if (findSentinelLabel(parentRegister, currentWords) !== undefined) {
+    return { error: 'The device gives no value for the other bits' };
+  }
+  const hexText = formatHexValue(parentRegister, words);
+  const { error } = parseValueInput(hexText, parentRegister, words);
+  return error === undefined ? null : { error: `The whole value would be ${hexText}. ${error}` };
+}
+
 /**
  * Returns the words that give register the value of text, or the reason why none do.
  * currentSample is what the device holds; it matters only if needsReadBeforeWrite(register).
  */
 export function parseWriteInput(
   text: string,
-  register: RegisterDef,
+  register: WriteTarget,
   currentSample: RegisterSample = { raw: [] },
 ): ParseResult<number[]> {
   if (findExponentError(register, currentSample) !== null) {
@@ -116,7 +137,14 @@ export function parseWriteInput(
   }
   const format = { ...applyExponent(register, currentSample), ...getWriteLimits(register) };
   const words = parseValueInput(text, format, currentSample.raw);
-  return (words.value && findRoleError(format, words.value)) ?? words;
+  if (words.error !== undefined) {
+    return words;
+  }
+  return (
+    findRoleError(format, words.value) ??
+    findParentError(register, currentSample.raw, words.value) ??
+    words
+  );
 }
 
 /** Returns the labelled values of register as the user would type them, or none if it lacks its exponent. */
@@ -142,9 +170,10 @@ export function getValueChoices(
   });
 }
 
-function createSingleBitRegister(register: RegisterDef, bitIndex: number): RegisterDef {
+function createSingleBitRegister(register: RegisterDef, bitIndex: number): WriteTarget {
   return {
     ...register,
+    parentRegister: register,
     label: `${register.label}: ${register.bitLabels[bitIndex]}`,
     bitOffset: (register.bitOffset ?? 0) + bitIndex,
     bitCount: 1,
@@ -160,7 +189,7 @@ function createSingleBitRegister(register: RegisterDef, bitIndex: number): Regis
 }
 
 /** Returns a one-bit field for each labelled bit of a control word, so that it can be written alone. */
-export function getBitChoices(register: RegisterDef): { label: string; value: RegisterDef }[] {
+export function getBitChoices(register: RegisterDef): { label: string; value: WriteTarget }[] {
   const canWriteOneBit =
     showsBitPattern(register) &&
     supportsBitField(register) &&

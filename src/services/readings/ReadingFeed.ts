@@ -1,6 +1,6 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
-import { wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
+import { isRejected, wasTransmitted, type ModbusResult } from '../../modbus/pdu/result';
 import type { PauseReason } from '../../models/events/monitorEvent';
 import {
   EMPTY_FEED_STATE,
@@ -162,7 +162,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   addWrite(request: ModbusRequest, result: ModbusResult): void {
     const profile = this.getProfile();
     const block = getWrittenBlock(request);
-    if (profile !== null && block !== null && result.status !== 'exception') {
+    if (profile !== null && block !== null && !isRejected(result)) {
       const registers = findOverlappingRegisters(profile, getBlockRange(block));
       this.readingStore.expireValues(registers.map(({ id }) => id));
     }

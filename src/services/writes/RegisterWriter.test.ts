@@ -1,7 +1,9 @@
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { buildProfile } from '../../../test/helpers/data/profiles';
 import { startPolling } from '../../../test/helpers/services/polling';
+import { appendCrc } from '../../modbus/framing/crc';
 import { describeWrite } from '../../models/monitor/describeWrite';
+import { createWriteRecord } from '../../models/report/writeRecord';
 import { RegisterWriter } from './RegisterWriter';
 
 /** Polls a setpoint of 20.0 °C once. */
@@ -290,4 +292,46 @@ describe('on a meter that answers every one-register read with a constant', () =
 
     expect((await writeValue('21.5')).outcome).toBe(outcome);
   });
+});
+
+describe.each([
+  ['acknowledge', 0x05],
+  ['gateway target failed to respond', 0x0b],
+])('after the exception "%s" to a write that took effect', (_name, exceptionCode) => {
+  async function writeWithException() {
+    const fixture = await createFixture();
+    fixture.bus.faults.replaceNextResponse(() => [appendCrc([1, 0x86, exceptionCode])]);
+    return { ...fixture, write: await fixture.writeValue('21.5') };
+  }
+
+  it('reports the read-back, and no rejection', async () => {
+    const { write } = await writeWithException();
+
+    expect(write.outcome).toBe('unconfirmed');
+    expect(describeWrite(write).message).toMatch(/may or may not .* now reads 21.5 °C\.$/);
+  });
+
+  it('records the write as unconfirmed', async () => {
+    const { write } = await writeWithException();
+
+    expect(createWriteRecord(write.request, write.result, 0).outcome).toBe('unconfirmed');
+  });
+
+  it('expires the old value, whoever sent the write', async () => {
+    const { bus, fakeClock, requestQueue, readingFeed } = await createFixture();
+    bus.faults.replaceNextResponse(() => [appendCrc([1, 0x86, exceptionCode])]);
+
+    await fakeClock.runUntilSettled(
+      requestQueue.send({ slaveId: 1, fc: 6, address: 0, quantity: 1, values: [215] }),
+    );
+
+    expect(readingFeed.readings.getEntry('r0').isLive).toBe(false);
+  });
+});
+
+it('reads the old value of a read-once register, which may have changed since its reading', async () => {
+  const { writeValue, slave } = await createFixture({ readMode: 'once' });
+  slave.holdingRegisters.setValues(0, [300]);
+
+  expect((await writeValue('21.5')).oldSample).toEqual({ raw: [300] });
 });

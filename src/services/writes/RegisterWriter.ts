@@ -1,4 +1,5 @@
 import { isPossibleRejection } from '../../modbus/pdu/readResult';
+import { isRejected } from '../../modbus/pdu/result';
 import { getLiveValue } from '../../models/monitor/liveness';
 import { createSampleReading } from '../../models/monitor/reading';
 import {
@@ -13,6 +14,7 @@ import {
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
+import { needsReadBeforeWrite, type WriteTarget } from '../../models/values/writeInput';
 import { EventEmitter } from '../../platform/EventSource';
 import { getSendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
@@ -95,7 +97,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
    */
   async writeRegister(
     profile: Profile,
-    register: RegisterDef,
+    register: WriteTarget,
     valueText: string,
     signal?: AbortSignal,
     locateDevice?: () => Promise<Profile | null>,
@@ -106,11 +108,14 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     const { clock, requestQueue } = this.services;
     const ts = clock.getEpochMs();
     const liveSample = this.findLiveSample(profile, register);
-    const writeTarget = this.createTarget(profile);
+    // The live sample of a register that is read once can be hours old.
+    const shouldReadFirst =
+      needsReadBeforeWrite(register) || (liveSample !== null && register.readMode === 'once');
+    const initialTarget = this.createTarget(profile);
     const origin = { writeId: this.nextWriteId++, profile };
     const verifier = new SingleReadVerifier();
     const transmission = await requestQueue.runTransaction(
-      (send) => transmitWrite({ send, verifier }, profile, register, valueText),
+      (send) => transmitWrite({ send, verifier }, profile, register, valueText, shouldReadFirst),
       { ...getSendOptions(profile, signal), origin },
     );
     if ('status' in transmission) {
@@ -122,8 +127,8 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
 
     const { request, result, newSample } = transmission;
     const evidence = { verifier, acknowledgedWrite: result.status === 'ok' ? request : undefined };
-    const isRejectedOrCancelled = result.status === 'exception' || result.status === 'cancelled';
-    let target = isRejectedOrCancelled ? null : writeTarget;
+    const isRejectedOrCancelled = isRejected(result) || result.status === 'cancelled';
+    let target = isRejectedOrCancelled ? null : initialTarget;
     if (target !== null && locateDevice) {
       const locatedProfile = await locateDevice();
       target = locatedProfile && this.createTarget(locatedProfile);

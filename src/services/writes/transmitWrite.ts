@@ -6,7 +6,7 @@ import {
 } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { needsReadBeforeWrite, parseWriteInput } from '../../models/values/writeInput';
+import { parseWriteInput, type WriteTarget } from '../../models/values/writeInput';
 import { readSample, type SlaveAccess } from './readSample';
 
 type WriteTransmission = Pick<RegisterWrite, 'oldSample' | 'newSample' | 'request' | 'result'>;
@@ -28,16 +28,15 @@ async function readLatestSample(
     : result;
 }
 
-/** Reads what the new words depend on, encodes valueText, and sends the write once. */
+/** Encodes valueText, and sends the write once. shouldReadFirst must be true if needsReadBeforeWrite(register). */
 export async function transmitWrite(
   access: SlaveAccess,
   profile: Profile,
-  register: RegisterDef,
+  register: WriteTarget,
   valueText: string,
+  shouldReadFirst: boolean,
 ): Promise<WriteTransmission | UnsentWrite> {
-  const current = needsReadBeforeWrite(register)
-    ? await readLatestSample(access, profile, register)
-    : null;
+  const current = shouldReadFirst ? await readLatestSample(access, profile, register) : null;
   if (current !== null && current.status !== 'ok') {
     return current.status === 'cancelled'
       ? { outcome: 'cancelled', result: current }
