@@ -2,8 +2,8 @@ import { countMatchingBytes } from '../../modbus/pdu/packing';
 import type { EchoState } from '../bus/EchoDetector';
 import type { ReceivedBytes } from '../bus/trafficEvents';
 
-/** How much later a busy JavaScript thread may deliver an echo that is known to come. */
-const MAX_STALL_MS = 250;
+/** An echo is missing if a different frame arrives this long after it was due. */
+const ECHO_TIMEOUT_MS = 250;
 
 /** Monotonic arrival times, after one response. */
 interface EchoWindow {
@@ -22,8 +22,8 @@ function isResponseCopy(response: Uint8Array, bytes: Uint8Array): boolean {
 
 /**
  * Tells the echo of a response from a request. An FC05 or FC06 response equals its request, so a copy
- * can also be the master's next write. Every other response, and one that no copy follows, shows
- * whether the adapter echoes. Until then, the arrival time decides.
+ * can also be the master's next write. Every other response, and one that a different frame follows,
+ * shows whether the adapter echoes. Until then, the arrival time decides.
  */
 export class EchoFilter {
   private echoState: EchoState = 'unknown';
@@ -54,8 +54,9 @@ export class EchoFilter {
 
   /** Takes every valid frame, in order. Returns true if it is an echo. */
   consumeEcho({ bytes, startMs }: ReceivedBytes, isSingleWrite: boolean): boolean {
+    // A busy JavaScript thread can deliver an echo at any time, so a late copy shows nothing.
     const echoes = this.pendingEchoes.filter(
-      ({ latestEchoMs }) => startMs < latestEchoMs + MAX_STALL_MS,
+      (echo) => startMs < echo.latestEchoMs + ECHO_TIMEOUT_MS || isResponseCopy(echo.bytes, bytes),
     );
     const index = echoes.findIndex((echo) => isResponseCopy(echo.bytes, bytes));
     // Echoes arrive in order, so the copy of a later response shows that an earlier one had none.
@@ -81,7 +82,7 @@ export class EchoFilter {
       case 'unknown':
         return latestEchoMs;
       case 'present':
-        return latestEchoMs + MAX_STALL_MS;
+        return Infinity;
     }
   }
 }
