@@ -1,4 +1,5 @@
-import { sliceWords, type SlaveRange } from '../../modbus/pdu/addressRange';
+import { overlapsRange, sliceWords, type SlaveRange } from '../../modbus/pdu/addressRange';
+import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import { getRegisterRange, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode } from '../text/address';
@@ -21,6 +22,19 @@ export function getWrittenBlock(request: ModbusRequest): ValueBlock | null {
   const { slaveId, fc, values } = request;
   const address = request.fc === 23 ? request.writeAddress : request.address;
   return { slaveId, fc: getTableFunctionCode(fc), address, values };
+}
+
+/** True if the blocks have different values for an address of one slave. A broadcast is for every slave. */
+export function hasConflictingValue(first: ValueBlock, second: ValueBlock): boolean {
+  const slaveIds = [first.slaveId, second.slaveId];
+  return (
+    first.fc === second.fc &&
+    (first.slaveId === second.slaveId || slaveIds.includes(BROADCAST_SLAVE_ID)) &&
+    overlapsRange(getBlockRange(first), getBlockRange(second)) &&
+    first.values.some(
+      (value, index) => value !== (second.values[first.address + index - second.address] ?? value),
+    )
+  );
 }
 
 export function sliceBlock(block: ValueBlock, start: number, end?: number): ValueBlock {

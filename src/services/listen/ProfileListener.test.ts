@@ -159,6 +159,22 @@ it('reports a write that the master repeats in every cycle once', async () => {
   expect(writtenValues).toEqual([[5], [6]]);
 });
 
+it.each([
+  ['a write of another value to a part of it', '01 06 00 00 00 00', [[1, 50], [0], [1, 50]]],
+  ['a broadcast of another value', '00 06 00 00 00 00', [[1, 50], [0], [1, 50]]],
+  ['a write of the same value', '01 06 00 01 00 32', [[1, 50], [50]]],
+  ['a write to another address', '01 06 00 02 00 00', [[1, 50], [0]]],
+])('reports a repeated block write only if it undoes %s', async (_, otherWrite, expectedValues) => {
+  const { receiveTraffic, readingFeed } = await startProfileListener(0, 1);
+  const blockWrite = ['01 10 00 00 00 02 04 00 01 00 32', '01 10 00 00 00 02', 5000];
+  const writtenValues = [];
+  readingFeed.on('write', ({ values }) => writtenValues.push(values));
+
+  await receiveTraffic(...blockWrite, otherWrite, otherWrite, 5000, ...blockWrite);
+
+  expect(writtenValues).toEqual(expectedValues);
+});
+
 it('reports the first write after the traffic is cleared', async () => {
   const { receiveTraffic, readingFeed, sniffer } = await startProfileListener(0);
   const writtenValues = [];

@@ -11,7 +11,7 @@ import {
   type TrafficEntry,
 } from '../../../models/discovery/busTraffic';
 import { getTableFunctionCode } from '../../../models/text/address';
-import { getWrittenBlock } from '../../../models/values/valueBlock';
+import { getWrittenBlock, hasConflictingValue } from '../../../models/values/valueBlock';
 
 const MAX_TRAFFIC_ENTRY_COUNT = 5000;
 const MAX_OBSERVED_RANGE_COUNT = 500;
@@ -188,10 +188,18 @@ export class TrafficRecord {
     const isRepeat =
       previous?.latestEntry.status === latestEntry.status &&
       latestEntry.startMs - previous.latestEntry.startMs <= MAX_REPEAT_INTERVAL_MS &&
-      isEqual(previous.values, block.values);
+      isEqual(previous.values, block.values) &&
+      !this.wasOverwritten(previous);
     const firstEntryId = isRepeat ? previous.firstEntryId : latestEntry.id;
     const write = { ...block, quantity, request, latestEntry, firstEntryId };
     setMostRecent(this.writes, key, write);
     return write;
+  }
+
+  /** True if a later write to another range has changed one of the values of write. */
+  private wasOverwritten(write: ObservedWrite): boolean {
+    return [...this.writes.values()].some(
+      (other) => other.latestEntry.id > write.latestEntry.id && hasConflictingValue(write, other),
+    );
   }
 }
