@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -11,6 +12,7 @@ import {
   runAction,
   selectOption,
 } from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 
 async function openSummary() {
   const platform = await renderApp();
@@ -142,6 +144,29 @@ it('records in the background and across a replug', async () => {
     .map((row) => (/,2[23]\d\.\d/.test(row) ? 'value' : 'empty'));
   expect(rowKinds.join()).toMatch(/^(empty,)?(value,){2,}(empty,)+value(,value)+$/);
   expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('reports unreadable traffic instead of what the master reads', async () => {
+  const { serialPort } = await openMonitor(buildProfile(SENSOR_REGISTERS));
+  await selectOption('Monitor menu', 'Listen only');
+
+  await runAction(() => serialPort.receiveBytes(new Array(30).fill(0xfe)));
+  await advanceTime(1000);
+
+  expect(screen.queryByText(/^The master reads 0 of/)).toBeNull();
+  await pressControl('Show the traffic');
+  expect(getControl('Detect settings')).toBeVisible();
+});
+
+it('does not offer to record with the phone locked after Android has denied the service', async () => {
+  const { foregroundService } = await openMonitor(buildProfile(SENSOR_REGISTERS));
+  foregroundService.isStartDenied = true;
+  await selectOption('Monitor menu', 'Listen only');
+
+  await pressControls('OK', 'Record');
+
+  expect(screen.queryByText(/goes on while the phone is locked/)).toBeNull();
+  expect(screen.getByText(/^Do not lock the phone/)).toBeVisible();
 });
 
 it('opens the inspector on any address of a raw range', async () => {

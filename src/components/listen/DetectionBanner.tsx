@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useConnection } from '../../hooks/useConnection';
 import { getBusConfig } from '../../models/connection/connectionState';
+import { MIN_UNREADABLE_RUN_LENGTH } from '../../models/discovery/busTraffic';
 import { formatBusConfig } from '../../models/schema/serialConfig';
 import type { SnifferState } from '../../services/discovery/sniffer/Sniffer';
 import { Banner } from '../common/Banner';
-
-/** More than one short exchange, so that a single damaged one raises no warning. */
-const MIN_UNREADABLE_RUN_LENGTH = 24;
 
 interface Props extends Pick<SnifferState, 'status' | 'unreadableRunLength'> {
   onDetect: () => void;

@@ -8,7 +8,7 @@ import type { RegisterSubset } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { NoticeLine } from '../common/NoticeLine';
-import { FewRequestedNotice } from '../listen/FewRequestedNotice';
+import { MasterReadsNotice } from '../listen/MasterReadsNotice';
 import { MasterWritesNotice } from '../listen/MasterWritesNotice';
 import { RecordingSavedBanner } from '../recording/RecordingSavedBanner';
 import { FailureNotice } from './FailureNotice';
@@ -42,7 +42,7 @@ export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
       )}
       {isMonitored && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
       {isListening && isMonitored && (
-        <FewRequestedNotice profile={profile} onShow={() => onShowSubset('requested')} />
+        <MasterReadsNotice profile={profile} onShow={() => onShowSubset('requested')} />
       )}
       {isListening ? (
         <MasterWritesNotice profile={profile} />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useFeedControls } from '../../hooks/useFeedControls';
+import { useStore } from '../../hooks/useStore';
 import { estimateCycle } from '../../models/monitor/pollPlan';
 import type { Profile } from '../../models/schema/profile';
 import type { RecordingScope } from '../../services/recording/Recorder';
@@ -18,7 +19,8 @@ interface Props {
 
 /** Starts a recording, and polling or listening if it is stopped. */
 export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
-  const { connection, recorder, recordingGuard } = useServices();
+  const { backgroundActivities, connection, recorder, recordingGuard } = useServices();
+  const needsScreenOn = ['denied', 'unreliable'].includes(useStore(backgroundActivities).status);
   const { addressNotation, interFrameMs } = useSettings();
   const { isListening, disabledReason, startFeed } = useFeedControls(profile.id);
   const [scope, setScope] = useState<RecordingScope>('all');
@@ -56,8 +58,10 @@ export function RecordDialog({ profile, onDismiss }: Props): ReactElement {
           {`With all registers, a row takes about ${(cycleMs / 1000).toFixed(1)} s. To record faster, star the registers that matter and record only those.`}
         </AppText>
       )}
-      <AppText color="textSecondary">
-        It goes on while the phone is locked, and includes outages, errors and alarms.
+      <AppText color={needsScreenOn ? 'warning' : 'textSecondary'}>
+        {needsScreenOn
+          ? 'Do not lock the phone or change apps: Android stops Twinlead in the background.'
+          : 'It goes on while the phone is locked, and includes outages, errors and alarms.'}
       </AppText>
       <AppText color="textSecondary">
         {connection.getState().transport === 'usb'

@@ -60,6 +60,9 @@ export interface ObservedWrite extends ValueBlock {
   firstEntryId: number;
 }
 
+/** It exceeds one short exchange, so that a single damaged one does not make the traffic unreadable. */
+export const MIN_UNREADABLE_RUN_LENGTH = 24;
+
 const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };
 const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
   truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },

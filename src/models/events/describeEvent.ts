@@ -42,6 +42,7 @@ const PAUSE_TITLES: Record<PauseReason, string> = {
   masterSilent: 'No reads from the master',
   otherMaster: 'Paused for another master',
   suspended: 'App suspended, or clock set forward',
+  unreadableTraffic: 'Unreadable traffic',
 };
 
 export function describeEventSlave(slaveId: number | null): string {

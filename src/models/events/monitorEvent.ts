@@ -6,6 +6,7 @@ import { sumDurationsMs } from '../lists/numberLists';
  * masterSilent: the master that the app listens to reads none of the profile's slaves.
  * otherMaster: the request queue waits for the user's answer, or for another master to go.
  * suspended: the app's timers stopped without notice, or the clock was set forward.
+ * unreadableTraffic: the app listens and receives bytes, but no request that passes its checksum.
  */
 const pauseReasonSchema = z.enum([
   'background',
@@ -13,6 +14,7 @@ const pauseReasonSchema = z.enum([
   'masterSilent',
   'otherMaster',
   'suspended',
+  'unreadableTraffic',
 ]);
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
 

@@ -53,6 +53,13 @@ export class ExponentPairer {
     });
   }
 
+  /** Returns the ts of each value that a read of its exponent after nowMs can still complete. */
+  listPendingTimestamps(nowMs: number): number[] {
+    return [...this.partsById.values()].flatMap(({ value, exponentWord }) =>
+      value && exponentWord !== undefined && nowMs <= value.expiresAtMs ? value.ts : [],
+    );
+  }
+
   discardValues(registers: RegisterDef[]): void {
     registers.forEach(({ id }) => delete this.partsById.get(id)?.value);
   }

@@ -42,7 +42,7 @@ export interface FeedEvents {
   result(slaveId: number, result: ReadResult, ageMs?: number): void;
   /** The slave has answered another master, but it is not known which request. */
   uncertainResponse(slaveId: number): void;
-  /** A recording is about to start, pause or end, so cycles and events that are held back are due now. */
+  /** A recording is about to start, pause, resume or end, so buffered cycles and events are due now. */
   flush(): void;
   /** A request that may change a slave was transmitted. */
   write(request: ModbusRequest, result: ModbusResult): void;

@@ -69,8 +69,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     feed.on('pause', (reason, ageMs) => {
       this.flushMissedResponses();
       // Nothing is known about a slave during a pause, so that time is no part of its outage.
-      this.interruptEvents(({ kind }) => kind === 'outage', ageMs);
-      this.interruptEvents(({ kind }) => kind === 'pause');
+      this.interruptEvents(({ kind }) => kind === 'outage' || kind === 'pause', ageMs);
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
     feed.on('resume', (reason) => {

@@ -109,7 +109,7 @@ export class ListenSession {
   }
 
   private addRead(range: ObservedRange): void {
-    const { status } = range.latestEntry;
+    const { status, startMs, ts } = range.latestEntry;
     const result = getEntryResult(range.latestEntry, { ...range, values: null });
     const { wholeRegisters, splitRegisters } = this.trackRange(range);
     this.updateHealth(range, result);
@@ -120,8 +120,13 @@ export class ListenSession {
     this.feed.addReadings(readings);
     if (wholeRegisters.length + splitRegisters.length > 0) {
       const { health } = getSlaveStatistics(this.feed.statistics.getState(), range.slaveId);
-      const allowsRetry = status === 'unanswered' && health === 'responding';
-      this.cycle.addRead(getSlaveRangeKey(range), readings, allowsRetry);
+      this.cycle.addRead({
+        rangeKey: getSlaveRangeKey(range),
+        ts,
+        readings,
+        allowsRetry: status === 'unanswered' && health === 'responding',
+        pendingTimestamps: this.exponentPairer.listPendingTimestamps(startMs),
+      });
     }
   }
 

@@ -4,15 +4,39 @@ import type { ReadingFeed } from '../readings/ReadingFeed';
 
 const MAX_IDLE_MS = 5000;
 
+interface MasterRead {
+  rangeKey: string;
+  /** The epoch time of the request. A reading has that of the request that returned its value. */
+  ts: number;
+  /** The readings that it completes. The read of an exponent completes those of earlier reads. */
+  readings: RegisterReading[];
+  /** If it is true, the next read of this range belongs to the same cycle. */
+  allowsRetry: boolean;
+  /** The ts of each read whose value still awaits its exponent. */
+  pendingTimestamps: number[];
+}
+
+interface Cycle {
+  readings: Map<string, RegisterReading>;
+  rangeKeys: Set<string>;
+  /** The ts of each of its reads. */
+  timestamps: Set<number>;
+  /** Both are monotonic times. */
+  startMs: number;
+  lastReadMs: number;
+  /** It is null unless the next cycle ended this one. */
+  cycleMs: number | null;
+}
+
 /**
  * Groups another master's reads into the cycles of the feed, each of which is a row of a recording.
- * A cycle ends when the master returns to a range, or has read nothing for MAX_IDLE_MS.
+ * A cycle ends when the master returns to a range, or has read nothing for MAX_IDLE_MS. It is
+ * published once none of its values awaits an exponent, so that each value is in the row of its read.
  */
 export class MasterCycle {
-  private readings = new Map<string, RegisterReading>();
-  private readonly rangeKeys = new Set<string>();
-  private startMs = 0;
-  private lastReadMs = 0;
+  /** The cycles that are not published yet, oldest first. The last one may be openCycle. */
+  private cycles: Cycle[] = [];
+  private openCycle: Cycle | null = null;
   private cancelTimer: CancelTimer | null = null;
 
   constructor(
@@ -20,42 +44,66 @@ export class MasterCycle {
     private readonly feed: Pick<ReadingFeed, 'endCycle'>,
   ) {}
 
-  /** If allowsRetry is true, the next read of this range belongs to the same cycle. */
-  addRead(rangeKey: string, readings: RegisterReading[], allowsRetry: boolean): void {
-    const nowMs = this.clock.getMonotonicMs();
-    if (this.rangeKeys.has(rangeKey)) {
-      this.endCycle(Math.round(nowMs - this.startMs));
-    }
-    if (this.cancelTimer === null) {
-      this.startMs = nowMs;
-    }
+  addRead({ rangeKey, ts, readings, allowsRetry, pendingTimestamps }: MasterRead): void {
+    const cycle = this.getOrCreateCycle(rangeKey);
+    cycle.lastReadMs = this.clock.getMonotonicMs();
+    cycle.timestamps.add(ts);
     if (!allowsRetry) {
-      this.rangeKeys.add(rangeKey);
+      cycle.rangeKeys.add(rangeKey);
     }
-    readings.forEach((reading) => this.readings.set(reading.registerId, reading));
-    this.lastReadMs = nowMs;
-    this.cancelTimer?.();
-    this.cancelTimer = this.clock.setTimer(() => this.flushCycle(), MAX_IDLE_MS);
-  }
-
-  /** Ends the cycle that is under way, if there is one. */
-  flushCycle(): void {
-    if (this.cancelTimer !== null) {
-      this.endCycle(null);
+    for (const reading of readings) {
+      this.cycles
+        .findLast(({ timestamps }) => timestamps.has(reading.ts))
+        ?.readings.set(reading.registerId, reading);
     }
-  }
-
-  discardCycle(): void {
     this.cancelTimer?.();
-    this.cancelTimer = null;
-    this.readings = new Map();
-    this.rangeKeys.clear();
+    this.cancelTimer = this.clock.setTimer(() => {
+      this.openCycle = null;
+      this.publishCycles(pendingTimestamps);
+    }, MAX_IDLE_MS);
+    this.publishCycles(pendingTimestamps);
   }
 
-  private endCycle(cycleMs: number | null): void {
-    const { readings } = this;
-    this.discardCycle();
-    const ageMs = Math.round(this.clock.getMonotonicMs() - this.lastReadMs);
-    this.feed.endCycle(readings, { cycleMs, hasOverrun: false }, ageMs);
+  /** Publishes every cycle as it is, including the one that is under way. */
+  flushCycles(): void {
+    this.cancelTimer?.();
+    this.openCycle = null;
+    this.publishCycles([]);
+  }
+
+  discardCycles(): void {
+    this.cycles = [];
+    this.flushCycles();
+  }
+
+  private getOrCreateCycle(rangeKey: string): Cycle {
+    const nowMs = this.clock.getMonotonicMs();
+    if (this.openCycle?.rangeKeys.has(rangeKey)) {
+      this.openCycle.cycleMs = Math.round(nowMs - this.openCycle.startMs);
+      this.openCycle = null;
+    }
+    if (this.openCycle === null) {
+      this.openCycle = {
+        readings: new Map(),
+        rangeKeys: new Set(),
+        timestamps: new Set(),
+        startMs: nowMs,
+        lastReadMs: nowMs,
+        cycleMs: null,
+      };
+      this.cycles.push(this.openCycle);
+    }
+    return this.openCycle;
+  }
+
+  private publishCycles(pendingTimestamps: number[]): void {
+    const isComplete = (cycle: Cycle): boolean =>
+      cycle !== this.openCycle && !pendingTimestamps.some((ts) => cycle.timestamps.has(ts));
+    // A listener of the feed can discard the remaining cycles, so each pass reads the list again.
+    while (this.cycles.length > 0 && isComplete(this.cycles[0])) {
+      const [{ readings, lastReadMs, cycleMs }] = this.cycles.splice(0, 1);
+      const ageMs = Math.round(this.clock.getMonotonicMs() - lastReadMs);
+      this.feed.endCycle(readings, { cycleMs, hasOverrun: false }, ageMs);
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { ObservedRange } from '../../models/discovery/busTraffic';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import type { MonitorServices } from '../BusServices';
 import type { Sniffer } from '../discovery/sniffer/Sniffer';
@@ -32,7 +33,7 @@ export class ProfileListener {
   ) {
     const { clock, connection, lifecycle, recorder, sniffer } = services;
     this.cycle = new MasterCycle(clock, feed);
-    this.silenceDetector = new MasterSilenceDetector(clock, feed);
+    this.silenceDetector = new MasterSilenceDetector(services, feed, this.cycle);
     sniffer.on('traffic', (change) => {
       if (feed.getState().pauseReason !== 'disconnected') {
         this.session?.addTraffic(change);
@@ -48,11 +49,11 @@ export class ProfileListener {
         this.replaceSession(profile);
       }
     });
-    feed.on('flush', () => this.cycle.flushCycle());
-    feed.on('pause', () => this.cycle.discardCycle());
+    feed.on('flush', () => this.cycle.flushCycles());
+    feed.on('pause', () => this.cycle.discardCycles());
     feed.on('stop', () => {
       this.session = null;
-      this.cycle.discardCycle();
+      this.cycle.discardCycles();
     });
   }
 
@@ -67,6 +68,7 @@ export class ProfileListener {
     if (isSniffing && profile?.registers.length && this.feed.getActiveId() !== profileId) {
       this.feed.start(profile, 'listener', (register) => this.session?.getPeriodMs(register) ?? 0);
       this.replaceSession(profile);
+      this.silenceDetector.start(this.listObservedRanges(profile));
     }
   }
 
@@ -84,16 +86,20 @@ export class ProfileListener {
     }
   }
 
+  private listObservedRanges(profile: Profile): ObservedRange[] {
+    const slaveIds = listSlaveIds(profile);
+    const { slaves } = this.services.sniffer.getState();
+    return slaves.flatMap(({ slaveId, ranges }) => (slaveIds.includes(slaveId) ? ranges : []));
+  }
+
   private replaceSession(profile: Profile): void {
-    const { clock, sniffer } = this.services;
-    const ranges = sniffer.getState().slaves.flatMap((slave) => slave.ranges);
     this.session = new ListenSession(
-      clock,
+      this.services.clock,
       this.feed,
       this.cycle,
       this.silenceDetector,
       profile,
-      ranges,
+      this.listObservedRanges(profile),
     );
     const profileIds = new Map(this.profileIdsBySlaveId.getState());
     for (const slaveId of [BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]) {

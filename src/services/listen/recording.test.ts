@@ -217,3 +217,94 @@ it.each([1000, 6000])(
     expect((await stopAndRead(services)).eventTexts[0]).toMatch(/^App suspended.* 10 min 0 s$/);
   },
 );
+
+describe('a master that starts ten minutes after the recording', () => {
+  const steps = [600_000, ...createCycles(30, 1000), ...createCycles(30, 1000, [READ_0])];
+
+  it('is listed as a pause', async () => {
+    const { eventTexts } = await recordTraffic([0], ...steps);
+    expect(eventTexts[0]).toBe('No reads from the master. Resumed after 10 min 0 s');
+  });
+
+  it('does not add that time to the availability', async () => {
+    const { availabilities } = await recordTraffic([0], ...steps);
+    expect(availabilities[0].ratio).toBeCloseTo(0.5, 1);
+  });
+});
+
+it('lists no pause before the next read of a master that is known to be slow', async () => {
+  const services = await startListening([0]);
+  await playTraffic(services.platform, [READ_0, VALUE_7, 60_000, READ_0, VALUE_7, 1000]);
+
+  await services.startListener();
+  services.recorder.start('zeroBased');
+  await playTraffic(services.platform, [59_000, READ_0, VALUE_7]);
+
+  expect((await stopAndRead(services)).eventTexts).toEqual([]);
+});
+
+it('distinguishes unreadable traffic from a silent master', async () => {
+  const { eventTexts } = await recordTraffic(
+    [0],
+    ...createCycles(3, 1000),
+    ...createCycles(120, 1000, [new Array(15).fill(0xfe)]),
+    300_000,
+    ...createCycles(3, 1000),
+  );
+  expect(eventTexts).toEqual([
+    'Unreadable traffic. For at least 2 min 0 s',
+    'No reads from the master. Resumed after 5 min 0 s',
+  ]);
+});
+
+it('does not attribute a sleep of the phone to a master that was silent before it', async () => {
+  const services = await startRecording([0], [...createCycles(3, 1000), 60_000]);
+  const { fakeClock, lifecycle } = services.platform;
+  lifecycle.enterBackground();
+
+  fakeClock.setEpochMs(fakeClock.getEpochMs() + 600_000);
+  await playTraffic(services.platform, createCycles(3, 1000));
+
+  expect((await stopAndRead(services)).eventTexts).toEqual([
+    'No reads from the master. For at least 1 min 0 s',
+    expect.stringMatching(/^App suspended.* 10 min 0 s$/),
+  ]);
+});
+
+it.each([
+  ['stays unread', [], []],
+  ['is read again', createCycles(2, 1000), ['Flow too high: 7. For at least 2 s']],
+])('lists an earlier alarm only as read, if its register %s', async (_, steps, expected) => {
+  const services = await startListening([{ label: 'Flow', alarmHigh: 5 }, 1]);
+  const otherReads = createCycles(10, 1000, [READ_1, VALUE_7]);
+  await services.startListener();
+  await playTraffic(services.platform, [...createCycles(3, 1000), ...otherReads]);
+
+  services.recorder.start('zeroBased');
+  await playTraffic(services.platform, [...otherReads, ...steps]);
+
+  expect((await stopAndRead(services)).eventTexts).toEqual(expected);
+});
+
+describe('a value whose exponent the master reads first', () => {
+  const createSteps = (periodMs: number) =>
+    [1, 2, 3].flatMap((word) => [
+      READ_1,
+      '01 03 02 00 01',
+      READ_0,
+      `01 03 02 00 0${word}`,
+      periodMs,
+    ]);
+
+  it.each([1000, 30_000])('is recorded in the row of its own cycle of %d ms', async (periodMs) => {
+    const steps = createSteps(periodMs);
+    const { cells } = await recordTraffic([{ scaleFactorAddress: 1 }], ...steps, ...steps);
+    expect(cells.slice(1)).toEqual(['20', '30', '10', '20', '']);
+  });
+
+  it('does not withhold the last row before a pause', async () => {
+    const registers = [1, { scaleFactorAddress: 1 }];
+    const { cells } = await recordTraffic(registers, ...createSteps(1000), 60_000);
+    expect(cells).toEqual(['1', '1', '1', '']);
+  });
+});

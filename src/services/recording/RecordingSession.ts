@@ -49,7 +49,9 @@ export class RecordingSession {
     const startedAt = this.rowClock.readEpochMs();
     this.startMs = startedAt;
     this.heartbeat = new Heartbeat(clock, this.rowClock, MAX_HEARTBEAT_GAP_MS, (gapMs) => {
-      if (readingFeed.getState().status === 'running') {
+      const { source, pauseReason } = readingFeed.getState();
+      // A listener goes on watching the bus while it waits for the master.
+      if (pauseReason === null || (source === 'listener' && pauseReason !== 'disconnected')) {
         readingFeed.addSuspension(gapMs);
       }
     });
