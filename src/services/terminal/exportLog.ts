@@ -30,7 +30,7 @@ function formatDevices(entries: readonly LogEntry[]): string {
   return lines.join('\n') || 'Device: none';
 }
 
-/** Yields between batches, so that reception and the screen go on during a long export. */
+/** Yields between batches, so that reception and rendering continue during a long export. */
 async function writeBatches(
   clock: Clock,
   entries: readonly LogEntry[],
