@@ -31,3 +31,14 @@ it.each([
 
   expect(lostStepNumbers).toEqual([2]);
 });
+
+it('converts a frame to a custom request if the fields would change its bytes', () => {
+  const { steps } = convertSteps([{ payloadHex: '01 0F 00 00 00 04 01 FF 7E D6' }]);
+
+  expect(steps[0].modbus).toEqual({
+    slaveId: 1,
+    fc: 'custom',
+    functionCode: 15,
+    data: [0, 0, 0, 4, 1, 0xff],
+  });
+});

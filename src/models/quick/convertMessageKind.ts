@@ -1,4 +1,8 @@
 import { decodeRequestFrame, encodeRequestFrame, type Framing } from '../../modbus/framing/framing';
+import { decodeCustomRequest } from '../../modbus/pdu/decodeRequest';
+import { encodeRequest } from '../../modbus/pdu/encodeRequest';
+import { areBytesEqual } from '../../modbus/pdu/packing';
+import { findRequestError } from '../../modbus/pdu/validateRequest';
 import { createRequestDraft, parseRequestDraft } from '../builder/requestDraft';
 import { formatHex } from '../text/hex';
 import {
@@ -22,11 +26,14 @@ function convertToModbus(step: StepDraft): StepDraft | null {
     return step;
   }
   const frame = bytes && decodeRequestFrame(bytes);
-  if (!frame) {
+  if (!frame || findRequestError(frame.request) !== null) {
     return null;
   }
+  // A device can depend on bytes that the fields omit, such as the padding bits of FC15.
+  const isLossless = areBytesEqual(encodeRequest(frame.request).pdu, frame.message.pdu);
+  const exactRequest = isLossless ? frame.request : decodeCustomRequest(frame.message);
   const { writeFormat, displayFormat } = step.request;
-  const request = { ...createRequestDraft(frame.request, writeFormat), displayFormat };
+  const request = { ...createRequestDraft(exactRequest, writeFormat), displayFormat };
   return parseRequestDraft(request, true).request && { ...step, request };
 }
 
