@@ -160,7 +160,7 @@ it.each([
 );
 
 describe('the old value', () => {
-  it('stays after the write if it was not live', async () => {
+  it('is still shown after the write if it was not live', async () => {
     await startMonitor(PROFILE);
     await pressControls('Stop polling', 'Write Setpoint');
     await enterText('Value', '45.5');

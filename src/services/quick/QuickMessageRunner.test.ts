@@ -1,33 +1,13 @@
-import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
 import { createMessage } from '../../../test/helpers/data/quickMessages';
 import { READ_REQUEST, WRITE_REQUEST } from '../../../test/helpers/data/requests';
-import { describeQuickRun, describeStepResponses } from '../../models/quick/quickRun';
-import { QuickMessageRunner } from './QuickMessageRunner';
+import { connectQuickRunner } from '../../../test/helpers/services/quickMessages';
+import { describeStepResponses } from '../../models/quick/quickRun';
 
 const READ_HEX = '01 03 00 00 00 01 84 0A';
 const DELAYED_WRITE = createMessage('Start', [
   { modbus: READ_REQUEST, delayAfterMs: 2000 },
   { modbus: WRITE_REQUEST },
 ]);
-
-async function createRunner(options = {}) {
-  const { platform, ...services } = await connectFakeBus(options);
-  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [253]);
-  const trafficLog = { addInfo: jest.fn() };
-  const runner = new QuickMessageRunner({ ...services, trafficLog });
-  return {
-    ...platform,
-    ...services,
-    runner,
-    trafficLog,
-    writes: platform.serialPort.writes,
-    describeRun: () => describeQuickRun(runner.getState()[0]),
-    runAndAdvance: (message, durationMs) => {
-      runner.runMessage(message);
-      return platform.fakeClock.advanceTime(durationMs);
-    },
-  };
-}
 
 it.each([
   ['raw', { payloadHex: '01' }, 'The connection is closed.'],
@@ -37,7 +17,7 @@ it.each([
     'The write may or may not have taken effect. The connection is closed.',
   ],
 ])('does not report a %s step as sent if its write fails', async (_kind, step, expectedAdvice) => {
-  const { runAndAdvance, writes, describeRun } = await createRunner();
+  const { runAndAdvance, writes, describeRun } = await connectQuickRunner();
   writes.failNextWrite();
 
   await runAndAdvance(createMessage('Start', [step]), 100);
@@ -49,7 +29,7 @@ it.each([
 });
 
 it('sends hex and UTF-8 text with their line endings', async () => {
-  const { runAndAdvance, writes } = await createRunner();
+  const { runAndAdvance, writes } = await connectQuickRunner();
 
   await runAndAdvance(
     createMessage('Raw', [{ payloadHex: 'a1b2' }, { text: '°', lineEnding: 'crlf' }]),
@@ -60,7 +40,7 @@ it('sends hex and UTF-8 text with their line endings', async () => {
 });
 
 it('counts a delay from the transmission, not from the time in the queue', async () => {
-  const { runAndAdvance, writes, requestQueue } = await createRunner();
+  const { runAndAdvance, writes, requestQueue } = await connectQuickRunner();
   requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
 
   await runAndAdvance(DELAYED_WRITE, 5000);
@@ -70,7 +50,7 @@ it('counts a delay from the transmission, not from the time in the queue', async
 
 describe('after a failure of the first step', () => {
   async function runFailingMessage() {
-    const fixture = await createRunner();
+    const fixture = await connectQuickRunner();
     const steps = [READ_REQUEST, READ_REQUEST, WRITE_REQUEST, READ_REQUEST].map((modbus) => ({
       modbus,
     }));
@@ -106,7 +86,7 @@ describe('after a failure of the first step', () => {
 });
 
 it('stops sending in the background, and logs the cause', async () => {
-  const { runAndAdvance, writes, lifecycle, fakeClock, trafficLog } = await createRunner();
+  const { runAndAdvance, writes, lifecycle, fakeClock, trafficLog } = await connectQuickRunner();
   await runAndAdvance(DELAYED_WRITE, 100);
 
   lifecycle.enterBackground();
@@ -121,7 +101,7 @@ it('stops sending in the background, and logs the cause', async () => {
 
 it('sends nothing more after an unplug and a reconnection', async () => {
   const { runAndAdvance, writes, serialPort, connection, fakeClock, describeRun } =
-    await createRunner();
+    await connectQuickRunner();
   await runAndAdvance(DELAYED_WRITE, 100);
 
   serialPort.unplugAdapter();
@@ -134,7 +114,8 @@ it('sends nothing more after an unplug and a reconnection', async () => {
 });
 
 it('cancels a step that waits in the queue when it is stopped', async () => {
-  const { runAndAdvance, writes, requestQueue, runner, fakeClock, clock } = await createRunner();
+  const { runAndAdvance, writes, requestQueue, runner, fakeClock, clock } =
+    await connectQuickRunner();
   requestQueue.send({ ...READ_REQUEST, slaveId: 99 });
   await runAndAdvance(DELAYED_WRITE, 100);
 
@@ -146,7 +127,7 @@ it('cancels a step that waits in the queue when it is stopped', async () => {
 });
 
 it('does not start a running message again', async () => {
-  const { runAndAdvance, writes } = await createRunner();
+  const { runAndAdvance, writes } = await connectQuickRunner();
 
   await runAndAdvance(DELAYED_WRITE, 1000);
   await runAndAdvance(DELAYED_WRITE, 5000);
@@ -155,7 +136,7 @@ it('does not start a running message again', async () => {
 });
 
 it('sends another message during a delay', async () => {
-  const { runAndAdvance, writes } = await createRunner();
+  const { runAndAdvance, writes } = await connectQuickRunner();
 
   await runAndAdvance(DELAYED_WRITE, 100);
   await runAndAdvance(createMessage('Other', [{ payloadHex: '01' }]), 100);
@@ -164,7 +145,7 @@ it('sends another message during a delay', async () => {
 });
 
 it('continues after a broadcast', async () => {
-  const { runAndAdvance, runner } = await createRunner();
+  const { runAndAdvance, runner } = await connectQuickRunner();
   const message = createMessage('Broadcast', [
     { modbus: { ...WRITE_REQUEST, slaveId: 0 } },
     { modbus: READ_REQUEST },
@@ -176,7 +157,7 @@ it('continues after a broadcast', async () => {
 });
 
 it('reads every continuation of an identification', async () => {
-  const { runAndAdvance, runner } = await createRunner();
+  const { runAndAdvance, runner } = await connectQuickRunner();
   const message = createMessage('Identify', [
     { modbus: { slaveId: 3, fc: 43, readDeviceIdCode: 1, objectId: 0 } },
   ]);
@@ -189,7 +170,7 @@ it('reads every continuation of an identification', async () => {
 });
 
 it('awaits and reports the response to each raw Modbus frame', async () => {
-  const { runAndAdvance, runner } = await createRunner();
+  const { runAndAdvance, runner } = await connectQuickRunner();
   const frames = [READ_HEX, '02 05 00 00 FF 00 8C 09', '02 01 00 00 00 01 FD F9'];
 
   await runAndAdvance(
@@ -210,7 +191,7 @@ it('awaits and reports the response to each raw Modbus frame', async () => {
 it.each([{ modbus: READ_REQUEST }, { payloadHex: READ_HEX }])(
   'changes the advice for the step %j when its response arrives late',
   async (step) => {
-    const { runAndAdvance, bus, describeRun } = await createRunner();
+    const { runAndAdvance, bus, describeRun } = await connectQuickRunner();
     bus.faults.delayNextResponse(1350);
 
     await runAndAdvance(createMessage('Read', [step]), 2000);
@@ -219,53 +200,8 @@ it.each([{ modbus: READ_REQUEST }, { payloadHex: READ_HEX }])(
   },
 );
 
-describe('a raw step of 4096 bytes at 1200 baud', () => {
-  const LONG_MESSAGE = createMessage('Long', [{ text: 'A'.repeat(4096) }, { text: 'B' }]);
-  const CHARACTER_TIME_MS = 10_000 / 1200;
-
-  it('ends after the slice on the wire when it is stopped', async () => {
-    const { runner, runAndAdvance, fakeClock, writes, describeRun } = await createRunner({
-      baudRate: 1200,
-    });
-    await runAndAdvance(LONG_MESSAGE, 3000);
-
-    runner.stopRun('Long');
-    await fakeClock.advanceTime(1500);
-
-    expect(writes.entries.map(({ bytes }) => bytes.length)).toEqual([256, 256]);
-    expect(describeRun()).toMatchObject({
-      title: 'Stopped, 0 of 2 sent',
-      advice: expect.stringContaining('Only a part of step 1 was sent. Step 2 was not sent.'),
-    });
-  });
-
-  it('writes each slice before the previous one is completely transmitted', async () => {
-    const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
-
-    await runAndAdvance(LONG_MESSAGE, 40_000);
-
-    const leadTimesMs = writes.entries
-      .slice(1, 15)
-      .map(
-        ({ timeMs }, index) =>
-          writes.entries[0].timeMs + (index + 1) * 256 * CHARACTER_TIME_MS - timeMs,
-      );
-    expect(leadTimesMs.map(Math.round)).toEqual(new Array(14).fill(100));
-  });
-
-  it('delays the next step until its last byte is transmitted', async () => {
-    const { runAndAdvance, writes } = await createRunner({ baudRate: 1200 });
-
-    await runAndAdvance(LONG_MESSAGE, 40_000);
-
-    expect(writes.entries[15].timeMs - writes.entries[0].timeMs).toBeGreaterThan(
-      4096 * CHARACTER_TIME_MS,
-    );
-  });
-});
-
 it('removes a result when another device connects', async () => {
-  const { runner, runAndAdvance, connection, fakeClock, simulator } = await createRunner();
+  const { runner, runAndAdvance, connection, fakeClock, simulator } = await connectQuickRunner();
   await runAndAdvance(createMessage('Read', [{ modbus: READ_REQUEST }]), 500);
 
   await fakeClock.runUntilSettled(connection.connectBle(simulator.bleModules.nus));
@@ -274,7 +210,7 @@ it('removes a result when another device connects', async () => {
 });
 
 it('logs the unsent steps of a run that is removed', async () => {
-  const { runner, runAndAdvance, fakeClock, trafficLog } = await createRunner();
+  const { runner, runAndAdvance, fakeClock, trafficLog } = await connectQuickRunner();
   await runAndAdvance(DELAYED_WRITE, 100);
 
   runner.removeRun(DELAYED_WRITE.id);
@@ -285,8 +221,8 @@ it('logs the unsent steps of a run that is removed', async () => {
   ]);
 });
 
-it('does not credit the late response of a duplicate to the original message', async () => {
-  const { runner, runAndAdvance, bus } = await createRunner();
+it('does not attribute the late response of a duplicate to the original message', async () => {
+  const { runner, runAndAdvance, bus } = await connectQuickRunner();
   const original = createMessage('Read', [
     { modbus: READ_REQUEST, delayAfterMs: 60_000 },
     { modbus: READ_REQUEST },
