@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { qualifyRepeatedLabels } from '../models/profiles/repeatedLabels';
 import type { Profile } from '../models/schema/profile';
 import type { RegisterDef } from '../models/schema/register';
 import { findOverlayCandidates } from '../models/trend/trend';
@@ -21,7 +22,7 @@ export function useTrendOverlay(profile: Profile, register: RegisterDef): TrendO
   const key = JSON.stringify([profile.id, register.id]);
   const selectedIds = idsByKey.get(key);
   const candidates = useMemo(
-    () => findOverlayCandidates(profile.registers, register),
+    () => findOverlayCandidates(qualifyRepeatedLabels(profile), register),
     [profile, register],
   );
   const registers = useMemo(

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { AppIconButton } from '../components/common/AppIconButton';
 import { Screen } from '../components/common/Screen';
@@ -8,6 +8,7 @@ import { RegisterView } from '../components/register/RegisterView';
 import { useSettings } from '../context/SettingsContext';
 import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useSaveProfile } from '../hooks/useSaveProfile';
+import { qualifyRepeatedLabels } from '../models/profiles/repeatedLabels';
 import { updateRegisters } from '../models/profiles/updateRegisters';
 import { getRegisterName } from '../models/values/registerDisplay';
 
@@ -18,7 +19,10 @@ export function RegisterScreen({ route }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const saveProfile = useSaveProfile();
   const profile = useSavedProfile(profileId);
-  const register = profile?.registers.find(({ id }) => id === registerId);
+  const register = useMemo(
+    () => profile && qualifyRepeatedLabels(profile).find(({ id }) => id === registerId),
+    [profile, registerId],
+  );
   if (!profile || !register) {
     return (
       <Screen title="Register">

@@ -94,3 +94,29 @@ it('shows a hint to start polling before the first reading', async () => {
   await pressControl(/^Temperature, /);
   expect(screen.getByText('Start polling on Monitor to see this value move.')).toBeVisible();
 });
+
+describe('a label that two groups share', () => {
+  const PHASES = ['Phase 1', 'Phase 2'].map((group, address) => ({
+    label: 'Voltage',
+    unit: 'V',
+    isStarred: true,
+    group,
+    address,
+  }));
+
+  it('has its group under Starred, in Overlay and in the legend', async () => {
+    await startMonitor(buildProfile(PHASES));
+
+    await pressControls(/^Voltage \(Phase 1\), 253 V/, 'Overlay', 'Voltage (Phase 2)', 'Done');
+
+    expect(screen.getByText('Voltage (Phase 2)')).toBeVisible();
+  });
+
+  it('is saved without its group', async () => {
+    await startMonitor(buildProfile(PHASES));
+
+    await pressControls(/^Voltage \(Phase 1\), /, 'Remove star', 'Back');
+
+    expect(getControl(/^Voltage, 253 V/)).toBeVisible();
+  });
+});

@@ -10,6 +10,7 @@ import {
   type LimitsChange,
 } from '../../models/monitor/alarm';
 import { findRegisterErrors } from '../../models/profiles/registerDraft';
+import { qualifyRepeatedLabels } from '../../models/profiles/repeatedLabels';
 import { updateRegisters } from '../../models/profiles/updateRegisters';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
@@ -57,7 +58,7 @@ export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): Reac
   const editedRegister = { ...register, ...limits };
   const errors = findRegisterErrors(editedRegister);
   const hasErrors = Object.keys(errors).length > 0;
-  const otherRegisters = findSameUnitRegisters(profile.registers, register);
+  const otherRegisters = findSameUnitRegisters(qualifyRepeatedLabels(profile), register);
   const targets = includesOthers && !hasErrors ? otherRegisters : [];
   const copiedLimits = selectCopiedLimits(register, limits);
   const changes = previewCopiedLimits(targets, copiedLimits);

@@ -31,3 +31,12 @@ it('lists the starred registers before the slaves', () => {
     ['Slave 2', 1],
   ]);
 });
+
+it('adds group headings to a short list whose labels differ only by group', () => {
+  const registers = ['Panel', 'Battery'].map((group) => ({ label: 'Voltage', group }));
+
+  expect(listSections(registers)).toEqual([
+    ['Panel', 1],
+    ['Battery', 1],
+  ]);
+});

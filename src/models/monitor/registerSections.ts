@@ -1,5 +1,6 @@
 import { groupByKey } from '../lists/itemLists';
 import { createRegisterMatcher } from '../profiles/registerSearch';
+import { qualifyRepeatedLabels } from '../profiles/repeatedLabels';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import type { AddressNotation } from '../text/address';
@@ -33,14 +34,16 @@ export function listGroups({ registers }: Profile): string[] {
 }
 
 function splitByGroup(registers: RegisterDef[]): Map<string, RegisterDef[]> {
-  const isGrouped = registers.length >= MIN_GROUPED_REGISTER_COUNT;
+  const hasRepeatedLabel =
+    new Set(registers.map(({ label, id }) => label || id)).size < registers.length;
+  const isGrouped = hasRepeatedLabel || registers.length >= MIN_GROUPED_REGISTER_COUNT;
   return groupByKey(registers, ({ group }) => (isGrouped ? group : ''));
 }
 
 /** Puts each register in one section: the starred ones first, and the others by slave and group. */
 export function createRegisterSections(profile: Profile): RegisterSection[] {
   const slaves = groupRegistersBySlave(profile);
-  const starredRegisters = profile.registers.filter(({ isStarred }) => isStarred);
+  const starredRegisters = qualifyRepeatedLabels(profile).filter(({ isStarred }) => isStarred);
   const sections = [
     { title: 'Starred', hasMixedSlaves: slaves.length > 1, registers: starredRegisters },
     ...slaves.flatMap((slave) =>

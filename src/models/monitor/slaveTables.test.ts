@@ -44,3 +44,13 @@ it('wraps the starred columns that do not fit into another table', () => {
   ];
   expect(listRows(registers, 1)).toEqual(['1 r0', '2 r2', '1 r1', '2 r3']);
 });
+
+it('adds the group to a column label that two groups share', () => {
+  const registers = [1, 2].flatMap((slaveId) =>
+    ['Panel', 'Battery'].map((group, address) => ({ label: 'Voltage', group, address, slaveId })),
+  );
+
+  const [{ columns }] = createSlaveTables(buildProfile(registers));
+
+  expect(columns.map(([{ label }]) => label)).toEqual(['Voltage (Panel)', 'Voltage (Battery)']);
+});

@@ -1,3 +1,4 @@
+import { qualifyRepeatedLabels } from '../profiles/repeatedLabels';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import { getRegisterName } from '../values/registerDisplay';
@@ -32,7 +33,7 @@ function indexByColumn(registers: RegisterDef[]): Map<string, RegisterDef> {
 
 /** Returns no table unless two slaves have the same registers. Otherwise every slave is in one. */
 export function createSlaveTables(profile: Profile): SlaveTable[] {
-  const slaves = groupRegistersBySlave(profile);
+  const slaves = groupRegistersBySlave(profile, qualifyRepeatedLabels(profile));
   if (slaves.length < 2) {
     return [];
   }
