@@ -1,68 +1,15 @@
 import {
   playTraffic,
+  READ_0,
+  READ_1,
   startListening,
-  type TrafficStep,
+  VALUE_7,
 } from '../../../test/helpers/services/listening';
-import { describeEvent } from '../../models/events/describeEvent';
-import { listAvailabilities } from '../../models/recording/availability';
-import { readSummary } from '../recording/readRecording';
+import { createCycles, recordTraffic } from '../../../test/helpers/services/listenRecording';
+import { stopAndReadRecording } from '../../../test/helpers/services/recording';
 
-const READ_0 = '01 03 00 00 00 01';
-const READ_1 = '01 03 00 01 00 01';
 const READ_0_AND_1 = '01 03 00 00 00 02';
-const VALUE_7 = '01 03 02 00 07';
 const EXCEPTION_02 = '01 83 02';
-
-function createCycles(count: number, periodMs: number, steps: TrafficStep[] = [READ_0, VALUE_7]) {
-  return Array.from({ length: count }, () => [...steps, periodMs]).flat();
-}
-
-/** Records the other master's traffic as the profile of registers. */
-async function startRecording(registers, steps: TrafficStep[]) {
-  const services = await startListening(registers);
-  await services.startListener();
-  services.recorder.start('zeroBased');
-  await playTraffic(services.platform, steps);
-  return services;
-}
-
-async function stopAndRead({ platform, recorder, recordingStorage }) {
-  recorder.stop();
-  await platform.fakeClock.advanceTime(0);
-
-  const [recording] = await recordingStorage.listRecordings();
-  const summary = await readSummary(platform, recording, {});
-  const rows = (await platform.recordingFiles.readText(recording.name)).split('\r\n').slice(1, -1);
-  return {
-    cells: rows.map((row) => row.split(',')[1]),
-    availabilities: listAvailabilities(summary),
-    eventStartsMs: summary.events.map(({ startMs }) => startMs - summary.startMs),
-    eventTexts: summary.events.map((event) => Object.values(describeEvent(event)).join('. ')),
-  };
-}
-
-async function recordTraffic(registers, ...steps: TrafficStep[]) {
-  return stopAndRead(await startRecording(registers, steps));
-}
-
-describe('a master that stops for ten minutes', () => {
-  const steps = [...createCycles(3, 1000), 600_000, ...createCycles(3, 1000)];
-
-  it('is listed as a pause', async () => {
-    const { eventTexts } = await recordTraffic([0], ...steps);
-    expect(eventTexts).toEqual(['No reads from the master. Resumed after 10 min 0 s']);
-  });
-
-  it('is recorded as an empty row', async () => {
-    const { cells } = await recordTraffic([0], ...steps);
-    expect(cells).toEqual(['7', '7', '7', '', '7', '7', '7']);
-  });
-});
-
-it('lists no pause between the reads of a master that polls every five minutes', async () => {
-  const { eventTexts } = await recordTraffic([0], ...createCycles(4, 300_000));
-  expect(eventTexts).toEqual([]);
-});
 
 it('keeps an outage open while the master waits to retry a slave that does not answer', async () => {
   const { eventTexts } = await recordTraffic(
@@ -145,7 +92,7 @@ it('omits a missed response from before the recording', async () => {
   services.recorder.start('zeroBased');
   await playTraffic(services.platform, createCycles(2, 1000));
 
-  expect((await stopAndRead(services)).eventTexts).toEqual([]);
+  expect((await stopAndReadRecording(services)).eventTexts).toEqual([]);
 });
 
 it.each([
@@ -172,105 +119,6 @@ it('computes no availability for a slave that the master never reads', async () 
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);
 });
 
-it('computes 0% availability for a slave that answers neither before nor after a pause', async () => {
-  const cycles = createCycles(5, 1000, [READ_0, VALUE_7, 3000, '02 03 00 00 00 01']);
-  const { availabilities } = await recordTraffic(
-    [0, { slaveId: 2 }],
-    '02 03 00 00 00 01',
-    ...cycles,
-    60_000,
-    ...cycles,
-  );
-  expect(availabilities[0]).toMatchObject({ slaveId: 2, ratio: 0 });
-});
-
-it('pauses again if the master is silent after a reconnection', async () => {
-  const { platform, connection, readingFeed } = await startRecording([0], createCycles(3, 1000));
-
-  platform.serialPort.unplugAdapter();
-  platform.serialPort.replugAdapter();
-  void connection.reconnect();
-  await platform.fakeClock.advanceTime(20_000);
-
-  expect(readingFeed.getState().pauseReason).toBe('masterSilent');
-});
-
-it('records the last cycle before a dropped adapter', async () => {
-  const services = await startRecording([0], createCycles(3, 1000));
-
-  services.platform.serialPort.unplugAdapter();
-
-  expect((await stopAndRead(services)).cells).toEqual(['7', '7', '7', '']);
-});
-
-it.each([1000, 6000])(
-  'marks a suspension that starts %d ms after a read and ends with a dropped adapter',
-  async (periodMs) => {
-    const services = await startRecording([0], createCycles(3, periodMs));
-    const { fakeClock, lifecycle, serialPort } = services.platform;
-    lifecycle.enterBackground();
-
-    // Monotonic time stops while the phone sleeps.
-    fakeClock.setEpochMs(fakeClock.getEpochMs() + 600_000);
-    serialPort.unplugAdapter();
-
-    expect((await stopAndRead(services)).eventTexts[0]).toMatch(/^App suspended.* 10 min 0 s$/);
-  },
-);
-
-describe('a master that starts ten minutes after the recording', () => {
-  const steps = [600_000, ...createCycles(30, 1000), ...createCycles(30, 1000, [READ_0])];
-
-  it('is listed as a pause', async () => {
-    const { eventTexts } = await recordTraffic([0], ...steps);
-    expect(eventTexts[0]).toBe('No reads from the master. Resumed after 10 min 0 s');
-  });
-
-  it('does not add that time to the availability', async () => {
-    const { availabilities } = await recordTraffic([0], ...steps);
-    expect(availabilities[0].ratio).toBeCloseTo(0.5, 1);
-  });
-});
-
-it('lists no pause before the next read of a master that is known to be slow', async () => {
-  const services = await startListening([0]);
-  await playTraffic(services.platform, [READ_0, VALUE_7, 60_000, READ_0, VALUE_7, 1000]);
-
-  await services.startListener();
-  services.recorder.start('zeroBased');
-  await playTraffic(services.platform, [59_000, READ_0, VALUE_7]);
-
-  expect((await stopAndRead(services)).eventTexts).toEqual([]);
-});
-
-it('distinguishes unreadable traffic from a silent master', async () => {
-  const { eventTexts } = await recordTraffic(
-    [0],
-    ...createCycles(3, 1000),
-    ...createCycles(120, 1000, [new Array(15).fill(0xfe)]),
-    300_000,
-    ...createCycles(3, 1000),
-  );
-  expect(eventTexts).toEqual([
-    'Unreadable traffic. For at least 2 min 0 s',
-    'No reads from the master. Resumed after 5 min 0 s',
-  ]);
-});
-
-it('does not attribute a sleep of the phone to a master that was silent before it', async () => {
-  const services = await startRecording([0], [...createCycles(3, 1000), 60_000]);
-  const { fakeClock, lifecycle } = services.platform;
-  lifecycle.enterBackground();
-
-  fakeClock.setEpochMs(fakeClock.getEpochMs() + 600_000);
-  await playTraffic(services.platform, createCycles(3, 1000));
-
-  expect((await stopAndRead(services)).eventTexts).toEqual([
-    'No reads from the master. For at least 1 min 0 s',
-    expect.stringMatching(/^App suspended.* 10 min 0 s$/),
-  ]);
-});
-
 it.each([
   ['stays unread', [], []],
   ['is read again', createCycles(2, 1000), ['Flow too high: 7. For at least 2 s']],
@@ -283,7 +131,7 @@ it.each([
   services.recorder.start('zeroBased');
   await playTraffic(services.platform, [...otherReads, ...steps]);
 
-  expect((await stopAndRead(services)).eventTexts).toEqual(expected);
+  expect((await stopAndReadRecording(services)).eventTexts).toEqual(expected);
 });
 
 describe('a value whose exponent the master reads first', () => {

@@ -1,19 +1,17 @@
 import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { buildProfile } from '../../../test/helpers/data/profiles';
 import { READ_REQUEST } from '../../../test/helpers/data/requests';
-import { startRecording } from '../../../test/helpers/services/recording';
+import { startRecording, stopAndReadRecording } from '../../../test/helpers/services/recording';
 import { getDefaultControlLines } from '../../models/connection/usbDevice';
-import { describeEvent } from '../../models/events/describeEvent';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 import { Repeater } from '../bus/Repeater';
-import { readSummary } from './readRecording';
 
 const WRITE = { slaveId: 1, fc: 6, address: 0, quantity: 1, values: [99] };
 
 /** Ends with three rows, half a second after the last. Each row has the value 10. */
 async function recordThreeRows(options = {}) {
   const services = await startRecording([0], {}, options);
-  const { platform, connection, recorder, recordingStorage, slaves } = services;
+  const { platform, connection, slaves } = services;
   const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
 
   async function connectAdapter(index) {
@@ -24,15 +22,8 @@ async function recordThreeRows(options = {}) {
   }
 
   async function stopAndRead() {
-    recorder.stop();
-    await advanceTime(0);
-    const [recording] = await recordingStorage.listRecordings();
-    const { events } = await readSummary(platform, recording, {});
-    const lines = (await platform.recordingFiles.readText(recording.name)).split('\r\n');
-    return {
-      cells: lines.slice(1, -1).map((line) => line.split(',')[1]),
-      eventTexts: events.map((event) => Object.values(describeEvent(event)).join('. ')),
-    };
+    const { cells, eventTexts } = await stopAndReadRecording(services);
+    return { cells, eventTexts };
   }
 
   slaves[0].holdingRegisters.setValues(0, [10]);

@@ -1,3 +1,6 @@
+import { describeEvent } from '../../../src/models/events/describeEvent';
+import { listAvailabilities } from '../../../src/models/recording/availability';
+import { readSummary } from '../../../src/services/recording/readRecording';
 import { startMonitorServices } from './monitoring';
 
 /** Starts polling and recording the profile of registers, without advancing the clock. */
@@ -27,4 +30,20 @@ export async function startRecording(
   }
 
   return { ...services, getLines, getRows, stopAndGetRows };
+}
+
+/** Stops the recorder and reads the newest recording. cells is its first value column. */
+export async function stopAndReadRecording({ platform, recorder, recordingStorage }) {
+  recorder.stop();
+  await platform.fakeClock.advanceTime(0);
+
+  const [recording] = await recordingStorage.listRecordings();
+  const summary = await readSummary(platform, recording, {});
+  const rows = (await platform.recordingFiles.readText(recording.name)).split('\r\n').slice(1, -1);
+  return {
+    cells: rows.map((row) => row.split(',')[1]),
+    availabilities: listAvailabilities(summary),
+    eventStartsMs: summary.events.map(({ startMs }) => startMs - summary.startMs),
+    eventTexts: summary.events.map((event) => Object.values(describeEvent(event)).join('. ')),
+  };
 }
