@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import type { Option } from '../components/form/options';
@@ -30,6 +30,7 @@ const DISPLAY_MODE_OPTIONS: Option<DisplayMode>[] = [
 export function TerminalScreen(): ReactElement {
   const settings = useSettings();
   const isLandscape = useIsLandscape();
+  const compactHeight = COMPACT_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isCompact, setIsCompact] = useState(false);
   const view = useLogView();
@@ -62,7 +63,7 @@ export function TerminalScreen(): ReactElement {
         testID="terminal-panes"
         onLayout={({ nativeEvent: { layout } }) => {
           // A hidden tab reports a height of 0.
-          setIsCompact(layout.height > 0 ? layout.height < COMPACT_HEIGHT : isCompact);
+          setIsCompact(layout.height > 0 ? layout.height < compactHeight : isCompact);
         }}
         style={[styles.fill, isLandscape && styles.split]}
       >
