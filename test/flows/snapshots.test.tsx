@@ -14,6 +14,7 @@ import {
   pressControl,
   pressControls,
   pressControlsAndWait,
+  selectOption,
 } from '../helpers/screens/app';
 import { openMonitor } from '../helpers/screens/monitor';
 
@@ -216,4 +217,23 @@ it('restores a deleted snapshot from the backup', async () => {
   await pressControls('Settings', 'Restore', 'Restore', 'Back');
 
   expect(getControl('Compare Pump')).toBeOnTheScreen();
+});
+
+it('compares a replacement whose factory ID belongs to another model in the profile', async () => {
+  const registers = [
+    { label: 'Offset', slaveId: 1, address: 259, isWritable: true },
+    ...DRIVE_REGISTERS.map((fields) => ({ ...fields, slaveId: 3 })),
+  ];
+  const { bus } = await openMonitor(buildProfile(registers));
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot');
+  await selectOption('Device', 'Slave 3');
+  await pressControlsAndWait('Save');
+  bus.slaves = [createFactoryDrive(1, 1)];
+  await pressControlsAndWait(/^Compare /);
+
+  await pressControl('Another slave');
+  await enterText('Slave ID', '1');
+  await pressControlsAndWait('Compare');
+
+  expect(screen.getByText('Saved 5.0 s · Device 10.0 s')).toBeOnTheScreen();
 });

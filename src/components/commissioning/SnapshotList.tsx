@@ -7,7 +7,7 @@ import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import { useScreenTask } from '../../hooks/useScreenTask';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
-import { findWritableSlaveIds, selectSlaveId } from '../../models/commissioning/deviceProfile';
+import { findSnapshotSlaveId } from '../../models/commissioning/snapshotValues';
 import { describeTaskFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
@@ -58,12 +58,7 @@ export function SnapshotList({ profile }: { profile: Profile }): ReactElement {
   }
 
   function compareSnapshot(snapshot: Snapshot): void {
-    const slaveIds = findWritableSlaveIds(profile);
-    void snapshotLoader.compareDevice(
-      profile,
-      snapshot,
-      selectSlaveId(slaveIds, [snapshot.slaveId]),
-    );
+    void snapshotLoader.compareDevice(profile, snapshot, findSnapshotSlaveId(profile, snapshot));
     navigation.navigate('CompareSnapshot', { profileId: profile.id, snapshotId: snapshot.id });
   }
 

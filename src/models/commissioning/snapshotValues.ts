@@ -1,10 +1,18 @@
 import { isFailedReading, type RegisterReading } from '../monitor/reading';
 import { describeFailureCause } from '../monitor/readingProblems';
+import { extractSlave } from '../profiles/busLocation';
+import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import { getLocationKey, savedRegisterSchema, type SavedRegister } from '../schema/snapshot';
+import {
+  getLocationKey,
+  savedRegisterSchema,
+  type SavedRegister,
+  type Snapshot,
+} from '../schema/snapshot';
 import { formatValueWithUnit } from '../values/registerDisplay';
 import { formatExactValue } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
+import { findWritableSlaveIds, selectSlaveId } from './deviceProfile';
 
 /** A saved register that the profile does not have in the same form. */
 export interface RegisterMismatch {
@@ -89,4 +97,23 @@ export function findMismatches(
     .map(({ saved }) => ({ saved, register: registersByLocation.get(getLocationKey(saved)) }));
   const isOtherModel = renamedPairs.length > Math.max(1, values.length / 2);
   return isOtherModel ? [...unmatchedPairs, ...renamedPairs] : unmatchedPairs;
+}
+
+/**
+ * Returns the slave of profile whose registers describe the device at deviceSlaveId. It prefers one
+ * that fits snapshot, because a factory ID or an earlier ID can belong to another model in profile.
+ */
+export function findSnapshotSlaveId(
+  profile: Profile,
+  snapshot: Snapshot,
+  deviceSlaveId = snapshot.slaveId,
+): number {
+  const slaveIds = findWritableSlaveIds(profile);
+  const matchingIds = slaveIds.filter(
+    (id) => findMismatches(snapshot.values, extractSlave(profile, id).registers).length === 0,
+  );
+  return selectSlaveId(matchingIds.length > 0 ? matchingIds : slaveIds, [
+    deviceSlaveId,
+    snapshot.slaveId,
+  ]);
 }

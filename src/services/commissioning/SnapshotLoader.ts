@@ -6,13 +6,8 @@ import {
   type Comparison,
   type Difference,
 } from '../../models/commissioning/comparison';
-import {
-  findWritableSlaveIds,
-  isSerialNumber,
-  listSnapshotRegisters,
-  selectSlaveId,
-} from '../../models/commissioning/deviceProfile';
-import { findMismatches } from '../../models/commissioning/snapshotValues';
+import { isSerialNumber, listSnapshotRegisters } from '../../models/commissioning/deviceProfile';
+import { findMismatches, findSnapshotSlaveId } from '../../models/commissioning/snapshotValues';
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import type { WriteSeries } from '../../models/commissioning/writeSeries';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
@@ -67,8 +62,7 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     while (runner.isRunning() || this.linkChanger.getState().status === 'running') {
       await this.stop();
     }
-    const slaveIds = findWritableSlaveIds(profile);
-    const profileSlaveId = selectSlaveId(slaveIds, [slaveId, snapshot.slaveId]);
+    const profileSlaveId = findSnapshotSlaveId(profile, snapshot, slaveId);
     const device = { ...extractSlave(profile, profileSlaveId), slaveId };
     const mismatches = findMismatches(snapshot.values, device.registers);
     if (mismatches.length > 0) {
