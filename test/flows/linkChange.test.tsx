@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
+import { createSensor } from '../../dev/simulator/devices/sensor';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { getTemplateProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
@@ -104,4 +106,51 @@ it('keeps the entered values when the user declines to end a recording', async (
   await pressControlsAndWait('Keep recording', 'Change', 'End and continue');
 
   expect(screen.getByText('Slave 11')).toBeOnTheScreen();
+});
+
+describe('a sensor', () => {
+  async function openLinkDialog(sensor) {
+    const { bus } = await openMonitor(getTemplateProfile('xy-md02'));
+    bus.slaves = [sensor];
+    await pressControls('Monitor menu', 'Change ID or baud rate');
+    return bus;
+  }
+
+  it('keeps its baud rate if the adapter is corrected before Try again', async () => {
+    const sensor = createSensor(1, { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 });
+    await openLinkDialog(sensor);
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+    await pressControl(/^Connected/);
+    await selectOption('Baud rate', '19200');
+
+    await pressControlsAndWait('Close', 'Try again', 'Change');
+
+    expect(sensor.getStoredLink()).toMatchObject({ id: 11, serialConfig: { baudRate: 19200 } });
+  });
+
+  it('keeps an ID that differs from the profile’s if only the baud rate is chosen', async () => {
+    const sensor = createSensor(7, DEFAULT_SERIAL_CONFIG);
+    await openLinkDialog(sensor);
+    await enterText('Slave ID now', '');
+    await enterText('Slave ID now', '7');
+    await selectOption('New baud rate', '19200');
+
+    await pressControlsAndWait('Change');
+
+    expect(sensor.getStoredLink()).toMatchObject({ id: 7, serialConfig: { baudRate: 19200 } });
+  });
+
+  it('keeps its result if a later sensor answers the check', async () => {
+    const bus = await openLinkDialog(createSensor(1, DEFAULT_SERIAL_CONFIG));
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+    bus.slaves = [createSensor(1, DEFAULT_SERIAL_CONFIG)];
+    await pressControlsAndWait('Next device', 'Change');
+
+    await pressControlsAndWait('Check slave 11 again');
+
+    expect(screen.getByText(/^Not checked/)).toBeOnTheScreen();
+    expect(screen.queryByText('Not changed')).toBeNull();
+  });
 });

@@ -15,7 +15,7 @@ import {
 } from '../../models/commissioning/linkDraft';
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
-import { getBusConfig, hasBusConfig } from '../../models/connection/connectionState';
+import { hasBusConfig } from '../../models/connection/connectionState';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import type { AppButtonProps } from '../common/AppButton';
@@ -40,9 +40,9 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   const changes = useStore(savedData.linkChanges);
   const ownChanges = changes.filter(({ profileId }) => profileId === profile.id);
   const latestChange = ownChanges.at(-1);
-  const createDraft = (): LinkDraft =>
-    createLinkDraft(profile, getBusConfig(connection.getState()));
-  const [openDraft, setOpenDraft] = useState(() => (latestChange ? null : createDraft()));
+  const [openDraft, setOpenDraft] = useState(() =>
+    latestChange ? null : createLinkDraft(profile),
+  );
   const [submittedDraft, setSubmittedDraft] = useState<LinkDraft | null>(null);
   const isRunning = status === 'running';
   const disabled = disabledReason !== null;
@@ -65,7 +65,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     const keepsConfig =
       state.transport === 'ble' || previous.isOverBle || hasBusConfig(state, previous.oldLink);
     if (keepsConfig || (await changeConfig(getLinkConfig(previous.oldLink)))) {
-      setOpenDraft(createNextDraft(profile, previous, changes, getBusConfig(state)));
+      setOpenDraft(createNextDraft(profile, previous, changes));
     }
   }
 
@@ -91,7 +91,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
     const changeAction = {
       label: 'Change a device',
       disabled,
-      onPress: () => setOpenDraft(createDraft()),
+      onPress: () => setOpenDraft(createLinkDraft(profile)),
     };
     if (isRunning) {
       return [{ ...STOP_BUTTON, onPress: () => void linkChanger.stop() }];

@@ -47,18 +47,19 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
   const disabledReason = useSendDisabledReason();
   const isPolling = useActiveProfileId() !== null;
   const [draft, setDraft] = useState(initialDraft);
-  const { profileSlaveId, slaveId, newLink } = draft;
+  const { profileSlaveId, slaveId, newSettings } = draft;
 
   const isOverBle = connection.transport === 'ble';
   const device = extractSlave(profile, profileSlaveId);
   const oldLink = { ...getBusConfig(connection), slaveId };
+  const newLink = { ...oldLink, ...newSettings };
   const { value: values = [], error } = createLinkValues(
     device,
     oldLink,
     isOverBle ? { ...oldLink, slaveId: newLink.slaveId } : newLink,
   );
   const changeNewLink = (setting: Partial<DeviceLink>): void =>
-    setDraft({ ...draft, newLink: { ...newLink, ...setting } });
+    setDraft({ ...draft, newSettings: { ...newSettings, ...setting } });
   const notes = [
     draft.previousChange && 'Connect the next device first.',
     isOverBle
@@ -103,9 +104,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
         <ProfileSlaveRow
           slaveIds={findSlaveIds(profile, isLinkRegister)}
           slaveId={profileSlaveId}
-          onChange={(id) =>
-            setDraft({ profileSlaveId: id, slaveId: id, newLink: { ...oldLink, slaveId: id } })
-          }
+          onChange={(id) => setDraft({ profileSlaveId: id, slaveId: id, newSettings: {} })}
         />
         <NumberRow
           label="Slave ID now"

@@ -13,7 +13,8 @@ export function getLinkConfig({
 }
 
 export function isSameLink(first: DeviceLink, second: DeviceLink): boolean {
-  return first.slaveId === second.slaveId && isSameBusConfig(first, second);
+  // A draft's slaveId can be NaN, which must not hide its serial settings.
+  return Object.is(first.slaveId, second.slaveId) && isSameBusConfig(first, second);
 }
 
 export function hasLinkSetting(link: DeviceLink, setting: Partial<DeviceLink>): boolean {

@@ -84,6 +84,23 @@ export function isChangedDevice(
   );
 }
 
+/** The devices of a series start at the same link, where only a serial number or a stored new ID tells them apart. */
+export function mayBeLaterDevice(
+  { id, serialNumber, oldLink, newLink }: LinkChange,
+  changes: LinkChange[],
+  device: Profile,
+  { link, readings }: DeviceLocation,
+): boolean {
+  const hasNewId =
+    newLink.slaveId !== oldLink.slaveId && hasStoredSetting(device, readings, 'slaveId', newLink);
+  return (
+    serialNumber === null &&
+    !hasNewId &&
+    isSameLink(link, oldLink) &&
+    changes.findLast((change) => isSameLink(change.oldLink, oldLink))?.id !== id
+  );
+}
+
 export function setWriteStatus(
   change: LinkChange,
   role: LinkRole,

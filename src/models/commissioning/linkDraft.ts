@@ -2,10 +2,9 @@ import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { DeviceLink, LinkChange } from '../schema/linkChange';
 import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
-import type { BusConfig } from '../schema/serialConfig';
 import type { ParseResult } from '../text/parseResult';
 import { parseWriteInput } from '../values/writeInput';
-import { hasLinkSetting } from './deviceLink';
+import { getLinkSetting, hasLinkSetting } from './deviceLink';
 import { findSlaveIds, selectSlaveId } from './deviceProfile';
 import {
   decodeLinkValue,
@@ -23,7 +22,8 @@ export interface LinkDraft {
   profileSlaveId: number;
   /** The ID at which the device answers now, at the adapter's serial settings. */
   slaveId: number;
-  newLink: DeviceLink;
+  /** Only what the user has chosen. The rest follows slaveId and the adapter, and is not written. */
+  newSettings: Partial<DeviceLink>;
   /** Set by Next device, so that the device of this change is not changed again by mistake. */
   previousChange?: LinkChange;
 }
@@ -36,22 +36,21 @@ export function findProfileSlaveId(profile: Profile, change: LinkChange): number
   ]);
 }
 
-export function createLinkDraft(profile: Profile, config: BusConfig): LinkDraft {
+export function createLinkDraft(profile: Profile): LinkDraft {
   const slaveId = selectSlaveId(findSlaveIds(profile, isLinkRegister), [profile.slaveId]);
-  return { profileSlaveId: slaveId, slaveId, newLink: { ...config, slaveId } };
+  return { profileSlaveId: slaveId, slaveId, newSettings: {} };
 }
 
 /**
- * The next device starts where the previous one did, and gets the next ID that no device in changes
- * has. A change over BLE has no serial settings to repeat, so the device then keeps adapterConfig.
+ * The next device starts where the previous one did. It gets the same writes, with the next ID that
+ * no device in changes has.
  */
 export function createNextDraft(
   profile: Profile,
   previousChange: LinkChange,
   changes: LinkChange[],
-  adapterConfig: BusConfig,
 ): LinkDraft {
-  const { oldLink, newLink, isOverBle } = previousChange;
+  const { oldLink, newLink, writes } = previousChange;
   const usedIds = new Set([oldLink.slaveId, ...changes.map((change) => change.newLink.slaveId)]);
   let nextId = newLink.slaveId;
   while (usedIds.has(nextId)) {
@@ -60,8 +59,11 @@ export function createNextDraft(
   return {
     profileSlaveId: findProfileSlaveId(profile, previousChange),
     slaveId: oldLink.slaveId,
-    newLink: {
-      ...(isOverBle ? adapterConfig : newLink),
+    newSettings: {
+      ...writes.reduce(
+        (settings, { role }) => ({ ...settings, ...getLinkSetting(newLink, role) }),
+        {},
+      ),
       slaveId: nextId <= MAX_SLAVE_ID ? nextId : NaN,
     },
     previousChange,

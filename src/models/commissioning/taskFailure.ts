@@ -14,7 +14,8 @@ import { describeDeviceLink } from './deviceLink';
 import type { RegisterMismatch } from './snapshotValues';
 import { getWriteStatus } from './writeStatus';
 
-export type TaskStopReason = CancelReason | 'profileChanged' | 'configRejected' | 'otherTransport';
+export type TaskStopReason =
+  CancelReason | 'profileChanged' | 'configRejected' | 'otherTransport' | 'ambiguousDevice';
 
 /** Why a commissioning task ended early. */
 export type TaskFailure =
@@ -45,6 +46,8 @@ function describeStopReason(reason: TaskStopReason): string {
       return 'The adapter cannot use these serial settings.';
     case 'otherTransport':
       return 'Not checked. Connect over USB or BLE as you did for this change.';
+    case 'ambiguousDevice':
+      return 'Not checked. The device at the old settings may be one that you connected later.';
     default:
       return `${describeOutcome(createCancelledResult(reason, false)).advice}`;
   }

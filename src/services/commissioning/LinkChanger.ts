@@ -5,6 +5,7 @@ import {
   findUnexpectedValue,
   hasStoredSetting,
   isPreviousDevice,
+  mayBeLaterDevice,
   setWriteStatus,
   type DeviceLocation,
 } from '../../models/commissioning/linkChange';
@@ -28,7 +29,7 @@ import { TaskRunner } from './TaskRunner';
 
 export const LINK_STEPS = ['reading', 'checking', 'writing', 'searching'] as const;
 
-interface LinkRequest extends Omit<LinkDraft, 'newLink'> {
+interface LinkRequest extends Omit<LinkDraft, 'newSettings'> {
   /** In the order of LINK_ROLES. */
   values: LinkValue[];
 }
@@ -248,6 +249,10 @@ export class LinkChanger {
   private async saveSearchResult(locator: DeviceLocator, change: LinkChange): Promise<LinkChange> {
     this.store.updateState({ step: 'searching' });
     const location = await locator.locateDevice(change);
+    const changes = this.services.savedData.linkChanges.getState();
+    if (location && mayBeLaterDevice(change, changes, locator.device, location)) {
+      void this.runner.stop('ambiguousDevice');
+    }
     if (this.runner.signal.aborted) {
       return change;
     }
