@@ -4,15 +4,24 @@ import type { BusConfig } from '../models/schema/serialConfig';
 import { usePortSettings } from './usePortSettings';
 
 /**
- * Returns a function that stops the device scan and sets the adapter to config, which is null over
- * BLE. It resolves to false if the adapter rejects.
+ * Returns a function that stops the device scan, sets the adapter to config, which is null over BLE,
+ * and then calls onApplied. A change ends polling, since its slave IDs may be other devices' there.
  */
-export function useApplyFoundConfig(): (config: BusConfig | null) => Promise<boolean> {
-  const { connection, deviceScanner } = useServices();
+export function useApplyFoundConfig(): (
+  config: BusConfig | null,
+  onApplied: () => void,
+) => Promise<void> {
+  const { connection, deviceScanner, poller, recordingGuard } = useServices();
   const { changeConfig } = usePortSettings();
-  return async (config) => {
+  return async (config, onApplied) => {
     await deviceScanner.stop();
-    const isApplied = config === null || hasBusConfig(connection.getState(), config);
-    return isApplied || changeConfig(config);
+    if (config === null || hasBusConfig(connection.getState(), config)) {
+      onApplied();
+      return;
+    }
+    recordingGuard.confirmEnd(() => {
+      poller.stop();
+      void changeConfig(config).then((isApplied) => isApplied && onApplied());
+    });
   };
 }

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSensor } from '../../dev/simulator/devices/sensor';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
+import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -9,7 +12,9 @@ import {
   pressControls,
   renderApp,
   restartApp,
+  selectOption,
 } from '../helpers/screens/app';
+import { openMonitor } from '../helpers/screens/monitor';
 import { readSavedData } from '../helpers/services/storage';
 
 async function openFindDevices(adapterName: string) {
@@ -33,13 +38,13 @@ describe('a sensor with an unknown ID and baud rate', () => {
     expect(screen.getByText(/^19200 8E1 · \d+ ms$/)).toBeVisible();
   });
 
-  it('is saved as a profile with its ID and serial settings', async () => {
+  it('is saved as a profile with its ID and serial settings, but not the probed address', async () => {
     await pressControls('Slave 37', 'Make profile', 'Save');
 
     const serialConfig = { baudRate: 19200, parity: 'even' };
     expect(platform.serialPort.config).toMatchObject(serialConfig);
     expect(await readSavedData(platform, 'profiles')).toMatchObject([
-      { slaveId: 37, serialConfig, registers: [{ fc: 3, address: 0 }] },
+      { slaveId: 37, serialConfig, registers: [] },
     ]);
   });
 });
@@ -103,4 +108,39 @@ it('keeps the results if a tap for Stop comes just after the end of the scan', a
   await pressControl(/^(Start|Scan again)$/);
 
   expect(screen.queryByText('Stop')).toBeNull();
+});
+
+describe('a device at other serial settings than the recorded one', () => {
+  let serialPort;
+
+  beforeEach(async () => {
+    const platform = await openMonitor(buildProfile(SENSOR_REGISTERS));
+    ({ serialPort } = platform);
+    platform.bus.slaves = [9600, 19200].map((baudRate) =>
+      createSensor(1, { ...DEFAULT_SERIAL_CONFIG, baudRate }),
+    );
+    await pressControls('Modbus tab', 'Find devices', 'All baud rates and parities', 'Start');
+    await advanceTime(3000);
+    await pressControl('Back');
+    await advanceTime(1000);
+    await pressControls('Profiles tab', 'Record', 'Start recording');
+    await pressControls('Modbus tab', 'Find devices', 'Slave 1');
+    await selectOption('Answers at', '19200 8N1');
+  });
+
+  it('leaves the adapter as it is if the user keeps recording', async () => {
+    await pressControls('What is this device?', 'Keep recording');
+
+    expect(serialPort.config.baudRate).toBe(9600);
+  });
+
+  it('is not polled with the recorded profile after the switch', async () => {
+    await pressControls('Use these settings', 'End and continue');
+    await advanceTime(1000);
+
+    await pressControls('Back', 'Profiles tab');
+
+    expect(serialPort.config.baudRate).toBe(19200);
+    expect(getControl('Start polling')).toBeVisible();
+  });
 });

@@ -33,13 +33,11 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const openProfile = useOpenDiscoveredProfile();
   const showNotice = useShowNotice();
   const [device, setDevice] = useState(devices[0]);
-  const { slaveId, config, request, result } = device;
+  const { slaveId, config, request } = device;
 
-  async function runWithDeviceConfig(runAction: () => void): Promise<void> {
+  function runWithDeviceConfig(runAction: () => void): void {
     onDismiss();
-    if (await applyFoundConfig(config)) {
-      runAction();
-    }
+    void applyFoundConfig(config, runAction);
   }
 
   function recognizeDevice(): void {
@@ -49,10 +47,9 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
     });
   }
 
+  /** The probed address is left out, because some meters answer it with a constant. */
   function makeProfile(): void {
-    const registers =
-      result?.status === 'ok' ? [{ slaveId, fc: request.fc, address: request.address }] : [];
-    openProfile({ slaveId, serialConfig: config, registers });
+    openProfile({ slaveId, serialConfig: config, registers: [] });
   }
 
   function renderChoice(
@@ -66,7 +63,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
         icon={icon}
         title={title}
         details={[detail]}
-        onPress={() => void runWithDeviceConfig(runAction)}
+        onPress={() => runWithDeviceConfig(runAction)}
       />
     );
   }

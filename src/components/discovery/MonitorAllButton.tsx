@@ -17,17 +17,13 @@ export function MonitorAllButton({ devices }: { devices: FoundDevice[] }): React
     return null;
   }
 
-  async function openPicker(): Promise<void> {
-    if (await applyFoundConfig(config)) {
-      navigation.navigate('Templates', { location });
-    }
+  function openPicker(): void {
+    void applyFoundConfig(config, () => navigation.navigate('Templates', { location }));
   }
 
   const label =
     config && devices.some(({ slaveId }) => !slaveIds.includes(slaveId))
       ? `Monitor the ${slaveIds.length} at ${formatBusConfig(config)}`
       : `Monitor all ${slaveIds.length}`;
-  return (
-    <AppButton variant="outlined" icon="gauge" label={label} onPress={() => void openPicker()} />
-  );
+  return <AppButton variant="outlined" icon="gauge" label={label} onPress={openPicker} />;
 }

@@ -38,9 +38,7 @@ it('finds the first and the last ID, with reads only', async () => {
 it('counts an exception as a response', async () => {
   const { finishScan } = await startScan({ slaves: [createSimpleSlave(9, { ranges: [] })] });
 
-  expect((await finishScan()).devices).toMatchObject([
-    { slaveId: 9, result: { exceptionCode: 2 } },
-  ]);
+  expect((await finishScan()).devices).toMatchObject([{ slaveId: 9 }]);
 });
 
 it('does not count a gateway’s exception as a response of the slave', async () => {

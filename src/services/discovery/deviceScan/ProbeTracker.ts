@@ -6,7 +6,7 @@ import { answersRequest, hasExpectedHeader } from '../../../modbus/pdu/matchResp
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual } from '../../../modbus/pdu/packing';
 import type { ReadRequest } from '../../../modbus/pdu/request';
-import { hasExceptionCode, type ExceptionResult, type OkResult } from '../../../modbus/pdu/result';
+import { hasExceptionCode } from '../../../modbus/pdu/result';
 import { TURNAROUND_BYTES } from '../../../models/bus/diagnoseFailure';
 import type { ScanTiming } from '../../../models/discovery/scanPlan';
 
@@ -22,8 +22,6 @@ interface SentProbe {
 
 export interface ProbeResponse {
   request: ReadRequest;
-  /** null if the frame is valid but does not fit request. */
-  result: OkResult | ExceptionResult | null;
   responseTimeMs: number;
 }
 
@@ -156,7 +154,7 @@ export class ProbeTracker implements SegmentHandler {
     }
     if (!this.responseTimeMsById.has(slaveId)) {
       this.responseTimeMsById.set(slaveId, responseTimeMs);
-      this.listener.onResponse({ request, result, responseTimeMs });
+      this.listener.onResponse({ request, responseTimeMs });
     }
     probe.responseCount++;
     if (probe.responseCount === 2) {
