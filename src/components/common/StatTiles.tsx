@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TextColor } from '../../constants/colors';
 import { layout } from '../../constants/layout';
@@ -22,10 +22,10 @@ const FULL_FONT_SIZE = 18;
 const MIN_FONT_SIZE = 12;
 
 /** Returns one size for the row, at which its longest value stays on one line if it can. */
-function selectFontSize(stats: Stat[]): number {
+function selectFontSize(stats: Stat[], fontScale: number): number {
   const characterCount = Math.max(...stats.map(({ value }) => String(value).length));
   const maxFontSize = Math.floor((FULL_FONT_SIZE * FULL_SIZE_CHARACTER_COUNT) / characterCount);
-  return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, maxFontSize));
+  return Math.min(FULL_FONT_SIZE, Math.max(MIN_FONT_SIZE, maxFontSize) / fontScale);
 }
 
 function StatTile({
@@ -66,7 +66,7 @@ export function StatTiles({
   stats: Stat[];
   isCompact?: boolean;
 }): ReactElement {
-  const fontSize = selectFontSize(stats);
+  const fontSize = selectFontSize(stats, useWindowDimensions().fontScale);
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
