@@ -52,7 +52,7 @@ export function RecognitionScreen(): ReactElement {
           <Section
             icon="help-circle-outline"
             title="Ask one device"
-            description="Finds its model and its register map. It only reads, and takes up to 30 s."
+            description="Finds its model and its register map. It only reads, and usually takes under 30 s."
           >
             {slaveIdField}
           </Section>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createSampleLibrary, packLibrary } from '../../dev/samples/library';
+import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -151,4 +152,25 @@ it('does not start again when Android recreates the activity', async () => {
   await recreateActivity();
 
   expect(getControl('Ask again')).toBeEnabled();
+});
+
+it.each([
+  ['every request', '01'],
+  ['the reads of its measurements', '01 04 00 00'],
+])('reports a meter’s damaged responses to %s', async (_name, requestPrefix) => {
+  const { serialPort, bus } = await renderApp({
+    platform: createFakePlatform({ slaves: [createEnergyMeter(1)] }),
+  });
+  await connectUsbAdapter();
+  serialPort.writes.onWrite = () => {
+    if (serialPort.writes.getHexStrings().at(-1).startsWith(requestPrefix)) {
+      bus.faults.corruptNextCrc();
+    }
+  };
+
+  await pressControls('Modbus tab', 'Find devices', 'What is this device?', 'Start');
+  await advanceTime(120_000);
+
+  expect(screen.getByText('A match may be missing')).toBeVisible();
+  expect(screen.queryByText(/did not answer|fit no known device/)).toBeNull();
 });

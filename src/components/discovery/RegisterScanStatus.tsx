@@ -39,8 +39,8 @@ function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | nu
     return scan.hasResponse
       ? renderWarning('The device stopped answering', 'Check its power and wiring.', 'Continue')
       : renderWarning(
-          'Nothing has answered',
-          'Check the slave ID, the serial settings and the wiring. If they are right, the device ignores addresses that it does not have.',
+          'No valid response',
+          'Check the slave ID, the serial settings and the wiring. If they are right, the device may ignore addresses that it does not have, or share its ID with another.',
           'Scan anyway',
         );
   }

@@ -44,12 +44,14 @@ export function RecognitionResults({
 }: {
   recognition: RecognitionState;
 }): ReactElement {
-  const { status, slaveId, candidates, properties, progress } = recognition;
+  const { status, slaveId, candidates, properties, progress, hasFailedRequest } = recognition;
   const hasCandidates = candidates.length > 0;
   return (
     <>
       <InterruptionBanner status={status} resumeLabel="Ask again" />
-      {status === 'finished' && !hasCandidates && <NoMatchBanner {...recognition} />}
+      {status === 'finished' && !hasCandidates && !hasFailedRequest && (
+        <NoMatchBanner {...recognition} />
+      )}
       {hasCandidates && (
         <TitledGroup title={`${candidates.length > 1 ? 'Matches' : 'Match'} for slave ${slaveId}`}>
           {candidates.map((candidate) => (
@@ -59,6 +61,13 @@ export function RecognitionResults({
             />
           ))}
         </TitledGroup>
+      )}
+      {status === 'finished' && hasFailedRequest && (
+        <Banner
+          severity="warning"
+          title="A match may be missing"
+          message={`Responses of slave ${slaveId} were damaged or late, or it was busy. Check the wiring and the serial settings, and that no other device has its ID.`}
+        />
       )}
       {status === 'stopped' && (
         <Banner severity="info" message="Stopped early, so a match may be missing." />

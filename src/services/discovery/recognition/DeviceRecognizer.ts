@@ -35,6 +35,8 @@ export interface RecognitionState {
   progress: Partial<Record<RecognitionStep, number>>;
   /** True once the slave has sent any valid response, an exception included. */
   hasAnswered: boolean;
+  /** True if the response to a request stayed damaged, late or busy. */
+  hasFailedRequest: boolean;
   /** Best first. Each profile has the slave ID and the serial settings at which the device answered. */
   candidates: Candidate[];
   properties: DeviceProperty[];
@@ -45,6 +47,7 @@ const INITIAL_STATE: RecognitionState = {
   slaveId: 1,
   progress: {},
   hasAnswered: false,
+  hasFailedRequest: false,
   candidates: [],
   properties: [],
 };
@@ -138,8 +141,13 @@ class RecognitionRun {
 
   private publishChanges(getChanges: (state: RecognitionState) => Partial<RecognitionState>): void {
     if (!this.context.signal.aborted) {
-      const hasAnswered = this.reader.link.hasAnswered();
-      this.store.changeState((state) => ({ ...state, ...getChanges(state), hasAnswered }));
+      const { link } = this.reader;
+      this.store.changeState((state) => ({
+        ...state,
+        ...getChanges(state),
+        hasAnswered: link.hasAnswered(),
+        hasFailedRequest: link.hasFailedRequest,
+      }));
     }
   }
 }

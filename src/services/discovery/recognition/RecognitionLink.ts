@@ -43,6 +43,8 @@ function isRepeatedRejection(result: ModbusResult, previousResult: ModbusResult 
  * fast the slave is, so that one which ignores such requests does not cost a full timeout for each.
  */
 export class RecognitionLink {
+  /** True once a request has used all its attempts without an answer or a rejection. */
+  hasFailedRequest = false;
   /** A request that was answered. Repeating it shows whether the slave still responds. */
   private controlRequest: RecognitionRequest | null = null;
   private lastResult: ModbusResult | null = null;
@@ -86,7 +88,11 @@ export class RecognitionLink {
         this.missedRequestCount += Number(wasMissed);
         return result;
       }
-      if (isRepeatedRejection(result, previousResult) || attemptCount === MAX_ATTEMPT_COUNT) {
+      if (isRepeatedRejection(result, previousResult)) {
+        return result;
+      }
+      if (attemptCount === MAX_ATTEMPT_COUNT) {
+        this.hasFailedRequest = true;
         return result;
       }
       previousResult = result;

@@ -147,6 +147,17 @@ describe('a stopped scan', () => {
     expect(scanner.getState()).toMatchObject({ status: 'stopped', target, progress });
   });
 
+  it('starts again at other serial settings, where another device may answer', async () => {
+    const { scanner, fakeClock, connection, bus } = await stopScan();
+    const serialConfig = { ...connection.getState().config, baudRate: 19200 };
+    bus.slaves = [createSimpleSlave(1, { serialConfig, ranges: [[298, 299]] })];
+    await connection.setConfig({ ...serialConfig, framing: 'rtu' });
+
+    await fakeClock.runUntilSettled(scanner.continueScan());
+
+    expect(scanner.getState().registers.map(({ address }) => address)).toEqual([298, 299]);
+  });
+
   it('is completed by continueScan', async () => {
     const { scanner, fakeClock } = await stopScan();
 

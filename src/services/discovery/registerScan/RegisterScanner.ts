@@ -1,4 +1,5 @@
 import { isBitFunctionCode } from '../../../modbus/pdu/request';
+import { getBusConfig, hasBusConfig } from '../../../models/connection/connectionState';
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
 import { EMPTY_SCAN_VIEW } from '../../../models/discovery/scanRows';
 import type { BusServices } from '../../BusServices';
@@ -57,6 +58,12 @@ export class RegisterScanner {
    * because nothing answered, it no longer needs an answer.
    */
   continueScan(): Promise<void> {
+    const { target, connection } = this.getState();
+    const config = getBusConfig(this.services.connection.getState());
+    // At other serial settings, the slave ID can belong to another device.
+    if (target && connection && !hasBusConfig(connection, config)) {
+      return this.start(target);
+    }
     return this.runScan((context) => {
       const { status, hasResponse, uncheckedCount } = this.getState();
       if (uncheckedCount === 0) {
