@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createFakePlatform } from '../dev/fakes/createFakePlatform';
 import { parseBackup } from '../src/models/schema/backup';
 import { parseSnapshotFile } from '../src/models/schema/snapshot';
-import { readColumnTrend, readSummary } from '../src/services/recording/readRecording';
+import { readColumnTrend, readRecordingSummary } from '../src/services/recording/readRecording';
 import { RecordingStorage } from '../src/services/recording/RecordingStorage';
 import { getSavedData } from '../src/services/storage/savedDataStores';
 import expectedData from './fixtures/format-2/expected.json';
@@ -80,7 +80,7 @@ describe('a recording', () => {
   it('loads its metadata', async () => {
     const { platform, recording } = await openRecording(RECORDING_NAME);
 
-    expect(await readSummary(platform, recording, {})).toMatchObject({
+    expect(await readRecordingSummary(platform, recording, {})).toMatchObject({
       profileName: 'Boiler',
       startMs: Date.parse('2026-01-15T13:00:03.032+01:00'),
       endMs: Date.parse('2026-01-15T13:00:18.734+01:00'),
@@ -96,7 +96,7 @@ describe('a recording', () => {
     const { platform, recording } = await openRecording(RECORDING_NAME);
     const eventFile = JSON.parse(readFixture(`recordings/${RECORDING_NAME}.events.json`));
 
-    const { events } = await readSummary(platform, recording, {});
+    const { events } = await readRecordingSummary(platform, recording, {});
 
     expect(events).toMatchObject(eventFile.events);
   });
@@ -108,7 +108,7 @@ describe('a recording', () => {
     'charts every value of column $columnIndex',
     async ({ columnIndex, expectedCount, expectedSum }) => {
       const { platform, recording } = await openRecording(RECORDING_NAME);
-      const { startMs, endMs } = await readSummary(platform, recording, {});
+      const { startMs, endMs } = await readRecordingSummary(platform, recording, {});
 
       const trend = await readColumnTrend(platform, recording, { columnIndex, startMs, endMs }, {});
 

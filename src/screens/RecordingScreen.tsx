@@ -7,7 +7,7 @@ import { ReadProgress } from '../components/recording/ReadProgress';
 import { RecordingView } from '../components/recording/RecordingView';
 import { useServices } from '../context/ServicesContext';
 import { useFileRead } from '../hooks/useFileRead';
-import { readSummary } from '../services/recording/readRecording';
+import { readRecordingSummary } from '../services/recording/readRecording';
 import type { Recording } from '../services/recording/RecordingStorage';
 
 type Props = StaticScreenProps<{ recording: Recording }>;
@@ -17,7 +17,10 @@ export function RecordingScreen({ route }: Props): ReactElement {
   const { recording } = route.params;
   const { platform } = useServices();
   const read = useFileRead(
-    useCallback((control) => readSummary(platform, recording, control), [platform, recording]),
+    useCallback(
+      (control) => readRecordingSummary(platform, recording, control),
+      [platform, recording],
+    ),
   );
   return (
     <Screen title="Recording">

@@ -201,7 +201,7 @@ export class ListenSession {
       this.missedReadsBySlaveId.delete(slaveId);
       feed.setSlaveHealth(slaveId, { status: 'responding' });
     }
-    // The slave did nothing wrong if only this listener cannot attribute its response.
+    // A response that only this listener cannot attribute is not counted as an error of the slave.
     if (latestEntry.status === 'uncertain') {
       feed.reportUncertainResponse(slaveId);
     } else {

@@ -1,7 +1,7 @@
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { describeEvent } from '../../models/events/describeEvent';
 import { formatAvailability, listAvailabilities } from '../../models/recording/availability';
-import { readSummary } from './readRecording';
+import { readRecordingSummary } from './readRecording';
 
 /** Records for 10 s from now, and resolves to the summary of that recording. */
 async function recordSummary({ platform, recorder, recordingStorage }) {
@@ -10,7 +10,7 @@ async function recordSummary({ platform, recorder, recordingStorage }) {
   recorder.stop();
   await platform.fakeClock.advanceTime(0);
   const [recording] = await recordingStorage.listRecordings();
-  return readSummary(platform, recording, {});
+  return readRecordingSummary(platform, recording, {});
 }
 
 it('does not count the time before the first request as available for a slave that never answered', async () => {

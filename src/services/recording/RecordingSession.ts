@@ -84,7 +84,7 @@ export class RecordingSession {
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) => this.addEventChange(change)),
-      // A suspended app can hear of a disconnection before any of its timers fires.
+      // A suspended app can receive a disconnection event before any of its timers fires.
       connection.subscribe(() => this.heartbeat.checkGap()),
       readingFeed.on('flush', () => this.heartbeat.checkGap()),
     ];

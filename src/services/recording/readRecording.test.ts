@@ -5,7 +5,7 @@ import { describeEvent } from '../../models/events/describeEvent';
 import { listAvailabilities } from '../../models/recording/availability';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';
 import { EventFileWriter, readEventFile } from './eventFile';
-import { readColumnTrend, readSummary } from './readRecording';
+import { readColumnTrend, readRecordingSummary } from './readRecording';
 import { RecordingStorage } from './RecordingStorage';
 
 const STARTED_AT = Date.UTC(2026, 0, 15, 12);
@@ -28,7 +28,7 @@ async function openRecording(
   await recordingFiles.writeText('a.csv', csv);
   await recordingFiles.writeText('a.csv.json', metadata);
   const [recording] = await new RecordingStorage(platform).listRecordings();
-  const summary = await fakeClock.runUntilSettled(readSummary(platform, recording, {}));
+  const summary = await fakeClock.runUntilSettled(readRecordingSummary(platform, recording, {}));
 
   async function readStatistics(columnIndex, span = summary, control = {}) {
     const { series } = await fakeClock.runUntilSettled(

@@ -29,7 +29,7 @@ async function deriveEvents(
 }
 
 /** Reads all the rows only if the recording has no stored events. Rejects if it has no header. */
-export async function readSummary(
+export async function readRecordingSummary(
   platform: ReadPlatform,
   recording: Recording,
   control: ReadControl,

@@ -1,6 +1,6 @@
 import { describeEvent } from '../../../src/models/events/describeEvent';
 import { listAvailabilities } from '../../../src/models/recording/availability';
-import { readSummary } from '../../../src/services/recording/readRecording';
+import { readRecordingSummary } from '../../../src/services/recording/readRecording';
 import { startMonitorServices } from './monitoring';
 
 /** Starts polling and recording the profile of registers, without advancing the clock. */
@@ -38,7 +38,7 @@ export async function stopAndReadRecording({ platform, recorder, recordingStorag
   await platform.fakeClock.advanceTime(0);
 
   const [recording] = await recordingStorage.listRecordings();
-  const summary = await readSummary(platform, recording, {});
+  const summary = await readRecordingSummary(platform, recording, {});
   const rows = (await platform.recordingFiles.readText(recording.name)).split('\r\n').slice(1, -1);
   return {
     cells: rows.map((row) => row.split(',')[1]),
