@@ -1,9 +1,22 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { FakeFileStore } from '../../dev/fakes/FakeFileStore';
 import { NativeFileStore } from '../../src/platform/native/NativeFileStore';
 
+const SHORT_WRITE_LENGTH = 4096;
+
 let directoryCount = 0;
+
+// On Android, write() ends a string at its first NUL. It passes bytes to a single system call and
+// ignores the returned count, which is short when the disk fills.
+beforeAll(() => {
+  const { write } = File.prototype;
+  File.prototype.write = function (content, options) {
+    const writtenContent =
+      typeof content === 'string' ? content.split('\0')[0] : content.slice(0, SHORT_WRITE_LENGTH);
+    write.call(this, writtenContent, options);
+  };
+});
 
 // jest-expo backs expo-file-system with the package's own in-memory native module.
 describe.each([
@@ -36,6 +49,17 @@ describe.each([
     await store.appendText('a.csv', '1\n');
     await store.appendText('a.csv', '2\n');
     expect(await store.readText('a.csv')).toBe('1\n2\n');
+  });
+
+  it.each(['writeText', 'appendText'])('keeps the text after a NUL in %s', async (methodName) => {
+    await store[methodName]('a.csv', 'V1.2\0ab,230\r\n');
+    expect(await store.readText('a.csv')).toBe('V1.2\0ab,230\r\n');
+  });
+
+  it('appends all bytes in spite of a short write', async () => {
+    const sizeBytes = SHORT_WRITE_LENGTH + 1;
+    await store.appendBytes('a.zip', new Uint8Array(sizeBytes));
+    expect(await store.listFiles()).toEqual([{ name: 'a.zip', sizeBytes }]);
   });
 
   it('reads a byte range, up to the end of the file', async () => {

@@ -37,18 +37,15 @@ export class NativeFileStore implements FileStore {
   }
 
   async writeText(name: string, text: string): Promise<void> {
-    this.createDirectory();
-    this.getFile(name).write(text);
+    this.writeBytes(name, new TextEncoder().encode(text), FileMode.Truncate);
   }
 
   async appendText(name: string, text: string): Promise<void> {
-    this.createDirectory();
-    this.getFile(name).write(text, { append: true });
+    this.writeBytes(name, new TextEncoder().encode(text), FileMode.Append);
   }
 
   async appendBytes(name: string, bytes: Uint8Array): Promise<void> {
-    this.createDirectory();
-    this.getFile(name).write(bytes, { append: true });
+    this.writeBytes(name, bytes, FileMode.Append);
   }
 
   async renameFile(name: string, newName: string): Promise<void> {
@@ -70,7 +67,18 @@ export class NativeFileStore implements FileStore {
     return new File(this.getFileUri(name));
   }
 
-  private createDirectory(): void {
-    this.directory.create({ intermediates: true, idempotent: true });
+  /**
+   * File.write() loses data without an error: it ends a string at its first NUL, and it ignores a
+   * short write of bytes on a full disk. A handle writes every byte or throws.
+   */
+  private writeBytes(name: string, bytes: Uint8Array, mode: FileMode): void {
+    const file = this.getFile(name);
+    if (!file.exists) file.create({ intermediates: true });
+    const handle = file.open(mode);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   }
 }

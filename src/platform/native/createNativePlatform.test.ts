@@ -84,6 +84,13 @@ it('prints an A4 PDF that overwrites a file of the same name', async () => {
   expect(await platform.cacheFiles.readText('Report 1.pdf')).toBe('new');
 });
 
+it('passes no NUL to the PDF printer, which would end the page there', async () => {
+  await platform.cacheFiles.writeText('printed.pdf', '');
+  printToFileAsync.mockResolvedValue({ uri: 'file:///mock/cache/printed.pdf' });
+  await platform.pdfPrinter.printToFile('<td>V1.2\0ab<td>230', 'Report 1.pdf');
+  expect(printToFileAsync.mock.lastCall[0].html).toBe('<td>V1.2 ab<td>230');
+});
+
 it('copies text to the clipboard', async () => {
   await platform.clipboard.copyText('01 03');
   expect(setStringAsync).toHaveBeenCalledWith('01 03');

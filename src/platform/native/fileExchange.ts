@@ -37,7 +37,11 @@ export function createFilePicker(cacheFiles: FileStore): FilePicker {
 export function createPdfPrinter(cacheFiles: FileStore): PdfPrinter {
   return {
     async printToFile(html, fileName) {
-      const { uri: temporaryUri } = await printToFileAsync({ html, ...PDF_PAGE_OPTIONS });
+      const { uri: temporaryUri } = await printToFileAsync({
+        // A text register can hold a NUL, at which the conversion to a Java string would end html.
+        html: html.replaceAll('\0', ' '),
+        ...PDF_PAGE_OPTIONS,
+      });
       const uri = cacheFiles.getFileUri(fileName);
       await new File(temporaryUri).move(new File(uri), { overwrite: true });
       return uri;
