@@ -1,8 +1,10 @@
+import { PAUSE_TITLES } from '../events/describeEvent';
+import type { PauseReason } from '../events/monitorEvent';
 import { describeServedSlaves } from '../text/slaveText';
 
 /** A job that continues while the phone is locked or another app is in front. */
 export type BackgroundActivity =
-  | { kind: 'recording'; profileId: string; profileName: string }
+  | { kind: 'recording'; profileId: string; profileName: string; pauseReason: PauseReason | null }
   | { kind: 'slave'; profileId: string; slaveIds: number[] }
   | { kind: 'listen' }
   | { kind: 'capture' };
@@ -30,8 +32,10 @@ export function createNotification(
   device: { name: string; isConnected: boolean },
 ): ServiceNotification {
   const activityText = activities.map(describeActivity).join(' · ');
+  const pauseReason = activities.find((activity) => activity.kind === 'recording')?.pauseReason;
+  const statusText = pauseReason ? PAUSE_TITLES[pauseReason] : `Connected to ${device.name}`;
   return device.isConnected
-    ? { title: activityText, text: `Connected to ${device.name}. Tap to open.` }
+    ? { title: activityText, text: `${statusText}. Tap to open.` }
     : {
         title: `${device.name} is disconnected`,
         text: `Paused until you reconnect: ${activityText}`,

@@ -198,6 +198,24 @@ it('saves a pause for another master as an event, and resumes when that master s
   expect(cells.join()).toMatch(/^10,10,10,(,10)+$/);
 });
 
+it('says in the notification that it is paused for another master', async () => {
+  const { platform, lifecycle, advanceTime } = await recordThreeRows();
+  const requests = [{ ...READ_REQUEST, slaveId: 37 }];
+  lifecycle.enterBackground();
+
+  new SecondMaster(
+    platform.fakeClock,
+    platform.bus,
+    DEFAULT_SERIAL_CONFIG,
+    requests,
+  ).startPolling();
+  await advanceTime(10_000);
+
+  expect(platform.foregroundService.notification.text).toBe(
+    'Paused for another master. Tap to open.',
+  );
+});
+
 it('starts with an outage that is already ongoing', async () => {
   const { slave, recorder, advanceTime, stopAndRead } = await recordThreeRows();
   recorder.stop();

@@ -36,8 +36,17 @@ export function configureUnattendedRecording(services: UnattendedServices): void
 
   backgroundActivities.registerActivity(recorder, ({ isRecording }) => {
     const profile = isRecording ? readingFeed.getProfile() : null;
-    return profile && { kind: 'recording', profileId: profile.id, profileName: profile.name };
+    const { pauseReason } = readingFeed.getState();
+    return (
+      profile && {
+        kind: 'recording',
+        profileId: profile.id,
+        profileName: profile.name,
+        pauseReason,
+      }
+    );
   });
+  readingFeed.subscribe(() => backgroundActivities.updateService());
   readingFeed.on('profileChange', () => backgroundActivities.updateService());
   backgroundActivities.subscribe(applyPolicy);
   recorder.subscribe(applyPolicy);
