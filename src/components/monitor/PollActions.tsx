@@ -40,7 +40,13 @@ export function PollActions({ profile }: { profile: Profile }): ReactElement {
       };
   const recordAction: AppButtonProps =
     isMonitored && isRecording
-      ? { label: 'End recording', color: 'error', onPress: () => recorder.stop() }
+      ? {
+          // With large text, the longer label wraps the buttons over the side panel's notices.
+          label: isLandscape ? 'End REC' : 'End recording',
+          accessibilityLabel: 'End recording',
+          color: 'error',
+          onPress: () => recorder.stop(),
+        }
       : {
           label: 'Record',
           icon: 'record-circle-outline',
