@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../constants/colors';
 import { layout } from '../../constants/layout';
 import { describeEventSlave } from '../../models/events/describeEvent';
-import { selectEvents, type MonitorEvent } from '../../models/events/monitorEvent';
+import { selectPauses, type MonitorEvent } from '../../models/events/monitorEvent';
 import {
   createTimelinePath,
   describeOutagesAndErrors,
@@ -32,10 +32,10 @@ interface Props {
 export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const slaves = useMemo(() => listAvailabilities(summary), [summary]);
-  const pausePath = createTimelinePath(selectEvents(summary.events, 'pause'), summary);
 
   function renderSlave(slave: SlaveAvailability): ReactElement {
     const { slaveId, ratio, outages, errors } = slave;
+    const pausePath = createTimelinePath(selectPauses(summary.events, slaveId), summary);
     const firstFault = outages.at(0) ?? errors.at(0);
     const faultColor = outages.length > 0 ? 'error' : 'warning';
     const singleOutages = outages.filter(({ occurrenceCount }) => occurrenceCount === 1);

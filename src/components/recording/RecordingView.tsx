@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectEvents, sumEvents, type MonitorEvent } from '../../models/events/monitorEvent';
+import {
+  selectEvents,
+  selectPauses,
+  sumEvents,
+  type MonitorEvent,
+} from '../../models/events/monitorEvent';
 import type { RecordingSummary } from '../../models/recording/recordingSummary';
 import { formatDateTime, formatDuration } from '../../models/text/timeText';
 import type { FileInfo } from '../../platform/FileStore';
@@ -22,7 +27,7 @@ export function RecordingView({ file, summary }: Props): ReactElement {
   const navigation = useNavigation();
   const { profileName, startMs, endMs, columns, events } = summary;
   const outageCount = sumEvents(selectEvents(events, 'outage')).occurrenceCount;
-  const pausedMs = sumEvents(selectEvents(events, 'pause')).durationMs;
+  const pausedMs = sumEvents(selectPauses(events)).durationMs;
   const openEvent = (event: MonitorEvent): void =>
     navigation.navigate('RecordingEvent', { file, summary, event });
   return (

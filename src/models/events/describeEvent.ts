@@ -36,7 +36,7 @@ const ERROR_NOUNS = {
 
 const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavailable' };
 
-const PAUSE_TITLES: Record<PauseReason, string> = {
+export const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
   disconnected: 'Disconnected',
   masterSilent: 'No reads from the master',
@@ -64,7 +64,9 @@ function describeTitle({ details, occurrenceCount }: MonitorEvent): string {
     case 'write':
       return details.requestText;
     case 'pause':
-      return PAUSE_TITLES[details.reason];
+      return details.slaveId === undefined
+        ? PAUSE_TITLES[details.reason]
+        : `${describeEventSlave(details.slaveId)}: ${PAUSE_TITLES[details.reason]}`;
     case 'configChange':
       return `Serial settings changed to ${details.configText}`;
   }

@@ -46,7 +46,12 @@ const eventDetailsSchema = z.discriminatedUnion('kind', [
     requestText: z.string(),
     outcomeText: z.string(),
   }),
-  z.object({ kind: z.literal('pause'), reason: pauseReasonSchema }),
+  z.object({
+    kind: z.literal('pause'),
+    reason: pauseReasonSchema,
+    /** If it is set, the other slaves are still read. */
+    slaveId: z.number().optional(),
+  }),
   z.object({ kind: z.literal('configChange'), configText: z.string() }),
 ]);
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
@@ -81,7 +86,7 @@ export function getSubjectKey(details: EventDetails): string {
     case 'alarm':
       return `alarm:${details.alarm}:${details.registerId}`;
     case 'pause':
-      return `pause:${details.reason}`;
+      return `pause:${details.reason}:${details.slaveId}`;
     case 'configChange':
       return `configChange:${details.configText}`;
   }
@@ -113,6 +118,16 @@ export function getMinDurationMs({ durationMs, uncertainMs }: MonitorEvent): num
 
 export function selectEvents(events: MonitorEvent[], kind: EventKind): MonitorEvent[] {
   return events.filter(({ details }) => details.kind === kind);
+}
+
+/** Returns the pauses of all slaves, and those of slaveId alone. */
+export function selectPauses(
+  events: MonitorEvent[],
+  slaveId: number | null = null,
+): MonitorEvent[] {
+  return events.filter(
+    ({ details }) => details.kind === 'pause' && (details.slaveId ?? slaveId) === slaveId,
+  );
 }
 
 export function sumEvents(

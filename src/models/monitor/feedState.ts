@@ -38,6 +38,8 @@ export interface FeedEvents {
   /** The pause began ageMs ago. It is raised again, with no resume between, if its reason changes. */
   pause(reason: PauseReason, ageMs: number): void;
   resume(reason: PauseReason): void;
+  /** The other master stopped or resumed its reads of one slave ageMs ago. It repeats without a change. */
+  slavePause(slaveId: number, isPaused: boolean, ageMs: number): void;
   /** A read has ended. It was sent ageMs ago; polling omits that, since its timeout is known. */
   result(slaveId: number, result: ReadResult, ageMs?: number): void;
   /** The slave has answered another master, but it is not known which request. */

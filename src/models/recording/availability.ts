@@ -1,5 +1,11 @@
 import { formatDurationRange } from '../events/describeEvent';
-import { closeEvent, selectEvents, sumEvents, type MonitorEvent } from '../events/monitorEvent';
+import {
+  closeEvent,
+  selectEvents,
+  selectPauses,
+  sumEvents,
+  type MonitorEvent,
+} from '../events/monitorEvent';
 import { formatCount } from '../text/countText';
 import { formatTime } from '../text/timeText';
 import type { RecordingSummary, TimeSpan } from './recordingSummary';
@@ -42,12 +48,11 @@ export function listAvailabilities({
   startMs,
   endMs,
 }: RecordingSummary): SlaveAvailability[] {
-  const pauses = selectEvents(events, 'pause');
-  const getPolledMs = (untilMs: number): number =>
-    untilMs - startMs - sumDurationsUntilMs(pauses, untilMs);
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
+      const getPolledMs = (untilMs: number): number =>
+        untilMs - startMs - sumDurationsUntilMs(selectPauses(events, slaveId), untilMs);
       const ownEvents = events.filter(
         ({ details }) => 'slaveId' in details && details.slaveId === slaveId,
       );

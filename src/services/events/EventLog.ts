@@ -76,6 +76,10 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.detectors.forEach((detector) => detector.markPauseEnd());
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
     });
+    feed.on('slavePause', (slaveId, isPaused, ageMs) => {
+      const details = { kind: 'pause', reason: 'masterSilent', slaveId } as const;
+      this.publishChange({ phase: isPaused ? 'started' : 'ended', details, ageMs });
+    });
     feed.on('stop', () => {
       this.flushMissedResponses();
       this.interruptEvents(() => true);
@@ -142,13 +146,13 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.listStore.resetState([]);
   }
 
-  /** A slave that is no longer read cannot end its outage with an answer. */
+  /** A slave that is no longer read cannot end its outage or its pause with an answer. */
   private applyProfile(profile: Profile): void {
     this.timeoutMs = profile.timeoutMs;
     this.detectors.forEach((detector) => detector.markResumption());
     const registers = profile.registers.filter(isReadableRegister);
-    const slaveIds = new Set<number | null>(listSlaveIds({ ...profile, registers }));
-    this.interruptEvents((details) => details.kind === 'outage' && !slaveIds.has(details.slaveId));
+    const slaveIds = new Set<number | null | undefined>(listSlaveIds({ ...profile, registers }));
+    this.interruptEvents((details) => 'slaveId' in details && !slaveIds.has(details.slaveId));
   }
 
   private addConfigChange(): void {

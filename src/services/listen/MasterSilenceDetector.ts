@@ -1,21 +1,11 @@
-import {
-  getMedianIntervalMs,
-  MIN_UNREADABLE_RUN_LENGTH,
-  type ObservedRange,
-} from '../../models/discovery/busTraffic';
-import { getMaxLiveAgeMs } from '../../models/monitor/liveness';
+import { MIN_UNREADABLE_RUN_LENGTH, type ObservedRange } from '../../models/discovery/busTraffic';
+import { findShortestPeriodMs, getSilenceTimeoutMs } from '../../models/listen/masterSilence';
 import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
 import type { CancelTimer, Clock } from '../../platform/Clock';
 import type { Sniffer } from '../discovery/sniffer/Sniffer';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import type { MasterCycle } from './MasterCycle';
-
-const MIN_SILENCE_MS = 10_000;
-
-/** Returns 0 after a failed read, because the intervals of its retries are not the master's period. */
-function getAnsweredPeriodMs(range: ObservedRange): number {
-  return range.latestEntry.status === 'ok' ? getMedianIntervalMs(range) : 0;
-}
+import { SlavePauseDetector } from './SlavePauseDetector';
 
 /** Pauses the feed while no read of the profile's slaves is received from the other master. */
 export class MasterSilenceDetector {
@@ -25,12 +15,14 @@ export class MasterSilenceDetector {
    */
   private periodMs: number | null = null;
   private cancelTimer: CancelTimer | null = null;
+  private readonly slavePauseDetector: SlavePauseDetector;
 
   constructor(
     private readonly services: { clock: Clock; sniffer: Sniffer },
     private readonly feed: ReadingFeed,
     private readonly cycle: MasterCycle,
   ) {
+    this.slavePauseDetector = new SlavePauseDetector(services.clock, feed);
     feed.on('pause', () => this.cancelTimer?.());
     feed.on('resume', () => this.restartTimer());
     feed.on('stop', () => this.cancelTimer?.());
@@ -38,8 +30,8 @@ export class MasterSilenceDetector {
 
   /** ranges are those of the profile's slaves that the master read before the feed started. */
   start(ranges: ObservedRange[]): void {
-    const periodsMs = ranges.map(getAnsweredPeriodMs).filter((periodMs) => periodMs > 0);
-    this.periodMs = periodsMs.length > 0 ? Math.min(...periodsMs) : null;
+    this.periodMs = findShortestPeriodMs(ranges);
+    this.slavePauseDetector.start(ranges);
     this.restartTimer();
   }
 
@@ -49,7 +41,8 @@ export class MasterSilenceDetector {
       this.feed.requestFlush();
       this.feed.setPauseReason(null);
     }
-    this.periodMs = getAnsweredPeriodMs(range) || (this.periodMs ?? 0);
+    this.periodMs = findShortestPeriodMs([range]) ?? this.periodMs ?? 0;
+    this.slavePauseDetector.addRead(range);
     this.restartTimer();
   }
 
@@ -60,14 +53,21 @@ export class MasterSilenceDetector {
       return;
     }
     const periodMs = this.periodMs ?? 0;
-    const timeoutMs = Math.max(getMaxLiveAgeMs(periodMs), MIN_SILENCE_MS);
+    const timeoutMs = getSilenceTimeoutMs(periodMs);
     const previousRunLength = sniffer.getState().unreadableRunLength;
     this.cancelTimer = clock.setTimer(() => {
-      const unreadableByteCount = sniffer.getState().unreadableRunLength - previousRunLength;
-      this.pauseFeed(unreadableByteCount >= MIN_UNREADABLE_RUN_LENGTH, timeoutMs - periodMs);
+      this.pauseFeed(this.hasUnreadableTraffic(previousRunLength), timeoutMs - periodMs);
       // The reason can change during the pause.
       this.restartTimer();
     }, timeoutMs);
+  }
+
+  /** True if the unreadable run has grown since it had previousRunLength. A detection counts no bytes. */
+  private hasUnreadableTraffic(previousRunLength: number): boolean {
+    const { status, unreadableRunLength: runLength } = this.services.sniffer.getState();
+    // A shorter run is a new one.
+    const byteCount = runLength < previousRunLength ? runLength : runLength - previousRunLength;
+    return status === 'detecting' || byteCount >= MIN_UNREADABLE_RUN_LENGTH;
   }
 
   /** A master may wait long before it retries a slave that does not answer. That is still an outage. */

@@ -133,3 +133,18 @@ it('does not attribute a suspension to a master that was silent before it', asyn
     expect.stringMatching(/^App suspended.* 10 min 0 s$/),
   ]);
 });
+
+it('does not attribute the time of Detect settings to a silent master', async () => {
+  const noise = createCycles(30, 1000, [new Array(15).fill(0xfe)]);
+  const services = await startListenRecording([0], [...createCycles(3, 1000), ...noise]);
+
+  void services.sniffer.detectConfig();
+  await playTraffic(services.platform, noise);
+  services.sniffer.cancelDetection();
+  await playTraffic(services.platform, noise);
+
+  const { eventTexts } = await stopAndReadRecording(services);
+  expect(eventTexts.filter((text) => !text.startsWith('Serial settings'))).toEqual([
+    'Unreadable traffic. For at least 1 min 30 s',
+  ]);
+});

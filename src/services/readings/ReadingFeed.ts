@@ -138,6 +138,10 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     }
   }
 
+  setSlavePaused(slaveId: number, isPaused: boolean, ageMs = 0): void {
+    this.events.emit('slavePause', slaveId, isPaused, ageMs);
+  }
+
   /** Reports that the app has just been suspended for durationMs, as a pause that is already over. */
   addSuspension(durationMs: number): void {
     this.setPauseReason('suspended', durationMs);
