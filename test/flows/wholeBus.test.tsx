@@ -5,12 +5,14 @@ import { listSlaveIds } from '../../src/models/schema/profile';
 import { buildProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
+  connectBleModule,
   connectUsbAdapter,
   enterText,
   getControl,
   pressControl,
   pressControls,
   renderApp,
+  selectOption,
 } from '../helpers/screens/app';
 import { readSavedData } from '../helpers/services/storage';
 
@@ -92,4 +94,18 @@ it('imports a file for a list of slave IDs', async () => {
 
   const [profile] = await readSavedData(platform, 'profiles');
   expect(listSlaveIds(profile)).toEqual([4, 5]);
+});
+
+it('does not call the framing of devices found over BLE their factory setting', async () => {
+  await renderApp({ profiles: [buildProfile([0], { framing: 'ascii' })] });
+  await connectBleModule('HMSoft');
+  await pressControls('Modbus tab', 'Find devices', 'Start');
+  await advanceTime(5000);
+  await pressControl(/^Monitor all/);
+  await enterText('Search templates', 'Delta');
+  await pressControl('Delta VFD-E');
+
+  await selectOption('Add to', 'Boiler');
+
+  expect(screen.getByText(/^This device is expected in Modbus RTU\. Set it/)).toBeVisible();
 });

@@ -18,7 +18,6 @@ export function JoinWarnings({ target, device, location }: Props): ReactElement 
   const usedIds = listSlaveIds(target).filter((slaveId) => location.slaveIds.includes(slaveId));
   const serialConfig = location.config ?? device.serialConfig;
   const { framing } = location.config ?? device;
-  const subject = location.config ? 'This device answers' : 'This device leaves the factory';
   return (
     <>
       {usedIds.length > 0 && (
@@ -32,13 +31,13 @@ export function JoinWarnings({ target, device, location }: Props): ReactElement 
         !isSameSerialConfig(target.serialConfig, serialConfig) && (
           <Banner
             severity="warning"
-            message={`${subject} at ${formatSerialConfig(serialConfig)}. Set it to ${formatSerialConfig(target.serialConfig)}, like the rest of ${target.name}.`}
+            message={`This device is expected at ${formatSerialConfig(serialConfig)}. Set it to ${formatSerialConfig(target.serialConfig)}, like the rest of ${target.name}.`}
           />
         )}
       {target.framing !== framing && (
         <Banner
           severity="warning"
-          message={`${subject} in Modbus ${FRAMING_NAMES[framing]}. Set it to ${FRAMING_NAMES[target.framing]}, like the rest of ${target.name}.`}
+          message={`This device is expected in Modbus ${FRAMING_NAMES[framing]}. Set it to ${FRAMING_NAMES[target.framing]}, like the rest of ${target.name}.`}
         />
       )}
     </>
