@@ -29,6 +29,8 @@ import { WriteDialog } from './WriteDialog';
 const SIDE_PANEL_WIDTH = 280;
 /** A lower window has no room for eight rows beside a notice and the buttons. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
+/** With larger text, pinned counters would leave the side panel no room for its notices. */
+const MAX_PINNED_FONT_SCALE = 1.1;
 
 interface Props {
   profile: Profile;
@@ -83,6 +85,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
     </PollSummary>
   );
   const counters = <PollCounters profile={profile} />;
+  const areCountersPinned = window.fontScale <= MAX_PINNED_FONT_SCALE;
   const portraitHeader = (
     <>
       {summary}
@@ -121,8 +124,9 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
             onShowSubset={(subset) => onFilterChange({ ...EMPTY_REGISTER_FILTER, subset })}
           />
           {isLandscape && summary}
+          {isLandscape && !areCountersPinned && counters}
         </ScrollView>
-        {isLandscape && counters}
+        {isLandscape && areCountersPinned && counters}
         {!(needsRowSpace && isScrolledDown) && <PollActions profile={profile} />}
       </View>
       {registerToWrite && (
