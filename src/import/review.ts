@@ -27,17 +27,28 @@ export interface ClassifiedRows {
   skippedRows: SkippedRow[];
 }
 
-function getWarningId(line: number, { cause }: RowWarning): string {
-  return `${line} ${cause}`;
+/** Another answer can give a row a different warning of the same cause, which the user has not seen. */
+function getWarningId(line: number, { reason }: RowWarning): string {
+  return `${line} ${reason}`;
+}
+
+/** The file's limits may be raw, in which case another scale would allow writes beyond them. */
+function checkEditedScale(register: RegisterDef, edit: Partial<RegisterDef>): RowWarning[] {
+  const { isWritable, scale, offset, minValue, maxValue } = { ...register, ...edit };
+  const limit = maxValue ?? minValue;
+  const isRescaled = scale !== register.scale || offset !== register.offset;
+  return isWritable && isRescaled && limit !== null && !('minValue' in edit || 'maxValue' in edit)
+    ? [{ cause: 'limits', reason: `You changed its scale. Is its write limit still ${limit}?` }]
+    : [];
 }
 
 function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
-  const { line, label, warnings } = row;
+  const { line, label, warnings = [] } = row;
   const { register, arrayAddressCount }: Partial<RegisterRow> = row;
   return {
     line,
     label,
-    warnings,
+    warnings: register ? [...warnings, ...checkEditedScale(register, edit)] : warnings,
     arrayAddressCount,
     ...validateRegister({ ...register, ...edit }),
   };

@@ -1,0 +1,22 @@
+import { importText } from '../../test/helpers/services/import';
+import { convertAllRows } from './importSource';
+import { acceptWarnings, classifyRows, editRows, EMPTY_REVIEW } from './review';
+
+it('shows an accepted row again if another answer gives it another warning', () => {
+  const text = 'Address;Name;Type;Scale;Gain\n0;Flow;u16;auto;see manual';
+  const [first, second] = [3, 4].map((scale) => importText(text, { fc: 3, columns: { scale } }));
+  const review = acceptWarnings(EMPTY_REVIEW, first.warningRows);
+  expect(classifyRows(convertAllRows(first.converter), review).registerRows).toHaveLength(1);
+  expect(classifyRows(convertAllRows(second.converter), review).warningRows).toHaveLength(1);
+});
+
+it.each([
+  [{ scale: 0.1 }, [{ warning: { cause: 'limits' } }]],
+  [{ scale: 0.1, maxValue: 45 }, []],
+  [{ scale: 0.1, isWritable: false }, []],
+])('checks the write limit after the edit %j', (changes, expectedRows) => {
+  const { converter } = importText('Address;Name;Type;Access;Max\n0;Ramp;u16;RW;450', { fc: 3 });
+  const rows = convertAllRows(converter);
+  const { warningRows } = classifyRows(rows, editRows(EMPTY_REVIEW, rows, changes));
+  expect(warningRows).toMatchObject(expectedRows);
+});
