@@ -64,3 +64,10 @@ export function formatValueLabelsCell(labels: ValueLabels): string {
   const json = JSON.stringify(labels);
   return JSON.stringify(parseValueLabelsCell(text) ?? {}) === json ? text : json;
 }
+
+/** Separates a name from the list of states on the lines below it. valueLabels is null if cell has no such list. */
+export function splitLabelCell(cell: string): { name: string; valueLabels: ValueLabels | null } {
+  const index = cell.indexOf('\n');
+  const valueLabels = index < 0 ? null : parseValueLabelsCell(cell.slice(index).trim());
+  return { name: valueLabels ? cell.slice(0, index).trim().replace(/:$/, '') : cell, valueLabels };
+}

@@ -12,6 +12,7 @@ import {
   type ColumnSample,
 } from './columnContent';
 import type { Columns, Field } from './columnNames';
+import { complementsScaleColumn } from './columnRelations';
 import { completeRows, fillBitRows } from './completeRows';
 import { createLabels, detectLabelDetail } from './createLabels';
 import { findNotes, type Notes } from './notes';
@@ -42,6 +43,8 @@ export class TableView {
   readonly remarkIndices: number[];
   /** The indices of the columns that hold values of the register, such as its limits and default. */
   readonly valueIndices: number[];
+  /** The indices of the unused scale columns that do not fill the same rows as the chosen one. */
+  readonly otherScaleIndices: number[];
   readonly notes: Notes;
   /** The app's own CSV states every field, so its text is taken verbatim and its rows need no check. */
   readonly isSharedCsv: boolean;
@@ -101,6 +104,9 @@ export class TableView {
     this.hasFloats = dataTypes.includes('float32');
     this.hasLongIntegers = dataTypes.includes('uint32');
     const scaleColumn = this.getSample('scale');
+    this.otherScaleIndices = this.remarkIndices.filter(
+      (index) => scaleColumn && complementsScaleColumn(table.samples[index], scaleColumn),
+    );
     this.mayHaveExponents =
       !this.isSharedCsv && scaleColumn !== undefined && isExponentColumn(scaleColumn);
     this.zeroReference = this.getText(

@@ -42,3 +42,51 @@ it('prefers the exponent that is named after the value to the next one', () => {
   const text = 'Address;Name;Type\n100;VAr;u16\n101;W_SF;s16\n102;VAr_SF;s16';
   expect(importText(text, CHOICES).warningRows[0].register.scaleFactorAddress).toBe(102);
 });
+
+it('warns about the similar rows around a remark that gives a scale', () => {
+  const text = [
+    'Address;Name;Type;Notes',
+    '1;Tank level;s16;',
+    '2;Supply pressure;s16;',
+    '3;Return pressure;s16;457 stands for 45.7',
+    '4;Filter pressure;s16;',
+    '5;Pressure switch;u16;',
+  ].join('\n');
+  expect(importText(text, CHOICES).warningRows.map(({ line }) => line)).toEqual([3, 4, 5]);
+});
+
+it.each([
+  [3, 'Uptime'],
+  [4, 'Current'],
+])('warns about a scale in the other column if column %i is chosen', (scale, label) => {
+  const text = [
+    'Address;Name;Type;Format;Scale',
+    '1;Current;u16;FIX2;',
+    '2;Uptime;u16;Duration;0.25',
+  ].join('\n');
+  expect(importText(text, { ...CHOICES, columns: { scale } }).warningRows).toMatchObject([
+    { label, warning: { cause: 'scale' } },
+  ]);
+});
+
+it('asks for the direction of a unit column that holds only numbers', () => {
+  expect(importRow({ Unit: '100' }).missingChoice).toBe('scaleMode');
+});
+
+it('reads both a unit column of numbers and one of units', () => {
+  expect(importRow({ Unit: '100', 'Shown unit': 'bar' }, { scaleMode: 'divide' })).toMatchObject({
+    scale: 0.01,
+    unit: 'bar',
+  });
+});
+
+it('does not apply the resolution in the unit of a float', () => {
+  expect(importRow({ Type: 'floatbe', Unit: '0.01 bar' })).toMatchObject({
+    register: { scale: 1, unit: 'bar' },
+    warning: { cause: 'scale' },
+  });
+});
+
+it('warns about a scale cell that may be the step of a setting', () => {
+  expect(importRow({ Scale: '0.5 K' }).warning.reason).toContain('step');
+});

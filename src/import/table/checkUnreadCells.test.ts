@@ -13,6 +13,7 @@ it.each([
 it.each([
   ['a scale column', { Scale: '1', Notes: 'pumpulla' }],
   ['a scale in the unit', { Unit: '0.1 V', Notes: 'pumpulla' }],
+  ['a menu code', { Menu: '40 12' }],
   ['a float', { Type: 'floatbe', Unit: 'V', Notes: 'pumpulla' }],
   ['value labels', { Values: '0=Seis; 1=Käy', Notes: 'pumpulla' }],
   ['a range as the remark', { Unit: '°C', Notes: '0~90 °C' }],

@@ -35,7 +35,7 @@ const WORD_ORDER_PATTERN =
   /endian|swap|^(1234|3412|2143|4321)$|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
 /** A length such as "2" or "2 words", an exponent or a number of decimals. */
 const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
-const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([ ,;/&、，]+|$)){1,5}$/i;
+const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([\s,;/&、，]+|\.?$)){1,5}$/i;
 /** With fewer rows, a column of decimal counts may equal the types' sizes by chance. */
 const MIN_SIZE_MATCH_COUNT = 4;
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;

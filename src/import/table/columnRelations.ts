@@ -2,6 +2,7 @@ import { MAX_READ_REGISTER_COUNT } from '../../modbus/pdu/limits';
 import {
   countDistinctValues,
   getColumnNumbers,
+  isScaleExpressionColumn,
   MODICON_PREFIX_WEIGHT,
   type ColumnSample,
 } from './columnContent';
@@ -50,4 +51,12 @@ export function isLastAddressColumn(column: ColumnSample, addressColumn: ColumnS
 export function determinesColumn(column: ColumnSample, other: ColumnSample | undefined): boolean {
   const pairs = column.cells.map((cell, index) => `${cell} ${other?.cells[index]}`);
   return new Set(other?.cells).size > 1 && new Set(pairs).size === new Set(column.cells).size;
+}
+
+/** True if column also holds scales, but for more or fewer rows than scaleColumn. */
+export function complementsScaleColumn(column: ColumnSample, scaleColumn: ColumnSample): boolean {
+  return (
+    (column.headerMatch?.field === 'scale' || isScaleExpressionColumn(column)) &&
+    column.values.length !== scaleColumn.values.length
+  );
 }

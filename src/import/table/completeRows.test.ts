@@ -1,5 +1,5 @@
 import { createWorkbook } from '../../../test/helpers/data/workbook';
-import { importText } from '../../../test/helpers/services/import';
+import { importRow, importText } from '../../../test/helpers/services/import';
 import { convertAllRows } from '../importSource';
 import { openImportFile } from '../parseImportFile';
 
@@ -27,4 +27,27 @@ it('applies a merged cell to the rows that it spans, and to no other', async () 
     { register: { fc: 4, dataType: 'int16', scale: 0.1 } },
     { register: { fc: 3, dataType: 'uint16', scale: 1 } },
   ]);
+});
+
+it('joins a label that runs over both lines of a merged address', async () => {
+  const rows = [['Name', 'Address', 'Type'], ['Volume', 0, 'u16'], ['forward'], ['Mode', 1, 'u16']];
+  const bytes = createWorkbook({ Meter: rows }, ['B2:B3']);
+  const { value: source } = await openImportFile({ name: 'map.xlsx', bytes });
+  expect(convertAllRows(source.createConverter({ fc: 3 }))).toMatchObject([
+    { register: { label: 'Volume forward' } },
+    { register: { label: 'Mode', group: '' } },
+  ]);
+});
+
+it.each(['Reserved', 'Réservé', 'reserved 4'])(
+  'skips the row %s, although it has a type',
+  (Name) => {
+    expect(importRow({ Name }).reason).toBe('It is reserved');
+  },
+);
+
+it('imports only the named rows of a list that is mostly bare addresses', () => {
+  const text = '10,\n11,Pump speed\n12,\n13,\n14,';
+  const choices = { addressing: 'zero-based', fc: 3, dataType: 'uint16' };
+  expect(importText(text, choices).registers).toMatchObject([{ label: 'Pump speed' }]);
 });

@@ -2,6 +2,7 @@ import { groupByKey } from '../../models/lists/itemLists';
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell } from '../cells/cellText';
 import type { Columns, Field } from './columnNames';
+import { countFilledCells } from './header';
 import type { MergedCell, Table, TableRow } from './parseTable';
 import type { SectionRow } from './sections';
 
@@ -25,11 +26,36 @@ function isPlaceholderRow({ cells }: TableRow, { label, dataType, unit }: Column
   );
 }
 
+/** Joins a label that runs over both lines of a merged address. Its second line would otherwise be a title. */
+function joinWrappedLabels({ rows, mergedCells = [] }: Table, columns: Columns): TableRow[] {
+  const labelIndex = columns.label ?? -1;
+  const secondLines = new Set(
+    mergedCells
+      .filter(
+        ({ line, lastLine, columnIndex }) =>
+          columnIndex === columns.address && lastLine === line + 1,
+      )
+      .map(({ lastLine }) => lastLine),
+  );
+  const getLabelEnd = (row?: TableRow): string | false | undefined =>
+    row && secondLines.has(row.line) && countFilledCells(row) === 1 && row.cells[labelIndex];
+  return rows.flatMap((row, index) => {
+    const labelEnd = getLabelEnd(rows[index + 1]);
+    if (!labelEnd) {
+      return getLabelEnd(row) ? [] : row;
+    }
+    const cells = row.cells.map((cell, other) =>
+      other === labelIndex ? `${cell} ${labelEnd}` : cell,
+    );
+    return { ...row, cells };
+  });
+}
+
 /** Marks the placeholder rows, and repeats each merged cell but the label in the other rows that have an address. */
 export function completeRows(table: Table, columns: Columns): TableRow[] {
   const cellsByLine = groupByKey(table.mergedCells ?? [], ({ line }) => line);
   let activeCells: MergedCell[] = [];
-  return table.rows.map((row) => {
+  return joinWrappedLabels(table, columns).map((row) => {
     const inheritedCells = activeCells.filter(({ lastLine }) => lastLine >= row.line);
     activeCells = inheritedCells.concat(cellsByLine.get(row.line) ?? []);
     const isPlaceholder = isPlaceholderRow(row, columns);

@@ -40,3 +40,14 @@ it('adds no detail that is the same in all rows of a label', () => {
     'Spare',
   ]);
 });
+
+it('adds no detail from the lines that continue a row', () => {
+  const text = 'Address;Name;Type;Notes\n0;Alarms;u16;Bit0:Dry\n;;;Bit1:Hot\n1;Flags;u16;Bit0:On';
+  expect(importText(text, { fc: 3 }).registers[0].label).toBe('Alarms');
+});
+
+it('reads the states that are listed below a name', () => {
+  expect(importRows('Name', ['"Valve:\n12 = Shut\n47 = Open"'])).toMatchObject([
+    { label: 'Valve', valueLabels: { 12: 'Shut', 47: 'Open' } },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { groupByKey } from '../../models/lists/itemLists';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
 import { isBlankCell } from '../cells/cellText';
+import { splitLabelCell } from '../cells/valueLabelsCell';
 import {
   countDistinctValues,
   hasIrrelevantHeader,
@@ -23,10 +24,13 @@ function getDetail(cell = ''): string {
 function findRepeatedLabels(view: TableView): Map<number, string> {
   const counts = new Map<string, number>();
   let label = '';
-  const entries = view.rows.map(({ defect }, index) => {
+  const entries = view.rows.flatMap(({ address, defect }, index) => {
+    if (!address && !defect) {
+      return [];
+    }
     label = defect ? '' : view.getText(index, 'label') || label;
     counts.set(label, (counts.get(label) ?? 0) + 1);
-    return [index, label] as const;
+    return [[index, label] as const];
   });
   return new Map(entries.filter(([, text]) => text !== '' && counts.get(text) !== 1));
 }
@@ -88,8 +92,9 @@ export function createLabels(view: TableView): string[] {
     if (detail && detail !== repeatedLabel) {
       return isDetailFirst ? `${detail} ${repeatedLabel}` : `${repeatedLabel} ${detail}`;
     }
+    const cell = view.getText(index, 'label');
     return unescapeSpreadsheetText(
-      view.getText(index, 'label') ||
+      (view.isSharedCsv ? cell : splitLabelCell(cell).name) ||
         (address ? `Register ${view.getCell(index, 'address')}` : cells[0]),
     );
   });

@@ -13,6 +13,7 @@ import {
 import { createColumnQuestion } from '../questions/fileQuestions';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
 import { checkUnreadCells } from './checkUnreadCells';
+import { countFilledCells } from './header';
 import { inferChoices } from './inferChoices';
 import { joinWordPair } from './joinWordPair';
 import type { Table } from './parseTable';
@@ -26,6 +27,9 @@ import { readWriting } from './readWriting';
 import { RowReader } from './RowReader';
 import { TableView } from './TableView';
 import { listUnusedColumns } from './unusedColumns';
+
+/** "Reserve" alone may name a value, such as a battery's. */
+const RESERVED_PATTERN = /^[\d ]*(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв)[\d ]*$/i;
 
 /** Reads the fields that the app's own CSV adds. The register's schema validates them. */
 function readDisplayFields(row: RowReader): Record<string, unknown> {
@@ -42,11 +46,16 @@ function readDisplayFields(row: RowReader): Record<string, unknown> {
   };
 }
 
-function isReservedRow(row: RowReader): boolean {
-  return (
-    row.view.parseType(row.getCell('dataType')) === null &&
-    row.view.rows[row.index].cells.some((cell) => /^reserved$/i.test(cell))
-  );
+/** Returns why a row only fills a gap between the registers, if it does. */
+function findUnusedReason(row: RowReader): string | undefined {
+  const { view } = row;
+  const { cells, address } = view.rows[row.index];
+  const names = view.parseType(row.getCell('dataType')) ? [row.getCell('label')] : cells;
+  if (!view.isSharedCsv && names.some((name) => RESERVED_PATTERN.test(name))) {
+    return 'It is reserved';
+  }
+  const isBare = address && view.hasColumn('label') && countFilledCells({ cells }) === 1;
+  return isBare ? 'It has nothing but an address' : undefined;
 }
 
 function findCommonSlaveId(view: TableView): number | undefined {
@@ -60,8 +69,9 @@ function convertCells(
   commonSlaveId: number | undefined,
   isTrial: boolean,
 ): RowResult {
-  if (isReservedRow(row)) {
-    return { reason: 'It is reserved' };
+  const unusedReason = findUnusedReason(row);
+  if (unusedReason) {
+    return { reason: unusedReason };
   }
   const bitField = readBitField(row);
   const location = readLocation(row, bitField !== null);

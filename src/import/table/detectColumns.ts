@@ -48,6 +48,8 @@ const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
   'length',
   'sign',
 ];
+/** Formats such as FIX2 also stand under "Type", "Format" and "Unit". */
+const SCALE_HEADER_FIELDS: (Field | undefined)[] = [undefined, 'dataType', 'formula', 'unit'];
 
 /** A label column with this share of its cells filled is preferred to a better named one with gaps. */
 const FULL_COLUMN_RATIO = 0.9;
@@ -114,7 +116,8 @@ function assignByKeywords(assignment: ColumnAssignment): void {
   if (assignment.getNamedColumns('scale').length === 0) {
     const candidates = assignment
       .getFreeColumns()
-      .filter(({ headerMatch }) => [undefined, 'dataType', 'formula'].includes(headerMatch?.field));
+      .filter(({ headerMatch }) => SCALE_HEADER_FIELDS.includes(headerMatch?.field))
+      .filter((column) => !isTypeColumn(column));
     assignment.assignColumn(
       'scale',
       candidates.find(isScaleExpressionColumn) ??
@@ -155,6 +158,14 @@ function assignByHeader(assignment: ColumnAssignment): void {
     assignment.getNamedColumns('slaveId').at(0) ??
       assignment.getNamedColumns('unit').find(isSlaveIdColumn),
   );
+  // A "Unit" that holds nothing but numbers is a scale, which may multiply or divide.
+  assignment.assignColumn(
+    'scale',
+    assignment.getNamedColumns('scale').at(0) ??
+      assignment
+        .getNamedColumns('unit')
+        .find((column) => isScaleColumn(column) && !/[^\d.,]/.test(column.values.join())),
+  );
   assignment.assignColumn(
     'label',
     assignment
@@ -188,16 +199,26 @@ function assignByContent(assignment: ColumnAssignment): void {
   assignment.assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
   assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
-  assignment.assignColumn('unit', assignment.getUnnamedColumns().find(isUnitColumn));
+  assignment.assignColumn(
+    'unit',
+    [...assignment.getUnnamedColumns(), ...assignment.getNamedColumns('dataType')].find(
+      isUnitColumn,
+    ),
+  );
   assignment.assignColumn(
     'valueLabels',
     assignment.getUnnamedColumns().find((column) => matchesMajority(column, parseValueLabelsCell)),
   );
-  const [richestColumn] = assignment
+  const textColumns = assignment
     .getFreeColumns()
-    .filter((column) => isMostlyFilled(column) && !matchesMajority(column, parseAddressCell))
+    .filter((column) => column.values.length > 0 && !matchesMajority(column, parseAddressCell))
     .sort((first, second) => scoreLabelColumn(second) - scoreLabelColumn(first));
-  assignment.assignColumn('label', richestColumn ?? assignment.getNamedColumns('label')[0]);
+  assignment.assignColumn(
+    'label',
+    textColumns.find(isMostlyFilled) ??
+      assignment.getNamedColumns('label').at(0) ??
+      textColumns.find(({ headerMatch }) => !headerMatch),
+  );
   const labelColumns = assignment.getNamedColumns('label');
   assignment.assignColumn(
     'description',

@@ -1,4 +1,4 @@
-import { shortenCell } from '../cells/cellText';
+import { replaceFullWidthCharacters, shortenCell } from '../cells/cellText';
 import type { RowReader } from './RowReader';
 
 /** A label such as "Energy high word" or "Power L". */
@@ -14,7 +14,7 @@ type WordPair = Pick<HalfLabel, 'name' | 'isHigh'> & { otherRow: RowReader };
 
 /** Captures the name, the mark if it means high, and a suffix such as "word". */
 const HALF_LABEL_PATTERN =
-  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]）]?$/i;
+  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]]?$/i;
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
 const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
 const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
@@ -31,7 +31,7 @@ const BRACKETED_MARK_PATTERN = /[(（]([^\d\s]+ [^\d\s]+|[\u3040-\uD7AF]{2,5})[)
 
 function parseHalfLabel(label: string): HalfLabel | null {
   // "High word of count" and "CountHi" become "count High word" and "Count Hi".
-  const text = label
+  const text = replaceFullWidthCharacters(label)
     .replace(LEADING_MARK_PATTERN, '$2 $1')
     .replace(CAMEL_CASE_MARK_PATTERN, '$1 $2');
   const [, name, highMark, wordMark] = HALF_LABEL_PATTERN.exec(text) ?? [];

@@ -104,14 +104,14 @@ function inferScaleMode(view: TableView): ImportChoices['scaleMode'] {
   if (RESOLUTION_HEADER_PATTERN.test(headerKeyword) || view.isSharedCsv) {
     return 'multiply';
   }
-  const { header, samples } = view.table;
-  const isNamedScale = samples[view.columns.scale ?? -1]?.headerMatch?.field === 'scale';
+  const headerField = view.getSample('scale')?.headerMatch?.field;
+  const isNamedScale = headerField === 'scale' || headerField === 'unit';
   const scales = view
     .getValues('scale')
     .filter((cell) => !NEUTRAL_SCALE_PATTERN.test(cell) && /\d/.test(cell));
   const fractionCount = scales.filter((cell) => FRACTION_PATTERN.test(cell)).length;
   const minFractionCount = MULTIPLIER_HEADER_PATTERN.test(headerKeyword) ? 0 : scales.length / 2;
-  return (isNamedScale || header.length === 0) && fractionCount > minFractionCount
+  return (isNamedScale || view.table.header.length === 0) && fractionCount > minFractionCount
     ? 'multiply'
     : undefined;
 }

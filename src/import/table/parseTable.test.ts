@@ -191,3 +191,11 @@ describe('columns', () => {
     });
   });
 });
+
+it('finds the type, scale and unit under each other’s headers', () => {
+  const text = 'Address;Name;Type;Format;Unit\n0;Pressure;bar;U16;FIX2\n1;Speed;rpm;S16;FIX0';
+  expect(importText(text, { fc: 3 }).registers).toMatchObject([
+    { dataType: 'uint16', scale: 0.01, unit: 'bar' },
+    { dataType: 'int16', scale: 1, unit: 'rpm' },
+  ]);
+});

@@ -20,7 +20,9 @@ export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleF
 
 /** The units of codes and durations, which have no decimals. */
 const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
-/** For a float, such a column may describe only the display. */
+/** A quantity such as "0.5 °C". */
+const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;
+/** For a float, such a column may describe only the display, as may the 0.1 of the unit "0.1 V". */
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
 
 /** In a column that has FIX2, a word such as ENUM or Duration names a format without decimals. */
@@ -169,13 +171,20 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
     return { ...scaling, scale: 1, offset: 0 };
   }
   checkScaling(row, format, scaling);
-  const isResolution = RESOLUTION_HEADER_PATTERN.test(row.view.getHeaderKeyword('scale'));
-  if (columnScale !== 1 && isResolution && !isIntegerType(format.dataType)) {
+  const isResolution =
+    columnScale === 1
+      ? unitScale < 1 && row.getCell('unit').startsWith('0')
+      : RESOLUTION_HEADER_PATTERN.test(row.view.getHeaderKeyword('scale'));
+  if (isResolution && !isIntegerType(format.dataType)) {
+    const cell = row.getCell(columnScale === 1 ? 'unit' : 'scale');
+    row.addWarning('scale', `A float rarely needs scaling, so ${quoteCell(cell)} is not applied`);
+    return { ...scaling, scale: 1 };
+  }
+  if (STEP_PATTERN.test(row.getCell('scale'))) {
     row.addWarning(
       'scale',
-      `A float rarely needs scaling, so ${quoteCell(row.getCell('scale'))} is not applied`,
+      `${quoteCell(row.getCell('scale'))} may be the step of a setting, and not its scale`,
     );
-    return { ...scaling, scale: 1 };
   }
   return scaling;
 }

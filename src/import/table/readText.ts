@@ -2,13 +2,13 @@ import type { RegisterDef, ValueLabels } from '../../models/schema/register';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
 import { isBlankCell } from '../cells/cellText';
 import { isProse } from '../cells/unitCell';
-import { parseValueLabelsCell } from '../cells/valueLabelsCell';
+import { parseValueLabelsCell, splitLabelCell } from '../cells/valueLabelsCell';
 import type { Field } from './columnNames';
 import type { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
-/** A decimal or hex number. */
-const NUMBER_PATTERN = /^([-+]?\d*([.,]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
+/** A decimal or hex number, or a code such as "12 04". */
+const NUMBER_PATTERN = /^([-+]?\d*([., ]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
 const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
@@ -71,7 +71,11 @@ export function readText(
       !view.labels[index].includes(cell),
   );
   return {
-    valueLabels: statedLabels ?? parseValueLabelsCell(labelsCell) ?? {},
+    valueLabels:
+      statedLabels ??
+      parseValueLabelsCell(labelsCell) ??
+      splitLabelCell(row.getText('label')).valueLabels ??
+      {},
     // The title of a file's only section is the title of the file.
     group: group || (view.sections.length > 1 ? view.rows[index].section.group : ''),
     description: [...new Set(remarks)].join('\n').slice(0, MAX_REMARK_LENGTH),

@@ -12,6 +12,9 @@ export interface TextRow {
   lastMalformedLine?: number;
 }
 
+/** The prefix 0x, typed with the Cyrillic letter that looks like x. */
+const CYRILLIC_HEX_PATTERN = /\b0[хХ](?=\w)/g;
+
 function countLineBreaks(cells: string[]): number {
   return cells.reduce(
     (count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count),
@@ -24,7 +27,7 @@ export function createTextRow(texts: string[], line: number): TextRow | null {
   // One cell past the limit is enough for parseTable to refuse the row.
   const cells = texts
     .slice(0, MAX_COLUMN_COUNT + 1)
-    .map((cell) => (cell.startsWith("'") ? cell : cell.trim()));
+    .map((cell) => (cell.startsWith("'") ? cell : cell.trim().replace(CYRILLIC_HEX_PATTERN, '0x')));
   while (cells.at(-1) === '') {
     cells.pop();
   }
