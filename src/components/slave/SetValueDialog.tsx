@@ -39,6 +39,7 @@ function TextValueField({ error, onChangeText }: TextFieldProps): ReactElement {
         value={text}
         onChangeText={changeText}
         error={error !== undefined}
+        autoCapitalize="none"
         autoCorrect={false}
         autoFocus
         disableFullscreenUI
