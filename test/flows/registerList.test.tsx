@@ -6,6 +6,7 @@ import {
   advanceTime,
   enterText,
   getControl,
+  pressAndroidBack,
   pressControl,
   pressControls,
 } from '../helpers/screens/app';
@@ -72,6 +73,15 @@ it.each([
   await pressControls('More actions for Flow', ...controlNames);
 
   expect(await saveLabels(platform)).toEqual(expected);
+});
+
+it('cancels a move on Android Back, and stays in the editor', async () => {
+  await openEditor();
+  await pressControls('More actions for Flow', 'Move to…');
+
+  await pressAndroidBack();
+
+  expect(getControl('Add register')).toBeVisible();
 });
 
 it('inserts a duplicate after its source', async () => {

@@ -5,6 +5,7 @@ import {
   connectUsbAdapter,
   enterText,
   openTab,
+  pressAndroidBack,
   pressControl,
   rotateScreen,
   runAction,
@@ -30,6 +31,24 @@ it('shows an empty state when no line has the chosen direction', async () => {
   await pressControl('TX only');
 
   expect(screen.getByText('No matching lines')).toBeVisible();
+});
+
+it('closes the filter on Android Back', async () => {
+  await pressControl('Filter');
+
+  await pressAndroidBack();
+
+  expect(screen.queryByLabelText('Filter by text or hex')).toBeNull();
+  expect(screen.getByText(/first/)).toBeVisible();
+});
+
+it('keeps the filter when Android Back closes a screen above the Terminal', async () => {
+  await pressControl('Filter');
+  await pressControl('Settings');
+
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('Filter by text or hex')).toBeVisible();
 });
 
 it('copies the line on which a long press began', async () => {

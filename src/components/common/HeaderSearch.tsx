@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/colors';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { FieldInput } from '../form/FieldInput';
 import { AppIconButton } from './AppIconButton';
 
@@ -11,7 +11,6 @@ export interface SearchProps {
   label: string;
   /** null while the search is closed. */
   query: string | null;
-  /** It must be memoised, or the search would take Android's Back from a menu or dialog above it. */
   onChange: (query: string | null) => void;
 }
 
@@ -22,15 +21,7 @@ export function HeaderSearch({
   onChange,
   autoFocus,
 }: SearchProps & { autoFocus: boolean }): ReactElement {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onChange(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onChange]),
-  );
+  useAndroidBack(() => onChange(null));
   return (
     <>
       <AppIconButton icon="arrow-left" label="Close search" onPress={() => onChange(null)} />

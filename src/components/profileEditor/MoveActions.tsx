@@ -1,6 +1,7 @@
 import type { Dispatch, ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { RegisterDef } from '../../models/schema/register';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import type { RegisterListAction } from '../../reducers/registerListReducer';
@@ -14,6 +15,8 @@ interface Props {
 /** The editor's docked buttons while the user chooses a new position for register. */
 export function MoveActions({ register, dispatch }: Props): ReactElement {
   const name = getQualifiedName(register, useSettings().addressNotation);
+  const cancelMove = (): void => dispatch({ type: 'cancelMove' });
+  useAndroidBack(cancelMove);
   return (
     <DockedActions
       hint={`Tap a register to put “${name}” above it`}
@@ -22,7 +25,7 @@ export function MoveActions({ register, dispatch }: Props): ReactElement {
           label: 'Cancel',
           variant: 'outlined',
           color: 'textSecondary',
-          onPress: () => dispatch({ type: 'cancelMove' }),
+          onPress: cancelMove,
         },
         {
           label: 'Move to the end',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { LogFilter } from '../../models/terminal/logFilter';
 import { AppIconButton } from '../common/AppIconButton';
 import { FieldInput } from '../form/FieldInput';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function FilterBar({ filter, onChange }: Props): ReactElement {
+  useAndroidBack(() => onChange(null));
   return (
     <View style={barStyles.row}>
       <FieldInput
