@@ -42,12 +42,14 @@ export async function runIdentifyCommand(args: string[]): Promise<void> {
   } finally {
     await bus.connection.disconnect();
   }
-  const { status, candidates } = recognizer.getState();
+  const { status, candidates, hasFailedRequest } = recognizer.getState();
   for (const { source, profile } of candidates) {
     const evidence = source === 'template' ? 'values' : 'identity';
     printJsonLine({ name: profile.name, evidence, profile });
   }
   if (status !== 'finished') {
     console.error(`recognition ended early with status ${status}`);
+  } else if (hasFailedRequest) {
+    console.error('a request failed on every attempt, so a candidate may be missing');
   }
 }

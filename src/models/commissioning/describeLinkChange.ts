@@ -56,7 +56,7 @@ export function describeLinkResult(change: LinkChange): string {
     case 'incomplete':
       return `${describeWrites(change)} The device answers as ${linkText}.`;
     case 'notFound':
-      return `${describeWrites(change)} The device answers at neither the new nor the old settings. Switch it off and on, or look for it with Find devices.`;
+      return `${describeWrites(change)} The device gave no valid response at the new or the old settings. Switch it off and on, or look for it with Find devices.`;
     case 'interrupted':
       return `${describeWrites(change)} Check again to see where the device answers.`;
   }

@@ -81,8 +81,13 @@ export class DeviceLocator {
     return null;
   }
 
-  /** Tries the settings that were sent, then those of the last response, then each mix of old and new. */
+  /** Searches twice, because one damaged, late or busy response does not show that the device is absent. */
   async locateDevice(change: LinkChange): Promise<DeviceLocation | null> {
+    return (await this.searchLinks(change)) ?? this.searchLinks(change);
+  }
+
+  /** Tries the settings that were sent, then those of the last response, then each mix of old and new. */
+  private async searchLinks(change: LinkChange): Promise<DeviceLocation | null> {
     const { oldLink, newLink, foundLink, writes } = change;
     const sentRoles = writes
       .filter(({ status }) => status !== 'notWritten')

@@ -137,6 +137,26 @@ it('does not write a value that the device already holds', async () => {
   expect(getChange().result).toBe('needsRestart');
 });
 
+it.each([
+  ['damaged', (faults) => faults.corruptNextCrc()],
+  ['busy', (faults) => faults.rejectNextRequest(6)],
+])('finds the device although one response of the search is %s', async (_name, addFault) => {
+  const { changeLink, getChange, linkChanger, faults } = await connectLinkChanger(
+    METER_PROFILE,
+    createEnergyMeter(1),
+  );
+  const unsubscribe = linkChanger.subscribe(() => {
+    if (linkChanger.getState().step === 'searching') {
+      unsubscribe();
+      addFault(faults);
+    }
+  });
+
+  await changeLink();
+
+  expect(getChange().result).toBe('changed');
+});
+
 it('continues after a lost acknowledgement if the value reads back', async () => {
   const { changeLink, getChange, writes, runOnWrite, faults } = await connectLinkChanger(
     METER_PROFILE,

@@ -133,3 +133,16 @@ describe.each(Object.entries(INTERRUPTIONS))('after %s', (_, interrupt) => {
     }
   });
 });
+
+it('reports a damaged response before the writes as a failed read, not as a changed device', async () => {
+  const { faults, writeAllDifferences, writes } = await compareWords(
+    [{ address: 0 }, { address: 2 }],
+    [1, 0, 2],
+    [3, 0, 4],
+  );
+  faults.corruptNextCrc();
+
+  const { failure } = await writeAllDifferences();
+
+  expect([failure.cause, writes]).toEqual(['readFailed', []]);
+});

@@ -11,6 +11,7 @@ import { findMismatches, findSnapshotSlaveId } from '../../models/commissioning/
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
 import type { WriteSeries } from '../../models/commissioning/writeSeries';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
+import { isFailedReading } from '../../models/monitor/reading';
 import { extractSlave } from '../../models/profiles/busLocation';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
@@ -129,15 +130,16 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     comparison: Comparison,
     differences: Difference[],
   ): Promise<TaskFailure | null> {
-    const { device } = comparison;
+    const { device, serialNumber } = comparison;
     const registers = new Set([
       ...differences.map(({ register }) => register),
-      ...device.registers.filter(isSerialNumber),
+      ...(serialNumber === null ? [] : device.registers.filter(isSerialNumber)),
     ]);
     const readings = await this.runner.readRegisters(device, [...registers]);
+    const reading = [...readings.values()].find(isFailedReading);
     return (
       this.runner.findStopFailure() ??
-      findTotalFailure(device.slaveId, readings) ??
+      (reading && { cause: 'readFailed', slaveId: device.slaveId, reading }) ??
       (isComparisonCurrent(comparison, differences, readings) ? null : { cause: 'staleComparison' })
     );
   }

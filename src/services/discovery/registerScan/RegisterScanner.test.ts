@@ -74,6 +74,20 @@ it('keeps the previous value when it reads again', async () => {
   ]);
 });
 
+it('keeps a meter’s pair whose second read fails twice with exception 04', async () => {
+  const { scanner, scanRange, fakeClock, bus } = await createRegisterScanner(createEnergyMeter(1));
+  await scanRange(20, 21);
+  bus.faults.rejectNextRequest(4);
+  bus.faults.rejectNextRequest(4);
+
+  await fakeClock.runUntilSettled(scanner.readAgain());
+
+  expect(scanner.getState().registers).toMatchObject([
+    { value: 0x3f80, isStale: false },
+    { value: 0, isStale: false },
+  ]);
+});
+
 it('marks a value as stale if it cannot be read again', async () => {
   const { scanner, scanRange, fakeClock, bus } = await createRegisterScanner(createSimpleSlave(1));
   await scanRange(0, 1);

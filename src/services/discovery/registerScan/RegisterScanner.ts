@@ -128,6 +128,15 @@ export class RegisterScanner {
 
   private addValues(target: RegisterScanTarget, firstAddress: number, values: number[]): void {
     const isSingleRead = values.length === 1 && !isBitFunctionCode(target.fc);
+    const { requiresPairs, registers } = this.getState();
+    if (
+      isSingleRead &&
+      requiresPairs &&
+      registers.some(({ address }) => address === firstAddress)
+    ) {
+      // The constant must not replace half of a listed pair, which the next pass reads again.
+      return;
+    }
     values.forEach((value, index) => {
       const address = firstAddress + index;
       const offset = address - target.firstAddress;
