@@ -39,6 +39,11 @@ const EXCEPTIONS: Record<number, { name: string; advice: string } | undefined> =
 
 const FAILURE_TITLES = { timeout: 'Timeout', crc: 'CRC error', mismatch: 'Unexpected response' };
 export const LRC_ERROR_TITLE = 'LRC error';
+/** These replace the title of the status. */
+const CAUSE_TITLES: Partial<Record<Diagnosis['cause'], string>> = {
+  badLrc: LRC_ERROR_TITLE,
+  ambiguousResponse: 'Ambiguous response',
+};
 
 const CANCEL_ADVICE: Record<CancelReason, string> = {
   aborted: 'Sending was stopped.',
@@ -111,8 +116,7 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
       };
     default:
       return {
-        title:
-          result.diagnosis.cause === 'badLrc' ? LRC_ERROR_TITLE : FAILURE_TITLES[result.status],
+        title: CAUSE_TITLES[result.diagnosis.cause] ?? FAILURE_TITLES[result.status],
         advice: describeDiagnosis(result.diagnosis),
       };
   }

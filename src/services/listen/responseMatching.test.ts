@@ -87,3 +87,15 @@ describe('a response', () => {
     expect(getLiveValues()).toEqual([9]);
   });
 });
+
+it.each([
+  ['uncertain', 'the start of Listen', [20]],
+  ['uncertain', 'an unreadable request', [1000, new Array(8).fill(0xfe), 100]],
+  ['unanswered', 'a silence', [1000]],
+])('marks a lone FC06 frame as %s if it follows %s', async (expectedStatus, _, steps) => {
+  const { receiveTraffic, sniffer } = await startProfileListener(0);
+
+  await receiveTraffic(...steps, '01 06 00 00 00 05', 6000);
+
+  expect(sniffer.getState().writes[0].latestEntry.status).toBe(expectedStatus);
+});

@@ -31,6 +31,8 @@ interface PendingRequest {
   frame: Uint8Array;
   startMs: number;
   endMs: number;
+  /** It may instead be the confirmation of an FC05 or FC06 request that was not received. */
+  mayBeConfirmation: boolean;
 }
 
 /** Pairs another master's requests with their responses. */
@@ -44,6 +46,8 @@ export class ExchangePairer implements SegmentHandler {
   private readonly responseTimesMs = new Map<number, number>();
   /** The frames of answered reads that would also be valid responses. */
   private readonly responseLikeReads = new Set<string>();
+  /** The latest time at which a request can have ended without being received intact. */
+  private missedRequestEndMs: number;
 
   constructor(
     clock: Clock,
@@ -52,6 +56,7 @@ export class ExchangePairer implements SegmentHandler {
     private readonly onExchange: (exchange: ObservedExchange) => void,
   ) {
     this.matcher = new ResponseMatcher(clock, timing.silenceMs);
+    this.missedRequestEndMs = clock.getMonotonicMs();
   }
 
   hasPendingRequest(): boolean {
@@ -124,7 +129,11 @@ export class ExchangePairer implements SegmentHandler {
       this.onExchange({ status: 'broadcast', framing, request: bytes, response: null, startMs });
     } else {
       const transmission = this.matcher.addRequest(request);
-      this.pending = { request, transmission, frame: bytes, startMs, endMs };
+      const mayBeConfirmation =
+        (request.fc === 5 || request.fc === 6) &&
+        startMs - this.missedRequestEndMs <= RESPONSE_DUE_MS;
+      this.pending = { request, transmission, frame: bytes, startMs, endMs, mayBeConfirmation };
+      this.missedRequestEndMs = -Infinity;
     }
   }
 
@@ -173,6 +182,7 @@ export class ExchangePairer implements SegmentHandler {
     const mayIncludeRequest =
       !isOneResponse && bytes.length >= FRAME_CODECS[framing].getFrameLength(1);
     if (mayIncludeRequest) {
+      this.missedRequestEndMs = endMs;
       const readLength = FRAME_CODECS[framing].getFrameLength(TWO_WORD_PDU_LENGTH);
       const requestCount = Math.max(1, Math.round(bytes.length / readLength));
       for (let index = 0; index < requestCount; index++) {
@@ -200,7 +210,8 @@ export class ExchangePairer implements SegmentHandler {
       this.matcher.addRequest(ambiguousFrame.request);
     }
     if (pending !== null) {
-      this.finishRequest(pending, ambiguousFrame ? 'uncertain' : 'unanswered', ambiguousFrame);
+      const isUncertain = ambiguousFrame !== null || pending.mayBeConfirmation;
+      this.finishRequest(pending, isUncertain ? 'uncertain' : 'unanswered', ambiguousFrame);
     }
   }
 
