@@ -1,7 +1,8 @@
 import { decodeRequestFrame, FRAME_CODECS, type RequestFrame } from '../../modbus/framing/framing';
-import { answersRequest } from '../../modbus/pdu/matchResponse';
+import { answersRequest, hasExpectedHeader } from '../../modbus/pdu/matchResponse';
 import type { Message } from '../../modbus/pdu/message';
 import { areBytesEqual, concatBytes } from '../../modbus/pdu/packing';
+import { READ_HEADER_LENGTH } from '../../modbus/pdu/pduLength';
 import { isReadOnlyRequest } from '../../modbus/pdu/request';
 import { MAX_TURNAROUND_NOISE_LENGTH } from './diagnoseFailure';
 import type { ReceivedFrame } from './trafficEvents';
@@ -23,9 +24,16 @@ function isOtherRead(bytes: Uint8Array, message: Message, ownFrame: RequestFrame
   );
 }
 
+/** True if bytes starts with the whole header of a response to request. */
+function hasResponseHeader(bytes: Uint8Array, { request, framing }: RequestFrame): boolean {
+  const header = FRAME_CODECS[framing].decodeHeader(bytes, 0);
+  return header?.pdu.length === READ_HEADER_LENGTH && hasExpectedHeader(request, header);
+}
+
 /**
  * True if bytes is a corrupt read that differs from ownFrame in its address. Either its address and
- * checksum are intact, and valid between the other bytes of ownFrame, or those other bytes are.
+ * checksum are intact, and valid between the other bytes of ownFrame, or those other bytes are. The
+ * data of a corrupt response can equal those bytes too, so its header rules out the second case.
  */
 function isCorruptRead(bytes: Uint8Array, message: Message, ownFrame: RequestFrame): boolean {
   const { request, framing, bytes: ownBytes } = ownFrame;
@@ -37,9 +45,11 @@ function isCorruptRead(bytes: Uint8Array, message: Message, ownFrame: RequestFra
     repairedBytes[index] = bytes[index];
   }
   const differingBytes = repairedBytes.filter((byte, index) => byte !== ownBytes[index]);
+  const areOtherBytesIntact =
+    areBytesEqual(repairedBytes, bytes) && !hasResponseHeader(bytes, ownFrame);
   return (
     differingBytes.length >= MIN_DIFFERING_BYTE_COUNT &&
-    (areBytesEqual(repairedBytes, bytes) || isOtherRead(repairedBytes, message, ownFrame))
+    (areOtherBytesIntact || isOtherRead(repairedBytes, message, ownFrame))
   );
 }
 

@@ -150,6 +150,8 @@ export class Exchange {
       this.handleRequestCopy(segment, isTooEarly);
     } else if (this.context.foreignTraffic.isForeignResponse(segment.message, frame)) {
       this.emitFrame(segment, { kind: 'foreign', message: segment.message });
+      // The bytes of this response must not pass for the other master's next request.
+      this.context.foreignTraffic.clearBytes();
     } else if (state.name !== 'ended' && !isTooEarly && answersRequest(request, segment.message)) {
       this.handleFittingFrame(segment, state.name === 'awaitingResponse');
     } else {

@@ -1,4 +1,5 @@
 import { connectFakeBus } from '../../../dev/fakes/connectFakeBus';
+import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { FRAME_CODECS, encodeRequestFrame } from '../../modbus/framing/framing';
 
 const OWN_READ = { slaveId: 1, fc: 3, address: 1, quantity: 1, values: null };
@@ -103,5 +104,36 @@ describe.each(['rtu', 'ascii'])('in %s, a read', (framing) => {
     await receiveResponse(7);
 
     expect(await fakeClock.runUntilSettled(result)).toMatchObject({ status: 'ok', data: [7] });
+  });
+});
+
+describe('after a corrupt response that resembles a read request', () => {
+  /** Returns the statuses of requests. The response to the first has a bad CRC. */
+  async function sendAfterCorruption(slave, requests) {
+    const { platform, requestQueue } = await connectFakeBus({ slaves: [slave] });
+    platform.bus.faults.corruptNextCrc();
+    const results = await platform.fakeClock.runUntilSettled(
+      Promise.all(requests.map((request) => requestQueue.send(request))),
+    );
+    return results.map(({ status }) => status);
+  }
+
+  it('the same read succeeds', async () => {
+    const slave = createSimpleSlave(1);
+    slave.holdingRegisters.setValues(1, [0, 0x0258]);
+    const read = { ...OWN_READ, quantity: 2 };
+
+    expect(await sendAfterCorruption(slave, [read, read, read])).toEqual(['crc', 'ok', 'ok']);
+  });
+
+  it('reads recover although each response resembles the next request', async () => {
+    const slave = createSimpleSlave(1);
+    slave.holdingRegisters.setValues(1, [0, 0x0320, 0, 0x0258, 0]);
+    const reads = [
+      { ...OWN_READ, quantity: 2 },
+      { ...OWN_READ, address: 3, quantity: 3 },
+    ];
+
+    expect((await sendAfterCorruption(slave, [...reads, ...reads])).slice(2)).toEqual(['ok', 'ok']);
   });
 });
