@@ -10,7 +10,7 @@ const COMPARISON_COUNT = 10;
 const FILLER_WORDS = [0, 0xffff];
 
 /** rejected: the slave does not accept range. failed: a fault or a cancellation, which proves nothing. */
-export type WordsOutcome = number[] | 'rejected' | 'failed';
+type WordsOutcome = number[] | 'rejected' | 'failed';
 
 export type ReadWords = (range: TableRange) => Promise<WordsOutcome>;
 
@@ -35,9 +35,15 @@ export class SingleReadCheck {
   /** True if the slave has done what one that sends a constant cannot. */
   isVerified(): boolean {
     const isSelective = this.hasRejection && this.hasSingleRead();
-    return this.hasOtherWord || (isSelective && this.comparison !== 'different');
+    return this.hasOtherWord || (isSelective && !this.isContradicted());
   }
 
+  /** True if a longer read has repeatedly given another word than a one-register read of the same address. */
+  isContradicted(): boolean {
+    return this.comparison === 'different';
+  }
+
+  /** constant includes equal words at two addresses, which is evidence only where every address is read. */
   getClassification(): 'real' | 'undecided' | 'constant' | 'unsupported' {
     const { firstRead, comparison } = this;
     if (firstRead === null) {
@@ -47,7 +53,7 @@ export class SingleReadCheck {
     if (this.isVerified() || comparison === 'equal' || isFiller) {
       return 'real';
     }
-    return comparison === 'different' || this.hasOtherAddress ? 'constant' : 'undecided';
+    return this.isContradicted() || this.hasOtherAddress ? 'constant' : 'undecided';
   }
 
   /** Returns the only address read alone so far, if its word could be the constant. */
@@ -89,7 +95,7 @@ export class SingleReadCheck {
     return (
       !this.isVerified() &&
       blockWord !== this.firstRead?.word &&
-      this.comparison !== 'different' &&
+      !this.isContradicted() &&
       this.comparedWordCount < MAX_COMPARED_WORD_COUNT
     );
   }

@@ -1,9 +1,10 @@
-import { sliceWords, type AddressRange } from '../../modbus/pdu/addressRange';
+import { containsRange, sliceWords, type AddressRange } from '../../modbus/pdu/addressRange';
 import { packWords, unpackWords } from '../../modbus/pdu/packing';
 import type { PlannedRead } from '../../modbus/pdu/readPlan';
-import { isPossibleRejection, type ReadResult } from '../../modbus/pdu/readResult';
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { OkResult } from '../../modbus/pdu/result';
 import { joinEvenPairs } from './locateRejection';
+import { sendWithRetries } from './sendWithRetries';
 
 const WORD_VALUE_COUNT = 0x10000;
 /** Two series of this many samples of the same noise fail to overlap less than once in 10^8 checks. */
@@ -13,8 +14,6 @@ const MIN_DISTANCE_RATIO = 2;
 /** Noise reaches this product of distance ratios about once in as many checks. */
 const MIN_RATIO_PRODUCT = MIN_DISTANCE_RATIO ** MAX_SAMPLE_COUNT;
 const MAX_CHECKED_PART_COUNT = 3;
-/** A check that needs more samples than this would rarely finish on a lossy bus, so a failure ends it. */
-const MAX_RESTARTED_SAMPLE_COUNT = 2;
 
 type GapCheck =
   /** result is that of the latest merged read. */
@@ -116,12 +115,8 @@ async function checkPart(
   const separateSamples: number[][] = [];
   while (separateSamples.length < MAX_SAMPLE_COUNT) {
     const isSeparate = separateSamples.length < mergedSamples.length;
-    const result = await sendRead(isSeparate ? part : read);
-    if (result.status !== 'ok' && separateSamples.length > MAX_RESTARTED_SAMPLE_COUNT) {
-      return { status: 'inconclusive' };
-    }
+    const { result, isRejected } = await sendWithRetries(isSeparate ? part : read, read, sendRead);
     if (result.status !== 'ok') {
-      const isRejected = result.status === 'exception' && isPossibleRejection(result);
       return isRejected && separateSamples.length === 0
         ? null
         : { status: 'interrupted', failure: result };
@@ -155,8 +150,7 @@ export async function checkGapRead(
   result: OkResult,
   options: GapCheckOptions,
 ): Promise<GapCheck> {
-  // Parts that the slave rejects alone contradict nothing, but prove nothing either.
-  let isInconclusive = options.needsAddressingProof;
+  let isInconclusive = false;
   for (const part of selectCheckedParts(read, result.data)) {
     const check = await checkPart(read, result, part, options);
     if (check !== null && check.status !== 'inconclusive') {
@@ -164,5 +158,12 @@ export async function checkGapRead(
     }
     isInconclusive ||= check !== null;
   }
-  return isInconclusive ? { status: 'inconclusive' } : { status: 'passed', result };
+  if (isInconclusive) {
+    return { status: 'inconclusive' };
+  }
+  // The slave rejects the parts alone. If it counts bytes, it still accepts the word after the first part.
+  const nextWord = { address: read.address + 2 * read.parts[0].quantity, quantity: 1 };
+  const shouldCheckNextWord = options.needsAddressingProof && containsRange(read, nextWord);
+  const check = shouldCheckNextWord ? await checkPart(read, result, nextWord, options) : null;
+  return check ?? { status: 'passed', result };
 }

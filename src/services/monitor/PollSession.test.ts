@@ -56,8 +56,7 @@ describe('when the registers do not fit the interval', () => {
 
     await runCycles(4);
 
-    // The second request is the check of one-register reads.
-    const otherRequests = requests.slice(2).filter((request) => request !== '1:990+1');
+    const otherRequests = requests.filter((request) => request !== '1:990+1');
     expect(otherRequests.slice(0, 100)).toEqual(
       [...createSequence(99, 10), 0].map((address) => `1:${address}+1`),
     );

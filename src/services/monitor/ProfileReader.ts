@@ -17,6 +17,7 @@ import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
+import { GapVerifier } from './GapVerifier';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';
 
@@ -183,8 +184,10 @@ export class ProfileReader {
     const { services, observer } = this;
     const reader =
       this.slaveReaders.get(slaveId) ??
-      new SlaveReader(new SlaveLink(services, slaveId, observer), services.clock, () =>
-        observer.reportGapMismatch?.(slaveId),
+      new SlaveReader(
+        new SlaveLink(services, slaveId, observer),
+        services.clock,
+        new GapVerifier(services.clock, () => observer.reportGapMismatch?.(slaveId)),
       );
     this.slaveReaders.set(slaveId, reader);
     return reader;

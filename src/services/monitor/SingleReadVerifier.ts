@@ -4,21 +4,16 @@ import {
   sliceWords,
   type TableRange,
 } from '../../modbus/pdu/addressRange';
-import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import type { ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import {
-  SingleReadCheck,
-  type ReadWords,
-  type WordsOutcome,
-} from '../../models/bus/SingleReadCheck';
+import { SingleReadCheck, type ReadWords } from '../../models/bus/SingleReadCheck';
 import { getAllowedReads, type AllowedReads } from '../../models/monitor/allowedReads';
+import { sendWithRetries } from '../../models/monitor/sendWithRetries';
 import type { Profile } from '../../models/schema/profile';
 
 /** These limit the extra requests to a slave whose registers all hold the same word. */
-const MAX_SINGLE_COUNT = 8;
-const MAX_PAIR_COUNT = 2;
-/** A rejection verifies the slave for good, so lost responses must rarely pass for one. */
-const IGNORED_READ_COUNT = 3;
+const INITIAL_SINGLE_COUNT = 8;
+const INITIAL_PAIR_COUNT = 2;
 const CONSTANT_FAILURE: ReadResult = {
   status: 'mismatch',
   diagnosis: { cause: 'constantResponse' },
@@ -34,27 +29,6 @@ function getReadKey(range: TableRange): string {
   return `${range.fc}:${getRangeKey(range)}`;
 }
 
-/** Timeouts count as a rejection only if the slave answers controlRange after each. */
-async function sendCheckRead(
-  range: TableRange,
-  controlRange: TableRange,
-  { sendRead }: VerifiedSlave,
-): Promise<{ result: ReadResult; words: WordsOutcome }> {
-  for (let attemptCount = 1; ; attemptCount++) {
-    const result = await sendRead(range);
-    if (result.status === 'ok') {
-      return { result, words: result.data };
-    }
-    const isSlaveSilent = isUnanswered(result) && isUnanswered(await sendRead(controlRange));
-    if (isSlaveSilent || !isPossibleRejection(result)) {
-      return { result, words: 'failed' };
-    }
-    if (!isUnanswered(result) || attemptCount === IGNORED_READ_COUNT) {
-      return { result, words: 'rejected' };
-    }
-  }
-}
-
 /** Runs a SingleReadCheck on one slave, for polling and writes. It reads only what the profile allows. */
 export class SingleReadVerifier {
   private readonly check = new SingleReadCheck();
@@ -64,7 +38,7 @@ export class SingleReadVerifier {
 
   /**
    * Resolves to result, that of any read of range, unless it may be a constant. Then it reads the even
-   * pair that contains range. If the profile forbids that, it fails for a slave that is classified as constant.
+   * pair that contains range. If it cannot, it fails only if a longer read has contradicted the word.
    */
   async verifyResult(
     range: TableRange,
@@ -83,9 +57,12 @@ export class SingleReadVerifier {
     }
     let latestResult: ReadResult = result;
     const readWords: ReadWords = async (checkRange) => {
-      const outcome = await sendCheckRead(checkRange, range, slave);
+      const outcome = await sendWithRetries(checkRange, range, slave.sendRead);
       latestResult = outcome.result;
-      return outcome.words;
+      if (latestResult.status === 'ok') {
+        return latestResult.data;
+      }
+      return outcome.isRejected ? 'rejected' : 'failed';
     };
     await check.addRead(range, result.data, readWords);
     if (range.quantity > 1) {
@@ -93,11 +70,10 @@ export class SingleReadVerifier {
     }
     checkedReadKeys.add(getReadKey(range));
     const { singles, pairs } = this.getAllowedReads(slave);
-    const checkRanges = [...singles.slice(0, MAX_SINGLE_COUNT), ...pairs.slice(0, MAX_PAIR_COUNT)];
-    if (!(await this.readUntilVerified(checkRanges, readWords))) {
+    if (pairs.length > 0 && !(await this.sendCheckReads({ singles, pairs }, readWords))) {
       return latestResult;
     }
-    const isConstant = check.getClassification() === 'constant';
+    const isConstant = check.isContradicted();
     if (check.isVerified() || (this.hasRejectedOwnPair && !isConstant)) {
       return result;
     }
@@ -116,11 +92,20 @@ export class SingleReadVerifier {
     return pairWords === 'rejected' && !isConstant ? result : latestResult;
   }
 
-  /** Adds each of ranges to the check once. Resolves to false if a read failed. */
-  private async readUntilVerified(ranges: TableRange[], readWords: ReadWords): Promise<boolean> {
+  /**
+   * Adds each read to the check once, until it has a result. singles come first, because they verify an
+   * ordinary slave with one request. Resolves to false if a read failed.
+   */
+  private async sendCheckReads(reads: AllowedReads, readWords: ReadWords): Promise<boolean> {
     const { check, checkedReadKeys } = this;
-    for (const range of ranges) {
-      if (check.isVerified() || checkedReadKeys.has(getReadKey(range))) {
+    const singles = reads.singles.slice(0, INITIAL_SINGLE_COUNT);
+    for (const [index, range] of [...singles, ...reads.pairs].entries()) {
+      const isInitial = index < singles.length + INITIAL_PAIR_COUNT;
+      const isReal = isInitial ? check.isVerified() : check.getClassification() === 'real';
+      if (isReal || check.isContradicted()) {
+        break;
+      }
+      if (checkedReadKeys.has(getReadKey(range))) {
         continue;
       }
       const words = await readWords(range);

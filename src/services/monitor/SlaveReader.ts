@@ -1,10 +1,6 @@
-import isEqual from 'fast-deep-equal';
-
-import { getRangeKey, type AddressRange, type TableRange } from '../../modbus/pdu/addressRange';
-import { hasUnlistedGap } from '../../modbus/pdu/readPlan';
+import type { AddressRange, TableRange } from '../../modbus/pdu/addressRange';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
-import { isBitFunctionCode, type ReadFunctionCode } from '../../modbus/pdu/request';
-import { checkGapRead, dependsOnAddressing } from '../../models/monitor/checkGapRead';
+import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
 import {
@@ -15,12 +11,11 @@ import {
 import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/sendOptions';
+import type { GapVerifier } from './GapVerifier';
 import { SingleReadVerifier } from './SingleReadVerifier';
 import type { SlaveLink } from './SlaveLink';
 
 const IGNORED_VALUE_RETRY_MS = 30000;
-/** A check is repeated, because the values may be equal, or only noise, at the time of one. */
-const GAP_CHECK_INTERVAL_MS = 60000;
 
 /** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {
@@ -28,8 +23,6 @@ export interface ReadContext extends SendOptions {
   searchTimeMs: number;
   /** Any of its registers may be read to verify a one-register read. */
   profile: Profile;
-  /** The latest such read. It also serves as the next planned read if that has the same range. */
-  checkRead?: { range: TableRange; result: ReadResult };
   /** The writes to registers of profile, by any sender, since the series began. */
   writeCount: number;
   publishResult(read: PolledRead, result: ReadResult): void;
@@ -44,11 +37,7 @@ type ReadOutcome =
 /** Runs the planned reads of one slave, and splits those that it rejects. */
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
-  private readonly gapCheckDueTimesMs = new Map<string, number>();
   private readonly singleReadVerifier = new SingleReadVerifier();
-  /** True once a gap check has ruled out that the slave counts addresses in bytes. */
-  private hasAddressingProof = false;
-  private gapsAllowedAtMs = -Infinity;
   private ignoredRetry = { count: 0, dueMs: -Infinity };
   /** How much longer the good reads took than estimateReadMs assumes. */
   private excessTime = { sumMs: 0, count: 0 };
@@ -56,14 +45,13 @@ export class SlaveReader {
   constructor(
     readonly link: SlaveLink,
     private readonly clock: Clock,
-    private readonly onGapMismatch: () => void,
+    private readonly gapVerifier: GapVerifier,
   ) {}
 
   planReads(table: PolledTable): PolledRead[] {
-    const nowMs = this.clock.getMonotonicMs();
-    const readAcrossGaps = table.limits.readAcrossGaps && nowMs >= this.gapsAllowedAtMs;
+    const readAcrossGaps = table.limits.readAcrossGaps && this.gapVerifier.allowsGaps();
     const limits = { ...table.limits, readAcrossGaps };
-    return this.getPlanner(table).planReads({ ...table, limits }, nowMs);
+    return this.getPlanner(table).planReads({ ...table, limits }, this.clock.getMonotonicMs());
   }
 
   estimateDurationMs(read: PolledRead): number {
@@ -101,12 +89,6 @@ export class SlaveReader {
 
   private async runRead(read: PolledRead, context: ReadContext): Promise<ReadOutcome> {
     const planner = this.getPlanner(read.table);
-    const { checkRead } = context;
-    context.checkRead = undefined;
-    if (checkRead?.result.status === 'ok' && isEqual(checkRead.range, getTableRange(read))) {
-      planner.recordAcceptance(read);
-      return this.verifyResult(read, checkRead.result, context);
-    }
     // Two timeouts normally mean that the slave is silent. A control read is worth the risk of a third
     // only if the slave has just answered, or may be rejecting this read by silence.
     const isSilenceUnlikely = this.link.hasJustAnswered() || planner.isUntried(read);
@@ -170,10 +152,14 @@ export class SlaveReader {
   ): Promise<ReadOutcome> {
     const { writeCount } = context;
     const wordsResult = await this.verifyWords(read, result, context);
-    const outcome = await this.verifyGaps(read, wordsResult, context);
+    const gapResult = await this.gapVerifier.verifyResult(read, wordsResult, (range) =>
+      this.link.sendCheckRead(getTableRange(read, range), context),
+    );
     // A write between the reads of a check can outdate result, but not a pair that was read in its place.
     const isOutdated = context.writeCount > writeCount && wordsResult === result;
-    return isOutdated ? { status: 'replanned' } : outcome;
+    return gapResult === null || isOutdated
+      ? { status: 'replanned' }
+      : { status: 'finished', result: gapResult };
   }
 
   private verifyWords(
@@ -184,49 +170,8 @@ export class SlaveReader {
     return this.singleReadVerifier.verifyResult(getTableRange(read), result, {
       profile: context.profile,
       slaveId: this.link.slaveId,
-      sendRead: async (range) => {
-        context.checkRead = { range, result: await this.link.sendRead(range, context, true) };
-        return context.checkRead.result;
-      },
+      sendRead: (range) => this.link.sendRead(range, context, true),
     });
-  }
-
-  private async verifyGaps(
-    read: PolledRead,
-    result: ReadResult,
-    context: ReadContext,
-  ): Promise<ReadOutcome> {
-    const { fc, limits } = read.table;
-    if (result.status !== 'ok' || isBitFunctionCode(fc) || !hasUnlistedGap(read.parts, limits)) {
-      return { status: 'finished', result };
-    }
-    const key = `${fc}:${getRangeKey(read)}`;
-    const isDue = this.clock.getMonotonicMs() >= (this.gapCheckDueTimesMs.get(key) ?? -Infinity);
-    const needsAddressingProof = !this.hasAddressingProof && dependsOnAddressing(read, result.data);
-    if (!isDue && !needsAddressingProof) {
-      return { status: 'finished', result };
-    }
-    const check = await checkGapRead(read, result, {
-      needsAddressingProof,
-      sendRead: (range) => this.link.sendCheckRead(getTableRange(read, range), context),
-    });
-    const nextCheckMs = this.clock.getMonotonicMs() + GAP_CHECK_INTERVAL_MS;
-    switch (check.status) {
-      case 'passed':
-        this.gapCheckDueTimesMs.set(key, nextCheckMs);
-        this.hasAddressingProof ||= needsAddressingProof;
-        // The newer data can be the first that needs the proof.
-        return this.verifyGaps(read, check.result, context);
-      case 'interrupted':
-        return { status: 'finished', result: check.failure };
-      case 'inconclusive':
-        this.gapsAllowedAtMs = nextCheckMs;
-        return { status: 'replanned' };
-      case 'mismatch':
-        this.gapsAllowedAtMs = Infinity;
-        this.onGapMismatch();
-        return { status: 'replanned' };
-    }
   }
 
   /**

@@ -103,6 +103,36 @@ describe('a read across gaps', () => {
     expect((await runCycles()).statuses).toEqual(['ok', 'exception']);
   });
 
+  it.each([false, true])(
+    'stays enabled if every read must start at 0, with ignoresUnmappedAddresses %s',
+    async (ignoresUnmappedAddresses) => {
+      const slave = createSimpleSlave(1, { ignoresUnmappedAddresses });
+      slave.holdingRegisters.getValues = (address, count) =>
+        address === 0 ? [230, 0, 0, 50, 0, 7].slice(0, count) : null;
+      const { runCycles } = await startPolling([0, 3, 5], [slave], ACROSS_GAPS);
+
+      expect((await runCycles()).readings.map(({ value }) => value)).toEqual([230, 50, 7]);
+    },
+  );
+
+  it('fails no value if one response to the check is lost', async () => {
+    const { runCycles, requestQueue, bus } = await startPolling([0, 4], undefined, ACROSS_GAPS);
+    const unsubscribe = requestQueue.on('result', () => {
+      unsubscribe();
+      bus.faults.dropNextResponse();
+    });
+
+    expect((await runCycles()).statuses).toEqual(['ok', 'ok']);
+  });
+
+  it('is not verified by lost responses', async () => {
+    const battery = createBattery();
+    const { runCycles, requestQueue } = await startPolling(registers, [battery], batteryFields);
+    requestQueue.on('result', () => (battery.isSilent = true));
+
+    expect((await runCycles()).statuses).not.toContain('ok');
+  });
+
   it('stays enabled for the other slaves', async () => {
     const otherRegisters = [0, 2].map((address) => ({ slaveId: 1, address }));
     const slaves = [createSimpleSlave(1), createBattery()];
