@@ -31,6 +31,17 @@ it('logs each crossing once', async () => {
   ]);
 });
 
+it('names the group of a label that two groups share', async () => {
+  const { pollWords, trafficLog } = await startMonitorServices([
+    { ...PRESSURE, group: 'Inlet' },
+    { label: 'Pressure', group: 'Outlet', address: 1 },
+  ]);
+
+  await pollWords(7);
+
+  expect(getAlarmLines(trafficLog)[0]).toContain('High: Pressure (Inlet) is 7 bar');
+});
+
 it('does not count a failed reading as an alarm', async () => {
   const { pollWords, platform, alarmTracker } = await startMonitorServices([PRESSURE]);
   await pollWords(7);

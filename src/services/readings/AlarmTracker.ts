@@ -12,6 +12,7 @@ import {
   type RegisterReading,
 } from '../../models/monitor/reading';
 import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
+import { qualifyRepeatedLabels } from '../../models/profiles/repeatedLabels';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
@@ -101,9 +102,11 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     this.alarmIdStore.resetState([...this.liveAlarmIds]);
   }
 
-  private loadLimits({ registers }: Profile): void {
+  private loadLimits(profile: Profile): void {
     this.registersWithLimits = new Map(
-      registers.filter(hasAlarmLimits).map((register) => [register.id, register]),
+      qualifyRepeatedLabels(profile)
+        .filter(hasAlarmLimits)
+        .map((register) => [register.id, register]),
     );
   }
 
