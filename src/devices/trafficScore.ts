@@ -9,6 +9,7 @@ import {
 import { CODECS } from '../modbus/values/codecs';
 import { getLatestBlock, type ObservedRange } from '../models/discovery/busTraffic';
 import { groupByKey } from '../models/lists/itemLists';
+import { groupRegistersBySlave } from '../models/monitor/pollPlan';
 import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
@@ -80,10 +81,20 @@ function scoreRegisters(registers: RegisterDef[], ranges: ObservedRange[]): numb
   );
 }
 
-/** Returns the part of profile that describes slaveId, or else its first slave. */
-export function extractSlaveOrFirst(profile: Profile, slaveId: number): Profile {
-  const slaveIds = listSlaveIds(profile);
-  return extractSlave(profile, slaveIds.includes(slaveId) ? slaveId : slaveIds[0]);
+/** Returns the part of profile that describes slaveId, or else its slave that fits ranges best. */
+export function extractMatchingSlave(
+  profile: Profile,
+  slaveId: number,
+  ranges: ObservedRange[],
+): Profile {
+  if (listSlaveIds(profile).includes(slaveId)) {
+    return extractSlave(profile, slaveId);
+  }
+  const bestSlave = groupRegistersBySlave(profile)
+    .map((slave) => ({ ...slave, score: scoreRegisters(slave.registers, ranges) }))
+    .sort((first, second) => second.score - first.score)
+    .at(0);
+  return extractSlave(profile, bestSlave?.slaveId ?? slaveId);
 }
 
 /** ranges must be of one slave. */
@@ -94,7 +105,7 @@ export function scoreProfilesAndTemplates(
   const scoreProfile = (profile: Profile): number =>
     ranges.length === 0
       ? 0
-      : scoreRegisters(extractSlaveOrFirst(profile, ranges[0].slaveId).registers, ranges);
+      : scoreRegisters(extractMatchingSlave(profile, ranges[0].slaveId, ranges).registers, ranges);
   return [
     ...profiles.map((profile) => ({
       choice: { kind: 'profile', profile } as const,

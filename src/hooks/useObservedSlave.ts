@@ -4,7 +4,7 @@ import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
-import { extractSlaveOrFirst } from '../devices/trafficScore';
+import { extractMatchingSlave } from '../devices/trafficScore';
 import { getSlaveLocation } from '../models/connection/connectionState';
 import type { ObservedRange } from '../models/discovery/busTraffic';
 import { applyLocation } from '../models/profiles/busLocation';
@@ -49,7 +49,7 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
     }
     const state = connection.getState();
     const copy = applyLocation(
-      { ...extractSlaveOrFirst(source, slaveId), framing: state.framing },
+      { ...extractMatchingSlave(source, slaveId, ranges), framing: state.framing },
       getSlaveLocation(state, slaveId),
     );
     if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {

@@ -12,10 +12,10 @@ import {
   runAction,
   selectOption,
 } from '../helpers/screens/app';
-import { openMonitor } from '../helpers/screens/monitor';
+import { getValueNames, openMonitor } from '../helpers/screens/monitor';
 
-async function openSummary() {
-  const platform = await renderApp();
+async function openSummary(savedData = {}) {
+  const platform = await renderApp(savedData);
   await connectUsbAdapter('CP210x');
   platform.simulator.meterMaster.startPolling();
   await pressControls('Modbus tab', 'Listen', 'Start');
@@ -44,6 +44,21 @@ it('shows the master’s reads and writes in Monitor, and transmits nothing', as
   expect(getControl(/^Voltage L1, 2[23]\d\.\d+ V, ok/)).toBeVisible();
   expect(getControl('Master set Parity and stop bits: 8N1')).toBeVisible();
   expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('shows a slave as the device of a mixed profile that fits its traffic', async () => {
+  const profile = buildProfile([
+    { label: 'Temperature', slaveId: 5, fc: 4, address: 1 },
+    { label: 'Voltage', slaveId: 6, fc: 4, address: 0, dataType: 'float32' },
+  ]);
+  await openSummary({ profiles: [profile] });
+
+  await pressControl('Show slave 1 as…');
+  await enterText('Search templates', 'Boiler');
+  await pressControl('Boiler');
+  await advanceTime(2000);
+
+  expect(getValueNames()).toEqual(['Voltage']);
 });
 
 it('lists the master’s write by label in Events', async () => {
