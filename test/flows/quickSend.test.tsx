@@ -63,6 +63,16 @@ it('sends and stops a message from the panel beside the Terminal', async () => {
   expect(serialPort.writes.getHexStrings()).toEqual(['01 03 00 00 00 01 84 0A']);
 });
 
+it('opens the editor on a long press in the panel beside the Terminal', async () => {
+  await renderApp({ quickMessages: [SEQUENCE] });
+  await connectUsbAdapter();
+  await rotateScreen();
+
+  await longPressControl('Send Start pump');
+
+  expect(screen.getByText('Edit quick message')).toBeVisible();
+});
+
 it('shows a failed step and the write that was not sent', async () => {
   const { bus } = await openConnectedList([SEQUENCE]);
   bus.faults.dropNextResponse();

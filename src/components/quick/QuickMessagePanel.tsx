@@ -32,6 +32,8 @@ function PanelRow({
   const description = run && describeQuickRun(run);
   const appearance = description && RUN_APPEARANCES[description.status];
   const color = isSendDisabled ? 'textSecondary' : 'textPrimary';
+  const openEditor = (): void =>
+    navigation.navigate('QuickMessageEditor', { messageId: message.id });
   return (
     <View style={[rowStyles.divided, styles.row]}>
       <TouchableRipple
@@ -39,6 +41,8 @@ function PanelRow({
         aria-label={`Send ${message.name}`}
         disabled={isSendDisabled}
         onPress={() => onSend()}
+        // Without a handler, a long press would count as a tap and send the message.
+        onLongPress={openEditor}
         style={styles.fill}
       >
         <View style={styles.content}>
@@ -66,7 +70,7 @@ function PanelRow({
           icon="pencil-outline"
           color="textSecondary"
           label={`Edit ${message.name}`}
-          onPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
+          onPress={openEditor}
         />
       )}
     </View>
