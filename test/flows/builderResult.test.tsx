@@ -79,6 +79,18 @@ describe('Repeat', () => {
     expect(screen.getByText('Repeat stopped: the app went to the background.')).toBeVisible();
   });
 
+  it('closes its dialog when the notification opens another screen', async () => {
+    const { foregroundService } = await openConnectedBuilder();
+    await pressControls('Terminal tab', 'Terminal menu', 'Capture to a file', 'Modbus tab');
+    await advanceTime(1000);
+    await pressControl('Repeat');
+
+    await runAction(() => foregroundService.pressNotification());
+
+    expect(getControl('Terminal menu')).toBeOnTheScreen();
+    expect(screen.queryByText('Start')).toBeNull();
+  });
+
   it('shows no cause after Stop', async () => {
     await openConnectedBuilder();
     await pressControls('Repeat', 'Start');

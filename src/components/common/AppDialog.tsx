@@ -1,4 +1,12 @@
-import { useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -52,6 +60,10 @@ export function AppDialog({
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // The notification can open another screen, and an action must not start on the hidden one.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
 
   return (
     <Portal>
