@@ -8,6 +8,7 @@ import {
   getControl,
   pressControl,
   pressControls,
+  rotateScreen,
 } from '../helpers/screens/app';
 import { openConnectedBuilder, readDriveSetpoint, sendRequest } from '../helpers/screens/builder';
 import { readSavedData } from '../helpers/services/storage';
@@ -92,6 +93,19 @@ it('creates a profile with the serial settings at which the register was read', 
   await pressControls(/^Connected · USB/, 'Parity: Even', 'Close');
 
   await pressControls(/^Address 0/, /^uint16:/, 'Add', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { serialConfig: { parity: 'none' } },
+  ]);
+});
+
+it('keeps the serial settings of the read when the phone rotates under the inspector', async () => {
+  const platform = await openConnectedBuilder();
+  await sendRequest();
+  await pressControls(/^Connected · USB/, 'Parity: Even', 'Close', /^Address 0/);
+
+  await rotateScreen();
+  await pressControls(/^uint16:/, 'Add', 'Save');
 
   expect(await readSavedData(platform, 'profiles')).toMatchObject([
     { serialConfig: { parity: 'none' } },

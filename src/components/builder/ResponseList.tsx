@@ -19,6 +19,11 @@ import { ResponseSummary } from './ResponseSummary';
 const MIN_TABLE_HEIGHT = 480;
 const GRID_REGISTERS_PER_LINE = 4;
 
+/** What the inspector was opened with, because the outcome can change or go while it is open. */
+interface Inspection extends Pick<RecordedOutcome, 'profileSettings'> {
+  initialBlock: ValueBlock;
+}
+
 interface Props {
   /** Scrolls with the response, above it. */
   header?: ReactNode;
@@ -40,7 +45,7 @@ export function ResponseList({
   const listRef = useRef<FlashListRef<number>>(null);
   const handleHeaderLayout = useScrollPastHeader(listRef, scrollKey);
   const { height, fontScale } = useWindowDimensions();
-  const [inspectedBlock, setInspectedBlock] = useState<ValueBlock | null>(null);
+  const [inspection, setInspection] = useState<Inspection | null>(null);
   const block = outcome && getValueBlock(outcome);
   const valueLength = block ? getValueLength(block, format.dataType) : 1;
   const valueCount = Math.ceil((block?.values.length ?? 0) / valueLength);
@@ -85,18 +90,17 @@ export function ResponseList({
               block={sliceBlock(block, offset, offset + valueLength)}
               format={format}
               isCell={isGrid}
-              onPress={() => setInspectedBlock(sliceBlock(block, offset))}
+              onPress={() =>
+                setInspection({
+                  initialBlock: sliceBlock(block, offset),
+                  profileSettings: outcome.profileSettings,
+                })
+              }
             />
           )
         }
       />
-      {inspectedBlock && (
-        <RegisterInspector
-          initialBlock={inspectedBlock}
-          profileSettings={outcome?.profileSettings}
-          onDismiss={() => setInspectedBlock(null)}
-        />
-      )}
+      {inspection && <RegisterInspector {...inspection} onDismiss={() => setInspection(null)} />}
     </>
   );
 }
