@@ -195,3 +195,12 @@ it('shows a notice if the phone has no share sheet', async () => {
 
   expect(screen.getByText('Sharing is not available on this phone.')).toBeOnTheScreen();
 });
+
+it('promises no serial settings from a backup whose settings are damaged', async () => {
+  const text = formatBackup({ quickMessages: [PING], settings: { logLimit: 1 } });
+
+  await openBackup(await renderApp(), text);
+
+  expect(screen.getByText('Cannot restore your settings')).toBeVisible();
+  expect(screen.queryByText(/get their serial settings back/)).toBeNull();
+});

@@ -102,7 +102,8 @@ export function RestoreDialog({ backup, runTask, onDismiss }: Props): ReactEleme
         <AppText color="warning">{`In all, ${describeAffectedData(backup.problems)} cannot be restored.`}</AppText>
       )}
       <AppText color="textSecondary">
-        Adapters that are new to this phone get their serial settings back. Nothing is deleted.
+        {backup.settings && 'Adapters that are new to this phone get their serial settings back. '}
+        Nothing is deleted.
       </AppText>
       {!hasSameAppSettings(settings, backupSettings) && (
         <RowGroup>

@@ -17,6 +17,11 @@ it('adds nothing when a backup is restored again', () => {
   );
 });
 
+it('restores a deleted profile under its name if an identical copy remains', () => {
+  const copy = { ...boiler, id: 'b', name: 'Kessel Süd (2)' };
+  expect(findMissingItems([copy], [boiler, copy])).toMatchObject([{ name: 'Kessel Süd' }]);
+});
+
 it('keeps the current settings of an adapter that is also in the backup', () => {
   const current = { ...DEFAULT_SETTINGS, lastConfigByDevice: { a: { baudRate: 2400 } } };
   const backup = {

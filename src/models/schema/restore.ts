@@ -41,13 +41,19 @@ export function findMissingItems<Item extends NamedItem>(
   currentItems: Item[],
   backupItems: Item[],
 ): Item[] {
-  const unmatchedItems = [...currentItems];
+  const unmatchedItems = new Set(currentItems);
+
+  function removeMatch(item: Item, needsSameName: boolean): boolean {
+    const match = [...unmatchedItems].find(
+      (current) => (!needsSameName || current.name === item.name) && hasSameContent(current, item),
+    );
+    return match !== undefined && unmatchedItems.delete(match);
+  }
+
   const missingItems: Item[] = [];
-  for (const item of backupItems) {
-    const matchIndex = unmatchedItems.findIndex((current) => hasSameContent(current, item));
-    if (matchIndex >= 0) {
-      unmatchedItems.splice(matchIndex, 1);
-    } else {
+  // Equal names are matched first, so that a copy is not taken for its deleted original.
+  for (const item of backupItems.filter((candidate) => !removeMatch(candidate, true))) {
+    if (!removeMatch(item, false)) {
       const name = createUniqueName(item.name, [...currentItems, ...missingItems]);
       missingItems.push({ ...item, id: createId(), name });
     }
