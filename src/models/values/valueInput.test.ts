@@ -52,6 +52,18 @@ it.each([
   ['8', 'uint16', { bitOffset: 4, bitCount: 3 }, 'The 3-bit range is 0 to 7'],
   ['10000', 'bcd16', {}, 'The BCD 16 range is 0 to 9999'],
   ['0x10000', 'int16', { displayFormat: 'hex' }, 'The maximum is 0xFFFF'],
+  [
+    '0x3F800000',
+    'float32',
+    {},
+    'For float32, hex could mean the number or its bits. Enter a decimal number.',
+  ],
+  [
+    '0x1234',
+    'bcd16',
+    {},
+    'For BCD 16, hex could mean the number or its bits. Enter a decimal number.',
+  ],
   ['0x1A', 'bcd16', { displayFormat: 'hex' }, 'This is not a valid BCD 16 value'],
   ['0x10', 'uint16', { displayFormat: 'hex', maxValue: 15 }, 'The maximum is 15'],
   ['1', 'string', {}, 'Text is read-only'],

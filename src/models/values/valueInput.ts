@@ -24,6 +24,9 @@ type NumericFormat = ValueFormat & { dataType: NumericDataType };
 
 const HEX_PREFIX_PATTERN = /0x/i;
 
+/** These types do not store a positive number as its binary digits. */
+const NON_BINARY_TYPES: NumericDataType[] = ['float32', 'float64', 'bcd16', 'bcd32', 'mod10k32'];
+
 /** A constructor of its own, whose quotients keep every digit of the smallest float64. */
 const PreciseBig = Big();
 PreciseBig.DP = 350;
@@ -126,6 +129,11 @@ export function parseValueInput(
   }
   if (showsBitPattern(format) && HEX_PREFIX_PATTERN.test(text)) {
     return encodeBitPattern(BigInt(normalized.value), format, currentWords);
+  }
+  if (NON_BINARY_TYPES.includes(dataType) && HEX_PREFIX_PATTERN.test(text)) {
+    return {
+      error: `For ${formatDataType(dataType)}, hex could mean the number or its bits. Enter a decimal number.`,
+    };
   }
   const value = new PreciseBig(normalized.value);
   const rawValue = dataType === 'bool' ? value : value.minus(offset).div(scale);
