@@ -17,7 +17,7 @@ import {
 } from '../../models/schema/writeHistory';
 import type { MonitorServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
-import { subscribeToDeletions } from '../storage/savedDataStores';
+import { createItemsSetter, subscribeToDeletions } from '../storage/savedDataStores';
 import { DeferredCall } from '../timers';
 import type { RegisterWriter } from '../writes/RegisterWriter';
 
@@ -40,6 +40,7 @@ export class WriteHistoryStore {
   private readonly pendingRecords = new Map<number, WriteRecord>();
   private savedAtMs = -Infinity;
   private readonly deferredSave: DeferredCall;
+  private readonly setSavedHistories: (histories: WriteHistory[]) => void;
 
   constructor(
     private readonly services: MonitorServices,
@@ -48,6 +49,9 @@ export class WriteHistoryStore {
   ) {
     const { clock, lifecycle, requestQueue, savedData } = services;
     this.deferredSave = new DeferredCall(clock, () => this.saveHistories());
+    this.setSavedHistories = createItemsSetter(savedData.writeHistories, (...histories) =>
+      this.mergeLoadedHistories(...histories),
+    );
     requestQueue.on('result', (request, result, origin) => {
       if (mayChangeSlave(request) && wasTransmitted(result)) {
         this.addWrite(request, result, origin);
@@ -69,7 +73,7 @@ export class WriteHistoryStore {
   clearHistory(profileId: string): void {
     const { writeHistories } = this.services.savedData;
     this.unsavedHistories.delete(profileId);
-    writeHistories.setState(writeHistories.getState().filter(({ id }) => id !== profileId));
+    this.setSavedHistories(writeHistories.getState().filter(({ id }) => id !== profileId));
   }
 
   /** Returns the unassigned writes that may belong to profile, oldest first. */
@@ -108,6 +112,23 @@ export class WriteHistoryStore {
 
   private setHistory(history: WriteHistory): void {
     this.unsavedHistories.set(history.id, history);
+  }
+
+  /** Appends the writes that were recorded while the file of their history could not be read. */
+  private mergeLoadedHistories(
+    loadedHistories: WriteHistory[],
+    previousHistories: WriteHistory[],
+  ): void {
+    for (const loaded of loadedHistories) {
+      const newer =
+        this.unsavedHistories.get(loaded.id) ??
+        previousHistories.find(({ id }) => id === loaded.id);
+      if (newer) {
+        const droppedCount = loaded.droppedCount + newer.droppedCount;
+        this.setHistory(newer.records.reduce(appendRecord, { ...loaded, droppedCount }));
+      }
+    }
+    this.saveHistories();
   }
 
   private addWrite(request: ModifyingRequest, result: ModbusResult, origin?: WriteOrigin): void {
@@ -166,6 +187,6 @@ export class WriteHistoryStore {
     );
     this.unsavedHistories.clear();
     this.savedAtMs = clock.getMonotonicMs();
-    savedData.writeHistories.setState(histories);
+    this.setSavedHistories(histories);
   }
 }

@@ -2,6 +2,7 @@ import { upsertById } from '../../models/lists/itemLists';
 import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import type { SlaveValues } from '../../models/schema/slaveValues';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
@@ -18,7 +19,11 @@ import {
 } from '../../models/slave/valueSources';
 import type { Clock } from '../../platform/Clock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
-import { subscribeToDeletions, type SavedDataStores } from '../storage/savedDataStores';
+import {
+  createItemsSetter,
+  subscribeToDeletions,
+  type SavedDataStores,
+} from '../storage/savedDataStores';
 import { ThrottledStore } from '../ThrottledStore';
 import { DeferredCall } from '../timers';
 
@@ -34,6 +39,7 @@ export class SlaveValueStore {
   private readonly unsavedIds = new Set<string>();
   private servedProfileId: string | null = null;
   private readonly deferredSave: DeferredCall;
+  private readonly setSavedLists: (lists: SlaveValues[]) => void;
 
   constructor(
     clock: Clock,
@@ -43,6 +49,9 @@ export class SlaveValueStore {
     this.revision = new ThrottledStore(clock, 0);
     this.deferredSave = new DeferredCall(clock, () =>
       this.unsavedIds.forEach((id) => this.saveValues(id)),
+    );
+    this.setSavedLists = createItemsSetter(savedData.slaveValues, (...lists) =>
+      this.mergeLoadedLists(...lists),
     );
     feed.on('readings', () => this.dropInitialValues());
     savedData.snapshots.subscribe(() => this.dropInitialValues());
@@ -126,7 +135,7 @@ export class SlaveValueStore {
     const values = memory ? collectStoredValues(memory) : [];
     if (values.length > 0) {
       const { slaveValues } = this.savedData;
-      slaveValues.setState(upsertById(slaveValues.getState(), { id: profileId, values }));
+      this.setSavedLists(upsertById(slaveValues.getState(), { id: profileId, values }));
       this.revision.resetState(this.revision.getState() + 1);
     }
   }
@@ -142,6 +151,19 @@ export class SlaveValueStore {
       }
     }
     loadSamples(memory, this.listLastReadings(profile));
+  }
+
+  /** Fills a memory that was built while its file could not be read. Values set since then remain. */
+  private mergeLoadedLists(loadedLists: SlaveValues[], previousLists: SlaveValues[]): void {
+    for (const { id, values } of loadedLists) {
+      const memory = this.memories.get(id);
+      if (memory) {
+        const hasChanges = this.unsavedIds.has(id) || previousLists.some((list) => list.id === id);
+        loadStoredValues(memory, hasChanges ? [...values, ...collectStoredValues(memory)] : values);
+        this.saveValues(id);
+      }
+    }
+    this.revision.resetState(this.revision.getState() + 1);
   }
 
   private handleChange(profileId: string): void {
@@ -163,6 +185,6 @@ export class SlaveValueStore {
   private deleteValues(profileId: string): void {
     const { slaveValues } = this.savedData;
     this.memories.delete(profileId);
-    slaveValues.setState(slaveValues.getState().filter(({ id }) => id !== profileId));
+    this.setSavedLists(slaveValues.getState().filter(({ id }) => id !== profileId));
   }
 }

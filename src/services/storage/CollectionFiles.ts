@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { upsertById } from '../../models/lists/itemLists';
 import type {
   CollectionKey,
   DataProblem,
@@ -31,6 +32,7 @@ export class CollectionFiles<Key extends CollectionKey> {
   private savedIds: string[] | null = [];
   /** False while a new order file would drop the positions of items that were not loaded. */
   private canSaveOrder = false;
+  private isDirectoryListed = false;
 
   constructor(
     private readonly files: FileStore,
@@ -51,6 +53,7 @@ export class CollectionFiles<Key extends CollectionKey> {
     if (storedIds === null) {
       return [{ key: this.key, scope: 'all', cause: 'readError' }];
     }
+    this.isDirectoryListed = true;
     const order = await this.orderFile.load();
     const format1Items = await this.format1File.load();
     const items = await this.loadItems(storedIds);
@@ -110,6 +113,16 @@ export class CollectionFiles<Key extends CollectionKey> {
     return result;
   }
 
+  /**
+   * Without a listing, an item that seems new can have a file. This loads such a file into the
+   * store, which starts another save, and resolves to true if it did.
+   */
+  private async loadUnlistedItem(id: string): Promise<boolean> {
+    const { content } = await this.loadItems([id]);
+    content.forEach((item) => this.store.setState(upsertById(this.store.getState(), item)));
+    return content.length > 0;
+  }
+
   private async deleteOtherItems(keptIds: Set<string>): Promise<DataProblem[]> {
     const problems: DataProblem[] = [];
     for (const id of [...this.savedItems.keys()].filter((savedId) => !keptIds.has(savedId))) {
@@ -137,6 +150,9 @@ export class CollectionFiles<Key extends CollectionKey> {
     const problems: DataProblem[] = [];
     const changedItems = items.filter((item) => item !== this.savedItems.get(item.id));
     for (const item of changedItems) {
+      if (!this.isDirectoryListed && (await this.loadUnlistedItem(item.id))) {
+        continue;
+      }
       const fileProblems = await this.getItemFile(item.id).save(item);
       this.savedItems.set(item.id, fileProblems.length === 0 ? item : null);
       problems.push(...fileProblems);

@@ -52,3 +52,29 @@ export function subscribeToDeletions(
     deletedItems.forEach(({ id }) => onDelete(id));
   });
 }
+
+/**
+ * Returns the setter of store for the one service that changes it. Any other new item comes from a
+ * file, which can be read long after the start and then replaces the item with its ID. onLoad
+ * receives such items, and the state before them, so that the service can merge the two.
+ */
+export function createItemsSetter<Item>(
+  store: Store<Item[]>,
+  onLoad: (loadedItems: Item[], previousItems: Item[]) => void,
+): (items: Item[]) => void {
+  let knownItems = store.getState();
+  store.subscribe(() => {
+    const previousItems = knownItems;
+    knownItems = store.getState();
+    if (knownItems !== previousItems) {
+      onLoad(
+        knownItems.filter((item) => !previousItems.includes(item)),
+        previousItems,
+      );
+    }
+  });
+  return (items) => {
+    knownItems = items;
+    store.setState(items);
+  };
+}
