@@ -20,6 +20,15 @@ it.each([
   );
 });
 
+it.each([
+  ['1\u00a0500', 'uint16'],
+  ['12\u202f345,5', 'float32'],
+])('rejects the thousands space that a spreadsheet puts in %s', (text, dataType) => {
+  expect(splitValueList(`7\n${text}`, { dataType }).error).toBe(
+    `The space in ${text} is unclear. Remove it if it separates thousands.`,
+  );
+});
+
 it('rejects an empty list', () => {
   expect(splitValueList(' \n', { dataType: 'uint16' })).toEqual({
     error: 'Enter at least one value',

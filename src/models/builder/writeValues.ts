@@ -28,6 +28,8 @@ export interface WriteValues {
 
 const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
 const THOUSANDS_COMMAS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+/** Spreadsheets of many locales group thousands with a no-break, thin or narrow no-break space. */
+const THOUSANDS_SPACES_PATTERN = /\b\d{1,3}([\u00a0\u2009\u202f]\d{3})+([.,]\d+)?\b/;
 
 /** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
 export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
@@ -51,6 +53,12 @@ export function formatEditableValues(words: number[], writeFormat: WriteFormat):
 
 /** Splits at white space, semicolons and commas. In a float, a single comma between digits is a decimal comma. */
 export function splitValueList(text: string, { dataType }: WriteFormat): ParseResult<string[]> {
+  const groupedNumber = THOUSANDS_SPACES_PATTERN.exec(text)?.[0];
+  if (groupedNumber !== undefined) {
+    return {
+      error: `The space in ${groupedNumber} is unclear. Remove it if it separates thousands.`,
+    };
+  }
   const tokens = text.split(/[\s;]+/).map((token) => token.replace(/,$/, ''));
   const ambiguousToken = tokens.find(
     (token) =>
