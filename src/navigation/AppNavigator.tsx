@@ -7,6 +7,7 @@ import { BackgroundProblemDialog } from '../components/background/BackgroundProb
 import { OtherMasterDialog } from '../components/connection/OtherMasterDialog';
 import { EndRecordingDialog } from '../components/recording/EndRecordingDialog';
 import { InterruptedRecordingDialog } from '../components/recording/InterruptedRecordingDialog';
+import { RecordingFailureDialog } from '../components/recording/RecordingFailureDialog';
 import { CaptureFailureDialog } from '../components/terminal/CaptureFailureDialog';
 import { navigationTheme } from '../constants/theme';
 import { useNoticeActions } from '../context/NoticeContext';
@@ -34,6 +35,7 @@ export function AppNavigator(): ReactElement {
       <OtherMasterDialog onOpenListen={() => navigationRef.navigate('Listen')} />
       <BackgroundProblemDialog />
       <CaptureFailureDialog />
+      <RecordingFailureDialog />
       <EndRecordingDialog />
       <InterruptedRecordingDialog onOpenRecordings={() => navigationRef.navigate('Recordings')} />
     </SafeAreaView>

@@ -8,7 +8,6 @@ import { useActivities } from '../../hooks/useActivities';
 import { useConnection } from '../../hooks/useConnection';
 import { CONNECTION_ERROR_TEXT } from '../../models/connection/connectionErrorText';
 import { AppText } from '../common/AppText';
-import { RecordingFailureDialog } from '../recording/RecordingFailureDialog';
 import { ActivityBadge } from './ActivityBadge';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionSummary } from './ConnectionSummary';
@@ -29,7 +28,6 @@ export function ConnectionStatusBar(): ReactElement {
         ))}
         <ConnectButton />
       </View>
-      <RecordingFailureDialog />
       {errorText && (
         <AppText
           variant="detail"

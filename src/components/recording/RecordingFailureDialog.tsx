@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -6,12 +5,11 @@ import { useStore } from '../../hooks/useStore';
 import { END_REASON_TEXT, isStorageFailure } from '../../models/recording/recordingEnd';
 import { MessageDialog } from '../common/MessageDialog';
 
-/** Reports that storage ended a recording. Every screen mounts it, and the focused one shows it. */
+/** Reports that storage ended a recording. */
 export function RecordingFailureDialog(): ReactElement | null {
   const { recorder } = useServices();
   const { endReason } = useStore(recorder);
-  const isFocused = useIsFocused();
-  if (!isFocused || !isStorageFailure(endReason)) {
+  if (!isStorageFailure(endReason)) {
     return null;
   }
   return (
