@@ -3,7 +3,10 @@ import { packWords, unpackWords } from '../../modbus/pdu/packing';
 import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { OkResult } from '../../modbus/pdu/result';
+import { joinWords } from '../../modbus/values/codecs';
+import { reorderWords } from '../../modbus/values/values';
 import { joinEvenPairs } from './locateRejection';
+import type { PolledValue } from './pollPlan';
 import { sendWithRetries } from './sendWithRetries';
 
 const WORD_VALUE_COUNT = 0x10000;
@@ -14,6 +17,8 @@ const MIN_DISTANCE_RATIO = 2;
 /** Noise reaches this product of distance ratios about once in as many checks. */
 const MIN_RATIO_PRODUCT = MIN_DISTANCE_RATIO ** MAX_SAMPLE_COUNT;
 const MAX_CHECKED_PART_COUNT = 3;
+
+type GapRead = PlannedRead<PolledValue>;
 
 type GapCheck =
   /** result is that of the latest merged read. */
@@ -58,26 +63,33 @@ function sumDistances({ byWord, byByte }: Interpretations): number {
 }
 
 /** False if data gives the same values whether the slave counts addresses in words or in bytes. */
-export function dependsOnAddressing(read: PlannedRead<AddressRange>, data: number[]): boolean {
+export function dependsOnAddressing(read: GapRead, data: number[]): boolean {
   return read.parts.some((part) => sumDistances(getInterpretations(read, data, part)) > 0);
 }
 
-/** Each sample is the words of one value. True if, for every word, the ranges of the two series overlap. */
-function haveOverlappingRanges(firstSamples: number[][], secondSamples: number[][]): boolean {
-  return firstSamples[0].every((_, wordIndex) => {
-    const first = firstSamples.map((words) => words[wordIndex]);
-    const second = secondSamples.map((words) => words[wordIndex]);
-    return Math.min(...first) <= Math.max(...second) && Math.min(...second) <= Math.max(...first);
+/** Joins the words of a part that is one value, because the low word of a moving value is no measure of it. */
+function joinValueWords({ values }: GapRead, part: AddressRange, words: number[]): bigint[] {
+  const value = values.find((candidate) => containsRange(candidate, part));
+  return value ? [joinWords(reorderWords(words, value.register.wordOrder))] : words.map(BigInt);
+}
+
+/** Each sample is the values of one part. True if, for every value, the ranges of the two series overlap. */
+function haveOverlappingRanges(firstSamples: bigint[][], secondSamples: bigint[][]): boolean {
+  return firstSamples[0].every((_, index) => {
+    const isBelow = (lowSamples: bigint[][], highSamples: bigint[][]): boolean =>
+      lowSamples.every((low) => highSamples.every((high) => low[index] < high[index]));
+    return !isBelow(firstSamples, secondSamples) && !isBelow(secondSamples, firstSamples);
   });
 }
 
-/** Returns how many times nearer every separate sample is to byWord than to byByte, in the best word. */
+/** Returns how many times nearer every byWord is than any byByte to its adjacent separate sample, in the best word. */
 function getDistanceRatio(mergedSamples: Interpretations[], separateSamples: number[][]): number {
   const ratios = separateSamples[0].map((_, wordIndex) => {
     const listDistances = (key: keyof Interpretations): number[] =>
-      separateSamples.map(
-        (words, index) => 1 + getDistance(words[wordIndex], mergedSamples[index][key][wordIndex]),
-      );
+      mergedSamples.map((sample, index) => {
+        const separateWords = separateSamples[index] ?? separateSamples[index - 1];
+        return 1 + getDistance(separateWords[wordIndex], sample[key][wordIndex]);
+      });
     return Math.min(...listDistances('byByte')) / Math.max(...listDistances('byWord'));
   });
   return Math.max(...ratios);
@@ -87,7 +99,7 @@ function getDistanceRatio(mergedSamples: Interpretations[], separateSamples: num
  * Returns the parts that are least likely to match by chance: those whose interpretations differ most,
  * and among equals the last that are not zero. The first part is right on any device.
  */
-function selectCheckedParts(read: PlannedRead<AddressRange>, data: number[]): AddressRange[] {
+function selectCheckedParts(read: GapRead, data: number[]): AddressRange[] {
   return joinEvenPairs(read.parts)
     .slice(1)
     .map((part) => {
@@ -105,7 +117,7 @@ function selectCheckedParts(read: PlannedRead<AddressRange>, data: number[]): Ad
  * value moves. Resolves to null if the slave gives part only in a merged read.
  */
 async function checkPart(
-  read: AddressRange,
+  read: GapRead,
   firstResult: OkResult,
   part: AddressRange,
   { needsAddressingProof, sendRead }: GapCheckOptions,
@@ -127,10 +139,11 @@ async function checkPart(
       mergedResult = result;
       mergedSamples.push(getInterpretations(read, result.data, part));
     }
-    const mergedWords = mergedSamples.map(({ byWord }) => byWord);
-    if (haveOverlappingRanges(mergedWords, separateSamples)) {
+    const mergedValues = mergedSamples.map(({ byWord }) => joinValueWords(read, part, byWord));
+    const separateValues = separateSamples.map((words) => joinValueWords(read, part, words));
+    if (haveOverlappingRanges(mergedValues, separateValues)) {
       const ratio = getDistanceRatio(mergedSamples, separateSamples);
-      if (!needsAddressingProof || ratio ** separateSamples.length >= MIN_RATIO_PRODUCT) {
+      if (!needsAddressingProof || ratio ** mergedSamples.length >= MIN_RATIO_PRODUCT) {
         return { status: 'passed', result: mergedResult };
       }
       if (ratio < MIN_DISTANCE_RATIO) {
@@ -146,7 +159,7 @@ async function checkPart(
  * device that counts addresses in bytes it does not.
  */
 export async function checkGapRead(
-  read: PlannedRead<AddressRange>,
+  read: GapRead,
   result: OkResult,
   options: GapCheckOptions,
 ): Promise<GapCheck> {

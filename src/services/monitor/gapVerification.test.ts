@@ -4,6 +4,7 @@ import { createBatteryProfile } from '../../../dev/samples/batteryProfile';
 import { createBattery } from '../../../dev/simulator/devices/battery';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
 import { createSequence, startPolling } from '../../../test/helpers/services/polling';
+import { encodeValue } from '../../modbus/values/values';
 
 const ACROSS_GAPS = { readAcrossGaps: true };
 
@@ -144,6 +145,20 @@ describe('a read across gaps', () => {
 
     expect((await runCycles(2)).requests.slice(0, 2)).toEqual(['1:0+3', '20:8192+1']);
   });
+
+  it.each(['AB_CD', 'CD_AB'])(
+    'stays enabled if the low word of a rising %s value wraps between every two reads',
+    async (wordOrder) => {
+      const slave = createSimpleSlave(1);
+      const counter = { address: 4, dataType: 'uint32', wordOrder };
+      const { runCycles, requestQueue } = await startPolling([0, counter], [slave], ACROSS_GAPS);
+      let count = 0;
+      slave.holdingRegisters.addReadOnly(4, () => encodeValue(count, 'uint32', wordOrder));
+      requestQueue.on('result', () => (count += 0x8000));
+
+      expect((await runCycles()).requests).toEqual(['1:0+6', '1:4+2', '1:0+6']);
+    },
+  );
 
   const noise = fc.sample(fc.nat(65535), { seed: 1, numRuns: 997, unbiased: true });
   it.each([
