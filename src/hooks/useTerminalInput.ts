@@ -80,7 +80,11 @@ export function useTerminalInput(): TerminalInputState {
     setSendController((current) => (current === controller ? null : current));
     if (result.status === 'cancelled') {
       setText((currentText) => currentText || text);
-      showNotice(result.wasTransmitted ? 'Sending was interrupted.' : 'Nothing was sent.');
+      showNotice(
+        result.wasTransmitted
+          ? 'Interrupted. The device may have received some or all of it.'
+          : 'Nothing was sent.',
+      );
     }
   }
 

@@ -87,3 +87,32 @@ it('counts the lines that have arrived since the pause', async () => {
 
   expect(screen.getByText('2 new')).toBeVisible();
 });
+
+describe('a line that was still arriving at the pause', () => {
+  beforeEach(async () => {
+    await receiveText(platform, 'Temp: 2');
+    await pressControl('Pause autoscroll');
+  });
+
+  it('counts as new once it has grown', async () => {
+    await receiveText(platform, '5.3\n');
+
+    expect(screen.getByText('1 new')).toBeVisible();
+  });
+
+  it('does not count as new if it ends without more bytes', async () => {
+    await advanceTime(1000);
+    await receiveText(platform, 'second\n');
+
+    expect(screen.getByText('1 new')).toBeVisible();
+  });
+
+  it('matches a filter for its later bytes', async () => {
+    await receiveText(platform, '5.3\n');
+
+    await pressControl('Filter');
+    await enterText('Filter by text or hex', '25.3');
+
+    expect(screen.getByText(/Temp: 25\.3/)).toBeVisible();
+  });
+});

@@ -5,6 +5,7 @@ import {
   enterText,
   openTab,
   pressControl,
+  pressControls,
   selectOption,
 } from '../helpers/screens/app';
 import { openTerminalLog, receiveText, scrollLog } from '../helpers/screens/terminal';
@@ -63,4 +64,18 @@ it('counts only received lines in the notice of a text export', async () => {
   await selectOption('Terminal menu', 'Export received text');
 
   expect(screen.getByText('Exporting 1 line…')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Disconnect', ['Connect tab', 'Disconnect', 'Terminal tab']],
+  ['a change of the baud rate', [/^Connected · USB/, 'Baud rate', '19200', 'Close']],
+])('names the link of a line that was incomplete at %s', async (_title, names) => {
+  await pressControls('Terminal menu', 'Clear log', 'Clear');
+  await receiveText(platform, 'login: ');
+
+  await pressControls(...names, 'Terminal menu', 'Export log');
+
+  expect(platform.shareSheet.sharedFiles[0].text).toContain(
+    'Device: CH340 (USB)\nSerial settings: 9600 8N1',
+  );
 });

@@ -151,3 +151,19 @@ it('shows the summary of a Modbus frame without its ASCII', async () => {
   // The response's ASCII would start with three dots and the C (0x43) of a mains voltage.
   expect(screen.queryByText(/\.{3}C/)).toBeNull();
 });
+
+it.each([
+  ['an incomplete colour sequence', 'T=25\x1b[0', /T=25<ESC>\[0$/],
+  ['a cursor movement', 'T=25\x1b[2;10H60\n', /T=25 60<LF>$/],
+])('adds no digits to a number before %s', async (_title, text, expectedPattern) => {
+  await receiveText(platform, text);
+
+  expect(screen.getByText(/T=25/)).toHaveTextContent(expectedPattern);
+});
+
+it('filters by the name of a control character', async () => {
+  await pressControl('Filter');
+  await enterText('Filter by text or hex', 'first<LF>');
+
+  expect(screen.getByText(/first<LF>/)).toBeVisible();
+});

@@ -212,7 +212,7 @@ describe('a single send of 4096 bytes', () => {
     await advanceTime(1000);
 
     expect(serialPort.writes.entries).toHaveLength(sliceCount);
-    expect(screen.getByText('Sending was interrupted.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Interrupted\./)).toBeOnTheScreen();
   });
 
   it('offers no Stop once it has ended', async () => {
@@ -220,4 +220,14 @@ describe('a single send of 4096 bytes', () => {
 
     expect(screen.queryByLabelText('Stop sending')).toBeNull();
   });
+});
+
+it('warns that a write may have arrived if the link drops before its response', async () => {
+  await enterText('Message', '63 06 00 00 00 01');
+  await pressControls('Append CRC', 'Send');
+  await advanceTime(100);
+
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(screen.getByText(/^Interrupted\. The device may have received/)).toBeOnTheScreen();
 });

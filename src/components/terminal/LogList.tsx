@@ -49,6 +49,15 @@ function useMatches(entries: readonly LogEntry[], filter: LogFilter | null): rea
   return useMemo(() => filterEntries?.(entries) ?? entries, [filterEntries, entries]);
 }
 
+/** The last frozen line may have been incomplete, and counts as new if it has grown since. */
+function countNewRows(rows: readonly LogEntry[], frozenEntries: readonly LogEntry[]): number {
+  const { id: lastId = -1, bytes: lastBytes } = frozenEntries.at(-1) ?? {};
+  const lastFrozenIndex = rows.findLastIndex(
+    ({ id, bytes }) => id < lastId || (id === lastId && bytes === lastBytes),
+  );
+  return rows.length - 1 - lastFrozenIndex;
+}
+
 /** The only component that renders on traffic. */
 export function LogList({ view }: { view: LogView }): ReactElement {
   const { listRef, autoscroll, anchor, revealEntry } = view;
@@ -60,8 +69,7 @@ export function LogList({ view }: { view: LogView }): ReactElement {
   const filter = view.filter && deferredFilter;
   const liveRows = useMatches(entries, filter);
   const frozenRows = useMatches(frozenItems ?? NO_ENTRIES, filter);
-  const lastShownId = (frozenItems ?? entries).at(-1)?.id ?? -1;
-  const newRowCount = liveRows.length - 1 - liveRows.findLastIndex(({ id }) => id <= lastShownId);
+  const newRowCount = frozenItems ? countNewRows(liveRows, frozenItems) : 0;
 
   // A frozen list without rows has no scroll position to preserve, so the newer lines are added to it.
   useLayoutEffect(() => {

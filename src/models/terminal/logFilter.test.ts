@@ -15,6 +15,7 @@ it.each([
   ['text in either letter case, with punctuation', 'at+name?', 'all', [2]],
   ['non-ASCII text across a colour change', '°c über', 'all', [3]],
   ['hex at byte boundaries only', '0103', 'all', [1]],
+  ['a byte as the ASCII display shows it', '<10>0', 'all', [4]],
   ['pasted hex', '0x01, 0x03', 'all', [1]],
   ['the summary of a request', 'holding', 'all', [1]],
   ['an info line', 'timeout', 'all', [0]],

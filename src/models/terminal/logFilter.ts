@@ -3,8 +3,9 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { AddressNotation } from '../text/address';
 import { parseHex, suggestHexConversion } from '../text/hex';
 import { formatTimestamp } from '../text/timeText';
-import { encodeUtf8ByteString } from './byteString';
+import { encodeUtf8ByteString, type ByteString } from './byteString';
 import { getEntrySummary, type LogEntry } from './logEntry';
+import { escapeBytes } from './logText';
 
 export interface LogFilter {
   /** Matches text, summaries, a time or a label such as INFO in either letter case, and bytes as hex. */
@@ -17,15 +18,27 @@ export const EMPTY_LOG_FILTER: LogFilter = { query: '', direction: 'all' };
 const COLOR_SEQUENCE_PATTERN = /\x1b\[[\d;]*m/g;
 /** Digits alone are not taken for a time, because they would match most timestamps. */
 const TIME_QUERY_PATTERN = /^[\d:.]*(?:\d:|:\d|\.\d{3})[\d:.]*$/;
+const QUERY_TOKEN_PATTERN = /<\w{2,3}>|./gsu;
+const BYTE_BY_ESCAPED_TEXT = new Map(
+  Array.from({ length: 256 }, (_, code) => String.fromCharCode(code)).map((byte) => [
+    escapeBytes(byte),
+    byte,
+  ]),
+);
 
-/** Returns a pattern for the UTF-8 bytes of text in either letter case. */
+/** Returns a pattern for the UTF-8 bytes of text in either letter case. "<CR>" also matches its byte. */
 function createTextPattern(text: string): RegExp {
-  const groups = [...text].map((character) => {
+  const quoteBytes = (bytes: ByteString): string => bytes.replace(/\W/g, '\\$&');
+  const createCharacterSource = (character: string): string => {
     const variants = [...new Set([character, character.toLowerCase(), character.toUpperCase()])];
-    const sources = variants.map((variant) => encodeUtf8ByteString(variant).replace(/\W/g, '\\$&'));
-    return `(?:${sources.join('|')})`;
+    return `(?:${variants.map(encodeUtf8ByteString).map(quoteBytes).join('|')})`;
+  };
+  const source = text.replace(QUERY_TOKEN_PATTERN, (token) => {
+    const literalSource = [...token].map(createCharacterSource).join('');
+    const byte = token.length > 1 && BYTE_BY_ESCAPED_TEXT.get(token.toUpperCase());
+    return byte ? `(?:${literalSource}|${quoteBytes(byte)})` : literalSource;
   });
-  return new RegExp(groups.join(''));
+  return new RegExp(source);
 }
 
 function createQueryPredicate(

@@ -4,6 +4,7 @@ it.each([
   ['decodes UTF-8', '25\xc2\xb0C', 'ascii', '25°C'],
   ['names control bytes', 'a\tb\x07\r\n', 'both', 'a<TAB>b<07><CR><LF>'],
   ['shows an incomplete character as a byte', '25\xc2', 'ascii', '25<C2>'],
+  ['shows both bytes of a C1 control character', '\xc2\x85', 'ascii', '<C2><85>'],
   ['shows binary bytes by value', '\x01\x03A\x84', 'ascii', '<01><03>A<84>'],
   ['shows binary bytes as dots beside the hex', '\x01\x03A\x84', 'both', '..A.'],
   ['keeps an escape sequence inside binary data', '\x01\x1b[31m', 'ascii', '<01><ESC>[31m'],

@@ -29,18 +29,27 @@ const CONTROL_NAMES: Record<string, string | undefined> = {
   '\r': 'CR',
   '\x1b': 'ESC',
 };
-const CONTROL_PATTERN = /[^ -~\xa0-\uffff]/g;
+/** The C0 control characters, and the C1 ones in UTF-8. */
+const CONTROL_PATTERN = /[^ -~\x80-\xff]|\xc2[\x80-\x9f]/g;
 const UNPRINTABLE_PATTERN = /[^ -~]/g;
+/** Anser removes a cursor movement, which would join the numbers on either side of it. */
+const CURSOR_MOVEMENT_PATTERN = /(?:\x1b\[[\d;]*[A-Hdfu])+/g;
+/** Anser removes only the "ESC [" of an incomplete sequence, which would append its digits to the text. */
+const INCOMPLETE_SEQUENCE_PATTERN = /\x1b\[(?![!<-?]*[\d;]*[ -,]*[@-~])/g;
 
-function escapeCharacter(character: string): string {
-  return `<${CONTROL_NAMES[character] ?? formatHexNumber(character.charCodeAt(0), 2)}>`;
+/** Replaces each unprintable byte with its name or value, such as "<CR>" or "<01>". */
+export function escapeBytes(bytes: ByteString): string {
+  return bytes.replace(
+    UNPRINTABLE_PATTERN,
+    (byte) => `<${CONTROL_NAMES[byte] ?? formatHexNumber(byte.charCodeAt(0), 2)}>`,
+  );
 }
 
 function decodeWithEscapes(bytes: ByteString): string {
   const wholeCharacters = trimPartialCharacter(bytes);
   return (
-    decodeUtf8ByteString(wholeCharacters).replace(CONTROL_PATTERN, escapeCharacter) +
-    bytes.slice(wholeCharacters.length).replace(UNPRINTABLE_PATTERN, escapeCharacter)
+    decodeUtf8ByteString(wholeCharacters.replace(CONTROL_PATTERN, escapeBytes)) +
+    escapeBytes(bytes.slice(wholeCharacters.length))
   );
 }
 
@@ -54,13 +63,13 @@ export function formatByteStringHex(bytes: ByteString): string {
  */
 export function getTextSpans(bytes: ByteString, mode: DisplayMode): TextSpan[] {
   if (!isText(bytes)) {
-    const text =
-      mode === 'both'
-        ? bytes.replace(UNPRINTABLE_PATTERN, '.')
-        : bytes.replace(UNPRINTABLE_PATTERN, escapeCharacter);
+    const text = mode === 'both' ? bytes.replace(UNPRINTABLE_PATTERN, '.') : escapeBytes(bytes);
     return [{ text, ansiColor: null }];
   }
-  return Anser.ansiToJson(bytes, { use_classes: true, remove_empty: true }).map(
+  const ansiText = bytes
+    .replace(CURSOR_MOVEMENT_PATTERN, ' ')
+    .replace(INCOMPLETE_SEQUENCE_PATTERN, escapeBytes);
+  return Anser.ansiToJson(ansiText, { use_classes: true, remove_empty: true }).map(
     ({ content, fg }) => ({ text: decodeWithEscapes(content), ansiColor: fg }),
   );
 }

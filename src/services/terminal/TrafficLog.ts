@@ -1,4 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
+import isEqual from 'fast-deep-equal';
 
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { isUnconfirmed, type ModbusResult } from '../../modbus/pdu/result';
@@ -59,7 +60,7 @@ export class TrafficLog
     this.assembler = new LineAssembler((line) => this.addEntry({ ...line, dir: 'rx' }));
 
     this.link = getLogLink(connection.getState());
-    connection.subscribe(() => (this.link = getLogLink(connection.getState())));
+    connection.subscribe(() => this.setLink(getLogLink(connection.getState())));
     connection.on('transition', (transition, state) =>
       this.addInfo(describeTransition(transition, state)),
     );
@@ -107,6 +108,14 @@ export class TrafficLog
     this.entries = [];
     this.lastAdvice = null;
     this.store.resetState(this.getEntries());
+  }
+
+  /** An incomplete line ends first, because its bytes arrived on the previous link. */
+  private setLink(link: LogLink | undefined): void {
+    if (!isEqual(link, this.link)) {
+      this.assembler.endLine();
+      this.link = link;
+    }
   }
 
   private addNote(note: string, isWarning: boolean): void {
