@@ -30,14 +30,9 @@ async function waitForText(page: Page, text: string | RegExp): Promise<void> {
 }
 
 async function captureTerminal(page: Page): Promise<void> {
-  await pressControls(
-    page,
-    'Connection type: BLE',
-    'Scan',
-    'Connect to ESP32 Logger',
-    'Display: ASCII',
-  );
+  await pressControls(page, 'Connection type: BLE', 'Scan', 'Connect to ESP32 Logger');
   await page.waitForTimeout(12_000);
+  await pressControls(page, 'Display: ASCII');
   await captureScreen(page, 'terminal');
 }
 

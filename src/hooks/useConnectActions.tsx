@@ -1,15 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { BootloaderDialog } from '../components/connection/BootloaderDialog';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
 import { getDeviceSettings, type DeviceSettings } from '../models/connection/deviceSettings';
-import {
-  BOOTLOADER_BAUD_RATE,
-  getUsbDeviceKey,
-  isCdcBoard,
-  type UsbDevice,
-} from '../models/connection/usbDevice';
+import { getUsbDeviceKey, type UsbDevice } from '../models/connection/usbDevice';
+import { useBootloaderGuard } from './useBootloaderGuard';
 
 interface ConnectActions {
   connectUsb: (device: UsbDevice) => void;
@@ -23,7 +18,11 @@ export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void
   const { connection, recordingGuard } = useServices();
   const settings = useSettings();
   const dispatch = useSettingsDispatch();
-  const [confirmation, setConfirmation] = useState<{ onConfirm: () => void } | null>(null);
+  const { confirmOpen, confirmDialog } = useBootloaderGuard();
+
+  function confirmBaudRate(device: UsbDevice, runAction: () => void): void {
+    confirmOpen(device, getDeviceSettings(settings, device).config.baudRate, runAction);
+  }
 
   function openDevice(
     device: UsbDevice,
@@ -31,25 +30,17 @@ export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void
   ): void {
     const deviceSettings = getDeviceSettings(settings, device);
     const { config } = deviceSettings;
-
-    function startAttempt(): void {
-      // From now on, a change of the default settings does not affect this adapter.
-      dispatch({ type: 'saveDeviceConfig', deviceKey: getUsbDeviceKey(device), config });
-      onAttempt(openPort(deviceSettings));
-    }
-
-    if (isCdcBoard(device) && config.baudRate === BOOTLOADER_BAUD_RATE) {
-      setConfirmation({ onConfirm: startAttempt });
-    } else {
-      startAttempt();
-    }
+    // From now on, a change of the default settings does not affect this adapter.
+    dispatch({ type: 'saveDeviceConfig', deviceKey: getUsbDeviceKey(device), config });
+    onAttempt(openPort(deviceSettings));
   }
 
   function connectUsb(device: UsbDevice): void {
-    recordingGuard.confirmConnect(device.deviceId, () =>
-      openDevice(device, ({ config, controlLines, framing }) =>
-        connection.connectUsb(device, config, controlLines, framing),
-      ),
+    const openPort = ({ config, controlLines, framing }: DeviceSettings): Promise<boolean> =>
+      connection.connectUsb(device, config, controlLines, framing);
+    // recordingGuard asks last, because its confirmation ends the recording at once.
+    confirmBaudRate(device, () =>
+      recordingGuard.confirmConnect(device.deviceId, () => openDevice(device, openPort)),
     );
   }
 
@@ -58,12 +49,11 @@ export function useConnectActions(onAttempt: (attempt: Promise<boolean>) => void
     if (usbDevice === null) {
       onAttempt(connection.reconnect());
     } else {
-      openDevice(usbDevice, (deviceSettings) => connection.reconnect(deviceSettings));
+      confirmBaudRate(usbDevice, () =>
+        openDevice(usbDevice, (deviceSettings) => connection.reconnect(deviceSettings)),
+      );
     }
   }
 
-  const confirmDialog = confirmation && (
-    <BootloaderDialog {...confirmation} onDismiss={() => setConfirmation(null)} />
-  );
   return { connectUsb, reconnectDevice, confirmDialog };
 }

@@ -24,7 +24,7 @@ const TRANSPORT_OPTIONS: Option<Transport>[] = [
 
 export function ConnectScreen(): ReactElement {
   const navigation = useNavigation();
-  const { connection, recordingGuard } = useServices();
+  const { connection, doubleTapFilter, recordingGuard } = useServices();
   const { state, lastError, transport: lastTransport } = useConnection();
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
   const [isChoosingCharacteristics, setIsChoosingCharacteristics] = useState(false);
@@ -40,11 +40,14 @@ export function ConnectScreen(): ReactElement {
   }, [lastError]);
 
   function handleConnectAttempt(attempt: Promise<boolean>): void {
+    const ignoreLateTaps = doubleTapFilter.trackScreen();
     void attempt.then((isConnected) => {
       if (!navigation.isFocused()) {
         return;
       }
       if (isConnected) {
+        // The Terminal can have Send, Start or a quick message where Cancel was.
+        ignoreLateTaps();
         navigation.navigate('Tabs', { screen: 'Terminal' });
       } else {
         setIsChoosingCharacteristics(connection.getState().lastError === 'noSerialService');

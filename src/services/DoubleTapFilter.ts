@@ -6,6 +6,8 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 const CHANGED_CONTROL_TIMEOUT_MS = 500;
 /** In dp. It is less than one touch target, so a tap on an adjacent control is a new tap. */
 const DOUBLE_TAP_RADIUS = 40;
+/** The control ID that stands for the whole screen. */
+const SCREEN_ID = 'screen';
 
 interface Touch {
   /** The touched view, which is compared by identity. */
@@ -35,10 +37,11 @@ export class DoubleTapFilter {
   /** Returns true if no control may receive the touch. */
   startTouch(touch: Touch): boolean {
     const { lastTouch } = this;
-    this.isIgnoring =
+    const isSecondTap =
       lastTouch !== null &&
       touch.timeMs - lastTouch.timeMs <= this.getTimeoutMs(touch) &&
       Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) <= DOUBLE_TAP_RADIUS;
+    this.isIgnoring = isSecondTap || this.isLateTap(SCREEN_ID);
     this.lastTouch = touch;
     this.allowsSecondTap = false;
     if (!this.isIgnoring) {
@@ -77,6 +80,11 @@ export class DoubleTapFilter {
         this.lateTapEndTimesMs.set(controlId, endMs + CHANGED_CONTROL_TIMEOUT_MS);
       }
     };
+  }
+
+  /** Like trackStopAction, for a screen that another replaces without a touch. No control gets a late tap. */
+  trackScreen(): () => void {
+    return this.trackStopAction(SCREEN_ID);
   }
 
   /** The control calls this from its onPress, because Stop can also disappear during the touch. */

@@ -5,6 +5,7 @@ import {
   connectBleModule,
   getControl,
   pressControl,
+  pressControls,
   renderApp,
   runAction,
 } from '../helpers/screens/app';
@@ -37,6 +38,16 @@ it('scans for 10 seconds', async () => {
   await advanceTime(500);
 
   expect(getControl('Scan')).toBeEnabled();
+});
+
+it('does not scan again for a tap that was meant for Stop', async () => {
+  await renderApp();
+  await startBleScan();
+  await advanceTime(10_000);
+
+  await pressControl('Scan');
+
+  expect(screen.queryByText(/^Scanning/)).toBeNull();
 });
 
 it('lists an unknown device after the recognised modules', async () => {
@@ -118,3 +129,58 @@ it('reconnects from the status bar after a lost link', async () => {
 
   expect(screen.getByText('Connected · BLE HMSoft')).toBeVisible();
 });
+
+it('logs no disconnection for an attempt that was cancelled', async () => {
+  const { bleSerial } = await renderApp();
+  bleSerial.connectDelayMs = 10_000;
+  await startBleScan();
+  await advanceTime(2000);
+
+  await pressControls('Connect to HMSoft', 'Cancel', 'Terminal tab');
+  await advanceTime(200);
+
+  expect(screen.getByText(/INFO/)).toHaveTextContent(/INFO Cancelled connecting to HMSoft$/);
+});
+
+describe('a Reconnect that fails after 10 seconds', () => {
+  beforeEach(async () => {
+    const { bleSerial } = await renderApp();
+    await connectBleModule('HMSoft');
+    await runAction(() => bleSerial.dropLink());
+    bleSerial.modules.length = 0;
+    bleSerial.connectDelayMs = 10_000;
+    await pressControl('Reconnect');
+  });
+
+  it('opens Connect', async () => {
+    await advanceTime(10_000);
+
+    expect(getControl('Retry')).toBeVisible();
+  });
+
+  it('does not leave a screen that was opened meanwhile', async () => {
+    await pressControls('Terminal menu', 'Recordings');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('No recordings yet')).toBeVisible();
+  });
+});
+
+it.each([
+  ['ignores', 200, 0],
+  ['accepts', 600, 1],
+])(
+  '%s a tap %i ms after the Terminal has replaced Cancel',
+  async (_title, delayMs, expectedCount) => {
+    const { bleSerial } = await renderApp();
+    bleSerial.connectDelayMs = 5000;
+    await connectBleModule('HMSoft');
+    await advanceTime(delayMs);
+
+    await pressControl('Send');
+    await advanceTime(200);
+
+    expect(bleSerial.writes.entries).toHaveLength(expectedCount);
+  },
+);

@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
+import { getTemplateProfile } from '../helpers/data/profiles';
 import {
   connectUsbAdapter,
   enterText,
   openTab,
   pressControl,
+  advanceTime,
   pressControls,
   renderApp,
   restartApp,
@@ -135,5 +139,38 @@ describe('a baud rate that is chosen while disconnected', () => {
     await selectOption('Baud rate', '115200');
 
     expect(screen.queryByText('Settings not supported')).toBeNull();
+  });
+});
+
+describe.each([
+  ['the status bar', [/^Connected · USB/, 'Baud rate', '1200']],
+  ['a profile', ['Switch to 1200 8N1']],
+  ['a link change', ['Monitor menu', 'Change ID or baud rate', 'New baud rate', '1200', 'Change']],
+])('1200 baud from %s on an open CDC board', (_title, names) => {
+  let serialPort;
+  const getBaudRates = () => serialPort.configHistory.map(({ baudRate }) => baudRate);
+
+  beforeEach(async () => {
+    const profile = {
+      ...getTemplateProfile('eastron-sdm120'),
+      serialConfig: { ...DEFAULT_SERIAL_CONFIG, baudRate: 1200 },
+    };
+    const platform = createFakePlatform({ adapter: PICO });
+    platform.bus.slaves = [createEnergyMeter(1)];
+    ({ serialPort } = await renderApp({ platform, profiles: [profile] }));
+    await connectUsbAdapter('Raspberry Pi Pico');
+    await pressControls('Profiles tab', `Monitor ${profile.name}`, ...names);
+    await advanceTime(1000);
+  });
+
+  it('is not applied without confirmation', () => {
+    expect(getBaudRates()).not.toContain(1200);
+  });
+
+  it('is applied after confirmation', async () => {
+    await pressControl('Use 1200 baud');
+    await advanceTime(1000);
+
+    expect(getBaudRates()).toContain(1200);
   });
 });

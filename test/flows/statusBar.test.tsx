@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
+import { buildProfile, getTemplateProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectBleModule,
@@ -96,4 +96,16 @@ it('reports that Bluetooth is off only while it is off', async () => {
   await runAction(() => bleSerial.setBluetoothOn(true));
 
   expect(screen.queryByText(/^Bluetooth is off\./)).toBeNull();
+});
+
+it('disables the serial settings during a link change, which restores its own', async () => {
+  const { bus } = await openMonitor(getTemplateProfile('xy-md02'));
+  bus.slaves = [];
+  await pressControls('Monitor menu', 'Change ID or baud rate', 'New baud rate', '19200');
+  await pressControl('Change');
+  await advanceTime(300);
+
+  await pressControl(/^Connected · USB/);
+
+  expect(getControl('Parity: Even')).toBeDisabled();
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useActiveProfileId } from '../../hooks/useActiveProfileId';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { useConnection } from '../../hooks/useConnection';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
@@ -46,6 +47,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
   const connection = useConnection();
   const disabledReason = useSendDisabledReason();
   const isPolling = useActiveProfileId() !== null;
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
   const [draft, setDraft] = useState(initialDraft);
   const { profileSlaveId, slaveId, newSettings } = draft;
 
@@ -96,7 +98,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
         {
           label: 'Change',
           disabled: values.length === 0 || Number.isNaN(slaveId) || disabledReason !== null,
-          onPress: () => onSubmit(draft, values),
+          onPress: () => confirmChange(newLink.baudRate, () => onSubmit(draft, values)),
         },
       ]}
     >
@@ -126,6 +128,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
       <AppText variant="hint" color="textSecondary">
         {disabledReason ?? notes.filter(Boolean).join(' ')}
       </AppText>
+      {confirmDialog}
     </AppDialog>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
+import { useLateTapGuard } from '../../hooks/useLateTapGuard';
 import { useStore } from '../../hooks/useStore';
 import { BLE_PROFILE_NAMES, type BleDevice } from '../../models/connection/bleDevice';
 import { formatUuid } from '../../models/connection/gattCharacteristic';
@@ -30,6 +31,7 @@ export function BlePanel({
   const { deviceId, name, framing, characteristicChoice } = connectionState;
   const { framingByDevice, characteristicsByDevice } = useSettings();
   const { phase, elapsedMs, devices, error } = useStore(bleScanner);
+  const guardStart = useLateTapGuard(phase === 'scanning');
   const startScan = (): void => void bleScanner.startScan();
 
   function renderDevice(device: BleDevice): ReactElement {
@@ -83,7 +85,7 @@ export function BlePanel({
             icon="magnify"
             label="Scan"
             disabled={connectionState.state === 'connecting'}
-            onPress={startScan}
+            onPress={() => guardStart(startScan)}
           />
         )
       }

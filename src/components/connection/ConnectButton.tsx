@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +12,7 @@ import { AppButton } from '../common/AppButton';
 
 /** While there is no connection: Reconnect if the last device can be retried, otherwise Connect. */
 export function ConnectButton(): ReactElement | null {
+  const navigation = useNavigation();
   const { connection } = useServices();
   const connectionState = useConnection();
   const { transport, lastError } = connectionState;
@@ -23,7 +24,7 @@ export function ConnectButton(): ReactElement | null {
     void attempt.then(() => {
       // The Connect screen explains each error and has the button that resolves it.
       const error = connection.getState().lastError;
-      if (error !== null && error !== 'deviceNotFound') {
+      if (error !== null && error !== 'deviceNotFound' && navigation.isFocused()) {
         openConnect();
       }
     });

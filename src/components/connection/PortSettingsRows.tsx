@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { useConnection } from '../../hooks/useConnection';
 import { useLockPurpose } from '../../hooks/useLockPurpose';
 import { usePortSettings } from '../../hooks/usePortSettings';
-import { useSnapshot } from '../../hooks/useStore';
-import { isCdcBoard } from '../../models/connection/usbDevice';
+import { useSnapshot, useStore } from '../../hooks/useStore';
 import { SwitchRow } from '../form/SwitchRow';
 import { FramingRow } from './FramingRow';
 import { SerialConfigRows } from './SerialConfigRows';
@@ -14,13 +14,17 @@ import { SerialConfigRows } from './SerialConfigRows';
 export function PortSettingsRows(): ReactElement {
   const { state, config, framing, controlLines, usbDevice } = useConnection();
   const { changeConfig, changeFraming, changeControlLines } = usePortSettings();
-  const { sniffer } = useServices();
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
+  const { linkChanger, sniffer } = useServices();
   const lockPurpose = useLockPurpose();
   const isDetecting = useSnapshot(
     sniffer.subscribe,
     () => sniffer.getState().status === 'detecting',
   );
-  const disabled = state !== 'connected' || lockPurpose === 'scan' || isDetecting;
+  const isChangingLink = useStore(linkChanger).status === 'running';
+  // These tasks try other settings and then restore the earlier ones, which would undo a change.
+  const hasConfigTask = lockPurpose === 'scan' || isDetecting || isChangingLink;
+  const disabled = state !== 'connected' || hasConfigTask;
   const framingRow = <FramingRow value={framing} onChange={changeFraming} disabled={disabled} />;
   if (usbDevice === null) {
     return framingRow;
@@ -29,8 +33,12 @@ export function PortSettingsRows(): ReactElement {
     <>
       <SerialConfigRows
         config={config}
-        onChange={(changedConfig) => void changeConfig({ ...changedConfig, framing })}
-        isCdcBoardOpen={isCdcBoard(usbDevice)}
+        onChange={(changedConfig) =>
+          confirmChange(
+            changedConfig.baudRate,
+            () => void changeConfig({ ...changedConfig, framing }),
+          )
+        }
         disabled={disabled}
       />
       {framingRow}
@@ -48,6 +56,7 @@ export function PortSettingsRows(): ReactElement {
         onChange={(rts) => void changeControlLines({ ...controlLines, rts })}
         disabled={disabled}
       />
+      {confirmDialog}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { BOOTLOADER_BAUD_RATE } from '../../models/connection/usbDevice';
 import { sortDistinctNumbers } from '../../models/lists/numberLists';
 import {
   BAUD_RATE_RANGE,
@@ -13,7 +12,6 @@ import type { Option } from '../form/options';
 import { RowGroup } from '../form/RowGroup';
 import { SegmentsRow } from '../form/Segments';
 import { SelectRow } from '../form/Select';
-import { BootloaderDialog } from './BootloaderDialog';
 
 const DATA_BITS_OPTIONS: Option<SerialConfig['dataBits']>[] = [
   { value: 7, label: '7' },
@@ -41,28 +39,16 @@ interface Props {
   config: SerialConfig;
   /** Receives only valid settings. */
   onChange: (config: SerialConfig) => void;
-  /** True if a change reaches a CDC board at once, so that 1200 baud needs confirmation. */
-  isCdcBoardOpen?: boolean;
   disabled?: boolean;
 }
 
 /** Baud rate, data bits, parity and stop bits, as rows of a RowGroup. */
-export function SerialConfigRows({
-  config,
-  onChange,
-  isCdcBoardOpen,
-  disabled,
-}: Props): ReactElement {
+export function SerialConfigRows({ config, onChange, disabled }: Props): ReactElement {
   const [typedBaudRate, setTypedBaudRate] = useState<number | null>(null);
-  const [isBootloaderDialogOpen, setIsBootloaderDialogOpen] = useState(false);
 
   function selectBaudRate(baudRate: number): void {
     setTypedBaudRate(null);
-    if (isCdcBoardOpen && baudRate === BOOTLOADER_BAUD_RATE) {
-      setIsBootloaderDialogOpen(true);
-    } else {
-      onChange({ ...config, baudRate });
-    }
+    onChange({ ...config, baudRate });
   }
 
   return (
@@ -119,12 +105,6 @@ export function SerialConfigRows({
             />
           </RowGroup>
         </AppDialog>
-      )}
-      {isBootloaderDialogOpen && (
-        <BootloaderDialog
-          onConfirm={() => onChange({ ...config, baudRate: BOOTLOADER_BAUD_RATE })}
-          onDismiss={() => setIsBootloaderDialogOpen(false)}
-        />
       )}
     </>
   );

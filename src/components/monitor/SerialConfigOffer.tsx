@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
@@ -36,6 +37,7 @@ function useHasGoodResponses(profileId: string): boolean {
 export function SerialConfigOffer({ profile }: { profile: Profile }): ReactElement | null {
   const { transport, config, framing } = useConnection();
   const { changeConfig, changeFraming } = usePortSettings();
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
   const canSend = useSendDisabledReason() === null;
   const hasGoodResponses = useHasGoodResponses(profile.id);
   // A BLE module has its own serial settings, which the app cannot change.
@@ -52,15 +54,20 @@ export function SerialConfigOffer({ profile }: { profile: Profile }): ReactEleme
   }
 
   const target = { ...profileConfig, framing: profile.framing };
+  const applyTarget = (): void =>
+    void (hasOtherConfig ? changeConfig(target) : changeFraming(target.framing));
   return (
-    <NoticeLine
-      severity="info"
-      title="Settings differ"
-      message={`This profile is for ${describeDifference(target)}, but the ${hasOtherConfig ? 'adapter is at' : 'connection uses'} ${describeDifference({ ...config, framing })}.`}
-      mainAction={{
-        label: `Switch to ${describeDifference(target)}`,
-        onPress: () => void (hasOtherConfig ? changeConfig(target) : changeFraming(target.framing)),
-      }}
-    />
+    <>
+      <NoticeLine
+        severity="info"
+        title="Settings differ"
+        message={`This profile is for ${describeDifference(target)}, but the ${hasOtherConfig ? 'adapter is at' : 'connection uses'} ${describeDifference({ ...config, framing })}.`}
+        mainAction={{
+          label: `Switch to ${describeDifference(target)}`,
+          onPress: () => confirmChange(target.baudRate, applyTarget),
+        }}
+      />
+      {confirmDialog}
+    </>
   );
 }

@@ -83,6 +83,8 @@ export function describeTransition(
       return `Connected to ${describeLink(state)}`;
     case 'disconnected':
       return `Disconnected: ${name} ${(lastError && DISCONNECTION_PHRASES[lastError]) ?? 'was closed'}`;
+    case 'cancelled':
+      return `Cancelled connecting to ${name}`;
     case 'failed':
       return `${name}: ${errorTitle}`;
     case 'causeUpdated':

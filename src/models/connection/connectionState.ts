@@ -35,8 +35,12 @@ export interface ConnectionState {
   lastError: ConnectionErrorCode | null;
 }
 
-/** causeUpdated: the connection had already closed, and lastError now has a more specific cause. */
-export type ConnectionTransition = 'connected' | 'disconnected' | 'failed' | 'causeUpdated';
+/**
+ * cancelled: the user ended an attempt before it connected. causeUpdated: the connection had already
+ * closed, and lastError now has a more specific cause.
+ */
+export type ConnectionTransition =
+  'connected' | 'disconnected' | 'cancelled' | 'failed' | 'causeUpdated';
 
 export interface ConnectionEvents {
   data(bytes: Uint8Array): void;
@@ -48,7 +52,7 @@ export interface ConnectionEvents {
   configChangeStart(): void;
   /** The serial settings or the framing differ from before. */
   configChange(): void;
-  /** A connection has opened or closed, or an attempt has failed. state is the one after transition. */
+  /** A connection has opened or closed, or an attempt has ended. state is the one after transition. */
   transition(transition: ConnectionTransition, state: ConnectionState): void;
 }
 

@@ -74,6 +74,10 @@ export function isCdcBoard(device: UsbDevice): boolean {
   return device.driverName === CDC_DRIVER_NAME && device.vendorId !== WCH_VENDOR_ID;
 }
 
+export function startsBootloader(device: UsbDevice, baudRate: number): boolean {
+  return baudRate === BOOTLOADER_BAUD_RATE && isCdcBoard(device);
+}
+
 /** A CDC board sends nothing without DTR; behind a bridge chip, an asserted line can hold a board in reset. */
 export function getDefaultControlLines(device: UsbDevice): ControlLines {
   const isAsserted = isCdcBoard(device);

@@ -1,4 +1,4 @@
-import { BOOTLOADER_BAUD_RATE, isCdcBoard, type UsbDevice } from '../connection/usbDevice';
+import { BOOTLOADER_BAUD_RATE, startsBootloader, type UsbDevice } from '../connection/usbDevice';
 import { removeDuplicates } from '../lists/itemLists';
 import { isSameBusConfig, type BusConfig } from '../schema/serialConfig';
 
@@ -52,6 +52,6 @@ export function isCommonAsciiConfig({ framing, baudRate }: BusConfig): boolean {
 /** Returns the settings to try on usbDevice: currentConfig, then the likeliest first. */
 export function listSearchConfigs(currentConfig: BusConfig, usbDevice: UsbDevice): BusConfig[] {
   return removeDuplicates([currentConfig, ...SEARCH_CONFIGS], isSameBusConfig).filter(
-    ({ baudRate }) => baudRate !== BOOTLOADER_BAUD_RATE || !isCdcBoard(usbDevice),
+    ({ baudRate }) => !startsBootloader(usbDevice, baudRate),
   );
 }

@@ -243,7 +243,11 @@ export class Connection extends EventEmitter<ConnectionEvents> {
   }
 
   private markDisconnected(lastError: ConnectionErrorCode | null = null): void {
-    this.markClosed('disconnected', { state: 'disconnected', lastError });
+    const isCancelled = lastError === null && !this.isConnected();
+    this.markClosed(isCancelled ? 'cancelled' : 'disconnected', {
+      state: 'disconnected',
+      lastError,
+    });
   }
 
   private markFailed(error: unknown): void {
