@@ -32,6 +32,7 @@ const FLAGS: Record<ChoiceName, Flag> = {
   radix: { flag: 'radix' },
   addressing: { flag: 'addressing' },
   firstReference: { flag: 'first-reference' },
+  shortAddressing: { flag: 'short-addressing' },
   fc: { flag: 'fc' },
   sectionTables: { flag: 'section', keyName: 'LINE' },
   namedTables: { flag: 'table-name', keyName: 'NAME' },
@@ -77,7 +78,10 @@ function parseColumnIndex(flag: string, text: string): number {
 
 function parseTypeDefinition(flag: string, text: string): TypeDefinition {
   const [dataType, scale = '1'] = text.split(':');
-  return { dataType: parseListValue(flag, dataType, DATA_TYPES), scale: Number(scale) };
+  return {
+    dataType: parseListValue(flag, dataType, [...DATA_TYPES, 'skip'] as const),
+    scale: Number(scale),
+  };
 }
 
 function parseEncoding(text: string): string {

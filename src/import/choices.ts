@@ -15,6 +15,8 @@ export interface ScalarChoices {
   addressing: 'zero-based' | 'one-based' | 'modicon' | 'modicon-zero-based';
   /** Needed only if addressing is modicon and the file has a reference such as 40000. */
   firstReference: 40000 | 40001;
+  /** The addressing of the plain addresses in a file of Modicon references. */
+  shortAddressing: 'zero-based' | 'one-based';
   /** fc, dataType and wordOrder apply only to rows that state none. */
   fc: ReadFunctionCode;
   dataType: TypeDefinition['dataType'];

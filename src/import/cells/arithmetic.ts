@@ -53,7 +53,7 @@ const OPERATION_WORD_PATTERN =
 const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]|times) ?[A-Z]{2}/;
 /** Tenths and hundredths: the only operands that vendors spell out. */
 const FRACTION_WORD_PATTERN =
-  /\b(tenths|hundredths|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
+  /\b((ten|hundred)th(s| of)|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
 /** A number after a capitalized word names a model, as in "Vitocal 100"; one after "3 of" is a count. */
 const NAME_PREFIX_PATTERN = /[A-ZА-Я]\S* ?$|\d \S+ $/;
 
@@ -122,9 +122,13 @@ function isExplicitOperand(token: NumberToken): boolean {
   );
 }
 
-/** A number in a list, a path or a model name, as in "10, 40", "/10/" and "M1M 30". */
+/** A number in a list, a path, a model name or an index, as in "10, 40", "/10/", "M1M 30" and "[20]". */
 function isListedName({ prefix, suffix }: NumberToken): boolean {
-  return /(\d ?[/,] ?|[a-z]\d\w* )$/i.test(prefix) || /^(\/|, ?\d)/.test(suffix);
+  return (
+    /(\d ?[/,] ?|[a-z]\d\w* )$/i.test(prefix) ||
+    /^(\/|, ?\d)/.test(suffix) ||
+    prefix + suffix === '[]'
+  );
 }
 
 function isStateKey({ prefix, suffix }: NumberToken): boolean {

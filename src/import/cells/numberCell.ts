@@ -19,6 +19,8 @@ const RANGE_PATTERN = new RegExp(
   `^\\[?${LIMIT_SOURCE} ?(?:${RANGE_MARK_SOURCE}| [a-zа-я]{1,4} ) ?${LIMIT_SOURCE}$`,
   'i',
 );
+/** "[0,1]" and "[0,01]" are left out, as they may be scales with a decimal comma. */
+const INTERVAL_PATTERN = /[[【](?!0,0*1\])(-?[\d.]{1,12}) ?[,，] ?(-?[\d.]{1,12})[\]】]/g;
 const HEX_NUMBER_PATTERN = /\b0x[\da-f]{1,8}\b/gi;
 
 /** Turns 0.30000000000000004 into 0.3. */
@@ -57,10 +59,14 @@ export function parseNumberCell(
   return value === undefined ? { error: `${quoteCell(cell)} is not a number` } : { value };
 }
 
+/** Rewrites the hex numbers in text as decimal, and an interval such as "[0, 60]" as "0~60". */
+export function normalizeRanges(text: string): string {
+  return text
+    .replace(HEX_NUMBER_PATTERN, (hex) => String(Number(hex)))
+    .replace(INTERVAL_PATTERN, '$1~$2');
+}
+
 /** Returns the two numbers of a cell that is only a range, such as "0~60 s", or none. */
 export function splitRangeCell(cell: string): string[] {
-  return (
-    RANGE_PATTERN.exec(cell.replace(HEX_NUMBER_PATTERN, (hex) => String(Number(hex))))?.slice(1) ??
-    []
-  );
+  return RANGE_PATTERN.exec(normalizeRanges(cell))?.slice(1) ?? [];
 }

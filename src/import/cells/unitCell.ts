@@ -24,7 +24,7 @@ const TRAILING_SCALE_PATTERN =
 const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1(?!\d)|[x×*/] ?10+\b|10\^/i;
 /** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
 const PER_COUNT_PATTERN =
-  /^1 ?(bit|lsb|count|digit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
+  /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
 /** More than 20 characters, the punctuation of a list, three words, or five Han characters. */
 const PROSE_PATTERN = /.{21}|[=:;：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}/;
 const FORMAT_NAME_PATTERN = /^(ascii|text|string|enum(erated)?|bit ?(field|map|mask))$/i;

@@ -6,8 +6,8 @@ const KEY_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?';
 /** A list uses one mark after its keys: "0=", "0: " or "0 - ". In "1-98" the dash is a range. */
 const LIST_STYLES = ['=', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
   firstEntry: new RegExp(`^${KEY_SOURCE}${mark}`, 'i'),
-  delimitedEntry: new RegExp(`(?:^|[\\n,;|，；、]) {0,4}${KEY_SOURCE}${mark}`, 'i'),
-  spacedEntry: new RegExp(`(?:^|[\\s,;|，；、])${KEY_SOURCE}${mark}`, 'i'),
+  delimitedEntry: new RegExp(`(?:^|[\\n,;|，；、\\\\]) {0,4}${KEY_SOURCE}${mark}`, 'i'),
+  spacedEntry: new RegExp(`(?:^|[\\s,;|，；、\\\\])${KEY_SOURCE}${mark}`, 'i'),
 }));
 /** "1=Reset", but not the scale "1 = 0.1 V". */
 const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;

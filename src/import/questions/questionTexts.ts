@@ -97,6 +97,15 @@ export const QUESTION_TEXTS: { [Name in keyof RowChoices]: QuestionText<RowChoic
     ],
     describeEffect: describeAddressEffect,
   },
+  shortAddressing: {
+    formatTitle: () => 'Short addresses',
+    formatPrompt: (cell) => `${cell} is too short for Modicon. What does it mean?`,
+    answers: [
+      { value: 'zero-based', label: '0-based' },
+      { value: 'one-based', label: '1-based' },
+    ],
+    describeEffect: describeAddressEffect,
+  },
   fc: {
     formatTitle: () => 'Table',
     formatPrompt: () => 'Which kind of register does this file list?',

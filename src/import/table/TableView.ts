@@ -61,6 +61,8 @@ export class TableView {
   readonly exponentIndices: ReadonlySet<number>;
   /** The first address cell such as 40000, or an empty string. */
   readonly zeroReference: string;
+  /** The file has both the plain address 0 and addresses as long as Modicon references. */
+  readonly hasMixedAddresses: boolean;
   // These columns have few distinct cells, and each row reads them several times.
   readonly parseType = memoize(parseTypeCell);
   readonly parseTableName = memoize(parseTableName);
@@ -112,6 +114,9 @@ export class TableView {
     this.zeroReference = this.getText(
       this.rows.findIndex(({ address }) => isZeroReference(address)),
       'address',
+    );
+    this.hasMixedAddresses = [/^0{1,4}$/, /^\d{5}/].every((pattern) =>
+      addressRows.some(({ address }) => pattern.test(address?.digits ?? '')),
     );
     this.columns = { ...detectLabelDetail(this), ...columns };
     this.labels = createLabels(this);

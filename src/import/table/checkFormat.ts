@@ -9,6 +9,8 @@ import type { RowReader } from './RowReader';
 /** The fields that may start with the lowest value, the raw ones first. */
 const MINIMUM_FIELDS = ['rawMinValue', 'rawRange', 'minValue', 'range', 'valueLabels'] as const;
 const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
+/** A negative number in text, but not the dash of "10 -20" or "GEN-12". */
+const NEGATIVE_MENTION_PATTERN = /(^|[([]|[^\d\s] )[-−][1-9]\d/;
 const SIGNED_PATTERN = /^(s|signed|y|yes|j|ja|true|x|1)$/i;
 const UNSIGNED_PATTERN = /^(u|unsigned|n|no|nein|false|0)?$/i;
 /** The words with which a remark names an encoding, and the "type wordOrder" texts that they contradict. */
@@ -26,18 +28,27 @@ const DEFAULT_TYPE_CONFLICTS = [
     mention: /\b(float(32|ing.point)?|ieee|ascii|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
     formats: /int16/,
   },
-  { mention: /^\[?[-−][1-9]\d/, formats: /^uint/ },
 ];
+
+/** A negative offset or scale gives an unsigned value a negative minimum. */
+function hasNegativeScaling(row: RowReader): boolean {
+  return (['offset', 'scale'] as const).some((field) => NEGATIVE_PATTERN.test(row.getCell(field)));
+}
+
+/** Returns text with a negative value, which an unsigned row can reach only with a sign or an offset that it lacks. */
+function findNegativeMention(row: RowReader): string | undefined {
+  const hasRawRange = row.getCell('rawRange') || row.getCell('rawMaxValue');
+  return hasNegativeScaling(row) || hasRawRange
+    ? undefined
+    : [row.getCell('label'), ...readRemarks(row)].find((text) =>
+        NEGATIVE_MENTION_PATTERN.test(text),
+      );
+}
 
 /** Returns the cell that shows that the raw value can be negative. */
 export function findSignedCell(row: RowReader): string | undefined {
   const minimum = MINIMUM_FIELDS.map((field) => row.getCell(field)).find(Boolean) ?? '';
-  // A negative offset or scale gives an unsigned value a negative minimum.
-  const hasNegativeRawValues =
-    NEGATIVE_PATTERN.test(minimum) &&
-    !NEGATIVE_PATTERN.test(row.getCell('offset')) &&
-    !NEGATIVE_PATTERN.test(row.getCell('scale'));
-  if (hasNegativeRawValues) {
+  if (NEGATIVE_PATTERN.test(minimum) && !hasNegativeScaling(row)) {
     return minimum;
   }
   return SIGNED_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
@@ -59,7 +70,7 @@ function findConflictingText(row: RowReader, formatText: string): string | undef
 export function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
   const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
   const cell =
-    (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell)) ||
+    (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell ?? findNegativeMention(row))) ||
     findConflictingText(row, `${dataType} ${wordOrder}`);
   if (cell && bitOffset === undefined) {
     row.addWarning('sign', `It is read as ${dataType}, but the row says ${quoteCell(cell)}`);

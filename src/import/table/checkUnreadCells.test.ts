@@ -44,3 +44,19 @@ it.each(['Output 0-10 V', 'Between L1-2', 'Uses bits 0-3'])(
     expect(importRow({ Access: 'RW', Scale: '1', Unit: 's', Notes }).isWritable).toBe(true);
   },
 );
+
+it.each(['[2, 90], default 7', '【2，90】默认7', 'minimum 2', '≥ 2'])(
+  'holds a writable row with the bound %s',
+  (Notes) => {
+    expect(importRow({ Access: 'RW', Scale: '1', Notes }).warning.cause).toBe('limits');
+  },
+);
+
+it('holds a row whose name is in the unit column', () => {
+  const row = importRow({ Name: '-', Unit: 'Board revision' }, { columns: { label: 0, unit: 3 } });
+  expect(row.warning.reason).toContain('may be its name');
+});
+
+it('does not ask whether a check mark under a version gives a scale', () => {
+  expect(importRow({ 'Before 2.4': 'x' }).address).toBe(100);
+});

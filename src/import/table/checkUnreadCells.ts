@@ -2,7 +2,7 @@ import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { isAccessCell } from '../cells/accessCell';
 import { isBlankCell, isErrorCell, quoteCell } from '../cells/cellText';
-import { RANGE_MARK_SOURCE, splitRangeCell } from '../cells/numberCell';
+import { normalizeRanges, RANGE_MARK_SOURCE, splitRangeCell } from '../cells/numberCell';
 import { parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
@@ -33,9 +33,9 @@ const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
 const DITTO_PATTERN = /^(["″〃]|-"-|同上|ditto|idem|dto\.)$/i;
 /** A date, a footnote's mark, a single letter, or the names of bits. */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
-/** "5…60 s", "max. 60" and "≤ 60", but not "L1-2" or "bits 0-3". Captures the unit. */
+/** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
 const BOUND_PATTERN = new RegExp(
-  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?${RANGE_MARK_SOURCE}|\\bmax\\w{0,4}[.:=]{0,2}|≤) ?[-+]?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
+  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|最[大小]) ?[-+]?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
   'i',
 );
 const CELL_PARSERS: ((cell: string) => unknown)[] = [
@@ -104,6 +104,8 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
     ...valueIndices.map((index) => rows[row.index].cells[index]),
     // Under a header such as Description, only a quantity's cell is likely to give a scale.
     ...(unit ? [] : nameColumns.map(({ index }) => rows[row.index].cells[index])),
+    // A check mark stands for its header. One with a number, such as a version, was checked for arithmetic.
+    ...table.header.filter((cell) => /\d/.test(cell)),
     // Vendors list a command's code, as in "1: Reset", among the units.
     /\d/.test(row.getText('unit')) && row.getText('unit'),
   ];
@@ -127,7 +129,7 @@ function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
     return;
   }
   const remark = [row.getCell('label'), ...readRemarks(row)].find((text) => {
-    const match = BOUND_PATTERN.exec(text);
+    const match = BOUND_PATTERN.exec(normalizeRanges(text));
     return match && (!unit || [undefined, unit].includes(match[1])) && !isReported(row, text);
   });
   if (remark) {
@@ -140,6 +142,12 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   const cell = cells.find((text) => isErrorCell(text) || DITTO_PATTERN.test(text));
   if (cell && !isReported(row, cell)) {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
+  }
+  if (row.view.hasColumn('label') && !row.getCell('label') && /\S{4} \S{4}/.test(register.unit)) {
+    row.addWarning(
+      'cell',
+      `Its unit ${quoteCell(register.unit)} may be its name, in the wrong column`,
+    );
   }
   checkSectionHeader(row);
   checkUnreadLimits(row, register);

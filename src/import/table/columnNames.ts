@@ -31,7 +31,7 @@ const HEADER_PATTERNS = {
   bit: [/^(start)?bit(offset|no|nr|number|pos(ition)?|index)?$/],
   length: [
     /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of|de|di)?(reg(ist(er|r[eoi]))?s?|words|bytes)$/,
-    /^(data|reg(ister)?)?(len|length|size|count|cnt|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
+    /^(data|address|reg(ister)?)?(len|length|size|count|cnt|quantity|qty|lange|longueur|anzahl|words|bytes)(in)?(reg(ister)?s?|words?|bytes?|int16)?$/,
   ],
   dataType: [
     /^(data|daten|value|var(iable)?)(type?|format)$|^(type|tipo)(de|di)?(donnees?|dat[oi]s?|dados?)$/,

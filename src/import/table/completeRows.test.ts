@@ -39,7 +39,7 @@ it('joins a label that runs over both lines of a merged address', async () => {
   ]);
 });
 
-it.each(['Reserved', 'Réservé', 'reserved 4'])(
+it.each(['Reserved', 'Réservé', 'reserved 4', 'Reserved - factory only', 'Spare'])(
   'skips the row %s, although it has a type',
   (Name) => {
     expect(importRow({ Name }).reason).toBe('It is reserved');
@@ -50,4 +50,10 @@ it('imports only the named rows of a list that is mostly bare addresses', () => 
   const text = '10,\n11,Pump speed\n12,\n13,\n14,';
   const choices = { addressing: 'zero-based', fc: 3, dataType: 'uint16' };
   expect(importText(text, choices).registers).toMatchObject([{ label: 'Pump speed' }]);
+});
+
+it('skips a row without a name whose remark says that it is reserved', () => {
+  expect(importRow({ Name: '-', Notes: 'Reserved' }, { columns: { label: 0 } }).reason).toBe(
+    'It is reserved',
+  );
 });

@@ -32,12 +32,12 @@ it('treats phase names that start like access values as label details', () => {
 });
 
 it('adds no detail that is the same in all rows of a label', () => {
-  const text = 'Name;Phase;Address;Type\nU;L1;0;u16\nU;L2;1;u16\nSpare;N;2;u16\nSpare;N;3;u16';
+  const text = 'Name;Phase;Address;Type\nU;L1;0;u16\nU;L2;1;u16\nAux;N;2;u16\nAux;N;3;u16';
   expect(importText(text, { fc: 3 }).registers.map(({ label }) => label)).toEqual([
     'U L1',
     'U L2',
-    'Spare',
-    'Spare',
+    'Aux',
+    'Aux',
   ]);
 });
 

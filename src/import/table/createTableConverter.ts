@@ -29,7 +29,8 @@ import { TableView } from './TableView';
 import { listUnusedColumns } from './unusedColumns';
 
 /** "Reserve" alone may name a value, such as a battery's. */
-const RESERVED_PATTERN = /^[\d ]*(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв)[\d ]*$/i;
+const RESERVED_PATTERN =
+  /^[\d ]*(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв|spare)[\d ]*($| [-–] )/i;
 
 /** Reads the fields that the app's own CSV adds. The register's schema validates them. */
 function readDisplayFields(row: RowReader): Record<string, unknown> {
@@ -50,7 +51,8 @@ function readDisplayFields(row: RowReader): Record<string, unknown> {
 function findUnusedReason(row: RowReader): string | undefined {
   const { view } = row;
   const { cells, address } = view.rows[row.index];
-  const names = view.parseType(row.getCell('dataType')) ? [row.getCell('label')] : cells;
+  const label = row.getCell('label');
+  const names = label && view.parseType(row.getCell('dataType')) ? [label] : cells;
   if (!view.isSharedCsv && names.some((name) => RESERVED_PATTERN.test(name))) {
     return 'It is reserved';
   }

@@ -14,7 +14,7 @@ type WordPair = Pick<HalfLabel, 'name' | 'isHigh'> & { otherRow: RowReader };
 
 /** Captures the name, the mark if it means high, and a suffix such as "word". */
 const HALF_LABEL_PATTERN =
-  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]]?$/i;
+  /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)(?:[ -]order)?[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]]?$/i;
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
 const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
 const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
@@ -46,11 +46,15 @@ function parseHalfLabel(label: string): HalfLabel | null {
 
 /** Finds the other half by a mark that parseHalfLabel knows, and asks unless the mark names a word. */
 function findMarkedPair(row: RowReader, half: HalfLabel): WordPair | undefined {
-  const otherRow = row.findAdjacentRows(1).find((other) => {
-    const otherHalf = parseHalfLabel(other.getCell('label'));
-    return otherHalf?.name === half.name && otherHalf.isHigh !== half.isHigh;
-  });
+  const parseRow = (other: RowReader): HalfLabel | null => parseHalfLabel(other.getCell('label'));
+  const oppositeRows = row
+    .findAdjacentRows(1)
+    .filter((other) => parseRow(other)?.isHigh === !half.isHigh);
+  const otherRow = oppositeRows.find((other) => parseRow(other)?.name === half.name);
   const choiceName = half.hasWordMark ? 'namedWordPairing' : 'wordPairing';
+  if (!otherRow && oppositeRows.length > 0 && row.choices[choiceName] === 'join') {
+    row.addWarning('sign', 'It may be half of a 32-bit value whose other half has another name');
+  }
   return otherRow && row.requireChoice(choiceName, row.getCell('label')) === 'join'
     ? { ...half, otherRow }
     : undefined;

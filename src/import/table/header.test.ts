@@ -48,3 +48,20 @@ it('names a column that a header far down the file appends', () => {
   );
   expect(registers.at(-1)).toMatchObject({ label: 'Flow', offset: -40 });
 });
+
+it('finds a header that has numbers, also where it is repeated', () => {
+  const header = 'Address;Name;Type;Scale;From 1.4;2.0';
+  const { registers, skippedRows } = importLines(
+    header,
+    '0;Flow;u16;10;x;x',
+    '1;Level;u16;100;x;x',
+    header,
+    '2;Mode;u16;1;x;x',
+  );
+  expect(registers.map(({ scale }) => scale)).toEqual([10, 100, 1]);
+  expect(skippedRows).toEqual([]);
+});
+
+it('does not take a register named Address for a header', () => {
+  expect(importLines('0;Address;u16', '1;Baud rate;u16', '2;Parity;u16').registers).toHaveLength(3);
+});

@@ -10,6 +10,7 @@ export type RowLayout = { headerCell: string; columnIndex: number }[];
 
 /** How many rows are searched for the header and the delimiter. */
 export const LEADING_ROW_COUNT = 60;
+const PROBED_ROW_COUNT = 3;
 /** These also parse as hex addresses. */
 const FUNCTION_CODE_PATTERN = /^FC(0?[1-6]|1[56])$/;
 
@@ -44,6 +45,17 @@ export function resemblesHeader(row: TextRow, header: string[]): boolean {
   return !hasAddress(row) && (sharedCount > minCount || countHeaderFields(row) > minCount);
 }
 
+/** True if a cell of the row at index names the address column, and most cells just below it are addresses. */
+function headsAddressColumn(rows: TextRow[], index: number): boolean {
+  const nextRows = rows.slice(index + 1, index + 1 + PROBED_ROW_COUNT);
+  return rows[index].cells.some(
+    (cell, columnIndex) =>
+      matchHeader(cell)?.field === 'address' &&
+      nextRows.filter(({ cells }) => parseAddressCell(cells[columnIndex] ?? '')).length >
+        PROBED_ROW_COUNT / 2,
+  );
+}
+
 /** Returns the row that names the most fields. In an unknown language, it is the full row of text directly above the data. */
 export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
   const rows = textRows.slice(0, LEADING_ROW_COUNT);
@@ -57,6 +69,14 @@ export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
     return rows.slice(0, namedIndex).find(isEarlierHeader) ?? rows[namedIndex];
   }
   const dataIndex = rows.findIndex(hasAddress);
+  // A header may have numbers of its own, such as firmware versions.
+  if (
+    dataIndex >= 0 &&
+    countFilledCells(rows[dataIndex]) > 2 &&
+    headsAddressColumn(rows, dataIndex)
+  ) {
+    return rows[dataIndex];
+  }
   return rows
     .slice(0, Math.max(0, dataIndex))
     .reverse()

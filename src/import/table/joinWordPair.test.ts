@@ -83,3 +83,12 @@ it.each([
 ])('does not ask whether %j are halves', (rows) => {
   expect(importRows(rows).skippedRows).toEqual([]);
 });
+
+it('holds halves whose names differ', () => {
+  const rows = '4,Heat output (high-order),u16,kWh\n5,Heat outptu (low-order),u16,kWh';
+  const warning = { reason: expect.stringContaining('other half has another name') };
+  expect(importRows(rows, { wordPairing: 'join' }).warningRows).toMatchObject([
+    { warning },
+    { warning },
+  ]);
+});

@@ -100,12 +100,13 @@ function collectBodyRows(
   let layout: RowLayout | undefined;
   let headerIndex = -1;
   return textRows.map((row, index) => {
-    const precedesData =
-      !addressFlags[index] && (addressFlags[index + 1] || addressFlags[index + 2]);
-    const isHeader = precedesData && resemblesHeader(row, header);
+    const precedesData = addressFlags[index + 1] || addressFlags[index + 2];
+    const isRepeated = row.cells.every((cell, columnIndex) => cell === header[columnIndex]);
+    const isHeader = addressFlags[index]
+      ? isRepeated
+      : precedesData && resemblesHeader(row, header);
     // The second line of a header, such as a translation, has the columns of the first.
     if (isHeader && index > headerIndex + 1) {
-      const isRepeated = row.cells.every((cell, columnIndex) => cell === header[columnIndex]);
       const paddedCells = Array.from({ length: columnCount }, (_, other) => row.cells[other] ?? '');
       layout = isRepeated ? undefined : alignHeader(paddedCells, header);
     }

@@ -192,3 +192,19 @@ it.each([
   });
   expect(warningRows).toMatchObject([{ warning: { cause: 'sign' } }]);
 });
+
+describe('a negative value in a remark', () => {
+  const Notes = 'Covers -30~120 °C';
+
+  it('holds an unsigned row', () => {
+    expect(importRow({ Notes, Scale: '1' }).warning.cause).toBe('sign');
+  });
+
+  it.each([{ Type: 'int16' }, { Offset: '-30' }])('is explained by %j', (cells) => {
+    expect(importRow({ Notes, Scale: '1', ...cells }).address).toBe(100);
+  });
+});
+
+it('reads the length of text from Address length', () => {
+  expect(importRow({ Type: 'string', 'Address length': '6' }).registerCount).toBe(6);
+});

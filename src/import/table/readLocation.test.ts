@@ -129,3 +129,22 @@ it.each([
 ])('asks for the radix if %s suggests hex', (_, text) => {
   expect(importText(text).skippedRows[0].missingChoice).toBe('radix');
 });
+
+describe('plain addresses from 0 beside Modicon references', () => {
+  const text =
+    'Address,Name,Table,Type\n40011,Speed,Holding,u16\n0,Run,Coil,bool\n7,Reset,Coil,bool\n20,Ramp,Holding,u16';
+
+  it('are a question of their own', () => {
+    const { registers, skippedRows } = importText(text, { addressing: 'modicon' });
+    expect(registers).toMatchObject([{ label: 'Speed' }]);
+    expect(skippedRows).toMatchObject(Array(3).fill({ missingChoice: 'shortAddressing' }));
+  });
+
+  it('follow its answer', () => {
+    const { registers } = importText(text, {
+      addressing: 'modicon',
+      shortAddressing: 'zero-based',
+    });
+    expect(registers.map(({ address }) => address)).toEqual([10, 0, 7, 20]);
+  });
+});

@@ -15,6 +15,17 @@ export interface RowLocation extends TableAddress {
 
 /** Such an address has the same value in decimal and in hex. */
 const SINGLE_DIGIT_PATTERN = /^0*\d$/;
+const REFERENCE_DIGIT_COUNT = 5;
+
+/** An answer for a file's Modicon references does not settle the plain addresses beside them. */
+function readAddressing(row: RowReader, { digits, fc }: AddressCell): ScalarChoices['addressing'] {
+  const text = row.getCell('address');
+  const addressing = row.requireChoice('addressing', text);
+  const isPlain = row.view.hasMixedAddresses && !fc && digits.length < REFERENCE_DIGIT_COUNT;
+  return isPlain && addressing.startsWith('modicon')
+    ? row.requireChoice('shortAddressing', text)
+    : addressing;
+}
 
 /** Returns the number that the file gives to address 0, without a table prefix. */
 function readAddressBase(row: RowReader, addressing: ScalarChoices['addressing']): 0 | 1 {
@@ -33,7 +44,7 @@ function readReference(
   // A spreadsheet drops the leading zeros of a coil's reference, 00001.
   const tableFc = statedFc ?? row.view.rows[row.index].section.statedFc;
   const isCoil = tableFc ? tableFc === 1 : hasBoolType(row);
-  const digitCount = isCoil ? Math.max(digits.length, 5) : digits.length;
+  const digitCount = isCoil ? Math.max(digits.length, REFERENCE_DIGIT_COUNT) : digits.length;
   const oneBasedDigits = String(Number(digits) + 1 - addressBase).padStart(digitCount, '0');
   const reference = isMarkedHex || /\D/.test(digits) ? null : parseModiconReference(oneBasedDigits);
   const cell = quoteCell(row.getCell('address'));
@@ -58,7 +69,7 @@ export function readLocation(row: RowReader, hasBit: boolean): RowLocation | Row
   }
   const dependsOnRadix = !cell.isMarkedHex && !SINGLE_DIGIT_PATTERN.test(cell.digits);
   const isHex = dependsOnRadix && row.requireChoice('radix', cell.digits) === 'hex';
-  const addressing = row.requireChoice('addressing', text);
+  const addressing = readAddressing(row, cell);
   const addressBase = readAddressBase(row, addressing);
   const lastDigits = cell.lastDigits ?? parseAddressCell(row.getCell('lastAddress'))?.digits;
   const { first, last } = getAddressNumbers({ ...cell, lastDigits }, isHex);

@@ -28,3 +28,11 @@ it('proposes an exponent that follows its values without a reference', () => {
     { register: { scaleFactorAddress: 2 } },
   ]);
 });
+
+it('takes a repeated exponent from the same SunSpec model', () => {
+  const formatModel = (address) =>
+    `${address},L,u16,\n${address + 1},V_SF,sunssf,\n${address + 2},V,u16,V_SF`;
+  const text = `Address,Name,Type,SF\n${formatModel(11)}\n${formatModel(21)}`;
+  const values = importText(text, CHOICES).registers.filter(({ label }) => label === 'V');
+  expect(values).toMatchObject([{ scaleFactorAddress: 11 }, { scaleFactorAddress: 21 }]);
+});

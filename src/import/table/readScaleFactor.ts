@@ -7,6 +7,19 @@ const ADDRESS_LIKE_SCALE_PATTERN = /^(?!10*$)\d{2,}$/;
 /** SunSpec lists up to this many values above the exponent that they share. */
 const MAX_SHARED_VALUE_COUNT = 8;
 
+/** Returns those of indices that are in the row's section and SunSpec model. A model starts with its length register. */
+function filterByBlock({ view, index }: RowReader, indices: number[]): number[] {
+  const modelIndices = ['L', 'Length'].flatMap((name) => view.findRowsByName(name));
+  const startIndex = Math.max(...modelIndices.filter((other) => other <= index));
+  const endIndex = Math.min(...modelIndices.filter((other) => other > index));
+  return indices.filter(
+    (other) =>
+      other > startIndex &&
+      other < endIndex &&
+      view.rows[other].section === view.rows[index].section,
+  );
+}
+
 /** Returns the index of the row that the scale cell names, by its label or its address. */
 function findReferencedRow(row: RowReader): number | undefined {
   const { view, index } = row;
@@ -21,10 +34,8 @@ function findReferencedRow(row: RowReader): number | undefined {
       (other) =>
         other !== index && (addressCell || /\D/.test(cell) || view.exponentIndices.has(other)),
     );
-  const sectionIndices = indices.filter(
-    (other) => view.rows[other].section === view.rows[index].section,
-  );
-  const candidates = sectionIndices.length > 0 ? sectionIndices : indices;
+  const blockIndices = indices.length > 1 ? filterByBlock(row, indices) : [];
+  const candidates = blockIndices.length > 0 ? blockIndices : indices;
   if (candidates.length > 1) {
     row.addWarning(
       'scaleFactor',

@@ -158,3 +158,21 @@ describe('units', () => {
     expect(importRow({ Values: 'Bit 0: Run, Bit 1: Fault' }).valueLabels).toEqual({});
   });
 });
+
+it.each(['0=shut, 1=open', '0=shut\\1=open'])(
+  'reads the states %s in the scale column',
+  (Scale) => {
+    expect(importRow({ Scale })).toMatchObject({ scale: 1, valueLabels: { 0: 'shut', 1: 'open' } });
+  },
+);
+
+it('holds two points of a conversion in the scale column', () => {
+  expect(importRow({ Scale: '0=4 mA, 4095=20 mA' }).warning.cause).toBe('scale');
+});
+
+it('reads the scale 1 unit = 0.1 kW', () => {
+  expect(importRow({ Scale: '1 unit = 0.1 kW' }, { scaleMode: 'multiply' })).toMatchObject({
+    scale: 0.1,
+    unit: 'kW',
+  });
+});

@@ -12,7 +12,7 @@ import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
-import { readRemarks } from './readText';
+import { readRemarks, readScaleStates } from './readText';
 import type { RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'> &
@@ -82,9 +82,9 @@ function readUnit(row: RowReader): UnitCell {
     : (row.view.parseUnit(text) ?? { unit: '' });
 }
 
-/** A resolution such as "0.1 V" may repeat the row's unit, or supply it. */
+/** A resolution such as "0.1 V" may repeat the row's unit, or supply it. A list of states is no scale. */
 function splitScaleColumn(row: RowReader, unit: string): UnitCell {
-  const cell = row.getCell('scale');
+  const cell = readScaleStates(row) ? '' : row.getCell('scale');
   const parts = /^\d.*\D$/.test(cell) ? row.view.parseUnit(cell) : null;
   return parts?.scaleText && (unit === '' || unit === parts.unit)
     ? parts

@@ -17,6 +17,13 @@ function readUnitRemark(row: RowReader): string {
   return row.view.parseUnit(text) ? '' : text;
 }
 
+/** Returns the scale cell if it lists states. A list with numbers, such as "0=4 mA, 4095=20 mA", is a scale. */
+export function readScaleStates(row: RowReader): string {
+  const text = row.getText('scale');
+  const labels = NUMBER_PATTERN.test(text) ? [] : Object.values(parseValueLabelsCell(text) ?? {});
+  return labels.length > 1 && !/\d/.test(labels.join()) ? text : '';
+}
+
 function readUnusedCells({ view, index }: RowReader): string[] {
   return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
 }
@@ -57,7 +64,12 @@ export function readText(
     return { valueLabels: statedLabels ?? {}, group, description };
   }
   // Vendors list a register's states in any of these cells.
-  const fieldCells = [readUnitRemark(row), row.getText('range'), description].filter(Boolean);
+  const fieldCells = [
+    readUnitRemark(row),
+    readScaleStates(row),
+    row.getText('range'),
+    description,
+  ].filter(Boolean);
   const labelsCell = fieldCells.find(parseValueLabelsCell) ?? '';
   const otherCells = [row.getText('range'), statedLabels ? '' : row.getText('valueLabels')];
   const remarks = [

@@ -45,3 +45,7 @@ it('reads an unknown access as read-only, as a choice that the user can change',
   expect(importRow({ Access: 'RWC' }).isWritable).toBe(false);
   expect(importRow({ Access: 'RWC' }, { namedAccess }).isWritable).toBe(true);
 });
+
+it.each(['[2,90]', '【2， 90】'])('reads the limits from the interval %s', (Notes) => {
+  expect(importRow({ Access: 'RW', Notes })).toMatchObject({ minValue: 2, maxValue: 90 });
+});

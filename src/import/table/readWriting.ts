@@ -8,7 +8,7 @@ import {
 import { scaleDecimal } from '../../models/values/registerValue';
 import { isAccessCell, isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
-import { splitRangeCell } from '../cells/numberCell';
+import { normalizeRanges, splitRangeCell } from '../cells/numberCell';
 import type { RowFormat } from './readFormat';
 import { readLimit, readRangeCells } from './readRange';
 import type { RowScaling } from './readScaling';
@@ -37,7 +37,7 @@ function hasRawLimits(row: RowReader, value: RowValue, limits: (number | null)[]
 
 /** Returns the ends of a range that is all of another cell. One in a foreign unit, such as 4-20 mA, is no limit. */
 function findRangeInRemarks(row: RowReader, unit: string): string[] {
-  const remark = row.getCell('description');
+  const remark = normalizeRanges(row.getCell('description'));
   const isInRowUnit = /\d$/.test(remark) || (unit !== '' && remark.replace(/^.*\d ?/, '') === unit);
   return splitRangeCell(row.getCell('valueLabels') || (isInRowUnit ? remark : ''));
 }

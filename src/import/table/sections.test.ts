@@ -124,3 +124,26 @@ it('skips a row whose address is a spreadsheet error, without ending the section
     skippedRows: [{ reason: 'The address “#REF!” is not understood' }],
   });
 });
+
+it.each([
+  ['bools at another address below an empty line', '500;Door;bool\n\n800;Lamp;bool', ['2', '4']],
+  [
+    'a lower address below a header',
+    '90;Speed;u16\nAddress;Name;Type;Notes\n4;Run;u16',
+    ['2', '4'],
+  ],
+])('asks again for the table of %s', (_, rows, keys) => {
+  expect(importRows(rows).skippedRows.map(({ dependencies }) => dependencies.at(-1).key)).toEqual(
+    keys,
+  );
+});
+
+it.each(['500;Door;bool\n\n501;Lamp;bool', '4;Speed;u16\nAddress;Name;Type;Notes\n90;Ramp;u16'])(
+  'keeps %j in one section',
+  (rows) => {
+    expect(importRows(rows).skippedRows.map(({ missingChoice }) => missingChoice)).toEqual([
+      'fc',
+      'fc',
+    ]);
+  },
+);

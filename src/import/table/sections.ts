@@ -153,6 +153,26 @@ function startsTableBlock(
   );
 }
 
+/** A table without a title starts with a lower address below a header, or with bools at another address below an empty line. */
+function startsUntitledTable(
+  { rows }: Table,
+  index: number,
+  previous: SectionRow | undefined,
+  columns: Columns,
+): boolean {
+  const { line, cells } = rows[index];
+  if (!previous?.address || line === previous.line + 1) {
+    return false;
+  }
+  const step =
+    Number(parseAddressCell(cells[columns.address ?? -1] ?? '')?.digits) -
+    Number(previous.address.digits);
+  const isBool = parseTypeCell(cells[columns.dataType ?? -1] ?? '')?.dataType === 'bool';
+  return rows[index - 1].isHeader
+    ? step < 0
+    : isBool && !previous.section.statedFc && Math.abs(step) > 1;
+}
+
 /**
  * Returns the rows that are neither titles nor headers. A section ends at a title, at a header that
  * renames the address column, and where the addresses start again, as they do in a new table.
@@ -193,7 +213,11 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
       isRepeated &&
       (key === rowsByAddress.keys().next().value ||
         rowsByAddress.has(getAddressKey(table.rows[index + 1], columns) ?? ''));
-    if (startsAgain || startsTableBlock(row, table.rows[index + 1], columns)) {
+    if (
+      startsAgain ||
+      startsTableBlock(row, table.rows[index + 1], columns) ||
+      (rows.at(-1)?.section === section && startsUntitledTable(table, index, rows.at(-1), columns))
+    ) {
       section = createNextSection(section, line, '');
     }
     if (key !== null) {
