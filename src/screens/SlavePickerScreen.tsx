@@ -53,15 +53,20 @@ export function SlavePickerScreen({ route }: Props): ReactElement {
     }
   }
 
+  const requestedRanges = [
+    ...ranges,
+    ...sniffer.getState().writes.filter((write) => write.slaveId === slaveId),
+  ];
   const rangesAction = {
     label: 'Use just the requested registers',
     variant: 'outlined' as const,
-    onPress: () => openCopy({ kind: 'profile', profile: createProfileForRanges(slaveId, ranges) }),
+    onPress: () =>
+      openCopy({ kind: 'profile', profile: createProfileForRanges(slaveId, requestedRanges) }),
   };
   return (
     <Screen title={`Act as slave ${slaveId}`}>
       <ObservedDevicePicker ranges={ranges} onPick={handlePick} />
-      {ranges.length > 0 && <DockedActions actions={[rangesAction]} />}
+      {requestedRanges.length > 0 && <DockedActions actions={[rangesAction]} />}
     </Screen>
   );
 }

@@ -35,6 +35,17 @@ it('keeps the values when the same template is picked again', async () => {
   expect(getControl('Voltage L1, 231.6 V')).toBeVisible();
 });
 
+it('keeps the values when just the requested registers are used again', async () => {
+  await findAbsentMeter();
+  await pressControls('Use just the requested registers', 'Input register 0, 0');
+  await enterText('Value', '5');
+  await pressControls('Set', 'Back');
+
+  await pressControls('Act as this device, slave 3', 'Use just the requested registers');
+
+  expect(getControl('Input register 0, 5')).toBeVisible();
+});
+
 it('replaces a set value with that of a snapshot', async () => {
   await openMonitor({
     ...SERVED_PROFILE,
@@ -95,6 +106,14 @@ describe('a value that the master writes', () => {
 
   it('is shown immediately', () => {
     expect(getControl('Temperature, -12.5 °C')).toBeVisible();
+  });
+
+  it('is decoded again when the scale is corrected', async () => {
+    await pressControls('Act as device menu', 'Edit profile', 'Edit Temperature');
+    await enterText('Scale', '0.01');
+    await pressControls('Done', 'Save');
+
+    expect(getControl('Temperature, -1.25 °C')).toBeVisible();
   });
 
   it('persists across a restart', async () => {

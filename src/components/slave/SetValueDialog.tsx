@@ -73,7 +73,7 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
   function setValue(): void {
     // The master may have written other bits of the register since the last render.
     const { value = [] } = planValueChange(slaveValueStore.openMemory(profile), target, text);
-    slaveValueStore.setValues(profile, value);
+    slaveValueStore.setValue(profile, register, value);
     onDismiss();
   }
 

@@ -8,7 +8,7 @@ import { useSavedSnapshots } from '../../hooks/useSavedSnapshots';
 import { useSnapshot } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
-import { listMatchingSnapshots } from '../../models/slave/valueSources';
+import { listMatchingSnapshots } from '../../models/slave/snapshotMatching';
 import { formatList } from '../../models/text/countText';
 import { getQualifiedName } from '../../models/values/registerDisplay';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';

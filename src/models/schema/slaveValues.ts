@@ -1,16 +1,28 @@
 import { z } from 'zod';
 
 import { MAX_REGISTER_VALUE } from '../../modbus/pdu/limits';
+import { READ_FUNCTION_CODES } from '../../modbus/pdu/request';
 import { createIntegerSchema } from './range';
+import { ADDRESS_RANGE, storedSlaveIdSchema } from './register';
+
+const valueLocationSchema = z.object({
+  slaveId: storedSlaveIdSchema.nullable(),
+  fc: z.literal(READ_FUNCTION_CODES),
+  address: createIntegerSchema(ADDRESS_RANGE),
+  scaleFactorAddress: createIntegerSchema(ADDRESS_RANGE).nullable(),
+});
+export type ValueLocation = z.infer<typeof valueLocationSchema>;
 
 const storedValueSchema = z.object({
   registerId: z.string(),
-  /** raw and exponent apply while the register still has this key. After an edit, text does. */
+  /** raw and exponent apply while the register still has this key. After an edit, text or location does. */
   formatKey: z.string(),
   raw: z.array(createIntegerSchema({ min: 0, max: MAX_REGISTER_VALUE })),
   exponent: z.number().int().optional(),
-  /** The value in engineering units, or null if raw is no measurement. */
+  /** The value in engineering units, or null unless it is a measurement that the user entered. */
   text: z.string().nullable(),
+  /** Where raw and exponent stay after an edit. It is absent if there is a text. */
+  location: valueLocationSchema.optional(),
 });
 export type StoredValue = z.infer<typeof storedValueSchema>;
 

@@ -1,6 +1,7 @@
 import { getEndAddress, listAddresses, type SlaveRange } from '../../modbus/pdu/addressRange';
 import { getSlaveRange, listSlaveIds, type Profile } from '../schema/profile';
 import { supportsWriting, type RegisterDef } from '../schema/register';
+import type { ValueLocation } from '../schema/slaveValues';
 import { createSample, type RegisterSample } from '../values/registerSample';
 
 interface MemoryTable {
@@ -68,13 +69,17 @@ export class SlaveMemory {
     return listAddresses(range).map((address) => words.get(address) ?? 0);
   }
 
+  /** Skips unlisted addresses, which read as zero. */
   writeWords(start: Omit<SlaveRange, 'quantity'>, newWords: readonly number[]): void {
     const { words, registersByAddress } = this.getTable(start);
     if (newWords.some((word, index) => word !== words.get(start.address + index))) {
       newWords.forEach((word, index) => {
         const address = start.address + index;
-        words.set(address, word);
-        registersByAddress.get(address)?.forEach((register) => this.changedRegisters.add(register));
+        const registers = registersByAddress.get(address);
+        if (registers) {
+          words.set(address, word);
+          registers.forEach((register) => this.changedRegisters.add(register));
+        }
       });
       this.onChange?.();
     }
@@ -101,11 +106,12 @@ export class SlaveMemory {
     return createSample(this.readWords(range), exponentWord);
   }
 
-  setSample(register: RegisterDef, { raw, exponent }: RegisterSample): void {
-    const range = getSlaveRange(this.profile, register);
-    this.writeWords(range, raw);
-    if (register.scaleFactorAddress !== null && exponent !== undefined) {
-      this.writeWords({ ...range, address: register.scaleFactorAddress }, [exponent & 0xffff]);
+  setSample(location: ValueLocation, { raw, exponent }: RegisterSample): void {
+    const { fc, address, scaleFactorAddress } = location;
+    const slaveId = location.slaveId ?? this.profile.slaveId;
+    this.writeWords({ slaveId, fc, address }, raw);
+    if (scaleFactorAddress !== null && exponent !== undefined) {
+      this.writeWords({ slaveId, fc, address: scaleFactorAddress }, [exponent & 0xffff]);
     }
   }
 

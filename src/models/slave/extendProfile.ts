@@ -62,7 +62,10 @@ export function extendProfile(profile: Profile, request: ModbusRequest): Profile
     );
 }
 
-/** Returns an unsaved profile with a register for each address of ranges. */
+/**
+ * Returns an unsaved profile with a register for each address of ranges. Equal ranges give equal
+ * register IDs, by which a saved copy is recognised.
+ */
 export function createProfileForRanges(slaveId: number, ranges: SlaveRange[]): Profile {
   const profile = createProfile({
     id: createId(),
@@ -70,5 +73,12 @@ export function createProfileForRanges(slaveId: number, ranges: SlaveRange[]): P
     name: `Slave ${slaveId}`,
     slaveId,
   });
-  return ranges.reduce((result, range) => addRange(result, range, false), profile);
+  const { registers } = ranges.reduce((result, range) => addRange(result, range, false), profile);
+  return {
+    ...profile,
+    registers: registers.map((register) => ({
+      ...register,
+      id: `${register.fc}-${register.address}`,
+    })),
+  };
 }

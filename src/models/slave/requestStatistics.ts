@@ -86,7 +86,7 @@ export function countRequest(
   };
 }
 
-/** Returns text such as "12 times, every 1.0 s, last at 09:30:05". */
+/** Returns text such as "12 times, every 1.0 s on average, last at 09:30:05". */
 export function describeFrequency({
   requestCount,
   firstAtMs,
@@ -99,7 +99,7 @@ export function describeFrequency({
   const intervalMs = (lastAtMs - firstAtMs) / (requestCount - 1);
   const intervalText =
     intervalMs < 950 ? `${Math.round(intervalMs)} ms` : `${(intervalMs / 1000).toFixed(1)} s`;
-  return `${requestCount} times, every ${intervalText}, last at ${formatTime(lastEpochMs)}`;
+  return `${requestCount} times, every ${intervalText} on average, last at ${formatTime(lastEpochMs)}`;
 }
 
 export function describeRowOutcome({ outcome, exceptionCount }: RequestRow): string {

@@ -7,7 +7,7 @@ import type { Message } from '../../modbus/pdu/message';
 import { getResponsePduLength } from '../../modbus/pdu/pduLength';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ReceivedBytes } from '../../models/bus/trafficEvents';
-import { EchoFilter } from '../../models/slave/EchoFilter';
+import type { EchoFilter } from '../../models/slave/EchoFilter';
 import { RtuRequestLocator } from '../../models/slave/RtuRequestLocator';
 import type { Unsubscribe } from '../../platform/EventSource';
 import { FrameReader } from '../bus/FrameReader';
@@ -37,7 +37,6 @@ function decodeAnyRequest(message: Message): ModbusRequest | null {
 export class RequestReader {
   private readonly frameReader: FrameReader;
   private readonly locator: RtuRequestLocator | null;
-  private readonly echoFilter = new EchoFilter();
   private readonly subscriptions: Unsubscribe[];
   private previousRequest: { request: ModbusRequest; endMs: number } | null = null;
   private splitByteCount = 0;
@@ -46,6 +45,7 @@ export class RequestReader {
   constructor(
     private readonly services: BusServices,
     private readonly slaveIds: number[],
+    private readonly echoFilter: EchoFilter,
     private readonly onFrame: (frame: BusFrame) => void,
   ) {
     const { clock, connection, requestQueue } = services;

@@ -130,3 +130,28 @@ it('stops when the profile is deleted', async () => {
 
   expect(requestQueue.lockPurpose.getState()).toBeNull();
 });
+
+it.each([{ isSilent: true }, { delayMs: 0 }])(
+  'drops a delayed response when the faults change to %j',
+  async (faults) => {
+    const { server, receiveBytes, responses, fakeClock } = await startSlaveServer();
+    server.faults.updateState({ delayMs: 5000 });
+    await receiveBytes([READ]);
+
+    server.faults.updateState(faults);
+    await fakeClock.advanceTime(6000);
+
+    expect(responses).toEqual([]);
+  },
+);
+
+it('does not take its last echo for another device when a slave ID changes', async () => {
+  const { server, profiles, receiveBytes, responses, fakeClock } = await startSlaveServer();
+  await receiveBytes([createRtuFrame('03 03 0000 0001')]);
+
+  profiles.setState([{ ...profiles.getState()[0], slaveId: 9 }]);
+  await receiveBytes(responses);
+  await fakeClock.advanceTime(3000);
+
+  expect(server.getState().status).toBe('serving');
+});

@@ -5,6 +5,7 @@ import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResponse } from '../../modbus/pdu/result';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
+import { EchoFilter } from '../../models/slave/EchoFilter';
 import {
   countRequest,
   EMPTY_REQUEST_STATISTICS,
@@ -65,6 +66,8 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
   /** Aborting it drops the latest response, unless that has been transmitted. */
   private responseController: AbortController | null = null;
   private isDelayingResponse = false;
+  /** It outlasts a RequestReader, because the next one can receive the echo of the last response. */
+  private echoFilter = new EchoFilter();
 
   constructor(
     private readonly services: BusServices,
@@ -76,6 +79,8 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     services.connection.on('closed', () => this.stop({ cause: 'disconnected' }));
     // At other serial settings another device may answer, so the check is repeated.
     services.connection.on('configChange', () => void this.startServingAfterCheck());
+    // A delayed response must not be sent after the user has turned the delay off, or silence on.
+    this.faults.subscribe(() => this.isDelayingResponse && this.responseController?.abort());
     profiles.subscribe(() => {
       const profile = this.findProfile();
       if (!profile || !isEqual(listSlaveIds(profile), this.getState().slaveIds)) {
@@ -89,6 +94,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     const lock = await this.services.requestQueue.acquireLock('slave');
     if (lock !== null) {
       this.lock = lock;
+      this.echoFilter = new EchoFilter();
       this.statistics.resetState(EMPTY_REQUEST_STATISTICS);
       this.store.updateState({ profileId, stopCause: null });
       await this.startServingAfterCheck();
@@ -124,7 +130,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     this.closeReader();
     this.readerController = new AbortController();
     const { signal } = this.readerController;
-    const reader = new RequestReader(this.services, slaveIds, (frame) => {
+    const reader = new RequestReader(this.services, slaveIds, this.echoFilter, (frame) => {
       // Handling a frame can close the reader, which must not happen inside its splitter.
       queueMicrotask(() => !signal.aborted && this.handleFrame(frame));
     });

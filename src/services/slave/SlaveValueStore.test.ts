@@ -42,11 +42,58 @@ it.each([
   [{ slaveId: 9 }, [0, 25]],
 ])('keeps a value in engineering units through the edit %j', (edit, expected) => {
   const { savedData, store, getWords } = createStore();
-  store.setValues(PROFILE, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
 
   savedData.profiles.setState([{ ...PROFILE, registers: [{ ...REGISTER, ...edit }] }]);
 
   expect(getWords()).toEqual(expected);
+});
+
+it.each([{ wordOrder: 'CD_AB' }, { scale: 0.01 }, { dataType: 'float32' }])(
+  'keeps the words that the master wrote over an entered value through the edit %j',
+  (edit) => {
+    const { savedData, store, getWords } = createStore();
+    store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+    store.openMemory(PROFILE).writeWords({ slaveId: 1, fc: 3, address: 0 }, [0, 30]);
+
+    savedData.profiles.setState([{ ...PROFILE, registers: [{ ...REGISTER, ...edit }] }]);
+
+    expect(getWords()).toEqual([0, 30]);
+  },
+);
+
+it('keeps an entered value in engineering units through two edits', () => {
+  const { savedData, store, getWords } = createStore();
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+
+  const words = [0.01, 0.001].map((scale) => {
+    savedData.profiles.setState([{ ...PROFILE, registers: [{ ...REGISTER, scale }] }]);
+    return getWords()[1];
+  });
+
+  expect(words).toEqual([250, 2500]);
+});
+
+describe('the saved words of two registers', () => {
+  function editAfterRestart(registers) {
+    const profile = buildProfile([0, 1]);
+    const first = createStore();
+    first.savedData.profiles.setState([profile]);
+    first.store.openMemory(profile).writeWords({ slaveId: 1, fc: 3, address: 0 }, [0x4367, 0x999a]);
+    first.store.saveValues(profile.id);
+    const { savedData, store } = createStore();
+    savedData.slaveValues.setState(first.savedData.slaveValues.getState());
+    savedData.profiles.setState([buildProfile(registers)]);
+    return store.openMemory(profile).readWords({ slaveId: 1, fc: 3, address: 0, quantity: 2 });
+  }
+
+  it('stay when the registers are merged into one', () => {
+    expect(editAfterRestart([{ dataType: 'float32' }])).toEqual([0x4367, 0x999a]);
+  });
+
+  it('are dropped at an address that is no longer listed', () => {
+    expect(editAfterRestart([0, 2])).toEqual([0x4367, 0]);
+  });
 });
 
 it('saves a burst of the master’s writes once', async () => {
@@ -63,17 +110,17 @@ it('saves a burst of the master’s writes once', async () => {
 
 it('saves a later write of one word of a saved value', () => {
   const { savedData, store } = createStore();
-  store.setValues(PROFILE, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
 
   store.openMemory(PROFILE).writeWords({ slaveId: 1, fc: 3, address: 1 }, [30]);
   store.saveValues(PROFILE.id);
 
-  expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ text: '3.0' }] }]);
+  expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [0, 30] }] }]);
 });
 
 it('deletes the values with their profile', () => {
   const { savedData, store } = createStore();
-  store.setValues(PROFILE, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
 
   savedData.profiles.setState([]);
 

@@ -6,17 +6,17 @@ import type { SlaveValues } from '../../models/schema/slaveValues';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
+import { listMatchingSnapshots, matchSnapshot } from '../../models/slave/snapshotMatching';
+import {
+  collectStoredValues,
+  loadStoredValues,
+  markValueEntered,
+} from '../../models/slave/storedValues';
 import {
   applySampleChanges,
   setValueTexts,
   type SampleChange,
 } from '../../models/slave/valueChange';
-import {
-  collectStoredValues,
-  listMatchingSnapshots,
-  loadStoredValues,
-  matchSnapshot,
-} from '../../models/slave/valueSources';
 import type { Clock } from '../../platform/Clock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import {
@@ -97,8 +97,11 @@ export class SlaveValueStore {
       .sort((first, second) => first.sample.ts - second.sample.ts);
   }
 
-  setValues(profile: Profile, changes: SampleChange[]): void {
-    applySampleChanges(this.openMemory(profile), changes);
+  /** changes give register the value that the user entered. */
+  setValue(profile: Profile, register: RegisterDef, changes: SampleChange[]): void {
+    const memory = this.openMemory(profile);
+    applySampleChanges(memory, changes);
+    markValueEntered(memory, register);
     this.saveValues(profile.id);
   }
 

@@ -69,7 +69,8 @@ describe('values that share a scale factor', () => {
     const services = await listenToReads(...SECOND_READ);
     const { slaveValueStore, profile } = services;
     const sample = { raw: [240], exponent: 0 };
-    slaveValueStore.setValues(profile, [{ register: profile.registers[0], sample }]);
+    const [register] = profile.registers;
+    slaveValueStore.setValue(profile, register, [{ register, sample }]);
 
     slaveValueStore.loadLastReadings(profile);
 

@@ -1,0 +1,74 @@
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { getFormatKey } from '../commissioning/snapshotValues';
+import type { RegisterDef } from '../schema/register';
+import type { StoredValue } from '../schema/slaveValues';
+import { decodeSample, formatExactValue } from '../values/registerSample';
+import type { SlaveMemory } from './SlaveMemory';
+import { setValueTexts } from './valueChange';
+
+const storedValuesByMemory = new WeakMap<SlaveMemory, Map<string, StoredValue>>();
+
+function getValuesById(memory: SlaveMemory): Map<string, StoredValue> {
+  const valuesById = storedValuesByMemory.get(memory) ?? new Map<string, StoredValue>();
+  storedValuesByMemory.set(memory, valuesById);
+  return valuesById;
+}
+
+function getStoredFormatKey(register: RegisterDef): string {
+  return `${getFormatKey(register)}:${getRegisterCount(register)}`;
+}
+
+function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boolean): void {
+  const { id, slaveId, fc, address, scaleFactorAddress } = register;
+  const sample = memory.getSample(register);
+  const value = { registerId: id, formatKey: getStoredFormatKey(register), ...sample };
+  getValuesById(memory).set(
+    id,
+    isEntered && decodeSample(register, sample).status === 'ok'
+      ? { ...value, text: formatExactValue(register, sample) }
+      : { ...value, text: null, location: { slaveId, fc, address, scaleFactorAddress } },
+  );
+}
+
+/** Records that the user entered the current value of register. That holds until the value changes. */
+export function markValueEntered(memory: SlaveMemory, register: RegisterDef): void {
+  storeValue(memory, register, true);
+}
+
+/** Updates only the registers that changed since the previous call, because a save delays a response. */
+export function collectStoredValues(memory: SlaveMemory): StoredValue[] {
+  const valuesById = getValuesById(memory);
+  for (const register of memory.takeChangedRegisters().filter((item) => memory.hasValue(item))) {
+    const previous = valuesById.get(register.id);
+    const isEntered =
+      previous !== undefined &&
+      previous.text !== null &&
+      decodeSample(register, previous).value ===
+        decodeSample(register, memory.getSample(register)).value;
+    storeValue(memory, register, isEntered);
+  }
+  return [...valuesById.values()];
+}
+
+/**
+ * After an edit of a register's type, order or scale, a value that the user entered stays the same in
+ * engineering units, if it still fits. Words from a master or a device stay at their addresses, since
+ * the edit only corrects how they are decoded.
+ */
+export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): void {
+  const valuesById = new Map(values.map((value) => [value.registerId, value]));
+  const texts = new Map<RegisterDef, string>();
+  values.forEach((value) => value.location && memory.setSample(value.location, value));
+  for (const register of memory.profile.registers) {
+    const value = valuesById.get(register.id);
+    if (value?.formatKey === getStoredFormatKey(register)) {
+      memory.setSample(register, value);
+    } else if (value?.text) {
+      texts.set(register, value.text);
+    }
+  }
+  const errors = setValueTexts(memory, texts);
+  memory.profile.registers
+    .filter((register) => valuesById.get(register.id)?.text && !errors.has(register))
+    .forEach((register) => markValueEntered(memory, register));
+}
