@@ -37,7 +37,8 @@ export function useListenActions(): ListenActions {
     if (result === 'notFound') {
       showNotice('No setting gave readable Modbus frames. Try swapping A and B.');
     } else if (result !== 'cancelled' && (await changeConfig(result))) {
-      showNotice(`The bus uses ${formatBusConfig(result)}.`);
+      // A receiver cannot count stop bits, and some ignore parity, so the bus may differ in those.
+      showNotice(`The traffic is readable at ${formatBusConfig(result)}.`);
     }
   }
 
@@ -69,7 +70,7 @@ export function useListenActions(): ListenActions {
       return;
     }
     recordingGuard.confirmEnd(() => {
-      void profileListener.start(profileId);
+      void profileListener.start(profileId, { includesEarlierRuns: true });
       openMonitor(profileId);
     });
   }

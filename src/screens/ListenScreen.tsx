@@ -17,7 +17,6 @@ import { useListenActions } from '../hooks/useListenActions';
 import { useStore } from '../hooks/useStore';
 import { isAnsweredRange } from '../models/discovery/busTraffic';
 import { describeSlaves } from '../models/text/slaveText';
-import { isUnansweredSlave } from '../services/discovery/sniffer/TrafficRecord';
 
 const VIEW_OPTIONS: Option<TrafficViewName>[] = [
   { value: 'traffic', label: 'Traffic' },
@@ -37,7 +36,7 @@ export function ListenScreen(): ReactElement {
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
   );
   const ranges = shownSlaves.flatMap((slave) => slave.ranges);
-  const unansweredIds = slaves.filter(isUnansweredSlave).map(({ slaveId }) => slaveId);
+  const unansweredIds = slaves.filter((slave) => slave.isUnanswered).map(({ slaveId }) => slaveId);
   const slaveOptions: Option<number | 'all'>[] = [
     { value: 'all', label: 'All slaves' },
     ...createSlaveOptions(slaves.map(({ slaveId }) => slaveId)),

@@ -13,13 +13,20 @@ import { WriteCard } from './WriteCard';
 /** Listen's Summary lists the older writes. */
 const MAX_LISTED_WRITE_COUNT = 20;
 
-/** The master's newest write to the slaves of profile, and after a tap the latest write to each range. */
+/**
+ * The master's newest write to the slaves of profile, which must be the profile of the feed, and after
+ * a tap the latest write to each range.
+ */
 export function MasterWritesNotice({ profile }: { profile: Profile }): ReactElement | null {
+  const { profileListener, sniffer } = useServices();
   const { addressNotation } = useSettings();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const slaveIds = useMemo(() => new Set(listSlaveIds(profile)).add(BROADCAST_SLAVE_ID), [profile]);
-  const writes = useStore(useServices().sniffer)
-    .writes.filter(({ slaveId }) => slaveIds.has(slaveId))
+  const writes = useStore(sniffer)
+    .writes.filter(
+      ({ slaveId, latestEntry }) =>
+        slaveIds.has(slaveId) && profileListener.includesEntry(latestEntry),
+    )
     .sort((first, second) => second.firstEntryId - first.firstEntryId)
     .slice(0, MAX_LISTED_WRITE_COUNT);
   if (writes.length === 0) {

@@ -5,10 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useListenActions } from '../../hooks/useListenActions';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
-import {
-  isUnansweredSlave,
-  type ObservedSlave,
-} from '../../services/discovery/sniffer/TrafficRecord';
+import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
@@ -22,7 +19,8 @@ interface Props {
 export function SlaveHeading({ slave, profile }: Props): ReactElement {
   const navigation = useNavigation();
   const { listenInMonitor } = useListenActions();
-  const { slaveId, requestCount, responseCount, corruptCount } = slave;
+  const { slaveId, requestCount, responseCount, corruptCount, lateCount, isUnanswered } = slave;
+  const lateText = lateCount > 0 ? `, ${lateCount} late` : '';
   const corruptText = corruptCount > 0 ? `, ${corruptCount} damaged` : '';
   return (
     <>
@@ -30,12 +28,12 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
         <View style={styles.text}>
           <View style={styles.title}>
             <AppText variant="title" role="heading">{`Slave ${slaveId}`}</AppText>
-            {isUnansweredSlave(slave) && (
+            {isUnanswered && (
               <StatusLabel icon="alert-outline" color="warning" text="No response" />
             )}
           </View>
           <AppText variant="detail" color="textSecondary">
-            {`${formatCount(requestCount, 'request')}, ${responseCount} answered${corruptText}`}
+            {`${formatCount(requestCount, 'request')}, ${responseCount} answered${lateText}${corruptText}`}
           </AppText>
         </View>
         <AppButton
@@ -53,7 +51,7 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
           onPress={() => listenInMonitor(profile.id)}
         />
       )}
-      {isUnansweredSlave(slave) && (
+      {isUnanswered && (
         <AppButton
           variant="outlined"
           icon="reply"

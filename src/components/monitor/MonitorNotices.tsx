@@ -42,13 +42,12 @@ export function MonitorNotices({ profile, onShowSubset }: Props): ReactElement {
       )}
       {isMonitored && <FailureNotice profile={profile} onShow={() => onShowSubset('failing')} />}
       {isListening && isMonitored && (
-        <MasterReadsNotice profile={profile} onShow={() => onShowSubset('requested')} />
+        <>
+          <MasterReadsNotice profile={profile} onShow={() => onShowSubset('requested')} />
+          <MasterWritesNotice profile={profile} />
+        </>
       )}
-      {isListening ? (
-        <MasterWritesNotice profile={profile} />
-      ) : (
-        <SerialConfigOffer profile={profile} />
-      )}
+      {!isListening && <SerialConfigOffer profile={profile} />}
       <RecordingSavedBanner profileId={profile.id} />
       <ReadAcrossGapsOffer profile={profile} />
       <GapMismatchNotice profile={profile} />

@@ -30,10 +30,10 @@ export class FrameReader {
     this.splitter.handleSilence(Infinity);
   }
 
+  /** Drops the buffered bytes, because a frame that is still arriving is not noise. */
   close(): void {
     this.unsubscribe();
     this.cancelTimer?.();
-    this.flush();
   }
 
   private handleChunk(chunk: Uint8Array): void {

@@ -1,5 +1,5 @@
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import type { ObservedRange } from '../../models/discovery/busTraffic';
+import type { ObservedRange, TrafficEntry } from '../../models/discovery/busTraffic';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import type { MonitorServices } from '../BusServices';
 import type { Sniffer } from '../discovery/sniffer/Sniffer';
@@ -19,11 +19,13 @@ interface ListenerServices extends MonitorServices {
  * lock prevents every transmission. A disconnection stops it, or pauses it during a recording.
  */
 export class ProfileListener {
-  /** The profile that each slave was last shown as. Broadcasts have the latest of them. */
+  /** The profile that each slave was last shown as, until the traffic is cleared. Broadcasts have the latest. */
   readonly profileIdsBySlaveId = new Store<ReadonlyMap<number, string>>(new Map());
 
   /** null unless the feed is running or paused with this listener as its source. */
   private session: ListenSession | null = null;
+  /** The monotonic time from which traffic is decoded. */
+  private trafficStartMs = 0;
   private readonly cycle: MasterCycle;
   private readonly silenceDetector: MasterSilenceDetector;
 
@@ -38,6 +40,10 @@ export class ProfileListener {
       if (feed.getState().pauseReason !== 'disconnected') {
         this.session?.addTraffic(change);
       }
+    });
+    sniffer.on('clear', () => {
+      this.profileIdsBySlaveId.setState(new Map());
+      this.assignActiveProfile();
     });
     sniffer.subscribe(() => this.applyConditions());
     recorder.subscribe(() => this.applyConditions());
@@ -57,39 +63,51 @@ export class ProfileListener {
     });
   }
 
-  /** Starts Listen too. Does nothing if this profile is being listened to, is empty, or the bus is unavailable. */
-  async start(profileId: string): Promise<void> {
+  /**
+   * Starts Listen too. Does nothing if this profile is being listened to, is empty, or the bus is
+   * unavailable. Earlier runs of Listen may have been on another bus, so includesEarlierRuns is for a
+   * user who chose the profile for that traffic.
+   */
+  async start(profileId: string, { includesEarlierRuns = false } = {}): Promise<void> {
     const { savedData, sniffer } = this.services;
     if (sniffer.getState().status === 'stopped') {
-      await this.restartSniffer();
+      await sniffer.start();
+      sniffer.distrustFirstResponses();
     }
     const profile = savedData.profiles.getState().find(({ id }) => id === profileId);
     const isSniffing = sniffer.getState().status !== 'stopped';
     if (isSniffing && profile?.registers.length && this.feed.getActiveId() !== profileId) {
+      this.trafficStartMs = includesEarlierRuns ? -Infinity : sniffer.getState().startMs;
       this.feed.start(profile, 'listener', (register) => this.session?.getPeriodMs(register) ?? 0);
       this.replaceSession(profile);
       this.silenceDetector.start(this.listObservedRanges(profile));
     }
   }
 
-  private async restartSniffer(): Promise<void> {
-    const { sniffer } = this.services;
-    await sniffer.start();
-    sniffer.assumeMissedRequest();
+  /** True if entry is recent enough to be decoded with the profile of the latest start. */
+  includesEntry(entry: TrafficEntry | null): boolean {
+    return entry !== null && entry.startMs >= this.trafficStartMs;
   }
 
   private async resumeAfterReconnect(): Promise<void> {
-    await this.restartSniffer();
+    const { sniffer } = this.services;
+    await sniffer.start();
+    sniffer.assumeMissedRequest();
     // The feed has stopped meanwhile if this is another adapter.
     if (this.session === null) {
-      await this.services.sniffer.stop();
+      await sniffer.stop();
     }
   }
 
   private listObservedRanges(profile: Profile): ObservedRange[] {
     const slaveIds = listSlaveIds(profile);
     const { slaves } = this.services.sniffer.getState();
-    return slaves.flatMap(({ slaveId, ranges }) => (slaveIds.includes(slaveId) ? ranges : []));
+    return slaves
+      .flatMap(({ slaveId, ranges }) => (slaveIds.includes(slaveId) ? ranges : []))
+      .filter(({ latestEntry }) => this.includesEntry(latestEntry))
+      .map((range) =>
+        this.includesEntry(range.latestOkEntry) ? range : { ...range, latestOkEntry: null },
+      );
   }
 
   private replaceSession(profile: Profile): void {
@@ -101,6 +119,14 @@ export class ProfileListener {
       profile,
       this.listObservedRanges(profile),
     );
+    this.assignActiveProfile();
+  }
+
+  private assignActiveProfile(): void {
+    const profile = this.feed.getProfile();
+    if (this.session === null || profile === null) {
+      return;
+    }
     const profileIds = new Map(this.profileIdsBySlaveId.getState());
     for (const slaveId of [BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]) {
       profileIds.set(slaveId, profile.id);

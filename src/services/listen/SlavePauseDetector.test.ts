@@ -18,6 +18,11 @@ const OUTAGE_STEPS = [
 describe.each([
   ['starts to read late', [...createCycles(300, 1000), ...OUTAGE_STEPS], 'Resumed after'],
   ['stops reading', [...OUTAGE_STEPS, ...createCycles(300, 1000)], 'For at least'],
+  [
+    'stops reading after one missed response',
+    [...OUTAGE_STEPS, ...UNANSWERED_CYCLE, 1000, ...createCycles(300, 1000)],
+    'For at least',
+  ],
 ])('one of two slaves that the master %s', (_, steps, expectedPhrase) => {
   it('has a pause of its own', async () => {
     const { eventTexts } = await recordTraffic(REGISTERS, ...steps);

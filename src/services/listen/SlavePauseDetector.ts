@@ -1,16 +1,20 @@
 import { isUnanswered } from '../../modbus/pdu/readResult';
 import { getEntryResult, type ObservedRange } from '../../models/discovery/busTraffic';
 import { findShortestPeriodMs, getSilenceTimeoutMs } from '../../models/listen/masterSilence';
+import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
+import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
 import { listSlaveIds } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { ReadingFeed } from '../readings/ReadingFeed';
+
+/** A master that has not repeated an unanswered read after this time has dropped the slave. */
+const MAX_RETRY_DELAY_MS = 180_000;
 
 interface SlaveReads {
   /** It is null until the master's first read of the slave, and then 0 until it repeats a read. */
   periodMs: number | null;
   /** The monotonic time of the latest read, or of a later start or resumption of the feed. */
   idleSinceMs: number;
-  /** A master may wait long before it retries a slave that does not answer. That is an outage. */
   wasUnanswered: boolean;
 }
 
@@ -36,8 +40,9 @@ export class SlavePauseDetector {
 
   addRead(range: ObservedRange): void {
     const nowMs = this.clock.getMonotonicMs();
-    for (const [slaveId, { periodMs, idleSinceMs, wasUnanswered }] of this.readsBySlaveId) {
-      const idleMs = nowMs - idleSinceMs;
+    for (const [slaveId, reads] of this.readsBySlaveId) {
+      const { periodMs } = reads;
+      const idleMs = nowMs - reads.idleSinceMs;
       if (slaveId === range.slaveId) {
         this.feed.setSlavePaused(slaveId, false);
         this.readsBySlaveId.set(slaveId, {
@@ -47,10 +52,19 @@ export class SlavePauseDetector {
             getEntryResult(range.latestEntry, { ...range, values: null }),
           ),
         });
-      } else if (!wasUnanswered && periodMs !== 0 && idleMs > getSilenceTimeoutMs(periodMs ?? 0)) {
+      } else if (idleMs > this.getTimeoutMs(slaveId, reads)) {
         this.feed.setSlavePaused(slaveId, true, idleMs - (periodMs ?? 0));
       }
     }
+  }
+
+  /** A master may wait long before it retries a slave that does not answer. That is part of an outage. */
+  private getTimeoutMs(slaveId: number, { periodMs, wasUnanswered }: SlaveReads): number {
+    const { health } = getSlaveStatistics(this.feed.statistics.getState(), slaveId);
+    if (periodMs === 0 || isUnresponsiveStatus(health)) {
+      return Infinity;
+    }
+    return Math.max(getSilenceTimeoutMs(periodMs ?? 0), wasUnanswered ? MAX_RETRY_DELAY_MS : 0);
   }
 
   private trackProfileSlaves(ranges: ObservedRange[]): void {

@@ -99,3 +99,21 @@ it.each([
 
   expect(sniffer.getState().writes[0].latestEntry.status).toBe(expectedStatus);
 });
+
+it.each([
+  ['yields values again if the slave does not lag', [VALUE_7, VALUE_9], [7, 9]],
+  ['yields no value if the slave now lags', [VALUE_9, VALUE_7], [null, null]],
+])('after a reconnection during a recording, %s', async (_, responses, expectedValues) => {
+  const { receiveTraffic, getLiveValues, recorder, platform, connection } =
+    await startProfileListener(0, 1);
+  recorder.start('zeroBased');
+  await receiveTraffic(READ_0, 20, VALUE_7, READ_1, 20, VALUE_9);
+  platform.serialPort.unplugAdapter();
+  platform.serialPort.replugAdapter();
+  void connection.reconnect();
+
+  const cycle = [READ_0, 20, responses[0], READ_1, 20, responses[1]];
+  await receiveTraffic(2000, ...repeatSteps(50, ...cycle));
+
+  expect(getLiveValues()).toEqual(expectedValues);
+});

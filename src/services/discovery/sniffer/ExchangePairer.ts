@@ -12,7 +12,7 @@ import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
-import { ResponseMatcher, type ObservedTransmission } from './ResponseMatcher';
+import type { ObservedTransmission, ResponseMatcher } from './ResponseMatcher';
 import { findExpectedLength, isCopyOfRead, resemblesResponse } from './responseShapes';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
@@ -37,8 +37,6 @@ interface PendingRequest {
 
 /** Pairs another master's requests with their responses. */
 export class ExchangePairer implements SegmentHandler {
-  readonly matcher: ResponseMatcher;
-
   private pending: PendingRequest | null = null;
   /** A request that is also a slow response to pending. It is a request only if something answers it. */
   private ambiguousFrame: RequestSegment | null = null;
@@ -53,9 +51,9 @@ export class ExchangePairer implements SegmentHandler {
     clock: Clock,
     private readonly framing: Framing,
     private readonly timing: LinkTiming,
+    readonly matcher: ResponseMatcher,
     private readonly onExchange: (exchange: ObservedExchange) => void,
   ) {
-    this.matcher = new ResponseMatcher(clock, timing.silenceMs);
     this.missedRequestEndMs = clock.getMonotonicMs();
   }
 

@@ -58,15 +58,18 @@ export class ResponseMatcher {
   private readonly seriesBySlaveId = new Map<number, ResponseSeries>();
   /** For each slave that has responded: true if it has since answered more requests than are listed. */
   private readonly hasUnlistedBacklog = new Map<number, boolean>();
-  /** By request key, the PDU of the latest certain response to a read. */
-  private readonly certainPdus = new Map<string, Uint8Array>();
   /** By response key. requestKey is null once the master has sent two different reads with that key. */
   private readonly reads = new Map<string, { requestKey: string | null; isRepeated: boolean }>();
+  private distrustsFirstResponses = false;
 
-  /** Times that differ by at most toleranceMs count as equal. */
+  /**
+   * Times that differ by at most toleranceMs count as equal. certainPdus holds, by request key, the PDU
+   * of the latest certain response to a read. It outlasts the matcher, as evidence for the next one.
+   */
   constructor(
     private readonly clock: Clock,
     private readonly toleranceMs: number,
+    private readonly certainPdus: Map<string, Uint8Array>,
   ) {}
 
   addRequest(request: ModbusRequest): ObservedTransmission {
@@ -94,6 +97,11 @@ export class ResponseMatcher {
     ].slice(-MAX_UNANSWERED_COUNT);
   }
 
+  /** Each slave's first response may be late for a request from before this matcher. */
+  distrustFirstResponses(): void {
+    this.distrustsFirstResponses = true;
+  }
+
   addCorruptResponse(pending: ObservedTransmission): void {
     this.unansweredRequests.recordCorruptResponse(pending);
   }
@@ -113,13 +121,19 @@ export class ResponseMatcher {
           ? this.hasSimilarRead(pending.request)
           : requestKey !== pending.requestKey,
       );
-      if (!isUncertain) {
-        this.storeResponse(pending, message);
-        this.hasUnlistedBacklog.set(message.slaveId, false);
-      }
-      return isUncertain ? 'uncertain' : 'certain';
+      return isUncertain ? 'uncertain' : this.addUnambiguousResponse(message, pending);
     }
     return this.addUnsolicitedResponse(message.slaveId, candidates.at(0), startMs);
+  }
+
+  private addUnambiguousResponse(message: Message, pending: ObservedTransmission): ResponseMatch {
+    const isFirstResponse = !this.hasUnlistedBacklog.has(message.slaveId);
+    this.hasUnlistedBacklog.set(message.slaveId, false);
+    if (isFirstResponse && this.distrustsFirstResponses && this.hasSimilarRead(pending.request)) {
+      return 'uncertain';
+    }
+    this.storeResponse(pending, message);
+    return 'certain';
   }
 
   private addUnsolicitedResponse(

@@ -10,6 +10,7 @@ import { Store } from '../../Store';
 import { throttleNotification } from '../../timers';
 import { detectConfig } from './detectConfig';
 import { ExchangePairer } from './ExchangePairer';
+import { ResponseMatcher } from './ResponseMatcher';
 import { TrafficRecord, type TrafficChange, type TrafficSnapshot } from './TrafficRecord';
 
 export interface SnifferState extends TrafficSnapshot {
@@ -18,6 +19,13 @@ export interface SnifferState extends TrafficSnapshot {
   trafficConfig: SerialConfig | null;
   /** True from a disconnection that ended Listen until the next start. */
   wasDisconnected: boolean;
+  /** The monotonic time of the latest start. Earlier traffic may be that of another bus. */
+  startMs: number;
+}
+
+interface SnifferEvents {
+  traffic(change: TrafficChange): void;
+  clear(): void;
 }
 
 /** Decodes the traffic at one serial setting. */
@@ -27,18 +35,20 @@ interface Capture {
 }
 
 /** Listen: decodes another master's traffic, and holds the bus lock so that nothing is transmitted. */
-export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void }> {
+export class Sniffer extends EventEmitter<SnifferEvents> {
   private readonly record = new TrafficRecord();
   private readonly store = new Store<SnifferState>({
     status: 'stopped',
     trafficConfig: null,
     wasDisconnected: false,
+    startMs: 0,
     ...this.record.createSnapshot(),
   });
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
 
   private readonly scheduleUpdate: () => void;
+  private readonly certainPdus = new Map<string, Uint8Array>();
   private hasUnpublishedTraffic = false;
   private trafficConfig: SerialConfig | null = null;
   /** True from start() to stop(), including the wait for the lock. */
@@ -74,7 +84,10 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
       lock?.release();
     } else if (lock !== null) {
       this.lock = lock;
-      this.store.updateState({ wasDisconnected: false });
+      this.store.updateState({
+        wasDisconnected: false,
+        startMs: this.services.clock.getMonotonicMs(),
+      });
       this.openCapture();
     }
   }
@@ -93,7 +106,12 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
     this.publishState('stopped');
   }
 
-  /** Allows for a late response to a request that the master sent before Listen started. */
+  /** Allows for one late response of each slave to a request from before Listen started. */
+  distrustFirstResponses(): void {
+    this.capture?.pairer.matcher.distrustFirstResponses();
+  }
+
+  /** Takes each slave to be a response behind, until the traffic rules that out. */
   assumeMissedRequest(): void {
     this.capture?.pairer.matcher.addUnreadableRequest(this.services.clock.getMonotonicMs());
   }
@@ -102,6 +120,7 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
     this.record.clearTraffic();
     this.store.updateState({ wasDisconnected: false });
     this.publishState();
+    this.events.emit('clear');
   }
 
   /** Leaves the port at the detected settings and resolves to them; otherwise restores the port. */
@@ -146,7 +165,9 @@ export class Sniffer extends EventEmitter<{ traffic(change: TrafficChange): void
   private openCapture(): void {
     const { clock, connection } = this.services;
     const { config, framing, transport } = connection.getState();
-    const pairer = new ExchangePairer(clock, framing, connection.getTiming(), (exchange) =>
+    const timing = connection.getTiming();
+    const matcher = new ResponseMatcher(clock, timing.silenceMs, this.certainPdus);
+    const pairer = new ExchangePairer(clock, framing, timing, matcher, (exchange) =>
       this.addExchange(exchange, transport === 'usb' ? config : null),
     );
     const reader = new FrameReader(this.services, {

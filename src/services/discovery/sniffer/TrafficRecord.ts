@@ -5,11 +5,13 @@ import type { ModbusRequest, ReadRequest, ReadWriteRequest } from '../../../modb
 import { findRequestError } from '../../../modbus/pdu/validateRequest';
 import {
   decodeEntryRequest,
+  getEntrySlaveId,
   type ObservedExchange,
   type ObservedRange,
   type ObservedWrite,
   type TrafficEntry,
 } from '../../../models/discovery/busTraffic';
+import { MissedReads } from '../../../models/listen/MissedReads';
 import { getTableFunctionCode } from '../../../models/text/address';
 import { getWrittenBlock, hasConflictingValue } from '../../../models/values/valueBlock';
 
@@ -28,16 +30,12 @@ export interface ObservedSlave {
   responseCount: number;
   /** Corrupt or truncated responses. */
   corruptCount: number;
+  /** Responses that arrived after the master's next request. */
+  lateCount: number;
+  /** True if the slave has missed every request, or has fallen silent since its last response. */
+  isUnanswered: boolean;
   /** Sorted by table and address. */
   ranges: ObservedRange[];
-}
-
-/** True if the slave has never answered, or has stopped answering every range. */
-export function isUnansweredSlave({ responseCount, corruptCount, ranges }: ObservedSlave): boolean {
-  return (
-    responseCount + corruptCount === 0 ||
-    (ranges.length > 0 && ranges.every(({ latestEntry }) => latestEntry.status === 'unanswered'))
-  );
 }
 
 export interface TrafficSnapshot {
@@ -83,6 +81,8 @@ export class TrafficRecord {
   private entries: TrafficEntry[] = [];
   private nextEntryId = 0;
   private readonly slaves = new Map<number, Omit<ObservedSlave, 'ranges'>>();
+  /** The misses since each slave's last response. A slave that has never responded is absent. */
+  private readonly missedReadsBySlaveId = new Map<number, MissedReads>();
   private readonly ranges = new Map<string, ObservedRange>();
   private readonly writes = new Map<string, ObservedWrite>();
 
@@ -97,14 +97,21 @@ export class TrafficRecord {
       this.unreadableRunLength += entry.response?.length ?? 0;
     }
     const request = decodeEntryRequest(entry);
-    return request === null ? {} : this.summarizeEntry(entry, request);
+    const change = request === null ? {} : this.summarizeEntry(entry, request);
+    if (request !== null && entry.status !== 'broadcast') {
+      this.countRequest(entry, request.slaveId, change.range);
+    }
+    this.countResponse(entry);
+    return change;
   }
 
   /** Entry IDs continue, because a ListenSession identifies a write by one. */
   clearTraffic(): void {
     this.unreadableRunLength = 0;
     this.entries = [];
-    [this.slaves, this.ranges, this.writes].forEach((items) => items.clear());
+    [this.slaves, this.missedReadsBySlaveId, this.ranges, this.writes].forEach((items) =>
+      items.clear(),
+    );
   }
 
   createSnapshot(): TrafficSnapshot {
@@ -120,10 +127,6 @@ export class TrafficRecord {
   }
 
   private summarizeEntry(entry: TrafficEntry, request: ModbusRequest): TrafficChange {
-    const isBroadcast = entry.status === 'broadcast';
-    if (!isBroadcast) {
-      this.countExchange(entry, request.slaveId);
-    }
     if (request.fc === 'custom' || request.fc === 43) {
       return {};
     }
@@ -134,24 +137,51 @@ export class TrafficRecord {
     const isRead = request.values === null || request.fc === 23;
     return {
       write: this.updateWrite(entry, request),
-      range: isRead && !isBroadcast ? this.updateRange(entry, request) : undefined,
+      range: isRead && entry.status !== 'broadcast' ? this.updateRange(entry, request) : undefined,
     };
   }
 
-  private countExchange({ status, response }: TrafficEntry, slaveId: number): void {
+  private countRequest({ status }: TrafficEntry, slaveId: number, range?: ObservedRange): void {
     const slave = this.slaves.get(slaveId) ?? {
       slaveId,
       requestCount: 0,
       responseCount: 0,
       corruptCount: 0,
+      lateCount: 0,
+      isUnanswered: false,
     };
+    this.slaves.set(slaveId, slave);
     slave.requestCount++;
+    if (status !== 'unanswered' || slave.isUnanswered) {
+      return;
+    }
+    const missedReads = this.missedReadsBySlaveId.get(slaveId);
+    if (missedReads === undefined) {
+      slave.isUnanswered = true;
+    } else if (range) {
+      slave.isUnanswered = missedReads.addMiss(
+        getSlaveRangeKey(range),
+        range.latestOkEntry === null,
+      );
+    }
+  }
+
+  private countResponse(entry: TrafficEntry): void {
+    const { status, response } = entry;
+    const slaveId = getEntrySlaveId(entry);
+    const slave = slaveId !== null && response !== null && this.slaves.get(slaveId);
+    if (!slave) {
+      return;
+    }
+    slave.isUnanswered = false;
+    this.missedReadsBySlaveId.set(slave.slaveId, new MissedReads());
     if (status === 'corrupt' || status === 'truncated') {
       slave.corruptCount++;
-    } else if (response !== null) {
+    } else if (status === 'late') {
+      slave.lateCount++;
+    } else if (status !== 'unpaired') {
       slave.responseCount++;
     }
-    this.slaves.set(slaveId, slave);
   }
 
   private updateRange(

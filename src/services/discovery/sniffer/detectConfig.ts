@@ -41,11 +41,8 @@ async function sampleTraffic(
   }
   const maxFrameTimeMs = MAX_PDU_LENGTH * connection.getTiming().byteTimeMs;
   await waitForDelay(clock, MIN_SAMPLE_MS + maxFrameTimeMs, signal);
-  // Evaluated before close(), which would count the frame that is still arriving as noise.
-  const isReadable =
-    byteCounts.noise < MAX_NOISE_RATIO * (byteCounts.request + byteCounts.response);
   reader.close();
-  if (isReadable) {
+  if (byteCounts.noise < MAX_NOISE_RATIO * (byteCounts.request + byteCounts.response)) {
     return 'readable';
   }
   return reader.receivedByteCount > 0 ? 'unreadable' : 'silent';

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildProfile } from '../helpers/data/profiles';
+import {
+  connectUsbAdapter,
+  getControl,
+  pressControl,
+  pressControls,
+  renderApp,
+  runAction,
+  selectOption,
+} from '../helpers/screens/app';
+import {
+  playTraffic,
+  READ_0,
+  READ_1,
+  repeatSteps,
+  VALUE_7,
+  VALUE_9,
+  type TrafficStep,
+} from '../helpers/services/listening';
+
+const WRITE_0 = '01 06 00 00 00 05';
+const OTHER_READ = '02 03 00 00 00 01';
+const OTHER_VALUE = '02 03 02 00 01';
+
+let platform;
+
+function receiveTraffic(...steps: TrafficStep[]) {
+  return runAction(() => playTraffic(platform, [...steps, 500]));
+}
+
+beforeEach(async () => {
+  platform = await renderApp({ profiles: [buildProfile([{ label: 'Speed' }])] });
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Listen', 'Start', 'View: Summary');
+});
+
+it('does not report a response that is arriving at Stop as damaged', async () => {
+  await runAction(() => playTraffic(platform, [READ_0, VALUE_7, 500, READ_0, [1, 3, 2, 0]]));
+
+  await pressControl('Stop');
+
+  expect(screen.getByText('1 request, 1 answered')).toBeVisible();
+});
+
+it('does not report a slave that answers late as having no response', async () => {
+  await receiveTraffic(...repeatSteps(4, READ_0, 100, OTHER_READ, OTHER_VALUE, 100, VALUE_7, 500));
+
+  expect(screen.queryByText('Slave 1: No response')).toBeNull();
+  expect(screen.getByText('4 requests, 0 answered, 4 late')).toBeVisible();
+});
+
+it('reports a slave that stops answering, although a range was read only before that', async () => {
+  await receiveTraffic(READ_1, VALUE_9, READ_0, VALUE_7, ...repeatSteps(12, READ_0, 500));
+
+  expect(screen.getByText('Slave 1: No response')).toBeVisible();
+});
+
+it('shows raw values again after the traffic is cleared', async () => {
+  await receiveTraffic(READ_0, VALUE_7);
+  await pressControls('Show slave 1 as…', /Boiler/, 'Listening only', 'Stop');
+
+  await pressControls('Listen menu', 'Clear traffic', 'Clear', 'Start');
+  await receiveTraffic(READ_0, VALUE_9);
+
+  expect(getControl(/^1 holding register at 0/)).not.toHaveTextContent(/Speed/);
+});
+
+describe('Monitor', () => {
+  beforeEach(() => receiveTraffic(WRITE_0, WRITE_0, READ_0, VALUE_7));
+
+  it('does not decode a write with a profile that is not being listened to', async () => {
+    await pressControls('Back', 'Profiles tab', 'Monitor Boiler');
+
+    expect(screen.queryByText(/^Master set/)).toBeNull();
+  });
+
+  it('does not decode the traffic of an earlier run of Listen', async () => {
+    await pressControls('Stop', 'Back', 'Profiles tab', 'Monitor Boiler');
+
+    await selectOption('Monitor menu', 'Listen only');
+
+    expect(getControl('Speed, not read by master')).toBeVisible();
+    expect(screen.queryByText(/^Master set/)).toBeNull();
+  });
+
+  it('decodes the traffic of an earlier run if it is opened from its summary', async () => {
+    await pressControls('Stop', 'Show slave 1 as…', /Boiler/);
+
+    expect(getControl(/^Speed, 7, /)).toBeVisible();
+    expect(screen.getByText('Master set Speed: 5')).toBeVisible();
+  });
+
+  it('shows the values of a master that sends reads of one length without a pause', async () => {
+    await pressControls('Stop', 'Back', 'Profiles tab', 'Monitor Boiler');
+    await selectOption('Monitor menu', 'Listen only');
+
+    await receiveTraffic(...repeatSteps(100, READ_0, 20, VALUE_7, READ_1, 20, VALUE_9));
+
+    expect(getControl(/^Speed, 7, ok/)).toBeVisible();
+  });
+});
