@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { BATTERY_SLAVE_ID, createBattery } from '../../dev/simulator/devices/battery';
 import { createSimpleSlave } from '../../dev/simulator/simpleSlave';
+import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
 import {
   advanceTime,
@@ -156,4 +158,44 @@ it('offers to retry the addresses that a long scan read only once', async () => 
 
   expect(screen.queryByText(/of the addresses/)).toBeNull();
   expect(getControl('Read again')).toBeVisible();
+});
+
+it('scans again the addresses that were silent at a wrong baud rate', async () => {
+  const serialConfig = { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 };
+  const slave = createSimpleSlave(1, { serialConfig, ranges: [[0, 3]] });
+  await renderApp({ platform: createFakePlatform({ slaves: [slave] }) });
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Last address', '59');
+  await pressControl('Start');
+  await advanceTime(10_000);
+  await pressControl('Scan anyway');
+  await advanceTime(22_000);
+  await pressControl('Stop');
+  await advanceTime(2000);
+  await pressControl(/^Connected/);
+  await selectOption('Baud rate', '19200');
+
+  await pressControls('Close', 'Continue');
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Addresses (4)')).toBeVisible();
+});
+
+it('finds a value at its own address on a device that counts addresses in bytes', async () => {
+  const battery = createBattery();
+  battery.holdingRegisters.setValues(0x2008, [3456]);
+  await renderApp({ platform: createFakePlatform({ slaves: [battery] }) });
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Slave ID', String(BATTERY_SLAVE_ID));
+  await enterText('First address', '8192');
+  await enterText('Last address', '8230');
+  await pressControl('Start');
+  await advanceTime(5000);
+
+  await enterText('Find a value', '3456');
+
+  expect(getControl('Address 8200: 3456')).toBeVisible();
+  expect(screen.getByText('Matches (1)')).toBeVisible();
 });

@@ -99,6 +99,12 @@ export function RegisterScanStatus({
           message={`${staleCount} of the addresses could not be read again, so a change may be missing.`}
         />
       )}
+      {scan.countsBytes && (
+        <Banner
+          severity="info"
+          message="This device counts addresses in bytes, so each register has an even address."
+        />
+      )}
       {scan.requiresPairs && (
         <Banner
           severity="info"

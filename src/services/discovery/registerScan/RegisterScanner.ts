@@ -2,6 +2,7 @@ import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import { getBusConfig, hasBusConfig } from '../../../models/connection/connectionState';
 import type { RegisterScanTarget, ScannedRegister } from '../../../models/discovery/registerScan';
 import { EMPTY_SCAN_VIEW } from '../../../models/discovery/scanRows';
+import type { BusConfig } from '../../../models/schema/serialConfig';
 import type { BusServices } from '../../BusServices';
 import { Store } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';
@@ -23,6 +24,8 @@ export class RegisterScanner {
 
   private readonly runner: ScanRunner<'noResponse'>;
   private reader: TableReader | null = null;
+  /** The serial settings at which the scan started. */
+  private scanConfig: BusConfig | null = null;
   /** A sparse array, indexed by the offset from the target's first address. */
   private registers: ScannedRegister[] = [];
   private readonly singleReadAddresses = new Set<number>();
@@ -46,6 +49,7 @@ export class RegisterScanner {
       const { firstAddress, lastAddress } = target;
       const length = lastAddress - firstAddress + 1;
       this.resetResults(target);
+      this.scanConfig = getBusConfig(context.connection.getState());
       this.scanCoverage = new ScanCoverage(
         Array.from({ length }, (_, index) => firstAddress + index),
       );
@@ -58,10 +62,10 @@ export class RegisterScanner {
    * because nothing answered, it no longer needs an answer.
    */
   continueScan(): Promise<void> {
-    const { target, connection } = this.getState();
-    const config = getBusConfig(this.services.connection.getState());
+    const { target } = this.getState();
+    const { scanConfig } = this;
     // At other serial settings, the slave ID can belong to another device.
-    if (target && connection && !hasBusConfig(connection, config)) {
+    if (target && scanConfig && !hasBusConfig(this.services.connection.getState(), scanConfig)) {
       return this.start(target);
     }
     return this.runScan((context) => {
@@ -100,6 +104,7 @@ export class RegisterScanner {
       new TableReader(target, {
         onValues: (address, values) => this.addValues(target, address, values),
         onMissing: (address, isConclusive) => this.addResult(address, isConclusive),
+        onByteAddressing: () => this.discardValues(),
         onNoResponse: () => void this.runner.stop('noResponse'),
       });
     this.registers = [];
@@ -121,8 +126,12 @@ export class RegisterScanner {
   private async readAddresses(context: ScanContext, coverage: ScanCoverage): Promise<void> {
     this.currentCoverage = coverage;
     this.store.resetState(this.buildState('running'));
-    for (let count = 0; count < MAX_PASS_COUNT && coverage.getUncheckedCount() > 0; count++) {
-      await this.reader?.readRanges(context, coverage.listUncheckedRanges());
+    for (
+      let count = 0;
+      count < MAX_PASS_COUNT && this.currentCoverage.getUncheckedCount() > 0;
+      count++
+    ) {
+      await this.reader?.readRanges(context, this.currentCoverage.listUncheckedRanges());
     }
   }
 
@@ -156,6 +165,15 @@ export class RegisterScanner {
     }
   }
 
+  /** Their addresses become unchecked, so a second read turns into a continued scan. */
+  private discardValues(): void {
+    this.scanCoverage.discardResults(Object.values(this.registers).map(({ address }) => address));
+    this.currentCoverage = this.scanCoverage;
+    this.registers = [];
+    this.hasUnpublishedValues = true;
+    this.view.updateState({ selection: EMPTY_SCAN_VIEW.selection });
+  }
+
   private addResult(address: number, isConclusive: boolean): void {
     this.currentCoverage.addResult(address, isConclusive);
     this.store.deferChange(({ status }) => this.buildState(status));
@@ -186,6 +204,7 @@ export class RegisterScanner {
       hasResponse: reader.link.hasResponded(),
       isTableUnsupported: reader.isTableUnsupported,
       requiresPairs: classification === 'constant' || classification === 'unsupported',
+      countsBytes: reader.addressUnit === 'byte',
     };
   }
 }

@@ -1,4 +1,4 @@
-import { groupConsecutiveIntegers } from '../../../models/lists/numberLists';
+import { groupConsecutiveIntegers, sortDistinctNumbers } from '../../../models/lists/numberLists';
 import type { Range } from '../../../models/schema/range';
 
 /** Up to this many addresses, a second pass over the missing ones takes about a minute at 9600 baud. */
@@ -13,7 +13,7 @@ export class ScanCoverage {
   /** True once every pass has run, even if addresses remain. */
   isFinished = false;
 
-  /** In ascending order. It includes unconfirmedAddresses. */
+  /** It includes unconfirmedAddresses. */
   private readonly pendingAddresses: Set<number>;
   private readonly unconfirmedAddresses = new Set<number>();
   private readonly addressCount: number;
@@ -33,6 +33,10 @@ export class ScanCoverage {
     } else {
       this.unconfirmedAddresses.add(address);
     }
+  }
+
+  discardResults(addresses: number[]): void {
+    addresses.forEach((address) => this.pendingAddresses.add(address));
   }
 
   requireConfirmation(): void {
@@ -58,6 +62,6 @@ export class ScanCoverage {
     const addresses = [...this.pendingAddresses].filter(
       (address) => this.requiresConfirmation || !this.unconfirmedAddresses.has(address),
     );
-    return groupConsecutiveIntegers(addresses);
+    return groupConsecutiveIntegers(sortDistinctNumbers(addresses));
   }
 }

@@ -2,7 +2,8 @@ import { createReadRequest } from '../../../modbus/pdu/addressRange';
 import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
 import { isBitFunctionCode, type ReadRequest } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
-import { SingleReadCheck } from '../../../models/bus/SingleReadCheck';
+import { SingleReadCheck, type ReadWords } from '../../../models/bus/SingleReadCheck';
+import { detectAddressUnit, type AddressUnit } from '../../../models/discovery/detectAddressUnit';
 import type { Range } from '../../../models/schema/range';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
@@ -19,6 +20,8 @@ interface TableListener {
   onValues(address: number, values: number[]): void;
   /** isConclusive is false if a fault could have had the same outcome, such as a timeout. */
   onMissing(address: number, isConclusive: boolean): void;
+  /** The slave counts addresses in bytes, so the values so far were passed with wrong addresses. */
+  onByteAddressing(): void;
   /** The slave has never answered, or has stopped. The listener ends the scan. */
   onNoResponse(): void;
 }
@@ -32,6 +35,8 @@ export class TableReader {
   readonly singleReadCheck = new SingleReadCheck();
   readonly link: ScanLink;
   isTableUnsupported = false;
+  /** null until a block has had words that show it. */
+  addressUnit: AddressUnit | null = null;
 
   private readonly isBitTable: boolean;
   private hasValues = false;
@@ -76,7 +81,12 @@ export class TableReader {
     let address = range.min;
     let likelyAddress = address;
     while (address <= range.max && !this.isTableUnsupported) {
-      const quantity = Math.min(length, range.max - address + 1);
+      const countsBytes = this.addressUnit === 'byte';
+      if (countsBytes && address % 2 === 1) {
+        this.listener.onMissing(address++, true);
+        continue;
+      }
+      const quantity = countsBytes ? 1 : Math.min(length, range.max - address + 1);
       const isLikelyMapped = address === likelyAddress && quantity <= PAIR_LENGTH;
       const outcome = await this.readBlock(context, address, quantity, isLikelyMapped);
       if (outcome.name === 'cancelled') {
@@ -126,9 +136,10 @@ export class TableReader {
     this.suspectedAddresses = [];
     if (!this.isBitTable) {
       await this.checkSingleReads(context, address, values);
+      await this.checkAddressUnit(context, address, values);
     }
     if (!context.signal.aborted) {
-      this.listener.onValues(address, values);
+      this.listener.onValues(address, this.addressUnit === 'byte' ? values.slice(0, 1) : values);
     }
   }
 
@@ -182,13 +193,31 @@ export class TableReader {
     values: number[],
   ): Promise<void> {
     const range = { fc: this.table.fc, address, quantity: values.length };
-    await this.singleReadCheck.addRead(range, values, async (checkRange) => {
-      const outcome = await this.readBlock(context, checkRange.address, checkRange.quantity);
+    await this.singleReadCheck.addRead(range, values, this.createWordReader(context));
+  }
+
+  private async checkAddressUnit(
+    context: ScanContext,
+    address: number,
+    values: number[],
+  ): Promise<void> {
+    if (this.addressUnit === null) {
+      const range = { fc: this.table.fc, address, quantity: values.length };
+      this.addressUnit = await detectAddressUnit(range, values, this.createWordReader(context));
+      if (this.addressUnit === 'byte') {
+        this.listener.onByteAddressing();
+      }
+    }
+  }
+
+  private createWordReader(context: ScanContext): ReadWords {
+    return async ({ address, quantity }) => {
+      const outcome = await this.readBlock(context, address, quantity);
       if (outcome.name === 'values') {
         return outcome.values;
       }
       return outcome.name === 'cancelled' || outcome.name === 'failed' ? 'failed' : 'rejected';
-    });
+    };
   }
 
   /** If a one-register read is all that has answered, only the pair around it can show that it is real. */

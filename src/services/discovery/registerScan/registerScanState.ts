@@ -21,6 +21,8 @@ export interface RegisterScanState {
   isTableUnsupported: boolean;
   /** True if one-register reads fail or all return the same value. registers leaves them out. */
   requiresPairs: boolean;
+  /** True if the slave counts addresses in bytes. registers then has only even addresses. */
+  countsBytes: boolean;
 }
 
 export const INITIAL_REGISTER_SCAN_STATE: RegisterScanState = {
@@ -35,4 +37,5 @@ export const INITIAL_REGISTER_SCAN_STATE: RegisterScanState = {
   hasResponse: false,
   isTableUnsupported: false,
   requiresPairs: false,
+  countsBytes: false,
 };
