@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
 import { createSensor } from '../../dev/simulator/devices/sensor';
+import { encodeFloat32 } from '../../dev/simulator/devices/signals';
+import { SimulatedSlave } from '../../dev/simulator/SimulatedSlave';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
-import { getTemplateProfile } from '../helpers/data/profiles';
+import { buildProfile, getTemplateProfile } from '../helpers/data/profiles';
 import {
   advanceTime,
   connectBleModule,
@@ -108,6 +110,65 @@ it('keeps the entered values when the user declines to end a recording', async (
   expect(screen.getByText('Slave 11')).toBeOnTheScreen();
 });
 
+it('changes the parity of an 8N2 meter that answers at 8N1', async () => {
+  const meter = createEnergyMeter(1);
+  meter.holdingRegisters.setValues(18, encodeFloat32(3));
+  meter.applyStoredLink();
+  const { bus } = await openMonitor(METER_PROFILE);
+  bus.slaves = [meter];
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await selectOption('New parity', '8E1');
+  await pressControlsAndWait('Change');
+
+  expect(screen.getByText('The device now answers as slave 1 at 9600 8E1.')).toBeOnTheScreen();
+});
+
+it.each([0, 0xffff])('changes a series whose serial number words are all %i', async (word) => {
+  const meters = [createEnergyMeter(1), createEnergyMeter(1)];
+  meters.forEach((meter) => meter.holdingRegisters.addReadOnly(0xfc00, () => [word, word]));
+  const { bus } = await openMonitor(METER_PROFILE);
+  bus.slaves = [meters[0]];
+  await changeFirstDevice();
+  bus.slaves = meters;
+
+  await pressControlsAndWait('Next device', 'Change');
+
+  expect(meters.map(({ id }) => id)).toEqual([11, 12]);
+});
+
+it('reports no other device if the one at a general address already has the new ID', async () => {
+  const { bus } = await openMonitor(getTemplateProfile('pzem-004t-v3'));
+  // Together these are one meter with ID 16, which also answers 248.
+  bus.slaves = [new SimulatedSlave(16), new SimulatedSlave(248)];
+  bus.slaves.forEach((slave) => slave.holdingRegisters.addWritable(2, [16]));
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await enterText('Slave ID now', '248');
+  await enterText('New slave ID', '16');
+  await pressControlsAndWait('Change');
+
+  expect(screen.getByText(/^This device already has ID 16/)).toBeOnTheScreen();
+});
+
+it('reports an unacknowledged write to a write-only ID register as not confirmed', async () => {
+  const { bus, serialPort } = await openMonitor(
+    buildProfile([{}, { address: 257, isWritable: true, readMode: 'never', role: 'slaveId' }]),
+  );
+  serialPort.writes.onWrite = () => {
+    if (serialPort.writes.getHexStrings().at(-1).startsWith('01 06')) {
+      bus.faults.corruptNextCrc();
+    }
+  };
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await enterText('New slave ID', '11');
+  await pressControlsAndWait('Change');
+
+  expect(screen.queryByText('Not changed')).toBeNull();
+  expect(screen.getAllByText('Not confirmed')).not.toEqual([]);
+});
+
 describe('a sensor', () => {
   async function openLinkDialog(sensor) {
     const { bus } = await openMonitor(getTemplateProfile('xy-md02'));
@@ -152,5 +213,21 @@ describe('a sensor', () => {
 
     expect(screen.getByText(/^Not checked/)).toBeOnTheScreen();
     expect(screen.queryByText('Not changed')).toBeNull();
+  });
+
+  it('keeps its result if a later sensor answers at the same new settings', async () => {
+    const bus = await openLinkDialog(createSensor(1, DEFAULT_SERIAL_CONFIG));
+    await selectOption('New baud rate', '19200');
+    await pressControlsAndWait('Change');
+    bus.slaves = [createSensor(1, DEFAULT_SERIAL_CONFIG)];
+    await pressControl('New values');
+    await selectOption('New baud rate', '19200');
+    await pressControlsAndWait('Change');
+    bus.slaves[0].applyStoredLink();
+    await pressControlsAndWait('Check again');
+
+    await pressControlsAndWait('Check slave 1 again');
+
+    expect(screen.getByText(/^Not checked/)).toBeOnTheScreen();
   });
 });

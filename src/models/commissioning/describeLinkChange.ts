@@ -32,8 +32,12 @@ const CSV_TITLES = [
 ];
 
 export function getLinkResultName({ result, writes }: LinkChange): string {
-  const isPartial = result === 'incomplete' && writes.some(({ status }) => status === 'written');
-  return isPartial ? 'Partly changed' : RESULT_NAMES[result];
+  const statuses = result === 'incomplete' ? writes.map(({ status }) => status) : [];
+  if (statuses.includes('written')) {
+    return 'Partly changed';
+  }
+  // An unconfirmed write can still take effect at the next restart.
+  return statuses.includes('unconfirmed') ? WRITE_STATUS_NAMES.unconfirmed : RESULT_NAMES[result];
 }
 
 /** Returns text such as "Slave ID: written. Baud rate: not written." */

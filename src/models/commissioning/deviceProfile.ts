@@ -32,10 +32,13 @@ export function listSnapshotRegisters({ registers }: Profile): RegisterDef[] {
   return registers.filter((register) => register.isWritable || isSerialNumber(register));
 }
 
+/** Returns null for one that is all zeros or all 0xFFFF too, since every unprogrammed unit has that. */
 export function findSerialNumber(device: Profile, readings: Readings): string | null {
   const register = device.registers.find(isSerialNumber);
   const reading = register && readings.get(register.id);
-  return register && reading?.status === 'ok'
-    ? getValueDisplay(register, reading, 'exact').text || null
-    : null;
+  if (!register || reading?.status !== 'ok' || reading.raw.every((word) => word === 0xffff)) {
+    return null;
+  }
+  const { text } = getValueDisplay(register, reading, 'exact');
+  return /^(0x)?[0\s]*$/.test(text) ? null : text;
 }

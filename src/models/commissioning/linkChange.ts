@@ -37,6 +37,19 @@ export function hasStoredSetting(
   );
 }
 
+/** Some devices answer a reserved ID as well as their own. */
+function hasGeneralAddress({ slaveId }: DeviceLink): boolean {
+  return slaveId > MAX_SLAVE_ID;
+}
+
+/** True if the device was reached at a general address, and its own ID is already the new one. */
+export function isOwnSlaveId({ oldLink, writes }: LinkChange): boolean {
+  return (
+    hasGeneralAddress(oldLink) &&
+    writes.some(({ role, status }) => role === 'slaveId' && status === 'written')
+  );
+}
+
 /**
  * A register that is about to be written must hold the setting at which the device answers. If it
  * does not, an earlier change awaits a restart, or the register means something else on this device.
@@ -48,9 +61,11 @@ export function findUnexpectedValue(
 ): TaskFailure | null {
   for (const { role, register } of values) {
     const reading = readings.get(register.id);
-    // Some devices answer a reserved ID as well as their own.
-    const isGeneralAddress = role === 'slaveId' && link.slaveId > MAX_SLAVE_ID;
-    if (reading && !isGeneralAddress && !hasStoredSetting(device, readings, role, link)) {
+    // A UART samples only the first stop bit, so a response does not show how many the device uses.
+    const isExpected = ([1, 2] as const).some((stopBits) =>
+      hasStoredSetting(device, readings, role, { ...link, stopBits }),
+    );
+    if (reading && !isExpected && !(role === 'slaveId' && hasGeneralAddress(link))) {
       return { cause: 'unexpectedValue', register, reading };
     }
   }
@@ -84,7 +99,10 @@ export function isChangedDevice(
   );
 }
 
-/** The devices of a series start at the same link, where only a serial number or a stored new ID tells them apart. */
+/**
+ * The devices of a series start at the same link, and may end at the same one. Only a serial number,
+ * or a stored ID that no later device was given, tells them apart. changes is oldest first.
+ */
 export function mayBeLaterDevice(
   { id, serialNumber, oldLink, newLink }: LinkChange,
   changes: LinkChange[],
@@ -93,11 +111,15 @@ export function mayBeLaterDevice(
 ): boolean {
   const hasNewId =
     newLink.slaveId !== oldLink.slaveId && hasStoredSetting(device, readings, 'slaveId', newLink);
+  const index = changes.findIndex((change) => change.id === id);
+  const laterChanges = index < 0 ? [] : changes.slice(index + 1);
   return (
     serialNumber === null &&
-    !hasNewId &&
-    isSameLink(link, oldLink) &&
-    changes.findLast((change) => isSameLink(change.oldLink, oldLink))?.id !== id
+    laterChanges.some(
+      (later) =>
+        (isSameLink(link, later.oldLink) || isSameLink(link, later.newLink)) &&
+        (!hasNewId || later.newLink.slaveId === newLink.slaveId),
+    )
   );
 }
 

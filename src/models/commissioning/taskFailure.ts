@@ -25,6 +25,7 @@ export type TaskFailure =
   | { cause: 'mismatch'; mismatches: RegisterMismatch[] }
   | { cause: 'staleComparison' }
   | { cause: 'previousDevice' }
+  | { cause: 'ownSlaveId'; slaveId: number }
   | { cause: 'unexpectedValue'; register: RegisterDef; reading: RegisterReading }
   | { cause: 'linkConflict'; link: DeviceLink; isOverBle: boolean };
 
@@ -47,7 +48,7 @@ function describeStopReason(reason: TaskStopReason): string {
     case 'otherTransport':
       return 'Not checked. Connect over USB or BLE as you did for this change.';
     case 'ambiguousDevice':
-      return 'Not checked. The device at the old settings may be one that you connected later.';
+      return 'Not checked. The device that answers may be one that you connected later.';
     default:
       return `${describeOutcome(createCancelledResult(reason, false)).advice}`;
   }
@@ -75,6 +76,8 @@ export function describeTaskFailure(failure: TaskFailure, notation: AddressNotat
       return 'The device or the connection has changed since the comparison.';
     case 'previousDevice':
       return 'The previous device still answers at the factory settings. Restart or disconnect it first.';
+    case 'ownSlaveId':
+      return `This device already has ID ${failure.slaveId}.`;
     case 'unexpectedValue': {
       const { register, reading } = failure;
       return `${getRegisterName(register, notation)} reads ${formatValueWithUnit(register, reading, 'exact')}, which is not what the device uses. If this device was changed before, restart it. If not, the profile does not fit it.`;

@@ -4,6 +4,7 @@ import {
   applySearchResult,
   findUnexpectedValue,
   hasStoredSetting,
+  isOwnSlaveId,
   isPreviousDevice,
   mayBeLaterDevice,
   setWriteStatus,
@@ -187,6 +188,9 @@ export class LinkChanger {
     }
     if (previousChange && isPreviousDevice(locator.device, location.readings, previousChange)) {
       return { cause: 'previousDevice' };
+    }
+    if (isOwnSlaveId(change)) {
+      return { cause: 'ownSlaveId', slaveId: change.newLink.slaveId };
     }
     const unexpectedValue = findUnexpectedValue(locator.device, location, values);
     if (unexpectedValue) {
