@@ -196,3 +196,17 @@ it('keeps the typed text when the form is left', async () => {
 
   expect(screen.getByDisplayValue('Sensor replaced')).toBeVisible();
 });
+
+it('keeps the site, but not the notes, for the report of another profile', async () => {
+  const platform = await openMonitor(PROFILE, { ...PROFILE, id: 'cellar', name: 'Cellar' });
+  await openReport();
+  await enterText('Site', 'Plant room');
+  await enterText('Notes', 'Sensor replaced');
+
+  await pressControls('Back', 'Back', 'Monitor Cellar');
+  await openReport();
+  const text = await shareReport(platform);
+
+  expect(text).toContain('Plant room · Cellar');
+  expect(text).not.toContain('Sensor replaced');
+});

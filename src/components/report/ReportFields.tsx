@@ -6,7 +6,7 @@ import { useStore } from '../../hooks/useStore';
 import { RowGroup } from '../form/RowGroup';
 import { TextRow } from '../form/TextRow';
 
-export function ReportFields(): ReactElement {
+export function ReportFields({ profileId }: { profileId: string }): ReactElement {
   const { reportForm } = useServices();
   const form = useStore(reportForm);
   return (
@@ -31,8 +31,12 @@ export function ReportFields(): ReactElement {
         autoCapitalize="sentences"
         autoCorrect
         multiline
-        value={form.notes}
-        onChangeText={(notes) => reportForm.updateState({ notes })}
+        value={form.notesByProfileId[profileId] ?? ''}
+        onChangeText={(notes) =>
+          reportForm.updateState({
+            notesByProfileId: { ...form.notesByProfileId, [profileId]: notes },
+          })
+        }
         style={styles.notes}
       />
     </RowGroup>

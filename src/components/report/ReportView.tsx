@@ -41,7 +41,7 @@ export function ReportView({ profile }: { profile: Profile }): ReactElement {
               />
               <ReportSummary {...preview} />
             </Section>
-            <ReportFields />
+            <ReportFields profileId={profile.id} />
             <WriteHistoryHeading history={report.writeHistory} />
           </>
         }

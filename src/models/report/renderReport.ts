@@ -148,7 +148,7 @@ export function renderReport(report: Report, form: ReportForm, notation: Address
     date: format(createdAt, 'd MMMM yyyy'),
     time: format(createdAt, "HH:mm:ss 'UTC'xxx"),
     details: createDetailViews(report, form, notation),
-    notes: form.notes.trim(),
+    notes: form.notesByProfileId[profile.id]?.trim(),
     content: describeReportContent(report),
     totals: listTotals(report),
     failures: listFailures(report, notation, MAX_FAILURE_LINE_COUNT),

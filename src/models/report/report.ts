@@ -15,10 +15,11 @@ import { WRITE_OUTCOMES } from './writeRecord';
 export interface ReportForm {
   site: string;
   technician: string;
-  notes: string;
+  /** One visit can cover several profiles, but a note is about one. */
+  notesByProfileId: Partial<Record<string, string>>;
 }
 
-export const EMPTY_REPORT_FORM: ReportForm = { site: '', technician: '', notes: '' };
+export const EMPTY_REPORT_FORM: ReportForm = { site: '', technician: '', notesByProfileId: {} };
 
 /** read is a live reading of a register that has no limits. */
 type CheckOutcome = 'pass' | 'read' | 'fail' | 'unchecked';

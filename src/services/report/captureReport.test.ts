@@ -146,7 +146,11 @@ it('escapes HTML in the profile and the form', async () => {
   });
   await services.pollWords(4);
 
-  const html = renderHtml(services, { site: text, technician: text, notes: text });
+  const html = renderHtml(services, {
+    site: text,
+    technician: text,
+    notesByProfileId: { [services.profile.id]: text },
+  });
 
   expect(html).toContain('>&lt;b&gt;</td>');
   expect(html).not.toMatch(/<img|src=|href=|url\(/);
