@@ -7,8 +7,35 @@ import { formatTime } from '../../models/text/timeText';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
 
+interface Props {
+  repeatCounts: RepeatCounts;
+}
+
+export function LastFailureText({ repeatCounts: { lastFailure } }: Props): ReactElement | null {
+  return (
+    lastFailure && (
+      <AppText variant="detail" color="error">
+        {`Last failure at ${formatTime(lastFailure.epochMs)}: ${describeOutcome(lastFailure.result).title}`}
+      </AppText>
+    )
+  );
+}
+
+/** The counts without icons, which fit one line of a narrow pane. */
+export function RepeatCountsLine({ repeatCounts }: Props): ReactElement {
+  const { sentCount, successCount, failedCount } = repeatCounts;
+  return (
+    <AppText variant="detail" color="textSecondary">
+      {`${sentCount} sent · ${successCount} good · `}
+      <AppText variant="detail" color={failedCount > 0 ? 'error' : 'textSecondary'}>
+        {`${failedCount} failed`}
+      </AppText>
+    </AppText>
+  );
+}
+
 /** The counts of a repeat and its last failure, which the next good response would hide. */
-export function RepeatCountsView({ repeatCounts }: { repeatCounts: RepeatCounts }): ReactElement {
+export function RepeatCountsView({ repeatCounts }: Props): ReactElement {
   const { sentCount, successCount, failedCount, lastFailure } = repeatCounts;
   return (
     <View style={styles.repeatCounts}>
@@ -21,11 +48,7 @@ export function RepeatCountsView({ repeatCounts }: { repeatCounts: RepeatCounts 
           color={lastFailure ? 'error' : 'textSecondary'}
         />
       </View>
-      {lastFailure && (
-        <AppText variant="detail" color="error">
-          {`Last failure at ${formatTime(lastFailure.epochMs)}: ${describeOutcome(lastFailure.result).title}`}
-        </AppText>
-      )}
+      <LastFailureText repeatCounts={repeatCounts} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { isFailedResult } from '../../modbus/pdu/result';
 import type { DisplayFormat } from '../../models/builder/displayFormat';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import { getValueBlock, getValueLength } from '../../models/builder/responseValues';
@@ -14,6 +15,7 @@ import { PANE_GUTTER } from './paneLayout';
 import { RegisterInspector } from './RegisterInspector';
 import { ResponseColumns, ResponseRow } from './ResponseRow';
 import { ResponseSummary } from './ResponseSummary';
+import { ValueGridFooter, ValueGridHeader } from './ValueGridSummary';
 
 /** A lower window has room for only a few lines, so its values form a grid. */
 const MIN_TABLE_HEIGHT = 480;
@@ -54,22 +56,29 @@ export function ResponseList({
     [valueCount, valueLength],
   );
   const isGrid = height < MIN_TABLE_HEIGHT;
-  const hasTable = block !== null && !isGrid;
   const gridColumnCount = Math.max(
     1,
     Math.floor(GRID_REGISTERS_PER_LINE / valueLength / fontScale),
   );
 
-  const summary = outcome && (
-    <View style={styles.summary}>
-      <ResponseSummary outcome={outcome} showsTime={!hasTable}>
-        {block && !isBitFunctionCode(block.fc) && (
-          <DisplayFormatPicker format={format} onChange={onChangeFormat} />
-        )}
-      </ResponseSummary>
-      {hasTable && <ResponseColumns fc={block.fc} epochMs={outcome.epochMs} />}
-    </View>
+  const formatPicker = block && !isBitFunctionCode(block.fc) && (
+    <DisplayFormatPicker format={format} onChange={onChangeFormat} />
   );
+
+  function renderSummary(shownOutcome: RecordedOutcome): ReactElement {
+    if (block && isGrid) {
+      return <ValueGridHeader outcome={shownOutcome}>{formatPicker}</ValueGridHeader>;
+    }
+    // A shorter list would scroll back to header, and the repeat's next values would be out of view.
+    const keepsHeight = header && shownOutcome.repeatCounts && isFailedResult(shownOutcome.result);
+    return (
+      <View style={[styles.summary, keepsHeight ? { minHeight: height / 2 } : null]}>
+        <ResponseSummary outcome={shownOutcome}>{formatPicker}</ResponseSummary>
+        {block && <ResponseColumns fc={block.fc} epochMs={shownOutcome.epochMs} />}
+      </View>
+    );
+  }
+
   return (
     <>
       <FlashList
@@ -81,9 +90,10 @@ export function ResponseList({
         ListHeaderComponent={
           <>
             <View onLayout={handleHeaderLayout}>{header}</View>
-            {summary}
+            {outcome && renderSummary(outcome)}
           </>
         }
+        ListFooterComponent={block && isGrid ? <ValueGridFooter outcome={outcome} /> : null}
         renderItem={({ item: offset }) =>
           block && (
             <ResponseRow

@@ -30,24 +30,42 @@ const APPEARANCES: Record<ModbusResult['status'], { name: IconName; color: TextC
   mismatch: FAILURE_APPEARANCE,
 };
 
-interface Props extends PropsWithChildren {
+interface Props {
   outcome: RecordedOutcome;
-  /** False if a table follows, which has the time of day in its heading. */
-  showsTime: boolean;
+}
+
+export function RequestText({ outcome: { request, writeFormat } }: Props): ReactElement {
+  return (
+    <AppText variant="detail" color="textSecondary">
+      {describeRequest(request, useSettings().addressNotation, writeFormat)}
+    </AppText>
+  );
+}
+
+/** Names the link and the slave of a result, where the status bar and the request do not. */
+export function ResponseSource({ outcome: { request, result, linkText } }: Props): ReactElement {
+  const currentLinkText = describeLink(useConnection());
+  return (
+    <>
+      {linkText !== currentLinkText && (
+        <AppText variant="detail" color="warning">{`This result is from ${linkText}.`}</AppText>
+      )}
+      {'frame' in result && request.slaveId > MAX_SLAVE_ID && (
+        <AppText variant="strong">{`Slave ${result.slaveId} answered`}</AppText>
+      )}
+    </>
+  );
 }
 
 /** A result, the request that produced it and what to try. children go beside the title. */
-export function ResponseSummary({ outcome, showsTime, children }: Props): ReactElement {
-  const { request, result, objects, epochMs, writeFormat, linkText, repeatCounts } = outcome;
-  const currentLinkText = describeLink(useConnection());
-  const { addressNotation } = useSettings();
+export function ResponseSummary({ outcome, children }: PropsWithChildren<Props>): ReactElement {
+  const { request, result, objects, epochMs, repeatCounts } = outcome;
   const { title, advice } = describeResult(request, result);
   const appearance = APPEARANCES[result.status];
   const response = 'frame' in result ? result : null;
   const hasValues = getValueBlock(outcome) !== null;
-  const times = [response && `${Math.round(response.rttMs)} ms`, showsTime && formatTime(epochMs)];
-  // Beside the format picker, one line has no room for both.
-  const timesText = times.filter(Boolean).join(hasValues ? '\n' : ' · ');
+  // A table of values has the time of day in its heading.
+  const times = [response && `${Math.round(response.rttMs)} ms`, !hasValues && formatTime(epochMs)];
   return (
     <View style={styles.summary}>
       {repeatCounts && <RepeatCountsView repeatCounts={repeatCounts} />}
@@ -59,21 +77,14 @@ export function ResponseSummary({ outcome, showsTime, children }: Props): ReactE
               {title}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {timesText}
+              {times.filter(Boolean).join(' · ')}
             </AppText>
           </View>
         </View>
         {children}
       </View>
-      <AppText variant="detail" color="textSecondary">
-        {describeRequest(request, addressNotation, writeFormat)}
-      </AppText>
-      {linkText !== currentLinkText && (
-        <AppText variant="detail" color="warning">{`This result is from ${linkText}.`}</AppText>
-      )}
-      {response && request.slaveId > MAX_SLAVE_ID && (
-        <AppText variant="strong">{`Slave ${response.slaveId} answered`}</AppText>
-      )}
+      <RequestText outcome={outcome} />
+      <ResponseSource outcome={outcome} />
       {advice ? <AppText variant="hint">{advice}</AppText> : null}
       {objects.length > 0 && <DeviceIdObjects objects={objects} />}
       {response && !hasValues && objects.length === 0 && (
