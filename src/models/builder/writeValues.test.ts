@@ -2,6 +2,8 @@ import { splitValueList } from './writeValues';
 
 it.each([
   [' 1 2\t3\r\n\r\n4; 5, 6,', 'uint16', ['1', '2', '3', '4', '5', '6']],
+  ['1;2;;\n;;;\n3\t\t', 'uint16', ['1', '2', '3']],
+  ['37,5 1.5', 'float32', ['37,5', '1.5']],
   ['1,2,3', 'uint16', ['1', '2', '3']],
   ['0x10,0x20', 'uint16', ['0x10', '0x20']],
   ['1.5,2.5', 'float32', ['1.5', '2.5']],
@@ -26,6 +28,19 @@ it.each([
 ])('rejects the thousands space that a spreadsheet puts in %s', (text, dataType) => {
   expect(splitValueList(`7\n${text}`, { dataType }).error).toBe(
     `The space in ${text} is unclear. Remove it if it separates thousands.`,
+  );
+});
+
+it.each(['1,2,3,\n4,5', '4,5\n1.5,2'])(
+  'takes no comma for a decimal comma in %j, where another separates values',
+  (text) => {
+    expect(splitValueList(text, { dataType: 'float32' }).error).toMatch(/^The comma in 4,5 /);
+  },
+);
+
+it.each(['7;;9', '7,,9', '7, , 9', '7\t\t9'])('rejects the empty cell in %j', (text) => {
+  expect(splitValueList(text, { dataType: 'uint16' }).error).toBe(
+    'The list has an empty cell. Enter its value, or remove the extra separator.',
   );
 });
 

@@ -30,6 +30,8 @@ const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
 const THOUSANDS_COMMAS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 /** Spreadsheets of many locales group thousands with a no-break, thin or narrow no-break space. */
 const THOUSANDS_SPACES_PATTERN = /\b\d{1,3}([\u00a0\u2009\u202f]\d{3})+([.,]\d+)?\b/;
+/** Two equal separators between the values of one line. Skipping the cell would shift the later values. */
+const EMPTY_CELL_PATTERN = /[^\s,;] *([,;\t])( *\1)+ *[^\s,;]/;
 
 /** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
 export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
@@ -51,7 +53,10 @@ export function formatEditableValues(words: number[], writeFormat: WriteFormat):
   return { ...values, valueTexts: values.valueTexts.map(padAmbiguousDecimal) };
 }
 
-/** Splits at white space, semicolons and commas. In a float, a single comma between digits is a decimal comma. */
+/**
+ * Splits at white space, semicolons and commas. In a float, a single comma between digits is a
+ * decimal comma, unless the list also separates values with bare commas.
+ */
 export function splitValueList(text: string, { dataType }: WriteFormat): ParseResult<string[]> {
   const groupedNumber = THOUSANDS_SPACES_PATTERN.exec(text)?.[0];
   if (groupedNumber !== undefined) {
@@ -59,10 +64,17 @@ export function splitValueList(text: string, { dataType }: WriteFormat): ParseRe
       error: `The space in ${groupedNumber} is unclear. Remove it if it separates thousands.`,
     };
   }
+  if (EMPTY_CELL_PATTERN.test(text)) {
+    return { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' };
+  }
   const tokens = text.split(/[\s;]+/).map((token) => token.replace(/,$/, ''));
+  const hasCommaSeparator = tokens.some(
+    (token) => token.includes(',') && !DECIMAL_COMMA_PATTERN.test(token),
+  );
   const ambiguousToken = tokens.find(
     (token) =>
       THOUSANDS_COMMAS_PATTERN.test(token) ||
+      (hasCommaSeparator && DECIMAL_COMMA_PATTERN.test(token)) ||
       (isIntegerType(dataType) ? DECIMAL_COMMA_PATTERN.test(token) : token.startsWith(',')),
   );
   if (ambiguousToken !== undefined) {
