@@ -29,6 +29,8 @@ export function useSendQuickMessage(): QuickMessageSender {
     }
     const error = disabledReason ?? findStepsError(message.steps, allowReservedSlaveIds);
     if (error !== null) {
+      // The earlier result would pass for that of this tap once the notice has gone.
+      quickMessageRunner.removeRun(message.id);
       showNotice(error);
     } else if (message.needsConfirmation) {
       setUnconfirmedMessage(message);

@@ -213,3 +213,23 @@ it.each([
     expect(serialPort.writes.entries).toHaveLength(frameCount);
   },
 );
+
+it('removes the earlier result of a message that cannot be sent again', async () => {
+  await openConnectedList([createMessage('Hello', [{ text: 'AT' }])]);
+  await pressControl('Send Hello');
+  await advanceTime(100);
+  await pressControls('Connect tab', 'Disconnect', 'Quick tab');
+
+  await pressControl('Send Hello');
+
+  expect(screen.queryByText('Sent')).toBeNull();
+});
+
+it('opens the editor on a long press on a macro while disconnected', async () => {
+  await renderApp({ quickMessages: [SEQUENCE] });
+  await openTab('Terminal');
+
+  await longPressControl('Send Start pump');
+
+  expect(screen.getByText('Edit quick message')).toBeVisible();
+});

@@ -39,7 +39,6 @@ function PanelRow({
       <TouchableRipple
         role="button"
         aria-label={`Send ${message.name}`}
-        disabled={isSendDisabled}
         onPress={() => onSend()}
         // Without a handler, a long press would count as a tap and send the message.
         onLongPress={openEditor}

@@ -37,7 +37,6 @@ function MacroButton({
       role="button"
       aria-label={`${isRunning ? 'Stop' : 'Send'} ${message.name}`}
       accessibilityHint="Long press to edit"
-      disabled={isSendDisabled}
       onPress={() => (isRunning ? runner.stopRun(message.id) : guardStart(onSend))}
       onLongPress={() => navigation.navigate('QuickMessageEditor', { messageId: message.id })}
       style={styles.button}
