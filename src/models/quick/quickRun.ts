@@ -4,7 +4,7 @@ import { describeDeviceIdObject } from '../builder/describeDeviceIdObject';
 import { getFormatSuffix, type DisplayFormat } from '../builder/displayFormat';
 import type { RecordedOutcome } from '../builder/requestOutcome';
 import { formatAllValues, getValueBlock } from '../builder/responseValues';
-import { getStepRequest, type QuickMessage } from '../schema/quickMessage';
+import { decodeRawStep, getStepRequest, type QuickMessage } from '../schema/quickMessage';
 import { formatList } from '../text/countText';
 import { describeResponse } from '../text/describeRequest';
 import { describeOutcome, describeResult, type ResultDescription } from '../text/describeResult';
@@ -99,16 +99,16 @@ export function describeQuickRun(run: QuickRun): QuickRunDescription {
     : { status: 'succeeded', title: 'Sent', advice: null };
 }
 
-export function listModbusOutcomes({
-  message,
-  outcomes,
-  linkText,
-  profileSettings,
-}: QuickRun): ModbusStepOutcome[] {
+export function listModbusOutcomes(run: QuickRun): ModbusStepOutcome[] {
+  const { message, outcomes, linkText } = run;
   return outcomes.flatMap((outcome, stepIndex) => {
     const step = message.steps[stepIndex];
     const { writeFormat, displayFormat } = step;
-    const request = getStepRequest(step);
+    const rawFrame = decodeRawStep(step);
+    const request = step.modbus ?? rawFrame?.request;
+    // A raw frame is sent in its own framing, which can differ from that of the connection.
+    const framing = rawFrame?.framing ?? run.profileSettings.framing;
+    const profileSettings = { ...run.profileSettings, framing };
     return request
       ? { ...outcome, request, linkText, profileSettings, stepIndex, writeFormat, displayFormat }
       : [];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { decodeRequestFrame } from '../../modbus/framing/framing';
+import { decodeRequestFrame, type RequestFrame } from '../../modbus/framing/framing';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { displayFormatSchema } from '../builder/displayFormat';
 import { writeFormatSchema } from '../builder/writeValues';
@@ -67,11 +67,13 @@ export function encodeRawStep({
   });
 }
 
+/** Returns null unless step is raw and its bytes are a Modbus frame. */
+export function decodeRawStep(step: QuickStep): RequestFrame | null {
+  const bytes = step.modbus ? undefined : encodeRawStep(step).value;
+  return bytes ? decodeRequestFrame(bytes) : null;
+}
+
 /** Returns the request of a Modbus step, or of a raw step whose bytes are a Modbus frame. */
 export function getStepRequest(step: QuickStep): ModbusRequest | null {
-  if (step.modbus) {
-    return step.modbus;
-  }
-  const bytes = encodeRawStep(step).value;
-  return (bytes && decodeRequestFrame(bytes)?.request) ?? null;
+  return step.modbus ?? decodeRawStep(step)?.request ?? null;
 }
