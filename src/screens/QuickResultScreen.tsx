@@ -6,6 +6,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { SelectRow } from '../components/form/Select';
 import { useQuickRun } from '../hooks/useQuickRun';
+import { useRegisterInspector } from '../hooks/useRegisterInspector';
 import { DEFAULT_DISPLAY_FORMAT, type DisplayFormat } from '../models/builder/displayFormat';
 import { listModbusOutcomes } from '../models/quick/quickRun';
 import { describeOutcome } from '../models/text/describeResult';
@@ -18,6 +19,7 @@ export function QuickResultScreen({ route: { params } }: Props): ReactElement {
   const [selection, setSelection] = useState<{ index: number; format?: DisplayFormat }>({
     index: 0,
   });
+  const { openInspector, inspectorDialog } = useRegisterInspector();
   const outcomes = run ? listModbusOutcomes(run) : [];
   const outcome = outcomes.at(selection.index);
   const stepOptions = outcomes.map(({ stepIndex, result }, value) => ({
@@ -40,10 +42,12 @@ export function QuickResultScreen({ route: { params } }: Props): ReactElement {
           scrollKey={selection.index}
           format={selection.format ?? outcome.displayFormat ?? DEFAULT_DISPLAY_FORMAT}
           onChangeFormat={(format) => setSelection({ ...selection, format })}
+          onInspect={openInspector}
         />
       ) : (
         <EmptyState icon="flash" title="No response" hint="Go back and send the message again." />
       )}
+      {inspectorDialog}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   openTab,
   pressControl,
   pressControls,
+  rotateScreen,
   runAction,
   selectOption,
 } from '../helpers/screens/app';
@@ -67,6 +68,24 @@ describe('Repeat', () => {
     expect(screen.getByText('2 good')).toBeVisible();
     expect(screen.getByText('1 failed')).toBeVisible();
     expect(screen.getByText(/^Last failure at .*: Exception 06, device busy$/)).toBeVisible();
+  });
+
+  it('shows the values before the request and the last failure in landscape', async () => {
+    const { bus } = await openConnectedBuilder();
+    await rotateScreen();
+    await enterText('Slave ID', '3');
+    bus.faults.rejectNextRequest(6);
+
+    await pressControls('Repeat', 'Start');
+    await advanceTime(1500);
+
+    const texts = screen.getAllByText(/^(1 failed|16938|Slave 3, read|Last failure)/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      '1 failed',
+      '16938',
+      'Slave 3, read 1 holding register at 0',
+      expect.stringMatching(/^Last failure/),
+    ]);
   });
 
   it('shows the cause of an automatic stop', async () => {

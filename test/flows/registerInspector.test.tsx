@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '../../src/models/schema/profile';
 import { buildProfile } from '../helpers/data/profiles';
+import { createMessage } from '../helpers/data/quickMessages';
 import {
   advanceTime,
   enterText,
@@ -110,4 +111,30 @@ it('keeps the serial settings of the read when the phone rotates under the inspe
   expect(await readSavedData(platform, 'profiles')).toMatchObject([
     { serialConfig: { parity: 'none' } },
   ]);
+});
+
+it('keeps a typed label when the phone rotates to portrait', async () => {
+  const platform = await openConnectedBuilder();
+  await rotateScreen();
+  await sendRequest();
+  await pressControls(/^Address 0/, /^uint16:/);
+  await enterText('Label', 'Flow');
+
+  await rotateScreen();
+  await pressControls('Add', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { registers: [{ label: 'Flow' }] },
+  ]);
+});
+
+it('creates an ASCII profile from the response to a raw ASCII step on an RTU connection', async () => {
+  const quickMessages = [createMessage('Speed', [{ text: ':040320010001D7', lineEnding: 'crlf' }])];
+  const platform = await openConnectedBuilder({ quickMessages });
+  await pressControls('Quick tab', 'Send Speed');
+  await advanceTime(200);
+
+  await pressControls(/Show the whole response/, 'Address 8193: 5000', /^uint16:/, 'Add', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ framing: 'ascii' }]);
 });

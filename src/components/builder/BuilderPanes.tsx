@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { useServices } from '../../context/ServicesContext';
+import { useRegisterInspector } from '../../hooks/useRegisterInspector';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { useStore } from '../../hooks/useStore';
 import type { ModbusRequest } from '../../modbus/pdu/request';
@@ -30,15 +31,16 @@ export function BuilderPanes({ form, draft, request, onChangeDraft }: Props): Re
   const isSplit = useWindowDimensions().width >= MIN_SPLIT_WIDTH;
   // The draft's format is that of the next response, so an edit never changes the one on screen.
   const [format, setFormat] = useRetainedState('responseFormat', draft.displayFormat);
+  const { openInspector, inspectorDialog } = useRegisterInspector();
 
   function changeFormat(displayFormat: DisplayFormat): void {
     setFormat(displayFormat);
     onChangeDraft({ displayFormat });
   }
 
-  const formatProps = { format, onChangeFormat: changeFormat };
-  const responseProps = { ...formatProps, outcome, scrollKey: outcome?.sendId };
-  const formPaneProps = isSplit ? { ...formatProps, outcome: null } : responseProps;
+  const listProps = { format, onChangeFormat: changeFormat, onInspect: openInspector };
+  const responseProps = { ...listProps, outcome, scrollKey: outcome?.sendId };
+  const formPaneProps = isSplit ? { ...listProps, outcome: null } : responseProps;
   return (
     <View style={styles.panes}>
       <View style={styles.formPane}>
@@ -63,6 +65,7 @@ export function BuilderPanes({ form, draft, request, onChangeDraft }: Props): Re
           )}
         </View>
       )}
+      {inspectorDialog}
     </View>
   );
 }

@@ -1,18 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
+import type { Inspection } from '../../hooks/useRegisterInspector';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isFailedResult } from '../../modbus/pdu/result';
 import type { DisplayFormat } from '../../models/builder/displayFormat';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
 import { getValueBlock, getValueLength } from '../../models/builder/responseValues';
-import { sliceBlock, type ValueBlock } from '../../models/values/valueBlock';
+import { sliceBlock } from '../../models/values/valueBlock';
 import { DisplayFormatPicker } from './DisplayFormatPicker';
 import { PANE_GUTTER } from './paneLayout';
-import { RegisterInspector } from './RegisterInspector';
 import { ResponseColumns, ResponseRow } from './ResponseRow';
 import { ResponseSummary } from './ResponseSummary';
 import { ValueGridFooter, ValueGridHeader } from './ValueGridSummary';
@@ -20,11 +20,6 @@ import { ValueGridFooter, ValueGridHeader } from './ValueGridSummary';
 /** A lower window has room for only a few lines, so its values form a grid. */
 const MIN_TABLE_HEIGHT = 480;
 const GRID_REGISTERS_PER_LINE = 4;
-
-/** What the inspector was opened with, because the outcome can change or go while it is open. */
-interface Inspection extends Pick<RecordedOutcome, 'profileSettings'> {
-  initialBlock: ValueBlock;
-}
 
 interface Props {
   /** Scrolls with the response, above it. */
@@ -34,20 +29,21 @@ interface Props {
   outcome: RecordedOutcome | null;
   format: DisplayFormat;
   onChangeFormat: (format: DisplayFormat) => void;
+  onInspect: (inspection: Inspection) => void;
 }
 
-/** A response with its values in a virtualised list. A tap on a value opens the inspector. */
+/** A response with its values in a virtualised list. A tap on a value calls onInspect. */
 export function ResponseList({
   header,
   scrollKey,
   outcome,
   format,
   onChangeFormat,
+  onInspect,
 }: Props): ReactElement {
   const listRef = useRef<FlashListRef<number>>(null);
   const handleHeaderLayout = useScrollPastHeader(listRef, scrollKey);
   const { height, fontScale } = useWindowDimensions();
-  const [inspection, setInspection] = useState<Inspection | null>(null);
   const block = outcome && getValueBlock(outcome);
   const valueLength = block ? getValueLength(block, format.dataType) : 1;
   const valueCount = Math.ceil((block?.values.length ?? 0) / valueLength);
@@ -80,38 +76,35 @@ export function ResponseList({
   }
 
   return (
-    <>
-      <FlashList
-        ref={listRef}
-        data={valueOffsets}
-        numColumns={isGrid ? gridColumnCount : 1}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <>
-            <View onLayout={handleHeaderLayout}>{header}</View>
-            {outcome && renderSummary(outcome)}
-          </>
-        }
-        ListFooterComponent={block && isGrid ? <ValueGridFooter outcome={outcome} /> : null}
-        renderItem={({ item: offset }) =>
-          block && (
-            <ResponseRow
-              block={sliceBlock(block, offset, offset + valueLength)}
-              format={format}
-              isCell={isGrid}
-              onPress={() =>
-                setInspection({
-                  initialBlock: sliceBlock(block, offset),
-                  profileSettings: outcome.profileSettings,
-                })
-              }
-            />
-          )
-        }
-      />
-      {inspection && <RegisterInspector {...inspection} onDismiss={() => setInspection(null)} />}
-    </>
+    <FlashList
+      ref={listRef}
+      data={valueOffsets}
+      numColumns={isGrid ? gridColumnCount : 1}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <View onLayout={handleHeaderLayout}>{header}</View>
+          {outcome && renderSummary(outcome)}
+        </>
+      }
+      ListFooterComponent={block && isGrid ? <ValueGridFooter outcome={outcome} /> : null}
+      renderItem={({ item: offset }) =>
+        block && (
+          <ResponseRow
+            block={sliceBlock(block, offset, offset + valueLength)}
+            format={format}
+            isCell={isGrid}
+            onPress={() =>
+              onInspect({
+                initialBlock: sliceBlock(block, offset),
+                profileSettings: outcome.profileSettings,
+              })
+            }
+          />
+        )
+      }
+    />
   );
 }
 
