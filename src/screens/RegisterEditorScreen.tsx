@@ -46,6 +46,8 @@ const OPTION_FIELDS = [
   'sentinelLabels',
   'bitLabels',
   'displayFormat',
+  'readMode',
+  'role',
   'isWritable',
   'minValue',
   'maxValue',
@@ -76,7 +78,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
   const formProps: RegisterFormProps = {
     register,
     errors,
-    onChange: (changes) => setDraft(applyDraftChanges(draft, changes)),
+    onChange: (changes) => setDraft(applyDraftChanges(draft, changes, params.register)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };

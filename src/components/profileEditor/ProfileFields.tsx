@@ -5,6 +5,7 @@ import {
   RESPONSE_TIMEOUT_RANGE_MS,
   type Profile,
 } from '../../models/schema/profile';
+import { formatCount } from '../../models/text/countText';
 import { MoreOptions } from '../form/MoreOptions';
 import { NumberRow } from '../form/NumberRow';
 import { RowGroup } from '../form/RowGroup';
@@ -22,6 +23,7 @@ interface Props {
 
 /** Everything in a profile but its registers. */
 export function ProfileFields({ profile, defaultName, nameError, onChange }: Props): ReactElement {
+  const ownIdCount = profile.registers.filter(({ slaveId }) => slaveId !== null).length;
   return (
     <>
       <Section icon="gauge" title="Profile">
@@ -34,7 +36,15 @@ export function ProfileFields({ profile, defaultName, nameError, onChange }: Pro
             error={nameError}
             onChangeText={(name) => onChange({ name })}
           />
-          <SlaveIdRow slaveId={profile.slaveId} onChange={(slaveId) => onChange({ slaveId })} />
+          <SlaveIdRow
+            hint={
+              ownIdCount > 0
+                ? `Does not apply to ${formatCount(ownIdCount, 'register')} with Own slave ID.`
+                : undefined
+            }
+            slaveId={profile.slaveId}
+            onChange={(slaveId) => onChange({ slaveId })}
+          />
           <NumberRow
             label="Poll interval"
             unit="ms"

@@ -6,6 +6,7 @@ import type { LabelTexts, RegisterErrors } from '../../models/profiles/registerD
 import type { LabelField } from '../../models/profiles/registerLabels';
 import {
   isNumericRegister,
+  showsBitPattern,
   REGISTER_COUNT_RANGE,
   type RegisterDef,
 } from '../../models/schema/register';
@@ -32,6 +33,15 @@ const WORD_ORDER_HINTS: Record<WordOrder, string> = {
   DC_BA: 'Low word first, bytes swapped (little-endian)',
 };
 
+function describeFormula(register: RegisterDef): string {
+  if (showsBitPattern(register)) {
+    return 'Shown as raw bits, without scale and offset.';
+  }
+  return register.scaleFactorAddress === null
+    ? 'Shown as raw × scale + offset.'
+    : 'Shown as raw × 10ⁿ × scale + offset, where n is the scale factor.';
+}
+
 /** The fields that every register has. */
 export function RegisterRows({
   register,
@@ -41,10 +51,6 @@ export function RegisterRows({
 }: RegisterFormProps & { defaultLabel: string }): ReactElement {
   const { fc, dataType } = register;
   const isNumeric = isNumericRegister(register);
-  const formula =
-    register.scaleFactorAddress === null
-      ? 'raw × scale + offset'
-      : 'raw × 10ⁿ × scale + offset, where n is the scale factor';
   return (
     <>
       <Section icon="map-marker-outline" title="Register">
@@ -75,7 +81,7 @@ export function RegisterRows({
       <Section
         icon="numeric"
         title="Value"
-        description={isNumeric ? `Shown as ${formula}.` : undefined}
+        description={isNumeric ? describeFormula(register) : undefined}
       >
         <RowGroup>
           <SelectRow

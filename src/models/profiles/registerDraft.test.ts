@@ -192,3 +192,15 @@ it('converts a value label’s bit pattern to the signed value', () => {
 
   expect(register.valueLabels).toEqual({ '-1': 'Auto' });
 });
+
+it('converts a stored value label to the signed value when the data type changes', () => {
+  const original = { ...BASE, valueLabels: { 65535: 'Auto' } };
+
+  expect(editRegister(original, { dataType: 'int16' }).valueLabels).toEqual({ '-1': 'Auto' });
+});
+
+it('removes the previous slave ID from a label that format 1 generated', () => {
+  const original = { ...BASE, label: 'Level (slave 2)', slaveId: 2 };
+
+  expect(editRegister(original, { slaveId: 3 }).label).toBe('Level');
+});

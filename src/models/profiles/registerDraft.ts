@@ -14,8 +14,9 @@ import {
 } from '../schema/register';
 import { ADDRESS_NOTATIONS } from '../schema/settings';
 import { describeAddress } from '../text/address';
-import { getRegisterName } from '../values/registerDisplay';
+import { getLabelWithoutSlave, getRegisterName } from '../values/registerDisplay';
 import { LABEL_FIELDS, parseRegisterLabels, type LabelField } from './registerLabels';
+import { formatValueLabels } from './valueLabelText';
 
 export type RegisterErrors = Partial<Record<keyof RegisterDef, string>>;
 
@@ -75,9 +76,19 @@ export function duplicateRegister(register: RegisterDef): RegisterDef {
   return { ...register, id: createId(), label };
 }
 
-/** Returns draft with changes, and without a label, type or order that only its old address, table or type gave it. */
-export function applyDraftChanges(draft: RegisterDef, changes: Partial<RegisterDef>): RegisterDef {
+/**
+ * Returns draft with changes, and without a label, type or order that only its old slave, address,
+ * table or type gave it. initialDraft is the register with which the editor opened.
+ */
+export function applyDraftChanges(
+  draft: RegisterDef,
+  changes: Partial<RegisterDef>,
+  initialDraft = draft,
+): RegisterDef {
   const changedDraft = { ...draft, ...changes };
+  if (!Object.is(changedDraft.slaveId, draft.slaveId)) {
+    changedDraft.label = getLabelWithoutSlave(draft);
+  }
   const hasMoved = changedDraft.fc !== draft.fc || !Object.is(changedDraft.address, draft.address);
   if (hasMoved && hasAutomaticLabel(draft)) {
     changedDraft.label = '';
@@ -91,6 +102,13 @@ export function applyDraftChanges(draft: RegisterDef, changes: Partial<RegisterD
   }
   if (changedDraft.dataType === 'bool' && draft.dataType !== 'bool') {
     changedDraft.wordOrder = 'AB_CD';
+  }
+  if (
+    changedDraft.dataType !== 'bool' &&
+    draft.dataType === 'bool' &&
+    draft.wordOrder === 'AB_CD'
+  ) {
+    changedDraft.wordOrder = initialDraft.wordOrder;
   }
   return changedDraft;
 }
@@ -171,9 +189,18 @@ export function resolveDraft(
       ? restoreHiddenFields(draft, original)
       : normalizeRegister(draft, original);
   const errors = findRegisterErrors(register);
+  // A stored key may not fit another type or bit count, so it is then checked as if it were typed.
+  const hasSameRawRange =
+    register.dataType === original?.dataType && register.bitCount === original.bitCount;
   for (const field of LABEL_FIELDS) {
-    const text = labelTexts[field];
-    if (text !== undefined && usesLabels(register, field)) {
+    const text =
+      labelTexts[field] ?? (hasSameRawRange ? undefined : formatValueLabels(register[field]));
+    if (
+      text !== undefined &&
+      usesLabels(register, field) &&
+      !errors.bitOffset &&
+      !errors.bitCount
+    ) {
       const labels = parseRegisterLabels(text, register, field);
       if (labels.error === undefined) {
         register[field] = labels.value;

@@ -3,7 +3,8 @@ import { createBitMask } from '../../modbus/values/integerEncodings';
 import type { RegisterDef, ValueLabels } from '../schema/register';
 import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
-import { getBitCount, getRawLimits } from '../values/bitField';
+import { getBitCount, getRawLimits, replaceBits } from '../values/bitField';
+import { getRawValue } from '../values/registerValue';
 import { parseValueLabels } from './valueLabelText';
 
 export const LABEL_FIELDS = ['valueLabels', 'bitLabels', 'sentinelLabels'] as const;
@@ -29,12 +30,28 @@ function findKeyError(key: string, register: RegisterDef, field: LabelField): st
     : null;
 }
 
-/** Manuals give a negative value as its two's complement pattern, such as 0xFFFF for -1. */
-function convertPatternKey(key: string, register: RegisterDef): string {
+/** Manuals give a negative value as an unsigned number, such as 65535 for -1. */
+function convertUnsignedKey(key: string, register: RegisterDef): string {
   const { min, max } = getRawLimits(register);
   const pattern = /^\d+$/.test(key) ? BigInt(key) : 0n;
   const isNegativePattern = min === ~max && pattern > max && pattern <= max - min;
   return isNegativePattern ? String(BigInt.asIntN(getBitCount(register), pattern)) : key;
+}
+
+/**
+ * Returns the key for a bit pattern, which is its raw value: 0x0012 is 12 in BCD. The pattern itself
+ * is the key if it has no raw value of its own, or is a sentinel that no raw value is equal to.
+ */
+function decodePatternKey(pattern: bigint, register: RegisterDef, field: LabelField): string {
+  if (field === 'bitLabels' || !isIntegerType(register.dataType)) {
+    return String(pattern);
+  }
+  const maxPattern =
+    field === 'valueLabels' ? createBitMask(getBitCount(register)) : getRawLimits(register).max;
+  const rawValue =
+    pattern > maxPattern ? NaN : getRawValue(register, replaceBits(register, [], pattern));
+  // An invalid pattern decodes to NaN, and the negative zero of sign-magnitude to 0.
+  return String(rawValue || pattern);
 }
 
 /** Parses text as the label table field of register. */
@@ -43,7 +60,9 @@ export function parseRegisterLabels(
   register: RegisterDef,
   field: LabelField,
 ): ParseResult<ValueLabels> {
-  const labels = parseValueLabels(text, register[field]);
+  const labels = parseValueLabels(text, register[field], (pattern) =>
+    decodePatternKey(pattern, register, field),
+  );
   if (labels.error !== undefined || !isIntegerType(register.dataType)) {
     return labels;
   }
@@ -53,7 +72,7 @@ export function parseRegisterLabels(
     if (error !== null) {
       return { error };
     }
-    checkedLabels[field === 'valueLabels' ? convertPatternKey(key, register) : key] = label;
+    checkedLabels[field === 'valueLabels' ? convertUnsignedKey(key, register) : key] = label;
   }
   return { value: checkedLabels };
 }

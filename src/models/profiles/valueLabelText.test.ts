@@ -11,7 +11,7 @@ it.each([
 });
 
 it('reports the line that has no value', () => {
-  expect(parseValueLabels('0 = Stopped\nRunning').error).toMatch(/^Line 2: write one value/);
+  expect(parseValueLabels('0 = Stopped\nRunning').error).toMatch(/^Line 2: Write one value/);
 });
 
 it.each([
@@ -26,7 +26,7 @@ it.each([
 it.each(['0=Stopped 1=Running', '0: Alarm 1: Overheat'])(
   'rejects the ambiguous line %j',
   (text) => {
-    expect(parseValueLabels(text).error).toMatch(/^Line 1: write one value/);
+    expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);
   },
 );
 

@@ -2,13 +2,17 @@ import { Big } from 'big.js';
 
 import { splitIntoChunks } from '../lists/itemLists';
 import type { ValueLabels } from '../schema/register';
-import { normalizeNumberText } from '../text/numberText';
+import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
 const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;
+const SYNTAX_ERROR = { error: 'Write one value and its label, such as 0 = Stopped' };
 
 type LabelEntry = [value: string, label: string];
+
+/** Returns the key for a value that was typed as hex. */
+type PatternDecoder = (pattern: bigint) => string;
 
 function formatEntry([value, label]: LabelEntry): string {
   return `${value} = ${label.replaceAll('\n', ' ')}`;
@@ -19,13 +23,13 @@ export function formatValueLabels(valueLabels: ValueLabels): string {
 }
 
 /**
- * Returns the [value, label] pairs of line, or null if it has none or is ambiguous. A further pair
- * follows a comma or semicolon, and has the separator of the first pair.
+ * Returns the [value, label] pairs of line, or an error if it has none or is ambiguous. A further
+ * pair follows a comma or semicolon, and has the separator of the first pair.
  */
-function parseLine(line: string): LabelEntry[] | null {
+function parseLine(line: string, decodePattern: PatternDecoder): ParseResult<LabelEntry[]> {
   const [, valueText = '', separator, remainder] = ENTRY_PATTERN.exec(line) ?? [];
   if (separator === undefined) {
-    return null;
+    return SYNTAX_ERROR;
   }
   const entryStartPattern = new RegExp(`[,;] *(${INTEGER_SOURCE}) *${separator}`, 'i');
   // "0: Alarm 1: Overheat" can be one entry or two.
@@ -36,29 +40,37 @@ function parseLine(line: string): LabelEntry[] | null {
     const { value } = normalizeNumberText(numberText);
     const label = labelText.replace(/[,;]$/, '').trim();
     if (value === undefined || label === '' || ambiguousPattern.test(label)) {
-      return null;
+      return SYNTAX_ERROR;
     }
-    entries.push([new Big(value).toString(), label]);
+    const pointError = findAmbiguousPointError(numberText);
+    if (pointError !== null) {
+      return pointError;
+    }
+    const key = /0x/i.test(numberText) ? decodePattern(BigInt(value)) : new Big(value).toString();
+    entries.push([key, label]);
   }
-  return entries;
+  return { value: entries };
 }
 
 /**
  * Returns the one entry of a line that shows a stored label. A label such as "Auto, 2 = day only"
  * reads like a list, and stays one label when it is edited.
  */
-function parseStoredLine(line: string, storedLabels: ValueLabels): LabelEntry[] | null {
+function parseStoredLine(
+  line: string,
+  storedLabels: ValueLabels,
+): ParseResult<LabelEntry[]> | null {
   const [value] = line.split(' = ');
   if (!Object.hasOwn(storedLabels, value)) {
     return null;
   }
   const storedEntry: LabelEntry = [value, storedLabels[value]];
   if (line === formatEntry(storedEntry)) {
-    return [storedEntry];
+    return { value: [storedEntry] };
   }
   const label = line.slice(formatEntry([value, '']).length).trim();
-  const readsLikeList = parseLine(formatEntry(storedEntry))?.length !== 1;
-  return readsLikeList && label !== '' ? [[value, label]] : null;
+  const readsLikeList = parseLine(formatEntry(storedEntry), String).value?.length !== 1;
+  return readsLikeList && label !== '' ? { value: [[value, label]] } : null;
 }
 
 /**
@@ -68,15 +80,18 @@ function parseStoredLine(line: string, storedLabels: ValueLabels): LabelEntry[] 
 export function parseValueLabels(
   text: string,
   storedLabels: ValueLabels = {},
+  decodePattern: PatternDecoder = String,
 ): ParseResult<ValueLabels> {
   const valueLabels: ValueLabels = {};
   for (const [index, line] of text.split('\n').entries()) {
-    const entries =
-      line.trim() === '' ? [] : (parseStoredLine(line, storedLabels) ?? parseLine(line));
-    if (entries === null) {
-      return { error: `Line ${index + 1}: write one value and its label, such as 0 = Stopped` };
+    if (line.trim() === '') {
+      continue;
     }
-    for (const [value, label] of entries) {
+    const entries = parseStoredLine(line, storedLabels) ?? parseLine(line, decodePattern);
+    if (entries.error !== undefined) {
+      return { error: `Line ${index + 1}: ${entries.error}` };
+    }
+    for (const [value, label] of entries.value) {
       if (value in valueLabels) {
         return { error: `Line ${index + 1}: ${value} already has a label` };
       }
