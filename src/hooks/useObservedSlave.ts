@@ -2,11 +2,13 @@ import { useState } from 'react';
 
 import { REGISTER_LIMIT_MESSAGE } from '../constants/messages';
 import { useShowNotice } from '../context/NoticeContext';
+import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { extractMatchingSlave } from '../devices/trafficScore';
 import { getSlaveLocation } from '../models/connection/connectionState';
 import type { ObservedRange } from '../models/discovery/busTraffic';
+import { updateAutomaticName } from '../models/profiles/automaticName';
 import { applyLocation } from '../models/profiles/busLocation';
 import { findOverlappingRegisters } from '../models/profiles/registerOverlap';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
@@ -25,6 +27,7 @@ interface ObservedSlaveTools {
 /** Serves the screens on which the user chooses a profile for a slave in Listen's traffic. */
 export function useObservedSlave(slaveId: number): ObservedSlaveTools {
   const { connection, deviceLibrary, sniffer } = useServices();
+  const profiles = useProfiles();
   const showNotice = useShowNotice();
   const [ranges] = useState(
     () => sniffer.getState().slaves.find((slave) => slave.slaveId === slaveId)?.ranges ?? [],
@@ -48,10 +51,11 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
       return null;
     }
     const state = connection.getState();
-    const copy = applyLocation(
+    const device = applyLocation(
       { ...extractMatchingSlave(source, slaveId, ranges), framing: state.framing },
       getSlaveLocation(state, slaveId),
     );
+    const copy = updateAutomaticName(source, device, profiles);
     if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {
       return copy;
     }

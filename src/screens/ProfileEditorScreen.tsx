@@ -17,6 +17,7 @@ import { useOpenTab } from '../hooks/useOpenTab';
 import { useRegisterList } from '../hooks/useRegisterList';
 import { useRetainedState } from '../hooks/useRetainedState';
 import { useSaveProfile } from '../hooks/useSaveProfile';
+import { updateAutomaticName } from '../models/profiles/automaticName';
 import { createNextRegister, duplicateRegister } from '../models/profiles/registerDraft';
 import { createUniqueName } from '../models/profiles/uniqueName';
 import { MAX_PROFILE_REGISTER_COUNT, profileSchema, type Profile } from '../models/schema/profile';
@@ -101,7 +102,7 @@ export function ProfileEditorScreen({ route: { params } }: Props): ReactElement 
       return;
     }
     isSavedRef.current = true;
-    saveProfile({ ...draft, name });
+    saveProfile(updateAutomaticName(initialProfile, { ...draft, name }, otherProfiles));
     if (isPrefilled) {
       openMonitor(draft.id);
     } else if (isNew) {

@@ -229,3 +229,29 @@ it('appends a number to a default name that is in use', async () => {
 
   expect(screen.getByText('Slave 1 (2)')).toBeVisible();
 });
+
+it.each([
+  ['Slave 1', 'Slave 15'],
+  ['Slave 1 (2)', 'Slave 15'],
+  ['Slave 3', 'Slave 3'],
+])('changes the name %j to %j when slave ID 1 becomes 15', async (name, expected) => {
+  const platform = await openProfileEditor(buildProfile([{}], { name, slaveId: 1 }));
+
+  await enterText('Slave ID', '');
+  await enterText('Slave ID', '15');
+  await pressControl('Save');
+
+  expect((await readSavedProfile(platform)).name).toBe(expected);
+});
+
+it('keeps the word order through a data type of bool that is not saved', async () => {
+  const register = { label: 'Flow', dataType: 'float32', wordOrder: 'CD_AB' };
+  const platform = await openProfileEditor(buildProfile([register]));
+  await pressControl('Edit Flow');
+
+  await selectOption('Data type', 'bool');
+  await selectOption('Data type', 'float32');
+  await pressControls('Done', 'Save');
+
+  expect((await readSavedProfile(platform)).registers[0]).toMatchObject(register);
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
@@ -16,6 +17,7 @@ import { getLinkConfig } from '../../models/commissioning/deviceLink';
 import { updateProfileLink } from '../../models/commissioning/linkChange';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
 import { hasBusConfig } from '../../models/connection/connectionState';
+import { updateAutomaticName } from '../../models/profiles/automaticName';
 import type { LinkChange } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import type { ButtonAction } from '../common/AppButton';
@@ -34,6 +36,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const connection = useConnection();
   const { changeConfig } = usePortSettings();
+  const profiles = useProfiles();
   const saveProfile = useSaveProfile();
   const confirmSave = useConfirmSave();
   const canSend = useSendDisabledReason() === null;
@@ -59,7 +62,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
       return;
     }
     if (updatedProfile) {
-      saveProfile(updatedProfile);
+      saveProfile(updateAutomaticName(profile, updatedProfile, profiles));
     }
     confirmSave(`Updated the ${updatedParts}.`);
   }

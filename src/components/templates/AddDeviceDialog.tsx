@@ -8,6 +8,7 @@ import { useAddProfile } from '../../hooks/useAddProfile';
 import { useConnection } from '../../hooks/useConnection';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
+import { updateAutomaticName } from '../../models/profiles/automaticName';
 import { applyLocation, extractSlave, type BusLocation } from '../../models/profiles/busLocation';
 import { joinProfiles } from '../../models/profiles/joinProfiles';
 import {
@@ -69,7 +70,7 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
   const isOverLimit = registerCount > MAX_PROFILE_REGISTER_COUNT;
 
   function saveDevices(): void {
-    const devices = applyLocation(source, chosenLocation);
+    const devices = updateAutomaticName(profile, applyLocation(source, chosenLocation), profiles);
     onDismiss();
     if (target) {
       const joinedProfile = joinProfiles(target, devices);

@@ -23,3 +23,10 @@ it.each([
 
   expect(profile?.registers.map((register) => getSlaveId(profile, register))).toEqual(expectedIds);
 });
+
+it('removes the previous slave ID from a label that format 1 generated', () => {
+  const change = { profileSlaveId: 2, oldLink: createLink(2), foundLink: createLink(9) };
+  const profile = buildProfile([0, { label: 'Level (slave 2)', slaveId: 2 }]);
+
+  expect(updateProfileLink(profile, change).registers[1].label).toBe('Level');
+});

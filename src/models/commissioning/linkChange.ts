@@ -3,6 +3,7 @@ import type { Readings } from '../monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
 import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
+import { getLabelWithoutSlave } from '../values/registerDisplay';
 import { getLinkSetting, hasLinkSetting, isSameLink } from './deviceLink';
 import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, findLinkRegister, listLinkValues, type LinkValue } from './linkValues';
@@ -182,7 +183,9 @@ export function updateProfileLink(profile: Profile, change: LinkChange): Profile
     ...(isMoved(profile) && { slaveId }),
     ...(movesConfig && { serialConfig, framing }),
     registers: profile.registers.map((register) =>
-      isMoved(register) ? { ...register, slaveId } : register,
+      isMoved(register)
+        ? { ...register, label: getLabelWithoutSlave(register), slaveId }
+        : register,
     ),
   };
 }
