@@ -102,3 +102,16 @@ describe('the old value after an unplug', () => {
     expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName(/: 3 at \d/);
   });
 });
+
+it('shows the switch of a set bit of a 64-bit word as on', async () => {
+  const { simulator } = await openMonitor(
+    buildProfile([{ dataType: 'uint64', bitOffset: 0, bitCount: 1, isWritable: true }]),
+  );
+  simulator.slaves.sensor.holdingRegisters.setValues(0, [0, 0, 0, 1]);
+
+  await pressControl('Start polling');
+  await advanceTime(500);
+
+  expect(getControl(/^Switch /)).toBeVisible();
+  expect(screen.root.findAllByProps({ icon: 'toggle-switch' })).not.toEqual([]);
+});

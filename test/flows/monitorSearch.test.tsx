@@ -158,3 +158,22 @@ it('keeps the search when Android recreates the activity', async () => {
 
   expect(getValueNames()).toEqual(['Temperature']);
 });
+
+it('does not report an absence of alarms if no register has limits', async () => {
+  await startMonitor(buildProfile([{ label: 'Power alarm', valueLabels: { 253: 'On' } }]));
+
+  await pressControls('Search registers', 'Alarm');
+
+  expect(screen.queryByText('No alarms')).toBeNull();
+  expect(screen.getByText('No alarm limits yet')).toBeVisible();
+});
+
+it('lists a register under Failing if the read of its scale factor fails', async () => {
+  await startMonitor(buildProfile([{ label: 'Power', scaleFactorAddress: 5000 }]));
+  await advanceTime(3000);
+
+  await pressControls('Search registers', 'Failing');
+
+  expect(screen.queryByText('No register is failing')).toBeNull();
+  expect(getValueNames()).toEqual(['Power']);
+});

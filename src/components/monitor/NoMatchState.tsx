@@ -6,7 +6,7 @@ import { useIsListening } from '../../hooks/useIsListening';
 import { useSnapshot, useStore } from '../../hooks/useStore';
 import { findAlarm, hasAlarmLimits } from '../../models/monitor/alarm';
 import type { ReadingEntry } from '../../models/monitor/liveness';
-import { isFailedReading } from '../../models/monitor/reading';
+import { isCompleteReading } from '../../models/monitor/reading';
 import type { RegisterFilter } from '../../models/monitor/registerSections';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
@@ -42,11 +42,21 @@ function useEveryEntry(
 
 /** Only a live value inside its limits rules out an alarm. */
 function NoAlarmState({ profile }: Pick<Props, 'profile'>): ReactElement {
+  const checkedRegisters = profile.registers.filter(isReadableRegister).filter(hasAlarmLimits);
   const areAllInsideLimits = useEveryEntry(
-    profile.registers.filter(hasAlarmLimits),
+    checkedRegisters,
     ({ reading, isLive }, register) =>
       isLive && reading?.status === 'ok' && findAlarm(register, reading) === null,
   );
+  if (checkedRegisters.length === 0) {
+    return (
+      <EmptyState
+        icon="bell-outline"
+        title="No alarm limits yet"
+        hint="Tap a register, then Alarm limits. It is listed here while its value is outside them."
+      />
+    );
+  }
   return areAllInsideLimits ? (
     <EmptyState icon="check-circle-outline" title="No alarms" />
   ) : (
@@ -61,7 +71,7 @@ function NoAlarmState({ profile }: Pick<Props, 'profile'>): ReactElement {
 function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
   const areAllRead = useEveryEntry(
     profile.registers,
-    ({ reading }) => reading !== null && !isFailedReading(reading),
+    ({ reading }) => reading !== null && isCompleteReading(reading),
   );
   return areAllRead ? (
     <EmptyState icon="check-circle-outline" title="No register is failing" />

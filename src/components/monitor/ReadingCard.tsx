@@ -6,6 +6,7 @@ import { useReading } from '../../hooks/useReading';
 import { getLastGoodReading } from '../../models/monitor/reading';
 import type { RegisterDef } from '../../models/schema/register';
 import { hasTrend } from '../../models/trend/trend';
+import { getRawValue } from '../../models/values/registerValue';
 import { isSingleBit } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { cardSurface } from '../common/cardStyles';
@@ -63,7 +64,11 @@ export const ReadingCard = memo(function ReadingCard({
       {register.isWritable && onWrite && (
         <WriteControl
           name={name}
-          isOn={isSingleBit(register) && goodReading ? goodReading.value === 1 : null}
+          isOn={
+            isSingleBit(register) && goodReading
+              ? Boolean(getRawValue(register, goodReading.raw))
+              : null
+          }
           onPress={() => onWrite(register)}
         />
       )}

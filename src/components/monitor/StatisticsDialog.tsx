@@ -66,7 +66,7 @@ export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): Reac
         <AppText color="textSecondary">
           {pollMs === null
             ? 'The master has not read from this profile’s slaves yet.'
-            : 'Start polling to see the response times and failures of each slave.'}
+            : 'The response times and failures of each slave appear here once it has been polled.'}
         </AppText>
       )}
       {cycleMs !== null && (

@@ -32,8 +32,8 @@ const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
   ambiguousResponse: 'Ambiguous response',
 };
 
-/** A failed reading or result: it has one of the two fields. */
-type Failure = Pick<RegisterReading, 'exceptionCode' | 'diagnosis'>;
+/** A failed result, or a reading that is not complete: it has one of the three fields. */
+type Failure = Pick<RegisterReading, 'exceptionCode' | 'diagnosis' | 'unavailableCause'>;
 
 /** The number of failures of one cause, and the latest of them. */
 export interface FailureCount {
@@ -46,16 +46,34 @@ export function describeReadingStatus({ status, diagnosis }: RegisterReading): s
 }
 
 /** Returns text such as "No response" or "Exception 02, illegal data address". */
-export function describeFailureCause({ exceptionCode = 0, diagnosis }: Failure): string {
+export function describeFailureCause({
+  exceptionCode = 0,
+  diagnosis,
+  unavailableCause,
+}: Failure): string {
+  if (unavailableCause === 'missingExponent') {
+    return 'Scale factor not read';
+  }
   return diagnosis ? CAUSE_NAMES[diagnosis.cause] : describeException(exceptionCode);
 }
 
-export function getFailureAdvice({ exceptionCode = 0, diagnosis }: Failure): string {
+export function getFailureAdvice({
+  exceptionCode = 0,
+  diagnosis,
+  unavailableCause,
+}: Failure): string {
+  if (unavailableCause === 'missingExponent') {
+    return 'The read of a scale factor failed, or it kept changing. Check its address in the profile.';
+  }
   return diagnosis ? describeDiagnosis(diagnosis) : getExceptionAdvice(exceptionCode);
 }
 
-function getCauseKey({ exceptionCode, diagnosis }: Failure): number | string | undefined {
-  return exceptionCode ?? diagnosis?.cause;
+function getCauseKey({
+  exceptionCode,
+  diagnosis,
+  unavailableCause,
+}: Failure): number | string | undefined {
+  return exceptionCode ?? diagnosis?.cause ?? unavailableCause;
 }
 
 /** Returns counts with one more failure of this cause. */

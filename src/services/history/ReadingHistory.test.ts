@@ -225,3 +225,18 @@ describe('for another profile with the same register IDs', () => {
     expect(getCopyBuckets(services)).toEqual([]);
   });
 });
+
+it('breaks the line for the time in which a register was read only once', async () => {
+  const { pollWords, savedData, profile, getSegments } = await startHistory([0, 1]);
+  await pollWords(10);
+  const [first, second] = profile.registers;
+  savedData.profiles.setState([
+    { ...profile, registers: [{ ...first, readMode: 'once' }, second] },
+  ]);
+  await pollWords(99, 10);
+
+  savedData.profiles.setState([profile]);
+  await pollWords(10);
+
+  expect(getSegments()).toHaveLength(2);
+});

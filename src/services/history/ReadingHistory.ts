@@ -90,8 +90,12 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
       this.profileId = profile?.id;
       this.clearRegisters([...this.histories.keys()]);
     }
-    if (this.feed.getState().status !== 'running') {
-      this.histories.forEach((_history, registerId) => this.addGap(registerId));
+    const isRunning = this.feed.getState().status === 'running';
+    for (const registerId of this.histories.keys()) {
+      // An edit can take the trend from a register, and a later one give it back.
+      if (!isRunning || !this.trendIds.has(registerId)) {
+        this.addGap(registerId);
+      }
     }
   }
 
@@ -101,8 +105,6 @@ export class ReadingHistory extends EventEmitter<{ clear(): void }> {
 
   private addReading({ registerId, status, value }: RegisterReading, timeMs: number): void {
     if (!this.trendIds.has(registerId)) {
-      // An edit can take the trend from a register, and a later one give it back.
-      this.addGap(registerId);
       return;
     }
     const history = this.histories.get(registerId) ?? this.createHistory(registerId);

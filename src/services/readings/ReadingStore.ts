@@ -8,6 +8,7 @@ import {
 } from '../../models/monitor/liveness';
 import {
   getLastGoodReading,
+  isCompleteReading,
   isFailedReading,
   type RegisterReading,
 } from '../../models/monitor/reading';
@@ -22,7 +23,7 @@ const FAILURE_DISPLAY_MS = 500;
 /** The latest reading of each register. A new reading notifies only that register's listeners. */
 export class ReadingStore {
   private readonly failureStore = new Store<RegisterReading[]>([]);
-  /** The live readings that failed. */
+  /** The live readings that failed, or that lack their exponent. */
   readonly failures: ReadableStore<RegisterReading[]> = this.failureStore;
 
   private readonly unrequestedStore = new Store<ReadonlySet<string>>(new Set());
@@ -129,7 +130,7 @@ export class ReadingStore {
     );
     for (const [registerId, notifyAtMs] of [...this.notifyTimesMs]) {
       const { reading, isLive } = this.getEntry(registerId);
-      if (isLive && reading !== null && isFailedReading(reading)) {
+      if (isLive && reading !== null && !isCompleteReading(reading)) {
         failures.push(reading);
       }
       if (notifyAtMs <= nowMs) {
