@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { buildProfile } from '../helpers/data/profiles';
 import { openActAsDevice } from '../helpers/screens/actAsDevice';
@@ -5,6 +7,7 @@ import {
   enterText,
   getControl,
   pressControl,
+  pressControls,
   renderApp,
   restartApp,
   selectOption,
@@ -99,5 +102,29 @@ describe('an "Act as device" list that could not be read at the start', () => {
 
     expect(getControl('Level, 12')).toBeVisible();
     expect(getControl('Flow, 34')).toBeVisible();
+  });
+});
+
+describe('Share PDF while a write list cannot be read', () => {
+  let shareSheet;
+
+  beforeEach(async () => {
+    const { documentFiles } = await renderApp({ profiles: [buildProfile([0], { id: 'boiler' })] });
+    await documentFiles.writeText('writeHistories-boiler.json', '{}');
+    documentFiles.unreadableNames.add('writeHistories-boiler.json');
+    ({ shareSheet } = await restartApp());
+    await pressControls('Later', 'Profiles tab', 'Monitor Boiler');
+    await pressControls('Monitor menu', 'Report', 'Share PDF');
+  });
+
+  it('warns about the omitted writes before it shares a file', () => {
+    expect(shareSheet.sharedFiles).toEqual([]);
+    expect(screen.getByText(/^The report may lack writes/)).toBeVisible();
+  });
+
+  it('shares the report on request', async () => {
+    await pressControl('Share anyway');
+
+    expect(shareSheet.sharedFiles).toHaveLength(1);
   });
 });

@@ -7,8 +7,10 @@ import { useShare } from '../../hooks/useShare';
 import { useStore } from '../../hooks/useStore';
 import { describeTaskFailure } from '../../models/commissioning/taskFailure';
 import { renderReport } from '../../models/report/renderReport';
+import { describeAffectedData } from '../../models/text/describeDataProblems';
 import { createFileName } from '../../models/text/fileName';
 import { captureReport } from '../../services/report/captureReport';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { DockedActions } from '../common/DockedActions';
 
 export function ShareReportAction({
@@ -21,6 +23,7 @@ export function ShareReportAction({
   const { shareFile } = useShare();
   const { progress, failure } = useStore(reader);
   const [isPrinting, setIsPrinting] = useState(false);
+  const [unreadDataText, setUnreadDataText] = useState<string | null>(null);
 
   /** Runs before the share sheet opens and pauses polling. */
   function printReport(): Promise<string> {
@@ -40,6 +43,17 @@ export function ShareReportAction({
     }
   }
 
+  function startSharing(): void {
+    const problems = services.storage
+      .getUnreadProblems()
+      .filter(({ key }) => key === 'writeHistories');
+    if (problems.length > 0) {
+      setUnreadDataText(describeAffectedData(problems));
+    } else {
+      void shareReport();
+    }
+  }
+
   if (progress !== null) {
     return (
       <DockedActions
@@ -51,16 +65,27 @@ export function ShareReportAction({
   const failureText =
     failure && `Not every register was read. ${describeTaskFailure(failure, addressNotation)}`;
   return (
-    <DockedActions
-      hint={checks.length === 0 ? 'No register is chosen' : failureText}
-      actions={[
-        {
-          label: isPrinting ? 'Making the PDF…' : 'Share PDF',
-          icon: 'share-variant',
-          disabled: isPrinting || checks.length === 0,
-          onPress: () => void shareReport(),
-        },
-      ]}
-    />
+    <>
+      <DockedActions
+        hint={checks.length === 0 ? 'No register is chosen' : failureText}
+        actions={[
+          {
+            label: isPrinting ? 'Making the PDF…' : 'Share PDF',
+            icon: 'share-variant',
+            disabled: isPrinting || checks.length === 0,
+            onPress: startSharing,
+          },
+        ]}
+      />
+      {unreadDataText !== null && (
+        <ConfirmDialog
+          title="Share an incomplete report?"
+          message={`The report may lack writes, because the app could not read ${unreadDataText}.`}
+          confirmLabel="Share anyway"
+          onConfirm={() => void shareReport()}
+          onDismiss={() => setUnreadDataText(null)}
+        />
+      )}
+    </>
   );
 }
