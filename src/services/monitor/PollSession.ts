@@ -122,7 +122,8 @@ export class PollSession {
       if (profile.pollMs >= MIN_SLEEP_INTERVAL_MS && !isResponding(slave)) {
         await this.reader.probeSlave(slave, signal);
       }
-      if (isLimited && !isResponding(slave)) {
+      // An aborted probe may have lasted as long as a pause, which is not time taken from the others.
+      if (isLimited && !isResponding(slave) && !signal.aborted) {
         const retry = {
           allowedAtMs: this.absentRetryAtMs,
           startMs,

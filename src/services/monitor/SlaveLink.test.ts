@@ -52,6 +52,25 @@ describe('an absent slave', () => {
     );
   });
 
+  it('is retried soon after a pause that began during a retry', async () => {
+    const { fakeClock, platform, requestQueue, requests } = await startPolling(registers);
+    await fakeClock.advanceTime(5000);
+    await fakeClock.runUntilSettled(
+      new Promise((resolve) =>
+        requestQueue.on('transmit', ([slaveId]) => slaveId === 2 && resolve()),
+      ),
+    );
+
+    platform.lifecycle.enterBackground();
+    await fakeClock.advanceTime(600_000);
+    platform.lifecycle.enterForeground();
+    await fakeClock.advanceTime(2000);
+    const startIndex = requests.length;
+    await fakeClock.advanceTime(7000);
+
+    expect(requests.slice(startIndex)).toContainEqual(expect.stringMatching(/^2:/));
+  });
+
   it('is read in full as soon as it answers', async () => {
     const { runCycles, bus } = await startPolling(registers);
     await runCycles(3);
