@@ -55,3 +55,16 @@ it('keeps the single outage of another slave in a full list', () => {
     detail: 'Back after 8 s',
   });
 });
+
+it('does not describe merged occurrences as ended if the last one was interrupted', () => {
+  const list = new EventList(0);
+  const details = { kind: 'outage', slaveId: 1, cause: 'stoppedAnswering' };
+
+  ['started', 'ended', 'started', 'interrupted'].forEach((phase, index) =>
+    list.applyChange({ phase, details }, index * 2000),
+  );
+
+  expect(describeEvent(list.getEvents()[0]).detail).toMatch(
+    /^2 times, at least 4 s in all, no end seen by \S+$/,
+  );
+});

@@ -87,12 +87,15 @@ export function formatDurationRange(minMs: number, maxMs: number): string {
 /** Describes an event whose occurrences have a duration. */
 function describeEventDuration(event: MonitorEvent): string {
   const { details, occurrenceCount, status } = event;
+  const minDuration = formatDuration(getMinDurationMs(event));
   const duration = formatDurationRange(getMinDurationMs(event), event.durationMs);
   const endTime = formatTime(event.endMs);
   if (occurrenceCount > 1) {
-    return status === 'ongoing'
-      ? `${occurrenceCount} times, ongoing since ${endTime}`
-      : `${occurrenceCount} times until ${endTime}, ${duration} in all`;
+    return {
+      ongoing: `${occurrenceCount} times, ongoing since ${endTime}`,
+      ended: `${occurrenceCount} times until ${endTime}, ${duration} in all`,
+      interrupted: `${occurrenceCount} times, at least ${minDuration} in all, no end seen by ${endTime}`,
+    }[status];
   }
   switch (status) {
     case 'ongoing':
@@ -100,7 +103,7 @@ function describeEventDuration(event: MonitorEvent): string {
     case 'ended':
       return `${getEndPhrase(details)} after ${duration}`;
     case 'interrupted':
-      return `For at least ${formatDuration(getMinDurationMs(event))}`;
+      return `For at least ${minDuration}`;
   }
 }
 

@@ -32,6 +32,20 @@ it('ignores the part of a pause that follows the last row', () => {
   expect(worst.ratio).toBe(0.5);
 });
 
+it('counts the polled time between merged pauses, the first of which precedes the first read', () => {
+  const pause = { kind: 'pause', reason: 'masterSilent' };
+  const outage = { kind: 'outage', slaveId: 3, cause: 'notAnswering' };
+  const [worst] = listSlaves(
+    [0, 'started', pause],
+    [40_000, 'ended', pause],
+    [40_000, 'started', outage],
+    [50_000, 'ended', outage],
+    [80_000, 'started', pause],
+    [90_000, 'ended', pause],
+  );
+  expect(worst.ratio).toBe(0.8);
+});
+
 it('lists a slave with errors before those without', () => {
   const slaves = listSlaves([1000, 'instant', { kind: 'error', slaveId: 2, cause: 'crc' }]);
   expect(slaves.map(({ slaveId }) => slaveId)).toEqual([2, 1, 3]);

@@ -40,7 +40,16 @@ function sumDurationsUntilMs(
     .reduce((sumMs, event) => sumMs + Math.max(0, event.durationMs - getOmittedMs(event)), 0);
 }
 
-/** Worst first. A slave that was never read is left out. */
+/** Merged pauses around startMs are taken to be unbroken up to it, as the slave had not been asked. */
+function getPolledMs({ startMs, endMs }: TimeSpan, pauses: MonitorEvent[]): number {
+  const earlierPauseMs = pauses.reduce(
+    (sumMs, pause) => sumMs + Math.min(Math.max(0, startMs - pause.startMs), pause.durationMs),
+    0,
+  );
+  return endMs - startMs - (sumDurationsUntilMs(pauses, endMs) - earlierPauseMs);
+}
+
+/** Worst first. The slaves of unreadSlaveIds are left out. */
 export function listAvailabilities({
   columns,
   events,
@@ -51,8 +60,6 @@ export function listAvailabilities({
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
-      const getPolledMs = (untilMs: number): number =>
-        untilMs - startMs - sumDurationsUntilMs(selectPauses(events, slaveId), untilMs);
       const ownEvents = events.filter(
         ({ details }) => 'slaveId' in details && details.slaveId === slaveId,
       );
@@ -65,7 +72,8 @@ export function listAvailabilities({
       const first = outages.at(0);
       const hadAnswered =
         first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
-      const polledMs = getPolledMs(endMs) - (hadAnswered ? 0 : getPolledMs(first.startMs));
+      const polledSpan = { startMs: hadAnswered ? startMs : first.startMs, endMs };
+      const polledMs = getPolledMs(polledSpan, selectPauses(events, slaveId));
       const ratio = first ? Math.max(0, polledMs - outageMs) / Math.max(polledMs, 1) : 1;
       return { slaveId, ratio, outages, outageMs, minOutageMs, errors, errorCount };
     })
