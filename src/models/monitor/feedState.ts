@@ -40,8 +40,10 @@ export interface FeedEvents {
   resume(reason: PauseReason): void;
   /** The other master stopped or resumed its reads of one slave ageMs ago. It repeats without a change. */
   slavePause(slaveId: number, isPaused: boolean, ageMs: number): void;
-  /** A read has ended. It was sent ageMs ago; polling omits that, since its timeout is known. */
-  result(slaveId: number, result: ReadResult, ageMs?: number): void;
+  /** A read's result is about to take effect, so an undetected suspension must be reported now. */
+  beforeResult(): void;
+  /** A read has ended. It was sent ageMs ago. */
+  result(slaveId: number, result: ReadResult, ageMs: number): void;
   /** The slave has answered another master, but it is not known which request. */
   uncertainResponse(slaveId: number): void;
   /** A recording is about to start, pause, resume or end, so buffered cycles and events are due now. */

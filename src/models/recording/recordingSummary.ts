@@ -26,7 +26,7 @@ export interface RecordingSummary extends TimeSpan {
   columns: RecordingColumn[];
   /** Oldest first. */
   events: MonitorEvent[];
-  /** The slaves that no read addressed, so nothing is known about them. */
+  /** The slaves that no cyclic read addressed, so their availability is unknown. */
   unreadSlaveIds: number[];
   /** The recording has no stored events, so events were derived from its empty cells. */
   hasDerivedEvents: boolean;

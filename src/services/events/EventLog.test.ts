@@ -70,6 +70,29 @@ it('lists one lost response as an error, not as an outage', async () => {
   expect(await readEventTexts()).toEqual(['Slave 1: 1 missed response. Once']);
 });
 
+it('does not start an outage at misses that an answered control read followed', async () => {
+  const { platform, slaves, requestQueue, pollWords, readEventTexts } = await startEventLog(
+    [0, { fc: 4 }],
+    { pollMs: 60_000 },
+  );
+  const unsubscribe = requestQueue.on('result', () => {
+    unsubscribe();
+    platform.bus.faults.dropNextResponse();
+    platform.bus.faults.dropNextResponse();
+  });
+  await pollWords(10);
+
+  slaves[0].isSilent = true;
+  await pollWords(10);
+  slaves[0].isSilent = false;
+  await pollWords(10);
+
+  expect(await readEventTexts()).toEqual([
+    expect.stringMatching(/^Slave 1: 2 missed responses/),
+    'Slave 1 stopped answering. Back after 0.2 s to 1 min 0 s',
+  ]);
+});
+
 it('reports a corrupt ASCII response as an LRC error', async () => {
   const { platform, connection, slaves, pollWords, readEventTexts } = await startEventLog();
   slaves[0].options.framing = 'ascii';

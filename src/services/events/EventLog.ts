@@ -39,8 +39,11 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   private eventList = new EventList(0);
   private eventClock: AscendingClock;
-  private timeoutMs = 0;
+  /** The slaves that the profile reads. */
+  private slaveIds = new Set<number | null | undefined>();
   private readonly detectors = new Map<number, SlaveEventDetector>();
+  /** By register ID, the epoch time of the latest reading that was in alarm. */
+  private readonly lastAlarmTimesMs = new Map<string, number>();
   /** By subject key. */
   private readonly ongoingDetails = new Map<string, EventDetails>();
 
@@ -50,7 +53,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       'clock' | 'connection' | 'lifecycle' | 'savedData'
     >,
     private readonly feed: ReadingFeed,
-    private readonly alarmTracker: AlarmTracker,
+    alarmTracker: AlarmTracker,
   ) {
     super();
     this.eventClock = new AscendingClock(services);
@@ -58,7 +61,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     feed.on('start', (profile) => this.resetList(profile));
     feed.on('profileChange', (profile) => this.applyProfile(profile));
     feed.on('result', (slaveId, result, ageMs) =>
-      this.getOrCreateDetector(slaveId).addResult(result, this.timeoutMs, ageMs),
+      this.getOrCreateDetector(slaveId).addResult(result, ageMs),
     );
     feed.on('uncertainResponse', (slaveId) => this.getOrCreateDetector(slaveId).markAnswer());
     feed.on('flush', () => this.flushMissedResponses());
@@ -70,10 +73,11 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.flushMissedResponses();
       // Nothing is known about a slave during a pause, so that time is no part of its outage.
       this.interruptEvents(({ kind }) => kind === 'outage' || kind === 'pause', ageMs);
+      this.updateDetectors();
       this.publishChange({ phase: 'started', details: { kind: 'pause', reason }, ageMs });
     });
     feed.on('resume', (reason) => {
-      this.detectors.forEach((detector) => detector.markPauseEnd());
+      this.updateDetectors();
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
     });
     feed.on('slavePause', (slaveId, isPaused, ageMs) => {
@@ -83,9 +87,13 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     feed.on('stop', () => {
       this.flushMissedResponses();
       this.interruptEvents(() => true);
+      this.updateDetectors();
     });
     services.connection.on('configChange', () => this.addConfigChange());
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
+    alarmTracker.on('alarmReading', (registerId) =>
+      this.lastAlarmTimesMs.set(registerId, this.eventClock.readEpochMs()),
+    );
     alarmTracker.on('interruption', (registerId, ageMs) =>
       this.interruptEvents(
         (details) => details.kind === 'alarm' && details.registerId === registerId,
@@ -107,14 +115,20 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
   listInterruptions(ageMs = 0): EventChange[] {
-    return [...this.ongoingDetails.values()].map((details) =>
-      this.addUncertainTime({ phase: 'interrupted', details, ageMs }),
-    );
+    // A slave that was out before a pause, and has not been retried since, must not count as available.
+    const restarts = [...this.detectors.values()]
+      .flatMap((detector) => detector.createOutageRestart() ?? [])
+      .filter(({ details }) => !this.ongoingDetails.has(getSubjectKey(details)));
+    const interruptions = [
+      ...this.ongoingDetails.values(),
+      ...restarts.map(({ details }) => details),
+    ].map((details) => this.addUncertainTime({ phase: 'interrupted', details, ageMs }));
+    return [...restarts, ...interruptions];
   }
 
   /** An outage or an alarm may have ended at any time since the last read that showed it. */
   private addUncertainTime(change: EventChange): EventChange {
-    const timeMs = this.services.clock.getMonotonicMs() - (change.ageMs ?? 0);
+    const timeMs = this.eventClock.readEpochMs() - (change.ageMs ?? 0);
     const uncertainMs = Math.round(timeMs - (this.findLastEvidenceMs(change.details) ?? timeMs));
     return uncertainMs < MIN_UNCERTAIN_MS ? change : { ...change, uncertainMs };
   }
@@ -123,9 +137,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     if (details.kind === 'outage' && details.slaveId !== null) {
       return this.detectors.get(details.slaveId)?.getLastMissMs();
     }
-    return details.kind === 'alarm'
-      ? this.alarmTracker.getLastAlarmMs(details.registerId)
-      : undefined;
+    return details.kind === 'alarm' ? this.lastAlarmTimesMs.get(details.registerId) : undefined;
   }
 
   /** Returns the latest value of registerId, or null if that value does not raise alarm. */
@@ -142,17 +154,24 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.eventClock = new AscendingClock(this.services);
     this.eventList = new EventList(this.eventClock.readEpochMs());
     this.detectors.clear();
+    this.lastAlarmTimesMs.clear();
     this.applyProfile(profile);
     this.listStore.resetState([]);
   }
 
   /** A slave that is no longer read cannot end its outage or its pause with an answer. */
   private applyProfile(profile: Profile): void {
-    this.timeoutMs = profile.timeoutMs;
-    this.detectors.forEach((detector) => detector.markResumption());
     const registers = profile.registers.filter(isReadableRegister);
-    const slaveIds = new Set<number | null | undefined>(listSlaveIds({ ...profile, registers }));
-    this.interruptEvents((details) => 'slaveId' in details && !slaveIds.has(details.slaveId));
+    this.slaveIds = new Set(listSlaveIds({ ...profile, registers }));
+    this.interruptEvents((details) => 'slaveId' in details && !this.slaveIds.has(details.slaveId));
+    this.updateDetectors();
+  }
+
+  private updateDetectors(): void {
+    const isRunning = this.feed.getState().status === 'running';
+    this.detectors.forEach((detector, slaveId) =>
+      detector.setMonitored(isRunning && this.slaveIds.has(slaveId)),
+    );
   }
 
   private addConfigChange(): void {
@@ -236,7 +255,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private getOrCreateDetector(slaveId: number): SlaveEventDetector {
     const detector =
       this.detectors.get(slaveId) ??
-      new SlaveEventDetector(this.services.clock, slaveId, (change) => this.publishChange(change));
+      new SlaveEventDetector(this.eventClock, slaveId, (change) => this.publishChange(change));
     this.detectors.set(slaveId, detector);
     return detector;
   }

@@ -1,36 +1,39 @@
 import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { EventChange } from '../../models/events/EventList';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
-import type { Clock } from '../../platform/Clock';
+import type { AscendingClock } from '../AscendingClock';
 
 /**
  * Turns the results and the health of one slave into outages and errors. An unanswered request is
  * held back until it is known to be either the start of an outage or a single missed response.
+ * Times are epoch times, because monotonic time stops while the phone sleeps.
  */
 export class SlaveEventDetector {
   private isUnresponsive = false;
+  private isMonitored = true;
+  /** The time at which the latest answered request was sent. */
   private answeredAtMs = -Infinity;
-  private resumedAtMs = 0;
-  /** The monotonic time at which the last pause ended, until the slave answers again. */
-  private pauseEndMs = Infinity;
+  /** The time at which monitoring resumed, until the slave answers again. */
+  private resumedAtMs: number | null = null;
   private missedCount = 0;
-  /** The monotonic time at which the first of the missedCount requests was sent. */
+  /** The time at which the first of the missedCount requests was sent. */
   private firstMissMs = Infinity;
-  /** The monotonic time at which the latest unanswered request was sent. */
-  private lastMissMs = Infinity;
+  /** The time at which the latest unanswered request was sent. */
+  private lastMissMs = -Infinity;
 
   constructor(
-    private readonly clock: Clock,
+    private readonly clock: AscendingClock,
     private readonly slaveId: number,
     private readonly publishChange: (change: EventChange) => void,
   ) {}
 
-  addResult(result: ReadResult, timeoutMs: number, ageMs?: number): void {
+  /** The request was sent ageMs ago. A miss can be reported after the answer to a later request. */
+  addResult(result: ReadResult, ageMs: number): void {
     if (isUnanswered(result)) {
-      this.addMiss('rttMs' in result ? result.rttMs : timeoutMs, ageMs);
+      this.addMiss(this.clock.readEpochMs() - ageMs);
       return;
     }
-    this.markAnswer();
+    this.markAnswer(ageMs);
     if (result.status === 'exception') {
       this.publishError(result.exceptionCode);
     } else if (result.status !== 'ok') {
@@ -38,9 +41,9 @@ export class SlaveEventDetector {
     }
   }
 
-  markAnswer(): void {
-    this.answeredAtMs = this.clock.getMonotonicMs();
-    this.pauseEndMs = Infinity;
+  markAnswer(ageMs = 0): void {
+    this.answeredAtMs = Math.max(this.answeredAtMs, this.clock.readEpochMs() - ageMs);
+    this.resumedAtMs = null;
     this.flushMissedResponses();
   }
 
@@ -48,13 +51,12 @@ export class SlaveEventDetector {
     this.isUnresponsive = isUnresponsiveStatus(status);
     const cause = previous === 'responding' ? 'stoppedAnswering' : 'notAnswering';
     if (this.isUnresponsive) {
-      const startMs = Math.min(this.firstMissMs, this.pauseEndMs);
-      const ageMs = Math.max(0, this.clock.getMonotonicMs() - startMs);
-      this.publishOutage(cause, { phase: 'started', ageMs });
+      const startMs = this.resumedAtMs ?? this.firstMissMs;
+      this.publishChange(this.createOutageChange(cause, 'started', startMs));
       this.missedCount = 0;
       this.firstMissMs = Infinity;
     } else {
-      this.publishOutage(cause, { phase: 'ended' });
+      this.publishChange(this.createOutageChange(cause, 'ended'));
     }
   }
 
@@ -62,53 +64,67 @@ export class SlaveEventDetector {
     return this.lastMissMs;
   }
 
-  /** An interrupted outage continues from now, unless the slave answers its next request. */
-  markResumption(): void {
-    this.resumedAtMs = this.clock.getMonotonicMs();
+  /**
+   * isMonitored is false during a pause, and while the profile does not read the slave. The slave may
+   * fail in that time, so an outage before its next answer starts when isMonitored becomes true.
+   */
+  setMonitored(isMonitored: boolean): void {
+    if (isMonitored !== this.isMonitored) {
+      this.isMonitored = isMonitored;
+      this.resumedAtMs = isMonitored ? this.clock.readEpochMs() : null;
+    }
   }
 
-  /** The slave may have failed during the pause, so an outage before its next answer starts now. */
-  markPauseEnd(): void {
-    this.markResumption();
-    this.pauseEndMs = this.resumedAtMs;
+  /** Returns the change that starts an interrupted outage again, or null if the slave has answered. */
+  createOutageRestart(): EventChange | null {
+    return this.isUnresponsive && this.resumedAtMs !== null
+      ? this.createOutageChange('notAnswering', 'started', this.resumedAtMs)
+      : null;
   }
 
   /** All but the first get the time of the last. */
   flushMissedResponses(): void {
-    const nowMs = this.clock.getMonotonicMs();
     for (let index = 0; index < this.missedCount; index++) {
-      this.publishError('timeout', nowMs - (index === 0 ? this.firstMissMs : this.lastMissMs));
+      this.publishError('timeout', index === 0 ? this.firstMissMs : this.lastMissMs);
     }
     this.missedCount = 0;
     this.firstMissMs = Infinity;
   }
 
-  private addMiss(durationMs: number, ageMs?: number): void {
-    const nowMs = this.clock.getMonotonicMs();
-    this.lastMissMs = nowMs - (ageMs ?? durationMs);
+  private addMiss(sentAtMs: number): void {
+    this.lastMissMs = Math.max(this.lastMissMs, sentAtMs);
     if (this.isUnresponsive) {
-      // This has an effect only after a pause or an edit has interrupted the outage.
-      this.publishOutage('notAnswering', { phase: 'started', ageMs: nowMs - this.resumedAtMs });
-      return;
+      const restart = this.createOutageRestart();
+      if (restart !== null) {
+        this.publishChange(restart);
+      }
+    } else if (sentAtMs < this.answeredAtMs) {
+      this.publishError('timeout', sentAtMs);
+    } else {
+      this.missedCount++;
+      this.firstMissMs = Math.min(this.firstMissMs, sentAtMs);
     }
-    this.missedCount++;
-    // Polling reports a read and its repeat together, when each has taken durationMs.
-    const sentAtMs = nowMs - (ageMs ?? this.missedCount * durationMs);
-    this.firstMissMs = Math.min(this.firstMissMs, Math.max(sentAtMs, this.answeredAtMs));
   }
 
-  private publishError(cause: 'timeout' | 'crc' | 'lrc' | 'mismatch' | number, ageMs = 0): void {
-    this.publishChange({
-      phase: 'instant',
-      details: { kind: 'error', slaveId: this.slaveId, cause },
-      ageMs,
-    });
-  }
-
-  private publishOutage(
-    cause: 'stoppedAnswering' | 'notAnswering',
-    change: Omit<EventChange, 'details'>,
+  private publishError(
+    cause: 'timeout' | 'crc' | 'lrc' | 'mismatch' | number,
+    timeMs?: number,
   ): void {
-    this.publishChange({ ...change, details: { kind: 'outage', slaveId: this.slaveId, cause } });
+    const details = { kind: 'error', slaveId: this.slaveId, cause } as const;
+    this.publishChange({ phase: 'instant', details, ageMs: this.getAgeMs(timeMs) });
+  }
+
+  private createOutageChange(
+    cause: 'stoppedAnswering' | 'notAnswering',
+    phase: 'started' | 'ended',
+    timeMs?: number,
+  ): EventChange {
+    const details = { kind: 'outage', slaveId: this.slaveId, cause } as const;
+    return { phase, details, ageMs: this.getAgeMs(timeMs) };
+  }
+
+  /** Returns 0 if timeMs is omitted or in the future. */
+  private getAgeMs(timeMs = Infinity): number {
+    return Math.max(0, this.clock.readEpochMs() - timeMs);
   }
 }

@@ -28,6 +28,8 @@ export class SlaveLink {
   private hasMissedLastRead = false;
   private lossyUntilMs = -Infinity;
   private probeCount = 0;
+  /** The monotonic time at which each result's request was sent, since it may be counted much later. */
+  private readonly sendTimesMs = new WeakMap<ReadResult, number>();
 
   constructor(
     private readonly services: Pick<BusServices, 'clock' | 'requestQueue'>,
@@ -45,11 +47,15 @@ export class SlaveLink {
 
   /** The caller passes the result to countResult once it knows whether the read was a trial. */
   async sendUncountedRead(range: TableRange, options: SendOptions): Promise<ReadResult> {
+    const { clock, requestQueue } = this.services;
     const request = createReadRequest(this.slaveId, range);
-    const result = await this.services.requestQueue.send(request, options);
+    const queuedAtMs = clock.getMonotonicMs();
+    const result = await requestQueue.send(request, options);
     if (options.signal?.aborted || result.status === 'cancelled' || result.status === 'sent') {
       throw new ReadInterruptedError();
     }
+    const durationMs = 'rttMs' in result ? result.rttMs : (options.timeoutMs ?? 0);
+    this.sendTimesMs.set(result, Math.max(queuedAtMs, clock.getMonotonicMs() - durationMs));
     if (!isUnanswered(result)) {
       this.recordAnswer(request);
     }
@@ -62,7 +68,9 @@ export class SlaveLink {
     if (isTrial && isPossibleRejection(result)) {
       this.observer.countRejectedTrial?.();
     } else {
-      this.observer.countResult?.(this.slaveId, result);
+      const nowMs = this.services.clock.getMonotonicMs();
+      const ageMs = nowMs - (this.sendTimesMs.get(result) ?? nowMs);
+      this.observer.countResult?.(this.slaveId, result, ageMs);
     }
   }
 

@@ -30,6 +30,8 @@ interface AlarmEvents {
     alarm: Alarm | null,
     previous: Alarm | null,
   ): void;
+  /** A reading of registerId is in alarm. It is raised after the crossing that the reading causes. */
+  alarmReading(registerId: string): void;
   /** A pause, an outage or an edit ended the alarm of registerId ageMs ago, without a crossing. */
   interruption(registerId: string, ageMs: number): void;
 }
@@ -43,8 +45,6 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
   private registersWithLimits = new Map<string, RegisterDef>();
   /** By register ID, from the last good response: a failure is not a crossing. */
   private readonly lastAlarms = new Map<string, Alarm | null>();
-  /** By register ID, the monotonic time of the latest reading that was in alarm. */
-  private readonly lastAlarmTimesMs = new Map<string, number>();
   private readonly liveAlarmIds = new Set<string>();
   private notation = DEFAULT_SETTINGS.addressNotation;
 
@@ -56,7 +56,6 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
     this.alarmIds = this.alarmIdStore = new ThrottledStore<string[]>(services.clock, []);
     feed.on('start', (profile) => {
       this.lastAlarms.clear();
-      this.lastAlarmTimesMs.clear();
       this.loadLimits(profile);
     });
     feed.on('profileChange', (profile) => {
@@ -84,11 +83,6 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
 
   applySettings({ addressNotation }: Pick<Settings, 'addressNotation'>): void {
     this.notation = addressNotation;
-  }
-
-  /** During a crossing, it is still that of the previous alarm. */
-  getLastAlarmMs(registerId: string): number | undefined {
-    return this.lastAlarmTimesMs.get(registerId);
   }
 
   private recheckAlarms(): void {
@@ -160,7 +154,7 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
       this.services.trafficLog.addInfo(describeAlarmCrossing(register, reading, this.notation));
     }
     if (alarm !== null) {
-      this.lastAlarmTimesMs.set(registerId, this.services.clock.getMonotonicMs());
+      this.events.emit('alarmReading', registerId);
     }
   }
 }

@@ -187,7 +187,8 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.events.emit('cycle', readings, ageMs);
   }
 
-  countResult(slaveId: number, result: ReadResult, ageMs?: number): void {
+  countResult(slaveId: number, result: ReadResult, ageMs: number): void {
+    this.events.emit('beforeResult');
     this.statisticsStore.changeState((state) => countResult(state, slaveId, result));
     this.events.emit('result', slaveId, result, ageMs);
   }
@@ -220,6 +221,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
    * returns, those failures stop being live, as a large profile takes a minute to replace them.
    */
   setSlaveHealth(slaveId: number, health: SlaveHealth): void {
+    this.events.emit('beforeResult');
     const isOfSlave = (register: RegisterDef, registerSlaveId: number): boolean =>
       registerSlaveId === slaveId && isReadableRegister(register);
     const previous = getSlaveStatistics(this.statistics.getState(), slaveId).health;

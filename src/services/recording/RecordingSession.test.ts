@@ -29,3 +29,11 @@ it('lists an alarm that began before the recording with its value at the start',
 
   expect(events.map((event) => describeEvent(event).title)).toEqual(['Flow too high: 95']);
 });
+
+it('gives no availability to a slave whose registers are read only once', async () => {
+  const services = await startMonitorServices([0, { slaveId: 2, readMode: 'once' }]);
+
+  const slaves = listAvailabilities(await recordSummary(services));
+
+  expect(slaves.map(({ slaveId }) => slaveId)).toEqual([1]);
+});

@@ -76,16 +76,26 @@ export class RecordingSession {
     }
     // A row has only the readings of its cycle, so these values must be read again.
     readingFeed.expireValues(({ readMode }) => readMode === 'once');
+    // A slave that is read only once shows nothing about the rest of the recording.
+    const cyclicRegisters = profile.registers.filter(({ readMode }) => readMode === 'cycle');
+    const cyclicSlaveIds = new Set(
+      cyclicRegisters.map((register) => getSlaveId(profile, register)),
+    );
     this.subscriptions = [
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
-      readingFeed.on('result', (slaveId) => this.eventWriter.markSlaveRead(slaveId)),
+      readingFeed.on('result', (slaveId) => {
+        if (cyclicSlaveIds.has(slaveId) || readingFeed.getState().source === 'listener') {
+          this.eventWriter.markSlaveRead(slaveId);
+        }
+      }),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) => this.addEventChange(change)),
-      // A suspended app can receive a disconnection event before any of its timers fires.
+      // A suspended app can receive a disconnection or a response before any of its timers fires.
       connection.subscribe(() => this.heartbeat.checkGap()),
+      readingFeed.on('beforeResult', () => this.heartbeat.checkGap()),
       readingFeed.on('flush', () => this.heartbeat.checkGap()),
     ];
   }
