@@ -2,6 +2,7 @@ import { array, constantFrom, integer, record } from 'fast-check';
 
 import { SecondMaster } from '../../dev/simulator/SecondMaster';
 import { createSimpleSlave } from '../../dev/simulator/simpleSlave';
+import { isUnanswered } from '../../src/modbus/pdu/readResult';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { readRecordingSummary } from '../../src/services/recording/readRecording';
 import { buildProfile } from '../helpers/data/profiles';
@@ -79,12 +80,19 @@ const ACTIONS = {
     lifecycle.enterForeground();
     lifecycle.enterBackground();
   },
-  async runOtherMaster({ platform: { fakeClock, bus }, readingFeed }) {
+  async runOtherMaster({ platform: { fakeClock, bus }, models, readingFeed, requestQueue }) {
+    // A collision can destroy a response that the slave has sent.
+    const unsubscribe = requestQueue.on('result', ({ slaveId }, result) => {
+      if (isUnanswered(result)) {
+        models[slaveId - 1].requests.at(-1).isFault = true;
+      }
+    });
     const requests = [{ ...READ_REQUEST, slaveId: 37 }];
     const master = new SecondMaster(fakeClock, bus, DEFAULT_SERIAL_CONFIG, requests);
     master.startPolling();
     await fakeClock.advanceTime(10_000);
     master.stopPolling();
+    unsubscribe();
     while (readingFeed.getState().status === 'paused') {
       await fakeClock.advanceTime(1000);
     }
@@ -165,7 +173,7 @@ export async function recordScenario({ pollMs, timeoutMs, absentSlaveCount, step
   await runUntilCycleEnd(services);
   platform.lifecycle.enterBackground();
   for (const { action, slaveIndex, waitMs } of steps) {
-    await ACTIONS[action]({ ...services, pauses }, models[slaveIndex]);
+    await ACTIONS[action]({ ...services, models, pauses }, models[slaveIndex]);
     await platform.fakeClock.advanceTime(waitMs);
   }
   await runUntilCycleEnd(services);
