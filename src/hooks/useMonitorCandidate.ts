@@ -5,13 +5,15 @@ import { useServices } from '../context/ServicesContext';
 import type { Candidate } from '../devices/recognition/candidate';
 import { getSlaveLocation } from '../models/connection/connectionState';
 import { getReadingKey } from '../models/monitor/reading';
+import { removeNameSuffix } from '../models/profiles/uniqueName';
 import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profile';
 import { useAddProfile } from './useAddProfile';
 import { useOpenTab } from './useOpenTab';
 
-/** Names, stars and alarm limits may differ. */
-function readsSameValues(first: Profile, second: Profile): boolean {
+/** Labels, stars and alarm limits may differ. */
+function haveSameNameAndReads(first: Profile, second: Profile): boolean {
   const getSignature = (profile: Profile): unknown[] => [
+    removeNameSuffix(profile.name),
     profile.serialConfig,
     profile.framing,
     profile.registers.map((register) => getReadingKey(profile, register)),
@@ -27,7 +29,8 @@ function readsSameValues(first: Profile, second: Profile): boolean {
  * it has been saved before. A map above the register limit opens in the import preview instead.
  */
 export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
-  const { connection, deviceRecognizer, poller, recordingGuard, savedData } = useServices();
+  const { connection, deviceRecognizer, poller, recordingGuard, savedData, writeHistoryStore } =
+    useServices();
   const addProfile = useAddProfile();
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
@@ -39,9 +42,11 @@ export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
       navigation.navigate('Import', { map: candidate.map, location });
       return;
     }
-    const { id } =
-      savedData.profiles.getState().find((saved) => readsSameValues(saved, profile)) ??
-      addProfile(profile);
+    // A profile that was renamed, or has writes for its report, may be that of another unit.
+    const isReusable = (saved: Profile): boolean =>
+      haveSameNameAndReads(saved, profile) &&
+      writeHistoryStore.getHistory(saved.id).records.length === 0;
+    const { id } = savedData.profiles.getState().find(isReusable) ?? addProfile(profile);
     recordingGuard.confirmEnd(() => {
       poller.start(id);
       openMonitor(id);
