@@ -14,7 +14,6 @@ import { formatList } from '../text/countText';
 import { formatValues } from '../text/describeRequest';
 import { formatHexNumber } from '../text/hex';
 import { formatValueWithUnit } from '../values/registerDisplay';
-import { needsReadBeforeWrite } from '../values/writeInput';
 
 /** The wording of each outcome, and the total of the report that counts it. */
 export const WRITE_OUTCOMES = {
@@ -98,7 +97,8 @@ export function labelWriteRecord(profile: Profile, record: WriteRecord): WriteRe
     (register) =>
       register.address === target.address &&
       getRegisterCount(register) === values.length &&
-      !needsReadBeforeWrite(register),
+      register.bitCount === null &&
+      register.scaleFactorAddress === null,
   );
   if (wholeRegister) {
     const newText = formatValueWithUnit(wholeRegister, { raw: values }, 'exact');
