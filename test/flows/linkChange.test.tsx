@@ -169,6 +169,21 @@ it('reports an unacknowledged write to a write-only ID register as not confirmed
   expect(screen.getAllByText('Not confirmed')).not.toEqual([]);
 });
 
+it('does not take noise for another device with the new ID', async () => {
+  const { serialPort, fakeClock } = await openMonitor(getTemplateProfile('xy-md02'));
+  serialPort.writes.onWrite = () => {
+    if (serialPort.writes.getHexStrings().at(-1).startsWith('0B')) {
+      fakeClock.setTimer(() => serialPort.receiveBytes([0xfe, 0x7c, 0xe0]), 50);
+    }
+  };
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await enterText('New slave ID', '11');
+  await pressControlsAndWait('Change');
+
+  expect(screen.getByText(/so that ID may be in use/)).toBeOnTheScreen();
+});
+
 describe('a sensor', () => {
   async function openLinkDialog(sensor) {
     const { bus } = await openMonitor(getTemplateProfile('xy-md02'));

@@ -199,3 +199,15 @@ it('finds a value at its own address on a device that counts addresses in bytes'
   expect(getControl('Address 8200: 3456')).toBeVisible();
   expect(screen.getByText('Matches (1)')).toBeVisible();
 });
+
+it('suggests another address after exception 01, which some devices send for an unmapped one', async () => {
+  const { bus } = await renderApp();
+  await connectUsbAdapter();
+  bus.faults.rejectNextRequest(1);
+  bus.faults.rejectNextRequest(1);
+
+  await pressControls('Modbus tab', 'Scan registers', 'Start');
+  await advanceTime(2000);
+
+  expect(screen.getByText(/or from an address that the device has/)).toBeVisible();
+});

@@ -31,8 +31,8 @@ function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | nu
 
   if (scan.isTableUnsupported) {
     return renderWarning(
-      'The device does not have this table',
-      'Start a new scan of another table.',
+      'The device refused this function',
+      'Start a new scan of another table, or from an address that the device has.',
     );
   }
   if (status === 'noResponse') {

@@ -27,7 +27,8 @@ export type TaskFailure =
   | { cause: 'previousDevice' }
   | { cause: 'ownSlaveId'; slaveId: number }
   | { cause: 'unexpectedValue'; register: RegisterDef; reading: RegisterReading }
-  | { cause: 'linkConflict'; link: DeviceLink; isOverBle: boolean };
+  /** isCertain is false if no valid response came, as after noise or a collision. */
+  | { cause: 'linkConflict'; link: DeviceLink; isOverBle: boolean; isCertain: boolean };
 
 const WRITABLE_REGISTER = createRegister({ id: 'saved', isWritable: true });
 
@@ -41,6 +42,8 @@ export function findTotalFailure(slaveId: number, readings: Readings): TaskFailu
 
 function describeStopReason(reason: TaskStopReason): string {
   switch (reason) {
+    case 'disconnected':
+      return 'The connection closed.';
     case 'profileChanged':
       return 'The profile was edited or deleted meanwhile.';
     case 'configRejected':
@@ -82,8 +85,12 @@ export function describeTaskFailure(failure: TaskFailure, notation: AddressNotat
       const { register, reading } = failure;
       return `${getRegisterName(register, notation)} reads ${formatValueWithUnit(register, reading, 'exact')}, which is not what the device uses. If this device was changed before, restart it. If not, the profile does not fit it.`;
     }
-    case 'linkConflict':
-      return `Another device already answers as ${describeDeviceLink(failure.link, failure.isOverBle)}. Choose another ID.`;
+    case 'linkConflict': {
+      const linkText = describeDeviceLink(failure.link, failure.isOverBle);
+      return failure.isCertain
+        ? `Another device already answers as ${linkText}. Choose another ID.`
+        : `Unexpected bytes came back for ${linkText}, so that ID may be in use. Check the wiring, or choose another ID.`;
+    }
   }
 }
 

@@ -9,6 +9,7 @@ import {
 import { isSerialNumber } from '../../models/commissioning/deviceProfile';
 import { isChangedDevice, type DeviceLocation } from '../../models/commissioning/linkChange';
 import { findLinkRegister } from '../../models/commissioning/linkValues';
+import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import { isFailedReading, type Readings, type RegisterReading } from '../../models/monitor/reading';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
@@ -62,20 +63,25 @@ export class DeviceLocator {
     );
   }
 
-  /** Resolves to a link with the new ID at which another device answers, or to null. */
-  async findConflictingLink(change: LinkChange, ownReadings: Readings): Promise<DeviceLink | null> {
-    const { oldLink, newLink } = change;
+  /** Resolves to a failure if another device answers, or may answer, with the new ID. */
+  async findConflict(change: LinkChange, ownReadings: Readings): Promise<TaskFailure | null> {
+    const { oldLink, newLink, isOverBle } = change;
     const links = listPossibleLinks(oldLink, newLink, this.roles).filter(
       (link) => link.slaveId === newLink.slaveId && !isSameLink(link, oldLink),
     );
     // The old serial settings come first, as most of the bus is likely to use them.
     for (const link of links.reverse()) {
       const { readings } = await this.readDevice(link);
-      const hasConflict = [...readings.values()].some(isAnswered)
-        ? !this.isOwnResponse(change, ownReadings, readings)
-        : [...(await this.readRegisters(link, [PROBE_REGISTER])).values()].some(isAnswered);
-      if (hasConflict) {
-        return link;
+      let answers = [...readings.values()].filter(isAnswered);
+      if (answers.length === 0) {
+        const probeReadings = await this.readRegisters(link, [PROBE_REGISTER]);
+        answers = [...probeReadings.values()].filter(isAnswered);
+      } else if (this.isOwnResponse(change, ownReadings, readings)) {
+        continue;
+      }
+      if (answers.length > 0) {
+        const isCertain = answers.some(({ diagnosis }) => diagnosis === undefined);
+        return { cause: 'linkConflict', link, isOverBle, isCertain };
       }
     }
     return null;

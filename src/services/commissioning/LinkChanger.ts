@@ -197,8 +197,7 @@ export class LinkChanger {
       return unexpectedValue;
     }
     this.store.updateState({ step: 'checking' });
-    const link = await locator.findConflictingLink(change, location.readings);
-    return link && { cause: 'linkConflict', link, isOverBle: change.isOverBle };
+    return locator.findConflict(change, location.readings);
   }
 
   /** Sends each write to where the device last answered, until one fails or the device is not found. */

@@ -1,9 +1,13 @@
 import { encodeRequestFrame } from '../../../modbus/framing/framing';
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
-import { ILLEGAL_DATA_ADDRESS, ILLEGAL_REQUEST_CODES } from '../../../modbus/pdu/exceptions';
+import {
+  GATEWAY_EXCEPTION_CODES,
+  ILLEGAL_DATA_ADDRESS,
+  ILLEGAL_REQUEST_CODES,
+} from '../../../modbus/pdu/exceptions';
 import { isPossibleRejection } from '../../../modbus/pdu/readResult';
 import type { ReadOnlyRequest, ReadRequest } from '../../../modbus/pdu/request';
-import { isSilence, type ModbusResult } from '../../../modbus/pdu/result';
+import { hasExceptionCode, isSilence, type ModbusResult } from '../../../modbus/pdu/result';
 import { createProbeRequest } from '../../../models/discovery/scanPlan';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Unsubscribe } from '../../../platform/EventSource';
@@ -110,8 +114,10 @@ export class ScanLink {
           createDeviceIdRequest(slaveId),
         ];
     for (const request of requests) {
-      const { status } = await this.sendRequest(context, request);
-      if (status === 'ok' || status === this.control?.status) {
+      const result = await this.sendRequest(context, request);
+      const { status } = result;
+      const isFromGateway = hasExceptionCode(result, GATEWAY_EXCEPTION_CODES);
+      if (status === 'ok' || (status === this.control?.status && !isFromGateway)) {
         return true;
       }
       if (control !== null && status !== 'cancelled') {

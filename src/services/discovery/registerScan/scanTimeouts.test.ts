@@ -121,3 +121,16 @@ describe('when nothing answers', () => {
     });
   });
 });
+
+it('stops if a gateway loses a slave that has only rejected addresses', async () => {
+  const { scanner, scanRange, injectFault, serialPort, bus } = await createRegisterScanner(
+    createSimpleSlave(1, { ranges: [] }),
+  );
+  injectFault(4, 2, () => {
+    serialPort.writes.onWrite = () => bus.faults.rejectNextRequest(0x0b);
+  });
+
+  await scanRange(0, 30);
+
+  expect(scanner.getState().status).toBe('noResponse');
+});
