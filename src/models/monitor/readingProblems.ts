@@ -52,7 +52,7 @@ export function describeFailureCause({
   unavailableCause,
 }: Failure): string {
   if (unavailableCause === 'missingExponent') {
-    return 'Scale factor not read';
+    return 'Scale not read';
   }
   return diagnosis ? CAUSE_NAMES[diagnosis.cause] : describeException(exceptionCode);
 }

@@ -18,6 +18,7 @@ export function updateAutomaticName(
   if (!hasOutdatedName) {
     return profile;
   }
-  const name = describeSlaves([profile.slaveId, ...listSlaveIds(profile)]);
+  const [slaveId = profile.slaveId, ...otherIds] = listSlaveIds(profile);
+  const name = otherIds.length > 0 ? 'Bus' : describeSlaves([slaveId]);
   return { ...profile, name: createUniqueName(name, profiles) };
 }
