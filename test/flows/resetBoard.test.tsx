@@ -12,6 +12,9 @@ import {
   selectOption,
 } from '../helpers/screens/app';
 
+/** At this time after Reset board, only RTS is asserted. */
+const IN_RESET_AT_MS = 250;
+
 async function connectBoard(controlLines = { dtr: false, rts: false }) {
   const platform = await renderApp({
     settings: {
@@ -24,23 +27,24 @@ async function connectBoard(controlLines = { dtr: false, rts: false }) {
   return platform;
 }
 
-it.each([false, true])(
-  'boots an ESP32 once and restores the lines, if both are %s',
-  async (isOn) => {
-    const { serialPort } = await connectBoard({ dtr: isOn, rts: isOn });
+it.each([
+  { dtr: false, rts: false },
+  { dtr: true, rts: false },
+  { dtr: true, rts: true },
+])('boots an ESP32 once and restores the lines to %j', async (controlLines) => {
+  const { serialPort } = await connectBoard(controlLines);
 
-    await selectOption('Terminal menu', 'Reset board');
-    await advanceTime(1000);
+  await selectOption('Terminal menu', 'Reset board');
+  await advanceTime(1000);
 
-    expect(screen.getAllByText(/main: ready/)).toHaveLength(1);
-    expect(serialPort.controlLines).toEqual({ dtr: isOn, rts: isOn });
-  },
-);
+  expect(screen.getAllByText(/main: ready/)).toHaveLength(1);
+  expect(serialPort.controlLines).toEqual(controlLines);
+});
 
 it('does not leave the board in reset when the app enters the background', async () => {
   const { serialPort, lifecycle } = await connectBoard();
   await selectOption('Terminal menu', 'Reset board');
-  await advanceTime(150);
+  await advanceTime(IN_RESET_AT_MS);
 
   await runAction(() => lifecycle.enterBackground());
 
@@ -69,7 +73,7 @@ it('reports no failure if the reset makes a board with native USB drop its link'
   const { serialPort } = await renderApp();
   await connectUsbAdapter();
   await pressControls('Terminal menu', 'Reset board');
-  await advanceTime(150);
+  await advanceTime(IN_RESET_AT_MS);
 
   jest.spyOn(serialPort, 'setControlLines').mockImplementation(async () => {
     serialPort.unplugAdapter();

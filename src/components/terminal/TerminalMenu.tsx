@@ -58,8 +58,8 @@ export function TerminalMenu({ view, hiddenToolbar }: Props): ReactElement {
 
   async function handleReset(): Promise<void> {
     view.autoscroll.setState('live');
-    trafficLog.addInfo('Resetting the board');
-    // A board with native USB drops the link when it resets, and then rejects the last step.
+    trafficLog.addInfo('Pulsing DTR and RTS to reset the board');
+    // A board with native USB drops the link when it resets, and then rejects the later steps.
     if (!(await resetBoard(services)) && services.connection.isConnected()) {
       trafficLog.addInfo('The reset failed');
       showNotice('This adapter cannot reset a board.');

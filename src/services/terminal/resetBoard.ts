@@ -4,14 +4,16 @@ import { waitForDelay } from '../timers';
 
 const STEP_DURATION_MS = 100;
 
-/**
- * An Arduino resets when DTR is asserted. An ESP32 is in reset while only RTS is asserted; that step
- * is the last, because DTR alone during its start would select the bootloader. If DTR was already
- * asserted, an Arduino resets when the lines are restored.
- */
 const RESET_STEPS: ControlLines[] = [
+  // An Arduino resets when DTR becomes asserted: here, or else when the lines are restored.
   { dtr: true, rts: true },
+  // The port sets DTR first, and DTR alone sets the download mode flag of an ESP32 with native USB.
+  // This step clears that flag (ESP32-S3 Technical Reference Manual, table 33.3-2).
+  { dtr: false, rts: false },
+  // Every ESP32 is in reset while only RTS is asserted.
   { dtr: false, rts: true },
+  // It boots before the lines are restored, because DTR alone would select its bootloader.
+  { dtr: false, rts: false },
 ];
 
 /** Pulses the control lines and restores them. Resolves to false if the adapter rejects. */
