@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { DockedActions } from '../components/common/DockedActions';
 import { Screen } from '../components/common/Screen';
@@ -14,6 +14,7 @@ import { Segments } from '../components/form/Segments';
 import { useServices } from '../context/ServicesContext';
 import { useConnectActions } from '../hooks/useConnectActions';
 import { useConnection } from '../hooks/useConnection';
+import { useLateCancelGuard } from '../hooks/useLateCancelGuard';
 
 type Transport = 'usb' | 'ble';
 
@@ -24,11 +25,12 @@ const TRANSPORT_OPTIONS: Option<Transport>[] = [
 
 export function ConnectScreen(): ReactElement {
   const navigation = useNavigation();
-  const { connection, doubleTapFilter, recordingGuard } = useServices();
+  const { connection, recordingGuard } = useServices();
   const { state, lastError, transport: lastTransport } = useConnection();
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
   const [isChoosingCharacteristics, setIsChoosingCharacteristics] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
+  const { barProps, trackTask } = useLateCancelGuard();
   const { reconnectDevice, confirmDialog } = useConnectActions(handleConnectAttempt);
   const closeConnection = (): void => void connection.disconnect();
 
@@ -40,17 +42,20 @@ export function ConnectScreen(): ReactElement {
   }, [lastError]);
 
   function handleConnectAttempt(attempt: Promise<boolean>): void {
-    const ignoreLateTaps = doubleTapFilter.trackScreen();
+    const ignoreLateTaps = trackTask();
     void attempt.then((isConnected) => {
       if (!navigation.isFocused()) {
         return;
       }
-      if (isConnected) {
-        // The Terminal can have Send, Start or a quick message where Cancel was.
+      const error = connection.getState().lastError;
+      if (isConnected || error !== null) {
+        // Send, Start, a quick message or another device's row can appear where Cancel was.
         ignoreLateTaps();
+      }
+      if (isConnected) {
         navigation.navigate('Tabs', { screen: 'Terminal' });
       } else {
-        setIsChoosingCharacteristics(connection.getState().lastError === 'noSerialService');
+        setIsChoosingCharacteristics(error === 'noSerialService');
       }
     });
   }
@@ -72,20 +77,22 @@ export function ConnectScreen(): ReactElement {
         )}
       </ScrollContent>
       {(state === 'connected' || state === 'connecting') && (
-        <DockedActions
-          actions={[
-            {
-              label: state === 'connected' ? 'Disconnect' : 'Cancel',
-              icon: 'power-plug-off-outline',
-              variant: 'outlined',
-              color: 'textPrimary',
-              onPress:
-                state === 'connected'
-                  ? () => recordingGuard.confirmDisconnect(closeConnection)
-                  : closeConnection,
-            },
-          ]}
-        />
+        <View {...barProps}>
+          <DockedActions
+            actions={[
+              {
+                label: state === 'connected' ? 'Disconnect' : 'Cancel',
+                icon: 'power-plug-off-outline',
+                variant: 'outlined',
+                color: 'textPrimary',
+                onPress:
+                  state === 'connected'
+                    ? () => recordingGuard.confirmDisconnect(closeConnection)
+                    : closeConnection,
+              },
+            ]}
+          />
+        </View>
       )}
       {confirmDialog}
       {isChoosingCharacteristics && (

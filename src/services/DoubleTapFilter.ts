@@ -6,8 +6,14 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 const CHANGED_CONTROL_TIMEOUT_MS = 500;
 /** In dp. It is less than one touch target, so a tap on an adjacent control is a new tap. */
 const DOUBLE_TAP_RADIUS = 40;
-/** The control ID that stands for the whole screen. */
-const SCREEN_ID = 'screen';
+/** The control ID under which trackCancelBar records its bar. */
+const CANCEL_BAR_ID = 'cancelBar';
+
+/** The extent of a bar that is as wide as the screen, in the coordinates of Touch. */
+export interface BarBounds {
+  top: number;
+  bottom: number;
+}
 
 interface Touch {
   /** The touched view, which is compared by identity. */
@@ -31,6 +37,7 @@ export class DoubleTapFilter {
   private isIgnoring = false;
   /** By control ID, the monotonic time until which a tap is meant for the Stop that it showed. */
   private readonly lateTapEndTimesMs = new Map<string, number>();
+  private cancelBarBounds: BarBounds | null = null;
 
   constructor(private readonly clock: Clock) {}
 
@@ -41,7 +48,7 @@ export class DoubleTapFilter {
       lastTouch !== null &&
       touch.timeMs - lastTouch.timeMs <= this.getTimeoutMs(touch) &&
       Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) <= DOUBLE_TAP_RADIUS;
-    this.isIgnoring = isSecondTap || this.isLateTap(SCREEN_ID);
+    this.isIgnoring = isSecondTap || this.isLateCancelTap(touch);
     this.lastTouch = touch;
     this.allowsSecondTap = false;
     if (!this.isIgnoring) {
@@ -82,9 +89,16 @@ export class DoubleTapFilter {
     };
   }
 
-  /** Like trackStopAction, for a screen that another replaces without a touch. No control gets a late tap. */
-  trackScreen(): () => void {
-    return this.trackStopAction(SCREEN_ID);
+  /**
+   * Like trackStopAction, for a Cancel bar that unrelated controls replace. No control receives a
+   * late tap within bounds, which is null if the bar was never laid out.
+   */
+  trackCancelBar(): (bounds: BarBounds | null) => void {
+    const endStopAction = this.trackStopAction(CANCEL_BAR_ID);
+    return (bounds) => {
+      this.cancelBarBounds = bounds;
+      endStopAction();
+    };
   }
 
   /** The control calls this from its onPress, because Stop can also disappear during the touch. */
@@ -94,6 +108,11 @@ export class DoubleTapFilter {
 
   isLastTouchIgnored(): boolean {
     return this.isIgnoring;
+  }
+
+  private isLateCancelTap({ y }: Touch): boolean {
+    const bounds = this.cancelBarBounds;
+    return bounds !== null && y >= bounds.top && y < bounds.bottom && this.isLateTap(CANCEL_BAR_ID);
   }
 
   private getTimeoutMs({ target, text }: Touch): number {
