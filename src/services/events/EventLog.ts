@@ -81,6 +81,11 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
     });
     feed.on('slavePause', (slaveId, isPaused, ageMs) => {
+      const detector = this.getOrCreateDetector(slaveId);
+      if (isPaused) {
+        detector.flushMissedResponses();
+      }
+      detector.setMonitored(!isPaused);
       const details = { kind: 'pause', reason: 'masterSilent', slaveId } as const;
       this.publishChange({ phase: isPaused ? 'started' : 'ended', details, ageMs });
     });

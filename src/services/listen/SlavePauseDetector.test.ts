@@ -58,6 +58,20 @@ it('lists an outage, and no pause, while the master waits to retry one slave', a
   expect(eventTexts).toEqual([expect.stringMatching(/^Slave 2 stopped answering/)]);
 });
 
+it.each([
+  ['a missed response', UNANSWERED_CYCLE],
+  ['a pause of all slaves', [60_000]],
+])('does not extend an outage back over a pause that follows %s', async (_, steps) => {
+  const { availabilities } = await recordTraffic(
+    REGISTERS,
+    ...createCycles(30, 1000, ANSWERED_CYCLE),
+    ...steps,
+    ...createCycles(200, 1000),
+    ...createCycles(30, 1000, UNANSWERED_CYCLE),
+  );
+  expect(availabilities[0]).toMatchObject({ slaveId: 2, ratio: expect.closeTo(0.5, 1) });
+});
+
 it('interrupts the pause of a slave that is removed from the profile', async () => {
   const { platform, savedData, profile, eventLog } = await startListenRecording(
     REGISTERS,
