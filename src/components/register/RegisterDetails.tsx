@@ -18,7 +18,8 @@ import { cardSurface } from '../common/cardStyles';
 import { PropertyList } from '../common/PropertyList';
 
 const UNREAD_EXPLANATIONS: Record<UnreadCause, string> = {
-  notRequested: 'The master has not asked for this register, so listening cannot show it.',
+  notRequested:
+    'The master has not asked for this register since listening began, so it has no value here.',
   partlyRequested:
     'The master does not read all of this value and its scale factor together. Parts from different moments could give a wrong value, so none is shown.',
 };

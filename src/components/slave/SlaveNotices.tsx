@@ -33,7 +33,7 @@ function StatisticsNotice({ onShow }: { onShow: () => void }): ReactElement {
     />
   ) : (
     <NoticeLine
-      severity="success"
+      severity={rows.some(({ outcome }) => outcome.status === 'unanswered') ? 'info' : 'success'}
       title={`${okCount} of ${requestCount} answered`}
       mainAction={mainAction}
     />

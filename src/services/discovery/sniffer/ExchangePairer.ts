@@ -33,6 +33,8 @@ interface PendingRequest {
   endMs: number;
   /** It may instead be the confirmation of an FC05 or FC06 request that was not received. */
   mayBeConfirmation: boolean;
+  /** The identical FC05 or FC06 before it. That is reported once this one proves to be its retry. */
+  original: PendingRequest | null;
 }
 
 /** Pairs another master's requests with their responses. */
@@ -113,24 +115,44 @@ export class ExchangePairer implements SegmentHandler {
   }
 
   private isKnownRead(frame: Uint8Array): boolean {
-    const { pending } = this;
-    return (
-      this.responseLikeReads.has(frame.join()) ||
-      (pending !== null && areBytesEqual(pending.frame, frame))
-    );
+    return this.responseLikeReads.has(frame.join()) || this.isPendingFrame(frame);
+  }
+
+  private isPendingFrame(frame: Uint8Array): boolean {
+    return this.pending !== null && areBytesEqual(this.pending.frame, frame);
   }
 
   private startRequest(request: ModbusRequest, { bytes, startMs, endMs }: Segment): void {
-    this.abandonRequest();
+    const { pending } = this;
+    const isSingleWrite = request.fc === 5 || request.fc === 6;
+    const original = isSingleWrite && this.isPendingFrame(bytes) ? pending : null;
+    if (original !== null) {
+      this.reportOriginal(original);
+    } else if (
+      pending?.original &&
+      startMs - pending.endMs < (pending.startMs - pending.original.endMs) / 2
+    ) {
+      // It was probably a slow confirmation: after a retry, the master would have waited as long again.
+      this.finishRequest(pending.original, 'uncertain', { ...pending, bytes: pending.frame });
+    } else {
+      this.abandonRequest();
+    }
     if (request.slaveId === BROADCAST_SLAVE_ID) {
       const { framing } = this;
       this.onExchange({ status: 'broadcast', framing, request: bytes, response: null, startMs });
     } else {
       const transmission = this.matcher.addRequest(request);
       const mayBeConfirmation =
-        (request.fc === 5 || request.fc === 6) &&
-        startMs - this.missedRequestEndMs <= RESPONSE_DUE_MS;
-      this.pending = { request, transmission, frame: bytes, startMs, endMs, mayBeConfirmation };
+        isSingleWrite && startMs - this.missedRequestEndMs <= RESPONSE_DUE_MS;
+      this.pending = {
+        request,
+        transmission,
+        frame: bytes,
+        startMs,
+        endMs,
+        mayBeConfirmation,
+        original,
+      };
       this.missedRequestEndMs = -Infinity;
     }
   }
@@ -213,11 +235,21 @@ export class ExchangePairer implements SegmentHandler {
     }
   }
 
+  private reportOriginal(retry: PendingRequest): void {
+    const { original } = retry;
+    retry.original = null;
+    if (original !== null) {
+      this.finishRequest(original, original.mayBeConfirmation ? 'uncertain' : 'unanswered', null);
+    }
+  }
+
   private finishRequest(
-    { request, frame, startMs }: PendingRequest,
+    pending: PendingRequest,
     status: TrafficStatus,
-    response: Segment | null,
+    response: Pick<Segment, 'bytes' | 'endMs'> | null,
   ): void {
+    const { frame, startMs } = pending;
+    this.reportOriginal(pending);
     this.pending = null;
     this.onExchange({
       status,

@@ -48,6 +48,17 @@ it.each([
   ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['corrupt']],
   ['a write and its confirmation', [WRITE, 20, WRITE], ['ok']],
   ['a write and its retry', [500, WRITE, 500, WRITE], ['unanswered', 'unanswered']],
+  [
+    'a write and two retries',
+    [500, WRITE, 500, WRITE, 500, WRITE, 500, READ_0, VALUE_253],
+    ['unanswered', 'unanswered', 'unanswered', 'ok'],
+  ],
+  ['a write and its confirmed retry', [500, WRITE, 500, WRITE, 20, WRITE], ['unanswered', 'ok']],
+  [
+    'a slow copy of a write, after which the master does not wait',
+    [500, WRITE, 300, WRITE, 20, READ_0, VALUE_253],
+    ['uncertain', 'ok'],
+  ],
   ['a broadcast after a response', [READ_0, VALUE_253, '00 06 00 05 00 07'], ['ok', 'broadcast']],
   ['a read and its answered retry', [READ_0, 500, READ_0, VALUE_253], ['unanswered', 'ok']],
   ['a coil response of request length', ['01 01 00 00 00 18', '01 01 03 05 00 01'], ['ok']],
