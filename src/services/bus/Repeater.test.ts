@@ -38,6 +38,16 @@ it('queues no backlog when a send takes longer than the interval', async () => {
   expect(writes).toHaveLength(3);
 });
 
+it('does not send twice in a row after the queue has held a send back', async () => {
+  const { fakeClock, writes, requestQueue } = await startRepeater(1000);
+  const absentSlaveRead = { slaveId: 99, fc: 3, address: 0, quantity: 1, values: null };
+
+  await fakeClock.runUntilSettled(requestQueue.send(absentSlaveRead, { timeoutMs: 3000 }));
+  await fakeClock.advanceTime(400);
+
+  expect(writes.map(({ bytes }) => bytes.length)).toEqual([1, 8, 1]);
+});
+
 it.each([
   ['an unplug', 'disconnected', ({ serialPort }) => serialPort.unplugAdapter()],
   ['the background', 'background', ({ lifecycle }) => lifecycle.enterBackground()],

@@ -61,16 +61,20 @@ export class Repeater {
     intervalMs: number,
     signal: AbortSignal,
   ): Promise<void> {
-    const { clock } = this.services;
+    const { clock, requestQueue } = this.services;
     let dueMs = clock.getMonotonicMs();
+    let sentAtMs = -Infinity;
+    const unsubscribe = requestQueue.on('transmit', () => (sentAtMs = clock.getMonotonicMs()));
     while (!signal.aborted) {
       const result = await send(signal);
       if (result.status === 'cancelled' && !signal.aborted) {
         this.stop(result.reason);
       }
       // Counting from the previous due time prevents drift; a slow send skips the missed intervals.
-      dueMs = Math.max(dueMs + intervalMs, clock.getMonotonicMs());
+      // One that the queue has held back is not followed directly by the next.
+      dueMs = Math.max(dueMs + intervalMs, sentAtMs + intervalMs / 2, clock.getMonotonicMs());
       await waitForDelay(clock, dueMs - clock.getMonotonicMs(), signal);
     }
+    unsubscribe();
   }
 }
