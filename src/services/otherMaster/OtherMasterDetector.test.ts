@@ -187,6 +187,19 @@ describe('a faulty bus', () => {
     expect(getWriteCount()).toBeGreaterThanOrEqual(100);
   });
 
+  it('detects repeated noise again once it is no longer unattended', async () => {
+    const { startPolling, startNoise, fakeClock, guard } = await connectSharedBus();
+    guard.setUnattended(true);
+    startPolling();
+    await fakeClock.advanceTime(1000);
+
+    guard.setUnattended(false);
+    startNoise(() => [0xfe, 0xf8, 0x80, 0xe0]);
+    await fakeClock.advanceTime(10_000);
+
+    expect(guard.getState()).toBe('unexplainedBytes');
+  });
+
   it('never blocks bytes that are not a Modbus frame', async () => {
     const { startNoise, fakeClock, requestQueue } = await connectSharedBus();
     startNoise(() => [0xaa, 0xc0, 0x12, 0x80]);

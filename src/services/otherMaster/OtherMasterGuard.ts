@@ -28,6 +28,8 @@ export class OtherMasterGuard {
   private detector: OtherMasterDetector;
   /** The strongest evidence in spite of which the app may transmit. */
   private acceptedEvidence: OtherMasterEvidence | null = null;
+  /** The evidence that the user has accepted. acceptedEvidence exceeds it only while isUnattended. */
+  private consentedEvidence: OtherMasterEvidence | null = null;
   private isUnattended = false;
   private waitController: AbortController | null = null;
   /** The signal of the sender that is being held back. */
@@ -68,13 +70,13 @@ export class OtherMasterGuard {
 
   /** The user's answer to transmit anyway. It lasts until revokeConsent(). */
   grantConsent(): void {
-    this.acceptedEvidence = this.getState() ?? this.acceptedEvidence;
+    this.acceptedEvidence = this.consentedEvidence = this.getState() ?? this.consentedEvidence;
     this.endWait();
   }
 
   /** Called when a tool starts or ends, so that an answer given for one tool does not cover the next. */
   revokeConsent(): void {
-    this.acceptedEvidence = null;
+    this.acceptedEvidence = this.consentedEvidence = null;
     this.detector.resetSuspicionThreshold();
   }
 
@@ -84,6 +86,9 @@ export class OtherMasterGuard {
    */
   setUnattended(isUnattended: boolean): void {
     this.isUnattended = isUnattended;
+    if (!isUnattended) {
+      this.acceptedEvidence = this.consentedEvidence;
+    }
   }
 
   /** Resolves when the next request may be transmitted, or at endWait(). Calls must not overlap. */
