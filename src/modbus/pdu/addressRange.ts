@@ -51,6 +51,10 @@ export function getRangeKey({ address, quantity }: AddressRange): string {
   return `${address}+${quantity}`;
 }
 
+export function getTableRangeKey(range: TableRange): string {
+  return `${range.fc}:${getRangeKey(range)}`;
+}
+
 export function getSlaveRangeKey({ slaveId, fc, address, quantity }: SlaveRange): string {
   return `${slaveId}:${fc}:${address}:${quantity}`;
 }

@@ -67,6 +67,7 @@ export type ModifyingRequest = WriteRequest | ReadWriteRequest | CustomRequest;
 const READ_ONLY_FUNCTION_CODES = [1, 2, 3, 4, 7, 11, 12, 17, 20, 24, 43];
 
 export const SERVER_ID_FUNCTION_CODE = 17;
+export const MASK_WRITE_FUNCTION_CODE = 22;
 export const DEVICE_ID_MEI_TYPE = 0x0e;
 
 /** The value field of FC05. */

@@ -3,6 +3,12 @@ import type { RegisterDef } from '../schema/register';
 import type { PolledValue } from './pollPlan';
 import { createReading, type RegisterReading } from './reading';
 
+export interface KnownExponent {
+  /** The latest word, unless it is too old to count as read before a value. */
+  word?: number;
+  hasChanged: boolean;
+}
+
 interface PartialReading {
   /** previousExponentWord is the latest one from before this read, if there was any. */
   value?: { readAddress: number; result: ReadResult; previousExponentWord?: number };
@@ -17,12 +23,18 @@ interface PartialReading {
 export class ReadingAssembler {
   private readonly partialReadings: Map<RegisterDef, PartialReading>;
 
-  /** exponentWords has the latest exponent by register ID. It is updated, to serve the next assembler. */
+  /** knownExponents is keyed by register ID. It is updated, to serve the next assembler. */
   constructor(
     registers: RegisterDef[],
-    private readonly exponentWords: Map<string, number>,
+    private readonly knownExponents: Map<string, KnownExponent>,
   ) {
     this.partialReadings = new Map(registers.map((register) => [register, { nextKind: 'value' }]));
+    // An exponent that varies can leave its word after one cycle, and return to it during the next.
+    for (const { id } of registers) {
+      if (knownExponents.get(id)?.hasChanged) {
+        knownExponents.set(id, { hasChanged: true });
+      }
+    }
   }
 
   /** True if the register has no reading yet, and this is the part of it to read next. */
@@ -51,7 +63,7 @@ export class ReadingAssembler {
       let exponentWord: number | null = null;
       let isComplete = true;
       if (kind === 'value') {
-        const previousExponentWord = this.exponentWords.get(register.id);
+        const previousExponentWord = this.knownExponents.get(register.id)?.word;
         partial.value = { readAddress, result, previousExponentWord };
         isComplete =
           register.scaleFactorAddress === null ||
@@ -59,7 +71,7 @@ export class ReadingAssembler {
           partial.hasExponentFailure === true;
       } else if (result.status === 'ok') {
         exponentWord = result.data[address - readAddress];
-        this.exponentWords.set(register.id, exponentWord);
+        this.recordExponent(register, exponentWord);
         isComplete =
           partial.value?.result === result || partial.value?.previousExponentWord === exponentWord;
       } else {
@@ -94,5 +106,11 @@ export class ReadingAssembler {
     return [...this.partialReadings.keys()].map((register) =>
       createReading(register, 0, failure, ts),
     );
+  }
+
+  private recordExponent({ id }: RegisterDef, word: number): void {
+    const previous = this.knownExponents.get(id);
+    const hasChanged = previous !== undefined && (previous.hasChanged || previous.word !== word);
+    this.knownExponents.set(id, { word, hasChanged });
   }
 }

@@ -1,4 +1,9 @@
-import { containsRange, getRangeKey, type AddressRange } from '../../modbus/pdu/addressRange';
+import {
+  containsRange,
+  getRangeKey,
+  type AddressRange,
+  type TableRange,
+} from '../../modbus/pdu/addressRange';
 import {
   hasUnlistedGap,
   planReads,
@@ -28,6 +33,11 @@ export interface PolledRead extends PlannedRead<PolledValue> {
   table: PolledTable;
   /** If this is the read of one value that the slave is known to reject, how it rejected. */
   knownRejection: ReadResult | null;
+}
+
+/** range is read, or a part of it. */
+export function getTableRange(read: PolledRead, range: AddressRange = read): TableRange {
+  return { fc: read.table.fc, address: range.address, quantity: range.quantity };
 }
 
 /** True if read is that of a value which the slave is known to reject by silence. */

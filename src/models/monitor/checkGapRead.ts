@@ -154,6 +154,21 @@ async function checkPart(
   return { status: 'mismatch' };
 }
 
+/** Like checkPart, but a meter's constant response to a one-register read is no mismatch if the pair matches. */
+async function checkPartOrPair(
+  read: GapRead,
+  result: OkResult,
+  part: AddressRange,
+  options: GapCheckOptions,
+): Promise<GapCheck | null> {
+  const check = await checkPart(read, result, part, options);
+  const pair = { address: part.address - (part.address % 2), quantity: 2 };
+  if (check?.status !== 'mismatch' || part.quantity > 1 || !containsRange(read, pair)) {
+    return check;
+  }
+  return (await checkPart(read, result, pair, options)) ?? check;
+}
+
 /**
  * Checks that a read across gaps, which had this result, holds the same values as separate reads. On a
  * device that counts addresses in bytes it does not.
@@ -165,7 +180,7 @@ export async function checkGapRead(
 ): Promise<GapCheck> {
   let isInconclusive = false;
   for (const part of selectCheckedParts(read, result.data)) {
-    const check = await checkPart(read, result, part, options);
+    const check = await checkPartOrPair(read, result, part, options);
     if (check !== null && check.status !== 'inconclusive') {
       return check;
     }

@@ -4,6 +4,8 @@ import { getReadingKey, isFailedReading, type RegisterReading } from './reading'
 /** A value is overdue when it is older than both of these. */
 const OVERDUE_PERIOD_COUNT = 3;
 const MIN_OVERDUE_AGE_MS = 3000;
+/** Some devices take a second to apply a write, and are busy or return the old value until then. */
+export const WRITE_SETTLING_TIME_MS = 2000;
 
 /**
  * Why listening gives no reading of a register. notRequested: the other master has read none of its
@@ -22,6 +24,8 @@ export interface ReadingEntry {
    * being live when it is overdue, when it is written, and when its slave falls silent.
    */
   isLive: boolean;
+  /** If the register was written, a reading before this monotonic time may still have the old value. */
+  settlesAtMs?: number;
   /** It is set only while reading is null. */
   unreadCause?: UnreadCause;
 }

@@ -21,13 +21,17 @@ export interface ReadPeriods {
   otherMs: number;
 }
 
-/** A register whose readMode is once is due until it has a complete live reading. */
-export function isReadDue({ readMode }: RegisterDef, { reading, isLive }: ReadingEntry): boolean {
+/** A register whose readMode is once is due until it has a complete live reading, and any write to it has settled. */
+export function isReadDue(
+  { readMode }: RegisterDef,
+  { reading, isLive, readAtMs, settlesAtMs = -Infinity }: ReadingEntry,
+): boolean {
   if (readMode !== 'once') {
     return readMode === 'cycle';
   }
   return (
     !isLive ||
+    readAtMs < settlesAtMs ||
     reading === null ||
     isFailedReading(reading) ||
     reading.unavailableCause === 'missingExponent'

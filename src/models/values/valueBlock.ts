@@ -1,6 +1,11 @@
 import { overlapsRange, sliceWords, type SlaveRange } from '../../modbus/pdu/addressRange';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
+import { unpackWords } from '../../modbus/pdu/packing';
+import {
+  isReadOnlyRequest,
+  MASK_WRITE_FUNCTION_CODE,
+  type ModbusRequest,
+} from '../../modbus/pdu/request';
 import { getRegisterRange, type RegisterDef } from '../schema/register';
 import { getTableFunctionCode } from '../text/address';
 import { createSample, type RegisterSample } from './registerSample';
@@ -22,6 +27,16 @@ export function getWrittenBlock(request: ModbusRequest): ValueBlock | null {
   const { slaveId, fc, values } = request;
   const address = request.fc === 23 ? request.writeAddress : request.address;
   return { slaveId, fc: getTableFunctionCode(fc), address, values };
+}
+
+/** Like getWrittenBlock, but also for a mask write, whose address is known although its value is not. */
+export function getWrittenRange(request: ModbusRequest): SlaveRange | null {
+  if (request.fc === 'custom' && request.functionCode === MASK_WRITE_FUNCTION_CODE) {
+    const [address] = unpackWords(Uint8Array.from(request.data), 0, 1);
+    return { slaveId: request.slaveId, fc: 3, address, quantity: 1 };
+  }
+  const block = getWrittenBlock(request);
+  return block && getBlockRange(block);
 }
 
 /** True if the blocks have different values for an address of one slave. A broadcast is for every slave. */

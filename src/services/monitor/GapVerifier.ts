@@ -1,9 +1,9 @@
-import { getRangeKey, type AddressRange } from '../../modbus/pdu/addressRange';
+import { getTableRangeKey, type AddressRange } from '../../modbus/pdu/addressRange';
 import { hasUnlistedGap } from '../../modbus/pdu/readPlan';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { checkGapRead, dependsOnAddressing } from '../../models/monitor/checkGapRead';
-import type { PolledRead } from '../../models/monitor/TablePlanner';
+import { getTableRange, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
 
 /** A check is repeated, because the values may be equal, or only noise, at the time of one. */
@@ -35,7 +35,7 @@ export class GapVerifier {
     if (result.status !== 'ok' || isBitFunctionCode(fc) || !hasUnlistedGap(read.parts, limits)) {
       return result;
     }
-    const key = `${fc}:${getRangeKey(read)}`;
+    const key = getTableRangeKey(getTableRange(read));
     const isDue = this.clock.getMonotonicMs() >= (this.checkDueTimesMs.get(key) ?? -Infinity);
     const needsAddressingProof = !this.hasAddressingProof && dependsOnAddressing(read, result.data);
     if (!isDue && !needsAddressingProof) {

@@ -98,6 +98,23 @@ describe('a value with a scale factor', () => {
     }
   });
 
+  it('stays correct if a varying exponent returns to its word of the previous cycle', async () => {
+    const slave = createInverter();
+    const setPower = (exponent) =>
+      slave.holdingRegisters.setValues(0, [5000 / 10 ** exponent, 0, 0, exponent]);
+    const { readRegisters, fakeClock } = await createReader(buildProfile([POWER]), [slave]);
+    for (const exponent of [1, 0]) {
+      setPower(exponent);
+      await readRegisters();
+    }
+
+    setPower(1);
+    // The value has been read by then, and its exponent has not.
+    fakeClock.setTimer(() => setPower(0), 35);
+
+    expect(await readRegisters()).toMatchObject([{ value: 5000 }]);
+  });
+
   it('is unavailable if its exponent differs at each read', async () => {
     const slave = createInverter();
     let exponent = 0;

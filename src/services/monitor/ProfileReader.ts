@@ -8,12 +8,12 @@ import {
 } from '../../models/monitor/pollPlan';
 import { createReadBatch, type ReadBatch } from '../../models/monitor/pollSchedule';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
-import { ReadingAssembler } from '../../models/monitor/ReadingAssembler';
+import { ReadingAssembler, type KnownExponent } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
 import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
+import { getWrittenRange } from '../../models/values/valueBlock';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
@@ -36,7 +36,7 @@ function ignoreInterruption(error: unknown): void {
  */
 export class ProfileReader {
   private readonly slaveReaders = new Map<number, SlaveReader>();
-  private readonly exponentWords = new Map<string, number>();
+  private readonly knownExponents = new Map<string, KnownExponent>();
   private listedAddressKeys: ReadonlySet<string>;
 
   constructor(
@@ -118,7 +118,7 @@ export class ProfileReader {
     publishReadings: (readings: RegisterReading[]) => void,
   ): Promise<void> {
     const { clock, requestQueue } = this.services;
-    const assembler = new ReadingAssembler(slave.registers, this.exponentWords);
+    const assembler = new ReadingAssembler(slave.registers, this.knownExponents);
     const context: ReadContext = {
       ...options,
       profile: this.profile,
@@ -131,10 +131,8 @@ export class ProfileReader {
         ),
     };
     const unsubscribe = requestQueue.on('result', (request) => {
-      const block = getWrittenBlock(request);
-      const registers = block
-        ? findOverlappingRegisters(context.profile, getBlockRange(block))
-        : [];
+      const range = getWrittenRange(request);
+      const registers = range ? findOverlappingRegisters(context.profile, range) : [];
       context.writeCount += registers.length > 0 ? 1 : 0;
       assembler.discardValues(registers);
     });

@@ -80,6 +80,7 @@ describe('a meter that answers every one-register read with a constant', () => {
   it.each([
     ['is lost', (faults) => faults.dropNextResponse()],
     ['has a bad CRC', (faults) => faults.corruptNextCrc()],
+    ['is exception 04', (faults) => faults.rejectNextRequest(4)],
   ])('is detected although a response to the check %s', async (_, injectFault) => {
     const { runCycles, requestQueue, bus } = await startPolling(WITH_UNLISTED_PARTNER, [
       createMeter(),

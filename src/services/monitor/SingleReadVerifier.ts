@@ -1,6 +1,6 @@
 import {
   containsRange,
-  getRangeKey,
+  getTableRangeKey,
   sliceWords,
   type TableRange,
 } from '../../modbus/pdu/addressRange';
@@ -23,10 +23,6 @@ interface VerifiedSlave {
   profile: Profile;
   slaveId: number;
   sendRead: (range: TableRange) => Promise<ReadResult>;
-}
-
-function getReadKey(range: TableRange): string {
-  return `${range.fc}:${getRangeKey(range)}`;
 }
 
 /** Runs a SingleReadCheck on one slave, for polling and writes. It reads only what the profile allows. */
@@ -68,7 +64,7 @@ export class SingleReadVerifier {
     if (range.quantity > 1) {
       return result;
     }
-    checkedReadKeys.add(getReadKey(range));
+    checkedReadKeys.add(getTableRangeKey(range));
     const { singles, pairs } = this.getAllowedReads(slave);
     if (pairs.length > 0 && !(await this.sendCheckReads({ singles, pairs }, readWords))) {
       return latestResult;
@@ -105,7 +101,7 @@ export class SingleReadVerifier {
       if (isReal || check.isContradicted()) {
         break;
       }
-      if (checkedReadKeys.has(getReadKey(range))) {
+      if (checkedReadKeys.has(getTableRangeKey(range))) {
         continue;
       }
       const words = await readWords(range);
@@ -114,7 +110,7 @@ export class SingleReadVerifier {
       } else if (words === 'failed' || !(await check.addRead(range, words, readWords))) {
         return false;
       }
-      checkedReadKeys.add(getReadKey(range));
+      checkedReadKeys.add(getTableRangeKey(range));
     }
     return true;
   }

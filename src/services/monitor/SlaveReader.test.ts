@@ -123,6 +123,33 @@ it('retries an ignored address once in 30 s', async () => {
   expect(readingFeed.statistics.getState().errorCount - errorCount).toBe(2);
 });
 
+describe('with an ignored address in each of two tables', () => {
+  async function pollIgnoredAddresses() {
+    const slave = createSlave('0-3', { ignoresUnmappedAddresses: true });
+    const fixture = await startPolling([0, 9, { fc: 4, address: 9 }], [slave], { pollMs: 10000 });
+    await fixture.runCycles(2);
+    return { ...fixture, slave };
+  }
+
+  it('retries the one in the second table too', async () => {
+    const { runCycles, slave } = await pollIgnoredAddresses();
+
+    slave.inputRegisters.setValues(9, [7]);
+
+    expect((await runCycles(10)).statuses).toEqual(['ok', 'timeout', 'ok']);
+  });
+
+  it('keeps retrying one after the other is deleted', async () => {
+    const { runCycles, slave, savedData, profile } = await pollIgnoredAddresses();
+    savedData.profiles.setState([{ ...profile, registers: profile.registers.slice(0, 2) }]);
+    await runCycles(10);
+
+    slave.holdingRegisters.setValues(9, [7]);
+
+    expect((await runCycles(10)).statuses).toEqual(['ok', 'ok']);
+  });
+});
+
 describe('a meter that needs an even address and quantity', () => {
   const options = { requiresEvenAddressAndCount: true, singleRegisterValue: 0x70 };
 

@@ -1,9 +1,10 @@
-import type { AddressRange, TableRange } from '../../modbus/pdu/addressRange';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import { IgnoredReadSchedule } from '../../models/monitor/IgnoredReadSchedule';
 import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
 import {
+  getTableRange,
   isSilentlyRejectedRead,
   TablePlanner,
   type PolledRead,
@@ -14,8 +15,6 @@ import type { SendOptions } from '../bus/sendOptions';
 import type { GapVerifier } from './GapVerifier';
 import { SingleReadVerifier } from './SingleReadVerifier';
 import type { SlaveLink } from './SlaveLink';
-
-const IGNORED_VALUE_RETRY_MS = 30000;
 
 /** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {
@@ -38,7 +37,7 @@ type ReadOutcome =
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
   private readonly singleReadVerifier = new SingleReadVerifier();
-  private ignoredRetry = { count: 0, dueMs: -Infinity };
+  private readonly ignoredReadSchedule = new IgnoredReadSchedule();
   /** How much longer the good reads took than estimateReadMs assumes. */
   private excessTime = { sumMs: 0, count: 0 };
 
@@ -199,22 +198,23 @@ export class SlaveReader {
     this.link.countResult(result, rejection.cause !== 'value');
     if (isPossibleRejection(result)) {
       planner.addRejection(read, rejection, result, nowMs);
-      this.ignoredRetry.dueMs = nowMs + IGNORED_VALUE_RETRY_MS;
+      this.ignoredReadSchedule.postponeRetries(nowMs);
     }
     return isPossibleRejection(result);
   }
 
-  /** Each attempt costs a timeout, so one of reads is sent now and then. The others keep their failure. */
+  /** Sends at most one of reads. The others keep their failure. */
   private async retryIgnoredReads(reads: PolledRead[], context: ReadContext): Promise<void> {
-    const isRetryDue = reads.length > 0 && this.clock.getMonotonicMs() >= this.ignoredRetry.dueMs;
-    const retriedRead = isRetryDue ? reads[this.ignoredRetry.count++ % reads.length] : null;
+    const { clock, ignoredReadSchedule: schedule } = this;
+    const retriedRead = schedule.selectRetry(reads, clock.getMonotonicMs());
     for (const read of reads) {
       const knownResult = read === retriedRead ? null : read.knownRejection;
       const result = knownResult ?? (await this.link.sendRead(getTableRange(read), context));
       if (result.status === 'ok') {
         this.getPlanner(read.table).recordAcceptance(read);
+        schedule.removeRead(read);
       } else if (read === retriedRead) {
-        this.ignoredRetry.dueMs = this.clock.getMonotonicMs() + IGNORED_VALUE_RETRY_MS;
+        schedule.recordFailedRetry(read, clock.getMonotonicMs());
       }
       context.publishResult(read, await this.verifyWords(read, result, context));
     }
@@ -223,9 +223,4 @@ export class SlaveReader {
   private getPlanner({ fc }: PolledTable): TablePlanner {
     return (this.planners[fc] ??= new TablePlanner());
   }
-}
-
-/** range is read, or a part of it. */
-function getTableRange(read: PolledRead, { address, quantity }: AddressRange = read): TableRange {
-  return { fc: read.table.fc, address, quantity };
 }

@@ -116,6 +116,16 @@ describe('a read across gaps', () => {
     },
   );
 
+  it('stays enabled on a meter that answers a one-register read with a constant', async () => {
+    const meter = createSimpleSlave(1, {
+      requiresEvenAddressAndCount: true,
+      singleRegisterValue: 0x70,
+    });
+    const { runCycles } = await startPolling([{ dataType: 'uint32' }, 5], [meter], ACROSS_GAPS);
+
+    expect((await runCycles(2)).requests).toEqual(['1:0+6']);
+  });
+
   it('fails no value if one response to the check is lost', async () => {
     const { runCycles, requestQueue, bus } = await startPolling([0, 4], undefined, ACROSS_GAPS);
     const unsubscribe = requestQueue.on('result', () => {

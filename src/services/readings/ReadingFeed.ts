@@ -22,7 +22,7 @@ import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/sla
 import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
+import { getWrittenRange } from '../../models/values/valueBlock';
 import type { CancelTimer } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { MonitorServices } from '../BusServices';
@@ -165,10 +165,9 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   /** The values that request may have changed are not live until they are read again. */
   addWrite(request: ModbusRequest, result: ModbusResult): void {
     const profile = this.getProfile();
-    const block = getWrittenBlock(request);
-    if (profile !== null && block !== null && !isRejected(result)) {
-      const registers = findOverlappingRegisters(profile, getBlockRange(block));
-      this.readingStore.expireValues(registers.map(({ id }) => id));
+    const range = getWrittenRange(request);
+    if (profile !== null && range !== null && !isRejected(result)) {
+      this.readingStore.recordWrite(findOverlappingRegisters(profile, range).map(({ id }) => id));
     }
     this.events.emit('write', request, result);
   }

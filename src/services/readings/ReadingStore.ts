@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import {
   EMPTY_READING_ENTRY,
   getLiveValue,
+  WRITE_SETTLING_TIME_MS,
   type ReadingEntry,
   type UnreadCause,
 } from '../../models/monitor/liveness';
@@ -61,7 +62,8 @@ export class ReadingStore {
     const reading = hasFailed
       ? { ...newReading, lastGoodReading: getLastGoodReading(previous.reading) }
       : newReading;
-    this.entries.set(registerId, { reading, readAtMs: this.clock.getMonotonicMs(), isLive });
+    const readAtMs = this.clock.getMonotonicMs();
+    this.entries.set(registerId, { reading, readAtMs, isLive, settlesAtMs: previous.settlesAtMs });
     if (hasFailed && !hadFailed) {
       this.events.emit(`change:${registerId}`);
     }
@@ -82,6 +84,13 @@ export class ReadingStore {
       this.notifyTimesMs.set(registerId, -Infinity);
       this.scheduleNotification();
     }
+  }
+
+  /** Expires the values of registers that have just been written. */
+  recordWrite(registerIds: string[]): void {
+    const settlesAtMs = this.clock.getMonotonicMs() + WRITE_SETTLING_TIME_MS;
+    registerIds.forEach((id) => this.entries.set(id, { ...this.getEntry(id), settlesAtMs }));
+    this.expireValues(registerIds);
   }
 
   /** Leaves failures live: they apply until the next attempt, however late that is. */

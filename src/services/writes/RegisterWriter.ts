@@ -1,6 +1,6 @@
 import { isPossibleRejection } from '../../modbus/pdu/readResult';
 import { isRejected } from '../../modbus/pdu/result';
-import { getLiveValue } from '../../models/monitor/liveness';
+import { getLiveValue, WRITE_SETTLING_TIME_MS } from '../../models/monitor/liveness';
 import { createSampleReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
@@ -24,8 +24,6 @@ import { waitForDelay } from '../timers';
 import { readSample, type SlaveAccess } from './readSample';
 import { transmitWrite } from './transmitWrite';
 
-/** Some devices take a second to apply a write, and are busy or return the old value until then. */
-const READ_BACK_DURATION_MS = 2000;
 const READ_BACK_INTERVAL_MS = 250;
 
 /** profile reaches the written device until linkSignal aborts. */
@@ -156,7 +154,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     evidence: WriteEvidence,
   ): Promise<SampleResult> {
     const { clock } = this.services;
-    const deadlineMs = clock.getMonotonicMs() + READ_BACK_DURATION_MS;
+    const deadlineMs = clock.getMonotonicMs() + WRITE_SETTLING_TIME_MS;
     for (;;) {
       const result = await this.readRegister(profile, register, linkSignal, evidence);
       const isFinal =
