@@ -37,3 +37,14 @@ it('gives no availability to a slave whose registers are read only once', async 
 
   expect(slaves.map(({ slaveId }) => slaveId)).toEqual([1]);
 });
+
+it('does not list a missed response from before its start', async () => {
+  const services = await startMonitorServices([0]);
+  await services.pollWords(1);
+  services.platform.bus.faults.dropNextResponse();
+  services.platform.bus.faults.delayNextResponse(900);
+  // The repeat of the missed read is outstanding after this time.
+  await services.platform.fakeClock.advanceTime(2500);
+
+  expect((await recordSummary(services)).events).toEqual([]);
+});

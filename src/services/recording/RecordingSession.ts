@@ -122,7 +122,11 @@ export class RecordingSession {
   }
 
   private addEventChange(change: EventChange): void {
-    this.eventWriter.applyChange(change, this.rowClock.readEpochMs());
+    const nowMs = this.rowClock.readEpochMs();
+    // A missed response is reported only after its repeats, so it can precede the recording.
+    if (change.phase !== 'instant' || nowMs - (change.ageMs ?? 0) >= this.startMs) {
+      this.eventWriter.applyChange(change, nowMs);
+    }
   }
 
   private addCycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {
