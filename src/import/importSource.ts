@@ -25,7 +25,8 @@ export type WarningCause =
   | 'remark'
   | 'cell'
   | 'sign'
-  | 'limits';
+  | 'limits'
+  | 'reserved';
 
 /** Why a row's register may be wrong. The register is imported only if the user accepts it. */
 export interface RowWarning {

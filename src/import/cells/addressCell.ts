@@ -34,6 +34,17 @@ const ADDRESS_PATTERN = new RegExp(
 /** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
 const NUMERIC_TEXT_PATTERN = /[\d０-９]|^(0x)?[A-F]{4}H?$/;
 const BIT_RANGE_PATTERN = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
+/** Two numbers, as in "0x64 = 100" and "100 (64h)". */
+const DUAL_NOTATION_PATTERN = /^([\w#$]+)\s?(?:=\s?([\w#$]+)|\(([\w#$]+)\))$/;
+const HEX_MASK_PATTERN = /^0x[\da-f]{1,8}$/i;
+
+/** Returns the hex address of a cell that also gives the same number in decimal. */
+function parseDualNotation(cell: string): AddressCell | null {
+  const parts = DUAL_NOTATION_PATTERN.exec(cell)?.slice(1).filter(Boolean) ?? [];
+  const hexAddress = parts.map(parseAddressCell).find((address) => address?.isMarkedHex);
+  const decimal = Number(parts.find((part) => PLAIN_PATTERN.test(part)));
+  return hexAddress && parseInt(hexAddress.digits, 16) === decimal ? hexAddress : null;
+}
 
 /** Returns null if cell is not an address. */
 export function parseAddressCell(text: string): AddressCell | null {
@@ -52,7 +63,7 @@ export function parseAddressCell(text: string): AddressCell | null {
   const [prefix = '', tableName = ''] = TABLE_PREFIX_PATTERN.exec(cell) ?? [];
   const match = ADDRESS_PATTERN.exec(cell.slice(prefix.length).replace(/^'/, ''));
   if (!match) {
-    return null;
+    return parseDualNotation(cell);
   }
   const [, hexPrefix, digits, hexSuffix, bit, , lastDigits, lastHexSuffix] = match;
   return {
@@ -86,4 +97,10 @@ export function parseBitCell(cell: string): BitRange | null {
   }
   const [first, last] = [Number(match[1]), Number(match[2] ?? match[1])];
   return { bitOffset: Math.min(first, last), bitCount: Math.abs(last - first) + 1 };
+}
+
+/** Parses a hex mask of adjacent bits, such as "0x00F0". Returns null for anything else. */
+export function parseMaskCell(cell: string): BitRange | null {
+  const match = HEX_MASK_PATTERN.test(cell) && /^(1+)(0*)$/.exec(Number(cell).toString(2));
+  return match ? { bitOffset: match[2].length, bitCount: match[1].length } : null;
 }

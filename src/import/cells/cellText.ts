@@ -3,6 +3,7 @@ import { translateKeyword } from './translateKeyword';
 const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
 /** "#REF!", "#DIV/0!" and "#N/A", also as other languages spell them. */
 const ERROR_PATTERN = /^#([^\s#a-z]{2,12}[!?]|N\/?[ABDV])$/;
+const DITTO_PATTERN = /^(["″〃]|-"-|同上|ditto|idem|dto\.)$/i;
 
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
 export const MAX_KEYWORD_LENGTH = 80;
@@ -17,6 +18,11 @@ export function isBlankCell(cell: string): boolean {
 
 export function isErrorCell(cell: string): boolean {
   return cell.startsWith('#') && ERROR_PATTERN.test(cell);
+}
+
+/** True for a mark that stands for the cell above. */
+export function isDittoCell(cell: string): boolean {
+  return DITTO_PATTERN.test(cell);
 }
 
 /** Decomposes after translating, because NFKD splits the й of a Russian term. */

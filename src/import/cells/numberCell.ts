@@ -59,11 +59,13 @@ export function parseNumberCell(
   return value === undefined ? { error: `${quoteCell(cell)} is not a number` } : { value };
 }
 
-/** Rewrites the hex numbers in text as decimal, and an interval such as "[0, 60]" as "0~60". */
+/** Rewrites the hex numbers in text as decimal, and an interval such as "[0, 60]" as "0~60". Removes the brackets around all of text. */
 export function normalizeRanges(text: string): string {
   return text
     .replace(HEX_NUMBER_PATTERN, (hex) => String(Number(hex)))
-    .replace(INTERVAL_PATTERN, '$1~$2');
+    .replace(INTERVAL_PATTERN, ' $1~$2')
+    .replace(/^\[([^\]]*)\]$/, '$1')
+    .trim();
 }
 
 /** Returns the two numbers of a cell that is only a range, such as "0~60 s", or none. */

@@ -2,6 +2,10 @@ import { parseBitCell, type BitRange } from './addressCell';
 import { RANGE_MARK_SOURCE } from './numberCell';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
+/** "Reserve" alone may name a value, such as a battery's. */
+export const RESERVED_SOURCE =
+  '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare)';
+
 /** Each captures a scale in a form that parseScaleCell reads. */
 const SCALE_PATTERNS = [
   // "(0.1V)" and "[1/10 °C]", but not the range "(0.1-5)".

@@ -12,6 +12,8 @@ const FRACTION_PATTERN = /^([\d.,]*) ?[/÷] ?([\d.,]+)$/;
 const POWER_PATTERN = /^10 ?(?:\^|\*\*) ?\(?(-?\d{1,2})\)?$/;
 /** SMA's name for a number of decimals. Its format TEMP has one decimal. */
 export const FIXED_POINT_PATTERN = /^fix(\d)$/i;
+/** "E2" is 100. */
+export const BARE_EXPONENT_PATTERN = /^E[-+]?\d$/;
 /** The variable of an expression such as "value / 10". */
 const VARIABLE_PATTERN = /^(x|raw|value) ?(?=[x×*/÷])/i;
 const DIVIDE_PATTERN = /^div(ided?)?( by)? ?/i;
@@ -22,6 +24,8 @@ const SUPERSCRIPT_PATTERN = /⁻?[¹²³⁴]$/;
 export function parseScaleCell(cell: string, separator: DecimalSeparator): ParseResult<ScaleCell> {
   const text = cell
     .replace(/^TEMP$/, 'FIX1')
+    .replace(/^E0$/, 'FIX0')
+    .replace(BARE_EXPONENT_PATTERN, '1$&')
     .replace(FIXED_POINT_PATTERN, '10^-$1')
     .replace(SUPERSCRIPT_PATTERN, (exponent) => `^${exponent.replace('⁻', '-').normalize('NFKC')}`)
     .replace(VARIABLE_PATTERN, '')
@@ -45,15 +49,17 @@ export function parseScaleCell(cell: string, separator: DecimalSeparator): Parse
 
 /** Returns NaN if mode needs an integer and number is not one. */
 export function applyScaleMode(number: number, mode: ScalarChoices['scaleMode']): number {
+  // No value has 100 decimals, so such a number is already the power of ten.
+  const exponent = /^10+$/.test(String(number)) ? String(number).length - 1 : number;
   switch (mode) {
     case 'multiply':
       return number;
     case 'divide':
       return removeRoundingError(1 / number);
     case 'exponent':
-      return Number(`1e${number}`);
+      return Number(`1e${exponent}`);
     case 'decimals':
-      return Number(`1e${-number}`);
+      return Number(`1e${-exponent}`);
     case 'ignore':
       return 1;
   }

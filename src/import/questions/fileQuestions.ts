@@ -1,10 +1,14 @@
 import { formatCount } from '../../models/text/countText';
+import { shortenCell } from '../cells/cellText';
 import type { ImportChoices } from '../choices';
 import { ENCODING_NAMES } from '../encodings';
 import { FIELD_NAMES, type Columns, type Field } from '../table/columnNames';
 import type { Table } from '../table/parseTable';
 import { formatColumnName, formatSampleCells, type UnusedColumn } from '../table/unusedColumns';
 import type { Answer, Question } from './question';
+
+/** With this many more columns to ask about, as for the defaults of each country, one answer can dismiss them all. */
+const MIN_BULK_DISMISS_COUNT = 10;
 
 export function createEncodingQuestion(
   exampleLines: Map<string, string>,
@@ -61,11 +65,12 @@ export function dismissColumn(choices: ImportChoices, index: number): ImportChoi
   return { ...choices, dismissedColumns: [...(choices.dismissedColumns ?? []), index] };
 }
 
-/** Asks about an unused column that could change how its rows are read. */
+/** Asks about an unused column that could change how its rows are read. laterIndices are the open columns after it. */
 export function createColumnQuestion(
   table: Table,
   columns: Columns,
   { index, candidateFields }: UnusedColumn,
+  laterIndices: number[] = [],
 ): Question {
   const columnName = formatColumnName(table, index);
   const base = { id: `column ${index}`, name: 'columns' as const, rowIndices: [] };
@@ -100,11 +105,17 @@ export function createColumnQuestion(
     hint: 'It does not change how the values are read',
     applyTo: (choices) => dismissColumn(choices, index),
   };
+  const dismissAllAnswer: Answer = {
+    label: `Not needed, nor the ${laterIndices.length} after it`,
+    hint: shortenCell(laterIndices.map((other) => formatColumnName(table, other)).join(' · ')),
+    applyTo: (choices) => [index, ...laterIndices].reduce(dismissColumn, choices),
+  };
+  const bulkAnswers = laterIndices.length < MIN_BULK_DISMISS_COUNT ? [] : [dismissAllAnswer];
   return {
     ...base,
     title: columnName,
     prompt: `What does “${columnName}” tell about a register?`,
     detail: `This column holds ${formatSampleCells(table, index)}.`,
-    answers: [...fieldAnswers, dismissAnswer],
+    answers: [...fieldAnswers, dismissAnswer, ...bulkAnswers],
   };
 }

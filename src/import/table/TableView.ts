@@ -61,8 +61,10 @@ export class TableView {
   readonly exponentIndices: ReadonlySet<number>;
   /** The first address cell such as 40000, or an empty string. */
   readonly zeroReference: string;
-  /** The file has both the plain address 0 and addresses as long as Modicon references. */
-  readonly hasMixedAddresses: boolean;
+  /** The file has the plain address 0. */
+  readonly hasZeroAddress: boolean;
+  /** The file has addresses as long as Modicon references. */
+  readonly hasLongAddresses: boolean;
   // These columns have few distinct cells, and each row reads them several times.
   readonly parseType = memoize(parseTypeCell);
   readonly parseTableName = memoize(parseTableName);
@@ -115,7 +117,7 @@ export class TableView {
       this.rows.findIndex(({ address }) => isZeroReference(address)),
       'address',
     );
-    this.hasMixedAddresses = [/^0{1,4}$/, /^\d{5}/].every((pattern) =>
+    [this.hasZeroAddress, this.hasLongAddresses] = [/^0{1,4}$/, /^\d{5}/].map((pattern) =>
       addressRows.some(({ address }) => pattern.test(address?.digits ?? '')),
     );
     this.columns = { ...detectLabelDetail(this), ...columns };

@@ -1,3 +1,4 @@
+import { parseMaskCell } from '../cells/addressCell';
 import { parseNumberCell, splitRangeCell } from '../cells/numberCell';
 import {
   correlatesWithAddresses,
@@ -97,12 +98,18 @@ function matchRangeFields(
   };
 }
 
-/** A scale factor's address is that of another row, which has no such cell itself. */
+/** A scale factor's address is that of another row, which has no such cell itself. Masks divide a shared address. */
 function matchAddressFields(column: ColumnSample, { address }: FieldColumns): FieldMatches {
   return {
     lastAddress: hasSameAddresses(column, address) && isLastAddressColumn(column, address),
     scaleFactorAddress: column.values.every(
       (cell) => column.cells[address.cells.indexOf(cell)] === '',
+    ),
+    bitMask: column.cells.some(
+      (cell, index) =>
+        address.cells[index] === address.cells[index + 1] &&
+        cell !== column.cells[index + 1] &&
+        [cell, column.cells[index + 1]].every(parseMaskCell),
     ),
   };
 }

@@ -21,11 +21,12 @@ const ENCODING_CONFLICTS = [
   { mention: /\b(low word|lsw) first|\bswapped|\bcd.?ab\b/i, formats: /(32|48|64) AB_CD/ },
   { mention: /\b(high word|msw) first|\bab.?cd\b/i, formats: /(32|48|64) CD_AB/ },
 ];
-/** These contradict only a type that the user chose for the rows without one. */
+/** These contradict only a type that the user chose, for the rows without one or for an unknown name. */
 const DEFAULT_TYPE_CONFLICTS = [
   ...ENCODING_CONFLICTS,
   {
-    mention: /\b(float(32|ing.point)?|ieee|ascii|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
+    mention:
+      /\b(float(32|ing.point)?|ieee|ascii?|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
     formats: /int16/,
   },
 ];
@@ -58,7 +59,7 @@ export function findSignedCell(row: RowReader): string | undefined {
 function findConflictingText(row: RowReader, formatText: string): string | undefined {
   const { section } = row.view.rows[row.index];
   const [, labelSuffix = ''] = row.getCell('label').split('(');
-  const [conflicts, otherTexts] = row.getCell('dataType')
+  const [conflicts, otherTexts] = row.view.parseType(row.getCell('dataType'))
     ? [ENCODING_CONFLICTS, []]
     : [DEFAULT_TYPE_CONFLICTS, [labelSuffix.replace(')', ''), section.group]];
   return [...readRemarks(row), ...otherTexts].find((text) =>

@@ -60,3 +60,18 @@ it('holds a row whose name is in the unit column', () => {
 it('does not ask whether a check mark under a version gives a scale', () => {
   expect(importRow({ 'Before 2.4': 'x' }).address).toBe(100);
 });
+
+it.each(['from 5%-95% only', '[1, 4]U[6, 9] only', '.. 75000', '5 .. + 75000'])(
+  'finds the bound in %s',
+  (Notes) => {
+    expect(importRow({ Access: 'RW', Scale: '1', Notes }).warning.cause).toBe('limits');
+  },
+);
+
+it.each(['Reserved output', 'Timer reserved'])('holds the possibly unused row %s', (Name) => {
+  expect(importRow({ Name }).warning.cause).toBe('reserved');
+});
+
+it.each(['Preserved energy', 'Flow (reserved on small models)'])('imports the row %s', (Name) => {
+  expect(importRow({ Name }).address).toBe(100);
+});

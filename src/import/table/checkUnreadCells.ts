@@ -1,8 +1,9 @@
 import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { isAccessCell } from '../cells/accessCell';
-import { isBlankCell, isErrorCell, quoteCell } from '../cells/cellText';
+import { isBlankCell, isDittoCell, isErrorCell, quoteCell } from '../cells/cellText';
 import { normalizeRanges, RANGE_MARK_SOURCE, splitRangeCell } from '../cells/numberCell';
+import { RESERVED_SOURCE } from '../cells/remarkCell';
 import { parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
@@ -29,13 +30,13 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
 ];
 /** The part of an address header that gives its notation. The rest may name the section's table. */
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
-/** Stands for the cell above. */
-const DITTO_PATTERN = /^(["″〃]|-"-|同上|ditto|idem|dto\.)$/i;
+/** A mention in brackets usually concerns only some models. */
+const RESERVED_MENTION_PATTERN = new RegExp(`^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`, 'i');
 /** A date, a footnote's mark, a single letter, or the names of bits. */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
 /** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
 const BOUND_PATTERN = new RegExp(
-  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|最[大小]) ?[-+]?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
+  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
   'i',
 );
 const CELL_PARSERS: ((cell: string) => unknown)[] = [
@@ -139,7 +140,7 @@ function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
 
 export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   const { cells } = row.view.rows[row.index];
-  const cell = cells.find((text) => isErrorCell(text) || DITTO_PATTERN.test(text));
+  const cell = cells.find((text) => isErrorCell(text) || isDittoCell(text));
   if (cell && !isReported(row, cell)) {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
   }
@@ -148,6 +149,9 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
       'cell',
       `Its unit ${quoteCell(register.unit)} may be its name, in the wrong column`,
     );
+  }
+  if (RESERVED_MENTION_PATTERN.test(row.getCell('label'))) {
+    row.addWarning('reserved', 'Its name suggests that the device does not use it');
   }
   checkSectionHeader(row);
   checkUnreadLimits(row, register);

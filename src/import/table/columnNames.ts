@@ -28,6 +28,7 @@ const HEADER_PATTERNS = {
   wordOrder: [/(word|register)(order|swap)|swapwords?|^swap$/],
   byteOrder: [/byte(order|swap)|swapbytes?|endian/],
   bitCount: [/^bit(count|length|width)$/],
+  bitMask: [/^(bit)?mask$/],
   bit: [/^(start)?bit(offset|no|nr|number|pos(ition)?|index)?$/],
   length: [
     /^(reg(ister)?|word)count$|^(n|no|nr|num|number)(of|de|di)?(reg(ist(er|r[eoi]))?s?|words|bytes)$/,
@@ -41,7 +42,7 @@ const HEADER_PATTERNS = {
   access: [
     /access|^acces|^rw|^wr$|readwrite|writeread|^(is)?write?able$|^write$|readonly|^zugriff/,
   ],
-  formula: [/^(formula|formel|expression|conversion|equation|transform|(bit)?mask)$/],
+  formula: [/^(formula|formel|expression|conversion|equation|transform)$/],
   scale: [
     /m[ou]ltipl|divis|divide|teiler/,
     /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|e?s[ck]ala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fatt?ore?|gain|coef(f|ficient)?|sf|exponent)$/,
@@ -105,6 +106,7 @@ export const FIELD_NAMES: Record<Field, string> = {
   sign: 'Signed',
   bit: 'Bit',
   bitCount: 'Bit count',
+  bitMask: 'Bit mask',
   valueLabels: 'Value labels',
   slaveId: 'Slave ID',
   access: 'Access',

@@ -57,3 +57,13 @@ it('skips a row without a name whose remark says that it is reserved', () => {
     'It is reserved',
   );
 });
+
+it('replaces a run of ditto marks with the cell above', () => {
+  const text = 'Address;Name;Type;Scale\n0;Supply;s16;0.1\n1;Return;s16;〃\n2;Tank;〃;〃';
+  expect(importText(text, { fc: 3 }).registers[2]).toMatchObject({ dataType: 'int16', scale: 0.1 });
+});
+
+it('warns about a ditto mark that may be the unit inch', () => {
+  const text = 'Address;Name;Type;Unit\n0;Supply;s16;0.1 V\n1;Level;s16;″';
+  expect(importText(text, { fc: 3 }).warningRows).toMatchObject([{ label: 'Level' }]);
+});

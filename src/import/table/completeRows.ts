@@ -1,6 +1,6 @@
 import { groupByKey } from '../../models/lists/itemLists';
 import { parseAddressCell } from '../cells/addressCell';
-import { isBlankCell } from '../cells/cellText';
+import { isBlankCell, isDittoCell } from '../cells/cellText';
 import type { Columns, Field } from './columnNames';
 import { countFilledCells } from './header';
 import type { MergedCell, Table, TableRow } from './parseTable';
@@ -51,11 +51,27 @@ function joinWrappedLabels({ rows, mergedCells = [] }: Table, columns: Columns):
   });
 }
 
+/** Replaces each ditto mark with the cell on the line above, if that line has an address. As a unit, a quote may mean inches. */
+function resolveDittoCells(rows: TableRow[], columns: Columns): TableRow[] {
+  let previousRow: TableRow | undefined;
+  return rows.map((row) => {
+    const cellsAbove = previousRow?.line === row.line - 1 ? previousRow.cells : [];
+    const resolveCell = (cell: string, index: number): string => {
+      const mayBeInches = index === columns.unit && /^["″]$/.test(cell);
+      return (isDittoCell(cell) && !mayBeInches && cellsAbove[index]) || cell;
+    };
+    const isResolvable =
+      row.cells.some(isDittoCell) && parseAddressCell(cellsAbove[columns.address ?? -1] ?? '');
+    previousRow = isResolvable ? { ...row, cells: row.cells.map(resolveCell) } : row;
+    return previousRow;
+  });
+}
+
 /** Marks the placeholder rows, and repeats each merged cell but the label in the other rows that have an address. */
 export function completeRows(table: Table, columns: Columns): TableRow[] {
   const cellsByLine = groupByKey(table.mergedCells ?? [], ({ line }) => line);
   let activeCells: MergedCell[] = [];
-  return joinWrappedLabels(table, columns).map((row) => {
+  return resolveDittoCells(joinWrappedLabels(table, columns), columns).map((row) => {
     const inheritedCells = activeCells.filter(({ lastLine }) => lastLine >= row.line);
     activeCells = inheritedCells.concat(cellsByLine.get(row.line) ?? []);
     const isPlaceholder = isPlaceholderRow(row, columns);

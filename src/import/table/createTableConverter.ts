@@ -1,6 +1,7 @@
 import { parseSlaveId } from '../../models/schema/slaveId';
 import { YES_PATTERN } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
+import { RESERVED_SOURCE } from '../cells/remarkCell';
 import type { ChoiceDependency, ImportChoices } from '../choices';
 import {
   getRowId,
@@ -28,9 +29,7 @@ import { RowReader } from './RowReader';
 import { TableView } from './TableView';
 import { listUnusedColumns } from './unusedColumns';
 
-/** "Reserve" alone may name a value, such as a battery's. */
-const RESERVED_PATTERN =
-  /^[\d ]*(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв|spare)[\d ]*($| [-–] )/i;
+const RESERVED_PATTERN = new RegExp(`^[\\d ]*${RESERVED_SOURCE}[\\d [\\]]*($| [-–] )`, 'i');
 
 /** Reads the fields that the app's own CSV adds. The register's schema validates them. */
 function readDisplayFields(row: RowReader): Record<string, unknown> {
@@ -125,7 +124,10 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
   const commonSlaveId = findCommonSlaveId(view);
   const openColumns = listUnusedColumns(table, view.columns, userChoices)
     .filter(({ candidateFields }) => candidateFields.length > 0)
-    .map((column) => ({ ...column, question: createColumnQuestion(table, columns, column) }));
+    .map((column, position, allColumns) => {
+      const laterIndices = allColumns.slice(position + 1).map(({ index }) => index);
+      return { ...column, question: createColumnQuestion(table, columns, column, laterIndices) };
+    });
 
   function findColumnProblem(cells: string[]): RowProblem | undefined {
     // A table cell may be merged, so its column also affects the rows in which it is empty.

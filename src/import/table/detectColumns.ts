@@ -195,8 +195,14 @@ function assignByContent(assignment: ColumnAssignment): void {
   const addresses = candidates.filter(
     (column) => candidates.length === 1 || !isScaleColumn(column),
   );
-  // If several columns could be the address, the user chooses.
-  assignment.assignColumn('address', addresses.length === 1 ? addresses[0] : undefined);
+  const hasUnknownNotation = assignment
+    .getNamedColumns('address')
+    .some((column) => matchesMajority(column, (cell) => /\d\d/.test(cell)));
+  // If several columns could be the address, by their header or by their cells, the user chooses.
+  assignment.assignColumn(
+    'address',
+    addresses.length === 1 && !hasUnknownNotation ? addresses[0] : undefined,
+  );
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
   assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
   assignment.assignColumn(

@@ -1,4 +1,5 @@
 import { isBlankCell } from '../cells/cellText';
+import { BARE_EXPONENT_PATTERN } from '../cells/scaleCell';
 import { parseTableTitle } from '../cells/tableCell';
 import {
   countDistinctValues,
@@ -7,6 +8,7 @@ import {
   isTableNameColumn,
   isTypeColumn,
   isWordOrderColumn,
+  matchesMajority,
   type ColumnSample,
 } from './columnContent';
 import type { Field } from './columnNames';
@@ -99,6 +101,8 @@ export function matchWordFields(column: ColumnSample, fields: FieldColumns): Fie
     access: isAccessColumn(column) || (mayNameTables && !fields.fc && !fields.access),
     wordOrder: isWordOrderColumn(column) || mayName('wordOrder'),
     sign: mayName('sign'),
-    scale: isScaleExpressionColumn(column),
+    scale:
+      isScaleExpressionColumn(column) ||
+      (!fields.scale && matchesMajority(column, (cell) => BARE_EXPONENT_PATTERN.test(cell))),
   };
 }

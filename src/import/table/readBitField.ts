@@ -1,11 +1,30 @@
-import { parseBitCell, type BitRange } from '../cells/addressCell';
+import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { parseBitCell, parseMaskCell, type BitRange } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedBits } from '../cells/remarkCell';
+import { isUnsizedInteger } from '../cells/typeCell';
 import type { RowProblem } from '../importSource';
 import { hasBoolType } from './readTable';
 import type { RowReader } from './RowReader';
 
-/** Returns the bits that the bit column, the address, the type or the label of a shared register names. */
+/** A position of zero, as in "Word 0", selects the value at the row's own address. */
+const ZERO_POSITION_PATTERN = /^word ?0$/i;
+
+/** Returns null if the mask cell selects the whole value. Among hex masks, the value's width in bits does so too. */
+function readMask(row: RowReader): BitRange | null {
+  const cell = row.getCell('bitMask');
+  const mask = parseMaskCell(cell);
+  const dataType = row.view.parseType(row.getCell('dataType'))?.dataType ?? 'uint16';
+  const bitWidth = 16 * (isUnsizedInteger(dataType) ? 1 : getRegisterCount({ dataType }));
+  const isWidth =
+    Number(cell) === bitWidth && row.view.getSample('bitMask')?.values.some(parseMaskCell);
+  if (!mask && !isWidth && !ZERO_POSITION_PATTERN.test(cell)) {
+    row.addWarning('cell', `The mask ${quoteCell(cell)} is not understood, so it is not applied`);
+  }
+  return mask?.bitCount === bitWidth && !hasBoolType(row) ? null : mask;
+}
+
+/** Returns the bits that the bit column, the address, the type, the mask or the label of a shared register names. */
 export function readBitField(row: RowReader): BitRange | RowProblem | null {
   const { view, index } = row;
   const cell = row.getCell('bit');
@@ -21,6 +40,9 @@ export function readBitField(row: RowReader): BitRange | RowProblem | null {
     (isFormattedNumber ? undefined : addressBit) ?? view.parseType(row.getCell('dataType'))?.bit;
   if (bit !== undefined) {
     return { bitOffset: bit, bitCount: 1 };
+  }
+  if (row.getCell('bitMask')) {
+    return readMask(row);
   }
   return !view.hasColumn('bit') && row.findAdjacentRows(0).length > 0
     ? findMentionedBits(row.getCell('label'))

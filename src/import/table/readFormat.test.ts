@@ -208,3 +208,9 @@ describe('a negative value in a remark', () => {
 it('reads the length of text from Address length', () => {
   expect(importRow({ Type: 'string', 'Address length': '6' }).registerCount).toBe(6);
 });
+
+it('warns if a remark contradicts the definition of an unknown type', () => {
+  const typeDefinitions = new Map([['sana', { dataType: 'uint16', scale: 1 }]]);
+  const row = importRow({ Type: 'sana', Scale: '1', Notes: 'as ASCII' }, { typeDefinitions });
+  expect(row.warning.cause).toBe('sign');
+});

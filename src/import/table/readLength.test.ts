@@ -87,3 +87,9 @@ it('keeps the span of an array whose type is edited', () => {
   const review = editRows(EMPTY_REVIEW, [row], { dataType: 'uint32' });
   expect(listAddresses(classifyRows([row], review).registerRows[0])).toEqual([100, 102]);
 });
+
+it('warns about untyped rows at every other address', () => {
+  const text = 'Address;Name\n0;Mode\n1;Inflow\n3;Outflow\n5;Bypass\n20;State';
+  const { warningRows } = importText(text, { fc: 3, dataType: 'uint16', wordOrder: 'AB_CD' });
+  expect(warningRows.map(({ label }) => label)).toEqual(['Inflow', 'Outflow', 'Bypass']);
+});

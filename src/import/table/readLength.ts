@@ -55,26 +55,36 @@ export function readStatedLength(row: RowReader, { span }: RowLocation): RowLeng
   return undefined;
 }
 
+/** In a file without types, a second word shows as a next row without a label, or as three rows at every other address. */
+function findSecondWord(row: RowReader): RowLength | undefined {
+  const { view, index } = row;
+  if (view.hasColumn('dataType')) {
+    return undefined;
+  }
+  if (row.getAddressStep() === 1) {
+    const isContinued =
+      !view.getText(index + 1, 'label') && row.getCell('unit') && row.getCell('label');
+    return isContinued ? { registerCount: 2, cell: view.getCell(index + 1, 'address') } : undefined;
+  }
+  const start = [0, -1, -2].find(
+    (offset) => row.getAddressStep(offset) === 2 && row.getAddressStep(offset + 1) === 2,
+  );
+  if (start === undefined) {
+    return undefined;
+  }
+  const addresses = [0, 1, 2].map((offset) => view.getCell(index + start + offset, 'address'));
+  return { registerCount: 2, cell: addresses.join(', ') };
+}
+
 /**
  * Returns the distance to the next address if the row's text accounts for it: as a number or list of
- * values or, in a row without a type, as a length in registers, bytes or bits. In a file without
- * types, a next row without a label may be a quantity's second word.
+ * values or, in a row without a type, as a length in registers, bytes or bits.
  */
 export function findImpliedLength(row: RowReader, dataType: DataType): RowLength | undefined {
   const step = row.getAddressStep();
   const valueCount = step / getRegisterCount({ dataType });
-  const nextLabel = row.view.getText(row.index + 1, 'label');
-  if (
-    step === 1 &&
-    !nextLabel &&
-    row.getCell('unit') &&
-    row.getCell('label') &&
-    !row.view.hasColumn('dataType')
-  ) {
-    return { registerCount: 2, cell: row.view.getCell(row.index + 1, 'address') };
-  }
   if (!(valueCount > 1)) {
-    return undefined;
+    return findSecondWord(row);
   }
   const lengths = row.getCell('dataType') ? [] : [step, 2 * step, 16 * step];
   const remarks = readRemarks(row).map(shortenCell);
@@ -91,7 +101,7 @@ export function findImpliedLength(row: RowReader, dataType: DataType): RowLength
     [row.getCell('label'), row.getCell('labelDetail'), ...remarks].find(
       (text) => mayListValues(text) && countListedValues(text) === valueCount,
     );
-  return cell ? { registerCount: step, cell } : undefined;
+  return cell ? { registerCount: step, cell } : findSecondWord(row);
 }
 
 /** Returns the possible readings of a length that does not fit dataType, the likeliest first. */

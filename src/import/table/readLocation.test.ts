@@ -148,3 +148,26 @@ describe('plain addresses from 0 beside Modicon references', () => {
     expect(registers.map(({ address }) => address)).toEqual([10, 0, 7, 20]);
   });
 });
+
+it('asks about a short address of a discrete input beside Modicon references', () => {
+  const text = 'Table;Address;Name;Type\nDiscrete input;3;Door;bool\nHolding;40011;Speed;u16';
+  const choices = { addressing: 'modicon' };
+  expect(importText(text, choices).skippedRows[0].missingChoice).toBe('shortAddressing');
+  expect(importText(text, { ...choices, shortAddressing: 'one-based' }).registers).toMatchObject([
+    { fc: 2, address: 2 },
+    { fc: 3, address: 10 },
+  ]);
+});
+
+it.each(['16#01F4 = 00500', '500 (0x1F4)', '1F4h (500)'])(
+  'reads the address %s as 500',
+  (Address) => {
+    expect(importRow({ Address }).address).toBe(500);
+  },
+);
+
+it('does not take the row numbers if the address column has an unknown notation', () => {
+  const text = 'Name;Address;Type;Seq\nFlow;0x20 = 33;u16;1\nLevel;0x30 = 49;u16;2';
+  const { skippedRows } = importText(text, { addressing: 'zero-based', fc: 3 });
+  expect(skippedRows).toMatchObject(Array(2).fill({ missingChoice: 'columns' }));
+});

@@ -17,12 +17,20 @@ export interface RowLocation extends TableAddress {
 const SINGLE_DIGIT_PATTERN = /^0*\d$/;
 const REFERENCE_DIGIT_COUNT = 5;
 
+/** Returns the table that the row or the title of its section states. */
+function readOwnTable(row: RowReader): ReadFunctionCode | undefined {
+  return readStatedTable(row) ?? row.view.rows[row.index].section.statedFc;
+}
+
 /** An answer for a file's Modicon references does not settle the plain addresses beside them. */
 function readAddressing(row: RowReader, { digits, fc }: AddressCell): ScalarChoices['addressing'] {
+  const { view } = row;
   const text = row.getCell('address');
   const addressing = row.requireChoice('addressing', text);
-  const isPlain = row.view.hasMixedAddresses && !fc && digits.length < REFERENCE_DIGIT_COUNT;
-  return isPlain && addressing.startsWith('modicon')
+  const isShort = view.hasLongAddresses && !fc && digits.length < REFERENCE_DIGIT_COUNT;
+  // Only a coil's reference can be short, by losing its leading zeros, and it is never 0.
+  const isPlain = (): boolean => view.hasZeroAddress || (readOwnTable(row) ?? 1) !== 1;
+  return isShort && addressing.startsWith('modicon') && isPlain()
     ? row.requireChoice('shortAddressing', text)
     : addressing;
 }
@@ -42,7 +50,7 @@ function readReference(
   statedFc: ReadFunctionCode | undefined,
 ): TableAddress | RowProblem {
   // A spreadsheet drops the leading zeros of a coil's reference, 00001.
-  const tableFc = statedFc ?? row.view.rows[row.index].section.statedFc;
+  const tableFc = readOwnTable(row);
   const isCoil = tableFc ? tableFc === 1 : hasBoolType(row);
   const digitCount = isCoil ? Math.max(digits.length, REFERENCE_DIGIT_COUNT) : digits.length;
   const oneBasedDigits = String(Number(digits) + 1 - addressBase).padStart(digitCount, '0');

@@ -176,3 +176,11 @@ it('reads the scale 1 unit = 0.1 kW', () => {
     unit: 'kW',
   });
 });
+
+it.each(['divide', 'decimals'])('reads the scale E2 as 0.01 in the mode %s', (scaleMode) => {
+  expect(importRow({ Scale: 'E2' }, { scaleMode }).scale).toBe(0.01);
+});
+
+it('reads the scale E0 as 1, although the scales count decimals', () => {
+  expect(importRow({ Scale: 'E0' }, { scaleMode: 'decimals' }).scale).toBe(1);
+});

@@ -49,3 +49,8 @@ it('reads an unknown access as read-only, as a choice that the user can change',
 it.each(['[2,90]', '【2， 90】'])('reads the limits from the interval %s', (Notes) => {
   expect(importRow({ Access: 'RW', Notes })).toMatchObject({ minValue: 2, maxValue: 90 });
 });
+
+it('takes a bracketed range with decimals as scaled, although other limits are raw', () => {
+  const cells = { Access: 'RW', Scale: '0.1', Unit: '%', Notes: '[5.0%-95.0%]' };
+  expect(importRow(cells, { limitBasis: 'raw' })).toMatchObject({ minValue: 5, maxValue: 95 });
+});

@@ -23,10 +23,17 @@ type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 const BOUND_PATTERN = /^(?![\d ,;/、]+$).*\d/;
 
 /** An integer's limit with decimals can only be scaled. Any other limit of a scaled row could also be raw. */
-function hasRawLimits(row: RowReader, value: RowValue, limits: (number | null)[]): boolean {
+function hasRawLimits(
+  row: RowReader,
+  value: RowValue,
+  limits: (number | null)[],
+  cells: string[],
+): boolean {
   const isScaled = value.scale !== 1 || value.offset !== 0 || value.scaleFactorAddress !== null;
   const numbers = limits.filter((limit) => limit !== null);
-  const mustBeScaled = isIntegerType(value.dataType) && !numbers.every(Number.isInteger);
+  const hasDecimals =
+    !numbers.every(Number.isInteger) || cells.every((cell) => /[.,]00?$/.test(cell));
+  const mustBeScaled = isIntegerType(value.dataType) && hasDecimals;
   return (
     isScaled &&
     numbers.length > 0 &&
@@ -67,7 +74,7 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
   }
   const isRaw = rawCells.some(Boolean)
     ? cells === rawCells
-    : hasRawLimits(row, value, [minValue, maxValue]);
+    : hasRawLimits(row, value, [minValue, maxValue], cells);
   if (!isRaw) {
     return { minValue, maxValue };
   }

@@ -47,3 +47,11 @@ it('asks about a column in any language that distinguishes equal addresses', () 
     { answers: [{ label: 'Table' }, { label: 'Access' }, { label: 'Not needed' }] },
   ]);
 });
+
+it('dismisses many open columns with one answer', () => {
+  const names = Array.from({ length: 12 }, (_, index) => `Land ${index}`).join(';');
+  const text = `Address;Name;Type;${names}\n0;Trip;u16${';253'.repeat(12)}\n1;Delay;u16${';75'.repeat(12)}`;
+  const [question] = importText(text).converter.fileQuestions;
+  const choices = question.answers.at(-1).applyTo({ fc: 3 });
+  expect(importText(text, choices).registers).toHaveLength(2);
+});
