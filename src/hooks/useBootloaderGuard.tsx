@@ -7,12 +7,13 @@ import {
   startsBootloader,
   type UsbDevice,
 } from '../models/connection/usbDevice';
+import type { SerialConfig } from '../models/schema/serialConfig';
 
 interface BootloaderGuard {
   /** For an action that opens device at baudRate. */
   confirmOpen: (device: UsbDevice, baudRate: number, runAction: () => void) => void;
-  /** For an action that sets the open port to baudRate. */
-  confirmChange: (baudRate: number, runAction: () => void) => void;
+  /** For an action that can set the open port to any of configs. */
+  confirmChange: (configs: SerialConfig[], runAction: () => void) => void;
   /** The caller renders it. */
   confirmDialog: ReactElement | null;
 }
@@ -22,21 +23,26 @@ export function useBootloaderGuard(): BootloaderGuard {
   const { connection } = useServices();
   const [confirmation, setConfirmation] = useState<{ onConfirm: () => void } | null>(null);
 
-  function confirmOpen(device: UsbDevice, baudRate: number, runAction: () => void): void {
-    if (startsBootloader(device, baudRate)) {
+  function runOrDeferAction(needsConfirmation: boolean, runAction: () => void): void {
+    if (needsConfirmation) {
       setConfirmation({ onConfirm: runAction });
     } else {
       runAction();
     }
   }
 
-  function confirmChange(baudRate: number, runAction: () => void): void {
+  function confirmOpen(device: UsbDevice, baudRate: number, runAction: () => void): void {
+    runOrDeferAction(startsBootloader(device, baudRate), runAction);
+  }
+
+  function confirmChange(configs: SerialConfig[], runAction: () => void): void {
     const { usbDevice, config } = connection.getState();
-    if (usbDevice === null || baudRate === config.baudRate) {
-      runAction();
-    } else {
-      confirmOpen(usbDevice, baudRate, runAction);
-    }
+    const needsConfirmation =
+      usbDevice !== null &&
+      configs.some(
+        ({ baudRate }) => baudRate !== config.baudRate && startsBootloader(usbDevice, baudRate),
+      );
+    runOrDeferAction(needsConfirmation, runAction);
   }
 
   const confirmDialog = confirmation && (

@@ -11,6 +11,7 @@ import {
   pressControl,
   advanceTime,
   pressControls,
+  pressControlsAndWait,
   renderApp,
   restartApp,
   runAction,
@@ -18,6 +19,10 @@ import {
 } from '../helpers/screens/app';
 
 const PICO = { vendorId: 0x2e8a, productId: 0x000a, driverName: 'CdcAcmSerialDriver' };
+
+function getBaudRates(serialPort) {
+  return serialPort.configHistory.map(({ baudRate }) => baudRate);
+}
 
 it('opens the Terminal after connecting', async () => {
   await renderApp();
@@ -148,7 +153,6 @@ describe.each([
   ['a link change', ['Monitor menu', 'Change ID or baud rate', 'New baud rate', '1200', 'Change']],
 ])('1200 baud from %s on an open CDC board', (_title, names) => {
   let serialPort;
-  const getBaudRates = () => serialPort.configHistory.map(({ baudRate }) => baudRate);
 
   beforeEach(async () => {
     const profile = {
@@ -164,13 +168,56 @@ describe.each([
   });
 
   it('is not applied without confirmation', () => {
-    expect(getBaudRates()).not.toContain(1200);
+    expect(getBaudRates(serialPort)).not.toContain(1200);
   });
 
   it('is applied after confirmation', async () => {
     await pressControl('Use 1200 baud');
     await advanceTime(1000);
 
-    expect(getBaudRates()).toContain(1200);
+    expect(getBaudRates(serialPort)).toContain(1200);
   });
 });
+
+describe.each(['Next device', 'Check again', 'Update adapter'])(
+  '"%s" on an open CDC board, for a device at 1200 baud',
+  (name) => {
+    let serialPort;
+
+    beforeEach(async () => {
+      const serialConfig = { ...DEFAULT_SERIAL_CONFIG, baudRate: 1200 };
+      const profile = { ...getTemplateProfile('eastron-sdm120'), serialConfig };
+      const oldLink = { ...serialConfig, framing: 'rtu', slaveId: 1 };
+      const change = {
+        id: 'change',
+        ts: 0,
+        profileId: profile.id,
+        profileName: profile.name,
+        profileSlaveId: 1,
+        serialNumber: null,
+        isOverBle: false,
+        oldLink,
+        newLink: { ...oldLink, baudRate: 9600 },
+        foundLink: oldLink,
+        writes: [{ role: 'baudRate', status: 'written' }],
+        result: 'needsRestart',
+      };
+      const platform = createFakePlatform({ adapter: PICO });
+      platform.bus.slaves = [];
+      ({ serialPort } = await renderApp({ platform, profiles: [profile], linkChanges: [change] }));
+      await connectUsbAdapter('Raspberry Pi Pico');
+      await pressControls('Profiles tab', `Monitor ${profile.name}`, 'Monitor menu');
+      await pressControlsAndWait('Change ID or baud rate', name);
+    });
+
+    it('does not set that rate without confirmation', () => {
+      expect(getBaudRates(serialPort)).not.toContain(1200);
+    });
+
+    it('sets that rate after confirmation', async () => {
+      await pressControlsAndWait('Use 1200 baud');
+
+      expect(getBaudRates(serialPort)).toContain(1200);
+    });
+  },
+);

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { usePortSettings } from '../../hooks/usePortSettings';
 import { useScreenTask } from '../../hooks/useScreenTask';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
@@ -35,6 +36,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   const { linkChanger, savedData, connection, recordingGuard } = useServices();
   const { addressNotation } = useSettings();
   const { changeConfig } = usePortSettings();
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
   const disabledReason = useSendDisabledReason();
   const { status, outcome } = useScreenTask(linkChanger);
   const changes = useStore(savedData.linkChanges);
@@ -57,7 +59,9 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   }
 
   function recheckChange(change: LinkChange): void {
-    recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change));
+    confirmChange([change.oldLink, change.newLink], () =>
+      recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change)),
+    );
   }
 
   async function openNextDevice(previous: LinkChange): Promise<void> {
@@ -102,7 +106,10 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
           {
             label: 'Next device',
             disabled,
-            onPress: () => recordingGuard.confirmEnd(() => void openNextDevice(latestChange)),
+            onPress: () =>
+              confirmChange([latestChange.oldLink], () =>
+                recordingGuard.confirmEnd(() => void openNextDevice(latestChange)),
+              ),
           },
         ]
       : [changeAction];
@@ -142,6 +149,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
         />
       )}
       <DockedActions hint={disabledReason} actions={listActions()} />
+      {confirmDialog}
       {openDraft && (
         <LinkDialog
           profile={profile}

@@ -98,7 +98,7 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
         {
           label: 'Change',
           disabled: values.length === 0 || Number.isNaN(slaveId) || disabledReason !== null,
-          onPress: () => confirmChange(newLink.baudRate, () => onSubmit(draft, values)),
+          onPress: () => confirmChange([newLink], () => onSubmit(draft, values)),
         },
       ]}
     >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useProfiles } from '../../context/ProfilesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { useConfirmSave } from '../../hooks/useConfirmSave';
 import { useConnection } from '../../hooks/useConnection';
 import { usePortSettings } from '../../hooks/usePortSettings';
@@ -36,6 +37,7 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
   const { addressNotation } = useSettings();
   const connection = useConnection();
   const { changeConfig } = usePortSettings();
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
   const profiles = useProfiles();
   const saveProfile = useSaveProfile();
   const confirmSave = useConfirmSave();
@@ -71,7 +73,10 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
   if (updatedParts) {
     actions.push({
       label: `Update ${updatedParts}`,
-      onPress: () => recordingGuard.confirmEnd(() => void applyFoundLink()),
+      onPress: () =>
+        confirmChange(updatesAdapter ? [foundLink] : [], () =>
+          recordingGuard.confirmEnd(() => void applyFoundLink()),
+        ),
     });
   }
   if (result !== 'changed') {
@@ -79,17 +84,22 @@ export function LinkResultBanner({ profile, change }: Props): ReactElement {
       label: 'Check again',
       disabled: !canSend,
       onPress: () =>
-        recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change)),
+        confirmChange([change.oldLink, change.newLink], () =>
+          recordingGuard.confirmEnd(() => void linkChanger.recheckChange(profile, change)),
+        ),
     });
   }
   const failure = outcome?.changeId === change.id ? outcome.failure : null;
   const causeText = failure ? `${describeTaskFailure(failure, addressNotation)}\n` : '';
   return (
-    <Banner
-      severity={LINK_RESULT_APPEARANCES[result].color}
-      title={getLinkResultName(change)}
-      message={causeText + describeLinkResult(change)}
-      actions={actions}
-    />
+    <>
+      <Banner
+        severity={LINK_RESULT_APPEARANCES[result].color}
+        title={getLinkResultName(change)}
+        message={causeText + describeLinkResult(change)}
+        actions={actions}
+      />
+      {confirmDialog}
+    </>
   );
 }

@@ -34,10 +34,7 @@ export function PortSettingsRows(): ReactElement {
       <SerialConfigRows
         config={config}
         onChange={(changedConfig) =>
-          confirmChange(
-            changedConfig.baudRate,
-            () => void changeConfig({ ...changedConfig, framing }),
-          )
+          confirmChange([changedConfig], () => void changeConfig({ ...changedConfig, framing }))
         }
         disabled={disabled}
       />

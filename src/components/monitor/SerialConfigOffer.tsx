@@ -64,7 +64,7 @@ export function SerialConfigOffer({ profile }: { profile: Profile }): ReactEleme
         message={`This profile is for ${describeDifference(target)}, but the ${hasOtherConfig ? 'adapter is at' : 'connection uses'} ${describeDifference({ ...config, framing })}.`}
         mainAction={{
           label: `Switch to ${describeDifference(target)}`,
-          onPress: () => confirmChange(target.baudRate, applyTarget),
+          onPress: () => confirmChange([target], applyTarget),
         }}
       />
       {confirmDialog}
