@@ -23,7 +23,6 @@ export const ENCODING_NAMES: Record<string, string> = {
   big5: 'Chinese, traditional',
   shift_jis: 'Japanese',
   'euc-kr': 'Korean',
-  cp850: 'Western European (DOS)',
   macintosh: 'Western European (Mac)',
   ibm866: 'Cyrillic (DOS)',
   'koi8-r': 'Cyrillic (KOI8)',
@@ -32,10 +31,6 @@ export const ENCODING_NAMES: Record<string, string> = {
   'windows-1258': 'Vietnamese',
   'windows-874': 'Thai',
 };
-
-/** Bytes 0x80 to 0xFF of CP850, which Excel writes as "CSV (MS-DOS)". The library has only the web's encodings. */
-const CP850_CHARACTERS =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\u00AD±‗¾¶§÷¸°¨·¹³²■\u00A0';
 
 /** Without a JIT, chardet blocks the app for 10 ms per KB. Above this size, the user is asked. */
 const MAX_DETECTION_BYTE_COUNT = 100_000;
@@ -48,8 +43,6 @@ const NON_LATIN_WORD_PATTERN = /[\x80-\xff]{3}/;
 const NON_ASCII_PATTERN = /[^\0-~]/;
 /** A byte that an encoding does not define is decoded as a control or the replacement character. */
 const UNDEFINED_CHARACTER_PATTERN = /[\x80-\x9f\uFFFD]/;
-/** chardet knows no DOS encoding. In Windows-1252, its degree sign is "ø" and its accents are quotation marks. */
-const DOS_TEXT_PATTERN = /ø[CF]\b|[a-z][‚„”][a-z]/;
 const MAX_EXAMPLE_LINE_COUNT = 200;
 /** How much of an example line is shown before its first non-ASCII character. */
 const EXAMPLE_PREFIX_LENGTH = 30;
@@ -59,15 +52,6 @@ interface EncodingCandidates {
   detectedEncoding?: string;
   /** One affected line, for each encoding that gives valid text of its own. The likely encodings are first. */
   exampleLines: Map<string, string>;
-}
-
-export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return encoding === 'cp850'
-    ? isomorphicDecode(bytes).replace(
-        /[\x80-\xff]/g,
-        (byte) => CP850_CHARACTERS[byte.charCodeAt(0) - 0x80],
-      )
-    : legacyHookDecode(bytes, encoding);
 }
 
 export function isUnicode(bytes: Uint8Array): boolean {
@@ -107,7 +91,7 @@ function shortenLine(line: string): string {
 function createExampleLines(byteLines: string[], likelyEncodings: string[]): Map<string, string> {
   const bytes = isomorphicEncode(byteLines.join('\n'));
   const decodings = [...new Set([...likelyEncodings, ...Object.keys(ENCODING_NAMES)])]
-    .map((encoding) => ({ encoding, text: decodeText(bytes, encoding) }))
+    .map((encoding) => ({ encoding, text: legacyHookDecode(bytes, encoding) }))
     .filter(({ text }) => !text.includes('\uFFFD'))
     .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index)
     .map(({ encoding, text }) => ({ encoding, lines: text.split('\n').map(shortenLine) }));
@@ -130,7 +114,6 @@ export function findEncodingCandidates(fileBytes: Uint8Array): EncodingCandidate
   const text = legacyHookDecode(bytes, encodings[0]);
   const isAmbiguous =
     UNDEFINED_CHARACTER_PATTERN.test(text) ||
-    DOS_TEXT_PATTERN.test(text) ||
     encodings.some((encoding) => legacyHookDecode(bytes, encoding) !== text);
   return {
     detectedEncoding: isAmbiguous ? undefined : encodings[0],

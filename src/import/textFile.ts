@@ -1,5 +1,7 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
 import type { ParseResult } from '../models/text/parseResult';
-import { decodeText, findEncodingCandidates, isUnicode } from './encodings';
+import { findEncodingCandidates, isUnicode } from './encodings';
 import type { ImportSource } from './importSource';
 import { memoize } from './memoize';
 import { createEncodingQuestion } from './questions/fileQuestions';
@@ -10,7 +12,7 @@ import { createTableSource } from './tableSource';
 /** Parses a table of delimited text. */
 export function parseTextFile(bytes: Uint8Array, fileName: string): ParseResult<ImportSource> {
   const parseInEncoding = memoize((encoding: string): ParseResult<Table> => {
-    const { value: grid, error } = splitTable(decodeText(bytes, encoding));
+    const { value: grid, error } = splitTable(legacyHookDecode(bytes, encoding));
     return error === undefined ? parseTable({ ...grid, fileName }) : { error };
   });
   // The delimiters and digits are ASCII, so any encoding shows whether the file is a table.
