@@ -67,3 +67,28 @@ it('keeps a typed sentinel while the bit count is retyped', async () => {
   expect(screen.getByLabelText(SENTINEL_FIELD)).toHaveDisplayValue('0xFF = No sensor');
   expect(getControl('Done')).toBeEnabled();
 });
+
+it.each(['Value labels', SENTINEL_FIELD])(
+  'rejects an invalid BCD pattern in %s that would match a real value',
+  async (field) => {
+    await openRegisterEditor({ dataType: 'bcd16' });
+    await pressControl('More options');
+
+    await enterText(field, '0x00FF = No sensor');
+
+    expect(getControl('Done')).toBeDisabled();
+    expect(screen.getByText(/^Line 1: 0xFF is not a valid BCD 16 value/)).toBeVisible();
+  },
+);
+
+it.each([
+  [{ bitOffset: 0, bitCount: 2 }, '01 = Run\n10 = Jog', '10', '0 to 3'],
+  [{ dataType: 'bool' }, '1 = Forward\n2 = Reverse', '2', '0 to 1'],
+  [{ dataType: 'uint16' }, '-1 = Auto', '-1', '0 to 65535'],
+])('for %j, rejects the value labels %j', async (fields, text, key, range) => {
+  await openRegisterEditor({ ...fields, isWritable: true });
+
+  await enterText('Value labels', text);
+
+  expect(screen.getByText(`${key} cannot occur. The raw value runs from ${range}`)).toBeVisible();
+});

@@ -7,7 +7,6 @@ import {
   createNextRegister,
   finishRegister,
   resolveDraft,
-  usesLabels,
 } from './registerDraft';
 import { formatValueLabels } from './valueLabelText';
 
@@ -115,8 +114,9 @@ describe('for any register', () => {
   });
 
   it('keeps the other value labels when one is added', () => {
-    checkProperty((register) => {
-      fc.pre(usesLabels(register, 'valueLabels'));
+    checkProperty(({ valueLabels: storedLabels }) => {
+      // Every key of the arbitrary is an int32.
+      const register = { ...BASE, dataType: 'int32', valueLabels: storedLabels };
       const valueLabels = `${formatValueLabels(register.valueLabels)}\n99 = Fault`;
       expect(editRegister(register, {}, { valueLabels }).valueLabels).toEqual({
         ...register.valueLabels,

@@ -1,6 +1,8 @@
-import { isIntegerType } from '../../modbus/values/dataTypes';
+import { CODECS } from '../../modbus/values/codecs';
 import { createBitMask } from '../../modbus/values/integerEncodings';
 import type { RegisterDef, ValueLabels } from '../schema/register';
+import { formatDataType } from '../text/dataTypeText';
+import { formatHexNumber } from '../text/hex';
 import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { getBitCount, getRawLimits, replaceBits } from '../values/bitField';
@@ -11,7 +13,7 @@ export const LABEL_FIELDS = ['valueLabels', 'bitLabels', 'sentinelLabels'] as co
 
 export type LabelField = (typeof LABEL_FIELDS)[number];
 
-/** Returns, in the user's words, why the label of key could never apply to an integer register, or null. */
+/** Returns, in the user's words, why the label of key could never apply to an integer or a bool, or null. */
 function findKeyError(key: string, register: RegisterDef, field: LabelField): string | null {
   const bitCount = getBitCount(register);
   if (field === 'bitLabels') {
@@ -23,9 +25,10 @@ function findKeyError(key: string, register: RegisterDef, field: LabelField): st
   if (!Number.isInteger(value)) {
     return `${key} is not a whole number. Enter the raw value, before the scale`;
   }
-  // A sentinel that never matches lets the device's fault code pass as a measurement.
   const { min, max } = getRawLimits(register);
-  return field === 'sentinelLabels' && (value < min || value > Number(createBitMask(bitCount)))
+  // The key of a sentinel can also be a bit pattern.
+  const maxKey = field === 'sentinelLabels' ? createBitMask(bitCount) : max;
+  return value < min || value > Number(maxKey)
     ? `${key} cannot occur. The raw value runs from ${min} to ${max}`
     : null;
 }
@@ -40,18 +43,27 @@ function convertUnsignedKey(key: string, register: RegisterDef): string {
 
 /**
  * Returns the key for a bit pattern, which is its raw value: 0x0012 is 12 in BCD. The pattern itself
- * is the key if it has no raw value of its own, or is a sentinel that no raw value is equal to.
+ * is the key of a sentinel, if no raw value is equal to it.
  */
-function decodePatternKey(pattern: bigint, register: RegisterDef, field: LabelField): string {
-  if (field === 'bitLabels' || !isIntegerType(register.dataType)) {
-    return String(pattern);
+function decodePatternKey(
+  pattern: bigint,
+  register: RegisterDef,
+  field: LabelField,
+): ParseResult<string> {
+  if (field === 'bitLabels' || CODECS[register.dataType].kind === 'float') {
+    return { value: String(pattern) };
   }
   const maxPattern =
     field === 'valueLabels' ? createBitMask(getBitCount(register)) : getRawLimits(register).max;
   const rawValue =
-    pattern > maxPattern ? NaN : getRawValue(register, replaceBits(register, [], pattern));
-  // An invalid pattern decodes to NaN, and the negative zero of sign-magnitude to 0.
-  return String(rawValue || pattern);
+    pattern > maxPattern ? pattern : getRawValue(register, replaceBits(register, [], pattern));
+  if (Number.isNaN(rawValue)) {
+    return {
+      error: `0x${formatHexNumber(pattern, 1)} is not a valid ${formatDataType(register.dataType)} value, so it is unavailable without this line`,
+    };
+  }
+  // The negative zero of sign-magnitude decodes to 0, whose label it must not become.
+  return { value: String(rawValue || pattern) };
 }
 
 /** Parses text as the label table field of register. */
@@ -63,16 +75,17 @@ export function parseRegisterLabels(
   const labels = parseValueLabels(text, register[field], (pattern) =>
     decodePatternKey(pattern, register, field),
   );
-  if (labels.error !== undefined || !isIntegerType(register.dataType)) {
+  if (labels.error !== undefined || CODECS[register.dataType].kind === 'float') {
     return labels;
   }
   const checkedLabels: ValueLabels = {};
-  for (const [key, label] of Object.entries(labels.value)) {
+  for (const [parsedKey, label] of Object.entries(labels.value)) {
+    const key = field === 'valueLabels' ? convertUnsignedKey(parsedKey, register) : parsedKey;
     const error = findKeyError(key, register, field);
     if (error !== null) {
       return { error };
     }
-    checkedLabels[field === 'valueLabels' ? convertUnsignedKey(key, register) : key] = label;
+    checkedLabels[key] = label;
   }
   return { value: checkedLabels };
 }

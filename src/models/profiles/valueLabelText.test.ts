@@ -23,7 +23,7 @@ it.each([
   expect(parseValueLabels(text)).toEqual({ value: { 0: 'Stopped', 1: 'Running' } });
 });
 
-it.each(['0=Stopped 1=Running', '0: Alarm 1: Overheat'])(
+it.each(['0=Stopped 1=Running', '0=1200 1=2400', '0=Off/1=On', '0: Alarm 1: Overheat'])(
   'rejects the ambiguous line %j',
   (text) => {
     expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);

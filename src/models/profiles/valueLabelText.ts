@@ -12,7 +12,9 @@ const SYNTAX_ERROR = { error: 'Write one value and its label, such as 0 = Stoppe
 type LabelEntry = [value: string, label: string];
 
 /** Returns the key for a value that was typed as hex. */
-type PatternDecoder = (pattern: bigint) => string;
+type PatternDecoder = (pattern: bigint) => ParseResult<string>;
+
+const decodeUnsignedPattern: PatternDecoder = (pattern) => ({ value: String(pattern) });
 
 function formatEntry([value, label]: LabelEntry): string {
   return `${value} = ${label.replaceAll('\n', ' ')}`;
@@ -32,8 +34,11 @@ function parseLine(line: string, decodePattern: PatternDecoder): ParseResult<Lab
     return SYNTAX_ERROR;
   }
   const entryStartPattern = new RegExp(`[,;] *(${INTEGER_SOURCE}) *${separator}`, 'i');
-  // "0: Alarm 1: Overheat" can be one entry or two.
-  const ambiguousPattern = new RegExp(`\\s${INTEGER_SOURCE} *${separator} *[^\\d ]`, 'i');
+  // "0: Alarm 1: Overheat" and "0=1200 1=2400" can be one entry or two, unlike "0: Ratio 1:2".
+  const ambiguousPattern = new RegExp(
+    separator === ':' ? `\\s${INTEGER_SOURCE} *: *[^\\d ]` : `[\\s/|]${INTEGER_SOURCE} *= *\\S`,
+    'i',
+  );
   const parts = [valueText, ...remainder.split(entryStartPattern)];
   const entries: LabelEntry[] = [];
   for (const [numberText, labelText] of splitIntoChunks(parts, 2)) {
@@ -46,8 +51,13 @@ function parseLine(line: string, decodePattern: PatternDecoder): ParseResult<Lab
     if (pointError !== null) {
       return pointError;
     }
-    const key = /0x/i.test(numberText) ? decodePattern(BigInt(value)) : new Big(value).toString();
-    entries.push([key, label]);
+    const key: ParseResult<string> = /0x/i.test(numberText)
+      ? decodePattern(BigInt(value))
+      : { value: new Big(value).toString() };
+    if (key.error !== undefined) {
+      return key;
+    }
+    entries.push([key.value, label]);
   }
   return { value: entries };
 }
@@ -69,7 +79,8 @@ function parseStoredLine(
     return { value: [storedEntry] };
   }
   const label = line.slice(formatEntry([value, '']).length).trim();
-  const readsLikeList = parseLine(formatEntry(storedEntry), String).value?.length !== 1;
+  const readsLikeList =
+    parseLine(formatEntry(storedEntry), decodeUnsignedPattern).value?.length !== 1;
   return readsLikeList && label !== '' ? { value: [[value, label]] } : null;
 }
 
@@ -80,7 +91,7 @@ function parseStoredLine(
 export function parseValueLabels(
   text: string,
   storedLabels: ValueLabels = {},
-  decodePattern: PatternDecoder = String,
+  decodePattern = decodeUnsignedPattern,
 ): ParseResult<ValueLabels> {
   const valueLabels: ValueLabels = {};
   for (const [index, line] of text.split('\n').entries()) {

@@ -33,19 +33,23 @@ export function createSample(raw: number[], exponentWord: number | null): Regist
 
 /** Returns null if register needs no exponent, or sample has a valid one. */
 export function findExponentError(
-  { scaleFactorAddress }: RegisterDef,
-  { exponent }: RegisterSample,
+  register: RegisterDef,
+  sample: RegisterSample,
 ): 'missingExponent' | 'invalidExponent' | null {
-  if (scaleFactorAddress === null) {
+  if (register.scaleFactorAddress === null) {
     return null;
   }
-  if (exponent === undefined) {
+  if (sample.exponent === undefined) {
     return 'missingExponent';
   }
-  return Math.abs(exponent) > MAX_EXPONENT_MAGNITUDE ? 'invalidExponent' : null;
+  // An extreme scale can underflow or overflow with the exponent.
+  const { scale } = applyExponent(register, sample);
+  const isValid =
+    Math.abs(sample.exponent) <= MAX_EXPONENT_MAGNITUDE && scale !== 0 && Number.isFinite(scale);
+  return isValid ? null : 'invalidExponent';
 }
 
-/** Returns register with the sample's exponent as a part of its scale. The exponent must be valid. */
+/** Returns register with the sample's exponent as a part of its scale. */
 export function applyExponent(register: RegisterDef, { exponent }: RegisterSample): RegisterDef {
   return register.scaleFactorAddress === null || exponent === undefined
     ? register
