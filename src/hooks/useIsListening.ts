@@ -2,13 +2,17 @@ import { useServices } from '../context/ServicesContext';
 import { useLockPurpose } from './useLockPurpose';
 import { useSnapshot } from './useStore';
 
-/** True if Monitor is in its listening mode for this profile: Listen is on, or gave its latest readings. */
-export function useIsListening(profileId: string): boolean {
+/** True if the feed's readings belong to this profile, and come from another master's traffic. */
+export function useHasListened(profileId: string): boolean {
   const { readingFeed } = useServices();
-  const lockPurpose = useLockPurpose();
-  const hasListened = useSnapshot(readingFeed.subscribe, () => {
+  return useSnapshot(readingFeed.subscribe, () => {
     const state = readingFeed.getState();
     return state.source === 'listener' && state.profileId === profileId;
   });
-  return lockPurpose === 'listen' || hasListened;
+}
+
+/** True if Monitor is in its listening mode for this profile: Listen is on, or gave its latest readings. */
+export function useIsListening(profileId: string): boolean {
+  const hasListened = useHasListened(profileId);
+  return useLockPurpose() === 'listen' || hasListened;
 }

@@ -11,6 +11,7 @@ import {
 import type { Profile } from '../models/schema/profile';
 import { isReadableRegister } from '../models/schema/register';
 import { useIsMonitored } from './useActiveProfileId';
+import { useHasListened } from './useIsListening';
 import { useSnapshot } from './useStore';
 
 /** Returns the registers that pass filter. Alarms and failures cause a render only if it asks for them. */
@@ -20,7 +21,9 @@ export function useRegisterSections(
 ): RegisterSection[] {
   const { alarmTracker, readingFeed } = useServices();
   const { addressNotation } = useSettings();
-  const liveSubset = useIsMonitored(profile.id) ? filter?.subset : null;
+  const isMonitored = useIsMonitored(profile.id);
+  const hasListened = useHasListened(profile.id);
+  const liveSubset = isMonitored ? filter?.subset : null;
   const alarmIds = useSnapshot(alarmTracker.alarmIds.subscribe, () =>
     liveSubset === 'alarm' ? alarmTracker.alarmIds.getState() : null,
   );
@@ -29,7 +32,7 @@ export function useRegisterSections(
   );
   const { unrequestedIds } = readingFeed.readings;
   const excludedIds = useSnapshot(unrequestedIds.subscribe, () =>
-    filter?.subset === 'requested' ? unrequestedIds.getState() : null,
+    hasListened && filter?.subset === 'requested' ? unrequestedIds.getState() : null,
   );
   const sections = useMemo(() => createRegisterSections(profile), [profile]);
   return useMemo(() => {
@@ -38,10 +41,22 @@ export function useRegisterSections(
       profile.registers
         .filter(isReadableRegister)
         .map(({ id }) => id)
-        .filter((id) => !excludedIds.has(id));
+        .filter((id) => !excludedIds.has(id))
+        // A register that was added or edited after the stop has not been compared with any traffic.
+        .filter((id) => isMonitored || readingFeed.readings.getEntry(id).reading !== null);
     const subsetIds = new Set(
       alarmIds ?? requestedIds ?? failures?.map(({ registerId }) => registerId),
     );
     return filter ? filterSections(sections, filter, subsetIds, addressNotation) : sections;
-  }, [profile, sections, filter, alarmIds, excludedIds, failures, addressNotation]);
+  }, [
+    profile,
+    sections,
+    filter,
+    isMonitored,
+    readingFeed,
+    alarmIds,
+    excludedIds,
+    failures,
+    addressNotation,
+  ]);
 }

@@ -115,3 +115,16 @@ it('shows the switch of a set bit of a 64-bit word as on', async () => {
   expect(getControl(/^Switch /)).toBeVisible();
   expect(screen.root.findAllByProps({ icon: 'toggle-switch' })).not.toEqual([]);
 });
+
+it('shows no old state for a bit of a sentinel', async () => {
+  const [options] = PROFILE.registers;
+  await startMonitor({
+    ...PROFILE,
+    registers: [{ ...options, sentinelLabels: { 0x32: 'Absent' } }],
+  });
+  await pressControl('Write Options');
+
+  await selectOption('Part to write', 'Bit 1: Fan');
+
+  expect(screen.getByLabelText(/^Old value/)).toHaveAccessibleName('Old value: Absent');
+});

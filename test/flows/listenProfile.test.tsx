@@ -12,7 +12,7 @@ import {
   runAction,
   selectOption,
 } from '../helpers/screens/app';
-import { getValueNames, openMonitor } from '../helpers/screens/monitor';
+import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 async function openSummary(savedData = {}) {
   const platform = await renderApp(savedData);
@@ -192,4 +192,34 @@ it('opens the inspector on any address of a raw range', async () => {
 
   expect(screen.getByText('Input register 62')).toBeVisible();
   expect(screen.getByText(/^0\.9\d+$/)).toBeVisible();
+});
+
+describe('the Read by master filter', () => {
+  it('lists no register of a profile that was only polled', async () => {
+    await startMonitor(buildProfile(SENSOR_REGISTERS));
+    await pressControls('Stop polling', 'Modbus tab', 'Listen', 'Start', 'Back', 'Profiles tab');
+
+    await pressControls('Search registers', 'Read by master');
+
+    expect(screen.queryByLabelText(/^Temperature, /)).toBeNull();
+    expect(screen.getByText('Start listening to see what the master reads.')).toBeVisible();
+  });
+
+  it('lists no register of a profile while another is listened to', async () => {
+    await openSummary({ profiles: [buildProfile(SENSOR_REGISTERS, { slaveId: 9 })] });
+    await showAsSdm630();
+
+    await pressControls('Back', 'Monitor Boiler', 'Search registers', 'Read by master');
+
+    expect(screen.queryByLabelText(/^Temperature, /)).toBeNull();
+  });
+
+  it('keeps its registers after Stop', async () => {
+    await listenToMeter();
+    await pressControls('Search registers', 'Read by master');
+
+    await pressControl('Stop listening');
+
+    expect(getControl(/^Voltage L1, /)).toBeVisible();
+  });
 });

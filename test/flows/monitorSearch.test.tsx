@@ -177,3 +177,13 @@ it('lists a register under Failing if the read of its scale factor fails', async
   expect(screen.getByText('Slave 1: Scale not read')).toBeVisible();
   expect(getValueNames()).toEqual(['Power']);
 });
+
+it('does not report an absence of failures while the values are overdue', async () => {
+  const { simulator } = await startMonitor(buildProfile([0], { timeoutMs: 5000 }));
+  await pressControls('Search registers', 'Failing');
+
+  simulator.slaves.sensor.isSilent = true;
+  await advanceTime(4500);
+
+  expect(screen.queryByText('No register is failing')).toBeNull();
+});

@@ -33,3 +33,18 @@ it('lists a register under Starred after a tap on its star', async () => {
 
   expect(screen.getByText('Starred (1)')).toBeVisible();
 });
+
+it('does not offer to copy the limits of a measurement to a setting or a write-only register', async () => {
+  await openMonitor(
+    buildProfile([
+      { label: 'Flow', unit: '°C' },
+      { label: 'Return', address: 1, unit: '°C' },
+      { label: 'Offset', address: 2, unit: '°C', readMode: 'once' },
+      { label: 'Setpoint', address: 3, unit: '°C', readMode: 'never' },
+    ]),
+  );
+
+  await pressControls(/^Flow, /, 'Alarm limits');
+
+  expect(screen.getByText('Also for 1 other register')).toBeVisible();
+});

@@ -68,10 +68,11 @@ function NoAlarmState({ profile }: Pick<Props, 'profile'>): ReactElement {
   );
 }
 
+/** A read counts as failed only after its timeout and retries, so an overdue value rules out no failure. */
 function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
   const areAllRead = useEveryEntry(
     profile.registers,
-    ({ reading }) => reading !== null && isCompleteReading(reading),
+    ({ reading, isLive }) => isLive && reading !== null && isCompleteReading(reading),
   );
   return areAllRead ? (
     <EmptyState icon="check-circle-outline" title="No register is failing" />
@@ -79,7 +80,7 @@ function NoFailureState({ profile }: Pick<Props, 'profile'>): ReactElement {
     <EmptyState
       icon="timer-sand"
       title="Not all read yet"
-      hint="A register is listed here when its read fails."
+      hint="Some registers have no live value. Each is listed here if its read fails."
     />
   );
 }
@@ -92,12 +93,12 @@ export function NoMatchState({ profile, filter }: Props): ReactElement {
   const activity = useIsListening(profile.id) ? 'listening' : 'polling';
   const { query, group, subset } = filter;
   const needsReadings = subset === 'alarm' || subset === 'failing';
-  if (needsReadings && !isMonitored) {
+  if ((needsReadings || subset === 'requested') && !isMonitored) {
     return (
       <EmptyState
         icon="sync-off"
         title={`Not ${activity}`}
-        hint={`Start ${activity} to find alarms and failures.`}
+        hint={`Start ${activity} to ${needsReadings ? 'find alarms and failures' : 'see what the master reads'}.`}
       />
     );
   }

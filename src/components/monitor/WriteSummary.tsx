@@ -5,18 +5,18 @@ import { formatRawWords } from '../../models/monitor/describeWrite';
 import { createWriteRequest } from '../../models/monitor/registerWrite';
 import { describeBitField } from '../../models/profiles/describeRegister';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
-import type { RegisterDef } from '../../models/schema/register';
 import { describeAddress } from '../../models/text/address';
 import { formatWords } from '../../models/text/hex';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit } from '../../models/values/registerDisplay';
-import type { RegisterSample } from '../../models/values/registerSample';
+import { findSentinelLabel, type RegisterSample } from '../../models/values/registerSample';
+import type { WriteTarget } from '../../models/values/writeInput';
 import { PropertyList } from '../common/PropertyList';
 
 const NO_VALUE = '--';
 
 export interface WriteSamples {
-  /** null if the register has not been read. */
+  /** null if no value of the register is known. */
   oldSample: RegisterSample | null;
   /** The epoch time of oldSample, if it is not live. */
   staleEpochMs?: number | null;
@@ -26,21 +26,24 @@ export interface WriteSamples {
 
 interface Props {
   profile: Profile;
-  register: RegisterDef;
+  register: WriteTarget;
   samples: WriteSamples;
 }
 
 function describeOldValue(
-  register: RegisterDef,
+  register: WriteTarget,
   { oldSample, staleEpochMs }: WriteSamples,
 ): string {
   if (register.readMode === 'never') {
     return 'Write-only';
   }
   if (oldSample === null) {
-    return 'Not read yet';
+    return 'Unknown';
   }
-  const text = formatValueWithUnit(register, oldSample, 'exact');
+  // The bits of a sentinel say nothing about the states that they name.
+  const { parentRegister = register } = register;
+  const isSentinel = findSentinelLabel(parentRegister, oldSample.raw) !== undefined;
+  const text = formatValueWithUnit(isSentinel ? parentRegister : register, oldSample, 'exact');
   return staleEpochMs ? `${text} at ${formatTime(staleEpochMs)}` : text;
 }
 

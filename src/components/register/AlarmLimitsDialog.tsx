@@ -4,7 +4,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
 import {
   describeAlarmLimits,
-  findSameUnitRegisters,
+  findLimitCopyTargets,
   previewCopiedLimits,
   selectCopiedLimits,
   type LimitsChange,
@@ -58,7 +58,7 @@ export function AlarmLimitsDialog({ profile, register, onDismiss }: Props): Reac
   const editedRegister = { ...register, ...limits };
   const errors = findRegisterErrors(editedRegister);
   const hasErrors = Object.keys(errors).length > 0;
-  const otherRegisters = findSameUnitRegisters(qualifyRepeatedLabels(profile), register);
+  const otherRegisters = findLimitCopyTargets(qualifyRepeatedLabels(profile), register);
   const targets = includesOthers && !hasErrors ? otherRegisters : [];
   const copiedLimits = selectCopiedLimits(register, limits);
   const changes = previewCopiedLimits(targets, copiedLimits);

@@ -92,12 +92,20 @@ export function previewCopiedLimits(
   });
 }
 
-/** Returns the other numeric registers that have the unit of register. An empty unit matches none. */
-export function findSameUnitRegisters(
+/**
+ * Returns the other numeric registers that have the unit and readMode of register, so that the limits
+ * of a temperature do not reach its offset setting. An empty unit matches none.
+ */
+export function findLimitCopyTargets(
   registers: RegisterDef[],
-  { id, unit }: RegisterDef,
+  { id, unit, readMode }: RegisterDef,
 ): RegisterDef[] {
   return registers.filter(
-    (other) => unit !== '' && other.unit === unit && other.id !== id && isNumericRegister(other),
+    (other) =>
+      unit !== '' &&
+      other.unit === unit &&
+      other.readMode === readMode &&
+      other.id !== id &&
+      isNumericRegister(other),
   );
 }
