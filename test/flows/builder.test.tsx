@@ -237,3 +237,13 @@ it('offers the function of a Modicon reference to another table', async () => {
 
   expect(screen.getByText('01 04 00 00 00 01 31 CA')).toBeVisible();
 });
+
+it('disables Send while the list of coils has an empty cell', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '15 Write coils');
+
+  await enterText('Coils (1 or 0)', '1,,0');
+
+  expect(screen.getByText(/^The list has an empty cell/)).toBeVisible();
+  expect(getControl('Send')).toBeDisabled();
+});

@@ -3,6 +3,10 @@ import { splitValueList } from './writeValues';
 it.each([
   [' 1 2\t3\r\n\r\n4; 5, 6,', 'uint16', ['1', '2', '3', '4', '5', '6']],
   ['1;2;;\n;;;\n3\t\t', 'uint16', ['1', '2', '3']],
+  ['\n7\r\n9\r\n\r\n', 'uint16', ['7', '9']],
+  ['\t1, 2,\n\t3, 4', 'uint16', ['1', '2', '3', '4']],
+  ['1;2;\n3;4;\n5', 'uint16', ['1', '2', '3', '4', '5']],
+  ['1;2;3\n4;;\n', 'uint16', ['1', '2', '3', '4']],
   ['37,5 1.5', 'float32', ['37,5', '1.5']],
   ['1,2,3', 'uint16', ['1', '2', '3']],
   ['0x10,0x20', 'uint16', ['0x10', '0x20']],
@@ -38,11 +42,23 @@ it.each(['1,2,3,\n4,5', '4,5\n1.5,2'])(
   },
 );
 
-it.each(['7;;9', '7,,9', '7, , 9', '7\t\t9'])('rejects the empty cell in %j', (text) => {
-  expect(splitValueList(text, { dataType: 'uint16' }).error).toBe(
-    'The list has an empty cell. Enter its value, or remove the extra separator.',
-  );
-});
+it.each(['7;;9', '7,,9', '7, , 9', '7\t\t9', ';7;9', ',7', '1;2;\r\n4;5;6', '1\t2\t3\n\t5\t6'])(
+  'rejects the empty cell in %j',
+  (text) => {
+    expect(splitValueList(text, { dataType: 'uint16' }).error).toBe(
+      'The list has an empty cell. Enter its value, or remove the extra separator.',
+    );
+  },
+);
+
+it.each(['7\n\n9', '1\r\n7,5\r\n \r\n\r\n9\r\n'])(
+  'rejects the empty line in the column %j',
+  (text) => {
+    expect(splitValueList(text, { dataType: 'float32' }).error).toBe(
+      'The column has an empty line. Enter its value, or remove the line.',
+    );
+  },
+);
 
 it('rejects an empty list', () => {
   expect(splitValueList(' \n', { dataType: 'uint16' })).toEqual({

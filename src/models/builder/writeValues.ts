@@ -30,8 +30,12 @@ const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
 const THOUSANDS_COMMAS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 /** Spreadsheets of many locales group thousands with a no-break, thin or narrow no-break space. */
 const THOUSANDS_SPACES_PATTERN = /\b\d{1,3}([\u00a0\u2009\u202f]\d{3})+([.,]\d+)?\b/;
-/** Two equal separators between the values of one line. Skipping the cell would shift the later values. */
+/** Two equal separators between the values of one line. */
 const EMPTY_CELL_PATTERN = /[^\s,;] *([,;\t])( *\1)+ *[^\s,;]/;
+/** A separator before the first value of a line. A tab is indentation, unless another follows that value. */
+const EMPTY_FIRST_CELL_PATTERN = /^( *[,;])+ *[^\s,;]|^\t+\S+\t/m;
+/** A blank line between two lines of one value each, which is an empty cell of a pasted column. */
+const EMPTY_LINE_PATTERN = /^ *[^\s,;]+(,\d+)? *\r?\n\s*\n *[^\s,;]+(,\d+)? *$/m;
 
 /** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
 export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
@@ -53,6 +57,31 @@ export function formatEditableValues(words: number[], writeFormat: WriteFormat):
   return { ...values, valueTexts: values.valueTexts.map(padAmbiguousDecimal) };
 }
 
+/** A separator can merely end a line. It precedes an empty cell if a full row has as many cells. */
+function hasEmptyLastCell(text: string): boolean {
+  const separator = ['\t', ';'].find((candidate) => text.includes(candidate)) ?? ',';
+  const rows = text
+    .split('\n')
+    .map((line) => line.split(separator).map((cell) => cell.trim()))
+    .filter((cells) => cells.some(Boolean));
+  const fullRowLengths = new Set(rows.filter((cells) => cells.at(-1)).map(({ length }) => length));
+  return rows.slice(0, -1).some((cells) => cells.at(-1) === '' && fullRowLengths.has(cells.length));
+}
+
+/** Skipping an empty cell would shift each later value to another address. */
+function findEmptyCellError(text: string): { error: string } | null {
+  if (
+    EMPTY_CELL_PATTERN.test(text) ||
+    EMPTY_FIRST_CELL_PATTERN.test(text) ||
+    hasEmptyLastCell(text)
+  ) {
+    return { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' };
+  }
+  return EMPTY_LINE_PATTERN.test(text)
+    ? { error: 'The column has an empty line. Enter its value, or remove the line.' }
+    : null;
+}
+
 /**
  * Splits at white space, semicolons and commas. In a float, a single comma between digits is a
  * decimal comma, unless the list also separates values with bare commas.
@@ -63,9 +92,6 @@ export function splitValueList(text: string, { dataType }: WriteFormat): ParseRe
     return {
       error: `The space in ${groupedNumber} is unclear. Remove it if it separates thousands.`,
     };
-  }
-  if (EMPTY_CELL_PATTERN.test(text)) {
-    return { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' };
   }
   const tokens = text.split(/[\s;]+/).map((token) => token.replace(/,$/, ''));
   const hasCommaSeparator = tokens.some(
@@ -85,13 +111,15 @@ export function splitValueList(text: string, { dataType }: WriteFormat): ParseRe
   const valueTexts = tokens
     .flatMap((token) => (DECIMAL_COMMA_PATTERN.test(token) ? token : token.split(',')))
     .filter(Boolean);
-  return valueTexts.length > 0 ? { value: valueTexts } : { error: 'Enter at least one value' };
+  return valueTexts.length > 0
+    ? (findEmptyCellError(text) ?? { value: valueTexts })
+    : { error: 'Enter at least one value' };
 }
 
-/** Parses one 1 or 0 per coil, with any white space, commas or semicolons between them. */
+/** Parses one 1 or 0 per coil, with or without white space, commas or semicolons between them. */
 export function parseCoilStates(text: string): ParseResult<number[]> {
   const digits = text.replace(/[\s,;]/g, '');
   return /^[01]+$/.test(digits)
-    ? { value: Array.from(digits, Number) }
+    ? (findEmptyCellError(text) ?? { value: Array.from(digits, Number) })
     : { error: 'Enter 1 (ON) or 0 (OFF) for each coil' };
 }
