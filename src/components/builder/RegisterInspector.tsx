@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import {
   listInterpretations,
@@ -45,6 +46,8 @@ export function RegisterInspector({
     hasOneChoice ? interpretations[0] : null,
   );
   const title = describeAddress(block, addressNotation);
+  // Dismissing AddToProfileDialog alone would return to the inspector, over the other screen.
+  useScreenBlur(onDismiss);
   if (choice) {
     return (
       <AddToProfileDialog

@@ -1,12 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import {
-  use,
-  useEffect,
-  useLayoutEffect,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -22,6 +14,7 @@ import { layout } from '../../constants/layout';
 import { IsInDialogContext } from '../../context/IsInDialogContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { AppButton, type ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 
@@ -62,8 +55,7 @@ export function AppDialog({
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // The notification can open another screen, and an action must not start on the hidden one.
-  const navigation = use(NavigationContext);
-  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+  useScreenBlur(onDismiss);
 
   return (
     <Portal>
