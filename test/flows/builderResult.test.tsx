@@ -46,6 +46,33 @@ describe('a finished result', () => {
     expect(screen.getByText('This result is from CH340 at 9600 8N1.')).toBeVisible();
   });
 
+  it('shows its request before the values in landscape once the form differs', async () => {
+    await openConnectedBuilder();
+    await rotateScreen();
+    await readDriveSetpoint();
+
+    await enterText('Slave ID', '4');
+
+    const texts = screen.getAllByText(/^(16938|Slave 3, read)/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Slave 3, read 3 holding registers at 0',
+      '16938',
+    ]);
+  });
+
+  it('closes its inspector when the notification opens another screen during Add', async () => {
+    const { foregroundService } = await openConnectedBuilder();
+    await pressControls('Terminal tab', 'Terminal menu', 'Capture to a file', 'Modbus tab');
+    await advanceTime(1000);
+    await readDriveSetpoint();
+    await pressControls('Address 0: 16938', 'uint16: 16938');
+
+    await runAction(() => foregroundService.pressNotification());
+
+    expect(getControl('Terminal menu')).toBeOnTheScreen();
+    expect(screen.queryByText('Holding register 0')).toBeNull();
+  });
+
   it('is removed when another adapter connects', async () => {
     await openConnectedBuilder();
     await sendRequest();

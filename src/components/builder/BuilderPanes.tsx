@@ -39,7 +39,7 @@ export function BuilderPanes({ form, draft, request, onChangeDraft }: Props): Re
   }
 
   const listProps = { format, onChangeFormat: changeFormat, onInspect: openInspector };
-  const responseProps = { ...listProps, outcome, scrollKey: outcome?.sendId };
+  const responseProps = { ...listProps, outcome, formRequest: request, scrollKey: outcome?.sendId };
   const formPaneProps = isSplit ? { ...listProps, outcome: null } : responseProps;
   return (
     <View style={styles.panes}>

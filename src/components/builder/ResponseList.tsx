@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import isEqual from 'fast-deep-equal';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import type { Inspection } from '../../hooks/useRegisterInspector';
 import { useScrollPastHeader } from '../../hooks/useScrollPastHeader';
-import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { isBitFunctionCode, type ModbusRequest } from '../../modbus/pdu/request';
 import { isFailedResult } from '../../modbus/pdu/result';
 import type { DisplayFormat } from '../../models/builder/displayFormat';
 import type { RecordedOutcome } from '../../models/builder/requestOutcome';
@@ -27,6 +28,8 @@ interface Props {
   /** The list scrolls past header whenever this changes. */
   scrollKey?: unknown;
   outcome: RecordedOutcome | null;
+  /** The request of the form that is on the same screen, if any. */
+  formRequest?: ModbusRequest | null;
   format: DisplayFormat;
   onChangeFormat: (format: DisplayFormat) => void;
   onInspect: (inspection: Inspection) => void;
@@ -37,6 +40,7 @@ export function ResponseList({
   header,
   scrollKey,
   outcome,
+  formRequest,
   format,
   onChangeFormat,
   onInspect,
@@ -52,6 +56,7 @@ export function ResponseList({
     [valueCount, valueLength],
   );
   const isGrid = height < MIN_TABLE_HEIGHT;
+  const matchesForm = isEqual(formRequest, outcome?.request);
   const gridColumnCount = Math.max(
     1,
     Math.floor(GRID_REGISTERS_PER_LINE / valueLength / fontScale),
@@ -63,7 +68,11 @@ export function ResponseList({
 
   function renderSummary(shownOutcome: RecordedOutcome): ReactElement {
     if (block && isGrid) {
-      return <ValueGridHeader outcome={shownOutcome}>{formatPicker}</ValueGridHeader>;
+      return (
+        <ValueGridHeader outcome={shownOutcome} matchesForm={matchesForm}>
+          {formatPicker}
+        </ValueGridHeader>
+      );
     }
     // A shorter list would scroll back to header, and the repeat's next values would be out of view.
     const keepsHeight = header && shownOutcome.repeatCounts && isFailedResult(shownOutcome.result);
@@ -88,7 +97,9 @@ export function ResponseList({
           {outcome && renderSummary(outcome)}
         </>
       }
-      ListFooterComponent={block && isGrid ? <ValueGridFooter outcome={outcome} /> : null}
+      ListFooterComponent={
+        block && isGrid ? <ValueGridFooter outcome={outcome} matchesForm={matchesForm} /> : null
+      }
       renderItem={({ item: offset }) =>
         block && (
           <ResponseRow

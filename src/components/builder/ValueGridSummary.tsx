@@ -15,10 +15,16 @@ const MIN_STATUS_WIDTH = 64;
 
 interface Props {
   outcome: RecordedOutcome;
+  /** If true, a form already shows the outcome's request, so its text follows the values. */
+  matchesForm: boolean;
 }
 
 /** The part of a successful read's summary that fits above its values in a low window. */
-export function ValueGridHeader({ outcome, children }: PropsWithChildren<Props>): ReactElement {
+export function ValueGridHeader({
+  outcome,
+  matchesForm,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const { result, epochMs, repeatCounts } = outcome;
   const { fontScale } = useWindowDimensions();
   return (
@@ -38,16 +44,17 @@ export function ValueGridHeader({ outcome, children }: PropsWithChildren<Props>)
         </View>
         {children}
       </View>
+      {!matchesForm && <RequestText outcome={outcome} />}
       <ResponseSource outcome={outcome} />
     </View>
   );
 }
 
 /** The rest of that summary, which follows the values. */
-export function ValueGridFooter({ outcome }: Props): ReactElement {
+export function ValueGridFooter({ outcome, matchesForm }: Props): ReactElement {
   return (
     <View style={styles.footer}>
-      <RequestText outcome={outcome} />
+      {matchesForm && <RequestText outcome={outcome} />}
       {outcome.repeatCounts && <LastFailureText repeatCounts={outcome.repeatCounts} />}
     </View>
   );
