@@ -35,7 +35,7 @@ export interface RecordingSummary extends TimeSpan {
 }
 
 export function createColumnFromTitle(title: string): RecordingColumn {
-  const match = /\bslave (\d+)\b/i.exec(title);
+  const match = /^Slave (\d+): /.exec(title);
   return { title, slaveId: match && Number(match[1]), registerId: null };
 }
 

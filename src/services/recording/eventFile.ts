@@ -20,7 +20,7 @@ const eventFileSchema = z.object({
 });
 type EventFile = z.infer<typeof eventFileSchema>;
 
-/** A save writes the copy first, so a crash or a full disk leaves one of the two files whole. */
+/** A save writes the copy and renames it, so a crash or a full disk leaves one of the two files whole. */
 export function getEventFileNames(recordingName: string): [name: string, copyName: string] {
   return [`${recordingName}.events.json`, `${recordingName}.events.tmp`];
 }
@@ -30,8 +30,10 @@ export async function readEventFile(
   files: FileStore,
   recordingName: string,
 ): Promise<EventFile | null> {
-  for (const name of getEventFileNames(recordingName)) {
-    const text = await files.readText(name).catch(() => '');
+  const [name, copyName] = getEventFileNames(recordingName);
+  // A save in progress can rename the copy between the first two reads.
+  for (const fileName of [name, copyName, name]) {
+    const text = await files.readText(fileName).catch(() => '');
     const { data } = eventFileSchema.safeParse(parseJsonObject(text).value);
     if (data) {
       return data;
@@ -96,7 +98,7 @@ export class EventFileWriter {
     const [name, copyName] = getEventFileNames(await this.recordingName);
     const text = JSON.stringify({ version: FORMAT_VERSION, ...content });
     await this.files.writeText(copyName, text);
-    await this.files.writeText(name, text);
-    await this.files.deleteFile(copyName);
+    await this.files.deleteFile(name);
+    await this.files.renameFile(copyName, name);
   }
 }

@@ -122,3 +122,31 @@ it('finds the column after a quoted text that has commas and quotes', async () =
 
   expect(await readStatistics(1)).toMatchObject({ min: 7, readingCount: 1 });
 });
+
+it('keeps the saved events after two failed saves on a nearly full disk', async () => {
+  const { clock, fakeClock, recordingFiles } = createFakePlatform();
+  const writer = new EventFileWriter(clock, recordingFiles, Promise.resolve('a.csv'), 0);
+  async function saveErrors(...slaveIds) {
+    for (const slaveId of slaveIds) {
+      writer.applyChange(
+        { phase: 'instant', details: { kind: 'error', slaveId, cause: 'crc' } },
+        0,
+      );
+    }
+    await fakeClock.advanceTime(1000);
+  }
+  await saveErrors(1);
+
+  recordingFiles.capacityBytes = 3 * (await recordingFiles.listFiles())[0].sizeBytes;
+  await saveErrors(2);
+  await saveErrors(3, 4);
+
+  expect((await readEventFile(recordingFiles, 'a.csv'))?.events).toHaveLength(2);
+});
+
+it('does not take a label of format 1 for a slave ID', async () => {
+  const { summary } = await openRecording(
+    formatCsv('Slave 1 cell voltage (V),Flow of slave 2,Slave 7: Pump', ['1,2,3']),
+  );
+  expect(summary.columns.map(({ slaveId }) => slaveId)).toEqual([null, null, 7]);
+});
