@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { formatCount } from '../text/countText';
 import { describeException } from '../text/describeResult';
 import { formatDuration, formatTime } from '../text/timeText';
@@ -41,6 +44,7 @@ export const PAUSE_TITLES: Record<PauseReason, string> = {
   disconnected: 'Disconnected',
   masterSilent: 'No reads from the master',
   otherMaster: 'Paused for another master',
+  stateUnknown: 'State unknown',
   suspended: 'App suspended, or clock set forward',
   unreadableTraffic: 'Unreadable traffic',
 };
@@ -84,17 +88,22 @@ export function formatDurationRange(minMs: number, maxMs: number): string {
   return [...new Set([formatDuration(minMs), formatDuration(maxMs)])].join(' to ');
 }
 
+function formatEndTime({ startMs, endMs }: MonitorEvent): string {
+  return isSameDay(startMs, endMs) ? formatTime(endMs) : format(endMs, 'd MMM HH:mm:ss');
+}
+
 /** Describes an event whose occurrences have a duration. */
 function describeEventDuration(event: MonitorEvent): string {
   const { details, occurrenceCount, status } = event;
   const minDuration = formatDuration(getMinDurationMs(event));
   const duration = formatDurationRange(getMinDurationMs(event), event.durationMs);
-  const endTime = formatTime(event.endMs);
+  const endTime = formatEndTime(event);
   if (occurrenceCount > 1) {
     return {
       ongoing: `${occurrenceCount} times, ongoing since ${endTime}`,
       ended: `${occurrenceCount} times until ${endTime}, ${duration} in all`,
       interrupted: `${occurrenceCount} times, at least ${minDuration} in all, no end seen by ${endTime}`,
+      truncated: `${occurrenceCount} times, no end seen by ${endTime}`,
     }[status];
   }
   switch (status) {
@@ -104,12 +113,14 @@ function describeEventDuration(event: MonitorEvent): string {
       return `${getEndPhrase(details)} after ${duration}`;
     case 'interrupted':
       return `For at least ${minDuration}`;
+    case 'truncated':
+      return `No end seen by ${endTime}`;
   }
 }
 
 function describeDetail(event: MonitorEvent): string {
   const { details, occurrenceCount } = event;
-  const endTime = formatTime(event.endMs);
+  const endTime = formatEndTime(event);
   switch (details.kind) {
     case 'error':
       return occurrenceCount > 1 ? `Until ${endTime}` : 'Once';

@@ -5,6 +5,7 @@ import { sumDurationsMs } from '../lists/numberLists';
  * background: the app left the foreground while no foreground service ran for it.
  * masterSilent: the master that the app listens to reads none of the profile's slaves.
  * otherMaster: the request queue waits for the user's answer, or for another master to go.
+ * stateUnknown: one slave was out before another pause, and no request to it has ended since.
  * suspended: the app's timers stopped without notice, or the clock was set forward.
  * unreadableTraffic: the app listens and receives bytes, but no request that passes its checksum.
  */
@@ -13,6 +14,7 @@ const pauseReasonSchema = z.enum([
   'disconnected',
   'masterSilent',
   'otherMaster',
+  'stateUnknown',
   'suspended',
   'unreadableTraffic',
 ]);
@@ -70,8 +72,11 @@ export const monitorEventSchema = z.object({
   durationMs: z.number(),
   /** The part of durationMs after the last read that showed each occurrence of an outage or alarm. */
   uncertainMs: z.number().default(0),
-  /** interrupted: the readings paused or stopped at endMs, so its real end is unknown. */
-  status: z.enum(['ongoing', 'ended', 'interrupted']),
+  /**
+   * interrupted: the readings paused or stopped at endMs, so its real end is unknown.
+   * truncated: its recording was never closed, so the last read that showed it is unknown too.
+   */
+  status: z.enum(['ongoing', 'ended', 'interrupted', 'truncated']),
 });
 export type MonitorEvent = z.infer<typeof monitorEventSchema>;
 
@@ -95,7 +100,7 @@ export function getSubjectKey(details: EventDetails): string {
 /** Returns event unchanged unless it is ongoing. */
 export function closeEvent(
   event: MonitorEvent,
-  status: 'ended' | 'interrupted',
+  status: Exclude<MonitorEvent['status'], 'ongoing'>,
   timeMs: number,
   uncertainMs = 0,
 ): MonitorEvent {
@@ -110,6 +115,11 @@ export function closeEvent(
     durationMs: event.durationMs + occurrenceMs,
     uncertainMs: event.uncertainMs + Math.min(uncertainMs, occurrenceMs),
   };
+}
+
+/** An event can end after the last row, which is written only at the end of a cycle. */
+export function getLatestTimeMs(events: MonitorEvent[], lastRowMs: number): number {
+  return events.reduce((latestMs, { endMs }) => Math.max(latestMs, endMs), lastRowMs);
 }
 
 export function getMinDurationMs({ durationMs, uncertainMs }: MonitorEvent): number {

@@ -55,3 +55,24 @@ it('lists a slave with errors before those without', () => {
 it('never rounds the availability of a slave with an outage up to 100%', () => {
   expect(formatAvailability(1 - 1 / 43_200)).toBe('99.99%');
 });
+
+it('counts a series of outages whose last one follows the last row', () => {
+  const outage = { kind: 'outage', slaveId: 3 };
+  const [worst] = listSlaves(
+    [75_000, 'started', outage],
+    [95_000, 'ended', outage],
+    [120_000, 'started', outage],
+    [125_000, 'interrupted', outage],
+  );
+  expect(worst).toMatchObject({ slaveId: 3, outageMs: 25_000, ratio: 0.8 });
+});
+
+it('does not count the milliseconds between an outage and a pause as available', () => {
+  const outage = { kind: 'outage', slaveId: 3, cause: 'notAnswering' };
+  const [worst] = listSlaves(
+    [0, 'started', outage],
+    [9000, 'interrupted', outage],
+    [9002, 'started', { kind: 'pause', reason: 'disconnected' }],
+  );
+  expect(formatAvailability(worst.ratio)).toBe('0%');
+});

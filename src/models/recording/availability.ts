@@ -1,11 +1,14 @@
 import { formatDurationRange } from '../events/describeEvent';
 import {
   closeEvent,
+  getLatestTimeMs,
+  getMinDurationMs,
   selectEvents,
   selectPauses,
   sumEvents,
   type MonitorEvent,
 } from '../events/monitorEvent';
+import { sumDurationsMs } from '../lists/numberLists';
 import { formatCount } from '../text/countText';
 import { formatTime } from '../text/timeText';
 import type { RecordingSummary, TimeSpan } from './recordingSummary';
@@ -13,6 +16,8 @@ import type { RecordingSummary, TimeSpan } from './recordingSummary';
 export const TIMELINE_WIDTH = 1000;
 /** An outage of seconds stays visible on a timeline of days. */
 const MIN_MARK_WIDTH = 12;
+/** Adjacent events are timed by separate clock reads, so a shorter time between them shows no answer. */
+const MIN_ANSWERED_MS = 250;
 
 export interface SlaveAvailability {
   slaveId: number | null;
@@ -27,36 +32,20 @@ export interface SlaveAvailability {
   errorCount: number;
 }
 
-/** Counts an ongoing event up to endMs, and no event beyond it. The bound min omits uncertain time. */
-function sumDurationsUntilMs(
-  events: MonitorEvent[],
-  endMs: number,
-  bound: 'min' | 'max' = 'max',
-): number {
-  const getOmittedMs = (event: MonitorEvent): number =>
-    Math.max(bound === 'min' ? event.uncertainMs : 0, event.endMs - endMs);
-  return events
-    .map((event) => closeEvent(event, 'interrupted', endMs))
-    .reduce((sumMs, event) => sumMs + Math.max(0, event.durationMs - getOmittedMs(event)), 0);
-}
-
 /** Merged pauses around startMs are taken to be unbroken up to it, as the slave had not been asked. */
 function getPolledMs({ startMs, endMs }: TimeSpan, pauses: MonitorEvent[]): number {
   const earlierPauseMs = pauses.reduce(
     (sumMs, pause) => sumMs + Math.min(Math.max(0, startMs - pause.startMs), pause.durationMs),
     0,
   );
-  return endMs - startMs - (sumDurationsUntilMs(pauses, endMs) - earlierPauseMs);
+  return endMs - startMs - (sumDurationsMs(pauses) - earlierPauseMs);
 }
 
 /** Worst first. The slaves of unreadSlaveIds are left out. */
-export function listAvailabilities({
-  columns,
-  events,
-  unreadSlaveIds,
-  startMs,
-  endMs,
-}: RecordingSummary): SlaveAvailability[] {
+export function listAvailabilities(summary: RecordingSummary): SlaveAvailability[] {
+  const { columns, unreadSlaveIds, startMs } = summary;
+  const endMs = getLatestTimeMs(summary.events, summary.endMs);
+  const events = summary.events.map((event) => closeEvent(event, 'interrupted', endMs));
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
     .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
@@ -66,15 +55,16 @@ export function listAvailabilities({
       const outages = selectEvents(ownEvents, 'outage');
       const errors = selectEvents(ownEvents, 'error');
       const errorCount = sumEvents(errors).occurrenceCount;
-      const outageMs = sumDurationsUntilMs(outages, endMs);
-      const minOutageMs = sumDurationsUntilMs(outages, endMs, 'min');
+      const outageMs = sumDurationsMs(outages);
+      const minOutageMs = outages.reduce((sumMs, outage) => sumMs + getMinDurationMs(outage), 0);
       // If the first outage follows no answer, the slave had not been asked before it.
       const first = outages.at(0);
       const hadAnswered =
         first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
       const polledSpan = { startMs: hadAnswered ? startMs : first.startMs, endMs };
       const polledMs = getPolledMs(polledSpan, selectPauses(events, slaveId));
-      const ratio = first ? Math.max(0, polledMs - outageMs) / Math.max(polledMs, 1) : 1;
+      const answeredMs = polledMs - outageMs < MIN_ANSWERED_MS ? 0 : polledMs - outageMs;
+      const ratio = first ? answeredMs / Math.max(polledMs, 1) : 1;
       return { slaveId, ratio, outages, outageMs, minOutageMs, errors, errorCount };
     })
     .sort(

@@ -245,3 +245,18 @@ it('clears its events at the next Start', async () => {
 
   expect(eventLog.list.getState()).toEqual([]);
 });
+
+it('does not start an outage at an edit that was made during a pause of its slave', async () => {
+  const { readingFeed, profile, savedData, advanceTime, readEventTexts } = await startEventLog();
+  readingFeed.start(profile, 'listener', () => 1000);
+  readingFeed.setSlavePaused(1, true);
+  savedData.profiles.setState([{ ...profile, name: 'Chiller' }]);
+  await advanceTime(60_000);
+
+  readingFeed.setSlavePaused(1, false);
+  readingFeed.setSlaveHealth(1, { status: 'silent' });
+  await advanceTime(1000);
+  readingFeed.setSlaveHealth(1, { status: 'responding' });
+
+  expect((await readEventTexts()).at(-1)).toBe('Slave 1 did not answer. Back after 0 s to 1 s');
+});

@@ -31,6 +31,10 @@ import { SlaveEventDetector } from './SlaveEventDetector';
 /** An event whose end is known more exactly than this has one duration, and not two bounds. */
 const MIN_UNCERTAIN_MS = 1500;
 
+function createSlavePause(slaveId: number): EventDetails {
+  return { kind: 'pause', reason: 'masterSilent', slaveId };
+}
+
 /** Lists what has changed since the feed started. Its change event lets a recording keep a list of its own. */
 export class EventLog extends EventEmitter<{ change(change: EventChange): void }> {
   private readonly listStore: ThrottledStore<MonitorEvent[]>;
@@ -86,7 +90,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
         detector.flushMissedResponses();
       }
       detector.setMonitored(!isPaused);
-      const details = { kind: 'pause', reason: 'masterSilent', slaveId } as const;
+      const details = createSlavePause(slaveId);
       this.publishChange({ phase: isPaused ? 'started' : 'ended', details, ageMs });
     });
     feed.on('stop', () => {
@@ -120,15 +124,14 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
   listInterruptions(ageMs = 0): EventChange[] {
-    // A slave that was out before a pause, and has not been retried since, must not count as available.
-    const restarts = [...this.detectors.values()]
-      .flatMap((detector) => detector.createOutageRestart() ?? [])
-      .filter(({ details }) => !this.ongoingDetails.has(getSubjectKey(details)));
+    const starts = [...this.detectors.values()].flatMap(
+      (detector) => detector.createUnknownStateStart() ?? [],
+    );
     const interruptions = [
       ...this.ongoingDetails.values(),
-      ...restarts.map(({ details }) => details),
+      ...starts.map(({ details }) => details),
     ].map((details) => this.addUncertainTime({ phase: 'interrupted', details, ageMs }));
-    return [...restarts, ...interruptions];
+    return [...starts, ...interruptions];
   }
 
   /** An outage or an alarm may have ended at any time since the last read that showed it. */
@@ -174,9 +177,10 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
 
   private updateDetectors(): void {
     const isRunning = this.feed.getState().status === 'running';
-    this.detectors.forEach((detector, slaveId) =>
-      detector.setMonitored(isRunning && this.slaveIds.has(slaveId)),
-    );
+    this.detectors.forEach((detector, slaveId) => {
+      const isPaused = this.ongoingDetails.has(getSubjectKey(createSlavePause(slaveId)));
+      detector.setMonitored(isRunning && !isPaused && this.slaveIds.has(slaveId));
+    });
   }
 
   private addConfigChange(): void {

@@ -13,7 +13,7 @@ export class SlaveEventDetector {
   private isMonitored = true;
   /** The time at which the latest answered request was sent. */
   private answeredAtMs = -Infinity;
-  /** The time at which monitoring resumed, until the slave answers again. */
+  /** The time at which monitoring resumed, until the slave answers or an outage starts. */
   private resumedAtMs: number | null = null;
   private missedCount = 0;
   /** The time at which the first of the missedCount requests was sent. */
@@ -51,12 +51,10 @@ export class SlaveEventDetector {
     this.isUnresponsive = isUnresponsiveStatus(status);
     const cause = previous === 'responding' ? 'stoppedAnswering' : 'notAnswering';
     if (this.isUnresponsive) {
-      const startMs = this.resumedAtMs ?? this.firstMissMs;
-      this.publishChange(this.createOutageChange(cause, 'started', startMs));
-      this.missedCount = 0;
-      this.firstMissMs = Infinity;
+      this.startOutage(cause);
     } else {
-      this.publishChange(this.createOutageChange(cause, 'ended'));
+      const details = { kind: 'outage', slaveId: this.slaveId, cause } as const;
+      this.publishChange({ phase: 'ended', details });
     }
   }
 
@@ -75,10 +73,14 @@ export class SlaveEventDetector {
     }
   }
 
-  /** Returns the change that starts an interrupted outage again, or null if the slave has answered. */
-  createOutageRestart(): EventChange | null {
+  /**
+   * If the slave was out before a pause and no request to it has ended since, that time is neither an
+   * outage nor available. Returns the change that starts a pause for it, and otherwise null.
+   */
+  createUnknownStateStart(): EventChange | null {
+    const details = { kind: 'pause', reason: 'stateUnknown', slaveId: this.slaveId } as const;
     return this.isUnresponsive && this.resumedAtMs !== null
-      ? this.createOutageChange('notAnswering', 'started', this.resumedAtMs)
+      ? { phase: 'started', details, ageMs: this.getAgeMs(this.resumedAtMs) }
       : null;
   }
 
@@ -94,9 +96,8 @@ export class SlaveEventDetector {
   private addMiss(sentAtMs: number): void {
     this.lastMissMs = Math.max(this.lastMissMs, sentAtMs);
     if (this.isUnresponsive) {
-      const restart = this.createOutageRestart();
-      if (restart !== null) {
-        this.publishChange(restart);
+      if (this.resumedAtMs !== null) {
+        this.startOutage('notAnswering');
       }
     } else if (sentAtMs < this.answeredAtMs) {
       this.publishError('timeout', sentAtMs);
@@ -114,13 +115,13 @@ export class SlaveEventDetector {
     this.publishChange({ phase: 'instant', details, ageMs: this.getAgeMs(timeMs) });
   }
 
-  private createOutageChange(
-    cause: 'stoppedAnswering' | 'notAnswering',
-    phase: 'started' | 'ended',
-    timeMs?: number,
-  ): EventChange {
+  private startOutage(cause: 'stoppedAnswering' | 'notAnswering'): void {
     const details = { kind: 'outage', slaveId: this.slaveId, cause } as const;
-    return { phase, details, ageMs: this.getAgeMs(timeMs) };
+    const ageMs = this.getAgeMs(this.resumedAtMs ?? this.firstMissMs);
+    this.publishChange({ phase: 'started', details, ageMs });
+    this.resumedAtMs = null;
+    this.missedCount = 0;
+    this.firstMissMs = Infinity;
   }
 
   /** Returns 0 if timeMs is omitted or in the future. */

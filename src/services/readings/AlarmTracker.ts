@@ -64,8 +64,8 @@ export class AlarmTracker extends EventEmitter<AlarmEvents> {
       this.recheckAlarms();
     });
     feed.on('pause', (_reason, ageMs) => this.interruptAlarms(() => true, ageMs));
-    // A recording must not start with an alarm whose register is no longer read.
-    feed.on('flush', () => this.interruptAlarms((id) => !feed.readings.getEntry(id).isLive));
+    // A recording must not start with an alarm whose register fails or is no longer read.
+    feed.on('flush', () => this.interruptAlarms((id) => !this.liveAlarmIds.has(id)));
     feed.on('healthChange', (slaveId, status) => {
       if (isUnresponsiveStatus(status)) {
         this.interruptSlaveAlarms(slaveId);

@@ -1,7 +1,9 @@
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
+import { startRecording, stopAndReadRecording } from '../../../test/helpers/services/recording';
 import { describeEvent } from '../../models/events/describeEvent';
 import { formatAvailability, listAvailabilities } from '../../models/recording/availability';
 import { readRecordingSummary } from './readRecording';
+import { RecordingStorage } from './RecordingStorage';
 
 /** Records for 10 s from now, and resolves to the summary of that recording. */
 async function recordSummary({ platform, recorder, recordingStorage }) {
@@ -47,4 +49,60 @@ it('does not list a missed response from before its start', async () => {
   await services.platform.fakeClock.advanceTime(2500);
 
   expect((await recordSummary(services)).events).toEqual([]);
+});
+
+it('does not list an earlier alarm of a register that now fails', async () => {
+  const services = await startMonitorServices([{ label: 'Flow', alarmHigh: 80 }]);
+  await services.pollWords(81);
+  jest.spyOn(services.platform.bus.faults, 'takeNextFault').mockReturnValue({ exceptionCode: 4 });
+  await services.platform.fakeClock.advanceTime(60_000);
+
+  const { events } = await recordSummary(services);
+
+  expect(events.map(({ details }) => details.kind)).toEqual(['error']);
+});
+
+it('lists no outage for a slave that got no request after a pause', async () => {
+  const services = await startRecording([0, { slaveId: 9 }], { timeoutMs: 3000 });
+  const { fakeClock, lifecycle } = services.platform;
+  await fakeClock.advanceTime(14_000);
+  lifecycle.enterBackground();
+
+  fakeClock.setEpochMs(services.clock.getEpochMs() + 600_000);
+  await fakeClock.advanceTime(5000);
+
+  const { eventTexts, availabilities } = await stopAndReadRecording(services);
+  expect(eventTexts.at(-1)).toMatch(/^Slave 9: State unknown. For at least [45] s$/);
+  expect(formatAvailability(availabilities[0].ratio)).toBe('0%');
+});
+
+it('records a value that is read once, although an edit restarts the first cycle', async () => {
+  const services = await startRecording([{ readMode: 'once' }, { slaveId: 9 }]);
+  const { platform, profile, savedData, slaves } = services;
+  slaves[0].holdingRegisters.setValues(0, [42]);
+  await platform.fakeClock.advanceTime(500);
+
+  savedData.profiles.setState([{ ...profile, name: 'Chiller' }]);
+  await platform.fakeClock.advanceTime(10_000);
+
+  expect((await stopAndReadRecording(services)).cells).toContain('42');
+});
+
+it('gives no minimum duration to an event that was ongoing when the process ended', async () => {
+  const { platform, pollWords } = await startRecording([{ label: 'Flow', alarmHigh: 80 }]);
+  await pollWords(81);
+  jest.spyOn(platform.bus.faults, 'takeNextFault').mockReturnValue({ exceptionCode: 4 });
+  await platform.fakeClock.advanceTime(60_000);
+
+  const [recording] = await new RecordingStorage(platform).listRecordings();
+  const { events } = await readRecordingSummary(platform, recording, {});
+
+  expect(describeEvent(events[0]).detail).toMatch(/^No end seen by [\d:]{8}$/);
+});
+
+it('is ended by an edit that stops the cyclic reads of a recorded register', async () => {
+  const { recorder, profile } = await startRecording([0]);
+  const registers = [{ ...profile.registers[0], readMode: 'once' }];
+
+  expect(recorder.isEndedByEdit({ ...profile, registers })).toBe(true);
 });

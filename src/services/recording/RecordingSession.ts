@@ -75,7 +75,9 @@ export class RecordingSession {
       this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
     }
     // A row has only the readings of its cycle, so these values must be read again.
-    readingFeed.expireValues(({ readMode }) => readMode === 'once');
+    const expireOnceValues = (): void =>
+      readingFeed.expireValues(({ readMode }) => readMode === 'once');
+    expireOnceValues();
     // A slave that is read only once shows nothing about the rest of the recording.
     const cyclicRegisters = profile.registers.filter(({ readMode }) => readMode === 'cycle');
     const cyclicSlaveIds = new Set(
@@ -85,6 +87,8 @@ export class RecordingSession {
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
+      // An edit restarts the cycle, whose readings then get no row.
+      readingFeed.on('profileChange', expireOnceValues),
       readingFeed.on('result', (slaveId) => {
         if (cyclicSlaveIds.has(slaveId) || readingFeed.getState().source === 'listener') {
           this.eventWriter.markSlaveRead(slaveId);

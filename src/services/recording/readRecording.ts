@@ -1,4 +1,4 @@
-import { closeEvent, type MonitorEvent } from '../../models/events/monitorEvent';
+import { closeEvent, getLatestTimeMs, type MonitorEvent } from '../../models/events/monitorEvent';
 import { createColumnRegister, selectSpanWindow } from '../../models/recording/columnTrend';
 import {
   createColumnFromTitle,
@@ -45,11 +45,13 @@ export async function readRecordingSummary(
   const span = { startMs, endMs: Math.max(startMs, lastRowMs ?? 0) };
   const eventFile = await readEventFile(platform.recordingFiles, name);
   const events = eventFile?.events ?? (await deriveEvents(reader, columns, span, control));
+  const status = eventFile === null ? 'interrupted' : 'truncated';
+  const latestMs = getLatestTimeMs(events, span.endMs);
   return {
     ...span,
     profileName,
     columns,
-    events: isOpen ? events : events.map((event) => closeEvent(event, 'interrupted', span.endMs)),
+    events: isOpen ? events : events.map((event) => closeEvent(event, status, latestMs)),
     unreadSlaveIds: eventFile?.unreadSlaveIds ?? [],
     hasDerivedEvents: eventFile === null,
     wasInterrupted: !isOpen && eventFile?.isClosed === false,
