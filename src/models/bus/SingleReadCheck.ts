@@ -24,7 +24,10 @@ export class SingleReadCheck {
   private hasOtherAddress = false;
   private hasOtherWord = false;
   private hasRejection = false;
+  /** Excludes the comparisons that a failed read has ended. */
   private comparedWordCount = 0;
+  /** Consecutive one-register reads that differed from their block. A failed read does not reset it. */
+  private differenceCount = 0;
   /** How the one-register reads compare with longer reads of the same addresses. */
   private comparison: 'none' | 'equal' | 'different' = 'none';
 
@@ -75,8 +78,11 @@ export class SingleReadCheck {
       return true;
     }
     for (const [index, word] of words.entries()) {
-      if (this.needsComparison(word) && !(await this.compareWord(range, index, word, readWords))) {
-        return false;
+      if (this.needsComparison(word)) {
+        if (!(await this.compareWord(range, index, word, readWords))) {
+          return false;
+        }
+        this.comparedWordCount++;
       }
     }
     if (this.comparison === 'none' && words.every((word) => word === this.firstRead?.word)) {
@@ -109,12 +115,11 @@ export class SingleReadCheck {
   ): Promise<boolean> {
     const range = { fc: block.fc, address: block.address + index, quantity: 1 };
     let blockWord = firstBlockWord;
-    for (let count = 0; count < COMPARISON_COUNT; count++) {
+    while (this.differenceCount < COMPARISON_COUNT) {
       const words = await readWords(range);
       if (words === 'failed') {
         return false;
       }
-      this.comparedWordCount++;
       if (words === 'rejected') {
         this.addRejection(range);
         return true;
@@ -122,6 +127,7 @@ export class SingleReadCheck {
       this.addSingleRead(range, words[0]);
       if (this.hasOtherWord || words[0] === blockWord) {
         this.comparison = 'equal';
+        this.differenceCount = 0;
         return true;
       }
       const blockWords = await readWords(block);
@@ -129,6 +135,7 @@ export class SingleReadCheck {
         return false;
       }
       blockWord = blockWords[index];
+      this.differenceCount++;
     }
     this.comparison = 'different';
     return true;

@@ -94,6 +94,34 @@ describe('a meter that answers every one-register read with a constant', () => {
     expect((await runCycles()).statuses[0]).toBe('mismatch');
   });
 
+  it('is detected although every second response is corrupt at first, as beside another master', async () => {
+    const { runCycles, requestQueue, requests, bus } = await startPolling(WITH_UNLISTED_PARTNER, [
+      createMeter(),
+    ]);
+    requestQueue.on('result', () => {
+      if (requests.length < 10 && requests.length % 2 === 1) {
+        bus.faults.corruptNextCrc();
+      }
+    });
+
+    expect((await runCycles(5)).statuses[0]).toBe('mismatch');
+  });
+
+  it('is detected although faults interrupt every comparison', async () => {
+    const { runCycles, requestQueue, requests, bus } = await startPolling(WITH_UNLISTED_PARTNER, [
+      createMeter(),
+    ]);
+    requestQueue.on('result', () => {
+      if (requests.length < 300 && requests.length % 12 >= 10) {
+        bus.faults.corruptNextCrc();
+      }
+    });
+
+    while (requests.length < 300) {
+      expect((await runCycles()).statuses[0]).not.toBe('ok');
+    }
+  });
+
   it('yields the next value of a pair that held the constant at the first check', async () => {
     const meter = createMeter();
     meter.holdingRegisters.setValues(0, [CONSTANT_WORD, CONSTANT_WORD]);
