@@ -33,7 +33,7 @@ const ADDRESS_PATTERN = new RegExp(
 );
 /** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
 const NUMERIC_TEXT_PATTERN = /[\d０-９]|^(0x)?[A-F]{4}H?$/;
-const BIT_RANGE_PATTERN = /^(?:bits?|b)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
+const BIT_RANGE_PATTERN = /^(?:bits?|b|\.)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
 /** Two numbers, as in "0x64 = 100" and "100 (64h)". */
 const DUAL_NOTATION_PATTERN = /^([\w#$]+)\s?(?:=\s?([\w#$]+)|\(([\w#$]+)\))$/;
 const HEX_MASK_PATTERN = /^0x[\da-f]{1,8}$/i;
@@ -89,7 +89,7 @@ export function getAddressNumbers(
   return { first: parseDigits(digits), last: parseDigits(lastDigits) };
 }
 
-/** Parses "3", "bit 3" or "4-7". Returns null for anything else. */
+/** Parses "3", "bit 3", ".3" or "4-7". Returns null for anything else. */
 export function parseBitCell(cell: string): BitRange | null {
   const match = BIT_RANGE_PATTERN.exec(cell);
   if (!match) {

@@ -13,7 +13,7 @@ const SCALE_PATTERNS = [
   // "Unit: 0.1 V" and "1 LSB = 0.1 V", but not "default 0.1".
   /(?:\b(?:in|units?(?: of)?|scale|factor|1 ?lsb(?: corresponds? to)?)|^1 ?=|单位)[ :：=]{0,3}(0[.,]0*1|1\/10+)(?!\d)/i,
   // "Value / 10" and "divide by 100", but not "5 V / 10 V".
-  /(?:^|[([]|value ?|\b(?=div))((?:[/÷]|divided? by) ?10+)(?![\w^]|[.,]\d)/i,
+  /(?:^|[([]|(?:value|^raw|^register) ?|\b(?=div))((?:[/÷]|divided? by) ?10+)(?![\w^]|[.,]\d)/i,
   // "Temperature x10", but neither "0x10", "3 x 10" nor the terminal "X10".
   /(?:^|[([_]|[^\d\s] |[Vv]alue)([x×*] ?(?:10+|0[.,]0*1))(?![\w^]|[.,]\d)/,
 ];

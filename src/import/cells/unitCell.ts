@@ -1,4 +1,5 @@
 import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
+import { parseValueLabelsCell } from './valueLabelsCell';
 
 export interface UnitCell {
   unit: string;
@@ -20,8 +21,8 @@ const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;
 /** "V/10", "°C x 10" and "V (0.1)". */
 const TRAILING_SCALE_PATTERN =
   /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
-/** A scale in any other form, as in "V·0.1". */
-const EMBEDDED_SCALE_PATTERN = /\b0[.,]0*1(?!\d)|[x×*/] ?10+\b|10\^/i;
+/** A number that no unit has, as in "V·0.1", "V 10^2" and "uint32", but neither "l/100km" nor "°C (-40)". */
+const EMBEDDED_NUMBER_PATTERN = /\b0[.,]0*1(?!\d)|(?<![-+\d])\d{2,}(?![\da-z])/i;
 /** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
 const PER_COUNT_PATTERN =
   /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
@@ -61,5 +62,9 @@ export function parseUnitCell(cell: string): UnitCell | null {
     .replace(/\s+/g, ' ')
     .replace(PER_COUNT_PATTERN, '');
   const parts = /\d/.test(text) ? separateScale(text) : { unit: text };
-  return isProse(parts.unit) || EMBEDDED_SCALE_PATTERN.test(parts.unit) ? null : parts;
+  const isRemark =
+    isProse(parts.unit) ||
+    EMBEDDED_NUMBER_PATTERN.test(parts.unit) ||
+    parseValueLabelsCell(parts.unit);
+  return isRemark ? null : parts;
 }

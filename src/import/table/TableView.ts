@@ -63,8 +63,8 @@ export class TableView {
   readonly zeroReference: string;
   /** The file has the plain address 0. */
   readonly hasZeroAddress: boolean;
-  /** The file has addresses as long as Modicon references. */
-  readonly hasLongAddresses: boolean;
+  /** The digit count of the file's longest address. */
+  readonly maxDigitCount: number;
   // These columns have few distinct cells, and each row reads them several times.
   readonly parseType = memoize(parseTypeCell);
   readonly parseTableName = memoize(parseTableName);
@@ -79,7 +79,8 @@ export class TableView {
     readonly columns: Columns,
     dismissedColumns: readonly number[],
   ) {
-    const rows = completeRows(table, columns);
+    this.isSharedCsv = this.hasColumn('alarmLow') || this.hasColumn('sentinelLabels');
+    const rows = completeRows(table, columns, this.isSharedCsv);
     this.rows = fillBitRows(splitSections({ ...table, rows }, columns), columns);
     const addressRows = this.rows.filter(({ address }) => address);
     this.sections = [...new Set(addressRows.map(({ section }) => section))];
@@ -99,7 +100,6 @@ export class TableView {
       )
       .map(({ index }) => index);
     this.notes = findNotes(table, this.rows, columns);
-    this.isSharedCsv = this.hasColumn('alarmLow') || this.hasColumn('sentinelLabels');
     this.hasBitAddresses = addressRows.some(({ address }) => address?.bit);
     this.statesScales =
       this.getValues('scale').length + this.getValues('rawRange').length > 0 ||
@@ -117,9 +117,9 @@ export class TableView {
       this.rows.findIndex(({ address }) => isZeroReference(address)),
       'address',
     );
-    [this.hasZeroAddress, this.hasLongAddresses] = [/^0{1,4}$/, /^\d{5}/].map((pattern) =>
-      addressRows.some(({ address }) => pattern.test(address?.digits ?? '')),
-    );
+    const addressDigits = addressRows.map(({ address }) => address?.digits ?? '');
+    this.hasZeroAddress = addressDigits.some((digits) => /^0{1,4}$/.test(digits));
+    this.maxDigitCount = addressDigits.reduce((count, { length }) => Math.max(count, length), 0);
     this.columns = { ...detectLabelDetail(this), ...columns };
     this.labels = createLabels(this);
     this.exponentIndices = new Set(

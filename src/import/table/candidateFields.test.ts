@@ -111,3 +111,8 @@ it.each([
 ])('asks whether %j beside %s is the column %s', (cells, typeCell, label) => {
   expect(listAnswers(cells, typeCell)).toContain(label);
 });
+
+it('offers Write function for a column of write function codes', () => {
+  const { converter } = importText('Address,Name,Type,Skriv\n0,Flow,u16,FC06\n1,Mode,u16,FC16');
+  expect(converter.fileQuestions[0].answers.map(({ label }) => label)).toContain('Write function');
+});

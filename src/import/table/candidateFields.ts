@@ -1,5 +1,7 @@
+import { WRITE_FUNCTION_CODES } from '../../modbus/pdu/request';
 import { parseMaskCell } from '../cells/addressCell';
 import { parseNumberCell, splitRangeCell } from '../cells/numberCell';
+import { parseFunctionCodes } from '../cells/tableCell';
 import {
   correlatesWithAddresses,
   countDistinctValues,
@@ -44,6 +46,10 @@ function needsLimits({ access, writeFc, fc, range }: FieldColumns): boolean {
   return !range && (access ?? writeFc ?? fc) !== undefined;
 }
 
+function listsWriteCodes(cell: string): boolean {
+  return parseFunctionCodes(cell).every((code) => WRITE_FUNCTION_CODES.some((fc) => fc === code));
+}
+
 /** Any column of numbers may change a reading, unless it numbers the rows or holds only zeros. */
 function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMatches {
   if (isNumberingColumn(column, fields) || column.values.every((cell) => Number(cell) === 0)) {
@@ -62,6 +68,8 @@ function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMat
     length: isSmall || (isCount && !fields.length),
     scale: isSmall || isScaleColumn(column) || (isNumeric && !fields.scale),
     fc: isFunctionCodeColumn(column),
+    writeFc:
+      !fields.writeFc && isFunctionCodeColumn(column) && column.values.every(listsWriteCodes),
     slaveId: isCount && !fields.slaveId,
     offset:
       isNumeric &&

@@ -1,4 +1,4 @@
-import { importRow } from '../../../test/helpers/services/import';
+import { importRow, importText } from '../../../test/helpers/services/import';
 
 it.each([
   [{ Notes: 'jaa sadalla' }],
@@ -74,4 +74,36 @@ it.each(['Reserved output', 'Timer reserved'])('holds the possibly unused row %s
 
 it.each(['Preserved energy', 'Flow (reserved on small models)'])('imports the row %s', (Name) => {
   expect(importRow({ Name }).address).toBe(100);
+});
+
+it('holds a row with a remark in its unit cell if other units give scales', () => {
+  const { registers, warningRows } = importText(
+    'Address,Name,Type,Unit,Notes\n0,Flow,u16,0.1 l/h,Inlet\n1,Delay,u16,listed in the appendix,Outlet',
+    { fc: 3 },
+  );
+  expect(registers).toMatchObject([{ label: 'Flow' }]);
+  expect(warningRows[0].warning.reason).toContain('listed in the appendix');
+});
+
+it.each(['10.0.0.25', 'uint16', '0-Off,1-On'])('does not take %s for a unit', (Unit) => {
+  const row = importRow({ Unit });
+  expect((row.register ?? row).unit).toBe('');
+});
+
+it('holds a writable row with value labels and a bound in its name', () => {
+  const row = importRow({ Name: 'Stage (0-9)', Access: 'RW', Values: '0=Off; 1=First' });
+  expect(row.warning.cause).toBe('limits');
+});
+
+it.each(['Slave 2', 'Meter, unit ID 7', 'Charger unit 120'])('holds a row of %s', (Target) => {
+  expect(importRow({ Type: 'string', Length: '4', Target }).warning.reason).toContain('slave ID');
+});
+
+it('takes the number of an indoor unit for no slave ID', () => {
+  expect(importRow({ Scale: '1', Target: 'Indoor unit 2' }).address).toBe(100);
+});
+
+it('reads a later header RW as the first header R/W', () => {
+  const text = 'Address,Name,Type,R/W\n0,Flow,u16,R\nAddress,Name,Type,RW\n1,Mode,u16,RW';
+  expect(importText(text, { fc: 3 }).registers).toHaveLength(2);
 });

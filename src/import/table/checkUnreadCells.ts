@@ -9,7 +9,7 @@ import { isTypeName } from '../cells/typeCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { Field } from './columnNames';
-import { readRemarks } from './readText';
+import { readRemarks, readUnitRemark } from './readText';
 import type { RowReader } from './RowReader';
 
 // The last step of a row's conversion. It needs no vocabulary: it reports what no other step has read.
@@ -32,6 +32,8 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
 /** A mention in brackets usually concerns only some models. */
 const RESERVED_MENTION_PATTERN = new RegExp(`^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`, 'i');
+/** "Slave 2", "unit ID 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
+const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#]{1,2}\d{1,3}$/i;
 /** A date, a footnote's mark, a single letter, or the names of bits. */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
 /** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
@@ -54,7 +56,7 @@ function isReported({ warnings }: RowReader, cell: string): boolean {
 }
 
 function getHeaderMeaning(field: Field, cell: string): string | undefined {
-  const text = cell.toLowerCase().replace(/\s/g, '');
+  const text = cell.toLowerCase().replace(/\s|(?<=[a-z])[/_-](?=[a-z])/g, '');
   return field === 'address' ? ADDRESS_NOTATION_PATTERN.exec(text)?.[0] : text;
 }
 
@@ -77,27 +79,40 @@ function checkSectionHeader(row: RowReader): void {
   }
 }
 
-/** True for a plain integer in a file without a place for scales. Beside floats, one without a unit is a code. */
-function isScaleOpen(row: RowReader, register: RegisterDef): boolean {
-  const { view, choices } = row;
-  const { dataType, bitOffset, scale, scaleFactorAddress, unit, valueLabels } = register;
-  // Where other unscaled rows say 1, an empty cell says nothing.
-  const lacksScaleCell =
-    unit !== '' && !row.getText('scale') && view.getSample('scale')?.values.includes('1');
+function isUnscaledInteger(register: RegisterDef): boolean {
+  const { dataType, bitOffset, scale, scaleFactorAddress, valueLabels } = register;
   return (
-    (!view.statesScales || lacksScaleCell === true) &&
     isIntegerType(dataType) &&
     bitOffset === null &&
     scale === 1 &&
     scaleFactorAddress === null &&
-    Object.keys(valueLabels).length === 0 &&
-    (unit !== '' || !view.hasFloats) &&
-    [...(choices.typeDefinitions?.values() ?? [])].every((definition) => definition.scale === 1)
+    Object.keys(valueLabels).length === 0
   );
+}
+
+/** Returns the remarks that may give a scale: all of them in a file that states no scales, and otherwise the one in the unit cell. */
+function listScaleRemarks(row: RowReader, unit: string): string[] {
+  const { view, choices } = row;
+  // Where other unscaled rows say 1, an empty cell says nothing.
+  const lacksScaleCell =
+    unit !== '' && !row.getText('scale') && view.getSample('scale')?.values.includes('1');
+  // Beside floats, an integer without a unit is a code.
+  const isScaleOpen =
+    (!view.statesScales || lacksScaleCell === true) &&
+    (unit !== '' || !view.hasFloats) &&
+    [...(choices.typeDefinitions?.values() ?? [])].every((definition) => definition.scale === 1);
+  if (isScaleOpen) {
+    return readRemarks(row);
+  }
+  return row.getCell('scale') ? [] : [readUnitRemark(row)].filter(Boolean);
 }
 
 /** Returns the first remark that no parser understands, and that does not merely name the register. */
 function findUnreadRemark(row: RowReader, unit: string): string | undefined {
+  const remarks = listScaleRemarks(row, unit);
+  if (remarks.length === 0) {
+    return undefined;
+  }
   const { table, rows, valueIndices } = row.view;
   const nameColumns = table.samples.filter(({ headerMatch }) => headerMatch?.field === 'label');
   const readCells = [
@@ -110,7 +125,7 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
     // Vendors list a command's code, as in "1: Reset", among the units.
     /\d/.test(row.getText('unit')) && row.getText('unit'),
   ];
-  return readRemarks(row).find(
+  return remarks.find(
     (remark) =>
       !readCells.includes(remark) &&
       !isReported(row, remark) &&
@@ -121,20 +136,29 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
 /** Warns about a bound in the text of a writable row without limits. One in another unit describes something else. */
 function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
   const { isWritable, maxValue, valueLabels, bitOffset, unit } = register;
-  if (
-    !isWritable ||
-    !isNumericRegister(register) ||
-    (maxValue ?? bitOffset) !== null ||
-    Object.keys(valueLabels).length > 0
-  ) {
+  if (!isWritable || !isNumericRegister(register) || (maxValue ?? bitOffset) !== null) {
     return;
   }
-  const remark = [row.getCell('label'), ...readRemarks(row)].find((text) => {
+  // The numbers in a list of states are no bounds, and any remark may hold that list.
+  const texts =
+    Object.keys(valueLabels).length > 0
+      ? [register.label]
+      : [row.getCell('label'), ...readRemarks(row)];
+  const remark = texts.find((text) => {
     const match = BOUND_PATTERN.exec(normalizeRanges(text));
     return match && (!unit || [undefined, unit].includes(match[1])) && !isReported(row, text);
   });
   if (remark) {
     row.addWarning('limits', `“${remark}” may give limits, which are not enforced`);
+  }
+}
+
+/** Warns if the row's group or one of its cells names a slave, and the row has no slave ID cell. */
+function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
+  const { cells } = row.view.rows[row.index];
+  const text = [group, ...cells].find((cell) => SLAVE_MENTION_PATTERN.test(cell));
+  if (text && text !== row.getText('label') && !row.getCell('slaveId')) {
+    row.addWarning('cell', `${quoteCell(text)} may give its slave ID, which is not applied`);
   }
 }
 
@@ -154,8 +178,9 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
     row.addWarning('reserved', 'Its name suggests that the device does not use it');
   }
   checkSectionHeader(row);
+  checkUnreadSlaveId(row, register);
   checkUnreadLimits(row, register);
-  const remark = isScaleOpen(row, register) && findUnreadRemark(row, register.unit);
+  const remark = isUnscaledInteger(register) && findUnreadRemark(row, register.unit);
   if (remark && !row.warnings.some(({ cause }) => cause === 'arithmetic')) {
     row.addWarning('remark', `It is read without a scale. Does “${remark}” give one?`);
   }

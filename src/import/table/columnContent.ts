@@ -141,6 +141,15 @@ export function isExponentColumn({ headerKeyword, values }: ColumnSample): boole
   );
 }
 
+/** True for the suffixes .0, .1 and .2 of addresses. A column of scales has no .0. */
+export function isBitSuffixColumn(column: ColumnSample): boolean {
+  return (
+    column.values[0] === '.0' &&
+    !hasIrrelevantHeader(column) &&
+    column.values.every((cell) => cell.startsWith('.'))
+  );
+}
+
 export function isUnitColumn({ values }: ColumnSample): boolean {
   // Vendors also list states among the units.
   const cells = values.filter((cell) => !parseValueLabelsCell(cell));

@@ -20,7 +20,7 @@ const HEADER_PATTERNS = {
     /^(modbus)?(slave|gerate)(id|adresse)$/,
     /^(id|add?resse?|direccion|indirizzo|endereco)(de|del|do)?(slave|esclav[eo]|escravo)$/,
   ],
-  writeFc: [/^write(fc|function(code)?)$|^(fc|function(code)?)write$/],
+  writeFc: [/^write(fc|func(tion)?(code)?)$|^(fc|func(tion)?(code)?)write$/],
   fc: [
     /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?|(code)?fonction|funcion|funcao|funzione)(read|hex|dec)?$/,
     /^(modbus|data|memory|reg(ister)?)?(table|area|bank)$|^(reg(ister)?|object|modbus)type?$/,
@@ -70,7 +70,7 @@ const HEADER_PATTERNS = {
   ],
   group: [/^(group|category|gruppe|groupe|grupo)$/],
   label: [
-    /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|nom|nombre|nome|bezeichnung)$/,
+    /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|naam|nom|nombre|nome|bezeichnung)$/,
     /^(title|tag|point|parameter|signal|variable|measurement|item)$|designation|(documented|measurement)name/,
     /descr|^desc$|beschreibung|^(meaning|content|definition)$/,
     /name/,

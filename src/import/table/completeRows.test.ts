@@ -2,6 +2,7 @@ import { createWorkbook } from '../../../test/helpers/data/workbook';
 import { importRow, importText } from '../../../test/helpers/services/import';
 import { convertAllRows } from '../importSource';
 import { openImportFile } from '../parseImportFile';
+import { formatProfileCsv } from '../profileCsv';
 
 it('skips the rows that only list the later words of a value', () => {
   const text = 'Address;Name;Type\n0;Energy;u64\n1;;\n2;;\n3;;\n4;Mode;u16';
@@ -66,4 +67,10 @@ it('replaces a run of ditto marks with the cell above', () => {
 it('warns about a ditto mark that may be the unit inch', () => {
   const text = 'Address;Name;Type;Unit\n0;Supply;s16;0.1 V\n1;Level;s16;″';
   expect(importText(text, { fc: 3 }).warningRows).toMatchObject([{ label: 'Level' }]);
+});
+
+it('keeps a quote as a label in a shared CSV', () => {
+  const { registers } = importText('Address,Name,Type\n0,Flow,u16\n1,Mode,u16', { fc: 3 });
+  registers[1].label = '"';
+  expect(importText(formatProfileCsv({ slaveId: 1, registers })).registers[1].label).toBe('"');
 });

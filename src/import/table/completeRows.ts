@@ -68,10 +68,13 @@ function resolveDittoCells(rows: TableRow[], columns: Columns): TableRow[] {
 }
 
 /** Marks the placeholder rows, and repeats each merged cell but the label in the other rows that have an address. */
-export function completeRows(table: Table, columns: Columns): TableRow[] {
+export function completeRows(table: Table, columns: Columns, isSharedCsv: boolean): TableRow[] {
   const cellsByLine = groupByKey(table.mergedCells ?? [], ({ line }) => line);
   let activeCells: MergedCell[] = [];
-  return resolveDittoCells(joinWrappedLabels(table, columns), columns).map((row) => {
+  const rows = isSharedCsv
+    ? table.rows
+    : resolveDittoCells(joinWrappedLabels(table, columns), columns);
+  return rows.map((row) => {
     const inheritedCells = activeCells.filter(({ lastLine }) => lastLine >= row.line);
     activeCells = inheritedCells.concat(cellsByLine.get(row.line) ?? []);
     const isPlaceholder = isPlaceholderRow(row, columns);

@@ -8,6 +8,7 @@ import {
   matchesMajority,
   isAccessColumn,
   isAddressColumn,
+  isBitSuffixColumn,
   isReferenceColumn,
   isScaleExpressionColumn,
   isScaleColumn,
@@ -203,6 +204,7 @@ function assignByContent(assignment: ColumnAssignment): void {
     'address',
     addresses.length === 1 && !hasUnknownNotation ? addresses[0] : undefined,
   );
+  assignment.assignColumn('bit', assignment.getUnnamedColumns().find(isBitSuffixColumn));
   assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
   assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
   assignment.assignColumn(

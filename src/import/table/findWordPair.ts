@@ -17,6 +17,9 @@ const HALF_LABEL_PATTERN =
   /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)(?:[ -]order)?[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]]?$/i;
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
 const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
+/** The bits of one word at the end of a label, as in "(bits 0-15)" and "31~16bit". Captures the high word's. */
+const WORD_BITS_PATTERN =
+  /[ ([]{1,2}(?=.{0,6}bit)(?:bits? ?)?(?:(16\D{1,2}31|31\D{1,2}16)|0\D{1,2}15|15\D{1,2}0)(?: ?bits?)?[)\]]?$/i;
 const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
 /** The end of MSW, LSW, MSB or LSB. */
 const SIGNIFICANCE_MARK_PATTERN = /s[wb]\W?$/i;
@@ -32,6 +35,7 @@ const BRACKETED_MARK_PATTERN = /[(（]([^\d\s]+ [^\d\s]+|[\u3040-\uD7AF]{2,5})[)
 function parseHalfLabel(label: string): HalfLabel | null {
   // "High word of count" and "CountHi" become "count High word" and "Count Hi".
   const text = replaceFullWidthCharacters(label)
+    .replace(WORD_BITS_PATTERN, (_, highBits) => (highBits ? ' high word' : ' low word'))
     .replace(LEADING_MARK_PATTERN, '$2 $1')
     .replace(CAMEL_CASE_MARK_PATTERN, '$1 $2');
   const [, name, highMark, wordMark] = HALF_LABEL_PATTERN.exec(text) ?? [];

@@ -15,6 +15,8 @@ it.each([
   ['4,Power high word,u16,0.1W\n5,Power low word,u16,', 'uint32', 'AB_CD'],
   ['4,Power (LSW),u16,0.1W\n5,Power (MSW),s16,0.1W', 'int32', 'CD_AB'],
   ['4,Power（LSW）,u16,0.1W\n5,Power（MSW）,u16,0.1W', 'uint32', 'CD_AB'],
+  ['4,Power (bits 0-15),u16,0.1W\n5,Power (bits 16-31),u16,0.1W', 'uint32', 'CD_AB'],
+  ['4,Power 31~16bit,u16,0.1W\n5,Power 15~0bit,u16,0.1W', 'uint32', 'AB_CD'],
   ['5,Low word of Power,u16,0.1W\n4,High word of Power,u16,', 'uint32', 'AB_CD'],
 ])('joins %j as %s %s', (rows, dataType, wordOrder) => {
   expect(importRows(rows)).toMatchObject({

@@ -24,7 +24,7 @@ function readMask(row: RowReader): BitRange | null {
   return mask?.bitCount === bitWidth && !hasBoolType(row) ? null : mask;
 }
 
-/** Returns the bits that the bit column, the address, the type, the mask or the label of a shared register names. */
+/** Returns the bits that the bit column, the address, the type, the mask, or the length or label of a shared register names. */
 export function readBitField(row: RowReader): BitRange | RowProblem | null {
   const { view, index } = row;
   const cell = row.getCell('bit');
@@ -45,6 +45,6 @@ export function readBitField(row: RowReader): BitRange | RowProblem | null {
     return readMask(row);
   }
   return !view.hasColumn('bit') && row.findAdjacentRows(0).length > 0
-    ? findMentionedBits(row.getCell('label'))
+    ? (findMentionedBits(row.getCell('length')) ?? findMentionedBits(row.getCell('label')))
     : null;
 }

@@ -147,7 +147,7 @@ export function readFormat(
   if (isBitFunctionCode(location.fc)) {
     return readBitTableFormat(row, location);
   }
-  const length = readStatedLength(row, location);
+  const length = readStatedLength(row, location, bitField !== null);
   const type = readType(row, length?.registerCount);
   if (isProblem(type)) {
     return type;

@@ -2,7 +2,7 @@ import { getRegisterCount, type DataType } from '../../modbus/values/dataTypes';
 import { MAX_PROFILE_REGISTER_COUNT } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { quoteCell, shortenCell } from '../cells/cellText';
-import { countListedValues } from '../cells/remarkCell';
+import { countListedValues, findMentionedBits } from '../cells/remarkCell';
 import { getSizedType } from '../cells/typeCell';
 import { setChoice, type KeyedChoices } from '../choices';
 import type { Answer } from '../questions/question';
@@ -37,8 +37,12 @@ const VALUE_RANGE_PATTERN = /^-?\d+(?!\d| ?[^ -@~…]{4})/;
 /** "8 strings" counts, whereas "String 8" names. */
 const COUNT_PATTERN = /\b\d+ ?[^ -@]{4}/;
 
-/** Returns the length that the address range or the length column states. */
-export function readStatedLength(row: RowReader, { span }: RowLocation): RowLength | undefined {
+/** Returns the length that the address range or the length column states. If hasBit, the length cell may name that bit instead. */
+export function readStatedLength(
+  row: RowReader,
+  { span }: RowLocation,
+  hasBit: boolean,
+): RowLength | undefined {
   if (span !== undefined) {
     return { registerCount: span, cell: row.getCell('lastAddress') || row.getCell('address') };
   }
@@ -48,7 +52,8 @@ export function readStatedLength(row: RowReader, { span }: RowLocation): RowLeng
     const unit = row.requireChoice('lengthUnit', cell);
     return { registerCount: Math.ceil(length / LENGTHS_PER_REGISTER[unit]), cell };
   }
-  const unreadCell = length === 0 ? '' : cell || row.getCell('lastAddress');
+  const unreadCell =
+    length === 0 || (hasBit && findMentionedBits(cell)) ? '' : cell || row.getCell('lastAddress');
   if (unreadCell) {
     row.addWarning('cell', `The length ${quoteCell(unreadCell)} is not understood`);
   }

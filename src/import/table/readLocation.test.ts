@@ -171,3 +171,37 @@ it('does not take the row numbers if the address column has an unknown notation'
   const { skippedRows } = importText(text, { addressing: 'zero-based', fc: 3 });
   expect(skippedRows).toMatchObject(Array(2).fill({ missingChoice: 'columns' }));
 });
+
+it('reads a five-digit coil among six-digit references', () => {
+  const text = 'Address,Name,Type,FC\n12001,Pump,bool,1\n400001,Flow,u16,3\n400002,Mode,u16,3';
+  expect(importText(text).registers[0]).toMatchObject({ fc: 1, address: 12000 });
+});
+
+it('asks for the table again where the prefix of 0-based addresses changes', () => {
+  const { registers, skippedRows } = importText(
+    'Address,Name,Type\n32010,Flow,u16\n42010,Mode,u16',
+    {
+      addressing: 'zero-based',
+      sectionTables: new Map([['2', 4]]),
+    },
+  );
+  expect(registers).toMatchObject([{ fc: 4, address: 32010 }]);
+  expect(skippedRows).toMatchObject([{ missingChoice: 'sectionTables' }]);
+});
+
+it.each([
+  [
+    'the length column',
+    'Address,Name,Type,Size\n0,Run,u16,bit0\n0,Trip,u16,bit1\n1,Flow,u16,1\n2,Mode,u16,1\n3,Level,u16,1',
+  ],
+  [
+    'a column of suffixes',
+    'Address,,Name,Type\n0,.0,Run,u16\n,.1,Trip,u16\n1,,Flow,u16\n2,,Mode,u16\n3,,Level,u16',
+  ],
+])('reads the bits in %s', (_, text) => {
+  expect(importText(text, { fc: 3 }).registers.slice(0, 3)).toMatchObject([
+    { address: 0, bitOffset: 0 },
+    { address: 0, bitOffset: 1 },
+    { address: 1, bitOffset: null },
+  ]);
+});

@@ -27,7 +27,8 @@ function readAddressing(row: RowReader, { digits, fc }: AddressCell): ScalarChoi
   const { view } = row;
   const text = row.getCell('address');
   const addressing = row.requireChoice('addressing', text);
-  const isShort = view.hasLongAddresses && !fc && digits.length < REFERENCE_DIGIT_COUNT;
+  const isShort =
+    view.maxDigitCount >= REFERENCE_DIGIT_COUNT && !fc && digits.length < REFERENCE_DIGIT_COUNT;
   // Only a coil's reference can be short, by losing its leading zeros, and it is never 0.
   const isPlain = (): boolean => view.hasZeroAddress || (readOwnTable(row) ?? 1) !== 1;
   return isShort && addressing.startsWith('modicon') && isPlain()
@@ -49,10 +50,12 @@ function readReference(
   addressBase: 0 | 1,
   statedFc: ReadFunctionCode | undefined,
 ): TableAddress | RowProblem {
-  // A spreadsheet drops the leading zeros of a coil's reference, 00001.
+  // A spreadsheet drops the leading zeros of a coil's reference, 00001 or 012001.
   const tableFc = readOwnTable(row);
   const isCoil = tableFc ? tableFc === 1 : hasBoolType(row);
-  const digitCount = isCoil ? Math.max(digits.length, REFERENCE_DIGIT_COUNT) : digits.length;
+  const digitCount = isCoil
+    ? Math.max(row.view.maxDigitCount, REFERENCE_DIGIT_COUNT)
+    : digits.length;
   const oneBasedDigits = String(Number(digits) + 1 - addressBase).padStart(digitCount, '0');
   const reference = isMarkedHex || /\D/.test(digits) ? null : parseModiconReference(oneBasedDigits);
   const cell = quoteCell(row.getCell('address'));

@@ -184,3 +184,7 @@ it.each(['divide', 'decimals'])('reads the scale E2 as 0.01 in the mode %s', (sc
 it('reads the scale E0 as 1, although the scales count decimals', () => {
   expect(importRow({ Scale: 'E0' }, { scaleMode: 'decimals' }).scale).toBe(1);
 });
+
+it('reads the scale in the remark Register/100', () => {
+  expect(importRow({ Notes: 'Register/100' }).scale).toBe(0.01);
+});

@@ -12,7 +12,7 @@ const NUMBER_PATTERN = /^([-+]?\d*([., ]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
 const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
-function readUnitRemark(row: RowReader): string {
+export function readUnitRemark(row: RowReader): string {
   const text = row.getText('unit');
   return row.view.parseUnit(text) ? '' : text;
 }

@@ -1,4 +1,5 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
+import { parseModiconReference } from '../../models/text/address';
 import { parseAddressCell, type AddressCell } from '../cells/addressCell';
 import { shortenCell } from '../cells/cellText';
 import { findMentionedBits } from '../cells/remarkCell';
@@ -153,7 +154,16 @@ function startsTableBlock(
   );
 }
 
-/** A table without a title starts with a lower address below a header, or with bools at another address below an empty line. */
+/** True for 31005 and 41001. The prefixes may name two tables even if the device takes them as part of the address. */
+function changesTablePrefix(addresses: (AddressCell | null)[]): boolean {
+  const [first, second] = addresses.map((address) => parseModiconReference(address?.digits ?? ''));
+  return first !== null && second !== null && first.fc !== second.fc;
+}
+
+/**
+ * A table without a title starts with another Modicon prefix, with a lower address below a header,
+ * or with bools at another address below an empty line.
+ */
 function startsUntitledTable(
   { rows }: Table,
   index: number,
@@ -161,12 +171,18 @@ function startsUntitledTable(
   columns: Columns,
 ): boolean {
   const { line, cells } = rows[index];
-  if (!previous?.address || line === previous.line + 1) {
+  if (!previous?.address) {
     return false;
   }
-  const step =
-    Number(parseAddressCell(cells[columns.address ?? -1] ?? '')?.digits) -
-    Number(previous.address.digits);
+  const address = parseAddressCell(cells[columns.address ?? -1] ?? '');
+  const isTableOpen = !previous.section.statedFc && !cells[columns.fc ?? -1];
+  if (isTableOpen && changesTablePrefix([previous.address, address])) {
+    return true;
+  }
+  if (line === previous.line + 1) {
+    return false;
+  }
+  const step = Number(address?.digits) - Number(previous.address.digits);
   const isBool = parseTypeCell(cells[columns.dataType ?? -1] ?? '')?.dataType === 'bool';
   return rows[index - 1].isHeader
     ? step < 0
