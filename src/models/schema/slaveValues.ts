@@ -21,7 +21,7 @@ const storedValueSchema = z.object({
   exponent: z.number().int().optional(),
   /** The value in engineering units, or null unless it is a measurement that the user entered. */
   text: z.string().nullable(),
-  /** Where raw and exponent stay after an edit. It is absent if there is a text. */
+  /** Where raw and exponent stay after an edit, unless there is a text that still fits. */
   location: valueLocationSchema.optional(),
 });
 export type StoredValue = z.infer<typeof storedValueSchema>;

@@ -21,13 +21,14 @@ function getStoredFormatKey(register: RegisterDef): string {
 function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boolean): void {
   const { id, slaveId, fc, address, scaleFactorAddress } = register;
   const sample = memory.getSample(register);
-  const value = { registerId: id, formatKey: getStoredFormatKey(register), ...sample };
-  getValuesById(memory).set(
-    id,
-    isEntered && decodeSample(register, sample).status === 'ok'
-      ? { ...value, text: formatExactValue(register, sample) }
-      : { ...value, text: null, location: { slaveId, fc, address, scaleFactorAddress } },
-  );
+  const hasText = isEntered && decodeSample(register, sample).status === 'ok';
+  getValuesById(memory).set(id, {
+    registerId: id,
+    formatKey: getStoredFormatKey(register),
+    ...sample,
+    text: hasText ? formatExactValue(register, sample) : null,
+    location: { slaveId, fc, address, scaleFactorAddress },
+  });
 }
 
 /** Records that the user entered the current value of register. That holds until the value changes. */
@@ -52,13 +53,15 @@ export function collectStoredValues(memory: SlaveMemory): StoredValue[] {
 
 /**
  * After an edit of a register's type, order or scale, a value that the user entered stays the same in
- * engineering units, if it still fits. Words from a master or a device stay at their addresses, since
- * the edit only corrects how they are decoded.
+ * engineering units. If it no longer fits, its words stay at their addresses. So do words from a
+ * master or a device, since the edit only corrects how they are decoded.
  */
 export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): void {
   const valuesById = new Map(values.map((value) => [value.registerId, value]));
   const texts = new Map<RegisterDef, string>();
-  values.forEach((value) => value.location && memory.setSample(value.location, value));
+  const restoreWords = (value: StoredValue | undefined): void =>
+    value?.location && memory.setSample(value.location, value);
+  values.filter(({ text }) => text === null).forEach(restoreWords);
   for (const register of memory.profile.registers) {
     const value = valuesById.get(register.id);
     if (value?.formatKey === getStoredFormatKey(register)) {
@@ -68,6 +71,7 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
     }
   }
   const errors = setValueTexts(memory, texts);
+  errors.forEach((_, { id }) => restoreWords(valuesById.get(id)));
   memory.profile.registers
     .filter((register) => valuesById.get(register.id)?.text && !errors.has(register))
     .forEach((register) => markValueEntered(memory, register));

@@ -91,16 +91,18 @@ function listTableRegisters(profile: Profile, register: RegisterDef): RegisterDe
 
 /**
  * Looks for an exponent at which text, and every value that shares the exponent, is exact. An
- * exponent that has a row of its own is not changed once it has a value.
+ * exponent that has a row of its own is not changed once it has a value, unless that row is one of
+ * unsetRegisters.
  */
 function findRescaling(
   memory: SlaveMemory,
   register: RegisterDef,
   text: string,
+  unsetRegisters?: ReadonlySet<RegisterDef>,
 ): SampleChange[] | null {
   const { scaleFactorAddress } = register;
   const others = listTableRegisters(memory.profile, register).filter(
-    (other) => other.id !== register.id && memory.hasValue(other),
+    (other) => other.id !== register.id && memory.hasValue(other) && !unsetRegisters?.has(other),
   );
   if (scaleFactorAddress === null || others.some(({ address }) => address === scaleFactorAddress)) {
     return null;
@@ -134,17 +136,21 @@ function removeAmbiguity({ dataType }: RegisterDef, text: string): string {
     : text;
 }
 
-/** Returns the changes that give register the value of text, which is in engineering units. */
+/**
+ * Returns the changes that give register the value of text, which is in engineering units.
+ * unsetRegisters had no value before the batch of changes that this one belongs to.
+ */
 export function planValueChange(
   memory: SlaveMemory,
   register: RegisterDef,
   text: string,
+  unsetRegisters?: ReadonlySet<RegisterDef>,
 ): ParseResult<SampleChange[]> {
   const change = encodeSample(text, register, memory.getSample(register));
   if (change.error === undefined) {
     return { value: [change.value] };
   }
-  const changes = findRescaling(memory, register, text);
+  const changes = findRescaling(memory, register, text, unsetRegisters);
   return changes ? { value: changes } : { error: change.error };
 }
 
@@ -161,9 +167,19 @@ export function setValueTexts(
   const getRank = ({ scaleFactorAddress, bitCount }: RegisterDef): number =>
     2 * Number(scaleFactorAddress !== null) + Number(bitCount !== null);
   const orderedTexts = [...texts].sort(([first], [second]) => getRank(first) - getRank(second));
+  const unsetRegisters = new Set(
+    memory.profile.registers.filter(
+      (register) => !texts.has(register) && !memory.hasValue(register),
+    ),
+  );
   const errors = new Map<RegisterDef, string>();
   for (const [register, text] of orderedTexts) {
-    const changes = planValueChange(memory, register, removeAmbiguity(register, text));
+    const changes = planValueChange(
+      memory,
+      register,
+      removeAmbiguity(register, text),
+      unsetRegisters,
+    );
     if (changes.error === undefined) {
       applySampleChanges(memory, changes.value);
     } else {

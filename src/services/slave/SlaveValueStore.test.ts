@@ -35,6 +35,22 @@ it('starts from the newest snapshot of the same model', () => {
   expect(getWords()).toEqual([0, 25]);
 });
 
+it('starts from every value of a snapshot that lacks their listed scale factor', () => {
+  const { savedData, store } = createStore();
+  const profile = buildProfile([
+    { address: 0, scaleFactorAddress: 2 },
+    { address: 1, scaleFactorAddress: 2 },
+    { address: 2, dataType: 'int16' },
+  ]);
+  const values = ['50', '12.5'].map((value, index) => ({ ...profile.registers[index], value }));
+  savedData.profiles.setState([profile]);
+
+  savedData.snapshots.setState([{ ...createSnapshot(1, { value: '0' }), values }]);
+
+  const range = { slaveId: 1, fc: 3, address: 0, quantity: 3 };
+  expect(store.openMemory(profile).readWords(range)).toEqual([500, 125, 0xffff]);
+});
+
 it.each([
   [{ wordOrder: 'CD_AB' }, [25, 0]],
   [{ scale: 0.01 }, [0, 250]],
@@ -72,6 +88,15 @@ it('keeps an entered value in engineering units through two edits', () => {
   });
 
   expect(words).toEqual([250, 2500]);
+});
+
+it('keeps the words of an entered value that does not fit the edited scale', () => {
+  const { savedData, store, getWords } = createStore();
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+
+  savedData.profiles.setState([{ ...PROFILE, registers: [{ ...REGISTER, scale: 1 }] }]);
+
+  expect(getWords()).toEqual([0, 25]);
 });
 
 describe('the saved words of two registers', () => {
