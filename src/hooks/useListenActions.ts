@@ -19,8 +19,11 @@ interface ListenActions {
   exportTraffic: () => Promise<void>;
   /** ranges must include an answered one. Listen stops, so that the profile can be polled. */
   makeProfile: (ranges: ObservedRange[]) => void;
-  /** Opens Monitor with the other master's traffic as the source of a saved profile's readings. */
-  listenInMonitor: (profileId: string) => void;
+  /**
+   * Opens Monitor with the other master's traffic as the source of a saved profile's readings: that
+   * from the monotonic time trafficStartMs, or all of it by default.
+   */
+  listenInMonitor: (profileId: string, trafficStartMs?: number) => void;
 }
 
 export function useListenActions(): ListenActions {
@@ -64,13 +67,13 @@ export function useListenActions(): ListenActions {
     }
   }
 
-  function listenInMonitor(profileId: string): void {
+  function listenInMonitor(profileId: string, trafficStartMs = -Infinity): void {
     if (readingFeed.getActiveId() === profileId && readingFeed.getState().source === 'listener') {
       openMonitor(profileId);
       return;
     }
     recordingGuard.confirmEnd(() => {
-      void profileListener.start(profileId, { includesEarlierRuns: true });
+      void profileListener.start(profileId, trafficStartMs);
       openMonitor(profileId);
     });
   }

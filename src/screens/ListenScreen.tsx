@@ -29,9 +29,12 @@ export function ListenScreen(): ReactElement {
     useStore(sniffer);
   const { detectSettings, makeProfile } = useListenActions();
   const isLandscape = useIsLandscape();
-  const hasProfiles = profileListener.profileIdsBySlaveId.getState().size > 0;
+  const hasProfiles = profileListener.assignmentsBySlaveId.getState().size > 0;
   const [view, setView] = useState<TrafficViewName>(hasProfiles ? 'summary' : 'traffic');
   const [slaveFilter, setSlaveFilter] = useState<number | 'all'>('all');
+  if (slaveFilter !== 'all' && !slaves.some(({ slaveId }) => slaveId === slaveFilter)) {
+    setSlaveFilter('all');
+  }
   const shownSlaves = slaves.filter(
     ({ slaveId }) => slaveFilter === 'all' || slaveId === slaveFilter,
   );
@@ -41,11 +44,6 @@ export function ListenScreen(): ReactElement {
     { value: 'all', label: 'All slaves' },
     ...createSlaveOptions(slaves.map(({ slaveId }) => slaveId)),
   ];
-
-  function clearTraffic(): void {
-    sniffer.clearTraffic();
-    setSlaveFilter('all');
-  }
 
   function showUnansweredSlave(): void {
     setView('summary');
@@ -66,7 +64,7 @@ export function ListenScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Listen" headerAction={<ListenMenu onClear={clearTraffic} />}>
+    <Screen title="Listen" headerAction={<ListenMenu />}>
       <View style={isLandscape ? styles.split : styles.fill}>
         <View style={isLandscape && styles.sidePanel}>
           <ScrollView contentContainerStyle={styles.controls}>

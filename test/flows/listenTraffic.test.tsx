@@ -67,6 +67,32 @@ it('shows raw values again after the traffic is cleared', async () => {
   expect(getControl(/^1 holding register at 0/)).not.toHaveTextContent(/Speed/);
 });
 
+it('does not report a write that is confirmed with another value as having no response', async () => {
+  await receiveTraffic(500, WRITE_0, 20, '01 06 00 00 00 04', 6000);
+
+  expect(screen.queryByText('No response')).toBeNull();
+  expect(screen.getByText('Unexpected response')).toBeVisible();
+});
+
+it('resets the slave filter when the traffic is cleared', async () => {
+  await receiveTraffic(OTHER_READ, OTHER_VALUE);
+  await selectOption('Slave filter', 'Slave 2');
+
+  await pressControls('Listen menu', 'Clear traffic', 'Clear');
+  await receiveTraffic(READ_0, VALUE_7);
+
+  expect(screen.queryByText('Waiting for requests')).toBeNull();
+  expect(screen.getByText('1 request, 1 answered')).toBeVisible();
+});
+
+it('disables Show as while disconnected, when Monitor would open for polling', async () => {
+  await receiveTraffic(READ_0, VALUE_7);
+
+  await runAction(() => platform.serialPort.unplugAdapter());
+
+  expect(getControl('Show slave 1 as…')).toBeDisabled();
+});
+
 describe('Monitor', () => {
   beforeEach(() => receiveTraffic(WRITE_0, WRITE_0, READ_0, VALUE_7));
 
@@ -83,6 +109,41 @@ describe('Monitor', () => {
 
     expect(getControl('Speed, not read by master')).toBeVisible();
     expect(screen.queryByText(/^Master set/)).toBeNull();
+  });
+
+  describe('after Listen only', () => {
+    beforeEach(async () => {
+      await pressControls('Stop', 'Back', 'Profiles tab', 'Monitor Boiler');
+      await selectOption('Monitor menu', 'Listen only');
+    });
+
+    it('does not state what the master reads before any read has arrived', async () => {
+      await receiveTraffic();
+
+      expect(screen.queryByText(/^The master reads/)).toBeNull();
+      expect(screen.getByText('No register read so far')).toBeVisible();
+    });
+
+    it('leaves the traffic of an earlier run unnamed in Summary', async () => {
+      await pressControl('Listening only');
+
+      expect(screen.getByText(/^Write to/)).toBeVisible();
+      expect(screen.queryAllByText('Speed')).toHaveLength(0);
+    });
+
+    it('names the traffic of this run in Summary', async () => {
+      await receiveTraffic(READ_0, VALUE_9, READ_0, VALUE_9);
+
+      await pressControl('Listening only');
+
+      expect(getControl(/^1 holding register at 0/)).toHaveTextContent(/Speed9/);
+    });
+
+    it('does not decode an earlier run when it is reopened from Summary', async () => {
+      await pressControls('Listening only', 'Stop', 'Monitor Boiler');
+
+      expect(getControl('Speed, not read by master')).toBeVisible();
+    });
   });
 
   it('decodes the traffic of an earlier run if it is opened from its summary', async () => {

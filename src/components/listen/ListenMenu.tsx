@@ -7,8 +7,9 @@ import { useStore } from '../../hooks/useStore';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
-export function ListenMenu({ onClear }: { onClear: () => void }): ReactElement {
-  const { status, entries } = useStore(useServices().sniffer);
+export function ListenMenu(): ReactElement {
+  const { sniffer } = useServices();
+  const { status, entries } = useStore(sniffer);
   const { detectSettings, exportTraffic } = useListenActions();
   const isUsb = useConnection().transport === 'usb';
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
@@ -43,7 +44,7 @@ export function ListenMenu({ onClear }: { onClear: () => void }): ReactElement {
           title="Clear the traffic?"
           message="It is not saved. Export it first if you need it."
           confirmLabel="Clear"
-          onConfirm={onClear}
+          onConfirm={() => sniffer.clearTraffic()}
           onDismiss={() => setIsClearDialogOpen(false)}
         />
       )}

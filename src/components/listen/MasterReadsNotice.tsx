@@ -27,20 +27,26 @@ export function MasterReadsNotice({
     sniffer.subscribe,
     () => sniffer.getState().unreadableRunLength >= MIN_UNREADABLE_RUN_LENGTH,
   );
+  const trafficAction = {
+    label: 'Show',
+    accessibilityLabel: 'Show the traffic',
+    onPress: () => navigation.navigate('Listen', undefined, { pop: true }),
+  };
   if (isUnreadable) {
     return (
-      <NoticeLine
-        severity="warning"
-        title="The traffic is unreadable"
-        mainAction={{
-          label: 'Show',
-          accessibilityLabel: 'Show the traffic',
-          onPress: () => navigation.navigate('Listen', undefined, { pop: true }),
-        }}
-      />
+      <NoticeLine severity="warning" title="The traffic is unreadable" mainAction={trafficAction} />
     );
   }
   const registerCount = profile.registers.filter(isReadableRegister).length;
+  if (unrequestedCount === registerCount) {
+    return (
+      <NoticeLine
+        severity="info"
+        title="No register read so far"
+        mainAction={trafficAction}
+      />
+    );
+  }
   return unrequestedCount > registerCount / 2 ? (
     <NoticeLine
       severity="info"

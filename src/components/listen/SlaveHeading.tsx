@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListenActions } from '../../hooks/useListenActions';
+import { useLockPurpose } from '../../hooks/useLockPurpose';
+import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
@@ -14,11 +16,16 @@ interface Props {
   slave: ObservedSlave;
   /** The profile that the user has assigned to the slave, if any. */
   profile: Profile | undefined;
+  /** The monotonic time from which profile applies. */
+  trafficStartMs: number | undefined;
 }
 
-export function SlaveHeading({ slave, profile }: Props): ReactElement {
+export function SlaveHeading({ slave, profile, trafficStartMs }: Props): ReactElement {
   const navigation = useNavigation();
   const { listenInMonitor } = useListenActions();
+  // Monitor would open in its polling mode if Listen could not start.
+  const isListenOn = useLockPurpose() === 'listen';
+  const canListen = useSendDisabledReason() === null || isListenOn;
   const { slaveId, requestCount, responseCount, corruptCount, lateCount, isUnanswered } = slave;
   const lateText = lateCount > 0 ? `, ${lateCount} late` : '';
   const corruptText = corruptCount > 0 ? `, ${corruptCount} damaged` : '';
@@ -40,6 +47,7 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
           variant="text"
           label="Show as…"
           accessibilityLabel={`Show slave ${slaveId} as…`}
+          disabled={!canListen}
           onPress={() => navigation.navigate('ShowAs', { slaveId })}
         />
       </View>
@@ -48,7 +56,8 @@ export function SlaveHeading({ slave, profile }: Props): ReactElement {
           variant="outlined"
           icon="gauge"
           label={`Monitor ${profile.name}`}
-          onPress={() => listenInMonitor(profile.id)}
+          disabled={!canListen}
+          onPress={() => listenInMonitor(profile.id, trafficStartMs)}
         />
       )}
       {isUnanswered && (

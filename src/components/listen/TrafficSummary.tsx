@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import { getSlaveRangeKey } from '../../modbus/pdu/addressRange';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
-import type { ObservedRange, ObservedWrite } from '../../models/discovery/busTraffic';
+import type { ObservedRange, ObservedWrite, TrafficEntry } from '../../models/discovery/busTraffic';
 import type { Profile } from '../../models/schema/profile';
 import type { ValueBlock } from '../../models/values/valueBlock';
 import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
@@ -51,25 +51,41 @@ function listItems({ slaves, writes }: Props): SummaryItem[] {
 /** Each slave, with the latest values of the ranges that its master reads and writes. */
 export function TrafficSummary(props: Props): ReactElement {
   const profiles = useProfiles();
-  const profileIdsBySlaveId = useStore(useServices().profileListener.profileIdsBySlaveId);
+  const assignments = useStore(useServices().profileListener.assignmentsBySlaveId);
   const [inspectedBlock, setInspectedBlock] = useState<ValueBlock | null>(null);
-  const findProfile = ({ slaveId }: { slaveId: number }): Profile | undefined =>
-    profiles.find(({ id }) => id === profileIdsBySlaveId.get(slaveId));
+  const findSlaveProfile = (slaveId: number): Profile | undefined =>
+    profiles.find(({ id }) => id === assignments.get(slaveId)?.profileId);
+
+  function findEntryProfile(slaveId: number, entry: TrafficEntry | null): Profile | undefined {
+    const startMs = assignments.get(slaveId)?.startMs ?? Infinity;
+    return entry !== null && entry.startMs >= startMs ? findSlaveProfile(slaveId) : undefined;
+  }
 
   function renderItem(item: SummaryItem): ReactElement {
     switch (item.type) {
       case 'slave':
-        return <SlaveHeading slave={item.slave} profile={findProfile(item.slave)} />;
+        return (
+          <SlaveHeading
+            slave={item.slave}
+            profile={findSlaveProfile(item.slave.slaveId)}
+            trafficStartMs={assignments.get(item.slave.slaveId)?.startMs}
+          />
+        );
       case 'range':
         return (
           <RangeCard
             range={item.range}
-            profile={findProfile(item.range)}
+            profile={findEntryProfile(item.range.slaveId, item.range.latestOkEntry)}
             onInspect={setInspectedBlock}
           />
         );
       case 'write':
-        return <WriteCard write={item.write} profile={findProfile(item.write)} />;
+        return (
+          <WriteCard
+            write={item.write}
+            profile={findEntryProfile(item.write.slaveId, item.write.latestEntry)}
+          />
+        );
       case 'broadcastHeading':
         return (
           <AppText variant="title" role="heading">

@@ -9,6 +9,7 @@ export const TRAFFIC_APPEARANCES: Record<TrafficStatus, Omit<StatusLabelProps, '
   corrupt: { icon: 'alert-circle-outline', color: 'error' },
   truncated: { icon: 'alert-circle-outline', color: 'error' },
   uncertain: { icon: 'help-circle-outline', color: 'warning' },
+  mismatch: { icon: 'alert-circle-outline', color: 'error' },
   late: { icon: 'clock-alert-outline', color: 'warning' },
   unpaired: { icon: 'help-circle-outline', color: 'warning' },
   unreadable: { icon: 'alert-outline', color: 'error' },

@@ -9,8 +9,10 @@ import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
 import type { ValueBlock } from '../values/valueBlock';
 
 /**
- * uncertain: the response also fits an earlier request that was unanswered or unreadable. late: a
- * response that fits only an earlier request. unpaired: a response whose request was not received.
+ * uncertain: the response also fits an earlier request that was unanswered or unreadable.
+ * mismatch: the addressed slave sent a valid frame that fits none of its requests.
+ * late: a response that fits only an earlier request.
+ * unpaired: a response whose request was not received.
  */
 export type TrafficStatus =
   | 'ok'
@@ -20,6 +22,7 @@ export type TrafficStatus =
   | 'corrupt'
   | 'truncated'
   | 'uncertain'
+  | 'mismatch'
   | 'late'
   | 'unpaired'
   | 'unreadable';
@@ -67,6 +70,7 @@ const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence'
 const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
   truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },
   uncertain: { status: 'mismatch', diagnosis: { cause: 'ambiguousResponse' } },
+  mismatch: { status: 'mismatch', diagnosis: { cause: 'mismatch' } },
 };
 
 /** Returns the median interval, which ignores one retry or one pause, or 0 after the first request. */

@@ -31,6 +31,8 @@ export function describeEntryOutcome(entry: TrafficEntry): string {
       return 'Response cut short';
     case 'uncertain':
       return 'Uncertain response, not used';
+    case 'mismatch':
+      return 'Unexpected response';
     case 'late':
       return `Slave ${getEntrySlaveId(entry)}, late response to an earlier request`;
     case 'unpaired':

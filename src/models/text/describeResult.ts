@@ -94,7 +94,7 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'constantResponse':
       return 'Every register that is read alone gives the same number, which some meters send instead of the value. Add this register’s neighbour to the profile, to make a pair that starts at an even 0-based address.';
     case 'ambiguousResponse':
-      return 'The response could be an echo, or belong to an earlier request that timed out. Read the value to check.';
+      return 'The response could be an echo, or belong to an earlier request that timed out. Only another read can confirm the value.';
   }
 }
 

@@ -53,8 +53,6 @@ export class ListenSession {
   private readonly exponentPairer = new ExponentPairer();
   /** By register ID: the period of the range that last included it. */
   private readonly periodsMs = new Map<string, number>();
-  /** By range key: the firstEntryId of the write that the feed last received. */
-  private readonly reportedEntryIds = new Map<string, number>();
   private readonly missedReadsBySlaveId = new Map<number, MissedReads>();
 
   /** ranges are those that the master has read so far. Their values are shown, but are not live. */
@@ -65,10 +63,15 @@ export class ListenSession {
     private readonly silenceDetector: MasterSilenceDetector,
     private readonly profile: Profile,
     ranges: ObservedRange[],
+    /** By range key: the firstEntryId of the write that the feed last received, also from an earlier session. */
+    readonly reportedEntryIds = new Map<string, number>(),
   ) {
     this.slaveIds = new Set(listSlaveIds(profile));
     feed.setUnreadCause(profile.registers.filter(isReadableRegister), 'notRequested');
-    for (const range of ranges) {
+    const newestRanges = [...ranges].sort(
+      (first, second) => (second.latestOkEntry?.id ?? -1) - (first.latestOkEntry?.id ?? -1),
+    );
+    for (const range of newestRanges) {
       const unreadRegisters = this.trackRange(range).wholeRegisters.filter(
         ({ id }) => feed.readings.getEntry(id).reading === null,
       );

@@ -49,10 +49,12 @@ export class MasterSilenceDetector {
   private restartTimer(): void {
     const { clock, sniffer } = this.services;
     this.cancelTimer?.();
-    if (this.periodMs === 0 || this.feed.getState().source !== 'listener') {
+    // The cycle time replaces the period if no repeated read has succeeded.
+    const { cycleMs } = this.feed.statistics.getState();
+    const periodMs = this.periodMs === 0 ? cycleMs : (this.periodMs ?? 0);
+    if (periodMs === null || this.feed.getState().source !== 'listener') {
       return;
     }
-    const periodMs = this.periodMs ?? 0;
     const timeoutMs = getSilenceTimeoutMs(periodMs);
     const previousRunLength = sniffer.getState().unreadableRunLength;
     this.cancelTimer = clock.setTimer(() => {

@@ -14,13 +14,20 @@ interface ListenerServices extends MonitorServices {
   recorder: ReadableStore<{ isRecording: boolean }>;
 }
 
+/** The profile that a slave was last shown as. */
+export interface ProfileAssignment {
+  profileId: string;
+  /** The monotonic time from which it applies. Earlier traffic may be that of another bus. */
+  startMs: number;
+}
+
 /**
  * Feeds a ReadingFeed from another master's traffic. It runs only while the Sniffer does, whose bus
  * lock prevents every transmission. A disconnection stops it, or pauses it during a recording.
  */
 export class ProfileListener {
-  /** The profile that each slave was last shown as, until the traffic is cleared. Broadcasts have the latest. */
-  readonly profileIdsBySlaveId = new Store<ReadonlyMap<number, string>>(new Map());
+  /** They last until the traffic is cleared. Broadcasts have the latest one. */
+  readonly assignmentsBySlaveId = new Store<ReadonlyMap<number, ProfileAssignment>>(new Map());
 
   /** null unless the feed is running or paused with this listener as its source. */
   private session: ListenSession | null = null;
@@ -42,14 +49,14 @@ export class ProfileListener {
       }
     });
     sniffer.on('clear', () => {
-      this.profileIdsBySlaveId.setState(new Map());
+      this.assignmentsBySlaveId.setState(new Map());
       this.assignActiveProfile();
     });
     sniffer.subscribe(() => this.applyConditions());
     recorder.subscribe(() => this.applyConditions());
     connection.subscribe(() => this.applyConditions());
     lifecycle.on('foreground', () => this.applyConditions());
-    connection.on('deviceChange', () => this.profileIdsBySlaveId.setState(new Map()));
+    connection.on('deviceChange', () => this.assignmentsBySlaveId.setState(new Map()));
     feed.on('profileChange', (profile) => {
       if (this.session !== null) {
         this.replaceSession(profile);
@@ -65,10 +72,10 @@ export class ProfileListener {
 
   /**
    * Starts Listen too. Does nothing if this profile is being listened to, is empty, or the bus is
-   * unavailable. Earlier runs of Listen may have been on another bus, so includesEarlierRuns is for a
-   * user who chose the profile for that traffic.
+   * unavailable. Earlier runs of Listen may have been on another bus, so trafficStartMs defaults to
+   * the start of this run.
    */
-  async start(profileId: string, { includesEarlierRuns = false } = {}): Promise<void> {
+  async start(profileId: string, trafficStartMs?: number): Promise<void> {
     const { savedData, sniffer } = this.services;
     if (sniffer.getState().status === 'stopped') {
       await sniffer.start();
@@ -77,7 +84,7 @@ export class ProfileListener {
     const profile = savedData.profiles.getState().find(({ id }) => id === profileId);
     const isSniffing = sniffer.getState().status !== 'stopped';
     if (isSniffing && profile?.registers.length && this.feed.getActiveId() !== profileId) {
-      this.trafficStartMs = includesEarlierRuns ? -Infinity : sniffer.getState().startMs;
+      this.trafficStartMs = trafficStartMs ?? sniffer.getState().startMs;
       this.feed.start(profile, 'listener', (register) => this.session?.getPeriodMs(register) ?? 0);
       this.replaceSession(profile);
       this.silenceDetector.start(this.listObservedRanges(profile));
@@ -118,6 +125,7 @@ export class ProfileListener {
       this.silenceDetector,
       profile,
       this.listObservedRanges(profile),
+      this.session?.reportedEntryIds,
     );
     this.assignActiveProfile();
   }
@@ -127,11 +135,14 @@ export class ProfileListener {
     if (this.session === null || profile === null) {
       return;
     }
-    const profileIds = new Map(this.profileIdsBySlaveId.getState());
+    const assignments = new Map(this.assignmentsBySlaveId.getState());
     for (const slaveId of [BROADCAST_SLAVE_ID, ...listSlaveIds(profile)]) {
-      profileIds.set(slaveId, profile.id);
+      const previous = assignments.get(slaveId);
+      if (previous?.profileId !== profile.id || previous.startMs > this.trafficStartMs) {
+        assignments.set(slaveId, { profileId: profile.id, startMs: this.trafficStartMs });
+      }
     }
-    this.profileIdsBySlaveId.setState(profileIds);
+    this.assignmentsBySlaveId.setState(assignments);
   }
 
   /** Stops, pauses or resumes the feed, as the present conditions require. */

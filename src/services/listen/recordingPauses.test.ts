@@ -30,6 +30,21 @@ it('lists no pause between the reads of a master that polls every five minutes',
   expect(eventTexts).toEqual([]);
 });
 
+it('lists a pause of a master that has received only exceptions', async () => {
+  const cycles = createCycles(4, 1000, [READ_0, '01 83 02']);
+  const { eventTexts } = await recordTraffic([0], ...cycles, 600_000, ...cycles);
+  expect(eventTexts).toContain('No reads from the master. Resumed after 10 min 0 s');
+});
+
+it('lists no outage for a slave whose responses have the wrong length', async () => {
+  const { eventTexts } = await recordTraffic(
+    [0],
+    ...createCycles(3, 1000),
+    ...createCycles(5, 1000, [READ_0, '01 03 04 00 07 00 00']),
+  );
+  expect(eventTexts).toEqual([expect.stringMatching(/^Slave 1: 5 unexpected responses/)]);
+});
+
 it('computes 0% availability for a slave that answers neither before nor after a pause', async () => {
   const cycles = createCycles(5, 1000, [READ_0, VALUE_7, 3000, '02 03 00 00 00 01']);
   const { availabilities } = await recordTraffic(

@@ -180,7 +180,9 @@ export class ExchangePairer implements SegmentHandler {
     if (resemblesResponse(pending.request)) {
       this.responseLikeReads.add(pending.frame.join());
     }
-    if (match === 'uncertain' || isCopyOfRead(pending, bytes)) {
+    if (match === 'mismatch') {
+      this.finishRequest(pending, 'mismatch', segment);
+    } else if (match === 'uncertain' || isCopyOfRead(pending, bytes)) {
       this.finishRequest(pending, 'uncertain', segment);
     } else {
       this.responseTimesMs.set(pending.request.slaveId, startMs - pending.endMs);

@@ -25,10 +25,11 @@ export interface ObservedTransmission {
 /**
  * certain: it answers the pending request, or an identical earlier one.
  * uncertain: it fits the pending request, and may also answer a different one.
+ * mismatch: it is from the slave of the pending request, and fits no request.
  * late: it fits only earlier requests.
  * unpaired: its request was not received, or was unreadable.
  */
-type ResponseMatch = 'certain' | 'uncertain' | 'late' | 'unpaired';
+type ResponseMatch = 'certain' | 'uncertain' | 'mismatch' | 'late' | 'unpaired';
 
 /** Bytes that the slaves may have received as a valid request. */
 interface UnreadableRequest {
@@ -123,7 +124,9 @@ export class ResponseMatcher {
       );
       return isUncertain ? 'uncertain' : this.addUnambiguousResponse(message, pending);
     }
-    return this.addUnsolicitedResponse(message.slaveId, candidates.at(0), startMs);
+    const match = this.addUnsolicitedResponse(message.slaveId, candidates.at(0), startMs);
+    const isMismatch = candidates.length === 0 && message.slaveId === pending?.request.slaveId;
+    return isMismatch ? 'mismatch' : match;
   }
 
   private addUnambiguousResponse(message: Message, pending: ObservedTransmission): ResponseMatch {
