@@ -40,11 +40,7 @@ export function MasterReadsNotice({
   const registerCount = profile.registers.filter(isReadableRegister).length;
   if (unrequestedCount === registerCount) {
     return (
-      <NoticeLine
-        severity="info"
-        title="No register read so far"
-        mainAction={trafficAction}
-      />
+      <NoticeLine severity="info" title="No register read so far" mainAction={trafficAction} />
     );
   }
   return unrequestedCount > registerCount / 2 ? (

@@ -5,6 +5,8 @@ import { areBytesEqual } from './packing';
 export type Diagnosis =
   | { cause: 'silence' }
   | { cause: 'echoOnly' }
+  /** Another master's request had no readable response in time. One may have been late or unreadable. */
+  | { cause: 'observedTimeout' }
   | { cause: 'otherSlave'; slaveId: number }
   /** lateByMs is null if the response fits several requests that timed out. */
   | { cause: 'lateResponse'; lateByMs: number | null }

@@ -66,7 +66,7 @@ export interface ObservedWrite extends ValueBlock {
 /** It exceeds one short exchange, so that a single damaged one does not make the traffic unreadable. */
 export const MIN_UNREADABLE_RUN_LENGTH = 24;
 
-const SILENCE: FailedResult = { status: 'timeout', diagnosis: { cause: 'silence' } };
+const TIMEOUT_RESULT: FailedResult = { status: 'timeout', diagnosis: { cause: 'observedTimeout' } };
 const FAILED_RESULTS: Partial<Record<TrafficStatus, FailedResult>> = {
   truncated: { status: 'timeout', diagnosis: { cause: 'truncated' } },
   uncertain: { status: 'mismatch', diagnosis: { cause: 'ambiguousResponse' } },
@@ -105,7 +105,9 @@ export function getEntryResult(entry: TrafficEntry, request: ModbusRequest): Rea
   }
   const response =
     (status === 'ok' || status === 'exception') && decodeEntryResponse(entry, request);
-  return response && frame ? { ...response, frame, rttMs } : (FAILED_RESULTS[status] ?? SILENCE);
+  return response && frame
+    ? { ...response, frame, rttMs }
+    : (FAILED_RESULTS[status] ?? TIMEOUT_RESULT);
 }
 
 /** Returns null for unreadable bytes. */

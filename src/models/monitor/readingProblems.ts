@@ -20,6 +20,7 @@ const READING_STATUS_NAMES: Record<ReadingStatus, string> = {
 const CAUSE_NAMES: Record<Diagnosis['cause'], string> = {
   silence: 'No response',
   echoOnly: 'Only an echo',
+  observedTimeout: 'No response',
   otherSlave: 'Another slave answered',
   lateResponse: 'Late response',
   unreadableBytes: 'Unreadable bytes',

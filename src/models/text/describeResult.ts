@@ -74,6 +74,8 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
       return 'Nothing came back. Check the A/B wiring, the power and the slave ID.';
     case 'echoOnly':
       return 'Only the adapter’s echo came back. Check the A/B wiring, the power and the slave ID.';
+    case 'observedTimeout':
+      return 'No readable response came in time. Listen shows late responses and unreadable bytes. If there are none, check the slave’s wiring, power and ID.';
     case 'otherSlave':
       return `Slave ${diagnosis.slaveId} answered instead. Check the slave ID.`;
     case 'lateResponse':

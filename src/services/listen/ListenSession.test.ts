@@ -36,5 +36,7 @@ it('does not state that nothing came back if the response was unreadable', async
 
   await receiveTraffic(READ_1, 20, new Array(7).fill(0xfe), 1000);
 
-  expect(describeFailures([getEntry().reading], new Map([['r0', 1]])).message).toMatch(/^No readable response came in time/);
+  expect(describeFailures([getEntry().reading], new Map([['r0', 1]])).message).toMatch(
+    /^No readable response came in time/,
+  );
 });

@@ -15,7 +15,7 @@ interface ListenerServices extends MonitorServices {
 }
 
 /** The profile that a slave was last shown as. */
-export interface ProfileAssignment {
+interface ProfileAssignment {
   profileId: string;
   /** The monotonic time from which it applies. Earlier traffic may be that of another bus. */
   startMs: number;
