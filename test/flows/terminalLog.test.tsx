@@ -155,7 +155,10 @@ it('shows the summary of a Modbus frame without its ASCII', async () => {
 it.each([
   ['an incomplete colour sequence', 'T=25\x1b[0', /T=25<ESC>\[0$/],
   ['a cursor movement', 'T=25\x1b[2;10H60\n', /T=25 60<LF>$/],
-])('adds no digits to a number before %s', async (_title, text, expectedPattern) => {
+  ['a cleared screen', 'T=25\x1b[2J60\n', /T=25 60<LF>$/],
+  ['an erased line', 'T=25\x1b[2K60\n', /T=25 60<LF>$/],
+  ['a restored cursor', 'T=25\x1b860\n', /T=25 60<LF>$/],
+])('adds no digits to a number beside %s', async (_title, text, expectedPattern) => {
   await receiveText(platform, text);
 
   expect(screen.getByText(/T=25/)).toHaveTextContent(expectedPattern);
@@ -166,4 +169,16 @@ it('filters by the name of a control character', async () => {
   await enterText('Filter by text or hex', 'first<LF>');
 
   expect(screen.getByText(/first<LF>/)).toBeVisible();
+});
+
+it.each([
+  ['a cursor movement', 'T=25\x1b[2;10H60\n', '25 60'],
+  ['an erase to the end of the line', 'T=\x1b[31m\x1b[K25\n', 'T=25'],
+])('filters by the displayed text across %s', async (_title, text, query) => {
+  await receiveText(platform, text);
+
+  await pressControl('Filter');
+  await enterText('Filter by text or hex', query);
+
+  expect(screen.getByText(/T=25/)).toBeVisible();
 });

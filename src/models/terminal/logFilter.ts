@@ -5,7 +5,7 @@ import { parseHex, suggestHexConversion } from '../text/hex';
 import { formatTimestamp } from '../text/timeText';
 import { encodeUtf8ByteString, type ByteString } from './byteString';
 import { getEntrySummary, type LogEntry } from './logEntry';
-import { escapeBytes } from './logText';
+import { escapeBytes, stripAnsiSequences } from './logText';
 
 export interface LogFilter {
   /** Matches text, summaries, a time or a label such as INFO in either letter case, and bytes as hex. */
@@ -15,7 +15,6 @@ export interface LogFilter {
 
 export const EMPTY_LOG_FILTER: LogFilter = { query: '', direction: 'all' };
 
-const COLOR_SEQUENCE_PATTERN = /\x1b\[[\d;]*m/g;
 /** Digits alone are not taken for a time, because they would match most timestamps. */
 const TIME_QUERY_PATTERN = /^[\d:.]*(?:\d:|:\d|\.\d{3})[\d:.]*$/;
 const QUERY_TOKEN_PATTERN = /<\w{2,3}>|./gsu;
@@ -57,7 +56,7 @@ function createQueryPredicate(
     entry.dir === lowerCaseQuery ||
     (isTimeQuery && formatTimestamp(entry.ts).includes(query)) ||
     (hexBytes !== null && entry.bytes.includes(hexBytes)) ||
-    textPattern.test(entry.bytes.replace(COLOR_SEQUENCE_PATTERN, '')) ||
+    textPattern.test(stripAnsiSequences(entry.bytes)) ||
     (getEntrySummary(entry, notation)?.toLowerCase().includes(lowerCaseQuery) ?? false);
 }
 

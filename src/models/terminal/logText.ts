@@ -32,10 +32,17 @@ const CONTROL_NAMES: Record<string, string | undefined> = {
 /** The C0 control characters, and the C1 ones in UTF-8. */
 const CONTROL_PATTERN = /[^ -~\x80-\xff]|\xc2[\x80-\x9f]/g;
 const UNPRINTABLE_PATTERN = /[^ -~]/g;
-/** Anser removes a cursor movement, which would join the numbers on either side of it. */
-const CURSOR_MOVEMENT_PATTERN = /(?:\x1b\[[\d;]*[A-Hdfu])+/g;
+/** What follows "ESC [" in a complete control sequence. */
+const SEQUENCE_BODY_SOURCE = String.raw`[!<-?]*[\d;]*[ -,]*[@-~]`;
+/** A colour and an erase to the end of the line are the only sequences that leave text continuous. */
+const INLINE_SEQUENCE_PATTERN = /\x1b\[(?:[\d;]*m|0?K)/g;
+/** Every other control sequence, and ESC 7 and ESC 8, which save and restore the cursor. */
+const SEPARATING_SEQUENCE_PATTERN = new RegExp(
+  String.raw`(?:(?!${INLINE_SEQUENCE_PATTERN.source})\x1b(?:\[${SEQUENCE_BODY_SOURCE}|[78]))+`,
+  'g',
+);
 /** Anser removes only the "ESC [" of an incomplete sequence, which would append its digits to the text. */
-const INCOMPLETE_SEQUENCE_PATTERN = /\x1b\[(?![!<-?]*[\d;]*[ -,]*[@-~])/g;
+const INCOMPLETE_SEQUENCE_PATTERN = new RegExp(String.raw`\x1b\[(?!${SEQUENCE_BODY_SOURCE})`, 'g');
 
 /** Replaces each unprintable byte with its name or value, such as "<CR>" or "<01>". */
 export function escapeBytes(bytes: ByteString): string {
@@ -53,6 +60,19 @@ function decodeWithEscapes(bytes: ByteString): string {
   );
 }
 
+/** Anser removes a sequence such as a cursor movement, which would join the numbers on either side of it. */
+function replaceSeparatingSequences(bytes: ByteString): ByteString {
+  return bytes.replace(SEPARATING_SEQUENCE_PATTERN, ' ');
+}
+
+/** Returns bytes with each ANSI sequence removed or replaced by a space, as in getTextSpans. */
+export function stripAnsiSequences(bytes: ByteString): ByteString {
+  // Most lines have no sequence, and includes is far faster than the patterns.
+  return bytes.includes('\x1b')
+    ? replaceSeparatingSequences(bytes).replace(INLINE_SEQUENCE_PATTERN, '')
+    : bytes;
+}
+
 export function formatByteStringHex(bytes: ByteString): string {
   return formatHex(latin1fromString(bytes));
 }
@@ -66,9 +86,10 @@ export function getTextSpans(bytes: ByteString, mode: DisplayMode): TextSpan[] {
     const text = mode === 'both' ? bytes.replace(UNPRINTABLE_PATTERN, '.') : escapeBytes(bytes);
     return [{ text, ansiColor: null }];
   }
-  const ansiText = bytes
-    .replace(CURSOR_MOVEMENT_PATTERN, ' ')
-    .replace(INCOMPLETE_SEQUENCE_PATTERN, escapeBytes);
+  const ansiText = replaceSeparatingSequences(bytes).replace(
+    INCOMPLETE_SEQUENCE_PATTERN,
+    escapeBytes,
+  );
   return Anser.ansiToJson(ansiText, { use_classes: true, remove_empty: true }).map(
     ({ content, fg }) => ({ text: decodeWithEscapes(content), ansiColor: fg }),
   );
