@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
@@ -10,6 +10,7 @@ import {
   type TerminalInput,
 } from '../models/terminal/terminalInput';
 import { encodeRawPayload, type RawPayload } from '../models/text/rawPayload';
+import { CHANGED_CONTROL_TIMEOUT_MS } from '../services/DoubleTapFilter';
 import { useRepeater } from './useRepeater';
 import { useRetainedState } from './useRetainedState';
 
@@ -29,6 +30,8 @@ interface TerminalInputState {
   history: RawPayload[];
   changeInput: (changes: Partial<TerminalInput>) => void;
   sendInput: () => Promise<void>;
+  /** sendInput for the keyboard's Send key, whose taps the DoubleTapFilter does not receive. */
+  submitInput: () => void;
   /** null unless a single send is running that is long enough to be stopped part way. */
   stopSend: (() => void) | null;
   repeat: InputRepeat;
@@ -36,7 +39,7 @@ interface TerminalInputState {
 
 /** The Terminal's input field. Its mode and line ending are saved settings. */
 export function useTerminalInput(): TerminalInputState {
-  const { connection, requestQueue } = useServices();
+  const { clock, connection, requestQueue } = useServices();
   const { inputMode, lineEnding } = useSettings();
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
@@ -48,6 +51,8 @@ export function useTerminalInput(): TerminalInputState {
   );
   const [history, setHistory] = useRetainedState<RawPayload[]>('history', []);
   const [sendController, setSendController] = useState<AbortController | null>(null);
+  /** When text was last sent, unless the input has changed since. */
+  const textSentAtMs = useRef(-Infinity);
   const input = { text, inputMode, lineEnding, hexSuffix };
   const payload = getInputPayload(input);
   const { value, error } = encodeRawPayload(payload);
@@ -55,6 +60,7 @@ export function useTerminalInput(): TerminalInputState {
 
   function changeInput(changes: Partial<TerminalInput>): void {
     const { text: nextText, hexSuffix: nextHexSuffix, ...settings } = { ...input, ...changes };
+    textSentAtMs.current = -Infinity;
     setText(nextText);
     setHexSuffix(nextHexSuffix);
     if (settings.inputMode !== inputMode || settings.lineEnding !== lineEnding) {
@@ -71,6 +77,7 @@ export function useTerminalInput(): TerminalInputState {
       return;
     }
     recordInput();
+    textSentAtMs.current = text === '' ? -Infinity : clock.getMonotonicMs();
     setText('');
     const controller = new AbortController();
     if (splitIntoSlices(bytes, connection.getTiming()).length > 1) {
@@ -88,6 +95,12 @@ export function useTerminalInput(): TerminalInputState {
     }
   }
 
+  function submitInput(): void {
+    if (clock.getMonotonicMs() - textSentAtMs.current > CHANGED_CONTROL_TIMEOUT_MS) {
+      void sendInput();
+    }
+  }
+
   function startRepeat(intervalMs: number): void {
     if (bytes !== null) {
       recordInput();
@@ -102,5 +115,5 @@ export function useTerminalInput(): TerminalInputState {
     stop: () => repeater.stop(),
   };
   const stopSend = sendController && ((): void => sendController.abort());
-  return { input, bytes, error, history, changeInput, sendInput, stopSend, repeat };
+  return { input, bytes, error, history, changeInput, sendInput, submitInput, stopSend, repeat };
 }

@@ -3,7 +3,7 @@ import type { Clock } from '../platform/Clock';
 /** Android's double-tap timeout, from the end of one touch to the start of the next. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** A user needs longer than this to read a control that has just appeared and to decide to tap it. */
-const CHANGED_CONTROL_TIMEOUT_MS = 500;
+export const CHANGED_CONTROL_TIMEOUT_MS = 500;
 /** In dp. It is less than one touch target, so a tap on an adjacent control is a new tap. */
 const DOUBLE_TAP_RADIUS = 40;
 /** The control ID under which trackCancelBar records its bar. */

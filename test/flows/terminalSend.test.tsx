@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -88,6 +88,46 @@ it.each([150, 450])('sends no bare line ending for a double tap of %i ms', async
   await advanceTime(200);
 
   expect(serialPort.writes.getHexStrings()).toEqual(['30 31 0D 0A']);
+});
+
+describe('the Send key of the keyboard', () => {
+  async function pressSendKey(durationMs = 200) {
+    await runAction(() => fireEvent(screen.getByLabelText('Message'), 'submitEditing'));
+    await advanceTime(durationMs);
+  }
+
+  beforeEach(() => pressControl('Input mode: Text'));
+
+  it('sends no bare line ending for a double tap', async () => {
+    await pressSendKey();
+    await pressSendKey();
+
+    expect(serialPort.writes.getHexStrings()).toEqual(['30 31 0D 0A']);
+  });
+
+  it('sends a bare line ending after a pause', async () => {
+    await pressSendKey(600);
+    await pressSendKey();
+
+    expect(serialPort.writes.getHexStrings()).toEqual(['30 31 0D 0A', '0D 0A']);
+  });
+
+  it('sends text that is typed immediately after a send', async () => {
+    await pressSendKey();
+    await enterText('Message', '01');
+    await pressSendKey();
+
+    expect(serialPort.writes.entries).toHaveLength(2);
+  });
+
+  it('sends each of two quick bare line endings', async () => {
+    await enterText('Message', '');
+
+    await pressSendKey();
+    await pressSendKey();
+
+    expect(serialPort.writes.getHexStrings()).toEqual(['0D 0A', '0D 0A']);
+  });
 });
 
 it('saves a sent line as a macro, which one tap sends from the Terminal', async () => {

@@ -22,7 +22,7 @@ interface Props {
 
 /** The input bar. It is locked during a repeat, so that it always shows what is being sent. */
 export function SendPanel({ isCompact, header }: Props): ReactElement {
-  const { input, bytes, error, history, changeInput, sendInput, stopSend, repeat } =
+  const { input, bytes, error, history, changeInput, sendInput, submitInput, stopSend, repeat } =
     useTerminalInput();
   const isRepeating = repeat.isRunning;
   const disabledReason = useSendDisabledReason();
@@ -63,7 +63,7 @@ export function SendPanel({ isCompact, header }: Props): ReactElement {
           hasError={error !== undefined}
           value={input.text}
           onChangeText={(text) => changeInput({ text })}
-          onSubmitEditing={() => canSend && void sendInput()}
+          onSubmitEditing={() => canSend && submitInput()}
           style={[barStyles.input, typography.mono, styles.input]}
         />
         {input.text === '' && history.length > 0 && !isSending && (
