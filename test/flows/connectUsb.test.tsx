@@ -78,6 +78,15 @@ it('opens at a typed baud rate', async () => {
   expect(serialPort.config.baudRate).toBe(74880);
 });
 
+it('closes Other baud rate when another adapter replaces the one that it was opened for', async () => {
+  const { serialPort } = await renderApp();
+  await selectOption('Baud rate', 'Other…');
+
+  await runAction(() => serialPort.unplugAdapter());
+
+  expect(screen.queryByText('Other baud rate')).toBeNull();
+});
+
 it('asks before opening a CDC board at 1200 baud', async () => {
   const { serialPort } = await renderApp({ platform: createFakePlatform({ adapter: PICO }) });
 

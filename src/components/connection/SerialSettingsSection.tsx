@@ -47,7 +47,8 @@ export function SerialSettingsSection({ attachedDevices, lastDevice }: Props): R
           />
         )}
         {shownDevice ? (
-          <AdapterSettingsRows device={shownDevice} />
+          // The key closes a menu or dialog that was opened for another adapter.
+          <AdapterSettingsRows key={getUsbDeviceKey(shownDevice)} device={shownDevice} />
         ) : (
           <SerialConfigRows
             config={defaultConfig}
