@@ -15,6 +15,7 @@ import { useServices } from '../context/ServicesContext';
 import { useConnectActions } from '../hooks/useConnectActions';
 import { useConnection } from '../hooks/useConnection';
 import { useLateCancelGuard } from '../hooks/useLateCancelGuard';
+import { isConnectionActive } from '../models/connection/connectionState';
 
 type Transport = 'usb' | 'ble';
 
@@ -26,11 +27,13 @@ const TRANSPORT_OPTIONS: Option<Transport>[] = [
 export function ConnectScreen(): ReactElement {
   const navigation = useNavigation();
   const { connection, recordingGuard } = useServices();
-  const { state, lastError, transport: lastTransport } = useConnection();
+  const connectionState = useConnection();
+  const { state, lastError, transport: lastTransport } = connectionState;
+  const isActive = isConnectionActive(connectionState);
   const [transport, setTransport] = useState<Transport>(lastTransport ?? 'usb');
   const [isChoosingCharacteristics, setIsChoosingCharacteristics] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const { barProps, trackTask } = useLateCancelGuard();
+  const { barProps, ignoreLateTaps } = useLateCancelGuard(isActive);
   const { reconnectDevice, confirmDialog } = useConnectActions(handleConnectAttempt);
   const closeConnection = (): void => void connection.disconnect();
 
@@ -41,21 +44,24 @@ export function ConnectScreen(): ReactElement {
     }
   }, [lastError]);
 
+  // Another device's row can appear where Cancel or Disconnect was.
+  useEffect(() => {
+    if (lastError !== null && navigation.isFocused()) {
+      ignoreLateTaps();
+    }
+  }, [lastError, navigation, ignoreLateTaps]);
+
   function handleConnectAttempt(attempt: Promise<boolean>): void {
-    const ignoreLateTaps = trackTask();
     void attempt.then((isConnected) => {
       if (!navigation.isFocused()) {
         return;
       }
-      const error = connection.getState().lastError;
-      if (isConnected || error !== null) {
-        // Send, Start, a quick message or another device's row can appear where Cancel was.
-        ignoreLateTaps();
-      }
       if (isConnected) {
+        // Send, Start or a quick message can appear where Cancel was.
+        ignoreLateTaps();
         navigation.navigate('Tabs', { screen: 'Terminal' });
       } else {
-        setIsChoosingCharacteristics(error === 'noSerialService');
+        setIsChoosingCharacteristics(connection.getState().lastError === 'noSerialService');
       }
     });
   }
@@ -76,7 +82,7 @@ export function ConnectScreen(): ReactElement {
           <BlePanel onConnectAttempt={handleConnectAttempt} />
         )}
       </ScrollContent>
-      {(state === 'connected' || state === 'connecting') && (
+      {isActive && (
         <View {...barProps}>
           <DockedActions
             actions={[

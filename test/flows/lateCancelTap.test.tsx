@@ -7,13 +7,22 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  runAction,
 } from '../helpers/screens/app';
 
 const ATTEMPT_DURATION_MS = 5000;
 const DOCK_LAYOUT = { x: 0, y: 800, width: 412, height: 60 };
 const CANCEL_Y = 830;
 
-/** Runs a slow attempt to its end. The test renderer has no layout, so this reports that of Cancel. */
+/** The test renderer has no layout, so this reports that of the bar that holds the control. */
+function reportDockLayout(name) {
+  const { x, y, width, height } = DOCK_LAYOUT;
+  View.prototype.measure.mockImplementationOnce((onMeasure) =>
+    onMeasure(x, y, width, height, x, y),
+  );
+  fireEvent(getControl(name), 'layout', { nativeEvent: { layout: DOCK_LAYOUT }, persist() {} });
+}
+
 async function runSlowAttempt({ isInRange = true } = {}) {
   const { bleSerial } = await renderApp();
   bleSerial.connectDelayMs = ATTEMPT_DURATION_MS;
@@ -23,11 +32,7 @@ async function runSlowAttempt({ isInRange = true } = {}) {
     bleSerial.modules.length = 0;
   }
   await pressControl('Connect to HMSoft');
-  const { x, y, width, height } = DOCK_LAYOUT;
-  View.prototype.measure.mockImplementationOnce((onMeasure) =>
-    onMeasure(x, y, width, height, x, y),
-  );
-  fireEvent(getControl('Cancel'), 'layout', { nativeEvent: { layout: DOCK_LAYOUT }, persist() {} });
+  reportDockLayout('Cancel');
   await advanceTime(ATTEMPT_DURATION_MS);
   return bleSerial;
 }
@@ -60,4 +65,25 @@ it('does not connect to the device whose row replaces Cancel after a failure', a
   await pressControl('Connect to Fitness band', { y: CANCEL_Y });
 
   expect(screen.getByText('Error · BLE HMSoft')).toBeVisible();
+});
+
+it('does not connect to that device after a failure of the status bar’s Reconnect', async () => {
+  await runSlowAttempt({ isInRange: false });
+  await pressControl('Reconnect');
+  await advanceTime(ATTEMPT_DURATION_MS);
+
+  await pressControl('Connect to Fitness band', { y: CANCEL_Y });
+
+  expect(screen.getByText('Error · BLE HMSoft')).toBeVisible();
+});
+
+it('does not connect to the device whose row replaces Disconnect after a lost link', async () => {
+  const bleSerial = await runSlowAttempt();
+  await pressControl('Connect tab');
+  await advanceTime(1000);
+  await runAction(() => bleSerial.dropLink());
+
+  await pressControl('Connect to Fitness band', { y: CANCEL_Y });
+
+  expect(screen.getByText('Disconnected · BLE HMSoft')).toBeVisible();
 });
