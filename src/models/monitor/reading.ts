@@ -96,13 +96,13 @@ const READING_KEY_FIELDS = [
   'offset',
   'unit',
   'sentinelLabels',
-  'readMode',
 ] as const;
 
 /** A reading stays valid through an edit that leaves this key as it is. */
 export function getReadingKey(profile: Profile, register: RegisterDef): string {
   return JSON.stringify([
     getSlaveId(profile, register),
+    register.readMode === 'never',
     ...READING_KEY_FIELDS.map((field) => register[field]),
   ]);
 }

@@ -34,8 +34,8 @@ export class Recorder {
 
   constructor(private readonly services: RecordingServices) {
     services.readingFeed.on('stop', (reason) => this.stop(reason));
-    services.readingFeed.on('profileChange', (_profile, unchangedIds) => {
-      if (this.hasChangedColumn(unchangedIds)) {
+    services.readingFeed.on('profileChange', (profile, unchangedIds) => {
+      if (this.hasChangedColumn(profile, unchangedIds)) {
         this.stop('profileEdited');
       }
     });
@@ -78,7 +78,7 @@ export class Recorder {
     const profile = this.services.readingFeed.getProfile();
     return (
       profile?.id === editedProfile.id &&
-      this.hasChangedColumn(findUnchangedIds(profile, editedProfile))
+      this.hasChangedColumn(editedProfile, findUnchangedIds(profile, editedProfile))
     );
   }
 
@@ -86,8 +86,14 @@ export class Recorder {
     this.store.updateState({ endReason: null });
   }
 
-  private hasChangedColumn(unchangedIds: ReadonlySet<string>): boolean {
-    return this.session?.registers.some(({ id }) => !unchangedIds.has(id)) ?? false;
+  /** A change of readMode keeps a reading valid, but it decides whether the column gets values. */
+  private hasChangedColumn(editedProfile: Profile, unchangedIds: ReadonlySet<string>): boolean {
+    const readModesById = new Map(
+      editedProfile.registers.map(({ id, readMode }) => [id, readMode]),
+    );
+    return (this.session?.registers ?? []).some(
+      ({ id, readMode }) => !unchangedIds.has(id) || readModesById.get(id) !== readMode,
+    );
   }
 
   private reportEnd(endReason: EndReason): void {
