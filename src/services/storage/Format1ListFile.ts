@@ -27,7 +27,7 @@ export class Format1ListFile<Key extends CollectionKey> {
   private readonly file: DurableFile<Record<string, JsonObject[]>>;
   /** It is keyed by the name of the backup file that each item will get. */
   private readonly damagedItems = new Map<string, JsonObject>();
-  /** The IDs of the valid items in the file, including the deleted ones. */
+  /** The IDs of the valid items that the file may hold, including the deleted ones. */
   private readonly listedIds = new Set<string>();
   private needsRemoval = false;
 
@@ -64,6 +64,10 @@ export class Format1ListFile<Key extends CollectionKey> {
 
   /** Marks each listed item that keptIds lacks as deleted. */
   async markOtherItems(keptIds: Set<string>): Promise<void> {
+    if (this.file.isProtected()) {
+      // A list that was not loaded can hold any item.
+      keptIds.forEach((id) => this.listedIds.add(id));
+    }
     const deletedIds = [...this.listedIds].filter((id) => !keptIds.has(id));
     // A failure needs no problem of its own: the save has one for as long as the list remains.
     await Promise.allSettled(

@@ -190,3 +190,16 @@ describe('a deletion while a full disk blocks the migration', () => {
     expect((await openStorage(files)).stores.profiles.getState()).toEqual([PUMP]);
   });
 });
+
+it('keeps a migrated profile deleted if its list was unreadable at the deletion', async () => {
+  const files = await createFiles({
+    'profiles.json': { version: 1, profiles: [PUMP, BOILER] },
+    'profiles-pump.json': { version: 2, ...PUMP },
+  });
+  files.unreadableNames.add('profiles.json');
+  await (await openStorage(files)).saveData({ profiles: [] });
+
+  files.unreadableNames.clear();
+
+  expect((await openStorage(files)).stores.profiles.getState()).toEqual([BOILER]);
+});
