@@ -8,6 +8,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  restartApp,
   runAction,
 } from '../helpers/screens/app';
 import { importText } from '../helpers/services/import';
@@ -141,4 +142,13 @@ it('does not overwrite the settings of a newer version, and warns again after a 
 
   expect(screen.getByText('Saved by a newer version of Twinlead')).toBeVisible();
   expect(documentFiles.getTexts()).toEqual(texts);
+});
+
+it('says that a new order is not saved while the order file is unreadable', async () => {
+  const { documentFiles } = await renderApp({ profiles: [buildProfile([0])] });
+  documentFiles.unreadableNames.add('profiles.order.json');
+
+  await restartApp();
+
+  expect(screen.getByText(/but changes to the order are not saved\.$/)).toBeVisible();
 });

@@ -19,6 +19,17 @@ function selectShownProblems(problems: DataProblem[]): DataProblem[] {
   return groups.find((group) => group.length > 0) ?? problems.slice(0, 1);
 }
 
+/** A file that was not loaded is never overwritten, so changes to its content are not saved. */
+function describeReadConsequence(problems: DataProblem[]): string {
+  const unsavedParts = [
+    problems.some(({ key }) => key === 'settings') && 'the settings',
+    problems.some(({ scope }) => scope === 'order') && 'the order',
+  ].filter(Boolean);
+  return unsavedParts.length > 0
+    ? `Nothing was deleted, but changes to ${unsavedParts.join(' and ')} are not saved.`
+    : 'Nothing was deleted.';
+}
+
 /** All problems must have the same cause. */
 function useBannerProps(problems: DataProblem[]): ComponentProps<typeof Banner> {
   const { storage, platform } = useServices();
@@ -26,9 +37,7 @@ function useBannerProps(problems: DataProblem[]): ComponentProps<typeof Banner> 
   const showNotice = useShowNotice();
   const [{ cause, detail = 'The data is damaged.', backupName = '' }] = problems;
   const affectedData = describeAffectedData(problems);
-  const consequence = problems.some(({ key }) => key === 'settings')
-    ? 'Nothing was deleted, but changes to the settings are not saved.'
-    : 'Nothing was deleted.';
+  const consequence = describeReadConsequence(problems);
   const dismissProblems = (): void => storage.dismissProblems(problems);
 
   async function retryOperation(startOperation: () => unknown): Promise<void> {
