@@ -10,6 +10,7 @@ import { CODECS } from '../modbus/values/codecs';
 import { getLatestBlock, type ObservedRange } from '../models/discovery/busTraffic';
 import { groupByKey } from '../models/lists/itemLists';
 import { groupRegistersBySlave } from '../models/monitor/pollPlan';
+import { getReadingKey } from '../models/monitor/reading';
 import { extractSlave } from '../models/profiles/busLocation';
 import { isJsonObject, type JsonObject } from '../models/schema/json';
 import { listSlaveIds, type Profile } from '../models/schema/profile';
@@ -81,20 +82,35 @@ function scoreRegisters(registers: RegisterDef[], ranges: ObservedRange[]): numb
   );
 }
 
-/** Returns the part of profile that describes slaveId, or else its slave that fits ranges best. */
+/** Slaves of one model have the same key, whatever their labels. */
+function getModelKey(profile: Profile, registers: RegisterDef[]): string {
+  return registers
+    .map((register) => getReadingKey(profile, { ...register, id: '', slaveId: null }))
+    .sort()
+    .join();
+}
+
+/**
+ * Returns the part of profile that describes slaveId, or else its slave that fits ranges best.
+ * Returns null if slaves of different models fit equally.
+ */
 export function extractMatchingSlave(
   profile: Profile,
   slaveId: number,
   ranges: ObservedRange[],
-): Profile {
+): Profile | null {
   if (listSlaveIds(profile).includes(slaveId)) {
     return extractSlave(profile, slaveId);
   }
-  const bestSlave = groupRegistersBySlave(profile)
+  const slaves = groupRegistersBySlave(profile)
     .map((slave) => ({ ...slave, score: scoreRegisters(slave.registers, ranges) }))
-    .sort((first, second) => second.score - first.score)
-    .at(0);
-  return extractSlave(profile, bestSlave?.slaveId ?? slaveId);
+    .sort((first, second) => second.score - first.score);
+  const bestModelKeys = new Set(
+    slaves
+      .filter(({ score }) => score === slaves[0].score)
+      .map(({ registers }) => getModelKey(profile, registers)),
+  );
+  return bestModelKeys.size > 1 ? null : extractSlave(profile, slaves.at(0)?.slaveId ?? slaveId);
 }
 
 /** ranges must be of one slave. */
@@ -102,10 +118,10 @@ export function scoreProfilesAndTemplates(
   profiles: Profile[],
   ranges: ObservedRange[],
 ): ScoredChoice[] {
-  const scoreProfile = (profile: Profile): number =>
-    ranges.length === 0
-      ? 0
-      : scoreRegisters(extractMatchingSlave(profile, ranges[0].slaveId, ranges).registers, ranges);
+  const scoreProfile = (profile: Profile): number => {
+    const slave = ranges.length > 0 && extractMatchingSlave(profile, ranges[0].slaveId, ranges);
+    return slave ? scoreRegisters(slave.registers, ranges) : 0;
+  };
   return [
     ...profiles.map((profile) => ({
       choice: { kind: 'profile', profile } as const,

@@ -50,9 +50,16 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
       showNotice(error);
       return null;
     }
+    const slave = extractMatchingSlave(source, slaveId, ranges);
+    if (slave === null) {
+      showNotice(
+        `${source.name} has several devices that this could be. Choose a template, or a profile of one device.`,
+      );
+      return null;
+    }
     const state = connection.getState();
     const device = applyLocation(
-      { ...extractMatchingSlave(source, slaveId, ranges), framing: state.framing },
+      { ...slave, framing: state.framing },
       getSlaveLocation(state, slaveId),
     );
     const copy = updateAutomaticName(source, device, profiles);

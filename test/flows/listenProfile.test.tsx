@@ -223,3 +223,41 @@ describe('the Read by master filter', () => {
     expect(getControl(/^Voltage L1, /)).toBeVisible();
   });
 });
+
+it('does not attribute the statistics of its own polling to the master', async () => {
+  await startMonitor(buildProfile(SENSOR_REGISTERS));
+  await pressControls('Stop polling', 'Modbus tab', 'Listen', 'Start', 'Back', 'Profiles tab');
+
+  await pressControl('Link statistics');
+
+  expect(screen.getByText(/last cycle took/)).toHaveTextContent(/^The last cycle/);
+});
+
+it('chooses no device of a mixed profile if several fit the traffic equally', async () => {
+  const profile = buildProfile([
+    { label: 'Pressure', unit: 'bar', slaveId: 5, fc: 4, dataType: 'float32' },
+    { label: 'Voltage', unit: 'V', slaveId: 6, fc: 4, dataType: 'float32' },
+  ]);
+  await openSummary({ profiles: [profile] });
+
+  await pressControl('Show slave 1 as…');
+  await enterText('Search templates', 'Boiler');
+  await pressControl('Boiler');
+
+  expect(screen.queryByText('Pressure')).toBeNull();
+  expect(screen.getByText(/^Boiler has several devices/)).toBeOnTheScreen();
+});
+
+it('shows a slave as one of several equal devices of a profile', async () => {
+  const voltage = { label: 'Voltage', fc: 4, dataType: 'float32' };
+  await openSummary({
+    profiles: [buildProfile([5, 6].map((slaveId) => ({ ...voltage, slaveId })))],
+  });
+
+  await pressControl('Show slave 1 as…');
+  await enterText('Search templates', 'Boiler');
+  await pressControl('Boiler');
+  await advanceTime(2000);
+
+  expect(getValueNames()).toEqual(['Voltage']);
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { useIsListening } from '../../hooks/useIsListening';
+import { useHasListened } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import type { Profile } from '../../models/schema/profile';
 import { StatTiles } from '../common/StatTiles';
@@ -12,14 +12,14 @@ import { StatTiles } from '../common/StatTiles';
 export function PollCounters({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
   const isLandscape = useIsLandscape();
-  const isListening = useIsListening(profile.id);
+  const hasListened = useHasListened(profile.id);
   const { sentCount, successCount, errorCount } = useLinkStatistics(profile.id);
   return (
     <View style={[styles.counters, isLandscape && styles.compact]}>
       <StatTiles
         isCompact={isLandscape}
         stats={[
-          { label: isListening ? 'Reads' : 'Sent', value: sentCount },
+          { label: hasListened ? 'Reads' : 'Sent', value: sentCount },
           { label: 'Good', value: successCount, color: successCount > 0 ? 'success' : undefined },
           {
             label: 'Errors',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
-import { useIsListening } from '../../hooks/useIsListening';
+import { useHasListened, useIsListening } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
 import type { PauseReason } from '../../models/events/monitorEvent';
@@ -31,6 +31,7 @@ export function PollSummary({
   const feedState = useStore(useServices().readingFeed);
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const isListening = useIsListening(profile.id);
+  const hasListened = useHasListened(profile.id);
   const statistics = useLinkStatistics(profile.id);
   const { cycleMs } = statistics;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -76,7 +77,7 @@ export function PollSummary({
       {isDialogOpen && (
         <StatisticsDialog
           statistics={statistics}
-          pollMs={isListening ? null : profile.pollMs}
+          pollMs={hasListened ? null : profile.pollMs}
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}
