@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { BATTERY_SLAVE_ID, createBattery } from '../../dev/simulator/devices/battery';
+import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
 import { createSimpleSlave } from '../../dev/simulator/simpleSlave';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
@@ -210,4 +211,27 @@ it('suggests another address after exception 01, which some devices send for an 
   await advanceTime(2000);
 
   expect(screen.getByText(/or from an address that the device has/)).toBeVisible();
+});
+
+it.each([
+  ['its first pair', '01 03 00 12 00 02'],
+  ['half of its first pair', '01 03 00 12 00 01'],
+])('lists exactly a meter’s pairs after two exceptions 04 to the read of %s', async (_, prefix) => {
+  const { serialPort, bus } = await renderApp({
+    platform: createFakePlatform({ slaves: [createEnergyMeter(1)] }),
+  });
+  await connectUsbAdapter();
+  let matchCount = 0;
+  serialPort.writes.onWrite = () => {
+    if (serialPort.writes.getHexStrings().at(-1).startsWith(prefix) && ++matchCount <= 2) {
+      bus.faults.rejectNextRequest(4);
+    }
+  };
+  await pressControls('Modbus tab', 'Scan registers');
+  await enterText('Last address', '30');
+
+  await pressControl('Start');
+  await advanceTime(15_000);
+
+  expect(screen.getByText(/^Addresses/)).toHaveTextContent('Addresses (3)');
 });

@@ -1,6 +1,8 @@
-import isEqual from 'fast-deep-equal';
-
-import type { AddressRange, TableRange } from '../../modbus/pdu/addressRange';
+import {
+  getTableRangeKey,
+  type AddressRange,
+  type TableRange,
+} from '../../modbus/pdu/addressRange';
 
 /** Bounds the extra requests to a device that rejects every half of a 32-bit value. */
 const MAX_COMPARED_WORD_COUNT = 64;
@@ -9,8 +11,11 @@ const COMPARISON_COUNT = 10;
 /** Unused registers hold one of these, so equal ones do not indicate a constant. */
 const FILLER_WORDS = [0, 0xffff];
 
-/** rejected: the slave does not accept range. failed: a fault or a cancellation, which proves nothing. */
-type WordsOutcome = number[] | 'rejected' | 'failed';
+/**
+ * rejected: the slave does not accept range. possiblyRejected: a timeout or an exception such as 04,
+ * which a fault causes too. failed: a fault or a cancellation, which proves nothing.
+ */
+type WordsOutcome = number[] | 'rejected' | 'possiblyRejected' | 'failed';
 
 export type ReadWords = (range: TableRange) => Promise<WordsOutcome>;
 
@@ -21,9 +26,10 @@ export type ReadWords = (range: TableRange) => Promise<WordsOutcome>;
  */
 export class SingleReadCheck {
   private firstRead: { range: TableRange; word: number } | null = null;
-  private hasOtherAddress = false;
+  private readonly singleReadKeys = new Set<string>();
   private hasOtherWord = false;
   private hasRejection = false;
+  private possibleRejectionCount = 0;
   /** Excludes the comparisons that a failed read has ended. */
   private comparedWordCount = 0;
   /** Consecutive one-register reads that differed from their block. A failed read does not reset it. */
@@ -53,10 +59,13 @@ export class SingleReadCheck {
       return this.comparedWordCount > 0 ? 'unsupported' : 'undecided';
     }
     const isFiller = comparison === 'none' && FILLER_WORDS.includes(firstRead.word);
-    if (this.isVerified() || comparison === 'equal' || isFiller) {
+    // Faults make only a few reads of a constant look rejected.
+    const isLikelySelective =
+      comparison === 'none' && this.possibleRejectionCount > this.singleReadKeys.size;
+    if (this.isVerified() || comparison === 'equal' || isFiller || isLikelySelective) {
       return 'real';
     }
-    return this.isContradicted() || this.hasOtherAddress ? 'constant' : 'undecided';
+    return this.isContradicted() || this.singleReadKeys.size > 1 ? 'constant' : 'undecided';
   }
 
   /** Returns the only address read alone so far, if its word could be the constant. */
@@ -66,6 +75,11 @@ export class SingleReadCheck {
 
   addRejection({ quantity }: AddressRange): void {
     this.hasRejection ||= quantity === 1;
+  }
+
+  /** Takes a one-register read whose outcome was possiblyRejected. */
+  addPossibleRejection(): void {
+    this.possibleRejectionCount++;
   }
 
   /**
@@ -78,7 +92,7 @@ export class SingleReadCheck {
       return true;
     }
     for (const [index, word] of words.entries()) {
-      if (this.needsComparison(word)) {
+      if (this.needsComparison(word, index === words.length - 1)) {
         if (!(await this.compareWord(range, index, word, readWords))) {
           return false;
         }
@@ -93,16 +107,17 @@ export class SingleReadCheck {
 
   private addSingleRead(range: TableRange, word: number): void {
     this.firstRead ??= { range, word };
-    this.hasOtherAddress ||= !isEqual(range, this.firstRead.range);
+    this.singleReadKeys.add(getTableRangeKey(range));
     this.hasOtherWord ||= word !== this.firstRead.word;
   }
 
-  private needsComparison(blockWord: number): boolean {
+  /** Past the limit, one word of each block is still tried, since 16-bit registers may follow. */
+  private needsComparison(blockWord: number, isLastWord: boolean): boolean {
     return (
       !this.isVerified() &&
       blockWord !== this.firstRead?.word &&
       !this.isContradicted() &&
-      this.comparedWordCount < MAX_COMPARED_WORD_COUNT
+      (this.comparedWordCount < MAX_COMPARED_WORD_COUNT || (isLastWord && !this.hasSingleRead()))
     );
   }
 
@@ -120,8 +135,8 @@ export class SingleReadCheck {
       if (words === 'failed') {
         return false;
       }
-      if (words === 'rejected') {
-        this.addRejection(range);
+      if (!Array.isArray(words)) {
+        this.hasRejection ||= words === 'rejected';
         return true;
       }
       this.addSingleRead(range, words[0]);

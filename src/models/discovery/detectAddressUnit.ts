@@ -31,17 +31,17 @@ function findDecisiveOffset(words: number[]): number | null {
 
 /**
  * Reads a pair inside block, and finds it in blockWords. A slave that counts registers usually
- * gets one request. Resolves to null if the words are too similar to decide, or a read fails.
+ * gets one request. Resolves to null if the words are too similar to decide.
  */
 export async function detectAddressUnit(
   block: TableRange,
   blockWords: number[],
   readWords: ReadWords,
-): Promise<AddressUnit | null> {
+): Promise<AddressUnit | 'failed' | null> {
   for (let count = 0; count < COMPARISON_COUNT; count++) {
     const words = count === 0 ? blockWords : await readWords(block);
     if (!Array.isArray(words)) {
-      return null;
+      return 'failed';
     }
     const offset = findDecisiveOffset(words);
     if (offset === null) {
@@ -49,7 +49,7 @@ export async function detectAddressUnit(
     }
     const pair = await readWords({ fc: block.fc, address: block.address + offset, quantity: 2 });
     if (!Array.isArray(pair)) {
-      return pair === 'rejected' ? 'register' : null;
+      return pair === 'rejected' ? 'register' : 'failed';
     }
     const byteDistance = getDistance(pair, words, offset / 2);
     const registerDistance = getDistance(pair, words, offset);

@@ -107,7 +107,7 @@ export class SingleReadVerifier {
       const words = await readWords(range);
       if (words === 'rejected') {
         check.addRejection(range);
-      } else if (words === 'failed' || !(await check.addRead(range, words, readWords))) {
+      } else if (!Array.isArray(words) || !(await check.addRead(range, words, readWords))) {
         return false;
       }
       checkedReadKeys.add(getTableRangeKey(range));

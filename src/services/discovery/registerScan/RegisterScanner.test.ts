@@ -192,3 +192,49 @@ it('removes its results when another device connects', async () => {
 
   expect(scanner.getState()).toMatchObject({ target: null, registers: [] });
 });
+
+it('finds a meter’s pair after the misaligned read before it stayed damaged', async () => {
+  const { scanRange, injectFault, bus } = await createRegisterScanner(createEnergyMeter(1));
+  injectFault(17, 2, () => [1, 2, 3].forEach(() => bus.faults.corruptNextCrc()));
+
+  expect(await scanRange(16, 21)).toEqual([18, 19, 20, 21]);
+});
+
+it('marks no change in a pair whose second word was first read as the constant', async () => {
+  const { scanner, scanRange, injectFault, bus } = await createRegisterScanner(
+    createEnergyMeter(1),
+  );
+  injectFault(17, 2, () => [1, 2, 3].forEach(() => bus.faults.corruptNextCrc()));
+
+  await scanRange(16, 19);
+
+  expect(scanner.getState().registers.map(({ previousValue }) => previousValue)).toEqual([
+    null,
+    null,
+  ]);
+});
+
+it('omits a meter’s constant in a range without pairs, although one address fails twice', async () => {
+  const { scanRange, injectFault, bus } = await createRegisterScanner(createEnergyMeter(1));
+  injectFault(9, 1, () => [1, 2].forEach(() => bus.faults.rejectNextRequest(4)));
+
+  expect(await scanRange(0, 9)).toEqual([]);
+});
+
+it('does not require pairs if 16-bit registers follow many values that cannot be split', async () => {
+  const slave = createSimpleSlave(1, {
+    ranges: [
+      [0, 79],
+      [100, 103],
+    ],
+  });
+  const table = slave.holdingRegisters;
+  const getValues = table.getValues.bind(table);
+  table.getValues = (address, count) =>
+    address < 80 && (address % 2 === 1 || count % 2 === 1) ? null : getValues(address, count);
+  const { scanner, scanRange } = await createRegisterScanner(slave);
+
+  await scanRange(0, 110);
+
+  expect(scanner.getState().requiresPairs).toBe(false);
+});

@@ -149,7 +149,8 @@ export class RegisterScanner {
     values.forEach((value, index) => {
       const address = firstAddress + index;
       const offset = address - target.firstAddress;
-      const previousValue = this.registers.at(offset)?.value ?? null;
+      const wasConstant = requiresPairs && this.singleReadAddresses.has(address);
+      const previousValue = wasConstant ? null : (this.registers.at(offset)?.value ?? null);
       this.registers[offset] = { address, value, previousValue, isStale: false };
       if (isSingleRead) {
         this.singleReadAddresses.add(address);

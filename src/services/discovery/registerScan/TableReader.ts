@@ -1,9 +1,10 @@
 import { createReadRequest } from '../../../modbus/pdu/addressRange';
 import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
-import { isBitFunctionCode, type ReadRequest } from '../../../modbus/pdu/request';
+import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
 import { SingleReadCheck, type ReadWords } from '../../../models/bus/SingleReadCheck';
 import { detectAddressUnit, type AddressUnit } from '../../../models/discovery/detectAddressUnit';
+import type { RegisterScanTarget } from '../../../models/discovery/registerScan';
 import type { Range } from '../../../models/schema/range';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
@@ -12,8 +13,17 @@ import { ScanLink, type ScanReadOutcome } from './ScanLink';
 /** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
 const GROWTH_FACTOR = 4;
+/** After this many failed checks of the address unit, the slave is taken to reject their reads. */
+const MAX_UNIT_FAILURE_COUNT = 3;
 /** A suspected address is reported as missing after this long without a late response, if the slave still answers. */
 const LATE_RESPONSE_WAIT_MS = 2000;
+
+const CHECK_OUTCOMES = {
+  illegalRequest: 'rejected',
+  suspectedUnmapped: 'possiblyRejected',
+  failed: 'failed',
+  cancelled: 'failed',
+} as const;
 
 /** An address that is passed to neither onValues nor onMissing has not been checked. */
 interface TableListener {
@@ -41,11 +51,12 @@ export class TableReader {
   private readonly isBitTable: boolean;
   private hasValues = false;
   private acceptsAbsence = false;
+  private unitFailureCount = 0;
   /** The addresses whose outcome was suspectedUnmapped, oldest first. */
   private suspectedAddresses: { address: number; atMs: number }[] = [];
 
   constructor(
-    private readonly table: Pick<ReadRequest, 'slaveId' | 'fc'>,
+    private readonly table: RegisterScanTarget,
     private readonly listener: TableListener,
   ) {
     this.isBitTable = isBitFunctionCode(table.fc);
@@ -78,6 +89,7 @@ export class TableReader {
     const maxLength = roundDownToPair(getMaxReadQuantity(this.table.fc));
     let length = initialLength;
     let hasLastReadFailed = false;
+    let isPairSuspected = false;
     let address = range.min;
     let likelyAddress = address;
     while (address <= range.max && !this.isTableUnsupported) {
@@ -86,15 +98,21 @@ export class TableReader {
         this.listener.onMissing(address++, true);
         continue;
       }
-      const quantity = countsBytes ? 1 : Math.min(length, range.max - address + 1);
+      // After a fault, range can end in the middle of a pair.
+      const readsPastRange =
+        address === range.max && address < this.table.lastAddress && this.mayRequirePairs();
+      const remainingCount = readsPastRange ? PAIR_LENGTH : range.max - address + 1;
+      const quantity = countsBytes ? 1 : Math.min(length, remainingCount);
       const isLikelyMapped = address === likelyAddress && quantity <= PAIR_LENGTH;
-      const outcome = await this.readBlock(context, address, quantity, isLikelyMapped);
+      const outcome: ScanReadOutcome = isPairSuspected
+        ? await this.readSingleOrPair(context, address, isLikelyMapped)
+        : await this.readBlock(context, address, quantity, isLikelyMapped);
       if (outcome.name === 'cancelled') {
         return;
       }
       if (outcome.name === 'values') {
         await this.recordValues(context, address, outcome.values);
-        address += quantity;
+        address += outcome.values.length;
         likelyAddress = address;
         length = hasLastReadFailed
           ? Math.max(quantity, initialLength)
@@ -112,7 +130,32 @@ export class TableReader {
         length = initialLength;
       }
       hasLastReadFailed = outcome.name !== 'values';
+      isPairSuspected = outcome.name === 'suspectedUnmapped' && quantity === PAIR_LENGTH;
     }
+  }
+
+  private mayRequirePairs(): boolean {
+    return !this.isBitTable && this.singleReadCheck.getClassification() !== 'real';
+  }
+
+  /**
+   * Follows a pair whose outcome was suspectedUnmapped. If the slave requires pairs, its response to
+   * one register shows only that any fault is over, so the pair is read once more.
+   */
+  private async readSingleOrPair(
+    context: ScanContext,
+    address: number,
+    isLikelyMapped: boolean,
+  ): Promise<ScanReadOutcome> {
+    const outcome = await this.readBlock(context, address, 1, isLikelyMapped);
+    const isAnswered = outcome.name === 'values' || outcome.name === 'illegalRequest';
+    if (!isAnswered || !this.mayRequirePairs()) {
+      return outcome;
+    }
+    const pairOutcome = await this.readBlock(context, address, PAIR_LENGTH, false);
+    const isUnmapped =
+      pairOutcome.name === 'suspectedUnmapped' || pairOutcome.name === 'illegalRequest';
+    return isUnmapped ? outcome : pairOutcome;
   }
 
   private readBlock(
@@ -136,7 +179,9 @@ export class TableReader {
     this.suspectedAddresses = [];
     if (!this.isBitTable) {
       await this.checkSingleReads(context, address, values);
-      await this.checkAddressUnit(context, address, values);
+      if (!(await this.checkAddressUnit(context, address, values))) {
+        return;
+      }
     }
     if (!context.signal.aborted) {
       this.listener.onValues(address, this.addressUnit === 'byte' ? values.slice(0, 1) : values);
@@ -173,7 +218,11 @@ export class TableReader {
   }
 
   private reportMissing(address: number, isConclusive: boolean): void {
-    this.singleReadCheck.addRejection({ address, quantity: 1 });
+    if (isConclusive) {
+      this.singleReadCheck.addRejection({ address, quantity: 1 });
+    } else {
+      this.singleReadCheck.addPossibleRejection();
+    }
     this.listener.onMissing(address, isConclusive);
   }
 
@@ -196,27 +245,34 @@ export class TableReader {
     await this.singleReadCheck.addRead(range, values, this.createWordReader(context));
   }
 
+  /** Resolves to false if a fault has prevented the check, so that the next pass must repeat the block. */
   private async checkAddressUnit(
     context: ScanContext,
     address: number,
     values: number[],
-  ): Promise<void> {
-    if (this.addressUnit === null) {
-      const range = { fc: this.table.fc, address, quantity: values.length };
-      this.addressUnit = await detectAddressUnit(range, values, this.createWordReader(context));
-      if (this.addressUnit === 'byte') {
-        this.listener.onByteAddressing();
-      }
+  ): Promise<boolean> {
+    if (this.addressUnit !== null) {
+      return true;
     }
+    const range = { fc: this.table.fc, address, quantity: values.length };
+    const unit = await detectAddressUnit(range, values, this.createWordReader(context));
+    if (
+      unit === 'failed' &&
+      (context.signal.aborted || ++this.unitFailureCount < MAX_UNIT_FAILURE_COUNT)
+    ) {
+      return false;
+    }
+    this.addressUnit = unit === 'failed' ? 'register' : unit;
+    if (unit === 'byte') {
+      this.listener.onByteAddressing();
+    }
+    return true;
   }
 
   private createWordReader(context: ScanContext): ReadWords {
     return async ({ address, quantity }) => {
       const outcome = await this.readBlock(context, address, quantity);
-      if (outcome.name === 'values') {
-        return outcome.values;
-      }
-      return outcome.name === 'cancelled' || outcome.name === 'failed' ? 'failed' : 'rejected';
+      return outcome.name === 'values' ? outcome.values : CHECK_OUTCOMES[outcome.name];
     };
   }
 

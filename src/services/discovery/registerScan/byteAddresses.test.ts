@@ -43,3 +43,17 @@ it('does not take a meter’s changing floats for byte addresses', async () => {
   expect(await scanRange(0, 79, 4)).toHaveLength(80);
   expect(scanner.getState().countsBytes).toBe(false);
 });
+
+it.each([
+  ['two exceptions 04', (faults) => [1, 2].forEach(() => faults.rejectNextRequest(4))],
+  ['three damaged responses', (faults) => [1, 2, 3].forEach(() => faults.corruptNextCrc())],
+])('repeats the check of the address unit after %s', async (_, addFaults) => {
+  const { scanner, scanRange, injectFault, bus } = await createRegisterScanner(
+    createByteSlave(CELLS),
+  );
+  injectFault(8, 2, () => addFaults(bus.faults));
+
+  await scanRange(0, 9);
+
+  expect(scanner.getState().registers).toMatchObject(CELLS.slice(0, 5));
+});
