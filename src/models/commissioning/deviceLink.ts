@@ -17,6 +17,11 @@ export function isSameLink(first: DeviceLink, second: DeviceLink): boolean {
   return Object.is(first.slaveId, second.slaveId) && isSameBusConfig(first, second);
 }
 
+/** A UART samples only the first stop bit, so a device answers at both links or at neither. */
+export function isEquivalentLink(first: DeviceLink, second: DeviceLink): boolean {
+  return isSameLink(first, { ...second, stopBits: first.stopBits });
+}
+
 export function hasLinkSetting(link: DeviceLink, setting: Partial<DeviceLink>): boolean {
   return isSameLink(link, { ...link, ...setting });
 }

@@ -4,7 +4,7 @@ import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/li
 import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
 import { getLabelWithoutSlave } from '../values/registerDisplay';
-import { getLinkSetting, hasLinkSetting, isSameLink } from './deviceLink';
+import { getLinkSetting, hasLinkSetting, isEquivalentLink, isSameLink } from './deviceLink';
 import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, findLinkRegister, listLinkValues, type LinkValue } from './linkValues';
 import type { TaskFailure } from './taskFailure';
@@ -35,6 +35,19 @@ export function hasStoredSetting(
   const fieldCount = Object.keys(value.setting).length;
   return !listLinkValues(register).some(
     ({ setting }) => hasLinkSetting(link, setting) && Object.keys(setting).length > fieldCount,
+  );
+}
+
+/** True if the device holds the new setting of role, and an unchanged device at oldLink would not. */
+export function hasNewSetting(
+  device: Profile,
+  readings: Readings,
+  role: LinkRole,
+  { oldLink, newLink }: Pick<LinkChange, 'oldLink' | 'newLink'>,
+): boolean {
+  return (
+    !isEquivalentLink(oldLink, { ...oldLink, ...getLinkSetting(newLink, role) }) &&
+    hasStoredSetting(device, readings, role, newLink) === true
   );
 }
 
@@ -81,7 +94,7 @@ export function isPreviousDevice(
 ): boolean {
   const serialNumber = findSerialNumber(device, readings);
   return serialNumber === null
-    ? previous.writes.some(({ role }) => hasStoredSetting(device, readings, role, previous.newLink))
+    ? previous.writes.some(({ role }) => hasNewSetting(device, readings, role, previous))
     : serialNumber === previous.serialNumber;
 }
 

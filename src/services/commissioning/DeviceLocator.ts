@@ -2,7 +2,9 @@ import isEqual from 'fast-deep-equal';
 
 import { GATEWAY_EXCEPTION_CODES } from '../../modbus/pdu/exceptions';
 import {
-  isSameLink,
+  getLinkSetting,
+  hasLinkSetting,
+  isEquivalentLink,
   listPossibleLinks,
   removeRepeatedLinks,
 } from '../../models/commissioning/deviceLink';
@@ -67,7 +69,7 @@ export class DeviceLocator {
   async findConflict(change: LinkChange, ownReadings: Readings): Promise<TaskFailure | null> {
     const { oldLink, newLink, isOverBle } = change;
     const links = listPossibleLinks(oldLink, newLink, this.roles).filter(
-      (link) => link.slaveId === newLink.slaveId && !isSameLink(link, oldLink),
+      (link) => link.slaveId === newLink.slaveId && !isEquivalentLink(link, oldLink),
     );
     // The old serial settings come first, as most of the bus is likely to use them.
     for (const link of links.reverse()) {
@@ -76,7 +78,7 @@ export class DeviceLocator {
       if (answers.length === 0) {
         const probeReadings = await this.readRegisters(link, [PROBE_REGISTER]);
         answers = [...probeReadings.values()].filter(isAnswered);
-      } else if (this.isOwnResponse(change, ownReadings, readings)) {
+      } else if (this.isOwnResponse(change, ownReadings, { link, readings })) {
         continue;
       }
       if (answers.length > 0) {
@@ -116,13 +118,15 @@ export class DeviceLocator {
    * Its serial number shows that, and so does an old value that no device at those settings would hold.
    */
   private isOwnResponse(
-    { serialNumber, writes }: LinkChange,
+    { serialNumber, oldLink, writes }: LinkChange,
     ownReadings: Readings,
-    readings: Readings,
+    { link, readings }: DeviceLocation,
   ): boolean {
     const hasOldValue = writes.some(
       ({ role, status }) =>
-        status === 'notWritten' && this.requiredRegisters.some((item) => item.role === role),
+        status === 'notWritten' &&
+        !hasLinkSetting(link, getLinkSetting(oldLink, role)) &&
+        this.requiredRegisters.some((item) => item.role === role),
     );
     return (
       (serialNumber !== null || hasOldValue) &&

@@ -3,7 +3,7 @@ import { findSerialNumber } from '../../models/commissioning/deviceProfile';
 import {
   applySearchResult,
   findUnexpectedValue,
-  hasStoredSetting,
+  hasNewSetting,
   isOwnSlaveId,
   isPreviousDevice,
   mayBeLaterDevice,
@@ -170,7 +170,9 @@ export class LinkChanger {
       foundLink: link,
       writes: values.map(({ role }) => ({
         role,
-        status: hasStoredSetting(device, readings, role, newLink) ? 'written' : 'notWritten',
+        status: hasNewSetting(device, readings, role, { oldLink: link, newLink })
+          ? 'written'
+          : 'notWritten',
       })),
       result: 'interrupted',
     };

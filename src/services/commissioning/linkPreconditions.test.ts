@@ -1,6 +1,8 @@
 import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSensor } from '../../../dev/simulator/devices/sensor';
+import { encodeFloat32 } from '../../../dev/simulator/devices/signals';
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import {
   connectLinkChanger,
   createFactorySensor,
@@ -41,6 +43,63 @@ it('rejects a baud rate at which another sensor has the same ID', async () => {
   );
 
   expect(await changeLink({ baudRate: 19200 })).toMatchObject({ cause: 'linkConflict' });
+});
+
+it('rejects the ID of an equal sensor if only the baud rate register can be read', async () => {
+  const registers = SENSOR_PROFILE.registers.map((register) =>
+    register.role === 'slaveId' ? { ...register, readMode: 'never' } : register,
+  );
+  const { changeLink, writes } = await connectLinkChanger(
+    { ...SENSOR_PROFILE, registers },
+    createFactorySensor(),
+    createSensor(5, DEFAULT_SERIAL_CONFIG),
+  );
+
+  expect(await changeLink()).toMatchObject({ cause: 'linkConflict' });
+  expect(writes).toEqual([]);
+});
+
+it('reports no ID conflict if only the stop bits of a write-only register change', async () => {
+  const valueLabels = { 0: '8N1', 1: '8N2' };
+  const { changeLink, writes } = await connectLinkChanger(
+    buildProfile([
+      {},
+      { address: 9, isWritable: true, readMode: 'never', role: 'parity', valueLabels },
+    ]),
+    createSimpleSlave(1, { serialConfig: DEFAULT_SERIAL_CONFIG }),
+  );
+
+  expect(await changeLink({ stopBits: 2 })).toBeNull();
+  expect(writes).toEqual(['1:9=1']);
+});
+
+describe('a meter without a serial number that uses 8N2 and answers at 8N1', () => {
+  function createMeter() {
+    const meter = createEnergyMeter(1);
+    meter.holdingRegisters.addReadOnly(0xfc00, () => [0, 0]);
+    meter.holdingRegisters.setValues(18, encodeFloat32(3));
+    meter.applyStoredLink();
+    return meter;
+  }
+
+  it('is sent the parity that its record lists as written', async () => {
+    const { changeLink, writes } = await connectLinkChanger(METER_PROFILE, createMeter());
+
+    await changeLink({ stopBits: 2 });
+
+    expect(writes).toEqual([`1:18=${encodeFloat32(3)}`]);
+  });
+
+  it('is not taken for the previous meter of a series', async () => {
+    const { changeLink, getChange, platform } = await connectLinkChanger(
+      METER_PROFILE,
+      createMeter(),
+    );
+    await changeLink({ slaveId: 5, stopBits: 2 });
+    platform.bus.slaves = [createMeter()];
+
+    expect(await changeLink({ slaveId: 6, stopBits: 2 }, getChange())).toBeNull();
+  });
 });
 
 it('reports no ID conflict for a sensor that answers at any baud rate', async () => {
