@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createSampleLibrary, packLibrary } from '../../dev/samples/library';
 import { createEnergyMeter } from '../../dev/simulator/devices/energyMeter';
+import { createInverter } from '../../dev/simulator/devices/inverter';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -173,4 +174,40 @@ it.each([
 
   expect(screen.getByText('A match may be missing')).toBeVisible();
   expect(screen.queryByText(/did not answer|fit no known device/)).toBeNull();
+});
+
+describe('a SunSpec inverter', () => {
+  let platform;
+
+  beforeEach(async () => {
+    platform = await renderApp({ platform: createFakePlatform({ slaves: [createInverter(1)] }) });
+    await connectUsbAdapter();
+    await pressControls('Modbus tab', 'Find devices', 'What is this device?');
+  });
+
+  it('is not called unknown if its cable is connected during the search', async () => {
+    const { serialPort, bus } = platform;
+    serialPort.writes.onWrite = () => {
+      bus.faults.isSilent = serialPort.writes.getHexStrings().length <= 6;
+    };
+
+    await pressControl('Start');
+    await advanceTime(20_000);
+
+    expect(screen.getByText('A match may be missing')).toBeVisible();
+  });
+
+  it('is recognised after three exceptions 04 in a row', async () => {
+    const { serialPort, bus } = platform;
+    serialPort.writes.onWrite = () => {
+      if ([2, 3, 4].includes(serialPort.writes.getHexStrings().length)) {
+        bus.faults.rejectNextRequest(4);
+      }
+    };
+
+    await pressControl('Start');
+    await advanceTime(5000);
+
+    expect(screen.getByText('It reports its own SunSpec layout')).toBeVisible();
+  });
 });

@@ -66,7 +66,7 @@ export function RecognitionResults({
         <Banner
           severity="warning"
           title="A match may be missing"
-          message={`Responses of slave ${slaveId} were damaged or late, or it was busy. Check the wiring and the serial settings, and that no other device has its ID.`}
+          message={`Responses of slave ${slaveId} were damaged, late or missing, or it was busy. Check the wiring and the serial settings, and that no other device has its ID.`}
         />
       )}
       {status === 'stopped' && (

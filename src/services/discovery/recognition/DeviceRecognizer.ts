@@ -74,7 +74,9 @@ class RecognitionRun {
     this.setProgress('selfDescription', 1);
     // The first use of a library can wait for its identities, which must not delay Stop.
     await Promise.race([this.matchLibrary(description), waitForAbort(this.context.signal)]);
+    await this.reader.link.repeatUnverifiedRequest();
     await this.reader.link.checkPresence();
+    this.publishChanges();
   }
 
   private async matchSunSpec(): Promise<void> {
@@ -139,12 +141,14 @@ class RecognitionRun {
     this.publishChanges(({ progress }) => ({ progress: { ...progress, [step]: stepProgress } }));
   }
 
-  private publishChanges(getChanges: (state: RecognitionState) => Partial<RecognitionState>): void {
+  private publishChanges(
+    getChanges?: (state: RecognitionState) => Partial<RecognitionState>,
+  ): void {
     if (!this.context.signal.aborted) {
       const { link } = this.reader;
       this.store.changeState((state) => ({
         ...state,
-        ...getChanges(state),
+        ...getChanges?.(state),
         hasAnswered: link.hasAnswered(),
         hasFailedRequest: link.hasFailedRequest,
       }));

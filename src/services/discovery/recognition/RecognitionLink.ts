@@ -43,10 +43,13 @@ function isRepeatedRejection(result: ModbusResult, previousResult: ModbusResult 
  * fast the slave is, so that one which ignores such requests does not cost a full timeout for each.
  */
 export class RecognitionLink {
-  /** True once a request has used all its attempts without an answer or a rejection. */
+  /** True once a fault has left a request without an answer or a rejection. */
   hasFailedRequest = false;
   /** A request that was answered. Repeating it shows whether the slave still responds. */
   private controlRequest: RecognitionRequest | null = null;
+  private hasConclusiveResponse = false;
+  /** The last request that was taken as rejected before any conclusive response. */
+  private unverifiedRequest: RecognitionRequest | null = null;
   private lastResult: ModbusResult | null = null;
   /** The longest time to a response, without its wire time. */
   private maxLatencyMs = 0;
@@ -89,6 +92,9 @@ export class RecognitionLink {
         return result;
       }
       if (isRepeatedRejection(result, previousResult)) {
+        if (!this.hasConclusiveResponse) {
+          this.unverifiedRequest = request;
+        }
         return result;
       }
       if (attemptCount === MAX_ATTEMPT_COUNT) {
@@ -100,6 +106,14 @@ export class RecognitionLink {
     }
   };
 
+  /** The failures before the slave's first conclusive response may have been an outage. */
+  async repeatUnverifiedRequest(): Promise<void> {
+    if (this.unverifiedRequest !== null && this.hasConclusiveResponse) {
+      const result = await this.sendOnce(this.unverifiedRequest, LONG_GAP_MS, this.getTimeoutMs());
+      this.hasFailedRequest ||= isConclusive(result);
+    }
+  }
+
   /** Sends nothing if the slave has never answered, or has just done so. */
   async checkPresence(): Promise<void> {
     const { controlRequest, lastResult } = this;
@@ -109,7 +123,10 @@ export class RecognitionLink {
     for (let retryCount = 0; retryCount <= MAX_CONTROL_RETRY_COUNT; retryCount++) {
       const timeoutMs = retryCount === 0 ? this.getTimeoutMs() : undefined;
       const result = await this.sendOnce(controlRequest, LONG_GAP_MS, timeoutMs);
-      if ('rttMs' in result && !hasExceptionCode(result, TRANSIENT_EXCEPTION_CODES)) {
+      const isPresent = this.hasConclusiveResponse
+        ? isConclusive(result)
+        : 'rttMs' in result && !hasExceptionCode(result, TRANSIENT_EXCEPTION_CODES);
+      if (isPresent) {
         return;
       }
     }
@@ -141,6 +158,7 @@ export class RecognitionLink {
       const wireTimeMs = result.frame.length * connection.getTiming().characterTimeMs;
       this.maxLatencyMs = Math.max(this.maxLatencyMs, result.rttMs - wireTimeMs);
       this.controlRequest = isConclusive(result) ? request : (this.controlRequest ?? request);
+      this.hasConclusiveResponse ||= isConclusive(result);
     }
     return result;
   }
