@@ -29,8 +29,15 @@ function haveSameNameAndReads(first: Profile, second: Profile): boolean {
  * it has been saved before. A map above the register limit opens in the import preview instead.
  */
 export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
-  const { connection, deviceRecognizer, poller, recordingGuard, savedData, writeHistoryStore } =
-    useServices();
+  const {
+    connection,
+    deviceRecognizer,
+    poller,
+    recordingGuard,
+    reportForm,
+    savedData,
+    writeHistoryStore,
+  } = useServices();
   const addProfile = useAddProfile();
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
@@ -42,9 +49,10 @@ export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
       navigation.navigate('Import', { map: candidate.map, location });
       return;
     }
-    // A profile that was renamed, or has writes for its report, may be that of another unit.
+    // A profile that was renamed, or has writes or notes for its report, may be that of another unit.
     const isReusable = (saved: Profile): boolean =>
       haveSameNameAndReads(saved, profile) &&
+      !reportForm.getState().notesByProfileId[saved.id] &&
       writeHistoryStore.getHistory(saved.id).records.length === 0;
     const { id } = savedData.profiles.getState().find(isReusable) ?? addProfile(profile);
     recordingGuard.confirmEnd(() => {

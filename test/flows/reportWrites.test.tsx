@@ -86,22 +86,41 @@ it('warns that deleting a profile also deletes its writes', async () => {
   expect(screen.getByText(/its list of 1 write\b/)).toBeOnTheScreen();
 });
 
-it('lists no write to an earlier meter of the model that was recognised', async () => {
-  const { bus } = await openConnectedBuilder();
+describe('the report of a second recognised meter of one model', () => {
+  let bus;
+
   async function recognizeMeter(unitIndex) {
     bus.slaves = [createEnergyMeter(1, unitIndex)];
     await pressControlsAndWait('Modbus tab', 'Find devices', 'What is this device?', 'Start');
     await pressControls('Monitor: Eastron SDM630');
     await advanceTime(1000);
   }
-  await recognizeMeter(0);
-  await pressControls('Monitor menu', 'Change ID or baud rate');
-  await enterText('New slave ID', '11');
-  await pressControlsAndWait('Change');
-  await pressControls('Back', 'Back');
 
-  await recognizeMeter(1);
-  await pressControls('Monitor menu', 'Report');
+  beforeEach(async () => {
+    ({ bus } = await openConnectedBuilder());
+    await recognizeMeter(0);
+  });
 
-  expect(screen.getByText('Writes (0)')).toBeVisible();
+  it('lists no write to the first', async () => {
+    await pressControls('Monitor menu', 'Change ID or baud rate');
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+    await pressControls('Back', 'Back');
+
+    await recognizeMeter(1);
+    await pressControls('Monitor menu', 'Report');
+
+    expect(screen.getByText('Writes (0)')).toBeVisible();
+  });
+
+  it('has no notes about the first', async () => {
+    await pressControls('Monitor menu', 'Report');
+    await enterText('Notes', 'CT reversed');
+    await pressControls('Back', 'Back');
+
+    await recognizeMeter(1);
+    await pressControls('Monitor menu', 'Report');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
 });
