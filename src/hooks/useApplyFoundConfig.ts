@@ -4,8 +4,9 @@ import type { BusConfig } from '../models/schema/serialConfig';
 import { usePortSettings } from './usePortSettings';
 
 /**
- * Returns a function that stops the device scan, sets the adapter to config, which is null over BLE,
- * and then calls onApplied. A change ends polling, since its slave IDs may be other devices' there.
+ * Returns a function that stops the device scan, sets a connected adapter to config, which is null
+ * over BLE, and then calls onApplied. A change ends polling, since its slave IDs may be other
+ * devices' there.
  */
 export function useApplyFoundConfig(): (
   config: BusConfig | null,
@@ -15,7 +16,11 @@ export function useApplyFoundConfig(): (
   const { changeConfig } = usePortSettings();
   return async (config, onApplied) => {
     await deviceScanner.stop();
-    if (config === null || hasBusConfig(connection.getState(), config)) {
+    if (
+      config === null ||
+      !connection.isConnected() ||
+      hasBusConfig(connection.getState(), config)
+    ) {
       onApplied();
       return;
     }

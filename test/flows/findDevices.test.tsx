@@ -12,6 +12,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
+  runAction,
   selectOption,
 } from '../helpers/screens/app';
 import { openMonitor } from '../helpers/screens/monitor';
@@ -46,6 +47,16 @@ describe('a sensor with an unknown ID and baud rate', () => {
     expect(await readSavedData(platform, 'profiles')).toMatchObject([
       { slaveId: 37, serialConfig, registers: [] },
     ]);
+  });
+
+  it('offers only the choices that need no adapter after an unplug', async () => {
+    await runAction(() => platform.serialPort.unplugAdapter('ftdi'));
+
+    await pressControl('Slave 37');
+    expect(screen.queryByText('Use these settings')).toBeNull();
+    await pressControls('Make profile', 'Save');
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([{ slaveId: 37 }]);
   });
 });
 

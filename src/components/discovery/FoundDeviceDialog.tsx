@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useShowNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { useApplyFoundConfig } from '../../hooks/useApplyFoundConfig';
+import { useConnection } from '../../hooks/useConnection';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatBusConfig } from '../../models/schema/serialConfig';
@@ -32,6 +33,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
   const { openBuilder } = useOpenTab();
   const openProfile = useOpenDiscoveredProfile();
   const showNotice = useShowNotice();
+  const isConnected = useConnection().state === 'connected';
   const [device, setDevice] = useState(devices[0]);
   const { slaveId, config, request } = device;
 
@@ -83,26 +85,30 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
             onChange={setDevice}
           />
         )}
-        {renderChoice(
-          'help-circle-outline',
-          'What is this device?',
-          'Find its model and show its values',
-          recognizeDevice,
-        )}
+        {isConnected &&
+          renderChoice(
+            'help-circle-outline',
+            'What is this device?',
+            'Find its model and show its values',
+            recognizeDevice,
+          )}
         {renderChoice(
           'meter-electric-outline',
           'Monitor as…',
           'A template or one of your profiles',
           () => navigation.navigate('Templates', { location: { slaveIds: [slaveId], config } }),
         )}
-        {renderChoice('table-search', 'Scan registers', 'Find its values, then monitor them', () =>
-          navigation.navigate('ScanRegisters', { slaveId, fc: request.fc }),
-        )}
+        {isConnected &&
+          renderChoice('table-search', 'Scan registers', 'Find its values, then monitor them', () =>
+            navigation.navigate('ScanRegisters', { slaveId, fc: request.fc }),
+          )}
         {renderChoice('gauge', 'Make profile', 'Enter registers from its manual', makeProfile)}
-        {renderChoice('swap-horizontal', 'Open in the Builder', 'Send it one request', () =>
-          openBuilder(request),
-        )}
-        {config &&
+        {isConnected &&
+          renderChoice('swap-horizontal', 'Open in the Builder', 'Send it one request', () =>
+            openBuilder(request),
+          )}
+        {isConnected &&
+          config &&
           renderChoice(
             'check',
             'Use these settings',
