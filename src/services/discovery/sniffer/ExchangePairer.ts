@@ -13,7 +13,12 @@ import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
 import type { ObservedTransmission, ResponseMatcher } from './ResponseMatcher';
-import { findExpectedLength, isCopyOfRead, resemblesResponse } from './responseShapes';
+import {
+  findExpectedLength,
+  isCopyOfRead,
+  isWriteToOtherAddress,
+  resemblesResponse,
+} from './responseShapes';
 
 /** The other master's timeout is unknown, so a request may be answered for this long. */
 const MAX_RESPONSE_TIME_MS = RESPONSE_TIMEOUT_RANGE_MS.max;
@@ -157,15 +162,20 @@ export class ExchangePairer implements SegmentHandler {
     }
   }
 
-  /** A read that the master is known to send stays a request, even where a response is due. */
+  /**
+   * A read that the master is known to send stays a request, even where a response is due. So does a
+   * single write to another address than that of the pending one.
+   */
   private findRequest(segment: Segment): ModbusRequest | null {
     if (segment.kind !== 'response') {
       return segment.kind === 'request' ? segment.request : null;
     }
     const request = decodeRequest(segment.message);
-    return request && resemblesResponse(request) && this.isKnownRead(segment.bytes)
-      ? request
-      : null;
+    const isRequest =
+      request !== null &&
+      ((resemblesResponse(request) && this.isKnownRead(segment.bytes)) ||
+        isWriteToOtherAddress(request, this.pending?.request));
+    return isRequest ? request : null;
   }
 
   private handleResponse(segment: Segment & { message: Message }): void {

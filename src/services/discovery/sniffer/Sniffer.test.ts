@@ -47,6 +47,11 @@ it.each([
   ],
   ['a bad CRC', [READ_0, [1, 3, 2, 0, 0xfd, 0x79, 0xc4]], ['corrupt']],
   ['a write and its confirmation', [WRITE, 20, WRITE], ['ok']],
+  [
+    'writes to two addresses by a master with a short timeout',
+    [500, WRITE, 100, '01 06 00 06 00 01'],
+    ['unanswered', 'unanswered'],
+  ],
   ['a write and its retry', [500, WRITE, 500, WRITE], ['unanswered', 'unanswered']],
   [
     'a write and two retries',

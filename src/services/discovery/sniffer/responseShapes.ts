@@ -9,6 +9,15 @@ export function resemblesResponse(request: ModbusRequest): boolean {
   return (request.fc === 1 || request.fc === 2) && request.address >> 8 === 3;
 }
 
+/** True if both requests are FC05, or both FC06, and their addresses differ. */
+export function isWriteToOtherAddress(request: ModbusRequest, previous?: ModbusRequest): boolean {
+  return (
+    (request.fc === 5 || request.fc === 6) &&
+    previous?.fc === request.fc &&
+    previous.address !== request.address
+  );
+}
+
 /** True if response could be the master's repeat of the read, which holds no values. */
 export function isCopyOfRead(
   { request, frame }: { request: ModbusRequest; frame: Uint8Array },
