@@ -8,11 +8,11 @@ import {
   type ImportChoices,
   type TypeDefinition,
 } from '../../src/import/choices';
-import { ENCODING_NAMES } from '../../src/import/encodings';
+import { FIELDS } from '../../src/import/columns/columnNames';
+import { ENCODING_NAMES } from '../../src/import/formats/encodings';
 import { MAX_COLUMN_COUNT } from '../../src/import/limits';
 import { assignColumn, dismissColumn } from '../../src/import/questions/fileQuestions';
 import { QUESTION_TEXTS } from '../../src/import/questions/questionTexts';
-import { FIELDS } from '../../src/import/table/columnNames';
 import { DATA_TYPES } from '../../src/modbus/values/dataTypes';
 import { parseIntegerOption } from './commandLine';
 

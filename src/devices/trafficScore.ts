@@ -1,5 +1,5 @@
+import { MBMAP_FUNCTION_CODES, parseMbmap } from '../import/formats/mbmap';
 import { convertAllRows, isProblem } from '../import/importSource';
-import { MBMAP_FUNCTION_CODES, parseMbmap } from '../import/mbmap';
 import {
   containsRange,
   getEndAddress,

@@ -1,6 +1,6 @@
 import type { ReadFunctionCode } from '../modbus/pdu/request';
 import type { DataType, WordOrder } from '../modbus/values/dataTypes';
-import type { Columns } from './table/columnNames';
+import type { Columns } from './columns/columnNames';
 
 /** The data type and scale that a vendor's own type name stands for. */
 export interface TypeDefinition {

@@ -4,8 +4,8 @@ import { describeSchemaError } from '../models/schema/json';
 import type { Profile } from '../models/schema/profile';
 import { registerSchema, type RegisterDef } from '../models/schema/register';
 import type { ChoiceDependency, ChoiceName, ImportChoices } from './choices';
+import type { Table } from './layout/parseTable';
 import type { Answer, Question } from './questions/question';
-import type { Table } from './table/parseTable';
 
 /** Why a row gives no register, in the user's words. */
 export interface RowProblem {

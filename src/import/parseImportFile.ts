@@ -3,14 +3,14 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { parseJsonObject } from '../models/schema/json';
 import { findFileSizeError } from '../models/text/fileSize';
 import type { ParseResult } from '../models/text/parseResult';
-import { isUnicode } from './encodings';
+import { isUnicode } from './formats/encodings';
+import { parseMbmap } from './formats/mbmap';
+import { parseProfileJson } from './formats/profileJson';
+import { parseTextFile } from './formats/textFile';
+import { findFormatError } from './formats/unsupportedFormats';
+import { isZipArchive, parseWorkbook } from './formats/workbook';
 import type { ImportSource } from './importSource';
 import { MAX_IMPORT_SIZE_MB } from './limits';
-import { parseMbmap } from './mbmap';
-import { parseProfileJson } from './profileJson';
-import { parseTextFile } from './textFile';
-import { findFormatError } from './unsupportedFormats';
-import { isZipArchive, parseWorkbook } from './workbook';
 
 export interface ImportFile {
   name: string;

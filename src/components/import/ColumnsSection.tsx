@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { assignColumn, dismissColumn } from '../../import/questions/fileQuestions';
-import { FIELD_NAMES, type Field } from '../../import/table/columnNames';
-import type { Table } from '../../import/table/parseTable';
+import { FIELD_NAMES, type Field } from '../../import/columns/columnNames';
 import {
   formatColumnName,
   formatSampleCells,
   listUnusedColumns,
   type UnusedColumn,
-} from '../../import/table/unusedColumns';
+} from '../../import/columns/unusedColumns';
+import type { Table } from '../../import/layout/parseTable';
+import { assignColumn, dismissColumn } from '../../import/questions/fileQuestions';
 import { MoreOptions } from '../form/MoreOptions';
 import type { Option } from '../form/options';
 import { RowGroup } from '../form/RowGroup';

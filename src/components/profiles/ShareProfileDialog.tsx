@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useShare } from '../../hooks/useShare';
-import { formatProfileCsv } from '../../import/profileCsv';
-import { formatProfileJson } from '../../import/profileJson';
+import { formatProfileCsv } from '../../import/formats/profileCsv';
+import { formatProfileJson } from '../../import/formats/profileJson';
 import type { Profile } from '../../models/schema/profile';
 import { createFileName } from '../../models/text/fileName';
 import { AppDialog } from '../common/AppDialog';

@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
+import { isZipArchive } from '../../import/formats/workbook';
 import { convertAllRows, isProblem } from '../../import/importSource';
 import { MAX_IMPORT_SIZE_MB } from '../../import/limits';
 import { parseImportFile } from '../../import/parseImportFile';
-import { isZipArchive } from '../../import/workbook';
 import { isJsonObject, type JsonObject } from '../../models/schema/json';
 import type { Profile } from '../../models/schema/profile';
 import { findFileSizeError } from '../../models/text/fileSize';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { parseMbmap } from '../../import/formats/mbmap';
+import { labelTableSchema, mbmapSchema } from '../../import/formats/mbmapSchema';
 import { convertAllRows, isProblem } from '../../import/importSource';
-import { parseMbmap } from '../../import/mbmap';
-import { labelTableSchema, mbmapSchema } from '../../import/mbmapSchema';
 import {
   getValueAtPath,
   isJsonObject,

@@ -1,10 +1,10 @@
 import { formatCount } from '../../models/text/countText';
 import { shortenCell } from '../cells/cellText';
 import type { ImportChoices } from '../choices';
-import { ENCODING_NAMES } from '../encodings';
-import { FIELD_NAMES, type Columns, type Field } from '../table/columnNames';
-import type { Table } from '../table/parseTable';
-import { formatColumnName, formatSampleCells, type UnusedColumn } from '../table/unusedColumns';
+import { FIELD_NAMES, type Columns, type Field } from '../columns/columnNames';
+import { formatColumnName, formatSampleCells, type UnusedColumn } from '../columns/unusedColumns';
+import { ENCODING_NAMES } from '../formats/encodings';
+import type { Table } from '../layout/parseTable';
 import type { Answer, Question } from './question';
 
 /** With this many more columns to ask about, as for the defaults of each country, one answer can dismiss them all. */

@@ -1,0 +1,134 @@
+import { isIntegerType } from '../../modbus/values/dataTypes';
+import { hasUnappliedArithmetic, hasUnappliedOperand, mentionsScale } from '../cells/arithmetic';
+import { quoteCell, shortenCell } from '../cells/cellText';
+import { hasAmbiguousNumber } from '../cells/numberCell';
+import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
+import type { RowFormat } from '../rows/readFormat';
+import type { RowScaling } from '../rows/readScaling';
+import { readRemarks } from '../rows/readText';
+import type { RowReader } from '../rows/RowReader';
+
+const IDENTITY_FORMULAS = ['', 'x', '1'];
+const FRACTION_PATTERN = /^-?\d+[.,]\d*[1-9]/;
+/** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
+const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
+const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
+const MAX_MERGED_ROW_COUNT = 32;
+/** Two kana, Han or Hangul characters, or at least four other letters. */
+const WORD_PATTERN = /[\u3040-\uD7AF]{2}|[^ -@]{4,}/g;
+
+function sharesWord(label: string, otherLabel: string): boolean {
+  const words = label.toLowerCase().match(WORD_PATTERN) ?? [];
+  return words.some((word) => otherLabel.toLowerCase().includes(word));
+}
+
+/** In a table copied from a PDF, a remark that spanned several similar rows is left in any one of them. */
+function checkMergedRemark(row: RowReader): void {
+  const { view, index } = row;
+  const getRemark = (rowIndex: number): string => view.getCell(rowIndex, 'description');
+  const isInBlock = (rowIndex: number): boolean =>
+    Math.abs(rowIndex - index) < MAX_MERGED_ROW_COUNT / 2 &&
+    view.rows[rowIndex]?.section === view.rows[index].section &&
+    view.getText(rowIndex, 'dataType') === row.getText('dataType') &&
+    view.getText(rowIndex, 'unit') === row.getText('unit');
+  if (view.statesScales || !view.hasColumn('description') || row.getText('description')) {
+    return;
+  }
+  for (const step of [-1, 1]) {
+    let otherIndex = index + step;
+    while (isInBlock(otherIndex) && !getRemark(otherIndex)) {
+      otherIndex += step;
+    }
+    if (
+      isInBlock(otherIndex) &&
+      sharesWord(view.getCell(otherIndex, 'label'), row.getCell('label')) &&
+      mentionsScale(getRemark(otherIndex))
+    ) {
+      row.addWarning(
+        'arithmetic',
+        `${quoteCell(getRemark(otherIndex))}, on line ${view.rows[otherIndex].line}, may also apply to it`,
+      );
+    }
+  }
+}
+
+/** Two scale columns that fill different rows complement each other, so choosing one does not dismiss the other. */
+function checkOtherScaleColumns(row: RowReader, scale: number): void {
+  for (const columnIndex of row.view.otherScaleIndices) {
+    const cell = row.view.rows[row.index].cells[columnIndex] ?? '';
+    const { number = scale } =
+      parseScaleCell(shortenCell(cell), row.choices.decimalSeparator).value ?? {};
+    if (number !== scale && applyScaleMode(number, 'divide') !== scale) {
+      row.addWarning('scale', `The scale is ${scale}, but another column says ${quoteCell(cell)}`);
+    }
+  }
+}
+
+/** A merged cell that was saved as CSV leaves the scale only in the first row of a series such as L1, L2 and L3. */
+function checkMergedScale(row: RowReader): void {
+  const { view, index } = row;
+  const getScaleText = (rowIndex: number): string =>
+    view.getText(rowIndex, 'scale') ||
+    (view.hasColumn('scale') ? '' : view.getText(rowIndex, 'unit'));
+  const getSeriesName = (rowIndex: number): string =>
+    view.getCell(rowIndex, 'label').replace(SERIES_MARK_PATTERN, '');
+  if (getScaleText(index) || !(view.hasColumn('scale') || view.hasColumn('unit'))) {
+    return;
+  }
+  const seriesName = getSeriesName(index);
+  let firstIndex = index - 1;
+  while (firstIndex > index - MAX_MERGED_ROW_COUNT && !getScaleText(firstIndex)) {
+    firstIndex--;
+  }
+  const text = getScaleText(firstIndex);
+  if (seriesName && MERGED_SCALE_PATTERN.test(text) && getSeriesName(firstIndex) === seriesName) {
+    row.addWarning(
+      'scale',
+      `It has no scale, but ${quoteCell(view.labels[firstIndex])} above it has ${quoteCell(text)}`,
+    );
+  }
+}
+
+function findScaleNote({ view, index }: RowReader): string | undefined {
+  const { scaleNotes } = view.notes;
+  return scaleNotes.get(view.rows[index].section) ?? scaleNotes.get(view.table);
+}
+
+function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
+  const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
+  const [label, formula] = [row.getCell('label'), row.getCell('formula')];
+  const cell =
+    (!IDENTITY_FORMULAS.includes(formula) && formula) ||
+    (hasUnappliedOperand(label, applied) && label) ||
+    [...readRemarks(row), scaling.unit].find((text) =>
+      hasUnappliedArithmetic(text, label, applied),
+    ) ||
+    (applied.isInteger && scaling.scale === 1 && !row.getCell('scale') && findScaleNote(row));
+  if (cell) {
+    row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
+  }
+}
+
+/** An unscaled integer cannot have a limit, default or step such as 35.5. */
+function checkFractionalValue(row: RowReader): void {
+  const { rows, valueIndices } = row.view;
+  const value = valueIndices
+    .map((columnIndex) => rows[row.index].cells[columnIndex] ?? '')
+    .find((cell) => FRACTION_PATTERN.test(cell) && !hasAmbiguousNumber(cell));
+  if (value) {
+    row.addWarning('scale', `It has no scale, but its value ${quoteCell(value)} has decimals`);
+  }
+}
+
+/** Warns if any cell suggests another scaling than the one that was read. */
+export function checkScaling(row: RowReader, format: RowFormat, scaling: RowScaling): void {
+  checkArithmetic(row, format, scaling);
+  checkOtherScaleColumns(row, scaling.scale);
+  if (scaling.scale === 1) {
+    checkMergedScale(row);
+  }
+  if (scaling.scale === 1 && isIntegerType(format.dataType)) {
+    checkMergedRemark(row);
+    checkFractionalValue(row);
+  }
+}

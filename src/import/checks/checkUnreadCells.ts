@@ -1,0 +1,187 @@
+import { isIntegerType } from '../../modbus/values/dataTypes';
+import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
+import { isAccessCell } from '../cells/accessCell';
+import { isBlankCell, isDittoCell, isErrorCell, quoteCell } from '../cells/cellText';
+import { normalizeRanges, RANGE_MARK_SOURCE, splitRangeCell } from '../cells/numberCell';
+import { RESERVED_SOURCE } from '../cells/remarkCell';
+import { parseTableName } from '../cells/tableCell';
+import { isTypeName } from '../cells/typeCell';
+import { UNIT_SOURCE } from '../cells/unitCell';
+import { parseValueLabelsCell } from '../cells/valueLabelsCell';
+import type { Field } from '../columns/columnNames';
+import { readRemarks, readUnitRemark } from '../rows/readText';
+import type { RowReader } from '../rows/RowReader';
+
+// The last step of a row's conversion. It needs no vocabulary: it reports what no other step has read.
+
+/** The fields whose header says how to read their cells, as "Divisor" and "Length (bytes)" do. */
+const HEADER_DEPENDENT_FIELDS: Field[] = [
+  'address',
+  'scale',
+  'offset',
+  'unit',
+  'length',
+  'wordOrder',
+  'byteOrder',
+  'access',
+  'minValue',
+  'maxValue',
+  'range',
+];
+/** The part of an address header that gives its notation. The rest may name the section's table. */
+const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
+/** A mention in brackets usually concerns only some models. */
+const RESERVED_MENTION_PATTERN = new RegExp(`^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`, 'i');
+/** "Slave 2", "unit ID 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
+const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#]{1,2}\d{1,3}$/i;
+/** A date, a footnote's mark, a single letter, or the names of bits. */
+const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
+/** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
+const BOUND_PATTERN = new RegExp(
+  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
+  'i',
+);
+const CELL_PARSERS: ((cell: string) => unknown)[] = [
+  (cell) => NON_SCALING_PATTERN.test(cell),
+  (cell) => splitRangeCell(cell).length > 0,
+  isBlankCell,
+  parseValueLabelsCell,
+  parseTableName,
+  isTypeName,
+  isAccessCell,
+];
+
+function isReported({ warnings }: RowReader, cell: string): boolean {
+  return warnings.some(({ reason }) => reason.includes(`“${cell}”`));
+}
+
+function getHeaderMeaning(field: Field, cell: string): string | undefined {
+  const text = cell.toLowerCase().replace(/\s|(?<=[a-z])[/_-](?=[a-z])/g, '');
+  return field === 'address' ? ADDRESS_NOTATION_PATTERN.exec(text)?.[0] : text;
+}
+
+/** Warns about a cell whose section's header differs from the header that it is read under. */
+function checkSectionHeader(row: RowReader): void {
+  const { rows, table, columns } = row.view;
+  for (const { columnIndex, headerCell } of rows[row.index].layout ?? []) {
+    const field = HEADER_DEPENDENT_FIELDS.find((name) => columns[name] === columnIndex);
+    const mainCell = table.header[columnIndex] ?? '';
+    if (
+      field &&
+      row.getCell(field) &&
+      getHeaderMeaning(field, headerCell) !== getHeaderMeaning(field, mainCell)
+    ) {
+      row.addWarning(
+        'cell',
+        `Its column ${quoteCell(headerCell)} is read as ${quoteCell(mainCell)}`,
+      );
+    }
+  }
+}
+
+function isUnscaledInteger(register: RegisterDef): boolean {
+  const { dataType, bitOffset, scale, scaleFactorAddress, valueLabels } = register;
+  return (
+    isIntegerType(dataType) &&
+    bitOffset === null &&
+    scale === 1 &&
+    scaleFactorAddress === null &&
+    Object.keys(valueLabels).length === 0
+  );
+}
+
+/** Returns the remarks that may give a scale: all of them in a file that states no scales, and otherwise the one in the unit cell. */
+function listScaleRemarks(row: RowReader, unit: string): string[] {
+  const { view, choices } = row;
+  // Where other unscaled rows say 1, an empty cell says nothing.
+  const lacksScaleCell =
+    unit !== '' && !row.getText('scale') && view.getSample('scale')?.values.includes('1');
+  // Beside floats, an integer without a unit is a code.
+  const isScaleOpen =
+    (!view.statesScales || lacksScaleCell === true) &&
+    (unit !== '' || !view.hasFloats) &&
+    [...(choices.typeDefinitions?.values() ?? [])].every((definition) => definition.scale === 1);
+  if (isScaleOpen) {
+    return readRemarks(row);
+  }
+  return row.getCell('scale') ? [] : [readUnitRemark(row)].filter(Boolean);
+}
+
+/** Returns the first remark that no parser understands, and that does not merely name the register. */
+function findUnreadRemark(row: RowReader, unit: string): string | undefined {
+  const remarks = listScaleRemarks(row, unit);
+  if (remarks.length === 0) {
+    return undefined;
+  }
+  const { table, rows, valueIndices } = row.view;
+  const nameColumns = table.samples.filter(({ headerMatch }) => headerMatch?.field === 'label');
+  const readCells = [
+    ...(['label', 'labelDetail', 'group'] as const).map((field) => row.getText(field)),
+    ...valueIndices.map((index) => rows[row.index].cells[index]),
+    // Under a header such as Description, only a quantity's cell is likely to give a scale.
+    ...(unit ? [] : nameColumns.map(({ index }) => rows[row.index].cells[index])),
+    // A check mark stands for its header. One with a number, such as a version, was checked for arithmetic.
+    ...table.header.filter((cell) => /\d/.test(cell)),
+    // Vendors list a command's code, as in "1: Reset", among the units.
+    /\d/.test(row.getText('unit')) && row.getText('unit'),
+  ];
+  return remarks.find(
+    (remark) =>
+      !readCells.includes(remark) &&
+      !isReported(row, remark) &&
+      !CELL_PARSERS.some((parseCell) => parseCell(remark)),
+  );
+}
+
+/** Warns about a bound in the text of a writable row without limits. One in another unit describes something else. */
+function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
+  const { isWritable, maxValue, valueLabels, bitOffset, unit } = register;
+  if (!isWritable || !isNumericRegister(register) || (maxValue ?? bitOffset) !== null) {
+    return;
+  }
+  // The numbers in a list of states are no bounds, and any remark may hold that list.
+  const texts =
+    Object.keys(valueLabels).length > 0
+      ? [register.label]
+      : [row.getCell('label'), ...readRemarks(row)];
+  const remark = texts.find((text) => {
+    const match = BOUND_PATTERN.exec(normalizeRanges(text));
+    return match && (!unit || [undefined, unit].includes(match[1])) && !isReported(row, text);
+  });
+  if (remark) {
+    row.addWarning('limits', `“${remark}” may give limits, which are not enforced`);
+  }
+}
+
+/** Warns if the row's group or one of its cells names a slave, and the row has no slave ID cell. */
+function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
+  const { cells } = row.view.rows[row.index];
+  const text = [group, ...cells].find((cell) => SLAVE_MENTION_PATTERN.test(cell));
+  if (text && text !== row.getText('label') && !row.getCell('slaveId')) {
+    row.addWarning('cell', `${quoteCell(text)} may give its slave ID, which is not applied`);
+  }
+}
+
+export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
+  const { cells } = row.view.rows[row.index];
+  const cell = cells.find((text) => isErrorCell(text) || isDittoCell(text));
+  if (cell && !isReported(row, cell)) {
+    row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
+  }
+  if (row.view.hasColumn('label') && !row.getCell('label') && /\S{4} \S{4}/.test(register.unit)) {
+    row.addWarning(
+      'cell',
+      `Its unit ${quoteCell(register.unit)} may be its name, in the wrong column`,
+    );
+  }
+  if (RESERVED_MENTION_PATTERN.test(row.getCell('label'))) {
+    row.addWarning('reserved', 'Its name suggests that the device does not use it');
+  }
+  checkSectionHeader(row);
+  checkUnreadSlaveId(row, register);
+  checkUnreadLimits(row, register);
+  const remark = isUnscaledInteger(register) && findUnreadRemark(row, register.unit);
+  if (remark && !row.warnings.some(({ cause }) => cause === 'arithmetic')) {
+    row.addWarning('remark', `It is read without a scale. Does “${remark}” give one?`);
+  }
+}

@@ -1,0 +1,95 @@
+import type { RegisterDef, ValueLabels } from '../../models/schema/register';
+import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
+import { isBlankCell } from '../cells/cellText';
+import { isProse } from '../cells/unitCell';
+import { parseValueLabelsCell, splitLabelCell } from '../cells/valueLabelsCell';
+import type { Field } from '../columns/columnNames';
+import type { RowReader } from './RowReader';
+
+const MAX_REMARK_LENGTH = 2000;
+/** A decimal or hex number, or a code such as "12 04". */
+const NUMBER_PATTERN = /^([-+]?\d*([., ]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
+const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
+
+/** Returns the unit cell if it holds a remark or a list of states instead of a unit. */
+export function readUnitRemark(row: RowReader): string {
+  const text = row.getText('unit');
+  return row.view.parseUnit(text) ? '' : text;
+}
+
+/** Returns the scale cell if it lists states. A list with numbers, such as "0=4 mA, 4095=20 mA", is a scale. */
+export function readScaleStates(row: RowReader): string {
+  const text = row.getText('scale');
+  const labels = NUMBER_PATTERN.test(text) ? [] : Object.values(parseValueLabelsCell(text) ?? {});
+  return labels.length > 1 && !/\d/.test(labels.join()) ? text : '';
+}
+
+function readUnusedCells({ view, index }: RowReader): string[] {
+  return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
+}
+
+/** Returns the row's free text, wherever it is. A number is no remark, and a check mark stands for its header. */
+export function readRemarks(row: RowReader): string[] {
+  const fieldCells = (['description', 'range', 'valueLabels'] as const).map((field) =>
+    row.getText(field),
+  );
+  const { table, remarkIndices, notes, rows } = row.view;
+  const unusedCells = readUnusedCells(row).map((cell, index) =>
+    CHECK_MARK_PATTERN.test(cell) ? (table.header[remarkIndices[index]] ?? '') : cell,
+  );
+  return [
+    ...fieldCells,
+    readUnitRemark(row),
+    ...unusedCells,
+    ...(notes.rowRemarks.get(rows[row.index]) ?? []),
+  ]
+    .filter((cell) => cell !== '' && !NUMBER_PATTERN.test(cell))
+    .map((cell) => cell.slice(0, MAX_REMARK_LENGTH));
+}
+
+export function readLabels(row: RowReader, field: Field): ValueLabels | null {
+  const text = row.getText(field);
+  return text ? parseValueLabelsCell(unescapeSpreadsheetText(text)) : null;
+}
+
+export function readText(
+  row: RowReader,
+): Pick<RegisterDef, 'valueLabels' | 'group' | 'description'> {
+  const { view, index } = row;
+  const [group, description] = (['group', 'description'] as const).map((field) =>
+    unescapeSpreadsheetText(row.getText(field)),
+  );
+  const statedLabels = readLabels(row, 'valueLabels');
+  if (view.isSharedCsv) {
+    return { valueLabels: statedLabels ?? {}, group, description };
+  }
+  // Vendors list a register's states in any of these cells.
+  const fieldCells = [
+    readUnitRemark(row),
+    readScaleStates(row),
+    row.getText('range'),
+    description,
+  ].filter(Boolean);
+  const labelsCell = fieldCells.find(parseValueLabelsCell) ?? '';
+  const otherCells = [row.getText('range'), statedLabels ? '' : row.getText('valueLabels')];
+  const remarks = [
+    description,
+    readUnitRemark(row),
+    ...[...otherCells, ...readUnusedCells(row)].filter(isProse),
+  ].filter(
+    (cell) =>
+      !isBlankCell(cell) &&
+      ![labelsCell, group].includes(cell) &&
+      !view.labels[index].includes(cell),
+  );
+  return {
+    valueLabels:
+      statedLabels ??
+      parseValueLabelsCell(labelsCell) ??
+      splitLabelCell(row.getText('label')).valueLabels ??
+      {},
+    // The title of a file's only section is the title of the file.
+    group: group || (view.sections.length > 1 ? view.rows[index].section.group : ''),
+    description: [...new Set(remarks)].join('\n').slice(0, MAX_REMARK_LENGTH),
+  };
+}
