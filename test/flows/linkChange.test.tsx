@@ -169,6 +169,23 @@ it('reports an unacknowledged write to a write-only ID register as not confirmed
   expect(screen.getAllByText('Not confirmed')).not.toEqual([]);
 });
 
+it('does not call a device that ignores parity another device', async () => {
+  const valueLabels = { 0: '8N1', 1: '8E1' };
+  const { bus } = await openMonitor(
+    buildProfile([
+      {},
+      { address: 259, isWritable: true, readMode: 'never', role: 'parity', valueLabels },
+    ]),
+  );
+  bus.slaves = [createSensor(1, null)];
+  await pressControls('Monitor menu', 'Change ID or baud rate');
+
+  await selectOption('New parity', '8E1');
+  await pressControlsAndWait('Change');
+
+  expect(screen.getByText(/^A device already answers as slave 1 at 9600 8E1/)).toBeOnTheScreen();
+});
+
 it('does not take noise for another device with the new ID', async () => {
   const { serialPort, fakeClock } = await openMonitor(getTemplateProfile('xy-md02'));
   serialPort.writes.onWrite = () => {

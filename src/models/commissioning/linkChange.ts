@@ -16,7 +16,7 @@ export interface DeviceLocation {
 }
 
 /** True if the register with this role holds its part of link; null if it was not read. */
-export function hasStoredSetting(
+function hasStoredSetting(
   device: Profile,
   readings: Readings,
   role: LinkRole,

@@ -88,7 +88,7 @@ export function describeTaskFailure(failure: TaskFailure, notation: AddressNotat
     case 'linkConflict': {
       const linkText = describeDeviceLink(failure.link, failure.isOverBle);
       return failure.isCertain
-        ? `Another device already answers as ${linkText}. Choose another ID.`
+        ? `A device already answers as ${linkText}. Choose another ID.`
         : `Unexpected bytes came back for ${linkText}, so that ID may be in use. Check the wiring, or choose another ID.`;
     }
   }
