@@ -1,4 +1,6 @@
+import { SecondMaster } from '../../../dev/simulator/SecondMaster';
 import { buildProfile } from '../../../test/helpers/data/profiles';
+import { REGISTER_READ } from '../../../test/helpers/services/otherMaster';
 import { connectRegisterWriter } from '../../../test/helpers/services/writing';
 import { appendCrc } from '../../modbus/framing/crc';
 import { describeWrite } from '../../models/monitor/describeWrite';
@@ -77,6 +79,22 @@ it('reports no success if the read-back fails', async () => {
   slave.holdingRegisters.getValues = () => null;
 
   expect(describeWrite(await writeValue('21.5')).title).toBe('Written, but not read back');
+});
+
+it('reads a write back although the user declined an earlier read-back beside another master', async () => {
+  const { writeValue, slave, fakeClock, bus, connection, requestQueue } =
+    await connectRegisterWriter();
+  const guard = requestQueue.otherMasterGuard;
+  const master = new SecondMaster(fakeClock, bus, connection.getState().config, [REGISTER_READ]);
+  guard.subscribe(() => guard.getState() && guard.stopSenders());
+  slave.holdingRegisters.writeValues = () => true;
+  fakeClock.setTimer(() => master.startPolling(), 150);
+  expect((await writeValue('21.5')).readBack).toMatchObject({ reason: 'otherMaster' });
+
+  master.stopPolling();
+  await fakeClock.advanceTime(60000);
+
+  expect((await writeValue('20')).outcome).toBe('written');
 });
 
 it('neither sends nor lists a write that is cancelled while it waits', async () => {

@@ -43,7 +43,10 @@ interface WriterEvents {
 /** Writes one register once, and reads it back. Its profile need not be polled, or even saved. */
 export class RegisterWriter extends EventEmitter<WriterEvents> {
   private nextWriteId = 0;
-  /** Aborted and replaced when the link closes or changes, after which a slave ID can belong to another device. */
+  /**
+   * Aborted and replaced when the link closes or changes, after which a slave ID can belong to another
+   * device, and when the user declines to send, after which the queue cancels every request with its signal.
+   */
   private linkController = new AbortController();
 
   constructor(
@@ -52,7 +55,7 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
   ) {
     super();
     services.requestQueue.on('interrupted', (reason) => {
-      if (reason === 'disconnected' || reason === 'aborted') {
+      if (reason === 'disconnected' || reason === 'aborted' || reason === 'otherMaster') {
         this.linkController.abort();
         this.linkController = new AbortController();
       }
