@@ -1,4 +1,8 @@
-import { GATEWAY_EXCEPTION_CODES, TRANSIENT_EXCEPTION_CODES } from './exceptions';
+import {
+  GATEWAY_EXCEPTION_CODES,
+  ILLEGAL_REQUEST_CODES,
+  TRANSIENT_EXCEPTION_CODES,
+} from './exceptions';
 import { hasExceptionCode, type ExceptionResult, type FailedResult, type OkResult } from './result';
 
 /** The outcome of a read that was not cancelled. */
@@ -16,4 +20,9 @@ export function isPossibleRejection(result: ReadResult): boolean {
   return result.status === 'exception'
     ? !TRANSIENT_EXCEPTION_CODES.includes(result.exceptionCode)
     : isUnanswered(result);
+}
+
+/** True if the slave has rejected the function code, the addresses or the quantity of the read. */
+export function isCertainRejection(result: ReadResult): boolean {
+  return hasExceptionCode(result, ILLEGAL_REQUEST_CODES);
 }

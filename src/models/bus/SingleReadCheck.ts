@@ -37,6 +37,8 @@ export class SingleReadCheck {
   /** How the one-register reads compare with longer reads of the same addresses. */
   private comparison: 'none' | 'equal' | 'different' = 'none';
 
+  constructor(private readonly onContradiction?: () => void) {}
+
   hasSingleRead(): boolean {
     return this.firstRead !== null;
   }
@@ -153,6 +155,7 @@ export class SingleReadCheck {
       this.differenceCount++;
     }
     this.comparison = 'different';
+    this.onContradiction?.();
     return true;
   }
 }

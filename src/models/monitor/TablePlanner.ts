@@ -10,7 +10,7 @@ import {
   type PlannedRead,
   type ReadLimits,
 } from '../../modbus/pdu/readPlan';
-import { isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import { isCertainRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { Rejection } from './locateRejection';
 import type { PolledTable, PolledValue } from './pollPlan';
 
@@ -101,11 +101,16 @@ export class TablePlanner {
     this.rejections.delete(key);
   }
 
-  countRejection(read: PolledRead): void {
+  /** result is that of read. It can show that a lost response or a device failure has misled a search. */
+  recordRejection(read: PolledRead, result: ReadResult): void {
+    const { knownRejection } = read;
     const key = getRangeKey(read);
     const count = this.rejectionCounts.get(key);
     if (count !== undefined) {
       this.rejectionCounts.set(key, count + 1);
+    }
+    if (knownRejection && !isCertainRejection(knownRejection) && isCertainRejection(result)) {
+      this.removeUncertainRejections();
     }
   }
 
@@ -123,6 +128,14 @@ export class TablePlanner {
     this.rejectionCounts.delete(getRangeKey(read));
     this.rejectionCounts.delete(getRangeKey(rejection));
     this.rejections.set(getRangeKey(rejection), { ...rejection, result, expiresAtMs });
+  }
+
+  private removeUncertainRejections(): void {
+    for (const [key, { result }] of this.rejections) {
+      if (!isCertainRejection(result)) {
+        this.rejections.delete(key);
+      }
+    }
   }
 
   private restrictLimits(limits: ReadLimits, nowMs: number): ReadLimits {

@@ -10,14 +10,14 @@ import { createReadBatch, type ReadBatch } from '../../models/monitor/pollSchedu
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { ReadingAssembler, type KnownExponent } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
-import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
+import { findWrittenRegisters } from '../../models/profiles/registerOverlap';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { getWrittenRange } from '../../models/values/valueBlock';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/ReadingFeed';
 import { GapVerifier } from './GapVerifier';
+import { SingleReadVerifier } from './SingleReadVerifier';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';
 
@@ -131,8 +131,7 @@ export class ProfileReader {
         ),
     };
     const unsubscribe = requestQueue.on('result', (request) => {
-      const range = getWrittenRange(request);
-      const registers = range ? findOverlappingRegisters(context.profile, range) : [];
+      const registers = findWrittenRegisters(context.profile, request);
       context.writeCount += registers.length > 0 ? 1 : 0;
       assembler.discardValues(registers);
     });
@@ -186,6 +185,7 @@ export class ProfileReader {
         new SlaveLink(services, slaveId, observer),
         services.clock,
         new GapVerifier(services.clock, () => observer.reportGapMismatch?.(slaveId)),
+        new SingleReadVerifier(() => observer.reportConstantResponse?.(slaveId)),
       );
     this.slaveReaders.set(slaveId, reader);
     return reader;

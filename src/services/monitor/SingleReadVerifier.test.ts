@@ -1,5 +1,6 @@
 import { createEnergyMeter } from '../../../dev/simulator/devices/energyMeter';
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 const CONSTANT_WORD = 0x70;
@@ -73,6 +74,18 @@ describe('a meter that answers every one-register read with a constant', () => {
     await runCycles();
 
     meter.holdingRegisters.setValues(10, [0, 5]);
+
+    expect((await runCycles(2)).statuses).toEqual(['mismatch', 'ok']);
+  });
+
+  it('fails a register that was read once, when a pair that is added later contradicts it', async () => {
+    const onceRegister = { address: 0, readMode: 'once' };
+    const { runCycles, savedData } = await startPolling([onceRegister], [createMeter()]);
+    await runCycles();
+
+    savedData.profiles.setState([
+      buildProfile([onceRegister, { address: 10, dataType: 'uint32' }]),
+    ]);
 
     expect((await runCycles(2)).statuses).toEqual(['mismatch', 'ok']);
   });

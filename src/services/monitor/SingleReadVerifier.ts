@@ -27,10 +27,14 @@ interface VerifiedSlave {
 
 /** Runs a SingleReadCheck on one slave, for polling and writes. It reads only what the profile allows. */
 export class SingleReadVerifier {
-  private readonly check = new SingleReadCheck();
+  private readonly check: SingleReadCheck;
   private readonly checkedReadKeys = new Set<string>();
   private hasRejectedOwnPair = false;
   private allowedReads: (AllowedReads & { profile: Profile }) | null = null;
+
+  constructor(onContradiction?: () => void) {
+    this.check = new SingleReadCheck(onContradiction);
+  }
 
   /**
    * Resolves to result, that of any read of range, unless it may be a constant. Then it reads the even

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createSimpleSlave, getInitialValue } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 const ACROSS_GAPS = { readAcrossGaps: true };
@@ -123,6 +124,45 @@ it('retries an ignored address once in 30 s', async () => {
   expect(readingFeed.statistics.getState().errorCount - errorCount).toBe(2);
 });
 
+it('reports the exception of an address again after that response was lost in the search', async () => {
+  const { runCycles, requestQueue, requests, bus } = await startPolling(
+    [0, 9],
+    [createSlave('0-3')],
+  );
+  requestQueue.on('result', () => {
+    if (requests.join() === '1:0+1,1:9+1,1:9+1') {
+      bus.faults.dropNextResponse();
+    }
+  });
+  expect((await runCycles()).statuses).toEqual(['ok', 'timeout']);
+
+  expect((await runCycles(40)).statuses).toEqual(['ok', 'exception']);
+});
+
+it('keeps retrying an ignored address after a second one is ignored much later', async () => {
+  const slave = createSlave('0-3', { ignoresUnmappedAddresses: true });
+  const { runCycles, savedData } = await startPolling([0, 9], [slave], { pollMs: 30000 });
+  await runCycles(40);
+  savedData.profiles.setState([buildProfile([0, 9, 20], { pollMs: 30000 })]);
+  await runCycles(2);
+
+  slave.holdingRegisters.setValues(9, [7]);
+
+  expect((await runCycles(6)).statuses).toEqual(['ok', 'ok', 'timeout']);
+});
+
+it('retries the second of two ignored addresses if their turn comes only every few minutes', async () => {
+  const slave = createSlave('0-2000', { ignoresUnmappedAddresses: true, turnaroundMs: 900 });
+  const registers = [{ address: 2000, isStarred: true }, ...createSequence(60, 10), 3000, 3010];
+  const { fakeClock, readingFeed } = await startPolling(registers, [slave]);
+  await fakeClock.advanceTime(200000);
+
+  slave.holdingRegisters.setValues(3010, [7]);
+  await fakeClock.advanceTime(400000);
+
+  expect(readingFeed.readings.getEntry('r62').reading.value).toBe(7);
+});
+
 describe('with an ignored address in each of two tables', () => {
   async function pollIgnoredAddresses() {
     const slave = createSlave('0-3', { ignoresUnmappedAddresses: true });
@@ -166,6 +206,19 @@ describe('a meter that needs an even address and quantity', () => {
 
     expect((await runCycles(2)).requests).toEqual(['1:0+8', '1:8+4']);
   });
+});
+
+it('merges values that a slave rejects alone again after its device failure has ended', async () => {
+  const slave = createSimpleSlave(1);
+  slave.holdingRegisters.getValues = (_address, count) => (count === 2 ? [5, 6] : null);
+  const { runCycles, requestQueue, bus } = await startPolling([0, 1], [slave]);
+  await runCycles();
+  const endFailure = requestQueue.on('transmit', () => bus.faults.rejectNextRequest(4));
+  await runCycles(5);
+
+  endFailure();
+
+  expect((await runCycles(2)).statuses).toEqual(['ok', 'ok']);
 });
 
 describe.each([0, 2])('after %d good cycles', (cycleCount) => {

@@ -13,7 +13,7 @@ import type { Profile } from '../../models/schema/profile';
 import type { Clock } from '../../platform/Clock';
 import type { SendOptions } from '../bus/sendOptions';
 import type { GapVerifier } from './GapVerifier';
-import { SingleReadVerifier } from './SingleReadVerifier';
+import type { SingleReadVerifier } from './SingleReadVerifier';
 import type { SlaveLink } from './SlaveLink';
 
 /** What a series of reads of one slave shares. */
@@ -36,7 +36,6 @@ type ReadOutcome =
 /** Runs the planned reads of one slave, and splits those that it rejects. */
 export class SlaveReader {
   private readonly planners: Partial<Record<ReadFunctionCode, TablePlanner>> = {};
-  private readonly singleReadVerifier = new SingleReadVerifier();
   private readonly ignoredReadSchedule = new IgnoredReadSchedule();
   /** How much longer the good reads took than estimateReadMs assumes. */
   private excessTime = { sumMs: 0, count: 0 };
@@ -45,6 +44,7 @@ export class SlaveReader {
     readonly link: SlaveLink,
     private readonly clock: Clock,
     private readonly gapVerifier: GapVerifier,
+    private readonly singleReadVerifier: SingleReadVerifier,
   ) {}
 
   planReads(table: PolledTable): PolledRead[] {
@@ -111,7 +111,7 @@ export class SlaveReader {
     ) {
       outcome = { status: 'slaveSilent', result };
     } else if (isPossibleRejection(result)) {
-      planner.countRejection(read);
+      planner.recordRejection(read, result);
       const canSearch = planner.needsSearch(read) && context.searchTimeMs > 0;
       if (canSearch && (await this.searchRejection(read, context))) {
         outcome = { status: 'replanned' };
@@ -214,6 +214,7 @@ export class SlaveReader {
         this.getPlanner(read.table).recordAcceptance(read);
         schedule.removeRead(read);
       } else if (read === retriedRead) {
+        this.getPlanner(read.table).recordRejection(read, result);
         schedule.recordFailedRetry(read, clock.getMonotonicMs());
       }
       context.publishResult(read, await this.verifyWords(read, result, context));

@@ -95,6 +95,8 @@ describe('a value', () => {
   it.each([
     ['a write', { slaveId: 1, address: 1 }, [true, false]],
     ['a broadcast', { slaveId: 0, address: 0 }, [false, true]],
+    ['a write to a reserved slave ID', { slaveId: 248, address: 0 }, [false, true]],
+    ['a write to another slave', { slaveId: 2, address: 0 }, [true, true]],
     ['a write to a coil', { slaveId: 1, fc: 5, address: 1 }, [true, true]],
   ])('stops being live after %s only if that covers it', async (_name, fields, expectedFlags) => {
     const { readingFeed, runCycles, fakeClock, requestQueue } = await startPolling([0, 1]);
@@ -107,6 +109,24 @@ describe('a value', () => {
     expect(['r0', 'r1'].map((id) => readingFeed.readings.getEntry(id).isLive)).toEqual(
       expectedFlags,
     );
+  });
+
+  it('is read again after a write to its slave if the profile uses a reserved slave ID', async () => {
+    const slave = createSimpleSlave(248);
+    const { runCycles, fakeClock, requestQueue } = await startPolling(
+      [{ readMode: 'once' }],
+      [slave],
+      { slaveId: 248 },
+    );
+    await runCycles();
+
+    slave.id = 1;
+    await fakeClock.runUntilSettled(
+      requestQueue.send({ slaveId: 1, fc: 6, address: 0, quantity: null, values: [7] }),
+    );
+    slave.id = 248;
+
+    expect((await runCycles()).readings[0].value).toBe(7);
   });
 });
 

@@ -17,12 +17,12 @@ import {
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
 import { findUnchangedIds, getMaxLiveAgeMs, type UnreadCause } from '../../models/monitor/liveness';
+import { getPolledValues } from '../../models/monitor/pollPlan';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
-import { findOverlappingRegisters } from '../../models/profiles/registerOverlap';
+import { findWrittenRegisters } from '../../models/profiles/registerOverlap';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { getWrittenRange } from '../../models/values/valueBlock';
 import type { CancelTimer } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { MonitorServices } from '../BusServices';
@@ -37,7 +37,12 @@ const OVERDUE_CHECK_INTERVAL_MS = 500;
 export type ReadObserver = Partial<
   Pick<
     ReadingFeed,
-    'addReadings' | 'countResult' | 'countRejectedTrial' | 'setSlaveHealth' | 'reportGapMismatch'
+    | 'addReadings'
+    | 'countResult'
+    | 'countRejectedTrial'
+    | 'setSlaveHealth'
+    | 'reportGapMismatch'
+    | 'reportConstantResponse'
   >
 >;
 
@@ -165,9 +170,8 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   /** The values that request may have changed are not live until they are read again. */
   addWrite(request: ModbusRequest, result: ModbusResult): void {
     const profile = this.getProfile();
-    const range = getWrittenRange(request);
-    if (profile !== null && range !== null && !isRejected(result)) {
-      this.readingStore.recordWrite(findOverlappingRegisters(profile, range).map(({ id }) => id));
+    if (profile !== null && !isRejected(result)) {
+      this.readingStore.recordWrite(findWrittenRegisters(profile, request).map(({ id }) => id));
     }
     this.events.emit('write', request, result);
   }
@@ -212,6 +216,16 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.expireValues((_register, registerSlaveId) => registerSlaveId === slaveId);
     this.statisticsStore.changeState((state) =>
       updateSlaveStatistics(state, slaveId, { hasGapMismatch: true }),
+    );
+  }
+
+  /** An earlier one-register read may have given the slave's constant, and no cycle repeats that of a once register. */
+  reportConstantResponse(slaveId: number): void {
+    this.expireValues(
+      (register, registerSlaveId) =>
+        registerSlaveId === slaveId &&
+        register.readMode === 'once' &&
+        getPolledValues(register).some(({ quantity }) => quantity === 1),
     );
   }
 
