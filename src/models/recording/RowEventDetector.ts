@@ -1,5 +1,6 @@
 import { EventList } from '../events/EventList';
 import type { MonitorEvent } from '../events/monitorEvent';
+import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
 import type { RecordingColumn } from './recordingSummary';
 
 /** An empty row marks a pause if the next row is later than this many of the usual intervals. */
@@ -20,7 +21,11 @@ export class RowEventDetector {
   private readonly slaves: { slaveId: number | null; cellIndices: number[]; isInOutage: boolean }[];
   /** Only the next row shows whether an empty row is a failed cycle or the mark of a pause. */
   private pendingRow: Row | null = null;
-  private intervalMs = Infinity;
+  /**
+   * The longest time between rows since the last two that both had values, so it includes the
+   * timeouts of a failed cycle. It is null at the start and after a pause.
+   */
+  private intervalMs: number | null = null;
 
   constructor(columns: RecordingColumn[], startMs: number) {
     this.eventList = new EventList(startMs);
@@ -45,14 +50,13 @@ export class RowEventDetector {
     const gapMs = timeMs - previous.timeMs;
     const wasEmpty = !previous.hasValues.includes(true);
     const isEmpty = !hasValues.includes(true);
-    if (wasEmpty && !isEmpty && gapMs > PAUSE_INTERVAL_COUNT * this.intervalMs) {
+    if (wasEmpty && gapMs > PAUSE_INTERVAL_COUNT * this.estimateMaxCycleMs(isEmpty)) {
       this.addPause(previous.timeMs, timeMs);
+      this.intervalMs = null;
       return;
     }
     this.applyRow(previous, 'ended');
-    if (!wasEmpty && !isEmpty) {
-      this.intervalMs = gapMs;
-    }
+    this.intervalMs = wasEmpty || isEmpty ? Math.max(this.intervalMs ?? 0, gapMs) : gapMs;
   }
 
   /** Call it once, after the last row. */
@@ -62,6 +66,13 @@ export class RowEventDetector {
       this.applyRow(this.pendingRow, 'ended');
     }
     return this.eventList.getEvents();
+  }
+
+  /** A cycle without values may have had more timeouts than any cycle before it. */
+  private estimateMaxCycleMs(isEmpty: boolean): number {
+    return isEmpty || this.intervalMs === null
+      ? Math.max(this.intervalMs ?? 0, POLL_INTERVAL_RANGE_MS.max)
+      : this.intervalMs;
   }
 
   private addPause(startMs: number, endMs: number): void {

@@ -150,3 +150,28 @@ it('does not take a label of format 1 for a slave ID', async () => {
   );
   expect(summary.columns.map(({ slaveId }) => slaveId)).toEqual([null, null, 7]);
 });
+
+it.each([
+  ['after the first row', ['1', ''], ['1', '1']],
+  ['before the first reading', [''], ['1', '1']],
+  ['during an outage', ['1', '1', '', ''], ['', '1']],
+  ['that a failed cycle follows', ['1', '1', ''], ['', '1']],
+])('derives a pause %s', async (_name, earlierRows, laterRows) => {
+  const rows = [...earlierRows, ...Array(599).fill(null), ...laterRows];
+  const { eventTexts } = await openRecording(formatCsv('A', rows));
+
+  expect(eventTexts.filter((text) => text.startsWith('Paused'))).toEqual([
+    'Paused in the background. Resumed after 10 min 0 s',
+  ]);
+});
+
+it('does not derive a pause from the timeouts of the cycle in which one slave returns', async () => {
+  const timeouts = Array(3).fill(null);
+  const rows = ['1,2', '1,2', ...timeouts, ',', ...timeouts, ',', ...timeouts, ',2', '1,2'];
+  const { eventTexts } = await openRecording(formatCsv('A,Slave 7: B', rows));
+
+  expect(eventTexts).toEqual([
+    'The profile’s slave gave no values. Back after 9 s',
+    'Slave 7 gave no values. Back after 8 s',
+  ]);
+});
