@@ -84,14 +84,18 @@ function getPaddedRange(buckets: TrendBucket[]): Range {
   return { min: min - padding, max: max + padding };
 }
 
+/** Ticks are at multiples of tickMs in local time, so a date marks the start of that day. */
 function createTicks({ window: { bucketMs, tickMs }, startMs }: Trend): ChartModel['ticks'] {
   const timePattern = tickMs < millisecondsInMinute ? 'HH:mm:ss' : 'HH:mm';
   const pattern = tickMs < millisecondsInDay ? timePattern : 'MM-dd';
   const ticks = [];
   for (let x = MIN_TICK_X; x < TREND_BUCKET_COUNT; x++) {
     const epochMs = startMs + x * bucketMs;
-    if (epochMs % tickMs === 0) {
-      ticks.push({ x, label: lightFormat(epochMs, pattern) });
+    const localMs = epochMs - new Date(epochMs).getTimezoneOffset() * millisecondsInMinute;
+    const sinceTickMs = localMs - Math.floor(localMs / tickMs) * tickMs;
+    if (sinceTickMs < bucketMs) {
+      const label = lightFormat(epochMs - sinceTickMs, pattern);
+      ticks.push({ x: x - sinceTickMs / bucketMs, label });
     }
   }
   return ticks;
