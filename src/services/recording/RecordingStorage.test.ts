@@ -76,3 +76,13 @@ it('marks a recording of a newer version, and shares it unchanged', async () => 
   expect(recording.isFromNewerVersion).toBe(true);
   expect(await storage.prepareSharedFile(recording)).toBe(platform.recordingFiles.getFileUri(name));
 });
+
+it('deletes a shared copy that has filled the disk', async () => {
+  const { platform, openStorage } = await createRecording(ROW.repeat(10));
+  const [recording] = await openStorage.listRecordings();
+  platform.cacheFiles.capacityBytes = 100;
+
+  await expect(openStorage.prepareSharedFile(recording)).rejects.toThrow();
+
+  expect(await platform.cacheFiles.listFiles()).toEqual([]);
+});

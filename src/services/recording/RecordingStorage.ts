@@ -135,7 +135,13 @@ export class RecordingStorage extends EventEmitter<{ change(): void }> {
     if (!isOpen && !hasPartialRow) {
       return this.platform.recordingFiles.getFileUri(name);
     }
-    await copyCompleteRows(this.platform, name);
+    try {
+      await copyCompleteRows(this.platform, name);
+    } catch (error) {
+      // A copy that has filled the disk would end the recording in progress at its next row.
+      await this.platform.cacheFiles.deleteFile(name);
+      throw error;
+    }
     return this.platform.cacheFiles.getFileUri(name);
   }
 
