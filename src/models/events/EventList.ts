@@ -84,6 +84,14 @@ export class EventList {
       .sort((first, second) => first.startMs - second.startMs || first.id - second.id);
   }
 
+  createCopy(): EventList {
+    const copy = new EventList(this.startMs);
+    this.eventsBySubject.forEach((events, key) => copy.eventsBySubject.set(key, [...events]));
+    copy.eventCount = this.eventCount;
+    copy.nextId = this.nextId;
+    return copy;
+  }
+
   private addEvent(events: MonitorEvent[], event: MonitorEvent): void {
     const previous = events.at(-1);
     if (previous && isSameBurst(previous, event)) {

@@ -1,4 +1,4 @@
-import type { ModbusRequest } from '../../modbus/pdu/request';
+import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getBusConfig } from '../../models/connection/connectionState';
 import { EventList, type EventChange } from '../../models/events/EventList';
@@ -50,11 +50,15 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly lastAlarmTimesMs = new Map<string, number>();
   /** By subject key. */
   private readonly ongoingDetails = new Map<string, EventDetails>();
+  /** The epoch time of each write's transmission. A pause can delay its result by hours. */
+  private readonly writeTimesMs = new WeakMap<ModbusRequest, number>();
+  /** The serial settings at the start of the list, or at its latest change of them. */
+  private configText = '';
 
   constructor(
     private readonly services: Pick<
       MonitorServices,
-      'clock' | 'connection' | 'lifecycle' | 'savedData'
+      'clock' | 'connection' | 'lifecycle' | 'requestQueue' | 'savedData'
     >,
     private readonly feed: ReadingFeed,
     alarmTracker: AlarmTracker,
@@ -83,6 +87,8 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     feed.on('resume', (reason) => {
       this.updateDetectors();
       this.publishChange({ phase: 'ended', details: { kind: 'pause', reason } });
+      // The user may have reconnected at other serial settings.
+      this.addConfigChange();
     });
     feed.on('slavePause', (slaveId, isPaused, ageMs) => {
       const detector = this.getOrCreateDetector(slaveId);
@@ -99,6 +105,11 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.updateDetectors();
     });
     services.connection.on('configChange', () => this.addConfigChange());
+    services.requestQueue.on('transmit', (_bytes, request) => {
+      if (request !== null && mayChangeSlave(request)) {
+        this.writeTimesMs.set(request, this.eventClock.readEpochMs());
+      }
+    });
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
     alarmTracker.on('alarmReading', (registerId) =>
       this.lastAlarmTimesMs.set(registerId, this.eventClock.readEpochMs()),
@@ -122,11 +133,16 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     });
   }
 
-  /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
-  listInterruptions(ageMs = 0): EventChange[] {
-    const starts = [...this.detectors.values()].flatMap(
+  /** These changes apply only if the list ends before the next request to their slave does. */
+  listUnknownStateStarts(): EventChange[] {
+    return [...this.detectors.values()].flatMap(
       (detector) => detector.createUnknownStateStart() ?? [],
     );
+  }
+
+  /** Returns the changes that close the ongoing events of a list that ended ageMs ago. */
+  listInterruptions(ageMs = 0): EventChange[] {
+    const starts = this.listUnknownStateStarts();
     const interruptions = [
       ...this.ongoingDetails.values(),
       ...starts.map(({ details }) => details),
@@ -163,6 +179,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.eventList = new EventList(this.eventClock.readEpochMs());
     this.detectors.clear();
     this.lastAlarmTimesMs.clear();
+    this.configText = this.describeConfig();
     this.applyProfile(profile);
     this.listStore.resetState([]);
   }
@@ -183,20 +200,26 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     });
   }
 
-  private addConfigChange(): void {
+  private describeConfig(): string {
     const state = this.services.connection.getState();
-    const configText =
-      state.transport === 'usb'
-        ? formatBusConfig(getBusConfig(state))
-        : FRAMING_NAMES[state.framing];
-    if (this.feed.getActiveId() !== null) {
+    return state.transport === 'usb'
+      ? formatBusConfig(getBusConfig(state))
+      : FRAMING_NAMES[state.framing];
+  }
+
+  private addConfigChange(): void {
+    const configText = this.describeConfig();
+    if (this.feed.getActiveId() !== null && configText !== this.configText) {
+      this.configText = configText;
       this.publishChange({ phase: 'instant', details: { kind: 'configChange', configText } });
     }
   }
 
   private addWrite(request: ModbusRequest, result: ModbusResult): void {
+    const nowMs = this.eventClock.readEpochMs();
     this.publishChange({
       phase: 'instant',
+      ageMs: nowMs - (this.writeTimesMs.get(request) ?? nowMs),
       details: {
         kind: 'write',
         slaveId: request.slaveId,

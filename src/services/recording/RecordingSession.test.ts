@@ -106,3 +106,49 @@ it('is ended by an edit that stops the cyclic reads of a recorded register', asy
 
   expect(recorder.isEndedByEdit({ ...profile, registers })).toBe(true);
 });
+
+it('dates a write at its transmission, although a pause delays its result', async () => {
+  const services = await startRecording([0], {}, { isServiceDenied: true });
+  const { fakeClock, lifecycle } = services.platform;
+  await fakeClock.advanceTime(2500);
+
+  void services.requestQueue.send({ slaveId: 9, fc: 6, address: 0, quantity: 1, values: [99] });
+  await fakeClock.advanceTime(100);
+  lifecycle.enterBackground();
+  await fakeClock.advanceTime(600_000);
+  lifecycle.enterForeground();
+  await fakeClock.advanceTime(3000);
+
+  expect((await stopAndReadRecording(services)).eventStartsMs).toEqual([2500, 2600]);
+});
+
+describe('in progress, with a slave that has been out since before a pause', () => {
+  let services;
+
+  async function readWorstRatio() {
+    const [recording] = await services.recordingStorage.listRecordings();
+    const summary = await readRecordingSummary(services.platform, recording, {});
+    return listAvailabilities(summary)[0].ratio;
+  }
+
+  beforeEach(async () => {
+    services = await startRecording([0, { slaveId: 2 }], { timeoutMs: 3000 });
+    const { fakeClock, lifecycle } = services.platform;
+    services.slaves[1].isSilent = true;
+    await fakeClock.advanceTime(14_000);
+    lifecycle.enterBackground();
+    fakeClock.setEpochMs(services.clock.getEpochMs() + 600_000);
+    await fakeClock.advanceTime(5000);
+  });
+
+  it('does not count the time before its next request as available', async () => {
+    expect(await readWorstRatio()).toBe(0);
+  });
+
+  it('counts the time after its next answer as available', async () => {
+    services.slaves[1].isSilent = false;
+    await services.platform.fakeClock.advanceTime(60_000);
+
+    expect(await readWorstRatio()).toBeCloseTo(0.82, 1);
+  });
+});

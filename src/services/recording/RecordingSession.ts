@@ -1,4 +1,4 @@
-import type { EventChange } from '../../models/events/EventList';
+import type { EventChange, EventList } from '../../models/events/EventList';
 import type { RegisterReading } from '../../models/monitor/reading';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
 import type { StorageFailure } from '../../models/recording/recordingEnd';
@@ -70,6 +70,7 @@ export class RecordingSession {
       this.createdName,
       startedAt,
       new Set(columns.map(({ slaveId }) => slaveId)),
+      (eventList) => this.addUnknownStates(eventList),
     );
     for (const details of eventLog.listOngoingDetails()) {
       this.eventWriter.applyChange({ phase: 'started', details }, startedAt);
@@ -97,6 +98,8 @@ export class RecordingSession {
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) => this.addEventChange(change)),
+      // An answer ends an unknown state without a change of the event log.
+      readingFeed.on('healthChange', () => this.eventWriter.scheduleSave()),
       // A suspended app can receive a disconnection or a response before any of its timers fires.
       connection.subscribe(() => this.heartbeat.checkGap()),
       readingFeed.on('beforeResult', () => this.heartbeat.checkGap()),
@@ -130,6 +133,13 @@ export class RecordingSession {
     // A missed response is reported only after its repeats, so it can precede the recording.
     if (change.phase !== 'instant' || nowMs - (change.ageMs ?? 0) >= this.startMs) {
       this.eventWriter.applyChange(change, nowMs);
+    }
+  }
+
+  /** A recording that is opened in progress, or is never closed, must not count them as available. */
+  private addUnknownStates(eventList: EventList): void {
+    for (const change of this.services.eventLog.listUnknownStateStarts()) {
+      eventList.applyChange(change, this.rowClock.readEpochMs());
     }
   }
 

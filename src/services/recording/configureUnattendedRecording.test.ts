@@ -14,10 +14,10 @@ async function recordThreeRows(options = {}) {
   const { platform, connection, slaves } = services;
   const advanceTime = (durationMs) => platform.fakeClock.advanceTime(durationMs);
 
-  async function connectAdapter(index) {
+  async function connectAdapter(index, config = DEFAULT_SERIAL_CONFIG) {
     const device = (await platform.serialPort.listDevices())[index];
     await platform.fakeClock.runUntilSettled(
-      connection.connectUsb(device, DEFAULT_SERIAL_CONFIG, getDefaultControlLines(device)),
+      connection.connectUsb(device, config, getDefaultControlLines(device)),
     );
   }
 
@@ -160,6 +160,14 @@ describe('after a dropped adapter', () => {
       cells: ['10', '10', '10', '', '10'],
       eventTexts: ['Disconnected. Reconnected after 30 s'],
     });
+  });
+
+  it('records a reconnection at other serial settings as a change of them', async () => {
+    await services.connectAdapter(0, { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 });
+
+    expect((await services.stopAndRead()).eventTexts).toContain(
+      'Serial settings changed to 19200 8N1. On this phone',
+    );
   });
 
   it('ends, and sends nothing, if another adapter connects', async () => {

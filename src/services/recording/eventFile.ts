@@ -49,12 +49,14 @@ export class EventFileWriter {
   private readonly deferredSave: DeferredCall;
   private pendingSave = Promise.resolve();
 
+  /** applyProvisionalChanges gets a copy of the list for each save before closeFile. */
   constructor(
     clock: Clock,
     private readonly files: FileStore,
     private readonly recordingName: Promise<string>,
     startMs: number,
     private readonly unreadSlaveIds = new Set<number>(),
+    private readonly applyProvisionalChanges?: (eventList: EventList) => void,
   ) {
     this.eventList = new EventList(startMs);
     this.deferredSave = new DeferredCall(clock, () => this.saveEvents());
@@ -73,7 +75,9 @@ export class EventFileWriter {
   }
 
   saveEvents(): void {
-    const events = this.eventList.getEvents();
+    const savedList = this.eventList.createCopy();
+    this.applyProvisionalChanges?.(savedList);
+    const events = savedList.getEvents();
     this.saveDelayMs = Math.max(MIN_SAVE_DELAY_MS, events.length * SAVE_DELAY_PER_EVENT_MS);
     void this.queueSave(events, false);
   }
@@ -82,7 +86,7 @@ export class EventFileWriter {
     return this.queueSave(this.eventList.getEvents(), true);
   }
 
-  private scheduleSave(): void {
+  scheduleSave(): void {
     this.deferredSave.schedule(this.saveDelayMs);
   }
 
