@@ -32,6 +32,12 @@ it.each([
   );
 });
 
+it('matches an ANSI sequence inside binary data, where it is displayed', () => {
+  const filterEntries = createEntryFilter({ query: '<ESC>[2J', direction: 'all' }, 'zeroBased');
+
+  expect(getIds(filterEntries([{ id: 0, dir: 'rx', bytes: '\x01\x1b[2J' }]))).toEqual([0]);
+});
+
 it('updates its matches when the log drops its oldest entries and replaces its newest', () => {
   const filterEntries = createEntryFilter({ query: '', direction: 'all' }, 'zeroBased');
   filterEntries(ENTRIES);

@@ -3,7 +3,7 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { AddressNotation } from '../text/address';
 import { parseHex, suggestHexConversion } from '../text/hex';
 import { formatTimestamp } from '../text/timeText';
-import { encodeUtf8ByteString, type ByteString } from './byteString';
+import { encodeUtf8ByteString, isText, type ByteString } from './byteString';
 import { getEntrySummary, type LogEntry } from './logEntry';
 import { escapeBytes, stripAnsiSequences } from './logText';
 
@@ -40,6 +40,15 @@ function createTextPattern(text: string): RegExp {
   return new RegExp(source);
 }
 
+/** Binary data is displayed with its ANSI sequences. isText is slow, so it is evaluated last. */
+function matchesDisplayedText(bytes: ByteString, pattern: RegExp): boolean {
+  const strippedBytes = stripAnsiSequences(bytes);
+  return (
+    pattern.test(strippedBytes) ||
+    (strippedBytes !== bytes && pattern.test(bytes) && !isText(bytes))
+  );
+}
+
 function createQueryPredicate(
   query: string,
   notation: AddressNotation,
@@ -56,7 +65,7 @@ function createQueryPredicate(
     entry.dir === lowerCaseQuery ||
     (isTimeQuery && formatTimestamp(entry.ts).includes(query)) ||
     (hexBytes !== null && entry.bytes.includes(hexBytes)) ||
-    textPattern.test(stripAnsiSequences(entry.bytes)) ||
+    matchesDisplayedText(entry.bytes, textPattern) ||
     (getEntrySummary(entry, notation)?.toLowerCase().includes(lowerCaseQuery) ?? false);
 }
 

@@ -8,6 +8,7 @@ it.each([
   ['shows binary bytes by value', '\x01\x03A\x84', 'ascii', '<01><03>A<84>'],
   ['shows binary bytes as dots beside the hex', '\x01\x03A\x84', 'both', '..A.'],
   ['keeps an escape sequence inside binary data', '\x01\x1b[31m', 'ascii', '<01><ESC>[31m'],
+  ['keeps the text after an interrupted sequence', '\x1b[\x1b[HT=25', 'ascii', '<ESC>[ T=25'],
 ])('%s', (_title, bytes, mode, expectedText) => {
   expect(getTextSpans(bytes, mode)).toEqual([{ text: expectedText, ansiColor: null }]);
 });

@@ -65,12 +65,13 @@ function replaceSeparatingSequences(bytes: ByteString): ByteString {
   return bytes.replace(SEPARATING_SEQUENCE_PATTERN, ' ');
 }
 
-/** Returns bytes with each ANSI sequence removed or replaced by a space, as in getTextSpans. */
+/** Removes each ANSI sequence of a line of text, or replaces it by a space, as getTextSpans does. */
 export function stripAnsiSequences(bytes: ByteString): ByteString {
-  // Most lines have no sequence, and includes is far faster than the patterns.
-  return bytes.includes('\x1b')
+  const strippedBytes = bytes.replace(INLINE_SEQUENCE_PATTERN, '');
+  // Most lines have no other sequence, and includes is far faster than the pattern.
+  return strippedBytes.includes('\x1b')
     ? replaceSeparatingSequences(bytes).replace(INLINE_SEQUENCE_PATTERN, '')
-    : bytes;
+    : strippedBytes;
 }
 
 export function formatByteStringHex(bytes: ByteString): string {
@@ -86,9 +87,8 @@ export function getTextSpans(bytes: ByteString, mode: DisplayMode): TextSpan[] {
     const text = mode === 'both' ? bytes.replace(UNPRINTABLE_PATTERN, '.') : escapeBytes(bytes);
     return [{ text, ansiColor: null }];
   }
-  const ansiText = replaceSeparatingSequences(bytes).replace(
-    INCOMPLETE_SEQUENCE_PATTERN,
-    escapeBytes,
+  const ansiText = replaceSeparatingSequences(
+    bytes.replace(INCOMPLETE_SEQUENCE_PATTERN, escapeBytes),
   );
   return Anser.ansiToJson(ansiText, { use_classes: true, remove_empty: true }).map(
     ({ content, fg }) => ({ text: decodeWithEscapes(content), ansiColor: fg }),
