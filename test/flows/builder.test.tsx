@@ -113,6 +113,18 @@ it('edits a pasted list of values row by row', async () => {
   expect(screen.getByText(/^01 10 00 00 00 03 06 00 0A 00 0C 00 00 .. ..$/)).toBeVisible();
 });
 
+it('keeps the position of an empty value in Edit as text', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+  await pressControls('Add value', 'Add value');
+  await enterText('Value 2', '');
+
+  await pressControl('Edit as text');
+
+  expect(screen.getByLabelText('List of values')).toHaveDisplayValue('0; ; 0');
+  expect(getControl(/^Use \d values$/)).toBeDisabled();
+});
+
 it('edits the last of 123 values on its own page', async () => {
   const { serialPort } = await openConnectedBuilder();
   await selectOption('Function', '16 Write registers');

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { splitValueList, type WriteValues } from '../../models/builder/writeValues';
+import { joinValueList, splitValueList, type WriteValues } from '../../models/builder/writeValues';
 import { formatCount } from '../../models/text/countText';
 import { formatDataType } from '../../models/text/dataTypeText';
 import { AppDialog } from '../common/AppDialog';
@@ -23,7 +23,7 @@ export function ValueListDialog({
   onChange,
   onDismiss,
 }: Props): ReactElement {
-  const initialText = values.valueTexts.join(' ');
+  const initialText = joinValueList(values.valueTexts);
   const [text, setText] = useState(initialText);
   const { value: valueTexts = [], error: listError } = splitValueList(text, values.writeFormat);
   const error =

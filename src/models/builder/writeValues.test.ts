@@ -3,7 +3,8 @@ import { splitValueList } from './writeValues';
 it.each([
   [' 1 2\t3\r\n\r\n4; 5, 6,', 'uint16', ['1', '2', '3', '4', '5', '6']],
   ['1;2;;\n;;;\n3\t\t', 'uint16', ['1', '2', '3']],
-  ['\n7\r\n9\r\n\r\n', 'uint16', ['7', '9']],
+  ['7\r\n9\r\n\r\n', 'uint16', ['7', '9']],
+  ['\n7 9', 'uint16', ['7', '9']],
   ['\t1, 2,\n\t3, 4', 'uint16', ['1', '2', '3', '4']],
   ['1;2;\n3;4;\n5', 'uint16', ['1', '2', '3', '4', '5']],
   ['1;2;3\n4;;\n', 'uint16', ['1', '2', '3', '4']],
@@ -20,6 +21,8 @@ it.each([
   ['16384,0', 'uint16'],
   ['100,200,300', 'uint32'],
   ['1,500.5', 'float32'],
+  ['1.500,5', 'float32'],
+  ['2,50,000', 'uint32'],
 ])('rejects the ambiguous comma in %s as %s', (text, dataType) => {
   expect(splitValueList(text, { dataType }).error).toBe(
     `The comma in ${text} is unclear. Put a space after it if it separates values.`,
@@ -51,7 +54,7 @@ it.each(['7;;9', '7,,9', '7, , 9', '7\t\t9', ';7;9', ',7', '1;2;\r\n4;5;6', '1\t
   },
 );
 
-it.each(['7\n\n9', '1\r\n7,5\r\n \r\n\r\n9\r\n'])(
+it.each(['7\n\n9', '\r\n7\r\n9', '1\r\n7,5\r\n \r\n\r\n9\r\n'])(
   'rejects the empty line in the column %j',
   (text) => {
     expect(splitValueList(text, { dataType: 'float32' }).error).toBe(

@@ -27,7 +27,12 @@ export interface WriteValues {
 }
 
 const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
-const THOUSANDS_COMMAS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+/** One number with grouped digits and a comma, as in 250,000.5, 2,50,000.5 and 250.000,5. */
+const GROUPED_NUMBER_PATTERNS = [
+  /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/,
+  /^-?[1-9]\d?(,\d{2})+,\d{3}(\.\d+)?$/,
+  /^-?[1-9]\d{0,2}(\.\d{3})+,\d+$/,
+];
 /** Spreadsheets of many locales group thousands with a no-break, thin or narrow no-break space. */
 const THOUSANDS_SPACES_PATTERN = /\b\d{1,3}([\u00a0\u2009\u202f]\d{3})+([.,]\d+)?\b/;
 /** Two equal separators between the values of one line. */
@@ -36,6 +41,7 @@ const EMPTY_CELL_PATTERN = /[^\s,;] *([,;\t])( *\1)+ *[^\s,;]/;
 const EMPTY_FIRST_CELL_PATTERN = /^( *[,;])+ *[^\s,;]|^\t+\S+\t/m;
 /** A blank line between two lines of one value each, which is an empty cell of a pasted column. */
 const EMPTY_LINE_PATTERN = /^ *[^\s,;]+(,\d+)? *\r?\n\s*\n *[^\s,;]+(,\d+)? *$/m;
+const EMPTY_FIRST_LINE_PATTERN = /^\s*\n *[^\s,;]+(,\d+)? *(\r?\n|$)/;
 
 /** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
 export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
@@ -77,9 +83,14 @@ function findEmptyCellError(text: string): { error: string } | null {
   ) {
     return { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' };
   }
-  return EMPTY_LINE_PATTERN.test(text)
+  return EMPTY_LINE_PATTERN.test(text) || EMPTY_FIRST_LINE_PATTERN.test(text)
     ? { error: 'The column has an empty line. Enter its value, or remove the line.' }
     : null;
+}
+
+/** The inverse of splitValueList. An empty value needs semicolons, because spaces would drop it. */
+export function joinValueList(valueTexts: string[]): string {
+  return valueTexts.join(valueTexts.some((text) => text.trim() === '') ? '; ' : ' ');
 }
 
 /**
@@ -99,7 +110,7 @@ export function splitValueList(text: string, { dataType }: WriteFormat): ParseRe
   );
   const ambiguousToken = tokens.find(
     (token) =>
-      THOUSANDS_COMMAS_PATTERN.test(token) ||
+      GROUPED_NUMBER_PATTERNS.some((pattern) => pattern.test(token)) ||
       (hasCommaSeparator && DECIMAL_COMMA_PATTERN.test(token)) ||
       (isIntegerType(dataType) ? DECIMAL_COMMA_PATTERN.test(token) : token.startsWith(',')),
   );
