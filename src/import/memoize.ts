@@ -1,6 +1,6 @@
 /** Returns a function that calls compute once for each key. */
-export function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const values = new Map<string, Value>();
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
   return (key) => {
     if (!values.has(key)) {
       values.set(key, compute(key));

@@ -1,5 +1,5 @@
 import { replaceFullWidthCharacters } from './cellText';
-import { RANGE_MARK_SOURCE } from './numberCell';
+import { RANGE_MARK_SOURCE } from './rangeCell';
 import { UNIT_SOURCE } from './unitCell';
 import { parseValueLabelsCell } from './valueLabelsCell';
 

@@ -1,10 +1,18 @@
 import { parseBitCell, type BitRange } from './addressCell';
-import { RANGE_MARK_SOURCE } from './numberCell';
+import { RANGE_MARK_SOURCE } from './rangeCell';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
 /** "Reserve" alone may name a value, such as a battery's. */
-export const RESERVED_SOURCE =
-  '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare)';
+const RESERVED_SOURCE = '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare)';
+export const RESERVED_NAME_PATTERN = new RegExp(
+  `^[\\d ]*${RESERVED_SOURCE}[\\d [\\]]*($| [-–] )`,
+  'i',
+);
+/** "Reserved output". A mention in brackets usually concerns only some models. */
+export const RESERVED_MENTION_PATTERN = new RegExp(
+  `^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`,
+  'i',
+);
 
 /** Each captures a scale in a form that parseScaleCell reads. */
 const SCALE_PATTERNS = [
@@ -23,8 +31,7 @@ const BIT_PATTERN = /\bbits? ?\d\d?(?: ?[-–~] ?\d\d?)?\b/gi;
 const BYTE_PATTERN = /\b(?:(high|hi|upper)|low|lo|lower) ?(?:byte|8.?bits?)\b/gi;
 
 /** Returns the scale that a label or remark mentions. One in a list of states belongs to that state. */
-export function findMentionedScale(remark: string): string | undefined {
-  const text = remark.replace(/\btenths\b/i, '(0.1)').replace(/\bhundredths\b/i, '(0.01)');
+export function findMentionedScale(text: string): string | undefined {
   const scale = text.includes('1')
     ? SCALE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean)
     : undefined;

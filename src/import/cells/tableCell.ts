@@ -32,7 +32,8 @@ const TITLE_FILLER_PATTERN =
 /** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
 const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
 const CITED_CODE_PATTERN = /\b(?:fc|function code) ?(?:0x)?0?([1-4])\b/gi;
-const MAX_TABLE_NAME_LENGTH = 24;
+/** A part of a standard name, such as "hold", or a character that may translate to one. */
+const NAME_PART_PATTERN = /coil|input|hold|[^ -~]/i;
 
 function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode | undefined {
   return READ_FUNCTION_CODES.find((fc) => patterns[fc].test(keyword));
@@ -49,6 +50,10 @@ export function parseTableName(cell: string): ReadFunctionCode | undefined {
 
 /** Returns the table if title is nothing but its name: "2. Coil status (FC01)", but not "Fan coils". */
 export function parseTableTitle(title: string): ReadFunctionCode | undefined {
+  // Every remark comes through here, and this test is far cheaper than the steps below.
+  if (!NAME_PART_PATTERN.test(title)) {
+    return undefined;
+  }
   const words = replaceFullWidthCharacters(title.slice(0, MAX_KEYWORD_LENGTH))
     .replace(TITLE_FILLER_PATTERN, ' ')
     .split(' ')
@@ -67,7 +72,7 @@ export function findMentionedTable(text: string): ReadFunctionCode | undefined {
 
 /** Returns the tables that remark is the name of, or whose function codes it cites. */
 export function listCitedTables(remark: string): number[] {
-  const fc = remark.length > MAX_TABLE_NAME_LENGTH ? undefined : parseTableTitle(remark);
+  const fc = remark.length > MAX_KEYWORD_LENGTH ? undefined : parseTableTitle(remark);
   return fc ? [fc] : Array.from(remark.matchAll(CITED_CODE_PATTERN), ([, code]) => Number(code));
 }
 

@@ -1,4 +1,4 @@
-import type { DataType, WordOrder } from '../../modbus/values/dataTypes';
+import { getRegisterCount, type DataType, type WordOrder } from '../../modbus/values/dataTypes';
 import { hasUntranslatedWord, normalizeKeyword } from './cellText';
 import { parseFullOrder } from './wordOrderCell';
 
@@ -121,6 +121,13 @@ function parseValueType(text: string): TypeCell | null {
   return suffix
     ? { dataType, wordOrder: ORDERS_BY_SUFFIX[suffix] ?? parseFullOrder(suffix) }
     : { dataType };
+}
+
+/** Returns undefined for text, for an unsized integer and for an unknown type. */
+export function getTypeRegisterCount(type: TypeCell | null): number | undefined {
+  const dataType = type?.dataType ?? 'string';
+  const isUnsized = dataType === 'string' || isUnsizedInteger(dataType);
+  return isUnsized ? undefined : getRegisterCount({ dataType });
 }
 
 /** Returns the integer type of registerCount registers, if there is one. */

@@ -1,10 +1,9 @@
 import { getRegisterCount, isUnsignedType } from '../../modbus/values/dataTypes';
 import { quoteCell } from '../cells/cellText';
-import { isUnsizedInteger } from '../cells/typeCell';
+import { getTypeRegisterCount } from '../cells/typeCell';
+import { RowReader } from '../rows/RowReader';
 import { readBitField } from '../rows/readBitField';
 import type { RowFormat } from '../rows/readFormat';
-import { readRemarks } from '../rows/readText';
-import type { RowReader } from '../rows/RowReader';
 
 /** The fields that may start with the lowest value, the raw ones first. */
 const MINIMUM_FIELDS = ['rawMinValue', 'rawRange', 'minValue', 'range', 'valueLabels'] as const;
@@ -41,7 +40,7 @@ function findNegativeMention(row: RowReader): string | undefined {
   const hasRawRange = row.getCell('rawRange') || row.getCell('rawMaxValue');
   return hasNegativeScaling(row) || hasRawRange
     ? undefined
-    : [row.getCell('label'), ...readRemarks(row)].find((text) =>
+    : [row.getCell('label'), ...row.getRemarks()].find((text) =>
         NEGATIVE_MENTION_PATTERN.test(text),
       );
 }
@@ -57,18 +56,18 @@ export function findSignedCell(row: RowReader): string | undefined {
 
 /** A row without a type may have it in the title of its section, or in brackets after its label. */
 function findConflictingText(row: RowReader, formatText: string): string | undefined {
-  const { section } = row.view.rows[row.index];
+  const { section } = row.source;
   const [, labelSuffix = ''] = row.getCell('label').split('(');
-  const [conflicts, otherTexts] = row.view.parseType(row.getCell('dataType'))
+  const [conflicts, otherTexts] = row.getType()
     ? [ENCODING_CONFLICTS, []]
     : [DEFAULT_TYPE_CONFLICTS, [labelSuffix.replace(')', ''), section.group]];
-  return [...readRemarks(row), ...otherTexts].find((text) =>
+  return [...row.getRemarks(), ...otherTexts].find((text) =>
     conflicts.some(({ mention, formats }) => formats.test(formatText) && mention.test(text)),
   );
 }
 
 /** Warns about a cell that contradicts the row's format, and a sign cell that is not understood. */
-export function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
+function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
   const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
   const cell =
     (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell ?? findNegativeMention(row))) ||
@@ -79,13 +78,10 @@ export function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }
 }
 
 /** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
-export function checkOverlap(row: RowReader, format: RowFormat): void {
+function checkOverlap(row: RowReader, format: RowFormat): void {
   const registerCount = format.arrayAddressCount ?? getRegisterCount(format);
-  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'))?.dataType;
-  const previousCount =
-    previousType && !isUnsizedInteger(previousType)
-      ? getRegisterCount({ dataType: previousType })
-      : 1;
+  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'));
+  const previousCount = getTypeRegisterCount(previousType) ?? 1;
   const [previousStep, nextStep] = [row.getAddressStep(-1), row.getAddressStep()];
   if (nextStep > 0 && nextStep < registerCount) {
     const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
@@ -94,7 +90,7 @@ export function checkOverlap(row: RowReader, format: RowFormat): void {
       `As ${format.dataType} it takes ${registerCount} registers, but the next row is at ${nextAddress}`,
     );
   } else if (previousStep > 0 && previousStep < previousCount) {
-    row.addWarning('overlap', `It starts inside the ${previousType} of the row above`);
+    row.addWarning('overlap', `It starts inside the ${previousType?.dataType} of the row above`);
   } else if (
     format.bitOffset === undefined &&
     (previousStep === 0 || nextStep === 0) &&
@@ -103,4 +99,9 @@ export function checkOverlap(row: RowReader, format: RowFormat): void {
     const address = quoteCell(row.getCell('address'));
     row.addWarning('overlap', `It shares ${address} with another row, but names no bits`);
   }
+}
+
+export function checkFormat(row: RowReader, format: RowFormat): void {
+  checkEncoding(row, format);
+  checkOverlap(row, format);
 }

@@ -1,18 +1,19 @@
 import { isIntegerType } from '../../modbus/values/dataTypes';
+import { isNumericRegister } from '../../models/schema/register';
 import { hasUnappliedArithmetic, hasUnappliedOperand, mentionsScale } from '../cells/arithmetic';
 import { quoteCell, shortenCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
-import type { RowFormat } from '../rows/readFormat';
-import type { RowScaling } from '../rows/readScaling';
-import { readRemarks } from '../rows/readText';
-import type { RowReader } from '../rows/RowReader';
+import type { RowValue } from '../rows/readScaling';
+import { RowReader } from '../rows/RowReader';
 
 const IDENTITY_FORMULAS = ['', 'x', '1'];
 const FRACTION_PATTERN = /^-?\d+[.,]\d*[1-9]/;
 /** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
 const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
 const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
+/** A quantity such as "0.5 °C". */
+const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;
 const MAX_MERGED_ROW_COUNT = 32;
 /** Two kana, Han or Hangul characters, or at least four other letters. */
 const WORD_PATTERN = /[\u3040-\uD7AF]{2}|[^ -@]{4,}/g;
@@ -55,7 +56,7 @@ function checkMergedRemark(row: RowReader): void {
 /** Two scale columns that fill different rows complement each other, so choosing one does not dismiss the other. */
 function checkOtherScaleColumns(row: RowReader, scale: number): void {
   for (const columnIndex of row.view.otherScaleIndices) {
-    const cell = row.view.rows[row.index].cells[columnIndex] ?? '';
+    const cell = row.source.cells[columnIndex] ?? '';
     const { number = scale } =
       parseScaleCell(shortenCell(cell), row.choices.decimalSeparator).value ?? {};
     if (number !== scale && applyScaleMode(number, 'divide') !== scale) {
@@ -89,21 +90,19 @@ function checkMergedScale(row: RowReader): void {
   }
 }
 
-function findScaleNote({ view, index }: RowReader): string | undefined {
+function findScaleNote({ view, source }: RowReader): string | undefined {
   const { scaleNotes } = view.notes;
-  return scaleNotes.get(view.rows[index].section) ?? scaleNotes.get(view.table);
+  return scaleNotes.get(source.section) ?? scaleNotes.get(view.table);
 }
 
-function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling): void {
-  const applied = { ...scaling, isInteger: isIntegerType(format.dataType) };
+function checkArithmetic(row: RowReader, { dataType, scale, offset, unit }: RowValue): void {
+  const applied = { scale, offset, isInteger: isIntegerType(dataType) };
   const [label, formula] = [row.getCell('label'), row.getCell('formula')];
   const cell =
     (!IDENTITY_FORMULAS.includes(formula) && formula) ||
     (hasUnappliedOperand(label, applied) && label) ||
-    [...readRemarks(row), scaling.unit].find((text) =>
-      hasUnappliedArithmetic(text, label, applied),
-    ) ||
-    (applied.isInteger && scaling.scale === 1 && !row.getCell('scale') && findScaleNote(row));
+    [...row.getRemarks(), unit].find((text) => hasUnappliedArithmetic(text, label, applied)) ||
+    (applied.isInteger && scale === 1 && !row.getCell('scale') && findScaleNote(row));
   if (cell) {
     row.addWarning('arithmetic', `“${cell}” may describe a calculation that was not applied`);
   }
@@ -111,9 +110,8 @@ function checkArithmetic(row: RowReader, format: RowFormat, scaling: RowScaling)
 
 /** An unscaled integer cannot have a limit, default or step such as 35.5. */
 function checkFractionalValue(row: RowReader): void {
-  const { rows, valueIndices } = row.view;
-  const value = valueIndices
-    .map((columnIndex) => rows[row.index].cells[columnIndex] ?? '')
+  const value = row.view.valueIndices
+    .map((columnIndex) => row.source.cells[columnIndex] ?? '')
     .find((cell) => FRACTION_PATTERN.test(cell) && !hasAmbiguousNumber(cell));
   if (value) {
     row.addWarning('scale', `It has no scale, but its value ${quoteCell(value)} has decimals`);
@@ -121,14 +119,21 @@ function checkFractionalValue(row: RowReader): void {
 }
 
 /** Warns if any cell suggests another scaling than the one that was read. */
-export function checkScaling(row: RowReader, format: RowFormat, scaling: RowScaling): void {
-  checkArithmetic(row, format, scaling);
-  checkOtherScaleColumns(row, scaling.scale);
-  if (scaling.scale === 1) {
+export function checkScaling(row: RowReader, value: RowValue): void {
+  if (!isNumericRegister(value) || value.scaleFactorAddress !== null) {
+    return;
+  }
+  checkArithmetic(row, value);
+  checkOtherScaleColumns(row, value.scale);
+  if (value.scale === 1) {
     checkMergedScale(row);
   }
-  if (scaling.scale === 1 && isIntegerType(format.dataType)) {
+  if (value.scale === 1 && isIntegerType(value.dataType)) {
     checkMergedRemark(row);
     checkFractionalValue(row);
+  }
+  const cell = row.getCell('scale');
+  if (STEP_PATTERN.test(cell)) {
+    row.addWarning('scale', `${quoteCell(cell)} may be the step of a setting, and not its scale`);
   }
 }

@@ -2,15 +2,14 @@ import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { isAccessCell } from '../cells/accessCell';
 import { isBlankCell, isDittoCell, isErrorCell, quoteCell } from '../cells/cellText';
-import { normalizeRanges, RANGE_MARK_SOURCE, splitRangeCell } from '../cells/numberCell';
-import { RESERVED_SOURCE } from '../cells/remarkCell';
+import { mentionsBound, splitRangeCell } from '../cells/rangeCell';
+import { RESERVED_MENTION_PATTERN } from '../cells/remarkCell';
 import { parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
-import { UNIT_SOURCE } from '../cells/unitCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { Field } from '../columns/columnNames';
-import { readRemarks, readUnitRemark } from '../rows/readText';
-import type { RowReader } from '../rows/RowReader';
+import { RowReader } from '../rows/RowReader';
+import { readUnitRemark } from '../rows/readText';
 
 // The last step of a row's conversion. It needs no vocabulary: it reports what no other step has read.
 
@@ -30,17 +29,10 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
 ];
 /** The part of an address header that gives its notation. The rest may name the section's table. */
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
-/** A mention in brackets usually concerns only some models. */
-const RESERVED_MENTION_PATTERN = new RegExp(`^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`, 'i');
 /** "Slave 2", "unit ID 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
 const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#]{1,2}\d{1,3}$/i;
 /** A date, a footnote's mark, a single letter, or the names of bits. */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
-/** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
-const BOUND_PATTERN = new RegExp(
-  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
-  'i',
-);
 const CELL_PARSERS: ((cell: string) => unknown)[] = [
   (cell) => NON_SCALING_PATTERN.test(cell),
   (cell) => splitRangeCell(cell).length > 0,
@@ -62,8 +54,8 @@ function getHeaderMeaning(field: Field, cell: string): string | undefined {
 
 /** Warns about a cell whose section's header differs from the header that it is read under. */
 function checkSectionHeader(row: RowReader): void {
-  const { rows, table, columns } = row.view;
-  for (const { columnIndex, headerCell } of rows[row.index].layout ?? []) {
+  const { table, columns } = row.view;
+  for (const { columnIndex, headerCell } of row.source.layout ?? []) {
     const field = HEADER_DEPENDENT_FIELDS.find((name) => columns[name] === columnIndex);
     const mainCell = table.header[columnIndex] ?? '';
     if (
@@ -102,7 +94,7 @@ function listScaleRemarks(row: RowReader, unit: string): string[] {
     (unit !== '' || !view.hasFloats) &&
     [...(choices.typeDefinitions?.values() ?? [])].every((definition) => definition.scale === 1);
   if (isScaleOpen) {
-    return readRemarks(row);
+    return row.getRemarks();
   }
   return row.getCell('scale') ? [] : [readUnitRemark(row)].filter(Boolean);
 }
@@ -113,13 +105,13 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
   if (remarks.length === 0) {
     return undefined;
   }
-  const { table, rows, valueIndices } = row.view;
+  const { table, valueIndices } = row.view;
   const nameColumns = table.samples.filter(({ headerMatch }) => headerMatch?.field === 'label');
   const readCells = [
     ...(['label', 'labelDetail', 'group'] as const).map((field) => row.getText(field)),
-    ...valueIndices.map((index) => rows[row.index].cells[index]),
+    ...valueIndices.map((index) => row.source.cells[index]),
     // Under a header such as Description, only a quantity's cell is likely to give a scale.
-    ...(unit ? [] : nameColumns.map(({ index }) => rows[row.index].cells[index])),
+    ...(unit ? [] : nameColumns.map(({ index }) => row.source.cells[index])),
     // A check mark stands for its header. One with a number, such as a version, was checked for arithmetic.
     ...table.header.filter((cell) => /\d/.test(cell)),
     // Vendors list a command's code, as in "1: Reset", among the units.
@@ -143,11 +135,8 @@ function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
   const texts =
     Object.keys(valueLabels).length > 0
       ? [register.label]
-      : [row.getCell('label'), ...readRemarks(row)];
-  const remark = texts.find((text) => {
-    const match = BOUND_PATTERN.exec(normalizeRanges(text));
-    return match && (!unit || [undefined, unit].includes(match[1])) && !isReported(row, text);
-  });
+      : [row.getCell('label'), ...row.getRemarks()];
+  const remark = texts.find((text) => mentionsBound(text, unit) && !isReported(row, text));
   if (remark) {
     row.addWarning('limits', `“${remark}” may give limits, which are not enforced`);
   }
@@ -155,7 +144,7 @@ function checkUnreadLimits(row: RowReader, register: RegisterDef): void {
 
 /** Warns if the row's group or one of its cells names a slave, and the row has no slave ID cell. */
 function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
-  const { cells } = row.view.rows[row.index];
+  const { cells } = row.source;
   const text = [group, ...cells].find((cell) => SLAVE_MENTION_PATTERN.test(cell));
   if (text && text !== row.getText('label') && !row.getCell('slaveId')) {
     row.addWarning('cell', `${quoteCell(text)} may give its slave ID, which is not applied`);
@@ -163,7 +152,7 @@ function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
 }
 
 export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
-  const { cells } = row.view.rows[row.index];
+  const { cells } = row.source;
   const cell = cells.find((text) => isErrorCell(text) || isDittoCell(text));
   if (cell && !isReported(row, cell)) {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);

@@ -23,6 +23,13 @@ export class ColumnAssignment {
     return this.freeColumns.filter(({ headerMatch }) => headerMatch === null);
   }
 
+  /** Returns the free columns whose header names one of fields, or no field. */
+  getAmbiguousColumns(fields: Field[]): ColumnSample[] {
+    return this.freeColumns.filter(
+      ({ headerMatch }) => !headerMatch || fields.includes(headerMatch.field),
+    );
+  }
+
   /** Does nothing if column is undefined or field already has a column. */
   assignColumn(field: Field, column: ColumnSample | undefined): void {
     if (column && !this.assigned.has(field)) {

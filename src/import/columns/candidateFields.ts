@@ -1,9 +1,9 @@
 import { WRITE_FUNCTION_CODES } from '../../modbus/pdu/request';
 import { parseMaskCell } from '../cells/addressCell';
-import { parseNumberCell, splitRangeCell } from '../cells/numberCell';
+import { parseNumberCell } from '../cells/numberCell';
+import { splitRangeCell } from '../cells/rangeCell';
 import { parseFunctionCodes } from '../cells/tableCell';
 import {
-  correlatesWithAddresses,
   countDistinctValues,
   hasIrrelevantHeader,
   isAddressColumn,
@@ -15,7 +15,12 @@ import {
   type ColumnSample,
 } from './columnContent';
 import type { Columns, Field } from './columnNames';
-import { hasSameAddresses, isLastAddressColumn, separatesRepeatedCells } from './columnRelations';
+import {
+  correlatesWithAddresses,
+  hasSameAddresses,
+  isLastAddressColumn,
+  separatesRepeatedCells,
+} from './columnRelations';
 import { fitsHeader } from './detectColumns';
 import { matchWordFields, type FieldColumns, type FieldMatches } from './matchWordFields';
 

@@ -1,10 +1,9 @@
-import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { isAccessCell } from '../cells/accessCell';
-import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
-import { isBlankCell, normalizeKeyword } from '../cells/cellText';
+import { parseAddressCell } from '../cells/addressCell';
+import { normalizeKeyword } from '../cells/cellText';
 import { FIXED_POINT_PATTERN } from '../cells/scaleCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
-import { isTypeName, isUnsizedInteger, parseTypeCell } from '../cells/typeCell';
+import { isTypeName } from '../cells/typeCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { HeaderMatch } from './columnNames';
@@ -30,19 +29,14 @@ const VALUE_HEADER_PATTERN =
 const METADATA_HEADER_PATTERN =
   /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|^(location|index|no|nr|nummer|page)$/;
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
-const FULL_WORD_ORDER_PATTERN = /^(AB.?CD|CD.?AB|BA.?DC|DC.?BA)$/i;
 const WORD_ORDER_PATTERN =
-  /endian|swap|^(1234|3412|2143|4321)$|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
+  /endian|swap|^(ab.?cd|cd.?ab|ba.?dc|dc.?ba|1234|3412|2143|4321)$|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
 /** A length such as "2" or "2 words", an exponent or a number of decimals. */
 const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
 const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([\s,;/&、，]+|\.?$)){1,5}$/i;
-/** With fewer rows, a column of decimal counts may equal the types' sizes by chance. */
-const MIN_SIZE_MATCH_COUNT = 4;
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
 /** A scale such as 0.1, which also parses as bit 1 of address 0. */
 const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
-/** The place value of the table prefix in a five-digit reference. */
-export const MODICON_PREFIX_WEIGHT = 10_000;
 
 export function matchesMajority(
   { values }: ColumnSample,
@@ -81,15 +75,8 @@ export function isTypeColumn({ values }: ColumnSample): boolean {
   return typeCount > 0 && typeCount + values.filter(parseTableName).length > values.length / 4;
 }
 
-export function isFullWordOrderColumn(column: ColumnSample): boolean {
-  return matchesMajority(column, (cell) => FULL_WORD_ORDER_PATTERN.test(cell));
-}
-
 export function isWordOrderColumn(column: ColumnSample): boolean {
-  return (
-    isFullWordOrderColumn(column) ||
-    matchesMajority(column, (cell) => WORD_ORDER_PATTERN.test(cell))
-  );
+  return matchesMajority(column, (cell) => WORD_ORDER_PATTERN.test(cell));
 }
 
 export function hasValueHeader({ headerKeyword }: ColumnSample): boolean {
@@ -106,24 +93,6 @@ export function hasIrrelevantHeader(column: ColumnSample): boolean {
 
 export function isSmallNumberColumn(column: ColumnSample): boolean {
   return matchesMajority(column, (cell) => SMALL_NUMBER_PATTERN.test(cell));
-}
-
-/** True if each number is the size of its row's type, in registers or in bytes, for several sizes. */
-export function repeatsTypeSizes(
-  column: ColumnSample,
-  typeColumn: ColumnSample | undefined,
-): boolean {
-  const ratios = column.cells.flatMap((cell, index) => {
-    const dataType = parseTypeCell(typeColumn?.cells[index] ?? '')?.dataType ?? 'string';
-    return dataType === 'string' || isUnsizedInteger(dataType)
-      ? []
-      : Number(cell) / getRegisterCount({ dataType });
-  });
-  return (
-    ratios.length >= MIN_SIZE_MATCH_COUNT &&
-    countDistinctValues(column) > 1 &&
-    [1, 2].some((unitRatio) => ratios.every((ratio) => ratio === unitRatio))
-  );
 }
 
 export function isFunctionCodeColumn(column: ColumnSample): boolean {
@@ -178,18 +147,6 @@ export function isScaleExpressionColumn({ values }: ColumnSample): boolean {
   );
 }
 
-/** True if column's cells name other rows, which have no such cell themselves, as scale factor references do. */
-export function isReferenceColumn(column: ColumnSample, otherColumns: ColumnSample[]): boolean {
-  return otherColumns.some(({ cells }) => {
-    const names = new Set(cells.filter((_, index) => isBlankCell(column.cells[index])));
-    return matchesMajority(
-      column,
-      (cell) =>
-        names.has(cell) && /\D{2}/.test(cell) && cells.indexOf(cell) === cells.lastIndexOf(cell),
-    );
-  });
-}
-
 /** True for whole numbers that are not all powers of ten. */
 export function isSlaveIdColumn({ values }: ColumnSample): boolean {
   return (
@@ -207,30 +164,4 @@ export function isAddressColumn(column: ColumnSample): boolean {
     ) &&
     countDistinctValues(column) > column.values.length / 2
   );
-}
-
-/** Returns the address in each cell, or NaN. */
-export function getColumnNumbers({
-  cells,
-  headerKeyword,
-}: Pick<ColumnSample, 'cells' | 'headerKeyword'>): number[] {
-  const isHex =
-    headerKeyword.includes('hex') || cells.some((cell) => /^\d+[A-F][\dA-F]*$/i.test(cell));
-  return cells.map((cell) => {
-    const address = parseAddressCell(cell);
-    return address ? getAddressNumbers(address, isHex).first : NaN;
-  });
-}
-
-/** True if column counts along with addressColumn, in registers or bytes, as the "Offset" 0 of 40001 does. */
-export function correlatesWithAddresses(
-  column: ColumnSample,
-  addressColumn: ColumnSample,
-): boolean {
-  const [numbers, addresses] = [column, addressColumn].map(getColumnNumbers);
-  const matchCount = numbers.filter((number, index) => {
-    const step = (number - numbers[index - 1]) / (addresses[index] - addresses[index - 1]);
-    return step === 1 || step === 2 || number === (addresses[index] - 1) % MODICON_PREFIX_WEIGHT;
-  }).length;
-  return matchCount > numbers.length / 2;
 }

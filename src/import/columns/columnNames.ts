@@ -145,6 +145,16 @@ const MAX_HEADER_LENGTH = 60;
 /** Matches each language of a header that has two. */
 const HEADER_PART_PATTERN = /[\u0400-\u9FFF][\u0400-\u9FFF ]*|[^\u0400-\u9FFF\n/([（]+/g;
 
+/** Returns an empty string if there is no row, or if field has no column. */
+export function getFieldCell(
+  row: { cells: string[] } | undefined,
+  columns: Columns,
+  field: Field,
+): string {
+  const index = columns[field];
+  return typeof index === 'number' ? (row?.cells[index] ?? '') : '';
+}
+
 export function matchHeader(cell: string): HeaderMatch | null {
   const text = cell.slice(0, MAX_HEADER_LENGTH);
   const [name, ...remarks] = text.split(/[([]/);

@@ -1,11 +1,69 @@
 import { MAX_READ_REGISTER_COUNT } from '../../modbus/pdu/limits';
+import { getAddressNumbers, parseAddressCell } from '../cells/addressCell';
+import { isBlankCell } from '../cells/cellText';
+import { getTypeRegisterCount, parseTypeCell } from '../cells/typeCell';
 import {
   countDistinctValues,
-  getColumnNumbers,
   isScaleExpressionColumn,
-  MODICON_PREFIX_WEIGHT,
+  matchesMajority,
   type ColumnSample,
 } from './columnContent';
+
+/** With fewer rows, a column of decimal counts may equal the types' sizes by chance. */
+const MIN_SIZE_MATCH_COUNT = 4;
+/** The place value of the table prefix in a five-digit reference. */
+const MODICON_PREFIX_WEIGHT = 10_000;
+
+/** Returns the address in each cell, or NaN. */
+export function getColumnNumbers({ cells, headerKeyword }: ColumnSample): number[] {
+  const isHex =
+    headerKeyword.includes('hex') || cells.some((cell) => /^\d+[A-F][\dA-F]*$/i.test(cell));
+  return cells.map((cell) => {
+    const address = parseAddressCell(cell);
+    return address ? getAddressNumbers(address, isHex).first : NaN;
+  });
+}
+
+/** True if column counts along with addressColumn, in registers or bytes, as the "Offset" 0 of 40001 does. */
+export function correlatesWithAddresses(
+  column: ColumnSample,
+  addressColumn: ColumnSample,
+): boolean {
+  const [numbers, addresses] = [column, addressColumn].map(getColumnNumbers);
+  const matchCount = numbers.filter((number, index) => {
+    const step = (number - numbers[index - 1]) / (addresses[index] - addresses[index - 1]);
+    return step === 1 || step === 2 || number === (addresses[index] - 1) % MODICON_PREFIX_WEIGHT;
+  }).length;
+  return matchCount > numbers.length / 2;
+}
+
+/** True if each number is the size of its row's type, in registers or in bytes, for several sizes. */
+export function repeatsTypeSizes(
+  column: ColumnSample,
+  typeColumn: ColumnSample | undefined,
+): boolean {
+  const ratios = column.cells.flatMap((cell, index) => {
+    const registerCount = getTypeRegisterCount(parseTypeCell(typeColumn?.cells[index] ?? ''));
+    return registerCount ? Number(cell) / registerCount : [];
+  });
+  return (
+    ratios.length >= MIN_SIZE_MATCH_COUNT &&
+    countDistinctValues(column) > 1 &&
+    [1, 2].some((unitRatio) => ratios.every((ratio) => ratio === unitRatio))
+  );
+}
+
+/** True if column's cells name other rows, which have no such cell themselves, as scale factor references do. */
+export function isReferenceColumn(column: ColumnSample, otherColumns: ColumnSample[]): boolean {
+  return otherColumns.some(({ cells }) => {
+    const names = new Set(cells.filter((_, index) => isBlankCell(column.cells[index])));
+    return matchesMajority(
+      column,
+      (cell) =>
+        names.has(cell) && /\D{2}/.test(cell) && cells.indexOf(cell) === cells.lastIndexOf(cell),
+    );
+  });
+}
 
 /** True if cells of other repeat, and column tells all those rows apart. */
 export function separatesRepeatedCells(column: ColumnSample, other: ColumnSample): boolean {

@@ -1,31 +1,24 @@
 import { parseAddressCell } from '../cells/addressCell';
-import { isBlankCell, normalizeKeyword, shortenCell } from '../cells/cellText';
-import { parseTableName, parseTableTitle } from '../cells/tableCell';
+import { parseTableName } from '../cells/tableCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
-import { hasAddress } from '../layout/header';
-import type { TableRow } from '../layout/parseTable';
-import { getSampleIndices, SAMPLE_SIZE } from '../layout/sampleIndices';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
-  correlatesWithAddresses,
-  matchesMajority,
   isAccessColumn,
   isAddressColumn,
   isBitSuffixColumn,
-  isReferenceColumn,
-  isScaleExpressionColumn,
+  isMostlyFilled,
   isScaleColumn,
+  isScaleExpressionColumn,
   isSlaveIdColumn,
+  isSmallNumberColumn,
   isTableNameColumn,
   isTypeColumn,
   isUnitColumn,
-  isFullWordOrderColumn,
-  isMostlyFilled,
-  isSmallNumberColumn,
-  repeatsTypeSizes,
+  matchesMajority,
   type ColumnSample,
 } from './columnContent';
-import { FIELDS, matchHeader, type Columns, type Field } from './columnNames';
+import { FIELDS, type Columns, type Field } from './columnNames';
+import { correlatesWithAddresses, repeatsTypeSizes } from './columnRelations';
 
 type ColumnPredicate = (column: ColumnSample) => boolean;
 
@@ -42,15 +35,9 @@ const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
 };
 
 /** "Type" and "Size" are used for data types, tables and access alike. */
-const AMBIGUOUS_HEADER_FIELDS: (Field | undefined)[] = [
-  undefined,
-  'dataType',
-  'fc',
-  'length',
-  'sign',
-];
+const AMBIGUOUS_HEADER_FIELDS: Field[] = ['dataType', 'fc', 'length', 'sign'];
 /** Formats such as FIX2 also stand under "Type", "Format" and "Unit". */
-const SCALE_HEADER_FIELDS: (Field | undefined)[] = [undefined, 'dataType', 'formula', 'unit'];
+const SCALE_HEADER_FIELDS: Field[] = ['dataType', 'formula', 'unit'];
 
 /** A label column with this share of its cells filled is preferred to a better named one with gaps. */
 const FULL_COLUMN_RATIO = 0.9;
@@ -61,6 +48,8 @@ const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 
 /** The header of a column that holds one byte of the address. */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
+/** "10" and "0,1", without a unit or an operator. */
+const BARE_NUMBER_PATTERN = /^[\d.,]+$/;
 
 function startsWithDigit(cell: string): boolean {
   return /^\d/.test(cell);
@@ -72,80 +61,35 @@ export function fitsHeader(column: ColumnSample): boolean {
   return isValid ? isValid(column) : true;
 }
 
-export function sampleColumns(
-  header: string[],
-  rows: TableRow[],
-  columnCount: number,
-): ColumnSample[] {
-  const isDataRow = (row: TableRow): boolean => !row.defect && hasAddress(row);
-  const sampledRows = getSampleIndices(rows.length)
-    .map((index) => rows[index])
-    .filter(isDataRow);
-  return Array.from({ length: columnCount }, (_, index) => {
-    const getCell = (row: TableRow): string => shortenCell(row.cells[index] ?? '');
-    const cells = sampledRows.map(getCell);
-    // The sample can miss every cell of a sparse column.
-    const valueCells = cells.some(Boolean)
-      ? cells
-      : rows
-          .filter((row) => row.cells[index])
-          .slice(0, SAMPLE_SIZE)
-          .filter(isDataRow)
-          .map(getCell);
-    return {
-      index,
-      headerKeyword: normalizeKeyword(header[index] ?? ''),
-      headerMatch: matchHeader(header[index] ?? ''),
-      cells,
-      values: valueCells.filter((cell) => !isBlankCell(cell)),
-    };
-  });
+/** A Type column that also has other words, such as Analog beside Coil, is read row by row. */
+function isTableColumn(column: ColumnSample): boolean {
+  return column.headerMatch?.field === 'dataType'
+    ? column.values.length > 0 && column.values.every(parseTableName)
+    : isTableNameColumn(column);
 }
 
 /** Finds the fields whose cells are unmistakable words. */
 function assignByKeywords(assignment: ColumnAssignment): void {
   function assignField(field: Field, isFieldColumn: ColumnPredicate): void {
-    const others = assignment
-      .getFreeColumns()
-      .filter(({ headerMatch }) => AMBIGUOUS_HEADER_FIELDS.includes(headerMatch?.field));
-    assignment.assignColumn(
-      field,
-      [...assignment.getNamedColumns(field), ...others].find(isFieldColumn),
-    );
+    const otherColumns = assignment.getAmbiguousColumns(AMBIGUOUS_HEADER_FIELDS);
+    const candidates = [...assignment.getNamedColumns(field), ...otherColumns];
+    assignment.assignColumn(field, candidates.find(isFieldColumn));
   }
 
   if (assignment.getNamedColumns('scale').length === 0) {
-    const candidates = assignment
-      .getFreeColumns()
-      .filter(({ headerMatch }) => SCALE_HEADER_FIELDS.includes(headerMatch?.field))
-      .filter((column) => !isTypeColumn(column));
-    assignment.assignColumn(
-      'scale',
-      candidates.find(isScaleExpressionColumn) ??
-        candidates.find((column) => isReferenceColumn(column, assignment.getFreeColumns())),
-    );
+    const scaleColumn = assignment
+      .getAmbiguousColumns(SCALE_HEADER_FIELDS)
+      .find((column) => !isTypeColumn(column) && isScaleExpressionColumn(column));
+    assignment.assignColumn('scale', scaleColumn);
   }
   assignField('dataType', isTypeColumn);
-  // A Type column that also has other words, such as Analog beside Coil, is read row by row.
-  assignField('fc', (column) =>
-    column.headerMatch?.field === 'dataType'
-      ? column.values.length > 0 && column.values.every(parseTableName)
-      : isTableNameColumn(column),
-  );
-  assignment.assignColumn(
-    'fc',
-    assignment.getNamedColumns('fc').length > 0
-      ? undefined
-      : assignment
-          .getNamedColumns('group')
-          .find((column) => matchesMajority(column, parseTableTitle)),
-  );
+  assignField('fc', isTableColumn);
   assignment.assignColumn('access', assignment.getNamedColumns('access')[0]);
   assignField('access', isAccessColumn);
 }
 
-function assignByHeader(assignment: ColumnAssignment): void {
-  // An "Address" that repeats one number is the slave's.
+/** An "Address" that repeats one number is the slave's, and an "Offset" may be an address. */
+function assignAddress(assignment: ColumnAssignment): void {
   const candidates = assignment.getNamedColumns('address').filter(fitsHeader);
   const address = candidates.find(isAddressColumn) ?? candidates.at(0);
   const [offset] = assignment.getNamedColumns('offset');
@@ -154,30 +98,29 @@ function assignByHeader(assignment: ColumnAssignment): void {
     (address ? correlatesWithAddresses(offset, address) : isAddressColumn(offset));
   assignment.assignColumn('address', address);
   assignment.assignColumn(isAddressOffset ? 'address' : 'offset', offset);
-  assignment.assignColumn(
-    'slaveId',
-    assignment.getNamedColumns('slaveId').at(0) ??
-      assignment.getNamedColumns('unit').find(isSlaveIdColumn),
-  );
-  // A "Unit" that holds nothing but numbers is a scale, which may multiply or divide.
-  assignment.assignColumn(
-    'scale',
-    assignment.getNamedColumns('scale').at(0) ??
-      assignment
-        .getNamedColumns('unit')
-        .find((column) => isScaleColumn(column) && !/[^\d.,]/.test(column.values.join())),
-  );
-  assignment.assignColumn(
-    'label',
-    assignment
-      .getNamedColumns('label')
-      .find(({ cells, values }) => values.length >= cells.length * FULL_COLUMN_RATIO),
-  );
-  for (const field of FIELDS.filter(
-    (name) => !['address', 'offset', 'description'].includes(name),
-  )) {
-    assignment.assignColumn(field, assignment.getNamedColumns(field).find(fitsHeader));
+}
+
+function isFullColumn({ cells, values }: ColumnSample): boolean {
+  return values.length >= cells.length * FULL_COLUMN_RATIO;
+}
+
+function isBareScaleColumn(column: ColumnSample): boolean {
+  return isScaleColumn(column) && column.values.every((cell) => BARE_NUMBER_PATTERN.test(cell));
+}
+
+function assignByHeader(assignment: ColumnAssignment): void {
+  function assignField(field: Field, headerField: Field, isMatch: ColumnPredicate): void {
+    assignment.assignColumn(field, assignment.getNamedColumns(headerField).find(isMatch));
   }
+
+  // A "Unit" that holds nothing but numbers is a slave ID or a scale, unless those have a column.
+  assignField('slaveId', 'slaveId', fitsHeader);
+  assignField('slaveId', 'unit', isSlaveIdColumn);
+  assignField('scale', 'scale', fitsHeader);
+  assignField('scale', 'unit', isBareScaleColumn);
+  assignField('label', 'label', isFullColumn);
+  const fields = FIELDS.filter((field) => !['address', 'offset', 'description'].includes(field));
+  fields.forEach((field) => assignField(field, field, fitsHeader));
 }
 
 function scoreLabelCell(cell: string): number {
@@ -191,32 +134,34 @@ function scoreLabelColumn({ values }: ColumnSample): number {
   return [...new Set(values)].reduce((score, cell) => score + scoreLabelCell(cell), 0);
 }
 
-function assignByContent(assignment: ColumnAssignment): void {
-  const candidates = assignment.getUnnamedColumns().filter(isAddressColumn);
-  const addresses = candidates.filter(
-    (column) => candidates.length === 1 || !isScaleColumn(column),
-  );
+/** If several columns could be the address, by their header or by their cells, the user chooses. */
+function findUnnamedAddress(assignment: ColumnAssignment): ColumnSample | undefined {
+  const columns = assignment.getUnnamedColumns().filter(isAddressColumn);
+  const candidates = columns.filter((column) => columns.length === 1 || !isScaleColumn(column));
   const hasUnknownNotation = assignment
     .getNamedColumns('address')
     .some((column) => matchesMajority(column, (cell) => /\d\d/.test(cell)));
-  // If several columns could be the address, by their header or by their cells, the user chooses.
-  assignment.assignColumn(
-    'address',
-    addresses.length === 1 && !hasUnknownNotation ? addresses[0] : undefined,
+  return candidates.length === 1 && !hasUnknownNotation ? candidates[0] : undefined;
+}
+
+function assignByContent(assignment: ColumnAssignment, typeColumn?: ColumnSample): void {
+  function assignField(field: Field, isMatch: ColumnPredicate): void {
+    assignment.assignColumn(field, assignment.getUnnamedColumns().find(isMatch));
+  }
+
+  assignField(
+    'length',
+    (column) => isSmallNumberColumn(column) && repeatsTypeSizes(column, typeColumn),
   );
-  assignment.assignColumn('bit', assignment.getUnnamedColumns().find(isBitSuffixColumn));
-  assignment.assignColumn('scale', assignment.getUnnamedColumns().find(isScaleColumn));
-  assignment.assignColumn('wordOrder', assignment.getUnnamedColumns().find(isFullWordOrderColumn));
-  assignment.assignColumn(
-    'unit',
-    [...assignment.getUnnamedColumns(), ...assignment.getNamedColumns('dataType')].find(
-      isUnitColumn,
-    ),
-  );
-  assignment.assignColumn(
-    'valueLabels',
-    assignment.getUnnamedColumns().find((column) => matchesMajority(column, parseValueLabelsCell)),
-  );
+  assignment.assignColumn('address', findUnnamedAddress(assignment));
+  assignField('bit', isBitSuffixColumn);
+  assignField('scale', isScaleColumn);
+  assignField('unit', isUnitColumn);
+  assignment.assignColumn('unit', assignment.getNamedColumns('dataType').find(isUnitColumn));
+  assignField('valueLabels', (column) => matchesMajority(column, parseValueLabelsCell));
+}
+
+function assignTextColumns(assignment: ColumnAssignment): void {
   const textColumns = assignment
     .getFreeColumns()
     .filter((column) => column.values.length > 0 && !matchesMajority(column, parseAddressCell))
@@ -242,14 +187,9 @@ export function detectColumns(samples: ColumnSample[]): Columns {
     FIELDS.forEach((field) => assignment.assignColumn(field, assignment.getNamedColumns(field)[0]));
   }
   assignByKeywords(assignment);
+  assignAddress(assignment);
   assignByHeader(assignment);
-  const typeColumn = samples[assignment.getIndices().dataType ?? -1];
-  assignment.assignColumn(
-    'length',
-    assignment
-      .getUnnamedColumns()
-      .find((column) => isSmallNumberColumn(column) && repeatsTypeSizes(column, typeColumn)),
-  );
-  assignByContent(assignment);
+  assignByContent(assignment, samples[assignment.getIndices().dataType ?? -1]);
+  assignTextColumns(assignment);
   return assignment.getIndices();
 }

@@ -12,7 +12,7 @@ import {
   type ColumnSample,
 } from './columnContent';
 import type { Field } from './columnNames';
-import { determinesColumn, separatesRepeatedCells } from './columnRelations';
+import { determinesColumn, isReferenceColumn, separatesRepeatedCells } from './columnRelations';
 
 /** The sampled column of each field that has one. */
 export type FieldColumns = Partial<Record<Field, ColumnSample>> & { address: ColumnSample };
@@ -62,7 +62,11 @@ function fillColumn(column: ColumnSample): ColumnSample {
 }
 
 /** Matches the known keywords and, in any language, a few words that sort all rows into categories. */
-export function matchWordFields(column: ColumnSample, fields: FieldColumns): FieldMatches {
+export function matchWordFields(
+  column: ColumnSample,
+  fields: FieldColumns,
+  samples: ColumnSample[],
+): FieldMatches {
   const { address } = fields;
   const filledColumn = fillColumn(column);
   const hasCategories = (maxCount: number): boolean =>
@@ -103,6 +107,7 @@ export function matchWordFields(column: ColumnSample, fields: FieldColumns): Fie
     sign: mayName('sign'),
     scale:
       isScaleExpressionColumn(column) ||
-      (!fields.scale && matchesMajority(column, (cell) => BARE_EXPONENT_PATTERN.test(cell))),
+      (!fields.scale && matchesMajority(column, (cell) => BARE_EXPONENT_PATTERN.test(cell))) ||
+      (!fields.scale && isReferenceColumn(column, samples)),
   };
 }

@@ -10,6 +10,7 @@ it.each([
   ['Desimaalit', ['0', '1', '0'], 'Scale'],
   ['Toiminto', ['0x03', '0x04', '03/06'], 'Table'],
   ['Команды', ['0х04.', '0х03', '0х03, 0х06.'], 'Table'],
+  ['Järjestys', ['ABCD', 'CD AB', ''], 'Word order'],
   ['Järjestys', ['little endian', 'big endian', ''], 'Word order'],
 ])('asks whether %s, with %j, is the %s', (header, cells, label) => {
   const [{ answers }] = importColumn(header, cells).converter.fileQuestions;

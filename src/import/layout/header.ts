@@ -1,9 +1,9 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
 import { matchHeader } from '../columns/columnNames';
+import type { TextRow } from './splitRows';
 import { MAX_COLUMN_COUNT } from '../limits';
 import { memoize } from '../memoize';
-import type { TextRow } from './splitRows';
 
 /** For each cell of a row below a later header: that header's cell, and the table's column for it. */
 export type RowLayout = { headerCell: string; columnIndex: number }[];
@@ -92,7 +92,7 @@ export function findHeaderRow(textRows: TextRow[]): TextRow | undefined {
  * field. A cell without either gets a new column. The names of new columns are added to header.
  */
 export function alignHeader(cells: string[], header: string[]): RowLayout {
-  const getField = memoize((cell) => matchHeader(cell)?.field);
+  const getField = memoize((cell: string) => matchHeader(cell)?.field);
   const freeIndices = new Set([...cells.keys(), ...header.keys()]);
   let columnCount = freeIndices.size;
   return cells.map((headerCell, index) => {

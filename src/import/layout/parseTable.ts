@@ -4,7 +4,8 @@ import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import type { ColumnSample } from '../columns/columnContent';
 import type { Columns } from '../columns/columnNames';
-import { detectColumns, sampleColumns } from '../columns/detectColumns';
+import { detectColumns } from '../columns/detectColumns';
+import { sampleColumns } from '../columns/sampleColumns';
 import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 import {
   alignHeader,

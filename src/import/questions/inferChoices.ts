@@ -3,9 +3,8 @@ import { parseModiconReference } from '../../models/text/address';
 import type { AddressCell } from '../cells/addressCell';
 import { detectDecimalSeparator } from '../cells/numberCell';
 import type { ImportChoices } from '../choices';
-import { getColumnNumbers } from '../columns/columnContent';
-import { isLastAddressColumn } from '../columns/columnRelations';
-import type { TableView } from '../sections/TableView';
+import { getColumnNumbers, isLastAddressColumn } from '../columns/columnRelations';
+import { TableView } from '../sections/TableView';
 import { inferSizes } from './inferSizes';
 
 const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;

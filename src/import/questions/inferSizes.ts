@@ -1,9 +1,8 @@
-import { getRegisterCount } from '../../modbus/values/dataTypes';
-import { isUnsizedInteger, type TypeCell } from '../cells/typeCell';
+import { getTypeRegisterCount, isUnsizedInteger, type TypeCell } from '../cells/typeCell';
 import type { ImportChoices, ScalarChoices, TypeDefinition } from '../choices';
-import { getSampleIndices } from '../layout/sampleIndices';
+import { getSampleIndices } from '../columns/sampleColumns';
 import { LENGTHS_PER_REGISTER } from '../rows/readLength';
-import type { TableView } from '../sections/TableView';
+import { TableView } from '../sections/TableView';
 
 /** Type names of IEC 61131-3, in which INT has 16 bits. */
 const IEC_TYPE_PATTERN = /^(u?dint|l?real)$/i;
@@ -20,15 +19,10 @@ function inferLengthUnit(headerKeyword: string, samples: RowSample[]): ScalarCho
   if (/byte|reg|word/.test(headerKeyword)) {
     return headerKeyword.includes('byte') ? 'bytes' : 'registers';
   }
-  const ratios = samples.map(({ type, length, addressStep }) => {
-    const dataType = type?.dataType ?? 'string';
-    const isUnsized = dataType === 'string' || isUnsizedInteger(dataType);
-    return (
-      length /
-      (type?.elementCount ?? 1) /
-      (isUnsized ? addressStep : getRegisterCount({ dataType }))
-    );
-  });
+  const ratios = samples.map(
+    ({ type, length, addressStep }) =>
+      length / (type?.elementCount ?? 1) / (getTypeRegisterCount(type) ?? addressStep),
+  );
   const units = ['registers', 'bytes', 'bits'] as const;
   const counts = units.map(
     (unit) => ratios.filter((ratio) => ratio === LENGTHS_PER_REGISTER[unit]).length,

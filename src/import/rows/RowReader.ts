@@ -1,5 +1,6 @@
 import type { ParseResult } from '../../models/text/parseResult';
 import { hasAmbiguousNumber, parseNumberCell, type DecimalSeparator } from '../cells/numberCell';
+import type { TypeCell } from '../cells/typeCell';
 import type {
   ChoiceDependency,
   ImportChoices,
@@ -12,10 +13,15 @@ import type { Field } from '../columns/columnNames';
 import type { RowWarning, WarningCause } from '../importSource';
 import type { Answer } from '../questions/question';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
-import type { TableView } from '../sections/TableView';
+import type { SectionRow } from '../sections/splitSections';
+import { TableView } from '../sections/TableView';
+import { readRemarks } from './readText';
 
 /** Gives the cells of one row, and records the choices that its conversion uses and its warnings. */
 export class RowReader {
+  readonly source: SectionRow;
+  private remarks?: string[];
+
   constructor(
     readonly view: TableView,
     readonly choices: ImportChoices,
@@ -23,7 +29,9 @@ export class RowReader {
     /** Ends at the first open choice, because what follows depends on a placeholder. */
     readonly dependencies: ChoiceDependency[] = [],
     readonly warnings: RowWarning[] = [],
-  ) {}
+  ) {
+    this.source = view.rows[index];
+  }
 
   getCell(field: Field): string {
     return this.view.getCell(this.index, field);
@@ -31,6 +39,14 @@ export class RowReader {
 
   getText(field: Field): string {
     return this.view.getText(this.index, field);
+  }
+
+  getType(): TypeCell | null {
+    return this.view.parseType(this.getCell('dataType'));
+  }
+
+  getRemarks(): string[] {
+    return (this.remarks ??= readRemarks(this));
   }
 
   /** Returns a reader of the row at index, which records into this row. */

@@ -1,11 +1,10 @@
-import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { parseBitCell, parseMaskCell, type BitRange } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedBits } from '../cells/remarkCell';
-import { isUnsizedInteger } from '../cells/typeCell';
+import { getTypeRegisterCount } from '../cells/typeCell';
 import type { RowProblem } from '../importSource';
 import { hasBoolType } from './readTable';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 /** A position of zero, as in "Word 0", selects the value at the row's own address. */
 const ZERO_POSITION_PATTERN = /^word ?0$/i;
@@ -14,8 +13,7 @@ const ZERO_POSITION_PATTERN = /^word ?0$/i;
 function readMask(row: RowReader): BitRange | null {
   const cell = row.getCell('bitMask');
   const mask = parseMaskCell(cell);
-  const dataType = row.view.parseType(row.getCell('dataType'))?.dataType ?? 'uint16';
-  const bitWidth = 16 * (isUnsizedInteger(dataType) ? 1 : getRegisterCount({ dataType }));
+  const bitWidth = 16 * (getTypeRegisterCount(row.getType()) ?? 1);
   const isWidth =
     Number(cell) === bitWidth && row.view.getSample('bitMask')?.values.some(parseMaskCell);
   if (!mask && !isWidth && !ZERO_POSITION_PATTERN.test(cell)) {
@@ -26,7 +24,7 @@ function readMask(row: RowReader): BitRange | null {
 
 /** Returns the bits that the bit column, the address, the type, the mask, or the length or label of a shared register names. */
 export function readBitField(row: RowReader): BitRange | RowProblem | null {
-  const { view, index } = row;
+  const { view } = row;
   const cell = row.getCell('bit');
   if (cell !== '') {
     const bitField = parseBitCell(cell);
@@ -34,10 +32,9 @@ export function readBitField(row: RowReader): BitRange | RowProblem | null {
       ? { ...bitField, bitCount: Number(row.getCell('bitCount') || bitField.bitCount) }
       : { reason: `The bit ${quoteCell(cell)} is not understood` };
   }
-  const addressBit = view.rows[index].address?.bit;
+  const addressBit = row.source.address?.bit;
   const isFormattedNumber = addressBit === 0 && !view.hasBitAddresses && !hasBoolType(row);
-  const bit =
-    (isFormattedNumber ? undefined : addressBit) ?? view.parseType(row.getCell('dataType'))?.bit;
+  const bit = (isFormattedNumber ? undefined : addressBit) ?? row.getType()?.bit;
   if (bit !== undefined) {
     return { bitOffset: bit, bitCount: 1 };
   }

@@ -5,7 +5,7 @@ import type { BitRange } from '../cells/addressCell';
 import { quoteCell } from '../cells/cellText';
 import { getSizedType, isUnsizedInteger, type TypeCell } from '../cells/typeCell';
 import { parseOrderCells } from '../cells/wordOrderCell';
-import { checkEncoding, checkOverlap, findSignedCell } from '../checks/checkFormat';
+import { findSignedCell } from '../checks/checkFormat';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
 import {
@@ -16,7 +16,7 @@ import {
   type RowSize,
 } from './readLength';
 import type { RowLocation } from './readLocation';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 interface RowType extends Omit<TypeCell, 'dataType'> {
   dataType: DataType;
@@ -158,10 +158,5 @@ export function readFormat(
       ? { dataType, registerCount: length?.registerCount ?? readTextRegisterCount(row, type) }
       : { ...bitField, ...readNumberSize(row, { ...type, dataType }, length) };
   const wordOrder = readWordOrder(row, { ...type, dataType: size.dataType });
-  const format = { ...size, wordOrder, typeScale: type.typeScale };
-  if (!row.view.isSharedCsv) {
-    checkEncoding(row, format);
-    checkOverlap(row, format);
-  }
-  return format;
+  return { ...size, wordOrder, typeScale: type.typeScale };
 }

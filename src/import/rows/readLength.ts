@@ -6,9 +6,8 @@ import { countListedValues, findMentionedBits } from '../cells/remarkCell';
 import { getSizedType } from '../cells/typeCell';
 import { setChoice, type KeyedChoices } from '../choices';
 import type { Answer } from '../questions/question';
+import { RowReader } from './RowReader';
 import type { RowLocation } from './readLocation';
-import { readRemarks } from './readText';
-import type { RowReader } from './RowReader';
 
 /** The number of registers that cell gives a row. */
 export interface RowLength {
@@ -92,7 +91,7 @@ export function findImpliedLength(row: RowReader, dataType: DataType): RowLength
     return findSecondWord(row);
   }
   const lengths = row.getCell('dataType') ? [] : [step, 2 * step, 16 * step];
-  const remarks = readRemarks(row).map(shortenCell);
+  const remarks = row.getRemarks().map(shortenCell);
   const mayListValues = (text: string): boolean =>
     valueCount >= MIN_ARRAY_LENGTH && !VALUE_RANGE_PATTERN.test(text);
   const cell =
@@ -139,7 +138,7 @@ export function resolveSize(row: RowReader, dataType: DataType, length?: RowLeng
     return { dataType };
   }
   const readings = listReadings(row, dataType, length);
-  const key = String(row.view.rows[row.index].line);
+  const key = String(row.source.line);
   const chosenReading = readings.find(({ name }) => name === row.choices.lengthReadings?.get(key));
   if (chosenReading) {
     row.requireChoiceForCell('lengthReadings', row.view.labels[row.index], { key });

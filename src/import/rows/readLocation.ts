@@ -5,8 +5,8 @@ import { getAddressNumbers, parseAddressCell, type AddressCell } from '../cells/
 import { quoteCell } from '../cells/cellText';
 import type { ScalarChoices } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
+import { RowReader } from './RowReader';
 import { hasBoolType, readSectionTable, readStatedTable } from './readTable';
-import type { RowReader } from './RowReader';
 
 export interface RowLocation extends TableAddress {
   /** The number of addresses, if the row states its last one. */
@@ -19,7 +19,7 @@ const REFERENCE_DIGIT_COUNT = 5;
 
 /** Returns the table that the row or the title of its section states. */
 function readOwnTable(row: RowReader): ReadFunctionCode | undefined {
-  return readStatedTable(row) ?? row.view.rows[row.index].section.statedFc;
+  return readStatedTable(row) ?? row.source.section.statedFc;
 }
 
 /** An answer for a file's Modicon references does not settle the plain addresses beside them. */
@@ -72,7 +72,7 @@ function readReference(
 /** hasBit is true if the row names a bit of its register. */
 export function readLocation(row: RowReader, hasBit: boolean): RowLocation | RowProblem {
   const text = row.getCell('address');
-  const cell = row.view.rows[row.index].address;
+  const cell = row.source.address;
   if (cell === null) {
     return {
       reason: text ? `The address ${quoteCell(text)} is not understood` : 'It has no address',

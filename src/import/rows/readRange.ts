@@ -1,7 +1,8 @@
 import { DECIMAL_COUNT_RANGE, type RegisterDef } from '../../models/schema/register';
 import { quoteCell } from '../cells/cellText';
-import { removeRoundingError, splitRangeCell } from '../cells/numberCell';
-import type { RowReader } from './RowReader';
+import { removeRoundingError } from '../cells/numberCell';
+import { splitRangeCell } from '../cells/rangeCell';
+import { RowReader } from './RowReader';
 
 const RANGE_FIELDS = {
   stated: ['minValue', 'maxValue', 'range'],

@@ -10,10 +10,11 @@ it.each(['W_SF', '10^W_SF', '40085'])('follows the scale factor reference %s', (
   });
 });
 
-it('finds references under an unknown header', () => {
+it('asks whether references under an unknown header are the scale', () => {
   const text =
     'Address,Name,Type,Kerroin\n1,Teho,int16,Tehon kerroin\n2,Tehon kerroin,int16,\n3,Tila,int16,';
-  expect(importText(text, CHOICES).registers[0].scaleFactorAddress).toBe(1);
+  const [scaleAnswer] = importText(text, CHOICES).converter.fileQuestions[0].answers;
+  expect(importText(text, scaleAnswer.applyTo(CHOICES)).registers[0].scaleFactorAddress).toBe(1);
 });
 
 it('warns about a reference to a missing row', () => {

@@ -87,7 +87,6 @@ describe('remarks', () => {
     [{ Notes: 'Unit: 0.01Hz' }, 0.01],
     [{ Notes: '1 = 0.1 V' }, 0.1],
     [{ Notes: 'Please divide by 100' }, 0.01],
-    [{ Notes: 'In tenths of a degree' }, 0.1],
   ])('reads the scale of %j as %d', (cells, scale) => {
     expect(importRow(cells).scale).toBe(scale);
   });
@@ -102,6 +101,10 @@ describe('remarks', () => {
   ])('finds no scale in %s', (Notes) => {
     const row = importRow({ Notes });
     expect((row.register ?? row).scale).toBe(1);
+  });
+
+  it('warns about a scale that is spelled out', () => {
+    expect(importRow({ Notes: 'In tenths of a degree' }).warning.cause).toBe('arithmetic');
   });
 
   it('asks whether x10 in a label multiplies or divides', () => {

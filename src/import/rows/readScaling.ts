@@ -7,21 +7,19 @@ import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
 import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/scaleCell';
 import type { UnitCell } from '../cells/unitCell';
-import { checkScaling } from '../checks/checkScaling';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
-import { readRemarks, readScaleStates } from './readText';
-import type { RowReader } from './RowReader';
+import { readScaleStates } from './readText';
+import { RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'> &
   Partial<Pick<RegisterDef, 'decimalCount'>>;
+export type RowValue = RowLocation & RowFormat & RowScaling;
 
 /** The units of codes and durations, which have no decimals. */
 const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
-/** A quantity such as "0.5 °C". */
-const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;
 /** For a float, such a column may describe only the display, as may the 0.1 of the unit "0.1 V". */
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
 
@@ -114,7 +112,7 @@ function findScaleInRemarks(
   if (hasScale || row.view.columns.scale === null || !isIntegerType(dataType)) {
     return undefined;
   }
-  return [row.getCell('label'), ...readRemarks(row)].map(findMentionedScale).find(Boolean);
+  return [row.getCell('label'), ...row.getRemarks()].map(findMentionedScale).find(Boolean);
 }
 
 /** A raw range beside a scaled one gives the scaling of a row that states none, and must agree with any other. */
@@ -170,7 +168,6 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
     }
     return { ...scaling, scale: 1, offset: 0 };
   }
-  checkScaling(row, format, scaling);
   const isResolution =
     columnScale === 1
       ? unitScale < 1 && row.getCell('unit').startsWith('0')
@@ -179,12 +176,6 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
     const cell = row.getCell(columnScale === 1 ? 'unit' : 'scale');
     row.addWarning('scale', `A float rarely needs scaling, so ${quoteCell(cell)} is not applied`);
     return { ...scaling, scale: 1 };
-  }
-  if (STEP_PATTERN.test(row.getCell('scale'))) {
-    row.addWarning(
-      'scale',
-      `${quoteCell(row.getCell('scale'))} may be the step of a setting, and not its scale`,
-    );
   }
   return scaling;
 }

@@ -37,6 +37,6 @@ it.each([[{ Table: 'Input (1x)' }], [{ Table: 'Input', Type: 'bool' }]])(
   },
 );
 
-it('reads the table from a column of groups that are table names', () => {
-  expect(importRow({ Category: 'Input registers' }).fc).toBe(4);
+it('warns about a row whose group names another table', () => {
+  expect(importRow({ Category: 'Input registers (read only)' }).warning.cause).toBe('section');
 });

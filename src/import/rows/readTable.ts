@@ -9,8 +9,7 @@ import { isWritableCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedTable, listCitedTables, parseFunctionCodes } from '../cells/tableCell';
 import type { Section } from '../sections/splitSections';
-import { readRemarks } from './readText';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 /** Under these headers, 4 could be FC04 or the 4x of holding registers. */
 const TABLE_HEADER_PATTERN = /typ|table|area|bank/;
@@ -33,7 +32,7 @@ export function readWriteCodes(row: RowReader): number[] {
 export function readStatedTable(row: RowReader): ReadFunctionCode | undefined {
   const cell = row.getCell('fc');
   if (cell === '') {
-    return row.view.rows[row.index].address?.fc ?? row.view.getTypeTable(row.index);
+    return row.source.address?.fc ?? row.view.getTypeTable(row.index);
   }
   const namedFc = row.view.parseTableName(cell);
   if (namedFc) {
@@ -94,7 +93,7 @@ function checkSectionTable(row: RowReader, fc: ReadFunctionCode): void {
   const cell =
     isReadOnlyTable && isWritableCell(access, row.view.getHeaderKeyword('access'))
       ? access
-      : [row.getCell('group'), ...readRemarks(row)].find((remark) => {
+      : [row.getCell('group'), ...row.getRemarks()].find((remark) => {
           const codes = listCitedTables(remark);
           return codes.length > 0 && !codes.includes(fc);
         });
@@ -127,7 +126,7 @@ function checkMergedTable(row: RowReader, fc: ReadFunctionCode): void {
 
 /** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
-  const { section, isDuplicate } = row.view.rows[row.index];
+  const { section, isDuplicate } = row.source;
   const fc = requireSectionTable(row, section);
   const isUnderTitle = section.statedFc && !section.hasIncompleteRow;
   const isSettled = isBitFunctionCode(fc) || isUnderTitle || hasBit || !hasBoolType(row);

@@ -4,7 +4,7 @@ import { isBlankCell } from '../cells/cellText';
 import { isProse } from '../cells/unitCell';
 import { parseValueLabelsCell, splitLabelCell } from '../cells/valueLabelsCell';
 import type { Field } from '../columns/columnNames';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 const MAX_REMARK_LENGTH = 2000;
 /** A decimal or hex number, or a code such as "12 04". */
@@ -24,25 +24,18 @@ export function readScaleStates(row: RowReader): string {
   return labels.length > 1 && !/\d/.test(labels.join()) ? text : '';
 }
 
-function readUnusedCells({ view, index }: RowReader): string[] {
-  return view.remarkIndices.map((columnIndex) => view.rows[index].cells[columnIndex] ?? '');
+function readUnusedCells({ view, source }: RowReader): string[] {
+  return view.remarkIndices.map((columnIndex) => source.cells[columnIndex] ?? '');
 }
 
 /** Returns the row's free text, wherever it is. A number is no remark, and a check mark stands for its header. */
 export function readRemarks(row: RowReader): string[] {
-  const fieldCells = (['description', 'range', 'valueLabels'] as const).map((field) =>
-    row.getText(field),
-  );
-  const { table, remarkIndices, notes, rows } = row.view;
+  const { table, remarkIndices, notes } = row.view;
   const unusedCells = readUnusedCells(row).map((cell, index) =>
     CHECK_MARK_PATTERN.test(cell) ? (table.header[remarkIndices[index]] ?? '') : cell,
   );
-  return [
-    ...fieldCells,
-    readUnitRemark(row),
-    ...unusedCells,
-    ...(notes.rowRemarks.get(rows[row.index]) ?? []),
-  ]
+  return [row.getText('description'), row.getText('range'), row.getText('valueLabels')]
+    .concat(readUnitRemark(row), unusedCells, notes.rowRemarks.get(row.source) ?? [])
     .filter((cell) => cell !== '' && !NUMBER_PATTERN.test(cell))
     .map((cell) => cell.slice(0, MAX_REMARK_LENGTH));
 }
@@ -89,7 +82,7 @@ export function readText(
       splitLabelCell(row.getText('label')).valueLabels ??
       {},
     // The title of a file's only section is the title of the file.
-    group: group || (view.sections.length > 1 ? view.rows[index].section.group : ''),
+    group: group || (view.sections.length > 1 ? row.source.section.group : ''),
     description: [...new Set(remarks)].join('\n').slice(0, MAX_REMARK_LENGTH),
   };
 }

@@ -8,15 +8,13 @@ import {
 import { scaleDecimal } from '../../models/values/registerValue';
 import { isAccessCell, isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
-import { normalizeRanges, splitRangeCell } from '../cells/numberCell';
-import type { RowFormat } from './readFormat';
+import { normalizeRanges, splitRangeCell } from '../cells/rangeCell';
 import { readLimit, readRangeCells } from './readRange';
-import type { RowScaling } from './readScaling';
+import type { RowValue } from './readScaling';
 import { readWriteCodes } from './readTable';
 import { readLabels } from './readText';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
-type RowValue = Pick<RegisterDef, 'fc'> & RowFormat & RowScaling;
 type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 
 /** A number with any other text, as in "≤60", but not a list of codes such as "0/1/2". */

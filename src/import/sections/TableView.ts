@@ -4,14 +4,13 @@ import { parseTableName } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { parseUnitCell } from '../cells/unitCell';
 import {
-  correlatesWithAddresses,
   hasMetadataHeader,
   hasValueHeader,
   isExponentColumn,
   type ColumnSample,
 } from '../columns/columnContent';
 import type { Columns, Field } from '../columns/columnNames';
-import { complementsScaleColumn } from '../columns/columnRelations';
+import { complementsScaleColumn, correlatesWithAddresses } from '../columns/columnRelations';
 import type { Table } from '../layout/parseTable';
 import { memoize } from '../memoize';
 import { completeRows, fillBitRows } from './completeRows';
@@ -69,7 +68,12 @@ export class TableView {
   readonly parseType = memoize(parseTypeCell);
   readonly parseTableName = memoize(parseTableName);
   readonly parseUnit = memoize(parseUnitCell);
-  private readonly overlappingSections = new Map<Section, Section[]>();
+  /** Returns the other sections that cannot be in section's table, because they have its addresses. */
+  readonly findOverlappingSections = memoize((section: Section) =>
+    this.sections
+      .slice(0, MAX_COMPARED_SECTION_COUNT)
+      .filter((other) => other !== section && overlapsSection(section, other, this.columns)),
+  );
   private readonly addressSteps: { hex?: number[]; decimal?: number[] } = {};
   private rowIndicesByName?: Map<string, number[]>;
   private tableCellIndices?: number[];
@@ -151,7 +155,7 @@ export class TableView {
   /** Like getText, but shortened; "-" and "N/A" are empty, and 3.0 is 3. In an address, .0 may be a bit. */
   getCell(rowIndex: number, field: Field): string {
     const text = this.getText(rowIndex, field);
-    if (isBlankCell(text)) {
+    if (text === '' || isBlankCell(text)) {
       return '';
     }
     return field !== 'address' && /^\d+\.0$/.test(text) ? text.slice(0, -2) : shortenCell(text);
@@ -205,17 +209,6 @@ export class TableView {
       return lastIndex;
     });
     return this.tableCellIndices[rowIndex];
-  }
-
-  /** Returns the other sections that cannot be in section's table, because they have its addresses. */
-  findOverlappingSections(section: Section): Section[] {
-    const sections =
-      this.overlappingSections.get(section) ??
-      this.sections
-        .slice(0, MAX_COMPARED_SECTION_COUNT)
-        .filter((other) => other !== section && overlapsSection(section, other, this.columns));
-    this.overlappingSections.set(section, sections);
-    return sections;
   }
 
   /** Returns the indices of the rows whose label, address or an unused cell, such as a symbol, equals name. */

@@ -1,7 +1,7 @@
 import { groupByKey } from '../../models/lists/itemLists';
 import { parseAddressCell } from '../cells/addressCell';
 import { isBlankCell, isDittoCell } from '../cells/cellText';
-import type { Columns, Field } from '../columns/columnNames';
+import { getFieldCell, type Columns, type Field } from '../columns/columnNames';
 import { countFilledCells } from '../layout/header';
 import type { MergedCell, Table, TableRow } from '../layout/parseTable';
 import type { SectionRow } from './splitSections';
@@ -79,7 +79,7 @@ export function completeRows(table: Table, columns: Columns, isSharedCsv: boolea
     activeCells = inheritedCells.concat(cellsByLine.get(row.line) ?? []);
     const isPlaceholder = isPlaceholderRow(row, columns);
     const isComplete = !isPlaceholder && inheritedCells.length === 0;
-    if (isComplete || row.defect || !parseAddressCell(row.cells[columns.address ?? -1] ?? '')) {
+    if (isComplete || row.defect || !parseAddressCell(getFieldCell(row, columns, 'address'))) {
       return row;
     }
     if (isPlaceholder) {

@@ -1,13 +1,11 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { parseModiconReference } from '../../models/text/address';
 import { parseAddressCell, type AddressCell } from '../cells/addressCell';
-import { shortenCell } from '../cells/cellText';
-import { findMentionedBits } from '../cells/remarkCell';
 import { findMentionedTable, parseTableName, parseTableTitle } from '../cells/tableCell';
-import { isTypeName, parseTypeCell } from '../cells/typeCell';
-import { FIELDS, type Columns, type Field } from '../columns/columnNames';
-import { hasAddress } from '../layout/header';
-import { COMMENT_PATTERN, isComment, type Table, type TableRow } from '../layout/parseTable';
+import { parseTypeCell } from '../cells/typeCell';
+import { getFieldCell, type Columns, type Field } from '../columns/columnNames';
+import type { Table, TableRow } from '../layout/parseTable';
+import { readAddressedTitle, readTitle } from './readTitle';
 
 /** A run of rows that are in one table, unless a row states its own. */
 export interface Section {
@@ -30,76 +28,6 @@ export interface SectionRow extends TableRow {
   section: Section;
   /** An earlier row of the section, other than the one above, has the same address. */
   isDuplicate: boolean;
-}
-
-const MAX_TITLE_CELL_COUNT = 3;
-const REMARK_FIELDS: Field[] = ['description', 'valueLabels', 'range', 'unit'];
-const VALUE_FIELDS: Field[] = ['dataType', 'unit', 'scale', 'access', 'bit'];
-/** An entry of a list that continues the row above, such as "Bit 3" or "1 = On". */
-const LIST_ENTRY_PATTERN = /^(bit ?\d|\w{0,2}\d+ ?=)/i;
-/** A mistyped address such as "1O5", or the numbering of a title, as in "2.Coils" and "FC01: Outputs". */
-const NUMBERED_TEXT_PATTERN = /^(\d\S*$|\w{0,2}\d+ ?:)/i;
-
-interface Title {
-  text: string;
-  /** The row is also listed as skipped, as it could be a register whose address is wrong or missing. */
-  mayBeRegister: boolean;
-}
-
-/** A cell on the right that continues the text of the row above is no title. */
-function isContinuation(cells: string[], previousCells: string[], columns: Columns): boolean {
-  const index = cells.findIndex(Boolean);
-  const field = FIELDS.find((name) => columns[name] === index) ?? 'description';
-  return (
-    index > Math.max(columns.address ?? 0, columns.label ?? 0) &&
-    REMARK_FIELDS.includes(field) &&
-    Boolean(previousCells[index])
-  );
-}
-
-/** Returns null unless a row without an address can be a title. */
-function readTitle(cells: string[], previousCells: string[], columns: Columns): Title | null {
-  const texts = [...new Set(cells.filter(Boolean))].map(shortenCell);
-  const text = shortenCell(
-    texts.join(' ').replace(COMMENT_PATTERN, '').replace(/\s+/g, ' ').trim(),
-  );
-  const isShort = texts.length <= MAX_TITLE_CELL_COUNT;
-  if (isComment(texts[0]) || (isShort && parseTableTitle(text))) {
-    return { text, mayBeRegister: false };
-  }
-  const isNumbered = texts.some((cell) => NUMBERED_TEXT_PATTERN.test(cell));
-  const isData =
-    (!isShort && hasAddress({ cells })) ||
-    texts.some((cell) => LIST_ENTRY_PATTERN.test(cell) || (texts.length > 1 && isTypeName(cell))) ||
-    (isNumbered && cells.findIndex(Boolean) > Number(columns.address)) ||
-    isContinuation(cells, previousCells, columns);
-  return isData ? null : { text, mayBeRegister: isNumbered || !isShort };
-}
-
-/**
- * Returns null unless a row with an address can be a title: it describes no value, and it has the
- * address of the next row or, above a row with a type, a round address or a table's name.
- */
-function readAddressedTitle(
-  row: TableRow,
-  nextRow: TableRow | undefined,
-  columns: Columns,
-): Title | null {
-  const getCell = ({ cells }: TableRow, field: Field): string => cells[columns[field] ?? -1] ?? '';
-  if (!nextRow || VALUE_FIELDS.some((field) => getCell(row, field))) {
-    return null;
-  }
-  const [firstAddress] = getCell(row, 'address').split(/[-–~ ]/);
-  const sharesAddress =
-    firstAddress === getCell(nextRow, 'address') &&
-    getCell(row, 'slaveId') + getCell(row, 'fc') + getCell(nextRow, 'bit') === '' &&
-    !findMentionedBits(getCell(nextRow, 'label'));
-  const text =
-    (sharesAddress || getCell(nextRow, 'dataType')) &&
-    row.cells.find((cell) => cell !== '' && !parseAddressCell(cell));
-  return text && (sharesAddress || firstAddress.endsWith('000') || findMentionedTable(text))
-    ? { text: shortenCell(text), mayBeRegister: true }
-    : null;
 }
 
 /** The sheet's name, the titles above the header and the address header describe the first section. */
@@ -130,27 +58,23 @@ function createNextSection(previous: Section, line: number, title: string): Sect
 
 /** Returns null for a row that states its own table or a bit, whose address may rightly repeat. */
 function getAddressKey(row: TableRow | undefined, columns: Columns): string | null {
-  const getCell = (field: Field): string => row?.cells[columns[field] ?? -1] ?? '';
+  const getCell = (field: Field): string => getFieldCell(row, columns, field);
   const mayRepeat = getCell('fc') || getCell('bit') || parseTableName(getCell('dataType'));
   return mayRepeat ? null : `${getCell('slaveId')} ${getCell('address')}`;
 }
 
 /** False for a bool and for a vendor's own type, either of which may get a table of its own. */
-function isInSectionTable({ cells }: TableRow, columns: Columns): boolean {
-  const cell = cells[columns.dataType ?? -1];
+function isInSectionTable(row: TableRow, columns: Columns): boolean {
+  const cell = getFieldCell(row, columns, 'dataType');
   return !cell || (parseTypeCell(cell)?.dataType ?? 'bool') !== 'bool';
 }
 
 /** A merged cell that was saved as CSV states the table only in the first row of its block. */
-function startsTableBlock(
-  row: TableRow,
-  nextRow: TableRow | undefined,
-  { fc, address }: Columns,
-): boolean {
+function startsTableBlock({ rows }: Table, index: number, columns: Columns): boolean {
   return (
-    Boolean(row.cells[fc ?? -1]) &&
-    !nextRow?.cells[fc ?? -1] &&
-    parseAddressCell(nextRow?.cells[address ?? -1] ?? '') !== null
+    getFieldCell(rows[index], columns, 'fc') !== '' &&
+    getFieldCell(rows[index + 1], columns, 'fc') === '' &&
+    parseAddressCell(getFieldCell(rows[index + 1], columns, 'address')) !== null
   );
 }
 
@@ -170,20 +94,20 @@ function startsUntitledTable(
   previous: SectionRow | undefined,
   columns: Columns,
 ): boolean {
-  const { line, cells } = rows[index];
+  const row = rows[index];
   if (!previous?.address) {
     return false;
   }
-  const address = parseAddressCell(cells[columns.address ?? -1] ?? '');
-  const isTableOpen = !previous.section.statedFc && !cells[columns.fc ?? -1];
+  const address = parseAddressCell(getFieldCell(row, columns, 'address'));
+  const isTableOpen = !previous.section.statedFc && !getFieldCell(row, columns, 'fc');
   if (isTableOpen && changesTablePrefix([previous.address, address])) {
     return true;
   }
-  if (line === previous.line + 1) {
+  if (row.line === previous.line + 1) {
     return false;
   }
   const step = Number(address?.digits) - Number(previous.address.digits);
-  const isBool = parseTypeCell(cells[columns.dataType ?? -1] ?? '')?.dataType === 'bool';
+  const isBool = parseTypeCell(getFieldCell(row, columns, 'dataType'))?.dataType === 'bool';
   return rows[index - 1].isHeader
     ? step < 0
     : isBool && !previous.section.statedFc && Math.abs(step) > 1;
@@ -231,7 +155,7 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
         rowsByAddress.has(getAddressKey(table.rows[index + 1], columns) ?? ''));
     if (
       startsAgain ||
-      startsTableBlock(row, table.rows[index + 1], columns) ||
+      startsTableBlock(table, index, columns) ||
       (rows.at(-1)?.section === section && startsUntitledTable(table, index, rows.at(-1), columns))
     ) {
       section = createNextSection(section, line, '');
@@ -239,8 +163,8 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     if (key !== null) {
       section.rowsByAddress.set(key, row);
     }
-    section.hasIncompleteRow ||= !address || !cells[columns.dataType ?? -1];
-    section.name ||= section.group || cells[columns.label ?? -1] || addressText;
+    section.hasIncompleteRow ||= !address || !getFieldCell(row, columns, 'dataType');
+    section.name ||= section.group || getFieldCell(row, columns, 'label') || addressText;
     rows.push({ ...row, defect, address, section, isDuplicate: isRepeated && !startsAgain });
   });
   return rows;
