@@ -1,8 +1,4 @@
-import {
-  GATEWAY_EXCEPTION_CODES,
-  ILLEGAL_REQUEST_CODES,
-  TRANSIENT_EXCEPTION_CODES,
-} from './exceptions';
+import { GATEWAY_EXCEPTION_CODES, TRANSIENT_EXCEPTION_CODES } from './exceptions';
 import { hasExceptionCode, type ExceptionResult, type FailedResult, type OkResult } from './result';
 
 /** The outcome of a read that was not cancelled. */
@@ -22,7 +18,9 @@ export function isPossibleRejection(result: ReadResult): boolean {
     : isUnanswered(result);
 }
 
-/** True if the slave has rejected the function code, the addresses or the quantity of the read. */
-export function isCertainRejection(result: ReadResult): boolean {
-  return hasExceptionCode(result, ILLEGAL_REQUEST_CODES);
+/** Both must be possible rejections. True if both are silence, or the same exception. */
+export function isSameRejection(first: ReadResult, second: ReadResult): boolean {
+  return first.status === 'exception' && !isUnanswered(first)
+    ? hasExceptionCode(second, [first.exceptionCode])
+    : isUnanswered(second);
 }

@@ -10,7 +10,12 @@ import {
   type PlannedRead,
   type ReadLimits,
 } from '../../modbus/pdu/readPlan';
-import { isCertainRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
+import {
+  isPossibleRejection,
+  isSameRejection,
+  isUnanswered,
+  type ReadResult,
+} from '../../modbus/pdu/readResult';
 import type { Rejection } from './locateRejection';
 import type { PolledTable, PolledValue } from './pollPlan';
 
@@ -101,7 +106,10 @@ export class TablePlanner {
     this.rejections.delete(key);
   }
 
-  /** result is that of read. It can show that a lost response or a device failure has misled a search. */
+  /**
+   * If result differs from the known rejection of read, a lost response or a device failure may have
+   * misled the search, so its value is planned like any other again.
+   */
   recordRejection(read: PolledRead, result: ReadResult): void {
     const { knownRejection } = read;
     const key = getRangeKey(read);
@@ -109,8 +117,8 @@ export class TablePlanner {
     if (count !== undefined) {
       this.rejectionCounts.set(key, count + 1);
     }
-    if (knownRejection && !isCertainRejection(knownRejection) && isCertainRejection(result)) {
-      this.removeUncertainRejections();
+    if (knownRejection && isPossibleRejection(result) && !isSameRejection(knownRejection, result)) {
+      this.rejections.delete(key);
     }
   }
 
@@ -128,14 +136,6 @@ export class TablePlanner {
     this.rejectionCounts.delete(getRangeKey(read));
     this.rejectionCounts.delete(getRangeKey(rejection));
     this.rejections.set(getRangeKey(rejection), { ...rejection, result, expiresAtMs });
-  }
-
-  private removeUncertainRejections(): void {
-    for (const [key, { result }] of this.rejections) {
-      if (!isCertainRejection(result)) {
-        this.rejections.delete(key);
-      }
-    }
   }
 
   private restrictLimits(limits: ReadLimits, nowMs: number): ReadLimits {

@@ -10,7 +10,7 @@ import { getRegisterCount } from '../../modbus/values/dataTypes';
 import type { LinkTiming } from '../connection/linkTiming';
 import { groupByKey } from '../lists/itemLists';
 import { getSlaveId, type Profile } from '../schema/profile';
-import type { RegisterDef } from '../schema/register';
+import { isReadableRegister, type RegisterDef } from '../schema/register';
 import type { Settings } from '../schema/settings';
 
 /** The 8 bytes of a read request, and the 5 around the data of its response. */
@@ -86,6 +86,15 @@ export function getListedAddressKeys(profile: Profile): Set<string> {
     }
   }
   return keys;
+}
+
+/** True if the edit of previous into profile turns readAcrossGaps off, or sets a readMode to never. */
+export function restrictsReads(previous: Profile, profile: Profile): boolean {
+  const readableIds = new Set(previous.registers.filter(isReadableRegister).map(({ id }) => id));
+  return (
+    (previous.readAcrossGaps && !profile.readAcrossGaps) ||
+    profile.registers.some(({ id, readMode }) => readMode === 'never' && readableIds.has(id))
+  );
 }
 
 export function createPolledTables(

@@ -1,6 +1,7 @@
 import type { AddressRange } from '../../modbus/pdu/addressRange';
-import { isCertainRejection, type ReadResult } from '../../modbus/pdu/readResult';
-import { isSilence } from '../../modbus/pdu/result';
+import { ILLEGAL_REQUEST_CODES } from '../../modbus/pdu/exceptions';
+import type { ReadResult } from '../../modbus/pdu/readResult';
+import { hasExceptionCode, isSilence } from '../../modbus/pdu/result';
 
 /** A rejection can verify a slave permanently, so bus faults must rarely pass for one. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -30,7 +31,7 @@ export async function sendWithRetries<Range extends AddressRange>(
 ): Promise<{ result: ReadResult; isRejected: boolean }> {
   for (let attemptCount = 1; ; attemptCount++) {
     const result = await sendRead(range);
-    if (isCertainRejection(result)) {
+    if (hasExceptionCode(result, ILLEGAL_REQUEST_CODES)) {
       return { result, isRejected: true };
     }
     // Another master's periodic requests could collide with evenly spaced attempts, and with no control read.

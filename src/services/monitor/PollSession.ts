@@ -72,13 +72,8 @@ export class PollSession {
     while (!signal.aborted) {
       // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
       const endMs = dueMs + profile.pollMs;
-      await this.runCycle({
-        profile,
-        signal,
-        index: this.cycleCount++,
-        endMs,
-        readings: new Map(),
-      });
+      const index = this.cycleCount++;
+      await this.runCycle({ profile, signal, index, endMs, readings: new Map() });
       dueMs = Math.max(endMs, this.clock.getMonotonicMs() - MAX_OVERSHOOT_MS);
       await waitForDelay(this.clock, dueMs - this.clock.getMonotonicMs(), signal);
     }
@@ -124,11 +119,8 @@ export class PollSession {
       }
       // An aborted probe may have lasted as long as a pause, which is not time taken from the others.
       if (isLimited && !isResponding(slave) && !signal.aborted) {
-        const retry = {
-          allowedAtMs: this.absentRetryAtMs,
-          startMs,
-          endMs: this.clock.getMonotonicMs(),
-        };
+        const endMs = this.clock.getMonotonicMs();
+        const retry = { allowedAtMs: this.absentRetryAtMs, startMs, endMs };
         this.absentRetryAtMs = getNextRetryMs(retry, profile.pollMs);
       }
     }

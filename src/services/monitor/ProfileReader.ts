@@ -3,6 +3,7 @@ import {
   createPolledTables,
   getListedAddressKeys,
   groupRegistersBySlave,
+  restrictsReads,
   type PolledTable,
   type SlaveRegisters,
 } from '../../models/monitor/pollPlan';
@@ -53,6 +54,8 @@ export class ProfileReader {
     if (profile.timeoutMs !== timeoutMs || profile.requestGapMs !== requestGapMs) {
       // What seemed to be rejected by silence may be answered now.
       this.slaveReaders.clear();
+    } else if (restrictsReads(this.profile, profile)) {
+      this.slaveReaders.forEach(({ link }) => link.clearControlRead());
     }
     this.profile = profile;
     this.listedAddressKeys = getListedAddressKeys(profile);
@@ -90,11 +93,9 @@ export class ProfileReader {
       }
     };
     const options = { ...getSendOptions(this.profile, signal), searchTimeMs };
+    const slaves = groupRegistersBySlave(this.profile, registers.filter(isReadableRegister));
     try {
-      for (const slave of groupRegistersBySlave(
-        this.profile,
-        registers.filter(isReadableRegister),
-      )) {
+      for (const slave of slaves) {
         await this.readSlave(slave, options, publishReadings);
       }
     } catch (error) {
@@ -179,15 +180,17 @@ export class ProfileReader {
 
   private getOrCreateSlaveReader(slaveId: number): SlaveReader {
     const { services, observer } = this;
-    const reader =
-      this.slaveReaders.get(slaveId) ??
-      new SlaveReader(
+    let reader = this.slaveReaders.get(slaveId);
+    if (reader === undefined) {
+      reader = new SlaveReader(
         new SlaveLink(services, slaveId, observer),
         services.clock,
         new GapVerifier(services.clock, () => observer.reportGapMismatch?.(slaveId)),
         new SingleReadVerifier(() => observer.reportConstantResponse?.(slaveId)),
       );
-    this.slaveReaders.set(slaveId, reader);
+      this.slaveReaders.set(slaveId, reader);
+      observer.clearGapMismatch?.(slaveId);
+    }
     return reader;
   }
 }

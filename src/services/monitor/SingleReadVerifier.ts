@@ -46,13 +46,9 @@ export class SingleReadVerifier {
     slave: VerifiedSlave,
   ): Promise<ReadResult> {
     const { check, checkedReadKeys } = this;
-    const isRelevant = range.quantity === 1 || check.hasSingleRead();
-    if (
-      result.status !== 'ok' ||
-      isBitFunctionCode(range.fc) ||
-      check.isVerified() ||
-      !isRelevant
-    ) {
+    const isRelevant =
+      !isBitFunctionCode(range.fc) && (range.quantity === 1 || check.hasSingleRead());
+    if (result.status !== 'ok' || check.isVerified() || !isRelevant) {
       return result;
     }
     let latestResult: ReadResult = result;

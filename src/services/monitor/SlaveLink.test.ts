@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createSimpleSlave } from '../../../dev/simulator/simpleSlave';
+import { buildProfile } from '../../../test/helpers/data/profiles';
 import { createSequence, startPolling } from '../../../test/helpers/services/polling';
 
 function createRegisters(slaveIds, addresses) {
@@ -215,3 +216,23 @@ it('fails only the register that a slave behind a gateway ignores', async () => 
   expect((await runCycles(10)).statuses).toEqual(['exception', 'ok', 'ok']);
   expect(changes).toEqual([]);
 });
+
+it.each([
+  ['a register is set to never', false, buildProfile([0, { address: 2, readMode: 'never' }])],
+  ['readAcrossGaps is turned off', true, buildProfile([0, 2])],
+])(
+  'does not probe a silent slave with its last read after %s',
+  async (_, readAcrossGaps, profile) => {
+    const slave = createSimpleSlave(1);
+    const fixture = await startPolling([0, 2], [slave], { readAcrossGaps });
+    const lastRequest = (await fixture.runCycles(2)).requests.at(-1);
+    slave.isSilent = true;
+    await fixture.runCycles();
+    const requestCount = fixture.requests.length;
+
+    fixture.savedData.profiles.setState([profile]);
+    await fixture.runCycles(4);
+
+    expect(fixture.requests.slice(requestCount + 1)).not.toContain(lastRequest);
+  },
+);

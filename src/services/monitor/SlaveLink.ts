@@ -100,6 +100,10 @@ export class SlaveLink {
     return false;
   }
 
+  clearControlRead(): void {
+    this.controlRead = null;
+  }
+
   /** Sends one read to an unresponsive slave: the control read, or one of values. */
   async sendProbe(values: TableRange[], options: SendOptions): Promise<void> {
     const range = selectProbe(this.probeCount++, this.controlRead, values);

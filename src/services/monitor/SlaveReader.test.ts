@@ -221,6 +221,21 @@ it('merges values that a slave rejects alone again after its device failure has 
   expect((await runCycles(2)).statuses).toEqual(['ok', 'ok']);
 });
 
+it('does not take an ignored address for a silent slave after a device failure has ended', async () => {
+  const slave = createSlave('0-3', { ignoresUnmappedAddresses: true });
+  const { runCycles, requestQueue, bus } = await startPolling([9, { fc: 4 }], [slave], {
+    timeoutMs: 100,
+  });
+  const endFailure = requestQueue.on('transmit', () => bus.faults.rejectNextRequest(4));
+  await runCycles(3);
+  endFailure();
+  await runCycles(4);
+
+  for (let cycle = 0; cycle < 8; cycle++) {
+    expect((await runCycles()).statuses).toEqual(['timeout', 'ok']);
+  }
+});
+
 describe.each([0, 2])('after %d good cycles', (cycleCount) => {
   it.each([
     ['one lost response', (faults) => faults.dropNextResponse()],

@@ -205,3 +205,21 @@ it.each([
 
   expect(readings.map(({ value }) => value)).toEqual(cells);
 });
+
+it('stops reporting a mismatch when other serial settings reach a slave that counts words', async () => {
+  const slave = createSimpleSlave(1);
+  slave.holdingRegisters.addressStep = 2;
+  const { runCycles, readingFeed, connection, fakeClock } = await startPolling([0, 2, 4], [slave], {
+    readAcrossGaps: true,
+  });
+  await runCycles();
+  expect(readingFeed.statistics.getState().slaves[0].hasGapMismatch).toBe(true);
+
+  slave.holdingRegisters.addressStep = 1;
+  await fakeClock.runUntilSettled(
+    connection.setConfig({ ...connection.getState().config, baudRate: 19200 }),
+  );
+
+  expect((await runCycles(2)).requests).toEqual(['1:0+5']);
+  expect(readingFeed.statistics.getState().slaves[0].hasGapMismatch).toBe(false);
+});

@@ -42,6 +42,7 @@ export type ReadObserver = Partial<
     | 'countRejectedTrial'
     | 'setSlaveHealth'
     | 'reportGapMismatch'
+    | 'clearGapMismatch'
     | 'reportConstantResponse'
   >
 >;
@@ -216,6 +217,15 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.expireValues((_register, registerSlaveId) => registerSlaveId === slaveId);
     this.statisticsStore.changeState((state) =>
       updateSlaveStatistics(state, slaveId, { hasGapMismatch: true }),
+    );
+  }
+
+  /** Withdraws reportGapMismatch, because the slave's reads across gaps are tried again. */
+  clearGapMismatch(slaveId: number): void {
+    this.statisticsStore.changeState((state) =>
+      getSlaveStatistics(state, slaveId).hasGapMismatch
+        ? updateSlaveStatistics(state, slaveId, { hasGapMismatch: false })
+        : state,
     );
   }
 
