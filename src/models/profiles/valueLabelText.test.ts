@@ -23,12 +23,26 @@ it.each([
   expect(parseValueLabels(text)).toEqual({ value: { 0: 'Stopped', 1: 'Running' } });
 });
 
-it.each(['0=Stopped 1=Running', '0=1200 1=2400', '0=Off/1=On', '0: Alarm 1: Overheat'])(
-  'rejects the ambiguous line %j',
-  (text) => {
-    expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);
-  },
-);
+it('parses a list whose later values have a sign', () => {
+  expect(parseValueLabels('0 = Stop, +1 = Forward, −1 = Reverse')).toEqual({
+    value: { 0: 'Stop', 1: 'Forward', '-1': 'Reverse' },
+  });
+});
+
+it.each([
+  '0=Stopped 1=Running',
+  '0=1200 1=2400',
+  '0=Off/1=On',
+  '0: Alarm 1: Overheat',
+  '0:1200 1:2400',
+  '0: Off 1: 50 Hz',
+  '0=Stop +1=Forward',
+  '0 = Off, 1-3 = Fault',
+  '0: Off; 1~247: Address',
+  '0 = Off, 0AH = Fault',
+])('rejects the ambiguous line %j', (text) => {
+  expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);
+});
 
 it('reads a comma in the first value as a decimal comma', () => {
   expect(parseValueLabels('0,5: Ratio 1:2')).toEqual({ value: { 0.5: 'Ratio 1:2' } });

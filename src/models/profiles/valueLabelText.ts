@@ -6,7 +6,8 @@ import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText
 import type { ParseResult } from '../text/parseResult';
 
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
-const INTEGER_SOURCE = String.raw`(?:-?\d+|0x[\da-f]+)`;
+/** Any word that starts like a number, so that a value such as 1-3 is refused and not joined to a label. */
+const VALUE_SOURCE = String.raw`[-+−–]?\d[^\s,;=:]*`;
 const SYNTAX_ERROR = { error: 'Write one value and its label, such as 0 = Stopped' };
 
 type LabelEntry = [value: string, label: string];
@@ -33,11 +34,12 @@ function parseLine(line: string, decodePattern: PatternDecoder): ParseResult<Lab
   if (separator === undefined) {
     return SYNTAX_ERROR;
   }
-  const entryStartPattern = new RegExp(`[,;] *(${INTEGER_SOURCE}) *${separator}`, 'i');
-  // "0: Alarm 1: Overheat" and "0=1200 1=2400" can be one entry or two, unlike "0: Ratio 1:2".
+  const entryStartPattern = new RegExp(`[,;] *(${VALUE_SOURCE}) *${separator}`);
+  // "0: Alarm 1: Overheat", "0:1200 1:2400" and "0=Off/1=On" can be one entry or two, unlike "0: Ratio 1:2".
   const ambiguousPattern = new RegExp(
-    separator === ':' ? `\\s${INTEGER_SOURCE} *: *[^\\d ]` : `[\\s/|]${INTEGER_SOURCE} *= *\\S`,
-    'i',
+    separator === ':'
+      ? `\\s${VALUE_SOURCE}(:\\s| *: *[^\\d ])|^\\d.*\\s${VALUE_SOURCE} *:`
+      : `[\\s/|]${VALUE_SOURCE} *= *\\S`,
   );
   const parts = [valueText, ...remainder.split(entryStartPattern)];
   const entries: LabelEntry[] = [];
