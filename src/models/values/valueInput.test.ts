@@ -64,6 +64,12 @@ it.each([
     {},
     'For BCD 16, hex could mean the number or its bits. Enter a decimal number.',
   ],
+  [
+    '0x01F4',
+    'uint16',
+    { scale: 0.01 },
+    'With a scale or offset, hex could mean the number or its bits. Enter a decimal number.',
+  ],
   ['0x1A', 'bcd16', { displayFormat: 'hex' }, 'This is not a valid BCD 16 value'],
   ['0x10', 'uint16', { displayFormat: 'hex', maxValue: 15 }, 'The maximum is 15'],
   ['1', 'string', {}, 'Text is read-only'],

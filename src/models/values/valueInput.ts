@@ -130,10 +130,10 @@ export function parseValueInput(
   if (showsBitPattern(format) && HEX_PREFIX_PATTERN.test(text)) {
     return encodeBitPattern(BigInt(normalized.value), format, currentWords);
   }
-  if (NON_BINARY_TYPES.includes(dataType) && HEX_PREFIX_PATTERN.test(text)) {
-    return {
-      error: `For ${formatDataType(dataType)}, hex could mean the number or its bits. Enter a decimal number.`,
-    };
+  const isScaled = scale !== 1 || offset !== 0;
+  if ((isScaled || NON_BINARY_TYPES.includes(dataType)) && HEX_PREFIX_PATTERN.test(text)) {
+    const context = isScaled ? 'With a scale or offset' : `For ${formatDataType(dataType)}`;
+    return { error: `${context}, hex could mean the number or its bits. Enter a decimal number.` };
   }
   const value = new PreciseBig(normalized.value);
   const rawValue = dataType === 'bool' ? value : value.minus(offset).div(scale);
