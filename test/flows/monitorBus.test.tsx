@@ -2,8 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createSensorBusProfile } from '../../dev/samples/sensorBusProfile';
 import { createSensorBus } from '../../dev/simulator/devices/sensor';
-import { advanceTime, getControl, pressControl, pressControls } from '../helpers/screens/app';
-import { getValueNames, openMonitor } from '../helpers/screens/monitor';
+import { buildProfile } from '../helpers/data/profiles';
+import {
+  advanceTime,
+  enterText,
+  getControl,
+  pressControl,
+  pressControls,
+  rotateScreen,
+} from '../helpers/screens/app';
+import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
 
 /** Polls the 12 sensors as a table. Sensor 7 is silent. */
 async function startSensorBus() {
@@ -52,6 +60,26 @@ it('lists the worst slave first in Link statistics', async () => {
   await pressControl('Link statistics');
 
   expect(screen.getAllByText(/^Slave \d+$/)[0]).toHaveTextContent('Slave 7');
+});
+
+it('gives no current status in Link statistics for a slave ID that an edit has replaced', async () => {
+  await startMonitor(buildProfile([0], { slaveId: 99, timeoutMs: 100 }));
+  await pressControls('Monitor menu', 'Edit profile');
+  await enterText('Slave ID', '1');
+
+  await pressControls('Save', 'Link statistics');
+
+  expect(screen.queryByText(/^Not answering/)).toBeNull();
+  expect(screen.getByText('No longer in the profile')).toBeVisible();
+});
+
+it('keeps Link statistics open when the screen rotates', async () => {
+  await startMonitor(buildProfile([0]));
+  await pressControl('Link statistics');
+
+  await rotateScreen();
+
+  expect(screen.getByText('No errors')).toBeVisible();
 });
 
 it('overlays at most eight lines', async () => {

@@ -16,6 +16,7 @@ import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor
 import { createSlaveTables } from '../../models/monitor/slaveTables';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { AppIconButton } from '../common/AppIconButton';
 import { FilterChips } from './FilterChips';
 import { LayoutMenu } from './LayoutMenu';
 import { MonitorNotices } from './MonitorNotices';
@@ -23,6 +24,7 @@ import { PollActions } from './PollActions';
 import { PollCounters } from './PollCounters';
 import { PollSummary } from './PollSummary';
 import { ReadingList } from './ReadingList';
+import { StatisticsDialog } from './StatisticsDialog';
 import { TableColumnsDialog } from './TableColumnsDialog';
 import { WriteDialog } from './WriteDialog';
 
@@ -53,6 +55,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const deferredFilter = useDeferredValue(filter);
   const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
+  const [isStatisticsOpen, setIsStatisticsOpen] = useState(false);
   const tables = useMemo(() => createSlaveTables(profile), [profile]);
   const monitorLayout = selectLayout(profile, tables.length > 0);
   const isMonitored = useIsMonitored(profile.id);
@@ -82,6 +85,12 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const summary = (
     <PollSummary profile={profile}>
       <LayoutMenu profile={profile} value={monitorLayout} hasTables={tables.length > 0} />
+      <AppIconButton
+        isRound
+        icon="poll"
+        label="Link statistics"
+        onPress={() => setIsStatisticsOpen(true)}
+      />
     </PollSummary>
   );
   const counters = <PollCounters profile={profile} />;
@@ -135,6 +144,9 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
           register={registerToWrite}
           onDismiss={() => setRegisterToWrite(null)}
         />
+      )}
+      {isStatisticsOpen && (
+        <StatisticsDialog profile={profile} onDismiss={() => setIsStatisticsOpen(false)} />
       )}
       {editedTableIndex !== null && (
         <TableColumnsDialog

@@ -1,19 +1,17 @@
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
-import { useHasListened, useIsListening } from '../../hooks/useIsListening';
+import { useIsListening } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
 import type { PauseReason } from '../../models/events/monitorEvent';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { shortenText } from '../../models/text/shortenText';
 import { describeSlaves } from '../../models/text/slaveText';
-import { AppIconButton } from '../common/AppIconButton';
 import { AppText } from '../common/AppText';
 import { StatusLabel } from '../common/StatusLabel';
-import { StatisticsDialog } from './StatisticsDialog';
 
 /** A name of this length takes about two lines. */
 const MAX_NAME_LENGTH = 44;
@@ -23,7 +21,7 @@ const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
   masterSilent: 'No reads from the master',
 };
 
-/** The profile's name, and whether its slaves are polled. children are more buttons. */
+/** The profile's name, and whether its slaves are polled. children are the buttons beside them. */
 export function PollSummary({
   profile,
   children,
@@ -31,10 +29,7 @@ export function PollSummary({
   const feedState = useStore(useServices().readingFeed);
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const isListening = useIsListening(profile.id);
-  const hasListened = useHasListened(profile.id);
-  const statistics = useLinkStatistics(profile.id);
-  const { cycleMs } = statistics;
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { cycleMs } = useLinkStatistics(profile.id);
   const slavesText = useMemo(() => describeSlaves(listSlaveIds(profile)).toLowerCase(), [profile]);
   // The no-break spaces keep the cycle time on one line.
   const cycleText = cycleMs === null ? '' : ` · cycle\u00A0${cycleMs}\u00A0ms`;
@@ -68,19 +63,6 @@ export function PollSummary({
         )}
       </View>
       {children}
-      <AppIconButton
-        isRound
-        icon="poll"
-        label="Link statistics"
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <StatisticsDialog
-          statistics={statistics}
-          pollMs={hasListened ? null : profile.pollMs}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
-      )}
     </View>
   );
 }

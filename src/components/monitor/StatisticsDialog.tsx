@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasListened } from '../../hooks/useIsListening';
+import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import {
   isUnresponsiveSlave,
   sortByErrorSeverity,
-  type LinkStatistics,
   type SlaveStatistics,
 } from '../../models/monitor/linkStatistics';
 import { describeFailureCount } from '../../models/monitor/readingProblems';
+import { listSlaveIds, type Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 import { StatusLabel, type StatusLabelProps } from '../common/StatusLabel';
 import { rowStyles } from '../form/RowGroup';
 
+const REMOVED_STATUS: StatusLabelProps = {
+  icon: 'minus-circle-outline',
+  text: 'No longer in the profile',
+};
+
 interface Props {
-  statistics: LinkStatistics;
-  /** null while listening to another master. */
-  pollMs: number | null;
+  profile: Profile;
   onDismiss: () => void;
 }
 
@@ -40,12 +45,18 @@ function describeResponses({ sentCount, successCount, responseTimes }: SlaveStat
   return `${countText} · average ${Math.round(averageMs)} ms (${minMs}–${maxMs})`;
 }
 
-function SlaveRow({ slave }: { slave: SlaveStatistics }): ReactElement {
+function SlaveRow({
+  slave,
+  isRemoved,
+}: {
+  slave: SlaveStatistics;
+  isRemoved: boolean;
+}): ReactElement {
   return (
     <View style={[rowStyles.divided, styles.row]}>
       <View style={styles.heading}>
         <AppText variant="strong" role="heading">{`Slave ${slave.slaveId}`}</AppText>
-        <StatusLabel {...getSlaveStatus(slave)} />
+        <StatusLabel {...(isRemoved ? REMOVED_STATUS : getSlaveStatus(slave))} />
       </View>
       {[describeResponses(slave), ...slave.failureCounts.map(describeFailureCount)].map(
         (text, index) => (
@@ -58,27 +69,33 @@ function SlaveRow({ slave }: { slave: SlaveStatistics }): ReactElement {
   );
 }
 
-export function StatisticsDialog({ statistics, pollMs, onDismiss }: Props): ReactElement {
-  const { cycleMs, slaves, rejectedTrialCount } = statistics;
+export function StatisticsDialog({ profile, onDismiss }: Props): ReactElement {
+  const { cycleMs, slaves, rejectedTrialCount } = useLinkStatistics(profile.id);
+  const hasListened = useHasListened(profile.id);
+  const slaveIds = listSlaveIds(profile);
   return (
     <AppDialog title="Link statistics" dismissLabel="Close" onDismiss={onDismiss}>
       {slaves.length === 0 && (
         <AppText color="textSecondary">
-          {pollMs === null
+          {hasListened
             ? 'The master has not read from this profile’s slaves yet.'
             : 'The response times and failures of each slave appear here once it has been polled.'}
         </AppText>
       )}
       {cycleMs !== null && (
         <AppText color="textSecondary">
-          {pollMs === null
+          {hasListened
             ? `The master’s last cycle took ${cycleMs} ms.`
-            : `The last cycle took ${cycleMs} ms. The poll interval is ${pollMs} ms.`}
+            : `The last cycle took ${cycleMs} ms. The poll interval is ${profile.pollMs} ms.`}
         </AppText>
       )}
       <View>
         {sortByErrorSeverity(slaves).map((slave) => (
-          <SlaveRow key={slave.slaveId} slave={slave} />
+          <SlaveRow
+            key={slave.slaveId}
+            slave={slave}
+            isRemoved={!slaveIds.includes(slave.slaveId)}
+          />
         ))}
       </View>
       {rejectedTrialCount > 0 && (
