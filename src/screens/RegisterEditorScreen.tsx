@@ -78,7 +78,8 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
   const formProps: RegisterFormProps = {
     register,
     errors,
-    onChange: (changes) => setDraft(applyDraftChanges(draft, changes, params.register)),
+    onChange: (changes) =>
+      setDraft((previous) => applyDraftChanges(previous, changes, params.register)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };

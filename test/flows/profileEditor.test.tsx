@@ -255,3 +255,33 @@ it('keeps the word order through a data type of bool that is not saved', async (
 
   expect((await readSavedProfile(platform)).registers[0]).toMatchObject(register);
 });
+
+describe('a generated label of format 1 on a register without its own slave ID', () => {
+  beforeEach(() => openProfileEditor(buildProfile([{ label: 'Slave 1 holding register 0' }])));
+
+  it('does not name the previous slave ID of the profile', async () => {
+    await enterText('Slave ID', '5');
+
+    expect(getControl('Edit Holding register 0')).toBeVisible();
+  });
+
+  it('follows a change of the address', async () => {
+    await pressControl(/^Edit .*register 0$/);
+
+    await enterText('Address', '7');
+    await pressControl('Done');
+
+    expect(getControl('Edit Holding register 7')).toBeVisible();
+  });
+});
+
+it('enables Done after two invalid write limits were hidden and shown again', async () => {
+  await openProfileEditor(buildProfile([{ label: 'Speed', isWritable: true }]));
+  await pressControl('Edit Speed');
+  await enterText('Minimum', '-');
+  await enterText('Maximum', '-');
+
+  await pressControls('Writable', 'Writable');
+
+  expect(getControl('Done')).toBeEnabled();
+});

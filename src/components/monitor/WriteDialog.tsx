@@ -7,6 +7,7 @@ import { describeFailedRead, describeWrite } from '../../models/monitor/describe
 import { isSentWrite, type RegisterWrite } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { getLabelWithoutSlave } from '../../models/values/registerDisplay';
 import {
   getInitialValueText,
   HEX_PREFIX,
@@ -70,7 +71,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
   };
   return (
     <AppDialog
-      title={register.label || 'Write a value'}
+      title={getLabelWithoutSlave(register) || 'Write a value'}
       dismissLabel={isEditing ? 'Cancel' : 'Close'}
       actions={isEditing ? [writeAction] : []}
       onDismiss={onDismiss}

@@ -24,7 +24,7 @@ it('copies a register for each slave, unless it has a slave ID of its own', () =
 
 it.each([
   ['Temperature (slave 2)', 'Temperature'],
-  ['Slave 2 holding 0', 'Holding 0'],
+  ['Slave 2 holding register 0', 'Holding register 0'],
   ['', ''],
 ])('extracts a slave without its ID in the format 1 label "%s"', (label, expectedLabel) => {
   const registers = [createRegister({ id: 'a', label, slaveId: 2 })];

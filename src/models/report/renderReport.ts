@@ -12,7 +12,7 @@ import { ADDRESS_NOTATION_NAMES, describeAddress, type AddressNotation } from '.
 import { FRAMING_NAMES } from '../text/frameText';
 import { shortenText } from '../text/shortenText';
 import { formatDateTime, formatTime } from '../text/timeText';
-import { formatValueWithUnit } from '../values/registerDisplay';
+import { formatValueWithUnit, getLabelWithoutSlave } from '../values/registerDisplay';
 import {
   describeReportContent,
   describeDroppedWrites,
@@ -68,7 +68,7 @@ function createCheckView(
   notation: AddressNotation,
 ): View {
   return {
-    label: register.label || NO_VALUE,
+    label: getLabelWithoutSlave(register) || NO_VALUE,
     slaveId: getSlaveId(profile, register),
     address: describeAddress(register, notation),
     value: reading?.status === 'ok' ? formatValueWithUnit(register, reading) : NO_VALUE,

@@ -13,7 +13,7 @@ import { getTableFunctionCode } from '../text/address';
 import { formatList } from '../text/countText';
 import { formatValues } from '../text/describeRequest';
 import { formatHexNumber } from '../text/hex';
-import { formatValueWithUnit } from '../values/registerDisplay';
+import { formatValueWithUnit, getLabelWithoutSlave } from '../values/registerDisplay';
 
 /** The wording of each outcome, and the total of the report that counts it. */
 export const WRITE_OUTCOMES = {
@@ -102,9 +102,9 @@ export function labelWriteRecord(profile: Profile, record: WriteRecord): WriteRe
   );
   if (wholeRegister) {
     const newText = formatValueWithUnit(wholeRegister, { raw: values }, 'exact');
-    return { ...record, label: wholeRegister.label, newText };
+    return { ...record, label: getLabelWithoutSlave(wholeRegister), newText };
   }
-  const labels = new Set(registers.flatMap(({ label }) => label || []));
+  const labels = new Set(registers.flatMap((register) => getLabelWithoutSlave(register) || []));
   return { ...record, label: formatList([...labels]) };
 }
 
@@ -115,7 +115,7 @@ export function completeWriteRecord(record: WriteRecord, write: RegisterWrite): 
   return {
     ...record,
     ...formatWrittenValues(write),
-    label: write.register.label,
+    label: getLabelWithoutSlave(write.register),
     outcome: isConfirmedByReadBack ? 'written' : write.outcome,
   };
 }

@@ -63,6 +63,7 @@ it.each([
 it.each([
   ['Temperature (slave 2)', 'Slave 2: Temperature'],
   ['Slave 2 holding register 5', 'Slave 2: Holding register 5'],
+  ['Slave 2 input voltage', 'Slave 2 input voltage'],
   ['Pump of slave 2', 'Pump of slave 2'],
   ['Link to slave 20', 'Slave 2: Link to slave 20'],
 ])('includes the slave ID once for the label %s', (label, expectedName) => {

@@ -1,7 +1,7 @@
 import { CODECS } from '../../modbus/values/codecs';
 import { getSlaveId, type Profile } from '../schema/profile';
 import { isNumericRegister, showsBitPattern, type RegisterDef } from '../schema/register';
-import { describeAddress, type AddressNotation } from '../text/address';
+import { describeAddress, TABLE_NAMES, type AddressNotation } from '../text/address';
 import { formatFixed, formatFloat } from '../text/decimalText';
 import { formatHexNumber } from '../text/hex';
 import { extractBits, getBitCount } from './bitField';
@@ -26,11 +26,16 @@ const UNAVAILABLE_NAMES: Record<UnavailableCause, string> = {
   invalidExponent: 'No valid scale',
 };
 
+/** Format 1 generated "Slave 1 holding register 5", also for a register whose slaveId is null. */
+const SLAVE_PREFIX_PATTERN = new RegExp(
+  `^Slave \\d+ (?=(?:${Object.values(TABLE_NAMES).join('|')}) \\d\\w*$)(.)`,
+);
+
 /** A generated label of format 1 can start or end with the slave ID. The screens add it where needed. */
 export function getLabelWithoutSlave({ label, slaveId }: RegisterDef): string {
   return label
     .replace(` (slave ${slaveId})`, '')
-    .replace(new RegExp(`^Slave ${slaveId} ([a-z])`), (_, letter: string) => letter.toUpperCase());
+    .replace(SLAVE_PREFIX_PATTERN, (_, letter: string) => letter.toUpperCase());
 }
 
 /** Returns the label, or the address of a register that has none. */
