@@ -76,7 +76,10 @@ export class BusLine {
     return this.writeAfterGap(options, () => this.writeBytes(bytes, null));
   }
 
-  /** Like sendBytes, but a cancellation also takes effect between two slices. */
+  /**
+   * Like sendBytes, but a cancellation also takes effect between two slices, and it resolves at
+   * most SLICE_LEAD_MS before the last byte is transmitted.
+   */
   async sendSlices(bytes: Uint8Array, options: RunOptions): Promise<ModbusResult> {
     const [firstSlice, ...laterSlices] = splitIntoSlices(bytes, this.connection.getTiming());
     const result = await this.sendBytes(firstSlice, options);
@@ -91,7 +94,8 @@ export class BusLine {
       }
       await this.writeBytes(slice, null);
     }
-    return this.connection.isConnected() ? result : createCancelledResult('disconnected', true);
+    await this.waitUntil(() => this.transmitEndMs - SLICE_LEAD_MS);
+    return this.getWriteResult();
   }
 
   async sendBroadcast(
@@ -100,8 +104,11 @@ export class BusLine {
   ): Promise<ModbusResult> {
     await this.waitForSilence(options.gapMs);
     const result = await this.writeAfterGap(options, () => this.writeBytes(bytes, request));
-    await this.waitForGap(result.status === 'sent' ? BROADCAST_TURNAROUND_MS : 0);
-    return result;
+    if (result.status !== 'sent') {
+      return result;
+    }
+    await this.waitForGap(BROADCAST_TURNAROUND_MS);
+    return this.getWriteResult();
   }
 
   /** Writes a request without waiting for its response, which is still never taken for that of a later request. */
@@ -172,6 +179,11 @@ export class BusLine {
       return createCancelledResult(reason, false);
     }
     await write();
+    return this.getWriteResult();
+  }
+
+  /** A disconnection discards the bytes that the adapter has not transmitted yet. */
+  private getWriteResult(): ModbusResult {
     return this.connection.isConnected()
       ? { status: 'sent' }
       : createCancelledResult('disconnected', true);

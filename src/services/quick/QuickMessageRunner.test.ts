@@ -28,6 +28,27 @@ it.each([
   });
 });
 
+it.each([
+  ['raw', { text: 'A'.repeat(250) }],
+  [
+    'broadcast',
+    { modbus: { slaveId: 0, fc: 16, address: 0, quantity: 120, values: new Array(120).fill(1) } },
+  ],
+])(
+  'does not report a %s step as sent after an unplug during its wire time',
+  async (_kind, step) => {
+    const { runAndAdvance, serialPort, fakeClock, describeRun } = await connectQuickRunner({
+      baudRate: 1200,
+    });
+    await runAndAdvance(createMessage('Start', [step]), 1000);
+
+    serialPort.unplugAdapter();
+    await fakeClock.advanceTime(100);
+
+    expect(describeRun().title).toBe('Interrupted in step 1 of 1');
+  },
+);
+
 it('sends hex and UTF-8 text with their line endings', async () => {
   const { runAndAdvance, writes } = await connectQuickRunner();
 
