@@ -20,23 +20,31 @@ export interface BitRange {
   bitCount: number;
 }
 
+/** "100" and "400001". */
 const PLAIN_PATTERN = /^\d{1,6}$/;
+/** "40,001" and "40 001". */
 const GROUPED_PATTERN = /^([1-9]\d{0,2})[,.'’\s](\d{3})$/;
+/** The start of "4x0001" and "HR 100". */
 const TABLE_PREFIX_PATTERN = /^([134]x|[hi]r(?:eg)?|coil|di)[\s:-]?(?=\d)/i;
-/** Captures the hex prefix, the digits and the hex suffix. */
+/** "100", "0x64" and "64h". Captures the hex prefix, the digits and the hex suffix. */
 const NUMBER_SOURCE = '(0?x|\\$|16#)?([\\da-f]{1,8})(\\s?h)?';
+/** The middle of "100~101" and "100, 101". */
 const SEPARATOR_SOURCE = '\\s*(?:[-–~,;/&+]|\\.\\.\\.?|to)\\s*';
-/** One number, then either a bit suffix or the other numbers of a range or list. */
+/** One number, then a bit, as in "100.3", or the rest of a range or list, as in "100-103". */
 const ADDRESS_PATTERN = new RegExp(
   `^${NUMBER_SOURCE}(?:(?:[.:]|[ .,]+bit ?)(\\d{1,2})|(?:${SEPARATOR_SOURCE}${NUMBER_SOURCE})+)?$`,
   'i',
 );
 /** Accepts "FFFF", but not words such as "DC" and "A", which consist of hex digits too. */
 const NUMERIC_TEXT_PATTERN = /[\d０-９]|^(0x)?[A-F]{4}H?$/;
+/** "3", "bit 3", ".3" and "4-7". */
 const BIT_RANGE_PATTERN = /^(?:bits?|b|\.)? ?(\d{1,2})(?: ?(?:[-–~:]|\.\.) ?(\d{1,2}))?$/i;
 /** Two numbers, as in "0x64 = 100" and "100 (64h)". */
 const DUAL_NOTATION_PATTERN = /^([\w#$]+)\s?(?:=\s?([\w#$]+)|\(([\w#$]+)\))$/;
+/** "0x00F0". */
 const HEX_MASK_PATTERN = /^0x[\da-f]{1,8}$/i;
+/** The binary digits of a mask without gaps, such as "11110000". */
+const ADJACENT_BITS_PATTERN = /^(1+)(0*)$/;
 
 /** Returns the hex address of a cell that also gives the same number in decimal. */
 function parseDualNotation(cell: string): AddressCell | null {
@@ -89,7 +97,6 @@ export function getAddressNumbers(
   return { first: parseDigits(digits), last: parseDigits(lastDigits) };
 }
 
-/** Parses "3", "bit 3", ".3" or "4-7". Returns null for anything else. */
 export function parseBitCell(cell: string): BitRange | null {
   const match = BIT_RANGE_PATTERN.exec(cell);
   if (!match) {
@@ -101,6 +108,6 @@ export function parseBitCell(cell: string): BitRange | null {
 
 /** Parses a hex mask of adjacent bits, such as "0x00F0". Returns null for anything else. */
 export function parseMaskCell(cell: string): BitRange | null {
-  const match = HEX_MASK_PATTERN.test(cell) && /^(1+)(0*)$/.exec(Number(cell).toString(2));
+  const match = HEX_MASK_PATTERN.test(cell) && ADJACENT_BITS_PATTERN.exec(Number(cell).toString(2));
   return match ? { bitOffset: match[2].length, bitCount: match[1].length } : null;
 }

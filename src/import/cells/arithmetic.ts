@@ -1,6 +1,14 @@
-import { replaceFullWidthCharacters } from './cellText';
-import { RANGE_MARK_SOURCE } from './rangeCell';
-import { UNIT_SOURCE } from './unitCell';
+import {
+  CONTEXT_LENGTH,
+  DECIMAL_MARK_PATTERN,
+  findNumberTokens,
+  hasUnit,
+  isInRange,
+  isListedName,
+  isStateKey,
+  RANGE_END_PATTERN,
+  type NumberToken,
+} from './numberTokens';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
 // Arithmetic is recognised by its numbers, which look the same in every language.
@@ -12,65 +20,44 @@ interface AppliedArithmetic {
   isInteger: boolean;
 }
 
-interface NumberToken {
-  text: string;
-  value: number;
-  /** The text on each side of the number, cut to CONTEXT_LENGTH. */
-  prefix: string;
-  suffix: string;
-}
-
-const CONTEXT_LENGTH = 24;
-const MAX_TOKEN_COUNT = 40;
-/** A number that is not part of a name, a hex code or a version, as in "BT10", "0x10" and "4.9.2". */
-const NUMBER_PATTERN =
-  /(?<![\da-wyzA-Z]|[\da-z]x|\d[.,’])\d{1,10}(?:[.,’]\d{1,10})?(?![\d_]|[.,]\d|x[\da-fA-F])/g;
-const FRACTION_PATTERN = /[.,’]/;
-const UNIT_SUFFIX_PATTERN = new RegExp(
-  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|char|regist)`,
-  'i',
-);
-const RANGE_START_PATTERN = new RegExp(`^ ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?\\d`, 'i');
-const RANGE_END_PATTERN = new RegExp(`\\d ?${UNIT_SOURCE}? ?${RANGE_MARK_SOURCE} ?[-+]?$`, 'i');
-/** Follows the key of a state, as in "10=Stopped". */
-const STATE_KEY_PATTERN = /^ ?[-–—=:] ?[^\d\s]/;
+/** Follows the last number of a text, as in "100 litres". */
 const WORD_SUFFIX_PATTERN = /^ ?[^ -@]\D*$/;
+/** The usual fractional scales, such as "0.01", "0.25" and "0,5". */
 const SCALE_PATTERN = /^0[.,]0*(1|25?|5)$/;
 const DECIMAL_DIVISORS = [10, 100, 1000];
+/** The usual powers of ten and two, such as "100" and "256". */
 const DIVISOR_PATTERN = /^(10+|16|32|64|128|256|512|1024|4096|16384)$/;
 /** The usual divisors and offsets: 10, 40, 500, and the 273 between kelvin and °C. */
 const ROUND_NUMBER_PATTERN = /^([1-9]0{1,4}|273([.,]?15?)?)$/;
+/** Precedes the operand in "x 10", "2^15" and "raw - 40". */
 const OPERATOR_PREFIX_PATTERN =
   /([*×÷]|(?<!m)\^|(\d\)|\b(x|raw|value)) ?[-+/]|(?<!\d )\bx) ?\(?-?$/i;
+/** Precedes the operand in "factor 10" and "offset of -40". */
 const OPERAND_NAME_PATTERN =
   /(\b((?<!power )fa[ck]tor|offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
+/** Precedes a number that is no operand, as in "default 10" and "page 40". */
 const NON_OPERAND_PREFIX_PATTERN =
   /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id)\w*( value| is)?[ .:=#]{0,3}$/i;
-/** These words show arithmetic even with an unusual operand, or with none. */
+/** Words such as "divide" show arithmetic even with an unusual operand, or with none. */
 const OPERATION_WORD_PATTERN =
   /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
 /** A product with another quantity, as in "value * CT". */
 const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]|times) ?[A-Z]{2}/;
-/** Tenths and hundredths: the only operands that vendors spell out. */
+/** "Tenths" and "hundredths" are the only operands that vendors spell out. */
 const FRACTION_WORD_PATTERN =
   /\b((ten|hundred)th(s| of)|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
 /** A number after a capitalized word names a model, as in "Vitocal 100"; one after "3 of" is a count. */
 const NAME_PREFIX_PATTERN = /[A-ZА-Я]\S* ?$|\d \S+ $/;
-
-function findNumberTokens(cell: string): NumberToken[] {
-  if (!/[\d０-９]/.test(cell)) {
-    return [];
-  }
-  const text = replaceFullWidthCharacters(cell);
-  return Array.from(text.matchAll(NUMBER_PATTERN))
-    .slice(0, MAX_TOKEN_COUNT)
-    .map(({ 0: digits, index }) => ({
-      text: digits,
-      value: Number(digits.replace(FRACTION_PATTERN, '.')),
-      prefix: text.slice(Math.max(0, index - CONTEXT_LENGTH), index),
-      suffix: text.slice(index + digits.length, index + digits.length + CONTEXT_LENGTH),
-    }));
-}
+/** Precedes the 10 of "Volts / 10", but not that of "5/10". */
+const SLASH_PREFIX_PATTERN = /[^\d ] ?\/ ?$/;
+/** Follows the operand in "10 * raw". */
+const OPERATOR_SUFFIX_PATTERN = /^ ?[*×^倍]/;
+/** An integer of the size of an offset or divisor, such as "55" and "4095". */
+const SHORT_INTEGER_PATTERN = /^\d{2,4}$/;
+/** Follows the 4095 of "4095 = 10 V". */
+const EQUATION_SUFFIX_PATTERN = /^ ?(=|→|->) ?-?\d/;
+/** Follows the 1000 of "0~1000 (0~100)". */
+const SECOND_RANGE_PATTERN = /^ ?[(=→]/;
 
 function hasSameMagnitude(first: number, second: number): boolean {
   return Math.abs(Math.abs(first) - Math.abs(second)) <= Math.abs(first) * 1e-9;
@@ -96,14 +83,6 @@ function removeAppliedNumbers(
   );
 }
 
-function isInRange({ prefix, suffix }: NumberToken): boolean {
-  return RANGE_START_PATTERN.test(suffix) || RANGE_END_PATTERN.test(prefix);
-}
-
-function hasUnit({ suffix }: NumberToken): boolean {
-  return UNIT_SUFFIX_PATTERN.test(suffix);
-}
-
 /** "x 10", "/100", "raw - 40", "offset 40" and "0.1", but not the name "Offset 2". */
 function isExplicitOperand(token: NumberToken): boolean {
   const { text, value, prefix, suffix } = token;
@@ -111,28 +90,15 @@ function isExplicitOperand(token: NumberToken): boolean {
     return false;
   }
   const isDivisor =
-    DIVISOR_PATTERN.test(text) && /[^\d ] ?\/ ?$/.test(prefix) && !suffix.startsWith('/');
+    DIVISOR_PATTERN.test(text) && SLASH_PREFIX_PATTERN.test(prefix) && !suffix.startsWith('/');
   return (
     isDivisor ||
     OPERATOR_PREFIX_PATTERN.test(prefix) ||
     (!isInRange(token) &&
       (SCALE_PATTERN.test(text) ||
         (value >= 10 && OPERAND_NAME_PATTERN.test(prefix)) ||
-        /^ ?[*×^倍]/.test(suffix)))
+        OPERATOR_SUFFIX_PATTERN.test(suffix)))
   );
-}
-
-/** A number in a list, a path, a model name or an index, as in "10, 40", "/10/", "M1M 30" and "[20]". */
-function isListedName({ prefix, suffix }: NumberToken): boolean {
-  return (
-    /(\d ?[/,] ?|[a-z]\d\w* )$/i.test(prefix) ||
-    /^(\/|, ?\d)/.test(suffix) ||
-    prefix + suffix === '[]'
-  );
-}
-
-function isStateKey({ prefix, suffix }: NumberToken): boolean {
-  return STATE_KEY_PATTERN.test(suffix) && /^$|[\d\n,;:=(]/.test(prefix);
 }
 
 /** A number that is no quantity, range, state or name, as in "400 abziehen". In a long remark, it must also be round. */
@@ -144,7 +110,8 @@ function isImplicitOperand(token: NumberToken): boolean {
   const isShortRemark = prefix.length + suffix.length < CONTEXT_LENGTH;
   const isName = NAME_PREFIX_PATTERN.test(prefix) && suffix === '' && !DIVISOR_PATTERN.test(text);
   const mayBeOperand =
-    ROUND_NUMBER_PATTERN.test(text) || (isShortRemark && !isName && /^\d{2,4}$/.test(text));
+    ROUND_NUMBER_PATTERN.test(text) ||
+    (isShortRemark && !isName && SHORT_INTEGER_PATTERN.test(text));
   return (
     OPERAND_NAME_PATTERN.test(prefix) ||
     (mayBeOperand && !hasUnit(token) && !isStateKey(token) && !isListedName(token))
@@ -154,22 +121,23 @@ function isImplicitOperand(token: NumberToken): boolean {
 /** A raw number beside its scaled value: "235 means 23.5", "4095 = 10 V" and "0~1000 (0~100 %)". */
 function hasConversionExample(tokens: NumberToken[]): boolean {
   const rangeEnds = tokens.filter(({ prefix }) => RANGE_END_PATTERN.test(prefix));
-  const hasRawTwin = ({ text, value }: NumberToken): boolean =>
+  const hasRawCounterpart = ({ text, value }: NumberToken): boolean =>
     value !== 0 &&
-    FRACTION_PATTERN.test(text) &&
-    tokens.some((other) => other.value === Number(text.replace(FRACTION_PATTERN, '')));
+    DECIMAL_MARK_PATTERN.test(text) &&
+    tokens.some((other) => other.value === Number(text.replace(DECIMAL_MARK_PATTERN, '')));
   const hasRawMultiple = (token: NumberToken): boolean =>
     hasUnit(token) &&
     tokens.some((other) => DECIMAL_DIVISORS.includes(other.value / token.value) && !hasUnit(other));
   return (
-    tokens.some((token) => hasRawTwin(token) || hasRawMultiple(token)) ||
+    tokens.some((token) => hasRawCounterpart(token) || hasRawMultiple(token)) ||
     tokens.some(
       ({ value, suffix }, index) =>
-        value >= 100 && /^ ?(=|→|->) ?-?\d/.test(suffix) && tokens[index + 1]?.value !== value,
+        value >= 100 && EQUATION_SUFFIX_PATTERN.test(suffix) && tokens[index + 1]?.value !== value,
     ) ||
     (rangeEnds.length === 2 &&
       rangeEnds[0].value !== rangeEnds[1].value &&
-      (hasUnit(rangeEnds[0]) !== hasUnit(rangeEnds[1]) || /^ ?[(=→]/.test(rangeEnds[0].suffix)))
+      (hasUnit(rangeEnds[0]) !== hasUnit(rangeEnds[1]) ||
+        SECOND_RANGE_PATTERN.test(rangeEnds[0].suffix)))
   );
 }
 
@@ -198,7 +166,7 @@ export function mentionsScale(note: string): boolean {
   return (
     powers.some((token) => isOperandInNote(token) || note.search(OPERATION_WORD_PATTERN) >= 0) ||
     note.search(FRACTION_WORD_PATTERN) >= 0 ||
-    (tokens.some(({ text }) => FRACTION_PATTERN.test(text)) && hasConversionExample(tokens))
+    (tokens.some(({ text }) => DECIMAL_MARK_PATTERN.test(text)) && hasConversionExample(tokens))
   );
 }
 
@@ -230,7 +198,7 @@ export function hasUnappliedArithmetic(
       (token) =>
         isExplicitOperand(token) ||
         (isImplicitOperand(token) && !label.includes(token.text)) ||
-        (isWholeNumber && FRACTION_PATTERN.test(token.text) && isInRange(token)),
+        (isWholeNumber && DECIMAL_MARK_PATTERN.test(token.text) && isInRange(token)),
     )
   );
 }

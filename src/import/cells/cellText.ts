@@ -1,13 +1,17 @@
 import { translateKeyword } from './translateKeyword';
 
+/** "-", "N/A" and "none". */
 const BLANK_PATTERN = /^([-–—/\\]{0,3}|n\/a|n\.a\.|none|null)$/i;
 /** "#REF!", "#DIV/0!" and "#N/A", also as other languages spell them. */
 const ERROR_PATTERN = /^#([^\s#a-z]{2,12}[!?]|N\/?[ABDV])$/;
+/** A quotation mark, "idem" and "同上". */
 const DITTO_PATTERN = /^(["″〃]|-"-|同上|ditto|idem|dto\.)$/i;
 
 /** Longer text is prose. Not matching it against patterns bounds their cost. */
 export const MAX_KEYWORD_LENGTH = 80;
+/** The East Asian forms of ASCII characters, as in "（１０）". */
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
+/** A letter such as "ж" and "相". */
 const NON_LATIN_LETTER_PATTERN = /[\u0370-\u1FFF\u3040-\uD7FF]/;
 const NON_ASCII_PATTERN = /[^ -~]+/g;
 

@@ -1,7 +1,7 @@
 import { DOUBLE_DIGIT_COUNT, parseDecimal } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
-import type { ImportChoices } from '../choices';
 import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
+import type { ImportChoices } from '../choices';
 
 /** undefined if the file does not show which it uses. */
 export type DecimalSeparator = ImportChoices['decimalSeparator'];
@@ -9,7 +9,9 @@ export type DecimalSeparator = ImportChoices['decimalSeparator'];
 const DECIMAL_MARKS = { point: '.', comma: ',' };
 /** 1,000 and 1.000 are one or a thousand, depending on the country. */
 const AMBIGUOUS_PATTERN = /(?:^|[^\d.,])[1-9]\d{0,2}([.,])\d{3}(?![\d.,])/;
+/** "12,000.5" and "12 000". Captures the thousands separator. */
 const GROUPED_PATTERN = /^[-+−]?[1-9]\d{0,2}([.,'’\s])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+/** "0.5" and "-2,25". */
 const DECIMAL_PATTERN = /^[-+−]?\d*([.,])\d+$/;
 
 /** Turns 0.30000000000000004 into 0.3. */

@@ -1,7 +1,9 @@
 import { UNIT_SOURCE } from './unitCell';
 
+/** The middle of "0~60", "0...60" and "0 to 60". */
 export const RANGE_MARK_SOURCE = '(?:[-–—~～…]|\\.{2,3}|to|bis|à)';
 
+/** One end of a range, such as "-5.5 °C". Captures its number. */
 const LIMIT_SOURCE = '([-+−]?\\d+(?:[.,]\\d+)?) ?[^\\d\\s()]{0,10}?';
 /** A short word between two numbers means "to" in any language. */
 const RANGE_PATTERN = new RegExp(
@@ -16,13 +18,15 @@ const BOUND_PATTERN = new RegExp(
   `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
   'i',
 );
+/** Text that is wholly in brackets, such as "[5-95]". */
+const BRACKETED_PATTERN = /^\[([^\]]*)\]$/;
 
 /** Rewrites the hex numbers in text as decimal, and an interval such as "[0, 60]" as "0~60". Removes the brackets around all of text. */
 export function normalizeRanges(text: string): string {
   return text
     .replace(HEX_NUMBER_PATTERN, (hex) => String(Number(hex)))
     .replace(INTERVAL_PATTERN, ' $1~$2')
-    .replace(/^\[([^\]]*)\]$/, '$1')
+    .replace(BRACKETED_PATTERN, '$1')
     .trim();
 }
 

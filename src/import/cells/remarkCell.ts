@@ -4,6 +4,7 @@ import { parseValueLabelsCell } from './valueLabelsCell';
 
 /** "Reserve" alone may name a value, such as a battery's. */
 const RESERVED_SOURCE = '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare)';
+/** "Reserved", "Spare 3" and "Reserved - do not write". */
 export const RESERVED_NAME_PATTERN = new RegExp(
   `^[\\d ]*${RESERVED_SOURCE}[\\d [\\]]*($| [-–] )`,
   'i',
@@ -26,9 +27,14 @@ const SCALE_PATTERNS = [
   /(?:^|[([_]|[^\d\s] |[Vv]alue)([x×*] ?(?:10+|0[.,]0*1))(?![\w^]|[.,]\d)/,
 ];
 
+/** The numbers of "Cells 1-16" and "T1 to T8". */
 const NUMBERED_SERIES_PATTERN = new RegExp(`(\\d{1,3}) ?${RANGE_MARK_SOURCE} ?\\D?(\\d{1,3})`);
+/** "Bit 3" and "bits 4-7". */
 const BIT_PATTERN = /\bbits? ?\d\d?(?: ?[-–~] ?\d\d?)?\b/gi;
+/** "High byte" and "lower 8 bits". Captures the mark if it means high. */
 const BYTE_PATTERN = /\b(?:(high|hi|upper)|low|lo|lower) ?(?:byte|8.?bits?)\b/gi;
+/** The end of an item of "L1, L2, L3" and "R/S/T". */
+const LIST_SEPARATOR_PATTERN = /(?:\d|\b[A-Z]) ?[,/、，]/;
 
 /** Returns the scale that a label or remark mentions. One in a list of states belongs to that state. */
 export function findMentionedScale(text: string): string | undefined {
@@ -53,5 +59,5 @@ export function findMentionedBits(label: string): BitRange | null {
 /** Returns how many values text enumerates: 16 for "Cells 1-16", 3 for "L1, L2, L3" or "R/S/T", and otherwise 1. */
 export function countListedValues(text: string): number {
   const [, first, last] = NUMBERED_SERIES_PATTERN.exec(text) ?? [];
-  return first ? Number(last) - Number(first) + 1 : text.split(/(?:\d|\b[A-Z]) ?[,/、，]/).length;
+  return first ? Number(last) - Number(first) + 1 : text.split(LIST_SEPARATOR_PATTERN).length;
 }

@@ -1,6 +1,6 @@
 import type { ParseResult } from '../../models/text/parseResult';
-import type { ScalarChoices } from '../choices';
 import { parseNumberCell, removeRoundingError, type DecimalSeparator } from './numberCell';
+import type { ScalarChoices } from '../choices';
 
 interface ScaleCell {
   number: number;
@@ -8,17 +8,23 @@ interface ScaleCell {
   isMultiplier: boolean;
 }
 
+/** "1/10" and "/10". */
 const FRACTION_PATTERN = /^([\d.,]*) ?[/÷] ?([\d.,]+)$/;
+/** "10^-2" and "10**(-2)". */
 const POWER_PATTERN = /^10 ?(?:\^|\*\*) ?\(?(-?\d{1,2})\)?$/;
-/** SMA's name for a number of decimals. Its format TEMP has one decimal. */
+/** SMA's name for a number of decimals, such as "FIX2". Its format TEMP has one decimal. */
 export const FIXED_POINT_PATTERN = /^fix(\d)$/i;
 /** "E2" is 100. */
 export const BARE_EXPONENT_PATTERN = /^E[-+]?\d$/;
 /** The variable of an expression such as "value / 10". */
 const VARIABLE_PATTERN = /^(x|raw|value) ?(?=[x×*/÷])/i;
+/** The start of "divide by 10". */
 const DIVIDE_PATTERN = /^div(ided?)?( by)? ?/i;
+/** The operator of "x10" and "10×". */
 const TIMES_PATTERN = /^[x×*] ?| ?[x×*]$/i;
+/** The start of "raw * 10", which can only multiply. */
 const VARIABLE_PRODUCT_PATTERN = /^(x|raw) ?\*/i;
+/** The exponent of "10⁻²". */
 const SUPERSCRIPT_PATTERN = /⁻?[¹²³⁴]$/;
 
 export function parseScaleCell(cell: string, separator: DecimalSeparator): ParseResult<ScaleCell> {

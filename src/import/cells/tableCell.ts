@@ -3,7 +3,7 @@ import { MAX_KEYWORD_LENGTH, normalizeKeyword, replaceFullWidthCharacters } from
 
 type TablePatterns = Record<ReadFunctionCode, RegExp>;
 
-/** The names that mean nothing but a Modbus table. */
+/** The names that mean nothing but a Modbus table, such as "Holding registers". */
 const STANDARD_NAME_PATTERNS: TablePatterns = {
   1: /^coil(s|status|registers?)?$/,
   2: /^discreteinputs?$/,
@@ -19,6 +19,7 @@ const SHORT_NAME_PATTERNS: TablePatterns = {
   4: /^(input|ir|ireg|3x{1,5})$/,
 };
 
+/** A name or a function code among other words, as in "fan coils" and "read with fc 3". */
 const MENTION_PATTERNS: TablePatterns = {
   1: /\bcoils?\b|\b(fc|function( code)?) ?(0x)?0?1\b/,
   2: /\bdiscrete ?inputs?\b|\binput status\b|\b(fc|function( code)?) ?(0x)?0?2\b/,
@@ -26,14 +27,17 @@ const MENTION_PATTERNS: TablePatterns = {
   4: /\binput ?reg(ister|istry)?s?\b|\b(fc|function( code)?) ?(0x)?0?4\b/,
 };
 
-/** The numbering, function codes and general words that accompany a table's name in a title. */
+/** What accompanies a table's name in a title such as "2. Modbus coil list (FC01)". */
 const TITLE_FILLER_PATTERN =
   /\b(fc ?\d+|\d\w*|modbus|read|write|only|r|w|ro|rw|table|list|map|section|function|codes?)\b|[\s!-/:-@[-`–—]/gi;
 /** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
 const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
+/** "FC03" and "function code 0x04". */
 const CITED_CODE_PATTERN = /\b(?:fc|function code) ?(?:0x)?0?([1-4])\b/gi;
 /** A part of a standard name, such as "hold", or a character that may translate to one. */
 const NAME_PART_PATTERN = /coil|input|hold|[^ -~]/i;
+/** The start of the keywords of "Modbus coil" and "Read holding registers". */
+const NAME_PREFIX_PATTERN = /^(modbus|read)/;
 
 function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode | undefined {
   return READ_FUNCTION_CODES.find((fc) => patterns[fc].test(keyword));
@@ -42,7 +46,7 @@ function matchTable(patterns: TablePatterns, keyword: string): ReadFunctionCode 
 /** Parses a cell such as "Holding", "input_register" or "4x", but not the contradictory "Input (1x)". */
 export function parseTableName(cell: string): ReadFunctionCode | undefined {
   const [fc, bracketedFc = fc] = cell.split('(', 2).map((text) => {
-    const keyword = normalizeKeyword(text).replace(/^(modbus|read)/, '');
+    const keyword = normalizeKeyword(text).replace(NAME_PREFIX_PATTERN, '');
     return matchTable(STANDARD_NAME_PATTERNS, keyword) ?? matchTable(SHORT_NAME_PATTERNS, keyword);
   });
   return fc === bracketedFc ? fc : undefined;

@@ -88,9 +88,13 @@ const ORDERS_BY_SUFFIX: Partial<Record<string, WordOrder>> = {
   r: 'CD_AB',
 };
 
+/** A type name and its order, as in "floatsw" and "uint32cdab". */
 const SUFFIX_PATTERN = /^(.+?)(be|le|sw|sb|r|abcd|cdab|badc|dcba)$/;
+/** The keywords of "ASCII" and "string[8]". */
 const TEXT_PATTERN = /^(?:utf8|string|str|ascii|char|text)(\d*)$/;
+/** The keyword of "bool (bit 3)". */
 const REGISTER_BIT_PATTERN = /^bool(?:ean)?bit(\d\d?)$/;
+/** The 8-bit types, such as "u8", "byte" and "usint". */
 const BYTE_PATTERN = /^((u|s|i|u?int)8|s?byte$|u?sint$)/;
 /** The count of an array, as in "uint16[8]" and "8 x uint16". */
 const ELEMENT_COUNT_PATTERN = /\[(\d{1,4})\]|^([1-9]\d{0,3}) ?[x×*] ?(?=[a-z])/i;

@@ -8,7 +8,7 @@ export interface UnitCell {
   mayBeState?: boolean;
 }
 
-/** The most common units. Others are accepted wherever a cell is known to be a unit. */
+/** The most common units, such as "kWh". Others are accepted wherever a cell is known to be a unit. */
 export const UNIT_SOURCE =
   '(?:[kmµ]?(?:varh|var|vah|va|wh|ah|hz|pa|bar|v|a|w|s)(?: ?[ad]c)?|%|° ?[cf]|℃|k|h|min|rpm|ppm|m[³3](?:/h)?|l/(?:h|min))';
 
@@ -16,7 +16,7 @@ export const UNIT_SOURCE =
 const LEADING_SCALE_PATTERN =
   /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
 const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
-/** A whole number other than a power of ten. */
+/** A whole number other than a power of ten, such as "55". */
 const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;
 /** "V/10", "°C x 10" and "V (0.1)". */
 const TRAILING_SCALE_PATTERN =
@@ -28,6 +28,7 @@ const PER_COUNT_PATTERN =
   /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
 /** More than 20 characters, the punctuation of a list, three words, or five Han characters. */
 const PROSE_PATTERN = /.{21}|[=:;：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}/;
+/** "ASCII", "Enum" and "Bit field", which vendors list among the units. */
 const FORMAT_NAME_PATTERN = /^(ascii|text|string|enum(erated)?|bit ?(field|map|mask))$/i;
 
 export function isProse(text: string): boolean {

@@ -1,7 +1,9 @@
 import { parseJsonObject } from '../../models/schema/json';
 import type { ValueLabels } from '../../models/schema/register';
 
+/** "-1", "0xFF" and, from JSON, "0.5". */
 const KEY_PATTERN = /^(-?\d{1,20}(\.\d+)?|0x[\da-f]{1,16})$/i;
+/** The key of a list's entry, such as "-1" and "0xFF". */
 const KEY_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?';
 /** A list uses one mark after its keys: "0=", "0: " or "0 - ". In "1-98" the dash is a range. */
 const LIST_STYLES = ['=', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
@@ -11,6 +13,10 @@ const LIST_STYLES = ['=', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
 }));
 /** "1=Reset", but not the scale "1 = 0.1 V". */
 const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;
+/** The end of the label "Off,". */
+const TRAILING_SEPARATOR_PATTERN = /[,;|/，；]$/;
+/** The first character of "0=Off" and of a JSON object. */
+const LIST_START_PATTERN = /^[-\d{]/;
 
 function splitAtKeys(cell: string, pattern: RegExp): [string, string][] {
   const [leadingText, ...parts] = cell.split(pattern);
@@ -18,10 +24,7 @@ function splitAtKeys(cell: string, pattern: RegExp): [string, string][] {
   const length = leadingText === '' ? parts.length / 2 : 0;
   return Array.from({ length }, (_, index) => [
     parts[2 * index],
-    parts[2 * index + 1]
-      .trim()
-      .replace(/[,;|/，；]$/, '')
-      .trim(),
+    parts[2 * index + 1].trim().replace(TRAILING_SEPARATOR_PATTERN, '').trim(),
   ]);
 }
 
@@ -46,7 +49,7 @@ function splitEntries(cell: string): [string, unknown][] {
 /** Parses "0=Off; 1=On", "0: Off 1: On" or a JSON object. Returns null for anything else. */
 export function parseValueLabelsCell(cell: string): ValueLabels | null {
   const labels: ValueLabels = {};
-  const entries = /^[-\d{]/.test(cell) ? splitEntries(cell) : [];
+  const entries = LIST_START_PATTERN.test(cell) ? splitEntries(cell) : [];
   for (const [key, label] of entries) {
     if (!KEY_PATTERN.test(key) || typeof label !== 'string') {
       return null;

@@ -2,6 +2,7 @@ import type { WordOrder } from '../../modbus/values/dataTypes';
 import { NO_PATTERN, YES_PATTERN } from './accessCell';
 import { normalizeKeyword } from './cellText';
 
+/** The keywords that fix both orders, such as "cdab" and "wordswap". */
 const FULL_ORDER_PATTERNS: [RegExp, WordOrder][] = [
   [/^abcd/, 'AB_CD'],
   [/^(ghef)?cdab|^word(swap(ped)?)?$/, 'CD_AB'],
@@ -9,7 +10,9 @@ const FULL_ORDER_PATTERNS: [RegExp, WordOrder][] = [
   [/^(hgfe)?dcba|^wordbyte$/, 'DC_BA'],
 ];
 
+/** The keywords of "Little endian" and "LSW first". */
 const LOW_FIRST_PATTERN = /^(little|le$|ls[wb]|low)/;
+/** The keywords of "Big endian" and "MSW first". */
 const HIGH_FIRST_PATTERN = /^(big|be$|ms[wb]|high)/;
 
 export function getWordOrder(order: {

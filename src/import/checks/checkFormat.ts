@@ -7,10 +7,13 @@ import type { RowFormat } from '../rows/readFormat';
 
 /** The fields that may start with the lowest value, the raw ones first. */
 const MINIMUM_FIELDS = ['rawMinValue', 'rawRange', 'minValue', 'range', 'valueLabels'] as const;
+/** The start of "-40" and "[-0.5, 5]". */
 const NEGATIVE_PATTERN = /^\[?[-−][0.,]*[1-9]/;
 /** A negative number in text, but not the dash of "10 -20" or "GEN-12". */
 const NEGATIVE_MENTION_PATTERN = /(^|[([]|[^\d\s] )[-−][1-9]\d/;
+/** The cells of a sign column that mean signed, such as "S" and "yes". */
 const SIGNED_PATTERN = /^(s|signed|y|yes|j|ja|true|x|1)$/i;
+/** Those that mean unsigned, such as "U", "no" and an empty one. */
 const UNSIGNED_PATTERN = /^(u|unsigned|n|no|nein|false|0)?$/i;
 /** The words with which a remark names an encoding, and the "type wordOrder" texts that they contradict. */
 const ENCODING_CONFLICTS = [

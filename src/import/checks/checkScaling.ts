@@ -4,13 +4,15 @@ import { hasUnappliedArithmetic, hasUnappliedOperand, mentionsScale } from '../c
 import { quoteCell, shortenCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
-import type { RowValue } from '../rows/readScaling';
 import { RowReader } from '../rows/RowReader';
+import type { RowValue } from '../rows/readScaling';
 
 const IDENTITY_FORMULAS = ['', 'x', '1'];
+/** "35.5", but not "35.0". */
 const FRACTION_PATTERN = /^-?\d+[.,]\d*[1-9]/;
 /** What tells the rows of a series apart, as in "Voltage L2" and "Current B". */
 const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
+/** A scale or unit cell such as "0.1", "x10" and "0.01 kWh", but not a state such as "10=On". */
 const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
 /** A quantity such as "0.5 °C". */
 const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;

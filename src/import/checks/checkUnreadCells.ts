@@ -27,12 +27,16 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
   'maxValue',
   'range',
 ];
-/** The part of an address header that gives its notation. The rest may name the section's table. */
+/** The notation in an address header, such as "hex". The rest may name the section's table. */
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
 /** "Slave 2", "unit ID 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
 const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#]{1,2}\d{1,3}$/i;
-/** A date, a footnote's mark, a single letter, or the names of bits. */
+/** A date, a footnote's mark such as "(1)", a single letter, or a list such as "Bit 0: Run". */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
+/** The characters by which "R/W" differs from "RW". */
+const HEADER_SEPARATOR_PATTERN = /\s|(?<=[a-z])[/_-](?=[a-z])/g;
+/** Two long words, as in "Motor speed", which a unit rarely has. */
+const TWO_WORDS_PATTERN = /\S{4} \S{4}/;
 const CELL_PARSERS: ((cell: string) => unknown)[] = [
   (cell) => NON_SCALING_PATTERN.test(cell),
   (cell) => splitRangeCell(cell).length > 0,
@@ -48,7 +52,7 @@ function isReported({ warnings }: RowReader, cell: string): boolean {
 }
 
 function getHeaderMeaning(field: Field, cell: string): string | undefined {
-  const text = cell.toLowerCase().replace(/\s|(?<=[a-z])[/_-](?=[a-z])/g, '');
+  const text = cell.toLowerCase().replace(HEADER_SEPARATOR_PATTERN, '');
   return field === 'address' ? ADDRESS_NOTATION_PATTERN.exec(text)?.[0] : text;
 }
 
@@ -157,7 +161,11 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   if (cell && !isReported(row, cell)) {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
   }
-  if (row.view.hasColumn('label') && !row.getCell('label') && /\S{4} \S{4}/.test(register.unit)) {
+  if (
+    row.view.hasColumn('label') &&
+    !row.getCell('label') &&
+    TWO_WORDS_PATTERN.test(register.unit)
+  ) {
     row.addWarning(
       'cell',
       `Its unit ${quoteCell(register.unit)} may be its name, in the wrong column`,

@@ -12,6 +12,7 @@ import {
   isSlaveIdColumn,
   isSmallNumberColumn,
   matchesMajority,
+  SINGLE_DIGIT_PATTERN,
   type ColumnSample,
 } from './columnContent';
 import type { Columns, Field } from './columnNames';
@@ -78,7 +79,7 @@ function matchNumberFields(column: ColumnSample, fields: FieldColumns): FieldMat
     slaveId: isCount && !fields.slaveId,
     offset:
       isNumeric &&
-      !column.values.every((cell) => /^-?\d$/.test(cell)) &&
+      !column.values.every((cell) => SINGLE_DIGIT_PATTERN.test(cell)) &&
       !isScaleColumn(column) &&
       !fields.offset,
     minValue: isNumeric && needsLimits(fields) && !fields.minValue,
@@ -127,7 +128,7 @@ function matchAddressFields(column: ColumnSample, { address }: FieldColumns): Fi
   };
 }
 
-/** Returns the fields of a second column that is headed like an address. "Modbus address" has no rival. */
+/** Returns the fields of a second column that is headed like an address. None replaces a "Modbus address". */
 function findSecondAddressFields(column: ColumnSample, addressColumn: ColumnSample): Field[] {
   if (isLastAddressColumn(column, addressColumn)) {
     return ['lastAddress'];

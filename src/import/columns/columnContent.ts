@@ -18,25 +18,37 @@ export interface ColumnSample {
   values: string[];
 }
 
+/** "V" and "0.1 kWh". */
 const UNIT_PATTERN = new RegExp(`^([\\d.,]+ ?)?${UNIT_SOURCE}$`, 'i');
+/** "100", "0.01", "x10" and "1/10". */
 const POWER_OF_TEN_PATTERN = /^[-x×*/]?(1\/)?(10*([.,]0+)?|0[.,]0*10*)$/;
+/** "0.25" and "-0,5". */
 const FRACTION_PATTERN = /^-?0[.,]\d+$/;
+/** "x/10" and "raw * 0.1". */
 const SCALE_EXPRESSION_PATTERN = /^(x|raw|value) ?[*/] ?[\d.,]+$/i;
-/** The headers of columns that hold a value of the register: its default, its step or an example. */
+/** The headers of columns that hold a value of the register, such as "Default" and "Step". */
 const VALUE_HEADER_PATTERN =
   /step|defaul?t|defecto|predefinit|standard(wert|value)?$|werkse|initial|factory|example|^value$/;
-/** The headers of other columns that do not affect a reading. */
+/** The headers of other columns that do not affect a reading, such as "Firmware". */
 const METADATA_HEADER_PATTERN =
   /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|^(location|index|no|nr|nummer|page)$/;
+/** The keywords of "Decimals", "Exponent" and "SF". */
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
+/** "CD AB", "3412", "little endian" and "high word first". */
 const WORD_ORDER_PATTERN =
   /endian|swap|^(ab.?cd|cd.?ab|ba.?dc|dc.?ba|1234|3412|2143|4321)$|^(big|little|[ml]s[wb]\b|(hi(gh)?|low?)\W+(lo|hi|word))/i;
 /** A length such as "2" or "2 words", an exponent or a number of decimals. */
 const SMALL_NUMBER_PATTERN = /^(-?[0-8]|16|32|64)([.,]0)?( ?[^\d\s=:.,;~–-]{2,10})?$/;
+/** "FC03", "04H" and "03/06/16". */
 const FUNCTION_CODES_PATTERN = /^((fc ?|0x)?(0?[1-6]|0f|1[056])[hx]?([\s,;/&、，]+|\.?$)){1,5}$/i;
+/** "1" to "999". */
 const SLAVE_ID_PATTERN = /^[1-9]\d{0,2}$/;
 /** A scale such as 0.1, which also parses as bit 1 of address 0. */
 const DECIMAL_SCALE_PATTERN = /^0[.,]0*1$/;
+/** "-2" and "0.1", but not the name of an exponent. */
+const NUMBER_PATTERN = /^-?[\d.,]+$/;
+/** "2" and "-1". */
+export const SINGLE_DIGIT_PATTERN = /^-?\d$/;
 
 export function matchesMajority(
   { values }: ColumnSample,
@@ -103,10 +115,11 @@ export function isFunctionCodeColumn(column: ColumnSample): boolean {
 
 /** A multiplier is never 0, and a column of single digits with a negative one holds powers of ten. */
 export function isExponentColumn({ headerKeyword, values }: ColumnSample): boolean {
-  const numbers = values.filter((cell) => /^-?[\d.,]+$/.test(cell));
+  const numbers = values.filter((cell) => NUMBER_PATTERN.test(cell));
   return (
     EXPONENT_HEADER_PATTERN.test(headerKeyword) ||
-    (numbers.every((cell) => /^-?\d$/.test(cell)) && numbers.some((cell) => Number(cell) <= 0))
+    (numbers.every((cell) => SINGLE_DIGIT_PATTERN.test(cell)) &&
+      numbers.some((cell) => Number(cell) <= 0))
   );
 }
 

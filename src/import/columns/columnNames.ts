@@ -142,8 +142,12 @@ export interface HeaderMatch {
 }
 
 const MAX_HEADER_LENGTH = 60;
-/** Matches each language of a header that has two. */
+/** Each language of a header that has two, as in "地址 Address". */
 const HEADER_PART_PATTERN = /[\u0400-\u9FFF][\u0400-\u9FFF ]*|[^\u0400-\u9FFF\n/([（]+/g;
+/** The middle of "Adresse - Address". */
+const TRANSLATION_SEPARATOR_PATTERN = / [-–|] /;
+/** "addressaddress", the keyword of a header whose two languages are both known. */
+const REPEATED_KEYWORD_PATTERN = /^(.+)\1$/;
 
 /** Returns an empty string if there is no row, or if field has no column. */
 export function getFieldCell(
@@ -158,11 +162,11 @@ export function getFieldCell(
 export function matchHeader(cell: string): HeaderMatch | null {
   const text = cell.slice(0, MAX_HEADER_LENGTH);
   const [name, ...remarks] = text.split(/[([]/);
-  const parts = name.replace(/ [-–|] /, '/').match(HEADER_PART_PATTERN) ?? [];
+  const parts = name.replace(TRANSLATION_SEPARATOR_PATTERN, '/').match(HEADER_PART_PATTERN) ?? [];
   // A short remark, as in "Default (min)", is no translation.
   const translations = remarks.filter((remark) => normalizeKeyword(remark).length > 3);
   for (const part of new Set([text, name, ...parts, ...translations])) {
-    const keyword = normalizeKeyword(part).replace(/^(.+)\1$/, '$1');
+    const keyword = normalizeKeyword(part).replace(REPEATED_KEYWORD_PATTERN, '$1');
     for (const field of FIELDS) {
       const rank = HEADER_PATTERNS[field].findIndex((pattern) => pattern.test(keyword));
       if (rank >= 0) {

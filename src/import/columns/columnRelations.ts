@@ -13,11 +13,13 @@ import {
 const MIN_SIZE_MATCH_COUNT = 4;
 /** The place value of the table prefix in a five-digit reference. */
 const MODICON_PREFIX_WEIGHT = 10_000;
+/** A hex number without a prefix, such as "001A". */
+const UNMARKED_HEX_PATTERN = /^\d+[A-F][\dA-F]*$/i;
 
 /** Returns the address in each cell, or NaN. */
 export function getColumnNumbers({ cells, headerKeyword }: ColumnSample): number[] {
   const isHex =
-    headerKeyword.includes('hex') || cells.some((cell) => /^\d+[A-F][\dA-F]*$/i.test(cell));
+    headerKeyword.includes('hex') || cells.some((cell) => UNMARKED_HEX_PATTERN.test(cell));
   return cells.map((cell) => {
     const address = parseAddressCell(cell);
     return address ? getAddressNumbers(address, isHex).first : NaN;

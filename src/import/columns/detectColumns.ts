@@ -42,14 +42,17 @@ const SCALE_HEADER_FIELDS: Field[] = ['dataType', 'formula', 'unit'];
 /** A label column with this share of its cells filled is preferred to a better named one with gaps. */
 const FULL_COLUMN_RATIO = 0.9;
 const WORD_LENGTH = 5;
+/** Every character of "0…90 °C" but the C. */
 const NON_LETTER_PATTERN = /[ -@~°…～]/g;
 /** Two kana, Han or Hangul characters are a whole word. */
 const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 
-/** The header of a column that holds one byte of the address. */
+/** The header of a column that holds one byte of the address, such as "Address Hi Byte". */
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
 /** "10" and "0,1", without a unit or an operator. */
 const BARE_NUMBER_PATTERN = /^[\d.,]+$/;
+/** The keywords of "Description" and "Beschreibung". */
+const DESCRIPTION_HEADER_PATTERN = /desc|beschreibung/;
 
 function startsWithDigit(cell: string): boolean {
   return /^\d/.test(cell);
@@ -175,7 +178,7 @@ function assignTextColumns(assignment: ColumnAssignment): void {
   const labelColumns = assignment.getNamedColumns('label');
   assignment.assignColumn(
     'description',
-    labelColumns.find(({ headerKeyword }) => /desc|beschreibung/.test(headerKeyword)) ??
+    labelColumns.find(({ headerKeyword }) => DESCRIPTION_HEADER_PATTERN.test(headerKeyword)) ??
       assignment.getNamedColumns('description')[0],
   );
 }

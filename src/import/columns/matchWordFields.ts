@@ -20,7 +20,7 @@ export type FieldMatches = Partial<Record<Field, boolean>>;
 
 const TABLE_COUNT = 4;
 const MAX_TYPE_NAME_COUNT = 8;
-/** A type, a table or an access is named by a letter, or by one or two words. */
+/** A type, a table or an access is named by a letter, or by one or two words, as in "Kela/Rele". */
 const CATEGORY_NAME_PATTERN = /^([A-Z](\/[A-Z])?|[^ -@]{2,}\d{0,2}([ /]+[^ -@]+)?)$/;
 /** Up to four words, such as "Registro de retención (4x)". */
 const SHORT_PHRASE_PATTERN = /^[^ -@][^ ]*( [^ ]+){0,3}$/;

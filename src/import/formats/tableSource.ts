@@ -4,7 +4,7 @@ import type { Table } from '../layout/parseTable';
 import type { Question } from '../questions/question';
 import { createTableConverter } from '../rows/createTableConverter';
 
-/** The extension, and the timestamp that createFileName puts before it. */
+/** The extension, and the timestamp that createFileName puts before it, as in "-2026-03-01-120000.csv". */
 const FILE_NAME_END_PATTERN = /(-\d{4}-\d\d-\d\d-\d{6})?\.\w+$/;
 
 /** The table that the user's choice of sheet or encoding gives, with the question for that choice. */

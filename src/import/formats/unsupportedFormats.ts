@@ -1,7 +1,12 @@
 const LEADING_TEXT_LENGTH = 16_384;
+/** The start of "sensor:" and "  - address: 100". */
 const YAML_KEY_PATTERN = /^\s*(- )?[a-z_][\w-]*:( |$)/i;
 /** A key whose value is the block below it. A typed list such as "Voltage: 100" has none. */
 const YAML_BLOCK_PATTERN = /:[ \r]*\n[ -]/;
+/** A line that is neither empty nor a comment such as "# Sensors". */
+const YAML_CONTENT_PATTERN = /^\s*[^\s#]/;
+/** The start of a list's item, such as "- name: Flow". */
+const YAML_ITEM_PATTERN = /^ *- /m;
 
 interface UnsupportedFormat {
   /** Continues "This is ...", in the user's words. */
@@ -11,9 +16,11 @@ interface UnsupportedFormat {
 }
 
 function isYaml(text: string): boolean {
-  const lines = text.split(/\r?\n/).filter((line) => /^\s*[^\s#]/.test(line));
+  const lines = text.split(/\r?\n/).filter((line) => YAML_CONTENT_PATTERN.test(line));
   const keyCount = lines.filter((line) => YAML_KEY_PATTERN.test(line)).length;
-  return keyCount > lines.length / 2 && (YAML_BLOCK_PATTERN.test(text) || /^ *- /m.test(text));
+  return (
+    keyCount > lines.length / 2 && (YAML_BLOCK_PATTERN.test(text) || YAML_ITEM_PATTERN.test(text))
+  );
 }
 
 const COPY_ADVICE = 'Copy its register table into a spreadsheet, and import that.';

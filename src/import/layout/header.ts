@@ -11,7 +11,7 @@ export type RowLayout = { headerCell: string; columnIndex: number }[];
 /** How many rows are searched for the header and the delimiter. */
 export const LEADING_ROW_COUNT = 60;
 const PROBED_ROW_COUNT = 3;
-/** These also parse as hex addresses. */
+/** "FC03" and "FC16", which also parse as hex addresses. */
 const FUNCTION_CODE_PATTERN = /^FC(0?[1-6]|1[56])$/;
 
 export function hasAddress({ cells }: Pick<TextRow, 'cells'>): boolean {

@@ -6,7 +6,6 @@ import type { ColumnSample } from '../columns/columnContent';
 import type { Columns } from '../columns/columnNames';
 import { detectColumns } from '../columns/detectColumns';
 import { sampleColumns } from '../columns/sampleColumns';
-import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 import {
   alignHeader,
   applyLayout,
@@ -17,6 +16,7 @@ import {
   type RowLayout,
 } from './header';
 import type { TextRow } from './splitRows';
+import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 
 /** A cell of a sheet that spans several rows. Only the first of them holds its text. */
 export interface MergedCell {
@@ -58,8 +58,9 @@ export interface Table extends Omit<Grid, 'textRows'> {
   detectedColumns: Columns;
 }
 
+/** The start of "# Coils" and "// Coils", but not of the label "#1". */
 export const COMMENT_PATTERN = /^(#+(?!\d)|\/\/)/;
-/** A cell of the rule under a Markdown or plain-text header. */
+/** A cell of the rule under a Markdown or plain-text header, such as ":---". */
 const RULE_PATTERN = /^[-=:+ ]*$/;
 const MAX_TITLE_CELL_COUNT = 2;
 /** A file without an address in this many rows is refused before its other rows are examined. */

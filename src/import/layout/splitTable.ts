@@ -2,18 +2,22 @@ import type { ParseResult } from '../../models/text/parseResult';
 import { isAccessCell } from '../cells/accessCell';
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
-import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 import { countHeaderFields, findBestIndex, hasAddress, LEADING_ROW_COUNT } from './header';
 import { ADDRESS_SEARCH_ROW_COUNT, type Grid } from './parseTable';
 import { splitRows, type TextRow } from './splitRows';
+import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 
 /** The first of equally good delimiters wins, so a decimal comma does not split a row. */
 const DELIMITERS = ['\t', ';', '|', ','];
 /** These also occur inside labels, so they count only if no other delimiter gives a table. */
 const FALLBACK_DELIMITERS = [':', ' '];
 const LEADING_TEXT_LENGTH = 32_768;
+/** "10" and "0.1". */
 const SCALE_PATTERN = /^(10+|0[.,]\d+)$/;
+/** Lines of nothing but delimiters, such as ";;;". */
 const EMPTY_ROWS_PATTERN = /^[,;\s]*$/;
+/** The dash before the label in "40001 - Tank level". */
+const LABEL_DASH_PATTERN = /^[-–=] /;
 const TRIM_BLOCK_LENGTH = 4096;
 /** A line with more words is a sentence, unless it starts with its address. */
 const MAX_LIST_WORD_COUNT = 6;
@@ -55,7 +59,7 @@ function joinLabelWords(row: TextRow): TextRow {
     (word) => isTypeName(word) || isAccessCell(word) || SCALE_PATTERN.test(word),
   );
   const label = words.splice(0, endIndex < 0 ? words.length : endIndex).join(' ');
-  return { ...row, cells: [address, label.replace(/^[-–=] /, ''), ...words] };
+  return { ...row, cells: [address, label.replace(LABEL_DASH_PATTERN, ''), ...words] };
 }
 
 /** A spreadsheet writes a row of delimiters for every row that was ever formatted, up to a million. */

@@ -4,24 +4,33 @@ import type { AddressCell } from '../cells/addressCell';
 import { detectDecimalSeparator } from '../cells/numberCell';
 import type { ImportChoices } from '../choices';
 import { getColumnNumbers, isLastAddressColumn } from '../columns/columnRelations';
-import { TableView } from '../sections/TableView';
 import { inferSizes } from './inferSizes';
+import { TableView } from '../sections/TableView';
 
+/** A scale below 1, such as "0.1", "x0,01" and "1E-3". */
 const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;
 /** 1, and scales such as 1/10 that state their own direction. */
 const NEUTRAL_SCALE_PATTERN = /^[x×* ]*1([.,]0+)?$|[/÷^]/i;
+/** The keywords of "Address (0-based)" and "PDU address". */
 const ZERO_BASED_HEADER_PATTERN = /(0|zero)based|base0|pdu/;
+/** The keyword of "Register (1-based)". */
 const ONE_BASED_HEADER_PATTERN = /(1|one)based|base1/;
+/** "Hex", "hexadecimal" and "(H)". */
 const HEX_MENTION_PATTERN = /\b(hex|he(x|ks)ade\w+|esadec\w+)\b|\((h|16)\)|16 ?[进進진]|шестн/i;
+/** The keywords of "Divisor" and "Teiler". */
 const DIVISOR_HEADER_PATTERN = /divis|divide|teiler/;
+/** The keywords of "Multiplier" and "Moltiplicatore". */
 const MULTIPLIER_HEADER_PATTERN = /m[ou]ltipl/;
+/** The keywords of "Resolution" and "Auflösung". */
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung/;
+/** Four digits with a leading zero, such as "0064". */
+const ZERO_PADDED_PATTERN = /^0\d{3}$/;
 /** The Modicon reference of the first input register. */
 const MIN_REGISTER_REFERENCE = 30_001;
 
 /** True for a hex mark, for hex letters, and for four zero-padded digits without a table prefix. */
 function suggestsHex({ digits, isMarkedHex, fc }: AddressCell): boolean {
-  const isZeroPadded = fc === undefined && /^0\d{3}$/.test(digits);
+  const isZeroPadded = fc === undefined && ZERO_PADDED_PATTERN.test(digits);
   return isMarkedHex || /\D/.test(digits) || isZeroPadded;
 }
 

@@ -6,6 +6,8 @@ import { TableView } from '../sections/TableView';
 
 /** Type names of IEC 61131-3, in which INT has 16 bits. */
 const IEC_TYPE_PATTERN = /^(u?dint|l?real)$/i;
+/** The keywords of "Size (bytes)" and "Register count". */
+const LENGTH_UNIT_HEADER_PATTERN = /byte|reg|word/;
 
 interface RowSample {
   typeText: string;
@@ -16,7 +18,7 @@ interface RowSample {
 
 /** Returns the unit under which the most lengths agree with their type or with the next address. */
 function inferLengthUnit(headerKeyword: string, samples: RowSample[]): ScalarChoices['lengthUnit'] {
-  if (/byte|reg|word/.test(headerKeyword)) {
+  if (LENGTH_UNIT_HEADER_PATTERN.test(headerKeyword)) {
     return headerKeyword.includes('byte') ? 'bytes' : 'registers';
   }
   const ratios = samples.map(

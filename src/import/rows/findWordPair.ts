@@ -1,5 +1,5 @@
 import { replaceFullWidthCharacters, shortenCell } from '../cells/cellText';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 /** A label such as "Energy high word" or "Power L". */
 interface HalfLabel {
@@ -15,11 +15,14 @@ type WordPair = Pick<HalfLabel, 'name' | 'isHigh'> & { otherRow: RowReader };
 /** Captures the name, the mark if it means high, and a suffix such as "word". */
 const HALF_LABEL_PATTERN =
   /^(.{1,80}?)(?:[\s_,([-]+|(?=[高低]))(?:(high|hi|h|upper|ms[wb]|höherwertig|poids fort|parte alta|高)|low|lo|l|lower|ls[wb]|niederwertig|poids faible|parte ba(?:ss|j|ix)a|低)(?:[ -]order)?[\s_-]?(word|register|16.?(?:bits?|位)|[字位])?[)\]]?$/i;
+/** The names whose high and low rows are two limits, as in "Alarm high". */
 const LIMIT_PATTERN = /alarm|limit|thresh|warn|set.?point|trip|range|报警/i;
+/** "High word of count". */
 const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
 /** The bits of one word at the end of a label, as in "(bits 0-15)" and "31~16bit". Captures the high word's. */
 const WORD_BITS_PATTERN =
   /[ ([]{1,2}(?=.{0,6}bit)(?:bits? ?)?(?:(16\D{1,2}31|31\D{1,2}16)|0\D{1,2}15|15\D{1,2}0)(?: ?bits?)?[)\]]?$/i;
+/** The end of "CountHi" and "CountLowWord". */
 const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
 /** The end of MSW, LSW, MSB or LSB. */
 const SIGNIFICANCE_MARK_PATTERN = /s[wb]\W?$/i;
@@ -31,6 +34,8 @@ const COUNTER_UNIT_PATTERN = /(wh|varh|vah|(^|[\d ])(h|l|m[³3]))$/i;
 const SERIES_MARK_PATTERN = /^[A-Z]\/[A-Z]\b|(?!16)(?<!1)\d/;
 /** Two words in brackets, as in "(hoog woord)" and "(上位)". */
 const BRACKETED_MARK_PATTERN = /[(（]([^\d\s]+ [^\d\s]+|[\u3040-\uD7AF]{2,5})[)）]$/;
+/** What is left before the mark of "Energie (hoog woord)". */
+const MARK_SEPARATOR_PATTERN = /[\s_,([（-]{1,3}$/;
 
 function parseHalfLabel(label: string): HalfLabel | null {
   // "High word of count" and "CountHi" become "count High word" and "Count Hi".
@@ -115,7 +120,9 @@ function findUnmarkedPair(row: RowReader): WordPair | undefined {
   const name =
     markIndex < 0
       ? label
-      : label.slice(0, label.lastIndexOf(firstWords[markIndex])).replace(/[\s_,([（-]{1,3}$/, '');
+      : label
+          .slice(0, label.lastIndexOf(firstWords[markIndex]))
+          .replace(MARK_SEPARATOR_PATTERN, '');
   const isHigh = (order === 'high-first') === (row === pairRows[0]);
   return order === 'separate' ? undefined : { otherRow, name, isHigh };
 }

@@ -8,6 +8,7 @@ import { parseOrderCells } from '../cells/wordOrderCell';
 import { findSignedCell } from '../checks/checkFormat';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
+import { RowReader } from './RowReader';
 import {
   findImpliedLength,
   readStatedLength,
@@ -16,7 +17,6 @@ import {
   type RowSize,
 } from './readLength';
 import type { RowLocation } from './readLocation';
-import { RowReader } from './RowReader';
 
 interface RowType extends Omit<TypeCell, 'dataType'> {
   dataType: DataType;
@@ -31,6 +31,7 @@ export interface RowFormat extends Partial<BitRange>, RowSize, Pick<RowType, 'ty
 
 /** Several bits, such as "bool32" or "bit[8]". */
 const BIT_ARRAY_PATTERN = /(bool|bit)\D*([2-9]|[1-9]\d+)\W?$/i;
+/** "WORD", "DWORD" and "QWORD" give only a width, so the row's other cells give the sign. */
 const WORD_TYPE_PATTERN = /^[dq]?word$/i;
 
 function applySign(row: RowReader, dataType: DataType): DataType {
@@ -78,7 +79,6 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
   if (!dataType) {
     return applyDefinition(row, row.requireChoiceForCell('typeDefinitions', cell));
   }
-  // WORD and DWORD give only a width.
   return { ...type, dataType: WORD_TYPE_PATTERN.test(cell) ? applySign(row, dataType) : dataType };
 }
 

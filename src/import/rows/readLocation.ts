@@ -13,7 +13,7 @@ export interface RowLocation extends TableAddress {
   span?: number;
 }
 
-/** Such an address has the same value in decimal and in hex. */
+/** An address such as "0007" has the same value in decimal and in hex. */
 const SINGLE_DIGIT_PATTERN = /^0*\d$/;
 const REFERENCE_DIGIT_COUNT = 5;
 

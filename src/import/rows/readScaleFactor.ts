@@ -1,9 +1,14 @@
 import { quoteCell } from '../cells/cellText';
 import { isProblem } from '../importSource';
+import { RowReader } from './RowReader';
 import { readLocation, type RowLocation } from './readLocation';
-import type { RowReader } from './RowReader';
 
+/** "85" and "40085", but not "100". */
 const ADDRESS_LIKE_SCALE_PATTERN = /^(?!10*$)\d{2,}$/;
+/** "10^W_SF" and "10^(W_SF)". Captures the exponent's name. */
+const POWER_PATTERN = /^10 ?\^ ?\(?(.*?)\)?$/;
+/** A name such as "W_SF", or an address such as "40085". */
+const REFERENCE_PATTERN = /\D{2}|\d{4}/;
 /** SunSpec lists up to this many values above the exponent that they share. */
 const MAX_SHARED_VALUE_COUNT = 8;
 
@@ -24,8 +29,8 @@ function filterByBlock({ view, index }: RowReader, indices: number[]): number[] 
 function findReferencedRow(row: RowReader): number | undefined {
   const { view, index } = row;
   const addressCell = row.getCell('scaleFactorAddress');
-  const cell = addressCell || row.getCell('scale').replace(/^10 ?\^ ?\(?(.*?)\)?$/, '$1');
-  if (!/\D{2}|\d{4}/.test(cell) && !addressCell) {
+  const cell = addressCell || row.getCell('scale').replace(POWER_PATTERN, '$1');
+  if (!REFERENCE_PATTERN.test(cell) && !addressCell) {
     return undefined;
   }
   const indices = view

@@ -7,26 +7,32 @@ import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
 import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/scaleCell';
 import type { UnitCell } from '../cells/unitCell';
+import { RowReader } from './RowReader';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
 import { readScaleStates } from './readText';
-import { RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'> &
   Partial<Pick<RegisterDef, 'decimalCount'>>;
 export type RowValue = RowLocation & RowFormat & RowScaling;
 
-/** The units of codes and durations, which have no decimals. */
+/** The units of codes and durations, such as "min", which have no decimals. */
 const COUNT_UNIT_PATTERN = /^(m?s|sec|min|h|d)?$/i;
 /** For a float, such a column may describe only the display, as may the 0.1 of the unit "0.1 V". */
 const RESOLUTION_HEADER_PATTERN = /resolution|auflosung|precision|decimal/;
+/** "ENUM", "Duration" and "UTF8". */
+const FORMAT_NAME_PATTERN = /^[^\d*/×÷]{2,}\d?$/;
+/** The operator of "x10", which vendors write for both directions. */
+const TIMES_PATTERN = /[x×*]/i;
+/** A number with a unit, such as "0.1 V". */
+const QUANTITY_PATTERN = /^\d.*\D$/;
 
 /** In a column that has FIX2, a word such as ENUM or Duration names a format without decimals. */
 function isUnscaledFormatName(row: RowReader, cell: string): boolean {
   return (
-    /^[^\d*/×÷]{2,}\d?$/.test(cell) &&
+    FORMAT_NAME_PATTERN.test(cell) &&
     (COUNT_UNIT_PATTERN.test(row.getCell('unit')) || /^raw$/i.test(cell)) &&
     (row.view.getSample('scale')?.values ?? []).some((value) => FIXED_POINT_PATTERN.test(value))
   );
@@ -48,7 +54,7 @@ function readScale(row: RowReader, cell: string | undefined, source: 'scale' | '
   const isUnambiguous =
     isMultiplier ||
     (source === 'unit'
-      ? Math.abs(number) <= 1 || !/[x×*]/i.test(cell)
+      ? Math.abs(number) <= 1 || !TIMES_PATTERN.test(cell)
       : number === 1 && !mayHaveExponents(row));
   // scaleMode describes the scale column, if there is one, and a unit may mean the opposite.
   if (!isUnambiguous && source === 'unit' && row.view.hasColumn('scale')) {
@@ -83,7 +89,7 @@ function readUnit(row: RowReader): UnitCell {
 /** A resolution such as "0.1 V" may repeat the row's unit, or supply it. A list of states is no scale. */
 function splitScaleColumn(row: RowReader, unit: string): UnitCell {
   const cell = readScaleStates(row) ? '' : row.getCell('scale');
-  const parts = /^\d.*\D$/.test(cell) ? row.view.parseUnit(cell) : null;
+  const parts = QUANTITY_PATTERN.test(cell) ? row.view.parseUnit(cell) : null;
   return parts?.scaleText && (unit === '' || unit === parts.unit)
     ? parts
     : { unit, scaleText: cell };

@@ -9,6 +9,7 @@ import { RowReader } from './RowReader';
 const MAX_REMARK_LENGTH = 2000;
 /** A decimal or hex number, or a code such as "12 04". */
 const NUMBER_PATTERN = /^([-+]?\d*([., ]\d+)*\.?|(0x|\d)[\dA-F]+H?)$/i;
+/** "x" and "✓". */
 const CHECK_MARK_PATTERN = /^[xX✓✔√●•]$/;
 
 /** Returns the unit cell if it holds a remark or a list of states instead of a unit. */

@@ -9,16 +9,20 @@ import { scaleDecimal } from '../../models/values/registerValue';
 import { isAccessCell, isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { normalizeRanges, splitRangeCell } from '../cells/rangeCell';
+import { RowReader } from './RowReader';
 import { readLimit, readRangeCells } from './readRange';
 import type { RowValue } from './readScaling';
 import { readWriteCodes } from './readTable';
 import { readLabels } from './readText';
-import { RowReader } from './RowReader';
 
 type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 
 /** A number with any other text, as in "≤60", but not a list of codes such as "0/1/2". */
 const BOUND_PATTERN = /^(?![\d ,;/、]+$).*\d/;
+/** The end of "5.0" and "95,00". */
+const ZERO_DECIMALS_PATTERN = /[.,]00?$/;
+/** Everything before the unit of "0~60 s". */
+const NUMBERS_PATTERN = /^.*\d ?/;
 
 /** An integer's limit with decimals can only be scaled. Any other limit of a scaled row could also be raw. */
 function hasRawLimits(
@@ -30,7 +34,7 @@ function hasRawLimits(
   const isScaled = value.scale !== 1 || value.offset !== 0 || value.scaleFactorAddress !== null;
   const numbers = limits.filter((limit) => limit !== null);
   const hasDecimals =
-    !numbers.every(Number.isInteger) || cells.every((cell) => /[.,]00?$/.test(cell));
+    !numbers.every(Number.isInteger) || cells.every((cell) => ZERO_DECIMALS_PATTERN.test(cell));
   const mustBeScaled = isIntegerType(value.dataType) && hasDecimals;
   return (
     isScaled &&
@@ -43,7 +47,8 @@ function hasRawLimits(
 /** Returns the ends of a range that is all of another cell. One in a foreign unit, such as 4-20 mA, is no limit. */
 function findRangeInRemarks(row: RowReader, unit: string): string[] {
   const remark = normalizeRanges(row.getCell('description'));
-  const isInRowUnit = /\d$/.test(remark) || (unit !== '' && remark.replace(/^.*\d ?/, '') === unit);
+  const isInRowUnit =
+    /\d$/.test(remark) || (unit !== '' && remark.replace(NUMBERS_PATTERN, '') === unit);
   return splitRangeCell(row.getCell('valueLabels') || (isInRowUnit ? remark : ''));
 }
 

@@ -22,6 +22,10 @@ import { overlapsSection, splitSections, type Section, type SectionRow } from '.
 const EXPONENT_NAME_PATTERN = /[ _](sf|scale ?factor)$/i;
 /** Such as 40000, which Modicon numbering does not have. */
 const ZERO_REFERENCE_PATTERN = /^[0134]0{4,5}$/;
+/** "0" and "0000". */
+const ZERO_ADDRESS_PATTERN = /^0{1,4}$/;
+/** An integer that a spreadsheet saved with a decimal, such as "3.0". */
+const FORMATTED_INTEGER_PATTERN = /^\d+\.0$/;
 /** Bounds the comparison of each section with the others. */
 const MAX_COMPARED_SECTION_COUNT = 100;
 
@@ -122,7 +126,7 @@ export class TableView {
       'address',
     );
     const addressDigits = addressRows.map(({ address }) => address?.digits ?? '');
-    this.hasZeroAddress = addressDigits.some((digits) => /^0{1,4}$/.test(digits));
+    this.hasZeroAddress = addressDigits.some((digits) => ZERO_ADDRESS_PATTERN.test(digits));
     this.maxDigitCount = addressDigits.reduce((count, { length }) => Math.max(count, length), 0);
     this.columns = { ...detectLabelDetail(this), ...columns };
     this.labels = createLabels(this);
@@ -158,7 +162,9 @@ export class TableView {
     if (text === '' || isBlankCell(text)) {
       return '';
     }
-    return field !== 'address' && /^\d+\.0$/.test(text) ? text.slice(0, -2) : shortenCell(text);
+    return field !== 'address' && FORMATTED_INTEGER_PATTERN.test(text)
+      ? text.slice(0, -2)
+      : shortenCell(text);
   }
 
   /** Returns the cells of field that are not blank, from the rows that have an address. */

@@ -16,6 +16,8 @@ const INHERITED_FIELDS: Field[] = [
   'wordOrder',
   'byteOrder',
 ];
+/** A quotation mark or a double prime. */
+const INCH_MARK_PATTERN = /^["″]$/;
 
 /** True for a row that only lists an unused address, a later word of the value above, or the start of a block. */
 function isPlaceholderRow({ cells }: TableRow, { label, dataType, unit }: Columns): boolean {
@@ -57,7 +59,7 @@ function resolveDittoCells(rows: TableRow[], columns: Columns): TableRow[] {
   return rows.map((row) => {
     const cellsAbove = previousRow?.line === row.line - 1 ? previousRow.cells : [];
     const resolveCell = (cell: string, index: number): string => {
-      const mayBeInches = index === columns.unit && /^["″]$/.test(cell);
+      const mayBeInches = index === columns.unit && INCH_MARK_PATTERN.test(cell);
       return (isDittoCell(cell) && !mayBeInches && cellsAbove[index]) || cell;
     };
     const isResolvable =

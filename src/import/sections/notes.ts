@@ -9,8 +9,9 @@ const MAX_NOTE_LENGTH = 240;
 /** These bound the time that a file of prose takes. */
 const MAX_NOTE_LINE_COUNT = 3000;
 const MAX_ROW_REMARK_COUNT = 200;
-/** The mark of a footnote, such as "*" or "1)", at its start and at the end of a cell that refers to it. */
+/** The mark at the start of a footnote, such as "*" and "1)". */
 const FOOTNOTE_PATTERN = /^(\*{1,3}\d?|\(?\d\))/;
+/** The same mark at the end of a cell, as in "Flow *" and "Flow (1)". */
 const FOOTNOTE_REFERENCE_PATTERN = /(\*{1,3}\d?|\(\d\)|(?<=^[^(]* )\d\))\)?$/;
 
 /** The text outside the registers' own rows, keyed by what it may describe. */

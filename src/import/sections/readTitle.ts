@@ -14,6 +14,8 @@ const VALUE_FIELDS: Field[] = ['dataType', 'unit', 'scale', 'access', 'bit'];
 const LIST_ENTRY_PATTERN = /^(bit ?\d|\w{0,2}\d+ ?=)/i;
 /** A mistyped address such as "1O5", or the numbering of a title, as in "2.Coils" and "FC01: Outputs". */
 const NUMBERED_TEXT_PATTERN = /^(\d\S*$|\w{0,2}\d+ ?:)/i;
+/** Ends the first address of "100-199". */
+const RANGE_SEPARATOR_PATTERN = /[-–~ ]/;
 
 interface Title {
   text: string;
@@ -68,7 +70,7 @@ export function readAddressedTitle(
   if (!nextRow || VALUE_FIELDS.some((field) => getCell(row, field))) {
     return null;
   }
-  const [firstAddress] = getCell(row, 'address').split(/[-–~ ]/);
+  const [firstAddress] = getCell(row, 'address').split(RANGE_SEPARATOR_PATTERN);
   const sharesAddress =
     firstAddress === getCell(nextRow, 'address') &&
     getCell(row, 'slaveId') + getCell(row, 'fc') + getCell(nextRow, 'bit') === '' &&
