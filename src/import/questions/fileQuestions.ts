@@ -89,12 +89,14 @@ export function createColumnQuestion(
       })),
     };
   }
-  const fieldAnswers = candidateFields.map((field): Answer => {
+  // Dismissing a column that tells repeated labels apart also takes it out of those labels.
+  const fields = candidateFields.concat(columns.labelDetail === index ? 'labelDetail' : []);
+  const fieldAnswers = fields.map((field): Answer => {
     const otherIndex = columns[field];
     return {
       label: FIELD_NAMES[field],
       hint:
-        typeof otherIndex === 'number'
+        typeof otherIndex === 'number' && otherIndex !== index
           ? `Instead of “${formatColumnName(table, otherIndex)}”`
           : undefined,
       applyTo: (choices) => assignColumn(choices, field, index),

@@ -26,7 +26,10 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
     .filter(({ candidateFields }) => candidateFields.length > 0)
     .map((column, position, allColumns) => {
       const laterIndices = allColumns.slice(position + 1).map(({ index }) => index);
-      return { ...column, question: createColumnQuestion(table, columns, column, laterIndices) };
+      return {
+        ...column,
+        question: createColumnQuestion(table, view.columns, column, laterIndices),
+      };
     });
 
   function findColumnProblem(cells: string[]): RowProblem | undefined {

@@ -128,7 +128,7 @@ export class TableView {
     const addressDigits = addressRows.map(({ address }) => address?.digits ?? '');
     this.hasZeroAddress = addressDigits.some((digits) => ZERO_ADDRESS_PATTERN.test(digits));
     this.maxDigitCount = addressDigits.reduce((count, { length }) => Math.max(count, length), 0);
-    this.columns = { ...detectLabelDetail(this), ...columns };
+    this.columns = { ...detectLabelDetail(this, dismissedColumns), ...columns };
     this.labels = createLabels(this);
     this.exponentIndices = new Set(
       [...this.labels.keys()].filter(

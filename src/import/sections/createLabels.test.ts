@@ -51,3 +51,13 @@ it('reads the states that are listed below a name', () => {
     { label: 'Valve', valueLabels: { 12: 'Shut', 47: 'Open' } },
   ]);
 });
+
+it.each([
+  ['Not needed', ['Mode', 'Mode', 'Flow']],
+  ['Label detail', ['Mode 1', 'Mode 0', 'Flow']],
+])('labels the rows of a column answered %s as %j', (answerLabel, expectedLabels) => {
+  const text = 'Address;Name;Type;Wert\n0;Mode;u16;1\n5;Mode;u16;0\n9;Flow;u16;3';
+  const [{ answers }] = importText(text).converter.fileQuestions;
+  const choices = answers.find(({ label }) => label === answerLabel).applyTo({ fc: 3 });
+  expect(importText(text, choices).registers.map(({ label }) => label)).toEqual(expectedLabels);
+});

@@ -35,8 +35,8 @@ function findRepeatedLabels(view: TableView): Map<number, string> {
   return new Map(entries.filter(([, text]) => text !== '' && counts.get(text) !== 1));
 }
 
-/** Finds the free column that tells the most repeated labels apart. */
-export function detectLabelDetail(view: TableView): Columns {
+/** Finds the column, neither used nor dismissed, that tells the most repeated labels apart. */
+export function detectLabelDetail(view: TableView, dismissedColumns: readonly number[]): Columns {
   const { rows, table, columns, isSharedCsv } = view;
   const repeatedLabels = isSharedCsv ? [] : [...findRepeatedLabels(view)];
   const countLabels = (columnIndex: number): number =>
@@ -45,11 +45,14 @@ export function detectLabelDetail(view: TableView): Columns {
         ([index, label]) => `${label} ${getDetail(rows[index].cells[columnIndex])}`,
       ),
     ).size;
-  const usedIndices = Object.values({ ...columns, description: null });
+  const excludedIndices = [
+    ...Object.values({ ...columns, description: null }),
+    ...dismissedColumns,
+  ];
   const [best] = table.samples
     .filter(
       (column) =>
-        !usedIndices.includes(column.index) &&
+        !excludedIndices.includes(column.index) &&
         column.headerMatch?.field !== 'address' &&
         !hasIrrelevantHeader(column) &&
         !isScaleColumn(column) &&
