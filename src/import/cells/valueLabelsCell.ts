@@ -29,7 +29,7 @@ function splitAtKeys(cell: string, pattern: RegExp): [string, string][] {
 }
 
 /** Spaces separate entries only if nothing else does or the keys count up, because a label may hold "Fault 1: Open". */
-function splitEntries(cell: string): [string, unknown][] {
+export function splitLabelEntries(cell: string): [string, unknown][] {
   if (cell.startsWith('{')) {
     return Object.entries(parseJsonObject(cell).value ?? {});
   }
@@ -49,7 +49,7 @@ function splitEntries(cell: string): [string, unknown][] {
 /** Parses "0=Off; 1=On", "0: Off 1: On" or a JSON object. Returns null for anything else. */
 export function parseValueLabelsCell(cell: string): ValueLabels | null {
   const labels: ValueLabels = {};
-  const entries = LIST_START_PATTERN.test(cell) ? splitEntries(cell) : [];
+  const entries = LIST_START_PATTERN.test(cell) ? splitLabelEntries(cell) : [];
   for (const [key, label] of entries) {
     if (!KEY_PATTERN.test(key) || typeof label !== 'string') {
       return null;
@@ -68,9 +68,11 @@ export function formatValueLabelsCell(labels: ValueLabels): string {
   return JSON.stringify(parseValueLabelsCell(text) ?? {}) === json ? text : json;
 }
 
-/** Separates a name from the list of states on the lines below it. valueLabels is null if cell has no such list. */
-export function splitLabelCell(cell: string): { name: string; valueLabels: ValueLabels | null } {
+/** Separates a name from the list of states on the lines below it. listText is empty if cell has no such list. */
+export function splitLabelCell(cell: string): { name: string; listText: string } {
   const index = cell.indexOf('\n');
-  const valueLabels = index < 0 ? null : parseValueLabelsCell(cell.slice(index).trim());
-  return { name: valueLabels ? cell.slice(0, index).trim().replace(/:$/, '') : cell, valueLabels };
+  const listText = index < 0 ? '' : cell.slice(index).trim();
+  return listText && parseValueLabelsCell(listText)
+    ? { name: cell.slice(0, index).trim().replace(/:$/, ''), listText }
+    : { name: cell, listText: '' };
 }

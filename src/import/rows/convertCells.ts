@@ -15,14 +15,14 @@ import {
 } from '../importSource';
 import { countFilledCells } from '../layout/header';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
+import { RowReader } from './RowReader';
 import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
 import { readLimit } from './readRange';
 import { readScaling } from './readScaling';
-import { readLabels, readText } from './readText';
+import { decodeValueLabels, readLabels, readText } from './readText';
 import { readWriting } from './readWriting';
-import { RowReader } from './RowReader';
 
 export function describeOpenChoice({ name, cell }: ChoiceDependency): RowProblem {
   return { reason: QUESTION_TEXTS[name].formatPrompt(quoteCell(cell)), missingChoice: name };
@@ -102,8 +102,13 @@ export function convertCells(
     ...readWriting(row, value),
     ...readDisplayFields(row),
   });
-  if (!isProblem(result) && !row.view.isSharedCsv) {
-    checkUnreadCells(row, result.register);
+  if (isProblem(result)) {
+    return result;
   }
-  return { ...result, arrayAddressCount: format.arrayAddressCount };
+  let { register } = result;
+  if (!row.view.isSharedCsv) {
+    register = decodeValueLabels(row, register);
+    checkUnreadCells(row, register);
+  }
+  return { register, arrayAddressCount: format.arrayAddressCount };
 }

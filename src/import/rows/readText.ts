@@ -1,8 +1,10 @@
+import { isIntegerType } from '../../modbus/values/dataTypes';
+import { parseValueLabelKey } from '../../models/profiles/registerLabels';
 import type { RegisterDef, ValueLabels } from '../../models/schema/register';
 import { unescapeSpreadsheetText } from '../../models/text/spreadsheetText';
-import { isBlankCell } from '../cells/cellText';
+import { isBlankCell, quoteCell } from '../cells/cellText';
 import { isProse } from '../cells/unitCell';
-import { parseValueLabelsCell, splitLabelCell } from '../cells/valueLabelsCell';
+import { parseValueLabelsCell, splitLabelCell, splitLabelEntries } from '../cells/valueLabelsCell';
 import type { Field } from '../columns/columnNames';
 import { RowReader } from './RowReader';
 
@@ -46,42 +48,60 @@ export function readLabels(row: RowReader, field: Field): ValueLabels | null {
   return text ? parseValueLabelsCell(unescapeSpreadsheetText(text)) : null;
 }
 
+/** Vendors list a register's states in any of these cells. */
+function findValueLabelsCell(row: RowReader): string {
+  const cells = [
+    unescapeSpreadsheetText(row.getText('valueLabels')),
+    readUnitRemark(row),
+    readScaleStates(row),
+    row.getText('range'),
+    unescapeSpreadsheetText(row.getText('description')),
+    splitLabelCell(row.getText('label')).listText,
+  ];
+  return cells.filter(Boolean).find(parseValueLabelsCell) ?? '';
+}
+
+/** Returns register with its value labels keyed as in the editor, where 0x12 is 12 in BCD. */
+export function decodeValueLabels(row: RowReader, register: RegisterDef): RegisterDef {
+  if (!isIntegerType(register.dataType) || Object.keys(register.valueLabels).length === 0) {
+    return register;
+  }
+  const valueLabels: ValueLabels = {};
+  for (const [text, label] of splitLabelEntries(findValueLabelsCell(row))) {
+    const { value: key } = parseValueLabelKey(text, register);
+    if (key === undefined || key in valueLabels) {
+      row.addWarning('cell', `The value ${quoteCell(text)} is unclear, so its label is left out`);
+    } else {
+      valueLabels[key] = String(label);
+    }
+  }
+  return { ...register, valueLabels };
+}
+
 export function readText(
   row: RowReader,
 ): Pick<RegisterDef, 'valueLabels' | 'group' | 'description'> {
   const { view, index } = row;
-  const [group, description] = (['group', 'description'] as const).map((field) =>
-    unescapeSpreadsheetText(row.getText(field)),
-  );
-  const statedLabels = readLabels(row, 'valueLabels');
+  const group = unescapeSpreadsheetText(row.getText('group'));
+  const description = unescapeSpreadsheetText(row.getText('description'));
   if (view.isSharedCsv) {
-    return { valueLabels: statedLabels ?? {}, group, description };
+    return { valueLabels: readLabels(row, 'valueLabels') ?? {}, group, description };
   }
-  // Vendors list a register's states in any of these cells.
-  const fieldCells = [
-    readUnitRemark(row),
-    readScaleStates(row),
-    row.getText('range'),
-    description,
-  ].filter(Boolean);
-  const labelsCell = fieldCells.find(parseValueLabelsCell) ?? '';
-  const otherCells = [row.getText('range'), statedLabels ? '' : row.getText('valueLabels')];
-  const remarks = [
-    description,
-    readUnitRemark(row),
-    ...[...otherCells, ...readUnusedCells(row)].filter(isProse),
-  ].filter(
-    (cell) =>
-      !isBlankCell(cell) &&
-      ![labelsCell, group].includes(cell) &&
-      !view.labels[index].includes(cell),
+  const labelsCell = findValueLabelsCell(row);
+  const otherCells = [row.getText('range'), row.getText('valueLabels')].concat(
+    readUnusedCells(row),
   );
+  const remarks = [description, readUnitRemark(row)]
+    .concat(otherCells.filter(isProse))
+    .filter(
+      (cell) =>
+        !isBlankCell(cell) &&
+        cell !== labelsCell &&
+        cell !== group &&
+        !view.labels[index].includes(cell),
+    );
   return {
-    valueLabels:
-      statedLabels ??
-      parseValueLabelsCell(labelsCell) ??
-      splitLabelCell(row.getText('label')).valueLabels ??
-      {},
+    valueLabels: parseValueLabelsCell(labelsCell) ?? {},
     // The title of a file's only section is the title of the file.
     group: group || (view.sections.length > 1 ? row.source.section.group : ''),
     description: [...new Set(remarks)].join('\n').slice(0, MAX_REMARK_LENGTH),

@@ -66,6 +66,16 @@ function decodePatternKey(
   return { value: String(rawValue || pattern) };
 }
 
+/** Returns the key of a value label that a register map gives an integer register as text. */
+export function parseValueLabelKey(text: string, register: RegisterDef): ParseResult<string> {
+  if (/^0x/i.test(text)) {
+    return decodePatternKey(BigInt(text), register, 'valueLabels');
+  }
+  return text.includes('.')
+    ? { error: `${text} is not written as a whole number` }
+    : { value: convertUnsignedKey(String(BigInt(text)), register) };
+}
+
 /** Parses text as the label table field of register. */
 export function parseRegisterLabels(
   text: string,
