@@ -1,5 +1,5 @@
 import { parseAddressCell } from '../cells/addressCell';
-import { parseTableName } from '../cells/tableCell';
+import { parseTableName, parseTableTitle } from '../cells/tableCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
@@ -121,6 +121,8 @@ function assignByHeader(assignment: ColumnAssignment): void {
   assignField('slaveId', 'unit', isSlaveIdColumn);
   assignField('scale', 'scale', fitsHeader);
   assignField('scale', 'unit', isBareScaleColumn);
+  assignField('fc', 'fc', fitsHeader);
+  assignField('fc', 'group', (column) => matchesMajority(column, parseTableTitle));
   assignField('label', 'label', isFullColumn);
   const fields = FIELDS.filter((field) => !['address', 'offset', 'description'].includes(field));
   fields.forEach((field) => assignField(field, field, fitsHeader));
