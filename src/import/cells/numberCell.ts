@@ -1,7 +1,7 @@
 import { DOUBLE_DIGIT_COUNT, parseDecimal } from '../../models/text/numberText';
 import type { ParseResult } from '../../models/text/parseResult';
-import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
 import type { ImportChoices } from '../choices';
+import { MAX_KEYWORD_LENGTH, quoteCell, replaceFullWidthCharacters } from './cellText';
 
 /** undefined if the file does not show which it uses. */
 export type DecimalSeparator = ImportChoices['decimalSeparator'];

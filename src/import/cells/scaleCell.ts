@@ -1,6 +1,6 @@
 import type { ParseResult } from '../../models/text/parseResult';
-import { parseNumberCell, removeRoundingError, type DecimalSeparator } from './numberCell';
 import type { ScalarChoices } from '../choices';
+import { parseNumberCell, removeRoundingError, type DecimalSeparator } from './numberCell';
 
 interface ScaleCell {
   number: number;

@@ -33,7 +33,7 @@ const TITLE_FILLER_PATTERN =
 /** Also matches a table prefix such as "4x", which then parses as NaN and not as 4. */
 const CODE_TOKEN_PATTERN = /0x[\da-f]+|\d[\da-f]h\b|\d+x?/gi;
 /** "FC03" and "function code 0x04". */
-const CITED_CODE_PATTERN = /\b(?:fc|function code) ?(?:0x)?0?([1-4])\b/gi;
+const CITED_CODE_PATTERN = /\b(?:fc|function code) ?(?:0x)?0?[1-4]\b/gi;
 /** A part of a standard name, such as "hold", or a character that may translate to one. */
 const NAME_PART_PATTERN = /coil|input|hold|[^ -~]/i;
 /** The start of the keywords of "Modbus coil" and "Read holding registers". */
@@ -77,7 +77,7 @@ export function findMentionedTable(text: string): ReadFunctionCode | undefined {
 /** Returns the tables that remark is the name of, or whose function codes it cites. */
 export function listCitedTables(remark: string): number[] {
   const fc = remark.length > MAX_KEYWORD_LENGTH ? undefined : parseTableTitle(remark);
-  return fc ? [fc] : Array.from(remark.matchAll(CITED_CODE_PATTERN), ([, code]) => Number(code));
+  return fc ? [fc] : (remark.match(CITED_CODE_PATTERN) ?? []).map((code) => Number(code.at(-1)));
 }
 
 /** Parses a cell such as "3", "FC04", "03H" or "0x03/0x06/0x10". */

@@ -1,9 +1,9 @@
 import { getRegisterCount, isUnsignedType } from '../../modbus/values/dataTypes';
 import { quoteCell } from '../cells/cellText';
 import { getTypeRegisterCount } from '../cells/typeCell';
-import { RowReader } from '../rows/RowReader';
 import { readBitField } from '../rows/readBitField';
 import type { RowFormat } from '../rows/readFormat';
+import { RowReader } from '../rows/RowReader';
 
 /** The fields that may start with the lowest value, the raw ones first. */
 const MINIMUM_FIELDS = ['rawMinValue', 'rawRange', 'minValue', 'range', 'valueLabels'] as const;

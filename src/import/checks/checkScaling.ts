@@ -4,8 +4,8 @@ import { hasUnappliedArithmetic, hasUnappliedOperand, mentionsScale } from '../c
 import { quoteCell, shortenCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
-import { RowReader } from '../rows/RowReader';
 import type { RowValue } from '../rows/readScaling';
+import { RowReader } from '../rows/RowReader';
 
 const IDENTITY_FORMULAS = ['', 'x', '1'];
 /** "35.5", but not "35.0". */

@@ -8,8 +8,8 @@ import { parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { Field } from '../columns/columnNames';
-import { RowReader } from '../rows/RowReader';
 import { readUnitRemark } from '../rows/readText';
+import { RowReader } from '../rows/RowReader';
 
 // The last step of a row's conversion. It needs no vocabulary: it reports what no other step has read.
 

@@ -1,9 +1,9 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
 import { matchHeader } from '../columns/columnNames';
-import type { TextRow } from './splitRows';
 import { MAX_COLUMN_COUNT } from '../limits';
 import { memoize } from '../memoize';
+import type { TextRow } from './splitRows';
 
 /** For each cell of a row below a later header: that header's cell, and the table's column for it. */
 export type RowLayout = { headerCell: string; columnIndex: number }[];

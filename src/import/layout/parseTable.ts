@@ -6,6 +6,7 @@ import type { ColumnSample } from '../columns/columnContent';
 import type { Columns } from '../columns/columnNames';
 import { detectColumns } from '../columns/detectColumns';
 import { sampleColumns } from '../columns/sampleColumns';
+import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 import {
   alignHeader,
   applyLayout,
@@ -16,7 +17,6 @@ import {
   type RowLayout,
 } from './header';
 import type { TextRow } from './splitRows';
-import { MAX_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 
 /** A cell of a sheet that spans several rows. Only the first of them holds its text. */
 export interface MergedCell {

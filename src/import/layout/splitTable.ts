@@ -2,10 +2,10 @@ import type { ParseResult } from '../../models/text/parseResult';
 import { isAccessCell } from '../cells/accessCell';
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
+import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 import { countHeaderFields, findBestIndex, hasAddress, LEADING_ROW_COUNT } from './header';
 import { ADDRESS_SEARCH_ROW_COUNT, type Grid } from './parseTable';
 import { splitRows, type TextRow } from './splitRows';
-import { MAX_IMPORT_LINE_COUNT, MAX_IMPORT_ROW_COUNT, ROW_LIMIT_ERROR } from '../limits';
 
 /** The first of equally good delimiters wins, so a decimal comma does not split a row. */
 const DELIMITERS = ['\t', ';', '|', ','];

@@ -4,8 +4,8 @@ import type { AddressCell } from '../cells/addressCell';
 import { detectDecimalSeparator } from '../cells/numberCell';
 import type { ImportChoices } from '../choices';
 import { getColumnNumbers, isLastAddressColumn } from '../columns/columnRelations';
-import { inferSizes } from './inferSizes';
 import { TableView } from '../sections/TableView';
+import { inferSizes } from './inferSizes';
 
 /** A scale below 1, such as "0.1", "x0,01" and "1E-3". */
 const FRACTION_PATTERN = /^[-x×* ]*(0?[.,]\d*[1-9]|\d([.,]\d+)?e-)/i;

@@ -15,7 +15,6 @@ import {
 } from '../importSource';
 import { countFilledCells } from '../layout/header';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
-import { RowReader } from './RowReader';
 import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
@@ -23,6 +22,7 @@ import { readLimit } from './readRange';
 import { readScaling } from './readScaling';
 import { decodeValueLabels, readLabels, readText } from './readText';
 import { readWriting } from './readWriting';
+import { RowReader } from './RowReader';
 
 export function describeOpenChoice({ name, cell }: ChoiceDependency): RowProblem {
   return { reason: QUESTION_TEXTS[name].formatPrompt(quoteCell(cell)), missingChoice: name };

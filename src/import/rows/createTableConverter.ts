@@ -5,10 +5,10 @@ import type { RowConverter, RowProblem } from '../importSource';
 import type { Table } from '../layout/parseTable';
 import { createColumnQuestion } from '../questions/fileQuestions';
 import { inferChoices } from '../questions/inferChoices';
-import { RowReader } from './RowReader';
+import { TableView } from '../sections/TableView';
 import { convertCells, describeOpenChoice } from './convertCells';
 import { joinWordPair } from './joinWordPair';
-import { TableView } from '../sections/TableView';
+import { RowReader } from './RowReader';
 
 function findCommonSlaveId(view: TableView): number | undefined {
   const cells = new Set(view.getValues('slaveId'));

@@ -8,7 +8,6 @@ import { parseOrderCells } from '../cells/wordOrderCell';
 import { findSignedCell } from '../checks/checkFormat';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
-import { RowReader } from './RowReader';
 import {
   findImpliedLength,
   readStatedLength,
@@ -17,6 +16,7 @@ import {
   type RowSize,
 } from './readLength';
 import type { RowLocation } from './readLocation';
+import { RowReader } from './RowReader';
 
 interface RowType extends Omit<TypeCell, 'dataType'> {
   dataType: DataType;

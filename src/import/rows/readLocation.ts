@@ -5,8 +5,8 @@ import { getAddressNumbers, parseAddressCell, type AddressCell } from '../cells/
 import { quoteCell } from '../cells/cellText';
 import type { ScalarChoices } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
-import { RowReader } from './RowReader';
 import { hasBoolType, readSectionTable, readStatedTable } from './readTable';
+import { RowReader } from './RowReader';
 
 export interface RowLocation extends TableAddress {
   /** The number of addresses, if the row states its last one. */

@@ -1,7 +1,7 @@
 import { quoteCell } from '../cells/cellText';
 import { isProblem } from '../importSource';
-import { RowReader } from './RowReader';
 import { readLocation, type RowLocation } from './readLocation';
+import { RowReader } from './RowReader';
 
 /** "85" and "40085", but not "100". */
 const ADDRESS_LIKE_SCALE_PATTERN = /^(?!10*$)\d{2,}$/;

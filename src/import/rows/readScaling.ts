@@ -7,12 +7,12 @@ import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
 import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/scaleCell';
 import type { UnitCell } from '../cells/unitCell';
-import { RowReader } from './RowReader';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
 import { readScaleStates } from './readText';
+import { RowReader } from './RowReader';
 
 export type RowScaling = Pick<RegisterDef, 'scale' | 'offset' | 'unit' | 'scaleFactorAddress'> &
   Partial<Pick<RegisterDef, 'decimalCount'>>;

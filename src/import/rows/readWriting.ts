@@ -9,11 +9,11 @@ import { scaleDecimal } from '../../models/values/registerValue';
 import { isAccessCell, isWritableCell, isWriteOnlyCell } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { normalizeRanges, splitRangeCell } from '../cells/rangeCell';
-import { RowReader } from './RowReader';
 import { readLimit, readRangeCells } from './readRange';
 import type { RowValue } from './readScaling';
 import { readWriteCodes } from './readTable';
 import { readLabels } from './readText';
+import { RowReader } from './RowReader';
 
 type WriteLimits = Partial<Pick<RegisterDef, 'minValue' | 'maxValue'>>;
 

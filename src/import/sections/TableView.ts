@@ -162,7 +162,7 @@ export class TableView {
     if (text === '' || isBlankCell(text)) {
       return '';
     }
-    return field !== 'address' && FORMATTED_INTEGER_PATTERN.test(text)
+    return text.endsWith('.0') && field !== 'address' && FORMATTED_INTEGER_PATTERN.test(text)
       ? text.slice(0, -2)
       : shortenCell(text);
   }
