@@ -67,6 +67,16 @@ describe('the snapshot of a replaced drive', () => {
     expect(bus.slaves[0].holdingRegisters.getValues(0, 3)).toEqual([0x422a, 0, 50]);
     expect(bus.slaves[0].coils.getValue(0)).toBe(0);
   });
+
+  it('overwrites a float that is NaN, as in erased memory', async () => {
+    bus.slaves[0].holdingRegisters.setValues(0, [0xffff, 0xffff]);
+
+    await pressControlsAndWait('Compare Pump');
+    await pressControlsAndWait('Setpoint', 'Write 1 value', 'Write');
+
+    expect(screen.queryByText(/has changed since the comparison/)).toBeNull();
+    expect(bus.slaves[0].holdingRegisters.getValues(0, 2)).toEqual([0x422a, 0]);
+  });
 });
 
 describe('a selected scale factor', () => {

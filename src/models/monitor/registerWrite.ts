@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { WriteRequest } from '../../modbus/pdu/request';
 import {
   isRejected,
@@ -104,7 +106,8 @@ export function haveSameValue(
   second: RegisterSample,
 ): boolean {
   if (first.exponent === second.exponent) {
-    return getRawValue(register, first.raw) === getRawValue(register, second.raw);
+    // Unlike ===, isEqual is true for two NaNs, which is what a float in erased memory decodes to.
+    return isEqual(getRawValue(register, first.raw), getRawValue(register, second.raw));
   }
   const { value } = decodeSample(register, first);
   return value !== null && value === decodeSample(register, second).value;
