@@ -83,6 +83,16 @@ describe('over BLE', () => {
 
     expect(screen.getByText(/still answers as slave 1\. /)).toBeOnTheScreen();
   });
+
+  it('does not check a change again in another framing', async () => {
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+    await pressControls('Back', 'Connect tab', 'Modbus mode: ASCII', 'Profiles tab');
+
+    await pressControlsAndWait('Monitor menu', 'Change ID or baud rate', 'Check again');
+
+    expect(screen.getByText(/^Not checked\. .* Modbus mode/)).toBeOnTheScreen();
+  });
 });
 
 it('changes the chosen slave of a profile with several', async () => {

@@ -15,7 +15,7 @@ import type { RegisterMismatch } from './snapshotValues';
 import { getWriteStatus } from './writeStatus';
 
 export type TaskStopReason =
-  CancelReason | 'profileChanged' | 'configRejected' | 'otherTransport' | 'ambiguousDevice';
+  CancelReason | 'profileChanged' | 'configRejected' | 'otherConnection' | 'ambiguousDevice';
 
 /** Why a commissioning task ended early. */
 export type TaskFailure =
@@ -48,8 +48,8 @@ function describeStopReason(reason: TaskStopReason): string {
       return 'The profile was edited or deleted meanwhile.';
     case 'configRejected':
       return 'The adapter cannot use these serial settings.';
-    case 'otherTransport':
-      return 'Not checked. Connect over USB or BLE as you did for this change.';
+    case 'otherConnection':
+      return 'Not checked. Use the same connection type and Modbus mode as for this change.';
     case 'ambiguousDevice':
       return 'Not checked. The device that answers may be one that you connected later.';
     default:

@@ -54,7 +54,7 @@ it('keeps the result of a change over BLE when it is checked over USB', async ()
 
   const { failure } = await recheckChange();
 
-  expect([getChange().result, failure?.reason]).toEqual(['needsRestart', 'otherTransport']);
+  expect([getChange().result, failure?.reason]).toEqual(['needsRestart', 'otherConnection']);
 });
 
 it('does not identify a meter with another serial number as the changed one', async () => {

@@ -14,7 +14,7 @@ import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/l
 import type { LinkValue } from '../../models/commissioning/linkValues';
 import type { TaskFailure } from '../../models/commissioning/taskFailure';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
-import { getBusConfig } from '../../models/connection/connectionState';
+import { getBusConfig, hasBusConfig } from '../../models/connection/connectionState';
 import { upsertById } from '../../models/lists/itemLists';
 import { extractSlave } from '../../models/profiles/busLocation';
 import { createId } from '../../models/schema/id';
@@ -93,9 +93,8 @@ export class LinkChanger {
   recheckChange(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
     const locator = this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
     return this.runTask(profile, async () => {
-      // A record made over BLE lacks the serial settings, and BLE cannot try those of any other record.
-      if (change.isOverBle !== this.isOverBle()) {
-        void this.runner.stop('otherTransport');
+      if (!this.canReachLinks(change)) {
+        void this.runner.stop('otherConnection');
       }
       await this.saveSearchResult(locator, change);
       return { changeId: change.id, failure: this.runner.findStopFailure() };
@@ -136,6 +135,13 @@ export class LinkChanger {
 
   private isOverBle(): boolean {
     return this.services.connection.getState().transport === 'ble';
+  }
+
+  /** A record made over BLE lacks the serial settings, and over BLE only the current config can be tried. */
+  private canReachLinks({ isOverBle, oldLink }: LinkChange): boolean {
+    return this.isOverBle()
+      ? isOverBle && hasBusConfig(this.services.connection.getState(), oldLink)
+      : !isOverBle;
   }
 
   private createLocator(
