@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createAsciiDrive } from '../../dev/simulator/devices/asciiDrive';
 import { createSensor } from '../../dev/simulator/devices/sensor';
 import { DEFAULT_SERIAL_CONFIG } from '../../src/models/schema/serialConfig';
 import { buildProfile, SENSOR_REGISTERS } from '../helpers/data/profiles';
@@ -154,4 +155,17 @@ describe('a device at other serial settings than the recorded one', () => {
     expect(serialPort.config.baudRate).toBe(19200);
     expect(getControl('Start polling')).toBeVisible();
   });
+});
+
+it('does not describe another framing as another baud rate', async () => {
+  const { bus } = await openFindDevices('CH340');
+  const asciiDrive = createAsciiDrive(1);
+  asciiDrive.options.serialConfig = DEFAULT_SERIAL_CONFIG;
+  bus.slaves = [createSensor(1, DEFAULT_SERIAL_CONFIG), asciiDrive];
+  await pressControls('Back', 'Connect tab', 'Modbus mode: ASCII', 'Modbus tab', 'Find devices');
+
+  await pressControls('All baud rates and parities', 'Start');
+  await advanceTime(15_000);
+
+  expect(screen.getByText(/^Also answers/)).toHaveTextContent('Also answers at 9600 8N1');
 });

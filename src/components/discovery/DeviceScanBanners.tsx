@@ -57,7 +57,7 @@ export function DeviceScanBanners({ scan, onRestart }: Props): ReactElement {
           message={
             canSearchSettings
               ? 'It may use another baud rate or parity. Also check the power and try swapping A and B.'
-              : `Check the power and try swapping A and B.${isUsb ? '' : ' Check the baud rate of the BLE module.'}`
+              : `Check the power and try swapping A and B.${isUsb ? '' : ' Check the Modbus mode, and the baud rate of the BLE module.'}`
           }
           actions={listRescanActions()}
         />
