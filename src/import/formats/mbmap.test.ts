@@ -91,6 +91,21 @@ it.each([
 });
 
 it.each([
+  ['skips a code in the second word of a 32-bit value', {}, 1],
+  ['keeps a code after a 32-bit value', { address: 12 }, 0],
+  ['keeps a code at the same address of another table', { area: 'input' }, 0],
+  ['keeps a bit field in the second word of a 32-bit value', { bit: 0, bits: 2 }, 0],
+  ['keeps a code that replaces a 32-bit value in later firmware', { firmware_min: '2' }, 0],
+])('%s', (_, fields, skippedCount) => {
+  const registers = [
+    { name: 'Voltage', area: 'holding', address: '0x0A', type: 'int32' },
+    { name: 'Model', area: 'holding', address: 11, type: 'uint16', enum: { 1: 'F1' }, ...fields },
+  ];
+
+  expect(importMap({}, { registers }).skippedRows).toHaveLength(skippedCount);
+});
+
+it.each([
   [{ mbmap: 3 }, 'mbmap version 3'],
   [{ word_order: 'middle' }, 'word_order'],
 ])('rejects a map with %j', (fields, cause) => {

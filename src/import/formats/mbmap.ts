@@ -27,6 +27,8 @@ import {
 
 interface IndexedMap extends Mbmap {
   itemsByName: Map<unknown, JsonObject>;
+  /** Has "area:address" for the second word of each 32-bit register. */
+  secondWordKeys: Set<string>;
 }
 
 export const MBMAP_FUNCTION_CODES = { coil: 1, discrete: 2, holding: 3, input: 4 } as const;
@@ -63,8 +65,21 @@ function getReadMode({ access, role }: MbmapRegister): RegisterDef['readMode'] {
   return role ? 'once' : 'cycle';
 }
 
-function findSkipReason(map: Mbmap, item: MbmapRegister): string | null {
-  if (item.read_alone || item.read_group !== undefined) {
+/**
+ * Carlo Gavazzi meters return their model code at address 11 only if it is read alone; a longer read
+ * returns half of a measurement there. Most of their maps do not set read_alone on it.
+ */
+function isCodeInsideValue({ secondWordKeys }: IndexedMap, item: MbmapRegister): boolean {
+  return (
+    item.enum !== undefined &&
+    item.bit === undefined &&
+    (item.firmware_min ?? item.firmware_max) === undefined &&
+    secondWordKeys.has(`${item.area}:${item.address}`)
+  );
+}
+
+function findSkipReason(map: IndexedMap, item: MbmapRegister): string | null {
+  if (item.read_alone || item.read_group !== undefined || isCodeInsideValue(map, item)) {
     return 'It must be read in a request of its own';
   }
   if (isRegisterBit(item) && item.bit === undefined) {
@@ -190,7 +205,12 @@ export function parseMbmap(file: JsonObject): ParseResult<ImportSource> {
   }
   // Reversed, so that the first register of a name replaces the later ones.
   const itemsByName = new Map(items.map((item) => [item.name, item] as const).reverse());
-  const indexedMap = { ...map, itemsByName };
+  const secondWordKeys = new Set(
+    items
+      .filter(({ type }) => String(type).endsWith('32'))
+      .map(({ area, address }) => `${String(area)}:${Number(address) + 1}`),
+  );
+  const indexedMap = { ...map, itemsByName, secondWordKeys };
   const protocolNote = map.protocol === 'tcp' ? 'This map is for Modbus TCP, not RTU.' : '';
   const profile = createProfile({
     id: 'import',
