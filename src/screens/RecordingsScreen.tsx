@@ -22,13 +22,15 @@ const EMPTY_STATE_TEXT = {
 };
 
 export function RecordingsScreen(): ReactElement {
-  const { recordingStorage } = useServices();
+  const { recorder, recordingStorage } = useServices();
   const recordings = useRecordings();
   const { shareFile } = useShare();
   const showNotice = useShowNotice();
   const [recordingToDelete, setRecordingToDelete] = useState<Recording | null>(null);
 
   function deleteRecording({ name }: Recording): void {
+    // Monitor would otherwise still say that this recording is saved.
+    recorder.dismissEndReason();
     recordingStorage
       .deleteRecording(name)
       .catch(() => showNotice('Could not delete the recording.'));

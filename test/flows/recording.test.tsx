@@ -129,3 +129,12 @@ it('opens Recordings from the Profiles tab without a profile', async () => {
 
   expect(screen.getByText('No recordings yet')).toBeVisible();
 });
+
+it('does not show Recording saved for a recording that has since been deleted', async () => {
+  await startRecording([PROFILE], 3500);
+  await openRecordings();
+
+  await pressControls('End recording Boiler', 'Delete Boiler', 'Delete', 'Back');
+
+  expect(screen.queryByText(/Recording saved/)).toBeNull();
+});
