@@ -1,4 +1,4 @@
-import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
+import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getBusConfig } from '../../models/connection/connectionState';
 import { EventList, type EventChange } from '../../models/events/EventList';
@@ -21,6 +21,7 @@ import { formatValueWithUnit, getQualifiedName } from '../../models/values/regis
 import { getWrittenBlock } from '../../models/values/valueBlock';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
+import { trackWriteTimes } from '../bus/trackWriteTimes';
 import type { MonitorServices } from '../BusServices';
 import type { AlarmTracker } from '../readings/AlarmTracker';
 import type { ReadingFeed } from '../readings/ReadingFeed';
@@ -50,8 +51,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly lastAlarmTimesMs = new Map<string, number>();
   /** By subject key. */
   private readonly ongoingDetails = new Map<string, EventDetails>();
-  /** The epoch time of each write's transmission. A pause can delay its result by hours. */
-  private readonly writeTimesMs = new WeakMap<ModbusRequest, number>();
+  private readonly getWriteTimeMs: (request: ModbusRequest) => number;
   /** The serial settings at the start of the list, or at its latest change of them. */
   private configText = '';
 
@@ -105,11 +105,9 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
       this.updateDetectors();
     });
     services.connection.on('configChange', () => this.addConfigChange());
-    services.requestQueue.on('transmit', (_bytes, request) => {
-      if (request !== null && mayChangeSlave(request)) {
-        this.writeTimesMs.set(request, this.eventClock.readEpochMs());
-      }
-    });
+    this.getWriteTimeMs = trackWriteTimes(services.requestQueue, () =>
+      this.eventClock.readEpochMs(),
+    );
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
     alarmTracker.on('alarmReading', (registerId) =>
       this.lastAlarmTimesMs.set(registerId, this.eventClock.readEpochMs()),
@@ -216,10 +214,9 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   }
 
   private addWrite(request: ModbusRequest, result: ModbusResult): void {
-    const nowMs = this.eventClock.readEpochMs();
     this.publishChange({
       phase: 'instant',
-      ageMs: nowMs - (this.writeTimesMs.get(request) ?? nowMs),
+      ageMs: this.eventClock.readEpochMs() - this.getWriteTimeMs(request),
       details: {
         kind: 'write',
         slaveId: request.slaveId,

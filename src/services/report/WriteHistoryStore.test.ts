@@ -245,3 +245,19 @@ it('deletes the history with its profile', async () => {
 
   expect(savedData.writeHistories.getState()).toEqual([]);
 });
+
+it('dates a write at its transmission, although the background delays its result', async () => {
+  const { clock, platform, requestQueue, slaves, getRecords } = await createFixture();
+  await platform.fakeClock.advanceTime(1000);
+  const expectedTs = clock.getEpochMs();
+  slaves[0].isSilent = true;
+
+  void requestQueue.send(WRITE_REQUEST);
+  await platform.fakeClock.advanceTime(100);
+  platform.lifecycle.enterBackground();
+  await platform.fakeClock.advanceTime(600_000);
+  platform.lifecycle.enterForeground();
+  await platform.fakeClock.advanceTime(3000);
+
+  expect(getRecords()).toMatchObject([{ ts: expectedTs }]);
+});

@@ -15,6 +15,7 @@ import {
   type WriteHistory,
   type WriteRecord,
 } from '../../models/schema/writeHistory';
+import { trackWriteTimes } from '../bus/trackWriteTimes';
 import type { MonitorServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import { createItemsSetter, subscribeToDeletions } from '../storage/savedDataStores';
@@ -41,6 +42,7 @@ export class WriteHistoryStore {
   private savedAtMs = -Infinity;
   private readonly deferredSave: DeferredCall;
   private readonly setSavedHistories: (histories: WriteHistory[]) => void;
+  private readonly getWriteTimeMs: (request: ModifyingRequest) => number;
 
   constructor(
     private readonly services: MonitorServices,
@@ -52,6 +54,7 @@ export class WriteHistoryStore {
     this.setSavedHistories = createItemsSetter(savedData.writeHistories, (...histories) =>
       this.mergeLoadedHistories(...histories),
     );
+    this.getWriteTimeMs = trackWriteTimes(requestQueue, () => clock.getEpochMs());
     requestQueue.on('result', (request, result, origin) => {
       if (mayChangeSlave(request) && wasTransmitted(result)) {
         this.addWrite(request, result, origin);
@@ -132,8 +135,8 @@ export class WriteHistoryStore {
   }
 
   private addWrite(request: ModifyingRequest, result: ModbusResult, origin?: WriteOrigin): void {
-    const { clock, savedData } = this.services;
-    const record = createWriteRecord(request, result, clock.getEpochMs());
+    const { savedData } = this.services;
+    const record = createWriteRecord(request, result, this.getWriteTimeMs(request));
     if (origin === undefined) {
       const profile = this.findActiveProfile(request.slaveId);
       const history = this.getHistory(profile?.id ?? UNASSIGNED_HISTORY_ID);
