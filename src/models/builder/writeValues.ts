@@ -27,21 +27,15 @@ export interface WriteValues {
 }
 
 const DECIMAL_COMMA_PATTERN = /^[^.,]+,\d+(e[+-]?\d+)?$/i;
-/** One number with grouped digits and a comma, as in 250,000.5, 2,50,000.5 and 250.000,5. */
+/** One number with grouped digits: 250,000.5, 250.000,5, or 2,50,000, whose 000 is no list item. */
 const GROUPED_NUMBER_PATTERNS = [
   /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/,
-  /^-?[1-9]\d?(,\d{2})+,\d{3}(\.\d+)?$/,
   /^-?[1-9]\d{0,2}(\.\d{3})+,\d+$/,
+  /^-?[1-9]\d?(,\d{2})+,0\d{2}(\.\d+)?$/,
 ];
 /** Spreadsheets of many locales group thousands with a no-break, thin or narrow no-break space. */
 const THOUSANDS_SPACES_PATTERN = /\b\d{1,3}([\u00a0\u2009\u202f]\d{3})+([.,]\d+)?\b/;
-/** Two equal separators between the values of one line. */
-const EMPTY_CELL_PATTERN = /[^\s,;] *([,;\t])( *\1)+ *[^\s,;]/;
-/** A separator before the first value of a line. A tab is indentation, unless another follows that value. */
-const EMPTY_FIRST_CELL_PATTERN = /^( *[,;])+ *[^\s,;]|^\t+\S+\t/m;
-/** A blank line between two lines of one value each, which is an empty cell of a pasted column. */
-const EMPTY_LINE_PATTERN = /^ *[^\s,;]+(,\d+)? *\r?\n\s*\n *[^\s,;]+(,\d+)? *$/m;
-const EMPTY_FIRST_LINE_PATTERN = /^\s*\n *[^\s,;]+(,\d+)? *(\r?\n|$)/;
+const CELL_SEPARATORS = [',', ';', '\t'];
 
 /** Returns texts that encode to exactly words: in writeFormat if it can express them, else as uint16. */
 export function formatWriteValues(words: number[], writeFormat: WriteFormat): WriteValues {
@@ -63,28 +57,17 @@ export function formatEditableValues(words: number[], writeFormat: WriteFormat):
   return { ...values, valueTexts: values.valueTexts.map(padAmbiguousDecimal) };
 }
 
-/** A separator can merely end a line. It precedes an empty cell if a full row has as many cells. */
-function hasEmptyLastCell(text: string): boolean {
-  const separator = ['\t', ';'].find((candidate) => text.includes(candidate)) ?? ',';
-  const rows = text
-    .split('\n')
-    .map((line) => line.split(separator).map((cell) => cell.trim()))
-    .filter((cells) => cells.some(Boolean));
-  const fullRowLengths = new Set(rows.filter((cells) => cells.at(-1)).map(({ length }) => length));
-  return rows.slice(0, -1).some((cells) => cells.at(-1) === '' && fullRowLengths.has(cells.length));
+/** True if a value of line follows an empty cell. Tabs that only indent the line are not separators. */
+function hasEmptyCell(line: string): boolean {
+  return CELL_SEPARATORS.filter((separator) => line.trim().includes(separator))
+    .map((separator) => line.split(separator).map((cell) => cell.trim()))
+    .some((cells) => cells.some((cell, index) => cell !== '' && cells[index - 1] === ''));
 }
 
-/** Skipping an empty cell would shift each later value to another address. */
+/** Skipping an empty cell would shift each later value to another address. An empty line has no cells. */
 function findEmptyCellError(text: string): { error: string } | null {
-  if (
-    EMPTY_CELL_PATTERN.test(text) ||
-    EMPTY_FIRST_CELL_PATTERN.test(text) ||
-    hasEmptyLastCell(text)
-  ) {
-    return { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' };
-  }
-  return EMPTY_LINE_PATTERN.test(text) || EMPTY_FIRST_LINE_PATTERN.test(text)
-    ? { error: 'The column has an empty line. Enter its value, or remove the line.' }
+  return text.split('\n').some(hasEmptyCell)
+    ? { error: 'The list has an empty cell. Enter its value, or remove the extra separator.' }
     : null;
 }
 
