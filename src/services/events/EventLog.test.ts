@@ -126,6 +126,19 @@ it('lists a write from any tool', async () => {
   expect(await readEventTexts()).toEqual(['Slave 2, write 1 holding register at 5: 42. OK']);
 });
 
+it('lists a write that a disconnection interrupts', async () => {
+  const { requestQueue, platform, advanceTime, readEventTexts } = await startEventLog();
+  void requestQueue.send({ slaveId: 9, fc: 6, address: 5, quantity: 1, values: [42] });
+  await advanceTime(100);
+
+  platform.serialPort.unplugAdapter();
+  await advanceTime(1000);
+
+  expect(await readEventTexts()).toEqual([
+    'Slave 9, write 1 holding register at 5: 42. Interrupted',
+  ]);
+});
+
 it('does not list Report Server ID as a write', async () => {
   const { requestQueue, pollWords, readEventTexts } = await startEventLog();
   void requestQueue.send({ slaveId: 1, fc: 'custom', functionCode: 17, data: [] });

@@ -78,8 +78,12 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       previousProfiles = savedData.profiles.getState();
       this.applyProfileChange(previous, this.getProfile());
     });
+    // A disconnection stops the feed before the outstanding request has its result.
+    let wasActiveAtTransmission = false;
+    requestQueue.on('transmit', () => (wasActiveAtTransmission = this.getActiveId() !== null));
     requestQueue.on('result', (request, result) => {
-      if (mayChangeSlave(request) && wasTransmitted(result) && this.getActiveId() !== null) {
+      const isMonitored = wasActiveAtTransmission || this.getActiveId() !== null;
+      if (mayChangeSlave(request) && wasTransmitted(result) && isMonitored) {
         this.addWrite(request, result);
       }
     });
