@@ -121,16 +121,28 @@ it('answers with an exception until the fault is turned off', async () => {
   expect(await sendAsMaster(platform, READ)).toEqual([createRtuFrame('01 03 02 0000')]);
 });
 
-it('reports that another device answers at the slave ID', async () => {
-  const { simulator } = await renderApp({ profiles: [SERVED_PROFILE] });
-  await connectUsbAdapter('CP210x');
-  simulator.meterMaster.startPolling();
-  await openActAsDevice();
+describe('another device that answers at the slave ID', () => {
+  beforeEach(async () => {
+    const { simulator } = await renderApp({ profiles: [SERVED_PROFILE] });
+    await connectUsbAdapter('CP210x');
+    simulator.meterMaster.startPolling();
+    await openActAsDevice();
+    await pressControl('Start answering');
+    await advanceTime(3000);
+  });
 
-  await pressControl('Start answering');
-  await advanceTime(3000);
+  it('is reported', () => {
+    expect(screen.getByText('Something already answers as slave 1')).toBeVisible();
+  });
 
-  expect(screen.getByText('Something already answers as slave 1')).toBeVisible();
+  it('is not reported on the bus of another adapter', async () => {
+    await pressControls('Back', 'Connect tab', 'Disconnect');
+    await connectUsbAdapter();
+
+    await openActAsDevice();
+
+    expect(screen.queryAllByText(/^Something already answers/)).toHaveLength(0);
+  });
 });
 
 it('stops at an unplug, and ends the foreground service', async () => {

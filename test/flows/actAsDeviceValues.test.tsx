@@ -125,6 +125,21 @@ describe('a value that the master writes', () => {
   });
 });
 
+it('does not take an entered number for one in the unit that an edit converts it to', async () => {
+  const profile = buildProfile([{ label: 'Power', dataType: 'uint32', unit: 'W' }]);
+  await renderApp({ profiles: [profile] });
+  await openActAsDevice();
+  await pressControl('Power, 0 W');
+  await enterText('Value', '1500');
+  await pressControls('Set', 'Act as device menu', 'Edit profile', 'Edit Power');
+
+  await enterText('Scale', '0.001');
+  await enterText('Unit', 'kW');
+  await pressControls('Done', 'Save');
+
+  expect(getControl(/^Power, /)).toHaveAccessibleName('Power, 1.500 kW');
+});
+
 describe('a string of two registers', () => {
   beforeEach(async () => {
     const profile = buildProfile([{ label: 'Serial', dataType: 'string', registerCount: 2 }]);

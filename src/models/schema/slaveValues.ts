@@ -21,6 +21,8 @@ const storedValueSchema = z.object({
   exponent: z.number().int().optional(),
   /** The value in engineering units, or null unless it is a measurement that the user entered. */
   text: z.string().nullable(),
+  /** The unit of text, and the scale and offset that gave it. */
+  scaling: z.object({ unit: z.string(), scale: z.number(), offset: z.number() }).optional(),
   /** Where raw and exponent stay after an edit, unless there is a text that still fits. */
   location: valueLocationSchema.optional(),
 });

@@ -19,7 +19,7 @@ function getStoredFormatKey(register: RegisterDef): string {
 }
 
 function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boolean): void {
-  const { id, slaveId, fc, address, scaleFactorAddress } = register;
+  const { id, slaveId, fc, address, scaleFactorAddress, unit, scale, offset } = register;
   const sample = memory.getSample(register);
   const hasText = isEntered && decodeSample(register, sample).status === 'ok';
   getValuesById(memory).set(id, {
@@ -27,6 +27,7 @@ function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boole
     formatKey: getStoredFormatKey(register),
     ...sample,
     text: hasText ? formatExactValue(register, sample) : null,
+    scaling: hasText ? { unit, scale, offset } : undefined,
     location: { slaveId, fc, address, scaleFactorAddress },
   });
 }
@@ -51,14 +52,24 @@ export function collectStoredValues(memory: SlaveMemory): StoredValue[] {
   return [...valuesById.values()];
 }
 
+/** True if register has another unit and another scale or offset than value, such as kW for W. */
+function hasConvertedUnit(register: RegisterDef, { scaling }: StoredValue): boolean {
+  return (
+    scaling !== undefined &&
+    scaling.unit !== register.unit &&
+    (scaling.scale !== register.scale || scaling.offset !== register.offset)
+  );
+}
+
 /**
  * After an edit of a register's type, order or scale, a value that the user entered stays the same in
- * engineering units. If it no longer fits, its words stay at their addresses. So do words from a
- * master or a device, since the edit only corrects how they are decoded.
+ * engineering units. If it no longer fits, or the edit converts its unit, its words stay at their
+ * addresses. So do words from a master or a device, since the edit only corrects how they are decoded.
  */
 export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): void {
   const valuesById = new Map(values.map((value) => [value.registerId, value]));
   const texts = new Map<RegisterDef, string>();
+  const convertedRegisters = new Set<RegisterDef>();
   const restoreWords = (value: StoredValue | undefined): void =>
     value?.location && memory.setSample(value.location, value);
   values.filter(({ text }) => text === null).forEach(restoreWords);
@@ -66,6 +77,9 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
     const value = valuesById.get(register.id);
     if (value?.formatKey === getStoredFormatKey(register)) {
       memory.setSample(register, value);
+    } else if (value && hasConvertedUnit(register, value)) {
+      convertedRegisters.add(register);
+      restoreWords(value);
     } else if (value?.text) {
       texts.set(register, value.text);
     }
@@ -74,5 +88,6 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
   errors.forEach((_, { id }) => restoreWords(valuesById.get(id)));
   memory.profile.registers
     .filter((register) => valuesById.get(register.id)?.text && !errors.has(register))
+    .filter((register) => !convertedRegisters.has(register))
     .forEach((register) => markValueEntered(memory, register));
 }

@@ -155,3 +155,24 @@ it('does not take its last echo for another device when a slave ID changes', asy
 
   expect(server.getState().status).toBe('serving');
 });
+
+it.each([
+  ['07', '87'],
+  ['08 0000 1234', '88'],
+  ['0B', '8B'],
+  ['11', '91'],
+  ['14 07 06 0004 0001 0002', '94'],
+  ['16 0001 00F2 0025', '96'],
+  ['18 0000', '98'],
+  ['2B 0E 01 00', 'AB'],
+])('does not take the retried request %s for another device', async (pdu, exceptionByte) => {
+  const { server, receiveBytes, responses, fakeClock } = await createSlaveServer();
+  void server.start('boiler');
+
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await fakeClock.advanceTime(1000);
+    await receiveBytes([createRtuFrame(`01 ${pdu}`)]);
+  }
+
+  expect(responses).toEqual([createRtuFrame(`01 ${exceptionByte} 01`)]);
+});

@@ -76,7 +76,13 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
   ) {
     super();
     this.statistics = new ThrottledStore(services.clock, EMPTY_REQUEST_STATISTICS);
-    services.connection.on('closed', () => this.stop({ cause: 'disconnected' }));
+    services.connection.on('closed', () => {
+      // The next connection may be to another bus.
+      if (this.getState().stopCause?.cause === 'occupied') {
+        this.store.updateState({ stopCause: null });
+      }
+      this.stop({ cause: 'disconnected' });
+    });
     // At other serial settings another device may answer, so the check is repeated.
     services.connection.on('configChange', () => void this.startServingAfterCheck());
     // A delayed response must not be sent after the user has turned the delay off, or silence on.

@@ -55,6 +55,7 @@ it.each([
   [{ wordOrder: 'CD_AB' }, [25, 0]],
   [{ scale: 0.01 }, [0, 250]],
   [{ address: 7 }, [0, 25]],
+  [{ unit: 'A', wordOrder: 'CD_AB' }, [25, 0]],
   [{ slaveId: 9 }, [0, 25]],
 ])('keeps a value in engineering units through the edit %j', (edit, expected) => {
   const { savedData, store, getWords } = createStore();
