@@ -1,7 +1,6 @@
 import { useServices } from '../context/ServicesContext';
 import { useIsListening } from './useIsListening';
-import { useLockPurpose } from './useLockPurpose';
-import { useSendDisabledReason } from './useSendDisabledReason';
+import { useListenDisabledReason } from './useSendDisabledReason';
 
 interface FeedControls {
   isListening: boolean;
@@ -15,11 +14,10 @@ interface FeedControls {
 export function useFeedControls(profileId: string): FeedControls {
   const { poller, profileListener, sniffer } = useServices();
   const isListening = useIsListening(profileId);
-  const isListenOn = useLockPurpose() === 'listen';
-  const sendDisabledReason = useSendDisabledReason();
+  const disabledReason = useListenDisabledReason();
   return {
     isListening,
-    disabledReason: isListenOn ? null : sendDisabledReason,
+    disabledReason,
     startFeed: async () =>
       isListening ? await profileListener.start(profileId) : poller.start(profileId),
     stopFeed: () => (isListening ? void sniffer.stop() : poller.stop()),

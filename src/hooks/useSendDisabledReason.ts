@@ -17,3 +17,9 @@ export function useSendDisabledReason(): string | null {
   }
   return lockPurpose && LOCK_HINTS[lockPurpose];
 }
+
+/** Returns why Listen is off and cannot start now, in the user's words, or null. */
+export function useListenDisabledReason(): string | null {
+  const sendDisabledReason = useSendDisabledReason();
+  return useLockPurpose() === 'listen' ? null : sendDisabledReason;
+}

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../components/common/Screen';
 import { ObservedDevicePicker } from '../components/listen/ObservedDevicePicker';
+import { useShowNotice } from '../context/NoticeContext';
 import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { useAddProfile } from '../hooks/useAddProfile';
 import { useListenActions } from '../hooks/useListenActions';
 import { useObservedSlave } from '../hooks/useObservedSlave';
+import { useListenDisabledReason } from '../hooks/useSendDisabledReason';
 import { containsAllRegisters } from '../models/listen/observedValues';
 import { listSlaveIds } from '../models/schema/profile';
 
@@ -22,8 +24,14 @@ export function ShowAsScreen({ route }: Props): ReactElement {
   const addProfile = useAddProfile();
   const { listenInMonitor } = useListenActions();
   const { ranges, copyDevice } = useObservedSlave(slaveId);
+  const disabledReason = useListenDisabledReason();
+  const showNotice = useShowNotice();
 
   function handlePick(choice: DeviceChoice): void {
+    if (disabledReason !== null) {
+      showNotice(`${disabledReason}.`);
+      return;
+    }
     if (choice.kind === 'profile' && listSlaveIds(choice.profile).includes(slaveId)) {
       listenInMonitor(choice.profile.id);
       return;

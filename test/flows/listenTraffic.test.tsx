@@ -31,7 +31,11 @@ function receiveTraffic(...steps: TrafficStep[]) {
 }
 
 beforeEach(async () => {
-  platform = await renderApp({ profiles: [buildProfile([{ label: 'Speed' }])] });
+  const registers = [
+    { label: 'Speed' },
+    { label: 'Command', address: 1, readMode: 'never', isWritable: true },
+  ];
+  platform = await renderApp({ profiles: [buildProfile(registers)] });
   await connectUsbAdapter();
   await pressControls('Modbus tab', 'Listen', 'Start', 'View: Summary');
 });
@@ -55,6 +59,35 @@ it('reports a slave that stops answering, although a range was read only before 
   await receiveTraffic(READ_1, VALUE_9, READ_0, VALUE_7, ...repeatSteps(12, READ_0, 500));
 
   expect(screen.getByText('Slave 1: No response')).toBeVisible();
+});
+
+it('reports a slave that stops answering, although the master only writes to it', async () => {
+  await receiveTraffic(500, WRITE_0, WRITE_0, 500, ...repeatSteps(13, WRITE_0, 500));
+
+  expect(screen.getByText('Slave 1: No response')).toBeVisible();
+});
+
+it('does not decode the read of a write-only register', async () => {
+  await receiveTraffic(READ_1, VALUE_9);
+
+  await pressControls('Show slave 1 as…', /Boiler/, 'Listening only');
+
+  expect(getControl(/^1 holding register at 1/)).not.toHaveTextContent(/Command/);
+});
+
+it('lists a change beyond the eighth value of a write in Events', async () => {
+  const createWrite = (lastWord: string) => [
+    `01 10 00 00 00 0A 14 ${'00 00 '.repeat(9)}${lastWord}`,
+    '01 10 00 00 00 0A',
+  ];
+  await receiveTraffic(READ_0, VALUE_7);
+  await pressControls('Show slave 1 as…', /Boiler/);
+
+  await receiveTraffic(...createWrite('00 01'), ...createWrite('00 02'));
+  await pressControl(/^Errors/);
+
+  expect(screen.getByText(/^Master to slave 1, Speed: 0, .*register 9: 1$/)).toBeVisible();
+  expect(screen.getByText(/^Master to slave 1, Holding register 9: 2 and 9 more$/)).toBeVisible();
 });
 
 it('shows raw values again after the traffic is cleared', async () => {
@@ -93,6 +126,16 @@ it('disables Show as while disconnected, when Monitor would open for polling', a
   expect(getControl('Show slave 1 as…')).toBeDisabled();
 });
 
+it('does not open Monitor for polling after an unplug during Show as', async () => {
+  await receiveTraffic(READ_0, VALUE_7);
+  await pressControl('Show slave 1 as…');
+  await runAction(() => platform.serialPort.unplugAdapter());
+
+  await pressControl(/Boiler/);
+
+  expect(screen.queryAllByText('Start polling')).toHaveLength(0);
+});
+
 describe('Monitor', () => {
   beforeEach(() => receiveTraffic(WRITE_0, WRITE_0, READ_0, VALUE_7));
 
@@ -124,6 +167,15 @@ describe('Monitor', () => {
       expect(screen.getByText('No register read so far')).toBeVisible();
     });
 
+    it('does not state under Read by master that the master reads nothing', async () => {
+      await receiveTraffic();
+
+      await pressControls('Search registers', 'Read by master');
+
+      expect(screen.queryAllByText(/^The master reads/)).toHaveLength(0);
+      expect(screen.getByText('No reads of these seen so far')).toBeVisible();
+    });
+
     it('leaves the traffic of an earlier run unnamed in Summary', async () => {
       await pressControl('Listening only');
 
@@ -151,6 +203,13 @@ describe('Monitor', () => {
 
     expect(getControl(/^Speed, 7, /)).toBeVisible();
     expect(screen.getByText('Master set Speed: 5')).toBeVisible();
+  });
+
+  it('does not deny the reads from before Show as in the link statistics', async () => {
+    await pressControls('Show slave 1 as…', /Boiler/, 'Link statistics');
+
+    expect(screen.queryAllByText(/^The master has not read/)).toHaveLength(0);
+    expect(screen.getByText(/with the master’s next read/)).toBeOnTheScreen();
   });
 
   it('shows the values of a master that sends reads of one length without a pause', async () => {

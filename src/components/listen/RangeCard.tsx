@@ -8,6 +8,7 @@ import { getLatestBlock, type ObservedRange } from '../../models/discovery/busTr
 import { describeEntryOutcome } from '../../models/discovery/trafficText';
 import { findWholeRegisters } from '../../models/listen/observedValues';
 import type { Profile } from '../../models/schema/profile';
+import { isReadableRegister } from '../../models/schema/register';
 import { describeAddressRange } from '../../models/text/address';
 import { formatTime } from '../../models/text/timeText';
 import { formatValueWithUnit, getRegisterName } from '../../models/values/registerDisplay';
@@ -39,7 +40,8 @@ export const RangeCard = memo(function RangeCard({
   const { latestEntry, latestOkEntry } = range;
   const color = useIsRangeLive(range) ? 'accent' : 'textSecondary';
   const block = getLatestBlock(range);
-  const registers = profile && latestOkEntry ? findWholeRegisters(profile, block) : [];
+  const registers =
+    profile && latestOkEntry ? findWholeRegisters(profile, block).filter(isReadableRegister) : [];
   const namedValues = registers.slice(0, MAX_NAMED_VALUE_COUNT).map((register) => ({
     name: getRegisterName(register, addressNotation),
     text: formatValueWithUnit(register, extractSample(block, register)),

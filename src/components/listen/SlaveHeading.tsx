@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListenActions } from '../../hooks/useListenActions';
-import { useLockPurpose } from '../../hooks/useLockPurpose';
-import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
+import { useListenDisabledReason } from '../../hooks/useSendDisabledReason';
 import type { Profile } from '../../models/schema/profile';
 import { formatCount } from '../../models/text/countText';
 import type { ObservedSlave } from '../../services/discovery/sniffer/TrafficRecord';
@@ -24,8 +23,7 @@ export function SlaveHeading({ slave, profile, trafficStartMs }: Props): ReactEl
   const navigation = useNavigation();
   const { listenInMonitor } = useListenActions();
   // Monitor would open in its polling mode if Listen could not start.
-  const isListenOn = useLockPurpose() === 'listen';
-  const canListen = useSendDisabledReason() === null || isListenOn;
+  const canListen = useListenDisabledReason() === null;
   const { slaveId, requestCount, responseCount, corruptCount, lateCount, isUnanswered } = slave;
   const lateText = lateCount > 0 ? `, ${lateCount} late` : '';
   const corruptText = corruptCount > 0 ? `, ${corruptCount} damaged` : '';

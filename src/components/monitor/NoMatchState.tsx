@@ -128,8 +128,8 @@ export function NoMatchState({ profile, filter }: Props): ReactElement {
     return (
       <EmptyState
         icon="ear-hearing"
-        title="The master reads none of these"
-        hint="Check the slave ID, or choose another device with Show as… in Listen."
+        title="No reads of these seen so far"
+        hint="If none come, check the slave ID, or choose another device with Show as… in Listen."
       />
     );
   }

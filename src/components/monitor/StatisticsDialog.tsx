@@ -78,7 +78,7 @@ export function StatisticsDialog({ profile, onDismiss }: Props): ReactElement {
       {slaves.length === 0 && (
         <AppText color="textSecondary">
           {hasListened
-            ? 'The master has not read from this profile’s slaves yet.'
+            ? 'The response times and failures of each slave appear here with the master’s next read of it.'
             : 'The response times and failures of each slave appear here once it has been polled.'}
         </AppText>
       )}

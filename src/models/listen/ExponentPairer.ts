@@ -60,6 +60,13 @@ export class ExponentPairer {
     );
   }
 
+  /** Removes the parts of all other registers. */
+  retainParts(registerIds: ReadonlySet<string>): void {
+    [...this.partsById.keys()]
+      .filter((id) => !registerIds.has(id))
+      .forEach((id) => this.partsById.delete(id));
+  }
+
   discardValues(registers: RegisterDef[]): void {
     registers.forEach(({ id }) => delete this.partsById.get(id)?.value);
   }

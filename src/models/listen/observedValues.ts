@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { containsAddress } from '../../modbus/pdu/addressRange';
-import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import { BROADCAST_SLAVE_ID, MAX_WRITE_REGISTER_COUNT } from '../../modbus/pdu/limits';
 import { findUnchangedIds } from '../monitor/liveness';
 import { containsRegister, findOverlappingRegisters } from '../profiles/registerOverlap';
 import type { Profile } from '../schema/profile';
@@ -10,6 +10,9 @@ import { describeAddress, type AddressNotation } from '../text/address';
 import { formatList } from '../text/countText';
 import { formatValueWithUnit, getRegisterName } from '../values/registerDisplay';
 import { extractSample, getBlockRange, type ValueBlock } from '../values/valueBlock';
+
+/** An event lists every value of a write that has at most this many. */
+const MAX_SHORT_WRITE_LENGTH = 8;
 
 export interface NamedValue {
   name: string;
@@ -73,23 +76,44 @@ export function listWrittenValues(
   return [...new Map(namedValues.map((value) => [`${value.name}:${value.text}`, value])).values()];
 }
 
+function listWrittenTexts(
+  profile: Profile,
+  block: ValueBlock,
+  notation: AddressNotation,
+): string[] {
+  return listWrittenValues(profile, block, notation).map(({ name, text }) => `${name}: ${text}`);
+}
+
 /** Returns text such as "Speed: 42.5 Hz, Command: Run". */
 export function describeWrittenValues(
   profile: Profile,
   block: ValueBlock,
   notation: AddressNotation,
 ): string {
-  return formatList(
-    listWrittenValues(profile, block, notation).map(({ name, text }) => `${name}: ${text}`),
-  );
+  return formatList(listWrittenTexts(profile, block, notation));
 }
 
-/** Returns text such as "Master to slave 2, Speed: 42.5 Hz". */
+/**
+ * Returns text such as "Master to slave 2, Speed: 42.5 Hz". Of a long write, it lists only the values
+ * that differ from previousValues, which are those of the last write to this range, if any.
+ */
 export function describeMasterWrite(
   profile: Profile,
   block: ValueBlock,
+  previousValues: number[],
   notation: AddressNotation,
 ): string {
   const target = block.slaveId === BROADCAST_SLAVE_ID ? 'all slaves' : `slave ${block.slaveId}`;
-  return `Master to ${target}, ${describeWrittenValues(profile, block, notation)}`;
+  const texts = listWrittenTexts(profile, block, notation);
+  const previousTexts = new Set(
+    texts.length > MAX_SHORT_WRITE_LENGTH
+      ? listWrittenTexts(profile, { ...block, values: previousValues }, notation)
+      : [],
+  );
+  const changedTexts = texts.filter((text) => !previousTexts.has(text));
+  const listedCount = Math.min(
+    changedTexts.length || MAX_SHORT_WRITE_LENGTH,
+    MAX_WRITE_REGISTER_COUNT,
+  );
+  return `Master to ${target}, ${formatList([...new Set([...changedTexts, ...texts])], listedCount)}`;
 }

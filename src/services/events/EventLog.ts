@@ -1,3 +1,4 @@
+import { getSlaveRangeKey } from '../../modbus/pdu/addressRange';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResult } from '../../modbus/pdu/result';
 import { getBusConfig } from '../../models/connection/connectionState';
@@ -18,7 +19,7 @@ import { describeRequest } from '../../models/text/describeRequest';
 import { describeOutcome } from '../../models/text/describeResult';
 import { FRAMING_NAMES } from '../../models/text/frameText';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
-import { getWrittenBlock } from '../../models/values/valueBlock';
+import { getBlockRange, getWrittenBlock } from '../../models/values/valueBlock';
 import { EventEmitter } from '../../platform/EventSource';
 import { AscendingClock } from '../AscendingClock';
 import { trackWriteTimes } from '../bus/trackWriteTimes';
@@ -49,6 +50,8 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
   private readonly detectors = new Map<number, SlaveEventDetector>();
   /** By register ID, the epoch time of the latest reading that was in alarm. */
   private readonly lastAlarmTimesMs = new Map<string, number>();
+  /** By range key, the values of another master's latest write. */
+  private readonly writtenValues = new Map<string, number[]>();
   /** By subject key. */
   private readonly ongoingDetails = new Map<string, EventDetails>();
   private readonly getWriteTimeMs: (request: ModbusRequest) => number;
@@ -177,6 +180,7 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     this.eventList = new EventList(this.eventClock.readEpochMs());
     this.detectors.clear();
     this.lastAlarmTimesMs.clear();
+    this.writtenValues.clear();
     this.configText = this.describeConfig();
     this.applyProfile(profile);
     this.listStore.resetState([]);
@@ -232,7 +236,10 @@ export class EventLog extends EventEmitter<{ change(change: EventChange): void }
     if (this.feed.getState().source === 'poller' || profile === null || block === null) {
       return describeRequest(request, this.getNotation());
     }
-    return describeMasterWrite(profile, block, this.getNotation());
+    const key = getSlaveRangeKey(getBlockRange(block));
+    const previousValues = this.writtenValues.get(key) ?? [];
+    this.writtenValues.set(key, block.values);
+    return describeMasterWrite(profile, block, previousValues, this.getNotation());
   }
 
   private addCrossing(

@@ -50,7 +50,6 @@ function decodeLatestReadings(range: ObservedRange, registers: RegisterDef[]): R
 export class ListenSession {
   private readonly slaveIds: Set<number>;
   private readonly registersByRangeKey = new Map<string, RangeRegisters>();
-  private readonly exponentPairer = new ExponentPairer();
   /** By register ID: the period of the range that last included it. */
   private readonly periodsMs = new Map<string, number>();
   private readonly missedReadsBySlaveId = new Map<number, MissedReads>();
@@ -65,6 +64,8 @@ export class ListenSession {
     ranges: ObservedRange[],
     /** By range key: the firstEntryId of the write that the feed last received, also from an earlier session. */
     readonly reportedEntryIds = new Map<string, number>(),
+    /** That of an earlier session must hold only the parts of unchanged registers. */
+    readonly exponentPairer = new ExponentPairer(),
   ) {
     this.slaveIds = new Set(listSlaveIds(profile));
     feed.setUnreadCause(profile.registers.filter(isReadableRegister), 'notRequested');

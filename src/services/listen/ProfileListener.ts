@@ -57,8 +57,9 @@ export class ProfileListener {
     connection.subscribe(() => this.applyConditions());
     lifecycle.on('foreground', () => this.applyConditions());
     connection.on('deviceChange', () => this.assignmentsBySlaveId.setState(new Map()));
-    feed.on('profileChange', (profile) => {
+    feed.on('profileChange', (profile, unchangedIds) => {
       if (this.session !== null) {
+        this.session.exponentPairer.retainParts(unchangedIds);
         this.replaceSession(profile);
       }
     });
@@ -126,6 +127,7 @@ export class ProfileListener {
       profile,
       this.listObservedRanges(profile),
       this.session?.reportedEntryIds,
+      this.session?.exponentPairer,
     );
     this.assignActiveProfile();
   }

@@ -5,7 +5,11 @@ import {
   startListening,
   VALUE_7,
 } from '../../../test/helpers/services/listening';
-import { createCycles, recordTraffic } from '../../../test/helpers/services/listenRecording';
+import {
+  createCycles,
+  recordTraffic,
+  startListenRecording,
+} from '../../../test/helpers/services/listenRecording';
 import { stopAndReadRecording } from '../../../test/helpers/services/recording';
 
 const READ_0_AND_1 = '01 03 00 00 00 02';
@@ -147,6 +151,18 @@ describe('a value whose exponent the master reads first', () => {
   it.each([1000, 30_000])('is recorded in the row of its own cycle of %d ms', async (periodMs) => {
     const steps = createSteps(periodMs);
     const { cells } = await recordTraffic([{ scaleFactorAddress: 1 }], ...steps, ...steps);
+    expect(cells.slice(1)).toEqual(['20', '30', '10', '20', '']);
+  });
+
+  it('is recorded in the cycle in which a register is starred', async () => {
+    const services = await startListenRecording([{ scaleFactorAddress: 1 }], createSteps(1000));
+    const { profiles } = services.savedData;
+    const [profile] = profiles.getState();
+
+    profiles.setState([{ ...profile, registers: [{ ...profile.registers[0], isStarred: true }] }]);
+    await playTraffic(services.platform, createSteps(1000));
+
+    const { cells } = await stopAndReadRecording(services);
     expect(cells.slice(1)).toEqual(['20', '30', '10', '20', '']);
   });
 

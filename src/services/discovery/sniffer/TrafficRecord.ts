@@ -99,7 +99,7 @@ export class TrafficRecord {
     const request = decodeEntryRequest(entry);
     const change = request === null ? {} : this.summarizeEntry(entry, request);
     if (request !== null && entry.status !== 'broadcast') {
-      this.countRequest(entry, request.slaveId, change.range);
+      this.countRequest(entry, request.slaveId, change);
     }
     this.countResponse(entry);
     return change;
@@ -141,7 +141,11 @@ export class TrafficRecord {
     };
   }
 
-  private countRequest({ status }: TrafficEntry, slaveId: number, range?: ObservedRange): void {
+  private countRequest(
+    { status }: TrafficEntry,
+    slaveId: number,
+    { range, write }: TrafficChange,
+  ): void {
     const slave = this.slaves.get(slaveId) ?? {
       slaveId,
       requestCount: 0,
@@ -156,13 +160,12 @@ export class TrafficRecord {
       return;
     }
     const missedReads = this.missedReadsBySlaveId.get(slaveId);
+    const requestedRange = range ?? write;
     if (missedReads === undefined) {
       slave.isUnanswered = true;
-    } else if (range) {
-      slave.isUnanswered = missedReads.addMiss(
-        getSlaveRangeKey(range),
-        range.latestOkEntry === null,
-      );
+    } else if (requestedRange) {
+      const mayBeIgnored = !range?.latestOkEntry;
+      slave.isUnanswered = missedReads.addMiss(getSlaveRangeKey(requestedRange), mayBeIgnored);
     }
   }
 
