@@ -45,6 +45,12 @@ function restrictImports(files, patterns) {
               importNames: ['useSyncExternalStore'],
               message: 'Use useStore or useSnapshot, which render nothing on a hidden screen.',
             },
+            {
+              name: 'react',
+              importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+              message:
+                'FlashList crashes after a render that React discards. Use useNextFrameValue.',
+            },
           ],
           patterns: [DEVELOPMENT_IMPORTS, NODE_IMPORTS, ...patterns],
         },

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useStore } from '../../hooks/useStore';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
@@ -39,7 +40,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
   const { registers, requiresPairs, status, hasReadAgain, connection } = scan;
   const { slaveId, fc, firstAddress } = target;
 
-  const deferredText = useDeferredValue(searchText.trim());
+  const deferredText = useNextFrameValue(searchText.trim());
   const parsedSearch = useMemo(
     () => (deferredText ? parseSearchValue(deferredText) : null),
     [deferredText],

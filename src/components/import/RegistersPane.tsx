@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { REGISTER_LIMIT_MESSAGE } from '../../constants/messages';
 import { useSettings } from '../../context/SettingsContext';
 import type { ImportPreview } from '../../hooks/useImportPreview';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import type { LiveValues } from '../../hooks/usePreviewPoller';
 import type { RegisterRow } from '../../import/importSource';
 import { editRows } from '../../import/review';
@@ -44,7 +45,7 @@ export function RegistersPane(props: Props): ReactElement {
   const { addressNotation } = useSettings();
   const [query, setQuery] = useState('');
   const [expansions, setExpansions] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useNextFrameValue(query);
 
   const shownRows = useMemo(() => {
     const isMatch = createTextMatcher(deferredQuery);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useHideOnScroll } from '../../hooks/useHideOnScroll';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsListening } from '../../hooks/useIsListening';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { selectLayout } from '../../models/monitor/monitorItems';
 import { EMPTY_REGISTER_FILTER, type RegisterFilter } from '../../models/monitor/registerSections';
 import { createSlaveTables } from '../../models/monitor/slaveTables';
@@ -52,7 +53,7 @@ export function MonitorView({ profile, filter, onFilterChange }: Props): ReactEl
   const { left, right } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const width = window.width - left - right;
-  const deferredFilter = useDeferredValue(filter);
+  const deferredFilter = useNextFrameValue(filter);
   const [registerToWrite, setRegisterToWrite] = useState<RegisterDef | null>(null);
   const [editedTableIndex, setEditedTableIndex] = useState<number | null>(null);
   const [isStatisticsOpen, setIsStatisticsOpen] = useState(false);

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -12,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { LAYOUT_DELAY_MS } from '../../hooks/useScrollPastHeader';
 import { createRegisterMatcher } from '../../models/profiles/registerSearch';
 import type { RegisterDef } from '../../models/schema/register';
@@ -33,7 +33,7 @@ export function RegisterList({ list, profileFields, ...handlers }: Props): React
   const { clock } = useServices();
   const { addressNotation } = useSettings();
   const listRef = useRef<FlashListRef<RegisterDef>>(null);
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useNextFrameValue(query);
   // Closing the search is not deferred, so that a new register is in the list when it is scrolled to.
   const appliedQuery = query === null ? null : deferredQuery;
   const matches = useMemo(

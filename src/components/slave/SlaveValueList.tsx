@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useSettings } from '../../context/SettingsContext';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useSlaveSample } from '../../hooks/useSlaveSample';
 import {
   createSectionItems,
@@ -51,7 +52,7 @@ export function SlaveValueList({
   query: string;
 }): ReactElement {
   const { addressNotation } = useSettings();
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useNextFrameValue(query);
   const [editedRegister, setEditedRegister] = useState<RegisterDef | null>(null);
   const items = useMemo(() => {
     const filter = { ...EMPTY_REGISTER_FILTER, query: deferredQuery };

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
@@ -7,6 +7,7 @@ import { useProfiles } from '../../context/ProfilesContext';
 import { searchDevices, type DeviceChoice, type DeviceSection } from '../../devices/deviceSearch';
 import { loadTemplates } from '../../devices/templates';
 import { useDeviceLibrary } from '../../hooks/useDeviceLibrary';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { Banner } from '../common/Banner';
 import { CardList } from '../common/CardList';
@@ -36,7 +37,7 @@ export function DevicePicker({
   const [templates] = useState(loadTemplates);
   const { archive } = useDeviceLibrary();
   const [query, setQuery] = useRetainedState('deviceQuery', initialQuery);
-  const deferredQuery = useDeferredValue(query.trim());
+  const deferredQuery = useNextFrameValue(query.trim());
   const listRef = useRef<FlashListRef<PickerItem>>(null);
 
   const items = useMemo(() => {

@@ -1,9 +1,10 @@
-import { useDeferredValue, useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useConnection } from '../../hooks/useConnection';
 import type { LogView } from '../../hooks/useLogView';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useStore } from '../../hooks/useStore';
 import { joinEntries } from '../../models/terminal/joinEntries';
@@ -65,7 +66,7 @@ export function LogList({ view }: { view: LogView }): ReactElement {
   const { displayMode, showsTimestamps, showsLineEndings } = useSettings();
   const entries = useStore(useServices().trafficLog);
   // Typing is deferred, but closing the filter is not.
-  const deferredFilter = useDeferredValue(view.filter);
+  const deferredFilter = useNextFrameValue(view.filter);
   const filter = view.filter && deferredFilter;
   const liveRows = useMatches(entries, filter);
   const frozenRows = useMatches(frozenItems ?? NO_ENTRIES, filter);
