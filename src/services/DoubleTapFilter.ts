@@ -38,6 +38,7 @@ export class DoubleTapFilter {
   /** By control ID, the monotonic time until which a tap is meant for the Stop that it showed. */
   private readonly lateTapEndTimesMs = new Map<string, number>();
   private cancelBarBounds: BarBounds | null = null;
+  private screenChangedAtMs = -Infinity;
 
   constructor(private readonly clock: Clock) {}
 
@@ -48,7 +49,7 @@ export class DoubleTapFilter {
       lastTouch !== null &&
       touch.timeMs - lastTouch.timeMs <= this.getTimeoutMs(touch) &&
       Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) <= DOUBLE_TAP_RADIUS;
-    this.isIgnoring = isSecondTap || this.isLateCancelTap(touch);
+    this.isIgnoring = isSecondTap || this.isLateCancelTap(touch) || this.isScreenChangeRecent();
     this.lastTouch = touch;
     this.allowsSecondTap = false;
     if (!this.isIgnoring) {
@@ -101,6 +102,14 @@ export class DoubleTapFilter {
     };
   }
 
+  /**
+   * Call it when a dialog has opened or closed without a touch. No control receives a tap for
+   * CHANGED_CONTROL_TIMEOUT_MS, because that tap was meant for what the screen showed before.
+   */
+  recordScreenChange(): void {
+    this.screenChangedAtMs = this.clock.getMonotonicMs();
+  }
+
   /** The control calls this from its onPress, because Stop can also disappear during the touch. */
   isLateTap(controlId: string): boolean {
     return this.clock.getMonotonicMs() < (this.lateTapEndTimesMs.get(controlId) ?? -Infinity);
@@ -113,6 +122,10 @@ export class DoubleTapFilter {
   private isLateCancelTap({ y }: Touch): boolean {
     const bounds = this.cancelBarBounds;
     return bounds !== null && y >= bounds.top && y < bounds.bottom && this.isLateTap(CANCEL_BAR_ID);
+  }
+
+  private isScreenChangeRecent(): boolean {
+    return this.clock.getMonotonicMs() - this.screenChangedAtMs < CHANGED_CONTROL_TIMEOUT_MS;
   }
 
   private getTimeoutMs({ target, text }: Touch): number {

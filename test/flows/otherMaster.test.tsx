@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { startInterval } from '../../dev/simulator/startInterval';
 import { createProfile } from '../../src/models/schema/profile';
 import { createRegister } from '../../src/models/schema/register';
+import { CHANGED_CONTROL_TIMEOUT_MS } from '../../src/services/DoubleTapFilter';
 import {
   advanceTime,
   connectUsbAdapter,
@@ -52,6 +53,7 @@ async function startToolBesideMaster(controls) {
   await pressControls(...controls);
   await advanceTime(2000);
   expect(screen.getByText(QUESTION)).toBeVisible();
+  await advanceTime(CHANGED_CONTROL_TIMEOUT_MS);
   return platform;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
@@ -28,12 +28,37 @@ export function OtherMasterDialog({
 }: {
   onOpenListen: () => void;
 }): ReactElement | null {
-  const { requestQueue, sniffer, recordingGuard } = useServices();
+  const { requestQueue, sniffer, recordingGuard, doubleTapFilter } = useServices();
   const guard = requestQueue.otherMasterGuard;
   const evidence = useStore(guard);
+  const isAnswered = useRef(false);
+
+  // Send anyway can appear over a Stop, and a withdrawn Don’t send can uncover a Start.
+  useEffect(() => {
+    if (evidence === null) {
+      return;
+    }
+    isAnswered.current = false;
+    doubleTapFilter.recordScreenChange();
+    return () => {
+      if (!isAnswered.current) {
+        doubleTapFilter.recordScreenChange();
+      }
+    };
+  }, [doubleTapFilter, evidence]);
+
+  function grantConsent(): void {
+    isAnswered.current = true;
+    guard.grantConsent();
+  }
+
+  function stopSenders(): void {
+    isAnswered.current = true;
+    guard.stopSenders();
+  }
 
   async function openListen(): Promise<void> {
-    guard.stopSenders();
+    stopSenders();
     onOpenListen();
     await waitForState(requestQueue.lockPurpose, (purpose) => purpose !== 'scan');
     await sniffer.start();
@@ -44,7 +69,7 @@ export function OtherMasterDialog({
       <AppDialog
         title={TEXTS[evidence].title}
         dismissLabel="Don’t send"
-        onDismiss={() => recordingGuard.confirmEnd(guard.stopSenders)}
+        onDismiss={() => recordingGuard.confirmEnd(stopSenders)}
       >
         <AppText color="textSecondary">{TEXTS[evidence].message}</AppText>
         <RowGroup>
@@ -58,7 +83,7 @@ export function OtherMasterDialog({
             icon="alert-outline"
             title="Send anyway"
             details={['May disturb a running system']}
-            onPress={() => guard.grantConsent()}
+            onPress={grantConsent}
           />
         </RowGroup>
       </AppDialog>
