@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinValueList, splitValueList, type WriteValues } from '../../models/builder/writeValues';
+import { joinValueList, splitValueList } from '../../models/builder/valueList';
+import type { WriteValues } from '../../models/builder/writeValues';
 import { formatCount } from '../../models/text/countText';
 import { formatDataType } from '../../models/text/dataTypeText';
 import { AppDialog } from '../common/AppDialog';

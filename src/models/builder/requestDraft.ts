@@ -22,12 +22,8 @@ import { parseInteger } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
 import { parseValueInput } from '../values/valueInput';
 import { DEFAULT_DISPLAY_FORMAT, type DisplayFormat } from './displayFormat';
-import {
-  DEFAULT_WRITE_FORMAT,
-  formatEditableValues,
-  parseCoilStates,
-  type WriteValues,
-} from './writeValues';
+import { parseCoilStates } from './valueList';
+import { DEFAULT_WRITE_FORMAT, formatEditableValues, type WriteValues } from './writeValues';
 
 /**
  * The fields of the request form. Each kind of value has its own field, so a change of fc neither

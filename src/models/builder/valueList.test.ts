@@ -1,4 +1,4 @@
-import { parseCoilStates, splitValueList } from './writeValues';
+import { parseCoilStates, splitValueList } from './valueList';
 
 it.each([
   [' 1 2\t3\r\n\r\n4; 5, 6,', 'uint16', ['1', '2', '3', '4', '5', '6']],
