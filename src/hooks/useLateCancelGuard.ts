@@ -16,19 +16,19 @@ export function useLateCancelGuard(isBarVisible: boolean): LateCancelGuard {
   const { doubleTapFilter } = useServices();
   const barRef = useRef<View>(null);
   const bounds = useRef<BarBounds | null>(null);
-  const guardBounds = useRef<((bounds: BarBounds | null) => void) | null>(null);
+  const onBarReplaced = useRef<((bounds: BarBounds | null) => void) | null>(null);
   const [replacementCount, setReplacementCount] = useState(0);
 
   useEffect(() => {
     if (isBarVisible) {
-      guardBounds.current = doubleTapFilter.trackCancelBar();
+      onBarReplaced.current = doubleTapFilter.trackCancelBar();
     }
   }, [doubleTapFilter, isBarVisible]);
 
   // The bar is visible until its replacement has rendered, which is slow for a new screen.
   useEffect(() => {
     if (replacementCount > 0) {
-      guardBounds.current?.(bounds.current);
+      onBarReplaced.current?.(bounds.current);
     }
   }, [replacementCount]);
 

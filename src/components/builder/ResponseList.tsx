@@ -18,7 +18,7 @@ import { ResponseColumns, ResponseRow } from './ResponseRow';
 import { ResponseSummary } from './ResponseSummary';
 import { ValueGridFooter, ValueGridHeader } from './ValueGridSummary';
 
-/** A lower window has room for only a few lines, so its values form a grid. */
+/** Below this window height only a few lines fit, so the values form a grid. */
 const MIN_TABLE_HEIGHT = 480;
 const GRID_REGISTERS_PER_LINE = 4;
 

@@ -19,7 +19,7 @@ interface Props {
   matchesForm: boolean;
 }
 
-/** The part of a successful read's summary that fits above its values in a low window. */
+/** The part of a successful read's summary that fits above its values in a window of small height. */
 export function ValueGridHeader({
   outcome,
   matchesForm,

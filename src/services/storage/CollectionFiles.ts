@@ -72,7 +72,7 @@ export class CollectionFiles<Key extends CollectionKey> {
   async save(): Promise<DataProblem[]> {
     const items = this.store.getState();
     const ids = items.map(({ id }) => id);
-    await this.format1File.markOtherItems(new Set(ids));
+    await this.format1File.markDeletedItems(new Set(ids));
     const problems = [
       // Deletions come first, because they free space for the writes.
       ...(await this.deleteOtherItems(new Set(ids))),

@@ -21,7 +21,7 @@ export function getListContentType(key: CollectionKey): ContentType<Record<strin
 /**
  * Format 1 kept a whole collection in KEY.json, as { "version": 1, KEY: [items] }. That file is never
  * written again. It is loaded at every start until each of its items has a file of its own. Until
- * then, an empty KEY-ID.deleted marks a deleted item, because a full disk still takes an empty file.
+ * then, an empty KEY-ID.deleted marks a deleted item, because it can be created on a full disk.
  */
 export class Format1ListFile<Key extends CollectionKey> {
   private readonly file: DurableFile<Record<string, JsonObject[]>>;
@@ -63,7 +63,7 @@ export class Format1ListFile<Key extends CollectionKey> {
   }
 
   /** Marks each listed item that keptIds lacks as deleted. */
-  async markOtherItems(keptIds: Set<string>): Promise<void> {
+  async markDeletedItems(keptIds: Set<string>): Promise<void> {
     if (this.file.isProtected()) {
       // A list that was not loaded can hold any item.
       keptIds.forEach((id) => this.listedIds.add(id));

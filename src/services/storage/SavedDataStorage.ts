@@ -79,7 +79,7 @@ export class SavedDataStorage {
   /** Resolves to true if every change so far is in the files: those of key, or without it, all. */
   async waitUntilSaved(key?: SavedDataKey): Promise<boolean> {
     await this.lastTask;
-    return !this.lastSaveProblems.some((problem) => key === undefined || problem.key === key);
+    return !this.hasSaveProblem(key);
   }
 
   /** Returns a problem, dismissed or not, for each file with items or settings that the stores lack. */
@@ -115,13 +115,17 @@ export class SavedDataStorage {
   /** Renames each list whose collection is saved to NAME.recovered. The next save repeats a failed rename. */
   private async renameRecoveredLists(): Promise<void> {
     for (const [name, key] of this.recoveredLists) {
-      if (!this.isSaveQueued && !this.lastSaveProblems.some((problem) => problem.key === key)) {
+      if (!this.isSaveQueued && !this.hasSaveProblem(key)) {
         await this.files.renameFile(name, `${name}.recovered`).then(
           () => this.recoveredLists.delete(name),
           () => undefined,
         );
       }
     }
+  }
+
+  private hasSaveProblem(key?: SavedDataKey): boolean {
+    return this.lastSaveProblems.some((problem) => key === undefined || problem.key === key);
   }
 
   private enqueueTask(runTask: () => Promise<void>): Promise<void> {
