@@ -6,7 +6,7 @@ import { isReadableRegister, type RegisterDef } from '../../models/schema/regist
 import type { BusConfig } from '../../models/schema/serialConfig';
 import type { MonitorServices } from '../BusServices';
 import { ProfileReader } from '../monitor/ProfileReader';
-import type { ReadObserver } from '../readings/ReadingFeed';
+import type { ReadObserver } from '../readings/readObserver';
 
 /**
  * Runs one commissioning task at a time. The background, any interruption of the queue and an edit

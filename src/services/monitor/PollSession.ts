@@ -15,6 +15,7 @@ import { isReadableRegister, type RegisterDef } from '../../models/schema/regist
 import type { Clock } from '../../platform/Clock';
 import type { MonitorServices } from '../BusServices';
 import type { ReadingFeed } from '../readings/ReadingFeed';
+import { createFeedObserver } from '../readings/readObserver';
 import { waitForDelay } from '../timers';
 import { ProfileReader } from './ProfileReader';
 
@@ -53,7 +54,7 @@ export class PollSession {
   ) {
     this.clock = services.clock;
     this.profileId = profile.id;
-    this.reader = new ProfileReader(services, profile, feed);
+    this.reader = new ProfileReader(services, profile, createFeedObserver(feed));
     this.periods = { priorityMs: profile.pollMs, otherMs: profile.pollMs };
   }
 

@@ -16,7 +16,7 @@ import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
-import type { ReadObserver } from '../readings/ReadingFeed';
+import type { ReadObserver } from '../readings/readObserver';
 import { GapVerifier } from './GapVerifier';
 import { SingleReadVerifier } from './SingleReadVerifier';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';

@@ -7,7 +7,7 @@ import {
 } from '../../models/monitor/slaveHealth';
 import type { SendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
-import type { ReadObserver } from '../readings/ReadingFeed';
+import type { ReadObserver } from '../readings/readObserver';
 
 /** A response this recent belongs to the same series of requests. */
 const RECENT_RESPONSE_MS = 100;

@@ -16,8 +16,7 @@ import {
   updateSlaveStatistics,
   type LinkStatistics,
 } from '../../models/monitor/linkStatistics';
-import { findUnchangedIds, getMaxLiveAgeMs, type UnreadCause } from '../../models/monitor/liveness';
-import { getPolledValues } from '../../models/monitor/pollPlan';
+import { findUnchangedIds, type UnreadCause } from '../../models/monitor/liveness';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
 import { isUnresponsiveStatus, type SlaveHealth } from '../../models/monitor/slaveHealth';
 import { findWrittenRegisters } from '../../models/profiles/registerOverlap';
@@ -30,22 +29,7 @@ import { Store, type ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { ReadingStore } from './ReadingStore';
 import { RegisterDemand } from './RegisterDemand';
-
-const OVERDUE_CHECK_INTERVAL_MS = 500;
-
-/** The part of the feed that a series of reads reports to. */
-export type ReadObserver = Partial<
-  Pick<
-    ReadingFeed,
-    | 'addReadings'
-    | 'countResult'
-    | 'countRejectedTrial'
-    | 'setSlaveHealth'
-    | 'reportGapMismatch'
-    | 'clearGapMismatch'
-    | 'reportConstantResponse'
-  >
->;
+import { startOverdueCheck } from './startOverdueCheck';
 
 /**
  * The readings and link statistics of one profile at a time. The Poller or the ProfileListener feeds it.
@@ -121,7 +105,11 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
       source,
       connection,
     });
-    this.expireOverdueValues(getPeriodMs);
+    this.cancelOverdueCheck = startOverdueCheck(this.services.clock, this.readings, {
+      listRegisters: () => this.getProfile()?.registers ?? [],
+      getPeriodMs,
+      onCheck: (overdueIds) => this.expireOverdueValues(overdueIds),
+    });
     this.events.emit('start', profile);
   }
 
@@ -209,38 +197,8 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.events.emit('flush');
   }
 
-  countRejectedTrial(): void {
-    this.statisticsStore.changeState((state) => ({
-      ...state,
-      rejectedTrialCount: state.rejectedTrialCount + 1,
-    }));
-  }
-
-  /** The slave's earlier values may have come from such a read, so they stop being live. */
-  reportGapMismatch(slaveId: number): void {
-    this.expireValues((_register, registerSlaveId) => registerSlaveId === slaveId);
-    this.statisticsStore.changeState((state) =>
-      updateSlaveStatistics(state, slaveId, { hasGapMismatch: true }),
-    );
-  }
-
-  /** Withdraws reportGapMismatch, because the slave's reads across gaps are tried again. */
-  clearGapMismatch(slaveId: number): void {
-    this.statisticsStore.changeState((state) =>
-      getSlaveStatistics(state, slaveId).hasGapMismatch
-        ? updateSlaveStatistics(state, slaveId, { hasGapMismatch: false })
-        : state,
-    );
-  }
-
-  /** An earlier one-register read may have given the slave's constant, and no cycle repeats that of a once register. */
-  reportConstantResponse(slaveId: number): void {
-    this.expireValues(
-      (register, registerSlaveId) =>
-        registerSlaveId === slaveId &&
-        register.readMode === 'once' &&
-        getPolledValues(register).some(({ quantity }) => quantity === 1),
-    );
+  changeStatistics(getNextState: (state: LinkStatistics) => LinkStatistics): void {
+    this.statisticsStore.changeState(getNextState);
   }
 
   /**
@@ -283,14 +241,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     );
   }
 
-  /** Repeats itself until the feed stops. */
-  private expireOverdueValues(getPeriodMs: (register: RegisterDef) => number): void {
-    const { clock } = this.services;
-    const nowMs = clock.getMonotonicMs();
-    const overdueIds = this.selectRegisters((register) => {
-      const { isLive, readAtMs } = this.readings.getEntry(register.id);
-      return isLive && nowMs - readAtMs > getMaxLiveAgeMs(getPeriodMs(register));
-    }).map(({ id }) => id);
+  private expireOverdueValues(overdueIds: string[]): void {
     if (this.getState().source === 'listener') {
       // Another master may never repeat a failed read, so its failures expire too.
       this.readingStore.expireEntries(overdueIds);
@@ -298,10 +249,6 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     } else {
       this.readingStore.expireValues(overdueIds);
     }
-    this.cancelOverdueCheck = clock.setTimer(
-      () => this.expireOverdueValues(getPeriodMs),
-      OVERDUE_CHECK_INTERVAL_MS,
-    );
   }
 
   private applyProfileChange(previous: Profile | null, profile: Profile | null): void {
