@@ -167,5 +167,5 @@ it('does not describe another framing as another baud rate', async () => {
   await pressControls('All baud rates and parities', 'Start');
   await advanceTime(15_000);
 
-  expect(screen.getByText(/^Also answers/)).toHaveTextContent('Also answers at 9600 8N1');
+  expect(screen.getByText(/^Also answers/)).toHaveTextContent('Also answers at 1 other setting');
 });

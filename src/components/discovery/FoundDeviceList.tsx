@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { groupByKey } from '../../models/lists/itemLists';
-import { formatList } from '../../models/text/countText';
+import { formatCount } from '../../models/text/countText';
 import type { FoundDevice } from '../../services/discovery/deviceScan/deviceScanState';
 import { CountedHeading } from '../common/CountedHeading';
 import { LinkRow } from '../form/LinkRow';
@@ -13,7 +13,7 @@ import { MonitorAllButton } from './MonitorAllButton';
 function listDeviceDetails([device, ...others]: FoundDevice[]): string[] {
   const summary = `${formatDeviceConfig(device)} · ${device.responseTimeMs} ms`;
   return others.length > 0
-    ? [summary, `Also answers at ${formatList(others.map(formatDeviceConfig))}`]
+    ? [summary, `Also answers at ${formatCount(others.length, 'other setting')}`]
     : [summary];
 }
 
