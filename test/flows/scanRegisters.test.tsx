@@ -235,3 +235,13 @@ it.each([
 
   expect(screen.getByText(/^Addresses/)).toHaveTextContent('Addresses (3)');
 });
+
+it('names a busy device as a possible cause of an early end', async () => {
+  const { serialPort, bus } = await scanSensor();
+  serialPort.writes.onWrite = () => bus.faults.rejectNextRequest(6);
+
+  await pressControl('Read again');
+  await advanceTime(5000);
+
+  expect(screen.getByText(/^The device stopped answering/)).toHaveTextContent(/or is busy/);
+});

@@ -37,7 +37,11 @@ function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | nu
   }
   if (status === 'noResponse') {
     return scan.hasResponse
-      ? renderWarning('The device stopped answering', 'Check its power and wiring.', 'Continue')
+      ? renderWarning(
+          'The device stopped answering, or is busy',
+          'Check its power and wiring.',
+          'Continue',
+        )
       : renderWarning(
           'No valid response',
           'Check the slave ID, the serial settings and the wiring. If they are right, the device may ignore addresses that it does not have, or share its ID with another.',

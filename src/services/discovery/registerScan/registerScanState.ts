@@ -3,7 +3,7 @@ import type { RegisterScanTarget, ScannedRegister } from '../../../models/discov
 import type { ScanEndReason } from '../ScanRunner';
 
 export interface RegisterScanState {
-  /** noResponse: the slave has never answered, or has stopped answering. */
+  /** noResponse: the slave has never answered, has stopped answering, or stays busy. */
   status: 'idle' | 'running' | ScanEndReason | 'noResponse';
   target: RegisterScanTarget | null;
   /** The connection as it was when the latest values were read. */
