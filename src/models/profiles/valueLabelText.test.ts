@@ -52,6 +52,10 @@ it('keeps an equals sign inside a label', () => {
   expect(parseValueLabels('1 = Speed = 0')).toEqual({ value: { 1: 'Speed = 0' } });
 });
 
+it('keeps a quantity with a unit before an equals sign inside a label', () => {
+  expect(parseValueLabels('1 = Analog, 10V = 50 Hz').value).toEqual({ 1: 'Analog, 10V = 50 Hz' });
+});
+
 it('rejects a second label for one value', () => {
   expect(parseValueLabels('1 = On\n01 = Running')).toEqual({
     error: 'Line 2: 1 already has a label',

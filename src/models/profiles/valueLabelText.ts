@@ -6,8 +6,8 @@ import { findAmbiguousPointError, normalizeNumberText } from '../text/numberText
 import type { ParseResult } from '../text/parseResult';
 
 const ENTRY_PATTERN = /^([^=:]+)([=:])(.*\S)/;
-/** Any word that starts like a number, so that a value such as 1-3 is refused and not joined to a label. */
-const VALUE_SOURCE = String.raw`[-+−–]?\d[^\s,;=:]*`;
+/** It also matches 1-3 and 0AH, so that such a value is refused and not joined to the previous label. */
+const VALUE_SOURCE = String.raw`[-+−–]?(?:0[xX][\da-fA-F]+|\d[\dA-F]*H|\d+(?:[-–~.]+\d+)?)`;
 const SYNTAX_ERROR = { error: 'Write one value and its label, such as 0 = Stopped' };
 
 type LabelEntry = [value: string, label: string];
