@@ -1,12 +1,11 @@
 import type { Segment, SegmentHandler } from '../../../modbus/framing/FrameSplitter';
-import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
+import type { Framing } from '../../../modbus/framing/framing';
 import { decodeRequest } from '../../../modbus/pdu/decodeRequest';
 import { EXCEPTION_FLAG } from '../../../modbus/pdu/exceptions';
 import { BROADCAST_SLAVE_ID } from '../../../modbus/pdu/limits';
 import { hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { areBytesEqual } from '../../../modbus/pdu/packing';
-import { TWO_WORD_PDU_LENGTH } from '../../../modbus/pdu/pduLength';
 import type { ModbusRequest } from '../../../modbus/pdu/request';
 import type { LinkTiming } from '../../../models/connection/linkTiming';
 import type { ObservedExchange, TrafficStatus } from '../../../models/discovery/busTraffic';
@@ -14,6 +13,7 @@ import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Clock } from '../../../platform/Clock';
 import type { ObservedTransmission, ResponseMatcher } from './ResponseMatcher';
 import {
+  estimateRequestCount,
   findExpectedLength,
   isCopyOfRead,
   isWriteToOtherAddress,
@@ -207,19 +207,11 @@ export class ExchangePairer implements SegmentHandler {
     const { pending, framing } = this;
     const { bytes, startMs, endMs } = segment;
     const expectedLength = pending && findExpectedLength(pending.request, bytes, framing);
-    const hasPause =
-      endMs - startMs > bytes.length * this.timing.byteTimeMs + this.timing.silenceMs;
-    const isOneResponse = bytes.length === expectedLength && !hasPause;
-    // Consecutive unreadable frames form one segment, so even a truncated response may include one.
-    const mayIncludeRequest =
-      !isOneResponse && bytes.length >= FRAME_CODECS[framing].getFrameLength(1);
-    if (mayIncludeRequest) {
+    const requestCount = estimateRequestCount(segment, expectedLength, framing, this.timing);
+    const mayIncludeRequest = requestCount > 0;
+    for (let index = 0; index < requestCount; index++) {
       this.missedRequestEndMs = endMs;
-      const readLength = FRAME_CODECS[framing].getFrameLength(TWO_WORD_PDU_LENGTH);
-      const requestCount = Math.max(1, Math.round(bytes.length / readLength));
-      for (let index = 0; index < requestCount; index++) {
-        this.matcher.addUnreadableRequest(endMs);
-      }
+      this.matcher.addUnreadableRequest(endMs);
     }
     if (pending !== null && expectedLength !== null) {
       if (!mayIncludeRequest) {

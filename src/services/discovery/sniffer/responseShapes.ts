@@ -1,8 +1,14 @@
+import type { Segment } from '../../../modbus/framing/FrameSplitter';
 import { FRAME_CODECS, type Framing } from '../../../modbus/framing/framing';
 import { hasExceptionHeader, hasExpectedHeader } from '../../../modbus/pdu/matchResponse';
 import { countMatchingBytes } from '../../../modbus/pdu/packing';
-import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../../modbus/pdu/pduLength';
+import {
+  EXCEPTION_PDU_LENGTH,
+  getExpectedPduLength,
+  TWO_WORD_PDU_LENGTH,
+} from '../../../modbus/pdu/pduLength';
 import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
+import type { LinkTiming } from '../../../models/connection/linkTiming';
 
 /** True for a read of bits whose address has the high byte 3, which also reads as a byte count. */
 export function resemblesResponse(request: ModbusRequest): boolean {
@@ -46,4 +52,22 @@ export function findExpectedLength(
   }
   const pduLength = isException ? EXCEPTION_PDU_LENGTH : (getExpectedPduLength(request) ?? 0);
   return codec.getFrameLength(pduLength);
+}
+
+/**
+ * Estimates how many requests an unreadable segment includes. Consecutive unreadable frames form one
+ * segment, so even one that is shorter than the expected responseLength may include a request.
+ */
+export function estimateRequestCount(
+  { bytes, startMs, endMs }: Segment,
+  responseLength: number | null,
+  framing: Framing,
+  { byteTimeMs, silenceMs }: LinkTiming,
+): number {
+  const codec = FRAME_CODECS[framing];
+  const hasPause = endMs - startMs > bytes.length * byteTimeMs + silenceMs;
+  const isOneResponse = bytes.length === responseLength && !hasPause;
+  return isOneResponse || bytes.length < codec.getFrameLength(1)
+    ? 0
+    : Math.max(1, Math.round(bytes.length / codec.getFrameLength(TWO_WORD_PDU_LENGTH)));
 }
