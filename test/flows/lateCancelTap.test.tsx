@@ -87,3 +87,15 @@ it('does not connect to the device whose row replaces Disconnect after a lost li
 
   expect(screen.getByText('Disconnected · BLE HMSoft')).toBeVisible();
 });
+
+it('offers no Connect a device during an attempt, because Find my device would replace it', async () => {
+  const { bleSerial } = await renderApp();
+  bleSerial.connectDelayMs = ATTEMPT_DURATION_MS;
+  await pressControls('Connection type: BLE', 'Scan');
+  await advanceTime(2000);
+
+  await pressControls('Connect to HMSoft', 'Terminal tab');
+
+  expect(screen.getByText('No traffic yet')).toBeVisible();
+  expect(screen.queryByText('Connect a device')).toBeNull();
+});

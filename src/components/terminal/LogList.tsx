@@ -7,6 +7,7 @@ import type { LogView } from '../../hooks/useLogView';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useStore } from '../../hooks/useStore';
+import { isConnectionActive } from '../../models/connection/connectionState';
 import { joinEntries } from '../../models/terminal/joinEntries';
 import type { LogEntry } from '../../models/terminal/logEntry';
 import { createEntryFilter, type LogFilter } from '../../models/terminal/logFilter';
@@ -15,14 +16,14 @@ import { AutoscrollList } from './AutoscrollList';
 import { LogRow } from './LogRow';
 
 function EmptyLog({ isFiltered }: { isFiltered: boolean }): ReactElement {
-  const { state } = useConnection();
+  const isActive = isConnectionActive(useConnection());
   const { openConnect } = useOpenTab();
   if (isFiltered) {
     return (
       <EmptyState icon="magnify" title="No matching lines" hint="Change or close the filter." />
     );
   }
-  return state === 'connected' ? (
+  return isActive ? (
     <EmptyState
       icon="console"
       title="No traffic yet"
