@@ -1,4 +1,4 @@
-import type { LockPurpose } from '../services/bus/RequestQueue';
+import type { LockPurpose } from '../services/bus/BusLock';
 import { useConnection } from './useConnection';
 import { useLockPurpose } from './useLockPurpose';
 

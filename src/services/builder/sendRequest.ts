@@ -1,6 +1,6 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { RequestOutcome } from '../../models/builder/requestOutcome';
-import { readDeviceIdentification } from '../../models/bus/readDeviceIdentification';
+import { readDeviceIdentification } from '../bus/readDeviceIdentification';
 import type { RequestQueue } from '../bus/RequestQueue';
 
 /** Sends a request that the user built. A device identification is followed through its continuation. */

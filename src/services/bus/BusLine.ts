@@ -6,19 +6,18 @@ import {
   type ModbusResult,
   type ResponseResult,
 } from '../../modbus/pdu/result';
-import { EchoDetector } from '../../models/bus/EchoDetector';
-import { ForeignTraffic } from '../../models/bus/ForeignTraffic';
-import { SlaveRecord } from '../../models/bus/SlaveRecord';
 import { SLICE_LEAD_MS, splitIntoSlices } from '../../models/bus/splitIntoSlices';
 import type { CheckPurpose, ReceivedFrame, TrafficEvents } from '../../models/bus/trafficEvents';
-import { Transmission } from '../../models/bus/Transmission';
-import { UnansweredRequests } from '../../models/bus/UnansweredRequests';
 import type { CancelTimer, Clock } from '../../platform/Clock';
 import type { Connection } from '../connection/Connection';
+import { EchoDetector } from './EchoDetector';
 import { Exchange, type ExchangeOutcome } from './Exchange';
+import { ForeignTraffic } from './ForeignTraffic';
+import { LineTimer, MAX_SILENCE_WAIT_MS } from './LineTimer';
+import { SlaveRecord } from './SlaveRecord';
+import { Transmission } from './Transmission';
+import { UnansweredRequests } from './UnansweredRequests';
 
-/** A request is transmitted after this long even if bytes keep arriving. */
-const MAX_SILENCE_WAIT_MS = 1000;
 /** The time that slaves get to carry out a broadcast. */
 const BROADCAST_TURNAROUND_MS = 100;
 
@@ -32,28 +31,26 @@ export interface RunOptions {
 }
 
 /**
- * The half-duplex line: it writes, passes received bytes to the latest exchange, times every wait,
- * and holds what outlasts an exchange. Calls must not overlap.
+ * The half-duplex line: it writes, passes received bytes to the latest exchange, and holds what
+ * outlasts an exchange. Calls must not overlap.
  */
 export class BusLine {
   readonly unansweredRequests = new UnansweredRequests<Transmission>();
   readonly echoDetector = new EchoDetector();
+  readonly timer: LineTimer;
 
   private readonly foreignTraffic = new ForeignTraffic();
   private slaveRecords: Partial<Record<number, SlaveRecord>> = {};
   private previousResponse: ResponseResult | null = null;
   private latestExchange: Exchange | null = null;
-  private transmitEndMs = -Infinity;
-  private lastChunkAtMs = -Infinity;
   private cancelSilenceTimer: CancelTimer | null = null;
-  /** Makes the current wait evaluate its end time again. */
-  private updateWait: (() => void) | null = null;
 
   constructor(
     private readonly connection: Connection,
     private readonly clock: Clock,
     private readonly listener: TrafficEvents,
   ) {
+    this.timer = new LineTimer(connection, clock);
     connection.on('data', (chunk) => this.handleChunk(chunk));
     connection.on('configChange', () => (this.slaveRecords = {}));
     connection.on('closed', () => {
@@ -62,8 +59,8 @@ export class BusLine {
       this.foreignTraffic.clearBytes();
       this.slaveRecords = {};
       this.previousResponse = null;
-      this.transmitEndMs = -Infinity;
-      this.updateWait?.();
+      this.timer.transmitEndMs = -Infinity;
+      this.timer.updateWait();
     });
   }
 
@@ -87,14 +84,14 @@ export class BusLine {
       return result;
     }
     for (const slice of laterSlices) {
-      await this.waitUntil(() => this.transmitEndMs - SLICE_LEAD_MS);
+      await this.timer.waitUntil(() => this.timer.transmitEndMs - SLICE_LEAD_MS);
       const reason = options.getCancelReason();
       if (reason !== null) {
         return createCancelledResult(reason, true);
       }
       await this.writeBytes(slice, null);
     }
-    await this.waitUntil(() => this.transmitEndMs - SLICE_LEAD_MS);
+    await this.timer.waitUntil(() => this.timer.transmitEndMs - SLICE_LEAD_MS);
     return this.getWriteResult();
   }
 
@@ -102,12 +99,12 @@ export class BusLine {
     { bytes, request }: RequestFrame,
     options: RunOptions,
   ): Promise<ModbusResult> {
-    await this.waitForSilence(options.gapMs);
+    await this.timer.waitForSilence(options.gapMs);
     const result = await this.writeAfterGap(options, () => this.writeBytes(bytes, request));
     if (result.status !== 'sent') {
       return result;
     }
-    await this.waitForGap(BROADCAST_TURNAROUND_MS);
+    await this.timer.waitForGap(BROADCAST_TURNAROUND_MS);
     return this.getWriteResult();
   }
 
@@ -128,52 +125,22 @@ export class BusLine {
     const { transmission } = exchange;
     const { silenceMs } = transmission.timing;
     const maxExtensionMs = transmission.getWireTimeMs(MAX_PDU_LENGTH) + MAX_SILENCE_WAIT_MS;
-    await this.waitUntil(() => {
+    await this.timer.waitUntil(() => {
       if (exchange.hasEnded()) {
         return -Infinity;
       }
       const endMs = exchange.getEndMs();
-      const silentAtMs = Math.min(this.lastChunkAtMs + silenceMs, endMs + maxExtensionMs);
+      const silentAtMs = Math.min(this.timer.lastChunkAtMs + silenceMs, endMs + maxExtensionMs);
       return exchange.hasIncompleteFrame() ? Math.max(endMs, silentAtMs) : endMs;
     });
     return { ...exchange.decideOutcome(), transmission };
-  }
-
-  /** Waits until the line has been silent for gapMs. */
-  waitForSilence(gapMs: number): Promise<void> {
-    const limitMs =
-      Math.max(this.clock.getMonotonicMs(), this.getGapEndMs(gapMs)) + MAX_SILENCE_WAIT_MS;
-    return this.waitUntil(() => Math.min(this.getGapEndMs(gapMs), limitMs));
-  }
-
-  /** Waits until a time that received bytes may move, or until the connection closes. */
-  async waitUntil(getEndMs: () => number): Promise<void> {
-    const { clock } = this;
-    let reachedMs = clock.getMonotonicMs();
-    while (getEndMs() > reachedMs && this.connection.isConnected()) {
-      const endMs = getEndMs();
-      reachedMs = await new Promise<number>((resolve) => {
-        const cancelTimer = clock.setTimer(() => resolve(endMs), endMs - clock.getMonotonicMs());
-        this.updateWait = () => {
-          cancelTimer();
-          resolve(clock.getMonotonicMs());
-        };
-      });
-      this.updateWait = null;
-    }
-  }
-
-  /** Waits until the last transmission has left the wire and gapMs has passed. Received text does not extend it. */
-  private waitForGap(gapMs: number): Promise<void> {
-    const endMs = this.getGapEndMs(gapMs);
-    return this.waitUntil(() => endMs);
   }
 
   private async writeAfterGap(
     options: RunOptions,
     write: () => Promise<void>,
   ): Promise<ModbusResult> {
-    await this.waitForGap(options.gapMs);
+    await this.timer.waitForGap(options.gapMs);
     const reason = options.getCancelReason();
     if (reason !== null) {
       return createCancelledResult(reason, false);
@@ -218,7 +185,7 @@ export class BusLine {
   private async writeBytes(...details: Parameters<TrafficEvents['transmit']>): Promise<void> {
     const { clock, connection } = this;
     const [bytes] = details;
-    const startMs = Math.max(clock.getMonotonicMs(), this.transmitEndMs);
+    const startMs = Math.max(clock.getMonotonicMs(), this.timer.transmitEndMs);
     this.latestExchange?.handleSilence();
     this.listener.transmit(...details);
     const isWritten = await connection.write(bytes);
@@ -227,13 +194,13 @@ export class BusLine {
       isWritten && connection.hasExactWireTiming()
         ? bytes.length * connection.getTiming().characterTimeMs
         : 0;
-    this.transmitEndMs = Math.max(startMs + wireTimeMs, clock.getMonotonicMs());
+    this.timer.transmitEndMs = Math.max(startMs + wireTimeMs, clock.getMonotonicMs());
   }
 
   private handleChunk(bytes: Uint8Array): void {
     const nowMs = this.clock.getMonotonicMs();
     const exchange = this.latestExchange;
-    this.lastChunkAtMs = nowMs;
+    this.timer.lastChunkAtMs = nowMs;
     if (exchange === null || (exchange.hasEnded() && this.unansweredRequests.isEmpty(nowMs))) {
       this.flushExchange();
       this.latestExchange = null;
@@ -242,11 +209,11 @@ export class BusLine {
     }
     this.cancelSilenceTimer?.();
     exchange.addChunk(bytes, nowMs);
-    this.updateWait?.();
+    this.timer.updateWait();
     if (exchange.hasIncompleteFrame()) {
       this.cancelSilenceTimer = this.clock.setTimer(() => {
         exchange.handleSilence();
-        this.updateWait?.();
+        this.timer.updateWait();
       }, this.connection.getTiming().silenceMs);
     }
   }
@@ -267,12 +234,5 @@ export class BusLine {
     this.cancelSilenceTimer?.();
     this.latestExchange?.abandonResponse();
     this.latestExchange?.handleSilence();
-  }
-
-  private getGapEndMs(gapMs: number): number {
-    return (
-      Math.max(this.transmitEndMs, this.lastChunkAtMs) +
-      Math.max(gapMs, this.connection.getTiming().frameGapMs)
-    );
   }
 }

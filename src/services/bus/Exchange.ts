@@ -5,11 +5,11 @@ import { areBytesEqual } from '../../modbus/pdu/packing';
 import { isReadOnlyRequest } from '../../modbus/pdu/request';
 import type { FailedResult, ResponseResult } from '../../modbus/pdu/result';
 import { diagnoseFailure } from '../../models/bus/diagnoseFailure';
-import type { EchoState } from '../../models/bus/EchoDetector';
-import type { ForeignTraffic } from '../../models/bus/ForeignTraffic';
 import type { FrameClass, ReceivedBytes, ReceivedFrame } from '../../models/bus/trafficEvents';
-import type { Transmission, ValidFrame } from '../../models/bus/Transmission';
-import type { UnansweredRequests } from '../../models/bus/UnansweredRequests';
+import type { EchoState } from './EchoDetector';
+import type { ForeignTraffic } from './ForeignTraffic';
+import type { Transmission, ValidFrame } from './Transmission';
+import type { UnansweredRequests } from './UnansweredRequests';
 
 /** A copy of the previous response may be a duplicate if its rttMs is below this fraction of that one's. */
 const DUPLICATE_RTT_RATIO = 0.75;

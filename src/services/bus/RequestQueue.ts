@@ -4,14 +4,7 @@ import {
   FRAME_CODECS,
   type RequestFrame,
 } from '../../modbus/framing/framing';
-import type { Message } from '../../modbus/pdu/message';
-import {
-  isReadOnlyRequest,
-  type ModbusRequest,
-  type ReadOnlyRequest,
-  type ReadRequest,
-  type ServerIdRequest,
-} from '../../modbus/pdu/request';
+import { isReadOnlyRequest, type ModbusRequest } from '../../modbus/pdu/request';
 import {
   createCancelledResult,
   type CancelledResult,
@@ -28,22 +21,10 @@ import type { Connection } from '../connection/Connection';
 import { OtherMasterGuard } from '../otherMaster/OtherMasterGuard';
 import { Store, type ReadableStore } from '../Store';
 import { BusLine, type RunOptions } from './BusLine';
+import type { BusLock, LockPurpose } from './BusLock';
 import { JobQueue, type JobOptions } from './JobQueue';
 import { RequestRunner } from './RequestRunner';
 import type { SendOptions } from './sendOptions';
-
-export type LockPurpose = 'scan' | 'listen' | 'slave';
-
-/** Exclusive use of the bus. It cannot send a write request. */
-export interface BusLock {
-  send(request: ReadOnlyRequest | ServerIdRequest, options?: SendOptions): Promise<ModbusResult>;
-  /** Resolves once the request is written; the holder reads responses from the Connection itself. */
-  sendProbe(request: ReadRequest, options?: SendOptions): Promise<ModbusResult>;
-  /** Writes a slave's response after the standard's frame gap, not interFrameMs, and in the background too. */
-  sendResponse(response: Message, signal: AbortSignal): Promise<ModbusResult>;
-  /** Does nothing if the lock is already released. A disconnection also releases it. */
-  release(): void;
-}
 
 interface RequestQueueEvents extends TrafficEvents {
   /** origin is that of the transaction to which request belongs, if it has one. */

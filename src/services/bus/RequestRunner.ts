@@ -17,13 +17,13 @@ import {
   type CancelledResult,
   type ModbusResult,
 } from '../../modbus/pdu/result';
-import { checkResponseOrder } from '../../models/bus/checkResponseOrder';
-import type { SlaveRecord } from '../../models/bus/SlaveRecord';
 import type { CheckPurpose } from '../../models/bus/trafficEvents';
-import type { Transmission } from '../../models/bus/Transmission';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../models/schema/profile';
 import type { BusLine, RunOptions } from './BusLine';
+import { checkResponseOrder } from './checkResponseOrder';
 import type { ExchangeOutcome } from './Exchange';
+import type { SlaveRecord } from './SlaveRecord';
+import type { Transmission } from './Transmission';
 
 type Attempt =
   | (Exclude<ExchangeOutcome, { name: 'abandoned' }> & { transmission: Transmission })
@@ -35,7 +35,7 @@ type Attempt =
  */
 export class RequestRunner {
   private readonly slave: SlaveRecord;
-  /** Of the request itself and, if it is a read, of its checks. */
+  /** The transmissions of the request itself and, if it is a read, of its checks. */
   private readonly transmissions: Transmission[] = [];
 
   constructor(
@@ -159,7 +159,7 @@ export class RequestRunner {
    */
   private async diagnoseSilence(result: ModbusResult): Promise<ModbusResult> {
     const latest = this.transmissions[this.transmissions.length - 1];
-    await this.line.waitUntil(() => {
+    await this.line.timer.waitUntil(() => {
       const latenessMs = this.slave.getRecentLatenessMs();
       const waitMs = Math.min(latenessMs + this.options.timeoutMs, RESPONSE_TIMEOUT_RANGE_MS.max);
       const isExpected = latenessMs > 0 && this.listUnanswered().includes(latest);
@@ -205,7 +205,7 @@ export class RequestRunner {
 
   private async runAttempt(frame: RequestFrame, purpose?: CheckPurpose): Promise<Attempt> {
     const { line, options, transmissions } = this;
-    await line.waitForSilence(options.gapMs);
+    await line.timer.waitForSilence(options.gapMs);
     let reason = options.getCancelReason();
     if (reason === null) {
       const outcome = await line.runExchange(frame, options.timeoutMs, purpose);

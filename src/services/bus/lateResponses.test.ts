@@ -238,15 +238,15 @@ it('returns no wrong value from a slave whose backlog takes minutes', async () =
     bus.faults.delayNextResponse(9000);
   }
 
-  const counts = { right: 0, wrong: 0 };
+  const counts = { correct: 0, incorrect: 0 };
   for (let index = 0; index < 600; index++) {
     const address = 20 + (index % 5) * 11;
     const result = await sendRequest({ ...createRead(address), quantity: 3 }, 350);
     if (result.status === 'ok') {
-      counts[result.data[0] === getInitialValue(1, 3, address) ? 'right' : 'wrong']++;
+      counts[result.data[0] === getInitialValue(1, 3, address) ? 'correct' : 'incorrect']++;
     }
   }
 
-  expect(counts.wrong).toBe(0);
-  expect(counts.right).toBeGreaterThan(100);
+  expect(counts.incorrect).toBe(0);
+  expect(counts.correct).toBeGreaterThan(100);
 });

@@ -1,4 +1,4 @@
-import type { BusLock } from '../bus/RequestQueue';
+import type { BusLock } from '../bus/BusLock';
 import type { BusServices } from '../BusServices';
 import { restoreConfig, restoreConfigOnClose } from '../connection/restoreConfig';
 

@@ -2,9 +2,9 @@ import { getTableRangeKey, type AddressRange } from '../../modbus/pdu/addressRan
 import { hasUnlistedGap } from '../../modbus/pdu/readPlan';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { checkGapRead, dependsOnAddressing } from '../../models/monitor/checkGapRead';
-import { getTableRange, type PolledRead } from '../../models/monitor/TablePlanner';
 import type { Clock } from '../../platform/Clock';
+import { checkGapRead, dependsOnAddressing } from './checkGapRead';
+import { getTableRange, type PolledRead } from './TablePlanner';
 
 /** A check is repeated, because the values may be equal, or only noise, at the time of one. */
 const CHECK_INTERVAL_MS = 60000;

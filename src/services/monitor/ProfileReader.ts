@@ -9,7 +9,6 @@ import {
 } from '../../models/monitor/pollPlan';
 import { createReadBatch, type ReadBatch } from '../../models/monitor/pollSchedule';
 import { createReading, type RegisterReading } from '../../models/monitor/reading';
-import { ReadingAssembler, type KnownExponent } from '../../models/monitor/ReadingAssembler';
 import type { SlaveHealth } from '../../models/monitor/slaveHealth';
 import { findWrittenRegisters } from '../../models/profiles/registerOverlap';
 import type { Profile } from '../../models/schema/profile';
@@ -18,6 +17,7 @@ import { getSendOptions, type SendOptions } from '../bus/sendOptions';
 import type { MonitorServices } from '../BusServices';
 import type { ReadObserver } from '../readings/readObserver';
 import { GapVerifier } from './GapVerifier';
+import { ReadingAssembler, type KnownExponent } from './ReadingAssembler';
 import { SingleReadVerifier } from './SingleReadVerifier';
 import { ReadInterruptedError, SlaveLink } from './SlaveLink';
 import { SlaveReader, type ReadContext } from './SlaveReader';

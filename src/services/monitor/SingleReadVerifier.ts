@@ -6,10 +6,10 @@ import {
 } from '../../modbus/pdu/addressRange';
 import type { ReadResult } from '../../modbus/pdu/readResult';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { SingleReadCheck, type ReadWords } from '../../models/bus/SingleReadCheck';
 import { getAllowedReads, type AllowedReads } from '../../models/monitor/allowedReads';
-import { sendWithRetries } from '../../models/monitor/sendWithRetries';
 import type { Profile } from '../../models/schema/profile';
+import { SingleReadCheck, type ReadWords } from '../bus/SingleReadCheck';
+import { sendWithRetries } from './sendWithRetries';
 
 /** These limit the extra requests to a slave whose registers all hold the same word. */
 const INITIAL_SINGLE_COUNT = 8;

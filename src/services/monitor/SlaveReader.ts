@@ -1,20 +1,20 @@
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
-import { IgnoredReadSchedule } from '../../models/monitor/IgnoredReadSchedule';
-import { locateRejection } from '../../models/monitor/locateRejection';
 import { estimateReadMs, type PolledTable } from '../../models/monitor/pollPlan';
+import type { Profile } from '../../models/schema/profile';
+import type { Clock } from '../../platform/Clock';
+import type { SendOptions } from '../bus/sendOptions';
+import type { GapVerifier } from './GapVerifier';
+import { IgnoredReadSchedule } from './IgnoredReadSchedule';
+import { locateRejection } from './locateRejection';
+import type { SingleReadVerifier } from './SingleReadVerifier';
+import type { SlaveLink } from './SlaveLink';
 import {
   getTableRange,
   isSilentlyRejectedRead,
   TablePlanner,
   type PolledRead,
-} from '../../models/monitor/TablePlanner';
-import type { Profile } from '../../models/schema/profile';
-import type { Clock } from '../../platform/Clock';
-import type { SendOptions } from '../bus/sendOptions';
-import type { GapVerifier } from './GapVerifier';
-import type { SingleReadVerifier } from './SingleReadVerifier';
-import type { SlaveLink } from './SlaveLink';
+} from './TablePlanner';
 
 /** What a series of reads of one slave shares. */
 export interface ReadContext extends SendOptions {

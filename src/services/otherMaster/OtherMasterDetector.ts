@@ -8,8 +8,8 @@ import { areBytesEqual } from '../../modbus/pdu/packing';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import { findRequestError } from '../../modbus/pdu/validateRequest';
 import type { ReceivedFrame } from '../../models/bus/trafficEvents';
-import { UnexplainedBursts, type Burst } from '../../models/bus/UnexplainedBursts';
 import type { Clock } from '../../platform/Clock';
+import { UnexplainedBursts, type Burst } from './UnexplainedBursts';
 
 /** Older traffic is no evidence. */
 const EVIDENCE_WINDOW_MS = 30_000;

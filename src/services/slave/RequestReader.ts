@@ -7,11 +7,11 @@ import type { Message } from '../../modbus/pdu/message';
 import { getResponsePduLength } from '../../modbus/pdu/pduLength';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ReceivedBytes } from '../../models/bus/trafficEvents';
-import type { EchoFilter } from '../../models/slave/EchoFilter';
 import { RtuRequestLocator } from '../../models/slave/RtuRequestLocator';
 import type { Unsubscribe } from '../../platform/EventSource';
 import { FrameReader } from '../bus/FrameReader';
 import type { BusServices } from '../BusServices';
+import type { EchoFilter } from './EchoFilter';
 
 /** Two periods of an FTDI chip's latency timer. */
 const USB_ECHO_LATENCY_MS = 32;

@@ -5,7 +5,6 @@ import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResponse } from '../../modbus/pdu/result';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
-import { EchoFilter } from '../../models/slave/EchoFilter';
 import {
   countRequest,
   EMPTY_REQUEST_STATISTICS,
@@ -16,11 +15,12 @@ import { serveBroadcast, serveRequest } from '../../models/slave/serveRequest';
 import { NO_FAULTS } from '../../models/slave/slaveFaults';
 import type { SlaveMemory } from '../../models/slave/SlaveMemory';
 import { EventEmitter } from '../../platform/EventSource';
-import type { BusLock } from '../bus/RequestQueue';
+import type { BusLock } from '../bus/BusLock';
 import type { BusServices } from '../BusServices';
 import { Store, type ReadableStore } from '../Store';
 import { ThrottledStore } from '../ThrottledStore';
 import { waitForDelay } from '../timers';
+import { EchoFilter } from './EchoFilter';
 import { RequestReader, type BusFrame } from './RequestReader';
 
 /** Holds two cycles of a master that polls once a second. */

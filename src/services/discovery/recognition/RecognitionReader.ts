@@ -9,8 +9,8 @@ import {
 import { createDeviceIdRequest } from '../../../modbus/pdu/checkRequests';
 import { ADDRESS_COUNT, MAX_READ_REGISTER_COUNT } from '../../../modbus/pdu/limits';
 import { SERVER_ID_FUNCTION_CODE } from '../../../modbus/pdu/request';
-import { readDeviceIdentification } from '../../../models/bus/readDeviceIdentification';
 import { PROBE_READS } from '../../../models/discovery/scanPlan';
+import { readDeviceIdentification } from '../../bus/readDeviceIdentification';
 import type { RecognitionLink } from './RecognitionLink';
 
 /** Read Device ID code 2, which adds the product and model names to the basic objects. */

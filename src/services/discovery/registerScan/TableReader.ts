@@ -2,12 +2,12 @@ import { createReadRequest } from '../../../modbus/pdu/addressRange';
 import { ILLEGAL_FUNCTION } from '../../../modbus/pdu/exceptions';
 import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
-import { SingleReadCheck, type ReadWords } from '../../../models/bus/SingleReadCheck';
-import { detectAddressUnit, type AddressUnit } from '../../../models/discovery/detectAddressUnit';
 import type { RegisterScanTarget } from '../../../models/discovery/registerScan';
 import type { Range } from '../../../models/schema/range';
+import { SingleReadCheck, type ReadWords } from '../../bus/SingleReadCheck';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
+import { detectAddressUnit, type AddressUnit } from './detectAddressUnit';
 import { ScanLink, type ScanReadOutcome } from './ScanLink';
 
 /** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */

@@ -2,12 +2,9 @@ import { getResponseKey } from '../../../modbus/pdu/matchResponse';
 import type { Message } from '../../../modbus/pdu/message';
 import { countMatchingBytes } from '../../../modbus/pdu/packing';
 import { returnsValues, type ModbusRequest } from '../../../modbus/pdu/request';
-import {
-  LATE_RESPONSE_WINDOW_MS,
-  UnansweredRequests,
-} from '../../../models/bus/UnansweredRequests';
 import { LagEvidence } from '../../../models/listen/LagEvidence';
 import type { Clock } from '../../../platform/Clock';
+import { LATE_RESPONSE_WINDOW_MS, UnansweredRequests } from '../../bus/UnansweredRequests';
 
 /** At a master's timeout of 200 ms, this many unanswered requests take LATE_RESPONSE_WINDOW_MS. */
 const MAX_UNANSWERED_COUNT = 300;

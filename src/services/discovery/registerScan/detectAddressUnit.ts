@@ -1,5 +1,5 @@
-import type { TableRange } from '../../modbus/pdu/addressRange';
-import type { ReadWords } from '../bus/SingleReadCheck';
+import type { TableRange } from '../../../modbus/pdu/addressRange';
+import type { ReadWords } from '../../bus/SingleReadCheck';
 
 /** A JK BMS counts bytes: the second word of a read from address 0 has address 2. */
 export type AddressUnit = 'register' | 'byte';

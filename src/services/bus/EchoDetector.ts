@@ -1,6 +1,6 @@
 import type { ModbusRequest } from '../../modbus/pdu/request';
-import { MAX_TURNAROUND_NOISE_LENGTH } from './diagnoseFailure';
-import type { ReceivedFrame } from './trafficEvents';
+import { MAX_TURNAROUND_NOISE_LENGTH } from '../../models/bus/diagnoseFailure';
+import type { ReceivedFrame } from '../../models/bus/trafficEvents';
 
 export type EchoState = 'unknown' | 'present' | 'absent';
 

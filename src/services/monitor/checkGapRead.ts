@@ -5,8 +5,8 @@ import type { ReadResult } from '../../modbus/pdu/readResult';
 import type { OkResult } from '../../modbus/pdu/result';
 import { joinWords } from '../../modbus/values/codecs';
 import { reorderWords } from '../../modbus/values/values';
+import type { PolledValue } from '../../models/monitor/pollPlan';
 import { joinEvenPairs } from './locateRejection';
-import type { PolledValue } from './pollPlan';
 import { sendWithRetries } from './sendWithRetries';
 
 const WORD_VALUE_COUNT = 0x10000;

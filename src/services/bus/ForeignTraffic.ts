@@ -4,8 +4,8 @@ import type { Message } from '../../modbus/pdu/message';
 import { areBytesEqual, concatBytes } from '../../modbus/pdu/packing';
 import { READ_HEADER_LENGTH } from '../../modbus/pdu/pduLength';
 import { isReadOnlyRequest } from '../../modbus/pdu/request';
-import { MAX_TURNAROUND_NOISE_LENGTH } from './diagnoseFailure';
-import type { ReceivedFrame } from './trafficEvents';
+import { MAX_TURNAROUND_NOISE_LENGTH } from '../../models/bus/diagnoseFailure';
+import type { ReceivedFrame } from '../../models/bus/trafficEvents';
 
 /** The length of a read request in ASCII. The response to a write names its address, so it needs no check. */
 const MAX_REQUEST_LENGTH = 17;

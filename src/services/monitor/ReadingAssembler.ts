@@ -1,7 +1,7 @@
 import type { ReadResult } from '../../modbus/pdu/readResult';
-import type { RegisterDef } from '../schema/register';
-import type { PolledValue } from './pollPlan';
-import { createReading, type RegisterReading } from './reading';
+import type { PolledValue } from '../../models/monitor/pollPlan';
+import { createReading, type RegisterReading } from '../../models/monitor/reading';
+import type { RegisterDef } from '../../models/schema/register';
 
 export interface KnownExponent {
   /** The latest word, unless it is too old to count as read before a value. */

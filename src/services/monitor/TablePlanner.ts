@@ -16,8 +16,8 @@ import {
   isUnanswered,
   type ReadResult,
 } from '../../modbus/pdu/readResult';
+import type { PolledTable, PolledValue } from '../../models/monitor/pollPlan';
 import type { Rejection } from './locateRejection';
-import type { PolledTable, PolledValue } from './pollPlan';
 
 /** A read that was accepted before is split only after this many consecutive rejections. */
 const MAX_REJECTION_COUNT = 3;

@@ -4,8 +4,8 @@ import type { Message } from '../../modbus/pdu/message';
 import { EXCEPTION_PDU_LENGTH, getExpectedPduLength } from '../../modbus/pdu/pduLength';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ResponseResult } from '../../modbus/pdu/result';
-import type { LinkTiming } from '../connection/linkTiming';
-import type { FrameClass, ReceivedBytes } from './trafficEvents';
+import type { FrameClass, ReceivedBytes } from '../../models/bus/trafficEvents';
+import type { LinkTiming } from '../../models/connection/linkTiming';
 import { LATE_RESPONSE_WINDOW_MS } from './UnansweredRequests';
 
 /** A slave that sends one stop bit where the port has two needs this fraction of the wire time. */

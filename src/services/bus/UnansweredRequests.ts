@@ -15,7 +15,7 @@ const MIN_BACKLOG_COUNT = 10;
  */
 export class UnansweredRequests<Entry extends { request: ModbusRequest; expiresAtMs: number }> {
   private entries: Entry[] = [];
-  /** It is keyed by slave ID. A slave that still answers old requests keeps all its entries until that time. */
+  /** Maps the ID of a slave that still answers old requests to the time until which it keeps all its entries. */
   private readonly backlogEndTimesMs = new Map<number, number>();
 
   constructor(private readonly maxLength = Infinity) {}

@@ -1,5 +1,5 @@
-import { TURNAROUND_BYTES } from './diagnoseFailure';
-import type { ReceivedBytes } from './trafficEvents';
+import { TURNAROUND_BYTES } from '../../models/bus/diagnoseFailure';
+import type { ReceivedBytes } from '../../models/bus/trafficEvents';
 
 /** A burst is identified by this many leading bytes. A shorter one is a stray byte or two. */
 const PREFIX_LENGTH = 4;

@@ -1,6 +1,6 @@
 import { countMatchingBytes } from '../../modbus/pdu/packing';
+import type { ReceivedBytes } from '../../models/bus/trafficEvents';
 import type { EchoState } from '../bus/EchoDetector';
-import type { ReceivedBytes } from '../bus/trafficEvents';
 
 /** An echo is missing if a different frame arrives this long after it was due. */
 const ECHO_TIMEOUT_MS = 250;

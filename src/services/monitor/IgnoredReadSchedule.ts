@@ -1,5 +1,5 @@
 import { getTableRangeKey } from '../../modbus/pdu/addressRange';
-import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
+import { POLL_INTERVAL_RANGE_MS } from '../../models/schema/profile';
 import { getTableRange, type PolledRead } from './TablePlanner';
 
 const RETRY_INTERVAL_MS = 30000;
