@@ -22,8 +22,10 @@ function describeFailure({ status }: RegisterReading): string {
 
 export function PreviewValue({ register, reading, showsLabel }: Props): ReactElement {
   const isFailure = isFailedReading(reading);
+  // After a long label, a line limit would truncate the value's digits.
+  const maxLineCount = showsLabel ? undefined : 2;
   return (
-    <AppText variant="hint" color="textSecondary" numberOfLines={2}>
+    <AppText variant="hint" color="textSecondary" numberOfLines={maxLineCount}>
       {showsLabel && `${register.label}: `}
       <AppText variant={isFailure ? 'hint' : 'strong'} color={isFailure ? 'warning' : 'accent'}>
         {isFailure ? describeFailure(reading) : formatValueWithUnit(register, reading)}
