@@ -1,7 +1,7 @@
 import { UNIT_SOURCE } from './unitCell';
 
-/** The middle of "0~60", "0...60" and "0 to 60". */
-export const RANGE_MARK_SOURCE = '(?:[-–—~～…]|\\.{2,3}|to|bis|à)';
+/** The middle of "0~60", "0...60", "0----60" and "0 to 60". */
+export const RANGE_MARK_SOURCE = '(?:-{4}|[-–—~～…]|\\.{2,3}|to|bis|à)';
 
 /** One end of a range, such as "-5.5 °C". Captures its number. */
 const LIMIT_SOURCE = '([-+−]?\\d+(?:[.,]\\d+)?) ?[^\\d\\s()]{0,10}?';
@@ -13,9 +13,9 @@ const RANGE_PATTERN = new RegExp(
 /** "[0,1]" and "[0,01]" are left out, as they may be scales with a decimal comma. */
 const INTERVAL_PATTERN = /[[【](?!0,0*1\])(-?[\d.]{1,12}) ?[,，] ?(-?[\d.]{1,12})[\]】]/g;
 const HEX_NUMBER_PATTERN = /\b0x[\da-f]{1,8}\b/gi;
-/** "5…60 s", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
+/** "5…60 s", "Mode_1-3", "max. 60" and "≥ 5", but not "L1-2" or "bits 0-3". Captures the unit. */
 const BOUND_PATTERN = new RegExp(
-  `(?:(?<![\\w.-]|bits? )-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
+  `(?:(?<![a-z\\d.-]|bits?[ _])-?[\\d.,]{0,8}\\d ?(?:${UNIT_SOURCE} ?)?${RANGE_MARK_SOURCE}|\\b(?:max\\w{0,4}|min(?:im\\w{1,2})?)[.:=]{0,2}|[≤≥]|^\\.{2,3}|最[大小]) ?(?:[-+] ?)?\\d[\\d.,]{0,8}(?![\\d.,-])(?: ?(${UNIT_SOURCE})(?![a-z]))?`,
   'i',
 );
 /** Text that is wholly in brackets, such as "[5-95]". */

@@ -17,8 +17,8 @@ export const RESERVED_MENTION_PATTERN = new RegExp(
 
 /** Each captures a scale in a form that parseScaleCell reads. */
 const SCALE_PATTERNS = [
-  // "(0.1V)" and "[1/10 °C]", but not the range "(0.1-5)".
-  /[([（](0[.,]0*1|1\/10+)[^\d()]{0,8}[)\]）]/,
+  // "(0.1V)" and "[1/10 °C]", but neither the range "(0.1-5)" nor the indices of "Byte[0,1]".
+  /(?!\b\[0,1\])[([（](0[.,]0*1|1\/10+)[^\d()]{0,8}[)\]）]/,
   // "Unit: 0.1 V" and "1 LSB = 0.1 V", but not "default 0.1".
   /(?:\b(?:in|units?(?: of)?|scale|factor|1 ?lsb(?: corresponds? to)?)|^1 ?=|单位)[ :：=]{0,3}(0[.,]0*1|1\/10+)(?!\d)/i,
   // "Value / 10" and "divide by 100", but not "5 V / 10 V".

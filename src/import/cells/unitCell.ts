@@ -1,4 +1,4 @@
-import { isBlankCell, MAX_KEYWORD_LENGTH } from './cellText';
+import { isBlankCell, MAX_KEYWORD_LENGTH, shortenCell } from './cellText';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
 export interface UnitCell {
@@ -23,6 +23,8 @@ const TRAILING_SCALE_PATTERN =
   /^(\D*?[^\d\s(][23]?) ?(?:\(?([x×*/] ?\d[\d.,]*)\)?|\((0[.,]\d+)\))$/i;
 /** A number that no unit has, as in "V·0.1", "V 10^2" and "uint32", but neither "l/100km" nor "°C (-40)". */
 const EMBEDDED_NUMBER_PATTERN = /\b0[.,]0*1(?!\d)|(?<![-+\d])\d{2,}(?![\da-z])/i;
+/** Two numbers in brackets, as in "V (0~10)". */
+const BRACKETED_RANGE_PATTERN = /\(-?[\d.]+ ?[-–~]+ ?[\d.]+\)/;
 /** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
 const PER_COUNT_PATTERN =
   /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
@@ -66,6 +68,13 @@ export function parseUnitCell(cell: string): UnitCell | null {
   const isRemark =
     isProse(parts.unit) ||
     EMBEDDED_NUMBER_PATTERN.test(parts.unit) ||
+    BRACKETED_RANGE_PATTERN.test(text) ||
     parseValueLabelsCell(parts.unit);
   return isRemark ? null : parts;
+}
+
+/** Returns the scale or the common unit of a remark such as "0.1 V (0~100)", or null. */
+export function findUnitBeforeRange(remark: string): UnitCell | null {
+  const parts = parseUnitCell(shortenCell(remark).replace(BRACKETED_RANGE_PATTERN, ''));
+  return parts && (parts.scaleText || COMMON_UNIT_PATTERN.test(parts.unit)) ? parts : null;
 }

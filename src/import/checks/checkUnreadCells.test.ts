@@ -31,7 +31,7 @@ it.each([
   expect(importRow(cells).warnings).toMatchObject([{ reason: expect.stringContaining(errorCell) }]);
 });
 
-it.each(['max. 60 s', 'Einstellbereich: 5...60', 'range (5-60)'])(
+it.each(['max. 60 s', 'Einstellbereich: 5...60', 'range (5-60)', 'Delay_5-60'])(
   'warns about the limit in the remark %s',
   (Notes) => {
     expect(importRow({ Access: 'RW', Scale: '1', Unit: 's', Notes }).warning.cause).toBe('limits');
@@ -54,7 +54,7 @@ it.each(['[2, 90], default 7', '【2，90】默认7', 'minimum 2', '≥ 2'])(
 
 it('holds a row whose name is in the unit column', () => {
   const row = importRow({ Name: '-', Unit: 'Board revision' }, { columns: { label: 0, unit: 3 } });
-  expect(row.warning.reason).toContain('may be its name');
+  expect(row.warning.reason).toContain('has no name');
 });
 
 it('does not ask whether a check mark under a version gives a scale', () => {
@@ -106,4 +106,18 @@ it('takes the number of an indoor unit for no slave ID', () => {
 it('reads a later header RW as the first header R/W', () => {
   const text = 'Address,Name,Type,R/W\n0,Flow,u16,R\nAddress,Name,Type,RW\n1,Mode,u16,RW';
   expect(importText(text, { fc: 3 }).registers).toHaveLength(2);
+});
+
+it('warns about a row without a name', () => {
+  const text = 'Address,Name,Type\n0,Flow,u16\n1,,u16\n2,Level,u16';
+  expect(importText(text, { fc: 3 }).warningRows).toMatchObject([
+    { line: 3, warning: { cause: 'reserved' } },
+  ]);
+});
+
+it('reads the unit before a range, and warns that the range is not enforced', () => {
+  expect(importRow({ Access: 'RW', Unit: '0.1bar(0----6)' })).toMatchObject({
+    register: { scale: 0.1, unit: 'bar' },
+    warning: { cause: 'limits' },
+  });
 });

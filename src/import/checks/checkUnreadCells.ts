@@ -35,8 +35,6 @@ const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
 /** The characters by which "R/W" differs from "RW". */
 const HEADER_SEPARATOR_PATTERN = /\s|(?<=[a-z])[/_-](?=[a-z])/g;
-/** Two long words, as in "Motor speed", which a unit rarely has. */
-const TWO_WORDS_PATTERN = /\S{4} \S{4}/;
 const CELL_PARSERS: ((cell: string) => unknown)[] = [
   (cell) => NON_SCALING_PATTERN.test(cell),
   (cell) => splitRangeCell(cell).length > 0,
@@ -155,25 +153,23 @@ function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
   }
 }
 
+/** Warns about a row that may only fill a gap. A detail such as "L2" continues the name above it, but a row number does not. */
+function checkName(row: RowReader): void {
+  const label = row.getCell('label');
+  if (RESERVED_MENTION_PATTERN.test(label)) {
+    row.addWarning('reserved', 'Its name suggests that the device does not use it');
+  } else if (!label && row.view.hasColumn('label') && !/\D/.test(row.getCell('labelDetail'))) {
+    row.addWarning('reserved', 'It has no name of its own');
+  }
+}
+
 export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   const { cells } = row.source;
   const cell = cells.find((text) => isErrorCell(text) || isDittoCell(text));
   if (cell && !isReported(row, cell)) {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
   }
-  if (
-    row.view.hasColumn('label') &&
-    !row.getCell('label') &&
-    TWO_WORDS_PATTERN.test(register.unit)
-  ) {
-    row.addWarning(
-      'cell',
-      `Its unit ${quoteCell(register.unit)} may be its name, in the wrong column`,
-    );
-  }
-  if (RESERVED_MENTION_PATTERN.test(row.getCell('label'))) {
-    row.addWarning('reserved', 'Its name suggests that the device does not use it');
-  }
+  checkName(row);
   checkSectionHeader(row);
   checkUnreadSlaveId(row, register);
   checkUnreadLimits(row, register);

@@ -1,4 +1,5 @@
 import { normalizeKeyword } from '../cells/cellText';
+import { parseTableTitle } from '../cells/tableCell';
 
 /**
  * The header keywords of each field, best first. A header belongs to the first field that matches,
@@ -165,7 +166,9 @@ export function matchHeader(cell: string): HeaderMatch | null {
   const parts = name.replace(TRANSLATION_SEPARATOR_PATTERN, '/').match(HEADER_PART_PATTERN) ?? [];
   // A short remark, as in "Default (min)", is no translation.
   const translations = remarks.filter((remark) => normalizeKeyword(remark).length > 3);
-  for (const part of new Set([text, name, ...parts, ...translations])) {
+  // The remark of "Holding registers (read/write)" describes the table, not the column.
+  const texts = parseTableTitle(name) ? [name] : [text, name, ...parts, ...translations];
+  for (const part of new Set(texts)) {
     const keyword = normalizeKeyword(part).replace(REPEATED_KEYWORD_PATTERN, '$1');
     for (const field of FIELDS) {
       const rank = HEADER_PATTERNS[field].findIndex((pattern) => pattern.test(keyword));

@@ -24,7 +24,9 @@ type ColumnPredicate = (column: ColumnSample) => boolean;
 
 /** What a column must hold for its header to count. "Function" and "Quantity" also head labels. */
 const CONTENT_CHECKS: Partial<Record<Field, ColumnPredicate>> = {
-  label: isMostlyFilled,
+  label: (column) =>
+    isMostlyFilled(column) && !matchesMajority(column, (cell) => BARE_NUMBER_PATTERN.test(cell)),
+  dataType: (column) => !hasValueLabels(column),
   address: (column) =>
     !ADDRESS_BYTE_PATTERN.test(column.headerKeyword) && matchesMajority(column, parseAddressCell),
   lastAddress: (column) => matchesMajority(column, parseAddressCell),
@@ -56,6 +58,11 @@ const DESCRIPTION_HEADER_PATTERN = /desc|beschreibung/;
 
 function startsWithDigit(cell: string): boolean {
   return /^\d/.test(cell);
+}
+
+/** "Encoding" and "Format" also head value labels. */
+function hasValueLabels({ values }: ColumnSample): boolean {
+  return values.some(parseValueLabelsCell);
 }
 
 /** False if the column's cells contradict its header. */
@@ -123,7 +130,7 @@ function assignByHeader(assignment: ColumnAssignment): void {
   assignField('scale', 'unit', isBareScaleColumn);
   assignField('fc', 'fc', fitsHeader);
   assignField('fc', 'group', (column) => matchesMajority(column, parseTableTitle));
-  assignField('label', 'label', isFullColumn);
+  assignField('label', 'label', (column) => isFullColumn(column) && fitsHeader(column));
   const fields = FIELDS.filter((field) => !['address', 'offset', 'description'].includes(field));
   fields.forEach((field) => assignField(field, field, fitsHeader));
 }
@@ -164,6 +171,10 @@ function assignByContent(assignment: ColumnAssignment, typeColumn?: ColumnSample
   assignField('unit', isUnitColumn);
   assignment.assignColumn('unit', assignment.getNamedColumns('dataType').find(isUnitColumn));
   assignField('valueLabels', (column) => matchesMajority(column, parseValueLabelsCell));
+  assignment.assignColumn(
+    'valueLabels',
+    assignment.getNamedColumns('dataType').find(hasValueLabels),
+  );
 }
 
 function assignTextColumns(assignment: ColumnAssignment): void {
@@ -185,8 +196,20 @@ function assignTextColumns(assignment: ColumnAssignment): void {
   );
 }
 
-export function detectColumns(samples: ColumnSample[]): Columns {
-  const assignment = new ColumnAssignment(samples);
+/** Sparse columns to the right of an empty one may be a second table, such as a legend, whose cells do not describe their rows. */
+function omitSideTable(samples: ColumnSample[], gridColumnCount: number): ColumnSample[] {
+  const gapIndex = samples.findIndex(
+    ({ index, headerKeyword, values }) =>
+      !headerKeyword && values.length === 0 && !samples.slice(index).some(isMostlyFilled),
+  );
+  return samples.filter(
+    ({ index }) => gapIndex <= 0 || index < gapIndex || index >= gridColumnCount,
+  );
+}
+
+/** The samples from index gridColumnCount onwards are the columns that later headers add. */
+export function detectColumns(samples: ColumnSample[], gridColumnCount: number): Columns {
+  const assignment = new ColumnAssignment(omitSideTable(samples, gridColumnCount));
   // The headers of the app's own CSV count whatever its cells hold.
   if (samples.some(({ headerMatch }) => headerMatch?.field === 'sentinelLabels')) {
     FIELDS.forEach((field) => assignment.assignColumn(field, assignment.getNamedColumns(field)[0]));

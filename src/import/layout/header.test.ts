@@ -65,3 +65,11 @@ it('finds a header that has numbers, also where it is repeated', () => {
 it('does not take a register named Address for a header', () => {
   expect(importLines('0;Address;u16', '1;Baud rate;u16', '2;Parity;u16').registers).toHaveLength(3);
 });
+
+it('aligns the headers that name tables, whatever access they mention', () => {
+  const { registers } = importLines(
+    'Input registers (read);Address;Type;Unit\nFlow;0;u16;l/h',
+    'Holding registers (read/write);Address;Type;Unit\nSetpoint;8;u16;bar',
+  );
+  expect(registers.map(({ label }) => label)).toEqual(['Flow', 'Setpoint']);
+});

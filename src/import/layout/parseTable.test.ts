@@ -6,7 +6,7 @@ const BODY = 'Voltage,100,u16,0.1,V\nCurrent,101,s16,0.01,A';
 
 describe('layout', () => {
   it.each([
-    ...[';', '\t', '|', ':', ' '].map((mark) => [
+    ...[';', '\t', '|', '@', ':', ' '].map((mark) => [
       `the delimiter ${JSON.stringify(mark)}`,
       `${HEADER}\n${BODY}`.replaceAll(',', mark),
     ]),

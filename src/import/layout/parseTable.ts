@@ -167,7 +167,7 @@ export function parseTable(grid: Grid): ParseResult<Table> {
     ),
   ];
   const samples = sampleColumns(header, rows, Math.max(columnCount, header.length));
-  const detectedColumns = detectColumns(samples);
+  const detectedColumns = detectColumns(samples, columnCount);
   const blockRow = !headerRow && findBlockRow(rows, detectedColumns);
   if (blockRow) {
     return {

@@ -8,7 +8,7 @@ import { ADDRESS_SEARCH_ROW_COUNT, type Grid } from './parseTable';
 import { splitRows, type TextRow } from './splitRows';
 
 /** The first of equally good delimiters wins, so a decimal comma does not split a row. */
-const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITERS = ['\t', ';', '|', ',', '@'];
 /** These also occur inside labels, so they count only if no other delimiter gives a table. */
 const FALLBACK_DELIMITERS = [':', ' '];
 const LEADING_TEXT_LENGTH = 32_768;

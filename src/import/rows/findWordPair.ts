@@ -53,13 +53,22 @@ function parseHalfLabel(label: string): HalfLabel | null {
     : null;
 }
 
+function getFullLabel({ view, index }: RowReader): string {
+  return shortenCell(view.labels[index]);
+}
+
+/** The mark may be in the label cell, or in the detail that completes the label. */
+function readHalfLabel(row: RowReader): HalfLabel | null {
+  const half = parseHalfLabel(row.getCell('label'));
+  return half ?? (row.getCell('labelDetail') ? parseHalfLabel(getFullLabel(row)) : null);
+}
+
 /** Finds the other half by a mark that parseHalfLabel knows, and asks unless the mark names a word. */
 function findMarkedPair(row: RowReader, half: HalfLabel): WordPair | undefined {
-  const parseRow = (other: RowReader): HalfLabel | null => parseHalfLabel(other.getCell('label'));
   const oppositeRows = row
     .findAdjacentRows(1)
-    .filter((other) => parseRow(other)?.isHigh === !half.isHigh);
-  const otherRow = oppositeRows.find((other) => parseRow(other)?.name === half.name);
+    .filter((other) => readHalfLabel(other)?.isHigh === !half.isHigh);
+  const otherRow = oppositeRows.find((other) => readHalfLabel(other)?.name === half.name);
   const choiceName = half.hasWordMark ? 'namedWordPairing' : 'wordPairing';
   if (!otherRow && oppositeRows.length > 0 && row.choices[choiceName] === 'join') {
     row.addWarning('sign', 'It may be half of a 32-bit value whose other half has another name');
@@ -69,8 +78,8 @@ function findMarkedPair(row: RowReader, half: HalfLabel): WordPair | undefined {
     : undefined;
 }
 
-function splitLabel({ view, index }: RowReader): string[] {
-  return shortenCell(view.labels[index]).match(WORD_PATTERN) ?? [];
+function splitLabel(row: RowReader): string[] {
+  return getFullLabel(row).match(WORD_PATTERN) ?? [];
 }
 
 /** Returns the rows at adjacent addresses whose label differs in at most one word, which is not the first. */
@@ -129,7 +138,7 @@ function findUnmarkedPair(row: RowReader): WordPair | undefined {
 
 /** Returns the row that holds the other half of row's 32-bit value, if there is one. */
 export function findWordPair(row: RowReader): WordPair | undefined {
-  const half = parseHalfLabel(row.getCell('label'));
+  const half = readHalfLabel(row);
   if (half) {
     return findMarkedPair(row, half);
   }

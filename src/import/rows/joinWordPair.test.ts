@@ -94,3 +94,12 @@ it('holds halves whose names differ', () => {
     { warning },
   ]);
 });
+
+it('joins halves whose marks are in the label detail', () => {
+  const text = 'Address,Name,Part,Type\n0,Mode,,u16\n4,Pulses,low 16 bits,u16\n5,,high 16 bits,u16';
+  expect(importText(text, { fc: 3 }).registers[1]).toMatchObject({
+    label: 'Pulses',
+    dataType: 'uint32',
+    wordOrder: 'CD_AB',
+  });
+});

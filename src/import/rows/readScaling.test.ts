@@ -191,3 +191,7 @@ it('reads the scale E0 as 1, although the scales count decimals', () => {
 it('reads the scale in the remark Register/100', () => {
   expect(importRow({ Notes: 'Register/100' }).scale).toBe(0.01);
 });
+
+it('does not read the indices [0,1] as a scale', () => {
+  expect(importRow({ Name: 'MAC[0,1]' }).register.scale).toBe(1);
+});

@@ -6,7 +6,7 @@ import { scaleDecimal } from '../../models/values/registerValue';
 import { quoteCell } from '../cells/cellText';
 import { findMentionedScale } from '../cells/remarkCell';
 import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/scaleCell';
-import type { UnitCell } from '../cells/unitCell';
+import { findUnitBeforeRange, type UnitCell } from '../cells/unitCell';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
 import { readRangeScaling } from './readRange';
@@ -83,7 +83,7 @@ function readUnit(row: RowReader): UnitCell {
   const text = row.getText('unit');
   return text.startsWith("'")
     ? { unit: unescapeSpreadsheetText(text) }
-    : (row.view.parseUnit(text) ?? { unit: '' });
+    : (row.view.parseUnit(text) ?? findUnitBeforeRange(text) ?? { unit: '' });
 }
 
 /** A resolution such as "0.1 V" may repeat the row's unit, or supply it. A list of states is no scale. */

@@ -54,3 +54,14 @@ it('takes a bracketed range with decimals as scaled, although other limits are r
   const cells = { Access: 'RW', Scale: '0.1', Unit: '%', Notes: '[5.0%-95.0%]' };
   expect(importRow(cells, { limitBasis: 'raw' })).toMatchObject({ minValue: 5, maxValue: 95 });
 });
+
+it('enforces equal limits as the only allowed value', () => {
+  expect(importRow({ Access: 'RW', Min: '170', Max: '170' })).toMatchObject({
+    minValue: 170,
+    maxValue: 170,
+  });
+});
+
+it('warns about the limits 0 and 0', () => {
+  expect(importRow({ Access: 'RW', Min: '0', Max: '0' }).warning.cause).toBe('limits');
+});

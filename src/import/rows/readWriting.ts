@@ -68,11 +68,12 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
       `The range ${quoteCell(rangeCell)} is not understood, so it is not enforced`,
     );
   }
-  if (minValue !== null && maxValue !== null && minValue >= maxValue) {
-    // Vendors write 0 and 0 for no limits.
-    if (minValue > maxValue) {
-      row.addWarning('limits', `The minimum ${quoteCell(cells[0])} is above the maximum`);
-    }
+  if (minValue === 0 && maxValue === 0) {
+    row.addWarning('limits', 'The limits 0 and 0 often mean none, so they are not enforced');
+    return {};
+  }
+  if (minValue !== null && maxValue !== null && minValue > maxValue) {
+    row.addWarning('limits', `The minimum ${quoteCell(cells[0])} is above the maximum`);
     return {};
   }
   const isRaw = rawCells.some(Boolean)

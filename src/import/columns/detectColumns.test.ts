@@ -1,0 +1,34 @@
+import { importText } from '../../../test/helpers/services/import';
+
+function importLines(...lines) {
+  return importText(lines.join('\n'), { addressing: 'zero-based', fc: 3, dataType: 'uint16' });
+}
+
+it('prefers names with gaps to a numbering as the labels', () => {
+  const { converter } = importLines(
+    'Item,Address,Name,Type',
+    '1,50,Flow,u16',
+    '2,51,,u16',
+    '3,52,Level,u16',
+  );
+  expect(converter.choices.columns.label).toBe(2);
+});
+
+it('asks before it takes a field from a side table', () => {
+  const { skippedRows } = importLines(
+    'Address,Name,Type,,User,Access',
+    '50,Flow,u16,,Installer,RW',
+    '51,Level,u16',
+    '52,Mode,u16',
+  );
+  expect(skippedRows).toMatchObject([{ line: 2, missingChoice: 'columns' }]);
+});
+
+it('reads value labels under a type header', () => {
+  const { registers } = importLines(
+    'Address,Name,Encoding',
+    '50,Pump,0=Idle; 1=Run',
+    '51,Valve,0=Shut; 1=Open',
+  );
+  expect(registers[0].valueLabels).toEqual({ 0: 'Idle', 1: 'Run' });
+});
