@@ -37,12 +37,30 @@ it.each([
   '0:1200 1:2400',
   '0: Off 1: 50 Hz',
   '0=Stop +1=Forward',
-  '0 = Off, 1-3 = Fault',
-  '0: Off; 1~247: Address',
-  '0 = Off, 0AH = Fault',
 ])('rejects the ambiguous line %j', (text) => {
-  expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);
+  expect(parseValueLabels(text).error).toMatch(/^Line 1: Give each value a line of its own/);
 });
+
+it.each([
+  ['0: Alarm 1: Overheat', '='],
+  ['0 = Speed 1 = low', ':'],
+])('suggests the other separator for %j', (text, expectedSeparator) => {
+  expect(parseValueLabels(text).error).toContain(`write “${expectedSeparator}” after 0`);
+});
+
+it.each([
+  ['0 = Alarm 1: Overheat', 'Alarm 1: Overheat'],
+  ['0: Speed 1 = low', 'Speed 1 = low'],
+])('parses %j as one label', (text, expectedLabel) => {
+  expect(parseValueLabels(text)).toEqual({ value: { 0: expectedLabel } });
+});
+
+it.each(['0 = Off, 1-3 = Fault', '0: Off; 1~247: Address', '0 = Off, 0AH = Fault'])(
+  'rejects the range or hex suffix in %j',
+  (text) => {
+    expect(parseValueLabels(text).error).toMatch(/^Line 1: Write one value/);
+  },
+);
 
 it('reads a comma in the first value as a decimal comma', () => {
   expect(parseValueLabels('0,5: Ratio 1:2')).toEqual({ value: { 0.5: 'Ratio 1:2' } });

@@ -46,8 +46,14 @@ function parseLine(line: string, decodePattern: PatternDecoder): ParseResult<Lab
   for (const [numberText, labelText] of splitIntoChunks(parts, 2)) {
     const { value } = normalizeNumberText(numberText);
     const label = labelText.replace(/[,;]$/, '').trim();
-    if (value === undefined || label === '' || ambiguousPattern.test(label)) {
+    if (value === undefined || label === '') {
       return SYNTAX_ERROR;
+    }
+    if (ambiguousPattern.test(label)) {
+      const otherSeparator = separator === ':' ? '=' : ':';
+      return {
+        error: `Give each value a line of its own. If this is one label, write “${otherSeparator}” after ${numberText.trim()} instead`,
+      };
     }
     const pointError = findAmbiguousPointError(numberText);
     if (pointError !== null) {

@@ -127,11 +127,12 @@ export function parseValueInput(
   if (normalized.error !== undefined) {
     return { error: normalized.error };
   }
-  if (showsBitPattern(format) && HEX_PREFIX_PATTERN.test(text)) {
+  const isHex = HEX_PREFIX_PATTERN.test(text);
+  if (isHex && showsBitPattern(format)) {
     return encodeBitPattern(BigInt(normalized.value), format, currentWords);
   }
   const isScaled = scale !== 1 || offset !== 0;
-  if ((isScaled || NON_BINARY_TYPES.includes(dataType)) && HEX_PREFIX_PATTERN.test(text)) {
+  if (isHex && (isScaled || NON_BINARY_TYPES.includes(dataType))) {
     const context = isScaled ? 'With a scale or offset' : `For ${formatDataType(dataType)}`;
     return { error: `${context}, hex could mean the number or its bits. Enter a decimal number.` };
   }
