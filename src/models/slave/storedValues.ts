@@ -69,7 +69,7 @@ function hasConvertedUnit(register: RegisterDef, { scaling }: StoredValue): bool
 export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): void {
   const valuesById = new Map(values.map((value) => [value.registerId, value]));
   const texts = new Map<RegisterDef, string>();
-  const convertedRegisters = new Set<RegisterDef>();
+  const enteredRegisters: RegisterDef[] = [];
   const restoreWords = (value: StoredValue | undefined): void =>
     value?.location && memory.setSample(value.location, value);
   values.filter(({ text }) => text === null).forEach(restoreWords);
@@ -77,8 +77,10 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
     const value = valuesById.get(register.id);
     if (value?.formatKey === getStoredFormatKey(register)) {
       memory.setSample(register, value);
+      if (value.text) {
+        enteredRegisters.push(register);
+      }
     } else if (value && hasConvertedUnit(register, value)) {
-      convertedRegisters.add(register);
       restoreWords(value);
     } else if (value?.text) {
       texts.set(register, value.text);
@@ -86,8 +88,7 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
   }
   const errors = setValueTexts(memory, texts);
   errors.forEach((_, { id }) => restoreWords(valuesById.get(id)));
-  memory.profile.registers
-    .filter((register) => valuesById.get(register.id)?.text && !errors.has(register))
-    .filter((register) => !convertedRegisters.has(register))
+  [...enteredRegisters, ...texts.keys()]
+    .filter((register) => !errors.has(register))
     .forEach((register) => markValueEntered(memory, register));
 }
