@@ -86,14 +86,15 @@ export class Recorder {
     this.store.updateState({ endReason: null });
   }
 
-  /** A change of readMode keeps a reading valid, but it decides whether the column gets values. */
+  /** A change of readMode keeps a reading valid, but the column gets no more values unless it is to cycle. */
   private hasChangedColumn(editedProfile: Profile, unchangedIds: ReadonlySet<string>): boolean {
     const readModesById = new Map(
       editedProfile.registers.map(({ id, readMode }) => [id, readMode]),
     );
-    return (this.session?.registers ?? []).some(
-      ({ id, readMode }) => !unchangedIds.has(id) || readModesById.get(id) !== readMode,
-    );
+    return (this.session?.registers ?? []).some(({ id, readMode }) => {
+      const editedMode = readModesById.get(id);
+      return !unchangedIds.has(id) || (editedMode !== readMode && editedMode !== 'cycle');
+    });
   }
 
   private reportEnd(endReason: EndReason): void {

@@ -107,6 +107,19 @@ it('is ended by an edit that stops the cyclic reads of a recorded register', asy
   expect(recorder.isEndedByEdit({ ...profile, registers })).toBe(true);
 });
 
+it('continues with a value in each row after a register changes from one read to cyclic reads', async () => {
+  const services = await startRecording([{ readMode: 'once' }, 1]);
+  const { platform, profile, savedData, slaves } = services;
+  await platform.fakeClock.advanceTime(3000);
+  slaves[0].holdingRegisters.setValues(0, [42]);
+
+  const registers = profile.registers.map((register) => ({ ...register, readMode: 'cycle' }));
+  savedData.profiles.setState([{ ...profile, registers }]);
+  await platform.fakeClock.advanceTime(5000);
+
+  expect((await stopAndReadRecording(services)).cells.slice(-3)).toEqual(['42', '42', '42']);
+});
+
 it('dates a write at its transmission, although a pause delays its result', async () => {
   const services = await startRecording([0], {}, { isServiceDenied: true });
   const { fakeClock, lifecycle } = services.platform;
