@@ -10,10 +10,9 @@ import { MAX_PROFILE_REGISTER_COUNT, type Profile } from '../models/schema/profi
 import { useAddProfile } from './useAddProfile';
 import { useOpenTab } from './useOpenTab';
 
-/** Labels, stars and alarm limits may differ. */
-function haveSameNameAndReads(first: Profile, second: Profile): boolean {
+/** The name, labels, stars and alarm limits may differ. */
+function haveSameReads(first: Profile, second: Profile): boolean {
   const getSignature = (profile: Profile): unknown[] => [
-    removeNameSuffix(profile.name),
     profile.serialConfig,
     profile.framing,
     profile.registers.map((register) => getReadingKey(profile, register)),
@@ -24,11 +23,17 @@ function haveSameNameAndReads(first: Profile, second: Profile): boolean {
   );
 }
 
-/**
- * Returns a function that opens Monitor, polling, with a candidate's profile, which it saves unless
- * it has been saved before. A map above the register limit opens in the import preview instead.
- */
-export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
+interface CandidateMonitor {
+  /** Returns the saved profiles of this model that belong to one unit: renamed, or with writes or notes. */
+  listUnitProfiles: () => Profile[];
+  /**
+   * Opens Monitor, polling, with unitProfile or else the candidate's profile, which it saves unless
+   * an unused copy exists. A map above the register limit opens in the import preview instead.
+   */
+  monitorCandidate: (unitProfile?: Profile) => Promise<void>;
+}
+
+export function useMonitorCandidate(candidate: Candidate): CandidateMonitor {
   const {
     connection,
     deviceRecognizer,
@@ -41,23 +46,36 @@ export function useMonitorCandidate(): (candidate: Candidate) => Promise<void> {
   const addProfile = useAddProfile();
   const navigation = useNavigation();
   const { openMonitor } = useOpenTab();
-  return async (candidate) => {
-    const { profile } = candidate;
+  const { profile } = candidate;
+
+  function listMatchingProfiles(): Profile[] {
+    return savedData.profiles.getState().filter((saved) => haveSameReads(saved, profile));
+  }
+
+  function isUnitProfile({ id, name }: Profile): boolean {
+    return (
+      removeNameSuffix(name) !== removeNameSuffix(profile.name) ||
+      Boolean(reportForm.getState().notesByProfileId[id]) ||
+      writeHistoryStore.getHistory(id).records.length > 0
+    );
+  }
+
+  async function monitorCandidate(unitProfile?: Profile): Promise<void> {
     await deviceRecognizer.stop();
     if (candidate.source === 'library' && profile.registers.length > MAX_PROFILE_REGISTER_COUNT) {
       const location = getSlaveLocation(connection.getState(), profile.slaveId);
       navigation.navigate('Import', { map: candidate.map, location });
       return;
     }
-    // A profile that was renamed, or has writes or notes for its report, may be that of another unit.
-    const isReusable = (saved: Profile): boolean =>
-      haveSameNameAndReads(saved, profile) &&
-      !reportForm.getState().notesByProfileId[saved.id] &&
-      writeHistoryStore.getHistory(saved.id).records.length === 0;
-    const { id } = savedData.profiles.getState().find(isReusable) ?? addProfile(profile);
+    const { id } =
+      unitProfile ??
+      listMatchingProfiles().find((saved) => !isUnitProfile(saved)) ??
+      addProfile(profile);
     recordingGuard.confirmEnd(() => {
       poller.start(id);
       openMonitor(id);
     });
-  };
+  }
+
+  return { listUnitProfiles: () => listMatchingProfiles().filter(isUnitProfile), monitorCandidate };
 }

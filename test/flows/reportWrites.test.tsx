@@ -86,7 +86,7 @@ it('warns that deleting a profile also deletes its writes', async () => {
   expect(screen.getByText(/its list of 1 write\b/)).toBeOnTheScreen();
 });
 
-describe('the report of a second recognised meter of one model', () => {
+describe('the report after a second recognition of one model', () => {
   let bus;
 
   async function recognizeMeter(unitIndex) {
@@ -101,26 +101,40 @@ describe('the report of a second recognised meter of one model', () => {
     await recognizeMeter(0);
   });
 
-  it('lists no write to the first', async () => {
+  it('lists no write to another meter', async () => {
     await pressControls('Monitor menu', 'Change ID or baud rate');
     await enterText('New slave ID', '11');
     await pressControlsAndWait('Change');
     await pressControls('Back', 'Back');
 
     await recognizeMeter(1);
+    await pressControlsAndWait(/^A new device/);
     await pressControls('Monitor menu', 'Report');
 
     expect(screen.getByText('Writes (0)')).toBeVisible();
   });
 
-  it('has no notes about the first', async () => {
+  it('has no notes about another meter', async () => {
     await pressControls('Monitor menu', 'Report');
     await enterText('Notes', 'CT reversed');
     await pressControls('Back', 'Back');
 
     await recognizeMeter(1);
+    await pressControlsAndWait(/^A new device/);
     await pressControls('Monitor menu', 'Report');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  it('keeps the notes about the same meter', async () => {
+    await pressControls('Monitor menu', 'Report');
+    await enterText('Notes', 'CT reversed');
+    await pressControls('Back', 'Back');
+
+    await recognizeMeter(0);
+    await pressControlsAndWait(/^Eastron SDM630/);
+    await pressControls('Monitor menu', 'Report');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('CT reversed');
   });
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Candidate } from '../../devices/recognition/candidate';
@@ -17,6 +17,7 @@ import { ListCard } from '../common/ListCard';
 import { StatTiles, type Stat } from '../common/StatTiles';
 import type { StatusLabelProps } from '../common/StatusLabel';
 import { MAP_STATUS_LABELS } from '../templates/DeviceCard';
+import { UnitProfileDialog } from './UnitProfileDialog';
 
 function describeEvidence(candidate: Candidate): string {
   switch (candidate.source) {
@@ -74,12 +75,14 @@ function CandidateValues({ profile, previewValues }: Candidate): ReactElement {
 }
 
 export function CandidateCard({ candidate }: { candidate: Candidate }): ReactElement {
-  const monitorCandidate = useMonitorCandidate();
+  const { listUnitProfiles, monitorCandidate } = useMonitorCandidate(candidate);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const isLandscape = useIsLandscape();
   const { name, registers } = candidate.profile;
   const note = getNote(candidate);
   const label = registers.length > MAX_PROFILE_REGISTER_COUNT ? 'Choose registers' : 'Monitor';
-  const handlePress = (): void => void monitorCandidate(candidate);
+  const handlePress = (): void =>
+    listUnitProfiles().length > 0 ? setIsDialogVisible(true) : void monitorCandidate();
   return (
     <ListCard
       icon="chip"
@@ -105,6 +108,13 @@ export function CandidateCard({ candidate }: { candidate: Candidate }): ReactEle
         <AppText variant="detail" color="textSecondary">
           {note}
         </AppText>
+      )}
+      {isDialogVisible && (
+        <UnitProfileDialog
+          profiles={listUnitProfiles()}
+          onSelect={(profile) => void monitorCandidate(profile)}
+          onDismiss={() => setIsDialogVisible(false)}
+        />
       )}
     </ListCard>
   );
