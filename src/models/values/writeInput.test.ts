@@ -30,11 +30,18 @@ it.each([
 
 it.each([
   ['960', { role: 'baudRate' }, [9600], /^Choose one of 1200, /],
-  ['19200', { role: 'baudRate' }, [2], /value labels first$/],
+  ['19200', { role: 'baudRate' }, [2], /^The device holds a code/],
+  ['2', { role: 'baudRate' }, [9600], /^Choose one of 1200, /],
   ['19200', { role: 'baudRate', readMode: 'never' }, [], /value labels first$/],
   ['7', { role: 'parity' }, [0], /value labels first$/],
 ])('rejects %s for %j without labels while it holds %j', (text, fields, raw, errorPattern) => {
   expect(parseWriteInput(text, buildRegister(fields), { raw }).error).toMatch(errorPattern);
+});
+
+it('accepts a code for a baud rate without labels while it holds a code', () => {
+  const register = buildRegister({ role: 'baudRate' });
+
+  expect(parseWriteInput('2', register, { raw: [0] })).toEqual({ value: [2] });
 });
 
 it('scales the value of a choice by the exponent', () => {

@@ -16,6 +16,7 @@ import { findValueLabel, formatRegisterValue, getRawValue, getScaledValue } from
 import { parseValueInput } from './valueInput';
 
 export const HEX_PREFIX = '0x';
+const MAX_BAUD_CODE = 255;
 
 /** A register, or one labelled bit of parentRegister. */
 export type WriteTarget = RegisterDef & { parentRegister?: RegisterDef };
@@ -69,17 +70,24 @@ export function hasLinkRole(register: RegisterDef): boolean {
   return register.role === 'slaveId' || isSerialSetting(register);
 }
 
-/** Without labels, a register can only be known to hold a baud rate itself. */
-function isKnownSerialSetting(register: RegisterDef, words: readonly number[]): boolean {
-  return acceptsOnlyLabels(register)
-    ? findValueLabel(register, words) !== undefined
-    : STANDARD_BAUD_RATES.includes(Number(getScaledValue(register, words)));
+/** One model can store its baud rate as a code in some units, and as the rate itself in others. */
+function classifySerialValue(
+  register: RegisterDef,
+  words: readonly number[],
+): 'label' | 'rate' | 'code' | null {
+  if (acceptsOnlyLabels(register)) {
+    return findValueLabel(register, words) === undefined ? null : 'label';
+  }
+  const value = Number(getScaledValue(register, words));
+  if (STANDARD_BAUD_RATES.includes(value)) {
+    return 'rate';
+  }
+  return Number.isInteger(value) && value >= 0 && value <= MAX_BAUD_CODE ? 'code' : null;
 }
 
-/** One model can store its baud rate as a code in some units, and as the rate itself in others. */
 function findUnknownCodeError(register: RegisterDef, currentSample: RegisterSample): string | null {
   const { raw } = currentSample;
-  const holdsUnknownCode = raw.length > 0 && !isKnownSerialSetting(register, raw);
+  const holdsUnknownCode = raw.length > 0 && classifySerialValue(register, raw) === null;
   if (acceptsOnlyLabels(register)) {
     return holdsUnknownCode
       ? `The device holds ${formatExactValue(register, currentSample)}, which has no label, so it may use other codes. Correct the value labels in the profile first`
@@ -90,12 +98,24 @@ function findUnknownCodeError(register: RegisterDef, currentSample: RegisterSamp
     : null;
 }
 
-function findRoleError(register: RegisterDef, words: number[]): { error: string } | null {
-  if (isSerialSetting(register) && !isKnownSerialSetting(register, words)) {
+/** A serial setting must be of the same kind as currentWords, which is empty before the first read. */
+function findRoleError(
+  register: RegisterDef,
+  currentWords: number[],
+  words: number[],
+): { error: string } | null {
+  if (isSerialSetting(register)) {
+    const kind = classifySerialValue(register, words);
+    const expectedKind =
+      currentWords.length > 0 ? classifySerialValue(register, currentWords) : kind;
     const choices = acceptsOnlyLabels(register)
       ? Object.values(register.valueLabels)
       : STANDARD_BAUD_RATES;
-    return { error: `Choose one of ${choices.join(', ')}` };
+    const error =
+      expectedKind === 'code'
+        ? 'The device holds a code, not the rate itself. Enter a code from its manual'
+        : `Choose one of ${choices.join(', ')}`;
+    return kind !== null && kind === expectedKind ? null : { error };
   }
   return register.role === 'slaveId' && !Number.isInteger(Number(getScaledValue(register, words)))
     ? { error: 'Enter a whole number' }
@@ -141,7 +161,7 @@ export function parseWriteInput(
     return words;
   }
   return (
-    findRoleError(format, words.value) ??
+    findRoleError(format, currentSample.raw, words.value) ??
     findParentError(register, currentSample.raw, words.value) ??
     words
   );
