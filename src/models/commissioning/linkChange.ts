@@ -1,5 +1,6 @@
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import type { Readings } from '../monitor/reading';
+import { createId } from '../schema/id';
 import type { DeviceLink, LinkChange, LinkRole, WriteStatus } from '../schema/linkChange';
 import { listSlaveIds, type Profile } from '../schema/profile';
 import { isSameBusConfig } from '../schema/serialConfig';
@@ -39,7 +40,7 @@ function hasStoredSetting(
 }
 
 /** True if the device holds the new setting of role, and an unchanged device at oldLink would not. */
-export function hasNewSetting(
+function hasNewSetting(
   device: Profile,
   readings: Readings,
   role: LinkRole,
@@ -49,6 +50,33 @@ export function hasNewSetting(
     !isEquivalentLink(oldLink, { ...oldLink, ...getLinkSetting(newLink, role) }) &&
     hasStoredSetting(device, readings, role, newLink) === true
   );
+}
+
+/** A value that the device already holds, as after an interrupted attempt, starts as written. */
+export function createLinkChange(
+  device: Profile,
+  { link, readings }: DeviceLocation,
+  values: LinkValue[],
+  fields: Pick<LinkChange, 'ts' | 'profileSlaveId' | 'isOverBle'>,
+): LinkChange {
+  const newLink = values.reduce((result, { setting }) => ({ ...result, ...setting }), link);
+  return {
+    ...fields,
+    id: createId(),
+    profileId: device.id,
+    profileName: device.name,
+    serialNumber: findSerialNumber(device, readings),
+    oldLink: link,
+    newLink,
+    foundLink: link,
+    writes: values.map(({ role }) => ({
+      role,
+      status: hasNewSetting(device, readings, role, { oldLink: link, newLink })
+        ? 'written'
+        : 'notWritten',
+    })),
+    result: 'interrupted',
+  };
 }
 
 /** Some devices answer a reserved ID as well as their own. */

@@ -1,14 +1,9 @@
 import { getLinkConfig } from '../../models/commissioning/deviceLink';
-import { findSerialNumber } from '../../models/commissioning/deviceProfile';
 import {
   applySearchResult,
-  findUnexpectedValue,
-  hasNewSetting,
-  isOwnSlaveId,
-  isPreviousDevice,
+  createLinkChange,
   mayBeLaterDevice,
   setWriteStatus,
-  type DeviceLocation,
 } from '../../models/commissioning/linkChange';
 import { findProfileSlaveId, type LinkDraft } from '../../models/commissioning/linkDraft';
 import type { LinkValue } from '../../models/commissioning/linkValues';
@@ -17,7 +12,6 @@ import { getWriteStatus } from '../../models/commissioning/writeStatus';
 import { getBusConfig, hasBusConfig } from '../../models/connection/connectionState';
 import { upsertById } from '../../models/lists/itemLists';
 import { extractSlave } from '../../models/profiles/busLocation';
-import { createId } from '../../models/schema/id';
 import type { DeviceLink, LinkChange, LinkRole } from '../../models/schema/linkChange';
 import type { Profile } from '../../models/schema/profile';
 import type { MonitorServices } from '../BusServices';
@@ -26,6 +20,7 @@ import type { Poller } from '../monitor/Poller';
 import { Store } from '../Store';
 import type { RegisterWriter } from '../writes/RegisterWriter';
 import { DeviceLocator } from './DeviceLocator';
+import { findPreconditionFailure } from './linkPreconditions';
 import { TaskRunner } from './TaskRunner';
 
 export const LINK_STEPS = ['reading', 'checking', 'writing', 'searching'] as const;
@@ -76,11 +71,16 @@ export class LinkChanger {
     const oldLink = { ...getBusConfig(this.services.connection.getState()), slaveId };
     return this.runTask(profile, async () => {
       const location = await locator.readDevice(oldLink);
-      const change = this.createChange(locator.device, request, location);
+      const change = createLinkChange(locator.device, location, values, {
+        ts: this.services.clock.getEpochMs(),
+        profileSlaveId,
+        isOverBle: this.isOverBle(),
+      });
       const pendingValues = values.filter((_, index) => change.writes[index].status !== 'written');
-      const preconditionFailure = await this.findPreconditionFailure(locator, change, location, {
-        ...request,
-        values: pendingValues,
+      this.store.updateState({ step: 'checking' });
+      const preconditionFailure = await findPreconditionFailure(locator, change, location, {
+        pendingValues,
+        previousChange: request.previousChange,
       });
       const failure = this.runner.findStopFailure() ?? preconditionFailure;
       return failure
@@ -154,58 +154,6 @@ export class LinkChanger {
     return new DeviceLocator(this.runner, device, roles, (link) =>
       this.store.updateState({ link }),
     );
-  }
-
-  /** A value that the device already holds, as after an interrupted attempt, starts as written. */
-  private createChange(
-    device: Profile,
-    { profileSlaveId, values }: LinkRequest,
-    { link, readings }: DeviceLocation,
-  ): LinkChange {
-    const newLink = values.reduce((result, { setting }) => ({ ...result, ...setting }), link);
-    return {
-      id: createId(),
-      ts: this.services.clock.getEpochMs(),
-      profileId: device.id,
-      profileName: device.name,
-      profileSlaveId,
-      serialNumber: findSerialNumber(device, readings),
-      isOverBle: this.isOverBle(),
-      oldLink: link,
-      newLink,
-      foundLink: link,
-      writes: values.map(({ role }) => ({
-        role,
-        status: hasNewSetting(device, readings, role, { oldLink: link, newLink })
-          ? 'written'
-          : 'notWritten',
-      })),
-      result: 'interrupted',
-    };
-  }
-
-  private async findPreconditionFailure(
-    locator: DeviceLocator,
-    change: LinkChange,
-    location: DeviceLocation,
-    { slaveId, values, previousChange }: LinkRequest,
-  ): Promise<TaskFailure | null> {
-    const reading = locator.findFailedReading(location);
-    if (reading) {
-      return { cause: 'readFailed', slaveId, reading };
-    }
-    if (previousChange && isPreviousDevice(locator.device, location.readings, previousChange)) {
-      return { cause: 'previousDevice' };
-    }
-    if (isOwnSlaveId(change)) {
-      return { cause: 'ownSlaveId', slaveId: change.newLink.slaveId };
-    }
-    const unexpectedValue = findUnexpectedValue(locator.device, location, values);
-    if (unexpectedValue) {
-      return unexpectedValue;
-    }
-    this.store.updateState({ step: 'checking' });
-    return locator.findConflict(change, location.readings);
   }
 
   /** Sends each write to where the device last answered, until one fails or the device is not found. */
