@@ -185,7 +185,7 @@ export class RegisterScanner {
     if (reader === null) {
       return this.getState();
     }
-    const classification = reader.singleReadCheck.getClassification();
+    const classification = reader.quirks.singleReadCheck.getClassification();
     const showsSingleReads =
       classification === 'real' || (classification === 'undecided' && status === 'finished');
     const registers = this.hasUnpublishedValues
@@ -205,7 +205,7 @@ export class RegisterScanner {
       hasResponse: reader.link.hasResponded(),
       isTableUnsupported: reader.isTableUnsupported,
       requiresPairs: classification === 'constant' || classification === 'unsupported',
-      countsBytes: reader.addressUnit === 'byte',
+      countsBytes: reader.quirks.addressUnit === 'byte',
     };
   }
 }

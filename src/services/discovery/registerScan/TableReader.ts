@@ -4,26 +4,16 @@ import { isBitFunctionCode } from '../../../modbus/pdu/request';
 import { getMaxReadQuantity } from '../../../modbus/pdu/validateRequest';
 import type { RegisterScanTarget } from '../../../models/discovery/registerScan';
 import type { Range } from '../../../models/schema/range';
-import { SingleReadCheck, type ReadWords } from '../../bus/SingleReadCheck';
 import { waitForDelay } from '../../timers';
 import type { ScanContext } from '../ScanRunner';
-import { detectAddressUnit, type AddressUnit } from './detectAddressUnit';
+import { QuirkDetector, type ReadBlock } from './QuirkDetector';
 import { ScanLink, type ScanReadOutcome } from './ScanLink';
 
 /** Some devices reject a read of half of a 32-bit value, so blocks have an even length. */
 const PAIR_LENGTH = 2;
 const GROWTH_FACTOR = 4;
-/** After this many failed checks of the address unit, the slave is taken to reject their reads. */
-const MAX_UNIT_FAILURE_COUNT = 3;
 /** A suspected address is reported as missing after this long without a late response, if the slave still answers. */
 const LATE_RESPONSE_WAIT_MS = 2000;
-
-const CHECK_OUTCOMES = {
-  illegalRequest: 'rejected',
-  suspectedUnmapped: 'possiblyRejected',
-  failed: 'failed',
-  cancelled: 'failed',
-} as const;
 
 /** An address that is passed to neither onValues nor onMissing has not been checked. */
 interface TableListener {
@@ -42,16 +32,13 @@ function roundDownToPair(length: number): number {
 
 /** Finds the addresses that answer in one table of one slave. Its observations persist across calls. */
 export class TableReader {
-  readonly singleReadCheck = new SingleReadCheck();
+  readonly quirks: QuirkDetector;
   readonly link: ScanLink;
   isTableUnsupported = false;
-  /** null until a block has had words that show it. */
-  addressUnit: AddressUnit | null = null;
 
   private readonly isBitTable: boolean;
   private hasValues = false;
   private acceptsAbsence = false;
-  private unitFailureCount = 0;
   /** The addresses whose outcome was suspectedUnmapped, oldest first. */
   private suspectedAddresses: { address: number; atMs: number }[] = [];
 
@@ -60,6 +47,7 @@ export class TableReader {
     private readonly listener: TableListener,
   ) {
     this.isBitTable = isBitFunctionCode(table.fc);
+    this.quirks = new QuirkDetector(table.fc, () => listener.onByteAddressing());
     this.link = new ScanLink(table.slaveId, () => (this.suspectedAddresses = []));
   }
 
@@ -79,7 +67,7 @@ export class TableReader {
       await waitForDelay(context.clock, LATE_RESPONSE_WAIT_MS, context.signal);
       await this.reportSuspectedAddresses(context, Infinity);
     }
-    await this.verifyOnlySingleRead(context);
+    await this.quirks.verifyOnlySingleRead(this.createBlockReader(context));
     unsubscribe();
   }
 
@@ -93,7 +81,7 @@ export class TableReader {
     let address = range.min;
     let likelyAddress = address;
     while (address <= range.max && !this.isTableUnsupported) {
-      const countsBytes = this.addressUnit === 'byte';
+      const countsBytes = this.quirks.addressUnit === 'byte';
       if (countsBytes && address % 2 === 1) {
         this.listener.onMissing(address++, true);
         continue;
@@ -135,7 +123,7 @@ export class TableReader {
   }
 
   private mayRequirePairs(): boolean {
-    return !this.isBitTable && this.singleReadCheck.getClassification() !== 'real';
+    return !this.isBitTable && this.quirks.singleReadCheck.getClassification() !== 'real';
   }
 
   /**
@@ -177,14 +165,19 @@ export class TableReader {
     this.hasValues = true;
     // The timeouts just before these values may have been an outage, so another pass repeats them.
     this.suspectedAddresses = [];
-    if (!this.isBitTable) {
-      await this.checkSingleReads(context, address, values);
-      if (!(await this.checkAddressUnit(context, address, values))) {
-        return;
-      }
-    }
-    if (!context.signal.aborted) {
-      this.listener.onValues(address, this.addressUnit === 'byte' ? values.slice(0, 1) : values);
+    const isChecked =
+      this.isBitTable ||
+      (await this.quirks.checkBlock(
+        address,
+        values,
+        this.createBlockReader(context),
+        context.signal,
+      ));
+    if (isChecked && !context.signal.aborted) {
+      this.listener.onValues(
+        address,
+        this.quirks.addressUnit === 'byte' ? values.slice(0, 1) : values,
+      );
     }
   }
 
@@ -219,9 +212,9 @@ export class TableReader {
 
   private reportMissing(address: number, isConclusive: boolean): void {
     if (isConclusive) {
-      this.singleReadCheck.addRejection({ address, quantity: 1 });
+      this.quirks.singleReadCheck.addRejection({ address, quantity: 1 });
     } else {
-      this.singleReadCheck.addPossibleRejection();
+      this.quirks.singleReadCheck.addPossibleRejection();
     }
     this.listener.onMissing(address, isConclusive);
   }
@@ -236,56 +229,7 @@ export class TableReader {
     return isPresent;
   }
 
-  private async checkSingleReads(
-    context: ScanContext,
-    address: number,
-    values: number[],
-  ): Promise<void> {
-    const range = { fc: this.table.fc, address, quantity: values.length };
-    await this.singleReadCheck.addRead(range, values, this.createWordReader(context));
-  }
-
-  /** Resolves to false if a fault has prevented the check, so that the next pass must repeat the block. */
-  private async checkAddressUnit(
-    context: ScanContext,
-    address: number,
-    values: number[],
-  ): Promise<boolean> {
-    if (this.addressUnit !== null) {
-      return true;
-    }
-    const range = { fc: this.table.fc, address, quantity: values.length };
-    const unit = await detectAddressUnit(range, values, this.createWordReader(context));
-    if (
-      unit === 'failed' &&
-      (context.signal.aborted || ++this.unitFailureCount < MAX_UNIT_FAILURE_COUNT)
-    ) {
-      return false;
-    }
-    this.addressUnit = unit === 'failed' ? 'register' : unit;
-    if (unit === 'byte') {
-      this.listener.onByteAddressing();
-    }
-    return true;
-  }
-
-  private createWordReader(context: ScanContext): ReadWords {
-    return async ({ address, quantity }) => {
-      const outcome = await this.readBlock(context, address, quantity);
-      return outcome.name === 'values' ? outcome.values : CHECK_OUTCOMES[outcome.name];
-    };
-  }
-
-  /** If a one-register read is all that has answered, only the pair around it can show that it is real. */
-  private async verifyOnlySingleRead(context: ScanContext): Promise<void> {
-    const address = this.singleReadCheck.findUnverifiedAddress();
-    if (address === undefined) {
-      return;
-    }
-    const pairAddress = address - (address % PAIR_LENGTH);
-    const outcome = await this.readBlock(context, pairAddress, PAIR_LENGTH);
-    if (outcome.name === 'values') {
-      await this.checkSingleReads(context, pairAddress, outcome.values);
-    }
+  private createBlockReader(context: ScanContext): ReadBlock {
+    return (address, quantity) => this.readBlock(context, address, quantity);
   }
 }
