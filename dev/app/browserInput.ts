@@ -1,6 +1,16 @@
 import { BackHandler } from 'react-native';
 
+import { DOUBLE_TAP_GUARD_TEST_ID } from '../../src/components/common/DoubleTapGuard';
 import type { DoubleTapFilter } from '../../src/services/DoubleTapFilter';
+
+/** The filter sees no touch for a click on the simulator panel, or for one that the keyboard raises. */
+function isGuardedClick({ target, detail: clickCount }: MouseEvent): boolean {
+  return (
+    clickCount > 0 &&
+    target instanceof Element &&
+    target.closest(`[data-testid="${DOUBLE_TAP_GUARD_TEST_ID}"]`) !== null
+  );
+}
 
 /**
  * Makes a browser honour the DoubleTapGuard as Android does. A mouse raises no touch events, and
@@ -8,8 +18,7 @@ import type { DoubleTapFilter } from '../../src/services/DoubleTapFilter';
  */
 export function filterBrowserClicks(filter: DoubleTapFilter): void {
   function handleClick(event: MouseEvent): void {
-    // A click that the keyboard raises has a detail of 0 and belongs to no touch.
-    if (event.detail === 0) {
+    if (!isGuardedClick(event)) {
       return;
     }
     filter.endTouch(event.timeStamp);
