@@ -14,7 +14,7 @@ const KIND_OPTIONS: Option<MessageDraft['kind']>[] = [
 ];
 
 const CONVERSION_RULES: Record<MessageDraft['kind'], string> = {
-  modbus: 'Only a whole request with a correct CRC can become a Modbus step.',
+  modbus: 'Only a whole request with a correct CRC or LRC can become a Modbus step.',
   raw: 'Only a complete request can become raw bytes.',
 };
 
