@@ -5,6 +5,7 @@ import {
   getControl,
   pressControl,
   pressControls,
+  rotateScreen,
   selectOption,
 } from '../helpers/screens/app';
 import { openConnectedBuilder, sendRequest } from '../helpers/screens/builder';
@@ -20,6 +21,19 @@ it('edits a pasted list of values row by row', async () => {
   await pressControl('Add value');
 
   expect(screen.getByText(/^01 10 00 00 00 03 06 00 0A 00 0C 00 00 .. ..$/)).toBeVisible();
+});
+
+it('previews only the start of a long frame in landscape', async () => {
+  await openConnectedBuilder();
+  await selectOption('Function', '16 Write registers');
+  await pressControl('Edit as text');
+  await enterText('List of values', '1 2 3 4 5');
+  await pressControl('Use 5 values');
+
+  await rotateScreen();
+
+  expect(screen.getByText(/^01 10 00 00 00 05 … .. ..$/)).toBeVisible();
+  expect(getControl('Show the whole frame')).toBeVisible();
 });
 
 it('keeps the position of an empty value in Edit as text', async () => {

@@ -14,35 +14,40 @@ import { PANE_GUTTER } from './paneLayout';
 
 /** This many characters and the checksum fill two lines on a small phone. */
 const MAX_PREVIEW_LENGTH = 45;
+/** A longer frame is cut to this length in a compact band, which the expand button narrows further. */
+const COMPACT_PREFIX_LENGTH = 18;
 
 interface Props {
   /** null while the form is invalid. */
   request: ModbusRequest | null;
-  hasLabel?: boolean;
+  /** If true, the band shares its line with buttons and has no label. */
+  isCompact?: boolean;
 }
 
 /** The band that shows the frame of request. */
-export function FramePreview({ request, hasLabel = true }: Props): ReactElement {
+export function FramePreview({ request, isCompact = false }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { framing } = useConnection();
   const frame = request && encodeRequestFrame(request, framing).bytes;
+  const isTruncated = frame !== null && getFrameParts(frame).body.length > MAX_PREVIEW_LENGTH;
+  const maxBodyLength = isCompact && isTruncated ? COMPACT_PREFIX_LENGTH : MAX_PREVIEW_LENGTH;
   return (
     <View style={styles.band}>
-      {hasLabel && (
+      {!isCompact && (
         <AppText variant="detail" color="textSecondary">
           Frame
         </AppText>
       )}
       <View style={styles.frame}>
         {frame ? (
-          <FrameText frame={frame} maxBodyLength={MAX_PREVIEW_LENGTH} />
+          <FrameText frame={frame} maxBodyLength={maxBodyLength} />
         ) : (
           <AppText variant="detail" color="error">
             Correct the marked field
           </AppText>
         )}
       </View>
-      {frame && getFrameParts(frame).body.length > MAX_PREVIEW_LENGTH && (
+      {isTruncated && (
         <AppIconButton
           icon="arrow-expand"
           label="Show the whole frame"

@@ -44,7 +44,7 @@ export function SendBar({
       ) : null}
       <View style={styles.line}>
         <View style={styles.frame}>
-          <FramePreview request={request} hasLabel={false} />
+          <FramePreview request={request} isCompact />
         </View>
         <AppButton {...sendAction} />
         <AppIconButton color="action" {...repeatAction} />
