@@ -1,4 +1,4 @@
-import type { AddressRange } from '../../modbus/pdu/addressRange';
+import { listAddresses, type AddressRange, type SlaveRange } from '../../modbus/pdu/addressRange';
 import { MAX_READ_BIT_COUNT } from '../../modbus/pdu/limits';
 import { planReads, type ReadCost, type ReadLimits } from '../../modbus/pdu/readPlan';
 import {
@@ -76,11 +76,9 @@ function getSlaveAddressKey(slaveId: number, fc: ReadFunctionCode, address: numb
   return `${slaveId}:${fc}:${address}`;
 }
 
-/** Returns the addresses that polling reads repeatedly, which any other read may therefore include. */
-export function getListedAddressKeys(profile: Profile): Set<string> {
+function getAddressKeys(profile: Profile, registers: RegisterDef[]): Set<string> {
   const keys = new Set<string>();
-  const values = getCyclicRegisters(profile).flatMap(getPolledValues);
-  for (const { register, address, quantity } of values) {
+  for (const { register, address, quantity } of registers.flatMap(getPolledValues)) {
     for (let offset = 0; offset < quantity; offset++) {
       keys.add(getSlaveAddressKey(getSlaveId(profile, register), register.fc, address + offset));
     }
@@ -88,12 +86,30 @@ export function getListedAddressKeys(profile: Profile): Set<string> {
   return keys;
 }
 
-/** True if the edit of previous into profile turns readAcrossGaps off, or sets a readMode to never. */
-export function restrictsReads(previous: Profile, profile: Profile): boolean {
-  const readableIds = new Set(previous.registers.filter(isReadableRegister).map(({ id }) => id));
+/** Returns the addresses that polling reads repeatedly, which any other read may therefore include. */
+export function getListedAddressKeys(profile: Profile): Set<string> {
+  return getAddressKeys(profile, getCyclicRegisters(profile));
+}
+
+/**
+ * True if the edit of previous into profile turns readAcrossGaps off, or leaves an address of range
+ * without the readable register that it had.
+ */
+export function restrictsRead(previous: Profile, profile: Profile, range: SlaveRange): boolean {
+  const [previousKeys, keys] = [previous, profile].map((version) =>
+    getAddressKeys(
+      version,
+      version.registers.filter(
+        (register) =>
+          isReadableRegister(register) && getSlaveId(version, register) === range.slaveId,
+      ),
+    ),
+  );
   return (
     (previous.readAcrossGaps && !profile.readAcrossGaps) ||
-    profile.registers.some(({ id, readMode }) => readMode === 'never' && readableIds.has(id))
+    listAddresses(range)
+      .map((address) => getSlaveAddressKey(range.slaveId, range.fc, address))
+      .some((key) => previousKeys.has(key) && !keys.has(key))
   );
 }
 

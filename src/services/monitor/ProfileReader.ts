@@ -3,7 +3,7 @@ import {
   createPolledTables,
   getListedAddressKeys,
   groupRegistersBySlave,
-  restrictsReads,
+  restrictsRead,
   type PolledTable,
   type SlaveRegisters,
 } from '../../models/monitor/pollPlan';
@@ -54,8 +54,10 @@ export class ProfileReader {
     if (profile.timeoutMs !== timeoutMs || profile.requestGapMs !== requestGapMs) {
       // What seemed to be rejected by silence may be answered now.
       this.slaveReaders.clear();
-    } else if (restrictsReads(this.profile, profile)) {
-      this.slaveReaders.forEach(({ link }) => link.clearControlRead());
+    } else {
+      this.slaveReaders.forEach(({ link }) =>
+        link.clearControlRead((range) => restrictsRead(this.profile, profile, range)),
+      );
     }
     this.profile = profile;
     this.listedAddressKeys = getListedAddressKeys(profile);

@@ -219,6 +219,9 @@ it('fails only the register that a slave behind a gateway ignores', async () => 
 
 it.each([
   ['a register is set to never', false, buildProfile([0, { address: 2, readMode: 'never' }])],
+  ['a register is deleted', false, buildProfile([0])],
+  ['a register gets another address', false, buildProfile([0, 3])],
+  ['a register gets another slave ID', false, buildProfile([0, { address: 2, slaveId: 2 }])],
   ['readAcrossGaps is turned off', true, buildProfile([0, 2])],
 ])(
   'does not probe a silent slave with its last read after %s',
@@ -236,3 +239,16 @@ it.each([
     expect(fixture.requests.slice(requestCount + 1)).not.toContain(lastRequest);
   },
 );
+
+it('keeps the control read when another register moves to an ignored address', async () => {
+  const slave = createSimpleSlave(1, { ranges: [[2, 9]], ignoresUnmappedAddresses: true });
+  const { readingFeed, runCycles, savedData } = await startPolling([2, 9], [slave]);
+  await runCycles(2);
+  const onHealthChange = jest.fn();
+  readingFeed.on('healthChange', onHealthChange);
+
+  savedData.profiles.setState([buildProfile([0, 9])]);
+
+  expect((await runCycles(2)).statuses).toEqual(['timeout', 'ok']);
+  expect(onHealthChange).not.toHaveBeenCalled();
+});

@@ -1,4 +1,4 @@
-import { createReadRequest, type TableRange } from '../../modbus/pdu/addressRange';
+import { createReadRequest, type SlaveRange, type TableRange } from '../../modbus/pdu/addressRange';
 import { isPossibleRejection, isUnanswered, type ReadResult } from '../../modbus/pdu/readResult';
 import {
   getHealthAfterSilence,
@@ -23,7 +23,7 @@ export class ReadInterruptedError extends Error {}
 export class SlaveLink {
   private health: SlaveHealth = { status: 'unknown' };
   /** The latest read that was answered. Repeating it shows whether the slave still responds. */
-  private controlRead: TableRange | null = null;
+  private controlRead: SlaveRange | null = null;
   private answeredAtMs = -Infinity;
   private hasMissedLastRead = false;
   private lossyUntilMs = -Infinity;
@@ -100,8 +100,11 @@ export class SlaveLink {
     return false;
   }
 
-  clearControlRead(): void {
-    this.controlRead = null;
+  /** Has no effect unless isRestricted returns true for the control read. */
+  clearControlRead(isRestricted: (range: SlaveRange) => boolean): void {
+    if (this.controlRead !== null && isRestricted(this.controlRead)) {
+      this.controlRead = null;
+    }
   }
 
   /** Sends one read to an unresponsive slave: the control read, or one of values. */
@@ -119,7 +122,7 @@ export class SlaveLink {
     );
   }
 
-  private recordAnswer(range: TableRange): void {
+  private recordAnswer(range: SlaveRange): void {
     this.controlRead = range;
     this.answeredAtMs = this.services.clock.getMonotonicMs();
     this.probeCount = 0;
