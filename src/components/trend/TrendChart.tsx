@@ -53,7 +53,8 @@ function Plot({ trend, size }: { trend: Trend; size: LayoutRectangle }): ReactEl
       referenceLines={limitLines}
       // chart-kit labels the first row of each run of equal labels, which is the row of a tick.
       formatXLabel={(x) => ticks.findLast((tick) => tick.x <= Number(x))?.label ?? ''}
-      formatYLabel={(value) => `${formatAxisValue(value, yRange)} ${unit}`}
+      // chart-kit estimates the width from the length. Without the leading space, wide glyphs clip the sign.
+      formatYLabel={(value) => ` ${formatAxisValue(value, yRange)} ${unit}`}
       labelStrategy="skip"
       labelMinGap={0}
       decimation={false}
