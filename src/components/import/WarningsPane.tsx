@@ -14,7 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { RowCard } from './RowCard';
 
 const CAUSE_TITLES: Record<WarningCause, string> = {
-  length: 'Length and type disagree',
+  length: 'Unclear length',
   overlap: 'Overlapping addresses',
   coil: 'More than on or off',
   section: 'Probably another table',

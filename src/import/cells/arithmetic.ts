@@ -50,8 +50,8 @@ const FRACTION_WORD_PATTERN =
 const NAME_PREFIX_PATTERN = /[A-ZА-Я]\S* ?$|\d \S+ $/;
 /** Precedes the 10 of "Volts / 10", but not that of "5/10". */
 const SLASH_PREFIX_PATTERN = /[^\d ] ?\/ ?$/;
-/** Follows the operand in "10 * raw". */
-const OPERATOR_SUFFIX_PATTERN = /^ ?[*×^倍]/;
+/** Follows the operand in "10 * raw" and "1.2 calibration factor", but not in "0.8 power factor". */
+const OPERATOR_SUFFIX_PATTERN = /^ ?[*×^倍]|^ (?!power)([a-z]+ )?factor/i;
 /** An integer of the size of an offset or divisor, such as "55" and "4095". */
 const SHORT_INTEGER_PATTERN = /^\d{2,4}$/;
 /** Follows the 4095 of "4095 = 10 V". */

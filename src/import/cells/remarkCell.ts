@@ -14,6 +14,11 @@ export const RESERVED_MENTION_PATTERN = new RegExp(
   `^[^(（]*(?<![a-z])${RESERVED_SOURCE}(?![a-z])`,
   'i',
 );
+/** A whole name or remark such as "Not used", "Unknown" and "Spare". */
+export const UNUSED_TEXT_PATTERN = new RegExp(
+  `^(${RESERVED_SOURCE}|reserve|unknown|illegal registers?|(un|no[a-z]?[ _])(used?|assigned))$`,
+  'i',
+);
 
 /** Each captures a scale in a form that parseScaleCell reads. */
 const SCALE_PATTERNS = [

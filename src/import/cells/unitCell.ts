@@ -25,13 +25,19 @@ const TRAILING_SCALE_PATTERN =
 const EMBEDDED_NUMBER_PATTERN = /\b0[.,]0*1(?!\d)|(?<![-+\d])\d{2,}(?![\da-z])/i;
 /** Two numbers in brackets, as in "V (0~10)". */
 const BRACKETED_RANGE_PATTERN = /\(-?[\d.]+ ?[-–~]+ ?[\d.]+\)/;
+/** "[1,12]", but not the scale "[0,1]". */
+const INTERVAL_PATTERN = /\[(?!0,0*1\])-?\d+, ?\d+\]/;
 /** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
 const PER_COUNT_PATTERN =
   /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
 /** More than 20 characters, the punctuation of a list, three words, or five Han characters. */
 const PROSE_PATTERN = /.{21}|[=:;：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}/;
-/** "ASCII", "Enum" and "Bit field", which vendors list among the units. */
-const FORMAT_NAME_PATTERN = /^(ascii|text|string|enum(erated)?|bit ?(field|map|mask))$/i;
+/** Two words such as "Service only", but neither "Degrees Celsius" nor "V AC". */
+const TWO_WORD_REMARK_PATTERN =
+  /^(?!.*(deg|grad|volt|amp|watt|hour|cubic|square|rms))[a-z]{2,} ([a-z]{3,}|[a-z]+\.)$/i;
+/** "ASCII", "ModeEnum" and "Bit field", which vendors list among the units. */
+const FORMAT_NAME_PATTERN =
+  /^(ascii|text|string|code|id|[a-z]{0,40}enum(erated)?|bit ?(field|map|mask))$/i;
 
 export function isProse(text: string): boolean {
   return PROSE_PATTERN.test(text);
@@ -54,7 +60,8 @@ function separateScale(text: string): UnitCell {
  * count. Returns null if cell is no unit but a remark.
  */
 export function parseUnitCell(cell: string): UnitCell | null {
-  if (isBlankCell(cell) || FORMAT_NAME_PATTERN.test(cell)) {
+  // "NA" means not applicable, whereas "nA" is a unit.
+  if (isBlankCell(cell) || cell === 'NA' || FORMAT_NAME_PATTERN.test(cell)) {
     return { unit: '' };
   }
   if (cell.length > MAX_KEYWORD_LENGTH) {
@@ -68,13 +75,16 @@ export function parseUnitCell(cell: string): UnitCell | null {
   const isRemark =
     isProse(parts.unit) ||
     EMBEDDED_NUMBER_PATTERN.test(parts.unit) ||
+    TWO_WORD_REMARK_PATTERN.test(text) ||
     BRACKETED_RANGE_PATTERN.test(text) ||
+    INTERVAL_PATTERN.test(cell) ||
     parseValueLabelsCell(parts.unit);
   return isRemark ? null : parts;
 }
 
-/** Returns the scale or the common unit of a remark such as "0.1 V (0~100)", or null. */
+/** Returns the scale or the common unit of a remark such as "0.1 V (0~100)", or null. In "H (0~17)", H means hex. */
 export function findUnitBeforeRange(remark: string): UnitCell | null {
   const parts = parseUnitCell(shortenCell(remark).replace(BRACKETED_RANGE_PATTERN, ''));
-  return parts && (parts.scaleText || COMMON_UNIT_PATTERN.test(parts.unit)) ? parts : null;
+  const hasCommonUnit = parts && parts.unit !== 'H' && COMMON_UNIT_PATTERN.test(parts.unit);
+  return parts?.scaleText || hasCommonUnit ? parts : null;
 }

@@ -90,3 +90,20 @@ it('does not apply the resolution in the unit of a float', () => {
 it('warns about a scale cell that may be the step of a setting', () => {
   expect(importRow({ Scale: '0.5 K' }).warning.reason).toContain('step');
 });
+
+it('warns about a remark that states another unit', () => {
+  expect(importRow({ Unit: '0.1 A', Notes: 'Unit: 0.1 mA' }).warning.reason).toContain('“mA”');
+});
+
+it('does not warn about a remark that repeats the unit', () => {
+  expect(importRow({ Unit: '0.1 °C', Notes: 'Unit: 0.1 ℃' }).scale).toBe(0.1);
+});
+
+it('warns about a number before the word factor', () => {
+  const row = importRow({ Scale: '0.1', Notes: 'Apply a 1.07 probe factor' });
+  expect(row.warning.cause).toBe('arithmetic');
+});
+
+it('does not warn about a power factor', () => {
+  expect(importRow({ Scale: '0.1', Notes: 'Rated at 0.8 power factor' }).scale).toBe(0.1);
+});

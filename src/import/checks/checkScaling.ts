@@ -4,6 +4,7 @@ import { hasUnappliedArithmetic, hasUnappliedOperand, mentionsScale } from '../c
 import { quoteCell, shortenCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
+import { UNIT_SOURCE } from '../cells/unitCell';
 import type { RowValue } from '../rows/readScaling';
 import { RowReader } from '../rows/RowReader';
 
@@ -16,6 +17,8 @@ const SERIES_MARK_PATTERN = /\d+|\b[A-Z]\b/g;
 const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
 /** A quantity such as "0.5 °C". */
 const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;
+/** Captures the unit at the end of a remark such as "Unit: 0.1 ms". */
+const STATED_UNIT_PATTERN = new RegExp(`\\bunit ?[:=] ?[\\d.,]{0,8} ?(${UNIT_SOURCE})$`, 'i');
 const MAX_MERGED_ROW_COUNT = 32;
 /** Two kana, Han or Hangul characters, or at least four other letters. */
 const WORD_PATTERN = /[\u3040-\uD7AF]{2}|[^ -@]{4,}/g;
@@ -120,6 +123,20 @@ function checkFractionalValue(row: RowReader): void {
   }
 }
 
+/** Warns if a remark states another unit than the unit cell. */
+function checkStatedUnit(row: RowReader, unit: string): void {
+  const normalizeUnit = (text: string): string => text.normalize('NFKC').toLowerCase();
+  for (const remark of unit ? row.getRemarks() : []) {
+    const statedUnit = STATED_UNIT_PATTERN.exec(remark)?.[1];
+    if (statedUnit && normalizeUnit(statedUnit) !== normalizeUnit(unit)) {
+      row.addWarning(
+        'scale',
+        `Its unit is ${quoteCell(unit)}, but a remark says ${quoteCell(statedUnit)}`,
+      );
+    }
+  }
+}
+
 /** Warns if any cell suggests another scaling than the one that was read. */
 export function checkScaling(row: RowReader, value: RowValue): void {
   if (!isNumericRegister(value) || value.scaleFactorAddress !== null) {
@@ -127,6 +144,7 @@ export function checkScaling(row: RowReader, value: RowValue): void {
   }
   checkArithmetic(row, value);
   checkOtherScaleColumns(row, value.scale);
+  checkStatedUnit(row, value.unit);
   if (value.scale === 1) {
     checkMergedScale(row);
   }

@@ -121,3 +121,36 @@ it('reads the unit before a range, and warns that the range is not enforced', ()
     warning: { cause: 'limits' },
   });
 });
+
+it.each([
+  '[1,53]',
+  '[2, 4]',
+  '[-50,50] Rated *P/ 50',
+  'Service only',
+  'FanModeEnum',
+  'Code',
+  'NA',
+  'H(0000----0031)',
+])('reads neither a unit nor a scale from the unit cell %s', (Unit) => {
+  const row = importRow({ Unit, Scale: '1' });
+  expect(row.register ?? row).toMatchObject({ unit: '', scale: 1 });
+});
+
+it.each(['Degrees Fahrenheit', 'cubic feet', 'V AC', 'nA'])('keeps the unit %s', (Unit) => {
+  expect(importRow({ Unit }).unit).toBe(Unit);
+});
+
+it.each([{ Name: 'Unassigned' }, { Name: 'Reserve' }, { Name: '…' }, { Notes: 'not used' }])(
+  'warns that the row with %j may be unused',
+  (cells) => {
+    expect(importRow({ Scale: '1', ...cells }).warning.cause).toBe('reserved');
+  },
+);
+
+it('warns about an integer whose label has the indices of two bytes', () => {
+  expect(importRow({ Name: 'Site[6,7]' }).warning.reason).toContain('two bytes of a text');
+});
+
+it('warns about a slave ID whose name is in brackets', () => {
+  expect(importRow({ Notes: 'Station (ID) : 6' }).warning.reason).toContain('slave ID');
+});

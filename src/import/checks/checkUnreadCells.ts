@@ -3,7 +3,7 @@ import { isNumericRegister, type RegisterDef } from '../../models/schema/registe
 import { isAccessCell } from '../cells/accessCell';
 import { isBlankCell, isDittoCell, isErrorCell, quoteCell } from '../cells/cellText';
 import { mentionsBound, splitRangeCell } from '../cells/rangeCell';
-import { RESERVED_MENTION_PATTERN } from '../cells/remarkCell';
+import { RESERVED_MENTION_PATTERN, UNUSED_TEXT_PATTERN } from '../cells/remarkCell';
 import { parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
@@ -29,8 +29,13 @@ const HEADER_DEPENDENT_FIELDS: Field[] = [
 ];
 /** The notation in an address header, such as "hex". The rest may name the section's table. */
 const ADDRESS_NOTATION_PATTERN = /hex|[01].?based/;
-/** "Slave 2", "unit ID 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
-const SLAVE_MENTION_PATTERN = /(^slave|\b(slave|unit) ?id|\bunit(?= \d{3}))[ :=#]{1,2}\d{1,3}$/i;
+/** "Slave 2", "unit ID 7", "Address (ID): 7" and "unit 100" at the end of a text, but not the device name "Indoor unit 2". */
+const SLAVE_MENTION_PATTERN =
+  /(^slave|\b(slave|unit) ?id|\bid\)|\bunit(?= \d{3}))[ :=#]{1,3}\d{1,3}$/i;
+/** "…" and "???". */
+const PLACEHOLDER_LABEL_PATTERN = /^[.…?]+$/;
+/** The indices of the two bytes in one register, as in "Name[4,5]". */
+const BYTE_INDICES_PATTERN = /\w\[\d*[02468], ?\d*[13579]\]$/;
 /** A date, a footnote's mark such as "(1)", a single letter, or a list such as "Bit 0: Run". */
 const NON_SCALING_PATTERN = /^([\d\s,.:/*()TZ-]+|[A-Z])$|^[Bb]it ?\d/;
 /** The characters by which "R/W" differs from "RW". */
@@ -156,10 +161,24 @@ function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
 /** Warns about a row that may only fill a gap. A detail such as "L2" continues the name above it, but a row number does not. */
 function checkName(row: RowReader): void {
   const label = row.getCell('label');
+  const detail = row.getCell('labelDetail');
+  const unusedText = [label, detail, row.getCell('description')].find((text) =>
+    UNUSED_TEXT_PATTERN.test(text),
+  );
+  const lacksName = label ? PLACEHOLDER_LABEL_PATTERN.test(label) : !/\D/.test(detail);
   if (RESERVED_MENTION_PATTERN.test(label)) {
     row.addWarning('reserved', 'Its name suggests that the device does not use it');
-  } else if (!label && row.view.hasColumn('label') && !/\D/.test(row.getCell('labelDetail'))) {
+  } else if (unusedText) {
+    row.addWarning('reserved', `${quoteCell(unusedText)} suggests that the device does not use it`);
+  } else if (lacksName && row.view.hasColumn('label')) {
     row.addWarning('reserved', 'It has no name of its own');
+  }
+}
+
+/** Warns about an integer whose label names two bytes of a longer value. */
+function checkByteIndices(row: RowReader, register: RegisterDef): void {
+  if (BYTE_INDICES_PATTERN.test(row.getCell('label')) && isUnscaledInteger(register)) {
+    row.addWarning('sign', 'It is read as a number, but its name suggests two bytes of a text');
   }
 }
 
@@ -170,6 +189,7 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
     row.addWarning('cell', `One of its cells holds ${quoteCell(cell)} instead of a value`);
   }
   checkName(row);
+  checkByteIndices(row, register);
   checkSectionHeader(row);
   checkUnreadSlaveId(row, register);
   checkUnreadLimits(row, register);

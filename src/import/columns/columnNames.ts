@@ -56,8 +56,8 @@ const HEADER_PATTERNS = {
   ],
   valueLabels: [/^(valuelabels|enum(eration)?s?|coding|states|options|values)$/],
   rawRange: [/^raw(value|data)?range$|^rangeraw$/],
-  rawMinValue: [/^raw(min(imum)?|low?|zero)$|^min(imum)?raw$/],
-  rawMaxValue: [/^raw(max(imum)?|hi(gh)?|full)$|^max(imum)?raw$/],
+  rawMinValue: [/^(raw|unscaled)(min(imum)?|low?|zero)$|^min(imum)?raw$/],
+  rawMaxValue: [/^(raw|unscaled)(max(imum)?|hi(gh)?|full)$|^max(imum)?raw$/],
   range: [
     /^(value|data|setting|scaled|eng(ineering)?|eu)?range$|^(bounds|limits|minmax|(werte)?bereich|plage|rango)$/,
   ],
@@ -72,7 +72,7 @@ const HEADER_PATTERNS = {
   group: [/^(group|category|gruppe|groupe|grupo)$/],
   label: [
     /^(label|(reg(ister)?|tag|point|parameter|signal|variable|field)?name|naam|nom|nombre|nome|bezeichnung)$/,
-    /^(title|tag|point|parameter|signal|variable|measurement|item)$|designation|(documented|measurement)name/,
+    /^(title|tag|(data)?point|parameter|signal|variable|measurement|item)$|designation|(documented|measurement)name/,
     /descr|^desc$|beschreibung|^(meaning|content|definition)$/,
     /name/,
   ],

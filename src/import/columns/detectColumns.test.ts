@@ -32,3 +32,9 @@ it('reads value labels under a type header', () => {
   );
   expect(registers[0].valueLabels).toEqual({ 0: 'Idle', 1: 'Run' });
 });
+
+it('prefers repeated names to numbered codes as the labels', () => {
+  const lines = Array.from({ length: 8 }, (_, index) => `${50 + index},PT${index},Flow,u16`);
+  const { converter } = importLines('Address,Logger,Reading,Type', ...lines);
+  expect(converter.choices.columns.label).toBe(2);
+});

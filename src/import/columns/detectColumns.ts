@@ -46,6 +46,8 @@ const FULL_COLUMN_RATIO = 0.9;
 const WORD_LENGTH = 5;
 /** Every character of "0…90 °C" but the C. */
 const NON_LETTER_PATTERN = /[ -@~°…～]/g;
+/** Captures the letters of a code such as "P12". */
+const NUMBERED_CODE_PATTERN = /^([A-Z]{1,2})\d+$/;
 /** Two kana, Han or Hangul characters are a whole word. */
 const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 
@@ -141,9 +143,10 @@ function scoreLabelCell(cell: string): number {
     : Math.min(cell.replace(NON_LETTER_PATTERN, '').length, WORD_LENGTH);
 }
 
-/** Counts the distinct cells. A code such as "L1" or a range such as "0…90 °C" counts less than a word. */
+/** Counts the distinct cells. A range such as "0…90 °C" counts less than a word, and codes such as "P1" and "P2" count once. */
 function scoreLabelColumn({ values }: ColumnSample): number {
-  return [...new Set(values)].reduce((score, cell) => score + scoreLabelCell(cell), 0);
+  const cells = values.map((cell) => cell.replace(NUMBERED_CODE_PATTERN, '$1'));
+  return [...new Set(cells)].reduce((score, cell) => score + scoreLabelCell(cell), 0);
 }
 
 /** If several columns could be the address, by their header or by their cells, the user chooses. */

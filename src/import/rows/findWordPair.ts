@@ -22,8 +22,8 @@ const LEADING_MARK_PATTERN = /^((?:high|low) word) of (.+)/i;
 /** The bits of one word at the end of a label, as in "(bits 0-15)" and "31~16bit". Captures the high word's. */
 const WORD_BITS_PATTERN =
   /[ ([]{1,2}(?=.{0,6}bit)(?:bits? ?)?(?:(16\D{1,2}31|31\D{1,2}16)|0\D{1,2}15|15\D{1,2}0)(?: ?bits?)?[)\]]?$/i;
-/** The end of "CountHi" and "CountLowWord". */
-const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?)$/;
+/** The end of "CountHi", "CountLowWord" and "CountMsb". */
+const CAMEL_CASE_MARK_PATTERN = /([a-z\d])((Hi|High|Lo|Low)(Word)?|[ML]s[bw])$/;
 /** The end of MSW, LSW, MSB or LSB. */
 const SIGNIFICANCE_MARK_PATTERN = /s[wb]\W?$/i;
 /** A word, or one kana or Han character. */

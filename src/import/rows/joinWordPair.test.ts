@@ -103,3 +103,10 @@ it('joins halves whose marks are in the label detail', () => {
     wordOrder: 'CD_AB',
   });
 });
+
+it('joins labels that end in Msb and Lsb without a separator', () => {
+  const { registers } = importText('Address,Name,Type\n0,StartsMsb,u16\n1,StartsLsb,u16', {
+    fc: 3,
+  });
+  expect(registers).toMatchObject([{ label: 'Starts', dataType: 'uint32', wordOrder: 'AB_CD' }]);
+});

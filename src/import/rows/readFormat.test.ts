@@ -214,3 +214,10 @@ it('warns if a remark contradicts the definition of an unknown type', () => {
   const row = importRow({ Type: 'sana', Scale: '1', Notes: 'as ASCII' }, { typeDefinitions });
   expect(row.warning.cause).toBe('sign');
 });
+
+it('takes the length of a text from the next address, with a warning', () => {
+  const { warningRows } = importText('Address,Name,Type\n0,Site,string\n6,Flow,u16', { fc: 3 });
+  expect(warningRows).toMatchObject([
+    { register: { registerCount: 6 }, warning: { cause: 'length' } },
+  ]);
+});

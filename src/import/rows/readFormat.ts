@@ -100,9 +100,22 @@ function readWordOrder(row: RowReader, type: RowType): WordOrder {
     : row.requireChoice('wordOrder', type.dataType);
 }
 
+/** Returns the distance to the next address, with a warning, because it may include a gap. */
+function inferTextRegisterCount(row: RowReader): number | undefined {
+  const step = row.getAddressStep();
+  if (!(step > 1)) {
+    return undefined;
+  }
+  row.addWarning(
+    'length',
+    `It states no length, so all ${step} registers up to the next row are read`,
+  );
+  return step;
+}
+
 function readTextRegisterCount(row: RowReader, { textLength }: RowType): number | undefined {
   if (textLength === undefined) {
-    return undefined;
+    return inferTextRegisterCount(row);
   }
   const unit = row.requireChoice('textLengthUnit', row.getCell('dataType'));
   return unit === 'registers' ? textLength : Math.ceil(textLength / 2);

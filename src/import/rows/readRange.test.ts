@@ -13,6 +13,7 @@ it.each([
     { 'Raw Low': '4000', 'Raw High': '20000', 'Scaled Low': '0', 'Scaled High': '16' },
     { scale: 0.001, offset: -4 },
   ],
+  [{ 'Unscaled min': '0', 'Unscaled max': '500', Min: '0', Max: '5' }, { scale: 0.01 }],
   [
     { 'Raw range': '0-4095', Range: '0-10' },
     { scale: expect.closeTo(10 / 4095, 15), decimalCount: 3 },
