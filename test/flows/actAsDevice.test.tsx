@@ -84,6 +84,14 @@ it('answers every observed read without a template', async () => {
   expect(screen.getByText(/^(\d+) of \1 answered$/)).toBeVisible();
 });
 
+it('omits the slave ID from the heading if it equals the profile name', async () => {
+  await findAbsentMeter();
+
+  await pressControl('Use just the requested registers');
+
+  expect(screen.getByText('Slave 3')).toBeVisible();
+});
+
 it('answers in the background, under the foreground service', async () => {
   const platform = await startAnswering();
 

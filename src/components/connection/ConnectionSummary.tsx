@@ -77,7 +77,7 @@ export function ConnectionSummary({ isCompact }: Props): ReactElement {
     </View>
   );
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, isCompact && styles.badgeMargin]}>
       {state === 'connected' || usbDevice !== null ? (
         <TouchableRipple
           role="button"
@@ -96,6 +96,7 @@ export function ConnectionSummary({ isCompact }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  badgeMargin: { marginRight: 6 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,10 +41,12 @@ export function SlaveView({ profile, query }: Props): ReactElement {
   }
 
   const slaveIds = listSlaveIds(profile);
+  const slavesText = describeSlaves(slaveIds);
+  const showsSlaveIds = slaveIds.length > 0 && slavesText !== profile.name;
   const toolbar = (
     <View style={styles.toolbar}>
       <AppText variant="strong" numberOfLines={2}>
-        {slaveIds.length > 0 ? `${profile.name} · ${describeSlaves(slaveIds)}` : profile.name}
+        {showsSlaveIds ? `${profile.name} · ${slavesText}` : profile.name}
       </AppText>
       <Segments label="View" value={pane} options={PANE_OPTIONS} onChange={setPane} />
     </View>
