@@ -4,6 +4,7 @@ import {
   type AddressRange,
   type TableRange,
 } from '../../modbus/pdu/addressRange';
+import { ILLEGAL_REQUEST_CODES } from '../../modbus/pdu/exceptions';
 import {
   hasUnlistedGap,
   planReads,
@@ -16,6 +17,7 @@ import {
   isUnanswered,
   type ReadResult,
 } from '../../modbus/pdu/readResult';
+import { hasExceptionCode } from '../../modbus/pdu/result';
 import type { PolledTable, PolledValue } from '../../models/monitor/pollPlan';
 import type { Rejection } from './locateRejection';
 
@@ -48,6 +50,11 @@ export function getTableRange(read: PolledRead, range: AddressRange = read): Tab
 /** True if read is that of a value which the slave is known to reject by silence. */
 export function isSilentlyRejectedRead({ knownRejection }: PolledRead): boolean {
   return knownRejection !== null && isUnanswered(knownRejection);
+}
+
+/** True for an exception of the slave, such as 04, that does not blame the request. */
+function isDeviceFailure(rejection: ReadResult): boolean {
+  return !isUnanswered(rejection) && !hasExceptionCode(rejection, ILLEGAL_REQUEST_CODES);
 }
 
 /** Remembers what one table of a slave accepts and rejects, and plans reads accordingly. */
@@ -120,6 +127,13 @@ export class TablePlanner {
     if (knownRejection && isPossibleRejection(result) && !isSameRejection(knownRejection, result)) {
       this.rejections.delete(key);
     }
+    if (
+      knownRejection &&
+      isDeviceFailure(knownRejection) &&
+      hasExceptionCode(result, ILLEGAL_REQUEST_CODES)
+    ) {
+      this.clearDeviceFailures();
+    }
   }
 
   /** True if read, which was just rejected, should be searched for the cause. */
@@ -136,6 +150,15 @@ export class TablePlanner {
     this.rejectionCounts.delete(getRangeKey(read));
     this.rejectionCounts.delete(getRangeKey(rejection));
     this.rejections.set(getRangeKey(rejection), { ...rejection, result, expiresAtMs });
+  }
+
+  /** They are cleared together, because a value may be readable only with a neighbour that is due later. */
+  private clearDeviceFailures(): void {
+    for (const [key, { result }] of this.rejections) {
+      if (isDeviceFailure(result)) {
+        this.rejections.delete(key);
+      }
+    }
   }
 
   private restrictLimits(limits: ReadLimits, nowMs: number): ReadLimits {
