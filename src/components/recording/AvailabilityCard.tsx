@@ -12,6 +12,7 @@ import {
   describeOutagesAndErrors,
   formatAvailability,
   listAvailabilities,
+  selectEnclosedPauses,
   TIMELINE_WIDTH,
   type SlaveAvailability,
 } from '../../models/recording/availability';
@@ -35,7 +36,9 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
 
   function renderSlave(slave: SlaveAvailability): ReactElement {
     const { slaveId, ratio, outages, errors } = slave;
-    const pausePath = createTimelinePath(selectPauses(summary.events, slaveId), summary);
+    const pauses = selectPauses(summary.events, slaveId);
+    // These are drawn over their outage, which a minimum width could hide.
+    const enclosedPausePath = createTimelinePath(selectEnclosedPauses(pauses, outages), summary, 0);
     const firstFault = outages.at(0) ?? errors.at(0);
     const faultColor = outages.length > 0 ? 'error' : 'warning';
     const singleOutages = outages.filter(({ occurrenceCount }) => occurrenceCount === 1);
@@ -57,9 +60,10 @@ export function AvailabilityCard({ summary, onPressEvent }: Props): ReactElement
             viewBox={`0 0 ${TIMELINE_WIDTH} 1`}
             preserveAspectRatio="none"
           >
-            <Path d={pausePath} fill={colors.outline} />
+            <Path d={createTimelinePath(pauses, summary)} fill={colors.outline} />
             <Path d={createTimelinePath(mergedOutages, summary)} fill={colors.warning} />
             <Path d={createTimelinePath(singleOutages, summary)} fill={colors.error} />
+            <Path d={enclosedPausePath} fill={colors.outline} />
           </Svg>
         </View>
         {firstFault && (

@@ -13,6 +13,8 @@ export interface EventChange {
   ageMs?: number;
   /** For a change that closes an event: how much earlier it may have ended. The default is 0. */
   uncertainMs?: number;
+  /** For a start: no read has shown an end since its subject was interrupted, so a burst counts it once. */
+  isContinuation?: boolean;
 }
 
 function mergeEvents(first: MonitorEvent, second: MonitorEvent): MonitorEvent {
@@ -49,7 +51,8 @@ export class EventList {
   constructor(private readonly startMs: number) {}
 
   /** Returns false if change starts what is ongoing or closes what is not, and so has no effect. */
-  applyChange({ phase, details, ageMs = 0, uncertainMs }: EventChange, nowMs: number): boolean {
+  applyChange(change: EventChange, nowMs: number): boolean {
+    const { phase, details, ageMs = 0, uncertainMs, isContinuation = false } = change;
     const key = getSubjectKey(details);
     const events = this.eventsBySubject.get(key) ?? [];
     const previous = events.at(-1);
@@ -63,7 +66,7 @@ export class EventList {
     }
     if (!isClosing) {
       this.eventsBySubject.set(key, events);
-      this.addEvent(events, {
+      const event: MonitorEvent = {
         id: this.nextId++,
         details,
         startMs: timeMs,
@@ -72,7 +75,8 @@ export class EventList {
         durationMs: 0,
         uncertainMs: 0,
         status: phase === 'started' ? 'ongoing' : 'ended',
-      });
+      };
+      this.addEvent(events, event, isContinuation);
     }
     return !isClosing;
   }
@@ -92,10 +96,11 @@ export class EventList {
     return copy;
   }
 
-  private addEvent(events: MonitorEvent[], event: MonitorEvent): void {
+  private addEvent(events: MonitorEvent[], event: MonitorEvent, isContinuation: boolean): void {
     const previous = events.at(-1);
     if (previous && isSameBurst(previous, event)) {
-      events[events.length - 1] = mergeEvents(previous, event);
+      const occurrenceCount = isContinuation && previous.status === 'interrupted' ? 0 : 1;
+      events[events.length - 1] = mergeEvents(previous, { ...event, occurrenceCount });
       return;
     }
     events.push(event);

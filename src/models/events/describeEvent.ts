@@ -110,7 +110,10 @@ function describeEventDuration(event: MonitorEvent): string {
     case 'ongoing':
       return 'Ongoing';
     case 'ended':
-      return `${getEndPhrase(details)} after ${duration}`;
+      // The duration of an outage or an alarm omits the interruptions inside it.
+      return event.durationMs < event.endMs - event.startMs
+        ? `Until ${endTime}, ${duration} in all`
+        : `${getEndPhrase(details)} after ${duration}`;
     case 'interrupted':
       return `For at least ${minDuration}`;
     case 'truncated':

@@ -83,13 +83,14 @@ export class RowEventDetector {
   }
 
   private applyRow({ timeMs, hasValues }: Row, closingPhase: 'ended' | 'interrupted'): void {
+    const isContinuation = this.intervalMs === null;
     this.slaves.forEach((slave, index) => {
       const isInOutage = !hasValues[index];
       if (isInOutage !== slave.isInOutage) {
         slave.isInOutage = isInOutage;
         const details = { kind: 'outage', slaveId: slave.slaveId, cause: 'emptyCells' } as const;
         this.eventList.applyChange(
-          { phase: isInOutage ? 'started' : closingPhase, details },
+          { phase: isInOutage ? 'started' : closingPhase, details, isContinuation },
           timeMs,
         );
       }

@@ -1,5 +1,10 @@
 import { EventList } from '../events/EventList';
-import { describeOutagesAndErrors, formatAvailability, listAvailabilities } from './availability';
+import {
+  describeOutagesAndErrors,
+  formatAvailability,
+  listAvailabilities,
+  selectEnclosedPauses,
+} from './availability';
 
 /** Slaves 1 to 3 are recorded for 100 s. Each change is its time, phase and details. */
 function listSlaves(...changes) {
@@ -75,4 +80,12 @@ it('does not count the milliseconds between an outage and a pause as available',
     [9002, 'started', { kind: 'pause', reason: 'disconnected' }],
   );
   expect(formatAvailability(worst.ratio)).toBe('0%');
+});
+
+it('selects a pause inside an outage, but not one that follows it', () => {
+  const pauses = [
+    { startMs: 10_000, endMs: 20_000, occurrenceCount: 1, status: 'ended' },
+    { startMs: 30_000, endMs: 90_000, occurrenceCount: 1, status: 'ended' },
+  ];
+  expect(selectEnclosedPauses(pauses, [{ startMs: 0, endMs: 30_001 }])).toEqual([pauses[0]]);
 });

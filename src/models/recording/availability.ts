@@ -99,16 +99,35 @@ export function describeOutagesAndErrors(slave: SlaveAvailability): string {
     .join(' · ');
 }
 
+/** Returns the single pauses that one of outages precedes and follows. */
+export function selectEnclosedPauses(
+  pauses: MonitorEvent[],
+  outages: MonitorEvent[],
+): MonitorEvent[] {
+  return pauses.filter((pause) => {
+    const middleMs = (pause.startMs + pause.endMs) / 2;
+    return (
+      pause.occurrenceCount === 1 &&
+      pause.status === 'ended' &&
+      outages.some(({ startMs, endMs }) => startMs < middleMs && middleMs < endMs)
+    );
+  });
+}
+
 /** Returns an SVG path with a rectangle for each event, in a box of TIMELINE_WIDTH by 1. */
-export function createTimelinePath(events: MonitorEvent[], { startMs, endMs }: TimeSpan): string {
+export function createTimelinePath(
+  events: MonitorEvent[],
+  { startMs, endMs }: TimeSpan,
+  minWidth = MIN_MARK_WIDTH,
+): string {
   const getX = (timeMs: number): number =>
     Math.round(
       (TIMELINE_WIDTH * (Math.min(timeMs, endMs) - startMs)) / Math.max(endMs - startMs, 1),
     );
   const rectangles = events.map((event) => {
-    const left = Math.min(getX(event.startMs), TIMELINE_WIDTH - MIN_MARK_WIDTH);
+    const left = Math.min(getX(event.startMs), TIMELINE_WIDTH - minWidth);
     const right = getX(closeEvent(event, 'interrupted', endMs).endMs);
-    return `M${left} 0H${Math.max(right, left + MIN_MARK_WIDTH)}V1H${left}Z`;
+    return `M${left} 0H${Math.max(right, left + minWidth)}V1H${left}Z`;
   });
   return rectangles.join('');
 }

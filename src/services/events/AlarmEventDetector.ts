@@ -1,5 +1,9 @@
 import { findAlarm, type Alarm } from '../../models/monitor/alarm';
-import { getDisplayedReading, type RegisterReading } from '../../models/monitor/reading';
+import {
+  getDisplayedReading,
+  isCompleteReading,
+  type RegisterReading,
+} from '../../models/monitor/reading';
 import type { RegisterDef } from '../../models/schema/register';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
 import type { AlarmTracker } from '../readings/AlarmTracker';
@@ -9,12 +13,21 @@ import type { DetectorContext } from './DetectorContext';
 export class AlarmEventDetector {
   /** By register ID, the epoch time of the latest reading that was in alarm. */
   private readonly lastAlarmTimesMs = new Map<string, number>();
+  /** The IDs of the registers that have had no complete reading since their alarm was interrupted. */
+  private readonly interruptedIds = new Set<string>();
 
   constructor(
     private readonly context: DetectorContext,
     alarmTracker: AlarmTracker,
   ) {
     context.feed.on('start', () => this.lastAlarmTimesMs.clear());
+    alarmTracker.on('interruption', (registerId) => this.interruptedIds.add(registerId));
+    // alarmTracker has subscribed earlier, so it raises the crossings of readings before this runs.
+    context.feed.on('readings', (readings) =>
+      readings
+        .filter(isCompleteReading)
+        .forEach(({ registerId }) => this.interruptedIds.delete(registerId)),
+    );
     alarmTracker.on('crossing', (...crossing) => this.addCrossing(...crossing));
     alarmTracker.on('alarmReading', (registerId) =>
       this.lastAlarmTimesMs.set(registerId, context.readEpochMs()),
@@ -53,7 +66,8 @@ export class AlarmEventDetector {
       publishChange({ phase, details: { ...details, alarm: previous } });
     }
     if (alarm !== null) {
-      publishChange({ phase: 'started', details: { ...details, alarm } });
+      const isContinuation = this.interruptedIds.has(register.id);
+      publishChange({ phase: 'started', details: { ...details, alarm }, isContinuation });
     }
   }
 }

@@ -163,6 +163,39 @@ it('does not count a pause as part of an outage', async () => {
   ]);
 });
 
+describe('an outage before a short pause', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await startEventLog();
+    services.slaves[0].isSilent = true;
+    await services.advanceTime(4000);
+    services.platform.lifecycle.enterBackground();
+    await services.advanceTime(20_000);
+  });
+
+  /** Resumes polling, and keeps the slave in each of silentStates for 3.5 s. */
+  async function readOutageTextAfter(silentStates) {
+    services.slaves[0].isSilent = silentStates[0];
+    services.platform.lifecycle.enterForeground();
+    for (const isSilent of silentStates) {
+      services.slaves[0].isSilent = isSilent;
+      await services.advanceTime(3500);
+    }
+    return (await services.readEventTexts())[0];
+  }
+
+  it('counts once, without the time of the pause, if it continues after it', async () => {
+    expect(await readOutageTextAfter([true, false])).toMatch(
+      /^Slave 1 stopped answering. Until \S+, 7 s in all$/,
+    );
+  });
+
+  it('counts apart from the next outage if the slave answers between them', async () => {
+    expect(await readOutageTextAfter([false, true])).toMatch(/^Slave 1 stopped answering. 2 times/);
+  });
+});
+
 it('starts an outage at the resumption if its slave has not answered since the pause', async () => {
   const { slaves, platform, clock, eventLog, advanceTime } = await startEventLog([
     0,
@@ -178,6 +211,26 @@ it('starts an outage at the resumption if its slave has not answered since the p
 
   const outages = eventLog.list.getState().filter(({ details }) => details.kind === 'outage');
   expect(outages.map(({ startMs }) => Math.abs(startMs - resumedAtMs) < 5)).toEqual([true, true]);
+});
+
+it.each([
+  ['once if it continues after a short pause', [10], 1],
+  ['twice if its value is inside the limits after a short pause', [1, 10], 2],
+])('counts an alarm %s', async (_title, words, expectedCount) => {
+  const { platform, slaves, eventLog, advanceTime } = await startEventLog([{ alarmHigh: 5 }]);
+  platform.lifecycle.enterBackground();
+  await advanceTime(20_000);
+
+  platform.lifecycle.enterForeground();
+  for (const word of words) {
+    slaves[0].holdingRegisters.setValues(0, [word]);
+    await advanceTime(2000);
+  }
+
+  expect(eventLog.list.getState()[0]).toMatchObject({
+    status: 'ongoing',
+    occurrenceCount: expectedCount,
+  });
 });
 
 it('does not count a pause as part of an alarm', async () => {

@@ -118,7 +118,8 @@ export class SlaveEventDetector {
   private startOutage(cause: 'stoppedAnswering' | 'notAnswering'): void {
     const details = { kind: 'outage', slaveId: this.slaveId, cause } as const;
     const ageMs = this.getAgeMs(this.resumedAtMs ?? this.firstMissMs);
-    this.publishChange({ phase: 'started', details, ageMs });
+    const isContinuation = cause === 'notAnswering';
+    this.publishChange({ phase: 'started', details, ageMs, isContinuation });
     this.resumedAtMs = null;
     this.missedCount = 0;
     this.firstMissMs = Infinity;

@@ -175,3 +175,10 @@ it('does not derive a pause from the timeouts of the cycle in which one slave re
     'Slave 7 gave no values. Back after 8 s',
   ]);
 });
+
+it('derives one outage from empty cells on both sides of a short pause', async () => {
+  const rows = ['1,2', '1,', ',', ...Array(9).fill(null), '1,', '1,2'];
+  const { eventTexts } = await openRecording(formatCsv('A,Slave 7: B', rows));
+
+  expect(eventTexts[0]).toMatch(/^Slave 7 gave no values. Until \S+, 2 s in all$/);
+});
