@@ -20,6 +20,8 @@ interface Notice {
 
 interface NoticeActions {
   showNotice: (text: string) => void;
+  /** A retry calls it, so that the notice of an earlier failure is not read as its result. */
+  dismissNotice: () => void;
   /** The navigator calls it, so that a notice stays with the screen that it is about. */
   dismissAfterNavigation: () => void;
 }
@@ -42,6 +44,7 @@ export function NoticeProvider({ children }: PropsWithChildren): ReactElement {
   const actions = useMemo<NoticeActions>(
     () => ({
       showNotice: (text) => setNotice({ text, shownAtMs: clock.getMonotonicMs() }),
+      dismissNotice: () => setNotice(null),
       dismissAfterNavigation: () => {
         const cutoffMs = clock.getMonotonicMs() - NAVIGATION_GRACE_PERIOD_MS;
         setNotice((current) => (current && current.shownAtMs > cutoffMs ? current : null));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { SendMessageDialog } from '../components/quick/SendMessageDialog';
-import { useShowNotice } from '../context/NoticeContext';
+import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { findStepsError } from '../models/quick/messageLimits';
@@ -20,13 +20,14 @@ export function useSendQuickMessage(): QuickMessageSender {
   const { quickMessageRunner } = useServices();
   const { allowReservedSlaveIds } = useSettings();
   const disabledReason = useSendDisabledReason();
-  const showNotice = useShowNotice();
+  const { showNotice, dismissNotice } = useNoticeActions();
   const [unconfirmedMessage, setUnconfirmedMessage] = useState<QuickMessage | null>(null);
 
   function sendMessage(message: QuickMessage): void {
     if (quickMessageRunner.isRunning(message.id)) {
       return;
     }
+    dismissNotice();
     const error = disabledReason ?? findStepsError(message.steps, allowReservedSlaveIds);
     if (error !== null) {
       // The earlier result would pass for that of this tap once the notice has gone.

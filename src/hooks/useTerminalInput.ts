@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useShowNotice } from '../context/NoticeContext';
+import { useNoticeActions } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettings, useSettingsDispatch } from '../context/SettingsContext';
 import { splitIntoSlices } from '../models/bus/splitIntoSlices';
@@ -42,7 +42,7 @@ export function useTerminalInput(): TerminalInputState {
   const { clock, connection, requestQueue } = useServices();
   const { inputMode, lineEnding } = useSettings();
   const dispatch = useSettingsDispatch();
-  const showNotice = useShowNotice();
+  const { showNotice, dismissNotice } = useNoticeActions();
   const { repeater, isRepeating, stopMessage } = useRepeater();
   const [text, setText] = useRetainedState('text', '');
   const [hexSuffix, setHexSuffix] = useRetainedState<TerminalInput['hexSuffix']>(
@@ -76,6 +76,7 @@ export function useTerminalInput(): TerminalInputState {
     if (bytes === null) {
       return;
     }
+    dismissNotice();
     recordInput();
     textSentAtMs.current = text === '' ? -Infinity : clock.getMonotonicMs();
     setText('');
@@ -103,6 +104,7 @@ export function useTerminalInput(): TerminalInputState {
 
   function startRepeat(intervalMs: number): void {
     if (bytes !== null) {
+      dismissNotice();
       recordInput();
       repeater.start((signal) => requestQueue.sendRaw(bytes, { signal }), intervalMs);
     }
