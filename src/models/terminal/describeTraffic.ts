@@ -32,8 +32,9 @@ export function describeFrame(
     case 'ambiguousResponse':
       return { note: 'Response that may belong to an earlier request', isWarning: true };
     case 'foreign':
+      // It can be another master's write, and can arrive while no request is outstanding.
       return {
-        note: `Ignored: this frame from slave ${frame.message.slaveId} does not answer the request`,
+        note: `Ignored: this frame with slave ID ${frame.message.slaveId} answers no request from the app`,
         isWarning: true,
       };
   }

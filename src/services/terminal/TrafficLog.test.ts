@@ -63,7 +63,7 @@ describe('Modbus traffic', () => {
 
     expect(getLines()).toEqual([
       READ_LINE,
-      '← RX 02 03 02 00 FC FC 05 | Ignored: this frame from slave 2 does not answer the request',
+      '← RX 02 03 02 00 FC FC 05 | Ignored: this frame with slave ID 2 answers no request from the app',
       RESPONSE_LINE,
     ]);
   });
