@@ -1,4 +1,5 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
 import type { ListAnchor, ListHandle } from '../components/terminal/AnchoredList';
 import { useServices } from '../context/ServicesContext';
@@ -42,6 +43,20 @@ export function useLogView(): LogView {
       autoscroll.setState('paused');
     }
   }
+
+  // Another width changes every row's height, so the scroll offset would select other lines.
+  const { width } = useWindowDimensions();
+  const handleResize = useEffectEvent((nextWidth: number) => {
+    if (nextWidth !== width) {
+      anchorVisibleLine();
+    }
+  });
+  useEffect(() => {
+    const subscription = Dimensions.addEventListener('change', ({ window }) =>
+      handleResize(window.width),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return {
     listRef,

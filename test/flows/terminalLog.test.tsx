@@ -87,6 +87,13 @@ describe('in a long log', () => {
 
     expect(screen.getByText(/line 50;/)).toBeVisible();
   });
+
+  it('keeps the line through a rotation', async () => {
+    await rotateScreen();
+    await advanceTime(0);
+
+    expect(screen.getByText(/line 50;/)).toBeVisible();
+  });
 });
 
 it('shows a received line as its text alone without timestamps and line endings', async () => {

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -65,6 +66,7 @@ export function LogList({ view }: { view: LogView }): ReactElement {
   const { listRef, autoscroll, anchor, revealEntry } = view;
   const { frozenItems, freezeItems } = autoscroll;
   const { displayMode, showsTimestamps, showsLineEndings } = useSettings();
+  const { width } = useWindowDimensions();
   const entries = useStore(useServices().trafficLog);
   // Typing is deferred, but closing the filter is not.
   const deferredFilter = useNextFrameValue(view.filter);
@@ -91,7 +93,7 @@ export function LogList({ view }: { view: LogView }): ReactElement {
       newRowCount={newRowCount}
       anchor={anchor}
       isTallRow={({ bytes }) => bytes.length > TALL_ROW_LENGTH}
-      layoutKey={JSON.stringify([filter, displayMode, showsTimestamps, showsLineEndings])}
+      layoutKey={JSON.stringify([filter, displayMode, showsTimestamps, showsLineEndings, width])}
     />
   );
 }
