@@ -19,9 +19,9 @@ export function useOpenDiscoveredProfile(): (discovery: Discovery) => boolean {
       showNotice(`${REGISTER_LIMIT_MESSAGE}, and these are ${registerCount}. Choose fewer.`);
       return false;
     }
-    const { framing } = connection.getState();
+    const framing = discovery.framing ?? connection.getState().framing;
     const draft = createDiscoveredProfile(
-      { framing, ...discovery },
+      { ...discovery, framing },
       addressNotation,
       clock.getEpochMs(),
     );

@@ -169,3 +169,15 @@ it('does not describe another framing as another baud rate', async () => {
 
   expect(screen.getByText(/^Also answers/)).toHaveTextContent('Also answers at 1 other setting');
 });
+
+it('saves the Modbus mode of an ASCII device in a profile made after an unplug', async () => {
+  const platform = await openFindDevices('CH340');
+  platform.bus.slaves = [createAsciiDrive(1)];
+  await pressControls('All baud rates and parities', 'Start');
+  await advanceTime(20_000);
+  await runAction(() => platform.serialPort.unplugAdapter());
+
+  await pressControls('Slave 1', 'Make profile', 'Save');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ framing: 'ascii' }]);
+});

@@ -51,7 +51,7 @@ export function FoundDeviceDialog({ devices, onDismiss }: Props): ReactElement {
 
   /** The probed address is left out, because some meters answer it with a constant. */
   function makeProfile(): void {
-    openProfile({ slaveId, serialConfig: config, registers: [] });
+    openProfile({ slaveId, serialConfig: config, framing: config?.framing, registers: [] });
   }
 
   function renderChoice(
