@@ -89,6 +89,20 @@ it('shows a failing register after Read now', async () => {
   expect(screen.getByText('Temperature · High, 35.0 °C')).toBeVisible();
 });
 
+it('clears a failure when the registers are read again after its cause has gone', async () => {
+  const platform = await openMonitor(PROFILE);
+  setTemperatureWord(platform, 350);
+  await openReport();
+  await pressControl('Read now');
+  await advanceTime(300);
+  setTemperatureWord(platform, 250);
+
+  await pressControl('Read again');
+  await advanceTime(300);
+
+  expect(screen.getByText('2 registers: 1 passed, 1 read, 0 failed')).toBeVisible();
+});
+
 it('summarises the events', async () => {
   const platform = await startMonitor(PROFILE);
   setTemperatureWord(platform, 350);

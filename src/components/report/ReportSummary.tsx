@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useActiveProfileId } from '../../hooks/useActiveProfileId';
 import type { ReportPreview } from '../../hooks/useReport';
 import { describeTotals, listFailures } from '../../models/report/describeReport';
 import { countTotals, OUTCOME_NAMES } from '../../models/report/report';
@@ -10,7 +11,8 @@ import { StatTiles } from '../common/StatTiles';
 
 const MAX_FAILURE_LINE_COUNT = 10;
 
-function NotLiveBanner({
+/** Offers a read while the results do not update by themselves, or says why none is possible. */
+function ReadBanner({
   report,
   reader,
   isReading,
@@ -29,10 +31,14 @@ function NotLiveBanner({
   return (
     <Banner
       severity="info"
-      message="Share PDF reads the registers first. To see the results here, read them now."
+      message={
+        report.isLive
+          ? 'These results do not update. Share PDF reads the registers again.'
+          : 'Share PDF reads the registers first. To see the results here, read them now.'
+      }
       actions={[
         {
-          label: 'Read now',
+          label: report.isLive ? 'Read again' : 'Read now',
           disabled: isReading || registers.length === 0,
           onPress: () => void reader.readRegisters(report.profile, registers),
         },
@@ -45,6 +51,7 @@ function NotLiveBanner({
 export function ReportSummary(preview: ReportPreview): ReactElement {
   const { report } = preview;
   const { addressNotation } = useSettings();
+  const isProfileActive = useActiveProfileId() === report.profile.id;
   const { pass, read, fail } = countTotals(report);
   return (
     <>
@@ -65,7 +72,7 @@ export function ReportSummary(preview: ReportPreview): ReactElement {
           message={listFailures(report, addressNotation, MAX_FAILURE_LINE_COUNT).join('\n')}
         />
       )}
-      {!report.isLive && <NotLiveBanner {...preview} />}
+      {!(report.isLive && isProfileActive) && <ReadBanner {...preview} />}
     </>
   );
 }
