@@ -43,7 +43,12 @@ function StatTile({
       onPress={onPress}
       style={[styles.tile, isCompact && styles.compactTile]}
     >
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.text}
+      >
         {label}
       </AppText>
       <AppText color={color} style={[styles.text, styles.value, { fontSize }]}>
