@@ -17,17 +17,23 @@ function isGuardedClick({ target, detail: clickCount }: MouseEvent): boolean {
  * react-native-web presses a control on the DOM click event, whichever view is the responder.
  */
 export function filterBrowserClicks(filter: DoubleTapFilter): void {
+  // A press that starts on a disabled control raises no mousedown, so the filter does not see it,
+  // but it raises a click if the control is enabled before the release.
+  let hasMouseDown = false;
+
   function handleClick(event: MouseEvent): void {
     if (!isGuardedClick(event)) {
       return;
     }
     filter.endTouch(event.timeStamp);
-    if (filter.isLastTouchIgnored()) {
+    if (!hasMouseDown || filter.isLastTouchIgnored()) {
       event.stopPropagation();
       event.preventDefault();
     }
   }
 
+  window.addEventListener('pointerdown', () => (hasMouseDown = false), { capture: true });
+  window.addEventListener('mousedown', () => (hasMouseDown = true), { capture: true });
   window.addEventListener('click', handleClick, { capture: true });
   // A double click would select a word, which cancels the second press of a switch.
   document.body.style.userSelect = 'none';
