@@ -11,7 +11,12 @@ import {
   type ScannedRegister,
   type ScannedTable,
 } from './registerScan';
-import { findValueMatches, type MatchFormat, type SearchValue } from './valueSearch';
+import {
+  findScaledFormat,
+  findValueMatches,
+  type MatchFormat,
+  type SearchValue,
+} from './valueSearch';
 
 const PAIR_TYPES = ['float32', 'int32'] as const;
 type PairType = (typeof PAIR_TYPES)[number];
@@ -80,7 +85,7 @@ function findCommonFormat(pairs: number[][]): { dataType: PairType; wordOrder: W
 }
 
 /** A pair is a float where that is plausible, and else an integer. A zero has the type of most others. */
-function listPairRows(table: ScannedTable): ScanRow[] {
+function listPairRows(table: ScannedTable): (ScanRow & { format: MatchFormat })[] {
   const pairs = listPairStarts(table)
     .map((isStart, index) =>
       isStart ? sliceConsecutiveRegisters(table.registers, index, 2) : null,
@@ -98,7 +103,24 @@ function listPairRows(table: ScannedTable): ScanRow[] {
   });
 }
 
+/** findValueMatches omits a pair whose value fits one register, so its listed format is tried too. */
+function listMatchingPairRows(table: ScannedTable, searchValue: SearchValue): ScanRow[] {
+  const matches = findValueMatches(table, searchValue);
+  const formatsByAddress = new Map(
+    matches.map(({ registers, format }) => [registers[0].address, format]),
+  );
+  return listPairRows(table).flatMap((row) => {
+    const format =
+      formatsByAddress.get(row.address) ??
+      findScaledFormat(row.format, getRowWords(row), searchValue);
+    return format ? { ...row, format } : [];
+  });
+}
+
 function listDefaultRows(table: ScannedTable, searchValue?: SearchValue): ScanRow[] {
+  if (table.requiresPairs) {
+    return searchValue ? listMatchingPairRows(table, searchValue) : listPairRows(table);
+  }
   if (searchValue) {
     return findValueMatches(table, searchValue).map(({ format, registers }) => ({
       address: registers[0].address,
@@ -106,13 +128,11 @@ function listDefaultRows(table: ScannedTable, searchValue?: SearchValue): ScanRo
       registers,
     }));
   }
-  return table.requiresPairs
-    ? listPairRows(table)
-    : table.registers.map((register) => ({
-        address: register.address,
-        format: null,
-        registers: [register],
-      }));
+  return table.registers.map((register) => ({
+    address: register.address,
+    format: null,
+    registers: [register],
+  }));
 }
 
 /** Returns every row, or those that match searchValue. A row keeps the format in which it was selected. */

@@ -6,7 +6,7 @@ import {
   type DataType,
   type WordOrder,
 } from '../../modbus/values/dataTypes';
-import { reorderWords, type NumericDataType } from '../../modbus/values/values';
+import { decodeValue, reorderWords, type NumericDataType } from '../../modbus/values/values';
 import type { RegisterDef } from '../schema/register';
 import { normalizeNumberText } from '../text/numberText';
 import type { ParseResult } from '../text/parseResult';
@@ -188,4 +188,16 @@ export function findValueMatches(table: ScannedTable, searchValue: SearchValue):
     }
   }
   return matches.sort((first, second) => first.registers[0].address - second.registers[0].address);
+}
+
+/** Returns format with the scale at which words give the searched value, or null if there is none. */
+export function findScaledFormat(
+  format: MatchFormat,
+  words: number[],
+  { value, tolerance }: SearchValue,
+): MatchFormat | null {
+  const rawValue = Number(decodeValue(words, format.dataType, format.wordOrder));
+  const scales = isIntegerType(format.dataType) && value !== 0 ? SEARCH_SCALES : [1];
+  const scale = scales.find((factor) => Math.abs(rawValue * factor - value) <= tolerance);
+  return scale === undefined ? null : { ...format, scale };
 }
