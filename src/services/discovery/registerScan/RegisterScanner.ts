@@ -14,6 +14,11 @@ import { TableReader } from './TableReader';
 /** Each further pass reads only the addresses that the previous one left unchecked. */
 const MAX_PASS_COUNT = 4;
 
+/** Returns the previousValue of register after a read of value. An equal value keeps a marked change. */
+function getPreviousValue(register: ScannedRegister | undefined, value: number): number | null {
+  return register?.value === value ? (register.previousValue ?? value) : (register?.value ?? null);
+}
+
 /** Scan registers: finds the addresses of one table that answer. Its results last until the next scan or device. */
 export class RegisterScanner {
   private readonly store: ThrottledStore<RegisterScanState>;
@@ -80,13 +85,18 @@ export class RegisterScanner {
     });
   }
 
-  /** Reads only the addresses that answered, and keeps their previous values for comparison. */
+  /**
+   * Reads only the addresses that answered, and keeps their previous values for comparison. After an
+   * interruption it is a retry, which keeps the changes found so far.
+   */
   readAgain(): Promise<void> {
     return this.runScan((context) => {
-      const addresses = this.getState().registers.map(({ address }) => address);
+      const { registers, status } = this.getState();
+      const addresses = registers.map(({ address }) => address);
+      const isRetry = status !== 'finished' && status !== 'stopped';
       this.registers = this.registers.map((register) => ({
         ...register,
-        previousValue: null,
+        previousValue: isRetry ? register.previousValue : null,
         isStale: true,
       }));
       this.store.updateState({ hasReadAgain: true });
@@ -125,6 +135,7 @@ export class RegisterScanner {
 
   private async readAddresses(context: ScanContext, coverage: ScanCoverage): Promise<void> {
     this.currentCoverage = coverage;
+    coverage.isFinished = false;
     this.store.resetState(this.buildState('running'));
     for (
       let count = 0;
@@ -150,7 +161,7 @@ export class RegisterScanner {
       const address = firstAddress + index;
       const offset = address - target.firstAddress;
       const wasConstant = requiresPairs && this.singleReadAddresses.has(address);
-      const previousValue = wasConstant ? null : (this.registers.at(offset)?.value ?? null);
+      const previousValue = wasConstant ? null : getPreviousValue(this.registers.at(offset), value);
       this.registers[offset] = { address, value, previousValue, isStale: false };
       if (isSingleRead) {
         this.singleReadAddresses.add(address);
@@ -187,7 +198,7 @@ export class RegisterScanner {
     }
     const classification = reader.quirks.singleReadCheck.getClassification();
     const showsSingleReads =
-      classification === 'real' || (classification === 'undecided' && status === 'finished');
+      classification === 'real' || (classification === 'undecided' && scanCoverage.isFinished);
     const registers = this.hasUnpublishedValues
       ? this.registers.filter(
           ({ address }) => showsSingleReads || !this.singleReadAddresses.has(address),
