@@ -147,6 +147,14 @@ describe('plain addresses from 0 beside Modicon references', () => {
     });
     expect(registers.map(({ address }) => address)).toEqual([10, 0, 7, 20]);
   });
+
+  it('are held if the answer counts them from 1', () => {
+    const choices = { addressing: 'modicon', shortAddressing: 'one-based' };
+    expect(importText(text, choices).warningRows).toMatchObject([
+      { label: 'Reset' },
+      { label: 'Ramp' },
+    ]);
+  });
 });
 
 it('asks about a short address of a discrete input beside Modicon references', () => {

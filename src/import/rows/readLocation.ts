@@ -31,9 +31,14 @@ function readAddressing(row: RowReader, { digits, fc }: AddressCell): ScalarChoi
     view.maxDigitCount >= REFERENCE_DIGIT_COUNT && !fc && digits.length < REFERENCE_DIGIT_COUNT;
   // Only a coil's reference can be short, by losing its leading zeros, and it is never 0.
   const isPlain = (): boolean => view.hasZeroAddress || (readOwnTable(row) ?? 1) !== 1;
-  return isShort && addressing.startsWith('modicon') && isPlain()
-    ? row.requireChoice('shortAddressing', text)
-    : addressing;
+  if (!isShort || !addressing.startsWith('modicon') || !isPlain()) {
+    return addressing;
+  }
+  const shortAddressing = row.requireChoice('shortAddressing', text);
+  if (shortAddressing === 'one-based' && view.hasZeroAddress) {
+    row.addWarning('cell', `${quoteCell(text)} is counted from 1, but another row has address 0`);
+  }
+  return shortAddressing;
 }
 
 /** Returns the number that the file gives to address 0, without a table prefix. */

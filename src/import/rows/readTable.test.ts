@@ -41,3 +41,25 @@ it.each([[{ Table: 'Input (1x)' }], [{ Table: 'Input', Type: 'bool' }]])(
 it('reads the table from a column of groups that are table names', () => {
   expect(importRow({ Category: 'Input registers' }).fc).toBe(4);
 });
+
+describe('two sections with the same addresses', () => {
+  const text = 'Address;Name;Type\nBoiler\n0;Flow;u16\nChiller\n0;Level;u16';
+
+  it('are held if both are given one table', () => {
+    const sectionTables = new Map([
+      ['2', 3],
+      ['4', 3],
+    ]);
+    expect(importText(text, { sectionTables }).warningRows).toMatchObject(
+      Array(2).fill({ warning: { reason: expect.stringContaining('another device') } }),
+    );
+  });
+
+  it('are imported from different tables', () => {
+    const sectionTables = new Map([['2', 4]]);
+    expect(importText(text, { sectionTables, fc: 3 }).registers).toMatchObject([
+      { fc: 4 },
+      { fc: 3 },
+    ]);
+  });
+});

@@ -74,13 +74,14 @@ function requireSectionTable(row: RowReader, section: Section): ReadFunctionCode
     key: String(section.line),
     value: ownFc ?? choices.fc,
   });
-  const overlappingSection =
-    !ownFc &&
-    view.findOverlappingSections(section).find((other) => (getOwnTable(row, other) ?? fc) === fc);
+  const overlappingSection = view
+    .findOverlappingSections(section)
+    .find((other) => (getOwnTable(row, other) ?? choices.fc) === fc);
   if (overlappingSection) {
+    const advice = ownFc ? 'One may be another device’s' : 'Give each its table in Setup';
     row.addWarning(
       'section',
-      `Its section, ${quoteCell(section.name)}, has the same addresses as ${quoteCell(overlappingSection.name)}. Give each its table in Setup`,
+      `Its section, ${quoteCell(section.name)}, has the same addresses as ${quoteCell(overlappingSection.name)}. ${advice}`,
     );
   }
   return fc;
