@@ -28,7 +28,7 @@ const DEFAULT_TYPE_CONFLICTS = [
   ...ENCODING_CONFLICTS,
   {
     mention:
-      /\b(float(32|ing.point)?|ieee|ascii?|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
+      /\b(float(32|ing.point)?|ieee(754)?|ascii?|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
     formats: /int16/,
   },
 ];

@@ -21,3 +21,23 @@ it('offers the bit mask field for hex cells that divide one address', () => {
   const [question] = importText(text).converter.fileQuestions;
   expect(question.answers.map(({ label }) => label)).toContain('Bit mask');
 });
+
+describe('a type that the user defines as uint16', () => {
+  const definition = { dataType: 'uint16', scale: 1 };
+
+  it.each([
+    ['bit0', 0, 1],
+    ['bits 4-7', 4, 4],
+  ])('is held as a bit field if its name is %s', (Type, bitOffset, bitCount) => {
+    const typeDefinitions = new Map([[Type, definition]]);
+    expect(importRow({ Type }, { typeDefinitions })).toMatchObject({
+      register: { bitOffset, bitCount },
+      warning: { cause: 'cell' },
+    });
+  });
+
+  it('is a whole register if its name is bit16', () => {
+    const typeDefinitions = new Map([['bit16', definition]]);
+    expect(importRow({ Type: 'bit16' }, { typeDefinitions }).bitOffset).toBeNull();
+  });
+});

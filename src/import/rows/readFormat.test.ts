@@ -182,6 +182,7 @@ it('asks for each unknown name in a word order column', () => {
 
 it.each([
   ['a remark', '0;Power;1;IEEE 754'],
+  ['a remark without a space', '0;Power;1;IEEE754'],
   ['a negative range', '0;Outdoor;0.1;-40...80'],
   ['the label', '0;Power (float);1;'],
   ['the section title', 'Floating point (IEEE 754)\n0;Power;1;'],
