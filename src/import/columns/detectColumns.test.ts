@@ -38,3 +38,14 @@ it('prefers repeated names to numbered codes as the labels', () => {
   const { converter } = importLines('Address,Logger,Reading,Type', ...lines);
   expect(converter.choices.columns.label).toBe(2);
 });
+
+it('prefers a few names to hex bytes as the labels', () => {
+  const { converter } = importLines(
+    'Address,Dump,Name',
+    '50,41 C8,Flow',
+    '51,0A FF,',
+    '52,3E B0,',
+    '53,00 1D,',
+  );
+  expect(converter.choices.columns.label).toBe(2);
+});

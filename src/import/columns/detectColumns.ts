@@ -55,6 +55,8 @@ const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
 /** "10" and "0,1", without a unit or an operator. */
 const BARE_NUMBER_PATTERN = /^[\d.,]+$/;
+/** "43 F0". */
+const HEX_BYTES_PATTERN = /^[\da-f]{2}( [\da-f]{2})+$/i;
 /** The keywords of "Description" and "Beschreibung". */
 const DESCRIPTION_HEADER_PATTERN = /desc|beschreibung/;
 
@@ -180,6 +182,10 @@ function assignByContent(assignment: ColumnAssignment, typeColumn?: ColumnSample
   );
 }
 
+function isHexDumpColumn(column: ColumnSample): boolean {
+  return matchesMajority(column, (cell) => HEX_BYTES_PATTERN.test(cell));
+}
+
 function assignTextColumns(assignment: ColumnAssignment): void {
   const textColumns = assignment
     .getFreeColumns()
@@ -187,7 +193,7 @@ function assignTextColumns(assignment: ColumnAssignment): void {
     .sort((first, second) => scoreLabelColumn(second) - scoreLabelColumn(first));
   assignment.assignColumn(
     'label',
-    textColumns.find(isMostlyFilled) ??
+    textColumns.find((column) => isMostlyFilled(column) && !isHexDumpColumn(column)) ??
       assignment.getNamedColumns('label').at(0) ??
       textColumns.find(({ headerMatch }) => !headerMatch),
   );
