@@ -56,3 +56,13 @@ it('asks about a second column that is headed like a range', () => {
     'columns',
   );
 });
+
+it.each([
+  ['5~95 °C', '°C'],
+  ['0-50Hz', 'Hz'],
+  ['4-20 mA', ''],
+  ['00-63H', ''],
+  ['0x00-0x0A', ''],
+])('gives a row with the range %s and no unit cell the unit "%s"', (Range, expectedUnit) => {
+  expect(importRow({ Range }).unit).toBe(expectedUnit);
+});

@@ -1,7 +1,8 @@
 import { DECIMAL_COUNT_RANGE, type RegisterDef } from '../../models/schema/register';
 import { quoteCell } from '../cells/cellText';
 import { removeRoundingError } from '../cells/numberCell';
-import { splitRangeCell } from '../cells/rangeCell';
+import { normalizeRanges, splitRangeCell } from '../cells/rangeCell';
+import { UNIT_SOURCE } from '../cells/unitCell';
 import { RowReader } from './RowReader';
 
 const RANGE_FIELDS = {
@@ -11,6 +12,8 @@ const RANGE_FIELDS = {
 const ROUND_SCALE_DIGIT_COUNT = 3;
 /** A "raw" range such as 4-20 mA is that of the signal, not of the register. */
 const SIGNAL_UNIT_PATTERN = /\d ?(mA|m?V)\b/;
+/** Captures a common unit after the last number, but not the H of a hex number or the k of thousands. */
+const TRAILING_UNIT_PATTERN = new RegExp(`\\d(?![hk]$) ?(${UNIT_SOURCE})$`, 'i');
 
 /** cell may end in the row's unit. */
 export function readLimit(row: RowReader, cell: string, unit: string): number | null {
@@ -30,6 +33,13 @@ export function readRangeCells(row: RowReader, kind: keyof typeof RANGE_FIELDS):
   const [minimum, maximum, range] = RANGE_FIELDS[kind].map((field) => row.getCell(field));
   const [start = '', end = ''] = splitRangeCell(range);
   return [minimum || start, maximum || end];
+}
+
+/** Returns the unit of a range such as "0~80 °C", or an empty string. */
+export function readRangeUnit(row: RowReader): string {
+  const cell = normalizeRanges(row.getCell('range'));
+  const isValueRange = splitRangeCell(cell).length > 0 && !SIGNAL_UNIT_PATTERN.test(cell);
+  return (isValueRange && TRAILING_UNIT_PATTERN.exec(cell)?.[1]) || '';
 }
 
 /** Returns the decimals that resolve one step of a scale such as 10 / 4095, or null for a round scale. */
