@@ -1,3 +1,4 @@
+import { ILLEGAL_DATA_ADDRESS } from '../../modbus/pdu/exceptions';
 import { mayChangeSlave, type ModbusRequest } from '../../modbus/pdu/request';
 import {
   isUnconfirmed,
@@ -55,6 +56,8 @@ const CANCEL_ADVICE: Record<CancelReason, string> = {
 
 const AMBIGUOUS_LENGTH_ADVICE =
   'A 00 followed this response, and the CRC is valid with and without it. If it is no stray byte, the data continues into the bytes marked as CRC. Check the length in the manual.';
+const ILLEGAL_WRITE_ADDRESS_ADVICE =
+  'This address is read-only, or the device does not have it. Check the address, the quantity and the function code.';
 const UNCONFIRMED_WRITE_ADVICE = 'The write may or may not have taken effect.';
 
 /** Returns text such as "Exception 02, illegal data address". */
@@ -126,7 +129,13 @@ export function describeOutcome(result: ModbusResult): ResultDescription {
 
 export function describeResult(request: ModbusRequest, result: ModbusResult): ResultDescription {
   const { title, advice } = describeOutcome(result);
-  return isUnconfirmed(result) && mayChangeSlave(request)
+  if (!mayChangeSlave(request)) {
+    return { title, advice };
+  }
+  if (result.status === 'exception' && result.exceptionCode === ILLEGAL_DATA_ADDRESS) {
+    return { title, advice: ILLEGAL_WRITE_ADDRESS_ADVICE };
+  }
+  return isUnconfirmed(result)
     ? { title, advice: `${UNCONFIRMED_WRITE_ADVICE} ${advice}` }
     : { title, advice };
 }
