@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsListening } from '../../hooks/useIsListening';
 import { useLinkStatistics } from '../../hooks/useLinkStatistics';
 import { useStore } from '../../hooks/useStore';
@@ -15,6 +16,7 @@ import { StatusLabel } from '../common/StatusLabel';
 
 /** A name of this length takes about two lines. */
 const MAX_NAME_LENGTH = 44;
+const MAX_SIDE_PANEL_NAME_LENGTH = 26;
 
 const PAUSE_TEXTS: Partial<Record<PauseReason, string>> = {
   disconnected: 'Paused until you reconnect',
@@ -30,6 +32,7 @@ export function PollSummary({
   const status = feedState.profileId === profile.id ? feedState.status : 'stopped';
   const isListening = useIsListening(profile.id);
   const { cycleMs } = useLinkStatistics(profile.id);
+  const maxNameLength = useIsLandscape() ? MAX_SIDE_PANEL_NAME_LENGTH : MAX_NAME_LENGTH;
   const slavesText = useMemo(() => describeSlaves(listSlaveIds(profile)).toLowerCase(), [profile]);
   // The no-break spaces keep the cycle time on one line.
   const cycleText = cycleMs === null ? '' : ` · cycle\u00A0${cycleMs}\u00A0ms`;
@@ -37,7 +40,7 @@ export function PollSummary({
     <View style={styles.heading}>
       <View style={styles.text}>
         <AppText variant="title" role="heading">
-          {shortenText(profile.name, MAX_NAME_LENGTH)}
+          {shortenText(profile.name, maxNameLength)}
         </AppText>
         {status === 'running' && (
           <StatusLabel
