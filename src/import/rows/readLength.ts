@@ -6,8 +6,8 @@ import { countListedValues, findMentionedBits } from '../cells/remarkCell';
 import { getSizedType } from '../cells/typeCell';
 import { setChoice, type KeyedChoices } from '../choices';
 import type { Answer } from '../questions/question';
-import { RowReader } from './RowReader';
 import type { RowLocation } from './readLocation';
+import { RowReader } from './RowReader';
 
 /** The number of registers that cell gives a row. */
 export interface RowLength {
