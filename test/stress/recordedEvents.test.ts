@@ -47,6 +47,18 @@ function listIntervals(samples, pauses) {
   }));
 }
 
+/** An occurrence that continues after a pause is counted once, but each segment has its own bounds. */
+function countSegments(event, samples, pauses) {
+  const spannedPauses = pauses.filter(
+    ({ startMs, endMs }) =>
+      event.startMs < startMs &&
+      endMs < event.endMs &&
+      samples.findLast(({ timeMs }) => timeMs <= startMs)?.isFault &&
+      samples.find(({ timeMs }) => timeMs >= endMs)?.isFault,
+  );
+  return event.occurrenceCount + spannedPauses.length;
+}
+
 /** events are the outages or the alarms of one slave, and samples the reads that could show them. */
 function checkDurations(events, samples, pauses) {
   const possibleIntervals = listIntervals(samples, pauses).filter(
@@ -55,7 +67,7 @@ function checkDurations(events, samples, pauses) {
   const confirmedIntervals = possibleIntervals.filter(({ endsWithFault }) => endsWithFault);
   const goodSamples = samples.filter(({ isFault }) => !isFault);
   for (const event of events) {
-    const toleranceMs = TOLERANCE_MS * event.occurrenceCount;
+    const toleranceMs = TOLERANCE_MS * countSegments(event, samples, pauses);
     expect(event.durationMs).toBeLessThan(sumOverlapsMs(possibleIntervals, event) + toleranceMs);
     expect(getMinDurationMs(event)).toBeLessThan(
       sumOverlapsMs(confirmedIntervals, event) + toleranceMs,
