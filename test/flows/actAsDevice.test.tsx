@@ -21,6 +21,7 @@ import {
   pressControls,
   renderApp,
   runAction,
+  selectOption,
 } from '../helpers/screens/app';
 
 const READ = createRtuFrame('01 03 0000 0001');
@@ -47,6 +48,12 @@ describe('for a meter whose requests Listen finds unanswered', () => {
     expect(bus.transmissions.map(({ bytes }) => bytes)).toContainEqual(
       createRtuFrame(`03 04 24 4367 999A ${'00'.repeat(32)}`),
     );
+  });
+
+  it('counts the refused ranges among the requested ranges', async () => {
+    await answerAsMeter();
+
+    expect(screen.getByText('1 of 3 ranges refused')).toBeVisible();
   });
 
   it('answers a rejected request after its registers are added', async () => {
@@ -141,6 +148,15 @@ describe('another device that answers at the slave ID', () => {
 
   it('is reported', () => {
     expect(screen.getByText('Something already answers as slave 1')).toBeVisible();
+  });
+
+  it('is not reported after the profile gets another slave ID', async () => {
+    await selectOption('Act as device menu', 'Edit profile');
+    await enterText('Slave ID', '9');
+    await pressControl('Save');
+
+    expect(screen.getByText('Boiler · Slave 9')).toBeVisible();
+    expect(screen.queryAllByText(/^Something already answers/)).toHaveLength(0);
   });
 
   it('is not reported on the bus of another adapter', async () => {

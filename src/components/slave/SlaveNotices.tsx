@@ -28,7 +28,7 @@ function StatisticsNotice({ onShow }: { onShow: () => void }): ReactElement {
   return rejectedCount > 0 ? (
     <NoticeLine
       severity="warning"
-      title={`${formatCount(rejectedCount, 'range')} refused, ${okCount} answered`}
+      title={`${rejectedCount} of ${formatCount(rows.length, 'range')} refused`}
       mainAction={mainAction}
     />
   ) : (

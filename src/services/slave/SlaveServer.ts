@@ -78,9 +78,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     this.statistics = new ThrottledStore(services.clock, EMPTY_REQUEST_STATISTICS);
     services.connection.on('closed', () => {
       // The next connection may be to another bus.
-      if (this.getState().stopCause?.cause === 'occupied') {
-        this.store.updateState({ stopCause: null });
-      }
+      this.clearOccupiedCause();
       this.stop({ cause: 'disconnected' });
     });
     // At other serial settings another device may answer, so the check is repeated.
@@ -90,6 +88,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     profiles.subscribe(() => {
       const profile = this.findProfile();
       if (!profile || !isEqual(listSlaveIds(profile), this.getState().slaveIds)) {
+        this.clearOccupiedCause();
         void this.startServingAfterCheck();
       }
     });
@@ -120,6 +119,12 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
 
   private findProfile(): Profile | undefined {
     return this.profiles.getState().find(({ id }) => id === this.getState().profileId);
+  }
+
+  private clearOccupiedCause(): void {
+    if (this.getState().stopCause?.cause === 'occupied') {
+      this.store.updateState({ stopCause: null });
+    }
   }
 
   private closeReader(): void {
