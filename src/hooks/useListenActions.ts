@@ -27,7 +27,8 @@ interface ListenActions {
 }
 
 export function useListenActions(): ListenActions {
-  const { sniffer, clock, profileListener, readingFeed, recordingGuard } = useServices();
+  const { sniffer, clock, connection, profileListener, readingFeed, recordingGuard } =
+    useServices();
   const { openMonitor } = useOpenTab();
   const { addressNotation } = useSettings();
   const { changeConfig } = usePortSettings();
@@ -36,10 +37,11 @@ export function useListenActions(): ListenActions {
   const showNotice = useShowNotice();
 
   async function detectSettings(): Promise<void> {
+    const previousState = connection.getState();
     const result = await sniffer.detectConfig();
     if (result === 'notFound') {
       showNotice('No setting gave readable Modbus frames. Try swapping A and B.');
-    } else if (result !== 'cancelled' && (await changeConfig(result))) {
+    } else if (result !== 'cancelled' && (await changeConfig(result, previousState))) {
       // A receiver cannot count stop bits, and some ignore parity, so the bus may differ in those.
       showNotice(`The traffic is readable at ${formatBusConfig(result)}.`);
     }
@@ -52,7 +54,7 @@ export function useListenActions(): ListenActions {
 
   function makeProfile(ranges: ObservedRange[]): void {
     const registers = listObservedRegisters(ranges);
-    const serialConfig = sniffer.getState().trafficConfig;
+    const { serialConfig } = sniffer.getState().trafficSettings;
     if (
       openProfile({
         slaveId: registers[0].slaveId,

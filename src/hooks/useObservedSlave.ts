@@ -6,7 +6,6 @@ import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
 import type { DeviceChoice } from '../devices/deviceSearch';
 import { extractMatchingSlave } from '../devices/trafficScore';
-import { getSlaveLocation } from '../models/connection/connectionState';
 import type { ObservedRange } from '../models/discovery/busTraffic';
 import { updateAutomaticName } from '../models/profiles/automaticName';
 import { applyLocation } from '../models/profiles/busLocation';
@@ -26,7 +25,7 @@ interface ObservedSlaveTools {
 
 /** Serves the screens on which the user chooses a profile for a slave in Listen's traffic. */
 export function useObservedSlave(slaveId: number): ObservedSlaveTools {
-  const { connection, deviceLibrary, sniffer } = useServices();
+  const { deviceLibrary, sniffer } = useServices();
   const profiles = useProfiles();
   const showNotice = useShowNotice();
   const [ranges] = useState(
@@ -57,10 +56,10 @@ export function useObservedSlave(slaveId: number): ObservedSlaveTools {
       );
       return null;
     }
-    const state = connection.getState();
+    const { serialConfig, framing } = sniffer.getState().trafficSettings;
     const device = applyLocation(
-      { ...slave, framing: state.framing },
-      getSlaveLocation(state, slaveId),
+      { ...slave, framing },
+      { slaveIds: [slaveId], config: serialConfig && { ...serialConfig, framing } },
     );
     const copy = updateAutomaticName(source, device, profiles);
     if (copy.registers.length <= MAX_PROFILE_REGISTER_COUNT) {

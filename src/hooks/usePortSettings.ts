@@ -2,13 +2,18 @@ import { useShowNotice } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
 import { useSettingsDispatch } from '../context/SettingsContext';
 import type { Framing } from '../modbus/framing/framing';
-import { getDeviceKey, hasBusConfig } from '../models/connection/connectionState';
+import {
+  getDeviceKey,
+  hasBusConfig,
+  type ConnectionState,
+} from '../models/connection/connectionState';
 import { getUsbDeviceKey } from '../models/connection/usbDevice';
 import { formatBusConfig, type BusConfig, type ControlLines } from '../models/schema/serialConfig';
 import { FRAMING_NAMES } from '../models/text/frameText';
 
 interface PortSettings {
-  changeConfig: (config: BusConfig) => Promise<boolean>;
+  /** A caller that has already applied config passes previousState, so that the change is logged. */
+  changeConfig: (config: BusConfig, previousState?: ConnectionState) => Promise<boolean>;
   changeFraming: (framing: Framing) => void;
   changeControlLines: (controlLines: ControlLines) => Promise<void>;
 }
@@ -19,9 +24,12 @@ export function usePortSettings(): PortSettings {
   const dispatch = useSettingsDispatch();
   const showNotice = useShowNotice();
 
-  async function changeConfig(config: BusConfig): Promise<boolean> {
+  async function changeConfig(
+    config: BusConfig,
+    previousState = connection.getState(),
+  ): Promise<boolean> {
     const { usbDevice } = connection.getState();
-    const isChange = !hasBusConfig(connection.getState(), config);
+    const isChange = !hasBusConfig(previousState, config);
     if (usbDevice === null || !(await connection.setConfig(config))) {
       // An unplug is not a rejection of the settings, and the status bar reports it.
       if (connection.isConnected()) {

@@ -51,6 +51,36 @@ it('creates a profile from the ranges that another master reads', async () => {
   expect(platform.serialPort.writes.entries).toEqual([]);
 });
 
+describe('a profile that is made while detection tries other settings', () => {
+  it.each([
+    ['Show as', ['Show slave 37 as…', /^XY-MD02/]],
+    ['Act as this device', ['Act as this device, slave 38', 'Use just the requested registers']],
+    ['the inspector', [/253, 482/, 'int16: 253', 'Add', 'Save']],
+  ])('has the settings of the traffic, from %s', async (_, controlNames) => {
+    const platform = await listenToSecondMaster();
+    platform.simulator.secondMaster.stopPolling();
+    await advanceTime(1000);
+    await selectOption('Listen menu', 'Detect settings');
+    await advanceTime(14_000);
+    expect(screen.getByText('Trying 19200 8E1 ASCII')).toBeVisible();
+
+    await pressControls('View: Summary', ...controlNames);
+    await advanceTime(1000);
+
+    expect(await readSavedData(platform, 'profiles')).toMatchObject([
+      { serialConfig: { baudRate: 19200, parity: 'even' }, framing: 'rtu' },
+    ]);
+  });
+});
+
+it('logs the detected settings in the Terminal', async () => {
+  await listenToSecondMaster();
+
+  await pressControls('Back', 'Terminal tab');
+
+  expect(screen.getByText(/Serial settings changed to 19200 8E1/)).toBeOnTheScreen();
+});
+
 it('shows an unplug as the cause of its stop', async () => {
   const { serialPort } = await listenToSecondMaster();
 

@@ -51,7 +51,8 @@ function listItems({ slaves, writes }: Props): SummaryItem[] {
 /** Each slave, with the latest values of the ranges that its master reads and writes. */
 export function TrafficSummary(props: Props): ReactElement {
   const profiles = useProfiles();
-  const assignments = useStore(useServices().profileListener.assignmentsBySlaveId);
+  const { profileListener, sniffer } = useServices();
+  const assignments = useStore(profileListener.assignmentsBySlaveId);
   const [inspectedBlock, setInspectedBlock] = useState<ValueBlock | null>(null);
   const findSlaveProfile = (slaveId: number): Profile | undefined =>
     profiles.find(({ id }) => id === assignments.get(slaveId)?.profileId);
@@ -107,6 +108,7 @@ export function TrafficSummary(props: Props): ReactElement {
         <RegisterInspector
           isObserved
           initialBlock={inspectedBlock}
+          profileSettings={sniffer.getState().trafficSettings}
           onDismiss={() => setInspectedBlock(null)}
         />
       )}

@@ -1,6 +1,8 @@
+import { getProfileSettings } from '../../../models/connection/connectionState';
 import type { ObservedExchange } from '../../../models/discovery/busTraffic';
 import { listSearchConfigs } from '../../../models/discovery/searchConfigs';
-import type { BusConfig, SerialConfig } from '../../../models/schema/serialConfig';
+import type { Profile } from '../../../models/schema/profile';
+import type { BusConfig } from '../../../models/schema/serialConfig';
 import { EventEmitter } from '../../../platform/EventSource';
 import type { BusLock } from '../../bus/BusLock';
 import { FrameReader } from '../../bus/FrameReader';
@@ -13,10 +15,12 @@ import { ExchangePairer } from './ExchangePairer';
 import { ResponseMatcher } from './ResponseMatcher';
 import { TrafficRecord, type TrafficChange, type TrafficSnapshot } from './TrafficRecord';
 
+type TrafficSettings = Pick<Profile, 'serialConfig' | 'framing'>;
+
 export interface SnifferState extends TrafficSnapshot {
   status: 'stopped' | 'listening' | 'detecting';
-  /** The settings at which the latest request was received; null over BLE. */
-  trafficConfig: SerialConfig | null;
+  /** The settings at which the latest request was received, for a profile made from the traffic. */
+  trafficSettings: TrafficSettings;
   /** True from a disconnection that ended Listen until the next start. */
   wasDisconnected: boolean;
   /** The monotonic time of the latest start. Earlier traffic may be that of another bus. */
@@ -39,7 +43,7 @@ export class Sniffer extends EventEmitter<SnifferEvents> {
   private readonly record = new TrafficRecord();
   private readonly store = new Store<SnifferState>({
     status: 'stopped',
-    trafficConfig: null,
+    trafficSettings: { serialConfig: null, framing: 'rtu' },
     wasDisconnected: false,
     startMs: 0,
     ...this.record.createSnapshot(),
@@ -50,7 +54,7 @@ export class Sniffer extends EventEmitter<SnifferEvents> {
   private readonly scheduleUpdate: () => void;
   private readonly certainPdus = new Map<string, Uint8Array>();
   private hasUnpublishedTraffic = false;
-  private trafficConfig: SerialConfig | null = null;
+  private trafficSettings = this.getState().trafficSettings;
   /** True from start() to stop(), including the wait for the lock. */
   private isStarted = false;
   private lock: BusLock | null = null;
@@ -164,11 +168,11 @@ export class Sniffer extends EventEmitter<SnifferEvents> {
 
   private openCapture(): void {
     const { clock, connection } = this.services;
-    const { config, framing, transport } = connection.getState();
+    const settings = getProfileSettings(connection.getState());
     const timing = connection.getTiming();
     const matcher = new ResponseMatcher(clock, timing.silenceMs, this.certainPdus);
-    const pairer = new ExchangePairer(clock, framing, timing, matcher, (exchange) =>
-      this.addExchange(exchange, transport === 'usb' ? config : null),
+    const pairer = new ExchangePairer(clock, settings.framing, timing, matcher, (exchange) =>
+      this.addExchange(exchange, settings),
     );
     const reader = new FrameReader(this.services, {
       expectsResponse: (header, startMs) => pairer.expectsResponse(header, startMs),
@@ -188,13 +192,13 @@ export class Sniffer extends EventEmitter<SnifferEvents> {
     this.capture = null;
   }
 
-  private addExchange(exchange: ObservedExchange, config: SerialConfig | null): void {
+  private addExchange(exchange: ObservedExchange, settings: TrafficSettings): void {
     const { clock } = this.services;
     const ageMs = Math.round(clock.getMonotonicMs() - exchange.startMs);
     this.events.emit('traffic', this.record.addExchange(exchange, clock.getEpochMs() - ageMs));
     this.hasUnpublishedTraffic = true;
     if (exchange.request !== null) {
-      this.trafficConfig = config;
+      this.trafficSettings = settings;
     }
   }
 
@@ -213,7 +217,7 @@ export class Sniffer extends EventEmitter<SnifferEvents> {
     this.hasUnpublishedTraffic = false;
     this.store.updateState({
       status,
-      trafficConfig: this.trafficConfig,
+      trafficSettings: this.trafficSettings,
       ...this.record.createSnapshot(),
     });
   }
