@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
+import { overlapsRange } from '../../modbus/pdu/addressRange';
+import { isReservedSlaveId } from '../schema/slaveId';
 import {
   MAX_WRITE_RECORD_COUNT,
   type WriteHistory,
@@ -22,12 +24,30 @@ export function appendRecord(history: WriteHistory, record: WriteRecord): WriteH
   return { ...history, records, droppedCount: history.droppedCount + countWrites(droppedRecords) };
 }
 
+/** A reserved slave ID can stand for any slave. A custom function code overlaps only another one. */
+function haveOverlappingTargets(first: WriteRecord, second: WriteRecord): boolean {
+  const slaveIds = [first.slaveId, second.slaveId];
+  if (first.slaveId !== second.slaveId && !slaveIds.some(isReservedSlaveId)) {
+    return false;
+  }
+  if (first.target === null || second.target === null) {
+    return first.target === second.target;
+  }
+  return (
+    first.target.fc === second.target.fc &&
+    overlapsRange(
+      { address: first.target.address, quantity: first.values.length },
+      { address: second.target.address, quantity: second.values.length },
+    )
+  );
+}
+
 /** Returns -1 if another value was written in between, so that the records keep the order of the values. */
 function findRepeatedIndex(records: WriteRecord[], record: WriteRecord): number {
   const firstIndex = Math.max(0, records.length - MAX_REPEAT_DISTANCE);
   for (let index = records.length - 1; index >= firstIndex; index--) {
-    const { slaveId, target, values, newText, ts, lastTs, count } = records[index];
-    if (slaveId !== record.slaveId || !isEqual(target, record.target)) {
+    const { values, newText, ts, lastTs, count } = records[index];
+    if (!haveOverlappingTargets(records[index], record)) {
       continue;
     }
     // newText abbreviates a long list, and values is empty for a custom function code.

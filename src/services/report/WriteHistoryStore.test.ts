@@ -220,6 +220,16 @@ describe('with another profile of the same slave ID', () => {
 
     expect(getRecords()).toMatchObject([{ newText: '21.5 °C' }, { newText: '23.0 °C' }]);
   });
+
+  it('lists an included write after one that preceded its last repetition', async () => {
+    const { assignOldestRecord, writeValue, sendRequest, getRecords } = await sendWithoutPolling();
+    await writeValue('23');
+    await sendRequest();
+
+    assignOldestRecord(true);
+
+    expect(getRecords()).toMatchObject([{ newText: '23.0 °C' }, { newText: '21.5 °C', count: 2 }]);
+  });
 });
 
 it('saves a series of writes twice: after the first, and on entering the background', async () => {

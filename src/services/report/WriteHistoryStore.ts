@@ -107,7 +107,7 @@ export class WriteHistoryStore {
         remainingRecords.push({ ...record, excludedProfileIds });
       }
     }
-    const records = [...history.records].sort((first, second) => first.ts - second.ts);
+    const records = [...history.records].sort((first, second) => first.lastTs - second.lastTs);
     this.setHistory({ ...history, records });
     this.setHistory({ ...unassignedHistory, records: remainingRecords });
     this.saveHistories();
