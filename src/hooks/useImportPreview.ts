@@ -30,13 +30,19 @@ interface ImportProfileFields {
   targetId: string | null;
 }
 
-/** Everything that the user has entered in the preview. */
-interface ImportDraft {
+/** Edits and ticks are keyed by line, so they apply to one sheet only. */
+interface SheetDraft {
   choices: ImportChoices;
-  fields: Partial<ImportProfileFields>;
   review: RowReview;
   /** By line, for the rows that the user has ticked or unticked. */
   selection: ReadonlyMap<number, boolean>;
+}
+
+/** Everything that the user has entered in the preview. */
+interface ImportDraft extends SheetDraft {
+  fields: Partial<ImportProfileFields>;
+  /** By sheet name, as they were when the user chose another sheet. */
+  sheetDrafts: ReadonlyMap<string | undefined, SheetDraft>;
 }
 
 const EMPTY_DRAFT: ImportDraft = {
@@ -44,7 +50,23 @@ const EMPTY_DRAFT: ImportDraft = {
   fields: {},
   review: EMPTY_REVIEW,
   selection: new Map(),
+  sheetDrafts: new Map(),
 };
+
+/** Stores the draft of currentSheet, and restores that of newChoices.sheet if there is one. */
+function switchSheet(
+  { fields, sheetDrafts, ...sheetDraft }: ImportDraft,
+  currentSheet: string | undefined,
+  newChoices: ImportChoices,
+): ImportDraft {
+  return {
+    ...EMPTY_DRAFT,
+    choices: newChoices,
+    ...sheetDrafts.get(newChoices.sheet),
+    fields,
+    sheetDrafts: new Map(sheetDrafts).set(currentSheet, sheetDraft),
+  };
+}
 
 export interface ImportPreview extends ClassifiedRows {
   converter: RowConverter;
@@ -166,10 +188,9 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     updateChoices: (update) =>
       updateDraft((current) => {
         const newChoices = update(current.choices);
-        // Edits and ticks are kept by line, so they do not apply to another sheet.
         return newChoices.sheet === current.choices.sheet
           ? { choices: newChoices }
-          : { ...EMPTY_DRAFT, fields: current.fields, choices: newChoices };
+          : switchSheet(current, converter.table?.sheetName, newChoices);
       }),
     updateReview: (update) => updateDraft((current) => ({ review: update(current.review) })),
     changeFields: (changes) =>

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../helpers/data/profiles';
@@ -123,4 +125,16 @@ it('adds a second sheet to the profile of the first', async () => {
       ],
     },
   ]);
+});
+
+it('keeps the edits of a sheet while another one is chosen', async () => {
+  const bytes = Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx'));
+  await openImportFile(await renderApp(), 'Meter.xlsx', bytes);
+  await pressControls('Energy meter', 'Modicon', 'AB CD', /^Show: Rows/, 'Edit Voltage L1');
+  await enterText('Label', 'Mains');
+  await pressControls('Done', 'Show: Setup');
+
+  await pressControls('Sheet', 'Room sensor', 'Sheet', 'Energy meter', /^Show: Rows/);
+
+  expect(getControl('Mains')).toBeChecked();
 });
