@@ -83,6 +83,8 @@ export interface ImportPreview extends ClassifiedRows {
   /** With the user's name and the first of slaveIds, or NaN, and without registers. */
   profile: Profile;
   slaveIds: number[];
+  /** True if rows have a slave ID of their own, to which slaveIds does not apply. */
+  hasRowSlaveIds: boolean;
   /** The saved profile that gets the registers, if the user has chosen one. */
   target: Profile | undefined;
   hasChanges: boolean;
@@ -127,6 +129,11 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
   const slaveIds = fields.slaveIds ??
     location?.slaveIds ?? [tableSlaveId ?? source.profile.slaveId];
   const [firstSlaveId = NaN] = slaveIds;
+  // Rows that wait for an answer have no register yet, so the column counts too.
+  const hasRowSlaveIds =
+    (typeof converter.choices.columns?.slaveId === 'number' &&
+      converter.commonSlaveId === undefined) ||
+    registerRows.some(({ register }) => register.slaveId !== null);
   const config = location?.config ?? null;
   const connection = useConnection();
   const usesConnectionFraming =
@@ -181,6 +188,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     selectedRows,
     profile,
     slaveIds,
+    hasRowSlaveIds,
     target,
     hasChanges: draft !== EMPTY_DRAFT,
     saveDisabledReason: findSaveDisabledReason(),

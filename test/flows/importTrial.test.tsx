@@ -51,3 +51,24 @@ describe('with the sample workbook and the meter connected', () => {
     expect(getControl('Voltage L2')).toHaveTextContent(/2[23]\d\.\d+ V/);
   });
 });
+
+describe('with a table whose rows name different slaves', () => {
+  beforeEach(async () => {
+    const platform = await renderApp();
+    await connectUsbAdapter();
+    const lines = [
+      'Slave ID,Register,Name,Type,Table',
+      '3,3,Ramp,u16,Holding',
+      '2,1,Relay,bool,Coil',
+    ];
+    await openImportFile(platform, 'Bus.csv', lines.join('\n'));
+  });
+
+  it('does not attribute the trial to the slave ID of the profile', () => {
+    expect(screen.getByText(/^Reads each row’s slave under each answer/)).toBeVisible();
+  });
+
+  it('says that Slave ID does not apply to those rows', () => {
+    expect(screen.getByText(/^Does not apply to rows with their own slave ID/)).toBeVisible();
+  });
+});

@@ -36,6 +36,7 @@ export function AnswerList({ question, preview, onAnswer }: Props): ReactElement
   const trial = useAnswerTrial(preview, question);
   const { slaveId } = preview.profile;
   const disabledReason = Number.isNaN(slaveId) ? 'No slave ID' : sendDisabledReason;
+  const slaveText = preview.hasRowSlaveIds ? 'each row’s slave' : `slave ${slaveId}`;
   return (
     <>
       {supportsTrial(question) && (
@@ -52,7 +53,7 @@ export function AnswerList({ question, preview, onAnswer }: Props): ReactElement
           <AppText variant="detail" color="textSecondary">
             {disabledReason
               ? `${disabledReason}. With the device connected, you can try each answer on it.`
-              : `Reads slave ${slaveId} under each answer. Writes nothing.`}
+              : `Reads ${slaveText} under each answer. Writes nothing.`}
           </AppText>
         </View>
       )}

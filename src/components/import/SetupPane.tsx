@@ -56,6 +56,9 @@ export function SetupPane({ preview }: { preview: ImportPreview }): ReactElement
           <SlaveIdListRow
             key={`${converter.commonSlaveId} ${target?.id} ${converter.table?.sheetName}`}
             initialSlaveIds={slaveIds}
+            hint={
+              preview.hasRowSlaveIds ? 'Does not apply to rows with their own slave ID.' : undefined
+            }
             onChange={(slaveIds) => changeFields({ slaveIds })}
           />
         </RowGroup>
