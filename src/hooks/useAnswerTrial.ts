@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import type { RowConverter } from '../import/importSource';
 import type { Question } from '../import/questions/question';
 import { listTrialRegisters, selectTrialRows } from '../import/questions/trialRegisters';
 import { readTrialValues, type TrialValue } from '../services/import/readTrialValues';
 import type { ImportPreview } from './useImportPreview';
 
 interface AnswerTrial {
-  /** The values read so far, indexed by answer. It is empty once another choice has changed. */
+  /** The values read so far, indexed by answer. It is empty once another choice or the connection has changed. */
   values: TrialValue[][];
   isRunning: boolean;
   startTrial: () => void;
@@ -20,11 +21,17 @@ export function useAnswerTrial(
 ): AnswerTrial {
   const services = useServices();
   const [values, setValues] = useState<TrialValue[][]>([]);
-  const [trialConverter, setTrialConverter] = useState(converter);
+  const [trialConverter, setTrialConverter] = useState<RowConverter | null>(null);
   const [controller, setController] = useState<AbortController | null>(null);
   useEffect(() => () => controller?.abort(), [controller]);
   useEffect(
-    () => services.requestQueue.on('interrupted', () => controller?.abort()),
+    () =>
+      services.requestQueue.on('interrupted', (reason) => {
+        controller?.abort();
+        if (reason !== 'background') {
+          setTrialConverter(null);
+        }
+      }),
     [services, controller],
   );
 

@@ -38,6 +38,20 @@ describe('with the sample workbook and the meter connected', () => {
     expect(getControl('AB CD')).not.toHaveTextContent(/Voltage L1/);
   });
 
+  it('removes the trial readings when the serial settings change', async () => {
+    await pressControl('Try on the device');
+    await advanceTime(3000);
+    await pressControls(/^Connected · USB/, 'Parity: Even', 'Close');
+    expect(getControl('AB CD')).not.toHaveTextContent(/Voltage L1/);
+  });
+
+  it('shows live values once the serial settings are corrected', async () => {
+    await pressControls(/^Connected · USB/, 'Parity: Even', 'Close', 'AB CD', /^Show: Rows/);
+    await pressControls(/^Connected · USB/, 'Parity: None', 'Close');
+    await advanceTime(5000);
+    expect(getControl('Voltage L2')).toHaveTextContent(/2[23]\d\.\d+ V/);
+  });
+
   it('removes the live values when the adapter is unplugged', async () => {
     await pressControls('AB CD', /^Show: Rows/);
     await advanceTime(1000);

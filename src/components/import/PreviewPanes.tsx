@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, layout } from '../../constants/layout';
+import { useConnection } from '../../hooks/useConnection';
 import { useImportPreview, type ImportPreview } from '../../hooks/useImportPreview';
 import { useImportRowEditor } from '../../hooks/useImportRowEditor';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -61,7 +62,13 @@ export function PreviewPanes({ source, location, editedRegister }: Props): React
   const [showsWritableOnly, setShowsWritableOnly] = useState(false);
   const needsOnlySelection = preview.exceedsRegisterLimit && preview.converter.table === null;
   const pane = chosenPane ?? (needsOnlySelection ? 'registers' : 'setup');
-  const liveValues = usePreviewPoller(preview.profile, pane === 'registers');
+  // A change of the serial settings stops the poller, and a new profile restarts it.
+  const { config, framing } = useConnection();
+  const polledProfile = useMemo(
+    () => ({ ...preview.profile, serialConfig: config, framing }),
+    [preview.profile, config, framing],
+  );
+  const liveValues = usePreviewPoller(polledProfile, pane === 'registers');
 
   function showPane(newPane: Pane, isWritableOnly = false): void {
     setChosenPane(newPane);
