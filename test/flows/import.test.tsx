@@ -138,3 +138,13 @@ it('keeps the edits of a sheet while another one is chosen', async () => {
 
   expect(getControl('Mains')).toBeChecked();
 });
+
+it('saves a reserved slave ID that was typed before Settings allowed it', async () => {
+  const platform = await renderApp();
+  await openImportFile(platform, 'Sensor.csv', 'Name,Address,FC,Type\nLevel,0,3,u16');
+  await enterText('Slave ID', '255');
+
+  await pressControls('Settings', /^Allow slave IDs/, 'Back', 'Save 1 register');
+
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([{ slaveId: 255 }]);
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
@@ -9,18 +9,19 @@ import { FieldInput } from './FieldInput';
 import { FormRow } from './FormRow';
 
 interface Props {
-  initialSlaveIds: number[];
+  /** It sets the text only on mount. */
+  slaveIds: number[];
   /** slaveIds is empty while the text is invalid. */
   onChange: (slaveIds: number[]) => void;
   hint?: string;
 }
 
 /** One slave ID, or several for devices of one model. A reserved initial ID stays valid. */
-export function SlaveIdListRow({ initialSlaveIds, onChange, hint = '' }: Props): ReactElement {
-  const [text, setText] = useState(formatSlaveIds(initialSlaveIds));
-  const [hasReservedId] = useState(initialSlaveIds.some(isReservedSlaveId));
+export function SlaveIdListRow({ slaveIds, onChange, hint = '' }: Props): ReactElement {
+  const [text, setText] = useState(formatSlaveIds(slaveIds));
+  const [hasReservedId] = useState(slaveIds.some(isReservedSlaveId));
   const allowsReservedIds = useSettings().allowReservedSlaveIds || hasReservedId;
-  const { value: slaveIds = [], error } = parseSlaveIdList(text, allowsReservedIds);
+  const { value: parsedIds, error } = parseSlaveIdList(text, allowsReservedIds);
   const listHint =
     slaveIds.length > 1 ? `${slaveIds.length} devices.` : `${hint} For several, enter 1-8, 12.`;
 
@@ -28,6 +29,14 @@ export function SlaveIdListRow({ initialSlaveIds, onChange, hint = '' }: Props):
     setText(newText);
     onChange(parseSlaveIdList(newText, allowsReservedIds).value ?? []);
   }
+
+  // A reserved ID becomes valid without a keystroke when the user allows it in Settings.
+  const reportValidText = useEffectEvent(() => {
+    if (parsedIds && slaveIds.length === 0) {
+      onChange(parsedIds);
+    }
+  });
+  useEffect(() => reportValidText(), [error]);
 
   return (
     <FormRow label="Slave ID" error={error} hint={error ? hint : listHint.trim()}>

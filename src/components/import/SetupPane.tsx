@@ -55,7 +55,7 @@ export function SetupPane({ preview }: { preview: ImportPreview }): ReactElement
           )}
           <SlaveIdListRow
             key={`${converter.commonSlaveId} ${target?.id} ${converter.table?.sheetName}`}
-            initialSlaveIds={slaveIds}
+            slaveIds={slaveIds}
             hint={
               preview.hasRowSlaveIds ? 'Does not apply to rows with their own slave ID.' : undefined
             }

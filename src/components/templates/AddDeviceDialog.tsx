@@ -115,7 +115,7 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
         )}
         <SlaveIdListRow
           key={fieldKey}
-          initialSlaveIds={slaveIds}
+          slaveIds={slaveIds}
           onChange={setSlaveIds}
           hint={template && !location ? describeFactorySlaveId(template) : undefined}
         />
