@@ -1,7 +1,10 @@
+import isEqual from 'fast-deep-equal';
+
 import { getEndAddress } from '../../modbus/pdu/addressRange';
 import type { PlannedRead } from '../../modbus/pdu/readPlan';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { sumDurationsMs } from '../lists/numberLists';
+import type { Profile } from '../schema/profile';
 import type { RegisterDef } from '../schema/register';
 import type { ReadingEntry } from './liveness';
 import type { PolledValue } from './pollPlan';
@@ -36,6 +39,24 @@ export function isReadDue(
     isFailedReading(reading) ||
     reading.unavailableCause === 'missingExponent'
   );
+}
+
+/** True if the profiles differ only in fields that affect no request and no reading. */
+export function hasSameReads(first: Profile, second: Profile): boolean {
+  const resetDisplayFields = (profile: Profile): Profile => ({
+    ...profile,
+    name: '',
+    note: '',
+    monitorLayout: null,
+    updatedAt: 0,
+    registers: profile.registers.map((register) => ({
+      ...register,
+      isStarred: false,
+      alarmLow: null,
+      alarmHigh: null,
+    })),
+  });
+  return isEqual(resetDisplayFields(first), resetDisplayFields(second));
 }
 
 /**

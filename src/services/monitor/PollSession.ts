@@ -3,6 +3,7 @@ import { hasAlarmLimits } from '../../models/monitor/alarm';
 import { groupRegistersBySlave } from '../../models/monitor/pollPlan';
 import {
   estimatePeriods,
+  hasSameReads,
   isReadDue,
   sortOldestFirst,
   type ReadBatch,
@@ -42,6 +43,8 @@ export class PollSession {
   private readonly profileId: string;
   private readonly reader: ProfileReader;
   private cycleCount = 0;
+  /** The latest cycle, until it publishes its readings. */
+  private unfinishedCycle: Cycle | null = null;
   /** By register ID, the index of the last cycle that read it. */
   private readonly lastCycleIndices = new Map<string, number>();
   private periods: ReadPeriods;
@@ -66,11 +69,19 @@ export class PollSession {
     return this.hasPriority(register) ? this.periods.priorityMs : this.periods.otherMs;
   }
 
+  /** True if a cycle is in progress, and its remaining reads are also valid for editedProfile. */
+  canFinishCycle(editedProfile: Profile): boolean {
+    const cycle = this.unfinishedCycle;
+    return cycle !== null && !cycle.signal.aborted && hasSameReads(cycle.profile, editedProfile);
+  }
+
   /** Resolves after signal aborts. Nothing is published from then on. */
-  async runCycles(profile: Profile, signal: AbortSignal): Promise<void> {
-    this.reader.setProfile(profile);
+  async runCycles(initialProfile: Profile, signal: AbortSignal): Promise<void> {
+    this.reader.setProfile(initialProfile);
     let dueMs = this.clock.getMonotonicMs();
     while (!signal.aborted) {
+      // Stars and alarm limits can change without an abort.
+      const profile = this.feed.getProfile() ?? initialProfile;
       // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
       const endMs = dueMs + profile.pollMs;
       const index = this.cycleCount++;
@@ -83,6 +94,7 @@ export class PollSession {
   private async runCycle(cycle: Cycle): Promise<void> {
     const { registers, pollMs } = cycle.profile;
     const startMs = this.clock.getMonotonicMs();
+    this.unfinishedCycle = cycle;
     await this.retryUnresponsiveSlaves(cycle);
     const dueRegisters = registers.filter((register) => this.isDue(cycle, register));
     const batches = this.reader.planBatches(dueRegisters);
@@ -94,6 +106,7 @@ export class PollSession {
       await this.readByPriority(cycle, batches);
     }
     if (!cycle.signal.aborted) {
+      this.unfinishedCycle = null;
       const cycleMs = Math.round(this.clock.getMonotonicMs() - startMs);
       const isIncomplete = dueRegisters.some((register) => this.isPending(cycle, register));
       this.feed.endCycle(cycle.readings, {

@@ -45,7 +45,12 @@ export class Poller {
       this.replaceSession();
       this.restartCycles();
     });
-    feed.on('profileChange', () => this.restartCycles());
+    feed.on('profileChange', (profile) => {
+      // A restart discards the row of the cycle in progress, and its uncounted timeouts.
+      if (!this.session?.canFinishCycle(profile)) {
+        this.restartCycles();
+      }
+    });
     feed.on('resume', (reason) => {
       // The interrupted cycle would mix readings from before and after the pause.
       if (reason === 'suspended' || reason === 'otherMaster') {

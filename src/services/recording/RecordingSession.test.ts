@@ -82,10 +82,41 @@ it('records a value that is read once, although an edit restarts the first cycle
   slaves[0].holdingRegisters.setValues(0, [42]);
   await platform.fakeClock.advanceTime(500);
 
-  savedData.profiles.setState([{ ...profile, name: 'Chiller' }]);
+  savedData.profiles.setState([{ ...profile, pollMs: 2000 }]);
   await platform.fakeClock.advanceTime(10_000);
 
   expect((await stopAndReadRecording(services)).cells).toContain('42');
+});
+
+it.each([{ isStarred: true }, { alarmHigh: 80 }])(
+  'writes the row of the cycle that is in progress during the edit %j',
+  async (changes) => {
+    // A cycle takes about 6 s.
+    const services = await startRecording([0, 50, 100], { requestGapMs: 2000 });
+    const { platform, profile, savedData } = services;
+    await platform.fakeClock.advanceTime(3500);
+
+    const registers = profile.registers.map((register) => ({ ...register, ...changes }));
+    savedData.profiles.setState([{ ...profile, registers, updatedAt: 1 }]);
+    await platform.fakeClock.advanceTime(3000);
+
+    expect((await services.stopAndGetRows()).at(-1)).toMatch(/^\d+,\d+,\d+$/);
+  },
+);
+
+it('lists an outage although the profile is renamed after each timeout', async () => {
+  const services = await startRecording([0]);
+  const { platform, pollWords, profile, savedData, slaves } = services;
+  await pollWords(1);
+
+  slaves[0].isSilent = true;
+  for (let index = 0; index < 5; index++) {
+    savedData.profiles.setState([{ ...profile, name: `Boiler ${index}` }]);
+    await platform.fakeClock.advanceTime(1500);
+  }
+
+  const { eventTexts } = await stopAndReadRecording(services);
+  expect(eventTexts).toEqual([expect.stringMatching(/^Slave 1 stopped answering/)]);
 });
 
 it('gives no minimum duration to an event that was ongoing when the process ended', async () => {

@@ -88,7 +88,7 @@ export class RecordingSession {
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
-      // An edit restarts the cycle, whose readings then get no row.
+      // An edit can restart the cycle, whose readings then get no row.
       readingFeed.on('profileChange', expireOnceValues),
       readingFeed.on('result', (slaveId) => {
         if (cyclicSlaveIds.has(slaveId) || readingFeed.getState().source === 'listener') {
