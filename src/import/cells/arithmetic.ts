@@ -38,6 +38,8 @@ const OPERAND_NAME_PATTERN =
 /** Precedes a number that is no operand, as in "default 10" and "page 40". */
 const NON_OPERAND_PREFIX_PATTERN =
   /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id)\w*( value| is)?[ .:=#]{0,3}$/i;
+/** Precedes the 10 of "not divided by 10". */
+const NEGATION_PREFIX_PATTERN = /(\b(not|nicht|non|pas)|n't)( [^\s\d,;.(]+){0,3} $/i;
 /** Words such as "divide" show arithmetic even with an unusual operand, or with none. */
 const OPERATION_WORD_PATTERN =
   /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
@@ -72,7 +74,10 @@ function removeAppliedNumbers(
     return tokens;
   }
   const operands = [scale, 1 / scale, offset, offset / scale].map((operand) =>
-    tokens.find(({ value }) => hasSameMagnitude(value, operand)),
+    tokens.find(
+      ({ value, prefix }) =>
+        hasSameMagnitude(value, operand) && !NEGATION_PREFIX_PATTERN.test(prefix),
+    ),
   );
   const isExample = (raw: NumberToken, scaled: NumberToken): boolean =>
     hasSameMagnitude(raw.value * scale + offset, scaled.value);

@@ -12,9 +12,9 @@ export interface UnitCell {
 export const UNIT_SOURCE =
   '(?:[kmµ]?(?:varh|var|vah|va|wh|ah|hz|pa|bar|v|a|w|s)(?: ?[ad]c)?|%|° ?[cf]|℃|k|h|min|rpm|ppm|m[³3](?:/h)?|l/(?:h|min))';
 
-/** "0.1V", "x0.1 V" and "1/10 °C", but neither the unit "1/min" nor the range "4-20mA". */
+/** "0.1V", "x0.1 V", "1/10 °C" and "1/10th s", but neither the unit "1/min" nor the range "4-20mA". */
 const LEADING_SCALE_PATTERN =
-  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
+  /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x|(?<=\/10+)ths?\b)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
 const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
 /** A whole number other than a power of ten, such as "55". */
 const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;

@@ -107,3 +107,18 @@ it('warns about a number before the word factor', () => {
 it('does not warn about a power factor', () => {
   expect(importRow({ Scale: '0.1', Notes: 'Rated at 0.8 power factor' }).scale).toBe(0.1);
 });
+
+it.each([
+  ['FlowGain', 1],
+  ['Hours', 0],
+])(
+  'lists a row whose unit is %s, the name of another row, %d times under To check',
+  (name, expectedCount) => {
+    const text = `Address;Name;Type;Unit\n0;Flow;u16;${name}\n1;Level;u16;%\n2;${name};u16;`;
+    expect(importText(text, CHOICES).warningRows).toHaveLength(expectedCount);
+  },
+);
+
+it('warns about a remark that negates the applied scale', () => {
+  expect(importRow({ Scale: '0.1', Notes: 'not divided by 10' }).warning.cause).toBe('arithmetic');
+});

@@ -19,6 +19,8 @@ const MERGED_SCALE_PATTERN = /^[^=:]{0,3}(0[.,]\d|10)[^=:]{0,12}$/;
 const STEP_PATTERN = /^0[.,]5 ?[^\d\s]/;
 /** Captures the unit at the end of a remark such as "Unit: 0.1 ms". */
 const STATED_UNIT_PATTERN = new RegExp(`\\bunit ?[:=] ?[\\d.,]{0,8} ?(${UNIT_SOURCE})$`, 'i');
+/** An identifier such as "FlowGain" or "W_SF". */
+const IDENTIFIER_PATTERN = /[a-z]{2}[A-Z][a-z]|_/;
 const MAX_MERGED_ROW_COUNT = 32;
 /** Two kana, Han or Hangul characters, or at least four other letters. */
 const WORD_PATTERN = /[\u3040-\uD7AF]{2}|[^ -@]{4,}/g;
@@ -137,6 +139,18 @@ function checkStatedUnit(row: RowReader, unit: string): void {
   }
 }
 
+/** Warns if the unit is the identifier of another row, which then holds the scale or the unit. */
+function checkUnitReference(row: RowReader, unit: string): void {
+  const { view } = row;
+  const [index] = IDENTIFIER_PATTERN.test(unit) ? view.findRowsByName(unit) : [];
+  if (index !== undefined && view.getCell(index, 'unit') !== unit) {
+    row.addWarning(
+      'scale',
+      `Its unit ${quoteCell(unit)} names another row, which may hold its scale`,
+    );
+  }
+}
+
 /** Warns if any cell suggests another scaling than the one that was read. */
 export function checkScaling(row: RowReader, value: RowValue): void {
   if (!isNumericRegister(value) || value.scaleFactorAddress !== null) {
@@ -145,6 +159,7 @@ export function checkScaling(row: RowReader, value: RowValue): void {
   checkArithmetic(row, value);
   checkOtherScaleColumns(row, value.scale);
   checkStatedUnit(row, value.unit);
+  checkUnitReference(row, value.unit);
   if (value.scale === 1) {
     checkMergedScale(row);
   }
