@@ -154,3 +154,10 @@ it('warns about an integer whose label has the indices of two bytes', () => {
 it('warns about a slave ID whose name is in brackets', () => {
   expect(importRow({ Notes: 'Station (ID) : 6' }).warning.reason).toContain('slave ID');
 });
+
+it('warns about a bool register with a state other than 0 and 1', () => {
+  const cells = { Table: 'Holding', Type: 'bool', Values: '0=Shut; 1=Open; 2=Moving' };
+  expect(importRow(cells).warning.reason).toBe(
+    'It is read as on or off, but the row says “2 = Moving”',
+  );
+});

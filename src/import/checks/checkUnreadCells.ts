@@ -1,3 +1,4 @@
+import { isBitFunctionCode } from '../../modbus/pdu/request';
 import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { isAccessCell } from '../cells/accessCell';
@@ -182,6 +183,15 @@ function checkByteIndices(row: RowReader, register: RegisterDef): void {
   }
 }
 
+/** Warns about a bool in a register whose states are not only 0 and 1. */
+function checkBoolStates(row: RowReader, { fc, dataType, valueLabels }: RegisterDef): void {
+  const state = Object.keys(valueLabels).find((key) => key !== '0' && key !== '1');
+  if (state && dataType === 'bool' && !isBitFunctionCode(fc)) {
+    const stateText = quoteCell(`${state} = ${valueLabels[state]}`);
+    row.addWarning('sign', `It is read as on or off, but the row says ${stateText}`);
+  }
+}
+
 export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   const { cells } = row.source;
   const cell = cells.find((text) => isErrorCell(text) || isDittoCell(text));
@@ -190,6 +200,7 @@ export function checkUnreadCells(row: RowReader, register: RegisterDef): void {
   }
   checkName(row);
   checkByteIndices(row, register);
+  checkBoolStates(row, register);
   checkSectionHeader(row);
   checkUnreadSlaveId(row, register);
   checkUnreadLimits(row, register);
