@@ -1,7 +1,5 @@
-import { getRegisterCount, isUnsignedType } from '../../modbus/values/dataTypes';
+import { isUnsignedType } from '../../modbus/values/dataTypes';
 import { quoteCell } from '../cells/cellText';
-import { getTypeRegisterCount } from '../cells/typeCell';
-import { readBitField } from '../rows/readBitField';
 import type { RowFormat } from '../rows/readFormat';
 import { RowReader } from '../rows/RowReader';
 
@@ -31,6 +29,8 @@ const DEFAULT_TYPE_CONFLICTS = [
       /\b(float(32|ing.point)?|ieee(754)?|ascii?|dword|([us]|u?int)32|32.?bits?)\b(?! [a-z])|浮点/i,
     formats: /int16/,
   },
+  { mention: /\bfloat(32|ing.point)?\b(?! [a-z])|浮点/i, formats: /int32/ },
+  { mention: /\binteger|整数|整型/i, formats: /^float/ },
 ];
 
 /** A negative offset or scale gives an unsigned value a negative minimum. */
@@ -57,20 +57,20 @@ export function findSignedCell(row: RowReader): string | undefined {
   return SIGNED_PATTERN.test(row.getCell('sign')) ? row.getCell('sign') : undefined;
 }
 
-/** A row without a type may have it in the title of its section, or in brackets after its label. */
+/** A row without a type may have it in a title above it, or in brackets after its label. */
 function findConflictingText(row: RowReader, formatText: string): string | undefined {
   const { section } = row.source;
   const [, labelSuffix = ''] = row.getCell('label').split('(');
   const [conflicts, otherTexts] = row.getType()
     ? [ENCODING_CONFLICTS, []]
-    : [DEFAULT_TYPE_CONFLICTS, [labelSuffix.replace(')', ''), section.group]];
+    : [DEFAULT_TYPE_CONFLICTS, [labelSuffix.replace(')', ''), section.group, section.parentTitle]];
   return [...row.getRemarks(), ...otherTexts].find((text) =>
     conflicts.some(({ mention, formats }) => formats.test(formatText) && mention.test(text)),
   );
 }
 
 /** Warns about a cell that contradicts the row's format, and a sign cell that is not understood. */
-function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
+export function checkFormat(row: RowReader, { dataType, wordOrder, bitOffset }: RowFormat): void {
   const signCell = UNSIGNED_PATTERN.test(row.getCell('sign')) ? undefined : row.getCell('sign');
   const cell =
     (isUnsignedType(dataType) && (findSignedCell(row) ?? signCell ?? findNegativeMention(row))) ||
@@ -78,33 +78,4 @@ function checkEncoding(row: RowReader, { dataType, wordOrder, bitOffset }: RowFo
   if (cell && bitOffset === undefined) {
     row.addWarning('sign', `It is read as ${dataType}, but the row says ${quoteCell(cell)}`);
   }
-}
-
-/** Warns about a value that shares registers with an adjacent row, unless one of them names its bits. */
-function checkOverlap(row: RowReader, format: RowFormat): void {
-  const registerCount = format.arrayAddressCount ?? getRegisterCount(format);
-  const previousType = row.view.parseType(row.view.getText(row.index - 1, 'dataType'));
-  const previousCount = getTypeRegisterCount(previousType) ?? 1;
-  const [previousStep, nextStep] = [row.getAddressStep(-1), row.getAddressStep()];
-  if (nextStep > 0 && nextStep < registerCount) {
-    const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
-    row.addWarning(
-      'overlap',
-      `As ${format.dataType} it takes ${registerCount} registers, but the next row is at ${nextAddress}`,
-    );
-  } else if (previousStep > 0 && previousStep < previousCount) {
-    row.addWarning('overlap', `It starts inside the ${previousType?.dataType} of the row above`);
-  } else if (
-    format.bitOffset === undefined &&
-    (previousStep === 0 || nextStep === 0) &&
-    row.findAdjacentRows(0).some((other) => format.dataType === 'bool' || !readBitField(other))
-  ) {
-    const address = quoteCell(row.getCell('address'));
-    row.addWarning('overlap', `It shares ${address} with another row, but names no bits`);
-  }
-}
-
-export function checkFormat(row: RowReader, format: RowFormat): void {
-  checkEncoding(row, format);
-  checkOverlap(row, format);
 }

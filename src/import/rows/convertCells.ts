@@ -3,6 +3,7 @@ import { YES_PATTERN } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
 import { RESERVED_NAME_PATTERN } from '../cells/remarkCell';
 import { checkFormat } from '../checks/checkFormat';
+import { checkOverlap } from '../checks/checkOverlap';
 import { checkScaling } from '../checks/checkScaling';
 import { checkUnreadCells } from '../checks/checkUnreadCells';
 import type { ChoiceDependency } from '../choices';
@@ -91,6 +92,7 @@ export function convertCells(
   const value = { ...location, ...format, ...readScaling(row, location, format) };
   if (!row.view.isSharedCsv) {
     checkFormat(row, format);
+    checkOverlap(row, format);
     checkScaling(row, value);
   }
   const result = validateRegister({

@@ -52,9 +52,12 @@ describe('types', () => {
     );
   });
 
-  it('warns about a row that would overlap the next', () => {
+  it('warns about both rows if one would overlap the next', () => {
     const { warningRows } = importText('10;Flow\n11;Level', { ...CHOICES, dataType: 'float32' });
-    expect(warningRows).toMatchObject([{ line: 1, warning: { cause: 'overlap' } }]);
+    expect(warningRows).toMatchObject([
+      { line: 1, warning: { cause: 'overlap' } },
+      { line: 2, warning: { cause: 'overlap' } },
+    ]);
   });
 
   it('warns about an unsigned type with a negative minimum', () => {
@@ -222,3 +225,19 @@ it('takes the length of a text from the next address, with a warning', () => {
     { register: { registerCount: 6 }, warning: { cause: 'length' } },
   ]);
 });
+
+it.each([
+  ['float32', ['Flow', 'Level']],
+  ['int32', ['Starts', 'Hours']],
+] as const)(
+  'imports only the rows whose parent title allows the chosen %s',
+  (dataType, expectedLabels) => {
+    const text = [
+      'Address;Name',
+      'Values - Floating point\nPipe\n10;Flow\nTank\n20;Level',
+      'Values - Integer\nPump\n30;Starts\nFan\n40;Hours',
+    ].join('\n');
+    const { registers } = importText(text, { ...CHOICES, dataType });
+    expect(registers.map(({ label }) => label)).toEqual(expectedLabels);
+  },
+);

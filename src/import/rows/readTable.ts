@@ -109,7 +109,7 @@ function checkSectionTable(row: RowReader, fc: ReadFunctionCode): void {
 /** A merged cell that was saved as CSV states the table only in the first of its rows. */
 function checkMergedTable(row: RowReader, fc: ReadFunctionCode): void {
   const { view, index, choices } = row;
-  const firstIndex = view.findTableCellIndex(index);
+  const firstIndex = view.findFilledRowIndex(index, view.hasColumn('fc') ? 'fc' : 'dataType');
   if (firstIndex === index || view.rows[firstIndex]?.section !== view.rows[index].section) {
     return;
   }

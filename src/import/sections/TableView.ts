@@ -80,7 +80,7 @@ export class TableView {
   );
   private readonly addressSteps: { hex?: number[]; decimal?: number[] } = {};
   private rowIndicesByName?: Map<string, number[]>;
-  private tableCellIndices?: number[];
+  private readonly filledRowIndices: Partial<Record<Field, number[]>> = {};
 
   constructor(
     readonly table: Table,
@@ -176,25 +176,26 @@ export class TableView {
       : [];
   }
 
-  /** Returns the next row's address minus this row's, or NaN if they may be in different tables or slaves. */
+  /** Returns the address distance to the next row. */
   getAddressStep(rowIndex: number, isHex: boolean): number {
     const steps = (this.addressSteps[isHex ? 'hex' : 'decimal'] ??= this.rows.map((_, index) =>
-      this.computeAddressStep(index, isHex),
+      this.getAddressDistance(index, index + 1, isHex),
     ));
     return steps[rowIndex] ?? NaN;
   }
 
-  private computeAddressStep(rowIndex: number, isHex: boolean): number {
-    const [row, nextRow] = [this.rows[rowIndex], this.rows[rowIndex + 1]];
+  /** Returns the address at nextIndex minus that at rowIndex, or NaN if they may be in different tables or slaves. */
+  getAddressDistance(rowIndex: number, nextIndex: number, isHex: boolean): number {
+    const [row, nextRow] = [this.rows[rowIndex], this.rows[nextIndex]];
     if (!row?.address || !nextRow?.address) {
       return NaN;
     }
     const isSameTable =
       row.section === nextRow.section &&
       row.address.fc === nextRow.address.fc &&
-      this.getText(rowIndex, 'fc') === this.getText(rowIndex + 1, 'fc') &&
-      this.getText(rowIndex, 'slaveId') === this.getText(rowIndex + 1, 'slaveId') &&
-      this.getTypeTable(rowIndex) === this.getTypeTable(rowIndex + 1);
+      this.getText(rowIndex, 'fc') === this.getText(nextIndex, 'fc') &&
+      this.getText(rowIndex, 'slaveId') === this.getText(nextIndex, 'slaveId') &&
+      this.getTypeTable(rowIndex) === this.getTypeTable(nextIndex);
     return isSameTable
       ? getAddressNumbers(nextRow.address, isHex).first -
           getAddressNumbers(row.address, isHex).first
@@ -206,15 +207,14 @@ export class TableView {
     return this.parseTableName(this.getText(rowIndex, 'dataType'));
   }
 
-  /** Returns the index of the nearest row, at or above rowIndex, with a cell that may state a table, or -1. */
-  findTableCellIndex(rowIndex: number): number {
-    const field = this.hasColumn('fc') ? 'fc' : 'dataType';
+  /** Returns the index of the nearest row, at or above rowIndex, whose cell of field is not blank, or -1. */
+  findFilledRowIndex(rowIndex: number, field: Field): number {
     let lastIndex = -1;
-    this.tableCellIndices ??= this.rows.map(({ address }, index) => {
+    this.filledRowIndices[field] ??= this.rows.map(({ address }, index) => {
       lastIndex = address && this.getCell(index, field) ? index : lastIndex;
       return lastIndex;
     });
-    return this.tableCellIndices[rowIndex];
+    return this.filledRowIndices[field][rowIndex];
   }
 
   /** Returns the indices of the rows whose label, address or an unused cell, such as a symbol, equals name. */

@@ -1,6 +1,7 @@
 import type { ReadFunctionCode } from '../../modbus/pdu/request';
 import { parseModiconReference } from '../../models/text/address';
 import { parseAddressCell, type AddressCell } from '../cells/addressCell';
+import { shortenCell } from '../cells/cellText';
 import { findMentionedTable, parseTableName, parseTableTitle } from '../cells/tableCell';
 import { parseTypeCell } from '../cells/typeCell';
 import { getFieldCell, type Columns, type Field } from '../columns/columnNames';
@@ -13,6 +14,8 @@ export interface Section {
   /** The title, or the label of the first row if the section has none. */
   name: string;
   group: string;
+  /** The last title that is above the header, or directly above another title. */
+  parentTitle: string;
   /** The table, if a title is nothing but its name. */
   statedFc?: ReadFunctionCode;
   /** The table that a title, the file name or the section above mentions. */
@@ -38,6 +41,7 @@ function createFirstSection(table: Table, addressHeader: string): Section {
     line: table.rows[0]?.line ?? 1,
     name: '',
     group: '',
+    parentTitle: shortenCell(table.titles.at(-1) ?? ''),
     statedFc: statedFcs.size === 1 ? [...statedFcs][0] : undefined,
     suggestedFc: findMentionedTable([...titles, table.fileName].join(' ')),
     rowsByAddress: new Map(),
@@ -50,6 +54,7 @@ function createNextSection(previous: Section, line: number, title: string): Sect
     line,
     name: title,
     group: statedFc ? '' : title || previous.group,
+    parentTitle: previous.parentTitle,
     statedFc,
     suggestedFc: findMentionedTable(title) ?? previous.statedFc ?? previous.suggestedFc,
     rowsByAddress: new Map(),
@@ -140,7 +145,9 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     const defect = addressCell && title ? 'It is read as a heading' : row.defect;
     const address = defect ? null : addressCell;
     if (title) {
-      section = createNextSection(section, line, title.text);
+      const isEmpty = rows.at(-1)?.section !== section;
+      const parentTitle = (isEmpty && section.name) || section.parentTitle;
+      section = { ...createNextSection(section, line, title.text), parentTitle };
       if (!title.mayBeRegister) {
         return;
       }
