@@ -10,6 +10,11 @@ import { createSensor } from '../../../../dev/simulator/devices/sensor';
 import { SimulatedSlave } from '../../../../dev/simulator/SimulatedSlave';
 import { DeviceRecognizer } from './DeviceRecognizer';
 
+/** True for the header of the simulated inverter's model 101. */
+function isModelHeaderRead({ address }) {
+  return address === 40069;
+}
+
 function getNames({ candidates }) {
   return candidates.map(({ profile }) => profile.name);
 }
@@ -137,6 +142,45 @@ describe.each([
     ]);
   });
 });
+
+it.each([
+  [
+    2,
+    'a SunSpec header',
+    createInverter(1, new FakeClock()),
+    isModelHeaderRead,
+    { hasFailedRequest: false, candidates: [{ profile: { registers: { length: 30 } } }] },
+  ],
+  [
+    3,
+    'a SunSpec header',
+    createInverter(1, new FakeClock()),
+    isModelHeaderRead,
+    { hasFailedRequest: true },
+  ],
+  [
+    2,
+    'the first FC04 read',
+    createEnergyMeter(1),
+    ({ fc }) => fc === 4,
+    { hasFailedRequest: true },
+  ],
+])(
+  'does not take %i lost responses to %s for a rejection',
+  async (lossCount, _name, slave, isAffected, expectedState) => {
+    const { recognizer, requestQueue, bus, fakeClock } = await createFixture(slave);
+    let attemptCount = 0;
+    requestQueue.on('transmit', (_, request) => {
+      if (isAffected(request) && ++attemptCount <= lossCount) {
+        bus.faults.dropNextResponse();
+      }
+    });
+
+    await fakeClock.runUntilSettled(recognizer.start(1));
+
+    expect(recognizer.getState()).toMatchObject({ status: 'finished', ...expectedState });
+  },
+);
 
 it.each([
   [0x04, { status: 'finished', hasAnswered: true }],

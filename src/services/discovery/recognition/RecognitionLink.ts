@@ -1,6 +1,7 @@
 import {
   BUSY_EXCEPTION_CODES,
   GATEWAY_EXCEPTION_CODES,
+  ILLEGAL_DATA_ADDRESS,
   ILLEGAL_REQUEST_CODES,
   TRANSIENT_EXCEPTION_CODES,
 } from '../../../modbus/pdu/exceptions';
@@ -54,6 +55,10 @@ export class RecognitionLink {
   /** The longest time to a response, without its wire time. */
   private maxLatencyMs = 0;
   private ignoresRequests = false;
+  /** The function codes that have had exception 02, so that a timeout is a fault and no rejection. */
+  private readonly rejectingFunctionCodes = new Set<RecognitionRequest['fc']>();
+  /** The function codes at which a timeout has been taken as a rejection. */
+  private readonly ignoredFunctionCodes = new Set<RecognitionRequest['fc']>();
   private missedRequestCount = 0;
 
   /** onNoResponse is called if a slave that has answered stops doing so, or stays busy. */
@@ -91,7 +96,13 @@ export class RecognitionLink {
         this.missedRequestCount += Number(wasMissed);
         return result;
       }
-      if (isRepeatedRejection(result, previousResult)) {
+      // hasFailedRequest bounds the extra attempts for a slave that rejects reads in both ways.
+      const isLost =
+        isSilence(result) && this.rejectingFunctionCodes.has(request.fc) && !this.hasFailedRequest;
+      if (!isLost && isRepeatedRejection(result, previousResult)) {
+        if (isSilence(result)) {
+          this.ignoredFunctionCodes.add(request.fc);
+        }
         if (!this.hasConclusiveResponse) {
           this.unverifiedRequest = request;
         }
@@ -154,6 +165,10 @@ export class RecognitionLink {
     const result = await lock.send(request, { signal, timeoutMs, gapMs });
     this.lastResult = result;
     this.ignoresRequests ||= isSilence(result);
+    if (hasExceptionCode(result, [ILLEGAL_DATA_ADDRESS])) {
+      this.rejectingFunctionCodes.add(request.fc);
+      this.hasFailedRequest ||= this.ignoredFunctionCodes.has(request.fc);
+    }
     if ('rttMs' in result && !hasExceptionCode(result, GATEWAY_EXCEPTION_CODES)) {
       const wireTimeMs = result.frame.length * connection.getTiming().characterTimeMs;
       this.maxLatencyMs = Math.max(this.maxLatencyMs, result.rttMs - wireTimeMs);
