@@ -1,14 +1,20 @@
 import { findScanRangeError } from './registerScan';
 import { findValueMatches, parseSearchValue } from './valueSearch';
 
-function searchWords(text: string, words: number[], addressStep = 1, startAddress = 0) {
+function searchWords(
+  text: string,
+  words: number[],
+  addressStep = 1,
+  startAddress = 0,
+  firstAddress = 0,
+) {
   const registers = words.map((value, index) => ({
     address: startAddress + index * addressStep,
     value,
     previousValue: null,
     isStale: false,
   }));
-  const table = { firstAddress: 0, registers, requiresPairs: false };
+  const table = { firstAddress, registers, requiresPairs: false };
   return findValueMatches(table, parseSearchValue(text).value!).map(
     ({ registers: [{ address }], format }) =>
       `${address} ${format.dataType} ${format.wordOrder} ${format.scale}`,
@@ -19,6 +25,8 @@ it.each([
   ['23.5', [235], '0 int16 AB_CD 0.1'],
   ['23,5', [2350], '0 int16 AB_CD 0.01'],
   ['23.5', [2347], '0 int16 AB_CD 0.01'],
+  ['23.5', [2345], '0 int16 AB_CD 0.01'],
+  ['230.2', [0x4366, 0x2666], '0 float32 AB_CD 1'],
   ['-12.5', [0xff83], '0 int16 AB_CD 0.1'],
   ['500.12', [50012], '0 uint16 AB_CD 0.01'],
   ['23.5', [0x41bc, 0x0000], '0 float32 AB_CD 1'],
@@ -51,6 +59,17 @@ it.each([
     expect(searchWords('42.5', words, 1, startAddress)).toEqual([expected]);
   },
 );
+
+it.each([
+  [
+    'an odd address',
+    [0x4367, 0x851f, 0x4248, 0x147b],
+    ['3000 float32 CD_AB 1', '3001 float32 AB_CD 1'],
+  ],
+  ['an even address', [0x0100, 0x4248, 0x147b, 0x4367], ['3000 float32 AB_CD 1']],
+])('lists an AB_CD float at %s if the scan began at an odd address', (_, words, expected) => {
+  expect(searchWords('50.0', words, 1, 2999, 2999)).toEqual(expected);
+});
 
 it('does not match a value that a display would round differently', () => {
   expect(searchWords('23.5', [234, 236, 2356, 23, 24])).toEqual([]);

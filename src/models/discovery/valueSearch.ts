@@ -18,6 +18,8 @@ import {
 } from './registerScan';
 
 const SEARCH_SCALES = [1, 0.1, 0.01, 0.001];
+/** In units of the last digit. The excess over 0.5 keeps a tie such as 23.45 despite floating-point error. */
+const ROUNDING_TOLERANCE = 0.5005;
 
 export type MatchFormat = Pick<RegisterDef, 'dataType' | 'wordOrder' | 'scale'>;
 
@@ -82,9 +84,8 @@ export function parseSearchValue(text: string): ParseResult<SearchValue> {
   }
   const [mantissa, exponent = 0] = value.split(/e/i);
   const decimalCount = mantissa.split('.').at(1)?.length ?? 0;
-  return {
-    value: { value: Number(value), tolerance: 10 ** (Number(exponent) - decimalCount) / 2 },
-  };
+  const tolerance = ROUNDING_TOLERANCE * 10 ** (Number(exponent) - decimalCount);
+  return { value: { value: Number(value), tolerance } };
 }
 
 /** True if the highest word only pads or extends the sign, so that a shorter type has the same value. */
@@ -167,7 +168,29 @@ function listCandidates(
   return candidates.some(({ isWithinTolerance }) => isWithinTolerance) ? candidates : [];
 }
 
-/** Returns the matches in order of address. No two share a register, and the device can read each by itself. */
+/**
+ * True for a float32 AB_CD at an even distance from an odd firstAddress. Its high word also belongs
+ * to a CD_AB float at an even address, and the words cannot show which of them the device means.
+ */
+function isOddAlignedFloat(
+  { format, registers, isWithinTolerance }: MatchCandidate,
+  table: ScannedTable,
+): boolean {
+  const offset = registers[0].address - table.firstAddress;
+  const isInFirstRun = table.registers[offset] === registers[0];
+  const isOddAligned = isInFirstRun && table.firstAddress % 2 === 1 && offset % 2 === 0;
+  return (
+    isOddAligned &&
+    isWithinTolerance &&
+    format.dataType === 'float32' &&
+    format.wordOrder === 'AB_CD'
+  );
+}
+
+/**
+ * Returns the matches in order of address. The device can read each by itself, and only an
+ * odd-aligned float can share a register with another.
+ */
 export function findValueMatches(table: ScannedTable, searchValue: SearchValue): ValueMatch[] {
   const { registers, requiresPairs } = table;
   const formatIndicesByWord = indexFormats(searchValue);
@@ -182,7 +205,10 @@ export function findValueMatches(table: ScannedTable, searchValue: SearchValue):
     .filter(({ isWholePair }) => isWholePair || !requiresPairs)
     .sort((first, second) => first.rank - second.rank);
   for (const candidate of candidates) {
-    if (!candidate.registers.some((register) => usedRegisters.has(register))) {
+    const hasConflict = isOddAlignedFloat(candidate, table)
+      ? matches.some((match) => match.registers[0] === candidate.registers[0])
+      : candidate.registers.some((register) => usedRegisters.has(register));
+    if (!hasConflict) {
       candidate.registers.forEach((register) => usedRegisters.add(register));
       matches.push(candidate);
     }
