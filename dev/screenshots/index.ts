@@ -119,7 +119,7 @@ async function captureComparison(page: Page): Promise<void> {
   await pressControls(page, 'Compare Supply fan');
   await waitForText(page, /^\d+ differences$/);
   await pressControls(page, /^23 Ramps/, 'Show 23 Ramps');
-  await captureScreen(page, 'overlay');
+  await captureScreen(page, 'compare');
   await pressControls(page, 'Back', 'Back', 'Back');
 }
 
