@@ -20,3 +20,13 @@ it.each([
   const { warningRows } = classifyRows(rows, editRows(EMPTY_REVIEW, rows, changes));
   expect(warningRows).toMatchObject(expectedRows);
 });
+
+it('keeps the reason of an edited row that another answer skips', () => {
+  const text = 'Address;Name;Type\n2;Ramp;u16';
+  const rows = convertAllRows(importText(text, { fc: 3, addressing: 'zero-based' }).converter);
+  const review = editRows(EMPTY_REVIEW, rows, { scale: 0.1 });
+  const { converter } = importText(text, { fc: 3, addressing: 'modicon' });
+  expect(classifyRows(convertAllRows(converter), review).skippedRows).toMatchObject([
+    { reason: '“2” is not a Modicon reference, such as 40001' },
+  ]);
+});

@@ -45,6 +45,10 @@ function checkEditedScale(register: RegisterDef, edit: Partial<RegisterDef>): Ro
 function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
   const { line, label, warnings = [] } = row;
   const { register, arrayAddressCount }: Partial<RegisterRow> = row;
+  // An edit from before an answer skipped the row has only some fields, so it cannot replace the row.
+  if (register === undefined && edit.id === undefined) {
+    return row;
+  }
   return {
     line,
     label,
