@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getRowId, type ImportedRow } from '../import/importSource';
+import type { ImportedRow, SkippedRow } from '../import/importSource';
 import { editRows, findChangedFields } from '../import/review';
+import { createId } from '../models/schema/id';
 import { createRegister, type RegisterDef } from '../models/schema/register';
 import { useApplyParam } from './useApplyParam';
 import type { ImportPreview } from './useImportPreview';
 import { useRetainedState } from './useRetainedState';
+
+/** The address is NaN, so the editor asks for one. */
+function createDraftRegister({ label, slaveId }: SkippedRow): RegisterDef {
+  return { ...createRegister({ id: createId(), label }), address: NaN, slaveId: slaveId ?? null };
+}
 
 /**
  * Returns a function that opens the first of some rows in the register editor. The fields that come
@@ -31,13 +37,8 @@ export function useImportRowEditor(
   return (rows) => {
     setEditedRows(rows);
     const [row] = rows;
-    // A skipped row has no address yet, so the editor asks for one.
-    const register =
-      'register' in row
-        ? row.register
-        : { ...createRegister({ id: getRowId(row.line), label: row.label }), address: NaN };
     navigation.navigate('RegisterEditor', {
-      register,
+      register: 'register' in row ? row.register : createDraftRegister(row),
       isNew: false,
       profileSlaveId: preview.profile.slaveId,
       returnScreen: 'Import',

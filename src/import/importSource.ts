@@ -41,6 +41,8 @@ interface RowOrigin {
   /** In a JSON file, the position in "registers", from 1. */
   line: number;
   label: string;
+  /** The row's own slave ID, which a skipped row keeps when the user completes it. */
+  slaveId?: number;
   dependencies?: ChoiceDependency[];
   warnings?: RowWarning[];
 }

@@ -30,3 +30,10 @@ it('keeps the reason of an edited row that another answer skips', () => {
     { reason: '“2” is not a Modicon reference, such as 40001' },
   ]);
 });
+
+it('keeps the slave ID of a row that an edit makes invalid', () => {
+  const text = 'Address;Name;Type;FC;Slave ID\n0;Mode;u16;3;1\n1;Flow;u16;4;3';
+  const rows = convertAllRows(importText(text).converter);
+  const review = editRows(EMPTY_REVIEW, rows, { isWritable: true });
+  expect(classifyRows(rows, review).skippedRows).toMatchObject([{ label: 'Flow', slaveId: 3 }]);
+});

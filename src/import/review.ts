@@ -43,7 +43,7 @@ function checkEditedScale(register: RegisterDef, edit: Partial<RegisterDef>): Ro
 }
 
 function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
-  const { line, label, warnings = [] } = row;
+  const { line, label, slaveId, warnings = [] } = row;
   const { register, arrayAddressCount }: Partial<RegisterRow> = row;
   // An edit from before an answer skipped the row has only some fields, so it cannot replace the row.
   if (register === undefined && edit.id === undefined) {
@@ -52,6 +52,7 @@ function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
   return {
     line,
     label,
+    slaveId,
     warnings: register ? [...warnings, ...checkEditedScale(register, edit)] : warnings,
     arrayAddressCount,
     ...validateRegister({ ...register, ...edit }),

@@ -1,3 +1,5 @@
+import { formatProfileJson } from '../../src/import/formats/profileJson';
+import { buildProfile } from '../helpers/data/profiles';
 import { enterText, pressControl, pressControls, renderApp } from '../helpers/screens/app';
 import { openImportFile } from '../helpers/screens/profiles';
 import { readSavedRegisters } from '../helpers/services/storage';
@@ -47,6 +49,48 @@ it('imports a skipped row that the user completes', async () => {
   await enterText('Address', '7');
   await pressControls('Done', 'Save 3 registers');
   expect((await readSavedRegisters(platform))[2]).toMatchObject({ label: 'Flow', address: 7 });
+});
+
+describe('a completed row', () => {
+  /** Returns a shared profile whose second entry, Flow, has an invalid address. */
+  function formatDamagedProfile(levelFields, flowFields) {
+    const profile = buildProfile([
+      { label: 'Level', address: 0, ...levelFields },
+      { label: 'Flow', address: 7, ...flowFields },
+    ]);
+    return formatProfileJson(profile).replace('"address":7', '"address":"soon"');
+  }
+
+  async function importWithCompletedRow(fileName: string, text: string) {
+    const platform = await renderApp();
+    await openImportFile(platform, fileName, text);
+    await pressControls('Show: Skipped (1)', 'Edit Flow');
+    await enterText('Address', '7');
+    await pressControls('Done', /^Save \d registers/);
+    return readSavedRegisters(platform);
+  }
+
+  it.each([
+    ['keeps its slave ID in a table of several slaves', 1, 3],
+    ['follows the profile in a table of one slave', 3, null],
+  ])('%s', async (_, otherSlaveId, expectedSlaveId) => {
+    const rows = [`Level,0,3,u16,${otherSlaveId}`, 'Mode,1,3,u16,3', 'Flow,soon,3,u16,3'];
+    const text = ['Name,Address,FC,Type,Slave ID', ...rows].join('\n');
+    const registers = await importWithCompletedRow('Bus.csv', text);
+    expect(registers[2]).toMatchObject({ label: 'Flow', slaveId: expectedSlaveId });
+  });
+
+  it('keeps its slave ID in a shared profile', async () => {
+    const text = formatDamagedProfile({}, { slaveId: 3 });
+    const registers = await importWithCompletedRow('Bus.json', text);
+    expect(registers).toMatchObject([{ slaveId: null }, { slaveId: 3 }]);
+  });
+
+  it('does not take the register ID of another entry of a shared profile', async () => {
+    const text = formatDamagedProfile({ id: 'row-2' }, { id: 'row-3' });
+    const registers = await importWithCompletedRow('Tank.json', text);
+    expect(registers).toMatchObject([{ label: 'Level' }, { label: 'Flow' }]);
+  });
 });
 
 it('makes the writable rows read-only from their review', async () => {

@@ -25,7 +25,12 @@ export function createJsonSource(
       const item: JsonObject = isJsonObject(items[index]) ? items[index] : {};
       const label = item.label ?? item.name;
       const line = index + 1;
-      return { line, label: typeof label === 'string' ? label : '', ...convertItem(item, line) };
+      return {
+        line,
+        label: typeof label === 'string' ? label : '',
+        slaveId: typeof item.slaveId === 'number' ? item.slaveId : undefined,
+        ...convertItem(item, line),
+      };
     },
   });
   return { value: { profile, createConverter } };

@@ -57,9 +57,11 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
         : (findColumnProblem(cells) ??
           joinWordPair(row, (wordRow) => convertCells(wordRow, commonSlaveId, isTrial)));
       const openDependency = isTrial ? undefined : row.findOpenDependency();
+      const slaveIdCell = commonSlaveId === undefined ? row.getCell('slaveId') : '';
       return {
         line,
         label: view.labels[index],
+        slaveId: slaveIdCell ? parseSlaveId(slaveIdCell, true).value : undefined,
         dependencies: row.dependencies,
         warnings: row.warnings,
         ...(openDependency ? describeOpenChoice(openDependency) : result),
