@@ -95,19 +95,46 @@ describe('over BLE', () => {
   });
 });
 
-it('changes the chosen slave of a profile with several', async () => {
-  const registers = [1, 2].flatMap((slaveId) =>
-    METER_PROFILE.registers.map((item) => ({ ...item, id: item.id + slaveId, slaveId })),
-  );
-  const { bus } = await openMonitor({ ...METER_PROFILE, registers });
-  bus.slaves = [createEnergyMeter(1), createEnergyMeter(2, 1)];
-  await pressControls('Monitor menu', 'Change ID or baud rate');
+describe('with a profile of slaves 1 and 2', () => {
+  let bus;
 
-  await selectOption('Device', 'Slave 2');
-  await enterText('New slave ID', '11');
-  await pressControlsAndWait('Change');
+  beforeEach(async () => {
+    const registers = [1, 2].flatMap((slaveId) =>
+      METER_PROFILE.registers.map((item) => ({ ...item, id: item.id + slaveId, slaveId })),
+    );
+    ({ bus } = await openMonitor({ ...METER_PROFILE, registers }));
+    bus.slaves = [createEnergyMeter(1), createEnergyMeter(2, 1)];
+    await pressControls('Monitor menu', 'Change ID or baud rate');
+  });
 
-  expect(bus.slaves.map(({ id }) => id)).toEqual([1, 11]);
+  it.each([
+    ['chosen', () => selectOption('Device', 'Slave 2')],
+    ['typed', () => enterText('Slave ID now', '2')],
+  ])('changes the %s slave, on the bus and in the profile', async (_, selectSlave) => {
+    await selectSlave();
+    await enterText('New slave ID', '11');
+    await pressControlsAndWait('Change');
+    await pressControls('Update profile', 'Back');
+
+    expect(bus.slaves.map(({ id }) => id)).toEqual([1, 11]);
+    expect(screen.getByText(/slaves 1, 11$/)).toBeOnTheScreen();
+  });
+
+  it('keeps the chosen slave when the ID of another is typed', async () => {
+    await selectOption('Device', 'Slave 2');
+
+    await enterText('Slave ID now', '1');
+
+    expect(screen.getByText('Slave 2')).toBeOnTheScreen();
+  });
+
+  it('returns to the first slave when the typed ID is not in the profile', async () => {
+    await enterText('Slave ID now', '2');
+
+    await enterText('Slave ID now', '247');
+
+    expect(screen.getByText('Slave 1')).toBeOnTheScreen();
+  });
 });
 
 it('keeps the entered values when the user declines to end a recording', async () => {

@@ -7,7 +7,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useSendDisabledReason } from '../../hooks/useSendDisabledReason';
 import { MAX_SLAVE_ID } from '../../modbus/pdu/limits';
 import { getLinkSetting } from '../../models/commissioning/deviceLink';
-import { findSlaveIds } from '../../models/commissioning/deviceProfile';
+import { findSlaveIds, selectSlaveId } from '../../models/commissioning/deviceProfile';
 import {
   createLinkValues,
   findLinkValue,
@@ -50,7 +50,9 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
   const { confirmChange, confirmDialog } = useBootloaderGuard();
   const [draft, setDraft] = useState(initialDraft);
   const { profileSlaveId, slaveId, newSettings } = draft;
+  const [isDeviceChosen, setIsDeviceChosen] = useState(profileSlaveId !== slaveId);
 
+  const slaveIds = findSlaveIds(profile, isLinkRegister);
   const isOverBle = connection.transport === 'ble';
   const device = extractSlave(profile, profileSlaveId);
   const oldLink = { ...getBusConfig(connection), slaveId };
@@ -69,6 +71,17 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
       : `The adapter is at ${formatBusConfig(oldLink)}.`,
     isPolling && 'This stops polling.',
   ];
+
+  function chooseDevice(id: number): void {
+    setIsDeviceChosen(true);
+    setDraft({ profileSlaveId: id, slaveId: id, newSettings: {} });
+  }
+
+  /** A chosen profileSlaveId stays, because a replacement's factory ID can be that of another slave. */
+  function changeSlaveId(id: number): void {
+    const preferredIds = isDeviceChosen ? [profileSlaveId] : [id, initialDraft.profileSlaveId];
+    setDraft({ ...draft, slaveId: id, profileSlaveId: selectSlaveId(slaveIds, preferredIds) });
+  }
 
   function renderSerialRow(role: (typeof SERIAL_ROLES)[number]): ReactElement | null {
     const register = findLinkRegister(device, role);
@@ -103,16 +116,12 @@ export function LinkDialog({ profile, initialDraft, onSubmit, onDismiss }: Props
       ]}
     >
       <RowGroup>
-        <ProfileSlaveRow
-          slaveIds={findSlaveIds(profile, isLinkRegister)}
-          slaveId={profileSlaveId}
-          onChange={(id) => setDraft({ profileSlaveId: id, slaveId: id, newSettings: {} })}
-        />
+        <ProfileSlaveRow slaveIds={slaveIds} slaveId={profileSlaveId} onChange={chooseDevice} />
         <NumberRow
           label="Slave ID now"
           range={getSlaveIdRange(true)}
           value={slaveId}
-          onChange={(id) => setDraft({ ...draft, slaveId: id })}
+          onChange={changeSlaveId}
         />
         {findLinkRegister(device, 'slaveId') && (
           <NumberRow
