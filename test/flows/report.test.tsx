@@ -55,6 +55,7 @@ it('shares a PDF with the form, the link, the readings, the writes and the stati
   expect(text).toContain('2 registers and 1 write 1 passed 1 read 1 written 0 failed');
   expect(text).toContain('Temperature 1 Holding register 0 25.3 °C 20 to 30 °C HH:mm:ss Pass');
   expect(text).toMatch(/Pump 2 Coil 0 OFF ON ON 2026-01-1[56] HH:mm:ss Written/);
+  expect(text).toContain('polling session, plus the reads for this report, plus the writes');
   expect(text).toMatch(/Errors by cause 1 (\d+) 0 \1 0 26 ms 26 ms 26 ms None/);
 });
 
@@ -77,6 +78,15 @@ it('passes no register after an unplug, with a warning', async () => {
   expect(await shareReport(platform)).toContain(
     '2 registers 0 failed 2 not checked The device was not being read',
   );
+});
+
+it('mentions no reads for the report if none was sent', async () => {
+  const platform = await startMonitor(PROFILE);
+  await openReport();
+
+  await runAction(() => platform.serialPort.unplugAdapter());
+
+  expect(await shareReport(platform)).toContain('the latest polling session, plus the writes');
 });
 
 it('shows a failing register after Read now', async () => {

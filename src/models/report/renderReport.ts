@@ -138,7 +138,7 @@ function createSlaveView({ responseTimes, ...counts }: LinkStatisticsRow): View 
 
 /** Returns a self-contained HTML page. Mustache escapes every value. */
 export function renderReport(report: Report, form: ReportForm, notation: AddressNotation): string {
-  const { createdAt, profile, isLive, isListening, writeHistory } = report;
+  const { createdAt, profile, isLive, isListening, hasOwnReads, writeHistory } = report;
   return Mustache.render(REPORT_TEMPLATE, {
     pageHeader: [form.site.trim(), profile.name]
       .filter((text) => text !== '')
@@ -153,6 +153,7 @@ export function renderReport(report: Report, form: ReportForm, notation: Address
     totals: listTotals(report),
     failures: listFailures(report, notation, MAX_FAILURE_LINE_COUNT),
     isLive,
+    hasOwnReads,
     activity: isListening ? 'listening' : 'polling',
     sections: createSectionViews(report, notation),
     writes: writeHistory.records.map((record) => createWriteView(record, notation)),

@@ -52,6 +52,8 @@ export interface Report {
   isLive: boolean;
   /** The readings are the responses to another master's requests. */
   isListening: boolean;
+  /** The registers were read for this report, and statistics counts those reads. */
+  hasOwnReads: boolean;
   /** null if the profile has not been read. serialConfig is null on BLE. */
   link: { adapter: string; serialConfig: SerialConfig | null; framing: Framing } | null;
   checks: RegisterCheck[];

@@ -117,7 +117,7 @@ const STATISTICS_SECTION = `
 <h2>Link statistics</h2>
 {{^slaves}}<p class="muted">No request is on record.</p>{{/slaves}}
 {{#slaves.length}}
-<p class="muted legend">The reads {{#events}}of the latest {{activity}} session and {{/events}}for this report, and the writes listed above except broadcasts.</p>
+<p class="muted legend">Counts {{#events}}the reads of the latest {{activity}} session, plus {{/events}}{{#hasOwnReads}}the reads for this report, plus {{/hasOwnReads}}the writes listed above except broadcasts.</p>
 <table class="data">
   <thead><tr>
     <th>Slave</th><th class="count">Reads</th><th class="count">Writes</th><th class="count">Good</th><th class="count">Errors</th>

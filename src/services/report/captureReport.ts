@@ -57,6 +57,7 @@ export function captureReport(
     scope,
     isLive: isFeedLive || (isReadLive && isScopeRead),
     isListening,
+    hasOwnReads: read !== null,
     link: link && {
       adapter: `${link.name} (${link.transport?.toUpperCase()})`,
       serialConfig: link.transport === 'usb' ? link.config : null,
