@@ -6,12 +6,15 @@ import { startInterval } from '../../dev/simulator/startInterval';
 import { createProfile } from '../../src/models/schema/profile';
 import { createRegister } from '../../src/models/schema/register';
 import { CHANGED_CONTROL_TIMEOUT_MS } from '../../src/services/DoubleTapFilter';
+import { createRtuFrame } from '../helpers/data/requests';
 import {
   advanceTime,
   connectUsbAdapter,
+  pressAndroidBack,
   pressControl,
   pressControls,
   renderApp,
+  runAction,
 } from '../helpers/screens/app';
 
 const QUESTION = 'Someone else is talking';
@@ -136,4 +139,27 @@ it('continues a scan if Send anyway comes after a minute', async () => {
   await advanceTime(1000);
 
   expect(serialPort.writes.getHexStrings()[0]).toBe('01 03 00 00 00 01 84 0A');
+});
+
+it('treats Android’s Back as a refusal to send', async () => {
+  const { serialPort } = await startToolBesideMaster(['Modbus tab', 'Send']);
+
+  await pressAndroidBack();
+  await advanceTime(5000);
+
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(serialPort.writes.entries).toEqual([]);
+});
+
+it('does not report another master’s FC06 request as a slave’s response', async () => {
+  const { bus, serialPort } = await renderApp();
+  bus.slaves = [];
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Send');
+  await advanceTime(100);
+
+  await runAction(() => serialPort.receiveBytes(createRtuFrame('09 06 0005 002C')));
+  await advanceTime(2000);
+
+  expect(screen.getByText(/^A frame with slave ID 9 came instead/)).toBeVisible();
 });

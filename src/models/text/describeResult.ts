@@ -80,7 +80,7 @@ export function describeDiagnosis(diagnosis: Diagnosis): string {
     case 'observedTimeout':
       return 'No readable response came in time. Listen shows late responses and unreadable bytes. If there are none, check the slave’s wiring, power and ID.';
     case 'otherSlave':
-      return `Slave ${diagnosis.slaveId} answered instead. Check the slave ID.`;
+      return `A frame with slave ID ${diagnosis.slaveId} came instead. Check the slave ID, and that no other master is on the bus.`;
     case 'lateResponse':
       return diagnosis.lateByMs === null
         ? 'A response came after the timeout. Raise the response timeout.'
