@@ -160,6 +160,15 @@ describe('a string of two registers', () => {
 
     expect(getControl('Serial, SN12')).toBeVisible();
   });
+
+  it('keeps its text if Set is pressed without an edit', async () => {
+    await enterText('Value', 'SN12');
+    await pressControl('Set');
+
+    await pressControls('Serial, SN12', 'Set');
+
+    expect(getControl('Serial, SN12')).toBeVisible();
+  });
 });
 
 it('replaces a set value with Monitor’s last reading', async () => {

@@ -10,6 +10,7 @@ import type { RegisterDef } from '../../models/schema/register';
 import { planValueChange, removeWriteLimits } from '../../models/slave/valueChange';
 import { describeAddress } from '../../models/text/address';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
+import { formatExactValue } from '../../models/values/registerSample';
 import { getInitialValueText, HEX_PREFIX } from '../../models/values/writeInput';
 import { AppDialog } from '../common/AppDialog';
 import { PropertyList } from '../common/PropertyList';
@@ -18,12 +19,13 @@ import { BitSelect } from '../monitor/BitSelect';
 import { WriteValueField } from '../monitor/WriteValueField';
 
 interface TextFieldProps {
+  initialText: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
 }
 
-function TextValueField({ error, onChangeText }: TextFieldProps): ReactElement {
-  const [text, setText] = useState('');
+function TextValueField({ initialText, error, onChangeText }: TextFieldProps): ReactElement {
+  const [text, setText] = useState(initialText);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -61,7 +63,11 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
   const sample = useSlaveSample(profile, register);
   // The target is register itself, or one of its labelled bits.
   const [target, setTarget] = useState(register);
-  const [text, setText] = useState(() => getInitialValueText(register, sample));
+  const [text, setText] = useState(() =>
+    register.dataType === 'string'
+      ? formatExactValue(register, sample)
+      : getInitialValueText(register, sample),
+  );
   const changes = planValueChange(slaveValueStore.openMemory(profile), target, text);
   const error = text === '' || text === HEX_PREFIX ? undefined : changes.error;
 
@@ -94,7 +100,7 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
     >
       <BitSelect label="Part to set" register={register} value={target} onChange={changeTarget} />
       {register.dataType === 'string' ? (
-        <TextValueField error={error} onChangeText={setText} />
+        <TextValueField initialText={text} error={error} onChangeText={setText} />
       ) : (
         <WriteValueField
           key={`${target.bitOffset}+${target.bitCount}`}
