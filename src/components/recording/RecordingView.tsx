@@ -2,12 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  selectEvents,
-  selectPauses,
-  sumEvents,
-  type MonitorEvent,
-} from '../../models/events/monitorEvent';
+import { selectEvents, sumEvents, type MonitorEvent } from '../../models/events/monitorEvent';
+import { describePauses } from '../../models/recording/availability';
 import type { RecordingSummary } from '../../models/recording/recordingSummary';
 import { formatDateTime, formatDuration } from '../../models/text/timeText';
 import type { FileInfo } from '../../platform/FileStore';
@@ -27,7 +23,7 @@ export function RecordingView({ file, summary }: Props): ReactElement {
   const navigation = useNavigation();
   const { profileName, startMs, endMs, columns, events } = summary;
   const outageCount = sumEvents(selectEvents(events, 'outage')).occurrenceCount;
-  const pausedMs = sumEvents(selectPauses(events)).durationMs;
+  const pauseText = describePauses(summary);
   const openEvent = (event: MonitorEvent): void =>
     navigation.navigate('RecordingEvent', { file, summary, event });
   return (
@@ -58,9 +54,9 @@ export function RecordingView({ file, summary }: Props): ReactElement {
         <AppText variant="strong" role="heading">
           Availability
         </AppText>
-        {pausedMs > 0 && (
+        {pauseText !== '' && (
           <AppText variant="detail" color="warning">
-            {`Nothing was recorded for ${formatDuration(pausedMs)}, shown in grey.`}
+            {pauseText}
           </AppText>
         )}
         {summary.hasDerivedEvents && (

@@ -1,23 +1,22 @@
 import { EventList } from '../events/EventList';
 import {
   describeOutagesAndErrors,
+  describePauses,
   formatAvailability,
   listAvailabilities,
   selectEnclosedPauses,
 } from './availability';
 
 /** Slaves 1 to 3 are recorded for 100 s. Each change is its time, phase and details. */
-function listSlaves(...changes) {
+function createSummary(...changes) {
   const list = new EventList(0);
   changes.forEach(([timeMs, phase, details]) => list.applyChange({ phase, details }, timeMs));
   const columns = [1, 2, 3].map((slaveId) => ({ slaveId }));
-  return listAvailabilities({
-    columns,
-    unreadSlaveIds: [],
-    events: list.getEvents(),
-    startMs: 0,
-    endMs: 100_000,
-  });
+  return { columns, unreadSlaveIds: [], events: list.getEvents(), startMs: 0, endMs: 100_000 };
+}
+
+function listSlaves(...changes) {
+  return listAvailabilities(createSummary(...changes));
 }
 
 it('counts an ongoing outage up to the last row', () => {
@@ -88,4 +87,25 @@ it('selects a pause inside an outage, but not one that follows it', () => {
     { startMs: 30_000, endMs: 90_000, occurrenceCount: 1, status: 'ended' },
   ];
   expect(selectEnclosedPauses(pauses, [{ startMs: 0, endMs: 30_001 }])).toEqual([pauses[0]]);
+});
+
+describe('describePauses', () => {
+  const pause = { kind: 'pause', reason: 'disconnected' };
+
+  it('separates the pause time on the timeline from that after the last row', () => {
+    const summary = createSummary(
+      [70_000, 'started', pause],
+      [80_000, 'ended', pause],
+      [100_000, 'started', pause],
+      [900_000, 'interrupted', pause],
+    );
+    expect(describePauses(summary)).toBe(
+      'Nothing was recorded for 10 s, shown in grey. After its last row, the recording was paused for 13 min 20 s.',
+    );
+  });
+
+  it('states no duration for a pause that starts 1 ms before the last row and has no saved end', () => {
+    const summary = createSummary([99_999, 'started', pause], [100_000, 'interrupted', pause]);
+    expect(describePauses(summary)).toBe('');
+  });
 });

@@ -10,14 +10,14 @@ import {
 } from '../events/monitorEvent';
 import { sumDurationsMs } from '../lists/numberLists';
 import { formatCount } from '../text/countText';
-import { formatTime } from '../text/timeText';
+import { formatDuration, formatTime } from '../text/timeText';
 import type { RecordingSummary, TimeSpan } from './recordingSummary';
 
 export const TIMELINE_WIDTH = 1000;
 /** An outage of seconds stays visible on a timeline of days. */
 const MIN_MARK_WIDTH = 12;
-/** Adjacent events are timed by separate clock reads, so a shorter time between them shows no answer. */
-const MIN_ANSWERED_MS = 250;
+/** Adjacent events and rows are timed by separate clock reads, so a smaller difference counts as 0. */
+const TIME_TOLERANCE_MS = 250;
 
 export interface SlaveAvailability {
   slaveId: number | null;
@@ -63,7 +63,7 @@ export function listAvailabilities(summary: RecordingSummary): SlaveAvailability
         first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
       const polledSpan = { startMs: hadAnswered ? startMs : first.startMs, endMs };
       const polledMs = getPolledMs(polledSpan, selectPauses(events, slaveId));
-      const answeredMs = polledMs - outageMs < MIN_ANSWERED_MS ? 0 : polledMs - outageMs;
+      const answeredMs = polledMs - outageMs < TIME_TOLERANCE_MS ? 0 : polledMs - outageMs;
       const ratio = first ? answeredMs / Math.max(polledMs, 1) : 1;
       return { slaveId, ratio, outages, outageMs, minOutageMs, errors, errorCount };
     })
@@ -97,6 +97,24 @@ export function describeOutagesAndErrors(slave: SlaveAvailability): string {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** The timeline ends with the last row, so later pause time is stated apart. The text can be empty. */
+export function describePauses({ events, endMs }: RecordingSummary): string {
+  const pauses = selectPauses(events);
+  const trailingMs = pauses.reduce(
+    (sumMs, pause) => sumMs + Math.min(Math.max(0, pause.endMs - endMs), pause.durationMs),
+    0,
+  );
+  const timelineMs = sumDurationsMs(pauses) - trailingMs;
+  return [
+    timelineMs >= TIME_TOLERANCE_MS &&
+      `Nothing was recorded for ${formatDuration(timelineMs)}, shown in grey.`,
+    trailingMs >= TIME_TOLERANCE_MS &&
+      `After its last row, the recording was paused for ${formatDuration(trailingMs)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns the single pauses that one of outages precedes and follows. */
