@@ -22,7 +22,7 @@ import type { DeviceLibrary } from '../../library/DeviceLibrary';
 import type { ReadableStore } from '../../Store';
 import { ThrottledStore } from '../../ThrottledStore';
 import { ScanRunner, type ScanContext, type ScanEndReason } from '../ScanRunner';
-import { RecognitionLink } from './RecognitionLink';
+import { RecognitionLink, type TimeoutMode } from './RecognitionLink';
 import { RecognitionReader } from './RecognitionReader';
 
 type RecognitionStep = 'sunSpec' | 'templates' | 'selfDescription' | 'library';
@@ -150,7 +150,7 @@ class RecognitionRun {
         ...state,
         ...getChanges?.(state),
         hasAnswered: link.hasAnswered(),
-        hasFailedRequest: link.hasFailedRequest,
+        hasFailedRequest: link.hasFailedRequest || link.hasLateResponse(),
       }));
     }
   }
@@ -187,11 +187,12 @@ export class DeviceRecognizer implements ReadableStore<RecognitionState> {
     const { store } = this;
     this.clearResults(slaveId);
     return this.runner.runScan(
-      (context) => {
-        store.resetState({ ...INITIAL_STATE, slaveId, status: 'running' });
-        const link = new RecognitionLink(context, () => void this.runner.stop('noResponse'));
-        const reader = new RecognitionReader(link, slaveId);
-        return new RecognitionRun(context, reader, this.library, store).runSteps();
+      async (context) => {
+        const link = await this.runPass(context, slaveId, 'adaptive');
+        const hasMatch = store.getState().candidates.length > 0;
+        if (link.hasLateResponse() && !hasMatch && !context.signal.aborted) {
+          await this.runPass(context, slaveId, 'full');
+        }
       },
       (status) => store.resetState({ ...store.getState(), status }),
     );
@@ -207,5 +208,21 @@ export class DeviceRecognizer implements ReadableStore<RecognitionState> {
     if (this.getState().status !== 'running') {
       this.store.resetState({ ...INITIAL_STATE, slaveId });
     }
+  }
+
+  private async runPass(
+    context: ScanContext,
+    slaveId: number,
+    timeoutMode: TimeoutMode,
+  ): Promise<RecognitionLink> {
+    this.store.resetState({ ...INITIAL_STATE, slaveId, status: 'running' });
+    const stopRun = (): void => void this.runner.stop('noResponse');
+    const link = new RecognitionLink(context, stopRun, timeoutMode);
+    const reader = new RecognitionReader(link, slaveId);
+    const unsubscribe = link.watchResponses();
+    await new RecognitionRun(context, reader, this.library, this.store)
+      .runSteps()
+      .finally(unsubscribe);
+    return link;
   }
 }

@@ -5,8 +5,9 @@ import {
   ILLEGAL_REQUEST_CODES,
   TRANSIENT_EXCEPTION_CODES,
 } from '../../../modbus/pdu/exceptions';
-import type { ReadOnlyRequest, ServerIdRequest } from '../../../modbus/pdu/request';
+import type { ModbusRequest, ReadOnlyRequest, ServerIdRequest } from '../../../modbus/pdu/request';
 import { hasExceptionCode, isSilence, type ModbusResult } from '../../../modbus/pdu/result';
+import type { Unsubscribe } from '../../../platform/EventSource';
 import type { ScanContext } from '../ScanRunner';
 
 /** As in a device scan, a slave that has not answered yet is taken to answer within this time. */
@@ -20,6 +21,8 @@ const MAX_ATTEMPT_COUNT = 3;
 const MAX_CONTROL_RETRY_COUNT = 3;
 
 type RecognitionRequest = ReadOnlyRequest | ServerIdRequest;
+/** adaptive shortens the timeout of the settings for a slave that ignores requests. */
+export type TimeoutMode = 'adaptive' | 'full';
 
 /** True if repeating the request cannot give a better result. */
 function isConclusive(result: ModbusResult): boolean {
@@ -60,12 +63,34 @@ export class RecognitionLink {
   /** The function codes at which a timeout has been taken as a rejection. */
   private readonly ignoredFunctionCodes = new Set<RecognitionRequest['fc']>();
   private missedRequestCount = 0;
+  private lastRequest: RecognitionRequest | null = null;
+  private readonly unansweredRequests = new Set<ModbusRequest>();
+  /** Those of unansweredRequests that have had a late response, or that of an earlier request. */
+  private readonly lateRequests = new Set<ModbusRequest>();
 
   /** onNoResponse is called if a slave that has answered stops doing so, or stays busy. */
   constructor(
     private readonly context: ScanContext,
     private readonly onNoResponse: () => void,
+    private readonly timeoutMode: TimeoutMode,
   ) {}
+
+  /** Must be active during every send. */
+  watchResponses(): Unsubscribe {
+    return this.context.requestQueue.on('receive', (frame) => {
+      if (frame.kind === 'lateResponse' || frame.kind === 'ambiguousResponse') {
+        const request = frame.kind === 'lateResponse' ? frame.request : this.lastRequest;
+        if (request !== null && this.unansweredRequests.has(request)) {
+          this.lateRequests.add(request);
+        }
+      }
+    });
+  }
+
+  /** True if the slave has answered a request only after its timeout. */
+  hasLateResponse(): boolean {
+    return this.lateRequests.size > 0;
+  }
 
   hasAnswered(): boolean {
     return this.controlRequest !== null;
@@ -148,7 +173,7 @@ export class RecognitionLink {
   private getTimeoutMs(): number | undefined {
     const { silenceMs } = this.context.connection.getTiming();
     const { maxLatencyMs } = this;
-    if (!this.ignoresRequests) {
+    if (!this.ignoresRequests || this.timeoutMode === 'full') {
       return undefined;
     }
     return this.hasAnswered()
@@ -162,7 +187,13 @@ export class RecognitionLink {
     timeoutMs?: number,
   ): Promise<ModbusResult> {
     const { lock, signal, connection } = this.context;
+    this.lastRequest = request;
+    this.unansweredRequests.add(request);
     const result = await lock.send(request, { signal, timeoutMs, gapMs });
+    if ('rttMs' in result) {
+      this.unansweredRequests.delete(request);
+      this.lateRequests.delete(request);
+    }
     this.lastResult = result;
     this.ignoresRequests ||= isSilence(result);
     if (hasExceptionCode(result, [ILLEGAL_DATA_ADDRESS])) {
