@@ -15,7 +15,7 @@ export const UNIT_SOURCE =
 /** "0.1V", "x0.1 V", "1/10 °C" and "1/10th s", but neither the unit "1/min" nor the range "4-20mA". */
 const LEADING_SCALE_PATTERN =
   /^([x×*]? ?-?(?:1\/\d+|10\^-?\d|10⁻?[¹²³⁴]|\d*[.,]?\d+))(?: ?[×*]| x|(?<=\/10+)ths?\b)? ?((?!x|to |bit|byte|char|word|e[-+]?\d)[^\d\s\-–~=:/.,…^*].*)?$/i;
-const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
+export const COMMON_UNIT_PATTERN = new RegExp(`^${UNIT_SOURCE}$`, 'i');
 /** A whole number other than a power of ten, such as "55". */
 const STATE_KEY_PATTERN = /^(?!10*$)\d+$/;
 /** "V/10", "°C x 10" and "V (0.1)". */

@@ -116,3 +116,22 @@ it('offers Write function for a column of write function codes', () => {
   const { converter } = importText('Address,Name,Type,Skriv\n0,Flow,u16,FC06\n1,Mode,u16,FC16');
   expect(converter.fileQuestions[0].answers.map(({ label }) => label)).toContain('Write function');
 });
+
+describe('a column of short words under an unknown header', () => {
+  function listUnitAnswers(units) {
+    const rows = units.map((unit, index) => `${index};Axis value ${index};u16;${unit}`);
+    const { converter } = importText(['Address;Name;Type;Yksikkö', ...rows].join('\n'));
+    return converter.fileQuestions.flatMap(({ answers }) => answers.map(({ label }) => label));
+  }
+
+  it('is asked about if two of them are common units', () => {
+    expect(listUnitAnswers(['mm', 'rad', 'Nm', 'kg', 'lx', 'mA', '%'])).toEqual([
+      'Unit',
+      'Not needed',
+    ]);
+  });
+
+  it('is not asked about if it lists phases', () => {
+    expect(listUnitAnswers(['A', 'B', 'C', 'N'])).toEqual([]);
+  });
+});

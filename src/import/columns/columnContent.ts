@@ -4,7 +4,7 @@ import { normalizeKeyword } from '../cells/cellText';
 import { FIXED_POINT_PATTERN } from '../cells/scaleCell';
 import { findMentionedTable, parseTableName } from '../cells/tableCell';
 import { isTypeName } from '../cells/typeCell';
-import { UNIT_SOURCE } from '../cells/unitCell';
+import { COMMON_UNIT_PATTERN, UNIT_SOURCE } from '../cells/unitCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import type { HeaderMatch } from './columnNames';
 
@@ -140,6 +140,11 @@ export function isUnitColumn({ values }: ColumnSample): boolean {
     !values.some((cell) => cell === 'B' || cell === 'D') &&
     cells.filter((cell) => UNIT_PATTERN.test(cell)).length > cells.length / 3
   );
+}
+
+/** One common unit, such as A or W, may as well be a phase or an access. */
+export function hasSeveralUnits({ values }: ColumnSample): boolean {
+  return new Set(values.filter((cell) => COMMON_UNIT_PATTERN.test(cell))).size > 1;
 }
 
 export function isScaleColumn(column: ColumnSample): boolean {

@@ -3,6 +3,7 @@ import { BARE_EXPONENT_PATTERN } from '../cells/scaleCell';
 import { parseTableTitle } from '../cells/tableCell';
 import {
   countDistinctValues,
+  hasSeveralUnits,
   isAccessColumn,
   isScaleExpressionColumn,
   isTableNameColumn,
@@ -105,6 +106,7 @@ export function matchWordFields(
     access: isAccessColumn(column) || (mayNameTables && !fields.fc && !fields.access),
     wordOrder: isWordOrderColumn(column) || mayName('wordOrder'),
     sign: mayName('sign'),
+    unit: !fields.unit && hasSeveralUnits(column),
     scale:
       isScaleExpressionColumn(column) ||
       (!fields.scale && matchesMajority(column, (cell) => BARE_EXPONENT_PATTERN.test(cell))) ||
