@@ -213,3 +213,35 @@ it.each([
     { address: 1, bitOffset: null },
   ]);
 });
+
+describe('a row that states its table and repeats an earlier address', () => {
+  const header = 'Address;Name;Type;FC\n';
+  const zeroBasedChoices = { addressing: 'zero-based' };
+
+  it.each([
+    ['function code', '0;Voltage;u16;4\n1;Current;u16;4\n0;Pressure;u16;4', zeroBasedChoices],
+    [
+      'Modicon prefix',
+      '30001;Voltage;u16\n30002;Current;u16\n30001;Pressure;u16',
+      { addressing: 'modicon' },
+    ],
+  ])('is held if it has the same %s', (_, rows, choices) => {
+    expect(importText(header + rows, choices).warningRows).toMatchObject([
+      { label: 'Pressure', warning: { cause: 'overlap' } },
+    ]);
+  });
+
+  it('is imported if it also has the same label', () => {
+    const rows = '0;Voltage;u16;4\n1;Current;u16;4\n0;Voltage;u16;4';
+    expect(importText(header + rows, zeroBasedChoices).registers).toHaveLength(3);
+  });
+
+  it('is imported from another table', () => {
+    const rows = '0;Voltage;u16;4\n1;Current;u16;4\n0;Setpoint;u16;3';
+    expect(importText(header + rows, zeroBasedChoices).registers).toMatchObject([
+      { fc: 4 },
+      { fc: 4 },
+      { fc: 3 },
+    ]);
+  });
+});

@@ -5,7 +5,7 @@ import { getAddressNumbers, parseAddressCell, type AddressCell } from '../cells/
 import { quoteCell } from '../cells/cellText';
 import type { ScalarChoices } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
-import { hasBoolType, readSectionTable, readStatedTable } from './readTable';
+import { addDuplicateWarning, hasBoolType, readSectionTable, readStatedTable } from './readTable';
 import { RowReader } from './RowReader';
 
 export interface RowLocation extends TableAddress {
@@ -94,7 +94,11 @@ export function readLocation(row: RowReader, hasBit: boolean): RowLocation | Row
   }
   const span = lastDigits === undefined ? undefined : last - first + 1;
   const statedFc = readStatedTable(row);
-  if (addressing.startsWith('modicon') && !cell.fc) {
+  const isModicon = addressing.startsWith('modicon');
+  if ((statedFc || isModicon) && row.source.repeatsLocation && !hasBit && !row.view.isSharedCsv) {
+    addDuplicateWarning(row);
+  }
+  if (isModicon && !cell.fc) {
     const reference = readReference(row, cell, addressBase, statedFc);
     return isProblem(reference) ? reference : { ...reference, span };
   }

@@ -125,6 +125,10 @@ function checkMergedTable(row: RowReader, fc: ReadFunctionCode): void {
   }
 }
 
+export function addDuplicateWarning(row: RowReader): void {
+  row.addWarning('overlap', `An earlier row also has ${quoteCell(row.getCell('address'))}`);
+}
+
 /** Returns the table of a row that states none. An answer for the numbers around it does not settle a bool. */
 export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionCode {
   const { section, isDuplicate } = row.source;
@@ -140,7 +144,7 @@ export function readSectionTable(row: RowReader, hasBit: boolean): ReadFunctionC
   checkSectionTable(row, fc);
   checkMergedTable(row, fc);
   if (isDuplicate) {
-    row.addWarning('overlap', `An earlier row also has ${quoteCell(row.getCell('address'))}`);
+    addDuplicateWarning(row);
   }
   return fc;
 }

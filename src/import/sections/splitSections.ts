@@ -31,7 +31,11 @@ export interface SectionRow extends TableRow {
   section: Section;
   /** An earlier row of the section, other than the one above, has the same address. */
   isDuplicate: boolean;
+  /** An earlier row of any section, other than the one above, gives the same slave, table and address another label. */
+  repeatsLocation: boolean;
 }
+
+const LOCATION_FIELDS: Field[] = ['slaveId', 'fc', 'address'];
 
 /** The sheet's name, the titles above the header and the address header describe the first section. */
 function createFirstSection(table: Table, addressHeader: string): Section {
@@ -66,6 +70,11 @@ function getAddressKey(row: TableRow | undefined, columns: Columns): string | nu
   const getCell = (field: Field): string => getFieldCell(row, columns, field);
   const mayRepeat = getCell('fc') || getCell('bit') || parseTableName(getCell('dataType'));
   return mayRepeat ? null : `${getCell('slaveId')} ${getCell('address')}`;
+}
+
+function getLocationKey(row: TableRow, columns: Columns): string {
+  const typeTable = parseTableName(getFieldCell(row, columns, 'dataType'));
+  return [typeTable, ...LOCATION_FIELDS.map((field) => getFieldCell(row, columns, field))].join();
 }
 
 /** False for a bool and for a vendor's own type, either of which may get a table of its own. */
@@ -125,6 +134,7 @@ function startsUntitledTable(
 export function splitSections(table: Table, columns: Columns): SectionRow[] {
   const addressIndex = columns.address ?? -1;
   const rows: SectionRow[] = [];
+  const rowsByLocation = new Map<string, TableRow>();
   let addressHeader = table.header[addressIndex] ?? '';
   let section = createFirstSection(table, addressHeader);
   table.rows.forEach((row, index) => {
@@ -172,7 +182,15 @@ export function splitSections(table: Table, columns: Columns): SectionRow[] {
     }
     section.hasIncompleteRow ||= !address || !getFieldCell(row, columns, 'dataType');
     section.name ||= section.group || getFieldCell(row, columns, 'label') || addressText;
-    rows.push({ ...row, defect, address, section, isDuplicate: isRepeated && !startsAgain });
+    const locationKey = getLocationKey(row, columns);
+    const earlierRow = rowsByLocation.get(locationKey);
+    const repeatsLocation =
+      earlierRow !== undefined &&
+      earlierRow.line !== rows.at(-1)?.line &&
+      getFieldCell(earlierRow, columns, 'label') !== getFieldCell(row, columns, 'label');
+    rowsByLocation.set(locationKey, row);
+    const isDuplicate = isRepeated && !startsAgain;
+    rows.push({ ...row, defect, address, section, isDuplicate, repeatsLocation });
   });
   return rows;
 }
