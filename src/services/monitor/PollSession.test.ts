@@ -207,3 +207,20 @@ describe('a register whose readMode is once', () => {
     expect(countReads(fixture.requests)).toBe(2);
   });
 });
+
+it('discards an overwritten value that awaits its exponent, after an edit during a cycle', async () => {
+  const { runCycles, requestQueue, profile, savedData } = await startPolling([
+    { address: 5, scaleFactorAddress: 0 },
+  ]);
+  const registers = [{ ...profile.registers[0], isStarred: true }];
+  savedData.profiles.setState([{ ...profile, registers }]);
+  await runCycles(2);
+  const unsubscribe = requestQueue.on('result', ({ address }) => {
+    if (address === 5) {
+      unsubscribe();
+      void requestQueue.send({ slaveId: 1, fc: 6, address, quantity: null, values: [42] });
+    }
+  });
+
+  expect((await runCycles()).readings[0].raw).toEqual([42]);
+});

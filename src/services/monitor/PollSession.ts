@@ -77,11 +77,11 @@ export class PollSession {
 
   /** Resolves after signal aborts. Nothing is published from then on. */
   async runCycles(initialProfile: Profile, signal: AbortSignal): Promise<void> {
-    this.reader.setProfile(initialProfile);
     let dueMs = this.clock.getMonotonicMs();
     while (!signal.aborted) {
       // Stars and alarm limits can change without an abort.
       const profile = this.feed.getProfile() ?? initialProfile;
+      this.reader.setProfile(profile);
       // Counting from the previous due time prevents drift; a slow cycle skips the missed intervals.
       const endMs = dueMs + profile.pollMs;
       const index = this.cycleCount++;

@@ -48,8 +48,11 @@ export class ProfileReader {
     this.listedAddressKeys = getListedAddressKeys(profile);
   }
 
-  /** Takes an edited version of the profile. */
+  /** Takes an edited profile. Later reads must use its registers, which are compared by identity. */
   setProfile(profile: Profile): void {
+    if (profile === this.profile) {
+      return;
+    }
     const { timeoutMs, requestGapMs } = this.profile;
     if (profile.timeoutMs !== timeoutMs || profile.requestGapMs !== requestGapMs) {
       // What seemed to be rejected by silence may be answered now.
