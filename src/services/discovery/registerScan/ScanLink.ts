@@ -40,7 +40,8 @@ export class ScanLink {
   private sendsAddressExceptions = false;
   private isLossy = false;
   private responseTimesMs: number[] = [];
-  private timeoutFactor = 1;
+  /** Twice the timeout that a response has last exceeded. */
+  private minTimeoutMs = 0;
   private ambiguousResponseCount = 0;
 
   /** onFault is called when a late or lost response shows that earlier timeouts may have been faults. */
@@ -134,7 +135,7 @@ export class ScanLink {
       return undefined;
     }
     const timeoutMs = TIMEOUT_MARGIN_MS + RESPONSE_TIME_FACTOR * Math.max(...this.responseTimesMs);
-    return Math.min(this.timeoutFactor * timeoutMs, RESPONSE_TIMEOUT_RANGE_MS.max);
+    return Math.min(Math.max(timeoutMs, this.minTimeoutMs), RESPONSE_TIMEOUT_RANGE_MS.max);
   }
 
   private async sendRequest(
@@ -163,7 +164,7 @@ export class ScanLink {
   }
 
   private handleLateResponse(): void {
-    this.timeoutFactor *= 2;
+    this.minTimeoutMs = 2 * (this.getTimeoutMs() ?? 0);
     this.onFault();
   }
 }

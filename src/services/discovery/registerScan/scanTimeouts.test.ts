@@ -74,6 +74,15 @@ describe('a slave that ignores unknown addresses', () => {
     expect(fakeClock.getMonotonicMs()).toBeLessThan(100_000);
   });
 
+  it('is scanned within 90 s if its turnaround rises to 300 ms at address 9', async () => {
+    const slave = createSlave();
+    const { scanRange, injectFault, fakeClock } = await createRegisterScanner(slave);
+    injectFault(9, 2, () => (slave.options.turnaroundMs = 300));
+
+    expect(await scanRange(0, 30)).toEqual(SPARSE_ADDRESSES);
+    expect(fakeClock.getMonotonicMs()).toBeLessThan(90_000);
+  });
+
   it('is scanned completely by continueScan after an outage', async () => {
     const { scanner, scanRange, injectFault, bus, fakeClock } =
       await createRegisterScanner(createSlave());
