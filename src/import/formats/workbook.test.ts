@@ -27,6 +27,19 @@ function addCell(column, row) {
   );
 }
 
+/** Gives the scale cell of METER_ROWS a number format. */
+function formatScaleCell(formatId, formatsXml) {
+  const styles = `<styleSheet>${formatsXml}<cellXfs><xf/><xf numFmtId="${formatId}"/></cellXfs></styleSheet>`;
+  const files = unzipSync(createWorkbook({ Meter: METER_ROWS }));
+  const bytes = replaceXml(
+    zipSync({ ...files, 'xl/styles.xml': strToU8(styles) }),
+    'xl/_rels/workbook.xml.rels',
+    /<Relationship .*Type="(.*?)worksheet".*?>/,
+    '$&<Relationship Id="rId2" Type="$1styles" Target="styles.xml"/>',
+  );
+  return replaceXml(bytes, 'xl/worksheets/sheet1.xml', 'r="D4"', '$& s="1"');
+}
+
 it('reads the only register list of a workbook, with its row numbers', async () => {
   const bytes = createWorkbook({
     History: [
@@ -90,6 +103,18 @@ it('warns about a scale cell whose formula has failed', async () => {
   expect(convertAllRows(await createConverter(bytes, { fc: 3 }))).toMatchObject([
     { warnings: [{ reason: 'The scale “#REF!” is not a number' }] },
   ]);
+});
+
+it.each([
+  [9, '', { scale: 30, unit: '%' }],
+  [164, '<numFmt numFmtId="164" formatCode="0.0 %"/>', { scale: 30, unit: '%' }],
+  [164, '<numFmt numFmtId="164" formatCode="0.0\\%"/>', { scale: 0.3 }],
+])('reads 0.3 in the number format %i %s as %j', async (formatId, formatsXml, expected) => {
+  const converter = await createConverter(formatScaleCell(formatId, formatsXml), {
+    fc: 3,
+    scaleMode: 'multiply',
+  });
+  expect(convertAllRows(converter)).toMatchObject([{ register: expected }]);
 });
 
 it.each([
