@@ -49,3 +49,27 @@ it('prefers a few names to hex bytes as the labels', () => {
   );
   expect(converter.choices.columns.label).toBe(2);
 });
+
+it('prefers repeated names to source code as the labels', () => {
+  const { converter } = importLines(
+    'Address\tReading\tExport',
+    '50\tFlow\t{ start=50, width=1 }',
+    '51\tFlow\t{ start=51, width=1 }',
+  );
+  expect(converter.choices.columns.label).toBe(1);
+});
+
+it('prefers a few names to repeated notes as the labels', () => {
+  const { converter } = importLines(
+    'Address,Reading,Notes',
+    '50,Flow,optional',
+    '51,,optional',
+    '52,,optional',
+  );
+  expect(converter.choices.columns).toMatchObject({ label: 1, description: 2 });
+});
+
+it('takes repeated notes as the labels if no other column has text', () => {
+  const { converter } = importLines('Address,Notes', '50,Flow', '51,Flow', '52,Flow');
+  expect(converter.choices.columns.label).toBe(1);
+});

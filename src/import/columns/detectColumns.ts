@@ -3,6 +3,7 @@ import { parseTableName, parseTableTitle } from '../cells/tableCell';
 import { parseValueLabelsCell } from '../cells/valueLabelsCell';
 import { ColumnAssignment } from './ColumnAssignment';
 import {
+  countDistinctValues,
   isAccessColumn,
   isAddressColumn,
   isBitSuffixColumn,
@@ -55,8 +56,8 @@ const CJK_WORD_PATTERN = /[\u3040-\uD7AF]{2}/;
 const ADDRESS_BYTE_PATTERN = /(hi|high|lo|low)(byte|(hex)?$)/;
 /** "10" and "0,1", without a unit or an operator. */
 const BARE_NUMBER_PATTERN = /^[\d.,]+$/;
-/** "43 F0". */
-const HEX_BYTES_PATTERN = /^[\da-f]{2}( [\da-f]{2})+$/i;
+/** Hex bytes such as "43 F0", or source code with an assignment such as "addr=7,". */
+const MACHINE_TEXT_PATTERN = /^[\da-f]{2}( [\da-f]{2})+$|[a-z] ?:?= ?\d\w* ?[,;]/i;
 /** The keywords of "Description" and "Beschreibung". */
 const DESCRIPTION_HEADER_PATTERN = /desc|beschreibung/;
 
@@ -182,8 +183,15 @@ function assignByContent(assignment: ColumnAssignment, typeColumn?: ColumnSample
   );
 }
 
-function isHexDumpColumn(column: ColumnSample): boolean {
-  return matchesMajority(column, (cell) => HEX_BYTES_PATTERN.test(cell));
+function mayHoldLabels(column: ColumnSample): boolean {
+  const hasRepeatedNotes =
+    column.headerMatch?.field === 'description' &&
+    countDistinctValues(column) < column.values.length / 2;
+  return (
+    isMostlyFilled(column) &&
+    !hasRepeatedNotes &&
+    !matchesMajority(column, (cell) => MACHINE_TEXT_PATTERN.test(cell))
+  );
 }
 
 function assignTextColumns(assignment: ColumnAssignment): void {
@@ -193,9 +201,10 @@ function assignTextColumns(assignment: ColumnAssignment): void {
     .sort((first, second) => scoreLabelColumn(second) - scoreLabelColumn(first));
   assignment.assignColumn(
     'label',
-    textColumns.find((column) => isMostlyFilled(column) && !isHexDumpColumn(column)) ??
+    textColumns.find(mayHoldLabels) ??
       assignment.getNamedColumns('label').at(0) ??
-      textColumns.find(({ headerMatch }) => !headerMatch),
+      textColumns.find(({ headerMatch }) => !headerMatch) ??
+      assignment.getNamedColumns('description').find(isMostlyFilled),
   );
   const labelColumns = assignment.getNamedColumns('label');
   assignment.assignColumn(
