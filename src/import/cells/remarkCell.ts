@@ -32,6 +32,9 @@ const SCALE_PATTERNS = [
   /(?:^|[([_]|[^\d\s] |[Vv]alue)([x×*] ?(?:10+|0[.,]0*1))(?![\w^]|[.,]\d)/,
 ];
 
+/** The first two keys of a list of states that follows other text, as in "Bit 4: 0=Coarse, 1=Fine". */
+const STATE_KEYS_PATTERN = /\b0 ?[:：=][^]{1,80}?\b1 ?[:：=]/;
+
 /** The numbers of "Cells 1-16" and "T1 to T8". */
 const NUMBERED_SERIES_PATTERN = new RegExp(`(\\d{1,3}) ?${RANGE_MARK_SOURCE} ?\\D?(\\d{1,3})`);
 /** "Bit 3" and "bits 4-7". */
@@ -43,9 +46,11 @@ const LIST_SEPARATOR_PATTERN = /(?:\d|\b[A-Z]) ?[,/、，]/;
 
 /** Returns the scale that a label or remark mentions. One in a list of states belongs to that state. */
 export function findMentionedScale(text: string): string | undefined {
-  const scale = text.includes('1')
-    ? SCALE_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean)
-    : undefined;
+  if (!text.includes('1')) {
+    return undefined;
+  }
+  const [leadingText] = text.split(STATE_KEYS_PATTERN, 1);
+  const scale = SCALE_PATTERNS.map((pattern) => pattern.exec(leadingText)?.[1]).find(Boolean);
   return scale && parseValueLabelsCell(text) === null ? scale : undefined;
 }
 

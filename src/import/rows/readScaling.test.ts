@@ -171,6 +171,13 @@ it.each(['0=shut, 1=open', '0=shut\\1=open'])(
   },
 );
 
+it('does not apply the scale of a state that follows other text', () => {
+  expect(importRow({ Notes: 'Display step. 0: coarse (1 bar), 1: fine (0.1 bar)' })).toMatchObject({
+    register: { scale: 1 },
+    warning: { reason: expect.stringContaining('calculation that was not applied') },
+  });
+});
+
 it('holds two points of a conversion in the scale column', () => {
   expect(importRow({ Scale: '0=4 mA, 4095=20 mA' }).warning.cause).toBe('scale');
 });
