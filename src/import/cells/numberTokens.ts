@@ -19,7 +19,7 @@ const NUMBER_PATTERN =
 export const DECIMAL_MARK_PATTERN = /[.,’]/;
 /** Follows the number of a quantity, as in "10 V" and "30 minutes". */
 const UNIT_SUFFIX_PATTERN = new RegExp(
-  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|char|regist)`,
+  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|位|char|regist)`,
   'i',
 );
 /** Follows the 0 of "0 V to 10 V". */

@@ -3,6 +3,7 @@ import { getRegisterCount, type DataType } from '../../modbus/values/dataTypes';
 import { quoteCell } from '../cells/cellText';
 import { getTypeRegisterCount, type TypeCell } from '../cells/typeCell';
 import { isProblem } from '../importSource';
+import { findTypedWordPair } from '../rows/findWordPair';
 import { readBitField } from '../rows/readBitField';
 import { readFormat, type RowFormat } from '../rows/readFormat';
 import { readLocation } from '../rows/readLocation';
@@ -46,7 +47,7 @@ export function checkOverlap(row: RowReader, format: RowFormat): void {
     previousStep > 0 && previousStep < previousCount
       ? previousType?.dataType
       : isWholeValue && !row.getCell('dataType') && findEnclosingType(row);
-  if (nextStep > 0 && nextStep < registerCount) {
+  if (nextStep > 0 && nextStep < registerCount && !findTypedWordPair(row)) {
     const nextAddress = quoteCell(row.view.getCell(row.index + 1, 'address'));
     row.addWarning(
       'overlap',

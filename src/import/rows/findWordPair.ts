@@ -1,4 +1,6 @@
 import { replaceFullWidthCharacters, shortenCell } from '../cells/cellText';
+import { getTypeRegisterCount } from '../cells/typeCell';
+import { FIELDS } from '../columns/columnNames';
 import { RowReader } from './RowReader';
 
 /** A label such as "Energy high word" or "Power L". */
@@ -36,6 +38,8 @@ const SERIES_MARK_PATTERN = /^[A-Z]\/[A-Z]\b|(?!16)(?<!1)\d/;
 const BRACKETED_MARK_PATTERN = /[(（]([^\d\s]+ [^\d\s]+|[\u3040-\uD7AF]{2,5})[)）]$/;
 /** What is left before the mark of "Energie (hoog woord)". */
 const MARK_SEPARATOR_PATTERN = /[\s_,([（-]{1,3}$/;
+/** The fields that describe a whole value rather than one of its words. */
+const VALUE_FIELDS = FIELDS.filter((field) => !['address', 'label', 'labelDetail'].includes(field));
 
 function parseHalfLabel(label: string): HalfLabel | null {
   // "High word of count" and "CountHi" become "count High word" and "Count Hi".
@@ -143,4 +147,27 @@ export function findWordPair(row: RowReader): WordPair | undefined {
     return findMarkedPair(row, half);
   }
   return row.view.hasLongIntegers ? undefined : findUnmarkedPair(row);
+}
+
+/** True if otherRow has a cell, other than its address and label, that is neither empty nor a copy of row's. */
+function hasOwnCell(otherRow: RowReader, row: RowReader): boolean {
+  const remarks = row.getRemarks();
+  return (
+    VALUE_FIELDS.some((field) => !['', row.getCell(field)].includes(otherRow.getCell(field))) ||
+    otherRow.getRemarks().some((remark) => !remarks.includes(remark))
+  );
+}
+
+/** Returns row's label if row states a 32-bit type without an order, and the next row only names its other word. */
+export function findTypedWordPair(row: RowReader): HalfLabel | undefined {
+  const type = row.getAddressStep() === 1 ? row.getType() : null;
+  if (getTypeRegisterCount(type) !== 2) {
+    return undefined;
+  }
+  const otherRow = row.getOtherRow(row.index + 1);
+  const [half, otherHalf] = [row, otherRow].map(readHalfLabel);
+  const isPair =
+    half?.hasWordMark && otherHalf?.name === half.name && otherHalf.isHigh !== half.isHigh;
+  const statesOrder = type?.wordOrder || row.getCell('wordOrder') || row.getCell('byteOrder');
+  return isPair && !statesOrder && !hasOwnCell(otherRow, row) ? half : undefined;
 }

@@ -104,9 +104,39 @@ it('joins halves whose marks are in the label detail', () => {
   });
 });
 
+it('joins halves whose Chinese marks are in the notes', () => {
+  const text = 'Address,Name,Notes,Type\n0,模式,,u16\n4,流量,高16位,u16\n5,,低16位,u16';
+  expect(importText(text, { fc: 3 }).registers[1]).toMatchObject({
+    label: '流量',
+    dataType: 'uint32',
+  });
+});
+
 it('joins labels that end in Msb and Lsb without a separator', () => {
   const { registers } = importText('Address,Name,Type\n0,StartsMsb,u16\n1,StartsLsb,u16', {
     fc: 3,
   });
   expect(registers).toMatchObject([{ label: 'Starts', dataType: 'uint32', wordOrder: 'AB_CD' }]);
+});
+
+it.each([
+  ['4,Flow (MSW),float32,l/s\n5,Flow (LSW),,', 'float32', 'AB_CD'],
+  ['4,Flow low word,int32,l/s\n5,Flow high word,int32,l/s', 'int32', 'CD_AB'],
+])('imports the words of a 32-bit type %j as one %s %s', (rows, dataType, wordOrder) => {
+  expect(importRows(rows)).toMatchObject({
+    registers: [{ label: 'Flow', address: 4, dataType, wordOrder, unit: 'l/s' }],
+    skippedRows: [{ reason: 'It is imported with line 2, as one 32-bit value' }],
+  });
+});
+
+it.each([
+  ['has its own scale', '4,Flow MSW,u32,\n5,Flow LSW,u32,0.1 l/s'],
+  ['has the same mark', '4,Flow MSW,u32,\n5,Flow MSW,u32,'],
+  ['may be another value', '4,Flow high,float32,\n5,Flow low,float32,'],
+])('warns about a 32-bit type whose next row %s', (_, rows) => {
+  const warning = { cause: 'overlap' };
+  expect(importRows(rows, { wordOrder: 'AB_CD' }).warningRows).toMatchObject([
+    { warning },
+    { warning },
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { RegisterDef } from '../../models/schema/register';
 import { isProblem, validateRegister, type RowRegister, type RowResult } from '../importSource';
-import { findWordPair } from './findWordPair';
+import { findTypedWordPair, findWordPair } from './findWordPair';
 import type { RowReader } from './RowReader';
 
 function isWholeWord({ register, arrayAddressCount }: RowRegister): boolean {
@@ -33,14 +33,29 @@ function joinRegisters(label: string, high: RegisterDef, low: RegisterDef): RowR
   });
 }
 
+function describeJoinedRow(firstLine: number): RowResult {
+  return { reason: `It is imported with line ${firstLine}, as one 32-bit value` };
+}
+
 /** Converts row with convertCells. If it is one half of a 32-bit value, the half with the lower address gives the whole value. */
 export function joinWordPair(
   row: RowReader,
   convertCells: (row: RowReader) => RowResult,
 ): RowResult {
+  const previousRow = row.getAddressStep(-1) === 1 && row.getOtherRow(row.index - 1);
+  if (previousRow && findTypedWordPair(previousRow)) {
+    return describeJoinedRow(previousRow.source.line);
+  }
   const result = convertCells(row);
+  if (isProblem(result)) {
+    return result;
+  }
+  const typedPair = findTypedWordPair(row);
+  if (typedPair) {
+    return { ...result, register: { ...result.register, label: typedPair.name } };
+  }
   // A row that states its word order, as those of a shared CSV do, describes a whole value.
-  if (isProblem(result) || !isWholeWord(result) || row.getCell('wordOrder')) {
+  if (!isWholeWord(result) || row.getCell('wordOrder')) {
     return result;
   }
   const pair = findWordPair(row);
@@ -62,5 +77,5 @@ export function joinWordPair(
   }
   return result.register.address < other.register.address
     ? joinRegisters(name, high, low)
-    : { reason: `It is imported with line ${otherLine}, as one 32-bit value` };
+    : describeJoinedRow(otherLine);
 }

@@ -8,6 +8,7 @@ import { parseOrderCells } from '../cells/wordOrderCell';
 import { findSignedCell } from '../checks/checkFormat';
 import type { TypeDefinition } from '../choices';
 import { isProblem, type RowProblem } from '../importSource';
+import { findTypedWordPair } from './findWordPair';
 import {
   findImpliedLength,
   readStatedLength,
@@ -92,6 +93,10 @@ function readWordOrder(row: RowReader, type: RowType): WordOrder {
   const dependsOnOrder = getRegisterCount(type) > 1 || (byte.cell && type.dataType !== 'bool');
   if (statedOrder || !dependsOnOrder) {
     return statedOrder ?? 'AB_CD';
+  }
+  const pair = findTypedWordPair(row);
+  if (pair) {
+    return pair.isHigh ? 'AB_CD' : 'CD_AB';
   }
   // One answer cannot settle a column whose cells differ.
   const columnCells = row.view.getSample(word.cell ? 'wordOrder' : 'byteOrder')?.cells;
