@@ -21,7 +21,7 @@ interface Props {
   actions?: ButtonAction[];
 }
 
-/** A Banner that takes one line until it is tapped. */
+/** A Banner that takes one line until it is tapped. If it cannot expand, title wraps instead. */
 export function NoticeLine({
   severity,
   icon = SEVERITY_APPEARANCES[severity].icon,
@@ -48,7 +48,7 @@ export function NoticeLine({
             <AppText
               variant="hint"
               color={color}
-              numberOfLines={isExpanded ? undefined : 1}
+              numberOfLines={isExpandable && !isExpanded ? 1 : undefined}
               style={styles.title}
             >
               {title}

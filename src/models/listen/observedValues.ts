@@ -84,13 +84,13 @@ function listWrittenTexts(
   return listWrittenValues(profile, block, notation).map(({ name, text }) => `${name}: ${text}`);
 }
 
-/** Returns text such as "Speed: 42.5 Hz, Command: Run". */
+/** Returns text such as "Speed: 42.5 Hz and 2 more". */
 export function describeWrittenValues(
   profile: Profile,
   block: ValueBlock,
   notation: AddressNotation,
 ): string {
-  return formatList(listWrittenTexts(profile, block, notation));
+  return formatList(listWrittenTexts(profile, block, notation), 1);
 }
 
 /**
