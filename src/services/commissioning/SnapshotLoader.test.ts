@@ -85,6 +85,23 @@ it.each([
   expect(services.writes).toEqual([]);
 });
 
+it('reports the replaced value as the old one, not that of an earlier poll', async () => {
+  const slave = createSimpleSlave(1);
+  slave.holdingRegisters.setValues(0, [200]);
+  const profile = buildProfile([{ isWritable: true }], { pollMs: 60_000 });
+  const services = await saveSnapshot(profile, [slave]);
+  const oldSamples = [];
+  services.registerWriter.on('write', (_, { oldSample }) => oldSamples.push(oldSample));
+  services.poller.start(profile.id);
+  await services.platform.fakeClock.advanceTime(10_000);
+  slave.holdingRegisters.setValues(0, [100]);
+
+  await services.compareDevice();
+  await services.writeAllDifferences();
+
+  expect(oldSamples).toEqual([{ raw: [100] }]);
+});
+
 it('writes a comparison only once', async () => {
   const { snapshotLoader, writeAllDifferences, writes, runTask } = await compareWords(
     [{}],

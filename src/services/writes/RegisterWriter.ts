@@ -1,7 +1,7 @@
 import { isPossibleRejection } from '../../modbus/pdu/readResult';
 import { isRejected } from '../../modbus/pdu/result';
 import { getLiveValue, WRITE_SETTLING_TIME_MS } from '../../models/monitor/liveness';
-import { createSampleReading } from '../../models/monitor/reading';
+import { createSampleReading, type RegisterReading } from '../../models/monitor/reading';
 import {
   classifyWrite,
   findRegistersWithSameSample,
@@ -14,7 +14,7 @@ import {
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { RegisterSample } from '../../models/values/registerSample';
-import { needsReadBeforeWrite, type WriteTarget } from '../../models/values/writeInput';
+import type { WriteTarget } from '../../models/values/writeInput';
 import { EventEmitter } from '../../platform/EventSource';
 import { getSendOptions } from '../bus/sendOptions';
 import type { BusServices } from '../BusServices';
@@ -25,6 +25,8 @@ import { readSample, type SlaveAccess } from './readSample';
 import { transmitWrite } from './transmitWrite';
 
 const READ_BACK_INTERVAL_MS = 250;
+/** A reading stays live for minutes at a long poll interval, so an older one is read again before a write. */
+const MAX_OLD_SAMPLE_AGE_MS = 3000;
 
 /** profile reaches the written device until linkSignal aborts. */
 interface ReadBackTarget {
@@ -108,15 +110,15 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
     }
     const { clock, requestQueue } = this.services;
     const ts = clock.getEpochMs();
-    const liveSample = this.findLiveSample(profile, register);
-    // The live sample of a register that is read once can be hours old.
-    const shouldReadFirst =
-      needsReadBeforeWrite(register) || (liveSample !== null && register.readMode === 'once');
+    const liveReading = this.findLiveReading(profile, register);
+    const mayBeOutdated =
+      liveReading !== null &&
+      (register.readMode === 'once' || Math.abs(ts - liveReading.ts) > MAX_OLD_SAMPLE_AGE_MS);
     const initialTarget = this.createTarget(profile);
     const origin = { writeId: this.nextWriteId++, profile };
     const verifier = new SingleReadVerifier();
     const transmission = await requestQueue.runTransaction(
-      (send) => transmitWrite({ send, verifier }, profile, register, valueText, shouldReadFirst),
+      (send) => transmitWrite({ send, verifier }, profile, register, valueText, mayBeOutdated),
       { ...getSendOptions(profile, signal), origin },
     );
     if ('status' in transmission) {
@@ -138,7 +140,8 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
       target !== null && isReadableRegister(register)
         ? await this.readUntilEqual(target, register, newSample, evidence)
         : null;
-    const oldSample = transmission.oldSample ?? liveSample;
+    const liveSample = liveReading && { raw: liveReading.raw, exponent: liveReading.exponent };
+    const oldSample = transmission.oldSample ?? (mayBeOutdated ? null : liveSample);
     const details = { ...transmission, register, ts, oldSample, readBack };
     const write = { ...details, outcome: classifyWrite(details) };
     this.events.emit('write', origin, write);
@@ -173,16 +176,13 @@ export class RegisterWriter extends EventEmitter<WriterEvents> {
   }
 
   /** A reading that is not live, or is of another slave, says nothing about the value that a write replaces. */
-  private findLiveSample(profile: Profile, register: RegisterDef): RegisterSample | null {
+  private findLiveReading(profile: Profile, register: RegisterDef): RegisterReading | null {
     const feedProfile = this.feed.getProfile();
     const feedRegister = feedProfile?.registers.find(({ id }) => id === register.id);
     const isSameRegister =
       feedProfile?.id === profile.id &&
       feedRegister !== undefined &&
       getSlaveId(feedProfile, feedRegister) === getSlaveId(profile, register);
-    const reading = getLiveValue(this.feed.readings.getEntry(register.id));
-    return isSameRegister && reading !== null
-      ? { raw: reading.raw, exponent: reading.exponent }
-      : null;
+    return isSameRegister ? getLiveValue(this.feed.readings.getEntry(register.id)) : null;
   }
 }

@@ -155,3 +155,28 @@ it('reads the old value of a read-once register, which may have changed since it
 
   expect((await writeValue('21.5')).oldSample).toEqual({ raw: [300] });
 });
+
+it('does not read the old value again within 3 s of its poll', async () => {
+  const { writeValue, fakeClock, getSentFunctionCodes } = await connectRegisterWriter();
+  await fakeClock.advanceTime(2500);
+
+  await writeValue('21.5');
+
+  expect(getSentFunctionCodes()).toEqual([6, 3]);
+});
+
+it('reads the old value again more than 3 s after its poll', async () => {
+  const { writeValue, fakeClock, slave } = await connectRegisterWriter();
+  await fakeClock.advanceTime(3500);
+  slave.holdingRegisters.setValues(0, [300]);
+
+  expect((await writeValue('21.5')).oldSample).toEqual({ raw: [300] });
+});
+
+it('writes without an old value if the read of an outdated one fails', async () => {
+  const { writeValue, fakeClock, bus } = await connectRegisterWriter();
+  await fakeClock.advanceTime(3500);
+  bus.faults.corruptNextCrc();
+
+  expect(await writeValue('21.5')).toMatchObject({ outcome: 'written', oldSample: null });
+});

@@ -6,7 +6,11 @@ import {
 } from '../../models/monitor/registerWrite';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
-import { parseWriteInput, type WriteTarget } from '../../models/values/writeInput';
+import {
+  needsReadBeforeWrite,
+  parseWriteInput,
+  type WriteTarget,
+} from '../../models/values/writeInput';
 import { readSample, type SlaveAccess } from './readSample';
 
 type WriteTransmission = Pick<RegisterWrite, 'oldSample' | 'newSample' | 'request' | 'result'>;
@@ -28,21 +32,25 @@ async function readLatestSample(
     : result;
 }
 
-/** Encodes valueText, and sends the write once. shouldReadFirst must be true if needsReadBeforeWrite(register). */
+/** Encodes valueText, and sends the write once. A read that only shouldReadOldValue asks for may fail. */
 export async function transmitWrite(
   access: SlaveAccess,
   profile: Profile,
   register: WriteTarget,
   valueText: string,
-  shouldReadFirst: boolean,
+  shouldReadOldValue: boolean,
 ): Promise<WriteTransmission | UnsentWrite> {
-  const current = shouldReadFirst ? await readLatestSample(access, profile, register) : null;
-  if (current !== null && current.status !== 'ok') {
-    return current.status === 'cancelled'
-      ? { outcome: 'cancelled', result: current }
-      : { outcome: 'readFailed', result: current };
+  const isReadRequired = needsReadBeforeWrite(register);
+  const current =
+    isReadRequired || shouldReadOldValue ? await readLatestSample(access, profile, register) : null;
+  if (current?.status === 'cancelled') {
+    return { outcome: 'cancelled', result: current };
   }
-  const words = parseWriteInput(valueText, register, current?.sample);
+  if (isReadRequired && current !== null && current.status !== 'ok') {
+    return { outcome: 'readFailed', result: current };
+  }
+  const sample = current?.status === 'ok' ? current.sample : undefined;
+  const words = parseWriteInput(valueText, register, sample);
   if (words.error !== undefined) {
     return { outcome: 'invalidValue', error: words.error };
   }
@@ -52,8 +60,8 @@ export async function transmitWrite(
     return { outcome: 'cancelled', result };
   }
   return {
-    oldSample: current !== null && isReadableRegister(register) ? current.sample : null,
-    newSample: { ...current?.sample, raw: words.value },
+    oldSample: sample && isReadableRegister(register) ? sample : null,
+    newSample: { ...sample, raw: words.value },
     request,
     result,
   };

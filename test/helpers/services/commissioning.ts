@@ -7,7 +7,7 @@ import { RegisterWriter } from '../../../src/services/writes/RegisterWriter';
 export function addCommissioningServices(bus, profile) {
   const core = createPollingServices(bus, profile);
   const registerWriter = new RegisterWriter(core, core.readingFeed);
-  return { ...core, ...createCommissioningServices({ ...core, registerWriter }) };
+  return { ...core, registerWriter, ...createCommissioningServices({ ...core, registerWriter }) };
 }
 
 /** Returns the commissioning services on a simulated bus at 9600 8N1, with profile saved. */
