@@ -68,6 +68,12 @@ function switchSheet(
   };
 }
 
+/** Each further slave gets a copy of the rows without a slave ID of their own. */
+function countSavedRegisters(rows: RegisterRow[], copyCount: number): number {
+  const copiedRows = rows.filter(({ register }) => register.slaveId === null);
+  return countRegisters(rows) + countRegisters(copiedRows) * copyCount;
+}
+
 export interface ImportPreview extends ClassifiedRows {
   converter: RowConverter;
   convertedCount: number;
@@ -80,6 +86,9 @@ export interface ImportPreview extends ClassifiedRows {
   /** If there are more registers than a profile holds, none is selected at first. */
   exceedsRegisterLimit: boolean;
   selectedRows: RegisterRow[];
+  /** Both count the registers of selectedRows for all of slaveIds. */
+  registerCount: number;
+  writableCount: number;
   /** With the user's name and the first of slaveIds, or NaN, and without registers. */
   profile: Profile;
   slaveIds: number[];
@@ -143,6 +152,9 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     () => applyLocation({ ...source.profile, name, framing }, { slaveIds: [firstSlaveId], config }),
     [source, name, framing, firstSlaveId, config],
   );
+  const copyCount = Math.max(0, slaveIds.length - 1);
+  const registerCount = countSavedRegisters(selectedRows, copyCount);
+  const writableRows = selectedRows.filter(({ register }) => register.isWritable);
 
   function findSaveDisabledReason(): string | null {
     if (openQuestion) {
@@ -160,11 +172,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     if (selectedRows.length === 0 && registerRows.length > 0) {
       return 'Tick the registers that you need under Rows';
     }
-    // Each further slave gets a copy of the rows without a slave ID of their own.
-    const copiedRows = selectedRows.filter(({ register }) => register.slaveId === null);
-    const addedCount =
-      countRegisters(selectedRows) + countRegisters(copiedRows) * (slaveIds.length - 1);
-    if ((target?.registers.length ?? 0) + addedCount > MAX_PROFILE_REGISTER_COUNT) {
+    if ((target?.registers.length ?? 0) + registerCount > MAX_PROFILE_REGISTER_COUNT) {
       return `${REGISTER_LIMIT_MESSAGE}; select fewer${slaveIds.length > 1 ? ' rows or slaves' : ''}`;
     }
     return (target ?? profile).name.trim() === '' || Number.isNaN(profile.slaveId)
@@ -186,6 +194,8 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     typeUsages,
     exceedsRegisterLimit,
     selectedRows,
+    registerCount,
+    writableCount: countSavedRegisters(writableRows, copyCount),
     profile,
     slaveIds,
     hasRowSlaveIds,

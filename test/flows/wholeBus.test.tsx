@@ -96,6 +96,20 @@ it('imports a file for a list of slave IDs', async () => {
   expect(listSlaveIds(profile)).toEqual([4, 5]);
 });
 
+it('counts the copies for each slave ID in the import preview', async () => {
+  const platform = await renderApp();
+  platform.filePicker.queueFile(
+    'valve.csv',
+    'Address (0-based),Table,Name,Type,Access\n0,Holding,Setpoint,uint16,RW\n1,Holding,Flow,uint16,R',
+  );
+  await pressControls('Profiles tab', 'Add profile', 'From a file');
+
+  await enterText('Slave ID', '4-6');
+
+  expect(getControl('Save 6 registers')).toBeEnabled();
+  expect(getControl('Review 3 writable')).toBeEnabled();
+});
+
 it('does not call the framing of devices found over BLE their factory setting', async () => {
   await renderApp({ profiles: [buildProfile([0], { framing: 'ascii' })] });
   await connectBleModule('HMSoft');

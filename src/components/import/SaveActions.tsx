@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../constants/layout';
 import type { ImportPreview } from '../../hooks/useImportPreview';
-import { countRegisters } from '../../import/importSource';
 import { formatCount } from '../../models/text/countText';
 import type { AppButtonProps } from '../common/AppButton';
 import { SAVE_BUTTON } from '../common/buttonPresets';
@@ -20,7 +19,7 @@ interface Props {
 /** Save, with what it leaves out and what it makes writable; or the progress of a long conversion. */
 export function SaveActions({ preview, onReviewWritable, onSave }: Props): ReactElement {
   const navigation = useNavigation();
-  const { converter, convertedCount, openQuestion, selectedRows, saveDisabledReason } = preview;
+  const { converter, convertedCount, openQuestion, saveDisabledReason } = preview;
   if (convertedCount < converter.rowCount) {
     return (
       <View>
@@ -40,7 +39,7 @@ export function SaveActions({ preview, onReviewWritable, onSave }: Props): React
   const omittedCount = preview.warningRows.length + preview.skippedRows.length;
   const omittedHint =
     omittedCount > 0 ? `${formatCount(omittedCount, 'row')} will be left out` : null;
-  const writableCount = countRegisters(selectedRows.filter(({ register }) => register.isWritable));
+  const { registerCount, writableCount } = preview;
   const reviewButton: AppButtonProps = {
     label: `${writableCount} writable`,
     accessibilityLabel: `Review ${writableCount} writable`,
@@ -50,7 +49,7 @@ export function SaveActions({ preview, onReviewWritable, onSave }: Props): React
   };
   const saveButton: AppButtonProps = {
     ...SAVE_BUTTON,
-    label: openQuestion ? 'Save' : `Save ${formatCount(countRegisters(selectedRows), 'register')}`,
+    label: openQuestion ? 'Save' : `Save ${formatCount(registerCount, 'register')}`,
     disabled: saveDisabledReason !== null,
     onPress: onSave,
   };
