@@ -38,6 +38,39 @@ describe('rows to check', () => {
   });
 });
 
+describe('Edit all on rows with value labels', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    const lines = [
+      'Name,Address,FC,Type,Access,Min,Max,Values',
+      'Direction,0,3,u16,RW,-1,1,"0=Stop, 65535=Reverse"',
+      'Valve,1,3,u16,RW,-1,1,"0=Closed, 65535=Drain"',
+      'Offset,2,3,u16,RW,-1,1,',
+    ];
+    await openImportFile(platform, 'Pump.csv', lines.join('\n'));
+    await pressControls('Show: To check (3)', /^Edit all/, 'Data type', 'int16');
+  });
+
+  async function saveValueLabels() {
+    await pressControls('Done', 'Save 3 registers');
+    return (await readSavedRegisters(platform)).map(({ valueLabels }) => valueLabels);
+  }
+
+  it("converts each row's own labels to the new data type", async () => {
+    expect(await saveValueLabels()).toEqual([
+      { 0: 'Stop', '-1': 'Reverse' },
+      { 0: 'Closed', '-1': 'Drain' },
+      {},
+    ]);
+  });
+
+  it('applies typed labels to every row', async () => {
+    await enterText('Value labels', '0 = Off');
+    expect(await saveValueLabels()).toEqual([{ 0: 'Off' }, { 0: 'Off' }, { 0: 'Off' }]);
+  });
+});
+
 it('imports a skipped row that the user completes', async () => {
   const platform = await renderApp();
   await openImportFile(
