@@ -22,6 +22,14 @@ it('restores a deleted profile under its name if an identical copy remains', () 
   expect(findMissingItems([copy], [boiler, copy])).toMatchObject([{ name: 'Kessel Süd' }]);
 });
 
+it('does not give a copy the name of another profile in the backup', () => {
+  const secondBoiler = { ...boiler, id: 'b', name: 'Kessel Süd (2)', slaveId: 7 };
+  expect(findMissingItems([{ ...boiler, pollMs: 500 }], [boiler, secondBoiler])).toMatchObject([
+    { name: 'Kessel Süd (3)', slaveId: 1 },
+    { name: 'Kessel Süd (2)', slaveId: 7 },
+  ]);
+});
+
 it('keeps the current settings of an adapter that is also in the backup', () => {
   const current = { ...DEFAULT_SETTINGS, lastConfigByDevice: { a: { baudRate: 2400 } } };
   const backup = {

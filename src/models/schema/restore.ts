@@ -54,7 +54,9 @@ export function findMissingItems<Item extends NamedItem>(
   // Equal names are matched first, so that a copy is not taken for its deleted original.
   for (const item of backupItems.filter((candidate) => !removeMatch(candidate, true))) {
     if (!removeMatch(item, false)) {
-      const name = createUniqueName(item.name, [...currentItems, ...missingItems]);
+      // A copy must not take the name of another item in backupItems.
+      const otherItems = backupItems.filter((other) => other.name !== item.name);
+      const name = createUniqueName(item.name, [...currentItems, ...missingItems, ...otherItems]);
       missingItems.push({ ...item, id: createId(), name });
     }
   }
