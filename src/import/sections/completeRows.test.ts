@@ -74,3 +74,9 @@ it('keeps a quote as a label in a shared CSV', () => {
   registers[1].label = '"';
   expect(importText(formatProfileCsv({ slaveId: 1, registers })).registers[1].label).toBe('"');
 });
+
+it('does not give the bits below a title the address of the register above it', () => {
+  const text = 'Address;Name;Type;Bit\n0;Alarms;u16;\n1;Speed;u16;\nAlarm legend\n;Overheat;;2';
+  const { skippedRows } = importText(text, { fc: 3 });
+  expect(skippedRows).toMatchObject([{ label: 'Overheat', reason: 'It has no address' }]);
+});

@@ -96,6 +96,7 @@ export function completeRows(table: Table, columns: Columns, isSharedCsv: boolea
   });
 }
 
+/** Gives each bit row without an address that of the register above it. Below a title, the bits may describe any register. */
 export function fillBitRows(rows: SectionRow[], columns: Columns): SectionRow[] {
   const { address, bit } = columns;
   if (typeof address !== 'number' || typeof bit !== 'number') {
@@ -103,7 +104,8 @@ export function fillBitRows(rows: SectionRow[], columns: Columns): SectionRow[] 
   }
   let registerRow: SectionRow | undefined;
   return rows.map((row) => {
-    if (row.cells[address] || !row.cells[bit] || !registerRow?.address) {
+    const isBitRow = !row.cells[address] && row.cells[bit];
+    if (!isBitRow || !registerRow?.address || registerRow.section !== row.section) {
       registerRow = row;
       return row;
     }
