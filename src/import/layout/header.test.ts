@@ -73,3 +73,16 @@ it('aligns the headers that name tables, whatever access they mention', () => {
   );
   expect(registers.map(({ label }) => label)).toEqual(['Flow', 'Setpoint']);
 });
+
+it('skips the rows of two tables side by side', () => {
+  const { skippedRows } = importLines('Address;Name;Address;Name', '0;Pump on;0;Pressure');
+  expect(skippedRows[0].reason).toContain('side by side');
+});
+
+it('reads one table that repeats its address and name headers', () => {
+  const { registers } = importLines(
+    'Address;Address;Name;Name;Type',
+    '0;0x0000;Pressure;Pressure;u16',
+  );
+  expect(registers).toMatchObject([{ label: 'Pressure', address: 0 }]);
+});

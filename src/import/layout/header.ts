@@ -1,6 +1,6 @@
 import { parseAddressCell } from '../cells/addressCell';
 import { isTypeName } from '../cells/typeCell';
-import { matchHeader } from '../columns/columnNames';
+import { matchHeader, type Columns } from '../columns/columnNames';
 import { MAX_COLUMN_COUNT } from '../limits';
 import { memoize } from '../memoize';
 import type { TextRow } from './splitRows';
@@ -121,4 +121,11 @@ export function applyLayout(cells: string[], layout: RowLayout): string[] {
     alignedCells[layout[index].columnIndex] = cell;
   });
   return Array.from(alignedCells, (cell = '') => cell);
+}
+
+/** True if the address and label headers alternate, as in "Address, Name, Address, Name". */
+export function hasAdjacentTables(header: string[], { address, label }: Columns): boolean {
+  const names = [address, label].map((index) => header[index ?? -1]);
+  const cells = header.filter((cell) => cell !== '' && names.includes(cell));
+  return cells.filter((cell, index) => cell !== cells[index - 1]).length >= 2 * names.length;
 }

@@ -13,6 +13,7 @@ import {
   countFilledCells,
   findHeaderRow,
   hasAddress,
+  hasAdjacentTables,
   resemblesHeader,
   type RowLayout,
 } from './header';
@@ -173,6 +174,12 @@ export function parseTable(grid: Grid): ParseResult<Table> {
     return {
       error: `This file is not one table: line ${blockRow.line} starts a block with columns of its own. The file needs one register in each row.`,
     };
+  }
+  if (hasAdjacentTables(headerRow?.cells ?? [], detectedColumns)) {
+    // An error would remove the sheet from a workbook's choices without a reason.
+    for (const row of rows.filter(hasAddress)) {
+      row.defect = 'It holds tables side by side. The file needs one register in each row';
+    }
   }
   const titles = leadingRows.filter(isTitle).map(({ cells }) => cells.join(' ').trim());
   return { value: { ...origin, header, titles, rows, samples, detectedColumns } };
