@@ -122,3 +122,7 @@ it.each([
 it('warns about a remark that negates the applied scale', () => {
   expect(importRow({ Scale: '0.1', Notes: 'not divided by 10' }).warning.cause).toBe('arithmetic');
 });
+
+it('warns about a unit that only a range in a remark gives', () => {
+  expect(importRow({ Notes: '0 - 16 bar' }).warning.reason).toContain('has no unit');
+});

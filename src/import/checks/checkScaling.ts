@@ -5,6 +5,7 @@ import { quoteCell, shortenCell } from '../cells/cellText';
 import { hasAmbiguousNumber } from '../cells/numberCell';
 import { applyScaleMode, parseScaleCell } from '../cells/scaleCell';
 import { UNIT_SOURCE } from '../cells/unitCell';
+import { findRangeUnit } from '../rows/readRange';
 import type { RowValue } from '../rows/readScaling';
 import { RowReader } from '../rows/RowReader';
 
@@ -139,6 +140,14 @@ function checkStatedUnit(row: RowReader, unit: string): void {
   }
 }
 
+/** Warns if a row without a unit has one in a range outside the range column, which may also describe something else. */
+function checkMissingUnit(row: RowReader, unit: string): void {
+  const remark = !unit && row.getRemarks().map(shortenCell).find(findRangeUnit);
+  if (remark) {
+    row.addWarning('cell', `It has no unit, but ${quoteCell(remark)} may give one`);
+  }
+}
+
 /** Warns if the unit is the identifier of another row, which then holds the scale or the unit. */
 function checkUnitReference(row: RowReader, unit: string): void {
   const { view } = row;
@@ -159,6 +168,7 @@ export function checkScaling(row: RowReader, value: RowValue): void {
   checkArithmetic(row, value);
   checkOtherScaleColumns(row, value.scale);
   checkStatedUnit(row, value.unit);
+  checkMissingUnit(row, value.unit);
   checkUnitReference(row, value.unit);
   if (value.scale === 1) {
     checkMergedScale(row);

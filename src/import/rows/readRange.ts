@@ -36,8 +36,8 @@ export function readRangeCells(row: RowReader, kind: keyof typeof RANGE_FIELDS):
 }
 
 /** Returns the unit of a range such as "0~80 °C", or an empty string. */
-export function readRangeUnit(row: RowReader): string {
-  const cell = normalizeRanges(row.getCell('range'));
+export function findRangeUnit(text: string): string {
+  const cell = normalizeRanges(text);
   const isValueRange = splitRangeCell(cell).length > 0 && !SIGNAL_UNIT_PATTERN.test(cell);
   return (isValueRange && TRAILING_UNIT_PATTERN.exec(cell)?.[1]) || '';
 }

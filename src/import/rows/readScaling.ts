@@ -9,7 +9,7 @@ import { applyScaleMode, FIXED_POINT_PATTERN, parseScaleCell } from '../cells/sc
 import { findUnitBeforeRange, type UnitCell } from '../cells/unitCell';
 import type { RowFormat } from './readFormat';
 import type { RowLocation } from './readLocation';
-import { readRangeScaling, readRangeUnit } from './readRange';
+import { findRangeUnit, readRangeScaling } from './readRange';
 import { readScaleFactorAddress } from './readScaleFactor';
 import { readScaleStates } from './readText';
 import { RowReader } from './RowReader';
@@ -161,7 +161,7 @@ export function readScaling(row: RowReader, location: RowLocation, format: RowFo
   const scaling = applyRanges(row, {
     scale,
     offset: readOffset(row, scale),
-    unit: unit || readRangeUnit(row),
+    unit: unit || findRangeUnit(row.getCell('range')),
     scaleFactorAddress,
   });
   if (isSharedCsv || scaleFactorAddress !== null) {
