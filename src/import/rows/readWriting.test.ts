@@ -1,4 +1,4 @@
-import { importRow } from '../../../test/helpers/services/import';
+import { importRow, importText } from '../../../test/helpers/services/import';
 
 const RAMP = { Access: 'RW', Scale: '0.1', Min: '5', Max: '600' };
 
@@ -64,4 +64,18 @@ it('enforces equal limits as the only allowed value', () => {
 
 it('warns about the limits 0 and 0', () => {
   expect(importRow({ Access: 'RW', Min: '0', Max: '0' }).warning.cause).toBe('limits');
+});
+
+describe('with the access in a title', () => {
+  const text = 'Setpoints, R/W\nAddress;Name;Type\n0;Target;u16\nReadings\n1;Actual;u16';
+
+  it('reads the rows as read-only by default', () => {
+    expect(importText(text, { fc: 3 }).registers[0].isWritable).toBe(false);
+  });
+
+  it('applies the choice only to that section', () => {
+    const namedAccess = new Map([['setpoints, r/w', 'writable']]);
+    const { registers } = importText(text, { fc: 3, namedAccess });
+    expect(registers).toMatchObject([{ isWritable: true }, { isWritable: false }]);
+  });
 });

@@ -23,6 +23,8 @@ const BOUND_PATTERN = /^(?![\d ,;/、]+$).*\d/;
 const ZERO_DECIMALS_PATTERN = /[.,]00?$/;
 /** Everything before the unit of "0~60 s". */
 const NUMBERS_PATTERN = /^.*\d ?/;
+/** "Read/Write" and "R/W" in a title. */
+const TITLE_ACCESS_PATTERN = /\b(read ?[/&-] ?write|r\/?w)\b/i;
 
 /** An integer's limit with decimals can only be scaled. Any other limit of a scaled row could also be raw. */
 function hasRawLimits(
@@ -94,13 +96,24 @@ function readWriteLimits(row: RowReader, value: RowValue): WriteLimits {
     : { minValue: second, maxValue: first };
 }
 
+function isChosenWritable(row: RowReader, text: string): boolean {
+  return (
+    row.requireChoiceForCell('namedAccess', text, { defaultValue: 'read-only' }) === 'writable'
+  );
+}
+
 /** An access cell that is not understood is read-only until the user says otherwise. */
 function allowsWriting(row: RowReader, access: string): boolean {
   return (
     isWritableCell(access, row.view.getHeaderKeyword('access')) ||
-    (!isAccessCell(access) &&
-      row.requireChoiceForCell('namedAccess', access, { defaultValue: 'read-only' }) === 'writable')
+    (!isAccessCell(access) && isChosenWritable(row, access))
   );
+}
+
+/** A title's access may not hold for all of its rows, so they are read-only until the user says otherwise. */
+function hasWritableTitle(row: RowReader): boolean {
+  const { title } = row.source.section;
+  return TITLE_ACCESS_PATTERN.test(title) && isChosenWritable(row, title);
 }
 
 /** A row is writable only if it says so. */
@@ -112,7 +125,8 @@ export function readWriting(row: RowReader, value: RowValue): Record<string, unk
     (isWriteOnlyCell(access) ? 'never' : 'cycle')) as ReadMode;
   const fields = { ...value, bitOffset: value.bitOffset ?? null, readMode };
   const isWritable =
-    supportsWriting(fields) && (access ? allowsWriting(row, access) : writeCodes.length > 0);
+    supportsWriting(fields) &&
+    (access ? allowsWriting(row, access) : writeCodes.length > 0 || hasWritableTitle(row));
   const hasLimits = row.view.isSharedCsv || (isWritable && isNumericRegister(value));
   // Vendors repeat "03/06" on rows that FC06 cannot write.
   const usableCodes = writeCodes.filter((code) => code !== 6 || getRegisterCount(value) === 1);

@@ -11,6 +11,8 @@ import { readAddressedTitle, readTitle } from './readTitle';
 /** A run of rows that are in one table, unless a row states its own. */
 export interface Section {
   line: number;
+  /** Empty if the section has none. The first section's is the last title above the header. */
+  title: string;
   /** The title, or the label of the first row if the section has none. */
   name: string;
   group: string;
@@ -40,12 +42,14 @@ const LOCATION_FIELDS: Field[] = ['slaveId', 'fc', 'address'];
 /** The sheet's name, the titles above the header and the address header describe the first section. */
 function createFirstSection(table: Table, addressHeader: string): Section {
   const titles = [table.sheetName ?? '', ...table.titles, addressHeader];
-  const statedFcs = new Set(titles.flatMap((title) => parseTableTitle(title) ?? []));
+  const statedFcs = new Set(titles.flatMap((text) => parseTableTitle(text) ?? []));
+  const title = shortenCell(table.titles.at(-1) ?? '');
   return {
     line: table.rows[0]?.line ?? 1,
+    title,
     name: '',
     group: '',
-    parentTitle: shortenCell(table.titles.at(-1) ?? ''),
+    parentTitle: title,
     statedFc: statedFcs.size === 1 ? [...statedFcs][0] : undefined,
     suggestedFc: findMentionedTable([...titles, table.fileName].join(' ')),
     rowsByAddress: new Map(),
@@ -56,6 +60,7 @@ function createNextSection(previous: Section, line: number, title: string): Sect
   const statedFc = parseTableTitle(title);
   return {
     line,
+    title,
     name: title,
     group: statedFc ? '' : title || previous.group,
     parentTitle: previous.parentTitle,
