@@ -3,7 +3,8 @@ import { RANGE_MARK_SOURCE } from './rangeCell';
 import { parseValueLabelsCell } from './valueLabelsCell';
 
 /** "Reserve" alone may name a value, such as a battery's. */
-const RESERVED_SOURCE = '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare)';
+const RESERVED_SOURCE =
+  '(reserv(ed|iert|ado)|réservé|riservato|保留|预留|резерв(?![а-я])|spare|rsvd)';
 /** "Reserved", "Spare 3" and "Reserved - do not write". */
 export const RESERVED_NAME_PATTERN = new RegExp(
   `^[\\d ]*${RESERVED_SOURCE}[\\d [\\]]*($| [-–] )`,

@@ -161,3 +161,14 @@ it('warns about a bool register with a state other than 0 and 1', () => {
     'It is read as on or off, but the row says “2 = Moving”',
   );
 });
+
+it('holds a row whose name abbreviates reserved', () => {
+  expect(importRow({ Name: 'Fan_Rsvd2' }).warning.cause).toBe('reserved');
+});
+
+it('holds a row without a name that repeats the label detail above it', () => {
+  const text = 'Address;Name;Phase;Type\n0;Current;L1;u16\n1;Voltage;L1;u16\n2;;L1;u16';
+  expect(importText(text, { fc: 3 }).warningRows).toMatchObject([
+    { line: 4, warning: { cause: 'reserved' } },
+  ]);
+});

@@ -159,14 +159,16 @@ function checkUnreadSlaveId(row: RowReader, { group }: RegisterDef): void {
   }
 }
 
-/** Warns about a row that may only fill a gap. A detail such as "L2" continues the name above it, but a row number does not. */
+/** Warns about a row that may only fill a gap. A detail such as "L2" continues the name above it, but a row number or a repeated detail does not. */
 function checkName(row: RowReader): void {
   const label = row.getCell('label');
   const detail = row.getCell('labelDetail');
   const unusedText = [label, detail, row.getCell('description')].find((text) =>
     UNUSED_TEXT_PATTERN.test(text),
   );
-  const lacksName = label ? PLACEHOLDER_LABEL_PATTERN.test(label) : !/\D/.test(detail);
+  const continuesName =
+    /\D/.test(detail) && detail !== row.view.getCell(row.index - 1, 'labelDetail');
+  const lacksName = label ? PLACEHOLDER_LABEL_PATTERN.test(label) : !continuesName;
   if (RESERVED_MENTION_PATTERN.test(label)) {
     row.addWarning('reserved', 'Its name suggests that the device does not use it');
   } else if (unusedText) {
