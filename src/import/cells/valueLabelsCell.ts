@@ -17,6 +17,8 @@ const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;
 const TRAILING_SEPARATOR_PATTERN = /[,;|/，；]$/;
 /** The first character of "0=Off" and of a JSON object. */
 const LIST_START_PATTERN = /^[-\d{]/;
+/** A line such as "0: Off". Inside a label, it shows that the numbers before it were prose, as in "2-way 3-port valve". */
+const NESTED_LIST_PATTERN = /\n0 ?[:：=]/;
 
 function splitAtKeys(cell: string, pattern: RegExp): [string, string][] {
   const [leadingText, ...parts] = cell.split(pattern);
@@ -43,7 +45,8 @@ export function splitLabelEntries(cell: string): [string, unknown][] {
     !/[;|；]/.test(cell) &&
     spacedEntries.every(([key], index) => Number(key) === Number(spacedEntries[0][0]) + index);
   const entries = delimitedEntries.length > 1 && !isWrappedList ? delimitedEntries : spacedEntries;
-  return entries.length > 1 || SINGLE_ENTRY_PATTERN.test(cell) ? entries : [];
+  const isList = entries.length > 1 || SINGLE_ENTRY_PATTERN.test(cell);
+  return isList && !entries.some(([, label]) => NESTED_LIST_PATTERN.test(label)) ? entries : [];
 }
 
 /** Parses "0=Off; 1=On", "0: Off 1: On" or a JSON object. Returns null for anything else. */

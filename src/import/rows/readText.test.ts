@@ -16,3 +16,8 @@ it.each([
 ])('warns about a %s with the states %s', (Type, States, value) => {
   expect(importRow({ Type, States }).warning.reason).toContain(`“${value}” is unclear`);
 });
+
+it('takes no value labels from the prose above a list of states', () => {
+  const row = importRow({ Scale: '1', Notes: '"2-way 3-port valve\n0: Closed\n1: Open"' });
+  expect((row.register ?? row).valueLabels).toEqual({});
+});
