@@ -86,3 +86,17 @@ it('reads one table that repeats its address and name headers', () => {
   );
   expect(registers).toMatchObject([{ label: 'Pressure', address: 0 }]);
 });
+
+it('skips a row that fits a header which most rows exceed, until the next header', () => {
+  const createRows = (firstAddress, cells) =>
+    Array.from({ length: 15 }, (_, index) => `${firstAddress + index};${cells}`);
+  const { registers, skippedRows } = importLines(
+    'Address;Name;Type',
+    ...createRows(100, 'Level;cm;u16'),
+    '115;Flow;u16',
+    'Address;Name;Type',
+    ...createRows(0, 'Mode;u16'),
+  );
+  expect(skippedRows.at(-1).reason).toContain('Most rows above it');
+  expect(registers).toHaveLength(15);
+});

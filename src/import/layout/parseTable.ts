@@ -64,6 +64,8 @@ export const COMMENT_PATTERN = /^(#+(?!\d)|\/\/)/;
 /** A cell of the rule under a Markdown or plain-text header, such as ":---". */
 const RULE_PATTERN = /^[-=:+ ]*$/;
 const MAX_TITLE_CELL_COUNT = 2;
+/** If the rows that exceed a header outnumber the others by more, the header itself is split wrongly. */
+const MAX_LONG_ROW_SURPLUS = 10;
 /** A file without an address in this many rows is refused before its other rows are examined. */
 export const ADDRESS_SEARCH_ROW_COUNT = 500;
 
@@ -80,15 +82,22 @@ export function isComment(cell: string): boolean {
   return COMMENT_PATTERN.test(cell) && !isErrorCell(cell);
 }
 
-function findDefect(row: TextRow, maxCellCount: number): string | undefined {
+function findDefect(
+  row: TextRow,
+  maxCellCount: number,
+  longRowSurplus: number,
+): string | undefined {
   if (row.lastMalformedLine !== undefined) {
     return `A quote is out of place, so the text up to line ${row.lastMalformedLine} cannot be read`;
   }
   if (isComment(row.cells[0])) {
     return 'It is commented out';
   }
-  return row.cellCount > maxCellCount
-    ? 'It has more cells than the header, so its values may be in the wrong columns'
+  if (row.cellCount > maxCellCount) {
+    return 'It has more cells than the header, so its values may be in the wrong columns';
+  }
+  return longRowSurplus > MAX_LONG_ROW_SURPLUS
+    ? 'Most rows above it do not fit the header, so its values may be in the wrong columns'
     : undefined;
 }
 
@@ -102,6 +111,7 @@ function collectBodyRows(
   const addressFlags = textRows.map(hasAddress);
   let layout: RowLayout | undefined;
   let headerIndex = -1;
+  let longRowSurplus = 0;
   return textRows.map((row, index) => {
     const precedesData = addressFlags[index + 1] || addressFlags[index + 2];
     const isRepeated = row.cells.every((cell, columnIndex) => cell === header[columnIndex]);
@@ -118,7 +128,8 @@ function collectBodyRows(
     const mayHoldData = addressFlags[index] || row.lastMalformedLine !== undefined;
     // A title of one cell stays in its column.
     const cells = layout && row.cells.length > 1 ? applyLayout(row.cells, layout) : row.cells;
-    const defect = mayHoldData ? findDefect(row, cellLimit) : undefined;
+    longRowSurplus = isHeader ? 0 : longRowSurplus + (row.cellCount > cellLimit ? 1 : -1);
+    const defect = mayHoldData ? findDefect(row, cellLimit, longRowSurplus) : undefined;
     return { line: row.line, cells, isHeader, layout, defect };
   });
 }
