@@ -71,6 +71,22 @@ it.each([
   expect(searchWords('50.0', words, 1, 2999, 2999)).toEqual(expected);
 });
 
+it.each([
+  ['17', [0x4188, 0x0000], '0 float32 AB_CD 1'],
+  ['-16.0', [0xc180, 0x0000], '0 float32 AB_CD 1'],
+  ['172.0', [0x0000, 0x432c], '0 float32 CD_AB 1'],
+  ['23', [0x41b8, 23_100], '0 float32 AB_CD 1'],
+])('finds the float %s in %j, although one word rounds to it too', (text, words, expected) => {
+  expect(searchWords(text, words)).toEqual([expected]);
+});
+
+it.each([
+  ['an exact integer to a float', '50', [50, 0x4248], '0 int16 AB_CD 1'],
+  ['a rounded integer to a float with swapped bytes', '8', [81, 65], '0 int16 AB_CD 0.1'],
+])('prefers %s', (_, text, words, expected) => {
+  expect(searchWords(text, words)).toEqual([expected]);
+});
+
 it('does not match a value that a display would round differently', () => {
   expect(searchWords('23.5', [234, 236, 2356, 23, 24])).toEqual([]);
 });

@@ -77,6 +77,10 @@ const SEARCH_FORMATS = SEARCH_TYPES.flatMap((dataType) =>
   ),
 );
 
+/** After the floats in the two usual word orders, and before those with swapped bytes. */
+const ROUNDED_INTEGER_RANK =
+  SEARCH_FORMATS.findIndex(({ wordOrder }) => wordOrder === 'BA_DC') - 0.5;
+
 export function parseSearchValue(text: string): ParseResult<SearchValue> {
   const { value, error } = normalizeNumberText(text);
   if (error !== undefined) {
@@ -162,7 +166,10 @@ function listCandidates(
       ? isWithinTolerance && !hasRedundantWord(words)
       : isWithinTolerance || isMatch([words[0], 0]);
     const isWholePair = count === 2 && pairStarts[index];
-    const rank = formatIndex + (count === 2 && !isWholePair ? SEARCH_FORMATS.length : 0);
+    // With more decimals than were typed, an integer matches many words, also halves of the float.
+    const formatRank =
+      count === 1 && scale < tolerance ? Math.max(formatIndex, ROUNDED_INTEGER_RANK) : formatIndex;
+    const rank = formatRank + (count === 2 && !isWholePair ? SEARCH_FORMATS.length : 0);
     return isCandidate ? { format, registers: slice, rank, isWholePair, isWithinTolerance } : [];
   });
   return candidates.some(({ isWithinTolerance }) => isWithinTolerance) ? candidates : [];
