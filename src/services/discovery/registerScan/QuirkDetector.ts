@@ -58,16 +58,25 @@ export class QuirkDetector {
     return true;
   }
 
-  /** If a one-register read is all that has answered, only the pair around it can show that it is real. */
+  /**
+   * If a one-register read is all that has answered, it is compared with the pair around it or, if the
+   * slave rejects that pair, with the pair's other register.
+   */
   async verifyOnlySingleRead(readBlock: ReadBlock): Promise<void> {
     const address = this.singleReadCheck.findUnverifiedAddress();
     if (address === undefined) {
       return;
     }
-    const pair = { fc: this.fc, address: address - (address % 2), quantity: 2 };
-    const outcome = await readBlock(pair.address, pair.quantity);
-    if (outcome.name === 'values') {
-      await this.singleReadCheck.addRead(pair, outcome.values, createWordReader(readBlock));
+    const readWords = createWordReader(readBlock);
+    const otherAddress = address % 2 === 0 ? address + 1 : address - 1;
+    let range = { fc: this.fc, address: Math.min(address, otherAddress), quantity: 2 };
+    let words = await readWords(range);
+    if (words === 'rejected' || words === 'possiblyRejected') {
+      range = { ...range, address: otherAddress, quantity: 1 };
+      words = await readWords(range);
+    }
+    if (Array.isArray(words)) {
+      await this.singleReadCheck.addRead(range, words, readWords);
     }
   }
 }

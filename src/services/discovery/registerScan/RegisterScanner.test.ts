@@ -36,6 +36,8 @@ it.each([
   [18, 20, [18, 19]],
   [19, 21, [20, 21]],
   [20, 20, []],
+  [200, 200, []],
+  [201, 201, []],
 ])('omits a meter’s constant one-register reads from %i to %i', async (first, last, expected) => {
   const { scanRange } = await createRegisterScanner(createEnergyMeter(1));
 
