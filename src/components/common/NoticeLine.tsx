@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   heading: { gap: 6, minHeight: layout.compactRowHeight, paddingLeft: layout.gutter },
-  title: { flexShrink: 1 },
+  // With this margin, two lines still fit compactRowHeight.
+  title: { flexShrink: 1, marginVertical: 2 },
   mainAction: { minHeight: layout.compactRowHeight, maxWidth: '60%', marginRight: 6 },
   message: { paddingHorizontal: layout.gutter, paddingBottom: 12 },
 });
