@@ -13,7 +13,7 @@ const OUTCOME_NAMES = {
   unanswered: 'Not answered',
 };
 
-/** unanswered: a fault switch suppressed the response, or the master did not wait for it. */
+/** unanswered: a fault switch suppressed the response, the master did not wait for it, or it was overdue. */
 export type ServeOutcome =
   { status: 'ok' | 'broadcast' | 'unanswered' } | { status: 'exception'; exceptionCode: number };
 

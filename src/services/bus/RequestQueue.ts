@@ -15,6 +15,7 @@ import type { TrafficEvents } from '../../models/bus/trafficEvents';
 import type { WriteOrigin } from '../../models/monitor/registerWrite';
 import { DEFAULT_SETTINGS, type Settings } from '../../models/schema/settings';
 import type { AppLifecycle } from '../../platform/AppLifecycle';
+import type { Clock } from '../../platform/Clock';
 import { EventEmitter } from '../../platform/EventSource';
 import type { Platform } from '../../platform/Platform';
 import type { Connection } from '../connection/Connection';
@@ -49,6 +50,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
 
   private readonly line: BusLine;
   private readonly jobs = new JobQueue(() => this.otherMasterGuard.endWait());
+  private readonly clock: Clock;
   private readonly lifecycle: AppLifecycle;
   private settings: Pick<Settings, 'interFrameMs' | 'responseTimeoutMs'> = DEFAULT_SETTINGS;
   private lock: BusLock | null = null;
@@ -60,6 +62,7 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
     { clock, lifecycle }: Pick<Platform, 'clock' | 'lifecycle'>,
   ) {
     super();
+    this.clock = clock;
     this.lifecycle = lifecycle;
     this.line = new BusLine(connection, clock, {
       transmit: (...details) => this.events.emit('transmit', ...details),
@@ -135,10 +138,15 @@ export class RequestQueue extends EventEmitter<RequestQueueEvents> {
         this.enqueueRequests({ ...options, lock }, (runOptions) =>
           this.line.sendProbe(this.encodeFrame(request), runOptions),
         ),
-      sendResponse: (response, signal) => {
+      sendResponse: (response, signal, deadlineMs) => {
         const bytes = FRAME_CODECS[this.connection.getState().framing].encodeFrame(response);
         return this.enqueueJob({ lock, signal, runsInBackground: () => true }, (runOptions) =>
-          this.line.sendBytes(bytes, { ...runOptions, gapMs: 0 }),
+          this.line.sendBytes(bytes, {
+            ...runOptions,
+            gapMs: 0,
+            getCancelReason: () =>
+              this.clock.getMonotonicMs() > deadlineMs ? 'aborted' : runOptions.getCancelReason(),
+          }),
         );
       },
       release: () => {

@@ -23,6 +23,8 @@ export interface BusFrame {
   request: ModbusRequest | null;
   /** The time since the preceding request if the frame could be its response, and otherwise null. */
   responseTimeMs: number | null;
+  /** The monotonic time at which its last byte arrived. */
+  endMs: number;
 }
 
 /** A frame of the wrong length is still a request, which gets an exception. */
@@ -134,6 +136,6 @@ export class RequestReader {
     const responseTimeMs =
       previous && answersRequest(previous.request, message) ? frame.startMs - previous.endMs : null;
     this.previousRequest = request && { request, endMs: frame.endMs };
-    this.onFrame({ slaveId, request, responseTimeMs });
+    this.onFrame({ slaveId, request, responseTimeMs, endMs: frame.endMs });
   }
 }

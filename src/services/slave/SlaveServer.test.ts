@@ -109,6 +109,33 @@ it('drops a delayed response at a stop', async () => {
   expect([responses, server.faults.getState().delayMs]).toEqual([[], 0]);
 });
 
+it.each([0, 500])(
+  'drops a response that fell due while the timers were suspended, with delayMs %i',
+  async (delayMs) => {
+    const { server, platform, receiveBytes, responses, fakeClock } = await startSlaveServer();
+    server.faults.updateState({ delayMs });
+    platform.lifecycle.enterBackground();
+    await receiveBytes([READ]);
+    await fakeClock.advanceTime(2000);
+
+    platform.lifecycle.enterForeground();
+    await fakeClock.advanceTime(1000);
+
+    expect(responses).toEqual([]);
+    expect(server.statistics.getState()).toMatchObject({ requestCount: 1, okCount: 0 });
+  },
+);
+
+it('sends a response after the longest delay', async () => {
+  const { server, receiveBytes, responses, fakeClock } = await startSlaveServer();
+  server.faults.updateState({ delayMs: 5000 });
+
+  await receiveBytes([WRITE]);
+  await fakeClock.advanceTime(5000);
+
+  expect(responses).toEqual([WRITE]);
+});
+
 it('cancels the requests of other senders', async () => {
   const { requestQueue } = await startSlaveServer();
 

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { encodeResponse } from '../../modbus/pdu/encodeResponse';
 import { BROADCAST_SLAVE_ID } from '../../modbus/pdu/limits';
+import type { Message } from '../../modbus/pdu/message';
 import type { ModbusRequest } from '../../modbus/pdu/request';
 import type { ModbusResponse } from '../../modbus/pdu/result';
 import { listSlaveIds, type Profile } from '../../models/schema/profile';
@@ -27,6 +28,11 @@ import { RequestReader, type BusFrame } from './RequestReader';
 const LISTEN_DURATION_MS = 2500;
 /** A copy of a write that follows it sooner than this is a confirmation, not the master's retry. */
 const MIN_RETRY_DELAY_MS = 75;
+/**
+ * A response that is overdue by more than this, as after a suspension of the timers, is dropped: the
+ * master has timed out, and could take it for the response to its next request.
+ */
+const MAX_RESPONSE_LATENESS_MS = 1000;
 
 type SlaveStopCause = { cause: 'disconnected' } | { cause: 'occupied'; slaveId: number };
 
@@ -171,7 +177,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
       this.responseController?.abort();
     }
     if (status === 'serving' && request !== null && (isOwnId || slaveId === BROADCAST_SLAVE_ID)) {
-      void this.answerRequest(request).then((outcome) => {
+      void this.answerRequest(request, frame.endMs).then((outcome) => {
         const { clock } = this.services;
         const time = { nowMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
         this.statistics.changeState((statistics) =>
@@ -182,7 +188,7 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
     }
   }
 
-  private async answerRequest(request: ModbusRequest): Promise<ServeOutcome> {
+  private async answerRequest(request: ModbusRequest, requestEndMs: number): Promise<ServeOutcome> {
     const { slaveId } = request;
     const { isSilent, delayMs, exceptionCode } = this.faults.getState();
     const profile = this.findProfile();
@@ -200,7 +206,8 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
       exceptionCode === null
         ? serveRequest(this.getMemory(profile), request)
         : { status: 'exception', slaveId, exceptionCode };
-    if (!(await this.sendResponse(request, response, delayMs))) {
+    const deadlineMs = requestEndMs + delayMs + MAX_RESPONSE_LATENESS_MS;
+    if (!(await this.sendResponse(encodeResponse(request, response), delayMs, deadlineMs))) {
       return { status: 'unanswered' };
     }
     return response.status === 'ok'
@@ -210,16 +217,16 @@ export class SlaveServer extends EventEmitter<SlaveServerEvents> {
 
   /** Resolves to true if the response was transmitted. */
   private async sendResponse(
-    request: ModbusRequest,
-    response: ModbusResponse,
+    response: Message,
     delayMs: number,
+    deadlineMs: number,
   ): Promise<boolean> {
     this.responseController = new AbortController();
     const { signal } = this.responseController;
     this.isDelayingResponse = delayMs > 0;
     await waitForDelay(this.services.clock, delayMs, signal);
     this.isDelayingResponse = false;
-    const result = await this.lock?.sendResponse(encodeResponse(request, response), signal);
+    const result = await this.lock?.sendResponse(response, signal, deadlineMs);
     return result?.status === 'sent';
   }
 }
