@@ -2,6 +2,7 @@ import { READ_REQUEST } from '../../../test/helpers/data/requests';
 import { playTraffic, startListening } from '../../../test/helpers/services/listening';
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
 import { createSequence } from '../../../test/helpers/services/polling';
+import { getBusConfig } from '../../models/connection/connectionState';
 import { renderReport } from '../../models/report/renderReport';
 import { EMPTY_REPORT_FORM } from '../../models/report/report';
 import { captureReport } from './captureReport';
@@ -87,6 +88,53 @@ it.each([
 
   const { checks } = captureReport(services, profile, undefined, reader.getState().lastRead);
   expect(checks).toMatchObject([{ outcome: 'unchecked', reason: 'Not live' }]);
+});
+
+describe('after a disconnection', () => {
+  let services;
+  let reader;
+
+  function runUntilSettled(promise) {
+    return services.platform.fakeClock.runUntilSettled(promise);
+  }
+
+  function setBaudRate(baudRate) {
+    const { connection } = services;
+    return runUntilSettled(
+      connection.setConfig({ ...getBusConfig(connection.getState()), baudRate }),
+    );
+  }
+
+  function readForReport() {
+    return runUntilSettled(reader.readRegisters(services.profile, services.profile.registers));
+  }
+
+  async function captureOfflineReport() {
+    await runUntilSettled(services.connection.disconnect());
+    return captureReport(services, services.profile, undefined, reader.getState().lastRead);
+  }
+
+  beforeEach(async () => {
+    services = await startMonitorServices([PRESSURE]);
+    reader = new ReportReader(services);
+    await services.pollWords(4);
+  });
+
+  it('reports the serial settings of polled readings that are newer than its own', async () => {
+    await readForReport();
+    await setBaudRate(19200);
+    await services.pollWords(4);
+
+    expect((await captureOfflineReport()).link.serialConfig.baudRate).toBe(19200);
+  });
+
+  it('reports the serial settings of its own readings if they are the newest', async () => {
+    services.poller.stop();
+    await setBaudRate(19200);
+    await readForReport();
+
+    expect((await captureOfflineReport()).link.serialConfig.baudRate).toBe(19200);
+  });
 });
 
 it('does not pass the old value after a write whose read-back is lost', async () => {

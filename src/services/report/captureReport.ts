@@ -1,7 +1,7 @@
 import { countResult, EMPTY_LINK_STATISTICS } from '../../models/monitor/linkStatistics';
 import { EMPTY_READING_ENTRY, type ReadingEntry } from '../../models/monitor/liveness';
 import { describeFailureCause } from '../../models/monitor/readingProblems';
-import { checkReading, type Report } from '../../models/report/report';
+import { checkReading, type RegisterCheck, type Report } from '../../models/report/report';
 import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
 import { isReadableRegister } from '../../models/schema/register';
@@ -30,6 +30,12 @@ function selectEntry(first: Entry, second: Entry): Entry {
   return first.reading.ts > second.reading.ts ? first : second;
 }
 
+/** True if checks has a reading that Monitor made after read, possibly at other serial settings. */
+function hasNewerReading(checks: RegisterCheck[], read: ReportRead): boolean {
+  const readEndMs = Math.max(...[...read.readings.values()].map(({ ts }) => ts));
+  return checks.some(({ reading }) => reading !== null && reading.ts > readEndMs);
+}
+
 /** Monitor's readings and lastRead are used only if they are of this version of profile. */
 export function captureReport(
   { clock, connection, requestQueue, readingFeed, eventLog, writeHistoryStore }: ReportSources,
@@ -48,9 +54,19 @@ export function captureReport(
   const isScopeRead = registers
     .filter(isReadableRegister)
     .every(({ id }) => read?.readings.has(id));
-  const link = isFeedLive
-    ? connection.getState()
-    : (read?.connection ?? feed?.getState().connection ?? null);
+  const checks = registers.map((register): RegisterCheck => {
+    const { reading, isLive } = selectEntry(
+      feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
+      { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
+    );
+    // A response that only the listener cannot attribute is not a failure of the slave.
+    if (isListening && reading?.diagnosis?.cause === 'ambiguousResponse') {
+      return { register, reading, outcome: 'unchecked', reason: describeFailureCause(reading) };
+    }
+    return { register, reading, ...checkReading(register, reading, isLive) };
+  });
+  const feedLink = isFeedLive ? connection.getState() : (feed?.getState().connection ?? null);
+  const link = read && !isFeedLive && !hasNewerReading(checks, read) ? read.connection : feedLink;
   return {
     createdAt: clock.getEpochMs(),
     profile,
@@ -63,17 +79,7 @@ export function captureReport(
       serialConfig: link.transport === 'usb' ? link.config : null,
       framing: link.framing,
     },
-    checks: registers.map((register) => {
-      const { reading, isLive } = selectEntry(
-        feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
-        { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
-      );
-      // A response that only the listener cannot attribute is not a failure of the slave.
-      if (isListening && reading?.diagnosis?.cause === 'ambiguousResponse') {
-        return { register, reading, outcome: 'unchecked', reason: describeFailureCause(reading) };
-      }
-      return { register, reading, ...checkReading(register, reading, isLive) };
-    }),
+    checks,
     writeHistory: writeHistoryStore.getHistory(profile.id),
     statistics: (read?.results ?? []).reduce(
       (statistics, { slaveId, result }) => countResult(statistics, slaveId, result),
