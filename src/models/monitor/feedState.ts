@@ -56,7 +56,7 @@ export interface FeedEvents {
   readings(readings: RegisterReading[]): void;
   /** Some readings have stopped being live. */
   expiry(): void;
-  /** The other master has stopped reading these registers. */
+  /** Several expected readings of registerIds have not arrived. */
   overdue(registerIds: string[]): void;
   /** A cycle ended ageMs ago. readings has those that were made in it, by register ID. */
   cycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void;

@@ -1,5 +1,6 @@
 import { playTraffic, startListening } from '../../../test/helpers/services/listening';
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
+import { createSequence } from '../../../test/helpers/services/polling';
 import { TREND_WINDOWS } from '../../models/trend/trend';
 import { createChartModel, createSparklinePath } from '../../models/trend/trendChart';
 import { summarizeBuckets } from '../../models/trend/trendStatistics';
@@ -190,6 +191,34 @@ it('breaks the line while another master reads only other registers', async () =
 
   const { series } = readingHistory.getTrend(profile.id, profile.registers, MINUTE);
   expect(series.map(({ buckets }) => summarizeBuckets(buckets).gapCount)).toEqual([0, 1]);
+});
+
+it('breaks the line while the timeouts of other slaves make a polled value overdue', async () => {
+  const absentSlaveRegisters = [3, 4, 5, 6].map((slaveId) => ({ slaveId, address: 0 }));
+  const { pollWords, getSegments } = await startHistory([0, ...absentSlaveRegisters], {
+    timeoutMs: 1000,
+  });
+
+  await pollWords(10, 20);
+
+  expect(getSegments()).toEqual([
+    [10, 10, 10],
+    [20, 20, 20],
+  ]);
+});
+
+it('keeps the lines of a large profile unbroken when its registers gain priority', async () => {
+  const { platform, profile, readingFeed, getTrend } = await startHistory(
+    [{ address: 0, isStarred: true }, ...createSequence(40, 2)],
+    { requestGapMs: 200 },
+  );
+  await platform.fakeClock.advanceTime(20_000);
+
+  readingFeed.demand.addRegisters('visible', profile.id, profile.registers.slice(-4));
+  await platform.fakeClock.advanceTime(5000);
+
+  const gapCounts = getTrend().series.map(({ buckets }) => summarizeBuckets(buckets).gapCount);
+  expect(gapCounts.slice(-4)).toEqual([0, 0, 0, 0]);
 });
 
 it('drops the history of a register whose scale changed', async () => {

@@ -108,7 +108,10 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     this.cancelOverdueCheck = startOverdueCheck(this.services.clock, this.readings, {
       listRegisters: () => this.getProfile()?.registers ?? [],
       getPeriodMs,
-      onCheck: (overdueIds) => this.expireOverdueValues(overdueIds),
+      onCheck: (overdueIds, missedIds) => {
+        this.expireOverdueValues(overdueIds);
+        this.events.emit('overdue', missedIds);
+      },
     });
     this.events.emit('start', profile);
   }
@@ -245,7 +248,6 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
     if (this.getState().source === 'listener') {
       // Another master may never repeat a failed read, so its failures expire too.
       this.readingStore.expireEntries(overdueIds);
-      this.events.emit('overdue', overdueIds);
     } else {
       this.readingStore.expireValues(overdueIds);
     }

@@ -9,8 +9,11 @@ interface OverdueCheck {
   listRegisters(): RegisterDef[];
   /** Returns the expected time between two readings of register. */
   getPeriodMs(register: RegisterDef): number;
-  /** Gets the registers whose live reading is too old, at every check. */
-  onCheck(overdueIds: string[]): void;
+  /**
+   * Gets the registers whose live reading is too old, at every check. missedIds omits those that are
+   * overdue only because their period has just become shorter, as when a row scrolls into view.
+   */
+  onCheck(overdueIds: string[], missedIds: string[]): void;
 }
 
 /** Checks the age of readings until the returned function is called. */
@@ -20,15 +23,25 @@ export function startOverdueCheck(
   { listRegisters, getPeriodMs, onCheck }: OverdueCheck,
 ): CancelTimer {
   let cancelTimer = clock.setTimer(checkReadings, CHECK_INTERVAL_MS);
+  const previousMaxAgesMs = new Map<string, number>();
 
   function checkReadings(): void {
     cancelTimer = clock.setTimer(checkReadings, CHECK_INTERVAL_MS);
     const nowMs = clock.getMonotonicMs();
-    const overdueRegisters = listRegisters().filter((register) => {
-      const { isLive, readAtMs } = readings.getEntry(register.id);
-      return isLive && nowMs - readAtMs > getMaxLiveAgeMs(getPeriodMs(register));
-    });
-    onCheck(overdueRegisters.map(({ id }) => id));
+    const overdueIds: string[] = [];
+    const missedIds: string[] = [];
+    for (const register of listRegisters().filter(({ id }) => readings.getEntry(id).isLive)) {
+      const ageMs = nowMs - readings.getEntry(register.id).readAtMs;
+      const maxAgeMs = getMaxLiveAgeMs(getPeriodMs(register));
+      if (ageMs > maxAgeMs) {
+        overdueIds.push(register.id);
+      }
+      if (ageMs > Math.max(maxAgeMs, previousMaxAgesMs.get(register.id) ?? 0)) {
+        missedIds.push(register.id);
+      }
+      previousMaxAgesMs.set(register.id, maxAgeMs);
+    }
+    onCheck(overdueIds, missedIds);
   }
 
   return () => cancelTimer();
