@@ -16,6 +16,7 @@ import {
   pressControl,
   pressControls,
   renderApp,
+  rotateScreen,
   selectOption,
 } from '../helpers/screens/app';
 import { openMonitor } from '../helpers/screens/monitor';
@@ -32,6 +33,16 @@ async function scanSensor(words = [235, 482]) {
   await advanceTime(2000);
   return platform;
 }
+
+it('keeps the searched value when the screen rotates', async () => {
+  await scanSensor();
+  await enterText('Find a value', '23.5');
+
+  await rotateScreen();
+
+  expect(screen.getByDisplayValue('23.5')).toBeOnTheScreen();
+  expect(getControl('Address 0: 23.5')).toBeOnTheScreen();
+});
 
 describe('a row that matches a known value', () => {
   let platform;

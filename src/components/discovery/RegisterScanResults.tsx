@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useStore } from '../../hooks/useStore';
@@ -19,6 +20,7 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { CountedHeading } from '../common/CountedHeading';
+import { ScrollContent } from '../common/ScrollContent';
 import { NumberTextRow } from '../form/NumberTextRow';
 import { RowGroup } from '../form/RowGroup';
 import { SwitchRow } from '../form/SwitchRow';
@@ -32,9 +34,11 @@ interface Props {
   onNewScan: () => void;
 }
 
+/** In landscape, the controls and buttons move to a side panel and leave the height to the rows. */
 export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactElement {
   const scanner = useServices().registerScanner;
   const openProfile = useOpenDiscoveredProfile();
+  const isLandscape = useIsLandscape();
   const { view } = scanner;
   const { searchText, showsChangesOnly, selection } = useStore(view);
   const { registers, requiresPairs, status, hasReadAgain, connection } = scan;
@@ -73,7 +77,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
     return rows.length > 0 ? 'Select rows, or use them all' : 'None to show';
   }
 
-  const header = (
+  const controls = (
     <>
       <RegisterScanStatus scan={scan} target={target} />
       {registers.length > 0 && (
@@ -96,8 +100,13 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
           )}
         </RowGroup>
       )}
+    </>
+  );
+  const header = (
+    <>
+      {!isLandscape && controls}
       <View style={styles.heading}>
-        <View style={styles.title}>
+        <View style={styles.fill}>
           <CountedHeading title={searchValue ? 'Matches' : 'Addresses'} count={rows.length} />
           <AppText variant="detail" color="textSecondary">
             {describeSelection()}
@@ -109,7 +118,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
   );
 
   return (
-    <>
+    <View style={[styles.fill, isLandscape && styles.split]}>
       <CardList
         data={rows}
         keyExtractor={({ address }) => String(address)}
@@ -123,21 +132,26 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
           />
         )}
       />
-      <ToolActions
-        isRunning={status === 'running'}
-        startAction={
-          registers.length > 0
-            ? { label: 'Read again', icon: 'refresh', onPress: () => void scanner.readAgain() }
-            : { onPress: () => void scanner.start(target) }
-        }
-        onStop={() => void scanner.stop()}
-        onMakeProfile={selection.size > 0 || rows.length > 0 ? makeProfile : undefined}
-      />
-    </>
+      <View style={isLandscape && styles.sidePanel}>
+        {isLandscape && <ScrollContent>{controls}</ScrollContent>}
+        <ToolActions
+          isRunning={status === 'running'}
+          startAction={
+            registers.length > 0
+              ? { label: 'Read again', icon: 'refresh', onPress: () => void scanner.readAgain() }
+              : { onPress: () => void scanner.start(target) }
+          }
+          onStop={() => void scanner.stop()}
+          onMakeProfile={selection.size > 0 || rows.length > 0 ? makeProfile : undefined}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  split: { flexDirection: 'row' },
+  sidePanel: { width: 320 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
 });
