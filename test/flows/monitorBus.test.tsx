@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSensorBusProfile } from '../../dev/samples/sensorBusProfile';
 import { createSensorBus } from '../../dev/simulator/devices/sensor';
@@ -10,6 +10,7 @@ import {
   pressControl,
   pressControls,
   rotateScreen,
+  runAction,
 } from '../helpers/screens/app';
 import { getValueNames, openMonitor, startMonitor } from '../helpers/screens/monitor';
 
@@ -27,6 +28,19 @@ it('shows every value of every slave in a table without stars', async () => {
   await startSensorBus();
 
   expect(getValueNames()).toHaveLength(24);
+});
+
+it('pins a copy of the column titles above a scrolled table', async () => {
+  await startSensorBus();
+  const nativeEvent = {
+    contentOffset: { x: 0, y: 300 },
+    contentSize: { width: 400, height: 1500 },
+    layoutMeasurement: { width: 400, height: 900 },
+  };
+
+  await runAction(() => fireEvent.scroll(screen.getByText('Humidity (%)'), { nativeEvent }));
+
+  expect(screen.getAllByText('Humidity (%)')).toHaveLength(2);
 });
 
 it('keeps only the column of a value that is starred on one slave', async () => {

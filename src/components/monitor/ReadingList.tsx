@@ -66,6 +66,10 @@ export function ReadingList({
       ? createSectionItems(sections, 'cards', cardColumnCount)
       : createSectionItems(sections, 'row', 1);
   }, [showsTables, monitorLayout, tables, sections, tableColumnCount, cardColumnCount]);
+  const tableHeaderIndices = useMemo(
+    () => items.flatMap(({ type }, index) => (type === 'tableHeader' ? index : [])),
+    [items],
+  );
 
   // FlashList reports only a change of the visible indices, and a filter changes the items at them.
   const [visibleIndices, setVisibleIndices] = useState<number[]>([]);
@@ -85,6 +89,7 @@ export function ReadingList({
     <FlashList
       ref={listRef}
       data={items}
+      stickyHeaderIndices={tableHeaderIndices}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
         setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? []))

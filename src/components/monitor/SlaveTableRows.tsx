@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { colors } from '../../constants/colors';
 import { useSettings } from '../../context/SettingsContext';
 import { useReading } from '../../hooks/useReading';
 import type { RegisterDef } from '../../models/schema/register';
@@ -116,7 +117,7 @@ export function SlaveTableRow({
 const styles = StyleSheet.create({
   title: { flex: 1 },
   button: { marginRight: -10 },
-  header: { alignItems: 'flex-end', paddingVertical: 6 },
+  header: { alignItems: 'flex-end', paddingVertical: 6, backgroundColor: colors.background },
   slave: { width: SLAVE_COLUMN_WIDTH },
   columnTitle: { flex: 1, paddingLeft: 6, textAlign: 'right' },
   cell: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 6 },
