@@ -34,7 +34,7 @@ interface ImportProfileFields {
 interface SheetDraft {
   choices: ImportChoices;
   review: RowReview;
-  /** By line, for the rows that the user has ticked or unticked. */
+  /** By line. selectRows stores every row, so that a change of exceedsRegisterLimit alters none. */
   selection: ReadonlyMap<number, boolean>;
 }
 
@@ -216,6 +216,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     selectRows: (changedRows, isSelected) =>
       updateDraft((current) => ({
         selection: new Map([
+          ...registerRows.map((row) => [row.line, isRowSelected(row)] as const),
           ...current.selection,
           ...changedRows.map(({ line }) => [line, isSelected] as const),
         ]),

@@ -47,6 +47,20 @@ describe('a file over the register limit', () => {
   });
 });
 
+it('keeps the selection when an accepted row takes the file over the register limit', async () => {
+  const rows = Array.from(
+    { length: 2000 },
+    (_, index) => `Cell ${index},${index},3,u16,${index < 10 ? 'Main' : 'Service'},`,
+  );
+  const lines = ['Name,Address,FC,Type,Group,Notes', ...rows, 'Inlet,3000,3,u16,Main,235 = 23.5'];
+  await openImportFile(await renderApp(), 'Battery.csv', lines.join('\n'));
+  await waitForConversion();
+
+  await pressControls('Show: Rows (2000)', 'Service', 'Show: To check (1)', 'Inlet');
+
+  expect(getControl('Save 11 registers')).toBeEnabled();
+});
+
 it('rejects a file over 5 MB', async () => {
   await openImportFile(await renderApp(), 'Manual.pdf', new Uint8Array(6_000_000));
   expect(screen.getByText('This file is larger than the limit of 5 MB.')).toBeVisible();
