@@ -1,7 +1,9 @@
 import { useRef, type RefObject } from 'react';
 
+import { useProfiles } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
-import { listRowRegisters } from '../import/importSource';
+import { listRowRegisters, type ImportSource } from '../import/importSource';
+import { updateAutomaticName } from '../models/profiles/automaticName';
 import { applyLocation } from '../models/profiles/busLocation';
 import { joinProfiles } from '../models/profiles/joinProfiles';
 import { useAddProfile } from './useAddProfile';
@@ -15,13 +17,12 @@ interface ImportSaver {
   saveImport: () => void;
 }
 
-export function useSaveImport({
-  profile,
-  slaveIds,
-  selectedRows,
-  target,
-}: ImportPreview): ImportSaver {
+export function useSaveImport(
+  source: ImportSource,
+  { profile, slaveIds, selectedRows, target }: ImportPreview,
+): ImportSaver {
   const { recordingGuard } = useServices();
+  const profiles = useProfiles();
   const addProfile = useAddProfile();
   const saveProfile = useSaveProfile();
   const { openMonitor } = useOpenTab();
@@ -43,7 +44,7 @@ export function useSaveImport({
       });
     } else {
       isSavedRef.current = true;
-      openMonitor(addProfile(devices).id);
+      openMonitor(addProfile(updateAutomaticName(source.profile, devices, profiles)).id);
     }
   }
 

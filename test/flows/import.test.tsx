@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { formatProfileJson } from '../../src/import/formats/profileJson';
 import { buildProfile } from '../helpers/data/profiles';
 import { createWorkbook } from '../helpers/data/workbook';
 import {
@@ -84,6 +85,17 @@ it.each(['Profile file (JSON)', 'Spreadsheet (CSV)'])(
     ]);
   },
 );
+
+it('renames a shared profile that is named after its previous slave ID', async () => {
+  const platform = await renderApp();
+  const profile = { ...buildProfile([{ address: 5 }]), name: 'Slave 7', slaveId: 7 };
+  await openImportFile(platform, 'Slave-7.json', formatProfileJson(profile));
+  await enterText('Slave ID', '5');
+  await pressControl('Save 1 register');
+  expect(await readSavedData(platform, 'profiles')).toMatchObject([
+    { name: 'Slave 5', slaveId: 5 },
+  ]);
+});
 
 it('saves the selected group of a map over the register limit', async () => {
   const platform = await renderApp();

@@ -55,7 +55,7 @@ function listPaneOptions(preview: ImportPreview, currentPane: Pane): Option<Pane
 export function PreviewPanes({ source, location, editedRegister }: Props): ReactElement {
   const preview = useImportPreview(source, location);
   const editRows = useImportRowEditor(preview, editedRegister);
-  const { isSavedRef, saveImport } = useSaveImport(preview);
+  const { isSavedRef, saveImport } = useSaveImport(source, preview);
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [chosenPane, setChosenPane] = useState<Pane | null>(null);
