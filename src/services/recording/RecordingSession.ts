@@ -32,7 +32,7 @@ export class RecordingSession {
   private readonly rowWriter: RecordingRowWriter;
   private readonly eventWriter: EventFileWriter;
   private readonly subscriptions: Unsubscribe[];
-  private lastRow: 'none' | 'readings' | 'gap' = 'none';
+  private lastRowMs: number | null = null;
   private readonly heartbeat: Heartbeat;
 
   constructor(
@@ -108,7 +108,7 @@ export class RecordingSession {
   }
 
   hasRows(): boolean {
-    return this.lastRow !== 'none';
+    return this.lastRowMs !== null;
   }
 
   /** A recording without rows is deleted. */
@@ -146,22 +146,26 @@ export class RecordingSession {
   private addCycle(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {
     // A cycle that spans a suspension has readings from long before the time of its row.
     if (!this.heartbeat.checkGap()) {
-      const timeMs = Math.max(this.rowClock.readEpochMs() - ageMs, this.startMs);
-      this.rowWriter.addRow(
-        formatRecordingRow(timeMs, this.registers, (id) => readings.get(id) ?? null),
-      );
-      this.lastRow = 'readings';
+      this.addRow(readings, ageMs);
     }
   }
 
   private addGap(ageMs: number): void {
-    if (this.lastRow === 'readings') {
-      const timeMs = this.rowClock.readEpochMs() - ageMs;
-      this.rowWriter.addRow(formatRecordingRow(timeMs, this.registers, () => null));
-      this.lastRow = 'gap';
+    // describePauses can divide merged pauses at the last row only if none of them starts after it.
+    if (this.hasRows()) {
+      this.addRow(new Map(), ageMs);
     }
     // Timers may stop during the pause, and Android may end the process.
     this.rowWriter.flushRows();
     this.eventWriter.saveEvents();
+  }
+
+  /** Row times never decrease, because RecordingRowReader finds a row by a binary search. */
+  private addRow(readings: ReadonlyMap<string, RegisterReading>, ageMs: number): void {
+    const timeMs = Math.max(this.rowClock.readEpochMs() - ageMs, this.lastRowMs ?? this.startMs);
+    this.rowWriter.addRow(
+      formatRecordingRow(timeMs, this.registers, (id) => readings.get(id) ?? null),
+    );
+    this.lastRowMs = timeMs;
   }
 }

@@ -1,5 +1,5 @@
 import { startMonitorServices } from '../../../test/helpers/services/monitoring';
-import { startRecording } from '../../../test/helpers/services/recording';
+import { startRecording, stopAndReadRecording } from '../../../test/helpers/services/recording';
 
 it('starts with a byte order mark and escaped labels', async () => {
   const { pollWords, getLines } = await startRecording([
@@ -88,4 +88,36 @@ it('has columns only for the starred registers with the scope starred', async ()
   const { pollWords, stopAndGetRows } = await startRecording(registers, {}, { scope: 'starred' });
   await pollWords([10, 20]);
   expect(await stopAndGetRows()).toEqual(['20']);
+});
+
+describe('after three disconnections, with no complete cycle between the last two', () => {
+  let recording;
+
+  beforeEach(async () => {
+    // A cycle takes about 6 s.
+    const services = await startRecording([0, 50, 100], { requestGapMs: 2000 });
+    const { fakeClock, serialPort } = services.platform;
+    for (const [pollingMs, pauseMs] of [
+      [8000, 30_000],
+      [8000, 1000],
+      [3000, 2000],
+    ]) {
+      await fakeClock.advanceTime(pollingMs);
+      serialPort.unplugAdapter();
+      await fakeClock.advanceTime(pauseMs);
+      serialPort.replugAdapter();
+      void services.connection.reconnect();
+    }
+    recording = await stopAndReadRecording(services);
+  });
+
+  it('has an empty row for each pause', () => {
+    expect(recording.cells.filter((cell) => cell === '')).toHaveLength(3);
+  });
+
+  it('states only the last pause as following the last row', () => {
+    expect(recording.pauseText).toBe(
+      'Nothing was recorded for 31 s, shown in grey. After its last row, the recording was paused for 2 s.',
+    );
+  });
 });

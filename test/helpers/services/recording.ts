@@ -1,5 +1,5 @@
 import { describeEvent } from '../../../src/models/events/describeEvent';
-import { listAvailabilities } from '../../../src/models/recording/availability';
+import { describePauses, listAvailabilities } from '../../../src/models/recording/availability';
 import { readRecordingSummary } from '../../../src/services/recording/readRecording';
 import { startMonitorServices } from './monitoring';
 
@@ -43,6 +43,7 @@ export async function stopAndReadRecording({ platform, recorder, recordingStorag
   return {
     cells: rows.map((row) => row.split(',')[1]),
     availabilities: listAvailabilities(summary),
+    pauseText: describePauses(summary),
     eventStartsMs: summary.events.map(({ startMs }) => startMs - summary.startMs),
     eventTexts: summary.events.map((event) => Object.values(describeEvent(event)).join('. ')),
   };
