@@ -56,6 +56,15 @@ it('lists a slave with errors before those without', () => {
   expect(describeOutagesAndErrors(slaves[0])).toBe('1 error');
 });
 
+it.each([
+  ['ended', /^Out for 5 s at [\d:]{8}$/],
+  ['interrupted', /^Out for 5 s at [\d:]{8}, no end seen$/],
+])('describes an %s outage as %s', (phase, expected) => {
+  const outage = { kind: 'outage', slaveId: 3 };
+  const [worst] = listSlaves([95_000, 'started', outage], [100_000, phase, outage]);
+  expect(describeOutagesAndErrors(worst)).toMatch(expected);
+});
+
 it('never rounds the availability of a slave with an outage up to 100%', () => {
   expect(formatAvailability(1 - 1 / 43_200)).toBe('99.99%');
 });

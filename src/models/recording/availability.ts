@@ -84,9 +84,10 @@ function describeOutages({ outages, outageMs, minOutageMs }: SlaveAvailability):
   const { occurrenceCount } = sumEvents(outages);
   const duration = formatDurationRange(minOutageMs, outageMs);
   const time = formatTime(outages[0].startMs);
+  const suffix = outages.at(-1)?.status === 'ended' ? '' : ', no end seen';
   return occurrenceCount === 1
-    ? `Out for ${duration} at ${time}`
-    : `Out ${occurrenceCount} times, ${duration} in all, first at ${time}`;
+    ? `Out for ${duration} at ${time}${suffix}`
+    : `Out ${occurrenceCount} times, ${duration} in all, first at ${time}${suffix}`;
 }
 
 /** Returns text such as "Out for 8 s at 01:58:11 · 3 errors", which is empty for a faultless slave. */
