@@ -11,6 +11,7 @@ import { isProblem, type RowProblem } from '../importSource';
 import { findTypedWordPair } from './findWordPair';
 import {
   findImpliedLength,
+  getElementLength,
   readStatedLength,
   resolveSize,
   type RowLength,
@@ -53,8 +54,9 @@ function applyDefinition(
     : { reason: 'The scale that you gave its type must be a number other than 0' };
 }
 
-/** Returns undefined for an int or uint without a length. A length that fits no type gets a warning later. */
+/** Returns undefined for an int or uint without a length. A length other than the type's gets a warning later. */
 function resolveWidth(
+  row: RowReader,
   { dataType }: TypeCell,
   statedCount: number | undefined,
 ): DataType | undefined {
@@ -63,7 +65,7 @@ function resolveWidth(
   }
   return statedCount === undefined
     ? undefined
-    : (getSizedType(dataType, statedCount) ?? getSizedType(dataType, 1));
+    : (getSizedType(dataType, getElementLength(row, statedCount)) ?? getSizedType(dataType, 1));
 }
 
 function readType(row: RowReader, statedCount: number | undefined): RowType | RowProblem {
@@ -76,7 +78,7 @@ function readType(row: RowReader, statedCount: number | undefined): RowType | Ro
     const dataType = row.requireChoice('dataType', view.labels[index]);
     return applyDefinition(row, { dataType, scale: 1 });
   }
-  const dataType = type && resolveWidth(type, statedCount);
+  const dataType = type && resolveWidth(row, type, statedCount);
   if (!dataType) {
     return applyDefinition(row, row.requireChoiceForCell('typeDefinitions', cell));
   }

@@ -93,3 +93,16 @@ it('warns about untyped rows at every other address', () => {
   const { warningRows } = importText(text, { fc: 3, dataType: 'uint16', wordOrder: 'AB_CD' });
   expect(warningRows.map(({ label }) => label)).toEqual(['Inflow', 'Outflow', 'Bypass']);
 });
+
+it.each([
+  ['Cells 1-4', 'uint16'],
+  ['Current L1, L2', 'uint32'],
+])('offers to read %s, an Unsigned of 4 registers, as an array of %s', (Name, dataType) => {
+  const cells = { Name, Type: 'Unsigned', Words: '4' };
+  const answer = importRow(cells, ORDER).warning.answers.find(({ label }) => /values/.test(label));
+  expect(importRow(cells, answer.applyTo(ORDER))).toMatchObject({ label: `${Name} 1`, dataType });
+});
+
+it.each(['Voltage L1-L2', 'Tariff 1, import'])('reads %s as one value', (Name) => {
+  expect(importRow({ Name, Type: 'Unsigned', Words: '2' }, ORDER).dataType).toBe('uint32');
+});

@@ -31,6 +31,8 @@ export const LENGTHS_PER_REGISTER = { registers: 1, bytes: 2, bits: 16 };
 
 /** Two numbers, as in "M1M 20/30", are more often part of a name. */
 const MIN_ARRAY_LENGTH = 3;
+/** "T1, T2", but not the single voltage "L1-L2". */
+const NAME_PAIR_PATTERN = /\b([a-z]+)\d, ?\1\d/i;
 /** A range of values, such as "0-3", lists no registers. */
 const VALUE_RANGE_PATTERN = /^-?\d+(?!\d| ?[^ -@~…]{4})/;
 /** "8 strings" counts, whereas "String 8" names. */
@@ -57,6 +59,17 @@ export function readStatedLength(
     row.addWarning('cell', `The length ${quoteCell(unreadCell)} is not understood`);
   }
   return undefined;
+}
+
+/** Divides registerCount among the values that the row's text lists, as "Cells 1-4" does. */
+export function getElementLength(row: RowReader, registerCount: number): number {
+  const valueCount = [row.getCell('label'), row.getCell('labelDetail'), ...row.getRemarks()]
+    .map(shortenCell)
+    .filter((text) => !VALUE_RANGE_PATTERN.test(text))
+    .filter((text) => countListedValues(text) >= MIN_ARRAY_LENGTH || NAME_PAIR_PATTERN.test(text))
+    .map(countListedValues)
+    .find((count) => count > 1 && registerCount % count === 0);
+  return registerCount / (valueCount ?? 1);
 }
 
 /** In a file without types, a second word shows as a next row without a label, or as three rows at every other address. */
