@@ -57,13 +57,14 @@ export function repeatsTypeSizes(
 
 /** True if column's cells name other rows, which have no such cell themselves, as scale factor references do. */
 export function isReferenceColumn(column: ColumnSample, otherColumns: ColumnSample[]): boolean {
+  const references = new Set(column.values.filter((cell) => /\D{2}/.test(cell)));
+  const blankIndices = column.cells.flatMap((cell, index) => (isBlankCell(cell) ? index : []));
   return otherColumns.some(({ cells }) => {
-    const names = new Set(cells.filter((_, index) => isBlankCell(column.cells[index])));
-    return matchesMajority(
-      column,
-      (cell) =>
-        names.has(cell) && /\D{2}/.test(cell) && cells.indexOf(cell) === cells.lastIndexOf(cell),
-    );
+    const names = blankIndices
+      .filter((index) => references.has(cells[index]))
+      .map((index) => cells[index])
+      .filter((name) => cells.indexOf(name) === cells.lastIndexOf(name));
+    return names.length > 0 && matchesMajority(column, (cell) => names.includes(cell));
   });
 }
 
