@@ -46,6 +46,7 @@ describe('refusals', () => {
     ['an empty file', '\r\n', 'This file is empty'],
     ['a binary file', '\xD0\xCF\x11\xE0\0\0', 'save it as CSV'],
     ['HTML', '<!DOCTYPE html>\n<table><tr><td>1</td></tr></table>', 'This is an HTML page'],
+    ['HTML below a title', 'Map\n<tr><td> 1 </td></tr>', 'This is an HTML page'],
     ['100,001 lines', `${'\n'.repeat(100_000)}Flow,1`, 'more than 100000 lines'],
     ['prose', 'Dear customer,\nthank you.', 'No register addresses'],
     ['broken JSON', '{"registers": [', 'not valid JSON'],

@@ -34,7 +34,8 @@ const UNSUPPORTED_FORMATS: UnsupportedFormat[] = [
   {
     description: `an HTML page. ${COPY_ADVICE}`,
     extensions: ['.html', '.htm'],
-    matchesContent: (text) => /^\s*</.test(text) && /<(!doctype html|html|table|div)\b/i.test(text),
+    matchesContent: (text) =>
+      /^\s*(?=<)[^]*<(!doctype html|html|table|div)\b|<\/td>\s*<\/tr>/i.test(text),
   },
   {
     description: 'an XML file. Import needs a table with one register in each row.',
