@@ -14,6 +14,9 @@ it.each([
   '放大十倍',
   'in hundredth of a bar',
   'Rx*CT',
+  'Podzielić przez dziesięć',
+  'Değeri ona bölün',
+  '십으로 나눈다',
   'Restar 55 al valor',
   'Valeur/10 - 40',
   'Wert/256',
@@ -39,6 +42,8 @@ it.each([
   'W/m^2',
   'Voltage of cell 10',
   'Default 100',
+  '默认400',
+  'IEEE 754 float',
   '2 x 16-bit registers',
   'M1M 15/20/30',
 ])('finds no arithmetic in %s', (remark) => {

@@ -37,12 +37,12 @@ const OPERAND_NAME_PATTERN =
   /(\b((?<!power )fa[ck]tor|offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
 /** Precedes a number that is no operand, as in "default 10" and "page 40". */
 const NON_OPERAND_PREFIX_PATTERN =
-  /\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id)\w*( value| is)?[ .:=#]{0,3}$/i;
+  /(\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id|ieee)\w*( value| is)?|默认值?)[ .:=#]{0,3}$/i;
 /** Precedes the 10 of "not divided by 10". */
 const NEGATION_PREFIX_PATTERN = /(\b(not|nicht|non|pas)|n't)( [^\s\d,;.(]+){0,3} $/i;
 /** Words such as "divide" show arithmetic even with an unusual operand, or with none. */
 const OPERATION_WORD_PATTERN =
-  /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma)|除以|乘以?|减去|位小数|делит|умнож|вычест/gi;
+  /\b(divid|divis|m[ou]ltipl[iy]|subtra|soustra|sottra|abzieh|geteilt|teilen|decimal place|nachkomma|delen door|gedeeld|vermenigvuldig|dela[st]? med|podziel|pomno?[żó]|odejm|vyděl|vynásob|odečt|böl[üe]|çarp[ıa])|除以|乘以?|减去|位小数|で割|を掛|나[누눈눕눠]|곱[하한합해]|делит|умнож|вычест/gi;
 /** A product with another quantity, as in "value * CT". */
 const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]|times) ?[A-Z]{2}/;
 /** "Tenths" and "hundredths" are the only operands that vendors spell out. */

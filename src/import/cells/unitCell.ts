@@ -30,8 +30,9 @@ const INTERVAL_PATTERN = /\[(?!0,0*1\])-?\d+, ?\d+\]/;
 /** The words around the resolution in "0.1 V/bit" and "1 LSB = 0.1 V". */
 const PER_COUNT_PATTERN =
   /^1 ?(bit|lsb|count|digit|unit)? ?(=|corresponds? to) ?(?=\d)| ?(\/|per) ?(bit|lsb|count|digit)$/i;
-/** More than 20 characters, the punctuation of a list, three words, or five Han characters. */
-const PROSE_PATTERN = /.{21}|[=:;：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}/;
+/** More than 20 characters, the punctuation of a list, three words, five Han characters, two hiragana, or the Han for "see". */
+const PROSE_PATTERN =
+  /.{21}|[=:;＝：；，。]|[^ /] (?!per |of )[^ /]+ [^ /]|[\u4E00-\u9FFF]{5}|[ぁ-ん]{2}|参[照见考]/;
 /** Two words such as "Service only", but neither "Degrees Celsius" nor "V AC". */
 const TWO_WORD_REMARK_PATTERN =
   /^(?!.*(deg|grad|volt|amp|watt|hour|cubic|square|rms))[a-z]{2,} ([a-z]{3,}|[a-z]+\.)$/i;

@@ -6,13 +6,13 @@ const KEY_PATTERN = /^(-?\d{1,20}(\.\d+)?|0x[\da-f]{1,16})$/i;
 /** The key of a list's entry, such as "-1" and "0xFF". */
 const KEY_SOURCE = '(-?\\d{1,20}|0x[\\da-f]{1,16}) ?';
 /** A list uses one mark after its keys: "0=", "0: " or "0 - ". In "1-98" the dash is a range. */
-const LIST_STYLES = ['=', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
+const LIST_STYLES = ['[=＝]', '[:：]', '[-–](?! ?-?\\d)'].map((mark) => ({
   firstEntry: new RegExp(`^${KEY_SOURCE}${mark}`, 'i'),
   delimitedEntry: new RegExp(`(?:^|[\\n,;|，；、\\\\]) {0,4}${KEY_SOURCE}${mark}`, 'i'),
   spacedEntry: new RegExp(`(?:^|[\\s,;|，；、\\\\])${KEY_SOURCE}${mark}`, 'i'),
 }));
 /** "1=Reset", but not the scale "1 = 0.1 V". */
-const SINGLE_ENTRY_PATTERN = /^\w+ ?= ?[^\d\s]/;
+const SINGLE_ENTRY_PATTERN = /^\w+ ?[=＝] ?[^\d０-９\s]/;
 /** The end of the label "Off,". */
 const TRAILING_SEPARATOR_PATTERN = /[,;|/，；]$/;
 /** The first character of "0=Off" and of a JSON object. */

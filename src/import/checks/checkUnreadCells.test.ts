@@ -16,6 +16,8 @@ it.each([
   ['a menu code', { Menu: '40 12' }],
   ['a float', { Type: 'floatbe', Unit: 'V', Notes: 'pumpulla' }],
   ['value labels', { Values: '0=Seis; 1=Käy', Notes: 'pumpulla' }],
+  ['full-width value labels', { Unit: '0＝停止、1＝運転' }],
+  ['a parameter number', { Unit: 'V', 'Parameter-Nr.': 'P-10' }],
   ['a range as the remark', { Unit: '°C', Notes: '0~90 °C' }],
   ['a description without a unit', { Description: 'Operating mode' }],
 ])('does not warn about a remark with %s', (_, cells) => {
@@ -127,6 +129,9 @@ it.each([
   '[2, 4]',
   '[-50,50] Rated *P/ 50',
   'Service only',
+  '運転中のみ有効です',
+  '別紙参照',
+  '1＝実行',
   'FanModeEnum',
   'Code',
   'NA',

@@ -107,6 +107,7 @@ it('asks about table names that were detected as labels, once the labels are ass
 
 it.each([
   [['normaal', 'omgekeerd', 'normaal'], 'float', 'Word order'],
+  [['', 'laag woord eerst', 'hoog woord eerst'], 'float', 'Word order'],
   [['etumerkillinen', 'etumerkitön', 'etumerkillinen'], 'word', 'Signed'],
 ])('asks whether %j beside %s is the column %s', (cells, typeCell, label) => {
   expect(listAnswers(cells, typeCell)).toContain(label);
@@ -134,4 +135,13 @@ describe('a column of short words under an unknown header', () => {
   it('is not asked about if it lists phases', () => {
     expect(listUnitAnswers(['A', 'B', 'C', 'N'])).toEqual([]);
   });
+});
+
+it('reads Italian and Spanish headers without a question', () => {
+  const text =
+    'Indirizzo;Nome;Tipo;Codice funzione;Risoluzione;Observaciones\n0;Portata;u16;04;0,1;\n1;Modo;u16;03;1;0=Paro, 1=Marcha';
+  expect(importText(text).registers).toMatchObject([
+    { fc: 4, scale: 0.1 },
+    { fc: 3, valueLabels: { 0: 'Paro', 1: 'Marcha' } },
+  ]);
 });

@@ -31,7 +31,7 @@ const VALUE_HEADER_PATTERN =
   /step|defaul?t|defecto|predefinit|standard(wert|value)?$|werkse|initial|factory|example|^value$/;
 /** The headers of other columns that do not affect a reading, such as "Firmware". */
 const METADATA_HEADER_PATTERN =
-  /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|^(location|index|no|nr|nummer|page)$/;
+  /version|firmware|revision|refresh|update|interval(m?s)?$|poll|scan|deadband|level|^(location|index|(parameter)?(no|nr|nummer)|page)$/;
 /** The keywords of "Decimals", "Exponent" and "SF". */
 const EXPONENT_HEADER_PATTERN = /^(decimal|exponent|sf$)/;
 /** "CD AB", "3412", "little endian" and "high word first". */

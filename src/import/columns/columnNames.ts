@@ -23,7 +23,7 @@ const HEADER_PATTERNS = {
   ],
   writeFc: [/^write(fc|func(tion)?(code)?)$|^(fc|func(tion)?(code)?)write$/],
   fc: [
-    /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?|(code)?fonction|funcion|funcao|funzione)(read|hex|dec)?$/,
+    /^(modbus|read)?(fc|func(tion)?(codes?)?|funktion(scode)?|(code)?fonction|funcion|funcao|(codice)?funzione)(read|hex|dec)?$/,
     /^(modbus|data|memory|reg(ister)?)?(table|area|bank)$|^(reg(ister)?|object|modbus)type?$/,
   ],
   wordOrder: [/(word|register)(order|swap)|swapwords?|^swap$/],
@@ -47,7 +47,7 @@ const HEADER_PATTERNS = {
   scale: [
     /m[ou]ltipl|divis|divide|teiler/,
     /^(value|data)?(scal(e|ing|er|ar)|skalierungs?|echelle|e?s[ck]ala|conversion)(fa[ck]tor|value)?$|^(fa[ck]tor|facteur|fatt?ore?|gain|coef(f|ficient)?|sf|exponent)$/,
-    /^(resolution|auflosung|ratio|precision|decimals?(places|points?)?)$/,
+    /^(r[ei]solu[tcz]ione?|auflosung|ratio|precision|decimals?(places|points?)?)$/,
   ],
   offset: [/^valueoffset$/, /^offset$/],
   unit: [
@@ -77,7 +77,9 @@ const HEADER_PATTERNS = {
     /name/,
   ],
   labelDetail: [/^(phase|channel)$/],
-  description: [/^(notes?|remarks?|comments?|info(rmation)?|bemerkung(en)?|remarques?)$/],
+  description: [
+    /^(not[ae]s?|remarks?|comment(aire)?s?|info(rmation)?|bemerkung(en)?|remarques?|observaciones)$/,
+  ],
   lastAddress: [/^(end|last)(addr(ess)?|reg(ister)?)$|^(addr(ess)?|reg(ister)?)?end$/],
   address: [
     /^modbus.*(add?r|reg)/,

@@ -87,8 +87,8 @@ export function matchWordFields(
   const mayName = (field: 'wordOrder' | 'sign'): boolean =>
     !fields[field] &&
     !column.headerMatch &&
-    hasNames &&
-    hasCategories(2) &&
+    column !== fields.labelDetail &&
+    countDistinctValues(column) === 2 &&
     hasNameOnlyForType(column, fields, OPEN_TYPE_PATTERNS[field]);
   const mayNameTypes = hasNames && hasCategories(MAX_TYPE_NAME_COUNT) && !separatesAddresses;
   return {
