@@ -72,7 +72,8 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
   const enteredRegisters: RegisterDef[] = [];
   const restoreWords = (value: StoredValue | undefined): void =>
     value?.location && memory.setSample(value.location, value);
-  values.filter(({ text }) => text === null).forEach(restoreWords);
+  // A master may read an exponent only once, so a text is encoded at its stored exponent if it fits.
+  values.forEach((value) => restoreWords(value.text === null ? value : { ...value, raw: [] }));
   for (const register of memory.profile.registers) {
     const value = valuesById.get(register.id);
     if (value?.formatKey === getStoredFormatKey(register)) {

@@ -100,6 +100,21 @@ it('keeps the words of an entered value that does not fit the edited scale', () 
   expect(getWords()).toEqual([0, 25]);
 });
 
+it.each([{ unit: '%' }, { dataType: 'int16' }])(
+  'keeps the scale factor of an entered value through the edit %j',
+  (edit) => {
+    const { savedData, store } = createStore();
+    const profile = buildProfile([{ scaleFactorAddress: 1 }]);
+    const [register] = profile.registers;
+    savedData.profiles.setState([profile]);
+    store.setValue(profile, register, [{ register, sample: { raw: [500], exponent: -1 } }]);
+
+    savedData.profiles.setState([{ ...profile, registers: [{ ...register, ...edit }] }]);
+
+    expect(store.openMemory(profile).getSample(register)).toEqual({ raw: [500], exponent: -1 });
+  },
+);
+
 describe('the saved words of two registers', () => {
   function editAfterRestart(registers) {
     const profile = buildProfile([0, 1]);
