@@ -133,7 +133,7 @@ function createDiscoveryServices(base: BaseServices): DiscoveryServices {
 }
 
 function createSlaveServices(base: BaseServices, readingFeed: ReadingFeed): SlaveServices {
-  const slaveValueStore = new SlaveValueStore(base.clock, base.savedData, readingFeed);
+  const slaveValueStore = new SlaveValueStore(base, base.savedData, readingFeed);
   const slaveServer = new SlaveServer(base, base.savedData.profiles, (profile) =>
     slaveValueStore.openMemory(profile),
   );

@@ -14,7 +14,8 @@ function createStore() {
     const memory = store.openMemory(PROFILE);
     return memory.getSample(memory.profile.registers[0]).raw;
   }
-  return { savedData, store, getWords, fakeClock: platform.fakeClock };
+  const { fakeClock, lifecycle } = platform;
+  return { savedData, store, getWords, fakeClock, lifecycle };
 }
 
 function createSnapshot(savedAt: number, fields) {
@@ -147,6 +148,31 @@ it('saves a burst of the master’s writes once', async () => {
 
   expect(handleSave).toHaveBeenCalledTimes(1);
   expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [0, 3] }] }]);
+});
+
+it('saves the master’s last write when the app enters the background', () => {
+  const { savedData, store, lifecycle } = createStore();
+  store.openMemory(PROFILE).setSample(REGISTER, { raw: [0, 3] });
+
+  lifecycle.enterBackground();
+
+  expect(savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [0, 3] }] }]);
+});
+
+it('has the same words after a restart as after two edits', async () => {
+  const { savedData, store, getWords, fakeClock } = createStore();
+  store.setValue(PROFILE, REGISTER, [{ register: REGISTER, sample: { raw: [0, 25] } }]);
+  for (const scale of [0.01, 1]) {
+    savedData.profiles.setState([{ ...PROFILE, registers: [{ ...REGISTER, scale }] }]);
+    expect(getWords()).toEqual([0, 250]);
+  }
+  await fakeClock.advanceTime(10_000);
+
+  const restarted = createStore();
+  restarted.savedData.profiles.setState(savedData.profiles.getState());
+  restarted.savedData.slaveValues.setState(savedData.slaveValues.getState());
+
+  expect(restarted.getWords()).toEqual([0, 250]);
 });
 
 it('saves a later write of one word of a saved value', () => {

@@ -17,7 +17,7 @@ import {
   setValueTexts,
   type SampleChange,
 } from '../../models/slave/valueChange';
-import type { Clock } from '../../platform/Clock';
+import type { Platform } from '../../platform/Platform';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import {
   createItemsSetter,
@@ -42,14 +42,14 @@ export class SlaveValueStore {
   private readonly setSavedLists: (lists: SlaveValues[]) => void;
 
   constructor(
-    clock: Clock,
+    { clock, lifecycle }: Pick<Platform, 'clock' | 'lifecycle'>,
     private readonly savedData: SavedDataStores,
     private readonly feed: ReadingFeed,
   ) {
     this.revision = new ThrottledStore(clock, 0);
-    this.deferredSave = new DeferredCall(clock, () =>
-      this.unsavedIds.forEach((id) => this.saveValues(id)),
-    );
+    const saveChanges = (): void => this.unsavedIds.forEach((id) => this.saveValues(id));
+    this.deferredSave = new DeferredCall(clock, saveChanges);
+    lifecycle.on('background', saveChanges);
     this.setSavedLists = createItemsSetter(savedData.slaveValues, (...lists) =>
       this.mergeLoadedLists(...lists),
     );
@@ -69,7 +69,8 @@ export class SlaveValueStore {
     }
     const memory: SlaveMemory = new SlaveMemory(profile, () => {
       if (this.memories.get(profile.id) === memory) {
-        this.handleChange(profile.id);
+        this.revision.changeState((revision) => revision + 1);
+        this.scheduleSave(profile.id);
       }
     });
     const values = previous
@@ -81,6 +82,10 @@ export class SlaveValueStore {
       this.loadInitialValues(memory);
     }
     this.memories.set(profile.id, memory);
+    // Converting the saved values across several edits at once can give other words than memory has.
+    if (previous && this.hasSavedValues(profile.id)) {
+      this.scheduleSave(profile.id);
+    }
     return memory;
   }
 
@@ -169,8 +174,11 @@ export class SlaveValueStore {
     this.revision.resetState(this.revision.getState() + 1);
   }
 
-  private handleChange(profileId: string): void {
-    this.revision.changeState((revision) => revision + 1);
+  private hasSavedValues(profileId: string): boolean {
+    return this.savedData.slaveValues.getState().some(({ id }) => id === profileId);
+  }
+
+  private scheduleSave(profileId: string): void {
     this.unsavedIds.add(profileId);
     this.deferredSave.schedule(SAVE_DELAY_MS);
   }
@@ -178,7 +186,7 @@ export class SlaveValueStore {
   /** Values that nothing has changed, saved or served follow newer readings and snapshots. */
   private dropInitialValues(): void {
     for (const profileId of this.memories.keys()) {
-      const isSaved = this.savedData.slaveValues.getState().some(({ id }) => id === profileId);
+      const isSaved = this.hasSavedValues(profileId);
       if (!isSaved && !this.unsavedIds.has(profileId) && profileId !== this.servedProfileId) {
         this.memories.delete(profileId);
       }
