@@ -9,6 +9,8 @@ const BATCH_ROW_COUNT = 500;
 interface Conversion {
   /** It holds only the first batch until every row is converted. */
   rows: ImportedRow[];
+  /** The rows of the latest finished conversion, which is an earlier converter's while this one runs. */
+  finishedRows: ImportedRow[];
   convertedCount: number;
 }
 
@@ -22,17 +24,25 @@ export function useConvertedRows(converter: RowConverter): Conversion {
   const { clock } = useServices();
   const firstRows = useMemo(() => convertBatch(converter, 0), [converter]);
   const [progress, setProgress] = useState({ converter, rows: firstRows });
+  const [finishedRows, setFinishedRows] = useState<ImportedRow[]>([]);
   const rows = progress.converter === converter ? progress.rows : firstRows;
   const isComplete = rows.length === converter.rowCount;
 
   useEffect(() => {
     if (!isComplete) {
-      return clock.setTimer(
-        () => setProgress({ converter, rows: rows.concat(convertBatch(converter, rows.length)) }),
-        0,
-      );
+      return clock.setTimer(() => {
+        const extendedRows = rows.concat(convertBatch(converter, rows.length));
+        setProgress({ converter, rows: extendedRows });
+        if (extendedRows.length === converter.rowCount) {
+          setFinishedRows(extendedRows);
+        }
+      }, 0);
     }
   }, [clock, converter, rows, isComplete]);
 
-  return { rows: isComplete ? rows : firstRows, convertedCount: rows.length };
+  return {
+    rows: isComplete ? rows : firstRows,
+    finishedRows: isComplete ? rows : finishedRows,
+    convertedCount: rows.length,
+  };
 }

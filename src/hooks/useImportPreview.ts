@@ -111,18 +111,20 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
   const { choices, fields, review, selection } = draft;
 
   const converter = useMemo(() => source.createConverter(choices), [source, choices]);
-  const { rows, convertedCount } = useConvertedRows(converter);
+  const { rows, finishedRows, convertedCount } = useConvertedRows(converter);
   const classifiedRows = useMemo(() => classifyRows(rows, review), [rows, review]);
-  const { questions, typeUsages } = useMemo(() => {
-    const usages = listChoiceUsages(rows);
-    const questionUsages = usages.filter(({ name }) => name !== 'typeDefinitions');
-    return {
-      questions: [...converter.fileQuestions, ...questionUsages.map(createRowQuestion)],
-      typeUsages: usages
+  const questions = useMemo(() => {
+    const usages = listChoiceUsages(rows).filter(({ name }) => name !== 'typeDefinitions');
+    return [...converter.fileQuestions, ...usages.map(createRowQuestion)];
+  }, [rows, converter]);
+  // Each keystroke in a type's scale restarts the conversion, which must not unmount that field.
+  const typeUsages = useMemo(
+    () =>
+      listChoiceUsages(finishedRows)
         .filter(({ name }) => name === 'typeDefinitions')
         .sort((first, second) => second.rowCount - first.rowCount),
-    };
-  }, [rows, converter]);
+    [finishedRows],
+  );
   const openQuestion = questions.find(({ currentAnswer }) => !currentAnswer);
 
   const { registerRows, warningRows } = classifiedRows;

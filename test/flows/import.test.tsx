@@ -62,6 +62,23 @@ it('keeps the selection when an accepted row takes the file over the register li
   expect(getControl('Save 11 registers')).toBeEnabled();
 });
 
+it("keeps the scale field of a maker's type mounted while a large file is converted again", async () => {
+  const rows = Array.from(
+    { length: 1200 },
+    (_, index) => `Cell ${index},${index},3,${index < 900 ? 'u16' : 'T7'}`,
+  );
+  const lines = ['Name,Address,FC,Type', ...rows];
+  await openImportFile(await renderApp(), 'Battery.csv', lines.join('\n'));
+  await waitForConversion();
+  await pressControls('Type “T7”', 'uint16');
+  await waitForConversion();
+
+  await enterText('Scale of “T7”', '0.');
+  await waitForConversion();
+
+  expect(screen.getByLabelText('Scale of “T7”')).toHaveDisplayValue('0.');
+});
+
 it('rejects a file over 5 MB', async () => {
   await openImportFile(await renderApp(), 'Manual.pdf', new Uint8Array(6_000_000));
   expect(screen.getByText('This file is larger than the limit of 5 MB.')).toBeVisible();
