@@ -6,6 +6,8 @@ import type { BusConfig } from '../schema/serialConfig';
 import { isCommonAsciiConfig, isCommonConfig } from './searchConfigs';
 
 export const LISTEN_DURATION_MS = 1000;
+/** The silence before a request that an Eastron meter needs, the longest among the templates. */
+export const LONG_GAP_MS = 60;
 
 /** The phone's timers fire on display frames, so a slot is a whole number of them. */
 const DISPLAY_FRAME_MS = 1000 / 60;

@@ -7,13 +7,12 @@ import {
 } from '../../../modbus/pdu/exceptions';
 import type { ModbusRequest, ReadOnlyRequest, ServerIdRequest } from '../../../modbus/pdu/request';
 import { hasExceptionCode, isSilence, type ModbusResult } from '../../../modbus/pdu/result';
+import { LONG_GAP_MS } from '../../../models/discovery/scanPlan';
 import type { Unsubscribe } from '../../../platform/EventSource';
 import type { ScanContext } from '../ScanRunner';
 
 /** As in a device scan, a slave that has not answered yet is taken to answer within this time. */
 const INITIAL_TIMEOUT_MS = 150;
-/** The silence before a request that an Eastron meter needs, the longest among the templates. */
-const LONG_GAP_MS = 60;
 /** One request that is answered only when repeated can be a lost frame; this many show a need for a gap. */
 const MISSED_REQUEST_LIMIT = 2;
 const MAX_ATTEMPT_COUNT = 3;

@@ -8,7 +8,7 @@ import {
 import { isPossibleRejection } from '../../../modbus/pdu/readResult';
 import type { ReadOnlyRequest, ReadRequest } from '../../../modbus/pdu/request';
 import { hasExceptionCode, isSilence, type ModbusResult } from '../../../modbus/pdu/result';
-import { createProbeRequest } from '../../../models/discovery/scanPlan';
+import { createProbeRequest, LONG_GAP_MS } from '../../../models/discovery/scanPlan';
 import { RESPONSE_TIMEOUT_RANGE_MS } from '../../../models/schema/profile';
 import type { Unsubscribe } from '../../../platform/EventSource';
 import type { ScanContext } from '../ScanRunner';
@@ -20,6 +20,11 @@ const RESPONSE_TIME_FACTOR = 1.5;
 const RESPONSE_TIME_SAMPLE_COUNT = 8;
 /** Applies when the user scans a slave that has never answered. */
 const ASSUMED_RESPONSE_TIME_MS = 65;
+/**
+ * Some slaves ignore a request that closely follows their response. After a timeout, this many
+ * requests therefore wait for LONG_GAP_MS, which bounds the cost of one lost response to 3 s.
+ */
+const LONG_GAP_REQUEST_COUNT = 50;
 
 export type ScanReadOutcome =
   | { name: 'values'; values: number[] }
@@ -43,6 +48,7 @@ export class ScanLink {
   /** Twice the timeout that a response has last exceeded. */
   private minTimeoutMs = 0;
   private ambiguousResponseCount = 0;
+  private requestCountSinceTimeout = Infinity;
 
   /** onFault is called when a late or lost response shows that earlier timeouts may have been faults. */
   constructor(
@@ -144,7 +150,9 @@ export class ScanLink {
     timeoutMs?: number,
   ): Promise<ModbusResult> {
     this.ambiguousResponseCount = 0;
-    const result = await lock.send(request, { signal, timeoutMs });
+    const gapMs = this.requestCountSinceTimeout < LONG_GAP_REQUEST_COUNT ? LONG_GAP_MS : 0;
+    const result = await lock.send(request, { signal, timeoutMs, gapMs });
+    this.requestCountSinceTimeout = isSilence(result) ? 0 : this.requestCountSinceTimeout + 1;
     if (result.status === 'ok' || (result.status === 'exception' && isPossibleRejection(result))) {
       const { bytes } = encodeRequestFrame(request, connection.getState().framing);
       const wireTimeMs =

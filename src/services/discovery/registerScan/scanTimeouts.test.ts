@@ -143,3 +143,48 @@ it('stops if a gateway loses a slave that has only rejected addresses', async ()
 
   expect(scanner.getState().status).toBe('noResponse');
 });
+
+describe('a slave that needs 60 ms between requests', () => {
+  const createFixture = (options: Parameters<typeof createSimpleSlave>[1] = {}) =>
+    createRegisterScanner(createSimpleSlave(1, { minRequestGapMs: 60, ...options }));
+
+  it('is not classified as requiring pairs', async () => {
+    const { scanner, scanRange } = await createFixture({ turnaroundMs: 5 });
+
+    await scanRange(2, 3);
+
+    expect(scanner.getState()).toMatchObject({ status: 'finished', requiresPairs: false });
+  });
+
+  it.each([false, true])(
+    'has all its pairs listed if ignoresUnmappedAddresses is %s',
+    async (ignoresUnmappedAddresses) => {
+      const { scanRange } = await createFixture({
+        ranges: [
+          [0, 3],
+          [16, 19],
+        ],
+        turnaroundMs: 120,
+        requiresEvenAddressAndCount: true,
+        singleRegisterValue: 0x70,
+        ignoresUnmappedAddresses,
+      });
+
+      expect(await scanRange(0, 19)).toEqual([0, 1, 2, 3, 16, 17, 18, 19]);
+    },
+  );
+});
+
+it('returns to the short request gap after one lost response', async () => {
+  const { scanRange, injectFault, bus, fakeClock } = await createRegisterScanner(
+    createSimpleSlave(1, { ranges: [] }),
+  );
+  await scanRange(0, 299);
+  const baselineDurationMs = fakeClock.getMonotonicMs();
+  injectFault(4, 2, () => bus.faults.dropNextResponse());
+
+  await scanRange(0, 299);
+
+  const durationMs = fakeClock.getMonotonicMs() - baselineDurationMs;
+  expect(durationMs).toBeLessThan(baselineDurationMs + 5000);
+});
