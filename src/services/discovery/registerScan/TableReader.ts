@@ -150,7 +150,7 @@ export class TableReader {
     context: ScanContext,
     address: number,
     quantity: number,
-    isLikelyMapped = true,
+    isLikelyMapped: boolean,
   ): Promise<ScanReadOutcome> {
     const { slaveId, fc } = this.table;
     const request = createReadRequest(slaveId, { fc, address, quantity });
@@ -229,7 +229,16 @@ export class TableReader {
     return isPresent;
   }
 
+  /** No later pass repeats a read of QuirkDetector, so suspectedUnmapped is confirmed after a presence check. */
   private createBlockReader(context: ScanContext): ReadBlock {
-    return (address, quantity) => this.readBlock(context, address, quantity);
+    return async (address, quantity) => {
+      const outcome = await this.readBlock(context, address, quantity, false);
+      if (outcome.name !== 'suspectedUnmapped') {
+        return outcome;
+      }
+      return (await this.checkPresence(context))
+        ? this.readBlock(context, address, quantity, true)
+        : { name: 'failed' };
+    };
   }
 }

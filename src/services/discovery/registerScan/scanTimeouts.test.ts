@@ -1,3 +1,4 @@
+import { createEnergyMeter } from '../../../../dev/simulator/devices/energyMeter';
 import { createSimpleSlave } from '../../../../dev/simulator/simpleSlave';
 import {
   createRegisterScanner,
@@ -187,4 +188,24 @@ it('returns to the short request gap after one lost response', async () => {
 
   const durationMs = fakeClock.getMonotonicMs() - baselineDurationMs;
   expect(durationMs).toBeLessThan(baselineDurationMs + 5000);
+});
+
+describe('a late response to a check of one-register reads', () => {
+  it('does not list a meter’s constant in a scan of one address', async () => {
+    const { scanRange, injectFault, bus } = await createRegisterScanner(createEnergyMeter(1));
+    injectFault(0, 2, () => bus.faults.delayNextResponse(1300));
+
+    expect(await scanRange(0, 0, 4)).toEqual([]);
+  });
+
+  it('does not classify two 16-bit registers as a pair', async () => {
+    const { scanner, scanRange, injectFault, bus } = await createRegisterScanner(
+      createSimpleSlave(1),
+    );
+    injectFault(0, 1, () => bus.faults.delayNextResponse(1300));
+
+    await scanRange(0, 1);
+
+    expect(scanner.getState()).toMatchObject({ status: 'finished', requiresPairs: false });
+  });
 });
