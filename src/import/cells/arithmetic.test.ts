@@ -46,6 +46,9 @@ it.each([
   'IEEE 754 float',
   '2 x 16-bit registers',
   'M1M 15/20/30',
+  'Highest 15-minute average',
+  'Up to the 31st harmonic',
+  'RS-485 port',
 ])('finds no arithmetic in %s', (remark) => {
   expect(hasUnappliedArithmetic(remark, 'Cell 10', UNSCALED)).toBe(false);
 });

@@ -35,9 +35,9 @@ const OPERATOR_PREFIX_PATTERN =
 /** Precedes the operand in "factor 10" and "offset of -40". */
 const OPERAND_NAME_PATTERN =
   /(\b((?<!power )fa[ck]tor|offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
-/** Precedes a number that is no operand, as in "default 10" and "page 40". */
+/** Precedes a number that is no operand, as in "default 10", "page 40" and "RS-485". */
 const NON_OPERAND_PREFIX_PATTERN =
-  /(\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id|ieee)\w*( value| is)?|默认值?)[ .:=#]{0,3}$/i;
+  /(\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id|ieee)\w*( value| is)?|\brs-?|默认值?)[ .:=#]{0,3}$/i;
 /** Precedes the 10 of "not divided by 10". */
 const NEGATION_PREFIX_PATTERN = /(\b(not|nicht|non|pas)|n't)( [^\s\d,;.(]+){0,3} $/i;
 /** Words such as "divide" show arithmetic even with an unusual operand, or with none. */
@@ -47,7 +47,7 @@ const OPERATION_WORD_PATTERN =
 const SYMBOL_OPERAND_PATTERN = /(\w ?\*|[×÷]|times) ?[A-Z]{2}/;
 /** "Tenths" and "hundredths" are the only operands that vendors spell out. */
 const FRACTION_WORD_PATTERN =
-  /\b((ten|hundred)th(s| of)|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
+  /\b((ten|hundred?|thousand)th(s| of)|zehntel|hundertstel|(dix|cent)i[eè]mes|(d[eé]c|cent[eé]s)im(as|os|i)\b|tienden|honderdsten|tiondel|tiendedel|desetin|setin[ay]|dziesi[aą]tych|setnych|kymmenesos|onda bir)|десятых|сотых|[十百千](倍|分之一|分の一)/gi;
 /** A number after a capitalized word names a model, as in "Vitocal 100"; one after "3 of" is a count. */
 const NAME_PREFIX_PATTERN = /[A-ZА-Я]\S* ?$|\d \S+ $/;
 /** Precedes the 10 of "Volts / 10", but not that of "5/10". */

@@ -12,14 +12,14 @@ export interface NumberToken {
 
 export const CONTEXT_LENGTH = 24;
 const MAX_TOKEN_COUNT = 40;
-/** A number that is not part of a name, a hex code or a version, as in "BT10", "0x10" and "4.9.2". */
+/** A number that is not part of a name, a hex code, a version or an ordinal, as in "BT10", "0x10", "4.9.2" and "31st". */
 const NUMBER_PATTERN =
-  /(?<![\da-wyzA-Z]|[\da-z]x|\d[.,’])\d{1,10}(?:[.,’]\d{1,10})?(?![\d_]|[.,]\d|x[\da-fA-F])/g;
+  /(?<![\da-wyzA-Z]|[\da-z]x|\d[.,’])\d{1,10}(?:[.,’]\d{1,10})?(?![\d_]|[.,]\d|x[\da-fA-F]|(?:st|nd|rd)\b)/g;
 /** The decimal mark of "23.5" and "23,5". */
 export const DECIMAL_MARK_PATTERN = /[.,’]/;
-/** Follows the number of a quantity, as in "10 V" and "30 minutes". */
+/** Follows the number of a quantity, as in "10 V", "30 minutes" and "15-minute". */
 const UNIT_SUFFIX_PATTERN = new RegExp(
-  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|se[ck]|minut|hour|day|byte|bit|位|char|regist)`,
+  `^ ?\\[?(${UNIT_SOURCE}(?![a-z])|-?(se[ck]|minut|hour|day|byte|bit|位|char|regist))`,
   'i',
 );
 /** Follows the 0 of "0 V to 10 V". */
