@@ -6,6 +6,12 @@ it.each([
   [{ Unit: 'w połówkach stopnia Celsjusza' }],
   [{ 備考: '小数点以下1桁' }],
   [{ Format: 'DEC2' }],
+  [{ Unit: '°C', Description: 'Sent as ten times the value' }],
+  [{ Unit: '°C', Remarque: 'Décalée de quarante' }],
+  [{ Unit: 'm³', Notes: 'Counted in litres' }],
+  [{ Unit: 'W', Notes: 'Each pulse is 5 W' }],
+  [{ Unit: '°C', Uwagi: 'razy sto' }],
+  [{ Unit: '°C', Notes: 'połówki stopnia' }],
 ])('warns about the remark in %j if the file states no scale', (cells) => {
   expect(importRow(cells).warning.cause).toBe('remark');
 });
@@ -20,6 +26,8 @@ it.each([
   ['a parameter number', { Unit: 'V', 'Parameter-Nr.': 'P-10' }],
   ['a range as the remark', { Unit: '°C', Notes: '0~90 °C' }],
   ['a description without a unit', { Description: 'Operating mode' }],
+  ['a plain description', { Unit: 'h', Description: 'Time since the last reset' }],
+  ['a plain German note', { Unit: 'kWh', Bemerkung: 'Nur bei Tarifoption' }],
 ])('does not warn about a remark with %s', (_, cells) => {
   expect(importRow(cells)).toMatchObject({ address: 100 });
 });

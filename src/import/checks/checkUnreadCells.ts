@@ -3,6 +3,7 @@ import { isIntegerType } from '../../modbus/values/dataTypes';
 import { isNumericRegister, type RegisterDef } from '../../models/schema/register';
 import { isAccessCell } from '../cells/accessCell';
 import { isBlankCell, isDittoCell, isErrorCell, quoteCell } from '../cells/cellText';
+import { isPlainDescription } from '../cells/plainDescription';
 import { mentionsBound, splitRangeCell } from '../cells/rangeCell';
 import { RESERVED_MENTION_PATTERN, UNUSED_TEXT_PATTERN } from '../cells/remarkCell';
 import { parseTableName } from '../cells/tableCell';
@@ -12,7 +13,7 @@ import type { Field } from '../columns/columnNames';
 import { readUnitRemark } from '../rows/readText';
 import { RowReader } from '../rows/RowReader';
 
-// The last step of a row's conversion. It needs no vocabulary: it reports what no other step has read.
+// The last step of a row's conversion. It reports what no other step has read.
 
 /** The fields whose header says how to read their cells, as "Divisor" and "Length (bytes)" do. */
 const HEADER_DEPENDENT_FIELDS: Field[] = [
@@ -107,7 +108,16 @@ function listScaleRemarks(row: RowReader, unit: string): string[] {
   return row.getCell('scale') ? [] : [readUnitRemark(row)].filter(Boolean);
 }
 
-/** Returns the first remark that no parser understands, and that does not merely name the register. */
+/** True if remark's column has a known name, which shows that its language is a known one. */
+function hasKnownLanguage({ view, source }: RowReader, remark: string): boolean {
+  return view.table.samples.some(
+    ({ index, headerMatch }) =>
+      source.cells[index] === remark &&
+      (headerMatch?.field === 'label' || headerMatch?.field === 'description'),
+  );
+}
+
+/** Returns the first remark that no parser understands, and that does not merely name or describe the register. */
 function findUnreadRemark(row: RowReader, unit: string): string | undefined {
   const remarks = listScaleRemarks(row, unit);
   if (remarks.length === 0) {
@@ -129,6 +139,7 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
     (remark) =>
       !readCells.includes(remark) &&
       !isReported(row, remark) &&
+      !(hasKnownLanguage(row, remark) && isPlainDescription(remark)) &&
       !CELL_PARSERS.some((parseCell) => parseCell(remark)),
   );
 }

@@ -78,7 +78,7 @@ const HEADER_PATTERNS = {
   ],
   labelDetail: [/^(phase|channel)$/],
   description: [
-    /^(not[ae]s?|remarks?|comment(aire)?s?|info(rmation)?|bemerkung(en)?|remarques?|observaciones)$/,
+    /^(not[ae]s?|remarks?|comm?ent(aire|ario|o)?s?|kommentare?|info(rmation)?|(be|an)merkung(en)?|hinweise?|remarques?|observaciones)$/,
   ],
   lastAddress: [/^(end|last)(addr(ess)?|reg(ister)?)$|^(addr(ess)?|reg(ister)?)?end$/],
   address: [
