@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
 
 import type { ImportedRow, SkippedRow } from '../import/importSource';
 import { editRows, findChangedFields, type RowReview } from '../import/review';
-import { convertValueLabels } from '../models/profiles/registerDraft';
+import { findDerivedChanges, findSharedChanges } from '../models/profiles/sharedChanges';
 import { createId } from '../models/schema/id';
 import { createRegister, type RegisterDef } from '../models/schema/register';
 import { useApplyParam } from './useApplyParam';
@@ -15,31 +14,20 @@ function createDraftRegister({ label, slaveId }: SkippedRow): RegisterDef {
   return { ...createRegister({ id: createId(), label }), address: NaN, slaveId: slaveId ?? null };
 }
 
-/**
- * Applies the fields in which editedRegister differs from the first of rows to all of them, except
- * for the label and the address. Each row keeps its own value labels, unless the user typed some.
- */
+/** Makes the first of rows editedRegister, and applies the fields that the user changed to the others. */
 function applyEditedRegister(
   review: RowReview,
   [firstRow, ...otherRows]: ImportedRow[],
   editedRegister: RegisterDef,
 ): RowReview {
   const changes = findChangedFields(firstRow, editedRegister);
-  const { label, address, ...sharedChanges } = changes;
-  if (
-    'register' in firstRow &&
-    isEqual(editedRegister.valueLabels, convertValueLabels(firstRow.register, changes))
-  ) {
-    delete sharedChanges.valueLabels;
+  const sharedChanges = 'register' in firstRow ? findSharedChanges(firstRow.register, changes) : {};
+  const editedReview = editRows(editRows(review, [firstRow], changes), otherRows, sharedChanges);
+  const edits = new Map(editedReview.edits);
+  for (const { line, register } of otherRows.filter((row) => 'register' in row)) {
+    edits.set(line, { ...edits.get(line), ...findDerivedChanges(register, sharedChanges) });
   }
-  let editedReview = editRows(review, [firstRow], changes);
-  for (const row of otherRows.filter((otherRow) => 'register' in otherRow)) {
-    const valueLabels = convertValueLabels(row.register, sharedChanges);
-    if (!isEqual(valueLabels, row.register.valueLabels)) {
-      editedReview = editRows(editedReview, [row], { valueLabels });
-    }
-  }
-  return editRows(editedReview, otherRows, sharedChanges);
+  return { ...editedReview, edits };
 }
 
 /** Returns a function that opens the first of some rows in the register editor, to edit all of them. */

@@ -71,6 +71,15 @@ describe('Edit all on rows with value labels', () => {
   });
 });
 
+it('keeps the units of the other rows if Edit all resets that of a bool', async () => {
+  const platform = await renderApp();
+  const rows = ['Spare contact,0,3,bool,on/off', 'Spare probe,1,3,s16,°C', 'Flow,2,3,u16,l/h'];
+  await openImportFile(platform, 'Tank.csv', ['Name,Address,FC,Type,Unit', ...rows].join('\n'));
+  await pressControls('Show: To check (2)', /^Edit all/, 'Function', /^04/);
+  await pressControls('Done', 'Save 3 registers');
+  expect((await readSavedRegisters(platform))[1]).toMatchObject({ fc: 4, unit: '°C' });
+});
+
 it('imports a skipped row that the user completes', async () => {
   const platform = await renderApp();
   await openImportFile(

@@ -212,15 +212,6 @@ export function resolveDraft(
   return { register, errors };
 }
 
-/** Returns register's own valueLabels, keyed for the data type in changes: 65535 is -1 in an int16. */
-export function convertValueLabels(
-  register: RegisterDef,
-  changes: Partial<RegisterDef>,
-): RegisterDef['valueLabels'] {
-  const draft = { ...register, ...changes, valueLabels: register.valueLabels };
-  return resolveDraft(draft, {}, register).register.valueLabels;
-}
-
 /** Trims the texts that differ from those of original, and gives defaultLabel to a label that the user left empty. */
 export function finishRegister(
   register: RegisterDef,
