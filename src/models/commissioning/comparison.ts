@@ -1,18 +1,24 @@
 import { Big } from 'big.js';
 import isEqual from 'fast-deep-equal';
 
-import { listAddresses } from '../../modbus/pdu/addressRange';
 import { isCompleteReading, type Readings, type RegisterReading } from '../monitor/reading';
 import { haveSameValue } from '../monitor/registerWrite';
-import { LINK_ROLES } from '../schema/linkChange';
 import type { Profile } from '../schema/profile';
-import { getRegisterRange, type RegisterDef } from '../schema/register';
+import type { RegisterDef } from '../schema/register';
 import type { SavedRegister, Snapshot } from '../schema/snapshot';
 import { normalizeNumberText, padAmbiguousDecimal } from '../text/numberText';
 import { formatValueWithUnit } from '../values/registerDisplay';
+import { findSentinelLabel } from '../values/registerSample';
 import { parseWriteInput } from '../values/writeInput';
 import { findSerialNumber } from './deviceProfile';
 import { decodeLinkValue, findLinkRegister, isLinkRegister, type LinkValue } from './linkValues';
+import {
+  changesLinkBits,
+  getExponentKey,
+  isExponentIndependent,
+  listAddressKeys,
+  listRescaledRegisters,
+} from './sharedWords';
 import {
   describeMissingValue,
   findValueText,
@@ -49,23 +55,6 @@ export interface Comparison {
   differences: Difference[];
   skippedRegisters: SkippedRegister[];
   equalCount: number;
-}
-
-function listAddressKeys(register: RegisterDef): string[] {
-  return listAddresses(getRegisterRange(register)).map((address) => `${register.fc}:${address}`);
-}
-
-function getExponentKey({ fc, scaleFactorAddress }: RegisterDef): string {
-  return `${fc}:${scaleFactorAddress}`;
-}
-
-/** True if reading has the same value at any exponent, as zero words and a sentinel have. */
-function isExponentIndependent(reading: RegisterReading | undefined): boolean {
-  return (
-    reading !== undefined &&
-    isCompleteReading(reading) &&
-    (reading.unavailableCause === 'sentinel' || reading.raw.every((word) => word === 0))
-  );
 }
 
 /** Returns, in the user's words, why LinkChanger could not tell a saved value from that of reading. */
@@ -108,6 +97,17 @@ function compareRegister(
   }
   const savedSample = { raw: words.value, exponent: reading.exponent };
   const savedText = formatValueWithUnit(register, savedSample, 'exact');
+  // findValueText saves no sentinel of such a register, so valueText was a measurement.
+  if (
+    register.scaleFactorAddress !== null &&
+    findSentinelLabel(register, words.value) !== undefined
+  ) {
+    const reason = `The saved ${valueText} cannot be written. On this device it would mean “${savedText}”`;
+    return { register, reason };
+  }
+  if (!isLinkRegister(register) && changesLinkBits(device, register, reading.raw, words.value)) {
+    return { register, reason: 'It would also change the slave ID or a serial setting' };
+  }
   const linkValue = decodeLinkValue(register, savedSample);
   if (
     isLinkRegister(register) &&
@@ -190,32 +190,21 @@ export function findRescaledDifference(
 }
 
 /**
- * Returns exponents first, since the other values are encoded with them. Commands follow the plain
- * values, on which they may act, and the slave ID and serial settings come last.
+ * True if readings show the same unit as comparison, the same value for each of differences, and no
+ * other value that an exponent in differences would change.
  */
-export function sortForWriting(device: Profile, differences: Difference[]): Difference[] {
-  const exponentKeys = new Set(device.registers.map(getExponentKey));
-  function getRank({ register, linkValue, needsExplicitSelection }: Difference): number {
-    if (linkValue !== null) {
-      return 3 + LINK_ROLES.indexOf(linkValue.role);
-    }
-    if (needsExplicitSelection) {
-      return 2;
-    }
-    return exponentKeys.has(listAddressKeys(register)[0]) ? 0 : 1;
-  }
-  return [...differences].sort((first, second) => getRank(first) - getRank(second));
-}
-
-/** True if readings show the same unit as comparison, and the same value for each of differences. */
 export function isComparisonCurrent(
   comparison: Comparison,
   differences: Difference[],
   readings: Readings,
 ): boolean {
   const { device, serialNumber } = comparison;
+  const writtenRegisters = differences.map(({ register }) => register);
   return (
     (serialNumber === null || findSerialNumber(device, readings) === serialNumber) &&
+    listRescaledRegisters(device, writtenRegisters).every(({ id }) =>
+      isExponentIndependent(readings.get(id)),
+    ) &&
     differences.every(({ register, reading }) => {
       const current = readings.get(register.id);
       return current && isCompleteReading(current) && haveSameValue(register, reading, current);

@@ -1,6 +1,8 @@
-import type { LinkChange, WriteStatus } from '../schema/linkChange';
+import { groupByKey } from '../lists/itemLists';
+import { LINK_ROLES, type LinkChange, type WriteStatus } from '../schema/linkChange';
 import { formatCount } from '../text/countText';
 import type { Difference } from './comparison';
+import { getExponentKey, listAddressKeys } from './sharedWords';
 import type { TaskFailure } from './taskFailure';
 
 /** The statuses that need the user's attention come first. */
@@ -21,6 +23,41 @@ export interface WriteSeries {
 interface WriteRow {
   difference: Difference;
   status: WriteStatus;
+}
+
+/**
+ * An exponent directly precedes its values, which are encoded with it and are wrong in between.
+ * Commands follow the plain values, on which they may act. The slave ID and serial settings come last.
+ */
+export function sortForWriting(differences: Difference[]): Difference[] {
+  const valuesByExponentKey = groupByKey(
+    differences.filter(({ linkValue }) => linkValue === null),
+    ({ register }) => getExponentKey(register),
+  );
+  const listScaledValues = ({ register }: Difference): Difference[] =>
+    listAddressKeys(register).flatMap((key) => valuesByExponentKey.get(key) ?? []);
+  const scaledDifferences = new Set(differences.flatMap(listScaledValues));
+  function getRank(difference: Difference): number {
+    if (difference.linkValue !== null) {
+      return 5 + LINK_ROLES.indexOf(difference.linkValue.role);
+    }
+    const scaledValues = listScaledValues(difference);
+    if (scaledValues.length > 0) {
+      return scaledValues.some(({ needsExplicitSelection }) => needsExplicitSelection) ? 2 : 0;
+    }
+    if (difference.needsExplicitSelection) {
+      return 4;
+    }
+    // A scaled value ranks after every exponent, so its first occurrence below follows its own.
+    return scaledDifferences.has(difference) ? 3 : 1;
+  }
+  const sortByRank = (items: Difference[]): Difference[] =>
+    [...items].sort((first, second) => getRank(first) - getRank(second));
+  const sequence = sortByRank(differences).flatMap((item) => [
+    item,
+    ...sortByRank(listScaledValues(item)),
+  ]);
+  return [...new Set(sequence)];
 }
 
 export function listWriteRows(series: WriteSeries, linkChange?: LinkChange): WriteRow[] {

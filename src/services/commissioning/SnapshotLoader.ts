@@ -2,14 +2,14 @@ import {
   compareSnapshot,
   findRescaledDifference,
   isComparisonCurrent,
-  sortForWriting,
   type Comparison,
   type Difference,
 } from '../../models/commissioning/comparison';
 import { isSerialNumber, listSnapshotRegisters } from '../../models/commissioning/deviceProfile';
+import { listRescaledRegisters } from '../../models/commissioning/sharedWords';
 import { findMismatches, findSnapshotSlaveId } from '../../models/commissioning/snapshotValues';
 import { findTotalFailure, type TaskFailure } from '../../models/commissioning/taskFailure';
-import type { WriteSeries } from '../../models/commissioning/writeSeries';
+import { sortForWriting, type WriteSeries } from '../../models/commissioning/writeSeries';
 import { getWriteStatus } from '../../models/commissioning/writeStatus';
 import { isFailedReading } from '../../models/monitor/reading';
 import { extractSlave } from '../../models/profiles/busLocation';
@@ -99,7 +99,6 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     }
     const { comparison, profile, slaveId } = state;
     const differences = sortForWriting(
-      comparison.device,
       comparison.differences.filter(({ register }) => registerIds.has(register.id)),
     );
     this.store.resetState({
@@ -131,8 +130,10 @@ export class SnapshotLoader implements ReadableStore<LoaderState> {
     differences: Difference[],
   ): Promise<TaskFailure | null> {
     const { device, serialNumber } = comparison;
+    const writtenRegisters = differences.map(({ register }) => register);
     const registers = new Set([
-      ...differences.map(({ register }) => register),
+      ...writtenRegisters,
+      ...listRescaledRegisters(device, writtenRegisters),
       ...(serialNumber === null ? [] : device.registers.filter(isSerialNumber)),
     ]);
     const readings = await this.runner.readRegisters(device, [...registers]);

@@ -55,13 +55,58 @@ it('does not convert a sentinel to a number at another exponent', async () => {
   expect(comparison.skippedRegisters).toMatchObject([{ reason: 'Not saved: Off' }]);
 });
 
-it('writes an exponent before the value that depends on it', async () => {
-  const registers = [{ scaleFactorAddress: 1 }, { address: 1, dataType: 'int16' }];
-  const { writeAllDifferences, writes } = await compareWords(registers, [425, -1], [0, -2]);
+it('does not convert a number to a sentinel at another exponent', async () => {
+  const fields = { scaleFactorAddress: 1, sentinelLabels: { 999: 'Off' } };
+
+  const { comparison } = await compareWords([fields], [9990, -2], [0, -1]);
+
+  expect(comparison.skippedRegisters).toMatchObject([
+    { reason: 'The saved 99.90 cannot be written. On this device it would mean “Off”' },
+  ]);
+});
+
+it.each([null, 'command'])(
+  'writes an exponent with the role %s before the value that depends on it',
+  async (role) => {
+    const registers = [{ scaleFactorAddress: 1 }, { address: 1, dataType: 'int16', role }];
+    const { writeAllDifferences, writes } = await compareWords(registers, [425, -1], [0, -2]);
+
+    await writeAllDifferences();
+
+    expect(writes).toEqual(['1:1=65535', '1:0=425']);
+  },
+);
+
+it.each([
+  [null, ['1:2=65535', '1:1=425', '1:0=7']],
+  ['command', ['1:0=7', '1:2=65535', '1:1=425']],
+])(
+  'writes nothing between an exponent and its value with the role %s',
+  async (role, expectedWrites) => {
+    const registers = [
+      { address: 0 },
+      { address: 1, scaleFactorAddress: 2, role },
+      { address: 2, dataType: 'int16' },
+    ];
+    const { writeAllDifferences, writes } = await compareWords(registers, [7, 425, -1], [0, 1, -2]);
+
+    await writeAllDifferences();
+
+    expect(writes).toEqual(expectedWrites);
+  },
+);
+
+it('writes an exponent, then its plain value, then its command', async () => {
+  const registers = [
+    { address: 0, scaleFactorAddress: 2, role: 'command' },
+    { address: 1, scaleFactorAddress: 2 },
+    { address: 2, dataType: 'int16' },
+  ];
+  const { writeAllDifferences, writes } = await compareWords(registers, [7, 425, -1], [0, 1, -2]);
 
   await writeAllDifferences();
 
-  expect(writes).toEqual(['1:1=65535', '1:0=425']);
+  expect(writes).toEqual(['1:2=65535', '1:1=425', '1:0=7']);
 });
 
 it('does not write an exponent whose value already matches', async () => {
@@ -88,6 +133,30 @@ describe('an exponent that is selected without the value that depends on it', ()
     const services = await compareWords(registers, [425, -1], deviceWords);
 
     await services.runTask(services.snapshotLoader.writeDifferences(new Set(['r1'])));
+
+    expect(services.writes).toEqual(expectedWrites);
+  });
+
+  it('is not written if the value is no longer zero', async () => {
+    const services = await compareWords(registers, [425, -1], [0, -2]);
+    services.table.setValues(0, [1000]);
+
+    await services.runTask(services.snapshotLoader.writeDifferences(new Set(['r1'])));
+
+    expect(services.writes).toEqual([]);
+  });
+});
+
+describe('a word that contains the slave ID as a bit field', () => {
+  const registers = [{ address: 0 }, { bitOffset: 0, bitCount: 8, role: 'slaveId' }];
+
+  it.each([
+    ['is not written if that would change the ID', 0x0102, []],
+    ['is written if only its other bits differ', 0x0101, ['1:0=257']],
+  ])('%s', async (_, savedWord, expectedWrites) => {
+    const services = await compareWords(registers, [savedWord], [0x0001]);
+
+    await services.runTask(services.snapshotLoader.writeDifferences(new Set(['r0'])));
 
     expect(services.writes).toEqual(expectedWrites);
   });
