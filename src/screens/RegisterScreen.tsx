@@ -6,17 +6,20 @@ import { Screen } from '../components/common/Screen';
 import { DeletedProfileState } from '../components/monitor/DeletedProfileState';
 import { RegisterView } from '../components/register/RegisterView';
 import { useSettings } from '../context/SettingsContext';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useSavedProfile } from '../hooks/useSavedProfile';
 import { useSaveProfile } from '../hooks/useSaveProfile';
 import { qualifyRepeatedLabels } from '../models/profiles/repeatedLabels';
 import { updateRegisters } from '../models/profiles/updateRegisters';
-import { getRegisterName } from '../models/values/registerDisplay';
+import { getQualifiedName, getRegisterName } from '../models/values/registerDisplay';
 
 type Props = StaticScreenProps<{ profileId: string; registerId: string }>;
 
 export function RegisterScreen({ route }: Props): ReactElement {
   const { profileId, registerId } = route.params;
   const { addressNotation } = useSettings();
+  // The one-line summary of landscape has no room for the slave ID, so the title includes it.
+  const getTitle = useIsLandscape() ? getQualifiedName : getRegisterName;
   const saveProfile = useSaveProfile();
   const profile = useSavedProfile(profileId);
   const register = useMemo(
@@ -33,7 +36,7 @@ export function RegisterScreen({ route }: Props): ReactElement {
   const { isStarred } = register;
   return (
     <Screen
-      title={getRegisterName(register, addressNotation)}
+      title={getTitle(register, addressNotation)}
       headerAction={
         <AppIconButton
           icon={isStarred ? 'star' : 'star-outline'}

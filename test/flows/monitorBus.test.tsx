@@ -96,6 +96,15 @@ it('keeps Link statistics open when the screen rotates', async () => {
   expect(screen.getByText('No errors')).toBeVisible();
 });
 
+it('names the slave of a trend in landscape', async () => {
+  await startSensorBus();
+  await pressControl(/^Slave 3: Humidity, /);
+
+  await rotateScreen();
+
+  expect(screen.getByText('Slave 3: Humidity')).toBeVisible();
+});
+
 it('overlays at most eight lines', async () => {
   await startSensorBus();
   await pressControls(/^Slave 1: Humidity, /, 'Overlay');
