@@ -26,7 +26,7 @@ export interface RecordingSummary extends TimeSpan {
   columns: RecordingColumn[];
   /** Oldest first. */
   events: MonitorEvent[];
-  /** The slaves that no cyclic read addressed, so their availability is unknown. */
+  /** Their availability is unknown, because no cyclic read showed an answer or an outage. */
   unreadSlaveIds: number[];
   /** The recording has no stored events, so events were derived from its empty cells. */
   hasDerivedEvents: boolean;

@@ -124,6 +124,32 @@ it('computes no availability for a slave that the master never reads', async () 
 });
 
 it.each([
+  [2, []],
+  [3, [0]],
+])(
+  'after %d missed responses and no answer, has the availabilities %j',
+  async (missCount, expected) => {
+    const { availabilities } = await recordTraffic(
+      [0],
+      ...createCycles(missCount, 5000, [READ_0]),
+      5000,
+    );
+    expect(availabilities.map(({ ratio }) => ratio)).toEqual(expected);
+  },
+);
+
+it('computes an availability of 0 from one missed response of a slave that was already out', async () => {
+  const services = await startListening([0]);
+  await services.startListener();
+  await playTraffic(services.platform, createCycles(3, 8000, [READ_0]));
+
+  services.recorder.start('zeroBased');
+  await playTraffic(services.platform, [READ_0, 8000]);
+
+  expect((await stopAndReadRecording(services)).availabilities).toMatchObject([{ ratio: 0 }]);
+});
+
+it.each([
   ['stays unread', [], []],
   ['is read again', createCycles(2, 1000), ['Flow too high: 7. For at least 2 s']],
 ])('lists an earlier alarm only as read, if its register %s', async (_, steps, expected) => {

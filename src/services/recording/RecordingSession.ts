@@ -1,6 +1,9 @@
+import { isUnanswered } from '../../modbus/pdu/readResult';
 import type { EventChange, EventList } from '../../models/events/EventList';
+import { getSlaveStatistics } from '../../models/monitor/linkStatistics';
 import type { RegisterReading } from '../../models/monitor/reading';
 import { formatRecordingHeader, formatRecordingRow } from '../../models/monitor/readingCsv';
+import { isUnresponsiveStatus } from '../../models/monitor/slaveHealth';
 import type { StorageFailure } from '../../models/recording/recordingEnd';
 import { getSlaveId, type Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
@@ -79,22 +82,13 @@ export class RecordingSession {
     const expireOnceValues = (): void =>
       readingFeed.expireValues(({ readMode }) => readMode === 'once');
     expireOnceValues();
-    // A slave that is read only once shows nothing about the rest of the recording.
-    const cyclicRegisters = profile.registers.filter(({ readMode }) => readMode === 'cycle');
-    const cyclicSlaveIds = new Set(
-      cyclicRegisters.map((register) => getSlaveId(profile, register)),
-    );
     this.subscriptions = [
       this.rowClock.unsubscribe,
       readingFeed.demand.addRegisters('recorded', profile.id, registers),
       readingFeed.on('cycle', (readings, ageMs) => this.addCycle(readings, ageMs)),
       // An edit can restart the cycle, whose readings then get no row.
       readingFeed.on('profileChange', expireOnceValues),
-      readingFeed.on('result', (slaveId) => {
-        if (cyclicSlaveIds.has(slaveId) || readingFeed.getState().source === 'listener') {
-          this.eventWriter.markSlaveRead(slaveId);
-        }
-      }),
+      ...this.trackSlaveReads(profile),
       readingFeed.on('pause', (_reason, ageMs) => this.addGap(ageMs)),
       readingFeed.on('resume', () => this.heartbeat.resetGap()),
       eventLog.on('change', (change) => this.addEventChange(change)),
@@ -126,6 +120,28 @@ export class RecordingSession {
         // The file was never created, or it stays in the list, where the user can delete it.
         .catch(() => undefined);
     }
+  }
+
+  /** A missed response counts only as part of an outage. Alone, it would give an availability of 100%. */
+  private trackSlaveReads(profile: Profile): Unsubscribe[] {
+    const { readingFeed } = this.services;
+    // A slave that is read only once shows nothing about the rest of the recording.
+    const cyclicRegisters = profile.registers.filter(({ readMode }) => readMode === 'cycle');
+    const cyclicSlaveIds = new Set(
+      cyclicRegisters.map((register) => getSlaveId(profile, register)),
+    );
+    const addRead = (slaveId: number, isAnswered: boolean): void => {
+      const { health } = getSlaveStatistics(readingFeed.statistics.getState(), slaveId);
+      const isCyclic = cyclicSlaveIds.has(slaveId) || readingFeed.getState().source === 'listener';
+      if (isCyclic && (isAnswered || isUnresponsiveStatus(health))) {
+        this.eventWriter.markSlaveRead(slaveId);
+      }
+    };
+    return [
+      readingFeed.on('result', (slaveId, result) => addRead(slaveId, !isUnanswered(result))),
+      // The health changes after the result of the read that starts an outage.
+      readingFeed.on('healthChange', (slaveId) => addRead(slaveId, false)),
+    ];
   }
 
   private addEventChange(change: EventChange): void {

@@ -15,7 +15,7 @@ const SAVE_DELAY_PER_EVENT_MS = 60;
 const eventFileSchema = z.object({
   isClosed: z.boolean(),
   events: z.array(monitorEventSchema),
-  /** The slaves of the columns that no cyclic read has addressed. */
+  /** The slaves of the columns whose cyclic reads have shown neither an answer nor an outage. */
   unreadSlaveIds: z.array(z.number()).default([]),
 });
 type EventFile = z.infer<typeof eventFileSchema>;
