@@ -68,3 +68,13 @@ it('keeps every digit for an export', () => {
     '229.53846',
   ]);
 });
+
+it('exports plain numbers if the scale has more digits than a double holds', () => {
+  const scale = 100 / 65535;
+  const register = createRegister({ id: 'r0', scale });
+  const value = 254 * scale;
+
+  expect(formatStatistics(register, { min: value, max: value, average: value }, 'exact')).toEqual(
+    Array(3).fill('0.387579156176'),
+  );
+});

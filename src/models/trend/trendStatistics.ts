@@ -57,10 +57,13 @@ function formatWithDecimals(
   statistics: TrendStatistics,
   decimalCount: number,
   averageDecimalCount: number,
+  precision: Precision = 'rounded',
 ): string[] {
   const { min, max, average } = statistics;
   if (getMagnitude(statistics) >= 10 ** (DOUBLE_DIGIT_COUNT - decimalCount)) {
-    return [min, average, max].map((value) => `≈${value.toPrecision(SUM_DIGIT_COUNT)}`);
+    // A spreadsheet would read an exported cell with the prefix as text.
+    const prefix = precision === 'rounded' ? '≈' : '';
+    return [min, average, max].map((value) => prefix + value.toPrecision(SUM_DIGIT_COUNT));
   }
   return [
     formatFixed(min, decimalCount),
@@ -97,7 +100,7 @@ export function formatStatistics(
   if (isIntegerType(dataType)) {
     // A reading can have more decimals than the scale if its exponent was another one.
     const stepDecimalCount = Math.max(...[scale, offset, min, max].map(countDecimals));
-    return formatWithDecimals(statistics, stepDecimalCount, stepDecimalCount + 1);
+    return formatWithDecimals(statistics, stepDecimalCount, stepDecimalCount + 1, precision);
   }
   const digitCount = dataType === 'float32' ? FLOAT32_DIGIT_COUNT : SUM_DIGIT_COUNT;
   return precision === 'rounded'
