@@ -71,6 +71,8 @@ export interface RowConverter {
   rowCount: number;
   /** trialChoices replaces choices for this call, and each open choice gets a placeholder value. */
   convertRow: (index: number, trialChoices?: ImportChoices) => ImportedRow;
+  /** Returns what the cells of a table's row state, including what its conversion has dropped. */
+  readStatedFields?: (line: number) => Partial<RegisterDef>;
 }
 
 /** A parsed file. */

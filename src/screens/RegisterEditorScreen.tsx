@@ -30,6 +30,8 @@ import { describeAddress } from '../models/text/address';
 
 type Props = StaticScreenProps<{
   register: RegisterDef;
+  /** Defaults to register. */
+  initialDraft?: RegisterDef;
   isNew: boolean;
   profileSlaveId: number;
   /** The screen that receives editedRegister. The default is the profile editor. */
@@ -67,7 +69,8 @@ function hasOptions(register: RegisterDef): boolean {
 export function RegisterEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { addressNotation } = useSettings();
-  const [draft, setDraft] = useRetainedState('draft', params.register);
+  const { initialDraft = params.register } = params;
+  const [draft, setDraft] = useRetainedState('draft', initialDraft);
   const [labelTexts, setLabelTexts] = useRetainedState<LabelTexts>('labelTexts', {});
   const isSavedRef = useRef(false);
 
@@ -79,7 +82,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
     register,
     errors,
     onChange: (changes) =>
-      setDraft((previous) => applyDraftChanges(previous, changes, params.register)),
+      setDraft((previous) => applyDraftChanges(previous, changes, initialDraft)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };
@@ -124,7 +127,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
         ]}
       />
       <DiscardGuard
-        hasChanges={draft !== params.register || Object.keys(labelTexts).length > 0}
+        hasChanges={draft !== initialDraft || Object.keys(labelTexts).length > 0}
         isSavedRef={isSavedRef}
       />
     </Screen>

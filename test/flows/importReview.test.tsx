@@ -93,6 +93,41 @@ it('imports a skipped row that the user completes', async () => {
   expect((await readSavedRegisters(platform))[2]).toMatchObject({ label: 'Flow', address: 7 });
 });
 
+it('keeps the table, type and scale of a skipped row that the user completes', async () => {
+  const platform = await renderApp();
+  const rows = ['Level,0,4,u16,1', 'Mode,1,4,u16,1', 'Flow,soon,4,s16,0.1'];
+  await openImportFile(platform, 'Tank.csv', ['Name,Address,FC,Type,Scale', ...rows].join('\n'));
+  await pressControls('Show: Skipped (1)', 'Edit Flow');
+  await enterText('Address', '7');
+  await pressControls('Done', 'Save 3 registers');
+  const [, , flow] = await readSavedRegisters(platform);
+  expect(flow).toMatchObject({ fc: 4, dataType: 'int16', scale: 0.1 });
+});
+
+describe('coil rows with a number’s type and scale', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    const rows = ['Inlet,0,1,s16,0.1', 'Flow,1,1,u16,0.01'];
+    await openImportFile(platform, 'Tank.csv', ['Name,Address,FC,Type,Scale', ...rows].join('\n'));
+    await pressControls('Show: To check (2)', /^Edit all/, 'Function');
+  });
+
+  it('keep their own type and scale as holding registers', async () => {
+    await pressControls(/^03/, 'Done', 'Save 2 registers');
+    expect(await readSavedRegisters(platform)).toMatchObject([
+      { fc: 3, dataType: 'int16', scale: 0.1 },
+      { fc: 3, dataType: 'uint16', scale: 0.01 },
+    ]);
+  });
+
+  it('stay unscaled bits as discrete inputs', async () => {
+    await pressControls(/^02/, 'Done', 'Save 2 registers');
+    const bit = { fc: 2, dataType: 'bool', scale: 1 };
+    expect(await readSavedRegisters(platform)).toMatchObject([bit, bit]);
+  });
+});
+
 describe('a completed row', () => {
   /** Returns a shared profile whose second entry, Flow, has an invalid address. */
   function formatDamagedProfile(levelFields, flowFields) {

@@ -8,6 +8,7 @@ import { inferChoices } from '../questions/inferChoices';
 import { TableView } from '../sections/TableView';
 import { convertCells, describeOpenChoice } from './convertCells';
 import { joinWordPair } from './joinWordPair';
+import { readStatedFields } from './readStatedFields';
 import { RowReader } from './RowReader';
 
 function findCommonSlaveId(view: TableView): number | undefined {
@@ -22,6 +23,7 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
   const view = new TableView(table, columns, userChoices.dismissedColumns ?? []);
   const choices = { ...inferChoices(view, userChoices), columns: view.columns };
   const commonSlaveId = findCommonSlaveId(view);
+  const indicesByLine = new Map(view.rows.map(({ line }, index) => [line, index]));
   const openColumns = listUnusedColumns(table, view.columns, userChoices)
     .filter(({ candidateFields }) => candidateFields.length > 0)
     .map((column, position, allColumns) => {
@@ -66,6 +68,12 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
         warnings: row.warnings,
         ...(openDependency ? describeOpenChoice(openDependency) : result),
       };
+    },
+    readStatedFields(line) {
+      const index = indicesByLine.get(line);
+      return index === undefined || view.rows[index].defect
+        ? {}
+        : readStatedFields(new RowReader(view, choices, index));
     },
   };
 }
