@@ -24,6 +24,11 @@ it('asks before it takes a field from a side table', () => {
   expect(skippedRows).toMatchObject([{ line: 2, missingChoice: 'columns' }]);
 });
 
+it('reads repeated small numbers under Registers as lengths', () => {
+  const { registers } = importLines('Address,Name,Registers', '50,Flow,1', '51,Level,1');
+  expect(registers).toMatchObject([{ address: 50 }, { address: 51 }]);
+});
+
 it('reads value labels under a type header', () => {
   const { registers } = importLines(
     'Address,Name,Encoding',

@@ -123,6 +123,13 @@ function isBareScaleColumn(column: ColumnSample): boolean {
   return isScaleColumn(column) && column.values.every((cell) => BARE_NUMBER_PATTERN.test(cell));
 }
 
+/** "Registers" heads both addresses and lengths. */
+function isRegisterCountColumn(column: ColumnSample): boolean {
+  return (
+    column.headerKeyword === 'registers' && isSmallNumberColumn(column) && !isAddressColumn(column)
+  );
+}
+
 function assignByHeader(assignment: ColumnAssignment): void {
   function assignField(field: Field, headerField: Field, isMatch: ColumnPredicate): void {
     assignment.assignColumn(field, assignment.getNamedColumns(headerField).find(isMatch));
@@ -138,6 +145,7 @@ function assignByHeader(assignment: ColumnAssignment): void {
   assignField('label', 'label', (column) => isFullColumn(column) && fitsHeader(column));
   const fields = FIELDS.filter((field) => !['address', 'offset', 'description'].includes(field));
   fields.forEach((field) => assignField(field, field, fitsHeader));
+  assignField('length', 'address', isRegisterCountColumn);
 }
 
 function scoreLabelCell(cell: string): number {
