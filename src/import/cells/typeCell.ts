@@ -163,5 +163,9 @@ export function parseTypeCell(cell: string): TypeCell | null {
 
 /** Also true for 8-bit types, which parseTypeCell leaves to the user: a file rarely says which byte. */
 export function isTypeName(cell: string): boolean {
+  // Column detection tests every sampled cell, and most cells of a wide table are numbers.
+  if (!/[^\d.,-]/.test(cell)) {
+    return false;
+  }
   return parseTypeCell(cell) !== null || BYTE_PATTERN.test(normalizeKeyword(cell));
 }
