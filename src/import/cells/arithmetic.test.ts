@@ -49,6 +49,7 @@ it.each([
   'Highest 15-minute average',
   'Up to the 31st harmonic',
   'RS-485 port',
+  'See manual p. 42',
 ])('finds no arithmetic in %s', (remark) => {
   expect(hasUnappliedArithmetic(remark, 'Cell 10', UNSCALED)).toBe(false);
 });

@@ -37,7 +37,7 @@ const OPERAND_NAME_PATTERN =
   /(\b((?<!power )fa[ck]tor|offset|minus|plus|add)|偏移量?)( of| by)?[ :=]{0,3}[-+]?$/i;
 /** Precedes a number that is no operand, as in "default 10", "page 40" and "RS-485". */
 const NON_OPERAND_PREFIX_PATTERN =
-  /(\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id|ieee)\w*( value| is)?|\brs-?|默认值?)[ .:=#]{0,3}$/i;
+  /(\b(default|standard|max|min|menu|register|bits?|code|write|page|table|version|rev|id|ieee)\w*( value| is)?|\b(rs-?|p\.)|默认值?)[ .:=#]{0,3}$/i;
 /** Precedes the 10 of "not divided by 10". */
 const NEGATION_PREFIX_PATTERN = /(\b(not|nicht|non|pas)|n't)( [^\s\d,;.(]+){0,3} $/i;
 /** Words such as "divide" show arithmetic even with an unusual operand, or with none. */

@@ -1,4 +1,4 @@
-import { findNumberTokens } from './numberTokens';
+import { findNumberTokens, isInRange } from './numberTokens';
 
 /** The words that may belong to a conversion, in lower case and without accents. */
 const CONVERSION_PATTERNS = [
@@ -30,13 +30,34 @@ const CONVERSION_PATTERNS = [
 const UNKNOWN_LETTER_PATTERN =
   /[åæø\u0100-\u024F\u0590-\u0E7F\u3040-\u30FF\uAC00-\uD7AF]|[α-ω]{2}/i;
 const ACCENT_PATTERN = /[\u0300-\u036F]/g;
+/** A number that is no operand: "channel 2" or "default: 250" at the end of a text, "firmware 2.1", "RS-485" and "2024-03-12". */
+const NAMED_NUMBER_PATTERN =
+  /\b((in|out)put|(ein|aus)gang|channel|[ck]anale?|cell|(ph|f)ase|zone|circuit|tariff?|chapter|page|p\.|default:?) \d+(?=\)?\.?$)|\b(firmware |version |rs-)[\d.]+|\b\d{4}-\d\d-\d\d/gi;
+/** Captures the word that may name a unit in "Seconds since the start" and "Duration in seconds", but not in "in seconds per pulse". */
+const UNIT_NAME_PATTERN = /(?:^|\b(?:[ie]n|as a) )([a-z]+)\b(?! (?:and|per|hour)|[-/])/g;
+const NAME_PATTERNS_BY_UNIT = new Map([
+  ['s', /^se[cgk][ou]nd[eio]?[sn]?$/],
+  ['min', /^minut/],
+  ['%', /^(p(er|our)cent|prozent)/],
+  ['V', /^volts?$/],
+  ['A', /^amp(s|eres?)$/],
+  ['W', /^watts?$/],
+]);
 
-/** True if text has no number other than 0, and no word that may belong to a conversion. */
-export function isPlainDescription(text: string): boolean {
-  const words = text.normalize('NFD').replace(ACCENT_PATTERN, '').toLowerCase();
+/** True if text has no number or word that may belong to a conversion. It may spell out unit, or end with a range from 0 in unit. */
+export function isPlainDescription(text: string, unit: string): boolean {
+  const unitPattern = NAME_PATTERNS_BY_UNIT.get(unit);
+  const words = text
+    .normalize('NFD')
+    .replace(ACCENT_PATTERN, '')
+    .toLowerCase()
+    .replace(UNIT_NAME_PATTERN, (phrase, name: string) => (unitPattern?.test(name) ? '' : phrase));
   return (
     !UNKNOWN_LETTER_PATTERN.test(text) &&
-    findNumberTokens(text).every(({ value }) => value === 0) &&
+    findNumberTokens(text.replace(NAMED_NUMBER_PATTERN, '')).every(
+      (token) =>
+        token.value === 0 || (unit !== '' && isInRange(token) && token.suffix.trim() === unit),
+    ) &&
     !CONVERSION_PATTERNS.some((pattern) => pattern.test(words))
   );
 }

@@ -10,6 +10,11 @@ it.each([
   [{ Unit: '°C', Remarque: 'Décalée de quarante' }],
   [{ Unit: 'm³', Notes: 'Counted in litres' }],
   [{ Unit: 'W', Notes: 'Each pulse is 5 W' }],
+  [{ Unit: 's', Notes: 'Duration in minutes' }],
+  [{ Unit: 'min', Notes: 'In blocks of fifteen minutes' }],
+  [{ Unit: '%', Notes: 'Output 255 means fully open' }],
+  [{ Unit: 'V', Notes: 'Shunt signal, 0-75 mV' }],
+  [{ Unit: '°C', Notes: 'Default 21.5' }],
   [{ Unit: '°C', Uwagi: 'razy sto' }],
   [{ Unit: '°C', Notes: 'połówki stopnia' }],
 ])('warns about the remark in %j if the file states no scale', (cells) => {
@@ -27,6 +32,10 @@ it.each([
   ['a range as the remark', { Unit: '°C', Notes: '0~90 °C' }],
   ['a description without a unit', { Description: 'Operating mode' }],
   ['a plain description', { Unit: 'h', Description: 'Time since the last reset' }],
+  ['a channel number', { Unit: 'mV', Notes: 'Measured at channel 2' }],
+  ['a range in its own unit', { Unit: '%', Notes: 'State of charge, 0-100%' }],
+  ['a version', { Unit: 'h', Notes: 'Firmware 2.1 or later' }],
+  ['the name of its own unit', { Unit: 's', Notes: 'Duration in seconds' }],
   ['a plain German note', { Unit: 'kWh', Bemerkung: 'Nur bei Tarifoption' }],
 ])('does not warn about a remark with %s', (_, cells) => {
   expect(importRow(cells)).toMatchObject({ address: 100 });

@@ -139,7 +139,7 @@ function findUnreadRemark(row: RowReader, unit: string): string | undefined {
     (remark) =>
       !readCells.includes(remark) &&
       !isReported(row, remark) &&
-      !(hasKnownLanguage(row, remark) && isPlainDescription(remark)) &&
+      !(hasKnownLanguage(row, remark) && isPlainDescription(remark, unit)) &&
       !CELL_PARSERS.some((parseCell) => parseCell(remark)),
   );
 }
