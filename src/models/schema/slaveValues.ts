@@ -13,16 +13,20 @@ const valueLocationSchema = z.object({
 });
 export type ValueLocation = z.infer<typeof valueLocationSchema>;
 
+const wordsSchema = z.array(createIntegerSchema({ min: 0, max: MAX_REGISTER_VALUE }));
+
 const storedValueSchema = z.object({
   registerId: z.string(),
   /** raw and exponent apply while the register still has this key. After an edit, text or location does. */
   formatKey: z.string(),
-  raw: z.array(createIntegerSchema({ min: 0, max: MAX_REGISTER_VALUE })),
+  raw: wordsSchema,
   exponent: z.number().int().optional(),
   /** The value in engineering units, or null unless it is a measurement that the user entered. */
   text: z.string().nullable(),
   /** The unit of text, and the scale and offset that gave it. */
   scaling: z.object({ unit: z.string(), scale: z.number(), offset: z.number() }).optional(),
+  /** The bits of raw that hold text. It is absent unless the register is a bit field. */
+  fieldMask: wordsSchema.optional(),
   /** Where raw and exponent stay after an edit, unless there is a text that still fits. */
   location: valueLocationSchema.optional(),
 });

@@ -1,7 +1,9 @@
 import { getRegisterCount } from '../../modbus/values/dataTypes';
+import { createBitMask } from '../../modbus/values/integerEncodings';
 import { getFormatKey } from '../commissioning/snapshotValues';
 import type { RegisterDef } from '../schema/register';
 import type { StoredValue } from '../schema/slaveValues';
+import { replaceBits } from '../values/bitField';
 import { decodeSample, formatExactValue } from '../values/registerSample';
 import type { SlaveMemory } from './SlaveMemory';
 import { setValueTexts } from './valueChange';
@@ -19,7 +21,7 @@ function getStoredFormatKey(register: RegisterDef): string {
 }
 
 function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boolean): void {
-  const { id, slaveId, fc, address, scaleFactorAddress, unit, scale, offset } = register;
+  const { id, slaveId, fc, address, scaleFactorAddress, unit, scale, offset, bitCount } = register;
   const sample = memory.getSample(register);
   const hasText = isEntered && decodeSample(register, sample).status === 'ok';
   getValuesById(memory).set(id, {
@@ -28,6 +30,7 @@ function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boole
     ...sample,
     text: hasText ? formatExactValue(register, sample) : null,
     scaling: hasText ? { unit, scale, offset } : undefined,
+    fieldMask: hasText && bitCount ? replaceBits(register, [], createBitMask(bitCount)) : undefined,
     location: { slaveId, fc, address, scaleFactorAddress },
   });
 }
@@ -61,6 +64,18 @@ function hasConvertedUnit(register: RegisterDef, { scaling }: StoredValue): bool
   );
 }
 
+/** Clears the bits that held value, if it is a bit field. The other bits of its words stay. */
+function clearBitField(memory: SlaveMemory, { location, fieldMask }: StoredValue): void {
+  if (location && fieldMask) {
+    const start = { ...location, slaveId: location.slaveId ?? memory.profile.slaveId };
+    const words = memory.readWords({ ...start, quantity: fieldMask.length });
+    memory.writeWords(
+      start,
+      words.map((word, index) => word & ~fieldMask[index]),
+    );
+  }
+}
+
 /**
  * After an edit of a register's type, order or scale, a value that the user entered stays the same in
  * engineering units. If it no longer fits, or the edit converts its unit, its words stay at their
@@ -73,7 +88,9 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
   const restoreWords = (value: StoredValue | undefined): void =>
     value?.location && memory.setSample(value.location, value);
   // A master may read an exponent only once, so a text is encoded at its stored exponent if it fits.
-  values.forEach((value) => restoreWords(value.text === null ? value : { ...value, raw: [] }));
+  values.forEach((value) =>
+    restoreWords(value.text === null || value.fieldMask ? value : { ...value, raw: [] }),
+  );
   for (const register of memory.profile.registers) {
     const value = valuesById.get(register.id);
     if (value?.formatKey === getStoredFormatKey(register)) {
@@ -87,6 +104,9 @@ export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): vo
       texts.set(register, value.text);
     }
   }
+  [...texts.keys()]
+    .flatMap(({ id }) => valuesById.get(id) ?? [])
+    .forEach((value) => clearBitField(memory, value));
   const errors = setValueTexts(memory, texts);
   errors.forEach((_, { id }) => restoreWords(valuesById.get(id)));
   [...enteredRegisters, ...texts.keys()]

@@ -116,6 +116,35 @@ it.each([{ unit: '%' }, { dataType: 'int16' }])(
   },
 );
 
+it.each([
+  [{ unit: '%' }, 0x0013],
+  [{ bitOffset: 6 }, 0x0043],
+  [{ wordOrder: 'BA_DC' }, 0x1003],
+  [{ scale: 0.1 }, 0x0013],
+])('keeps the bits beside an entered bit field through the edit %j', (edit, expected) => {
+  const { savedData, store } = createStore();
+  const profile = buildProfile([{ bitOffset: 4, bitCount: 2 }]);
+  const [register] = profile.registers;
+  savedData.profiles.setState([profile]);
+  store.setValue(profile, register, [{ register, sample: { raw: [0x0013] } }]);
+
+  savedData.profiles.setState([{ ...profile, registers: [{ ...register, ...edit }] }]);
+
+  expect(store.openMemory(profile).getSample(register).raw).toEqual([expected]);
+});
+
+it('clears the previous bit of an entered bit field that moves within a shared word', () => {
+  const { savedData, store } = createStore();
+  const profile = buildProfile([4, 0].map((bitOffset) => ({ address: 0, bitOffset, bitCount: 1 })));
+  const [register, other] = profile.registers;
+  savedData.profiles.setState([profile]);
+  store.setValue(profile, register, [{ register, sample: { raw: [0x0011] } }]);
+
+  savedData.profiles.setState([{ ...profile, registers: [{ ...register, bitOffset: 5 }, other] }]);
+
+  expect(store.openMemory(profile).getSample(other).raw).toEqual([0x0021]);
+});
+
 describe('the saved words of two registers', () => {
   function editAfterRestart(registers) {
     const profile = buildProfile([0, 1]);
