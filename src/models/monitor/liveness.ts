@@ -17,6 +17,8 @@ export type UnreadCause = 'notRequested' | 'partlyRequested';
 export interface ReadingEntry {
   /** null before the first attempt. */
   reading: RegisterReading | null;
+  /** The latest reading for which isCompleteReading holds. Unlike lastGoodReading, it can be a sentinel. */
+  lastCompleteReading?: RegisterReading;
   /** The monotonic time of reading. */
   readAtMs: number;
   /**

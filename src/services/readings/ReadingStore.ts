@@ -63,7 +63,13 @@ export class ReadingStore {
       ? { ...newReading, lastGoodReading: getLastGoodReading(previous.reading) }
       : newReading;
     const readAtMs = this.clock.getMonotonicMs();
-    this.entries.set(registerId, { reading, readAtMs, isLive, settlesAtMs: previous.settlesAtMs });
+    this.entries.set(registerId, {
+      reading,
+      lastCompleteReading: isCompleteReading(reading) ? reading : previous.lastCompleteReading,
+      readAtMs,
+      isLive,
+      settlesAtMs: previous.settlesAtMs,
+    });
     if (hasFailed && !hadFailed) {
       this.events.emit(`change:${registerId}`);
     }

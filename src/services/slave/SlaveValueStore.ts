@@ -1,5 +1,4 @@
 import { upsertById } from '../../models/lists/itemLists';
-import { getDisplayedReading, isCompleteReading } from '../../models/monitor/reading';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { SlaveValues } from '../../models/schema/slaveValues';
@@ -89,15 +88,15 @@ export class SlaveValueStore {
     return memory;
   }
 
-  /** Returns what Monitor last showed for profile, oldest first. */
+  /** Returns what Monitor last read from each register of profile, oldest first. */
   listLastReadings(profile: Profile): SampleChange[] {
     if (this.feed.getState().profileId !== profile.id) {
       return [];
     }
     return profile.registers
       .flatMap((register) => {
-        const sample = getDisplayedReading(this.feed.readings.getEntry(register.id).reading);
-        return sample && isCompleteReading(sample) ? { register, sample } : [];
+        const sample = this.feed.readings.getEntry(register.id).lastCompleteReading;
+        return sample ? { register, sample } : [];
       })
       .sort((first, second) => first.sample.ts - second.sample.ts);
   }

@@ -25,6 +25,17 @@ it('saves the last readings when it starts during polling', async () => {
   expect(services.savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [8] }] }]);
 });
 
+it('starts from a sentinel that was read before the device fell silent', async () => {
+  const services = await startMonitorServices([{ sentinelLabels: { 65535: 'No sensor' } }]);
+  const { slaveValueStore, profile, slaves } = services;
+  await services.pollWords(7, 0xffff);
+
+  slaves[0].isSilent = true;
+  await services.pollWords(0, 0);
+
+  expect(slaveValueStore.openMemory(profile).getSample(profile.registers[0]).raw).toEqual([0xffff]);
+});
+
 it('does not load a snapshot that is restored while it answers', async () => {
   const services = await startMonitorServices([{ label: 'Limit' }]);
   await startAnswering(services);
