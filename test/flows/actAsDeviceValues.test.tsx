@@ -85,6 +85,37 @@ it('reports a value of a snapshot that does not fit the scale factor', async () 
   expect(screen.getByText('Values set from the snapshot. Did not fit: Limit.')).toBeOnTheScreen();
 });
 
+describe('a snapshot that was saved before an edit of one register', () => {
+  async function editAfterSnapshot(fieldLabel: string, text: string) {
+    const { bus } = await openMonitor(
+      buildProfile(
+        ['Ramp', 'Limit', 'Mode'].map((label, address) => ({ label, address, isWritable: true })),
+      ),
+    );
+    bus.slaves[0].holdingRegisters.setValues(0, [50, 60, 70]);
+    await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+    await advanceTime(2000);
+    await pressControls('Back', 'Back', 'Edit Boiler', 'Edit Ramp');
+    await enterText(fieldLabel, text);
+    await pressControls('Done', 'Save');
+    await openActAsDevice();
+  }
+
+  it('sets the value of a renamed register', async () => {
+    await editAfterSnapshot('Label', 'Ramp up');
+
+    expect(getControl(/^Ramp up, /)).toHaveAccessibleName('Ramp up, 50');
+  });
+
+  it('reports the value of a register that has another format', async () => {
+    await editAfterSnapshot('Unit', 'ms');
+
+    await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
+
+    expect(screen.getByText('Values set from the snapshot. Did not fit: Ramp.')).toBeOnTheScreen();
+  });
+});
+
 it('starts from the last readings', async () => {
   const platform = await renderApp({ profiles: [SERVED_PROFILE] });
   platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [217]);

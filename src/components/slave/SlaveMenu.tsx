@@ -9,8 +9,8 @@ import { useSnapshot } from '../../hooks/useStore';
 import type { Profile } from '../../models/schema/profile';
 import type { Snapshot } from '../../models/schema/snapshot';
 import { listMatchingSnapshots } from '../../models/slave/snapshotMatching';
+import { describeAddress } from '../../models/text/address';
 import { formatList } from '../../models/text/countText';
-import { getQualifiedName } from '../../models/values/registerDisplay';
 import { OverflowMenu, type MenuAction } from '../common/ActionMenu';
 import { SnapshotChoiceDialog } from './SnapshotChoiceDialog';
 
@@ -34,7 +34,7 @@ export function SlaveMenu({ profile }: { profile: Profile }): ReactElement {
     setIsChoosingSnapshot(false);
     const skippedNames = slaveValueStore
       .loadSnapshot(profile, snapshot)
-      .map((register) => getQualifiedName(register, addressNotation));
+      .map((saved) => saved.label || describeAddress(saved, addressNotation));
     const suffix = skippedNames.length > 0 ? ` Did not fit: ${formatList(skippedNames)}.` : '';
     confirmSave(`Values set from the snapshot.${suffix}`);
   }

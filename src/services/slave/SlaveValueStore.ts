@@ -2,20 +2,16 @@ import { upsertById } from '../../models/lists/itemLists';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
 import type { SlaveValues } from '../../models/schema/slaveValues';
-import type { Snapshot } from '../../models/schema/snapshot';
+import type { SavedRegister, Snapshot } from '../../models/schema/snapshot';
 import { loadSamples } from '../../models/slave/loadSamples';
 import { SlaveMemory } from '../../models/slave/SlaveMemory';
-import { listMatchingSnapshots, matchSnapshot } from '../../models/slave/snapshotMatching';
+import { applySnapshot, listMatchingSnapshots } from '../../models/slave/snapshotMatching';
 import {
   collectStoredValues,
   loadStoredValues,
   markValueEntered,
 } from '../../models/slave/storedValues';
-import {
-  applySampleChanges,
-  setValueTexts,
-  type SampleChange,
-} from '../../models/slave/valueChange';
+import { applySampleChanges, type SampleChange } from '../../models/slave/valueChange';
 import type { Platform } from '../../platform/Platform';
 import type { ReadingFeed } from '../readings/ReadingFeed';
 import {
@@ -114,11 +110,11 @@ export class SlaveValueStore {
     this.saveValues(profile.id);
   }
 
-  /** Returns the registers that keep their value, because that of snapshot does not fit. */
-  loadSnapshot(profile: Profile, snapshot: Snapshot): RegisterDef[] {
-    const errors = setValueTexts(this.openMemory(profile), matchSnapshot(profile, snapshot));
+  /** Returns the values of snapshot that fit no register of profile. */
+  loadSnapshot(profile: Profile, snapshot: Snapshot): SavedRegister[] {
+    const skippedValues = applySnapshot(this.openMemory(profile), snapshot);
     this.saveValues(profile.id);
-    return [...errors.keys()];
+    return skippedValues;
   }
 
   /**
@@ -154,7 +150,7 @@ export class SlaveValueStore {
     for (const slaveId of slaveIds) {
       const snapshot = snapshots.find((item) => item.slaveId === slaveId) ?? snapshots.at(0);
       if (snapshot) {
-        setValueTexts(memory, matchSnapshot(profile, snapshot));
+        applySnapshot(memory, snapshot);
       }
     }
     loadSamples(memory, this.listLastReadings(profile));
