@@ -18,6 +18,8 @@ interface SentProbe {
   sentAtMs: number;
   hasEcho: boolean;
   responseCount: number;
+  /** The start of another master's latest request with the same slave ID and function code. */
+  foreignRequestAtMs?: number;
 }
 
 export interface ProbeResponse {
@@ -111,7 +113,9 @@ export class ProbeTracker implements SegmentHandler {
       return;
     }
     const probe = this.findProbe(segment.message, startMs);
-    if (
+    if (kind === 'request' && probe && startMs > probe.sentAtMs + this.timing.responseWindowMs) {
+      probe.foreignRequestAtMs = startMs;
+    } else if (
       probe?.hasEcho === false &&
       areBytesEqual(encodeRequest(probe.request).pdu, segment.message.pdu)
     ) {
@@ -139,13 +143,13 @@ export class ProbeTracker implements SegmentHandler {
     probe: SentProbe,
     { message, bytes, endMs }: Segment & { message: Message },
   ): void {
-    const { request } = probe;
+    const { request, sentAtMs, foreignRequestAtMs } = probe;
     const { slaveId } = request;
     if (this.noiseLength > MAX_TRUSTED_NOISE_LENGTH && !this.unconfirmedIds.has(slaveId)) {
       this.unconfirmedIds.add(slaveId);
       return;
     }
-    const responseTimeMs = Math.round(endMs - probe.sentAtMs);
+    const responseTimeMs = Math.round(endMs - (foreignRequestAtMs ?? sentAtMs));
     const result = answersRequest(request, message)
       ? { ...decodeResponse(request, message), frame: bytes, rttMs: responseTimeMs }
       : null;
@@ -155,6 +159,9 @@ export class ProbeTracker implements SegmentHandler {
     if (!this.responseTimeMsById.has(slaveId)) {
       this.responseTimeMsById.set(slaveId, responseTimeMs);
       this.listener.onResponse({ request, responseTimeMs });
+    }
+    if (foreignRequestAtMs !== undefined) {
+      return;
     }
     probe.responseCount++;
     if (probe.responseCount === 2) {
