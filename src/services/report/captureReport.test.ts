@@ -90,6 +90,20 @@ it.each([
   expect(checks).toMatchObject([{ outcome: 'unchecked', reason: 'Not live' }]);
 });
 
+it('does not pass its own reading after a newer polled reading outside the limits has expired', async () => {
+  const services = await startMonitorServices([PRESSURE]);
+  const { platform, poller, profile } = services;
+  const reader = new ReportReader(services);
+  await services.pollWords(4);
+  await platform.fakeClock.runUntilSettled(reader.readRegisters(profile, profile.registers));
+  await services.pollWords(7);
+
+  poller.stop();
+
+  const { checks } = captureReport(services, profile, undefined, reader.getState().lastRead);
+  expect(checks).toMatchObject([{ outcome: 'fail', reason: 'High' }]);
+});
+
 describe('after a disconnection', () => {
   let services;
   let reader;

@@ -4,7 +4,7 @@ import { describeFailureCause } from '../../models/monitor/readingProblems';
 import { checkReading, type RegisterCheck, type Report } from '../../models/report/report';
 import { FULL_SCOPE, selectRegisters } from '../../models/report/reportScope';
 import type { Profile } from '../../models/schema/profile';
-import { isReadableRegister } from '../../models/schema/register';
+import { isReadableRegister, type RegisterDef } from '../../models/schema/register';
 import type { BusServices } from '../BusServices';
 import type { EventLog } from '../events/EventLog';
 import type { ReadingFeed } from '../readings/ReadingFeed';
@@ -19,15 +19,14 @@ interface ReportSources extends Pick<BusServices, 'clock' | 'connection' | 'requ
 
 type Entry = Pick<ReadingEntry, 'reading' | 'isLive'>;
 
-/** Prefers a live reading, and then the newer one. */
-function selectEntry(first: Entry, second: Entry): Entry {
+/** Returns the newer entry, unless only the older one is live. That never hides a newer failed check. */
+function selectEntry(register: RegisterDef, first: Entry, second: Entry): Entry {
   if (first.reading === null || second.reading === null) {
     return first.reading === null ? second : first;
   }
-  if (first.isLive !== second.isLive) {
-    return first.isLive ? first : second;
-  }
-  return first.reading.ts > second.reading.ts ? first : second;
+  const [older, newer] = first.reading.ts > second.reading.ts ? [second, first] : [first, second];
+  const { outcome } = checkReading(register, newer.reading, newer.isLive);
+  return older.isLive && !newer.isLive && outcome !== 'fail' ? older : newer;
 }
 
 /** True if checks has a reading that Monitor made after read, possibly at other serial settings. */
@@ -56,6 +55,7 @@ export function captureReport(
     .every(({ id }) => read?.readings.has(id));
   const checks = registers.map((register): RegisterCheck => {
     const { reading, isLive } = selectEntry(
+      register,
       feed?.readings.getEntry(register.id) ?? EMPTY_READING_ENTRY,
       { reading: read?.readings.get(register.id) ?? null, isLive: isReadLive },
     );
