@@ -230,3 +230,33 @@ describe.each(['Next device', 'Check again', 'Update adapter'])(
     });
   },
 );
+
+describe('a snapshot with 1200 baud on an open CDC board', () => {
+  let serialPort;
+
+  beforeEach(async () => {
+    const profile = { ...getTemplateProfile('eastron-sdm120'), serialConfig: null };
+    const savedMeter = createEnergyMeter(1);
+    // The float 5 is the code for 1200 baud.
+    savedMeter.holdingRegisters.setValues(28, [0x40a0, 0]);
+    const platform = createFakePlatform({ adapter: PICO });
+    platform.bus.slaves = [savedMeter];
+    ({ serialPort } = await renderApp({ platform, profiles: [profile] }));
+    await connectUsbAdapter('Raspberry Pi Pico');
+    await pressControls('Profiles tab', `Monitor ${profile.name}`, 'Monitor menu');
+    await pressControlsAndWait('Settings snapshots', 'Save a snapshot', 'Save');
+    platform.bus.slaves = [createEnergyMeter(1, 1)];
+    await pressControlsAndWait(/^Compare /);
+    await pressControlsAndWait('Baud rate', 'Write 1 value', 'Write');
+  });
+
+  it('does not set that rate without confirmation', () => {
+    expect(getBaudRates(serialPort)).not.toContain(1200);
+  });
+
+  it('sets that rate after confirmation', async () => {
+    await pressControlsAndWait('Use 1200 baud');
+
+    expect(getBaudRates(serialPort)).toContain(1200);
+  });
+});

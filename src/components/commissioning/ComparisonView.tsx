@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useBootloaderGuard } from '../../hooks/useBootloaderGuard';
 import { findRescaledDifference, type Comparison } from '../../models/commissioning/comparison';
 import { createComparisonRows } from '../../models/commissioning/comparisonRows';
 import { toggleKeys } from '../../models/lists/itemLists';
@@ -29,8 +30,9 @@ export function ComparisonView({
   compareAction,
   otherSlaveAction,
 }: Props): ReactElement {
-  const { snapshotLoader, recordingGuard } = useServices();
+  const { connection, snapshotLoader, recordingGuard } = useServices();
   const { addressNotation } = useSettings();
+  const { confirmChange, confirmDialog } = useBootloaderGuard();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [toggledKeys, setToggledKeys] = useState<ReadonlySet<string>>(new Set());
   const [isConfirming, setIsConfirming] = useState(false);
@@ -64,9 +66,13 @@ export function ComparisonView({
 
   function startWrites(): void {
     const writeSelection = (): void => void snapshotLoader.writeDifferences(selectedIds);
+    const { config } = connection.getState();
+    const linkConfigs = differences.flatMap(({ register, linkValue }) =>
+      linkValue && selectedIds.has(register.id) ? { ...config, ...linkValue.setting } : [],
+    );
     // A change of the slave ID or the serial settings stops polling.
-    if (differences.some(({ register, linkValue }) => linkValue && selectedIds.has(register.id))) {
-      recordingGuard.confirmEnd(writeSelection);
+    if (linkConfigs.length > 0) {
+      confirmChange(linkConfigs, () => recordingGuard.confirmEnd(writeSelection));
     } else {
       writeSelection();
     }
@@ -111,6 +117,7 @@ export function ComparisonView({
           onDismiss={() => setIsConfirming(false)}
         />
       )}
+      {confirmDialog}
     </>
   );
 }
