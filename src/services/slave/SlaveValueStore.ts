@@ -143,7 +143,7 @@ export class SlaveValueStore {
     }
   }
 
-  /** Each slave takes its own newest snapshot, or else that of another unit. Readings override both. */
+  /** Each slave takes its own newest snapshot; a profile's only slave also that of another ID. Readings override both. */
   private loadInitialValues(memory: SlaveMemory): void {
     const { profile, slaveIds } = memory;
     const snapshots = listMatchingSnapshots(profile, this.savedData.snapshots.getState());
