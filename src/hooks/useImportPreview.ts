@@ -5,6 +5,7 @@ import { useProfiles } from '../context/ProfilesContext';
 import type { ImportChoices } from '../import/choices';
 import {
   countRegisters,
+  type ImportedRow,
   type ImportSource,
   type RegisterRow,
   type RowConverter,
@@ -76,6 +77,8 @@ function countSavedRegisters(rows: RegisterRow[], copyCount: number): number {
 
 export interface ImportPreview extends ClassifiedRows {
   converter: RowConverter;
+  /** Without the user's edits. */
+  convertedRows: ImportedRow[];
   convertedCount: number;
   userChoices: ImportChoices;
   questions: Question[];
@@ -112,7 +115,10 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
 
   const converter = useMemo(() => source.createConverter(choices), [source, choices]);
   const { rows, finishedRows, convertedCount } = useConvertedRows(converter);
-  const classifiedRows = useMemo(() => classifyRows(rows, review), [rows, review]);
+  const classifiedRows = useMemo(
+    () => classifyRows(rows, review, converter),
+    [rows, review, converter],
+  );
   const questions = useMemo(() => {
     const usages = listChoiceUsages(rows).filter(({ name }) => name !== 'typeDefinitions');
     return [...converter.fileQuestions, ...usages.map(createRowQuestion)];
@@ -189,6 +195,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
   return {
     ...classifiedRows,
     converter,
+    convertedRows: rows,
     convertedCount,
     userChoices: choices,
     questions,

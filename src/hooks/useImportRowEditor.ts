@@ -1,10 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ImportedRow, RowConverter } from '../import/importSource';
-import { editRows, findChangedFields, type RowReview } from '../import/review';
+import {
+  addNumberFields,
+  editRows,
+  extendEdits,
+  findChangedFields,
+  leavesBitTable,
+  type RowReview,
+} from '../import/review';
 import { isBitFunctionCode } from '../modbus/pdu/request';
 import {
-  findDerivedChanges,
+  applyChanges,
   findSharedChanges,
   type EditorInput,
 } from '../models/profiles/sharedChanges';
@@ -15,38 +22,51 @@ import type { ImportPreview } from './useImportPreview';
 import { useRetainedState } from './useRetainedState';
 
 /** The draft of a skipped row or a bit has the file's type and scale, which apply once it is a register. */
-function createEditorInput({ readStatedFields }: RowConverter, row: ImportedRow): EditorInput {
+function createEditorInput({ readStatedRow }: RowConverter, row: ImportedRow): EditorInput {
   const { line, label, slaveId = null } = row;
   if (!('register' in row)) {
-    // The address is NaN, so the editor asks for one.
+    // Unless the row states an address, it is NaN, so the editor asks for one.
     const register = { ...createRegister({ id: createId(), label }), address: NaN, slaveId };
-    return { register, initialDraft: { ...register, ...readStatedFields?.(line) } };
+    return { register, initialDraft: { ...register, ...readStatedRow?.(line)?.fields } };
   }
   const { register } = row;
-  if (!isBitFunctionCode(register.fc)) {
-    return { register, initialDraft: register };
-  }
-  const draft = { ...register, ...readStatedFields?.(line), fc: register.fc };
-  const dataType = draft.dataType === 'bool' ? 'uint16' : draft.dataType;
-  return { register, initialDraft: { ...draft, dataType } };
+  const initialDraft = isBitFunctionCode(register.fc)
+    ? addNumberFields(register, readStatedRow?.(line)?.fields)
+    : register;
+  return { register, initialDraft };
 }
 
 /** Makes the first of rows editedRegister, and applies the fields that the user changed to the others. */
 function applyEditedRegister(
   review: RowReview,
-  converter: RowConverter,
+  { converter, convertedRows }: ImportPreview,
   [firstRow, ...otherRows]: ImportedRow[],
   editedRegister: RegisterDef,
 ): RowReview {
-  const changes = findChangedFields(firstRow, editedRegister);
-  const sharedChanges = findSharedChanges(createEditorInput(converter, firstRow), changes);
+  const input = createEditorInput(converter, firstRow);
+  const isSkipped = !('register' in firstRow);
+  const usesDraft = isSkipped || leavesBitTable(input.register, editedRegister);
+  const changes = findChangedFields(
+    usesDraft ? input.initialDraft : input.register,
+    editedRegister,
+  );
+  const sharedChanges = findSharedChanges(input, changes);
   const editedReview = editRows(editRows(review, [firstRow], changes), otherRows, sharedChanges);
-  const edits = new Map(editedReview.edits);
-  for (const row of otherRows) {
-    const derivedChanges = findDerivedChanges(createEditorInput(converter, row), sharedChanges);
-    edits.set(row.line, { ...edits.get(row.line), ...derivedChanges });
-  }
-  return { ...editedReview, edits };
+  const completedRegisters = isSkipped
+    ? new Map(review.completedRegisters).set(firstRow.line, editedRegister)
+    : review.completedRegisters;
+  const registersByLine = new Map(
+    otherRows.map((row) => [
+      row.line,
+      applyChanges(createEditorInput(converter, row), sharedChanges),
+    ]),
+  ).set(firstRow.line, editedRegister);
+  return extendEdits(
+    { ...editedReview, completedRegisters },
+    convertedRows,
+    converter,
+    registersByLine,
+  );
 }
 
 /** Returns a function that opens the first of some rows in the register editor, to edit all of them. */
@@ -58,9 +78,7 @@ export function useImportRowEditor(
   const [editedRows, setEditedRows] = useRetainedState<ImportedRow[]>('editedRows', []);
 
   useApplyParam('editedRegister', editedRegister, (register) => {
-    preview.updateReview((review) =>
-      applyEditedRegister(review, preview.converter, editedRows, register),
-    );
+    preview.updateReview((review) => applyEditedRegister(review, preview, editedRows, register));
     preview.selectRows(editedRows, true);
   });
 

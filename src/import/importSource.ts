@@ -58,6 +58,12 @@ export type RegisterRow = RowOrigin & RowRegister;
 export type SkippedRow = RowOrigin & RowProblem;
 export type ImportedRow = RegisterRow | SkippedRow;
 
+/** What a row states, including what its conversion drops because the row is skipped or a bit. */
+export interface StatedRow extends Pick<RowRegister, 'arrayAddressCount'> {
+  fields: Partial<RegisterDef>;
+  warnings: RowWarning[];
+}
+
 /** A file under one set of choices. Its rows are converted one at a time, so that a screen can spread the work. */
 export interface RowConverter {
   /** The choices that the file determines, overridden by the user's. */
@@ -71,8 +77,7 @@ export interface RowConverter {
   rowCount: number;
   /** trialChoices replaces choices for this call, and each open choice gets a placeholder value. */
   convertRow: (index: number, trialChoices?: ImportChoices) => ImportedRow;
-  /** Returns what the cells of a table's row state, including what its conversion has dropped. */
-  readStatedFields?: (line: number) => Partial<RegisterDef>;
+  readStatedRow?: (line: number) => StatedRow | undefined;
 }
 
 /** A parsed file. */
@@ -96,6 +101,17 @@ export function getRowId(line: number): string {
 export function validateRegister(fields: unknown): RowResult {
   const result = registerSchema.safeParse(fields);
   return result.success ? { register: result.data } : { reason: describeSchemaError(result.error) };
+}
+
+/** Returns those of fields that are valid register fields, each taken alone. */
+export function pickValidFields(fields: object): Partial<RegisterDef> {
+  const values = new Map(Object.entries(fields));
+  return Object.fromEntries(
+    Object.entries(registerSchema.shape).flatMap(([name, schema]) => {
+      const result = schema.safeParse(values.get(name));
+      return values.has(name) && result.success ? [[name, result.data]] : [];
+    }),
+  );
 }
 
 function countRowRegisters({ register, arrayAddressCount = 0 }: RowRegister): number {

@@ -1,10 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
+import { isBitFunctionCode } from '../modbus/pdu/request';
 import type { RegisterDef } from '../models/schema/register';
 import {
   validateRegister,
   type ImportedRow,
   type RegisterRow,
+  type RowConverter,
   type RowWarning,
   type SkippedRow,
 } from './importSource';
@@ -13,10 +15,30 @@ import {
 export interface RowReview {
   /** The edited fields by line. The other fields still follow the choices. */
   edits: ReadonlyMap<number, Partial<RegisterDef>>;
+  /** By line, what the editor returned for a skipped row. It gives the fields that the row does not state. */
+  completedRegisters: ReadonlyMap<number, RegisterDef>;
   acceptedWarningIds: ReadonlySet<string>;
 }
 
-export const EMPTY_REVIEW: RowReview = { edits: new Map(), acceptedWarningIds: new Set() };
+export const EMPTY_REVIEW: RowReview = {
+  edits: new Map(),
+  completedRegisters: new Map(),
+  acceptedWarningIds: new Set(),
+};
+
+/** The fields that the conversion of a coil or a discrete input drops, besides dataType. */
+const NUMBER_FIELDS = [
+  'wordOrder',
+  'registerCount',
+  'bitOffset',
+  'bitCount',
+  'scale',
+  'scaleFactorAddress',
+  'offset',
+  'unit',
+  'minValue',
+  'maxValue',
+] as const;
 
 /** A row to check, with the first of its warnings that the user has not accepted. */
 export type WarningRow = RegisterRow & { warning: RowWarning };
@@ -42,28 +64,71 @@ function checkEditedScale(register: RegisterDef, edit: Partial<RegisterDef>): Ro
     : [];
 }
 
-function applyEdit(row: ImportedRow, edit: Partial<RegisterDef>): ImportedRow {
+/** Returns register, which is a bit, with the fields that it has in a register table. Its fc stays. */
+export function addNumberFields(
+  register: RegisterDef,
+  statedFields: Partial<RegisterDef> = {},
+): RegisterDef {
+  const fields = { ...register, ...statedFields };
+  return {
+    ...register,
+    ...Object.fromEntries(NUMBER_FIELDS.map((field) => [field, fields[field]])),
+    dataType: fields.dataType === 'bool' ? 'uint16' : fields.dataType,
+  };
+}
+
+export function leavesBitTable({ fc }: RegisterDef, edit: Partial<RegisterDef> = {}): boolean {
+  return isBitFunctionCode(fc) && !isBitFunctionCode(edit.fc ?? fc);
+}
+
+/** Returns the row to which the edit of row applies. A completed or moved row is read again from the file. */
+function getUneditedRow(
+  row: ImportedRow,
+  review: RowReview,
+  converter?: RowConverter,
+): ImportedRow {
   const { line, label, slaveId, warnings = [] } = row;
-  const { register, arrayAddressCount }: Partial<RegisterRow> = row;
-  // An edit from before an answer skipped the row has only some fields, so it cannot replace the row.
-  if (register === undefined && edit.id === undefined) {
+  const isSkipped = !('register' in row);
+  const register = isSkipped ? review.completedRegisters.get(line) : row.register;
+  if (!register || !(isSkipped || leavesBitTable(register, review.edits.get(line)))) {
     return row;
   }
+  const statedRow = converter?.readStatedRow?.(line);
   return {
     line,
     label,
     slaveId,
-    warnings: register ? [...warnings, ...checkEditedScale(register, edit)] : warnings,
-    arrayAddressCount,
+    warnings: [...warnings, ...(statedRow?.warnings ?? [])],
+    arrayAddressCount: statedRow?.arrayAddressCount,
+    register: isSkipped
+      ? { ...register, label, slaveId: slaveId ?? null, ...statedRow?.fields }
+      : addNumberFields(register, statedRow?.fields),
+  };
+}
+
+function applyEdit(row: ImportedRow, edit?: Partial<RegisterDef>): ImportedRow {
+  if (!edit || !('register' in row)) {
+    return row;
+  }
+  const { register, warnings = [], ...origin } = row;
+  return {
+    ...origin,
+    warnings: [...warnings, ...checkEditedScale(register, edit)],
     ...validateRegister({ ...register, ...edit }),
   };
 }
 
-export function classifyRows(rows: ImportedRow[], review = EMPTY_REVIEW): ClassifiedRows {
+export function classifyRows(
+  rows: ImportedRow[],
+  review = EMPTY_REVIEW,
+  converter?: RowConverter,
+): ClassifiedRows {
   const classifiedRows: ClassifiedRows = { registerRows: [], warningRows: [], skippedRows: [] };
   for (const convertedRow of rows) {
-    const edit = review.edits.get(convertedRow.line);
-    const row = edit ? applyEdit(convertedRow, edit) : convertedRow;
+    const row = applyEdit(
+      getUneditedRow(convertedRow, review, converter),
+      review.edits.get(convertedRow.line),
+    );
     const warning = row.warnings?.find(
       (candidate) => !review.acceptedWarningIds.has(getWarningId(row.line, candidate)),
     );
@@ -86,9 +151,11 @@ export function acceptWarnings(
   return { ...review, acceptedWarningIds: new Set([...review.acceptedWarningIds, ...ids]) };
 }
 
-/** Returns the fields in which register differs from row; all of them for a skipped row. */
-export function findChangedFields(row: ImportedRow, register: RegisterDef): Partial<RegisterDef> {
-  const previousFields: Record<string, unknown> = 'register' in row ? row.register : {};
+/** Returns the fields in which register differs from previousFields. */
+export function findChangedFields(
+  previousFields: Record<string, unknown>,
+  register: RegisterDef,
+): Partial<RegisterDef> {
   return Object.fromEntries(
     Object.entries(register).filter(([field, value]) => !isEqual(value, previousFields[field])),
   );
@@ -106,4 +173,26 @@ export function editRows(
     { ...review, edits },
     rows.flatMap(({ line, warning }) => (warning ? { line, warning } : [])),
   );
+}
+
+/** Extends the edit of each of rows by the fields in which it still differs from its entry in registersByLine. */
+export function extendEdits(
+  review: RowReview,
+  rows: ImportedRow[],
+  converter: RowConverter,
+  registersByLine: ReadonlyMap<number, RegisterDef>,
+): RowReview {
+  const edits = new Map(review.edits);
+  for (const row of rows) {
+    const expectedRegister = registersByLine.get(row.line);
+    if (expectedRegister) {
+      const { register }: Partial<RegisterRow> = getUneditedRow(row, review, converter);
+      const edit = edits.get(row.line);
+      edits.set(row.line, {
+        ...edit,
+        ...findChangedFields({ ...register, ...edit }, expectedRegister),
+      });
+    }
+  }
+  return { ...review, edits };
 }

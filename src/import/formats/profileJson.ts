@@ -5,7 +5,13 @@ import { parseHandEditedFields } from '../../models/schema/parseFields';
 import { profileSchema, type Profile } from '../../models/schema/profile';
 import { registerSchema } from '../../models/schema/register';
 import type { ParseResult } from '../../models/text/parseResult';
-import { getRowId, type ImportSource } from '../importSource';
+import {
+  getRowId,
+  pickValidFields,
+  type ImportSource,
+  type RowResult,
+  type StatedRow,
+} from '../importSource';
 import { createJsonSource } from './jsonSource';
 
 /** Writes one register a line, which keeps a full profile far below the import size limit. */
@@ -22,6 +28,12 @@ function hasDistinctIds(items: unknown): boolean {
     Array.isArray(items) &&
     new Set(items.filter(isJsonObject).map(({ id }) => id)).size === items.length
   );
+}
+
+function readStatedItem({ id, ...item }: JsonObject): StatedRow {
+  // This repairs the hand-edited fields of item in place.
+  parseHandEditedFields(registerSchema, item);
+  return { fields: pickValidFields(item), warnings: [] };
 }
 
 export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
@@ -42,11 +54,12 @@ export function parseProfileJson(file: JsonObject): ParseResult<ImportSource> {
   }
   // Copying a line in a text editor repeats its id.
   const keepsIds = hasDistinctIds(file.registers);
-  const source = createJsonSource(result.value, file.registers, (item, line) => {
+  const convertItem = (item: JsonObject, line: number): RowResult => {
     const id = (keepsIds && item.id) || getRowId(line);
     const register = parseHandEditedFields(registerSchema, { ...item, id });
     return register.error === undefined ? { register: register.value } : { reason: register.error };
-  });
+  };
+  const source = createJsonSource(result.value, file.registers, convertItem, readStatedItem);
   return source.value
     ? { value: { ...source.value, statesFraming: Boolean(file.framing) } }
     : source;

@@ -1,3 +1,4 @@
+import type { RegisterDef } from '../../models/schema/register';
 import { parseSlaveId } from '../../models/schema/slaveId';
 import { YES_PATTERN } from '../cells/accessCell';
 import { quoteCell } from '../cells/cellText';
@@ -17,8 +18,8 @@ import {
 import { countFilledCells } from '../layout/header';
 import { QUESTION_TEXTS } from '../questions/questionTexts';
 import { readBitField } from './readBitField';
-import { readFormat } from './readFormat';
-import { readLocation } from './readLocation';
+import { readFormat, type RowFormat } from './readFormat';
+import { readLocation, type RowLocation } from './readLocation';
 import { readLimit } from './readRange';
 import { readScaling } from './readScaling';
 import { decodeValueLabels, readLabels, readText } from './readText';
@@ -57,6 +58,31 @@ function findUnusedReason(row: RowReader): string | undefined {
   return isBare ? 'It has nothing but an address' : undefined;
 }
 
+/** Returns the unvalidated fields of row's register, except its ID, label and slave ID. */
+export function readValueFields(
+  row: RowReader,
+  location: RowLocation,
+  format: RowFormat,
+): Record<string, unknown> {
+  const value = { ...location, ...format, ...readScaling(row, location, format) };
+  if (!row.view.isSharedCsv) {
+    checkFormat(row, format);
+    checkOverlap(row, format);
+    checkScaling(row, value);
+  }
+  return { ...value, ...readText(row), ...readWriting(row, value), ...readDisplayFields(row) };
+}
+
+/** Returns register with its value labels decoded, and warns of the cells that it does not reflect. */
+export function checkRegister(row: RowReader, register: RegisterDef): RegisterDef {
+  if (row.view.isSharedCsv) {
+    return register;
+  }
+  const decodedRegister = decodeValueLabels(row, register);
+  checkUnreadCells(row, decodedRegister);
+  return decodedRegister;
+}
+
 /** Runs the readers and the checks. Their order is also that in which the user sees the warnings. */
 export function convertCells(
   row: RowReader,
@@ -89,28 +115,16 @@ export function convertCells(
   if (slaveId === undefined) {
     return { reason: `The slave ID ${quoteCell(slaveIdCell)} is not valid` };
   }
-  const value = { ...location, ...format, ...readScaling(row, location, format) };
-  if (!row.view.isSharedCsv) {
-    checkFormat(row, format);
-    checkOverlap(row, format);
-    checkScaling(row, value);
-  }
   const result = validateRegister({
     id: getRowId(row.source.line),
     label: row.view.labels[row.index],
     slaveId: slaveId === commonSlaveId ? null : slaveId,
-    ...value,
-    ...readText(row),
-    ...readWriting(row, value),
-    ...readDisplayFields(row),
+    ...readValueFields(row, location, format),
   });
-  if (isProblem(result)) {
-    return result;
-  }
-  let { register } = result;
-  if (!row.view.isSharedCsv) {
-    register = decodeValueLabels(row, register);
-    checkUnreadCells(row, register);
-  }
-  return { register, arrayAddressCount: format.arrayAddressCount };
+  return isProblem(result)
+    ? result
+    : {
+        register: checkRegister(row, result.register),
+        arrayAddressCount: format.arrayAddressCount,
+      };
 }

@@ -8,7 +8,7 @@ import { inferChoices } from '../questions/inferChoices';
 import { TableView } from '../sections/TableView';
 import { convertCells, describeOpenChoice } from './convertCells';
 import { joinWordPair } from './joinWordPair';
-import { readStatedFields } from './readStatedFields';
+import { readStatedRow } from './readStatedRow';
 import { RowReader } from './RowReader';
 
 function findCommonSlaveId(view: TableView): number | undefined {
@@ -69,11 +69,11 @@ export function createTableConverter(table: Table, userChoices: ImportChoices): 
         ...(openDependency ? describeOpenChoice(openDependency) : result),
       };
     },
-    readStatedFields(line) {
+    readStatedRow(line) {
       const index = indicesByLine.get(line);
       return index === undefined || view.rows[index].defect
-        ? {}
-        : readStatedFields(new RowReader(view, choices, index));
+        ? undefined
+        : readStatedRow(new RowReader(view, choices, index));
     },
   };
 }

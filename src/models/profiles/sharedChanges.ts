@@ -17,7 +17,11 @@ function filterFields(fields: Changes, isIncluded: (field: keyof RegisterDef) =>
   );
 }
 
-function applyChanges({ register, initialDraft }: EditorInput, changes: Changes): RegisterDef {
+/** Returns what the editor makes of changes to input: a label for 65535 is for -1 in an int16. */
+export function applyChanges(
+  { register, initialDraft }: EditorInput,
+  changes: Changes,
+): RegisterDef {
   return resolveDraft({ ...initialDraft, ...changes }, {}, register).register;
 }
 
@@ -31,11 +35,4 @@ export function findSharedChanges(input: EditorInput, changes: Changes): Changes
     const derivedRegister = applyChanges(input, { ...changes, [field]: input.initialDraft[field] });
     return !isEqual(derivedRegister[field], changes[field]);
   });
-}
-
-/** Returns what the editor derives from changes to input: a label for 65535 is for -1 in an int16. */
-export function findDerivedChanges(input: EditorInput, changes: Changes): Changes {
-  const draft = { ...input.register, ...changes };
-  const resolvedRegister = applyChanges(input, changes);
-  return filterFields(resolvedRegister, (field) => !isEqual(resolvedRegister[field], draft[field]));
 }
