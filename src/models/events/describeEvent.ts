@@ -28,6 +28,7 @@ const OUTAGE_PHRASES = {
   stoppedAnswering: 'stopped answering',
   notAnswering: 'did not answer',
   emptyCells: 'gave no values',
+  emptyFromStart: 'gave no values',
 };
 
 const ERROR_NOUNS = {

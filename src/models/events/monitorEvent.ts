@@ -25,8 +25,11 @@ const eventDetailsSchema = z.discriminatedUnion('kind', [
     kind: z.literal('outage'),
     /** null is the profile's own slave in a recording of format 1, which does not store its ID. */
     slaveId: z.number().nullable(),
-    /** emptyCells: it was derived from the rows of a recording, which do not show the cause. */
-    cause: z.enum(['stoppedAnswering', 'notAnswering', 'emptyCells']),
+    /**
+     * emptyCells: it was derived from the rows of a recording, which do not show the cause.
+     * emptyFromStart: the same, and no value of the slave precedes it.
+     */
+    cause: z.enum(['stoppedAnswering', 'notAnswering', 'emptyCells', 'emptyFromStart']),
   }),
   z.object({
     kind: z.literal('error'),

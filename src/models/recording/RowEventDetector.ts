@@ -1,10 +1,11 @@
 import { EventList } from '../events/EventList';
-import type { MonitorEvent } from '../events/monitorEvent';
 import { POLL_INTERVAL_RANGE_MS } from '../schema/profile';
-import type { RecordingColumn } from './recordingSummary';
+import type { RecordingColumn, RecordingSummary } from './recordingSummary';
 
 /** An empty row marks a pause if the next row is later than this many of the usual intervals. */
 const PAUSE_INTERVAL_COUNT = 2;
+
+export type DerivedEvents = Pick<RecordingSummary, 'events' | 'unreadSlaveIds'>;
 
 interface Row {
   timeMs: number;
@@ -26,6 +27,8 @@ export class RowEventDetector {
    * timeouts of a failed cycle. It is null at the start and after a pause.
    */
   private intervalMs: number | null = null;
+  /** True once a row that is not the mark of a pause has been applied. */
+  private hasCycle = false;
 
   constructor(columns: RecordingColumn[], startMs: number) {
     this.eventList = new EventList(startMs);
@@ -55,17 +58,20 @@ export class RowEventDetector {
       this.intervalMs = null;
       return;
     }
-    this.applyRow(previous, 'ended');
+    this.addCycle(previous);
     this.intervalMs = wasEmpty || isEmpty ? Math.max(this.intervalMs ?? 0, gapMs) : gapMs;
   }
 
   /** Call it once, after the last row. */
-  finishEvents(): MonitorEvent[] {
+  finishEvents(): DerivedEvents {
     // A last row that is empty may be the mark of a pause, so it starts no outage.
     if (this.pendingRow?.hasValues.includes(true)) {
-      this.applyRow(this.pendingRow, 'ended');
+      this.addCycle(this.pendingRow);
     }
-    return this.eventList.getEvents();
+    return {
+      events: this.eventList.getEvents(),
+      unreadSlaveIds: this.hasCycle ? [] : this.slaves.map(({ slaveId }) => slaveId),
+    };
   }
 
   /** A cycle without values may have had more timeouts than any cycle before it. */
@@ -73,6 +79,11 @@ export class RowEventDetector {
     return isEmpty || this.intervalMs === null
       ? Math.max(this.intervalMs ?? 0, POLL_INTERVAL_RANGE_MS.max)
       : this.intervalMs;
+  }
+
+  private addCycle(row: Row): void {
+    this.applyRow(row, 'ended');
+    this.hasCycle = true;
   }
 
   private addPause(startMs: number, endMs: number): void {
@@ -84,11 +95,12 @@ export class RowEventDetector {
 
   private applyRow({ timeMs, hasValues }: Row, closingPhase: 'ended' | 'interrupted'): void {
     const isContinuation = this.intervalMs === null;
+    const cause = this.hasCycle ? 'emptyCells' : 'emptyFromStart';
     this.slaves.forEach((slave, index) => {
       const isInOutage = !hasValues[index];
       if (isInOutage !== slave.isInOutage) {
         slave.isInOutage = isInOutage;
-        const details = { kind: 'outage', slaveId: slave.slaveId, cause: 'emptyCells' } as const;
+        const details = { kind: 'outage', slaveId: slave.slaveId, cause } as const;
         this.eventList.applyChange(
           { phase: isInOutage ? 'started' : closingPhase, details, isContinuation },
           timeMs,

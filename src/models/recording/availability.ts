@@ -47,7 +47,7 @@ export function listAvailabilities(summary: RecordingSummary): SlaveAvailability
   const endMs = getLatestTimeMs(summary.events, summary.endMs);
   const events = summary.events.map((event) => closeEvent(event, 'interrupted', endMs));
   return [...new Set(columns.map(({ slaveId }) => slaveId))]
-    .filter((slaveId) => slaveId === null || !unreadSlaveIds.includes(slaveId))
+    .filter((slaveId) => !unreadSlaveIds.includes(slaveId))
     .map((slaveId) => {
       const ownEvents = events.filter(
         ({ details }) => 'slaveId' in details && details.slaveId === slaveId,
@@ -60,7 +60,8 @@ export function listAvailabilities(summary: RecordingSummary): SlaveAvailability
       // If the first outage follows no answer, the slave had not been asked before it.
       const first = outages.at(0);
       const hadAnswered =
-        first?.details.kind !== 'outage' || first.details.cause !== 'notAnswering';
+        first?.details.kind !== 'outage' ||
+        !['notAnswering', 'emptyFromStart'].includes(first.details.cause);
       const polledSpan = { startMs: hadAnswered ? startMs : first.startMs, endMs };
       const polledMs = getPolledMs(polledSpan, selectPauses(events, slaveId));
       const answeredMs = polledMs - outageMs < TIME_TOLERANCE_MS ? 0 : polledMs - outageMs;

@@ -27,7 +27,7 @@ export interface RecordingSummary extends TimeSpan {
   /** Oldest first. */
   events: MonitorEvent[];
   /** Their availability is unknown, because no cyclic read showed an answer or an outage. */
-  unreadSlaveIds: number[];
+  unreadSlaveIds: RecordingColumn['slaveId'][];
   /** The recording has no stored events, so events were derived from its empty cells. */
   hasDerivedEvents: boolean;
   /** The recorder never closed it. */

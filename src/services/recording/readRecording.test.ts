@@ -182,3 +182,15 @@ it('derives one outage from empty cells on both sides of a short pause', async (
 
   expect(eventTexts[0]).toMatch(/^Slave 7 gave no values. Until \S+, 2 s in all$/);
 });
+
+it.each([
+  ['no row', [], []],
+  ['only the empty row of a pause', [null, ''], []],
+  ['only empty rows, the first of them after 2 s', [null, null, '', '', ''], [0]],
+  ['a pause and then only empty rows', [null, '', ...Array(599).fill(null), '', ''], [0]],
+  ['empty rows before its first value', [null, null, '', '1', '1'], [0.5]],
+])('derives no available time before the first value, from %s', async (_name, rows, expected) => {
+  const { summary } = await openRecording(formatCsv('A', rows));
+
+  expect(listAvailabilities(summary).map(({ ratio }) => ratio)).toEqual(expected);
+});

@@ -1,4 +1,4 @@
-import { closeEvent, getLatestTimeMs, type MonitorEvent } from '../../models/events/monitorEvent';
+import { closeEvent, getLatestTimeMs } from '../../models/events/monitorEvent';
 import { createColumnRegister, selectSpanWindow } from '../../models/recording/columnTrend';
 import {
   createColumnFromTitle,
@@ -6,7 +6,7 @@ import {
   type RecordingSummary,
   type TimeSpan,
 } from '../../models/recording/recordingSummary';
-import { RowEventDetector } from '../../models/recording/RowEventDetector';
+import { RowEventDetector, type DerivedEvents } from '../../models/recording/RowEventDetector';
 import type { Trend } from '../../models/trend/trend';
 import type { FileInfo } from '../../platform/FileStore';
 import type { Platform } from '../../platform/Platform';
@@ -22,7 +22,7 @@ async function deriveEvents(
   columns: RecordingColumn[],
   span: TimeSpan,
   control: ReadControl,
-): Promise<MonitorEvent[]> {
+): Promise<DerivedEvents> {
   const detector = new RowEventDetector(columns, span.startMs);
   await reader.readRows(span, control, (timeMs, cells) => detector.addRow(timeMs, cells));
   return detector.finishEvents();
@@ -44,7 +44,8 @@ export async function readRecordingSummary(
   const startMs = recording.startedAt ?? firstRowMs ?? 0;
   const span = { startMs, endMs: Math.max(startMs, lastRowMs ?? 0) };
   const eventFile = await readEventFile(platform.recordingFiles, name);
-  const events = eventFile?.events ?? (await deriveEvents(reader, columns, span, control));
+  const { events, unreadSlaveIds } =
+    eventFile ?? (await deriveEvents(reader, columns, span, control));
   const status = eventFile === null ? 'interrupted' : 'truncated';
   const latestMs = getLatestTimeMs(events, span.endMs);
   return {
@@ -52,7 +53,7 @@ export async function readRecordingSummary(
     profileName,
     columns,
     events: isOpen ? events : events.map((event) => closeEvent(event, status, latestMs)),
-    unreadSlaveIds: eventFile?.unreadSlaveIds ?? [],
+    unreadSlaveIds,
     hasDerivedEvents: eventFile === null,
     wasInterrupted: !isOpen && eventFile?.isClosed === false,
   };
