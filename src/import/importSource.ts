@@ -26,6 +26,7 @@ export type WarningCause =
   | 'cell'
   | 'sign'
   | 'limits'
+  | 'choice'
   | 'reserved';
 
 /** Why a row's register may be wrong. The register is imported only if the user accepts it. */
@@ -62,6 +63,8 @@ export type ImportedRow = RegisterRow | SkippedRow;
 export interface StatedRow extends Pick<RowRegister, 'arrayAddressCount'> {
   fields: Partial<RegisterDef>;
   warnings: RowWarning[];
+  /** The first question for which fields has a placeholder, in the user's words. */
+  openQuestion?: string;
 }
 
 /** A file under one set of choices. Its rows are converted one at a time, so that a screen can spread the work. */

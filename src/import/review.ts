@@ -94,11 +94,16 @@ function getUneditedRow(
     return row;
   }
   const statedRow = converter?.readStatedRow?.(line);
+  // The editor has shown the placeholders of a skipped row, but Edit all can move a row unseen.
+  const choiceWarnings: RowWarning[] =
+    !isSkipped && statedRow?.openQuestion
+      ? [{ cause: 'choice', reason: statedRow.openQuestion }]
+      : [];
   return {
     line,
     label,
     slaveId,
-    warnings: [...warnings, ...(statedRow?.warnings ?? [])],
+    warnings: [...warnings, ...(statedRow?.warnings ?? []), ...choiceWarnings],
     arrayAddressCount: statedRow?.arrayAddressCount,
     register: isSkipped
       ? { ...register, label, slaveId: slaveId ?? null, ...statedRow?.fields }

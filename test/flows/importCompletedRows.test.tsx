@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { formatProfileJson } from '../../src/import/formats/profileJson';
 import { buildProfile } from '../helpers/data/profiles';
 import {
@@ -127,6 +129,12 @@ describe('a skipped row that the user completes', () => {
     await completeRow('Flow');
     expect(await saveRegisters()).toMatchObject([fields]);
   });
+});
+
+it('holds a moved coil row whose word order nobody has given', async () => {
+  await openTable('Name,Address,FC,Type', 'Inlet,0,1,s16', 'Flow,1,1,float32');
+  await pressControls('Show: To check (2)', /^Edit all/, 'Function', /^03/, 'Done');
+  expect(screen.getByText(/^Line 3: In which order/)).toBeVisible();
 });
 
 describe('coil rows that Edit all moves to the holding registers', () => {

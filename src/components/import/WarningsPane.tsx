@@ -26,6 +26,7 @@ const CAUSE_TITLES: Record<WarningCause, string> = {
   cell: 'Unclear cell',
   sign: 'Unclear sign or format',
   limits: 'Unclear write limits',
+  choice: 'Not stated in the file',
   reserved: 'Possibly unused',
 };
 

@@ -1,6 +1,6 @@
 import { createRegister } from '../../models/schema/register';
 import { getRowId, isProblem, pickValidFields, type StatedRow } from '../importSource';
-import { checkRegister, readValueFields } from './convertCells';
+import { checkRegister, describeOpenChoice, readValueFields } from './convertCells';
 import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
@@ -28,9 +28,11 @@ export function readStatedRow(row: RowReader): StatedRow {
     ...createRegister({ id: getRowId(row.source.line), label: row.view.labels[row.index] }),
     ...fields,
   });
+  const openDependency = row.findOpenDependency();
   return {
     fields: { ...fields, valueLabels, ...pickValidFields(location) },
     arrayAddressCount: format.arrayAddressCount,
     warnings: row.warnings,
+    openQuestion: openDependency && describeOpenChoice(openDependency).reason,
   };
 }
