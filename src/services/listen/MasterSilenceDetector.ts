@@ -14,6 +14,8 @@ export class MasterSilenceDetector {
    * and then 0 until the master repeats a read.
    */
   private periodMs: number | null = null;
+  /** The monotonic time of the latest request. One without a response is reported seconds later. */
+  private lastRequestMs = -Infinity;
   private cancelTimer: CancelTimer | null = null;
   private readonly slavePauseDetector: SlavePauseDetector;
 
@@ -43,10 +45,12 @@ export class MasterSilenceDetector {
     }
     this.periodMs = findShortestPeriodMs([range]) ?? this.periodMs ?? 0;
     this.slavePauseDetector.addRead(range);
-    this.restartTimer();
+    this.lastRequestMs = Math.max(this.lastRequestMs, range.latestEntry.startMs);
+    this.restartTimer(this.services.clock.getMonotonicMs() - this.lastRequestMs);
   }
 
-  private restartTimer(): void {
+  /** The master has already been silent for silenceMs. */
+  private restartTimer(silenceMs = 0): void {
     const { clock, sniffer } = this.services;
     this.cancelTimer?.();
     // The cycle time replaces the period if no repeated read has succeeded.
@@ -58,7 +62,10 @@ export class MasterSilenceDetector {
     const timeoutMs = getSilenceTimeoutMs(periodMs);
     const previousRunLength = sniffer.getState().unreadableRunLength;
     this.cancelTimer = clock.setTimer(() => {
-      this.pauseFeed(this.hasUnreadableTraffic(previousRunLength), timeoutMs - periodMs);
+      this.pauseFeed(
+        this.hasUnreadableTraffic(previousRunLength),
+        silenceMs + timeoutMs - periodMs,
+      );
       // The reason can change during the pause.
       this.restartTimer();
     }, timeoutMs);

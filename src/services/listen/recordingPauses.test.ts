@@ -25,6 +25,12 @@ describe('a master that stops for ten minutes', () => {
   });
 });
 
+it('dates a pause from the last request, also if it gets no response', async () => {
+  const cycles = createCycles(3, 1000);
+  const { eventTexts } = await recordTraffic([0], ...cycles, READ_0, 601_000, ...cycles);
+  expect(eventTexts).toContain('No reads from the master. Resumed after 10 min 0 s');
+});
+
 it('lists no pause between the reads of a master that polls every five minutes', async () => {
   const { eventTexts } = await recordTraffic([0], ...createCycles(4, 300_000));
   expect(eventTexts).toEqual([]);
