@@ -19,6 +19,7 @@ const storedValueSchema = z.object({
   registerId: z.string(),
   /** raw and exponent apply while the register still has this key. After an edit, text or location does. */
   formatKey: z.string(),
+  /** It is empty if only exponent has been set. */
   raw: wordsSchema,
   exponent: z.number().int().optional(),
   /** The value in engineering units, or null unless it is a measurement that the user entered. */

@@ -28,6 +28,7 @@ function storeValue(memory: SlaveMemory, register: RegisterDef, isEntered: boole
     registerId: id,
     formatKey: getStoredFormatKey(register),
     ...sample,
+    raw: memory.hasValue(register) ? sample.raw : [],
     text: hasText ? formatExactValue(register, sample) : null,
     scaling: hasText ? { unit, scale, offset } : undefined,
     fieldMask: hasText && bitCount ? replaceBits(register, [], createBitMask(bitCount)) : undefined,
@@ -43,7 +44,7 @@ export function markValueEntered(memory: SlaveMemory, register: RegisterDef): vo
 /** Updates only the registers that changed since the previous call, because a save delays a response. */
 export function collectStoredValues(memory: SlaveMemory): StoredValue[] {
   const valuesById = getValuesById(memory);
-  for (const register of memory.takeChangedRegisters().filter((item) => memory.hasValue(item))) {
+  for (const register of memory.takeChangedRegisters()) {
     const previous = valuesById.get(register.id);
     const isEntered =
       previous !== undefined &&
@@ -82,7 +83,9 @@ function clearBitField(memory: SlaveMemory, { location, fieldMask }: StoredValue
  * addresses. So do words from a master or a device, since the edit only corrects how they are decoded.
  */
 export function loadStoredValues(memory: SlaveMemory, values: StoredValue[]): void {
-  const valuesById = new Map(values.map((value) => [value.registerId, value]));
+  const valuesById = new Map(
+    values.filter(({ raw }) => raw.length > 0).map((value) => [value.registerId, value]),
+  );
   const texts = new Map<RegisterDef, string>();
   const enteredRegisters: RegisterDef[] = [];
   const restoreWords = (value: StoredValue | undefined): void =>

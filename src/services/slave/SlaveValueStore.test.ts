@@ -116,6 +116,18 @@ it.each([{ unit: '%' }, { dataType: 'int16' }])(
   },
 );
 
+it('keeps a scale factor that the master wrote before any of its values through an edit', () => {
+  const { savedData, store } = createStore();
+  const profile = buildProfile([{ scaleFactorAddress: 1 }]);
+  const range = { slaveId: 1, fc: 3, address: 1, quantity: 1 };
+  savedData.profiles.setState([profile]);
+  store.openMemory(profile).writeWords(range, [0xffff]);
+
+  savedData.profiles.setState([{ ...profile, name: 'Inverter' }]);
+
+  expect(store.openMemory(profile).readWords(range)).toEqual([0xffff]);
+});
+
 it.each([
   [{ unit: '%' }, 0x0013],
   [{ bitOffset: 6 }, 0x0043],
