@@ -194,6 +194,44 @@ it('scans again the addresses that were silent at a wrong baud rate', async () =
   expect(screen.getByText('Addresses (4)')).toBeVisible();
 });
 
+describe('after a scan and a change to the baud rate of another device with the same ID', () => {
+  beforeEach(async () => {
+    const slaves = [
+      createSimpleSlave(1, { serialConfig: DEFAULT_SERIAL_CONFIG, ranges: [[0, 3]] }),
+      createSimpleSlave(1, {
+        serialConfig: { ...DEFAULT_SERIAL_CONFIG, baudRate: 19200 },
+        ranges: [[0, 1]],
+      }),
+    ];
+    await renderApp({ platform: createFakePlatform({ slaves }) });
+    await connectUsbAdapter();
+    await pressControls('Modbus tab', 'Scan registers');
+    await enterText('Last address', '9');
+    await pressControl('Start');
+    await advanceTime(3000);
+    await pressControl(/^Connected/);
+    await selectOption('Baud rate', '19200');
+  });
+
+  it('offers a new scan instead of Read again', async () => {
+    await pressControl('Close');
+    expect(screen.queryByText('Read again')).toBeNull();
+
+    await pressControl('Start');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Addresses (2)')).toBeVisible();
+  });
+
+  it('offers Read again once the baud rate is restored', async () => {
+    await selectOption('Baud rate', '9600');
+    await pressControl('Close');
+
+    expect(screen.getByText('Addresses (4)')).toBeVisible();
+    expect(getControl('Read again')).toBeEnabled();
+  });
+});
+
 it('finds a value at its own address on a device that counts addresses in bytes', async () => {
   const battery = createBattery();
   battery.holdingRegisters.setValues(0x2008, [3456]);

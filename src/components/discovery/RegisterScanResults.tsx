@@ -2,11 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { useOpenDiscoveredProfile } from '../../hooks/useOpenDiscoveredProfile';
 import { useStore } from '../../hooks/useStore';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
+import { getBusConfig, hasBusConfig } from '../../models/connection/connectionState';
 import type { RegisterScanTarget } from '../../models/discovery/registerScan';
 import {
   hasRowChanged,
@@ -43,6 +45,10 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
   const { searchText, showsChangesOnly, selection } = useStore(view);
   const { registers, requiresPairs, status, hasReadAgain, connection } = scan;
   const { slaveId, fc, firstAddress } = target;
+  const currentConfig = getBusConfig(useConnection());
+  // At other serial settings, the slave ID can belong to another device.
+  const canReadAgain =
+    registers.length > 0 && connection !== null && hasBusConfig(connection, currentConfig);
 
   const deferredText = useNextFrameValue(searchText.trim());
   const parsedSearch = useMemo(
@@ -137,7 +143,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
         <ToolActions
           isRunning={status === 'running'}
           startAction={
-            registers.length > 0
+            canReadAgain
               ? { label: 'Read again', icon: 'refresh', onPress: () => void scanner.readAgain() }
               : { onPress: () => void scanner.start(target) }
           }
