@@ -17,7 +17,7 @@ export interface DeviceLocation {
 }
 
 /** True if the register with this role holds its part of link; null if it was not read. */
-function hasStoredSetting(
+export function hasStoredSetting(
   device: Profile,
   readings: Readings,
   role: LinkRole,
@@ -80,7 +80,7 @@ export function createLinkChange(
 }
 
 /** Some devices answer a reserved ID as well as their own. */
-function hasGeneralAddress({ slaveId }: DeviceLink): boolean {
+export function hasGeneralAddress({ slaveId }: DeviceLink): boolean {
   return slaveId > MAX_SLAVE_ID;
 }
 

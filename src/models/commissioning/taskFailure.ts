@@ -26,6 +26,7 @@ export type TaskFailure =
   | { cause: 'staleComparison' }
   | { cause: 'previousDevice' }
   | { cause: 'ownSlaveId'; slaveId: number }
+  | { cause: 'pendingSlaveId'; slaveId: number; newSlaveId: number }
   | { cause: 'unexpectedValue'; register: RegisterDef; reading: RegisterReading }
   /** isCertain is false if no valid response came, as after noise or a collision. */
   | { cause: 'linkConflict'; link: DeviceLink; isOverBle: boolean; isCertain: boolean };
@@ -81,6 +82,8 @@ export function describeTaskFailure(failure: TaskFailure, notation: AddressNotat
       return 'The previous device still answers at the factory settings. Restart or disconnect it first.';
     case 'ownSlaveId':
       return `This device already has ID ${failure.slaveId}.`;
+    case 'pendingSlaveId':
+      return `Slave ${failure.slaveId} takes ID ${failure.newSlaveId} when it restarts. Choose another ID.`;
     case 'unexpectedValue': {
       const { register, reading } = failure;
       return `${getRegisterName(register, notation)} reads ${formatValueWithUnit(register, reading, 'exact')}, which is not what the device uses. If this device was changed before, restart it. If not, the profile does not fit it.`;

@@ -81,6 +81,7 @@ export class LinkChanger {
       const preconditionFailure = await findPreconditionFailure(locator, change, location, {
         pendingValues,
         previousChange: request.previousChange,
+        listedChanges: this.services.savedData.linkChanges.getState(),
       });
       const failure = this.runner.findStopFailure() ?? preconditionFailure;
       return failure

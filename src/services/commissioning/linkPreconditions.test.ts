@@ -6,11 +6,13 @@ import { buildProfile } from '../../../test/helpers/data/profiles';
 import {
   connectLinkChanger,
   createFactorySensor,
+  FACTORY_LINK,
   FAST_CONFIG,
   METER_PROFILE,
   NEW_SETTINGS,
   SENSOR_PROFILE,
 } from '../../../test/helpers/services/linkChange';
+import { createLinkValues } from '../../models/commissioning/linkDraft';
 import { DEFAULT_SERIAL_CONFIG } from '../../models/schema/serialConfig';
 
 it.each([
@@ -118,6 +120,51 @@ it('rejects the previous sensor while it awaits its restart', async () => {
 
   expect(await changeLink(NEW_SETTINGS, getChange())).toEqual({ cause: 'previousDevice' });
   expect(writes).toHaveLength(1);
+});
+
+describe('an ID that a listed sensor takes at its restart', () => {
+  let services;
+  let listedSensor;
+
+  async function changeOtherSensor() {
+    const oldLink = { ...FACTORY_LINK, slaveId: 2 };
+    const values = createLinkValues(SENSOR_PROFILE, oldLink, { ...oldLink, slaveId: 5 }).value;
+    const request = { profileSlaveId: 1, slaveId: 2, values };
+    const { linkChanger, runTask } = services;
+    return (await runTask(linkChanger.changeLink(SENSOR_PROFILE, request))).failure;
+  }
+
+  beforeEach(async () => {
+    listedSensor = createFactorySensor();
+    const otherSensor = createSensor(2, DEFAULT_SERIAL_CONFIG);
+    services = await connectLinkChanger(SENSOR_PROFILE, listedSensor, otherSensor);
+    await services.changeLink({ slaveId: 5 });
+  });
+
+  it('is not written to another sensor', async () => {
+    expect(await changeOtherSensor()).toEqual({
+      cause: 'pendingSlaveId',
+      slaveId: 1,
+      newSlaveId: 5,
+    });
+    expect(services.writes).toEqual(['1:257=5']);
+  });
+
+  it('is free on a bus without that sensor', async () => {
+    listedSensor.isSilent = true;
+
+    expect(await changeOtherSensor()).toBeNull();
+  });
+
+  it('is free once that sensor stores another ID', async () => {
+    listedSensor.holdingRegisters.setValues(257, [6]);
+
+    expect(await changeOtherSensor()).toBeNull();
+  });
+
+  it('is accepted in a further change of that sensor', async () => {
+    expect(await services.changeLink(NEW_SETTINGS)).toBeNull();
+  });
 });
 
 it('writes nothing while two meters share the factory ID', async () => {

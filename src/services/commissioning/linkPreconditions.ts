@@ -1,5 +1,7 @@
 import {
   findUnexpectedValue,
+  hasGeneralAddress,
+  hasStoredSetting,
   isOwnSlaveId,
   isPreviousDevice,
   type DeviceLocation,
@@ -13,6 +15,27 @@ import type { DeviceLocator } from './DeviceLocator';
 interface PreconditionOptions extends Pick<LinkDraft, 'previousChange'> {
   /** The values that the device does not hold yet. */
   pendingValues: LinkValue[];
+  listedChanges: LinkChange[];
+}
+
+/** A device of listedChanges that awaits its restart stores the new ID, but does not answer at it. */
+async function findPendingConflict(
+  locator: DeviceLocator,
+  { oldLink, newLink }: LinkChange,
+  listedChanges: LinkChange[],
+): Promise<TaskFailure | null> {
+  const slaveIds = listedChanges
+    .filter((listed) => listed.result !== 'changed' && listed.newLink.slaveId === newLink.slaveId)
+    .map((listed) => listed.oldLink)
+    .filter((link) => link.slaveId !== oldLink.slaveId && !hasGeneralAddress(link))
+    .map((link) => link.slaveId);
+  for (const slaveId of new Set(slaveIds)) {
+    const { readings } = await locator.readDevice({ ...oldLink, slaveId });
+    if (hasStoredSetting(locator.device, readings, 'slaveId', newLink)) {
+      return { cause: 'pendingSlaveId', slaveId, newSlaveId: newLink.slaveId };
+    }
+  }
+  return null;
 }
 
 /** Resolves to the reason why change must not be written to the device at location. It only reads. */
@@ -20,7 +43,7 @@ export async function findPreconditionFailure(
   locator: DeviceLocator,
   change: LinkChange,
   location: DeviceLocation,
-  { pendingValues, previousChange }: PreconditionOptions,
+  { pendingValues, previousChange, listedChanges }: PreconditionOptions,
 ): Promise<TaskFailure | null> {
   const reading = locator.findFailedReading(location);
   if (reading) {
@@ -34,6 +57,7 @@ export async function findPreconditionFailure(
   }
   return (
     findUnexpectedValue(locator.device, location, pendingValues) ??
-    locator.findConflict(change, location.readings)
+    (await locator.findConflict(change, location.readings)) ??
+    findPendingConflict(locator, change, listedChanges)
   );
 }
