@@ -127,6 +127,7 @@ export class ListenSession {
       this.cycle.addRead({
         rangeKey: getSlaveRangeKey(range),
         ts,
+        requestMs: startMs,
         readings,
         allowsRetry: status === 'unanswered' && health === 'responding',
         pendingTimestamps: this.exponentPairer.listPendingTimestamps(startMs),

@@ -8,6 +8,8 @@ interface MasterRead {
   rangeKey: string;
   /** The epoch time of the request. A reading has that of the request that returned its value. */
   ts: number;
+  /** The monotonic time of the request. One without a response is reported seconds later. */
+  requestMs: number;
   /** The readings that it completes. The read of an exponent completes those of earlier reads. */
   readings: RegisterReading[];
   /** If it is true, the next read of this range belongs to the same cycle. */
@@ -23,7 +25,7 @@ interface Cycle {
   timestamps: Set<number>;
   /** Both are monotonic times. */
   startMs: number;
-  lastReadMs: number;
+  lastRequestMs: number;
   /** It is null unless the next cycle ended this one. */
   cycleMs: number | null;
 }
@@ -44,9 +46,9 @@ export class MasterCycle {
     private readonly feed: Pick<ReadingFeed, 'endCycle'>,
   ) {}
 
-  addRead({ rangeKey, ts, readings, allowsRetry, pendingTimestamps }: MasterRead): void {
+  addRead({ rangeKey, ts, requestMs, readings, allowsRetry, pendingTimestamps }: MasterRead): void {
     const cycle = this.getOrCreateCycle(rangeKey);
-    cycle.lastReadMs = this.clock.getMonotonicMs();
+    cycle.lastRequestMs = Math.max(cycle.lastRequestMs, requestMs);
     cycle.timestamps.add(ts);
     if (!allowsRetry) {
       cycle.rangeKeys.add(rangeKey);
@@ -88,7 +90,7 @@ export class MasterCycle {
         rangeKeys: new Set(),
         timestamps: new Set(),
         startMs: nowMs,
-        lastReadMs: nowMs,
+        lastRequestMs: -Infinity,
         cycleMs: null,
       };
       this.cycles.push(this.openCycle);
@@ -101,8 +103,8 @@ export class MasterCycle {
       cycle !== this.openCycle && !pendingTimestamps.some((ts) => cycle.timestamps.has(ts));
     // A listener of the feed can discard the remaining cycles, so each pass reads the list again.
     while (this.cycles.length > 0 && isComplete(this.cycles[0])) {
-      const [{ readings, lastReadMs, cycleMs }] = this.cycles.splice(0, 1);
-      const ageMs = Math.round(this.clock.getMonotonicMs() - lastReadMs);
+      const [{ readings, lastRequestMs, cycleMs }] = this.cycles.splice(0, 1);
+      const ageMs = Math.round(this.clock.getMonotonicMs() - lastRequestMs);
       this.feed.endCycle(readings, { cycleMs, hasOverrun: false }, ageMs);
     }
   }

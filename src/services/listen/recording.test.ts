@@ -118,6 +118,12 @@ it('records a value although a later read of the same cycle fails for it', async
   expect(cells).toEqual(['7', '7', '7']);
 });
 
+it('dates a row from its last request, also if that gets no response', async () => {
+  const cycles = createCycles(3, 3900, [READ_0, VALUE_7, 100, '02 03 00 00 00 01']);
+  const { rowTimesMs } = await recordTraffic([0, { slaveId: 2 }], ...cycles);
+  expect(rowTimesMs.slice(0, 2)).toEqual([100, 4100]);
+});
+
 it('computes no availability for a slave that the master never reads', async () => {
   const { availabilities } = await recordTraffic([0, { slaveId: 2 }], ...createCycles(3, 1000));
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);

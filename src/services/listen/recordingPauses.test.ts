@@ -31,6 +31,12 @@ it('dates a pause from the last request, also if it gets no response', async () 
   expect(eventTexts).toContain('No reads from the master. Resumed after 10 min 0 s');
 });
 
+it('writes the empty row at the start of a pause that follows an unanswered request', async () => {
+  const cycles = createCycles(5, 900, [READ_0, VALUE_7, 100, '02 03 00 00 00 01']);
+  const { rowTimesMs, eventStartsMs } = await recordTraffic([0, { slaveId: 2 }], ...cycles, 60_000);
+  expect(rowTimesMs.at(-1)).toBe(eventStartsMs.at(-1));
+});
+
 it('lists no pause between the reads of a master that polls every five minutes', async () => {
   const { eventTexts } = await recordTraffic([0], ...createCycles(4, 300_000));
   expect(eventTexts).toEqual([]);

@@ -42,6 +42,7 @@ export async function stopAndReadRecording({ platform, recorder, recordingStorag
   const rows = (await platform.recordingFiles.readText(recording.name)).split('\r\n').slice(1, -1);
   return {
     cells: rows.map((row) => row.split(',')[1]),
+    rowTimesMs: rows.map((row) => Date.parse(row.split(',')[0]) - summary.startMs),
     availabilities: listAvailabilities(summary),
     pauseText: describePauses(summary),
     eventStartsMs: summary.events.map(({ startMs }) => startMs - summary.startMs),
