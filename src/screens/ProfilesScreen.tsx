@@ -15,6 +15,7 @@ import { ShareProfileDialog } from '../components/profiles/ShareProfileDialog';
 import { layout } from '../constants/layout';
 import { useProfiles, useProfilesDispatch } from '../context/ProfilesContext';
 import { useServices } from '../context/ServicesContext';
+import { useStore } from '../hooks/useStore';
 import { countWrites } from '../models/report/writeHistory';
 import type { Profile } from '../models/schema/profile';
 import type { WriteHistory } from '../models/schema/writeHistory';
@@ -22,8 +23,13 @@ import { formatCount } from '../models/text/countText';
 
 type ProfileDialogState = { kind: 'add' } | { kind: 'share' | 'delete'; profile: Profile };
 
-function describeDeletion({ registers }: Profile, { records }: WriteHistory): string {
-  const text = `The profile and its ${formatCount(registers.length, 'register')} will be removed from this phone.`;
+function describeDeletion(
+  { registers }: Profile,
+  { records }: WriteHistory,
+  isServed: boolean,
+): string {
+  const servingText = isServed ? 'The phone will stop answering as this device. ' : '';
+  const text = `${servingText}The profile and its ${formatCount(registers.length, 'register')} will be removed from this phone.`;
   return records.length === 0
     ? text
     : `${text} So will its list of ${formatCount(countWrites(records), 'write')} for the report, which no backup has.`;
@@ -47,7 +53,8 @@ function ProfilesHeading({ count }: { count: number }): ReactElement {
 
 export function ProfilesScreen(): ReactElement {
   const profiles = useProfiles();
-  const { recordingGuard, writeHistoryStore } = useServices();
+  const { recordingGuard, slaveServer, writeHistoryStore } = useServices();
+  const server = useStore(slaveServer);
   const dispatch = useProfilesDispatch();
   const [dialog, setDialog] = useState<ProfileDialogState | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -92,6 +99,7 @@ export function ProfilesScreen(): ReactElement {
           message={describeDeletion(
             dialog.profile,
             writeHistoryStore.getHistory(dialog.profile.id),
+            server.status !== 'stopped' && server.profileId === dialog.profile.id,
           )}
           confirmLabel="Delete"
           onConfirm={() =>

@@ -42,6 +42,14 @@ describe('for a meter whose requests Listen finds unanswered', () => {
     expect(screen.getByText('Fits the requests (1)')).toBeVisible();
   });
 
+  it('warns that deleting the profile stops the answers', async () => {
+    await answerAsMeter();
+
+    await pressControls('Back', 'Back', 'Profiles tab', /^More.*SDM630/, 'Delete');
+
+    expect(screen.getByText(/^The phone will stop answering/)).toBeVisible();
+  });
+
   it('answers with the entered value', async () => {
     const bus = await answerAsMeter();
 
