@@ -45,7 +45,7 @@ describe('for a meter whose requests Listen finds unanswered', () => {
   it('warns that deleting the profile stops the answers', async () => {
     await answerAsMeter();
 
-    await pressControls('Back', 'Back', 'Profiles tab', /^More.*SDM630/, 'Delete');
+    await pressControls('Back', 'Back', 'Profiles tab', /^Delete .*SDM630/);
 
     expect(screen.getByText(/^The phone will stop answering/)).toBeVisible();
   });
