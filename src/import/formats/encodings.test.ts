@@ -35,3 +35,9 @@ it('offers an encoding that detection does not know', () => {
   const { exampleLines } = findEncodingCandidates(Buffer.from('0;\x92\xae\xaa', 'latin1'));
   expect(exampleLines.get('ibm866')).toBe('0;Ток');
 });
+
+it('prefers a sample line that also differs in the unlikely encodings', () => {
+  const bytes = createSinglebyteEncoder('windows-1250')('Teplota čidla;0\nPrůtok čidla;1');
+  const { exampleLines } = findEncodingCandidates(bytes);
+  expect(exampleLines.get('windows-1250')).not.toBe(exampleLines.get('windows-1257'));
+});

@@ -87,7 +87,7 @@ function shortenLine(line: string): string {
   );
 }
 
-/** Chooses the line that tells the most likelyEncodings apart. byteLines have one character per byte. */
+/** Chooses the line that tells the most likelyEncodings apart, and then the most others. byteLines have one character per byte. */
 function createExampleLines(byteLines: string[], likelyEncodings: string[]): Map<string, string> {
   const bytes = isomorphicEncode(byteLines.join('\n'));
   const decodings = [...new Set([...likelyEncodings, ...Object.keys(ENCODING_NAMES)])]
@@ -96,10 +96,13 @@ function createExampleLines(byteLines: string[], likelyEncodings: string[]): Map
     .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index)
     .map(({ encoding, text }) => ({ encoding, lines: text.split('\n').map(shortenLine) }));
   const likelyDecodings = decodings.filter(({ encoding }) => likelyEncodings.includes(encoding));
-  const variantCounts = byteLines.map(
-    (_, index) => new Set(likelyDecodings.map(({ lines }) => lines[index])).size,
+  const countVariants = (candidates: typeof decodings, index: number): number =>
+    new Set(candidates.map(({ lines }) => lines[index])).size;
+  const scores = byteLines.map(
+    (_, index) =>
+      countVariants(likelyDecodings, index) * decodings.length + countVariants(decodings, index),
   );
-  const lineIndex = variantCounts.indexOf(Math.max(...variantCounts));
+  const lineIndex = scores.indexOf(Math.max(...scores));
   return new Map(decodings.map(({ encoding, lines }) => [encoding, lines[lineIndex]]));
 }
 
