@@ -86,3 +86,13 @@ describe('with a table whose rows name different slaves', () => {
     expect(screen.getByText(/^Does not apply to rows with their own slave ID/)).toBeVisible();
   });
 });
+
+it('reports a timeout, not the exception from the other table', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter();
+  await openImportFile(platform, 'Drive.csv', readFileSync('dev/samples/drive.csv', 'utf8'));
+  platform.bus.faults.delayNextResponse(1300);
+  await pressControl('Try on the device');
+  await advanceTime(10000);
+  expect(getControl('0-based')).toHaveTextContent(/No response/);
+});

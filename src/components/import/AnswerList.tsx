@@ -24,7 +24,7 @@ interface Props {
 
 function renderTrialValues(values: TrialValue[] = []): ReactElement[] {
   const hasValue = values.some(({ reading }) => !isFailedReading(reading));
-  return (hasValue ? values : values.slice(0, 1)).map((value) => (
+  return values.map((value) => (
     <PreviewValue key={value.register.id} {...value} showsLabel={hasValue} />
   ));
 }

@@ -9,24 +9,29 @@ export interface TrialValue {
   reading: RegisterReading;
 }
 
-/** Resolves to the values of the first of registerSets that the device answers, or to the failures of the last. */
+/**
+ * Resolves to the values of the first of registerSets that the device answers, or to one failure.
+ * That is an exception only if every read got one, since a lost response does not rule out its set.
+ */
 export async function readTrialValues(
   services: MonitorServices,
   profile: Profile,
   registerSets: RegisterDef[][],
   signal: AbortSignal,
 ): Promise<TrialValue[]> {
-  let values: TrialValue[] = [];
+  const failures: TrialValue[] = [];
   for (const registers of registerSets) {
     const reader = new ProfileReader(services, { ...profile, registers });
     const readings = await reader.readRegisters(registers, signal);
-    values = registers.flatMap((register) => {
+    const values = registers.flatMap((register) => {
       const reading = readings.get(register.id);
       return reading ? { register, reading } : [];
     });
     if (values.some(({ reading }) => !isFailedReading(reading))) {
-      break;
+      return values;
     }
+    failures.push(...values);
   }
-  return values;
+  const lostResponse = failures.find(({ reading }) => reading.status !== 'exception');
+  return lostResponse ? [lostResponse] : failures.slice(0, 1);
 }
