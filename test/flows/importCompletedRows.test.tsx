@@ -87,6 +87,34 @@ describe('a skipped row that the user completes', () => {
     expect((await saveRegisters())[2]).toMatchObject({ readMode: 'never', isWritable: true });
   });
 
+  it('keeps its scale and unit if its type was left out', async () => {
+    await openTable(
+      'Name,Address,FC,Type,Scale,Unit',
+      'Level,0,3,u16,0.1,m',
+      'Mode,1,3,u16,1,',
+      'Inlet,2,3,,0.1,°C',
+    );
+    await pressControl('Leave them out');
+    await completeRow('Inlet');
+    expect((await saveRegisters())[2]).toMatchObject({ scale: 0.1, unit: '°C' });
+  });
+
+  it('keeps its type and scale, read-only, if its bits are not understood', async () => {
+    await openTable(
+      'Name,Address,FC,Type,Bit,Scale,Access',
+      'Run,0,3,u16,0,1,R',
+      'Fault,0,3,u16,1,1,R',
+      'Ready,0,3,u16,2,1,R',
+      'Delay,1,3,u32,see text,0.5,RW',
+    );
+    await completeRow('Delay');
+    expect((await saveRegisters())[3]).toMatchObject({
+      dataType: 'uint32',
+      scale: 0.5,
+      isWritable: false,
+    });
+  });
+
   it('keeps the table and address of its Modicon reference', async () => {
     await openTable('Name,Address,Type', 'Level,300001,u16', 'Mode,300002,u16', 'Flow,300003,T5');
     await pressControls(/^Show: Skipped/, 'Edit Flow', 'Done');

@@ -5,7 +5,7 @@ import { readBitField } from './readBitField';
 import { readFormat } from './readFormat';
 import { readLocation } from './readLocation';
 import { readSectionTable, readStatedTable } from './readTable';
-import type { RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 
 /** The register table with the same access as each table. It can have every type and scale. */
 const REGISTER_TABLES = { 1: 3, 2: 4, 3: 3, 4: 4 } as const;
@@ -18,10 +18,14 @@ export function readStatedRow(row: RowReader): StatedRow {
     ? { fc: readStatedTable(row) ?? readSectionTable(row, bitField !== null) }
     : result;
   const registerLocation = { address: 0, ...location, fc: REGISTER_TABLES[location.fc] };
-  const format =
-    bitField && isProblem(bitField) ? bitField : readFormat(row, registerLocation, bitField);
+  const hasInvalidBitField = bitField !== null && isProblem(bitField);
+  const format = readFormat(row, registerLocation, hasInvalidBitField ? null : bitField);
   if (isProblem(format)) {
-    return { fields: pickValidFields(location), warnings: row.warnings };
+    // Without the choices that skip its type, row is read with a placeholder type.
+    const { dataType, typeDefinitions, ...otherChoices } = row.choices;
+    return dataType || typeDefinitions
+      ? readStatedRow(new RowReader(row.view, otherChoices, row.index))
+      : { fields: pickValidFields(location), warnings: row.warnings };
   }
   const { address, ...fields } = pickValidFields(readValueFields(row, registerLocation, format));
   const { valueLabels } = checkRegister(row, {
@@ -30,7 +34,13 @@ export function readStatedRow(row: RowReader): StatedRow {
   });
   const openDependency = row.findOpenDependency();
   return {
-    fields: { ...fields, valueLabels, ...pickValidFields(location) },
+    fields: {
+      ...fields,
+      valueLabels,
+      ...pickValidFields(location),
+      // Without bitOffset, a write would replace the other bits of the register.
+      ...(hasInvalidBitField && { isWritable: false }),
+    },
     arrayAddressCount: format.arrayAddressCount,
     warnings: row.warnings,
     openQuestion: openDependency && describeOpenChoice(openDependency).reason,
