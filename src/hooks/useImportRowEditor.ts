@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ImportedRow, RowConverter } from '../import/importSource';
 import {
+  adaptWordOrder,
   addNumberFields,
   editRows,
   extendEdits,
@@ -36,6 +37,19 @@ function createEditorInput({ readStatedRow }: RowConverter, row: ImportedRow): E
   return { register, initialDraft };
 }
 
+/** Returns the input against which changes are compared, so that a word order derived from their dataType is no edit. */
+function createBaseInput(
+  converter: RowConverter,
+  row: ImportedRow,
+  changes: Partial<RegisterDef>,
+): EditorInput {
+  const { register, initialDraft } = createEditorInput(converter, row);
+  return {
+    register: adaptWordOrder(register, changes, converter),
+    initialDraft: adaptWordOrder(initialDraft, changes, converter),
+  };
+}
+
 /** Makes the first of rows editedRegister, and applies the fields that the user changed to the others. */
 function applyEditedRegister(
   review: RowReview,
@@ -43,7 +57,7 @@ function applyEditedRegister(
   [firstRow, ...otherRows]: ImportedRow[],
   editedRegister: RegisterDef,
 ): RowReview {
-  const input = createEditorInput(converter, firstRow);
+  const input = createBaseInput(converter, firstRow, editedRegister);
   const isSkipped = !('register' in firstRow);
   const usesDraft = isSkipped || leavesBitTable(input.register, editedRegister);
   const changes = findChangedFields(
@@ -58,7 +72,7 @@ function applyEditedRegister(
   const registersByLine = new Map(
     otherRows.map((row) => [
       row.line,
-      applyChanges(createEditorInput(converter, row), sharedChanges),
+      applyChanges(createBaseInput(converter, row, sharedChanges), sharedChanges),
     ]),
   ).set(firstRow.line, editedRegister);
   return extendEdits(
@@ -88,6 +102,7 @@ export function useImportRowEditor(
       ...createEditorInput(preview.converter, rows[0]),
       isNew: false,
       profileSlaveId: preview.profile.slaveId,
+      deviceWordOrder: preview.converter.choices.wordOrder,
       returnScreen: 'Import',
     });
   };

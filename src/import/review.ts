@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { isBitFunctionCode } from '../modbus/pdu/request';
+import { deriveWordOrder } from '../models/profiles/registerDraft';
 import type { RegisterDef } from '../models/schema/register';
 import {
   validateRegister,
@@ -81,12 +82,8 @@ export function leavesBitTable({ fc }: RegisterDef, edit: Partial<RegisterDef> =
   return isBitFunctionCode(fc) && !isBitFunctionCode(edit.fc ?? fc);
 }
 
-/** Returns the row to which the edit of row applies. A completed or moved row is read again from the file. */
-function getUneditedRow(
-  row: ImportedRow,
-  review: RowReview,
-  converter?: RowConverter,
-): ImportedRow {
+/** Reads row again from the file if review completes it or moves it out of a bit table. */
+function rereadRow(row: ImportedRow, review: RowReview, converter?: RowConverter): ImportedRow {
   const { line, label, slaveId, warnings = [] } = row;
   const isSkipped = !('register' in row);
   const register = isSkipped ? review.completedRegisters.get(line) : row.register;
@@ -109,6 +106,31 @@ function getUneditedRow(
       ? { ...register, label, slaveId: slaveId ?? null, ...statedRow?.fields }
       : addNumberFields(register, statedRow?.fields),
   };
+}
+
+/** Returns register with the word order that the choices of converter give it as a dataType. */
+export function adaptWordOrder(
+  register: RegisterDef,
+  { dataType }: Partial<RegisterDef>,
+  converter?: RowConverter,
+): RegisterDef {
+  return {
+    ...register,
+    wordOrder: deriveWordOrder(register, dataType, converter?.choices.wordOrder),
+  };
+}
+
+/** Returns the row to which the edit of row applies. */
+function getUneditedRow(
+  row: ImportedRow,
+  review: RowReview,
+  converter?: RowConverter,
+): ImportedRow {
+  const edit = review.edits.get(row.line);
+  const baseRow = rereadRow(row, review, converter);
+  return edit && 'register' in baseRow
+    ? { ...baseRow, register: adaptWordOrder(baseRow.register, edit, converter) }
+    : baseRow;
 }
 
 function applyEdit(row: ImportedRow, edit?: Partial<RegisterDef>): ImportedRow {

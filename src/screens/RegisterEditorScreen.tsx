@@ -19,6 +19,7 @@ import { RegisterRows, type RegisterFormProps } from '../components/profileEdito
 import { INVALID_FIELD_MESSAGE } from '../constants/messages';
 import { useSettings } from '../context/SettingsContext';
 import { useRetainedState } from '../hooks/useRetainedState';
+import type { WordOrder } from '../modbus/values/dataTypes';
 import {
   applyDraftChanges,
   finishRegister,
@@ -34,6 +35,8 @@ type Props = StaticScreenProps<{
   initialDraft?: RegisterDef;
   isNew: boolean;
   profileSlaveId: number;
+  /** The order of the device's values of several registers, if it is known. */
+  deviceWordOrder?: WordOrder;
   /** The screen that receives editedRegister. The default is the profile editor. */
   returnScreen?: 'Import';
 }>;
@@ -69,7 +72,7 @@ function hasOptions(register: RegisterDef): boolean {
 export function RegisterEditorScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { addressNotation } = useSettings();
-  const { initialDraft = params.register } = params;
+  const { initialDraft = params.register, deviceWordOrder } = params;
   const [draft, setDraft] = useRetainedState('draft', initialDraft);
   const [labelTexts, setLabelTexts] = useRetainedState<LabelTexts>('labelTexts', {});
   const isSavedRef = useRef(false);
@@ -82,7 +85,7 @@ export function RegisterEditorScreen({ route: { params } }: Props): ReactElement
     register,
     errors,
     onChange: (changes) =>
-      setDraft((previous) => applyDraftChanges(previous, changes, initialDraft)),
+      setDraft((previous) => applyDraftChanges(previous, changes, initialDraft, deviceWordOrder)),
     labelTexts,
     onChangeLabelText: (field, text) => setLabelTexts({ ...labelTexts, [field]: text }),
   };

@@ -193,3 +193,50 @@ describe('coil rows that Edit all moves to the holding registers', () => {
     expect((await saveRegisters())[0]).toMatchObject({ fc: 3, dataType: 'int16', scale: 0.1 });
   });
 });
+
+describe('the word order of a row whose type the user changes', () => {
+  beforeEach(() =>
+    openTable(
+      'Name,Address,FC,Type,Notes',
+      'Level,0,3,float32,',
+      'Flow,10,3,T5,',
+      'Inlet,20,3,u16,235 = 23.5',
+      'Outlet,30,3,u16,235 = 23.5',
+    ),
+  );
+
+  function changeType(editControl: string | RegExp, dataType: RegExp) {
+    return pressControls(editControl, 'Data type', dataType);
+  }
+
+  it('is the answer in Setup once the row has two registers', async () => {
+    await pressControls('CD AB', /^Show: Skipped/);
+    await changeType('Edit Flow', /^float32/);
+    expect(getControl('Word order')).toHaveTextContent(/CD AB/);
+    await pressControl('Done');
+    expect((await saveRegisters())[1]).toMatchObject({ label: 'Flow', wordOrder: 'CD_AB' });
+  });
+
+  it('follows a later answer in each row of Edit all', async () => {
+    await pressControls('CD AB', 'Show: To check (2)');
+    await changeType(/^Edit all/, /^uint32/);
+    await pressControls('Done', 'Show: Setup', 'Word order', 'DC BA');
+    const wordOrders = (await saveRegisters()).map(({ wordOrder }) => wordOrder);
+    expect(wordOrders).toEqual(['DC_BA', 'DC_BA', 'DC_BA']);
+  });
+
+  it('is the one that the user chooses in the editor', async () => {
+    await pressControls('CD AB', 'Show: To check (2)');
+    await changeType(/^Edit all/, /^uint32/);
+    await pressControls('Word order', 'AB CD', 'Done');
+    const wordOrders = (await saveRegisters()).map(({ wordOrder }) => wordOrder);
+    expect(wordOrders).toEqual(['CD_AB', 'AB_CD', 'AB_CD']);
+  });
+
+  it('swaps no bytes once the row has one register', async () => {
+    await pressControls('AB CD', /^Show: Rows/);
+    await changeType('Edit Level', /^uint16/);
+    await pressControls('Done', 'Show: Setup', 'Word order', 'DC BA');
+    expect(await saveRegisters()).toMatchObject([{ dataType: 'uint16', wordOrder: 'AB_CD' }]);
+  });
+});

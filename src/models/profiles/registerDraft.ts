@@ -1,6 +1,11 @@
 import { ADDRESS_COUNT } from '../../modbus/pdu/limits';
 import { isBitFunctionCode } from '../../modbus/pdu/request';
-import { getRegisterCount, isIntegerType } from '../../modbus/values/dataTypes';
+import {
+  getRegisterCount,
+  isIntegerType,
+  type DataType,
+  type WordOrder,
+} from '../../modbus/values/dataTypes';
 import { createId } from '../schema/id';
 import {
   createRegister,
@@ -77,6 +82,22 @@ export function duplicateRegister(register: RegisterDef): RegisterDef {
 }
 
 /**
+ * Returns the word order of register after a change to dataType. deviceWordOrder is the default for
+ * types of several registers, and AB_CD for the others. An order other than the default is kept.
+ */
+export function deriveWordOrder(
+  register: RegisterDef,
+  dataType = register.dataType,
+  deviceWordOrder: WordOrder = 'AB_CD',
+): WordOrder {
+  const getDefaultOrder = (type: DataType): WordOrder =>
+    getRegisterCount({ dataType: type }) > 1 ? deviceWordOrder : 'AB_CD';
+  return register.wordOrder === getDefaultOrder(register.dataType)
+    ? getDefaultOrder(dataType)
+    : register.wordOrder;
+}
+
+/**
  * Returns draft with changes, and without a label, type or order that only its old slave, address,
  * table or type gave it. initialDraft is the register with which the editor opened.
  */
@@ -84,8 +105,10 @@ export function applyDraftChanges(
   draft: RegisterDef,
   changes: Partial<RegisterDef>,
   initialDraft = draft,
+  deviceWordOrder?: WordOrder,
 ): RegisterDef {
-  const changedDraft = { ...draft, ...changes };
+  const wordOrder = deriveWordOrder(draft, changes.dataType, deviceWordOrder);
+  const changedDraft = { ...draft, wordOrder, ...changes };
   if (!Object.is(changedDraft.slaveId, draft.slaveId)) {
     changedDraft.label = getLabelWithoutSlave(draft);
   }
@@ -108,7 +131,7 @@ export function applyDraftChanges(
     draft.dataType === 'bool' &&
     draft.wordOrder === 'AB_CD'
   ) {
-    changedDraft.wordOrder = initialDraft.wordOrder;
+    changedDraft.wordOrder = deriveWordOrder(initialDraft, changedDraft.dataType, deviceWordOrder);
   }
   return changedDraft;
 }
