@@ -19,6 +19,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
+  selectOption,
 } from '../helpers/screens/app';
 import { openMonitor, startMonitor } from '../helpers/screens/monitor';
 
@@ -169,6 +170,27 @@ it('does not take an entered number for one in the unit that an edit converts it
   await pressControls('Done', 'Save');
 
   expect(getControl(/^Power, /)).toHaveAccessibleName('Power, 1.500 kW');
+});
+
+it.each([
+  [{ dataType: 'float32' }, 0x7fc00000, '7FC0 0000'],
+  [{ dataType: 'float32', wordOrder: 'CD_AB' }, 0x7f800000, '0000 7F80'],
+  [{ dataType: 'float32' }, 9999, '461C 3C00'],
+  [{ dataType: 'int32', scale: 0.1 }, 0x80000000, '8000 0000'],
+  [{ dataType: 'bcd32' }, 0xffffffff, 'FFFF FFFF'],
+  [{ dataType: 'bcd32' }, 9999, '0000 9999'],
+])('answers for a register %j with its sentinel %d as %s', async (fields, key, expectedHex) => {
+  const platform = await startAnswering(
+    buildProfile([{ label: 'Flow', sentinelLabels: { [key]: 'No sensor' }, ...fields }]),
+  );
+
+  await pressControl(/^Flow, /);
+  await selectOption('Value label', 'No sensor');
+  await pressControl('Set');
+
+  expect(await sendAsMaster(platform, createRtuFrame('01 03 0000 0002'))).toEqual([
+    createRtuFrame(`01 03 04 ${expectedHex}`),
+  ]);
 });
 
 describe('a string of two registers', () => {

@@ -10,6 +10,7 @@ import type { RegisterDef } from '../../models/schema/register';
 import { getLabelWithoutSlave } from '../../models/values/registerDisplay';
 import {
   getInitialValueText,
+  getValueChoices,
   HEX_PREFIX,
   needsReadBeforeWrite,
   parseWriteInput,
@@ -89,7 +90,7 @@ export function WriteDialog({ profile, register, onDismiss }: Props): ReactEleme
         <WriteValueField
           key={`${target.bitOffset}+${target.bitCount}`}
           register={target}
-          exponent={sample?.exponent}
+          choices={getValueChoices(target, sample?.exponent)}
           initialText={text}
           error={text === '' || text === HEX_PREFIX ? undefined : words?.error}
           onChangeText={setText}

@@ -6,18 +6,18 @@ import { showsBitPattern, type RegisterDef } from '../../models/schema/register'
 import {
   acceptsOnlyLabels,
   describeWriteLimits,
-  getValueChoices,
   isSingleBit,
 } from '../../models/values/writeInput';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../form/FieldError';
+import type { Option } from '../form/options';
 import { Segments } from '../form/Segments';
 import { Select } from '../form/Select';
 
 interface Props {
   register: RegisterDef;
-  /** The current value of the register's scale factor, if it has one. */
-  exponent: number | undefined;
+  /** The labelled values, each as the text that onChangeText receives. */
+  choices: Option<string>[];
   initialText: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
@@ -26,13 +26,12 @@ interface Props {
 /** Takes a value in engineering units, by its label, or as OFF or ON. */
 export function WriteValueField({
   register,
-  exponent,
+  choices,
   initialText,
   error,
   onChangeText,
 }: Props): ReactElement {
   const [text, setText] = useState(initialText);
-  const choices = getValueChoices(register, exponent);
   const isHex = showsBitPattern(register);
   const hint = describeWriteLimits(register) ?? (isHex ? 'Start with 0x for hex' : null);
 

@@ -7,6 +7,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useSlaveSample } from '../../hooks/useSlaveSample';
 import type { Profile } from '../../models/schema/profile';
 import type { RegisterDef } from '../../models/schema/register';
+import { listServedChoices } from '../../models/slave/sentinelPatterns';
 import { planValueChange, removeWriteLimits } from '../../models/slave/valueChange';
 import { describeAddress } from '../../models/text/address';
 import { formatValueWithUnit, getQualifiedName } from '../../models/values/registerDisplay';
@@ -89,8 +90,6 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
     Now: formatValueWithUnit(target, sample, 'exact') || '--',
     New: newSample ? formatValueWithUnit(target, newSample, 'exact') : '--',
   };
-  // A sentinel such as "No sensor" is a value that the user may want the master to see.
-  const valueLabels = { ...target.valueLabels, ...target.sentinelLabels };
   return (
     <AppDialog
       title={getQualifiedName(register, addressNotation)}
@@ -104,8 +103,8 @@ export function SetValueDialog({ profile, register, onDismiss }: Props): ReactEl
       ) : (
         <WriteValueField
           key={`${target.bitOffset}+${target.bitCount}`}
-          register={{ ...removeWriteLimits(target), valueLabels }}
-          exponent={sample.exponent}
+          register={removeWriteLimits(target)}
+          choices={listServedChoices(target, sample.exponent)}
           initialText={text}
           error={error}
           onChangeText={setText}

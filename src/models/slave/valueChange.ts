@@ -17,6 +17,7 @@ import {
 } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
 import { parseValueInput } from '../values/valueInput';
+import { encodeSentinelPattern } from './sentinelPatterns';
 import type { SlaveMemory } from './SlaveMemory';
 
 /** The valid exponents, nearest to 0 first. */
@@ -78,7 +79,8 @@ export function encodeSample(
     register.dataType === 'string'
       ? encodeText(text, register)
       : parseValueInput(text, format, current.raw);
-  const raw = value ?? encodeNearestFloat(text, format);
+  const raw =
+    encodeSentinelPattern(text, register, current.raw) ?? value ?? encodeNearestFloat(text, format);
   return raw ? { value: { register, sample: { ...current, raw } } } : { error };
 }
 

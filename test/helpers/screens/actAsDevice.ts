@@ -18,8 +18,8 @@ export async function openActAsDevice() {
   await pressControls('More for Boiler', 'Act as this device');
 }
 
-export async function startAnswering() {
-  const platform = await renderApp({ profiles: [SERVED_PROFILE] });
+export async function startAnswering(profile = SERVED_PROFILE) {
+  const platform = await renderApp({ profiles: [profile] });
   platform.bus.slaves = [];
   await connectUsbAdapter();
   await openActAsDevice();
