@@ -22,12 +22,14 @@ export function SlaveScreen({ route: { params } }: Props): ReactElement {
   }
   return (
     <Screen
+      // The notification can change profileId, which must close the previous profile's dialogs.
+      key={profile.id}
       title="Act as device"
       hasSettingsButton={false}
       search={{ label: 'Search registers', query, onChange: setQuery }}
       headerAction={<SlaveMenu profile={profile} />}
     >
-      <SlaveView key={profile.id} profile={profile} query={query} />
+      <SlaveView profile={profile} query={query} />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
+  runAction,
   selectOption,
 } from '../helpers/screens/app';
 import { openMonitor, startMonitor } from '../helpers/screens/monitor';
@@ -63,6 +64,20 @@ it('replaces a set value with that of a snapshot', async () => {
   await pressControls('Act as device menu', 'Use a snapshot…', 'Use');
 
   expect(getControl('Temperature, 25.3 °C')).toBeVisible();
+});
+
+it('closes the snapshot dialog when the notification opens another profile', async () => {
+  const { foregroundService } = await openMonitor(buildProfile([{ isWritable: true }]));
+  await pressControls('Monitor menu', 'Settings snapshots', 'Save a snapshot', 'Save');
+  await advanceTime(2000);
+  await pressControls('Back', 'Back');
+  await openActAsDevice();
+  await pressControls('Start answering', 'Back', /^Duplicate/, 'More for Boiler (2)');
+  await pressControls('Act as this device', 'Act as device menu', 'Use a snapshot…');
+
+  await runAction(() => foregroundService.pressNotification());
+
+  expect(screen.queryByText('Use a snapshot’s values')).toBeNull();
 });
 
 it('reports a value of a snapshot that does not fit the scale factor', async () => {
