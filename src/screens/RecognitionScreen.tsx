@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { AppButtonProps } from '../components/common/AppButton';
+import { START_BUTTON } from '../components/common/buttonPresets';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { ToolActions } from '../components/discovery/ToolActions';
@@ -27,6 +28,7 @@ export function RecognitionScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   const isIdle = recognition.status === 'idle';
   const isRunning = recognition.status === 'running';
+  const startButton = !isIdle && slaveId === recognition.slaveId ? REPEAT_BUTTON : START_BUTTON;
   const slaveIdField = (
     <RowGroup>
       <SlaveIdRow slaveId={slaveId} onChange={setSlaveId} />
@@ -36,7 +38,7 @@ export function RecognitionScreen(): ReactElement {
     <ToolActions
       isRunning={isRunning}
       startAction={{
-        ...(!isIdle && slaveId === recognition.slaveId && REPEAT_BUTTON),
+        ...startButton,
         disabled: Number.isNaN(slaveId),
         onPress: () => void deviceRecognizer.start(slaveId),
       }}
@@ -59,7 +61,7 @@ export function RecognitionScreen(): ReactElement {
         </ScrollContent>
       ) : (
         <ScrollContent>
-          <RecognitionResults recognition={recognition} />
+          <RecognitionResults recognition={recognition} startLabel={startButton.label} />
           {!isRunning && slaveIdField}
           {!isDocked && actions}
         </ScrollContent>

@@ -146,6 +146,17 @@ it('keeps a match, but not its values, after an unplug', async () => {
   expect(screen.getByLabelText('Voltage L1: --')).toBeVisible();
 });
 
+it('names Start after an unplug and a change of the slave ID', async () => {
+  const { serialPort } = await startRecognition('CP210x', 2);
+  await runAction(() => serialPort.unplugAdapter('cp2102'));
+  await advanceTime(500);
+  expect(screen.getByText(/then tap Ask again/)).toBeVisible();
+
+  await enterText('Slave ID', '1');
+
+  expect(screen.getByText(/then tap Start/)).toBeVisible();
+});
+
 it('does not start again when Android recreates the activity', async () => {
   await startRecognition('CH340', 3);
   await advanceTime(2000);

@@ -17,6 +17,7 @@ import {
   pressControls,
   renderApp,
   rotateScreen,
+  runAction,
   selectOption,
 } from '../helpers/screens/app';
 import { openMonitor } from '../helpers/screens/monitor';
@@ -230,6 +231,21 @@ describe('after a scan and a change to the baud rate of another device with the 
     expect(screen.getByText('Addresses (4)')).toBeVisible();
     expect(getControl('Read again')).toBeEnabled();
   });
+});
+
+it('names Start after an interrupted Read again and a change of the baud rate', async () => {
+  const { lifecycle } = await scanSensor();
+  await pressControl('Read again');
+  await runAction(() => lifecycle.enterBackground());
+  await runAction(() => lifecycle.enterForeground());
+  await advanceTime(2000);
+  expect(screen.getByText(/Tap Read again and/)).toBeVisible();
+
+  await pressControl(/^Connected/);
+  await selectOption('Baud rate', '19200');
+  await pressControl('Close');
+
+  expect(screen.getByText(/Tap Start and/)).toBeVisible();
 });
 
 it('finds a value at its own address on a device that counts addresses in bytes', async () => {

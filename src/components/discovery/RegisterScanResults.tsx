@@ -18,7 +18,7 @@ import {
 } from '../../models/discovery/scanRows';
 import { parseSearchValue } from '../../models/discovery/valueSearch';
 import type { RegisterScanState } from '../../services/discovery/registerScan/registerScanState';
-import { AppButton } from '../common/AppButton';
+import { AppButton, type ButtonAction } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
 import { CountedHeading } from '../common/CountedHeading';
@@ -49,6 +49,9 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
   // At other serial settings, the slave ID can belong to another device.
   const canReadAgain =
     registers.length > 0 && connection !== null && hasBusConfig(connection, currentConfig);
+  const startAction: ButtonAction = canReadAgain
+    ? { label: 'Read again', icon: 'refresh', onPress: () => void scanner.readAgain() }
+    : { label: 'Start', onPress: () => void scanner.start(target) };
 
   const deferredText = useNextFrameValue(searchText.trim());
   const parsedSearch = useMemo(
@@ -85,7 +88,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
 
   const controls = (
     <>
-      <RegisterScanStatus scan={scan} target={target} />
+      <RegisterScanStatus scan={scan} target={target} startLabel={startAction.label} />
       {registers.length > 0 && (
         <RowGroup>
           {!isBitFunctionCode(fc) && (
@@ -142,11 +145,7 @@ export function RegisterScanResults({ scan, target, onNewScan }: Props): ReactEl
         {isLandscape && <ScrollContent>{controls}</ScrollContent>}
         <ToolActions
           isRunning={status === 'running'}
-          startAction={
-            canReadAgain
-              ? { label: 'Read again', icon: 'refresh', onPress: () => void scanner.readAgain() }
-              : { onPress: () => void scanner.start(target) }
-          }
+          startAction={startAction}
           onStop={() => void scanner.stop()}
           onMakeProfile={selection.size > 0 || rows.length > 0 ? makeProfile : undefined}
         />

@@ -11,8 +11,15 @@ import { Banner } from '../common/Banner';
 import { ProgressRow } from '../common/ProgressRow';
 import { InterruptionBanner } from './InterruptionBanner';
 
+interface Props {
+  scan: RegisterScanState;
+  target: RegisterScanTarget;
+  /** The current label of the docked button that starts a scan or a second read. */
+  startLabel: string;
+}
+
 /** Says why the scan is incomplete or empty, and offers to continue it. */
-function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | null {
+function OutcomeBanner({ scan, startLabel }: Omit<Props, 'target'>): ReactElement | null {
   const { registerScanner, recordingGuard } = useServices();
   const disabled = useSendDisabledReason() !== null;
   const { status, uncheckedCount, unconfirmedCount } = scan;
@@ -69,19 +76,13 @@ function OutcomeBanner({ scan }: { scan: RegisterScanState }): ReactElement | nu
   return (
     <InterruptionBanner
       status={status}
-      resumeLabel={uncheckedCount > 0 ? 'Continue' : 'Read again'}
+      resumeLabel={uncheckedCount > 0 ? 'Continue' : startLabel}
       actions={listActions('Continue')}
     />
   );
 }
 
-export function RegisterScanStatus({
-  scan,
-  target,
-}: {
-  scan: RegisterScanState;
-  target: RegisterScanTarget;
-}): ReactElement {
+export function RegisterScanStatus({ scan, target, startLabel }: Props): ReactElement {
   const notation = useSettings().addressNotation;
   const { slaveId, fc, firstAddress, lastAddress } = target;
   const rangeText = [firstAddress, lastAddress]
@@ -96,7 +97,7 @@ export function RegisterScanStatus({
         detail={rangeText}
         progress={scan.progress}
       />
-      <OutcomeBanner scan={scan} />
+      <OutcomeBanner scan={scan} startLabel={startLabel} />
       {staleCount > 0 && (
         <Banner
           severity="warning"

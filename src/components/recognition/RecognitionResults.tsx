@@ -39,16 +39,18 @@ function NoMatchBanner({ slaveId, hasAnswered }: RecognitionState): ReactElement
   );
 }
 
-export function RecognitionResults({
-  recognition,
-}: {
+interface Props {
   recognition: RecognitionState;
-}): ReactElement {
+  /** The current label of the button that starts a recognition. It defaults to Start. */
+  startLabel?: string;
+}
+
+export function RecognitionResults({ recognition, startLabel }: Props): ReactElement {
   const { status, slaveId, candidates, properties, progress, hasFailedRequest } = recognition;
   const hasCandidates = candidates.length > 0;
   return (
     <>
-      <InterruptionBanner status={status} resumeLabel="Ask again" />
+      <InterruptionBanner status={status} resumeLabel={startLabel} />
       {status === 'finished' && !hasCandidates && !hasFailedRequest && (
         <NoMatchBanner {...recognition} />
       )}
