@@ -129,6 +129,7 @@ export class ListenSession {
         ts,
         requestMs: startMs,
         readings,
+        hasValues: status === 'ok',
         allowsRetry: status === 'unanswered' && health === 'responding',
         pendingTimestamps: this.exponentPairer.listPendingTimestamps(startMs),
       });

@@ -12,6 +12,8 @@ interface MasterRead {
   requestMs: number;
   /** The readings that it completes. The read of an exponent completes those of earlier reads. */
   readings: RegisterReading[];
+  /** True if its response has values, even if they complete no reading yet. */
+  hasValues: boolean;
   /** If it is true, the next read of this range belongs to the same cycle. */
   allowsRetry: boolean;
   /** The ts of each read whose value still awaits its exponent. */
@@ -39,6 +41,8 @@ export class MasterCycle {
   /** The cycles that are not published yet, oldest first. The last one may be openCycle. */
   private cycles: Cycle[] = [];
   private openCycle: Cycle | null = null;
+  /** The latest cycle, if the idle timer ended it. One of its requests may have been outstanding. */
+  private timedOutCycle: Cycle | null = null;
   private cancelTimer: CancelTimer | null = null;
 
   constructor(
@@ -46,8 +50,12 @@ export class MasterCycle {
     private readonly feed: Pick<ReadingFeed, 'endCycle'>,
   ) {}
 
-  addRead({ rangeKey, ts, requestMs, readings, allowsRetry, pendingTimestamps }: MasterRead): void {
-    const cycle = this.getOrCreateCycle(rangeKey);
+  addRead(read: MasterRead): void {
+    const { rangeKey, ts, requestMs, readings, allowsRetry, pendingTimestamps } = read;
+    if (!this.belongsToTimedOutCycle(read)) {
+      this.timedOutCycle = null;
+    }
+    const cycle = this.timedOutCycle ?? this.getOrCreateCycle(rangeKey);
     cycle.lastRequestMs = Math.max(cycle.lastRequestMs, requestMs);
     cycle.timestamps.add(ts);
     if (!allowsRetry) {
@@ -61,6 +69,7 @@ export class MasterCycle {
     this.cancelTimer?.();
     this.cancelTimer = this.clock.setTimer(() => {
       this.openCycle = null;
+      this.timedOutCycle = cycle;
       this.publishCycles(pendingTimestamps);
     }, MAX_IDLE_MS);
     this.publishCycles(pendingTimestamps);
@@ -70,12 +79,24 @@ export class MasterCycle {
   flushCycles(): void {
     this.cancelTimer?.();
     this.openCycle = null;
+    this.timedOutCycle = null;
     this.publishCycles([]);
   }
 
   discardCycles(): void {
     this.cycles = [];
     this.flushCycles();
+  }
+
+  /** A failed read is already an empty cell of that row. A read with values needs a row of its own. */
+  private belongsToTimedOutCycle({ rangeKey, requestMs, hasValues }: MasterRead): boolean {
+    const cycle = this.timedOutCycle;
+    return (
+      cycle !== null &&
+      !hasValues &&
+      !cycle.rangeKeys.has(rangeKey) &&
+      requestMs - cycle.lastRequestMs < MAX_IDLE_MS
+    );
   }
 
   private getOrCreateCycle(rangeKey: string): Cycle {

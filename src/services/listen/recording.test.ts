@@ -124,6 +124,30 @@ it('dates a row from its last request, also if that gets no response', async () 
   expect(rowTimesMs.slice(0, 2)).toEqual([100, 4100]);
 });
 
+it.each([8000, 60_000])(
+  'writes one row for each cycle of %d ms whose last request gets no response',
+  async (periodMs) => {
+    const steps = [READ_0, VALUE_7, 100, '02 03 00 00 00 01'];
+    const { cells } = await recordTraffic(
+      [0, { slaveId: 2 }],
+      ...createCycles(4, periodMs, steps),
+      ...createCycles(1, periodMs, [...steps, '02 03 02 00 09']),
+    );
+    expect(cells).toEqual(['7', '7', '7', '7', '7']);
+  },
+);
+
+it('records a response that arrives after its cycle has ended', async () => {
+  const steps = [READ_0, VALUE_7, 3000, '02 03 00 00 00 01', 3000, '02 03 02 00 09'];
+  const { cells } = await recordTraffic([{ slaveId: 2 }, 0], ...createCycles(1, 8000, steps));
+  expect(cells).toEqual(['', '9']);
+});
+
+it('writes a row for each cycle of a slow master whose only slave does not answer', async () => {
+  const { rowTimesMs } = await recordTraffic([0], ...createCycles(4, 8000, [READ_0]));
+  expect(rowTimesMs).toEqual([0, 8000, 16_000, 24_000]);
+});
+
 it('computes no availability for a slave that the master never reads', async () => {
   const { availabilities } = await recordTraffic([0, { slaveId: 2 }], ...createCycles(3, 1000));
   expect(availabilities).toMatchObject([{ slaveId: 1, ratio: 1 }]);
