@@ -15,10 +15,8 @@ interface AnswerTrial {
 }
 
 /** Reads a few rows under each answer to question. Unmounting, or an interruption of the bus, stops the reads. */
-export function useAnswerTrial(
-  { converter, profile }: ImportPreview,
-  question: Question,
-): AnswerTrial {
+export function useAnswerTrial(preview: ImportPreview, question: Question): AnswerTrial {
+  const { converter, profile } = preview;
   const services = useServices();
   const [values, setValues] = useState<TrialValue[][]>([]);
   const [trialConverter, setTrialConverter] = useState<RowConverter | null>(null);
@@ -40,9 +38,9 @@ export function useAnswerTrial(
     setController(newController);
     setTrialConverter(converter);
     setValues([]);
-    const rowIndices = selectTrialRows(converter, question);
+    const rowIndices = selectTrialRows(preview, question);
     for (const answer of question.answers) {
-      const registerSets = listTrialRegisters(converter, rowIndices, answer);
+      const registerSets = listTrialRegisters(preview, rowIndices, answer);
       const newValues = await readTrialValues(
         services,
         profile,

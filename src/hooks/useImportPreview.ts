@@ -81,6 +81,7 @@ export interface ImportPreview extends ClassifiedRows {
   convertedRows: ImportedRow[];
   convertedCount: number;
   userChoices: ImportChoices;
+  review: RowReview;
   questions: Question[];
   /** The first one without an answer. */
   openQuestion: Question | undefined;
@@ -198,6 +199,7 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     convertedRows: rows,
     convertedCount,
     userChoices: choices,
+    review,
     questions,
     openQuestion,
     typeUsages,

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   connectUsbAdapter,
+  enterText,
   getControl,
   pressControl,
   pressControls,
@@ -87,12 +88,34 @@ describe('with a table whose rows name different slaves', () => {
   });
 });
 
-it('reports a timeout, not the exception from the other table', async () => {
-  const platform = await renderApp();
-  await connectUsbAdapter();
-  await openImportFile(platform, 'Drive.csv', readFileSync('dev/samples/drive.csv', 'utf8'));
-  platform.bus.faults.delayNextResponse(1300);
-  await pressControl('Try on the device');
-  await advanceTime(10000);
-  expect(getControl('0-based')).toHaveTextContent(/No response/);
+describe('with the sample table and the drive connected', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    await connectUsbAdapter();
+    await openImportFile(platform, 'Drive.csv', readFileSync('dev/samples/drive.csv', 'utf8'));
+  });
+
+  it('reports a timeout, not the exception from the other table', async () => {
+    platform.bus.faults.delayNextResponse(1300);
+    await pressControl('Try on the device');
+    await advanceTime(10000);
+    expect(getControl('0-based')).toHaveTextContent(/No response/);
+  });
+
+  it('omits the row with a warning from the trial', async () => {
+    await pressControl('Try on the device');
+    await advanceTime(3000);
+    expect(getControl('1-based')).toHaveTextContent(/Ramp time: 5\.0 s/);
+    expect(getControl('1-based')).not.toHaveTextContent(/Motor current/);
+  });
+
+  it('applies the edited scale of a row in the trial', async () => {
+    await pressControls('1-based', /^Same for all/, 'Holding registers', 'AB CD', 'Raw');
+    await pressControls(/^Show: To check/, 'Edit Motor current');
+    await enterText('Scale', '0.01');
+    await pressControls('Done', 'Show: Setup', /^Addressing/, 'Try on the device');
+    await advanceTime(3000);
+    expect(screen.getByText(/^Motor current: 1\.\d\d A$/)).toBeOnTheScreen();
+  });
 });
