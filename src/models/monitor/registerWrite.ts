@@ -1,3 +1,4 @@
+import { Big } from 'big.js';
 import isEqual from 'fast-deep-equal';
 
 import type { WriteRequest } from '../../modbus/pdu/request';
@@ -10,7 +11,7 @@ import {
 import { getRegisterCount } from '../../modbus/values/dataTypes';
 import { getSlaveId, type Profile } from '../schema/profile';
 import { isReadableRegister, type RegisterDef } from '../schema/register';
-import { decodeSample, type RegisterSample } from '../values/registerSample';
+import { decodeSample, formatExactValue, type RegisterSample } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
 
 export type FailedRead = Exclude<ModbusResult, OkResult>;
@@ -109,8 +110,10 @@ export function haveSameValue(
     // Unlike ===, isEqual is true for two NaNs, which is what a float in erased memory decodes to.
     return isEqual(getRawValue(register, first.raw), getRawValue(register, second.raw));
   }
-  const { value } = decodeSample(register, first);
-  return value !== null && value === decodeSample(register, second).value;
+  return (
+    [first, second].every((sample) => decodeSample(register, sample).status === 'ok') &&
+    new Big(formatExactValue(register, first)).eq(formatExactValue(register, second))
+  );
 }
 
 export function classifyWrite({

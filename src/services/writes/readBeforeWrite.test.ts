@@ -40,6 +40,16 @@ describe('a register with a scale factor', () => {
 
     expect((await writeValue('245')).outcome).toBe('written');
   });
+
+  it('is confirmed if the device stores a 64-bit value with another exponent', async () => {
+    const fields = { ...FIELDS, dataType: 'uint64', scaleFactorAddress: 4 };
+    const { writeValue, slave } = await connectRegisterWriter(fields);
+    const registers = slave.holdingRegisters;
+    registers.setValues(4, [0]);
+    registers.addWritable(3, [0], (_address, word) => registers.setValues(3, [10 * word, -1]));
+
+    expect((await writeValue('245')).outcome).toBe('written');
+  });
 });
 
 describe('a bit field', () => {
