@@ -64,6 +64,31 @@ it('polls a sensor at its new settings after its restart', async () => {
   expect(screen.getByLabelText(/^Temperature, 25.3/)).toBeOnTheScreen();
 });
 
+describe('a change that is searching for its device', () => {
+  beforeEach(async () => {
+    const { bus, serialPort } = await openMonitor(getTemplateProfile('xy-md02'));
+    serialPort.writes.onWrite = () => {
+      bus.faults.isSilent ||= serialPort.writes.getHexStrings().at(-1).startsWith('01 06');
+    };
+    await pressControls('Monitor menu', 'Change ID or baud rate');
+    await enterText('New slave ID', '11');
+    await pressControl('Change');
+    await advanceTime(5000);
+  });
+
+  it('is listed as in progress', () => {
+    expect(screen.queryByText('Interrupted')).toBeNull();
+    expect(screen.getByText('In progress')).toBeOnTheScreen();
+  });
+
+  it('is listed as interrupted after Stop', async () => {
+    await pressControlsAndWait('Stop');
+
+    expect(screen.queryByText('In progress')).toBeNull();
+    expect(screen.getAllByText('Interrupted')).toHaveLength(2);
+  });
+});
+
 describe('over BLE', () => {
   beforeEach(async () => {
     await openMonitor(getTemplateProfile('xy-md02'));

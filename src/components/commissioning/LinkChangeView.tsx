@@ -38,7 +38,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
   const { changeConfig } = usePortSettings();
   const { confirmChange, confirmDialog } = useBootloaderGuard();
   const disabledReason = useSendDisabledReason();
-  const { status, outcome } = useScreenTask(linkChanger);
+  const { status, runningChangeId, outcome } = useScreenTask(linkChanger);
   const changes = useStore(savedData.linkChanges);
   const ownChanges = changes.filter(({ profileId }) => profileId === profile.id);
   const latestChange = ownChanges.at(-1);
@@ -133,6 +133,7 @@ export function LinkChangeView({ profile }: { profile: Profile }): ReactElement 
           renderCard={(change) => (
             <LinkChangeCard
               change={change}
+              isRunning={change.id === runningChangeId}
               onCheck={
                 !isRunning && !disabled && change.profileId === profile.id
                   ? () => recheckChange(change)

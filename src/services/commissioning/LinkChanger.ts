@@ -41,11 +41,19 @@ interface ChangerState {
   step: (typeof LINK_STEPS)[number];
   /** Where the latest request went. */
   link: DeviceLink | null;
+  /** The record that is being written. Its saved result is interrupted until the final search ends. */
+  runningChangeId: string | null;
   /** The outcome of the latest task that has ended. */
   outcome: LinkOutcome | null;
 }
 
-const IDLE_STATE: ChangerState = { status: 'idle', step: 'reading', link: null, outcome: null };
+const IDLE_STATE: ChangerState = {
+  status: 'idle',
+  step: 'reading',
+  link: null,
+  runningChangeId: null,
+  outcome: null,
+};
 
 /**
  * Changes a device's slave ID and serial settings, following the device from write to write. It
@@ -175,7 +183,7 @@ export class LinkChanger {
       return location && createDeviceProfile(location.link);
     };
 
-    this.store.updateState({ step: 'writing' });
+    this.store.updateState({ step: 'writing', runningChangeId: change.id });
     for (const { role, register, valueText } of values) {
       const link = change.foundLink;
       if (link === null || failure !== null) {
