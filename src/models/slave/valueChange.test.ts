@@ -27,6 +27,11 @@ it.each([
   [{}, '70000', 'The uint16 range is 0 to 65535'],
   [{ dataType: 'float32' }, '1e39', 'This number is too large for float32'],
   [{ dataType: 'float32' }, '', 'Enter a number'],
+  [
+    { dataType: 'float32' },
+    '0xFFC00000',
+    'For float32, hex could mean the number or its bits. Enter a decimal number.',
+  ],
   [{ dataType: 'string', registerCount: 1 }, 'ABC', 'At most 2 characters fit'],
 ])('rejects for a register %j the value %j', (fields, text, error) => {
   expect(setValues([[fields, text]])).toEqual({ errors: [error], words: [0] });

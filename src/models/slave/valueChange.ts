@@ -17,6 +17,7 @@ import {
 } from '../values/registerSample';
 import { getRawValue } from '../values/registerValue';
 import { parseValueInput } from '../values/valueInput';
+import { HEX_PREFIX } from '../values/writeInput';
 import { encodeSentinelPattern } from './sentinelPatterns';
 import type { SlaveMemory } from './SlaveMemory';
 
@@ -54,10 +55,11 @@ function encodeText(text: string, register: RegisterDef): ParseResult<number[]> 
   return { value: words.flatMap((word) => reorderWords([word], register.wordOrder)) };
 }
 
-/** Returns the float that is nearest to text, or null if register is no float or there is none. */
+/** Returns the float that is nearest to text, or null if register is no float, text is ambiguous or there is none. */
 function encodeNearestFloat(text: string, register: RegisterDef): number[] | null {
   const { dataType, wordOrder, scale, offset } = register;
-  if ((dataType !== 'float32' && dataType !== 'float64') || findAmbiguousPointError(text)) {
+  const isAmbiguous = findAmbiguousPointError(text) || text.toLowerCase().includes(HEX_PREFIX);
+  if ((dataType !== 'float32' && dataType !== 'float64') || isAmbiguous) {
     return null;
   }
   const rawValue = (Number(normalizeNumberText(text).value) - offset) / scale;
