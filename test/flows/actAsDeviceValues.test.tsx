@@ -146,6 +146,17 @@ it('starts from the last readings', async () => {
   expect(getControl('Temperature, 21.7 °C')).toBeVisible();
 });
 
+it('shows the readings that arrive while the screen is open', async () => {
+  const platform = await startMonitor(SERVED_PROFILE);
+  await pressControl('Back');
+  await openActAsDevice();
+
+  platform.simulator.slaves.sensor.holdingRegisters.setValues(0, [217]);
+  await advanceTime(3000);
+
+  expect(getControl(/^Temperature, /)).toHaveAccessibleName('Temperature, 21.7 °C');
+});
+
 describe('a value that the master writes', () => {
   beforeEach(async () => {
     await sendAsMaster(await startAnswering(), createRtuFrame('01 06 0000 FF83'));

@@ -24,6 +24,8 @@ import { DeferredCall } from '../timers';
 
 /** A master can write many times a second, and a save can delay a response, so writes share one. */
 const SAVE_DELAY_MS = 10_000;
+/** A visible screen rebuilds a dropped memory, which is too slow to repeat for every reading. */
+const REFRESH_DELAY_MS = 1000;
 
 /** The values that the phone answers with, for each profile. They are saved once anything changes one. */
 export class SlaveValueStore {
@@ -34,6 +36,7 @@ export class SlaveValueStore {
   private readonly unsavedIds = new Set<string>();
   private servedProfileId: string | null = null;
   private readonly deferredSave: DeferredCall;
+  private readonly deferredRefresh: DeferredCall;
   private readonly setSavedLists: (lists: SlaveValues[]) => void;
 
   constructor(
@@ -44,6 +47,7 @@ export class SlaveValueStore {
     this.revision = new ThrottledStore(clock, 0);
     const saveChanges = (): void => this.unsavedIds.forEach((id) => this.saveValues(id));
     this.deferredSave = new DeferredCall(clock, saveChanges);
+    this.deferredRefresh = new DeferredCall(clock, () => this.notifyChange());
     lifecycle.on('background', saveChanges);
     this.setSavedLists = createItemsSetter(savedData.slaveValues, (...lists) =>
       this.mergeLoadedLists(...lists),
@@ -139,7 +143,7 @@ export class SlaveValueStore {
     if (values.length > 0) {
       const { slaveValues } = this.savedData;
       this.setSavedLists(upsertById(slaveValues.getState(), { id: profileId, values }));
-      this.revision.resetState(this.revision.getState() + 1);
+      this.notifyChange();
     }
   }
 
@@ -166,6 +170,10 @@ export class SlaveValueStore {
         this.saveValues(id);
       }
     }
+    this.notifyChange();
+  }
+
+  private notifyChange(): void {
     this.revision.resetState(this.revision.getState() + 1);
   }
 
@@ -184,6 +192,7 @@ export class SlaveValueStore {
       const isSaved = this.hasSavedValues(profileId);
       if (!isSaved && !this.unsavedIds.has(profileId) && profileId !== this.servedProfileId) {
         this.memories.delete(profileId);
+        this.deferredRefresh.schedule(REFRESH_DELAY_MS);
       }
     }
   }
