@@ -201,7 +201,10 @@ it('does not take an entered number for one in the unit that an edit converts it
 it.each([
   [{ dataType: 'float32' }, 0x7fc00000, '7FC0 0000'],
   [{ dataType: 'float32', wordOrder: 'CD_AB' }, 0x7f800000, '0000 7F80'],
+  [{ dataType: 'float32' }, 0x7f7fffff, '7F7F FFFF'],
+  [{ dataType: 'float32' }, 0xc61c3c00, 'C61C 3C00'],
   [{ dataType: 'float32' }, 9999, '461C 3C00'],
+  [{ dataType: 'float32' }, 1e9, '4E6E 6B28'],
   [{ dataType: 'int32', scale: 0.1 }, 0x80000000, '8000 0000'],
   [{ dataType: 'bcd32' }, 0xffffffff, 'FFFF FFFF'],
   [{ dataType: 'bcd32' }, 9999, '0000 9999'],

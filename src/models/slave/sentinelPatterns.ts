@@ -1,22 +1,25 @@
-import { isIntegerType } from '../../modbus/values/dataTypes';
 import { createBitMask } from '../../modbus/values/integerEncodings';
+import { encodeValue } from '../../modbus/values/values';
 import { isNumericRegister, type RegisterDef } from '../schema/register';
-import { getBitCount, getRawLimits, replaceBits } from '../values/bitField';
+import { extractBits, getBitCount, getRawLimits, replaceBits } from '../values/bitField';
 import { formatHexValue } from '../values/registerDisplay';
-import { getRawValue } from '../values/registerValue';
 import { getValueChoices } from '../values/writeInput';
 
-/** True if key is a bit pattern and no raw value, such as 0x8000 in an int16, or a float's NaN. */
+/**
+ * True if key is a bit pattern and no raw value, such as 0x8000 in an int16. A float's key can be
+ * either: it is taken for a pattern from that of 1.0 upwards, which is 1,065,353,216 in a float32.
+ */
 function isPatternKey(register: RegisterDef, key: string): boolean {
+  const { dataType, wordOrder } = register;
   if (!isNumericRegister(register) || !/^\d+$/.test(key)) {
     return false;
   }
   const pattern = BigInt(key);
   return (
     pattern <= createBitMask(getBitCount(register)) &&
-    (isIntegerType(register.dataType)
-      ? pattern > getRawLimits(register).max
-      : !Number.isFinite(getRawValue(register, replaceBits(register, [], pattern))))
+    (dataType === 'float32' || dataType === 'float64'
+      ? pattern >= extractBits(register, encodeValue(1, dataType, wordOrder))
+      : pattern > getRawLimits(register).max)
   );
 }
 
