@@ -170,6 +170,17 @@ it('adds a second sheet to the profile of the first', async () => {
   ]);
 });
 
+it('shows the slave ID of the target profile once the encoding is chosen', async () => {
+  const platform = await renderApp({ profiles: [{ ...buildProfile([]), slaveId: 3 }] });
+  const bytes = Buffer.from('Name,Address,FC,Type\nEtat à,0,3,u16', 'latin1');
+  await openImportFile(platform, 'Drive.csv', Uint8Array.from(bytes));
+  await selectOption('Add to', 'Boiler');
+
+  await pressControl('Western European');
+
+  expect(screen.getByLabelText('Slave ID')).toHaveDisplayValue('3');
+});
+
 it('keeps the edits of a sheet while another one is chosen', async () => {
   const bytes = Uint8Array.from(readFileSync('dev/samples/meter-and-sensor.xlsx'));
   await openImportFile(await renderApp(), 'Meter.xlsx', bytes);

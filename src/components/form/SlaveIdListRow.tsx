@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,21 +10,30 @@ import { FieldInput } from './FieldInput';
 import { FormRow } from './FormRow';
 
 interface Props {
-  /** It sets the text only on mount. */
+  /** A new value replaces the text, unless the text already parses to it. */
   slaveIds: number[];
   /** slaveIds is empty while the text is invalid. */
   onChange: (slaveIds: number[]) => void;
   hint?: string;
 }
 
-/** One slave ID, or several for devices of one model. A reserved initial ID stays valid. */
+/** One slave ID, or several for devices of one model. A reserved ID that was not typed stays valid. */
 export function SlaveIdListRow({ slaveIds, onChange, hint = '' }: Props): ReactElement {
   const [text, setText] = useState(formatSlaveIds(slaveIds));
-  const [hasReservedId] = useState(slaveIds.some(isReservedSlaveId));
+  const [hasReservedId, setHasReservedId] = useState(slaveIds.some(isReservedSlaveId));
+  const [previousIds, setPreviousIds] = useState(slaveIds);
   const allowsReservedIds = useSettings().allowReservedSlaveIds || hasReservedId;
   const { value: parsedIds, error } = parseSlaveIdList(text, allowsReservedIds);
   const listHint =
     slaveIds.length > 1 ? `${slaveIds.length} devices.` : `${hint} For several, enter 1-8, 12.`;
+
+  if (!isEqual(slaveIds, previousIds)) {
+    setPreviousIds(slaveIds);
+    if (!isEqual(slaveIds, parsedIds ?? [])) {
+      setText(formatSlaveIds(slaveIds));
+      setHasReservedId(slaveIds.some(isReservedSlaveId));
+    }
+  }
 
   function changeText(newText: string): void {
     setText(newText);

@@ -54,7 +54,6 @@ export function SetupPane({ preview }: { preview: ImportPreview }): ReactElement
             />
           )}
           <SlaveIdListRow
-            key={`${converter.commonSlaveId} ${target?.id} ${converter.table?.sheetName}`}
             slaveIds={slaveIds}
             hint={
               preview.hasRowSlaveIds ? 'Does not apply to rows with their own slave ID.' : undefined

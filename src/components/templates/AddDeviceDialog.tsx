@@ -57,8 +57,6 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
   const sourceIds = listSlaveIds(profile);
   const [sourceId, setSourceId] = useState(sourceIds[0]);
   const [slaveIds, setSlaveIds] = useState(location?.slaveIds ?? (needsSlaveId ? [] : sourceIds));
-  // The field keeps its own text, so a change of its key makes it show slaveIds.
-  const [fieldKey, setFieldKey] = useState(0);
   const [targetId, setTargetId] = useState<string | null>(null);
 
   // A location has no settings over BLE, but its devices have answered in the connection's framing.
@@ -81,11 +79,6 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
     } else {
       openMonitor(addProfile(devices).id);
     }
-  }
-
-  function selectGeneralSlaveId(): void {
-    setSlaveIds([profile.slaveId]);
-    setFieldKey(fieldKey + 1);
   }
 
   const saveAction = {
@@ -114,7 +107,6 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
           />
         )}
         <SlaveIdListRow
-          key={fieldKey}
           slaveIds={slaveIds}
           onChange={setSlaveIds}
           hint={template && !location ? describeFactorySlaveId(template) : undefined}
@@ -124,7 +116,7 @@ export function AddDeviceDialog({ profile, template, location, onDismiss }: Prop
         <AppButton
           variant="outlined"
           label={`Only one on the bus? Use ${profile.slaveId}`}
-          onPress={selectGeneralSlaveId}
+          onPress={() => setSlaveIds([profile.slaveId])}
         />
       )}
       {isOverLimit && (
