@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ImportedRow, RowConverter } from '../import/importSource';
+import type { ImportedRow } from '../import/importSource';
 import {
   adaptWordOrder,
   addNumberFields,
@@ -23,12 +23,16 @@ import type { ImportPreview } from './useImportPreview';
 import { useRetainedState } from './useRetainedState';
 
 /** The draft of a skipped row or a bit has the file's type and scale, which apply once it is a register. */
-function createEditorInput({ readStatedRow }: RowConverter, row: ImportedRow): EditorInput {
+function createEditorInput({ converter, review }: ImportPreview, row: ImportedRow): EditorInput {
+  const { readStatedRow } = converter;
   const { line, label, slaveId = null } = row;
   if (!('register' in row)) {
     // Unless the row states an address, it is NaN, so the editor asks for one.
     const register = { ...createRegister({ id: createId(), label }), address: NaN, slaveId };
-    return { register, initialDraft: { ...register, ...readStatedRow?.(line)?.fields } };
+    const edit = review.edits.get(line) ?? {};
+    const statedRegister = { ...register, ...readStatedRow?.(line)?.fields };
+    const initialDraft = { ...adaptWordOrder(statedRegister, edit, converter), ...edit };
+    return { register, initialDraft };
   }
   const { register } = row;
   const initialDraft = isBitFunctionCode(register.fc)
@@ -39,25 +43,25 @@ function createEditorInput({ readStatedRow }: RowConverter, row: ImportedRow): E
 
 /** Returns the input against which changes are compared, so that a word order derived from their dataType is no edit. */
 function createBaseInput(
-  converter: RowConverter,
+  preview: ImportPreview,
   row: ImportedRow,
   changes: Partial<RegisterDef>,
 ): EditorInput {
-  const { register, initialDraft } = createEditorInput(converter, row);
+  const { register, initialDraft } = createEditorInput(preview, row);
   return {
-    register: adaptWordOrder(register, changes, converter),
-    initialDraft: adaptWordOrder(initialDraft, changes, converter),
+    register: adaptWordOrder(register, changes, preview.converter),
+    initialDraft: adaptWordOrder(initialDraft, changes, preview.converter),
   };
 }
 
 /** Makes the first of rows editedRegister, and applies the fields that the user changed to the others. */
 function applyEditedRegister(
   review: RowReview,
-  { converter, convertedRows }: ImportPreview,
+  preview: ImportPreview,
   [firstRow, ...otherRows]: ImportedRow[],
   editedRegister: RegisterDef,
 ): RowReview {
-  const input = createBaseInput(converter, firstRow, editedRegister);
+  const input = createBaseInput(preview, firstRow, editedRegister);
   const isSkipped = !('register' in firstRow);
   const usesDraft = isSkipped || leavesBitTable(input.register, editedRegister);
   const changes = findChangedFields(
@@ -72,13 +76,13 @@ function applyEditedRegister(
   const registersByLine = new Map(
     otherRows.map((row) => [
       row.line,
-      applyChanges(createBaseInput(converter, row, sharedChanges), sharedChanges),
+      applyChanges(createBaseInput(preview, row, sharedChanges), sharedChanges),
     ]),
   ).set(firstRow.line, editedRegister);
   return extendEdits(
     { ...editedReview, completedRegisters },
-    convertedRows,
-    converter,
+    preview.convertedRows,
+    preview.converter,
     registersByLine,
   );
 }
@@ -99,7 +103,7 @@ export function useImportRowEditor(
   return (rows) => {
     setEditedRows(rows);
     navigation.navigate('RegisterEditor', {
-      ...createEditorInput(preview.converter, rows[0]),
+      ...createEditorInput(preview, rows[0]),
       isNew: false,
       profileSlaveId: preview.profile.slaveId,
       deviceWordOrder: preview.converter.choices.wordOrder,

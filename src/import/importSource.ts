@@ -1,3 +1,4 @@
+import { containsAddress } from '../modbus/pdu/addressRange';
 import { ADDRESS_COUNT } from '../modbus/pdu/limits';
 import { getRegisterCount } from '../modbus/values/dataTypes';
 import { describeSchemaError } from '../models/schema/json';
@@ -124,6 +125,18 @@ function countRowRegisters({ register, arrayAddressCount = 0 }: RowRegister): nu
 
 export function countRegisters(rows: RowRegister[]): number {
   return rows.reduce((count, row) => count + countRowRegisters(row), 0);
+}
+
+/** Skips an array that contains its own scaleFactorAddress, as validateRegister checks only its first element. */
+export function validateArrayRow(row: ImportedRow): ImportedRow {
+  if (!('register' in row) || row.register.scaleFactorAddress === null) {
+    return row;
+  }
+  const { register, ...origin } = row;
+  const quantity = countRowRegisters(row) * getRegisterCount(register);
+  return containsAddress({ address: register.address, quantity }, row.register.scaleFactorAddress)
+    ? { ...origin, reason: 'Its scale factor address is that of one of its own values' }
+    : row;
 }
 
 /** Returns the row's register or, for an array, one numbered register per element. */

@@ -4,6 +4,7 @@ import { isBitFunctionCode } from '../modbus/pdu/request';
 import { deriveWordOrder } from '../models/profiles/registerDraft';
 import type { RegisterDef } from '../models/schema/register';
 import {
+  validateArrayRow,
   validateRegister,
   type ImportedRow,
   type RegisterRow,
@@ -152,10 +153,8 @@ export function classifyRows(
 ): ClassifiedRows {
   const classifiedRows: ClassifiedRows = { registerRows: [], warningRows: [], skippedRows: [] };
   for (const convertedRow of rows) {
-    const row = applyEdit(
-      getUneditedRow(convertedRow, review, converter),
-      review.edits.get(convertedRow.line),
-    );
+    const uneditedRow = getUneditedRow(convertedRow, review, converter);
+    const row = validateArrayRow(applyEdit(uneditedRow, review.edits.get(convertedRow.line)));
     const warning = row.warnings?.find(
       (candidate) => !review.acceptedWarningIds.has(getWarningId(row.line, candidate)),
     );

@@ -188,3 +188,29 @@ it('saves one register per element after one tap under To check', async () => {
     { address: 2 },
   ]);
 });
+
+describe('an array whose scale factor is one of its elements', () => {
+  let platform;
+  beforeEach(async () => {
+    platform = await renderApp();
+    const lines = ['Address,Name,Type,FC', '0,Cell,uint16[3],3', '9,Mode,uint16,3'];
+    await openImportFile(platform, 'Pack.csv', lines.join('\n'));
+    await pressControls('Show: To check (1)', 'Edit Cell', 'More options', 'Scale factor');
+    await enterText('Scale factor address', '2');
+    await enterText('Unit', 'V');
+    await pressControl('Done');
+  });
+
+  it('is not saved', async () => {
+    await pressControl(/^Save \d/);
+    expect(await readSavedRegisters(platform)).toMatchObject([{ label: 'Mode' }]);
+  });
+
+  it('keeps its other edits when the address is corrected under Skipped', async () => {
+    await pressControls(/^Show: Skipped/, 'Edit Cell');
+    await enterText('Scale factor address', '3');
+    await pressControls('Done', 'Save 4 registers');
+    const [, , lastElement] = await readSavedRegisters(platform);
+    expect(lastElement).toMatchObject({ address: 2, scaleFactorAddress: 3, unit: 'V' });
+  });
+});
