@@ -119,3 +119,21 @@ describe('with the sample table and the drive connected', () => {
     expect(screen.getByText(/^Motor current: 1\.\d\d A$/)).toBeOnTheScreen();
   });
 });
+
+it('reports no exception if the background interrupts a trial between two tables', async () => {
+  const platform = await renderApp();
+  await connectUsbAdapter();
+  // The sensor has input register 2, but no holding register 2.
+  await openImportFile(platform, 'Sensor.csv', 'Name,Register,Type\nHumidity,2,u16');
+
+  for (let delayMs = 0; delayMs <= 300; delayMs += 20) {
+    await pressControl('Try on the device');
+    await advanceTime(delayMs);
+    await runAction(() => platform.lifecycle.enterBackground());
+    await runAction(() => platform.lifecycle.enterForeground());
+    await advanceTime(3000);
+    expect(getControl('0-based')).not.toHaveTextContent(/Refused/);
+  }
+
+  expect(getControl('0-based')).toHaveTextContent(/Humidity: \d+/);
+});

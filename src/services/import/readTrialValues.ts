@@ -12,6 +12,7 @@ export interface TrialValue {
 /**
  * Resolves to the values of the first of registerSets that the device answers, or to one failure.
  * That is an exception only if every read got one, since a lost response does not rule out its set.
+ * Resolves to no values once signal aborts.
  */
 export async function readTrialValues(
   services: MonitorServices,
@@ -23,6 +24,9 @@ export async function readTrialValues(
   for (const registers of registerSets) {
     const reader = new ProfileReader(services, { ...profile, registers });
     const readings = await reader.readRegisters(registers, signal);
+    if (signal.aborted) {
+      return [];
+    }
     const values = registers.flatMap((register) => {
       const reading = readings.get(register.id);
       return reading ? { register, reading } : [];
