@@ -90,6 +90,7 @@ export class LinkChanger {
         pendingValues,
         previousChange: request.previousChange,
         listedChanges: this.services.savedData.linkChanges.getState(),
+        createListedLocator: (listedChange) => this.createListedLocator(listedChange, profile),
       });
       const failure = this.runner.findStopFailure() ?? preconditionFailure;
       return failure
@@ -100,7 +101,7 @@ export class LinkChanger {
 
   /** Looks for the device of an earlier change, and updates its record. It only reads. */
   recheckChange(profile: Profile, change: LinkChange): Promise<LinkOutcome> {
-    const locator = this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
+    const locator = this.createListedLocator(change, profile);
     return this.runTask(profile, async () => {
       if (!this.canReachLinks(change)) {
         void this.runner.stop('otherConnection');
@@ -163,6 +164,13 @@ export class LinkChanger {
     return new DeviceLocator(this.runner, device, roles, (link) =>
       this.store.updateState({ link }),
     );
+  }
+
+  /** fallbackProfile describes the device if the profile of change has been deleted. */
+  private createListedLocator(change: LinkChange, fallbackProfile: Profile): DeviceLocator {
+    const profiles = this.services.savedData.profiles.getState();
+    const profile = profiles.find(({ id }) => id === change.profileId) ?? fallbackProfile;
+    return this.createLocator(profile, findProfileSlaveId(profile, change), change.writes);
   }
 
   /** Sends each write to where the device last answered, until one fails or the device is not found. */

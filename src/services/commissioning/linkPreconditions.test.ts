@@ -167,6 +167,33 @@ describe('an ID that a listed sensor takes at its restart', () => {
   });
 });
 
+it.each([
+  ['old', { baudCode: 2, oldBaudRate: 9600, newBaudRate: 19200 }],
+  ['new', { baudCode: 3, oldBaudRate: 19200, newBaudRate: 9600 }],
+])(
+  'rejects the pending ID of a unit of another profile at the %s baud rate',
+  async (_, { baudCode, oldBaudRate, newBaudRate }) => {
+    const meter = createEnergyMeter(2);
+    meter.holdingRegisters.setValues(28, encodeFloat32(baudCode));
+    meter.applyStoredLink();
+    const services = await connectLinkChanger(SENSOR_PROFILE, createFactorySensor(), meter);
+    const { connection, linkChanger, savedData, runTask, writes } = services;
+    savedData.profiles.setState([SENSOR_PROFILE, METER_PROFILE]);
+    await services.changeLink({ slaveId: 5 });
+    await runTask(connection.setConfig({ ...DEFAULT_SERIAL_CONFIG, baudRate: oldBaudRate }));
+    const oldLink = { ...FACTORY_LINK, slaveId: 2, baudRate: oldBaudRate };
+    const newLink = { ...FACTORY_LINK, slaveId: 5, baudRate: newBaudRate };
+    const values = createLinkValues(METER_PROFILE, oldLink, newLink).value;
+
+    const { failure } = await runTask(
+      linkChanger.changeLink(METER_PROFILE, { profileSlaveId: 1, slaveId: 2, values }),
+    );
+
+    expect(failure).toEqual({ cause: 'pendingSlaveId', slaveId: 1, newSlaveId: 5 });
+    expect(writes).toEqual(['1:257=5']);
+  },
+);
+
 it('writes nothing while two meters share the factory ID', async () => {
   const { changeLink, writes } = await connectLinkChanger(
     METER_PROFILE,

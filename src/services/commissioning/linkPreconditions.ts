@@ -1,3 +1,4 @@
+import { removeRepeatedLinks } from '../../models/commissioning/deviceLink';
 import {
   findUnexpectedValue,
   hasGeneralAddress,
@@ -16,23 +17,30 @@ interface PreconditionOptions extends Pick<LinkDraft, 'previousChange'> {
   /** The values that the device does not hold yet. */
   pendingValues: LinkValue[];
   listedChanges: LinkChange[];
+  /** listedChanges spans all profiles, and each model stores its ID in another register. */
+  createListedLocator: (listedChange: LinkChange) => DeviceLocator;
 }
 
 /** A device of listedChanges that awaits its restart stores the new ID, but does not answer at it. */
 async function findPendingConflict(
-  locator: DeviceLocator,
   { oldLink, newLink }: LinkChange,
   listedChanges: LinkChange[],
+  createListedLocator: PreconditionOptions['createListedLocator'],
 ): Promise<TaskFailure | null> {
-  const slaveIds = listedChanges
+  const pendingChanges = listedChanges
     .filter((listed) => listed.result !== 'changed' && listed.newLink.slaveId === newLink.slaveId)
-    .map((listed) => listed.oldLink)
-    .filter((link) => link.slaveId !== oldLink.slaveId && !hasGeneralAddress(link))
-    .map((link) => link.slaveId);
-  for (const slaveId of new Set(slaveIds)) {
-    const { readings } = await locator.readDevice({ ...oldLink, slaveId });
-    if (hasStoredSetting(locator.device, readings, 'slaveId', newLink)) {
-      return { cause: 'pendingSlaveId', slaveId, newSlaveId: newLink.slaveId };
+    .filter(({ oldLink: link }) => link.slaveId !== oldLink.slaveId && !hasGeneralAddress(link));
+  for (const listed of pendingChanges) {
+    const locator = createListedLocator(listed);
+    const { slaveId } = listed.oldLink;
+    for (const link of removeRepeatedLinks([
+      { ...oldLink, slaveId },
+      { ...newLink, slaveId },
+    ])) {
+      const { readings } = await locator.readDevice(link);
+      if (hasStoredSetting(locator.device, readings, 'slaveId', newLink)) {
+        return { cause: 'pendingSlaveId', slaveId, newSlaveId: newLink.slaveId };
+      }
     }
   }
   return null;
@@ -43,7 +51,7 @@ export async function findPreconditionFailure(
   locator: DeviceLocator,
   change: LinkChange,
   location: DeviceLocation,
-  { pendingValues, previousChange, listedChanges }: PreconditionOptions,
+  { pendingValues, previousChange, listedChanges, createListedLocator }: PreconditionOptions,
 ): Promise<TaskFailure | null> {
   const reading = locator.findFailedReading(location);
   if (reading) {
@@ -58,6 +66,6 @@ export async function findPreconditionFailure(
   return (
     findUnexpectedValue(locator.device, location, pendingValues) ??
     (await locator.findConflict(change, location.readings)) ??
-    findPendingConflict(locator, change, listedChanges)
+    findPendingConflict(change, listedChanges, createListedLocator)
   );
 }
