@@ -1,6 +1,6 @@
 import { buildProfile } from '../../../test/helpers/data/profiles';
 import { SlaveMemory } from './SlaveMemory';
-import { setValueTexts } from './valueChange';
+import { planValueChange, setValueTexts } from './valueChange';
 
 function setValues(entries, quantity = 1) {
   const memory = new SlaveMemory(buildProfile(entries.map(([fields]) => fields)));
@@ -63,4 +63,31 @@ it('chooses an unlisted exponent that can represent every value that shares it',
   ];
 
   expect(setValues(entries, 3).words).toEqual([23000, 125, 0xfffe]);
+});
+
+describe('a value with an unlisted exponent', () => {
+  function planAtExponent(text: string, exponent: number, fields = {}) {
+    const memory = new SlaveMemory(buildProfile([{ scaleFactorAddress: 1, ...fields }]));
+    const [register] = memory.profile.registers;
+    memory.setSample(register, { raw: [0], exponent });
+    return planValueChange(memory, register, text);
+  }
+
+  it.each([
+    ['1.500', 'Write 1500 or 1.5'],
+    [
+      '0x0906',
+      'With a scale or offset, hex could mean the number or its bits. Enter a decimal number.',
+    ],
+  ])('rejects the ambiguous text %s', (text, error) => {
+    expect(planAtExponent(text, -1)).toEqual({ error });
+  });
+
+  it('accepts a sentinel pattern while the exponent is invalid', () => {
+    const fields = { dataType: 'int16', sentinelLabels: { 32768: 'Not implemented' } };
+
+    const [{ sample }] = planAtExponent('0x8000', -32768, fields).value;
+
+    expect(sample).toEqual({ raw: [0x8000], exponent: -32768 });
+  });
 });

@@ -55,11 +55,15 @@ function encodeText(text: string, register: RegisterDef): ParseResult<number[]> 
   return { value: words.flatMap((word) => reorderWords([word], register.wordOrder)) };
 }
 
+/** True if the format decides what text means: hex can be bits, and "1.500" can be 1500. */
+function isAmbiguousNumber(text: string): boolean {
+  return findAmbiguousPointError(text) !== null || text.toLowerCase().includes(HEX_PREFIX);
+}
+
 /** Returns the float that is nearest to text, or null if register is no float, text is ambiguous or there is none. */
 function encodeNearestFloat(text: string, register: RegisterDef): number[] | null {
   const { dataType, wordOrder, scale, offset } = register;
-  const isAmbiguous = findAmbiguousPointError(text) || text.toLowerCase().includes(HEX_PREFIX);
-  if ((dataType !== 'float32' && dataType !== 'float64') || isAmbiguous) {
+  if ((dataType !== 'float32' && dataType !== 'float64') || isAmbiguousNumber(text)) {
     return null;
   }
   const rawValue = (Number(normalizeNumberText(text).value) - offset) / scale;
@@ -73,6 +77,10 @@ export function encodeSample(
   register: RegisterDef,
   current: RegisterSample,
 ): ParseResult<SampleChange> {
+  const patternWords = encodeSentinelPattern(text, register, current.raw);
+  if (patternWords) {
+    return { value: { register, sample: { ...current, raw: patternWords } } };
+  }
   if (findExponentError(register, current) !== null) {
     return { error: 'Set its scale factor to a value from -10 to 10 first' };
   }
@@ -81,8 +89,7 @@ export function encodeSample(
     register.dataType === 'string'
       ? encodeText(text, register)
       : parseValueInput(text, format, current.raw);
-  const raw =
-    encodeSentinelPattern(text, register, current.raw) ?? value ?? encodeNearestFloat(text, format);
+  const raw = value ?? encodeNearestFloat(text, format);
   return raw ? { value: { register, sample: { ...current, raw } } } : { error };
 }
 
@@ -154,7 +161,9 @@ export function planValueChange(
   if (change.error === undefined) {
     return { value: [change.value] };
   }
-  const changes = findRescaling(memory, register, text, unsetRegisters);
+  const changes = isAmbiguousNumber(text)
+    ? null
+    : findRescaling(memory, register, text, unsetRegisters);
   return changes ? { value: changes } : { error: change.error };
 }
 
