@@ -54,6 +54,8 @@ export interface FeedEvents {
   profileChange(profile: Profile, unchangedIds: ReadonlySet<string>): void;
   /** Live readings have arrived. */
   readings(readings: RegisterReading[]): void;
+  /** Readings have been stored, live or not, such as the read-back of a write after a stop. */
+  readingsStored(): void;
   /** Some readings have stopped being live. */
   expiry(): void;
   /** Several expected readings of registerIds have not arrived. */

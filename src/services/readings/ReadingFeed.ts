@@ -153,6 +153,7 @@ export class ReadingFeed extends EventEmitter<FeedEvents> {
   addReadings(newReadings: RegisterReading[], isCurrent = true): void {
     const isLive = isCurrent && this.getState().status === 'running';
     const readings = newReadings.map((reading) => this.readingStore.addReading(reading, isLive));
+    this.events.emit('readingsStored');
     if (isLive && readings.length > 0) {
       this.events.emit('readings', readings);
     }

@@ -52,7 +52,7 @@ export class SlaveValueStore {
     this.setSavedLists = createItemsSetter(savedData.slaveValues, (...lists) =>
       this.mergeLoadedLists(...lists),
     );
-    feed.on('readings', () => this.dropInitialValues());
+    feed.on('readingsStored', () => this.dropInitialValues());
     savedData.snapshots.subscribe(() => this.dropInitialValues());
     subscribeToDeletions(savedData.profiles, (id) => this.deleteValues(id));
   }

@@ -25,6 +25,21 @@ it('saves the last readings when it starts during polling', async () => {
   expect(services.savedData.slaveValues.getState()).toMatchObject([{ values: [{ raw: [8] }] }]);
 });
 
+it('starts from a value that was read after polling stopped', async () => {
+  const services = await startMonitorServices([0]);
+  const { platform, poller, registerWriter, profile, slaves } = services;
+  await services.pollWords(7);
+  poller.stop();
+  getValues(services);
+  slaves[0].holdingRegisters.setValues(0, [8]);
+
+  await platform.fakeClock.runUntilSettled(
+    registerWriter.readRegister(profile, profile.registers[0]),
+  );
+
+  expect(getValues(services)).toEqual([8]);
+});
+
 it('starts from a sentinel that was read before the device fell silent', async () => {
   const services = await startMonitorServices([{ sentinelLabels: { 65535: 'No sensor' } }]);
   const { slaveValueStore, profile, slaves } = services;
