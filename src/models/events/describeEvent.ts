@@ -42,6 +42,7 @@ const ALARM_PHRASES = { high: 'too high', low: 'too low', unavailable: 'unavaila
 
 export const PAUSE_TITLES: Record<PauseReason, string> = {
   background: 'Paused in the background',
+  detectingSettings: 'Detecting settings',
   disconnected: 'Disconnected',
   masterSilent: 'No reads from the master',
   otherMaster: 'Paused for another master',

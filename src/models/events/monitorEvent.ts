@@ -3,6 +3,7 @@ import { sumDurationsMs } from '../lists/numberLists';
 
 /**
  * background: the app left the foreground while no foreground service ran for it.
+ * detectingSettings: Listen tries other serial settings, and decodes no traffic meanwhile.
  * masterSilent: the master that the app listens to reads none of the profile's slaves.
  * otherMaster: the request queue waits for the user's answer, or for another master to go.
  * stateUnknown: one slave was out before another pause, and no request to it has ended since.
@@ -11,6 +12,7 @@ import { sumDurationsMs } from '../lists/numberLists';
  */
 const pauseReasonSchema = z.enum([
   'background',
+  'detectingSettings',
   'disconnected',
   'masterSilent',
   'otherMaster',

@@ -71,12 +71,12 @@ export class MasterSilenceDetector {
     }, timeoutMs);
   }
 
-  /** True if the unreadable run has grown since it had previousRunLength. A detection counts no bytes. */
+  /** True if the unreadable run has grown since it had previousRunLength. */
   private hasUnreadableTraffic(previousRunLength: number): boolean {
-    const { status, unreadableRunLength: runLength } = this.services.sniffer.getState();
+    const runLength = this.services.sniffer.getState().unreadableRunLength;
     // A shorter run is a new one.
     const byteCount = runLength < previousRunLength ? runLength : runLength - previousRunLength;
-    return status === 'detecting' || byteCount >= MIN_UNREADABLE_RUN_LENGTH;
+    return byteCount >= MIN_UNREADABLE_RUN_LENGTH;
   }
 
   /** A master may wait long before it retries a slave that does not answer. That is still an outage. */

@@ -89,6 +89,7 @@ export class ProfileListener {
       this.feed.start(profile, 'listener', (register) => this.session?.getPeriodMs(register) ?? 0);
       this.replaceSession(profile);
       this.silenceDetector.start(this.listObservedRanges(profile));
+      this.applyConditions();
     }
   }
 
@@ -154,8 +155,8 @@ export class ProfileListener {
     if (this.session === null) {
       return;
     }
-    const isPaused = feed.getState().pauseReason === 'disconnected';
-    const isSniffing = sniffer.getState().status !== 'stopped';
+    const { pauseReason } = feed.getState();
+    const { status } = sniffer.getState();
     if (!connection.isConnected()) {
       if (recorder.getState().isRecording) {
         feed.requestFlush();
@@ -163,12 +164,15 @@ export class ProfileListener {
       } else {
         feed.stop('disconnected');
       }
-    } else if (isPaused && isSniffing) {
-      feed.setPauseReason(null);
-    } else if (isPaused) {
+    } else if (status === 'stopped' && pauseReason === 'disconnected') {
       void this.resumeAfterReconnect();
-    } else if (!isSniffing) {
+    } else if (status === 'stopped') {
       feed.stop('requested');
+    } else if (status === 'detecting') {
+      feed.requestFlush();
+      feed.setPauseReason('detectingSettings');
+    } else if (pauseReason === 'disconnected' || pauseReason === 'detectingSettings') {
+      feed.setPauseReason(null);
     }
   }
 }

@@ -161,17 +161,46 @@ it('does not attribute a suspension to a master that was silent before it', asyn
   ]);
 });
 
-it('does not attribute the time of Detect settings to a silent master', async () => {
-  const noise = createCycles(30, 1000, [new Array(15).fill(0xfe)]);
-  const services = await startListenRecording([0], [...createCycles(3, 1000), ...noise]);
+describe('Detect settings', () => {
+  async function stopAndListPauseTexts(services) {
+    const { eventTexts } = await stopAndReadRecording(services);
+    return eventTexts.filter((text) => !text.startsWith('Serial settings'));
+  }
 
-  void services.sniffer.detectConfig();
-  await playTraffic(services.platform, noise);
-  services.sniffer.cancelDetection();
-  await playTraffic(services.platform, noise);
+  it('is not attributed to a silent master', async () => {
+    const noise = createCycles(30, 1000, [new Array(15).fill(0xfe)]);
+    const services = await startListenRecording([0], [...createCycles(3, 1000), ...noise]);
 
-  const { eventTexts } = await stopAndReadRecording(services);
-  expect(eventTexts.filter((text) => !text.startsWith('Serial settings'))).toEqual([
-    'Unreadable traffic. For at least 1 min 30 s',
-  ]);
+    void services.sniffer.detectConfig();
+    await playTraffic(services.platform, noise);
+    services.sniffer.cancelDetection();
+    await playTraffic(services.platform, noise);
+
+    expect(await stopAndListPauseTexts(services)).toEqual([
+      expect.stringMatching(/^Unreadable traffic. 2 times, at least 59 s in all/),
+      'Detecting settings. Resumed after 30 s',
+    ]);
+  });
+
+  it('is not listed as unreadable traffic on a silent bus', async () => {
+    const services = await startListenRecording([0], [...createCycles(3, 1000), 60_000]);
+
+    void services.sniffer.detectConfig();
+    await playTraffic(services.platform, [30_000]);
+
+    expect(await stopAndListPauseTexts(services)).toEqual([
+      'No reads from the master. For at least 1 min 0 s',
+      'Detecting settings. For at least 30 s',
+    ]);
+  });
+
+  it('pauses a feed that starts during it', async () => {
+    const services = await startListening([0]);
+    await services.sniffer.start();
+    void services.sniffer.detectConfig();
+
+    await services.startListener();
+
+    expect(services.readingFeed.getState().pauseReason).toBe('detectingSettings');
+  });
 });
