@@ -12,10 +12,13 @@ it('shows an accepted row again if another answer gives it another warning', () 
 
 it.each([
   [{ scale: 0.1 }, [{ warning: { cause: 'limits' } }]],
+  [{ scale: 0.1, minValue: 1 }, [{ warning: { cause: 'limits' } }]],
   [{ scale: 0.1, maxValue: 45 }, []],
   [{ scale: 0.1, isWritable: false }, []],
 ])('checks the write limit after the edit %j', (changes, expectedRows) => {
-  const { converter } = importText('Address;Name;Type;Access;Max\n0;Ramp;u16;RW;450', { fc: 3 });
+  const { converter } = importText('Address;Name;Type;Access;Min;Max\n0;Ramp;u16;RW;0;450', {
+    fc: 3,
+  });
   const rows = convertAllRows(converter);
   const { warningRows } = classifyRows(rows, editRows(EMPTY_REVIEW, rows, changes));
   expect(warningRows).toMatchObject(expectedRows);

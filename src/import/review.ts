@@ -58,10 +58,13 @@ function getWarningId(line: number, { reason }: RowWarning): string {
 
 /** The file's limits may be raw, in which case another scale would allow writes beyond them. */
 function checkEditedScale(register: RegisterDef, edit: Partial<RegisterDef>): RowWarning[] {
-  const { isWritable, scale, offset, minValue, maxValue } = { ...register, ...edit };
-  const limit = maxValue ?? minValue;
-  const isRescaled = scale !== register.scale || offset !== register.offset;
-  return isWritable && isRescaled && limit !== null && !('minValue' in edit || 'maxValue' in edit)
+  const { isWritable, scale, offset } = { ...register, ...edit };
+  const isRescaled = (value: number): boolean =>
+    offset !== register.offset || (scale !== register.scale && value !== offset);
+  const limit = (['maxValue', 'minValue'] as const)
+    .flatMap((field) => (field in edit ? [] : (register[field] ?? [])))
+    .find(isRescaled);
+  return isWritable && limit !== undefined
     ? [{ cause: 'limits', reason: `You changed its scale. Is its write limit still ${limit}?` }]
     : [];
 }
