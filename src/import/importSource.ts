@@ -12,6 +12,8 @@ import type { Answer, Question } from './questions/question';
 export interface RowProblem {
   reason: string;
   missingChoice?: ChoiceName;
+  /** Set if the register of another row includes this row. */
+  isJoined?: boolean;
 }
 
 export type WarningCause =

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { formatProfileJson } from '../../src/import/formats/profileJson';
 import { buildProfile } from '../helpers/data/profiles';
 import { enterText, pressControl, pressControls, renderApp } from '../helpers/screens/app';
@@ -126,6 +128,16 @@ describe('coil rows with a number’s type and scale', () => {
     const bit = { fc: 2, dataType: 'bool', scale: 1 };
     expect(await readSavedRegisters(platform)).toMatchObject([bit, bit]);
   });
+});
+
+it('does not count the second half of a joined value as left out', async () => {
+  const rows = ['Energy high word,0,3,u16', 'Energy low word,1,3,u16', 'Flow,soon,3,u16'];
+  await openImportFile(
+    await renderApp(),
+    'Meter.csv',
+    ['Name,Address,FC,Type', ...rows].join('\n'),
+  );
+  expect(screen.getByText('1 row will be left out')).toBeVisible();
 });
 
 describe('a completed row', () => {

@@ -36,7 +36,8 @@ export function SaveActions({ preview, onReviewWritable, onSave }: Props): React
     );
   }
 
-  const omittedCount = preview.warningRows.length + preview.skippedRows.length;
+  const omittedCount =
+    preview.warningRows.length + preview.skippedRows.filter(({ isJoined }) => !isJoined).length;
   const omittedHint =
     omittedCount > 0 ? `${formatCount(omittedCount, 'row')} will be left out` : null;
   const { registerCount, writableCount } = preview;

@@ -34,7 +34,7 @@ function joinRegisters(label: string, high: RegisterDef, low: RegisterDef): RowR
 }
 
 function describeJoinedRow(firstLine: number): RowResult {
-  return { reason: `It is imported with line ${firstLine}, as one 32-bit value` };
+  return { reason: `It is imported with line ${firstLine}, as one 32-bit value`, isJoined: true };
 }
 
 /** Converts row with convertCells. If it is one half of a 32-bit value, the half with the lower address gives the whole value. */
