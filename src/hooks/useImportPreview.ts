@@ -120,17 +120,18 @@ export function useImportPreview(source: ImportSource, location?: BusLocation): 
     () => classifyRows(rows, review, converter),
     [rows, review, converter],
   );
+  const usages = useMemo(() => listChoiceUsages(rows), [rows]);
   const questions = useMemo(() => {
-    const usages = listChoiceUsages(rows).filter(({ name }) => name !== 'typeDefinitions');
-    return [...converter.fileQuestions, ...usages.map(createRowQuestion)];
-  }, [rows, converter]);
+    const questionUsages = usages.filter(({ name }) => name !== 'typeDefinitions');
+    return [...converter.fileQuestions, ...questionUsages.map(createRowQuestion)];
+  }, [usages, converter]);
   // Each keystroke in a type's scale restarts the conversion, which must not unmount that field.
   const typeUsages = useMemo(
     () =>
-      listChoiceUsages(finishedRows)
+      (finishedRows === rows ? usages : listChoiceUsages(finishedRows))
         .filter(({ name }) => name === 'typeDefinitions')
         .sort((first, second) => second.rowCount - first.rowCount),
-    [finishedRows],
+    [finishedRows, rows, usages],
   );
   const openQuestion = questions.find(({ currentAnswer }) => !currentAnswer);
 

@@ -30,8 +30,12 @@ export function startOverdueCheck(
     const nowMs = clock.getMonotonicMs();
     const overdueIds: string[] = [];
     const missedIds: string[] = [];
-    for (const register of listRegisters().filter(({ id }) => readings.getEntry(id).isLive)) {
-      const ageMs = nowMs - readings.getEntry(register.id).readAtMs;
+    for (const register of listRegisters()) {
+      const { isLive, readAtMs } = readings.getEntry(register.id);
+      if (!isLive) {
+        continue;
+      }
+      const ageMs = nowMs - readAtMs;
       const maxAgeMs = getMaxLiveAgeMs(getPeriodMs(register));
       if (ageMs > maxAgeMs) {
         overdueIds.push(register.id);
