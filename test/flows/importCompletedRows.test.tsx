@@ -159,7 +159,7 @@ describe('a skipped row that the user completes', () => {
   });
 });
 
-it('holds a moved coil row whose word order nobody has given', async () => {
+it('holds a moved coil row whose word order is unspecified', async () => {
   await openTable('Name,Address,FC,Type', 'Inlet,0,1,s16', 'Flow,1,1,float32');
   await pressControls('Show: To check (2)', /^Edit all/, 'Function', /^03/, 'Done');
   expect(screen.getByText(/^Line 3: In which order/)).toBeVisible();

@@ -89,7 +89,16 @@ it('reports the addresses that a stopped second read has not reached', async () 
   expect(screen.getByText(/^2 of the addresses could not be read again/)).toBeVisible();
 });
 
-it('keeps the results and the search after Back, and marks a change in a float’s second word', async () => {
+it('keeps the results and the search after Back', async () => {
+  await scanSensor([0x41bc, 0]);
+  await enterText('Find a value', '23.5');
+
+  await pressControls('Back', 'Scan registers');
+
+  expect(getControl('Address 0: 23.5')).toBeVisible();
+});
+
+it('marks a change in a float’s second word', async () => {
   const { holdingRegisters } = (await scanSensor([0x41bc, 0])).simulator.slaves.sensor;
   await enterText('Find a value', '23.5');
 
@@ -119,13 +128,24 @@ it('creates a two-word float from a meter’s address 0', async () => {
   ]);
 });
 
-it('survives a double tap on Start, and continues after Stop', async () => {
+it('keeps scanning after a double tap on Start', async () => {
+  await renderApp();
+  await connectUsbAdapter();
+  await pressControls('Modbus tab', 'Scan registers');
+
+  await doubleTapControl('Start', 'Stop');
+  await advanceTime(200);
+
+  expect(getControl('Stop')).toBeVisible();
+});
+
+it('continues after Stop', async () => {
   await renderApp();
   await connectUsbAdapter();
   await pressControls('Modbus tab', 'Scan registers');
   await enterText('Last address', '29');
 
-  await doubleTapControl('Start', 'Stop');
+  await pressControl('Start');
   await advanceTime(200);
   await pressControl('Stop');
   await advanceTime(200);

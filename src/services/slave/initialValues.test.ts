@@ -40,7 +40,7 @@ it('starts from a value that was read after polling stopped', async () => {
   expect(getValues(services)).toEqual([8]);
 });
 
-it('starts from a sentinel that was read before the device fell silent', async () => {
+it('starts from a sentinel that was read before the device stopped responding', async () => {
   const services = await startMonitorServices([{ sentinelLabels: { 65535: 'No sensor' } }]);
   const { slaveValueStore, profile, slaves } = services;
   await services.pollWords(7, 0xffff);
